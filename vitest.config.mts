@@ -1,0 +1,20 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    env: { TZ: 'Europe/London', METADATA_SERVER_DETECTION: 'none' },
+    setupFiles: ['test/support/seedProperties.ts'],
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['{domain,backend,scripts,dev}/test/**/*.test.ts', 'frontend/test/logic/**/*.test.ts'],
+        },
+      },
+      { extends: true, test: { name: 'emulator', include: ['test/{rules,functions}/**/*.test.ts'] } },
+    ],
+  },
+});
