@@ -1,0 +1,52 @@
+import type { Level } from './levels';
+import type { Sector } from './sectors';
+
+/** What the importer hands to the search index: one entry for each result that a learner can see. */
+export interface SearchEntries {
+  qualifications: FamilyEntry[];
+  jobs: OccupationEntry[];
+  skills: SkillEntry[];
+}
+
+/** Qualifications with the same subject, level and size. */
+export interface FamilyEntry {
+  /** The short title, such as "Food Safety in Catering". */
+  title: string;
+  /** Such as "GCSE", "A level", "Functional Skills", "Award" or "Diploma". */
+  kind: string;
+  level: Level;
+  sector: Sector;
+  courseReady: boolean;
+  members: {
+    /** The qualification number without slashes, which is also its goalRef. */
+    id: string;
+    /** Null where the source states no number. */
+    qualNumber: string | null;
+    officialTitle: string;
+    awardingBody: string;
+    guidedHours: number | null;
+    availability: 'open' | 'withdrawn' | 'endPoint';
+  }[];
+}
+
+export interface OccupationEntry {
+  id: string;
+  title: string;
+  otherTitles: string[];
+  sector: Sector;
+  level: Level | null;
+  source: 'standard' | 'esco' | 'ons' | 'own';
+  skillCount: number;
+  courseReady: boolean;
+}
+
+export interface SkillEntry {
+  id: string;
+  name: string;
+  otherNames: string[];
+  category: string;
+  sector: Sector | null;
+  source: 'standard' | 'esco' | 'curriculum' | 'own';
+  /** How many occupations and qualification families use it. */
+  usedBy: number;
+}

@@ -1,0 +1,17 @@
+/** "1 lesson", "1,200 lessons". */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+}
+
+/** "A", "A and B", "A, B and C". Hermes has no Intl.ListFormat. */
+export function listOf(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** "45 minutes", "2 hours", "1 hour 30 minutes". */
+export function durationOf(minutes: number): string {
+  const hours = Math.floor(minutes / 60);
+  const rest = countOf(minutes % 60, 'minute');
+  if (hours === 0) return rest;
+  return minutes % 60 === 0 ? countOf(hours, 'hour') : `${countOf(hours, 'hour')} ${rest}`;
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import { idSchema } from '../core/fields';
+import { diagramSchema } from './diagram';
+
+const markdown = z.string().min(1).max(1200);
+const line = z.string().min(1).max(400);
+const heading = z.string().min(1).max(80);
+
+export const blockSchema = z.discriminatedUnion('type', [
+  z.object({
+    type: z.literal('explanation'),
+    heading,
+    text: markdown,
+    /** The same facts in short, literal sentences, one a step. */
+    plain: z.array(line).min(2).max(7),
+    /** A different way in, for a learner who is stuck. */
+    anotherWay: markdown,
+  }),
+  z.object({
+    type: z.literal('example'),
+    heading,
+    situation: markdown,
+    diagram: diagramSchema.optional(),
+    steps: z.array(line).min(2).max(6),
+    result: line,
+  }),
+  z.object({ type: z.literal('diagram'), diagram: diagramSchema, caption: line }),
+  z.object({
+    type: z.literal('task'),
+    heading,
+    instruction: markdown,
+    /** What a good attempt includes. The learner checks their own against it. */
+    lookFor: z.array(line).min(1).max(5),
+  }),
+  /** Asks one of these from the concept's bank, chosen to suit the learner. With none listed, any may be asked. */
+  z.object({ type: z.literal('question'), questionIds: z.array(idSchema).max(8).default([]) }),
+  z.object({ type: z.literal('recap'), points: z.array(line).min(1).max(5) }),
+]);
+export type Block = z.infer<typeof blockSchema>;
+
+export const lessonSchema = z.object({
+  id: idSchema,
+  conceptId: idSchema,
+  title: z.string().min(1).max(200),
+  blocks: z.array(blockSchema).min(3).max(6),
+});
+export type Lesson = z.infer<typeof lessonSchema>;

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { levelSchema } from '../catalogue/levels';
+import { formatVersion, idSchema } from '../core/fields';
+
+export const LESSON_MINUTES = 5;
+export const DEFAULT_LESSONS_PER_CONCEPT = 3;
+export const DEFAULT_PASS_MARK = 70;
+
+/** Who made a piece of content. Screens that show the content also show its `notice`, where there is one. */
+export const authorshipSchema = z.object({ id: z.string(), notice: z.string().nullable() });
+export type Authorship = z.infer<typeof authorshipSchema>;
+
+export const assessmentTypeSchema = z.enum(['quiz', 'scenario', 'portfolio', 'practical']);
+export type AssessmentType = z.infer<typeof assessmentTypeSchema>;
+
+const assessmentOutlineSchema = z.object({
+  id: idSchema,
+  type: assessmentTypeSchema,
+  title: z.string(),
+  conceptIds: z.array(idSchema).min(1),
+  passMark: z.number().int().min(1).max(100).default(DEFAULT_PASS_MARK),
+});
+export type AssessmentOutline = z.infer<typeof assessmentOutlineSchema>;
+
+/** A concept's id is its skill's id, so what a learner holds carries over between goals. */
+const conceptOutlineSchema = z.object({
+  id: idSchema,
+  label: z.string(),
+  /** Concepts worth revisiting beside this one, closest first, from any module. */
+  related: z.array(idSchema),
+  lessons: z.array(z.object({ id: idSchema, title: z.string() })).min(1),
+});
+export type ConceptOutline = z.infer<typeof conceptOutlineSchema>;
+
+const moduleOutlineSchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  /** Modules that must come first. */
+  requires: z.array(idSchema),
+  concepts: z.array(conceptOutlineSchema).min(1),
+  assessments: z.array(assessmentOutlineSchema),
+});
+export type ModuleOutline = z.infer<typeof moduleOutlineSchema>;
+
+/** One version of a course, at `courses/{id}`. Its outline never changes: a new version has a new id. */
+export const courseOutlineSchema = z.object({
+  v: formatVersion,
+  id: idSchema,
+  title: z.string(),
+  level: levelSchema.nullable(),
+  builtIn: z.boolean(),
+  author: authorshipSchema,
+  modules: z.array(moduleOutlineSchema).min(1),
+});
+export type CourseOutline = z.infer<typeof courseOutlineSchema>;
+
+export function conceptsOf(outline: Pick<CourseOutline, 'modules'>): ConceptOutline[] {
+  return outline.modules.flatMap((module) => module.concepts);
+}
+
+export function assessmentsOf(outline: Pick<CourseOutline, 'modules'>): AssessmentOutline[] {
+  return outline.modules.flatMap((module) => module.assessments);
+}

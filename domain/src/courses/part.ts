@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { briefSchema } from '../assessments/brief';
+import { formatVersion } from '../core/fields';
+import { questionSchema } from '../questions/question';
+import { lessonSchema } from './lesson';
+import { authorshipSchema } from './outline';
+
+const partBase = z.object({ v: formatVersion, author: authorshipSchema });
+const questions = z.array(questionSchema);
+
+/** The unit in which a course is written, stored and downloaded. */
+export const coursePartSchema = z.discriminatedUnion('kind', [
+  partBase.extend({ kind: z.literal('lesson'), lesson: lessonSchema }),
+  /** One concept's questions, for practice and personal quizzes. A study guide's may be empty. */
+  partBase.extend({ kind: z.literal('bank'), questions }),
+  /** One concept's questions for assigned quizzes. This part never leaves the server. */
+  partBase.extend({ kind: z.literal('sealed'), questions }),
+  partBase.extend({ kind: z.literal('brief'), brief: briefSchema }),
+  /** Questions from across the course, for the placement check. */
+  partBase.extend({ kind: z.literal('placement'), questions }),
+]);
+export type CoursePart = z.infer<typeof coursePartSchema>;
+export type PartKind = CoursePart['kind'];
+export type PartOf<Kind extends PartKind> = Extract<CoursePart, { kind: Kind }>;
+
+/** `id` is the lesson's, the concept's, the assessment's or, for placement, the course's. */
+export interface PartKey<Kind extends PartKind = PartKind> {
+  kind: Kind;
+  id: string;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import { goalKeySchema } from '../catalogue/goal';
+import { localDateSchema } from '../core/dates';
+import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { characterIdSchema } from '../tutor/characterId';
+
+export const SESSION_LENGTHS = [5, 10, 20, 30] as const;
+export const MAX_TIME_SLOTS = 4;
+/** Pathways that one learner has chosen and not yet finished. */
+export const MAX_OPEN_PATHWAYS = 20;
+
+export const pathwayPath = (pathwayId: string) => `pathways/${pathwayId}`;
+
+export const paceSchema = z.enum(['light', 'steady', 'intensive']);
+export type Pace = z.infer<typeof paceSchema>;
+
+/** The part of a pathway that its learner chooses. */
+export const planSchema = z.object({
+  weekdays: z.array(z.number().int().min(1).max(7)).min(1, 'Choose at least one day.').max(7),
+  /** Local times, as HH:MM. */
+  timeSlots: z
+    .array(z.iso.time({ precision: -1 }))
+    .min(1, 'Choose at least one time.')
+    .max(MAX_TIME_SLOTS, `Choose up to ${MAX_TIME_SLOTS} times.`),
+  sessionMinutes: z.literal(SESSION_LENGTHS),
+  pace: paceSchema,
+  moduleIds: z.array(idSchema).min(1),
+  examDate: localDateSchema.nullable(),
+});
+export type Plan = z.infer<typeof planSchema>;
+
+export const pathwaySchema = z.object({
+  v: formatVersion,
+  id: idSchema,
+  userId: z.string(),
+  ...goalKeySchema.shape,
+  title: z.string(),
+  courseId: idSchema,
+  /** Skills held when the pathway was made. Their lessons are left out. */
+  heldConceptIds: z.array(idSchema),
+  /** The pathway is complete when its lessons are done and these are passed. */
+  requiredAssessmentIds: z.array(idSchema),
+  assignment: z
+    .object({ id: idSchema, teamId: idSchema, teamName: z.string(), dueDate: localDateSchema })
+    .nullable(),
+  createdAt: instantSchema,
+  ...planSchema.shape,
+  characterId: characterIdSchema,
+  status: z.enum(['draft', 'active', 'paused', 'completed']),
+  startDate: localDateSchema,
+  /** As it stood when the plan was last saved. Screens work out the live date. */
+  projectedEnd: localDateSchema,
+});
+export type Pathway = z.infer<typeof pathwaySchema>;

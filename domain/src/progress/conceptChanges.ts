@@ -1,0 +1,66 @@
+import { EMPTY_CONCEPT_MEMORY } from '../adaptation/learnerModel';
+import type { ProgressEvent, SessionEvent } from './event';
+import { masteryAfterAssessment, masteryAfterSegment, strengthAfterSegment } from './mastery';
+import type { Concept } from './state';
+
+/** Keeps a concept's record a bounded size. No course has this many concepts. */
+const MAX_LINKS = 400;
+
+/** The concepts that a finished sitting taught or went over again. */
+export function coveredIds(event: SessionEvent): string[] {
+  if (!event.completed) return [];
+  return [...new Set([...event.lessons.map(({ conceptId }) => conceptId), ...event.revisitedIds])];
+}
+
+/** The event's own concepts as they stand after it. `lessonsDone` is what its pathway held before it. */
+export function conceptsAfter(
+  concepts: Record<string, Concept>,
+  event: ProgressEvent,
+  { revision, lessonsDone }: { revision: number; lessonsDone: readonly string[] },
+): Record<string, Concept> {
+  const changed = event.concepts.map((ref) => {
+    const before = concepts[ref.id];
+    const concept: Concept = {
+      v: 1,
+      mastery: 0,
+      metOn: event.localDate,
+      links: {},
+      memory: EMPTY_CONCEPT_MEMORY,
+      ...before,
+      // A check taken outside any pathway leaves a known concept where it can be revised.
+      ...(before && event.pathwayId === null ? before : { ...ref, pathwayId: event.pathwayId }),
+      revision,
+      lastReviewed: Math.max(before?.lastReviewed ?? 0, event.at),
+      shownOn: before?.shownOn ?? (event.shownIds.includes(ref.id) ? event.localDate : null),
+    };
+    if (event.type === 'session') return afterSession(concept, event, lessonsDone);
+    const score = event.conceptScores[ref.id];
+    return score === undefined
+      ? concept
+      : { ...concept, mastery: masteryAfterAssessment(concept.mastery, score) };
+  });
+  return Object.fromEntries(changed.map((concept) => [concept.id, concept]));
+}
+
+function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readonly string[]): Concept {
+  const covered = coveredIds(event);
+  if (!covered.includes(concept.id)) return concept;
+
+  const links = { ...concept.links };
+  for (const otherId of covered.filter((id) => id > concept.id)) {
+    const link = links[otherId];
+    if (!link && Object.keys(links).length >= MAX_LINKS) continue;
+    links[otherId] = {
+      strength: strengthAfterSegment(link?.strength ?? 0),
+      madeOn: link?.madeOn ?? event.localDate,
+    };
+  }
+  const firstCompletion = event.lessons.some(
+    ({ id, conceptId }) => conceptId === concept.id && !lessonsDone.includes(id),
+  );
+  return {
+    ...concept,
+    links,
+    mastery: firstCompletion ? masteryAfterSegment(concept.mastery) : concept.mastery,
+  };
+}

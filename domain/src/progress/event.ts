@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { localDateSchema } from '../core/dates';
+import { fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { assessmentTypeSchema, type CourseOutline } from '../courses/outline';
+import { difficultySchema } from '../questions/question';
+import { loggedAnswerSchema, sessionLogSchema } from './sessionLog';
+
+/** A concept, and where in which course it was met. */
+export const conceptRefSchema = z.object({
+  id: idSchema,
+  label: z.string(),
+  courseId: idSchema,
+  moduleId: idSchema,
+  moduleTitle: z.string(),
+});
+export type ConceptRef = z.infer<typeof conceptRefSchema>;
+
+const markedAnswerSchema = loggedAnswerSchema
+  .omit({ response: true })
+  .extend({ right: z.boolean(), difficulty: difficultySchema });
+export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
+
+const eventBase = z.object({
+  id: idSchema,
+  at: instantSchema,
+  localDate: localDateSchema,
+  pathwayId: idSchema.nullable(),
+  /** Every concept that the event changes. */
+  concepts: z.array(conceptRefSchema),
+  /** The skills that this event showed the learner to have. */
+  shownIds: z.array(idSchema),
+});
+
+const sessionEventSchema = eventBase.extend({
+  type: z.literal('session'),
+  ...sessionLogSchema.pick({ kind: true, characterId: true, localHour: true, minutes: true, completed: true })
+    .shape,
+  lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
+  revisitedIds: z.array(idSchema),
+  answers: z.array(markedAnswerSchema),
+  /** How many sessions the learner's plan asked for in that week. */
+  weeklyTarget: z.number().int().min(1),
+});
+export type SessionEvent = z.infer<typeof sessionEventSchema>;
+
+const attemptEventSchema = eventBase.extend({
+  type: z.literal('attempt'),
+  assessmentId: idSchema,
+  assessmentType: assessmentTypeSchema,
+  /** The attempt's number, from 1. One attempt can have two events: its mark, then a manager's decision. */
+  attemptNumber: z.number().int().min(1),
+  /** A whole percentage, or null for work that is recorded without a mark. */
+  score: z.number().int().min(0).max(100).nullable(),
+  passed: z.boolean(),
+  /** Each concept's share of its own marks. Empty when the event must not move mastery. */
+  conceptScores: z.record(z.string(), fractionSchema),
+});
+export type AttemptEvent = z.infer<typeof attemptEventSchema>;
+
+/** Something that happened, already checked against its course, so the reducer needs nothing else. */
+export const progressEventSchema = z.discriminatedUnion('type', [sessionEventSchema, attemptEventSchema]);
+export type ProgressEvent = z.infer<typeof progressEventSchema>;
+
+/** The named concepts that the course really has, in its order. */
+export function conceptRefs(outline: CourseOutline, conceptIds: Iterable<string>): ConceptRef[] {
+  const wanted = new Set(conceptIds);
+  return outline.modules.flatMap((module) =>
+    module.concepts
+      .filter(({ id }) => wanted.has(id))
+      .map(({ id, label }) => ({
+        id,
+        label,
+        courseId: outline.id,
+        moduleId: module.id,
+        moduleTitle: module.title,
+      })),
+  );
+}

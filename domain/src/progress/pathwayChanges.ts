@@ -1,0 +1,30 @@
+import type { AttemptEvent, ProgressEvent, SessionEvent } from './event';
+import type { PathwayProgress } from './state';
+
+export function pathwayAfter(progress: PathwayProgress, event: ProgressEvent): PathwayProgress {
+  return event.type === 'session' ? afterSession(progress, event) : afterAttempt(progress, event);
+}
+
+function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayProgress {
+  const { lastStudied } = progress;
+  const isLatest = event.lessons.length > 0 && event.localDate >= (lastStudied?.date ?? '');
+  const earlierThatDay = lastStudied?.date === event.localDate ? lastStudied.sessions : 0;
+  return {
+    ...progress,
+    lessonsDone: [...new Set([...progress.lessonsDone, ...event.lessons.map(({ id }) => id)])],
+    testedOut: [...new Set([...progress.testedOut, ...event.shownIds])],
+    lastStudied: isLatest ? { date: event.localDate, sessions: earlierThatDay + 1 } : lastStudied,
+  };
+}
+
+/** A pass stands, whatever a later attempt scores. */
+function afterAttempt(progress: PathwayProgress, event: AttemptEvent): PathwayProgress {
+  const before = progress.assessments[event.assessmentId];
+  const scores = [before?.bestScore, event.score].filter((score) => typeof score === 'number');
+  const result = {
+    attempts: Math.max(before?.attempts ?? 0, event.attemptNumber),
+    bestScore: scores.length > 0 ? Math.max(...scores) : null,
+    passedOn: before?.passedOn ?? (event.passed ? event.localDate : null),
+  };
+  return { ...progress, assessments: { ...progress.assessments, [event.assessmentId]: result } };
+}

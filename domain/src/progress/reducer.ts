@@ -1,0 +1,77 @@
+import { learnFrom } from '../adaptation/learnerModel';
+import type { CourseOutline } from '../courses/outline';
+import type { Pathway } from '../pathways/pathway';
+import { isPathwayComplete } from '../pathways/route';
+import { conceptsAfter } from './conceptChanges';
+import type { ProgressEvent } from './event';
+import { linksOf } from './links';
+import { pathwayAfter } from './pathwayChanges';
+import { progressOn, type Concept, type PathwayProgress, type Progress } from './state';
+import { withSession } from './streak';
+import { totalsAfter } from './totals';
+
+const RECENT_EVENTS_KEPT = 100;
+
+/** The pathway that an event belongs to, with its course. */
+export interface Enrolment {
+  pathway: Pathway;
+  outline: CourseOutline;
+}
+
+/**
+ * The one rule by which anything is earned. The server runs it in a transaction, and the phone runs
+ * it over its unsent events. `enrolment` is needed only to notice that the pathway is now complete.
+ */
+export function applyEvent(progress: Progress, event: ProgressEvent, enrolment?: Enrolment): Progress {
+  const { summary } = progress;
+  if (summary.recentEventIds.includes(event.id)) return progress;
+  const revision = summary.revision + 1;
+
+  const before = event.pathwayId === null ? null : progressOn(progress, event.pathwayId);
+  const after = before && withCompletion({ ...pathwayAfter(before, event), revision }, event, enrolment);
+
+  const changed = conceptsAfter(progress.concepts, event, {
+    revision,
+    lessonsDone: before?.lessonsDone ?? [],
+  });
+  const { learner, concepts } = learnFrom(event, summary.learner, changed);
+  const known = pickKnown(progress.concepts, Object.keys(concepts));
+
+  const studied = event.type === 'session' && event.completed && event.kind !== 'placement';
+  const totals = totalsAfter(summary.totals, event, {
+    lessons: (after?.lessonsDone.length ?? 0) - (before?.lessonsDone.length ?? 0),
+    concepts: Object.keys(concepts).length - Object.keys(known).length,
+    links: linksOf(concepts).length - linksOf(known).length,
+    pass: event.type === 'attempt' && event.passed && !before?.assessments[event.assessmentId]?.passedOn,
+    completion: before?.completedOn !== after?.completedOn,
+  });
+
+  return {
+    summary: {
+      ...summary,
+      revision,
+      streak: studied ? withSession(summary.streak, event) : summary.streak,
+      totals,
+      learner,
+      recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
+    },
+    concepts: { ...progress.concepts, ...concepts },
+    pathways: after ? { ...progress.pathways, [after.id]: after } : progress.pathways,
+  };
+}
+
+function withCompletion(
+  progress: PathwayProgress,
+  event: ProgressEvent,
+  enrolment?: Enrolment,
+): PathwayProgress {
+  const finishedNow =
+    progress.completedOn === null &&
+    enrolment &&
+    isPathwayComplete(enrolment.outline, enrolment.pathway, progress);
+  return finishedNow ? { ...progress, completedOn: event.localDate } : progress;
+}
+
+function pickKnown(concepts: Record<string, Concept>, ids: string[]): Record<string, Concept> {
+  return Object.fromEntries(ids.flatMap((id) => (concepts[id] ? [[id, concepts[id]]] : [])));
+}

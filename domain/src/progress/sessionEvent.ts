@@ -1,0 +1,69 @@
+import { conceptsShownBy } from '../adaptation/placement';
+import { conceptsOf, type CourseOutline } from '../courses/outline';
+import type { PartKey } from '../courses/part';
+import type { Pathway } from '../pathways/pathway';
+import { sessionsPerWeek } from '../pathways/schedule';
+import type { Question } from '../questions/question';
+import { isRight } from '../questions/score';
+import { conceptRefs, type MarkedAnswer, type SessionEvent } from './event';
+import type { LoggedAnswer, SessionLog } from './sessionLog';
+
+export interface LogSetting {
+  outline: CourseOutline;
+  pathway: Pathway | null;
+  /** Any list that includes the questions which the log answers. */
+  questions: readonly Question[];
+}
+
+/** The course parts that hold the questions which a log answers. */
+export function questionPartsFor(log: SessionLog): PartKey<'bank' | 'placement'>[] {
+  if (log.kind === 'placement') return [{ kind: 'placement', id: log.courseId }];
+  return [...new Set(log.answers.map(({ conceptId }) => conceptId))].map((id) => ({ kind: 'bank', id }));
+}
+
+export function markAnswer({ response, ...answer }: LoggedAnswer, question: Question): MarkedAnswer {
+  return {
+    ...answer,
+    conceptId: question.conceptId,
+    difficulty: question.difficulty,
+    right: isRight(question, response),
+  };
+}
+
+/** Checks a log against its course and marks its answers. Anything that the course does not have is left out. */
+export function sessionEventOf(log: SessionLog, { outline, pathway, questions }: LogSetting): SessionEvent {
+  const answers = log.answers.flatMap((answer, index) => {
+    const question = questions.find(({ id }) => id === answer.questionId);
+    const isFirstTry = log.answers.findIndex(({ questionId }) => questionId === answer.questionId) === index;
+    return question && isFirstTry ? [markAnswer(answer, question)] : [];
+  });
+  const isPlacement = log.kind === 'placement';
+  const lessons = conceptsOf(outline)
+    .flatMap((concept) => concept.lessons.map(({ id }) => ({ id, conceptId: concept.id })))
+    .filter(
+      ({ id }) => log.kind === 'lesson' && log.completed && pathway !== null && log.lessonIds.includes(id),
+    );
+  const revisitedIds = conceptRefs(outline, isPlacement ? [] : log.revisitedConceptIds).map(({ id }) => id);
+  const shownIds = isPlacement ? conceptsShownBy(answers, outline) : [];
+  // A concept that a placement check found to be new has not been met yet.
+  const touched = isPlacement ? shownIds : [...lessons, ...answers].map(({ conceptId }) => conceptId);
+
+  return {
+    type: 'session',
+    id: log.id,
+    at: log.endedAt,
+    localDate: log.localDate,
+    localHour: log.localHour,
+    pathwayId: pathway?.id ?? null,
+    kind: log.kind,
+    characterId: log.characterId,
+    minutes: log.minutes,
+    completed: log.completed && (isPlacement || lessons.length + revisitedIds.length > 0),
+    concepts: conceptRefs(outline, [...touched, ...revisitedIds]),
+    lessons,
+    revisitedIds,
+    shownIds,
+    answers,
+    weeklyTarget: Math.max(1, Math.floor(pathway ? sessionsPerWeek(pathway) : 1)),
+  };
+}

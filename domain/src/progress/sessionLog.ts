@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { localDateSchema } from '../core/dates';
+import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { responseSchema } from '../questions/question';
+import { characterIdSchema } from '../tutor/characterId';
+
+export const MAX_LOGGED_ANSWERS = 80;
+export const MAX_LOGGED_MESSAGES = 60;
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_SESSION_MINUTES = 120;
+
+export const sessionLogPath = (logId: string) => `sessionLogs/${logId}`;
+
+/** A first try at a question. It holds no mark: the server scores it against the course. */
+export const loggedAnswerSchema = z.object({
+  questionId: idSchema,
+  conceptId: idSchema,
+  response: responseSchema,
+  /** From seeing the question to answering it. */
+  seconds: z.number().nonnegative(),
+  hints: z.number().int().min(0).max(3),
+  /** A worked example of this concept came just before. */
+  afterExample: z.boolean(),
+  /** How far into the sitting the answer came. */
+  atMinute: z.number().nonnegative(),
+});
+export type LoggedAnswer = z.infer<typeof loggedAnswerSchema>;
+
+export const messageSchema = z.object({
+  role: z.enum(['learner', 'tutor']),
+  text: z.string().min(1).max(MAX_MESSAGE_LENGTH),
+  at: instantSchema,
+});
+export type Message = z.infer<typeof messageSchema>;
+
+/** What a learner did in one sitting. They write it once, and the server works out what it earned. */
+export const sessionLogSchema = z.object({
+  v: formatVersion,
+  id: idSchema,
+  userId: z.string(),
+  kind: z.enum(['lesson', 'revision', 'placement']),
+  /** Null for a placement check that is taken before there is a pathway. */
+  pathwayId: idSchema.nullable(),
+  courseId: idSchema,
+  segmentId: idSchema.nullable(),
+  characterId: characterIdSchema,
+  startedAt: instantSchema,
+  endedAt: instantSchema,
+  /** The date and hour on the learner's own clock when the sitting ended. */
+  localDate: localDateSchema,
+  localHour: z.number().int().min(0).max(23),
+  minutes: z.number().int().min(0).max(MAX_SESSION_MINUTES),
+  /** False when the learner stopped before finishing any lesson. */
+  completed: z.boolean(),
+  /** The lessons that were finished. */
+  lessonIds: z.array(idSchema).max(12),
+  /** Concepts met before, which this sitting went over again. */
+  revisitedConceptIds: z.array(idSchema).max(12),
+  answers: z.array(loggedAnswerSchema).max(MAX_LOGGED_ANSWERS),
+  messages: z.array(messageSchema).max(MAX_LOGGED_MESSAGES),
+  /** True until the server has counted it. */
+  pendingSync: z.boolean(),
+});
+export type SessionLog = z.infer<typeof sessionLogSchema>;

@@ -1,0 +1,92 @@
+import { z } from 'zod';
+import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '../adaptation/learnerModel';
+import { localDateSchema } from '../core/dates';
+import { formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { conceptRefSchema } from './event';
+import { NO_STREAK, streakSchema } from './streak';
+import { NO_TOTALS, totalsSchema } from './totals';
+
+/** `revision` is the number of the last event that changed the record, so a phone fetches only what is new. */
+const record = z.object({ v: formatVersion, revision: z.number().int().nonnegative() });
+
+export const summarySchema = record.extend({
+  streak: streakSchema,
+  totals: totalsSchema,
+  /** When each badge was earned, by its code. */
+  achievements: z.record(z.string(), instantSchema),
+  learner: learnerModelSchema,
+  /** Lets a phone tell which of its waiting events are already counted. */
+  recentEventIds: z.array(z.string()),
+});
+export type Summary = z.infer<typeof summarySchema>;
+
+export const conceptSchema = record.extend({
+  ...conceptRefSchema.shape,
+  /** The pathway on which it was last met. */
+  pathwayId: idSchema.nullable(),
+  mastery: fractionSchema,
+  metOn: localDateSchema,
+  lastReviewed: instantSchema,
+  /** When a check or a passed assessment showed the skill. */
+  shownOn: localDateSchema.nullable(),
+  /** By the other concept's id. Each link is kept once, on the concept whose id sorts first. */
+  links: z.record(z.string(), z.object({ strength: fractionSchema, madeOn: localDateSchema })),
+  memory: conceptMemorySchema,
+});
+export type Concept = z.infer<typeof conceptSchema>;
+
+export const pathwayProgressSchema = record.extend({
+  id: idSchema,
+  lessonsDone: z.array(idSchema),
+  /** Concepts that a placement check on this pathway showed. */
+  testedOut: z.array(idSchema),
+  /** The last date with a lesson session, and how many it had. */
+  lastStudied: z.object({ date: localDateSchema, sessions: z.number().int() }).nullable(),
+  assessments: z.record(
+    z.string(),
+    z.object({
+      attempts: z.number().int(),
+      bestScore: z.number().int().nullable(),
+      passedOn: localDateSchema.nullable(),
+    }),
+  ),
+  completedOn: localDateSchema.nullable(),
+});
+export type PathwayProgress = z.infer<typeof pathwayProgressSchema>;
+
+/** What a learner has earned. The server loads only the records that an event touches. */
+export const progressSchema = z.object({
+  summary: summarySchema,
+  concepts: z.record(z.string(), conceptSchema),
+  pathways: z.record(z.string(), pathwayProgressSchema),
+});
+export type Progress = z.infer<typeof progressSchema>;
+
+export const NO_PROGRESS: Progress = {
+  summary: {
+    v: 1,
+    revision: 0,
+    streak: NO_STREAK,
+    totals: NO_TOTALS,
+    achievements: {},
+    learner: EMPTY_LEARNER_MODEL,
+    recentEventIds: [],
+  },
+  concepts: {},
+  pathways: {},
+};
+
+export function progressOn(progress: Pick<Progress, 'pathways'>, pathwayId: string): PathwayProgress {
+  return (
+    progress.pathways[pathwayId] ?? {
+      v: 1,
+      revision: 0,
+      id: pathwayId,
+      lessonsDone: [],
+      testedOut: [],
+      lastStudied: null,
+      assessments: {},
+      completedOn: null,
+    }
+  );
+}
