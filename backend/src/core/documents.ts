@@ -1,0 +1,45 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
+import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import type { z } from 'zod';
+
+export function userRef(db: Firestore, uid: string): DocumentReference {
+  return db.collection('users').doc(uid);
+}
+
+/** `path` is relative to `users/{uid}`. */
+export function ownRef(db: Firestore, uid: string, path: string): DocumentReference {
+  return db.doc(`users/${uid}/${path}`);
+}
+
+/** Null when the document does not exist. */
+export function parsed<S extends z.ZodType>(
+  schema: S,
+  snapshot: DocumentSnapshot | undefined,
+): z.output<S> | null {
+  return snapshot?.exists ? schema.parse(snapshot.data()) : null;
+}
+
+/** Firestore's own getAll refuses an empty list. */
+export async function readAll(
+  reader: Firestore | Transaction,
+  refs: DocumentReference[],
+): Promise<DocumentSnapshot[]> {
+  return refs.length === 0 ? [] : reader.getAll(...refs);
+}
+
+/**
+ * Every write under `users/{uid}` goes through this. A token outlives its account by up to an hour,
+ * and reading the account in the same transaction stops a late call from bringing anything back.
+ */
+export function inAccountTransaction<T>(
+  db: Firestore,
+  uid: string,
+  work: (transaction: Transaction, account: DocumentSnapshot) => Promise<T>,
+): Promise<T> {
+  return db.runTransaction(async (transaction) => {
+    const account = await transaction.get(userRef(db, uid));
+    if (!account.exists) throw new Failure('signedOut', MESSAGES.signInAgain);
+    return work(transaction, account);
+  });
+}

@@ -1,0 +1,18 @@
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { LOOPBACK, PORTS, PROJECT_ID } from './settings';
+
+export function pointAtEmulators(): void {
+  process.env.METADATA_SERVER_DETECTION = 'none';
+  process.env.FIRESTORE_EMULATOR_HOST = `${LOOPBACK}:${PORTS.firestore}`;
+  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${PORTS.auth}`;
+}
+
+/** The Admin SDK on the emulated project that the app uses. */
+export function emulatorAdmin() {
+  pointAtEmulators();
+  const app =
+    getApps().find(({ name }) => name === PROJECT_ID) ?? initializeApp({ projectId: PROJECT_ID }, PROJECT_ID);
+  return { db: getFirestore(app), auth: getAuth(app) };
+}

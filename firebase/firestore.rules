@@ -1,0 +1,137 @@
+rules_version = '2';
+
+// The learner writes what they did, and the server writes what it earned.
+// Whatever is not granted here is closed to clients, and reached only through a function.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    match /users/{uid} {
+      function isOwner() {
+        return request.auth != null && request.auth.uid == uid;
+      }
+
+      // A token outlives its account by up to an hour.
+      function mayWrite() {
+        return isOwner() && exists(/databases/$(database)/documents/users/$(uid));
+      }
+
+      function changesOnly(fields) {
+        return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+      }
+
+      function hasExactly(data, fields) {
+        return data.keys().hasOnly(fields) && data.keys().hasAll(fields);
+      }
+
+      function isText(value, longest) {
+        return value is string && value.size() <= longest;
+      }
+
+      function isId(value) {
+        return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+      }
+
+      function isIdList(value, longest) {
+        return value is list && value.size() <= longest
+          && value.join(' ').matches('([A-Za-z0-9][A-Za-z0-9_-]{0,199}( |$))*');
+      }
+
+      function isDate(value) {
+        return value is string && value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+      }
+
+      function isWhole(value, least, most) {
+        return value is int && value >= least && value <= most;
+      }
+
+      function isInstant(value) {
+        return isWhole(value, 0, 4102444800000);
+      }
+
+      function isSubset(value, allowed) {
+        return value is list && value.hasOnly(allowed) && value.toSet().size() == value.size();
+      }
+
+      function isCharacter(value) {
+        return value in ['navigator', 'builder', 'analyst', 'storyteller', 'coach', 'explorer',
+          'questioner', 'apprentice', 'detective', 'artist', 'gardener', 'mentor'];
+      }
+
+      allow get: if isOwner();
+      allow update: if isOwner() && changesOnly(['displayName'])
+        && isText(request.resource.data.displayName, 60) && request.resource.data.displayName.trim().size() > 0;
+
+      match /{collection}/{id} {
+        allow read: if isOwner();
+      }
+
+      match /profile/main {
+        function isProfile(profile) {
+          return isSubset(profile.preferences, ['audio', 'visual', 'reading', 'handsOn'])
+            && isSubset(profile.supportNeeds, ['adhd', 'dyslexia', 'autism', 'dyscalculia'])
+            && isText(profile.careerGoal, 200)
+            && (profile.careerJobId == null || isId(profile.careerJobId))
+            && profile.overrides is map && profile.overrides.values().hasOnly([true, false, null])
+            && isIdList(profile.overrides.keys(), 40)
+            && profile.discoverFinished is bool
+            && isInstant(profile.updatedAt);
+        }
+
+        allow update: if mayWrite() && isProfile(request.resource.data)
+          && changesOnly(['preferences', 'supportNeeds', 'careerGoal', 'careerJobId', 'overrides',
+            'discoverFinished', 'updatedAt']);
+      }
+
+      match /profile/skills {
+        allow update: if mayWrite() && changesOnly(['held'])
+          && request.resource.data.held is map
+          && isIdList(request.resource.data.held.keys(), 3000)
+          && request.resource.data.held.values().hasOnly([true, false]);
+      }
+
+      match /pathways/{pathwayId} {
+        function isPlan(plan) {
+          return isSubset(plan.weekdays, [1, 2, 3, 4, 5, 6, 7]) && plan.weekdays.size() > 0
+            && plan.timeSlots is list && plan.timeSlots.size() <= 4
+            && plan.timeSlots.join(' ').matches('(([01][0-9]|2[0-3]):[0-5][0-9]( |$)){1,4}')
+            && plan.sessionMinutes in [5, 10, 20, 30]
+            && plan.pace in ['light', 'steady', 'intensive']
+            && isSubset(plan.moduleIds, resource.data.moduleIds) && plan.moduleIds.hasAll(resource.data.moduleIds)
+            && (plan.examDate == null || isDate(plan.examDate))
+            && isCharacter(plan.characterId)
+            && isDate(plan.startDate) && isDate(plan.projectedEnd);
+        }
+
+        // Only the server completes a pathway, and a completed one stays so.
+        function isOwnStatus(status) {
+          return status == resource.data.status
+            || (status in ['active', 'paused'] && resource.data.status != 'completed');
+        }
+
+        allow update: if mayWrite() && isPlan(request.resource.data) && isOwnStatus(request.resource.data.status)
+          && changesOnly(['weekdays', 'timeSlots', 'sessionMinutes', 'pace', 'moduleIds', 'examDate',
+            'characterId', 'status', 'startDate', 'projectedEnd']);
+      }
+
+      match /sessionLogs/{logId} {
+        // Rules cannot look inside each answer or message, so the server checks those before it counts a log.
+        function isSessionLog(log) {
+          return hasExactly(log, ['v', 'id', 'userId', 'kind', 'pathwayId', 'courseId', 'segmentId', 'characterId',
+              'startedAt', 'endedAt', 'localDate', 'localHour', 'minutes', 'completed', 'lessonIds',
+              'revisitedConceptIds', 'answers', 'messages', 'pendingSync'])
+            && log.v == 1 && log.id == logId && isId(logId) && log.userId == uid && log.pendingSync == true
+            && log.kind in ['lesson', 'revision', 'placement']
+            && (log.pathwayId == null || isId(log.pathwayId)) && isId(log.courseId)
+            && (log.segmentId == null || isId(log.segmentId)) && isCharacter(log.characterId)
+            && isInstant(log.startedAt) && isInstant(log.endedAt)
+            && isDate(log.localDate) && isWhole(log.localHour, 0, 23) && isWhole(log.minutes, 0, 120)
+            && log.completed is bool
+            && isIdList(log.lessonIds, 12) && isIdList(log.revisitedConceptIds, 12)
+            && log.answers is list && log.answers.size() <= 80
+            && log.messages is list && log.messages.size() <= 60;
+        }
+
+        allow create: if mayWrite() && isSessionLog(request.resource.data);
+      }
+    }
+  }
+}
