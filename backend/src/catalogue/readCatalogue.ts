@@ -1,0 +1,32 @@
+import { closestJobs } from '@stepwell/domain/catalogue/closeJobs';
+import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
+import { endpoint, type CorePorts } from '../core/endpoint';
+import { editionStore } from './buckets';
+import { readCurrentEdition } from './edition';
+import { readGoalDetail, readSkillDetail } from './reader';
+import type { RecordOf } from './records';
+
+export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
+  let cached: { editionId: string; jobs: RecordOf<'jobNeeds'>[] } | null = null;
+
+  async function readJobNeeds() {
+    const { editionId } = await readCurrentEdition(db);
+    if (cached?.editionId !== editionId) {
+      cached = { editionId, jobs: await editionStore(db, editionId).readEvery('jobNeeds') };
+    }
+    return cached.jobs;
+  }
+
+  return endpoint(readCatalogue, async (_caller, input) => {
+    switch (input.view) {
+      case 'goal':
+        return { view: input.view, goal: await readGoalDetail(db, input) };
+      case 'skill':
+        return { view: input.view, skill: await readSkillDetail(db, input.skillId) };
+      case 'overview':
+        return { view: input.view, overview: (await readCurrentEdition(db)).overview };
+      case 'closeJobs':
+        return { view: input.view, jobs: closestJobs(await readJobNeeds(), input.heldSkillIds) };
+    }
+  });
+}

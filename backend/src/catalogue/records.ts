@@ -1,0 +1,47 @@
+import {
+  goalLinkSchema,
+  jobDetailSchema,
+  qualificationDetailSchema,
+  qualificationVersionSchema,
+  skillDetailSchema,
+} from '@stepwell/domain/catalogue/detail';
+import { goalSkillSchema, skillNotesSchema } from '@stepwell/domain/catalogue/goal';
+import { idSchema } from '@stepwell/domain/core/fields';
+import { z } from 'zod';
+
+/** What an edition stores, by kind. Each record is read by its id. */
+export const RECORD_SCHEMAS = {
+  qualification: qualificationVersionSchema.extend({
+    familyId: idSchema,
+    funding: qualificationDetailSchema.shape.funding,
+  }),
+  family: qualificationDetailSchema
+    .pick({
+      title: true,
+      description: true,
+      kind: true,
+      level: true,
+      sector: true,
+      basis: true,
+      basisSources: true,
+      skills: true,
+      builtInCourse: true,
+      versions: true,
+      leadsTo: true,
+      nextLevel: true,
+      nearest: true,
+    })
+    .extend({
+      typicalHours: z.number().int().positive().nullable(),
+      /** Set for a tiered GCSE, whose `skills` are the foundation tier's. */
+      higherTierSkills: z.array(goalSkillSchema).nullable(),
+    }),
+  job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true }),
+  skill: skillDetailSchema.extend(skillNotesSchema.shape),
+  /** Each job's essential skills and nothing more, so that all of them fit in a few documents. */
+  jobNeeds: z.object({ job: goalLinkSchema, skillIds: z.array(z.string()) }),
+};
+
+export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
+export type CatalogueRecords = { [Kind in RecordKind]: Map<string, RecordOf<Kind>> };
