@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+const count = z.number().int().nonnegative();
+
+/** Answers of one kind, such as those given late in a sitting. */
+export const tallySchema = z.object({
+  tried: count,
+  hits: count,
+  /** Hits beyond what the questions' difficulty would explain. */
+  surplus: z.number(),
+  sittings: count,
+  /** The sum over sittings of surplus² / tried, from which the swing between sittings follows. */
+  squares: z.number(),
+});
+export type Tally = z.infer<typeof tallySchema>;
+
+export const NO_TALLY: Tally = { tried: 0, hits: 0, surplus: 0, sittings: 0, squares: 0 };
+
+/** The size of effect that is weighed against none. A gap of under half of it counts against a pattern. */
+const EFFECT = 0.2;
+
+export function combined(a: Tally, b: Tally): Tally {
+  return {
+    tried: a.tried + b.tried,
+    hits: a.hits + b.hits,
+    surplus: a.surplus + b.surplus,
+    sittings: a.sittings + b.sittings,
+    squares: a.squares + b.squares,
+  };
+}
+
+export function tallyOfSitting(trials: { hit: boolean; expected: number }[]): Tally {
+  if (trials.length === 0) return NO_TALLY;
+  const hits = trials.filter(({ hit }) => hit).length;
+  const surplus = trials.reduce((sum, { expected }) => sum - expected, hits);
+  return { tried: trials.length, hits, surplus, sittings: 1, squares: surplus ** 2 / trials.length };
+}
+
+const isEnough = ({ tried, sittings }: Tally) => tried >= 15 && sittings >= 3;
+const meanSurplus = ({ surplus, tried }: Tally) => surplus / tried;
+
+/**
+ * Wald's log likelihood ratio for "`high` beats `low`" against "they are alike". With no `low`,
+ * `high` is compared with what its questions' difficulty predicts.
+ */
+export function evidenceOfGap(high: Tally, low?: Tally): number {
+  const groups = low ? [high, low] : [high];
+  if (!groups.every(isEnough)) return 0;
+  const gap = meanSurplus(high) - (low ? meanSurplus(low) : 0);
+  const variance = varianceOfAnswer(groups) * groups.reduce((sum, { tried }) => sum + 1 / tried, 0);
+  return (EFFECT * (gap - EFFECT / 2)) / variance;
+}
+
+/** Answers in one sitting share a topic and a mood, so where sittings swing widely each answer says less. */
+function varianceOfAnswer(groups: Tally[]): number {
+  const all = groups.reduce(combined);
+  const rate = (all.hits + 2) / (all.tried + 4);
+  const swing = groups.reduce((sum, group) => sum + group.squares - group.surplus * meanSurplus(group), 0);
+  return Math.max(rate * (1 - rate), swing / (all.sittings - groups.length));
+}

@@ -1,0 +1,100 @@
+import { z } from 'zod';
+import { instantSchema } from '../core/fields';
+import type { MarkedAnswer, ProgressEvent, SessionEvent } from '../progress/event';
+import { strengthSchema, USUAL_ACCURACY } from './answerTraits';
+import { NO_PATTERNS, patternsAfter, patternsSchema } from './patterns';
+import {
+  NO_PRACTICE,
+  NO_SKILL_PRACTICE,
+  practiceAfter,
+  practiceSchema,
+  skillPracticeAfter,
+  skillPracticeSchema,
+  type Outcome,
+} from './practiceRecord';
+import { cardAfter, cardSchema, gradeOf } from './revisionCard';
+
+/** What Stepwell has inferred about a learner. It uses no fitted weights, so phone and server always agree. */
+export const learnerModelSchema = z.object({
+  /** The learner's last reset. Nothing from before it counts. */
+  resetAt: instantSchema,
+  practice: practiceSchema,
+  patterns: patternsSchema,
+  /** Real answers by the strength that they drew on. `surplus` is right answers beyond the usual for their difficulty. */
+  strengths: z.partialRecord(strengthSchema, z.object({ tried: z.number().int(), surplus: z.number() })),
+});
+export type LearnerModel = z.infer<typeof learnerModelSchema>;
+
+export const EMPTY_LEARNER_MODEL: LearnerModel = {
+  resetAt: 0,
+  practice: NO_PRACTICE,
+  patterns: NO_PATTERNS,
+  strengths: {},
+};
+
+export const conceptMemorySchema = z.object({ practice: skillPracticeSchema, card: cardSchema.nullable() });
+export type ConceptMemory = z.infer<typeof conceptMemorySchema>;
+
+export const EMPTY_CONCEPT_MEMORY: ConceptMemory = { practice: NO_SKILL_PRACTICE, card: null };
+
+/** `concepts` holds the event's own concepts, by id. */
+export function learnFrom<Concept extends { memory: ConceptMemory }>(
+  event: ProgressEvent,
+  learner: LearnerModel,
+  concepts: Record<string, Concept>,
+): { learner: LearnerModel; concepts: Record<string, Concept> } {
+  // A placement check asks about things not yet taught, so it says nothing of how someone learns.
+  const showsHowTheyLearn =
+    event.type === 'session' && event.kind !== 'placement' && event.at >= learner.resetAt;
+  const changed = Object.entries(concepts).map(
+    ([id, concept]) => [id, { ...concept, memory: memoryAfter(concept.memory, id, event) }] as const,
+  );
+  return {
+    learner: showsHowTheyLearn ? learnerAfter(learner, event) : learner,
+    concepts: Object.fromEntries(changed),
+  };
+}
+
+/** Honours the profile's `resetAt`. Returns the same object when there is no new reset. */
+export function afterReset(learner: LearnerModel, resetAt: number): LearnerModel {
+  return resetAt > learner.resetAt ? { ...EMPTY_LEARNER_MODEL, resetAt } : learner;
+}
+
+/** An answer that needed a hint is not yet one that the learner can give alone. */
+export const isUnaided = ({ right, hints }: Pick<MarkedAnswer, 'right' | 'hints'>) => right && hints === 0;
+
+export function outcomeOf(answer: MarkedAnswer, at: number): Outcome {
+  return { questionId: answer.questionId, right: isUnaided(answer), at };
+}
+
+function learnerAfter(learner: LearnerModel, sitting: SessionEvent): LearnerModel {
+  let { practice } = learner;
+  const strengths = { ...learner.strengths };
+  for (const answer of sitting.answers) {
+    practice = practiceAfter(practice, outcomeOf(answer, sitting.at));
+    const { tried = 0, surplus = 0 } = strengths[answer.strength] ?? {};
+    strengths[answer.strength] = {
+      tried: tried + 1,
+      surplus: surplus + Number(answer.right) - USUAL_ACCURACY[answer.difficulty],
+    };
+  }
+  return { ...learner, practice, strengths, patterns: patternsAfter(learner.patterns, sitting) };
+}
+
+function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEvent): ConceptMemory {
+  const outcomes = (event.type === 'session' ? event.answers : [])
+    .filter((answer) => answer.conceptId === conceptId)
+    .map((answer) => outcomeOf(answer, event.at));
+  const score = event.type === 'attempt' ? (event.conceptScores[conceptId] ?? null) : shareRight(outcomes);
+  if (event.type === 'attempt' && score === null) return memory;
+
+  const knownAlready = memory.card === null && event.shownIds.includes(conceptId);
+  return {
+    practice: outcomes.reduce(skillPracticeAfter, memory.practice),
+    card: cardAfter(memory.card, gradeOf(score, { knownAlready }), event.at),
+  };
+}
+
+function shareRight(outcomes: Outcome[]): number | null {
+  return outcomes.length === 0 ? null : outcomes.filter(({ right }) => right).length / outcomes.length;
+}
