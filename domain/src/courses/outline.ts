@@ -61,3 +61,8 @@ export function conceptsOf(outline: Pick<CourseOutline, 'modules'>): ConceptOutl
 export function assessmentsOf(outline: Pick<CourseOutline, 'modules'>): AssessmentOutline[] {
   return outline.modules.flatMap((module) => module.assessments);
 }
+
+/** A course with no quizzes has no questions, so it offers no placement check. */
+export function hasPlacement(outline: Pick<CourseOutline, 'modules'>): boolean {
+  return assessmentsOf(outline).some(({ type }) => type === 'quiz');
+}

@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { goalKeySchema } from '../catalogue/goal';
+import { defineCallable } from '../core/callable';
+import { idSchema } from '../core/fields';
+import { courseOutlineSchema } from './outline';
+import { coursePartSchema } from './part';
+
+export const MAX_PARTS_PER_CALL = 24;
+export const MAX_REPORT_NOTE_LENGTH = 1000;
+
+/** Writing and checking a new bank of questions takes several model calls, one after another. */
+const WRITING_SECONDS = 240;
+
+export const partKeySchema = z.strictObject({
+  kind: z.enum(['lesson', 'bank', 'sealed', 'brief', 'placement']),
+  id: idSchema,
+});
+
+/** A goal's course, or null when Stepwell cannot teach it. Only drafting skills uses the model. */
+export const prepareCourse = defineCallable({
+  name: 'prepareCourse',
+  input: z.strictObject({ ...goalKeySchema.shape, draftSkills: z.boolean() }),
+  output: z.object({
+    outline: courseOutlineSchema.nullable(),
+    /** This call gave the goal a new list of skills, so the goal needs reading again. */
+    drafted: z.boolean(),
+  }),
+  timeoutSeconds: 120,
+});
+
+/** Parts in the order of `keys`, written first if nobody has needed them before. */
+export const getCourseParts = defineCallable({
+  name: 'getCourseParts',
+  input: z.strictObject({
+    courseId: idSchema,
+    keys: z.array(partKeySchema).max(MAX_PARTS_PER_CALL),
+  }),
+  output: z.object({ parts: z.array(coursePartSchema) }),
+  timeoutSeconds: WRITING_SECONDS,
+});
+
+export const mistakeReportSchema = z.strictObject({
+  /** Made on the phone, so that a report sent twice is stored once. */
+  id: idSchema,
+  courseId: idSchema,
+  part: partKeySchema,
+  /** The question meant, when the part is a bank or the placement set. */
+  questionId: idSchema.nullable(),
+  note: z
+    .string()
+    .trim()
+    .min(1, 'Tell us what is wrong.')
+    .max(MAX_REPORT_NOTE_LENGTH, `Use ${MAX_REPORT_NOTE_LENGTH} characters or fewer.`),
+});
+export type MistakeReport = z.infer<typeof mistakeReportSchema>;
+
+export const reportMistake = defineCallable({
+  name: 'reportMistake',
+  input: mistakeReportSchema,
+  output: z.object({}),
+});

@@ -1,0 +1,92 @@
+import { sumFault } from '../questions/keyCheck';
+import type { Question } from '../questions/question';
+import { isNear } from '../questions/score';
+import type { Diagram } from './diagram';
+import type { Block } from './lesson';
+
+/** More than this cannot be told apart on a phone. */
+const MOST_TICKS = 40;
+const QUANTITY = /^[-−]?£?\d[\d,./: ]*\s?[\p{L}%°²³/]*$/u;
+
+/** Keeps the descriptions of the checks that failed. */
+const found = (...faults: (string | false | null)[]) => faults.filter((fault) => typeof fault === 'string');
+const hasRepeats = (texts: string[]) => new Set(texts).size < texts.length;
+
+/** What a schema cannot see: a diagram that is well formed but cannot be drawn truthfully. */
+function diagramFaults(diagram: Diagram | undefined): string[] {
+  switch (diagram?.kind) {
+    case 'numberLine': {
+      const { from, to, step, marks, zones, jumps } = diagram;
+      const spans = [...zones, ...jumps].flatMap((span) => [span.from, span.to]);
+      const points = [...marks.map(({ at }) => at), ...spans];
+      return found(
+        from >= to && 'The number line does not run from low to high.',
+        points.some((point) => point < from || point > to) && 'Something lies off the number line.',
+        zones.some((zone) => zone.from >= zone.to) && 'A zone does not run from low to high.',
+        step !== undefined && (to - from) / step > MOST_TICKS && 'The number line has too many ticks.',
+      );
+    }
+    case 'fraction':
+      return found(
+        diagram.bars.some((bar) => bar.shaded > bar.parts) && 'A bar shades more parts than it has.',
+      );
+    case 'chart':
+      return found(diagram.points.every(({ value }) => value === 0) && 'Every value in the chart is zero.');
+    case 'shape':
+      return found(
+        diagram.shape !== 'circle' && !diagram.height && `The ${diagram.shape} has no height.`,
+        diagram.shape === 'cuboid' && !diagram.depth && 'The cuboid has no depth.',
+      );
+    default:
+      return [];
+  }
+}
+
+export function lessonFaults(blocks: readonly Block[]): string[] {
+  const lacks = (type: Block['type']) => !blocks.some((block) => block.type === type);
+  return found(
+    lacks('explanation') && 'The lesson has no explanation block.',
+    lacks('example') && 'The lesson has no example block.',
+    lacks('question') && 'The lesson has no question block.',
+    blocks.at(-1)?.type !== 'recap' && 'The lesson does not end with a recap block.',
+    ...blocks.flatMap((block) => ('diagram' in block ? diagramFaults(block.diagram) : [])),
+  );
+}
+
+export function questionFaults(question: Question): string[] {
+  return found(
+    sumFault(question),
+    needsScaffold(question) && !question.scaffold && 'A question about numbers needs a scaffold.',
+    hasRepeats(question.hints) && 'Two hints are the same.',
+    answerFault(question),
+    ...diagramFaults(question.diagram),
+    ...diagramFaults(question.scaffold?.diagram),
+  );
+}
+
+function needsScaffold(question: Question): boolean {
+  if (question.type === 'number') return true;
+  return 'options' in question && question.options.every(({ text }) => QUANTITY.test(text));
+}
+
+function answerFault(question: Question): string | false {
+  switch (question.type) {
+    case 'number': {
+      const { mistakes, answer, tolerance } = question;
+      return (
+        mistakes.some(({ value }) => isNear(value, answer, tolerance)) && 'A listed mistake counts as right.'
+      );
+    }
+    case 'order':
+      return hasRepeats(question.items) && 'Two items are the same.';
+    case 'match': {
+      const sides = [question.pairs.map(({ left }) => left), question.pairs.map(({ right }) => right)];
+      return sides.some(hasRepeats) && 'Two items on one side are the same.';
+    }
+    default:
+      return (
+        question.options.some(({ text }) => /\b(all|none|both) of the above\b/i.test(text)) &&
+        'An option refers to the others by place, but options are shuffled.'
+      );
+  }
+}

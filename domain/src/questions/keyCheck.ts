@@ -1,0 +1,46 @@
+import { evaluateSum } from './arithmetic';
+import { parseNumber } from './number';
+import type { Question } from './question';
+import { isNear } from './score';
+
+const NUMBER_IN_TEXT = /(?:[-−]£?)?(?:(?:\d+ )?\d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?)/g;
+const LETTER = /^(?:option )?\(?([a-z])[).]?$/;
+
+const tidy = (text: string) => text.trim().toLowerCase();
+
+/** The option that a key names by its text, its value or its letter. Null when it names none, or several. */
+export function optionNamedBy(key: string, options: readonly string[]): string | null {
+  const value = parseNumber(key);
+  const letter = LETTER.exec(tidy(key))?.[1];
+  const spellings = [
+    options.filter((option) => option === key),
+    options.filter((option) => tidy(option) === tidy(key)),
+    options.filter((option) => value !== null && parseNumber(option) === value),
+    options.filter((_, place) => letter === String.fromCharCode('a'.charCodeAt(0) + place)),
+  ];
+  const [named, ...others] = spellings.find((matches) => matches.length > 0) ?? [];
+  return named !== undefined && others.length === 0 ? named : null;
+}
+
+/** Why a question's own `sum` does not give its key. Null when it does, or when there is no sum. */
+export function sumFault(question: Question): string | null {
+  if (question.sum === undefined) return null;
+  const value = evaluateSum(question.sum);
+  if (value === null) return `The sum "${question.sum}" cannot be worked out.`;
+  return keyIs(value, question) ? null : `The sum "${question.sum}" gives ${value}, which is not the key.`;
+}
+
+function keyIs(value: number, question: Question): boolean {
+  if (question.type === 'number') return isNear(value, question.answer, question.tolerance);
+  return (
+    question.type === 'chooseOne' && question.options.some(({ text, right }) => right && shows(text, value))
+  );
+}
+
+/** True when the text has the value in it, exactly or rounded to the places that the text shows. */
+function shows(text: string, value: number): boolean {
+  return (text.match(NUMBER_IN_TEXT) ?? []).some((written) => {
+    const places = written.split('.')[1]?.length ?? 0;
+    return isNear(value, parseNumber(written) ?? NaN, written.includes('/') ? 0 : 0.5 / 10 ** places);
+  });
+}
