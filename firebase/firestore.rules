@@ -68,17 +68,21 @@ service cloud.firestore {
         function isProfile(profile) {
           return isSubset(profile.preferences, ['audio', 'visual', 'reading', 'handsOn'])
             && isSubset(profile.supportNeeds, ['adhd', 'dyslexia', 'autism', 'dyscalculia'])
+            && (profile.supportConsentAt == null ? profile.supportNeeds == [] : isInstant(profile.supportConsentAt))
             && isText(profile.careerGoal, 200)
             && (profile.careerJobId == null || isId(profile.careerJobId))
             && profile.overrides is map && profile.overrides.values().hasOnly([true, false, null])
             && isIdList(profile.overrides.keys(), 40)
-            && profile.discoverFinished is bool
+            && profile.puzzleAnswers is map && isIdList(profile.puzzleAnswers.keys(), 100)
+            && profile.puzzleAnswers.values().join(' ').matches('([0-9]{0,8}( |$)){0,100}')
+            && isWhole(profile.discoverCard, 0, 15) && profile.discoverFinished is bool
+            && isInstant(profile.resetAt)
             && isInstant(profile.updatedAt);
         }
 
         allow update: if mayWrite() && isProfile(request.resource.data)
-          && changesOnly(['preferences', 'supportNeeds', 'careerGoal', 'careerJobId', 'overrides',
-            'discoverFinished', 'updatedAt']);
+          && changesOnly(['preferences', 'supportNeeds', 'supportConsentAt', 'careerGoal', 'careerJobId',
+            'overrides', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
       }
 
       match /profile/skills {

@@ -1,3 +1,5 @@
+import type { DayPart } from './patterns';
+
 /** How Stepwell teaches one learner. It names adjustments only, never a condition, so it is safe in a prompt. */
 export interface TeachingPlan {
   /** What a lesson opens with. */
@@ -37,4 +39,15 @@ export interface TeachingPlan {
   pauseBeforeAnswer: boolean;
   /** A try is invited before the first hint. */
   tryBeforeHints: boolean;
+  /** The tutor links ideas to working life. */
+  workExamples: boolean;
+  /** The catalogue job that those links are about. A goal in the learner's own words is never passed on. */
+  careerJobId: string | null;
+  /** The part of the day in which the learner's answers are clearly better. */
+  bestTime: DayPart | null;
 }
+
+/** The parts of a plan that are simply on or off. */
+export type PlanSwitch = {
+  [Field in keyof TeachingPlan]: TeachingPlan[Field] extends boolean ? Field : never;
+}[keyof TeachingPlan];

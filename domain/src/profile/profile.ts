@@ -16,14 +16,23 @@ export const profileSchema = z.object({
   v: formatVersion,
   userId: z.string(),
   ageConfirmed17: z.boolean(),
+  /** In the order in which they were picked. */
   preferences: z.array(preferenceSchema),
   supportNeeds: z.array(supportNeedSchema),
+  /** Support needs are health data, so the rules accept none without this. */
+  supportConsentAt: instantSchema.nullable(),
   careerGoal: z.string().max(MAX_CAREER_GOAL_LENGTH),
   /** Set when the career goal was picked from the catalogue's jobs. */
   careerJobId: idSchema.nullable(),
   /** The learner's own switches, by teaching plan field. Null hands the choice back to Stepwell. */
   overrides: z.record(z.string(), z.boolean().nullable()),
+  /** By puzzle id, the places of the options picked, as digits. Empty when cleared. Scores are never stored here. */
+  puzzleAnswers: z.record(z.string(), z.string()),
+  /** The Discover card to open next, from 0. */
+  discoverCard: z.number().int().nonnegative(),
   discoverFinished: z.boolean(),
+  /** When the learner last asked Stepwell to forget what it has inferred, or 0. */
+  resetAt: instantSchema,
   updatedAt: instantSchema,
 });
 export type Profile = z.infer<typeof profileSchema>;
@@ -35,10 +44,14 @@ export function newProfile(userId: string, now: number): Profile {
     ageConfirmed17: true,
     preferences: [],
     supportNeeds: [],
+    supportConsentAt: null,
     careerGoal: '',
     careerJobId: null,
     overrides: {},
+    puzzleAnswers: {},
+    discoverCard: 0,
     discoverFinished: false,
+    resetAt: 0,
     updatedAt: now,
   };
 }

@@ -1,0 +1,107 @@
+import type { Preference, Profile } from '../profile/profile';
+import { describePattern, inferredGrounds, statedGrounds, type Ground } from './grounds';
+import { afterReset, EMPTY_LEARNER_MODEL, type LearnerModel } from './learnerModel';
+import { DAY_PARTS } from './patterns';
+import type { PlanSwitch, TeachingPlan } from './teachingPlan';
+
+/** What a learner can switch on or off, by its key in `profile.overrides`. */
+export type ChoiceKey = PlanSwitch | 'lead' | 'bestTime';
+
+export interface Choice {
+  key: ChoiceKey;
+  on: boolean;
+  /** `offered` is off and waits for a yes. `none` is off because nothing suggests it. */
+  source: 'learner' | 'stepwell' | 'offered' | 'none';
+  /** For the learner's eyes only: it can name a condition. */
+  reason: string;
+}
+
+export interface Teaching {
+  plan: TeachingPlan;
+  choices: Choice[];
+}
+
+const ALL_OFF: Record<PlanSwitch, boolean> = {
+  shortSessions: false,
+  oneThingOnScreen: false,
+  variedTasks: false,
+  smallRewards: false,
+  audioFirst: false,
+  readableText: false,
+  creamPage: false,
+  visualPathway: false,
+  fixedStructure: false,
+  plainWording: false,
+  explicitInstructions: false,
+  stepByStep: false,
+  extraRecaps: false,
+  visualNumbers: false,
+  calculator: false,
+  noTimePressure: false,
+  examplesFirst: false,
+  pauseBeforeAnswer: false,
+  tryBeforeHints: false,
+  workExamples: false,
+};
+const SWITCHES = Object.keys(ALL_OFF) as PlanSwitch[];
+
+/** The plan of a learner about whom nothing is known. */
+export const STANDARD_PLAN: TeachingPlan = { ...ALL_OFF, lead: 'text', careerJobId: null, bestTime: null };
+
+const LEADS: Record<Exclude<Preference, 'audio'>, { lead: TeachingPlan['lead']; reason: string }> = {
+  visual: { lead: 'diagram', reason: 'You said you like to see it, so diagrams come first.' },
+  reading: { lead: 'text', reason: 'You said you like to read, so the explanation comes first.' },
+  handsOn: { lead: 'task', reason: 'You said you like to try it, so a task comes first.' },
+};
+
+/** Turns what a learner has said, switched and shown into how they are taught, with a reason for each choice. */
+export function planTeaching(profile: Profile, history: LearnerModel): Teaching {
+  const learner = afterReset(history, profile.resetAt);
+  const stated = statedGrounds(profile);
+  const allGrounds = [...stated, ...inferredGrounds(profile, learner)];
+  const groundsAtDiscover = [...stated, ...inferredGrounds(profile, EMPTY_LEARNER_MODEL)];
+  // A fixed structure means no change without asking, so what sessions show is only offered.
+  const asksFirst = decide(profile, 'fixedStructure', reasonIn(stated, 'fixedStructure')).on;
+  const applied = asksFirst ? groundsAtDiscover : allGrounds;
+
+  const plan = { ...STANDARD_PLAN };
+  const choices = SWITCHES.map((key) => {
+    const choice = decide(profile, key, reasonIn(applied, key), reasonIn(allGrounds, key));
+    plan[key] = choice.on;
+    return choice;
+  });
+  if (plan.workExamples) plan.careerJobId = profile.careerJobId;
+
+  // Reading aloud goes with any opening, so it leads only when nothing else was picked.
+  if (plan.audioFirst) plan.lead = 'audio';
+  const preference = profile.preferences.find((picked) => picked !== 'audio');
+  if (preference) {
+    const choice = decide(profile, 'lead', LEADS[preference].reason);
+    if (choice.on) plan.lead = LEADS[preference].lead;
+    choices.unshift(choice);
+  }
+
+  const bestTime = DAY_PARTS.find((part) => learner.patterns.found.includes(part));
+  if (bestTime) {
+    const choice = decide(profile, 'bestTime', describePattern(bestTime, learner.patterns));
+    if (choice.on) plan.bestTime = bestTime;
+    choices.push(choice);
+  }
+  return { plan, choices };
+}
+
+function reasonIn(grounds: Ground[], key: PlanSwitch): string | undefined {
+  return grounds.find(({ switches }) => switches.includes(key))?.reason;
+}
+
+/** The learner's own switch always wins. */
+function decide({ overrides }: Profile, key: ChoiceKey, toApply?: string, toOffer?: string): Choice {
+  const own = overrides[key];
+  if (typeof own === 'boolean') {
+    const reason = [toApply ?? toOffer, `You switched this ${own ? 'on' : 'off'}.`].filter(Boolean).join(' ');
+    return { key, on: own, source: 'learner', reason };
+  }
+  if (toApply) return { key, on: true, source: 'stepwell', reason: toApply };
+  if (toOffer) return { key, on: false, source: 'offered', reason: toOffer };
+  return { key, on: false, source: 'none', reason: 'Nothing so far suggests that you need this.' };
+}

@@ -1,0 +1,69 @@
+import type { MarkedAnswer } from '../progress/event';
+import type { Question, QuestionType } from '../questions/question';
+import { EMPTY_CONCEPT_MEMORY, outcomeOf, type ConceptMemory, type LearnerModel } from './learnerModel';
+import { practiceAfter, questionTrace, skillPracticeAfter, type SkillPractice } from './practiceRecord';
+import { chanceOfRight, type Weights } from './predictor';
+import type { TeachingPlan } from './teachingPlan';
+
+const TARGET_SUCCESS = 0.8;
+/** A question that was met before is asked only if it is this much nearer the target than any new one. */
+const SEEN_COST = 0.2;
+const SAME_TYPE_COST = 0.04;
+
+/** A learner partway through a sitting. */
+export interface Sitting {
+  plan: TeachingPlan;
+  /** `learner` and `concepts` are as they stood when the sitting began. */
+  learner: LearnerModel;
+  concepts: Record<string, { memory: ConceptMemory }>;
+  /** This sitting's first tries so far. */
+  answers: readonly MarkedAnswer[];
+  weights: Weights;
+  now: number;
+}
+
+/** A concept's record, including this sitting's answers. */
+export function practiceOn(conceptId: string, { concepts, answers, now }: Sitting): SkillPractice {
+  return answers
+    .filter((answer) => answer.conceptId === conceptId)
+    .map((answer) => outcomeOf(answer, now))
+    .reduce(skillPracticeAfter, (concepts[conceptId]?.memory ?? EMPTY_CONCEPT_MEMORY).practice);
+}
+
+export function chanceOn(
+  { id, conceptId, difficulty }: Pick<Question, 'id' | 'conceptId' | 'difficulty'>,
+  sitting: Sitting,
+): number {
+  const { learner, answers, weights, now } = sitting;
+  const overall = answers.reduce(
+    (before, answer) => practiceAfter(before, outcomeOf(answer, now)),
+    learner.practice,
+  );
+  const skill = practiceOn(conceptId, sitting);
+  return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
+}
+
+/**
+ * The question nearest to an 80% chance, favouring new questions and a change of type. Null when none
+ * is left to ask. `recentTypes` are the types of the questions that came straight before, oldest first.
+ */
+export function choosePracticeQuestion(
+  candidates: readonly Question[],
+  sitting: Sitting,
+  recentTypes: readonly QuestionType[] = [],
+): Question | null {
+  const lastType = recentTypes.at(-1);
+  const barredType = sitting.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
+  const costOf = (question: Question) =>
+    Math.abs(chanceOn(question, sitting) - TARGET_SUCCESS) +
+    (questionTrace(practiceOn(question.conceptId, sitting), question.id) === undefined ? 0 : SEEN_COST) +
+    (question.type === lastType ? SAME_TYPE_COST : 0);
+
+  const [best] = candidates
+    .filter(
+      ({ id, type }) => type !== barredType && !sitting.answers.some(({ questionId }) => questionId === id),
+    )
+    .map((question) => ({ question, cost: costOf(question) }))
+    .sort((a, b) => a.cost - b.cost);
+  return best?.question ?? null;
+}

@@ -1,0 +1,33 @@
+import type { ConceptMemory } from './learnerModel';
+import type { Practice } from './practiceRecord';
+import { recallChance } from './revisionCard';
+
+const MAX_WARM_UP_CONCEPTS = 3;
+/** In the order of revision, being weak counts as this much forgetting. */
+const WEAKNESS = 0.15;
+
+interface Remembered {
+  memory: ConceptMemory;
+}
+
+export function isDue({ memory: { card } }: Remembered, now: number): boolean {
+  return card !== null && card.dueAt <= now;
+}
+
+/** Recent answers were more wrong than right. */
+export function isWeak({ quickTrace }: Practice): boolean {
+  return quickTrace < 0;
+}
+
+/** Up to three due or weak concepts to open a session with, the most in need first. */
+export function conceptsToRevise<Concept extends Remembered>(
+  concepts: readonly Concept[],
+  now: number,
+): Concept[] {
+  const hold = ({ memory: { card, practice } }: Concept) =>
+    (card ? recallChance(card, now) : 1) - (isWeak(practice) ? WEAKNESS : 0);
+  return concepts
+    .filter((concept) => isDue(concept, now) || isWeak(concept.memory.practice))
+    .sort((a, b) => hold(a) - hold(b))
+    .slice(0, MAX_WARM_UP_CONCEPTS);
+}
