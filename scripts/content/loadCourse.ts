@@ -1,16 +1,18 @@
-import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { fingerprint } from '@stepwell/backend/courses/fingerprint';
 import type { WholeCourse } from '@stepwell/backend/courses/store';
+import { traitsOf } from '@stepwell/domain/adaptation/answerTraits';
 import { levelSchema } from '@stepwell/domain/catalogue/levels';
 import { sectorSchema, type Sector } from '@stepwell/domain/catalogue/sectors';
 import { assessmentTypeSchema, courseOutlineSchema } from '@stepwell/domain/courses/outline';
-import { coursePartSchema } from '@stepwell/domain/courses/part';
+import { coursePartSchema, type CoursePart } from '@stepwell/domain/courses/part';
 import { parse } from 'yaml';
 import { z } from 'zod';
 
 const CONTENT_FOLDER = join(__dirname, '../../content');
 const AUTHOR = { id: 'built-in', notice: null };
+const PLACEMENT_QUESTIONS_PER_CONCEPT = 4;
 
 export interface BuiltInCourse extends WholeCourse {
   /** The folder's name, which stays the same from one version to the next. */
@@ -111,6 +113,19 @@ function loadModule(slug: string, module: z.infer<typeof courseFile>['modules'][
   };
 }
 
+/** From each open bank, the questions that go beyond recall and are hardest to guess. */
+function placementFrom(parts: CoursePart[]): CoursePart {
+  const questions = parts
+    .filter((part) => part.kind === 'bank')
+    .flatMap((bank) =>
+      bank.questions
+        .filter(({ difficulty }) => difficulty > 1)
+        .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck)
+        .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT),
+    );
+  return { v: 1, author: AUTHOR, kind: 'placement', questions };
+}
+
 export function loadCourse(slug: string): BuiltInCourse {
   const file = `${slug}/course.yaml`;
   const { title, description, level, sector, ...course } = read(courseFile, file);
@@ -121,14 +136,15 @@ export function loadCourse(slug: string): BuiltInCourse {
     file,
   );
   // The version follows the outline alone, so a corrected lesson also reaches learners who have begun.
-  const version = createHash('sha256').update(JSON.stringify(outline)).digest('hex').slice(0, 10);
+  const id = `${slug}-${fingerprint(outline, 10)}`;
+  const parts = modules.flatMap((module) => module.parts);
   return {
     slug,
     description,
     sector,
-    outline: { ...outline, id: `${slug}-${version}` },
+    outline: { ...outline, id },
     summaries: Object.fromEntries(modules.flatMap((module) => module.summaries)),
-    parts: modules.flatMap((module) => module.parts),
+    parts: [...parts, { id, part: placementFrom(parts.map(({ part }) => part)) }],
   };
 }
 

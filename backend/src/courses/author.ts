@@ -3,6 +3,7 @@ import type { Goal, GoalSkill, SkillNotes } from '@stepwell/domain/catalogue/goa
 import type { Block } from '@stepwell/domain/courses/lesson';
 import type { AssessmentType, Authorship, CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Difficulty, Question } from '@stepwell/domain/questions/question';
+import type { SkillDraft } from '../catalogue/drafts';
 import type { AllowancePorts } from '../model/allowance';
 
 /** Courses are shared, so no job says anything about the learner who caused it. */
@@ -45,12 +46,6 @@ export interface BriefJob {
   skills: SkillNotes[];
 }
 
-export interface SkillDraft {
-  name: string;
-  group: string;
-  description: string;
-}
-
 /** Writes the courses that are not built in. Whatever it returns is checked and fit to show. */
 export interface CourseAuthor {
   authorship: Authorship;
@@ -67,7 +62,7 @@ export interface CourseAuthor {
   /** Decides what each lesson teaches, for a skill that no curriculum covers. */
   planLessons?: (job: ConceptJob) => Promise<LessonNotes[]>;
   /** Gives no skills when the title does not say what the qualification covers. */
-  draftSkills?: (goal: Goal) => Promise<SkillDraft[]>;
+  draftSkills?: (goal: Goal) => Promise<SkillDraft['skills']>;
 }
 
 export interface CoursePorts extends AllowancePorts {

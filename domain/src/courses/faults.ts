@@ -1,3 +1,4 @@
+import type { Criterion } from '../assessments/brief';
 import { sumFault } from '../questions/keyCheck';
 import type { Question } from '../questions/question';
 import { isNear } from '../questions/score';
@@ -50,6 +51,19 @@ export function lessonFaults(blocks: readonly Block[]): string[] {
     lacks('question') && 'The lesson has no question block.',
     blocks.at(-1)?.type !== 'recap' && 'The lesson does not end with a recap block.',
     ...blocks.flatMap((block) => ('diagram' in block ? diagramFaults(block.diagram) : [])),
+  );
+}
+
+export function briefFaults(brief: {
+  rubric: Criterion[];
+  steps?: { id: string; needsEvidence: boolean }[];
+}): string[] {
+  const { rubric, steps } = brief;
+  return found(
+    rubric.some(({ keyPoints }) => keyPoints.length === 0) && 'A criterion has no key points.',
+    hasRepeats(rubric.map(({ id }) => id)) && 'Two criteria share an id.',
+    hasRepeats((steps ?? []).map(({ id }) => id)) && 'Two steps share an id.',
+    steps?.some(({ needsEvidence }) => needsEvidence) === false && 'No step asks for evidence.',
   );
 }
 

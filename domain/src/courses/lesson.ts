@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { idSchema } from '../core/fields';
 import { diagramSchema } from './diagram';
 
+export const MOST_LISTED_QUESTIONS = 8;
+export const LONGEST_LESSON_TITLE = 200;
+
 const markdown = z.string().min(1).max(1200);
 const line = z.string().min(1).max(400);
 const heading = z.string().min(1).max(80);
@@ -33,7 +36,10 @@ export const blockSchema = z.discriminatedUnion('type', [
     lookFor: z.array(line).min(1).max(5),
   }),
   /** Asks one of these from the concept's bank, chosen to suit the learner. With none listed, any may be asked. */
-  z.object({ type: z.literal('question'), questionIds: z.array(idSchema).max(8).default([]) }),
+  z.object({
+    type: z.literal('question'),
+    questionIds: z.array(idSchema).max(MOST_LISTED_QUESTIONS).default([]),
+  }),
   z.object({ type: z.literal('recap'), points: z.array(line).min(1).max(5) }),
 ]);
 export type Block = z.infer<typeof blockSchema>;
@@ -41,7 +47,7 @@ export type Block = z.infer<typeof blockSchema>;
 export const lessonSchema = z.object({
   id: idSchema,
   conceptId: idSchema,
-  title: z.string().min(1).max(200),
+  title: z.string().min(1).max(LONGEST_LESSON_TITLE),
   blocks: z.array(blockSchema).min(3).max(6),
 });
 export type Lesson = z.infer<typeof lessonSchema>;

@@ -1,6 +1,8 @@
 import { listOf } from '../core/wording';
+import { LONGEST_LESSON_TITLE } from './lesson';
 import { DEFAULT_PASS_MARK, type AssessmentType, type ModuleOutline } from './outline';
 import { relatedConcepts } from './relatedConcepts';
+import { shortened } from './shortened';
 
 const FEWEST_CONCEPTS = 3;
 export const MOST_CONCEPTS_IN_A_MODULE = 6;
@@ -49,7 +51,10 @@ export function planModules(skills: readonly SkillToTeach[], planning: Planning)
       id,
       label: name,
       related: related.get(id) ?? [],
-      lessons: lessonTitles.map((title, place) => ({ id: `${id}-l${place + 1}`, title })),
+      lessons: lessonTitles.map((title, place) => ({
+        id: `${id}-l${place + 1}`,
+        title: shortened(title, LONGEST_LESSON_TITLE),
+      })),
     })),
     assessments: typesFor(index, modules.length, planning.assessmentTypes).map((type) => ({
       id: `${module.id}-${type}`,
@@ -107,4 +112,13 @@ function titleOf(groups: string[]): string {
   // "Health and safety and ordering" would read as one subject.
   const joined = groups.some((group) => /,| and /.test(group)) ? groups.join('; ') : listOf(groups);
   return groups.length === 1 || joined.length <= LONGEST_JOINED_TITLE ? joined : `${groups[0]}, and more`;
+}
+
+/** Portfolio tasks and practicals take longest, so modules take turns at them. */
+function typesFor(module: number, modules: number, types: readonly AssessmentType[]): AssessmentType[] {
+  const takingTurns: AssessmentType[] = types.filter((type) => type === 'portfolio' || type === 'practical');
+  const turns = Math.min(modules, takingTurns.length);
+  return types.filter(
+    (type) => !takingTurns.includes(type) || takingTurns.indexOf(type) % turns === module % turns,
+  );
 }

@@ -1,0 +1,65 @@
+import { briefSchema } from '@stepwell/domain/assessments/brief';
+import type { GoalSkill, SkillNotes } from '@stepwell/domain/catalogue/goal';
+import { assessmentTypeSchema, DEFAULT_LESSONS_PER_CONCEPT } from '@stepwell/domain/courses/outline';
+import { shortened } from '@stepwell/domain/courses/shortened';
+import { draftSkillsPrompt } from '@stepwell/prompts/draftSkills';
+import { planLessonsPrompt } from '@stepwell/prompts/planLessons';
+import { writeBriefPrompt } from '@stepwell/prompts/writeBrief';
+import { writeLessonPrompt } from '@stepwell/prompts/writeLesson';
+import { askForJson } from '../../model/askForJson';
+import type { Model } from '../../model/model';
+import type { CourseAuthor } from '../author';
+import { writeCheckedQuestions } from './checkedQuestions';
+import { briefReply, lessonPlanReply, lessonReply, shapeOf, skillsReply } from './replies';
+
+const ID_PREFIX = 'model:';
+const STAGES = ['the main ideas', 'in practice', 'harder cases'];
+const LONGEST_NAME_IN_TITLE = 120;
+
+export function modelAuthor(model: Model): CourseAuthor {
+  return {
+    authorship: { id: `${ID_PREFIX}${model.id}`, notice: null },
+    metered: true,
+    assessmentTypes: assessmentTypeSchema.options,
+    continues: ({ id }) => id.startsWith(ID_PREFIX),
+    lessonTitles,
+    writeQuestions: (job) => writeCheckedQuestions(model, job),
+
+    async planLessons(job) {
+      const reply = lessonPlanReply(job.lessonTitles.length);
+      const { lessons } = await askForJson(
+        model,
+        planLessonsPrompt({ ...job, shape: shapeOf(reply) }),
+        reply,
+      );
+      return lessons.map((lesson, place) => ({ ...lesson, title: job.lessonTitles[place] ?? lesson.title }));
+    },
+
+    async writeLesson(job) {
+      const prompt = writeLessonPrompt({ ...job, shape: shapeOf(lessonReply) });
+      const { blocks } = await askForJson(model, prompt, lessonReply);
+      // The model has not seen the bank, so any id that it lists is made up.
+      return blocks.map((block) => (block.type === 'question' ? { ...block, questionIds: [] } : block));
+    },
+
+    async writeBrief(job) {
+      const reply = briefReply(job.type);
+      const brief = await askForJson(model, writeBriefPrompt({ ...job, shape: shapeOf(reply) }), reply);
+      return briefSchema.parse({ ...brief, id: job.id });
+    },
+
+    async draftSkills(goal) {
+      const prompt = draftSkillsPrompt({ goal, shape: shapeOf(skillsReply) });
+      return (await askForJson(model, prompt, skillsReply)).skills;
+    },
+  };
+}
+
+function lessonTitles({ name, lessonCount }: GoalSkill, { curriculumLessons }: SkillNotes): string[] {
+  return Array.from(
+    { length: lessonCount ?? DEFAULT_LESSONS_PER_CONCEPT },
+    (_, place) =>
+      curriculumLessons[place]?.title ??
+      `${shortened(name, LONGEST_NAME_IN_TITLE)}: ${STAGES[place] ?? `part ${place + 1}`}`,
+  );
+}

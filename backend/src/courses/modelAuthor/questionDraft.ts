@@ -1,0 +1,56 @@
+import { questionFaults } from '@stepwell/domain/courses/faults';
+import { optionNamedBy } from '@stepwell/domain/questions/keyCheck';
+import { questionSchema, type Question } from '@stepwell/domain/questions/question';
+import { z } from 'zod';
+import type { Reading } from '../../model/readJson';
+import type { QuestionSlot } from '../author';
+import { questionIdFor } from '../questionSlots';
+import { markupFaults } from './replies';
+
+/** Models write 12 as often as "12". */
+const textOrNumber = z.union([z.string(), z.number()]).transform(String);
+export const oneOrSeveral = z.union([textOrNumber.transform((text) => [text]), z.array(textOrNumber)]);
+
+const [chooseOne, , number, order, match] = questionSchema.options;
+const FROM_SLOT = { id: true, conceptId: true, difficulty: true } as const;
+
+/** A question as the model writes it. */
+export const questionDraftSchema = z.discriminatedUnion('type', [
+  chooseOne.omit(FROM_SLOT).extend({
+    type: z.enum(['chooseOne', 'chooseSeveral']),
+    options: z.array(z.object({ text: textOrNumber, feedback: z.string().nullish() })),
+    key: oneOrSeveral,
+  }),
+  number.omit(FROM_SLOT),
+  order.omit(FROM_SLOT),
+  match.omit(FROM_SLOT),
+]);
+type QuestionDraft = z.infer<typeof questionDraftSchema>;
+
+/** Turns a draft into a question, with every check that code can make. */
+export function readQuestion(written: unknown, slot: QuestionSlot): Reading<Question> {
+  const draft = questionDraftSchema.safeParse(written);
+  if (!draft.success) return { problem: z.prettifyError(draft.error) };
+  const body = withKeyOnOptions(draft.data);
+  if (!body) return { problem: 'The key is not the text of an option.' };
+
+  const content = { ...body, conceptId: slot.conceptId, difficulty: slot.difficulty };
+  const question = questionSchema.safeParse({ ...content, id: questionIdFor(slot, content) });
+  if (!question.success) return { problem: z.prettifyError(question.error) };
+  const faults = [...questionFaults(question.data), ...markupFaults(question.data)];
+  return faults.length > 0 ? { problem: faults.join(' ') } : { value: question.data };
+}
+
+function withKeyOnOptions(draft: QuestionDraft): object | null {
+  if (!('key' in draft)) return draft;
+  const { key, options, ...rest } = draft;
+  const texts = options.map(({ text }) => text);
+  const right = key.map((spelling) => optionNamedBy(spelling, texts));
+  if (right.includes(null)) return null;
+  return {
+    ...rest,
+    options: options.map(({ text, feedback }) =>
+      right.includes(text) ? { text, right: true } : { text, feedback },
+    ),
+  };
+}

@@ -1,0 +1,42 @@
+import { DAY_MS } from '@stepwell/domain/core/dates';
+import { Failure } from '@stepwell/domain/core/failure';
+import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
+import { mistakeReportSchema, reportMistake } from '@stepwell/domain/courses/callables';
+import type { Firestore } from 'firebase-admin/firestore';
+import { inAccountTransaction, userRef } from '../core/documents';
+import { endpoint, type CorePorts } from '../core/endpoint';
+import { recipeFor } from './partRecipe';
+import { readOutline } from './store';
+
+export const MOST_REPORTS_A_DAY = 30;
+
+/** Under `users/{uid}`, so that deleting an account removes its reports too. */
+const REPORTS = 'mistakeReports';
+
+const storedReportSchema = mistakeReportSchema.extend({ v: formatVersion, createdAt: instantSchema });
+
+export const makeReportMistake = ({ db, now }: CorePorts) =>
+  endpoint(reportMistake, async ({ uid }, report) => {
+    if (!recipeFor(await readOutline(db, report.courseId), report.part)) {
+      throw new Failure('notFound', 'That is not part of this course, so it cannot be reported.');
+    }
+    const reports = userRef(db, uid).collection(REPORTS);
+    await inAccountTransaction(db, uid, async (transaction) => {
+      if ((await transaction.get(reports.doc(report.id))).exists) return;
+      const recent = await transaction.get(reports.where('createdAt', '>', now() - DAY_MS).count());
+      if (recent.data().count >= MOST_REPORTS_A_DAY) {
+        throw new Failure(
+          'limit',
+          `You have sent ${MOST_REPORTS_A_DAY} reports in a day. Please send this one tomorrow.`,
+        );
+      }
+      transaction.create(reports.doc(report.id), { v: 1, ...report, createdAt: now() });
+    });
+    return {};
+  });
+
+/** Every learner's reports. One is deleted when it has been dealt with, so all of these are open. */
+export async function readOpenReports(db: Firestore) {
+  const { docs } = await db.collectionGroup(REPORTS).get();
+  return docs.map((snapshot) => ({ ...storedReportSchema.parse(snapshot.data()), ref: snapshot.ref }));
+}

@@ -1,0 +1,44 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { coursePartSchema, type PartKey } from '@stepwell/domain/courses/part';
+import { questionSchema, type Question } from '@stepwell/domain/questions/question';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { parsed } from '../core/documents';
+import { partRef, readOutline } from './store';
+
+/** A whole part, or one question in it. */
+export interface CourseItem {
+  courseId: string;
+  part: PartKey;
+  questionId: string | null;
+}
+
+const awaitingSchema = z.object({ withdrawn: z.array(questionSchema).default([]) });
+
+/** The questions that have been taken out of a stored part and not replaced yet. */
+export function withdrawnFrom(snapshot: DocumentSnapshot | undefined): Question[] {
+  return parsed(awaitingSchema, snapshot)?.withdrawn ?? [];
+}
+
+/** Takes an item out of its course at once. It is written again when a learner next needs it. */
+export async function withdraw(
+  db: Firestore,
+  { courseId, part: key, questionId }: CourseItem,
+): Promise<void> {
+  if ((await readOutline(db, courseId)).builtIn) {
+    throw new Failure('conflict', 'That course is built in. Correct its file in content/ and import again.');
+  }
+  await db.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(partRef(db, courseId, key));
+    const part = parsed(coursePartSchema, snapshot);
+    if (part && questionId === null) return transaction.delete(snapshot.ref);
+
+    const questions = part && 'questions' in part ? part.questions : [];
+    const faulty = questions.find(({ id }) => id === questionId);
+    if (!faulty) throw new Failure('notFound', 'The course has no such item. It may be withdrawn already.');
+    return transaction.update(snapshot.ref, {
+      questions: questions.filter((question) => question !== faulty),
+      withdrawn: [...withdrawnFrom(snapshot), faulty],
+    });
+  });
+}

@@ -1,0 +1,33 @@
+import type { Goal } from '@stepwell/domain/catalogue/goal';
+import { COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
+import { asData, type Prompt } from './prompt';
+
+interface Slots extends Pick<CourseSlots, 'shape'> {
+  goal: Goal;
+}
+
+export const draftSkillsPrompt = ({ goal, shape }: Slots): Prompt => ({
+  name: 'draftSkills',
+  temperature: 0.2,
+  maxTokens: 3000,
+  timeoutSeconds: 50,
+  system: `${COURSE_STYLE}
+
+List the skills that a regulated UK qualification with this title and level usually covers: 8 to 24 of them, in teaching order, with whatever others depend on first.
+
+- "name" is two to five words and starts with a verb, such as "Control temperature". A learner ticks it if they can already do it.
+- "group" is the unit that it belongs to. A group has three to six skills, listed together.
+- "description" is one or two sentences on what the learner must know and do.
+- The guesses were matched from words in the title, and may be unrelated. Keep an idea from them only if it belongs.
+- If the title does not tell you the subject, give an empty list. Unrelated skills are worse than none.
+
+Your reply must fit this JSON Schema: ${shape}`,
+  messages: fromUser(
+    courseData(goal),
+    asData('description', goal.description),
+    asData(
+      'guesses',
+      goal.skills.map(({ name }) => name),
+    ),
+  ),
+});
