@@ -38,6 +38,8 @@ const searchRequestSchema = z
   });
 export type SearchRequest = z.output<typeof searchRequestSchema>;
 
+export const availabilitySchema = z.enum(['open', 'withdrawn', 'endPoint']);
+
 const searchResultSchema = z.object({
   /** A qualification's or job's goalRef, or a skill's id. A family gives its best-matching member. */
   id: idSchema,
@@ -52,7 +54,7 @@ const searchResultSchema = z.object({
   guidedHours: z.number().nullable(),
   /** How many bodies award this family. 0 for jobs and skills. */
   awardingBodyCount: z.number().int(),
-  availability: z.enum(['open', 'withdrawn', 'endPoint']),
+  availability: availabilitySchema,
   courseReady: z.boolean(),
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;

@@ -1,0 +1,60 @@
+import { promisify } from 'node:util';
+import { gunzipSync, gzip } from 'node:zlib';
+import { Failure } from '@stepwell/domain/core/failure';
+import { formatVersion } from '@stepwell/domain/core/fields';
+import { SEARCH_TABS, type SearchTab } from '@stepwell/domain/search/contract';
+import {
+  rowSchema,
+  vocabularySchema,
+  type SearchIndex,
+  type Vocabulary,
+} from '@stepwell/domain/search/index/shapes';
+import type { ReadPages } from '@stepwell/domain/search/index/shelves';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { editionsRef } from '../edition';
+
+const packedSchema = z.object({ v: formatVersion, gzip: z.instanceof(Uint8Array) });
+const rowsSchema = z.array(rowSchema);
+
+const vocabularyRef = (db: Firestore, editionId: string) =>
+  editionsRef(db).doc(editionId).collection('searchWords').doc('all');
+
+const pagesRef = (db: Firestore, editionId: string, tab: SearchTab) =>
+  editionsRef(db).doc(editionId).collection(`searchTabs/${tab}/searchPages`);
+
+const packed = async (value: unknown) => ({ v: 1, gzip: await promisify(gzip)(JSON.stringify(value)) });
+
+function unpacked(snapshot: DocumentSnapshot): unknown {
+  return JSON.parse(gunzipSync(packedSchema.parse(snapshot.data()).gzip).toString());
+}
+
+/** An import has removed this edition since the pointer was read. */
+const editionGone = () => new Failure('unavailable', 'The catalogue is being updated. Please search again.');
+
+export async function writeSearchIndex(db: Firestore, editionId: string, index: SearchIndex): Promise<void> {
+  async function writePages(tab: SearchTab) {
+    for (const [place, { prefixTokens, rows }] of index.pages[tab].entries()) {
+      // A query returns documents in order of id, which keeps a token's best rows first.
+      const page = pagesRef(db, editionId, tab).doc(String(place).padStart(5, '0'));
+      await page.set({ prefixTokens, ...(await packed(rows)) });
+    }
+  }
+  await Promise.all(SEARCH_TABS.map(writePages));
+  await vocabularyRef(db, editionId).set(await packed(index.vocabulary));
+}
+
+export async function readVocabulary(db: Firestore, editionId: string): Promise<Vocabulary> {
+  const snapshot = await vocabularyRef(db, editionId).get();
+  if (!snapshot.exists) throw editionGone();
+  return vocabularySchema.parse(unpacked(snapshot));
+}
+
+export function pageReader(db: Firestore, editionId: string): ReadPages {
+  return async (tab, token, count) => {
+    const query = pagesRef(db, editionId, tab).where('prefixTokens', 'array-contains', token);
+    const { docs } = await query.limit(count).get();
+    if (docs.length < count) throw editionGone();
+    return docs.flatMap((page) => rowsSchema.parse(unpacked(page)));
+  };
+}

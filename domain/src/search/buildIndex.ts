@@ -1,0 +1,58 @@
+import type { SearchEntries } from '../catalogue/searchEntry';
+import { jobRows } from './index/jobRows';
+import { packPages } from './index/packPages';
+import { qualificationRows } from './index/qualificationRows';
+import { byTab, type Row, type SearchIndex, type WordIds } from './index/shapes';
+import { skillRows } from './index/skillRows';
+import { UNDERSTOOD_WORDS } from './query/understoodWords';
+
+/** Turns the catalogue into a vocabulary and the pages that a search reads. */
+export function buildSearchIndex(entries: SearchEntries): SearchIndex {
+  const met = new Map<string, number>();
+  const idsOf: WordIds = (words) => words.map((word) => met.get(word) ?? met.set(word, met.size).size - 1);
+  // Everyday words can be misspelt too, so the vocabulary has them even where no title does.
+  for (const understood of Object.values(UNDERSTOOD_WORDS)) idsOf([...understood]);
+  const drafts = {
+    qualifications: qualificationRows(entries.qualifications, idsOf),
+    jobs: jobRows(entries.jobs, idsOf),
+    skills: skillRows(entries.skills, idsOf),
+  };
+
+  // Words were numbered as they were met. Sorted, the words with one prefix have neighbouring ids.
+  const words = [...met.keys()].sort();
+  const places = new Map(words.map((word, place) => [met.get(word), place]));
+  const sortedIds = (ids: number[]) => ids.map((id) => places.get(id) ?? id);
+
+  const built = byTab((tab) => {
+    const rows = drafts[tab].map((row) => renumbered(row, sortedIds));
+    const { pages, shelves } = packPages(rows, words);
+    return {
+      pages,
+      summary: { resultCount: entries[tab].length, counts: countResults(rows, words), shelves },
+    };
+  });
+  return {
+    vocabulary: { v: 1, words, tabs: byTab((tab) => built[tab].summary) },
+    pages: byTab((tab) => built[tab].pages),
+  };
+}
+
+function renumbered({ family, ...row }: Row, newIds: (ids: number[]) => number[]): Row {
+  const named = { ...row, words: newIds(row.words), context: newIds(row.context) };
+  if (!family) return named;
+  const members = family.members.map((member) => ({ ...member, words: newIds(member.words) }));
+  return { ...named, family: { ...family, members } };
+}
+
+/** A result's rows are next to each other, so remembering the last result counts each one once. */
+function countResults(rows: Row[], words: string[]): number[] {
+  const counts = words.map(() => 0);
+  const lastResult = words.map(() => -1);
+  for (const row of rows) {
+    for (const id of [...row.words, ...row.context]) {
+      if (lastResult[id] !== row.result) counts[id] = (counts[id] ?? 0) + 1;
+      lastResult[id] = row.result;
+    }
+  }
+  return counts;
+}

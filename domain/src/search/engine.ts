@@ -1,0 +1,103 @@
+import type { SearchReply, SearchRequest, SearchTab } from './contract';
+import { openLexicon } from './index/lexicon';
+import { levelToken, sectorToken, type SearchIndex, type Vocabulary } from './index/shapes';
+import { makeShelfCache, type ReadPages } from './index/shelves';
+import { parseQuery, withCorrections, type ParsedQuery } from './query/parseQuery';
+import { readingsOf } from './query/readings';
+import type { QueryWord } from './query/sentences';
+import { makeSpeller } from './query/speller';
+import type { Reader } from './query/terms';
+import { findByNumber, findListed, findWithEveryWord, findWithSomeWords, type Finder } from './rank/findHits';
+import { correctionsFor, resultOf } from './rank/present';
+import { titleWeights } from './rank/scoreRows';
+import { makeShortlist } from './rank/shortlist';
+import { suitsLevel } from './text/levelPhrases';
+import { fold } from './text/words';
+
+export type Search = (request: SearchRequest) => Promise<SearchReply>;
+
+/** A best score under this is no better than a chance match, so real words are doubted too. */
+const CONVINCING_SCORE = 1.15;
+
+function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? compute(key);
+    known.set(key, value);
+    return value;
+  };
+}
+
+/** Loosens step by step until something is found. True when the results lack some of the words. */
+async function findWords(finder: Finder, words: QueryWord[], reader: Reader): Promise<boolean> {
+  const { best } = finder.shortlist;
+  const readings = readingsOf(words, reader);
+  await findWithEveryWord(finder, readings);
+  if (reader.leeway === 'exact' || (best()?.score ?? 0) >= CONVINCING_SCORE) return false;
+  await findWithEveryWord(finder, readingsOf(words, { ...reader, leeway: 'doubting' }));
+  if (best()) return false;
+  await findWithSomeWords(finder, readings);
+  return true;
+}
+
+async function find(
+  finder: Finder,
+  request: SearchRequest,
+  parsed: ParsedQuery,
+  reader: Reader,
+): Promise<boolean> {
+  const { number, level, words } = parsed;
+  const { query, tab, sector } = request;
+  if (number !== null && tab === 'qualifications') await findByNumber(finder, number);
+  else if (words.length > 0) return findWords(finder, words, reader);
+  else if (level !== null && tab === 'qualifications') {
+    await findListed(finder, levelToken(level), (row) => suitsLevel(row.level, level));
+  } else if (sector !== null && query.trim() === '') {
+    await findListed(finder, sectorToken(sector), (row) => row.sector === sector);
+  }
+  return false;
+}
+
+/** Searches one edition of the index, keeping up to `cachedPages` of its pages in memory. */
+export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedPages: number): Search {
+  const beginReading = makeShelfCache(readPages, cachedPages);
+  const openTab = remembering((tab: SearchTab) => {
+    const lexicon = openLexicon(vocabulary, tab);
+    return { lexicon, speller: makeSpeller(lexicon), weights: titleWeights(lexicon) };
+  });
+
+  return async (request) => {
+    const { query, offset, limit } = request;
+    const { lexicon, speller, weights } = openTab(request.tab);
+    const reader: Reader = {
+      lexicon,
+      suggest: remembering(speller),
+      leeway: request.exactWords ? 'exact' : 'usual',
+    };
+    const parsed = parseQuery(query, reader);
+    const shortlist = makeShortlist(request, parsed.level);
+    const finder = { lexicon, weights, shortlist, fetchShelf: beginReading(lexicon) };
+    const partial = await find(finder, request, parsed, reader);
+
+    const hits = shortlist.ranked();
+    const corrections = hits[0] ? [...parsed.corrections, ...correctionsFor(hits[0])] : [];
+    return {
+      results: hits.slice(offset, offset + limit).map((hit) => resultOf(hit, query)),
+      total: hits.length,
+      nextOffset: offset + limit < hits.length ? offset + limit : null,
+      correctedQuery: corrections.length > 0 ? withCorrections(fold(query), corrections) : null,
+      partial: partial && hits.length > 0,
+      emptyBecause: shortlist.emptyBecause(),
+    };
+  };
+}
+
+/** The same search over an index that has not been stored. */
+export function searchInMemory({ vocabulary, pages }: SearchIndex): Search {
+  const readPages: ReadPages = async (tab, token, most) =>
+    pages[tab]
+      .filter(({ prefixTokens }) => prefixTokens.includes(token))
+      .slice(0, most)
+      .flatMap(({ rows }) => rows);
+  return openSearch(vocabulary, readPages, Infinity);
+}

@@ -1,0 +1,57 @@
+import type { Level } from '../../catalogue/levels';
+import type { FamilyEntry } from '../../catalogue/searchEntry';
+import { availabilitySchema } from '../contract';
+import { takeLevel } from '../text/levelPhrases';
+import { fold, keyWords, wordSet } from '../text/words';
+import type { Row, WordIds } from './shapes';
+import { share, standingOf } from './standing';
+
+/** Most learners who name no level want level 2 or 3. */
+const LEVEL_STANDING: Partial<Record<Level, number>> = {
+  '1': 0.02,
+  '1/2': 0.05,
+  '2': 0.06,
+  '3': 0.05,
+  '4': 0.01,
+};
+const WELL_KNOWN_KIND = /^(?:GCSE|A level|T level|Functional Skills)$/i;
+const STANDING = { wellKnownKind: 0.06, manyBodies: 0.14 };
+
+/** "Pearson Education Ltd" should not answer a search for education. */
+const COMPANY_WORDS = wordSet('ltd limited education training learning skills trading enterprises');
+
+const wordsOf = (text: string) => keyWords(takeLevel(fold(text)).rest);
+
+/** One row for each family, and one more for its members that are hidden unless asked for. */
+export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
+  return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
+    const kindWords = wordsOf(kind);
+    const subject = wordsOf(title).filter((word) => !kindWords.includes(word));
+    const words = idsOf(subject.length > 0 ? subject : kindWords);
+
+    return availabilitySchema.options.flatMap((availability): Row[] => {
+      const offered = all.filter((member) => member.availability === availability);
+      const [first] = offered;
+      if (!first) return [];
+      const members = offered.map(({ id, officialTitle, guidedHours, awardingBody }) => {
+        const body = keyWords(awardingBody).filter((word) => !COMPANY_WORDS.has(word));
+        const own = new Set([...wordsOf(officialTitle), ...kindWords, ...body]);
+        return { id, officialTitle, guidedHours, words: idsOf([...own]) };
+      });
+      const context = [...new Set(members.flatMap((member) => member.words))].filter(
+        (id) => !words.includes(id),
+      );
+      const bodies = new Set(offered.map((member) => member.awardingBody)).size;
+      const standing = standingOf(
+        courseReady,
+        LEVEL_STANDING[level] ?? 0,
+        WELL_KNOWN_KIND.test(kind) ? STANDING.wellKnownKind : 0,
+        availability === 'open' ? STANDING.manyBodies * share(bodies, 12) : 0,
+      );
+      const family = { availability, bodies, members };
+      return [
+        { result, id: first.id, title, kind, level, sector, courseReady, standing, words, context, family },
+      ];
+    });
+  });
+}

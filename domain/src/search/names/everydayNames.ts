@@ -1,0 +1,60 @@
+import type { SearchTab } from '../contract';
+import { byTab } from '../index/shapes';
+import { stemOf } from '../text/endings';
+import { keyWords } from '../text/words';
+import { GENERAL_NAMES } from './general';
+import { JOB_NAMES } from './jobs';
+import { QUALIFICATION_NAMES } from './qualifications';
+import { SKILL_NAMES } from './skills';
+import { SUBJECT_NAMES } from './subjects';
+
+interface EverydayName {
+  /** The stems of the words that people say. */
+  said: string[];
+  /** The words that titles use for it, likeliest first. */
+  meanings: string[][];
+}
+
+const TABLES: Record<SearchTab, string[]> = {
+  qualifications: [QUALIFICATION_NAMES, SUBJECT_NAMES, GENERAL_NAMES],
+  jobs: [JOB_NAMES, GENERAL_NAMES],
+  skills: [SKILL_NAMES, GENERAL_NAMES],
+};
+
+/**
+ * A table has one rule a line. In `a, b > c, d`, people say a or b, and titles say c or d.
+ * In `a, b, c`, each can stand for the others. Word endings and joining words do not matter.
+ */
+function rulesIn(table: string) {
+  const phrasesIn = (list: string) => list.split(',').map(keyWords);
+  return table
+    .split('\n')
+    .filter((line) => line.trim())
+    .flatMap((line) => {
+      const [everyday = '', official = everyday] = line.split('>');
+      const meanings = phrasesIn(official);
+      return phrasesIn(everyday).map((words) => ({
+        words,
+        meanings: meanings.filter((meaning) => meaning.join() !== words.join()),
+      }));
+    });
+}
+
+const RULES = byTab((tab) => TABLES[tab].flatMap(rulesIn));
+
+const BY_FIRST_STEM = byTab((tab) => {
+  const names = new Map<string | undefined, EverydayName[]>();
+  for (const { words, meanings } of RULES[tab]) {
+    const said = words.map(stemOf);
+    names.set(said[0], [...(names.get(said[0]) ?? []), { said, meanings }]);
+  }
+  return names;
+});
+
+export function namesStartingWith(tab: SearchTab, stem: string): EverydayName[] {
+  return BY_FIRST_STEM[tab].get(stem) ?? [];
+}
+
+export function everydayWords(tab: SearchTab): string[] {
+  return RULES[tab].flatMap(({ words }) => words);
+}

@@ -1,0 +1,59 @@
+/** What people call school subjects, kinds of qualification and awarding bodies. everydayNames.ts gives the format. */
+export const SUBJECT_NAMES = `
+a2 > alevel
+olevel, o level, igcse, cse > gcse
+fs, fsq, key skills, basic skills, skills for life > functional skills
+numeracy, numbers, arithmetic > mathematics
+literacy, reading and writing, read and write, spelling > english
+hnc > higher national certificate
+hnd > higher national diploma
+epq > extended project
+hpq > higher project
+ib > international baccalaureate
+aaq > alternative academic
+access to higher education, access to university, access to uni, university, uni > access to he
+cert > certificate
+dip > diploma
+ext > extended
+c&g, city n guilds > city and guilds
+edexcel > pearson
+eduqas > wjec
+cache > ncfe
+rockschool > rsl
+trinity > tcl
+kings trust > princes trust
+pe, phys ed, sport science > physical education, sport and exercise science
+re, rs, religion, religious education, theology > religious studies
+dt, d&t, design tech, resistant materials, product design > design and technology
+cs, comp sci, compsci, computing, ict, computers > computer science
+bio > biology
+chem > chemistry
+phys > physics
+geog, geo > geography
+econ > economics
+lit > literature
+lang > language
+sci > science
+double science, dual science, trilogy science, double award science, general science > combined science
+triple science, separate science > biology, chemistry, physics
+core maths > mathematical studies, mathematics in context
+business studies > business
+media studies > media
+art > art and design
+graphics > graphic design, graphic communication
+food tech, food technology, home economics, home ec > food preparation and nutrition, food and cookery
+pshe, psd > personal and social
+life skills > independent living, skills for living
+citizenship test, life in the uk > citizenship, esol
+mandarin, cantonese > chinese
+punjabi > panjabi
+farsi > persian
+classics > classical civilisation
+government > politics
+crime, criminal justice > criminology
+csi, forensics, crime scene > forensic
+space, stars > astronomy
+esl, eal, efl, ielts, english as a second language, english as a foreign language, english as an additional language > esol
+speak english, english for foreigners, english for speakers of other languages, english for non native speakers > esol
+tefl, tesol, celta, teach english abroad, teach english as a foreign language > teaching english, tesol
+`;

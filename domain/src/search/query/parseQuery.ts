@@ -1,0 +1,51 @@
+import type { Level } from '../../catalogue/levels';
+import { PREFIX_LENGTH } from '../index/shapes';
+import { takeLevel } from '../text/levelPhrases';
+import { fold, JOINING_WORDS } from '../text/words';
+import type { Correction } from './readings';
+import { CHATTER, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
+import type { Reader } from './terms';
+
+export interface ParsedQuery {
+  /** A qualification number or the start of one, without its slashes. */
+  number: string | null;
+  level: Level | null;
+  words: QueryWord[];
+  /** Chatter that was misspelt. */
+  corrections: Correction[];
+}
+
+/** More than any title needs to be told apart. It bounds the work that one request can cause. */
+const MOST_WORDS = 14;
+
+function numberIn(folded: string): string | null {
+  const typed = /\b\d{3}[/ -]?\d{4}[/ -]?[\dx]\b|^\d{3}\/[\d/]+$|^\d{5,7}$/.exec(
+    folded.replace(/ ?\/ ?/g, '/'),
+  );
+  const number = typed?.[0].replace(/[/ -]/g, '') ?? '';
+  return number.length >= PREFIX_LENGTH ? number : null;
+}
+
+/** "wnat" and "corse" must be known as chatter before the sentence can be read. */
+function misspeltChatter(text: string, { lexicon, suggest, leeway }: Reader): Correction[] {
+  if (leeway === 'exact' || lexicon.isTrusted(text) || lexicon.startingWith(text).length > 0) return [];
+  const meant = suggest(text)[0]?.word.text ?? '';
+  return CHATTER.has(meant) || JOINING_WORDS.has(meant) ? [[text, meant]] : [];
+}
+
+export function parseQuery(query: string, reader: Reader): ParsedQuery {
+  const folded = fold(query);
+  const { level, rest } = takeLevel(folded);
+  const typed = spokenWords(rest);
+  const corrections = typed.length > 1 ? typed.flatMap((text) => misspeltChatter(text, reader)) : [];
+  const said = corrections.length > 0 ? spokenWords(withCorrections(rest, corrections)) : typed;
+  return { number: numberIn(folded), level, words: wordsThatMatter(said).slice(0, MOST_WORDS), corrections };
+}
+
+/** Only letters and spaces are ever corrected, so the typed words are safe in a pattern. */
+export function withCorrections(folded: string, corrections: Correction[]): string {
+  return corrections.reduce(
+    (text, [typed, meant]) => text.replace(new RegExp(`\\b${typed}\\b`, 'g'), meant),
+    folded,
+  );
+}

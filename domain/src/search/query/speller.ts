@@ -1,0 +1,101 @@
+import type { Lexicon, Word } from '../index/lexicon';
+import { editCost, LONGEST_WORD } from '../text/editCost';
+import { soundOf } from '../text/sounds';
+import { UNDERSTOOD_WORDS } from './understoodWords';
+
+export interface Suggestion {
+  word: Word;
+  /** Roughly the number of wrong letters, less for a common word. */
+  doubt: number;
+}
+
+/** The words that may have been meant, likeliest first. */
+export type Speller = (typed: string) => Suggestion[];
+
+const COST = { sameSound: 0.45, nearSound: 0.85, soundStart: 1.15, jumbled: 1.1, firstLetter: 0.3 };
+/** Among words that sound right, the one that also looks right wins. */
+const LOOK_SHARE = 0.25;
+const COMMONNESS = 0.07;
+/** An everyday word counts as if this many results had it. */
+const EVERYDAY_COUNT = 8;
+const MOST_SUGGESTIONS = 4;
+const WIDEST_GAP = 0.6;
+
+/** Longer words can take more mistakes and still be plain. */
+const allowance = (length: number) => Math.min(2.4, 0.2 * length + 0.2);
+
+function lettersIn(text: string): number {
+  let letters = 0;
+  for (let at = 0; at < text.length; at += 1) letters |= 1 << (text.charCodeAt(at) % 32);
+  return letters;
+}
+
+/** Whether two sets of letters differ by at most `most`. It spares nearly every word the full comparison. */
+function differBy(a: number, b: number, most: number): boolean {
+  let different = a ^ b;
+  for (let cleared = 0; cleared < most; cleared += 1) different &= different - 1;
+  return different === 0;
+}
+
+function shapeOf(text: string) {
+  const sound = soundOf(text);
+  return { text, sound, letters: lettersIn(text), sounds: lettersIn(sound) };
+}
+type Shape = ReturnType<typeof shapeOf>;
+
+const sortedLetters = (text: string) => [...text].sort().join('');
+
+function costOf(typed: Shape, meant: Shape, limit: number): number {
+  const lengthGap = Math.abs(typed.text.length - meant.text.length);
+  const sameStart = typed.sound[0] === meant.sound[0] || typed.text[0] === meant.text[0];
+  const looksNear = lengthGap <= limit + 1 && differBy(typed.letters, meant.letters, sameStart ? 3 : 2);
+  const soundsNear =
+    sameStart &&
+    Math.abs(typed.sound.length - meant.sound.length) <= 2 &&
+    differBy(typed.sounds, meant.sounds, 2);
+  const begun = sameStart && typed.sound.length >= 4 && meant.sound.startsWith(typed.sound);
+  if (!looksNear && !soundsNear) return begun ? COST.soundStart : Infinity;
+
+  const bySound = soundsNear
+    ? editCost(typed.sound, meant.sound, Math.max(0, limit - COST.nearSound - 0.3))
+    : Infinity;
+  const jumbled =
+    lengthGap === 0 &&
+    typed.letters === meant.letters &&
+    sortedLetters(typed.text) === sortedLetters(meant.text);
+  const compared = looksNear || bySound < Infinity;
+  const byLetter = compared
+    ? editCost(typed.text, meant.text, bySound < Infinity ? LONGEST_WORD : limit)
+    : Infinity;
+  const cost = Math.min(
+    byLetter,
+    (bySound === 0 ? COST.sameSound : COST.nearSound + bySound) + LOOK_SHARE * Math.min(byLetter, 3),
+    begun ? COST.soundStart : Infinity,
+    jumbled ? COST.jumbled : Infinity,
+  );
+  return sameStart ? cost : cost + COST.firstLetter;
+}
+
+const canBeMisspelt = (text: string) => text.length <= LONGEST_WORD && /^[a-z]{3,}$/.test(text);
+
+export function makeSpeller({ words, tab }: Lexicon): Speller {
+  const known = words.flatMap((word) => {
+    const count = Math.max(word.count, UNDERSTOOD_WORDS[tab].has(word.text) ? EVERYDAY_COUNT : 0);
+    if (count === 0 || !canBeMisspelt(word.text)) return [];
+    return [{ word, shape: shapeOf(word.text), credit: COMMONNESS * Math.log(count) }];
+  });
+
+  return (text) => {
+    if (!canBeMisspelt(text)) return [];
+    const typed = shapeOf(text);
+    const limit = allowance(text.length);
+    const suggestions: Suggestion[] = [];
+    for (const { word, shape, credit } of known) {
+      const cost = costOf(typed, shape, limit);
+      if (cost <= limit && word.text !== text) suggestions.push({ word, doubt: cost - credit });
+    }
+    suggestions.sort((a, b) => a.doubt - b.doubt);
+    const most = (suggestions[0]?.doubt ?? 0) + WIDEST_GAP;
+    return suggestions.slice(0, MOST_SUGGESTIONS).filter(({ doubt }) => doubt <= most);
+  };
+}

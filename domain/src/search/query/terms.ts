@@ -1,0 +1,110 @@
+import type { Lexicon, Word } from '../index/lexicon';
+import { singularOf, stemOf } from '../text/endings';
+import type { QueryWord } from './sentences';
+import type { Speller } from './speller';
+
+/** A word that the learner may have meant. */
+export interface Guess {
+  text: string;
+  /** 1 for the word as typed. */
+  quality: number;
+  corrected: boolean;
+}
+
+/** A word in titles that answers a term. */
+export interface Match {
+  word: Word;
+  quality: number;
+  guess: Guess;
+}
+
+/** One word of the query. */
+export interface Term extends QueryWord {
+  guesses: Guess[];
+  /** Best first. */
+  matches: Match[];
+}
+
+/** `usual` corrects only words that look wrong. `doubting` also tries "customer" for "costumer". */
+export type Leeway = 'exact' | 'usual' | 'doubting';
+
+export interface Reader {
+  lexicon: Lexicon;
+  suggest: Speller;
+  leeway: Leeway;
+}
+
+const QUALITY = {
+  plural: 0.98,
+  sameStem: 0.9,
+  sameRoot: 0.82,
+  finished: 0.92,
+  /** "nurse" is a word already, so "nursery" is an unlikely end to it. */
+  lengthened: 0.6,
+  corrected: 0.9,
+  perDoubt: 0.2,
+  overruled: 0.85,
+  perRarity: 0.025,
+};
+const MOST_COMPLETIONS = 12;
+
+function formQuality(meant: string, found: string): number {
+  if (meant === found) return 1;
+  if (singularOf(meant) === singularOf(found)) return QUALITY.plural;
+  return stemOf(meant) === stemOf(found) ? QUALITY.sameStem : QUALITY.sameRoot;
+}
+
+function termFrom(word: QueryWord, guesses: Guess[], { lexicon, leeway }: Reader): Term {
+  const least = leeway === 'exact' ? QUALITY.plural : 0;
+  const all = guesses.flatMap((guess) =>
+    lexicon.relativesOf(guess.text).flatMap((relative) => {
+      const form = formQuality(guess.text, relative.text);
+      return form < least ? [] : [{ word: relative, quality: guess.quality * form, guess }];
+    }),
+  );
+  all.sort((a, b) => b.quality - a.quality);
+  const matches = all.filter((match, at) => all.findIndex((other) => other.word === match.word) === at);
+  return { ...word, guesses, matches };
+}
+
+const asTyped = (text: string): Guess => ({ text, quality: 1, corrected: false });
+
+/** A word that is known to be whole and well spelt. */
+export function plainTerm(text: string, reader: Reader): Term {
+  return termFrom({ text, optional: false }, [asTyped(text)], reader);
+}
+
+function completions(text: string, lexicon: Lexicon): Guess[] {
+  const longer = lexicon.startingWith(text).sort((a, b) => b.count - a.count);
+  const commonest = longer[0]?.count ?? 1;
+  const isWhole = lexicon.isTrusted(text) && lexicon.relativesOf(text).length > 0;
+  const best = isWhole ? QUALITY.lengthened : QUALITY.finished;
+  return longer.slice(0, MOST_COMPLETIONS).map((word) => ({
+    text: word.text,
+    quality: best - QUALITY.perRarity * Math.log(commonest / word.count),
+    corrected: false,
+  }));
+}
+
+function corrections(text: string, { lexicon, suggest }: Reader): Guess[] {
+  const share = lexicon.isTrusted(text) ? QUALITY.overruled : 1;
+  return suggest(text).map(({ word, doubt }) => ({
+    text: word.text,
+    quality: share * (QUALITY.corrected - QUALITY.perDoubt * Math.max(0, doubt)),
+    corrected: true,
+  }));
+}
+
+/** A word as the learner typed it, which may be unfinished or misspelt. */
+export function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Term {
+  const { text, optional } = word;
+  const { lexicon, leeway } = reader;
+  if (optional) return termFrom(word, [asTyped(text)], reader);
+  const doubted = leeway === 'doubting' || (leeway === 'usual' && !lexicon.isTrusted(text));
+  const guesses = [
+    asTyped(text),
+    ...(isLast || (doubted && text.length > 2) ? completions(text, lexicon) : []),
+    ...(doubted ? corrections(text, reader) : []),
+  ];
+  return termFrom(word, guesses, reader);
+}

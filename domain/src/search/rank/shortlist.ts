@@ -1,0 +1,80 @@
+import type { Level } from '../../catalogue/levels';
+import type { SearchReply, SearchRequest } from '../contract';
+import type { Row } from '../index/shapes';
+import { suitsLevel } from '../text/levelPhrases';
+import type { Hit } from './scoreRows';
+
+const BONUS = { namedLevel: 0.5, eitherLevel: 0.45, namedJobLevel: 0.1, wholeTitle: 0.5 };
+/** A second job with the very same title tells the learner little, so other titles come between. */
+const REPEATED_TITLE = 0.25;
+/** Results that fit this much worse than the first are left out. */
+const WIDEST_FIT_GAP = 0.42;
+
+/** Whether a title is the query, letter for letter. Short queries are left to the ranking. */
+export function wholeTitleTest(query: string): (title: string) => boolean {
+  const typed = query.trim().replace(/\s+/g, ' ').toLowerCase();
+  const isLong = typed.split(' ').length > 2;
+  return (title) => isLong && title.length === typed.length && title.toLowerCase() === typed;
+}
+
+/** Gathers hits, keeping the best row of each result that the filters allow. */
+export function makeShortlist(request: SearchRequest, namedLevel: Level | null) {
+  const { tab, level, sector, includeWithdrawn, includeEndPoint } = request;
+  const shown = { open: true, withdrawn: includeWithdrawn, endPoint: includeEndPoint };
+  const isWholeTitle = wholeTitleTest(request.query);
+  const kept = new Map<number, Hit>();
+  let best: Hit | null = null;
+  let emptyBecause: SearchReply['emptyBecause'] = 'noMatch';
+
+  const passesFilters = (row: Row) =>
+    (sector === null || row.sector === sector) &&
+    (level === null || tab === 'skills' || suitsLevel(row.level, level));
+
+  function levelBonus(row: Row): number {
+    if (namedLevel === null || !suitsLevel(row.level, namedLevel)) return 0;
+    if (tab === 'jobs') return BONUS.namedJobLevel;
+    return row.level === namedLevel ? BONUS.namedLevel : BONUS.eitherLevel;
+  }
+
+  function add(hit: Hit): void {
+    const { row } = hit;
+    if (!best || hit.score > best.score) best = hit;
+    if (row.family && !shown[row.family.availability]) {
+      if (emptyBecause === 'noMatch') emptyBecause = 'hidden';
+    } else if (passesFilters(row)) {
+      const whole =
+        row.family?.members.some((member) => isWholeTitle(member.officialTitle)) ?? isWholeTitle(row.title);
+      const score = hit.score + levelBonus(row) + (whole ? BONUS.wholeTitle : 0);
+      if (score > (kept.get(row.result)?.score ?? -Infinity)) {
+        kept.set(row.result, { row, score, fit: hit.fit, reading: hit.reading });
+      }
+    } else emptyBecause = 'filters';
+  }
+
+  function ranked(): Hit[] {
+    const byScore = (a: Hit, b: Hit) => b.score - a.score || a.row.result - b.row.result;
+    const sorted = [...kept.values()].sort(byScore);
+    const leastFit = (sorted[0]?.fit ?? 0) - WIDEST_FIT_GAP;
+    const hits = sorted.filter(({ fit }) => fit >= leastFit);
+    return tab === 'jobs' ? withRepeatsLowered(hits).sort(byScore) : hits;
+  }
+
+  return {
+    add,
+    ranked,
+    /** Whatever the filters: they choose among results, and never change how the query is understood. */
+    best: () => best,
+    emptyBecause: () => (kept.size > 0 ? null : emptyBecause),
+  };
+}
+export type Shortlist = ReturnType<typeof makeShortlist>;
+
+function withRepeatsLowered(hits: Hit[]): Hit[] {
+  const seen = new Map<string, number>();
+  return hits.map((hit) => {
+    const title = hit.row.title.toLowerCase();
+    const repeats = seen.get(title) ?? 0;
+    seen.set(title, repeats + 1);
+    return repeats === 0 ? hit : { ...hit, score: hit.score - REPEATED_TITLE * Math.sqrt(repeats) };
+  });
+}

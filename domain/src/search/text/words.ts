@@ -1,0 +1,35 @@
+/** A set from words separated by spaces or line breaks. */
+export function wordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+/** Left out of titles and queries alike. */
+export const JOINING_WORDS = wordSet(`
+  a an and the of in on at to for with by from as or is are be its their that this these those into
+  such eg etc including which when where how what they them
+`);
+
+/** Lower case with no accents or apostrophes, so that every way of typing a title agrees. */
+export function fold(text: string): string {
+  return text
+    .replace(/['’‘`´ʼ]/g, '')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\b(?:[a-z]\.){1,4}[a-z]\b\.?/g, (initials) => initials.replaceAll('.', ''))
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Splits folded text. Symbols that are part of a name stay: c++, c#, .net and h&s. */
+export function splitWords(folded: string): string[] {
+  const british = folded.replace(/(?<=[a-z]{3}[iy])z(?=e|ing|ation)/g, 's');
+  return british.match(/\b[a-z] ?(?:\+\+|#)|\b[a-z]&[a-z]\b|(?<!\w)\.net\b|[a-z0-9]+/g)?.map(unspaced) ?? [];
+}
+
+const unspaced = (word: string) => word.replace(' ', '');
+
+/** The words by which a title is found, once each and in order. */
+export function keyWords(text: string): string[] {
+  return [...new Set(splitWords(fold(text)))].filter((word) => !JOINING_WORDS.has(word));
+}
