@@ -4,6 +4,10 @@ rules_version = '2';
 // Whatever is not granted here is closed to clients, and reached only through a function.
 service cloud.firestore {
   match /databases/{database}/documents {
+    match /predictorWeights/{courseId} {
+      allow get: if request.auth != null;
+    }
+
     match /users/{uid} {
       function isOwner() {
         return request.auth != null && request.auth.uid == uid;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { answerTraitsSchema } from '../adaptation/answerTraits';
 import { localDateSchema } from '../core/dates';
 import { fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { assessmentTypeSchema, type CourseOutline } from '../courses/outline';
-import { difficultySchema } from '../questions/question';
 import { loggedAnswerSchema, sessionLogSchema } from './sessionLog';
 
 /** A concept, and where in which course it was met. */
@@ -17,7 +17,7 @@ export type ConceptRef = z.infer<typeof conceptRefSchema>;
 
 const markedAnswerSchema = loggedAnswerSchema
   .omit({ response: true })
-  .extend({ right: z.boolean(), difficulty: difficultySchema });
+  .extend({ right: z.boolean(), ...answerTraitsSchema.shape });
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
 
 const eventBase = z.object({

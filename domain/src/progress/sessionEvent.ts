@@ -1,3 +1,4 @@
+import { traitsOf } from '../adaptation/answerTraits';
 import { conceptsShownBy } from '../adaptation/placement';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { PartKey } from '../courses/part';
@@ -25,7 +26,7 @@ export function markAnswer({ response, ...answer }: LoggedAnswer, question: Ques
   return {
     ...answer,
     conceptId: question.conceptId,
-    difficulty: question.difficulty,
+    ...traitsOf(question),
     right: isRight(question, response),
   };
 }
