@@ -81,6 +81,20 @@ const chartSchema = titled.extend({
     .max(8),
 });
 
+const coordinates = z.object({ x: z.number(), y: z.number() });
+
+const plotSchema = titled.extend({
+  kind: z.literal('plot'),
+  xLabel: label,
+  yLabel: label,
+  points: z
+    .array(coordinates.extend({ label: label.optional() }))
+    .min(1)
+    .max(12),
+  /** The two ends of a straight line, such as a line of best fit. */
+  line: z.tuple([coordinates, coordinates]).optional(),
+});
+
 const shapeSchema = titled.extend({
   kind: z.literal('shape'),
   shape: z.enum(['rectangle', 'triangle', 'circle', 'cuboid', 'cylinder']),
@@ -99,6 +113,7 @@ export const diagramSchema = z.discriminatedUnion('kind', [
   fractionSchema,
   barModelSchema,
   chartSchema,
+  plotSchema,
   shapeSchema,
 ]);
 export type Diagram = z.infer<typeof diagramSchema>;
