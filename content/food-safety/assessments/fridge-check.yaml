@@ -1,0 +1,67 @@
+type: practical
+title: Check and organise a fridge
+concepts: [storage, temperature]
+minutes: 20
+task: |-
+  Do a caterer's opening check on a fridge at home, and make a record of it.
+
+  Use a fridge thermometer or the fridge's display. If you have neither, write "no thermometer". Do not invent a reading. The numbers on a dial are usually settings, not temperatures.
+
+  Work on one shelf at a time, so that food stays cold. Keep raw meat in its packaging. Ask before you move or throw away another person's food. Keep names and medicines out of your photos.
+steps:
+  - id: temperature
+    text: Wash your hands. Write down the date, the time and the fridge's temperature.
+    needsEvidence: false
+  - id: before
+    text: Take a photo of the shelves before you change anything.
+    needsEvidence: true
+  - id: dates
+    text: Check every date. Remove food that is past its use-by date. Move the earliest dates to the front.
+    needsEvidence: false
+  - id: label
+    text: Cover any open food. Label one item with its name, the date it was opened and the date to use it by.
+    needsEvidence: false
+  - id: arrange
+    text: Put ready-to-eat food high up. Put any raw meat or fish in a covered container at the bottom. Wash your hands, then take a photo.
+    needsEvidence: true
+  - id: record
+    text: Finish your record with what you found and what you did. Take a photo of it.
+    needsEvidence: true
+reflectionPrompts:
+  - What did you find out about the temperature? What should it be, and why?
+  - Where does each kind of food belong, and why?
+  - How did you use the dates to make decisions?
+  - What would you do if a fridge at work read 11°C?
+rubric:
+  - id: temperature
+    title: Temperature
+    description: Compares what you found with what is needed.
+    marks: 2
+    keyPoints:
+      - A fridge should be at 5°C or colder.
+      - Cold slows the growth of bacteria.
+    nextStep: Give the target temperature for a fridge, and say what cold does to bacteria.
+  - id: layout
+    title: Layout
+    description: Explains where food belongs.
+    marks: 2
+    keyPoints:
+      - Raw meat goes at the bottom so that it cannot drip on other food.
+      - Ready-to-eat food is covered and kept on higher shelves.
+    nextStep: Say where raw and ready-to-eat food belong, and what this prevents.
+  - id: dates
+    title: Dates
+    description: Explains the decisions that you made from labels.
+    marks: 2
+    keyPoints:
+      - Food past its use-by date is unsafe and is thrown away.
+      - The earliest dates go at the front, to be used first.
+    nextStep: Explain what a use-by date means, and how you rotated the food.
+  - id: fault
+    title: Responding to a problem
+    description: Says what you would do about the reading at work.
+    marks: 2
+    keyPoints:
+      - Tell the manager and record the reading.
+      - Check how long the food has been warm, and move it or throw it away.
+    nextStep: Say who you would tell, what you would write and how you would decide about the food.

@@ -1,0 +1,350 @@
+label: Stop cross-contamination
+summary: Keep bacteria on raw food away from food that is ready to eat.
+related: [hygiene, cleaning, bacteria, storage]
+lessons:
+  - id: routes
+    title: How bacteria travel
+    blocks:
+      - type: explanation
+        heading: From raw to ready to eat
+        text: |-
+          **Cross-contamination** happens when harmful bacteria move onto food from something else. The usual sources are raw meat, raw poultry and vegetables with soil on them.
+
+          **Ready-to-eat food**, such as salad, bread or cooked ham, is most at risk. It will not be cooked again, so nothing will kill the bacteria.
+
+          - **Direct** contamination: raw food touches or drips onto other food.
+          - **Indirect** contamination: something carries the bacteria across. This carrier is called a **vehicle**. Hands, cloths, knives and boards are common vehicles.
+
+          **Never wash raw chicken.** The splashes spread bacteria around the sink. Thorough cooking is what kills them.
+        plain:
+          - Cross-contamination means that harmful bacteria move onto food from something else.
+          - The bacteria usually come from raw meat, raw poultry or soil on vegetables.
+          - Ready-to-eat food, such as salad, is most at risk. It will not be cooked again.
+          - Direct contamination is when raw food touches or drips onto other food.
+          - Indirect contamination is when a hand, cloth, knife or board carries the bacteria. The carrier is called a vehicle.
+          - Never wash raw chicken. Splashes spread bacteria. Cooking kills them.
+        anotherWay: Bacteria are like passengers who cannot walk far. To cross a kitchen, they need transport. Your hands, your knife and your cloth are the buses. If nothing travels from the raw food to the salad, the bacteria never arrive.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: An indirect route
+          steps:
+            - label: Source
+              detail: Raw chicken carries bacteria.
+            - label: Vehicle
+              detail: A knife picks them up.
+            - label: Ready-to-eat food
+              detail: The same knife cuts a cucumber.
+            - label: Customer
+              detail: Someone eats the cucumber and becomes ill.
+        caption: Use a different, clean knife and the bacteria never reach the customer.
+      - type: example
+        heading: One pair of tongs
+        situation: Marek runs a barbecue stall in Brighton. He cooks his chicken thoroughly, but several customers become ill. He thinks through each step.
+        steps:
+          - He used tongs to put raw chicken on the grill.
+          - The heat killed the bacteria on the chicken, but not those on the tongs.
+          - He used the same tongs to serve the cooked chicken.
+          - The tongs put live bacteria back on the food.
+        result: The tongs were the vehicle. Marek now has one pair for raw food and another for cooked food.
+      - type: task
+        heading: Trace the trail
+        instruction: Picture yourself opening a pack of raw chicken at home, cutting it up and putting it in a pan. List everything that you touch before your hands are clean again.
+        lookFor:
+          - You listed the packet, the knife and the board.
+          - You listed handles, such as the pan, the drawer or the bin.
+          - You remembered the tap.
+      - type: question
+        questionIds: [q1, q2, q3, q4]
+      - type: recap
+        points:
+          - Bacteria move directly, by touch or drips, or indirectly, on a vehicle.
+          - Ready-to-eat food is most at risk.
+          - Never wash raw chicken.
+  - id: separate
+    title: Keeping raw food separate
+    blocks:
+      - type: explanation
+        heading: Separate places and separate tools
+        text: |-
+          Prepare raw and ready-to-eat food in **separate areas**, with **separate boards, knives and cloths**. Colour coding helps you to choose the right tool. The colours are a common custom, not a law, so check your kitchen's chart.
+
+          If there is only one worktop, do the jobs at **different times**. Clean and disinfect it between them, and always use a board. Change your apron and wash your hands after raw work.
+
+          Never use one slicer, mincer or vacuum packer for both kinds of food. Bacteria hide inside these machines.
+
+          In a shared fridge, keep raw meat covered on the **bottom shelf**.
+        plain:
+          - Use separate areas, boards, knives and cloths for raw food and ready-to-eat food.
+          - Colours help you to choose the right tool. The law does not set the colours, so check your kitchen's chart.
+          - With one worktop, do the jobs at different times. Clean and disinfect between jobs. Always use a board.
+          - After raw work, change your apron and wash your hands.
+          - Never share a slicer, mincer or vacuum packer between raw and ready-to-eat food. Bacteria stay inside them.
+          - In a shared fridge, cover raw meat and put it on the bottom shelf.
+        anotherWay: Picture two small kitchens inside your kitchen. One is for raw food and one is for ready-to-eat food. Each has its own tools, which never leave it. Meat can cross only by being cooked. You can cross only by washing your hands.
+      - type: diagram
+        diagram:
+          kind: comparison
+          title: Common board colours
+          columns:
+            - heading: Raw food
+              tone: danger
+              points: ['Red: raw meat', 'Blue: raw fish', 'Brown: unwashed vegetables']
+            - heading: Ready to eat
+              tone: good
+              points: ['Yellow: cooked meat', 'Green: washed salad, fruit', 'White: bread, dairy']
+        caption: Many UK kitchens use these colours. Every board still needs cleaning and disinfecting after use.
+      - type: example
+        heading: A café with one worktop
+        situation: Yasmin's café in Bradford has one worktop. This morning she must make a salad and dice raw lamb.
+        steps:
+          - She makes the salad first, on a green board. She covers it and puts it high in the fridge.
+          - She puts on a disposable apron. She dices the lamb on a red board.
+          - She covers the lamb and puts it on the bottom shelf.
+          - She puts the tools in the dishwasher. She cleans and disinfects the worktop and the fridge handle.
+          - She throws away the apron and washes her hands.
+        result: The two foods were never out at the same time, and they never shared a tool.
+      - type: question
+        questionIds: [q5, q6, q7, q8, q9]
+      - type: recap
+        points:
+          - Keep separate areas and tools for raw and ready-to-eat food.
+          - With one worktop, separate the jobs by time, and clean and disinfect between them.
+          - Raw meat goes on the bottom shelf.
+questions:
+  - id: q1
+    type: chooseOne
+    difficulty: 1
+    prompt: Which of these is an example of direct cross-contamination?
+    options:
+      - text: A cloth spreads meat juice onto a plate
+        feedback: The cloth is a vehicle, so this is indirect.
+      - text: Raw beef drips onto a cheesecake
+        right: true
+      - text: One knife cuts raw pork and then bread
+        feedback: The knife is a vehicle, so this is indirect.
+      - text: Cream is left out in a warm room
+        feedback: Bacteria may multiply, but they have not moved from another food.
+    explanation: In direct contamination, raw food touches or drips onto other food. Nothing carries the bacteria between them.
+    hints:
+      - Think about what the word direct means.
+      - Rule out each case where a tool carries the bacteria.
+      - Look for two foods with nothing between them.
+  - id: q2
+    type: chooseOne
+    difficulty: 2
+    prompt: A new cook starts to rinse raw chicken under the tap. Why should you stop him?
+    options:
+      - text: The water needs to be much hotter
+        feedback: Hot tap water would splash bacteria around too.
+      - text: He should add salt or lemon juice
+        feedback: Salt and lemon juice do not make raw chicken safe.
+      - text: Wet chicken takes longer to cook
+        feedback: The danger is to the things around the sink.
+      - text: Splashes spread bacteria round the sink
+        right: true
+    explanation: Washing raw chicken splashes bacteria onto taps, worktops and clothes. Thorough cooking makes chicken safe.
+    hints:
+      - Picture water hitting the chicken.
+      - Ask where the drops go and what they carry.
+      - No way of washing raw chicken is safe.
+  - id: q3
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which of these are usual sources of bacteria that must be kept away from a finished sandwich? Choose all that apply.
+    options:
+      - text: Muddy leeks
+        right: true
+      - text: Washed lettuce
+        feedback: Washed lettuce is ready to eat. It needs protecting too.
+      - text: Raw sausages
+        right: true
+      - text: Cooked ham
+        feedback: Cooked ham is ready to eat. It needs protecting too.
+      - text: Sliced cheddar
+        feedback: Cheddar is ready to eat. It needs protecting too.
+    explanation: Both raw meat and soil can carry harmful bacteria.
+    hints:
+      - Meat is not the only source of bacteria.
+      - Ask which foods you could not safely eat as they are.
+      - Two of these still need cooking or washing.
+  - id: q4
+    type: chooseOne
+    difficulty: 3
+    prompt: Ali handles raw mince, opens the fridge and then washes his hands. Later, Jo opens the fridge with clean hands and then makes a wrap. Is the wrap at risk?
+    options:
+      - text: Yes, from bacteria left on the handle
+        right: true
+      - text: Yes, from bacteria in the cold fridge air
+        feedback: These bacteria travel on things that people touch.
+      - text: No, because Ali washed his hands well
+        feedback: He washed them after he had touched the fridge.
+      - text: No, because Jo never touched the mince
+        feedback: Bacteria can reach Jo's hands indirectly.
+    explanation: Bacteria moved from the mince to Ali's hands, the handle, Jo's hands and the wrap.
+    hints:
+      - Notice the order of Ali's actions.
+      - List everything that both people touched.
+      - Ali opened the fridge before he washed.
+  - id: q5
+    type: match
+    difficulty: 1
+    prompt: A kitchen uses the common UK colour code. Match each board to its food.
+    pairs:
+      - left: Red board
+        right: Raw meat
+      - left: Blue board
+        right: Raw fish
+      - left: Yellow board
+        right: Cooked meat
+      - left: Green board
+        right: Washed salad
+      - left: White board
+        right: Bread and dairy
+    explanation: Colour coding keeps the tools for raw food apart from the tools for ready-to-eat food.
+    hints:
+      - Most of the colours remind you of their food.
+      - Match the colours that remind you of a food. See which pair is left.
+      - Think of the colours of blood, the sea, leaves and milk.
+  - id: q6
+    type: chooseOne
+    difficulty: 1
+    prompt: Where should covered raw meat go in a fridge that also holds ready-to-eat food?
+    options:
+      - text: On the top shelf
+        feedback: It could drip onto everything underneath.
+      - text: Beside the cooked meat
+        feedback: Raw and cooked meat could touch.
+      - text: On the bottom shelf
+        right: true
+      - text: On any shelf with space
+        feedback: Even covered meat can leak, so its place matters.
+    explanation: On the bottom shelf, raw meat cannot drip onto ready-to-eat food.
+    hints:
+      - Packs of raw meat sometimes leak.
+      - Ask which way the juice would travel.
+      - Choose the place with no food underneath it.
+  - id: q7
+    type: chooseOne
+    difficulty: 2
+    prompt: Nia has just cut raw turkey. She has washed her hands and now needs to slice tomatoes. What should she use?
+    options:
+      - text: The other side of the turkey board
+        feedback: Juice runs round the edges, and the dirty side would touch the worktop.
+      - text: The same board after a quick rinse
+        feedback: Rinsing leaves bacteria on the board.
+      - text: A clean board and the same knife
+        feedback: The knife would carry bacteria to the tomatoes.
+      - text: A clean salad board and salad knife
+        right: true
+    explanation: Ready-to-eat food needs its own clean board and its own clean knife.
+    hints:
+      - The tomatoes will not be cooked.
+      - List every tool that touched the turkey.
+      - Two tools must change.
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: A deli uses a vacuum packer for raw steak. The owner now wants to vacuum pack cheese too. What is the safe way to do this?
+    options:
+      - text: Wipe the machine with sanitiser each time
+        feedback: Wiping cannot reach the bacteria inside the machine.
+      - text: Use a second machine for the cheese
+        right: true
+      - text: Pack the cheese first every morning
+        feedback: Bacteria from yesterday's steak could still be inside.
+      - text: Put the cheese in two layers of bags
+        feedback: The bags are open in the machine, and their outsides get contaminated.
+    explanation: A vacuum packer has parts that you cannot reach to disinfect. Raw and ready-to-eat food need separate machines.
+    hints:
+      - Think about the inside of the machine.
+      - Ask whether you could disinfect every part of it.
+      - This kind of machine must not be shared.
+  - id: q9
+    type: order
+    difficulty: 3
+    prompt: A food truck has one worktop. Sam has just finished cutting raw chicken on it. He must now make a salsa. Put his actions in order.
+    items:
+      - Put away the chicken and its tools
+      - Clean the empty worktop
+      - Disinfect the worktop
+      - Set out a salad board with washed hands
+      - Chop the tomatoes
+    explanation: Remove the source first. Then clean and disinfect. Only then bring out clean tools and ready-to-eat food.
+    hints:
+      - The two foods must never be out at the same time.
+      - Finish everything to do with the raw job before you start the next job.
+      - Clear, clean and disinfect come first, in that order.
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: Why is cross-contamination most dangerous for ready-to-eat food?
+    options:
+      - text: No later cooking will kill the bacteria
+        right: true
+      - text: It is stored for longer than raw food
+        feedback: It is dangerous even if it is eaten straight away.
+      - text: It starts with more bacteria than raw meat
+        feedback: Raw meat usually carries far more harmful bacteria.
+      - text: It is always kept at room temperature
+        feedback: Much ready-to-eat food is chilled. It is still at risk.
+    explanation: Any bacteria that reach ready-to-eat food will be eaten alive.
+    hints:
+      - Think about what ready to eat means.
+      - Compare what happens next to a salad and to a raw steak.
+      - Only one of them will be heated.
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: Rosa wipes up raw pork juice with a cloth. She then wipes a plate with it and serves a scone on the plate. Which two things were vehicles?
+    options:
+      - text: The pork and the cloth
+        feedback: The pork was the source of the bacteria.
+      - text: The pork and the scone
+        feedback: The pork was the source. The scone was the food put at risk.
+      - text: The cloth and the plate
+        right: true
+      - text: The pork and the plate
+        feedback: The pork was the source, and it never touched the plate.
+    explanation: The cloth and the plate carried bacteria from the raw pork to the scone.
+    hints:
+      - Recall what a vehicle does.
+      - Write out the route from start to finish.
+      - Vehicles are in the middle of the route.
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A chef carries raw kebabs to the grill on a tray. Where should he put them when they are cooked?
+    options:
+      - text: On the same tray, while they are very hot
+        feedback: Hot kebabs will not kill all the bacteria on the tray.
+      - text: On a clean tray kept for cooked food
+        right: true
+      - text: On the same tray, after wiping it dry
+        feedback: Wiping leaves bacteria behind.
+      - text: On the red board where he made them
+        feedback: That board has had raw meat on it.
+    explanation: Cooked food must not touch anything that has held raw meat.
+    hints:
+      - The kebabs are now ready to eat.
+      - Ask what each surface has already touched.
+      - Choose the surface that has not held raw meat.
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A vegan café uses no meat, fish or eggs. Which of its habits risks cross-contamination with E. coli?
+    options:
+      - text: Slicing washed apples on the salad board
+        feedback: Washed fruit and salad are both ready to eat.
+      - text: Storing covered hummus beside washed lettuce
+        feedback: Both are ready to eat, so they can share a shelf.
+      - text: Cutting washed peppers with the salad knife
+        feedback: Washed peppers are ready to eat, so this is the right knife.
+      - text: Peeling muddy carrots on the salad board
+        right: true
+    explanation: Soil can carry E. coli. Treat unwashed vegetables as raw food.
+    hints:
+      - Meat is not the only source of E. coli.
+      - Look for something that is not yet ready to eat.
+      - Think about what vegetables grow in.

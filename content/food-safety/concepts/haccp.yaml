@@ -1,0 +1,358 @@
+label: Follow HACCP procedures
+summary: Play your part in a food safety management system by checking, correcting and recording.
+related: [law, temperature, hazards, cooking]
+lessons:
+  - id: plan
+    title: How a HACCP plan works
+    blocks:
+      - type: explanation
+        heading: Find the problem before it happens
+        text: |-
+          **HACCP** (say "HASS-up") means Hazard Analysis and Critical Control Point. By law, food businesses must have procedures based on it. The business looks at each step, from delivery to service, and asks what could go wrong.
+
+          - A **critical control point** is a step where control is essential. No later step will remove the hazard.
+          - A **critical limit** separates safe from unsafe, such as 75°C for 30 seconds.
+          - **Monitoring** means checking that the limit is met.
+          - **Corrective action** is what you do when it is not met.
+
+          Managers review the plan when the menu, equipment or method changes.
+        plain:
+          - HACCP means Hazard Analysis and Critical Control Point. By law, food businesses must have procedures based on it.
+          - The business looks at each step and asks what could go wrong.
+          - A critical control point is a step that must be right. No later step will remove the hazard.
+          - A critical limit separates safe from unsafe. An example is 75°C for 30 seconds.
+          - Monitoring means checking that the limit is met.
+          - Corrective action is what you do when the limit is not met.
+          - Managers review the plan when the menu, equipment or method changes.
+        anotherWay: Think of driving past a school. The hazard is hitting a child. The school street is the critical control point. The limit is 20 miles an hour. Looking at your speedometer is monitoring. Braking is the corrective action.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: The seven HACCP principles
+          steps:
+            - label: Find the hazards
+            - label: Find the critical points
+            - label: Set critical limits
+            - label: Monitor
+              detail: You do the checks.
+            - label: Correct problems
+              detail: You act and report.
+            - label: Check that the plan works
+            - label: Keep records
+              detail: You write down what happened.
+        caption: Managers design the plan. Food handlers monitor, correct and record.
+      - type: example
+        heading: A plan for chicken wraps
+        situation: Nadia runs a street food stall in Cardiff. She is adding a hot chicken wrap to her menu.
+        steps:
+          - The hazard is that bacteria in the raw chicken could survive.
+          - Grilling is a critical control point, because no later step kills bacteria.
+          - Her critical limit is a core temperature of 75°C for 30 seconds.
+          - To monitor it, staff probe the thickest piece in each batch.
+          - If it is too cool, the corrective action is to keep cooking and probe again.
+        result: Everyone on the stall knows what to check, and what to do if the check fails.
+      - type: task
+        heading: Make a tiny plan
+        instruction: Choose a meal that you can cook. Name one hazard, the step that controls it, how you would check, and what you would do if the check failed.
+        lookFor:
+          - Your hazard could really harm someone.
+          - Your check has a clear limit, such as a temperature or a time.
+          - Your action stops unsafe food from being eaten.
+      - type: question
+        questionIds: [q1, q2, q3, q4]
+      - type: recap
+        points:
+          - HACCP prevents problems by controlling the steps that matter most.
+          - Each critical control point has a limit, a check and a corrective action.
+          - Your part is to monitor, correct and record.
+  - id: records
+    title: Keeping honest records
+    blocks:
+      - type: explanation
+        heading: Write what really happened
+        text: |-
+          Records show that checks were done. They reveal problems early, and they support a **due diligence** defence. Kitchens record temperatures, deliveries, cleaning, training and pest control.
+
+          A good record is made **at the time**. It gives the date and time, the **true reading**, any **action taken** and your initials.
+
+          Never invent a reading or fill in a sheet early. If you miss a check, say so and do it now. Report readings that are moving towards a limit.
+
+          Small caterers can use a free pack. It is **Safer Food, Better Business** in England and Wales, **CookSafe** in Scotland and **Safe Catering** in Northern Ireland.
+        plain:
+          - Records show that checks were done. They reveal problems early and help to prove due diligence.
+          - Kitchens record temperatures, deliveries, cleaning, training and pest control.
+          - Write the record when you do the check. Give the date, time, true reading, any action and your initials.
+          - Never invent a reading or fill in a sheet early.
+          - If you miss a check, say so and do it now.
+          - Report readings that are moving towards a limit.
+          - Free packs help small caterers. England and Wales use Safer Food, Better Business. Scotland uses CookSafe. Northern Ireland uses Safe Catering.
+        anotherWay: A nurse writes a patient's real temperature on a chart, even when it is bad news. The next nurse can then see a fever starting. A chart full of invented normal numbers would hide the illness. Your fridge record works in the same way.
+      - type: diagram
+        diagram:
+          kind: chart
+          style: line
+          title: A fridge that is starting to fail
+          unit: °C
+          points:
+            - label: Mon
+              value: 3
+            - label: Tue
+              value: 3
+            - label: Wed
+              value: 4
+            - label: Thu
+              value: 6
+            - label: Fri
+              value: 7
+        caption: True readings show the fault before the food passes 8°C.
+      - type: example
+        heading: A failed check, well recorded
+        situation: Ben opens a nursery kitchen in Ipswich at 7 am. The dairy fridge shows 12°C. Its door has been slightly open all night.
+        steps:
+          - He checks the food with a clean probe. It is at 12°C too.
+          - He tells his manager. The food may have been warm for many hours, so they throw it away.
+          - He shuts the door. An hour later, the fridge is at 4°C.
+          - He records both readings, their times, the cause and the action. He adds his initials.
+        result: The record shows an inspector that this kitchen finds problems and puts them right.
+      - type: question
+        questionIds: [q5, q6, q7, q8, q9]
+      - type: recap
+        points:
+          - Record the true reading at the time of the check.
+          - When a check fails, act, report and record.
+          - Never invent a record.
+questions:
+  - id: q1
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the purpose of HACCP?
+    options:
+      - text: To find who is to blame after an illness
+        feedback: HACCP works before anyone becomes ill.
+      - text: To protect the staff from burns and falls
+        feedback: That is workplace health and safety. HACCP is about the food.
+      - text: To stop food hazards from causing harm
+        right: true
+      - text: To make each dish taste the same every time
+        feedback: That is quality control. HACCP is about safety.
+    explanation: HACCP finds what could go wrong with food and controls it in advance.
+    hints:
+      - Recall what the first two letters stand for.
+      - Ask whether HACCP acts before or after a problem, and whom it protects.
+      - It is a way to prevent unsafe food.
+  - id: q2
+    type: match
+    difficulty: 2
+    prompt: A kitchen has a HACCP plan for cooking burgers. Match each term to its example.
+    pairs:
+      - left: Hazard
+        right: E. coli could survive
+      - left: Critical limit
+        right: 75°C for 30 seconds
+      - left: Monitoring
+        right: Probing the centre
+      - left: Corrective action
+        right: Cooking for longer
+    explanation: The hazard is the possible harm. The limit defines safe. Monitoring checks it. Corrective action puts it right.
+    hints:
+      - Look for a danger, a number, a check and a fix.
+      - Two examples are actions. Ask which is done only after a failure.
+      - To monitor means to check. To correct means to fix.
+  - id: q3
+    type: chooseOne
+    difficulty: 3
+    prompt: A pub makes a turkey pie from raw meat and serves it straight from the oven. Which step is the critical control point for killing bacteria?
+    options:
+      - text: Baking the filled pie
+        right: true
+      - text: Checking the delivery
+        feedback: This matters, but good raw turkey can still carry bacteria.
+      - text: Chilling the raw turkey
+        feedback: Chilling slows bacteria. It does not kill them.
+      - text: Dicing on a red board
+        feedback: This protects other food. It does not kill bacteria in the turkey.
+    explanation: Baking is the only step that kills the bacteria. No later step can make up for undercooking.
+    hints:
+      - All four steps matter, but they do different jobs.
+      - Ask whether each step slows, separates or kills bacteria.
+      - Killing bacteria takes heat.
+  - id: q4
+    type: order
+    difficulty: 2
+    prompt: Put these parts of HACCP in order.
+    items:
+      - Work out what could go wrong
+      - Choose the steps where control is essential
+      - Set a limit for each of those steps
+      - Check that each limit is met
+      - Take action when a check fails
+    explanation: Hazards come first, then critical control points, limits, monitoring and corrective action.
+    hints:
+      - Planning comes before doing.
+      - Ask what each part needs from the part before it.
+      - You cannot check a limit until you have set it.
+  - id: q5
+    type: chooseOne
+    difficulty: 1
+    prompt: When should you write down a temperature check?
+    options:
+      - text: At the end of the week
+        feedback: You would not remember the true readings.
+      - text: As soon as you do it
+        right: true
+      - text: Before the shift starts
+        feedback: A record written before the check is a false record.
+      - text: When an inspector asks
+        feedback: A record written later does not prove that you checked.
+    explanation: A record made at the time is accurate and can be trusted as evidence.
+    hints:
+      - A record must be exact and true.
+      - Ask when you are most certain of the number.
+      - The probe should still be in your hand.
+  - id: q6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: A fridge check fails. What should your record include? Choose all that apply.
+    options:
+      - text: The date and time
+        right: true
+      - text: The usual reading in place of this one
+        feedback: That would be a false record, and it would hide the problem.
+      - text: The reading that you saw
+        right: true
+      - text: What you did about it
+        right: true
+      - text: The initials of someone who was not there
+        feedback: The record must show who really did the check.
+    explanation: A good record gives the date and time, the true reading, the action taken and your own initials.
+    hints:
+      - Imagine that someone reads the record next month.
+      - Ask whether each item tells them what really happened.
+      - Two of these would make the record untrue.
+  - id: q7
+    type: chooseOne
+    difficulty: 2
+    prompt: At 2 pm, Kim realises that she forgot the 10 am fridge check. What should she do?
+    options:
+      - text: Copy yesterday's reading into the 10 am box
+        feedback: That is an invented reading.
+      - text: Check now and write the time down as 10 am
+        feedback: The reading would be real, but the time would be false.
+      - text: Leave the box empty and check it tomorrow
+        feedback: The fridge could be faulty now, and nobody would know.
+      - text: Check now and note that 10 am was missed
+        right: true
+    explanation: A late check protects the food. An honest note keeps the whole record trustworthy.
+    hints:
+      - Both the food and the record matter.
+      - Ask whether each choice is true, and whether it protects today's food.
+      - She needs a real reading with its real time.
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: A fridge in Hull usually runs at 2°C. On the last four days it has read 3°C, 4°C, 6°C and 7°C. What is the best response?
+    options:
+      - text: Report the rising readings to a manager
+        right: true
+      - text: Wait until it passes the legal limit
+        feedback: By then, the food could be unsafe. Records are meant to warn you early.
+      - text: Throw away all the food inside it
+        feedback: The food is still within the limit of 8°C.
+      - text: Record the average of the four days
+        feedback: An average would hide the rise.
+    explanation: The readings show a fault developing. Reporting it now allows a repair before the food is at risk.
+    hints:
+      - Look at the pattern, not only the last number.
+      - Ask what tomorrow's reading is likely to be.
+      - The food is safe today, but someone needs to know.
+  - id: q9
+    type: chooseOne
+    difficulty: 3
+    prompt: An inspector reads four cooking records on Wednesday. Which gives the best evidence that the kitchen is in control?
+    options:
+      - text: One that is already filled in up to Friday
+        feedback: Those checks have not happened, so the record is false.
+      - text: One that shows exactly 75°C for every dish all year
+        feedback: Real readings vary. These look invented.
+      - text: One with a low reading, more cooking and a recheck
+        right: true
+      - text: One with a low reading and nothing written after it
+        feedback: This suggests that undercooked food was served.
+    explanation: A problem that was found, corrected and recorded shows that the system works.
+    hints:
+      - An inspector knows that things go wrong in every kitchen.
+      - Ask which records are believable, then which shows safe food.
+      - Look for a corrective action.
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: Which catering businesses must have food safety procedures based on HACCP?
+    options:
+      - text: Only those that handle raw meat
+        feedback: Every kind of food has hazards.
+      - text: All of them, whatever their size
+        right: true
+      - text: Only those with more than ten staff
+        feedback: Small businesses need procedures too. Theirs can be simple.
+      - text: Only those that failed an inspection
+        feedback: The procedures are needed from the first day.
+    explanation: The law applies to every catering business. Small ones can use a free, ready-made pack.
+    hints:
+      - Think about a burger van and a large hotel.
+      - Ask which of them could make a customer ill.
+      - Free packs exist to help even the smallest.
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: Which of these is a corrective action?
+    options:
+      - text: Reading the freezer display each morning
+        feedback: That is monitoring.
+      - text: Deciding that soup must be held at 63°C
+        feedback: That is setting a critical limit.
+      - text: Listing what could go wrong with a recipe
+        feedback: That is finding the hazards.
+      - text: Sending back fish that arrived too warm
+        right: true
+    explanation: A corrective action is what you do after a check shows that a limit was not met.
+    hints:
+      - Think about what it means to correct something.
+      - Ask in which case something has already gone wrong.
+      - Look for a response to a failed check.
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A colleague asks you to sign the cleaning record for a slicer that nobody has cleaned. What should you do?
+    options:
+      - text: Sign only after the job has been done
+        right: true
+      - text: Sign now and clean it in the morning
+        feedback: The record would be false, and someone might use the dirty slicer.
+      - text: Sign it with your colleague's initials
+        feedback: The record would still be false.
+      - text: Sign if the slicer looks clean enough to use
+        feedback: A slicer that looks clean can still carry bacteria.
+    explanation: A signature says that the job was done. A false record hides a risk to customers.
+    hints:
+      - Think about what your signature tells the next shift.
+      - Ask whether the record would be true in each case.
+      - The work comes before the record.
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A tea room has only ever sold cakes. Next week it will start cooking chicken curry a day in advance. What should happen to its food safety plan?
+    options:
+      - text: It should stay the same until the next inspection
+        feedback: The new hazards begin with the first curry.
+      - text: It should be changed only if a customer complains
+        feedback: The plan is meant to prevent harm.
+      - text: It should be reviewed before the first curry is cooked
+        right: true
+      - text: It should be replaced by the recipe for the curry
+        feedback: A recipe does not cover hazards, checks and corrective actions.
+    explanation: Raw chicken, cooling and reheating bring new hazards. The plan must cover them from the start.
+    hints:
+      - List the steps that are new to this kitchen.
+      - Ask whether a plan for cakes would cover them.
+      - HACCP works in advance.

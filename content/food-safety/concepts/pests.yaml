@@ -1,0 +1,353 @@
+label: Control pests and waste
+summary: Notice the signs of pests, report them, and manage waste and premises so that pests stay out.
+related: [cleaning, storage, hazards]
+lessons:
+  - id: signs
+    title: Finding the signs of pests
+    blocks:
+      - type: explanation
+        heading: You see the signs before the pest
+        text: |-
+          The main kitchen pests are **rats, mice, flies, cockroaches and birds**. Small beetles and moths can also live in flour and other dry goods.
+
+          Pests carry harmful bacteria. They leave droppings, hair and eggs in food. Many come out only at night, so look for their signs in dark, warm places.
+
+          If you find a sign, **tell your manager at once**. Throw away food that pests may have touched. Clean and disinfect the area.
+
+          Never put down poison or spray insect killer yourself. It could get into food. The business should call a trained **pest controller**.
+        plain:
+          - Rats, mice, flies, cockroaches and birds are pests. Beetles and moths can live in dry goods.
+          - Pests carry bacteria. They leave droppings, hair and eggs in food.
+          - Many pests come out at night. Look for signs in dark, warm places.
+          - If you find a sign, tell your manager at once.
+          - Throw away food that pests may have touched. Clean and disinfect the area.
+          - Do not use poison or insect spray. It could get into food. The business should call a pest controller.
+        anotherWay: Work like a detective who arrives after a burglary. The intruder has gone, but the evidence remains. Look for how it got in, what it damaged and what it left behind. Then report it and let a specialist catch it.
+      - type: diagram
+        diagram:
+          kind: comparison
+          title: Signs that pests leave
+          columns:
+            - heading: Rats and mice
+              tone: danger
+              points: [Droppings, Gnawed packets, Greasy marks on walls]
+            - heading: Cockroaches
+              tone: caution
+              points: [Egg cases, Shed skins, An oily smell]
+            - heading: Flies
+              tone: cool
+              points: [Maggots, Dead flies]
+            - heading: Birds
+              points: [Feathers, Pecked packets]
+        caption: One sign is enough to report. Do not wait until you see the pest.
+      - type: example
+        heading: A hole in the flour sack
+        situation: Hassan opens the storeroom of a Birmingham pizza shop. One flour sack has a ragged hole. Small dark droppings lie beside it.
+        steps:
+          - He takes no flour from the store. He tells his manager, Claire, straight away.
+          - Claire stops food preparation and calls the pest controller.
+          - They throw away the whole sack, and any other food that mice may have reached.
+          - They clean and disinfect the shelves, worktops and equipment.
+          - The pest controller deals with the mice and finds a gap around a pipe. Claire has it sealed.
+        result: Hassan reported the first sign, so no contaminated flour was used.
+      - type: task
+        heading: Inspect one cupboard
+        instruction: Shine a torch into the back of a food cupboard. Look without touching. If you are not at home, list where you would look.
+        lookFor:
+          - You checked the corners for droppings or insects.
+          - You checked packets for holes.
+          - You noticed spills or open packets that could feed a pest.
+      - type: question
+        questionIds: [q1, q2, q3, q4]
+      - type: recap
+        points:
+          - Pests spread bacteria and contaminate food.
+          - Report any sign at once.
+          - Throw away affected food. Leave poison to a pest controller.
+  - id: waste
+    title: Waste and keeping pests out
+    blocks:
+      - type: explanation
+        heading: No way in and nothing to eat
+        text: |-
+          Pests need a way in, food, water and shelter.
+
+          **Keep them out.** Close outside doors. Use fly screens on open windows. Check deliveries. Report gaps, broken drains and cracked tiles. A young mouse can pass through a gap as narrow as a pencil.
+
+          **Do not feed them.** Store food off the floor, in containers with tight lids. Clear up spills.
+
+          **Control waste.** Use lined kitchen bins with a lid and a foot pedal. Empty them before they overflow, and at the end of each day. Keep outside bins shut and the yard tidy. Wash your hands after handling waste.
+        plain:
+          - Pests need a way in, food, water and shelter.
+          - Close outside doors. Use fly screens on open windows. Check deliveries.
+          - Report gaps, broken drains and cracked tiles. A young mouse can get through a gap as narrow as a pencil.
+          - Store food off the floor, in containers with tight lids. Clear up spills.
+          - Use lined bins with a lid and a foot pedal. Empty them before they overflow, and at the end of each day.
+          - Keep outside bins shut and the yard tidy.
+          - Wash your hands after handling waste.
+        anotherWay: Imagine that you are a mouse looking for a home. You want an open door, a meal every night, a dripping tap and a pile of cardboard to sleep in. Now walk round the kitchen and take away each thing that the mouse wanted.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: Taking out the waste
+          steps:
+            - label: Tie the bag
+              detail: Do this before it overflows.
+            - label: Carry it outside
+              detail: Keep it away from food and worktops.
+            - label: Shut it in the bin
+              detail: Never leave bags on the ground.
+            - label: Wash your hands
+              detail: Do this before you touch food or equipment.
+        caption: No food waste should stay in the kitchen overnight.
+      - type: example
+        heading: Flies in July
+        situation: Flies keep coming into Morag's fish and chip shop in Oban. She walks round the building to find out why.
+        steps:
+          - The back door is wedged open because the kitchen is hot. That is the way in.
+          - The outside bin is too full to shut. That is their food.
+          - Morag has a fly screen fitted to the door.
+          - She arranges an extra waste collection and has the bin washed.
+        result: The flies now have no food and no way in.
+      - type: question
+        questionIds: [q5, q6, q7, q8, q9]
+      - type: recap
+        points:
+          - Give pests no way in, and no food, water or shelter.
+          - Empty kitchen bins every day. Keep outside bins shut.
+          - Wash your hands after handling waste.
+questions:
+  - id: q1
+    type: match
+    difficulty: 1
+    prompt: Match each sign to the pest that leaves it.
+    pairs:
+      - left: Gnawed packets
+        right: Mice
+      - left: Maggots
+        right: Flies
+      - left: Egg cases and an oily smell
+        right: Cockroaches
+      - left: Pecked packets
+        right: Birds
+    explanation: Each pest leaves its own signs. Knowing them helps you to give a clear report.
+    hints:
+      - Think about how each pest feeds and breeds.
+      - Start with the pest that has teeth and the pest that has a beak.
+      - Maggots are young flies.
+  - id: q2
+    type: chooseOne
+    difficulty: 2
+    prompt: You find droppings behind the microwave. What should you do first?
+    options:
+      - text: Put some poison behind it
+        feedback: Poison could get into food. Leave it to a pest controller.
+      - text: Sweep up and carry on working
+        feedback: The pest would still be there, and nobody else would know.
+      - text: Tell your manager at once
+        right: true
+      - text: See whether more appear tomorrow
+        feedback: Food could be contaminated while you wait.
+    explanation: One sign is enough to report. The manager can then protect the food and call a pest controller.
+    hints:
+      - Droppings mean that a pest has been in the kitchen.
+      - Ask which action leads to the whole problem being solved.
+      - You should not deal with this alone.
+  - id: q3
+    type: chooseOne
+    difficulty: 3
+    prompt: Tiny beetles are crawling in the top of a tub of couscous. You have reported it. What should happen to the couscous?
+    options:
+      - text: Throw away all of it
+        right: true
+      - text: Scoop off the top layer
+        feedback: Eggs and droppings may be all through the tub.
+      - text: Sieve out the beetles
+        feedback: Eggs and droppings are small enough to be missed.
+      - text: Use it only in hot dishes
+        feedback: Cooking does not remove insects or their droppings.
+    explanation: Food that pests have touched cannot be made fit to eat. Check the other dry goods nearby too.
+    hints:
+      - Think about what beetles leave behind.
+      - Ask whether you could see and remove all of it.
+      - No part of the tub can be trusted.
+  - id: q4
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the main reason that pests are a danger to food safety?
+    options:
+      - text: They eat expensive stock
+        feedback: That costs money, but illness is the danger to customers.
+      - text: They spread harmful bacteria
+        right: true
+      - text: They frighten the customers
+        feedback: That harms the business, but it does not make food unsafe.
+      - text: They damage electric cables
+        feedback: That is a fire risk, not a food safety risk.
+    explanation: Pests carry bacteria from drains and waste to food and worktops.
+    hints:
+      - The question is about making people ill.
+      - Ask where pests have been before they reach the kitchen.
+      - Think about what is on their feet and in their droppings.
+  - id: q5
+    type: chooseOne
+    difficulty: 1
+    prompt: Which bin is best for food waste in a kitchen?
+    options:
+      - text: A bin with a lid that you lift by hand
+        feedback: Your hands would pick up bacteria each time.
+      - text: A cardboard box from a delivery
+        feedback: Cardboard leaks and cannot be cleaned.
+      - text: A bag that hangs from a door handle
+        feedback: It is open to pests, and it makes the handle dirty.
+      - text: A bin with a lid that opens by foot pedal
+        right: true
+    explanation: The lid keeps pests out. The pedal means that your hands do not touch it.
+    hints:
+      - Think about both pests and hands.
+      - Ask which choices close, and then how you would open them.
+      - The best bin opens without your hands.
+  - id: q6
+    type: order
+    difficulty: 2
+    prompt: The kitchen bin is nearly full while you are making sandwiches. Put your actions in order.
+    items:
+      - Tie the bag
+      - Carry the bag outside
+      - Shut the bag in the outside bin
+      - Wash your hands
+      - Go back to the sandwiches
+    explanation: Close the bag so that nothing spills. Shut it away from pests. Wash before you touch food again.
+    hints:
+      - Make sure that nothing can spill on the way.
+      - Finish every dirty job before you get clean.
+      - Washing is the last thing that you do before you touch food.
+  - id: q7
+    type: chooseSeveral
+    difficulty: 2
+    prompt: You are locking up a café for the night. Which of these could attract pests? Choose all that apply.
+    options:
+      - text: Crumbs under the toaster
+        right: true
+      - text: Rice in a sealed tub on a shelf
+        feedback: Pests cannot reach food in a sealed tub.
+      - text: A tap that keeps dripping
+        right: true
+      - text: Peelings left in the kitchen bin
+        right: true
+      - text: Unopened tins in a cupboard
+        feedback: Pests cannot smell or reach food in a tin.
+    explanation: Crumbs and waste give pests food. A dripping tap gives them water.
+    hints:
+      - Pests need more than food.
+      - Ask whether a mouse could eat or drink from each one.
+      - Two give food and one gives water.
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: A clean bakery keeps all its food in sealed tubs. A pest controller removes its mice, but new ones arrive every month. What is most likely to stop this?
+    options:
+      - text: Leaving the lights on all night
+        feedback: Light does not stop mice from coming in.
+      - text: Sealing gaps around pipes and doors
+        right: true
+      - text: Keeping a cat in the storeroom
+        feedback: A cat would bring hair and bacteria into a food area.
+      - text: Using a stronger disinfectant
+        feedback: Disinfectant kills bacteria. It does not keep mice out.
+    explanation: New mice keep arriving because they still have a way in. Even a very narrow gap is enough.
+    hints:
+      - Recall the four things that pests need.
+      - The bakery has dealt with food. Ask what it has not dealt with.
+      - The new mice come from outside.
+  - id: q9
+    type: chooseOne
+    difficulty: 3
+    prompt: A restaurant's outside bin is full by Friday every week. It is emptied on Mondays. What is the best solution?
+    options:
+      - text: Stack tied bags neatly beside the bin
+        feedback: Rats and birds can tear bags open.
+      - text: Keep the weekend's bags in the kitchen
+        feedback: Food waste must not stay in the kitchen overnight.
+      - text: Get a second bin or an extra collection
+        right: true
+      - text: Leave the lid open and pile the bags up
+        feedback: An open bin feeds flies, birds and rats.
+    explanation: All waste must fit inside a closed bin, so the restaurant needs more space or more collections.
+    hints:
+      - Think about what a rat or a gull could reach.
+      - Check each choice against the rules for kitchen bins and outside bins.
+      - Every bag must be outside and under a closed lid.
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: How should an opened bag of oats be stored?
+    options:
+      - text: In a tub with a tight lid, on a shelf
+        right: true
+      - text: In its bag with the top folded
+        feedback: Insects and mice can get into a folded bag.
+      - text: In an open tub on a high shelf
+        feedback: Mice can climb and moths can fly.
+      - text: In a closed box on the floor
+        feedback: Food on the floor is easy to reach, and it hides signs of pests.
+    explanation: A tight lid keeps pests out. Keeping food off the floor lets you clean and inspect.
+    hints:
+      - Think about mice and moths.
+      - Check both the container and the place.
+      - It must be sealed and off the floor.
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: In a pub cellar, you find greasy marks along the bottom of a wall and a chewed crate. Which pest is most likely?
+    options:
+      - text: Cockroaches
+        feedback: Cockroaches leave egg cases and skins. They cannot chew a crate.
+      - text: Flies
+        feedback: Flies cannot chew. Maggots are their usual sign.
+      - text: Rats
+        right: true
+      - text: Birds
+        feedback: Birds leave feathers and peck marks.
+    explanation: Rats gnaw hard objects. Their fur leaves greasy marks where they run along walls.
+    hints:
+      - There are two clues.
+      - Ask which pest could damage a crate.
+      - This pest has strong teeth and oily fur.
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A school kitchen needs its window open in summer. What is the best way to keep flies off the food?
+    options:
+      - text: Spray insect killer every hour
+        feedback: The spray and dead flies could land in food.
+      - text: Move the bin under the window
+        feedback: The smell would attract more flies.
+      - text: Wave them away with a tea towel
+        feedback: The flies would still be in the kitchen.
+      - text: Fit a screen over the window
+        right: true
+    explanation: A fly screen lets air in and keeps flies out.
+    hints:
+      - It is better to prevent a problem than to treat it.
+      - Ask which choices still let flies into the room.
+      - You need something that lets in air and nothing else.
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A porter finds egg cases behind a warm oven. The chef says that there is no problem, because nobody has seen a cockroach. Why is the chef wrong?
+    options:
+      - text: Cockroaches are too small to see
+        feedback: They are easy to see when they come out.
+      - text: Cockroaches stay hidden during the day
+        right: true
+      - text: Egg cases are a sign of mice instead
+        feedback: Mice do not lay eggs.
+      - text: Cockroaches live only inside food
+        feedback: They live in warm, dark gaps and come out to feed.
+    explanation: Cockroaches come out at night. Egg cases show that they are breeding in the kitchen.
+    hints:
+      - Think about when the staff are in the kitchen.
+      - Ask why we look for signs and not only for pests.
+      - Many pests are active only in the dark.

@@ -1,0 +1,25 @@
+title: Food Safety in Catering
+description: Learn to prepare, cook and serve food safely in a UK kitchen. Practise real decisions about hygiene, temperature, allergens and the law.
+level: 2
+sector: 7
+modules:
+  - id: foundations
+    title: Hazards and the law
+    requires: []
+    concepts: [hazards, bacteria, law]
+    assessments: [sandwich-shop, hazard-survey]
+  - id: clean-kitchen
+    title: Hygiene and cleaning
+    requires: [foundations]
+    concepts: [hygiene, cross-contamination, cleaning, pests]
+    assessments: [short-staffed, clean-start]
+  - id: hot-and-cold
+    title: Temperature and storage
+    requires: [foundations]
+    concepts: [temperature, cooking, cooling, storage]
+    assessments: [evening-shift, fridge-check]
+  - id: safe-systems
+    title: Allergens and HACCP
+    requires: [foundations]
+    concepts: [allergens, allergy-orders, haccp]
+    assessments: [birthday-table, allergen-chart]
