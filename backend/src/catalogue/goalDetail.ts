@@ -28,12 +28,15 @@ export async function readQualificationDetail(
   store: EditionStore,
   goalRef: string,
 ): Promise<QualificationDetail> {
-  const { familyId, ...own } = await readQualification(store, goalRef);
+  const { familyId, ownSyllabus, ...own } = await readQualification(store, goalRef);
   const [stored] = await store.read('family', [familyId]);
   const { id, tier: askedTier } = parseQualificationRef(goalRef);
   if (!stored || (askedTier && !stored.higherTierSkills)) throw goalNotFound();
 
-  const { typicalHours, higherTierSkills, ...family } = await withDraft(db, familyId, stored);
+  const { typicalHours, higherTierSkills, ...family } = await withDraft(db, familyId, {
+    ...stored,
+    ...ownSyllabus,
+  });
   return {
     ...family,
     ...own,

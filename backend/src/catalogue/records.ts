@@ -9,11 +9,20 @@ import { goalSkillSchema, skillNotesSchema } from '@stepwell/domain/catalogue/go
 import { idSchema } from '@stepwell/domain/core/fields';
 import { z } from 'zod';
 
+const syllabusSchema = z.object({
+  skills: z.array(goalSkillSchema),
+  /** Set for a tiered GCSE, whose `skills` are the foundation tier's. */
+  higherTierSkills: z.array(goalSkillSchema).nullable(),
+});
+export type Syllabus = z.infer<typeof syllabusSchema>;
+
 /** What an edition stores, by kind. Each record is read by its id. */
 export const RECORD_SCHEMAS = {
   qualification: qualificationVersionSchema.extend({
     familyId: idSchema,
     funding: qualificationDetailSchema.shape.funding,
+    /** Set where its exam board teaches different units from the rest of the family. */
+    ownSyllabus: syllabusSchema.nullable(),
   }),
   family: qualificationDetailSchema
     .pick({
@@ -24,18 +33,13 @@ export const RECORD_SCHEMAS = {
       sector: true,
       basis: true,
       basisSources: true,
-      skills: true,
       builtInCourse: true,
       versions: true,
       leadsTo: true,
       nextLevel: true,
       nearest: true,
     })
-    .extend({
-      typicalHours: z.number().int().positive().nullable(),
-      /** Set for a tiered GCSE, whose `skills` are the foundation tier's. */
-      higherTierSkills: z.array(goalSkillSchema).nullable(),
-    }),
+    .extend({ ...syllabusSchema.shape, typicalHours: z.number().int().positive().nullable() }),
   job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true }),
   skill: skillDetailSchema.extend(skillNotesSchema.shape),
   /** Each job's essential skills and nothing more, so that all of them fit in a few documents. */

@@ -6,7 +6,8 @@ const WORDING: Record<SkillBasis, (sources: string) => string> = {
   course: (course) => `These skills come from Stepwell’s course ${course}.`,
   standard: (standard) => `These skills come from the published apprenticeship standard ${standard}.`,
   curriculum: () => 'These topics follow the national curriculum, in teaching order.',
-  occupation: (occupation) => `These skills come from the published list for ${occupation}.`,
+  occupation: (occupation) =>
+    `These skills come from the published list for ${occupation || 'this kind of work'}.`,
   matched: (sources) =>
     `This qualification has no published list of skills here. We matched these from its title${sources && `, using ${sources}`}. Your syllabus may differ.`,
   drafted: () => 'AI drafted this list of skills. It is not an official list.',

@@ -88,7 +88,7 @@ export const skillDetailSchema = z.object({
   /** The first few of `qualificationCount`. */
   qualifications: links,
   qualificationCount: z.number().int(),
-  /** Others of the same group, so that a skill which no goal uses still leads somewhere. */
+  /** Only for a skill that no goal uses: others of its group, so that it still leads somewhere. */
   relatedSkills: z.array(z.object({ id: idSchema, name: z.string() })),
 });
 export type SkillDetail = z.infer<typeof skillDetailSchema>;

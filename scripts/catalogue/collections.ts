@@ -1,0 +1,46 @@
+export function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
+  const list = lists.get(key);
+  if (list) list.push(item);
+  else lists.set(key, [item]);
+}
+
+export type NonEmpty<Item> = [Item, ...Item[]];
+
+export function groupBy<Key, Item>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key,
+): Map<Key, NonEmpty<Item>> {
+  const groups = new Map<Key, NonEmpty<Item>>();
+  for (const item of items) append(groups, keyOf(item), item);
+  return groups;
+}
+
+/** Keeps the first item with each key. */
+export function uniqueBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => unknown): Item[] {
+  return [...groupBy(items, keyOf).values()].map(([first]) => first);
+}
+
+/** The earliest wins a tie. */
+export function highest<Item>(items: NonEmpty<Item>, scoreOf: (item: Item) => number): Item;
+export function highest<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number): Item | undefined;
+export function highest<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number): Item | undefined {
+  let best: { item: Item; score: number } | undefined;
+  for (const item of items) {
+    const score = scoreOf(item);
+    if (!best || score > best.score) best = { item, score };
+  }
+  return best?.item;
+}
+
+export function commonest<Value>(values: Iterable<Value>): Value | undefined {
+  return highest(groupBy(values, (value) => value).values(), (same) => same.length)?.[0];
+}
+
+export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
+  };
+}

@@ -1,0 +1,95 @@
+import { commonest, groupBy, highest, memoized, uniqueBy, type NonEmpty } from '../collections';
+import type { OccupationMatcher } from '../matching/occupationMatcher';
+import { usualLevel } from '../matching/subject';
+import type { Occupation, Skill } from '../model';
+import { overlap, termsOf } from '../text/terms';
+import { textKey } from '../text/tidy';
+import { isMixedGroup, makeSkillLender } from './borrowSkills';
+
+export interface Job extends Occupation {
+  /** The occupations of the same name that it stands for, its own first. */
+  standsFor: string[];
+  /** The occupation whose skills it borrows. */
+  lenderId: string | null;
+  builtInCourse: string | null;
+}
+
+/** UK sources know best what a title means in the UK. */
+const CLAIM_TO_A_TITLE = { own: 0.3, standard: 0.3, ons: 0.2, esco: 0 };
+
+function mergeNamesakes([first, ...rest]: NonEmpty<Occupation>): Job {
+  const all = [first, ...rest];
+  const further = rest.flatMap(({ skills }) => skills.filter((skill) => skill.essential));
+  return {
+    ...first,
+    otherTitles: all.flatMap(({ otherTitles }) => otherTitles),
+    tasks: all.find(({ tasks }) => tasks.length > 0)?.tasks ?? [],
+    entryRoutes: uniqueBy(all, ({ source }) => source).flatMap(({ entryRoutes }) => entryRoutes),
+    skills: uniqueBy(
+      [...first.skills, ...further.map((skill) => ({ ...skill, essential: false }))],
+      ({ id }) => id,
+    ),
+    standsFor: all.map(({ id }) => id),
+    lenderId: null,
+    builtInCourse: null,
+  };
+}
+
+/** Gives a new main title to an occupation that shares one with a different kind of work. */
+function withDistinctTitles(occupations: Occupation[]): Occupation[] {
+  const holders = groupBy(occupations, ({ title }) => textKey(title));
+  return occupations.map((occupation) => {
+    const [holder] = holders.get(textKey(occupation.title)) ?? [occupation];
+    if (holder === occupation) return occupation;
+    if (occupation.source === 'standard')
+      return { ...occupation, title: `${occupation.title} (level ${occupation.level})` };
+    const free =
+      isMixedGroup(occupation) && occupation.otherTitles.find((title) => !holders.has(textKey(title)));
+    return free ? { ...occupation, title: free } : occupation;
+  });
+}
+
+/** Each title ends up under one job, so that a search for it has one answer. */
+function withOwnTitles(jobs: Job[]): Job[] {
+  const mainTitles = new Set(jobs.map(({ title }) => textKey(title)));
+  const claims = groupBy(
+    jobs.flatMap((job) => job.otherTitles.map((title) => ({ job, title }))),
+    ({ title }) => textKey(title),
+  );
+  const strength = ({ job, title }: { job: Job; title: string }) =>
+    overlap(termsOf(title), termsOf(job.title)) + CLAIM_TO_A_TITLE[job.source] - usualLevel(job) / 100;
+  const settled = [...claims].flatMap(([key, rivals]) => {
+    if (mainTitles.has(key)) return [];
+    return rivals.length === 1 ? rivals : [highest(rivals, strength)];
+  });
+  const won = groupBy(settled, ({ job }) => job);
+  return jobs.map((job) => ({ ...job, otherTitles: won.get(job)?.map(({ title }) => title) ?? [] }));
+}
+
+/** One job for each occupation, however many sources describe it. */
+export function mergeJobs(
+  occupations: Occupation[],
+  skills: Map<string, Skill>,
+  matcher: OccupationMatcher,
+): Job[] {
+  const borrowSkills = makeSkillLender(occupations, skills, matcher);
+  const ukGroups = groupBy(
+    occupations.filter(({ source }) => source === 'ons'),
+    ({ isco }) => isco,
+  );
+  /** The routes of the UK group that has most of an ISCO code's titles. */
+  const usualRoutes = memoized((isco: string | null) => {
+    const oncePerTitle = ukGroups
+      .get(isco)
+      ?.flatMap((group) => [group.title, ...group.otherTitles].map(() => group.entryRoutes));
+    return commonest(oncePerTitle ?? []) ?? [];
+  });
+
+  const namesakes = groupBy(withDistinctTitles(occupations), ({ title }) => textKey(title));
+  const jobs = [...namesakes.values()].map(mergeNamesakes).map((job) => ({
+    ...job,
+    ...(job.skills.length === 0 && borrowSkills(job)),
+    entryRoutes: job.entryRoutes.length > 0 ? job.entryRoutes : usualRoutes(job.isco),
+  }));
+  return withOwnTitles(jobs);
+}

@@ -1,0 +1,80 @@
+import { memoized } from '../collections';
+import type { Occupation } from '../model';
+import { termsOf } from '../text/terms';
+import { levelFit, sectorFit, usualLevel, type Subject } from './subject';
+import { bestFirst, termIndex, weighted, type Scored, type WeightedTerms } from './termIndex';
+
+/** Words that say what rank a job has, not what the work is. */
+const RANKS = new Set(
+  termsOf(
+    'worker operative technician assistant professional practitioner specialist officer advanced senior lead general',
+  ),
+);
+/** A UK standard describes a UK qualification better than a European list does. */
+const NOT_A_STANDARD = 0.92;
+
+const cachedTerms = memoized(termsOf);
+
+/** The share of the texts that each term is in. */
+function shares(texts: string[]): WeightedTerms {
+  const found: WeightedTerms = new Map();
+  for (const term of texts.flatMap(cachedTerms)) found.set(term, (found.get(term) ?? 0) + 1 / texts.length);
+  return found;
+}
+
+const essentialNames = ({ skills }: Occupation) =>
+  skills.filter((skill) => skill.essential).map((skill) => skill.name);
+
+/** A term describes an occupation when it is in its title, or runs through its other titles or its skills. */
+function describingTerms(occupation: Occupation): WeightedTerms {
+  const terms = weighted(
+    [occupation.title, 1],
+    [occupation.keywords.join(' '), 0.6],
+    [occupation.description, 0.3],
+  );
+  const strengthen = (term: string, by: number) =>
+    terms.set(term, 1 - (1 - (terms.get(term) ?? 0)) * (1 - by));
+  for (const [term, share] of shares(occupation.otherTitles)) strengthen(term, Math.min(0.7, 0.2 + share));
+  for (const [term, share] of shares(essentialNames(occupation)))
+    strengthen(term, Math.min(0.65, share * 3.5));
+  return terms;
+}
+
+export function makeOccupationMatcher(occupations: Occupation[]) {
+  const index = termIndex(occupations, describingTerms);
+  const workTerms = memoized(({ title }: Occupation) => termsOf(title).filter((term) => !RANKS.has(term)));
+
+  /** Scores, from 0 to 1, the occupations that are about these terms and about little else. */
+  function about(terms: WeightedTerms): Scored<Occupation>[] {
+    return index.match(terms, 0.4).map(({ item, coverage }) => ({
+      item,
+      score: coverage * (0.6 + 0.4 * index.precision(workTerms(item), terms)),
+    }));
+  }
+
+  return {
+    about,
+
+    suiting({ terms, level, sector }: Subject): Scored<Occupation>[] {
+      const fit = (occupation: Occupation) =>
+        sectorFit(sector, occupation.sector) *
+        levelFit(level, usualLevel(occupation)) *
+        (occupation.source === 'standard' ? 1 : NOT_A_STANDARD);
+      return bestFirst(about(terms).map(({ item, score }) => ({ item, score: score * fit(item) })));
+    },
+
+    /** Scores essential skills by id, from 0 to 1: high for the trade's own, low for those that any job needs. */
+    typicalSkills: memoized((occupation: Occupation): Scored<string>[] => {
+      const themes = describingTerms(occupation);
+      const scored = occupation.skills
+        .filter((skill) => skill.essential)
+        .map(({ id, name }) => {
+          const weights = cachedTerms(name).map((term) => (themes.get(term) ?? 0) * index.rarity(term) ** 2);
+          return { item: id, score: Math.hypot(...weights) };
+        });
+      const top = Math.max(...scored.map(({ score }) => score)) || 1;
+      return scored.map(({ item, score }) => ({ item, score: Math.sqrt(score / top) }));
+    }),
+  };
+}
+export type OccupationMatcher = ReturnType<typeof makeOccupationMatcher>;

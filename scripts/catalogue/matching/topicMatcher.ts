@@ -1,0 +1,45 @@
+import { append, memoized, uniqueBy } from '../collections';
+import type { Occupation, Skill } from '../model';
+import { termsOf } from '../text/terms';
+import { levelFit, sectorFit, subjectTerms, usualLevel, type Subject } from './subject';
+import { termIndex, weighted, type Scored } from './termIndex';
+
+const LEAST_COVERAGE = 0.55;
+/** How well a skill that no occupation uses suits any learner. Such skills are general ones. */
+const UNPLACED_FIT = 0.7;
+
+export const nameTerms = memoized((name: string) => [...subjectTerms(name).keys()]);
+
+function describingTerms({ name, description, groups, source, isKnowledge }: Skill) {
+  const field = source === 'esco' && isKnowledge ? groups[0] : '';
+  const terms = weighted([description.slice(0, 300), 0.65], [field, 0.65]);
+  for (const term of termsOf(name)) terms.set(term, 1);
+  return terms;
+}
+
+/** Scores, from 0 to 1, the skills whose own words are about a subject. */
+export function makeTopicMatcher(skills: Skill[], occupations: Occupation[]) {
+  const index = termIndex(skills, describingTerms);
+  const users = new Map<string, Occupation[]>();
+  for (const occupation of occupations) for (const { id } of occupation.skills) append(users, id, occupation);
+  const settingsOf = memoized(({ id }: Skill) =>
+    uniqueBy(
+      (users.get(id) ?? []).map((user) => ({ sector: user.sector, level: usualLevel(user) })),
+      ({ sector, level }) => `${sector} ${level}`,
+    ),
+  );
+
+  function fit(skill: Skill, subject: Subject): number {
+    const fits = settingsOf(skill).map(
+      ({ sector, level }) => sectorFit(subject.sector, sector) * levelFit(subject.level, level),
+    );
+    return fits.length > 0 ? Math.max(...fits) : UNPLACED_FIT;
+  }
+
+  return (subject: Subject): Scored<Skill>[] =>
+    index.match(subject.terms, LEAST_COVERAGE).map(({ item, coverage }) => {
+      // A name that says little beyond the subject, such as "First aid", suits any sector.
+      const precision = index.precision(nameTerms(item.name), subject.terms);
+      return { item, score: coverage * (0.6 + 0.4 * precision) * Math.max(fit(item, subject), precision) };
+    });
+}

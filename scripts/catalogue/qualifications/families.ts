@@ -1,0 +1,61 @@
+import { LEVEL_IN_PLAIN_WORDS, levelName, type Level } from '@stepwell/domain/catalogue/levels';
+import type { Sector } from '@stepwell/domain/catalogue/sectors';
+import { commonest, groupBy, type NonEmpty } from '../collections';
+import type { Qualification } from '../model';
+import { idFromText } from '../text/tidy';
+import { parseTitle, type ParsedTitle } from './title';
+
+/** Qualifications with the same subject, level and size. */
+export interface Family extends ParsedTitle {
+  id: string;
+  description: string;
+  level: Level;
+  sector: Sector;
+  typicalHours: number | null;
+  /** Those open to learners come first. */
+  members: NonEmpty<Qualification>;
+}
+
+const TYPICAL_HOURS: Record<string, number> = {
+  GCSE: 120,
+  'AS level': 180,
+  'A level': 360,
+  'Functional Skills': 55,
+};
+const UNUSUAL_SIZE = /short course|double|combined science/i;
+
+/** The register knows a qualification's status and hours, and the funding list knows its offers. */
+function mergeListings(listings: NonEmpty<Qualification>): Qualification {
+  return { ...listings[0], funding: listings.find(({ funding }) => funding.length > 0)?.funding ?? [] };
+}
+
+const byAvailabilityThenBody = (a: Qualification, b: Qualification) =>
+  Number(b.availability === 'open') - Number(a.availability === 'open') ||
+  a.awardingBody.localeCompare(b.awardingBody, 'en') ||
+  a.goalRef.localeCompare(b.goalRef, 'en');
+
+export function groupIntoFamilies(listed: Qualification[]): Family[] {
+  const qualifications = [...groupBy(listed, ({ goalRef }) => goalRef).values()].map(mergeListings);
+  const named = qualifications
+    .sort(byAvailabilityThenBody)
+    .map((member) => ({ member, ...parseTitle(member.officialTitle, member.type) }));
+  const families = groupBy(named, ({ member, kind, title }) =>
+    idFromText('fam', `${member.level} ${kind} ${title}`),
+  );
+
+  return [...families].map(([id, [{ member: first, ...name }, ...others]]) => {
+    const members: NonEmpty<Qualification> = [first, ...others.map(({ member }) => member)];
+    const { level } = first;
+    return {
+      ...name,
+      id,
+      description:
+        first.stated?.description ??
+        `A regulated qualification: ${name.subject}. ${levelName(level)} is ${LEVEL_IN_PLAIN_WORDS[level]}.`,
+      level,
+      sector: commonest(members.map(({ sector }) => sector)) ?? first.sector,
+      typicalHours: UNUSUAL_SIZE.test(name.title) ? null : (TYPICAL_HOURS[name.kind] ?? null),
+      members,
+    };
+  });
+}

@@ -1,0 +1,25 @@
+import { isUtf8 } from 'node:buffer';
+import { existsSync, readFileSync } from 'node:fs';
+import { Failure } from '@stepwell/domain/core/failure';
+
+export function fileProblem(file: string, cause: string): Failure {
+  return new Failure('invalid', `${file}: ${cause}`);
+}
+
+export function readText(file: string): string {
+  if (!existsSync(file)) throw fileProblem(file, 'this file is missing. Add it, or remove its folder.');
+  const bytes = readFileSync(file);
+  if (!isUtf8(bytes))
+    throw fileProblem(file, 'this is not UTF-8 text. Save it again as UTF-8 ("CSV UTF-8" in Excel).');
+  return new TextDecoder().decode(bytes);
+}
+
+/** Runs a parser on a file's text, and names the file if the parser refuses it. */
+export function parseFile<Result>(file: string, format: string, parse: (text: string) => Result): Result {
+  const text = readText(file);
+  try {
+    return parse(text);
+  } catch (error) {
+    throw fileProblem(file, `this is not complete, valid ${format}. ${String(error)}`);
+  }
+}

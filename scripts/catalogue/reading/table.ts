@@ -1,0 +1,66 @@
+import Papa from 'papaparse';
+import { textKey } from '../text/tidy';
+import { fileProblem, readText } from './files';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+/** A spreadsheet may put a title and notes above the header, within this many characters. */
+const HEADER_SEARCH_LENGTH = 20_000;
+
+export type Row<Field extends string> = Record<Field, string> & { rowNumber: number };
+
+/** The row and delimiter that give most of the wanted headings. */
+function findHeader(text: string, headings: string[]) {
+  const start = text.slice(0, HEADER_SEARCH_LENGTH);
+  const candidates = DELIMITERS.flatMap((delimiter) =>
+    Papa.parse<string[]>(start, { delimiter }).data.map((cells, index) => {
+      const keys = cells.map(textKey);
+      return {
+        delimiter,
+        index,
+        keys,
+        missing: headings.filter((heading) => !keys.includes(textKey(heading))),
+      };
+    }),
+  );
+  return candidates.sort((a, b) => a.missing.length - b.missing.length)[0];
+}
+
+/** Reads the named columns of a CSV file, whatever their order, case or delimiter. Blank rows are dropped. */
+export function readTable<Field extends string>(file: string, columns: Record<Field, string>): Row<Field>[] {
+  const text = readText(file).replace(/\r+\n?/g, '\n');
+  const header = findHeader(text, Object.values(columns));
+  if (!header) throw fileProblem(file, 'this file is empty.');
+  if (header.missing.length > 0) {
+    throw fileProblem(file, `there is no column "${header.missing[0]}". Keep the publisher's headings.`);
+  }
+
+  const places = Object.entries<string>(columns).map(([field, heading]) => {
+    const place = header.keys.indexOf(textKey(heading));
+    if (place !== header.keys.lastIndexOf(textKey(heading))) {
+      throw fileProblem(file, `there are two columns "${heading}". Remove one.`);
+    }
+    return { field, place };
+  });
+
+  const rows: Row<Field>[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    step: ({ data: cells, errors: [error] }) => {
+      rowNumber += 1;
+      if (rowNumber <= header.index + 1 || cells.every((cell) => !cell.trim())) return;
+      if (error) throw fileProblem(file, `row ${rowNumber} cannot be read. ${error.message}.`);
+      if (cells.slice(header.keys.length).some((cell) => cell.trim())) {
+        throw fileProblem(
+          file,
+          `row ${rowNumber} has more cells than the header. Check its quotation marks.`,
+        );
+      }
+      const row: Record<string, string | number> = { rowNumber };
+      for (const { field, place } of places) row[field] = cells[place]?.trim() ?? '';
+      rows.push(row as Row<Field>);
+    },
+  });
+  if (rows.length === 0) throw fileProblem(file, 'there are no rows below the header.');
+  return rows;
+}

@@ -1,0 +1,12 @@
+import { parse } from 'yaml';
+import { z } from 'zod';
+import { fileProblem, parseFile } from './files';
+
+export function readYaml<Schema extends z.ZodType>(file: string, schema: Schema): z.output<Schema> {
+  const result = schema.safeParse(parseFile(file, 'YAML', (text) => parse(text)));
+  if (!result.success) throw fileProblem(file, z.prettifyError(result.error));
+  return result.data;
+}
+
+/** A regular expression, written as text, that ignores case. */
+export const patternSchema = z.string().transform((source) => new RegExp(source, 'i'));

@@ -1,0 +1,59 @@
+import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
+import { qualificationVersionSchema } from '@stepwell/domain/catalogue/detail';
+import type { FamilyEntry } from '@stepwell/domain/catalogue/searchEntry';
+import type { Job } from '../jobs/mergeJobs';
+import { linkToFamily, linkToJob } from '../links';
+import type { Curriculum, Qualification } from '../model';
+import type { LinkedFamily } from '../qualifications/linkSkills';
+import { makeNeighbourFinder } from '../qualifications/neighbours';
+import { findSyllabus } from '../qualifications/syllabus';
+
+const versionOf = (member: Qualification) => qualificationVersionSchema.parse(member);
+
+export function qualificationRecords(
+  families: LinkedFamily[],
+  curricula: Curriculum[],
+): CatalogueRecords['qualification'] {
+  return new Map(
+    families.flatMap((family) =>
+      family.members.map((member) => {
+        const syllabus = family.basis === 'curriculum' ? findSyllabus(curricula, family, member) : null;
+        const ownSyllabus = syllabus?.skills === family.skills ? null : syllabus;
+        return [
+          member.goalRef,
+          { ...versionOf(member), familyId: family.id, funding: member.funding, ownSyllabus },
+        ];
+      }),
+    ),
+  );
+}
+
+export function familyRecords(families: LinkedFamily[], jobs: Job[]): CatalogueRecords['family'] {
+  const neighboursOf = makeNeighbourFinder(families);
+  const jobFor = new Map(jobs.flatMap((job) => job.standsFor.map((id) => [id, job])));
+  return new Map(
+    families.map((family) => {
+      const { id, subject: _subject, members, occupationIds, ...stored } = family;
+      const { nextLevel, nearest } = neighboursOf(family);
+      const leadsTo = new Set(occupationIds.flatMap((occupationId) => jobFor.get(occupationId) ?? []));
+      const links = {
+        leadsTo: [...leadsTo].map(linkToJob),
+        nextLevel: nextLevel.map(linkToFamily),
+        nearest: nearest.map(linkToFamily),
+      };
+      return [id, { ...stored, ...links, versions: members.map(versionOf) }];
+    }),
+  );
+}
+
+export function familyEntry({
+  title,
+  kind,
+  level,
+  sector,
+  builtInCourse,
+  members,
+}: LinkedFamily): FamilyEntry {
+  const versions = members.map(versionOf).map(({ goalRef, ...version }) => ({ id: goalRef, ...version }));
+  return { title, kind, level, sector, courseReady: builtInCourse !== null, members: versions };
+}

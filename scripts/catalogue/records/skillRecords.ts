@@ -1,0 +1,96 @@
+import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
+import type { GoalLink } from '@stepwell/domain/catalogue/detail';
+import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
+import type { SkillEntry } from '@stepwell/domain/catalogue/searchEntry';
+import { append, commonest, groupBy, highest, uniqueBy } from '../collections';
+import type { Job } from '../jobs/mergeJobs';
+import { isOpen, linkToFamily, linkToJob } from '../links';
+import type { Curriculum, Skill } from '../model';
+import type { LinkedFamily } from '../qualifications/linkSkills';
+import { textKey } from '../text/tidy';
+
+const GOALS_SHOWN = 10;
+const RELATED_SHOWN = 4;
+
+/** The goals that use each skill, with those that cannot do without it first. */
+function usersBySkill(goals: { link: GoalLink; skills: GoalSkill[] }[]): Map<string, GoalLink[]> {
+  const users = new Map<string, GoalLink[]>();
+  for (const wanted of [true, false]) {
+    for (const { link, skills } of goals) {
+      for (const { id, essential } of skills) if (essential === wanted) append(users, id, link);
+    }
+  }
+  return users;
+}
+
+/** A GCSE uses the units of every board and tier. */
+function everySkillOf({ basis, subject, skills }: LinkedFamily, curricula: Curriculum[]): GoalSkill[] {
+  if (basis !== 'curriculum') return skills;
+  const taught = curricula.filter((curriculum) => curriculum.subject === subject.toLowerCase());
+  return uniqueBy(
+    taught.flatMap((curriculum) => curriculum.skills),
+    ({ id }) => id,
+  );
+}
+
+export function skillRecords(
+  skills: Skill[],
+  jobs: Job[],
+  families: LinkedFamily[],
+  curricula: Curriculum[],
+): CatalogueRecords['skill'] {
+  const popularFirst = families.filter(isOpen).sort((a, b) => b.members.length - a.members.length);
+  const jobsUsing = usersBySkill(jobs.map((job) => ({ link: linkToJob(job), skills: job.skills })));
+  const familiesUsing = usersBySkill(
+    popularFirst.map((family) => ({ link: linkToFamily(family), skills: everySkillOf(family, curricula) })),
+  );
+  const isUsed = ({ id }: Skill) => jobsUsing.has(id) || familiesUsing.has(id);
+  const usedByCategory = groupBy(skills.filter(isUsed), ({ groups }) => groups[0]);
+  const relatedTo = ({ groups }: Skill) =>
+    groups.map((group) => usedByCategory.get(group)).find(Boolean) ?? [];
+
+  const records: CatalogueRecords['skill'] = new Map();
+  for (const skill of skills) {
+    const { id, name, description, curriculumLessons, groups, source } = skill;
+    const [usedInJobs = [], usedInFamilies = []] = [jobsUsing.get(id), familiesUsing.get(id)];
+    const related = isUsed(skill) || source === 'own' ? [] : relatedTo(skill).slice(0, RELATED_SHOWN);
+    // It would be a dead end.
+    if (!isUsed(skill) && related.length === 0) continue;
+    records.set(id, {
+      id,
+      name,
+      description,
+      curriculumLessons,
+      category: groups[0],
+      jobs: usedInJobs.slice(0, GOALS_SHOWN),
+      jobCount: usedInJobs.length,
+      qualifications: usedInFamilies.slice(0, GOALS_SHOWN),
+      qualificationCount: usedInFamilies.length,
+      relatedSkills: related.map((other) => ({ id: other.id, name: other.name })),
+    });
+  }
+  return records;
+}
+
+/** One entry for each name: where several skills share it, the one that most goals use. */
+export function skillEntries(skills: Skill[], records: CatalogueRecords['skill']): SkillEntry[] {
+  const entries = skills.flatMap(({ id, name, otherNames, source }): SkillEntry[] => {
+    const record = records.get(id);
+    if (!record) return [];
+    const sector = commonest([...record.jobs, ...record.qualifications].map((goal) => goal.sector)) ?? null;
+    return [
+      {
+        id,
+        name,
+        otherNames,
+        category: record.category,
+        sector,
+        source,
+        usedBy: record.jobCount + record.qualificationCount,
+      },
+    ];
+  });
+  return [...groupBy(entries, ({ name }) => textKey(name)).values()].map((namesakes) =>
+    highest(namesakes, ({ usedBy }) => usedBy),
+  );
+}
