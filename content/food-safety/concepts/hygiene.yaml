@@ -82,8 +82,7 @@ lessons:
           - Tie back and cover your hair. Keep nails short, with no varnish.
           - Take off watches and jewellery. A plain wedding ring is allowed.
           - Never eat, smoke or vape near food.
-          - Cover cuts with a bright waterproof plaster. Blue is easy to see in food.
-          - Report infected cuts and sores before you start work.
+          - Cover cuts with a bright waterproof plaster. Blue is easy to see in food. Report infected cuts and sores before you start work.
           - If you have diarrhoea or vomiting, tell your manager at once. Stay out of food areas.
           - Return after 48 hours with no symptoms. You can spread germs even when you feel better.
         anotherWay: A surgeon wears a cap and gown to protect the patient. She changes at the hospital, removes her watch and stays at home when she has a stomach illness. You do these things for the same reason. You are protecting the person who will eat the food.
