@@ -1,0 +1,76 @@
+import { readOpenReports } from '@stepwell/backend/courses/reports';
+import { readParts } from '@stepwell/backend/courses/store';
+import { withdraw, type CourseItem } from '@stepwell/backend/courses/withdrawal';
+import { Failure } from '@stepwell/domain/core/failure';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { countOf } from '@stepwell/domain/core/wording';
+import { mistakeReportSchema } from '@stepwell/domain/courses/callables';
+import type { Firestore } from 'firebase-admin/firestore';
+import { stringify } from 'yaml';
+
+export const USAGE = `Usage: npm run reports -- --project ID [COMMAND]
+  list           Open reports, with the most reported item first (the default)
+  show ITEM      The item as it is stored, with its key
+  withdraw ITEM  Take it out so that it is written again, and close its reports
+  dismiss ITEM   Close its reports and keep it
+ITEM is COURSE/KIND/ID or COURSE/KIND/ID/QUESTION, as the list prints it.`;
+
+const itemSchema = mistakeReportSchema.pick({ courseId: true, part: true, questionId: true });
+
+const pathOf = ({ courseId, part, questionId }: CourseItem) =>
+  [courseId, part.kind, part.id, ...(questionId ? [questionId] : [])].join('/');
+
+/** Gives the text to print. */
+export async function runReportsCommand(db: Firestore, [command = 'list', path, ...extra]: string[]) {
+  if (command === 'list' && path === undefined) return list(db);
+  if (path === undefined || extra.length > 0) throw new Failure('invalid', USAGE);
+  const item = parseItem(path);
+  switch (command) {
+    case 'show':
+      return show(db, item);
+    case 'withdraw':
+      await withdraw(db, item);
+      return `Withdrawn. It is written again when a learner next needs it. ${await close(db, item)}`;
+    case 'dismiss':
+      return close(db, item);
+    default:
+      throw new Failure('invalid', USAGE);
+  }
+}
+
+function parseItem(path: string): CourseItem {
+  const [courseId, kind, id, questionId = null, ...extra] = path.split('/');
+  const item = itemSchema.safeParse({ courseId, part: { kind, id }, questionId });
+  if (!item.success || extra.length > 0) throw new Failure('invalid', `"${path}" is not an item.\n${USAGE}`);
+  return item.data;
+}
+
+async function list(db: Firestore): Promise<string> {
+  const notesByItem = new Map<string, string[]>();
+  for (const report of (await readOpenReports(db)).sort((a, b) => a.createdAt - b.createdAt)) {
+    // A learner's control characters must not drive the operator's terminal.
+    const note = `  ${ukDateOf(report.createdAt)}  ${report.note.replace(/\p{Cc}+/gu, ' ')}`;
+    notesByItem.set(pathOf(report), [...(notesByItem.get(pathOf(report)) ?? []), note]);
+  }
+  const sections = [...notesByItem]
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([path, notes]) => [`${path}  (${countOf(notes.length, 'report')})`, ...notes].join('\n'));
+  return sections.join('\n\n') || 'There are no open reports.';
+}
+
+async function show(db: Firestore, { courseId, part: key, questionId }: CourseItem): Promise<string> {
+  const [part] = await readParts(db, courseId, [key]);
+  const questions = part && 'questions' in part ? part.questions : [];
+  const item = questionId === null ? part : questions.find(({ id }) => id === questionId);
+  if (!item) throw new Failure('notFound', 'That item is not stored. It may be withdrawn already.');
+  return stringify(item);
+}
+
+/** Closing a whole part also closes the reports on its questions. */
+async function close(db: Firestore, item: CourseItem): Promise<string> {
+  const reports = (await readOpenReports(db)).filter((report) =>
+    `${pathOf(report)}/`.startsWith(`${pathOf(item)}/`),
+  );
+  await Promise.all(reports.map(({ ref }) => ref.delete()));
+  return `Closed ${countOf(reports.length, 'report')}.`;
+}
