@@ -11,7 +11,6 @@ import { confirmedBySecondSolve } from './secondSolve';
 
 /** As many as fit comfortably in one reply. */
 const BATCH_SIZE = 9;
-const ROUNDS = 2;
 const LEAST_SHARE_FILLED = 0.75;
 const TOO_FEW =
   'Too many of the AI’s questions failed our checks, so we have not used them. Please try again.';
@@ -42,9 +41,10 @@ export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Pr
     }
   }
 
-  for (let round = 0; round < ROUNDS; round += 1) {
-    await Promise.all(inBatches(places.filter(({ question }) => !question)).map(fill));
-  }
+  const fillGaps = () => inBatches(places.filter(({ question }) => !question)).map(fill);
+  await Promise.all(fillGaps());
+  // An outage now must not cost a set that is already good enough.
+  await Promise.allSettled(fillGaps());
   if (!isEnough(accepted(), job.slots)) throw new Failure('unavailable', TOO_FEW);
   return accepted();
 }

@@ -1,5 +1,6 @@
 import { briefSchema, type Brief } from '@stepwell/domain/assessments/brief';
 import { skillNotesSchema } from '@stepwell/domain/catalogue/goal';
+import { diagramSchema } from '@stepwell/domain/courses/diagram';
 import { briefFaults, lessonFaults } from '@stepwell/domain/courses/faults';
 import { lessonSchema } from '@stepwell/domain/courses/lesson';
 import { z } from 'zod';
@@ -19,9 +20,12 @@ export function markupFaults(content: unknown): string[] {
   ];
 }
 
+/** A named shape is spelt out once, however many fields use it. */
+const namedShapes = z.registry<{ id: string }>().add(diagramSchema, { id: 'diagram' });
+
 /** The model is shown the very schema that its reply is parsed with. */
 export function shapeOf(schema: z.ZodType): string {
-  return JSON.stringify(z.toJSONSchema(schema, { io: 'input', reused: 'ref' }));
+  return JSON.stringify(z.toJSONSchema(schema, { io: 'input', metadata: namedShapes }));
 }
 
 function faultless<S extends z.ZodType>(schema: S, faultsOf: (value: z.output<S>) => string[] = () => []): S {
