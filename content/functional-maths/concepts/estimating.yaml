@@ -1,0 +1,653 @@
+label: Calculate and estimate
+summary: Calculate with numbers up to one million, and check answers by estimating and working backwards.
+related:
+  - decimals
+  - negative-numbers
+  - money
+
+lessons:
+  - id: split
+    title: Split large numbers into easy parts
+    blocks:
+      - type: explanation
+        heading: One small sum at a time
+        text: |-
+          You do not need to do a large sum all at once. **Split it into parts** and write each part down.
+
+          - To **add or subtract**, work with the thousands, then the hundreds, then the rest.
+          - To **multiply**, split one number. For 23 × 4, find 20 × 4 and 3 × 4. Then add.
+          - To **divide**, split into parts that divide easily. For 96 ÷ 4, use 80 and 16.
+
+          Check with the **inverse**, which means the opposite operation. Adding undoes subtracting. Multiplying undoes dividing.
+        plain:
+          - Split a large sum into parts. Write each part down.
+          - Add or subtract the thousands, then the hundreds, then the rest.
+          - For 23 × 4, add 20 × 4 and 3 × 4.
+          - For 96 ÷ 4, add 80 ÷ 4 and 16 ÷ 4.
+          - The inverse is the opposite operation. Use it to check.
+          - Check subtracting by adding. Check dividing by multiplying.
+        anotherWay: Think of counting cash. Four people each give you £23. You count the £20 notes first and get £80. You count the coins next and get £12. Together you have £92.
+      - type: example
+        heading: Count a delivery
+        situation: Marek works in a warehouse in Corby. He receives 6 crates. Each holds 134 tins. How many tins is that?
+        diagram:
+          kind: comparison
+          title: 134 split into three parts
+          columns:
+            - heading: '100'
+              points:
+                - × 6
+                - '600'
+            - heading: '30'
+              points:
+                - × 6
+                - '180'
+            - heading: '4'
+              points:
+                - × 6
+                - '24'
+        steps:
+          - Split 134 into 100, 30 and 4.
+          - 100 × 6 = 600.
+          - 30 × 6 = 180.
+          - 4 × 6 = 24.
+          - 'Add the parts: 600 + 180 + 24 = 804.'
+        result: 'Marek has 804 tins. He checks with the inverse: 804 ÷ 6 = 134.'
+      - type: task
+        heading: Share a bill
+        instruction: Three people share a £156 bill equally. Split 156 into 150 and 6. Divide each part by 3. Then check by multiplying.
+        lookFor:
+          - 150 ÷ 3 = 50 and 6 ÷ 3 = 2.
+          - Each person pays £52.
+          - Your check is 52 × 3 = 156.
+      - type: question
+        questionIds:
+          - q1
+          - q3
+          - q4
+          - q7
+      - type: recap
+        points:
+          - Split large numbers into easy parts.
+          - Write every part down.
+          - Check with the opposite operation.
+
+  - id: estimate
+    title: Round first to check an answer
+    blocks:
+      - type: explanation
+        heading: A close answer, with less work
+        text: |-
+          An **estimate** is a close answer that uses easier numbers. It shows whether an exact answer is sensible.
+
+          To **round**, choose a place, such as the nearest hundred. Look at the next digit to the right.
+
+          - If it is **5 or more**, round up. So 370 becomes 400.
+          - If it is **4 or less**, round down. So 340 becomes 300.
+
+          Round each number **before** you calculate. If your estimate is far from your exact answer, do the sum again. You may have pressed a wrong key.
+        plain:
+          - An estimate is a close answer that uses easier numbers.
+          - Choose a place to round to. Look at the next digit.
+          - 5 or more rounds up. 370 becomes 400.
+          - 4 or less rounds down. 340 becomes 300.
+          - Round first. Then calculate.
+          - If the estimate is far from your answer, do the sum again.
+        anotherWay: Imagine a road with a petrol station every 100 miles. You are at mile 370. The nearest station is at mile 400. Rounding is choosing the nearest station. If you are exactly halfway, you drive on to the next one.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: Check by estimating
+          steps:
+            - label: Round
+              detail: Make each number easy
+            - label: Calculate
+              detail: Use the easy numbers
+            - label: Compare
+              detail: Is the exact answer close?
+        caption: Rounding comes first. That is what makes the sum easier.
+      - type: example
+        heading: Is this invoice sensible?
+        situation: Grace orders 21 chairs at £48 each for a hotel in Bath. The invoice says £10,080.
+        diagram:
+          kind: numberLine
+          title: 48 is nearer to 50
+          from: 40
+          to: 50
+          step: 5
+          marks:
+            - at: 45
+              label: Halfway
+          jumps:
+            - from: 48
+              to: 50
+              label: Round up
+        steps:
+          - Round £48 to £50.
+          - Round 21 to 20.
+          - 5 × 2 = 10, so 50 × 20 = 1,000.
+          - The invoice is about ten times the estimate.
+        result: The invoice is wrong. The exact cost is £1,008.
+      - type: question
+        questionIds:
+          - q2
+          - q5
+          - q6
+          - q8
+          - q9
+      - type: recap
+        points:
+          - A next digit of 5 or more rounds up.
+          - Round first, then calculate.
+          - Compare your estimate with the exact answer.
+
+questions:
+  - id: q1
+    type: chooseOne
+    difficulty: 1
+    prompt: Which calculation checks that 252 ÷ 7 = 36?
+    noCalculator: true
+    options:
+      - text: 36 ÷ 7
+        feedback: Dividing again does not undo dividing.
+      - text: 36 + 7
+        feedback: Adding undoes subtracting, not dividing.
+      - text: 252 × 7
+        feedback: Start the check from the answer, 36.
+      - text: 36 × 7
+        right: true
+    explanation: Multiplying undoes dividing. 36 × 7 gives 252, the starting number.
+    hints:
+      - A check takes you back to the start.
+      - Use the opposite of dividing.
+      - Seven equal groups of 36 should make 252.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Seven equal parts
+        bars:
+          - label: Total 252
+            parts:
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+              - size: 36
+                label: '36'
+                tone: cool
+      steps:
+        - Look at the equal parts.
+        - Which calculation joins them to make the total?
+
+  - id: q2
+    type: number
+    difficulty: 1
+    prompt: Round 4,682 to the nearest hundred.
+    noCalculator: true
+    answer: 4700
+    mistakes:
+      - value: 4600
+        feedback: The tens digit is 8, so round up.
+      - value: 5000
+        feedback: That is the nearest thousand.
+      - value: 4680
+        feedback: That is the nearest ten.
+    explanation: The tens digit is 8, so round up. 4,682 is nearer to 4,700 than to 4,600.
+    hints:
+      - Which two hundreds is the number between?
+      - Look at the tens digit to decide.
+      - The tens digit is 8, so go up to the next hundred.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: The digits of 4,682
+        columns:
+          - heading: 1,000s
+            points:
+              - '4'
+          - heading: 100s
+            points:
+              - '6'
+          - heading: 10s
+            points:
+              - '8'
+          - heading: 1s
+            points:
+              - '2'
+      steps:
+        - Find the hundreds digit.
+        - Is the next digit 5 or more? If so, add one hundred.
+        - Make the last two digits zero.
+
+  - id: q3
+    type: number
+    difficulty: 1
+    prompt: A box holds 43 pens. How many pens are in 5 boxes?
+    noCalculator: true
+    answer: 215
+    unit: pens
+    mistakes:
+      - value: 203
+        feedback: Multiply the 3 by 5 as well.
+      - value: 48
+        feedback: You added. Five boxes means five groups of 43.
+    sum: 43 * 5
+    explanation: 40 × 5 = 200 and 3 × 5 = 15. Together that is 215.
+    hints:
+      - Split 43 into tens and ones.
+      - Multiply each part by 5, then add.
+      - Add 200 and 3 × 5.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Five boxes
+        bars:
+          - label: Pens
+            parts:
+              - size: 43
+                label: 40 + 3
+                tone: cool
+              - size: 43
+                label: 40 + 3
+                tone: cool
+              - size: 43
+                label: 40 + 3
+                tone: cool
+              - size: 43
+                label: 40 + 3
+                tone: cool
+              - size: 43
+                label: 40 + 3
+                tone: cool
+      steps:
+        - Count all the 40s.
+        - Count all the 3s.
+        - Add the two totals.
+
+  - id: q4
+    type: number
+    difficulty: 2
+    prompt: A charity wants to raise £250,000. It has £182,500. How much more does it need?
+    noCalculator: true
+    answer: 67500
+    unit: £
+    mistakes:
+      - value: 432500
+        feedback: You added. Subtract to find what is missing.
+      - value: 68500
+        feedback: Check by adding. This would make £251,000.
+    sum: 250000 - 182500
+    explanation: 'Count on: £500 reaches £183,000. Another £17,000 reaches £200,000. Another £50,000 reaches the target. The total is £67,500.'
+    hints:
+      - You need the gap between the amounts.
+      - Count on to £200,000, then to £250,000.
+      - Add 17,500 and 50,000.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The gap to the target
+        bars:
+          - label: Target
+            parts:
+              - size: 250
+                label: £250,000
+                tone: cool
+          - label: So far
+            parts:
+              - size: 182.5
+                label: £182,500
+                tone: cool
+              - size: 67.5
+                label: '?'
+                tone: caution
+      steps:
+        - Count on to £183,000.
+        - Count on to £200,000, then to £250,000.
+        - Add your three jumps.
+
+  - id: q5
+    type: number
+    difficulty: 2
+    prompt: Estimate 62 × 29 by rounding each number to the nearest ten.
+    noCalculator: true
+    answer: 1800
+    mistakes:
+      - value: 1798
+        feedback: That is exact. An estimate uses the rounded numbers.
+      - value: 1200
+        feedback: 29 is nearer to 30 than to 20.
+      - value: 180
+        feedback: Both numbers are tens, so multiply 18 by 100.
+    sum: 60 * 30
+    explanation: 62 rounds to 60. 29 rounds to 30. 60 × 30 = 1,800.
+    hints:
+      - Round before you multiply.
+      - Find the nearest ten for each number.
+      - Work out 6 × 3, then multiply by 100.
+    scaffold:
+      diagram:
+        kind: numberLine
+        title: Find the nearest tens
+        from: 20
+        to: 70
+        step: 10
+        marks:
+          - at: 29
+            label: '29'
+          - at: 62
+            label: '62'
+      steps:
+        - Move each mark to its nearest ten.
+        - Multiply those two numbers.
+
+  - id: q6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which numbers round to 3,000, to the nearest thousand? Choose all that do.
+    noCalculator: true
+    options:
+      - text: '2,499'
+        feedback: The hundreds digit is 4, so this rounds down to 2,000.
+      - text: '3,500'
+        feedback: The hundreds digit is 5, so this rounds up to 4,000.
+      - text: '3,499'
+        right: true
+      - text: '2,500'
+        right: true
+    explanation: Whole numbers from 2,500 to 3,499 round to 3,000.
+    hints:
+      - Look at each hundreds digit.
+      - 5 or more rounds up. 4 or less rounds down.
+      - A number exactly halfway rounds up.
+    scaffold:
+      diagram:
+        kind: numberLine
+        title: Nearest thousand
+        from: 2000
+        to: 4000
+        step: 1000
+        marks:
+          - at: 2500
+            label: Halfway
+          - at: 3500
+            label: Halfway
+      steps:
+        - Place each number on the line.
+        - Move it to the nearest thousand. Halfway goes up.
+
+  - id: q7
+    type: number
+    difficulty: 3
+    prompt: A bakery packs 1,248 rolls in bags of 6. It sells each bag for £2. How much does it take if all the bags sell?
+    noCalculator: true
+    answer: 416
+    unit: £
+    mistakes:
+      - value: 208
+        feedback: That is the number of bags. Each sells for £2.
+      - value: 56
+        feedback: 1,248 ÷ 6 is 208, not 28. Keep the zero.
+    sum: 1248 / 6 * 2
+    explanation: 1,200 ÷ 6 = 200 and 48 ÷ 6 = 8, so there are 208 bags. 208 × £2 = £416.
+    hints:
+      - Find the number of bags first.
+      - Split 1,248 into 1,200 and 48. Divide each by 6.
+      - There are 208 bags at £2 each.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Rolls to pounds
+        steps:
+          - label: Split
+            detail: 1,200 and 48
+          - label: Count the bags
+            detail: Divide each part by 6
+          - label: Count the money
+            detail: £2 a bag
+      steps:
+        - Divide each part by 6.
+        - Add to find the number of bags.
+        - Double that number.
+
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: A theatre sells 3,950 tickets at £21 each. Which is the best estimate of the money taken?
+    noCalculator: true
+    options:
+      - text: £8,000
+        feedback: That is 4,000 × 2. The price is about £20.
+      - text: £80,000
+        right: true
+      - text: £60,000
+        feedback: 3,950 is much nearer to 4,000 than to 3,000.
+      - text: £800,000
+        feedback: This is ten times too large. Count the zeros.
+    sum: 4000 * 20
+    explanation: 3,950 is about 4,000 and £21 is about £20. 4,000 × 20 = £80,000.
+    hints:
+      - Make both numbers easier.
+      - Round the tickets to the nearest thousand and the price to the nearest ten.
+      - Work out 4,000 × 2, then multiply by 10.
+    scaffold:
+      diagram:
+        kind: numberLine
+        title: Tickets sold
+        from: 3000
+        to: 4000
+        step: 500
+        marks:
+          - at: 3950
+            label: '3,950'
+      steps:
+        - Round the tickets, then the price.
+        - Multiply the rounded numbers.
+
+  - id: q9
+    type: chooseOne
+    difficulty: 3
+    prompt: Dev shares £5,880 between 19 staff. His calculator shows £30.95 each. What does an estimate tell him?
+    noCalculator: true
+    options:
+      - text: It is about 10 times too small
+        right: true
+      - text: It is about 10 times too large
+        feedback: The estimate is £300, which is larger than his answer.
+      - text: It is about 100 times too small
+        feedback: 6,000 ÷ 20 is 300, not 3,000.
+      - text: It is about the right size
+        feedback: 20 shares of £30 make only £600.
+    explanation: 6,000 ÷ 20 = 300. Each share should be about £300, which is about 10 times £30.95.
+    hints:
+      - Round both numbers first.
+      - Divide the rounded total by the rounded number of staff.
+      - 6,000 ÷ 20 = 300. Compare that with 30.95.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Check the share
+        steps:
+          - label: Round
+            detail: 5,880 and 19
+          - label: Divide
+            detail: Total ÷ staff
+          - label: Compare
+            detail: Is it near £30.95?
+      steps:
+        - Round to the nearest thousand pounds and the nearest ten staff.
+        - Divide, then compare.
+
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: A match has 27,480 fans. What is this to the nearest thousand?
+    noCalculator: true
+    options:
+      - text: '27,000'
+        right: true
+      - text: '28,000'
+        feedback: The hundreds digit is 4, so do not round up.
+      - text: '27,500'
+        feedback: That is the nearest hundred.
+      - text: '30,000'
+        feedback: That is the nearest ten thousand.
+    explanation: The hundreds digit is 4, so round down to 27,000.
+    hints:
+      - Find the thousands.
+      - Use the hundreds digit to decide.
+      - 4 or less rounds down.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: The parts of 27,480
+        columns:
+          - heading: 1,000s
+            points:
+              - '27'
+          - heading: 100s
+            points:
+              - '4'
+          - heading: 10s
+            points:
+              - '8'
+      steps:
+        - Find the thousands.
+        - Use the hundreds digit to decide.
+
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: A coach has 54 seats. How many seats do 7 coaches have?
+    noCalculator: true
+    options:
+      - text: '354'
+        feedback: Multiply the 4 by 7 as well.
+      - text: '358'
+        feedback: 4 × 7 is 28. Add all of it.
+      - text: '61'
+        feedback: You added the coaches to the seats.
+      - text: '378'
+        right: true
+    sum: 54 * 7
+    explanation: 50 × 7 = 350 and 4 × 7 = 28. The total is 378.
+    hints:
+      - Split 54 into 50 and 4.
+      - Multiply each part by 7, then add.
+      - Add 350 and 28.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Seven coaches
+        bars:
+          - label: Seats
+            parts:
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+              - size: 54
+                label: '54'
+                tone: cool
+      steps:
+        - Split 54 into 50 and 4.
+        - Multiply each part by 7, then add.
+
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A courier drives 195 miles a day for 31 days. Which is the best estimate of the total?
+    noCalculator: true
+    options:
+      - text: 600 miles
+        feedback: That is only 3 days of driving.
+      - text: 3,000 miles
+        feedback: 195 is nearer to 200 than to 100.
+      - text: 6,000 miles
+        right: true
+      - text: 60,000 miles
+        feedback: This has one zero too many.
+    sum: 200 * 30
+    explanation: 195 is about 200 and 31 is about 30. 200 × 30 = 6,000.
+    hints:
+      - Round both numbers.
+      - Multiply the rounded numbers.
+      - Work out 200 × 30.
+    scaffold:
+      diagram:
+        kind: numberLine
+        title: Miles each day
+        from: 100
+        to: 200
+        step: 50
+        marks:
+          - at: 195
+            label: '195'
+      steps:
+        - Round both numbers.
+        - Multiply the rounded numbers.
+
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A council has £600,000. It buys 8 vans at £32,000 each. How much is left?
+    noCalculator: true
+    options:
+      - text: £256,000
+        feedback: That is the amount spent.
+      - text: £344,000
+        right: true
+      - text: £568,000
+        feedback: That pays for only one van.
+      - text: £456,000
+        feedback: Check by adding £256,000. The total is too high.
+    sum: 600000 - 8 * 32000
+    explanation: The vans cost £256,000. 600,000 − 256,000 = £344,000.
+    hints:
+      - Find the cost of all the vans.
+      - Take that from the budget.
+      - Work out 600 − 256, in thousands.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The budget
+        bars:
+          - label: £600,000
+            parts:
+              - size: 256
+                label: 8 vans
+                tone: cool
+              - size: 344
+                label: Left?
+                tone: caution
+      steps:
+        - Find the cost of all the vans.
+        - Take that from the budget.

@@ -1,0 +1,616 @@
+label: Use formulae
+summary: Follow the order of operations, including powers, and put numbers into formulae.
+related:
+  - negative-numbers
+  - area
+  - measures
+
+lessons:
+  - id: order
+    title: Which part of a sum comes first?
+    blocks:
+      - type: explanation
+        heading: One agreed order
+        text: |-
+          Everyone follows the same order, so that a sum has only one answer. Its name is **BIDMAS**.
+
+          - **Brackets** come first.
+          - **Indices** come next. These are powers. 5² means 5 × 5, and 2³ means 2 × 2 × 2.
+          - **Divide and multiply** come next. Work from left to right.
+          - **Add and subtract** come last. Work from left to right.
+
+          Do one operation at a time. Then write the whole sum again on a new line, so there is less to remember.
+        plain:
+          - The order of operations is called BIDMAS.
+          - First, work out brackets.
+          - Next, work out indices (powers). 5² is 5 × 5. 2³ is 2 × 2 × 2.
+          - Next, divide and multiply from left to right.
+          - Last, add and subtract from left to right.
+          - Write the sum again after each step.
+        anotherWay: Picture a receipt with one £4 sandwich and three £2 teas. The sum is 4 + 3 × 2. You find the cost of the teas first, which is £6. Then you add the sandwich to get £10. You already multiply before you add.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: BIDMAS
+          steps:
+            - label: Brackets
+              detail: ( )
+            - label: Indices
+              detail: Powers, such as 5²
+            - label: Divide and multiply
+              detail: Left to right
+            - label: Add and subtract
+              detail: Left to right
+        caption: Leave out any step that your sum does not need.
+      - type: example
+        heading: Price a square patio
+        situation: Tariq lays patios in Derby. He charges £50 for delivery and £20 for each square metre. For a square patio 3 m wide, the price is 50 + 20 × 3².
+        diagram:
+          kind: barModel
+          title: Two parts of the price
+          bars:
+            - label: Delivery and paving
+              parts:
+                - size: 50
+                  label: £50
+                  tone: cool
+                - size: 180
+                  label: £20 × 9
+                  tone: cool
+        steps:
+          - 'There are no brackets. Start with the power: 3² = 3 × 3 = 9.'
+          - 'Write the sum again: 50 + 20 × 9.'
+          - 'Multiply: 20 × 9 = 180.'
+          - 'Add: 50 + 180 = 230.'
+        result: The price is £230.
+      - type: question
+        questionIds:
+          - q1
+          - q2
+          - q4
+          - q7
+      - type: recap
+        points:
+          - Do brackets, then powers.
+          - Divide and multiply before you add and subtract.
+          - 5² means 5 × 5.
+
+  - id: substitute
+    title: Put numbers into a formula
+    blocks:
+      - type: explanation
+        heading: A letter holds a place for a number
+        text: |-
+          A **formula** is a rule that you can use again with different numbers. It can be in words or in letters.
+
+          To **substitute**, replace each letter with its number. Then follow the order of operations.
+
+          Formulae often leave out signs:
+
+          - **3h** means 3 × h.
+          - **2(a + b)** means add a and b, then multiply by 2.
+          - **d/4** means d ÷ 4.
+
+          Write the missing signs in before you start. If h is 5, then 3h is 3 × 5, which is 15.
+        plain:
+          - A formula is a rule in words or letters.
+          - To substitute, replace each letter with its number.
+          - 3h means 3 × h. If h is 5, 3h is 15.
+          - 2(a + b) means add a and b, then multiply by 2.
+          - d/4 means d ÷ 4.
+          - Write in the missing signs. Then follow the order of operations.
+        anotherWay: Treat a formula like a form with empty boxes. Each letter is a box with a name. Write the right number in each box. What is left is an ordinary sum.
+      - type: example
+        heading: A plumber's bill
+        situation: Bethan is a plumber in Swansea. She uses C = 40 + 30h. C is the cost in pounds and h is the hours worked. A job takes 3 hours.
+        diagram:
+          kind: barModel
+          title: The bill
+          bars:
+            - label: Fee and 3 hours
+              parts:
+                - size: 40
+                  label: £40
+                  tone: cool
+                - size: 30
+                  label: £30
+                  tone: cool
+                - size: 30
+                  label: £30
+                  tone: cool
+                - size: 30
+                  label: £30
+                  tone: cool
+        steps:
+          - 'Write in the missing sign: 40 + 30 × h.'
+          - 'Replace h with 3: 40 + 30 × 3.'
+          - 'Multiply: 30 × 3 = 90.'
+          - 'Add: 40 + 90 = 130.'
+        result: The job costs £130.
+      - type: task
+        heading: Price a taxi ride
+        instruction: A taxi fare in pounds is F = 3 + 2m, where m is the miles. Find the fare for 6 miles. Use a new line for each step.
+        lookFor:
+          - You wrote 3 + 2 × 6.
+          - You multiplied first to get 12.
+          - The fare is £15.
+      - type: question
+        questionIds:
+          - q3
+          - q5
+          - q6
+          - q8
+          - q9
+      - type: recap
+        points:
+          - A number next to a letter means multiply.
+          - Replace each letter with its number.
+          - Then follow BIDMAS.
+
+questions:
+  - id: q1
+    type: number
+    difficulty: 1
+    prompt: Work out 6 + 4 × 5.
+    noCalculator: true
+    answer: 26
+    mistakes:
+      - value: 50
+        feedback: You added first. Multiplying comes before adding.
+    sum: 6 + 4 * 5
+    explanation: 'Multiply first: 4 × 5 = 20. Then add: 6 + 20 = 26.'
+    hints:
+      - Which operation comes first?
+      - Multiply before you add.
+      - The sum becomes 6 + 20.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: 6 and four 5s
+        bars:
+          - label: Total
+            parts:
+              - size: 6
+                label: '6'
+                tone: cool
+              - size: 5
+                label: '5'
+                tone: cool
+              - size: 5
+                label: '5'
+                tone: cool
+              - size: 5
+                label: '5'
+                tone: cool
+              - size: 5
+                label: '5'
+                tone: cool
+      steps:
+        - Find the total of the four 5s.
+        - Add the 6.
+
+  - id: q2
+    type: match
+    difficulty: 1
+    prompt: Match each power to its value.
+    noCalculator: true
+    pairs:
+      - left: 3²
+        right: '9'
+      - left: 2³
+        right: '8'
+      - left: 4²
+        right: '16'
+      - left: 10³
+        right: '1,000'
+    explanation: 3 × 3 = 9. 2 × 2 × 2 = 8. 4 × 4 = 16. 10 × 10 × 10 = 1,000.
+    hints:
+      - The small number counts the copies.
+      - Write out the copies and multiply them.
+      - 3² is 3 × 3. 2³ is 2 × 2 × 2.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Two powers
+        columns:
+          - heading: Squared
+            points:
+              - 5²
+              - 5 × 5
+          - heading: Cubed
+            points:
+              - 5³
+              - 5 × 5 × 5
+      steps:
+        - Write each power out in full.
+        - Multiply one pair at a time.
+
+  - id: q3
+    type: chooseOne
+    difficulty: 1
+    prompt: In a formula, what does 4n mean?
+    options:
+      - text: Add 4 to n
+        feedback: That is written n + 4.
+      - text: Divide n by 4
+        feedback: That is written n/4.
+      - text: Multiply n by 4
+        right: true
+      - text: Put the digit 4 before n
+        feedback: If n is 2, then 4n is 8. It is not 42.
+    explanation: A number next to a letter means multiply. 4n is 4 × n.
+    hints:
+      - One sign has been left out.
+      - Read it as four groups of n.
+      - It is the same as n + n + n + n.
+
+  - id: q4
+    type: chooseOne
+    difficulty: 2
+    prompt: Work out 20 − (2 + 4) ÷ 2.
+    noCalculator: true
+    options:
+      - text: '7'
+        feedback: You subtracted before dividing.
+      - text: '20'
+        feedback: You left out the brackets.
+      - text: '14'
+        feedback: You still need to divide the 6 by 2.
+      - text: '17'
+        right: true
+    sum: 20 - (2 + 4) / 2
+    explanation: 'Brackets: 2 + 4 = 6. Divide: 6 ÷ 2 = 3. Subtract: 20 − 3 = 17.'
+    hints:
+      - Start inside the brackets.
+      - Divide before you subtract.
+      - The sum becomes 20 − 6 ÷ 2.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Three steps
+        steps:
+          - label: Brackets
+            detail: 2 + 4
+          - label: Divide
+            detail: By 2
+          - label: Subtract
+            detail: From 20
+      steps:
+        - Do one step.
+        - Write the sum again before the next step.
+
+  - id: q5
+    type: number
+    difficulty: 2
+    prompt: The cost of van hire in pounds is C = 25 + 45d, where d is the number of days. What do 4 days cost?
+    noCalculator: true
+    answer: 205
+    unit: £
+    mistakes:
+      - value: 280
+        feedback: You added first. The £25 is paid only once.
+      - value: 180
+        feedback: Add the fixed £25 too.
+    sum: 25 + 45 * 4
+    explanation: 45 × 4 = 180. Then 25 + 180 = £205.
+    hints:
+      - 45d means 45 × d.
+      - Replace d with 4. Multiply before you add.
+      - Add 25 to 180.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Van hire
+        bars:
+          - label: Fee and 4 days
+            parts:
+              - size: 25
+                label: £25
+                tone: cool
+              - size: 45
+                label: £45
+                tone: cool
+              - size: 45
+                label: £45
+                tone: cool
+              - size: 45
+                label: £45
+                tone: cool
+              - size: 45
+                label: £45
+                tone: cool
+      steps:
+        - Find the cost of the four days.
+        - Add the fee once.
+
+  - id: q6
+    type: number
+    difficulty: 2
+    prompt: The length of a fence in metres is P = 2(a + b). Find P when a = 7 and b = 4.
+    noCalculator: true
+    answer: 22
+    unit: m
+    mistakes:
+      - value: 18
+        feedback: Multiply the whole bracket by 2, not only the 7.
+      - value: 13
+        feedback: The 2 next to the bracket means multiply.
+    sum: 2 * (7 + 4)
+    explanation: 'Brackets first: 7 + 4 = 11. Then 2 × 11 = 22 m.'
+    hints:
+      - Replace each letter with its number.
+      - Work out the brackets, then multiply.
+      - Double 11.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Two groups of a + b
+        bars:
+          - label: First
+            parts:
+              - size: 7
+                label: '7'
+                tone: cool
+              - size: 4
+                label: '4'
+                tone: cool
+          - label: Second
+            parts:
+              - size: 7
+                label: '7'
+                tone: cool
+              - size: 4
+                label: '4'
+                tone: cool
+      steps:
+        - Find the total of one bar.
+        - Double it.
+
+  - id: q7
+    type: number
+    difficulty: 3
+    prompt: Work out 10 − 2 × 3².
+    noCalculator: true
+    answer: -8
+    mistakes:
+      - value: 72
+        feedback: You subtracted before multiplying.
+      - value: -2
+        feedback: 3² is 3 × 3, not 3 × 2.
+      - value: -26
+        feedback: Only the 3 is squared.
+      - value: 8
+        feedback: 18 is more than 10, so the answer is negative.
+    sum: 10 - 2 * 3^2
+    explanation: 'Power: 3² = 9. Multiply: 2 × 9 = 18. Subtract: 10 − 18 = −8.'
+    hints:
+      - Start with the power.
+      - Multiply next. Subtract last.
+      - The sum becomes 10 − 18. It crosses zero.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Three steps
+        steps:
+          - label: Power
+            detail: 3 × 3
+          - label: Multiply
+            detail: By 2
+          - label: Subtract
+            detail: From 10
+      steps:
+        - Write the result of each step.
+        - In the last step, check whether you cross zero.
+
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: The formula C = 5(F − 32) ÷ 9 changes F degrees Fahrenheit to C degrees Celsius. A cold store is at 14°F. What is that in Celsius?
+    options:
+      - text: −10°C
+        right: true
+      - text: 10°C
+        feedback: 14 − 32 is negative, so the answer is negative.
+      - text: −18°C
+        feedback: That is only the bracket. Now multiply and divide.
+      - text: −90°C
+        feedback: You still need to divide by 9.
+    sum: 5 * (14 - 32) / 9
+    explanation: 14 − 32 = −18. Five groups of −18 make −90. Then −90 ÷ 9 = −10°C.
+    hints:
+      - Start inside the brackets.
+      - A negative number stays negative when you multiply or divide it by a positive one.
+      - Work out 5 × −18, then divide by 9.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Three steps
+        steps:
+          - label: Brackets
+            detail: '14 − 32'
+          - label: Multiply
+            detail: By 5
+          - label: Divide
+            detail: By 9
+      steps:
+        - Work out the brackets. You will cross zero.
+        - Multiply by 5 and keep the sign.
+        - Divide by 9 and keep the sign.
+
+  - id: q9
+    type: chooseOne
+    difficulty: 3
+    prompt: A square sign costs 15 + 8w² pounds, where w is its width in metres. What does a sign 3 m wide cost?
+    options:
+      - text: £63
+        feedback: 3² is 9, not 6.
+      - text: £87
+        right: true
+      - text: £591
+        feedback: Square only the 3, not 8 × 3.
+      - text: £207
+        feedback: You added 15 and 8 first. Add last.
+    sum: 15 + 8 * 3^2
+    explanation: 3² = 9. Then 8 × 9 = 72. Then 15 + 72 = £87.
+    hints:
+      - 8w² means 8 × w × w.
+      - Do the power, then multiply, then add.
+      - Work out 15 + 8 × 9.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Build the price
+        steps:
+          - label: Power
+            detail: 3 × 3
+          - label: Multiply
+            detail: By 8
+          - label: Add
+            detail: £15
+      steps:
+        - Replace w with 3.
+        - Write the result of each step.
+
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: Work out 18 − 6 ÷ 3.
+    noCalculator: true
+    options:
+      - text: '4'
+        feedback: You subtracted before dividing.
+      - text: '12'
+        feedback: Divide the 6 by 3 first.
+      - text: '9'
+        feedback: The last sign means divide, not subtract.
+      - text: '16'
+        right: true
+    sum: 18 - 6 / 3
+    explanation: 'Divide first: 6 ÷ 3 = 2. Then 18 − 2 = 16.'
+    hints:
+      - Choose the operation that comes first.
+      - Write the sum again with that part done.
+      - Work out 18 − 2.
+    scaffold:
+      diagram:
+        kind: steps
+        title: The order
+        steps:
+          - label: Divide and multiply
+          - label: Add and subtract
+      steps:
+        - Choose the operation that comes first.
+        - Write the sum again with that part done.
+
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: 'A recipe says: minutes = 40 × weight in kg + 20. How long does a 3 kg joint need?'
+    noCalculator: true
+    options:
+      - text: 180 minutes
+        feedback: Add the 20 once, not for every kilogram.
+      - text: 140 minutes
+        right: true
+      - text: 120 minutes
+        feedback: Add the extra 20 minutes.
+      - text: 920 minutes
+        feedback: Multiply before you add.
+    sum: 40 * 3 + 20
+    explanation: 40 × 3 = 120. Then 120 + 20 = 140 minutes.
+    hints:
+      - Find the time for 3 kg.
+      - Add the extra time once.
+      - Work out 120 + 20.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Cooking time
+        bars:
+          - label: Minutes
+            parts:
+              - size: 40
+                label: '40'
+                tone: cool
+              - size: 40
+                label: '40'
+                tone: cool
+              - size: 40
+                label: '40'
+                tone: cool
+              - size: 20
+                label: '20'
+                tone: cool
+      steps:
+        - Find the time for 3 kg.
+        - Add the extra time once.
+
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: Work out (7 − 2)² + 4.
+    noCalculator: true
+    options:
+      - text: '14'
+        feedback: 5² is 5 × 5, not 5 × 2.
+      - text: '81'
+        feedback: Square before you add.
+      - text: '29'
+        right: true
+      - text: '7'
+        feedback: The power applies to the whole bracket.
+    sum: (7 - 2)^2 + 4
+    explanation: 7 − 2 = 5. Then 5² = 25. Then 25 + 4 = 29.
+    hints:
+      - Work out the brackets.
+      - Square the result, then add.
+      - Work out 5 × 5 + 4.
+    scaffold:
+      diagram:
+        kind: steps
+        title: The order
+        steps:
+          - label: Brackets
+          - label: Power
+          - label: Add
+      steps:
+        - Work out the brackets.
+        - Square the result, then add.
+
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: Hall hire in pounds is C = 12(h + 2) + 3g. Find C when h = 4 and g = 20.
+    noCalculator: true
+    options:
+      - text: £132
+        right: true
+      - text: £110
+        feedback: Multiply the whole bracket by 12.
+      - text: £95
+        feedback: 3g means 3 × 20, not 3 + 20.
+      - text: £1,500
+        feedback: Multiply 3 by 20 before you add.
+    sum: 12 * (4 + 2) + 3 * 20
+    explanation: 12 × 6 = 72 and 3 × 20 = 60. The total is £132.
+    hints:
+      - Replace the letters and work out the brackets.
+      - Do both multiplications, then add.
+      - Add 72 and 60.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Two parts
+        bars:
+          - label: Cost
+            parts:
+              - size: 72
+                label: 12 × (h + 2)
+                tone: cool
+              - size: 60
+                label: 3 × g
+                tone: cool
+      steps:
+        - Replace the letters and work out the brackets.
+        - Do both multiplications, then add.

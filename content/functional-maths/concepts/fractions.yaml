@@ -1,0 +1,629 @@
+label: Work with fractions
+summary: Compare, add and subtract fractions and mixed numbers, and write one number as a fraction of another.
+related:
+  - percentages
+  - decimals
+  - ratio
+  - probability
+
+lessons:
+  - id: compare
+    title: Name and compare fractions
+    blocks:
+      - type: explanation
+        heading: Equal parts of one whole
+        text: |-
+          A **fraction** counts equal parts. In 3/4, the bottom number says the whole has 4 parts. The top number says you have 3 of them. So 6 people out of 8 is 6/8.
+
+          Multiply or divide **both numbers by the same amount** and the fraction keeps its size. Dividing both numbers in 6/8 by 2 gives 3/4. This is called **simplifying**.
+
+          To compare fractions, give them the **same bottom number**. Then compare the top numbers.
+        plain:
+          - A fraction counts equal parts of a whole.
+          - The bottom number is all the parts. The top number is the parts you have.
+          - 6 out of 8 is 6/8.
+          - You can multiply or divide both numbers by the same amount. The size stays the same.
+          - To simplify, divide both numbers. 6/8 becomes 3/4.
+          - To compare, make the bottom numbers the same. Then compare the top numbers.
+        anotherWay: Cut a pizza into 4 slices and take 3. Now cut every slice in half. You have 6 slices out of 8, but no more pizza than before. One amount can have many names.
+      - type: diagram
+        diagram:
+          kind: fraction
+          title: One amount, three names
+          bars:
+            - parts: 2
+              shaded: 1
+              label: '1/2'
+            - parts: 4
+              shaded: 2
+              label: '2/4'
+            - parts: 8
+              shaded: 4
+              label: '4/8'
+        caption: The parts get smaller, but the shaded amount stays the same.
+      - type: example
+        heading: Which tin has more paint?
+        situation: Kofi is a decorator in Bristol. He has two tins of the same size. One is 2/3 full. The other is 3/4 full.
+        diagram:
+          kind: fraction
+          title: Change both to twelfths
+          bars:
+            - parts: 3
+              shaded: 2
+              label: '2/3'
+            - parts: 12
+              shaded: 8
+              label: 2/3 is 8/12
+            - parts: 4
+              shaded: 3
+              label: '3/4'
+            - parts: 12
+              shaded: 9
+              label: 3/4 is 9/12
+        steps:
+          - Find a number in both the 3 and the 4 times tables. Use 12.
+          - For 2/3, multiply both numbers by 4. You get 8/12.
+          - For 3/4, multiply both numbers by 3. You get 9/12.
+          - 9 parts is more than 8 parts.
+        result: The tin that is 3/4 full has more paint.
+      - type: task
+        heading: Fold a fraction
+        instruction: Fold a piece of paper in half and shade one half. Fold it in half again. Open it and count the parts.
+        lookFor:
+          - There are 4 equal parts, and 2 are shaded.
+          - The shading has not changed, so 2/4 equals 1/2.
+      - type: question
+        questionIds:
+          - q1
+          - q2
+          - q4
+          - q7
+      - type: recap
+        points:
+          - The part goes on top and the whole goes on the bottom.
+          - To simplify, divide both numbers by the same amount.
+          - To compare, make the bottom numbers the same.
+
+  - id: add
+    title: Add and subtract fractions
+    blocks:
+      - type: explanation
+        heading: Make the parts the same size
+        text: |-
+          You can add or subtract parts only when they are the same size. First give the fractions the **same bottom number**. Then add or subtract the **top numbers only**.
+
+          A **mixed number** has wholes and parts, like 1 3/4. One whole is 4 quarters, so 1 3/4 is 7 quarters. You write this as 7/4. It is an **improper fraction**, because its top number is larger than its bottom number.
+
+          Change mixed numbers to improper fractions before you subtract.
+        plain:
+          - First make the bottom numbers the same.
+          - Add or subtract the top numbers. Keep the bottom number.
+          - A mixed number has wholes and parts, like 1 3/4.
+          - One whole is 4 quarters. So 1 3/4 is 7/4.
+          - 7/4 is an improper fraction. Its top number is the larger one.
+          - Change mixed numbers to improper fractions before you subtract.
+        anotherWay: Think of time. Half an hour plus a quarter of an hour is three quarters of an hour. You changed the half into two quarters so that you could count them together. Every fraction sum works like this.
+      - type: diagram
+        diagram:
+          kind: fraction
+          title: 1 3/4 is 7 quarters
+          bars:
+            - parts: 4
+              shaded: 4
+              label: One whole is 4 quarters
+            - parts: 4
+              shaded: 3
+              label: 3 more quarters
+        caption: Count all the shaded parts. There are 7, so 1 3/4 equals 7/4.
+      - type: example
+        heading: Add up overtime
+        situation: Elena works in a pharmacy in Hull. She stays 3/4 of an hour late on Monday and 1/2 an hour late on Tuesday. How much overtime is that?
+        diagram:
+          kind: fraction
+          title: Count in quarter hours
+          bars:
+            - parts: 4
+              shaded: 3
+              label: Monday, 3/4
+            - parts: 4
+              shaded: 2
+              label: Tuesday, 2/4
+        steps:
+          - 'Change the half into quarters: 1/2 = 2/4.'
+          - 'Add the top numbers: 3 + 2 = 5. That makes 5/4.'
+          - 4 quarters make one whole hour. 1 quarter is left.
+        result: Elena has worked 1 1/4 hours of overtime.
+      - type: question
+        questionIds:
+          - q3
+          - q5
+          - q6
+          - q8
+          - q9
+      - type: recap
+        points:
+          - Make the bottom numbers the same first.
+          - Add or subtract only the top numbers.
+          - 1 3/4 and 7/4 are the same amount.
+
+questions:
+  - id: q1
+    type: number
+    difficulty: 1
+    prompt: A team has 8 people, and 3 of them work nights. What fraction of the team works nights? Type a fraction, such as 1/2.
+    noCalculator: true
+    answer: 0.375
+    mistakes:
+      - value: 0.6
+        feedback: 5 is the number who do not work nights. Use the whole team on the bottom.
+      - value: 0.625
+        feedback: That is the fraction who do not work nights.
+      - value: 2.6666666666666665
+        feedback: The part goes on top and the whole goes on the bottom.
+    sum: '3 / 8'
+    explanation: The part is 3 people and the whole is 8 people. The fraction is 3/8.
+    hints:
+      - A fraction is a part out of a whole.
+      - Put the night workers on top and the whole team on the bottom.
+      - The bottom number is 8.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The team
+        bars:
+          - parts: 8
+            shaded: 3
+            label: Shaded parts work nights
+      steps:
+        - Count the shaded parts for the top number.
+        - Count all the parts for the bottom number.
+
+  - id: q2
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which fractions are the same size as 1/4? Choose all that are.
+    noCalculator: true
+    options:
+      - text: '2/5'
+        feedback: This adds 1 to both numbers. You must multiply both.
+      - text: '1/8'
+        feedback: Only the bottom number has doubled, so this is smaller.
+      - text: '2/8'
+        right: true
+      - text: '5/20'
+        right: true
+    explanation: Multiply both numbers in 1/4 by 2 to get 2/8. Multiply both by 5 to get 5/20.
+    hints:
+      - Both numbers must change in the same way.
+      - Try simplifying each fraction.
+      - Look for a bottom number that is 4 times the top number.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Compare the bars
+        bars:
+          - parts: 4
+            shaded: 1
+            label: '1/4'
+          - parts: 8
+            shaded: 0
+            label: Eighths
+          - parts: 20
+            shaded: 0
+            label: Twentieths
+      steps:
+        - Find where the shading ends on the first bar.
+        - Count the parts up to that point on each other bar.
+
+  - id: q3
+    type: number
+    difficulty: 1
+    prompt: Work out 1/5 + 2/5. Type a fraction, such as 1/2.
+    noCalculator: true
+    answer: 0.6
+    mistakes:
+      - value: 0.3
+        feedback: Do not add the bottom numbers. The parts are still fifths.
+    sum: 1 / 5 + 2 / 5
+    explanation: Both are fifths. 1 fifth and 2 fifths make 3 fifths, or 3/5.
+    hints:
+      - The parts are already the same size.
+      - Add the top numbers and keep the bottom number.
+      - The bottom number stays as 5.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Two amounts in fifths
+        bars:
+          - parts: 5
+            shaded: 1
+            label: '1/5'
+          - parts: 5
+            shaded: 2
+            label: '2/5'
+      steps:
+        - Count all the shaded parts.
+        - Write that number over the number of parts in one bar.
+
+  - id: q4
+    type: chooseOne
+    difficulty: 2
+    prompt: Which fraction is the largest?
+    noCalculator: true
+    options:
+      - text: '7/12'
+        feedback: It has the largest numbers, but it is the smallest amount.
+      - text: '3/4'
+        feedback: This is 9/12. Another fraction is 10/12.
+      - text: '5/6'
+        right: true
+      - text: '2/3'
+        feedback: Thirds are the largest parts, but this is only 8/12.
+    explanation: In twelfths, 5/6 is 10/12. The others are 9/12, 8/12 and 7/12.
+    hints:
+      - Large numbers do not always make a large fraction.
+      - Change each fraction into twelfths.
+      - 3/4 is 9/12. One fraction has more twelfths than that.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Four equal bars
+        bars:
+          - parts: 3
+            shaded: 2
+            label: '2/3'
+          - parts: 6
+            shaded: 5
+            label: '5/6'
+          - parts: 12
+            shaded: 7
+            label: '7/12'
+          - parts: 4
+            shaded: 3
+            label: '3/4'
+      steps:
+        - All four bars are the same length.
+        - Find the one with the most shading.
+
+  - id: q5
+    type: number
+    difficulty: 2
+    prompt: A tank is 7/8 full. A farmer uses 1/4 of a full tank. What fraction of a full tank is left? Type a fraction.
+    noCalculator: true
+    answer: 0.625
+    mistakes:
+      - value: 1.5
+        feedback: Do not subtract the bottom numbers. Make them the same first.
+      - value: 0.75
+        feedback: 1/4 is two eighths, not one.
+      - value: 1.125
+        feedback: You added. Using some means subtract.
+    sum: 7 / 8 - 1 / 4
+    explanation: 1/4 is 2/8. Then 7/8 − 2/8 = 5/8.
+    hints:
+      - The parts are different sizes.
+      - Change the quarter into eighths.
+      - Work out 7/8 − 2/8.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The tank
+        bars:
+          - parts: 8
+            shaded: 7
+            label: At the start
+          - parts: 4
+            shaded: 1
+            label: Used
+      steps:
+        - How many eighths match one quarter?
+        - Take that many from the 7 eighths.
+
+  - id: q6
+    type: chooseOne
+    difficulty: 2
+    prompt: What is 2 3/4 as an improper fraction?
+    noCalculator: true
+    options:
+      - text: '11/4'
+        right: true
+      - text: '5/4'
+        feedback: The 2 means two wholes, not two quarters.
+      - text: '6/4'
+        feedback: Multiply the 2 by the bottom number, then add the top number.
+      - text: '23/4'
+        feedback: Do not join the digits. Change the wholes into quarters.
+    sum: 2 + 3 / 4
+    explanation: Two wholes are 8 quarters. Add 3 more quarters to get 11/4.
+    hints:
+      - Count everything in quarters.
+      - Each whole has 4 quarters.
+      - Work out 4 + 4 + 3 for the top number.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Two wholes and three quarters
+        bars:
+          - parts: 4
+            shaded: 4
+            label: One whole
+          - parts: 4
+            shaded: 4
+            label: One whole
+          - parts: 4
+            shaded: 3
+            label: '3/4'
+      steps:
+        - Count all the shaded quarters.
+        - Write that number over 4.
+
+  - id: q7
+    type: chooseOne
+    difficulty: 3
+    prompt: A clinic has 45 patients who attend and 15 who do not. What fraction of all these patients do not attend?
+    noCalculator: true
+    options:
+      - text: '1/3'
+        feedback: That is 15 out of 45. The whole is both groups together.
+      - text: '1/4'
+        right: true
+      - text: '3/4'
+        feedback: That is the fraction who do attend.
+      - text: '1/15'
+        feedback: 15 is the part, so it goes on top before you simplify.
+    sum: 15 / (45 + 15)
+    explanation: There are 45 + 15 = 60 patients. Divide both numbers in 15/60 by 15 to get 1/4.
+    hints:
+      - The whole is all the patients.
+      - Add the two groups to get the bottom number.
+      - Simplify 15/60.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: All the patients
+        bars:
+          - label: Attend
+            parts:
+              - size: 15
+                label: '15'
+                tone: cool
+              - size: 15
+                label: '15'
+                tone: cool
+              - size: 15
+                label: '15'
+                tone: cool
+          - label: Do not attend
+            parts:
+              - size: 15
+                label: '15'
+                tone: cool
+      steps:
+        - Count all the blocks of 15.
+        - How many of those blocks do not attend?
+
+  - id: q8
+    type: number
+    difficulty: 3
+    prompt: A plank is 3 1/4 feet long. Sam cuts off 1 1/2 feet. How many feet are left? Type a fraction or a mixed number.
+    noCalculator: true
+    answer: 1.75
+    unit: feet
+    mistakes:
+      - value: 2.25
+        feedback: You took the quarter from the half. Change both lengths to quarters first.
+      - value: 4.75
+        feedback: You added. Cutting off means subtract.
+    sum: (3 + 1 / 4) - (1 + 1 / 2)
+    explanation: 3 1/4 is 13/4 and 1 1/2 is 6/4. Then 13/4 − 6/4 = 7/4, which is 1 3/4 feet.
+    hints:
+      - Count both lengths in quarters.
+      - Change each to an improper fraction, then subtract.
+      - Work out 13/4 − 6/4.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The plank in quarters
+        bars:
+          - parts: 4
+            shaded: 4
+            label: 1 foot
+          - parts: 4
+            shaded: 4
+            label: 1 foot
+          - parts: 4
+            shaded: 4
+            label: 1 foot
+          - parts: 4
+            shaded: 1
+            label: 1/4 foot
+      steps:
+        - Count all the shaded quarters.
+        - How many quarters are in 1 1/2 feet?
+        - Take those away.
+
+  - id: q9
+    type: chooseOne
+    difficulty: 3
+    prompt: Imani spends 1/3 of her pay on rent and 1/4 on food. What fraction of her pay is left?
+    noCalculator: true
+    options:
+      - text: '7/12'
+        feedback: That is the fraction she spends.
+      - text: '5/7'
+        feedback: Do not add the bottom numbers. Use twelfths.
+      - text: '2/3'
+        feedback: That is what is left after rent only.
+      - text: '5/12'
+        right: true
+    sum: 1 - 1 / 3 - 1 / 4
+    explanation: Rent is 4/12 and food is 3/12. Together they are 7/12. That leaves 5/12.
+    hints:
+      - Find how much she spends in total.
+      - Change both fractions to twelfths. Her whole pay is 12/12.
+      - Work out 12/12 − 7/12.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Her pay in twelfths
+        bars:
+          - parts: 12
+            shaded: 4
+            label: Rent
+          - parts: 12
+            shaded: 3
+            label: Food
+      steps:
+        - Count the shaded twelfths in both bars.
+        - How many of the 12 are not spent?
+
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: A shop has 20 bikes, and 8 are electric. What fraction of the bikes are electric?
+    noCalculator: true
+    options:
+      - text: '2/3'
+        feedback: That compares 8 with the other 12. Use all 20.
+      - text: '2/5'
+        right: true
+      - text: '3/5'
+        feedback: That is the fraction that are not electric.
+      - text: '1/8'
+        feedback: 8 is the part, so it goes on top.
+    sum: '8 / 20'
+    explanation: The fraction is 8/20. Divide both numbers by 4 to get 2/5.
+    hints:
+      - Write the part over the whole.
+      - Divide both numbers by the same amount.
+      - Divide 8 and 20 by 4.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The bikes
+        bars:
+          - parts: 20
+            shaded: 8
+            label: Shaded parts are electric
+      steps:
+        - Write the part over the whole.
+        - Divide both numbers by the same amount.
+
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: A baker mixes 1/2 kg of white flour with 1/3 kg of rye flour. What is the total?
+    noCalculator: true
+    options:
+      - text: 5/6 kg
+        right: true
+      - text: 2/5 kg
+        feedback: Do not add the bottom numbers.
+      - text: 2/6 kg
+        feedback: Change the top numbers when you change the bottom numbers.
+      - text: 1/6 kg
+        feedback: That is the difference, not the total.
+    sum: 1 / 2 + 1 / 3
+    explanation: 1/2 is 3/6 and 1/3 is 2/6. The total is 5/6 kg.
+    hints:
+      - Change both fractions to sixths.
+      - Add the top numbers.
+      - Work out 3/6 + 2/6.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Flour
+        bars:
+          - parts: 2
+            shaded: 1
+            label: White
+          - parts: 3
+            shaded: 1
+            label: Rye
+          - parts: 6
+            shaded: 0
+            label: Sixths
+      steps:
+        - Change both fractions to sixths.
+        - Add the top numbers.
+
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: Four fuel tanks are the same size. Which fraction shows the emptiest tank?
+    noCalculator: true
+    options:
+      - text: '1/2'
+        feedback: It has the smallest numbers, but it is the fullest.
+      - text: '2/5'
+        feedback: This is 8/20. Two tanks have less.
+      - text: '3/10'
+        right: true
+      - text: '7/20'
+        feedback: Twentieths are small, but another tank has only 6 of them.
+    explanation: In twentieths, 3/10 is 6/20. The others are 7/20, 8/20 and 10/20.
+    hints:
+      - Change each fraction to twentieths.
+      - Find the smallest top number.
+      - 2/5 is 8/20. Two fractions are smaller than that.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Parts of different sizes
+        bars:
+          - parts: 2
+            shaded: 0
+            label: Halves
+          - parts: 5
+            shaded: 0
+            label: Fifths
+          - parts: 10
+            shaded: 0
+            label: Tenths
+          - parts: 20
+            shaded: 0
+            label: Twentieths
+      steps:
+        - Change each fraction to twentieths.
+        - Find the smallest top number.
+
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A route is 5 miles long. Jo walks 1 1/2 miles, then another 2 1/4 miles. How far is left?
+    noCalculator: true
+    options:
+      - text: 1 1/4 miles
+        right: true
+      - text: 3 3/4 miles
+        feedback: That is the distance walked.
+      - text: 2 1/4 miles
+        feedback: Check by adding 3 3/4. This makes 6 miles.
+      - text: 1 2/3 miles
+        feedback: 1/2 + 1/4 is 3/4, not 2/6.
+    sum: 5 - (1 + 1 / 2) - (2 + 1 / 4)
+    explanation: Jo walks 1 2/4 + 2 1/4 = 3 3/4 miles. That leaves 1 1/4 miles.
+    hints:
+      - Add the two distances, using quarters.
+      - Count on from the total to 5.
+      - Count on from 3 3/4.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The route
+        bars:
+          - label: 5 miles
+            parts:
+              - size: 1.5
+                label: '1 1/2'
+                tone: cool
+              - size: 2.25
+                label: '2 1/4'
+                tone: cool
+              - size: 1.25
+                label: '?'
+                tone: caution
+      steps:
+        - Add the two distances, using quarters.
+        - Count on from the total to 5.

@@ -1,0 +1,743 @@
+label: Use compound measures
+summary: Calculate with speed, density and rates of pay.
+related:
+  - units
+  - ratio
+  - formulae
+  - money
+
+lessons:
+  - id: speed
+    title: Speed, distance and time
+    blocks:
+      - type: explanation
+        heading: How far in one hour?
+        text: |-
+          A **compound measure** joins two units. Speed joins distance and time. A speed of 30 miles per hour (mph) means 30 miles in **each** hour.
+
+          - **Speed** = distance ÷ time.
+          - **Distance** = speed × time.
+          - **Time** = distance ÷ speed.
+
+          For miles per hour, the time must be in hours. An hour has 60 minutes, so divide minutes by 60. Then 15 minutes is 0.25 hours, 30 minutes is 0.5 hours and 45 minutes is 0.75 hours.
+        plain:
+          - A compound measure joins two units. 30 mph means 30 miles in each hour.
+          - Speed is distance ÷ time.
+          - Distance is speed × time.
+          - Time is distance ÷ speed.
+          - For mph, use hours. Divide minutes by 60.
+          - 15 minutes is 0.25 hours. 30 minutes is 0.5 hours. 45 minutes is 0.75 hours.
+        anotherWay: Draw a journey as a row of boxes. Each box is one hour. Write the speed inside every box. The number of boxes is the time. The total of the numbers in them is the distance.
+      - type: diagram
+        diagram:
+          kind: fraction
+          title: Minutes as parts of an hour
+          bars:
+            - parts: 4
+              shaded: 1
+              label: 15 minutes is 0.25
+            - parts: 4
+              shaded: 2
+              label: 30 minutes is 0.5
+            - parts: 4
+              shaded: 3
+              label: 45 minutes is 0.75
+        caption: An hour has 60 minutes, not 100. So 30 minutes is 0.5 hours, not 0.3.
+      - type: example
+        heading: Plan a delivery
+        situation: Jas is a courier in Coventry. She must drive 100 miles at an average speed of 40 mph. How long will it take?
+        diagram:
+          kind: barModel
+          title: The journey
+          bars:
+            - label: Miles
+              parts:
+                - size: 40
+                  label: '40'
+                  tone: cool
+                - size: 40
+                  label: '40'
+                  tone: cool
+                - size: 20
+                  label: '20'
+                  tone: cool
+            - label: Hours
+              parts:
+                - size: 40
+                  label: '1'
+                  tone: cool
+                - size: 40
+                  label: '1'
+                  tone: cool
+                - size: 20
+                  label: '0.5'
+                  tone: cool
+        steps:
+          - Each hour covers 40 miles.
+          - 'Time is distance ÷ speed: 100 ÷ 40 = 2.5 hours.'
+          - 'Change the 0.5 hours to minutes: 0.5 × 60 = 30.'
+        result: The drive takes 2 hours 30 minutes.
+      - type: question
+        questionIds:
+          - q1
+          - q4
+          - q7
+          - q8
+      - type: recap
+        points:
+          - Speed in mph is the miles travelled in one hour.
+          - Speed = distance ÷ time.
+          - Divide minutes by 60 to get hours.
+
+  - id: rates
+    title: Rates of pay and density
+    blocks:
+      - type: explanation
+        heading: Per means for each one
+        text: |-
+          A **rate of pay** is the money for each hour. Pay = rate × hours. Overtime at **time and a half** pays 1.5 times the normal rate.
+
+          **Density** is the mass of each unit of volume. Mass is measured in grams or kilograms. Volume is the space that something fills. One cubic centimetre, or 1 cm³, is a cube 1 cm wide. A density of 8 g/cm³ means each of those cubes weighs 8 g.
+
+          - **Density** = mass ÷ volume.
+          - **Mass** = density × volume.
+          - **Volume** = mass ÷ density.
+        plain:
+          - Pay is the hourly rate × the hours.
+          - Time and a half is 1.5 × the normal rate.
+          - Mass is in grams or kilograms. Volume is the space something fills.
+          - 1 cm³ is a cube 1 cm wide. A density of 8 g/cm³ means each cube weighs 8 g.
+          - Density is mass ÷ volume.
+          - Mass is density × volume.
+          - Volume is mass ÷ density.
+        anotherWay: The unit tells you the sum. Read the word per, or the sloping line, as divide. Pounds per hour is pounds ÷ hours. The unit g/cm³ is grams ÷ cubic centimetres.
+      - type: example
+        heading: Find the density of a metal
+        situation: Nadia works in a metal workshop in Sheffield. A small block has a mass of 40 g and a volume of 5 cm³.
+        diagram:
+          kind: barModel
+          title: Share the mass equally
+          bars:
+            - label: Volume in cm³
+              parts:
+                - size: 1
+                  label: '1'
+                  tone: cool
+                - size: 1
+                  label: '1'
+                  tone: cool
+                - size: 1
+                  label: '1'
+                  tone: cool
+                - size: 1
+                  label: '1'
+                  tone: cool
+                - size: 1
+                  label: '1'
+                  tone: cool
+            - label: Mass, 40 g
+              parts:
+                - size: 1
+                  label: 8 g
+                  tone: cool
+                - size: 1
+                  label: 8 g
+                  tone: cool
+                - size: 1
+                  label: 8 g
+                  tone: cool
+                - size: 1
+                  label: 8 g
+                  tone: cool
+                - size: 1
+                  label: 8 g
+                  tone: cool
+        steps:
+          - Density is the mass of 1 cm³.
+          - The block has 5 of these cubes.
+          - 'Share the mass between them: 40 ÷ 5 = 8.'
+        result: The density is 8 g/cm³.
+      - type: task
+        heading: Check a payslip
+        instruction: You earn £14 an hour. You work 10 normal hours and 2 hours at time and a half. Work out each part, then the total.
+        lookFor:
+          - Normal pay is 10 × 14 = £140.
+          - The overtime rate is 14 + 7 = £21, so overtime pay is £42.
+          - The total is £182.
+      - type: question
+        questionIds:
+          - q2
+          - q3
+          - q5
+          - q6
+          - q9
+      - type: recap
+        points:
+          - Pay = rate × hours.
+          - Time and a half is the rate plus half the rate.
+          - Density = mass ÷ volume.
+
+questions:
+  - id: q1
+    type: number
+    difficulty: 1
+    prompt: A coach travels 150 miles in 3 hours. What is its average speed?
+    noCalculator: true
+    answer: 50
+    unit: mph
+    mistakes:
+      - value: 450
+        feedback: You multiplied. Divide the distance by the time.
+      - value: 0.02
+        feedback: Divide the distance by the time, not the time by the distance.
+    sum: '150 / 3'
+    explanation: Speed is distance ÷ time. 150 ÷ 3 = 50 mph.
+    hints:
+      - Speed is the distance in one hour.
+      - Share the miles equally between the hours.
+      - Work out 150 ÷ 3.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The journey
+        bars:
+          - label: Distance
+            parts:
+              - size: 150
+                label: 150 miles
+                tone: cool
+          - label: Each hour
+            parts:
+              - size: 50
+                label: '?'
+                tone: caution
+              - size: 50
+                label: '?'
+                tone: caution
+              - size: 50
+                label: '?'
+                tone: caution
+      steps:
+        - Count the hours.
+        - Share 150 miles between them.
+
+  - id: q2
+    type: match
+    difficulty: 1
+    prompt: Match each measure to the way you work it out.
+    pairs:
+      - left: Speed
+        right: Distance ÷ time
+      - left: Density
+        right: Mass ÷ volume
+      - left: Hourly rate
+        right: Pay ÷ hours
+      - left: Journey time
+        right: Distance ÷ speed
+    explanation: Speed is distance for each hour. Density is mass for each unit of volume. An hourly rate is pay for each hour. Time is distance divided by speed.
+    hints:
+      - Think about the unit of each measure.
+      - The word per means divide.
+      - Miles per hour is miles ÷ hours.
+
+  - id: q3
+    type: number
+    difficulty: 1
+    prompt: Leon earns £13 an hour. How much does he earn in 6 hours?
+    noCalculator: true
+    answer: 78
+    unit: £
+    mistakes:
+      - value: 19
+        feedback: You added. He earns £13 in each of the 6 hours.
+      - value: 63
+        feedback: Multiply the 3 by 6 as well.
+    sum: 13 * 6
+    explanation: 10 × 6 = 60 and 3 × 6 = 18. He earns £78.
+    hints:
+      - He earns the same amount each hour.
+      - Multiply the rate by the hours.
+      - Add 10 × 6 and 3 × 6.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Six hours
+        bars:
+          - label: Pay
+            parts:
+              - size: 13
+                label: £13
+                tone: cool
+              - size: 13
+                label: £13
+                tone: cool
+              - size: 13
+                label: £13
+                tone: cool
+              - size: 13
+                label: £13
+                tone: cool
+              - size: 13
+                label: £13
+                tone: cool
+              - size: 13
+                label: £13
+                tone: cool
+      steps:
+        - Find six groups of £10.
+        - Find six groups of £3.
+        - Add them.
+
+  - id: q4
+    type: chooseOne
+    difficulty: 2
+    prompt: A cyclist rides at 12 mph for 1 hour 30 minutes. How far does she ride?
+    noCalculator: true
+    options:
+      - text: 15.6 miles
+        feedback: 1 hour 30 minutes is 1.5 hours, not 1.3.
+      - text: 8 miles
+        feedback: You divided. Distance is speed × time.
+      - text: 12 miles
+        feedback: Include the last 30 minutes.
+      - text: 18 miles
+        right: true
+    sum: 12 * 1.5
+    explanation: She rides 12 miles in the hour and 6 miles in the half hour. That makes 18 miles.
+    hints:
+      - 30 minutes is half an hour.
+      - Find the distance for the hour, then for the half hour.
+      - Add 12 and half of 12.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The ride
+        bars:
+          - label: Time
+            parts:
+              - size: 60
+                label: 1 hour
+                tone: cool
+              - size: 30
+                label: 30 min
+                tone: cool
+          - label: Distance
+            parts:
+              - size: 60
+                label: 12 miles
+                tone: cool
+              - size: 30
+                label: '?'
+                tone: caution
+      steps:
+        - Find the distance in half an hour.
+        - Add the distance in the first hour.
+
+  - id: q5
+    type: number
+    difficulty: 2
+    prompt: A block of wood has a mass of 360 g and a volume of 600 cm³. What is its density?
+    answer: 0.6
+    unit: g/cm³
+    mistakes:
+      - value: 1.67
+        feedback: You divided the volume by the mass. Start with the mass.
+      - value: 216000
+        feedback: You multiplied. Density is mass ÷ volume.
+    sum: '360 / 600'
+    explanation: Density is mass ÷ volume. 360 ÷ 600 = 0.6 g/cm³.
+    hints:
+      - The unit tells you the sum.
+      - Divide the grams by the cubic centimetres.
+      - Work out 360 ÷ 600. It is less than 1.
+    scaffold:
+      diagram:
+        kind: steps
+        title: The mass of one cube
+        steps:
+          - label: 600 cm³
+            detail: 360 g
+          - label: 1 cm³
+            detail: Divide by 600
+      steps:
+        - Start with the mass.
+        - Share it between all the cubic centimetres.
+
+  - id: q6
+    type: chooseOne
+    difficulty: 2
+    prompt: Which job pays the most for each hour?
+    options:
+      - text: £112 for 8 hours
+        feedback: This is £14 an hour. Another job pays more.
+      - text: £90 for 6 hours
+        right: true
+      - text: £135 for 10 hours
+        feedback: This is the largest total, but only £13.50 an hour.
+      - text: £58 for 4 hours
+        feedback: This is £14.50 an hour. Another job pays more.
+    explanation: £90 for 6 hours is £15 an hour. The others pay £14, £13.50 and £14.50 an hour.
+    hints:
+      - The largest total may not be the best rate.
+      - Divide each amount by its hours.
+      - The best rate is £15 an hour.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: One block is one hour
+        bars:
+          - label: £58
+            parts:
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+          - label: £90
+            parts:
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+          - label: £112
+            parts:
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+          - label: £135
+            parts:
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+              - size: 1
+                label: '?'
+                tone: caution
+      steps:
+        - Share each amount between its hours.
+        - Compare the four rates.
+
+  - id: q7
+    type: number
+    difficulty: 3
+    prompt: A train travels 54 miles in 45 minutes. What is its average speed in miles per hour?
+    answer: 72
+    unit: mph
+    mistakes:
+      - value: 1.2
+        feedback: That is miles per minute. Multiply by 60.
+      - value: 120
+        feedback: 45 minutes is 0.75 hours, not 0.45.
+      - value: 40.5
+        feedback: Divide the distance by the time. Do not multiply.
+    sum: 54 / (45 / 60)
+    explanation: 45 minutes is 0.75 hours. Then 54 ÷ 0.75 = 72 mph.
+    hints:
+      - How far would it go in a whole hour?
+      - Change the minutes to hours, then divide.
+      - Work out 54 ÷ 0.75.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: One hour
+        bars:
+          - parts: 4
+            shaded: 3
+            label: 45 minutes covers 54 miles
+      steps:
+        - Share 54 miles between the 3 shaded quarters.
+        - Find the distance for all 4 quarters.
+
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: 'A nurse must reach a clinic by 10:00. It is 50 miles away. Her average speed is 40 mph. What is the latest time she can leave?'
+    options:
+      - text: '08:35'
+        feedback: 1.25 hours is 1 hour 15 minutes, not 1 hour 25 minutes.
+      - text: '09:12'
+        feedback: You divided speed by distance. Use distance ÷ speed.
+      - text: '09:00'
+        feedback: One hour covers only 40 miles.
+      - text: '08:45'
+        right: true
+    explanation: '50 ÷ 40 = 1.25 hours, which is 1 hour 15 minutes. Counting back from 10:00 gives 08:45.'
+    hints:
+      - Find how long the drive takes.
+      - Divide distance by speed. Change the decimal part to minutes.
+      - 'Count back 1 hour 15 minutes from 10:00.'
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The drive
+        bars:
+          - label: Miles
+            parts:
+              - size: 40
+                label: '40'
+                tone: cool
+              - size: 10
+                label: '10'
+                tone: cool
+          - label: Time
+            parts:
+              - size: 40
+                label: 1 hour
+                tone: cool
+              - size: 10
+                label: '?'
+                tone: caution
+      steps:
+        - What fraction of an hour do the last 10 miles take?
+        - Change that to minutes.
+        - 'Count the whole time back from 10:00.'
+
+  - id: q9
+    type: number
+    difficulty: 3
+    prompt: Fatima earns £14 an hour for the first 35 hours of a week. Extra hours are paid at time and a half. What is her pay for a 39-hour week?
+    answer: 574
+    unit: £
+    mistakes:
+      - value: 546
+        feedback: The 4 extra hours have a higher rate.
+      - value: 819
+        feedback: Only the extra hours are paid at time and a half.
+      - value: 518
+        feedback: Time and a half is £21 an hour, not £7.
+    sum: 35 * 14 + (39 - 35) * 14 * 1.5
+    explanation: Normal pay is 35 × 14 = £490. The 4 extra hours at £21 make £84. The total is £574.
+    hints:
+      - Split the hours into normal and extra.
+      - The extra hours are paid at 1.5 × £14.
+      - Add 35 × 14 and 4 × 21.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Two kinds of hours
+        columns:
+          - heading: Normal
+            points:
+              - 35 hours
+              - £14 each
+          - heading: Extra
+            points:
+              - 39 − 35 hours
+              - 1.5 × £14 each
+      steps:
+        - Find the normal pay.
+        - Find the extra hours and their rate.
+        - Add the two amounts of pay.
+
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: A ferry travels at 20 mph for 4 hours. How far does it go?
+    noCalculator: true
+    options:
+      - text: 5 miles
+        feedback: You divided. Distance is speed × time.
+      - text: 80 miles
+        right: true
+      - text: 24 miles
+        feedback: You added. It travels 20 miles in each hour.
+      - text: 20 miles
+        feedback: That is only the first hour.
+    sum: 20 * 4
+    explanation: Distance is speed × time. 20 × 4 = 80 miles.
+    hints:
+      - Find the distance in one hour.
+      - Multiply by the hours.
+      - Work out 20 × 4.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Four hours
+        bars:
+          - label: Miles
+            parts:
+              - size: 20
+                label: '20'
+                tone: cool
+              - size: 20
+                label: '20'
+                tone: cool
+              - size: 20
+                label: '20'
+                tone: cool
+              - size: 20
+                label: '20'
+                tone: cool
+      steps:
+        - Find the distance in one hour.
+        - Multiply by the hours.
+
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: A cook earns £105 for 7 hours 30 minutes of work. What is the hourly rate?
+    options:
+      - text: £14.00
+        right: true
+      - text: £14.38
+        feedback: 30 minutes is 0.5 hours, not 0.3.
+      - text: £15.00
+        feedback: Include the last 30 minutes.
+      - text: £13.13
+        feedback: Do not round the time up to 8 hours.
+    sum: '105 / 7.5'
+    explanation: The time is 7.5 hours. 105 ÷ 7.5 = £14.
+    hints:
+      - Write the time in hours, as a decimal.
+      - Divide the pay by the hours.
+      - Work out 105 ÷ 7.5.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Pay for one hour
+        steps:
+          - label: Time
+            detail: Change it to hours
+          - label: Rate
+            detail: Share the pay between the hours
+      steps:
+        - Write the time in hours, as a decimal.
+        - Divide the pay by the hours.
+
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A piece of glass has a density of 2.5 g/cm³ and a volume of 60 cm³. What is its mass?
+    options:
+      - text: 24 g
+        feedback: You divided. Mass is density × volume.
+      - text: 62.5 g
+        feedback: You added. Each cubic centimetre weighs 2.5 g.
+      - text: 150 g
+        right: true
+      - text: 120 g
+        feedback: Multiply by 2.5, not by 2.
+    sum: 2.5 * 60
+    explanation: Mass is density × volume. 2.5 × 60 = 150 g.
+    hints:
+      - Find the mass of 1 cm³.
+      - Use it to find the mass of 60 cm³.
+      - Work out 2.5 × 60.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Glass
+        columns:
+          - heading: Volume
+            points:
+              - 1 cm³
+              - 60 cm³
+          - heading: Mass
+            points:
+              - 2.5 g
+              - '? g'
+      steps:
+        - Find the mass of 1 cm³.
+        - Use it to find the mass of 60 cm³.
+
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: A driver covers 90 miles at 60 mph, then 15 miles at 30 mph. How long is the whole journey?
+    options:
+      - text: 105 minutes
+        feedback: The second part is at 30 mph, not 60 mph.
+      - text: 140 minutes
+        feedback: Do not average the speeds. Find each time separately.
+      - text: 120 minutes
+        right: true
+      - text: 200 minutes
+        feedback: An hour has 60 minutes, not 100.
+    sum: (90 / 60 + 15 / 30) * 60
+    explanation: The first part takes 1.5 hours and the second takes 0.5 hours. That is 2 hours, or 120 minutes.
+    hints:
+      - Find the time for each part.
+      - Add the times and change them to minutes.
+      - Add 1.5 hours and 0.5 hours.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Two parts
+        columns:
+          - heading: First
+            points:
+              - 90 miles
+              - 60 mph
+          - heading: Second
+            points:
+              - 15 miles
+              - 30 mph
+      steps:
+        - Find the time for each part.
+        - Add the times and change them to minutes.

@@ -1,0 +1,634 @@
+label: Manage money
+summary: Budget, work out discounts and tax, and calculate compound interest.
+related:
+  - percentage-change
+  - percentages
+  - negative-numbers
+  - decimals
+
+lessons:
+  - id: budget
+    title: Budgets, discounts and tax
+    blocks:
+      - type: explanation
+        heading: Money in and money out
+        text: |-
+          A **budget** compares your income with your spending. Income minus spending is what you have left. A negative result means you are short. Use the same period for every amount. Divide a yearly cost by 12 to make it monthly.
+
+          A **discount** comes off a price. **VAT** is a tax that is added to many prices. Its standard UK rate is 20%.
+
+          **Income tax** is paid only on income over a tax-free allowance. Rates can change, and Scotland has its own. Use the figures that the question gives.
+        plain:
+          - A budget is income minus spending. A negative result means you are short.
+          - Use the same period for all amounts. A yearly cost ÷ 12 is a monthly cost.
+          - A discount is taken off a price.
+          - VAT is a tax added to many prices. The standard rate is 20%.
+          - You pay income tax only on income over the tax-free allowance.
+          - Tax rates can change. Scotland has its own. Use the rates in the question.
+        anotherWay: Imagine your month's pay as cash on a table. Put some in an envelope for rent, some in one for food and some in one for bills. The cash still on the table is what you have left.
+      - type: diagram
+        diagram:
+          kind: barModel
+          title: Where £1,700 a month goes
+          bars:
+            - label: Income
+              parts:
+                - size: 1700
+                  label: £1,700
+                  tone: cool
+            - label: Rent, other costs, left
+              parts:
+                - size: 750
+                  label: £750
+                  tone: cool
+                - size: 650
+                  label: £650
+                  tone: cool
+                - size: 300
+                  label: £300
+                  tone: cool
+        caption: Spending is 750 + 650 = £1,400. That leaves 1,700 − 1,400 = £300.
+      - type: example
+        heading: A discount, then VAT
+        situation: Hana is a joiner in York. A saw costs £200 before VAT. She gets a 10% discount. Then 20% VAT is added.
+        diagram:
+          kind: barModel
+          title: One change at a time
+          bars:
+            - label: List price
+              parts:
+                - size: 200
+                  label: £200
+                  tone: cool
+            - label: After discount
+              parts:
+                - size: 180
+                  label: £180
+                  tone: cool
+            - label: With VAT
+              parts:
+                - size: 180
+                  label: £180
+                  tone: cool
+                - size: 36
+                  label: £36
+                  tone: cool
+        steps:
+          - The discount is 10% of £200, which is £20.
+          - The price is now 200 − 20 = £180.
+          - VAT is 20% of £180, which is £36.
+          - 'Add the VAT: 180 + 36 = 216.'
+        result: Hana pays £216.
+      - type: question
+        questionIds:
+          - q1
+          - q4
+          - q7
+          - q8
+      - type: recap
+        points:
+          - Income minus spending is what is left.
+          - Take off a discount. Add on VAT.
+          - Take off the allowance before you work out income tax.
+
+  - id: interest
+    title: Compound interest
+    blocks:
+      - type: explanation
+        heading: Interest that earns interest
+        text: |-
+          **Interest** is money paid for saving or charged for borrowing. It is usually a percentage for each year.
+
+          With **compound interest**, each year's interest joins the balance. The next year's interest is worked out on that larger balance.
+
+          Take **one year at a time**. Find the interest, add it on and start again from the new balance.
+
+          A calculator gives a shorter way. Adding 5% is the same as multiplying by **1.05**. For three years, multiply by 1.05 three times. Round to the nearest penny at the end.
+        plain:
+          - Interest is paid on savings or charged on loans. It is usually a yearly percentage.
+          - Compound interest is added to the balance each year.
+          - Find one year's interest and add it.
+          - Use the new balance for the next year.
+          - To add 5% on a calculator, multiply by 1.05. Do this once for each year.
+          - Round to the nearest penny at the end.
+        anotherWay: Think of rolling a snowball. Each turn adds a layer of snow. The ball is now larger, so the next turn adds more. Savings grow in this way. So do debts that are not paid.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: Each year
+          steps:
+            - label: Start
+              detail: Write the balance
+            - label: Find the interest
+              detail: Use this year's balance
+            - label: Add it on
+              detail: This starts the next year
+        caption: Repeat these three steps once for every year.
+      - type: example
+        heading: Save for two years
+        situation: Idris is a bus driver in Cardiff. He saves £1,000 at 5% compound interest a year. How much does he have after 2 years?
+        diagram:
+          kind: comparison
+          title: One year at a time
+          columns:
+            - heading: Year 1
+              points:
+                - Start £1,000
+                - Add £50
+                - End £1,050
+            - heading: Year 2
+              points:
+                - Start £1,050
+                - Add £52.50
+                - End £1,102.50
+        steps:
+          - 'Year 1: 5% of £1,000 is £50.'
+          - The balance is now £1,050.
+          - 'Year 2: 5% of £1,050 is £52.50.'
+          - 'Add it on: 1,050 + 52.50 = 1,102.50.'
+        result: Idris has £1,102.50. He has earned £102.50 in interest.
+      - type: task
+        heading: Watch £100 grow
+        instruction: Start with £100. Add 10% interest. Then add 10% of the new balance. Compare the two amounts of interest.
+        lookFor:
+          - The balances are £110 and then £121.
+          - The interest grows from £10 to £11.
+      - type: question
+        questionIds:
+          - q2
+          - q3
+          - q5
+          - q6
+          - q9
+      - type: recap
+        points:
+          - Compound interest uses the new balance each year.
+          - Multiplying by 1.05 adds 5%.
+          - Total interest is the final balance minus the starting amount.
+
+questions:
+  - id: q1
+    type: number
+    difficulty: 1
+    prompt: A printer costs £60 before VAT. VAT is 20%. What is the price with VAT?
+    noCalculator: true
+    answer: 72
+    unit: £
+    mistakes:
+      - value: 12
+        feedback: That is the VAT. Add it to the price.
+      - value: 80
+        feedback: You added £20. Add 20% of £60.
+      - value: 48
+        feedback: VAT is added, not taken off.
+    sum: 60 + 60 * 20 / 100
+    explanation: 10% is £6, so 20% is £12. The price is 60 + 12 = £72.
+    hints:
+      - VAT is added to the price.
+      - Find 10% and double it. Then add.
+      - Add £12 to £60.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Price with VAT
+        bars:
+          - label: Total
+            parts:
+              - size: 60
+                label: £60
+                tone: cool
+              - size: 12
+                label: 20%
+                tone: cool
+      steps:
+        - Find 10% of £60.
+        - Double it to get the VAT.
+        - Add the VAT to £60.
+
+  - id: q2
+    type: chooseOne
+    difficulty: 1
+    prompt: Savings earn compound interest, and nothing is taken out. What is the second year's interest worked out on?
+    options:
+      - text: The starting savings on their own
+        feedback: That is simple interest. Compound interest uses the new balance.
+      - text: The first year's interest on its own
+        feedback: The starting savings still earn interest too.
+      - text: The savings plus the first interest
+        right: true
+      - text: The savings minus the first interest
+        feedback: Interest is added to savings, not taken off.
+    explanation: The first year's interest joins the balance. The second year's interest is a percentage of that whole balance.
+    hints:
+      - Think about what is in the account after one year.
+      - Interest is worked out on the whole balance.
+      - The balance now includes the first year's interest.
+
+  - id: q3
+    type: match
+    difficulty: 1
+    prompt: Match each interest rate to the number that you multiply by to add it.
+    pairs:
+      - left: 2%
+        right: '1.02'
+      - left: 20%
+        right: '1.2'
+      - left: 2.5%
+        right: '1.025'
+      - left: 25%
+        right: '1.25'
+    explanation: Add the rate to 100%, then divide by 100. For 2%, that is 102 ÷ 100 = 1.02.
+    hints:
+      - You keep your 100% and gain some more.
+      - Add each rate to 100, then divide by 100.
+      - For 20%, work out 120 ÷ 100.
+    scaffold:
+      diagram:
+        kind: steps
+        title: An example with 5%
+        steps:
+          - label: Add to 100
+            detail: 100 + 5 = 105
+          - label: Divide by 100
+            detail: 105 ÷ 100 = 1.05
+      steps:
+        - Add the rate to 100.
+        - Divide the result by 100.
+
+  - id: q4
+    type: number
+    difficulty: 2
+    prompt: Zara's monthly income is £1,500. Each month she spends £820 on rent, £310 on food and £415 on bills. Work out her income minus her spending.
+    answer: -45
+    unit: £
+    mistakes:
+      - value: 45
+        feedback: She spends more than her income, so the result is negative.
+      - value: 1545
+        feedback: That is her spending. Take it from her income.
+    sum: 1500 - (820 + 310 + 415)
+    explanation: She spends £1,545. Then 1,500 − 1,545 = −£45. She is £45 short.
+    hints:
+      - Find her total spending.
+      - Take the total from her income. The result can be negative.
+      - Work out 1,500 − 1,545.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Zara's month
+        bars:
+          - label: Income
+            parts:
+              - size: 1500
+                label: £1,500
+                tone: cool
+          - label: Spending
+            parts:
+              - size: 820
+                label: £820
+                tone: cool
+              - size: 310
+                label: £310
+                tone: cool
+              - size: 415
+                label: £415
+                tone: cool
+      steps:
+        - Add the three costs.
+        - Find the gap between that total and £1,500.
+        - Use a minus sign if she is short.
+
+  - id: q5
+    type: number
+    difficulty: 2
+    prompt: Ravi saves £2,000 at 3% compound interest a year. What is his balance after 2 years?
+    answer: 2121.8
+    unit: £
+    mistakes:
+      - value: 2120
+        feedback: The second year's interest is 3% of £2,060, not of £2,000.
+      - value: 2060
+        feedback: That is the balance after one year.
+      - value: 121.8
+        feedback: That is the interest. Add the £2,000.
+    sum: 2000 * 1.03^2
+    explanation: Year 1 adds £60, making £2,060. Year 2 adds £61.80, making £2,121.80.
+    hints:
+      - Take one year at a time.
+      - Add 3%. Then add 3% of the new balance.
+      - Work out 2,060 × 1.03.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Two years
+        steps:
+          - label: Start
+            detail: £2,000
+          - label: Year 1
+            detail: Add 3%
+          - label: Year 2
+            detail: Add 3% of the new balance
+      steps:
+        - Find 3% of £2,000 and add it.
+        - Find 3% of the new balance and add it.
+
+  - id: q6
+    type: chooseOne
+    difficulty: 2
+    prompt: Which calculation gives the balance when £500 earns 4% compound interest a year for 3 years?
+    options:
+      - text: 500 × 1.4³
+        feedback: 1.4 adds 40%, not 4%.
+      - text: 500 × 1.04³
+        right: true
+      - text: 500 × 1.04 × 3
+        feedback: This adds one year's interest, then makes the balance three times as large.
+      - text: 500 × 0.04 × 3
+        feedback: This gives three years of simple interest, without the savings.
+    explanation: Multiplying by 1.04 adds 4%. You do this three times, which is 1.04³.
+    hints:
+      - Which number adds 4% when you multiply by it?
+      - You multiply by that number once for each year.
+      - You need 500 × 1.04 × 1.04 × 1.04.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Three years
+        steps:
+          - label: Year 1
+            detail: Add 4%
+          - label: Year 2
+            detail: Add 4% again
+          - label: Year 3
+            detail: Add 4% again
+      steps:
+        - Write 104% as a decimal.
+        - A power shows how many times you multiply by it.
+
+  - id: q7
+    type: number
+    difficulty: 3
+    prompt: Mei earns £24,570 a year. The first £12,570 is tax-free. She pays 20% income tax on the rest. How much income tax does she pay each month?
+    answer: 200
+    unit: £
+    mistakes:
+      - value: 2400
+        feedback: That is the tax for a year. Divide by 12.
+      - value: 409.5
+        feedback: Take off the tax-free allowance first.
+      - value: 1000
+        feedback: That is her taxed pay each month. Find 20% of it.
+    sum: (24570 - 12570) * 20 / 100 / 12
+    explanation: She pays tax on £12,000. 20% of that is £2,400 a year. Then 2,400 ÷ 12 = £200 a month.
+    hints:
+      - Only part of her pay is taxed.
+      - Subtract the allowance, find 20%, then divide by 12.
+      - Her tax for the year is £2,400.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Mei's pay
+        bars:
+          - label: £24,570
+            parts:
+              - size: 12570
+                label: £12,570 tax-free
+                tone: cool
+              - size: 12000
+                label: Taxed ?
+                tone: caution
+      steps:
+        - Find the part that is taxed.
+        - Find 20% of that part.
+        - Share it between 12 months.
+
+  - id: q8
+    type: chooseOne
+    difficulty: 3
+    prompt: You need 6 tins of paint. The normal price is £15 a tin. Which offer costs least?
+    options:
+      - text: 3 tins for the price of 2
+        right: true
+      - text: 25% off the whole order
+        feedback: This saves £22.50. Another offer saves more.
+      - text: £4 off the price of each tin
+        feedback: This saves £24. Another offer saves more.
+      - text: £20 off the whole order
+        feedback: This saves the least of the four.
+    explanation: With 3 for 2, you pay for 4 tins, which is £60. The other offers cost £67.50, £66 and £70.
+    hints:
+      - Find the cost of 6 tins with each offer.
+      - Start from the normal total of £90.
+      - The best offer saves £30.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The normal cost
+        bars:
+          - label: 6 tins
+            parts:
+              - size: 15
+                label: £15
+                tone: cool
+              - size: 15
+                label: £15
+                tone: cool
+              - size: 15
+                label: £15
+                tone: cool
+              - size: 15
+                label: £15
+                tone: cool
+              - size: 15
+                label: £15
+                tone: cool
+              - size: 15
+                label: £15
+                tone: cool
+      steps:
+        - Find the normal total.
+        - Write down what each offer saves.
+        - Choose the largest saving.
+
+  - id: q9
+    type: number
+    difficulty: 3
+    prompt: Carl borrows £1,500 at 8% compound interest a year. He repays nothing for 3 years. How much interest does he owe, to the nearest penny?
+    answer: 389.57
+    tolerance: 0.005
+    unit: £
+    mistakes:
+      - value: 360
+        feedback: That uses £1,500 every year. Use the new balance each year.
+      - value: 1889.57
+        feedback: That is the whole debt. Take off the £1,500 loan.
+      - value: 249.6
+        feedback: That is the interest after two years.
+    sum: 1500 * 1.08^3 - 1500
+    explanation: The debt grows to £1,620, then £1,749.60, then £1,889.57. Take off the £1,500 loan to get £389.57.
+    hints:
+      - Find the whole debt first.
+      - Multiply by 1.08 three times. Then take off the loan.
+      - The whole debt is £1,889.57.
+    scaffold:
+      diagram:
+        kind: steps
+        title: A growing debt
+        steps:
+          - label: Start
+            detail: £1,500
+          - label: Three years
+            detail: × 1.08 for each year
+          - label: Interest only
+            detail: Take off the loan
+      steps:
+        - Write the balance after each year.
+        - Take £1,500 from the last balance.
+        - Round to two decimal places.
+
+sealedQuestions:
+  - id: s1
+    type: chooseOne
+    difficulty: 1
+    prompt: Car insurance costs £720 a year. How much should go in a monthly budget for it?
+    noCalculator: true
+    options:
+      - text: £72
+        feedback: A year has 12 months, not 10.
+      - text: £180
+        feedback: That is the cost for three months.
+      - text: £13.85
+        feedback: That is the cost for a week.
+      - text: £60
+        right: true
+    sum: '720 / 12'
+    explanation: A year has 12 months. 720 ÷ 12 = £60.
+    hints:
+      - Count the months in a year.
+      - Share the cost equally between them.
+      - Work out 720 ÷ 12.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The whole bar is £720
+        bars:
+          - parts: 12
+            shaded: 1
+            label: One month
+      steps:
+        - Count the months in a year.
+        - Share the cost equally between them.
+
+  - id: s2
+    type: chooseOne
+    difficulty: 2
+    prompt: A cafe buys 4 tables at £85 each before VAT. VAT is 20%. What is the total with VAT?
+    options:
+      - text: £408
+        right: true
+      - text: £360
+        feedback: You added £20, not 20%.
+      - text: £357
+        feedback: You added VAT for only one table.
+      - text: £272
+        feedback: VAT is added, not taken off.
+    sum: 4 * 85 * 1.2
+    explanation: The tables cost £340. VAT is £68. The total is £408.
+    hints:
+      - Find the cost of all four tables.
+      - Add 20% of that cost.
+      - Add £68 to £340.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The bill
+        bars:
+          - label: Tables and VAT
+            parts:
+              - size: 85
+                label: £85
+                tone: cool
+              - size: 85
+                label: £85
+                tone: cool
+              - size: 85
+                label: £85
+                tone: cool
+              - size: 85
+                label: £85
+                tone: cool
+              - size: 68
+                label: VAT ?
+                tone: caution
+      steps:
+        - Find the cost of all four tables.
+        - Add 20% of that cost.
+
+  - id: s3
+    type: chooseOne
+    difficulty: 2
+    prompt: A club saves £800 at 5% compound interest a year. What is its balance after 2 years?
+    options:
+      - text: £880
+        feedback: The second year's interest is 5% of £840.
+      - text: £840
+        feedback: That is after one year.
+      - text: £882
+        right: true
+      - text: £810
+        feedback: You added £5 a year, not 5%.
+    sum: 800 * 1.05^2
+    explanation: Year 1 adds £40, making £840. Year 2 adds £42, making £882.
+    hints:
+      - Add 5% for the first year.
+      - Add 5% of the new balance.
+      - Work out 840 × 1.05.
+    scaffold:
+      diagram:
+        kind: steps
+        title: Two years
+        steps:
+          - label: Start
+            detail: £800
+          - label: Year 1
+            detail: Add 5%
+          - label: Year 2
+            detail: Add 5% of the new balance
+      steps:
+        - Add 5% for the first year.
+        - Add 5% of the new balance.
+
+  - id: s4
+    type: chooseOne
+    difficulty: 3
+    prompt: Eve has £5,000 to save for 2 years. Account A pays 4% compound interest a year. Account B pays £380 in total. How much more interest does A pay?
+    options:
+      - text: £20
+        feedback: The second year's interest is 4% of £5,200.
+      - text: £408
+        feedback: That is all of A's interest. Take off B's.
+      - text: £180
+        feedback: That compares B with only one year of A.
+      - text: £28
+        right: true
+    sum: 5000 * 1.04^2 - 5000 - 380
+    explanation: A pays £200 and then £208, which is £408. That is £28 more than £380.
+    hints:
+      - Find each year's interest in account A.
+      - Compare the total with £380.
+      - Work out 408 − 380.
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Two accounts
+        columns:
+          - heading: Account A
+            points:
+              - Year 1, add 4%
+              - Year 2, add 4%
+          - heading: Account B
+            points:
+              - £380 in total
+      steps:
+        - Find each year's interest in account A.
+        - Compare the total with £380.
