@@ -18,6 +18,8 @@ export const NO_TALLY: Tally = { tried: 0, hits: 0, surplus: 0, sittings: 0, squ
 
 /** The size of effect that is weighed against none. A gap of under half of it counts against a pattern. */
 const EFFECT = 0.2;
+/** How much sittings are assumed to add to the variance, and how many sittings that first guess is worth. */
+const USUAL_SWING = { factor: 1.2, worth: 30 };
 
 export function combined(a: Tally, b: Tally): Tally {
   return {
@@ -56,5 +58,7 @@ function varianceOfAnswer(groups: Tally[]): number {
   const all = groups.reduce(combined);
   const rate = (all.hits + 2) / (all.tried + 4);
   const swing = groups.reduce((sum, group) => sum + group.squares - group.surplus * meanSurplus(group), 0);
-  return Math.max(rate * (1 - rate), swing / (all.sittings - groups.length));
+  const alone = rate * (1 - rate);
+  const { factor, worth } = USUAL_SWING;
+  return Math.max(alone, (swing + worth * factor * alone) / (all.sittings - groups.length + worth));
 }

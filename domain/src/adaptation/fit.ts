@@ -1,7 +1,7 @@
 import { DAY_ONE_WEIGHTS, featuresOf, sigmoid, type Weights } from './predictor';
 import { replay, type PastAnswer } from './replay';
 
-const PASSES = 10;
+const PASSES = 8;
 const PRIOR = DAY_ONE_WEIGHTS.features;
 const WIDTH = PRIOR.length;
 /** The pull towards the day-one weights, worth a few hundred answers. */
@@ -83,12 +83,16 @@ function improveFeatures({ size, features, right, weight, logOdds }: Table, weig
     equations.forEach((equation, index) => {
       const value = at(weight, row) * at(features, row * WIDTH + index);
       const curvature = value * chance * (1 - chance);
-      for (let other = 0; other < WIDTH; other += 1) {
+      for (let other = index; other < WIDTH; other += 1) {
         equation[other] = at(equation, other) + curvature * at(features, row * WIDTH + other);
       }
       equation[WIDTH] = at(equation, WIDTH) + value * (at(right, row) - chance);
     });
   }
+  // The matrix is symmetric, so only its upper half was summed.
+  equations.forEach((equation, index) =>
+    equation.set(equations.slice(0, index).map((above) => at(above, index))),
+  );
   const steps = solve(equations);
   weights.set(weights.map((value, index) => value + at(steps, index)));
   for (let row = 0; row < size; row += 1) {

@@ -37,11 +37,12 @@ export const NO_PATTERNS: Patterns = { tallies: {}, found: [] };
 
 /**
  * With no real pattern, a likelihood ratio ever reaches k with a chance of at most 1 / k (Ville's
- * inequality), however often we look. The patterns share one 5% allowance.
+ * inequality), however often we look. Looking once a sitting reaches it less often, so that together
+ * these come to under 5% in simulation. Times of day get more of that, since each sitting has only one.
  */
-const EVIDENCE_TO_STATE = Math.log(patternSchema.options.length / 0.05);
+const oddsToState = (pattern: Pattern) => (DAY_PARTS.some((part) => part === pattern) ? 70 : 110);
 
-export function dayPartOf(hour: number): DayPart {
+function dayPartOf(hour: number): DayPart {
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }
@@ -74,7 +75,8 @@ export function patternsAfter(before: Patterns, sitting: SessionEvent): Patterns
   // A stated pattern stays until the evidence turns against it, so lessons do not switch back and forth.
   const found = patternSchema.options.filter(
     (pattern) =>
-      evidenceOfGap(...sidesOf(pattern, tallies)) > (before.found.includes(pattern) ? 0 : EVIDENCE_TO_STATE),
+      evidenceOfGap(...sidesOf(pattern, tallies)) >
+      (before.found.includes(pattern) ? 0 : Math.log(oddsToState(pattern))),
   );
   return { tallies, found };
 }

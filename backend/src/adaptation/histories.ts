@@ -1,0 +1,57 @@
+import { outcomeOf } from '@stepwell/domain/adaptation/learnerModel';
+import type { CourseAnswer } from '@stepwell/domain/adaptation/refit';
+import { markAnswer } from '@stepwell/domain/progress/sessionEvent';
+import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
+import type { Question } from '@stepwell/domain/questions/question';
+import type { Firestore } from 'firebase-admin/firestore';
+import { userRef } from '../core/documents';
+import { readParts } from '../courses/store';
+
+/** With these, one learner costs at most 160 reads. */
+const MAX_LOGS = 100;
+const MAX_BANKS = 60;
+const MAX_ANSWERS = 1000;
+
+// Conversations with the tutor are never read.
+const logSchema = sessionLogSchema.pick({ kind: true, courseId: true, endedAt: true, answers: true });
+
+/** Reads a learner's practice answers from their first sitting on, marked against the course. */
+export function makeHistoryReader(db: Firestore): (uid: string) => Promise<CourseAnswer[]> {
+  const banks = new Map<string, Promise<Question[]>>();
+
+  function bankOf(courseId: string, id: string): Promise<Question[]> {
+    const key = `${courseId}/${id}`;
+    const bank =
+      banks.get(key) ??
+      readParts(db, courseId, [{ kind: 'bank', id }]).then(([part]) => part?.questions ?? []);
+    banks.set(key, bank);
+    return bank;
+  }
+
+  return async (uid) => {
+    const { docs } = await userRef(db, uid)
+      .collection('sessionLogs')
+      .select(...logSchema.keyof().options)
+      .orderBy('endedAt')
+      .limit(MAX_LOGS)
+      .get();
+    const logged = docs
+      .flatMap((doc) => logSchema.safeParse(doc.data()).data ?? [])
+      .filter(({ kind }) => kind !== 'placement')
+      .flatMap(({ answers, courseId, endedAt }) => answers.map((answer) => ({ answer, courseId, endedAt })));
+
+    const history: CourseAnswer[] = [];
+    const banksUsed = new Set<Promise<Question[]>>();
+    for (const { answer, courseId, endedAt } of logged.slice(0, MAX_ANSWERS)) {
+      const bank = bankOf(courseId, answer.conceptId);
+      const question = (await bank).find(({ id }) => id === answer.questionId);
+      if (question) {
+        const { conceptId, difficulty } = question;
+        const outcome = outcomeOf(markAnswer(answer, question), endedAt);
+        history.push({ learnerId: uid, courseId, conceptId, difficulty, ...outcome });
+      }
+      if (banksUsed.add(bank).size === MAX_BANKS) break;
+    }
+    return history;
+  };
+}
