@@ -147,6 +147,13 @@ lessons:
           - 'Count the calls: 3 + 5 + 2 = 10.'
           - 'Divide: 140 ÷ 10 = 14.'
         result: The estimated mean is 14 minutes.
+      - type: task
+        heading: Try groups of whole numbers
+        instruction: At a till, 6 shoppers buy 1 to 5 items. Another 4 shoppers buy 6 to 10 items. Find the two midpoints. Then estimate the mean number of items.
+        lookFor:
+          - The midpoints are 3 and 8.
+          - The estimated total is 3 × 6 + 8 × 4 = 50 items.
+          - The estimated mean is 50 ÷ 10 = 5 items.
       - type: question
         questionIds:
           - q2

@@ -161,7 +161,7 @@ lessons:
         result: Ben can expect to sell about 40 drinks. This is an estimate.
       - type: task
         heading: Draw a scatter diagram
-        instruction: Draw two axes. Put hours of practice along the bottom and mistakes up the side. Plot (1, 9), (2, 8), (3, 5), (4, 4) and (5, 2). Add a straight line through the middle of the dots.
+        instruction: Draw two axes. Put hours of practice along the bottom and mistakes up the side. Each pair gives hours, then mistakes. Put a dot at (1, 9), (2, 8), (3, 5), (4, 4) and (5, 2). Add a straight line through the middle of the dots.
         lookFor:
           - Both axes have labels and equal steps.
           - Your line slopes down, with dots on both sides.

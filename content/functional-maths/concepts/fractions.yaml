@@ -133,6 +133,13 @@ lessons:
           - 'Add the top numbers: 3 + 2 = 5. That makes 5/4.'
           - 4 quarters make one whole hour. 1 quarter is left.
         result: Elena has worked 1 1/4 hours of overtime.
+      - type: task
+        heading: Find a fraction of an amount
+        instruction: You have £60. You spend 1/2 of it on food and 1/4 of it on travel. Draw a bar with 4 equal parts and shade what you spend. How many pounds is that?
+        lookFor:
+          - You shaded 2/4 + 1/4 = 3/4 of the bar.
+          - One quarter is 60 ÷ 4 = £15.
+          - Three quarters is 3 × 15 = £45.
       - type: question
         questionIds:
           - q3
