@@ -92,12 +92,15 @@ export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedP
   };
 }
 
-/** The same search over an index that has not been stored. */
-export function searchInMemory({ vocabulary, pages }: SearchIndex): Search {
-  const readPages: ReadPages = async (tab, token, most) =>
+export function pagesInMemory({ pages }: SearchIndex): ReadPages {
+  return async (tab, token, count) =>
     pages[tab]
       .filter(({ prefixTokens }) => prefixTokens.includes(token))
-      .slice(0, most)
+      .slice(0, count)
       .flatMap(({ rows }) => rows);
-  return openSearch(vocabulary, readPages, Infinity);
+}
+
+/** The same search over an index that has not been stored. */
+export function searchInMemory(index: SearchIndex): Search {
+  return openSearch(index.vocabulary, pagesInMemory(index), Infinity);
 }

@@ -12,7 +12,7 @@ import {
 import type { ReadPages } from '@stepwell/domain/search/index/shelves';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { editionsRef } from '../edition';
+import { editionsRef, readCurrentEdition } from '../edition';
 
 const packedSchema = z.object({ v: formatVersion, gzip: z.instanceof(Uint8Array) });
 const rowsSchema = z.array(rowSchema);
@@ -44,17 +44,28 @@ export async function writeSearchIndex(db: Firestore, editionId: string, index: 
   await vocabularyRef(db, editionId).set(await packed(index.vocabulary));
 }
 
-export async function readVocabulary(db: Firestore, editionId: string): Promise<Vocabulary> {
-  const snapshot = await vocabularyRef(db, editionId).get();
-  if (!snapshot.exists) throw editionGone();
-  return vocabularySchema.parse(unpacked(snapshot));
+/** Each call reads one document, or as many pages as it is asked for. */
+export interface StoredIndex {
+  readEditionId(): Promise<string>;
+  readVocabulary(editionId: string): Promise<Vocabulary>;
+  pageReader(editionId: string): ReadPages;
 }
 
-export function pageReader(db: Firestore, editionId: string): ReadPages {
-  return async (tab, token, count) => {
-    const query = pagesRef(db, editionId, tab).where('prefixTokens', 'array-contains', token);
-    const { docs } = await query.limit(count).get();
-    if (docs.length < count) throw editionGone();
-    return docs.flatMap((page) => rowsSchema.parse(unpacked(page)));
+export function storedIndex(db: Firestore): StoredIndex {
+  return {
+    readEditionId: async () => (await readCurrentEdition(db)).editionId,
+
+    async readVocabulary(editionId) {
+      const snapshot = await vocabularyRef(db, editionId).get();
+      if (!snapshot.exists) throw editionGone();
+      return vocabularySchema.parse(unpacked(snapshot));
+    },
+
+    pageReader: (editionId) => async (tab, token, count) => {
+      const query = pagesRef(db, editionId, tab).where('prefixTokens', 'array-contains', token);
+      const { docs } = await query.limit(count).get();
+      if (docs.length < count) throw editionGone();
+      return docs.flatMap((page) => rowsSchema.parse(unpacked(page)));
+    },
   };
 }

@@ -1,44 +1,40 @@
 import { searchCatalogue } from '@stepwell/domain/search/contract';
 import { openSearch, type Search } from '@stepwell/domain/search/engine';
 import { endpoint, type CorePorts } from '../../core/endpoint';
-import { readCurrentEdition } from '../edition';
-import { pageReader, readVocabulary } from './indexStore';
+import { storedIndex, type StoredIndex } from './indexStore';
 
 /** How long a running function may go on serving an edition after an import replaces it. */
 const RECHECK_MS = 3000;
 const CACHED_PAGES = 120;
 
-interface Serving {
-  editionId: string;
-  search: Search;
-}
-
-export function makeSearchCatalogue({ db, now }: CorePorts) {
-  let serving: Serving | null = null;
+/** A search that follows the current edition, and keeps its vocabulary and recent pages in memory. */
+export function searchCurrentEdition(index: StoredIndex, now: () => number): Search {
+  let serving: { editionId: string; search: Search } | null = null;
   let check: { at: number; search: Promise<Search> } | null = null;
 
   async function openCurrent(): Promise<Search> {
-    const { editionId } = await readCurrentEdition(db);
+    const editionId = await index.readEditionId();
     if (serving?.editionId !== editionId) {
-      const vocabulary = await readVocabulary(db, editionId);
-      serving = { editionId, search: openSearch(vocabulary, pageReader(db, editionId), CACHED_PAGES) };
+      const vocabulary = await index.readVocabulary(editionId);
+      serving = { editionId, search: openSearch(vocabulary, index.pageReader(editionId), CACHED_PAGES) };
     }
     return serving.search;
   }
 
-  return endpoint(
-    searchCatalogue,
-    async (_caller, request) => {
-      if (!check || now() - check.at >= RECHECK_MS) check = { at: now(), search: openCurrent() };
-      try {
-        const search = await check.search;
-        return await search(request);
-      } catch (error) {
-        // A missing or replaced catalogue is never remembered: the next search looks again.
-        check = null;
-        throw error;
-      }
-    },
-    { memory: '1GiB' },
-  );
+  return async (request) => {
+    if (!check || now() - check.at >= RECHECK_MS) check = { at: now(), search: openCurrent() };
+    try {
+      const search = await check.search;
+      return await search(request);
+    } catch (error) {
+      // A missing or replaced catalogue is never remembered: the next search looks again.
+      check = null;
+      throw error;
+    }
+  };
+}
+
+export function makeSearchCatalogue({ db, now }: CorePorts) {
+  const search = searchCurrentEdition(storedIndex(db), now);
+  return endpoint(searchCatalogue, (_caller, request) => search(request), { memory: '1GiB' });
 }

@@ -2,8 +2,8 @@ import type { SearchTab } from '../contract';
 import type { Lexicon } from './lexicon';
 import { MAX_PAGES_A_SEARCH, wordToken, type Row, type Shelf } from './shapes';
 
-/** Reads the rows of the first `most` pages that list a prefix token. */
-export type ReadPages = (tab: SearchTab, token: string, most: number) => Promise<Row[]>;
+/** Reads the rows of the first `count` pages that list a prefix token. */
+export type ReadPages = (tab: SearchTab, token: string, count: number) => Promise<Row[]>;
 
 interface OpenShelf {
   rows: Row[];

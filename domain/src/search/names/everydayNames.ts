@@ -56,5 +56,5 @@ export function namesStartingWith(tab: SearchTab, stem: string): EverydayName[] 
 }
 
 export function everydayWords(tab: SearchTab): string[] {
-  return RULES[tab].flatMap(({ words }) => words);
+  return RULES[tab].flatMap(({ words, meanings }) => [...words, ...meanings.flat()]);
 }

@@ -1,9 +1,9 @@
 import type { Level } from '../../catalogue/levels';
 import { PREFIX_LENGTH } from '../index/shapes';
 import { takeLevel } from '../text/levelPhrases';
-import { fold, JOINING_WORDS } from '../text/words';
+import { fold } from '../text/words';
 import type { Correction } from './readings';
-import { CHATTER, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
+import { namesSomething, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
 import type { Reader } from './terms';
 
 export interface ParsedQuery {
@@ -30,7 +30,7 @@ function numberIn(folded: string): string | null {
 function misspeltChatter(text: string, { lexicon, suggest, leeway }: Reader): Correction[] {
   if (leeway === 'exact' || lexicon.isTrusted(text) || lexicon.startingWith(text).length > 0) return [];
   const meant = suggest(text)[0]?.word.text ?? '';
-  return CHATTER.has(meant) || JOINING_WORDS.has(meant) ? [[text, meant]] : [];
+  return namesSomething(meant) ? [] : [[text, meant]];
 }
 
 export function parseQuery(query: string, reader: Reader): ParsedQuery {
@@ -39,7 +39,9 @@ export function parseQuery(query: string, reader: Reader): ParsedQuery {
   const typed = spokenWords(rest);
   const corrections = typed.length > 1 ? typed.flatMap((text) => misspeltChatter(text, reader)) : [];
   const said = corrections.length > 0 ? spokenWords(withCorrections(rest, corrections)) : typed;
-  return { number: numberIn(folded), level, words: wordsThatMatter(said).slice(0, MOST_WORDS), corrections };
+  const onlyLevel = level !== null && !said.some((word) => word === 'it' || namesSomething(word));
+  const words = onlyLevel ? [] : wordsThatMatter(said).slice(0, MOST_WORDS);
+  return { number: numberIn(folded), level, words, corrections };
 }
 
 /** Only letters and spaces are ever corrected, so the typed words are safe in a pattern. */

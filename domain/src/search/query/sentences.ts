@@ -39,7 +39,7 @@ const ASKS =
 const CLAUSE_BREAK =
   /[.,;?!] | (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in) my\b/;
 
-const namesSomething = (word: string) => !CHATTER.has(word) && !JOINING_WORDS.has(word);
+export const namesSomething = (word: string) => !CHATTER.has(word) && !JOINING_WORDS.has(word);
 
 /** In "I work in a shop but I want to be a nurse", only the clause that asks for something counts. */
 function askingClause(text: string): string {

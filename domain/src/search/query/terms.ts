@@ -47,6 +47,7 @@ const QUALITY = {
   perRarity: 0.025,
 };
 const MOST_COMPLETIONS = 12;
+const FAR_COMMONER = 4;
 
 function formQuality(meant: string, found: string): number {
   if (meant === found) return 1;
@@ -86,13 +87,17 @@ function completions(text: string, lexicon: Lexicon): Guess[] {
   }));
 }
 
-function corrections(text: string, { lexicon, suggest }: Reader): Guess[] {
+function corrections(text: string, { lexicon, suggest, leeway }: Reader): Guess[] {
   const share = lexicon.isTrusted(text) ? QUALITY.overruled : 1;
-  return suggest(text).map(({ word, doubt }) => ({
-    text: word.text,
-    quality: share * (QUALITY.corrected - QUALITY.perDoubt * Math.max(0, doubt)),
-    corrected: true,
-  }));
+  // A rare word that some title has is only suspect beside a far commoner one.
+  const leastCount = leeway === 'doubting' ? 0 : FAR_COMMONER * (lexicon.find(text)?.count ?? 0);
+  return suggest(text)
+    .filter(({ word }) => word.count >= leastCount)
+    .map(({ word, doubt }) => ({
+      text: word.text,
+      quality: share * (QUALITY.corrected - QUALITY.perDoubt * Math.max(0, doubt)),
+      corrected: true,
+    }));
 }
 
 /** A word as the learner typed it, which may be unfinished or misspelt. */

@@ -1,0 +1,22 @@
+import { createInterface } from 'node:readline';
+import { parseArgs } from 'node:util';
+import { loadBuiltInCourses } from '../content/loadCourse';
+import { buildCatalogue } from './build';
+import { makeAnswerer } from './searchAnswers';
+import { readSources } from './sources/readSources';
+
+const USAGE = 'Usage: npm run -s catalogue:search -- --from FOLDER < QUERIES.jsonl';
+
+async function main(): Promise<void> {
+  const { from } = parseArgs({ options: { from: { type: 'string' } } }).values;
+  if (!from) throw new Error(USAGE);
+  const answer = makeAnswerer(buildCatalogue(readSources(from).sources, loadBuiltInCourses()));
+  for await (const line of createInterface({ input: process.stdin })) {
+    if (line.trim()) console.log(JSON.stringify(await answer(line.trim())));
+  }
+}
+
+main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+});

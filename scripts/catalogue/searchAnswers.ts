@@ -1,0 +1,58 @@
+import { occupationIdOf } from '@stepwell/domain/catalogue/goalRef';
+import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
+import {
+  searchCatalogue,
+  type SearchRequest,
+  type SearchResult,
+  type SearchTab,
+} from '@stepwell/domain/search/contract';
+import { searchInMemory } from '@stepwell/domain/search/engine';
+import { z } from 'zod';
+import type { Catalogue } from './build';
+
+interface Answer {
+  titles: string[];
+  skills: string[];
+  ms: number;
+  error?: string;
+}
+
+const lineSchema = z.object({ query: z.string(), tab: z.string() });
+
+/** The request on a line, or what is wrong with the line. */
+function readLine(line: string): SearchRequest | string {
+  try {
+    return searchCatalogue.input.parse({ ...lineSchema.parse(JSON.parse(line)), limit: 10 });
+  } catch (error) {
+    return error instanceof z.ZodError ? z.prettifyError(error) : 'This line is not JSON.';
+  }
+}
+
+function skillsOf({ records }: Catalogue, tab: SearchTab, id: string) {
+  if (tab === 'jobs') return records.job.get(occupationIdOf(id))?.skills;
+  const qualification = records.qualification.get(id);
+  return qualification && (qualification.ownSyllabus ?? records.family.get(qualification.familyId))?.skills;
+}
+
+/** Official titles, except that a job gives the title that the learner sees. */
+export function judgedTitles(tab: SearchTab, results: SearchResult[]): string[] {
+  return results.map(({ title, officialTitle }) => (tab === 'jobs' ? title : officialTitle));
+}
+
+/** A bad line gets an empty answer with an `error`, so that answers stay in step with their lines. */
+export function makeAnswerer(catalogue: Catalogue): (line: string) => Promise<Answer> {
+  const search = searchInMemory(buildSearchIndex(catalogue.entries));
+  return async (line) => {
+    const request = readLine(line);
+    if (typeof request === 'string') return { titles: [], skills: [], ms: 0, error: request };
+    const started = performance.now();
+    const { results } = await search(request);
+    const ms = Number((performance.now() - started).toFixed(2));
+    const skills = results[0] && skillsOf(catalogue, request.tab, results[0].id);
+    return {
+      titles: judgedTitles(request.tab, results),
+      skills: skills?.map(({ name }) => name) ?? [],
+      ms,
+    };
+  };
+}
