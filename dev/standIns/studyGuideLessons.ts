@@ -66,7 +66,7 @@ function fromDescription(name: string, description: string): GuideLesson {
       type: 'explanation',
       heading: 'What this skill covers',
       text: passage(description),
-      plain: [...lines([`The skill is: ${name}.`]), ...sentences],
+      plain: ['This is what the skill covers.', ...sentences],
       anotherWay: passage(
         `Picture someone who does this well. What would you see them do?\n\n${bulleted(sentences)}`,
       ),
