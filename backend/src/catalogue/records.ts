@@ -47,5 +47,6 @@ export const RECORD_SCHEMAS = {
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;
+export const RECORD_KINDS = Object.keys(RECORD_SCHEMAS) as RecordKind[];
 export type RecordOf<Kind extends RecordKind> = z.infer<(typeof RECORD_SCHEMAS)[Kind]>;
 export type CatalogueRecords = { [Kind in RecordKind]: Map<string, RecordOf<Kind>> };

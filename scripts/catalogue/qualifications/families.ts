@@ -29,16 +29,25 @@ function mergeListings(listings: NonEmpty<Qualification>): Qualification {
   return { ...listings[0], funding: listings.find(({ funding }) => funding.length > 0)?.funding ?? [] };
 }
 
-const byAvailabilityThenBody = (a: Qualification, b: Qualification) =>
-  Number(b.availability === 'open') - Number(a.availability === 'open') ||
-  a.awardingBody.localeCompare(b.awardingBody, 'en') ||
-  a.goalRef.localeCompare(b.goalRef, 'en');
+/** AQA is the largest school exam board. Any other body is as well known as its list is long. */
+function openAndBestKnownFirst(qualifications: Qualification[]): Qualification[] {
+  const byBody = groupBy(qualifications, ({ awardingBody }) => awardingBody);
+  const renown = ({ officialTitle, awardingBody }: Qualification) =>
+    officialTitle.startsWith('AQA ') ? qualifications.length : (byBody.get(awardingBody)?.length ?? 0);
+  return qualifications.toSorted(
+    (a, b) =>
+      Number(b.availability === 'open') - Number(a.availability === 'open') ||
+      renown(b) - renown(a) ||
+      (a.goalRef < b.goalRef ? 1 : -1),
+  );
+}
 
 export function groupIntoFamilies(listed: Qualification[]): Family[] {
   const qualifications = [...groupBy(listed, ({ goalRef }) => goalRef).values()].map(mergeListings);
-  const named = qualifications
-    .sort(byAvailabilityThenBody)
-    .map((member) => ({ member, ...parseTitle(member.officialTitle, member.type) }));
+  const named = openAndBestKnownFirst(qualifications).map((member) => ({
+    member,
+    ...parseTitle(member.officialTitle, member.type),
+  }));
   const families = groupBy(named, ({ member, kind, title }) =>
     idFromText('fam', `${member.level} ${kind} ${title}`),
   );

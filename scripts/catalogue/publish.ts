@@ -1,0 +1,86 @@
+import { randomUUID } from 'node:crypto';
+import {
+  bucketNumbers,
+  bucketOf,
+  editionStore,
+  type EditionStore,
+} from '@stepwell/backend/catalogue/buckets';
+import {
+  currentEditionRef,
+  editionsRef,
+  findCurrentEdition,
+  type Edition,
+} from '@stepwell/backend/catalogue/edition';
+import { RECORD_KINDS, type RecordKind } from '@stepwell/backend/catalogue/records';
+import { writeSearchIndex } from '@stepwell/backend/catalogue/search/indexStore';
+import type { CorePorts } from '@stepwell/backend/core/endpoint';
+import { publishCourse } from '@stepwell/backend/courses/store';
+import { Failure } from '@stepwell/domain/core/failure';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Catalogue } from './build';
+import { groupBy } from './collections';
+
+const BUCKETS_AT_ONCE = 16;
+
+/** Records that the sources no longer list are carried over, unsearchable, for the pathways that still name them. */
+async function writeRecords(
+  kind: RecordKind,
+  records: Map<string, unknown>,
+  to: EditionStore,
+  from: EditionStore | null,
+) {
+  const fresh = groupBy(records, ([id]) => bucketOf(kind, id));
+  const rounds = groupBy(bucketNumbers(kind), (bucket) => Math.floor(bucket / BUCKETS_AT_ONCE));
+  for (const buckets of rounds.values()) {
+    const earlier = from && kind !== 'jobNeeds' ? await from.readBuckets(kind, buckets) : [];
+    await to.writeBuckets(
+      kind,
+      new Map([...earlier, ...buckets.flatMap((bucket) => fresh.get(bucket) ?? [])]),
+    );
+  }
+}
+
+async function switchTo(db: Firestore, edition: Edition, replacedId: string | undefined) {
+  await db.runTransaction(async (transaction) => {
+    const current = await transaction.get(currentEditionRef(db));
+    if (current.get('editionId') !== replacedId) {
+      throw new Failure('conflict', 'Another import finished while this one ran. Run it again.');
+    }
+    transaction.set(current.ref, edition);
+  });
+}
+
+/** Ids sort by time. The edition just replaced stays, for requests that are still reading it. */
+async function removeEditionsBefore(db: Firestore, editionId: string, replacedId: string | undefined) {
+  for (const ref of await editionsRef(db).listDocuments()) {
+    if (ref.id < editionId && ref.id !== replacedId) await db.recursiveDelete(ref);
+  }
+}
+
+/** Writes a whole new edition and only then switches to it, so a failure leaves the old one serving. */
+export async function publishCatalogue(
+  { db, now }: CorePorts,
+  catalogue: Catalogue,
+  onStep?: (step: string) => void,
+) {
+  const replacedId = (await findCurrentEdition(db))?.editionId;
+  const editionId = `${now()}-${randomUUID().slice(0, 8)}`;
+  const replaced = replacedId ? editionStore(db, replacedId) : null;
+
+  for (const kind of RECORD_KINDS) {
+    onStep?.(`Writing ${kind} records`);
+    await writeRecords(kind, catalogue.records[kind], editionStore(db, editionId), replaced);
+  }
+  onStep?.('Writing the search index');
+  await writeSearchIndex(db, editionId, buildSearchIndex(catalogue.entries));
+  onStep?.('Writing the built-in courses');
+  for (const course of catalogue.courses) await publishCourse(db, course);
+
+  const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
+  const builtInCourses = Object.fromEntries(catalogue.courses.map(({ slug, outline }) => [slug, outline.id]));
+  await switchTo(db, { v: 1, editionId, overview, builtInCourses }, replacedId);
+  onStep?.('The new catalogue is serving. Removing old editions');
+  await removeEditionsBefore(db, editionId, replacedId);
+}

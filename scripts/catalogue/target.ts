@@ -1,0 +1,24 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { initializeApp } from 'firebase-admin/app';
+import { getFirestore, type Firestore } from 'firebase-admin/firestore';
+
+export const LOCAL_PROJECT = 'demo-stepwell';
+const LOCAL_EMULATOR = '127.0.0.1:8080';
+
+/** A `demo-` project exists only in the emulator. Any other is real, and uses the operator's Google credentials. */
+export async function connectTo(projectId: string): Promise<{ db: Firestore; name: string }> {
+  const emulator =
+    process.env.FIRESTORE_EMULATOR_HOST ?? (projectId.startsWith('demo-') ? LOCAL_EMULATOR : null);
+  if (emulator) {
+    process.env.FIRESTORE_EMULATOR_HOST = emulator;
+    process.env.METADATA_SERVER_DETECTION = 'none';
+    await fetch(`http://${emulator}`).catch(() => {
+      throw new Failure(
+        'unavailable',
+        `The Firestore emulator is not running at ${emulator}. Start it with "npm run dev".`,
+      );
+    });
+  }
+  const name = emulator ? `${projectId} in the emulator` : `the real project ${projectId}`;
+  return { db: getFirestore(initializeApp({ projectId })), name };
+}
