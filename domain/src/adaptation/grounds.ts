@@ -49,6 +49,11 @@ const PATTERN_HELP: Partial<Record<Pattern, PlanSwitch[]>> = {
   helpedByExamples: ['examplesFirst'],
 };
 
+/** The same help as naming these needs, for a learner who would rather not have them stored. */
+export function overridesFor(needs: SupportNeed[]): Profile['overrides'] {
+  return Object.fromEntries(needs.flatMap((need) => NEEDS[need].switches).map((key) => [key, true]));
+}
+
 /** What the learner has told us. */
 export function statedGrounds({ supportNeeds, preferences, careerGoal, careerJobId }: Profile): Ground[] {
   const grounds = supportNeeds.map((need) => NEEDS[need]);
@@ -84,7 +89,7 @@ export function describePattern(pattern: Pattern, { tallies }: Patterns): string
     case 'guessesFast':
       return `You got ${high} right when you took your time, and ${low} when you answered at once.`;
     case 'helpedByExamples':
-      return `You got ${high} right after one, and ${low} without.`;
+      return `You got ${high} right after an example, and ${low} without.`;
     case 'leansOnHints':
       return `You opened a hint on ${high} questions. Trying first helps you to remember.`;
     default:

@@ -42,7 +42,7 @@ export const NO_PATTERNS: Patterns = { tallies: {}, found: [] };
  */
 const oddsToState = (pattern: Pattern) => (DAY_PARTS.some((part) => part === pattern) ? 70 : 110);
 
-function dayPartOf(hour: number): DayPart {
+export function dayPartOf(hour: number): DayPart {
   if (hour >= 5 && hour < 12) return 'morning';
   return hour >= 12 && hour < 17 ? 'afternoon' : 'evening';
 }

@@ -4,8 +4,10 @@ import { afterReset, EMPTY_LEARNER_MODEL, type LearnerModel } from './learnerMod
 import { DAY_PARTS } from './patterns';
 import type { PlanSwitch, TeachingPlan } from './teachingPlan';
 
+type Opening = Exclude<TeachingPlan['lead'], 'audio'>;
+
 /** What a learner can switch on or off, by its key in `profile.overrides`. */
-export type ChoiceKey = PlanSwitch | 'lead' | 'bestTime';
+export type ChoiceKey = PlanSwitch | `${Opening}First` | 'bestTime';
 
 export interface Choice {
   key: ChoiceKey;
@@ -48,10 +50,10 @@ const SWITCHES = Object.keys(ALL_OFF) as PlanSwitch[];
 /** The plan of a learner about whom nothing is known. */
 export const STANDARD_PLAN: TeachingPlan = { ...ALL_OFF, lead: 'text', careerJobId: null, bestTime: null };
 
-const LEADS: Record<Exclude<Preference, 'audio'>, { lead: TeachingPlan['lead']; reason: string }> = {
-  visual: { lead: 'diagram', reason: 'You said you like to see it, so diagrams come first.' },
-  reading: { lead: 'text', reason: 'You said you like to read, so the explanation comes first.' },
-  handsOn: { lead: 'task', reason: 'You said you like to try it, so a task comes first.' },
+const LEADS: Record<Exclude<Preference, 'audio'>, { lead: Opening; reason: string }> = {
+  visual: { lead: 'diagram', reason: 'You said you like to see it.' },
+  reading: { lead: 'text', reason: 'You said you like to read.' },
+  handsOn: { lead: 'task', reason: 'You said you like to try it.' },
 };
 
 /** Turns what a learner has said, switched and shown into how they are taught, with a reason for each choice. */
@@ -76,8 +78,9 @@ export function planTeaching(profile: Profile, history: LearnerModel): Teaching 
   if (plan.audioFirst) plan.lead = 'audio';
   const preference = profile.preferences.find((picked) => picked !== 'audio');
   if (preference) {
-    const choice = decide(profile, 'lead', LEADS[preference].reason);
-    if (choice.on) plan.lead = LEADS[preference].lead;
+    const { lead, reason } = LEADS[preference];
+    const choice = decide(profile, `${lead}First`, reason);
+    if (choice.on) plan.lead = lead;
     choices.unshift(choice);
   }
 
@@ -102,6 +105,7 @@ function decide({ overrides }: Profile, key: ChoiceKey, toApply?: string, toOffe
     return { key, on: own, source: 'learner', reason };
   }
   if (toApply) return { key, on: true, source: 'stepwell', reason: toApply };
-  if (toOffer) return { key, on: false, source: 'offered', reason: toOffer };
+  if (toOffer)
+    return { key, on: false, source: 'offered', reason: `${toOffer} It stays off unless you switch it on.` };
   return { key, on: false, source: 'none', reason: 'Nothing so far suggests that you need this.' };
 }

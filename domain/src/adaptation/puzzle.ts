@@ -1,4 +1,5 @@
 import { countOf } from '../core/wording';
+import type { Strength } from './answerTraits';
 
 export const TOKENS = ['Sun', 'Moon', 'Star', 'Heart', 'Leaf', 'Key'] as const;
 export type Token = (typeof TOKENS)[number];
@@ -23,6 +24,7 @@ export type PuzzlePicture =
 /** A short, untimed task that says a little about one strength. */
 export interface Puzzle {
   id: string;
+  strength: Strength;
   prompt: string;
   picture: PuzzlePicture;
   options: { label: string; figure?: Figure; token?: Token }[];

@@ -1,7 +1,7 @@
 import type { Strength } from './answerTraits';
 import { describeFigure, TOKENS, type Figure, type Puzzle, type PuzzlePicture, type Token } from './puzzle';
 
-type Draft = Omit<Puzzle, 'id'>;
+type Draft = Omit<Puzzle, 'id' | 'strength'>;
 
 function recall(tokens: Token[], order: 'forwards' | 'backwards' = 'forwards'): Draft {
   const wanted = order === 'forwards' ? tokens : [...tokens].reverse();
@@ -74,7 +74,7 @@ const arrow = (pointing: Figure['pointing'], count = 1): Figure => ({
 const hollow = (figure: Figure): Figure => ({ ...figure, hollow: true });
 
 const numbered = (strength: Strength, drafts: Draft[]): Puzzle[] =>
-  drafts.map((draft, index) => ({ id: `${strength}-${index + 1}`, ...draft }));
+  drafts.map((draft, index) => ({ id: `${strength}-${index + 1}`, strength, ...draft }));
 
 /** Stored answers point at places in these lists, so add to the end of a list and reorder nothing. */
 export const PUZZLES: Record<Strength, Puzzle[]> = {

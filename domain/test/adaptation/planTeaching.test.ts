@@ -77,7 +77,7 @@ describe('patterns in real sessions', () => {
     [
       'examplesFirst',
       worseWhen({}, { afterExample: true }),
-      '60 of 60 right after one, and 24 of 60 without',
+      '60 of 60 right after an example, and 24 of 60 without',
     ],
     ['tryBeforeHints', worseWhen({ hints: 2 }), 'a hint on 60 of 120 questions'],
   ])('switch on %s alone, with the evidence', (key, learner, evidence) => {

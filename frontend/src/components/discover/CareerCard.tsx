@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { MAX_CAREER_GOAL_LENGTH, profileSchema } from '@stepwell/domain/profile/profile';
+import { useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
+import { useDraft } from '../../hooks/app/useDraft';
+import { useJobSuggestions } from '../../hooks/discover/useJobSuggestions';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { ListCard } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { Notice } from '../kit/Notice';
+import { Section } from '../kit/Section';
+import { DictationField } from '../voice/DictationField';
+import { CardFrame, type CardFlow } from './CardFrame';
+
+const careerSchema = profileSchema.pick({ careerGoal: true, careerJobId: true });
+type Career = z.infer<typeof careerSchema>;
+
+export function CareerCard({ flow }: { flow: CardFlow }) {
+  const { careerGoal, careerJobId } = useProfile();
+  const { draft, save } = useDraft('career-goal', careerSchema);
+  if (draft === undefined) return null;
+  return <CareerForm flow={flow} start={draft ?? { careerGoal, careerJobId }} saveDraft={save} />;
+}
+
+interface CareerFormProps {
+  flow: CardFlow;
+  start: Career;
+  saveDraft: (career: Career | null) => unknown;
+}
+
+function CareerForm({ flow, start, saveDraft }: CareerFormProps) {
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(careerSchema),
+    defaultValues: start,
+  });
+  const [goal, jobId] = useWatch({ control, name: ['careerGoal', 'careerJobId'] });
+  const suggestions = useJobSuggestions(jobId ? '' : goal);
+  const jobs = jobId ? [] : (suggestions.data?.results ?? []);
+
+  function change(careerGoal: string, careerJobId: string | null = null) {
+    setValue('careerGoal', careerGoal);
+    setValue('careerJobId', careerJobId);
+    saveDraft({ careerGoal, careerJobId });
+  }
+
+  const submit = handleSubmit(async ({ careerGoal, careerJobId }) => {
+    if (await flow.submit({ careerGoal: careerGoal.trim(), careerJobId })) saveDraft(null);
+  });
+
+  return (
+    <CardFrame
+      flow={flow}
+      question="What work are you aiming for?"
+      hint="Type it or say it in your own words, or pick a job that matches."
+      instruction={`Type the work that you want. You may press a job in the list. Then press ${flow.submitLabel}.`}
+      spoken={[]}
+      onSubmit={submit}
+    >
+      <DictationField
+        label="Career goal"
+        placeholder="For example, care worker"
+        icon="briefcase"
+        maxLength={MAX_CAREER_GOAL_LENGTH}
+        value={goal}
+        onChangeText={change}
+      />
+      {!!jobId && <Notice kind="good" message={`You picked the job: ${goal}.`} />}
+      {!!suggestions.error && (
+        <Notice kind="offline" message="Jobs cannot be suggested at the moment. Your own words are enough." />
+      )}
+      {jobs.length > 0 && (
+        <Section title="Jobs that match">
+          <ListCard>
+            {jobs.map(({ id, title, kind }) => (
+              <ListRow
+                key={id}
+                title={title}
+                detail={kind}
+                onPress={() => change(title.slice(0, MAX_CAREER_GOAL_LENGTH), id)}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </CardFrame>
+  );
+}

@@ -1,0 +1,44 @@
+import { Adaptations } from '../../components/adaptation/Adaptations';
+import { CHOICE_WORDS } from '../../components/adaptation/choiceWords';
+import { MorePuzzles } from '../../components/adaptation/MorePuzzles';
+import { ProfileAnswers } from '../../components/adaptation/ProfileAnswers';
+import { ResetProfile } from '../../components/adaptation/ResetProfile';
+import { Strengths } from '../../components/adaptation/Strengths';
+import { Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { useTeaching } from '../../hooks/adaptation/useTeachingPlan';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { useGo } from '../../navigation/useGo';
+
+const OPENING = 'What Stepwell changes for you, and why. You decide what stays on.';
+
+export function HowILearnScreen() {
+  const { discoverFinished } = useProfile();
+  const { choices } = useTeaching();
+  const go = useGo();
+  const spoken = choices
+    .filter(({ source }) => source !== 'none')
+    .map(({ key, reason }) => `${CHOICE_WORDS[key].title}. ${reason}`);
+  return (
+    <Screen
+      title="How I learn"
+      instruction="Press a switch to turn a change on or off. Scroll down for your strengths and your answers."
+      speech={[OPENING, ...spoken].join('\n\n')}
+    >
+      <Text tone="quiet">{OPENING}</Text>
+      {!discoverFinished && (
+        <Notice
+          message="You have not finished Discover. Your answers so far are saved."
+          action={{ label: 'Finish Discover', onPress: () => go.fromHome('Discover') }}
+        />
+      )}
+      <Adaptations />
+      <Strengths>
+        <MorePuzzles />
+      </Strengths>
+      <ProfileAnswers />
+      <ResetProfile />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { CardFlow } from '../../components/discover/CardFrame';
+import { DISCOVER_CARDS, DiscoverCard } from '../../components/discover/discoverCards';
+import { DiscoverSummary } from '../../components/discover/DiscoverSummary';
+import { useProfile, useSaveProfile } from '../../hooks/profile/useProfile';
+import { useGo } from '../../navigation/useGo';
+
+/** The place is saved with each answer, so Discover resumes after a reload or on another device. */
+export function DiscoverScreen() {
+  const { discoverCard } = useProfile();
+  const saveProfile = useSaveProfile();
+  const go = useGo();
+  const place = Math.min(discoverCard, DISCOVER_CARDS.length);
+  const card = DISCOVER_CARDS[place];
+  const back = () => saveProfile({ discoverCard: place - 1 });
+
+  async function finish() {
+    if (await saveProfile({ discoverFinished: true })) go.fromHome('GoalSearch');
+  }
+
+  if (!card) return <DiscoverSummary onBack={back} onFinish={finish} />;
+
+  const flow: CardFlow = {
+    title: 'Discover',
+    step: { number: place + 1, of: DISCOVER_CARDS.length },
+    submitLabel: 'Next',
+    submit: (changes) => saveProfile({ ...changes, discoverCard: place + 1 }),
+    skip: () => flow.submit({}),
+    back: place > 0 ? back : undefined,
+  };
+  return <DiscoverCard key={place} card={card} flow={flow} />;
+}
