@@ -8,6 +8,11 @@ service cloud.firestore {
       allow get: if request.auth != null;
     }
 
+    // Only the outline. A course's parts hold answer keys, so they come through a function.
+    match /courses/{courseId} {
+      allow get: if request.auth != null;
+    }
+
     match /users/{uid} {
       function isOwner() {
         return request.auth != null && request.auth.uid == uid;

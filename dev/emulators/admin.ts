@@ -14,5 +14,5 @@ export function emulatorAdmin() {
   pointAtEmulators();
   const app =
     getApps().find(({ name }) => name === PROJECT_ID) ?? initializeApp({ projectId: PROJECT_ID }, PROJECT_ID);
-  return { db: getFirestore(app), auth: getAuth(app) };
+  return { app, db: getFirestore(app), auth: getAuth(app) };
 }

@@ -43,3 +43,13 @@ export function inAccountTransaction<T>(
     return work(transaction, account);
   });
 }
+
+/** The documents that exist, by id. */
+export function parsedById<S extends z.ZodType>(
+  schema: S,
+  snapshots: DocumentSnapshot[],
+): Record<string, z.output<S>> {
+  return Object.fromEntries(
+    snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, schema.parse(snapshot.data())]),
+  );
+}

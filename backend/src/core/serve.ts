@@ -53,7 +53,7 @@ function callerOf({ auth }: CallableRequest): Caller {
 
 // The SDK reports a crash and a lost connection with one code, so our own errors carry their kind.
 function toHttpsError(error: unknown, name: string): HttpsError {
-  if (isFailure(error)) return new HttpsError(STATUS[error.kind], error.message, { kind: error.kind });
-  logger.error(`${name} failed`, error);
-  return new HttpsError('unavailable', MESSAGES.ourFault, { kind: 'unavailable' });
+  if (!isFailure(error)) logger.error(`${name} failed`, error);
+  const { kind, message } = isFailure(error) ? error : new Failure('unavailable', MESSAGES.ourFault);
+  return new HttpsError(STATUS[kind], message, { kind, message });
 }

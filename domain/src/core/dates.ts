@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** A calendar date where the learner is, as YYYY-MM-DD. Such strings sort in date order. */
-export const localDateSchema = z.iso.date();
+export const localDateSchema = z.iso.date('Enter a real date.').startsWith('20', 'Check the year.');
 export type LocalDate = string;
 
 /** 1 is Monday and 7 is Sunday. */

@@ -7,7 +7,8 @@ import { characterIdSchema } from '../tutor/characterId';
 export const SESSION_LENGTHS = [5, 10, 20, 30] as const;
 export const MAX_TIME_SLOTS = 4;
 /** Pathways that one learner has chosen and not yet finished. */
-export const MAX_OPEN_PATHWAYS = 20;
+export const MAX_OPEN_PATHWAYS = 50;
+export const OPEN_STATUSES = ['draft', 'active', 'paused'] as const;
 
 export const pathwayPath = (pathwayId: string) => `pathways/${pathwayId}`;
 
@@ -46,7 +47,7 @@ export const pathwaySchema = z.object({
   createdAt: instantSchema,
   ...planSchema.shape,
   characterId: characterIdSchema,
-  status: z.enum(['draft', 'active', 'paused', 'completed']),
+  status: z.enum([...OPEN_STATUSES, 'completed']),
   startDate: localDateSchema,
   /** As it stood when the plan was last saved. Screens work out the live date. */
   projectedEnd: localDateSchema,

@@ -6,12 +6,16 @@ export const PACE_FACTOR: Record<Pace, number> = { light: 0.5, steady: 1, intens
 export type Rhythm = Pick<Plan, 'weekdays' | 'pace' | 'sessionMinutes'>;
 export type Calendar = Pick<Plan, 'weekdays' | 'pace'> & { startDate: LocalDate };
 
-export const DEFAULT_SCHEDULE: Rhythm & Pick<Plan, 'timeSlots'> = {
-  weekdays: [1, 3, 5],
-  timeSlots: ['19:00'],
-  sessionMinutes: 10,
-  pace: 'steady',
-};
+export const TIMES_OF_DAY = { morning: '08:00', afternoon: '13:00', evening: '19:00' };
+
+/** Three evenings a week with rest between them. One is today, so a new learner can begin at once. */
+export function defaultSchedule(today: LocalDate): Rhythm & Pick<Plan, 'timeSlots'> {
+  const weekdays = [
+    [1, 3, 5],
+    [2, 4, 6],
+  ].find((days) => days.includes(weekdayOf(today))) ?? [2, 4, 7];
+  return { weekdays, timeSlots: [TIMES_OF_DAY.evening], sessionMinutes: 10, pace: 'steady' };
+}
 
 /** Weekdays chosen × the pace factor. The fraction is kept. */
 export function sessionsPerWeek({ weekdays, pace }: Pick<Plan, 'weekdays' | 'pace'>): number {

@@ -1,0 +1,18 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { modelAuthor } from './courses/modelAuthor/modelAuthor';
+import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
+import type { Ports } from './ports';
+
+/** The real ports. Those that need a language model are null when none is configured. */
+export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
+  const model = modelFromEnvironment(env);
+  return {
+    db: getFirestore(app),
+    auth: getAuth(app),
+    now: Date.now,
+    aiLimits: aiLimitsFromEnvironment(env),
+    author: model && modelAuthor(model),
+  };
+}

@@ -1,0 +1,17 @@
+import { accountEndpoints } from './account/endpoints';
+import { catalogueEndpoints } from './catalogue/endpoints';
+import type { Endpoint } from './core/endpoint';
+import { courseEndpoints } from './courses/endpoints';
+import { pathwayEndpoints } from './pathways/endpoints';
+import type { Ports } from './ports';
+import { makeSyncProgress } from './progress/syncProgress';
+
+export function allEndpoints(ports: Ports): Endpoint[] {
+  return [
+    ...accountEndpoints(ports),
+    ...catalogueEndpoints(ports),
+    ...pathwayEndpoints(ports),
+    ...courseEndpoints(ports),
+    makeSyncProgress(ports),
+  ];
+}

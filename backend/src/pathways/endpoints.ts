@@ -1,0 +1,8 @@
+import type { Endpoint } from '../core/endpoint';
+import type { CoursePorts } from '../courses/author';
+import { makeCreatePathway } from './createPathway';
+import { makeRemovePathway } from './removePathway';
+
+export function pathwayEndpoints(ports: CoursePorts): Endpoint[] {
+  return [makeCreatePathway(ports), makeRemovePathway(ports)];
+}

@@ -1,0 +1,7 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { CoursePorts } from './courses/author';
+
+/** Everything that an entry point hands to the handlers. */
+export interface Ports extends CoursePorts {
+  auth: Auth;
+}

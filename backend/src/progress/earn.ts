@@ -1,0 +1,54 @@
+import { pathwayPath } from '@stepwell/domain/pathways/pathway';
+import type { ProgressEvent } from '@stepwell/domain/progress/event';
+import { applyEvent, type Enrolment } from '@stepwell/domain/progress/reducer';
+import {
+  conceptSchema,
+  NO_PROGRESS,
+  pathwayProgressSchema,
+  summarySchema,
+  type Progress,
+} from '@stepwell/domain/progress/state';
+import type { Transaction } from 'firebase-admin/firestore';
+import { ownRef, parsed, parsedById } from '../core/documents';
+import type { CorePorts } from '../core/endpoint';
+import { progressRefs } from './records';
+
+interface Earning {
+  uid: string;
+  event: ProgressEvent;
+  /** Absent only for work outside any pathway. */
+  enrolment?: Enrolment;
+}
+
+/**
+ * Counts one event inside the caller's transaction. It reads and then writes, so call it after your own
+ * reads and before your own writes. One of those must mark the event's source as counted, so it counts once.
+ */
+export async function earn(
+  { db }: CorePorts,
+  transaction: Transaction,
+  { uid, event, enrolment }: Earning,
+): Promise<void> {
+  const refs = progressRefs(db, uid);
+  const [summary, ...records] = await transaction.getAll(
+    refs.summary,
+    ...event.concepts.map(({ id }) => refs.concepts.doc(id)),
+    ...(event.pathwayId ? [refs.pathways.doc(event.pathwayId)] : []),
+  );
+  const before: Progress = {
+    summary: parsed(summarySchema, summary) ?? NO_PROGRESS.summary,
+    concepts: parsedById(conceptSchema, records.slice(0, event.concepts.length)),
+    pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
+  };
+  const after = applyEvent(before, event, enrolment);
+
+  transaction.set(refs.summary, after.summary);
+  for (const concept of Object.values(after.concepts))
+    transaction.set(refs.concepts.doc(concept.id), concept);
+  for (const progress of Object.values(after.pathways)) {
+    transaction.set(refs.pathways.doc(progress.id), progress);
+    if (progress.completedOn && enrolment && enrolment.pathway.status !== 'completed') {
+      transaction.update(ownRef(db, uid, pathwayPath(progress.id)), { status: 'completed' });
+    }
+  }
+}

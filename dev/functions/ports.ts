@@ -1,0 +1,13 @@
+import { createPorts } from '@stepwell/backend/createPorts';
+import type { Ports } from '@stepwell/backend/ports';
+import type { App } from 'firebase-admin/app';
+import { studyGuideAuthor } from '../standIns/studyGuide';
+
+/** The real ports, with a stand-in wherever this machine lacks the real thing. */
+export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
+  const real = createPorts(app, env);
+  return {
+    ...real,
+    author: real.author ?? studyGuideAuthor,
+  };
+}

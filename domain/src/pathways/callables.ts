@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { goalKeySchema } from '../catalogue/goal';
+import { defineCallable } from '../core/callable';
+import { idSchema } from '../core/fields';
+import { pathwaySchema } from './pathway';
+
+/** Makes a draft pathway, or returns the one that the learner already has open for this goal. */
+export const createPathway = defineCallable({
+  name: 'createPathway',
+  input: z.strictObject(goalKeySchema.shape),
+  output: pathwaySchema,
+});
+
+/** Removes a pathway that the learner chose and has done no work on. */
+export const removePathway = defineCallable({
+  name: 'removePathway',
+  input: z.strictObject({ pathwayId: idSchema }),
+  output: z.object({}),
+});

@@ -1,0 +1,71 @@
+import { addDays, type LocalDate } from '../core/dates';
+import type { CourseOutline } from '../courses/outline';
+import type { PathwayProgress } from '../progress/state';
+import type { Pathway, Plan } from './pathway';
+import { isPathwayComplete, routeOf, type Route } from './route';
+import { projectedEnd, sessionDates, sessionsOn } from './schedule';
+import { segmentsLeft, sittingMinutes, type Segment } from './segments';
+
+interface JourneyFacts {
+  pathway: Pathway;
+  outline: CourseOutline;
+  progress: PathwayProgress;
+}
+
+/** A pathway as it stands today. */
+export interface Journey extends JourneyFacts {
+  /** Completion shows here as soon as it is earned, before the server has confirmed it. */
+  status: Pathway['status'];
+  route: Route;
+  sessionMinutes: Plan['sessionMinutes'];
+  /** The sittings that are left, in order. */
+  segments: Segment[];
+  /** Missed days leave no backlog: the work rolls forward, and this date moves. */
+  finishDate: LocalDate;
+  /** Sessions planned for today and not yet done. */
+  dueToday: number;
+  /** The next planned day after today. */
+  nextDate: LocalDate;
+}
+
+export function journeyOf(facts: JourneyFacts & { today: LocalDate; shortSessions: boolean }): Journey {
+  const { pathway, outline, progress, today, shortSessions } = facts;
+  const route = routeOf(outline, pathway, progress);
+  const sessionMinutes = sittingMinutes(pathway.sessionMinutes, shortSessions);
+  const doneToday = progress.lastStudied?.date === today ? progress.lastStudied.sessions : 0;
+  const tomorrow = addDays(today, 1);
+  // Only an event completes a pathway, as on the server.
+  const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress);
+  return {
+    pathway,
+    outline,
+    progress,
+    status: complete ? 'completed' : pathway.status,
+    route,
+    sessionMinutes,
+    segments: segmentsLeft(route, sessionMinutes),
+    finishDate: projectedEnd(today, route.minutesLeft, { ...pathway, sessionMinutes }),
+    dueToday: Math.max(0, sessionsOn(today, pathway) - doneToday),
+    nextDate: sessionDates(tomorrow, 1, pathway)[0] ?? tomorrow,
+  };
+}
+
+/** The date by which the work must be done, if there is one. */
+export function deadlineOf({
+  assignment,
+  examDate,
+}: Pick<Pathway, 'assignment' | 'examDate'>): LocalDate | null {
+  return assignment?.dueDate ?? examDate;
+}
+
+const STATUS_ORDER: Pathway['status'][] = ['active', 'draft', 'paused', 'completed'];
+const NEVER = '9999-12-31';
+
+/** Active pathways first, then by deadline, and then the newest. */
+export function byNearestDeadline(a: Journey, b: Journey): number {
+  return (
+    STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
+    (deadlineOf(a.pathway) ?? NEVER).localeCompare(deadlineOf(b.pathway) ?? NEVER) ||
+    b.pathway.createdAt - a.pathway.createdAt
+  );
+}

@@ -1,0 +1,45 @@
+import type { GoalKey } from '../catalogue/goal';
+import type { LocalDate } from '../core/dates';
+import { assessmentsOf, type CourseOutline } from '../courses/outline';
+import { progressOn } from '../progress/state';
+import { DEFAULT_CHARACTER } from '../tutor/characterId';
+import type { Pathway } from './pathway';
+import { routeOf } from './route';
+import { defaultSchedule, projectedEnd } from './schedule';
+
+interface Beginning extends Pick<Pathway, 'id' | 'userId' | 'heldConceptIds' | 'createdAt'> {
+  goal: GoalKey & { title: string };
+  outline: CourseOutline;
+  today: LocalDate;
+}
+
+/** A draft on the default plan. Finishing it takes each module's quiz or, with no quizzes, the last assessment. */
+export function newPathway({
+  goal: { goalType, goalRef, title },
+  outline,
+  today,
+  ...own
+}: Beginning): Pathway {
+  const moduleIds = outline.modules.map(({ id }) => id);
+  const { minutesLeft } = routeOf(outline, { ...own, moduleIds }, progressOn({ pathways: {} }, own.id));
+  const assessments = assessmentsOf(outline);
+  const quizzes = assessments.filter(({ type }) => type === 'quiz');
+  const schedule = defaultSchedule(today);
+  return {
+    v: 1,
+    ...own,
+    goalType,
+    goalRef,
+    title,
+    courseId: outline.id,
+    requiredAssessmentIds: (quizzes.length > 0 ? quizzes : assessments.slice(-1)).map(({ id }) => id),
+    assignment: null,
+    ...schedule,
+    moduleIds,
+    examDate: null,
+    characterId: DEFAULT_CHARACTER,
+    status: 'draft',
+    startDate: today,
+    projectedEnd: projectedEnd(today, minutesLeft, schedule),
+  };
+}

@@ -1,0 +1,44 @@
+import { atLocalTime, localDateOf } from '../core/dates';
+import { countOf } from '../core/wording';
+import type { Journey } from './journey';
+import { sessionDates } from './schedule';
+
+/** iOS keeps only the 64 soonest. The app tops the list up whenever it is opened. */
+export const MAX_PENDING_REMINDERS = 64;
+
+export interface Reminder {
+  /** Epoch milliseconds. */
+  at: number;
+  pathwayId: string;
+  title: string;
+  body: string;
+}
+
+/** The reminders that should be pending now: one for each time slot, on each planned day whose work is not done. */
+export function upcomingReminders(journeys: readonly Journey[], now: Date): Reminder[] {
+  const byTime = new Map<number, Reminder>();
+  for (const reminder of journeys.flatMap((journey) => remindersFor(journey, now))) {
+    if (!byTime.has(reminder.at)) byTime.set(reminder.at, reminder);
+  }
+  return [...byTime.values()].sort((a, b) => a.at - b.at).slice(0, MAX_PENDING_REMINDERS);
+}
+
+function remindersFor(
+  { pathway, status, segments, dueToday, sessionMinutes }: Journey,
+  now: Date,
+): Reminder[] {
+  if (status !== 'active' || segments.length === 0) return [];
+  const today = localDateOf(now);
+  // Twice the limit, because an intensive plan puts two sessions on some dates.
+  const dates = new Set(sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway));
+  if (dueToday === 0) dates.delete(today);
+  return [...dates]
+    .flatMap((date) => pathway.timeSlots.map((time) => atLocalTime(date, time).getTime()))
+    .filter((at) => at > now.getTime())
+    .map((at) => ({
+      at,
+      pathwayId: pathway.id,
+      title: 'Your next step is ready',
+      body: `${pathway.title}: about ${countOf(sessionMinutes, 'minute')}.`,
+    }));
+}
