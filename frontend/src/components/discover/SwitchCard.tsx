@@ -21,7 +21,7 @@ const resolver = zodResolver(z.object({ wanted: z.boolean(CHOOSE_OR_SKIP) }));
 /** A "no" leaves the choice with Stepwell, so it never cancels support that is asked for later. */
 export function SwitchCard({ flow, sets, question, yes, no }: SwitchQuestion & { flow: CardFlow }) {
   const saved = useProfile().overrides[sets];
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<{ wanted: boolean }>({
     resolver,
     defaultValues: { wanted: saved === null ? false : saved },
   });

@@ -1,0 +1,24 @@
+import { DEFAULT_REGION } from '@stepwell/domain/core/region';
+import { createServices } from '@stepwell/frontend/src/services/createServices';
+import { googleSignIn } from '@stepwell/frontend/src/services/device/google';
+import { connectFirebase } from '@stepwell/frontend/src/services/firebase/connect';
+import { readSettings } from '@stepwell/frontend/src/services/firebase/settings';
+import type { Services } from '@stepwell/frontend/src/services/services';
+import Constants from 'expo-constants';
+import { connectAuthEmulator } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator } from 'firebase/functions';
+import { Platform } from 'react-native';
+import { LOOPBACK, PORTS, PROJECT_ID } from '../emulators/settings';
+
+/** The emulators run on the machine that served the app. */
+const host =
+  Platform.OS === 'web' ? location.hostname : (Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK);
+
+export function devServices(): Services {
+  const firebase = connectFirebase({ apiKey: 'emulator', projectId: PROJECT_ID }, DEFAULT_REGION);
+  connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firebase.db, host, PORTS.firestore);
+  connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+  return createServices(firebase, googleSignIn(readSettings().googleClientIds));
+}

@@ -1,0 +1,52 @@
+import { lazy, useEffect, useState } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { PersistGate } from 'redux-persist/integration/react';
+import { ToastProvider } from './components/kit/Toast';
+import { ScreenBoundary } from './components/shell/ScreenBoundary';
+import { ServicesContext, useServices } from './hooks/app/useServices';
+import { Navigation } from './navigation/Navigation';
+import { welcomeRoutes } from './screens/welcome/routes';
+import type { Services } from './services/services';
+import { userChanged } from './state/session';
+import { createAppStore, useAppDispatch, useAppSelector } from './state/store';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+const LearnerApp = lazy(async () => ({ default: (await import('./LearnerApp')).LearnerApp }));
+
+function WelcomeOrLearner() {
+  const { auth, reminders } = useServices();
+  const dispatch = useAppDispatch();
+  const user = useAppSelector(({ session }) => session.user);
+  useEffect(
+    () =>
+      auth.watch((current) => {
+        dispatch(userChanged(current));
+        if (!current) void reminders.replaceAll([]);
+      }),
+    [auth, reminders, dispatch],
+  );
+  // The key throws away everything of one account before the next is drawn.
+  return user ? <LearnerApp key={user.uid} user={user} /> : <Navigation routes={welcomeRoutes} />;
+}
+
+export function App({ services }: { services: Services }) {
+  const [{ store, persistor }] = useState(createAppStore);
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <PersistGate persistor={persistor}>
+          <SafeAreaProvider>
+            <ThemeProvider>
+              <ToastProvider>
+                <ScreenBoundary>
+                  <WelcomeOrLearner />
+                </ScreenBoundary>
+              </ToastProvider>
+            </ThemeProvider>
+          </SafeAreaProvider>
+        </PersistGate>
+      </Provider>
+    </ServicesContext>
+  );
+}

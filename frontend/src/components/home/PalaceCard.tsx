@@ -1,0 +1,28 @@
+import { isDue } from '@stepwell/domain/adaptation/revision';
+import { countOf } from '@stepwell/domain/core/wording';
+import type { Progress } from '@stepwell/domain/progress/state';
+import { useNow } from '../../hooks/app/useToday';
+import { useGo } from '../../navigation/useGo';
+import { ListCard } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+
+export function PalaceCard({ progress }: { progress: Progress }) {
+  const go = useGo();
+  const now = useNow();
+  const concepts = Object.values(progress.concepts);
+  const due = concepts.filter((concept) => isDue(concept, now)).length;
+  const counts = [countOf(concepts.length, 'concept'), due > 0 && `${due} ready to revise`]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ListCard>
+      <ListRow
+        icon="git-network"
+        hue="purple"
+        title="Mind Palace"
+        detail={concepts.length > 0 ? counts : 'It grows with each lesson.'}
+        onPress={() => go.to('MindPalace')}
+      />
+    </ListCard>
+  );
+}

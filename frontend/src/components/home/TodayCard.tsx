@@ -1,0 +1,80 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
+import { whenInWords } from '@stepwell/domain/core/dateWords';
+import { countOf } from '@stepwell/domain/core/wording';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { useToday } from '../../hooks/app/useToday';
+import { useNextAction } from '../../hooks/pathways/useNextAction';
+import { useGo } from '../../navigation/useGo';
+import { Button } from '../kit/Button';
+import { HeroCard } from '../kit/Card';
+import { Row, Stack } from '../kit/Layout';
+import { Text } from '../kit/Text';
+import { describeDeadline, describeStanding } from '../pathway/journeyWords';
+
+const NO_GOAL = {
+  lead: 'Your next step',
+  headline: 'What could you become?',
+  detail: 'Search for a job, a qualification or a skill.',
+};
+
+export function describeToday(journey: Journey | undefined, today: LocalDate): typeof NO_GOAL {
+  if (!journey) return NO_GOAL;
+  const { pathway, status, segments, dueToday, progress, nextDate } = journey;
+  const deadline = describeDeadline(journey, today);
+  const segment = segments[0];
+  if (status !== 'active' || !segment)
+    return { lead: describeStanding(journey, today), headline: pathway.title, detail: deadline ?? '' };
+
+  const rest = progress.lastStudied?.date === today ? 'Done for today' : 'Rest day';
+  return {
+    lead:
+      dueToday > 0
+        ? `Today · ${countOf(segment.estMinutes, 'minute')}`
+        : `${rest} · next ${whenInWords(nextDate, today)}`,
+    headline: segment.lessons[0]?.title ?? pathway.title,
+    detail: [pathway.title, deadline].filter(Boolean).join('\n'),
+  };
+}
+
+function Words({ lead, headline, detail }: typeof NO_GOAL) {
+  return (
+    <Stack grow gap="xs">
+      <Text variant="label" tone="onFill">
+        {lead}
+      </Text>
+      <Text variant={headline.length > 40 ? 'heading' : 'title'} tone="onFill" level={3}>
+        {headline}
+      </Text>
+      {!!detail && (
+        <Text variant="small" tone="onFill">
+          {detail}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function TodayCard({ journey }: { journey: Journey }) {
+  const today = useToday();
+  const action = useNextAction(journey);
+  return (
+    <HeroCard>
+      <Row align="flex-start">
+        <Words {...describeToday(journey, today)} />
+      </Row>
+      <Button kind="onHero" {...action} />
+    </HeroCard>
+  );
+}
+
+export function FindGoalCard() {
+  const go = useGo();
+  return (
+    <HeroCard>
+      <Row>
+        <Words {...NO_GOAL} />
+      </Row>
+      <Button kind="onHero" icon="search" label="Find a goal" onPress={() => go.to('GoalSearch')} />
+    </HeroCard>
+  );
+}

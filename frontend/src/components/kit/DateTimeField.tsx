@@ -1,0 +1,67 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { atLocalTime, localDateOf } from '@stepwell/domain/core/dates';
+import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { useState } from 'react';
+import { Platform } from 'react-native';
+import { radius, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Button } from './Button';
+import type { DateTimeFieldProps } from './dateTimeProps';
+import { Field } from './Field';
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** The phone's own picker: a dialog on Android, and in place on iOS. */
+export function DateTimeField({ mode, value, onChange, earliest, ...words }: DateTimeFieldProps) {
+  const { colours, dark } = useTheme();
+  const [picking, setPicking] = useState<Date | null>(null);
+  const isDate = mode === 'date';
+  const shown = value && (isDate ? dateInWords(value, 'withYear') : value);
+
+  function open() {
+    const today = localDateOf(new Date());
+    setPicking(isDate ? atLocalTime(value ?? earliest ?? today) : atLocalTime(today, value ?? undefined));
+  }
+
+  function choose(picked: Date) {
+    setPicking(null);
+    onChange(isDate ? localDateOf(picked) : picked.toTimeString().slice(0, 5));
+  }
+
+  return (
+    <Field {...words}>
+      <Touchable
+        label={`${words.label}: ${shown ?? 'not set'}`}
+        onPress={open}
+        style={{
+          padding: space.lg - 2,
+          borderRadius: radius.lg,
+          borderWidth: 1,
+          borderColor: colours.edge,
+          backgroundColor: colours.card,
+        }}
+      >
+        <Row justify="space-between">
+          <Text tone={shown ? 'text' : 'quiet'}>{shown ?? `Choose a ${mode}`}</Text>
+          <Icon name={isDate ? 'calendar-outline' : 'time-outline'} tone="quiet" />
+        </Row>
+      </Touchable>
+      {picking && (
+        <DateTimePicker
+          mode={mode}
+          value={picking}
+          minimumDate={earliest ? atLocalTime(earliest, '00:00') : undefined}
+          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
+          themeVariant={dark ? 'dark' : 'light'}
+          onValueChange={(_, picked) => (Platform.OS === 'ios' ? setPicking(picked) : choose(picked))}
+          onDismiss={() => setPicking(null)}
+        />
+      )}
+      {picking && Platform.OS === 'ios' && (
+        <Button kind="secondary" label="Done" onPress={() => choose(picking)} />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,34 @@
+import { isFailure } from '@stepwell/domain/core/failure';
+import type { ReactNode } from 'react';
+import type { Loading } from '../../hooks/app/loading';
+import { Announced } from './Announced';
+import { EmptyState } from './EmptyState';
+import { messageOf } from './Notice';
+import { Skeleton } from './Skeleton';
+
+interface WaitingProps {
+  source: Loading<unknown>;
+  /** The heights of the skeleton's blocks. */
+  skeleton?: number[];
+}
+
+/** What stands in for data that is not here: a skeleton, or why it could not be fetched. */
+export function Waiting({ source: { error, refetch }, skeleton }: WaitingProps) {
+  if (!error) return <Skeleton heights={skeleton} />;
+  const look = isFailure(error, 'offline')
+    ? ({ icon: 'cloud-offline', hue: 'neutral', title: 'You are offline' } as const)
+    : ({ icon: 'alert-circle', hue: 'amber', title: 'That did not load' } as const);
+  return (
+    <Announced message={messageOf(error)}>
+      <EmptyState {...look} message={messageOf(error)} action={{ label: 'Try again', onPress: refetch }} />
+    </Announced>
+  );
+}
+
+export function Loadable<T>({
+  source,
+  skeleton,
+  children,
+}: WaitingProps & { source: Loading<T>; children: (data: T) => ReactNode }) {
+  return source.data === undefined ? <Waiting source={source} skeleton={skeleton} /> : children(source.data);
+}

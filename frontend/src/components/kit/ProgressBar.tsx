@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import type { HueName } from '../../theme/colours';
+import { radius } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+export interface ProgressProps {
+  label: string;
+  /** From 0 to 1. */
+  share: number;
+  hue?: HueName;
+}
+
+export function progressRole({ label, share }: ProgressProps) {
+  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  return {
+    accessible: true,
+    role: 'progressbar',
+    'aria-label': label,
+    'aria-valuemin': 0,
+    'aria-valuemax': 100,
+    'aria-valuenow': percent,
+  } as const;
+}
+
+export function ProgressBar({ hue = 'accent', ...progress }: ProgressProps) {
+  const { colours } = useTheme();
+  const role = progressRole(progress);
+  const shape = { height: 8, borderRadius: radius.round };
+  return (
+    <View {...role} style={[shape, { backgroundColor: colours.raised, overflow: 'hidden' }]}>
+      <View style={[shape, { width: `${role['aria-valuenow']}%`, backgroundColor: colours.hues[hue].ink }]} />
+    </View>
+  );
+}

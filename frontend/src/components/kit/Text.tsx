@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import type { TextProps as NativeTextProps } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import type { Colours, HueName } from '../../theme/colours';
+import type { TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+
+export type Tone = 'text' | 'quiet' | 'onFill' | 'page' | HueName;
+
+export function inkOf(colours: Colours, tone: Tone): string {
+  return tone === 'text' || tone === 'quiet' || tone === 'onFill' || tone === 'page'
+    ? colours[tone]
+    : colours.hues[tone].ink;
+}
+
+interface TextProps extends NativeTextProps {
+  children: ReactNode;
+  variant?: TextVariant;
+  tone?: Tone;
+  centred?: boolean;
+  /** Makes it a heading for screen readers. The screen's title is level 1. */
+  level?: 1 | 2 | 3;
+}
+
+export function Text({ variant = 'body', tone = 'text', centred, level, style, ...props }: TextProps) {
+  const { colours, type } = useTheme();
+  return (
+    <PaperText
+      // The theme has already applied the device's text size.
+      allowFontScaling={false}
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[
+        type(variant),
+        { color: inkOf(colours, tone), flexShrink: 1, maxWidth: '100%' },
+        centred && { textAlign: 'center' },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

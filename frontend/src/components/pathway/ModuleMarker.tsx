@@ -1,0 +1,44 @@
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { countIn, type RouteModule } from '@stepwell/domain/pathways/route';
+import { StyleSheet, View } from 'react-native';
+import { seriesHue, type HueName } from '../../theme/colours';
+import { radius } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../kit/Icon';
+
+export const MARKER_SIZE = 40;
+
+const ICONS = { done: 'checkmark', open: 'footsteps', locked: 'lock-closed' } as const;
+
+/** A module keeps its colour whatever order the learner puts it in. */
+export function hueOfModule({ outline }: Pick<Journey, 'outline'>, moduleId: string): HueName {
+  return seriesHue(outline.modules.findIndex(({ id }) => id === moduleId));
+}
+
+export const shareOfModule = (module: RouteModule) => 1 - countIn([module], 'toDo') / module.lessons.length;
+
+/** A stop on the route. Its picture tells the status as well as its colour does. */
+export function ModuleMarker({ status, hue }: { status: RouteModule['status']; hue: HueName }) {
+  const { colours } = useTheme();
+  const { ink, tint } = status === 'locked' ? { ink: colours.edge, tint: colours.card } : colours.hues[hue];
+  return (
+    <View style={[styles.marker, { borderColor: ink, backgroundColor: status === 'done' ? ink : tint }]}>
+      <Icon
+        name={ICONS[status]}
+        size={status === 'done' ? 22 : 18}
+        colour={status === 'done' ? colours.page : ink}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  marker: {
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    borderWidth: 2,
+  },
+});

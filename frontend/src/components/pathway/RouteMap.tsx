@@ -1,0 +1,81 @@
+import { countOf, listOf } from '@stepwell/domain/core/wording';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { countIn, type RouteModule } from '@stepwell/domain/pathways/route';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Card } from '../kit/Card';
+import { Icon } from '../kit/Icon';
+import { IconTile } from '../kit/IconTile';
+import { Row, Stack } from '../kit/Layout';
+import { RowBody, rowStyles } from '../kit/ListRow';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Touchable } from '../kit/Touchable';
+import { hueOfModule, MARKER_SIZE, ModuleMarker, shareOfModule } from './ModuleMarker';
+import { ModuleSteps } from './ModuleSteps';
+
+function describeModule(module: RouteModule): string {
+  if (module.status === 'locked') return `Opens after ${listOf(module.waitsFor)}`;
+  return module.status === 'done'
+    ? 'No lessons left'
+    : `${countOf(countIn([module], 'toDo'), 'lesson')} to go`;
+}
+
+function Stop({ journey, module }: { journey: Journey; module: RouteModule }) {
+  const { colours, cramped } = useTheme();
+  const [chosen, setChosen] = useState<boolean | null>(null);
+  const unfolded = chosen ?? module.id === journey.segments[0]?.moduleId;
+  const hue = hueOfModule(journey, module.id);
+  const detail = describeModule(module);
+  return (
+    <Row align="stretch">
+      {!cramped && (
+        <Stack gap="xs" align="center" style={{ paddingBottom: space.xs }}>
+          <ModuleMarker status={module.status} hue={hue} />
+          <View
+            style={{
+              flex: 1,
+              width: 4,
+              borderRadius: 2,
+              backgroundColor: module.status === 'done' ? colours.hues[hue].ink : colours.raised,
+            }}
+          />
+        </Stack>
+      )}
+      <Card style={{ flex: 1, padding: 0, gap: 0, marginBottom: space.lg }}>
+        <Touchable
+          label={`${module.title}. ${detail}`}
+          aria-expanded={unfolded}
+          onPress={() => setChosen(!unfolded)}
+          style={rowStyles.row}
+        >
+          <RowBody
+            title={module.title}
+            detail={detail}
+            trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
+          >
+            <ProgressBar label={`${module.title} progress`} share={shareOfModule(module)} hue={hue} />
+          </RowBody>
+        </Touchable>
+        {unfolded && <ModuleSteps journey={journey} module={module} />}
+      </Card>
+    </Row>
+  );
+}
+
+/** The modules as stops on a line that ends at the goal. */
+export function RouteMap({ journey }: { journey: Journey }) {
+  return (
+    <View>
+      {journey.route.modules.map((module) => (
+        <Stop key={module.id} journey={journey} module={module} />
+      ))}
+      <RowBody
+        leading={<IconTile icon="flag" hue="amber" size={MARKER_SIZE} />}
+        title="Your goal"
+        detail={journey.pathway.title}
+      />
+    </View>
+  );
+}

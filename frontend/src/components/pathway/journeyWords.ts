@@ -1,0 +1,16 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
+import { dayInWords } from '@stepwell/domain/core/dateWords';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+
+export function describeStanding({ status, route, finishDate }: Journey, today: LocalDate): string {
+  if (status !== 'active') return { draft: 'Not started', paused: 'Paused', completed: 'Completed' }[status];
+  return route.lessonsLeft === 0 ? 'Only assessments are left' : `Finishes ${dayInWords(finishDate, today)}`;
+}
+
+export function describeDeadline(
+  { pathway: { assignment, examDate } }: Journey,
+  today: LocalDate,
+): string | null {
+  if (assignment) return `From ${assignment.teamName} · due ${dayInWords(assignment.dueDate, today)}`;
+  return examDate && `Exam on ${dayInWords(examDate, today)}`;
+}

@@ -1,0 +1,49 @@
+import { useMemo, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useComfortsFromPlan } from '../../hooks/app/useComfortsFromPlan';
+import { useKeepReminders } from '../../hooks/pathways/useReminders';
+import { layout } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Drawer } from './Drawer';
+import { Menu } from './Menu';
+import { ShellContext } from './shellContext';
+import { SignInAgain } from './SignInAgain';
+import { SyncIndicator } from './SyncIndicator';
+
+/** Work that goes on whichever screen is open. It draws nothing, so its updates redraw nothing. */
+function BackgroundWork() {
+  useComfortsFromPlan();
+  useKeepReminders();
+  return null;
+}
+
+/** The frame round every signed-in screen: a drawer on a phone, and a sidebar on a wide screen. */
+export function Shell({ children }: { children: ReactNode }) {
+  const { colours, wide, textScale } = useTheme();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const shell = useMemo(
+    () => ({ openMenu: wide ? undefined : () => setMenuOpen(true), status: <SyncIndicator /> }),
+    [wide],
+  );
+  return (
+    <ShellContext value={shell}>
+      <View style={{ flex: 1, flexDirection: 'row' }}>
+        {wide && (
+          <View
+            style={{
+              width: layout.sidebar * Math.sqrt(textScale),
+              borderRightWidth: 1,
+              borderColor: colours.divider,
+            }}
+          >
+            <Menu />
+          </View>
+        )}
+        <View style={{ flex: 1 }}>{children}</View>
+      </View>
+      {menuOpen && !wide && <Drawer onClose={() => setMenuOpen(false)} />}
+      <SignInAgain />
+      <BackgroundWork />
+    </ShellContext>
+  );
+}

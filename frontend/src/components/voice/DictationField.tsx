@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import type { TextInput } from 'react-native';
+import { useDictation } from '../../hooks/voice/useDictation';
+import { IconButton } from '../kit/IconButton';
+import { Stack } from '../kit/Layout';
+import { TextField, type TextFieldProps } from '../kit/TextField';
+import { MicrophoneNotice } from './MicrophoneNotice';
+
+interface DictationFieldProps extends Omit<TextFieldProps, 'action' | 'ref'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  /** Stops at the first pause, as suits a search box. */
+  onePhrase?: boolean;
+}
+
+/** A text box that can also be spoken into. What was heard stays in the box, to be checked and changed. */
+export function DictationField({ onePhrase, onChangeText, ...field }: DictationFieldProps) {
+  const input = useRef<TextInput>(null);
+  const { state, start, stop } = useDictation(
+    field.value,
+    (text) => onChangeText(text.slice(0, field.maxLength)),
+    { onePhrase },
+  );
+
+  async function speak() {
+    if ((await start()) !== 'done') input.current?.focus();
+  }
+
+  function type(text: string) {
+    stop();
+    onChangeText(text);
+  }
+
+  const microphone =
+    state === 'listening' ? (
+      <IconButton label="Stop listening" icon="stop" hue="danger" onPress={stop} />
+    ) : (
+      <IconButton label="Use the microphone" icon="mic" tone="accent" onPress={() => void speak()} />
+    );
+  return (
+    <Stack gap="sm">
+      <TextField
+        {...field}
+        {...(state === 'listening' && { placeholder: 'Listening…' })}
+        ref={input}
+        onChangeText={type}
+        action={microphone}
+      />
+      <MicrophoneNotice state={state} />
+    </Stack>
+  );
+}

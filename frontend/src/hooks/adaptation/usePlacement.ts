@@ -1,0 +1,94 @@
+import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
+import { localDateOf } from '@stepwell/domain/core/dates';
+import { markAnswer, type LogSetting } from '@stepwell/domain/progress/sessionEvent';
+import {
+  MAX_SESSION_MINUTES,
+  sessionLogSchema,
+  type LoggedAnswer,
+} from '@stepwell/domain/progress/sessionLog';
+import type { Question, Response } from '@stepwell/domain/questions/question';
+import { DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef } from 'react';
+import type { z } from 'zod';
+import { useDraft } from '../app/useDraft';
+import { useLearner } from '../app/useLearner';
+import { useServices } from '../app/useServices';
+import { useRecordSession } from '../progress/useRecordSession';
+
+const checkSchema = sessionLogSchema.pick({ id: true, startedAt: true, answers: true });
+type Check = z.infer<typeof checkSchema>;
+
+const minutesOf = (answers: LoggedAnswer[]) => answers.reduce((sum, { seconds }) => sum + seconds / 60, 0);
+
+/** Runs one check. Each answer is kept on the device, so the check resumes where it was left. */
+export function usePlacement(setting: LogSetting) {
+  const { outline, pathway, questions } = setting;
+  const { uid } = useLearner();
+  const { newId } = useServices();
+  const recordSession = useRecordSession();
+  const { draft: check, save } = useDraft(`placement-${outline.id}`, checkSchema);
+
+  function questionAfter(answers: LoggedAnswer[]): Question | null {
+    const marked = answers.flatMap((answer) =>
+      questions.filter(({ id }) => id === answer.questionId).map((asked) => markAnswer(answer, asked)),
+    );
+    return nextPlacementQuestion(questions, marked, outline);
+  }
+
+  const question = check ? questionAfter(check.answers) : null;
+  const askedAt = useRef(0);
+  useEffect(() => void (askedAt.current = Date.now()), [question?.id]);
+
+  const finish = useMutation({
+    async mutationFn(finished: Check) {
+      const now = new Date();
+      const { event } = await recordSession(
+        {
+          ...finished,
+          v: 1,
+          userId: uid,
+          kind: 'placement',
+          pathwayId: pathway?.id ?? null,
+          courseId: outline.id,
+          segmentId: null,
+          characterId: pathway?.characterId ?? DEFAULT_CHARACTER,
+          endedAt: now.getTime(),
+          localDate: localDateOf(now),
+          localHour: now.getHours(),
+          minutes: Math.min(MAX_SESSION_MINUTES, Math.ceil(minutesOf(finished.answers))),
+          completed: true,
+          lessonIds: [],
+          revisitedConceptIds: [],
+          messages: [],
+          pendingSync: true,
+        },
+        setting,
+      );
+      await save(null);
+      return event;
+    },
+  });
+
+  /** An empty response means "I do not know". */
+  function answer(response: Response) {
+    if (!check || !question) return;
+    const { id: questionId, conceptId } = question;
+    const seconds = Math.max(0, Date.now() - askedAt.current) / 1000;
+    const atMinute = minutesOf(check.answers);
+    const answers = [
+      ...check.answers,
+      { questionId, conceptId, response, seconds, atMinute, hints: 0, afterExample: false },
+    ];
+    void save({ ...check, answers });
+    if (!questionAfter(answers)) finish.mutate({ ...check, answers });
+  }
+
+  return {
+    check,
+    question,
+    answer,
+    finish,
+    start: () => save({ id: newId(), startedAt: Date.now(), answers: [] }),
+  };
+}

@@ -1,0 +1,27 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
+import type { Server } from '../../services/services';
+import { loadingOf, type Loading } from '../app/loading';
+import { useLearner } from '../app/useLearner';
+
+async function fetchOutline(server: Server, courseId: string): Promise<CourseOutline> {
+  const outline = await server.read(`courses/${courseId}`);
+  if (!outline) throw new Failure('notFound', 'That course is not in Stepwell.');
+  return courseOutlineSchema.parse(outline);
+}
+
+/** An outline never changes, so it is read once and kept. */
+export function outlineQuery(server: Server, courseId: string | null) {
+  return queryOptions({
+    queryKey: ['outline', courseId],
+    queryFn: courseId === null ? skipToken : () => fetchOutline(server, courseId),
+    staleTime: 'static',
+    meta: { keep: true },
+  });
+}
+
+export function useOutline(courseId: string | null): Loading<CourseOutline> {
+  const query = useQuery(outlineQuery(useLearner().server, courseId));
+  return loadingOf(query, query.data);
+}

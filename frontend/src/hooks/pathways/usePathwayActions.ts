@@ -1,0 +1,51 @@
+import { createPathway, removePathway } from '@stepwell/domain/pathways/callables';
+import { pathwayPath, type Pathway, type Plan } from '@stepwell/domain/pathways/pathway';
+import type { GoalKey } from '@stepwell/domain/catalogue/goal';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { collectionKey } from '../../services/account/queryCache';
+import type { DocumentData } from '../../services/services';
+import { useLearner } from '../app/useLearner';
+import { useSave } from '../app/useSave';
+import { OPEN_PATHWAYS } from './usePathways';
+
+type OwnFields = Plan &
+  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd'> & { status: 'active' | 'paused' };
+
+export function useSavePathway() {
+  const save = useSave();
+  return useCallback(
+    ({ id, title }: Pathway, changes: Partial<OwnFields>) => save(`Plan: ${title}`, pathwayPath(id), changes),
+    [save],
+  );
+}
+
+/** Needs a connection. It gives a new draft, or the pathway that is already open for the goal. */
+export function useCreatePathway() {
+  const { server, outbox, queryClient } = useLearner();
+  return useMutation({
+    async mutationFn({ goalType, goalRef }: GoalKey) {
+      // The server works out the gap, so it must have the latest ticks first.
+      await outbox.flush();
+      const pathway = await server.call(createPathway, { goalType, goalRef });
+      const queryKey = collectionKey('pathways', OPEN_PATHWAYS);
+      queryClient.setQueryData<Record<string, DocumentData>>(
+        queryKey,
+        (open) => open && { ...open, [pathway.id]: pathway },
+      );
+      void queryClient.invalidateQueries({ queryKey });
+      return pathway;
+    },
+  });
+}
+
+export function useRemovePathway() {
+  const { server, outbox, queryClient } = useLearner();
+  return useMutation({
+    async mutationFn(pathwayId: string) {
+      await outbox.flush();
+      await server.call(removePathway, { pathwayId });
+      await queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
+    },
+  });
+}

@@ -1,0 +1,40 @@
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useIsShowing } from '../../navigation/useIsShowing';
+import { listen, type ListeningEnd } from '../../services/device/recogniser';
+import { useServices } from '../app/useServices';
+
+/** Adds speech to the end of some text. A pause ends one phrase and starts the next, and sends nothing. */
+export function useDictation(text: string, onChange: (text: string) => void, { onePhrase = false } = {}) {
+  const { narrator } = useServices();
+  const [state, setState] = useState<ListeningEnd | 'listening'>('done');
+  const listening = useRef<AbortController | null>(null);
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange));
+
+  const stop = useCallback(() => listening.current?.abort(), []);
+  const showing = useIsShowing();
+  useEffect(() => (showing ? stop : undefined), [showing, stop]);
+
+  async function start(): Promise<ListeningEnd> {
+    narrator.stop();
+    const { signal } = (listening.current = new AbortController());
+    setState('listening');
+
+    async function addPhrases(before: string): Promise<ListeningEnd> {
+      let after = before;
+      const end = await listen((phrase) => {
+        if (signal.aborted || !phrase) return;
+        after = `${before.trimEnd()} ${phrase}`.trimStart();
+        latestOnChange.current(after);
+      }, signal);
+      const goesOn = end === 'done' && after !== before && !onePhrase && !signal.aborted;
+      return goesOn ? addPhrases(after) : end;
+    }
+
+    const end = await addPhrases(text);
+    setState(end);
+    return end;
+  }
+
+  return { state, start, stop };
+}

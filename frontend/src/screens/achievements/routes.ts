@@ -1,0 +1,7 @@
+import type { Routes } from '../../navigation/route';
+
+export type AchievementParams = {
+  Achievements: undefined;
+};
+
+export const achievementRoutes = {} as Routes<AchievementParams>;

@@ -1,0 +1,60 @@
+import { dayPartOf } from '@stepwell/domain/adaptation/patterns';
+import { NextAssessmentCard } from '../../components/home/NextAssessmentCard';
+import { OtherPathways } from '../../components/home/OtherPathways';
+import { PalaceCard } from '../../components/home/PalaceCard';
+import { StreakCard } from '../../components/home/StreakCard';
+import { describeToday, FindGoalCard, TodayCard } from '../../components/home/TodayCard';
+import { Card } from '../../components/kit/Card';
+import { Waiting } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { RouteStrip } from '../../components/pathway/RouteStrip';
+import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
+import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
+import { useNow, useToday } from '../../hooks/app/useToday';
+import { useJourneys } from '../../hooks/pathways/usePathways';
+import { useAccount } from '../../hooks/profile/useAccount';
+import { useProgress } from '../../hooks/progress/useProgress';
+
+/** Always the same four cards in the same order: today, streak, next assessment and Mind Palace. */
+export function HomeScreen() {
+  const today = useToday();
+  const journeys = useJourneys();
+  const progress = useProgress().data;
+  const { visualPathway } = useTeachingPlan();
+  // A manager can assign a pathway at any time.
+  useRefreshOnReturn('pathways');
+
+  const firstName = useAccount().data?.displayName.split(' ')[0];
+  const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
+  const [journey, ...others] = journeys.data ?? [];
+
+  return (
+    <Screen
+      title="Home"
+      instruction="The first card is your next step. Press its button to begin."
+      speech={[greeting, ...Object.values(describeToday(journey, today))].join('\n')}
+    >
+      <Text variant="display" level={2}>
+        {greeting}
+      </Text>
+      {journeys.data && progress ? (
+        <>
+          {journey ? <TodayCard journey={journey} /> : <FindGoalCard />}
+          <StreakCard streak={progress.summary.streak} />
+          <NextAssessmentCard journey={journey} />
+          <PalaceCard progress={progress} />
+          {journey && visualPathway && (
+            <Card>
+              <Text variant="strong">Your route</Text>
+              <RouteStrip journey={journey} />
+            </Card>
+          )}
+          <OtherPathways journeys={others} />
+        </>
+      ) : (
+        <Waiting source={journeys} skeleton={[190, 130, 84, 70]} />
+      )}
+    </Screen>
+  );
+}

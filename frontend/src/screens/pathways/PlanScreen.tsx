@@ -1,0 +1,138 @@
+import { dayInWords } from '@stepwell/domain/core/dateWords';
+import { deadlineOf, type Journey } from '@stepwell/domain/pathways/journey';
+import { offeredSessionLengths } from '@stepwell/domain/pathways/segments';
+import { useState } from 'react';
+import { Button } from '../../components/kit/Button';
+import { DateTimeField } from '../../components/kit/DateTimeField';
+import { Field } from '../../components/kit/Field';
+import { LeaveGuard } from '../../components/kit/LeaveGuard';
+import { Waiting } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { Section } from '../../components/kit/Section';
+import { Segmented } from '../../components/kit/Segmented';
+import { DayPicker } from '../../components/plan/DayPicker';
+import { DeadlineCheck } from '../../components/plan/DeadlineCheck';
+import { describeFinish, FinishCard } from '../../components/plan/FinishCard';
+import { ModuleOrder } from '../../components/plan/ModuleOrder';
+import { describePace } from '../../components/plan/planWords';
+import { TimePicker } from '../../components/plan/TimePicker';
+import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
+import { useToday } from '../../hooks/app/useToday';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { usePlanForm } from '../../hooks/pathways/usePlanForm';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+const FRAME = {
+  title: 'Your plan',
+  instruction:
+    'Choose your days, times, session length and pace, or keep the ones shown. Then press the button at the bottom.',
+  back: true,
+};
+
+const PACES = [
+  { value: 'light', label: 'Light' },
+  { value: 'steady', label: 'Steady' },
+  { value: 'intensive', label: 'Intensive' },
+] as const;
+
+function PlanForm({ journey }: { journey: Journey }) {
+  const { pathway, route } = journey;
+  const go = useGo();
+  const today = useToday();
+  const { shortSessions, bestTime } = useTeachingPlan();
+  const [dragging, setDragging] = useState(false);
+  const [isNew] = useState(pathway.status === 'draft');
+  const { plan, change, save, errors, changed, saving } = usePlanForm(journey, () =>
+    go.fromHome(isNew ? 'Home' : 'Pathway'),
+  );
+
+  const lengths = offeredSessionLengths(shortSessions);
+  const deadline = deadlineOf({ ...pathway, ...plan });
+  const finish = describeFinish(today, route.minutesLeft, plan);
+  const deadlineCheck = deadline && (
+    <DeadlineCheck
+      deadline={deadline}
+      rhythm={plan}
+      minutesLeft={route.minutesLeft}
+      lengths={lengths}
+      onChange={change}
+    />
+  );
+
+  return (
+    <Screen
+      {...FRAME}
+      speech={`Your plan for ${pathway.title}. ${finish.lead} ${finish.headline}. ${FRAME.instruction}`}
+      scrollEnabled={!dragging}
+      footer={<Button label={isNew ? 'Start my pathway' : 'Save my plan'} busy={saving} onPress={save} />}
+    >
+      <FinishCard {...finish} />
+      <Section title="Days">
+        <Field label="Days" hideLabel error={errors.weekdays?.message}>
+          <DayPicker value={plan.weekdays} onChange={(weekdays) => change({ weekdays })} />
+        </Field>
+      </Section>
+      <Section title="Times" detail={bestTime ? `So far, you do best in the ${bestTime}.` : undefined}>
+        <Field label="Times" hideLabel error={errors.timeSlots?.message}>
+          <TimePicker value={plan.timeSlots} onChange={(timeSlots) => change({ timeSlots })} />
+        </Field>
+      </Section>
+      <Section
+        title="Session length and pace"
+        detail={shortSessions ? 'Short sessions are on. You can change this in How I learn.' : undefined}
+      >
+        <Segmented
+          label="Session length"
+          options={lengths.map((value) => ({ value, label: `${value} min` }))}
+          value={plan.sessionMinutes}
+          onChange={(sessionMinutes) => change({ sessionMinutes })}
+        />
+        <Field label="Pace" hideLabel hint={describePace(plan)}>
+          <Segmented label="Pace" options={PACES} value={plan.pace} onChange={(pace) => change({ pace })} />
+        </Field>
+      </Section>
+      {pathway.assignment ? (
+        <Section
+          title={`Due ${dayInWords(pathway.assignment.dueDate, today)}`}
+          detail={`Set by ${pathway.assignment.teamName}.`}
+        >
+          {deadlineCheck}
+        </Section>
+      ) : (
+        <Section title="Exam date" detail="Optional. Stepwell checks that your plan finishes in time.">
+          <DateTimeField
+            mode="date"
+            label="Exam date"
+            hideLabel
+            earliest={today}
+            error={errors.examDate?.message}
+            value={plan.examDate}
+            onChange={(examDate) => change({ examDate })}
+          />
+          {deadlineCheck}
+          {plan.examDate && (
+            <Button kind="quiet" label="Remove the date" onPress={() => change({ examDate: null })} />
+          )}
+        </Section>
+      )}
+      <ModuleOrder
+        modules={route.modules}
+        moduleIds={plan.moduleIds}
+        onChange={(moduleIds) => change({ moduleIds })}
+        onDragging={setDragging}
+      />
+      <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." />
+    </Screen>
+  );
+}
+
+export function PlanScreen({ route }: RouteProps<'Plan'>) {
+  const journey = useJourney(route.params.pathwayId);
+  if (journey.data) return <PlanForm journey={journey.data} />;
+  return (
+    <Screen {...FRAME}>
+      <Waiting source={journey} skeleton={[120, 72, 72, 120]} />
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema } from '@stepwell/domain/account/account';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/kit/Button';
+import { FormTextField } from '../../components/kit/FormTextField';
+import { ErrorNotice, Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { EMAIL_FIELD } from '../../components/welcome/PasswordField';
+import { useServices } from '../../hooks/app/useServices';
+import { useAttempt } from '../../hooks/welcome/useAttempt';
+
+export function ResetPasswordScreen() {
+  const { auth } = useServices();
+  const [sentTo, setSentTo] = useState<string | null>(null);
+  const { busy, error, run } = useAttempt();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(z.object({ email: emailSchema })),
+    defaultValues: { email: '' },
+  });
+
+  async function send(email: string) {
+    setSentTo(null);
+    await auth.sendPasswordReset(email);
+    setSentTo(email);
+  }
+  const submit = () => void handleSubmit(({ email }) => run(() => send(email)))();
+
+  return (
+    <Screen
+      title="Reset your password"
+      instruction="Type your email. Then press Send the link."
+      autoplay
+      back
+      footer={<Button label="Send the link" busy={busy} onPress={submit} />}
+    >
+      <Text tone="quiet">We will email you a link. Open it to choose a new password.</Text>
+      <FormTextField control={control} name="email" {...EMAIL_FIELD} onSubmitEditing={submit} />
+      <ErrorNotice error={error} />
+      {sentTo && (
+        <Notice
+          kind="good"
+          title="Check your email"
+          message={`If ${sentTo} has an account, a link is on its way. It may be in your junk folder.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { emailSchema, MINIMUM_AGE } from '@stepwell/domain/account/account';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/kit/Button';
+import { FormTextField } from '../../components/kit/FormTextField';
+import { ErrorNotice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Sheet } from '../../components/kit/Sheet';
+import { Text } from '../../components/kit/Text';
+import { GoogleButton } from '../../components/welcome/GoogleButton';
+import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
+import { useServices } from '../../hooks/app/useServices';
+import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useGo } from '../../navigation/useGo';
+
+const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
+
+export function SignInScreen() {
+  const { auth, askGoogle } = useServices();
+  const go = useGo();
+  const [askingAge, setAskingAge] = useState(false);
+  const { busy, error, run } = useAttempt();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { email: '', password: '' },
+  });
+  const submit = () => void handleSubmit(({ email, password }) => run(() => auth.signIn(email, password)))();
+
+  return (
+    <Screen
+      title="Sign in"
+      instruction="Type your email and password. Then press Sign in."
+      autoplay
+      back
+      footer={<Button label="Sign in" busy={busy} onPress={submit} />}
+    >
+      <Text variant="title" level={2}>
+        Welcome back
+      </Text>
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        autoComplete="current-password"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={error} />
+      <Button kind="quiet" label="I forgot my password" onPress={() => go.to('ResetPassword')} />
+      {askGoogle && (
+        <Button
+          kind="secondary"
+          icon="logo-google"
+          label="Continue with Google"
+          onPress={() => setAskingAge(true)}
+        />
+      )}
+      {askingAge && (
+        <Sheet title={`Are you ${MINIMUM_AGE} or over?`} onClose={() => setAskingAge(false)}>
+          <Text>{`Signing in with Google makes an account if you have none. Stepwell is only for people aged ${MINIMUM_AGE} or over.`}</Text>
+          <GoogleButton label={`Yes, I am ${MINIMUM_AGE} or over`} />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

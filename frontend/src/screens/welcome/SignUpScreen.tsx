@@ -1,0 +1,87 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  displayNameSchema,
+  emailSchema,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+} from '@stepwell/domain/account/account';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '../../components/kit/Button';
+import { FormTextField } from '../../components/kit/FormTextField';
+import { ErrorNotice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { AgeQuestion } from '../../components/welcome/AgeQuestion';
+import { GoogleButton } from '../../components/welcome/GoogleButton';
+import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
+import { useServices } from '../../hooks/app/useServices';
+import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useGo } from '../../navigation/useGo';
+import { sessionChanged } from '../../state/session';
+import { useAppDispatch } from '../../state/store';
+
+const formSchema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen() {
+  const { auth } = useServices();
+  const go = useGo();
+  const dispatch = useAppDispatch();
+  const [ageConfirmed, setAgeConfirmed] = useState(false);
+  const { busy, error, run } = useAttempt();
+  const { control, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { displayName: '', email: '', password: '' },
+  });
+  if (!ageConfirmed) return <AgeQuestion onConfirm={() => setAgeConfirmed(true)} onLeave={go.back} />;
+
+  const submit = () =>
+    void handleSubmit(({ displayName, email, password }) => {
+      dispatch(sessionChanged({ newcomer: { displayName } }));
+      return run(() => auth.signUp(email, password));
+    })();
+
+  return (
+    <Screen
+      title="Create your account"
+      instruction="Type your name, your email and a new password. Then press Create account."
+      autoplay
+      back
+      footer={<Button label="Create account" busy={busy} onPress={submit} />}
+    >
+      <Text variant="title" level={2}>
+        Three things, then you can begin
+      </Text>
+      <FormTextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        autoComplete="name"
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('email')}
+      />
+      <FormTextField
+        control={control}
+        name="email"
+        {...EMAIL_FIELD}
+        enterKeyHint="next"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        hint={`At least ${MIN_PASSWORD_LENGTH} characters. Three random words work well.`}
+        autoComplete="new-password"
+        onSubmitEditing={submit}
+      />
+      <ErrorNotice error={error} />
+      <GoogleButton />
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { onlineManager } from '@tanstack/react-query';
+import { observable } from '../observable';
+import { openOutbox } from '../outbox/outbox';
+import { keepRetrying } from '../outbox/retries';
+import { stepSender } from '../outbox/sendStep';
+import type { Services, SignedInUser } from '../services';
+import { openConnection } from './connection';
+import { openDownloads } from './downloads';
+import { openProgressCopy, withUnsentWork } from './progressCopy';
+import { absorbSent, openQueryCache } from './queryCache';
+
+export type Learner = Awaited<ReturnType<typeof openLearner>>;
+
+/** Opens everything that belongs to one signed-in account on this device. It needs no network. */
+export async function openLearner(services: Services, user: SignedInUser) {
+  const { uid } = user;
+  const store = services.openStore(uid);
+  const connection = openConnection(uid, services.server, services.network);
+  const { server, online, refused } = connection;
+  const [cache, copy, downloads] = await Promise.all([
+    openQueryCache(store),
+    openProgressCopy(store, server),
+    openDownloads(store, server),
+  ]);
+
+  /** How much of each file has been sent, from 0 to 1, by its storage path. */
+  const uploads = observable<Record<string, number>>({});
+  const onUploadProgress = (path: string, share: number) => uploads.set({ ...uploads.get(), [path]: share });
+
+  const outbox = await openOutbox({
+    store,
+    newId: services.newId,
+    send: stepSender({ uid, server, store, files: services.files, onUploadProgress }),
+    async settle(item) {
+      if (item.earns) await copy.refresh();
+      absorbSent(cache.queryClient, item);
+    },
+  });
+
+  onlineManager.setEventListener((setOnline) => {
+    setOnline(online.get());
+    return online.subscribe(() => setOnline(online.get()));
+  });
+  const stopRetrying = keepRetrying(outbox, online);
+
+  return {
+    ...user,
+    store,
+    server,
+    online,
+    refused,
+    outbox,
+    uploads,
+    downloads,
+    queryClient: cache.queryClient,
+    progress: withUnsentWork(copy.confirmed, outbox.items),
+    refreshProgress: copy.refresh,
+    close() {
+      stopRetrying();
+      cache.close();
+      connection.close();
+    },
+  };
+}

@@ -1,0 +1,42 @@
+import { applyEvent } from '@stepwell/domain/progress/reducer';
+import { NO_PROGRESS, progressSchema, type Progress } from '@stepwell/domain/progress/state';
+import { syncProgress, withChanges } from '@stepwell/domain/progress/sync';
+import { observable, type Observable } from '../observable';
+import type { OutboxItem } from '../outbox/item';
+import type { DeviceStore, Server } from '../services';
+
+const FILE = ['saved', 'progress'] as const;
+
+/** The device's copy of what the server has counted. After the first time, it fetches only what changed. */
+export async function openProgressCopy(store: DeviceStore, server: Pick<Server, 'call'>) {
+  const saved = await store.read(...FILE);
+  // It is only a copy, so one in another format is fetched again.
+  const confirmed = observable(progressSchema.safeParse(JSON.parse(saved ?? 'null')).data ?? NO_PROGRESS);
+
+  async function refresh(): Promise<void> {
+    const { changes } = await server.call(syncProgress, { sinceRevision: confirmed.get().summary.revision });
+    const next = withChanges(confirmed.get(), changes);
+    if (next === confirmed.get()) return;
+    confirmed.set(next);
+    await store.write(...FILE, JSON.stringify(next));
+  }
+
+  return { confirmed, refresh };
+}
+
+/** What the learner sees: the server's count, with their unsent work run through the same reducer. */
+export function withUnsentWork(
+  confirmed: Observable<Progress>,
+  outboxItems: Observable<readonly OutboxItem[]>,
+): Observable<Progress> {
+  const current = () =>
+    outboxItems
+      .get()
+      .reduce(
+        (progress, { event, refusal }) => (event && !refusal ? applyEvent(progress, event) : progress),
+        confirmed.get(),
+      );
+  const shown = observable(current());
+  for (const source of [confirmed, outboxItems]) source.subscribe(() => shown.set(current()));
+  return shown;
+}

@@ -1,0 +1,82 @@
+import { isFailure } from '@stepwell/domain/core/failure';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import { pathsOf, type OutboxItem } from '../outbox/item';
+import { collectionAfter, documentAfter } from '../outbox/overlay';
+import type { DeviceStore, DocumentData, ListQuery } from '../services';
+
+const FOLDER = 'saved';
+/** Raise this when a cached reply changes shape. The server holds the real data, so nothing is lost. */
+const CACHE_VERSION = '1';
+const FRESH_MS = 30_000;
+
+export const documentKey = (path: string) => ['document', path] as const;
+export const collectionKey = (path: string, query?: ListQuery) =>
+  ['collection', path, ...(query ? [query] : [])] as const;
+
+/** One account's server reads. Those marked `meta: { keep: true }` are saved on the device, and never expire. */
+export async function openQueryCache(store: DeviceStore) {
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: FRESH_MS,
+        gcTime: Infinity,
+        retry: (failures, error) => failures < 1 && isFailure(error, 'offline'),
+      },
+      // An action that needs a connection says so at once, and does not wait for one.
+      mutations: { networkMode: 'always' },
+    },
+  });
+  const options: PersistQueryClientOptions = {
+    queryClient,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,
+    },
+    persister: createAsyncStoragePersister({
+      key: 'queries',
+      throttleTime: 200,
+      storage: {
+        getItem: (name) => store.read(FOLDER, name),
+        setItem: (name, text) => store.write(FOLDER, name, text),
+        removeItem: (name) => store.remove(FOLDER, name),
+      },
+    }),
+  };
+  await persistQueryClientRestore(options);
+  // Saved data shows at once, and each start also checks it against the server.
+  await queryClient.invalidateQueries({ refetchType: 'none' });
+  return { queryClient, close: persistQueryClientSubscribe(options) };
+}
+
+/** Moves a sent item's changes into the cache, so nothing flickers when it leaves the outbox. */
+export function absorbSent(queryClient: QueryClient, item: OutboxItem): void {
+  const { steps } = item;
+  const serverActed = item.earns || steps.some(({ type }) => type === 'call');
+  for (const path of new Set(pathsOf(item))) {
+    const collection = path.slice(0, path.lastIndexOf('/'));
+    const isNew = steps.some((step) => 'data' in step && step.path === path && step.data.v !== undefined);
+    queryClient.setQueryData<DocumentData | null>(documentKey(path), (document) =>
+      document === undefined && !(isNew && queryClient.getQueryState(documentKey(path)))
+        ? undefined
+        : documentAfter(steps, path, document ?? null),
+    );
+    for (const [key, documents] of queryClient.getQueriesData<Record<string, DocumentData>>({
+      queryKey: collectionKey(collection),
+    })) {
+      if (documents)
+        queryClient.setQueryData(key, collectionAfter(steps, collection, key[2] as ListQuery, documents));
+    }
+    // A read that began before the write could still answer with the old document.
+    for (const queryKey of [documentKey(path), collectionKey(collection)]) {
+      if (serverActed || queryClient.isFetching({ queryKey }))
+        void queryClient.invalidateQueries({ queryKey });
+    }
+  }
+}

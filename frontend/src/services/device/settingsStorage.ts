@@ -1,0 +1,1 @@
+export { default as settingsStorage } from '@react-native-async-storage/async-storage';

@@ -1,0 +1,85 @@
+import { Failure, type FailureKind } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
+import { FirebaseError } from 'firebase/app';
+import {
+  createUserWithEmailAndPassword,
+  EmailAuthProvider,
+  GoogleAuthProvider,
+  onAuthStateChanged,
+  reauthenticateWithCredential,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  signOut,
+  updatePassword,
+  type User,
+} from 'firebase/auth';
+import type { Auth, SignedInUser } from '../services';
+import type { Firebase } from './connect';
+
+type Refusal = [FailureKind, string];
+
+const NO_MATCH: Refusal = ['invalid', 'That email and password do not match. Check both, then try again.'];
+
+const REFUSALS: Record<string, Refusal> = {
+  'auth/invalid-credential': NO_MATCH,
+  'auth/wrong-password': NO_MATCH,
+  'auth/user-not-found': NO_MATCH,
+  'auth/invalid-email': ['invalid', 'That email address does not look right. Check it, then try again.'],
+  'auth/email-already-in-use': ['conflict', 'That email already has an account. Sign in instead.'],
+  'auth/account-exists-with-different-credential': [
+    'conflict',
+    'That email has a password. Sign in with it.',
+  ],
+  'auth/weak-password': ['invalid', 'That password is too easy to guess. Choose a longer one.'],
+  'auth/user-mismatch': ['invalid', 'That is a different account. Choose the one that you use for Stepwell.'],
+  'auth/user-disabled': ['forbidden', 'This account has been turned off.'],
+  'auth/too-many-requests': ['limit', 'There have been too many tries. Wait a few minutes, then try again.'],
+  'auth/requires-recent-login': ['signedOut', MESSAGES.signInAgain],
+  'auth/user-token-expired': ['signedOut', MESSAGES.signInAgain],
+  'auth/network-request-failed': ['offline', MESSAGES.offline],
+};
+
+async function attempt(action: () => Promise<unknown>, harmlessCode?: string): Promise<void> {
+  try {
+    await action();
+  } catch (cause) {
+    const code = cause instanceof FirebaseError ? cause.code : '';
+    if (code === harmlessCode) return;
+    const [kind, message] = REFUSALS[code] ?? ['unavailable', MESSAGES.ourFault];
+    throw new Failure(kind, message, { cause });
+  }
+}
+
+function describe({ uid, email, displayName, providerData }: User): SignedInUser {
+  const hasPassword = providerData.some(({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID);
+  return { uid, email: email ?? '', name: displayName ?? '', hasPassword };
+}
+
+export function firebaseAuth({ auth }: Firebase): Auth {
+  const asUser = async (action: (user: User) => Promise<unknown>) => {
+    const user = auth.currentUser;
+    if (!user) throw new Failure('signedOut', MESSAGES.signInAgain);
+    await attempt(() => action(user));
+  };
+  return {
+    watch: (listener) => onAuthStateChanged(auth, (user) => listener(user && describe(user))),
+    signUp: (email, password) => attempt(() => createUserWithEmailAndPassword(auth, email, password)),
+    signIn: (email, password) => attempt(() => signInWithEmailAndPassword(auth, email, password)),
+    signInWithGoogle: (idToken) =>
+      attempt(() => signInWithCredential(auth, GoogleAuthProvider.credential(idToken))),
+    // The reply is the same for an unknown address, so the form tells nobody who has an account.
+    sendPasswordReset: (email) => attempt(() => sendPasswordResetEmail(auth, email), 'auth/user-not-found'),
+    confirmIdentity: (proof) =>
+      asUser((user) =>
+        reauthenticateWithCredential(
+          user,
+          'password' in proof
+            ? EmailAuthProvider.credential(user.email ?? '', proof.password)
+            : GoogleAuthProvider.credential(proof.googleIdToken),
+        ),
+      ),
+    changePassword: (password) => asUser((user) => updatePassword(user, password)),
+    signOut: () => attempt(() => signOut(auth)),
+  };
+}

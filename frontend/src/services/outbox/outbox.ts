@@ -1,0 +1,131 @@
+import { isFailure } from '@stepwell/domain/core/failure';
+import { observable } from '../observable';
+import type { DeviceStore } from '../services';
+import { outboxItemSchema, pathsOf, type OutboxItem, type Step, type Work } from './item';
+
+const FOLDER = 'outbox';
+
+interface OutboxPorts {
+  store: DeviceStore;
+  newId: () => string;
+  send: (step: Step) => Promise<void>;
+  /** Brings the device's copy of the server up to date. The item stays until this succeeds. */
+  settle: (item: OutboxItem) => Promise<void>;
+}
+
+export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
+
+/** Everything that a learner writes is saved here first, and stays until the server has confirmed it. */
+export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
+  const items = observable<readonly OutboxItem[]>(await loadItems(store));
+  // Saves and removals run one at a time, so a slow save never brings back an item that was sent.
+  let lastChange: Promise<unknown> = Promise.resolve();
+  let lastRound: Promise<void> = Promise.resolve();
+  let nextRound: Promise<void> | null = null;
+
+  function inTurn(change: () => Promise<void>): Promise<void> {
+    const result = lastChange.then(change);
+    lastChange = result.catch(() => {});
+    return result;
+  }
+
+  const has = (id: string) => items.get().some((item) => item.id === id);
+  const save = (item: OutboxItem) => inTurn(() => store.write(FOLDER, item.id, JSON.stringify(item)));
+  const forget = (id: string) => items.set(items.get().filter((item) => item.id !== id));
+
+  async function update(item: OutboxItem) {
+    if (!has(item.id)) return;
+    items.set(items.get().map((other) => (other.id === item.id ? item : other)));
+    // If the disk is full, the older copy only makes a restart repeat a step, which is safe.
+    await save(item).catch(() => {});
+  }
+
+  async function discard(id: string) {
+    await inTurn(() => store.remove(FOLDER, id));
+    forget(id);
+  }
+
+  async function deliver(waiting: OutboxItem): Promise<void> {
+    let item = waiting;
+    try {
+      for (const step of item.steps.slice(item.stepsDone)) {
+        if (!has(item.id)) return;
+        await send(step);
+        item = { ...item, stepsDone: item.stepsDone + 1 };
+        await update(item);
+      }
+    } catch (error) {
+      if (!isFailure(error, 'forbidden', 'invalid', 'notFound', 'conflict')) throw error;
+      return update({ ...item, refusal: error.message });
+    }
+    await settle(item);
+    await discard(item.id);
+  }
+
+  /** Oldest first. An item that the server cannot take yet holds back only later work on the same documents. */
+  async function sendAll() {
+    await lastChange;
+    const heldPaths = new Set<string>();
+    for (const item of items.get().filter(({ refusal }) => refusal === null)) {
+      const paths = pathsOf(item);
+      try {
+        if (!paths.some((path) => heldPaths.has(path))) {
+          await deliver(item);
+          continue;
+        }
+      } catch (error) {
+        if (isFailure(error, 'offline', 'signedOut')) return;
+      }
+      paths.forEach((path) => heldPaths.add(path));
+    }
+  }
+
+  /** Resolves once everything now waiting has had a try. It never rejects: what fails stays in `items`. */
+  function flush(): Promise<void> {
+    nextRound ??= lastRound = lastRound.then(() => {
+      nextRound = null;
+      return sendAll();
+    });
+    return nextRound;
+  }
+
+  return {
+    items,
+    flush,
+    discard,
+    /** Shows the work at once, and resolves to its id when it is safe on the device. It never waits for the network. */
+    async add({ label, steps, event = null, earns = event !== null }: Work): Promise<string> {
+      const sequence = (items.get().at(-1)?.sequence ?? 0) + 1;
+      const item: OutboxItem = {
+        v: 1,
+        id: newId(),
+        sequence,
+        label,
+        steps,
+        stepsDone: 0,
+        event,
+        earns,
+        refusal: null,
+      };
+      items.set([...items.get(), item]);
+      await save(item).catch((error) => {
+        forget(item.id);
+        throw error;
+      });
+      void flush();
+      return item.id;
+    },
+    async retry(item: OutboxItem) {
+      await update({ ...item, refusal: null });
+      await flush();
+    },
+  };
+}
+
+async function loadItems(store: DeviceStore): Promise<OutboxItem[]> {
+  const files = await store.list(FOLDER);
+  const texts = await Promise.all(files.map(({ name }) => store.read(FOLDER, name)));
+  return texts
+    .flatMap((text) => (text === null ? [] : [outboxItemSchema.parse(JSON.parse(text))]))
+    .sort((a, b) => a.sequence - b.sequence);
+}

@@ -1,0 +1,56 @@
+import { Failure, isFailure } from '@stepwell/domain/core/failure';
+import { z } from 'zod';
+import type { DeviceStore, FileStorage, Server } from '../services';
+import { ownPath, type Step } from './item';
+import { merged } from './overlay';
+
+interface SenderPorts {
+  uid: string;
+  server: Server;
+  store: DeviceStore;
+  files: FileStorage;
+  onUploadProgress: (storagePath: string, share: number) => void;
+}
+
+export function stepSender({ uid, server, store, files, onUploadProgress }: SenderPorts) {
+  const own = (path: string) => ownPath(uid, path);
+
+  // When a reply is lost, the rules may refuse the repeat. Work that is already stored counts as sent.
+  async function write({ type, path, data }: Extract<Step, { type: 'create' | 'merge' }>) {
+    try {
+      await server.write(own(path), data);
+    } catch (error) {
+      if (!isFailure(error, 'forbidden')) throw error;
+      const stored = await server.read(own(path));
+      const unchanged = JSON.stringify(merged(stored, data)) === JSON.stringify(stored);
+      if (stored && (type === 'create' || unchanged)) return;
+      throw new Failure(
+        'forbidden',
+        'Stepwell did not accept this change. It may clash with one made on another device.',
+      );
+    }
+  }
+
+  return async function send(step: Step): Promise<void> {
+    switch (step.type) {
+      case 'create':
+      case 'merge':
+        return write(step);
+      case 'remove':
+        return server.remove(own(step.path));
+      case 'call': {
+        const { name, timeoutSeconds } = step;
+        await server.call({ name, timeoutSeconds, input: z.unknown(), output: z.unknown() }, step.input);
+        return;
+      }
+      case 'upload': {
+        const uri = await store.fileUri(step.folder, step.name);
+        if (!uri)
+          throw new Failure('notFound', 'That file is no longer on this device. Please add it again.');
+        return files.upload(step.storagePath, { uri, mime: step.mime }, (share) =>
+          onUploadProgress(step.storagePath, share),
+        );
+      }
+    }
+  };
+}

@@ -1,0 +1,113 @@
+import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
+import type { Reminder } from '@stepwell/domain/pathways/reminders';
+import type { Narrator } from './narrator';
+
+type Unsubscribe = () => void;
+
+export interface SignedInUser {
+  uid: string;
+  email: string;
+  /** The name that a federated provider gave, if any. */
+  name: string;
+  hasPassword: boolean;
+}
+
+/** Every method rejects with a Failure whose message can be shown. */
+export interface Auth {
+  watch(listener: (user: SignedInUser | null) => void): Unsubscribe;
+  signUp(email: string, password: string): Promise<void>;
+  signIn(email: string, password: string): Promise<void>;
+  signInWithGoogle(idToken: string): Promise<void>;
+  sendPasswordReset(email: string): Promise<void>;
+  /** Renews the sign-in before a sensitive change. */
+  confirmIdentity(proof: { password: string } | { googleIdToken: string }): Promise<void>;
+  changePassword(password: string): Promise<void>;
+  signOut(): Promise<void>;
+}
+
+/** Opens Google's sign-in page, and resolves to an ID token, or to null if the person closes it. */
+export type AskGoogle = () => Promise<string | null>;
+
+export type DocumentData = Record<string, unknown>;
+
+export interface ListQuery {
+  /** Each field must have one of the listed values. */
+  where?: Record<string, readonly (string | number | boolean)[]>;
+  newestBy?: string;
+  limit: number;
+}
+
+/** Firestore and the callables. Every method rejects with a Failure, and none waits for ever. */
+export interface Server {
+  call<C extends Callable>(callable: C, input: InputOf<C>): Promise<OutputOf<C>>;
+  read(path: string): Promise<DocumentData | null>;
+  /** Documents by id. */
+  list(path: string, query: ListQuery): Promise<Record<string, DocumentData>>;
+  /** Creates the document, or merges into it. Maps merge by key, and lists are replaced. */
+  write(path: string, data: DocumentData): Promise<void>;
+  remove(path: string): Promise<void>;
+}
+
+/** Where evidence files are kept. */
+export interface FileStorage {
+  upload(
+    path: string,
+    file: { uri: string; mime: string },
+    onProgress: (share: number) => void,
+  ): Promise<void>;
+  /** An address that this device can show or save. */
+  addressOf(path: string): Promise<string>;
+}
+
+/** One account's own folder on this device. A write either happens whole or rejects. */
+export interface DeviceStore {
+  read(folder: string, name: string): Promise<string | null>;
+  write(folder: string, name: string, text: string): Promise<void>;
+  /** Copies a picked file in, so that it outlives the picker's temporary copy. */
+  keepFile(folder: string, name: string, uri: string): Promise<void>;
+  /** The address of a kept file, or null if it is not here. */
+  fileUri(folder: string, name: string): Promise<string | null>;
+  list(folder: string): Promise<{ name: string; bytes: number }[]>;
+  remove(folder: string, name: string): Promise<void>;
+  /** Removes everything. Later writes are ignored, so that nothing in flight brings data back. */
+  erase(): Promise<void>;
+}
+
+export interface Network {
+  /** Tells the listener now, and at each change, whether the device has a connection. */
+  watch(listener: (connected: boolean) => void): Unsubscribe;
+}
+
+export interface VoiceStyle {
+  rate: number;
+  pitch: number;
+}
+
+export interface Speech {
+  /** Resolves when the sentence ends or is stopped. Rejects if the device has no voice. */
+  say(sentence: string, style: VoiceStyle): Promise<void>;
+  stop(): void;
+}
+
+export type ReminderAccess = 'granted' | 'denied' | 'unsupported';
+
+export interface Reminders {
+  access(options: { ask: boolean }): Promise<ReminderAccess>;
+  /** Afterwards, exactly these are pending. */
+  replaceAll(reminders: Reminder[]): Promise<void>;
+  watchTaps(listener: (pathwayId: string) => void): Unsubscribe;
+}
+
+/** Everything that the entry point hands to the app. */
+export interface Services {
+  auth: Auth;
+  /** Null where Google sign-in is not configured. */
+  askGoogle: AskGoogle | null;
+  server: Server;
+  files: FileStorage;
+  openStore(uid: string): DeviceStore;
+  network: Network;
+  narrator: Narrator;
+  reminders: Reminders;
+  newId(): string;
+}

@@ -1,0 +1,42 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SignedInUser } from '../services/services';
+import type { Comforts } from '../theme/useTheme';
+
+/** All of this is forgotten at sign-out. */
+interface Session {
+  /** Kept, because Firebase can take a long time to confirm a sign-in on a poor connection. */
+  user: SignedInUser | null;
+  /** Set once someone has confirmed their age, until the server has opened their account. */
+  newcomer: { displayName: string } | null;
+  /** What the theme shows. Once someone is signed in, it follows their teaching plan. */
+  comforts: Comforts;
+  /** Chosen on the Welcome screen. They move to the profile at sign-in. */
+  welcomeChoices: Partial<Comforts>;
+  /** The pathway that the Pathway and Assessments tabs show. */
+  chosenPathwayId: string | null;
+}
+
+const initialState: Session = {
+  user: null,
+  newcomer: null,
+  comforts: { readableText: false, creamPage: false, audioFirst: false, explicitInstructions: false },
+  welcomeChoices: {},
+  chosenPathwayId: null,
+};
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState,
+  reducers: {
+    userChanged(state, { payload: user }: PayloadAction<SignedInUser | null>) {
+      if (state.user?.uid === user?.uid) return state;
+      return { ...(state.user ? initialState : state), user };
+    },
+    sessionChanged: (state, { payload }: PayloadAction<Partial<Omit<Session, 'user'>>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const { userChanged, sessionChanged } = sessionSlice.actions;

@@ -1,0 +1,4 @@
+/** Only a browser has page-wide styles. */
+export function PageStyle() {
+  return null;
+}

@@ -1,0 +1,80 @@
+import { loadAsync } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { ICON_FONT } from '../components/kit/Icon';
+import { useSettings } from '../hooks/app/useSettings';
+import { useAppSelector } from '../state/store';
+import { PALETTES } from './colours';
+import { layout } from './metrics';
+import { PageStyle } from './PageStyle';
+import { paperThemeOf } from './paperTheme';
+import { FONT_FILES, MAX_TEXT_SCALE, textStyle } from './typography';
+import { ThemeContext, type Theme } from './useTheme';
+
+function useDeviceReducedMotion(): boolean {
+  const [reduced, setReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => subscription.remove();
+  }, []);
+  return reduced;
+}
+
+/** Loads only the font in use, and keeps the old one on screen until the new one has arrived. */
+function useLoadedFont(wanted: keyof typeof FONT_FILES) {
+  const [loaded, setLoaded] = useState<typeof wanted | null>(null);
+  useEffect(() => {
+    let current = true;
+    // If a font cannot be fetched, the system's own is better than no app.
+    const show = () => current && setLoaded(wanted);
+    loadAsync({ ...FONT_FILES[wanted], ...ICON_FONT }).then(show, show);
+    return () => void (current = false);
+  }, [wanted]);
+  return loaded;
+}
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  const [settings] = useSettings();
+  const comforts = useAppSelector(({ session }) => session.comforts);
+  const font = useLoadedFont(comforts.readableText ? 'readable' : 'standard');
+  const deviceReducedMotion = useDeviceReducedMotion();
+  const { width, fontScale } = useWindowDimensions();
+
+  const palette = comforts.creamPage ? 'cream' : settings.theme;
+  const textScale = Math.min(MAX_TEXT_SCALE, settings.textScale * fontScale);
+  const reducedMotion = settings.reducedMotion ?? deviceReducedMotion;
+  const cramped = width / textScale < 300;
+  const wide = width >= layout.sidebarFrom;
+
+  const theme = useMemo<Theme>(
+    () => ({
+      ...comforts,
+      dark: palette === 'dark',
+      colours: PALETTES[palette],
+      type: (variant) => textStyle(variant, textScale, font === 'readable'),
+      textScale,
+      reducedMotion,
+      cramped,
+      wide,
+    }),
+    [comforts, palette, textScale, font, reducedMotion, cramped, wide],
+  );
+  const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
+  const paperSettings = useMemo(() => ({ rippleEffectEnabled: !reducedMotion }), [reducedMotion]);
+  const { page } = theme.colours;
+  useEffect(() => void setBackgroundColorAsync(page), [page]);
+
+  return (
+    <ThemeContext value={theme}>
+      <PaperProvider theme={paperTheme} settings={paperSettings}>
+        <StatusBar style={theme.dark ? 'light' : 'dark'} />
+        <PageStyle />
+        <View style={{ flex: 1, backgroundColor: page }}>{font && children}</View>
+      </PaperProvider>
+    </ThemeContext>
+  );
+}

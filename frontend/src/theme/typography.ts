@@ -1,0 +1,47 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
+import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
+
+export const FONT_FILES = {
+  standard: { Inter_400Regular, Inter_600SemiBold, Inter_700Bold },
+  readable: { Lexend_400Regular, Lexend_600SemiBold },
+};
+
+const FAMILIES = {
+  standard: { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', bold: 'Inter_700Bold' },
+  readable: { regular: 'Lexend_400Regular', strong: 'Lexend_600SemiBold', bold: 'Lexend_600SemiBold' },
+};
+
+export const TEXT_SCALES = [1, 1.25, 1.5, 2] as const;
+export const MAX_TEXT_SCALE = 2;
+
+const BODY_SIZE = 16;
+
+const VARIANTS = {
+  display: { size: 28, line: 36, weight: 'bold' },
+  title: { size: 24, line: 32, weight: 'bold' },
+  heading: { size: 20, line: 28, weight: 'bold' },
+  subheading: { size: 18, line: 26, weight: 'strong' },
+  strong: { size: 16, line: 24, weight: 'strong' },
+  body: { size: 16, line: 24, weight: 'regular' },
+  lesson: { size: 17, line: 27, weight: 'regular' },
+  label: { size: 14, line: 20, weight: 'strong' },
+  small: { size: 14, line: 20, weight: 'regular' },
+  caption: { size: 12, line: 16, weight: 'strong' },
+} as const;
+export type TextVariant = keyof typeof VARIANTS;
+
+export function textStyle(variant: TextVariant, scale: number, readable: boolean) {
+  const { size, line, weight } = VARIANTS[variant];
+  // Headings grow by as much as body text does and no more, so that a long word still fits a small phone.
+  const fontSize = Math.round(size + Math.min(size, BODY_SIZE) * (scale - 1) * (size > 20 ? 0.6 : 1));
+  const tightened = size >= 20 ? -0.3 : 0;
+  return {
+    fontFamily: FAMILIES[readable ? 'readable' : 'standard'][weight],
+    fontSize,
+    lineHeight: Math.round(fontSize * (line / size) * (readable ? 1.08 : 1)),
+    letterSpacing: readable ? 0.3 : tightened,
+  };
+}
