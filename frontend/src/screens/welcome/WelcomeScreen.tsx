@@ -1,15 +1,20 @@
 import { Button } from '../../components/kit/Button';
-import { Row, Stack } from '../../components/kit/Layout';
+import { Stack } from '../../components/kit/Layout';
+import { RowBody, spokenRow, type RowWords } from '../../components/kit/ListRow';
 import { Screen } from '../../components/kit/Screen';
-import { Tag } from '../../components/kit/Tag';
 import { Text } from '../../components/kit/Text';
 import { ReadingOptions } from '../../components/welcome/ReadingOptions';
 import { WelcomeArt } from '../../components/welcome/WelcomeArt';
 import { useGo } from '../../navigation/useGo';
 
 const HEADLINE = 'What could you become?';
-const PROMISE =
-  'Choose a job or a UK qualification. Get a plan that fits your life and your mind. Take it one step at a time.';
+const PROMISE = 'Find out, then get there one step at a time.';
+
+const OFFERS: RowWords[] = [
+  { icon: 'compass', hue: 'blue', title: 'Choose a goal', detail: 'A job, or a UK qualification.' },
+  { icon: 'happy', hue: 'pink', title: 'Learn your way', detail: 'Short lessons, with twelve AI tutors.' },
+  { icon: 'ribbon', hue: 'good', title: 'Prove it', detail: 'Build a record of what you can do.' },
+];
 
 export function WelcomeScreen() {
   const go = useGo();
@@ -23,10 +28,11 @@ export function WelcomeScreen() {
     <Screen
       title="Stepwell"
       instruction="Press Get started to make an account."
-      speech={`${HEADLINE} ${PROMISE}`}
+      speech={[HEADLINE, PROMISE, ...OFFERS.map(spokenRow)].join('\n')}
       autoplay
       footer={footer}
     >
+      <ReadingOptions />
       <WelcomeArt />
       <Stack gap="sm">
         <Text variant="display" level={2}>
@@ -34,12 +40,9 @@ export function WelcomeScreen() {
         </Text>
         <Text tone="quiet">{PROMISE}</Text>
       </Stack>
-      <Row wrap gap="sm">
-        <Tag hue="teal" icon="time" label="5-minute lessons" />
-        <Tag hue="pink" icon="happy" label="12 AI tutors" />
-        <Tag hue="amber" icon="cloud-offline" label="Offline" />
-      </Row>
-      <ReadingOptions />
+      {OFFERS.map((offer) => (
+        <RowBody key={offer.title} {...offer} />
+      ))}
     </Screen>
   );
 }

@@ -1,0 +1,63 @@
+import { networkInterfaces } from 'node:os';
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { modelForCommand } from '@stepwell/backend/model/environment';
+import { ROOT, startProgram, supervise } from './emulators/processes';
+import { LOOPBACK, PORTS } from './emulators/settings';
+import { checkMachine, startEmulators } from './emulators/start';
+import { SAMPLE_PASSWORD } from './seed/learners';
+import { SAMPLE_LOGINS, seedWhatIsMissing } from './seed/samples';
+
+const FOLDER = join(ROOT, '.stepwell');
+const ADDRESS = `http://${LOOPBACK}:${PORTS.app}`;
+
+async function serveApp(lan: boolean): Promise<void> {
+  await startProgram({
+    name: 'Expo',
+    command: ['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost', '--port', String(PORTS.app)],
+    cwd: join(ROOT, 'dev'),
+    // One bundle, so that every screen opens with the network off, as it does on a phone.
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_METRO_LAZY: '1',
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
+    logFile: join(FOLDER, 'app.log'),
+    readyWhen: /Waiting on/,
+  });
+  // The first bundle takes a while. Building it now means that the address works as soon as it is printed.
+  const page = await (await fetch(ADDRESS)).text();
+  await (await fetch(new URL(/<script src="([^"]+)"/.exec(page)?.[1] ?? '', ADDRESS))).arrayBuffer();
+}
+
+function phoneLine(lan: boolean): string {
+  if (!lan) return 'npm run dev -- --lan opens it to Expo Go on your network';
+  const network = Object.values(networkInterfaces())
+    .flat()
+    .find((each) => each?.family === 'IPv4' && !each.internal);
+  return `open exp://${network?.address}:${PORTS.app} in Expo Go (anyone on this network can reach the data)`;
+}
+
+supervise(async () => {
+  const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
+  const model = modelForCommand(process.env);
+  await checkMachine();
+
+  console.log('Starting the emulators and building the app. The first run takes a minute or two…');
+  const emulators = startEmulators({ folder: FOLDER, lasting: true, host: lan ? '0.0.0.0' : LOOPBACK });
+  await Promise.all([emulators.then(seedWhatIsMissing), serveApp(lan)]);
+
+  console.log(`
+Stepwell is running at ${ADDRESS}
+
+  Sign up in the app, or use a sample login. The password is ${SAMPLE_PASSWORD}
+${SAMPLE_LOGINS.map(({ email, about }) => `    ${email}  ${about}`).join('\n')}
+
+  Model      ${model?.id ?? 'none, so stand-ins tutor and mark. To add one, set AI_BASE_URL, AI_MODEL and AI_API_KEY'}
+  Catalogue  for the full one, run this in a second terminal: npm run catalogue:import -- --from FOLDER --download
+  Phone      ${phoneLine(lan)}
+  Data       kept in .stepwell/, with the logs and any password reset link. Delete the folder to start afresh
+
+Press Ctrl-C to save the data and stop.`);
+});

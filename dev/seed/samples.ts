@@ -1,0 +1,47 @@
+import { findCurrentEdition } from '@stepwell/backend/catalogue/edition';
+import type { Ports } from '@stepwell/backend/ports';
+import { addDays, localDateOf } from '@stepwell/domain/core/dates';
+import { seedCatalogue } from '../catalogue/seed';
+import { emulatorAdmin } from '../emulators/admin';
+import { devPorts } from '../functions/ports';
+import { createLearner } from './learners';
+import { startPathway } from './pathways';
+import { study } from './study';
+
+const LEARNER_EMAIL = 'learner@example.test';
+
+async function seedSampleLearner(ports: Ports): Promise<void> {
+  const daysAgo = (days: number) => addDays(localDateOf(new Date()), -days);
+  const maya = await createLearner(ports, {
+    name: 'Maya Okafor',
+    email: LEARNER_EMAIL,
+    profile: { preferences: ['visual', 'handsOn'], careerGoal: 'Chef' },
+  });
+  const maths = await startPathway(ports, maya, 'functional-maths', {
+    characterId: 'coach',
+    startDate: daysAgo(14),
+    weekdays: [2, 6],
+  });
+  const food = await startPathway(ports, maya, 'food-safety', {
+    characterId: 'builder',
+    startDate: daysAgo(21),
+  });
+  for (const days of [21, 19, 17, 14, 13, 12, 10, 9, 7, 6, 4, 3, 2, 1]) {
+    await study(ports, maya, [13, 9, 6, 3, 2].includes(days) ? maths : food, [daysAgo(days)]);
+  }
+}
+
+export const SAMPLE_LOGINS = [
+  { email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner },
+];
+
+/** Adds the starter catalogue and the sample accounts, and leaves whatever is there already. */
+export async function seedWhatIsMissing(): Promise<void> {
+  // No environment, so that making the samples never calls a paid model.
+  const ports = devPorts(emulatorAdmin().app, {});
+  if (!(await findCurrentEdition(ports.db))) await seedCatalogue(ports.db);
+  for (const { email, seed } of SAMPLE_LOGINS) {
+    const { users } = await ports.auth.getUsers([{ email }]);
+    if (users.length === 0) await seed(ports);
+  }
+}

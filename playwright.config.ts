@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './test/browser/support/chromium';
+
+process.env.TZ = PHONE.timezoneId;
+
+export default defineConfig({
+  testDir: 'test/browser',
+  outputDir: process.env.BROWSER_RESULTS ?? 'test-results',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 180_000,
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    contextOptions: { reducedMotion: PHONE.reducedMotion },
+    actionTimeout: 25_000,
+    launchOptions,
+    screenshot: 'only-on-failure',
+  },
+});

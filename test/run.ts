@@ -1,0 +1,57 @@
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { succeeds } from '../scripts/release/run';
+
+const reportFile = (suite: string) => join(process.env.STEPWELL_DATA ?? '.', `${suite}.json`);
+const jestCounts = (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests });
+const vitest = (name: string) => ({
+  name,
+  command: [
+    'vitest',
+    'run',
+    '--project',
+    name,
+    '--reporter=dot',
+    '--reporter=json',
+    `--outputFile=${reportFile(name)}`,
+  ],
+  counts: jestCounts,
+});
+
+const SUITES = [
+  vitest('unit'),
+  vitest('emulator'),
+  {
+    name: 'phone',
+    command: ['jest', '--config', 'frontend/jest.config.js', '--json', `--outputFile=${reportFile('phone')}`],
+    counts: jestCounts,
+  },
+  {
+    name: 'browser',
+    command: ['playwright', 'test', '--reporter=list,json'],
+    counts: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected }),
+  },
+];
+
+async function main() {
+  const named = process.argv.slice(2);
+  const total = { passed: 0, failed: 0 };
+  for (const { name, command, counts } of SUITES.filter(
+    (suite) => named.length === 0 || named.includes(suite.name),
+  )) {
+    console.log(`\n${name} tests`);
+    const succeeded = await succeeds(['npx', ...command], {
+      env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile(name) },
+    });
+    const { passed = 0, failed = 0 } = existsSync(reportFile(name))
+      ? counts(JSON.parse(readFileSync(reportFile(name), 'utf8')))
+      : {};
+    total.passed += passed;
+    // A suite that cannot load reports no failed test, and must still count as a failure.
+    total.failed += succeeded ? failed : Math.max(1, failed);
+  }
+  console.log(`\n${total.passed} passed, ${total.failed} failed`);
+  process.exitCode = total.failed === 0 && total.passed > 0 ? 0 : 1;
+}
+
+void main();
