@@ -18,6 +18,8 @@ export type Search = (request: SearchRequest) => Promise<SearchReply>;
 
 /** A best score under this is no better than a chance match, so real words are doubted too. */
 const CONVINCING_SCORE = 1.15;
+/** A real word is changed only for a title that then fits closely. */
+const OVERRULING_SCORE = 1.05;
 
 function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
@@ -32,9 +34,10 @@ function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Va
 async function findWords(finder: Finder, words: QueryWord[], reader: Reader): Promise<boolean> {
   const { best } = finder.shortlist;
   const readings = readingsOf(words, reader);
-  await findWithEveryWord(finder, readings);
-  if (reader.leeway === 'exact' || (best()?.score ?? 0) >= CONVINCING_SCORE) return false;
-  await findWithEveryWord(finder, readingsOf(words, { ...reader, leeway: 'doubting' }));
+  await findWithEveryWord(finder, readings, 0);
+  const enough = words.length > 1 ? CONVINCING_SCORE : 0;
+  if (reader.leeway === 'exact' || (best()?.score ?? 0) > enough) return false;
+  await findWithEveryWord(finder, readingsOf(words, { ...reader, leeway: 'doubting' }), OVERRULING_SCORE);
   if (best()) return false;
   await findWithSomeWords(finder, readings);
   return true;

@@ -26,8 +26,7 @@ const wordsOf = (text: string) => keyWords(takeLevel(fold(text)).rest);
 export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
     const kindWords = wordsOf(kind);
-    const subject = wordsOf(title).filter((word) => !kindWords.includes(word));
-    const words = idsOf(subject.length > 0 ? subject : kindWords);
+    const words = idsOf(wordsOf(title));
 
     return availabilitySchema.options.flatMap((availability): Row[] => {
       const offered = all.filter((member) => member.availability === availability);

@@ -1,29 +1,31 @@
 import type { SearchTab } from '../contract';
 import { byTab } from '../index/shapes';
-import { stemOf } from '../text/endings';
+import { singularOf, stemOf } from '../text/endings';
 import { keyWords } from '../text/words';
 import { GENERAL_NAMES } from './general';
 import { JOB_NAMES } from './jobs';
+import { PLAIN_WORDS } from './plainWords';
 import { QUALIFICATION_NAMES } from './qualifications';
 import { SKILL_NAMES } from './skills';
 import { SUBJECT_NAMES } from './subjects';
+import { TOPIC_NAMES } from './topics';
 
 interface EverydayName {
-  /** The stems of the words that people say. */
-  said: string[];
+  /** A test for each word that people say. */
+  said: ((word: string) => boolean)[];
   /** The words that titles use for it, likeliest first. */
   meanings: string[][];
 }
 
 const TABLES: Record<SearchTab, string[]> = {
-  qualifications: [QUALIFICATION_NAMES, SUBJECT_NAMES, GENERAL_NAMES],
+  qualifications: [QUALIFICATION_NAMES, SUBJECT_NAMES, TOPIC_NAMES, GENERAL_NAMES],
   jobs: [JOB_NAMES, GENERAL_NAMES],
-  skills: [SKILL_NAMES, GENERAL_NAMES],
+  skills: [SKILL_NAMES, PLAIN_WORDS, GENERAL_NAMES],
 };
 
 /**
  * A table has one rule a line. In `a, b > c, d`, people say a or b, and titles say c or d.
- * In `a, b, c`, each can stand for the others. Word endings and joining words do not matter.
+ * In `a, b, c`, each can stand for the others. Plurals and joining words do not matter.
  */
 function rulesIn(table: string) {
   const phrasesIn = (list: string) => list.split(',').map(keyWords);
@@ -42,11 +44,19 @@ function rulesIn(table: string) {
 
 const RULES = byTab((tab) => TABLES[tab].flatMap(rulesIn));
 
+function testsFor(words: string[]): EverydayName['said'] {
+  return words.map((word) => {
+    // On its own, "books" is not "booking". In a phrase, or for a verb, any form will do.
+    const formOf = words.length > 1 || word.endsWith('ing') ? stemOf : singularOf;
+    return (heard) => formOf(heard) === formOf(word);
+  });
+}
+
 const BY_FIRST_STEM = byTab((tab) => {
   const names = new Map<string | undefined, EverydayName[]>();
   for (const { words, meanings } of RULES[tab]) {
-    const said = words.map(stemOf);
-    names.set(said[0], [...(names.get(said[0]) ?? []), { said, meanings }]);
+    const [first] = words.map(stemOf);
+    names.set(first, [...(names.get(first) ?? []), { said: testsFor(words), meanings }]);
   }
   return names;
 });

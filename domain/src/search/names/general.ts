@@ -110,6 +110,7 @@ tax, taxation
 law, legal
 charity > fundraising, voluntary
 jail > prison
+wellbeing > well being
 nhs > health, healthcare
 center > centre
 color > colour

@@ -105,6 +105,15 @@ nails, nail tech > nail technician, manicurist
 beauty > beautician, beauty therapist
 tattoos > tattooist, tattoo artist
 shop worker, shop work, shop > shop assistant, sales assistant, retail assistant
+mcdonalds, kfc, burger king, takeaway > fast food
+tesco, asda, aldi, lidl, sainsburys, morrisons > supermarket
+costa, starbucks > barista
+amazon > warehouse
+royal mail > postal worker
+deliveroo, just eat, evri > courier, delivery driver
+weather man, weatherman, weather girl, weather woman > weather forecaster
+testing eyes, eye tests > optometrist
+man, lady, woman, guy, person > worker, assistant
 shelf stacker, stacking shelves > shelf filler
 till, till operator, checkout > checkout operator, cashier
 barman, barmaid, bar staff, bar work > bartender

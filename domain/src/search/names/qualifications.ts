@@ -29,7 +29,7 @@ children > childcare, early years
 eye > early years educator
 teaching assistant, ta, classroom assistant, teachers assistant, lsa, learning support assistant, school assistant > supporting teaching and learning, teaching assistant
 hlta > higher level teaching assistant, specialist support for teaching and learning
-ptlls, aet, petals, train the trainer > award in education and training
+ptlls, aet, petals, train the trainer > award in education and training, education and training
 ctlls, cet > certificate in education and training
 dtlls, det, pgce, cert ed, qts > diploma in education and training, diploma in teaching
 teacher, teacher training, lecturer, tutor, teaching adults > education and training, teaching
@@ -86,6 +86,9 @@ bodyguard > close protection
 police, police officer, policeman, copper > policing, protective services, public services
 army, navy, raf, military, soldier, armed forces, uniformed services > uniformed protective services, public services, uniformed services
 firefighter, fireman, fire fighter, fire service > fire and rescue, protective services, public services
+prison officer, prison guard, prison service > custody, protective services, public services
+spin, spinning > studio cycling, indoor cycling
+zumba, aerobics > exercise to music, group exercise
 fire marshal, fire warden > fire safety
 iosh, managing safely, working safely > health and safety in the workplace, occupational health and safety
 lifting, moving and handling > manual handling
@@ -112,6 +115,7 @@ office, office work, secretary, pa, personal assistant, clerical, receptionist, 
 manager, boss > management, leadership and management
 supervisor, team leader > team leading
 prince2, pmp, apm > project management
+run a business, run own business, start own business > enterprise, business start up
 own business, self employed, entrepreneur, start up, startup, starting a business, setting up a business > enterprise, business start up, entrepreneurship
 call centre, call center > contact centre, customer service
 shop assistant, sales assistant, shop work, cashier > retail

@@ -46,6 +46,10 @@ hiring > recruit
 selling > sales
 till, tills, checkout, epos, pos > cash register, cash point
 cash handling, handling money, counting money > handle cash, count money, handle petty cash
+vat > vat, value added tax, tax
+essays > essays, academic writing
+power bi, tableau, dashboards > business intelligence, data visualisation
+radiators, boilers > radiators, boilers, heating
 wages > payroll
 bills, billing > invoices
 bookkeeping, doing the books > bookkeeping, accounting

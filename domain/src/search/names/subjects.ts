@@ -1,7 +1,7 @@
 /** What people call school subjects, kinds of qualification and awarding bodies. everydayNames.ts gives the format. */
 export const SUBJECT_NAMES = `
 a2 > alevel
-olevel, o level, igcse, cse > gcse
+gcses, olevel, o level, igcse, cse > gcse
 fs, fsq, key skills, basic skills, skills for life > functional skills
 numeracy, numbers, arithmetic > mathematics
 literacy, reading and writing, read and write, spelling > english
@@ -11,7 +11,7 @@ epq > extended project
 hpq > higher project
 ib > international baccalaureate
 aaq > alternative academic
-access to higher education, access to university, access to uni, university, uni > access to he
+access course, access to higher education, access to university, access to uni, university, uni > access to he
 cert > certificate
 dip > diploma
 ext > extended
@@ -19,12 +19,13 @@ c&g, city n guilds > city and guilds
 edexcel > pearson
 eduqas > wjec
 cache > ncfe
+ilm > ilm, leadership and management
 rockschool > rsl
 trinity > tcl
 kings trust > princes trust
 pe, phys ed, sport science > physical education, sport and exercise science
 re, rs, religion, religious education, theology > religious studies
-dt, d&t, design tech, resistant materials, product design > design and technology
+dt, d&t, design tech, resistant materials, woodwork, metalwork, product design > design and technology
 cs, comp sci, compsci, computing, ict, computers > computer science
 bio > biology
 chem > chemistry
@@ -35,13 +36,16 @@ lit > literature
 lang > language
 sci > science
 double science, dual science, trilogy science, double award science, general science > combined science
+gcse science, science gcse > gcse combined science
 triple science, separate science > biology, chemistry, physics
+tlevel nursing, nursing tlevel, tlevel care > tlevel health
+foundation maths, higher maths > gcse mathematics
 core maths > mathematical studies, mathematics in context
 business studies > business
 media studies > media
 art > art and design
 graphics > graphic design, graphic communication
-food tech, food technology, home economics, home ec > food preparation and nutrition, food and cookery
+cooking, food tech, food technology, home economics, home ec > food preparation and nutrition, food and cookery
 pshe, psd > personal and social
 life skills > independent living, skills for living
 citizenship test, life in the uk > citizenship, esol

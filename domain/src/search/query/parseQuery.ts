@@ -4,7 +4,8 @@ import { takeLevel } from '../text/levelPhrases';
 import { fold } from '../text/words';
 import type { Correction } from './readings';
 import { namesSomething, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
-import type { Reader } from './terms';
+import { rejoined } from './spacing';
+import { ONE_SLIP, type Reader } from './terms';
 
 export interface ParsedQuery {
   /** A qualification number or the start of one, without its slashes. */
@@ -27,20 +28,28 @@ function numberIn(folded: string): string | null {
 }
 
 /** "wnat" and "corse" must be known as chatter before the sentence can be read. */
-function misspeltChatter(text: string, { lexicon, suggest, leeway }: Reader): Correction[] {
-  if (leeway === 'exact' || lexicon.isTrusted(text) || lexicon.startingWith(text).length > 0) return [];
-  const meant = suggest(text)[0]?.word.text ?? '';
-  return namesSomething(meant) ? [] : [[text, meant]];
+function misspeltChatter(words: string[], { lexicon, suggest, leeway }: Reader): Correction[] {
+  if (leeway === 'exact' || words.length < 2) return [];
+  return words.flatMap((text, at): Correction[] => {
+    const isPiece = [`${words[at - 1] ?? ''}${text}`, `${text}${words[at + 1] ?? ''}`].some(
+      lexicon.isTrusted,
+    );
+    if (isPiece || lexicon.isTrusted(text) || lexicon.startingWith(text).length > 0) return [];
+    const [meant] = suggest(text);
+    return meant && meant.doubt <= ONE_SLIP && !namesSomething(meant.word.text)
+      ? [[text, meant.word.text]]
+      : [];
+  });
 }
 
 export function parseQuery(query: string, reader: Reader): ParsedQuery {
   const folded = fold(query);
   const { level, rest } = takeLevel(folded);
   const typed = spokenWords(rest);
-  const corrections = typed.length > 1 ? typed.flatMap((text) => misspeltChatter(text, reader)) : [];
+  const corrections = misspeltChatter(typed, reader);
   const said = corrections.length > 0 ? spokenWords(withCorrections(rest, corrections)) : typed;
   const onlyLevel = level !== null && !said.some((word) => word === 'it' || namesSomething(word));
-  const words = onlyLevel ? [] : wordsThatMatter(said).slice(0, MOST_WORDS);
+  const words = onlyLevel ? [] : wordsThatMatter(rejoined(said, reader.lexicon)).slice(0, MOST_WORDS);
   return { number: numberIn(folded), level, words, corrections };
 }
 

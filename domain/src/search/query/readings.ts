@@ -24,7 +24,9 @@ const PENALTY = {
   splitRealWord: 0.12,
   splitUnknownWord: 0.15,
   joinedAndGuessed: 0.05,
-  otherName: 0.04,
+  otherName: 0.06,
+  /** A guess costs a title both fit and closeness, so it must cost as much on the way to another name. */
+  perDoubt: 1.55,
   laterName: 0.03,
 };
 const MOST_READINGS = 12;
@@ -32,17 +34,18 @@ const MOST_READINGS = 12;
 const LIKELY_GAP = 0.06;
 
 function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
-  const { lexicon, leeway } = reader;
+  const { lexicon } = reader;
   const [term, next] = [terms[at], terms[at + 1]];
   if (!term) return;
   const trusted = lexicon.isTrusted(term.text);
 
   const parts = term.optional ? null : splitJoined(term.text, lexicon);
   const kept = wordsThatMatter(parts ?? []);
-  if (parts && kept.filter(({ optional }) => !(optional && trusted)).length > 1) {
+  // A real word splits only into words that matter: "childcare" does, and "network" does not.
+  if (parts && (!trusted || kept.filter(({ optional }) => !optional).length > 1)) {
     yield {
       length: 1,
-      terms: kept.map(({ text }) => plainTerm(text, reader)),
+      terms: kept.map((word) => ({ ...plainTerm(word.text, reader), ...word })),
       penalty: trusted ? PENALTY.splitRealWord : PENALTY.splitUnknownWord,
       corrections: trusted ? [] : [[term.text, parts.join(' ')]],
     };
@@ -54,13 +57,7 @@ function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewor
     const text = pieces.join('');
     if (lexicon.isTrusted(text) || lexicon.relativesOf(text).length > 0) {
       yield { length, terms: [plainTerm(text, reader)], penalty: PENALTY.respaced, corrections: [] };
-    } else if (
-      leeway === 'doubting' &&
-      terms.length <= 3 &&
-      length === 2 &&
-      !term.optional &&
-      !next.optional
-    ) {
+    } else if (terms.length <= 3 && length === 2 && !(trusted && lexicon.isTrusted(next.text))) {
       const guessed = { ...typedTerm({ text, optional: false }, false, reader), text: pieces.join(' ') };
       // A guess as short as one piece has dropped the other, not joined it.
       const matches = guessed.matches.filter(({ guess }) => guess.text.length >= text.length - 1);
@@ -81,9 +78,9 @@ function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewor
   for (const { said, meanings } of [...stems].flatMap((stem) =>
     namesStartingWith(reader.lexicon.tab, stem),
   )) {
-    const heard = said.flatMap((stem, place) => {
+    const heard = said.flatMap((isSaid, place) => {
       const term = terms[at + place];
-      const guess = term?.guesses.find(({ text }) => stemOf(text) === stem);
+      const guess = term?.guesses.find(({ text }) => isSaid(text));
       return term && guess ? [{ term, guess }] : [];
     });
     if (heard.length < said.length || heard.every(({ term }) => term.optional)) continue;
@@ -95,7 +92,7 @@ function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewor
       .map((meaning, place) => ({
         length: said.length,
         terms: meaning.map((text) => plainTerm(text, reader)),
-        penalty: PENALTY.otherName + PENALTY.laterName * place + doubt,
+        penalty: PENALTY.otherName + PENALTY.laterName * place + PENALTY.perDoubt * doubt,
         corrections,
       }))
       .filter((rewording) => rewording.terms.every(isFindable));

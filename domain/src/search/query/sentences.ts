@@ -14,17 +14,31 @@ export const CHATTER = wordSet(`
   around there here who why really very just maybe perhaps probably actually basically always also
   still again now then please thanks thank hello hi hey um umm uh er erm ok okay yeah yes well so but
   because if up out it one able use using involves involving involve related lets let where whats ways
-  way bit lot lots day properly beginner beginners basic basics near all own other new first level after
+  way bit lot lots day properly beginner beginners basic basics near all own other new level after
+  retraining retrained wanting needing loves likes liked enjoys fancied considering wondering
+  wonder suggest recommend available possible possibly ideally suitable gain earn paid enrol
+  complete redo resits resitting retakes retaking passing failed dunno sure quite too only
+  eventually soon someday future next hopefully currently theres thats didnt doesnt wont not no than
+  apprentice trainee junior senior freelance remote online free cheap short quick easy evening college
 `);
 
 /** Said in several words, but one thing to a search. */
 const PHRASES: [RegExp, string][] = [
   [/\b(?:look(?:s|ing)? after|tak(?:es?|ing) care of|car(?:es|ing) for)\b/g, 'care'],
   [
-    /\b(?:re)?train(?= (?:as|to|in|for)\b)|\bteach (?=me\b|myself\b)|\bbrush up\b|\b(?:part|full)[ -]time\b/g,
+    /\b(?:re)?train(?= (?:as|to|in|for)\b)|\bjoin(?:ing)? (?=the\b)|\bwork(?:ing)? out (?=\w)|\bteach (?=me\b|myself\b)|\bbrush up\b|\b(?:part|full)[ -]time\b/g,
     ' ',
   ],
-  [/\b(?:the |a )?(?:person|people|man|woman) (?:who|that)\b|\bfor a living\b|\bfrom scratch\b/g, ' '],
+  [
+    /\b(?:the |a )?(?:person|people|man|woman) (?:who|that)\b|\bfor a living\b|\bfrom scratch\b|\bfirst (?=job)/g,
+    ' ',
+  ],
+  [/\b(?:not |no )?(?:very )?(?:rubbish|bad|terrible|useless|awful|hopeless|poor|good) (?:at|with)\b/g, ' '],
+  [
+    /\bstruggl(?:e|ing) (?:with|to)\b|\bpassionate about\b|\b(?:change|switch) (?:of )?careers?\b|\bcareer change\b/g,
+    ' ',
+  ],
+  [/\bwell[ -]being\b/g, 'wellbeing'],
   [/\bc plus plus\b/g, 'c++'],
   [/\b([cf])[ -]?sharp\b/g, '$1#'],
   [/\bdot ?net\b/g, '.net'],
@@ -37,7 +51,7 @@ const SPELT_OUT = /(?<![\w&])(?:[b-hj-z](?: [a-z]\b){1,4}(?<! [ai])(?![+#])|i (?
 const ASKS =
   /\b(?:wan[tn]\w*|need|(?:like|love|hope|hoping) to|would like|id like|looking for|how (?:do|can|to)|become|interested)\b/;
 const CLAUSE_BREAK =
-  /[.,;?!] | (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in) my\b/;
+  /[.;?!] |, (?=(?:i|im|id|ive|my|what|how|can|is|do|want|need)\b)| (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in) my\b/;
 
 export const namesSomething = (word: string) => !CHATTER.has(word) && !JOINING_WORDS.has(word);
 
@@ -60,6 +74,8 @@ export interface QueryWord {
   optional: boolean;
 }
 
+/** As in "learning and development" and "work at height". */
+const INSIDE_NAMES = wordSet('and for at');
 const BEFORE_COMPUTING = wordSet('in an into basic learn study level and of');
 
 /** Drops the chatter from a sentence, unless chatter is all that there is. */
@@ -68,10 +84,12 @@ export function wordsThatMatter(words: string[]): QueryWord[] {
     words[at] === 'it' && (words.length <= 4 || BEFORE_COMPUTING.has(words[at - 1] ?? ''));
   const matters = words.map((word, at) => namesSomething(word) || meansComputing(at));
   if (!matters.includes(true)) matters[words.findLastIndex((word) => !JOINING_WORDS.has(word))] = true;
+  const isBeside = (at: number, step: number) =>
+    matters[at + step] || (INSIDE_NAMES.has(words[at + step] ?? '') && matters[at + 2 * step]);
   const kept = words.flatMap((text, at) => {
     if (JOINING_WORDS.has(text)) return [];
     if (matters[at]) return [{ text, optional: false }];
-    return matters[at - 1] || matters[at + 1] ? [{ text, optional: true }] : [];
+    return isBeside(at, -1) || isBeside(at, 1) ? [{ text, optional: true }] : [];
   });
   // "an" and "the" are also how "animal" and "theatre" begin.
   return kept.length > 0 ? kept : words.slice(-1).map((text) => ({ text, optional: false }));

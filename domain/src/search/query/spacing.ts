@@ -1,8 +1,22 @@
 import type { Lexicon } from '../index/lexicon';
 import { LONGEST_WORD } from '../text/editCost';
+import { JOINING_WORDS } from '../text/words';
 import { UNDERSTOOD_WORDS } from './understoodWords';
 
 const MOST_PARTS = 5;
+const SHORTEST_REJOINED = 8;
+
+/** Mends "in formation" and "be haviour" before their first halves are dropped as joining words. */
+export function rejoined(words: string[], lexicon: Lexicon): string[] {
+  return words.map((word, at) => {
+    const before = words[at - 1] ?? '';
+    const whole = JOINING_WORDS.has(before) ? lexicon.find(before + word) : undefined;
+    const isLikelier = whole && whole.count > (lexicon.find(word)?.count ?? 0);
+    return isLikelier && (whole.text.length >= SHORTEST_REJOINED || !lexicon.isTrusted(word))
+      ? whole.text
+      : word;
+  });
+}
 
 /** "healthandsocialcare" as the fewest and commonest words that spell it. Null when none do. */
 export function splitJoined(text: string, lexicon: Lexicon): string[] | null {

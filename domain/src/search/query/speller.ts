@@ -12,7 +12,7 @@ export interface Suggestion {
 /** The words that may have been meant, likeliest first. */
 export type Speller = (typed: string) => Suggestion[];
 
-const COST = { sameSound: 0.45, nearSound: 0.85, soundStart: 1.15, jumbled: 1.1, firstLetter: 0.3 };
+const COST = { sameSound: 0.45, nearSound: 0.55, soundStart: 1.15, jumbled: 1.1, firstLetter: 0.3 };
 /** Among words that sound right, the one that also looks right wins. */
 const LOOK_SHARE = 0.25;
 const COMMONNESS = 0.07;
@@ -22,7 +22,7 @@ const MOST_SUGGESTIONS = 4;
 const WIDEST_GAP = 0.6;
 
 /** Longer words can take more mistakes and still be plain. */
-const allowance = (length: number) => Math.min(2.4, 0.2 * length + 0.2);
+const allowance = (length: number) => Math.min(2.8, 0.22 * length + 0.15);
 
 function lettersIn(text: string): number {
   let letters = 0;
@@ -39,7 +39,9 @@ function differBy(a: number, b: number, most: number): boolean {
 
 function shapeOf(text: string) {
   const sound = soundOf(text);
-  return { text, sound, letters: lettersIn(text), sounds: lettersIn(sound) };
+  // Mirrored letters are the same start.
+  const initial = text.charAt(0).replace('d', 'b').replace('q', 'p');
+  return { text, sound, initial, letters: lettersIn(text), sounds: lettersIn(sound) };
 }
 type Shape = ReturnType<typeof shapeOf>;
 
@@ -47,7 +49,7 @@ const sortedLetters = (text: string) => [...text].sort().join('');
 
 function costOf(typed: Shape, meant: Shape, limit: number): number {
   const lengthGap = Math.abs(typed.text.length - meant.text.length);
-  const sameStart = typed.sound[0] === meant.sound[0] || typed.text[0] === meant.text[0];
+  const sameStart = typed.sound[0] === meant.sound[0] || typed.initial === meant.initial;
   const looksNear = lengthGap <= limit + 1 && differBy(typed.letters, meant.letters, sameStart ? 3 : 2);
   const soundsNear =
     sameStart &&

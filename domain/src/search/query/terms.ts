@@ -38,7 +38,10 @@ const QUALITY = {
   plural: 0.98,
   sameStem: 0.9,
   sameRoot: 0.82,
+  /** "devision" shares a root with "devise" only by accident. */
+  unheardOf: 0.88,
   finished: 0.92,
+  abbreviated: 0.78,
   /** "nurse" is a word already, so "nursery" is an unlikely end to it. */
   lengthened: 0.6,
   corrected: 0.9,
@@ -48,6 +51,8 @@ const QUALITY = {
 };
 const MOST_COMPLETIONS = 12;
 const FAR_COMMONER = 4;
+/** The most doubt with which a real word is taken for another. */
+export const ONE_SLIP = 0.9;
 
 function formQuality(meant: string, found: string): number {
   if (meant === found) return 1;
@@ -75,11 +80,12 @@ export function plainTerm(text: string, reader: Reader): Term {
   return termFrom({ text, optional: false }, [asTyped(text)], reader);
 }
 
-function completions(text: string, lexicon: Lexicon): Guess[] {
+function completions(text: string, isLast: boolean, lexicon: Lexicon): Guess[] {
   const longer = lexicon.startingWith(text).sort((a, b) => b.count - a.count);
   const commonest = longer[0]?.count ?? 1;
   const isWhole = lexicon.isTrusted(text) && lexicon.relativesOf(text).length > 0;
-  const best = isWhole ? QUALITY.lengthened : QUALITY.finished;
+  const unfinished = isLast ? QUALITY.finished : QUALITY.abbreviated;
+  const best = isWhole ? QUALITY.lengthened : unfinished;
   return longer.slice(0, MOST_COMPLETIONS).map((word) => ({
     text: word.text,
     quality: best - QUALITY.perRarity * Math.log(commonest / word.count),
@@ -88,14 +94,15 @@ function completions(text: string, lexicon: Lexicon): Guess[] {
 }
 
 function corrections(text: string, { lexicon, suggest, leeway }: Reader): Guess[] {
-  const share = lexicon.isTrusted(text) ? QUALITY.overruled : 1;
+  const trusted = lexicon.isTrusted(text);
   // A rare word that some title has is only suspect beside a far commoner one.
   const leastCount = leeway === 'doubting' ? 0 : FAR_COMMONER * (lexicon.find(text)?.count ?? 0);
   return suggest(text)
-    .filter(({ word }) => word.count >= leastCount)
+    .filter(({ word, doubt }) => word.count >= leastCount && (!trusted || doubt <= ONE_SLIP))
     .map(({ word, doubt }) => ({
       text: word.text,
-      quality: share * (QUALITY.corrected - QUALITY.perDoubt * Math.max(0, doubt)),
+      quality:
+        (trusted ? QUALITY.overruled : 1) * (QUALITY.corrected - QUALITY.perDoubt * Math.max(0, doubt)),
       corrected: true,
     }));
 }
@@ -107,8 +114,10 @@ export function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Ter
   if (optional) return termFrom(word, [asTyped(text)], reader);
   const doubted = leeway === 'doubting' || (leeway === 'usual' && !lexicon.isTrusted(text));
   const guesses = [
-    asTyped(text),
-    ...(isLast || (doubted && text.length > 2) ? completions(text, lexicon) : []),
+    { ...asTyped(text), quality: lexicon.find(text) ? 1 : QUALITY.unheardOf },
+    ...(isLast || (text.length > 2 && (doubted || !lexicon.find(text)?.count))
+      ? completions(text, isLast, lexicon)
+      : []),
     ...(doubted ? corrections(text, reader) : []),
   ];
   return termFrom(word, guesses, reader);

@@ -24,14 +24,14 @@ function rarestFirst({ terms }: Reading): Term[] {
 async function scoreUnder(
   finder: Finder,
   readings: Reading[],
-  wordsEach: number,
   partial: boolean,
+  leastScore: number,
 ): Promise<void> {
   const { lexicon, weights, fetchShelf, shortlist } = finder;
   const lookups = readings.flatMap((reading) => {
     const score = makeScorer(reading, lexicon, weights, partial);
     const matches = rarestFirst(reading)
-      .slice(0, wordsEach)
+      .slice(0, partial ? PARTIAL.words : 1)
       .flatMap((term) => term.matches);
     return matches.map(({ word, quality }) => ({ word, score, promise: quality - reading.penalty }));
   });
@@ -41,23 +41,19 @@ async function scoreUnder(
   lookups.forEach(({ word, score }, at) => {
     for (const row of shelves[at]?.rowsWith.get(word.id) ?? []) {
       const hit = score(row);
-      if (hit) shortlist.add(hit);
+      if (hit && hit.score >= leastScore) shortlist.add(hit);
     }
   });
 }
 
 /** Rows with every word of some reading. They all have its rarest word, so only that word's pages are read. */
-export function findWithEveryWord(finder: Finder, readings: Reading[]): Promise<void> {
-  return scoreUnder(
-    finder,
-    readings.filter(({ terms }) => terms.every(isFindable)),
-    1,
-    false,
-  );
+export function findWithEveryWord(finder: Finder, readings: Reading[], leastScore: number): Promise<void> {
+  const findable = readings.filter(({ terms }) => terms.every(isFindable));
+  return scoreUnder(finder, findable, false, leastScore);
 }
 
 export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<void> {
-  return scoreUnder(finder, readings.slice(0, PARTIAL.readings), PARTIAL.words, true);
+  return scoreUnder(finder, readings.slice(0, PARTIAL.readings), true, -Infinity);
 }
 
 /** Each family with such a number, cut down to the members that have it. */

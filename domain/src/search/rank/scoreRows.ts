@@ -30,7 +30,7 @@ const RANKING: Record<SearchTab, TabRanking> = {
     padding: wordSet(`
       principles understanding introduction introductory awareness skills studies practice knowledge
       operations services sector industry industries working work professional england rqf qcf nvq btec
-      entry1 entry2 entry3 b within techniques general
+      entry1 entry2 entry3 within techniques general aslevel access he
     `),
   },
   jobs: { context: 0.4, lastWord: 0.14, padding: wordSet('general registered qualified worker staff') },
@@ -46,18 +46,35 @@ const RANKING: Record<SearchTab, TabRanking> = {
 
 const WEIGHT = { closeness: 0.55, wordOrder: 0.1, padding: 0.25, missingWord: 0.5 };
 
+/** "GCSE Biology" is as close to "biology" as a title can be. */
+const KIND_WORDS = wordSet('gcse alevel tlevel functional');
+
 /** How much each word of the vocabulary counts towards a title's length. */
 export function titleWeights({ words, tab }: Lexicon): Float32Array {
-  return Float32Array.from(words, ({ text }) => (RANKING[tab].padding.has(text) ? WEIGHT.padding : 1));
+  return Float32Array.from(words, ({ text }) => {
+    if (KIND_WORDS.has(text)) return 0;
+    return RANKING[tab].padding.has(text) ? WEIGHT.padding : 1;
+  });
 }
 
 export const resultsWith = ({ matches }: Term) => matches.reduce((total, { word }) => total + word.count, 0);
 
-/** A word in a great many titles, such as "manager", says less about what is wanted. */
+/** In "prison officer", the subject matters more than the rank. */
+const GENERAL_WORDS = wordSet(`
+  assistant officer instructor worker manager technician operator operative supervisor specialist
+  driver fitter installer maker keeper coach teacher adviser engineer
+  professional expert consultant coordinator practitioner staff person people man woman lady guy adult
+  adults licence ticket card certificate certification diploma award degree nvq btec gcse alevel aslevel
+  tlevel test advanced higher awareness introduction uk make making run running open doing
+`);
+const LEAST_IMPORTANCE = 0.35;
+
+/** A word in a great many titles says less about what is wanted. */
 function importanceOf(term: Term, { resultCount }: Lexicon): number {
   if (term.optional) return 0;
+  if (GENERAL_WORDS.has(term.text)) return LEAST_IMPORTANCE;
   const rarity = Math.log((resultCount + 1) / (resultsWith(term) + 1)) / 4;
-  return Math.max(0.4, Math.min(1, rarity));
+  return Math.max(2 * LEAST_IMPORTANCE, Math.min(1, rarity));
 }
 
 /** Scores rows against one reading. A row that lacks a needed word scores only if `partial`. */
@@ -91,7 +108,7 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
       if (match) {
         const gain = Math.max(0, match.quality - (qualities[match.place] ?? 0));
         qualities[match.place] = (qualities[match.place] ?? 0) + gain;
-        covered += gain;
+        covered += partial ? gain * (importance[match.place] ?? 0) : gain;
         if (match.place === previous + 1) inOrder += 1;
       }
       previous = match ? match.place : NaN;

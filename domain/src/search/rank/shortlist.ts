@@ -5,16 +5,16 @@ import { suitsLevel } from '../text/levelPhrases';
 import type { Hit } from './scoreRows';
 
 const BONUS = { namedLevel: 0.5, eitherLevel: 0.45, namedJobLevel: 0.1, wholeTitle: 0.5 };
-/** A second job with the very same title tells the learner little, so other titles come between. */
-const REPEATED_TITLE = 0.25;
+/** A title's second size at the same level tells the learner little, so other titles come between. */
+const REPEATED_TITLE = 0.14;
+const VARIED_RESULTS = 100;
 /** Results that fit this much worse than the first are left out. */
 const WIDEST_FIT_GAP = 0.42;
 
-/** Whether a title is the query, letter for letter. Short queries are left to the ranking. */
+/** Whether a title is the query, letter for letter. */
 export function wholeTitleTest(query: string): (title: string) => boolean {
   const typed = query.trim().replace(/\s+/g, ' ').toLowerCase();
-  const isLong = typed.split(' ').length > 2;
-  return (title) => isLong && title.length === typed.length && title.toLowerCase() === typed;
+  return (title) => title.length === typed.length && title.toLowerCase() === typed;
 }
 
 /** Gathers hits, keeping the best row of each result that the filters allow. */
@@ -56,7 +56,7 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     const sorted = [...kept.values()].sort(byScore);
     const leastFit = (sorted[0]?.fit ?? 0) - WIDEST_FIT_GAP;
     const hits = sorted.filter(({ fit }) => fit >= leastFit);
-    return tab === 'jobs' ? withRepeatsLowered(hits).sort(byScore) : hits;
+    return withRepeatsLowered(hits.slice(0, VARIED_RESULTS)).sort(byScore).concat(hits.slice(VARIED_RESULTS));
   }
 
   return {
@@ -72,7 +72,7 @@ export type Shortlist = ReturnType<typeof makeShortlist>;
 function withRepeatsLowered(hits: Hit[]): Hit[] {
   const seen = new Map<string, number>();
   return hits.map((hit) => {
-    const title = hit.row.title.toLowerCase();
+    const title = `${hit.row.level} ${hit.row.title.toLowerCase()}`;
     const repeats = seen.get(title) ?? 0;
     seen.set(title, repeats + 1);
     return repeats === 0 ? hit : { ...hit, score: hit.score - REPEATED_TITLE * Math.sqrt(repeats) };

@@ -30,6 +30,7 @@ const cell = (at: number) => table[at] ?? Infinity;
 
 /** Damerau–Levenshtein distance in which dyslexic slips are cheap. Infinity once it passes `limit`. */
 export function editCost(typed: string, meant: string, limit: number): number {
+  if (typed.length >= WIDTH || meant.length >= WIDTH) return Infinity;
   for (let j = 0; j < meant.length; j += 1) table[j + 1] = cell(j) + gapCost(meant, j, COST.lostConsonant);
   for (let i = 0; i < typed.length; i += 1) {
     const row = (i + 1) * WIDTH;

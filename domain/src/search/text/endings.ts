@@ -63,5 +63,6 @@ export function rootOf(word: string): string {
   const whole = plain.replace(/(?<=....)at$/, 'ate');
   const root = whole.replace(ENDING, '');
   if (root !== whole && root.length >= SHORTEST_ROOT) return withoutSilentLetter(root);
-  return withoutSilentLetter(withoutEnding(plain, /(?<=..[^e])ery?$/));
+  // Twice over, so that "plasterer" meets "plaster".
+  return withoutSilentLetter(withoutEnding(plain, /(?<=..[^e])(?:er){1,2}y?$/));
 }

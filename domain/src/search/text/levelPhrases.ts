@@ -23,6 +23,7 @@ const ENTRY_STEP = new RegExp(`\\b(?:entry ?(?:${LEVEL} ?)?|el?)([123])\\b`, 'g'
 const ENTRY = new RegExp(`\\bentry[ -]?${LEVEL}\\b`, 'g');
 const BOTH_LEVELS = new RegExp(`\\b(?:${LEVEL}|l) ?1 ?/ ?(?:${LEVEL} ?|l)?2\\b`, 'g');
 const NUMBERED = new RegExp(`\\b(?:${LEVEL}|l)[ -]?([1-8])(?!\\d)|(?<=\\b(?:nvq|btec|vrq)) ?([1-8])\\b`, 'g');
+const BARE_AS = /^as(?= \w{3,}(?: \w+)?$)|(?<=^\w+ )as$/;
 const LETTERED = new RegExp(`\\b(as|a|t)[ -]?${LEVEL}s?\\b`, 'g');
 
 /**
@@ -40,7 +41,8 @@ export function takeLevel(folded: string): { level: Level | null; rest: string }
     .replace(ENTRY, () => found('entry'))
     .replace(BOTH_LEVELS, () => found('1/2'))
     .replace(NUMBERED, (_, afterLevel?: string, afterKind?: string) => found(afterLevel ?? afterKind))
-    .replace(LETTERED, '$1level');
+    .replace(LETTERED, '$1level')
+    .replace(BARE_AS, 'aslevel');
   return { level, rest };
 }
 

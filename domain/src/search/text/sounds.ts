@@ -1,7 +1,7 @@
-/** English spellings of one sound, in the order in which they apply. X is "sh" or "ch", and 0 is "th". */
+/** English spellings of one sound, in the order in which they apply. X is "sh" or "ch". */
 const SOUND_RULES: [RegExp, string][] = [
   [/^p(?=[sn])|^[kg](?=n)|^w(?=r)|(?<=m)b(?=$|er|ing)|(?<=i)g(?=n(?:$|er|ing))|(?<=^[rw])h/g, ''],
-  [/ph/g, 'f'],
+  [/[pt]h/g, 'f'],
   [/igh/g, 'i'],
   [/gh/g, ''],
   [/(?<=^s|^te|ote|me|sy|^ar|^or)ch|ch(?=r|n|l|em)/g, 'k'],
@@ -12,10 +12,9 @@ const SOUND_RULES: [RegExp, string][] = [
   [/qu?/g, 'kw'],
   [/(?<=ng)u(?=[aei])/g, 'w'],
   [/x/g, 'ks'],
-  [/th/g, '0'],
   [/(?<=[^aeiou])le$/, 'el'],
-  [/(?<=..[^aeiou])e(?=s?$)/, ''],
-  [/(?<=[aeiouy])(?:r+|[wh])(?![aeiouyr])/g, ''],
+  [/(?<=[aeiouy].*[^aeiou])e(?=s?$)/, ''],
+  [/(?<=[aeiouy])(?:r+|[wh])(?![aeiouyr])|w(?=y)/g, ''],
   [/[aeiouy]+/g, 'a'],
   [/(.)\1+/g, '$1'],
 ];
