@@ -9,7 +9,7 @@ const phrase = z.string().min(1).max(160);
 export const difficultySchema = z.literal([1, 2, 3]);
 export type Difficulty = z.infer<typeof difficultySchema>;
 
-const questionBase = z.object({
+export const questionBase = z.object({
   id: idSchema,
   conceptId: idSchema,
   difficulty: difficultySchema,

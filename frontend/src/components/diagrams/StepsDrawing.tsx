@@ -1,0 +1,48 @@
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+import { seriesHue } from '../../theme/colours';
+import { radius, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Row, Stack } from '../kit/Layout';
+import { Tag } from '../kit/Tag';
+import { Text } from '../kit/Text';
+import { Label, useLabelSize, type DrawingProps } from './drawing';
+
+export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'>) {
+  const { colours } = useTheme();
+  const middle = useLabelSize().size + 2;
+  return (
+    <View>
+      {steps.map(({ label, detail }, place) => {
+        const { ink, tint } = colours.hues[seriesHue(place)];
+        return (
+          <View key={place}>
+            <Row stacks style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tint }}>
+              <Svg width={2 * middle} height={2 * middle}>
+                <Circle cx={middle} cy={middle} r={middle} fill={ink} />
+                <Label x={middle} y={middle} text={String(place + 1)} tone="page" />
+              </Svg>
+              <Stack gap="none" style={{ flexShrink: 1 }}>
+                <Text variant="strong">{label}</Text>
+                {!!detail && <Text variant="small">{detail}</Text>}
+              </Stack>
+            </Row>
+            {(cycle || place < steps.length - 1) && (
+              <Svg width={16} height={20} style={{ marginLeft: space.md + middle - 8 }}>
+                <Path
+                  d="M8 3V16M3 11l5 5 5-5"
+                  fill="none"
+                  stroke={colours.quiet}
+                  strokeWidth={2}
+                  strokeLinecap="round"
+                  strokeLinejoin="round"
+                />
+              </Svg>
+            )}
+          </View>
+        );
+      })}
+      {cycle && <Tag icon="repeat" hue="accent" label="Back to step 1" />}
+    </View>
+  );
+}

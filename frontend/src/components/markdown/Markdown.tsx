@@ -1,0 +1,44 @@
+import { sentencesOf } from '@stepwell/domain/voice/speakable';
+import { createContext, useContext, useMemo } from 'react';
+import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import type { TextVariant } from '../../theme/typography';
+import { useTheme } from '../../theme/useTheme';
+import type { Tone } from '../kit/Text';
+import { rulesFor } from './rules';
+import { withMathsKept, withSentenceMarked } from './source';
+
+// Each of these would fetch something, or swallow a sign that maths needs, as in "> 5" or a line of "=".
+const parser = MarkdownIt({ html: false, typographer: false }).disable([
+  'image',
+  'autolink',
+  'reference',
+  'blockquote',
+  'lheading',
+  'hr',
+  'code',
+  'entity',
+  'strikethrough',
+]);
+
+/** The sentence being read aloud. Any Markdown inside that holds it marks it. */
+export const SentenceBeingRead = createContext<string | undefined>(undefined);
+
+interface MarkdownProps {
+  text: string;
+  variant?: TextVariant;
+  tone?: Tone;
+  /** Which of `sentencesOf(text)` to mark, where this text is read by itself. */
+  marked?: number | null;
+}
+
+export function Markdown({ text, variant = 'lesson', tone = 'text', marked = null }: MarkdownProps) {
+  const theme = useTheme();
+  const beingRead = useContext(SentenceBeingRead);
+  const rules = useMemo(() => rulesFor(theme, variant, tone), [theme, variant, tone]);
+  const sentence = marked === null ? beingRead : sentencesOf(text)[marked];
+  return (
+    <MarkdownDisplay markdownit={parser} rules={rules}>
+      {withMathsKept(withSentenceMarked(text, sentence))}
+    </MarkdownDisplay>
+  );
+}

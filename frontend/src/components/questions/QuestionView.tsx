@@ -1,0 +1,26 @@
+import { feedbackFor } from '@stepwell/domain/questions/feedback';
+import type { Question } from '@stepwell/domain/questions/question';
+import { rightResponse } from '@stepwell/domain/questions/score';
+import { showQuestion } from '@stepwell/domain/questions/shown';
+import { Stack } from '../kit/Layout';
+import { AnswerForm, type AnswerFormProps } from './AnswerForm';
+import { FeedbackCard } from './FeedbackCard';
+
+interface QuestionViewProps extends Omit<AnswerFormProps, 'question' | 'marking'> {
+  question: Question;
+  /** Fixes the order of the options. */
+  seed: string;
+  /** Locks the answer, marks it and explains it. */
+  revealed?: boolean;
+}
+
+export function QuestionView({ question, seed, revealed, ...form }: QuestionViewProps) {
+  const feedback = revealed ? feedbackFor(question, form.response) : undefined;
+  const marking = feedback && { key: rightResponse(question), right: feedback.right };
+  return (
+    <Stack gap="lg">
+      <AnswerForm {...form} question={showQuestion(question, seed)} marking={marking} />
+      {feedback && <FeedbackCard feedback={feedback} />}
+    </Stack>
+  );
+}
