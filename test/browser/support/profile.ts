@@ -11,7 +11,10 @@ import { daysFromToday, expect, ports } from './fixtures';
 const SITTINGS = 16;
 
 /** Waits for the outbox to bring the server's copy of the profile to these values. */
-export function expectStoredProfile({ uid }: Caller, fields: Partial<Record<keyof Profile, unknown>>) {
+export function expectStoredProfile(
+  { uid }: Pick<Caller, 'uid'>,
+  fields: Partial<Record<keyof Profile, unknown>>,
+) {
   return expect
     .poll(async () => (await ownRef(ports.db, uid, PROFILE_PATH).get()).data())
     .toEqual(expect.objectContaining(fields));

@@ -8,6 +8,7 @@ import { Notice } from '../kit/Notice';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { ChoiceSwitch } from './ChoiceSwitch';
+import { CHOICE_WORDS } from './choiceWords';
 
 /** The adaptations that have a reason, and a way to all the others. */
 export function Adaptations() {
@@ -27,7 +28,7 @@ export function Adaptations() {
       )}
       {reasoned.map((choice) => (
         <ListCard key={choice.key}>
-          <ChoiceSwitch choice={choice} />
+          <ChoiceSwitch choice={choice} detail={choice.reason} />
         </ListCard>
       ))}
       {otherKeys.length > 0 && (
@@ -45,7 +46,7 @@ export function Adaptations() {
             {choices
               .filter(({ key }) => sheetKeys.includes(key))
               .map((choice) => (
-                <ChoiceSwitch key={choice.key} choice={choice} />
+                <ChoiceSwitch key={choice.key} choice={choice} detail={CHOICE_WORDS[choice.key].detail} />
               ))}
           </ListCard>
         </Sheet>

@@ -3,14 +3,11 @@ import { useSaveProfile } from '../../hooks/profile/useProfile';
 import { SwitchRow } from '../kit/SwitchRow';
 import { CHOICE_WORDS } from './choiceWords';
 
-/** One adaptation: what it does, why it is on or off, and its switch. */
-export function ChoiceSwitch({ choice: { key, on, source, reason } }: { choice: Choice }) {
+export function ChoiceSwitch({ choice: { key, on }, detail }: { choice: Choice; detail: string }) {
   const saveProfile = useSaveProfile();
-  const words = CHOICE_WORDS[key];
-  const detail = source === 'none' ? words.detail : `${words.detail} ${reason}`;
   return (
     <SwitchRow
-      {...words}
+      {...CHOICE_WORDS[key]}
       detail={detail}
       value={on}
       onChange={(value) => saveProfile({ overrides: { [key]: value } })}

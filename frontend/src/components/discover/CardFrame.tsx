@@ -2,12 +2,12 @@ import type { Profile } from '@stepwell/domain/profile/profile';
 import type { ReactNode } from 'react';
 import { Appear } from '../kit/Appear';
 import { Button } from '../kit/Button';
-import { Row, Stack } from '../kit/Layout';
+import { Stack } from '../kit/Layout';
 import { spokenRow, type RowWords } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
-import { ProgressBar } from '../kit/ProgressBar';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
+import { StepBar } from './StepBar';
 
 /** What surrounds a card: Discover, an extra round of puzzles, or a change to one answer. */
 export interface CardFlow {
@@ -54,14 +54,7 @@ export function CardFrame({ flow, tag, question, hint, spoken, error, children, 
       back={flow.back}
       footer={footer}
     >
-      {step && (
-        <Row>
-          <Stack grow>
-            <ProgressBar label={`Question ${step.number} of ${step.of}`} share={step.number / step.of} />
-          </Stack>
-          <Text variant="small" tone="quiet">{`${step.number} of ${step.of}`}</Text>
-        </Row>
-      )}
+      {step && <StepBar count={`${step.number} of ${step.of}`} share={step.number / step.of} />}
       <Appear>
         <Stack gap="lg">
           <Stack gap="sm">

@@ -71,11 +71,11 @@ function CareerForm({ flow, start, saveDraft }: CareerFormProps) {
       {jobs.length > 0 && (
         <Section title="Jobs that match">
           <ListCard>
-            {jobs.map(({ id, title, kind }) => (
+            {jobs.map(({ id, title }) => (
               <ListRow
                 key={id}
                 title={title}
-                detail={kind}
+                icon="briefcase"
                 onPress={() => change(title.slice(0, MAX_CAREER_GOAL_LENGTH), id)}
               />
             ))}

@@ -1,4 +1,6 @@
-import { newProfile } from '@stepwell/domain/profile/profile';
+import { newProfile, type Profile } from '@stepwell/domain/profile/profile';
+import { useToast } from '../../components/kit/Toast';
+import { useLearner } from '../app/useLearner';
 import { useProfile, useSaveProfile } from '../profile/useProfile';
 import { useTeachingPlan } from './useTeachingPlan';
 
@@ -6,6 +8,8 @@ export function useProfileReset() {
   const { userId, overrides } = useProfile();
   const { readableText, creamPage } = useTeachingPlan();
   const saveProfile = useSaveProfile();
+  const { outbox } = useLearner();
+  const toast = useToast();
 
   // The font and page colour stay, because a learner may need them to get through Discover again.
   const overridesLeft = {
@@ -13,9 +17,16 @@ export function useProfileReset() {
     readableText: readableText || null,
     creamPage: creamPage || null,
   };
+
+  async function reset(changes: Partial<Profile>) {
+    const kept = await saveProfile({ ...changes, resetAt: Date.now() });
+    // The server forgets at its next sync, so one is queued behind the change.
+    if (kept) await outbox.add({ label: 'Your reset', steps: [], earns: true }).catch(toast.failure);
+    return kept;
+  }
+
   return {
-    forgetInferences: () => saveProfile({ puzzleAnswers: {}, resetAt: Date.now() }),
-    clearProfile: () =>
-      saveProfile({ ...newProfile(userId, 0), overrides: overridesLeft, resetAt: Date.now() }),
+    forgetInferences: () => reset({ puzzleAnswers: {} }),
+    clearProfile: () => reset({ ...newProfile(userId, 0), overrides: overridesLeft }),
   };
 }

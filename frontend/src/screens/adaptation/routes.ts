@@ -9,7 +9,7 @@ export type AdaptationParams = {
   Placement: { courseId: string; pathwayId?: string };
 };
 
-export const adaptationRoutes = {
+export const adaptationRoutes: Routes<AdaptationParams> = {
   HowILearn: route(
     'how-i-learn',
     'How I learn',
@@ -25,4 +25,9 @@ export const adaptationRoutes = {
     'Extra round',
     async () => (await import('./PuzzlesScreen')).PuzzlesScreen,
   ),
-} as Routes<AdaptationParams>;
+  Placement: route(
+    'skills-check/:courseId',
+    'Skills check',
+    async () => (await import('./PlacementScreen')).PlacementScreen,
+  ),
+};

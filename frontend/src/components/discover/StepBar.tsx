@@ -1,0 +1,17 @@
+import { Row, Stack } from '../kit/Layout';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Text } from '../kit/Text';
+
+/** How far through some questions the learner is. `count` is such as "3 of 14". */
+export function StepBar({ count, share }: { count: string; share: number }) {
+  return (
+    <Row>
+      <Stack grow>
+        <ProgressBar label={`Question ${count}`} share={share} />
+      </Stack>
+      <Text variant="small" tone="quiet">
+        {count}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,92 @@
+import type { LogSetting } from '@stepwell/domain/progress/sessionEvent';
+import type { ReactNode } from 'react';
+import { PLACEMENT_TITLE, PlacementIntro } from '../../components/adaptation/PlacementIntro';
+import { PlacementQuestion } from '../../components/adaptation/PlacementQuestion';
+import { PlacementResult } from '../../components/adaptation/PlacementResult';
+import { Button } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Waiting } from '../../components/kit/Loadable';
+import { ErrorNotice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { usePlacement } from '../../hooks/adaptation/usePlacement';
+import { usePlacementSetting } from '../../hooks/adaptation/usePlacementSetting';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+export function PlacementScreen({ route: { params } }: RouteProps<'Placement'>) {
+  const setting = usePlacementSetting(params.courseId, params.pathwayId);
+  if (setting.data) return <Placement setting={setting.data} />;
+  return (
+    <Between instruction="Wait while the questions load.">
+      <Waiting source={setting} />
+    </Between>
+  );
+}
+
+function Placement({ setting }: { setting: LogSetting }) {
+  const { outline, questions } = setting;
+  const { check, question, start, answer, finish } = usePlacement(setting);
+  const go = useGo();
+
+  if (finish.data) {
+    const askedIds = finish.data.answers.map(({ conceptId }) => conceptId);
+    const hasMore = questions.some(({ conceptId }) => !askedIds.includes(conceptId));
+    return (
+      <PlacementResult
+        outline={outline}
+        check={finish.data}
+        onCheckMore={hasMore ? finish.reset : undefined}
+      />
+    );
+  }
+  if (check === undefined) return null;
+  if (check && question && !finish.isPending) {
+    return (
+      <PlacementQuestion
+        key={question.id}
+        courseId={outline.id}
+        question={question}
+        number={check.answers.length + 1}
+        seed={check.id}
+        onAnswer={answer}
+      />
+    );
+  }
+  if (check || finish.isPending) {
+    return (
+      <Between instruction="Press See my result.">
+        <ErrorNotice error={finish.error} />
+        <EmptyState
+          icon="flag"
+          title="That was the last question"
+          message="Your answers are ready to be counted."
+        >
+          <Button
+            label="See my result"
+            busy={finish.isPending}
+            onPress={() => check && finish.mutate(check)}
+          />
+        </EmptyState>
+      </Between>
+    );
+  }
+  if (questions.length > 0) return <PlacementIntro outline={outline} onStart={start} />;
+  return (
+    <Between instruction="Press Go back.">
+      <EmptyState
+        icon="checkmark-done"
+        title="Nothing to check"
+        message="This course has no questions about skills that you still need to learn."
+        action={{ label: 'Go back', onPress: go.back }}
+      />
+    </Between>
+  );
+}
+
+function Between({ instruction, children }: { instruction: string; children: ReactNode }) {
+  return (
+    <Screen back title={PLACEMENT_TITLE} instruction={instruction}>
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,55 @@
+import { progressRefs } from '@stepwell/backend/progress/records';
+import { createLearner } from '../../dev/seed/learners';
+import { expectAccessible } from './support/accessibility';
+import { expect, ports, press, shown, signIn, test } from './support/fixtures';
+import { expectStoredProfile, pick, studyBestWithExamples } from './support/profile';
+
+test('How I learn gives evidence and a switch for each change, and the server honours a reset', async ({
+  page,
+}) => {
+  const learner = await createLearner(ports, { profile: { supportNeeds: ['adhd'], careerGoal: 'Chef' } });
+  await studyBestWithExamples(learner);
+  const switchFor = (words: RegExp) => page.getByRole('switch', { name: words });
+  const examples = switchFor(
+    /^Worked examples first. You got \d+ of \d+ right after an example, and 0 of \d+ without/,
+  );
+
+  await signIn(page, learner, '/how-i-learn');
+  await expect(examples).toBeChecked();
+  await expect(switchFor(/^Small rewards. You asked for ADHD support/)).toBeChecked();
+  await expectAccessible(page);
+  await pick(page, 'switch', 'Small rewards');
+  await expect(switchFor(/^Small rewards.* You switched this off/)).not.toBeChecked();
+
+  await press(page, 'Support. ADHD');
+  await pick(page, 'checkbox', 'None of these');
+  await press(page, 'Save');
+  await expectStoredProfile(learner, {
+    supportNeeds: [],
+    supportConsentAt: null,
+    overrides: { smallRewards: false },
+  });
+
+  await press(page, 'Play an extra round');
+  await press(page, /^Numbers/);
+  for (const wrongAnswer of ['16', '75', '21']) {
+    await pick(page, 'radio', wrongAnswer);
+    await press(page, 'Next');
+  }
+  await press(page, 'Done');
+  await expect(switchFor(/^Numbers as pictures. You got 0 of 3 number puzzles right/)).toBeChecked();
+  await expect(switchFor(/^10-minute sessions/)).toBeHidden();
+
+  await press(page, /^Forget what Stepwell noticed/);
+  await press(page, 'Forget it');
+  await expect(switchFor(/./)).toHaveCount(1);
+  const summary = progressRefs(ports.db, learner.uid).summary;
+  await expect
+    .poll(async () => (await summary.get()).get('learner.patterns'))
+    .toEqual({ tallies: {}, found: [] });
+
+  await press(page, /^Reset my profile/);
+  await press(page, 'Reset and start again');
+  await expect(shown(page, 'How do you like to take in something new?')).toBeVisible();
+  await expectStoredProfile(learner, { careerGoal: '', puzzleAnswers: {}, discoverFinished: false });
+});

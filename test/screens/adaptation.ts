@@ -1,0 +1,37 @@
+import { expect, press, shown, signIn } from '../browser/support/fixtures';
+import { pick, studyBestWithExamples } from '../browser/support/profile';
+import type { Tour } from './tour';
+
+export const adaptationTour: Tour = async ({ page, learner, capture }) => {
+  async function see(text: string | RegExp, name: string) {
+    await expect(shown(page, text).first()).toBeVisible();
+    await capture(name);
+  }
+
+  const caller = await learner({
+    profile: {
+      preferences: ['visual'],
+      supportNeeds: ['adhd'],
+      puzzleAnswers: { 'numbers-1': '2', 'numbers-2': '0' },
+    },
+  });
+  await studyBestWithExamples(caller);
+  await signIn(page, caller, '/how-i-learn');
+  await see('Worked examples first', 'how-i-learn');
+  await press(page, 'More adjustments');
+  await see('Anyone can use these', 'more-adjustments');
+  await press(page, 'Close');
+  await press(page, /^Reset my profile/);
+  await see('Reset your profile?', 'reset');
+  await press(page, 'Cancel');
+
+  await press(page, 'Play an extra round');
+  await see('Each round makes', 'rounds');
+  await press(page, /^Numbers/);
+  await see('How many biscuits', 'plates');
+  for (const answer of ['18', '50', '13']) {
+    await pick(page, 'radio', answer);
+    await press(page, 'Next');
+  }
+  await see('Round finished', 'round-finished');
+};
