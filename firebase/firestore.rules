@@ -145,6 +145,33 @@ service cloud.firestore {
 
         allow create: if mayWrite() && isSessionLog(request.resource.data);
       }
+
+      match /attempts/{attemptId} {
+        // No score, verdict or pass mark can be among these fields. The server checks each answer and file.
+        function isSubmission(work) {
+          return hasExactly(work, ['v', 'id', 'userId', 'pathwayId', 'assessmentId', 'type', 'status', 'number',
+              'submittedAt', 'localDate', 'bankVersion', 'answers', 'texts', 'stepsDone', 'evidence'])
+            && work.v == 1 && work.id == attemptId && isId(attemptId) && attemptId.size() <= 64 && work.userId == uid
+            && isId(work.pathwayId) && isId(work.assessmentId)
+            && work.type in ['quiz', 'scenario', 'portfolio', 'practical']
+            && work.status == (work.type == 'quiz' ? 'submitted' : 'marking')
+            && isWhole(work.number, 1, 100000) && isInstant(work.submittedAt) && isDate(work.localDate)
+            && (work.bankVersion == null || isId(work.bankVersion))
+            && work.answers is list && work.answers.size() <= 60
+            && work.texts is list && work.texts.size() <= 4 && isText(work.texts.join(''), 16000)
+            && isIdList(work.stepsDone, 10)
+            && work.evidence is list && work.evidence.size() <= 20;
+        }
+
+        function isOpenToDispute(attempt) {
+          return attempt.type != 'quiz' && attempt.status in ['passed', 'failed']
+            && attempt.dispute == null && attempt.decision == null;
+        }
+
+        allow create: if mayWrite() && isSubmission(request.resource.data);
+        allow update: if mayWrite() && changesOnly(['dispute']) && isOpenToDispute(resource.data)
+          && hasExactly(request.resource.data.dispute, ['note']) && isText(request.resource.data.dispute.note, 1000);
+      }
     }
   }
 }

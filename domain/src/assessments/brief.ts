@@ -41,3 +41,8 @@ export const briefSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type Brief = z.infer<typeof briefSchema>;
+
+/** The brief as anyone but the marker sees it. */
+export function withoutKeyPoints(brief: Brief): Brief {
+  return { ...brief, rubric: brief.rubric.map((criterion) => ({ ...criterion, keyPoints: [] })) };
+}

@@ -1,0 +1,9 @@
+import type { Endpoint } from '../core/endpoint';
+import { makeGetQuiz } from './getQuiz';
+import { makeMarkQuiz } from './markQuiz';
+import { makeMarkScenario } from './markScenario';
+import type { AssessmentPorts } from './ports';
+
+export function assessmentEndpoints(ports: AssessmentPorts): Endpoint[] {
+  return [makeGetQuiz(ports), makeMarkQuiz(ports), makeMarkScenario(ports)];
+}

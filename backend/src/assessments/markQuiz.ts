@@ -1,0 +1,75 @@
+import {
+  ATTEMPTS,
+  attemptSchema,
+  isWaiting,
+  verdictOf,
+  type Attempt,
+} from '@stepwell/domain/assessments/attempt';
+import { markQuiz } from '@stepwell/domain/assessments/callables';
+import { drawQuiz } from '@stepwell/domain/assessments/draw';
+import { markPaper } from '@stepwell/domain/assessments/markQuiz';
+import { Failure } from '@stepwell/domain/core/failure';
+import type { Firestore } from 'firebase-admin/firestore';
+import { userRef } from '../core/documents';
+import { endpoint, type CorePorts } from '../core/endpoint';
+import { readParts } from '../courses/store';
+import { readAttempt, readSetting } from './attempts';
+import { bankKeys, readIssuedBank } from './quizBanks';
+import { settle } from './settle';
+
+const MOST_WAITING = 20;
+const NOT_THE_DRAW =
+  'These are not the questions that Stepwell set for this attempt. Please take the quiz again.';
+const REPEATED =
+  'You already answered these questions on another device, and that attempt is the one that counts. Try again for a new set.';
+const OUT_OF_TURN = 'An earlier attempt at this quiz has not arrived yet. Send that one first.';
+
+async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
+  const { db } = ports;
+  const { userId, number, answers, bankVersion } = attempt;
+  const { pathway, outline, assessment } = await readSetting(db, attempt);
+  const bank = bankVersion === null ? null : await readIssuedBank(db, outline.id, bankVersion);
+  const asked = drawQuiz(bank?.questions ?? [], userId, number);
+  const isTheDraw =
+    bank?.assessmentId === assessment.id &&
+    (bank.sealed || pathway.assignment === null) &&
+    asked.map(({ id }) => id).join() === answers.map(({ questionId }) => questionId).join();
+  if (!isTheDraw)
+    return settle(ports, attempt, () => verdictOf({ status: 'notCounted', problem: NOT_THE_DRAW }));
+
+  const parts = await readParts(db, outline.id, bankKeys(assessment, bank.sealed));
+  const current = parts.flatMap((part) => part?.questions ?? []);
+  const verdict = markPaper({ asked, answers, current, passMark: assessment.passMark, sealed: bank.sealed });
+  return settle(ports, attempt, (nextNumber) => {
+    if (number > nextNumber) throw new Failure('conflict', OUT_OF_TURN);
+    if (number === nextNumber) return verdict;
+    // A score for a repeat would let someone find sealed keys by trial, with no attempt on their record.
+    return verdictOf({ ...(!bank.sealed && verdict), status: 'notCounted', problem: REPEATED });
+  });
+}
+
+/** Attempts that were sent before this one, but whose own call never arrived. */
+async function waitingBefore(db: Firestore, { userId, pathwayId, assessmentId, number }: Attempt) {
+  const { docs } = await userRef(db, userId)
+    .collection(ATTEMPTS)
+    .where('pathwayId', '==', pathwayId)
+    .where('assessmentId', '==', assessmentId)
+    .where('status', '==', 'submitted')
+    .limit(MOST_WAITING)
+    .get();
+  return docs
+    .flatMap((snapshot) => attemptSchema.safeParse(snapshot.data()).data ?? [])
+    .filter((other) => other.number < number)
+    .sort((a, b) => a.number - b.number);
+}
+
+export const makeMarkQuiz = (ports: CorePorts) =>
+  endpoint(markQuiz, async ({ uid }, { attemptId }) => {
+    let attempt = await readAttempt(ports.db, uid, attemptId);
+    if (attempt.type !== 'quiz') throw new Failure('invalid', 'That attempt is not a quiz.');
+    if (isWaiting(attempt)) {
+      for (const earlier of await waitingBefore(ports.db, attempt)) await mark(ports, earlier);
+      attempt = await mark(ports, attempt);
+    }
+    return { status: attempt.status, score: attempt.score };
+  });

@@ -1,0 +1,88 @@
+import {
+  isOpenToDispute,
+  isWaiting,
+  verdictOf,
+  type Attempt,
+  type Verdict,
+} from '@stepwell/domain/assessments/attempt';
+import { markScenario } from '@stepwell/domain/assessments/callables';
+import { promptsOf, stillToDo } from '@stepwell/domain/assessments/completeness';
+import { Failure } from '@stepwell/domain/core/failure';
+import { inAccountTransaction } from '../core/documents';
+import { endpoint, type CorePorts } from '../core/endpoint';
+import { onlyOnce } from '../courses/claim';
+import { ensureParts } from '../courses/ensureParts';
+import { fingerprint } from '../courses/fingerprint';
+import { queueForReview } from '../teams/reviewQueue';
+import { acceptEvidence } from './acceptEvidence';
+import { attemptRef, readAttempt, readSetting } from './attempts';
+import type { AssessmentPorts } from './ports';
+import { rememberedMark } from './rememberedMark';
+import { settle } from './settle';
+
+async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verdict> {
+  const { pathway, outline, assessment } = await readSetting(ports.db, attempt);
+  if (assessment.type !== attempt.type)
+    throw new Failure('invalid', `That assessment is not a ${attempt.type}.`);
+  const [part] = await ensureParts(ports, attempt.userId, outline.id, [{ kind: 'brief', id: assessment.id }]);
+  if (!part) throw new Error(`${assessment.id} has no brief.`);
+  const { brief } = part;
+
+  const problems = [...(await acceptEvidence(ports.files, attempt)), ...stillToDo(brief, attempt)];
+  if (problems.length > 0) return verdictOf({ status: 'notCounted', problem: problems.join(' ') });
+  if (pathway.assignment && brief.type !== 'scenario')
+    return verdictOf({ status: 'needsReview', reviewReason: 'signOff' });
+
+  return rememberedMark(ports, attempt, {
+    task: brief.type === 'scenario' ? brief.situation : brief.task,
+    questions: promptsOf(brief),
+    rubric: brief.rubric,
+    answer: attempt.texts.join('\n\n'),
+    passMark: assessment.passMark,
+  });
+}
+
+/** One call does the work, so two at once never move the same files. */
+function markOnce(ports: AssessmentPorts, uid: string, attemptId: string): Promise<Attempt> {
+  const { db, now } = ports;
+  const read = () => readAttempt(db, uid, attemptId);
+  return onlyOnce(ports, `attempt_${fingerprint([uid, attemptId], 40)}`, {
+    find: () => read().then((attempt) => (isWaiting(attempt) ? null : attempt)),
+    async make() {
+      const attempt = await read();
+      if (attempt.type === 'quiz') throw new Failure('invalid', 'That attempt is a quiz.');
+      // Noted before marking, so that a slow marker never makes assigned work late.
+      if (attempt.receivedAt === null) await attemptRef(db, attempt).update({ receivedAt: now() });
+      const verdict = await verdictOn(ports, attempt);
+      await settle(ports, attempt, () => verdict);
+    },
+  });
+}
+
+function takeUpDispute({ db, now }: CorePorts, uid: string, attemptId: string): Promise<Attempt> {
+  return inAccountTransaction(db, uid, async (transaction) => {
+    const attempt = await readAttempt(db, uid, attemptId, transaction);
+    if (!isOpenToDispute(attempt)) return attempt;
+    const { pathway, assessment } = await readSetting(db, attempt, transaction);
+    const disputed: Attempt = { ...attempt, status: 'needsReview', reviewReason: 'disputed' };
+    transaction.set(attemptRef(db, attempt), disputed);
+    queueForReview(db, transaction, {
+      pathway,
+      assessment,
+      attemptId,
+      submittedAt: attempt.receivedAt ?? now(),
+    });
+    return disputed;
+  });
+}
+
+export const makeMarkScenario = (ports: AssessmentPorts) =>
+  endpoint(
+    markScenario,
+    async ({ uid }, { attemptId }) => {
+      const marked = await markOnce(ports, uid, attemptId);
+      const { status, score, mark } = marked.dispute ? await takeUpDispute(ports, uid, attemptId) : marked;
+      return { status, score, confidence: mark?.kind === 'rubric' ? mark.confidence : null };
+    },
+    { model: true },
+  );

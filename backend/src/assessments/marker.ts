@@ -1,0 +1,66 @@
+import { verdictOf, type Verdict } from '@stepwell/domain/assessments/attempt';
+import type { Criterion } from '@stepwell/domain/assessments/brief';
+import { withoutInstructions } from '@stepwell/domain/assessments/instructions';
+import {
+  checkJudgement,
+  needsSecondMarking,
+  verdictFrom,
+  type Judgement,
+} from '@stepwell/domain/assessments/judgement';
+import { fractionSchema } from '@stepwell/domain/core/fields';
+import type { Authorship } from '@stepwell/domain/courses/outline';
+import { markAnswerPrompt, type MarkingJob } from '@stepwell/prompts/markAnswer';
+import { z } from 'zod';
+import { askForJson, Refusal } from '../model/askForJson';
+import type { Model } from '../model/model';
+
+export interface Marker {
+  authorship: Authorship;
+  /** Its work counts against the learner's allowance. */
+  metered: boolean;
+  judge(job: MarkingJob): Promise<Judgement>;
+}
+
+function judgementSchemaFor(rubric: Criterion[]) {
+  const judged = z.object({
+    id: z.string(),
+    quotes: z.array(z.string()).max(6),
+    marks: z.number().int().min(0),
+  });
+  const fitsRubric = (criteria: z.infer<typeof judged>[]) =>
+    criteria.length === rubric.length &&
+    rubric.every((wanted) => criteria.some(({ id, marks }) => id === wanted.id && marks <= wanted.marks));
+  return z.object({
+    criteria: z
+      .array(judged)
+      .refine(fitsRubric, 'Give every criterion once, with no more marks than it is out of.'),
+    confidence: fractionSchema,
+  });
+}
+
+export function modelMarker(model: Model): Marker {
+  return {
+    authorship: { id: model.id, notice: null },
+    metered: true,
+    judge: (job) => askForJson(model, markAnswerPrompt(job), judgementSchemaFor(job.rubric)),
+  };
+}
+
+export type AnswerToMark = Omit<MarkingJob, 'second'> & { passMark: number };
+
+/** Marks one answer, twice if it is near the pass mark. If the marker fails, so does this, with no score. */
+export async function markAnswer(marker: Marker, { passMark, ...job }: AnswerToMark): Promise<Verdict> {
+  const answer = withoutInstructions(job.answer);
+  const mark = async (second: boolean) =>
+    checkJudgement(await marker.judge({ ...job, answer, second }), job.rubric, answer);
+  try {
+    const first = await mark(false);
+    const second = needsSecondMarking(first, passMark) ? await mark(true) : null;
+    const ignoredInstructions = answer !== job.answer.trim();
+    return verdictFrom({ first, second, passMark, marker: marker.authorship, ignoredInstructions });
+  } catch (error) {
+    // It would decline again, so waiting would never end.
+    if (error instanceof Refusal) return verdictOf({ status: 'needsReview', reviewReason: 'declined' });
+    throw error;
+  }
+}

@@ -1,0 +1,43 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
+import type { PartKey } from '@stepwell/domain/courses/part';
+import { questionSchema } from '@stepwell/domain/questions/question';
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { fingerprint } from '../courses/fingerprint';
+import { outlineRef } from '../courses/store';
+
+const issuedBankSchema = z.object({
+  assessmentId: z.string(),
+  sealed: z.boolean(),
+  questions: z.array(questionSchema),
+});
+type IssuedBank = z.infer<typeof issuedBankSchema>;
+
+const bankRef = (db: Firestore, courseId: string, version: string) =>
+  outlineRef(db, courseId).collection('quizBanks').doc(version);
+
+export function bankKeys({ conceptIds }: AssessmentOutline, sealed: boolean): PartKey<'bank' | 'sealed'>[] {
+  return conceptIds.map((id) => ({ kind: sealed ? 'sealed' : 'bank', id }));
+}
+
+/**
+ * Keeps one shared copy of each bank that is handed out, and returns its version. However late an attempt
+ * arrives, and whatever was corrected meanwhile, the server can then repeat the phone's draw.
+ */
+export async function issueBank(db: Firestore, courseId: string, bank: IssuedBank): Promise<string> {
+  const ref = bankRef(db, courseId, fingerprint(bank, 24));
+  const [stored] = await db.getAll(ref, { fieldMask: ['v'] });
+  if (!stored?.exists) await ref.set({ v: 1, gzip: gzipSync(JSON.stringify(bank)) });
+  return ref.id;
+}
+
+export async function readIssuedBank(
+  db: Firestore,
+  courseId: string,
+  version: string,
+): Promise<IssuedBank | null> {
+  const stored = await bankRef(db, courseId, version).get();
+  if (!stored.exists) return null;
+  return issuedBankSchema.parse(JSON.parse(gunzipSync(stored.get('gzip')).toString()));
+}

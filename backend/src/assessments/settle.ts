@@ -1,0 +1,64 @@
+import { isWaiting, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
+import { attemptEventOf } from '@stepwell/domain/assessments/attemptEvent';
+import { believedTime } from '@stepwell/domain/progress/believedTime';
+import type { Transaction } from 'firebase-admin/firestore';
+import { inAccountTransaction } from '../core/documents';
+import type { CorePorts } from '../core/endpoint';
+import { earn } from '../progress/earn';
+import { dropFromReview, queueForReview } from '../teams/reviewQueue';
+import { attemptRef, nextAttemptNumber, readAttempt, readSetting, type Setting } from './attempts';
+
+/** Stores a marked or decided attempt with what it earned. It reads first, so call it before any write. */
+export async function countAttempt(
+  ports: CorePorts,
+  transaction: Transaction,
+  attempt: Attempt,
+  { assessment, ...enrolment }: Setting,
+): Promise<void> {
+  const event = attemptEventOf(attempt, enrolment.outline, assessment);
+  await earn(ports, transaction, {
+    uid: attempt.userId,
+    event: { ...event, ...believedTime(event, ports.now()) },
+    enrolment,
+    receivedAt: attempt.receivedAt ?? ports.now(),
+  });
+  transaction.set(attemptRef(ports.db, attempt), attempt);
+}
+
+/**
+ * Gives a waiting attempt its verdict, exactly once however many calls arrive.
+ * `decide` is told the number that the assessment's next counted attempt must have.
+ */
+export function settle(
+  ports: CorePorts,
+  { userId, id }: Attempt,
+  decide: (nextNumber: number) => Verdict,
+): Promise<Attempt> {
+  const { db, now } = ports;
+  return inAccountTransaction(db, userId, async (transaction) => {
+    const waiting = await readAttempt(db, userId, id, transaction);
+    if (!isWaiting(waiting)) return waiting;
+    const setting = await readSetting(db, waiting, transaction);
+    const { pathway, assessment } = setting;
+    const number = await nextAttemptNumber(db, waiting, transaction);
+
+    const marked = { ...waiting, ...decide(number), receivedAt: waiting.receivedAt ?? now() };
+    if (marked.status === 'notCounted') {
+      transaction.set(attemptRef(db, marked), marked);
+      return marked;
+    }
+    const attempt = { ...marked, number };
+    await countAttempt(ports, transaction, attempt, setting);
+    if (attempt.status === 'needsReview') {
+      queueForReview(db, transaction, {
+        pathway,
+        assessment,
+        attemptId: id,
+        submittedAt: attempt.receivedAt,
+      });
+    } else if (attempt.status === 'passed' && attempt.type !== 'quiz') {
+      dropFromReview(db, transaction, { pathway, assessmentId: assessment.id });
+    }
+    return attempt;
+  });
+}

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import {
+  attemptRef,
+  nextAttemptNumber,
+  readAttempt,
+  readSetting,
+  type Setting,
+} from '@stepwell/backend/assessments/attempts';
+import { makeGetQuiz } from '@stepwell/backend/assessments/getQuiz';
+import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
+import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
+import type { AssessmentPorts } from '@stepwell/backend/assessments/ports';
+import { readIssuedBank } from '@stepwell/backend/assessments/quizBanks';
+import type { Caller } from '@stepwell/backend/core/endpoint';
+import { ensureParts } from '@stepwell/backend/courses/ensureParts';
+import {
+  newSubmission,
+  type Attempt,
+  type Submission,
+  type WrittenWork,
+} from '@stepwell/domain/assessments/attempt';
+import type { Brief } from '@stepwell/domain/assessments/brief';
+import { promptsOf } from '@stepwell/domain/assessments/completeness';
+import { drawQuiz } from '@stepwell/domain/assessments/draw';
+import type { Evidence } from '@stepwell/domain/assessments/evidence';
+import { atLocalTime, type LocalDate } from '@stepwell/domain/core/dates';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import { rightResponse } from '@stepwell/domain/questions/score';
+
+export interface Effort extends Partial<WrittenWork> {
+  /** The share of the questions, or of the rubric's criteria, to get right. */
+  shareRight?: number;
+  localDate?: LocalDate;
+  number?: number;
+}
+
+type OnPathway = Pick<Enrolment, 'pathway'>;
+
+const note = (stepId: string | null, text: string): Evidence => ({
+  kind: 'note',
+  id: randomUUID(),
+  stepId,
+  text,
+});
+
+/** Complete work that makes the key points of the first criteria. */
+function workFor(brief: Brief, shareRight: number): WrittenWork {
+  const points = brief.rubric
+    .slice(0, Math.round(brief.rubric.length * shareRight))
+    .map(({ keyPoints }) => keyPoints.join(' '));
+  const prompts = promptsOf(brief);
+  const steps = brief.type === 'practical' ? brief.steps : [];
+  const stepNotes = steps
+    .filter(({ needsEvidence }) => needsEvidence)
+    .map(({ id }) => note(id, 'I did this at the start of my shift.'));
+  return {
+    texts: prompts.map(
+      (_, place) =>
+        points.filter((__, index) => index % prompts.length === place).join('\n') || 'I am not sure.',
+    ),
+    stepsDone: steps.map(({ id }) => id),
+    evidence:
+      brief.type === 'portfolio' ? [note(null, 'I listed what I found, and what I changed.')] : stepNotes,
+  };
+}
+
+async function quizAnswers(
+  ports: AssessmentPorts,
+  caller: Caller,
+  setting: Setting,
+  number: number,
+  shareRight: number,
+) {
+  const { pathway, assessment } = setting;
+  const { version } = await makeGetQuiz(ports).run(caller, {
+    pathwayId: pathway.id,
+    assessmentId: assessment.id,
+  });
+  const bank = await readIssuedBank(ports.db, pathway.courseId, version);
+  const answers = drawQuiz(bank?.questions ?? [], caller.uid, number).map((question, index, asked) => ({
+    questionId: question.id,
+    response: index < Math.round(asked.length * shareRight) ? rightResponse(question) : [],
+  }));
+  return { bankVersion: version, answers };
+}
+
+/** What a phone would hand in, for any kind of assessment. */
+export async function prepareAttempt(
+  ports: AssessmentPorts,
+  caller: Caller,
+  { pathway }: OnPathway,
+  assessmentId: string,
+  { shareRight = 1, localDate, number: chosenNumber, ...work }: Effort = {},
+): Promise<Submission> {
+  const key = { userId: caller.uid, pathwayId: pathway.id, assessmentId };
+  const setting = await readSetting(ports.db, key);
+  const number = chosenNumber ?? (await nextAttemptNumber(ports.db, key));
+  const briefKeys = setting.assessment.type === 'quiz' ? [] : [{ kind: 'brief' as const, id: assessmentId }];
+  const [part] = await ensureParts(ports, caller.uid, pathway.courseId, briefKeys);
+  return newSubmission(pathway, setting.assessment, {
+    id: randomUUID(),
+    number,
+    submittedAt: localDate ? atLocalTime(localDate, '08:45').getTime() : ports.now(),
+    localDate: localDate ?? ukDateOf(ports.now()),
+    ...(part
+      ? { ...workFor(part.brief, shareRight), ...work }
+      : await quizAnswers(ports, caller, setting, number, shareRight)),
+  });
+}
+
+/** Asks the real handler to mark a stored attempt, and returns it as it then stands. */
+export async function markAttempt(
+  ports: AssessmentPorts,
+  caller: Caller,
+  { id, type }: Submission,
+): Promise<Attempt> {
+  await (type === 'quiz' ? makeMarkQuiz : makeMarkScenario)(ports).run(caller, { attemptId: id });
+  return readAttempt(ports.db, caller.uid, id);
+}
+
+export async function submitAttempt(
+  ports: AssessmentPorts,
+  caller: Caller,
+  enrolment: OnPathway,
+  assessmentId: string,
+  effort?: Effort,
+): Promise<Attempt> {
+  const submission = await prepareAttempt(ports, caller, enrolment, assessmentId, effort);
+  await attemptRef(ports.db, submission).create(submission);
+  return markAttempt(ports, caller, submission);
+}
+
+export async function disputeAttempt(ports: AssessmentPorts, caller: Caller, attempt: Attempt, why: string) {
+  await attemptRef(ports.db, attempt).update({ dispute: { note: why } });
+  return markAttempt(ports, caller, attempt);
+}
+
+/** Hands in full-marks work for everything that the pathway requires. */
+export async function passRequired(
+  ports: AssessmentPorts,
+  caller: Caller,
+  enrolment: OnPathway,
+  effort?: Effort,
+) {
+  for (const id of enrolment.pathway.requiredAssessmentIds)
+    await submitAttempt(ports, caller, enrolment, id, effort);
+}

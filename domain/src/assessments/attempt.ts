@@ -1,0 +1,148 @@
+import { z } from 'zod';
+import { localDateSchema } from '../core/dates';
+import { formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { assessmentTypeSchema, authorshipSchema, type AssessmentOutline } from '../courses/outline';
+import type { Pathway } from '../pathways/pathway';
+import { responseSchema } from '../questions/question';
+import { evidenceSchema, MAX_FILES, MAX_NOTES } from './evidence';
+
+export const MAX_TEXT_LENGTH = 4000;
+export const MAX_DISPUTE_LENGTH = 1000;
+
+export const ATTEMPTS = 'attempts';
+export const attemptPath = (attemptId: string) => `${ATTEMPTS}/${attemptId}`;
+
+export const writtenWorkSchema = z.object({
+  /** A scenario's one answer, or the reply to each reflection prompt. */
+  texts: z.array(z.string().max(MAX_TEXT_LENGTH)).max(4),
+  stepsDone: z.array(idSchema).max(10),
+  evidence: z.array(evidenceSchema).max(MAX_FILES + MAX_NOTES),
+});
+export type WrittenWork = z.infer<typeof writtenWorkSchema>;
+export const NO_WORK: WrittenWork = { texts: [], stepsDone: [], evidence: [] };
+
+const statusSchema = z.enum(['submitted', 'marking', 'passed', 'failed', 'needsReview', 'notCounted']);
+export type AttemptStatus = z.infer<typeof statusSchema>;
+
+/** What a learner hands in. They write it once, and until then it is a draft on their device. */
+const submissionSchema = writtenWorkSchema.extend({
+  v: formatVersion,
+  id: idSchema,
+  userId: z.string(),
+  pathwayId: idSchema,
+  assessmentId: idSchema,
+  type: assessmentTypeSchema,
+  status: statusSchema,
+  /** From 1. It decides a quiz's questions, so the server checks it. */
+  number: z.number().int().min(1),
+  submittedAt: instantSchema,
+  localDate: localDateSchema,
+  /** The version of the bank from which a quiz was drawn. */
+  bankVersion: idSchema.nullable(),
+  /** One for each question asked, in order. */
+  answers: z.array(z.object({ questionId: idSchema, response: responseSchema })).max(60),
+});
+export type Submission = z.infer<typeof submissionSchema>;
+
+const count = z.number().int().nonnegative();
+
+const quizMarkSchema = z.object({
+  kind: z.literal('quiz'),
+  concepts: z.array(z.object({ id: idSchema, right: count, outOf: count })),
+  /** Null for an assigned quiz, where it would give the keys away. */
+  questions: z.record(z.string(), z.enum(['right', 'wrong', 'leftOut'])).nullable(),
+});
+export type QuizMark = z.infer<typeof quizMarkSchema>;
+
+export const rubricMarkSchema = z.object({
+  kind: z.literal('rubric'),
+  marker: authorshipSchema,
+  confidence: fractionSchema,
+  criteria: z.array(
+    z.object({
+      id: idSchema,
+      title: z.string(),
+      marks: count,
+      outOf: count,
+      /** The learner's own words, exactly as they wrote them. */
+      quotes: z.array(z.string()),
+      nextStep: z.string(),
+    }),
+  ),
+  /** Part of the answer spoke to the marker, and was left out. */
+  ignoredInstructions: z.boolean(),
+});
+export type RubricMark = z.infer<typeof rubricMarkSchema>;
+
+const reviewReasonSchema = z.enum([
+  'lowConfidence',
+  'inventedQuote',
+  'disagreement',
+  'declined',
+  'disputed',
+  'signOff',
+]);
+export type ReviewReason = z.infer<typeof reviewReasonSchema>;
+
+/** What marking decided. Only the server writes these fields. */
+export const verdictSchema = z.object({
+  status: statusSchema,
+  score: z.number().int().min(0).max(100).nullable().default(null),
+  mark: z.discriminatedUnion('kind', [quizMarkSchema, rubricMarkSchema]).nullable().default(null),
+  reviewReason: reviewReasonSchema.nullable().default(null),
+  /** Why the attempt is `notCounted`, in words for the learner. */
+  problem: z.string().nullable().default(null),
+});
+export type Verdict = z.infer<typeof verdictSchema>;
+
+export const verdictOf = (known: z.input<typeof verdictSchema>): Verdict => verdictSchema.parse(known);
+
+export const attemptSchema = submissionSchema.extend({
+  ...verdictSchema.shape,
+  /** When the server first saw it. */
+  receivedAt: instantSchema.nullable().default(null),
+  /** How often the marker has been tried. */
+  tries: count.default(0),
+  dispute: z.object({ note: z.string() }).nullable().default(null),
+  /** A manager's. The comment and the id go if their account is deleted. */
+  decision: z
+    .object({
+      approved: z.boolean(),
+      comment: z.string(),
+      reviewerId: z.string().nullable(),
+      at: instantSchema,
+    })
+    .nullable()
+    .default(null),
+});
+export type Attempt = z.infer<typeof attemptSchema>;
+
+export type Handed = Pick<Submission, 'id' | 'number'> &
+  (WrittenWork | Pick<Submission, 'bankVersion' | 'answers'>);
+
+export function newSubmission(
+  pathway: Pick<Pathway, 'id' | 'userId'>,
+  { id: assessmentId, type }: AssessmentOutline,
+  handed: Handed & Pick<Submission, 'submittedAt' | 'localDate'>,
+): Submission {
+  return submissionSchema.parse({
+    ...NO_WORK,
+    bankVersion: null,
+    answers: [],
+    ...handed,
+    v: 1,
+    userId: pathway.userId,
+    pathwayId: pathway.id,
+    assessmentId,
+    type,
+    status: type === 'quiz' ? 'submitted' : 'marking',
+  });
+}
+
+export const isWaiting = ({ status }: Pick<Attempt, 'status'>) =>
+  status === 'submitted' || status === 'marking';
+
+/** Only the marker's own verdict can be disputed. A manager's is final, and a quiz has "Report a mistake". */
+export function isOpenToDispute({ status, mark, decision }: Attempt): boolean {
+  return mark?.kind === 'rubric' && decision === null && (status === 'passed' || status === 'failed');
+}

@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { defineCallable } from '../core/callable';
+import { formatVersion, fractionSchema, idSchema } from '../core/fields';
+import type { AssessmentType } from '../courses/outline';
+import { difficultySchema, questionSchema } from '../questions/question';
+import { shownQuestionSchema } from '../questions/shown';
+import { verdictSchema } from './attempt';
+
+const sealedQuestionSchema = shownQuestionSchema.extend({ difficulty: difficultySchema });
+const bankBase = z.object({ v: formatVersion, version: idSchema });
+
+/** Everything from which one quiz is drawn. An assigned quiz's bank is sealed: it has no keys. */
+export const quizBankSchema = z.discriminatedUnion('sealed', [
+  bankBase.extend({ sealed: z.literal(false), questions: z.array(questionSchema) }),
+  bankBase.extend({ sealed: z.literal(true), questions: z.array(sealedQuestionSchema) }),
+]);
+export type QuizBank = z.infer<typeof quizBankSchema>;
+
+export const getQuiz = defineCallable({
+  name: 'getQuiz',
+  input: z.strictObject({ pathwayId: idSchema, assessmentId: idSchema }),
+  output: quizBankSchema,
+  // The questions may have to be written first.
+  timeoutSeconds: 240,
+});
+
+const attemptKey = z.strictObject({ attemptId: idSchema });
+const outcome = verdictSchema.pick({ status: true, score: true });
+
+export const markQuiz = defineCallable({ name: 'markQuiz', input: attemptKey, output: outcome });
+
+/** Marks a scenario, checks and marks a portfolio or practical, and takes up a dispute about any of them. */
+export const markScenario = defineCallable({
+  name: 'markScenario',
+  input: attemptKey,
+  output: outcome.extend({ confidence: fractionSchema.nullable() }),
+  timeoutSeconds: 90,
+});
+
+export const markingCallFor = (type: AssessmentType) => (type === 'quiz' ? markQuiz : markScenario);

@@ -1,0 +1,34 @@
+import { listOf } from '../core/wording';
+import type { WrittenWork } from './attempt';
+import type { Brief } from './brief';
+
+/** The questions that a piece of work's `texts` answer, in order. */
+export function promptsOf(brief: Brief): string[] {
+  return brief.type === 'scenario' ? [brief.question] : brief.reflectionPrompts;
+}
+
+/** "step 2" or "steps 2 and 5", or nothing when no item is lacking. */
+function placesOf<T>(noun: string, items: readonly T[], lacks: (item: T, index: number) => boolean): string {
+  const places = items.flatMap((item, index) => (lacks(item, index) ? String(index + 1) : []));
+  return places.length === 0 ? '' : `${noun}${places.length > 1 ? 's' : ''} ${listOf(places)}`;
+}
+
+/** What must still be done before the work can be handed in. The phone and the server both ask. */
+export function stillToDo(brief: Brief, { texts, stepsDone, evidence }: WrittenWork): string[] {
+  const unanswered = placesOf('question', promptsOf(brief), (_, index) => !texts[index]?.trim());
+  if (brief.type === 'scenario') return unanswered ? ['Write or say your answer.'] : [];
+
+  const steps = brief.type === 'practical' ? brief.steps : [];
+  const unticked = placesOf('step', steps, ({ id }) => !stepsDone.includes(id));
+  const unproven = placesOf(
+    'step',
+    steps,
+    (step) => step.needsEvidence && !evidence.some(({ stepId }) => stepId === step.id),
+  );
+  return [
+    unticked && `Tick ${unticked}.`,
+    unproven && `Add evidence to ${unproven}.`,
+    brief.type === 'portfolio' && evidence.length === 0 ? 'Add a photo, a PDF or a note.' : '',
+    unanswered && `Answer reflection ${unanswered}.`,
+  ].filter(Boolean);
+}

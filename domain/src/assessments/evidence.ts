@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { idSchema } from '../core/fields';
+
+const MEGABYTE = 1024 * 1024;
+export const MAX_FILE_MEGABYTES = 20;
+export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
+export const MAX_FILES = 10;
+export const MAX_NOTES = 10;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_FILE_NAME_LENGTH = 120;
+/** Enough of a file's start to tell its type. */
+export const SIGNATURE_BYTES = 16;
+
+/** `stepId` is the step of a practical that it belongs to. */
+const evidenceBase = z.object({ id: idSchema, stepId: idSchema.nullable() });
+
+const evidenceFileSchema = evidenceBase.extend({
+  kind: z.literal('file'),
+  name: z.string().min(1).max(MAX_FILE_NAME_LENGTH),
+  /** Every photo is redrawn as a JPEG before it is kept. */
+  mime: z.enum(['image/jpeg', 'application/pdf']),
+  sizeBytes: z.number().int().nonnegative(),
+});
+export type EvidenceFile = z.infer<typeof evidenceFileSchema>;
+
+export const evidenceSchema = z.discriminatedUnion('kind', [
+  evidenceFileSchema,
+  evidenceBase.extend({ kind: z.literal('note'), text: z.string().trim().min(1).max(MAX_NOTE_LENGTH) }),
+]);
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+export const filesIn = (evidence: readonly Evidence[]) => evidence.filter((item) => item.kind === 'file');
+
+export const filesFolder = (uid: string) => `users/${uid}`;
+/** Where the owner sends a file. */
+export const uploadPath = (uid: string, fileId: string) => `${filesFolder(uid)}/uploads/${fileId}`;
+/** Where the server moves it on submission. No client can write here. */
+export const evidencePath = (uid: string, fileId: string) => `${filesFolder(uid)}/evidence/${fileId}`;
+
+const SIGNATURES = {
+  'application/pdf': /^%PDF-/,
+  'image/jpeg': /^\xff\xd8\xff/,
+  'image/png': /^\x89PNG\r\n/,
+  'image/gif': /^GIF8[79]a/,
+  'image/webp': /^RIFF[^]{4}WEBP/,
+  'image/heif': /^[^]{4}ftyp(hei[cxms]|hev[cx]|m[is]f1|avif)/,
+};
+
+/** A file's type by its first bytes, whatever its name says. Null for anything but a photo or a PDF. */
+export function mimeOf(start: Uint8Array): string | null {
+  const text = String.fromCharCode(...start.subarray(0, SIGNATURE_BYTES));
+  return Object.entries(SIGNATURES).find(([, signature]) => signature.test(text))?.[0] ?? null;
+}
+
+export interface FileFacts {
+  sizeBytes: number;
+  start: Uint8Array;
+}
+
+/** Rounds up, so that a file just over the limit never reads as being on it. */
+export function sizeInWords(bytes: number): string {
+  return bytes < MEGABYTE ? `${Math.ceil(bytes / 1024)} KB` : `${Math.ceil((bytes * 10) / MEGABYTE) / 10} MB`;
+}
+
+/** Why a file cannot join `filesBefore` others, or null if it can. The phone and the server both ask. */
+export function fileProblem(
+  name: string,
+  { sizeBytes, start }: FileFacts,
+  filesBefore: number,
+): string | null {
+  if (filesBefore >= MAX_FILES)
+    return `You can add up to ${MAX_FILES} files. Remove one to make room for ${name}.`;
+  if (sizeBytes === 0) return `${name} is empty. Choose another file.`;
+  if (sizeBytes > MAX_FILE_BYTES) {
+    return `${name} is ${sizeInWords(sizeBytes)}. Each file can be up to ${MAX_FILE_MEGABYTES} MB. Choose a smaller file.`;
+  }
+  return mimeOf(start) ? null : `${name} is not a photo or a PDF. Choose a file of one of those types.`;
+}

@@ -1,0 +1,18 @@
+import { z } from 'zod';
+import { attemptSchema } from './attempt';
+import { briefSchema } from './brief';
+
+/** All that a manager may see of an attempt. A quiz's answers are never shown to one. */
+export const workForReviewSchema = attemptSchema
+  .pick({
+    number: true,
+    texts: true,
+    stepsDone: true,
+    evidence: true,
+    score: true,
+    mark: true,
+    reviewReason: true,
+    dispute: true,
+  })
+  .extend({ title: z.string(), passMark: z.number().int(), brief: briefSchema });
+export type WorkForReview = z.infer<typeof workForReviewSchema>;
