@@ -95,7 +95,8 @@ service cloud.firestore {
       }
 
       match /profile/skills {
-        allow update: if mayWrite() && changesOnly(['held'])
+        allow update: if mayWrite() && changesOnly(['held', 'pastJobs'])
+          && isIdList(request.resource.data.get('pastJobs', []), 10)
           && request.resource.data.held is map
           && isIdList(request.resource.data.held.keys(), 3000)
           && request.resource.data.held.values().hasOnly([true, false]);

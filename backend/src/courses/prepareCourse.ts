@@ -1,5 +1,6 @@
 import type { Goal } from '@stepwell/domain/catalogue/goal';
 import { prepareCourse } from '@stepwell/domain/courses/callables';
+import { needsDraft } from '@stepwell/domain/goals/drafting';
 import { readFamilyId, readGoal, saveDraftedSkills } from '../catalogue/reader';
 import { endpoint } from '../core/endpoint';
 import { spendAllowance } from '../model/allowance';
@@ -18,9 +19,6 @@ export const makePrepareCourse = (ports: CoursePorts) =>
     },
     { model: true },
   );
-
-const needsDraft = ({ goalType, basis }: Goal) =>
-  goalType === 'qualification' && (basis === 'matched' || basis === 'none');
 
 async function withDraftedSkills(ports: CoursePorts, uid: string, goal: Goal): Promise<Goal> {
   const { db, author } = ports;

@@ -1,0 +1,45 @@
+import type { GoalSkill } from '../catalogue/goal';
+import { conceptsOf, LESSON_MINUTES, type CourseOutline } from '../courses/outline';
+import { standingOf, type Holdings, type Standing } from './holdings';
+
+export interface Gap extends Record<Standing, number> {
+  needed: number;
+  /** Said or shown. */
+  held: number;
+  /** The share that is held, from 0 to 1. */
+  share: number;
+}
+
+export interface SkillGroup {
+  name: string;
+  skills: GoalSkill[];
+}
+
+export function essentialSkills(skills: readonly GoalSkill[]): GoalSkill[] {
+  return skills.filter(({ essential }) => essential);
+}
+
+/** Skills held against skills needed. Optional skills are no part of it. */
+export function gapOf(skills: readonly GoalSkill[], holdings: Holdings): Gap {
+  const counts = { shown: 0, said: 0, toLearn: 0 };
+  const needed = new Set(essentialSkills(skills).map(({ id }) => id));
+  for (const id of needed) counts[standingOf(id, holdings)] += 1;
+  const held = counts.shown + counts.said;
+  return { ...counts, needed: needed.size, held, share: held === 0 ? 0 : held / needed.size };
+}
+
+/** Groups come in the order of their first skill, and each keeps its skills' order. */
+export function groupSkills(skills: readonly GoalSkill[]): SkillGroup[] {
+  return [...new Set(skills.map(({ group }) => group))].map((name) => ({
+    name,
+    skills: skills.filter(({ group }) => group === name),
+  }));
+}
+
+/** The lesson time of a pathway made now, which leaves out every skill that is held. */
+export function lessonMinutesToClose(outline: Pick<CourseOutline, 'modules'>, holdings: Holdings): number {
+  return (
+    conceptsOf(outline).flatMap(({ id, lessons }) => (holdings.has(id) ? [] : lessons)).length *
+    LESSON_MINUTES
+  );
+}

@@ -1,0 +1,41 @@
+import { Choice } from '../kit/Choice';
+import { Stack } from '../kit/Layout';
+import type { RowWords } from '../kit/ListRow';
+import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
+
+interface ChoiceSheetProps<T> {
+  title: string;
+  message?: string;
+  options: readonly (RowWords & { value: T })[];
+  value: T;
+  onChange: (value: T) => void;
+  onClose: () => void;
+}
+
+/** One choice from a list. Choosing closes it. */
+export function ChoiceSheet<T extends string | number | null>(props: ChoiceSheetProps<T>) {
+  const { title, message, options, onChange, onClose } = props;
+
+  function choose(value: T) {
+    onClose();
+    onChange(value);
+  }
+
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {!!message && <Text tone="quiet">{message}</Text>}
+      <Stack gap="sm" role="radiogroup" aria-label={title}>
+        {options.map(({ value, ...words }) => (
+          <Choice
+            key={String(value)}
+            {...words}
+            role="radio"
+            selected={value === props.value}
+            onPress={() => choose(value)}
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

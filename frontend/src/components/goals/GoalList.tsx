@@ -1,0 +1,55 @@
+import { levelName } from '@stepwell/domain/catalogue/levels';
+import type { ListedGoal } from '@stepwell/domain/goals/suggestions';
+import { useGo } from '../../navigation/useGo';
+import { ListRow } from '../kit/ListRow';
+import { Section } from '../kit/Section';
+import { Tag } from '../kit/Tag';
+import { COURSE_READY, factLine, spokenLine } from './goalWords';
+import { sectorLook } from './sectorLooks';
+import { ShortList } from './ShortList';
+
+export function CourseReadyTag() {
+  return <Tag label={COURSE_READY} hue="good" icon="flash" />;
+}
+
+interface GoalListProps {
+  title: string;
+  goals: readonly ListedGoal[];
+  first?: number;
+  /** In place of opening the goal. */
+  onPick?: (goal: ListedGoal) => void;
+}
+
+export function GoalList({ title, goals, first, onPick }: GoalListProps) {
+  const go = useGo();
+  return (
+    <ShortList about={title} first={first}>
+      {goals.map((goal) => {
+        const { goalType, goalRef, kind, level, courseReady } = goal;
+        const detail = factLine(kind, level && levelName(level));
+        return (
+          <ListRow
+            key={`${goalType}/${goalRef}`}
+            {...sectorLook(goal.sector)}
+            title={goal.title}
+            detail={detail}
+            label={spokenLine(goal.title, detail, courseReady && COURSE_READY)}
+            onPress={() => (onPick ? onPick(goal) : go.to('GoalDetail', { goalType, goalRef }))}
+          >
+            {courseReady && <CourseReadyTag />}
+          </ListRow>
+        );
+      })}
+    </ShortList>
+  );
+}
+
+/** A list of goals under a heading, or nothing if there are none. */
+export function GoalSection({ detail, ...list }: GoalListProps & { detail?: string }) {
+  if (list.goals.length === 0) return null;
+  return (
+    <Section title={list.title} detail={detail}>
+      <GoalList {...list} />
+    </Section>
+  );
+}

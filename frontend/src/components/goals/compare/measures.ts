@@ -1,0 +1,81 @@
+import { LEVEL_IN_PLAIN_WORDS, levelName } from '@stepwell/domain/catalogue/levels';
+import { countOf, durationOf } from '@stepwell/domain/core/wording';
+import { placeOfSmaller } from '@stepwell/domain/goals/comparison';
+import type { ComparedGoal } from '../../../hooks/goals/useComparedGoal';
+import type { IconName } from '../../kit/Icon';
+import { spokenLine } from '../goalWords';
+
+export type Pair = readonly [ComparedGoal, ComparedGoal];
+
+export interface Measure {
+  name: string;
+  icon: IconName;
+  read: (side: ComparedGoal) => { figure: string; note?: string };
+  /** Marks the goal with the smaller amount. */
+  smaller?: { label: string; amount: (side: ComparedGoal) => number | undefined };
+}
+
+const NOT_STATED = { figure: 'Not stated' };
+
+export const MEASURES: Measure[] = [
+  {
+    name: 'Level',
+    icon: 'podium',
+    read: ({ goal: { level } }) =>
+      level ? { figure: levelName(level), note: LEVEL_IN_PLAIN_WORDS[level] } : NOT_STATED,
+  },
+  {
+    name: 'Guided hours',
+    icon: 'time',
+    read({ goal }) {
+      if (goal.goalType === 'job') return { figure: 'None', note: 'only qualifications have them' };
+      if (goal.guidedHours === null) return NOT_STATED;
+      return {
+        figure: countOf(goal.guidedHours, 'hour'),
+        note: goal.hoursAreTypical ? 'typical for its kind' : 'on the official course',
+      };
+    },
+  },
+  {
+    name: 'Your gap',
+    icon: 'layers',
+    read: ({ gap }) =>
+      gap
+        ? {
+            figure: `${gap.toLearn} to learn`,
+            note: `you have ${gap.held} of ${countOf(gap.needed, 'skill')}`,
+          }
+        : { figure: 'Not known', note: 'no skills are listed' },
+    smaller: { label: 'Smaller gap', amount: ({ gap }) => gap?.toLearn },
+  },
+  {
+    name: 'At your pace',
+    icon: 'calendar',
+    read: ({ time }) =>
+      time
+        ? { figure: countOf(time.weeks, 'week'), note: `${durationOf(time.minutes)} of Stepwell lessons` }
+        : { figure: 'Not known', note: 'no lessons yet' },
+    smaller: { label: 'Sooner', amount: ({ time }) => time?.weeks },
+  },
+];
+
+export function describeOutcome(pair: Pair): string {
+  const [{ time: first }, { time: second }] = pair;
+  if (!first || !second)
+    return 'Stepwell cannot say which is sooner, because it has no lessons for one or both.';
+  const sooner = placeOfSmaller([first.weeks, second.weeks]);
+  if (sooner === null) return `The lessons for each would take you ${countOf(first.weeks, 'week')}.`;
+  const name =
+    pair[0].goal.title === pair[1].goal.title
+      ? ['the first goal', 'the second goal'][sooner]
+      : pair[sooner].goal.title;
+  return `You would finish the lessons for ${name} ${countOf(Math.abs(first.weeks - second.weeks), 'week')} sooner.`;
+}
+
+export function spokenComparison(pair: Pair): string {
+  const sides = pair.flatMap((side) => [
+    side.goal.title,
+    ...MEASURES.map(({ name, read }) => `${name}: ${read(side).figure}`),
+  ]);
+  return spokenLine(...sides, describeOutcome(pair));
+}

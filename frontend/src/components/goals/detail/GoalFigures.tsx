@@ -1,0 +1,79 @@
+import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { essentialSkills, lessonMinutesToClose } from '@stepwell/domain/goals/gap';
+import { useGoalCourse } from '../../../hooks/goals/useGoalCourse';
+import { useHoldings } from '../../../hooks/goals/useHoldings';
+import { Stack } from '../../kit/Layout';
+import { StatTiles, type Stat } from '../../kit/StatTiles';
+import { Text } from '../../kit/Text';
+import { briefDuration } from '../goalWords';
+
+const MOST_TILES = 3;
+
+const LIMITS = {
+  qualification: 'Stepwell prepares you for this qualification. It does not award it.',
+  job: 'Stepwell helps you prepare for this job. It awards no qualifications.',
+};
+
+function counted(
+  count: number | null,
+  look: Pick<Stat, 'icon' | 'hue'>,
+  one: string,
+  many = `${one}s`,
+): Stat[] {
+  return count ? [{ ...look, figure: count.toLocaleString('en-GB'), label: count === 1 ? one : many }] : [];
+}
+
+function catalogueStats(goal: GoalDetail): Stat[] {
+  const skills = counted(essentialSkills(goal.skills).length, { icon: 'layers', hue: 'accent' }, 'skill');
+  if (goal.goalType === 'job')
+    return [
+      ...skills,
+      ...counted(
+        goal.qualifications.length,
+        { icon: 'school', hue: 'blue' },
+        'way to qualify',
+        'ways to qualify',
+      ),
+    ];
+  return [
+    ...skills,
+    ...counted(
+      goal.guidedHours,
+      { icon: 'time', hue: 'blue' },
+      goal.hoursAreTypical ? 'typical guided hour' : 'guided hour',
+    ),
+    ...counted(
+      goal.leadsTo.length,
+      { icon: 'briefcase', hue: 'purple' },
+      'job it leads to',
+      'jobs it leads to',
+    ),
+  ];
+}
+
+/** The official figures, and apart from them the time that Stepwell's own lessons would take. */
+export function GoalFigures({ goal }: { goal: GoalDetail }) {
+  const { data: outline, error } = useGoalCourse(goal);
+  const holdings = useHoldings().data;
+  const lessonTime: Stat = {
+    icon: 'play-circle',
+    hue: 'teal',
+    figure: outline && holdings ? briefDuration(lessonMinutesToClose(outline, holdings)) : '…',
+    label: 'of Stepwell lessons',
+  };
+  const taught = outline !== null && !error && goal.skills.length > 0;
+  const stats = taught
+    ? [...catalogueStats(goal).slice(0, MOST_TILES - 1), lessonTime]
+    : catalogueStats(goal);
+  const hasHours = goal.goalType === 'qualification' && goal.guidedHours !== null;
+
+  return (
+    <Stack gap="sm">
+      <StatTiles stats={stats} />
+      <Text variant="small" tone="quiet">
+        {hasHours && 'Guided hours are time with a teacher on the official course. '}
+        {LIMITS[goal.goalType]}
+      </Text>
+    </Stack>
+  );
+}

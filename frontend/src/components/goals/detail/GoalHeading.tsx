@@ -1,0 +1,55 @@
+import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { fundingMayApply } from '@stepwell/domain/catalogue/funding';
+import { sectorName } from '@stepwell/domain/catalogue/sectors';
+import { shortened } from '@stepwell/domain/courses/shortened';
+import { useState } from 'react';
+import { useToday } from '../../../hooks/app/useToday';
+import { IconTile } from '../../kit/IconTile';
+import { Row, Stack } from '../../kit/Layout';
+import { Tag } from '../../kit/Tag';
+import { Text } from '../../kit/Text';
+import { CourseReadyTag } from '../GoalList';
+import { AVAILABILITY_NAMES, describeLevel, factLine, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
+import { Headline } from '../Headline';
+import { sectorLook } from '../sectorLooks';
+import { TextLink } from '../TextLink';
+
+const DESCRIPTION_SHOWN_FIRST = 200;
+
+function Description({ text }: { text: string }) {
+  const [whole, setWhole] = useState(false);
+  return (
+    <Stack gap="none">
+      <Text tone="quiet">{whole ? text : shortened(text, DESCRIPTION_SHOWN_FIRST)}</Text>
+      {text.length > DESCRIPTION_SHOWN_FIRST && (
+        <TextLink label={whole ? 'Read less' : 'Read more'} onPress={() => setWhole(!whole)} />
+      )}
+    </Stack>
+  );
+}
+
+export function GoalHeading({ goal }: { goal: GoalDetail }) {
+  const today = useToday();
+  const qualification = goal.goalType === 'qualification' ? goal : null;
+  const warning = qualification && AVAILABILITY_NAMES[qualification.availability];
+  return (
+    <Stack gap="sm">
+      <Row gap="sm">
+        <IconTile {...sectorLook(goal.sector)} size={32} />
+        <Text variant="label" tone="quiet">
+          {factLine(kindOf(goal), sectorName(goal.sector))}
+        </Text>
+      </Row>
+      <Headline>{goal.title}</Headline>
+      <Row wrap gap="sm">
+        {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
+        {goal.builtInCourse !== null && <CourseReadyTag />}
+        {!!warning && <Tag label={warning} hue="amber" />}
+        {fundingMayApply(qualification?.funding ?? [], today).length > 0 && (
+          <Tag label={FUNDING_MAY_APPLY} hue="teal" />
+        )}
+      </Row>
+      {!!goal.description && <Description text={goal.description} />}
+    </Stack>
+  );
+}

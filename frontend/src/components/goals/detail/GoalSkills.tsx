@@ -1,0 +1,81 @@
+import { describeBasis } from '@stepwell/domain/catalogue/basis';
+import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { gapOf } from '@stepwell/domain/goals/gap';
+import { useSkillDraft } from '../../../hooks/goals/useGoalCourse';
+import { useHoldings } from '../../../hooks/goals/useHoldings';
+import { Announced } from '../../kit/Announced';
+import { Card } from '../../kit/Card';
+import { Stack } from '../../kit/Layout';
+import { RowBody } from '../../kit/ListRow';
+import { Loadable } from '../../kit/Loadable';
+import { messageOf, Notice } from '../../kit/Notice';
+import { Section } from '../../kit/Section';
+import { Spinner } from '../../kit/Spinner';
+import { GoalSection } from '../GoalList';
+import { SkillChecklist } from '../skills/SkillChecklist';
+import { CourseNotices } from './CourseNotices';
+import { GapCard } from './GapCard';
+
+const DRAFTING = 'AI is drafting a list of skills';
+
+function SkillDraft({ goal }: { goal: GoalDetail }) {
+  const { drafting, error, retry } = useSkillDraft(goal);
+  if (error) {
+    const action = { label: 'Try again', onPress: retry };
+    return (
+      <Notice
+        kind="warning"
+        title="AI could not draft a list of skills"
+        message={messageOf(error)}
+        action={action}
+      />
+    );
+  }
+  if (!drafting) return null;
+  return (
+    <Announced message={DRAFTING}>
+      <Card>
+        <RowBody
+          leading={<Spinner label="Drafting" />}
+          title={DRAFTING}
+          detail="This can take a minute. The list will appear here."
+        />
+      </Card>
+    </Announced>
+  );
+}
+
+/** The gap analysis, or the nearest goals where this one lists no skills. */
+export function GoalSkills({ goal }: { goal: GoalDetail }) {
+  const holdings = useHoldings();
+  return (
+    <Stack gap="lg">
+      <SkillDraft goal={goal} />
+      {goal.skills.length === 0 ? (
+        <>
+          <Notice
+            kind="warning"
+            title="No skills listed"
+            message={`${describeBasis(goal)} So it cannot make a pathway for it.`}
+          />
+          <GoalSection title="Nearest goals with skills" goals={goal.nearest} />
+        </>
+      ) : (
+        <Loadable source={holdings} skeleton={[180, 280]}>
+          {(held) => (
+            <>
+              <CourseNotices goal={goal} />
+              <GapCard goal={goal} gap={gapOf(goal.skills, held)} />
+              <Section
+                title={goal.goalType === 'job' ? 'Essential skills' : 'Skills'}
+                detail={describeBasis(goal)}
+              >
+                <SkillChecklist skills={goal.skills} holdings={held} />
+              </Section>
+            </>
+          )}
+        </Loadable>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,34 @@
+import type { SearchTab } from '@stepwell/domain/search/contract';
+import type { Search } from '../../../hooks/goals/useSearch';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Layout';
+import { Waiting } from '../../kit/Loadable';
+import { ErrorNotice } from '../../kit/Notice';
+import { NoResults } from './NoResults';
+import { ResultCard, type ResultCardProps } from './ResultCard';
+import { ResultsSummary } from './ResultsSummary';
+
+interface SearchResultsProps extends Pick<ResultCardProps, 'onOpen'> {
+  search: Search;
+  tabs: readonly SearchTab[];
+}
+
+export function SearchResults({ search, tabs, onOpen }: SearchResultsProps) {
+  const { data: found, error } = search.found;
+  if (!found) return <Waiting source={search.found} skeleton={[40, 114, 114, 114]} />;
+  return (
+    <Stack gap="xs">
+      <ResultsSummary found={found} search={search} />
+      {found.total === 0 && <NoResults found={found} tabs={tabs} change={search.change} />}
+      <Stack role="group" aria-label="Results">
+        {found.results.map((result) => (
+          <ResultCard key={result.id} result={result} terms={found.terms} onOpen={onOpen} />
+        ))}
+      </Stack>
+      <ErrorNotice error={error} />
+      {search.hasMore && (
+        <Button kind="quiet" label="Show more results" busy={search.loadingMore} onPress={search.loadMore} />
+      )}
+    </Stack>
+  );
+}

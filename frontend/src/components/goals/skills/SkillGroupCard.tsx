@@ -1,0 +1,69 @@
+import type { SkillGroup } from '@stepwell/domain/goals/gap';
+import { standingOf, type Holdings } from '@stepwell/domain/goals/holdings';
+import { countOf } from '@stepwell/domain/core/wording';
+import { useState } from 'react';
+import type { TickSkills } from '../../../hooks/goals/useHoldings';
+import { useGo } from '../../../navigation/useGo';
+import { Button } from '../../kit/Button';
+import { ListCard } from '../../kit/Card';
+import { Icon } from '../../kit/Icon';
+import { RowBody, rowStyles, spokenRow } from '../../kit/ListRow';
+import { Touchable } from '../../kit/Touchable';
+import { SkillRow } from './SkillRow';
+
+interface SkillGroupCardProps {
+  group: SkillGroup;
+  holdings: Holdings;
+  startsOpen: boolean;
+  onTick: TickSkills;
+}
+
+export function SkillGroupCard({
+  group: { name, skills },
+  holdings,
+  startsOpen,
+  onTick,
+}: SkillGroupCardProps) {
+  const go = useGo();
+  const [open, setOpen] = useState(startsOpen);
+  const held = skills.filter(({ id }) => holdings.has(id)).length;
+  const tickable = skills.flatMap(({ id }) => (standingOf(id, holdings) === 'shown' ? [] : id));
+  const hasAll = held === skills.length;
+  const count = countOf(skills.length, 'skill');
+  const words = { title: name || 'Skills', detail: held > 0 ? `You have ${held} of ${count}` : count };
+
+  return (
+    <ListCard>
+      <Touchable
+        label={spokenRow(words)}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={rowStyles.row}
+      >
+        <RowBody
+          {...words}
+          trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
+        />
+      </Touchable>
+      {open &&
+        skills.map((skill) => (
+          <SkillRow
+            key={skill.id}
+            skill={skill}
+            standing={standingOf(skill.id, holdings)}
+            onTick={onTick}
+            onOpen={() => go.to('SkillDetail', { skillId: skill.id })}
+          />
+        ))}
+      {open && tickable.length > 2 && (
+        <Button
+          kind="quiet"
+          icon={hasAll ? 'close' : 'checkmark-done'}
+          label={hasAll ? 'Untick all' : 'Tick all'}
+          about={words.title}
+          onPress={() => onTick(tickable, !hasAll)}
+        />
+      )}
+    </ListCard>
+  );
+}

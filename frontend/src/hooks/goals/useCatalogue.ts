@@ -1,0 +1,45 @@
+import type { CloseJob } from '@stepwell/domain/catalogue/closeJobs';
+import type { GoalDetail, SkillDetail } from '@stepwell/domain/catalogue/detail';
+import type { GoalKey } from '@stepwell/domain/catalogue/goal';
+import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
+import { MAX_HELD_SKILLS, readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
+import type { Holdings } from '@stepwell/domain/goals/holdings';
+import type { Loading } from '../app/loading';
+import { useCallQuery } from '../app/useCall';
+
+/** The catalogue changes only when it is imported again. */
+export const CATALOGUE_TIMING = { staleTime: 5 * 60_000 };
+
+export function useCatalogueOverview(): Loading<CatalogueOverview> {
+  const { data, ...state } = useCallQuery(
+    readCatalogue,
+    { view: 'overview' },
+    { ...CATALOGUE_TIMING, keep: true },
+  );
+  return { ...state, data: data?.view === 'overview' ? data.overview : undefined };
+}
+
+/** A null key waits. */
+export function useGoal(key: GoalKey | null): Loading<GoalDetail> {
+  const { data, ...state } = useCallQuery(
+    readCatalogue,
+    key && { view: 'goal', goalType: key.goalType, goalRef: key.goalRef },
+    CATALOGUE_TIMING,
+  );
+  return { ...state, data: data?.view === 'goal' ? data.goal : undefined };
+}
+
+export function useSkill(skillId: string): Loading<SkillDetail> {
+  const { data, ...state } = useCallQuery(readCatalogue, { view: 'skill', skillId }, CATALOGUE_TIMING);
+  return { ...state, data: data?.view === 'skill' ? data.skill : undefined };
+}
+
+/** Null holdings wait. */
+export function useCloseJobs(holdings: Holdings | null): Loading<CloseJob[]> {
+  const { data, ...state } = useCallQuery(
+    readCatalogue,
+    holdings && { view: 'closeJobs', heldSkillIds: [...holdings.keys()].sort().slice(0, MAX_HELD_SKILLS) },
+    CATALOGUE_TIMING,
+  );
+  return { ...state, data: data?.view === 'closeJobs' ? data.jobs : undefined };
+}

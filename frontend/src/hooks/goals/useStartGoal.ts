@@ -1,0 +1,35 @@
+import type { GoalKey } from '@stepwell/domain/catalogue/goal';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import { useGo } from '../../navigation/useGo';
+import { useChoosePathway } from '../pathways/useChosenJourney';
+import { useCreatePathway } from '../pathways/usePathwayActions';
+import { useOpenPathways } from '../pathways/usePathways';
+import { isSameGoal } from '@stepwell/domain/goals/suggestions';
+
+/** The pathway to this goal that the learner chose and has already begun, if there is one. */
+export function useBegunPathway(goal: GoalKey): Pathway | undefined {
+  return useOpenPathways().data?.find(
+    (pathway) => isSameGoal(pathway, goal) && pathway.status !== 'draft' && !pathway.assignment,
+  );
+}
+
+/** Leads to the plan of a new pathway, or to the pathway that is already under way. */
+export function useStartGoal(goal: GoalKey) {
+  const go = useGo();
+  const choose = useChoosePathway();
+  const create = useCreatePathway();
+  const begun = useBegunPathway(goal);
+
+  function open({ id, status }: Pathway) {
+    if (status === 'draft') return go.to('Plan', { pathwayId: id });
+    choose(id);
+    go.to('Pathway');
+  }
+
+  return {
+    begun: begun !== undefined,
+    start: () => (begun ? open(begun) : create.mutate(goal, { onSuccess: open })),
+    starting: create.isPending,
+    error: create.error,
+  };
+}

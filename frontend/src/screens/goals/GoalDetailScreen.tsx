@@ -1,0 +1,91 @@
+import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { essentialSkills } from '@stepwell/domain/goals/gap';
+import { useState } from 'react';
+import { CourseReadyGoals } from '../../components/goals/CourseReadyGoals';
+import { JobView } from '../../components/goals/detail/JobView';
+import { QualificationView } from '../../components/goals/detail/QualificationView';
+import { StartGoal } from '../../components/goals/detail/StartGoal';
+import { describeLevel, spokenLine } from '../../components/goals/goalWords';
+import { TextLink } from '../../components/goals/TextLink';
+import { Stack } from '../../components/kit/Layout';
+import { Waiting } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { IconButton } from '../../components/kit/IconButton';
+import { useGoal } from '../../hooks/goals/useCatalogue';
+import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
+import { useSetParams } from '../../hooks/goals/useSetParams';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useTheme } from '../../theme/useTheme';
+import { space } from '../../theme/metrics';
+
+const FRAME = {
+  title: 'Goal',
+  instruction:
+    'Read about this goal. Tick each skill that you can already do. Then press the button at the bottom.',
+  back: true,
+};
+
+function spokenGoal({ title, level, description, skills }: GoalDetail, notice?: string | null): string {
+  const names = essentialSkills(skills).map(({ name }) => name);
+  return spokenLine(
+    title,
+    level && describeLevel(level, ', '),
+    description,
+    notice,
+    names.length > 0 && 'These are its skills',
+    ...names,
+  );
+}
+
+function CompareButton({ onPress }: { onPress: () => void }) {
+  const control = { label: 'Compare', icon: 'git-compare-outline', onPress } as const;
+  if (useTheme().cramped) return <IconButton {...control} tone="accent" />;
+  return (
+    <Stack style={{ paddingHorizontal: space.sm }}>
+      <TextLink {...control} />
+    </Stack>
+  );
+}
+
+export function GoalDetailScreen({ route: { params: key } }: RouteProps<'GoalDetail'>) {
+  const go = useGo();
+  const setParams = useSetParams<'GoalDetail'>();
+  const loading = useGoal(key);
+  const outline = useGoalCourse(key).data;
+  // The page stays in place while another tier or awarding body loads.
+  const [previous, setPrevious] = useState<GoalDetail>();
+  const goal = loading.data ?? (loading.error ? undefined : previous);
+
+  if (!goal) {
+    return (
+      <Screen {...FRAME}>
+        <Waiting source={loading} skeleton={[120, 96, 180, 240]} />
+      </Screen>
+    );
+  }
+
+  function switchTo(goalRef: string) {
+    setPrevious(goal);
+    setParams({ goalRef });
+  }
+
+  const teachable = outline !== null && goal.skills.length > 0;
+  return (
+    <Screen
+      {...FRAME}
+      speech={spokenGoal(goal, outline?.author.notice)}
+      action={<CompareButton onPress={() => go.to('CompareGoals', key)} />}
+      footer={<StartGoal key={key.goalRef} goal={key} teachable={teachable} />}
+    >
+      <Stack gap="xl">
+        {goal.goalType === 'job' ? (
+          <JobView goal={goal} />
+        ) : (
+          <QualificationView goal={goal} onSwitch={switchTo} />
+        )}
+        {!teachable && <CourseReadyGoals except={goal.nearest} />}
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { essentialSkills } from '@stepwell/domain/goals/gap';
+import { spokenLine } from '../../components/goals/goalWords';
+import { Headline } from '../../components/goals/Headline';
+import { SkillChecklist } from '../../components/goals/skills/SkillChecklist';
+import { Button } from '../../components/kit/Button';
+import { Stack } from '../../components/kit/Layout';
+import { Loadable } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { loadingFrom } from '../../hooks/app/loading';
+import { useGoal } from '../../hooks/goals/useCatalogue';
+import { useHoldings } from '../../hooks/goals/useHoldings';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+const ASK = 'People in this job often have these skills. Tick the ones that you can do. Each tick is saved.';
+
+export function PastJobScreen({ route }: RouteProps<'PastJob'>) {
+  const go = useGo();
+  const job = useGoal({ goalType: 'job', goalRef: route.params.goalRef });
+  const held = useHoldings();
+  return (
+    <Screen
+      title="Past job"
+      instruction="Tick each skill that you can do. Then press See jobs close to me."
+      speech={
+        job.data &&
+        spokenLine(job.data.title, ASK, ...essentialSkills(job.data.skills).map(({ name }) => name))
+      }
+      back
+      footer={<Button label="See jobs close to me" onPress={() => go.backTo('CareerChange')} />}
+    >
+      <Loadable
+        source={loadingFrom([job, held], job.data && held.data && { ...job.data, holdings: held.data })}
+      >
+        {({ title, skills, holdings }) => (
+          <>
+            <Stack gap="sm">
+              <Headline>{title}</Headline>
+              <Text tone="quiet">{ASK}</Text>
+            </Stack>
+            <SkillChecklist skills={skills} holdings={holdings} />
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}
