@@ -62,8 +62,8 @@ function skill(name: string, sector: number, ...otherNames: string[]): SkillEntr
 export const SEARCH_ENTRIES: SearchEntries = {
   qualifications: [
     family('GCSE Mathematics', 'GCSE', '1/2', 2, [
-      member('OCR Level 1/Level 2 GCSE (9-1) in Mathematics'),
       member('AQA Level 1/Level 2 GCSE (9-1) in Mathematics', { id: '60146084', guidedHours: 130 }),
+      member('OCR Level 1/Level 2 GCSE (9-1) in Mathematics'),
     ]),
     family('AS level Mathematics', 'AS level', '3', 2, [
       member('AQA Level 3 Advanced Subsidiary GCE in Mathematics'),

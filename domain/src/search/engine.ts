@@ -9,8 +9,8 @@ import { makeSpeller } from './query/speller';
 import type { Reader } from './query/terms';
 import { findByNumber, findListed, findWithEveryWord, findWithSomeWords, type Finder } from './rank/findHits';
 import { correctionsFor, resultOf } from './rank/present';
-import { titleWeights } from './rank/scoreRows';
 import { makeShortlist } from './rank/shortlist';
+import { titleWeights } from './rank/weights';
 import { suitsLevel } from './text/levelPhrases';
 import { fold } from './text/words';
 

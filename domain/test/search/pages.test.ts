@@ -7,9 +7,9 @@ import { requestFor } from './ask';
 
 const TRADES = 'baker carpenter dentist farmer glazier jeweller librarian nurse optician plumber'.split(' ');
 
-// Long ids make a few rows fill a page: each trade gets a page of its own, and "trainee" needs several.
+// Long ids make a few rows fill a page: each trade gets a page of its own, and "mobile" needs several.
 const jobs = TRADES.flatMap((trade) =>
-  [trade, `trainee ${trade}`].map((title) => ({ ...job(title, 1), id: title.padEnd(400_000, '-') })),
+  [trade, `mobile ${trade}`].map((title) => ({ ...job(title, 1), id: title.padEnd(400_000, '-') })),
 );
 const index = buildSearchIndex({ qualifications: [], jobs, skills: [] });
 
@@ -26,16 +26,16 @@ function counted(cachedPages: number) {
 
 it('reads only the page of the rarest word, and only once', async () => {
   const { ask } = counted(20);
-  expect(await ask('trainee glazier')).toMatchObject({ total: 1, pagesRead: 1 });
+  expect(await ask('mobile glazier')).toMatchObject({ total: 1, pagesRead: 1 });
   expect(await ask('glazier')).toMatchObject({ total: 2, pagesRead: 0 });
 });
 
 it('finds every row of a word that fills several pages', async () => {
-  expect(await counted(20).ask('trainee')).toMatchObject({ total: TRADES.length, pagesRead: 4 });
+  expect(await counted(20).ask('mobile')).toMatchObject({ total: TRADES.length, pagesRead: 4 });
 });
 
 it('keeps to its allowance of pages, however many words are typed', async () => {
-  const { total, pagesRead } = await counted(20).ask(`trainee ${TRADES.join(' ')}`);
+  const { total, pagesRead } = await counted(20).ask(`mobile ${TRADES.join(' ')}`);
   expect(total).toBeGreaterThan(0);
   expect(pagesRead).toBeLessThanOrEqual(MAX_PAGES_A_SEARCH);
 });

@@ -1,3 +1,4 @@
+import { isFailure } from '@stepwell/domain/core/failure';
 import { searchCatalogue } from '@stepwell/domain/search/contract';
 import { openSearch, type Search } from '@stepwell/domain/search/engine';
 import { endpoint, type CorePorts } from '../../core/endpoint';
@@ -21,7 +22,7 @@ export function searchCurrentEdition(index: StoredIndex, now: () => number): Sea
     return serving.search;
   }
 
-  return async (request) => {
+  const attempt: Search = async (request) => {
     if (!check || now() - check.at >= RECHECK_MS) check = { at: now(), search: openCurrent() };
     try {
       const search = await check.search;
@@ -32,6 +33,12 @@ export function searchCurrentEdition(index: StoredIndex, now: () => number): Sea
       throw error;
     }
   };
+
+  // An import may have removed the edition in use since the last check. A second attempt finds the new one.
+  return (request) =>
+    attempt(request).catch((error: unknown) =>
+      isFailure(error, 'unavailable') ? attempt(request) : Promise.reject(error),
+    );
 }
 
 export function makeSearchCatalogue({ db, now }: CorePorts) {

@@ -65,7 +65,8 @@ export function openLexicon(vocabulary: Vocabulary, tab: SearchTab): Lexicon {
     find,
     isTrusted(text) {
       const word = find(text);
-      return UNDERSTOOD_WORDS[tab].has(text) || (word !== undefined && countOnAllTabs(word) >= TRUSTED_COUNT);
+      const understood = SEARCH_TABS.some((each) => UNDERSTOOD_WORDS[each].has(text));
+      return understood || (word !== undefined && countOnAllTabs(word) >= TRUSTED_COUNT);
     },
     startingWith: (prefix) =>
       words.slice(placeOf(prefix), placeOf(`${prefix}~`)).filter(({ count }) => count > 0),

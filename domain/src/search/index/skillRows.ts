@@ -21,7 +21,9 @@ export function skillRows(skills: SkillEntry[], idsOf: WordIds): Row[] {
   return skills.flatMap(({ id, name: title, otherNames, category: kind, sector, source, usedBy }, result) =>
     [...new Set([title, ...otherNames])].map((name, place): Row => {
       const words = keyWords(name.replace(CLOSING_NOTE, ''));
-      const note = keyWords(CLOSING_NOTE.exec(name)?.[0] ?? '').filter((word) => !words.includes(word));
+      // These two sources file a skill under its subject. The others' categories are too long or too vague.
+      const subject = source === 'own' || source === 'curriculum' ? kind : '';
+      const context = keyWords(`${name} ${subject}`).filter((word) => !words.includes(word));
       const standing = standingOf(
         false,
         place === 0 ? 0 : STANDING.otherName + STANDING.likeMainName * shareFoundIn(title, words),
@@ -29,7 +31,7 @@ export function skillRows(skills: SkillEntry[], idsOf: WordIds): Row[] {
         STANDING.widelyUsed * share(usedBy, 100),
       );
       const shown = { id, title, kind, level: null, sector, courseReady: false };
-      return { result, ...shown, standing, words: idsOf(words), context: idsOf(note) };
+      return { result, ...shown, standing, words: idsOf(words), context: idsOf(context) };
     }),
   );
 }

@@ -113,7 +113,6 @@ royal mail > postal worker
 deliveroo, just eat, evri > courier, delivery driver
 weather man, weatherman, weather girl, weather woman > weather forecaster
 testing eyes, eye tests > optometrist
-man, lady, woman, guy, person > worker, assistant
 shelf stacker, stacking shelves > shelf filler
 till, till operator, checkout > checkout operator, cashier
 barman, barmaid, bar staff, bar work > bartender

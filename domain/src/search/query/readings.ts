@@ -2,7 +2,7 @@ import { namesStartingWith } from '../names/everydayNames';
 import { stemOf } from '../text/endings';
 import { wordsThatMatter, type QueryWord } from './sentences';
 import { splitJoined } from './spacing';
-import { plainTerm, typedTerm, type Guess, type Reader, type Term } from './terms';
+import { joinedTerm, plainTerm, typedTerm, type Guess, type Reader, type Term } from './terms';
 
 export type Correction = [typed: string, meant: string];
 
@@ -58,10 +58,12 @@ function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewor
     if (lexicon.isTrusted(text) || lexicon.relativesOf(text).length > 0) {
       yield { length, terms: [plainTerm(text, reader)], penalty: PENALTY.respaced, corrections: [] };
     } else if (terms.length <= 3 && length === 2 && !(trusted && lexicon.isTrusted(next.text))) {
-      const guessed = { ...typedTerm({ text, optional: false }, false, reader), text: pieces.join(' ') };
-      // A guess as short as one piece has dropped the other, not joined it.
-      const matches = guessed.matches.filter(({ guess }) => guess.text.length >= text.length - 1);
-      yield { length, terms: [{ ...guessed, matches }], penalty: PENALTY.joinedAndGuessed, corrections: [] };
+      yield {
+        length,
+        terms: [joinedTerm(pieces, reader)],
+        penalty: PENALTY.joinedAndGuessed,
+        corrections: [],
+      };
     }
   }
 }

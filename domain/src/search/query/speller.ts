@@ -18,6 +18,8 @@ const LOOK_SHARE = 0.25;
 const COMMONNESS = 0.07;
 /** An everyday word counts as if this many results had it. */
 const EVERYDAY_COUNT = 8;
+/** A word that no title has is a guess on the way to a guess, so it must be close. */
+const EVERYDAY_LIMIT = 1.2;
 const MOST_SUGGESTIONS = 4;
 const WIDEST_GAP = 0.6;
 
@@ -39,9 +41,9 @@ function differBy(a: number, b: number, most: number): boolean {
 
 function shapeOf(text: string) {
   const sound = soundOf(text);
-  // Mirrored letters are the same start.
-  const initial = text.charAt(0).replace('d', 'b').replace('q', 'p');
-  return { text, sound, initial, letters: lettersIn(text), sounds: lettersIn(sound) };
+  // Two words start alike if they share a first letter, its mirror image, or a first sound.
+  const starts = lettersIn(text.charAt(0).replace('d', 'b').replace('q', 'p') + sound.charAt(0));
+  return { text, sound, starts, letters: lettersIn(text), sounds: lettersIn(sound) };
 }
 type Shape = ReturnType<typeof shapeOf>;
 
@@ -49,7 +51,7 @@ const sortedLetters = (text: string) => [...text].sort().join('');
 
 function costOf(typed: Shape, meant: Shape, limit: number): number {
   const lengthGap = Math.abs(typed.text.length - meant.text.length);
-  const sameStart = typed.sound[0] === meant.sound[0] || typed.initial === meant.initial;
+  const sameStart = (typed.starts & meant.starts) !== 0;
   const looksNear = lengthGap <= limit + 1 && differBy(typed.letters, meant.letters, sameStart ? 3 : 2);
   const soundsNear =
     sameStart &&
@@ -87,14 +89,24 @@ export function makeSpeller({ words, tab }: Lexicon): Speller {
     return [{ word, shape: shapeOf(word.text), credit: COMMONNESS * Math.log(count) }];
   });
 
+  const letters = Int32Array.from(known, ({ shape }) => shape.letters);
+  const starts = Int32Array.from(known, ({ shape }) => shape.starts);
+
   return (text) => {
-    if (!canBeMisspelt(text)) return [];
+    // "aslevel" and its kin are one letter apart, and were already read with care.
+    if (!canBeMisspelt(text) || text.endsWith('level')) return [];
     const typed = shapeOf(text);
     const limit = allowance(text.length);
     const suggestions: Suggestion[] = [];
-    for (const { word, shape, credit } of known) {
+    for (let at = 0; at < known.length; at += 1) {
+      // Flat arrays rule out most of the vocabulary without touching it.
+      const mayFit = ((starts[at] ?? 0) & typed.starts) !== 0 || differBy(letters[at] ?? 0, typed.letters, 2);
+      const candidate = mayFit && known[at];
+      if (!candidate) continue;
+      const { word, shape, credit } = candidate;
       const cost = costOf(typed, shape, limit);
-      if (cost <= limit && word.text !== text) suggestions.push({ word, doubt: cost - credit });
+      if (cost > limit || (word.count === 0 && cost > EVERYDAY_LIMIT)) continue;
+      if (word.text !== text) suggestions.push({ word, doubt: cost - credit });
     }
     suggestions.sort((a, b) => a.doubt - b.doubt);
     const most = (suggestions[0]?.doubt ?? 0) + WIDEST_GAP;

@@ -122,3 +122,11 @@ export function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Ter
   ];
   return termFrom(word, guesses, reader);
 }
+
+/** Pieces of one misspelt word, such as "hair dresing". */
+export function joinedTerm(pieces: string[], reader: Reader): Term {
+  const whole = pieces.join('');
+  // A much shorter word has dropped a piece, not joined it.
+  const guesses = corrections(whole, reader).filter(({ text }) => text.length >= whole.length - 1);
+  return termFrom({ text: pieces.join(' '), optional: false }, guesses, reader);
+}

@@ -3,8 +3,9 @@ import { numberToken, wordToken, type Row } from '../index/shapes';
 import type { FetchShelf } from '../index/shelves';
 import { isFindable, type Reading } from '../query/readings';
 import type { Term } from '../query/terms';
-import { makeScorer, resultsWith } from './scoreRows';
+import { makeScorer } from './scoreRows';
 import type { Shortlist } from './shortlist';
+import { resultsWith } from './weights';
 
 /** What one search looks in, and where it puts what it finds. */
 export interface Finder {
@@ -14,7 +15,8 @@ export interface Finder {
   shortlist: Shortlist;
 }
 
-const PARTIAL = { readings: 4, words: 4 };
+/** Below `leastScore`, a title shares only a stray word with the query, and no result is more honest. */
+const PARTIAL = { readings: 4, words: 4, leastScore: 0.5 };
 
 function rarestFirst({ terms }: Reading): Term[] {
   const needed = terms.filter(({ optional, matches }) => !optional && matches.length > 0);
@@ -53,7 +55,7 @@ export function findWithEveryWord(finder: Finder, readings: Reading[], leastScor
 }
 
 export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<void> {
-  return scoreUnder(finder, readings.slice(0, PARTIAL.readings), true, -Infinity);
+  return scoreUnder(finder, readings.slice(0, PARTIAL.readings), true, PARTIAL.leastScore);
 }
 
 /** Each family with such a number, cut down to the members that have it. */

@@ -42,7 +42,7 @@ export function correctionsFor({ row, reading }: Hit): Correction[] {
   if (!reading) return [];
   const words = [...row.words, ...row.context];
   const respelt = reading.terms.flatMap((term): Correction[] => {
-    const guess = bestMatch(term, words)?.guess;
+    const guess = (bestMatch(term, words) ?? term.matches[0])?.guess;
     return guess?.corrected ? [[term.text, guess.text]] : [];
   });
   return [...reading.corrections, ...respelt];
