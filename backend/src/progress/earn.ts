@@ -1,3 +1,4 @@
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
 import { applyEvent, type Enrolment } from '@stepwell/domain/progress/reducer';
@@ -5,12 +6,14 @@ import {
   conceptSchema,
   NO_PROGRESS,
   pathwayProgressSchema,
+  progressOn,
   summarySchema,
   type Progress,
 } from '@stepwell/domain/progress/state';
 import type { Transaction } from 'firebase-admin/firestore';
 import { ownRef, parsed, parsedById } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
+import { reportWork } from '../teams/reportWork';
 import { progressRefs } from './records';
 
 interface Earning {
@@ -18,6 +21,8 @@ interface Earning {
   event: ProgressEvent;
   /** Absent only for work outside any pathway. */
   enrolment?: Enrolment;
+  /** When the server received the work, if that was before now. A slow marker then makes nobody late. */
+  receivedAt?: number;
 }
 
 /**
@@ -25,9 +30,9 @@ interface Earning {
  * reads and before your own writes. One of those must mark the event's source as counted, so it counts once.
  */
 export async function earn(
-  { db }: CorePorts,
+  { db, now }: CorePorts,
   transaction: Transaction,
-  { uid, event, enrolment }: Earning,
+  { uid, event, enrolment, receivedAt = now() }: Earning,
 ): Promise<void> {
   const refs = progressRefs(db, uid);
   const [summary, ...records] = await transaction.getAll(
@@ -41,6 +46,10 @@ export async function earn(
     pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
   };
   const after = applyEvent(before, event, enrolment);
+  if (enrolment) {
+    const progress = progressOn(after, enrolment.pathway.id);
+    await reportWork(db, transaction, { ...enrolment, progress, event, receivedOn: ukDateOf(receivedAt) });
+  }
 
   transaction.set(refs.summary, after.summary);
   for (const concept of Object.values(after.concepts))

@@ -1,0 +1,59 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { changeTeam, type TeamChange } from '@stepwell/domain/teams/changes';
+import { endpoint } from '../core/endpoint';
+import type { CoursePorts } from '../courses/author';
+import { managedTeam } from './access';
+import { addPeople, assign, finishDelivery, moveDueDate, withdraw } from './assignments';
+import { closeTeam, createTeam, eraseTeam, handOver, renameTeam, replaceCode, reviewRole } from './lifecycle';
+import { removeMember } from './members';
+import { refreshName } from './names';
+import { decide } from './reviews';
+
+export function makeChangeTeam(ports: CoursePorts) {
+  return endpoint(changeTeam, async ({ uid }, change) => {
+    await apply(ports, uid, change);
+    return {};
+  });
+}
+
+async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promise<void> {
+  const { db } = ports;
+  switch (change.action) {
+    case 'create':
+      return createTeam(ports, uid, change);
+    case 'rename':
+      return renameTeam(ports, uid, change);
+    case 'replaceCode':
+      return replaceCode(ports, uid, change);
+    case 'handOver':
+      return handOver(ports, uid, change);
+    case 'close':
+      await managedTeam(db, uid, change.teamId);
+      return closeTeam(ports, change.teamId);
+    case 'erase':
+      if (!(await managedTeam(db, uid, change.teamId)).closedOn) {
+        throw new Failure('conflict', 'Close the team before you delete it.');
+      }
+      await eraseTeam(ports, change.teamId);
+      return reviewRole(db, uid);
+    case 'removeMember':
+      await managedTeam(db, uid, change.teamId);
+      return removeMember(ports, change.teamId, change.memberId);
+    case 'leave':
+      return removeMember(ports, change.teamId, uid);
+    case 'assign':
+      return assign(ports, uid, change);
+    case 'addPeople':
+      return addPeople(ports, uid, change);
+    case 'moveDueDate':
+      return moveDueDate(ports, uid, change);
+    case 'withdraw':
+      return withdraw(ports, uid, change);
+    case 'finishDelivery':
+      return finishDelivery(ports, uid, change);
+    case 'decide':
+      return decide(ports, uid, change);
+    case 'refreshMyName':
+      return refreshName(db, uid);
+  }
+}

@@ -1,0 +1,100 @@
+import { accountSchema } from '@stepwell/domain/account/account';
+import { Failure } from '@stepwell/domain/core/failure';
+import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { joinTeam } from '@stepwell/domain/teams/changes';
+import { listed } from '@stepwell/domain/teams/person';
+import { MAX_MEMBERS, MAX_TEAMS, type Member, type Team } from '@stepwell/domain/teams/team';
+import { z } from 'zod';
+import { inAccountTransaction, ownRef, parsed } from '../core/documents';
+import { endpoint, type CorePorts } from '../core/endpoint';
+import { settleAll } from './deliver';
+import { joinedTeams, passesIn } from './members';
+import { nameOf } from './names';
+import { assignmentsOf, codeRef, findTeam, teamRefs } from './store';
+import { addToTally, countMembers } from './tallies';
+
+const WRONG_CODES_AN_HOUR = 10;
+const HOUR_MS = 3_600_000;
+
+const WRONG_CODES_PATH = 'limits/joinCodes';
+const wrongCodesSchema = z.object({ v: formatVersion, times: z.array(instantSchema) });
+
+const UNKNOWN_CODE = 'No team has that code. Check it with your manager, then try again.';
+
+export function makeJoinTeam(ports: CorePorts) {
+  const { db } = ports;
+  return endpoint(joinTeam, async ({ uid }, { code, confirm }) => {
+    const team = await teamWithCode(ports, uid, code);
+    const [member, managerName] = await Promise.all([
+      teamRefs(db, team.id).members.doc(uid).get(),
+      nameOf(db, team.managerId),
+    ]);
+    const about = { teamId: team.id, teamName: team.name, managerName };
+    const isMember = member.get('leaving') === false;
+    if (!isMember) await checkRoom(ports, uid, team);
+    if (!isMember && !confirm) return { outcome: 'preview' as const, ...about };
+
+    const joined = !isMember && (await addMember(ports, uid, team));
+    // For a member too, so that entering the code again finishes a join that was cut short.
+    await receiveAssignments(ports, uid, team.id);
+    return { outcome: joined ? ('joined' as const) : ('alreadyMember' as const), ...about };
+  });
+}
+
+/** The guess and its count share a transaction, so guesses sent together are all counted. */
+async function teamWithCode({ db, now }: CorePorts, uid: string, code: string): Promise<Team> {
+  const wrongCodes = ownRef(db, uid, WRONG_CODES_PATH);
+  const teamId = await inAccountTransaction(db, uid, async (transaction) => {
+    const [guesses, found] = await transaction.getAll(wrongCodes, codeRef(db, code));
+    const times = (parsed(wrongCodesSchema, guesses)?.times ?? []).filter((time) => time > now() - HOUR_MS);
+    if (times.length >= WRONG_CODES_AN_HOUR) {
+      throw new Failure('limit', 'That is too many wrong codes. Wait one hour, then try again.');
+    }
+    if (found?.exists) return z.string().parse(found.get('teamId'));
+    transaction.set(wrongCodes, { v: 1, times: [...times, now()] });
+    return null;
+  });
+  const team = teamId && (await findTeam(db, teamId));
+  if (!team || team.joinCode !== code) throw new Failure('notFound', UNKNOWN_CODE);
+  return team;
+}
+
+async function checkRoom({ db }: CorePorts, uid: string, team: Team): Promise<void> {
+  const [members, teams] = await Promise.all([countMembers(db, team.id), joinedTeams(db, uid)]);
+  if (members >= MAX_MEMBERS) throw new Failure('limit', 'This team is full. Please tell your manager.');
+  if (teams.length >= MAX_TEAMS)
+    throw new Failure('limit', `You are in ${MAX_TEAMS} teams. Leave one first.`);
+}
+
+/** False if another call added them first. */
+function addMember({ db, now }: CorePorts, uid: string, { id: teamId, joinCode }: Team): Promise<boolean> {
+  const refs = teamRefs(db, teamId);
+  return inAccountTransaction(db, uid, async (transaction, account) => {
+    const [team, existing] = await transaction.getAll(refs.team, refs.members.doc(uid));
+    if (team?.get('joinCode') !== joinCode) throw new Failure('notFound', UNKNOWN_CODE);
+    if (existing?.get('leaving') === false) return false;
+
+    const { displayName: name, email } = accountSchema.parse(account.data());
+    const member: Member = {
+      v: 1,
+      ...listed({ uid, name, email }),
+      teamId,
+      joinedOn: ukDateOf(now()),
+      leaving: false,
+    };
+    transaction.set(refs.members.doc(uid), member);
+    if (!existing?.exists) addToTally(transaction, refs.tallies, uid, { members: 1 });
+    return true;
+  });
+}
+
+async function receiveAssignments(ports: CorePorts, uid: string, teamId: string): Promise<void> {
+  const [assignments, passes] = await Promise.all([
+    assignmentsOf(ports.db, teamId),
+    passesIn(ports.db, teamId, uid),
+  ]);
+  for (const assignment of assignments.filter(({ withdrawnOn }) => !withdrawnOn)) {
+    await settleAll(ports, assignment, [uid], passes);
+  }
+}

@@ -1,0 +1,56 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { standingRow } from '@stepwell/domain/teams/rows';
+import { memberSchema, teamSchema, type Member, type Team } from '@stepwell/domain/teams/team';
+import type { Firestore } from 'firebase-admin/firestore';
+import { parsed } from '../core/documents';
+import type { CorePorts } from '../core/endpoint';
+import type { CoursePorts } from '../courses/author';
+import { withCounts } from './managerViews';
+import { joinedTeams, passesIn } from './members';
+import { nameOf } from './names';
+import { startDueRenewals } from './renewals';
+import { assignmentsOf, findTeam, managedBy, readEach, teamRefs, workOf } from './store';
+
+async function asMember(db: Firestore, { id, name, managerId }: Team, { joinedOn }: Member) {
+  return { id, name, joinedOn, managerName: await nameOf(db, managerId) };
+}
+
+export async function readMyTeams({ db }: CorePorts, uid: string) {
+  const [managed, joined] = await Promise.all([
+    readEach(teamSchema, managedBy(db, uid)),
+    joinedTeams(db, uid),
+  ]);
+  managed.sort(
+    (a, b) => Number(a.closedOn !== null) - Number(b.closedOn !== null) || a.name.localeCompare(b.name),
+  );
+  return {
+    managed: await Promise.all(managed.map((team) => withCounts(db, team))),
+    joined: await Promise.all(joined.map(({ team, member }) => asMember(db, team, member))),
+  };
+}
+
+export async function readMembership(ports: CoursePorts, uid: string, teamId: string) {
+  const { db, now } = ports;
+  const [team, stored] = await Promise.all([
+    findTeam(db, teamId),
+    teamRefs(db, teamId).members.doc(uid).get(),
+  ]);
+  const member = parsed(memberSchema, stored);
+  if (!team || team.closedOn || !member) throw new Failure('forbidden', 'You are not in this team.');
+
+  await Promise.all(
+    (await assignmentsOf(db, teamId)).map((assignment) => startDueRenewals(ports, assignment)),
+  );
+  const [about, work, records] = await Promise.all([
+    asMember(db, team, member),
+    workOf(db, teamId, uid),
+    passesIn(db, teamId, uid),
+  ]);
+  const open = work.flatMap(({ assignment: { id, title, withdrawnOn }, standing }) =>
+    standing && !withdrawnOn
+      ? { id, title, pathwayId: standing.pathwayId, row: standingRow(standing, ukDateOf(now())) }
+      : [],
+  );
+  return { ...about, work: open, records };
+}

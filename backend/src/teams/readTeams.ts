@@ -1,0 +1,65 @@
+import { defineCallable, type Callable } from '@stepwell/domain/core/callable';
+import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
+import type { Team } from '@stepwell/domain/teams/team';
+import {
+  dashboardView,
+  exportView,
+  membershipView,
+  membersView,
+  myTeamsView,
+  queueView,
+  recordsView,
+  standingsView,
+  teamView,
+} from '@stepwell/domain/teams/views';
+import { z } from 'zod';
+import type { AssessmentPorts } from '../assessments/ports';
+import { endpoint, type Endpoint } from '../core/endpoint';
+import { managedTeam } from './access';
+import { readDashboard, readExport, readMembers, readRecords, readStandings, readTeam } from './managerViews';
+import { readMembership, readMyTeams } from './memberViews';
+import { readEvidence, readQueue, readWork } from './reviews';
+
+export function makeReadTeams(ports: AssessmentPorts) {
+  /** The reply goes through the view's schema, which drops every field that it does not name. */
+  function open<Input extends z.ZodType, Output extends z.ZodType>(
+    view: Callable<Input, Output>,
+    read: (uid: string, input: z.output<Input>) => Promise<z.input<Output>>,
+  ): Endpoint {
+    return endpoint<Callable<Input>>(view, async ({ uid }, input) =>
+      view.output.parse(await read(uid, input)),
+    );
+  }
+
+  function forManager<Input extends z.ZodType<{ teamId: string }>, Output extends z.ZodType>(
+    view: Callable<Input, Output>,
+    read: (ports: AssessmentPorts, team: Team, input: z.output<Input>) => Promise<z.input<Output>>,
+  ): Endpoint {
+    return open(view, async (uid, input) =>
+      read(ports, await managedTeam(ports.db, uid, input.teamId), input),
+    );
+  }
+
+  const views: Record<string, Endpoint> = {
+    myTeams: open(myTeamsView, (uid) => readMyTeams(ports, uid)),
+    membership: open(membershipView, (uid, { teamId }) => readMembership(ports, uid, teamId)),
+    team: forManager(teamView, readTeam),
+    dashboard: forManager(dashboardView, readDashboard),
+    standings: forManager(standingsView, readStandings),
+    members: forManager(membersView, readMembers),
+    records: forManager(recordsView, readRecords),
+    export: forManager(exportView, readExport),
+    queue: forManager(queueView, readQueue),
+    work: forManager(workView, readWork),
+    evidence: forManager(evidenceView, readEvidence),
+  };
+  const anyView = defineCallable({
+    name: teamView.name,
+    input: z.looseObject({ view: z.enum(Object.keys(views)) }),
+    output: z.unknown(),
+    timeoutSeconds: evidenceView.timeoutSeconds,
+  });
+  return endpoint(anyView, async (caller, input) => views[input.view]?.run(caller, input), {
+    memory: '1GiB',
+  });
+}

@@ -1,0 +1,111 @@
+import type { Caller } from '@stepwell/backend/core/endpoint';
+import type { Ports } from '@stepwell/backend/ports';
+import { addDays, DAY_MS } from '@stepwell/domain/core/dates';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { disputeAttempt, submitAttempt } from './attempts';
+import { createLearner } from './learners';
+import { builtInGoal } from './pathways';
+import { assignedEnrolment, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
+
+export const MANAGER_EMAIL = 'manager@example.test';
+
+interface Story {
+  name: string;
+  /** Both in days before today. */
+  joined: number;
+  worked?: number;
+  /** Every lesson, unless this says fewer. */
+  sittings?: number;
+  /** For each quiz in turn, the share right at each try. */
+  quizzes?: number[][];
+  handsIn?: string;
+  leads?: boolean;
+}
+
+const FOUNDED = 380;
+
+/** Food safety was due 350 days ago and lasts a year, so the first passes are now running out. */
+const KITCHEN: Story[] = [
+  { name: 'Aisha Rahman', joined: FOUNDED, worked: 352, quizzes: [[1], [0.9], [0.8], [0.9]], leads: true },
+  { name: 'Callum Reid', joined: 200, worked: 181, quizzes: [[0.9], [0.8], [0.5, 0.8], [0.8]] },
+  { name: 'Mei Lin Chen', joined: 120, worked: 104, quizzes: [[1], [1], [0.9], [1]], leads: true },
+  { name: 'Siân O’Neill', joined: 90, worked: 57, quizzes: [[0.9], [0.6, 0.9], [0.8], [0.8]] },
+  { name: 'Tomasz Nowak', joined: 30, worked: 9, quizzes: [[0.9], [0.9], [0.8], [0.9]] },
+  {
+    name: 'Grace Adeyemi',
+    joined: 20,
+    worked: 3,
+    sittings: 4,
+    quizzes: [[0.9], [0.8]],
+    handsIn: 'food-safety-clean-start',
+  },
+  {
+    name: 'Dev Patel',
+    joined: 15,
+    worked: 2,
+    sittings: 2,
+    quizzes: [[0.8]],
+    handsIn: 'food-safety-hazard-survey',
+  },
+  { name: 'Lucía Ortega', joined: 9, worked: 1, sittings: 1, handsIn: 'food-safety-sandwich-shop' },
+  { name: 'Ben Whitlock', joined: 34, worked: 22, sittings: 1, quizzes: [[0.6]] },
+  { name: 'Yusuf Demir', joined: 2 },
+];
+
+const DISPUTE = 'I said that I would tell the chef. I think that should have earned a mark.';
+
+/** A year in the life of a kitchen, played through the real handlers with the clock turned back. */
+export async function seedKitchenTeam(ports: Ports, manager: Caller, emailDomain = 'example.test') {
+  const daysAgo = (days: number): Ports => ({ ...ports, now: () => ports.now() - days * DAY_MS });
+  const inDays = (days: number) => addDays(ukDateOf(ports.now()), days);
+  const [foodSafety, teamLeading] = await Promise.all([
+    builtInGoal(ports, 'food-safety'),
+    builtInGoal(ports, 'team-leading'),
+  ]);
+  const team = await createTeam(daysAgo(FOUNDED), manager, 'Harbour Kitchen');
+  const assigned = await assignGoal(daysAgo(FOUNDED), team, {
+    ...foodSafety,
+    dueDate: inDays(-350),
+    renewMonths: 12,
+  });
+
+  const leaders = await Promise.all(
+    KITCHEN.map(async (story) => {
+      const { name, joined, worked, leads } = story;
+      const email = `${name
+        .normalize('NFD')
+        .replace(/ .*|[^A-Za-z]/g, '')
+        .toLowerCase()}@${emailDomain}`;
+      const member = await createLearner(daysAgo(joined), { name, email });
+      await teamCalls(daysAgo(joined)).join(member, team.code);
+      if (worked) await play(daysAgo(worked), member, assigned, story);
+      return leads ? [member.uid] : [];
+    }),
+  );
+  await assignGoal(ports, team, { ...teamLeading, dueDate: inDays(56), memberIds: leaders.flat() });
+  return { ...team, ...assigned };
+}
+
+async function play(
+  ports: Ports,
+  member: Caller,
+  assigned: { teamId: string; assignmentId: string },
+  story: Story,
+) {
+  const enrolment = await assignedEnrolment(ports, member, assigned);
+  await takeLessons(ports, member, enrolment, story.sittings);
+  for (const [index, quizId] of enrolment.pathway.requiredAssessmentIds.entries()) {
+    for (const shareRight of story.quizzes?.[index] ?? []) {
+      await submitAttempt(ports, member, enrolment, quizId, { shareRight });
+    }
+  }
+  if (!story.handsIn) return;
+  const attempt = await submitAttempt(ports, member, enrolment, story.handsIn, {
+    shareRight: story.quizzes ? 1 : 0.5,
+  });
+  if (attempt.status !== 'needsReview') await disputeAttempt(ports, member, attempt, DISPUTE);
+}
+
+export async function seedSampleTeam(ports: Ports): Promise<void> {
+  await seedKitchenTeam(ports, await createLearner(ports, { name: 'Priya Nair', email: MANAGER_EMAIL }));
+}

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { goalKeySchema } from '../catalogue/goal';
+import { localDateSchema, type LocalDate } from '../core/dates';
+import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { assessmentTypeSchema } from '../courses/outline';
+
+export const MAX_OPEN_ASSIGNMENTS = 20;
+/** Open and withdrawn together. */
+export const MAX_ASSIGNMENTS = 200;
+export const MAX_CHOSEN_PEOPLE = 500;
+export const RENEWAL_MONTHS = [6, 12, 24, 36] as const;
+
+export const renewMonthsSchema = z.literal(RENEWAL_MONTHS).nullable();
+export const extraProofSchema = assessmentTypeSchema.exclude(['quiz']);
+
+export const chosenPeopleSchema = z
+  .array(idSchema)
+  .min(1, 'Choose at least one person.')
+  .max(MAX_CHOSEN_PEOPLE, `Choose up to ${MAX_CHOSEN_PEOPLE} people, or assign it to everyone.`);
+
+/** What a manager decides when they assign a goal. */
+export const termsSchema = z.object({
+  dueDate: localDateSchema,
+  /** How long a pass lasts. Null means for good. */
+  renewMonths: renewMonthsSchema,
+  /** The kinds of assessment that must be passed as well as the quizzes. */
+  extraProof: z.array(extraProofSchema).max(extraProofSchema.options.length),
+  /** Null means everyone, including people who join later. */
+  memberIds: chosenPeopleSchema.nullable(),
+});
+export type Terms = z.infer<typeof termsSchema>;
+
+export const assignmentSchema = termsSchema.extend({
+  v: formatVersion,
+  id: idSchema,
+  teamId: idSchema,
+  teamName: z.string(),
+  ...goalKeySchema.shape,
+  title: z.string(),
+  /** The course version that anyone who starts now is given. */
+  courseId: idSchema,
+  /** Can be empty here, because chosen people can leave. */
+  memberIds: z.array(z.string()).nullable(),
+  createdAt: instantSchema,
+  withdrawnOn: localDateSchema.nullable(),
+  /** False from the moment that it changes until the change has reached every member. */
+  delivered: z.boolean(),
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export function dueDateProblem(dueDate: LocalDate, today: LocalDate): string | null {
+  return dueDate < today ? 'That date has passed. Choose today or a later date.' : null;
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { goalKeySchema } from '../catalogue/goal';
+import { defineCallable } from '../core/callable';
+import { localDateSchema } from '../core/dates';
+import { idSchema } from '../core/fields';
+import { chosenPeopleSchema, termsSchema } from './assignment';
+import { joinCodeSchema } from './joinCode';
+import { teamNameSchema } from './team';
+
+export const MAX_COMMENT_LENGTH = 1000;
+
+/** Describes the team that a code belongs to. With `confirm`, it also joins it. */
+export const joinTeam = defineCallable({
+  name: 'joinTeam',
+  input: z.strictObject({ code: joinCodeSchema, confirm: z.boolean() }),
+  output: z.object({
+    outcome: z.enum(['preview', 'joined', 'alreadyMember']),
+    teamId: idSchema,
+    teamName: z.string(),
+    managerName: z.string(),
+  }),
+});
+
+export const decisionSchema = z
+  .strictObject({
+    approved: z.boolean(),
+    comment: z.string().trim().max(MAX_COMMENT_LENGTH, `Use ${MAX_COMMENT_LENGTH} characters or fewer.`),
+  })
+  .refine(({ approved, comment }) => approved || comment !== '', {
+    path: ['comment'],
+    error: 'Say what they need to change.',
+  });
+
+const change = <Action extends string, Shape extends z.ZodRawShape>(action: Action, shape: Shape) =>
+  z.strictObject({ action: z.literal(action), teamId: idSchema, ...shape });
+
+const changeSchema = z.discriminatedUnion('action', [
+  change('create', { name: teamNameSchema }),
+  change('rename', { name: teamNameSchema }),
+  change('replaceCode', {}),
+  change('handOver', { memberId: idSchema }),
+  change('close', {}),
+  change('erase', {}),
+  change('removeMember', { memberId: idSchema }),
+  change('leave', {}),
+  change('assign', { assignmentId: idSchema, ...goalKeySchema.shape, ...termsSchema.shape }),
+  change('addPeople', { assignmentId: idSchema, memberIds: chosenPeopleSchema }),
+  change('moveDueDate', { assignmentId: idSchema, dueDate: localDateSchema }),
+  change('withdraw', { assignmentId: idSchema }),
+  change('finishDelivery', { assignmentId: idSchema }),
+  change('decide', { reviewId: idSchema, attemptId: idSchema, decision: decisionSchema }),
+  z.strictObject({ action: z.literal('refreshMyName') }),
+]);
+export type TeamChange = z.output<typeof changeSchema>;
+export type Change<Action extends TeamChange['action']> = Extract<TeamChange, { action: Action }>;
+
+/** Every change to a team. The app picks the id of a new team or assignment, so a retry never makes a second. */
+export const changeTeam = defineCallable({
+  name: 'changeTeam',
+  input: changeSchema,
+  output: z.object({}),
+  timeoutSeconds: 120,
+});

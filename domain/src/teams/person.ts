@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+const LONGEST_PREFIX = 8;
+
+/** All that a manager is told about who someone is. The email tells two people with one name apart. */
+export const personSchema = z.object({ uid: z.string(), name: z.string(), email: z.string() });
+export type Person = z.infer<typeof personSchema>;
+
+/** With the fields by which the database sorts and finds them. */
+export const listedPersonSchema = personSchema.extend({
+  sortName: z.string(),
+  prefixes: z.array(z.string()),
+});
+export type ListedPerson = z.infer<typeof listedPersonSchema>;
+
+const folded = (text: string) =>
+  text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
+
+const wordsOf = (text: string) =>
+  folded(text)
+    .split(/[\s,.@_()-]+/)
+    .filter(Boolean);
+
+// By code point, because the database refuses half of a surrogate pair.
+const prefixesOf = (word: string) =>
+  [...word].slice(0, LONGEST_PREFIX).map((_, index, letters) => letters.slice(0, index + 1).join(''));
+
+export function listed({ uid, name, email }: Person): ListedPerson {
+  const prefixes = [...new Set(wordsOf(`${name} ${email}`).flatMap(prefixesOf))];
+  return { uid, name, email, sortName: folded(name), prefixes };
+}
+
+/** The stored prefix that everyone who matches the search has. Undefined when the search has no words. */
+export function prefixToFind(search: string): string | undefined {
+  return prefixesOf(wordsOf(search)[0] ?? '').at(-1);
+}
+
+/** Each word of the search starts a word of the name or email, whatever its case or accents. */
+export function matchesSearch({ name, email }: Person, search: string): boolean {
+  const own = wordsOf(`${name} ${email}`);
+  return wordsOf(search).every((wanted) => own.some((word) => word.startsWith(wanted)));
+}

@@ -1,0 +1,86 @@
+import { addMonths } from 'date-fns/addMonths';
+import { atLocalTime, localDateOf, type LocalDate } from '../core/dates';
+import { assessmentsOf } from '../courses/outline';
+import { routeOf } from '../pathways/route';
+import type { ProgressEvent } from '../progress/event';
+import type { Enrolment } from '../progress/reducer';
+import type { PathwayProgress } from '../progress/state';
+import { withPass } from './rounds';
+import { completionSchema, type Completion, type Result, type Standing } from './standing';
+
+/** Progress moves in coarse steps, so that watching it does not show how long someone's sessions are. */
+const PROGRESS_STEP = 10;
+
+export interface Work extends Enrolment {
+  /** With the event already counted. */
+  progress: PathwayProgress;
+  event: ProgressEvent;
+  /** The UK date on which the server received the work. */
+  receivedOn: LocalDate;
+}
+
+/** What one event on an assigned pathway means for the team. Nothing changes a round once it is complete. */
+export function afterWork(before: Standing, work: Work): { standing: Standing; completion?: Completion } {
+  const { pathway, outline, progress, receivedOn } = work;
+  if (before.progress === 100) return { standing: before };
+
+  const results = resultsOf(work);
+  const scores = results.flatMap(({ score }) => score ?? []);
+  const workedOn = before.workedOn && before.workedOn > receivedOn ? before.workedOn : receivedOn;
+  const standing: Standing = {
+    ...before,
+    stage: before.stage === 'passed' ? 'passed' : 'inProgress',
+    results,
+    score: scores.length > 0 ? Math.floor(sum(scores) / scores.length) : null,
+    attempts: sum(results.map(({ attempts }) => attempts)),
+    progress: percentDone(work, results),
+    workedOn: countsTowardsCompletion(before, results, work) ? workedOn : before.workedOn,
+    firstScores: { ...conceptPercentages(work.event), ...before.firstScores },
+  };
+  if (!progress.completedOn) return { standing };
+
+  const dueOn = standing.dueOn ?? workedOn;
+  const { renewMonths } = standing;
+  const completion = completionSchema.parse({
+    ...standing,
+    id: pathway.id,
+    title: pathway.title,
+    courseId: outline.id,
+    completedOn: workedOn,
+    dueOn,
+    late: workedOn > dueOn,
+    validUntil: renewMonths && localDateOf(addMonths(atLocalTime(workedOn), renewMonths)),
+  } satisfies Completion);
+  return { standing: withPass(standing, completion), completion };
+}
+
+const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+const passesIn = (results: Result[]) => results.filter(({ passed }) => passed).length;
+
+function resultsOf({ pathway, outline, progress }: Work): Result[] {
+  return assessmentsOf(outline)
+    .filter(({ id }) => pathway.requiredAssessmentIds.includes(id))
+    .map(({ id, title, type }) => {
+      const { attempts = 0, bestScore = null, passedOn = null } = progress.assessments[id] ?? {};
+      return { title, type, attempts, score: bestScore, passed: passedOn !== null };
+    });
+}
+
+/** Revising while a sign-off is awaited must not make anyone late. */
+function countsTowardsCompletion(before: Standing, results: Result[], { event }: Work): boolean {
+  if (event.type === 'attempt') return passesIn(results) > passesIn(before.results);
+  return event.kind !== 'revision';
+}
+
+/** Each lesson and each required assessment is one step. A lesson skipped by placement counts as done. */
+function percentDone({ pathway, outline, progress }: Work, results: Result[]): number {
+  const { modules, lessonsLeft } = routeOf(outline, pathway, progress);
+  const lessons = sum(modules.map((module) => module.lessons.length));
+  const done = lessons - lessonsLeft + passesIn(results);
+  return PROGRESS_STEP * Math.floor(((100 / PROGRESS_STEP) * done) / (lessons + results.length));
+}
+
+function conceptPercentages(event: ProgressEvent): Record<string, number> {
+  const shares = event.type === 'attempt' ? Object.entries(event.conceptScores) : [];
+  return Object.fromEntries(shares.map(([id, share]) => [id, Math.round(100 * share)]));
+}
