@@ -18,12 +18,13 @@ team-leading:
   level: 3
   qualifications:
     - ^(Principles of )?(Leadership (and|&) Management|Management( (and|&) Leadership)?)$
-    - ^(Team (Leading|Leadership|Management)|Team Leaders( and Supervisors)?|First Line Management|Managers)$
+    - ^(Team (Leading|Leadership|Management)|First Line Management)$
+    - ^\w+ for (Managers|Team Leaders( and Supervisors)?)$
     - ^Management (Principles|Skills( and Knowledge)?)$
   jobs: [Team leader]
 
 adult-care:
   level: 2
   qualifications:
-    - ^(Preparing to Work in |(An )?Introduction to )?(Adult (Social )?Care|the Care Sector)$
+    - ^(Preparing to Work in |(An )?Introduction to )?((Adult (Social )?)?Care|the Care Sector)$
   jobs: [Adult care worker, Care worker, Care assistant, Care home worker, Care at home worker, Home care worker, Home carer]

@@ -1,11 +1,10 @@
-import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { levelSchema } from '@stepwell/domain/catalogue/levels';
 import { sectorSchema } from '@stepwell/domain/catalogue/sectors';
 import { z } from 'zod';
 import { readEverydaySkills } from '../../scripts/catalogue/everyday/everydaySubjects';
 import type { Occupation, Qualification, SkillList, Sources } from '../../scripts/catalogue/model';
-import { readYaml } from '../../scripts/catalogue/reading/yamlFile';
+import { readYamlFolder } from '../../scripts/catalogue/reading/yamlFile';
 import { readSkillSets, skillsOfSets, type SkillSets } from '../../scripts/catalogue/skills/skillSets';
 
 const level = z.coerce.string().pipe(levelSchema);
@@ -34,10 +33,6 @@ const CREDIT = {
   dated: null,
 };
 
-const filesIn = (folder: string) =>
-  readdirSync(join(__dirname, folder))
-    .sort()
-    .map((name) => join(__dirname, folder, name));
 const jobId = ({ title }: StarterJob) => title.toLowerCase().replaceAll(' ', '-');
 
 function drafted(sets: SkillSets, headings: string[]): SkillList {
@@ -90,13 +85,12 @@ function toOccupation(job: StarterJob, sets: SkillSets): Occupation {
 
 /** A small catalogue for a first run, in the shape that the public sources are read into. */
 export function readStarterSources(): Sources {
-  const sets = new Map(
-    [readEverydaySkills(), ...filesIn('skills').map(readSkillSets)].flatMap((file) => [...file]),
-  );
-  const jobs = filesIn('jobs').flatMap((file) => readYaml(file, z.array(jobSchema)));
-  const qualifications = filesIn('qualifications').flatMap((file) =>
-    readYaml(file, z.array(qualificationSchema)),
-  );
+  const sets = new Map([...readEverydaySkills(), ...readSkillSets(join(__dirname, 'skills'))]);
+  const jobs = readYamlFolder(join(__dirname, 'jobs'), z.array(jobSchema)).flat();
+  const qualifications = readYamlFolder(
+    join(__dirname, 'qualifications'),
+    z.array(qualificationSchema),
+  ).flat();
   return {
     qualifications: qualifications.flatMap((entry) => toQualifications(entry, jobs, sets)),
     occupations: jobs.map((job) => toOccupation(job, sets)),

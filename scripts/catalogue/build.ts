@@ -11,6 +11,7 @@ import { makeOccupationMatcher } from './matching/occupationMatcher';
 import type { Sources } from './model';
 import { groupIntoFamilies } from './qualifications/families';
 import { makeSkillLinker, type LinkedFamily } from './qualifications/linkSkills';
+import { makeNeighbourFinder } from './qualifications/neighbours';
 import { jobEntry, jobNeeds, jobRecords } from './records/jobRecords';
 import { familyEntry, familyRecords, qualificationRecords } from './records/qualificationRecords';
 import { skillEntries, skillRecords } from './records/skillRecords';
@@ -49,15 +50,16 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
   );
   const jobs = mergeJobs(sources.occupations, skills, matcher).map(courses.applyTo);
 
+  const neighbours = makeNeighbourFinder(families);
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
-    family: familyRecords(families, jobs),
-    job: jobRecords(jobs, families),
+    family: familyRecords(families, jobs, neighbours),
+    job: jobRecords(jobs, families, neighbours),
     jobNeeds: jobNeeds(jobs),
     skill: skillRecords([...skills.values()], jobs, families, sources.curricula),
   };
   const entries = {
-    qualifications: families.map(familyEntry),
+    qualifications: [...records.family.values()].map(familyEntry),
     jobs: jobs.map(jobEntry),
     skills: skillEntries([...skills.values()], records.skill),
   };

@@ -28,7 +28,7 @@
   level: 2
   about: Prepares and cooks meals in a professional kitchen.
   wayIn: Start in a junior kitchen job, or take a course or an apprenticeship.
-  skills: [Cooking, Food hygiene, Running a clean kitchen]
+  skills: [Cooking, Food hygiene, Clean food premises]
 
 - title: Kitchen assistant
   otherTitles: [Catering assistant, Kitchen porter]
@@ -36,7 +36,7 @@
   level: 1
   about: Prepares simple food and keeps a kitchen clean.
   wayIn: You can apply directly. A food safety award helps.
-  skills: [Food hygiene, Running a clean kitchen]
+  skills: [Food hygiene, Clean food premises]
 
 - title: Baker
   sector: 7

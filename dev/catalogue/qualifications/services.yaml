@@ -11,7 +11,7 @@
   level: 2
   sector: 7
   about: How to prepare and serve food that is safe to eat.
-  skills: [Food hygiene, Running a clean kitchen]
+  skills: [Food hygiene, Clean food premises]
 
 - versions:
     - title: RSPH Level 3 Award in Supervising Food Safety and Hygiene
@@ -20,7 +20,7 @@
   level: 3
   sector: 7
   about: For people in charge of a kitchen's hygiene.
-  skills: [Food hygiene, Running a clean kitchen, Leading people]
+  skills: [Food hygiene, Clean food premises, Leading people]
 
 - versions:
     - title: City & Guilds Level 2 Diploma In Professional Cookery

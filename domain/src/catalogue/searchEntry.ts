@@ -17,6 +17,8 @@ export interface FamilyEntry {
   level: Level;
   sector: Sector;
   courseReady: boolean;
+  /** The main titles of the jobs that it leads to, closest first. */
+  jobTitles?: string[];
   members: {
     /** The qualification number without slashes, which is also its goalRef. */
     id: string;
@@ -33,6 +35,8 @@ export interface OccupationEntry {
   id: string;
   title: string;
   otherTitles: string[];
+  /** Words that describe the work but are not titles. */
+  keywords?: string[];
   sector: Sector;
   level: Level | null;
   source: 'standard' | 'esco' | 'ons' | 'own';

@@ -51,13 +51,17 @@ function withDistinctTitles(occupations: Occupation[]): Occupation[] {
 
 /** Each title ends up under one job, so that a search for it has one answer. */
 function withOwnTitles(jobs: Job[]): Job[] {
-  const mainTitles = new Set(jobs.map(({ title }) => textKey(title)));
+  const singularKey = ({ title }: { title: string }) => textKey(title).replace(/s$/, '');
+  const mainTitles = new Set(jobs.map(singularKey));
   const claims = groupBy(
     jobs.flatMap((job) => job.otherTitles.map((title) => ({ job, title }))),
-    ({ title }) => textKey(title),
+    singularKey,
   );
   const strength = ({ job, title }: { job: Job; title: string }) =>
-    overlap(termsOf(title), termsOf(job.title)) + CLAIM_TO_A_TITLE[job.source] - usualLevel(job) / 100;
+    overlap(termsOf(title), termsOf(job.title)) +
+    CLAIM_TO_A_TITLE[job.source] -
+    usualLevel(job) / 100 -
+    Number(title.endsWith('s'));
   const settled = [...claims].flatMap(([key, rivals]) => {
     if (mainTitles.has(key)) return [];
     return rivals.length === 1 ? rivals : [highest(rivals, strength)];

@@ -7,12 +7,20 @@ import { bestFirst, termIndex, weighted, type Scored, type WeightedTerms } from 
 /** Words that say what rank a job has, not what the work is. */
 const RANKS = new Set(
   termsOf(
-    'worker operative technician assistant professional practitioner specialist officer advanced senior lead general',
+    'worker operative technician assistant professional practitioner specialist officer advanced senior lead general registered',
   ),
 );
 /** A UK standard describes a UK qualification better than a European list does. */
 const NOT_A_STANDARD = 0.92;
 
+const LEAST_COVERAGE = 0.45;
+
+/** Between two jobs that fit as well, the plain one is the likelier meaning. */
+const plainness = memoized(({ title }: Occupation) =>
+  /^(advanced|senior|lead|specialist) /i.test(title) ? 0.95 : 1,
+);
+
+export const workTerms = memoized((title: string) => termsOf(title).filter((term) => !RANKS.has(term)));
 const cachedTerms = memoized(termsOf);
 
 /** The share of the texts that each term is in. */
@@ -42,13 +50,15 @@ function describingTerms(occupation: Occupation): WeightedTerms {
 
 export function makeOccupationMatcher(occupations: Occupation[]) {
   const index = termIndex(occupations, describingTerms);
-  const workTerms = memoized(({ title }: Occupation) => termsOf(title).filter((term) => !RANKS.has(term)));
 
   /** Scores, from 0 to 1, the occupations that are about these terms and about little else. */
   function about(terms: WeightedTerms): Scored<Occupation>[] {
-    return index.match(terms, 0.4).map(({ item, coverage }) => ({
+    // One word is weak evidence unless it is the whole title: "Arts" does not train an "Art model".
+    const titleFit = (precision: number) =>
+      terms.size === 1 ? 0.25 + 0.75 * precision ** 2 : 0.5 + 0.5 * precision;
+    return index.match(terms, LEAST_COVERAGE).map(({ item, coverage }) => ({
       item,
-      score: coverage * (0.6 + 0.4 * index.precision(workTerms(item), terms)),
+      score: coverage * plainness(item) * titleFit(index.precision(workTerms(item.title), terms)),
     }));
   }
 

@@ -1,8 +1,17 @@
-import { append } from '../collections';
+import { memoized } from '../collections';
 import { termsOf } from '../text/terms';
 
 /** Stems, each with a weight from 0 to 1. */
 export type WeightedTerms = Map<string, number>;
+
+export interface Scored<Item> {
+  item: Item;
+  score: number;
+}
+
+export function bestFirst<Item>(scored: Scored<Item>[], leastScore = 0): Scored<Item>[] {
+  return scored.filter(({ score }) => score >= leastScore).sort((a, b) => b.score - a.score);
+}
 
 /** A term that is in several of the texts keeps its greatest weight. */
 export function weighted(...texts: [text: string, weight: number][]): WeightedTerms {
@@ -15,49 +24,58 @@ export function weighted(...texts: [text: string, weight: number][]): WeightedTe
 
 /** Finds the items that cover most of a query, where a rare term counts for more than a common one. */
 export function termIndex<Item>(items: Item[], termsOfItem: (item: Item) => WeightedTerms) {
-  const postings = new Map<string, { tally: { item: Item; coverage: number }; strength: number }[]>();
-  for (const item of items) {
-    const tally = { item, coverage: 0 };
-    for (const [term, strength] of termsOfItem(item)) append(postings, term, { tally, strength });
-  }
+  const postings = new Map<string, { places: number[]; strengths: number[] }>();
+  items.forEach((item, place) => {
+    termsOfItem(item).forEach((strength, term) => {
+      const posting = postings.get(term) ?? { places: [], strengths: [] };
+      if (posting.places.push(place) === 1) postings.set(term, posting);
+      posting.strengths.push(strength);
+    });
+  });
+  // Shared between queries, each of which leaves it at zero. A full import makes about 100,000.
+  const coverages = new Float32Array(items.length);
 
-  const rarity = (term: string) => Math.log(1 + items.length / ((postings.get(term)?.length ?? 0) + 3));
-  const total = (terms: string[], weightOf: (term: string) => number) =>
-    terms.reduce((sum, term) => sum + weightOf(term) * rarity(term), 0);
+  const rarity = memoized((term: string) =>
+    Math.log(1 + items.length / ((postings.get(term)?.places.length ?? 0) + 3)),
+  );
 
   return {
     rarity,
 
     /** The share of `terms` that the query asks for, from 0 to 1. */
     precision(terms: string[], query: WeightedTerms): number {
-      return total(terms, (term) => Number(query.has(term))) / (total(terms, () => 1) || 1);
+      let asked = 0;
+      let whole = 0;
+      for (const term of terms) {
+        const weight = rarity(term);
+        whole += weight;
+        if (query.has(term)) asked += weight;
+      }
+      return asked && asked / whole;
     },
 
     /** `coverage` is the share of the query that the item has, from 0 to 1. */
     match(query: WeightedTerms, leastCoverage: number): { item: Item; coverage: number }[] {
-      const whole = total([...query.keys()], (term) => query.get(term) ?? 0);
-      const touched = [];
+      const whole = [...query].reduce((sum, [term, weight]) => sum + weight * rarity(term), 0);
+      const touched: number[] = [];
       for (const [term, weight] of query) {
         const share = (weight * rarity(term)) / whole;
-        for (const { tally, strength } of postings.get(term) ?? []) {
-          if (tally.coverage === 0) touched.push(tally);
-          tally.coverage += share * strength;
-        }
+        const posting = postings.get(term);
+        posting?.places.forEach((place, at) => {
+          const before = coverages[place] ?? 0;
+          if (before === 0) touched.push(place);
+          coverages[place] = before + share * (posting.strengths[at] ?? 0);
+        });
       }
-      const found = touched
-        .filter(({ coverage }) => coverage >= leastCoverage)
-        .map((tally) => ({ ...tally }));
-      for (const tally of touched) tally.coverage = 0;
+
+      const found = [];
+      for (const place of touched) {
+        const coverage = coverages[place] ?? 0;
+        const item = coverage >= leastCoverage && items[place];
+        if (item) found.push({ item, coverage });
+        coverages[place] = 0;
+      }
       return found;
     },
   };
-}
-
-export interface Scored<Item> {
-  item: Item;
-  score: number;
-}
-
-export function bestFirst<Item>(scored: Scored<Item>[], leastScore = 0): Scored<Item>[] {
-  return scored.filter(({ score }) => score >= leastScore).sort((a, b) => b.score - a.score);
 }

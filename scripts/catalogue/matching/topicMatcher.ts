@@ -8,6 +8,11 @@ const LEAST_COVERAGE = 0.55;
 /** How well a skill that no occupation uses suits any learner. Such skills are general ones. */
 const UNPLACED_FIT = 0.7;
 
+/** Words that the skills of every trade use, so that a subject made only of these names no topic. */
+const VAGUE = new Set(
+  termsOf('perform help safety occupation develop support system operate service process product work study'),
+);
+
 export const nameTerms = memoized((name: string) => [...subjectTerms(name).keys()]);
 
 function describingTerms({ name, description, groups, source, isKnowledge }: Skill) {
@@ -30,16 +35,22 @@ export function makeTopicMatcher(skills: Skill[], occupations: Occupation[]) {
   );
 
   function fit(skill: Skill, subject: Subject): number {
-    const fits = settingsOf(skill).map(
-      ({ sector, level }) => sectorFit(subject.sector, sector) * levelFit(subject.level, level),
-    );
-    return fits.length > 0 ? Math.max(...fits) : UNPLACED_FIT;
+    let best = 0;
+    for (const { sector, level } of settingsOf(skill)) {
+      best = Math.max(best, sectorFit(subject.sector, sector) * levelFit(subject.level, level));
+    }
+    return best || UNPLACED_FIT;
   }
 
-  return (subject: Subject): Scored<Skill>[] =>
-    index.match(subject.terms, LEAST_COVERAGE).map(({ item, coverage }) => {
+  return (subject: Subject): Scored<Skill>[] => {
+    if ([...subject.terms.keys()].every((term) => VAGUE.has(term))) return [];
+    return index.match(subject.terms, LEAST_COVERAGE).map(({ item, coverage }) => {
       // A name that says little beyond the subject, such as "First aid", suits any sector.
       const precision = index.precision(nameTerms(item.name), subject.terms);
-      return { item, score: coverage * (0.6 + 0.4 * precision) * Math.max(fit(item, subject), precision) };
+      return {
+        item,
+        score: coverage * (0.6 + 0.4 * precision) * Math.max(fit(item, subject), precision ** 2),
+      };
     });
+  };
 }

@@ -3,7 +3,7 @@ import type { ServedCourses } from '../builtInCourses';
 import type { EverydaySubjects } from '../everyday/everydaySubjects';
 import { makeSkillMatcher } from '../matching/matchSkills';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
-import { levelNumber, subjectTerms } from '../matching/subject';
+import { levelNumber, subjectParts, subjectTerms } from '../matching/subject';
 import { bestFirst } from '../matching/termIndex';
 import type { Skill, SkillList, Sources } from '../model';
 import { textKey } from '../text/tidy';
@@ -69,6 +69,7 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
       knownList(family) ??
       matchSkills({
         ...subject,
+        parts: subjectParts(family.subject),
         occupations,
         limit: skillLimit(family),
         isSchoolSubject: SCHOOL_KINDS.test(family.kind),

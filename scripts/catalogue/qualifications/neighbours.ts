@@ -1,59 +1,82 @@
-import { groupBy } from '../collections';
+import { groupBy, uniqueBy } from '../collections';
 import { isOpen } from '../links';
+import { workTerms } from '../matching/occupationMatcher';
 import { levelNumber, sectorFit, subjectTerms } from '../matching/subject';
-import { bestFirst, termIndex } from '../matching/termIndex';
+import { bestFirst, termIndex, type Scored } from '../matching/termIndex';
+import type { Occupation } from '../model';
 import type { LinkedFamily } from './linkSkills';
 
 const SHOWN = 4;
-const LEAST_LIKENESS = { nextLevel: 0.55, nearest: 0.25 };
+const LEAST_LIKENESS = { nextLevel: 0.55, nearest: 0.25, job: 0.72 };
 
 /** Entry level has three steps of its own. */
 function stepOf({ level, title }: LinkedFamily): number {
   return levelNumber(level) + Number(/\(Entry (\d)\)/.exec(title)?.[1] ?? 0) / 4;
 }
 
+const shortlist = (found: { family: LinkedFamily }[]) =>
+  uniqueBy(
+    found.map(({ family }) => family),
+    ({ title }) => title,
+  ).slice(0, SHOWN);
+
 /** Finds open qualifications with skills whose subject is like a family's own. */
 export function makeNeighbourFinder(families: LinkedFamily[]) {
   const candidates = families
     .filter((family) => isOpen(family) && family.skills.length > 0)
     .sort((a, b) => b.members.length - a.members.length)
-    .map((family) => ({ family, terms: subjectTerms(family.subject), step: stepOf(family) }));
-  const index = termIndex(candidates, ({ terms }) => terms);
+    .map((family) => ({ family, terms: [...subjectTerms(family.subject).keys()], step: stepOf(family) }));
+  const index = termIndex(candidates, ({ family }) => subjectTerms(family.subject));
   const bySector = groupBy(candidates, ({ family }) => family.sector);
 
-  return (family: LinkedFamily): { nextLevel: LinkedFamily[]; nearest: LinkedFamily[] } => {
+  function alike(family: LinkedFamily, leastLikeness: number, isWanted: (stepsUp: number) => boolean) {
     const terms = subjectTerms(family.subject);
     const step = stepOf(family);
-    const alike = index.match(terms, LEAST_LIKENESS.nearest).map(({ item, coverage }) => {
-      const likeness = (coverage + index.precision([...item.terms.keys()], terms)) / 2;
-      const sameKind = item.family.kind === family.kind ? 0.02 : 0;
-      return {
-        item,
+    const scored = index
+      .match(terms, leastLikeness * 0.8)
+      .filter(({ item }) => isWanted(item.step - step))
+      .map(({ item, coverage }) => {
+        const likeness = (coverage + index.precision(item.terms, terms)) / 2;
+        const sameKind = item.family.kind === family.kind ? 0.02 : 0;
+        return {
+          item,
+          score:
+            likeness * sectorFit(family.sector, item.family.sector) -
+            Math.abs(item.step - step) / 20 +
+            sameKind,
+        };
+      });
+    return bestFirst(scored, leastLikeness).map(({ item }) => item);
+  }
+
+  return {
+    nextLevel(family: LinkedFamily): LinkedFamily[] {
+      const higher = alike(family, LEAST_LIKENESS.nextLevel, (stepsUp) => stepsUp > 0 && stepsUp <= 2);
+      const nextStep = Math.min(...higher.map(({ step }) => step));
+      return shortlist(higher.filter(({ step }) => step === nextStep));
+    },
+
+    /** Those whose subject is a job's own work. */
+    namedAfter({ title, sector }: Occupation): Scored<LinkedFamily>[] {
+      const terms = new Map(workTerms(title).map((term) => [term, 1]));
+      const scored = index.match(terms, LEAST_LIKENESS.job / 2).map(({ item, coverage }) => ({
+        item: item.family,
         score:
-          likeness * sectorFit(family.sector, item.family.sector) -
-          Math.abs(item.step - step) / 20 +
-          sameKind,
-      };
-    });
+          ((coverage + index.precision(item.terms, terms)) / 2) * sectorFit(item.family.sector, sector) ** 2,
+      }));
+      return bestFirst(scored, LEAST_LIKENESS.job);
+    },
 
-    const higher = bestFirst(alike, LEAST_LIKENESS.nextLevel).filter(
-      ({ item }) => item.step > step && item.step <= step + 2,
-    );
-    const nextStep = Math.min(...higher.map(({ item }) => item.step));
-    const nextLevel = higher.filter(({ item }) => item.step === nextStep).map(({ item }) => item.family);
-    if (family.skills.length > 0) return { nextLevel: nextLevel.slice(0, SHOWN), nearest: [] };
-
-    const popular = (bySector.get(family.sector) ?? candidates).filter(
-      (other) => Math.abs(other.step - step) <= 1,
-    );
-    const nearest = new Set([
-      ...bestFirst(alike, LEAST_LIKENESS.nearest).map(({ item }) => item),
-      ...popular.slice(0, SHOWN),
-    ]);
-    const found = nearest.size > 0 ? [...nearest] : (bySector.get(family.sector) ?? candidates);
-    return {
-      nextLevel: nextLevel.slice(0, SHOWN),
-      nearest: found.slice(0, SHOWN).map((other) => other.family),
-    };
+    /** With nothing on a like subject, the most widely offered of its sector, nearest level first. */
+    nearest(family: LinkedFamily): LinkedFamily[] {
+      const similar = alike(family, LEAST_LIKENESS.nearest, () => true);
+      if (similar.length > 0) return shortlist(similar);
+      const step = stepOf(family);
+      const inSector = bySector.get(family.sector) ?? candidates;
+      return shortlist(
+        inSector.toSorted((a, b) => Math.abs(a.step - step) - Math.abs(b.step - step)).slice(0, SHOWN),
+      );
+    },
   };
 }
+export type NeighbourFinder = ReturnType<typeof makeNeighbourFinder>;

@@ -20,9 +20,12 @@ const NAMED_KINDS: [string, RegExp][] = [
 
 const SIZE =
   /\b(?:(?:Higher National|Extended|Subsidiary|Foundation|Introductory|Advanced|Short) )?(?:Technical )?(?:Award|Certificate|Diploma)\b/i;
-const LEVEL = /\b(?:Entry Level(?: [1-3]\b)?|Entry [1-3]\b|(?:at )?Level ?\d(?: ?\/ ?(?:Level ?)?\d)?)/gi;
+const AFTER_SIZE = new RegExp(`.*${SIZE.source} in (.+)`, 'i');
+/** "Diploma for Managers" names who it is for, which does not stand alone as a title. */
+const FOR_PEOPLE = new RegExp(`${SIZE.source} for (?:[\\w&-]+ ){0,3}\\w+(?:ers|ors|ists|ants|ians)\\b`, 'i');
+const LEVEL = /\b(?:at )?(?:Entry Level(?: [1-3]\b)?|Entry [1-3]\b|Level ?\d(?: ?\/ ?(?:Level ?)?\d)?)/gi;
 const REGISTER_NOTES =
-  /\((?:[RQNV][QCRV][FQ]|9 ?(?:-|to) ?1|\d{4}|England|ITEC|\d+(?: ?GLH| credits?)?|)\)|\b(?:RQF|QCF|9-1|ST\d{4}(?:\/\S+)?|v\d\.\d)\b/gi;
+  /\((?:[RQNV][QCRV][FQ]|9 ?(?:-|to) ?1|\d{4}|England|ITEC|delivered by [^)]*|\d+(?: ?GLH| credits?)?|)\)|\b(?:RQF|QCF|9-1|ST\d{4}(?:\/\S+)?|v\d\.\d)\b/gi;
 
 /** Words that name the brand or form of a qualification, between its level and its subject. */
 const FORM_WORDS =
@@ -55,7 +58,7 @@ function withoutAwardingBody(title: string): string {
 
 function subjectIn(text: string): string {
   const bare = trimmed(text.replace(LEVEL, ' ').replace(REGISTER_NOTES, ' '));
-  const afterSize = new RegExp(`${SIZE.source} in (.+)`, 'i').exec(bare)?.[1];
+  const afterSize = AFTER_SIZE.exec(bare)?.[1];
   return trimmed((afterSize ?? bare).replace(FORM_WORDS, '').replace(SIZE, '')).replace(
     /^\((.*?)\)(?!\))/,
     '$1',
@@ -74,11 +77,13 @@ export function parseTitle(officialTitle: string, type: string): ParsedTitle {
   const size = SIZE.exec(officialTitle)?.[0].replace(/Technical /i, '');
   const subject = namedKind ? found.replace(SYLLABUS_NAME, '') : found;
   const step = /\bEntry (?:Level )?([1-3])\b/i.exec(officialTitle)?.[1];
-  const name = namedKind && !subject.includes(namedKind) ? `${namedKind} ${subject}` : subject;
+  const kind =
+    namedKind ?? (size && wordsCapitalised(size)) ?? /\bNVQ\b/.exec(officialTitle)?.[0] ?? 'Qualification';
+  const lead = FOR_PEOPLE.test(officialTitle) ? `${kind} for` : namedKind;
+  const name = lead && !subject.includes(lead) ? `${lead} ${subject}` : subject;
   return {
     subject,
-    kind:
-      namedKind ?? (size && wordsCapitalised(size)) ?? /\bNVQ\b/.exec(officialTitle)?.[0] ?? 'Qualification',
+    kind,
     title: step ? `${name} (Entry ${step})` : name,
   };
 }

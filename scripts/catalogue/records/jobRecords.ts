@@ -1,33 +1,50 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
 import type { OccupationEntry } from '@stepwell/domain/catalogue/searchEntry';
-import { append } from '../collections';
+import { append, uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { isOpen, linkToFamily, linkToJob } from '../links';
 import { bestFirst, type Scored } from '../matching/termIndex';
 import type { LinkedFamily } from '../qualifications/linkSkills';
+import type { NeighbourFinder } from '../qualifications/neighbours';
 
 const QUALIFICATIONS_AT_A_LEVEL = 3;
 
-export function jobRecords(jobs: Job[], families: LinkedFamily[]): CatalogueRecords['job'] {
+/** Finds the qualifications that lead to a job, lowest level first. */
+function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder) {
+  const open = families.filter(isOpen);
+  const courseReady = open.filter(({ builtInCourse }) => builtInCourse);
   // A qualification comes first when this job is its closest, and when many awarding bodies offer it.
   const routesTo = new Map<string | null, Scored<LinkedFamily>[]>();
-  for (const family of families.filter(isOpen)) {
+  for (const family of open) {
     for (const [rank, id] of family.occupationIds.entries()) {
       append(routesTo, id, { item: family, score: Math.sqrt(family.members.length) / (rank + 1) });
     }
   }
 
+  return (job: Job): LinkedFamily[] => {
+    const leading = bestFirst([...job.standsFor, job.lenderId].flatMap((id) => routesTo.get(id) ?? []));
+    const sameCourse = courseReady.filter(({ builtInCourse }) => builtInCourse === job.builtInCourse);
+    const found = [...sameCourse, ...[...leading, ...neighbours.namedAfter(job)].map(({ item }) => item)];
+    const routes = uniqueBy(found, ({ level, title }) => `${level} ${title}`);
+    return LEVELS.flatMap((at) =>
+      routes.filter(({ level }) => level === at).slice(0, QUALIFICATIONS_AT_A_LEVEL),
+    );
+  };
+}
+
+export function jobRecords(
+  jobs: Job[],
+  families: LinkedFamily[],
+  neighbours: NeighbourFinder,
+): CatalogueRecords['job'] {
+  const routesTo = makeRouteFinder(families, neighbours);
   return new Map(
     jobs.map((job) => {
       const { title, otherTitles, description, tasks, entryRoutes, level, sector } = job;
       const { basis, basisSources, skills, builtInCourse } = job;
-      const ranked = bestFirst([...job.standsFor, job.lenderId].flatMap((id) => routesTo.get(id) ?? []));
-      const routes = [...new Set(ranked.map(({ item }) => item))];
-      const qualifications = LEVELS.flatMap((at) =>
-        routes.filter((family) => family.level === at).slice(0, QUALIFICATIONS_AT_A_LEVEL),
-      ).map(linkToFamily);
       const about = { title, otherTitles, description, tasks, entryRoutes, level, sector };
+      const qualifications = routesTo(job).map(linkToFamily);
       return [job.id, { ...about, basis, basisSources, skills, builtInCourse, qualifications, nearest: [] }];
     }),
   );
@@ -48,6 +65,7 @@ export function jobEntry({
   id,
   title,
   otherTitles,
+  keywords,
   sector,
   level,
   source,
@@ -55,5 +73,15 @@ export function jobEntry({
   builtInCourse,
 }: Job): OccupationEntry {
   const skillCount = skills.filter(({ essential }) => essential).length;
-  return { id, title, otherTitles, sector, level, source, skillCount, courseReady: builtInCourse !== null };
+  return {
+    id,
+    title,
+    otherTitles,
+    keywords,
+    sector,
+    level,
+    source,
+    skillCount,
+    courseReady: builtInCourse !== null,
+  };
 }

@@ -1,11 +1,11 @@
-import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
+import type { CatalogueRecords, RecordOf } from '@stepwell/backend/catalogue/records';
 import { qualificationVersionSchema } from '@stepwell/domain/catalogue/detail';
 import type { FamilyEntry } from '@stepwell/domain/catalogue/searchEntry';
 import type { Job } from '../jobs/mergeJobs';
 import { linkToFamily, linkToJob } from '../links';
 import type { Curriculum, Qualification } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
-import { makeNeighbourFinder } from '../qualifications/neighbours';
+import type { NeighbourFinder } from '../qualifications/neighbours';
 import { findSyllabus } from '../qualifications/syllabus';
 
 const versionOf = (member: Qualification) => qualificationVersionSchema.parse(member);
@@ -28,13 +28,17 @@ export function qualificationRecords(
   );
 }
 
-export function familyRecords(families: LinkedFamily[], jobs: Job[]): CatalogueRecords['family'] {
-  const neighboursOf = makeNeighbourFinder(families);
+export function familyRecords(
+  families: LinkedFamily[],
+  jobs: Job[],
+  neighbours: NeighbourFinder,
+): CatalogueRecords['family'] {
   const jobFor = new Map(jobs.flatMap((job) => job.standsFor.map((id) => [id, job])));
   return new Map(
     families.map((family) => {
       const { id, subject: _subject, members, occupationIds, ...stored } = family;
-      const { nextLevel, nearest } = neighboursOf(family);
+      const nextLevel = neighbours.nextLevel(family);
+      const nearest = family.skills.length > 0 ? [] : neighbours.nearest(family);
       const leadsTo = new Set(occupationIds.flatMap((occupationId) => jobFor.get(occupationId) ?? []));
       const links = {
         leadsTo: [...leadsTo].map(linkToJob),
@@ -52,8 +56,10 @@ export function familyEntry({
   level,
   sector,
   builtInCourse,
-  members,
-}: LinkedFamily): FamilyEntry {
-  const versions = members.map(versionOf).map(({ goalRef, ...version }) => ({ id: goalRef, ...version }));
-  return { title, kind, level, sector, courseReady: builtInCourse !== null, members: versions };
+  versions,
+  leadsTo,
+}: RecordOf<'family'>): FamilyEntry {
+  const members = versions.map(({ goalRef, ...version }) => ({ id: goalRef, ...version }));
+  const jobTitles = leadsTo.map((job) => job.title);
+  return { title, kind, level, sector, courseReady: builtInCourse !== null, jobTitles, members };
 }

@@ -53,9 +53,8 @@ export function skillRecords(
   for (const skill of skills) {
     const { id, name, description, curriculumLessons, groups, source } = skill;
     const [usedInJobs = [], usedInFamilies = []] = [jobsUsing.get(id), familiesUsing.get(id)];
-    const related = isUsed(skill) || source === 'own' ? [] : relatedTo(skill).slice(0, RELATED_SHOWN);
-    // It would be a dead end.
-    if (!isUsed(skill) && related.length === 0) continue;
+    if (source === 'own' && !isUsed(skill)) continue;
+    const related = isUsed(skill) ? [] : relatedTo(skill).slice(0, RELATED_SHOWN);
     records.set(id, {
       id,
       name,

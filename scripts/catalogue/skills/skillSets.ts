@@ -1,7 +1,7 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { z } from 'zod';
 import type { Skill } from '../model';
-import { readYaml } from '../reading/yamlFile';
+import { readYamlFolder } from '../reading/yamlFile';
 import { idFromText } from '../text/tidy';
 
 /** Skills in our own words, by the heading of the module that they make. */
@@ -9,8 +9,8 @@ export type SkillSets = Map<string, Skill[]>;
 
 const fileSchema = z.record(z.string(), z.record(z.string(), z.string()));
 
-/** The file gives each heading's skills as `name: description`, in teaching order. */
-export function readSkillSets(file: string): SkillSets {
+/** Each file gives each heading's skills as `name: description`, in teaching order. */
+export function readSkillSets(folder: string): SkillSets {
   const toSkill = (heading: string, name: string, description: string): Skill => ({
     id: idFromText('own', name),
     name,
@@ -22,10 +22,12 @@ export function readSkillSets(file: string): SkillSets {
     curriculumLessons: [],
   });
   return new Map(
-    Object.entries(readYaml(file, fileSchema)).map(([heading, skills]) => [
-      heading,
-      Object.entries(skills).map(([name, description]) => toSkill(heading, name, description)),
-    ]),
+    readYamlFolder(folder, fileSchema)
+      .flatMap((file) => Object.entries(file))
+      .map(([heading, skills]) => [
+        heading,
+        Object.entries(skills).map(([name, description]) => toSkill(heading, name, description)),
+      ]),
   );
 }
 

@@ -20,7 +20,8 @@ const LEAST_OVERLAP = 0.15;
 const TASK_LENGTH = 200;
 const TASKS_SHOWN = 8;
 /** Such as "(integrated degree)" or "(NMC 2018)", which describe the training and not the job. */
-const TRAINING_NOTE = /\s*\([^)]*(degree|\d{4})[^)]*\)|\s+[–-]\s+(non-)?integrated degree/gi;
+const TRAINING_NOTE =
+  /\s*\([^)]*(degree|integrated|\d{4})[^)]*\)|\s+[–-]\s+(non-)?integrated degree| (\d{4}|degree)(?=$| \()/gi;
 
 /** A statement is mapped to many duties. It goes under the one whose words are closest to its own. */
 function placeStatements(standard: Standard) {

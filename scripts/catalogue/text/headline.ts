@@ -16,7 +16,7 @@ const SPARE_CLAUSE =
   /,? (?:in (?:line|accordance|compliance) with|in order to|according to|so that|so as to|to (?:ensure|enable|meet|achieve|inform)|whilst|while|ensuring|taking (?:into|account)|and (?:how|why|their|its)|which|when|using|within|relevant to|appropriate to|as (?:required|appropriate|part))\b|, \w+ing\b(?!,| and| or)| \(/gi;
 
 const DANGLING =
-  /(?:[\s,:.–-]|\b(?:and|or|the|an?|of|to|in|on|for|with|by|that|how|is|are|be|used|required|needed|involved|relevant|appropriate|ways?|their|its)\b)+$/i;
+  /(?:[\s,:.–-]|\b(?:and|or|the|an?|of|to|in|on|for|with|by|that|how|is|are|be|used|required|needed|involved|relevant|appropriate|ways?|their|its|including)\b)+$/i;
 
 const isBalanced = (text: string) => text.split('(').length === text.split(')').length;
 

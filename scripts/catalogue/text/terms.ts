@@ -18,6 +18,10 @@ const STEM_OVERRIDES: [RegExp, string][] = [
   [/^polic(y|ies)/, 'policy'],
   [/^officer/, 'officer'],
   [/^career/, 'career'],
+  [/^car(es?|ers?|ing)$/, 'care'],
+  [/^business/, 'business'],
+  [/^warehous/, 'warehouse'],
+  [/^productivity/, 'productivity'],
   [/^market(ing|er)/, 'marketing'],
   [/^(act(ing|ors?)|actress)$/, 'acting'],
   [/^personal$/, 'personal'],
@@ -40,6 +44,20 @@ const STEM_OVERRIDES: [RegExp, string][] = [
   [/^scien(ce|ti)/, 'science'],
   [/^(automotive|vehicles?)$/, 'vehicle'],
   [/^rail(ways?)?$/, 'rail'],
+  [/^(gym|fitness)$/, 'fitness'],
+  [/^(equine|equestrian|horses?)$/, 'horse'],
+  [/^(canine|dogs?)$/, 'dog'],
+  [/^arbor/, 'arbor'],
+  [/^(patisserie|pastry)/, 'pastry'],
+  [/^(brick|trowel)/, 'brick'],
+  [/^lead(ers?|ing)$/, 'leader'],
+  [/^(manag|leadership)/, 'manage'],
+  [/^supervis/, 'supervise'],
+  [/^instruct(ors?|ing)$/, 'instructor'],
+  [/^reception/, 'reception'],
+  [/^inspect/, 'inspect'],
+  [/^survey/, 'survey'],
+  [/^analy/, 'analyse'],
 ];
 
 /** Porter's stem, less the ending that tells a trade from its worker: plumbing, plumber; joinery, joiner. */
@@ -58,6 +76,7 @@ export function termsOf(text: string): string[] {
   for (const word of text
     .replace(/\bIT\b/g, 'ICT')
     .toLowerCase()
+    .replace(/make[ -]up/g, 'makeup')
     .match(/[a-z]{2,}/g) ?? []) {
     if (!GRAMMAR.has(word)) terms.add(stem(word));
   }

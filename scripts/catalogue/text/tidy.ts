@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 
 export function tidy(text: string): string {
-  return text.replace(/\s{2,}|[^\S ]/g, ' ').trim();
+  return text.replace(/[\s\0]{2,}|[^\S ]|\0/g, ' ').trim();
 }
 
 /** Leaves names such as "iOS" and "eDiscovery" alone. */
