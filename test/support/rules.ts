@@ -4,12 +4,13 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
 import { LOOPBACK, PORTS } from '../../dev/emulators/settings';
+import { freshBackend } from './backend';
 
 /** An empty project of this test file's own, guarded by the real rules. */
-export async function freshRules() {
+export async function freshRules(projectId = `demo-${randomUUID().slice(0, 13)}`) {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({
-    projectId: `demo-${randomUUID().slice(0, 13)}`,
+    projectId,
     firestore: {
       host: LOOPBACK,
       port: PORTS.firestore,
@@ -31,4 +32,10 @@ export async function freshRules() {
         await Promise.all(Object.entries(documents).map(([path, data]) => db.doc(path).set(data)));
       }),
   };
+}
+
+/** One project, seen both as the server and through the rules. */
+export async function ruledBackend() {
+  const backend = freshBackend();
+  return { ...backend, ...(await freshRules(backend.projectId)) };
 }

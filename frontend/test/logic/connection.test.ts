@@ -1,0 +1,39 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+import { openConnection } from '../../src/services/account/connection';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+function connect() {
+  const direct = {
+    read: vi.fn(async () => null),
+    write: vi.fn(),
+    call: vi.fn().mockRejectedValue(new Failure('timeout', '')),
+  };
+  return { direct, ...openConnection('sam', direct, { watch: () => () => {} }) };
+}
+
+it('counts a connection that passes no data as offline, until it passes some', async () => {
+  const { direct, server, online } = connect();
+  direct.read.mockRejectedValueOnce(new Failure('timeout', ''));
+  await expect(server.call()).rejects.toThrow();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(online.get()).toBe(false);
+  await vi.advanceTimersByTimeAsync(5000);
+  expect(online.get()).toBe(true);
+});
+
+it('stays online when only one function is slow', async () => {
+  const { server, online } = connect();
+  await expect(server.call()).rejects.toThrow();
+  await vi.advanceTimersByTimeAsync(0);
+  expect(online.get()).toBe(true);
+});
+
+it('C17: sends nothing once its account has signed out', async () => {
+  const { direct, server, close } = connect();
+  close();
+  await expect(server.write('users/sam/sessionLogs/a', {})).rejects.toMatchObject({ kind: 'signedOut' });
+  expect(direct.write).not.toHaveBeenCalled();
+});

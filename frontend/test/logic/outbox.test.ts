@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+import { Failure } from '@stepwell/domain/core/failure';
+import { describe, expect, it } from 'vitest';
+import { memoryStore } from '../../../test/support/memoryStore';
+import { openOutbox } from '../../src/services/outbox/outbox';
+import { collectionAfter, documentAfter } from '../../src/services/outbox/overlay';
+import { stepSender } from '../../src/services/outbox/sendStep';
+
+const change = (path, data = {}) => ({ type: 'merge', path, data });
+const work = (...paths) => ({ label: paths[0], steps: paths.map((path) => change(path)) });
+
+/** `failures` gives the kind of failure that each path meets. */
+async function open(failures, store = memoryStore()) {
+  const sent = [];
+  const send = async ({ path }) => {
+    if (failures[path]) throw new Failure(failures[path], `No ${path}.`);
+    sent.push(path);
+  };
+  const outbox = await openOutbox({ store, newId: randomUUID, send, settle: async () => {} });
+  const addAll = async (...items) => {
+    for (const item of items) await outbox.add(item);
+    await outbox.flush();
+  };
+  return { outbox, sent, store, addAll };
+}
+
+describe('the outbox', () => {
+  it('keeps work through a restart, and sends it oldest first', async () => {
+    const offline = await open({ a: 'offline' });
+    await offline.addAll(work('a'), work('b'), work('c'));
+    expect(offline.sent).toEqual([]);
+
+    const restarted = await open({}, offline.store);
+    await restarted.outbox.flush();
+    expect(restarted.sent).toEqual(['a', 'b', 'c']);
+    expect(offline.store.files.size).toBe(0);
+  });
+
+  it('keeps a refused item with its reason, lets the rest through, and can try it again', async () => {
+    const failures = { a: 'forbidden' };
+    const { outbox, sent, addAll } = await open(failures);
+    await addAll(work('a'), work('b'));
+    expect(outbox.items.get()).toMatchObject([{ label: 'a', refusal: 'No a.' }]);
+
+    delete failures.a;
+    await outbox.retry(outbox.items.get()[0]);
+    expect([sent, outbox.items.get()]).toEqual([['b', 'a'], []]);
+  });
+
+  it('holds back only work on the same document while the server cannot take an item, then resumes it mid-way', async () => {
+    const failures = { marking: 'unavailable' };
+    const { outbox, sent, addAll } = await open(failures);
+    await addAll(work('attempt', 'marking'), work('attempt'), work('log'));
+    expect(sent).toEqual(['attempt', 'log']);
+
+    delete failures.marking;
+    await outbox.flush();
+    expect(sent).toEqual(['attempt', 'log', 'marking', 'attempt']);
+  });
+
+  it('C16: says when the device is full, and keeps the work that was already queued', async () => {
+    const { outbox, store, addAll } = await open({ a: 'offline' });
+    await addAll(work('a'));
+    store.full = true;
+    await expect(outbox.add(work('b'))).rejects.toThrow('The device is full.');
+    expect((await open({}, store)).outbox.items.get()).toEqual(outbox.items.get());
+    expect(outbox.items.get()).toMatchObject([{ label: 'a' }]);
+  });
+});
+
+describe('a write that the rules refuse', () => {
+  const server = {
+    write: () => Promise.reject(new Failure('forbidden', '')),
+    read: async () => ({ status: 'submitted', v: 1 }),
+  };
+  const send = stepSender({ uid: 'sam', server });
+
+  it('counts as sent when it is already stored', () =>
+    expect(send(change('a', { status: 'submitted' }))).resolves.toBeUndefined());
+  it('is refused when it is not', () =>
+    expect(send(change('a', { status: 'draft' }))).rejects.toThrow('did not accept'));
+});
+
+describe('unsent changes', () => {
+  it('merge into a document as Firestore would', () => {
+    const steps = [change('p', { held: { b: true }, days: [2] }), change('other', { days: [9] })];
+    expect(documentAfter(steps, 'p', { held: { a: true }, days: [1] })).toEqual({
+      held: { a: true, b: true },
+      days: [2],
+    });
+  });
+
+  it('move documents into and out of a query', () => {
+    const steps = [
+      change('c/old', { open: false }),
+      change('c/new', { v: 1, open: true }),
+      change('c/unknown', { open: true }),
+    ];
+    expect(collectionAfter(steps, 'c', { where: { open: [true] } }, { old: { v: 1, open: true } })).toEqual({
+      new: { v: 1, open: true },
+    });
+  });
+});
