@@ -1,11 +1,20 @@
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
+import { makeRefitPredictor } from './src/adaptation/refitPredictor';
 import { serve } from './src/core/serve';
 import { createPorts } from './src/createPorts';
 import { allEndpoints } from './src/endpoints';
+import { makeRenewTraining } from './src/teams/renewals';
 
 const ports = createPorts(initializeApp(), process.env);
-const region = process.env.FUNCTIONS_REGION || DEFAULT_REGION;
+const hosting = {
+  region: process.env.FUNCTIONS_REGION || DEFAULT_REGION,
+  modelSecrets: process.env.AI_MODEL ? ['AI_API_KEY'] : [],
+};
 
-// Firebase names each function after its export, and the names here come from the callables' contracts.
-module.exports = serve(allEndpoints(ports), { region, modelSecrets: ports.author ? ['AI_API_KEY'] : [] });
+// Firebase names each function after its export, and the callables' names come from their contracts.
+module.exports = {
+  ...serve(allEndpoints(ports), hosting),
+  refitPredictor: makeRefitPredictor(ports, hosting),
+  renewTraining: makeRenewTraining(ports, hosting),
+};

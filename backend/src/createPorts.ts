@@ -1,6 +1,8 @@
 import type { App } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
+import { bucketFileStore } from './assessments/fileStore';
+import { modelMarker } from './assessments/marker';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
 import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
 import type { Ports } from './ports';
@@ -13,6 +15,8 @@ export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     auth: getAuth(app),
     now: Date.now,
     aiLimits: aiLimitsFromEnvironment(env),
+    files: bucketFileStore(app),
+    marker: model && modelMarker(model),
     author: model && modelAuthor(model),
   };
 }

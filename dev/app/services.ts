@@ -10,6 +10,7 @@ import { connectFirestoreEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { LOOPBACK, PORTS, PROJECT_ID } from '../emulators/settings';
+import { devFileStorage } from './fileStorage';
 
 /** The emulators run on the machine that served the app. */
 const host =
@@ -20,5 +21,6 @@ export function devServices(): Services {
   connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, host, PORTS.firestore);
   connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
-  return createServices(firebase, googleSignIn(readSettings().googleClientIds));
+  const real = createServices(firebase, googleSignIn(readSettings().googleClientIds));
+  return { ...real, files: devFileStorage(firebase.auth, host) };
 }

@@ -1,6 +1,8 @@
 import { createPorts } from '@stepwell/backend/createPorts';
 import type { Ports } from '@stepwell/backend/ports';
 import type { App } from 'firebase-admin/app';
+import { folderFileStore } from '../standIns/folderFileStore';
+import { keyPointMarker } from '../standIns/keyPointMarker';
 import { studyGuideAuthor } from '../standIns/studyGuide';
 
 /** The real ports, with a stand-in wherever this machine lacks the real thing. */
@@ -8,6 +10,8 @@ export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
   const real = createPorts(app, env);
   return {
     ...real,
+    files: folderFileStore(),
+    marker: real.marker ?? keyPointMarker,
     author: real.author ?? studyGuideAuthor,
   };
 }

@@ -7,6 +7,7 @@ import { devPorts } from '../functions/ports';
 import { createLearner } from './learners';
 import { startPathway } from './pathways';
 import { study } from './study';
+import { MANAGER_EMAIL, seedSampleTeam } from './team';
 
 const LEARNER_EMAIL = 'learner@example.test';
 
@@ -33,6 +34,7 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
 
 export const SAMPLE_LOGINS = [
   { email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner },
+  { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
 ];
 
 /** Adds the starter catalogue and the sample accounts, and leaves whatever is there already. */

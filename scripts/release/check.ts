@@ -1,0 +1,73 @@
+// Builds what a release ships, and checks it without deploying anything.
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { gzipSync } from 'node:zlib';
+import { z } from 'zod';
+import { runCommand } from '../runCommand';
+import { exportApp } from './exportApp';
+import { packFunctions } from './packFunctions';
+import { run } from './run';
+import { REQUIRED_SETTINGS } from './settings';
+
+const BUILD = resolve('dist/check');
+const PROJECT_ID = 'demo-release';
+const FIRST_SCREEN_LIMIT_KB = 690;
+
+const isTooling = (source: string) => !source.includes('node_modules') && /(^|\/)(dev|test)\//.test(source);
+
+function checkSources(bundle: string, sources: string[]): void {
+  const strays = sources.filter(isTooling);
+  if (strays.length > 0) throw new Error(`${bundle} holds development code: ${strays.join(', ')}`);
+  if (!sources.some((source) => source.includes('domain/src/')))
+    throw new Error(`The sources of ${bundle} could not be listed.`);
+  console.log(`${bundle}: ${sources.length} modules, none from dev/ or test/`);
+}
+
+function sourcesOf(platform: string): string[] {
+  const folder = join(BUILD, '_expo/static/js', platform);
+  const sourceMap = z.object({ sources: z.array(z.string()) });
+  return readdirSync(folder)
+    .filter((file) => file.endsWith('.map'))
+    .flatMap((file) => sourceMap.parse(JSON.parse(readFileSync(join(folder, file), 'utf8'))).sources)
+    .map((source) => source.replace(process.cwd(), ''));
+}
+
+function checkFirstScreen(): void {
+  const scripts = [...readFileSync(join(BUILD, 'index.html'), 'utf8').matchAll(/<script src="([^"]+)"/g)];
+  const bytes = scripts.reduce(
+    (sum, [, path = '']) => sum + gzipSync(readFileSync(join(BUILD, path))).length,
+    0,
+  );
+  const summary = `The first web screen needs ${Math.round(bytes / 1000)} KB of gzipped script (limit ${FIRST_SCREEN_LIMIT_KB} KB)`;
+  if (bytes > FIRST_SCREEN_LIMIT_KB * 1000) throw new Error(summary);
+  console.log(summary);
+}
+
+async function checkFunctions(): Promise<void> {
+  const folder = mkdtempSync(join(tmpdir(), 'stepwell-functions-'));
+  await packFunctions(folder, {});
+  // esbuild heads each module with its path.
+  checkSources(
+    'The functions',
+    readFileSync(join(folder, 'index.js'), 'utf8').match(/(?<=^\/\/ )\S+$/gm) ?? [],
+  );
+  const env = { GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none' };
+  await run(['node', '-p', '`Loaded outside the checkout: ${Object.keys(require("."))}`'], {
+    cwd: folder,
+    env,
+  });
+  rmSync(folder, { recursive: true });
+}
+
+runCommand(async () => {
+  await exportApp(
+    BUILD,
+    ['--platform', 'all', '--source-maps'],
+    Object.fromEntries(REQUIRED_SETTINGS.map((name) => [name, PROJECT_ID])),
+  );
+  for (const platform of ['web', 'ios', 'android'])
+    checkSources(`The ${platform} bundle`, sourcesOf(platform));
+  checkFirstScreen();
+  await checkFunctions();
+});

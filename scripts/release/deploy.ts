@@ -1,0 +1,25 @@
+import { existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { modelFromEnvironment } from '@stepwell/backend/model/environment';
+import { runCommand } from '../runCommand';
+import { exportApp } from './exportApp';
+import { firebaseCommand } from './firebaseCommand';
+import { packFunctions } from './packFunctions';
+import { run } from './run';
+import { REQUIRED_SETTINGS } from './settings';
+
+runCommand(async () => {
+  if (existsSync('.env')) process.loadEnvFile();
+  const missing = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
+  if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env, then try again.`);
+  modelFromEnvironment(process.env);
+
+  await packFunctions('dist/functions', process.env);
+  await exportApp(resolve('dist/web'), ['--platform', 'web']);
+  await run([
+    ...firebaseCommand(),
+    'deploy',
+    `--project=${process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID}`,
+    ...process.argv.slice(2),
+  ]);
+});
