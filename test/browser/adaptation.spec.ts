@@ -42,7 +42,7 @@ test('How I learn gives evidence and a switch for each change, and the server ho
 
   await press(page, /^Forget what Stepwell noticed/);
   await press(page, 'Forget it');
-  await expect(switchFor(/./)).toHaveCount(1);
+  await expect(switchFor(/./)).toHaveText([/Small rewards/, /Links to work/]);
   const summary = progressRefs(ports.db, learner.uid).summary;
   await expect
     .poll(async () => (await summary.get()).get('learner.patterns'))

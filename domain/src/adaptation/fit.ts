@@ -2,7 +2,7 @@ import { DAY_ONE_WEIGHTS, featuresOf, sigmoid, type Weights } from './predictor'
 import { replay, type PastAnswer } from './replay';
 
 const PASSES = 8;
-const PRIOR = DAY_ONE_WEIGHTS.features;
+const PRIOR = Float64Array.from(DAY_ONE_WEIGHTS.features);
 const WIDTH = PRIOR.length;
 /** The pull towards the day-one weights, worth a few hundred answers. */
 const FEATURE_PULL = 50;
@@ -16,8 +16,8 @@ export interface TrainingAnswer extends PastAnswer {
 
 /** The answers as flat arrays, which keeps a pass over a million of them short. */
 interface Table {
-  size: number;
-  features: Float64Array;
+  /** One for each feature. */
+  columns: Float64Array[];
   right: Float64Array;
   weight: Float64Array;
   logOdds: Float64Array;
@@ -50,12 +50,12 @@ export function fitWeights(answers: readonly TrainingAnswer[]): Weights {
 }
 
 function tableOf(answers: readonly TrainingAnswer[]): Table {
-  const size = answers.length;
-  const column = (width = 1) => new Float64Array(size * width);
-  const table = { size, features: column(WIDTH), right: column(), weight: column(), logOdds: column() };
+  const blank = () => new Float64Array(answers.length);
+  const table = { columns: Array.from(PRIOR, blank), right: blank(), weight: blank(), logOdds: blank() };
   let row = 0;
   for (const [{ right, weight = 1 }, occasion] of replay(answers)) {
-    table.features.set(featuresOf(occasion), row * WIDTH);
+    const values = featuresOf(occasion);
+    table.columns.forEach((column, index) => (column[row] = values[index] ?? 0));
     table.right[row] = Number(right);
     table.weight[row] = weight;
     row += 1;
@@ -70,36 +70,34 @@ function offsetsFor(idOfRow: string[]): Offsets {
   return { ids, placeOfRow, values: new Float64Array(ids.length), pull: OFFSET_PRIOR.pull };
 }
 
-function improveFeatures({ size, features, right, weight, logOdds }: Table, weights: Float64Array): void {
-  // Each equation is one row of the curvature matrix, followed by its slope.
-  const equations = PRIOR.map((prior, index) => {
-    const equation = new Float64Array(WIDTH + 1);
-    equation[index] = FEATURE_PULL;
-    equation[WIDTH] = FEATURE_PULL * (prior - at(weights, index));
-    return equation;
-  });
-  for (let row = 0; row < size; row += 1) {
-    const chance = sigmoid(at(logOdds, row));
-    equations.forEach((equation, index) => {
-      const value = at(weight, row) * at(features, row * WIDTH + index);
-      const curvature = value * chance * (1 - chance);
-      for (let other = index; other < WIDTH; other += 1) {
-        equation[other] = at(equation, other) + curvature * at(features, row * WIDTH + other);
-      }
-      equation[WIDTH] = at(equation, WIDTH) + value * (at(right, row) - chance);
-    });
+function improveFeatures({ columns, right, weight, logOdds }: Table, weights: Float64Array): void {
+  const chances = logOdds.map(sigmoid);
+  const errors = chances.map((chance, row) => at(right, row) - chance);
+  const spreads = chances.map((chance, row) => at(weight, row) * chance * (1 - chance));
+
+  // Each equation is one row of the symmetric curvature matrix, followed by its slope.
+  const equations: Float64Array[] = [];
+  for (const [index, column] of columns.entries()) {
+    const mirrored = equations.map((above) => at(above, index));
+    const [own = 0, ...later] = columns.slice(index).map((other) => sumOfProducts(column, other, spreads));
+    const slope =
+      sumOfProducts(column, errors, weight) + FEATURE_PULL * (at(PRIOR, index) - at(weights, index));
+    equations.push(Float64Array.of(...mirrored, own + FEATURE_PULL, ...later, slope));
   }
-  // The matrix is symmetric, so only its upper half was summed.
-  equations.forEach((equation, index) =>
-    equation.set(equations.slice(0, index).map((above) => at(above, index))),
-  );
+
   const steps = solve(equations);
-  weights.set(weights.map((value, index) => value + at(steps, index)));
-  for (let row = 0; row < size; row += 1) {
-    for (let index = 0; index < WIDTH; index += 1) {
-      logOdds[row] = at(logOdds, row) + at(steps, index) * at(features, row * WIDTH + index);
-    }
-  }
+  addTo(weights, steps, 1);
+  columns.forEach((column, index) => addTo(logOdds, column, at(steps, index)));
+}
+
+function sumOfProducts(a: Float64Array, b: Float64Array, c: Float64Array): number {
+  let sum = 0;
+  for (let row = 0; row < a.length; row += 1) sum += (a[row] ?? 0) * (b[row] ?? 0) * (c[row] ?? 0);
+  return sum;
+}
+
+function addTo(totals: Float64Array, values: Float64Array, factor: number): void {
+  for (let row = 0; row < totals.length; row += 1) totals[row] = at(totals, row) + factor * at(values, row);
 }
 
 function improveOffsets({ right, weight, logOdds }: Table, offsets: Offsets): void {
