@@ -1,3 +1,5 @@
+import { quantitiesInWords } from './quantities';
+
 /** Far below the 4,000 characters that Android speaks at once. */
 const LONGEST_SENTENCE = 1000;
 
@@ -13,36 +15,57 @@ export function sentencesOf(markdown: string): string[] {
     .filter((sentence) => /[\p{L}\p{N}]/u.test(sentence));
 }
 
-const LENGTHS: Record<string, string> = {
-  mm: 'millimetres',
-  cm: 'centimetres',
-  m: 'metres',
-  km: 'kilometres',
-};
+type Rule = [RegExp, string];
 
-const SPOKEN: [RegExp, string][] = [
+const MARKUP: Rule[] = [
   [/!?\[([^\]]*)\]\([^)]*\)/g, '$1'],
   [/^\s*(?:#+|[-*+>])\s+/, ''],
-  [/(?<=[\w)])\*(?=[\w(])| \* |×/g, ' times '],
-  [/[*`]|(?<!\w)_+|_+(?!\w)/g, ''],
-  [/÷/g, ' divided by '],
-  [/=/g, ' equals '],
-  [/(?<=[\d)] ?)\+/g, ' plus '],
-  [/−|(?<=[\d)] )-(?= [\d(£])|(?<=^|[\s(])-(?=[\d£])/g, ' minus '],
-  [/°C/g, ' degrees Celsius'],
-  [/²/g, ' squared'],
-  [/³/g, ' cubed'],
+  [/(?<=[\w)])\*(?=[\w(])| \* /g, ' × '],
+  [/_{3,}/g, ' blank '],
+  [/[*`]|~~|(?<!\w)_+|_+(?!\w)|^\s*\||\|\s*$/g, ''],
+  [/\s*[|·•]\s*/g, ', '],
 ];
 
-/** One sentence as it should be heard: no markup, and every operator in words. */
+const SYMBOLS: Rule[] = [
+  [/×|(?<=\d) x (?=\d)/g, ' times '],
+  [/÷|(?<=[\d)]) ?\/ (?=[\d(])/g, ' divided by '],
+  [/≤|<=/g, ' is less than or equal to '],
+  [/≥|>=/g, ' is greater than or equal to '],
+  [/≠/g, ' is not equal to '],
+  [/≈/g, ' is about '],
+  [/→|->/g, ' to '],
+  [/</g, ' is less than '],
+  [/>/g, ' is greater than '],
+  [/=/g, ' equals '],
+  [/±/g, ' plus or minus '],
+  [/\+/g, ' plus '],
+  [/√/g, ' the square root of '],
+  [/π/g, ' pi '],
+  [/²|\^2\b/g, ' squared'],
+  [/³|\^3\b/g, ' cubed'],
+  [/\^/g, ' to the power of '],
+  [/&/g, ' and '],
+  [/\be\.g\./g, 'for example'],
+  [/\bi\.e\./g, 'that is'],
+];
+
+/** These look at the digits on each side, so they come before any number gains its unit. */
+const SIGNS: Rule[] = [
+  [/(?<=\d)–(?=[\d£])/g, ' to '],
+  [/−|(?<=[\d)] )[-–](?= [\d(£])|(?<=^|[\s(-])-(?=[\d£])|(?<=\d)-(?=-?\d[^=a-z]*=)/g, ' minus '],
+  [/(?<=(?:^|[^\d-])\d+)-(?=\d+(?![\d-]))/g, ' to '],
+  // A time has two digits after its colon, and the voice reads those well already.
+  [/(?<=\d)(?: : (?=\d)|:(?=\d(?!\d)|\d{3}|[6-9]\d|\d\d,\d))/g, ' to '],
+];
+
+const applying = (rules: Rule[], start: string) =>
+  rules.reduce((text, [pattern, words]) => text.replace(pattern, words), start);
+
+/** One sentence as it should be heard: no markup, and every operator, fraction and unit in words. */
 export function speakable(sentence: string): string {
-  const withUnits = sentence.replace(
-    /(?<![a-z])(mm|cm|km|m)([²³])/g,
-    (_, unit: string, power: string) => ` ${power === '²' ? 'square' : 'cubic'} ${LENGTHS[unit]}`,
-  );
-  const spoken = SPOKEN.reduce((text, [pattern, words]) => text.replace(pattern, words), withUnits);
-  return spoken
+  return applying(SYMBOLS, quantitiesInWords(applying([...MARKUP, ...SIGNS], sentence)))
     .replace(/\s+/g, ' ')
+    .replace(/(?<=\() | (?=[,.)](?!\d))/g, '')
     .trim()
     .replace(/(?<=[\p{L}\p{N}])$/u, '.');
 }

@@ -1,8 +1,8 @@
-import { useRef } from 'react';
-import type { TextInput } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { View, type TextInput } from 'react-native';
 import { useDictation } from '../../hooks/voice/useDictation';
 import { IconButton } from '../kit/IconButton';
-import { Stack } from '../kit/Layout';
+import { Row, Stack } from '../kit/Layout';
 import { TextField, type TextFieldProps } from '../kit/TextField';
 import { MicrophoneNotice } from './MicrophoneNotice';
 
@@ -11,10 +11,12 @@ interface DictationFieldProps extends Omit<TextFieldProps, 'action' | 'ref'> {
   onChangeText: (text: string) => void;
   /** Stops at the first pause, as suits a search box. */
   onePhrase?: boolean;
+  /** A button outside the box, level with its last line. */
+  beside?: ReactNode;
 }
 
 /** A text box that can also be spoken into. What was heard stays in the box, to be checked and changed. */
-export function DictationField({ onePhrase, onChangeText, ...field }: DictationFieldProps) {
+export function DictationField({ onePhrase, beside, onChangeText, ...field }: DictationFieldProps) {
   const input = useRef<TextInput>(null);
   const { state, start, stop } = useDictation(
     field.value,
@@ -39,13 +41,18 @@ export function DictationField({ onePhrase, onChangeText, ...field }: DictationF
     );
   return (
     <Stack gap="sm">
-      <TextField
-        {...field}
-        {...(state === 'listening' && { placeholder: 'Listening…' })}
-        ref={input}
-        onChangeText={type}
-        action={microphone}
-      />
+      <Row gap="sm" align="flex-end">
+        <Stack grow>
+          <TextField
+            {...field}
+            {...(state === 'listening' && { placeholder: 'Listening…' })}
+            ref={input}
+            onChangeText={type}
+            action={microphone}
+          />
+        </Stack>
+        {beside && <View style={{ marginBottom: 2 }}>{beside}</View>}
+      </Row>
       <MicrophoneNotice state={state} />
     </Stack>
   );

@@ -6,7 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../kit/IconButton';
 import { useToast } from '../kit/Toast';
 
-const NO_VOICE = 'This device has no voice to read with. You can add one in its speech settings.';
+export const NO_VOICE = 'This device has no voice to read with. You can add one in its speech settings.';
 
 interface ReadAloudProps {
   label: string;

@@ -3,6 +3,14 @@ import { useIsShowing } from '../../navigation/useIsShowing';
 import { listen, type ListeningEnd } from '../../services/device/recogniser';
 import { useServices } from '../app/useServices';
 
+/** Only one box is spoken into at a time. */
+let latest: AbortController | undefined;
+
+function takeMicrophone(): AbortController {
+  latest?.abort();
+  return (latest = new AbortController());
+}
+
 /** Adds speech to the end of some text. A pause ends one phrase and starts the next, and sends nothing. */
 export function useDictation(text: string, onChange: (text: string) => void, { onePhrase = false } = {}) {
   const { narrator } = useServices();
@@ -14,10 +22,14 @@ export function useDictation(text: string, onChange: (text: string) => void, { o
   const stop = useCallback(() => listening.current?.abort(), []);
   const showing = useIsShowing();
   useEffect(() => (showing ? stop : undefined), [showing, stop]);
+  // Otherwise the app would take down its own voice, or put back words that have just been sent.
+  useEffect(() => narrator.reading.subscribe(stop), [narrator, stop]);
+  const isEmpty = text === '';
+  useEffect(() => (isEmpty ? stop() : undefined), [isEmpty, stop]);
 
   async function start(): Promise<ListeningEnd> {
     narrator.stop();
-    const { signal } = (listening.current = new AbortController());
+    const { signal } = (listening.current = takeMicrophone());
     setState('listening');
 
     async function addPhrases(before: string): Promise<ListeningEnd> {

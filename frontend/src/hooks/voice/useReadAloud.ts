@@ -19,7 +19,7 @@ export function useReadAloud({ rate, pitch }: VoiceStyle = PLAIN_VOICE) {
     return reading?.reader === reader ? reading.sentence : null;
   });
   const read = useCallback(
-    (text: string) => narrator.read(reader, text, { rate: rate * speechRate, pitch }),
+    (text: string, speed = speechRate) => narrator.read(reader, text, { rate: rate * speed, pitch }),
     [narrator, reader, rate, speechRate, pitch],
   );
   const stop = useCallback(() => {

@@ -1,7 +1,9 @@
-import type { Routes } from '../../navigation/route';
+import { route, type Routes } from '../../navigation/route';
 
 export type TutorParams = {
   Tutors: { pathwayId?: string } | undefined;
 };
 
-export const tutorRoutes = {} as Routes<TutorParams>;
+export const tutorRoutes: Routes<TutorParams> = {
+  Tutors: route('tutors', 'Choose your tutor', async () => (await import('./TutorsScreen')).TutorsScreen),
+};

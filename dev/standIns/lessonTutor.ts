@@ -1,0 +1,8 @@
+import type { Tutor } from '@stepwell/backend/tutor/tutor';
+import { scriptedReply } from '@stepwell/domain/tutor/scriptedReply';
+
+/** Stands in for the model, so that the look-ups and the allowance still run when none is configured. */
+export const lessonTutor: Tutor = async (slots) => ({
+  text: scriptedReply(slots),
+  notice: 'No AI model is set up, so this reply comes from the lesson.',
+});

@@ -1,0 +1,70 @@
+import { PART_NAMES } from './numberWords';
+
+const UNITS: Record<string, string> = {
+  mm: 'millimetre',
+  cm: 'centimetre',
+  m: 'metre',
+  km: 'kilometre',
+  mg: 'milligram',
+  g: 'gram',
+  kg: 'kilogram',
+  ml: 'millilitre',
+  l: 'litre',
+  L: 'litre',
+  min: 'minute',
+  h: 'hour',
+  kWh: 'kilowatt hour',
+};
+const PER_UNITS: Record<string, string> = { ...UNITS, s: 'second' };
+const POWERS: Record<string, string> = { '²': 'square ', '³': 'cubic ' };
+const SCALES: Record<string, string> = { C: ' Celsius', F: ' Fahrenheit' };
+
+const AMOUNT = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
+const unitIn = (units: object) => `(${Object.keys(units).join('|')})(?![A-Za-z])([²³]?)`;
+const MEASURE = new RegExp(`(?:(${AMOUNT}) ?|(?<![\\w'’.]))${unitIn(UNITS)}(?:/${unitIn(PER_UNITS)})?`, 'g');
+
+const plural = (amount: string | undefined, name: string) => (amount === '1' ? name : `${name}s`);
+
+function measure(
+  written: string,
+  amount: string | undefined,
+  unit: string,
+  power: string,
+  per = '',
+  perPower = '',
+) {
+  // With no number, a lone "m" or "h" is more likely a letter in a formula.
+  if (!amount && !power && !per && (unit.length === 1 || unit === 'min')) return written;
+  const rate = per && ` per ${POWERS[perPower] ?? ''}${PER_UNITS[per]}`;
+  return `${amount ?? ''} ${POWERS[power] ?? ''}${plural(amount, UNITS[unit] ?? unit)}${rate}`;
+}
+
+function money(_: string, amount: string, scale = '') {
+  const [pounds = '', pence = '00'] = amount.split('.');
+  if (scale || pence.length !== 2) return `${amount}${scale} pounds`;
+  if (pounds === '0' && pence !== '00') return `${Number(pence)} pence`;
+  return `${pounds} ${plural(pounds, 'pound')}${pence === '00' ? '' : ` ${Number(pence)} pence`}`;
+}
+
+function fraction(_: string, whole: string | undefined, top: string, bottom: string) {
+  const name = PART_NAMES.get(Number(bottom));
+  const parts = name ? plural(top, name).replace('halfs', 'halves') : `over ${bottom}`;
+  return `${whole ? `${whole} and ` : ''}${top} ${parts}`;
+}
+
+/** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
+export function quantitiesInWords(text: string): string {
+  return text
+    .replace(/ ?([¼-¾⅐-⅞])/g, (_, sign: string) => ` ${sign.normalize('NFKC').replace('⁄', '/')}`)
+    .replace(MEASURE, measure)
+    .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1')
+    .replace(/(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+(?:,\d{3})*)(?![\d/]|\.\d)/g, fraction)
+    .replace(new RegExp(`£(${AMOUNT})( million| billion)?`, 'g'), money)
+    .replace(/(?<=\d)p\b/g, ' pence')
+    .replace(/\bmph\b/g, 'miles per hour')
+    .replace(/%/g, ' per cent')
+    .replace(
+      /([\d.]*) ?°([CF]?)/g,
+      (_, amount: string, scale: string) => `${amount} ${plural(amount, 'degree')}${SCALES[scale] ?? ''}`,
+    );
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { haptics } from '../../services/device/haptics';
+import { radius, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../kit/Icon';
+import { Touchable } from '../kit/Touchable';
+
+interface TutorOptionProps {
+  label: string;
+  selected: boolean;
+  onPress: () => void;
+  style?: ViewStyle;
+  children: ReactNode;
+}
+
+/** The card round a tutor who can be chosen. */
+export function TutorOption({ label, selected, onPress, style, children }: TutorOptionProps) {
+  const { colours } = useTheme();
+  const { accent } = colours.hues;
+  function choose() {
+    haptics.select();
+    onPress();
+  }
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={selected}
+      label={label}
+      onPress={choose}
+      style={[
+        { gap: space.sm, padding: space.md, borderRadius: radius.lg, borderWidth: 2 },
+        selected
+          ? { borderColor: accent.ink, backgroundColor: accent.tint }
+          : { borderColor: colours.divider, backgroundColor: colours.card },
+        style,
+      ]}
+    >
+      {children}
+      {selected && (
+        <View style={{ position: 'absolute', top: space.sm, right: space.sm }}>
+          <Icon name="checkmark-circle" tone="accent" />
+        </View>
+      )}
+    </Touchable>
+  );
+}

@@ -1,0 +1,50 @@
+import type { CharacterId } from '@stepwell/domain/tutor/characterId';
+import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import { useState } from 'react';
+import type { Turn } from '../../services/tutors/conversation';
+import { space, TARGET } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Appear } from '../kit/Appear';
+import { Row } from '../kit/Layout';
+import { Text } from '../kit/Text';
+import { Markdown } from '../markdown/Markdown';
+import { ReadAloud } from '../voice/ReadAloud';
+import { Helplines } from './Helplines';
+import { TutorBubble } from './TutorSays';
+
+interface TutorReplyProps {
+  id: CharacterId;
+  turn: Turn;
+  /** The latest reply can be heard, and says where it came from. */
+  isLatest: boolean;
+  notice: string | null;
+}
+
+export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
+  const { cramped } = useTheme();
+  const [sentence, setSentence] = useState<number | null>(null);
+  return (
+    <Appear style={{ gap: isLatest ? 0 : space.md }}>
+      <TutorBubble id={id} mood={turn.sensitive ? 'caring' : 'calm'}>
+        <Markdown text={turn.text} variant="body" marked={isLatest ? sentence : null} />
+      </TutorBubble>
+      {isLatest && (
+        <Row gap="none" style={{ marginLeft: cramped ? 0 : TARGET }}>
+          <ReadAloud
+            label="Read this reply aloud"
+            text={turn.text}
+            voice={CHARACTERS[id].voice}
+            autoplay={turn.autoplay}
+            onSentence={setSentence}
+          />
+          {notice !== null && (
+            <Text variant="caption" tone="quiet">
+              {notice}
+            </Text>
+          )}
+        </Row>
+      )}
+      {turn.sensitive && <Helplines />}
+    </Appear>
+  );
+}
