@@ -7,6 +7,7 @@ import { pathwayEndpoints } from './pathways/endpoints';
 import type { Ports } from './ports';
 import { makeSyncProgress } from './progress/syncProgress';
 import { teamEndpoints } from './teams/endpoints';
+import { tutorEndpoints } from './tutor/endpoints';
 
 export function allEndpoints(ports: Ports): Endpoint[] {
   return [
@@ -15,6 +16,7 @@ export function allEndpoints(ports: Ports): Endpoint[] {
     ...pathwayEndpoints(ports),
     ...courseEndpoints(ports),
     ...assessmentEndpoints(ports),
+    ...tutorEndpoints(ports),
     ...teamEndpoints(ports),
     makeSyncProgress(ports),
   ];

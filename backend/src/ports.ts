@@ -1,8 +1,8 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { AssessmentPorts } from './assessments/ports';
-import type { CoursePorts } from './courses/author';
+import type { TutorPorts } from './tutor/tutor';
 
 /** Everything that an entry point hands to the handlers. */
-export interface Ports extends CoursePorts, AssessmentPorts {
+export interface Ports extends AssessmentPorts, TutorPorts {
   auth: Auth;
 }

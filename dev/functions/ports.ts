@@ -3,6 +3,7 @@ import type { Ports } from '@stepwell/backend/ports';
 import type { App } from 'firebase-admin/app';
 import { folderFileStore } from '../standIns/folderFileStore';
 import { keyPointMarker } from '../standIns/keyPointMarker';
+import { lessonTutor } from '../standIns/lessonTutor';
 import { studyGuideAuthor } from '../standIns/studyGuide';
 
 /** The real ports, with a stand-in wherever this machine lacks the real thing. */
@@ -12,6 +13,7 @@ export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     ...real,
     files: folderFileStore(),
     marker: real.marker ?? keyPointMarker,
+    tutor: real.tutor ?? lessonTutor,
     author: real.author ?? studyGuideAuthor,
   };
 }

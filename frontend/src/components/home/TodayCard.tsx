@@ -2,14 +2,19 @@ import type { LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { Journey } from '@stepwell/domain/pathways/journey';
+import { CHARACTERS } from '@stepwell/domain/tutor/characters';
 import { useToday } from '../../hooks/app/useToday';
 import { useNextAction } from '../../hooks/pathways/useNextAction';
 import { useGo } from '../../navigation/useGo';
+import { radius, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { Button } from '../kit/Button';
 import { HeroCard } from '../kit/Card';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
+import { Touchable } from '../kit/Touchable';
 import { describeDeadline, describeStanding } from '../pathway/journeyWords';
+import { TutorPortrait } from '../tutors/TutorPortrait';
 
 const NO_GOAL = {
   lead: 'Your next step',
@@ -56,11 +61,27 @@ function Words({ lead, headline, detail }: typeof NO_GOAL) {
 
 export function TodayCard({ journey }: { journey: Journey }) {
   const today = useToday();
+  const go = useGo();
+  const { cramped } = useTheme();
   const action = useNextAction(journey);
+  const { id, characterId } = journey.pathway;
+  const tutor = CHARACTERS[characterId].name;
   return (
     <HeroCard>
       <Row align="flex-start">
         <Words {...describeToday(journey, today)} />
+        {!cramped && (
+          <Touchable
+            label={`${tutor} is your tutor. Choose a tutor`}
+            onPress={() => go.to('Tutors', { pathwayId: id })}
+            style={{ gap: space.xs, borderRadius: radius.lg }}
+          >
+            <TutorPortrait id={characterId} size={72} />
+            <Text variant="caption" tone="onFill" centred>
+              {tutor}
+            </Text>
+          </Touchable>
+        )}
       </Row>
       <Button kind="onHero" {...action} />
     </HeroCard>
