@@ -1,12 +1,12 @@
 import {
-  isOpenToDispute,
+  afterDispute,
   isWaiting,
   verdictOf,
   type Attempt,
   type Verdict,
 } from '@stepwell/domain/assessments/attempt';
 import { markScenario } from '@stepwell/domain/assessments/callables';
-import { promptsOf, stillToDo } from '@stepwell/domain/assessments/completeness';
+import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
 import { Failure } from '@stepwell/domain/core/failure';
 import { inAccountTransaction } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
@@ -34,7 +34,7 @@ async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verd
     return verdictOf({ status: 'needsReview', reviewReason: 'signOff' });
 
   return rememberedMark(ports, attempt, {
-    task: brief.type === 'scenario' ? brief.situation : brief.task,
+    task: taskOf(brief),
     questions: promptsOf(brief),
     rubric: brief.rubric,
     answer: attempt.texts.join('\n\n'),
@@ -62,9 +62,9 @@ function markOnce(ports: AssessmentPorts, uid: string, attemptId: string): Promi
 function takeUpDispute({ db, now }: CorePorts, uid: string, attemptId: string): Promise<Attempt> {
   return inAccountTransaction(db, uid, async (transaction) => {
     const attempt = await readAttempt(db, uid, attemptId, transaction);
-    if (!isOpenToDispute(attempt)) return attempt;
+    const disputed = afterDispute(attempt);
+    if (disputed === attempt) return attempt;
     const { pathway, assessment } = await readSetting(db, attempt, transaction);
-    const disputed: Attempt = { ...attempt, status: 'needsReview', reviewReason: 'disputed' };
     transaction.set(attemptRef(db, attempt), disputed);
     queueForReview(db, transaction, {
       pathway,

@@ -146,3 +146,13 @@ export const isWaiting = ({ status }: Pick<Attempt, 'status'>) =>
 export function isOpenToDispute({ status, mark, decision }: Attempt): boolean {
   return mark?.kind === 'rubric' && decision === null && (status === 'passed' || status === 'failed');
 }
+
+/** The attempt once its owner's dispute, if it has a new one, is taken up. */
+export function afterDispute(attempt: Attempt): Attempt {
+  return attempt.dispute && isOpenToDispute(attempt)
+    ? { ...attempt, status: 'needsReview', reviewReason: 'disputed' }
+    : attempt;
+}
+
+/** The server has checked this attempt's files and keeps them, so a later attempt need not send them again. */
+export const hasAcceptedFiles = (attempt: Attempt) => !isWaiting(attempt) && attempt.status !== 'notCounted';

@@ -2,6 +2,10 @@ import { listOf } from '../core/wording';
 import type { WrittenWork } from './attempt';
 import type { Brief } from './brief';
 
+export function taskOf(brief: Brief): string {
+  return brief.type === 'scenario' ? brief.situation : brief.task;
+}
+
 /** The questions that a piece of work's `texts` answer, in order. */
 export function promptsOf(brief: Brief): string[] {
   return brief.type === 'scenario' ? [brief.question] : brief.reflectionPrompts;

@@ -1,0 +1,23 @@
+import type { Criterion } from '@stepwell/domain/assessments/brief';
+import { countOf } from '@stepwell/domain/core/wording';
+import { useTheme } from '../../theme/useTheme';
+import { ListCard } from '../kit/Card';
+import { ListRow } from '../kit/ListRow';
+import { Stack } from '../kit/Layout';
+import { Tag } from '../kit/Tag';
+
+export function Rubric({ rubric }: { rubric: Criterion[] }) {
+  const { cramped } = useTheme();
+  return (
+    <ListCard>
+      {rubric.map(({ id, title, description, marks }) => {
+        const worth = <Tag label={countOf(marks, 'mark')} />;
+        return (
+          <ListRow key={id} title={title} detail={description} trailing={!cramped && <Stack>{worth}</Stack>}>
+            {cramped && worth}
+          </ListRow>
+        );
+      })}
+    </ListCard>
+  );
+}

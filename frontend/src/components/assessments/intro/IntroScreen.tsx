@@ -1,0 +1,94 @@
+import { readinessFor } from '@stepwell/domain/assessments/readiness';
+import { conceptRefs } from '@stepwell/domain/progress/event';
+import type { ReactNode } from 'react';
+import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { useGo } from '../../../navigation/useGo';
+import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
+import { IconTile } from '../../kit/IconTile';
+import { Row, Stack } from '../../kit/Layout';
+import { Notice } from '../../kit/Notice';
+import { ProgressBar } from '../../kit/ProgressBar';
+import { Screen } from '../../kit/Screen';
+import { Section } from '../../kit/Section';
+import { StatTiles, type Stat } from '../../kit/StatTiles';
+import { Tag } from '../../kit/Tag';
+import { Text } from '../../kit/Text';
+import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { READINESS_LOOKS } from '../attemptWords';
+import { Bullets } from '../Bullets';
+import { PastAttempts } from './PastAttempts';
+
+interface IntroScreenProps {
+  setting: Setting;
+  /** What happens in this kind of assessment. */
+  summary: string;
+  /** Left out until the assessment has loaded. */
+  size?: { minutes: number; count: number; of: string };
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** What every assessment says before it starts. */
+export function IntroScreen({ setting, summary, size, footer, children }: IntroScreenProps) {
+  const { journey, assessment } = setting;
+  const go = useGo();
+  const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
+  const { level, covered, weakIds } = readinessFor(journey, assessment, useProgress().data?.concepts ?? {});
+  const { advice, ...readiness } = READINESS_LOOKS[level];
+  const topics = conceptRefs(journey.outline, assessment.conceptIds).map(({ label }) => label);
+  const stats: Stat[] | undefined = size && [
+    { icon: 'list', hue: 'accent', figure: String(size.count), label: size.of },
+    { icon: 'time', hue: 'blue', figure: `${size.minutes} min`, label: 'Usual time' },
+    { icon: 'flag', hue: 'good', figure: `${assessment.passMark}%`, label: 'Pass mark' },
+  ];
+
+  return (
+    <Screen
+      title={name}
+      instruction="Read what this assessment asks. Then press the button at the bottom. You can stop and come back."
+      speech={[
+        assessment.title,
+        summary,
+        `The pass mark is ${assessment.passMark}%.`,
+        'It covers:',
+        ...topics,
+        advice,
+      ].join('\n')}
+      back
+      footer={footer}
+    >
+      <Row stacks gap="lg">
+        <IconTile icon={icon} hue={hue} size={56} />
+        <Text variant="title" level={2}>
+          {assessment.title}
+        </Text>
+      </Row>
+      <Text tone="quiet">{summary}</Text>
+      {journey.outline.author.notice && <Notice message={journey.outline.author.notice} />}
+      {stats && <StatTiles stats={stats} />}
+      <PastAttempts setting={setting} />
+      {children}
+      <Section title="What it covers">
+        <Card>
+          <Bullets items={topics} icon="bookmark" tone={hue} />
+          <Stack gap="sm">
+            <ProgressBar label="Lessons done for this assessment" share={covered} />
+            <Tag {...readiness} />
+            <Text variant="small" tone="quiet">
+              {advice}
+            </Text>
+          </Stack>
+          {weakIds.length > 0 && (
+            <Button
+              kind="secondary"
+              label="Revise the hard parts"
+              onPress={() => go.to('Revise', { conceptIds: weakIds.join() })}
+            />
+          )}
+        </Card>
+      </Section>
+    </Screen>
+  );
+}

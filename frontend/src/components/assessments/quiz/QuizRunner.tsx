@@ -1,0 +1,118 @@
+import type { QuizDraft } from '@stepwell/domain/assessments/quizDraft';
+import { spokenQuestion } from '@stepwell/domain/questions/spoken';
+import { useEffect, useRef } from 'react';
+import type { ScrollView } from 'react-native';
+import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
+import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { useQuizRun } from '../../../hooks/assessments/useQuizRun';
+import { Button } from '../../kit/Button';
+import { Chip } from '../../kit/Chip';
+import { IconButton } from '../../kit/IconButton';
+import { Row } from '../../kit/Layout';
+import { ErrorNotice, Notice } from '../../kit/Notice';
+import { Screen } from '../../kit/Screen';
+import { AnswerForm } from '../../questions/AnswerForm';
+import { ReportMistake } from '../../questions/ReportMistake';
+import { QuizBar } from './QuizBar';
+import { QuizOverview } from './QuizOverview';
+
+const EXTRA_MINUTES = 5;
+
+export function QuizRunner({ setting, draft }: { setting: Setting; draft: QuizDraft }) {
+  const quiz = useQuizRun(setting, draft);
+  const { questions, current, place, secondsLeft } = quiz;
+  const { calculator } = useTeachingPlan();
+  const scroll = useRef<ScrollView>(null);
+  useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [place]);
+
+  const onward = { label: place === questions.length - 1 ? 'Review answers' : 'Next', onPress: quiz.next };
+  const footer = (
+    <>
+      {quiz.prompt && <Notice kind="warning" message={quiz.prompt} />}
+      <ErrorNotice error={quiz.error} />
+      <Row gap="sm">
+        <IconButton
+          label="Previous question"
+          icon="arrow-back"
+          hue="accent"
+          disabled={place === 0 || secondsLeft === 0}
+          onPress={() => quiz.goTo(place - 1)}
+        />
+        <Button
+          style={{ flex: 1 }}
+          {...(current ? onward : { label: 'Submit', busy: quiz.busy, onPress: quiz.submit })}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <Screen
+      title="Quiz"
+      instruction={
+        current
+          ? 'Give your answer, then press Next. If you are not sure, press Flag and come back later.'
+          : 'Press a number to change that answer. Press Submit when you have finished.'
+      }
+      speech={current && spokenQuestion(current.shown)}
+      autoplay
+      back
+      action={
+        current && (
+          <IconButton
+            label="See all questions"
+            icon="grid-outline"
+            onPress={() => quiz.goTo(questions.length)}
+          />
+        )
+      }
+      scrollRef={scroll}
+      footer={footer}
+    >
+      <QuizBar
+        heading={current ? `Question ${place + 1} of ${questions.length}` : 'Check before you submit'}
+        answeredShare={questions.filter(({ answered }) => answered).length / questions.length}
+        secondsLeft={secondsLeft}
+      >
+        {current && (
+          <Chip
+            role="checkbox"
+            icon="flag-outline"
+            label="Flag"
+            selected={current.flagged}
+            onPress={() => quiz.toggleFlag(current.id)}
+          />
+        )}
+      </QuizBar>
+      {secondsLeft === 0 && (
+        <Notice
+          kind="warning"
+          icon="timer"
+          title="Your time is up"
+          message="Your answers are saved. You can submit them now, or take more time."
+          action={{ label: `Add ${EXTRA_MINUTES} minutes`, onPress: () => quiz.addTime(EXTRA_MINUTES) }}
+        />
+      )}
+      {current ? (
+        <>
+          <AnswerForm
+            question={current.shown}
+            response={current.response}
+            onChange={(response) => quiz.answer(current.id, response)}
+            onSubmit={quiz.next}
+            scaffold={quiz.visual}
+            calculator={quiz.visual || calculator}
+          />
+          <ReportMistake
+            key={current.id}
+            courseId={setting.journey.outline.id}
+            part={{ kind: draft.paper.sealed ? 'sealed' : 'bank', id: current.shown.conceptId }}
+            questionId={current.id}
+          />
+        </>
+      ) : (
+        <QuizOverview questions={questions} onOpen={quiz.goTo} locked={secondsLeft === 0} />
+      )}
+    </Screen>
+  );
+}

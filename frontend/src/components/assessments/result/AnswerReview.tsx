@@ -1,0 +1,84 @@
+import type { QuizMark } from '@stepwell/domain/assessments/attempt';
+import { feedbackFor } from '@stepwell/domain/questions/feedback';
+import type { Question, Response } from '@stepwell/domain/questions/question';
+import { spokenFeedback } from '@stepwell/domain/questions/spoken';
+import { useState } from 'react';
+import { space } from '../../../theme/metrics';
+import { Icon } from '../../kit/Icon';
+import { Row, Stack } from '../../kit/Layout';
+import { RowBody, rowStyles, spokenRow } from '../../kit/ListRow';
+import { Text } from '../../kit/Text';
+import { Touchable } from '../../kit/Touchable';
+import { QuestionView } from '../../questions/QuestionView';
+import { ReportMistake } from '../../questions/ReportMistake';
+import { ReadAloud } from '../../voice/ReadAloud';
+
+const OUTCOMES = {
+  right: { icon: 'checkmark-circle', tone: 'good', word: 'Right' },
+  wrong: { icon: 'arrow-up-circle', tone: 'amber', word: 'Missed' },
+  leftOut: { icon: 'remove-circle', tone: 'quiet', word: 'Left out' },
+} as const;
+
+interface AnswerReviewProps {
+  number: number;
+  outcome: NonNullable<QuizMark['questions']>[string];
+  /** Undefined if it has been withdrawn since. */
+  question: Question | undefined;
+  topic: string | undefined;
+  response: Response;
+  seed: string;
+  courseId: string;
+}
+
+/** One marked question, which opens to show its answer and why. */
+export function AnswerReview({
+  number,
+  outcome,
+  question,
+  topic,
+  response,
+  seed,
+  courseId,
+}: AnswerReviewProps) {
+  const [open, setOpen] = useState(false);
+  const { icon, tone, word } = OUTCOMES[outcome];
+  const words = { title: `Question ${number}: ${word}`, detail: topic };
+  return (
+    <>
+      <Touchable
+        label={spokenRow(words)}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={rowStyles.row}
+      >
+        <RowBody
+          {...words}
+          leading={<Icon name={icon} size={26} tone={tone} />}
+          trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
+        />
+      </Touchable>
+      {open && (
+        <Stack gap="sm" style={{ padding: space.md, paddingTop: 0 }}>
+          {question ? (
+            <>
+              <QuestionView {...{ question, seed, response }} onChange={() => {}} revealed />
+              <Row justify="space-between" wrap>
+                <ReportMistake
+                  courseId={courseId}
+                  part={{ kind: 'bank', id: question.conceptId }}
+                  questionId={question.id}
+                />
+                <ReadAloud
+                  label={`Read question ${number} and its answer aloud`}
+                  text={`${question.prompt}\n${spokenFeedback(feedbackFor(question, response))}`}
+                />
+              </Row>
+            </>
+          ) : (
+            <Text tone="quiet">We have withdrawn this question, because it had a mistake.</Text>
+          )}
+        </Stack>
+      )}
+    </>
+  );
+}

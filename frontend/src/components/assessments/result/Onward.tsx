@@ -1,0 +1,25 @@
+import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { useChoosePathway } from '../../../hooks/pathways/useChosenJourney';
+import { useGo } from '../../../navigation/useGo';
+import { Button } from '../../kit/Button';
+
+/** Leaves a result: for the celebration if the pathway is now finished, and otherwise for its assessments. */
+export function Onward({ setting: { journey, ids } }: { setting: Setting }) {
+  const go = useGo();
+  const choose = useChoosePathway();
+  const { pathwayId, assessmentId } = ids;
+  if (journey.status === 'completed' && journey.pathway.requiredAssessmentIds.includes(assessmentId)) {
+    return (
+      <Button
+        icon="flag"
+        label="Finish my pathway"
+        onPress={() => go.fromHome('PathwayComplete', { pathwayId })}
+      />
+    );
+  }
+  function leave() {
+    choose(pathwayId);
+    go.backTo('Assessments');
+  }
+  return <Button label="Done" onPress={leave} />;
+}

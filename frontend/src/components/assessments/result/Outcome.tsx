@@ -1,0 +1,88 @@
+import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/record';
+import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { Announced } from '../../kit/Announced';
+import { Appear } from '../../kit/Appear';
+import { Card } from '../../kit/Card';
+import { IconTile } from '../../kit/IconTile';
+import { Row, Stack } from '../../kit/Layout';
+import { Notice } from '../../kit/Notice';
+import { ProgressRing } from '../../kit/ProgressRing';
+import { Tag } from '../../kit/Tag';
+import { Text } from '../../kit/Text';
+import { lookOf, REVIEW_REASONS } from '../attemptWords';
+import { MarkingWait } from './MarkingWait';
+
+export interface ResultProps {
+  setting: Setting;
+  attempt: Attempt;
+}
+
+export function spokenOutcome({ setting, attempt }: ResultProps): string {
+  const score =
+    attempt.score === null
+      ? ''
+      : ` You scored ${attempt.score}%. The pass mark is ${setting.assessment.passMark}%.`;
+  return `${lookOf(attempt).label}.${score}`;
+}
+
+function detailOf({ setting, attempt }: ResultProps): string {
+  const basis = basisOf(attempt);
+  if (attempt.score === null) return attempt.decision ? BASIS_NAMES[basis] : `Attempt ${attempt.number}`;
+  const marked = basis === 'self' ? 'For your reflection' : BASIS_NAMES[basis];
+  return `Pass mark ${setting.assessment.passMark}% · ${attempt.status === 'needsReview' ? 'Not final' : marked}`;
+}
+
+function reviewAdvice({ setting, attempt: { status, reviewReason } }: ResultProps): string | null {
+  if (status !== 'needsReview' || !reviewReason) return null;
+  if (setting.journey.pathway.assignment) {
+    return `${REVIEW_REASONS[reviewReason]} It is with your manager now. You can keep learning while you wait.`;
+  }
+  if (reviewReason === 'signOff')
+    return 'This pathway is no longer assigned, so nobody will sign this off. Submit it again to record it yourself.';
+  return `${REVIEW_REASONS[reviewReason]} It does not count as a fail. You can improve your answer and submit it again, or keep learning.`;
+}
+
+/** The top of every result: the score, the verdict and anything that the learner must know about it. */
+export function Outcome(props: ResultProps) {
+  const { attempt } = props;
+  const { journey, assessment } = props.setting;
+  const { score, status, problem, decision } = attempt;
+  const look = lookOf(attempt);
+  const advice = reviewAdvice(props);
+  const passStands =
+    ['failed', 'needsReview'].includes(status) && journey.progress.assessments[assessment.id]?.passedOn;
+  return (
+    <>
+      <Announced message={spokenOutcome(props)}>
+        <Appear key={status}>
+          <Card>
+            <Row stacks gap="lg">
+              {score === null ? (
+                <IconTile icon={look.icon} hue={look.hue} size={72} />
+              ) : (
+                <ProgressRing label="Your score" share={score / 100} figure={`${score}%`} hue={look.hue} />
+              )}
+              <Stack gap="xs" style={{ flexShrink: 1 }}>
+                <Tag {...look} />
+                <Text variant="subheading" level={2}>
+                  {assessment.title}
+                </Text>
+                <Text variant="small" tone="quiet">
+                  {detailOf(props)}
+                </Text>
+              </Stack>
+            </Row>
+          </Card>
+        </Appear>
+      </Announced>
+      {isWaiting(attempt) && <MarkingWait attempt={attempt} />}
+      {problem && <Notice kind="warning" message={problem} />}
+      {advice && <Notice icon="eye" message={advice} />}
+      {!!decision?.comment && (
+        <Notice icon="chatbubble" title="From your manager" message={decision.comment} />
+      )}
+      {passStands && <Notice kind="good" message="You have passed this assessment, and that pass stands." />}
+    </>
+  );
+}

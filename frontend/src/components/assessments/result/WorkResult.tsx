@@ -1,0 +1,66 @@
+import { afterDispute, isOpenToDispute, isWaiting } from '@stepwell/domain/assessments/attempt';
+import { useBrief } from '../../../hooks/assessments/useAssessment';
+import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
+import { useGo } from '../../../navigation/useGo';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Layout';
+import { Screen } from '../../kit/Screen';
+import { Section } from '../../kit/Section';
+import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { Criteria, spokenCriteria } from './Criteria';
+import { Dispute } from './Dispute';
+import { HandedInWork } from './HandedInWork';
+import { Onward } from './Onward';
+import { Outcome, spokenOutcome, type ResultProps } from './Outcome';
+
+export function WorkResult({ setting, attempt: stored }: ResultProps) {
+  const { ids, journey, assessment } = setting;
+  const go = useGo();
+  const files = useOwnFiles();
+  const brief = useBrief(setting);
+  useFreeSentFiles(stored);
+
+  const attempt = afterDispute(stored);
+  const mark = attempt.mark?.kind === 'rubric' ? attempt.mark : null;
+  const withManager = attempt.status === 'needsReview' && journey.pathway.assignment !== null;
+  const nothingToDo = attempt.status === 'passed' || withManager || isWaiting(attempt);
+  const missedMarks = mark?.criteria.some(({ marks, outOf }) => marks < outOf);
+  const improve = {
+    icon: 'create',
+    label: 'Improve and resubmit',
+    onPress: () => go.instead('Attempt', ids),
+  } as const;
+
+  return (
+    <Screen
+      title={`${ASSESSMENT_LOOKS[assessment.type].name} result`}
+      instruction="Read your result and what each part earned. Then use the button at the bottom."
+      speech={[spokenOutcome({ setting, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
+      autoplay
+      back
+      footer={nothingToDo ? <Onward setting={setting} /> : <Button {...improve} />}
+    >
+      <Outcome setting={setting} attempt={attempt} />
+      {mark && (
+        <>
+          <Criteria mark={mark} />
+          <Stack gap="sm">
+            {missedMarks && nothingToDo && <Button kind="secondary" {...improve} />}
+            {missedMarks && attempt.status === 'failed' && (
+              <Button
+                kind="secondary"
+                icon="book"
+                label="Revise these topics"
+                onPress={() => go.to('Revise', { conceptIds: assessment.conceptIds.join() })}
+              />
+            )}
+            {isOpenToDispute(attempt) && <Dispute setting={setting} attempt={attempt} />}
+          </Stack>
+        </>
+      )}
+      <Section title="What you submitted">
+        <HandedInWork work={attempt} brief={brief.data} files={files} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,16 @@
+import type { Brief } from '@stepwell/domain/assessments/brief';
+import { taskOf } from '@stepwell/domain/assessments/completeness';
+import { Card } from '../../kit/Card';
+import { Text } from '../../kit/Text';
+import { Markdown } from '../../markdown/Markdown';
+
+export function TaskCard({ title, brief }: { title: string; brief: Brief }) {
+  return (
+    <Card>
+      <Text variant="heading" level={2}>
+        {title}
+      </Text>
+      <Markdown text={taskOf(brief)} variant="lesson" />
+    </Card>
+  );
+}

@@ -1,0 +1,133 @@
+import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
+import type { Brief } from '@stepwell/domain/assessments/brief';
+import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
+import { useState } from 'react';
+import { useServices } from '../../../hooks/app/useServices';
+import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
+import { useEditable, useWorkDraft, type WorkDraft } from '../../../hooks/assessments/useDrafts';
+import { useEvidence } from '../../../hooks/assessments/useEvidence';
+import { useHandIn } from '../../../hooks/assessments/useHandIn';
+import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
+import { Chip } from '../../kit/Chip';
+import { Row } from '../../kit/Layout';
+import { ErrorNotice, Notice } from '../../kit/Notice';
+import { Screen } from '../../kit/Screen';
+import { Section } from '../../kit/Section';
+import { Sheet } from '../../kit/Sheet';
+import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { ReportMistake } from '../../questions/ReportMistake';
+import { Bullets } from '../Bullets';
+import { EvidenceAdvice, EvidenceBox } from '../evidence/EvidenceBox';
+import { Rubric } from '../Rubric';
+import { Answers } from './Answers';
+import { Checklist } from './Checklist';
+import { TaskCard } from './TaskCard';
+
+const INSTRUCTIONS = {
+  scenario: 'Read the situation. Type or speak your answer in the box. Then press Submit.',
+  portfolio: 'Do the task. Add at least one piece of evidence. Answer each question. Then press Submit.',
+  practical:
+    'Do each step and tick it. Add evidence where a step asks. Answer each question. Then press Submit.',
+};
+
+function adviceFrom({ mark, decision, problem }: Partial<Attempt> = {}): string {
+  const missed = mark?.kind === 'rubric' ? mark.criteria.filter(({ marks, outOf }) => marks < outOf) : [];
+  return [problem, decision?.comment, ...missed.map(({ nextStep }) => nextStep)].filter(Boolean).join('\n');
+}
+
+interface WorkRunnerProps {
+  setting: Setting;
+  brief: Brief;
+  saved: WorkDraft | null;
+  /** Newest first. With no draft, the work starts from the latest, so that it can be improved. */
+  attempts: Attempt[];
+}
+
+/** Where a scenario, portfolio or practical is done. */
+export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps) {
+  const { newId } = useServices();
+  const { save } = useWorkDraft(setting.ids);
+  const [draft, edit] = useEditable<WorkDraft>(() => {
+    // The app may have closed between handing a draft in and clearing it.
+    if (saved && !attempts.some(({ id }) => id === saved.id)) return saved;
+    const { texts, stepsDone, evidence } = attempts[0] ?? NO_WORK;
+    return { id: newId(), note: '', texts, stepsDone, evidence };
+  }, save);
+  const editor = useEvidence(draft, edit, attempts);
+  const { handIn, busy, error } = useHandIn(setting, () => save(null));
+  const [sheet, setSheet] = useState<'rubric' | 'toDo' | null>(null);
+
+  const prompts = promptsOf(brief);
+  const toDo = stillToDo(brief, draft);
+  const advice = adviceFrom(attempts[0]);
+  const steps = brief.type === 'practical' ? brief.steps : [];
+  const close = () => setSheet(null);
+  const submit = () =>
+    toDo.length > 0 ? setSheet('toDo') : handIn({ ...draft, number: nextNumberOf(setting) });
+
+  return (
+    <Screen
+      title={ASSESSMENT_LOOKS[brief.type].name}
+      instruction={INSTRUCTIONS[brief.type]}
+      speech={[
+        taskOf(brief),
+        ...steps.map(({ text }, place) => `Step ${place + 1}. ${text}`),
+        ...prompts,
+      ].join('\n')}
+      autoplay
+      back
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label="Submit" busy={busy || editor.busyOn !== undefined} onPress={submit} />
+        </>
+      }
+    >
+      <TaskCard title={setting.assessment.title} brief={brief} />
+      {!!advice && <Notice icon="arrow-up-circle" title="From your last attempt" message={advice} />}
+      {brief.type === 'portfolio' && (
+        <Section title="Your evidence" detail="Add at least one piece. Here are some ideas.">
+          <Bullets items={brief.evidenceIdeas} icon="bulb" tone="amber" />
+          <EvidenceAdvice />
+          <Card>
+            <EvidenceBox editor={editor} />
+          </Card>
+        </Section>
+      )}
+      {steps.length > 0 && (
+        <Checklist
+          steps={steps}
+          done={draft.stepsDone}
+          onChange={(stepsDone) => edit({ stepsDone })}
+          editor={editor}
+        />
+      )}
+      <Section
+        title={brief.type === 'scenario' ? 'Your answer' : 'Your reflection'}
+        detail="Spelling never costs a mark."
+      >
+        <Row>
+          <Chip icon="list" label="How it is marked" onPress={() => setSheet('rubric')} />
+        </Row>
+        <Answers prompts={prompts} texts={draft.texts} onChange={(texts) => edit({ texts })} />
+      </Section>
+      <ReportMistake courseId={setting.journey.outline.id} part={{ kind: 'brief', id: brief.id }} />
+
+      {sheet === 'rubric' && (
+        <Sheet title="How it is marked" onClose={close}>
+          <Rubric rubric={brief.rubric} />
+        </Sheet>
+      )}
+      {sheet === 'toDo' && (
+        <Sheet
+          title="Before you submit"
+          onClose={close}
+          footer={<Button label="Back to my work" onPress={close} />}
+        >
+          <Bullets items={toDo} icon="ellipse-outline" tone="amber" />
+        </Sheet>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { writtenWorkSchema } from '@stepwell/domain/assessments/attempt';
+import { quizDraftSchema } from '@stepwell/domain/assessments/quizDraft';
+import { idSchema } from '@stepwell/domain/core/fields';
+import { hashText } from '@stepwell/domain/core/random';
+import { useRef, useState } from 'react';
+import { z } from 'zod';
+import { useDraft } from '../app/useDraft';
+import type { AssessmentKey } from './useAssessment';
+
+const workDraftSchema = writtenWorkSchema.extend({
+  /** The attempt's, chosen at the start so that handing it in twice stores it once. */
+  id: idSchema,
+  /** A note that is still being written. */
+  note: z.string(),
+});
+export type WorkDraft = z.infer<typeof workDraftSchema>;
+
+// Hashed, because the two ids together can be too long for a file's name.
+const nameOf = ({ pathwayId, assessmentId }: AssessmentKey) =>
+  `attempt-${pathwayId}-${hashText(assessmentId)}`;
+
+export const useQuizDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), quizDraftSchema);
+export const useWorkDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), workDraftSchema);
+
+export type Edit<T> = (change: Partial<T> | ((current: T) => Partial<T>)) => void;
+
+/** A draft held as state, which a text box needs to keep its cursor, and saved at every change. */
+export function useEditable<T>(first: () => T, save: (draft: T) => Promise<void>): [T, Edit<T>] {
+  const [draft, setDraft] = useState(first);
+  // A file can finish loading long after the render that asked for it.
+  const latest = useRef(draft);
+  return [
+    draft,
+    (change) => {
+      latest.current = {
+        ...latest.current,
+        ...(typeof change === 'function' ? change(latest.current) : change),
+      };
+      setDraft(latest.current);
+      void save(latest.current);
+    },
+  ];
+}

@@ -1,0 +1,72 @@
+import type { Attempt } from '@stepwell/domain/assessments/attempt';
+import { filesIn, type Evidence } from '@stepwell/domain/assessments/evidence';
+import { useMutation } from '@tanstack/react-query';
+import { pickFiles, type FileSource, type PickedFile } from '../../services/assessments/pickFiles';
+import { prepareFile } from '../../services/assessments/prepareFile';
+import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
+import { useLearner } from '../app/useLearner';
+import { useServices } from '../app/useServices';
+import type { Edit, WorkDraft } from './useDrafts';
+
+type StepId = Evidence['stepId'];
+
+export type EvidenceEditor = ReturnType<typeof useEvidence>;
+
+/** Adds to and removes from a draft's evidence. A file stays on this device until the work is handed in. */
+export function useEvidence(
+  { evidence: items, note }: WorkDraft,
+  edit: Edit<WorkDraft>,
+  earlier: readonly Attempt[],
+) {
+  const { store } = useLearner();
+  const { newId } = useServices();
+  const add = (item: Evidence) => edit(({ evidence }) => ({ evidence: [...evidence, item] }));
+
+  async function keep(picked: PickedFile, stepId: StepId, filesBefore: number) {
+    const { uri, ...file } = await prepareFile(picked, filesBefore);
+    const id = newId();
+    await store.keepFile(EVIDENCE_FOLDER, id, uri);
+    add({ kind: 'file', id, stepId, ...file });
+  }
+
+  // One refused file does not stop the others.
+  const keeping = useMutation({
+    async mutationFn({ files, stepId }: { files: PickedFile[]; stepId: StepId }) {
+      const refusals: unknown[] = [];
+      for (const [place, file] of files.entries()) {
+        const filesBefore = filesIn(items).length + place - refusals.length;
+        await keep(file, stepId, filesBefore).catch((refusal) => refusals.push(refusal));
+      }
+      return refusals;
+    },
+  });
+  const picking = useMutation({
+    mutationFn: ({ source }: { source: FileSource; stepId: StepId }) => pickFiles(source),
+    onMutate: () => keeping.reset(),
+    onSuccess: (files, { stepId }) => keeping.mutate({ files, stepId }),
+  });
+
+  return {
+    items,
+    note,
+    /** The step whose files are being made ready. Undefined when none are. */
+    busyOn: keeping.isPending ? keeping.variables.stepId : undefined,
+    /** Why the last files chosen for this step were not added. */
+    refusalsFor(stepId: StepId): unknown[] {
+      if (picking.variables?.stepId !== stepId) return [];
+      return picking.error ? [picking.error] : (keeping.data ?? []);
+    },
+    addFiles: (source: FileSource, stepId: StepId) => picking.mutate({ source, stepId }),
+    writeNote: (text: string) => edit({ note: text }),
+    addNote(stepId: StepId) {
+      add({ kind: 'note', id: newId(), stepId, text: note.trim() });
+      edit({ note: '' });
+    },
+    remove(id: string) {
+      picking.reset();
+      edit(({ evidence }) => ({ evidence: evidence.filter((item) => item.id !== id) }));
+      const stillUsed = earlier.some(({ evidence }) => evidence.some((item) => item.id === id));
+      if (!stillUsed) void store.remove(EVIDENCE_FOLDER, id);
+    },
+  };
+}

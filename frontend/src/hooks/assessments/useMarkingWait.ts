@@ -1,0 +1,50 @@
+import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { markingCallFor } from '@stepwell/domain/assessments/callables';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { collectionKey } from '../../services/account/queryCache';
+import { useLearner, useOnline } from '../app/useLearner';
+import { useUnsentAttempts } from './useAttempts';
+
+/** The outbox asks first. After this long the screen asks too, to learn why it is taking a while. */
+const PATIENCE_MS = 8000;
+
+/** Where a waiting attempt has got to. It also resumes marking that another device, or an old sign-in, began. */
+export function useMarkingWait({ id, type }: Attempt) {
+  const { server, outbox, queryClient, refreshProgress } = useLearner();
+  const online = useOnline();
+  const item = useUnsentAttempts().find(({ attempt }) => attempt.id === id)?.item;
+  const stored = !item || item.stepsDone >= item.steps.length - 1;
+
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSlow(true), PATIENCE_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const asking = useQuery({
+    queryKey: ['marking', id],
+    async queryFn() {
+      const outcome = await server.call(markingCallFor(type), { attemptId: id });
+      await Promise.all([
+        queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
+        refreshProgress(),
+      ]);
+      void outbox.flush();
+      return outcome;
+    },
+    enabled: slow && stored && !item?.refusal,
+    gcTime: 0,
+  });
+
+  return {
+    online,
+    stored,
+    slow,
+    unsentFileIds:
+      item?.steps.slice(item.stepsDone).flatMap((step) => (step.type === 'upload' ? step.name : [])) ?? [],
+    refusal: item?.refusal ?? null,
+    error: asking.isFetching ? null : asking.error,
+    retry: () => void (item && (item.refusal || !stored) ? outbox.retry(item) : asking.refetch()),
+  };
+}

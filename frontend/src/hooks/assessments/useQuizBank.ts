@@ -1,0 +1,28 @@
+import type { QuizBank } from '@stepwell/domain/assessments/callables';
+import { useQuery } from '@tanstack/react-query';
+import { downloadQuiz, savedQuiz } from '../../services/assessments/offline';
+import { loadingOf, type Loading } from '../app/loading';
+import { useLearner } from '../app/useLearner';
+import type { Setting } from './useAssessment';
+
+const FRESH_MS = 30 * 60_000;
+
+/** The device's copy opens at once. With a connection it is then replaced, so corrections arrive. */
+export function useQuizBank({ journey: { pathway }, assessment }: Setting): Loading<QuizBank> {
+  const learner = useLearner();
+  const key = [pathway.id, assessment.id, pathway.assignment !== null];
+  const saved = useQuery({
+    queryKey: ['savedQuiz', ...key],
+    queryFn: () => savedQuiz(learner, pathway, assessment.id),
+    networkMode: 'always',
+    gcTime: 0,
+  });
+  const latest = useQuery({
+    queryKey: ['quiz', ...key],
+    queryFn: () => downloadQuiz(learner, pathway, assessment.id),
+    enabled: saved.isFetched,
+    staleTime: FRESH_MS,
+    gcTime: FRESH_MS,
+  });
+  return loadingOf(latest, latest.data ?? saved.data ?? undefined);
+}

@@ -1,0 +1,67 @@
+import { markPaper } from '@stepwell/domain/assessments/markQuiz';
+import { handedIn, MINUTE_MS, questionsOf, type QuizDraft } from '@stepwell/domain/assessments/quizDraft';
+import { toggled } from '@stepwell/domain/core/lists';
+import { whatIsMissing } from '@stepwell/domain/questions/complete';
+import type { Response } from '@stepwell/domain/questions/question';
+import { useState } from 'react';
+import type { Setting } from './useAssessment';
+import { useEditable, useQuizDraft } from './useDrafts';
+import { useHandIn } from './useHandIn';
+import { useSecondsLeft } from './useSecondsLeft';
+
+/** Moves through a quiz. Every change is saved on the device as it is made. */
+export function useQuizRun(setting: Setting, opened: QuizDraft) {
+  const { save } = useQuizDraft(setting.ids);
+  const [draft, edit] = useEditable(() => opened, save);
+  const { handIn, ...handing } = useHandIn(setting, () => save(null));
+  const [prompted, setPrompted] = useState(false);
+  const secondsLeft = useSecondsLeft(draft.endsAt);
+
+  const questions = questionsOf(draft).map((shown) => {
+    const response = draft.responses[shown.id] ?? [];
+    const missing = whatIsMissing(shown, response);
+    return {
+      id: shown.id,
+      shown,
+      response,
+      missing,
+      answered: missing === null,
+      flagged: draft.flagged.includes(shown.id),
+    };
+  });
+  const place = secondsLeft === 0 ? questions.length : draft.place;
+  const current = questions[place];
+
+  function goTo(next: number) {
+    setPrompted(false);
+    edit({ place: next });
+  }
+
+  return {
+    ...handing,
+    questions,
+    place,
+    /** Undefined on the review page. */
+    current,
+    secondsLeft,
+    visual: draft.visual,
+    prompt: prompted ? current?.missing : null,
+    goTo,
+    /** A half-given answer, such as "3x", is pointed out once. It can still be left for later. */
+    next: () =>
+      current?.missing && current.response.some(Boolean) && !prompted ? setPrompted(true) : goTo(place + 1),
+    answer: (id: string, response: Response) =>
+      edit(({ responses }) => ({ responses: { ...responses, [id]: response } })),
+    toggleFlag: (id: string) => edit(({ flagged }) => ({ flagged: toggled(flagged, id) })),
+    addTime: (minutes: number) => edit({ endsAt: Date.now() + minutes * MINUTE_MS }),
+    submit() {
+      const { paper } = draft;
+      const handed = handedIn(draft);
+      const { passMark } = setting.assessment;
+      const verdict = paper.sealed
+        ? undefined
+        : markPaper({ asked: paper.questions, answers: handed.answers, passMark });
+      handIn({ ...handed, verdict });
+    },
+  };
+}

@@ -1,0 +1,83 @@
+import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { conceptsOf } from '@stepwell/domain/courses/outline';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { WaitingScreen } from '../../components/assessments/WaitingScreen';
+import { Appear } from '../../components/kit/Appear';
+import { Button } from '../../components/kit/Button';
+import { HeroCard } from '../../components/kit/Card';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Stack } from '../../components/kit/Layout';
+import { Loadable } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { StatTiles } from '../../components/kit/StatTiles';
+import { Text } from '../../components/kit/Text';
+import { Summit } from '../../components/record/Summit';
+import { WhatNext } from '../../components/record/WhatNext';
+import { useToday } from '../../hooks/app/useToday';
+import { useGoal } from '../../hooks/goals/useCatalogue';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { useProgress } from '../../hooks/progress/useProgress';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+function Celebration({ journey: { pathway, outline, progress, route } }: { journey: Journey }) {
+  const go = useGo();
+  const today = useToday();
+  const concepts = useProgress().data?.concepts ?? {};
+  const detail = useGoal(pathway);
+  const passes = Object.values(progress.assessments).filter(({ passedOn }) => passedOn);
+  const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
+  return (
+    <Screen
+      title="Pathway finished"
+      instruction="You have finished. Read what you can do next. Then press Find my next goal."
+      speech={`Well done. You finished ${pathway.title}. Stepwell prepares you, and does not award qualifications. Your next steps are on this screen.`}
+      back
+      footer={<Button icon="search" label="Find my next goal" onPress={() => go.to('GoalSearch')} />}
+    >
+      <Appear rise={24}>
+        <HeroCard>
+          <Summit />
+          <Stack gap="xs">
+            <Text variant="display" tone="onFill" level={2} centred>
+              Well done
+            </Text>
+            <Text tone="onFill" centred>
+              {`You finished ${pathway.title} on ${dateInWords(progress.completedOn ?? today, 'withYear')}.`}
+            </Text>
+          </Stack>
+          <Button kind="onHero" icon="document-text" label="See my record" onPress={() => go.to('Record')} />
+        </HeroCard>
+      </Appear>
+      <Appear delay={150}>
+        <StatTiles
+          stats={[
+            { icon: 'book', hue: 'blue', figure: String(route.lessonsDone), label: 'Lessons' },
+            { icon: 'ribbon', hue: 'good', figure: String(passes.length), label: 'Passes' },
+            { icon: 'sparkles', hue: 'amber', figure: String(shown.length), label: 'Skills shown' },
+          ]}
+        />
+      </Appear>
+      <Loadable source={detail} skeleton={[240, 160]}>
+        {(goal) => <WhatNext goal={goal} />}
+      </Loadable>
+    </Screen>
+  );
+}
+
+export function PathwayCompleteScreen({ route }: RouteProps<'PathwayComplete'>) {
+  const go = useGo();
+  const journey = useJourney(route.params.pathwayId);
+  if (!journey.data) return <WaitingScreen title="Your pathway" source={journey} />;
+  if (journey.data.status === 'completed') return <Celebration journey={journey.data} />;
+  return (
+    <Screen title="Your pathway" instruction="Press See my pathway to find what is left." back>
+      <EmptyState
+        icon="footsteps"
+        title="Not finished yet"
+        message="Finish the lessons and pass the assessments that this pathway needs."
+        action={{ label: 'See my pathway', onPress: () => go.to('Pathway') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { NOT_A_CERTIFICATE, SELF_RECORDED_MEANS } from '@stepwell/domain/assessments/record';
+import { Button } from '../../components/kit/Button';
+import { HeroCard } from '../../components/kit/Card';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Icon } from '../../components/kit/Icon';
+import { Row, Stack } from '../../components/kit/Layout';
+import { Loadable } from '../../components/kit/Loadable';
+import { ErrorNotice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { StatTiles } from '../../components/kit/StatTiles';
+import { Text } from '../../components/kit/Text';
+import { GoalRecordCard } from '../../components/record/GoalRecordCard';
+import { useRecord, useShareRecord } from '../../hooks/record/useRecord';
+import { useGo } from '../../navigation/useGo';
+
+export function RecordScreen() {
+  const go = useGo();
+  const record = useRecord();
+  const share = useShareRecord();
+  const { data } = record;
+  const goals = data?.goals ?? [];
+  const passes = goals.flatMap((goal) => goal.passes);
+  const skills = new Set(goals.flatMap(({ shownSkills }) => shownSkills.map(({ id }) => id)));
+  const selfRecorded = passes.filter(({ basis }) => basis === 'self').length;
+
+  return (
+    <Screen
+      title="My record"
+      instruction="This lists what you have shown, by goal. Press Share as a PDF to save it or send it."
+      footer={
+        data &&
+        goals.length > 0 && (
+          <>
+            <ErrorNotice error={share.error} />
+            <Button
+              icon="share-outline"
+              label="Share as a PDF"
+              busy={share.isPending}
+              onPress={() => share.mutate(data)}
+            />
+          </>
+        )
+      }
+    >
+      <Loadable source={record} skeleton={[140, 96, 220]}>
+        {({ name }) =>
+          goals.length === 0 ? (
+            <EmptyState
+              icon="document-text"
+              title="Your record starts with one pass"
+              message="Skills that you show, assessments that you pass and your evidence are all kept here."
+              action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
+            />
+          ) : (
+            <>
+              <HeroCard>
+                <Row justify="space-between" align="flex-start">
+                  <Stack grow gap="none">
+                    <Text variant="label" tone="onFill">
+                      Learning record
+                    </Text>
+                    <Text variant="title" tone="onFill" level={2}>
+                      {name}
+                    </Text>
+                  </Stack>
+                  <Icon name="ribbon" size={40} tone="onFill" />
+                </Row>
+                <Text variant="small" tone="onFill">
+                  {NOT_A_CERTIFICATE}
+                </Text>
+              </HeroCard>
+              <StatTiles
+                stats={[
+                  { icon: 'sparkles', hue: 'accent', figure: String(skills.size), label: 'Skills shown' },
+                  {
+                    icon: 'checkmark-circle',
+                    hue: 'good',
+                    figure: String(passes.length - selfRecorded),
+                    label: 'Marked passes',
+                  },
+                  { icon: 'person', hue: 'teal', figure: String(selfRecorded), label: 'Self-recorded' },
+                ]}
+              />
+              {goals.map((goal) => (
+                <GoalRecordCard key={goal.pathwayId} goal={goal} />
+              ))}
+              {selfRecorded > 0 && (
+                <Text variant="small" tone="quiet">
+                  {SELF_RECORDED_MEANS}
+                </Text>
+              )}
+            </>
+          )
+        }
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { getQuiz, quizBankSchema, type QuizBank } from '@stepwell/domain/assessments/callables';
+import type { ModuleOutline } from '@stepwell/domain/courses/outline';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import type { Learner } from '../account/openLearner';
+
+/** Beside the course's other downloads. */
+const FOLDER = 'courses';
+
+type Device = Pick<Learner, 'store' | 'server' | 'downloads'>;
+
+function quizFileName({ courseId, assignment }: Pathway, assessmentId: string): string {
+  return `${courseId}.${assignment ? 'sealedQuiz' : 'quiz'}.${assessmentId}`;
+}
+
+export async function savedQuiz(
+  { store }: Device,
+  pathway: Pathway,
+  assessmentId: string,
+): Promise<QuizBank | null> {
+  const text = await store.read(FOLDER, quizFileName(pathway, assessmentId));
+  return quizBankSchema.safeParse(JSON.parse(text ?? 'null')).data ?? null;
+}
+
+export async function downloadQuiz(
+  { store, server }: Device,
+  pathway: Pathway,
+  assessmentId: string,
+): Promise<QuizBank> {
+  const bank = await server.call(getQuiz, { pathwayId: pathway.id, assessmentId });
+  await store.write(FOLDER, quizFileName(pathway, assessmentId), JSON.stringify(bank));
+  return bank;
+}
+
+/** Fetches whatever a module's assessments still need to open with no network. */
+export async function downloadAssessments(
+  device: Device,
+  pathway: Pathway,
+  { assessments }: Pick<ModuleOutline, 'assessments'>,
+): Promise<void> {
+  for (const { id, type } of assessments) {
+    if (type !== 'quiz') await device.downloads.parts(pathway.courseId, [{ kind: 'brief', id }]);
+    else if (!(await savedQuiz(device, pathway, id))) await downloadQuiz(device, pathway, id);
+  }
+}

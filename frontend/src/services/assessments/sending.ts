@@ -1,0 +1,38 @@
+import {
+  attemptPath,
+  ATTEMPTS,
+  attemptSchema,
+  type Attempt,
+  type Submission,
+} from '@stepwell/domain/assessments/attempt';
+import { markingCallFor } from '@stepwell/domain/assessments/callables';
+import { filesIn, uploadPath } from '@stepwell/domain/assessments/evidence';
+import { callStep, type OutboxItem, type Step } from '../outbox/item';
+
+/** The device's own copies of evidence files, by id. */
+export const EVIDENCE_FOLDER = 'evidence';
+
+/** The files go first, so the server never sees an attempt whose evidence is still on its way. */
+export function stepsToSend(submission: Submission, fileIdsToUpload: readonly string[]): Step[] {
+  const { id, userId, type, evidence } = submission;
+  const uploads = filesIn(evidence)
+    .filter((file) => fileIdsToUpload.includes(file.id))
+    .map(({ id: name, mime }): Step => ({
+      type: 'upload',
+      folder: EVIDENCE_FOLDER,
+      name,
+      mime,
+      storagePath: uploadPath(userId, name),
+    }));
+  return [
+    ...uploads,
+    { type: 'create', path: attemptPath(id), data: submission },
+    callStep(markingCallFor(type), { attemptId: id }),
+  ];
+}
+
+/** The attempt that an outbox item hands in, if it hands one in. */
+export function attemptIn({ steps }: OutboxItem): Attempt | null {
+  const step = steps.find((other) => other.type === 'create');
+  return step?.path.startsWith(`${ATTEMPTS}/`) ? attemptSchema.parse(step.data) : null;
+}

@@ -1,0 +1,5 @@
+export interface NamedFile {
+  /** With its extension. */
+  name: string;
+  mime: string;
+}

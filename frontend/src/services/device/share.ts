@@ -1,0 +1,34 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import type { NamedFile } from './namedFile';
+
+/** In points. */
+const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
+
+/** Other apps show a shared file under its own name, so it needs a readable one. */
+const inCache = (name: string) => new File(Paths.cache, name.replace(/[^\w.-]+/g, '-'));
+
+/** Opens the share sheet, from which a file can be saved or sent. */
+export async function shareFile({
+  name,
+  mime,
+  content,
+}: NamedFile & { content: string | Uint8Array<ArrayBuffer> }): Promise<void> {
+  const file = inCache(name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+}
+
+/** The same for a file on this device or on the server. */
+export async function shareFileAt(address: string, file: NamedFile): Promise<void> {
+  const response = await fetch(address);
+  if (!response.ok) throw new Error(`The file could not be read (${response.status}).`);
+  await shareFile({ ...file, content: new Uint8Array(await response.arrayBuffer()) });
+}
+
+export async function shareAsPdf(html: string, name: string): Promise<void> {
+  const { uri } = await printToFileAsync({ html, ...A4 });
+  await shareFile({ name, mime: 'application/pdf', content: await new File(uri).bytes() });
+}
