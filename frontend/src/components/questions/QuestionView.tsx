@@ -2,6 +2,7 @@ import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { Stack } from '../kit/Layout';
 import { AnswerForm, type AnswerFormProps } from './AnswerForm';
 import { FeedbackCard } from './FeedbackCard';
@@ -12,15 +13,27 @@ interface QuestionViewProps extends Omit<AnswerFormProps, 'question' | 'marking'
   seed: string;
   /** Locks the answer, marks it and explains it. */
   revealed?: boolean;
+  /** Goes round the feedback, for a screen that scrolls to it. */
+  FeedbackFrame?: ComponentType<{ children: ReactNode }>;
 }
 
-export function QuestionView({ question, seed, revealed, ...form }: QuestionViewProps) {
+export function QuestionView({
+  question,
+  seed,
+  revealed,
+  FeedbackFrame = Fragment,
+  ...form
+}: QuestionViewProps) {
   const feedback = revealed ? feedbackFor(question, form.response) : undefined;
   const marking = feedback && { key: rightResponse(question), right: feedback.right };
   return (
     <Stack gap="lg">
       <AnswerForm {...form} question={showQuestion(question, seed)} marking={marking} />
-      {feedback && <FeedbackCard feedback={feedback} />}
+      {feedback && (
+        <FeedbackFrame>
+          <FeedbackCard feedback={feedback} />
+        </FeedbackFrame>
+      )}
     </Stack>
   );
 }

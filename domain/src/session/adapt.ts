@@ -1,0 +1,78 @@
+import { nextMove, type NextMove } from '../adaptation/nextMove';
+import { blocksOf } from '../tutor/lessonParts';
+import { lessonsAfter } from './parts';
+import { currentLesson, lessonBehind, sittingOf, taughtLessons, type Setting } from './setting';
+import { asks, reminderOf, teachingSteps } from './stageSteps';
+import { lessonStage } from './start';
+import { lessonStagesOf, stageOf, type LessonStage, type Planned, type Session, type StepOf } from './state';
+
+/** However it goes, a lesson stays near its five minutes. */
+const MOST_PRACTICE_QUESTIONS = 3;
+
+const isPractice = (step: Planned) => 'purpose' in step && step.purpose === 'practice';
+const first = (session: Session, steps: Planned[]) => ({ ...session, queue: [...steps, ...session.queue] });
+
+/** Changes what is queued, in the light of the question that was just marked. */
+export function adapted(session: Session, step: StepOf<'question'>, setting: Setting): Session {
+  if (step.purpose !== 'practice' && step.purpose !== 'revise') return session;
+  const stage = stageOf(session);
+  const lesson = currentLesson(session, setting);
+  if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && (step.missed || step.hints > 0)) {
+    const stages = session.stages.map((other) =>
+      other === stage ? { ...stage, questionsFirst: false } : other,
+    );
+    return first({ ...session, stages }, teachingSteps(lesson, session, setting));
+  }
+
+  const practised = [...session.past, step].filter(isPractice);
+  const hasRoom =
+    isPractice(step) && !session.queue.some(isPractice) && practised.length < MOST_PRACTICE_QUESTIONS;
+  const oneMore = hasRoom ? asks('practice', step.question.conceptId) : [];
+  const next = lessonToSkipInto(session, setting);
+  const move = nextMove(sittingOf(session, setting), setting.outline);
+  const { fixedStructure } = setting.plan;
+
+  if (move.kind === 'offerSkip') {
+    return next ? { ...session, queue: [...session.queue, { kind: 'offerSkip', lesson: next }] } : session;
+  }
+  if (move.kind === 'carryOn') {
+    // One more question shows whether a miss was a slip, or whether a good start is a run.
+    const isFlawless = practised.every(
+      (done) => done.kind === 'question' && !done.missed && done.hints === 0,
+    );
+    return !fixedStructure && (step.missed || (isFlawless && next)) ? first(session, oneMore) : session;
+  }
+  const help = helpFor(move, step, session, setting);
+  if (!help) return session;
+  return first(
+    session,
+    fixedStructure ? [{ kind: 'offerHelp', help: [help, ...oneMore] }] : [help, ...oneMore],
+  );
+}
+
+/** The sitting's next lesson. A sitting of one lesson has room for the pathway's next. */
+function lessonToSkipInto(session: Session, setting: Setting): LessonStage | undefined {
+  if (session.queue.some(({ kind }) => kind === 'offerSkip')) return undefined;
+  const next = session.stages[session.place + 1];
+  if (next?.kind === 'lesson') return next;
+  const [beyond] = lessonStagesOf(session).length === 1 ? lessonsAfter(session, setting) : [];
+  return beyond && lessonStage(beyond);
+}
+
+/** The prerequisite's key points if they are on the device, or else an explanation that has not been tried yet. */
+function helpFor(move: NextMove, { question }: StepOf<'question'>, session: Session, setting: Setting) {
+  const lesson = lessonBehind(question, session, setting);
+  const groundwork =
+    move.kind === 'prerequisite'
+      ? reminderOf('prerequisite', move.concept.label, taughtLessons(move.concept.id, session, setting))
+      : [];
+  const otherWays = blocksOf(lesson, 'explanation').map(({ heading, anotherWay }): StepOf<'aside'> => ({
+    kind: 'aside',
+    why: 'anotherWay',
+    heading,
+    text: anotherWay,
+  }));
+  return [...groundwork, ...otherWays].find(
+    ({ text }) => !session.past.some((seen) => seen.kind === 'aside' && seen.text === text),
+  );
+}

@@ -1,0 +1,120 @@
+import { workedStepsToShow } from '../adaptation/lessonShape';
+import { choosePracticeQuestion } from '../adaptation/practice';
+import { blocksOf } from '../tutor/lessonParts';
+import {
+  conceptIn,
+  currentLesson,
+  keyPointsOf,
+  lessonBehind,
+  questionsOf,
+  sittingOf,
+  taughtLessons,
+  taughtQuestions,
+  type Setting,
+} from './setting';
+import { stepsFor } from './stageSteps';
+import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
+
+const including = (ids: string[], id: string) => [...new Set([...ids, id])];
+
+/** Leaves the current step for the first in the queue that has something to show. */
+export function advance(session: Session, setting: Setting): Session {
+  const { step, past, revisitedIds, questionRun } = session;
+  const revisitedId = conceptRevisitedBy(step);
+  const left = {
+    ...session,
+    past: [...past, step],
+    questionRun: step.kind === 'question' ? questionRun + 1 : 0,
+    revisitedIds: revisitedId ? including(revisitedIds, revisitedId) : revisitedIds,
+  };
+  return takeNext(left, setting);
+}
+
+/** Opens the stage that a sitting is waiting for. It returns the same object while there is nothing to do. */
+export function whenReady(session: Session, setting: Setting): Session {
+  if (session.step.kind !== 'waiting') return session;
+  const stage = stageOf(session);
+  if (!stage) return { ...session, step: { kind: 'end' } };
+  const queue = stepsFor(stage, session, setting);
+  return queue ? takeNext({ ...session, queue }, setting) : session;
+}
+
+function takeNext(before: Session, setting: Setting): Session {
+  const [planned, ...queue] = before.queue;
+  const moved = { ...before, queue, stepStartedAt: before.lastActiveAt };
+  if (!planned)
+    return whenReady({ ...moved, place: moved.place + 1, past: [], step: { kind: 'waiting' } }, setting);
+
+  const session = planned.kind === 'milestone' ? withStageFinished(moved) : moved;
+  const step = stepFrom(planned, session, setting);
+  return step ? { ...session, step } : takeNext(session, setting);
+}
+
+function conceptRevisitedBy(step: Step): string | undefined {
+  if (step.kind === 'recall') return step.conceptId;
+  return step.kind === 'question' && looksBack(step) ? step.question.conceptId : undefined;
+}
+
+const looksBack = ({ purpose }: StepOf<'ask' | 'question'>) => purpose === 'warmUp' || purpose === 'revisit';
+
+function withStageFinished(session: Session): Session {
+  const stage = stageOf(session);
+  if (stage?.kind === 'lesson')
+    return { ...session, finishedLessonIds: including(session.finishedLessonIds, stage.id) };
+  return stage?.kind === 'revise'
+    ? { ...session, revisitedIds: including(session.revisitedIds, stage.id) }
+    : session;
+}
+
+function stepFrom(planned: Planned, session: Session, setting: Setting): Step | null {
+  if (planned.kind === 'ask') return questionStep(planned, session, setting);
+  if (planned.kind === 'milestone') return setting.plan.smallRewards ? planned : null;
+
+  const stage = stageOf(session);
+  if (planned.kind !== 'block' || planned.block.type !== 'example' || stage?.kind !== 'lesson')
+    return planned;
+  const count = planned.block.steps.length;
+  const given = workedStepsToShow(count, stage.conceptId, sittingOf(session, setting));
+  return { ...planned, given: given < count ? given : null };
+}
+
+function questionStep(ask: StepOf<'ask'>, session: Session, setting: Setting): Step | null {
+  const { purpose, conceptId } = ask;
+  const own = purpose === 'practice' ? currentLesson(session, setting) : undefined;
+
+  const candidates = own ? questionsOf(own, setting) : taughtQuestions(conceptId, session, setting);
+  const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
+  const question = choosePracticeQuestion(
+    candidates,
+    sittingOf(session, setting),
+    run.map((asked) => asked.question.type),
+  );
+
+  if (!question) {
+    if (!looksBack(ask)) return null;
+    const points = keyPointsOf(taughtLessons(conceptId, session, setting));
+    return {
+      kind: 'recall',
+      conceptId,
+      heading: conceptIn(setting, conceptId)?.label ?? '',
+      points,
+      revealed: false,
+    };
+  }
+
+  const [example = null] = setting.plan.examplesFirst
+    ? blocksOf(lessonBehind(question, session, setting), 'example')
+    : [];
+  return {
+    kind: 'question',
+    purpose,
+    question,
+    example,
+    response: [],
+    hints: 0,
+    seconds: 0,
+    missed: null,
+    marked: false,
+    nudge: null,
+  };
+}

@@ -1,0 +1,92 @@
+import type { Response } from '../questions/question';
+import type { CharacterId } from '../tutor/characterId';
+import { adapted } from './adapt';
+import { advance } from './advance';
+import { check, giveUp, hint } from './answering';
+import { piecesOf } from './pieces';
+import type { Setting } from './setting';
+import type { Session, Step } from './state';
+
+/** A longer gap between two actions is a break, and only this much of it counts as study. */
+const LONGEST_PAUSE_SECONDS = 180;
+
+export type Action =
+  /** The main button: shows the next piece, checks the answer, accepts the offer or moves on. */
+  | { type: 'next' }
+  | { type: 'decline' }
+  | { type: 'respond'; response: Response }
+  | { type: 'hint' }
+  | { type: 'giveUp' }
+  | { type: 'note'; notes: string }
+  | { type: 'switchTutor'; characterId: CharacterId };
+
+const isOffer = ({ kind }: Pick<Step, 'kind'>) => kind.startsWith('offer');
+
+/** The one way in which a sitting changes, whether by touch or by voice. An action that does not apply does nothing. */
+export function act(before: Session, action: Action, setting: Setting, now: number): Session {
+  const session = withTimePassed(before, now);
+  const { step } = session;
+  const open = step.kind === 'question' && !step.marked ? step : undefined;
+  switch (action.type) {
+    case 'next':
+      return next(session, setting);
+    case 'decline':
+      return isOffer(step) ? advance(session, setting) : session;
+    case 'respond':
+      return open ? { ...session, step: { ...open, response: action.response, nudge: null } } : session;
+    case 'hint':
+      return open ? hint(session, open, setting.plan) : session;
+    case 'giveUp':
+      return open ? giveUp(session, open) : session;
+    case 'note':
+      return step.kind === 'block' ? { ...session, step: { ...step, notes: action.notes } } : session;
+    case 'switchTutor':
+      return { ...session, characterId: action.characterId };
+  }
+}
+
+function withTimePassed(session: Session, now: number): Session {
+  const { step, lastActiveAt, activeSeconds } = session;
+  const seconds = Math.min(LONGEST_PAUSE_SECONDS, Math.max(0, now - lastActiveAt) / 1000);
+  return {
+    ...session,
+    lastActiveAt: now,
+    activeSeconds: activeSeconds + seconds,
+    step: step.kind === 'question' ? { ...step, seconds: step.seconds + seconds } : step,
+  };
+}
+
+function next(session: Session, setting: Setting): Session {
+  const { step, queue, stages, place } = session;
+  switch (step.kind) {
+    case 'waiting':
+    case 'end':
+      return session;
+    case 'block': {
+      const { shown, total } = piecesOf(step, setting.plan);
+      const further = { ...session, step: { ...step, revealed: shown + 1 } };
+      return shown < total ? further : advance(further, setting);
+    }
+    case 'recall':
+      return step.revealed || step.points.length === 0
+        ? advance(session, setting)
+        : { ...session, step: { ...step, revealed: true } };
+    case 'question':
+      return step.marked
+        ? advance(adapted(session, step, setting), setting)
+        : check(session, step, setting.plan);
+    case 'offerHelp':
+      return advance({ ...session, queue: [...step.help, ...queue] }, setting);
+    case 'offerCheck':
+      return advance({ ...session, queue: step.asks }, setting);
+    case 'offerSkip': {
+      const later = stages
+        .slice(place + 1)
+        .filter((stage) => stage.kind !== 'lesson' || stage.id !== step.lesson.id);
+      const skipping = { ...step.lesson, questionsFirst: true };
+      return advance({ ...session, stages: [...stages.slice(0, place + 1), skipping, ...later] }, setting);
+    }
+    default:
+      return advance(session, setting);
+  }
+}

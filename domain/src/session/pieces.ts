@@ -1,0 +1,26 @@
+import type { TeachingPlan } from '../adaptation/teachingPlan';
+import type { StepOf } from './state';
+
+/** A block can come in pieces: an explanation's plain sentences, an example's steps, or a task and then its checklist. */
+export function piecesOf({ block, given, revealed }: StepOf<'block'>, { stepByStep }: TeachingPlan) {
+  const showing = (atFirst: number, total: number) => ({
+    total,
+    shown: Math.min(total, Math.max(atFirst, revealed)),
+  });
+  switch (block.type) {
+    case 'explanation':
+      return showing(stepByStep ? 1 : block.plain.length, block.plain.length);
+    case 'example':
+      return showing(stepByStep ? 1 : (given ?? block.steps.length), block.steps.length);
+    case 'task':
+      return showing(1, 2);
+    default:
+      return showing(1, 1);
+  }
+}
+
+/** The next step of a faded example is the learner's to work out. */
+export function isLearnersTurn(step: StepOf<'block'>, plan: TeachingPlan): boolean {
+  const { shown, total } = piecesOf(step, plan);
+  return step.given !== null && shown >= step.given && shown < total;
+}

@@ -1,0 +1,51 @@
+import { localDateOf } from '../core/dates';
+import { hasEarned } from './log';
+import { newSession } from './start';
+import { stageOf, type Session, type Stage } from './state';
+
+const idsOf = (stages: Stage[]) => stages.flatMap((stage) => ('id' in stage ? stage.id : []));
+
+function isSameWork(saved: Session, fresh: Session): boolean {
+  const [was, wanted] = [idsOf(saved.stages), idsOf(fresh.stages)];
+  const sameStages = fresh.kind === 'revision' ? was.join() === wanted.join() : was[0] === wanted[0];
+  return saved.courseId === fresh.courseId && sameStages;
+}
+
+/** A saved sitting is counted first if other work is about to replace it, or if what it earned belongs to an earlier day. */
+export function mustCountFirst(saved: Session, fresh: Session): boolean {
+  if (!isSameWork(saved, fresh)) return hasEarned(saved) || saved.asked.length > 0;
+  return (
+    hasEarned(saved) && localDateOf(new Date(saved.lastActiveAt)) !== localDateOf(new Date(fresh.startedAt))
+  );
+}
+
+/** What is left to save once a sitting is counted: the learner's place in an unfinished lesson, as a new sitting. */
+export function carriedOver(session: Session, id: string): Session | null {
+  const { past, step, queue, finishedLessonIds, lastActiveAt } = session;
+  const stage = stageOf(session);
+  if (stage?.kind !== 'lesson' || past.length === 0 || finishedLessonIds.includes(stage.id)) return null;
+  return {
+    ...newSession({ ...session, stages: [stage] }, id, lastActiveAt),
+    past,
+    step,
+    queue,
+    isCarriedOver: true,
+  };
+}
+
+/** The saved sitting if it is for the same work, and otherwise the fresh one. Time away is not counted. */
+export function resumed(saved: Session | null, fresh: Session): Session {
+  if (!saved || !isSameWork(saved, fresh)) return fresh;
+  const { startedAt, lastActiveAt, characterId } = fresh;
+  const isUntouched = saved.activeSeconds === 0 && saved.messages.length === 0;
+  if (!saved.isCarriedOver) return isUntouched ? fresh : { ...saved, lastActiveAt };
+  const rest = fresh.stages.slice(fresh.stages.findIndex(({ kind }) => kind === 'lesson') + 1);
+  return {
+    ...saved,
+    startedAt,
+    lastActiveAt,
+    characterId,
+    isCarriedOver: false,
+    stages: [...saved.stages, ...rest],
+  };
+}

@@ -1,0 +1,126 @@
+import type { Block, Lesson } from '../courses/lesson';
+import { tutorsOrder } from '../tutor/method';
+import {
+  conceptIn,
+  isBehind,
+  keyPointsOf,
+  lessonIn,
+  questionsOf,
+  taughtLessons,
+  taughtQuestions,
+  type Setting,
+} from './setting';
+import {
+  lessonStagesOf,
+  type LessonStage,
+  type Planned,
+  type Purpose,
+  type Session,
+  type Stage,
+  type StepOf,
+} from './state';
+
+const PRACTICE_QUESTIONS = 2;
+const CHECK_QUESTIONS = 3;
+const REVISION_QUESTIONS = { alone: 4, each: 2 };
+
+export const bulleted = (points: string[]) => points.map((point) => `- ${point}`).join('\n');
+
+export function asks(purpose: Purpose, conceptId: string, count = 1): StepOf<'ask'>[] {
+  return Array.from({ length: count }, () => ({ kind: 'ask', purpose, conceptId }));
+}
+
+export function reminderOf(
+  why: StepOf<'aside'>['why'],
+  heading: string,
+  lessons: Lesson[],
+): StepOf<'aside'>[] {
+  const text = bulleted(keyPointsOf(lessons));
+  return text ? [{ kind: 'aside', why, heading, text }] : [];
+}
+
+const blockStep = (block: Block): Planned => ({ kind: 'block', block, revealed: 0, given: null, notes: '' });
+const teaches = ({ type }: Block) => type !== 'question' && type !== 'recap';
+
+export function teachingSteps({ blocks }: Lesson, session: Session, { plan }: Setting): Planned[] {
+  return tutorsOrder(session.characterId, blocks, plan).filter(teaches).map(blockStep);
+}
+
+/** A stage's steps, or null while it waits for its content. */
+export function stepsFor(stage: Stage, session: Session, setting: Setting): Planned[] | null {
+  const hasQuestions = (conceptId: string) => taughtQuestions(conceptId, session, setting).length > 0;
+  switch (stage.kind) {
+    case 'agenda':
+      return [{ kind: 'agenda' }];
+    case 'warmUp':
+      if (setting.awaitsRevision) return null;
+      return stage.conceptIds
+        .filter((id) => hasQuestions(id) || taughtLessons(id, session, setting).length > 0)
+        .flatMap((id) => asks('warmUp', id));
+    case 'lesson':
+      return lessonSteps(stage, session, setting);
+    case 'revise': {
+      if (setting.awaitsRevision) return null;
+      if (!hasQuestions(stage.id)) return [...asks('revisit', stage.id), { kind: 'milestone' }];
+      const isAlone = session.stages.filter(({ kind }) => kind === 'revise').length === 1;
+      // The key points come last, because remembering unaided is what makes revision work.
+      return [
+        ...asks('revise', stage.id, REVISION_QUESTIONS[isAlone ? 'alone' : 'each']),
+        ...reminderOf('keyPoints', stage.title, taughtLessons(stage.id, session, setting)),
+        { kind: 'milestone' },
+      ];
+    }
+    case 'check':
+      return checkSteps(session, setting);
+  }
+}
+
+function lessonSteps(stage: LessonStage, session: Session, setting: Setting): Planned[] | null {
+  const lesson = lessonIn(setting, stage.id);
+  if (!lesson) return null;
+  const hasQuestions = questionsOf(lesson, setting).length > 0;
+  const blocks = tutorsOrder(session.characterId, lesson.blocks, setting.plan).filter((block) =>
+    hasQuestions ? !(stage.questionsFirst && teaches(block)) : block.type !== 'question',
+  );
+  const perBlock = Math.ceil(PRACTICE_QUESTIONS / blocks.filter(({ type }) => type === 'question').length);
+  const steps = blocks.flatMap((block) =>
+    block.type === 'question' ? asks('practice', lesson.conceptId, perBlock) : blockStep(block),
+  );
+
+  const revisitId = conceptToRevisit(stage, session, setting);
+  const recapPlace = steps.length - (blocks.at(-1)?.type === 'recap' ? 1 : 0);
+  if (revisitId) steps.splice(recapPlace, 0, ...asks('revisit', revisitId));
+
+  const last = lessonIn(setting, session.finishedLessonIds.at(-1) ?? setting.lastLessonId);
+  const recap =
+    setting.plan.extraRecaps && last && last !== lesson ? reminderOf('lastLesson', last.title, [last]) : [];
+  return [...recap, ...steps, { kind: 'milestone' }];
+}
+
+/** A related concept that the learner has met. A concept's lessons take turns, so that each grows a different link. */
+function conceptToRevisit(stage: LessonStage, session: Session, setting: Setting): string | undefined {
+  const concept = conceptIn(setting, stage.conceptId);
+  const met = setting.lessons
+    .filter((lesson) => lesson.conceptId !== stage.conceptId && isBehind(lesson, session))
+    .filter(({ id, conceptId }) => conceptId in setting.concepts || session.finishedLessonIds.includes(id))
+    .map(({ conceptId }) => conceptId);
+  const related = concept?.related.filter((id) => met.includes(id)) ?? [];
+  const unvisited = related.filter((id) => !session.revisitedIds.includes(id));
+  const choices = unvisited.length > 0 ? unvisited : related;
+  const turn = concept?.lessons.findIndex(({ id }) => id === stage.id) ?? 0;
+  return choices[turn % choices.length] ?? met.at(-1);
+}
+
+/** Takes the sitting's concepts in turn, for as long as they have questions left. */
+function checkSteps(session: Session, setting: Setting): Planned[] {
+  const conceptIds = [...new Set(lessonStagesOf(session).map(({ conceptId }) => conceptId))];
+  const left = (conceptId: string) =>
+    taughtQuestions(conceptId, session, setting).filter(({ id }) =>
+      session.asked.every(({ question }) => question.id !== id),
+    ).length;
+  const turns = Array.from({ length: CHECK_QUESTIONS }, (_, round) =>
+    conceptIds.filter((id) => left(id) > round),
+  );
+  const chosen = turns.flat().slice(0, CHECK_QUESTIONS);
+  return chosen.length > 0 ? [{ kind: 'offerCheck', asks: chosen.flatMap((id) => asks('check', id)) }] : [];
+}

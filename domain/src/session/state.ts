@@ -1,0 +1,125 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from '../core/fields';
+import { blockSchema } from '../courses/lesson';
+import { loggedAnswerSchema, sessionLogSchema } from '../progress/sessionLog';
+import { questionSchema, responseSchema } from '../questions/question';
+
+const lessonStageSchema = z.object({
+  kind: z.literal('lesson'),
+  id: idSchema,
+  conceptId: idSchema,
+  title: z.string(),
+  /** The learner chose to skip ahead. The teaching comes back if they miss a question. */
+  questionsFirst: z.boolean(),
+});
+export type LessonStage = z.infer<typeof lessonStageSchema>;
+
+/** A sitting is a list of stages. Each becomes a list of steps when the learner reaches it. */
+const stageSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('agenda') }),
+  z.object({ kind: z.literal('warmUp'), conceptIds: z.array(idSchema) }),
+  lessonStageSchema,
+  z.object({ kind: z.literal('revise'), id: idSchema, title: z.string() }),
+  z.object({ kind: z.literal('check') }),
+]);
+export type Stage = z.infer<typeof stageSchema>;
+
+const purposeSchema = z.enum(['warmUp', 'practice', 'revisit', 'revise', 'check']);
+export type Purpose = z.infer<typeof purposeSchema>;
+
+/** A question that is not chosen until its turn, so that it suits every answer before it. */
+const askSchema = z.object({ kind: z.literal('ask'), purpose: purposeSchema, conceptId: idSchema });
+
+const asideSchema = z.object({
+  kind: z.literal('aside'),
+  why: z.enum(['lastLesson', 'anotherWay', 'prerequisite', 'keyPoints']),
+  heading: z.string(),
+  text: z.string(),
+});
+
+const stepSchema = z.discriminatedUnion('kind', [
+  /** The stage's content is not on the device yet. */
+  z.object({ kind: z.literal('waiting') }),
+  z.object({ kind: z.literal('agenda') }),
+  z.object({
+    kind: z.literal('block'),
+    block: blockSchema,
+    /** How many of its pieces the learner has asked to see. */
+    revealed: z.number(),
+    /** In a faded example, how many steps are given before the learner works out the rest. */
+    given: z.number().nullable(),
+    notes: z.string(),
+  }),
+  z.object({
+    kind: z.literal('question'),
+    purpose: purposeSchema,
+    question: questionSchema,
+    example: blockSchema.nullable(),
+    response: responseSchema,
+    hints: z.number(),
+    seconds: z.number(),
+    /** The first try, if it was wrong. */
+    missed: responseSchema.nullable(),
+    marked: z.boolean(),
+    /** Why the last press did not go through. */
+    nudge: z.enum(['unfinished', 'unchanged', 'sure', 'tryFirst']).nullable(),
+  }),
+  /** Goes over a concept that has no question to ask. */
+  z.object({
+    kind: z.literal('recall'),
+    conceptId: idSchema,
+    heading: z.string(),
+    points: z.array(z.string()),
+    revealed: z.boolean(),
+  }),
+  asideSchema,
+  z.object({ kind: z.literal('offerHelp'), help: z.array(z.union([asideSchema, askSchema])) }),
+  z.object({ kind: z.literal('offerSkip'), lesson: lessonStageSchema }),
+  z.object({ kind: z.literal('offerCheck'), asks: z.array(askSchema) }),
+  /** Counts the stage as finished. It shows only as a small reward. */
+  z.object({ kind: z.literal('milestone') }),
+  z.object({ kind: z.literal('end') }),
+]);
+export type Step = z.infer<typeof stepSchema>;
+
+const plannedSchema = z.union([stepSchema, askSchema]);
+export type Planned = z.infer<typeof plannedSchema>;
+export type StepOf<Kind extends Planned['kind']> = Extract<Planned, { kind: Kind }>;
+
+/** A sitting in progress. Steps hold their own content, so a saved sitting reopens just as it was left. */
+export const sessionSchema = sessionLogSchema
+  .pick({
+    id: true,
+    kind: true,
+    pathwayId: true,
+    courseId: true,
+    characterId: true,
+    startedAt: true,
+    messages: true,
+  })
+  .extend({
+    lastActiveAt: instantSchema,
+    activeSeconds: z.number(),
+    /** It holds only the rest of a lesson that an earlier sitting began. */
+    isCarriedOver: z.boolean(),
+    stages: z.array(stageSchema),
+    /** The current stage's place in `stages`. */
+    place: z.number(),
+    /** `past`, `step` and `queue` are all of the current stage. */
+    past: z.array(stepSchema),
+    step: stepSchema,
+    stepStartedAt: instantSchema,
+    queue: z.array(plannedSchema),
+    asked: z.array(z.object({ question: questionSchema, answer: loggedAnswerSchema })),
+    /** How many questions have come one straight after another. */
+    questionRun: z.number(),
+    finishedLessonIds: z.array(idSchema),
+    revisitedIds: z.array(idSchema),
+  });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const stageOf = ({ stages, place }: Session): Stage | undefined => stages[place];
+
+export function lessonStagesOf({ stages }: Pick<Session, 'stages'>): LessonStage[] {
+  return stages.filter((stage) => stage.kind === 'lesson');
+}

@@ -1,0 +1,98 @@
+import { countOf } from '../core/wording';
+import { whatIsMissing } from '../questions/complete';
+import { HOW_TO_ANSWER } from '../questions/spoken';
+import { act } from './machine';
+import { isLearnersTurn, piecesOf } from './pieces';
+import type { Setting } from './setting';
+import type { Session, StepOf } from './state';
+
+export const PROMPTS = {
+  yourTurn: 'Work out the next step, then check it.',
+  recall: 'What do you remember about this? Say it in your own words.',
+  lookFor: 'A good answer includes:',
+  tryAgain: 'Not quite. Try once more.',
+};
+
+export function offerWords(step: StepOf<'offerHelp' | 'offerSkip' | 'offerCheck'>) {
+  switch (step.kind) {
+    case 'offerHelp':
+      return {
+        heading: 'Would you like some help?',
+        text: `It adds ${countOf(step.help.length, 'step')}. Then the session carries on as planned.`,
+        accept: 'Yes, help me',
+        decline: 'No, carry on',
+      };
+    case 'offerSkip':
+      return {
+        heading: 'Three right in a row. Skip ahead?',
+        text: `You can go straight to the questions in “${step.lesson.title}”. If you miss one or need a hint, you get the whole lesson.`,
+        accept: 'Skip to the questions',
+        decline: 'Do not skip',
+      };
+    case 'offerCheck':
+      return {
+        heading: 'Ready for a quick check?',
+        text: `${countOf(step.asks.length, 'question')} on what you have just learned. It is optional. Your session counts either way.`,
+        accept: 'Start the quick check',
+        decline: 'Finish',
+      };
+  }
+}
+
+export function nudgeWords({ nudge, question, response }: StepOf<'question'>): string | null {
+  const words = {
+    unfinished: whatIsMissing(question, response),
+    unchanged: 'That is the same answer. Change it, or choose Show the answer.',
+    sure: 'Sure? That was quick. Read it once more, then check.',
+    tryFirst: 'Try it first. Trying helps you to remember. If you still want a hint, ask again.',
+  };
+  return nudge && words[nudge];
+}
+
+export const milestoneWords = ({ kind }: Session) =>
+  kind === 'revision' ? 'Concept revised' : 'Lesson finished';
+
+/** The main button's label, and the exact instruction that leads up to it. */
+export function directionsFor(
+  session: Session,
+  setting: Setting,
+): { button: string; decline?: string; instruction: string } {
+  const { step } = session;
+  const then = (task: string, button: string) => ({ button, instruction: `${task} Then press ${button}.` });
+  const isLast = act(session, { type: 'next' }, setting, session.lastActiveAt).step.kind === 'end';
+  const onward = isLast ? 'Finish' : 'Continue';
+
+  switch (step.kind) {
+    case 'waiting':
+    case 'end':
+      return { button: onward, instruction: 'Wait here. The next screen opens by itself.' };
+    case 'agenda':
+      return then('Read what this session holds.', 'Start');
+    case 'block': {
+      const { shown, total } = piecesOf(step, setting.plan);
+      if (step.block.type === 'task') {
+        return shown < total
+          ? then('Do the task.', 'Check my work')
+          : then('Tick each point that you had.', onward);
+      }
+      if (isLearnersTurn(step, setting.plan)) return then('Work out the next step.', 'Show the step');
+      return then(
+        step.block.type === 'diagram' ? 'Look at the picture.' : 'Read the card.',
+        shown < total ? 'Next step' : onward,
+      );
+    }
+    case 'question':
+      if (step.marked) return then('Read the feedback.', onward);
+      return then(HOW_TO_ANSWER[step.question.type], step.nudge === 'sure' ? 'Yes, check it' : 'Check');
+    case 'recall':
+      if (step.revealed) return then('Compare these points with what you said.', onward);
+      return then('Say what you remember.', step.points.length > 0 ? 'Show the key points' : onward);
+    case 'aside':
+    case 'milestone':
+      return then('Read the card.', onward);
+    default: {
+      const { accept, decline } = offerWords(step);
+      return { button: accept, decline, instruction: `Press “${accept}” or “${decline}”.` };
+    }
+  }
+}

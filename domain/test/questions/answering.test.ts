@@ -1,0 +1,151 @@
+import { diagramSchema } from '@stepwell/domain/courses/diagram';
+import { isComplete, whatIsMissing } from '@stepwell/domain/questions/complete';
+import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
+import { feedbackFor } from '@stepwell/domain/questions/feedback';
+import { parseNumber } from '@stepwell/domain/questions/number';
+import { quantityOf } from '@stepwell/domain/questions/quantity';
+import { questionSchema } from '@stepwell/domain/questions/question';
+import { isRight, rightResponse } from '@stepwell/domain/questions/score';
+import { showQuestion } from '@stepwell/domain/questions/shown';
+import { spokenQuestion } from '@stepwell/domain/questions/spoken';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+const ask = (fields: object) =>
+  questionSchema.parse({
+    id: 'q',
+    conceptId: 'c',
+    difficulty: 1,
+    prompt: 'Which?',
+    explanation: 'Secret reason.',
+    hints: ['Secret 1', 'Secret 2', 'Secret 3'],
+    ...fields,
+  });
+const wrong = (text: string) => ({ text, feedback: `Secret: not ${text}.` });
+const right = (text: string) => ({ text, right: true });
+
+const ONE = ask({ type: 'chooseOne', options: [wrong('8'), right('12'), wrong('15'), wrong('20')] });
+const SEVERAL = ask({ type: 'chooseSeveral', options: [right('Milk'), right('Egg'), wrong('Rice')] });
+const PRICE = ask({
+  type: 'number',
+  answer: 4.5,
+  unit: '£',
+  mistakes: [{ value: 45, feedback: 'Secret: move the point.' }],
+});
+const ORDER = ask({ type: 'order', items: ['Wet', 'Soap', 'Dry'] });
+const MATCH = ask({
+  type: 'match',
+  pairs: ['a', 'b', 'c'].map((left) => ({ left, right: left.toUpperCase() })),
+});
+const ALL = [ONE, SEVERAL, PRICE, ORDER, MATCH];
+
+describe('typed numbers', () => {
+  it.each([
+    ['1,000', 1000],
+    ['.5', 0.5],
+    ['1/2', 0.5],
+    ['£4.50', 4.5],
+    ['−3', -3],
+    ['1 1/2', 1.5],
+    ['¾', 0.75],
+  ])('C31: %s is right for %d', (typed, answer) => {
+    expect(isRight(ask({ type: 'number', answer }), [typed])).toBe(true);
+  });
+
+  it.each(['3x', '', '-', '3/', '1/0'])('C31: "%s" asks for a number and is not marked', (typed) => {
+    expect(whatIsMissing(ask({ type: 'number', answer: 3 }), [typed])).toMatch(/^Type a number/);
+  });
+
+  it('reads back any amount as the app writes it', () => {
+    const pence = fc.integer({ min: -1e9, max: 1e9 });
+    fc.assert(
+      fc.property(pence, fc.constantFrom('', '£', '°C', 'cm²', '%'), (amount, unit) => {
+        expect(parseNumber(quantityOf(amount / 100, unit), unit)).toBe(amount / 100);
+      }),
+    );
+  });
+});
+
+describe('a shown question', () => {
+  it('holds no key, hint or feedback', () => {
+    expect(JSON.stringify(ALL.map((question) => showQuestion(question, 'seed')))).not.toMatch(
+      /Secret|right|4\.5/,
+    );
+  });
+
+  it('keeps its order for one seed, and puts the key in every place over many', () => {
+    expect(showQuestion(ONE, 'seed')).toEqual(showQuestion(ONE, 'seed'));
+    const places = Array.from({ length: 40 }, (_, seed) =>
+      showQuestion(ONE, `${seed}`).choices.indexOf('12'),
+    );
+    expect(new Set(places).size).toBe(4);
+  });
+
+  it('never starts out solved', () => {
+    fc.assert(
+      fc.property(fc.string(), fc.constantFrom(ORDER, MATCH), (seed, question) => {
+        expect(isRight(question, showQuestion(question, seed).choices)).toBe(false);
+      }),
+    );
+  });
+
+  it('is spoken with its options lettered in the order shown', () => {
+    const shown = showQuestion(ONE, 'seed');
+    expect(spokenQuestion(shown)).toContain(`Which?\nChoose one.\nOption A:\n${shown.choices[0]}\nOption B:`);
+  });
+
+  it.each(ALL)('of type $type is complete only when every part is given', (question) => {
+    const key = rightResponse(question);
+    expect(isComplete(question, key)).toBe(true);
+    expect(isComplete(showQuestion(question, 'seed'), [...key.slice(1), ''])).toBe(false);
+  });
+});
+
+describe('feedback', () => {
+  it('explains the mistake that this learner made', () => {
+    expect(feedbackFor(ONE, ['15'])).toMatchObject({
+      right: false,
+      notes: ['Secret: not 15.'],
+      answer: '12',
+    });
+    expect(feedbackFor(PRICE, ['£45'])).toMatchObject({
+      notes: ['Secret: move the point.'],
+      answer: '£4.50',
+    });
+  });
+
+  it('gives credit for the part that was right', () => {
+    expect(feedbackFor(SEVERAL, ['Egg', 'Rice']).notes).toEqual([
+      'You found 1 of the 2 right answers.',
+      'Secret: not Rice.',
+    ]);
+    expect(feedbackFor(ORDER, ['Wet', 'Dry', 'Soap']).notes).toEqual(['You had 1 of 3 in the right place.']);
+  });
+});
+
+describe('a diagram in words', () => {
+  const described = (fields: object) => describeDiagram(diagramSchema.parse({ title: 'Title', ...fields }));
+
+  it('names the parts of a bar without giving their sizes', () => {
+    const parts = [
+      { size: 50, label: '£50' },
+      { size: 7, label: '?' },
+    ];
+    expect(described({ kind: 'barModel', bars: [{ label: 'New', parts }] })).toBe(
+      'Title.\nNew: a bar with 2 parts, marked £50 and unknown.',
+    );
+  });
+
+  it('says only which ticks a jump lands between', () => {
+    const jumps = [{ from: -240, to: 160, label: 'Paid' }];
+    expect(described({ kind: 'numberLine', from: -300, to: 200, step: 100, jumps })).toContain(
+      'Paid: a jump from −240 to between 100 and 200.',
+    );
+  });
+
+  it('gives the lengths of a shape', () => {
+    expect(described({ kind: 'shape', shape: 'cylinder', unit: 'cm', width: 20, height: 30 })).toContain(
+      'A cylinder, 20 cm across and 30 cm high.',
+    );
+  });
+});

@@ -1,0 +1,141 @@
+import { feedbackFor } from '@stepwell/domain/questions/feedback';
+import { canGiveUp } from '@stepwell/domain/session/answering';
+import { conceptIn } from '@stepwell/domain/session/setting';
+import { afterMiss } from '@stepwell/domain/session/speech';
+import { rightInARow } from '@stepwell/domain/session/standing';
+import type { Purpose, StepOf } from '@stepwell/domain/session/state';
+import { nudgeWords, PROMPTS } from '@stepwell/domain/session/wording';
+import { afterRightAnswer } from '@stepwell/domain/tutor/method';
+import { useEffect, useState } from 'react';
+import type { LiveSession } from '../../hooks/session/useSession';
+import { haptics } from '../../services/device/haptics';
+import { Announced } from '../kit/Announced';
+import { Button } from '../kit/Button';
+import { Row, Stack } from '../kit/Layout';
+import { Notice } from '../kit/Notice';
+import { Tag } from '../kit/Tag';
+import { QuestionView } from '../questions/QuestionView';
+import { TutorSays } from '../tutors/TutorSays';
+import { BlockView } from './BlockView';
+import { InView, Settled } from './Feed';
+import { Callout, type StepLook } from './StepCard';
+
+const LOOKS: Record<Purpose, StepLook> = {
+  warmUp: { label: 'Warm-up', icon: 'sunny', hue: 'amber' },
+  practice: { label: 'Practice', icon: 'extension-puzzle', hue: 'pink' },
+  revisit: { label: 'Link back', icon: 'git-network', hue: 'teal' },
+  revise: { label: 'Revision', icon: 'refresh', hue: 'blue' },
+  check: { label: 'Quick check', icon: 'flash', hue: 'accent' },
+};
+
+type QuestionStepProps = LiveSession & { step: StepOf<'question'> };
+
+/** A lesson's own example has just been seen, so it starts folded away. */
+function ExampleFirst({ step: { example, purpose }, setting }: QuestionStepProps) {
+  const [open, setOpen] = useState(purpose !== 'practice');
+  if (!example) return null;
+  if (!open)
+    return (
+      <Button
+        kind="secondary"
+        icon="footsteps"
+        label="See the worked example"
+        onPress={() => setOpen(true)}
+      />
+    );
+  return (
+    <Settled>
+      <BlockView
+        plan={setting.plan}
+        step={{ kind: 'block', block: example, revealed: Infinity, given: null, notes: '' }}
+      />
+    </Settled>
+  );
+}
+
+/** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
+function Help({ step, session, setting, dispatch }: QuestionStepProps) {
+  const miss = afterMiss(step, session, setting);
+  const nudge = nudgeWords(step);
+  const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
+    <InView key={hint}>
+      <Announced message={hint}>
+        <Callout
+          label={`Hint ${place + 1} of ${step.question.hints.length}`}
+          icon="flashlight"
+          hue="blue"
+          text={hint}
+        />
+      </Announced>
+    </InView>
+  ));
+  const earlier = miss?.hintsBefore ?? 0;
+  return (
+    <>
+      {hints.slice(0, earlier)}
+      {miss && (
+        <InView roomAbove={220}>
+          <Stack>
+            <Announced message={PROMPTS.tryAgain}>
+              <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
+            </Announced>
+            <TutorSays id={session.characterId} text={miss.tutor} mood="thinking" />
+          </Stack>
+        </InView>
+      )}
+      {hints.slice(earlier)}
+      {nudge && (
+        <InView cue={nudge} roomAbove={280}>
+          <Notice kind="warning" icon="hand-left" message={nudge} />
+        </InView>
+      )}
+      {canGiveUp(step) && (
+        <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
+      )}
+    </>
+  );
+}
+
+export function QuestionStep(props: QuestionStepProps) {
+  const { step, session, setting, dispatch } = props;
+  const { question, purpose, response, marked, missed } = step;
+  const { plan } = setting;
+  const isRight = marked && feedbackFor(question, response).right;
+  const run = rightInARow(session);
+  const isFromEarlier = purpose === 'warmUp' || purpose === 'revisit';
+  useEffect(() => {
+    if (isRight) haptics.succeed();
+  }, [isRight]);
+
+  return (
+    <Stack>
+      <ExampleFirst {...props} />
+      <Row wrap gap="sm">
+        <Tag {...LOOKS[purpose]} />
+        {isFromEarlier && <Tag label={conceptIn(setting, question.conceptId)?.label ?? ''} />}
+        {plan.noTimePressure && <Tag icon="cafe" hue="good" label="Take your time" />}
+      </Row>
+      <QuestionView
+        question={question}
+        seed={session.id}
+        response={response}
+        revealed={marked}
+        scaffold={plan.visualNumbers}
+        calculator={plan.calculator}
+        onChange={(changed) => dispatch({ type: 'respond', response: changed })}
+        onSubmit={() => dispatch({ type: 'next' })}
+        FeedbackFrame={InView}
+      />
+      {!marked && <Help {...props} />}
+      {isRight && !missed && plan.smallRewards && (
+        <Row wrap gap="sm">
+          <Tag icon="star" hue="amber" label="You earned a star" />
+          {run > 1 && <Tag icon="flame" hue="pink" label={`${run} in a row`} />}
+        </Row>
+      )}
+      {isRight && (
+        <TutorSays id={session.characterId} text={afterRightAnswer(session.characterId)} mood="pleased" />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,117 @@
+import { countOf } from '@stepwell/domain/core/wording';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { hasEarned } from '@stepwell/domain/session/log';
+import type { Course } from '@stepwell/domain/session/setting';
+import { isTeaching, titleOf } from '@stepwell/domain/session/standing';
+import { stageOf, type Session } from '@stepwell/domain/session/state';
+import { directionsFor } from '@stepwell/domain/session/wording';
+import { useState } from 'react';
+import type { SavedSession } from '../../hooks/session/useSavedSession';
+import { useSession } from '../../hooks/session/useSession';
+import { useSessionEnd } from '../../hooks/session/useSessionEnd';
+import { useSessionTutor } from '../../hooks/session/useSessionTutor';
+import { space } from '../../theme/metrics';
+import { Button } from '../kit/Button';
+import { Chip } from '../kit/Chip';
+import { ConfirmSheet } from '../kit/ConfirmSheet';
+import { Row, Stack } from '../kit/Layout';
+import { TutorComposer } from '../tutors/TutorComposer';
+import { TutorOfflineBanner } from '../tutors/TutorOfflineBanner';
+import { TutorThread } from '../tutors/TutorThread';
+import { HandsFreeBar } from '../voice/HandsFreeBar';
+import { ReadAloud } from '../voice/ReadAloud';
+import { Feed, InView } from './Feed';
+import { Preparing } from './Preparing';
+import { Provenance } from './Provenance';
+import { SessionProgress } from './SessionProgress';
+import { Steps } from './Steps';
+
+interface SessionPlayerProps {
+  opened: Session;
+  saved: SavedSession;
+  course: Course;
+  journey?: Journey;
+}
+
+function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string {
+  if (kind === 'revision') return `You have revised ${countOf(revisitedIds.length, 'concept')}. That counts.`;
+  return `You have finished ${countOf(finishedLessonIds.length, 'lesson')}. That counts. Next time, you carry on from here.`;
+}
+
+export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerProps) {
+  const { live, awaited } = useSession(opened, course);
+  const { session, setting, dispatch } = live;
+  const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
+  const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved);
+  const [stopping, setStopping] = useState(false);
+
+  const stage = stageOf(session);
+  const isBetween = session.step.kind === 'waiting' || session.step.kind === 'end';
+  const { button, decline, instruction } = directionsFor(session, setting);
+  const teaches = isTeaching(session.step);
+  const handsFreeChip = !handsFree.on && <Chip icon="headset" label="Hands-free" onPress={handsFree.start} />;
+  const turns = chat.turns.filter(({ at }) => at >= session.stepStartedAt).length;
+
+  const footer = isBetween ? (
+    stage &&
+    hasEarned(session) && <Button kind="secondary" label="Finish here" onPress={() => setStopping(true)} />
+  ) : (
+    <>
+      <Button label={button} onPress={() => dispatch({ type: 'next' })} />
+      {decline && <Button kind="secondary" label={decline} onPress={() => dispatch({ type: 'decline' })} />}
+      {handsFree.on ? <HandsFreeBar handsFree={handsFree} /> : teaches && <TutorComposer chat={chat} />}
+    </>
+  );
+  const pinned = (
+    <>
+      <TutorOfflineBanner />
+      <SessionProgress {...live} />
+    </>
+  );
+
+  return (
+    <>
+      <Feed
+        title={stage ? titleOf(stage) : 'Session'}
+        instruction={instruction}
+        speech={null}
+        back={hasEarned(session) ? () => setStopping(true) : true}
+        action={!isBetween && !handsFree.on && <ReadAloud label="Play audio" {...playing} />}
+        pinned={pinned}
+        footer={footer}
+      >
+        {isBetween ? (
+          <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
+        ) : (
+          <>
+            <Steps {...live} journey={journey} beingRead={beingRead} />
+            {session.step.kind === 'agenda' && <Row style={{ marginBottom: space.lg }}>{handsFreeChip}</Row>}
+            {teaches && (
+              <Stack gap="none">
+                <TutorThread chat={chat} from={session.stepStartedAt}>
+                  {handsFreeChip}
+                </TutorThread>
+                {(turns > 0 || chat.thinking !== null || chat.problem) && (
+                  <InView cue={`${turns}/${chat.thinking}`} />
+                )}
+                <Provenance {...live} />
+              </Stack>
+            )}
+          </>
+        )}
+      </Feed>
+      {stopping && (
+        <ConfirmSheet
+          title="Stop here?"
+          message={whatIsKept(session)}
+          confirmLabel="Stop and see my summary"
+          cancelLabel="Keep going"
+          busy={isFinishing}
+          error={error}
+          onConfirm={finish}
+          onClose={() => setStopping(false)}
+        />
+      )}
+    </>
+  );
+}

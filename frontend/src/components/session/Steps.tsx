@@ -1,0 +1,45 @@
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { tutorsOpening } from '@stepwell/domain/session/speech';
+import { View } from 'react-native';
+import type { LiveSession } from '../../hooks/session/useSession';
+import { space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Appear } from '../kit/Appear';
+import { useFocusOnArrival } from '../kit/useFocusOnArrival';
+import { SentenceBeingRead } from '../markdown/Markdown';
+import { TutorSays } from '../tutors/TutorSays';
+import { InView, Settled } from './Feed';
+import { StepView, StillStep } from './StepView';
+
+/** The stage's finished steps, then the current one. */
+export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey; beingRead?: string }) {
+  const { session, setting } = live;
+  const { cramped, explicitInstructions } = useTheme();
+  const stepKey = `${session.place}/${session.past.length}`;
+  const start = useFocusOnArrival(stepKey);
+  const opening = tutorsOpening(session, setting);
+  // With large text the instruction scrolls with the page, so finished steps would push it out of sight.
+  const showsPast = !setting.plan.oneThingOnScreen && !(cramped && explicitInstructions);
+
+  return (
+    <>
+      {showsPast && (
+        <Settled>
+          {session.past.map((step, place) => (
+            <StillStep key={`${session.place}/${place}`} step={step} plan={setting.plan} />
+          ))}
+        </Settled>
+      )}
+      <InView key={stepKey} roomAbove={space.xs}>
+        <View ref={start} tabIndex={-1} role="region" aria-label="This step">
+          <Appear style={{ gap: space.md }}>
+            <SentenceBeingRead value={beingRead}>
+              {!!opening && <TutorSays id={session.characterId} text={opening} />}
+              <StepView {...live} />
+            </SentenceBeingRead>
+          </Appear>
+        </View>
+      </InView>
+    </>
+  );
+}

@@ -1,0 +1,137 @@
+import { countOf } from '@stepwell/domain/core/wording';
+import { letterOf } from '@stepwell/domain/questions/shown';
+import type { SessionSummary } from '@stepwell/domain/session/summary';
+import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
+import { useLearner } from '../../hooks/app/useLearner';
+import { useObservable } from '../../hooks/app/useObservable';
+import { useGo } from '../../navigation/useGo';
+import { seriesHue } from '../../theme/colours';
+import { WeekDots } from '../home/StreakCard';
+import { Button } from '../kit/Button';
+import { Card, HeroCard, ListCard } from '../kit/Card';
+import { Stack } from '../kit/Layout';
+import { ListRow, RowBody } from '../kit/ListRow';
+import { Notice } from '../kit/Notice';
+import { ProgressBar } from '../kit/ProgressBar';
+import { Section } from '../kit/Section';
+import { Tag } from '../kit/Tag';
+import { Text } from '../kit/Text';
+import { TutorPortrait } from '../tutors/TutorPortrait';
+import { LinkDrawing } from './LinkDrawing';
+import { Burst } from './Moment';
+
+type Props = { summary: SessionSummary };
+
+const percent = (share: number) => `${Math.round(share * 100)}%`;
+
+export function SummaryHero({ summary }: Props) {
+  const { kind, characterId, lessons, concepts, minutes, answered, right, stars } = summary;
+  const { noTimePressure, smallRewards } = useTeachingPlan();
+  const facts = [
+    kind === 'revision' ? countOf(concepts.length, 'concept') : countOf(lessons, 'lesson'),
+    !noTimePressure && countOf(minutes, 'minute'),
+    smallRewards && countOf(stars, 'star'),
+  ];
+  return (
+    <HeroCard style={{ gap: 0, paddingTop: 12 }}>
+      <Burst colour="#FFFFFF">
+        <TutorPortrait id={characterId} size={100} mood="pleased" />
+      </Burst>
+      <Text variant="title" tone="onFill" level={2} centred>
+        {kind === 'revision' ? 'Revision complete' : 'Session complete'}
+      </Text>
+      <Text tone="onFill" centred>
+        {facts.filter(Boolean).join(' · ')}
+        {right > 0 && `\n${right} of ${answered} right first time`}
+      </Text>
+    </HeroCard>
+  );
+}
+
+export function SyncState({ summary }: Props) {
+  const item = useObservable(useLearner().outbox.items).find(({ event }) => event?.id === summary.id);
+  if (!item) return null;
+  if (item.refusal)
+    return <Notice kind="warning" title="This session could not be saved" message={item.refusal} />;
+  return <Notice kind="offline" icon="cloud-upload" message="Saved on this device, and waiting to sync." />;
+}
+
+function streakChange({ before, after }: SessionSummary['streak']): string {
+  if (after === before) return 'Today was already counted.';
+  return before === 0 ? 'A new streak starts today.' : `Up from ${countOf(before, 'day')}.`;
+}
+
+export function StreakChange({ summary: { streak } }: Props) {
+  const progress = useObservable(useLearner().progress);
+  return (
+    <Card>
+      <RowBody
+        icon="flame"
+        hue="amber"
+        title={`${streak.after}-day streak`}
+        detail={streakChange(streak)}
+        trailing={
+          streak.after > streak.before && (
+            <Text variant="heading" tone="amber" style={{ flexShrink: 0 }}>
+              +{streak.after - streak.before}
+            </Text>
+          )
+        }
+      />
+      <WeekDots streak={progress.summary.streak} />
+    </Card>
+  );
+}
+
+export function ConceptsCovered({ summary: { concepts, links } }: Props) {
+  return (
+    <Section title="Concepts covered" detail="New lessons raise mastery a little. Quizzes raise it most.">
+      <ListCard>
+        {concepts.map(({ id, label, isNew, before, after }, place) => {
+          const change = isNew ? 'new' : `up from ${percent(before)}`;
+          const letter = (
+            <Stack>
+              <Tag hue={seriesHue(place)} label={letterOf(place)} />
+            </Stack>
+          );
+          return (
+            <ListRow
+              key={id}
+              leading={links.length > 0 && letter}
+              title={label}
+              detail={`Mastery ${percent(after)} · ${after > before ? change : 'revisited'}`}
+            >
+              <ProgressBar label={`Mastery of ${label}`} share={after} hue={seriesHue(place)} />
+            </ListRow>
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
+
+export function NewLinks({ summary }: Props) {
+  const go = useGo();
+  const made = summary.links.filter(({ isNew }) => isNew).length;
+  const stronger = summary.links.length - made;
+  const changes = [made > 0 && countOf(made, 'new link'), stronger > 0 && countOf(stronger, 'stronger link')];
+  return (
+    <Section
+      title="Mind Palace"
+      detail={
+        changes.filter(Boolean).join(' and ') ||
+        'No new links yet. A link forms when a session covers two concepts.'
+      }
+    >
+      <Card>
+        <LinkDrawing {...summary} />
+        <Button
+          kind="secondary"
+          icon="git-network"
+          label="Open my Mind Palace"
+          onPress={() => go.to('MindPalace')}
+        />
+      </Card>
+    </Section>
+  );
+}

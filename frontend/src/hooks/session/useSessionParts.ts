@@ -1,0 +1,51 @@
+import { LESSONS_AHEAD, lessonRequests, revisionKeys } from '@stepwell/domain/session/parts';
+import type { Course } from '@stepwell/domain/session/setting';
+import { lessonStagesOf, stageOf, type Session } from '@stepwell/domain/session/state';
+import { useQueries, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { partFileName } from '../../services/account/downloads';
+import { loadingOf } from '../app/loading';
+import { useLearner } from '../app/useLearner';
+import { partsQuery } from '../courses/useCourseParts';
+
+/** A sitting's content as it arrives. Each lesson is its own request, made once the one before it has an answer. */
+export function useSessionParts(session: Session, course: Course) {
+  const { downloads, queryClient } = useLearner();
+  const { courseId, kind, stages, place } = session;
+
+  const [wanted] = useState(() => {
+    const lessons = lessonRequests(session, course);
+    const revision = revisionKeys(session, course);
+    const isHere = (key: (typeof revision)[number]) => downloads.sizes.get().has(partFileName(courseId, key));
+    const queryFor = (keys: typeof revision) => partsQuery(downloads, courseId, keys);
+    return {
+      lessons: lessons.map(queryFor),
+      here: queryFor(revision.filter(isHere)),
+      away: queryFor(revision.filter((key) => !isHere(key))),
+      isDownloaded: lessons[0]?.every(isHere) ?? false,
+    };
+  });
+
+  const reached = lessonStagesOf({ stages: stages.slice(0, place) }).length;
+  const isAnswered = (query: (typeof wanted.lessons)[number] | undefined) =>
+    !query || (queryClient.getQueryState(query.queryKey)?.status ?? 'pending') !== 'pending';
+  const lessons = useQueries({
+    queries: wanted.lessons.map((query, index) => ({
+      ...query,
+      enabled:
+        index <= reached || (index <= reached + LESSONS_AHEAD && isAnswered(wanted.lessons[index - 1])),
+    })),
+  });
+  const here = useQuery(wanted.here);
+  const away = useQuery(wanted.away);
+
+  // A revision session with nothing on the device has nothing to show, so only then is a failure its own.
+  const hasNothing = kind === 'revision' && !here.data?.length && !away.data;
+  const awaited = (stageOf(session)?.kind === 'lesson' && lessons[reached]) || away;
+  return {
+    parts: [...lessons, here, away].flatMap(({ data }) => data ?? []),
+    awaitsRevision: here.isPending || hasNothing || (away.isPending && !wanted.isDownloaded),
+    /** The request that a waiting step depends on. */
+    awaited: loadingOf(awaited, undefined),
+  };
+}

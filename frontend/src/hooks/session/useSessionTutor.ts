@@ -1,0 +1,44 @@
+import { showQuestion } from '@stepwell/domain/questions/shown';
+import { currentLesson, lessonBehind } from '@stepwell/domain/session/setting';
+import { speechOf } from '@stepwell/domain/session/speech';
+import { sentencesOf } from '@stepwell/domain/voice/speakable';
+import { useState } from 'react';
+import { useTutorChat } from '../tutors/useTutorChat';
+import { useHandsFree } from '../voice/useHandsFree';
+import type { LiveSession } from './useSession';
+
+/** Joins the tutor to a sitting: the chat, the voice that reads each step, and hands-free use. */
+export function useSessionTutor({ session, setting, dispatch }: LiveSession) {
+  const { step, characterId, courseId, pathwayId } = session;
+  const asking = step.kind === 'question' ? step : null;
+
+  const chat = useTutorChat({
+    characterId,
+    courseId,
+    pathwayId,
+    lesson:
+      (asking && lessonBehind(asking.question, session, setting)) ?? currentLesson(session, setting) ?? null,
+
+    asked: asking && { question: asking.question, open: !asking.marked, hintsShown: asking.hints },
+    answers: session.asked.map(({ answer }) => answer),
+    savedMessages: session.messages,
+    onHint: () => dispatch({ type: 'hint' }),
+  });
+
+  const speech = speechOf(session, setting);
+  const open = asking && !asking.marked ? asking.question : null;
+  const handsFree = useHandsFree({
+    chat,
+    step: { key: speech.key, speech: speech.latest },
+    question: open && { question: open, shown: showQuestion(open, session.id).choices },
+    onNext: () => dispatch({ type: 'next' }),
+    onAnswer: (response) => dispatch({ type: 'respond', response }, { type: 'next' }),
+  });
+
+  const [played, onSentence] = useState<number | null>(null);
+  const beingRead = handsFree.on
+    ? sentencesOf(speech.latest)[handsFree.sentence ?? -1]
+    : sentencesOf(speech.whole)[played ?? -1];
+  const playing = { text: speech.whole, voice: chat.tutor.voice, autoplay: !handsFree.on, onSentence };
+  return { chat, handsFree, playing, beingRead };
+}

@@ -1,0 +1,81 @@
+import type { CourseOutline } from '@stepwell/domain/courses/outline';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { courseForRevision, revisionStages } from '@stepwell/domain/session/start';
+import { DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Waiting } from '../../components/kit/Loadable';
+import { SessionFrame } from '../../components/session/SessionFrame';
+import { SessionPlayer } from '../../components/session/SessionPlayer';
+import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
+import { useOutline } from '../../hooks/courses/useOutline';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { useProgress } from '../../hooks/progress/useProgress';
+import { useSavedSession } from '../../hooks/session/useSavedSession';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+interface RevisionProps {
+  conceptIds: string[];
+  outline: CourseOutline;
+  /** Missing when the concept came from a skills check, or its pathway was removed. */
+  journey?: Journey;
+}
+
+function Revision({ conceptIds, outline, journey }: RevisionProps) {
+  const pathway = journey?.pathway ?? null;
+  const course = courseForRevision(outline, journey?.progress.lessonsDone ?? []);
+  const saved = useSavedSession(
+    `revision-${outline.id}`,
+    {
+      kind: 'revision',
+      pathwayId: pathway?.id ?? null,
+      courseId: outline.id,
+      characterId: pathway?.characterId ?? DEFAULT_CHARACTER,
+      stages: revisionStages(conceptIds, course, useTeachingPlan()),
+    },
+    { outline, pathway },
+  );
+  const opened = saved.opening.data;
+  if (opened) return <SessionPlayer opened={opened} saved={saved} course={course} journey={journey} />;
+  return (
+    <SessionFrame>
+      <Waiting source={saved.opening} />
+    </SessionFrame>
+  );
+}
+
+/** A sitting belongs to one course, which is that of the first concept named. */
+export function ReviseScreen({ route: { params } }: RouteProps<'Revise'>) {
+  const go = useGo();
+  const progress = useProgress();
+  const known = Object.values(progress.data?.concepts ?? {});
+  const met = params.conceptIds.split(',').flatMap((wanted) => known.filter(({ id }) => id === wanted));
+  const [first] = met;
+  const outline = useOutline(first?.courseId ?? null);
+  const journey = useJourney(first?.pathwayId ?? null);
+
+  if (outline.data && (journey.data || journey.error || !first?.pathwayId)) {
+    return (
+      <Revision
+        key={params.conceptIds}
+        conceptIds={met.map(({ id }) => id)}
+        outline={outline.data}
+        journey={journey.data}
+      />
+    );
+  }
+  return (
+    <SessionFrame>
+      {progress.data && !first ? (
+        <EmptyState
+          icon="git-network"
+          title="Nothing to revise here"
+          message="You can revise a concept after you have met it. Your Mind Palace shows the ones that you have."
+          action={{ label: 'Open my Mind Palace', onPress: () => go.to('MindPalace') }}
+        />
+      ) : (
+        <Waiting source={first ? outline : progress} />
+      )}
+    </SessionFrame>
+  );
+}

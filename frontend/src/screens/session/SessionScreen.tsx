@@ -1,0 +1,77 @@
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { courseOf, lessonStages } from '@stepwell/domain/session/start';
+import { useState } from 'react';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Waiting } from '../../components/kit/Loadable';
+import { SessionFrame } from '../../components/session/SessionFrame';
+import { SessionPlayer } from '../../components/session/SessionPlayer';
+import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
+import { useLearner } from '../../hooks/app/useLearner';
+import { useObservable } from '../../hooks/app/useObservable';
+import { useNow } from '../../hooks/app/useToday';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { useSavedSession } from '../../hooks/session/useSavedSession';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+const NOT_OPEN = {
+  icon: 'lock-closed',
+  title: 'This lesson is not open yet',
+  message: 'Your pathway shows which lessons come first.',
+} as const;
+const ALL_DONE = {
+  icon: 'checkmark-done',
+  title: 'Every lesson is done',
+  message: 'Your pathway shows what comes next. You can take any lesson again from there.',
+} as const;
+
+function LessonSession({ journey, lessonId }: { journey: Journey; lessonId?: string }) {
+  const { pathway, outline, segments } = journey;
+  const go = useGo();
+  const { concepts } = useObservable(useLearner().progress);
+  const course = courseOf(journey);
+  const lessons = lessonId
+    ? course.lessons.filter(({ id }) => id === lessonId)
+    : (segments[0]?.lessons ?? []);
+  const stages = lessonStages(lessons, { course, concepts, plan: useTeachingPlan(), now: useNow() });
+  // A lesson taken out of turn is saved apart, so that it never costs the learner their place in the next one.
+  const [name] = useState(`${lessons[0]?.id === segments[0]?.id ? 'session' : 'lesson'}-${pathway.id}`);
+  const saved = useSavedSession(
+    name,
+    { kind: 'lesson', pathwayId: pathway.id, courseId: outline.id, characterId: pathway.characterId, stages },
+    { outline, pathway },
+  );
+
+  const opened = saved.opening.data;
+  if (opened?.stages.length)
+    return <SessionPlayer opened={opened} saved={saved} course={course} journey={journey} />;
+  return (
+    <SessionFrame>
+      {opened ? (
+        <EmptyState
+          {...(lessonId ? NOT_OPEN : ALL_DONE)}
+          action={{ label: 'Open my pathway', onPress: () => go.to('Pathway') }}
+        />
+      ) : (
+        <Waiting source={saved.opening} />
+      )}
+    </SessionFrame>
+  );
+}
+
+export function SessionScreen({ route: { params } }: RouteProps<'Session'>) {
+  const journey = useJourney(params.pathwayId);
+  if (journey.data)
+    return (
+      <LessonSession
+        key={`${params.pathwayId}/${params.lessonId}`}
+        journey={journey.data}
+        lessonId={params.lessonId}
+      />
+    );
+  return (
+    <SessionFrame>
+      <Waiting source={journey} />
+    </SessionFrame>
+  );
+}

@@ -1,0 +1,55 @@
+import { listOf } from '@stepwell/domain/core/wording';
+import { Button } from '../../components/kit/Button';
+import { EmptyState } from '../../components/kit/EmptyState';
+import { Screen } from '../../components/kit/Screen';
+import { Skeleton } from '../../components/kit/Skeleton';
+import {
+  ConceptsCovered,
+  NewLinks,
+  StreakChange,
+  SummaryHero,
+  SyncState,
+} from '../../components/session/SummaryCards';
+import { FinishDate, WhatNext } from '../../components/session/WhatNext';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLastSummary } from '../../hooks/session/useLastSummary';
+import { useGo } from '../../navigation/useGo';
+
+export function SessionSummaryScreen() {
+  const go = useGo();
+  const { summary } = useLastSummary();
+  const { data: journey } = useJourney(summary?.pathwayId ?? null);
+  const speech = summary
+    ? `Well done. You covered: ${listOf(summary.concepts.map(({ label }) => label))}. You have a ${summary.streak.after}-day streak.`
+    : undefined;
+
+  return (
+    <Screen
+      title="Session summary"
+      instruction="Read what you did in this session. Then press Done."
+      speech={speech}
+      autoplay={!!summary}
+      footer={<Button label="Done" onPress={go.back} />}
+    >
+      {summary === undefined && <Skeleton />}
+      {summary === null && (
+        <EmptyState
+          icon="book"
+          title="No session to show"
+          message="A summary appears here when you finish a session."
+        />
+      )}
+      {summary && (
+        <>
+          <SummaryHero summary={summary} />
+          <SyncState summary={summary} />
+          <StreakChange summary={summary} />
+          {journey && <WhatNext journey={journey} summary={summary} />}
+          <ConceptsCovered summary={summary} />
+          <NewLinks summary={summary} />
+          {journey && <FinishDate journey={journey} />}
+        </>
+      )}
+    </Screen>
+  );
+}

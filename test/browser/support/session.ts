@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import type { Question, Response } from '@stepwell/domain/questions/question';
+import { rightResponse } from '@stepwell/domain/questions/score';
+import { showQuestion } from '@stepwell/domain/questions/shown';
+import { loadCourse } from '../../../scripts/content/loadCourse';
+import { wrongResponse } from '../../../domain/test/session/wrongResponse';
+import { expect, press } from './fixtures';
+
+const MAIN =
+  /^(Start|Continue|Finish|Check|Next step|Show the step|Check my work|Show the key points|Do not skip|No, carry on|Done)$/;
+
+export const thisStep = (page: Page) => page.getByRole('region', { name: 'This step' });
+const mainButton = (page: Page) => page.getByRole('button', { name: MAIN });
+const letters = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
+
+export function questionsIn(slug: string): Question[] {
+  return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? part.questions : []));
+}
+
+/** Gives a response through the controls of any screen that shows a question. */
+export async function respond(page: Page, { type }: Pick<Question, 'type'>, response: Response) {
+  if (type === 'number') return page.getByRole('textbox', { name: /^Your answer/ }).fill(response.join(''));
+  const role = ({ chooseOne: 'radio', match: 'radio', chooseSeveral: 'checkbox', order: 'button' } as const)[
+    type
+  ];
+  for (const name of response) await page.getByRole(role, { name, exact: true }).click();
+}
+
+/** Plays a session as a learner who knows these questions' answers. */
+export function player(page: Page, questions: Question[]) {
+  async function question(): Promise<Question> {
+    const text = letters(await thisStep(page).innerText());
+    const found = questions.find((one) =>
+      [one.prompt, ...showQuestion(one, '').choices].every((words) => text.includes(letters(words))),
+    );
+    if (!found) throw new Error(`No known question is on screen: ${text}`);
+    return found;
+  }
+
+  async function answer(how: 'right' | 'wrong') {
+    const asked = await question();
+    await respond(page, asked, how === 'right' ? rightResponse(asked) : wrongResponse(asked));
+    await press(page, 'Check');
+    await expect(
+      thisStep(page)
+        .getByText(how === 'right' ? 'That is right' : 'Not quite')
+        .first(),
+    ).toBeVisible();
+    return asked;
+  }
+
+  /** Answers rightly and turns down every offer, until the step has these words or the summary opens. */
+  async function playUntil(words?: string | RegExp) {
+    for (;;) {
+      const button = await mainButton(page).getAttribute('aria-label');
+      if (button === 'Done' && !words) return;
+      if (button === 'Done') throw new Error(`The session ended without showing ${words}.`);
+      if (words && (await thisStep(page).getByText(words, { exact: true }).count()) > 0) return;
+      await (button === 'Check' ? answer('right') : mainButton(page).click());
+    }
+  }
+
+  /** Gets the open question wrong, sees its answer and moves on. */
+  async function miss() {
+    await answer('wrong');
+    const showAnswer = page.getByRole('button', { name: 'Show the answer' });
+    if (await showAnswer.isVisible()) await showAnswer.click();
+    await press(page, 'Continue');
+  }
+
+  return { question, answer, miss, playUntil };
+}
