@@ -119,6 +119,15 @@ export async function markAttempt(
   return readAttempt(ports.db, caller.uid, id);
 }
 
+export async function handIn(
+  ports: AssessmentPorts,
+  caller: Caller,
+  submission: Submission,
+): Promise<Attempt> {
+  await attemptRef(ports.db, submission).create(submission);
+  return markAttempt(ports, caller, submission);
+}
+
 export async function submitAttempt(
   ports: AssessmentPorts,
   caller: Caller,
@@ -126,9 +135,7 @@ export async function submitAttempt(
   assessmentId: string,
   effort?: Effort,
 ): Promise<Attempt> {
-  const submission = await prepareAttempt(ports, caller, enrolment, assessmentId, effort);
-  await attemptRef(ports.db, submission).create(submission);
-  return markAttempt(ports, caller, submission);
+  return handIn(ports, caller, await prepareAttempt(ports, caller, enrolment, assessmentId, effort));
 }
 
 export async function disputeAttempt(ports: AssessmentPorts, caller: Caller, attempt: Attempt, why: string) {

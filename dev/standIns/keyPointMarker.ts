@@ -15,6 +15,7 @@ const ENOUGH_WORDS = 0.4;
 /** An answer this long that matches little may just be in other words. */
 const LONG_ANSWER_WORDS = 60;
 
+const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+|\n+/);
 const stemOf = (word: string) => (word === '' || SMALL_WORDS.has(word.toLowerCase()) ? null : stemmer(word));
 
 function judgeCriterion({ id, marks, keyPoints }: Criterion, sentences: MiniSearch) {
@@ -35,13 +36,15 @@ export const keyPointMarker: Marker = {
       'No AI model is connected, so this was marked by matching your words to the rubric’s key points. It can miss a good answer, and credit a wrong one.',
   },
   metered: false,
-  async judge({ rubric, answer }) {
+  async judge({ task, questions, rubric, answer }) {
     const sentences = new MiniSearch({
       fields: ['id'],
       processTerm: stemOf,
       searchOptions: { fuzzy: (term) => (term.length > 4 ? 0.25 : false) },
     });
-    sentences.addAll([...new Set(answer.split(/(?<=[.!?])\s+|\n+/))].map((id) => ({ id })));
+    const given = [task, ...questions].flatMap(sentencesOf);
+    const own = sentencesOf(answer).filter((sentence) => !given.includes(sentence));
+    sentences.addAll([...new Set(own)].map((id) => ({ id })));
     const criteria = rubric.map((criterion) => judgeCriterion(criterion, sentences));
     const matchesLittle = totalOf(criteria, 'marks') < totalOf(rubric, 'marks') / 2;
     const unsure = matchesLittle && answer.split(/\s+/).length >= LONG_ANSWER_WORDS;

@@ -1,0 +1,29 @@
+import type { GoalRecord } from '@stepwell/domain/assessments/record';
+import { expect, it } from 'vitest';
+import { recordHtml } from '../../src/services/record/recordHtml';
+
+it('prints a learner’s words as text, and says that the record is not a certificate', () => {
+  const words = '<b>Siân</b>';
+  const goal: GoalRecord = {
+    pathwayId: 'p',
+    title: words,
+    standing: words,
+    skillCount: 2,
+    shownSkills: [{ id: 's', label: words }],
+    notices: [words],
+    passes: [
+      {
+        assessment: { id: 'a', type: 'portfolio', title: words, conceptIds: ['s'], passMark: 70 },
+        passedOn: '2027-03-02',
+        score: null,
+        basis: 'self',
+        evidence: [{ kind: 'note', id: 'n', stepId: null, text: words }],
+      },
+    ],
+  };
+  const html = recordHtml(words, [goal], '2027-03-04');
+  expect(html).not.toContain('<b>');
+  expect(html).toContain('Note: &#60;b&#62;Siân');
+  expect(html).toContain('<td>Self-recorded</td>');
+  expect(html).toContain('not a regulated certificate');
+});

@@ -1,0 +1,114 @@
+import { readAttempt } from '@stepwell/backend/assessments/attempts';
+import { makeGetQuiz } from '@stepwell/backend/assessments/getQuiz';
+import {
+  decideAttempt,
+  forgetReviewer,
+  readEvidenceForReview,
+  readWorkForReview,
+} from '@stepwell/backend/assessments/review';
+import type { Attempt } from '@stepwell/domain/assessments/attempt';
+import { describe, expect, it } from 'vitest';
+import { disputeAttempt, handIn } from '../../dev/seed/attempts';
+import { withAssessments } from '../support/assessmentBackend';
+import { freshBackend } from '../support/backend';
+
+const { ports, sitting } = await withAssessments(freshBackend());
+const { db } = ports;
+const ASSIGNED = {
+  assignment: { id: 'hygiene', teamId: 'kitchen', teamName: 'Kitchen', dueDate: '2027-06-30' },
+};
+
+async function decide({ userId: uid, id: attemptId }: Attempt, approved: boolean, reviewerId = 'manager') {
+  await db.runTransaction((transaction) =>
+    decideAttempt(ports, transaction, { uid, attemptId, approved, comment: 'Seen.', reviewerId }),
+  );
+  return readAttempt(db, uid, attemptId);
+}
+
+describe('an assigned quiz', () => {
+  it('has its own questions, which reach the phone with no key, hint or explanation', async () => {
+    const [assigned, personal] = await Promise.all([sitting('quiz', ASSIGNED), sitting('quiz')]);
+    const sealed = await makeGetQuiz(ports).run(assigned.caller, assigned.ids);
+    const open = await makeGetQuiz(ports).run(personal.caller, personal.ids);
+    expect(sealed.questions).toHaveLength(12);
+    expect(JSON.stringify(sealed)).not.toMatch(
+      /"(right|answer|sum|hints|explanation|feedback|pairs|mistakes)":/,
+    );
+    expect(sealed.questions.filter(({ id }) => open.questions.some((other) => other.id === id))).toEqual([]);
+  });
+
+  it('gives results by concept only, and none for a repeat', async () => {
+    const { submit } = await sitting('quiz', ASSIGNED);
+    const { score, mark } = await submit({ shareRight: 2 / 3 });
+    expect(score).toBe(66);
+    expect(mark).toEqual({
+      kind: 'quiz',
+      questions: null,
+      concepts: Array(3).fill({ id: expect.any(String), right: 2, outOf: 3 }),
+    });
+    expect(await submit({ number: 1 })).toMatchObject({ status: 'notCounted', score: null, mark: null });
+  });
+
+  it('cannot be passed with the open questions', async () => {
+    const { caller, prepare, pathwayRef } = await sitting('quiz');
+    const fromOpenBank = await prepare();
+    await pathwayRef.update(ASSIGNED);
+    expect(await handIn(ports, caller, fromOpenBank)).toMatchObject({ status: 'notCounted' });
+  });
+
+  it('is still marked, and still sealed, if it syncs after the learner has left the team', async () => {
+    const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
+    const offline = await prepare();
+    await pathwayRef.update({ assignment: null });
+    expect(await handIn(ports, caller, offline)).toMatchObject({
+      status: 'passed',
+      mark: { questions: null },
+    });
+  });
+});
+
+describe('a manager’s review', () => {
+  it('decides an assigned practical, with no marker, and only once', async () => {
+    const { caller, prepare, submit, result } = await sitting('practical', ASSIGNED);
+    const first = await handIn({ ...ports, marker: null }, caller, await prepare());
+    expect(first).toMatchObject({ status: 'needsReview', reviewReason: 'signOff' });
+    await expect(decide(first, true, caller.uid)).rejects.toMatchObject({ kind: 'forbidden' });
+    expect(await decide(first, false)).toMatchObject({ status: 'failed', decision: { comment: 'Seen.' } });
+    await expect(decide(first, true)).rejects.toMatchObject({ kind: 'conflict' });
+    await decide(await submit(), true);
+    expect(await result()).toEqual({ attempts: 2, bestScore: null, passedOn: '2027-01-11' });
+  });
+
+  it('can overrule a disputed fail, but never takes away a pass', async () => {
+    const { caller, submit } = await sitting('scenario', ASSIGNED);
+    const failed = await disputeAttempt(ports, caller, await submit({ shareRight: 0 }), 'I did say it.');
+    expect(await decide(failed, true)).toMatchObject({ status: 'passed', score: null });
+    const passed = await disputeAttempt(ports, caller, await submit(), '');
+    expect(await decide(passed, false)).toMatchObject({ status: 'passed', score: 100 });
+  });
+
+  it('shows only waiting, assigned work and its own files', async () => {
+    const { caller, submit, pathwayRef } = await sitting('portfolio', ASSIGNED);
+    const { id, texts } = await submit();
+    const work = await readWorkForReview(ports, caller.uid, id);
+    expect(work.texts).toEqual(texts);
+    expect(work.brief.rubric.flatMap(({ keyPoints }) => keyPoints)).toEqual([]);
+    await expect(readEvidenceForReview(ports, caller.uid, id, 'other')).rejects.toMatchObject({
+      kind: 'notFound',
+    });
+
+    await pathwayRef.update({ assignment: null });
+    await expect(readWorkForReview(ports, caller.uid, id)).rejects.toMatchObject({ kind: 'conflict' });
+    expect(await submit()).toMatchObject({ status: 'passed', decision: null });
+  });
+
+  it('loses its words, and keeps its result, when the manager’s account goes', async () => {
+    const { caller, submit } = await sitting('portfolio', ASSIGNED);
+    const { id } = await decide(await submit(), true, 'leaver');
+    await forgetReviewer(db, 'leaver');
+    expect(await readAttempt(db, caller.uid, id)).toMatchObject({
+      status: 'passed',
+      decision: { comment: '', reviewerId: null },
+    });
+  });
+});

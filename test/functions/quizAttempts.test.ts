@@ -1,0 +1,104 @@
+import { attemptRef } from '@stepwell/backend/assessments/attempts';
+import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
+import { partRef, readParts } from '@stepwell/backend/courses/store';
+import { conceptsOf } from '@stepwell/domain/courses/outline';
+import { expect, it, onTestFinished } from 'vitest';
+import { handIn, markAttempt } from '../../dev/seed/attempts';
+import { withAssessments } from '../support/assessmentBackend';
+import { freshBackend } from '../support/backend';
+
+const { ports, outline, sitting } = await withAssessments(freshBackend());
+const { db } = ports;
+
+it('moves mastery once an attempt, shows skills on a pass, and lets the pass stand', async () => {
+  const quiz = await sitting('quiz');
+  expect(await quiz.submit({ shareRight: 0 })).toMatchObject({ status: 'failed', score: 0, number: 1 });
+  expect(await quiz.concept()).toMatchObject({ mastery: 0, shownOn: null });
+  expect(await quiz.submit()).toMatchObject({ status: 'passed', score: 100, number: 2 });
+  expect(await quiz.concept()).toMatchObject({ mastery: expect.closeTo(0.3), shownOn: '2027-01-11' });
+  await quiz.submit({ shareRight: 0 });
+  expect(await quiz.result()).toEqual({ attempts: 3, bestScore: 100, passedOn: '2027-01-11' });
+});
+
+it('completes a pathway with its last required pass', async () => {
+  const quiz = await sitting('quiz', { heldConceptIds: conceptsOf(outline).map(({ id }) => id) });
+  await quiz.pathwayRef.update({ requiredAssessmentIds: [quiz.assessment.id] });
+  await quiz.submit();
+  expect((await quiz.pathwayRef.get()).get('status')).toBe('completed');
+});
+
+it('counts a double tap on Submit once', async () => {
+  const quiz = await sitting('quiz');
+  const submission = await quiz.prepare();
+  await attemptRef(db, submission).create(submission);
+  await Promise.all([1, 2].map(() => markAttempt(ports, quiz.caller, submission)));
+  expect(await quiz.result()).toMatchObject({ attempts: 1 });
+  expect(await quiz.concept()).toMatchObject({ mastery: expect.closeTo(0.3) });
+});
+
+it('counts nothing for questions that the learner chose', async () => {
+  const quiz = await sitting('quiz');
+  const fair = await quiz.prepare();
+  const choices = [
+    { answers: fair.answers.slice(0, 1) },
+    { answers: (await quiz.prepare({ number: 2 })).answers },
+    { bankVersion: 'made-up', answers: [] },
+    { bankVersion: null, answers: [] },
+    { assessmentId: 'food-safety-sandwich-shop' },
+  ];
+  for (const [place, choice] of choices.entries()) {
+    const attempt = await handIn(ports, quiz.caller, { ...fair, ...choice, id: `chosen${place}` });
+    expect(attempt).toMatchObject({ status: 'notCounted', score: null });
+  }
+  expect(await quiz.result()).toBeUndefined();
+});
+
+it('refuses a skip to a later attempt, a pass mark in the call, and another learner’s attempt', async () => {
+  const [quiz, other] = await Promise.all([sitting('quiz'), sitting('quiz')]);
+  const skipped = await quiz.prepare({ number: 3 });
+  const { run } = makeMarkQuiz(ports);
+  await expect(handIn(ports, quiz.caller, skipped)).rejects.toMatchObject({ kind: 'conflict' });
+  await expect(run(quiz.caller, { attemptId: skipped.id, passMark: 1 })).rejects.toMatchObject({
+    kind: 'invalid',
+  });
+  await expect(run(other.caller, { attemptId: skipped.id })).rejects.toMatchObject({ kind: 'notFound' });
+});
+
+it('marks offline attempts in order when the first one’s call was lost', async () => {
+  const quiz = await sitting('quiz');
+  const first = await quiz.prepare({ shareRight: 0 });
+  await attemptRef(db, first).create(first);
+  expect(await quiz.submit({ number: 2 })).toMatchObject({ status: 'passed', number: 2 });
+  expect((await attemptRef(db, first).get()).get('status')).toBe('failed');
+});
+
+it('keeps and marks the same paper from a second device, but counts only the first', async () => {
+  const quiz = await sitting('quiz');
+  const onTablet = await quiz.prepare();
+  await quiz.submit({ shareRight: 0 });
+  expect(await handIn(ports, quiz.caller, onTablet)).toMatchObject({
+    status: 'notCounted',
+    score: 100,
+    answers: onTablet.answers,
+  });
+  expect(await quiz.result()).toEqual({ attempts: 1, bestScore: 0, passedOn: null });
+});
+
+it('marks the downloaded questions after the bank has changed, leaving out a miss on a withdrawn one', async () => {
+  const quiz = await sitting('quiz');
+  const offline = await quiz.prepare({ shareRight: 8 / 9 });
+  const missedId = offline.answers.at(-1)?.questionId ?? '';
+  for (const id of quiz.assessment.conceptIds) {
+    const key = { kind: 'bank', id } as const;
+    const questions = (await readParts(db, outline.id, [key]))[0]?.questions ?? [];
+    await partRef(db, outline.id, key).update({
+      questions: questions.filter((question) => question.id !== missedId),
+    });
+    onTestFinished(async () => void (await partRef(db, outline.id, key).update({ questions })));
+  }
+  expect((await quiz.prepare()).bankVersion).not.toBe(offline.bankVersion);
+  expect(await handIn(ports, quiz.caller, offline)).toMatchObject({
+    score: 100,
+    mark: { questions: { [missedId]: 'leftOut' } },
+  });
+});

@@ -1,0 +1,166 @@
+import { attemptRef, readAttempt } from '@stepwell/backend/assessments/attempts';
+import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
+import {
+  evidencePath,
+  filesFolder,
+  MAX_FILE_BYTES,
+  uploadPath,
+  type EvidenceFile,
+} from '@stepwell/domain/assessments/evidence';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { disputeAttempt, handIn, markAttempt } from '../../dev/seed/attempts';
+import { withAssessments } from '../support/assessmentBackend';
+import { freshBackend } from '../support/backend';
+import { startModelServer, type ModelRequest } from '../support/modelServer';
+
+const { ports, sitting } = await withAssessments(freshBackend());
+const { db, files } = ports;
+const server = await startModelServer();
+const withModel = {
+  ...ports,
+  marker: modelMarker(server.model),
+  aiLimits: { ...DEFAULT_AI_LIMITS, marking: 1 },
+};
+
+const texts = ['Throw it away.'];
+const fullMarks =
+  (confidence: number) =>
+  ({ text }: ModelRequest) => {
+    const ids = [...text.matchAll(/"id":"([\w-]+)","title"/g)].map(([, id]) => id);
+    return { json: { criteria: ids.map((id) => ({ id, marks: 2, quotes: ['throw it away'] })), confidence } };
+  };
+
+afterAll(server.close);
+beforeEach(() => {
+  server.reset();
+  server.respondWith(fullMarks(0.9));
+});
+
+describe('a scenario', () => {
+  it('asks the model once for a double tap, and not again for the same answer', async () => {
+    const { caller, prepare, result } = await sitting('scenario');
+    const submission = await prepare({ texts });
+    await attemptRef(db, submission).create(submission);
+    await Promise.all([1, 2].map(() => markAttempt(withModel, caller, submission)));
+    expect(await result()).toMatchObject({ attempts: 1, bestScore: 100 });
+    expect(await handIn(withModel, caller, await prepare({ texts: [' throw  it away. '] }))).toMatchObject({
+      score: 100,
+      number: 2,
+    });
+    expect(server.requests).toHaveLength(1);
+  });
+
+  it('C19: waits unscored while there is no marker or it fails, and then resumes on the same allowance', async () => {
+    const { caller, prepare, result } = await sitting('scenario');
+    const submission = await prepare({ texts });
+    await expect(handIn({ ...ports, marker: null }, caller, submission)).rejects.toMatchObject({
+      kind: 'unavailable',
+    });
+    server.willReply({ json: { grade: 80 } }, { json: { score: 140 } });
+    await expect(markAttempt(withModel, caller, submission)).rejects.toMatchObject({ kind: 'unavailable' });
+    expect(await readAttempt(db, caller.uid, submission.id)).toMatchObject({
+      status: 'marking',
+      score: null,
+      texts,
+    });
+    expect(await result()).toBeUndefined();
+    expect(await markAttempt(withModel, caller, submission)).toMatchObject({ status: 'passed' });
+    await expect(handIn(withModel, caller, await prepare())).rejects.toMatchObject({ kind: 'limit' });
+  });
+
+  it('earns nothing from a mark that needs review, and can be resubmitted', async () => {
+    const { caller, prepare, submit, result, concept } = await sitting('scenario');
+    server.respondWith(fullMarks(0.4));
+    expect(await handIn(withModel, caller, await prepare({ texts }))).toMatchObject({
+      status: 'needsReview',
+    });
+    expect(await result()).toEqual({ attempts: 1, bestScore: null, passedOn: null });
+    expect(await concept()).toBeNull();
+    expect(await submit({ number: 40 })).toMatchObject({ status: 'passed', number: 2 });
+  });
+
+  it('goes to review when disputed, and a pass stands', async () => {
+    const { caller, submit, result } = await sitting('scenario');
+    expect(await disputeAttempt(ports, caller, await submit(), '')).toMatchObject({
+      status: 'needsReview',
+      reviewReason: 'disputed',
+    });
+    expect(await result()).toMatchObject({ passedOn: '2027-01-11' });
+  });
+
+  it('cannot stand in for a quiz', async () => {
+    const { caller, prepare } = await sitting('quiz');
+    const disguised = { ...(await prepare()), type: 'scenario', status: 'marking', texts } as const;
+    await expect(handIn(ports, caller, disguised)).rejects.toMatchObject({ kind: 'invalid' });
+  });
+});
+
+describe('evidence', () => {
+  const PDF = Buffer.from('%PDF-1.7 rota');
+  async function upload(uid: string, content: Buffer | null, id = 'rota'): Promise<EvidenceFile> {
+    if (content) await files.write(uploadPath(uid, id), content);
+    return {
+      kind: 'file',
+      id,
+      stepId: null,
+      name: 'Rota.pdf',
+      mime: 'application/pdf',
+      sizeBytes: content?.length ?? 1,
+    };
+  }
+
+  it('is moved out of the owner’s reach, so a later upload cannot swap it', async () => {
+    const { caller, submit } = await sitting('portfolio');
+    const evidence = [await upload(caller.uid, PDF)];
+    expect(await submit({ evidence })).toMatchObject({ status: 'passed' });
+    await upload(caller.uid, Buffer.from('%PDF-1.7 swap'));
+    expect(await submit({ evidence })).toMatchObject({ status: 'passed' });
+    expect(await files.read(evidencePath(caller.uid, 'rota'))).toEqual(PDF);
+    expect(await files.list(filesFolder(caller.uid))).toEqual([evidencePath(caller.uid, 'rota')]);
+    await files.removeAll(filesFolder(caller.uid));
+    expect(await files.list(filesFolder(caller.uid))).toEqual([]);
+  });
+
+  it('cannot be removed by describing it wrongly in a later attempt', async () => {
+    const { caller, submit } = await sitting('portfolio');
+    const file = await upload(caller.uid, PDF);
+    await submit({ evidence: [file] });
+    expect(await submit({ evidence: [{ ...file, mime: 'image/jpeg' }] })).toMatchObject({
+      status: 'notCounted',
+    });
+    expect(await files.read(evidencePath(caller.uid, 'rota'))).toEqual(PDF);
+  });
+
+  it.each([
+    ['not a photo or a PDF', Buffer.from('PK\x03\x04')],
+    ['up to 20 MB', Buffer.concat([PDF], MAX_FILE_BYTES + 1)],
+    ['is empty', Buffer.alloc(0)],
+    ['did not arrive', null],
+  ])('C35, C36: is checked again by the server: %s', async (reason, content) => {
+    const { caller, submit, result } = await sitting('portfolio');
+    const attempt = await submit({ evidence: [await upload(caller.uid, content)] });
+    expect(attempt).toMatchObject({
+      status: 'notCounted',
+      score: null,
+      problem: expect.stringContaining(reason),
+    });
+    expect(await files.list(filesFolder(caller.uid))).toEqual([]);
+    expect(await result()).toBeUndefined();
+  });
+
+  it('C36: is limited to ten files', async () => {
+    const { caller, submit } = await sitting('portfolio');
+    const evidence = await Promise.all(
+      Array.from({ length: 11 }, (_, place) => upload(caller.uid, PDF, `f${place}`)),
+    );
+    expect((await submit({ evidence })).problem).toContain('up to 10 files');
+  });
+
+  it('must be complete for a practical, which then passes without moving mastery', async () => {
+    const { submit, concept } = await sitting('practical');
+    expect((await submit({ evidence: [] })).problem).toBe('Add evidence to steps 2, 5 and 6.');
+    expect(await submit()).toMatchObject({ status: 'passed', number: 1 });
+    expect(await concept()).toMatchObject({ mastery: 0, shownOn: '2027-01-11' });
+  });
+});
