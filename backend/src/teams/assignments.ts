@@ -3,7 +3,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import {
-  dueDateProblem,
+  dueDateFrom,
   MAX_ASSIGNMENTS,
   MAX_CHOSEN_PEOPLE,
   MAX_OPEN_ASSIGNMENTS,
@@ -102,8 +102,8 @@ function stillOpen(assignment: Assignment): Assignment {
 }
 
 function checkDueDate({ now }: CorePorts, dueDate: LocalDate): void {
-  const problem = dueDateProblem(dueDate, ukDateOf(now()));
-  if (problem) throw new Failure('invalid', problem);
+  const problem = dueDateFrom(ukDateOf(now())).safeParse(dueDate).error?.issues[0];
+  if (problem) throw new Failure('invalid', problem.message);
 }
 
 function checkRoom(others: Assignment[]): void {

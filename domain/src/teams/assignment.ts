@@ -48,6 +48,9 @@ export const assignmentSchema = termsSchema.extend({
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
-export function dueDateProblem(dueDate: LocalDate, today: LocalDate): string | null {
-  return dueDate < today ? 'That date has passed. Choose today or a later date.' : null;
+export function dueDateFrom(today: LocalDate) {
+  return localDateSchema.refine(
+    (date) => date >= today,
+    'That date has passed. Choose today or a later date.',
+  );
 }

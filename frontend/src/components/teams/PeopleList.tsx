@@ -1,0 +1,64 @@
+import { MAX_SEARCH_LENGTH } from '@stepwell/domain/teams/views';
+import type { ReactNode } from 'react';
+import type { Loading } from '../../hooks/app/loading';
+import type { Listing } from '../../hooks/teams/useListing';
+import { EmptyState } from '../kit/EmptyState';
+import { IconButton } from '../kit/IconButton';
+import { Stack } from '../kit/Layout';
+import { Loadable } from '../kit/Loadable';
+import { TextField } from '../kit/TextField';
+import { Pager } from './Pager';
+
+interface PeopleListProps<Row> {
+  listing: Listing;
+  source: Loading<{ rows: Row[]; more: boolean }>;
+  /** Between the search box and the rows. */
+  controls?: ReactNode;
+  /** Shown when there are no rows and no search. */
+  empty: ReactNode;
+  children: (rows: Row[]) => ReactNode;
+}
+
+/** A search box over one page of people. */
+export function PeopleList<Row>({ listing, source, controls, empty, children }: PeopleListProps<Row>) {
+  const { typed, setTyped, asked, turnTo } = listing;
+  const nobody = asked.search ? (
+    <EmptyState
+      icon="search"
+      hue="neutral"
+      title="Nobody matches"
+      message="Check the spelling, or type less of the name."
+    />
+  ) : (
+    empty
+  );
+  return (
+    <Stack>
+      <TextField
+        label="Search by name or email"
+        placeholder="Name or email"
+        hideLabel
+        icon="search"
+        autoCapitalize="none"
+        autoCorrect={false}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={typed}
+        onChangeText={setTyped}
+        action={
+          typed !== '' && (
+            <IconButton label="Clear the search" icon="close" tone="quiet" onPress={() => setTyped('')} />
+          )
+        }
+      />
+      {controls}
+      <Loadable source={source} skeleton={[72, 72, 72]}>
+        {({ rows, more }) => (
+          <>
+            {rows.length > 0 ? children(rows) : nobody}
+            <Pager page={asked.page} more={more} onTurn={turnTo} />
+          </>
+        )}
+      </Loadable>
+    </Stack>
+  );
+}

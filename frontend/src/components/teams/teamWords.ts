@@ -1,0 +1,44 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
+import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { countOf } from '@stepwell/domain/core/wording';
+import type { Assignment } from '@stepwell/domain/teams/assignment';
+import type { StandingRow } from '@stepwell/domain/teams/rows';
+import { MAX_REVIEW_COUNT } from '@stepwell/domain/teams/views';
+
+const NOTHING_YET = '–';
+
+export const shortDate = (date: LocalDate | null) => (date ? dateInWords(date, 'short') : NOTHING_YET);
+export const percent = (figure: number | null) => (figure === null ? NOTHING_YET : `${figure}%`);
+export const reviewFigure = (count: number) =>
+  count < MAX_REVIEW_COUNT ? `${count}` : `${MAX_REVIEW_COUNT - 1}+`;
+
+/** Short facts on one line. Those that do not apply are left out. */
+export const factLine = (...facts: (string | false | null)[]) => facts.filter(Boolean).join(' · ');
+
+export function renewalPeriod(months: number): string {
+  return months % 12 === 0 ? countOf(months / 12, 'year') : countOf(months, 'month');
+}
+
+export function describeTerms({ dueDate, renewMonths, memberIds, withdrawnOn }: Assignment): string {
+  return factLine(
+    memberIds ? countOf(memberIds.length, 'chosen person', 'chosen people') : 'Everyone',
+    `${renewMonths ? 'first due' : 'due'} ${shortDate(dueDate)}`,
+    renewMonths !== null && `a pass lasts ${renewalPeriod(renewMonths)}`,
+    withdrawnOn && `withdrawn ${shortDate(withdrawnOn)}`,
+  );
+}
+
+/** The date that matters most for someone now. */
+export function describeDates({ status, completedOn, dueOn, late }: StandingRow): string {
+  if (!completedOn) return `${status === 'overdue' ? 'Was due' : 'Due'} ${shortDate(dueOn)}`;
+  if (status === 'passed') return factLine(`Completed ${shortDate(completedOn)}`, late && 'late');
+  return `Completed ${shortDate(completedOn)} · ${status === 'overdue' ? 'ran' : 'runs'} out ${shortDate(dueOn)}`;
+}
+
+export function describeMarks({ progress, score, attempts }: StandingRow): string {
+  return factLine(
+    `${progress}% done`,
+    score !== null && `score ${score}%`,
+    attempts > 0 && countOf(attempts, 'attempt'),
+  );
+}

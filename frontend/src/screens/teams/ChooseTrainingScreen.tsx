@@ -1,0 +1,23 @@
+import { GoalPicker } from '../../components/goals/GoalPicker';
+import { Screen } from '../../components/kit/Screen';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+export function ChooseTrainingScreen({
+  route: {
+    params: { teamId },
+  },
+}: RouteProps<'ChooseTraining'>) {
+  const go = useGo();
+  return (
+    <Screen
+      title="Choose training"
+      instruction="Search for a qualification or a job. Press the one that your team should learn."
+      back
+    >
+      <GoalPicker
+        onPick={({ goalType, goalRef }) => go.to('AssignTraining', { teamId, goalType, goalRef })}
+      />
+    </Screen>
+  );
+}

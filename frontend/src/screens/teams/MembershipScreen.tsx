@@ -1,0 +1,80 @@
+import { membershipView } from '@stepwell/domain/teams/views';
+import { useState } from 'react';
+import { Button } from '../../components/kit/Button';
+import { Loadable } from '../../components/kit/Loadable';
+import { Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Section } from '../../components/kit/Section';
+import { Banner } from '../../components/teams/Banner';
+import { ConfirmChange } from '../../components/teams/ConfirmChange';
+import { RecordList } from '../../components/teams/RecordList';
+import { StandingCard } from '../../components/teams/StandingCard';
+import { shortDate } from '../../components/teams/teamWords';
+import { WHAT_IS_SHARED, WhatIsShared } from '../../components/teams/WhatIsShared';
+import { useOpenAssigned } from '../../hooks/teams/useOpenAssigned';
+import { useTeamView } from '../../hooks/teams/useTeamView';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+
+const INSTRUCTION =
+  'Press a piece of training to open its pathway. To leave the team, use the button at the end.';
+
+export function MembershipScreen({
+  route: {
+    params: { teamId },
+  },
+}: RouteProps<'Membership'>) {
+  const go = useGo();
+  const openAssigned = useOpenAssigned();
+  const membership = useTeamView(membershipView, { view: 'membership', teamId }, 'kept');
+  const [leaving, setLeaving] = useState(false);
+  return (
+    <Screen title="Your team" instruction={INSTRUCTION} speech={`${INSTRUCTION}\n${WHAT_IS_SHARED}`} back>
+      <Loadable source={membership}>
+        {({ name, managerName, joinedOn, work, records }) => (
+          <>
+            <Banner
+              lead={`You joined on ${shortDate(joinedOn)}`}
+              detail={`Managed by ${managerName}`}
+              title={name}
+            />
+            <Section title="Your training" detail="Your manager sees these same figures.">
+              {work.length === 0 && (
+                <Notice message="Nothing is assigned to you now. New training will appear here and on Home." />
+              )}
+              {work.map(({ id, title, pathwayId, row }) => (
+                <StandingCard key={id} title={title} row={row} onPress={() => openAssigned(pathwayId)} />
+              ))}
+            </Section>
+            {records.length > 0 && (
+              <Section title="Your completion records">
+                <RecordList own records={records} />
+              </Section>
+            )}
+            <Section title="Your privacy">
+              <WhatIsShared />
+            </Section>
+            <Button
+              kind="danger"
+              icon="exit-outline"
+              label="Leave this team"
+              onPress={() => setLeaving(true)}
+            />
+            {leaving && (
+              <ConfirmChange
+                title={`Leave ${name}?`}
+                message="Your training becomes your own pathway, with all your work. The team keeps its record of what you completed. If you join again, unfinished training starts from the beginning."
+                confirmLabel="Leave the team"
+                danger
+                change={{ action: 'leave', teamId }}
+                doneMessage={`You have left ${name}.`}
+                onDone={() => go.backTo('Teams')}
+                onClose={() => setLeaving(false)}
+              />
+            )}
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,59 @@
+import { countOf } from '@stepwell/domain/core/wording';
+import { exportView } from '@stepwell/domain/teams/views';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { RowBody } from '../../components/kit/ListRow';
+import { Loadable } from '../../components/kit/Loadable';
+import { Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Text } from '../../components/kit/Text';
+import { Pager } from '../../components/teams/Pager';
+import { shortDate } from '../../components/teams/teamWords';
+import { useCopy } from '../../hooks/teams/useCopy';
+import { useTeamView } from '../../hooks/teams/useTeamView';
+import type { RouteProps } from '../../navigation/routes';
+
+export function TeamExportScreen({ route: { params } }: RouteProps<'TeamExport'>) {
+  const { teamId, assignmentId = null } = params;
+  const { copy } = useCopy();
+  const [page, setPage] = useState(0);
+  const source = useTeamView(exportView, { view: 'export', teamId, assignmentId, page }, 'still');
+  const csv = source.data?.csv;
+  return (
+    <Screen
+      title="Export"
+      instruction="Press Copy the text, or select the part that you need. Then paste it into a spreadsheet."
+      frame="wide"
+      back
+      footer={
+        csv !== undefined && (
+          <Button icon="copy-outline" label="Copy the text" onPress={() => copy('Text', csv)} />
+        )
+      }
+    >
+      <Loadable source={source} skeleton={[56, 280]}>
+        {({ rowCount, asOf, more }) => (
+          <>
+            <RowBody
+              icon="grid"
+              hue="teal"
+              title={assignmentId ? 'Progress by person' : 'Completion records'}
+              detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates.`}
+            />
+            {more && <Notice message="There are more rows. Copy this page, then go to the next one." />}
+            <Pager page={page} more={more} onTurn={setPage} />
+            <Card>
+              <ScrollView horizontal role="region" aria-label="CSV text" tabIndex={0}>
+                <Text selectable variant="small" style={{ maxWidth: undefined }}>
+                  {csv}
+                </Text>
+              </ScrollView>
+            </Card>
+          </>
+        )}
+      </Loadable>
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { teamView } from '@stepwell/domain/teams/views';
+import { Button } from '../../components/kit/Button';
+import { IconButton } from '../../components/kit/IconButton';
+import { Row, Stack } from '../../components/kit/Layout';
+import { Waiting } from '../../components/kit/Loadable';
+import { Notice } from '../../components/kit/Notice';
+import { Screen } from '../../components/kit/Screen';
+import { Segmented } from '../../components/kit/Segmented';
+import { PeopleTab } from '../../components/teams/PeopleTab';
+import { RecordsTab } from '../../components/teams/RecordsTab';
+import { ReviewTab } from '../../components/teams/ReviewTab';
+import { reviewFigure, shortDate } from '../../components/teams/teamWords';
+import { TrainingTab } from '../../components/teams/TrainingTab';
+import { useOnline } from '../../hooks/app/useLearner';
+import { useSetParams } from '../../hooks/goals/useSetParams';
+import { useTeamView } from '../../hooks/teams/useTeamView';
+import type { RouteProps } from '../../navigation/routes';
+import { useGo } from '../../navigation/useGo';
+import { useTheme } from '../../theme/useTheme';
+
+const TABS = [
+  {
+    value: 'training',
+    label: 'Training',
+    Body: TrainingTab,
+    instruction:
+      'This shows who is up to date. Press a person to see their marks. Press Assign training to add more.',
+  },
+  {
+    value: 'review',
+    label: 'Review',
+    Body: ReviewTab,
+    instruction: 'Press a piece of work to read it. Then sign it off or return it.',
+  },
+  {
+    value: 'people',
+    label: 'People',
+    Body: PeopleTab,
+    instruction: 'Copy or share the code to invite people. Everyone who has joined is listed under it.',
+  },
+  {
+    value: 'records',
+    label: 'Records',
+    Body: RecordsTab,
+    instruction: 'Search for a name, then press a record to see its dates and marks.',
+  },
+] as const;
+
+export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
+  const { teamId, assignmentId } = params;
+  const go = useGo();
+  const setParams = useSetParams<'Team'>();
+  const online = useOnline();
+  const { wide } = useTheme();
+  const source = useTeamView(teamView, { view: 'team', teamId });
+  const team = source.data;
+  const { value: tab, Body, instruction } = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
+  const assign = team && !team.closedOn && (
+    <Button icon="add" label="Assign training" onPress={() => go.to('ChooseTraining', { teamId })} />
+  );
+
+  return (
+    <Screen
+      title={team?.name ?? 'Team'}
+      instruction={instruction}
+      frame="wide"
+      back
+      action={
+        team && (
+          <IconButton
+            label="Team settings"
+            icon="settings-outline"
+            onPress={() => go.to('TeamSettings', { teamId })}
+          />
+        )
+      }
+      footer={!wide && tab === 'training' && assign}
+    >
+      {team ? (
+        <>
+          {!online && (
+            <Notice
+              kind="offline"
+              message="You are offline. These figures may be out of date, and changes need a connection."
+            />
+          )}
+          {team.closedOn && (
+            <Notice
+              icon="archive"
+              message={`This team closed on ${shortDate(team.closedOn)}. You can still read and export its records.`}
+            />
+          )}
+          <Row gap="lg">
+            <Stack grow>
+              <Segmented
+                tabs
+                label="Team"
+                options={TABS.map(({ value, label }) => ({
+                  value,
+                  label:
+                    value === 'review' && team.reviewCount > 0
+                      ? `${label} (${reviewFigure(team.reviewCount)})`
+                      : label,
+                }))}
+                value={tab}
+                onChange={(chosen) => setParams({ tab: chosen })}
+              />
+            </Stack>
+            {wide && assign}
+          </Row>
+          <Body team={team} assignmentId={assignmentId} />
+        </>
+      ) : (
+        <Waiting source={source} skeleton={[56, 150, 240]} />
+      )}
+    </Screen>
+  );
+}
