@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { useFirstFew } from '../../hooks/goals/useFirstFew';
 import { Button } from '../kit/Button';
 import { ListCard } from '../kit/Card';
 
@@ -9,19 +10,13 @@ interface ShortListProps {
   children: ReactNode[];
 }
 
-/** A card with the first few rows, and the rest on request. One row alone is never hidden. */
-export function ShortList({ about, first = 4, children: rows }: ShortListProps) {
-  const [whole, setWhole] = useState(false);
-  if (rows.length <= first + 1) return <ListCard>{rows}</ListCard>;
+/** A card with the first few rows, and the rest on request. */
+export function ShortList({ about, first = 4, children }: ShortListProps) {
+  const [rows, more] = useFirstFew(children, first, about);
   return (
     <ListCard>
-      {whole ? rows : rows.slice(0, first)}
-      <Button
-        kind="quiet"
-        label={whole ? 'Show fewer' : `Show ${rows.length - first} more`}
-        about={about}
-        onPress={() => setWhole(!whole)}
-      />
+      {rows}
+      {more && <Button kind="quiet" {...more} />}
     </ListCard>
   );
 }

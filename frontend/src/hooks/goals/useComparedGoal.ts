@@ -7,7 +7,7 @@ import { useGoal } from './useCatalogue';
 import { useGoalCourse } from './useGoalCourse';
 import { useHoldings } from './useHoldings';
 
-export type ComparedGoal = Effort & { goal: GoalDetail };
+export type ComparedGoal = Effort & { goal: GoalDetail; notice: string | null };
 
 export function useComparedGoal(key: GoalKey, rhythm: Rhythm): Loading<ComparedGoal> {
   const sources = [useGoal(key), useGoalCourse(key), useHoldings()] as const;
@@ -15,6 +15,8 @@ export function useComparedGoal(key: GoalKey, rhythm: Rhythm): Loading<ComparedG
   const ready = goal && holdings && outline !== undefined;
   return loadingFrom(
     [...sources],
-    ready ? { goal, ...effortOf(goal, outline, { holdings, rhythm }) } : undefined,
+    ready
+      ? { goal, notice: outline?.author.notice ?? null, ...effortOf(goal, outline, { holdings, rhythm }) }
+      : undefined,
   );
 }

@@ -25,7 +25,8 @@ export function CareerChangeScreen() {
         {({ jobs, holdings }) => (
           <Stack gap="xl">
             <PastJobs jobs={jobs} holdings={holdings} />
-            {holdings.size > 0 ? <CloseJobs holdings={holdings} pastJobs={jobs} /> : <CareerSteps />}
+            {(jobs.length === 0 || holdings.size === 0) && <CareerSteps />}
+            {holdings.size > 0 && <CloseJobs holdings={holdings} pastJobs={jobs} />}
           </Stack>
         )}
       </Loadable>

@@ -1,6 +1,7 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { countOf } from '@stepwell/domain/core/wording';
 import { isSameGoal, relatedGoals } from '@stepwell/domain/goals/suggestions';
+import { ComparisonNotes } from '../../components/goals/compare/ComparisonNotes';
 import { ComparisonTable } from '../../components/goals/compare/ComparisonTable';
 import { describeOutcome, spokenComparison } from '../../components/goals/compare/measures';
 import { CourseReadyGoals } from '../../components/goals/CourseReadyGoals';
@@ -79,6 +80,7 @@ function Comparison({ keys, onChange }: { keys: [GoalKey, GoalKey]; onChange: ()
               </Stack>
             </HeroCard>
             <ComparisonTable pair={pair} />
+            <ComparisonNotes pair={pair} />
           </>
         )}
       </Loadable>

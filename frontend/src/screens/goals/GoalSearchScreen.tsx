@@ -36,9 +36,11 @@ export function GoalSearchScreen({ route }: RouteProps<'GoalSearch'>) {
   const search = useSearchInAddress(route.params);
   const { remember } = useRecentSearches();
 
-  // A sector is chosen far down the page, and its results begin at the top.
+  // A sector or a tab can be chosen far down the page, and its results begin at the top.
   const page = useRef<ScrollView>(null);
-  useEffect(() => page.current?.scrollTo({ y: 0, animated: false }), [search.terms.sector]);
+  useEffect(() => {
+    page.current?.scrollTo({ y: 0, animated: false });
+  }, [search.terms.sector, search.terms.tab]);
 
   const open = useCallback(
     (result: SearchResult, terms: SearchTerms) => {

@@ -2,6 +2,7 @@ import { essentialSkills } from '@stepwell/domain/goals/gap';
 import { spokenLine } from '../../components/goals/goalWords';
 import { Headline } from '../../components/goals/Headline';
 import { SkillChecklist } from '../../components/goals/skills/SkillChecklist';
+import { TickAll } from '../../components/goals/skills/TickAll';
 import { Button } from '../../components/kit/Button';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
@@ -9,7 +10,7 @@ import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { loadingFrom } from '../../hooks/app/loading';
 import { useGoal } from '../../hooks/goals/useCatalogue';
-import { useHoldings } from '../../hooks/goals/useHoldings';
+import { useHoldings, useTickSkills } from '../../hooks/goals/useHoldings';
 import type { RouteProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 
@@ -19,6 +20,7 @@ export function PastJobScreen({ route }: RouteProps<'PastJob'>) {
   const go = useGo();
   const job = useGoal({ goalType: 'job', goalRef: route.params.goalRef });
   const held = useHoldings();
+  const onTick = useTickSkills();
   return (
     <Screen
       title="Past job"
@@ -31,15 +33,22 @@ export function PastJobScreen({ route }: RouteProps<'PastJob'>) {
       footer={<Button label="See jobs close to me" onPress={() => go.backTo('CareerChange')} />}
     >
       <Loadable
-        source={loadingFrom([job, held], job.data && held.data && { ...job.data, holdings: held.data })}
+        source={loadingFrom([job, held], job.data && held.data && { goal: job.data, holdings: held.data })}
       >
-        {({ title, skills, holdings }) => (
+        {({ goal, holdings }) => (
           <>
             <Stack gap="sm">
-              <Headline>{title}</Headline>
+              <Headline>{goal.title}</Headline>
               <Text tone="quiet">{ASK}</Text>
             </Stack>
-            <SkillChecklist skills={skills} holdings={holdings} />
+            <TickAll
+              kind="secondary"
+              about="essential skills"
+              skills={essentialSkills(goal.skills)}
+              holdings={holdings}
+              onTick={onTick}
+            />
+            <SkillChecklist goal={goal} holdings={holdings} />
           </>
         )}
       </Loadable>

@@ -56,9 +56,7 @@ export function CloseJobs({ holdings, pastJobs }: { holdings: Holdings; pastJobs
       detail={`From the ${countOf(holdings.size, 'skill')} that you have. The smallest gaps come first.`}
     >
       {!jobs && <Waiting source={closest} skeleton={[134, 134, 134]} />}
-      {jobs?.length === 0 && (
-        <Notice message="No other job uses these skills yet. Add another job, or tick more skills." />
-      )}
+      {jobs?.length === 0 && <Notice message="No job is close yet. Add a past job, or tick more skills." />}
       {jobs?.map((job) => (
         <CloseJobCard key={job.goalRef} job={job} />
       ))}

@@ -9,10 +9,14 @@ import { briefDuration } from '../goalWords';
 
 const MOST_TILES = 3;
 
-const LIMITS = {
-  qualification: 'Stepwell prepares you for this qualification. It does not award it.',
-  job: 'Stepwell helps you prepare for this job. It awards no qualifications.',
-};
+function explain(goal: GoalDetail): string {
+  if (goal.goalType === 'job') return 'Stepwell helps you prepare for this job. It awards no qualifications.';
+  const hours =
+    goal.guidedHours === null
+      ? 'No guided hours are listed.'
+      : 'Guided hours are time with a teacher on the official course.';
+  return `${hours} Stepwell prepares you for this qualification. It does not award it.`;
+}
 
 function counted(
   count: number | null,
@@ -24,7 +28,7 @@ function counted(
 }
 
 function catalogueStats(goal: GoalDetail): Stat[] {
-  const skills = counted(essentialSkills(goal.skills).length, { icon: 'layers', hue: 'accent' }, 'skill');
+  const skills = counted(essentialSkills(goal.skills).length, { icon: 'layers', hue: 'purple' }, 'skill');
   if (goal.goalType === 'job')
     return [
       ...skills,
@@ -44,7 +48,7 @@ function catalogueStats(goal: GoalDetail): Stat[] {
     ),
     ...counted(
       goal.leadsTo.length,
-      { icon: 'briefcase', hue: 'purple' },
+      { icon: 'briefcase', hue: 'amber' },
       'job it leads to',
       'jobs it leads to',
     ),
@@ -65,14 +69,12 @@ export function GoalFigures({ goal }: { goal: GoalDetail }) {
   const stats = taught
     ? [...catalogueStats(goal).slice(0, MOST_TILES - 1), lessonTime]
     : catalogueStats(goal);
-  const hasHours = goal.goalType === 'qualification' && goal.guidedHours !== null;
 
   return (
     <Stack gap="sm">
-      <StatTiles stats={stats} />
+      {stats.length > 0 && <StatTiles stats={stats} />}
       <Text variant="small" tone="quiet">
-        {hasHours && 'Guided hours are time with a teacher on the official course. '}
-        {LIMITS[goal.goalType]}
+        {explain(goal)}
       </Text>
     </Stack>
   );

@@ -70,7 +70,7 @@ export function GoalSkills({ goal }: { goal: GoalDetail }) {
                 title={goal.goalType === 'job' ? 'Essential skills' : 'Skills'}
                 detail={describeBasis(goal)}
               >
-                <SkillChecklist skills={goal.skills} holdings={held} />
+                <SkillChecklist goal={goal} holdings={held} />
               </Section>
             </>
           )}

@@ -1,20 +1,16 @@
 import { levelName } from '@stepwell/domain/catalogue/levels';
 import { sectorName } from '@stepwell/domain/catalogue/sectors';
 import { MESSAGES } from '@stepwell/domain/core/messages';
-import type { SearchTab } from '@stepwell/domain/search/contract';
 import type { Found, Search } from '../../../hooks/goals/useSearch';
-import { Chip } from '../../kit/Chip';
 import { EmptyState } from '../../kit/EmptyState';
-import { Row } from '../../kit/Layout';
 
 interface NoResultsProps {
   found: Found;
-  tabs: readonly SearchTab[];
   change: Search['change'];
 }
 
 /** Says why nothing was found, and offers the change that would find something. */
-export function NoResults({ found: { emptyBecause, terms }, tabs, change }: NoResultsProps) {
+export function NoResults({ found: { emptyBecause, terms }, change }: NoResultsProps) {
   if (emptyBecause === 'filters') {
     const level = terms.level && terms.tab !== 'skills' ? ` at ${levelName(terms.level)}` : '';
     const sector = terms.sector ? ` in ${sectorName(terms.sector)}` : '';
@@ -47,14 +43,6 @@ export function NoResults({ found: { emptyBecause, terms }, tabs, change }: NoRe
       icon="search"
       title={MESSAGES.noMatches}
       message="Use fewer words, or name a subject such as “care” or “building”."
-    >
-      <Row wrap gap="sm" justify="center" style={{ alignSelf: 'stretch' }}>
-        {tabs
-          .filter((tab) => tab !== terms.tab)
-          .map((tab) => (
-            <Chip key={tab} label={`Look in ${tab}`} onPress={() => change({ tab })} />
-          ))}
-      </Row>
-    </EmptyState>
+    />
   );
 }

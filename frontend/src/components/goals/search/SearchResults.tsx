@@ -1,10 +1,12 @@
 import type { SearchTab } from '@stepwell/domain/search/contract';
 import type { Search } from '../../../hooks/goals/useSearch';
+import { space } from '../../../theme/metrics';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
 import { Waiting } from '../../kit/Loadable';
 import { ErrorNotice } from '../../kit/Notice';
 import { NoResults } from './NoResults';
+import { OtherTabs } from './OtherTabs';
 import { ResultCard, type ResultCardProps } from './ResultCard';
 import { ResultsSummary } from './ResultsSummary';
 
@@ -19,15 +21,17 @@ export function SearchResults({ search, tabs, onOpen }: SearchResultsProps) {
   return (
     <Stack gap="xs">
       <ResultsSummary found={found} search={search} />
-      {found.total === 0 && <NoResults found={found} tabs={tabs} change={search.change} />}
-      <Stack role="group" aria-label="Results">
+      {found.total === 0 && <NoResults found={found} change={search.change} />}
+      <Stack role="group" aria-label="Results" style={found.total > 0 && { paddingBottom: space.md }}>
         {found.results.map((result) => (
           <ResultCard key={result.id} result={result} terms={found.terms} onOpen={onOpen} />
         ))}
       </Stack>
       <ErrorNotice error={error} />
-      {search.hasMore && (
+      {search.hasMore ? (
         <Button kind="quiet" label="Show more results" busy={search.loadingMore} onPress={search.loadMore} />
+      ) : (
+        <OtherTabs search={search} tabs={tabs} />
       )}
     </Stack>
   );

@@ -2,6 +2,7 @@ import type { SkillGroup } from '@stepwell/domain/goals/gap';
 import { standingOf, type Holdings } from '@stepwell/domain/goals/holdings';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
+import { useFirstFew } from '../../../hooks/goals/useFirstFew';
 import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
@@ -10,6 +11,9 @@ import { Icon } from '../../kit/Icon';
 import { RowBody, rowStyles, spokenRow } from '../../kit/ListRow';
 import { Touchable } from '../../kit/Touchable';
 import { SkillRow } from './SkillRow';
+import { TickAll } from './TickAll';
+
+const SKILLS_SHOWN_FIRST = 7;
 
 interface SkillGroupCardProps {
   group: SkillGroup;
@@ -27,10 +31,9 @@ export function SkillGroupCard({
   const go = useGo();
   const [open, setOpen] = useState(startsOpen);
   const held = skills.filter(({ id }) => holdings.has(id)).length;
-  const tickable = skills.flatMap(({ id }) => (standingOf(id, holdings) === 'shown' ? [] : id));
-  const hasAll = held === skills.length;
   const count = countOf(skills.length, 'skill');
   const words = { title: name || 'Skills', detail: held > 0 ? `You have ${held} of ${count}` : count };
+  const [listed, more] = useFirstFew(skills, SKILLS_SHOWN_FIRST, words.title);
 
   return (
     <ListCard>
@@ -46,7 +49,7 @@ export function SkillGroupCard({
         />
       </Touchable>
       {open &&
-        skills.map((skill) => (
+        listed.map((skill) => (
           <SkillRow
             key={skill.id}
             skill={skill}
@@ -55,14 +58,9 @@ export function SkillGroupCard({
             onOpen={() => go.to('SkillDetail', { skillId: skill.id })}
           />
         ))}
-      {open && tickable.length > 2 && (
-        <Button
-          kind="quiet"
-          icon={hasAll ? 'close' : 'checkmark-done'}
-          label={hasAll ? 'Untick all' : 'Tick all'}
-          about={words.title}
-          onPress={() => onTick(tickable, !hasAll)}
-        />
+      {open && more && <Button kind="quiet" {...more} />}
+      {open && listed.length === skills.length && (
+        <TickAll kind="quiet" about={words.title} skills={skills} holdings={holdings} onTick={onTick} />
       )}
     </ListCard>
   );

@@ -37,7 +37,7 @@ export function SkillView({ skill }: { skill: SkillDetail }) {
           {(held) => (
             <ListCard>
               <SkillRow
-                skill={{ id, name: 'I can already do this' }}
+                skill={{ id, name: held.has(id) ? 'You have this skill' : 'Tick if you can already do this' }}
                 standing={standingOf(id, held)}
                 onTick={onTick}
               />
