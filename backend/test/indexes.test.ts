@@ -1,0 +1,98 @@
+// The emulator runs any query, but Firestore refuses one that has no index.
+import { sortSchema } from '@stepwell/domain/teams/views';
+import { expect, it } from 'vitest';
+import { fieldOverrides, indexes } from '../../firebase/firestore.indexes.json';
+import { sourceFiles } from '../../test/support/sourceFiles';
+
+/** Every query, by the file that makes it. `order` is also the field of a range. */
+const QUERIES = {
+  'backend/src/adaptation/histories.ts': [{ from: 'sessionLogs', order: 'endedAt' }],
+  'backend/src/assessments/markQuiz.ts': [
+    { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'status'] },
+  ],
+  'backend/src/assessments/review.ts': [{ from: 'attempts', group: true, equal: ['decision.reviewerId'] }],
+  'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],
+  'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
+  'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
+  'backend/src/progress/syncProgress.ts': [
+    { from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' },
+    { from: 'concepts', order: 'revision' },
+    { from: 'pathwayProgress', order: 'revision' },
+  ],
+  'backend/src/teams/lifecycle.ts': [{ from: 'assignments', equal: ['withdrawnOn'] }],
+  'backend/src/teams/managerViews.ts': [
+    { from: 'standings', order: 'dueOn' },
+    { from: 'standings', equal: ['stage'] },
+    { from: 'standings', order: 'sortName' },
+    { from: 'completions', order: 'completedOn' },
+  ],
+  'backend/src/teams/members.ts': [{ from: 'completions', equal: ['uid'] }],
+  'backend/src/teams/paging.ts': ['members', 'standings'].flatMap((from) => [
+    { from, equal: ['prefixes'] },
+    ...sortSchema.options.flatMap((order) =>
+      [false, true].map((descending) => ({ from, order, descending })),
+    ),
+  ]),
+  'backend/src/teams/renewals.ts': [
+    { from: 'standings', order: 'renewOn' },
+    { from: 'standings', group: true, order: 'renewOn' },
+    { from: 'assignments', group: true, equal: ['delivered'] },
+  ],
+  'backend/src/teams/reviews.ts': [{ from: 'reviews', order: 'submittedAt' }],
+  'backend/src/teams/store.ts': [
+    { from: 'teams', equal: ['managerId'] },
+    { from: 'completions', group: true, equal: ['uid'] },
+    { from: 'members', group: true, equal: ['uid'] },
+    { from: 'assignments', order: 'createdAt', descending: true },
+  ],
+  'frontend/src/hooks/assessments/useAttempts.ts': [
+    { from: 'attempts', equal: ['pathwayId'], order: 'submittedAt', descending: true },
+    { from: 'attempts', equal: ['pathwayId', 'assessmentId'], order: 'submittedAt', descending: true },
+  ],
+  'frontend/src/hooks/pathways/usePathways.ts': [
+    { from: 'pathways', equal: ['status'] },
+    { from: 'pathways', equal: ['status'], order: 'createdAt', descending: true },
+  ],
+  'frontend/src/hooks/record/useRecord.ts': [{ from: 'attempts', equal: ['type', 'status'] }],
+};
+
+const fieldsOf = ({ equal = [], order }) => (order ? [...equal, order] : equal);
+
+function isServed(query) {
+  const queryScope = query.group ? 'COLLECTION_GROUP' : 'COLLECTION';
+  const fields = fieldsOf(query).map((fieldPath) => ({
+    fieldPath,
+    order: fieldPath === query.order && query.descending ? 'DESCENDING' : 'ASCENDING',
+  }));
+  if (query.equal && query.order) {
+    const wanted = JSON.stringify({ collectionGroup: query.from, queryScope, fields });
+    return indexes.some((index) => JSON.stringify(index) === wanted);
+  }
+  // Each field is indexed by itself within its collection, unless an override replaces that.
+  return fields.every(({ fieldPath, order }) => {
+    const override = fieldOverrides.find(
+      (each) => each.collectionGroup === query.from && [fieldPath, '*'].includes(each.fieldPath),
+    );
+    return override
+      ? override.indexes.some((index) => index.order === order && index.queryScope === queryScope)
+      : !query.group;
+  });
+}
+
+it('has an index for every query', () => {
+  expect(
+    Object.values(QUERIES)
+      .flat()
+      .filter((query) => !isServed(query)),
+  ).toEqual([]);
+  expect(isServed({ from: 'teams', equal: ['managerId'], order: 'name' })).toBe(false);
+});
+
+it('lists every field that the source filters or orders by', () => {
+  const unlisted = sourceFiles('backend/src', 'frontend/src').flatMap(([file, text]) =>
+    [...text.matchAll(/(?:\.(?:where|orderBy)\(\s*'|newestBy: '|\bwhere: \{\s*)([\w.]+)/g)]
+      .filter(([, field]) => !QUERIES[file]?.flatMap(fieldsOf).includes(field))
+      .map(([, field]) => `${file}: ${field}`),
+  );
+  expect(unlisted).toEqual([]);
+});
