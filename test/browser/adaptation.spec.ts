@@ -1,7 +1,9 @@
 import { progressRefs } from '@stepwell/backend/progress/records';
 import { createLearner } from '../../dev/seed/learners';
+import { builtInGoal, startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
+import { takeSkillsCheck } from './support/placement';
 import { expectStoredProfile, pick, studyBestWithExamples } from './support/profile';
 
 test('How I learn gives evidence and a switch for each change, and the server honours a reset', async ({
@@ -52,4 +54,28 @@ test('How I learn gives evidence and a switch for each change, and the server ho
   await press(page, 'Reset and start again');
   await expect(shown(page, 'How do you like to take in something new?')).toBeVisible();
   await expectStoredProfile(learner, { careerGoal: '', puzzleAnswers: {}, discoverFinished: false });
+});
+
+test('the skills check resumes after a reload, marks skills as shown and shortens the pathway', async ({
+  page,
+}) => {
+  const learner = await createLearner(ports);
+  const { goalType, goalRef } = await builtInGoal(ports, 'food-safety');
+  const knownIds = ['food-safety-hazards', 'food-safety-bacteria'];
+
+  await signIn(page, learner, `/goals/${goalType}/${goalRef}`);
+  await press(page, 'Take the skills check');
+  await takeSkillsCheck(page, 'food-safety', knownIds, async (number) => {
+    if (number === 1) await expectAccessible(page);
+    if (number === 2) await page.reload();
+  });
+  await expect(shown(page, 'You can leave out 4 lessons.')).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Done');
+  await expect.poll(async () => (await progressRefs(ports.db, learner.uid).concepts.get()).size).toBe(2);
+
+  await page.goto(`/goals/${goalType}/${goalRef}`);
+  await expect(shown(page, /2 of 14 skills/)).toBeVisible();
+  const { pathway } = await startPathway(ports, learner, 'food-safety');
+  expect(pathway.heldConceptIds).toEqual(knownIds);
 });

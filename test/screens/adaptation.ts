@@ -1,4 +1,7 @@
+import { conceptsOf } from '@stepwell/domain/courses/outline';
+import { loadCourse } from '../../scripts/content/loadCourse';
 import { expect, press, shown, signIn } from '../browser/support/fixtures';
+import { takeSkillsCheck } from '../browser/support/placement';
 import { pick, studyBestWithExamples } from '../browser/support/profile';
 import type { Tour } from './tour';
 
@@ -34,4 +37,19 @@ export const adaptationTour: Tour = async ({ page, learner, capture }) => {
     await press(page, 'Next');
   }
   await see('Round finished', 'round-finished');
+
+  const { outline } = loadCourse('functional-maths');
+  await page.goto(`/skills-check/${outline.id}`);
+  await see('Skip what you already know', 'check-intro');
+  await takeSkillsCheck(
+    page,
+    'functional-maths',
+    conceptsOf(outline)
+      .slice(0, 7)
+      .map(({ id }) => id),
+    async (number) => {
+      if (number <= 2) await capture('check-question');
+    },
+  );
+  await see('You showed', 'check-result');
 };

@@ -12,7 +12,7 @@ import {
   skillPracticeSchema,
   type Outcome,
 } from './practiceRecord';
-import { cardAfter, cardSchema, gradeOf } from './revisionCard';
+import { cardAfter, cardSchema, settledCard } from './revisionCard';
 
 /** What Stepwell has inferred about a learner. It uses no fitted weights, so phone and server always agree. */
 export const learnerModelSchema = z.object({
@@ -88,10 +88,10 @@ function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEv
   const score = event.type === 'attempt' ? (event.conceptScores[conceptId] ?? null) : shareRight(outcomes);
   if (event.type === 'attempt' && score === null) return memory;
 
-  const knownAlready = memory.card === null && event.shownIds.includes(conceptId);
+  const card = memory.card ?? (event.shownIds.includes(conceptId) ? settledCard(event.at) : null);
   return {
     practice: outcomes.reduce(skillPracticeAfter, memory.practice),
-    card: cardAfter(memory.card, gradeOf(score, { knownAlready }), event.at),
+    card: cardAfter(card, score, event.at),
   };
 }
 

@@ -5,6 +5,11 @@ import { instantSchema } from '../core/fields';
 
 /** A concept falls due when the chance of recalling it drops to this. */
 const TARGET_RECALL = 0.9;
+/**
+ * FSRS was fitted to flash cards, which cannot be guessed, so it trusts a right answer more than we can.
+ * Past three weeks, a gap is at most this many times the one that the learner has just bridged.
+ */
+const LONG_GAP = { fromDays: 21, growth: 1.5 };
 
 const scheduler = fsrs({ request_retention: TARGET_RECALL, enable_fuzz: false });
 
@@ -20,23 +25,29 @@ export type Card = z.infer<typeof cardSchema>;
 const daysSince = (card: Card, now: number) => Math.max(0, now - card.reviewedAt) / DAY_MS;
 
 /** `score` is the share of answers that were right, or null when the concept was only read about. */
-export function gradeOf(score: number | null, { knownAlready }: { knownAlready: boolean }): Grade {
-  if (knownAlready) return Rating.Easy;
+function gradeOf(score: number | null): Grade {
   if (score === null) return Rating.Hard;
   if (score < 0.5) return Rating.Again;
   return score < 0.7 ? Rating.Hard : Rating.Good;
 }
 
-export function cardAfter(card: Card | null, grade: Grade, at: number): Card {
+/** A skill that was shown with no lesson has already lasted for some time, so it starts as a settled memory. */
+export function settledCard(at: number): Card {
+  return { stability: 60, difficulty: 3, reviewedAt: at, dueAt: at };
+}
+
+export function cardAfter(card: Card | null, score: number | null, at: number): Card {
   const days = card ? Math.round(daysSince(card, at)) : 0;
-  const { stability, difficulty } = scheduler.next_state(card, days, grade);
+  const { stability, difficulty } = scheduler.next_state(card, days, gradeOf(score));
+  const longestGap = Math.max(LONG_GAP.fromDays, Math.round(days * LONG_GAP.growth));
+  const gap = Math.min(longestGap, scheduler.next_interval(stability, days));
   // A log can arrive after a newer one.
   const reviewedAt = Math.max(at, card?.reviewedAt ?? 0);
   return {
     stability,
     difficulty,
     reviewedAt,
-    dueAt: reviewedAt + scheduler.next_interval(stability, days) * DAY_MS,
+    dueAt: reviewedAt + gap * DAY_MS,
   };
 }
 

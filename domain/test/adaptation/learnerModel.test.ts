@@ -86,6 +86,12 @@ describe('revision', () => {
     expect(dueDay(studied(0, 'RR'), studied(first, 'R')) - first).toBeGreaterThan(first);
   });
 
+  it('lets a long gap grow only in steps', () => {
+    const history = [studied(0, 'RR'), studied(2, 'R'), studied(13, 'R')];
+    expect(dueDay(...history)).toBe(13 + 21);
+    expect(dueDay(...history, studied(43, 'R'))).toBe(43 + 45);
+  });
+
   it('waits longer for a skill that a placement check showed', () => {
     const check = sittingEvent(0, { kind: 'placement', answers: answersLike('RR'), shownIds: ['m0c0'] });
     expect(dueDay(check)).toBeGreaterThan(dueDay(studied(0, 'RR')));

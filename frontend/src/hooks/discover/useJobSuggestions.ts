@@ -1,5 +1,5 @@
 import { canSearch, searchCatalogue } from '@stepwell/domain/search/contract';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 import { useCallQuery } from '../app/useCall';
 
 const TYPING_PAUSE_MS = 250;
@@ -7,11 +7,7 @@ const SUGGESTIONS = 4;
 
 /** Jobs that match what is being typed. */
 export function useJobSuggestions(typed: string) {
-  const [query, setQuery] = useState(typed);
-  useEffect(() => {
-    const timer = setTimeout(() => setQuery(typed), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const [query] = useDebounce(typed, TYPING_PAUSE_MS);
   return useCallQuery(
     searchCatalogue,
     canSearch(query, null) ? { query, tab: 'jobs', limit: SUGGESTIONS } : null,
