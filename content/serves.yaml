@@ -26,5 +26,6 @@ team-leading:
 adult-care:
   level: 2
   qualifications:
-    - ^(Preparing to Work in |(An )?Introduction to )?((Adult (Social )?)?Care|the Care Sector)$
+    - ^(Preparing to Work in |(An )?Introduction to )?(Adult (Social )?Care|the Care Sector)$
+    - ^\w+ in Care$
   jobs: [Adult care worker, Care worker, Care assistant, Care home worker, Care at home worker, Home care worker, Home carer]

@@ -69,6 +69,7 @@ export function serveCourses(courses: BuiltInCourse[]) {
       return {
         ...job,
         ...served,
+        basisSources: [...served.basisSources, ...job.basisSources],
         skills: [...served.skills, ...further.map((skill) => ({ ...skill, essential: false }))],
       };
     },

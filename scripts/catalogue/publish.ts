@@ -35,10 +35,10 @@ async function writeRecords(
   const rounds = groupBy(bucketNumbers(kind), (bucket) => Math.floor(bucket / BUCKETS_AT_ONCE));
   for (const buckets of rounds.values()) {
     const earlier = from && kind !== 'jobNeeds' ? await from.readBuckets(kind, buckets) : [];
-    await to.writeBuckets(
-      kind,
-      new Map([...earlier, ...buckets.flatMap((bucket) => fresh.get(bucket) ?? [])]),
+    const merged = groupBy([...earlier, ...buckets.flatMap((bucket) => fresh.get(bucket) ?? [])], ([id]) =>
+      bucketOf(kind, id),
     );
+    await Promise.all([...merged].map(([bucket, entries]) => to.writeBucket(kind, bucket, new Map(entries))));
   }
 }
 
@@ -69,8 +69,8 @@ export async function publishCatalogue(
   const editionId = `${now()}-${randomUUID().slice(0, 8)}`;
   const replaced = replacedId ? editionStore(db, replacedId) : null;
 
-  for (const kind of RECORD_KINDS) {
-    onStep?.(`Writing ${kind} records`);
+  for (const [place, kind] of RECORD_KINDS.entries()) {
+    onStep?.(`Writing records, part ${place + 1} of ${RECORD_KINDS.length}`);
     await writeRecords(kind, catalogue.records[kind], editionStore(db, editionId), replaced);
   }
   onStep?.('Writing the search index');

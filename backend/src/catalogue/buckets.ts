@@ -54,15 +54,8 @@ export function editionStore(db: Firestore, editionId: string) {
   return {
     readBuckets,
 
-    /** `records` must hold every record of each bucket that it touches. */
-    async writeBuckets(kind: RecordKind, records: Map<string, unknown>): Promise<void> {
-      const batch = db.batch();
-      const placed = [...records].map((entry) => ({ entry, bucket: bucketOf(kind, entry[0]) }));
-      for (const number of new Set(placed.map(({ bucket }) => bucket))) {
-        const entries = placed.filter(({ bucket }) => bucket === number).map(({ entry }) => entry);
-        batch.set(ref(kind, number), { v: 1, gzip: gzipSync(JSON.stringify(entries)) });
-      }
-      await batch.commit();
+    async writeBucket(kind: RecordKind, bucket: number, records: Map<string, unknown>): Promise<void> {
+      await ref(kind, bucket).set({ v: 1, gzip: gzipSync(JSON.stringify([...records])) });
     },
 
     /** In the order of `ids`, with null for one that is not there. */

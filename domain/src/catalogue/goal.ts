@@ -7,7 +7,7 @@ export const goalKeySchema = z.object({ goalType: z.enum(['qualification', 'job'
 export type GoalKey = z.infer<typeof goalKeySchema>;
 
 /** Where a goal's list of skills comes from. */
-export const skillBasisSchema = z.enum([
+const skillBasisSchema = z.enum([
   'course',
   'standard',
   'curriculum',

@@ -1,4 +1,4 @@
-import { LEVEL_IN_PLAIN_WORDS, levelName, type Level } from '@stepwell/domain/catalogue/levels';
+import type { Level } from '@stepwell/domain/catalogue/levels';
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
 import { commonest, groupBy, type NonEmpty } from '../collections';
 import type { Qualification } from '../model';
@@ -8,6 +8,7 @@ import { parseTitle, type ParsedTitle } from './title';
 /** Qualifications with the same subject, level and size. */
 export interface Family extends ParsedTitle {
   id: string;
+  /** Empty where the source gives none. */
   description: string;
   level: Level;
   sector: Sector;
@@ -54,14 +55,11 @@ export function groupIntoFamilies(listed: Qualification[]): Family[] {
 
   return [...families].map(([id, [{ member: first, ...name }, ...others]]) => {
     const members: NonEmpty<Qualification> = [first, ...others.map(({ member }) => member)];
-    const { level } = first;
     return {
       ...name,
       id,
-      description:
-        first.stated?.description ??
-        `A regulated qualification: ${name.subject}. ${levelName(level)} is ${LEVEL_IN_PLAIN_WORDS[level]}.`,
-      level,
+      description: first.stated?.description ?? '',
+      level: first.level,
       sector: commonest(members.map(({ sector }) => sector)) ?? first.sector,
       typicalHours: UNUSUAL_SIZE.test(name.title) ? null : (TYPICAL_HOURS[name.kind] ?? null),
       members,

@@ -34,6 +34,9 @@ const END_POINT_WORDS = /\b(?:End.?Point|Apprenticeship|EPA)\b(?: Assessment)?(?
 /** One board's name for its own syllabus, as in "Biology A (Gateway Science)". */
 const SYLLABUS_NAME = /(?: Specification)? [AB](?: \((?!Short).*\))?$|: (?:Trilogy|Synergy)$| \d\.\d$/;
 
+/** A subject of this many letters, such as "Care" or "IT", keeps its size in the title. */
+const TOO_SHORT_ALONE = 4;
+
 export interface ParsedTitle {
   /** Such as "Food Safety in Catering". */
   subject: string;
@@ -79,7 +82,8 @@ export function parseTitle(officialTitle: string, type: string): ParsedTitle {
   const step = /\bEntry (?:Level )?([1-3])\b/i.exec(officialTitle)?.[1];
   const kind =
     namedKind ?? (size && wordsCapitalised(size)) ?? /\bNVQ\b/.exec(officialTitle)?.[0] ?? 'Qualification';
-  const lead = FOR_PEOPLE.test(officialTitle) ? `${kind} for` : namedKind;
+  const sizeLead = size && subject.length <= TOO_SHORT_ALONE ? `${kind} in` : undefined;
+  const lead = FOR_PEOPLE.test(officialTitle) ? `${kind} for` : (namedKind ?? sizeLead);
   const name = lead && !subject.includes(lead) ? `${lead} ${subject}` : subject;
   return {
     subject,

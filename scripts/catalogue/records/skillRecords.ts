@@ -5,15 +5,19 @@ import type { SkillEntry } from '@stepwell/domain/catalogue/searchEntry';
 import { append, commonest, groupBy, highest, uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { isOpen, linkToFamily, linkToJob } from '../links';
+import { subjectTerms } from '../matching/subject';
 import type { Curriculum, Skill } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import { textKey } from '../text/tidy';
 
 const GOALS_SHOWN = 10;
 const RELATED_SHOWN = 4;
+const LONGEST_TOPIC = 30;
 
 /** The goals that use each skill, with those that cannot do without it first. */
-function usersBySkill(goals: { link: GoalLink; skills: GoalSkill[] }[]): Map<string, GoalLink[]> {
+function usersBySkill(
+  goals: { link: GoalLink; skills: Pick<GoalSkill, 'id' | 'essential'>[] }[],
+): Map<string, GoalLink[]> {
   const users = new Map<string, GoalLink[]>();
   for (const wanted of [true, false]) {
     for (const { link, skills } of goals) {
@@ -33,6 +37,8 @@ function everySkillOf({ basis, subject, skills }: LinkedFamily, curricula: Curri
   );
 }
 
+const topicKey = (text: string) => [...subjectTerms(text).keys()].sort().join();
+
 export function skillRecords(
   skills: Skill[],
   jobs: Job[],
@@ -40,9 +46,25 @@ export function skillRecords(
   curricula: Curriculum[],
 ): CatalogueRecords['skill'] {
   const popularFirst = families.filter(isOpen).sort((a, b) => b.members.length - a.members.length);
-  const jobsUsing = usersBySkill(jobs.map((job) => ({ link: linkToJob(job), skills: job.skills })));
+  const topics = groupBy(
+    skills.filter(({ name }) => name.length <= LONGEST_TOPIC),
+    ({ name }) => topicKey(name),
+  );
+  /** A qualification in first aid teaches the skill "First aid", whatever its own list says. */
+  const taughtBy = (family: LinkedFamily) => {
+    const named = topics.get(topicKey(family.subject)) ?? [];
+    return uniqueBy(
+      [...named.map(({ id }) => ({ id, essential: true })), ...everySkillOf(family, curricula)],
+      ({ id }) => id,
+    );
+  };
+  const bestKnownFirst = jobs.toSorted(
+    (a, b) =>
+      Number(a.source === 'ons') - Number(b.source === 'ons') || b.otherTitles.length - a.otherTitles.length,
+  );
+  const jobsUsing = usersBySkill(bestKnownFirst.map((job) => ({ link: linkToJob(job), skills: job.skills })));
   const familiesUsing = usersBySkill(
-    popularFirst.map((family) => ({ link: linkToFamily(family), skills: everySkillOf(family, curricula) })),
+    popularFirst.map((family) => ({ link: linkToFamily(family), skills: taughtBy(family) })),
   );
   const isUsed = ({ id }: Skill) => jobsUsing.has(id) || familiesUsing.has(id);
   const usedByCategory = groupBy(skills.filter(isUsed), ({ groups }) => groups[0]);

@@ -38,6 +38,12 @@ const inEverydayWords = (description: string) =>
     .replace(/^(job ?holders|workers) in this (unit )?group/i, 'People in this kind of work')
     .replace(/ in this unit group|,? not elsewhere classified[^.]*(\.e\.c)?/gi, '');
 
+const withoutShorthand = (route: string) =>
+  route
+    .replace(/\/ ?S grades/g, '')
+    .replace(/\/ ?H grades/g, ' or Highers')
+    .replace(/\/ ?(?=SVQ)/g, ' or ');
+
 function readUnitGroups(folder: string) {
   const rows = readTable(join(folder, 'descriptions.csv'), GROUP_COLUMNS);
   return new Map(
@@ -45,7 +51,7 @@ function readUnitGroups(folder: string) {
       row.code,
       {
         description: inEverydayWords(row.description),
-        entryRoutes: bullets(row.entryRoutes),
+        entryRoutes: bullets(row.entryRoutes).map(withoutShorthand),
         // The tasks of a catch-all group belong to many unrelated jobs.
         tasks: CATCH_ALL.test(row.name) ? [] : bullets(row.tasks).map(capitalised),
         wellKnownTitles: new Set(bullets(row.wellKnownTitles).map(textKey)),

@@ -31,7 +31,7 @@ export const parseSector = memoized((text: string): Sector | null => {
   return sectorSchema.safeParse(Number.parseInt(text, 10)).data ?? named?.code ?? null;
 });
 
-export const parseLevel = memoized((text: string): Level | null => {
+const parseLevel = memoized((text: string): Level | null => {
   if (/entry/i.test(text)) return 'entry';
   return levelSchema.safeParse(text.match(/\d+/g)?.join('/')).data ?? null;
 });

@@ -18,12 +18,18 @@ const SPARE_CLAUSE =
 const DANGLING =
   /(?:[\s,:.–-]|\b(?:and|or|the|an?|of|to|in|on|for|with|by|that|how|is|are|be|used|required|needed|involved|relevant|appropriate|ways?|their|its|including)\b)+$/i;
 
+const LIST_LEAD_IN = /(?:[\s,.]|\b(?:including|to|of|for|by|the)\b)+$/i;
+
 const isBalanced = (text: string) => text.split('(').length === text.split(')').length;
 
 function beginnings(text: string, breaks: RegExp, maxLength: number): string[] {
   return [...text.matchAll(breaks)]
     .filter(({ index }) => index <= maxLength)
-    .map(({ index }) => text.slice(0, index).replace(DANGLING, ''))
+    .map(({ index }) =>
+      text[index] === ' '
+        ? text.slice(0, index).replace(DANGLING, '')
+        : text.slice(0, index).replace(LIST_LEAD_IN, ''),
+    )
     .filter((start) => start.length >= MIN_LENGTH && isBalanced(start));
 }
 
