@@ -14,7 +14,7 @@ export const sessionTour: Tour = async ({ page, learner, capture }) => {
   };
   const caller = await learner({ profile: { overrides } });
   const food = await startPathway(ports, caller, 'food-safety', { sessionMinutes: 10 });
-  await study(ports, caller, food, [daysFromToday(-60), daysFromToday(-1)]);
+  await study(ports, caller, food, [daysFromToday(-60), daysFromToday(-59)]);
   const maths = await startPathway(ports, caller, 'functional-maths');
   const { playUntil, answer, miss } = player(page, [
     ...questionsIn('food-safety'),

@@ -4,7 +4,15 @@ import { lessonsAfter } from './parts';
 import { currentLesson, lessonBehind, sittingOf, taughtLessons, type Setting } from './setting';
 import { asks, reminderOf, teachingSteps } from './stageSteps';
 import { lessonStage } from './start';
-import { lessonStagesOf, stageOf, type LessonStage, type Planned, type Session, type StepOf } from './state';
+import {
+  isFlawless,
+  lessonStagesOf,
+  stageOf,
+  type LessonStage,
+  type Planned,
+  type Session,
+  type StepOf,
+} from './state';
 
 /** However it goes, a lesson stays near its five minutes. */
 const MOST_PRACTICE_QUESTIONS = 3;
@@ -17,7 +25,7 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   if (step.purpose !== 'practice' && step.purpose !== 'revise') return session;
   const stage = stageOf(session);
   const lesson = currentLesson(session, setting);
-  if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && (step.missed || step.hints > 0)) {
+  if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && !isFlawless(step)) {
     const stages = session.stages.map((other) =>
       other === stage ? { ...stage, questionsFirst: false } : other,
     );
@@ -37,10 +45,9 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   }
   if (move.kind === 'carryOn') {
     // One more question shows whether a miss was a slip, or whether a good start is a run.
-    const isFlawless = practised.every(
-      (done) => done.kind === 'question' && !done.missed && done.hints === 0,
-    );
-    return !fixedStructure && (step.missed || (isFlawless && next)) ? first(session, oneMore) : session;
+    return !fixedStructure && (step.missed || (practised.every(isFlawless) && next))
+      ? first(session, oneMore)
+      : session;
   }
   const help = helpFor(move, step, session, setting);
   if (!help) return session;

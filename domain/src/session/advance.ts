@@ -13,7 +13,7 @@ import {
   type Setting,
 } from './setting';
 import { stepsFor } from './stageSteps';
-import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
+import { isFlawless, stageOf, type Planned, type Session, type Step, type StepOf } from './state';
 
 const including = (ids: string[], id: string) => [...new Set([...ids, id])];
 
@@ -69,6 +69,11 @@ function withStageFinished(session: Session): Session {
 function stepFrom(planned: Planned, session: Session, setting: Setting): Step | null {
   if (planned.kind === 'ask') return questionStep(planned, session, setting);
   if (planned.kind === 'milestone') return setting.plan.smallRewards ? planned : null;
+
+  if (planned.kind === 'aside' && planned.why === 'keyPoints') {
+    // Reading again adds nothing for someone who has just remembered it all.
+    return setting.plan.fixedStructure || !session.past.every(isFlawless) ? planned : null;
+  }
 
   const stage = stageOf(session);
   if (planned.kind !== 'block' || planned.block.type !== 'example' || stage?.kind !== 'lesson')

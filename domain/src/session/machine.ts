@@ -5,7 +5,7 @@ import { advance } from './advance';
 import { check, giveUp, hint } from './answering';
 import { piecesOf } from './pieces';
 import type { Setting } from './setting';
-import type { Session, Step } from './state';
+import { isOffer, type Session } from './state';
 
 /** A longer gap between two actions is a break, and only this much of it counts as study. */
 const LONGEST_PAUSE_SECONDS = 180;
@@ -19,8 +19,6 @@ export type Action =
   | { type: 'giveUp' }
   | { type: 'note'; notes: string }
   | { type: 'switchTutor'; characterId: CharacterId };
-
-const isOffer = ({ kind }: Pick<Step, 'kind'>) => kind.startsWith('offer');
 
 /** The one way in which a sitting changes, whether by touch or by voice. An action that does not apply does nothing. */
 export function act(before: Session, action: Action, setting: Setting, now: number): Session {

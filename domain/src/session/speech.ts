@@ -7,7 +7,7 @@ import { afterWrongAnswer, openingLine } from '../tutor/method';
 import { isLearnersTurn, piecesOf } from './pieces';
 import { currentLesson, lessonBehind, type Setting } from './setting';
 import { titleOf } from './standing';
-import { stageOf, type Session, type StepOf } from './state';
+import { isOffer, stageOf, type Session, type StepOf } from './state';
 import { milestoneWords, nudgeWords, offerWords, PROMPTS } from './wording';
 
 type Line = string | false | null | undefined;
@@ -36,7 +36,7 @@ export function afterMiss({ question, missed }: StepOf<'question'>, session: Ses
 }
 
 /**
- * What to say now. `latest` is only what has just appeared, and `whole` adds the open question after it, so
+ * What to say now. `latest`, for hands-free use, is only what has just appeared. `whole` adds the open question after it, so
  * that it can be heard again. Choosing an option changes neither, so it never restarts the reading.
  */
 export function speechOf(session: Session, setting: Setting) {
@@ -44,7 +44,8 @@ export function speechOf(session: Session, setting: Setting) {
   const isOpen = step.kind === 'question' && !step.marked;
   const question = isOpen && spokenQuestion(showQuestion(step.question, session.id));
   const news = joined(linesOf(session, setting));
-  const latest = (isOpen && nudgeWords(step)) || news || joined([question]);
+  const choice = isOffer(step) && `Say “next” to choose: ${offerWords(step).accept}`;
+  const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);
   return { key: `${place}/${past.length}/${latest}`, latest, whole: joined([news, question]) };
 }
 

@@ -123,3 +123,9 @@ export const stageOf = ({ stages, place }: Session): Stage | undefined => stages
 export function lessonStagesOf({ stages }: Pick<Session, 'stages'>): LessonStage[] {
   return stages.filter((stage) => stage.kind === 'lesson');
 }
+
+/** A question that was right first time, with no hint. */
+export const isFlawless = (step: Step) => step.kind === 'question' && !step.missed && step.hints === 0;
+
+export type Offer = StepOf<'offerHelp' | 'offerSkip' | 'offerCheck'>;
+export const isOffer = (step: Step): step is Offer => step.kind.startsWith('offer');

@@ -4,7 +4,7 @@ import { HOW_TO_ANSWER } from '../questions/spoken';
 import { act } from './machine';
 import { isLearnersTurn, piecesOf } from './pieces';
 import type { Setting } from './setting';
-import type { Session, StepOf } from './state';
+import type { Offer, Session, StepOf } from './state';
 
 export const PROMPTS = {
   yourTurn: 'Work out the next step, then check it.',
@@ -13,7 +13,7 @@ export const PROMPTS = {
   tryAgain: 'Not quite. Try once more.',
 };
 
-export function offerWords(step: StepOf<'offerHelp' | 'offerSkip' | 'offerCheck'>) {
+export function offerWords(step: Offer) {
   switch (step.kind) {
     case 'offerHelp':
       return {

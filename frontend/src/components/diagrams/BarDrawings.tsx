@@ -6,12 +6,11 @@ import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Callouts, HUE_OF_TONE, Key, Label, lettered, useLabelSize, type DrawingProps } from './drawing';
-import { inLanes, laneCount, textWidth } from './geometry';
+import { inLanes, laneCount, sizeToFit } from './geometry';
 
 type Bar = DiagramOf<'barModel'>['bars'][number];
 
 const BAR_HEIGHT = 42;
-const SMALLEST_LABEL = 11;
 
 const totalOf = (parts: Bar['parts']) => parts.reduce((sum, { size }) => sum + size, 0);
 const piece = (start: number, span: number) => ({
@@ -49,7 +48,7 @@ function ModelBar({ bar, unit, width }: { bar: Bar; unit: number; width: number 
   const { size, laneHeight } = useLabelSize();
   const parts = bar.parts.map((part, place) => {
     const [start, span] = [totalOf(bar.parts.slice(0, place)) * unit, part.size * unit];
-    const fitted = Math.min(size + 1, (span - 5) / textWidth(part.label, 1));
+    const fitted = sizeToFit(part.label, span, size + 1);
     return {
       text: part.label,
       hue: HUE_OF_TONE[part.tone],
@@ -61,7 +60,7 @@ function ModelBar({ bar, unit, width }: { bar: Bar; unit: number; width: number 
     };
   });
   const { labels, key } = lettered(
-    parts.filter(({ text, fitted }) => text && fitted < SMALLEST_LABEL),
+    parts.filter(({ text, fitted }) => text && fitted === null),
     width * 0.8,
     size,
   );
@@ -79,7 +78,7 @@ function ModelBar({ bar, unit, width }: { bar: Bar; unit: number; width: number 
               fill={hue === 'neutral' ? hues.neutral.tint : hues[hue].ink}
               stroke={hues[hue].ink}
             />
-            {fitted >= SMALLEST_LABEL && (
+            {fitted !== null && (
               <Label
                 x={at - 0.5}
                 y={BAR_HEIGHT / 2}

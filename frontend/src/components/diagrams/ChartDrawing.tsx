@@ -9,6 +9,8 @@ import { axisFor, scale, textWidth, wrapped } from './geometry';
 
 const PLOT_HEIGHT = 150;
 const MOST_NAME_LINES = 3;
+/** An axis starts at zero, unless a line stays above this share of its peak and would look flat. */
+const FLAT_ABOVE = 0.8;
 
 /** A bar or line chart. Where the names or the values do not fit their columns, both move to a key. */
 export function ChartDrawing({ diagram: { style, unit, points }, width }: DrawingProps<'chart'>) {
@@ -16,7 +18,8 @@ export function ChartDrawing({ diagram: { style, unit, points }, width }: Drawin
   const { ink } = colours.hues.accent;
   const { size, laneHeight } = useLabelSize();
   const values = points.map(({ value }) => value);
-  const axis = axisFor(style === 'bar' ? [0, ...values] : values, 4);
+  const isNearlyFlat = style === 'line' && Math.min(...values) > FLAT_ABOVE * Math.max(...values);
+  const axis = axisFor(isNearlyFlat ? values : [0, ...values], 5);
   const left = Math.max(...axis.ticks.map((tick) => textWidth(quantityOf(tick), size))) + 8;
   const floor = laneHeight + PLOT_HEIGHT;
   const y = scale(axis.ends, [floor, laneHeight]);

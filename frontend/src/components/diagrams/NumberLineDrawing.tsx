@@ -3,7 +3,7 @@ import { Fragment } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { Callouts, HUE_OF_TONE, Key, Label, lettered, useLabelSize, type DrawingProps } from './drawing';
-import { inLanes, laneCount, scale, textWidth, thinned, ticksBetween } from './geometry';
+import { inLanes, laneCount, scale, sizeToFit, textWidth, thinned, ticksBetween } from './geometry';
 
 const JUMP_HEIGHT = 34;
 const TICK = 6;
@@ -44,8 +44,8 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
 
   const zones = diagram.zones.map((zone) => {
     const span = x(zone.to) - x(zone.from);
-    const fits = textWidth(zone.label, size) + 6 <= span;
-    return { text: zone.label, hue: HUE_OF_TONE[zone.tone], at: x(zone.from) + span / 2, span, fits };
+    const fitted = sizeToFit(zone.label, span, size);
+    return { text: zone.label, hue: HUE_OF_TONE[zone.tone], at: x(zone.from) + span / 2, span, fitted };
   });
 
   // The line is at y = 0. Zones stand on it, jumps spring from them, and labels stack above.
@@ -60,7 +60,7 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
         stemFrom: -band - JUMP_HEIGHT,
       })),
       ...marks.map((mark) => ({ text: mark.label, hue: 'accent' as const, at: x(mark.at), stemFrom: 0 })),
-      ...zones.filter(({ fits }) => !fits).map((zone) => ({ ...zone, stemFrom: -band })),
+      ...zones.filter(({ fitted }) => fitted === null).map((zone) => ({ ...zone, stemFrom: -band })),
     ],
     width * 0.8,
     size,
@@ -73,7 +73,7 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
     <>
       <Svg width={width} height={height} viewBox={`0 ${-above} ${width} ${height}`}>
         <Callouts callouts={callouts} middleOf={(lane) => top - (lane + 0.5) * laneHeight} />
-        {zones.map(({ text, hue, at, span, fits }, place) => (
+        {zones.map(({ text, hue, at, span, fitted }, place) => (
           <Fragment key={place}>
             <Rect
               x={at - span / 2 + 1}
@@ -83,7 +83,7 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
               rx={8}
               fill={colours.hues[hue].ink}
             />
-            {fits && <Label x={at} y={-(band + 9) / 2} text={text} tone="page" />}
+            {fitted !== null && <Label size={fitted} x={at} y={-(band + 9) / 2} text={text} tone="page" />}
           </Fragment>
         ))}
         <Line x1={left} x2={right} y1={0} y2={0} stroke={colours.quiet} strokeWidth={2} />

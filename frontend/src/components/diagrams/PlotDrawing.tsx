@@ -15,7 +15,13 @@ function gridFor(values: number[]) {
   const whole = values.every(Number.isInteger);
   const beyond = (value: number) =>
     whole ? Math.sign(value) * Math.ceil(Math.abs(value) * MARGIN) : value * MARGIN;
-  return axisFor([0, ...values.map(beyond)], MOST_SQUARES);
+  const covered = [0, ...values.map(beyond)];
+  const fine = axisFor(covered, MOST_SQUARES);
+  // A coarser grid is better if only its lines pass through every point.
+  const exact = [fine, axisFor(covered, MOST_SQUARES / 2)].find(({ ticks }) =>
+    values.every((value) => ticks.includes(value)),
+  );
+  return exact ?? fine;
 }
 
 /** Reading a point from the grid is often the task, so its coordinates are never written. */

@@ -18,7 +18,7 @@ export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'
         return (
           <View key={place}>
             <Row stacks style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tint }}>
-              <Svg width={2 * middle} height={2 * middle}>
+              <Svg width={2 * middle} height={2 * middle} style={{ flexShrink: 0 }}>
                 <Circle cx={middle} cy={middle} r={middle} fill={ink} />
                 <Label x={middle} y={middle} text={String(place + 1)} tone="page" />
               </Svg>

@@ -13,12 +13,19 @@ export interface Placed {
 }
 
 const LABEL_GAP = 10;
-const NARROW = /[ .,:;'’!()/1fijlrt]/g;
+const SMALLEST_LABEL = 11;
+const NARROW = /[ .,:;'’!()/fijlrt]/g;
 
 /** SVG cannot measure text, so this errs on the wide side for both of the app's fonts. */
 export function textWidth(text: string, fontSize: number): number {
   const narrow = text.match(NARROW)?.length ?? 0;
   return fontSize * (0.4 * narrow + 0.67 * (text.length - narrow));
+}
+
+/** The size at which a label fits a space, or null if it would be too small to read. */
+export function sizeToFit(text: string, room: number, largest: number): number | null {
+  const size = Math.min(largest, (room - 5) / textWidth(text, 1));
+  return size >= SMALLEST_LABEL ? size : null;
 }
 
 /** Maps `from` to `start`, and `to` to `end`. */

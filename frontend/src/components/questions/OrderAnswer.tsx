@@ -16,7 +16,7 @@ export function OrderAnswer({ question: { choices }, response, onChange, marking
             key={item}
             text={item}
             role="button"
-            badge={place < 0 ? '' : String(place + 1)}
+            badge={place < 0 ? '?' : String(place + 1)}
             status={place < 0 ? undefined : `Place ${place + 1} of ${choices.length}`}
             chosen={place >= 0}
             verdict={marking && (marking.key[place] === item ? 'right' : 'wrong')}

@@ -38,7 +38,7 @@ function wordsFor(stage: Stage, setting: Setting): Omit<RowWords, 'title'> {
     case 'check':
       return { icon: 'flash', hue: 'pink', detail: 'You choose whether to do it' };
     default:
-      return { icon: 'refresh', hue: 'blue', detail: 'What you remember, then the key points' };
+      return { icon: 'refresh', hue: 'blue', detail: 'See what you remember' };
   }
 }
 

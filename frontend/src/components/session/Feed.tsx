@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useKeyboardOpen, useRoomToPin } from '../../hooks/session/useRoom';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
@@ -7,9 +8,11 @@ import { COLUMN, Screen, type ScreenProps } from '../kit/Screen';
 
 const BringIntoView = createContext<((view: View, roomAbove: number) => void) | null>(null);
 
-/** A screen that follows what arrives in it. `pinned` stays at the top, unless large text needs the room. */
+/** A screen that follows what arrives in it. `pinned` stays at the top, while there is room for it. */
 export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: ReactNode }) {
-  const { cramped, reducedMotion } = useTheme();
+  const { reducedMotion, colours } = useTheme();
+  const hasRoom = useRoomToPin();
+  const isTyping = useKeyboardOpen();
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const contentTop = useRef(0);
@@ -35,7 +38,7 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       <BringIntoView value={bringIntoView}>{children}</BringIntoView>
     </View>
   );
-  if (cramped) {
+  if (!hasRoom) {
     return (
       <Screen {...screen} scrollRef={scroller}>
         {pinned}
@@ -45,14 +48,15 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
   }
   return (
     <Screen {...screen} frame="fixed">
-      <Stack gap="sm" style={[COLUMN, { paddingHorizontal: space.lg }]}>
+      <Stack gap="sm" style={[COLUMN, { paddingHorizontal: space.lg }, isTyping && { display: 'none' }]}>
         {pinned}
       </Stack>
       <ScrollView
         ref={scroller}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[COLUMN, { paddingHorizontal: space.lg }]}
+        style={{ borderTopWidth: 1, borderColor: colours.divider }}
+        contentContainerStyle={[COLUMN, { paddingHorizontal: space.lg, paddingTop: space.lg }]}
       >
         {items}
       </ScrollView>

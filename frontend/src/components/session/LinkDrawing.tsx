@@ -16,7 +16,7 @@ export function LinkDrawing({ concepts, links }: Pick<SessionSummary, 'concepts'
   const rise = concepts.length > 2 ? 62 : 0;
   const reach = concepts.length > 1 ? WIDTH / 2 - HALO : 0;
   const nodes = concepts.map((concept, place) => {
-    const angle = Math.PI * (1 + (2 * place) / concepts.length);
+    const angle = Math.PI * (0.5 + (2 * place + 1) / concepts.length);
     return { ...concept, x: WIDTH / 2 + reach * Math.cos(angle), y: HALO + rise * (1 + Math.sin(angle)) };
   });
   const lines = links.flatMap(({ fromId, toId, isNew }) => {
@@ -29,7 +29,7 @@ export function LinkDrawing({ concepts, links }: Pick<SessionSummary, 'concepts'
 
   return (
     <View accessible role="img" aria-label={inWords.join(' ')} style={{ alignSelf: 'center' }}>
-      <Svg width={WIDTH} height={2 * (rise + HALO)}>
+      <Svg width={WIDTH} height={HALO + Math.max(HALO, ...nodes.map(({ y }) => y))}>
         {lines.map(({ from, to, isNew }, place) => (
           <Line
             key={place}

@@ -15,6 +15,7 @@ import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Row, Stack } from '../kit/Layout';
+import { Text } from '../kit/Text';
 import { TutorComposer } from '../tutors/TutorComposer';
 import { TutorOfflineBanner } from '../tutors/TutorOfflineBanner';
 import { TutorThread } from '../tutors/TutorThread';
@@ -25,6 +26,9 @@ import { Preparing } from './Preparing';
 import { Provenance } from './Provenance';
 import { SessionProgress } from './SessionProgress';
 import { Steps } from './Steps';
+
+/** A longer title would fill the screen from the header, so it goes in the page. */
+const LONGEST_HEADER = 42;
 
 interface SessionPlayerProps {
   opened: Session;
@@ -46,6 +50,8 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
   const [stopping, setStopping] = useState(false);
 
   const stage = stageOf(session);
+  const title = stage ? titleOf(stage) : 'Session';
+  const fitsHeader = title.length <= LONGEST_HEADER;
   const isBetween = session.step.kind === 'waiting' || session.step.kind === 'end';
   const { button, decline, instruction } = directionsFor(session, setting);
   const teaches = isTeaching(session.step);
@@ -72,7 +78,7 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
   return (
     <>
       <Feed
-        title={stage ? titleOf(stage) : 'Session'}
+        title={fitsHeader ? title : 'Session'}
         instruction={instruction}
         speech={null}
         back={hasEarned(session) ? () => setStopping(true) : true}
@@ -80,6 +86,11 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
         pinned={pinned}
         footer={footer}
       >
+        {!fitsHeader && (
+          <Text variant="subheading" level={2}>
+            {title}
+          </Text>
+        )}
         {isBetween ? (
           <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
         ) : (

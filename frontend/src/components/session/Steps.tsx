@@ -1,6 +1,7 @@
 import type { Journey } from '@stepwell/domain/pathways/journey';
 import { tutorsOpening } from '@stepwell/domain/session/speech';
 import { View } from 'react-native';
+import { useRoomToPin } from '../../hooks/session/useRoom';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -14,12 +15,13 @@ import { StepView, StillStep } from './StepView';
 /** The stage's finished steps, then the current one. */
 export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey; beingRead?: string }) {
   const { session, setting } = live;
-  const { cramped, explicitInstructions } = useTheme();
+  const { explicitInstructions } = useTheme();
+  const isPinned = useRoomToPin();
   const stepKey = `${session.place}/${session.past.length}`;
   const start = useFocusOnArrival(stepKey);
   const opening = tutorsOpening(session, setting);
-  // With large text the instruction scrolls with the page, so finished steps would push it out of sight.
-  const showsPast = !setting.plan.oneThingOnScreen && !(cramped && explicitInstructions);
+  // Where the instruction scrolls with the page, finished steps would push it out of sight.
+  const showsPast = !setting.plan.oneThingOnScreen && (isPinned || !explicitInstructions);
 
   return (
     <>
@@ -30,7 +32,7 @@ export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey;
           ))}
         </Settled>
       )}
-      <InView key={stepKey} roomAbove={space.xs}>
+      <InView key={stepKey} roomAbove={space.lg}>
         <View ref={start} tabIndex={-1} role="region" aria-label="This step">
           <Appear style={{ gap: space.md }}>
             <SentenceBeingRead value={beingRead}>

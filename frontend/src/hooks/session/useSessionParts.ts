@@ -22,7 +22,7 @@ export function useSessionParts(session: Session, course: Course) {
       lessons: lessons.map(queryFor),
       here: queryFor(revision.filter(isHere)),
       away: queryFor(revision.filter((key) => !isHere(key))),
-      isDownloaded: lessons[0]?.every(isHere) ?? false,
+      isDownloaded: lessons[0]?.every(isHere) ?? revision.some(isHere),
     };
   });
 

@@ -8,16 +8,22 @@ export type SessionParams = {
   SessionSummary: undefined;
 };
 
+const loadSummary = () => import('./SessionSummaryScreen');
+
+/** The summary's code loads with a session's, so that a browser can finish one with no network. */
+const withSummary = async <Screens>(loading: Promise<Screens>) =>
+  (await Promise.all([loading, loadSummary()]))[0];
+
 export const sessionRoutes: Routes<SessionParams> = {
   Session: route(
     'session/:pathwayId',
     'Session',
-    async () => (await import('./SessionScreen')).SessionScreen,
+    async () => (await withSummary(import('./SessionScreen'))).SessionScreen,
   ),
-  Revise: route('revise/:conceptIds', 'Revise', async () => (await import('./ReviseScreen')).ReviseScreen),
-  SessionSummary: route(
-    'summary',
-    'Session summary',
-    async () => (await import('./SessionSummaryScreen')).SessionSummaryScreen,
+  Revise: route(
+    'revise/:conceptIds',
+    'Revise',
+    async () => (await withSummary(import('./ReviseScreen'))).ReviseScreen,
   ),
+  SessionSummary: route('summary', 'Session summary', async () => (await loadSummary()).SessionSummaryScreen),
 };
