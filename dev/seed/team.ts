@@ -6,6 +6,7 @@ import { disputeAttempt, submitAttempt } from './attempts';
 import { createLearner } from './learners';
 import { builtInGoal } from './pathways';
 import { assignedEnrolment, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
+import { CLEAN_START, DISPUTE, HAZARD_SURVEY, SANDWICH_SHOP, type SampleWork } from './teamWork';
 
 export const MANAGER_EMAIL = 'manager@example.test';
 
@@ -18,7 +19,7 @@ interface Story {
   sittings?: number;
   /** For each quiz in turn, the share right at each try. */
   quizzes?: number[][];
-  handsIn?: string;
+  handsIn?: SampleWork;
   leads?: boolean;
 }
 
@@ -37,7 +38,7 @@ const KITCHEN: Story[] = [
     worked: 3,
     sittings: 4,
     quizzes: [[0.9], [0.8]],
-    handsIn: 'food-safety-clean-start',
+    handsIn: CLEAN_START,
   },
   {
     name: 'Dev Patel',
@@ -45,14 +46,12 @@ const KITCHEN: Story[] = [
     worked: 2,
     sittings: 2,
     quizzes: [[0.8]],
-    handsIn: 'food-safety-hazard-survey',
+    handsIn: HAZARD_SURVEY,
   },
-  { name: 'Lucía Ortega', joined: 9, worked: 1, sittings: 1, handsIn: 'food-safety-sandwich-shop' },
+  { name: 'Lucía Ortega', joined: 9, worked: 1, sittings: 1, handsIn: SANDWICH_SHOP },
   { name: 'Ben Whitlock', joined: 34, worked: 22, sittings: 1, quizzes: [[0.6]] },
   { name: 'Yusuf Demir', joined: 2 },
 ];
-
-const DISPUTE = 'I said that I would tell the chef. I think that should have earned a mark.';
 
 /** A year in the life of a kitchen, played through the real handlers with the clock turned back. */
 export async function seedKitchenTeam(ports: Ports, manager: Caller, emailDomain = 'example.test') {
@@ -100,9 +99,8 @@ async function play(
     }
   }
   if (!story.handsIn) return;
-  const attempt = await submitAttempt(ports, member, enrolment, story.handsIn, {
-    shareRight: story.quizzes ? 1 : 0.5,
-  });
+  const { assessmentId, texts } = story.handsIn;
+  const attempt = await submitAttempt(ports, member, enrolment, assessmentId, { texts });
   if (attempt.status !== 'needsReview') await disputeAttempt(ports, member, attempt, DISPUTE);
 }
 

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
@@ -28,17 +29,21 @@ export async function assign(ports: CoursePorts, uid: string, change: Change<'as
   const memberIds = change.memberIds && (await inTeam(db, teamId, change.memberIds));
   const { goal, outline } = await ensureCourse(ports, { goalType, goalRef });
   const inCourse = new Set(assessmentsOf(outline).map(({ type }) => type));
+  const extraProof = [...new Set(change.extraProof)].filter((type) => inCourse.has(type));
+  const terms = { goalType, goalRef, dueDate, renewMonths, memberIds, extraProof };
 
   await inManagerTransaction(db, uid, teamId, async (transaction, team) => {
     const ref = teamRefs(db, teamId).assignments.doc(id);
-    if ((await transaction.get(ref)).exists) return;
+    const stored = await transaction.get(ref);
+    if (stored.exists) return checkRepeat(foundAssignment(stored), terms);
     transaction.create(ref, {
       v: 1,
-      ...{ id, teamId, goalType, goalRef, dueDate, renewMonths, memberIds },
+      id,
+      teamId,
+      ...terms,
       teamName: team.name,
       title: goal.title,
       courseId: outline.id,
-      extraProof: [...new Set(change.extraProof)].filter((type) => inCourse.has(type)),
       createdAt: now(),
       withdrawnOn: null,
       delivered: false,
@@ -93,6 +98,16 @@ async function revise(
     transaction.update(ref, { ...changesTo(foundAssignment(await transaction.get(ref))), delivered: false });
   });
   await deliver(ports, { teamId, id });
+}
+
+/** A second try with different terms must not look as if they were saved. */
+function checkRepeat(stored: Assignment, terms: Partial<Assignment>): void {
+  if (!isDeepStrictEqual(stored, { ...stored, ...terms })) {
+    throw new Failure(
+      'conflict',
+      'This was already assigned with your earlier choices. Go back to the team to edit it.',
+    );
+  }
 }
 
 function stillOpen(assignment: Assignment): Assignment {

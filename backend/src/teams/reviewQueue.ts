@@ -48,11 +48,6 @@ export function queueForReview(db: Firestore, transaction: Transaction, submissi
   noteOnStanding(db, transaction, place, FieldValue.arrayUnion(assessment.id));
 }
 
-export function leaveQueue(db: Firestore, transaction: Transaction, place: Place): void {
-  transaction.delete(reviewRef(db, place));
-  noteOnStanding(db, transaction, place, FieldValue.arrayRemove(place.assessmentId));
-}
-
 /** For work that no longer needs the manager, such as a scenario that a later attempt has passed. */
 export function dropFromReview(
   db: Firestore,
@@ -60,5 +55,7 @@ export function dropFromReview(
   { pathway, assessmentId }: { pathway: Pathway; assessmentId: string },
 ): void {
   const place = placeOf(pathway, assessmentId);
-  if (place) leaveQueue(db, transaction, place);
+  if (!place) return;
+  transaction.delete(reviewRef(db, place));
+  noteOnStanding(db, transaction, place, FieldValue.arrayRemove(assessmentId));
 }

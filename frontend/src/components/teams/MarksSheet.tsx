@@ -9,7 +9,7 @@ import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
 import { Initials } from './Initials';
-import { factLine, percent, shortDate } from './teamWords';
+import { factLine, isRenewing, percent, shortDate } from './teamWords';
 
 interface MarksSheetProps {
   title: string;
@@ -24,7 +24,7 @@ function factsOf(row: MarksSheetProps['row']): Record<string, string> {
     const validUntil = row.validUntil ? shortDate(row.validUntil) : 'No end date';
     return { Completed: completed, 'Valid until': validUntil, ...marks, 'Course version': row.courseId };
   }
-  const renewing = row.round > 1 && row.progress < 100;
+  const renewing = isRenewing(row);
   return {
     Status: STATUS_NAMES[row.status],
     [renewing ? 'Progress on the renewal' : 'Progress']: percent(row.progress),

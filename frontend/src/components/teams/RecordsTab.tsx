@@ -16,7 +16,7 @@ export function RecordsTab({ team: { id: teamId } }: { team: TeamOverview }) {
   return (
     <Section
       title="Completion records"
-      detail="Every completion stays here, even after a renewal or after someone leaves. These are training records, not regulated certificates."
+      detail="A record stays after a renewal or after someone leaves. It goes only if they delete their account. These are not regulated certificates."
     >
       <PeopleList
         listing={listing}

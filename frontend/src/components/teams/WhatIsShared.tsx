@@ -12,7 +12,7 @@ const LISTS = [
       'Your name, your email and the date you joined.',
       'For training that they assign: your progress, scores, attempts and the date you finish.',
       'Assigned portfolios and practicals, and scenario answers that need a review.',
-      'The topics that the team finds hardest, from everyone’s marks.',
+      'The team’s average mark on its hardest topics. Your marks are part of it.',
     ],
   },
   {
@@ -28,7 +28,7 @@ const LISTS = [
 ] as const;
 
 const AFTERWARDS =
-  'You can leave at any time and keep all your work. The team keeps its record of what you completed.';
+  'If the team gets a new manager, they see the same. You can leave at any time and keep all your work. The team keeps its record of what you completed.';
 
 export const WHAT_IS_SHARED = [
   ...LISTS.flatMap(({ words, items }) => [words.title, ...items]),

@@ -28,16 +28,19 @@ export function describeTerms({ dueDate, renewMonths, memberIds, withdrawnOn }: 
   );
 }
 
-/** The date that matters most for someone now. */
+export const isRenewing = ({ round, progress }: StandingRow) => round > 1 && progress < 100;
+
+/** The dates that matter most for someone now. */
 export function describeDates({ status, completedOn, dueOn, late }: StandingRow): string {
   if (!completedOn) return `${status === 'overdue' ? 'Was due' : 'Due'} ${shortDate(dueOn)}`;
   if (status === 'passed') return factLine(`Completed ${shortDate(completedOn)}`, late && 'late');
-  return `Completed ${shortDate(completedOn)} · ${status === 'overdue' ? 'ran' : 'runs'} out ${shortDate(dueOn)}`;
+  return `Last completed ${shortDate(completedOn)}\n${status === 'overdue' ? 'Expired' : 'Expires'} ${shortDate(dueOn)}`;
 }
 
-export function describeMarks({ progress, score, attempts }: StandingRow): string {
+export function describeMarks(row: StandingRow): string {
+  const { progress, score, attempts } = row;
   return factLine(
-    `${progress}% done`,
+    `${isRenewing(row) ? 'Renewal ' : ''}${progress}% done`,
     score !== null && `score ${score}%`,
     attempts > 0 && countOf(attempts, 'attempt'),
   );

@@ -40,7 +40,7 @@ export function TeamExportScreen({ route: { params } }: RouteProps<'TeamExport'>
               icon="grid"
               hue="teal"
               title={assignmentId ? 'Progress by person' : 'Completion records'}
-              detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates.`}
+              detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates. Scroll sideways to see a long row.`}
             />
             {more && <Notice message="There are more rows. Copy this page, then go to the next one." />}
             <Pager page={page} more={more} onTurn={setPage} />

@@ -1,3 +1,5 @@
+import { localDateSchema } from '@stepwell/domain/core/dates';
+import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { toggled } from '@stepwell/domain/core/lists';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { ControllerFieldState } from 'react-hook-form';
@@ -13,14 +15,16 @@ interface Controlled<Value> {
 }
 
 export function DueDateField({ field, fieldState }: Controlled<string>) {
+  const today = useToday();
+  const date = localDateSchema.safeParse(field.value).data;
   return (
     <DateTimeField
       mode="date"
       label="Due date"
-      hint="Work is on time until the end of this day, UK time."
-      earliest={useToday()}
+      hint={date && `Work is on time until the end of ${dayInWords(date, today)}, UK time.`}
+      earliest={today}
       value={field.value || null}
-      onChange={(date) => field.onChange(date ?? '')}
+      onChange={(chosen) => field.onChange(chosen ?? '')}
       error={fieldState.error?.message}
     />
   );

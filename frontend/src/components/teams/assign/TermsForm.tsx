@@ -40,7 +40,7 @@ export function TermsForm({ teamId, outline, control }: TermsFormProps) {
       <DueDateField {...dueDate} />
       <Section
         title="Renew after"
-        detail={`People get the training again ${RENEWAL_NOTICE_DAYS} days before their pass runs out.`}
+        detail={`People get the training again ${RENEWAL_NOTICE_DAYS} days before their pass expires.`}
       >
         <Row wrap gap="sm" role="radiogroup" aria-label="Renew after">
           {[null, ...RENEWAL_MONTHS].map((months) => (

@@ -13,7 +13,7 @@ import { Touchable } from '../../kit/Touchable';
 import { Initials } from '../Initials';
 import { WAITING } from '../StandingCard';
 import { STATUS_LOOKS, StatusTag } from '../StatusTag';
-import { percent, shortDate } from '../teamWords';
+import { isRenewing, percent, shortDate } from '../teamWords';
 import type { Arranging } from './StandingControls';
 
 interface Column {
@@ -56,8 +56,9 @@ function Who({ row: { name, email }, onPress }: { row: StandingRow; onPress: () 
   );
 }
 
-function Progress({ row: { name, progress, status, round, waitingIds } }: { row: StandingRow }) {
-  const note = waitingIds.length > 0 ? WAITING : round > 1 && progress < 100 && 'Renewal';
+function Progress({ row }: { row: StandingRow }) {
+  const { name, progress, status, waitingIds } = row;
+  const note = waitingIds.length > 0 ? WAITING : isRenewing(row) && 'Renewal';
   return (
     <>
       <Row gap="sm">

@@ -1,0 +1,96 @@
+import type { AssessmentPorts } from '@stepwell/backend/assessments/ports';
+import { userRef } from '@stepwell/backend/core/documents';
+import type { Caller } from '@stepwell/backend/core/endpoint';
+import { ensureCourse } from '@stepwell/backend/courses/ensureCourse';
+import { outlineRef } from '@stepwell/backend/courses/store';
+import { earn } from '@stepwell/backend/progress/earn';
+import { readEach } from '@stepwell/backend/teams/store';
+import type { InputOf } from '@stepwell/domain/core/callable';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import type { AttemptEvent } from '@stepwell/domain/progress/event';
+import type { Terms } from '@stepwell/domain/teams/assignment';
+import { dashboardView, recordsView, standingsView, teamView } from '@stepwell/domain/teams/views';
+import { randomUUID } from 'node:crypto';
+import { beforeEach } from 'vitest';
+import { seedCatalogue } from '../../dev/catalogue/seed';
+import { builtInGoal } from '../../dev/seed/pathways';
+import {
+  assignedEnrolment,
+  assignGoal,
+  createTeam,
+  FIRST_PAGE,
+  takeLessons,
+  teamCalls,
+} from '../../dev/seed/teamCalls';
+import { folderFileStore } from '../../dev/standIns/folderFileStore';
+import { keyPointMarker } from '../../dev/standIns/keyPointMarker';
+import { freshBackend } from './backend';
+
+/** A fresh backend whose food safety course is cut to its first module, so that it is quick to finish. */
+export async function teamBackend() {
+  const backend = freshBackend();
+  const { db, now, clock, signUp } = backend;
+  const ports: AssessmentPorts = { db, now, author: null, marker: keyPointMarker, files: folderFileStore() };
+  await seedCatalogue(db);
+  const goal = await builtInGoal(ports, 'food-safety');
+  const { outline } = await ensureCourse(ports, goal);
+  await outlineRef(db, outline.id).update({ modules: outline.modules.slice(0, 1) });
+  const calls = teamCalls(ports);
+
+  const setTime = (time: string) => void (clock.time = Date.parse(time));
+  beforeEach(() => setTime('2027-01-11T12:00Z'));
+
+  /** A manager and their team, with a member for each name. */
+  async function newTeam<const Names extends string[]>(...names: Names) {
+    const members = (await Promise.all(names.map((name) => signUp(name)))) as {
+      [Place in keyof Names]: Caller;
+    };
+    const team = await createTeam(ports, await signUp('Priya Nair'), 'Harbour Kitchen', members);
+    const { teamId, manager } = team;
+
+    async function assign(terms: Partial<Terms> = {}, assignmentId?: string) {
+      const key = await assignGoal(ports, team, { ...goal, dueDate: '2027-06-30', ...terms }, assignmentId);
+      const enrolment = (member: Caller) => assignedEnrolment(ports, member, key);
+      const dashboard = () => calls.read(manager, dashboardView, { view: 'dashboard', ...key });
+      const table = (asked: Partial<InputOf<typeof standingsView>> = {}) =>
+        calls.read(manager, standingsView, { view: 'standings', ...key, ...FIRST_PAGE, ...asked });
+
+      /** Takes every lesson, then earns an exact score in the quiz. */
+      async function finish(member: Caller, score = 100) {
+        await takeLessons(ports, member, await enrolment(member));
+        const enrolled = await enrolment(member);
+        const event: AttemptEvent = {
+          ...{ type: 'attempt', id: randomUUID(), at: now(), localDate: ukDateOf(now()) },
+          ...{ concepts: [], shownIds: [], conceptScores: {}, attemptNumber: 1, score, passed: score >= 70 },
+          pathwayId: enrolled.pathway.id,
+          assessmentId: enrolled.pathway.requiredAssessmentIds[0] ?? '',
+          assessmentType: 'quiz',
+        };
+        await db.runTransaction((transaction) =>
+          earn(ports, transaction, { uid: member.uid, event, enrolment: enrolled }),
+        );
+      }
+
+      /** Only the statuses that someone has. */
+      const totals = async () =>
+        Object.fromEntries(Object.entries((await dashboard()).totals).filter(([, count]) => count !== 0));
+      return { key, enrolment, dashboard, totals, table, rows: async () => (await table()).rows, finish };
+    }
+
+    return {
+      ...team,
+      members,
+      assign,
+      overview: () => calls.read(manager, teamView, { view: 'team', teamId }),
+      records: async (search = '') =>
+        (await calls.read(manager, recordsView, { view: 'records', teamId, search, page: 0 })).rows,
+    };
+  }
+
+  const pathwaysOf = ({ uid }: Caller) =>
+    readEach(pathwaySchema, userRef(db, uid).collection('pathways').orderBy('createdAt'));
+  const roleOf = async ({ uid }: Caller) => (await userRef(db, uid).get()).get('role');
+
+  return { ...backend, ...calls, ports, goal, courseId: outline.id, setTime, newTeam, pathwaysOf, roleOf };
+}
