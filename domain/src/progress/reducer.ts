@@ -1,3 +1,4 @@
+import { withNewBadges } from '../achievements/badges';
 import { learnFrom } from '../adaptation/learnerModel';
 import type { CourseOutline } from '../courses/outline';
 import type { Pathway } from '../pathways/pathway';
@@ -46,15 +47,16 @@ export function applyEvent(progress: Progress, event: ProgressEvent, enrolment?:
     completion: before?.completedOn !== after?.completedOn,
   });
 
+  const counted = {
+    ...summary,
+    revision,
+    streak: studied ? withSession(summary.streak, event) : summary.streak,
+    totals,
+    learner,
+    recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
+  };
   return {
-    summary: {
-      ...summary,
-      revision,
-      streak: studied ? withSession(summary.streak, event) : summary.streak,
-      totals,
-      learner,
-      recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
-    },
+    summary: withNewBadges(counted, event),
     concepts: { ...progress.concepts, ...concepts },
     pathways: after ? { ...progress.pathways, [after.id]: after } : progress.pathways,
   };

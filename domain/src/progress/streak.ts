@@ -72,3 +72,9 @@ export function weeksOnPlan(today: LocalDate, { days }: Streak): number {
   while (onPlan(addDays(today, -7 * (weeks + 1)))) weeks += 1;
   return weeks + (onPlan(today) ? 1 : 0);
 }
+
+/** Whether a session has ever followed seven or more days with none. */
+export function hasComeBack({ days }: Streak): boolean {
+  const dates = Object.keys(days).sort();
+  return dates.some((date, index) => daysBetween(dates[index - 1] ?? date, date) > 7);
+}

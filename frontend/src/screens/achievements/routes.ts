@@ -1,7 +1,13 @@
-import type { Routes } from '../../navigation/route';
+import { route, type Routes } from '../../navigation/route';
 
 export type AchievementParams = {
   Achievements: undefined;
 };
 
-export const achievementRoutes = {} as Routes<AchievementParams>;
+export const achievementRoutes: Routes<AchievementParams> = {
+  Achievements: route(
+    'achievements',
+    'Achievements',
+    async () => (await import('./AchievementsScreen')).AchievementsScreen,
+  ),
+};
