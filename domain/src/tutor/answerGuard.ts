@@ -9,6 +9,11 @@ const NAMED = 0.6;
 const VERDICT = '(?:correct|right|best|final)';
 const PLACE = '(?:first|second|third|fourth|fifth|last) (?:one|option|choice|answer)';
 const ANNOUNCEMENTS = [
+  // A correction that does the learner's work for them: "it is actually 360", "that makes 360, not 310".
+  /\b(?:is|are|be|equals?|makes?|gives?|get|equal to) [$£]?\d[\d,.]*(?: \w+){0,3}, not [$£]?\d/i,
+  /\b(?:is|are|we|you) actually (?:get |equal to |called )?(?:[$£]?\d|(?<=called )\w)/i,
+  /\bactually,[^.?!]{0,60}\b(?:is|equals|get) (?:[$£]?\d|called\b)/i,
+  /\bthe correct \w+[^.?!]{0,40} (?:is|should be) (?:actually )?[$£]?\d/i,
   new RegExp(
     `\\bthe (?:${VERDICT} )?(?:answer|option|choice|order|solution)s?(?: here| to [^.?!]{1,40}?)? (?:is|are|would be|should be)\\b` +
       '(?! (?:not|in|on|between|more|less|bigger|smaller|larger|greater|higher|lower|close|near|one of|a|an)\\b| ?[?.,])',
@@ -44,11 +49,21 @@ export function givesAnswerAway(reply: string, question: Question): boolean {
   }
 }
 
+const wording = (text: string) =>
+  ` ${text
+    .toLowerCase()
+    .replaceAll('−', '-')
+    .match(/-?\d+(?:[.,/:]\d+)*|\p{L}+|[×÷+²³]/gu)
+    ?.join(' ')} `;
+
 /** Which of the texts a passage names. The question's own words are no sign, as any hint may repeat them. */
 function namedIn(passage: string, texts: string[], prompt = ''): boolean[] {
+  // Options such as "36 × 7" and "36 + 7" differ in nothing but their exact wording.
+  const quoted = texts.map((text) => wording(passage).includes(wording(text)));
   const said = keyWords(passage);
   const given = keyWords(prompt);
-  return tellingWords(texts).map((telling) => {
+  return tellingWords(texts).map((telling, place) => {
+    if (quoted[place]) return true;
     const fresh = telling.filter((word) => !given.includes(word));
     return shareFound(fresh.length > 0 ? fresh : telling, said) >= NAMED;
   });
@@ -66,10 +81,12 @@ function singlesOutRightOptions(reply: string, { options, prompt }: Extract<Ques
 }
 
 function listsInOrder(reply: string, items: string[]): boolean {
-  const said = keyWords(reply);
-  const places = tellingWords(items)
-    .filter((telling) => shareFound(telling, said) >= NAMED)
-    .map((telling) => said.findIndex((word) => telling.includes(word)));
+  // An item's place is the number of clauses after which it has been named.
+  const clauses = reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/);
+  const namedSoFar = clauses.map((_, last) => namedIn(clauses.slice(0, last + 1).join(' '), items));
+  const places = items
+    .map((_, item) => namedSoFar.findIndex((named) => named[item]))
+    .filter((place) => place >= 0);
   // The last item follows from the others.
   const enough = Math.max(3, items.length - 1);
   return places.length >= enough && places.every((place, index) => place >= (places[index - 1] ?? 0));

@@ -5,7 +5,7 @@ import { sentencesOf } from '../voice/speakable';
 import { keyWords, shareFound } from './keyWords';
 import { blocksOf } from './lessonParts';
 
-const KEY_TERM = /\*\*([^*]{2,30})\*\*/;
+const KEY_TERM = /\*\*(?!\s|not\*)([^*]{1,29}[^*:.\s])\*\*/;
 const FEWEST_OTHER_WORDS = 3;
 
 export interface GapTest {

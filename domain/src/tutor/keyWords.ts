@@ -23,11 +23,10 @@ export function shareFound(wanted: readonly string[], words: readonly string[]):
   return wanted.length === 0 ? 0 : wanted.filter((word) => words.includes(word)).length / wanted.length;
 }
 
-/** For each text, the key words that none of the others has. With none of its own, it keeps them all. */
+/** For each text, the key words that none of the others has. */
 export function tellingWords(texts: readonly string[]): string[][] {
   const all = texts.map(keyWords);
-  return all.map((words) => {
-    const own = words.filter((word) => all.every((other) => other === words || !other.includes(word)));
-    return own.length > 0 ? own : words;
-  });
+  return all.map((words) =>
+    words.filter((word) => all.every((other) => other === words || !other.includes(word))),
+  );
 }

@@ -10,12 +10,11 @@ import { METHODS, type Miss } from './methods';
  * or for a picture or a task first. Text first is also the plan's default, so that gives way.
  */
 export function tutorsOrder(id: CharacterId, blocks: readonly Block[], plan: TeachingPlan): Block[] {
-  const leading = METHODS[id].leadsWith.flatMap((type) => blocks.filter((block) => block.type === type));
-  const [first] = leading;
-  if (!first || plan.fixedStructure) return orderBlocks(blocks, plan);
+  const leading = METHODS[id].leadsWith.flatMap((type) => blocks.find((block) => block.type === type) ?? []);
+  if (plan.fixedStructure) return orderBlocks(blocks, plan);
 
   const ordered = orderBlocks([...new Set([...leading, ...blocks])], plan);
-  return plan.lead === 'diagram' || plan.lead === 'task' ? ordered : [...new Set([first, ...ordered])];
+  return plan.lead === 'diagram' || plan.lead === 'task' ? ordered : [...new Set([...leading, ...ordered])];
 }
 
 export function openingLine(id: CharacterId, lesson: Lesson): string {

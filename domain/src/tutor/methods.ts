@@ -13,7 +13,7 @@ export interface Miss {
 
 /** How a tutor teaches with no model. Every fact comes from the lesson, and every line is literal. */
 interface Method {
-  /** These kinds of block come first. The rest keep the writer's order. */
+  /** The first block of each of these kinds comes first. The rest keep the writer's order. */
   leadsWith: Block['type'][];
   /** The learner's plan can change the order, so this never says what comes first. */
   opening: (lesson: Lesson) => string;
@@ -83,7 +83,7 @@ export const METHODS: Record<CharacterId, Method> = {
     handOver: 'When might that happen to you? Tell it as a short story.',
   },
   coach: {
-    leadsWith: ['explanation', 'example', 'question'],
+    leadsWith: ['explanation', 'example'],
     opening: (lesson) => {
       const points = blocksOf(lesson, 'recap').flatMap((recap) => recap.points).length || 1;
       return `Your target is ${countOf(points, 'key point')} on **${lesson.title}**. Learn a little, then practise. Ready?`;

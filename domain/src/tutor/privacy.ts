@@ -15,6 +15,7 @@ const EVERYDAY_WORDS = new Set(
 const whole = (words: string) => `(?<![\\p{L}\\p{N}[])${words}(?![\\p{L}\\p{N}])`;
 
 function patternsFor(part: string): RegExp[] {
+  if (/^[a-z]$/i.test(part)) return [];
   if (!EVERYDAY_WORDS.has(part.toLowerCase())) return [new RegExp(whole(part), 'giu')];
   const capitalised = part.charAt(0).toUpperCase() + part.slice(1).toLowerCase();
   return [
@@ -25,9 +26,10 @@ function patternsFor(part: string): RegExp[] {
 
 /** A learner's words as the model may see them: with no e-mail address, no condition, and not their name. */
 export function withoutPersonalDetails(text: string, displayName: string): string {
-  const parts: string[] = displayName.match(/[\p{L}\p{M}]{2,}/gu) ?? [];
+  const parts: string[] = displayName.match(/[\p{L}\p{M}]+/gu) ?? [];
   const fullName = parts.length > 1 ? [new RegExp(whole(parts.join('\\P{L}+')), 'giu')] : [];
-  return [...fullName, ...parts.flatMap(patternsFor), STATED_NAME]
+  const unaccented = parts.map((part) => part.normalize('NFD').replace(/\p{M}/gu, ''));
+  return [...fullName, ...[...new Set([...parts, ...unaccented])].flatMap(patternsFor), STATED_NAME]
     .reduce((rest, name) => rest.replace(name, REMOVED.name), text.replace(EMAIL, REMOVED.email))
     .replace(CONDITION, REMOVED.condition);
 }

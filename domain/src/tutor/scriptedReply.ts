@@ -10,6 +10,8 @@ import { requestIn, type Request } from './requests';
 
 /** A line of the lesson is offered when it holds at least this share of the message's key words. */
 const RELEVANT = 1 / 3;
+const WHERE_HELP_IS =
+  'If something is worrying you, open Help in the menu. It lists people who can talk with you.';
 const CHOICES = 'You can ask for another way, an example or a test.';
 
 /** What a tutor says in place of a reply that would give the answer. */
@@ -36,7 +38,10 @@ function possibleReplies(moment: Moment): string[] {
 
   const replies = request ? REPLIES[request](moment) : linesAbout(message, moment);
   const topic = moment.lesson ? `**${moment.lesson.title}**` : 'this topic';
-  return replies.length > 0 ? replies : [`I cannot find that in my notes on ${topic}. ${CHOICES}`];
+  if (replies.length > 0) return replies;
+  // The safeguarding check can miss an indirect disclosure, and here there is no model to notice it.
+  const isPersonal = !request && /^\W*(?:i|im|ive|my|he|she|they)\b/i.test(message);
+  return [`I cannot find that in my notes on ${topic}. ${isPersonal ? WHERE_HELP_IS : CHOICES}`];
 }
 
 const handingOver = ({ characterId }: Moment, passages: string[]) =>

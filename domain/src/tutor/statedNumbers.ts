@@ -4,7 +4,7 @@ import { withDigits } from '../voice/numberWords';
 
 const NUMBER = /(?:(?<![\w)] ?)[-−]|(?<=[a-z] )[-−])?£?(?:\d+ \d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?(?:\/\d+)?)/g;
 const RESULT_CUE =
-  /(?:=|\b(?:equals?|equal to|gives?(?: you| us)?|makes?|leaves?|get|comes to|(?:should|would|must|will) be|actually|total of|(?:which|that|it|result|total|\d+) is))[\s$£]*$/;
+  /(?:[=:]|\b(?:equals?|equal to|gives?(?: you| us)?|makes?|leaves?|get|comes to|(?:should|would|must|will) be|must have \w+|actually|total of|(?:which|that|it|result|total|\d+) is))[\s$£]*$/;
 const USED_IN_A_SUM = /^\s*(?:[-+−×x*÷/]|times|plus|minus|divided)\s*[$£\d]/;
 const LABEL = /\b(?:step|part|question|hint|option|level)\s*$/;
 /** Numbers this small turn up in any sentence: "one more step", "the two totals". */

@@ -54,12 +54,15 @@ function fraction(_: string, whole: string | undefined, top: string, bottom: str
 
 /** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
 export function quantitiesInWords(text: string): string {
-  return text
+  // In "C = 12 + 3g", the g is a letter of the formula.
+  const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
+  return spaced
     .replace(/ ?([¼-¾⅐-⅞])/g, (_, sign: string) => ` ${sign.normalize('NFKC').replace('⁄', '/')}`)
     .replace(MEASURE, measure)
     .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1')
     .replace(/(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+(?:,\d{3})*)(?![\d/]|\.\d)/g, fraction)
     .replace(new RegExp(`£(${AMOUNT})( million| billion)?`, 'g'), money)
+    .replace(/(?<=\ban? [\d,]+ (?:pound|\w*metre|\w*gram|\w*litre))s\b/gi, '')
     .replace(/(?<=\d)p\b/g, ' pence')
     .replace(/\bmph\b/g, 'miles per hour')
     .replace(/%/g, ' per cent')

@@ -29,6 +29,7 @@ const MARKUP: Rule[] = [
 const SYMBOLS: Rule[] = [
   [/×|(?<=\d) x (?=\d)/g, ' times '],
   [/÷|(?<=[\d)]) ?\/ (?=[\d(])/g, ' divided by '],
+  [/(?<=\b[a-z])\/(?=\d|[a-z]\b)/g, ' over '],
   [/≤|<=/g, ' is less than or equal to '],
   [/≥|>=/g, ' is greater than or equal to '],
   [/≠/g, ' is not equal to '],
@@ -54,6 +55,10 @@ const SIGNS: Rule[] = [
   [/(?<=\d)–(?=[\d£])/g, ' to '],
   [/−|(?<=[\d)] )[-–](?= [\d(£])|(?<=^|[\s(-])-(?=[\d£])|(?<=\d)-(?=-?\d[^=a-z]*=)/g, ' minus '],
   [/(?<=(?:^|[^\d-])\d+)-(?=\d+(?![\d-]))/g, ' to '],
+  [
+    /(?<=\b(?:ratio|scale)s?\b.*\d):(?=\d)|(?<=(?<!\b(?:at|by|until|from|to) )\b1):(?=\d\d(?! ?[ap]m))/gi,
+    ' to ',
+  ],
   // A time has two digits after its colon, and the voice reads those well already.
   [/(?<=\d)(?: : (?=\d)|:(?=\d(?!\d)|\d{3}|[6-9]\d|\d\d,\d))/g, ' to '],
 ];

@@ -24,10 +24,14 @@ const PLACES = [
 ].map((names) => names.split(' '));
 const JOINING_WORDS = new Set('the one ones option options letter choice number and then is also'.split(' '));
 
-const AMOUNT = /^(?:about |around )?(-?£?-?[\d.,]+(?: \d+)?(?:\/\d+)?|\d* ?[¼-¾⅐-⅞])(?: ?[a-z%°²³/]+){0,4}$/;
+const MOSTLY = 0.75;
 
-/** The number in a phrase that is nothing but a number and its unit, as a learner would type it. */
-export function spokenNumber(phrase: string, unit = ''): string | null {
+const AMOUNT = /^(?:about |around )?(-?£?-?[\d.,]+(?: \d+)?(?:\/\d+)?|\d* ?[¼-¾⅐-⅞])(\D*)$/;
+const UNIT_WORDS = `pounds pence p per cent percent degrees celsius c square squared cubic cubed metres meters m centimetres
+  centimeters cm millimetres mm kilometres km miles mph grams g kilograms kilos kg litres l millilitres ml minutes hours h days`;
+
+/** The number in a phrase that is nothing but a number and what it counts, as a learner would type it. */
+export function spokenNumber(phrase: string, unit = '', prompt = ''): string | null {
   const text = withDigits(withoutLeadIn(phrase).replace(/^(half|quarter)$/, 'a $1'))
     .replace(/^(?:to|too)$/, '2')
     .replace(/^for$/, '4')
@@ -38,8 +42,10 @@ export function spokenNumber(phrase: string, unit = ''): string | null {
     .replace(/^(\d+) ?(?:pence|p)$/, (said, pence) =>
       unit === '£' ? (Number(pence) / 100).toFixed(2) : said,
     );
-  const digits = AMOUNT.exec(text)?.[1]?.replace('£', '');
-  return digits && parseNumber(digits) !== null ? digits : null;
+  const [, amount = '', rest = ''] = AMOUNT.exec(text) ?? [];
+  const expected = keyWords(`${UNIT_WORDS} ${unit} ${prompt}`);
+  const isAnswer = parseNumber(amount) !== null && keyWords(rest).every((word) => expected.includes(word));
+  return isAnswer ? amount.replace('£', '') : null;
 }
 
 function byValue(phrase: string, shown: string[]): number[] {
@@ -73,11 +79,12 @@ function byWords(phrase: string, shown: string[]): number[] {
     .sort((a, b) => a.at - b.at)
     .map(({ place }) => place);
   // A remark that only shares a word with an option must not be marked as an answer.
-  const explained = shareFound(said, keyWords(named.map((place) => options[place]).join(' ')));
-  return explained >= 0.75 ? named : [];
+  const theirs = keyWords(named.map((place) => options[place]).join(' '));
+  const rulesOut = said.includes('not') && !theirs.includes('not');
+  return shareFound(said, theirs) >= MOSTLY && !rulesOut ? named : [];
 }
 
-const letters = (text: string) => withDigits(speakable(text)).replace(/[^a-z\d-]/g, '');
+const letters = (text: string) => withDigits(speakable(text)).replace(/[^a-z\d./-]|[./-](?!\d)/g, '');
 const ASKING = /^(?:what|why|how|when|where|who|which|is|are|does|do (?!not)|can|could|should|would)\b/;
 
 /** The options that a phrase names, in the order said: by their words, value, letter or place. */

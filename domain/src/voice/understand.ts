@@ -33,7 +33,7 @@ export function understand(phrase: string, open: OpenQuestion | null, picked: st
 
 function answerIn(phrase: string, { question, shown }: OpenQuestion, picked: string[]): Meaning | null {
   if (question.type === 'number') {
-    const digits = spokenNumber(phrase, question.unit);
+    const digits = spokenNumber(phrase, question.unit, question.prompt);
     return digits === null ? null : { kind: 'answer', response: [digits] };
   }
   const named = spokenChoices(phrase, shown);

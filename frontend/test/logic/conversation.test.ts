@@ -1,0 +1,89 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
+import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
+import { SUPPORT_REPLY } from '@stepwell/domain/tutor/helplines';
+import { tutorReply } from '@stepwell/domain/tutor/tutorReply';
+import { expect, it, vi } from 'vitest';
+import { LESSON } from '../../../test/support/tutorLesson';
+import { keptMessages, openConversation, type Setting } from '../../src/services/tutors/conversation';
+
+const SETTING: Setting = {
+  characterId: 'coach',
+  courseId: 'food',
+  pathwayId: null,
+  lesson: LESSON,
+  asked: null,
+  answers: [],
+};
+
+function chat() {
+  const call = vi.fn().mockResolvedValue({ text: 'A reply.', notice: null });
+  const { state, typed, send } = openConversation({ call }, []);
+  function type(text: string, setting = SETTING) {
+    typed.set(text);
+    return send(text, setting);
+  }
+  return { call, state, typed, type, thread: () => state.get().turns.map(({ text }) => text) };
+}
+
+it('C22: keeps the text after a timeout, and ends with one question and one reply', async () => {
+  const { call, state, typed, type, thread } = chat();
+  call.mockRejectedValueOnce(new Failure('timeout', MESSAGES.timeout));
+  await type('Why?');
+  expect([typed.get(), state.get().problem?.unsent, thread()]).toEqual(['Why?', 'Why?', []]);
+  await type('Why?');
+  expect([typed.get(), state.get().problem, thread()]).toEqual(['', null, ['Why?', 'A reply.']]);
+});
+
+it('sends once on a double tap', async () => {
+  const { call, type } = chat();
+  await Promise.all([type('Why?'), type('Why?')]);
+  expect(call).toHaveBeenCalledTimes(1);
+});
+
+it('gives a refused message back to be rephrased', async () => {
+  const { call, typed, type } = chat();
+  call.mockResolvedValueOnce({ refused: true });
+  expect([await type('Something odd'), typed.get()]).toEqual([MESSAGES.tutorRefused, 'Something odd']);
+});
+
+it('refuses a message that is too long without cutting it', async () => {
+  const { call, typed, type } = chat();
+  expect(await type('a'.repeat(1001))).toContain('1,000 characters');
+  expect(typed.get()).toHaveLength(1001);
+  expect(call).not.toHaveBeenCalled();
+});
+
+it('answers from the lesson when offline or over the allowance', async () => {
+  const { call, state, type } = chat();
+  call.mockRejectedValueOnce(new Failure('offline', MESSAGES.offline));
+  expect(await type('Say it another way')).toContain('less energy');
+  call.mockResolvedValueOnce({ useLesson: true, notice: 'Used up.' });
+  expect(await type('Show me an example')).toContain('Asha');
+  expect(state.get().notice).toBe('Used up.');
+});
+
+it('answers a disclosure on the phone, and never sends or logs it', async () => {
+  const { call, state, type } = chat();
+  expect(await type('my dad hits me')).toBe(SUPPORT_REPLY);
+  await type('Thanks');
+  expect(call).toHaveBeenCalledTimes(1);
+  expect(JSON.stringify([call.mock.calls[0]?.[1], keptMessages(state.get().turns)])).not.toMatch(
+    /dad|Samaritans/,
+  );
+});
+
+it('keeps the conversation when the tutor changes', async () => {
+  const { call, state, type } = chat();
+  await type('First');
+  await type('Second', { ...SETTING, characterId: 'artist' });
+  expect(call.mock.lastCall?.[1]).toMatchObject({ characterId: 'artist', messages: { length: 3 } });
+  expect(state.get().turns.flatMap(({ by }) => by ?? [])).toEqual(['coach', 'artist']);
+});
+
+it('keeps a long chat within what the server and the log accept', async () => {
+  const { call, state, type } = chat();
+  for (let turn = 0; turn < 50; turn += 1) await type(`Message ${turn}`);
+  expect(tutorReply.input.parse(call.mock.lastCall?.[1]).messages.at(-1)?.text).toBe('Message 49');
+  expect(sessionLogSchema.shape.messages.parse(keptMessages(state.get().turns))).toHaveLength(60);
+});

@@ -1,0 +1,49 @@
+import { givesAnswerAway } from '@stepwell/domain/tutor/answerGuard';
+import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
+import { needsSupport } from '@stepwell/domain/tutor/safeguarding/needsSupport';
+import { scriptedReply } from '@stepwell/domain/tutor/scriptedReply';
+import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
+import { spokenChoices } from '@stepwell/domain/voice/spokenAnswer';
+import { expect, it } from 'vitest';
+import { loadBuiltInCourses } from '../content/loadCourse';
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === 'string') return [value];
+  return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
+}
+
+const parts = loadBuiltInCourses().flatMap((course) => course.parts.map(({ part }) => part));
+const texts = [...new Set(textsIn(parts))].filter((text) => text.includes(' '));
+const questions = parts.flatMap((part) => (part.kind === 'bank' ? part.questions : []));
+const lessons = parts.flatMap((part) => (part.kind === 'lesson' ? part.lesson : []));
+
+it('takes no course text for a disclosure, but for one heading that would be one if it were sent alone', () => {
+  expect(texts.length).toBeGreaterThan(10_000);
+  expect(texts.filter(needsSupport)).toEqual(['“Better off without me”']);
+});
+
+it('lets through the courses’ own first hints', () => {
+  expect(questions.filter((question) => givesAnswerAway(question.hints[0], question))).toEqual([]);
+});
+
+it('has a reply to each quick reply in every lesson, with no model', () => {
+  const replies = lessons.flatMap((lesson) =>
+    Object.values(QUICK_REPLIES).map((text) =>
+      scriptedReply({ characterId: 'coach', lesson, asked: null, messages: [{ role: 'learner', text }] }),
+    ),
+  );
+  expect(replies.filter((reply) => reply.startsWith('I cannot find'))).toEqual([]);
+});
+
+it('leaves no sign or markup for a voice to stumble on', () => {
+  const spoken = texts.flatMap(sentencesOf).map(speakable);
+  expect(spoken.filter((sentence) => /[*#_=+×÷−£%°²³<>|]/.test(sentence))).toEqual([]);
+});
+
+it('understands each option when it is said as it was read out', () => {
+  const misheard = questions.flatMap((question) => {
+    const shown = question.type === 'chooseOne' ? question.options.map(({ text }) => text) : [];
+    return shown.filter((text) => spokenChoices(speakable(text), shown).join() !== text);
+  });
+  expect(misheard).toEqual([]);
+});

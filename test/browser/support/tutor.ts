@@ -1,0 +1,28 @@
+import type { Page, Route } from '@playwright/test';
+import type { Caller } from '@stepwell/backend/core/endpoint';
+import { startPathway } from '../../../dev/seed/pathways';
+import { expect, ports, press, signIn } from './fixtures';
+
+export const messageBox = (page: Page) => page.getByRole('textbox', { name: /^Ask / });
+export const thread = (page: Page) => page.getByRole('log', { name: 'Conversation' });
+
+export async function openFirstLesson(page: Page, caller: Caller) {
+  const { pathway } = await startPathway(ports, caller, 'food-safety', { sessionMinutes: 5 });
+  await signIn(page, caller, `/session/${pathway.id}`);
+  await expect(messageBox(page)).toBeVisible();
+}
+
+export async function sendMessage(page: Page, text: string) {
+  await messageBox(page).fill(text);
+  await press(page, 'Send');
+}
+
+/** Makes every call to the tutor wait. The returned function answers the oldest. */
+export async function holdTutorCalls(page: Page) {
+  const waiting: Route[] = [];
+  await page.route('**/tutorReply', (route) => void waiting.push(route));
+  return async (result: object) => {
+    await expect.poll(() => waiting.length).toBeGreaterThan(0);
+    await waiting.shift()?.fulfill({ json: { result } });
+  };
+}

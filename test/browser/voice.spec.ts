@@ -1,0 +1,99 @@
+import { progressRefs } from '@stepwell/backend/progress/records';
+import type { Question } from '@stepwell/domain/questions/question';
+import { rightResponse } from '@stepwell/domain/questions/score';
+import { letterOf } from '@stepwell/domain/questions/shown';
+import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
+import { createLearner } from '../../dev/seed/learners';
+import { expect, ports, press, shown, test } from './support/fixtures';
+import { player, questionsIn } from './support/session';
+import { withSpeech } from './support/speech';
+import { messageBox, openFirstLesson, thread } from './support/tutor';
+
+const asSpoken = (text: string) => sentencesOf(text).map(speakable).join(' ');
+
+/** The right answer, in the letters that the tutor read out. */
+function answerAloud(question: Question, reading: string): string {
+  if (question.type === 'number') return String(question.answer);
+  const options = reading.split(/Option [A-F]: /).slice(1);
+  return rightResponse(question)
+    .map((text) => letterOf(options.findIndex((option) => option.startsWith(asSpoken(text)))))
+    .join(' and ');
+}
+
+test('Acceptance 8: a denied microphone opens text input with a settings link', async ({ page }) => {
+  const speech = await withSpeech(page);
+  await openFirstLesson(page, await createLearner(ports));
+  await speech.set({ denied: true });
+
+  for (const control of ['Use the microphone', 'Hands-free']) {
+    await press(page, control);
+    await expect(messageBox(page)).toBeFocused();
+    await press(page, 'Open microphone settings');
+    await expect(shown(page, 'Find Microphone, and choose Allow')).toBeVisible();
+    await press(page, 'Close');
+  }
+});
+
+test('C28 and C42: dictation adds each phrase to the box and sends nothing, and Send stays in view', async ({
+  page,
+}) => {
+  const speech = await withSpeech(page);
+  await openFirstLesson(page, await createLearner(ports));
+  await press(page, 'Use the microphone');
+  await speech.say('I would wash my hands');
+  await speech.say('and put on gloves');
+  await expect(messageBox(page)).toHaveValue('I would wash my hands and put on gloves');
+  await expect(thread(page).getByRole('group')).toHaveCount(0);
+
+  // The height that a keyboard leaves.
+  await page.setViewportSize({ width: 390, height: 440 });
+  await messageBox(page).fill('One\nTwo\nThree\nFour');
+  await expect(messageBox(page)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Send' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Use the microphone' })).toBeVisible();
+});
+
+test('A lesson is finished by voice alone', async ({ page }) => {
+  const speech = await withSpeech(page);
+  const caller = await createLearner(ports);
+  const { question } = player(page, questionsIn('food-safety'));
+  await openFirstLesson(page, caller);
+
+  const isOver = () => page.url().includes('/summary');
+  async function exchange(phrase: string) {
+    await speech.say(phrase);
+    await page.waitForFunction('(room.recogniser && room.spoken.length) || location.pathname === "/summary"');
+    const spoken = await speech.takeSpoken();
+    return { text: spoken.map(({ text }) => text).join(' '), rate: spoken[0]?.rate };
+  }
+
+  await speech.set({ slow: true });
+  await press(page, 'Hands-free');
+  await press(page, 'Navigator is speaking. Tap to interrupt');
+  await speech.set({ slow: false });
+  await speech.untilListening();
+  expect(await speech.takeSpoken()).toHaveLength(1);
+
+  let { text } = await exchange('repeat');
+  expect(await exchange('slower')).toEqual({ text, rate: 0.75 });
+  expect((await exchange('what is a physical hazard')).text).toMatch(/^The lesson says this/);
+
+  while (!isOver()) {
+    if (await page.getByRole('button', { name: /^Listening. Answer/ }).isVisible()) {
+      const asked = await question();
+      expect((await exchange('hint')).text).toContain(asSpoken(asked.hints[0]));
+      expect((await exchange(answerAloud(asked, text))).text).toContain('That is right');
+    }
+    ({ text } = await exchange('next'));
+  }
+
+  expect(await speech.overheard()).toEqual([]);
+  const logs = progressRefs(ports.db, caller.uid).sessionLogs;
+  await expect
+    .poll(async () => (await logs.get()).docs[0]?.data())
+    .toMatchObject({
+      completed: true,
+      answers: expect.arrayContaining([expect.objectContaining({ hints: 1 })]),
+      messages: [{ role: 'learner', text: 'what is a physical hazard' }, { role: 'tutor' }],
+    });
+});

@@ -1,0 +1,47 @@
+import { press, shown } from '../browser/support/fixtures';
+import { withSpeech } from '../browser/support/speech';
+import { holdTutorCalls, openFirstLesson, sendMessage } from '../browser/support/tutor';
+import type { Tour } from './tour';
+
+export const tutorsTour: Tour = async ({ page, learner, capture }) => {
+  async function captureAt(words: string | RegExp, name: string) {
+    await shown(page, words).first().waitFor();
+    await capture(name);
+  }
+  const speech = await withSpeech(page);
+  await openFirstLesson(page, await learner());
+  const answerCall = await holdTutorCalls(page);
+
+  await sendMessage(page, 'So is a hair in the soup a hazard?');
+  await captureAt('is thinking', 'chat-thinking');
+  await answerCall({
+    text: 'Yes. It is a solid thing that should not be there. Which **type** is that?',
+    notice: null,
+  });
+  await captureAt('AI can make mistakes', 'chat-reply');
+  await sendMessage(page, 'Here is a longer message, which the tutor is not able to answer.');
+  await answerCall({ refused: true });
+  await captureAt('try rephrasing', 'chat-refused');
+  await sendMessage(page, 'I do not feel safe at home');
+  await captureAt('Childline', 'chat-support');
+
+  await press(page, /^Change tutor/);
+  await captureAt('Switch tutor', 'switch-tutor');
+  await page.getByRole('radio', { name: /^Storyteller/ }).click();
+  await press(page, 'Continue');
+
+  await speech.set({ slow: true });
+  await press(page, 'Hands-free');
+  await captureAt('is speaking', 'hands-free-speaking');
+  await press(page, /Tap to interrupt/);
+  await captureAt('Listening', 'hands-free-listening');
+  await press(page, 'Stop hands-free');
+  await speech.set({ denied: true });
+  await press(page, 'Use the microphone');
+  await captureAt('The microphone is off', 'microphone-denied');
+
+  await page.goto('/tutors');
+  await captureAt('Your tutor for', 'picker');
+  await page.getByRole('radio', { name: /^Questioner/ }).click();
+  await captureAt('Learn with Questioner', 'picker-all');
+};
