@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
-import { evidencePath, filesFolder, filesIn } from '@stepwell/domain/assessments/evidence';
-import { prepareAttempt } from '../../dev/seed/attempts';
+import { evidencePath, filesFolder, filesIn, uploadPath } from '@stepwell/domain/assessments/evidence';
+import { prepareAttempt, submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
+import { folderFileStore } from '../../dev/standIns/folderFileStore';
 import { expectAccessible } from './support/accessibility';
 import {
   addNote,
@@ -86,6 +87,7 @@ test('Acceptance 10, C34 to C36: a portfolio refuses a 25 MB file, and keeps and
   await expect(shown(page, 'empty.pdf is empty.')).toBeVisible();
   await expect(shown(page, 'Remove one to make room for Spare 9.pdf.')).toBeVisible();
   await press(page, 'Remove Spare 1.pdf');
+  await press(page, 'Remove');
   expect(await ports.files.list(filesFolder(sam.uid))).toEqual([]);
   await expectAccessible(page);
 
@@ -139,4 +141,38 @@ test('a practical done offline is sent later, survives a failed upload and joins
   await expect(page.frameLocator('#print-frame').locator('body')).toContainText(
     /Sam Taylor[^]*not a regulated certificate[^]*File: Photo.jpg[^]*Self-recorded/,
   );
+});
+
+test('a new device resumes marking that was left waiting, and shows evidence only to its owner', async ({
+  page,
+  request,
+}) => {
+  const sam = await createLearner(ports);
+  const enrolment = await startPathway(ports, sam, 'food-safety');
+  const assessmentId = 'food-safety-hazard-survey';
+  const { buffer } = await sidewaysPhoto(page);
+  await folderFileStore().write(uploadPath(sam.uid, 'photo'), buffer);
+  const photo = {
+    kind: 'file',
+    id: 'photo',
+    stepId: null,
+    name: 'Sink.jpg',
+    mime: 'image/jpeg',
+    sizeBytes: buffer.length,
+  } as const;
+  const unmarked = submitAttempt({ ...ports, marker: null }, sam, enrolment, assessmentId, {
+    evidence: [photo],
+  });
+  await expect(unmarked).rejects.toThrow('switched off');
+
+  await signIn(page, sam, assessmentUrl(enrolment.pathway, assessmentId));
+  await press(page, /^Waiting for marking/);
+  await expect(page.getByRole('progressbar', { name: 'Your score' })).toHaveText('100%');
+  const address = (await page.locator('img[src*="/evidence/"]').getAttribute('src')) ?? '';
+  expect(await (await request.get(address)).body()).toEqual(buffer);
+  expect((await request.get(address.replace(/\?.*/, ''))).status()).toBe(401);
+  expect((await request.get(address.replace(sam.uid, 'someone-else'))).status()).toBe(403);
+  expect(
+    (await request.put(address, { data: buffer, headers: { 'content-type': photo.mime } })).status(),
+  ).toBe(403);
 });

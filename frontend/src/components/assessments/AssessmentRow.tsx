@@ -29,7 +29,8 @@ function outcomeOf({ journey, assessment: { id, type }, attempts }: AssessmentRo
   const [latest] = attempts;
   if (result?.passedOn)
     return lookOf(attempts.find(({ status }) => status === 'passed') ?? { type, status: 'passed' });
-  const markedOnDevice = latest && isWaiting(latest) && latest.number <= (result?.attempts ?? 0);
+  const markedOnDevice =
+    type === 'quiz' && latest && isWaiting(latest) && latest.number <= (result?.attempts ?? 0);
   if (latest && !markedOnDevice) return lookOf(latest);
   return result && lookOf({ type, status: 'failed' });
 }
@@ -44,7 +45,7 @@ export function AssessmentRow(props: AssessmentRowProps) {
 
   const time =
     type === 'quiz' ? `${quizLength(conceptIds.length) * MINUTES_PER_QUESTION} min` : USUAL_TIME[type];
-  const detail = `${name} · ${time} · Pass\u00a0mark\u00a0${passMark}%`;
+  const detail = `${name} · ${time}\nPass mark ${passMark}%`;
   const standing = outcomeOf(props) ?? READINESS_LOOKS[readinessFor(journey, assessment, concepts).level];
   const notes = [
     result &&

@@ -11,7 +11,7 @@ export interface TagLook {
 }
 
 const STATUS_LOOKS: Record<AttemptStatus, TagLook> = {
-  submitted: { label: 'Handed in', hue: 'neutral', icon: 'time' },
+  submitted: { label: 'Submitted', hue: 'neutral', icon: 'time' },
   marking: { label: 'Waiting for marking', hue: 'neutral', icon: 'time' },
   passed: { label: 'Passed', hue: 'good', icon: 'checkmark' },
   failed: { label: 'Not passed yet', hue: 'amber', icon: 'arrow-up' },

@@ -43,7 +43,10 @@ function Celebration({ journey: { pathway, outline, progress, route } }: { journ
               Well done
             </Text>
             <Text tone="onFill" centred>
-              {`You finished ${pathway.title} on ${dateInWords(progress.completedOn ?? today, 'withYear')}.`}
+              {`You finished ${pathway.title}.`}
+            </Text>
+            <Text variant="label" tone="onFill" centred>
+              {dateInWords(progress.completedOn ?? today, 'withYear')}
             </Text>
           </Stack>
           <Button kind="onHero" icon="document-text" label="See my record" onPress={() => go.to('Record')} />

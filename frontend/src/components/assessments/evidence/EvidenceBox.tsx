@@ -6,6 +6,7 @@ import type { EvidenceEditor } from '../../../hooks/assessments/useEvidence';
 import { useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
+import { ConfirmSheet } from '../../kit/ConfirmSheet';
 import { Icon } from '../../kit/Icon';
 import { Row } from '../../kit/Layout';
 import { messageOf, Notice } from '../../kit/Notice';
@@ -29,7 +30,7 @@ export function EvidenceAdvice() {
   return (
     <Notice
       icon="shield-checkmark"
-      title="Keep other people out of it"
+      title="Protect other people’s privacy"
       message={`Do not show anyone else’s face or name. Stepwell removes the location from photos. Add up to ${MAX_FILES} files, of ${MAX_FILE_MEGABYTES} MB each.`}
     />
   );
@@ -47,6 +48,7 @@ export function EvidenceBox({
   const toast = useToast();
   const files = useOwnFiles();
   const [noting, setNoting] = useState(false);
+  const [removingId, setRemovingId] = useState<string | null>(null);
   const stepId = step?.id ?? null;
 
   function openNote() {
@@ -64,7 +66,7 @@ export function EvidenceBox({
       <EvidenceList
         evidence={editor.items.filter((item) => item.stepId === stepId)}
         files={files}
-        onRemove={editor.remove}
+        onRemove={setRemovingId}
       />
       {editor.refusalsFor(stepId).map((refusal, place) => (
         <Notice
@@ -99,6 +101,19 @@ export function EvidenceBox({
           </Touchable>
         ))}
       </Row>
+      {removingId && (
+        <ConfirmSheet
+          title="Remove this evidence?"
+          message="It will not be part of this attempt. The rest of your work is kept."
+          confirmLabel="Remove"
+          danger
+          onConfirm={() => {
+            editor.remove(removingId);
+            setRemovingId(null);
+          }}
+          onClose={() => setRemovingId(null)}
+        />
+      )}
       {noting && (
         <NoteSheet
           text={editor.note}

@@ -7,7 +7,7 @@ import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { IconTile } from '../../kit/IconTile';
-import { Row, Stack } from '../../kit/Layout';
+import { Row } from '../../kit/Layout';
 import { Notice } from '../../kit/Notice';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Screen } from '../../kit/Screen';
@@ -73,13 +73,16 @@ export function IntroScreen({ setting, summary, size, footer, children }: IntroS
       <Section title="What it covers">
         <Card>
           <Bullets items={topics} icon="bookmark" tone={hue} />
-          <Stack gap="sm">
-            <ProgressBar label="Lessons done for this assessment" share={covered} />
+        </Card>
+      </Section>
+      <Section title="How ready you are">
+        <Card>
+          <Row wrap gap="sm" justify="space-between">
             <Tag {...readiness} />
-            <Text variant="small" tone="quiet">
-              {advice}
-            </Text>
-          </Stack>
+            <Text variant="small" tone="quiet">{`${Math.floor(covered * 100)}% of its lessons`}</Text>
+          </Row>
+          <ProgressBar label="Lessons done for this assessment" share={covered} />
+          <Text variant="small">{advice}</Text>
           {weakIds.length > 0 && (
             <Button
               kind="secondary"
@@ -89,6 +92,7 @@ export function IntroScreen({ setting, summary, size, footer, children }: IntroS
           )}
         </Card>
       </Section>
+      {!journey.outline.author.notice && <Tag icon="sparkles" label="AI-written" />}
     </Screen>
   );
 }

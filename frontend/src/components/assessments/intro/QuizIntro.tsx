@@ -17,7 +17,7 @@ import { Notice } from '../../kit/Notice';
 import { IntroScreen } from './IntroScreen';
 import { QuizChoices } from './QuizChoices';
 
-const SUMMARY = 'You can skip a question, flag it and change your answers before you hand in.';
+const SUMMARY = 'You can skip a question, flag it and change your answers before you submit.';
 const ASSIGNED = 'Your manager sees your score. You get results by topic, and the answers are not shown.';
 const OVERTAKEN = 'You finished this attempt on another device, so the one begun here will not count.';
 

@@ -1,4 +1,6 @@
 import type { QuizDraft } from '@stepwell/domain/assessments/quizDraft';
+import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
+import type { ShownQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
@@ -17,6 +19,12 @@ import { QuizBar } from './QuizBar';
 import { QuizOverview } from './QuizOverview';
 
 const EXTRA_MINUTES = 5;
+
+function speechFor(question: ShownQuestion, visual: boolean): string {
+  const { scaffold } = question;
+  const help = visual && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : [];
+  return [spokenQuestion(question), ...help].join('\n');
+}
 
 export function QuizRunner({ setting, draft }: { setting: Setting; draft: QuizDraft }) {
   const quiz = useQuizRun(setting, draft);
@@ -54,7 +62,7 @@ export function QuizRunner({ setting, draft }: { setting: Setting; draft: QuizDr
           ? 'Give your answer, then press Next. If you are not sure, press Flag and come back later.'
           : 'Press a number to change that answer. Press Submit when you have finished.'
       }
-      speech={current && spokenQuestion(current.shown)}
+      speech={current && speechFor(current.shown, quiz.visual)}
       autoplay
       back
       action={

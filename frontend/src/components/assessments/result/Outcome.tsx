@@ -1,6 +1,6 @@
 import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/record';
-import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
 import { Announced } from '../../kit/Announced';
 import { Appear } from '../../kit/Appear';
 import { Card } from '../../kit/Card';
@@ -18,6 +18,8 @@ export interface ResultProps {
   attempt: Attempt;
 }
 
+export const isLatest = ({ setting, attempt }: ResultProps) => attempt.number >= nextNumberOf(setting) - 1;
+
 export function spokenOutcome({ setting, attempt }: ResultProps): string {
   const score =
     attempt.score === null
@@ -30,11 +32,14 @@ function detailOf({ setting, attempt }: ResultProps): string {
   const basis = basisOf(attempt);
   if (attempt.score === null) return attempt.decision ? BASIS_NAMES[basis] : `Attempt ${attempt.number}`;
   const marked = basis === 'self' ? 'For your reflection' : BASIS_NAMES[basis];
-  return `Pass mark ${setting.assessment.passMark}% · ${attempt.status === 'needsReview' ? 'Not final' : marked}`;
+  return `Pass mark ${setting.assessment.passMark}%\n${attempt.status === 'needsReview' ? 'Not final' : marked}`;
 }
 
-function reviewAdvice({ setting, attempt: { status, reviewReason } }: ResultProps): string | null {
+function reviewAdvice({ setting, attempt }: ResultProps): string | null {
+  const { status, reviewReason } = attempt;
   if (status !== 'needsReview' || !reviewReason) return null;
+  if (!isLatest({ setting, attempt }))
+    return `${REVIEW_REASONS[reviewReason]} You have made another attempt since.`;
   if (setting.journey.pathway.assignment) {
     return `${REVIEW_REASONS[reviewReason]} It is with your manager now. You can keep learning while you wait.`;
   }

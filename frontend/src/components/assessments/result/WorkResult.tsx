@@ -11,7 +11,7 @@ import { Criteria, spokenCriteria } from './Criteria';
 import { Dispute } from './Dispute';
 import { HandedInWork } from './HandedInWork';
 import { Onward } from './Onward';
-import { Outcome, spokenOutcome, type ResultProps } from './Outcome';
+import { isLatest, Outcome, spokenOutcome, type ResultProps } from './Outcome';
 
 export function WorkResult({ setting, attempt: stored }: ResultProps) {
   const { ids, journey, assessment } = setting;
@@ -23,7 +23,8 @@ export function WorkResult({ setting, attempt: stored }: ResultProps) {
   const attempt = afterDispute(stored);
   const mark = attempt.mark?.kind === 'rubric' ? attempt.mark : null;
   const withManager = attempt.status === 'needsReview' && journey.pathway.assignment !== null;
-  const nothingToDo = attempt.status === 'passed' || withManager || isWaiting(attempt);
+  const latest = isLatest({ setting, attempt });
+  const nothingToDo = !latest || attempt.status === 'passed' || withManager || isWaiting(attempt);
   const missedMarks = mark?.criteria.some(({ marks, outOf }) => marks < outOf);
   const improve = {
     icon: 'create',
@@ -41,22 +42,20 @@ export function WorkResult({ setting, attempt: stored }: ResultProps) {
       footer={nothingToDo ? <Onward setting={setting} /> : <Button {...improve} />}
     >
       <Outcome setting={setting} attempt={attempt} />
-      {mark && (
-        <>
-          <Criteria mark={mark} />
-          <Stack gap="sm">
-            {missedMarks && nothingToDo && <Button kind="secondary" {...improve} />}
-            {missedMarks && attempt.status === 'failed' && (
-              <Button
-                kind="secondary"
-                icon="book"
-                label="Revise these topics"
-                onPress={() => go.to('Revise', { conceptIds: assessment.conceptIds.join() })}
-              />
-            )}
-            {isOpenToDispute(attempt) && <Dispute setting={setting} attempt={attempt} />}
-          </Stack>
-        </>
+      {mark && <Criteria mark={mark} />}
+      {missedMarks && latest && (
+        <Stack gap="sm">
+          {nothingToDo && <Button kind="secondary" {...improve} />}
+          {attempt.status === 'failed' && (
+            <Button
+              kind="secondary"
+              icon="book"
+              label="Revise these topics"
+              onPress={() => go.to('Revise', { conceptIds: assessment.conceptIds.join() })}
+            />
+          )}
+          {isOpenToDispute(attempt) && <Dispute setting={setting} attempt={attempt} />}
+        </Stack>
       )}
       <Section title="What you submitted">
         <HandedInWork work={attempt} brief={brief.data} files={files} />

@@ -1,0 +1,94 @@
+import { expect, it } from 'vitest';
+import { attemptSchema, newSubmission, NO_WORK, type Attempt } from '../../src/assessments/attempt';
+import { attemptEventOf } from '../../src/assessments/attemptEvent';
+import { recordOf } from '../../src/assessments/record';
+import { assessmentTypeSchema, type AssessmentType, type CourseOutline } from '../../src/courses/outline';
+import { newPathway } from '../../src/pathways/newPathway';
+import { applyEvent } from '../../src/progress/reducer';
+import { NO_PROGRESS, progressOn } from '../../src/progress/state';
+
+const TODAY = '2027-01-11';
+const conceptIds = ['chill', 'cook'];
+const assessment = (type: AssessmentType) => ({ id: type, type, title: type, conceptIds, passMark: 70 });
+const model = { id: 'model', notice: null };
+const outline: CourseOutline = {
+  v: 1,
+  id: 'course',
+  title: 'Food',
+  level: null,
+  builtIn: false,
+  author: model,
+  modules: [
+    {
+      id: 'module',
+      title: 'Heat',
+      requires: [],
+      concepts: conceptIds.map((id) => ({ id, label: id, related: [], lessons: [{ id, title: id }] })),
+      assessments: assessmentTypeSchema.options.map(assessment),
+    },
+  ],
+};
+const goal = { goalType: 'job', goalRef: 'cook', title: 'Cook' } as const;
+const pathway = newPathway({
+  id: 'p',
+  userId: 'sam',
+  heldConceptIds: [],
+  createdAt: 0,
+  today: TODAY,
+  goal,
+  outline,
+});
+
+function passed(type: AssessmentType, verdict: Partial<Attempt> = {}): Attempt {
+  const handed = { ...NO_WORK, id: type, number: 1, submittedAt: 1, localDate: TODAY };
+  return attemptSchema.parse({
+    ...newSubmission(pathway, assessment(type), handed),
+    status: 'passed',
+    score: 75,
+    ...verdict,
+  });
+}
+
+function recordAfter(...attempts: Attempt[]) {
+  const progress = attempts.reduce(
+    (before, attempt) => applyEvent(before, attemptEventOf(attempt, outline, assessment(attempt.type))),
+    NO_PROGRESS,
+  );
+  return recordOf(
+    [{ pathway, outline, progress: progressOn(progress, pathway.id) }],
+    progress.concepts,
+    attempts,
+  );
+}
+
+it('tells marked, signed-off and self-recorded work apart', () => {
+  const [record] = recordAfter(
+    passed('quiz'),
+    passed('scenario', {
+      mark: { kind: 'rubric', marker: model, confidence: 1, criteria: [], ignoredInstructions: false },
+    }),
+    passed('portfolio'),
+    passed('practical', { score: null, decision: { approved: true, comment: '', reviewerId: 'jo', at: 2 } }),
+  );
+  expect(record?.passes.map(({ basis, score }) => `${basis} ${score}`)).toEqual([
+    'key 75',
+    'model 75',
+    'self null',
+    'manager null',
+  ]);
+});
+
+it('shows no skill whose own questions were mostly missed', () => {
+  const concepts = [
+    { id: 'chill', right: 6, outOf: 6 },
+    { id: 'cook', right: 3, outOf: 6 },
+  ];
+  const [record] = recordAfter(passed('quiz', { mark: { kind: 'quiz', concepts, questions: null } }));
+  expect(record?.shownSkills).toEqual([{ id: 'chill', label: 'chill' }]);
+});
+
+it('holds nothing for work that failed or awaits review', () => {
+  expect(
+    recordAfter(passed('quiz', { status: 'failed' }), passed('scenario', { status: 'needsReview' })),
+  ).toEqual([]);
+});
