@@ -61,27 +61,9 @@ export function jobNeeds(jobs: Job[]): CatalogueRecords['jobNeeds'] {
   );
 }
 
-export function jobEntry({
-  id,
-  title,
-  otherTitles,
-  keywords,
-  sector,
-  level,
-  source,
-  skills,
-  builtInCourse,
-}: Job): OccupationEntry {
-  const skillCount = skills.filter(({ essential }) => essential).length;
-  return {
-    id,
-    title,
-    otherTitles,
-    keywords,
-    sector,
-    level,
-    source,
-    skillCount,
-    courseReady: builtInCourse !== null,
-  };
+export function jobEntry(job: Job): OccupationEntry {
+  const { id, title, otherTitles, keywords, sector, level, source } = job;
+  const skillCount = job.skills.filter(({ essential }) => essential).length;
+  const courseReady = job.builtInCourse !== null;
+  return { id, title, otherTitles, keywords, sector, level, source, skillCount, courseReady };
 }
