@@ -95,5 +95,7 @@ export function CompareGoalsScreen({ route }: RouteProps<'CompareGoals'>) {
   const choose = (second?: GoalKey) =>
     setParams({ secondType: second?.goalType, secondRef: second?.goalRef });
   if (!secondType || !secondRef) return <ChooseSecond first={first} onPick={choose} />;
-  return <Comparison keys={[first, { goalType: secondType, goalRef: secondRef }]} onChange={choose} />;
+  return (
+    <Comparison keys={[first, { goalType: secondType, goalRef: secondRef }]} onChange={() => choose()} />
+  );
 }

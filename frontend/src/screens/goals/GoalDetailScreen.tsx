@@ -1,23 +1,20 @@
 import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { isFailure } from '@stepwell/domain/core/failure';
 import { essentialSkills } from '@stepwell/domain/goals/gap';
 import { useState } from 'react';
 import { CourseReadyGoals } from '../../components/goals/CourseReadyGoals';
+import { CompareButton } from '../../components/goals/detail/CompareButton';
 import { JobView } from '../../components/goals/detail/JobView';
 import { QualificationView } from '../../components/goals/detail/QualificationView';
 import { StartGoal } from '../../components/goals/detail/StartGoal';
 import { describeLevel, spokenLine } from '../../components/goals/goalWords';
-import { TextLink } from '../../components/goals/TextLink';
 import { Stack } from '../../components/kit/Layout';
 import { Waiting } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
-import { IconButton } from '../../components/kit/IconButton';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
 import { useSetParams } from '../../hooks/goals/useSetParams';
 import type { RouteProps } from '../../navigation/routes';
-import { useGo } from '../../navigation/useGo';
-import { useTheme } from '../../theme/useTheme';
-import { space } from '../../theme/metrics';
 
 const FRAME = {
   title: 'Goal',
@@ -38,18 +35,7 @@ function spokenGoal({ title, level, description, skills }: GoalDetail, notice?: 
   );
 }
 
-function CompareButton({ onPress }: { onPress: () => void }) {
-  const control = { label: 'Compare', icon: 'git-compare-outline', onPress } as const;
-  if (useTheme().cramped) return <IconButton {...control} tone="accent" />;
-  return (
-    <Stack style={{ paddingHorizontal: space.sm }}>
-      <TextLink {...control} />
-    </Stack>
-  );
-}
-
 export function GoalDetailScreen({ route: { params: key } }: RouteProps<'GoalDetail'>) {
-  const go = useGo();
   const setParams = useSetParams<'GoalDetail'>();
   const loading = useGoal(key);
   const outline = useGoalCourse(key).data;
@@ -58,8 +44,9 @@ export function GoalDetailScreen({ route: { params: key } }: RouteProps<'GoalDet
   const goal = loading.data ?? (loading.error ? undefined : previous);
 
   if (!goal) {
+    const missing = isFailure(loading.error, 'notFound', 'invalid');
     return (
-      <Screen {...FRAME}>
+      <Screen {...FRAME} footer={missing && <StartGoal goal={key} teachable={false} />}>
         <Waiting source={loading} skeleton={[120, 96, 180, 240]} />
       </Screen>
     );
@@ -75,7 +62,7 @@ export function GoalDetailScreen({ route: { params: key } }: RouteProps<'GoalDet
     <Screen
       {...FRAME}
       speech={spokenGoal(goal, outline?.author.notice)}
-      action={<CompareButton onPress={() => go.to('CompareGoals', key)} />}
+      action={<CompareButton goal={key} />}
       footer={<StartGoal key={key.goalRef} goal={key} teachable={teachable} />}
     >
       <Stack gap="xl">

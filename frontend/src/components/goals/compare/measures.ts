@@ -69,7 +69,7 @@ export function describeOutcome(pair: Pair): string {
     pair[0].goal.title === pair[1].goal.title
       ? ['the first goal', 'the second goal'][sooner]
       : pair[sooner].goal.title;
-  return `You would finish the lessons for ${name} ${countOf(Math.abs(first.weeks - second.weeks), 'week')} sooner.`;
+  return `The lessons for ${name} would end ${countOf(Math.abs(first.weeks - second.weeks), 'week')} sooner.`;
 }
 
 export function spokenComparison(pair: Pair): string {

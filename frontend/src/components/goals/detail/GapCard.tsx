@@ -42,7 +42,9 @@ export function GapCard({ goal, gap }: { goal: Goal; gap: Gap }) {
             {describeGap(gap)}
           </Text>
           <Text variant="small" tone="quiet">
-            {adviceOn(gap, { begun: !!pathway, checkable })}
+            {outline === null
+              ? 'Your ticks count towards other goals too.'
+              : adviceOn(gap, { begun: !!pathway, checkable })}
           </Text>
         </Stack>
       </Row>

@@ -63,7 +63,7 @@ export function GoalFigures({ goal }: { goal: GoalDetail }) {
     icon: 'play-circle',
     hue: 'teal',
     figure: outline && holdings ? briefDuration(lessonMinutesToClose(outline, holdings)) : '…',
-    label: 'of Stepwell lessons',
+    label: 'Stepwell lessons',
   };
   const taught = outline !== null && !error && goal.skills.length > 0;
   const stats = taught

@@ -15,7 +15,7 @@ import { GoalSkills } from './GoalSkills';
 import { AwardingBodyChoice, TierChoice, type ChoiceProps } from './QualificationChoices';
 
 const WARNINGS = {
-  withdrawn: 'This qualification no longer takes new learners. You can still learn its skills.',
+  withdrawn: 'This qualification no longer takes new learners.',
   endPoint: 'This is the final test of an apprenticeship. Only apprentices can take it.',
 };
 

@@ -48,7 +48,7 @@ export function SkillChecklist({ goal: { skills, basis }, holdings }: { goal: Go
       <Stack gap="xl">
         {essentialGroups}
         <Section
-          title="The job’s full list of skills"
+          title="Further skills for this job"
           detail={`These ${optional.length} go further than Stepwell’s course. ${OUTSIDE_GAP}`}
         >
           <SkillGroups skills={optional} holdings={holdings} />
