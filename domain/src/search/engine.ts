@@ -84,11 +84,12 @@ export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedP
 
     const hits = shortlist.ranked();
     const corrections = hits[0] ? [...parsed.corrections, ...correctionsFor(hits[0])] : [];
+    const corrected = withCorrections(fold(query), corrections);
     return {
       results: hits.slice(offset, offset + limit).map((hit) => resultOf(hit, query)),
       total: hits.length,
       nextOffset: offset + limit < hits.length ? offset + limit : null,
-      correctedQuery: corrections.length > 0 ? withCorrections(fold(query), corrections) : null,
+      correctedQuery: corrected === fold(query) ? null : corrected,
       partial: partial && hits.length > 0,
       emptyBecause: shortlist.emptyBecause(),
     };

@@ -1,6 +1,6 @@
 import { SEARCH_TABS, type SearchTab } from '../contract';
 import { UNDERSTOOD_WORDS } from '../query/understoodWords';
-import { rootOf } from '../text/endings';
+import { rootOf, singularOf } from '../text/endings';
 import type { Shelf, Vocabulary } from './shapes';
 
 export interface Word {
@@ -27,6 +27,8 @@ export interface Lexicon {
 }
 
 const TRUSTED_COUNT = 4;
+
+const isUnderstood = (text: string) => SEARCH_TABS.some((tab) => UNDERSTOOD_WORDS[tab].has(text));
 
 /** The place of the first item that passes, in a list where all later ones pass too. */
 function firstPassing<T>(items: T[], passes: (item: T) => boolean): number {
@@ -65,7 +67,7 @@ export function openLexicon(vocabulary: Vocabulary, tab: SearchTab): Lexicon {
     find,
     isTrusted(text) {
       const word = find(text);
-      const understood = SEARCH_TABS.some((each) => UNDERSTOOD_WORDS[each].has(text));
+      const understood = isUnderstood(text) || isUnderstood(singularOf(text));
       return understood || (word !== undefined && countOnAllTabs(word) >= TRUSTED_COUNT);
     },
     startingWith: (prefix) =>

@@ -61,7 +61,7 @@ horse, equine, equestrian
 ponies > horse, equine
 cows > cattle, dairy
 chickens > poultry
-farm > agriculture
+farming, farmer > agriculture
 gardening, plants > horticulture, garden
 flowers > floristry, floral
 tree surgery, tree surgeon, tree cutting, cutting trees > arboriculture, arborist, tree surgeon

@@ -21,6 +21,9 @@ taking blood > phlebotomist
 carer, caregiver, care giver > care worker, care assistant
 old people, elderly, elderly people, older people > care assistant, care worker, elderly care
 helping people, care people > support worker, care worker, social worker
+people > support worker, customer service assistant, social worker
+hands, practical, trade, tradesman > carpenter, plumber, bricklayer
+cars > car mechanic, motor vehicle technician
 sick people, ill people, patients > nurse, healthcare assistant
 children, kids, babies > childcare worker, nursery assistant, early years practitioner, childminder
 care children, care kids, care babies > childcare worker, childminder, nanny
@@ -60,7 +63,7 @@ cop, copper, bobby, policeman, policewoman, police man, police woman, police > p
 pcso > police community support officer
 csi, soco > crime scene investigator, scenes of crime officer, forensic
 solving crimes > detective
-fireman, fire man, firewoman, fire brigade, fire service, fighting fires > firefighter
+fireman, fire man, firewoman, fire brigade, fire service, fighting fires, putting out fires > firefighter
 prison guard, prison warden, jailer > prison officer
 bouncer, doorman > door supervisor
 army, military, squaddie, armed forces > soldier, army officer

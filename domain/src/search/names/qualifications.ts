@@ -69,14 +69,14 @@ warehouse, picker, packer > warehousing and storage
 buyer, purchasing > procurement
 logistics, supply chain
 food hygiene, food handling, food handler, kitchen hygiene > food safety
-chef, cook, culinary > professional cookery, cookery, culinary, food preparation
+chef, cooking, culinary > professional cookery, cookery, culinary, food preparation
 cakes, cake making, cake decorating, pastry, pastry chef > patisserie, bakery
 waiter, waitress, waiting tables, restaurant, front of house > food and beverage service
 coffee, coffee making > barista
-personal licence, alcohol licence, aplh, pub landlord, pub licence, sell alcohol, licensee > personal licence holders
+personal licence, alcohol licence, aplh, pub landlord, pub licence, sell alcohol, serve alcohol, licensee > personal licence holders
 bartender, barman, bar work, bar staff, cocktails > licensed hospitality, beverage service
 hotel > hospitality
-butcher > meat, butchery
+butcher > butchery, meat and poultry
 allergies > allergen
 sia, sia licence, sia badge, security guard, security licence > door supervisors, security officers, private security
 bouncer, doorman, door staff, door man > door supervisors
@@ -108,7 +108,7 @@ masseuse, masseur > massage
 accountant, accountancy, accounts > accounting
 sage, xero, quickbooks > accounting software, computerised accounting
 wages > payroll
-cemap, mortgage adviser, mortgage advisor, mortgage broker > mortgage advice
+cemap, mortgage, mortgage adviser, mortgage advisor, mortgage broker > mortgage advice, financial services
 financial adviser, financial advisor, ifa > financial advice, financial planning
 hr, human resources > people practice, people management
 office, office work, secretary, pa, personal assistant, clerical, receptionist, admin assistant > business administration, reception
@@ -119,8 +119,8 @@ run a business, run own business, start own business > enterprise, business star
 own business, self employed, entrepreneur, start up, startup, starting a business, setting up a business > enterprise, business start up, entrepreneurship
 call centre, call center > contact centre, customer service
 shop assistant, sales assistant, shop work, cashier > retail
-estate agent, letting agent > property, housing
-lawyer, solicitor, barrister > law, legal services
+estate agent, letting agent > residential property, property
+lawyer, solicitor, barrister, paralegal, cilex, conveyancing > law, legal services
 coding, programmer, programming, software engineer, software developer, python, java > software development, programming, coding, computing
 hacking, ethical hacking, hacker > cyber security
 ecdl, icdl, microsoft office, computer skills, computer basics, using a computer, computer literacy > it user skills, essential digital skills

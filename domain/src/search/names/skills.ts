@@ -65,6 +65,7 @@ giving medication, giving medicine, giving tablets > administer medication
 injections, jabs > injections, vaccination
 lifting, heavy lifting, moving and handling > manual handling, lift heavy weights
 child protection > safeguarding
+care children, care kids, childcare, babysitting > supervise children, child care, baby care
 nappies, nappy > diapers
 food hygiene > food safety
 cooking > cooking techniques, cook

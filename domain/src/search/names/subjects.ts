@@ -11,7 +11,7 @@ epq > extended project
 hpq > higher project
 ib > international baccalaureate
 aaq > alternative academic
-access course, access to higher education, access to university, access to uni, university, uni > access to he
+access course, access to higher education, access to university, access to uni, university, uni, degree > access to he
 cert > certificate
 dip > diploma
 ext > extended
@@ -26,7 +26,8 @@ kings trust > princes trust
 pe, phys ed, sport science > physical education, sport and exercise science
 re, rs, religion, religious education, theology > religious studies
 dt, d&t, design tech, resistant materials, woodwork, metalwork, product design > design and technology
-cs, comp sci, compsci, computing, ict, computers > computer science
+cs, comp sci, compsci, computing, computers > computer science
+it, ict > digital, computer science
 bio > biology
 chem > chemistry
 phys > physics
@@ -59,5 +60,5 @@ csi, forensics, crime scene > forensic
 space, stars > astronomy
 esl, eal, efl, ielts, english as a second language, english as a foreign language, english as an additional language > esol
 speak english, english for foreigners, english for speakers of other languages, english for non native speakers > esol
-tefl, tesol, celta, teach english abroad, teach english as a foreign language > teaching english, tesol
+tefl, tesol, celta, teach english abroad, teach english as a foreign language > teaching english as a foreign language, tesol, teaching english
 `;

@@ -52,6 +52,7 @@ valeting, car wash > valeting, automotive care
 quad bike > all terrain vehicles
 mowing, lawn mower, grass cutting > mowers
 strimmer, brushcutter > brush cutters, clearing saw
+rat catcher, exterminator > pest control
 cats > feline
 bees > beekeeping
 factory, production line > manufacturing

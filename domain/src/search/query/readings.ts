@@ -24,7 +24,8 @@ const PENALTY = {
   splitRealWord: 0.12,
   splitUnknownWord: 0.15,
   joinedAndGuessed: 0.05,
-  otherName: 0.06,
+  /** Official titles seldom use everyday words. Where a skill's name does, it is usually the one meant. */
+  otherName: { qualifications: 0.06, jobs: 0.08, skills: 0.15 },
   /** A guess costs a title both fit and closeness, so it must cost as much on the way to another name. */
   perDoubt: 1.55,
   laterName: 0.03,
@@ -93,8 +94,11 @@ function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewor
     yield* meanings
       .map((meaning, place) => ({
         length: said.length,
-        terms: meaning.map((text) => plainTerm(text, reader)),
-        penalty: PENALTY.otherName + PENALTY.laterName * place + PENALTY.perDoubt * doubt,
+        terms: meaning.map((text) => ({
+          ...plainTerm(text, reader),
+          standsFor: said.length / meaning.length,
+        })),
+        penalty: PENALTY.otherName[reader.lexicon.tab] + PENALTY.laterName * place + PENALTY.perDoubt * doubt,
         corrections,
       }))
       .filter((rewording) => rewording.terms.every(isFindable));

@@ -19,7 +19,8 @@ export const CHATTER = wordSet(`
   wonder suggest recommend available possible possibly ideally suitable gain earn paid enrol
   complete redo resits resitting retakes retaking passing failed dunno sure quite too only
   eventually soon someday future next hopefully currently theres thats didnt doesnt wont not no than
-  apprentice trainee junior senior freelance remote online free cheap short quick easy evening college
+  apprentice trainee junior senior freelance remote online free cheap short quick easy evening college studies
+  certificate certification
 `);
 
 /** Said in several words, but one thing to a search. */
@@ -39,6 +40,7 @@ const PHRASES: [RegExp, string][] = [
     ' ',
   ],
   [/\bwell[ -]being\b/g, 'wellbeing'],
+  [/\b(?:your|peoples|someones) /g, ''],
   [/\bc plus plus\b/g, 'c++'],
   [/\b([cf])[ -]?sharp\b/g, '$1#'],
   [/\bdot ?net\b/g, '.net'],
@@ -82,8 +84,9 @@ const BEFORE_COMPUTING = wordSet('in an into basic learn study level and of');
 export function wordsThatMatter(words: string[]): QueryWord[] {
   const meansComputing = (at: number) =>
     words[at] === 'it' && (words.length <= 4 || BEFORE_COMPUTING.has(words[at - 1] ?? ''));
-  const matters = words.map((word, at) => namesSomething(word) || meansComputing(at));
-  if (!matters.includes(true)) matters[words.findLastIndex((word) => !JOINING_WORDS.has(word))] = true;
+  const naming = words.map((word, at) => namesSomething(word) || meansComputing(at));
+  // In "I need study skills", the last words are the name.
+  const matters = naming.includes(true) ? naming : words.map((_, at) => at >= words.length - 2);
   const isBeside = (at: number, step: number) =>
     matters[at + step] || (INSIDE_NAMES.has(words[at + step] ?? '') && matters[at + 2 * step]);
   const kept = words.flatMap((text, at) => {

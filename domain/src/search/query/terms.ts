@@ -23,6 +23,8 @@ export interface Term extends QueryWord {
   guesses: Guess[];
   /** Best first. */
   matches: Match[];
+  /** How many typed words it stands for: a half each, when "nursery" is read as "early years". */
+  standsFor: number;
 }
 
 /** `usual` corrects only words that look wrong. `doubting` also tries "customer" for "costumer". */
@@ -70,7 +72,7 @@ function termFrom(word: QueryWord, guesses: Guess[], { lexicon, leeway }: Reader
   );
   all.sort((a, b) => b.quality - a.quality);
   const matches = all.filter((match, at) => all.findIndex((other) => other.word === match.word) === at);
-  return { ...word, guesses, matches };
+  return { ...word, guesses, matches, standsFor: 1 };
 }
 
 const asTyped = (text: string): Guess => ({ text, quality: 1, corrected: false });
@@ -83,7 +85,7 @@ export function plainTerm(text: string, reader: Reader): Term {
 function completions(text: string, isLast: boolean, lexicon: Lexicon): Guess[] {
   const longer = lexicon.startingWith(text).sort((a, b) => b.count - a.count);
   const commonest = longer[0]?.count ?? 1;
-  const isWhole = lexicon.isTrusted(text) && lexicon.relativesOf(text).length > 0;
+  const isWhole = lexicon.isTrusted(text) && (!isLast || lexicon.relativesOf(text).length > 0);
   const unfinished = isLast ? QUALITY.finished : QUALITY.abbreviated;
   const best = isWhole ? QUALITY.lengthened : unfinished;
   return longer.slice(0, MOST_COMPLETIONS).map((word) => ({

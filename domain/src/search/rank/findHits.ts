@@ -16,7 +16,7 @@ export interface Finder {
 }
 
 /** Below `leastScore`, a title shares only a stray word with the query, and no result is more honest. */
-const PARTIAL = { readings: 4, words: 4, leastScore: 0.5 };
+const PARTIAL = { readings: 4, words: 4, leastScore: 0.4 };
 
 function rarestFirst({ terms }: Reading): Term[] {
   const needed = terms.filter(({ optional, matches }) => !optional && matches.length > 0);

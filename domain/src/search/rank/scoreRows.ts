@@ -13,7 +13,7 @@ export interface Hit {
   reading: Reading | null;
 }
 
-const WEIGHT = { closeness: 0.55, wordOrder: 0.1 };
+const WEIGHT = { closeness: 0.55, wordOrder: 0.1, optionalWord: 0.14 };
 
 /** Which term a word answers, and how well. Thousands of rows are scored, so the lookup is a flat array. */
 function makeMatcher(terms: Term[], wordCount: number) {
@@ -36,7 +36,8 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
   const ranking = RANKING[lexicon.tab];
   const matchOf = makeMatcher(terms, weights.length);
   const importance = Float64Array.from(terms, (term) => importanceOf(term, lexicon));
-  const totalImportance = importance.reduce((total, each) => total + each, 0);
+  const worths = importance.map((each, place) => each * (terms[place]?.standsFor ?? 1));
+  const totalWorth = worths.reduce((total, each) => total + each, 0);
   /** For the row in hand, its best answer to each term. */
   const qualities = new Float64Array(terms.length);
 
@@ -71,8 +72,8 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
     let answered = 0;
     let missing = 0;
     for (let place = 0; place < qualities.length; place += 1) {
-      const share = (importance[place] ?? 0) / totalImportance;
-      answered += share * (qualities[place] ?? 0);
+      const share = (worths[place] ?? 0) / totalWorth;
+      answered += (share || WEIGHT.optionalWord) * (qualities[place] ?? 0);
       if (qualities[place] === 0) missing += share;
     }
     return missing > 0 && !partial ? null : answered * (1 - missing) - penalty;
@@ -86,6 +87,9 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
       if (match) answer(match.place, match.quality * ranking.context);
     }
     const fit = fitOf();
-    return fit === null ? null : { row, score: fit + closeness + row.standing, fit, reading };
+    // A popular title is no reason to show a poor match.
+    return fit === null
+      ? null
+      : { row, score: fit + closeness + row.standing * (partial ? fit : 1), fit, reading };
   };
 }

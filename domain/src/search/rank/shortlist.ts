@@ -5,7 +5,7 @@ import { suitsLevel } from '../text/levelPhrases';
 import type { Hit } from './scoreRows';
 
 const BONUS = { namedLevel: 0.5, eitherLevel: 0.45, namedJobLevel: 0.1, wholeTitle: 0.5 };
-/** A title's second size at the same level tells the learner little, so other titles come between. */
+/** The same words again at the same level tell the learner little, so other titles come between. */
 const REPEATED_TITLE = 0.14;
 const VARIED_RESULTS = 100;
 /** Results that fit this much worse than the first are left out. */
@@ -72,7 +72,7 @@ export type Shortlist = ReturnType<typeof makeShortlist>;
 function withRepeatsLowered(hits: Hit[]): Hit[] {
   const seen = new Map<string, number>();
   return hits.map((hit) => {
-    const title = `${hit.row.level} ${hit.row.title.toLowerCase()}`;
+    const title = `${hit.row.level} ${hit.row.words.join()}`;
     const repeats = seen.get(title) ?? 0;
     seen.set(title, repeats + 1);
     return repeats === 0 ? hit : { ...hit, score: hit.score - REPEATED_TITLE * Math.sqrt(repeats) };

@@ -56,12 +56,12 @@ const GENERAL_WORDS = wordSet(`
   adults licence ticket card certificate certification diploma award degree nvq btec gcse alevel aslevel
   tlevel test advanced higher awareness introduction uk make making run running open doing
 `);
-const LEAST_IMPORTANCE = 0.35;
+const IMPORTANCE = { general: 0.3, commonest: 0.55, perRarity: 0.15 };
 
 /** A word in a great many titles says less about what is wanted. */
 export function importanceOf(term: Term, { resultCount }: Lexicon): number {
   if (term.optional) return 0;
-  if (GENERAL_WORDS.has(term.text)) return LEAST_IMPORTANCE;
-  const rarity = Math.log((resultCount + 1) / (resultsWith(term) + 1)) / 4;
-  return Math.max(2 * LEAST_IMPORTANCE, Math.min(1, rarity));
+  if (GENERAL_WORDS.has(term.text)) return IMPORTANCE.general;
+  const rarity = IMPORTANCE.perRarity * Math.log((resultCount + 1) / (resultsWith(term) + 1));
+  return Math.max(IMPORTANCE.commonest, Math.min(1, rarity));
 }

@@ -6,17 +6,20 @@ const VOWELS = 'aeiouy';
 export const LONGEST_WORD = 40;
 
 const CODES = 128;
-const substitution = new Float32Array(CODES * CODES).map((_, pair) =>
-  substitutionCost(String.fromCharCode(Math.floor(pair / CODES)), String.fromCharCode(pair % CODES)),
-);
+const substitution = new Float32Array(CODES * CODES).fill(1);
 
-function substitutionCost(a: string, b: string): number {
-  const hasPair = (letters: string) => letters.includes(a + b) || letters.includes(b + a);
-  if (a === b) return 0;
-  if (VOWELS.includes(a) && VOWELS.includes(b)) return COST.vowel;
-  if (CONFUSED.some(hasPair)) return COST.confused;
-  return KEYBOARD.some(hasPair) ? COST.nextKey : 1;
+function setCost(pairs: string[], cost: number): void {
+  for (const pair of pairs) {
+    const [a, b] = [pair.charCodeAt(0), pair.charCodeAt(1)];
+    substitution[a * CODES + b] = substitution[b * CODES + a] = cost;
+  }
 }
+
+const neighboursIn = (keys: string) => [...keys.slice(1)].map((key, at) => keys.charAt(at) + key);
+const everyPairOf = (letters: string) => [...letters].flatMap((a) => [...letters].map((b) => a + b));
+setCost(KEYBOARD.flatMap(neighboursIn), COST.nextKey);
+setCost(CONFUSED, COST.confused);
+setCost(everyPairOf(VOWELS), COST.vowel);
 
 function gapCost(word: string, at: number, consonantCost: number): number {
   if (word[at] === word[at - 1]) return COST.doubled;
@@ -43,7 +46,7 @@ export function editCost(typed: string, meant: string, limit: number): number {
       const swapped =
         i > 0 && j > 0 && letter === meant.charCodeAt(j - 1) && wanted === typed.charCodeAt(i - 1);
       const cost = Math.min(
-        cell(at - WIDTH - 1) + (substitution[letter * CODES + wanted] ?? 1),
+        cell(at - WIDTH - 1) + (letter === wanted ? 0 : (substitution[letter * CODES + wanted] ?? 1)),
         cell(at - WIDTH) + added,
         cell(at - 1) + cell(j + 1) - cell(j),
         swapped ? cell(at - 2 * WIDTH - 2) + COST.swapped : Infinity,

@@ -24,7 +24,7 @@ const OWN_ROOTS = wordSet(`
 `);
 
 const ENDING =
-  /(?:ational|ation|ative|ator|ate|ician|icity|ical|ic|istry|ist|ism|mental|ment|ancy|ance|ant|ency|ence|ional|ion|ive|ity|ship|ery|(?<=t)ry|(?<=ur)al|(?<=[st]|ll)or|(?<=ys)(?:is|t)|(?<=ar)ian|(?<=[^aeiou])y)$/;
+  /(?:ational|ation|ative|ator|ate|ician|icity|ical|ic|istry|ist|ism|mental|ment|ancy|ance|ant|ency|ence|ional|ion|ive|ity|ship|ery|(?<=t)ry|(?<=ur)al|(?<=[sty]|ll)or|(?<=ys)(?:is|t)|(?<=ar)ian|(?<=[^aeiou])y)$/;
 const SHORTEST_ROOT = 4;
 
 /** One short syllable, whose silent e tells "care" from "car". */
