@@ -14,10 +14,12 @@ export const HOW_TO_ANSWER: Record<QuestionType, string> = {
 export const verdictOf = ({ right }: Feedback) => (right ? 'That is right' : 'Not quite');
 
 /** A question as it is read aloud, with its choices lettered in the order shown. */
-export function spokenQuestion({ type, prompt, diagram, lefts, choices }: ShownQuestion): string {
+export function spokenQuestion(question: ShownQuestion, withScaffold = false): string {
+  const { type, prompt, diagram, scaffold, lefts, choices } = question;
   return [
     prompt,
     ...(diagram ? [describeDiagram(diagram)] : []),
+    ...(withScaffold && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : []),
     HOW_TO_ANSWER[type],
     ...(lefts.length > 0 ? ['The items are:', ...lefts, 'The matches are:'] : []),
     // A choice has a line of its own, so that a screen can mark it while it is read.

@@ -17,12 +17,12 @@ import {
 /** However it goes, a lesson stays near its five minutes. */
 const MOST_PRACTICE_QUESTIONS = 3;
 
-const isPractice = (step: Planned) => 'purpose' in step && step.purpose === 'practice';
+const isPractice = (step: Planned) => 'purpose' in step && ['practice', 'revise'].includes(step.purpose);
 const first = (session: Session, steps: Planned[]) => ({ ...session, queue: [...steps, ...session.queue] });
 
 /** Changes what is queued, in the light of the question that was just marked. */
 export function adapted(session: Session, step: StepOf<'question'>, setting: Setting): Session {
-  if (step.purpose !== 'practice' && step.purpose !== 'revise') return session;
+  if (!isPractice(step)) return session;
   const stage = stageOf(session);
   const lesson = currentLesson(session, setting);
   if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && !isFlawless(step)) {
@@ -33,8 +33,7 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   }
 
   const practised = [...session.past, step].filter(isPractice);
-  const hasRoom =
-    isPractice(step) && !session.queue.some(isPractice) && practised.length < MOST_PRACTICE_QUESTIONS;
+  const hasRoom = !session.queue.some(isPractice) && practised.length < MOST_PRACTICE_QUESTIONS;
   const oneMore = hasRoom ? asks('practice', step.question.conceptId) : [];
   const next = lessonToSkipInto(session, setting);
   const move = nextMove(sittingOf(session, setting), setting.outline);

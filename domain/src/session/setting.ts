@@ -49,11 +49,13 @@ export function currentLesson(session: Session, setting: Setting): Lesson | unde
   return lessonIn(setting, stage?.kind === 'lesson' ? stage.id : null);
 }
 
-/** The latest recaps. A study guide's lesson may have none, and then its plain wording serves. */
+/** The latest recaps. A study guide's lesson may have none, and then its explanation serves. */
 export function keyPointsOf(lessons: Lesson[]): string[] {
   const recaps = lessons.flatMap((lesson) => blocksOf(lesson, 'recap')).flatMap(({ points }) => points);
-  const plain = lessons.flatMap((lesson) => blocksOf(lesson, 'explanation')).flatMap((block) => block.plain);
-  return (recaps.length > 0 ? recaps : plain).slice(-MOST_KEY_POINTS);
+  const explained = lessons
+    .flatMap((lesson) => blocksOf(lesson, 'explanation'))
+    .flatMap((block) => block.text);
+  return (recaps.length > 0 ? recaps : explained).slice(-MOST_KEY_POINTS);
 }
 
 export function isBehind({ id, state }: RouteLesson, { finishedLessonIds }: Session): boolean {

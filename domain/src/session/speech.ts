@@ -42,7 +42,8 @@ export function afterMiss({ question, missed }: StepOf<'question'>, session: Ses
 export function speechOf(session: Session, setting: Setting) {
   const { step, place, past } = session;
   const isOpen = step.kind === 'question' && !step.marked;
-  const question = isOpen && spokenQuestion(showQuestion(step.question, session.id));
+  const question =
+    isOpen && spokenQuestion(showQuestion(step.question, session.id), setting.plan.visualNumbers);
   const news = joined(linesOf(session, setting));
   const choice = isOffer(step) && `Say “next” to choose: ${offerWords(step).accept}`;
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);

@@ -22,7 +22,7 @@ import {
 
 const PRACTICE_QUESTIONS = 2;
 const CHECK_QUESTIONS = 3;
-const REVISION_QUESTIONS = { alone: 4, each: 2 };
+const REVISION_QUESTIONS = { alone: 3, each: 1 };
 
 export const bulleted = (points: string[]) => points.map((point) => `- ${point}`).join('\n');
 

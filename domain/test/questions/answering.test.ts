@@ -1,4 +1,5 @@
 import { diagramSchema } from '@stepwell/domain/courses/diagram';
+import { afterKey, resultOf } from '@stepwell/domain/questions/calculator';
 import { isComplete, whatIsMissing } from '@stepwell/domain/questions/complete';
 import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
@@ -64,6 +65,17 @@ describe('typed numbers', () => {
       }),
     );
   });
+});
+
+it.each([
+  ['8×7', '56'],
+  ['5(14−32)÷9', '−10'],
+  ['500×3=+1', '1,501'],
+  ['2+2=7', '7'],
+  ['19<+.5', '1.5'],
+  ['1÷0=', ''],
+])('the calculator turns the keys %s into "%s"', (keys, result) => {
+  expect(resultOf([...keys].reduce(afterKey, ''))).toBe(result);
 });
 
 describe('a shown question', () => {

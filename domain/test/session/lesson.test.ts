@@ -57,13 +57,12 @@ describe('a lesson', () => {
     expect(directionsFor(learner.session, learner.setting).button).toBe('Finish');
   });
 
-  it('revises a concept with questions first and its key points last', () => {
+  it('revises a concept with questions, and shows its key points only after a miss', () => {
     const { setting } = sit(afterHazards);
-    const learner = sit({
-      ...afterHazards,
-      stages: revisionStages([HAZARDS, 'unknown'], setting, setting.plan),
-    });
-    expect(learner.playUntil('end').join(' ')).toBe('revise revise revise revise keyPoints');
+    const scene = { ...afterHazards, stages: revisionStages([HAZARDS, 'unknown'], setting, setting.plan) };
+    expect(sit(scene).playUntil('end', 'wrong').at(-1)).toBe('keyPoints');
+    const learner = sit(scene);
+    expect(learner.playUntil('end').join(' ')).toBe('revise revise revise');
     expect(learner.session.revisitedIds).toEqual([HAZARDS]);
   });
 });

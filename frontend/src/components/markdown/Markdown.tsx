@@ -1,10 +1,10 @@
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, Fragment, useContext, useMemo } from 'react';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import type { TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import type { Tone } from '../kit/Text';
-import { rulesFor } from './rules';
+import { rulesFor, type Frame } from './rules';
 import { withMathsKept, withSentenceMarked } from './source';
 
 // Each of these would fetch something, or swallow a sign that maths needs, as in "> 5" or a line of "=".
@@ -23,6 +23,9 @@ const parser = MarkdownIt({ html: false, typographer: false }).disable([
 /** The sentence being read aloud. Any Markdown inside that holds it marks it. */
 export const SentenceBeingRead = createContext<string | undefined>(undefined);
 
+/** Goes round the paragraph being read, for a screen that scrolls to keep it in view. */
+export const ReadingFrame = createContext<Frame>(Fragment);
+
 interface MarkdownProps {
   text: string;
   variant?: TextVariant;
@@ -34,7 +37,8 @@ interface MarkdownProps {
 export function Markdown({ text, variant = 'lesson', tone = 'text', marked = null }: MarkdownProps) {
   const theme = useTheme();
   const beingRead = useContext(SentenceBeingRead);
-  const rules = useMemo(() => rulesFor(theme, variant, tone), [theme, variant, tone]);
+  const frame = useContext(ReadingFrame);
+  const rules = useMemo(() => rulesFor(theme, variant, tone, frame), [theme, variant, tone, frame]);
   const sentence = marked === null ? beingRead : sentencesOf(text)[marked];
   return (
     <MarkdownDisplay markdownit={parser} rules={rules}>

@@ -1,3 +1,4 @@
+import { Fragment, type ComponentType, type ReactNode } from 'react';
 import { Text as Span, View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { radius, space } from '../../theme/metrics';
@@ -6,6 +7,8 @@ import type { Theme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Text, type Tone } from '../kit/Text';
 import { spansOf } from './source';
+
+export type Frame = ComponentType<{ children: ReactNode }>;
 
 const isHeading = ({ type }: ASTNode) => /^(?:heading\d|th)$/.test(type);
 
@@ -16,7 +19,12 @@ function bulletOf(item: ASTNode, list: ASTNode | undefined): string {
 }
 
 /** Draws markdown in the learner's font and colours. A link is only its words, and opens nothing. */
-export function rulesFor({ colours, type }: Theme, variant: TextVariant, tone: Tone): RenderRules {
+export function rulesFor(
+  { colours, type }: Theme,
+  variant: TextVariant,
+  tone: Tone,
+  ReadingFrame: Frame,
+): RenderRules {
   const bold = { fontFamily: type('strong').fontFamily };
   const beingRead = { color: colours.page, backgroundColor: colours.hues.amber.ink };
 
@@ -74,23 +82,29 @@ export function rulesFor({ colours, type }: Theme, variant: TextVariant, tone: T
         </Text>
       </View>
     ),
-    textgroup: (node, _children, parents) => (
-      <Text key={node.key} variant={variant} tone={tone} style={parents.some(isHeading) && bold}>
-        {spansOf(node).map(({ text, within, marked }, place) => (
-          <Span
-            key={place}
-            testID={marked ? 'being-read' : undefined}
-            style={[
-              within.includes('strong') && bold,
-              within.includes('em') && { fontStyle: 'italic' },
-              within.includes('code_inline') && { color: colours.text, backgroundColor: colours.raised },
-              marked && beingRead,
-            ]}
-          >
-            {text}
-          </Span>
-        ))}
-      </Text>
-    ),
+    textgroup: (node, _children, parents) => {
+      const spans = spansOf(node);
+      const Paragraph = spans.some(({ marked }) => marked) ? ReadingFrame : Fragment;
+      return (
+        <Paragraph key={node.key}>
+          <Text variant={variant} tone={tone} style={parents.some(isHeading) && bold}>
+            {spans.map(({ text, within, marked }, place) => (
+              <Span
+                key={place}
+                testID={marked ? 'being-read' : undefined}
+                style={[
+                  within.includes('strong') && bold,
+                  within.includes('em') && { fontStyle: 'italic' },
+                  within.includes('code_inline') && { color: colours.text, backgroundColor: colours.raised },
+                  marked && beingRead,
+                ]}
+              >
+                {text}
+              </Span>
+            ))}
+          </Text>
+        </Paragraph>
+      );
+    },
   };
 }

@@ -1,5 +1,4 @@
-import { evaluateSum } from '@stepwell/domain/questions/arithmetic';
-import { quantityOf } from '@stepwell/domain/questions/quantity';
+import { afterKey, resultOf } from '@stepwell/domain/questions/calculator';
 import { useState } from 'react';
 import { Announced } from '../kit/Announced';
 import { Button } from '../kit/Button';
@@ -10,7 +9,6 @@ import { Text } from '../kit/Text';
 import { Markdown } from '../markdown/Markdown';
 import { PadKey } from './PadKey';
 
-const LONGEST_SUM = 60;
 const ROWS = ['C()÷', '789×', '456−', '123+', '0.<='];
 const NAMES: Record<string, string> = {
   C: 'Clear',
@@ -25,14 +23,6 @@ const NAMES: Record<string, string> = {
   '=': 'Equals',
 };
 
-function afterKey(sum: string, key: string): string {
-  if (key === 'C') return '';
-  if (key === '<') return sum.slice(0, -1);
-  if (key !== '=') return (sum + key).slice(0, LONGEST_SUM);
-  const value = evaluateSum(sum);
-  return value === null ? sum : quantityOf(value).replaceAll(',', '');
-}
-
 interface CalculatorProps {
   /** Stays in view, so that no number has to be remembered. */
   prompt: string;
@@ -42,8 +32,7 @@ interface CalculatorProps {
 export function Calculator({ prompt, onUse }: CalculatorProps) {
   const [open, setOpen] = useState(false);
   const [sum, setSum] = useState('');
-  const value = evaluateSum(sum);
-  const result = value === null ? '' : quantityOf(value);
+  const result = resultOf(sum);
 
   const footer = onUse && (
     <Button
@@ -63,8 +52,8 @@ export function Calculator({ prompt, onUse }: CalculatorProps) {
           <Markdown text={prompt} variant="small" tone="quiet" />
           <Card>
             <Announced message={result} style={{ alignItems: 'flex-end' }}>
-              <Text tone="quiet">{sum.replace(/(?<=[\d)])[÷×−+]/g, ' $& ') || 'Enter a sum'}</Text>
-              <Text variant="display">= {result}</Text>
+              <Text tone="quiet">{sum.replace(/(?<=[\d)])[÷×−+=]/g, ' $& ') || 'Enter a sum'}</Text>
+              <Text variant="display">{result || ' '}</Text>
             </Announced>
           </Card>
           <Stack gap="sm">

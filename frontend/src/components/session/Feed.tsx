@@ -1,12 +1,15 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useKeyboardOpen, useRoomToPin } from '../../hooks/session/useRoom';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
 import { COLUMN, Screen, type ScreenProps } from '../kit/Screen';
 
-const BringIntoView = createContext<((view: View, roomAbove: number) => void) | null>(null);
+/** Shows the start of whatever follows. */
+const ROOM_BELOW = 96;
+
+const BringIntoView = createContext<((view: View, toTop: boolean) => void) | null>(null);
 
 /** A screen that follows what arrives in it. `pinned` stays at the top, while there is room for it. */
 export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: ReactNode }) {
@@ -16,15 +19,22 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const contentTop = useRef(0);
+  const scrolled = useRef(0);
+  const onScroll: ScrollViewProps['onScroll'] = ({ nativeEvent }) =>
+    (scrolled.current = nativeEvent.contentOffset.y);
 
   const bringIntoView = useCallback(
-    (view: View, roomAbove: number) => {
-      if (!content.current) return;
-      view.measureLayout(content.current, (_x, top) => {
-        const y = top < 1 ? 0 : contentTop.current + top - roomAbove;
-        scroller.current?.scrollTo({ y: Math.max(0, y), animated: !reducedMotion });
-      });
-    },
+    (view: View, toTop: boolean) =>
+      scroller.current?.getNativeScrollRef()?.measureInWindow((_x, _y, _width, room) => {
+        if (!content.current) return;
+        view.measureLayout(content.current, (_left, top, _wide, height) => {
+          const startAtTop = top < 1 ? 0 : contentTop.current + top - space.lg;
+          const endInView = contentTop.current + top + height + ROOM_BELOW - room;
+          const y = toTop ? startAtTop : Math.min(startAtTop, Math.max(scrolled.current, endInView));
+          scrolled.current = y;
+          scroller.current?.scrollTo({ y, animated: !reducedMotion });
+        });
+      }),
     [reducedMotion],
   );
 
@@ -40,7 +50,7 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
   );
   if (!hasRoom) {
     return (
-      <Screen {...screen} scrollRef={scroller}>
+      <Screen {...screen} scrollRef={scroller} onScroll={onScroll}>
         {pinned}
         {items}
       </Screen>
@@ -53,10 +63,12 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       </Stack>
       <ScrollView
         ref={scroller}
+        onScroll={onScroll}
+        scrollEventThrottle={100}
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         style={{ borderTopWidth: 1, borderColor: colours.divider }}
-        contentContainerStyle={[COLUMN, { paddingHorizontal: space.lg, paddingTop: space.lg }]}
+        contentContainerStyle={[COLUMN, { padding: space.lg }]}
       >
         {items}
       </ScrollView>
@@ -64,22 +76,21 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
   );
 }
 
-/** Scrolls the feed to its children when they first appear, and again whenever `cue` changes. */
-export function InView({
-  cue,
-  roomAbove = 96,
-  children,
-}: {
-  cue?: string | number;
-  roomAbove?: number;
+interface InViewProps {
+  cue?: string;
+  /** Otherwise the feed moves no further than it must. */
+  toTop?: boolean;
   children?: ReactNode;
-}) {
+}
+
+/** Scrolls the feed to its children when they first appear, and again whenever `cue` changes. */
+export function InView({ cue, toTop = false, children }: InViewProps) {
   const bringIntoView = useContext(BringIntoView);
   const view = useRef<View>(null);
   useEffect(() => {
-    const frame = requestAnimationFrame(() => view.current && bringIntoView?.(view.current, roomAbove));
+    const frame = requestAnimationFrame(() => view.current && bringIntoView?.(view.current, toTop));
     return () => cancelAnimationFrame(frame);
-  }, [bringIntoView, cue, roomAbove]);
+  }, [bringIntoView, cue, toTop]);
   return (
     <View ref={view} collapsable={false}>
       {children}

@@ -74,7 +74,7 @@ function Help({ step, session, setting, dispatch }: QuestionStepProps) {
     <>
       {hints.slice(0, earlier)}
       {miss && (
-        <InView roomAbove={220}>
+        <InView>
           <Stack>
             <Announced message={PROMPTS.tryAgain}>
               <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
@@ -85,7 +85,7 @@ function Help({ step, session, setting, dispatch }: QuestionStepProps) {
       )}
       {hints.slice(earlier)}
       {nudge && (
-        <InView cue={nudge} roomAbove={280}>
+        <InView cue={nudge}>
           <Notice kind="warning" icon="hand-left" message={nudge} />
         </InView>
       )}

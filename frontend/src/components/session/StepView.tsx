@@ -8,10 +8,12 @@ import { milestoneWords, offerWords, PROMPTS } from '@stepwell/domain/session/wo
 import { memo } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { IconTile } from '../kit/IconTile';
+import { Stack } from '../kit/Layout';
 import { Markdown } from '../markdown/Markdown';
 import { TutorPortrait } from '../tutors/TutorPortrait';
 import { Agenda } from './Agenda';
 import { BlockView } from './BlockView';
+import { InView } from './Feed';
 import { Burst, Moment } from './Moment';
 import { QuestionStep } from './QuestionStep';
 import { Callout, Point, StepCard, type StepLook } from './StepCard';
@@ -44,8 +46,15 @@ export const StillStep = memo(function StillStep({ step, plan }: { step: Step; p
       return (
         <StepCard look={{ label: 'Remember it', icon: 'git-network', hue: 'teal' }} heading={step.heading}>
           <Markdown text={PROMPTS.recall} />
-          {step.revealed &&
-            step.points.map((point, place) => <Point key={place} mark="checkmark" hue="teal" text={point} />)}
+          {step.revealed && (
+            <InView>
+              <Stack>
+                {step.points.map((point, place) => (
+                  <Point key={place} mark="checkmark" hue="teal" text={point} />
+                ))}
+              </Stack>
+            </InView>
+          )}
         </StepCard>
       );
     case 'aside':

@@ -7,7 +7,7 @@ import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
-import { SentenceBeingRead } from '../markdown/Markdown';
+import { ReadingFrame, SentenceBeingRead } from '../markdown/Markdown';
 import { TutorSays } from '../tutors/TutorSays';
 import { InView, Settled } from './Feed';
 import { StepView, StillStep } from './StepView';
@@ -32,12 +32,14 @@ export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey;
           ))}
         </Settled>
       )}
-      <InView key={stepKey} roomAbove={space.lg}>
+      <InView key={stepKey} toTop>
         <View ref={start} tabIndex={-1} role="region" aria-label="This step">
           <Appear style={{ gap: space.md }}>
             <SentenceBeingRead value={beingRead}>
-              {!!opening && <TutorSays id={session.characterId} text={opening} />}
-              <StepView {...live} />
+              <ReadingFrame value={InView}>
+                {!!opening && <TutorSays id={session.characterId} text={opening} />}
+                <StepView {...live} />
+              </ReadingFrame>
             </SentenceBeingRead>
           </Appear>
         </View>

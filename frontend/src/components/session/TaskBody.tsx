@@ -6,6 +6,7 @@ import { Text } from '../kit/Text';
 import { OptionCard } from '../questions/OptionCard';
 import { DictationField } from '../voice/DictationField';
 import { InView } from './Feed';
+import { Point } from './StepCard';
 
 const LONGEST_NOTES = 2000;
 
@@ -37,16 +38,20 @@ export function TaskBody({ notes, onNotes, lookFor }: TaskBodyProps) {
       <InView>
         <Stack gap="sm" role="group" aria-label={PROMPTS.lookFor}>
           <Text variant="label">{PROMPTS.lookFor}</Text>
-          {lookFor.map((point, place) => (
-            <OptionCard
-              key={place}
-              text={point}
-              role="checkbox"
-              badge={ticked.includes(place) ? '✓' : ''}
-              chosen={ticked.includes(place)}
-              onPress={() => setTicked(toggled(ticked, place))}
-            />
-          ))}
+          {lookFor.map((point, place) =>
+            !onNotes ? (
+              <Point key={place} mark="checkmark" hue="teal" text={point} />
+            ) : (
+              <OptionCard
+                key={place}
+                text={point}
+                role="checkbox"
+                badge={ticked.includes(place) ? '✓' : ''}
+                chosen={ticked.includes(place)}
+                onPress={() => setTicked(toggled(ticked, place))}
+              />
+            ),
+          )}
         </Stack>
       </InView>
     </>

@@ -1,4 +1,5 @@
 import { listOf } from '@stepwell/domain/core/wording';
+import { NewBadges } from '../../components/achievements/NewBadges';
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/kit/Screen';
@@ -44,6 +45,7 @@ export function SessionSummaryScreen() {
           <SummaryHero summary={summary} />
           <SyncState summary={summary} />
           <StreakChange summary={summary} />
+          <NewBadges codes={summary.badgeCodes} />
           {journey && <WhatNext journey={journey} summary={summary} />}
           <ConceptsCovered summary={summary} />
           <NewLinks summary={summary} />
