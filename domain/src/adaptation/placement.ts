@@ -8,9 +8,9 @@ export const MAX_PLACEMENT_QUESTIONS = 12;
 
 /** Common sense does better than a blind guess, so no question counts as harder to guess than this. */
 const LEAST_LUCK = 0.1;
-/** A skill is shown at odds of 15 to 1 that the learner has it. */
-const ODDS_TO_SHOW = 15;
-/** The check ends early once every skill left is less likely than this. */
+/** A skill is shown once its answers are this unlikely to be a fluke, which always takes two or more. */
+const MOST_FLUKE = 0.05;
+/** The check ends early once the odds that the learner has any skill left are below this. */
 const ODDS_WORTH_ASKING = 0.18;
 /** An answer in the same module says this many times more about a skill than one from elsewhere. */
 const SAME_MODULE_WEIGHT = 3;
@@ -40,7 +40,9 @@ export function nextPlacementQuestion(
   if (answers.length >= MAX_PLACEMENT_QUESTIONS) return null;
   const unasked = questions
     .filter(({ id }) => !answers.some(({ questionId }) => questionId === id))
-    .sort((a, b) => flukeChance(traitsOf(a)) - flukeChance(traitsOf(b)) || a.difficulty - b.difficulty);
+    .sort(
+      (a, b) => flukeChance(traitsOf(a)) - flukeChance(traitsOf(b)) || traitsOf(a).luck - traitsOf(b).luck,
+    );
   const [next] = prospectsOf(answers, outline)
     .filter(({ shown, odds }) => !shown && odds >= ODDS_WORTH_ASKING)
     .sort((a, b) => b.odds - a.odds)
@@ -71,6 +73,6 @@ function prospectsOf(answers: readonly MarkedAnswer[], { modules }: Outline): Pr
           .reduce((sum, other) => sum + (other.module === module ? SAME_MODULE_WEIGHT : 1), 1);
       const fluke = own.reduce((chance, answer) => chance * flukeChance(answer), 1);
       const odds = weightOfOthers(false) / weightOfOthers(true) / fluke;
-      return { id, odds, shown: fluke <= LEAST_LUCK && odds >= ODDS_TO_SHOW };
+      return { id, odds, shown: fluke <= MOST_FLUKE };
     });
 }

@@ -9,7 +9,7 @@ const TARGET_RECALL = 0.9;
  * FSRS was fitted to flash cards, which cannot be guessed, so it trusts a right answer more than we can.
  * Past three weeks, a gap is at most this many times the one that the learner has just bridged.
  */
-const LONG_GAP = { fromDays: 21, growth: 1.5 };
+const LONG_GAP = { fromDays: 21, growth: 1.2 };
 
 const scheduler = fsrs({ request_retention: TARGET_RECALL, enable_fuzz: false });
 

@@ -31,16 +31,21 @@ it('stops early for a beginner, after trying every module', () => {
   expect(check([]).map(({ conceptId }) => conceptId)).toEqual(['m0c0', 'm1c0', 'm2c0', 'm3c0']);
 });
 
-it('shows most of the course for someone who knows it all', () => {
-  expect(conceptsShownBy(check(CONCEPT_IDS), OUTLINE).length).toBeGreaterThanOrEqual(10);
+it('shows a skill for every two questions for someone who knows it all', () => {
+  expect(conceptsShownBy(check(CONCEPT_IDS), OUTLINE)).toHaveLength(6);
 });
 
-it('does not show a skill on one lucky choice, a hint or a mixed result', () => {
+it('does not show a skill on two lucky choices, a hint or a mixed result', () => {
   const shownBy = (answers: MarkedAnswer[]) => conceptsShownBy(answers, OUTLINE);
-  expect(shownBy(answersLike('RR'))).toEqual(['m0c0']);
-  expect([answersLike('R'), answersLike('RR', { hints: 1 }), answersLike('WRRR')].flatMap(shownBy)).toEqual(
+  expect(shownBy(answersLike('RRR'))).toEqual(['m0c0']);
+  expect([answersLike('RR'), answersLike('RRR', { hints: 1 }), answersLike('WRRR')].flatMap(shownBy)).toEqual(
     [],
   );
+});
+
+it('keeps a well-answered skill when the rest of the check goes badly', () => {
+  const misses = CONCEPT_IDS.slice(1, 10).flatMap((conceptId) => answersLike('W', { conceptId }));
+  expect(conceptsShownBy([...answersLike('RRR'), ...misses], OUTLINE)).toEqual(['m0c0']);
 });
 
 it('ignores answers past the twelfth', () => {
