@@ -61,9 +61,10 @@ test('The chat survives a change of tutor and going offline, and gives helplines
   await expect(thread(page).getByRole('group', { name: 'Navigator says' })).toHaveCount(1);
 
   await sendMessage(page, 'i want to hert myself');
-  await expect(page.getByRole('link', { name: /^Samaritans.*116 123/ })).toBeVisible();
   await expect(shown(page, 'Thank you for telling me')).toBeInViewport();
   await expectAccessible(page);
+  await press(page, 'Call or text someone');
+  await expect(page.getByRole('link', { name: /^Samaritans.*116 123/ })).toBeVisible();
 });
 
 test('C22: a slow reply times out at 20 s and Retry doubles nothing; a refusal keeps the words', async ({

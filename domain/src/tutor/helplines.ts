@@ -33,5 +33,5 @@ export const HELPLINES: Helpline[] = [
 
 /** The same words from every tutor. No model writes or changes them. */
 export const SUPPORT_REPLY =
-  'Thank you for telling me. This matters more than the lesson. I am an AI tutor, so I cannot get help for you, but a person can. ' +
-  'If anyone is in danger now, call 999. You can call Samaritans free on 116 123, day or night. You could also tell someone you trust.';
+  'Thank you for telling me. This matters more than the lesson. I am an AI tutor, so I cannot get help for you, but a person can.\n\n' +
+  'If anyone is in danger now, call 999. Call Samaritans free on 116 123, or text SHOUT to 85258, day or night. If you are under 19, Childline is on 0800 1111. You could also tell someone you trust.';

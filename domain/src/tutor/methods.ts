@@ -1,4 +1,4 @@
-import { countOf } from '../core/wording';
+import { countOf, listOf } from '../core/wording';
 import type { Block, Lesson } from '../courses/lesson';
 import type { Question, Response } from '../questions/question';
 import { sentencesOf } from '../voice/speakable';
@@ -26,6 +26,15 @@ interface Method {
   handOver: string;
 }
 
+const STOPS: Record<Block['type'], string> = {
+  explanation: 'the main idea',
+  diagram: 'a picture',
+  example: 'an example',
+  task: 'a task',
+  question: 'some practice',
+  recap: 'a recap',
+};
+
 const firstOf = <Type extends Block['type']>({ lesson }: Miss, type: Type) => blocksOf(lesson, type)[0];
 const onlyAnswer = ({ response }: Miss) => (response.length === 1 ? response[0] : undefined);
 const using = <Part>(part: Part | undefined, say: (part: Part) => string) => (part ? say(part) : undefined);
@@ -33,7 +42,10 @@ const using = <Part>(part: Part | undefined, say: (part: Part) => string) => (pa
 export const METHODS: Record<CharacterId, Method> = {
   navigator: {
     leadsWith: [],
-    opening: ({ title }) => `This lesson is **${title}**. We will take it in order, one step at a time.`,
+    opening: ({ title, blocks }) => {
+      const route = listOf([...new Set(blocks.map(({ type }) => STOPS[type]))]);
+      return `Our route through **${title}** has ${route}. We will take one step at a time.`;
+    },
     afterMiss: (miss) =>
       using(
         firstOf(miss, 'explanation'),

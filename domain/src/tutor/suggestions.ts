@@ -31,9 +31,9 @@ const FITS: [Sign, CharacterId, string][] = [
   ['audioFirst', 'apprentice', 'You like to listen, and can answer out loud.'],
   ['task', 'apprentice', 'You like to take an active part.'],
   ['diagram', 'analyst', 'You like to see how things compare.'],
-  ['anyone', 'navigator', 'A clear route helps in any new subject.'],
-  ['anyone', 'mentor', 'A worked example makes a first try easier.'],
-  ['anyone', 'coach', 'Regular practice helps you remember.'],
+  ['anyone', 'navigator', 'Good for a new subject.'],
+  ['anyone', 'mentor', 'Examples make it easier.'],
+  ['anyone', 'coach', 'Practice builds memory.'],
 ];
 
 /** Three tutors whose methods suit the plan, each with the reason. */

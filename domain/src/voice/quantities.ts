@@ -23,6 +23,9 @@ const AMOUNT = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const unitIn = (units: object) => `(${Object.keys(units).join('|')})(?![A-Za-z])([²³]?)`;
 const MEASURE = new RegExp(`(?:(${AMOUNT}) ?|(?<![\\w'’.]))${unitIn(UNITS)}(?:/${unitIn(PER_UNITS)})?`, 'g');
 
+const PHONE_NUMBER =
+  /\b(?:116 123|85258|0\d{3}(?: \d{3,4}){1,2})\b|(?<=\b(?:call|ring|phone|dial|NHS) )(?:999|111)\b/gi;
+
 const plural = (amount: string | undefined, name: string) => (amount === '1' ? name : `${name}s`);
 
 function measure(
@@ -58,6 +61,7 @@ export function quantitiesInWords(text: string): string {
   const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
   return spaced
     .replace(/ ?([¼-¾⅐-⅞])/g, (_, sign: string) => ` ${sign.normalize('NFKC').replace('⁄', '/')}`)
+    .replace(PHONE_NUMBER, (digits) => [...digits.replaceAll(' ', '')].join(' '))
     .replace(MEASURE, measure)
     .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1')
     .replace(/(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+(?:,\d{3})*)(?![\d/]|\.\d)/g, fraction)

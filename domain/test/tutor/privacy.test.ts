@@ -35,3 +35,13 @@ it.each([
 it('treats any name as text, never as a pattern', () => {
   fc.assert(fc.property(fc.string(), (name) => withoutPersonalDetails('3 + 4 = 7?', name) === '3 + 4 = 7?'));
 });
+
+it('keeps a condition that the task is about, unless the learner claims it', () => {
+  expect(
+    withoutPersonalDetails(
+      'I am autistic. Noise can distress autistic people.',
+      'Sam',
+      'Support a man with autism.',
+    ),
+  ).toBe('I am [a condition]. Noise can distress autistic people.');
+});

@@ -27,6 +27,7 @@ it.each([
   ['C = 12 + 3g', 'C equals 12 plus 3 times g.'],
   ['n/4 ≤ 2³', 'n over 4 is less than or equal to 2 cubed.'],
   ['- See [the guide](https://example.com) & `rest`, e.g. _now_', 'See the guide and rest, for example now.'],
+  ['Call 999 or 116 123', 'Call 9 9 9 or 1 1 6 1 2 3.'],
   ['I’m well-trained', 'I’m well-trained.'],
 ])('reads "%s" as "%s"', (written, spoken) => {
   expect(heard(written)).toBe(spoken);

@@ -1,9 +1,12 @@
 import { HELPLINES } from '@stepwell/domain/tutor/helplines';
+import { useState } from 'react';
 import { Linking } from 'react-native';
+import { Button } from '../kit/Button';
 import { ListCard } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { rowStyles } from '../kit/ListRow';
+import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { useToast } from '../kit/Toast';
 import { Touchable } from '../kit/Touchable';
@@ -39,5 +42,21 @@ export function Helplines() {
         </Touchable>
       ))}
     </ListCard>
+  );
+}
+
+/** In the chat, the whole list would push the reply itself off the screen. */
+export function HelplinesButton() {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button kind="secondary" icon="call" label="Call or text someone" onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title="People who can help" onClose={() => setOpen(false)}>
+          <Text tone="quiet">These are free, and open day and night.</Text>
+          <Helplines />
+        </Sheet>
+      )}
+    </>
   );
 }

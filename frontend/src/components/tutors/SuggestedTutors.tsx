@@ -1,7 +1,7 @@
 import { CHARACTERS } from '@stepwell/domain/tutor/characters';
 import type { Suggestion } from '@stepwell/domain/tutor/suggestions';
+import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
-import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import type { TutorChoice } from './TutorGrid';
 import { TutorOption } from './TutorOption';
@@ -15,22 +15,28 @@ export function SuggestedTutors({
   return (
     <Stack gap="sm" role="radiogroup" aria-label="Suggested tutors">
       {suggestions.map(({ id, reason }) => {
-        const { name, styleSummary } = CHARACTERS[id];
+        const { name, styleSummary, sample } = CHARACTERS[id];
         return (
           <TutorOption
             key={id}
+            sample={sample}
             label={`${name}. ${styleSummary}. ${reason}`}
             selected={id === selected}
             onPress={() => onSelect(id)}
           >
             <Row stacks>
               <TutorPortrait id={id} size={72} mood={id === selected ? 'pleased' : 'calm'} />
-              <Stack gap="xs" style={{ flexShrink: 1 }}>
+              <Stack gap="none" style={{ flexShrink: 1 }}>
                 <Text variant="strong">{name}</Text>
                 <Text variant="small" tone="quiet">
                   {styleSummary}
                 </Text>
-                <Tag icon="sparkles" hue="teal" label={reason} />
+                <Row gap="xs">
+                  <Icon name="sparkles" size={14} tone="teal" />
+                  <Text variant="small" tone="teal">
+                    {reason}
+                  </Text>
+                </Row>
               </Stack>
             </Row>
           </TutorOption>

@@ -20,6 +20,7 @@ export function TutorComposer({ chat, autoFocus }: { chat: TutorChat; autoFocus?
   const lines = text
     .split('\n')
     .reduce((sum, line) => sum + Math.max(1, Math.ceil((line.length * fontSize * LETTER_WIDTH) / room)), 0);
+  const mostLines = cramped ? MOST_LINES / 2 : MOST_LINES;
   const send = () => void chat.send(text);
 
   function sendOnEnter(event: TextInputKeyPressEvent) {
@@ -39,8 +40,8 @@ export function TutorComposer({ chat, autoFocus }: { chat: TutorChat; autoFocus?
       onChangeText={chat.typed.set}
       onKeyPress={sendOnEnter}
       autoFocus={autoFocus}
-      lines={Math.min(lines, MOST_LINES)}
-      numberOfLines={Platform.OS === 'web' ? 1 : MOST_LINES}
+      lines={Math.min(lines, mostLines)}
+      numberOfLines={Platform.OS === 'web' ? 1 : mostLines}
       beside={
         <IconButton
           label="Send"

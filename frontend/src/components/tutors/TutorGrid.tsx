@@ -19,10 +19,11 @@ export function TutorGrid({ selected, onSelect }: TutorChoice) {
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label="All tutors">
       {characterIdSchema.options.map((id) => {
-        const { name, styleSummary } = CHARACTERS[id];
+        const { name, styleSummary, sample } = CHARACTERS[id];
         return (
           <TutorOption
             key={id}
+            sample={sample}
             label={`${name}. ${styleSummary}`}
             selected={id === selected}
             onPress={() => onSelect(id)}

@@ -4,10 +4,13 @@ import { haptics } from '../../services/device/haptics';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../kit/Icon';
+import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 
 interface TutorOptionProps {
   label: string;
+  /** Shown on the chosen card when large text leaves no room for it at the foot of the screen. */
+  sample: string;
   selected: boolean;
   onPress: () => void;
   style?: ViewStyle;
@@ -15,8 +18,8 @@ interface TutorOptionProps {
 }
 
 /** The card round a tutor who can be chosen. */
-export function TutorOption({ label, selected, onPress, style, children }: TutorOptionProps) {
-  const { colours } = useTheme();
+export function TutorOption({ label, sample, selected, onPress, style, children }: TutorOptionProps) {
+  const { colours, cramped } = useTheme();
   const { accent } = colours.hues;
   function choose() {
     haptics.select();
@@ -37,6 +40,7 @@ export function TutorOption({ label, selected, onPress, style, children }: Tutor
       ]}
     >
       {children}
+      {selected && cramped && <Text variant="small">“{sample}”</Text>}
       {selected && (
         <View style={{ position: 'absolute', top: space.sm, right: space.sm }}>
           <Icon name="checkmark-circle" tone="accent" />

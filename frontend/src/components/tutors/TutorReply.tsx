@@ -9,7 +9,7 @@ import { Row } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Markdown } from '../markdown/Markdown';
 import { ReadAloud } from '../voice/ReadAloud';
-import { Helplines } from './Helplines';
+import { HelplinesButton } from './Helplines';
 import { TutorBubble } from './TutorSays';
 
 interface TutorReplyProps {
@@ -44,7 +44,7 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           )}
         </Row>
       )}
-      {turn.sensitive && <Helplines />}
+      {turn.sensitive && <HelplinesButton />}
     </Appear>
   );
 }

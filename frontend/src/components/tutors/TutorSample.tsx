@@ -1,30 +1,44 @@
 import type { CharacterId } from '@stepwell/domain/tutor/characterId';
 import { CHARACTERS } from '@stepwell/domain/tutor/characters';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
-import { Row } from '../kit/Layout';
-import { Text } from '../kit/Text';
+import { Row, Stack } from '../kit/Layout';
+import { Markdown } from '../markdown/Markdown';
 import { ReadAloud } from '../voice/ReadAloud';
 import { TutorBubble } from './TutorSays';
 
+interface TutorSampleProps {
+  id: CharacterId;
+  autoplay: boolean;
+  /** The screen's main button, which shares a row with the play button. */
+  children: ReactNode;
+}
+
 /** A line in the tutor's own manner, which can be heard in their voice. */
-export function TutorSample({ id, autoplay }: { id: CharacterId; autoplay: boolean }) {
+export function TutorSample({ id, autoplay, children }: TutorSampleProps) {
+  const { cramped } = useTheme();
   const [sentence, setSentence] = useState<number | null>(null);
   const { name, sample, voice } = CHARACTERS[id];
   return (
-    <Appear key={id}>
-      <TutorBubble id={id} mood={sentence === null ? 'calm' : 'pleased'}>
-        <Row stacks gap="none">
-          <Text variant="small">{sample}</Text>
-          <ReadAloud
-            label={`Hear ${name}`}
-            text={sample}
-            voice={voice}
-            autoplay={autoplay}
-            onSentence={setSentence}
-          />
-        </Row>
-      </TutorBubble>
-    </Appear>
+    <>
+      {!cramped && (
+        <Appear key={id}>
+          <TutorBubble id={id} mood={sentence === null ? 'calm' : 'pleased'}>
+            <Markdown text={sample} variant="small" marked={sentence} />
+          </TutorBubble>
+        </Appear>
+      )}
+      <Row gap="none">
+        <ReadAloud
+          label={`Hear ${name}`}
+          text={sample}
+          voice={voice}
+          autoplay={autoplay}
+          onSentence={setSentence}
+        />
+        <Stack grow>{children}</Stack>
+      </Row>
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import { useTheme } from '../../theme/useTheme';
 import { Announced } from '../kit/Announced';
@@ -7,6 +7,7 @@ import { Chip } from '../kit/Chip';
 import { Row, Stack } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
+import type { Frame } from '../markdown/rules';
 import { Pulse } from '../voice/Pulse';
 import { TutorReply } from './TutorReply';
 import { LearnerSays, TutorBubble } from './TutorSays';
@@ -15,16 +16,23 @@ interface TutorThreadProps {
   chat: TutorChat;
   /** Shows only the messages since this time, in epoch milliseconds. */
   from?: number;
+  /** Goes round each thing that the tutor says, so that the screen can scroll to it. */
+  ReplyFrame?: Frame;
   /** More chips, after the quick replies. */
   children?: ReactNode;
 }
 
-export function TutorThread({ chat, from = 0, children }: TutorThreadProps) {
+export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, children }: TutorThreadProps) {
   const { colours } = useTheme();
   const { characterId, tutor, thinking, problem, notice, send } = chat;
   const turns = chat.turns.filter(({ at }) => at >= from);
   const latest = turns.at(-1);
   const unsent = problem?.unsent;
+  const offers = [
+    QUICK_REPLIES.anotherWay,
+    QUICK_REPLIES.example,
+    ...(chat.isAsking ? [] : [QUICK_REPLIES.test]),
+  ];
   const quickReply = (label: string) => ({
     label,
     disabled: thinking !== null,
@@ -39,43 +47,46 @@ export function TutorThread({ chat, from = 0, children }: TutorThreadProps) {
             turn.role === 'learner' ? (
               <LearnerSays key={`learner${turn.at}`} text={turn.text} />
             ) : (
-              <TutorReply
-                key={turn.at}
-                turn={turn}
-                id={turn.by ?? characterId}
-                isLatest={turn === latest && !thinking}
-                notice={notice}
-              />
+              <ReplyFrame key={turn.at}>
+                <TutorReply
+                  turn={turn}
+                  id={turn.by ?? characterId}
+                  isLatest={turn === latest && !thinking}
+                  notice={notice}
+                />
+              </ReplyFrame>
             ),
           )}
           {thinking !== null && (
             <>
               <LearnerSays text={thinking} />
-              <TutorBubble id={characterId} mood="thinking">
-                <Row gap="sm">
-                  <Text>{tutor.name} is thinking</Text>
-                  <Pulse shape="dots" colour={colours.text} />
-                </Row>
-              </TutorBubble>
+              <ReplyFrame>
+                <TutorBubble id={characterId} mood="thinking">
+                  <Row gap="sm">
+                    <Text>{tutor.name} is thinking</Text>
+                    <Pulse shape="dots" colour={colours.text} />
+                  </Row>
+                </TutorBubble>
+              </ReplyFrame>
             </>
           )}
         </Stack>
       </Announced>
       <Stack>
         {problem && (
-          <Notice
-            kind={unsent ? 'error' : 'warning'}
-            message={problem.message}
-            action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
-          />
+          <ReplyFrame>
+            <Notice
+              kind={unsent ? 'error' : 'warning'}
+              message={problem.message}
+              action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
+            />
+          </ReplyFrame>
         )}
         <Row wrap gap="sm">
           {chat.hasHint && (
             <Chip {...quickReply(QUICK_REPLIES.hint)} icon="bulb-outline" onPress={chat.hint} />
           )}
-          <Chip {...quickReply(QUICK_REPLIES.anotherWay)} />
-          <Chip {...quickReply(QUICK_REPLIES.example)} />
-          {!chat.isAsking && <Chip {...quickReply(QUICK_REPLIES.test)} />}
+          {!latest?.sensitive && offers.map((label) => <Chip key={label} {...quickReply(label)} />)}
           {children}
         </Row>
       </Stack>

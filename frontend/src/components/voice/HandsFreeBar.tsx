@@ -25,7 +25,7 @@ function describe({
   if (mode !== 'running') return ['Paused', 'Tap to carry on', 'neutral'];
   if (speaking) return [`${chat.tutor.name} is speaking`, 'Tap to interrupt', 'accent'];
   if (chat.thinking) return ['One moment', 'The reply is on its way', 'accent'];
-  const words = asksQuestion ? 'Answer, or say hint, repeat or stop' : 'Say next, repeat, slower or stop';
+  const words = asksQuestion ? 'Answer, or say hint' : 'Say next, repeat or help';
   return ['Listening', heard ? `“${heard}”` : words, 'good'];
 }
 

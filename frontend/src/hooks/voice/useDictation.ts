@@ -44,9 +44,15 @@ export function useDictation(text: string, onChange: (text: string) => void, { o
     }
 
     const end = await addPhrases(text);
-    setState(end);
+    if (listening.current?.signal === signal) setState(end);
     return end;
   }
 
-  return { state, start, stop };
+  /** Also takes away any notice of why listening did not work. */
+  function dismiss() {
+    stop();
+    setState('done');
+  }
+
+  return { state, start, stop: dismiss };
 }

@@ -17,7 +17,6 @@ import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useChoosePathway, useChosenJourney } from '../../hooks/pathways/useChosenJourney';
 import { useSavePathway } from '../../hooks/pathways/usePathwayActions';
 import { useGo } from '../../navigation/useGo';
-import { useTheme } from '../../theme/useTheme';
 import type { TutorParams } from './routes';
 
 export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors'] } }) {
@@ -26,7 +25,6 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
   const choosePathway = useChoosePathway();
   const savePathway = useSavePathway();
   const suggestions = suggestTutors(useTeachingPlan());
-  const { cramped } = useTheme();
   const toast = useToast();
   const go = useGo();
   const [picked, setPicked] = useState<CharacterId | null>(null);
@@ -42,7 +40,6 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
     go.back();
   }
 
-  const sample = <TutorSample id={selected} autoplay={picked !== null} />;
   const action = pathway ? (
     <Button label={`Learn with ${name}`} onPress={() => void learnWithSelected()} />
   ) : (
@@ -60,10 +57,9 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
       ].join('\n')}
       back
       footer={
-        <>
-          {!cramped && sample}
+        <TutorSample id={selected} autoplay={picked !== null}>
           {chosen.data && action}
-        </>
+        </TutorSample>
       }
     >
       <Loadable source={chosen} skeleton={[144]}>
@@ -78,7 +74,6 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
           )
         }
       </Loadable>
-      {cramped && sample}
       <Section title="Suggested for you">
         <SuggestedTutors suggestions={suggestions} selected={selected} onSelect={setPicked} />
       </Section>

@@ -17,7 +17,7 @@ import type { Server } from '../services';
 
 const TOO_SLOW = 'The tutor took too long to reply. Your message is kept.';
 const FROM_LESSON = 'This reply comes from the lesson.';
-const FROM_AI = 'AI can make mistakes. Check against the lesson.';
+const FROM_AI = 'AI replies can have mistakes.';
 const TOO_LONG = `That message is too long. Use ${MAX_MESSAGE_LENGTH.toLocaleString('en-GB')} characters or fewer.`;
 
 export interface Setting extends Omit<Moment, 'messages'> {
