@@ -1,7 +1,13 @@
-import type { Routes } from '../../navigation/route';
+import { route, type Routes } from '../../navigation/route';
 
 export type PalaceParams = {
   MindPalace: undefined;
 };
 
-export const palaceRoutes = {} as Routes<PalaceParams>;
+export const palaceRoutes: Routes<PalaceParams> = {
+  MindPalace: route(
+    'mind-palace',
+    'Mind Palace',
+    async () => (await import('./MindPalaceScreen')).MindPalaceScreen,
+  ),
+};

@@ -1,0 +1,38 @@
+import { centreOf, distance, type Point } from '../geometry';
+import { gapBetween, type Body } from './bodies';
+
+/** Bodies push each other apart up to this many of their gaps away. */
+const REACH = 1.25;
+const STRENGTH = { push: 0.3, link: 0.16, linkBetweenCourses: 0.01, module: 0.05 };
+/** A link pulls no harder once it is stretched by this much, so a far one cannot tear a module apart. */
+const MOST_STRETCH = 200;
+const SPEED_KEPT = 0.65;
+
+/** A negative force pushes away. */
+function pull(body: Body, towards: Point, force: number) {
+  const apart = distance(body, towards) || 1;
+  body.speedX += ((towards.x - body.x) / apart) * force;
+  body.speedY += ((towards.y - body.y) / apart) * force;
+}
+
+/** Neighbours push, links are springs, and a module draws its concepts in. `heat` falls from 1 to 0. */
+export function applyForces(body: Body, neighbours: readonly Body[], heat: number): void {
+  for (const other of neighbours) {
+    const squeeze = gapBetween(body, other) * REACH - distance(body, other);
+    if (squeeze > 0) pull(body, other, -squeeze * STRENGTH.push * heat);
+  }
+  for (const other of body.linked) {
+    const stretch = Math.min(MOST_STRETCH, distance(body, other) - gapBetween(body, other));
+    const strength = body.course === other.course ? STRENGTH.link : STRENGTH.linkBetweenCourses;
+    pull(body, other, stretch * strength * heat);
+  }
+  const centre = centreOf(body.module);
+  pull(body, centre, distance(body, centre) * STRENGTH.module * heat * Math.min(1, 8 / body.module.length));
+}
+
+export function move(body: Body): void {
+  // A body with many links is heavier, or their springs together would throw it about.
+  const kept = SPEED_KEPT / Math.max(1, body.linked.length / 10);
+  body.x += body.speedX *= kept;
+  body.y += body.speedY *= kept;
+}

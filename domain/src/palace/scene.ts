@@ -1,0 +1,127 @@
+import type { Concept } from '../progress/state';
+import { onScreen, type Camera } from './camera';
+import {
+  boundsOf,
+  boxesMeet,
+  centreOf,
+  distance,
+  distanceToBox,
+  type Box,
+  type Disc,
+  type Point,
+  type Positions,
+} from './geometry';
+import type { Palace, PalaceModule } from './graph';
+import { GAPS, LEAST_GAP } from './layout/bodies';
+
+const RADIUS = { least: 9, most: 24 };
+const MOST_MAGNIFIED = 1.7;
+/** A closed module is this many times the size of its concepts, for each √concept. */
+const MODULE_SIZE = 0.9;
+const LARGE_PALACE = 80;
+/** Half of a 48 px target. */
+const FINGER = 24;
+
+/** A concept, or a whole module, in screen pixels. */
+export interface Orb extends Disc {
+  id: string;
+  moduleKey: string;
+  label: string;
+  due: boolean;
+}
+
+export interface Strand {
+  id: string;
+  from: Orb;
+  to: Orb;
+  strength: number;
+}
+
+export interface Scene {
+  /** What the orbs stand for. */
+  shows: 'concepts' | 'modules';
+  orbs: Orb[];
+  strands: Strand[];
+  /** The haze behind each module. */
+  clouds: Orb[];
+  /** The concepts inside closed modules. */
+  specks: Orb[];
+}
+
+interface Sight {
+  positions: Positions;
+  camera: Camera;
+  /** Anything outside it is left out. */
+  view: Box;
+  opensAt: number;
+  isDue: (concept: Concept) => boolean;
+}
+
+/** The zoom from which concepts are drawn in place of modules. A small palace is always open. */
+export function openingScale({ concepts }: Palace, fit: Camera): number {
+  return concepts.length > LARGE_PALACE ? Math.max(0.42, fit.scale * 1.3) : 0;
+}
+
+/** Area follows mastery. Orbs grow more slowly than the zoom, to make room for labels, and never touch. */
+function radiusOf(mastery: number, scale: number): number {
+  const magnified = Math.min((scale * LEAST_GAP) / (2 * RADIUS.most), 1.15 * scale ** 0.6, MOST_MAGNIFIED);
+  return (RADIUS.least + (RADIUS.most - RADIUS.least) * Math.sqrt(mastery)) * magnified;
+}
+
+function clusterOf({ id, title, concepts }: PalaceModule, { positions, camera, isDue }: Sight) {
+  const members = concepts.flatMap((concept): Orb[] => {
+    const place = positions.get(concept.id);
+    if (!place) return [];
+    const { x, y } = onScreen(place, camera);
+    const radius = radiusOf(concept.mastery, camera.scale);
+    return [{ id: concept.id, moduleKey: id, label: concept.label, due: isDue(concept), x, y, radius }];
+  });
+  const due = members.filter((member) => member.due).length > members.length / 2;
+  const whole = { id, moduleKey: id, label: title, due, ...centreOf(members) };
+  const reach = Math.max(0, ...members.map((member) => distance(member, whole)));
+  const joined = Math.hypot(...members.map(({ radius }) => radius));
+  return {
+    members,
+    hub: { ...whole, radius: joined * MODULE_SIZE },
+    cloud: { ...whole, radius: reach + GAPS.inCourse * camera.scale },
+  };
+}
+
+/** Links that join the same two orbs become one strand, with their strengths added. */
+function strandsOf({ links }: Palace, orbOf: ReadonlyMap<string, Orb>, view: Box): Strand[] {
+  const strands = new Map<string, Strand>();
+  for (const { id, fromId, toId, strength } of links) {
+    const [from, to] = [orbOf.get(fromId), orbOf.get(toId)];
+    if (!from || !to || from === to || !boxesMeet(boundsOf([from, to]), view)) continue;
+    const pair = [from.id, to.id].sort().join(' ');
+    const strand = strands.get(pair) ?? { id, from, to, strength: 0 };
+    strands.set(pair, { ...strand, strength: Math.min(1, strand.strength + strength) });
+  }
+  return [...strands.values()];
+}
+
+export function sceneOf(palace: Palace, sight: Sight): Scene {
+  const open = sight.camera.scale >= sight.opensAt;
+  const clusters = palace.modules.map((module) => clusterOf(module, sight));
+  const inView = (orbs: Orb[]) => orbs.filter((orb) => distanceToBox(orb, sight.view) <= orb.radius);
+  const concepts = inView(clusters.flatMap(({ members }) => members));
+  const orbOf = new Map(
+    clusters.flatMap(({ members, hub }) =>
+      members.map((member) => [member.id, open ? member : hub] as const),
+    ),
+  );
+  return {
+    shows: open ? 'concepts' : 'modules',
+    orbs: open ? concepts : inView(clusters.map(({ hub }) => hub)),
+    strands: strandsOf(palace, orbOf, sight.view),
+    clouds: inView(clusters.map(({ cloud }) => cloud)),
+    specks: open ? [] : concepts,
+  };
+}
+
+/** The nearest orb under a finger. A small orb is as easy to tap as a button. */
+export function orbAt(orbs: readonly Orb[], point: Point): Orb | undefined {
+  return orbs
+    .filter((orb) => distance(orb, point) <= Math.max(orb.radius, FINGER))
+    .sort((a, b) => distance(a, point) - a.radius - (distance(b, point) - b.radius))[0];
+}

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { useModuleHues } from '../../hooks/palace/useModuleHues';
+import type { ArrangedPalace } from '../../hooks/palace/usePalace';
+import { useReplay } from '../../hooks/palace/useReplay';
+import { IconButton } from '../kit/IconButton';
+import { Screen } from '../kit/Screen';
+import { ConceptList } from './ConceptList';
+import { ConceptSheet } from './ConceptSheet';
+import { MapPanel } from './MapPanel';
+import { sizeInWords, TITLE } from './wording';
+
+const VIEWS = {
+  map: {
+    frame: 'wide',
+    instruction: 'Tap a circle to open it. Then press Revise now.',
+    toggle: { label: 'Show as a list', icon: 'list' },
+  },
+  list: {
+    frame: 'column',
+    instruction: 'Choose a concept from the list. Then press Revise now.',
+    toggle: { label: 'Show as a map', icon: 'git-network-outline' },
+  },
+} as const;
+
+/** A palace that has something in it, as a map or as a list. */
+export function Explorer({ arranged }: { arranged: ArrangedPalace }) {
+  const { palace } = arranged;
+  const replay = useReplay(palace);
+  const hueOf = useModuleHues(palace);
+  const [listing, setListing] = useState(false);
+  const [openId, setOpenId] = useState<string>();
+  const [sought, setSought] = useState<{ id: string }>();
+  const open = palace.concepts.find(({ id }) => id === openId);
+  const { frame, instruction, toggle } = VIEWS[listing ? 'list' : 'map'];
+  const shared = { hueOf, onOpen: setOpenId };
+
+  function seek(id: string) {
+    setOpenId(undefined);
+    setListing(false);
+    setSought({ id });
+  }
+
+  return (
+    <Screen
+      title={TITLE}
+      frame={frame}
+      instruction={instruction}
+      speech={`${TITLE}. You have ${sizeInWords(palace)}. ${instruction}`}
+      action={<IconButton {...toggle} onPress={() => setListing(!listing)} />}
+    >
+      <MapPanel
+        hidden={listing}
+        arranged={arranged}
+        replay={replay}
+        openId={openId}
+        sought={sought}
+        {...shared}
+      />
+      {listing && <ConceptList replay={replay} {...shared} />}
+      {open && (
+        <ConceptSheet
+          key={open.id}
+          concept={open}
+          palace={replay.shown}
+          onSeek={() => seek(open.id)}
+          onClose={() => setOpenId(undefined)}
+          {...shared}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { distanceToBox, type Point, type Size } from '@stepwell/domain/palace/geometry';
+import { orbAt } from '@stepwell/domain/palace/scene';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Circle } from 'react-native-svg';
+import { useGrowth } from '../../hooks/palace/useGrowth';
+import { useMapScene } from '../../hooks/palace/useMapScene';
+import type { HueOf } from '../../hooks/palace/useModuleHues';
+import type { ArrangedPalace } from '../../hooks/palace/usePalace';
+import type { Replay } from '../../hooks/palace/useReplay';
+import { useTheme } from '../../theme/useTheme';
+import { CameraView } from './CameraView';
+import { Labels } from './drawing/Labels';
+import { Network } from './drawing/Network';
+import { KeySheet } from './KeySheet';
+import { MapButtons } from './MapButtons';
+import { sizeInWords } from './wording';
+
+export interface PalaceMapProps {
+  arranged: ArrangedPalace;
+  replay: Replay;
+  hueOf: HueOf;
+  /** The concept whose sheet is open. */
+  openId: string | undefined;
+  /** The map moves to each new one of these. */
+  sought: { id: string } | undefined;
+  onOpen: (conceptId: string) => void;
+}
+
+export function PalaceMap({
+  arranged,
+  replay,
+  hueOf,
+  openId,
+  sought,
+  onOpen,
+  size,
+}: PalaceMapProps & { size: Size }) {
+  const { colours } = useTheme();
+  const [keyOpen, setKeyOpen] = useState(false);
+  const { scene, labels, camera, canvas, closeInOn } = useMapScene(arranged, replay, size, sought?.id);
+  const growth = useGrowth(replay.shown, arranged.seenIds);
+  const ringed = scene.orbs.find(({ id }) => id === (openId ?? sought?.id));
+
+  const seek = useEffectEvent((id: string) => closeInOn([id]));
+  useEffect(() => {
+    if (sought) seek(sought.id);
+  }, [sought]);
+
+  function tap(point: Point) {
+    const orb = orbAt(scene.orbs, point) ?? labels.find((label) => distanceToBox(point, label) === 0);
+    if (!orb) return;
+    const module = replay.shown.modules.find(({ id }) => id === orb.id);
+    if (module) closeInOn(module.concepts.map(({ id }) => id));
+    else onOpen(orb.id);
+  }
+
+  return (
+    <>
+      <CameraView
+        label={`Map of ${sizeInWords(replay.shown)}. The list has the same concepts.`}
+        camera={camera}
+        canvas={canvas}
+        onTap={tap}
+      >
+        <Network scene={scene} hueOf={hueOf} growth={growth} />
+        {ringed && (
+          <Circle
+            cx={ringed.x}
+            cy={ringed.y}
+            r={ringed.radius + 4.5}
+            fill="none"
+            stroke={colours.text}
+            strokeWidth={2}
+          />
+        )}
+        <Labels labels={labels} hueOf={hueOf} growth={growth} />
+      </CameraView>
+      <MapButtons camera={camera} onKey={() => setKeyOpen(true)} />
+      {keyOpen && <KeySheet onClose={() => setKeyOpen(false)} />}
+    </>
+  );
+}

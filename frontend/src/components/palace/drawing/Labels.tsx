@@ -1,0 +1,57 @@
+import type { Label } from '@stepwell/domain/palace/labels';
+import { memo } from 'react';
+import { G, Rect, Text } from 'react-native-svg';
+import type { Growth } from '../../../hooks/palace/useGrowth';
+import type { HueOf } from '../../../hooks/palace/useModuleHues';
+import { useTheme } from '../../../theme/useTheme';
+
+/** How far a line's baseline is below its middle, in ems. */
+const BASELINE = 0.35;
+
+interface LabelsProps {
+  labels: Label[];
+  hueOf: HueOf;
+  growth: Growth;
+}
+
+export const Labels = memo(function Labels({ labels, hueOf, growth }: LabelsProps) {
+  const { colours, type } = useTheme();
+  const { lineHeight, ...font } = type('caption');
+  return labels.map(({ id, kind, lines, ...box }) => {
+    const { ink, tint } = colours.hues[hueOf(id)];
+    const firstBaseline =
+      box.y + (box.height - (lines.length - 1) * lineHeight) / 2 + font.fontSize * BASELINE;
+    const written = (paint: object) =>
+      lines.map((line, index) => (
+        <Text
+          key={index}
+          x={box.x + box.width / 2}
+          y={firstBaseline + index * lineHeight}
+          textAnchor="middle"
+          {...font}
+          {...paint}
+        >
+          {line}
+        </Text>
+      ));
+    return (
+      <G key={id} testID="label" opacity={growth(id)}>
+        {kind === 'module' ? (
+          <Rect {...box} rx={10} fill={tint} fillOpacity={0.9} stroke={ink} strokeOpacity={0.3} />
+        ) : (
+          // An outline keeps the words clear where a link passes behind them.
+          <G>
+            {written({
+              fill: 'none',
+              stroke: colours.page,
+              strokeOpacity: 0.6,
+              strokeWidth: 3,
+              strokeLinejoin: 'round',
+            })}
+          </G>
+        )}
+        {written({ fill: kind === 'module' ? ink : colours.text })}
+      </G>
+    );
+  });
+});

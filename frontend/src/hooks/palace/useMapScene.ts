@@ -1,0 +1,67 @@
+import { isDue } from '@stepwell/domain/adaptation/revision';
+import { fitted, spreadToFill } from '@stepwell/domain/palace/camera';
+import { boundsOf, middleOf, padded, type Size } from '@stepwell/domain/palace/geometry';
+import { labelsOf } from '@stepwell/domain/palace/labels';
+import { openingScale, sceneOf } from '@stepwell/domain/palace/scene';
+import { useMemo } from 'react';
+import { space, TARGET } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { useNow } from '../app/useToday';
+import { useCamera } from './useCamera';
+import type { ArrangedPalace } from './usePalace';
+import type { Replay } from './useReplay';
+
+const BUTTON_ROW = TARGET + space.sm;
+/** Room round the outermost orbs for their glow and labels. */
+const MARGIN = { across: 44, down: 48 };
+const OVERSCAN = 120;
+const CLOSE_UP_SCALE = 1.1;
+
+/** What the map shows at its present size, zoom and date. `focusId` is labelled before any other concept. */
+export function useMapScene(
+  { palace, positions: places }: ArrangedPalace,
+  { shown, isPresent }: Replay,
+  { width, height }: Size,
+  focusId?: string,
+) {
+  const { type } = useTheme();
+  const now = useNow();
+  const { positions, outlook, canvas, clearArea } = useMemo(() => {
+    const aboveButtons = { x: 0, y: 0, width, height: height - BUTTON_ROW };
+    const frame = padded(aboveButtons, -Math.max(MARGIN.across, width / 10), -MARGIN.down);
+    const spread = spreadToFill(places, frame);
+    return {
+      positions: spread,
+      outlook: { frame, bounds: boundsOf([...spread.values()]) },
+      canvas: padded({ x: 0, y: 0, width, height }, OVERSCAN),
+      clearArea: padded(aboveButtons, -space.sm),
+    };
+  }, [places, width, height]);
+
+  const camera = useCamera(outlook);
+  const { drawn } = camera;
+  const opensAt = openingScale(palace, fitted(outlook));
+  const scene = useMemo(
+    () =>
+      sceneOf(shown, {
+        positions,
+        camera: drawn,
+        view: canvas,
+        opensAt,
+        isDue: (concept) => isPresent && isDue(concept, now),
+      }),
+    [shown, positions, drawn, canvas, opensAt, isPresent, now],
+  );
+  const labels = useMemo(
+    () => labelsOf(scene, clearArea, type('caption'), focusId),
+    [scene, clearArea, type, focusId],
+  );
+
+  function closeInOn(conceptIds: string[]) {
+    const bounds = boundsOf(conceptIds.flatMap((id) => positions.get(id) ?? []));
+    const closest = Math.min(CLOSE_UP_SCALE, fitted({ ...outlook, bounds }).scale);
+    camera.lookAt(middleOf(bounds), Math.max(closest, opensAt, fitted(outlook).scale));
+  }
+
+  return { scene, labels, camera, canvas, closeInOn };
+}

@@ -1,0 +1,56 @@
+import type { Positions } from '@stepwell/domain/palace/geometry';
+import { palaceOf, type Palace } from '@stepwell/domain/palace/graph';
+import { readVisit, writeVisit } from '@stepwell/domain/palace/lastVisit';
+import { layOut } from '@stepwell/domain/palace/layout/layOut';
+import { runInSlices } from '@stepwell/domain/palace/layout/slices';
+import type { Progress } from '@stepwell/domain/progress/state';
+import { startTransition, useEffect, useState } from 'react';
+import { useIsShowing } from '../../navigation/useIsShowing';
+import type { DeviceStore } from '../../services/services';
+import { loadingFrom, type Loading } from '../app/loading';
+import { useLearner } from '../app/useLearner';
+import { useProgress } from '../progress/useProgress';
+
+const FILE = ['saved', 'palace'] as const;
+const PACING = {
+  now: () => performance.now(),
+  rest: () => new Promise<void>((resume) => setTimeout(resume, 0)),
+};
+
+export interface ArrangedPalace {
+  palace: Palace;
+  positions: Positions;
+  /** The parts that the last visit showed. */
+  seenIds: readonly string[];
+}
+
+async function arrange(store: DeviceStore, concepts: Progress['concepts']): Promise<ArrangedPalace> {
+  const { positions, seenIds } = readVisit(await store.read(...FILE).catch(() => null));
+  const palace = palaceOf(concepts);
+  return { palace, seenIds, positions: await runInSlices(layOut(palace, positions), PACING) };
+}
+
+/** The learner's palace, laid out. It waits while another screen is on top, so that growth is seen on return. */
+export function usePalace(): Loading<ArrangedPalace> {
+  const { store } = useLearner();
+  const progress = useProgress();
+  const showing = useIsShowing();
+  const concepts = progress.data?.concepts;
+  const [arranged, setArranged] = useState<ArrangedPalace>();
+
+  useEffect(() => {
+    if (!concepts || !showing) return;
+    let current = true;
+    void arrange(store, concepts).then((next) => {
+      if (!current) return;
+      startTransition(() => setArranged(next));
+      // On a full device the palace still opens, and is laid out again next time.
+      store.write(...FILE, writeVisit(next.palace, next.positions)).catch(() => undefined);
+    });
+    return () => {
+      current = false;
+    };
+  }, [store, concepts, showing]);
+
+  return loadingFrom([progress], arranged);
+}
