@@ -200,6 +200,29 @@ test('C40: a member who enters the code again is told so, and keeps the pathway 
   await expect(shown(page, /From Harbour Kitchen/)).toHaveCount(0);
 });
 
+test('a manager joins, renames and closes their team, reads it afterwards, and deletes it', async ({
+  page,
+}) => {
+  const { manager, address } = await kitchen();
+  await signIn(page, manager, `${address}/settings`);
+  await press(page, /^Take the training too/);
+  await press(page, 'Join as a member');
+  await press(page, /^Rename the team/);
+  await type(page, 'Team name', 'The Harbour Kitchen and Quayside Bakery');
+  await press(page, 'Save name');
+  await press(page, /^Close the team/);
+  await press(page, 'Close it');
+  await expect(shown(page, /This team closed on/)).toBeVisible();
+  await expect(shown(page, 'The Harbour Kitchen and Quayside Bakery')).toBeVisible();
+  await expect(shown(page, '0 of 3 people up to date')).toBeVisible();
+  await expect(button(page, /^Assign training/)).toHaveCount(0);
+
+  await press(page, 'Team settings');
+  await press(page, /^Delete the team/);
+  await press(page, 'Delete it');
+  await expect(shown(page, 'Training for work')).toBeVisible();
+});
+
 test('a manager replaces the code, removes a member and hands the team over', async ({ page }) => {
   const { manager, code, address } = await kitchen();
   await signIn(page, manager, `${address}?tab=people`);

@@ -122,7 +122,7 @@ describe('who may do what', () => {
 
     const [own] = (await read(bo, membershipView, { view: 'membership', teamId })).work;
     const reply = await makeReadTeams(ports).run(manager, { view: 'standings', ...key, ...FIRST_PAGE });
-    expect(reply).toEqual({ rows: [own?.row], more: false });
+    expect(reply).toEqual({ rows: [own?.row], page: 0, more: false });
     expect(own?.row).toMatchObject({ status: 'notStarted', attempts: 0 });
     expect((await overview()).reviewCount).toBe(0);
   });

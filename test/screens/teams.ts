@@ -30,7 +30,6 @@ export const teamsTour: Tour = async ({ page, learner, capture }) => {
   await press(page, /^Callum Reid/);
   await see('Renew by', 'marks');
   await close();
-  await capture('dashboard-people');
   await press(page, 'Edit: this training');
   await see('End it and keep the records.', 'edit-training');
   await close();
@@ -46,7 +45,11 @@ export const teamsTour: Tour = async ({ page, learner, capture }) => {
     .first()
     .click();
   await see('What they must pass', 'assign');
+  await page.getByRole('radio', { name: 'Chosen people' }).click();
+  await page.getByRole('checkbox', { name: /^Ben Whitlock/ }).click();
+  await see('1 person chosen', 'assign-people');
   await press(page, 'Back');
+  await press(page, 'Leave');
   await press(page, 'Back');
 
   await openTab('Review');
@@ -61,6 +64,9 @@ export const teamsTour: Tour = async ({ page, learner, capture }) => {
   await press(page, /^Aisha Rahman/);
   await see('Course version', 'record');
   await close();
+  await page.context().setOffline(true);
+  await see(/You are offline/, 'offline');
+  await page.context().setOffline(false);
   await press(page, 'Team settings');
   await see('Hand over the team', 'settings');
 

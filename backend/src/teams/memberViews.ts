@@ -1,5 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { isDueToRenew } from '@stepwell/domain/teams/rounds';
 import { standingRow } from '@stepwell/domain/teams/rows';
 import { memberSchema, teamSchema, type Member, type Team } from '@stepwell/domain/teams/team';
 import type { Firestore } from 'firebase-admin/firestore';
@@ -9,8 +10,8 @@ import type { CoursePorts } from '../courses/author';
 import { withCounts } from './managerViews';
 import { joinedTeams, passesIn } from './members';
 import { nameOf } from './names';
-import { startDueRenewals } from './renewals';
-import { assignmentsOf, findTeam, managedBy, readEach, teamRefs, workOf } from './store';
+import { renew } from './renewals';
+import { findTeam, managedBy, readEach, teamRefs, workOf } from './store';
 
 async function asMember(db: Firestore, { id, name, managerId }: Team, { joinedOn }: Member) {
   return { id, name, joinedOn, managerName: await nameOf(db, managerId) };
@@ -39,9 +40,10 @@ export async function readMembership(ports: CoursePorts, uid: string, teamId: st
   const member = parsed(memberSchema, stored);
   if (!team || team.closedOn || !member) throw new Failure('forbidden', 'You are not in this team.');
 
-  await Promise.all(
-    (await assignmentsOf(db, teamId)).map((assignment) => startDueRenewals(ports, assignment)),
-  );
+  const today = ukDateOf(now());
+  for (const { assignment, standing } of await workOf(db, teamId, uid)) {
+    if (standing && isDueToRenew(standing, today)) await renew(ports, assignment, [uid]);
+  }
   const [about, work, records] = await Promise.all([
     asMember(db, team, member),
     workOf(db, teamId, uid),
@@ -49,7 +51,7 @@ export async function readMembership(ports: CoursePorts, uid: string, teamId: st
   ]);
   const open = work.flatMap(({ assignment: { id, title, withdrawnOn }, standing }) =>
     standing && !withdrawnOn
-      ? { id, title, pathwayId: standing.pathwayId, row: standingRow(standing, ukDateOf(now())) }
+      ? { id, title, pathwayId: standing.pathwayId, row: standingRow(standing, today) }
       : [],
   );
   return { ...about, work: open, records };

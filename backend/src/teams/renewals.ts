@@ -17,7 +17,11 @@ export async function startDueRenewals(ports: CoursePorts, assignment: Assignmen
   const { standings } = assignmentRefs(ports.db, assignment);
   const { docs } = await standings.where('renewOn', '<=', ukDateOf(ports.now())).select().get();
   const uids = docs.map(({ id }) => id);
-  if (uids.length > 0) await settleAll(ports, await onLatestCourse(ports, assignment), uids);
+  if (uids.length > 0) await renew(ports, assignment, uids);
+}
+
+export async function renew(ports: CoursePorts, assignment: Assignment, uids: string[]): Promise<void> {
+  await settleAll(ports, await onLatestCourse(ports, assignment), uids);
 }
 
 /** Guidance changes, so a renewal is on today's course. A goal that has left the catalogue keeps its last one. */

@@ -1,5 +1,5 @@
 import type { TeachingPlan } from '../adaptation/teachingPlan';
-import { addDays, type LocalDate } from '../core/dates';
+import type { LocalDate } from '../core/dates';
 import { assessmentsOf, conceptsOf, LESSON_MINUTES, type CourseOutline } from '../courses/outline';
 import { smallestChangeToFit } from '../pathways/fitDeadline';
 import { newPathway } from '../pathways/newPathway';

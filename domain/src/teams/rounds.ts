@@ -42,8 +42,13 @@ export function rightfulStanding(facts: Facts): Standing | null {
   const first = firstRound(assignment, member, pathwayId);
   const current = standing ?? (earlierPass ? withPass({ ...first, pathwayId: null }, earlierPass) : first);
   if (current.stage !== 'passed') return { ...current, dueOn: first.dueOn };
-  const renews = current.renewOn !== null && current.renewOn <= today;
-  return renews ? { ...current, ...NO_WORK, round: current.round + 1, pathwayId } : current;
+  return isDueToRenew(current, today)
+    ? { ...current, ...NO_WORK, round: current.round + 1, pathwayId }
+    : current;
+}
+
+export function isDueToRenew({ renewOn }: Standing, today: LocalDate): boolean {
+  return renewOn !== null && renewOn <= today;
 }
 
 function firstRound(assignment: Assignment, member: Member, pathwayId: string): Standing {
@@ -68,7 +73,12 @@ export function withPass(standing: Standing, completion: Completion): Standing {
   const { round, results, score, attempts, completedOn, late, validUntil } = completion;
   return {
     ...standing,
-    ...{ round, results, score, attempts, completedOn, late },
+    round,
+    results,
+    score,
+    attempts,
+    completedOn,
+    late,
     stage: 'passed',
     progress: 100,
     dueOn: validUntil,

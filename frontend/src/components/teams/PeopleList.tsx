@@ -2,6 +2,7 @@ import { MAX_SEARCH_LENGTH } from '@stepwell/domain/teams/views';
 import type { ReactNode } from 'react';
 import type { Loading } from '../../hooks/app/loading';
 import type { Listing } from '../../hooks/teams/useListing';
+import { useTheme } from '../../theme/useTheme';
 import { EmptyState } from '../kit/EmptyState';
 import { IconButton } from '../kit/IconButton';
 import { Stack } from '../kit/Layout';
@@ -11,7 +12,7 @@ import { Pager } from './Pager';
 
 interface PeopleListProps<Row> {
   listing: Listing;
-  source: Loading<{ rows: Row[]; more: boolean }>;
+  source: Loading<{ rows: Row[]; page: number; more: boolean }>;
   /** Between the search box and the rows. */
   controls?: ReactNode;
   /** Shown when there are no rows and no search. */
@@ -22,6 +23,9 @@ interface PeopleListProps<Row> {
 /** A search box over one page of people. */
 export function PeopleList<Row>({ listing, source, controls, empty, children }: PeopleListProps<Row>) {
   const { typed, setTyped, asked, turnTo } = listing;
+  const { cramped } = useTheme();
+  // The short skeleton between two pages brings the top of the list back into view.
+  const data = source.data?.page === asked.page ? source.data : undefined;
   const nobody = asked.search ? (
     <EmptyState
       icon="search"
@@ -36,7 +40,7 @@ export function PeopleList<Row>({ listing, source, controls, empty, children }: 
     <Stack>
       <TextField
         label="Search by name or email"
-        placeholder="Name or email"
+        placeholder={cramped ? 'Search' : 'Name or email'}
         hideLabel
         icon="search"
         autoCapitalize="none"
@@ -51,7 +55,7 @@ export function PeopleList<Row>({ listing, source, controls, empty, children }: 
         }
       />
       {controls}
-      <Loadable source={source} skeleton={[72, 72, 72]}>
+      <Loadable source={{ ...source, data }} skeleton={[72, 72, 72]}>
         {({ rows, more }) => (
           <>
             {rows.length > 0 ? children(rows) : nobody}

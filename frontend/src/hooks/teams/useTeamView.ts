@@ -6,7 +6,7 @@ import { loadingOf, type Loading } from '../app/loading';
 import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 
-// A table stays on screen while its next page or search loads.
+// A table stays on screen while a new search or order loads.
 const LIVE = { refetchInterval: 60_000, gcTime: 10 * 60_000, placeholderData: keepPreviousData };
 
 const KINDS = {

@@ -1,7 +1,6 @@
 import { countOf } from '@stepwell/domain/core/wording';
 import { exportView } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
-import { ScrollView } from 'react-native';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { RowBody } from '../../components/kit/ListRow';
@@ -40,16 +39,14 @@ export function TeamExportScreen({ route: { params } }: RouteProps<'TeamExport'>
               icon="grid"
               hue="teal"
               title={assignmentId ? 'Progress by person' : 'Completion records'}
-              detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates. Scroll sideways to see a long row.`}
+              detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates.`}
             />
             {more && <Notice message="There are more rows. Copy this page, then go to the next one." />}
             <Pager page={page} more={more} onTurn={setPage} />
             <Card>
-              <ScrollView horizontal role="region" aria-label="CSV text" tabIndex={0}>
-                <Text selectable variant="small" style={{ maxWidth: undefined }}>
-                  {csv}
-                </Text>
-              </ScrollView>
+              <Text selectable variant="small">
+                {csv}
+              </Text>
             </Card>
           </>
         )}

@@ -1,4 +1,5 @@
 import { teamView } from '@stepwell/domain/teams/views';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../components/kit/Button';
 import { IconButton } from '../../components/kit/IconButton';
 import { Row, Stack } from '../../components/kit/Layout';
@@ -6,6 +7,7 @@ import { Waiting } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { Segmented } from '../../components/kit/Segmented';
+import { Text } from '../../components/kit/Text';
 import { PeopleTab } from '../../components/teams/PeopleTab';
 import { RecordsTab } from '../../components/teams/RecordsTab';
 import { ReviewTab } from '../../components/teams/ReviewTab';
@@ -46,22 +48,29 @@ const TABS = [
   },
 ] as const;
 
+/** Narrower than this, the header has no room for a name and the tabs have none for a count. */
+const ROOMY_WIDTH = 360;
+const LONGEST_HEADER_NAME = 20;
+
 export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
   const { teamId, assignmentId } = params;
   const go = useGo();
   const setParams = useSetParams<'Team'>();
   const online = useOnline();
-  const { wide } = useTheme();
+  const { wide, textScale } = useTheme();
+  const roomy = useWindowDimensions().width / textScale >= ROOMY_WIDTH;
   const source = useTeamView(teamView, { view: 'team', teamId });
   const team = source.data;
   const { value: tab, Body, instruction } = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
+  const nameFits = team && (wide || (roomy && team.name.length <= LONGEST_HEADER_NAME));
+  const toReview = team && team.reviewCount > 0 && reviewFigure(team.reviewCount);
   const assign = team && !team.closedOn && (
     <Button icon="add" label="Assign training" onPress={() => go.to('ChooseTraining', { teamId })} />
   );
 
   return (
     <Screen
-      title={team?.name ?? 'Team'}
+      title={nameFits ? team.name : 'Team'}
       instruction={instruction}
       frame="wide"
       back
@@ -78,6 +87,11 @@ export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
     >
       {team ? (
         <>
+          {!nameFits && (
+            <Text variant="heading" level={2}>
+              {team.name}
+            </Text>
+          )}
           {!online && (
             <Notice
               kind="offline"
@@ -97,10 +111,7 @@ export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
                 label="Team"
                 options={TABS.map(({ value, label }) => ({
                   value,
-                  label:
-                    value === 'review' && team.reviewCount > 0
-                      ? `${label} (${reviewFigure(team.reviewCount)})`
-                      : label,
+                  label: value === 'review' && toReview && roomy ? `${label} (${toReview})` : label,
                 }))}
                 value={tab}
                 onChange={(chosen) => setParams({ tab: chosen })}
@@ -108,6 +119,9 @@ export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
             </Stack>
             {wide && assign}
           </Row>
+          {toReview && !roomy && tab === 'training' && (
+            <Notice icon="file-tray-full" message={`You have ${toReview} to review.`} />
+          )}
           <Body team={team} assignmentId={assignmentId} />
         </>
       ) : (
