@@ -40,8 +40,8 @@ export function judgedTitles(tab: SearchTab, results: SearchResult[]): string[] 
 }
 
 /** A bad line gets an empty answer with an `error`, so that answers stay in step with their lines. */
-export function makeAnswerer(catalogue: Catalogue): (line: string) => Promise<Answer> {
-  const search = searchInMemory(buildSearchIndex(catalogue.entries));
+export async function makeAnswerer(catalogue: Catalogue): Promise<(line: string) => Promise<Answer>> {
+  const search = await searchInMemory(buildSearchIndex(catalogue.entries));
   return async (line) => {
     const request = readLine(line);
     if (typeof request === 'string') return { titles: [], skills: [], ms: 0, error: request };

@@ -3,7 +3,8 @@ import { makeAnswerer } from '../catalogue/searchAnswers';
 import { buildFiles } from './catalogue/sampleSources';
 
 const catalogue = buildFiles();
-const answer = makeAnswerer(catalogue);
+const answerer = makeAnswerer(catalogue);
+const answer = async (line: string) => (await answerer)(line);
 const thatcher = [...catalogue.records.job.values()].find(({ title }) => title === 'Thatcher');
 
 it('gives a qualification’s official title and its skills, and ignores other fields', async () => {

@@ -1,4 +1,4 @@
-import type { SearchReply, SearchRequest, SearchTab } from './contract';
+import { SEARCH_TABS, type SearchReply, type SearchRequest, type SearchTab } from './contract';
 import { openLexicon } from './index/lexicon';
 import { levelToken, sectorToken, type SearchIndex, type Vocabulary } from './index/shapes';
 import { makeShelfCache, type ReadPages } from './index/shelves';
@@ -61,17 +61,19 @@ async function find(
   return false;
 }
 
-/** Searches one edition of the index, keeping up to `cachedPages` of its pages in memory. */
-export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedPages: number): Search {
+/** Prepares each tab's tables when they are first needed. */
+function tabOpener(vocabulary: Vocabulary, readPages: ReadPages, cachedPages: number) {
   const beginReading = makeShelfCache(readPages, cachedPages);
-  const openTab = remembering((tab: SearchTab) => {
+  return remembering((tab: SearchTab) => {
     const lexicon = openLexicon(vocabulary, tab);
-    return { lexicon, speller: makeSpeller(lexicon), weights: titleWeights(lexicon) };
+    return { lexicon, speller: makeSpeller(lexicon), weights: titleWeights(lexicon), beginReading };
   });
+}
 
+function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
   return async (request) => {
     const { query, offset, limit } = request;
-    const { lexicon, speller, weights } = openTab(request.tab);
+    const { lexicon, speller, weights, beginReading } = openTab(request.tab);
     const reader: Reader = {
       lexicon,
       suggest: remembering(speller),
@@ -96,6 +98,11 @@ export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedP
   };
 }
 
+/** Searches one edition of the index, keeping up to `cachedPages` of its pages in memory. */
+export function openSearch(vocabulary: Vocabulary, readPages: ReadPages, cachedPages: number): Search {
+  return searchWith(tabOpener(vocabulary, readPages, cachedPages));
+}
+
 export function pagesInMemory({ pages }: SearchIndex): ReadPages {
   return async (tab, token, count) =>
     pages[tab]
@@ -104,7 +111,14 @@ export function pagesInMemory({ pages }: SearchIndex): ReadPages {
       .flatMap(({ rows }) => rows);
 }
 
-/** The same search over an index that has not been stored. */
-export function searchInMemory(index: SearchIndex): Search {
-  return openSearch(index.vocabulary, pagesInMemory(index), Infinity);
+/** The same search over an index that has not been stored, with every page opened beforehand. */
+export async function searchInMemory(index: SearchIndex): Promise<Search> {
+  const openTab = tabOpener(index.vocabulary, pagesInMemory(index), Infinity);
+  for (const tab of SEARCH_TABS) {
+    const { lexicon, beginReading } = openTab(tab);
+    await Promise.all(
+      index.vocabulary.tabs[tab].shelves.map(({ firstToken }) => beginReading(lexicon)(firstToken)),
+    );
+  }
+  return searchWith(openTab);
 }

@@ -11,7 +11,7 @@ const search = searchInMemory(buildSearchIndex(SEARCH_ENTRIES));
 export const requestFor = (query: string, options: Options = {}) =>
   searchCatalogue.input.parse({ query, tab: 'qualifications', ...options });
 
-export const ask = (query: string, options?: Options) => search(requestFor(query, options));
+export const ask = async (query: string, options?: Options) => (await search)(requestFor(query, options));
 
 export async function titlesFor(query: string, options?: Options): Promise<string[]> {
   return (await ask(query, options)).results.map(({ title }) => title);

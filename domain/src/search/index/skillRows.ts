@@ -23,7 +23,8 @@ export function skillRows(skills: SkillEntry[], idsOf: WordIds): Row[] {
       const words = keyWords(name.replace(CLOSING_NOTE, ''));
       // These two sources file a skill under its subject. The others' categories are too long or too vague.
       const subject = source === 'own' || source === 'curriculum' ? kind : '';
-      const context = keyWords(`${name} ${subject}`).filter((word) => !words.includes(word));
+      const note = CLOSING_NOTE.exec(name)?.[0] ?? '';
+      const context = keyWords(`${note} ${subject}`).filter((word) => !words.includes(word));
       const standing = standingOf(
         false,
         place === 0 ? 0 : STANDING.otherName + STANDING.likeMainName * shareFoundIn(title, words),

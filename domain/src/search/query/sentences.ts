@@ -11,36 +11,33 @@ export const CHATTER = wordSet(`
   helping work working job jobs career careers role roles course courses class classes lesson lessons
   qualification qualifications exam exams resit retake pass skill skills apprenticeship apprenticeships
   something anything someone somebody somewhere thing things stuff sort kind type some any more about
-  around there here who why really very just maybe perhaps probably actually basically always also
-  still again now then please thanks thank hello hi hey um umm uh er erm ok okay yeah yes well so but
-  because if up out it one able use using involves involving involve related lets let where whats ways
-  way bit lot lots day properly beginner beginners basic basics near all own other new level after
-  retraining retrained wanting needing loves likes liked enjoys fancied considering wondering
-  wonder suggest recommend available possible possibly ideally suitable gain earn paid enrol
-  complete redo resits resitting retakes retaking passing failed dunno sure quite too only
-  eventually soon someday future next hopefully currently theres thats didnt doesnt wont not no than
-  apprentice trainee junior senior freelance remote online free cheap short quick easy evening college studies
-  certificate certification
+  around there here who why really very just maybe perhaps probably actually basically always also still
+  again now then please thanks thank hello hi hey um umm uh er erm ok okay yeah yes well so but because
+  if up out it one able use using involves involving involve related lets let where whats ways way bit
+  lot lots day properly beginner beginners basic basics near all own other new level after retraining
+  retrained wanting needing loves likes liked enjoys fancied considering wondering wonder suggest
+  recommend available possible possibly ideally suitable gain earn paid enrol complete redo resits
+  resitting retakes retaking passing failed dunno sure quite too only eventually soon someday future
+  next hopefully currently theres thats didnt doesnt wont not no than apprentice trainee junior senior
+  freelance remote online free cheap short quick easy evening college studies certificate certification
 `);
+
+/** Chatter made of words that, on their own, could be what is wanted. */
+const CHATTY_PHRASES = [
+  /\b(?:re)?train(?= (?:as|to|in|for)\b)/g,
+  /\b(?:join(?:ing)? the|teach (?:me|myself)|brush up|passionate about)\b/g,
+  /\bwork(?:ing)? out(?= \w)/g,
+  /\b(?:person|people|man|woman) (?:who|that)\b/g,
+  /\b(?:your|peoples|someones)(?= \w)/g,
+  /\b(?:rubbish|bad|terrible|useless|awful|hopeless|poor|good|struggle|struggling) (?:at|with|to)\b/g,
+  /\b(?:(?:part|full)[ -]time|for a living|from scratch|first(?= job))\b/g,
+  /\b(?:(?:change|switch) (?:of )?careers?|career change)\b/g,
+];
 
 /** Said in several words, but one thing to a search. */
 const PHRASES: [RegExp, string][] = [
   [/\b(?:look(?:s|ing)? after|tak(?:es?|ing) care of|car(?:es|ing) for)\b/g, 'care'],
-  [
-    /\b(?:re)?train(?= (?:as|to|in|for)\b)|\bjoin(?:ing)? (?=the\b)|\bwork(?:ing)? out (?=\w)|\bteach (?=me\b|myself\b)|\bbrush up\b|\b(?:part|full)[ -]time\b/g,
-    ' ',
-  ],
-  [
-    /\b(?:the |a )?(?:person|people|man|woman) (?:who|that)\b|\bfor a living\b|\bfrom scratch\b|\bfirst (?=job)/g,
-    ' ',
-  ],
-  [/\b(?:not |no )?(?:very )?(?:rubbish|bad|terrible|useless|awful|hopeless|poor|good) (?:at|with)\b/g, ' '],
-  [
-    /\bstruggl(?:e|ing) (?:with|to)\b|\bpassionate about\b|\b(?:change|switch) (?:of )?careers?\b|\bcareer change\b/g,
-    ' ',
-  ],
   [/\bwell[ -]being\b/g, 'wellbeing'],
-  [/\b(?:your|peoples|someones) /g, ''],
   [/\bc plus plus\b/g, 'c++'],
   [/\b([cf])[ -]?sharp\b/g, '$1#'],
   [/\bdot ?net\b/g, '.net'],
@@ -66,7 +63,8 @@ function askingClause(text: string): string {
 
 /** The words of the part of a folded sentence that says what is wanted. */
 export function spokenWords(folded: string): string[] {
-  const text = PHRASES.reduce((said, [phrase, word]) => said.replace(phrase, word), folded);
+  const plain = CHATTY_PHRASES.reduce((said, phrase) => said.replace(phrase, ''), folded);
+  const text = PHRASES.reduce((said, [phrase, word]) => said.replace(phrase, word), plain.trim() || folded);
   return splitWords(askingClause(text.replace(SPELT_OUT, (letters) => letters.replaceAll(' ', ''))));
 }
 

@@ -28,7 +28,7 @@ export interface Term extends QueryWord {
 }
 
 /** `usual` corrects only words that look wrong. `doubting` also tries "customer" for "costumer". */
-export type Leeway = 'exact' | 'usual' | 'doubting';
+type Leeway = 'exact' | 'usual' | 'doubting';
 
 export interface Reader {
   lexicon: Lexicon;
