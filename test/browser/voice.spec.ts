@@ -34,6 +34,21 @@ test('Acceptance 8: a denied microphone opens text input with a settings link', 
   }
 });
 
+test('A device with no voice and no recogniser says so, and the lesson carries on', async ({ page }) => {
+  await page.addInitScript(`
+    window.webkitSpeechRecognition = window.SpeechRecognition = undefined;
+    speechSynthesis.speak = (utterance) => utterance.dispatchEvent(new Event('error'));
+  `);
+  await openFirstLesson(page, await createLearner(ports));
+  await press(page, 'Hands-free');
+  await expect(shown(page, 'This device cannot turn speech into text')).toBeVisible();
+  await press(page, 'Stop hands-free');
+  await press(page, 'Continue');
+  await expect(shown(page, /^Step 2 of/)).toBeVisible();
+  await press(page, 'Play audio');
+  await expect(shown(page, 'This device has no voice')).toBeVisible();
+});
+
 test('C28 and C42: dictation adds each phrase to the box and sends nothing, and Send stays in view', async ({
   page,
 }) => {
@@ -66,6 +81,11 @@ test('A lesson is finished by voice alone', async ({ page }) => {
     const spoken = await speech.takeSpoken();
     return { text: spoken.map(({ text }) => text).join(' '), rate: spoken[0]?.rate };
   }
+
+  await press(page, 'Hands-free');
+  await speech.say('stop');
+  await expect(messageBox(page)).toBeVisible();
+  await speech.takeSpoken();
 
   await speech.set({ slow: true });
   await press(page, 'Hands-free');

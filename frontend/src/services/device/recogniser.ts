@@ -61,7 +61,7 @@ export async function listen(onHeard: (phrase: string) => void, signal: AbortSig
     ];
     signal.addEventListener('abort', stop);
   });
-  current = turn;
   recogniser.start(OPTIONS);
+  current = turn;
   return turn;
 }
