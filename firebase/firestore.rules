@@ -151,13 +151,14 @@ service cloud.firestore {
         // No score, verdict or pass mark can be among these fields. The server checks each answer and file.
         function isSubmission(work) {
           return hasExactly(work, ['v', 'id', 'userId', 'pathwayId', 'assessmentId', 'type', 'status', 'number',
-              'submittedAt', 'localDate', 'bankVersion', 'answers', 'texts', 'stepsDone', 'evidence'])
+              'submittedAt', 'localDate', 'bankVersion', 'briefVersion', 'answers', 'texts', 'stepsDone', 'evidence'])
             && work.v == 1 && work.id == attemptId && isId(attemptId) && attemptId.size() <= 64 && work.userId == uid
             && isId(work.pathwayId) && isId(work.assessmentId)
             && work.type in ['quiz', 'scenario', 'portfolio', 'practical']
             && work.status == (work.type == 'quiz' ? 'submitted' : 'marking')
             && isWhole(work.number, 1, 100000) && isInstant(work.submittedAt) && isDate(work.localDate)
             && (work.bankVersion == null || isId(work.bankVersion))
+            && (work.briefVersion == null || work.briefVersion is int)
             && work.answers is list && work.answers.size() <= 60
             && work.texts is list && work.texts.size() <= 4 && isText(work.texts.join(''), 16000)
             && isIdList(work.stepsDone, 10)

@@ -20,6 +20,7 @@ import {
   type WrittenWork,
 } from '@stepwell/domain/assessments/attempt';
 import type { Brief } from '@stepwell/domain/assessments/brief';
+import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf } from '@stepwell/domain/assessments/completeness';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Evidence } from '@stepwell/domain/assessments/evidence';
@@ -104,7 +105,7 @@ export async function prepareAttempt(
     submittedAt: localDate ? atLocalTime(localDate, '08:45').getTime() : ports.now(),
     localDate: localDate ?? ukDateOf(ports.now()),
     ...(part
-      ? { ...workFor(part.brief, shareRight), ...work }
+      ? { ...workFor(part.brief, shareRight), ...work, briefVersion: briefVersionOf(part.brief) }
       : await quizAnswers(ports, caller, setting, number, shareRight)),
   });
 }

@@ -1,4 +1,4 @@
-export interface MarkPair {
+interface MarkPair {
   /** Both are shares of full marks, from 0 to 1. */
   given: number;
   predicted: number;

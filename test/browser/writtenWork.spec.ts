@@ -1,9 +1,11 @@
 import type { Page } from '@playwright/test';
+import { partRef, publishCourse } from '@stepwell/backend/courses/store';
 import { evidencePath, filesFolder, filesIn, uploadPath } from '@stepwell/domain/assessments/evidence';
 import { prepareAttempt, submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
 import { folderFileStore } from '../../dev/standIns/folderFileStore';
+import { loadCourse } from '../../scripts/content/loadCourse';
 import { expectAccessible } from './support/accessibility';
 import {
   addNote,
@@ -175,4 +177,29 @@ test('a new device resumes marking that was left waiting, and shows evidence onl
   expect(
     (await request.put(address, { data: buffer, headers: { 'content-type': photo.mime } })).status(),
   ).toBe(403);
+});
+
+test('an answer to a task that was corrected meanwhile is kept, and reopens with the new task', async ({
+  page,
+}) => {
+  const sam = await createLearner(ports);
+  const assessmentId = 'food-safety-birthday-table';
+  const { outline, parts } = loadCourse('food-safety');
+  const copy = {
+    outline: { ...outline, id: `copy-${sam.uid}` },
+    parts: parts.filter(({ id }) => id === assessmentId),
+  };
+  await publishCourse(ports.db, copy);
+  const { pathway } = await startPathway(ports, sam, 'food-safety', { courseId: copy.outline.id });
+  await signIn(page, sam, `${assessmentUrl(pathway, assessmentId)}/attempt`);
+  await writeAnswers(page, ['Make a new meal.']);
+
+  const question = 'What would you say to Leila?';
+  await partRef(ports.db, copy.outline.id, { kind: 'brief', id: assessmentId }).update({
+    'brief.question': question,
+  });
+  await press(page, 'Submit');
+  await expect(shown(page, /^We corrected this task/)).toBeVisible();
+  await press(page, 'Improve and resubmit');
+  await expect(page.getByRole('textbox', { name: question })).toHaveValue('Make a new meal.');
 });

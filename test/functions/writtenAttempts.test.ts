@@ -89,6 +89,25 @@ describe('a scenario', () => {
     expect(await result()).toMatchObject({ passedOn: '2027-01-11' });
   });
 
+  it('reaches the model without the learner’s name, address or condition', async () => {
+    const { caller, prepare } = await sitting('scenario');
+    const personal = [`I am Sam (${caller.email}) and I have dyslexia. Throw it away.`];
+    const attempt = await handIn(withModel, caller, await prepare({ texts: personal }));
+    expect(attempt).toMatchObject({ score: 100, texts: personal });
+    expect(server.requests[0]?.text).not.toMatch(/\bSam\b|example\.test|dyslexia/);
+  });
+
+  it('is kept unmarked if its task was rewritten after the download', async () => {
+    const { caller, prepare, result } = await sitting('scenario');
+    const toOldTask = { ...(await prepare({ texts })), briefVersion: 1 };
+    expect(await handIn(withModel, caller, toOldTask)).toMatchObject({
+      status: 'notCounted',
+      score: null,
+      texts,
+    });
+    expect(await result()).toBeUndefined();
+  });
+
   it('cannot stand in for a quiz', async () => {
     const { caller, prepare } = await sitting('quiz');
     const disguised = { ...(await prepare()), type: 'scenario', status: 'marking', texts } as const;

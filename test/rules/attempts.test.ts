@@ -8,7 +8,15 @@ const { as, seed } = await freshRules();
 
 function submission(id: string, type: AssessmentType = 'scenario', userId = 'sam') {
   const assessment = { id: 'task', type, title: 'Task', conceptIds: ['skill'], passMark: 70 };
-  const work = { ...NO_WORK, id, number: 1, texts: ['My answer'], submittedAt: 1, localDate: '2027-01-11' };
+  const work = {
+    ...NO_WORK,
+    id,
+    number: 1,
+    briefVersion: 1,
+    texts: ['My answer'],
+    submittedAt: 1,
+    localDate: '2027-01-11',
+  };
   return newSubmission({ id: 'pathway', userId }, assessment, work);
 }
 const marked = (id: string, type?: AssessmentType) =>

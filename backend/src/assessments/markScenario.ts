@@ -6,6 +6,7 @@ import {
   type Verdict,
 } from '@stepwell/domain/assessments/attempt';
 import { markScenario } from '@stepwell/domain/assessments/callables';
+import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
 import { Failure } from '@stepwell/domain/core/failure';
 import { inAccountTransaction } from '../core/documents';
@@ -27,6 +28,8 @@ async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verd
   const [part] = await ensureParts(ports, attempt.userId, outline.id, [{ kind: 'brief', id: assessment.id }]);
   if (!part) throw new Error(`${assessment.id} has no brief.`);
   const { brief } = part;
+  if (attempt.briefVersion !== briefVersionOf(brief))
+    return verdictOf({ status: 'notCounted', problem: TASK_CHANGED });
 
   const problems = [...(await acceptEvidence(ports.files, attempt)), ...stillToDo(brief, attempt)];
   if (problems.length > 0) return verdictOf({ status: 'notCounted', problem: problems.join(' ') });

@@ -1,7 +1,8 @@
 import { verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
-import { FieldValue } from 'firebase-admin/firestore';
-import { inAccountTransaction, ownRef, parsed } from '../core/documents';
+import { withoutPersonalDetails } from '@stepwell/domain/tutor/privacy';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { inAccountTransaction, ownRef, parsed, userRef } from '../core/documents';
 import { onlyOnce } from '../courses/claim';
 import { fingerprint } from '../courses/fingerprint';
 import { spendAllowance } from '../model/allowance';
@@ -18,6 +19,18 @@ async function payForTry(ports: AssessmentPorts, attempt: Attempt): Promise<void
   const { tries } = await readAttempt(ports.db, attempt.userId, attempt.id);
   if (tries % TRIES_PER_JOB === 0) await spendAllowance(ports, attempt.userId, 'marking');
   await attemptRef(ports.db, attempt).update({ tries: FieldValue.increment(1) });
+}
+
+async function anonymous(
+  db: Firestore,
+  uid: string,
+  { answer, ...job }: AnswerToMark,
+): Promise<AnswerToMark> {
+  const displayName = String((await userRef(db, uid).get()).get('displayName') ?? '');
+  // A name that the task also uses must stay, or the marker could not tell who the answer is about.
+  const taskWords = job.task.split(/\P{L}+/u);
+  const ownName = displayName.replace(/\p{L}+/gu, (part) => (taskWords.includes(part) ? '' : part));
+  return { ...job, answer: withoutPersonalDetails(answer, ownName, JSON.stringify(job)) };
 }
 
 /** The same learner's same words get the same mark from the same marker, with no second request. */
@@ -37,7 +50,7 @@ export function rememberedMark(
     find: async () => parsed(verdictSchema, await ref.get()),
     async make() {
       if (marker.metered) await payForTry(ports, attempt);
-      const verdict = await markAnswer(marker, job);
+      const verdict = await markAnswer(marker, await anonymous(db, userId, job));
       await inAccountTransaction(db, userId, async (transaction) =>
         transaction.set(ref, { v: 1, ...verdict }),
       );

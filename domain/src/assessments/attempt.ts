@@ -39,6 +39,8 @@ const submissionSchema = writtenWorkSchema.extend({
   localDate: localDateSchema,
   /** The version of the bank from which a quiz was drawn. */
   bankVersion: idSchema.nullable(),
+  /** The version of the task that written work answers. */
+  briefVersion: z.number().int().nullable().default(null),
   /** One for each question asked, in order. */
   answers: z.array(z.object({ questionId: idSchema, response: responseSchema })).max(60),
 });
@@ -54,7 +56,7 @@ const quizMarkSchema = z.object({
 });
 export type QuizMark = z.infer<typeof quizMarkSchema>;
 
-export const rubricMarkSchema = z.object({
+const rubricMarkSchema = z.object({
   kind: z.literal('rubric'),
   marker: authorshipSchema,
   confidence: fractionSchema,
@@ -64,7 +66,7 @@ export const rubricMarkSchema = z.object({
       title: z.string(),
       marks: count,
       outOf: count,
-      /** The learner's own words, exactly as they wrote them. */
+      /** The learner's own words, with their own spelling. */
       quotes: z.array(z.string()),
       nextStep: z.string(),
     }),
@@ -118,7 +120,7 @@ export const attemptSchema = submissionSchema.extend({
 export type Attempt = z.infer<typeof attemptSchema>;
 
 export type Handed = Pick<Submission, 'id' | 'number'> &
-  (WrittenWork | Pick<Submission, 'bankVersion' | 'answers'>);
+  ((WrittenWork & { briefVersion: number }) | Pick<Submission, 'bankVersion' | 'answers'>);
 
 export function newSubmission(
   pathway: Pick<Pathway, 'id' | 'userId'>,

@@ -3,7 +3,7 @@ import { idSchema } from '../core/fields';
 
 const line = z.string().min(1).max(400);
 
-export const criterionSchema = z.object({
+const criterionSchema = z.object({
   id: idSchema,
   /** Shown before the learner answers, so it names what is judged without giving the answer. */
   title: z.string().min(1).max(80),

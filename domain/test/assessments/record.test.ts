@@ -40,7 +40,7 @@ const pathway = newPathway({
 });
 
 function passed(type: AssessmentType, verdict: Partial<Attempt> = {}): Attempt {
-  const handed = { ...NO_WORK, id: type, number: 1, submittedAt: 1, localDate: TODAY };
+  const handed = { ...NO_WORK, id: type, number: 1, briefVersion: 1, submittedAt: 1, localDate: TODAY };
   return attemptSchema.parse({
     ...newSubmission(pathway, assessment(type), handed),
     status: 'passed',

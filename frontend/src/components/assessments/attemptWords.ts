@@ -4,7 +4,7 @@ import { basisOf } from '@stepwell/domain/assessments/record';
 import type { HueName } from '../../theme/colours';
 import type { IconName } from '../kit/Icon';
 
-export interface TagLook {
+interface TagLook {
   label: string;
   hue: HueName;
   icon: IconName;

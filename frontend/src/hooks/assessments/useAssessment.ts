@@ -1,9 +1,7 @@
-import type { Brief } from '@stepwell/domain/assessments/brief';
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { Journey } from '@stepwell/domain/pathways/journey';
 import type { Loading } from '../app/loading';
-import { useCourseParts } from '../courses/useCourseParts';
 import { useJourney } from '../pathways/usePathways';
 
 const NOT_FOUND = new Failure('notFound', 'That assessment is not part of this pathway.');
@@ -32,9 +30,4 @@ export function useAssessment({ pathwayId, assessmentId }: AssessmentKey): Loadi
 
 export function nextNumberOf({ journey, assessment }: Setting): number {
   return (journey.progress.assessments[assessment.id]?.attempts ?? 0) + 1;
-}
-
-export function useBrief({ journey, assessment }: Setting): Loading<Brief> {
-  const parts = useCourseParts(journey.outline.id, [{ kind: 'brief', id: assessment.id }]);
-  return { ...parts, data: parts.data?.[0]?.brief };
 }

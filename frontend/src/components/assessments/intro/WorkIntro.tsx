@@ -1,5 +1,6 @@
 import { totalOf } from '@stepwell/domain/assessments/score';
-import { useBrief, type Setting } from '../../../hooks/assessments/useAssessment';
+import type { Setting } from '../../../hooks/assessments/useAssessment';
+import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
 import { useWorkDraft } from '../../../hooks/assessments/useDrafts';
 import { useGo } from '../../../navigation/useGo';

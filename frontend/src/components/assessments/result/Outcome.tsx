@@ -1,6 +1,8 @@
 import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/record';
 import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
+import { useProgress } from '../../../hooks/progress/useProgress';
+import { NewBadges } from '../../achievements/NewBadges';
 import { Announced } from '../../kit/Announced';
 import { Appear } from '../../kit/Appear';
 import { Card } from '../../kit/Card';
@@ -54,6 +56,8 @@ export function Outcome(props: ResultProps) {
   const { journey, assessment } = props.setting;
   const { score, status, problem, decision } = attempt;
   const look = lookOf(attempt);
+  const earned = Object.entries(useProgress().data?.summary.achievements ?? {});
+  const badgeCodes = earned.flatMap(([code, at]) => (at === attempt.submittedAt ? code : []));
   const advice = reviewAdvice(props);
   const passStands =
     ['failed', 'needsReview'].includes(status) && journey.progress.assessments[assessment.id]?.passedOn;
@@ -87,6 +91,7 @@ export function Outcome(props: ResultProps) {
       {!!decision?.comment && (
         <Notice icon="chatbubble" title="From your manager" message={decision.comment} />
       )}
+      <NewBadges codes={badgeCodes} />
       {passStands && <Notice kind="good" message="You have passed this assessment, and that pass stands." />}
     </>
   );

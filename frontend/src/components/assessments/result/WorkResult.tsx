@@ -1,5 +1,5 @@
 import { afterDispute, isOpenToDispute, isWaiting } from '@stepwell/domain/assessments/attempt';
-import { useBrief } from '../../../hooks/assessments/useAssessment';
+import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';

@@ -1,5 +1,6 @@
 import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
 import type { Brief } from '@stepwell/domain/assessments/brief';
+import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
@@ -64,7 +65,9 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
   const steps = brief.type === 'practical' ? brief.steps : [];
   const close = () => setSheet(null);
   const submit = () =>
-    toDo.length > 0 ? setSheet('toDo') : handIn({ ...draft, number: nextNumberOf(setting) });
+    toDo.length > 0
+      ? setSheet('toDo')
+      : handIn({ ...draft, number: nextNumberOf(setting), briefVersion: briefVersionOf(brief) });
 
   return (
     <Screen
