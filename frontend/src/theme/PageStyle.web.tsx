@@ -8,6 +8,7 @@ export function PageStyle() {
       :root { color-scheme: ${dark ? 'dark' : 'light'}; -webkit-font-smoothing: antialiased; }
       :focus-visible { outline: 3px solid ${colours.text}; outline-offset: 2px; }
       [tabindex="-1"]:focus-visible { outline: none; }
+      textarea { field-sizing: content; max-height: 40vh; }
     `}</style>
   );
 }
