@@ -2,8 +2,9 @@ import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { Fragment } from 'react';
 import { Stack } from '../kit/Layout';
+import type { Frame } from '../markdown/rules';
 import { AnswerForm, type AnswerFormProps } from './AnswerForm';
 import { FeedbackCard } from './FeedbackCard';
 
@@ -14,7 +15,7 @@ interface QuestionViewProps extends Omit<AnswerFormProps, 'question' | 'marking'
   /** Locks the answer, marks it and explains it. */
   revealed?: boolean;
   /** Goes round the feedback, for a screen that scrolls to it. */
-  FeedbackFrame?: ComponentType<{ children: ReactNode }>;
+  FeedbackFrame?: Frame;
 }
 
 export function QuestionView({

@@ -10,7 +10,6 @@ import type { SavedSession } from '../../hooks/session/useSavedSession';
 import { useSession } from '../../hooks/session/useSession';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd';
 import { useSessionTutor } from '../../hooks/session/useSessionTutor';
-import { space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
@@ -56,7 +55,6 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
   const { button, decline, instruction } = directionsFor(session, setting);
   const teaches = isTeaching(session.step);
   const handsFreeChip = !handsFree.on && <Chip icon="headset" label="Hands-free" onPress={handsFree.start} />;
-  const turns = chat.turns.filter(({ at }) => at >= session.stepStartedAt).length;
 
   const footer = isBetween ? (
     stage &&
@@ -96,15 +94,13 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
         ) : (
           <>
             <Steps {...live} journey={journey} beingRead={beingRead} />
-            {session.step.kind === 'agenda' && <Row style={{ marginBottom: space.lg }}>{handsFreeChip}</Row>}
+            {session.step.kind === 'agenda' && <Row>{handsFreeChip}</Row>}
             {teaches && (
               <Stack gap="none">
-                <TutorThread chat={chat} from={session.stepStartedAt}>
+                <TutorThread chat={chat} from={session.stepStartedAt} ReplyFrame={InView}>
                   {handsFreeChip}
                 </TutorThread>
-                {(turns > 0 || chat.thinking !== null || chat.problem) && (
-                  <InView cue={`${turns}/${chat.thinking}`} />
-                )}
+
                 <Provenance {...live} />
               </Stack>
             )}

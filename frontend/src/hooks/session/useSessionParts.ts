@@ -2,7 +2,7 @@ import { LESSONS_AHEAD, lessonRequests, revisionKeys } from '@stepwell/domain/se
 import type { Course } from '@stepwell/domain/session/setting';
 import { lessonStagesOf, stageOf, type Session } from '@stepwell/domain/session/state';
 import { useQueries, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { partFileName } from '../../services/account/downloads';
 import { loadingOf } from '../app/loading';
 import { useLearner } from '../app/useLearner';
@@ -42,6 +42,10 @@ export function useSessionParts(session: Session, course: Course) {
   // A revision session with nothing on the device has nothing to show, so only then is a failure its own.
   const hasNothing = kind === 'revision' && !here.data?.length && !away.data;
   const awaited = (stageOf(session)?.kind === 'lesson' && lessons[reached]) || away;
+  // A request that was made ahead may have failed minutes ago, so it gets a new try on arrival.
+  const onArrival = useEffectEvent(() => awaited.isError && awaited.refetch());
+  useEffect(() => void onArrival(), [place]);
+
   return {
     parts: [...lessons, here, away].flatMap(({ data }) => data ?? []),
     awaitsRevision: here.isPending || hasNothing || (away.isPending && !wanted.isDownloaded),
