@@ -4,11 +4,12 @@ import type { Caller } from '@stepwell/backend/core/endpoint';
 import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
 import { forgetTeamsOf, teamDataOf } from '@stepwell/backend/teams/personalData';
 import { makeReadTeams } from '@stepwell/backend/teams/readTeams';
+import { filesFolder, uploadPath } from '@stepwell/domain/assessments/evidence';
 import type { TeamChange } from '@stepwell/domain/teams/changes';
-import { workView } from '@stepwell/domain/teams/reviewViews';
+import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
 import { membershipView, queueView, type QueuedWork } from '@stepwell/domain/teams/views';
 import type { DocumentReference } from 'firebase-admin/firestore';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { disputeAttempt, submitAttempt } from '../../dev/seed/attempts';
 import { FIRST_PAGE } from '../../dev/seed/teamCalls';
 import { teamBackend } from '../support/teamBackend';
@@ -122,7 +123,7 @@ describe('who may do what', () => {
 
     const [own] = (await read(bo, membershipView, { view: 'membership', teamId })).work;
     const reply = await makeReadTeams(ports).run(manager, { view: 'standings', ...key, ...FIRST_PAGE });
-    expect(reply).toEqual({ rows: [own?.row], page: 0, more: false });
+    expect(reply).toEqual({ rows: [own?.row], more: false });
     expect(own?.row).toMatchObject({ status: 'notStarted', attempts: 0 });
     expect((await overview()).reviewCount).toBe(0);
   });
@@ -161,6 +162,30 @@ describe('the review queue', () => {
 
     await disputeAttempt(ports, ann, await handIn(ann, SCENARIO), 'I covered that.');
     expect(await queue()).toMatchObject([{ type: 'scenario' }]);
+  });
+
+  it('gives the manager a file that was handed in, and no other', async () => {
+    const { ann, manager, teamId, waiting, enrolment } = await teamWithWorkWaiting();
+    const pdf = Buffer.from('%PDF-1.4 the cleaning rota');
+    for (const id of ['rota', 'payslip']) await ports.files.write(uploadPath(ann.uid, id), pdf);
+    onTestFinished(() => ports.files.removeAll(filesFolder(ann.uid)));
+    await submitAttempt(ports, ann, await enrolment(ann), PORTFOLIO, {
+      evidence: [
+        {
+          kind: 'file',
+          id: 'rota',
+          stepId: null,
+          name: 'Rota.pdf',
+          mime: 'application/pdf',
+          sizeBytes: pdf.length,
+        },
+      ],
+    });
+
+    const open = (fileId: string) =>
+      read(manager, evidenceView, { view: 'evidence', teamId, reviewId: waiting.id, fileId });
+    expect(await open('rota')).toEqual({ mime: 'application/pdf', base64: pdf.toString('base64') });
+    await expect(open('payslip')).rejects.toMatchObject({ kind: 'notFound' });
   });
 
   it('lets nobody sign off their own work, and drops the work of someone who leaves', async () => {

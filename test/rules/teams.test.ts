@@ -34,14 +34,17 @@ await seed({
     assignment: { id: 'food', teamId: 'kitchen', teamName: 'Kitchen', dueDate: '2027-06-30' },
     requiredAssessmentIds: ['quiz'],
     heldConceptIds: [],
-    ...{ weekdays: [1], timeSlots: ['19:00'], sessionMinutes: 10, pace: 'steady', moduleIds: ['one'] },
-    ...{
-      examDate: null,
-      characterId: 'coach',
-      status: 'active',
-      startDate: '2027-01-11',
-      projectedEnd: '2027-03-01',
-    },
+    weekdays: [1],
+    timeSlots: ['19:00'],
+    sessionMinutes: 10,
+    pace: 'steady',
+    moduleIds: ['one'],
+
+    examDate: null,
+    characterId: 'coach',
+    status: 'active',
+    startDate: '2027-01-11',
+    projectedEnd: '2027-03-01',
   },
 });
 

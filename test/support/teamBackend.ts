@@ -1,4 +1,3 @@
-import type { AssessmentPorts } from '@stepwell/backend/assessments/ports';
 import { userRef } from '@stepwell/backend/core/documents';
 import type { Caller } from '@stepwell/backend/core/endpoint';
 import { ensureCourse } from '@stepwell/backend/courses/ensureCourse';
@@ -31,7 +30,7 @@ import { freshBackend } from './backend';
 export async function teamBackend() {
   const backend = freshBackend();
   const { db, now, clock, signUp } = backend;
-  const ports: AssessmentPorts = { db, now, author: null, marker: keyPointMarker, files: folderFileStore() };
+  const ports = { db, now, author: null, marker: keyPointMarker, files: folderFileStore() };
   await seedCatalogue(db);
   const goal = await builtInGoal(ports, 'food-safety');
   const { outline } = await ensureCourse(ports, goal);
@@ -61,8 +60,16 @@ export async function teamBackend() {
         await takeLessons(ports, member, await enrolment(member));
         const enrolled = await enrolment(member);
         const event: AttemptEvent = {
-          ...{ type: 'attempt', id: randomUUID(), at: now(), localDate: ukDateOf(now()) },
-          ...{ concepts: [], shownIds: [], conceptScores: {}, attemptNumber: 1, score, passed: score >= 70 },
+          type: 'attempt',
+          id: randomUUID(),
+          at: now(),
+          localDate: ukDateOf(now()),
+          concepts: [],
+          shownIds: [],
+          conceptScores: {},
+          attemptNumber: 1,
+          score,
+          passed: score >= 70,
           pathwayId: enrolled.pathway.id,
           assessmentId: enrolled.pathway.requiredAssessmentIds[0] ?? '',
           assessmentType: 'quiz',

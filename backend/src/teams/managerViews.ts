@@ -87,16 +87,16 @@ function withStatus(standings: CollectionReference, status: Status, asOf: LocalD
 export async function readStandings(ports: CorePorts, team: Team, input: InputOf<typeof standingsView>) {
   const { standings, asOf } = await openAssignment(ports, team, input.assignmentId);
   const filter = input.status && withStatus(standings, input.status, asOf);
-  const { rows, ...place } = await listPeople(standingSchema, standings, { ...input, filter });
-  return { rows: (await named(ports.db, team, rows)).map((row) => standingRow(row, asOf)), ...place };
+  const { rows, more } = await listPeople(standingSchema, standings, { ...input, filter });
+  return { rows: (await named(ports.db, team, rows)).map((row) => standingRow(row, asOf)), more };
 }
 
 export async function readMembers({ db }: CorePorts, team: Team, input: InputOf<typeof membersView>) {
-  const { rows, ...place } = await listPeople(memberSchema, teamRefs(db, team.id).members, {
+  const { rows, more } = await listPeople(memberSchema, teamRefs(db, team.id).members, {
     ...input,
     sort: 'sortName',
   });
-  return { rows: await named(db, team, rows), ...place };
+  return { rows: await named(db, team, rows), more };
 }
 
 export function readRecords({ db }: CorePorts, team: Team, input: InputOf<typeof recordsView>) {

@@ -6,7 +6,6 @@ import { readEach } from './store';
 
 interface Page<Row> {
   rows: Row[];
-  page: number;
   more: boolean;
 }
 
@@ -17,7 +16,7 @@ export async function readPage<Row>(
   size = PAGE_ROWS,
 ): Promise<Page<Row>> {
   const rows = await readEach(schema, ordered.offset(page * size).limit(size + 1));
-  return { rows: rows.slice(0, size), page, more: rows.length > size };
+  return { rows: rows.slice(0, size), more: rows.length > size };
 }
 
 type Sortable = string | number | null;
@@ -48,7 +47,7 @@ export async function listPeople<Field extends string, Row extends ListedPerson 
     .filter((row) => matchesSearch(row, search) && (filter?.keeps(row) ?? true))
     .sort((a, b) => (descending ? -1 : 1) * compare(a[sort], b[sort]) || compare(a.sortName, b.sortName));
   const end = (page + 1) * PAGE_ROWS;
-  return { rows: found.slice(end - PAGE_ROWS, end), page, more: found.length > end };
+  return { rows: found.slice(end - PAGE_ROWS, end), more: found.length > end };
 }
 
 /** As the database does it, with null lowest. */

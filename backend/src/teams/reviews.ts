@@ -25,7 +25,7 @@ function queued({ managerId }: Team, review: Review, name = ''): QueuedWork {
 
 /** Longest wait first. */
 export async function readQueue({ db }: CorePorts, team: Team, { page }: { page: number }) {
-  const { rows, ...place } = await readPage(
+  const { rows, more } = await readPage(
     reviewSchema,
     teamRefs(db, team.id).reviews.orderBy('submittedAt'),
     page,
@@ -34,7 +34,7 @@ export async function readQueue({ db }: CorePorts, team: Team, { page }: { page:
     db,
     rows.map(({ uid }) => uid),
   );
-  return { rows: rows.map((review) => queued(team, review, names.get(review.uid))), ...place };
+  return { rows: rows.map((review) => queued(team, review, names.get(review.uid))), more };
 }
 
 export async function readWork(ports: CorePorts, team: Team, { reviewId }: { reviewId: string }) {

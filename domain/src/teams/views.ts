@@ -32,7 +32,7 @@ const ofTeam = { teamId: idSchema };
 const ofAssignment = { ...ofTeam, assignmentId: idSchema };
 const page = z.number().int().min(0).max(1000);
 const paging = { search: z.string().max(MAX_SEARCH_LENGTH), page };
-const pageOf = <Row extends z.ZodType>(row: Row) => ({ rows: z.array(row), page, more: z.boolean() });
+const pageOf = <Row extends z.ZodType>(row: Row) => ({ rows: z.array(row), more: z.boolean() });
 
 const managedTeamSchema = teamSchema
   .pick({ id: true, name: true, joinCode: true, closedOn: true })

@@ -69,23 +69,20 @@ it('settling a standing twice changes nothing more', () => {
 describe('work', () => {
   const outline = outlineWith(28);
   const event: AttemptEvent = {
-    ...{
-      type: 'attempt',
-      id: 'e',
-      at: 0,
-      localDate: '2020-01-01',
-      pathwayId: 'p1',
-      concepts: [],
-      shownIds: [],
-    },
-    ...{
-      assessmentId: 'quiz0',
-      assessmentType: 'quiz',
-      attemptNumber: 1,
-      score: 69,
-      passed: false,
-      conceptScores: {},
-    },
+    type: 'attempt',
+    id: 'e',
+    at: 0,
+    localDate: '2020-01-01',
+    pathwayId: 'p1',
+    concepts: [],
+    shownIds: [],
+
+    assessmentId: 'quiz0',
+    assessmentType: 'quiz',
+    attemptNumber: 1,
+    score: 69,
+    passed: false,
+    conceptScores: {},
   };
   const mark = (bestScore: number) => ({
     attempts: 1,

@@ -1,18 +1,20 @@
 import { MAX_SEARCH_LENGTH } from '@stepwell/domain/teams/views';
-import type { ReactNode } from 'react';
+import { useContext, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Loading } from '../../hooks/app/loading';
 import type { Listing } from '../../hooks/teams/useListing';
+import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { EmptyState } from '../kit/EmptyState';
 import { IconButton } from '../kit/IconButton';
-import { Stack } from '../kit/Layout';
 import { Loadable } from '../kit/Loadable';
 import { TextField } from '../kit/TextField';
+import { ScrollToView } from './ListScreen';
 import { Pager } from './Pager';
 
 interface PeopleListProps<Row> {
   listing: Listing;
-  source: Loading<{ rows: Row[]; page: number; more: boolean }>;
+  source: Loading<{ rows: Row[]; more: boolean }>;
   /** Between the search box and the rows. */
   controls?: ReactNode;
   /** Shown when there are no rows and no search. */
@@ -24,8 +26,14 @@ interface PeopleListProps<Row> {
 export function PeopleList<Row>({ listing, source, controls, empty, children }: PeopleListProps<Row>) {
   const { typed, setTyped, asked, turnTo } = listing;
   const { cramped } = useTheme();
-  // The short skeleton between two pages brings the top of the list back into view.
-  const data = source.data?.page === asked.page ? source.data : undefined;
+  const top = useRef<View>(null);
+  const scrollToView = useContext(ScrollToView);
+
+  function turn(page: number) {
+    turnTo(page);
+    scrollToView?.(top.current);
+  }
+
   const nobody = asked.search ? (
     <EmptyState
       icon="search"
@@ -37,7 +45,7 @@ export function PeopleList<Row>({ listing, source, controls, empty, children }: 
     empty
   );
   return (
-    <Stack>
+    <View ref={top} collapsable={false} style={{ gap: space.md }}>
       <TextField
         label="Search by name or email"
         placeholder={cramped ? 'Search' : 'Name or email'}
@@ -55,14 +63,14 @@ export function PeopleList<Row>({ listing, source, controls, empty, children }: 
         }
       />
       {controls}
-      <Loadable source={{ ...source, data }} skeleton={[72, 72, 72]}>
+      <Loadable source={source} skeleton={[72, 72, 72]}>
         {({ rows, more }) => (
           <>
             {rows.length > 0 ? children(rows) : nobody}
-            <Pager page={asked.page} more={more} onTurn={turnTo} />
+            <Pager page={asked.page} more={more} onTurn={turn} />
           </>
         )}
       </Loadable>
-    </Stack>
+    </View>
   );
 }

@@ -5,9 +5,9 @@ import { IconButton } from '../../components/kit/IconButton';
 import { Row, Stack } from '../../components/kit/Layout';
 import { Waiting } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
 import { Segmented } from '../../components/kit/Segmented';
 import { Text } from '../../components/kit/Text';
+import { ListScreen } from '../../components/teams/ListScreen';
 import { PeopleTab } from '../../components/teams/PeopleTab';
 import { RecordsTab } from '../../components/teams/RecordsTab';
 import { ReviewTab } from '../../components/teams/ReviewTab';
@@ -69,7 +69,7 @@ export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
   );
 
   return (
-    <Screen
+    <ListScreen
       title={nameFits ? team.name : 'Team'}
       instruction={instruction}
       frame="wide"
@@ -127,6 +127,6 @@ export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
       ) : (
         <Waiting source={source} skeleton={[56, 150, 240]} />
       )}
-    </Screen>
+    </ListScreen>
   );
 }

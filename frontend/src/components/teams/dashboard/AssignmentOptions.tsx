@@ -9,6 +9,7 @@ import { ListRow } from '../../kit/ListRow';
 import { Sheet } from '../../kit/Sheet';
 import { DueDateField, PeopleField } from '../assign/TermFields';
 import { ConfirmChange } from '../ConfirmChange';
+import { ScrollToView } from '../ListScreen';
 import { shortDate } from '../teamWords';
 
 interface OptionProps {
@@ -58,7 +59,10 @@ function AddPeople({ assignment, onClose }: OptionProps) {
       doneMessage="They now have this training."
       onClose={onClose}
     >
-      <PeopleField teamId={assignment.teamId} alreadyIds={assignment.memberIds ?? []} {...people} />
+      {/* This list is in a sheet, so it must not scroll the screen behind. */}
+      <ScrollToView value={null}>
+        <PeopleField teamId={assignment.teamId} alreadyIds={assignment.memberIds ?? []} {...people} />
+      </ScrollToView>
     </ConfirmChange>
   );
 }

@@ -19,19 +19,21 @@ export function Dashboard({ team, assignment }: { team: TeamOverview; assignment
     <>
       <AssignmentHeader team={team} assignment={assignment} />
       {!assignment.delivered && <UnfinishedDelivery {...key} />}
-      <Loadable source={dashboard} skeleton={[240]}>
+      <Loadable source={dashboard} skeleton={[240, 56, 120]}>
         {({ totals, hardest }) => (
-          <Row wrap gap="lg" align="stretch">
-            <Card style={half}>
-              <StatusChart totals={totals} asOf={assignment.withdrawnOn ?? team.today} />
-            </Card>
-            <Card style={half}>
-              <HardestConcepts concepts={hardest} />
-            </Card>
-          </Row>
+          <>
+            <Row wrap gap="lg" align="stretch">
+              <Card style={half}>
+                <StatusChart totals={totals} asOf={assignment.withdrawnOn ?? team.today} />
+              </Card>
+              <Card style={half}>
+                <HardestConcepts concepts={hardest} />
+              </Card>
+            </Row>
+            <Standings {...key} totals={totals} />
+          </>
         )}
       </Loadable>
-      {(dashboard.data ?? !dashboard.error) && <Standings {...key} totals={dashboard.data?.totals} />}
     </>
   );
 }

@@ -17,7 +17,7 @@ export interface Arrangement {
 export interface Arranging {
   arrangement: Arrangement;
   onArrange: (changes: Partial<Arrangement>) => void;
-  totals?: Dashboard['totals'];
+  totals: Dashboard['totals'];
 }
 
 const FILTERS = [null, ...statusSchema.options];
@@ -84,7 +84,7 @@ export function CardControls({ arrangement, onArrange, totals }: Arranging) {
             icon: 'people',
             ...(value && {
               ...STATUS_LOOKS[value],
-              detail: totals && countOf(totals[value], 'person', 'people'),
+              detail: countOf(totals[value], 'person', 'people'),
             }),
           }))}
           value={status}

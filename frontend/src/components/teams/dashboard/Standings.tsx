@@ -21,7 +21,7 @@ import { StandingTable } from './StandingTable';
 /** Narrower than this, or with larger text, the rows are cards. */
 const TABLE_WIDTH = 860;
 
-interface StandingsProps extends Partial<Pick<Dashboard, 'totals'>> {
+interface StandingsProps extends Pick<Dashboard, 'totals'> {
   teamId: string;
   assignmentId: string;
 }
