@@ -16,7 +16,7 @@ import { courseOf, lessonStages, newSession } from '@stepwell/domain/session/sta
 import type { Stage, Step } from '@stepwell/domain/session/state';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 
-import { wrongResponse } from '../../../scripts/bench/adaptationEvents';
+import { wrongResponse } from './wrongResponse';
 
 export const FOOD = loadCourse('food-safety');
 export const NOON = new Date(2027, 1, 1, 12).getTime();

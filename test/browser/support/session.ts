@@ -3,7 +3,7 @@ import type { Question, Response } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { loadCourse } from '../../../scripts/content/loadCourse';
-import { wrongResponse } from '../../../scripts/bench/adaptationEvents';
+import { wrongResponse } from '../../../domain/test/session/wrongResponse';
 import { expect, press } from './fixtures';
 
 const MAIN =
