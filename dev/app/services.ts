@@ -6,8 +6,8 @@ import { readSettings } from '@stepwell/frontend/src/services/firebase/settings'
 import type { Services } from '@stepwell/frontend/src/services/services';
 import Constants from 'expo-constants';
 import { connectAuthEmulator } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore/lite';
-import { connectFunctionsEmulator } from 'firebase/functions';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore/lite';
+import { connectFunctionsEmulator, getFunctions } from 'firebase/functions';
 import { Platform } from 'react-native';
 import { LOOPBACK, PORTS, PROJECT_ID } from '../emulators/settings';
 import { devFileStorage } from './fileStorage';
@@ -19,8 +19,8 @@ const host =
 export function devServices(): Services {
   const firebase = connectFirebase({ apiKey: 'emulator', projectId: PROJECT_ID }, DEFAULT_REGION);
   connectAuthEmulator(firebase.auth, `http://${host}:${PORTS.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firebase.db, host, PORTS.firestore);
-  connectFunctionsEmulator(firebase.functions, host, PORTS.functions);
+  connectFirestoreEmulator(getFirestore(firebase.app), host, PORTS.firestore);
+  connectFunctionsEmulator(getFunctions(firebase.app, firebase.region), host, PORTS.functions);
   const real = createServices(firebase, googleSignIn(readSettings().googleClientIds));
   return { ...real, files: devFileStorage(firebase.auth, host) };
 }

@@ -1,10 +1,11 @@
-import { lazy, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { ToastProvider } from './components/kit/Toast';
 import { ScreenBoundary } from './components/shell/ScreenBoundary';
 import { ServicesContext, useServices } from './hooks/app/useServices';
+import { loadedLater, loadTheRest } from './navigation/loadedLater';
 import { Navigation } from './navigation/Navigation';
 import { welcomeRoutes } from './screens/welcome/routes';
 import type { Services } from './services/services';
@@ -12,7 +13,7 @@ import { userChanged } from './state/session';
 import { createAppStore, useAppDispatch, useAppSelector } from './state/store';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-const LearnerApp = lazy(async () => ({ default: (await import('./LearnerApp')).LearnerApp }));
+const LearnerApp = loadedLater((later) => later.LearnerApp);
 
 function WelcomeOrLearner() {
   const { auth, reminders } = useServices();
@@ -26,6 +27,7 @@ function WelcomeOrLearner() {
       }),
     [auth, reminders, dispatch],
   );
+  useEffect(loadTheRest, []);
   // The key throws away everything of one account before the next is drawn.
   return user ? <LearnerApp key={user.uid} user={user} /> : <Navigation routes={welcomeRoutes} />;
 }

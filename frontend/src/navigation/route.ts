@@ -1,4 +1,4 @@
-import { lazy, type FunctionComponent } from 'react';
+import type { FunctionComponent } from 'react';
 
 type ScreenComponent<Params> = FunctionComponent<{ route: { params: Params } }>;
 
@@ -13,11 +13,10 @@ export interface Route<Params> {
 /** One feature's screens, by name. */
 export type Routes<ParamList> = { [Name in keyof ParamList]: Route<ParamList[Name]> };
 
-/** A screen whose code loads when it is first opened. */
 export function route<Params>(
   path: string,
   title: string,
-  load: () => Promise<ScreenComponent<Params>>,
+  component: ScreenComponent<Params>,
 ): Route<Params> {
-  return { path, title, component: lazy(async () => ({ default: await load() })) };
+  return { path, title, component };
 }

@@ -5,7 +5,7 @@ import { speech } from './device/speech';
 import { openStore } from './device/store';
 import { firebaseAuth } from './firebase/auth';
 import type { Firebase } from './firebase/connect';
-import { firebaseServer } from './firebase/server';
+import { serverOnFirstUse } from './firebase/serverOnFirstUse';
 import { firebaseStorage } from './firebase/storage';
 import { createNarrator } from './narrator';
 import type { AskGoogle, Services } from './services';
@@ -16,7 +16,7 @@ const newId = () => Array.from(getRandomBytes(12), (byte) => byte.toString(16).p
 export function createServices(firebase: Firebase, askGoogle: AskGoogle | null): Services {
   return {
     auth: firebaseAuth(firebase),
-    server: firebaseServer(firebase),
+    server: serverOnFirstUse(firebase),
     files: firebaseStorage(firebase),
     askGoogle,
     openStore,

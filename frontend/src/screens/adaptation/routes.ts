@@ -1,6 +1,10 @@
 import type { Strength } from '@stepwell/domain/adaptation/answerTraits';
 import type { ProfilePart } from '../../components/discover/discoverCards';
 import { route, type Routes } from '../../navigation/route';
+import { EditProfileScreen } from './EditProfileScreen';
+import { HowILearnScreen } from './HowILearnScreen';
+import { PlacementScreen } from './PlacementScreen';
+import { PuzzlesScreen } from './PuzzlesScreen';
 
 export type AdaptationParams = {
   HowILearn: undefined;
@@ -10,24 +14,8 @@ export type AdaptationParams = {
 };
 
 export const adaptationRoutes: Routes<AdaptationParams> = {
-  HowILearn: route(
-    'how-i-learn',
-    'How I learn',
-    async () => (await import('./HowILearnScreen')).HowILearnScreen,
-  ),
-  EditProfile: route(
-    'profile/:part',
-    'Your profile',
-    async () => (await import('./EditProfileScreen')).EditProfileScreen,
-  ),
-  Puzzles: route(
-    'puzzles/:strength',
-    'Extra round',
-    async () => (await import('./PuzzlesScreen')).PuzzlesScreen,
-  ),
-  Placement: route(
-    'skills-check/:courseId',
-    'Skills check',
-    async () => (await import('./PlacementScreen')).PlacementScreen,
-  ),
+  HowILearn: route('how-i-learn', 'How I learn', HowILearnScreen),
+  EditProfile: route('profile/:part', 'Your profile', EditProfileScreen),
+  Puzzles: route('puzzles/:strength', 'Extra round', PuzzlesScreen),
+  Placement: route('skills-check/:courseId', 'Skills check', PlacementScreen),
 };

@@ -1,5 +1,11 @@
 import type { AssessmentKey } from '../../hooks/assessments/useAssessment';
 import { route, type Routes } from '../../navigation/route';
+import { PathwayCompleteScreen } from '../record/PathwayCompleteScreen';
+import { RecordScreen } from '../record/RecordScreen';
+import { AssessmentScreen } from './AssessmentScreen';
+import { AssessmentsScreen } from './AssessmentsScreen';
+import { AttemptResultScreen } from './AttemptResultScreen';
+import { AttemptScreen } from './AttemptScreen';
 
 export type AssessmentParams = {
   Assessments: undefined;
@@ -13,26 +19,10 @@ export type AssessmentParams = {
 const ONE = 'assessment/:pathwayId/:assessmentId';
 
 export const assessmentRoutes: Routes<AssessmentParams> = {
-  Assessments: route(
-    'assessments',
-    'Assessments',
-    async () => (await import('./AssessmentsScreen')).AssessmentsScreen,
-  ),
-  Assessment: route(ONE, 'Assessment', async () => (await import('./AssessmentScreen')).AssessmentScreen),
-  Attempt: route(
-    `${ONE}/attempt`,
-    'Your attempt',
-    async () => (await import('./AttemptScreen')).AttemptScreen,
-  ),
-  AttemptResult: route(
-    `${ONE}/result/:attemptId`,
-    'Your result',
-    async () => (await import('./AttemptResultScreen')).AttemptResultScreen,
-  ),
-  Record: route('record', 'My record', async () => (await import('../record/RecordScreen')).RecordScreen),
-  PathwayComplete: route(
-    'finished/:pathwayId',
-    'Pathway finished',
-    async () => (await import('../record/PathwayCompleteScreen')).PathwayCompleteScreen,
-  ),
+  Assessments: route('assessments', 'Assessments', AssessmentsScreen),
+  Assessment: route(ONE, 'Assessment', AssessmentScreen),
+  Attempt: route(`${ONE}/attempt`, 'Your attempt', AttemptScreen),
+  AttemptResult: route(`${ONE}/result/:attemptId`, 'Your result', AttemptResultScreen),
+  Record: route('record', 'My record', RecordScreen),
+  PathwayComplete: route('finished/:pathwayId', 'Pathway finished', PathwayCompleteScreen),
 };

@@ -1,9 +1,10 @@
 import { route, type Routes } from '../../navigation/route';
+import { DiscoverScreen } from './DiscoverScreen';
 
 export type DiscoverParams = {
   Discover: undefined;
 };
 
 export const discoverRoutes: Routes<DiscoverParams> = {
-  Discover: route('discover', 'Discover', async () => (await import('./DiscoverScreen')).DiscoverScreen),
+  Discover: route('discover', 'Discover', DiscoverScreen),
 };

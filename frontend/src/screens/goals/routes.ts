@@ -1,6 +1,12 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { SearchTerms } from '../../hooks/goals/useSearch';
 import { route, type Routes } from '../../navigation/route';
+import { CareerChangeScreen } from './CareerChangeScreen';
+import { CompareGoalsScreen } from './CompareGoalsScreen';
+import { GoalDetailScreen } from './GoalDetailScreen';
+import { GoalSearchScreen } from './GoalSearchScreen';
+import { PastJobScreen } from './PastJobScreen';
+import { SkillDetailScreen } from './SkillDetailScreen';
 
 export type GoalParams = {
   GoalSearch: Partial<Record<keyof SearchTerms, string>> | undefined;
@@ -12,30 +18,10 @@ export type GoalParams = {
 };
 
 export const goalRoutes: Routes<GoalParams> = {
-  GoalSearch: route(
-    'goals',
-    'Find a goal',
-    async () => (await import('./GoalSearchScreen')).GoalSearchScreen,
-  ),
-  GoalDetail: route(
-    'goals/:goalType/:goalRef',
-    'Goal',
-    async () => (await import('./GoalDetailScreen')).GoalDetailScreen,
-  ),
-  SkillDetail: route(
-    'skills/:skillId',
-    'Skill',
-    async () => (await import('./SkillDetailScreen')).SkillDetailScreen,
-  ),
-  CompareGoals: route(
-    'compare/:goalType/:goalRef',
-    'Compare goals',
-    async () => (await import('./CompareGoalsScreen')).CompareGoalsScreen,
-  ),
-  CareerChange: route(
-    'career',
-    'Change career',
-    async () => (await import('./CareerChangeScreen')).CareerChangeScreen,
-  ),
-  PastJob: route('career/:goalRef', 'Past job', async () => (await import('./PastJobScreen')).PastJobScreen),
+  GoalSearch: route('goals', 'Find a goal', GoalSearchScreen),
+  GoalDetail: route('goals/:goalType/:goalRef', 'Goal', GoalDetailScreen),
+  SkillDetail: route('skills/:skillId', 'Skill', SkillDetailScreen),
+  CompareGoals: route('compare/:goalType/:goalRef', 'Compare goals', CompareGoalsScreen),
+  CareerChange: route('career', 'Change career', CareerChangeScreen),
+  PastJob: route('career/:goalRef', 'Past job', PastJobScreen),
 };

@@ -1,4 +1,7 @@
 import { route, type Routes } from '../../navigation/route';
+import { HomeScreen } from './HomeScreen';
+import { PathwayScreen } from './PathwayScreen';
+import { PlanScreen } from './PlanScreen';
 
 export type PathwayParams = {
   Home: undefined;
@@ -7,7 +10,7 @@ export type PathwayParams = {
 };
 
 export const pathwayRoutes: Routes<PathwayParams> = {
-  Home: route('', 'Home', async () => (await import('./HomeScreen')).HomeScreen),
-  Pathway: route('pathway', 'Pathway', async () => (await import('./PathwayScreen')).PathwayScreen),
-  Plan: route('plan/:pathwayId', 'Your plan', async () => (await import('./PlanScreen')).PlanScreen),
+  Home: route('', 'Home', HomeScreen),
+  Pathway: route('pathway', 'Pathway', PathwayScreen),
+  Plan: route('plan/:pathwayId', 'Your plan', PlanScreen),
 };

@@ -1,4 +1,5 @@
 import { route, type Routes } from '../../navigation/route';
+import { SessionSummaryScreen } from './SessionSummaryScreen';
 
 export type SessionParams = {
   /** With no lesson named, the pathway's next segment. */
@@ -7,8 +8,6 @@ export type SessionParams = {
   Revise: { conceptIds: string };
   SessionSummary: undefined;
 };
-
-const loadSummary = () => import('./SessionSummaryScreen');
 
 /** The summary's code loads with a session's, so that a browser can finish one with no network. */
 const withSummary = async <Screens>(loading: Promise<Screens>) =>
@@ -25,5 +24,5 @@ export const sessionRoutes: Routes<SessionParams> = {
     'Revise',
     async () => (await withSummary(import('./ReviseScreen'))).ReviseScreen,
   ),
-  SessionSummary: route('summary', 'Session summary', async () => (await loadSummary()).SessionSummaryScreen),
+  SessionSummary: route('summary', 'Session summary', SessionSummaryScreen),
 };

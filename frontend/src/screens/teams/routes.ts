@@ -1,5 +1,14 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { route, type Routes } from '../../navigation/route';
+import { AssignTrainingScreen } from './AssignTrainingScreen';
+import { ChooseTrainingScreen } from './ChooseTrainingScreen';
+import { JoinTeamScreen } from './JoinTeamScreen';
+import { MembershipScreen } from './MembershipScreen';
+import { ReviewWorkScreen } from './ReviewWorkScreen';
+import { TeamExportScreen } from './TeamExportScreen';
+import { TeamScreen } from './TeamScreen';
+import { TeamSettingsScreen } from './TeamSettingsScreen';
+import { TeamsScreen } from './TeamsScreen';
 
 export type TeamParams = {
   Teams: undefined;
@@ -15,37 +24,17 @@ export type TeamParams = {
 };
 
 export const teamRoutes: Routes<TeamParams> = {
-  Teams: route('teams', 'Teams', async () => (await import('./TeamsScreen')).TeamsScreen),
-  JoinTeam: route('teams/join', 'Join a team', async () => (await import('./JoinTeamScreen')).JoinTeamScreen),
-  Membership: route(
-    'teams/member/:teamId',
-    'Your team',
-    async () => (await import('./MembershipScreen')).MembershipScreen,
-  ),
-  Team: route('teams/manage/:teamId', 'Team', async () => (await import('./TeamScreen')).TeamScreen),
-  TeamSettings: route(
-    'teams/manage/:teamId/settings',
-    'Team settings',
-    async () => (await import('./TeamSettingsScreen')).TeamSettingsScreen,
-  ),
-  ChooseTraining: route(
-    'teams/manage/:teamId/assign',
-    'Choose training',
-    async () => (await import('./ChooseTrainingScreen')).ChooseTrainingScreen,
-  ),
+  Teams: route('teams', 'Teams', TeamsScreen),
+  JoinTeam: route('teams/join', 'Join a team', JoinTeamScreen),
+  Membership: route('teams/member/:teamId', 'Your team', MembershipScreen),
+  Team: route('teams/manage/:teamId', 'Team', TeamScreen),
+  TeamSettings: route('teams/manage/:teamId/settings', 'Team settings', TeamSettingsScreen),
+  ChooseTraining: route('teams/manage/:teamId/assign', 'Choose training', ChooseTrainingScreen),
   AssignTraining: route(
     'teams/manage/:teamId/assign/:goalType/:goalRef',
     'Assign training',
-    async () => (await import('./AssignTrainingScreen')).AssignTrainingScreen,
+    AssignTrainingScreen,
   ),
-  ReviewWork: route(
-    'teams/manage/:teamId/review/:reviewId',
-    'Review work',
-    async () => (await import('./ReviewWorkScreen')).ReviewWorkScreen,
-  ),
-  TeamExport: route(
-    'teams/manage/:teamId/export',
-    'Export',
-    async () => (await import('./TeamExportScreen')).TeamExportScreen,
-  ),
+  ReviewWork: route('teams/manage/:teamId/review/:reviewId', 'Review work', ReviewWorkScreen),
+  TeamExport: route('teams/manage/:teamId/export', 'Export', TeamExportScreen),
 };

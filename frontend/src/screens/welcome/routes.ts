@@ -1,7 +1,5 @@
-import type { Routes } from '../../navigation/route';
-import { ResetPasswordScreen } from './ResetPasswordScreen';
-import { SignInScreen } from './SignInScreen';
-import { SignUpScreen } from './SignUpScreen';
+import { loadedLater } from '../../navigation/loadedLater';
+import { route, type Routes } from '../../navigation/route';
 import { WelcomeScreen } from './WelcomeScreen';
 
 export type WelcomeParams = {
@@ -12,8 +10,20 @@ export type WelcomeParams = {
 };
 
 export const welcomeRoutes: Routes<WelcomeParams> = {
-  Welcome: { path: 'welcome', title: 'Welcome', component: WelcomeScreen },
-  SignUp: { path: 'sign-up', title: 'Create your account', component: SignUpScreen },
-  SignIn: { path: 'sign-in', title: 'Sign in', component: SignInScreen },
-  ResetPassword: { path: 'reset-password', title: 'Reset your password', component: ResetPasswordScreen },
+  Welcome: route('welcome', 'Welcome', WelcomeScreen),
+  SignUp: route(
+    'sign-up',
+    'Create your account',
+    loadedLater((later) => later.SignUpScreen),
+  ),
+  SignIn: route(
+    'sign-in',
+    'Sign in',
+    loadedLater((later) => later.SignInScreen),
+  ),
+  ResetPassword: route(
+    'reset-password',
+    'Reset your password',
+    loadedLater((later) => later.ResetPasswordScreen),
+  ),
 };

@@ -7,13 +7,15 @@ import {
   doc,
   getDoc,
   getDocs,
+  getFirestore,
   limit,
   orderBy,
   query,
   setDoc,
+  setLogLevel,
   where,
 } from 'firebase/firestore/lite';
-import { httpsCallable } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 import type { Server } from '../services';
 import type { Firebase } from './connect';
 import { toFailure } from './failures';
@@ -37,7 +39,15 @@ async function within<T>(seconds: number, request: () => Promise<T>): Promise<T>
 
 const promptly = <T>(request: () => Promise<T>) => within(DOCUMENT_TIMEOUT_SECONDS, request);
 
-export function firebaseServer({ db, functions }: Firebase): Server {
+/**
+ * Firestore's own cache lives only in memory on a phone, so the outbox and the device store do that
+ * job, and the much smaller Lite client is enough.
+ */
+export function firebaseServer({ app, region }: Firebase): Server {
+  const db = getFirestore(app);
+  const functions = getFunctions(app, region);
+  // Each failed request already reaches its caller. The SDK would also log it as an error.
+  setLogLevel('silent');
   return {
     call: (callable, input) =>
       within(callable.timeoutSeconds, async () => {
