@@ -54,7 +54,9 @@ export function boxesMeet(a: Box, b: Box): boolean {
   return a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 }
 
-/** Zero for a point inside the box. */
-export function distanceToBox(point: Point, { x, y, width, height }: Box): number {
-  return distance(point, { x: clamp(point.x, x, x + width), y: clamp(point.y, y, y + height) });
+export function nearestIn({ x, y, width, height }: Box, point: Point): Point {
+  return { x: clamp(point.x, x, x + width), y: clamp(point.y, y, y + height) };
 }
+
+/** Zero for a point inside the box. */
+export const distanceToBox = (point: Point, box: Box) => distance(point, nearestIn(box, point));

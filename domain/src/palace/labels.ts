@@ -15,16 +15,22 @@ export interface Label extends Box, Wrapped {
   /** The id of the concept or module that it names. */
   id: string;
   kind: 'concept' | 'module';
+  /** The middle of what it names. */
+  anchor: Point;
 }
 
 /** Line lengths to try, in ems. */
-const MEASURES = [10, 7.5, 14];
+const MEASURES = [10, 7.5, 14, 5.5];
 const PADDING = { concept: { across: 0, down: 0 }, module: { across: 4, down: 3 } };
-const CLEARANCE = 3;
+/** A label sits nearer to its own orb than to any other, so it is plain which one it names. */
+const CLEARANCE = { label: 3, ownOrb: 4, otherOrb: 7 };
 /** Labels may cover this share of the view. Any more would hide the network. */
-const MOST_COVER = { concepts: 0.3, modules: 0.13 };
+const MOST_COVER = { concepts: 0.3, modules: 0.1 };
 /** With more concepts than this in view, only modules are named. */
 const PIXELS_PER_NAMED_CONCEPT = 5200;
+
+/** A module's name is tried at these shares of the way out from its middle. */
+const CLOUD_RINGS = [0, 0.15, 0.3, 0.45];
 
 const CORNER = Math.SQRT1_2;
 /** Where a label can sit beside its orb, the best first. */
@@ -54,7 +60,7 @@ function clearestSides(orb: Orb, { strands }: Scene): Point[] {
 function* spotsFor(orb: Orb, kind: Label['kind'], sides: Point[], font: Font, view: Box): Generator<Label> {
   const isCut = ({ lines }: Wrapped) => Number(lines.join('').endsWith('…'));
   const shapes = MEASURES.map((ems) => wrapped(orb.label, ems * font.fontSize, font));
-  const away = orb.radius + 2 * CLEARANCE;
+  const away = orb.radius + CLEARANCE.ownOrb;
   for (const text of shapes.sort((a, b) => isCut(a) - isCut(b))) {
     const [width, height] = [text.width + 2 * PADDING[kind].across, text.height + 2 * PADDING[kind].down];
     if (width > view.width || height > view.height) continue;
@@ -63,7 +69,7 @@ function* spotsFor(orb: Orb, kind: Label['kind'], sides: Point[], font: Font, vi
       const top = orb.y + side.y * away + ((Math.sign(side.y) - 1) * height) / 2;
       const x = clamp(left, view.x, view.x + view.width - width);
       const y = clamp(top, view.y, view.y + view.height - height);
-      yield { id: orb.id, kind, lines: text.lines, x, y, width, height };
+      yield { id: orb.id, kind, anchor: orb, lines: text.lines, x, y, width, height };
     }
   }
 }
@@ -75,10 +81,11 @@ export function labelsOf(scene: Scene, view: Box, font: Font, firstId?: string):
 
   function name(orb: Orb, kind: Label['kind'], sides: Point[]): boolean {
     if (areaLeft <= 0) return false;
+    const roomFor = (other: Orb) => other.radius + (other === orb ? 1 : CLEARANCE.otherOrb);
     for (const spot of spotsFor(orb, kind, sides, font, view)) {
-      const needed = padded(spot, CLEARANCE);
+      const needed = padded(spot, CLEARANCE.label);
       if (labels.some((label) => boxesMeet(label, needed))) continue;
-      if (solid.some((other) => distanceToBox(other, spot) < other.radius + CLEARANCE)) continue;
+      if (scene.orbs.some((other) => distanceToBox(other, spot) < roomFor(other))) continue;
       labels.push(spot);
       areaLeft -= spot.width * spot.height;
       return true;
@@ -97,20 +104,17 @@ export function labelsOf(scene: Scene, view: Box, font: Font, firstId?: string):
           distance(a, middle) - distance(b, middle),
       );
   const orbs = byImportance(scene.orbs);
-  const solid = scene.orbs;
 
   if (scene.shows === 'modules') {
     for (const orb of orbs) name(orb, 'module', SIDES);
     return labels;
   }
   const crowded = orbs.length * PIXELS_PER_NAMED_CONCEPT > view.width * view.height;
-  const nameConcepts = (named: Orb[]) =>
-    named.forEach((orb) => name(orb, 'concept', clearestSides(orb, scene)));
-  nameConcepts(crowded ? orbs.filter(({ id }) => id === firstId) : orbs);
-  for (const cloud of byImportance(scene.clouds)) {
-    [0, 0.12, 0.24].some((share) =>
-      name({ ...cloud, radius: cloud.radius * share }, 'module', [{ x: 0, y: 0 }, ...SIDES]),
-    );
+  for (const orb of orbs) {
+    if (!crowded || orb.id === firstId) name(orb, 'concept', clearestSides(orb, scene));
+  }
+  for (const cloud of crowded ? byImportance(scene.clouds) : []) {
+    CLOUD_RINGS.some((share) => name({ ...cloud, radius: cloud.radius * share }, 'module', SIDES));
   }
   return labels;
 }

@@ -1,8 +1,6 @@
 import type { Concept } from '../progress/state';
 import { onScreen, type Camera } from './camera';
 import {
-  boundsOf,
-  boxesMeet,
   centreOf,
   distance,
   distanceToBox,
@@ -14,11 +12,11 @@ import {
 import type { Palace, PalaceModule } from './graph';
 import { GAPS, LEAST_GAP } from './layout/bodies';
 
-const RADIUS = { least: 9, most: 24 };
-const MOST_MAGNIFIED = 1.7;
-/** A closed module is this many times the size of its concepts, for each √concept. */
-const MODULE_SIZE = 0.9;
+const RADIUS = { least: 12, most: 27 };
+/** The concepts of a closed module shrink to this share of their size. */
+const SPECK = 0.6;
 const LARGE_PALACE = 80;
+const FAR = 4 * GAPS.betweenCourses;
 /** Half of a 48 px target. */
 const FINGER = 24;
 
@@ -35,6 +33,8 @@ export interface Strand {
   from: Orb;
   to: Orb;
   strength: number;
+  /** It crosses other clusters, so it is drawn faintly. */
+  far: boolean;
 }
 
 export interface Scene {
@@ -64,7 +64,7 @@ export function openingScale({ concepts }: Palace, fit: Camera): number {
 
 /** Area follows mastery. Orbs grow more slowly than the zoom, to make room for labels, and never touch. */
 function radiusOf(mastery: number, scale: number): number {
-  const magnified = Math.min((scale * LEAST_GAP) / (2 * RADIUS.most), 1.15 * scale ** 0.6, MOST_MAGNIFIED);
+  const magnified = Math.min((scale * LEAST_GAP) / (2 * RADIUS.most), 0.95 * Math.cbrt(scale));
   return (RADIUS.least + (RADIUS.most - RADIUS.least) * Math.sqrt(mastery)) * magnified;
 }
 
@@ -82,19 +82,27 @@ function clusterOf({ id, title, concepts }: PalaceModule, { positions, camera, i
   const joined = Math.hypot(...members.map(({ radius }) => radius));
   return {
     members,
-    hub: { ...whole, radius: joined * MODULE_SIZE },
+    hub: { ...whole, radius: joined },
     cloud: { ...whole, radius: reach + GAPS.inCourse * camera.scale },
   };
 }
 
 /** Links that join the same two orbs become one strand, with their strengths added. */
-function strandsOf({ links }: Palace, orbOf: ReadonlyMap<string, Orb>, view: Box): Strand[] {
+function strandsOf({ links }: Palace, orbOf: ReadonlyMap<string, Orb>, { view, camera }: Sight): Strand[] {
   const strands = new Map<string, Strand>();
   for (const { id, fromId, toId, strength } of links) {
     const [from, to] = [orbOf.get(fromId), orbOf.get(toId)];
-    if (!from || !to || from === to || !boxesMeet(boundsOf([from, to]), view)) continue;
+    if (!from || !to || from === to) continue;
+    // A link with neither end in view would be a line from nowhere.
+    if (distanceToBox(from, view) > 0 && distanceToBox(to, view) > 0) continue;
     const pair = [from.id, to.id].sort().join(' ');
-    const strand = strands.get(pair) ?? { id, from, to, strength: 0 };
+    const strand = strands.get(pair) ?? {
+      id,
+      from,
+      to,
+      strength: 0,
+      far: distance(from, to) > FAR * camera.scale,
+    };
     strands.set(pair, { ...strand, strength: Math.min(1, strand.strength + strength) });
   }
   return [...strands.values()];
@@ -113,9 +121,9 @@ export function sceneOf(palace: Palace, sight: Sight): Scene {
   return {
     shows: open ? 'concepts' : 'modules',
     orbs: open ? concepts : inView(clusters.map(({ hub }) => hub)),
-    strands: strandsOf(palace, orbOf, sight.view),
+    strands: strandsOf(palace, orbOf, sight),
     clouds: inView(clusters.map(({ cloud }) => cloud)),
-    specks: open ? [] : concepts,
+    specks: open ? [] : concepts.map((orb) => ({ ...orb, radius: orb.radius * SPECK })),
   };
 }
 

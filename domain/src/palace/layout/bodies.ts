@@ -5,7 +5,7 @@ import type { Palace } from '../graph';
 export const LEAST_GAP = 64;
 
 /** The gap that two concepts settle at. Wider gaps between modules and courses make them read as clusters. */
-export const GAPS = { inModule: 96, inCourse: 136, betweenCourses: 172 };
+export const GAPS = { inModule: 104, inCourse: 128, betweenCourses: 156 };
 
 /** A concept, as the layout sees it. */
 export interface Body extends Point {

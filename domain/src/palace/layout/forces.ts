@@ -1,9 +1,11 @@
 import { centreOf, distance, type Point } from '../geometry';
-import { gapBetween, type Body } from './bodies';
+import { gapBetween, GAPS, type Body } from './bodies';
 
 /** Bodies push each other apart up to this many of their gaps away. */
 const REACH = 1.25;
-const STRENGTH = { push: 0.3, link: 0.16, linkBetweenCourses: 0.01, module: 0.05 };
+const STRENGTH = { push: 0.3, link: 0.09, linkBetweenCourses: 0.01, module: 0.04 };
+/** The pull towards the middle is stronger across, as a phone is tall. */
+const GRAVITY = { across: 9, down: 4 };
 /** A link pulls no harder once it is stretched by this much, so a far one cannot tear a module apart. */
 const MOST_STRETCH = 200;
 const SPEED_KEPT = 0.65;
@@ -28,6 +30,13 @@ export function applyForces(body: Body, neighbours: readonly Body[], heat: numbe
   }
   const centre = centreOf(body.module);
   pull(body, centre, distance(body, centre) * STRENGTH.module * heat * Math.min(1, 8 / body.module.length));
+}
+
+/** Closes the holes between courses. Pressure builds with depth, so a bigger palace is pulled more gently. */
+export function applyGravity(body: Body, count: number, heat: number): void {
+  const share = heat / (GAPS.inModule * (1 + count / 40));
+  body.speedX -= body.x * GRAVITY.across * share;
+  body.speedY -= body.y * GRAVITY.down * share;
 }
 
 export function move(body: Body): void {

@@ -7,10 +7,10 @@ const NINE_CELLS = [0, -1, 1].flatMap((down) => [0, -1, 1].map((across) => down 
 
 const cellOf = ({ x, y }: Point) => Math.floor(y / CELL) * ROW + Math.floor(x / CELL);
 
-export type Grid = ReturnType<typeof gridOf>;
+export type Grid = ReturnType<typeof emptyGrid>;
 
 /** Finds the bodies within reach of a point without looking at all of them. */
-export function gridOf(bodies: readonly Body[]) {
+export function emptyGrid() {
   const cells = new Map<number, Body[]>();
 
   // A body is listed in the cells round its own too, so that a search reads one list.
@@ -23,6 +23,5 @@ export function gridOf(bodies: readonly Body[]) {
     }
   }
 
-  bodies.forEach(add);
   return { add, near: (point: Point): readonly Body[] => cells.get(cellOf(point)) ?? [] };
 }

@@ -1,17 +1,18 @@
 import type { Point, Positions } from '../geometry';
 import type { Palace } from '../graph';
 import { bodiesOf, type Body } from './bodies';
-import { applyForces, move } from './forces';
-import { gridOf, type Grid } from './grid';
+import { applyForces, applyGravity, move } from './forces';
+import { emptyGrid, type Grid } from './grid';
 import { finalSite, startingSite } from './sites';
-import type { Steps } from './slices';
+import { inSteps, type Steps } from './slices';
 
 const ROUNDS = 20;
-/** Bodies move little in this many ticks, so their neighbours are looked up once a round. */
+/** Bodies move little in this many ticks, so the grid is built only once a round. */
 const TICKS_PER_ROUND = 6;
 
 function* place(fresh: Body[], held: Body[], siteFor: (body: Body, grid: Grid) => Point): Steps<void> {
-  const grid = gridOf(held);
+  const grid = emptyGrid();
+  yield* inSteps(held, grid.add);
   for (const body of fresh) {
     grid.add(Object.assign(body, siteFor(body, grid), { placed: true }));
     yield;
@@ -20,11 +21,14 @@ function* place(fresh: Body[], held: Body[], siteFor: (body: Body, grid: Grid) =
 
 function* settle(fresh: Body[], all: Body[]): Steps<void> {
   for (let round = 0; round < ROUNDS; round += 1) {
-    const grid = gridOf(all);
-    const moving = fresh.map((body) => ({ body, neighbours: grid.near(body) }));
+    const heat = 1 - round / ROUNDS;
+    const grid = emptyGrid();
+    yield* inSteps(all, grid.add);
     for (let tick = 0; tick < TICKS_PER_ROUND; tick += 1) {
-      yield;
-      moving.forEach(({ body, neighbours }) => applyForces(body, neighbours, 1 - round / ROUNDS));
+      yield* inSteps(fresh, (body) => {
+        applyForces(body, grid.near(body), heat);
+        applyGravity(body, all.length, heat);
+      });
       fresh.forEach(move);
     }
   }

@@ -8,7 +8,7 @@ const SITES_COMPARED = 14;
 /** How much a site is marked down for being far from the middle. More across, as a phone is tall. */
 const SPRAWL = { across: 0.75, down: 0.45 };
 /** A new course starts this far out for each √concept, to leave it room on every side. */
-const ROOM_TO_GROW = 42;
+const ROOM_TO_GROW = 24;
 
 /** Walks a sunflower spiral out from `start`, which is tried first. It widens, to cross a full palace quickly. */
 function* freeSites(body: Body, start: Point, isFree: (site: Point) => boolean): Generator<Point, never> {

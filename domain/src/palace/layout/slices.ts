@@ -1,8 +1,16 @@
 /** Work that can be put down at each `yield`. */
 export type Steps<Result> = Generator<void, Result, void>;
 
-/** Half a frame at 60 Hz. */
-const SLICE_MS = 8;
+/** Leaves most of a 60 Hz frame for drawing. */
+const SLICE_MS = 6;
+const ITEMS_PER_STEP = 32;
+
+export function* inSteps<Item>(items: readonly Item[], work: (item: Item) => void): Steps<void> {
+  for (let start = 0; start < items.length; start += ITEMS_PER_STEP) {
+    items.slice(start, start + ITEMS_PER_STEP).forEach(work);
+    yield;
+  }
+}
 
 interface Pacing {
   /** In milliseconds. */

@@ -5,6 +5,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { linkedTo, moduleKeyOf, type Palace } from '@stepwell/domain/palace/graph';
 import type { Concept } from '@stepwell/domain/progress/state';
 import { useNow, useToday } from '../../hooks/app/useToday';
+import { useFirstFew } from '../../hooks/goals/useFirstFew';
 import type { HueOf } from '../../hooks/palace/useModuleHues';
 import { useGo } from '../../navigation/useGo';
 import { useTheme } from '../../theme/useTheme';
@@ -18,6 +19,8 @@ import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { ConceptRow } from './ConceptRow';
 import { conceptInWords, DUE, percent } from './wording';
+
+const LINKS_AT_FIRST = 2;
 
 interface ConceptSheetProps {
   concept: Concept;
@@ -35,6 +38,7 @@ export function ConceptSheet({ concept, palace, hueOf, onOpen, onSeek, onClose }
   const today = useToday();
   const hue = hueOf(moduleKeyOf(concept));
   const linked = linkedTo(palace, concept.id);
+  const [listed, more] = useFirstFew(linked, LINKS_AT_FIRST, 'links');
   const due = isDue(concept, now);
   const { card } = concept.memory;
   const when = (instant: number) => whenInWords(localDateOf(new Date(instant)), today);
@@ -75,9 +79,10 @@ export function ConceptSheet({ concept, palace, hueOf, onOpen, onSeek, onClose }
       </Text>
       {linked.length > 0 ? (
         <ListCard>
-          {linked.map((link) => (
+          {listed.map((link) => (
             <ConceptRow key={link.concept.id} {...link} now={now} hueOf={hueOf} onOpen={onOpen} />
           ))}
+          {more && <Button kind="quiet" {...more} />}
         </ListCard>
       ) : (
         <Text variant="small" tone="quiet">

@@ -1,10 +1,14 @@
 import { View } from 'react-native';
+import type { HueOf } from '../../hooks/palace/useModuleHues';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Sheet } from '../kit/Sheet';
+import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { Sketch, type Figure } from './drawing/Sketch';
 
+/** With more than this, colours repeat too often for a key to help. */
+const MOST_MODULES_NAMED = 10;
 const SIZE = { width: 104, height: 64 };
 
 const KEY: (Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string })[] = [
@@ -41,7 +45,14 @@ const KEY: (Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string })[
   },
 ];
 
-export function KeySheet({ onClose }: { onClose: () => void }) {
+interface KeySheetProps {
+  /** Those in view. */
+  modules: { id: string; label: string }[];
+  hueOf: HueOf;
+  onClose: () => void;
+}
+
+export function KeySheet({ modules, hueOf, onClose }: KeySheetProps) {
   const { cramped } = useTheme();
   return (
     <Sheet title="How to read the map" onClose={onClose}>
@@ -62,6 +73,13 @@ export function KeySheet({ onClose }: { onClose: () => void }) {
         Drag to move around. Zoom in to see more names. A large palace shows modules first: tap one to open
         it.
       </Text>
+      {modules.length > 0 && modules.length <= MOST_MODULES_NAMED && (
+        <Row wrap gap="sm">
+          {modules.map(({ id, label }) => (
+            <Tag key={id} label={label} icon="ellipse" hue={hueOf(id)} />
+          ))}
+        </Row>
+      )}
     </Sheet>
   );
 }

@@ -47,11 +47,11 @@ export function PalaceMap({
   }, [sought]);
 
   function tap(point: Point) {
-    const orb = orbAt(scene.orbs, point) ?? labels.find((label) => distanceToBox(point, label) === 0);
-    if (!orb) return;
-    const module = replay.shown.modules.find(({ id }) => id === orb.id);
+    const hit = labels.find((label) => distanceToBox(point, label) === 0) ?? orbAt(scene.orbs, point);
+    if (!hit) return;
+    const module = replay.shown.modules.find(({ id }) => id === hit.id);
     if (module) closeInOn(module.concepts.map(({ id }) => id));
-    else onOpen(orb.id);
+    else onOpen(hit.id);
   }
 
   return (
@@ -67,16 +67,16 @@ export function PalaceMap({
           <Circle
             cx={ringed.x}
             cy={ringed.y}
-            r={ringed.radius + 4.5}
+            r={ringed.radius + 3.5}
             fill="none"
             stroke={colours.text}
             strokeWidth={2}
           />
         )}
-        <Labels labels={labels} hueOf={hueOf} growth={growth} />
+        <Labels labels={labels} tethered={scene.shows === 'modules'} hueOf={hueOf} growth={growth} />
       </CameraView>
       <MapButtons camera={camera} onKey={() => setKeyOpen(true)} />
-      {keyOpen && <KeySheet onClose={() => setKeyOpen(false)} />}
+      {keyOpen && <KeySheet modules={scene.clouds} hueOf={hueOf} onClose={() => setKeyOpen(false)} />}
     </>
   );
 }

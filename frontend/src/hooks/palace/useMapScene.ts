@@ -12,10 +12,10 @@ import type { ArrangedPalace } from './usePalace';
 import type { Replay } from './useReplay';
 
 const BUTTON_ROW = TARGET + space.sm;
-/** Room round the outermost orbs for their glow and labels. */
-const MARGIN = { across: 44, down: 48 };
+/** Room round the outermost orbs for their glow and labels. The fewer there are, the bigger they are drawn. */
+const marginFor = (concepts: number) => 20 + 100 / Math.sqrt(concepts + 1);
 const OVERSCAN = 120;
-const CLOSE_UP_SCALE = 1.1;
+const CLOSE_UP_SCALE = 1.3;
 
 /** What the map shows at its present size, zoom and date. `focusId` is labelled before any other concept. */
 export function useMapScene(
@@ -28,7 +28,7 @@ export function useMapScene(
   const now = useNow();
   const { positions, outlook, canvas, clearArea } = useMemo(() => {
     const aboveButtons = { x: 0, y: 0, width, height: height - BUTTON_ROW };
-    const frame = padded(aboveButtons, -Math.max(MARGIN.across, width / 10), -MARGIN.down);
+    const frame = padded(aboveButtons, -marginFor(places.size));
     const spread = spreadToFill(places, frame);
     return {
       positions: spread,

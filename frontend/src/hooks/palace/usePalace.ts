@@ -5,6 +5,7 @@ import { layOut } from '@stepwell/domain/palace/layout/layOut';
 import { runInSlices } from '@stepwell/domain/palace/layout/slices';
 import type { Progress } from '@stepwell/domain/progress/state';
 import { startTransition, useEffect, useState } from 'react';
+import { useErrorBoundary } from 'react-error-boundary';
 import { useIsShowing } from '../../navigation/useIsShowing';
 import type { DeviceStore } from '../../services/services';
 import { loadingFrom, type Loading } from '../app/loading';
@@ -35,22 +36,23 @@ export function usePalace(): Loading<ArrangedPalace> {
   const { store } = useLearner();
   const progress = useProgress();
   const showing = useIsShowing();
+  const { showBoundary } = useErrorBoundary();
   const concepts = progress.data?.concepts;
   const [arranged, setArranged] = useState<ArrangedPalace>();
 
   useEffect(() => {
     if (!concepts || !showing) return;
     let current = true;
-    void arrange(store, concepts).then((next) => {
+    arrange(store, concepts).then((next) => {
       if (!current) return;
       startTransition(() => setArranged(next));
       // On a full device the palace still opens, and is laid out again next time.
       store.write(...FILE, writeVisit(next.palace, next.positions)).catch(() => undefined);
-    });
+    }, showBoundary);
     return () => {
       current = false;
     };
-  }, [store, concepts, showing]);
+  }, [store, concepts, showing, showBoundary]);
 
   return loadingFrom([progress], arranged);
 }

@@ -1,6 +1,7 @@
+import { nearestIn } from '@stepwell/domain/palace/geometry';
 import type { Label } from '@stepwell/domain/palace/labels';
 import { memo } from 'react';
-import { G, Rect, Text } from 'react-native-svg';
+import { G, Line, Rect, Text, type TextProps } from 'react-native-svg';
 import type { Growth } from '../../../hooks/palace/useGrowth';
 import type { HueOf } from '../../../hooks/palace/useModuleHues';
 import { useTheme } from '../../../theme/useTheme';
@@ -10,18 +11,21 @@ const BASELINE = 0.35;
 
 interface LabelsProps {
   labels: Label[];
+  /** Joins each label to its orb, for when orbs are small and close together. */
+  tethered: boolean;
   hueOf: HueOf;
   growth: Growth;
 }
 
-export const Labels = memo(function Labels({ labels, hueOf, growth }: LabelsProps) {
+export const Labels = memo(function Labels({ labels, tethered, hueOf, growth }: LabelsProps) {
   const { colours, type } = useTheme();
   const { lineHeight, ...font } = type('caption');
-  return labels.map(({ id, kind, lines, ...box }) => {
+  return labels.map(({ id, kind, anchor, lines, ...box }) => {
+    const edge = nearestIn(box, anchor);
     const { ink, tint } = colours.hues[hueOf(id)];
     const firstBaseline =
       box.y + (box.height - (lines.length - 1) * lineHeight) / 2 + font.fontSize * BASELINE;
-    const written = (paint: object) =>
+    const written = (paint: TextProps) =>
       lines.map((line, index) => (
         <Text
           key={index}
@@ -36,6 +40,9 @@ export const Labels = memo(function Labels({ labels, hueOf, growth }: LabelsProp
       ));
     return (
       <G key={id} testID="label" opacity={growth(id)}>
+        {tethered && (
+          <Line x1={anchor.x} y1={anchor.y} x2={edge.x} y2={edge.y} stroke={ink} strokeWidth={1.5} />
+        )}
         {kind === 'module' ? (
           <Rect {...box} rx={10} fill={tint} fillOpacity={0.9} stroke={ink} strokeOpacity={0.3} />
         ) : (
@@ -44,7 +51,7 @@ export const Labels = memo(function Labels({ labels, hueOf, growth }: LabelsProp
             {written({
               fill: 'none',
               stroke: colours.page,
-              strokeOpacity: 0.6,
+              strokeOpacity: 0.75,
               strokeWidth: 3,
               strokeLinejoin: 'round',
             })}

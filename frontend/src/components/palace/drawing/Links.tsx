@@ -34,8 +34,8 @@ export function Links({ strands, orbs, specks, hueOf, growth }: LinksProps) {
       {[...hues].sort().map((hue) => {
         const colour = lightOf(hue, dark);
         const hasHue = ({ moduleKey }: Orb) => hueOf(moduleKey) === hue;
-        const fibresOf = (due: boolean, part: 'core' | 'glow') =>
-          fibres.map((fibre) => (hasHue(fibre.orb) && fibre.orb.due === due ? fibre[part] : '')).join('');
+        const fibresOf = (faint: boolean, part: 'core' | 'glow') =>
+          fibres.map((fibre) => (hasHue(fibre.orb) && fibre.faint === faint ? fibre[part] : '')).join('');
         const halos = links
           .filter(({ orb }) => hasHue(orb))
           .map(({ synapse }) => dotPath({ ...synapse, radius: synapse.radius * (dark ? 2.2 : 1.6) }));
@@ -51,7 +51,7 @@ export function Links({ strands, orbs, specks, hueOf, growth }: LinksProps) {
             />
             <Path d={fibresOf(false, 'glow')} fill={colour} fillOpacity={0.13} />
             <Path d={fibresOf(false, 'core')} fill={colour} fillOpacity={0.85} />
-            <Path d={fibresOf(true, 'core')} fill={colour} fillOpacity={0.42} />
+            <Path d={fibresOf(true, 'core')} fill={colour} fillOpacity={0.36} />
             <Path d={halos.join('')} fill={colour} fillOpacity={dark ? 0.25 : 0.9} />
             <Path d={specks.filter(hasHue).map(dotPath).join('')} fill={colour} fillOpacity={0.6} />
           </Fragment>

@@ -5,7 +5,7 @@ import { useTheme } from '../../../theme/useTheme';
 
 /** The light theme's inks are dark enough for text, which is too dull for something that glows. */
 const VIVID: Record<HueName, string> = {
-  accent: '#3B6CF6',
+  accent: '#4C63F5',
   good: '#16A34A',
   danger: '#EF4444',
   amber: '#E07B06',
@@ -16,6 +16,8 @@ const VIVID: Record<HueName, string> = {
   neutral: '#6B7280',
 };
 const HUES = Object.keys(VIVID) as HueName[];
+/** At night an orb is lit from inside, and by day from above. */
+const HIGHLIGHT = { fx: '40%', fy: '34%' };
 export const WHITE = '#FFFFFF';
 
 export const lightOf = (hue: HueName, dark: boolean) => (dark ? PALETTES.dark.hues[hue].ink : VIVID[hue]);
@@ -40,10 +42,10 @@ export const Paints = memo(function Paints({ id }: { id: string }) {
               />
             ))}
           </RadialGradient>
-          <RadialGradient id={`${id}-orb-${hue}`} fx="42%" fy="38%">
-            <Stop offset={0} stopColor={WHITE} />
-            <Stop offset={dark ? 0.68 : 0.5} stopColor={lightOf(hue, true)} />
-            <Stop offset={1} stopColor={VIVID[hue]} />
+          <RadialGradient id={`${id}-orb-${hue}`} {...(!dark && HIGHLIGHT)}>
+            <Stop offset={dark ? 0.16 : 0} stopColor={WHITE} />
+            <Stop offset={dark ? 0.9 : 0.55} stopColor={lightOf(hue, true)} />
+            <Stop offset={1} stopColor={lightOf(hue, dark)} />
           </RadialGradient>
         </Fragment>
       ))}

@@ -24,7 +24,7 @@ function sceneFrom(figure: Figure): Scene {
   }));
   const strands = (figure.links ?? []).flatMap(([start, end, strength]) => {
     const [from, to] = [orbs[start], orbs[end]];
-    return from && to ? { id: `${start}-${end}`, from, to, strength } : [];
+    return from && to ? { id: `${start}-${end}`, from, to, strength, far: false } : [];
   });
   const clouds = figure.hazy ? orbs.map((orb) => ({ ...orb, radius: orb.radius * 5 })) : [];
   return { shows: 'concepts', orbs, strands, clouds, specks: [] };

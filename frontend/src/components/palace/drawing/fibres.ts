@@ -43,18 +43,18 @@ function fibrePath(orb: Disc, control: Point, end: Point, halfWidth: number, gro
 }
 
 /** A link is two fibres, one from each orb, that grow until they meet at a synapse. */
-export function linkShape({ id, from, to, strength }: Strand, grown: number) {
+export function linkShape({ id, from, to, strength, far }: Strand, grown: number) {
   const turn = (hashText(id) % 2 === 0 ? Math.PI : -Math.PI) / 2;
   const bend = Math.min(60, distance(from, to) * BEND);
   const control = pointAt(between(from, to, 0.5), angleOf(from, to) + turn, bend);
   const meeting = between(between(from, to, 0.5), control, 0.5);
-  const fineness = Math.min(1.2, Math.sqrt((from.radius + to.radius) / 28));
+  const fineness = Math.min(1.1, Math.sqrt((from.radius + to.radius) / 28));
   const halfWidth = (0.55 + 2 * strength) * fineness;
   return {
     synapse: { ...meeting, radius: (halfWidth + 1.4 * fineness) * Math.max(0, grown * 10 - 9) },
     fibres: [from, to].map((orb) => {
       const path = (half: number) => fibrePath(orb, between(orb, control, 0.5), meeting, half, grown);
-      return { orb, core: path(halfWidth), glow: path(halfWidth + 2.4 * fineness) };
+      return { orb, faint: far || orb.due, core: path(halfWidth), glow: path(halfWidth + 2.4 * fineness) };
     }),
   };
 }
