@@ -342,7 +342,7 @@ sealedQuestions:
         feedback: The decision must be about her.
       - text: The meal that her worker would choose
         feedback: A worker's own taste is not the test.
-      - text: Her own lifelong values
+      - text: The values that she has always held
         right: true
       - text: The diet that her son follows
         feedback: He can describe her wishes, but his diet is not the test.

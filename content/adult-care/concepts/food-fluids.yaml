@@ -379,7 +379,7 @@ sealedQuestions:
     options:
       - text: Give him extra, as the poster is newer
         feedback: General advice does not replace his own plan.
-      - text: Keep to his limit and get advice today
+      - text: Give him drinks up to his limit, and get advice today
         right: true
       - text: Give him extra tea, as only water counts
         feedback: Tea counts towards his limit.

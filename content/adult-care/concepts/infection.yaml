@@ -133,17 +133,17 @@ questions:
   - id: q2
     type: chooseOne
     difficulty: 1
-    prompt: With which people do you need to follow hand hygiene rules?
+    prompt: Mr Nolan is well and has no known infection. You are going to help him with his shoes. When do you clean your hands?
     options:
-      - text: Only people who have symptoms
-        feedback: People can spread germs without symptoms.
-      - text: Only people who are very frail
-        feedback: Anyone can carry or catch germs.
-      - text: All the people that you support
+      - text: Before you help him, but not afterwards
+        feedback: That protects him, but not the next person. People who look well can carry germs.
+      - text: After you help him, but not before
+        feedback: That protects the next person, but your hands could pass germs to him.
+      - text: Before you help him and afterwards
         right: true
-      - text: Only people with a positive test
-        feedback: Most people who carry germs have not been tested.
-    explanation: You cannot see who is carrying germs, so the precautions apply to everyone.
+      - text: After you help him, if they look dirty
+        feedback: Hands that look clean can still carry germs.
+    explanation: You cannot see who is carrying germs, so clean your hands before and after contact with everyone.
     hints:
       - Germs cannot be seen.
       - Ask whether you can tell who carries them.

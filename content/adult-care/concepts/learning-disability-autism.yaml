@@ -229,7 +229,7 @@ questions:
   - id: q7
     type: chooseOne
     difficulty: 2
-    prompt: Ruth is autistic and understands words literally. You will return in about 20 minutes, at 2:20 this afternoon. What should you say?
+    prompt: Ruth is autistic and understands words literally. You need to go out, and you will return between 2:20 and 2:30. What should you say?
     options:
       - text: “I will only be a second.”
         feedback: Taken literally, this is untrue.

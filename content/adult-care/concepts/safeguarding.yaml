@@ -193,10 +193,10 @@ questions:
   - id: q5
     type: order
     difficulty: 1
-    prompt: A person starts to tell you that they have been harmed. Put your actions in order.
+    prompt: A resident says, “Someone has hurt me, and I want to tell you about it.” Put your next actions in order.
     items:
       - Check that nobody is in immediate danger
-      - Listen to their account
+      - Listen to their full account
       - Report and record what they said
       - Check later that action was taken
     explanation: Safety comes first. Then listen, pass it on and follow it up.

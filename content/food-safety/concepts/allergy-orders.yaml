@@ -190,13 +190,13 @@ questions:
   - id: q5
     type: order
     difficulty: 1
-    prompt: A customer tells you about her egg allergy. Put the steps for her order in the right order.
+    prompt: A customer tells you about her egg allergy. Put the steps for making and serving her meal in order.
     items:
       - Write down the allergy and tell the chef
       - Wash hands, worktop and tools
       - Make the dish separately
       - Cover and mark the finished dish
-      - Confirm the dish with her at the table
+      - Give her the dish and confirm that it has no egg
     explanation: The kitchen needs the message first. Washing comes before cooking. The last check is with the customer.
     hints:
       - Follow the order from the table to the kitchen and back.
@@ -302,11 +302,11 @@ sealedQuestions:
     options:
       - text: Before the customer buys and again on delivery
         right: true
-      - text: Only when the driver hands over the food
+      - text: On delivery and again in an email afterwards
         feedback: The customer also needs it when choosing.
-      - text: Only while the customer is on the phone
+      - text: Before the customer buys, with no need to repeat it
         feedback: The customer also needs it when the food arrives.
-      - text: Only with a customer's very first order
+      - text: With a customer's first order and again once a year
         feedback: The rule applies to every order. Recipes can change.
     explanation: The customer needs the information to choose safely, and again to know which food is which.
     hints:

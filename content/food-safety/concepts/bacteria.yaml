@@ -202,15 +202,15 @@ questions:
   - id: q4
     type: chooseOne
     difficulty: 2
-    prompt: Cooked chicken was left in a warm kitchen all night. It looks and smells normal. What does this tell you?
+    prompt: Cooked chicken was left in a warm kitchen all night. It looks and smells normal. Which statement is true?
     options:
-      - text: Nothing about whether it is safe
+      - text: It can hold enough bacteria to cause illness
         right: true
-      - text: That no bacteria have grown on it
+      - text: It would smell bad if harmful bacteria had grown
         feedback: Pathogenic bacteria can multiply without changing the food.
-      - text: That it is safe if it is eaten today
+      - text: It must be eaten before the end of today
         feedback: It has already had many hours of warmth.
-      - text: That freezing will make it safe
+      - text: It must be frozen to kill the bacteria
         feedback: Many bacteria survive freezing.
     explanation: Pathogenic bacteria do not usually change how food looks or smells. This chicken must be thrown away.
     hints:

@@ -343,13 +343,13 @@ sealedQuestions:
     difficulty: 2
     prompt: Raw egg spills on a worktop. What is the safest thing to wipe it up with?
     options:
-      - text: The sponge from the sink
-        feedback: The sponge would carry bacteria to the dishes.
-      - text: The cloth for the dining tables
-        feedback: The cloth would carry bacteria to every table.
+      - text: A sponge that is then rinsed in warm water
+        feedback: Rinsing leaves bacteria in the sponge, and it then spreads them.
+      - text: A tea towel that is then hung up to dry
+        feedback: Drying does not remove the bacteria. The tea towel would spread them.
       - text: A single-use paper towel
         right: true
-      - text: The chef's dry oven cloth
+      - text: A dry oven cloth
         feedback: The oven cloth would carry bacteria to hands and plates.
     explanation: A single-use towel goes in the bin with the bacteria. Then clean and disinfect the worktop.
     hints:
@@ -361,7 +361,7 @@ sealedQuestions:
     difficulty: 3
     prompt: To save money, a café mixes its disinfectant with twice as much water as the label says. What is the likely result?
     options:
-      - text: Harmful bacteria stay alive on the work surfaces
+      - text: It leaves harmful bacteria alive on surfaces
         right: true
       - text: It works just as well if staff rub harder
         feedback: Rubbing does not make a weak mixture stronger.

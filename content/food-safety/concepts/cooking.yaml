@@ -275,7 +275,7 @@ questions:
         feedback: Bacteria make toxins as they grow. Sudden heat does not.
       - text: The skin will be too wet to turn brown
         feedback: Pale skin is about quality. It does not cause illness.
-      - text: Bacteria will survive in the centre
+      - text: The bacteria in the centre will survive
         right: true
     explanation: Much of the heat is used to melt the ice. In the usual time, the core may not reach a safe temperature.
     hints:

@@ -281,7 +281,7 @@ sealedQuestions:
     difficulty: 1
     prompt: Why is cross-contamination most dangerous for ready-to-eat food?
     options:
-      - text: No later cooking will kill the bacteria
+      - text: It is eaten with no further cooking
         right: true
       - text: It is stored for longer than raw food
         feedback: It is dangerous even if it is eaten straight away.

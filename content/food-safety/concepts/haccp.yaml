@@ -161,7 +161,7 @@ questions:
   - id: q3
     type: chooseOne
     difficulty: 3
-    prompt: A pub makes a turkey pie from raw meat and serves it straight from the oven. Which step is the critical control point for killing bacteria?
+    prompt: A pub makes a turkey pie from raw meat and serves it straight from the oven. Raw turkey can carry Salmonella. Which step removes this hazard, and so is a critical control point?
     options:
       - text: Baking the filled pie
         right: true
@@ -287,21 +287,21 @@ sealedQuestions:
   - id: s1
     type: chooseOne
     difficulty: 1
-    prompt: Which catering businesses must have food safety procedures based on HACCP?
+    prompt: Mina is opening a cake stall. She works alone and uses no raw meat. When must she have food safety procedures based on HACCP?
     options:
-      - text: Only those that handle raw meat
+      - text: When she starts to use raw meat
         feedback: Every kind of food has hazards.
-      - text: All of them, whatever their size
+      - text: When she first opens for business
         right: true
-      - text: Only those with more than ten staff
+      - text: When she employs her first assistant
         feedback: Small businesses need procedures too. Theirs can be simple.
-      - text: Only those that failed an inspection
+      - text: When an inspector finds a problem
         feedback: The procedures are needed from the first day.
-    explanation: The law applies to every catering business. Small ones can use a free, ready-made pack.
+    explanation: The law applies to every catering business from its first day. Small ones can use a free, ready-made pack.
     hints:
-      - Think about a burger van and a large hotel.
-      - Ask which of them could make a customer ill.
-      - Free packs exist to help even the smallest.
+      - Think about what the procedures are for.
+      - Ask when her food could first make a customer ill.
+      - The duty does not depend on her menu or the size of her business.
   - id: s2
     type: chooseOne
     difficulty: 2

@@ -119,13 +119,13 @@ questions:
     difficulty: 1
     prompt: Who has a legal duty to keep food safe in a restaurant?
     options:
-      - text: Only the person who owns the business
+      - text: The owner and the company's directors
         feedback: The owner has duties, but the staff have their own duties too.
       - text: The business and all food handlers
         right: true
-      - text: Only the head chef who is on duty
+      - text: The business and the head chef on duty
         feedback: The head chef supervises. Each worker is still responsible for their own actions.
-      - text: Only staff with a hygiene certificate
+      - text: The staff who have a hygiene certificate
         feedback: The duty comes with the work, whether or not you have a certificate.
     explanation: The business and every food handler share the legal duty to keep food safe.
     hints:
@@ -157,11 +157,11 @@ questions:
     difficulty: 3
     prompt: Dan is an agency cook. He has been trained, but he serves meat that he knows is unsafe. Who could be prosecuted?
     options:
-      - text: Only the business, because it sold the meal
+      - text: The business that sold it, but not Dan
         feedback: The business could be prosecuted, but Dan is responsible for his own actions too.
-      - text: Only the agency, because it pays Dan
+      - text: The agency that pays him, but not Dan
         feedback: Being paid by an agency does not remove Dan's own duty.
-      - text: Nobody, unless a customer becomes ill
+      - text: Dan himself, but only if a customer is ill
         feedback: Selling unsafe food is an offence even if nobody becomes ill.
       - text: Dan himself, as well as the business
         right: true
@@ -191,15 +191,15 @@ questions:
   - id: q5
     type: chooseOne
     difficulty: 1
-    prompt: When can an environmental health officer inspect a café?
+    prompt: Which rule says when an environmental health officer can inspect a café?
     options:
-      - text: Only after a customer has complained
+      - text: At any time, but only after a complaint
         feedback: Officers also make routine visits when nobody has complained.
-      - text: Only after giving a week's notice
+      - text: After giving the owner a week's notice
         feedback: Officers do not have to give any warning.
-      - text: At any reasonable time of day
+      - text: At any reasonable time, without notice
         right: true
-      - text: Only when the owner is there
+      - text: During opening hours, if the owner is there
         feedback: An inspection can go ahead without the owner.
     explanation: Officers can enter at any reasonable time without warning. This lets them see a normal working day.
     hints:
@@ -302,16 +302,16 @@ sealedQuestions:
   - id: s2
     type: chooseOne
     difficulty: 2
-    prompt: A hotel hires a student to make breakfasts for six weeks. What must the hotel provide?
+    prompt: A hotel hires a student to make breakfasts for six weeks. What does the law require the hotel to provide?
     options:
       - text: Training or supervision that suits the job
         right: true
-      - text: Nothing, because the job is only temporary
+      - text: A uniform, as temporary staff need no training
         feedback: The duty covers temporary staff too.
-      - text: Training only if the student asks to have it
-        feedback: The business must act without being asked.
-      - text: Supervision only after a first mistake
-        feedback: The aim is to prevent mistakes from the start.
+      - text: A hygiene certificate before the first shift
+        feedback: The law does not require a certificate. It requires training or supervision that suits the work.
+      - text: Training that starts after the first month
+        feedback: The student handles food from the first day.
     explanation: Every food handler needs training or supervision that suits their work.
     hints:
       - Think about the guests who eat the first breakfast.

@@ -601,7 +601,7 @@ sealedQuestions:
   - id: s4
     type: chooseOne
     difficulty: 3
-    prompt: Eve has £5,000 to save for 2 years. Account A pays 4% compound interest a year. Account B pays £380 in total. How much more interest does A pay?
+    prompt: Eve has £5,000 to save for 2 years. Account A pays 4% compound interest a year. Account B pays a total of £380 interest over the 2 years. How much more interest does A pay?
     options:
       - text: £20
         feedback: The second year's interest is 4% of £5,200.

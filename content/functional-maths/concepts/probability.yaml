@@ -705,7 +705,7 @@ sealedQuestions:
   - id: s4
     type: chooseOne
     difficulty: 3
-    prompt: A gym has 30 adults and 10 students. 12 of the adults swim, and 8 of the students swim. One swimmer is chosen at random. What is the probability that they are an adult?
+    prompt: A gym has 30 adult members and 10 child members. 12 of the adults swim, and 8 of the children swim. One swimmer is chosen at random. What is the probability that they are an adult?
     options:
       - text: '3/10'
         feedback: That chooses from all 40 members, not only the swimmers.
@@ -730,7 +730,7 @@ sealedQuestions:
             points:
               - 12 swim
               - 18 do not
-          - heading: Students
+          - heading: Children
             points:
               - 8 swim
               - 2 do not

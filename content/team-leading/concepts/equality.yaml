@@ -167,7 +167,7 @@ questions:
     difficulty: 1
     prompt: When does protection from discrimination at work begin?
     options:
-      - text: When a person applies for the job
+      - text: When the job is being advertised
         right: true
       - text: When probation has been completed
         feedback: Probation makes no difference to this protection.

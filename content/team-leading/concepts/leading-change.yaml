@@ -139,13 +139,13 @@ questions:
     difficulty: 1
     prompt: What is a known limit of the change curve?
     options:
-      - text: It was designed only for senior managers
+      - text: It was based on studies of senior managers
         feedback: It was adapted from writing about dying and grief.
       - text: It leaves out people's feelings
         feedback: It is mainly about feelings.
-      - text: It applies only to changes in technology
+      - text: It fits changes in technology but not other changes
         feedback: It is used for many kinds of change.
-      - text: People do not all follow its stages
+      - text: It shows stages that many people do not follow
         right: true
     explanation: There is little evidence that people pass through fixed stages.
     hints:

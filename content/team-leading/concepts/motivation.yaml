@@ -164,7 +164,7 @@ questions:
         feedback: Belonging is one of his five needs.
       - text: It ignores the need for physical safety
         feedback: Safety is one of his five needs.
-      - text: Needs do not follow a fixed order
+      - text: It puts the needs in a fixed order
         right: true
       - text: It treats pay as the only need
         feedback: His model lists five different kinds of need.

@@ -180,7 +180,7 @@ questions:
     options:
       - text: It is unrelated to the hotel's aims
         feedback: Profit is one of the hotel's aims.
-      - text: She has too little control over it
+      - text: It depends mostly on other people
         right: true
       - text: It has no date for completion
         feedback: It is due by December.

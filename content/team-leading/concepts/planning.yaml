@@ -172,7 +172,7 @@ questions:
     difficulty: 1
     prompt: What makes a task important, rather than just urgent?
     options:
-      - text: Its effect on safety or goals
+      - text: The effect that it has on safety or goals
         right: true
       - text: The number of reminders about it
         feedback: Reminders show pressure, not importance.
@@ -277,9 +277,9 @@ questions:
     difficulty: 2
     prompt: The last three deep cleans took 11, 12 and 13 hours. Nothing has changed, but the team feels sure that it can do the next in 8. What should the plan be based on?
     options:
-      - text: The times recorded for the last three cleans
+      - text: The times that the job has really taken
         right: true
-      - text: A time halfway between the two
+      - text: A time halfway between 8 and 12 hours
         feedback: This mixes good evidence with a hopeful guess.
       - text: The time that the customer would like
         feedback: A wish does not change how long the work takes.

@@ -125,7 +125,7 @@ questions:
   - id: q1
     type: chooseOne
     difficulty: 1
-    prompt: What is a root cause?
+    prompt: What is the root cause of a problem?
     options:
       - text: The person who was working when it went wrong
         feedback: Naming a person does not explain why it happened.
@@ -133,7 +133,7 @@ questions:
         feedback: That is a symptom.
       - text: The quickest way to get the work moving again
         feedback: That is a temporary fix.
-      - text: What must change to stop a problem returning
+      - text: The thing to change so that it does not return
         right: true
     explanation: Removing a root cause prevents the problem from coming back.
     hints:
@@ -213,7 +213,7 @@ questions:
   - id: q6
     type: number
     difficulty: 2
-    prompt: Effect has a weight of 3 and ease has a weight of 2. An option scores 4 for effect and 5 for ease. What is its weighted score?
+    prompt: A team compares solutions on two criteria, effect and ease. Effect has a weight of 3 and ease has a weight of 2. An option scores 4 for effect and 5 for ease. What is its weighted score?
     answer: 22
     unit: points
     sum: 4 * 3 + 5 * 2

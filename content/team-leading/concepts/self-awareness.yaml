@@ -139,13 +139,13 @@ questions:
   - id: q2
     type: chooseOne
     difficulty: 1
-    prompt: Why is a personality type quiz a poor way to assign work?
+    prompt: What is a known weakness of personality type quizzes?
     options:
-      - text: It is accurate only when a manager completes it
+      - text: People need a manager to answer for them
         feedback: A manager's answers would add that manager's own bias.
-      - text: It works only for people in senior roles
-        feedback: Its limits are the same at every level.
-      - text: Each type can do only one kind of work
+      - text: People in junior roles get less accurate results
+        feedback: The limits of a quiz are the same at every level.
+      - text: People of each type can do just one kind of work
         feedback: People of every type succeed in many kinds of work.
       - text: People often get a new type on a second try
         right: true

@@ -237,7 +237,7 @@ questions:
   - id: q7
     type: match
     difficulty: 2
-    prompt: Match each team to its most likely result.
+    prompt: These teams differ in their standards and their psychological safety. Match each team to its most likely result.
     pairs:
       - left: High standards, low safety
         right: Mistakes are hidden
@@ -271,7 +271,7 @@ questions:
   - id: q9
     type: chooseOne
     difficulty: 3
-    prompt: Noor admits that she has just booked a client into the wrong hotel. Her leader thanks her. What should come next, to keep both safety and standards high?
+    prompt: Noor admits that she has just booked a client into the wrong hotel. Her leader thanks her. What should come next, to keep both psychological safety and standards high?
     options:
       - text: Tell her that it does not matter, then move on
         feedback: This feels kind, but it drops the standard and teaches nothing.
