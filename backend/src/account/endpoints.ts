@@ -1,7 +1,9 @@
 import type { Endpoint } from '../core/endpoint';
 import type { Ports } from '../ports';
+import { makeDeleteAccount } from './deleteAccount';
+import { makeExportData } from './exportData';
 import { makeOpenAccount } from './openAccount';
 
 export function accountEndpoints(ports: Ports): Endpoint[] {
-  return [makeOpenAccount(ports)];
+  return [makeOpenAccount(ports), makeExportData(ports), makeDeleteAccount(ports)];
 }

@@ -1,4 +1,5 @@
 import { accountSchema, openAccount, type Account } from '@stepwell/domain/account/account';
+import { DELETING_CLAIM } from '@stepwell/domain/account/deletion';
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { DECLARED_SKILLS_PATH, type DeclaredSkills } from '@stepwell/domain/profile/declaredSkills';
@@ -6,6 +7,7 @@ import { newProfile, PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import type { Auth } from 'firebase-admin/auth';
 import { ownRef, parsed, userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
+import { findAuthUser } from './ports';
 
 export function makeOpenAccount({ db, auth, now }: CorePorts & { auth: Auth }) {
   return endpoint(openAccount, ({ uid, email }, { displayName }) =>
@@ -13,9 +15,14 @@ export function makeOpenAccount({ db, auth, now }: CorePorts & { auth: Auth }) {
       const existing = parsed(accountSchema, await transaction.get(userRef(db, uid)));
       if (existing) return existing;
 
-      // A deleted account's token stays valid for up to an hour, and must not open it again.
-      const { users } = await auth.getUsers([{ uid }]);
-      if (users.length === 0) throw new Failure('signedOut', MESSAGES.signInAgain);
+      const user = await findAuthUser(auth, uid);
+      if (!user) throw new Failure('signedOut', MESSAGES.signInAgain);
+      if (user.customClaims?.[DELETING_CLAIM]) {
+        throw new Failure(
+          'conflict',
+          'This account is partly deleted. Finish deleting it, then sign up again.',
+        );
+      }
 
       const account: Account = { v: 1, id: uid, email, displayName, role: 'learner', createdAt: now() };
       transaction.create(userRef(db, uid), account);
