@@ -1,4 +1,4 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { atLocalTime, localDateOf } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { useState } from 'react';
@@ -16,18 +16,27 @@ import { Touchable } from './Touchable';
 /** The phone's own picker: a dialog on Android, and in place on iOS. */
 export function DateTimeField({ mode, value, onChange, earliest, ...words }: DateTimeFieldProps) {
   const { colours, dark } = useTheme();
-  const [picking, setPicking] = useState<Date | null>(null);
+  const [picking, setPicking] = useState(false);
   const isDate = mode === 'date';
   const shown = value && (isDate ? dateInWords(value, 'withYear') : value);
 
-  function open() {
+  const choose = (picked: Date) => onChange(isDate ? localDateOf(picked) : picked.toTimeString().slice(0, 5));
+
+  function pickerProps() {
     const today = localDateOf(new Date());
-    setPicking(isDate ? atLocalTime(value ?? earliest ?? today) : atLocalTime(today, value ?? undefined));
+    return {
+      mode,
+      value: isDate ? atLocalTime(value ?? earliest ?? today) : atLocalTime(today, value ?? undefined),
+      minimumDate: earliest ? atLocalTime(earliest, '00:00') : undefined,
+      onValueChange: (_: unknown, picked: Date) => choose(picked),
+    };
   }
 
-  function choose(picked: Date) {
-    setPicking(null);
-    onChange(isDate ? localDateOf(picked) : picked.toTimeString().slice(0, 5));
+  function open() {
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...pickerProps(), is24Hour: true });
+    // The wheels always show the field's value, so saving without pressing Done loses nothing.
+    choose(pickerProps().value);
+    setPicking(true);
   }
 
   return (
@@ -49,18 +58,15 @@ export function DateTimeField({ mode, value, onChange, earliest, ...words }: Dat
         </Row>
       </Touchable>
       {picking && (
-        <DateTimePicker
-          mode={mode}
-          value={picking}
-          minimumDate={earliest ? atLocalTime(earliest, '00:00') : undefined}
-          display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          themeVariant={dark ? 'dark' : 'light'}
-          onValueChange={(_, picked) => (Platform.OS === 'ios' ? setPicking(picked) : choose(picked))}
-          onDismiss={() => setPicking(null)}
-        />
-      )}
-      {picking && Platform.OS === 'ios' && (
-        <Button kind="secondary" label="Done" onPress={() => choose(picking)} />
+        <>
+          <DateTimePicker
+            {...pickerProps()}
+            display="spinner"
+            locale="en-GB"
+            themeVariant={dark ? 'dark' : 'light'}
+          />
+          <Button kind="secondary" label="Done" onPress={() => setPicking(false)} />
+        </>
       )}
     </Field>
   );

@@ -1,34 +1,35 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/useTheme';
-
-interface OverlayProps {
-  label: string;
-  onClose: () => void;
-  style?: ViewStyle;
-  children: ReactNode;
-}
+import type { DialogProps } from './dialogProps';
+import { DialogWindow } from './DialogWindow';
+import { DialogToast } from './Toast';
 
 /** A dialog over a dimmed screen. It holds the focus, and Back, Escape or a tap outside closes it. */
-export function Overlay({ label, onClose, style, children }: OverlayProps) {
+export function Overlay({ label, onClose, style, children }: DialogProps & { style?: ViewStyle }) {
   const { colours } = useTheme();
+  const { bottom } = useSafeAreaInsets();
+  useEffect(() => {
+    if (Platform.OS !== 'web') Keyboard.dismiss();
+  }, []);
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[{ flex: 1, backgroundColor: colours.scrim }, style]}>
+    <DialogWindow label={label} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[{ flex: 1, backgroundColor: colours.scrim }, style]}
+      >
         <View
           aria-hidden
+          collapsable={false}
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
         {children}
       </KeyboardAvoidingView>
-    </Modal>
+      <DialogToast />
+    </DialogWindow>
   );
 }

@@ -1,5 +1,11 @@
 import { useContext, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps, type ViewStyle } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  View,
+  type ScrollView,
+  type ScrollViewProps,
+  type ViewStyle,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGo } from '../../navigation/useGo';
 import { layout, space } from '../../theme/metrics';
@@ -9,6 +15,8 @@ import { ReadAloud } from '../voice/ReadAloud';
 import { Stack } from './Layout';
 import { Notice } from './Notice';
 import { ScreenHeader, ScreenTitle } from './ScreenHeader';
+import { Scroller } from './Scroller';
+import { useAndroidBack } from './useAndroidBack';
 import { useFocusOnArrival } from './useFocusOnArrival';
 
 export interface ScreenProps {
@@ -55,6 +63,7 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const go = useGo();
   const start = useFocusOnArrival();
+  useAndroidBack(typeof back === 'function' ? back : undefined);
 
   const column = frame === 'wide' ? { ...COLUMN, maxWidth: layout.wideColumn } : COLUMN;
   const bottom = aboveTabs ? 0 : insets.bottom;
@@ -69,6 +78,8 @@ export function Screen(props: ScreenProps) {
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // The keyboard covers the home bar, so the room kept for that is given back.
+      keyboardVerticalOffset={-bottom}
       style={{
         flex: 1,
         paddingTop: insets.top,
@@ -90,13 +101,10 @@ export function Screen(props: ScreenProps) {
           {children}
         </Stack>
       ) : (
-        <ScrollView
+        <Scroller
           scrollEnabled={props.scrollEnabled}
           ref={scrollRef}
           onScroll={onScroll}
-          scrollEventThrottle={100}
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
           contentContainerStyle={{ flexGrow: 1 }}
         >
           <Stack
@@ -114,7 +122,7 @@ export function Screen(props: ScreenProps) {
             {opening}
             {children}
           </Stack>
-        </ScrollView>
+        </Scroller>
       )}
       {footer && (
         <View style={{ paddingBottom: bottom, borderTopWidth: 1, borderColor: colours.divider }}>

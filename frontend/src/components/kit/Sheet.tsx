@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -7,6 +6,7 @@ import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Layout';
 import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -19,13 +19,13 @@ interface SheetProps {
 /** Rises from the bottom of a phone, and is a centred dialog on a wide screen. Render it only while it is open. */
 export function Sheet({ title, onClose, children, footer }: SheetProps) {
   const { colours, wide, cramped } = useTheme();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const actions = footer && <Stack gap="sm">{footer}</Stack>;
   return (
     <Overlay
       label={title}
       onClose={onClose}
-      style={{ alignItems: 'center', justifyContent: wide ? 'center' : 'flex-end' }}
+      style={{ paddingTop: top, alignItems: 'center', justifyContent: wide ? 'center' : 'flex-end' }}
     >
       <Appear
         rise={40}
@@ -47,14 +47,10 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           </Text>
           <IconButton label="Close" icon="close" onPress={onClose} />
         </Row>
-        <ScrollView
-          tabIndex={0}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ gap: space.md, padding: space.lg, paddingTop: space.sm }}
-        >
+        <Scroller contentContainerStyle={{ gap: space.md, padding: space.lg, paddingTop: space.sm }}>
           {children}
           {cramped && actions}
-        </ScrollView>
+        </Scroller>
         {!cramped && actions && <Stack style={{ padding: space.lg, paddingTop: 0 }}>{actions}</Stack>}
       </Appear>
     </Overlay>

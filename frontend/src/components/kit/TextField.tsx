@@ -1,10 +1,14 @@
 import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeInput } from 'react-native';
+import { Platform, StyleSheet, View, type TextInput as NativeInput } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { radius, space, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Field, type FieldWords } from './Field';
 import { Icon, type IconName } from './Icon';
+import { useClearOfKeyboard } from './useClearOfKeyboard';
+
+/** What fits above a small phone's keyboard. Longer text scrolls inside the box, which follows the caret. */
+const TALLEST = Platform.OS === 'web' ? undefined : 200;
 
 export interface TextFieldProps
   extends FieldWords, Omit<TextInputProps, 'label' | 'error' | 'left' | 'right' | 'theme' | 'ref'> {
@@ -19,10 +23,11 @@ export interface TextFieldProps
 export function TextField({ label, hideLabel, hint, error, icon, action, lines, ...input }: TextFieldProps) {
   const { colours, type } = useTheme();
   const { lineHeight, ...font } = type('body');
-  const height = (lines ?? 1) * lineHeight + 28;
+  const height = Math.min((lines ?? 1) * lineHeight + 28, TALLEST ?? Infinity);
+  const clearOfKeyboard = useClearOfKeyboard();
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
-      <View>
+      <View {...clearOfKeyboard}>
         <TextInput
           mode="outlined"
           aria-label={label}
@@ -39,7 +44,13 @@ export function TextField({ label, hideLabel, hint, error, icon, action, lines, 
           contentStyle={[
             font,
             { paddingLeft: icon ? TARGET : space.lg, paddingRight: action ? TARGET + space.xs : space.lg },
-            lines !== undefined && { lineHeight, minHeight: height, paddingTop: 14, paddingBottom: 14 },
+            lines !== undefined && {
+              lineHeight,
+              minHeight: height,
+              maxHeight: TALLEST,
+              paddingTop: 14,
+              paddingBottom: 14,
+            },
           ]}
           {...input}
         />

@@ -1,4 +1,5 @@
-import { createContext, useContext, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { layout, radius } from '../../theme/metrics';
 import { messageOf } from './Notice';
@@ -14,7 +15,14 @@ interface Toast {
   failure: (error: unknown) => void;
 }
 
+interface Stage {
+  drawing: ReactNode;
+  front: string | undefined;
+  setDialogs: (change: (open: string[]) => string[]) => void;
+}
+
 const ToastContext = createContext<Toast | null>(null);
+const StageContext = createContext<Stage | null>(null);
 
 export function useToast(): Toast {
   const toast = useContext(ToastContext);
@@ -22,35 +30,59 @@ export function useToast(): Toast {
   return toast;
 }
 
+function Message({ message, onDismiss }: { message: string; onDismiss: () => void }) {
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+  return (
+    <Snackbar
+      visible
+      role="alert"
+      duration={SHOWN_MS}
+      onDismiss={onDismiss}
+      wrapperStyle={{
+        bottom: ABOVE_FOOTER,
+        maxWidth: layout.column,
+        alignSelf: 'center',
+        pointerEvents: 'none',
+      }}
+      style={{ borderRadius: radius.md, pointerEvents: 'none' }}
+    >
+      <Text variant="small" tone="page">
+        {message}
+      </Text>
+    </Snackbar>
+  );
+}
+
+/** A dialog covers the whole app, so the front one draws the message. */
+export function DialogToast() {
+  const id = useId();
+  const { drawing, front, setDialogs } = useContext(StageContext) ?? {};
+  useEffect(() => {
+    setDialogs?.((open) => [...open, id]);
+    return () => setDialogs?.((open) => open.filter((other) => other !== id));
+  }, [id, setDialogs]);
+  return front === id && drawing;
+}
+
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [message, setMessage] = useState<string | null>(null);
+  const [dialogs, setDialogs] = useState<string[]>([]);
   const toast = useMemo<Toast>(
     () => ({ show: setMessage, failure: (error) => setMessage(messageOf(error)) }),
     [],
   );
+  const front = dialogs.at(-1);
+  const drawing = message !== null && (
+    <Message key={message} message={message} onDismiss={() => setMessage(null)} />
+  );
   return (
     <ToastContext value={toast}>
-      {children}
-      {message !== null && (
-        <Snackbar
-          key={message}
-          visible
-          role="alert"
-          duration={SHOWN_MS}
-          onDismiss={() => setMessage(null)}
-          wrapperStyle={{
-            bottom: ABOVE_FOOTER,
-            maxWidth: layout.column,
-            alignSelf: 'center',
-            pointerEvents: 'none',
-          }}
-          style={{ borderRadius: radius.md, pointerEvents: 'none' }}
-        >
-          <Text variant="small" tone="page">
-            {message}
-          </Text>
-        </Snackbar>
-      )}
+      <StageContext value={{ drawing, front, setDialogs }}>{children}</StageContext>
+      {!front && drawing}
     </ToastContext>
   );
 }

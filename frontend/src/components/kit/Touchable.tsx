@@ -1,7 +1,11 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
+import { Platform, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { TARGET } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+
+/** Paper's `borderless` clips to the corners, but would also make Android's ripple an unbounded circle. */
+const ANDROID_RIPPLE = { color: 'rgba(128, 128, 128, 0.3)', borderless: false, foreground: true };
 
 interface TouchableProps extends Pick<
   AccessibilityProps,
@@ -29,23 +33,33 @@ export function Touchable({
   children,
   ...state
 }: TouchableProps) {
+  const { reducedMotion } = useTheme();
   // A browser presses only real buttons with the space bar.
   const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
     if (event.key !== ' ' || disabled || role === 'button' || role === 'link') return;
     event.preventDefault();
     onPress();
   };
-  const webOnly = { onKeyDown, 'aria-current': current ? 'page' : undefined };
+  const forPlatform =
+    Platform.OS === 'web'
+      ? { onKeyDown, 'aria-current': current ? 'page' : undefined }
+      : { 'aria-selected': current };
   return (
     <TouchableRipple
       borderless
+      background={ANDROID_RIPPLE}
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[{ minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' }, style]}
+      style={({ pressed }) => [
+        { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+        style,
+        // Reduced motion turns the ripple off.
+        pressed && reducedMotion && { opacity: 0.7 },
+      ]}
+      {...forPlatform}
       {...state}
-      {...webOnly}
     >
       <>{children}</>
     </TouchableRipple>

@@ -30,7 +30,7 @@ export function ModuleList({
           {...list}
           index={list.modules.indexOf(item)}
           handle={
-            <Pressable aria-hidden onPressIn={drag} onPress={() => onDragging(false)} style={HANDLE_STYLE}>
+            <Pressable aria-hidden onPressIn={drag} onPressOut={() => onDragging(false)} style={HANDLE_STYLE}>
               <Icon name="reorder-three" size={24} tone="quiet" />
             </Pressable>
           }

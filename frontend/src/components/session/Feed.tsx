@@ -1,10 +1,11 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useKeyboardOpen, useRoomToPin } from '../../hooks/session/useRoom';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
 import { COLUMN, Screen, type ScreenProps } from '../kit/Screen';
+import { Scroller } from '../kit/Scroller';
 
 /** Shows the start of whatever follows. */
 const ROOM_BELOW = 96;
@@ -61,17 +62,14 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       <Stack gap="sm" style={[COLUMN, { paddingHorizontal: space.lg }, isTyping && { display: 'none' }]}>
         {pinned}
       </Stack>
-      <ScrollView
+      <Scroller
         ref={scroller}
         onScroll={onScroll}
-        scrollEventThrottle={100}
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
         style={{ borderTopWidth: 1, borderColor: colours.divider }}
         contentContainerStyle={[COLUMN, { padding: space.lg }]}
       >
         {items}
-      </ScrollView>
+      </Scroller>
     </Screen>
   );
 }

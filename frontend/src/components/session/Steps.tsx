@@ -33,7 +33,7 @@ export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey;
         </Settled>
       )}
       <InView key={stepKey} toTop>
-        <View ref={start} tabIndex={-1} role="region" aria-label="This step">
+        <View ref={start} tabIndex={-1} collapsable={false} role="region" aria-label="This step">
           <Appear style={{ gap: space.md }}>
             <SentenceBeingRead value={beingRead}>
               <ReadingFrame value={InView}>

@@ -3,6 +3,16 @@ import type { Reminders } from '../services';
 
 const CHANNEL = 'study-reminders';
 
+// Without a handler, a reminder that falls due while the app is open is dropped. It waits in the list, and interrupts nothing.
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowList: true,
+    shouldShowBanner: false,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
+});
+
 // Two replacements that overlapped would each add their own copy of a reminder.
 let lastReplacement: Promise<unknown> = Promise.resolve();
 
@@ -24,7 +34,7 @@ export const reminders: Reminders = {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const { at, title, body, pathwayId } of wanted) {
         await Notifications.scheduleNotificationAsync({
-          content: { title, body, data: { pathwayId } },
+          content: { title, body, sound: true, data: { pathwayId } },
           trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
         });
       }
