@@ -10,6 +10,7 @@ import { ROOT, stopAll, supervise } from '../dev/emulators/processes';
 import { LOOPBACK, PORTS } from '../dev/emulators/settings';
 import { checkMachine, startEmulators } from '../dev/emulators/start';
 import { run, succeeds } from '../scripts/release/run';
+import { addServiceWorker } from '../scripts/release/serviceWorker';
 
 const folder = join(ROOT, '.stepwell/test');
 
@@ -19,6 +20,7 @@ async function serveWebBuild() {
     cwd: join(ROOT, 'dev'),
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  await addServiceWorker(build);
   await once(
     createServer(sirv(build, { single: true, dotfiles: true })).listen(PORTS.app, LOOPBACK),
     'listening',

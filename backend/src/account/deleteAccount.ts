@@ -1,4 +1,5 @@
-import { deleteAccount, DELETING_CLAIM, RECENT_SIGN_IN_MS } from '@stepwell/domain/account/deletion';
+import { DELETING_CLAIM } from '@stepwell/domain/account/deletingClaim';
+import { deleteAccount, RECENT_SIGN_IN_MS } from '@stepwell/domain/account/deletion';
 import { filesFolder } from '@stepwell/domain/assessments/evidence';
 import { Failure } from '@stepwell/domain/core/failure';
 import { PROFILE_PATH } from '@stepwell/domain/profile/profile';

@@ -1,5 +1,5 @@
 import { accountSchema, openAccount, type Account } from '@stepwell/domain/account/account';
-import { DELETING_CLAIM } from '@stepwell/domain/account/deletion';
+import { DELETING_CLAIM } from '@stepwell/domain/account/deletingClaim';
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { DECLARED_SKILLS_PATH, type DeclaredSkills } from '@stepwell/domain/profile/declaredSkills';

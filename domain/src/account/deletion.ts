@@ -4,9 +4,6 @@ import { defineCallable } from '../core/callable';
 /** How long after giving a password, or using Google, someone may delete their account. */
 export const RECENT_SIGN_IN_MS = 5 * 60_000;
 
-/** Marks the auth user once deletion has begun. It goes with that user, so no record of them has to stay. */
-export const DELETING_CLAIM = 'deleting';
-
 /** Removes every record and file, and then the sign-in. It is safe to repeat after a failure at any point. */
 export const deleteAccount = defineCallable({
   name: 'deleteAccount',

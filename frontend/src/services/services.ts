@@ -22,6 +22,8 @@ export interface Auth {
   /** Renews the sign-in before a sensitive change. */
   confirmIdentity(proof: { password: string } | { googleIdToken: string }): Promise<void>;
   changePassword(password: string): Promise<void>;
+  /** Asks the server whether deleting this account has begun. */
+  isBeingDeleted(): Promise<boolean>;
   signOut(): Promise<void>;
 }
 

@@ -1,7 +1,10 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useComfortsFromPlan } from '../../hooks/app/useComfortsFromPlan';
+import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
+import { useAccount } from '../../hooks/profile/useAccount';
+import { useIsDeleting } from '../../hooks/settings/useDeleteAccount';
 import { layout } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Drawer } from './Drawer';
@@ -14,6 +17,9 @@ import { SyncIndicator } from './SyncIndicator';
 function BackgroundWork() {
   useComfortsFromPlan();
   useKeepReminders();
+  useDownloadAhead();
+  // Read now, so that the menu and Settings have it offline.
+  useAccount();
   return null;
 }
 
@@ -21,6 +27,8 @@ function BackgroundWork() {
 export function Shell({ children }: { children: ReactNode }) {
   const { colours, wide, textScale } = useTheme();
   const [menuOpen, setMenuOpen] = useState(false);
+  // While an account is being deleted, the server rightly refuses its other requests.
+  const deleting = useIsDeleting();
   const shell = useMemo(
     () => ({ openMenu: wide ? undefined : () => setMenuOpen(true), status: <SyncIndicator /> }),
     [wide],
@@ -42,7 +50,7 @@ export function Shell({ children }: { children: ReactNode }) {
         <View style={{ flex: 1 }}>{children}</View>
       </View>
       {menuOpen && !wide && <Drawer onClose={() => setMenuOpen(false)} />}
-      <SignInAgain />
+      {!deleting && <SignInAgain />}
       <BackgroundWork />
     </ShellContext>
   );

@@ -1,6 +1,8 @@
 import { countOf } from '@stepwell/domain/core/wording';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useLearner, useOnline } from '../../hooks/app/useLearner';
+import { useObservable } from '../../hooks/app/useObservable';
 import { useUnsentWork } from '../../hooks/app/useSignOut';
 import type { OutboxItem } from '../../services/outbox/item';
 import { Button } from '../kit/Button';
@@ -34,6 +36,11 @@ function RefusedItem({ item }: { item: OutboxItem }) {
   );
 }
 
+function SendNow() {
+  const send = useMutation({ mutationFn: useLearner().outbox.flush });
+  return <Button kind="secondary" label="Send now" busy={send.isPending} onPress={send.mutate} />;
+}
+
 function lookOf(online: boolean, waiting: number, refused: number) {
   if (refused > 0)
     return {
@@ -47,16 +54,17 @@ function lookOf(online: boolean, waiting: number, refused: number) {
   return { icon: online ? 'cloud-upload-outline' : 'cloud-offline-outline', tone: 'quiet', label } as const;
 }
 
-/** One quiet button in the header, there only when the device is offline or work is waiting. */
+/** One quiet button in the header, there only when the device is offline or work has waited more than a moment. */
 export function SyncIndicator() {
   const [open, setOpen] = useState(false);
   const online = useOnline();
+  const delayed = useObservable(useLearner().syncDelayed);
   const items = useUnsentWork();
   const waiting = items.filter(({ refusal }) => refusal === null);
   const refused = items.filter(({ refusal }) => refusal !== null);
   return (
     <>
-      {(!online || items.length > 0) && (
+      {(!online || delayed || refused.length > 0) && (
         <IconButton {...lookOf(online, waiting.length, refused.length)} onPress={() => setOpen(true)} />
       )}
       {open && (
@@ -85,6 +93,7 @@ export function SyncIndicator() {
               ))}
             </ListCard>
           )}
+          {online && waiting.length > 0 && <SendNow />}
         </Sheet>
       )}
     </>

@@ -2,9 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { z } from 'zod';
 import { useToast } from '../../components/kit/Toast';
+import { DRAFTS_FOLDER } from '../../services/account/drafts';
 import { useLearner } from './useLearner';
-
-const FOLDER = 'drafts';
 
 /**
  * Work in progress that is saved on the device at every change. `draft` is undefined while it loads and
@@ -16,7 +15,7 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>) {
   const { data: draft } = useQuery({
     queryKey: ['draft', name],
     async queryFn() {
-      const saved = JSON.parse((await store.read(FOLDER, name)) ?? 'null');
+      const saved = JSON.parse((await store.read(DRAFTS_FOLDER, name)) ?? 'null');
       return z.object({ v: z.literal(1), draft: schema }).safeParse(saved).data?.draft ?? null;
     },
     networkMode: 'always',
@@ -28,8 +27,8 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>) {
       queryClient.setQueryData(['draft', name], next);
       const saving =
         next === null
-          ? store.remove(FOLDER, name)
-          : store.write(FOLDER, name, JSON.stringify({ v: 1, draft: next }));
+          ? store.remove(DRAFTS_FOLDER, name)
+          : store.write(DRAFTS_FOLDER, name, JSON.stringify({ v: 1, draft: next }));
       await saving.catch(toast.failure);
     },
     [store, queryClient, name, toast],

@@ -4,19 +4,23 @@ import { useEffect } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Waiting } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
+import { ScreenSkeleton } from '../../components/shell/ScreenBoundary';
 import { AgeQuestion } from '../../components/welcome/AgeQuestion';
 import { useCallAction } from '../../hooks/app/useCall';
 import { useLearner } from '../../hooks/app/useLearner';
 import { useSignOut } from '../../hooks/app/useSignOut';
+import { useHalfDeleted } from '../../hooks/settings/useHalfDeleted';
 import { sessionChanged } from '../../state/session';
 import { useAppDispatch, useAppSelector } from '../../state/store';
+import { FinishDeletingScreen } from '../settings/FinishDeletingScreen';
 
-/** Someone is signed in and has no records yet: they have just signed up, or a sign-up was cut short. */
+/** Someone is signed in and has no records: they have just signed up, or a sign-up or a deletion was cut short. */
 export function OpenAccountScreen() {
   const { name, queryClient } = useLearner();
   const dispatch = useAppDispatch();
   const { mutate: signOut } = useSignOut();
   const newcomer = useAppSelector(({ session }) => session.newcomer);
+  const { halfDeleted, checking } = useHalfDeleted();
   const displayName =
     newcomer && (displayNameSchema.safeParse(newcomer.displayName || name).data ?? 'Learner');
   const {
@@ -33,7 +37,9 @@ export function OpenAccountScreen() {
     if (isFailure(error, 'signedOut')) signOut();
   }, [error, signOut]);
 
+  if (halfDeleted || isFailure(error, 'conflict')) return <FinishDeletingScreen />;
   if (!newcomer) {
+    if (checking) return <ScreenSkeleton />;
     return (
       <AgeQuestion
         onConfirm={() => dispatch(sessionChanged({ newcomer: { displayName: '' } }))}

@@ -1,4 +1,6 @@
-import { getCourseParts } from '@stepwell/domain/courses/callables';
+import { DAY_MS } from '@stepwell/domain/core/dates';
+import { isFailure } from '@stepwell/domain/core/failure';
+import { getCourseParts, MAX_PARTS_PER_CALL } from '@stepwell/domain/courses/callables';
 import {
   coursePartSchema,
   type CoursePart,
@@ -6,11 +8,15 @@ import {
   type PartKind,
   type PartOf,
 } from '@stepwell/domain/courses/part';
+import { z } from 'zod';
 import { observable } from '../observable';
 import type { DeviceStore, Server } from '../services';
 
-const FOLDER = 'courses';
-const PARTS_PER_REQUEST = 24;
+export const DOWNLOADS_FOLDER = 'courses';
+/** A copy older than this is fetched again in the background, so that corrections arrive. */
+export const RECHECK_MS = DAY_MS / 4;
+
+const stampSchema = z.object({ savedAt: z.number() });
 
 export type OpenKind = Exclude<PartKind, 'sealed'>;
 
@@ -18,41 +24,66 @@ export const partFileName = (courseId: string, { kind, id }: PartKey) => `${cour
 
 /** The course parts on this device. A part that has been fetched once opens with no network. */
 export async function openDownloads(store: DeviceStore, server: Pick<Server, 'call'>) {
-  const listSizes = async () => new Map((await store.list(FOLDER)).map(({ name, bytes }) => [name, bytes]));
+  const listSizes = async () =>
+    new Map((await store.list(DOWNLOADS_FOLDER)).map(({ name, bytes }) => [name, bytes]));
   /** Bytes, by file name. */
   const sizes = observable<ReadonlyMap<string, number>>(await listSizes());
+  const relist = async () => sizes.set(await listSizes());
+  /** When each file's last check began. One that the server refused is not tried again at every opening. */
+  const checkedAt = new Map<string, number>();
 
-  async function saved(courseId: string, key: PartKey): Promise<CoursePart | undefined> {
-    const text = await store.read(FOLDER, partFileName(courseId, key));
-    return coursePartSchema.safeParse(JSON.parse(text ?? 'null')).data;
+  async function saved(courseId: string, key: PartKey<OpenKind>) {
+    const name = partFileName(courseId, key);
+    const content: unknown = JSON.parse((await store.read(DOWNLOADS_FOLDER, name)) ?? 'null');
+    const since = checkedAt.get(name) ?? stampSchema.safeParse(content).data?.savedAt ?? 0;
+    const part = coursePartSchema.safeParse(content).data;
+    return { key, name, part, isOld: Math.abs(Date.now() - since) > RECHECK_MS };
   }
 
-  async function fetchAndSave(courseId: string, keys: PartKey<OpenKind>[]): Promise<CoursePart[]> {
+  async function fetchAndSave(
+    courseId: string,
+    keys: PartKey<OpenKind>[],
+    isWanted: (name: string) => boolean = () => true,
+  ): Promise<CoursePart[]> {
     const fetched: CoursePart[] = [];
-    for (let start = 0; start < keys.length; start += PARTS_PER_REQUEST) {
-      const batch = keys.slice(start, start + PARTS_PER_REQUEST);
+    for (let start = 0; start < keys.length; start += MAX_PARTS_PER_CALL) {
+      const batch = keys.slice(start, start + MAX_PARTS_PER_CALL);
       const { parts } = await server.call(getCourseParts, { courseId, keys: batch });
-      await Promise.all(
-        batch.map((key, index) =>
-          store.write(FOLDER, partFileName(courseId, key), JSON.stringify(parts[index])),
-        ),
-      );
-      sizes.set(await listSizes());
+      const writes = batch.map(async (key, index) => {
+        const name = partFileName(courseId, key);
+        if (isWanted(name))
+          await store.write(DOWNLOADS_FOLDER, name, JSON.stringify({ ...parts[index], savedAt: Date.now() }));
+      });
+      await Promise.all(writes).finally(relist);
       fetched.push(...parts);
     }
     return fetched;
   }
 
+  /** If this fails, the old copies stay and still open. */
+  function recheck(courseId: string, old: Awaited<ReturnType<typeof saved>>[]): void {
+    old.forEach(({ name }) => checkedAt.set(name, Date.now()));
+    const keys = old.map(({ key }) => key);
+    fetchAndSave(courseId, keys, (name) => sizes.get().has(name)).catch((error) => {
+      if (isFailure(error, 'offline')) old.forEach(({ name }) => checkedAt.delete(name));
+    });
+  }
+
   return {
     sizes,
-    /** In the order of `keys`. Only the parts that are not here yet are fetched. */
+    /** For after something else has written to the folder. */
+    relist,
+    /** In the order of `keys`. It waits only for the parts that are not here yet. */
     async parts<Kind extends OpenKind>(courseId: string, keys: PartKey<Kind>[]): Promise<PartOf<Kind>[]> {
-      const here = await Promise.all(keys.map((key) => saved(courseId, key)));
-      const fetched = await fetchAndSave(
-        courseId,
-        keys.filter((_, index) => !here[index]),
-      );
-      return here.map((part) => part ?? fetched.shift()) as PartOf<Kind>[];
+      const copies = await Promise.all(keys.map((key) => saved(courseId, key)));
+      const old = copies.filter(({ part, isOld }) => part && isOld);
+      const missing = copies.flatMap(({ part, key }) => (part ? [] : key));
+      recheck(courseId, old);
+      const fetched = await fetchAndSave(courseId, missing);
+      return copies.map(({ part }) => part ?? fetched.shift()) as PartOf<Kind>[];
+    },
+    async remove(names: string[]): Promise<void> {
+      await Promise.all(names.map((name) => store.remove(DOWNLOADS_FOLDER, name))).finally(relist);
     },
   };
 }

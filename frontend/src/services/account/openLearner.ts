@@ -1,5 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { observable } from '../observable';
+import { watchForDelay } from '../outbox/delay';
 import { openOutbox } from '../outbox/outbox';
 import { keepRetrying } from '../outbox/retries';
 import { stepSender } from '../outbox/sendStep';
@@ -50,6 +51,7 @@ export async function openLearner(services: Services, user: SignedInUser) {
     online,
     refused,
     outbox,
+    syncDelayed: watchForDelay(outbox.items),
     uploads,
     downloads,
     queryClient: cache.queryClient,

@@ -1,14 +1,12 @@
 import { getQuiz, quizBankSchema, type QuizBank } from '@stepwell/domain/assessments/callables';
 import type { ModuleOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import { DOWNLOADS_FOLDER } from '../account/downloads';
 import type { Learner } from '../account/openLearner';
-
-/** Beside the course's other downloads. */
-const FOLDER = 'courses';
 
 type Device = Pick<Learner, 'store' | 'server' | 'downloads'>;
 
-function quizFileName({ courseId, assignment }: Pathway, assessmentId: string): string {
+export function quizFileName({ courseId, assignment }: Pathway, assessmentId: string): string {
   return `${courseId}.${assignment ? 'sealedQuiz' : 'quiz'}.${assessmentId}`;
 }
 
@@ -17,17 +15,18 @@ export async function savedQuiz(
   pathway: Pathway,
   assessmentId: string,
 ): Promise<QuizBank | null> {
-  const text = await store.read(FOLDER, quizFileName(pathway, assessmentId));
+  const text = await store.read(DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId));
   return quizBankSchema.safeParse(JSON.parse(text ?? 'null')).data ?? null;
 }
 
 export async function downloadQuiz(
-  { store, server }: Device,
+  { store, server, downloads }: Device,
   pathway: Pathway,
   assessmentId: string,
 ): Promise<QuizBank> {
   const bank = await server.call(getQuiz, { pathwayId: pathway.id, assessmentId });
-  await store.write(FOLDER, quizFileName(pathway, assessmentId), JSON.stringify(bank));
+  await store.write(DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId), JSON.stringify(bank));
+  await downloads.relist();
   return bank;
 }
 

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { DeviceStore } from '../services';
 import { couldNotSave } from './storeFailure';
+import { removeTemporaryFiles } from './temporaryFiles';
 
 /** Files, because Android's AsyncStorage holds only a few megabytes. */
 export function openStore(uid: string): DeviceStore {
@@ -35,6 +36,7 @@ export function openStore(uid: string): DeviceStore {
     async erase() {
       erased = true;
       if (root.exists) root.delete();
+      removeTemporaryFiles();
     },
   };
 }

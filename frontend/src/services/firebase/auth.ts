@@ -1,3 +1,4 @@
+import { DELETING_CLAIM } from '@stepwell/domain/account/deletingClaim';
 import { Failure, type FailureKind } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { FirebaseError } from 'firebase/app';
@@ -80,6 +81,10 @@ export function firebaseAuth({ auth }: Firebase): Auth {
         ),
       ),
     changePassword: (password) => asUser((user) => updatePassword(user, password)),
+    async isBeingDeleted() {
+      await asUser((user) => user.getIdToken(true));
+      return (await auth.currentUser?.getIdTokenResult())?.claims[DELETING_CLAIM] === true;
+    },
     signOut: () => attempt(() => signOut(auth)),
   };
 }

@@ -1,0 +1,69 @@
+import { fortnightBundle } from '@stepwell/domain/downloads/bundles';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { useToday } from '../../hooks/app/useToday';
+import { useBundle } from '../../hooks/downloads/useBundle';
+import { radius } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Announced } from '../kit/Announced';
+import { Button } from '../kit/Button';
+import { HeroCard } from '../kit/Card';
+import { Icon } from '../kit/Icon';
+import { Row, Stack } from '../kit/Layout';
+import { ErrorNotice } from '../kit/Notice';
+import { progressRole } from '../kit/ProgressBar';
+import { Text } from '../kit/Text';
+import { describeContents, describeState } from './downloadWords';
+
+function BarOnHero({ share }: { share: number }) {
+  const bar = { height: 8, borderRadius: radius.round, backgroundColor: useTheme().colours.onFill };
+  return (
+    <View {...progressRole({ label: 'The next two weeks on this device', share })}>
+      <View style={[bar, { opacity: 0.25 }]} />
+      <View style={[bar, { position: 'absolute', width: `${share * 100}%` }]} />
+    </View>
+  );
+}
+
+export function FortnightCard({ journey }: { journey: Journey }) {
+  const today = useToday();
+  const { cramped } = useTheme();
+  const bundle = useMemo(() => fortnightBundle(journey, today), [journey, today]);
+  const state = useBundle('fortnight', journey, bundle);
+  const { busy, share, error, start, stop } = state;
+  const ready = share === 1 && !busy;
+  if (bundle.own.length === 0) return null;
+  return (
+    <>
+      <HeroCard>
+        <Row align="flex-start">
+          <Stack grow gap="xs">
+            <Text variant="title" tone="onFill" level={2}>
+              The next two weeks
+            </Text>
+            <Text tone="onFill">{describeContents(bundle)}, with their questions and your revision.</Text>
+          </Stack>
+          {!cramped && <Icon name={ready ? 'cloud-done' : 'cloud-download'} size={40} tone="onFill" />}
+        </Row>
+        <Stack gap="sm">
+          <BarOnHero share={share} />
+          <Announced message={ready ? describeState(state) : ''}>
+            <Text variant="label" tone="onFill">
+              {describeState(state)}
+            </Text>
+          </Announced>
+        </Stack>
+        {!ready && (
+          <Button
+            kind="onHero"
+            icon={busy ? 'stop' : 'arrow-down'}
+            label={busy ? 'Stop downloading' : 'Download two weeks'}
+            onPress={busy ? stop : start}
+          />
+        )}
+      </HeroCard>
+      {!ready && <ErrorNotice error={error} />}
+    </>
+  );
+}

@@ -1,0 +1,82 @@
+import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { localDateOf } from '@stepwell/domain/core/dates';
+import { useState } from 'react';
+import { Button } from '../../components/kit/Button';
+import { HeroCard, ListCard } from '../../components/kit/Card';
+import { Icon } from '../../components/kit/Icon';
+import { Row, Stack } from '../../components/kit/Layout';
+import { ListRow } from '../../components/kit/ListRow';
+import { Loadable } from '../../components/kit/Loadable';
+import { Screen } from '../../components/kit/Screen';
+import { Section } from '../../components/kit/Section';
+import { Text } from '../../components/kit/Text';
+import { NameSheet } from '../../components/settings/NameSheet';
+import { PageLinks } from '../../components/settings/PageLinks';
+import { PasswordSheet } from '../../components/settings/PasswordSheet';
+import { useLearner } from '../../hooks/app/useLearner';
+import { useAccount } from '../../hooks/profile/useAccount';
+import { useSendReset } from '../../hooks/settings/useAccountChanges';
+
+export function AccountScreen() {
+  const { email, hasPassword } = useLearner();
+  const account = useAccount();
+  const reset = useSendReset();
+  const [editing, setEditing] = useState<'name' | 'password' | null>(null);
+  const close = () => setEditing(null);
+  return (
+    <Screen title="Your account" instruction="Press Name or Password to change it." back>
+      <Loadable source={{ ...account, data: account.data ?? undefined }} skeleton={[110, 210]}>
+        {({ displayName, createdAt }) => (
+          <>
+            <HeroCard>
+              <Row stacks>
+                <Icon name="person-circle" size={56} tone="onFill" />
+                <Stack gap="none" style={{ flexShrink: 1 }}>
+                  <Text variant="title" tone="onFill" level={2}>
+                    {displayName}
+                  </Text>
+                  <Text tone="onFill">
+                    Joined {dateInWords(localDateOf(new Date(createdAt)), 'withYear')}
+                  </Text>
+                </Stack>
+              </Row>
+            </HeroCard>
+            <ListCard>
+              <ListRow icon="person" title="Name" detail={displayName} onPress={() => setEditing('name')} />
+              <ListRow icon="mail" hue="teal" title="Email" detail={email} />
+              {hasPassword ? (
+                <ListRow
+                  icon="key"
+                  hue="amber"
+                  title="Password"
+                  detail="Choose a new one."
+                  onPress={() => setEditing('password')}
+                />
+              ) : (
+                <ListRow
+                  icon="logo-google"
+                  hue="amber"
+                  title="You sign in with Google"
+                  detail="Stepwell has no password for you."
+                />
+              )}
+            </ListCard>
+            {editing === 'name' && <NameSheet current={displayName} onClose={close} />}
+            {editing === 'password' && <PasswordSheet onClose={close} />}
+          </>
+        )}
+      </Loadable>
+      {hasPassword && (
+        <Button
+          kind="quiet"
+          label="I have forgotten my password"
+          busy={reset.isPending}
+          onPress={reset.mutate}
+        />
+      )}
+      <Section title="Your data">
+        <PageLinks to={['ExportData', 'DeleteAccount']} />
+      </Section>
+    </Screen>
+  );
+}

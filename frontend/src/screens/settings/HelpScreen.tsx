@@ -1,0 +1,32 @@
+import { HELPLINES } from '@stepwell/domain/tutor/helplines';
+import { ListCard } from '../../components/kit/Card';
+import { Screen } from '../../components/kit/Screen';
+import { Section } from '../../components/kit/Section';
+import { HELP_ANSWERS } from '../../components/settings/helpAnswers';
+import { HelpRow } from '../../components/settings/HelpRow';
+import { Helplines } from '../../components/tutors/Helplines';
+
+const TALK = 'If you feel unsafe or very low, talk to a person. These are free, and open day and night.';
+const SPEECH = [TALK, ...HELPLINES.map(({ name, contact }) => `${name}. ${contact}.`)].join('\n');
+
+export function HelpScreen() {
+  return (
+    <Screen
+      title="Help"
+      instruction="To talk to a person, press a helpline. To learn about Stepwell, scroll down and press a question."
+      speech={SPEECH}
+      back
+    >
+      <Section title="Talk to someone" detail={TALK}>
+        <Helplines />
+      </Section>
+      <Section title="Using Stepwell">
+        <ListCard>
+          {HELP_ANSWERS.map((entry) => (
+            <HelpRow key={entry.question} {...entry} />
+          ))}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

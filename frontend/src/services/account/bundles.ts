@@ -1,0 +1,37 @@
+import { assessmentsOf } from '@stepwell/domain/courses/outline';
+import type { Bundle, Download } from '@stepwell/domain/downloads/bundles';
+import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import { downloadAssessments, quizFileName } from '../assessments/offline';
+import { partFileName } from './downloads';
+import type { Learner } from './openLearner';
+
+/** Small, so that progress shows, stopping is prompt and a dropped connection loses little. */
+const PARTS_A_STEP = 8;
+
+export function fileNameOf(pathway: Pathway, { kind, id }: Download): string {
+  return kind === 'quiz' ? quizFileName(pathway, id) : partFileName(pathway.courseId, { kind, id });
+}
+
+/** Fetches whatever a bundle still lacks. It stops at the first failure, and keeps what has arrived. */
+export async function downloadBundle(
+  device: Pick<Learner, 'store' | 'server' | 'downloads'>,
+  { pathway, outline }: Pick<Journey, 'pathway' | 'outline'>,
+  { own, revision }: Bundle,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { downloads } = device;
+  const files = new Map([...own, ...revision].map((file) => [fileNameOf(pathway, file), file]));
+  const keys = [...files.values()].flatMap(({ kind, id }) =>
+    kind === 'lesson' || kind === 'bank' ? { kind, id } : [],
+  );
+  for (let start = 0; start < keys.length && !signal?.aborted; start += PARTS_A_STEP) {
+    await downloads.parts(pathway.courseId, keys.slice(start, start + PARTS_A_STEP));
+  }
+
+  const assessed = own.flatMap(({ kind, id }) => (kind === 'quiz' || kind === 'brief' ? id : []));
+  for (const assessment of assessmentsOf(outline).filter(({ id }) => assessed.includes(id))) {
+    if (signal?.aborted) return;
+    await downloadAssessments(device, pathway, { assessments: [assessment] });
+  }
+}

@@ -1,0 +1,71 @@
+import { makeDeleteAccount } from '@stepwell/backend/account/deleteAccount';
+import { uploadPath } from '@stepwell/domain/assessments/evidence';
+import { startPathway } from '../../dev/seed/pathways';
+import { study } from '../../dev/seed/study';
+import { createTeam } from '../../dev/seed/teamCalls';
+import { folderFileStore } from '../../dev/standIns/folderFileStore';
+import { daysFromToday, expect, ports, press, shown, signIn } from '../browser/support/fixtures';
+import type { Tour } from './tour';
+
+export const settingsTour: Tour = async ({ page, learner, capture }) => {
+  /** Presses a button, waits for some words, takes a picture, then presses the way out. */
+  async function visit(button: string | RegExp, words: string | RegExp, name: string, ...exits: string[]) {
+    await page.getByRole('button', { name: button, exact: true }).last().click();
+    await expect(shown(page, words).first()).toBeVisible();
+    await capture(name);
+    for (const exit of exits) await press(page, exit);
+  }
+  async function scrollTo(heading: string, name: string) {
+    await page
+      .getByRole('heading', { name: heading, exact: true })
+      .evaluate((element) => element.scrollIntoView());
+    await capture(name);
+  }
+
+  const sam = await learner();
+  await signIn(page, sam, '/settings');
+  await visit(/^Downloads/, 'Nothing to download yet', 'downloads-empty');
+  await study(ports, sam, await startPathway(ports, sam, 'food-safety'), [daysFromToday(-1)]);
+  await createTeam(ports, sam, 'Harbour Kitchen');
+  await folderFileStore().write(uploadPath(sam.uid, 'Rota'), Buffer.from('%PDF-'));
+
+  await page.goto('/settings');
+  await expect(shown(page, /KB ready/)).toBeVisible();
+  await capture('top');
+  await scrollTo('Sound', 'middle');
+  await visit('Sign out', 'Sign out?', 'sign-out', 'Stay signed in');
+
+  await visit(/^Downloads/, 'The next two weeks', 'downloads');
+  await visit('Download: Hygiene and cleaning', /^Ready offline/, 'downloaded');
+  await visit('Remove: Hygiene and cleaning', /^This frees/, 'remove', 'Cancel');
+  await page.route('**/getCourseParts', () => {});
+  await visit(
+    'Download: Temperature and storage',
+    /^Downloading/,
+    'downloading',
+    'Stop downloading: Temperature and storage',
+  );
+  await page.context().setOffline(true);
+  await visit('Download two weeks', /cannot reach the internet/, 'downloads-offline', 'Back');
+  await page.context().setOffline(false);
+
+  await visit(/Name, email and password/, /^Joined/, 'account');
+  await visit(/^Name/, 'Change your name', 'name', 'Cancel');
+  await press(page, /^Password/);
+  await visit('Save password', /^Enter the password/, 'password', 'Cancel', 'Back');
+  await visit(/^Privacy/, 'Your learning is yours', 'privacy', 'Back');
+  await visit(/^About/, /^The catalogue has/, 'about', 'Back');
+  await visit(/^Help/, 'Talk to someone', 'help');
+  await press(page, 'Can I learn with no internet?');
+  await scrollTo('Using Stepwell', 'help-answer');
+  await press(page, 'Back');
+  await visit(/^Export my data/, 'Everything, in one file', 'export');
+  await visit('Prepare my file', 'Your file is ready', 'export-ready', 'Back');
+  await visit(/^Delete account/, 'All of this is removed', 'delete');
+  await visit('Delete my account', 'Delete for ever?', 'delete-confirm');
+
+  await makeDeleteAccount(ports).run({ ...sam, signedInAt: Date.now() }, { keepSignIn: true });
+  await page.reload();
+  await expect(shown(page, 'Your account is partly deleted')).toBeVisible();
+  await capture('finish-deleting');
+};
