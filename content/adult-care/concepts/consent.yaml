@@ -73,15 +73,17 @@ lessons:
           4. If they lack capacity, act in their **best interests**, considering their wishes and values.
           5. Look for the **less restrictive** option.
 
-          Capacity means being able to **understand**, **retain** and **weigh** information, then **communicate** a decision. It applies to one decision at one time. A diagnosis does not settle it. Relatives need legal authority, such as a lasting power of attorney, to consent for someone.
+          Capacity means being able to **understand**, **retain** and **weigh** information, then **communicate** a decision. It applies to one decision at one time. A person lacks capacity only if a problem with their mind or brain stops them doing one of these things. A diagnosis alone does not prove it.
+
+          To consent to someone's care, a relative needs legal authority, such as a lasting power of attorney for health and welfare.
         plain:
           - The Mental Capacity Act 2005 covers England and Wales. Scotland and Northern Ireland have their own laws.
           - Assume that a person can decide. Give them all practical help.
           - An unwise decision does not prove that they cannot decide.
           - If they cannot decide, act in their best interests. Consider their wishes. Limit their freedom as little as possible.
           - A person with capacity can understand, remember and weigh information. They can communicate a decision.
-          - Capacity is about one decision at one time. A diagnosis does not settle it.
-          - Relatives need legal authority, such as a lasting power of attorney, to consent for someone.
+          - Capacity is about one decision at one time. A person lacks it only if a problem with their mind or brain stops them deciding. A diagnosis alone does not prove it.
+          - A relative needs legal authority to consent to someone's care. An example is a lasting power of attorney for health and welfare.
         anotherWay: With a high fever, you could probably choose a drink but not a mortgage. A week later you could choose both. Capacity changes with the decision and the day. So if a decision can wait for a better moment, let it wait.
       - type: diagram
         diagram:
@@ -289,7 +291,7 @@ sealedQuestions:
       - text: Assume that they are able to decide
         right: true
       - text: Check their diagnosis
-        feedback: A diagnosis does not settle capacity.
+        feedback: A diagnosis alone does not show whether a person has capacity.
       - text: Act in their best interests
         feedback: That applies only when they lack capacity.
     explanation: The first principle is to assume capacity.

@@ -212,7 +212,7 @@ questions:
     prompt: Mr Judd has dementia. He looks lost when you ask what he wants to wear. What should you try next?
     options:
       - text: List everything in his wardrobe
-        feedback: A long list is hard to hold in mind.
+        feedback: A long list is hard to remember.
       - text: Hold up two shirts for him to see
         right: true
       - text: Choose a smart outfit for him

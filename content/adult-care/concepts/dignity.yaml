@@ -175,7 +175,7 @@ questions:
         right: true
       - text: Uncover her fully so that it ends sooner
         feedback: She keeps her right to be covered.
-      - text: Stay silent to avoid any fuss
+      - text: Stay silent so that she is not disturbed
         feedback: She would be touched with no warning.
     explanation: Her rights are the same as anyone's. Speak to her and keep her covered.
     hints:
@@ -315,7 +315,7 @@ sealedQuestions:
     prompt: A home lets residents' partners stay for supper. It refuses Joan's partner because they are both women. What is this?
     options:
       - text: Indirect discrimination
-        feedback: This is not one rule for everyone. Joan is singled out.
+        feedback: This is not one rule for everyone. It is applied only to Joan.
       - text: Direct discrimination
         right: true
       - text: A reasonable adjustment
@@ -326,7 +326,7 @@ sealedQuestions:
     hints:
       - Compare Joan with the other residents.
       - Ask whether the same rule is applied to all.
-      - She is singled out because of a protected characteristic.
+      - She is treated differently because of a protected characteristic.
   - id: s4
     type: chooseOne
     difficulty: 3

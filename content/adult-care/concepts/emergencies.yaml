@@ -18,7 +18,9 @@ lessons:
 
           For a stroke, think **FAST**: a drooping **face**, a weak **arm**, changed **speech**, **time** to call.
 
-          Resuscitation (CPR) and first aid need **supervised practical training**, but the call handler will guide anyone. Use speakerphone. In England, call **111** for urgent advice when life is not at risk.
+          Resuscitation (CPR) and first aid need **supervised practical training**, but the call handler will guide anyone. Use speakerphone.
+
+          When life is not at risk, call **111** for urgent advice. In Northern Ireland, call the GP or the GP out-of-hours service.
         plain:
           - Check for danger to yourself first. Call 999 if life may be at risk. You do not need permission.
           - Call if a person does not respond, is not breathing or is only gasping.
@@ -26,7 +28,7 @@ lessons:
           - Call for a drooping face, a weak arm or changed speech, even if it passes. These are stroke signs.
           - Use speakerphone. Do what the call handler says.
           - CPR and first aid need supervised training. The handler will guide you even if you have none.
-          - In England, call 111 for urgent advice when life is not at risk.
+          - When life is not at risk, call 111 for urgent advice. In Northern Ireland, call the GP or the GP out-of-hours service.
         anotherWay: The brain needs a steady supply of blood and oxygen. Each of these signs means that the supply may be failing. Damage can start within minutes, so time spent looking for a manager is time that the person may not have.
       - type: diagram
         diagram:
@@ -44,7 +46,7 @@ lessons:
         caption: One sign is enough. Note when it began.
       - type: example
         heading: Halfway through breakfast
-        situation: In Ipswich, Mr Marsh drops his spoon at 08:10. His words are slurred. He tells his care worker, Tess, not to make a fuss.
+        situation: In Ipswich, Mr Marsh drops his spoon at 08:10. His words are slurred. He tells his care worker, Tess, that he does not need help.
         steps:
           - Tess sees that one side of his mouth has dropped.
           - She tells him that it may be a stroke, and calls 999 on speakerphone.
@@ -63,7 +65,7 @@ lessons:
         points:
           - You never need permission to call 999.
           - One stroke sign is enough, even if it passes.
-          - Gasping is not normal breathing.
+          - Gasping is not normal breathing. Call 999, and start CPR when the call handler tells you to.
   - id: falls-and-fire
     title: Falls and fire
     blocks:
@@ -83,7 +85,7 @@ lessons:
           - If you find a fire, raise the alarm first. Make sure that 999 is called.
           - Close doors. Do not use ordinary lifts. Do not go back inside.
           - A PEEP is a plan for helping one person to escape. Evacuation needs practical training.
-        anotherWay: Your first wish is to put things back to normal, by picking the person up or fighting the fire. Both can make things worse. The floor is not hurting a broken hip, but a lift would. Your most useful action is to bring the right help.
+        anotherWay: Your first wish is to put things back to normal, by picking the person up or fighting the fire. Both can make things worse. Lifting a person with a broken hip can cause more damage. Your most useful action is to bring the right help.
       - type: diagram
         diagram:
           kind: comparison

@@ -95,7 +95,7 @@ lessons:
             - heading: Unsafe swallow
               tone: danger
               points: [Coughing at meals, A wet voice, Stop and report now]
-        caption: If a person cannot breathe, speak or cough, they are choking. Shout for help and call 999.
+        caption: If a person cannot breathe, speak or cough, they are choking. Shout for someone to call 999. Lean the person forward and hit them firmly between the shoulder blades, up to five times. If that fails, they need abdominal thrusts (sharp pulls in and up, just above the navel). If you are alone, call 999 on speakerphone. The call handler will guide you.
       - type: example
         heading: Birthday biscuits
         situation: Mrs Costa lives in a Bedford care home. Her plan says puréed food only. A visitor asks Niall to give her a biscuit softened in tea.

@@ -27,7 +27,7 @@ lessons:
       - type: diagram
         diagram:
           kind: steps
-          title: How a stomach bug travels
+          title: How a stomach infection travels
           cycle: true
           steps:
             - label: A person is ill
@@ -97,7 +97,7 @@ lessons:
               to: 72
               label: Return if well
               tone: good
-        caption: You can still pass on a stomach bug after you feel better.
+        caption: You can still pass on a stomach infection after you feel better.
       - type: example
         heading: Two tasks, one person
         situation: In Plymouth, Shona has helped Mr Idowu to use the toilet. Next he wants help to clean his teeth.
@@ -343,7 +343,7 @@ sealedQuestions:
         feedback: Gloves do not clean your hands.
     explanation: Use soap and water whenever someone has vomiting or diarrhoea.
     hints:
-      - Norovirus is a stomach bug.
+      - Norovirus causes vomiting and diarrhoea.
       - Recall when gel is not enough.
       - These germs need to be washed away.
   - id: s4

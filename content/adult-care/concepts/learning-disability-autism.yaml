@@ -279,7 +279,7 @@ questions:
     hints:
       - The change cannot be avoided.
       - Think about what makes a change predictable.
-      - She needs time and a say.
+      - She needs time to prepare, and a chance to give her view.
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -65,9 +65,9 @@ lessons:
         text: |-
           Care work can bring time pressure, conflict and grief. **Stress** may show in your body, your feelings or your behaviour. It makes mistakes more likely, so it is a safety matter.
 
-          Notice your early signs, then find the **trigger**, meaning what sets them off. Take your breaks. Raise a lasting problem with your manager, because employers must assess the risk from work stress.
+          Notice your early signs, then find the **trigger**, meaning what causes them. Take your breaks. Raise a lasting problem with your manager, because employers must assess the risk from work stress.
 
-          If you are about to lose your temper, make sure that the person is safe and ask a colleague to take over.
+          If you feel too angry to stay calm, make sure that the person is safe and ask a colleague to take over.
 
           Grief after a death is normal. Use supervision, staff support or your GP. You can tell friends how you feel, but keep people's details private.
         plain:
@@ -75,7 +75,7 @@ lessons:
           - Stress makes mistakes more likely.
           - Notice your early signs. Find what causes them. Take your breaks.
           - Tell your manager about a lasting problem. Employers must assess work stress.
-          - If you may lose your temper, make the person safe. Ask a colleague to take over.
+          - If you feel too angry to stay calm, make the person safe. Ask a colleague to take over.
           - Grief is normal. Use supervision, staff support or your GP.
           - Tell friends how you feel, but do not share people's details.
         anotherWay: On a plane, you are told to fit your own oxygen mask before helping others. This is not selfish. A helper who cannot breathe cannot help. Breaks and support keep you able to care.
@@ -292,7 +292,7 @@ sealedQuestions:
   - id: s2
     type: chooseOne
     difficulty: 2
-    prompt: Glen is being treated for depression. He says that he cannot face the day. Which response is most likely to help?
+    prompt: Glen is being treated for depression. He says that everything feels too hard today. Which response is most likely to help?
     options:
       - text: “Cheer up. It is a beautiful morning.”
         feedback: He cannot choose to stop being depressed.

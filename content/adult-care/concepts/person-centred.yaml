@@ -139,7 +139,7 @@ questions:
     hints:
       - Think about whose plan it is.
       - Test each statement against Winston's early mornings.
-      - Two statements give the person a say.
+      - Two statements include the person's own wishes.
   - id: q3
     type: chooseOne
     difficulty: 2
@@ -221,7 +221,7 @@ questions:
         right: true
     explanation: Give the least help that works. Here, time is enough.
     hints:
-      - Is being slow the same as being stuck?
+      - Is being slow the same as needing help?
       - Find the least help that works.
       - He does not need words or hands.
   - id: q8

@@ -180,7 +180,7 @@ questions:
       - text: Organisational abuse
         right: true
       - text: Discriminatory abuse
-        feedback: Nobody is singled out for a characteristic. The routine harms everyone.
+        feedback: Nobody is treated worse because of a characteristic. The routine harms everyone.
       - text: Domestic abuse
         feedback: Domestic abuse is between partners or family members.
       - text: A fair and equal routine
@@ -323,13 +323,13 @@ sealedQuestions:
       - text: Leaving her to report it by herself
         feedback: The worker still has a duty to report.
       - text: Asking her family what is best
-        feedback: This gives the say to other people.
+        feedback: This lets other people decide for her.
       - text: Asking what she would like to happen
         right: true
     explanation: Empowerment means that the person's own wishes shape the response.
     hints:
       - Look for the word power inside the term.
-      - Ask who has a say in each option.
+      - Ask whose wishes count in each option.
       - Her view should guide the help she gets.
   - id: s4
     type: chooseOne

@@ -68,7 +68,7 @@ lessons:
           - The law protects you if your belief is reasonable, even if it is mistaken.
           - A problem with only your own job is a grievance.
           - Report concerns about children too. Call 999 for immediate danger.
-        anotherWay: If you smelled gas and your landlord ignored your call, you would not say that you had done your part. You would call someone else, because the gas is still leaking. A concern is finished when people are safe, not when you have mentioned it.
+        anotherWay: If you smelled gas and your landlord ignored your call, you would not say that you had done enough. You would call someone else, because the gas is still leaking. A concern is finished when people are safe, not when you have mentioned it.
       - type: diagram
         diagram:
           kind: comparison

@@ -3,7 +3,7 @@ title: A short-staffed Sunday
 concepts: [hygiene, cross-contamination, cleaning, pests]
 minutes: 12
 situation: |-
-  You are a cook at a pub in Shrewsbury. Eighty people have booked Sunday lunch, and the team is one person short.
+  You are a cook at a pub in Shrewsbury. Eighty people have booked Sunday lunch, and one member of the team is absent.
 
   Jess arrives to make the desserts. She tells you that she was vomiting last night, but feels fine now.
 

@@ -75,14 +75,14 @@ lessons:
 
           **Anaphylaxis** is a severe allergic reaction. The signs include a swollen tongue or throat, difficult breathing and faintness. Act at once.
 
-          Help the person to use their **adrenaline auto-injector**. Call **999** and say "anaphylaxis" (ana-fil-AX-is). Lay them down with their legs raised. They can sit up if breathing is hard. **Never let them stand or walk**, even if they feel better.
+          Help the person to use their **adrenaline auto-injector**. Call **999** and say "anaphylaxis" (ana-fil-AX-is). Lay them down with their legs raised, or on their left side if they are pregnant. If breathing is hard, they can sit up slowly on the floor. **Never let them stand or walk**, even if they feel better.
         plain:
           - In a food allergy, the immune system reacts to even a tiny amount of a food. Cooking does not make it safe.
           - An intolerance causes discomfort, such as bloating. In coeliac disease, gluten causes damage to the gut.
           - Anaphylaxis is a severe reaction. Signs include a swollen tongue or throat, difficult breathing and feeling faint.
           - Help the person to use their adrenaline auto-injector at once.
           - Call 999. Say "anaphylaxis" (ana-fil-AX-is).
-          - Lay them down and raise their legs. They can sit up if breathing is hard.
+          - Lay them down and raise their legs. If they are pregnant, lay them on their left side. If breathing is hard, they can sit up slowly on the floor.
           - Do not let them stand or walk, even if they feel better.
         anotherWay: Think of a sprinkler system that is far too sensitive. One birthday candle sets it off, and the water floods the whole building. In anaphylaxis, the body's defences react like that to one crumb. Adrenaline slows the reaction, but the person still needs an ambulance.
       - type: diagram
@@ -98,7 +98,7 @@ lessons:
               detail: Raise their legs. Stay with them.
             - label: Check after 5 minutes
               detail: If they are no better, use a second injector.
-        caption: If another person is there, ask them to call 999 while you help.
+        caption: If another person is there, ask them to call 999 while you help. If the ill person stops responding or stops breathing normally, tell the call handler at once. They will tell you what to do.
       - type: example
         heading: An emergency at table six
         situation: Grace is serving in a restaurant in Nottingham. A customer starts to wheeze. He says that his throat feels tight, and he wants to go outside for air.
@@ -259,7 +259,7 @@ questions:
         feedback: The reaction can return. She needs an ambulance now.
       - text: Advise her to drive straight to hospital
         feedback: She could collapse while walking or driving.
-    explanation: Adrenaline can wear off, and standing up is dangerous. Always call 999 after an auto-injector is used.
+    explanation: The effect of adrenaline can end quickly, and standing up is dangerous. Always call 999 after an auto-injector is used.
     hints:
       - Feeling better does not mean that the reaction has ended.
       - Recall what must follow the injection, and what the person must not do.

@@ -113,7 +113,7 @@ lessons:
           - He tells his manager. The food may have been warm for many hours, so they throw it away.
           - He shuts the door. An hour later, the fridge is at 4°C.
           - He records both readings, their times, the cause and the action. He adds his initials.
-        result: The record shows an inspector that this kitchen finds problems and puts them right.
+        result: The record shows an inspector that this kitchen finds problems and corrects them.
       - type: question
         questionIds: [q5, q6, q7, q8, q9]
       - type: recap
@@ -153,7 +153,7 @@ questions:
         right: Probing the centre
       - left: Corrective action
         right: Cooking for longer
-    explanation: The hazard is the possible harm. The limit defines safe. Monitoring checks it. Corrective action puts it right.
+    explanation: The hazard is the possible harm. The limit defines safe. Monitoring checks it. Corrective action fixes the problem.
     hints:
       - Look for a danger, a number, a check and a fix.
       - Two examples are actions. Ask which is done only after a failure.
@@ -171,7 +171,7 @@ questions:
         feedback: Chilling slows bacteria. It does not kill them.
       - text: Dicing on a red board
         feedback: This protects other food. It does not kill bacteria in the turkey.
-    explanation: Baking is the only step that kills the bacteria. No later step can make up for undercooking.
+    explanation: Baking is the only step that kills the bacteria. No later step can make an undercooked pie safe.
     hints:
       - All four steps matter, but they do different jobs.
       - Ask whether each step slows, separates or kills bacteria.

@@ -80,7 +80,7 @@ lessons:
         plain:
           - Work clothes protect the food. Put on clean ones when you arrive at work.
           - Tie back and cover your hair. Keep nails short, with no varnish.
-          - Take off watches and jewellery. A plain wedding ring is allowed.
+          - Take off watches and jewellery. Most kitchens allow a plain wedding ring.
           - Never eat, smoke or vape near food.
           - Cover cuts with a bright waterproof plaster. Blue is easy to see in food. Report infected cuts and sores before you start work.
           - If you have diarrhoea or vomiting, tell your manager at once. Stay out of food areas.

@@ -47,7 +47,7 @@ lessons:
           - She tells her manager, Joe, straight away.
           - Joe finds that the water heater has switched off. He resets it.
           - Amara washes her hands and starts the sandwiches.
-        result: Amara's duty was to report the fault. The business's duty was to put it right.
+        result: Amara's duty was to report the fault. The business's duty was to fix it.
       - type: task
         heading: Find the food handlers
         instruction: Think of a café or canteen that you know. List everyone who touches the food, plates or cutlery before a meal reaches you.

@@ -85,7 +85,7 @@ lessons:
 
           If food has been out for longer, throw it away. In Scotland, follow your workplace's limits.
 
-          Never mix a fresh batch into an old one. You would lose track of the time.
+          Never mix a fresh batch into an old one. You would not know how long the food had been out.
         plain:
           - It is best to keep food hot or cold for the whole service.
           - England, Wales and Northern Ireland allow one short period on display without this. In Scotland, follow your workplace's limits.

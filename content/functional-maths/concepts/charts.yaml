@@ -31,7 +31,7 @@ lessons:
       - type: diagram
         diagram:
           kind: chart
-          title: A cafe's soup sales
+          title: A café's soup sales
           style: line
           unit: bowls
           points:

@@ -10,7 +10,7 @@ lessons:
     title: Compare and round decimals
     blocks:
       - type: explanation
-        heading: Give each number the same length
+        heading: Make the decimal places match
         text: |-
           Digits after a decimal point show parts of one whole. The first place is **tenths**, the second is **hundredths** and the third is **thousandths**.
 

@@ -13,13 +13,13 @@ lessons:
       - type: explanation
         heading: Money in and money out
         text: |-
-          A **budget** compares your income with your spending. Income minus spending is what you have left. A negative result means you are short. Use the same period for every amount. Divide a yearly cost by 12 to make it monthly.
+          A **budget** compares your income with your spending. Income minus spending is what you have left. A negative result means you spend more than you receive. Use the same period for every amount. Divide a yearly cost by 12 to make it monthly.
 
           A **discount** comes off a price. **VAT** is a tax that is added to many prices. Its standard UK rate is 20%.
 
           **Income tax** is paid only on income over a tax-free allowance. Rates can change, and Scotland has its own. Use the figures that the question gives.
         plain:
-          - A budget is income minus spending. A negative result means you are short.
+          - A budget compares income with spending. Income minus spending is what is left. A negative result means you spend more than you receive.
           - Use the same period for all amounts. A yearly cost ÷ 12 is a monthly cost.
           - A discount is taken off a price.
           - VAT is a tax added to many prices. The standard rate is 20%.
@@ -267,7 +267,7 @@ questions:
       - value: 1545
         feedback: That is her spending. Take it from her income.
     sum: 1500 - (820 + 310 + 415)
-    explanation: She spends £1,545. Then 1,500 − 1,545 = −£45. She is £45 short.
+    explanation: She spends £1,545. Then 1,500 − 1,545 = −£45. She spends £45 more than her income.
     hints:
       - Find her total spending.
       - Take the total from her income. The result can be negative.
@@ -522,7 +522,7 @@ sealedQuestions:
   - id: s2
     type: chooseOne
     difficulty: 2
-    prompt: A cafe buys 4 tables at £85 each before VAT. VAT is 20%. What is the total with VAT?
+    prompt: A café buys 4 tables at £85 each before VAT. VAT is 20%. What is the total with VAT?
     options:
       - text: £408
         right: true

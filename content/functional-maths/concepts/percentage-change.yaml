@@ -459,7 +459,7 @@ questions:
   - id: q7
     type: chooseOne
     difficulty: 3
-    prompt: A cafe's daily orders rise from 40 to 100. What is the percentage increase?
+    prompt: A café's daily orders rise from 40 to 100. What is the percentage increase?
     options:
       - text: 150%
         right: true

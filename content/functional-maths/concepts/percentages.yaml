@@ -28,7 +28,7 @@ lessons:
           - 'Percentage to decimal: divide by 100.'
           - 'Percentage to fraction: write it over 100. Then simplify.'
           - Part ÷ whole × 100 gives a percentage. Use the same unit for both.
-        anotherWay: A pound has 100 pence. A quarter of a pound is 25p, which you write as £0.25. So you already know that 1/4, 25 out of 100 and 0.25 are the same amount.
+        anotherWay: There are 100 pence in £1. A quarter of £1 is 25p, which you write as £0.25. So you already know that 1/4, 25 out of 100 and 0.25 are the same amount.
       - type: diagram
         diagram:
           kind: fraction

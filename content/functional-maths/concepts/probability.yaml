@@ -104,7 +104,7 @@ lessons:
         caption: Choose from all 10 orders, and the probability of an eat-in tea is 3/10. Choose from only the 4 teas, and it is 3/4.
       - type: example
         heading: Two late deliveries
-        situation: Omar runs a cafe in Oldham. The probability that his bread is late is 0.2. For milk it is 0.5. The deliveries are independent. How likely is it that both are late?
+        situation: Omar runs a café in Oldham. The probability that his bread is late is 0.2. For milk it is 0.5. The deliveries are independent. How likely is it that both are late?
         diagram:
           kind: fraction
           title: Ten typical days

@@ -379,7 +379,7 @@ questions:
   - id: q6
     type: chooseOne
     difficulty: 2
-    prompt: A cafe uses 8 pints of milk. How many litres is that? Use 1 pint = 568 ml.
+    prompt: A café uses 8 pints of milk. How many litres is that? Use 1 pint = 568 ml.
     options:
       - text: 45.44 litres
         feedback: A litre is 1,000 ml, not 100 ml.

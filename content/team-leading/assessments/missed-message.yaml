@@ -6,7 +6,7 @@ concepts:
   - coaching
 minutes: 20
 situation: |-
-  Craig leads the front desk at a leisure centre in Dudley. On Monday he explained a new six-step refund process aloud, during a busy spell. He asked, "All clear?" and everyone nodded. Two part-time staff were not in.
+  Craig leads the front desk at a leisure centre in Dudley. On Monday he explained a new six-step refund process aloud, at a busy time. He asked, "All clear?" and everyone nodded. Two part-time staff were not in.
 
   On Wednesday one of them, Sofia, refunded £45 to the wrong account. Craig said in front of customers, "You are always so careless." She has hardly spoken since. He has not asked her what happened.
 

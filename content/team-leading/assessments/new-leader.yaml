@@ -47,4 +47,4 @@ rubric:
     keyPoints:
       - Preferring Joe because he is like me is bias
       - Set criteria first and compare evidence for everyone
-    nextStep: Ask why Joe came to mind, and describe a method that is fair to everyone.
+    nextStep: Ask why you thought of Joe first, and describe a method that is fair to everyone.

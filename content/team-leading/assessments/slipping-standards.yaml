@@ -11,7 +11,7 @@ situation: |-
   He has tried hard, yet six shifts have been left uncovered. Some colleagues ignore his rota because "he is not the boss". When Anita's manager asked about the gaps, she said, "That is Kyle's fault." She has now given Kyle an objective: "Do better."
 
   Meanwhile, Bev and Omar both demand the early shift on Fridays. They have stopped speaking to each other. Nobody has asked either of them why they want it.
-question: What should Anita do to put this right? Explain your reasons.
+question: What should Anita do to solve these problems? Explain your reasons.
 rubric:
   - id: handover
     title: The handover

@@ -42,7 +42,7 @@ lessons:
             - heading: Coaching
               tone: good
               points:
-                - '"I know how, but I am stuck"'
+                - '"I know how, but I need a plan"'
                 - You ask
             - heading: Mentoring
               tone: neutral
@@ -55,7 +55,7 @@ lessons:
         situation: Joy leads a team in a Norwich building society. Three people ask for help.
         steps:
           - Sam has never done an identity check. There is one correct procedure, so she trains him.
-          - Lucy knows her job but keeps running over time with customers. Joy coaches her.
+          - Lucy knows her job but often takes too long with customers. Joy coaches her.
           - Ade hopes to manage a branch one day. Joy introduces him to a mentor.
         result: Each person gets the kind of help that fits what is missing.
       - type: question

@@ -16,7 +16,7 @@ lessons:
 
           Good tasks to delegate are ones that repeat or that build a skill. Keep confidential matters, discipline and performance reviews.
 
-          Choose a person by **skill, time and interest**. If the task is urgent and a mistake would be costly, use proven skill. If there is time and low risk, develop a learner. Always choosing your best worker overloads them and holds others back.
+          Choose a person by **skill, time and interest**. If the task is urgent and a mistake would be costly, use proven skill. If there is time and low risk, develop a learner. Always choosing your best worker overloads them and stops others from learning.
         plain:
           - To delegate is to give part of your work to someone else.
           - You give responsibility (the duty to do it) and authority (the power to decide).
@@ -81,7 +81,7 @@ lessons:
           - Controlling every detail is micromanaging. Avoid it.
           - Accept a different method if it is safe, follows the rules and meets the standard.
           - When they bring a problem, ask what they suggest. Do not simply take the task back.
-        anotherWay: In a taxi, you say where you are going, when you must arrive and what you can spend. You may look at the map once or twice. You do not tell the driver when to change gear, and you do not take the wheel at the first queue.
+        anotherWay: In a taxi, you say where you are going, when you must arrive and what you can spend. You may look at the map once or twice. You do not tell the driver when to change gear, and you do not start driving yourself at the first queue.
       - type: diagram
         diagram:
           kind: steps
@@ -103,7 +103,7 @@ lessons:
           - 'Result and deadline: drinks for 80 people, ready by 9.30 am on 12 May.'
           - 'Limits: she can choose any approved supplier and spend up to £200. He tells Finance.'
           - 'Checkpoints: it is her first event, so they will talk for ten minutes each Monday.'
-        result: Zara chooses a supplier that Hugh would not have picked. It meets the brief, so he accepts it.
+        result: Zara chooses a supplier that Hugh would not have picked. It meets what they agreed, so he accepts it.
       - type: task
         heading: Write a handover
         instruction: Imagine asking someone to do your weekly food shopping. Write the handover in four lines.
@@ -187,7 +187,7 @@ questions:
         feedback: Sharing work matters, but this task needs proven skill.
       - text: Ann, who has priced many jobs correctly
         right: true
-      - text: Dee, who needs something to lift her confidence
+      - text: Dee, who needs something to build her confidence
         feedback: An urgent, risky task is a poor way to build confidence.
     explanation: Urgent work with a high cost of error goes to someone with proven skill.
     hints:

@@ -48,7 +48,7 @@ lessons:
           - She collects the till records and speaks to everyone who used it, including Liam.
           - She looks for evidence that clears him as well as evidence against him.
           - She finds an £80 refund that was paid correctly but not recorded. She reports this to her manager.
-        result: There is no theft case to answer. Acting on the first suspicion would have been unfair.
+        result: Nothing was stolen. Acting on the first suspicion would have been unfair.
       - type: question
         questionIds:
           - q1

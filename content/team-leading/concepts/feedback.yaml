@@ -127,7 +127,7 @@ lessons:
         points:
           - Be prompt, private and calm, but stop danger at once.
           - Ask for their view before agreeing a step.
-          - Check second-hand reports first.
+          - If someone else reported it, check the facts first.
 questions:
   - id: q1
     type: match
@@ -280,7 +280,7 @@ questions:
         feedback: However kind, this treats a rumour as a fact.
       - text: Tell Bilal that people find him rude
         feedback: This is a judgement based on a rumour.
-    explanation: A second-hand report must be checked before it becomes feedback.
+    explanation: Another person's report must be checked before it becomes feedback.
     hints:
       - How good is the evidence?
       - Could the leader describe the behaviour yet?

@@ -144,7 +144,7 @@ questions:
         right: The team decides alone
     explanation: The three styles differ in how much of the decision the leader keeps.
     hints:
-      - Think about who has a say.
+      - Think about who helps to decide.
       - Order the styles from most leader control to least.
       - Autocratic has the most leader control. Laissez-faire has the least.
   - id: q2

@@ -30,7 +30,7 @@ lessons:
           kind: comparison
           title: Match the response to the reason
           columns:
-            - heading: '"Why bother?"'
+            - heading: '"It is not needed"'
               tone: neutral
               points:
                 - Show the evidence
@@ -38,7 +38,7 @@ lessons:
               tone: cool
               points:
                 - Give training and practice
-            - heading: '"I lose out"'
+            - heading: '"I will lose something"'
               tone: caution
               points:
                 - Admit the loss

@@ -215,7 +215,7 @@ questions:
     prompt: Match each need to the comment that shows it is unmet.
     pairs:
       - left: Autonomy
-        right: '"I never get a say in how I work"'
+        right: '"I can never choose how I work"'
       - left: Competence
         right: '"I am not getting any better at this"'
       - left: Relatedness
@@ -224,7 +224,7 @@ questions:
     hints:
       - Put each need into everyday words.
       - Look for choice, progress and connection.
-      - Having a say is about choice.
+      - Autonomy is about choice.
   - id: q6
     type: chooseOne
     difficulty: 2
@@ -251,7 +251,7 @@ questions:
       - text: Give her a more interesting project
         feedback: This assumes that she is bored.
       - text: Quietly pass her work to other people
-        feedback: This assumes that she is overloaded, and takes away her say.
+        feedback: This assumes that she is overloaded, and decides without asking her.
       - text: Ask her friends what is wrong with her
         feedback: This invites guesses and harms her privacy.
       - text: Ask her in private what has changed

@@ -92,7 +92,7 @@ lessons:
 
           Check your **capacity**: the hours available after breaks, meetings and leave.
 
-          Some tasks cannot start until others finish. The longest chain of these is the **critical path**. It sets the earliest finish, so any delay on it delays the whole job. Other tasks can run alongside it. Making those faster does not bring the finish forward.
+          Some tasks cannot start until others finish. The longest chain of these is the **critical path**. It sets the earliest finish, so any delay on it delays the whole job. Other tasks can run alongside it. Making those faster does not make the job finish sooner.
 
           Finally, ask what could go wrong. Rate each risk by **likelihood and impact**, and prepare a backup for the biggest.
         plain:
@@ -102,7 +102,7 @@ lessons:
           - The critical path is the longest chain of tasks that must follow each other. It sets the earliest finish.
           - A delay on that path delays the whole job. Speeding up other tasks does not help.
           - Rate each risk by how likely it is and how much harm it would do. Prepare a backup for the biggest.
-        anotherWay: Think of a roast dinner. You heat the oven, roast the chicken and let it rest, in that order. The peas cook while that happens. Faster peas will not bring dinner forward, but a late oven makes everything late. The chicken is your critical path.
+        anotherWay: Think of a roast dinner. You heat the oven, roast the chicken and let it rest, in that order. The peas cook while that happens. Faster peas will not make dinner earlier, but a late oven makes everything late. The chicken is your critical path.
       - type: diagram
         diagram:
           kind: barModel
@@ -134,7 +134,7 @@ lessons:
         steps:
           - Each person is in for 8 hours, with 1 hour of breaks and briefings. That leaves 7 hours.
           - Capacity is 4 × 7 = 28 hours.
-          - The work needs 30 hours, so she is 30 − 28 = 2 hours short.
+          - The work needs 30 hours, so she needs 30 − 28 = 2 more hours.
         result: Isla asks for extra help a week ahead, before the shortage becomes a problem.
       - type: question
         questionIds:
@@ -345,7 +345,7 @@ questions:
         feedback: Only tasks on the critical path set the finish.
       - text: On building the stand
         right: true
-    explanation: Only shortening the critical path brings the finish forward.
+    explanation: Only shortening the critical path makes the job finish sooner.
     hints:
       - What sets the finish date?
       - Find the longest chain.

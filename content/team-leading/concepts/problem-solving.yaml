@@ -261,7 +261,7 @@ questions:
     prompt: A team's favourite idea has the highest score, but it would block a fire exit. What should the leader do?
     options:
       - text: Keep it, because the team supports it
-        feedback: Support cannot make up for failing an essential.
+        feedback: The team's support does not make it safe.
       - text: Remove it and compare the others
         right: true
       - text: Take one point off its total score

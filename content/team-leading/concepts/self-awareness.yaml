@@ -46,7 +46,7 @@ lessons:
         situation: Marek needs a deputy for his Glasgow shop. He thinks first of Ross, who supports the same football club.
         steps:
           - He asks himself why, and notices possible affinity bias.
-          - 'He writes three criteria: accurate cashing up, calm complaint handling and clear handovers.'
+          - 'He writes three criteria: accurate cash counts, calm complaint handling and clear handovers.'
           - He compares six months of evidence for everyone who is interested.
         result: Aisha has the strongest record. Marek can explain his choice to anyone.
       - type: question

@@ -171,7 +171,7 @@ questions:
         feedback: Freedom suits a team that is already performing.
       - text: Discuss it openly and agree the roles
         right: true
-      - text: Arrange a meal out to lift the mood
+      - text: Arrange a meal out to improve the mood
         feedback: The roles would still be unclear afterwards.
       - text: Wait, because the stage will soon pass
         feedback: The model does not promise that teams move on without help.
