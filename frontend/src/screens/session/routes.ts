@@ -1,4 +1,6 @@
 import { route, type Routes } from '../../navigation/route';
+import { ReviseScreen } from './ReviseScreen';
+import { SessionScreen } from './SessionScreen';
 import { SessionSummaryScreen } from './SessionSummaryScreen';
 
 export type SessionParams = {
@@ -9,20 +11,8 @@ export type SessionParams = {
   SessionSummary: undefined;
 };
 
-/** The summary's code loads with a session's, so that a browser can finish one with no network. */
-const withSummary = async <Screens>(loading: Promise<Screens>) =>
-  (await Promise.all([loading, loadSummary()]))[0];
-
 export const sessionRoutes: Routes<SessionParams> = {
-  Session: route(
-    'session/:pathwayId',
-    'Session',
-    async () => (await withSummary(import('./SessionScreen'))).SessionScreen,
-  ),
-  Revise: route(
-    'revise/:conceptIds',
-    'Revise',
-    async () => (await withSummary(import('./ReviseScreen'))).ReviseScreen,
-  ),
+  Session: route('session/:pathwayId', 'Session', SessionScreen),
+  Revise: route('revise/:conceptIds', 'Revise', ReviseScreen),
   SessionSummary: route('summary', 'Session summary', SessionSummaryScreen),
 };
