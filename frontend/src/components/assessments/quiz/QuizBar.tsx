@@ -21,7 +21,7 @@ export function QuizBar({ heading, answeredShare, secondsLeft, children }: QuizB
     <Stack gap="sm">
       <ProgressBar label="Questions answered" share={answeredShare} />
       <Row wrap gap="sm" justify="space-between">
-        <View ref={start} tabIndex={-1} aria-live="polite" style={{ maxWidth: '100%' }}>
+        <View ref={start} collapsable={false} tabIndex={-1} aria-live="polite" style={{ maxWidth: '100%' }}>
           <Text variant="label" tone="quiet" level={2}>
             {heading}
           </Text>
