@@ -228,3 +228,12 @@
   sector: 13
   about: For people who help clients with careers, housing or benefits.
   skills: [Helping conversations, Safeguarding, Working with information]
+
+- versions:
+    - title: Pearson BTEC Level 3 National Extended Certificate in Children's Play, Learning and Development
+      number: 601/7569/2
+      body: Pearson Education Ltd
+  level: 3
+  sector: 1
+  about: How young children grow, and how play helps them to learn.
+  skills: [Child development, Caring for children, Safeguarding]
