@@ -185,12 +185,15 @@ test('a manager returns one piece of work with a comment and signs off another',
 test('C40: a member who enters the code again is told so, and keeps the pathway after leaving', async ({
   page,
 }) => {
-  const { ann, code } = await kitchen();
+  const { ann, code, key } = await kitchen();
   await signIn(page, ann, '/teams/join');
   await type(page, 'Team code', code.toLowerCase());
   await press(page, 'Find the team');
   await expect(shown(page, 'You are already a member of Harbour Kitchen.')).toBeVisible();
   await press(page, 'Open the team');
+  await press(page, 'Take the skills check');
+  await expect(page).toHaveURL(new RegExp((await assignedEnrolment(ports, ann, key)).pathway.id));
+  await press(page, 'Back');
   await press(page, 'Leave this team');
   await press(page, 'Leave the team');
   await expect(shown(page, 'Training for work')).toBeVisible();

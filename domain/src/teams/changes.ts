@@ -7,7 +7,7 @@ import { chosenPeopleSchema, termsSchema } from './assignment';
 import { joinCodeSchema } from './joinCode';
 import { teamNameSchema } from './team';
 
-export const MAX_COMMENT_LENGTH = 1000;
+const MAX_COMMENT_LENGTH = 1000;
 
 /** Describes the team that a code belongs to. With `confirm`, it also joins it. */
 export const joinTeam = defineCallable({

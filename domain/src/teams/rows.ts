@@ -33,7 +33,6 @@ export const completionRowSchema = completionSchema.pick({
 export type CompletionRow = z.infer<typeof completionRowSchema>;
 
 export const memberRowSchema = personSchema.extend({ joinedOn: memberSchema.shape.joinedOn });
-export type MemberRow = z.infer<typeof memberRowSchema>;
 
 export function standingRow(standing: Standing, today: LocalDate): StandingRow {
   return standingRowSchema.parse({ ...standing, status: statusOf(standing, today) });

@@ -1,5 +1,5 @@
 import { membershipView } from '@stepwell/domain/teams/views';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
@@ -8,6 +8,7 @@ import { Section } from '../../components/kit/Section';
 import { Banner } from '../../components/teams/Banner';
 import { ConfirmChange } from '../../components/teams/ConfirmChange';
 import { RecordList } from '../../components/teams/RecordList';
+import { SkillsCheckOffer } from '../../components/teams/SkillsCheckOffer';
 import { StandingCard } from '../../components/teams/StandingCard';
 import { shortDate } from '../../components/teams/teamWords';
 import { WHAT_IS_SHARED, WhatIsShared } from '../../components/teams/WhatIsShared';
@@ -43,7 +44,10 @@ export function MembershipScreen({
                 <Notice message="Nothing is assigned to you now. New training will appear here and on Home." />
               )}
               {work.map(({ id, title, pathwayId, row }) => (
-                <StandingCard key={id} title={title} row={row} onPress={() => openAssigned(pathwayId)} />
+                <Fragment key={id}>
+                  <StandingCard title={title} row={row} onPress={() => openAssigned(pathwayId)} />
+                  {pathwayId && <SkillsCheckOffer pathwayId={pathwayId} />}
+                </Fragment>
               ))}
             </Section>
             {records.length > 0 && (

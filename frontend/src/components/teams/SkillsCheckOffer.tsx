@@ -1,0 +1,19 @@
+import { hasPlacement } from '@stepwell/domain/courses/outline';
+import { useJourney } from '../../hooks/pathways/usePathways';
+import { useGo } from '../../navigation/useGo';
+import { Notice } from '../kit/Notice';
+
+/** An assigned pathway starts without the goal's own screen, where the check is usually offered. */
+export function SkillsCheckOffer({ pathwayId }: { pathwayId: string }) {
+  const go = useGo();
+  const journey = useJourney(pathwayId).data;
+  if (!journey || journey.progress.revision > 0 || !hasPlacement(journey.outline)) return null;
+  const { title, courseId } = journey.pathway;
+  return (
+    <Notice
+      icon="speedometer"
+      message={`Do you know some of ${title} already? A short check lets you skip those lessons. You still take the assessments.`}
+      action={{ label: 'Take the skills check', onPress: () => go.to('Placement', { courseId, pathwayId }) }}
+    />
+  );
+}
