@@ -94,7 +94,7 @@ test('A lesson is finished by voice alone', async ({ page }) => {
   await speech.untilListening();
   expect(await speech.takeSpoken()).toHaveLength(1);
 
-  let { text } = await exchange('repeat');
+  const { text } = await exchange('repeat');
   expect(await exchange('slower')).toEqual({ text, rate: 0.75 });
   expect((await exchange('what is a physical hazard')).text).toMatch(/^The lesson says this/);
 
@@ -102,9 +102,10 @@ test('A lesson is finished by voice alone', async ({ page }) => {
     if (await page.getByRole('button', { name: /^Listening. Answer/ }).isVisible()) {
       const asked = await question();
       expect((await exchange('hint')).text).toContain(asSpoken(asked.hints[0]));
-      expect((await exchange(answerAloud(asked, text))).text).toContain('That is right');
+      const reading = await exchange('repeat');
+      expect((await exchange(answerAloud(asked, reading.text))).text).toContain('That is right');
     }
-    ({ text } = await exchange('next'));
+    await exchange('next');
   }
 
   expect(await speech.overheard()).toEqual([]);

@@ -5,12 +5,13 @@ const PHRASES = {
   faster: 'faster|quicker|speed up|(?:speak|talk|go) faster|too slow',
   hint: '(?:(?:give me|i need|can i have) )?(?:a |another |the next )?(?:hints?|clue)|i am stuck',
   stop: 'stop|stop (?:listening|talking|hands free)|pause|quit|exit|be quiet',
+  yes: 'yes|yeah|yep',
+  no: 'no|nope|no (?:carry on|continue)|not now|do not skip|don t skip',
   help: 'help|what can i say',
 };
 export type Command = keyof typeof PHRASES;
 
-const COURTESY =
-  /^(?:(?:ok|okay|um|er|right|yes|please|can you|could you) )+| (?:please|thanks|thank you|now)$/g;
+const COURTESY = /^(?:(?:ok|okay|um|er|right|yes|please|can you|could you) )+| (?:please|thanks|thank you)$/g;
 
 /** A command is the whole phrase, so "what happens next?" and "stop the bacteria" are not commands. */
 export function commandIn(phrase: string): Command | undefined {

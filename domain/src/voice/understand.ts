@@ -1,4 +1,6 @@
 import type { Question, Response } from '../questions/question';
+import { showQuestion } from '../questions/shown';
+import { spokenQuestion } from '../questions/spoken';
 import { requestIn } from '../tutor/requests';
 import { needsSupport } from '../tutor/safeguarding/needsSupport';
 import { commandIn, type Command } from './commands';
@@ -24,8 +26,9 @@ const LONGEST_MUMBLE = 2;
 export function understand(phrase: string, open: OpenQuestion | null, picked: string[] = []): Meaning {
   if (needsSupport(phrase)) return { kind: 'message' };
   const command = commandIn(phrase);
-  if (command) return { kind: 'command', command };
-  if (!open) return { kind: 'message' };
+  if (!open) return command ? { kind: 'command', command } : { kind: 'message' };
+  // With a question open, these two may be options.
+  if (command && command !== 'yes' && command !== 'no') return { kind: 'command', command };
 
   const isMumble = phrase.trim().split(/\s+/).length <= LONGEST_MUMBLE && !requestIn(phrase);
   return answerIn(phrase, open, picked) ?? (isMumble ? { kind: 'partial', picked } : { kind: 'message' });
@@ -65,4 +68,8 @@ export function howToAnswer({ question }: OpenQuestion, picked: string[] = []): 
     case 'match':
       return `Which letter goes with this?\n${question.pairs[picked.length]?.left}`;
   }
+}
+
+export function askedAgain(open: OpenQuestion): string {
+  return `${spokenQuestion({ ...showQuestion(open.question, ''), choices: open.shown })}\n${howToAnswer(open)}`;
 }

@@ -123,3 +123,11 @@ it('only ever answers with options that are shown', () => {
     ),
   );
 });
+
+it('takes "no" as an answer only while a question is open', () => {
+  expect(understand('No thanks', null)).toEqual({ kind: 'command', command: 'no' });
+  expect(understand('no', { question: CHOOSE_ONE, shown: ['Yes', 'No'] })).toEqual({
+    kind: 'answer',
+    response: ['No'],
+  });
+});

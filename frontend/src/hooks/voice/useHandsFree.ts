@@ -2,7 +2,7 @@ import type { Response } from '@stepwell/domain/questions/question';
 import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
 import type { Command } from '@stepwell/domain/voice/commands';
 import { fasterThan, slowerThan } from '@stepwell/domain/voice/speechRates';
-import { howToAnswer, understand, type OpenQuestion } from '@stepwell/domain/voice/understand';
+import { askedAgain, howToAnswer, understand, type OpenQuestion } from '@stepwell/domain/voice/understand';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsShowing } from '../../navigation/useIsShowing';
 import { closeMicrophone, listen, type ListeningEnd } from '../../services/device/recogniser';
@@ -21,12 +21,14 @@ interface HandsFreeOptions {
   step: { key: string | number; speech: string };
   question: OpenQuestion | null;
   onNext: () => void;
+  /** Given while the step is an offer, which "yes" takes and "no" turns down. */
+  onDecline?: () => void;
   /** Sets the answer and submits it. */
   onAnswer: (response: Response) => void;
 }
 
 /** Runs a session by voice: the tutor reads each step, listens, and acts on what it hears. */
-export function useHandsFree({ chat, step, question, onNext, onAnswer }: HandsFreeOptions) {
+export function useHandsFree({ chat, step, question, onNext, onDecline, onAnswer }: HandsFreeOptions) {
   const { narrator } = useServices();
   const [{ speechRate }, changeSettings] = useSettings();
   const { sentence, read, stop: stopReading } = useReadAloud(chat.tutor.voice);
@@ -39,6 +41,8 @@ export function useHandsFree({ chat, step, question, onNext, onAnswer }: HandsFr
   const active = useIsShowing() && mode === 'running';
   const wholeStep = question ? `${step.speech}\n${howToAnswer(question)}` : step.speech;
 
+  const tellTutor = (phrase: string) => chat.send(phrase, { spoken: true });
+
   async function say(line: string, speed?: number) {
     setSaid(line);
     setHasVoice((await read(line, speed)) !== 'noVoice');
@@ -47,24 +51,28 @@ export function useHandsFree({ chat, step, question, onNext, onAnswer }: HandsFr
   async function repeat(speed: number) {
     picked.current = [];
     changeSettings({ speechRate: speed });
-    await say(wholeStep, speed);
+    // After a hint, the step's speech is only that hint, and someone who is not looking needs the options again.
+    const isAsked = !question || step.speech.includes(question.question.prompt);
+    await say(isAsked ? wholeStep : `${step.speech}\n${askedAgain(question)}`, speed);
   }
 
-  const commands: Record<Command, () => string | void | Promise<string | void>> = {
+  const commands: Record<Command, (phrase: string) => string | void | Promise<string | void>> = {
     next: () =>
       question ? `This question needs an answer first.\n${howToAnswer(question, picked.current)}` : onNext(),
     repeat: () => (said === chat.turns.at(-1)?.text ? said : repeat(speechRate)),
     slower: () => repeat(slowerThan(speechRate)),
     faster: () => repeat(fasterThan(speechRate)),
-    hint: () => chat.send(QUICK_REPLIES.hint, { spoken: true }),
+    hint: () => tellTutor(QUICK_REPLIES.hint),
     stop: () => setMode('off'),
+    yes: (phrase) => (onDecline ? onNext() : tellTutor(phrase)),
+    no: (phrase) => (onDecline ? onDecline() : tellTutor(phrase)),
     help: () => WHAT_TO_SAY,
   };
 
   const respond = useEffectEvent(async (phrase: string): Promise<string | void> => {
     const meaning = understand(phrase, question, picked.current);
-    if (meaning.kind === 'command') return commands[meaning.command]();
-    if (meaning.kind === 'message' || !question) return chat.send(phrase, { spoken: true });
+    if (meaning.kind === 'command') return commands[meaning.command](phrase);
+    if (meaning.kind === 'message' || !question) return tellTutor(phrase);
     picked.current = meaning.kind === 'partial' ? meaning.picked : [];
     return meaning.kind === 'partial' ? howToAnswer(question, meaning.picked) : onAnswer(meaning.response);
   });
