@@ -7,7 +7,8 @@ import { Notice } from '../kit/Notice';
 export function SkillsCheckOffer({ pathwayId }: { pathwayId: string }) {
   const go = useGo();
   const journey = useJourney(pathwayId).data;
-  if (!journey || journey.progress.revision > 0 || !hasPlacement(journey.outline)) return null;
+  if (!journey || !hasPlacement(journey.outline)) return null;
+  if (journey.route.lessonsLeft === 0 || journey.progress.testedOut.length > 0) return null;
   const { title, courseId } = journey.pathway;
   return (
     <Notice
