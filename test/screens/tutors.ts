@@ -18,12 +18,15 @@ export const tutorsTour: Tour = async ({ page, learner, capture }) => {
     text: 'Yes. It is a solid thing that should not be there. Which **type** is that?',
     notice: null,
   });
-  await captureAt('AI can make mistakes', 'chat-reply');
+  await captureAt('It is a solid thing', 'chat-reply');
   await sendMessage(page, 'Here is a longer message, which the tutor is not able to answer.');
   await answerCall({ refused: true });
   await captureAt('try rephrasing', 'chat-refused');
   await sendMessage(page, 'I do not feel safe at home');
   await captureAt('Childline', 'chat-support');
+  await press(page, 'Call or text someone');
+  await captureAt('People who can help', 'helplines');
+  await press(page, 'Close');
 
   await press(page, /^Change tutor/);
   await captureAt('Switch tutor', 'switch-tutor');

@@ -1,6 +1,6 @@
 import type { CharacterId } from './characterId';
 
-export interface Character {
+interface Character {
   name: string;
   styleSummary: string;
   /** The teaching method, as an instruction to the model. */

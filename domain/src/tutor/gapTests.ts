@@ -8,7 +8,7 @@ import { blocksOf } from './lessonParts';
 const KEY_TERM = /\*\*(?!\s|not\*)([^*]{1,29}[^*:.\s])\*\*/;
 const FEWEST_OTHER_WORDS = 3;
 
-export interface GapTest {
+interface GapTest {
   ask: string;
   term: string;
   sentence: string;

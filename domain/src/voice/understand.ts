@@ -12,7 +12,7 @@ export interface OpenQuestion {
   shown: string[];
 }
 
-export type Meaning =
+type Meaning =
   | { kind: 'command'; command: Command }
   | { kind: 'answer'; response: Response }
   /** An order or a set of pairs that is not finished, or nothing that can be used. Ask again. */

@@ -7,7 +7,7 @@ export interface Mark {
   opacity?: number;
 }
 
-export interface Skin {
+interface Skin {
   base: string;
   shade: string;
   /** The nose and the line of the mouth. */
