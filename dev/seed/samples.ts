@@ -4,12 +4,24 @@ import { addDays, localDateOf } from '@stepwell/domain/core/dates';
 import { seedCatalogue } from '../catalogue/seed';
 import { emulatorAdmin } from '../emulators/admin';
 import { devPorts } from '../functions/ports';
+import { submitAttempt } from './attempts';
 import { createLearner } from './learners';
 import { startPathway } from './pathways';
 import { study } from './study';
 import { MANAGER_EMAIL, seedSampleTeam } from './team';
 
 const LEARNER_EMAIL = 'learner@example.test';
+
+/** By how many days ago: each assessment, and the share that was right. */
+const ATTEMPTS: Record<number, [string, number][]> = {
+  17: [['foundations-quiz', 0.6]],
+  14: [
+    ['foundations-quiz', 0.9],
+    ['sandwich-shop', 1],
+  ],
+  7: [['clean-kitchen-quiz', 0.85]],
+  4: [['hazard-survey', 1]],
+};
 
 async function seedSampleLearner(ports: Ports): Promise<void> {
   const daysAgo = (days: number) => addDays(localDateOf(new Date()), -days);
@@ -29,6 +41,12 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
   });
   for (const days of [21, 19, 17, 14, 13, 12, 10, 9, 7, 6, 4, 3, 2, 1]) {
     await study(ports, maya, [13, 9, 6, 3, 2].includes(days) ? maths : food, [daysAgo(days)]);
+    for (const [assessment, shareRight] of ATTEMPTS[days] ?? []) {
+      await submitAttempt(ports, maya, food, `food-safety-${assessment}`, {
+        shareRight,
+        localDate: daysAgo(days),
+      });
+    }
   }
 }
 

@@ -9,6 +9,7 @@ import { PathwayHeader } from '../../components/pathway/PathwayHeader';
 import { PathwayOptions } from '../../components/pathway/PathwayOptions';
 import { PathwaySwitcher } from '../../components/pathway/PathwaySwitcher';
 import { RouteMap } from '../../components/pathway/RouteMap';
+import { SkillsCheckOffer } from '../../components/teams/SkillsCheckOffer';
 import { useToday } from '../../hooks/app/useToday';
 import { useChosenJourney } from '../../hooks/pathways/useChosenJourney';
 
@@ -33,6 +34,7 @@ export function PathwayScreen() {
             <Fragment key={journey.pathway.id}>
               <PathwaySwitcher journey={journey} journeys={journeys} />
               <PathwayHeader journey={journey} />
+              {journey.pathway.assignment && <SkillsCheckOffer pathwayId={journey.pathway.id} />}
               {journey.outline.author.notice && <Notice message={journey.outline.author.notice} />}
               <Section title="Your route">
                 <RouteMap journey={journey} />
