@@ -45,7 +45,7 @@ export function speechOf(session: Session, setting: Setting) {
   const question =
     isOpen && spokenQuestion(showQuestion(step.question, session.id), setting.plan.visualNumbers);
   const news = joined(linesOf(session, setting));
-  const choice = isOffer(step) && `Say “next” to choose: ${offerWords(step).accept}`;
+  const choice = isOffer(step) && `Say “yes” to choose: ${offerWords(step).accept}. Otherwise say “no”.`;
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);
   return { key: `${place}/${past.length}/${latest}`, latest, whole: joined([news, question]) };
 }

@@ -1,6 +1,7 @@
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { currentLesson, lessonBehind } from '@stepwell/domain/session/setting';
 import { speechOf } from '@stepwell/domain/session/speech';
+import { isOffer } from '@stepwell/domain/session/state';
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
 import { useState } from 'react';
 import { useTutorChat } from '../tutors/useTutorChat';
@@ -32,6 +33,7 @@ export function useSessionTutor({ session, setting, dispatch }: LiveSession) {
     step: { key: speech.key, speech: speech.latest },
     question: open && { question: open, shown: showQuestion(open, session.id).choices },
     onNext: () => dispatch({ type: 'next' }),
+    onDecline: isOffer(step) ? () => dispatch({ type: 'decline' }) : undefined,
     onAnswer: (response) => dispatch({ type: 'respond', response }, { type: 'next' }),
   });
 
