@@ -9,9 +9,9 @@ import { ListRow } from '../kit/ListRow';
 export function PalaceCard({ progress }: { progress: Progress }) {
   const go = useGo();
   const now = useNow();
-  const concepts = Object.values(progress.concepts);
-  const due = concepts.filter((concept) => isDue(concept, now)).length;
-  const counts = [countOf(concepts.length, 'concept'), due > 0 && `${due} ready to revise`]
+  const { concepts } = progress.summary.totals;
+  const due = Object.values(progress.concepts).filter((concept) => isDue(concept, now)).length;
+  const counts = [countOf(concepts, 'concept'), due > 0 && `${due} ready to revise`]
     .filter(Boolean)
     .join(' · ');
   return (
@@ -20,7 +20,7 @@ export function PalaceCard({ progress }: { progress: Progress }) {
         icon="git-network"
         hue="purple"
         title="Mind Palace"
-        detail={concepts.length > 0 ? counts : 'It grows with each lesson.'}
+        detail={concepts > 0 ? counts : 'It grows with each lesson.'}
         onPress={() => go.to('MindPalace')}
       />
     </ListCard>

@@ -1,13 +1,15 @@
 import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
 import { recordOf, type GoalRecord } from '@stepwell/domain/assessments/record';
 import { useMutation } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { shareAsPdf } from '../../services/device/share';
 import { recordHtml } from '../../services/record/recordHtml';
 import type { ListQuery } from '../../services/services';
 import { loadingFrom, type Loading } from '../app/loading';
 import { useOwnCollection } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
-import { useChosenJourney } from '../pathways/useChosenJourney';
+import { eachOnce } from '../pathways/useChosenJourney';
+import { useCompletedJourneys, useJourneys } from '../pathways/usePathways';
 import { useAccount } from '../profile/useAccount';
 import { useProgress } from '../progress/useProgress';
 
@@ -17,25 +19,52 @@ const WRITTEN_PASSES: ListQuery = {
   limit: 200,
 };
 
+/** Firestore allows a query 30 combinations of values, and each pathway makes six. */
+const MOST_NAMED_PATHWAYS = 5;
+
 interface LearnerRecord {
   name: string;
   goals: GoalRecord[];
+  /** Finished goals that are not among `goals`. */
+  earlierGoals: number;
 }
 
-export function useRecord(): Loading<LearnerRecord> {
+/** On these pathways or, with null, on every one. */
+function useWrittenPasses(pathwayIds: string[] | null) {
+  const named = pathwayIds && pathwayIds.length <= MOST_NAMED_PATHWAYS ? pathwayIds.join() : null;
+  const query = useMemo(
+    () =>
+      named === null
+        ? WRITTEN_PASSES
+        : { ...WRITTEN_PASSES, where: { ...WRITTEN_PASSES.where, pathwayId: named.split(',') } },
+    [named],
+  );
+  return useOwnCollection(ATTEMPTS, query, attemptSchema);
+}
+
+/** The open goals and the latest finished one or, with `whole`, every goal. */
+export function useRecord(whole: boolean): Loading<LearnerRecord> {
   const account = useAccount();
-  const chosen = useChosenJourney();
   const progress = useProgress();
-  const attempts = useOwnCollection(ATTEMPTS, WRITTEN_PASSES, attemptSchema);
+  const open = useJourneys();
+  const completed = useCompletedJourneys(whole ? 'all' : 'latest');
+  const journeys = eachOnce(open.data, completed.data);
+  const finished = progress.data?.summary.totals.pathwaysCompleted ?? 0;
+  const earlierGoals = whole ? 0 : Math.max(0, finished - 1);
+  const attempts = useWrittenPasses(
+    progress.data && earlierGoals === 0 ? null : journeys.map(({ pathway }) => pathway.id),
+  );
   const written = attempts.data ?? (attempts.error && []);
   const record = account.data &&
-    chosen.data &&
+    open.data &&
+    (completed.data || (completed.error && !whole)) &&
     progress.data &&
     written && {
       name: account.data.displayName,
-      goals: recordOf(chosen.data.journeys, progress.data.concepts, written),
+      goals: recordOf(journeys, progress.data.concepts, written),
+      earlierGoals,
     };
-  return loadingFrom([account, chosen, progress], record ?? undefined);
+  return loadingFrom([account, open, completed, progress], record || undefined);
 }
 
 export function useShareRecord() {

@@ -12,15 +12,13 @@ import { RouteStrip } from '../../components/pathway/RouteStrip';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useNow, useToday } from '../../hooks/app/useToday';
-import { useJourneys } from '../../hooks/pathways/usePathways';
+import { useEarlyJourneys } from '../../hooks/pathways/usePathways';
 import { useAccount } from '../../hooks/profile/useAccount';
-import { useProgress } from '../../hooks/progress/useProgress';
 
 /** Always the same four cards in the same order: today, streak, next assessment and Mind Palace. */
 export function HomeScreen() {
   const today = useToday();
-  const journeys = useJourneys();
-  const progress = useProgress().data;
+  const { journeys, progress } = useEarlyJourneys();
   const { visualPathway } = useTeachingPlan();
   // A manager can assign a pathway at any time.
   useRefreshOnReturn('pathways');

@@ -1,11 +1,13 @@
 import { NOT_A_CERTIFICATE, SELF_RECORDED_MEANS } from '@stepwell/domain/assessments/record';
+import { countOf } from '@stepwell/domain/core/wording';
+import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { HeroCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Icon } from '../../components/kit/Icon';
 import { Row, Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { ErrorNotice } from '../../components/kit/Notice';
+import { ErrorNotice, Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
@@ -15,10 +17,12 @@ import { useGo } from '../../navigation/useGo';
 
 export function RecordScreen() {
   const go = useGo();
-  const record = useRecord();
+  const [whole, setWhole] = useState(false);
+  const record = useRecord(whole);
   const share = useShareRecord();
   const { data } = record;
   const goals = data?.goals ?? [];
+  const earlier = data?.earlierGoals ?? 0;
   const passes = goals.flatMap((goal) => goal.passes);
   const skills = new Set(goals.flatMap(({ shownSkills }) => shownSkills.map(({ id }) => id)));
   const selfRecorded = passes.filter(({ basis }) => basis === 'self').length;
@@ -26,25 +30,28 @@ export function RecordScreen() {
   return (
     <Screen
       title="My record"
-      instruction="This lists what you have shown, by goal. Press Share as a PDF to save it or send it."
+      instruction={`This lists what you have shown, by goal. Press ${earlier > 0 ? 'Show my whole record, then ' : ''}Share as a PDF to save it or send it.`}
       footer={
-        data &&
-        goals.length > 0 && (
+        (data ? goals.length + earlier > 0 : whole && !record.error) && (
           <>
             <ErrorNotice error={share.error} />
-            <Button
-              icon="share-outline"
-              label="Share as a PDF"
-              busy={share.isPending}
-              onPress={() => share.mutate(data)}
-            />
+            {earlier > 0 ? (
+              <Button icon="document-text" label="Show my whole record" onPress={() => setWhole(true)} />
+            ) : (
+              <Button
+                icon="share-outline"
+                label="Share as a PDF"
+                busy={!data || share.isPending}
+                onPress={() => data && share.mutate(data)}
+              />
+            )}
           </>
         )
       }
     >
       <Loadable source={record} skeleton={[140, 96, 220]}>
         {({ name }) =>
-          goals.length === 0 ? (
+          goals.length + earlier === 0 ? (
             <EmptyState
               icon="document-text"
               title="Your record starts with one pass"
@@ -69,6 +76,11 @@ export function RecordScreen() {
                   {NOT_A_CERTIFICATE}
                 </Text>
               </HeroCard>
+              {earlier > 0 && (
+                <Notice
+                  message={`These are your latest goals. Your whole record has ${countOf(earlier, 'earlier goal')} too, and you can share it.`}
+                />
+              )}
               <StatTiles
                 stats={[
                   { icon: 'sparkles', hue: 'accent', figure: String(skills.size), label: 'Skills shown' },

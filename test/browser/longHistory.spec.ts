@@ -1,0 +1,70 @@
+import { passRequired } from '../../dev/seed/attempts';
+import { createLearner } from '../../dev/seed/learners';
+import { startPathway } from '../../dev/seed/pathways';
+import { study } from '../../dev/seed/study';
+import { takeLessons } from '../../dev/seed/teamCalls';
+import { expectAccessible } from './support/accessibility';
+import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
+import { gate } from './support/goals';
+
+test('Home waits for neither a new device’s first sync nor, after that, any reply', async ({
+  page,
+  baseURL,
+}) => {
+  const sam = await createLearner(ports);
+  await study(ports, sam, await startPathway(ports, sam, 'food-safety'), [-400, -2, -1].map(daysFromToday));
+  const firstSync = gate();
+  await page.route('**/syncProgress', (route) => firstSync.opened.then(() => route.continue()));
+
+  await signIn(page, sam);
+  await expect(shown(page, '2-day streak')).toBeVisible();
+  await expect(shown(page, /^\d concepts$/)).toBeVisible();
+  const lesson = page.getByRole('heading', { level: 3 }).first();
+  const nextLesson = await lesson.innerText();
+
+  const downloadedAhead = page.waitForResponse('**/getCourseParts');
+  firstSync.open();
+  await downloadedAhead;
+  await expect(shown(page, /ready to revise/)).toBeVisible();
+  await expect(lesson).toHaveText(nextLesson);
+  await expectAccessible(page);
+
+  await page.route(
+    ({ origin }) => origin !== baseURL,
+    () => {},
+  );
+  await page.reload();
+  await expect(lesson).toHaveText(nextLesson);
+});
+
+test('earlier finished goals are read only when the learner asks for them', async ({ page }) => {
+  const sam = await createLearner(ports);
+  async function finish(course: string) {
+    const enrolment = await startPathway(ports, sam, course);
+    await takeLessons(ports, sam, enrolment);
+    await passRequired(ports, sam, enrolment);
+    return enrolment.pathway;
+  }
+  const [earlier, latest] = [await finish('food-safety'), await finish('team-leading')];
+  await startPathway(ports, sam, 'functional-maths');
+  const requests: string[] = [];
+  page.on('request', (request) => requests.push(request.postData() ?? ''));
+  const heading = (name: string) => page.getByRole('heading', { name, exact: true });
+
+  await signIn(page, sam, '/assessments');
+  await press(page, /^My record/);
+  await expect(heading(latest.title)).toBeVisible();
+  await expect(shown(page, /has 1 earlier goal/)).toBeVisible();
+  expect(requests.join()).not.toContain(earlier.courseId);
+  await expectAccessible(page);
+
+  await press(page, 'Show my whole record');
+  await expect(heading(earlier.title)).toBeVisible();
+  await press(page, 'Share as a PDF');
+  await expect(page.frameLocator('#print-frame').locator('body')).toContainText(earlier.title);
+
+  await page.goto('/pathway');
+  await press(page, 'Switch pathway');
+  await page.getByRole('radio', { name: earlier.title }).click();
+  await expect(heading(earlier.title)).toBeVisible();
+});
