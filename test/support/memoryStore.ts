@@ -1,9 +1,10 @@
 import { Failure } from '@stepwell/domain/core/failure';
+import type { DeviceStore } from '@stepwell/frontend/src/services/services';
 
 /** A device store in memory. Set `full` to make every write fail. */
 export function memoryStore() {
   const files = new Map<string, string>();
-  const store = {
+  const store: DeviceStore & { files: typeof files; full: boolean } = {
     files,
     full: false,
     read: async (folder, name) => files.get(`${folder}/${name}`) ?? null,
