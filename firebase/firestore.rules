@@ -121,9 +121,16 @@ service cloud.firestore {
             || (status in ['active', 'paused'] && resource.data.status != 'completed');
         }
 
+        // A learner can tick any skill, so this gives nothing away. An assigned pathway is never a draft.
+        function isOwnHeld(conceptIds) {
+          return conceptIds == resource.data.heldConceptIds
+            || (resource.data.status == 'draft' && isIdList(conceptIds, 3000));
+        }
+
         allow update: if mayWrite() && isPlan(request.resource.data) && isOwnStatus(request.resource.data.status)
+          && isOwnHeld(request.resource.data.heldConceptIds)
           && changesOnly(['weekdays', 'timeSlots', 'sessionMinutes', 'pace', 'moduleIds', 'examDate',
-            'characterId', 'status', 'startDate', 'projectedEnd']);
+            'characterId', 'status', 'startDate', 'projectedEnd', 'heldConceptIds']);
       }
 
       match /sessionLogs/{logId} {

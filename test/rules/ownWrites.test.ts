@@ -15,6 +15,7 @@ beforeEach(() =>
     'users/kim': { v: 1, role: 'manager' },
     'users/sam/profile/skills': { v: 1, held: {} },
     'users/sam/pathways/p': anEnrolment().pathway,
+    'users/sam/pathways/draft': anEnrolment({ status: 'draft' }).pathway,
     'users/sam/pathways/done': anEnrolment({ status: 'completed' }).pathway,
   }),
 );
@@ -27,6 +28,11 @@ describe('only its owner can write', () => {
       'a plan',
       '/pathways/p',
       { weekdays: [2], timeSlots: ['07:30', '18:00'], moduleIds: ['m0', 'm2', 'm1'], status: 'paused' },
+    ],
+    [
+      'the skills that a draft starts with',
+      '/pathways/draft',
+      { status: 'active', heldConceptIds: ['m0c0'] },
     ],
     ['a session log', '/sessionLogs/own', log('own')],
     ...characterIdSchema.options.map((characterId) => [
@@ -54,6 +60,8 @@ describe('not even its owner can write', () => {
     ['an assignment', '/pathways/p', { assignment: { id: 'a' } }],
     ['another course', '/pathways/p', { courseId: 'other' }],
     ['skipped lessons', '/pathways/p', { heldConceptIds: ['m0c0'] }],
+    ['skills that are not a list', '/pathways/draft', { heldConceptIds: 'm0c0' }],
+    ['a pathway as a draft again', '/pathways/p', { status: 'draft' }],
     ['fewer required assessments', '/pathways/p', { requiredAssessmentIds: [] }],
     ['fewer modules', '/pathways/p', { moduleIds: ['m0'] }],
     ['no days', '/pathways/p', { weekdays: [] }],

@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from '../core/dates';
-import type { CourseOutline } from '../courses/outline';
+import { conceptsOf, type CourseOutline } from '../courses/outline';
+import type { Holdings } from '../goals/holdings';
 import type { PathwayProgress } from '../progress/state';
 import type { Pathway, Plan } from './pathway';
 import { isPathwayComplete, routeOf, type Route } from './route';
@@ -28,8 +29,27 @@ export interface Journey extends JourneyFacts {
   nextDate: LocalDate;
 }
 
-export function journeyOf(facts: JourneyFacts & { today: LocalDate; shortSessions: boolean }): Journey {
-  const { pathway, outline, progress, today, shortSessions } = facts;
+interface TodaysFacts extends JourneyFacts {
+  today: LocalDate;
+  shortSessions: boolean;
+  /** Only a draft needs them. */
+  holdings?: Holdings;
+}
+
+/**
+ * A draft agrees with the gap analysis, whatever is ticked or shown after it is made. Its first pass ends
+ * that, or passes could remove its last lessons here while the server still waited for them.
+ */
+function withSkillsHeldNow({ pathway, outline, progress, holdings }: TodaysFacts): Pathway {
+  const hasPass = Object.values(progress.assessments).some(({ passedOn }) => passedOn);
+  if (pathway.status !== 'draft' || hasPass || !holdings) return pathway;
+  const heldConceptIds = conceptsOf(outline).flatMap(({ id }) => (holdings.has(id) ? id : []));
+  return { ...pathway, heldConceptIds };
+}
+
+export function journeyOf(facts: TodaysFacts): Journey {
+  const { outline, progress, today, shortSessions } = facts;
+  const pathway = withSkillsHeldNow(facts);
   const route = routeOf(outline, pathway, progress);
   const sessionMinutes = sittingMinutes(pathway.sessionMinutes, shortSessions);
   const doneToday = progress.lastStudied?.date === today ? progress.lastStudied.sessions : 0;

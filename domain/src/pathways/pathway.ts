@@ -37,7 +37,7 @@ export const pathwaySchema = z.object({
   ...goalKeySchema.shape,
   title: z.string(),
   courseId: idSchema,
-  /** Skills held when the pathway was made. Their lessons are left out. */
+  /** Skills held when the pathway started. Their lessons are left out. */
   heldConceptIds: z.array(idSchema),
   /** The pathway is complete when its lessons are done and these are passed. */
   requiredAssessmentIds: z.array(idSchema),

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { aJourney, aLog, anEnrolment, anOutline, eventOf } from '../../../test/support/journeys';
 import { conceptsOf } from '../../src/courses/outline';
+import { journeyOf } from '../../src/pathways/journey';
 import { SESSION_LENGTHS } from '../../src/pathways/pathway';
 import { applyEvent } from '../../src/progress/reducer';
-import { NO_PROGRESS } from '../../src/progress/state';
+import { NO_PROGRESS, progressOn } from '../../src/progress/state';
 
 const TODAY = '2027-01-11';
 const ALL_LESSONS = conceptsOf(anOutline()).flatMap(({ lessons }) => lessons.map(({ id }) => id));
@@ -47,4 +48,22 @@ it('is not complete on lessons alone', () => {
   expect(aJourney(TODAY, anEnrolment({ requiredAssessmentIds: [] }), after(ALL_LESSONS)).status).toBe(
     'completed',
   );
+});
+
+it('follows the skills that are held now while it is a draft, until it starts or has a pass', () => {
+  const held = (status, assessments = {}) =>
+    journeyOf({
+      ...anEnrolment({ status, heldConceptIds: ['m0c0'] }),
+      progress: { ...progressOn(NO_PROGRESS, 'p'), assessments },
+      holdings: new Map([
+        ['m2c0', 'said'],
+        ['elsewhere', 'said'],
+        ['m1c0', 'shown'],
+      ]),
+      today: TODAY,
+      shortSessions: false,
+    }).pathway.heldConceptIds;
+  expect(held('draft')).toEqual(['m1c0', 'm2c0']);
+  expect(held('active')).toEqual(['m0c0']);
+  expect(held('draft', { m1quiz: { attempts: 1, bestScore: 90, passedOn: TODAY } })).toEqual(['m0c0']);
 });

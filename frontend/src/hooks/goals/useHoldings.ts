@@ -14,13 +14,13 @@ import { useProgress } from '../progress/useProgress';
 
 const TOO_MANY = `That was not saved. Stepwell keeps your answers for up to ${countOf(MAX_DECLARED_SKILLS, 'skill')}.`;
 
-export function useDeclaredSkills() {
-  return useOwnDocument(DECLARED_SKILLS_PATH, declaredSkillsSchema);
+export function useDeclaredSkills(wanted = true) {
+  return useOwnDocument(wanted ? DECLARED_SKILLS_PATH : null, declaredSkillsSchema);
 }
 
-/** The skills that the learner has ticked or shown, on any goal. */
-export function useHoldings(): Loading<Holdings> {
-  const declared = useDeclaredSkills();
+/** The skills that the learner has ticked or shown, on any goal. They are not read until they are wanted. */
+export function useHoldings(wanted = true): Loading<Holdings> {
+  const declared = useDeclaredSkills(wanted);
   const progress = useProgress();
   const ticks = declared.data?.held;
   const concepts = progress.data?.concepts;

@@ -10,7 +10,9 @@ import { useSave } from '../app/useSave';
 import { OPEN_PATHWAYS } from './usePathways';
 
 type OwnFields = Plan &
-  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd'> & { status: 'active' | 'paused' };
+  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd' | 'heldConceptIds'> & {
+    status: 'active' | 'paused';
+  };
 
 export function useSavePathway() {
   const save = useSave();
@@ -22,11 +24,9 @@ export function useSavePathway() {
 
 /** Needs a connection. It gives a new draft, or the pathway that is already open for the goal. */
 export function useCreatePathway() {
-  const { server, outbox, queryClient } = useLearner();
+  const { server, queryClient } = useLearner();
   return useMutation({
     async mutationFn({ goalType, goalRef }: GoalKey) {
-      // The server works out the gap, so it must have the latest ticks first.
-      await outbox.flush();
       const pathway = await server.call(createPathway, { goalType, goalRef });
       const queryKey = collectionKey('pathways', OPEN_PATHWAYS);
       queryClient.setQueryData<Record<string, DocumentData>>(

@@ -1,10 +1,11 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { byNearestDeadline, journeyOf, type Journey } from '@stepwell/domain/pathways/journey';
 import { OPEN_STATUSES, pathwayPath, pathwaySchema, type Pathway } from '@stepwell/domain/pathways/pathway';
-import { progressOn } from '@stepwell/domain/progress/state';
+import { progressOn, type Progress } from '@stepwell/domain/progress/state';
 import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { collectionKey } from '../../services/account/queryCache';
 import type { ListQuery } from '../../services/services';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
 import { loadingFrom, loadingOf, type Loading } from '../app/loading';
@@ -12,10 +13,13 @@ import { useLearner } from '../app/useLearner';
 import { useOwnCollection, useOwnDocument } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
 import { outlineQuery } from '../courses/useOutline';
+import { useHoldings } from '../goals/useHoldings';
+import { useEarlyProgress } from '../progress/useEarlyProgress';
 import { useProgress } from '../progress/useProgress';
 
 export const OPEN_PATHWAYS: ListQuery = { where: { status: OPEN_STATUSES }, limit: 200 };
-const COMPLETED_PATHWAYS: ListQuery = { where: { status: ['completed'] }, newestBy: 'createdAt', limit: 50 };
+const ALL_COMPLETED: ListQuery = { where: { status: ['completed'] }, newestBy: 'createdAt', limit: 50 };
+const COMPLETED = { all: ALL_COMPLETED, latest: { ...ALL_COMPLETED, limit: 1 } };
 
 const NOT_FOUND = new Failure('notFound', 'That pathway is no longer here. It may have been removed.');
 
@@ -23,11 +27,11 @@ const combineOutlines = (queries: UseQueryResult<CourseOutline>[]) =>
   queries.map((query) => loadingOf(query, query.data));
 
 /** Joins pathways to their courses and the learner's progress, the nearest deadline first. */
-function useJourneysOf(pathways: Loading<Pathway[]>): Loading<Journey[]> {
+function useJourneysOf(pathways: Loading<Pathway[]>, progress: Loading<Progress>): Loading<Journey[]> {
   const { server } = useLearner();
-  const progress = useProgress();
   const today = useToday();
   const { shortSessions } = useTeachingPlan();
+  const holdings = useHoldings(!!pathways.data?.some(({ status }) => status === 'draft')).data;
   const outlines = useQueries({
     queries: [...new Set(pathways.data?.map(({ courseId }) => courseId))].map((id) =>
       outlineQuery(server, id),
@@ -41,12 +45,19 @@ function useJourneysOf(pathways: Loading<Pathway[]>): Loading<Journey[]> {
     const ready = pathways.data.flatMap((pathway) => {
       const outline = outlines.find(({ data }) => data?.id === pathway.courseId)?.data;
       return outline
-        ? journeyOf({ pathway, outline, progress: progressOn(earned, pathway.id), today, shortSessions })
+        ? journeyOf({
+            pathway,
+            outline,
+            progress: progressOn(earned, pathway.id),
+            today,
+            shortSessions,
+            holdings,
+          })
         : [];
     });
     // One new course that is still loading does not hide the others.
     return ready.length === 0 && pathways.data.length > 0 ? undefined : ready.sort(byNearestDeadline);
-  }, [pathways.data, progress.data, outlines, today, shortSessions]);
+  }, [pathways.data, progress.data, outlines, today, shortSessions, holdings]);
 
   return loadingFrom([pathways, progress, ...outlines], journeys);
 }
@@ -57,11 +68,31 @@ export function useOpenPathways(): Loading<Pathway[]> {
 
 /** Draft, active and paused pathways, and any that has only just been completed. */
 export function useJourneys(): Loading<Journey[]> {
-  return useJourneysOf(useOpenPathways());
+  return useJourneysOf(useOpenPathways(), useProgress());
 }
 
-export function useCompletedJourneys(): Loading<Journey[]> {
-  return useJourneysOf(useOwnCollection('pathways', COMPLETED_PATHWAYS, pathwaySchema));
+/** The same, with no wait for a new device's first sync. It suits only a screen that can do without concepts. */
+export function useEarlyJourneys() {
+  const open = useOpenPathways();
+  const progress = useEarlyProgress(open.data);
+  return { journeys: useJourneysOf(open, progress), progress: progress.data };
+}
+
+/** `all` grows with the learner's history, so it is for when they ask to see it. */
+export function useCompletedJourneys(which: keyof typeof COMPLETED): Loading<Journey[]> {
+  const pathways = useOwnCollection('pathways', COMPLETED[which], pathwaySchema);
+  const progress = useProgress();
+  const journeys = useJourneysOf(pathways, progress);
+
+  // A tab can stay open while a pathway is completed. It leaves the open list, so it must join this one.
+  const { queryClient } = useLearner();
+  const expected = Math.min(progress.data?.summary.totals.pathwaysCompleted ?? 0, COMPLETED[which].limit);
+  const behind = pathways.data !== undefined && pathways.data.length < expected;
+  useEffect(() => {
+    if (behind) void queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
+  }, [behind, queryClient]);
+
+  return journeys.data?.length === pathways.data?.length ? journeys : { ...journeys, data: undefined };
 }
 
 /** Any one pathway, open or completed. A null id waits. */
@@ -78,6 +109,7 @@ export function useJourney(pathwayId: string | null): Loading<Journey> {
       [open, single],
       useMemo(() => (pathway ? [pathway] : undefined), [pathway]),
     ),
+    useProgress(),
   );
   return { ...journeys, data: journeys.data?.[0], error: pathway === null ? NOT_FOUND : journeys.error };
 }

@@ -50,7 +50,7 @@ export function usePlanForm({ pathway, sessionMinutes, route }: Journey, onSaved
       const saved = await savePathway(pathway, {
         ...valid,
         projectedEnd: projectedEnd(today, route.minutesLeft, valid),
-        ...(isDraft && { status: 'active', startDate: today }),
+        ...(isDraft && { status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }),
       });
       if (!saved) return;
       choosePathway(pathway.id);
