@@ -14,6 +14,7 @@ const QUERIES = {
   'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],
   'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
   'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
+  'backend/src/pathways/hasWork.ts': [{ from: 'attempts', equal: ['pathwayId'] }],
   'backend/src/progress/syncProgress.ts': [
     { from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' },
     { from: 'concepts', order: 'revision' },

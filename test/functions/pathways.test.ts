@@ -66,6 +66,20 @@ describe('createPathway', () => {
     expect(await create(sam)).toMatchObject({ status: 'active', pace: 'light' });
   });
 
+  it('keeps the tutor that was chosen for a draft', async () => {
+    const sam = await backend.signUp();
+    await own(sam, `pathways/${(await create(sam)).id}`).update({ characterId: 'gardener' });
+    expect(await create(sam)).toMatchObject({ status: 'draft', characterId: 'gardener' });
+  });
+
+  it('does not move a draft that has work on it to a newer course', async () => {
+    const sam = await backend.signUp();
+    const { id } = await create(sam);
+    await own(sam, `pathways/${id}`).update({ courseId: 'older' });
+    await own(sam, 'attempts/a').set({ pathwayId: id, status: 'marking' });
+    expect(await create(sam)).toMatchObject({ id, courseId: 'older' });
+  });
+
   it('refuses one more than the limit', async () => {
     const model = await create(await backend.signUp());
     const sam = await backend.signUp();
@@ -88,4 +102,11 @@ it('removes a pathway only if it is the learner’s own choice and has no work o
   expect((await own(sam, 'pathways/fresh').get()).exists).toBe(false);
   await expect(remove(sam, 'begun')).rejects.toThrow('Pause it instead');
   await expect(remove(sam, 'assigned')).rejects.toThrow('Only your manager');
+});
+
+it('keeps a pathway whose only work is still waiting for its mark', async () => {
+  const sam = await backend.signUp();
+  await own(sam, 'pathways/p').set({ assignment: null });
+  await own(sam, 'attempts/a').set({ pathwayId: 'p', status: 'marking' });
+  await expect(remove(sam, 'p')).rejects.toThrow('Pause it instead');
 });

@@ -11,6 +11,7 @@ import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { ensureCourse } from '../courses/ensureCourse';
 import { progressRefs } from '../progress/records';
+import { hasWork } from './hasWork';
 
 /** The course's skills that the learner has ticked or shown: the same ones that the gap analysis counts. */
 async function heldConcepts(db: Firestore, uid: string, outline: CourseOutline): Promise<string[]> {
@@ -37,16 +38,17 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
       const existing = chosen.find(
         ({ goalType, goalRef }) => goalType === goal.goalType && goalRef === goal.goalRef,
       );
-      if (existing && existing.status !== 'draft') return existing;
+      if (existing && (existing.status !== 'draft' || (await hasWork(db, transaction, uid, existing.id))))
+        return existing;
       if (!existing && chosen.length >= MAX_OPEN_PATHWAYS) {
         throw new Failure(
           'limit',
           `You have ${MAX_OPEN_PATHWAYS} pathways open. Finish or remove one, then try again.`,
         );
       }
-      // A draft is made again, so that it follows any skills ticked since.
+      // A draft is made again, so that it follows the newest course.
       const id = existing?.id ?? pathways.doc().id;
-      const pathway = newPathway({
+      const draft = newPathway({
         id,
         userId: uid,
         goal,
@@ -55,6 +57,7 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
         createdAt: now(),
         today: ukDateOf(now()),
       });
+      const pathway = { ...draft, characterId: existing?.characterId ?? draft.characterId };
       transaction.set(pathways.doc(id), pathway);
       return pathway;
     });
