@@ -47,8 +47,14 @@ export async function earn(
   };
   const after = applyEvent(before, event, enrolment);
   if (enrolment) {
-    const progress = progressOn(after, enrolment.pathway.id);
-    await reportWork(db, transaction, { ...enrolment, progress, event, receivedOn: ukDateOf(receivedAt) });
+    const { id } = enrolment.pathway;
+    await reportWork(db, transaction, {
+      ...enrolment,
+      earlier: progressOn(before, id),
+      progress: progressOn(after, id),
+      event,
+      receivedOn: ukDateOf(receivedAt),
+    });
   }
 
   transaction.set(refs.summary, after.summary);

@@ -1,5 +1,6 @@
 import { withNewBadges } from '../achievements/badges';
 import { learnFrom } from '../adaptation/learnerModel';
+import type { LocalDate } from '../core/dates';
 import type { CourseOutline } from '../courses/outline';
 import type { Pathway } from '../pathways/pathway';
 import { isPathwayComplete } from '../pathways/route';
@@ -71,7 +72,14 @@ function withCompletion(
     progress.completedOn === null &&
     enrolment &&
     isPathwayComplete(enrolment.outline, enrolment.pathway, progress);
-  return finishedNow ? { ...progress, completedOn: event.localDate } : progress;
+  if (!finishedNow) return progress;
+  // A sign-off, or a log from another device, can be the last to arrive without being the last work.
+  const passDates = enrolment.pathway.requiredAssessmentIds.map((id) => progress.assessments[id]?.passedOn);
+  const completedOn = [progress.lastStudied?.date, ...passDates].reduce<LocalDate>(
+    (latest, date) => (date && date > latest ? date : latest),
+    event.localDate,
+  );
+  return { ...progress, completedOn };
 }
 
 function pickKnown(concepts: Record<string, Concept>, ids: string[]): Record<string, Concept> {

@@ -12,6 +12,7 @@ import { completionSchema, type Completion, type Result, type Standing } from '.
 const PROGRESS_STEP = 10;
 
 export interface Work extends Enrolment {
+  earlier: PathwayProgress;
   /** With the event already counted. */
   progress: PathwayProgress;
   event: ProgressEvent;
@@ -66,10 +67,13 @@ function resultsOf({ pathway, outline, progress }: Work): Result[] {
     });
 }
 
-/** Revising while a sign-off is awaited must not make anyone late. */
-function countsTowardsCompletion(before: Standing, results: Result[], { event }: Work): boolean {
-  if (event.type === 'attempt') return passesIn(results) > passesIn(before.results);
-  return event.kind !== 'revision';
+/** Revising, or taking a lesson again, while a sign-off is awaited must not make anyone late. */
+function countsTowardsCompletion(before: Standing, results: Result[], work: Work): boolean {
+  const lessonsLeft = (progress: PathwayProgress) =>
+    routeOf(work.outline, work.pathway, progress).lessonsLeft;
+  return (
+    passesIn(results) > passesIn(before.results) || lessonsLeft(work.progress) < lessonsLeft(work.earlier)
+  );
 }
 
 /** Each lesson and each required assessment is one step. A lesson skipped by placement counts as done. */

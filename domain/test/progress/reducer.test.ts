@@ -71,6 +71,12 @@ describe('a marked attempt', () => {
     const { summary, pathways } = after([session('a', ['m0c0l0']), quiz(1, 80), quiz(2, 90)], short);
     expect([pathways.p.completedOn, summary.totals.pathwaysCompleted]).toEqual([DAY, 1]);
   });
+
+  it('that arrives late dates the completion by the last work, and not by its own', () => {
+    const short = anEnrolment({}, anOutline({ modules: 1, concepts: 1, lessons: 1 }));
+    const lesson = eventOf(aLog('a', addDays(DAY, 9), ['m0c0l0']));
+    expect(after([lesson, quiz(1, 80)], short).pathways.p.completedOn).toBe(addDays(DAY, 9));
+  });
 });
 
 it('gives the same progress when events are repeated as when each comes once', () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { aLog, eventOf } from '../../../test/support/journeys';
 import { addDays } from '../../src/core/dates';
 import { pathwaySchema } from '../../src/pathways/pathway';
 import type { AttemptEvent } from '../../src/progress/event';
@@ -95,6 +96,7 @@ describe('work', () => {
       outline,
       event,
       receivedOn,
+      earlier: progressOn(NO_PROGRESS, 'p1'),
       progress: { ...progressOn(NO_PROGRESS, 'p1'), ...progress },
     });
 
@@ -109,6 +111,17 @@ describe('work', () => {
     expect(after({ testedOut: ['cooling'] })).toEqual({
       standing: expect.objectContaining({ stage: 'inProgress', progress: 90 }),
     });
+  });
+
+  it('does not make anyone late for taking a lesson again while a sign-off is awaited', () => {
+    const nothing = progressOn(NO_PROGRESS, 'p1');
+    const progress = { ...nothing, lessonsDone: ['l0'] };
+    const enrolment = { pathway: pathwayFor(), outline };
+    const lesson = { ...enrolment, progress, event: eventOf(aLog('a', TODAY, ['l0']), enrolment) };
+    const workedOn = (earlier: PathwayProgress) =>
+      afterWork({ ...NEW_STANDING, workedOn: TODAY }, { ...lesson, earlier, receivedOn: '2027-07-01' })
+        .standing.workedOn;
+    expect([workedOn(nothing), workedOn(progress)]).toEqual(['2027-07-01', TODAY]);
   });
 
   it('dates a completion by the server’s clock, and ends a pass on a real date', () => {
