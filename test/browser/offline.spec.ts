@@ -56,6 +56,7 @@ test('C13: a download, progress and half an answer survive a force-close, and th
 
   const reopened = await context.newPage();
   await reopened.goto(scenario);
+  await press(reopened, 'Carry on');
   await expect(reopened.getByRole('textbox')).toHaveValue('I would throw away the');
   await reopened.goto('/settings/downloads');
   await expect(reopened.getByRole('group', { name: 'Hazards and the law' })).toContainText('Ready offline');

@@ -15,12 +15,6 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
     await capture(name);
     for (const exit of exits) await press(page, exit);
   }
-  async function scrollTo(heading: string, name: string) {
-    await page
-      .getByRole('heading', { name: heading, exact: true })
-      .evaluate((element) => element.scrollIntoView());
-    await capture(name);
-  }
 
   const sam = await learner();
   await signIn(page, sam, '/settings');
@@ -31,12 +25,11 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
 
   await page.goto('/settings');
   await expect(shown(page, /KB ready/)).toBeVisible();
-  await capture('top');
-  await scrollTo('Sound', 'middle');
+  await capture('all');
   await visit('Sign out', 'Sign out?', 'sign-out', 'Stay signed in');
 
   await visit(/^Downloads/, 'The next two weeks', 'downloads');
-  await visit('Download: Hygiene and cleaning', /^Ready offline/, 'downloaded');
+  await press(page, 'Download: Hygiene and cleaning');
   await visit('Remove: Hygiene and cleaning', /^This frees/, 'remove', 'Cancel');
   await page.route('**/getCourseParts', () => {});
   await visit(
@@ -46,7 +39,7 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
     'Stop downloading: Temperature and storage',
   );
   await page.context().setOffline(true);
-  await visit('Download two weeks', /cannot reach the internet/, 'downloads-offline', 'Back');
+  await visit('Download: Allergens and HACCP', /cannot reach the internet/, 'downloads-offline', 'Back');
   await page.context().setOffline(false);
 
   await visit(/Name, email and password/, /^Joined/, 'account');
@@ -55,10 +48,8 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
   await visit('Save password', /^Enter the password/, 'password', 'Cancel', 'Back');
   await visit(/^Privacy/, 'Your learning is yours', 'privacy', 'Back');
   await visit(/^About/, /^The catalogue has/, 'about', 'Back');
-  await visit(/^Help/, 'Talk to someone', 'help');
-  await press(page, 'Can I learn with no internet?');
-  await scrollTo('Using Stepwell', 'help-answer');
-  await press(page, 'Back');
+  await press(page, /^Help/);
+  await visit('Can I learn with no internet?', 'Open Downloads', 'help', 'Back');
   await visit(/^Export my data/, 'Everything, in one file', 'export');
   await visit('Prepare my file', 'Your file is ready', 'export-ready', 'Back');
   await visit(/^Delete account/, 'All of this is removed', 'delete');

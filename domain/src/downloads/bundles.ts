@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '../core/dates';
-import { conceptsOf } from '../courses/outline';
+import { conceptsOf, type AssessmentOutline } from '../courses/outline';
 import type { Journey } from '../pathways/journey';
 import type { RouteLesson, RouteModule } from '../pathways/route';
 import { sessionsOn } from '../pathways/schedule';
@@ -26,7 +26,7 @@ export interface Bundle {
 function bundleOf(
   journey: Journey,
   lessons: RouteLesson[],
-  assessed: RouteModule[],
+  assessed: AssessmentOutline[],
   conceptIds: string[],
 ): Bundle {
   // A bank comes before its lessons, because a lesson's list of questions is drawn from it.
@@ -36,16 +36,15 @@ function bundleOf(
       conceptId === concept ? [{ kind: 'lesson', id }] : [],
     ),
   ]);
-  const assessments = assessed
-    .flatMap((module) => module.assessments)
-    .map(({ id, type }): Download => ({ kind: type === 'quiz' ? 'quiz' : 'brief', id }));
-  return {
-    own: [...taught, ...assessments],
-    revision: revisionKeys(
-      { stages: [{ kind: 'warmUp', conceptIds }, ...lessons.map(lessonStage)] },
-      courseOf(journey),
-    ),
-  };
+  const assessments = assessed.map(({ id, type }): Download => ({
+    kind: type === 'quiz' ? 'quiz' : 'brief',
+    id,
+  }));
+  const stages = [{ kind: 'warmUp' as const, conceptIds }, ...lessons.map(lessonStage)];
+  const revision = revisionKeys({ stages }, courseOf(journey)).filter(
+    (key) => !taught.some(({ kind, id }) => kind === key.kind && id === key.id),
+  );
+  return { own: [...taught, ...assessments], revision };
 }
 
 /** Any concept may fall due while the learner is offline. */
@@ -61,10 +60,13 @@ function studiedBy({ route }: Journey, coming: RouteLesson[]): RouteModule[] {
   );
 }
 
+const stillToPass = ({ progress }: Journey, modules: RouteModule[]) =>
+  modules.flatMap(({ assessments }) => assessments).filter(({ id }) => !progress.assessments[id]?.passedOn);
+
 export function moduleBundle(journey: Journey, module: RouteModule): Bundle {
   // The model is never asked to write a lesson that the learner will skip.
   const lessons = module.lessons.filter(({ state }) => state !== 'held' || journey.outline.builtIn);
-  return bundleOf(journey, lessons, [module], everyConcept(journey));
+  return bundleOf(journey, lessons, module.assessments, everyConcept(journey));
 }
 
 function sessionsInFortnight({ dueToday, pathway, segments }: Journey, today: LocalDate): number {
@@ -77,7 +79,7 @@ function sessionsInFortnight({ dueToday, pathway, segments }: Journey, today: Lo
 
 export function fortnightBundle(journey: Journey, today: LocalDate): Bundle {
   const lessons = lessonsOfNext(journey, sessionsInFortnight(journey, today));
-  return bundleOf(journey, lessons, studiedBy(journey, lessons), everyConcept(journey));
+  return bundleOf(journey, lessons, stillToPass(journey, studiedBy(journey, lessons)), everyConcept(journey));
 }
 
 /** What downloads unasked. Writing a part spends the learner's allowance, so assessments wait for their module's end. */
@@ -86,5 +88,5 @@ export function nextSessionsBundle(journey: Journey, dueConceptIds: string[] = [
   const finished = studiedBy(journey, coming).filter(({ lessons }) =>
     lessons.every((lesson) => lesson.state !== 'toDo' || coming.includes(lesson)),
   );
-  return bundleOf(journey, coming, finished, dueConceptIds);
+  return bundleOf(journey, coming, stillToPass(journey, finished), dueConceptIds);
 }

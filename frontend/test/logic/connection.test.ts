@@ -31,6 +31,18 @@ it('stays online when only one function is slow', async () => {
   expect(online.get()).toBe(true);
 });
 
+it('waits for a long request while the server can be reached, and gives it up once it cannot', async () => {
+  const { direct, server } = connect();
+  direct.call.mockReturnValue(new Promise(() => {}));
+  const failed = vi.fn();
+  void server.call().catch(failed);
+  await vi.advanceTimersByTimeAsync(60_000);
+  expect(failed).not.toHaveBeenCalled();
+  direct.read.mockRejectedValue(new Failure('timeout', ''));
+  await vi.advanceTimersByTimeAsync(10_000);
+  expect(failed).toHaveBeenCalledWith(expect.objectContaining({ kind: 'offline' }));
+});
+
 it('C17: sends nothing once its account has signed out', async () => {
   const { direct, server, close } = connect();
   close();

@@ -30,7 +30,8 @@ export function FortnightCard({ journey }: { journey: Journey }) {
   const today = useToday();
   const { cramped } = useTheme();
   const bundle = useMemo(() => fortnightBundle(journey, today), [journey, today]);
-  const state = useBundle('fortnight', journey, bundle);
+  // The card promises revision too, so it is not ready without it.
+  const state = useBundle('fortnight', journey, { own: [...bundle.own, ...bundle.revision], revision: [] });
   const { busy, share, error, start, stop } = state;
   const ready = share === 1 && !busy;
   if (bundle.own.length === 0) return null;

@@ -10,10 +10,10 @@ import { Spinner } from '../kit/Spinner';
 import { StatTiles } from '../kit/StatTiles';
 
 const COUNTED = [
-  { collection: 'pathways', label: 'Pathways', icon: 'footsteps', hue: 'accent' },
-  { collection: 'sessionLogs', label: 'Sessions', icon: 'chatbubbles', hue: 'teal' },
-  { collection: 'attempts', label: 'Attempts', icon: 'ribbon', hue: 'amber' },
-  { collection: 'concepts', label: 'Concepts', icon: 'git-network', hue: 'purple' },
+  { collection: 'pathways', noun: 'Pathway', icon: 'footsteps', hue: 'accent' },
+  { collection: 'sessionLogs', noun: 'Session', icon: 'chatbubbles', hue: 'teal' },
+  { collection: 'attempts', noun: 'Attempt', icon: 'ribbon', hue: 'amber' },
+  { collection: 'concepts', noun: 'Concept', icon: 'git-network', hue: 'purple' },
 ] as const;
 
 function EvidenceRow({ file }: { file: DataExport['files'][number] }) {
@@ -40,10 +40,10 @@ export function ExportReady({ text, counts, files }: DataExport) {
         message={`It is about ${sizeInWords(text.length)}. It holds personal details, so keep it somewhere safe.`}
       />
       <StatTiles
-        stats={COUNTED.map((stat) => ({
-          ...stat,
-          figure: (counts[stat.collection] ?? 0).toLocaleString('en-GB'),
-        }))}
+        stats={COUNTED.map(({ collection, noun, ...look }) => {
+          const count = counts[collection] ?? 0;
+          return { ...look, figure: count.toLocaleString('en-GB'), label: count === 1 ? noun : `${noun}s` };
+        })}
       />
       {files.length > 0 && (
         <Section title="Your evidence" detail="Photos and PDFs are saved one at a time.">

@@ -35,7 +35,7 @@ export function SoundSettings() {
           icon="headset"
           hue="pink"
           title="Audio autoplay"
-          detail="Lessons are read aloud as they open."
+          detail="Lessons are read to you."
           onChange={(on) => (on ? void sample('I will read each lesson to you.') : stop())}
         />
         <Row stacks gap="sm" style={rowStyles.row}>

@@ -8,7 +8,7 @@ export const PRIVACY_FACTS: Facts[] = [
     points: [
       'Your name, your email and your answers in Discover.',
       'Your plans, sessions, tutor chats, answers, marks and evidence.',
-      'What it works out about how you learn. You can see and reset this in How I learn.',
+      'What it works out about how you learn. You can see and reset this in “How I learn”.',
       'It uses these to teach you, and keeps them until you delete your account.',
       'Many learners’ answers together help it to choose better questions. The result names nobody.',
     ],
@@ -19,7 +19,7 @@ export const PRIVACY_FACTS: Facts[] = [
     hue: 'pink',
     points: [
       'These are health information, so they are kept only if you agree.',
-      'You can remove them at any time in How I learn.',
+      'You can remove them at any time in “How I learn”.',
       'Every adjustment works without naming a condition.',
     ],
   },
@@ -31,7 +31,7 @@ export const PRIVACY_FACTS: Facts[] = [
       'Other learners cannot see your work.',
       'If you join a team, its manager sees your name, your email and your work on the training that they assign.',
       'A manager never sees your chats, your own goals or your support needs.',
-      'It is stored with Google Firebase. The people who run Stepwell can reach it, and they read the mistakes that you report.',
+      'Your data is stored with Google Firebase. The people who run Stepwell can reach it, and they read the mistakes that you report.',
     ],
   },
   {

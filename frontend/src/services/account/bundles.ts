@@ -21,8 +21,7 @@ export async function downloadBundle(
   signal?: AbortSignal,
 ): Promise<void> {
   const { downloads } = device;
-  const files = new Map([...own, ...revision].map((file) => [fileNameOf(pathway, file), file]));
-  const keys = [...files.values()].flatMap(({ kind, id }) =>
+  const keys = [...own, ...revision].flatMap(({ kind, id }) =>
     kind === 'lesson' || kind === 'bank' ? { kind, id } : [],
   );
   for (let start = 0; start < keys.length && !signal?.aborted; start += PARTS_A_STEP) {

@@ -4,6 +4,7 @@ import { observable } from '../observable';
 import type { Network, Server } from '../services';
 
 const RECHECK_MS = 5000;
+const SLOW_REQUEST_MS = 10_000;
 
 /** Wraps the server for one account, and learns from its requests whether it can really be reached. */
 export function openConnection(uid: string, direct: Server, network: Network) {
@@ -29,12 +30,24 @@ export function openConnection(uid: string, direct: Server, network: Network) {
     if (!reached) timer = setTimeout(check, RECHECK_MS);
   }
 
+  // A lesson that is being written may take minutes, but nobody should wait that long on a dead connection.
+  function whileReachable<T>(reply: Promise<T>): Promise<T> {
+    let watch: ReturnType<typeof setInterval>;
+    const lost = new Promise<never>((_, reject) => {
+      watch = setInterval(async () => {
+        await check();
+        if (!online.get()) reject(new Failure('offline', MESSAGES.offline));
+      }, SLOW_REQUEST_MS);
+    });
+    return Promise.race([reply, lost]).finally(() => clearInterval(watch));
+  }
+
   async function watched<T>(request: () => Promise<T>): Promise<T> {
     // After sign-out the SDK may hold the next account's token, and nothing of this one's may go under it.
     if (closed) throw new Failure('signedOut', MESSAGES.signInAgain);
     if (!online.get()) throw new Failure('offline', MESSAGES.offline);
     try {
-      return await request();
+      return await whileReachable(request());
     } catch (error) {
       if (isFailure(error, 'offline', 'timeout')) void check();
       if (isFailure(error, 'signedOut')) refused.set(true);
