@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { Failure } from '@stepwell/domain/core/failure';
 import { describe, expect, it } from 'vitest';
 import { memoryStore } from '../../../test/support/memoryStore';
+import { readDrafts } from '../../src/services/account/drafts';
+import { openProgressCopy } from '../../src/services/account/progressCopy';
 import { openOutbox } from '../../src/services/outbox/outbox';
 import { collectionAfter, documentAfter } from '../../src/services/outbox/overlay';
 import { stepSender } from '../../src/services/outbox/sendStep';
@@ -65,6 +67,69 @@ describe('the outbox', () => {
     await expect(outbox.add(work('b'))).rejects.toThrow('The device is full.');
     expect((await open({}, store)).outbox.items.get()).toEqual(outbox.items.get());
     expect(outbox.items.get()).toMatchObject([{ label: 'a' }]);
+  });
+});
+
+describe('a saved file that cannot be read', () => {
+  it('holds up no other work, and an event in an old shape does not stop its item', async () => {
+    const { store, addAll } = await open({ a: 'offline' });
+    await addAll({ ...work('a'), event: { type: 'old' } }, work('b'));
+    await store.write('outbox', 'cut', '{"v":1,');
+
+    const { outbox, sent } = await open({}, store);
+    await outbox.flush();
+    expect(sent).toEqual(['a', 'b']);
+  });
+
+  it('does not stop the account from opening', async () => {
+    const store = memoryStore();
+    await store.write('saved', 'progress', '');
+    await store.write('drafts', 'answer', '');
+    expect((await openProgressCopy(store, {})).confirmed.get().summary.revision).toBe(0);
+    expect(await readDrafts(store)).toEqual([undefined]);
+  });
+});
+
+describe('two tabs', () => {
+  it('do not send an old change again after the other has sent it', async () => {
+    const failures = { plan: 'offline' };
+    const first = await open(failures);
+    await first.addAll(work('plan'));
+    const second = await open({}, first.store);
+
+    delete failures.plan;
+    await first.outbox.flush();
+    await second.outbox.flush();
+    expect([first.sent, second.sent, second.outbox.items.get()]).toEqual([['plan'], [], []]);
+  });
+
+  it('send what the other queued before it closed', async () => {
+    const left = await open({});
+    await (await open({ log: 'offline' }, left.store)).addAll(work('log'));
+    await left.outbox.flush();
+    expect(left.sent).toEqual(['log']);
+  });
+});
+
+describe('all work waits, in its order and unrefused,', () => {
+  it.each([
+    ['when a write times out', 'timeout'],
+    ['when the rules refuse the sign-in itself', 'forbidden'],
+  ])('%s', async (_, kind) => {
+    const written = [];
+    const fail = () => Promise.reject(new Failure(kind, ''));
+    const write = async (path) => (path.endsWith('first') ? fail() : void written.push(path));
+    const send = stepSender({ uid: 'sam', server: { write, read: fail } });
+    const outbox = await openOutbox({
+      store: memoryStore(),
+      newId: randomUUID,
+      send,
+      settle: async () => {},
+    });
+    await outbox.add(work('attempts/first'));
+    await outbox.add(work('attempts/second'));
+    await outbox.flush();
+    expect([written, outbox.items.get().map(({ refusal }) => refusal)]).toEqual([[], [null, null]]);
   });
 });
 

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { z } from 'zod';
 import { useToast } from '../../components/kit/Toast';
 import { DRAFTS_FOLDER } from '../../services/account/drafts';
+import { readSaved } from '../../services/readSaved';
 import { useLearner } from './useLearner';
 
 /**
@@ -15,7 +16,7 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>) {
   const { data: draft } = useQuery({
     queryKey: ['draft', name],
     async queryFn() {
-      const saved = JSON.parse((await store.read(DRAFTS_FOLDER, name)) ?? 'null');
+      const saved = await readSaved(store, DRAFTS_FOLDER, name);
       return z.object({ v: z.literal(1), draft: schema }).safeParse(saved).data?.draft ?? null;
     },
     networkMode: 'always',

@@ -11,10 +11,14 @@ export function useUnsentWork() {
 
 /** The drafts that hold real work, in words. */
 export function useUnfinishedWork() {
-  const { store } = useLearner();
+  const { store, outbox } = useLearner();
   return useQuery({
     queryKey: ['unfinishedWork'],
-    queryFn: async () => unfinishedWorkIn(await readDrafts(store)),
+    async queryFn() {
+      // Signing out also erases what another tab has queued.
+      await outbox.catchUp();
+      return unfinishedWorkIn(await readDrafts(store));
+    },
     networkMode: 'always',
     staleTime: 0,
     gcTime: 0,

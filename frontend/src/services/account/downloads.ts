@@ -10,6 +10,7 @@ import {
 } from '@stepwell/domain/courses/part';
 import { z } from 'zod';
 import { observable } from '../observable';
+import { readSaved } from '../readSaved';
 import type { DeviceStore, Server } from '../services';
 
 export const DOWNLOADS_FOLDER = 'courses';
@@ -34,7 +35,7 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
 
   async function saved(courseId: string, key: PartKey<OpenKind>) {
     const name = partFileName(courseId, key);
-    const content: unknown = JSON.parse((await store.read(DOWNLOADS_FOLDER, name)) ?? 'null');
+    const content = await readSaved(store, DOWNLOADS_FOLDER, name);
     const since = checkedAt.get(name) ?? stampSchema.safeParse(content).data?.savedAt ?? 0;
     const part = coursePartSchema.safeParse(content).data;
     return { key, name, part, isOld: Math.abs(Date.now() - since) > RECHECK_MS };

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { readSaved } from '../readSaved';
 import type { DeviceStore } from '../services';
 
 export const DRAFTS_FOLDER = 'drafts';
@@ -6,8 +7,6 @@ export const DRAFTS_FOLDER = 'drafts';
 /** Every draft on this device, whichever screen saved it. */
 export async function readDrafts(store: DeviceStore): Promise<unknown[]> {
   const files = await store.list(DRAFTS_FOLDER);
-  const texts = await Promise.all(files.map(({ name }) => store.read(DRAFTS_FOLDER, name)));
-  return texts.map(
-    (text) => z.object({ draft: z.unknown() }).safeParse(JSON.parse(text ?? 'null')).data?.draft,
-  );
+  const saved = await Promise.all(files.map(({ name }) => readSaved(store, DRAFTS_FOLDER, name)));
+  return saved.map((content) => z.object({ draft: z.unknown() }).safeParse(content).data?.draft);
 }

@@ -3,15 +3,16 @@ import { NO_PROGRESS, progressSchema, type Progress } from '@stepwell/domain/pro
 import { syncProgress, withChanges } from '@stepwell/domain/progress/sync';
 import { observable, type Observable } from '../observable';
 import type { OutboxItem } from '../outbox/item';
+import { readSaved } from '../readSaved';
 import type { DeviceStore, Server } from '../services';
 
 const FILE = ['saved', 'progress'] as const;
 
 /** The device's copy of what the server has counted. After the first time, it fetches only what changed. */
 export async function openProgressCopy(store: DeviceStore, server: Pick<Server, 'call'>) {
-  const saved = await store.read(...FILE);
+  const saved = await readSaved(store, ...FILE);
   // It is only a copy, so one in another format is fetched again.
-  const confirmed = observable(progressSchema.safeParse(JSON.parse(saved ?? 'null')).data ?? NO_PROGRESS);
+  const confirmed = observable(progressSchema.safeParse(saved).data ?? NO_PROGRESS);
 
   async function refresh(): Promise<void> {
     const { changes } = await server.call(syncProgress, { sinceRevision: confirmed.get().summary.revision });

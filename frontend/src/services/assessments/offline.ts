@@ -3,6 +3,7 @@ import type { ModuleOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { DOWNLOADS_FOLDER } from '../account/downloads';
 import type { Learner } from '../account/openLearner';
+import { readSaved } from '../readSaved';
 
 type Device = Pick<Learner, 'store' | 'server' | 'downloads'>;
 
@@ -15,8 +16,8 @@ export async function savedQuiz(
   pathway: Pathway,
   assessmentId: string,
 ): Promise<QuizBank | null> {
-  const text = await store.read(DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId));
-  return quizBankSchema.safeParse(JSON.parse(text ?? 'null')).data ?? null;
+  const saved = await readSaved(store, DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId));
+  return quizBankSchema.safeParse(saved).data ?? null;
 }
 
 export async function downloadQuiz(

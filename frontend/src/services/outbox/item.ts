@@ -32,8 +32,8 @@ export const outboxItemSchema = z.object({
   label: z.string(),
   steps: z.array(stepSchema),
   stepsDone: z.number(),
-  /** What this work earns, shown at once and until the server's own count arrives. */
-  event: progressEventSchema.nullable(),
+  /** What this work earns, shown at once and until the server's own count arrives. Sending does not need it. */
+  event: progressEventSchema.nullable().catch(null),
   /** The server's progress changes when this is sent. True for every item that has an event. */
   earns: z.boolean(),
   /** Why the server refused it. A refused item is kept until the learner retries or discards it. */

@@ -1,5 +1,6 @@
 import { isFailure } from '@stepwell/domain/core/failure';
 import { observable } from '../observable';
+import { readSaved } from '../readSaved';
 import type { DeviceStore } from '../services';
 import { outboxItemSchema, pathsOf, type OutboxItem, type Step, type Work } from './item';
 
@@ -17,7 +18,7 @@ export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
 /** Everything that a learner writes is saved here first, and stays until the server has confirmed it. */
 export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
-  const items = observable<readonly OutboxItem[]>(await loadItems(store));
+  const items = observable<readonly OutboxItem[]>(await loadItems(store, await savedIds(store)));
   // Saves and removals run one at a time, so a slow save never brings back an item that was sent.
   let lastChange: Promise<unknown> = Promise.resolve();
   let lastRound: Promise<void> = Promise.resolve();
@@ -45,6 +46,25 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
     forget(id);
   }
 
+  /** Browser tabs share one store. This takes on what another has queued, and does not repeat what it has sent. */
+  function catchUp(): Promise<void> {
+    const savedBefore = items.get().map(({ id }) => id);
+    return inTurn(async () => {
+      const ids = await savedIds(store);
+      const gone = savedBefore.filter((id) => !ids.includes(id));
+      const added = await loadItems(
+        store,
+        ids.filter((id) => !has(id)),
+      );
+      if (gone.length + added.length === 0) return;
+      const own = items.get().flatMap((item) => {
+        if (!gone.includes(item.id)) return item;
+        return item.refusal === null ? { ...item, stepsDone: item.steps.length } : [];
+      });
+      items.set([...added, ...own].sort(oldestFirst));
+    });
+  }
+
   async function deliver(waiting: OutboxItem): Promise<void> {
     let item = waiting;
     try {
@@ -64,7 +84,7 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
 
   /** Oldest first. An item that the server cannot take yet holds back only later work on the same documents. */
   async function sendAll() {
-    await lastChange;
+    await catchUp().catch(() => {});
     const heldPaths = new Set<string>();
     for (const item of items.get().filter(({ refusal }) => refusal === null)) {
       const paths = pathsOf(item);
@@ -92,6 +112,7 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
   return {
     items,
     flush,
+    catchUp,
     discard,
     /** Shows the work at once, and resolves to its id when it is safe on the device. It never waits for the network. */
     async add({ label, steps, event = null, earns = event !== null }: Work): Promise<string> {
@@ -122,10 +143,12 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
   };
 }
 
-async function loadItems(store: DeviceStore): Promise<OutboxItem[]> {
-  const files = await store.list(FOLDER);
-  const texts = await Promise.all(files.map(({ name }) => store.read(FOLDER, name)));
-  return texts
-    .flatMap((text) => (text === null ? [] : [outboxItemSchema.parse(JSON.parse(text))]))
-    .sort((a, b) => a.sequence - b.sequence);
+const oldestFirst = (a: OutboxItem, b: OutboxItem) => a.sequence - b.sequence;
+
+const savedIds = async (store: DeviceStore) => (await store.list(FOLDER)).map(({ name }) => name);
+
+/** A file that cannot be read is left where it is, and holds up nothing. */
+async function loadItems(store: DeviceStore, ids: string[]): Promise<OutboxItem[]> {
+  const saved = await Promise.all(ids.map((id) => readSaved(store, FOLDER, id)));
+  return saved.flatMap((content) => outboxItemSchema.safeParse(content).data ?? []).sort(oldestFirst);
 }

@@ -1,4 +1,5 @@
 import { Failure, isFailure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
 import { z } from 'zod';
 import type { DeviceStore, FileStorage, Server } from '../services';
 import { ownPath, type Step } from './item';
@@ -20,8 +21,15 @@ export function stepSender({ uid, server, store, files, onUploadProgress }: Send
     try {
       await server.write(own(path), data);
     } catch (error) {
+      // Later work must wait too: the server refuses a quiz attempt that overtakes the one before it.
+      if (isFailure(error, 'timeout')) throw new Failure('offline', MESSAGES.offline, { cause: error });
       if (!isFailure(error, 'forbidden')) throw error;
-      const stored = await server.read(own(path));
+      // An owner can always read, so a second refusal is about the sign-in and not about this work.
+      const stored = await server.read(own(path)).catch((cause) => {
+        throw isFailure(cause, 'forbidden')
+          ? new Failure('signedOut', MESSAGES.signInAgain, { cause })
+          : cause;
+      });
       const unchanged = JSON.stringify(merged(stored, data)) === JSON.stringify(stored);
       if (stored && (type === 'create' || unchanged)) return;
       throw new Failure(
