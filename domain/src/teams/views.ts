@@ -76,7 +76,7 @@ export const dashboardView = defineView('dashboard', ofAssignment, {
 });
 export type Dashboard = z.output<typeof dashboardView.output>;
 
-const sortSchema = z.enum(['sortName', 'progress', 'score', 'attempts', 'completedOn', 'dueOn']);
+export const sortSchema = z.enum(['sortName', 'progress', 'score', 'attempts', 'completedOn', 'dueOn']);
 export type Sort = z.infer<typeof sortSchema>;
 
 export const standingsView = defineView(
