@@ -2,19 +2,17 @@ import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
 import type { SearchEntries } from '@stepwell/domain/catalogue/searchEntry';
 import type { BuiltInCourse } from '../content/loadCourse';
-import { serveCourses } from './builtInCourses';
 import { uniqueBy } from './collections';
-import { readEverydaySubjects } from './everyday/everydaySubjects';
-import { mergeJobs, type Job } from './jobs/mergeJobs';
+import type { Job } from './jobs/mergeJobs';
+import { linkGoals } from './linkGoals';
 import { isOpen, linkToFamily, linkToJob } from './links';
-import { makeOccupationMatcher } from './matching/occupationMatcher';
 import type { Sources } from './model';
-import { groupIntoFamilies } from './qualifications/families';
-import { makeSkillLinker, type LinkedFamily } from './qualifications/linkSkills';
+import type { LinkedFamily } from './qualifications/linkSkills';
 import { makeNeighbourFinder } from './qualifications/neighbours';
-import { jobEntry, jobNeeds, jobRecords } from './records/jobRecords';
-import { familyEntry, familyRecords, qualificationRecords } from './records/qualificationRecords';
-import { skillEntries, skillRecords } from './records/skillRecords';
+import { jobNeeds, jobRecords } from './records/jobRecords';
+import { familyRecords, qualificationRecords } from './records/qualificationRecords';
+import { skillRecords } from './records/skillRecords';
+import { searchEntries } from './searchEntries';
 
 export interface Catalogue {
   records: CatalogueRecords;
@@ -36,33 +34,17 @@ function courseReadyGoals(families: LinkedFamily[], jobs: Job[]) {
 
 /** Merges and links the sources in memory. The same input always gives the same catalogue. */
 export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]): Catalogue {
-  const courses = serveCourses(builtInCourses);
-  const everyday = readEverydaySubjects();
-  const skills = new Map(
-    [...sources.skills, ...everyday.skills, ...courses.skills].map((skill) => [skill.id, skill]),
-  );
-  const matcher = makeOccupationMatcher(
-    sources.occupations.filter((occupation) => occupation.skills.length > 0),
-  );
-
-  const families = groupIntoFamilies(sources.qualifications).map(
-    makeSkillLinker({ sources, skills, matcher, courses, everyday }),
-  );
-  const jobs = mergeJobs(sources.occupations, skills, matcher).map(courses.applyTo);
-
+  const goals = linkGoals(sources, builtInCourses);
+  const { families, jobs, skills } = goals;
   const neighbours = makeNeighbourFinder(families);
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
     job: jobRecords(jobs, families, neighbours),
     jobNeeds: jobNeeds(jobs),
-    skill: skillRecords([...skills.values()], jobs, families, sources.curricula),
+    skill: skillRecords(skills),
   };
-  const entries = {
-    qualifications: [...records.family.values()].map(familyEntry),
-    jobs: jobs.map(jobEntry),
-    skills: skillEntries([...skills.values()], records.skill),
-  };
+  const entries = searchEntries(goals);
   const counts = {
     qualifications: records.qualification.size,
     jobs: jobs.reduce((titles, job) => titles + 1 + job.otherTitles.length, 0),

@@ -8,7 +8,9 @@ import {
 } from '@stepwell/domain/search/contract';
 import { searchInMemory } from '@stepwell/domain/search/engine';
 import { z } from 'zod';
-import type { Catalogue } from './build';
+import type { LinkedGoals } from './linkGoals';
+import { ownSyllabus } from './qualifications/syllabus';
+import { searchEntries } from './searchEntries';
 
 interface Answer {
   titles: string[];
@@ -28,10 +30,13 @@ function readLine(line: string): SearchRequest | string {
   }
 }
 
-function skillsOf({ records }: Catalogue, tab: SearchTab, id: string) {
-  if (tab === 'jobs') return records.job.get(occupationIdOf(id))?.skills;
-  const qualification = records.qualification.get(id);
-  return qualification && (qualification.ownSyllabus ?? records.family.get(qualification.familyId))?.skills;
+function skillsOf({ jobs, families, curricula }: LinkedGoals, tab: SearchTab, id: string) {
+  if (tab === 'jobs') return jobs.find((job) => job.id === occupationIdOf(id))?.skills;
+  for (const family of families) {
+    const member = family.members.find(({ goalRef }) => goalRef === id);
+    if (member) return (ownSyllabus(curricula, family, member) ?? family).skills;
+  }
+  return undefined;
 }
 
 /** Official titles, except that a job gives the title that the learner sees. */
@@ -40,15 +45,15 @@ export function judgedTitles(tab: SearchTab, results: SearchResult[]): string[] 
 }
 
 /** A bad line gets an empty answer with an `error`, so that answers stay in step with their lines. */
-export async function makeAnswerer(catalogue: Catalogue): Promise<(line: string) => Promise<Answer>> {
-  const search = await searchInMemory(buildSearchIndex(catalogue.entries));
+export async function makeAnswerer(goals: LinkedGoals): Promise<(line: string) => Promise<Answer>> {
+  const search = await searchInMemory(buildSearchIndex(searchEntries(goals)));
   return async (line) => {
     const request = readLine(line);
     if (typeof request === 'string') return { titles: [], skills: [], ms: 0, error: request };
     const started = performance.now();
     const { results } = await search(request);
     const ms = Number((performance.now() - started).toFixed(2));
-    const skills = results[0] && skillsOf(catalogue, request.tab, results[0].id);
+    const skills = results[0] && skillsOf(goals, request.tab, results[0].id);
     return {
       titles: judgedTitles(request.tab, results),
       skills: skills?.map(({ name }) => name) ?? [],

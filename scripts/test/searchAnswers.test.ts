@@ -1,11 +1,12 @@
 import { expect, it } from 'vitest';
+import { linkGoals } from '../catalogue/linkGoals';
 import { makeAnswerer } from '../catalogue/searchAnswers';
-import { buildFiles } from './catalogue/sampleSources';
+import { readFiles, SAMPLE_FILES } from './catalogue/sampleSources';
 
-const catalogue = buildFiles();
-const answerer = makeAnswerer(catalogue);
+const goals = linkGoals(readFiles(SAMPLE_FILES).sources, []);
+const answerer = makeAnswerer(goals);
 const answer = async (line: string) => (await answerer)(line);
-const thatcher = [...catalogue.records.job.values()].find(({ title }) => title === 'Thatcher');
+const thatcher = goals.jobs.find(({ title }) => title === 'Thatcher');
 
 it('gives a qualification’s official title and its skills, and ignores other fields', async () => {
   const { titles, skills } = await answer(

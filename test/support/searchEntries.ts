@@ -49,7 +49,6 @@ export function job(title: string, sector: number, ...otherTitles: string[]): Oc
     sector,
     level: null,
     source: 'own',
-    skillCount: 5,
     courseReady: false,
   };
 }

@@ -17,8 +17,6 @@ export interface FamilyEntry {
   level: Level;
   sector: Sector;
   courseReady: boolean;
-  /** The main titles of the jobs that it leads to, closest first. */
-  jobTitles?: string[];
   members: {
     /** The qualification number without slashes, which is also its goalRef. */
     id: string;
@@ -35,12 +33,9 @@ export interface OccupationEntry {
   id: string;
   title: string;
   otherTitles: string[];
-  /** Words that describe the work but are not titles. */
-  keywords?: string[];
   sector: Sector;
   level: Level | null;
   source: 'standard' | 'esco' | 'ons' | 'own';
-  skillCount: number;
   courseReady: boolean;
 }
 

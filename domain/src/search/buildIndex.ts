@@ -20,11 +20,16 @@ export function buildSearchIndex(entries: SearchEntries): SearchIndex {
 
   // Words were numbered as they were met. Sorted, the words with one prefix have neighbouring ids.
   const words = [...met.keys()].sort();
-  const places = new Map(words.map((word, place) => [met.get(word), place]));
-  const sortedIds = (ids: number[]) => ids.map((id) => places.get(id) ?? id);
+  const places = new Uint32Array(words.length);
+  idsOf(words).forEach((id, place) => (places[id] = place));
 
   const built = byTab((tab) => {
-    const rows = drafts[tab].map((row) => renumbered(row, sortedIds));
+    const rows = drafts[tab];
+    for (const row of rows) {
+      renumber(row.words, places);
+      renumber(row.context, places);
+      row.family?.members.forEach((member) => renumber(member.words, places));
+    }
     const { pages, shelves } = packPages(rows, words);
     return {
       pages,
@@ -37,11 +42,8 @@ export function buildSearchIndex(entries: SearchEntries): SearchIndex {
   };
 }
 
-function renumbered({ family, ...row }: Row, newIds: (ids: number[]) => number[]): Row {
-  const named = { ...row, words: newIds(row.words), context: newIds(row.context) };
-  if (!family) return named;
-  const members = family.members.map((member) => ({ ...member, words: newIds(member.words) }));
-  return { ...named, family: { ...family, members } };
+function renumber(ids: number[], places: Uint32Array): void {
+  ids.forEach((id, at) => (ids[at] = places[id] ?? id));
 }
 
 /** A result's rows are next to each other, so remembering the last result counts each one once. */

@@ -21,8 +21,9 @@ export const isMixedGroup = ({ source, keywords, otherTitles }: Occupation) =>
 
 function trust(borrower: Occupation, { isco, sector }: Occupation): number {
   if (!isco && sector === borrower.sector) return TRUST_IN_A_STANDARD;
-  const digits = [4, 3, 2, 1].find((length) => isco && borrower.isco?.startsWith(isco.slice(0, length)));
-  return TRUST_BY_DIGITS[digits ?? 0] ?? 0;
+  let digits = 0;
+  while (isco?.[digits] && isco[digits] === borrower.isco?.[digits]) digits += 1;
+  return TRUST_BY_DIGITS[digits] ?? 0;
 }
 
 /** The ONS lists titles but no skills. Any skill made from its own text is added to `skills`. */

@@ -24,14 +24,15 @@ export const workTerms = memoized((title: string) => termsOf(title).filter((term
 const cachedTerms = memoized(termsOf);
 
 /** The share of the texts that each term is in. */
-function shares(texts: string[]): WeightedTerms {
+function shares(texts: string[][]): WeightedTerms {
   const found: WeightedTerms = new Map();
-  for (const term of texts.flatMap(cachedTerms)) found.set(term, (found.get(term) ?? 0) + 1 / texts.length);
+  for (const terms of texts)
+    for (const term of terms) found.set(term, (found.get(term) ?? 0) + 1 / texts.length);
   return found;
 }
 
 const essentialNames = ({ skills }: Occupation) =>
-  skills.filter((skill) => skill.essential).map((skill) => skill.name);
+  skills.filter((skill) => skill.essential).map((skill) => cachedTerms(skill.name));
 
 /** A term describes an occupation when it is in its title, or runs through its other titles or its skills. */
 function describingTerms(occupation: Occupation): WeightedTerms {
@@ -42,23 +43,25 @@ function describingTerms(occupation: Occupation): WeightedTerms {
   );
   const strengthen = (term: string, by: number) =>
     terms.set(term, 1 - (1 - (terms.get(term) ?? 0)) * (1 - by));
-  for (const [term, share] of shares(occupation.otherTitles)) strengthen(term, Math.min(0.7, 0.2 + share));
+  for (const [term, share] of shares(occupation.otherTitles.map(termsOf)))
+    strengthen(term, Math.min(0.7, 0.2 + share));
   for (const [term, share] of shares(essentialNames(occupation)))
     strengthen(term, Math.min(0.65, share * 3.5));
   return terms;
 }
 
 export function makeOccupationMatcher(occupations: Occupation[]) {
-  const index = termIndex(occupations, describingTerms);
+  const themesOf = memoized(describingTerms);
+  const index = termIndex(occupations, themesOf, ({ title }) => workTerms(title));
 
   /** Scores, from 0 to 1, the occupations that are about these terms and about little else. */
   function about(terms: WeightedTerms): Scored<Occupation>[] {
     // One word is weak evidence unless it is the whole title: "Arts" does not train an "Art model".
     const titleFit = (precision: number) =>
       terms.size === 1 ? 0.25 + 0.75 * precision ** 2 : 0.5 + 0.5 * precision;
-    return index.match(terms, LEAST_COVERAGE).map(({ item, coverage }) => ({
+    return index.match(terms, LEAST_COVERAGE).map(({ item, coverage, precision }) => ({
       item,
-      score: coverage * plainness(item) * titleFit(index.precision(workTerms(item.title), terms)),
+      score: coverage * plainness(item) * titleFit(precision),
     }));
   }
 
@@ -75,7 +78,7 @@ export function makeOccupationMatcher(occupations: Occupation[]) {
 
     /** Scores essential skills by id, from 0 to 1: high for the trade's own, low for those that any job needs. */
     typicalSkills: memoized((occupation: Occupation): Scored<string>[] => {
-      const themes = describingTerms(occupation);
+      const themes = themesOf(occupation);
       const scored = occupation.skills
         .filter((skill) => skill.essential)
         .map(({ id, name }) => {

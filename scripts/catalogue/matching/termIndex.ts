@@ -22,8 +22,20 @@ export function weighted(...texts: [text: string, weight: number][]): WeightedTe
   return weights;
 }
 
+interface Match<Item> {
+  item: Item;
+  /** The share of the query that the item has, from 0 to 1. */
+  coverage: number;
+  /** The share of the item's name that the query asks for, from 0 to 1. */
+  precision: number;
+}
+
 /** Finds the items that cover most of a query, where a rare term counts for more than a common one. */
-export function termIndex<Item>(items: Item[], termsOfItem: (item: Item) => WeightedTerms) {
+export function termIndex<Item>(
+  items: Item[],
+  termsOfItem: (item: Item) => WeightedTerms,
+  termsOfName: (item: Item) => string[],
+) {
   const postings = new Map<string, { places: number[]; strengths: number[] }>();
   items.forEach((item, place) => {
     termsOfItem(item).forEach((strength, term) => {
@@ -39,23 +51,23 @@ export function termIndex<Item>(items: Item[], termsOfItem: (item: Item) => Weig
     Math.log(1 + items.length / ((postings.get(term)?.places.length ?? 0) + 3)),
   );
 
+  const names = items.map((): { term: string; weight: number }[] | null => null);
+
+  function precisionOf(item: Item, place: number, query: WeightedTerms): number {
+    const name = (names[place] ??= termsOfName(item).map((term) => ({ term, weight: rarity(term) })));
+    let asked = 0;
+    let whole = 0;
+    for (const { term, weight } of name) {
+      whole += weight;
+      if (query.has(term)) asked += weight;
+    }
+    return asked && asked / whole;
+  }
+
   return {
     rarity,
 
-    /** The share of `terms` that the query asks for, from 0 to 1. */
-    precision(terms: string[], query: WeightedTerms): number {
-      let asked = 0;
-      let whole = 0;
-      for (const term of terms) {
-        const weight = rarity(term);
-        whole += weight;
-        if (query.has(term)) asked += weight;
-      }
-      return asked && asked / whole;
-    },
-
-    /** `coverage` is the share of the query that the item has, from 0 to 1. */
-    match(query: WeightedTerms, leastCoverage: number): { item: Item; coverage: number }[] {
+    match(query: WeightedTerms, leastCoverage: number): Match<Item>[] {
       const whole = [...query].reduce((sum, [term, weight]) => sum + weight * rarity(term), 0);
       const touched: number[] = [];
       for (const [term, weight] of query) {
@@ -72,7 +84,7 @@ export function termIndex<Item>(items: Item[], termsOfItem: (item: Item) => Weig
       for (const place of touched) {
         const coverage = coverages[place] ?? 0;
         const item = coverage >= leastCoverage && items[place];
-        if (item) found.push({ item, coverage });
+        if (item) found.push({ item, coverage, precision: precisionOf(item, place, query) });
         coverages[place] = 0;
       }
       return found;

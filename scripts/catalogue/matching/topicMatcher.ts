@@ -22,21 +22,32 @@ function describingTerms({ name, description, groups, source, isKnowledge }: Ski
   return terms;
 }
 
+interface Topic {
+  skill: Skill;
+  /** Where it is used, worked out when first needed. */
+  settings: Omit<Subject, 'terms'>[] | null;
+}
+
 /** Scores, from 0 to 1, the skills whose own words are about a subject. */
 export function makeTopicMatcher(skills: Skill[], occupations: Occupation[]) {
-  const index = termIndex(skills, describingTerms);
+  const topics = skills.map((skill): Topic => ({ skill, settings: null }));
+  const index = termIndex(
+    topics,
+    ({ skill }) => describingTerms(skill),
+    ({ skill }) => nameTerms(skill.name),
+  );
   const users = new Map<string, Occupation[]>();
   for (const occupation of occupations) for (const { id } of occupation.skills) append(users, id, occupation);
-  const settingsOf = memoized(({ id }: Skill) =>
+  const settingsOf = ({ id }: Skill) =>
     uniqueBy(
       (users.get(id) ?? []).map((user) => ({ sector: user.sector, level: usualLevel(user) })),
-      ({ sector, level }) => `${sector} ${level}`,
-    ),
-  );
+      ({ sector, level }) => sector * 10 + level,
+    );
 
-  function fit(skill: Skill, subject: Subject): number {
+  function fit(topic: Topic, subject: Subject): number {
+    topic.settings ??= settingsOf(topic.skill);
     let best = 0;
-    for (const { sector, level } of settingsOf(skill)) {
+    for (const { sector, level } of topic.settings) {
       best = Math.max(best, sectorFit(subject.sector, sector) * levelFit(subject.level, level));
     }
     return best || UNPLACED_FIT;
@@ -44,13 +55,10 @@ export function makeTopicMatcher(skills: Skill[], occupations: Occupation[]) {
 
   return (subject: Subject): Scored<Skill>[] => {
     if ([...subject.terms.keys()].every((term) => VAGUE.has(term))) return [];
-    return index.match(subject.terms, LEAST_COVERAGE).map(({ item, coverage }) => {
+    return index.match(subject.terms, LEAST_COVERAGE).map(({ item, coverage, precision }) => ({
+      item: item.skill,
       // A name that says little beyond the subject, such as "First aid", suits any sector.
-      const precision = index.precision(nameTerms(item.name), subject.terms);
-      return {
-        item,
-        score: coverage * (0.6 + 0.4 * precision) * Math.max(fit(item, subject), precision ** 2),
-      };
-    });
+      score: coverage * (0.6 + 0.4 * precision) * Math.max(fit(item, subject), precision ** 2),
+    }));
   };
 }

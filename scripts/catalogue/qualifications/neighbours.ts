@@ -25,8 +25,12 @@ export function makeNeighbourFinder(families: LinkedFamily[]) {
   const candidates = families
     .filter((family) => isOpen(family) && family.skills.length > 0)
     .sort((a, b) => b.members.length - a.members.length)
-    .map((family) => ({ family, terms: [...subjectTerms(family.subject).keys()], step: stepOf(family) }));
-  const index = termIndex(candidates, ({ family }) => subjectTerms(family.subject));
+    .map((family) => ({ family, terms: subjectTerms(family.subject), step: stepOf(family) }));
+  const index = termIndex(
+    candidates,
+    ({ terms }) => terms,
+    ({ terms }) => [...terms.keys()],
+  );
   const bySector = groupBy(candidates, ({ family }) => family.sector);
 
   function alike(family: LinkedFamily, leastLikeness: number, isWanted: (stepsUp: number) => boolean) {
@@ -35,8 +39,8 @@ export function makeNeighbourFinder(families: LinkedFamily[]) {
     const scored = index
       .match(terms, leastLikeness * 0.8)
       .filter(({ item }) => isWanted(item.step - step))
-      .map(({ item, coverage }) => {
-        const likeness = (coverage + index.precision(item.terms, terms)) / 2;
+      .map(({ item, coverage, precision }) => {
+        const likeness = (coverage + precision) / 2;
         const sameKind = item.family.kind === family.kind ? 0.02 : 0;
         return {
           item,
@@ -59,10 +63,9 @@ export function makeNeighbourFinder(families: LinkedFamily[]) {
     /** Those whose subject is a job's own work. */
     namedAfter({ title, sector }: Occupation): Scored<LinkedFamily>[] {
       const terms = new Map(workTerms(title).map((term) => [term, 1]));
-      const scored = index.match(terms, LEAST_LIKENESS.job / 2).map(({ item, coverage }) => ({
+      const scored = index.match(terms, LEAST_LIKENESS.job / 2).map(({ item, coverage, precision }) => ({
         item: item.family,
-        score:
-          ((coverage + index.precision(item.terms, terms)) / 2) * sectorFit(item.family.sector, sector) ** 2,
+        score: ((coverage + precision) / 2) * sectorFit(item.family.sector, sector) ** 2,
       }));
       return bestFirst(scored, LEAST_LIKENESS.job);
     },

@@ -1,5 +1,5 @@
 import type { Syllabus } from '@stepwell/backend/catalogue/records';
-import type { Curriculum, Qualification } from '../model';
+import type { Curriculum, Qualification, SkillList } from '../model';
 import type { Family } from './families';
 
 /** The largest board, whose units stand in for a board that the curriculum does not cover. */
@@ -22,4 +22,10 @@ export function findSyllabus(
   const inTier = (wanted: string) =>
     ofSubject.find(({ board, tier }) => board === chosen.board && tier === wanted)?.skills;
   return { skills: inTier('foundation') ?? chosen.skills, higherTierSkills: inTier('higher') ?? null };
+}
+
+/** Null unless this member's board teaches other units than its family lists. */
+export function ownSyllabus(curricula: Curriculum[], family: Family & SkillList, member: Qualification) {
+  const syllabus = family.basis === 'curriculum' ? findSyllabus(curricula, family, member) : null;
+  return syllabus?.skills === family.skills ? null : syllabus;
 }

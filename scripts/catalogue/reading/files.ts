@@ -11,7 +11,7 @@ export function readText(file: string): string {
   const bytes = readFileSync(file);
   if (!isUtf8(bytes))
     throw fileProblem(file, 'this is not UTF-8 text. Save it again as UTF-8 ("CSV UTF-8" in Excel).');
-  return new TextDecoder().decode(bytes);
+  return bytes.toString().replace(/^\uFEFF/, '');
 }
 
 /** Runs a parser on a file's text, and names the file if the parser refuses it. */

@@ -1,5 +1,5 @@
 import { Parser } from 'n3';
-import { append } from '../collections';
+import { append, memoized } from '../collections';
 import { tidy } from '../text/tidy';
 import { parseFile } from './files';
 
@@ -12,8 +12,9 @@ export interface GraphNode {
 
 const localName = (address: string) =>
   address.slice(Math.max(address.lastIndexOf('/'), address.lastIndexOf('#')) + 1);
+const vocabularyName = memoized(localName);
 
-/** Reads a Turtle file, and gives a way to list its nodes of one type. */
+/** Reads a Turtle file, and gives a way to list its nodes of one type. One subject is always the same node. */
 export function readGraph(file: string): (type: string) => GraphNode[] {
   const subjects = new Map<string, Map<string, string[]>>();
   for (const { subject, predicate, object } of parseFile(file, 'Turtle', (text) =>
@@ -21,17 +22,17 @@ export function readGraph(file: string): (type: string) => GraphNode[] {
   )) {
     const properties = subjects.get(subject.value) ?? new Map<string, string[]>();
     subjects.set(subject.value, properties);
-    append(properties, localName(predicate.value), object.value);
+    append(properties, vocabularyName(predicate.value), object.value);
   }
 
   const valuesOf = (address: string, property: string) => subjects.get(address)?.get(property) ?? [];
-  const nodeAt = (address: string): GraphNode => ({
+  const nodeAt = memoized((address: string): GraphNode => ({
     name: localName(address),
     text: (property) => tidy(valuesOf(address, property)[0] ?? ''),
     linked: (property) => valuesOf(address, property).map(nodeAt),
-  });
+  }));
   return (type) =>
     [...subjects.keys()]
-      .filter((address) => valuesOf(address, 'type').map(localName).includes(type))
+      .filter((address) => valuesOf(address, 'type').map(vocabularyName).includes(type))
       .map(nodeAt);
 }

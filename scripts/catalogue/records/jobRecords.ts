@@ -1,6 +1,5 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
-import type { OccupationEntry } from '@stepwell/domain/catalogue/searchEntry';
 import { append, uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { isOpen, linkToFamily, linkToJob } from '../links';
@@ -59,11 +58,4 @@ export function jobNeeds(jobs: Job[]): CatalogueRecords['jobNeeds'] {
       { job: linkToJob(job), skillIds: job.skills.filter(({ essential }) => essential).map(({ id }) => id) },
     ]),
   );
-}
-
-export function jobEntry(job: Job): OccupationEntry {
-  const { id, title, otherTitles, keywords, sector, level, source } = job;
-  const skillCount = job.skills.filter(({ essential }) => essential).length;
-  const courseReady = job.builtInCourse !== null;
-  return { id, title, otherTitles, keywords, sector, level, source, skillCount, courseReady };
 }

@@ -1,12 +1,11 @@
-import type { CatalogueRecords, RecordOf } from '@stepwell/backend/catalogue/records';
+import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { qualificationVersionSchema } from '@stepwell/domain/catalogue/detail';
-import type { FamilyEntry } from '@stepwell/domain/catalogue/searchEntry';
 import type { Job } from '../jobs/mergeJobs';
 import { linkToFamily, linkToJob } from '../links';
 import type { Curriculum, Qualification } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import type { NeighbourFinder } from '../qualifications/neighbours';
-import { findSyllabus } from '../qualifications/syllabus';
+import { ownSyllabus } from '../qualifications/syllabus';
 
 const versionOf = (member: Qualification) => qualificationVersionSchema.parse(member);
 
@@ -17,12 +16,8 @@ export function qualificationRecords(
   return new Map(
     families.flatMap((family) =>
       family.members.map((member) => {
-        const syllabus = family.basis === 'curriculum' ? findSyllabus(curricula, family, member) : null;
-        const ownSyllabus = syllabus?.skills === family.skills ? null : syllabus;
-        return [
-          member.goalRef,
-          { ...versionOf(member), familyId: family.id, funding: member.funding, ownSyllabus },
-        ];
+        const own = { funding: member.funding, ownSyllabus: ownSyllabus(curricula, family, member) };
+        return [member.goalRef, { ...versionOf(member), familyId: family.id, ...own }];
       }),
     ),
   );
@@ -48,18 +43,4 @@ export function familyRecords(
       return [id, { ...stored, ...links, versions: members.map(versionOf) }];
     }),
   );
-}
-
-export function familyEntry({
-  title,
-  kind,
-  level,
-  sector,
-  builtInCourse,
-  versions,
-  leadsTo,
-}: RecordOf<'family'>): FamilyEntry {
-  const members = versions.map(({ goalRef, ...version }) => ({ id: goalRef, ...version }));
-  const jobTitles = leadsTo.map((job) => job.title);
-  return { title, kind, level, sector, courseReady: builtInCourse !== null, jobTitles, members };
 }

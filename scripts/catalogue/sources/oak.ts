@@ -9,7 +9,7 @@ import { latest } from '../reading/dates';
 import { readGraph, type GraphNode } from '../reading/graph';
 import { capitalised } from '../text/tidy';
 import { openGovernmentCredit } from './credits';
-import { inSequence, unitSkill } from './oakUnits';
+import { inSequence, readUnit } from './oakUnits';
 
 const FILE_ENDING = '-key-stage-4.ttl';
 const UNITS_IN_A_STAGE = 3;
@@ -42,7 +42,7 @@ function slotsOf(programme: GraphNode, oakSubject: string, skip: Skip): Slot[] {
     ];
     const subject = gcseSubject(oakSubject, variants[0]?.text('label') ?? '');
     const [unit, ...others] = variants
-      .map((variant) => unitSkill(variant, `GCSE ${capitalised(subject)}`))
+      .map((variant): Skill => ({ ...readUnit(variant), groups: [`GCSE ${capitalised(subject)}`] }))
       .filter(({ curriculumLessons }) => curriculumLessons.length > 0)
       .sort((a, b) => sortName(a).localeCompare(sortName(b), 'en'));
     if (!unit) skip('a unit has no lessons');

@@ -1,4 +1,5 @@
 import { listOf } from '@stepwell/domain/core/wording';
+import { memoized } from '../collections';
 import type { Skill } from '../model';
 import type { GraphNode } from '../reading/graph';
 import { termsOf } from '../text/terms';
@@ -22,14 +23,15 @@ function fitsUnit(meaning: string, unitTerms: Set<string>): boolean {
   return terms.filter((term) => unitTerms.has(term)).length > terms.length / 2;
 }
 
-export function unitSkill(variant: GraphNode, category: string): Skill {
+/** Most units are in the programmes of several boards and tiers, and are read once. */
+export const readUnit = memoized((variant: GraphNode): Omit<Skill, 'groups'> => {
   const name = variant.text('label');
   const lessons = inSequence(variant.linked('hasLessonInclusion')).flatMap((inclusion) =>
     inclusion.linked('includesLesson'),
   );
   const titles = lessons.map((lesson) => lesson.text('label'));
   const unitTerms = new Set(
-    termsOf(lessons.flatMap((lesson) => labels(lesson, 'hasKeyLearningPoint')).join(' ')),
+    lessons.flatMap((lesson) => labels(lesson, 'hasKeyLearningPoint')).flatMap(termsOf),
   );
 
   return {
@@ -40,7 +42,6 @@ export function unitSkill(variant: GraphNode, category: string): Skill {
       variant.linked('isUnitVariantOf')[0]?.text('comment') ||
       `This unit covers ${listOf(titles.slice(0, 3))}.`,
     otherNames: titles,
-    groups: [category],
     source: 'curriculum',
     isKnowledge: true,
     curriculumLessons: lessons.map((lesson) => ({
@@ -51,12 +52,10 @@ export function unitSkill(variant: GraphNode, category: string): Skill {
         .linked('hasKeyword')
         .map((keyword) => ({ word: keyword.text('name'), meaning: keyword.text('description') }))
         .filter(({ meaning }) => fitsUnit(meaning, unitTerms)),
-      misconceptions: lesson
-        .linked('hasMisconception')
-        .map((misconception) => ({
-          belief: misconception.text('statement'),
-          correction: misconception.text('correction'),
-        })),
+      misconceptions: lesson.linked('hasMisconception').map((misconception) => ({
+        belief: misconception.text('statement'),
+        correction: misconception.text('correction'),
+      })),
     })),
   };
-}
+});

@@ -62,6 +62,7 @@ const STEM_OVERRIDES: [RegExp, string][] = [
 
 /** Porter's stem, less the ending that tells a trade from its worker: plumbing, plumber; joinery, joiner. */
 const stem = memoized((word: string) => {
+  if (GRAMMAR.has(word)) return null;
   const override = STEM_OVERRIDES.find(([pattern]) => pattern.test(word));
   if (override) return override[1];
   return stemmer(word)
@@ -72,15 +73,16 @@ const stem = memoized((word: string) => {
 
 /** The distinct stems of a text's meaningful words, in order. */
 export function termsOf(text: string): string[] {
-  const terms = new Set<string>();
+  const terms: string[] = [];
   for (const word of text
     .replace(/\bIT\b/g, 'ICT')
     .toLowerCase()
     .replace(/make[ -]up/g, 'makeup')
     .match(/[a-z]{2,}/g) ?? []) {
-    if (!GRAMMAR.has(word)) terms.add(stem(word));
+    const term = stem(word);
+    if (term !== null && !terms.includes(term)) terms.push(term);
   }
-  return [...terms];
+  return terms;
 }
 
 /** Dice's coefficient: 1 for the same terms and 0 for none in common. */

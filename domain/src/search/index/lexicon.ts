@@ -24,6 +24,8 @@ export interface Lexicon {
   /** The tab's words with the same root. */
   relativesOf(text: string): Word[];
   shelfOf(token: string): Shelf | undefined;
+  /** The first id of the words that are filed there, and the one after the last. */
+  wordIdsOn(shelf: Shelf): [number, number];
 }
 
 const TRUSTED_COUNT = 4;
@@ -74,5 +76,9 @@ export function openLexicon(vocabulary: Vocabulary, tab: SearchTab): Lexicon {
       words.slice(placeOf(prefix), placeOf(`${prefix}~`)).filter(({ count }) => count > 0),
     relativesOf: (text) => byRoot.get(rootOf(text)) ?? [],
     shelfOf: (token) => shelves[firstPassing(shelves, ({ firstToken }) => firstToken > token) - 1],
+    wordIdsOn(shelf) {
+      const next = shelves[shelves.indexOf(shelf) + 1];
+      return [placeOf(shelf.firstToken), next ? placeOf(next.firstToken) : words.length];
+    },
   };
 }

@@ -26,12 +26,12 @@ const wordsOf = (text: string) => keyWords(takeLevel(fold(text)).rest);
 export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
     const kindWords = wordsOf(kind);
-    const words = idsOf(wordsOf(title));
 
     return availabilitySchema.options.flatMap((availability): Row[] => {
       const offered = all.filter((member) => member.availability === availability);
       const [first] = offered;
       if (!first) return [];
+      const words = idsOf(wordsOf(title));
       const members = offered.map(({ id, officialTitle, guidedHours, awardingBody }) => {
         const body = keyWords(awardingBody).filter((word) => !COMPANY_WORDS.has(word));
         const own = new Set([...wordsOf(officialTitle), ...kindWords, ...body]);

@@ -1,6 +1,6 @@
 import type { SearchTab } from '../contract';
 import type { Lexicon } from './lexicon';
-import { MAX_PAGES_A_SEARCH, wordToken, type Row, type Shelf } from './shapes';
+import { MAX_PAGES_A_SEARCH, type Row, type Shelf } from './shapes';
 
 /** Reads the rows of the first `count` pages that list a prefix token. */
 export type ReadPages = (tab: SearchTab, token: string, count: number) => Promise<Row[]>;
@@ -17,17 +17,13 @@ export type FetchShelf = (token: string) => Promise<OpenShelf> | null;
 const pagesIn = ({ pageCount }: Shelf) => Math.min(pageCount, MAX_PAGES_A_SEARCH);
 
 function openShelf(rows: Row[], shelf: Shelf, lexicon: Lexicon): OpenShelf {
-  const rowsWith = new Map<number, Row[]>();
-  const met = new Uint8Array(lexicon.words.length);
+  const [first, end] = lexicon.wordIdsOn(shelf);
+  const lists = Array.from({ length: end - first }, (): Row[] => []);
   for (const row of rows) {
-    for (const id of row.words.concat(row.context)) {
-      if (!met[id] && lexicon.shelfOf(wordToken(lexicon.words[id]?.text ?? '')) === shelf)
-        rowsWith.set(id, []);
-      met[id] = 1;
-      rowsWith.get(id)?.push(row);
-    }
+    for (const id of row.words) if (id >= first && id < end) lists[id - first]?.push(row);
+    for (const id of row.context) if (id >= first && id < end) lists[id - first]?.push(row);
   }
-  return { rows, rowsWith };
+  return { rows, rowsWith: new Map(lists.map((list, place) => [first + place, list])) };
 }
 
 /** Keeps the `capacity` most recently used pages. Returns a way to begin one search's reading. */

@@ -11,28 +11,40 @@ const SOURCE_STANDING = { own: 0.07, curriculum: 0.06, esco: 0.04, standard: 0 }
 /** Such as the end of "Python (computer programming)". */
 const CLOSING_NOTE = /(?<=.) \([^()]*\)$/;
 
-function shareFoundIn(title: string, words: string[]): number {
-  const starts = keyWords(title).map(wordToken);
-  return words.filter((word) => starts.includes(wordToken(word))).length / (words.length || 1);
+function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds): Row[] {
+  const { id, name: title, otherNames, category: kind, sector, source, usedBy } = skill;
+  const mainStarts = otherNames.length > 0 ? keyWords(title).map(wordToken) : [];
+  // These two sources file a skill under its subject. The others' categories are too long or too vague.
+  const subject = source === 'own' || source === 'curriculum' ? kind : '';
+
+  return [...new Set([title, ...otherNames])].map((name, place) => {
+    const note = name.endsWith(')') ? (CLOSING_NOTE.exec(name)?.[0] ?? '') : '';
+    const words = keyWords(name.slice(0, name.length - note.length));
+    const context = note || subject ? keyWords(`${note} ${subject}`) : [];
+    const likeness =
+      words.filter((word) => mainStarts.includes(wordToken(word))).length / (words.length || 1);
+    const standing = standingOf(
+      false,
+      place === 0 ? 0 : STANDING.otherName + STANDING.likeMainName * likeness,
+      SOURCE_STANDING[source],
+      STANDING.widelyUsed * share(usedBy, 100),
+    );
+    return {
+      result,
+      id,
+      title,
+      kind,
+      level: null,
+      sector,
+      courseReady: false,
+      standing,
+      words: idsOf(words),
+      context: idsOf(context.filter((word) => !words.includes(word))),
+    };
+  });
 }
 
 /** One row for each name of each skill. */
 export function skillRows(skills: SkillEntry[], idsOf: WordIds): Row[] {
-  return skills.flatMap(({ id, name: title, otherNames, category: kind, sector, source, usedBy }, result) =>
-    [...new Set([title, ...otherNames])].map((name, place): Row => {
-      const words = keyWords(name.replace(CLOSING_NOTE, ''));
-      // These two sources file a skill under its subject. The others' categories are too long or too vague.
-      const subject = source === 'own' || source === 'curriculum' ? kind : '';
-      const note = CLOSING_NOTE.exec(name)?.[0] ?? '';
-      const context = keyWords(`${note} ${subject}`).filter((word) => !words.includes(word));
-      const standing = standingOf(
-        false,
-        place === 0 ? 0 : STANDING.otherName + STANDING.likeMainName * shareFoundIn(title, words),
-        SOURCE_STANDING[source],
-        STANDING.widelyUsed * share(usedBy, 100),
-      );
-      const shown = { id, title, kind, level: null, sector, courseReady: false };
-      return { result, ...shown, standing, words: idsOf(words), context: idsOf(context) };
-    }),
-  );
+  return skills.flatMap((skill, result) => rowsOf(skill, result, idsOf));
 }

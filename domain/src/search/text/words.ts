@@ -9,8 +9,12 @@ export const JOINING_WORDS = wordSet(`
   such eg etc including which when where how what they them
 `);
 
+/** Most of the catalogue's 200,000 names are plain words with single spaces, and need only lower case. */
+const NEEDS_FOLDING = /[^\w ,()/&-]|^ | $| {2}/;
+
 /** Lower case with no accents or apostrophes, so that every way of typing a title agrees. */
 export function fold(text: string): string {
+  if (!NEEDS_FOLDING.test(text)) return text.toLowerCase();
   return text
     .replace(/['’‘`´ʼ]/g, '')
     .normalize('NFKD')
@@ -23,13 +27,14 @@ export function fold(text: string): string {
 
 /** Splits folded text. Symbols that are part of a name stay: c++, c#, .net and h&s. */
 export function splitWords(folded: string): string[] {
-  const british = folded.replace(/(?<=[a-z]{3}[iy])z(?=e|ing|ation)/g, 's');
-  return british.match(/\b[a-z] ?(?:\+\+|#)|\b[a-z]&[a-z]\b|(?<!\w)\.net\b|[a-z0-9]+/g)?.map(unspaced) ?? [];
+  const british = folded.replace(/z(?<=[a-z]{3}[iy]z)(?=e|ing|ation)/g, 's');
+  const unspaced = british.replace(/ (?=\+\+|#)(?<=\b[a-z] )/g, '');
+  return unspaced.match(/\b[a-z](?:\+\+|#|&[a-z]\b)|[a-z0-9]+|(?<!\w)\.net\b/g) ?? [];
 }
-
-const unspaced = (word: string) => word.replace(' ', '');
 
 /** The words by which a title is found, once each and in order. */
 export function keyWords(text: string): string[] {
-  return [...new Set(splitWords(fold(text)))].filter((word) => !JOINING_WORDS.has(word));
+  return splitWords(fold(text)).filter(
+    (word, at, all) => !JOINING_WORDS.has(word) && all.indexOf(word) === at,
+  );
 }

@@ -1,0 +1,78 @@
+import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
+import { append, groupBy, uniqueBy } from '../collections';
+import type { Job } from '../jobs/mergeJobs';
+import { isOpen } from '../links';
+import { nameTerms } from '../matching/topicMatcher';
+import type { Curriculum, Skill } from '../model';
+import type { LinkedFamily } from '../qualifications/linkSkills';
+
+/** A skill and the goals that use it, with those that cannot do without it first. */
+export interface SkillUses {
+  skill: Skill;
+  jobs: Job[];
+  families: LinkedFamily[];
+}
+
+/** How many of its jobs, and of its qualifications, a skill shows. */
+export const GOALS_SHOWN = 10;
+const LONGEST_TOPIC = 30;
+
+export const countUses = ({ jobs, families }: SkillUses) => jobs.length + families.length;
+
+function usersBySkill<Goal>(goals: Goal[], skillsOf: (goal: Goal) => Pick<GoalSkill, 'id' | 'essential'>[]) {
+  const lists = goals.map((goal) => ({ goal, skills: skillsOf(goal) }));
+  const users = new Map<string, Goal[]>();
+  for (const wanted of [true, false]) {
+    for (const { goal, skills } of lists) {
+      for (const { id, essential } of skills) if (essential === wanted) append(users, id, goal);
+    }
+  }
+  return users;
+}
+
+/** A GCSE uses the units of every board and tier. */
+function everySkillOf({ basis, subject, skills }: LinkedFamily, curricula: Curriculum[]): GoalSkill[] {
+  if (basis !== 'curriculum') return skills;
+  const taught = curricula.filter((curriculum) => curriculum.subject === subject.toLowerCase());
+  return uniqueBy(
+    taught.flatMap((curriculum) => curriculum.skills),
+    ({ id }) => id,
+  );
+}
+
+const topicKey = (text: string) => nameTerms(text).toSorted().join();
+
+/** Our own skills are left out unless some goal uses them. */
+export function findSkillUses(
+  skills: Skill[],
+  jobs: Job[],
+  families: LinkedFamily[],
+  curricula: Curriculum[],
+): SkillUses[] {
+  const popularFirst = families.filter(isOpen).sort((a, b) => b.members.length - a.members.length);
+  const topics = groupBy(
+    skills.filter(({ name }) => name.length <= LONGEST_TOPIC),
+    ({ name }) => topicKey(name),
+  );
+  /** A qualification in first aid teaches the skill "First aid", whatever its own list says. */
+  const taughtBy = (family: LinkedFamily) => {
+    const named = topics.get(topicKey(family.subject)) ?? [];
+    return uniqueBy(
+      [...named.map(({ id }) => ({ id, essential: true })), ...everySkillOf(family, curricula)],
+      ({ id }) => id,
+    );
+  };
+  const bestKnownFirst = jobs.toSorted(
+    (a, b) =>
+      Number(a.source === 'ons') - Number(b.source === 'ons') || b.otherTitles.length - a.otherTitles.length,
+  );
+  const jobsUsing = usersBySkill(bestKnownFirst, (job) => job.skills);
+  const familiesUsing = usersBySkill(popularFirst, taughtBy);
+  return skills
+    .map((skill) => ({
+      skill,
+      jobs: jobsUsing.get(skill.id) ?? [],
+      families: familiesUsing.get(skill.id) ?? [],
+    }))
+    .filter((uses) => uses.skill.source !== 'own' || countUses(uses) > 0);
+}
