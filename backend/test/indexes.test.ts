@@ -54,7 +54,7 @@ const QUERIES = {
     { from: 'pathways', equal: ['status'] },
     { from: 'pathways', equal: ['status'], order: 'createdAt', descending: true },
   ],
-  'frontend/src/hooks/record/useRecord.ts': [{ from: 'attempts', equal: ['type', 'status'] }],
+  'frontend/src/hooks/record/useRecord.ts': [{ from: 'attempts', equal: ['type', 'status', 'pathwayId'] }],
 };
 
 const fieldsOf = ({ equal = [], order }) => (order ? [...equal, order] : equal);
@@ -91,7 +91,11 @@ it('has an index for every query', () => {
 
 it('lists every field that the source filters or orders by', () => {
   const unlisted = sourceFiles('backend/src', 'frontend/src').flatMap(([file, text]) =>
-    [...text.matchAll(/(?:\.(?:where|orderBy)\(\s*'|newestBy: '|\bwhere: \{\s*)([\w.]+)/g)]
+    [
+      ...text.matchAll(
+        /(?:\.(?:where|orderBy)\(\s*'|newestBy: '|\bwhere: \{\s*(?:\.{3}[\w.]+,\s*)?)([\w.]+)/g,
+      ),
+    ]
       .filter(([, field]) => !QUERIES[file]?.flatMap(fieldsOf).includes(field))
       .map(([, field]) => `${file}: ${field}`),
   );
