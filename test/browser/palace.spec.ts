@@ -56,7 +56,7 @@ test('Acceptance 6: a segment with two new concepts adds two nodes, and one link
   await player(page, questionsIn('food-safety')).playUntil();
 
   // A synapse has no size until its link has finished growing.
-  const growing = page.waitForFunction(() => document.querySelector('[data-testid=synapses][d*="A0.0"]'));
+  const growing = page.waitForFunction(() => document.querySelector('[data-testid=synapses][d*="A0 0"]'));
   await openFromMenu(page, 'Mind Palace');
   await growing;
   await expect(theMap(page).getByTestId('synapses')).toHaveAttribute('d', /A[1-9]/);

@@ -14,7 +14,7 @@ export interface Outlook {
 const MOST_SCALE = 3;
 const MOST_FITTED_SCALE = 1.8;
 const LEAST_SHARE_OF_FIT = 0.7;
-const MOST_STRETCH = 2;
+const MOST_STRETCH = 2.4;
 
 export function onScreen({ x, y }: Point, camera: Camera): Point {
   return { x: x * camera.scale + camera.x, y: y * camera.scale + camera.y };

@@ -15,7 +15,7 @@ export interface Label extends Box, Wrapped {
   /** The id of the concept or module that it names. */
   id: string;
   kind: 'concept' | 'module';
-  /** The middle of what it names. */
+  /** Where it would touch what it names. */
   anchor: Point;
 }
 
@@ -23,7 +23,7 @@ export interface Label extends Box, Wrapped {
 const MEASURES = [10, 7.5, 14, 5.5];
 const PADDING = { concept: { across: 0, down: 0 }, module: { across: 4, down: 3 } };
 /** A label sits nearer to its own orb than to any other, so it is plain which one it names. */
-const CLEARANCE = { label: 3, ownOrb: 4, otherOrb: 7 };
+const CLEARANCE = { label: 3, ownOrb: 5, otherOrb: 7 };
 /** Labels may cover this share of the view. Any more would hide the network. */
 const MOST_COVER = { concepts: 0.3, modules: 0.1 };
 /** With more concepts than this in view, only modules are named. */
@@ -69,7 +69,8 @@ function* spotsFor(orb: Orb, kind: Label['kind'], sides: Point[], font: Font, vi
       const top = orb.y + side.y * away + ((Math.sign(side.y) - 1) * height) / 2;
       const x = clamp(left, view.x, view.x + view.width - width);
       const y = clamp(top, view.y, view.y + view.height - height);
-      yield { id: orb.id, kind, anchor: orb, lines: text.lines, x, y, width, height };
+      const anchor = { x: orb.x + side.x * orb.radius, y: orb.y + side.y * orb.radius };
+      yield { id: orb.id, kind, anchor, lines: text.lines, x, y, width, height };
     }
   }
 }
@@ -82,10 +83,13 @@ export function labelsOf(scene: Scene, view: Box, font: Font, firstId?: string):
   function name(orb: Orb, kind: Label['kind'], sides: Point[]): boolean {
     if (areaLeft <= 0) return false;
     const roomFor = (other: Orb) => other.radius + (other === orb ? 1 : CLEARANCE.otherOrb);
+    // In a crowd nearly every spot fails on a close orb, so those are checked first.
+    const close = scene.orbs.filter((other) => distance(other, orb) < orb.radius + 2 * font.lineHeight);
     for (const spot of spotsFor(orb, kind, sides, font, view)) {
       const needed = padded(spot, CLEARANCE.label);
       if (labels.some((label) => boxesMeet(label, needed))) continue;
-      if (scene.orbs.some((other) => distanceToBox(other, spot) < roomFor(other))) continue;
+      const covers = (other: Orb) => distanceToBox(other, spot) < roomFor(other);
+      if (close.some(covers) || scene.orbs.some(covers)) continue;
       labels.push(spot);
       areaLeft -= spot.width * spot.height;
       return true;

@@ -19,6 +19,7 @@ export interface Body extends Point {
   module: Body[];
   course: Body[];
   linked: Body[];
+  neighbours: Body[];
 }
 
 export function gapBetween(a: Body, b: Body): number {
@@ -36,7 +37,19 @@ export function bodiesOf({ modules, links }: Palace, saved: Positions): Body[] {
     for (const { id } of concepts) {
       const { x, y } = saved.get(id) ?? { x: 0, y: 0 };
       const held = saved.has(id);
-      const body = { id, x, y, speedX: 0, speedY: 0, held, placed: held, module, course, linked: [] };
+      const body = {
+        id,
+        x,
+        y,
+        speedX: 0,
+        speedY: 0,
+        held,
+        placed: held,
+        module,
+        course,
+        linked: [],
+        neighbours: [],
+      };
       bodies.set(id, body);
       module.push(body);
       course.push(body);

@@ -1,5 +1,6 @@
 import { centreOf, distance, type Point } from '../geometry';
 import { gapBetween, GAPS, type Body } from './bodies';
+import type { Grid } from './grid';
 
 /** Bodies push each other apart up to this many of their gaps away. */
 const REACH = 1.25;
@@ -9,6 +10,16 @@ const GRAVITY = { across: 9, down: 4 };
 /** A link pulls no harder once it is stretched by this much, so a far one cannot tear a module apart. */
 const MOST_STRETCH = 200;
 const SPEED_KEPT = 0.65;
+const ROOM_TO_MOVE = 24;
+
+/** The bodies that push on this one, or soon may. */
+export function neighboursOf(body: Body, grid: Grid): Body[] {
+  return grid
+    .near(body)
+    .filter(
+      (other) => other !== body && distance(body, other) < gapBetween(body, other) * REACH + ROOM_TO_MOVE,
+    );
+}
 
 /** A negative force pushes away. */
 function pull(body: Body, towards: Point, force: number) {
@@ -18,8 +29,8 @@ function pull(body: Body, towards: Point, force: number) {
 }
 
 /** Neighbours push, links are springs, and a module draws its concepts in. `heat` falls from 1 to 0. */
-export function applyForces(body: Body, neighbours: readonly Body[], heat: number): void {
-  for (const other of neighbours) {
+export function applyForces(body: Body, heat: number): void {
+  for (const other of body.neighbours) {
     const squeeze = gapBetween(body, other) * REACH - distance(body, other);
     if (squeeze > 0) pull(body, other, -squeeze * STRENGTH.push * heat);
   }

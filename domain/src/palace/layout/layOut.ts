@@ -1,13 +1,13 @@
 import type { Point, Positions } from '../geometry';
 import type { Palace } from '../graph';
 import { bodiesOf, type Body } from './bodies';
-import { applyForces, applyGravity, move } from './forces';
+import { applyForces, applyGravity, move, neighboursOf } from './forces';
 import { emptyGrid, type Grid } from './grid';
 import { finalSite, startingSite } from './sites';
 import { inSteps, type Steps } from './slices';
 
 const ROUNDS = 20;
-/** Bodies move little in this many ticks, so the grid is built only once a round. */
+/** Bodies move little in this many ticks, so their neighbours are found only once a round. */
 const TICKS_PER_ROUND = 6;
 
 function* place(fresh: Body[], held: Body[], siteFor: (body: Body, grid: Grid) => Point): Steps<void> {
@@ -24,9 +24,10 @@ function* settle(fresh: Body[], all: Body[]): Steps<void> {
     const heat = 1 - round / ROUNDS;
     const grid = emptyGrid();
     yield* inSteps(all, grid.add);
+    yield* inSteps(fresh, (body) => (body.neighbours = neighboursOf(body, grid)));
     for (let tick = 0; tick < TICKS_PER_ROUND; tick += 1) {
       yield* inSteps(fresh, (body) => {
-        applyForces(body, grid.near(body), heat);
+        applyForces(body, heat);
         applyGravity(body, all.length, heat);
       });
       fresh.forEach(move);

@@ -44,7 +44,7 @@ export function ConceptRow({ concept, now, hueOf, strength, onOpen }: ConceptRow
       title={concept.label}
       detail={link ?? `Mastery ${percent(concept.mastery)}${due ? ` · ${DUE}` : ''}`}
       label={link ? undefined : conceptInWords(concept, now)}
-      leading={!cramped && dot}
+      {...(cramped ? { trailing: null } : { leading: dot })}
       onPress={() => onOpen(concept.id)}
     />
   );

@@ -2,6 +2,8 @@ import { TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { TimeSliderProps } from './timeSliderProps';
 
+const RING_INSET = 12;
+
 /** The browser's own slider. The phone library's web version cannot be used with a keyboard. */
 export function TimeSlider({ label, valueText, value, last, onChange }: TimeSliderProps) {
   const { colours } = useTheme();
@@ -16,7 +18,12 @@ export function TimeSlider({ label, valueText, value, last, onChange }: TimeSlid
       style={{
         width: '100%',
         height: TARGET,
-        margin: 0,
+        // The focus ring hugs the track, clear of the words above it.
+        boxSizing: 'content-box',
+        padding: `0 ${RING_INSET}px`,
+        margin: `0 ${-RING_INSET}px`,
+        outlineOffset: -RING_INSET,
+        borderRadius: TARGET,
         accentColor: colours.hues.accent.ink,
         cursor: 'pointer',
       }}

@@ -2,6 +2,7 @@ import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { Replay } from '../../hooks/palace/useReplay';
 import { space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
@@ -14,6 +15,7 @@ function momentOf({ isPresent, day }: Replay): string {
 }
 
 export function Timeline({ replay }: { replay: Replay }) {
+  const { textScale } = useTheme();
   const { playing, isPresent, shown } = replay;
   return (
     <Row>
@@ -24,11 +26,13 @@ export function Timeline({ replay }: { replay: Replay }) {
         onPress={replay.playOrPause}
       />
       <Stack grow gap="none">
-        <Row wrap gap="none" justify="space-between" style={{ marginBottom: -space.md, columnGap: space.sm }}>
+        <Row wrap gap="none" justify="space-between" style={{ marginBottom: -space.sm, columnGap: space.sm }}>
           <Text variant="label">{momentOf(replay)}</Text>
-          <Text variant="small" tone="quiet">
-            {isPresent ? 'See how it grew' : countOf(shown.concepts.length, 'concept')}
-          </Text>
+          {textScale === 1 && (
+            <Text variant="small" tone="quiet">
+              {isPresent ? 'See how it grew' : countOf(shown.concepts.length, 'concept')}
+            </Text>
+          )}
         </Row>
         <TimeSlider
           label="Date shown"

@@ -4,13 +4,16 @@ import { useTheme } from '../../theme/useTheme';
 import { animate } from './animate';
 
 const GROW_MS = 900;
+/** More parts than this, as on a new device, are too slow to redraw at every frame. They appear at once. */
+const MOST_GROWING = 200;
 
 /** How much of a concept, link or module has grown, from 0 to 1. */
 export type Growth = (id: string) => number;
 
 function arrivalsIn(palace: Palace, knownIds: readonly string[]): ReadonlySet<string> {
   const known = new Set(knownIds);
-  return new Set(partIdsOf(palace).filter((id) => !known.has(id)));
+  const added = partIdsOf(palace).filter((id) => !known.has(id));
+  return new Set(added.length > MOST_GROWING ? [] : added);
 }
 
 /** Grows in whatever the last visit did not show, and then whatever each change adds. */

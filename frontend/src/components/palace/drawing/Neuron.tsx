@@ -5,6 +5,7 @@ import type { HueName } from '../../../theme/colours';
 import { useTheme } from '../../../theme/useTheme';
 import { lightOf, paintOf } from './Paints';
 
+const LEAST_RADIUS = 0.3;
 const GLOW_RADII = 3.4;
 
 interface NeuronProps extends Disc {
@@ -17,6 +18,8 @@ interface NeuronProps extends Disc {
 /** A lit orb, or a hollow dashed ring when it is due for revision. */
 export const Neuron = memo(function Neuron({ x, y, radius, hue, due, paints, testID }: NeuronProps) {
   const { colours, dark } = useTheme();
+  // A gradient is sized from its shape, and Android refuses one with no radius.
+  if (radius < LEAST_RADIUS) return null;
   const body = { testID, cx: x, cy: y, r: radius, stroke: lightOf(hue, dark) };
   if (due) {
     const dash = (2 * Math.PI * radius) / (radius < 9 ? 6 : 10);

@@ -5,7 +5,7 @@ import type { Orb, Strand } from '@stepwell/domain/palace/scene';
 const BEND = 0.16;
 const DENDRITES = 7;
 
-const pair = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const pair = ({ x, y }: Point) => `${Math.round(x * 10) / 10} ${Math.round(y * 10) / 10}`;
 const angleOf = (from: Point, to: Point) => Math.atan2(to.y - from.y, to.x - from.x);
 
 function between(a: Point, b: Point, share: number): Point {
