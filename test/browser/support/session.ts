@@ -1,17 +1,13 @@
 import type { Page } from '@playwright/test';
 import type { Question, Response } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
-import { showQuestion } from '@stepwell/domain/questions/shown';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { wrongResponse } from '../../../domain/test/session/wrongResponse';
+import { MAIN_BUTTON, questionShownIn } from '../../support/sessionScreen';
 import { expect, press } from './fixtures';
 
-const MAIN =
-  /^(Start|Continue|Finish|Check|Next step|Show the step|Check my work|Show the key points|Do not skip|No, carry on|Done)$/;
-
 export const thisStep = (page: Page) => page.getByRole('region', { name: 'This step' });
-const mainButton = (page: Page) => page.getByRole('button', { name: MAIN });
-const letters = (text: string) => text.replace(/[^\p{L}\p{N}]/gu, '');
+const mainButton = (page: Page) => page.getByRole('button', { name: MAIN_BUTTON });
 
 export function questionsIn(slug: string): Question[] {
   return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? part.questions : []));
@@ -28,14 +24,7 @@ export async function respond(page: Page, { type }: Pick<Question, 'type'>, resp
 
 /** Plays a session as a learner who knows these questions' answers. */
 export function player(page: Page, questions: Question[]) {
-  async function question(): Promise<Question> {
-    const text = letters(await thisStep(page).innerText());
-    const found = questions.find((one) =>
-      [one.prompt, ...showQuestion(one, '').choices].every((words) => text.includes(letters(words))),
-    );
-    if (!found) throw new Error(`No known question is on screen: ${text}`);
-    return found;
-  }
+  const question = async () => questionShownIn(await thisStep(page).innerText(), questions);
 
   async function answer(how: 'right' | 'wrong') {
     const asked = await question();

@@ -24,10 +24,10 @@ export function TextField({ label, hideLabel, hint, error, icon, action, lines, 
   const { colours, type } = useTheme();
   const { lineHeight, ...font } = type('body');
   const height = Math.min((lines ?? 1) * lineHeight + 28, TALLEST ?? Infinity);
-  const clearOfKeyboard = useClearOfKeyboard();
+  const { frame, setFocused } = useClearOfKeyboard();
   return (
     <Field label={label} hideLabel={hideLabel} hint={hint} error={error}>
-      <View {...clearOfKeyboard}>
+      <View {...frame}>
         <TextInput
           mode="outlined"
           aria-label={label}
@@ -53,6 +53,14 @@ export function TextField({ label, hideLabel, hint, error, icon, action, lines, 
             },
           ]}
           {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            input.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            input.onBlur?.(event);
+          }}
         />
         {icon && (
           <View style={styles.icon}>

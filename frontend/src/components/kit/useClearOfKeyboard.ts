@@ -2,7 +2,7 @@ import { useCallback, useContext, useEffect, useRef } from 'react';
 import { Keyboard, type View } from 'react-native';
 import { Reveal } from './Scroller';
 
-/** Props for the view round a text field, which keep the field in sight as the keyboard opens and the text grows. */
+/** Keeps a text field in sight as the keyboard opens and the text grows. */
 export function useClearOfKeyboard() {
   const reveal = useContext(Reveal);
   const ref = useRef<View>(null);
@@ -18,15 +18,11 @@ export function useClearOfKeyboard() {
   }, [show]);
 
   return {
-    ref,
-    collapsable: false,
-    onLayout: show,
-    onFocus() {
-      focused.current = true;
+    /** For the view round the field. */
+    frame: { ref, collapsable: false, onLayout: show },
+    setFocused(now: boolean) {
+      focused.current = now;
       show();
-    },
-    onBlur() {
-      focused.current = false;
     },
   };
 }

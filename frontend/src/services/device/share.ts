@@ -2,12 +2,13 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import type { NamedFile } from './namedFile';
+import { SHARED_FOLDER } from './temporaryFiles';
 
 /** In points. */
 const A4 = { width: 595, height: 842, margins: { top: 40, right: 40, bottom: 40, left: 40 } };
 
 /** Other apps show a shared file under its own name, so it needs a readable one. */
-const inCache = (name: string) => new File(Paths.cache, name.replace(/[^\w.-]+/g, '-'));
+const inCache = (name: string) => new File(Paths.cache, SHARED_FOLDER, name.replace(/[^\w.-]+/g, '-'));
 
 /** Opens the share sheet, from which a file can be saved or sent. */
 export async function shareFile({
@@ -16,7 +17,7 @@ export async function shareFile({
   content,
 }: NamedFile & { content: string | Uint8Array<ArrayBuffer> }): Promise<void> {
   const file = inCache(name);
-  file.create({ overwrite: true });
+  file.create({ overwrite: true, intermediates: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
 }

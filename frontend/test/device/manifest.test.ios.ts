@@ -1,0 +1,19 @@
+import { nativeConfig } from '../support/nativeConfig';
+
+const { infoPlist } = nativeConfig().ios;
+
+test('Info.plist asks for four permissions, each in Stepwell’s own words', () => {
+  const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  expect(Object.fromEntries(reasons)).toEqual({
+    NSCameraUsageDescription: expect.stringMatching(/^Stepwell .*camera/),
+    NSMicrophoneUsageDescription: expect.stringMatching(/^Stepwell .*microphone/),
+    NSPhotoLibraryUsageDescription: expect.stringMatching(/^Stepwell .*photos/),
+    NSSpeechRecognitionUsageDescription: expect.stringMatching(/^Stepwell .*say/),
+  });
+});
+
+test('it opens the app’s links and the return from Google sign-in', () => {
+  expect(new Set(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes)).toEqual(
+    new Set(['stepwell', 'uk.stepwell.app']),
+  );
+});

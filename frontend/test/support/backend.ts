@@ -1,0 +1,27 @@
+// The real handlers over the emulated database. Only JSON passes between this file and the app.
+import { allEndpoints } from '@stepwell/backend/endpoints';
+import type { Query } from 'firebase-admin/firestore';
+import type { ListQuery } from '../../src/services/services';
+import { ports } from './scenes';
+
+export * from './scenes';
+
+const endpoints = Object.fromEntries(allEndpoints(ports).map((one) => [one.callable.name, one]));
+
+const REQUESTS = {
+  call: (caller, name, input) => endpoints[name].run(caller, input),
+  read: async (path) => (await ports.db.doc(path).get()).data() ?? null,
+  write: async (path, data) => void (await ports.db.doc(path).set(data, { merge: true })),
+  remove: async (path) => void (await ports.db.doc(path).delete()),
+  async list(path, { where = {}, newestBy, limit }: ListQuery) {
+    let query: Query = ports.db.collection(path).limit(limit);
+    for (const [field, values] of Object.entries(where)) query = query.where(field, 'in', values);
+    const { docs } = await (newestBy ? query.orderBy(newestBy, 'desc') : query).get();
+    return Object.fromEntries(docs.map((document) => [document.id, document.data()]));
+  },
+};
+
+export async function serve(request: string): Promise<string> {
+  const [name, ...values] = JSON.parse(request);
+  return JSON.stringify({ reply: await REQUESTS[name](...values) });
+}
