@@ -1,11 +1,11 @@
 import type { ConceptOutline, CourseOutline } from '../courses/outline';
 import type { MarkedAnswer } from '../progress/event';
 import { isUnaided } from './learnerModel';
-import { practiceOn, type Sitting } from './practice';
+import { isSecure, practiceOn, type Sitting } from './practice';
 import { isWeak } from './revision';
 
 const MISSES_BEFORE_HELP = 2;
-const RUN_BEFORE_SKIP = 3;
+const RUN_BEFORE_SKIP = { usual: 3, early: 2 };
 
 type Outline = Pick<CourseOutline, 'modules'>;
 
@@ -20,14 +20,15 @@ export type NextMove =
 /** What should follow the sitting's latest answer. */
 export function nextMove(sitting: Sitting, outline: Outline): NextMove {
   const conceptId = sitting.answers.at(-1)?.conceptId;
+  if (!conceptId) return { kind: 'carryOn' };
   const own = sitting.answers.filter((answer) => answer.conceptId === conceptId);
   const runOf = (matches: (answer: MarkedAnswer) => boolean) =>
     own.reduce((run, answer) => (matches(answer) ? run + 1 : 0), 0);
 
-  const run = runOf(isUnaided);
-  if (run > 0 && run % RUN_BEFORE_SKIP === 0) return { kind: 'offerSkip' };
+  const isEarly = !sitting.plan.fixedStructure && isSecure(conceptId, sitting);
+  if (runOf(isUnaided) >= RUN_BEFORE_SKIP[isEarly ? 'early' : 'usual']) return { kind: 'offerSkip' };
   const misses = runOf(({ right }) => !right);
-  if (!conceptId || misses === 0 || misses % MISSES_BEFORE_HELP !== 0) return { kind: 'carryOn' };
+  if (misses === 0 || misses % MISSES_BEFORE_HELP !== 0) return { kind: 'carryOn' };
 
   const missing = prerequisitesOf(conceptId, outline).find(({ id }) => {
     const practice = practiceOn(id, sitting);

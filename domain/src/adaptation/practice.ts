@@ -5,7 +5,15 @@ import { practiceAfter, questionTrace, skillPracticeAfter, type SkillPractice } 
 import { chanceOfRight, type Weights } from './predictor';
 import type { TeachingPlan } from './teachingPlan';
 
-const TARGET_SUCCESS = 0.8;
+const TARGET_SUCCESS = {
+  practice: 0.8,
+  /** The predictor allows little for forgetting, so after a gap it takes a higher aim to get 80% right. */
+  revision: 0.95,
+  /** Only the hardest questions show that a lesson is not needed. */
+  skipping: 0,
+};
+export type Aim = keyof typeof TARGET_SUCCESS;
+
 /** A question that was met before is asked only if it is this much nearer the target than any new one. */
 const SEEN_COST = 0.2;
 const SAME_TYPE_COST = 0.04;
@@ -43,19 +51,25 @@ export function chanceOn(
   return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
 }
 
+/** Even a new, hard question on the concept would be no stretch. */
+export function isSecure(conceptId: string, sitting: Sitting): boolean {
+  return chanceOn({ id: '', conceptId, difficulty: 3 }, sitting) >= TARGET_SUCCESS.practice;
+}
+
 /**
- * The question nearest to an 80% chance, favouring new questions and a change of type. Null when none
+ * The question nearest to the target chance, favouring new questions and a change of type. Null when none
  * is left to ask. `recentTypes` are the types of the questions that came straight before, oldest first.
  */
 export function choosePracticeQuestion(
   candidates: readonly Question[],
   sitting: Sitting,
   recentTypes: readonly QuestionType[] = [],
+  aim: Aim = 'practice',
 ): Question | null {
   const lastType = recentTypes.at(-1);
   const barredType = sitting.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
   const costOf = (question: Question) =>
-    Math.abs(chanceOn(question, sitting) - TARGET_SUCCESS) +
+    Math.abs(chanceOn(question, sitting) - TARGET_SUCCESS[aim]) +
     (questionTrace(practiceOn(question.conceptId, sitting), question.id) === undefined ? 0 : SEEN_COST) +
     (question.type === lastType ? SAME_TYPE_COST : 0);
 

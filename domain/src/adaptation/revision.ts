@@ -5,6 +5,8 @@ import { recallChance } from './revisionCard';
 const MAX_WARM_UP_CONCEPTS = 3;
 /** In the order of revision, being weak counts as this much forgetting. */
 const WEAKNESS = 0.15;
+/** The quick trace after one right answer and then a miss. */
+const WEAK_TRACE = -0.25;
 
 interface Remembered {
   memory: ConceptMemory;
@@ -14,9 +16,9 @@ export function isDue({ memory: { card } }: Remembered, now: number): boolean {
   return card !== null && card.dueAt <= now;
 }
 
-/** Recent answers were more wrong than right. */
+/** The last answer was a miss. Practice aims at one miss in five, so one that follows two right answers is let go. */
 export function isWeak({ quickTrace }: Practice): boolean {
-  return quickTrace < 0;
+  return quickTrace <= WEAK_TRACE;
 }
 
 /** Up to three due or weak concepts to open a session with, the most in need first. */

@@ -4,12 +4,13 @@ import { DAY_MS } from '../core/dates';
 import { instantSchema } from '../core/fields';
 
 /** A concept falls due when the chance of recalling it drops to this. */
-const TARGET_RECALL = 0.9;
+const TARGET_RECALL = 0.85;
 /**
  * FSRS was fitted to flash cards, which cannot be guessed, so it trusts a right answer more than we can.
- * Past three weeks, a gap is at most this many times the one that the learner has just bridged.
+ * Past two weeks, a gap grows to at most this many times the one that the learner has just bridged.
  */
-const LONG_GAP = { fromDays: 21, growth: 1.2 };
+const LONG_GAP = { fromDays: 14, growth: 1.2 };
+const SETTLED_DAYS = 60;
 
 const scheduler = fsrs({ request_retention: TARGET_RECALL, enable_fuzz: false });
 
@@ -33,13 +34,14 @@ function gradeOf(score: number | null): Grade {
 
 /** A skill that was shown with no lesson has already lasted for some time, so it starts as a settled memory. */
 export function settledCard(at: number): Card {
-  return { stability: 60, difficulty: 3, reviewedAt: at, dueAt: at };
+  return { stability: SETTLED_DAYS, difficulty: 3, reviewedAt: at, dueAt: at + SETTLED_DAYS * DAY_MS };
 }
 
 export function cardAfter(card: Card | null, score: number | null, at: number): Card {
   const days = card ? Math.round(daysSince(card, at)) : 0;
   const { stability, difficulty } = scheduler.next_state(card, days, gradeOf(score));
-  const longestGap = Math.max(LONG_GAP.fromDays, Math.round(days * LONG_GAP.growth));
+  const earnedGap = card ? daysSince(card, card.dueAt) : 0;
+  const longestGap = Math.max(LONG_GAP.fromDays, earnedGap, Math.round(days * LONG_GAP.growth));
   const gap = Math.min(longestGap, scheduler.next_interval(stability, days));
   // A log can arrive after a newer one.
   const reviewedAt = Math.max(at, card?.reviewedAt ?? 0);

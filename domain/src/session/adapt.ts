@@ -33,14 +33,18 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   }
 
   const practised = [...session.past, step].filter(isPractice);
-  const hasRoom = !session.queue.some(isPractice) && practised.length < MOST_PRACTICE_QUESTIONS;
+  const isLast = !session.queue.some(isPractice);
+  // A miss in revision is asked about again on another day, which shows more than asking straight away.
+  const hasRoom = isLast && step.purpose === 'practice' && practised.length < MOST_PRACTICE_QUESTIONS;
   const oneMore = hasRoom ? asks('practice', step.question.conceptId) : [];
   const next = lessonToSkipInto(session, setting);
   const move = nextMove(sittingOf(session, setting), setting.outline);
   const { fixedStructure } = setting.plan;
 
   if (move.kind === 'offerSkip') {
-    return next ? { ...session, queue: [...session.queue, { kind: 'offerSkip', lesson: next }] } : session;
+    return next && isLast
+      ? { ...session, queue: [...session.queue, { kind: 'offerSkip', why: 'run', lesson: next }] }
+      : session;
   }
   if (move.kind === 'carryOn') {
     // One more question shows whether a miss was a slip, or whether a good start is a run.
@@ -58,7 +62,6 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
 
 /** The sitting's next lesson. A sitting of one lesson has room for the pathway's next. */
 function lessonToSkipInto(session: Session, setting: Setting): LessonStage | undefined {
-  if (session.queue.some(({ kind }) => kind === 'offerSkip')) return undefined;
   const next = session.stages[session.place + 1];
   if (next?.kind === 'lesson') return next;
   const [beyond] = lessonStagesOf(session).length === 1 ? lessonsAfter(session, setting) : [];

@@ -1,5 +1,6 @@
 import { workedStepsToShow } from '../adaptation/lessonShape';
-import { choosePracticeQuestion } from '../adaptation/practice';
+import { choosePracticeQuestion, practiceOn, type Aim } from '../adaptation/practice';
+import { isWeak } from '../adaptation/revision';
 import { blocksOf } from '../tutor/lessonParts';
 import {
   conceptIn,
@@ -13,7 +14,7 @@ import {
   type Setting,
 } from './setting';
 import { stepsFor } from './stageSteps';
-import { isFlawless, stageOf, type Planned, type Session, type Step, type StepOf } from './state';
+import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
 
 const including = (ids: string[], id: string) => [...new Set([...ids, id])];
 
@@ -70,17 +71,24 @@ function stepFrom(planned: Planned, session: Session, setting: Setting): Step | 
   if (planned.kind === 'ask') return questionStep(planned, session, setting);
   if (planned.kind === 'milestone') return setting.plan.smallRewards ? planned : null;
 
-  if (planned.kind === 'aside' && planned.why === 'keyPoints') {
-    // Reading again adds nothing for someone who has just remembered it all.
-    return setting.plan.fixedStructure || !session.past.every(isFlawless) ? planned : null;
+  const stage = stageOf(session);
+  if (planned.kind === 'aside' && planned.why === 'keyPoints' && stage?.kind === 'revise') {
+    // A question's own feedback is enough for a lone miss.
+    const isNeeded = isWeak(practiceOn(stage.id, sittingOf(session, setting)));
+    return setting.plan.fixedStructure || isNeeded ? planned : null;
   }
 
-  const stage = stageOf(session);
   if (planned.kind !== 'block' || planned.block.type !== 'example' || stage?.kind !== 'lesson')
     return planned;
   const count = planned.block.steps.length;
   const given = workedStepsToShow(count, stage.conceptId, sittingOf(session, setting));
   return { ...planned, given: given < count ? given : null };
+}
+
+function aimOf(ask: StepOf<'ask'>, session: Session): Aim {
+  if (looksBack(ask) || ask.purpose === 'revise') return 'revision';
+  const stage = stageOf(session);
+  return stage?.kind === 'lesson' && stage.questionsFirst ? 'skipping' : 'practice';
 }
 
 function questionStep(ask: StepOf<'ask'>, session: Session, setting: Setting): Step | null {
@@ -93,6 +101,7 @@ function questionStep(ask: StepOf<'ask'>, session: Session, setting: Setting): S
     candidates,
     sittingOf(session, setting),
     run.map((asked) => asked.question.type),
+    aimOf(ask, session),
   );
 
   if (!question) {

@@ -5,6 +5,7 @@ import { advance } from './advance';
 import { check, giveUp, hint } from './answering';
 import { piecesOf } from './pieces';
 import type { Setting } from './setting';
+import { skippingInto } from './skipping';
 import { isOffer, type Session } from './state';
 
 /** A longer gap between two actions is a break, and only this much of it counts as study. */
@@ -55,7 +56,7 @@ function withTimePassed(session: Session, now: number): Session {
 }
 
 function next(session: Session, setting: Setting): Session {
-  const { step, queue, stages, place } = session;
+  const { step, queue } = session;
   switch (step.kind) {
     case 'waiting':
     case 'end':
@@ -77,13 +78,8 @@ function next(session: Session, setting: Setting): Session {
       return advance({ ...session, queue: [...step.help, ...queue] }, setting);
     case 'offerCheck':
       return advance({ ...session, queue: step.asks }, setting);
-    case 'offerSkip': {
-      const later = stages
-        .slice(place + 1)
-        .filter((stage) => stage.kind !== 'lesson' || stage.id !== step.lesson.id);
-      const skipping = { ...step.lesson, questionsFirst: true };
-      return advance({ ...session, stages: [...stages.slice(0, place + 1), skipping, ...later] }, setting);
-    }
+    case 'offerSkip':
+      return advance(skippingInto(step.lesson, session), setting);
     default:
       return advance(session, setting);
   }

@@ -1,5 +1,6 @@
 import type { PartKey } from '../courses/part';
 import type { RouteLesson } from '../pathways/route';
+import { neighboursOf } from './revisit';
 import { conceptIn, type Course } from './setting';
 import { lessonStagesOf, type Session } from './state';
 
@@ -33,13 +34,21 @@ export function revisionKeys({ stages }: Stages, course: Course): Keys {
       ? [stage.conceptId, ...(conceptIn(course, stage.conceptId)?.related ?? [])]
       : [];
   });
-  const lessons = course.lessons.filter(({ id, conceptId, state }) => {
-    const isWritten = state === 'done' || course.outline.builtIn;
-    const isWanted = asked.includes(conceptId) || (isWritten && optional.includes(conceptId));
-    return id === course.lastLessonId || (state !== 'toDo' && isWanted);
-  });
+  const neighbours = lessonStagesOf({ stages }).flatMap(({ conceptId }) => neighboursOf(conceptId, course));
+  const isWritten = ({ state }: RouteLesson) =>
+    state === 'done' || (state === 'held' && course.outline.builtIn);
+  const lessons = course.lessons.filter(
+    (lesson) =>
+      lesson.id === course.lastLessonId ||
+      (lesson.state !== 'toDo' && asked.includes(lesson.conceptId)) ||
+      (isWritten(lesson) && optional.includes(lesson.conceptId)),
+  );
+  const nearby = course.lessons.filter(
+    (lesson) => isWritten(lesson) && neighbours.includes(lesson.conceptId),
+  );
+  const bankIds = new Set([...lessons, ...nearby].map(({ conceptId }) => conceptId));
   return [
     ...lessons.map(({ id }) => ({ kind: 'lesson' as const, id })),
-    ...[...new Set(lessons.map(({ conceptId }) => conceptId))].map((id) => ({ kind: 'bank' as const, id })),
+    ...[...bankIds].map((id) => ({ kind: 'bank' as const, id })),
   ];
 }

@@ -4,6 +4,7 @@ import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { CoursePart } from '../courses/part';
 import type { RouteLesson } from '../pathways/route';
 import { markAnswer } from '../progress/sessionEvent';
+import type { Progress } from '../progress/state';
 import type { Question } from '../questions/question';
 import { blocksOf } from '../tutor/lessonParts';
 import { stageOf, type Session } from './state';
@@ -19,7 +20,8 @@ export interface Course {
 }
 
 /** Everything outside a sitting that decides what comes next in it. */
-export interface Setting extends Course, Pick<Sitting, 'plan' | 'learner' | 'concepts' | 'weights'> {
+export interface Setting extends Course, Pick<Sitting, 'plan' | 'learner' | 'weights'> {
+  concepts: Progress['concepts'];
   /** The lessons and banks that have arrived so far. */
   parts: CoursePart[];
   /** The parts for going over earlier concepts are worth waiting for. */

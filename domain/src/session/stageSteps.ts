@@ -1,15 +1,8 @@
 import type { Block, Lesson } from '../courses/lesson';
 import { tutorsOrder } from '../tutor/method';
-import {
-  conceptIn,
-  isBehind,
-  keyPointsOf,
-  lessonIn,
-  questionsOf,
-  taughtLessons,
-  taughtQuestions,
-  type Setting,
-} from './setting';
+import { conceptToRevisit } from './revisit';
+import { keyPointsOf, lessonIn, questionsOf, taughtLessons, taughtQuestions, type Setting } from './setting';
+import { openingOffer, teaches } from './skipping';
 import {
   lessonStagesOf,
   type LessonStage,
@@ -40,7 +33,6 @@ export function reminderOf(
 }
 
 const blockStep = (block: Block): Planned => ({ kind: 'block', block, revealed: 0, given: null, notes: '' });
-const teaches = ({ type }: Block) => type !== 'question' && type !== 'recap';
 
 export function teachingSteps({ blocks }: Lesson, session: Session, { plan }: Setting): Planned[] {
   return tutorsOrder(session.characterId, blocks, plan).filter(teaches).map(blockStep);
@@ -94,21 +86,8 @@ function lessonSteps(stage: LessonStage, session: Session, setting: Setting): Pl
   const last = lessonIn(setting, session.finishedLessonIds.at(-1) ?? setting.lastLessonId);
   const recap =
     setting.plan.extraRecaps && last && last !== lesson ? reminderOf('lastLesson', last.title, [last]) : [];
-  return [...recap, ...steps, { kind: 'milestone' }];
-}
-
-/** A related concept that the learner has met. A concept's lessons take turns, so that each grows a different link. */
-function conceptToRevisit(stage: LessonStage, session: Session, setting: Setting): string | undefined {
-  const concept = conceptIn(setting, stage.conceptId);
-  const met = setting.lessons
-    .filter((lesson) => lesson.conceptId !== stage.conceptId && isBehind(lesson, session))
-    .filter(({ id, conceptId }) => conceptId in setting.concepts || session.finishedLessonIds.includes(id))
-    .map(({ conceptId }) => conceptId);
-  const related = concept?.related.filter((id) => met.includes(id)) ?? [];
-  const unvisited = related.filter((id) => !session.revisitedIds.includes(id));
-  const choices = unvisited.length > 0 ? unvisited : related;
-  const turn = concept?.lessons.findIndex(({ id }) => id === stage.id) ?? 0;
-  return choices[turn % choices.length] ?? met.at(-1);
+  const offer = hasQuestions ? openingOffer(stage, session, setting) : [];
+  return [...offer, ...recap, ...steps, { kind: 'milestone' }];
 }
 
 /** Takes the sitting's concepts in turn, for as long as they have questions left. */

@@ -74,7 +74,7 @@ const stepSchema = z.discriminatedUnion('kind', [
   }),
   asideSchema,
   z.object({ kind: z.literal('offerHelp'), help: z.array(z.union([asideSchema, askSchema])) }),
-  z.object({ kind: z.literal('offerSkip'), lesson: lessonStageSchema }),
+  z.object({ kind: z.literal('offerSkip'), why: z.enum(['run', 'skillsShown']), lesson: lessonStageSchema }),
   z.object({ kind: z.literal('offerCheck'), asks: z.array(askSchema) }),
   /** Counts the stage as finished. It shows only as a small reward. */
   z.object({ kind: z.literal('milestone') }),

@@ -13,6 +13,11 @@ export const PROMPTS = {
   tryAgain: 'Not quite. Try once more.',
 };
 
+const SKIP_HEADINGS = {
+  run: 'You are getting these right. Skip ahead?',
+  skillsShown: 'Do you know this lesson already?',
+};
+
 export function offerWords(step: Offer) {
   switch (step.kind) {
     case 'offerHelp':
@@ -24,7 +29,7 @@ export function offerWords(step: Offer) {
       };
     case 'offerSkip':
       return {
-        heading: 'Three right in a row. Skip ahead?',
+        heading: SKIP_HEADINGS[step.why],
         text: `You can go straight to the questions in “${step.lesson.title}”. If you miss one or need a hint, you get the whole lesson.`,
         accept: 'Skip to the questions',
         decline: 'Do not skip',

@@ -6,7 +6,7 @@ import {
   learnerModelSchema,
   learnFrom,
 } from '@stepwell/domain/adaptation/learnerModel';
-import { conceptsToRevise, isDue } from '@stepwell/domain/adaptation/revision';
+import { conceptsToRevise, isDue, isWeak } from '@stepwell/domain/adaptation/revision';
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
 import fc from 'fast-check';
@@ -88,13 +88,19 @@ describe('revision', () => {
 
   it('lets a long gap grow only in steps', () => {
     const history = [studied(0, 'RR'), studied(2, 'R'), studied(13, 'R')];
-    expect(dueDay(...history)).toBe(13 + 21);
+    expect(dueDay(...history)).toBe(13 + 14);
     expect(dueDay(...history, studied(43, 'R'))).toBe(43 + 36);
+  });
+
+  it('keeps a long gap when a concept is revised early, unless it is missed', () => {
+    const history = [studied(0, 'RR'), studied(2, 'R'), studied(13, 'R'), studied(43, 'R')];
+    expect(dueDay(...history, studied(45, 'R'))).toBe(45 + 36);
+    expect(dueDay(...history, studied(45, 'W'))).toBeLessThan(45 + 14);
   });
 
   it('waits longer for a skill that a placement check showed', () => {
     const check = sittingEvent(0, { kind: 'placement', answers: answersLike('RR'), shownIds: ['m0c0'] });
-    expect(dueDay(check)).toBeGreaterThan(dueDay(studied(0, 'RR')));
+    expect(dueDay(check)).toBe(60);
   });
 
   it('counts a marked assessment as a review, and an unmarked one as none', () => {
@@ -126,6 +132,16 @@ describe('revision', () => {
   it('opens a session with at most three concepts, the most forgotten first', () => {
     const met = [40, 10, 99, 30, 20].map((day) => ({ day, ...after(studied(day, 'RR')) }));
     expect(conceptsToRevise(met, 100 * DAY_MS).map(({ day }) => day)).toEqual([10, 20, 30]);
+  });
+
+  it('does not call a concept weak for a lone miss', () => {
+    const weakAfter = (marks: string) => isWeak(after(studied(0, marks)).memory.practice);
+    expect(['W', 'RW', 'WR', 'RRW', 'RRRWW', 'RRWRW'].filter(weakAfter)).toEqual([
+      'W',
+      'RW',
+      'RRRWW',
+      'RRWRW',
+    ]);
   });
 
   it('brings back a weak concept before it is due', () => {

@@ -25,6 +25,13 @@ describe('the next practice question', () => {
     expect(['', 'WW', 'RRR'].map(difficultyAfter)).toEqual([1, 1, 3]);
   });
 
+  it('is gentler in revision, and as hard as can be when it stands in for a lesson', () => {
+    const sitting = sittingWith({ answers: answersLike('R') });
+    expect(choosePracticeQuestion(BANK, sitting, [], 'revision')?.difficulty).toBe(1);
+    expect(choosePracticeQuestion(BANK, sitting, [], 'practice')?.difficulty).toBe(2);
+    expect(choosePracticeQuestion(BANK, sitting, [], 'skipping')?.difficulty).toBe(3);
+  });
+
   it('follows refitted difficulty over the written one', () => {
     const provedEasy = BANK.find(({ difficulty }) => difficulty === 3);
     const weights = { ...DAY_ONE_WEIGHTS, questions: { [provedEasy?.id ?? '']: 1.48 } };
@@ -124,6 +131,13 @@ describe('what follows an answer', () => {
     ['RR', 'carryOn'],
     ['WRRR', 'offerSkip'],
   ])('after "%s" is %s', (marks, kind) => expect(moveAfter(answersLike(marks)).kind).toBe(kind));
+
+  it('is an offer to skip after two right answers for a learner who is doing well, unless the structure is fixed', () => {
+    const answers = [...answersLike('RRRR', { conceptId: 'm0c1' }), ...answersLike('RR')];
+    expect(moveAfter(answers).kind).toBe('offerSkip');
+    const plan = planWith({ fixedStructure: true });
+    expect(nextMove(sittingWith({ answers, plan }), OUTLINE).kind).toBe('carryOn');
+  });
 
   it('is no offer to skip when hints were used', () => {
     expect(moveAfter(answersLike('RRR', { hints: 1 })).kind).toBe('carryOn');

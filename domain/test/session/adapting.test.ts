@@ -1,8 +1,12 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
+import { conceptRefs } from '@stepwell/domain/progress/event';
+import { applyEvent } from '@stepwell/domain/progress/reducer';
+import { NO_PROGRESS } from '@stepwell/domain/progress/state';
 import { piecesOf } from '@stepwell/domain/session/pieces';
 import { starsOf } from '@stepwell/domain/session/standing';
 import { describe, expect, it } from 'vitest';
-import { NOON, sit } from './sitting';
+import { sittingEvent } from '../adaptation/builders';
+import { FOOD, NOON, sit } from './sitting';
 
 describe('two misses', () => {
   it('bring another explanation, then one more question', () => {
@@ -56,6 +60,43 @@ describe('a run of right answers', () => {
     learner.playUntil('recap');
     learner.playUntil('example');
     expect(learner.session.step).toMatchObject({ given: expect.any(Number) });
+  });
+});
+
+describe('a learner who showed skills in a check', () => {
+  const having = (...shownIds: string[]) => {
+    const concepts = conceptRefs(FOOD.outline, shownIds);
+    const check = sittingEvent(0, { kind: 'placement', at: NOON, pathwayId: 'pathway', shownIds, concepts });
+    return applyEvent(NO_PROGRESS, check);
+  };
+  const progress = having('food-safety-hazards', 'food-safety-bacteria');
+
+  it('can take a new lesson by its hardest questions, before reading any of it', () => {
+    const learner = sit({ progress, minutes: 5 });
+    expect(learner.at()).toBe('offerSkip');
+    learner.do('next');
+    expect(learner.asking().question.difficulty).toBe(3);
+    expect(learner.playUntil('end')).not.toContain('explanation');
+    expect(learner.count().event.lessons).toHaveLength(1);
+  });
+
+  it.each(['next', 'decline'] as const)(
+    'is taught after "%s" and a miss, and is not asked again',
+    (choice) => {
+      const learner = sit({ progress, minutes: 20 });
+      learner.do(choice);
+      expect(learner.playUntil('recap', 'wrong')).toContain('explanation');
+      expect(learner.playUntil('end', 'wrong')).not.toContain('offerSkip');
+    },
+  );
+
+  it('gets no such offer for one skill, or under a fixed structure', () => {
+    for (const scene of [
+      { progress: having('food-safety-hazards') },
+      { progress, plan: { fixedStructure: true } },
+    ]) {
+      expect(sit(scene).playUntil('practice')).not.toContain('offerSkip');
+    }
   });
 });
 

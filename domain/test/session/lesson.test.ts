@@ -37,6 +37,23 @@ describe('a lesson', () => {
     expect(learner.session.revisitedIds).toEqual([HAZARDS]);
   });
 
+  it('links back to a different concept in each lesson of a sitting, and has asked for its questions', () => {
+    const learner = sit({ progress: progressAfter({ minutes: 30 }), now: afterHazards.now });
+    learner.playUntil('end');
+    const { session, setting } = learner;
+    expect(session.revisitedIds).toHaveLength(2);
+    for (const id of session.revisitedIds) {
+      expect(revisionKeys(session, setting)).toContainEqual({ kind: 'bank', id });
+    }
+  });
+
+  it('adds nothing to revision for a lone miss', () => {
+    const scene = { progress: progressAfter({ minutes: 20 }), now: NOON + 7 * DAY_MS };
+    const { setting } = sit(scene);
+    const stages = revisionStages(Object.keys(setting.concepts), setting, setting.plan);
+    expect(sit({ ...scene, stages }).playUntil('end', 'wrong')).toEqual(['revise', 'revise']);
+  });
+
   it('opens with three of the concepts that are due', () => {
     const progress = progressAfter({
       progress: progressAfter({ minutes: 30 }),
@@ -57,7 +74,7 @@ describe('a lesson', () => {
     expect(directionsFor(learner.session, learner.setting).button).toBe('Finish');
   });
 
-  it('revises a concept with questions, and shows its key points only after a miss', () => {
+  it('revises a concept with questions, and shows its key points only if it is weak', () => {
     const { setting } = sit(afterHazards);
     const scene = { ...afterHazards, stages: revisionStages([HAZARDS, 'unknown'], setting, setting.plan) };
     expect(sit(scene).playUntil('end', 'wrong').at(-1)).toBe('keyPoints');

@@ -14,9 +14,8 @@ import { act, type Action } from '@stepwell/domain/session/machine';
 import type { Setting } from '@stepwell/domain/session/setting';
 import { courseOf, lessonStages, newSession } from '@stepwell/domain/session/start';
 import type { Stage, Step } from '@stepwell/domain/session/state';
+import { wrongResponse } from '../../../scripts/bench/adaptationEvents';
 import { loadCourse } from '../../../scripts/content/loadCourse';
-
-import { wrongResponse } from './wrongResponse';
 
 export const FOOD = loadCourse('food-safety');
 export const NOON = new Date(2027, 1, 1, 12).getTime();

@@ -1,0 +1,35 @@
+import type { Block } from '../courses/lesson';
+import { conceptsOf } from '../courses/outline';
+import type { Setting } from './setting';
+import { stageOf, type LessonStage, type Planned, type Session, type Stage } from './state';
+
+/** One skills check cannot reach every concept. Someone who showed this many probably knows others. */
+const SHOWN_BEFORE_OFFER = 2;
+
+export const teaches = ({ type }: Block) => type !== 'question' && type !== 'recap';
+
+/** The offer to skip a lesson before any of it is read. It can come once a sitting, at a new concept. */
+export function openingOffer(lesson: LessonStage, session: Session, setting: Setting): Planned[] {
+  const { outline, concepts, plan } = setting;
+  if (plan.fixedStructure || session.finishedLessonIds.length > 0 || lesson.conceptId in concepts) return [];
+  const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
+  return shown.length >= SHOWN_BEFORE_OFFER ? [{ kind: 'offerSkip', why: 'skillsShown', lesson }] : [];
+}
+
+/** Takes a lesson by its questions alone. One that is not open yet comes next. */
+export function skippingInto(lesson: LessonStage, session: Session): Session {
+  const { stages, place, queue } = session;
+  const isSkipped = (stage?: Stage) => stage?.kind === 'lesson' && stage.id === lesson.id;
+  const others = (some: Stage[]) => some.filter((stage) => !isSkipped(stage));
+  return {
+    ...session,
+    stages: [
+      ...others(stages.slice(0, place + 1)),
+      { ...lesson, questionsFirst: true },
+      ...others(stages.slice(place + 1)),
+    ],
+    queue: isSkipped(stageOf(session))
+      ? queue.filter((step) => step.kind !== 'block' || !teaches(step.block))
+      : queue,
+  };
+}
