@@ -57,7 +57,7 @@ export function DateTimeField({ mode, value, onChange, earliest, ...words }: Dat
           <Icon name={isDate ? 'calendar-outline' : 'time-outline'} tone="quiet" />
         </Row>
       </Touchable>
-      {picking && (
+      {picking && value !== null && (
         <>
           <DateTimePicker
             {...pickerProps()}

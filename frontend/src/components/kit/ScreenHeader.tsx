@@ -24,7 +24,7 @@ export function ScreenTitle({ title }: { title: string }) {
 export function ScreenHeader({ title, onMenu, onBack, children }: ScreenHeaderProps) {
   const { cramped } = useTheme();
   return (
-    <Row gap="none" style={{ minHeight: 56, paddingHorizontal: space.xs }}>
+    <Row gap="none" style={{ minHeight: 56, padding: space.xs }}>
       {onMenu && <IconButton label="Open menu" icon="menu" onPress={onMenu} />}
       {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
       <Stack grow style={{ paddingLeft: onMenu || onBack ? space.xs : space.md }}>

@@ -21,7 +21,7 @@ export interface TextFieldProps
 }
 
 export function TextField({ label, hideLabel, hint, error, icon, action, lines, ...input }: TextFieldProps) {
-  const { colours, type } = useTheme();
+  const { colours, dark, type } = useTheme();
   const { lineHeight, ...font } = type('body');
   const height = Math.min((lines ?? 1) * lineHeight + 28, TALLEST ?? Infinity);
   const { frame, setFocused } = useClearOfKeyboard();
@@ -35,6 +35,7 @@ export function TextField({ label, hideLabel, hint, error, icon, action, lines, 
           error={!!error}
           multiline={lines !== undefined}
           allowFontScaling={false}
+          keyboardAppearance={dark ? 'dark' : 'light'}
           placeholderTextColor={colours.quiet}
           outlineStyle={{ borderRadius: radius.lg }}
           style={[
