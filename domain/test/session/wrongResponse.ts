@@ -1,1 +1,0 @@
-export { wrongResponse } from '../../../scripts/bench/adaptationEvents';
