@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { readEverydaySkills } from '../../scripts/catalogue/everyday/everydaySubjects';
 import type { Occupation, Qualification, SkillList, Sources } from '../../scripts/catalogue/model';
 import { readYamlFolder } from '../../scripts/catalogue/reading/yamlFile';
-import { readSkillSets, skillsOfSets, type SkillSets } from '../../scripts/catalogue/skills/skillSets';
+import { skillsOfSets, type SkillSets } from '../../scripts/catalogue/skills/skillSets';
 
 const level = z.coerce.string().pipe(levelSchema);
 /** `skills` names sets of skills, and the first is the one that the goal is mainly about. */
@@ -85,7 +85,7 @@ function toOccupation(job: StarterJob, sets: SkillSets): Occupation {
 
 /** A small catalogue for a first run, in the shape that the public sources are read into. */
 export function readStarterSources(): Sources {
-  const sets = new Map([...readEverydaySkills(), ...readSkillSets(join(__dirname, 'skills'))]);
+  const sets = readEverydaySkills();
   const jobs = readYamlFolder(join(__dirname, 'jobs'), z.array(jobSchema)).flat();
   const qualifications = readYamlFolder(
     join(__dirname, 'qualifications'),

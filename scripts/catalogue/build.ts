@@ -40,7 +40,7 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
-    job: jobRecords(jobs, families, neighbours),
+    job: jobRecords(jobs, families, neighbours, sources.occupations),
     jobNeeds: jobNeeds(jobs),
     skill: skillRecords(skills),
   };

@@ -48,6 +48,8 @@ export interface Occupation extends SkillList {
   level: Level | null;
   /** Its four-digit code in the international classification. */
   isco: string | null;
+  /** Its four-digit code in the UK classification, which only the ONS states. */
+  soc?: string;
   source: OccupationEntry['source'];
 }
 

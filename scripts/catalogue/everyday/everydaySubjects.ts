@@ -6,18 +6,49 @@ import { levelNumber } from '../matching/subject';
 import type { Family } from '../qualifications/families';
 import { skillLimit } from '../qualifications/size';
 import { patternSchema, readYaml } from '../reading/yamlFile';
-import { readSkillSets, skillsOfSets } from '../skills/skillSets';
+import { readSkillSets, skillsOfSets, type SkillSets } from '../skills/skillSets';
 
 const rulesSchema = z.array(
   z.strictObject({
     title: patternSchema,
     sectors: z.array(sectorSchema).optional(),
-    upToLevel: z.number(),
-    skills: z.array(z.string()),
+    upToLevel: z.number().default(8),
+    skills: z.array(z.string()).default([]),
+    jobs: z.array(z.string()).default([]),
   }),
 );
 
 export const readEverydaySkills = () => readSkillSets(join(__dirname, 'skills'));
+
+export interface SubjectRule {
+  skills: GoalSkill[];
+  /** The titles of published occupations. */
+  jobs: string[];
+}
+
+/** An award is too short for a whole wide subject, so it takes the start of each module. */
+function sizedFor(family: Family, modules: GoalSkill[][]): GoalSkill[] {
+  return modules.length > 2 && family.kind.includes('Award')
+    ? modules.flatMap((module) => module.slice(0, Math.round(skillLimit(family) / modules.length)))
+    : modules.flat();
+}
+
+function readRules(files: string[], sets: SkillSets): (family: Family) => SubjectRule | undefined {
+  const rules = files
+    .flatMap((file) => readYaml(join(__dirname, file), rulesSchema))
+    .map((rule) => ({
+      ...rule,
+      modules: rule.skills.map((heading) => skillsOfSets(sets, [heading])),
+    }));
+  return (family) => {
+    const level = levelNumber(family.level);
+    const rule = rules.find(
+      ({ upToLevel, sectors, title }) =>
+        level <= upToLevel && (sectors?.includes(family.sector) ?? true) && title.test(family.subject),
+    );
+    return rule && { skills: sizedFor(family, rule.modules), jobs: rule.jobs };
+  };
+}
 
 /**
  * The sources describe jobs and some GCSEs. Much of the register is neither: basic English and maths, life
@@ -25,26 +56,10 @@ export const readEverydaySkills = () => readSkillSets(join(__dirname, 'skills'))
  */
 export function readEverydaySubjects() {
   const sets = readEverydaySkills();
-  const rules = readYaml(join(__dirname, 'subjects.yaml'), rulesSchema).map((rule) => ({
-    ...rule,
-    modules: rule.skills.map((heading) => skillsOfSets(sets, [heading])),
-  }));
-
-  function skillsFor(family: Family): GoalSkill[] | undefined {
-    const { subject, sector, level, kind } = family;
-    const modules = rules.find(
-      (rule) =>
-        levelNumber(level) <= rule.upToLevel &&
-        (rule.sectors?.includes(sector) ?? true) &&
-        rule.title.test(subject),
-    )?.modules;
-    // An award is too short for a whole wide subject, so it takes the start of each module.
-    const isTooWide = modules && modules.length > 2 && kind.includes('Award');
-    return isTooWide
-      ? modules.flatMap((module) => module.slice(0, Math.round(skillLimit(family) / modules.length)))
-      : modules?.flat();
-  }
-
-  return { skills: [...sets.values()].flat(), skillsFor };
+  return {
+    skills: [...sets.values()].flat(),
+    ruleFor: readRules(['subjects.yaml', 'corrections.yaml'], sets),
+    fallbackFor: readRules(['fallbacks.yaml'], sets),
+  };
 }
 export type EverydaySubjects = ReturnType<typeof readEverydaySubjects>;

@@ -63,7 +63,7 @@
   sectors: [9]
   upToLevel: 3
   skills: [Playing music, Reading and hearing music]
-- title: communication.*grade|grade.*communication|public speaking|speaking in public
+- title: communication.*grade|grade.*communication|public speaking|speaking in public|^speech \(grade
   sectors: [9, 12, 14]
   upToLevel: 3
   skills: [Speaking and listening, Performing]
@@ -91,7 +91,11 @@
   sectors: [14]
   upToLevel: 3
   skills: [Finding work, Doing well at work]
-- title: personal.*(development|growth|effectiveness|skills|learning|education)|well.?being|self.development|^progression$|healthy (relationships|living)|resilience|confidence
+- title: healthy living|physical health
+  sectors: [14]
+  upToLevel: 2
+  skills: [Healthy living, Wellbeing and relationships]
+- title: personal.*(development|growth|effectiveness|skills|learning|education)|well.?being|self.development|^progression$|healthy relationships|resilience|confidence
   sectors: [14]
   upToLevel: 3
   skills: [Personal development, Wellbeing and relationships]
@@ -104,7 +108,11 @@
   sectors: [2, 14]
   upToLevel: 3
   skills: [Parts of a whole, Statistics, Managing your money]
-- title: ^((further|additional|pure) )?math
+- title: ^further math
+  sectors: [2]
+  upToLevel: 3
+  skills: [Advanced maths, Further maths]
+- title: ^((additional|pure) )?math
   sectors: [2]
   upToLevel: 3
   skills: [Algebra, Advanced maths, Statistics]
@@ -131,14 +139,14 @@
 - title: religio|philosophy|theology
   sectors: [10]
   upToLevel: 3
-  skills: [Beliefs and ethics, Writing an essay]
+  skills: [Beliefs and ethics, Philosophy of religion, Writing an essay]
 - title: ^(applied )?psychology
   upToLevel: 3
-  skills: [Psychology, Writing an essay]
+  skills: [Psychology, Areas of psychology, Writing an essay]
 - title: ^sociology|social sciences?\b
   sectors: [11, 12]
   upToLevel: 3
-  skills: [Society, Writing an essay]
+  skills: [Society, Areas of sociology, Writing an essay]
 - title: ^economics
   upToLevel: 3
   skills: [Economics, Writing an essay]
@@ -221,6 +229,9 @@
   sectors: [8]
   upToLevel: 3
   skills: [Exercise and the body, Coaching exercise]
+- title: ^(?!.*(image|theme)).*hair (and|&) beauty
+  upToLevel: 1
+  skills: [Salon practice, Hairdressing, Beauty treatments]
 - title: ^(?!.*haccp).*food (safety|hygiene)
   upToLevel: 2
   skills: [Food hygiene, Clean food premises]

@@ -4,7 +4,7 @@ import { weighted } from '../matching/termIndex';
 import type { Occupation, Skill, SkillList } from '../model';
 import { arrangeSkills } from '../skills/grouping';
 import { statementSkill } from '../skills/statement';
-import { termsOf } from '../text/terms';
+import { rememberedTerms, termsOf } from '../text/terms';
 import { textKey } from '../text/tidy';
 
 const LEAST_SCORE = 0.4;
@@ -68,7 +68,7 @@ export function makeSkillLender(
   function ofItsKind({ title, description, tasks, isco }: Occupation): Skill[] {
     const ownTerms = termsOf([title, description, ...tasks].join(' '));
     const fits = ({ name }: Skill) => {
-      const terms = termsOf(name);
+      const terms = rememberedTerms(name);
       return tasks.length === 0 || terms.filter((term) => ownTerms.includes(term)).length > terms.length / 2;
     };
     const found = [...tasks.map(taskSkill), ...sharedIn(isco ?? '').filter(fits)];

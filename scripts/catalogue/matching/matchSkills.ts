@@ -1,11 +1,13 @@
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
+import { groupBy } from '../collections';
+import type { SubjectRule } from '../everyday/everydaySubjects';
 import type { Occupation, Skill, SkillList } from '../model';
 import { arrangeSkills } from '../skills/grouping';
 import { overlap } from '../text/terms';
 import type { OccupationMatcher } from './occupationMatcher';
-import type { Subject } from './subject';
+import { nameTerms, type Subject } from './subject';
 import { bestFirst, type Scored, type WeightedTerms } from './termIndex';
-import { makeTopicMatcher, nameTerms } from './topicMatcher';
+import { makeTopicMatcher } from './topicMatcher';
 
 const NO_SKILLS: SkillList = { basis: 'none', basisSources: [], skills: [] };
 
@@ -14,10 +16,18 @@ const LEAST_OCCUPATION_SCORE = 0.5;
 const LEAST_SCORE_FOR_A_PART = 0.62;
 const LEAST_TOPIC_SCORE = 0.48;
 const FEWEST_SKILLS = 5;
+/** Once a list has enough, a skill with under this share of the best one's score would only pad it. */
+const PADDING_SHARE = 0.4;
+const ENOUGH_SKILLS = 12;
+
+/** The score of an occupation that one of our rules names. */
+const NAMED_SCORE = 0.9;
 
 const MOST_OCCUPATIONS = 3;
 /** A further occupation lends its skills when it scores this share of the best one's score. */
 const CLOSE_SECOND = 0.88;
+/** Statements of knowledge are longer and score higher, but a trade is mostly things to do. */
+const KNOWLEDGE_WEIGHT = 0.85;
 /** Names that overlap this much say the same thing. */
 const SAME_POINT = 0.7;
 /** Science, the humanities and languages are subjects to know, not jobs to do. */
@@ -31,12 +41,22 @@ interface SkillRequest extends Subject {
   isSchoolSubject: boolean;
   /** From `OccupationMatcher.suiting`. */
   occupations: Scored<Occupation>[];
+  rule: SubjectRule | undefined;
+  /** Asked when no occupation is close. */
+  findFallback: () => SubjectRule | undefined;
 }
+
+/** `occupationIds` is set when a rule names the jobs that the subject leads to. */
+type MatchedList = SkillList & { occupationIds?: string[] };
+
+const isAcademic = ({ isSchoolSubject, sector }: SkillRequest) =>
+  isSchoolSubject || ACADEMIC_SECTORS.includes(sector);
 
 function withoutRepeats(ranked: Scored<Skill>[], limit: number): Skill[] {
   const kept: Skill[] = [];
-  for (const { item } of ranked) {
-    if (kept.length === limit) break;
+  const padding = PADDING_SHARE * (ranked[0]?.score ?? 0);
+  for (const { item, score } of ranked) {
+    if (kept.length === limit || (kept.length >= ENOUGH_SKILLS && score < padding)) break;
     if (kept.every((other) => overlap(nameTerms(item.name), nameTerms(other.name)) < SAME_POINT))
       kept.push(item);
   }
@@ -51,21 +71,29 @@ export function makeSkillMatcher(
 ) {
   const published = [...skills.values()].filter(({ source }) => source === 'standard' || source === 'esco');
   const skillsAbout = makeTopicMatcher(published, occupations);
+  const byTitle = groupBy(
+    occupations.filter((occupation) => occupation.skills.length > 0),
+    ({ title }) => title,
+  );
 
-  function rank(subject: Subject, lenders: Scored<Occupation>[], isAcademic: boolean): Scored<Skill>[] {
+  function rank(request: SkillRequest, lenders: Scored<Occupation>[]): Scored<Skill>[] {
     const scores = new Map<Skill, number>();
-    const add = (skill: Skill | undefined, score: number) =>
-      skill && scores.set(skill, (scores.get(skill) ?? 0) + score);
     for (const [place, lender] of lenders.entries()) {
-      for (const { item, score } of matcher.typicalSkills(lender.item)) {
-        add(skills.get(item), (lender.score * (0.3 + 0.7 * score)) / (1 + place / 4));
+      for (const { item, option, score } of matcher.typicalSkills(lender.item)) {
+        const skill = skills.get(item);
+        if (!skill || (option.length > 0 && !option.some((term) => request.terms.has(term)))) continue;
+        const worth = (0.2 + 0.8 * score) * (skill.isKnowledge ? KNOWLEDGE_WEIGHT : 1);
+        scores.set(skill, Math.hypot(scores.get(skill) ?? 0, (lender.score * worth) / (1 + place / 4)));
       }
     }
-    for (const { item, score } of skillsAbout(subject)) {
-      if (isAcademic && !(item.source === 'esco' && item.isKnowledge)) continue;
-      if (scores.has(item) || score >= LEAST_TOPIC_SCORE) add(item, lenders.length > 0 ? score / 2 : score);
+    const onlyKnowledge = isAcademic(request);
+    for (const { item, score } of skillsAbout(request)) {
+      const lent = scores.get(item) ?? 0;
+      if (lent === 0 && score < LEAST_TOPIC_SCORE) continue;
+      if (onlyKnowledge && !(item.source === 'esco' && item.isKnowledge)) continue;
+      scores.set(item, lent + (lenders.length > 0 ? score / 2 : score));
     }
-    return bestFirst([...scores].map(([item, score]) => ({ item, score })));
+    return bestFirst(Array.from(scores, ([item, score]) => ({ item, score })));
   }
 
   /** Half a title says less than a whole one, so its occupation must be a close match in the same sector. */
@@ -78,25 +106,36 @@ export function makeSkillMatcher(
     );
   }
 
-  return (request: SkillRequest): SkillList => {
-    const isAcademic = request.isSchoolSubject || ACADEMIC_SECTORS.includes(request.sector);
-    const listFrom = (lenders: Scored<Occupation>[]): SkillList | null => {
-      const chosen = withoutRepeats(rank(request, lenders, isAcademic), request.limit);
-      if (chosen.length < FEWEST_SKILLS) return null;
-      const used = lenders.filter(({ item }) =>
-        item.skills.some(({ id }) => chosen.some((skill) => skill.id === id)),
-      );
-      return {
-        basis: 'matched',
-        basisSources: [...new Set(used.map(({ item }) => item.title))],
-        skills: arrangeSkills(chosen),
-      };
-    };
-    if (isAcademic) return listFrom([]) ?? NO_SKILLS;
+  function listFrom(request: SkillRequest, lenders: Scored<Occupation>[]): SkillList | null {
+    const chosen = withoutRepeats(rank(request, lenders), request.limit);
+    if (chosen.length < FEWEST_SKILLS) return null;
+    const ids = new Set(chosen.map(({ id }) => id));
+    const used = lenders.filter(({ item }) => item.skills.some(({ id }) => ids.has(id)));
+    const basisSources = [...new Set(used.map(({ item }) => item.title))];
+    return { basis: 'matched', basisSources, skills: arrangeSkills(chosen) };
+  }
 
+  const borrowed = (request: SkillRequest, lenders: Scored<Occupation>[]) =>
+    lenders.length === 0 || isAcademic(request) ? null : listFrom(request, lenders);
+
+  function byRule(request: SkillRequest, rule: SubjectRule | undefined): MatchedList | null {
+    if (!rule) return null;
+    const named = rule.jobs.flatMap((title) => byTitle.get(title) ?? []);
+    const lenders = named.map((item) => ({ item, score: NAMED_SCORE }));
+    const own: SkillList = { basis: 'matched', basisSources: [], skills: rule.skills };
+    const list = rule.skills.length > 0 ? own : borrowed(request, lenders);
+    return list && named.length > 0 ? { ...list, occupationIds: named.map(({ id }) => id) } : list;
+  }
+
+  return (request: SkillRequest): MatchedList => {
     const least = Math.max(LEAST_OCCUPATION_SCORE, (request.occupations[0]?.score ?? 0) * CLOSE_SECOND);
-    const whole = listFrom(bestFirst(request.occupations, least).slice(0, MOST_OCCUPATIONS));
-    const partLenders = whole ? [] : lendersOfParts(request);
-    return (partLenders.length > 0 ? listFrom(partLenders) : whole) ?? NO_SKILLS;
+    return (
+      byRule(request, request.rule) ??
+      borrowed(request, bestFirst(request.occupations, least).slice(0, MOST_OCCUPATIONS)) ??
+      byRule(request, request.findFallback()) ??
+      listFrom(request, []) ??
+      borrowed(request, lendersOfParts(request)) ??
+      NO_SKILLS
+    );
   };
 }

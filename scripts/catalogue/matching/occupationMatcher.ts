@@ -1,8 +1,9 @@
 import { memoized } from '../collections';
 import type { Occupation } from '../model';
-import { termsOf } from '../text/terms';
+import { rememberedTerms, termsOf } from '../text/terms';
 import { levelFit, sectorFit, usualLevel, type Subject } from './subject';
-import { bestFirst, termIndex, weighted, type Scored, type WeightedTerms } from './termIndex';
+import { bestFirst, shares, termIndex, weighted, type Scored, type WeightedTerms } from './termIndex';
+import { makeTypicalSkillFinder } from './typicalSkills';
 
 /** Words that say what rank a job has, not what the work is. */
 const RANKS = new Set(
@@ -21,18 +22,9 @@ const plainness = memoized(({ title }: Occupation) =>
 );
 
 export const workTerms = memoized((title: string) => termsOf(title).filter((term) => !RANKS.has(term)));
-const cachedTerms = memoized(termsOf);
-
-/** The share of the texts that each term is in. */
-function shares(texts: string[][]): WeightedTerms {
-  const found: WeightedTerms = new Map();
-  for (const terms of texts)
-    for (const term of terms) found.set(term, (found.get(term) ?? 0) + 1 / texts.length);
-  return found;
-}
 
 const essentialNames = ({ skills }: Occupation) =>
-  skills.filter((skill) => skill.essential).map((skill) => cachedTerms(skill.name));
+  skills.filter((skill) => skill.essential).map((skill) => rememberedTerms(skill.name));
 
 /** A term describes an occupation when it is in its title, or runs through its other titles or its skills. */
 function describingTerms(occupation: Occupation): WeightedTerms {
@@ -51,8 +43,7 @@ function describingTerms(occupation: Occupation): WeightedTerms {
 }
 
 export function makeOccupationMatcher(occupations: Occupation[]) {
-  const themesOf = memoized(describingTerms);
-  const index = termIndex(occupations, themesOf, ({ title }) => workTerms(title));
+  const index = termIndex(occupations, describingTerms, ({ title }) => workTerms(title));
 
   /** Scores, from 0 to 1, the occupations that are about these terms and about little else. */
   function about(terms: WeightedTerms): Scored<Occupation>[] {
@@ -76,18 +67,7 @@ export function makeOccupationMatcher(occupations: Occupation[]) {
       return bestFirst(about(terms).map(({ item, score }) => ({ item, score: score * fit(item) })));
     },
 
-    /** Scores essential skills by id, from 0 to 1: high for the trade's own, low for those that any job needs. */
-    typicalSkills: memoized((occupation: Occupation): Scored<string>[] => {
-      const themes = themesOf(occupation);
-      const scored = occupation.skills
-        .filter((skill) => skill.essential)
-        .map(({ id, name }) => {
-          const weights = cachedTerms(name).map((term) => (themes.get(term) ?? 0) * index.rarity(term) ** 2);
-          return { item: id, score: Math.hypot(...weights) };
-        });
-      const top = Math.max(...scored.map(({ score }) => score)) || 1;
-      return scored.map(({ item, score }) => ({ item, score: Math.sqrt(score / top) }));
-    }),
+    typicalSkills: makeTypicalSkillFinder(occupations),
   };
 }
 export type OccupationMatcher = ReturnType<typeof makeOccupationMatcher>;

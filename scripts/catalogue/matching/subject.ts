@@ -3,6 +3,7 @@ import type { Sector } from '@stepwell/domain/catalogue/sectors';
 import { memoized } from '../collections';
 import { usualLevelOfIsco } from '../jobs/isco';
 import type { Occupation } from '../model';
+import { rememberedTerms } from '../text/terms';
 import { weighted, type WeightedTerms } from './termIndex';
 
 /** What a qualification is about, and for whom. */
@@ -31,6 +32,12 @@ export function subjectTerms(subject: string): WeightedTerms {
   const terms = weighted([words.replace(SETTING, ''), 1], [words, SETTING_WEIGHT]);
   return terms.size > 0 ? terms : weighted([subject, 1]);
 }
+
+/** The terms that say what a skill or subject is about. */
+export const nameTerms = memoized((name: string) => {
+  const terms = rememberedTerms(name.replace(BRACKETED_CODE, '').replace(FILLER, ''));
+  return terms.length > 0 ? terms : rememberedTerms(name);
+});
 
 /** The separate subjects in a title such as "Law and Criminology", without its setting. */
 export function subjectParts(subject: string): WeightedTerms[] {

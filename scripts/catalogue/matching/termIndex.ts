@@ -22,6 +22,15 @@ export function weighted(...texts: [text: string, weight: number][]): WeightedTe
   return weights;
 }
 
+/** The share of the texts that each term is in. */
+export function shares(texts: Iterable<string>[]): WeightedTerms {
+  const found: WeightedTerms = new Map();
+  for (const terms of texts) {
+    for (const term of terms) found.set(term, (found.get(term) ?? 0) + 1 / texts.length);
+  }
+  return found;
+}
+
 interface Match<Item> {
   item: Item;
   /** The share of the query that the item has, from 0 to 1. */
@@ -46,6 +55,7 @@ export function termIndex<Item>(
   });
   // Shared between queries, each of which leaves it at zero. A full import makes about 100,000.
   const coverages = new Float32Array(items.length);
+  const touched = new Int32Array(items.length);
 
   const rarity = memoized((term: string) =>
     Math.log(1 + items.length / ((postings.get(term)?.places.length ?? 0) + 3)),
@@ -69,19 +79,20 @@ export function termIndex<Item>(
 
     match(query: WeightedTerms, leastCoverage: number): Match<Item>[] {
       const whole = [...query].reduce((sum, [term, weight]) => sum + weight * rarity(term), 0);
-      const touched: number[] = [];
+      let touchedCount = 0;
       for (const [term, weight] of query) {
         const share = (weight * rarity(term)) / whole;
-        const posting = postings.get(term);
-        posting?.places.forEach((place, at) => {
+        const { places, strengths } = postings.get(term) ?? { places: [], strengths: [] };
+        for (let at = 0; at < places.length; at += 1) {
+          const place = places[at] ?? 0;
           const before = coverages[place] ?? 0;
-          if (before === 0) touched.push(place);
-          coverages[place] = before + share * (posting.strengths[at] ?? 0);
-        });
+          if (before === 0) touched[touchedCount++] = place;
+          coverages[place] = before + share * (strengths[at] ?? 0);
+        }
       }
 
       const found = [];
-      for (const place of touched) {
+      for (const place of touched.subarray(0, touchedCount)) {
         const coverage = coverages[place] ?? 0;
         const item = coverage >= leastCoverage && items[place];
         if (item) found.push({ item, coverage, precision: precisionOf(item, place, query) });

@@ -1,7 +1,7 @@
-import { append, memoized, uniqueBy } from '../collections';
+import { append, uniqueBy } from '../collections';
 import type { Occupation, Skill } from '../model';
-import { termsOf } from '../text/terms';
-import { levelFit, sectorFit, subjectTerms, usualLevel, type Subject } from './subject';
+import { rememberedTerms, termsOf } from '../text/terms';
+import { levelFit, nameTerms, sectorFit, usualLevel, type Subject } from './subject';
 import { termIndex, weighted, type Scored } from './termIndex';
 
 const LEAST_COVERAGE = 0.55;
@@ -10,15 +10,15 @@ const UNPLACED_FIT = 0.7;
 
 /** Words that the skills of every trade use, so that a subject made only of these names no topic. */
 const VAGUE = new Set(
-  termsOf('perform help safety occupation develop support system operate service process product work study'),
+  termsOf(`perform help safety occupation develop support system operate service process product work study
+    manufacture maintenance creative learn technology design human facilities activity manage language`),
 );
 
-export const nameTerms = memoized((name: string) => [...subjectTerms(name).keys()]);
-
 function describingTerms({ name, description, groups, source, isKnowledge }: Skill) {
-  const field = source === 'esco' && isKnowledge ? groups[0] : '';
-  const terms = weighted([description.slice(0, 300), 0.65], [field, 0.65]);
-  for (const term of termsOf(name)) terms.set(term, 1);
+  const field = isKnowledge ? groups[0] : '';
+  // A statement's description only adds examples to its name, and these stray from its topic.
+  const terms = source === 'esco' ? weighted([description.slice(0, 300), 0.65], [field, 0.65]) : weighted();
+  for (const term of rememberedTerms(name)) terms.set(term, 1);
   return terms;
 }
 

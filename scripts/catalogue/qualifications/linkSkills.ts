@@ -51,9 +51,7 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
     if (published)
       return { basis: published.basis, basisSources: published.basisSources, skills: published.skills };
     const syllabus = findSyllabus(sources.curricula, family, family.members[0]);
-    if (syllabus) return { basis: 'curriculum', basisSources: [], ...syllabus };
-    const common = everyday.skillsFor(family);
-    return common && { basis: 'matched', basisSources: [], skills: common };
+    return syllabus ? { basis: 'curriculum', basisSources: [], ...syllabus } : undefined;
   }
 
   return (family: Family): LinkedFamily => {
@@ -71,6 +69,8 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
         ...subject,
         parts: subjectParts(family.subject),
         occupations,
+        rule: everyday.ruleFor(family),
+        findFallback: () => everyday.fallbackFor(family),
         limit: skillLimit(family),
         isSchoolSubject: SCHOOL_KINDS.test(family.kind),
       });

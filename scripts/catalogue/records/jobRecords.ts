@@ -2,16 +2,19 @@ import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
 import { append, uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
+import { makeUsualRouteFinder } from '../jobs/usualRoutes';
 import { isOpen, linkToFamily, linkToJob } from '../links';
 import { bestFirst, type Scored } from '../matching/termIndex';
+import type { Occupation } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import type { NeighbourFinder } from '../qualifications/neighbours';
 
 const QUALIFICATIONS_AT_A_LEVEL = 3;
 
 /** Finds the qualifications that lead to a job, lowest level first. */
-function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder) {
+function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder, occupations: Occupation[]) {
   const open = families.filter(isOpen);
+  const usualRoutesTo = makeUsualRouteFinder(open, occupations);
   const courseReady = open.filter(({ builtInCourse }) => builtInCourse);
   // A qualification comes first when this job is its closest, and when many awarding bodies offer it.
   const routesTo = new Map<string | null, Scored<LinkedFamily>[]>();
@@ -24,7 +27,13 @@ function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder) 
   return (job: Job): LinkedFamily[] => {
     const leading = bestFirst([...job.standsFor, job.lenderId].flatMap((id) => routesTo.get(id) ?? []));
     const sameCourse = courseReady.filter(({ builtInCourse }) => builtInCourse === job.builtInCourse);
-    const found = [...sameCourse, ...[...leading, ...neighbours.namedAfter(job)].map(({ item }) => item)];
+    const closest = leading.filter(({ item }) => job.standsFor.includes(item.occupationIds[0] ?? ''));
+    const found = [
+      ...sameCourse,
+      ...closest.map(({ item }) => item),
+      ...usualRoutesTo(job),
+      ...[...leading, ...neighbours.namedAfter(job)].map(({ item }) => item),
+    ];
     const routes = uniqueBy(found, ({ level, title }) => `${level} ${title}`);
     return LEVELS.flatMap((at) =>
       routes.filter(({ level }) => level === at).slice(0, QUALIFICATIONS_AT_A_LEVEL),
@@ -36,8 +45,9 @@ export function jobRecords(
   jobs: Job[],
   families: LinkedFamily[],
   neighbours: NeighbourFinder,
+  occupations: Occupation[],
 ): CatalogueRecords['job'] {
-  const routesTo = makeRouteFinder(families, neighbours);
+  const routesTo = makeRouteFinder(families, neighbours, occupations);
   return new Map(
     jobs.map((job) => {
       const { title, otherTitles, description, tasks, entryRoutes, level, sector } = job;

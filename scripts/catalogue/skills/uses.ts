@@ -2,7 +2,7 @@ import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { append, groupBy, uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { isOpen } from '../links';
-import { nameTerms } from '../matching/topicMatcher';
+import { nameTerms } from '../matching/subject';
 import type { Curriculum, Skill } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 

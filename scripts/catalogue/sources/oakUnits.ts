@@ -2,7 +2,7 @@ import { listOf } from '@stepwell/domain/core/wording';
 import { memoized } from '../collections';
 import type { Skill } from '../model';
 import type { GraphNode } from '../reading/graph';
-import { termsOf } from '../text/terms';
+import { rememberedTerms } from '../text/terms';
 import { idFromText } from '../text/tidy';
 
 export function inSequence(inclusions: GraphNode[]): GraphNode[] {
@@ -19,7 +19,7 @@ const labels = (node: GraphNode, property: string) =>
  * A meaning is kept only when most of its words are ones that the unit teaches with.
  */
 function fitsUnit(meaning: string, unitTerms: Set<string>): boolean {
-  const terms = termsOf(meaning);
+  const terms = rememberedTerms(meaning);
   return terms.filter((term) => unitTerms.has(term)).length > terms.length / 2;
 }
 
@@ -31,7 +31,7 @@ export const readUnit = memoized((variant: GraphNode): Omit<Skill, 'groups'> => 
   );
   const titles = lessons.map((lesson) => lesson.text('label'));
   const unitTerms = new Set(
-    lessons.flatMap((lesson) => labels(lesson, 'hasKeyLearningPoint')).flatMap(termsOf),
+    lessons.flatMap((lesson) => labels(lesson, 'hasKeyLearningPoint')).flatMap(rememberedTerms),
   );
 
   return {

@@ -50,6 +50,7 @@ function readUnitGroups(folder: string) {
     rows.map((row) => [
       row.code,
       {
+        soc: row.code,
         description: inEverydayWords(row.description),
         entryRoutes: bullets(row.entryRoutes).map(withoutShorthand),
         // The tasks of a catch-all group belong to many unrelated jobs.

@@ -9,7 +9,7 @@ import { latest } from '../reading/dates';
 import { arrangeSkills } from '../skills/grouping';
 import { statementSkill } from '../skills/statement';
 import { headline, mainPoint } from '../text/headline';
-import { overlap, termsOf } from '../text/terms';
+import { overlap, rememberedTerms, termsOf } from '../text/terms';
 import { capitalised, tidy } from '../text/tidy';
 import { openGovernmentCredit } from './credits';
 import { parseSector } from './registerRow';
@@ -21,7 +21,7 @@ const TASK_LENGTH = 200;
 const TASKS_SHOWN = 8;
 /** Such as "(integrated degree)" or "(NMC 2018)", which describe the training and not the job. */
 const TRAINING_NOTE =
-  /\s*\([^)]*(degree|integrated|\d{4})[^)]*\)|\s+[–-]\s+(non-)?integrated degree| (\d{4}|degree)(?=$| \()/gi;
+  /\s*\([^)]*(degree|integrated|\d{4})[^)]*\)|\s+[–-]\s+((non-)?integrated degree|postgraduate$)| (\d{4}|degree)(?=$| \()/gi;
 
 /** A statement is mapped to many duties. It goes under the one whose words are closest to its own. */
 function placeStatements(standard: Standard) {
@@ -45,7 +45,7 @@ function placeStatements(standard: Standard) {
     .map(({ key, skill }) => {
       const mappedTo = duties.filter(({ mapped }) => mapped.has(key));
       const core = mappedTo.filter(({ isCore }) => isCore || !hasCore);
-      const terms = termsOf(skill.name);
+      const terms = rememberedTerms(skill.name);
       const related = core.filter((duty) => duty.heading && overlap(duty.terms, terms) >= LEAST_OVERLAP);
       const duty = highest(
         related,

@@ -85,6 +85,9 @@ export function termsOf(text: string): string[] {
   return terms;
 }
 
+/** For texts that are read many times, such as skills' names. */
+export const rememberedTerms = memoized(termsOf);
+
 /** Dice's coefficient: 1 for the same terms and 0 for none in common. */
 export function overlap(first: readonly string[], second: readonly string[]): number {
   let shared = 0;

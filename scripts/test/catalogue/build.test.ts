@@ -28,7 +28,11 @@ describe('qualifications', () => {
 
   it('take skills from the job that they train for, as many as suit their size', () => {
     expect(familyOf('90000011')).toMatchObject({ basis: 'matched', basisSources: ['Thatcher'] });
-    expect(names(familyOf('90000011'))?.sort()).toEqual(names(jobCalled('Thatcher'))?.sort());
+    expect(names(familyOf('90000011'))?.sort()).toEqual(
+      jobCalled('Thatcher')
+        ?.skills.map(({ name }) => name)
+        .sort(),
+    );
     expect(names(familyOf('90000033'))).toHaveLength(6);
   });
 

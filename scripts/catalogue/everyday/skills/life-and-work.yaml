@@ -95,3 +95,9 @@ Managing your money:
   Read a payslip: See how tax and other deductions turn gross pay into take-home pay.
   Compare ways to borrow: Use interest and total cost to judge a loan or a credit card.
   Get help with debt: Put the most important bills first and find free advice.
+
+Volunteering:
+  Find a volunteer role: Match your interests and time to what a local group needs.
+  Know a volunteer's rights and duties: Say what you can expect, and what is expected of you.
+  Carry out volunteer tasks: Follow instructions, work safely and ask for help.
+  Reflect on your volunteering: Record what you did, what you learned and who it helped.

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+import { uniqueBy } from '../collections';
+import { levelNumber } from '../matching/subject';
+import type { Occupation } from '../model';
+import type { LinkedFamily } from '../qualifications/linkSkills';
+import { patternSchema, readYaml } from '../reading/yamlFile';
+import { makeSocFinder } from './soc';
+
+const routesSchema = z.record(z.string(), z.tuple([z.number(), z.number()], patternSchema));
+
+/** Finds the qualifications that routes.yaml gives for a job's kind of work. */
+export function makeUsualRouteFinder(families: LinkedFamily[], occupations: Occupation[]) {
+  const socOf = makeSocFinder(occupations);
+  const widestFirst = families.toSorted(
+    (a, b) => b.members.length - a.members.length || a.title.length - b.title.length,
+  );
+  const routes = new Map(
+    Object.entries(readYaml(join(__dirname, 'routes.yaml'), routesSchema)).flatMap(
+      ([codes, [lowest, highest, ...patterns]]) => {
+        const inRange = widestFirst.filter(
+          ({ level }) => levelNumber(level) >= lowest && levelNumber(level) <= highest,
+        );
+        const picked = patterns.flatMap((pattern) =>
+          uniqueBy(
+            inRange.filter(({ title }) => pattern.test(title)),
+            ({ level }) => levelNumber(level),
+          ),
+        );
+        return codes.split(' ').map((code) => [code, picked] as const);
+      },
+    ),
+  );
+
+  return (job: Occupation): LinkedFamily[] => {
+    const soc = socOf(job) ?? '';
+    // A code that ends in 9 holds whatever fits nowhere else, so its neighbours' routes say nothing about it.
+    const lengths = soc[3] === '9' ? [4] : [4, 3, 2];
+    return lengths.map((length) => routes.get(soc.slice(0, length))).find(Boolean) ?? [];
+  };
+}
