@@ -7,7 +7,14 @@ import { readingsOf } from './query/readings';
 import type { QueryWord } from './query/sentences';
 import { makeSpeller } from './query/speller';
 import type { Reader } from './query/terms';
-import { findByNumber, findListed, findWithEveryWord, findWithSomeWords, type Finder } from './rank/findHits';
+import {
+  CONVINCING_SCORE,
+  findByNumber,
+  findListed,
+  findWithEveryWord,
+  findWithSomeWords,
+  type Finder,
+} from './rank/findHits';
 import { correctionsFor, resultOf } from './rank/present';
 import { makeShortlist } from './rank/shortlist';
 import { titleWeights } from './rank/weights';
@@ -16,10 +23,10 @@ import { fold } from './text/words';
 
 export type Search = (request: SearchRequest) => Promise<SearchReply>;
 
-/** A best score under this is no better than a chance match, so real words are doubted too. */
-const CONVINCING_SCORE = 1.15;
 /** A real word is changed only for a title that then fits closely. */
 const OVERRULING_SCORE = 1.05;
+/** A title that has every word but scores under this has them by accident, so the nearest are added. */
+const ACCIDENTAL_SCORE = 0.7;
 
 function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
@@ -38,9 +45,10 @@ async function findWords(finder: Finder, words: QueryWord[], reader: Reader): Pr
   const enough = words.length > 1 ? CONVINCING_SCORE : 0;
   if (reader.leeway === 'exact' || (best()?.score ?? 0) > enough) return false;
   await findWithEveryWord(finder, readingsOf(words, { ...reader, leeway: 'doubting' }), OVERRULING_SCORE);
-  if (best()) return false;
+  const whole = best();
+  if (whole && whole.score > ACCIDENTAL_SCORE) return false;
   await findWithSomeWords(finder, readings);
-  return true;
+  return best() !== whole;
 }
 
 async function find(
@@ -81,7 +89,13 @@ function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
     };
     const parsed = parseQuery(query, reader);
     const shortlist = makeShortlist(request, parsed.level);
-    const finder = { lexicon, weights, shortlist, fetchShelf: beginReading(lexicon) };
+    const finder: Finder = {
+      lexicon,
+      weights,
+      shortlist,
+      inHand: new Set(),
+      fetchShelf: beginReading(lexicon),
+    };
     const partial = await find(finder, request, parsed, reader);
 
     const hits = shortlist.ranked();

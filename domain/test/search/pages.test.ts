@@ -11,9 +11,9 @@ const TRADES = 'baker carpenter dentist farmer glazier jeweller librarian nurse 
 const jobs = TRADES.flatMap((trade) =>
   [trade, `mobile ${trade}`].map((title) => ({ ...job(title, 1), id: title.padEnd(400_000, '-') })),
 );
-const index = buildSearchIndex({ qualifications: [], jobs, skills: [] });
+const tradesIndex = buildSearchIndex({ qualifications: [], jobs, skills: [] });
 
-function counted(cachedPages: number) {
+function counted(cachedPages: number, index = tradesIndex) {
   const readPages = vi.fn(pagesInMemory(index));
   const search = openSearch(index.vocabulary, readPages, cachedPages);
   async function ask(query: string) {
@@ -30,8 +30,15 @@ it('reads only the page of the rarest word, and only once', async () => {
   expect(await ask('glazier')).toMatchObject({ total: 2, pagesRead: 0 });
 });
 
+it('reads no further page for an unlikely meaning, once it has a convincing result', async () => {
+  const titles = ['car', 'carpenter'].map((title) => ({ ...job(title, 1), id: title.padEnd(800_000, '-') }));
+  const { ask } = counted(20, buildSearchIndex({ qualifications: [], jobs: titles, skills: [] }));
+  expect(await ask('car')).toMatchObject({ total: 1, pagesRead: 1 });
+  expect(await ask('ca')).toMatchObject({ total: 2, pagesRead: 1 });
+});
+
 it('finds every row of a word that fills several pages', async () => {
-  expect(await counted(20).ask('mobile')).toMatchObject({ total: TRADES.length, pagesRead: 4 });
+  expect(await counted(20).ask('mobile')).toMatchObject({ total: TRADES.length, pagesRead: 2 });
 });
 
 it('keeps to its allowance of pages, however many words are typed', async () => {

@@ -19,6 +19,9 @@ const FIRST_RESULTS: Record<SearchTab, [query: string, title: string][]> = {
     ['plumber', 'Plumbing'],
     ['couns', 'Counselling Skills'],
     ['social work', 'Social Work'],
+    ['helf care', 'Health and Social Care'],
+    ['driving a van', 'Driving Goods Vehicles'],
+    ['I failed maths at school and need it for uni', 'GCSE Mathematics'],
     ['um I wnat a corse in plumbing please', 'Plumbing'],
   ],
   jobs: [

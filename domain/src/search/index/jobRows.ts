@@ -11,56 +11,75 @@ const COMMON_WORD = 5;
 
 interface Name {
   title: string;
+  /** They end with the one that says what the person is. */
   words: string[];
+  isInverted: boolean;
 }
 
 /** As in "Director of sales" and "Manager (sales)". */
 const QUALIFIER_LAST = /^(?:(.+?) (?:\(|of |in |for )|(?:in|at|on|to) )(.+)/i;
 
-/** The words of a title, ending with the one that says what the person is. */
-const wordsOf = (title: string) => keyWords(title.replace(QUALIFIER_LAST, '$2 $1'));
+function nameOf(title: string): Name {
+  const plain = title.replace(QUALIFIER_LAST, '$2 $1');
+  return { title, words: keyWords(plain), isInverted: plain !== title };
+}
 
-/** "senior staff nurse" is a use of "staff nurse" and of "nurse" too. */
-const endingsOf = (words: string[]) => words.map((_, start) => words.slice(start).join(' '));
+/** Titles by their last word, then the one before, and so on. */
+interface Ending {
+  uses: number;
+  longer: Map<string, Ending> | null;
+}
+
+/** "senior staff nurse" is a use of "staff nurse" and of "nurse" too. Returns the whole title's count. */
+function countUse(words: string[], root: Ending): Ending {
+  return words.reduceRight((shorter, word) => {
+    shorter.longer ??= new Map();
+    const ending = shorter.longer.get(word) ?? { uses: 0, longer: null };
+    if (ending.uses === 0) shorter.longer.set(word, ending);
+    ending.uses += 1;
+    return ending;
+  }, root);
+}
+
+const isSlipFor = (word: string, meant: string, titlesWith: Map<string, number>) =>
+  word[0] === meant[0] &&
+  (titlesWith.get(meant) ?? 0) >= COMMON_WORD &&
+  editCost(word, meant, 1) <= 1 &&
+  rootOf(word) !== rootOf(meant);
 
 /** Some published titles are misspelt. A search for "plummer" should show "Plumber", so they are left out. */
 function wellSpelt(names: Name[], titlesWith: Map<string, number>): Name[] {
-  const own = [...new Set(names.flatMap(({ words }) => words))];
-  const common = own.filter((word) => (titlesWith.get(word) ?? 0) >= COMMON_WORD);
   const isSlip = (word: string) =>
-    titlesWith.get(word) === 1 &&
     word.length > 5 &&
-    common.some(
-      (meant) => word[0] === meant[0] && editCost(word, meant, 1) <= 1 && rootOf(word) !== rootOf(meant),
-    );
+    titlesWith.get(word) === 1 &&
+    names.some(({ words }) => words.some((meant) => isSlipFor(word, meant, titlesWith)));
   return names.filter(({ words }, place) => place === 0 || !words.some(isSlip));
-}
-
-function namesOf({ title, otherTitles }: OccupationEntry): Name[] {
-  return [title, ...otherTitles].map((each) => ({ title: each, words: wordsOf(each) }));
 }
 
 /** One row for each title of each occupation. */
 export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
-  const published = occupations.map((occupation) => ({ occupation, names: namesOf(occupation) }));
-  const allTitlesWith = tally(published.flatMap(({ names }) => names.flatMap(({ words }) => words)));
-  const named = published.map(({ occupation, names }) => ({
+  const published = occupations.map((occupation) => ({
     occupation,
-    names: wellSpelt(names, allTitlesWith),
+    names: [occupation.title, ...occupation.otherTitles].map(nameOf),
   }));
-  const uses = tally(named.flatMap(({ names }) => names.flatMap(({ words }) => endingsOf(words))));
+  const allTitlesWith = tally(published.flatMap(({ names }) => names.map(({ words }) => words)));
+  const endings: Ending = { uses: 1, longer: null };
+  const named = published.map(({ occupation, names: all }) => {
+    const names = wellSpelt(all, allTitlesWith);
+    return { occupation, names, counted: names.map(({ words }) => countUse(words, endings)) };
+  });
 
-  return named.flatMap(({ occupation, names }, result) => {
+  return named.flatMap(({ occupation, names, counted }, result) => {
     const { id, level, sector, source, courseReady } = occupation;
     const kind = source === 'standard' ? 'Apprenticeship' : 'Job';
-    const titlesWith = tally(names.flatMap(({ words }) => words));
+    const titlesWith = tally(names.map(({ words }) => words));
     const themes = [...titlesWith]
       .filter(([, count]) => count > 1)
       .sort((a, b) => b[1] - a[1])
       .slice(0, CONTEXT_WORDS)
       .map(([word]) => word);
 
-    return names.map(({ title, words }, place): Row => {
+    return names.map(({ title, words, isInverted }, place): Row => {
       const isMain = place === 0;
       // A title is typical of its occupation when the other titles use its words too.
       const typical =
@@ -69,15 +88,16 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
         courseReady,
         isMain ? STANDING.mainTitle : 0,
         source === 'standard' ? STANDING.apprenticeship : 0,
-        QUALIFIER_LAST.test(title) ? STANDING.inverted : 0,
-        STANDING.widelyUsed * share((uses.get(words.join(' ')) ?? 1) - 1, 40),
+        isInverted ? STANDING.inverted : 0,
+        STANDING.widelyUsed * share((counted[place]?.uses ?? 1) - 1, 40),
         STANDING.typical * typical,
       );
       const context = idsOf(isMain ? themes.filter((word) => !words.includes(word)) : []);
-      const row = {
+      return {
         result,
         id,
         title,
+        mainTitle: isMain ? undefined : occupation.title,
         kind,
         level,
         sector,
@@ -86,7 +106,6 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
         words: idsOf(words),
         context,
       };
-      return isMain ? row : { ...row, mainTitle: occupation.title };
     });
   });
 }

@@ -10,8 +10,10 @@ import {
   type Shelf,
 } from './shapes';
 
-/** Of JSON. It gzips to under a third of this, well inside Firestore's 1 MiB for a document. */
+/** Of JSON. Neighbouring tokens share a page up to this size, which is quick to read. */
 const PAGE_CHARACTERS = 1_500_000;
+/** For one common token. It gzips to about a sixth of this, inside Firestore's 1 MiB for a document. */
+const LARGEST_PAGE = 3_000_000;
 
 /** The field names and punctuation of a row or a member, and one word's id with its comma. */
 const CHARACTERS = { row: 145, member: 60, word: 6 };
@@ -40,76 +42,85 @@ function listingTokens({ family, level, sector }: Row, isFirstOfResult: boolean)
   );
 }
 
-/** The pages of one shelf, while they are being filled. */
+/** The tokens of one shelf, and the rows that are filed under them. */
 interface Run {
   prefixTokens: [string, ...string[]];
   size: number;
-  pages: Row[][];
-  room: number;
+  rows: Row[];
 }
 
 interface Token {
+  text: string;
   /** Of all the rows that are filed under it. */
   size: number;
+  lastRow: Row | null;
   run: Run | null;
 }
 
-function fileRows(rows: Row[], words: string[]) {
+/** Returns every token, and a way to visit each row with each of its tokens. */
+function filingOf(rows: Row[], words: string[]) {
   const tokens = new Map<string, Token>();
   function tokenFor(text: string): Token {
-    const token = tokens.get(text) ?? { size: 0, run: null };
+    const token = tokens.get(text) ?? { text, size: 0, lastRow: null, run: null };
     tokens.set(text, token);
     return token;
   }
   const byWord = words.map((word) => tokenFor(wordToken(word)));
+  const tokenOf = (id: number) => byWord[id] ?? tokenFor('');
 
-  const filed = rows.map((row, place) => {
-    const size = sizeOf(row);
-    const under = [...row.words, ...row.context]
-      .map((id) => byWord[id] ?? tokenFor(''))
-      .concat(listingTokens(row, rows[place - 1]?.result !== row.result).map(tokenFor))
-      .filter((token, at, all) => all.indexOf(token) === at);
-    for (const token of under) token.size += size;
-    return { row, size, under, standing: row.standing };
-  });
-  return { filed, tokens: [...tokens].filter(([, { size }]) => size > 0) };
+  function visitAll(visit: (token: Token, row: Row) => void): void {
+    rows.forEach((row, place) => {
+      for (const id of row.words) visit(tokenOf(id), row);
+      for (const id of row.context) visit(tokenOf(id), row);
+      for (const text of listingTokens(row, rows[place - 1]?.result !== row.result))
+        visit(tokenFor(text), row);
+    });
+  }
+  return { tokens, visitAll };
 }
 
-function shareOutRuns(tokens: [string, Token][]): Run[] {
+function shareOutRuns(tokens: Token[]): Run[] {
   const runs: Run[] = [];
-  for (const [text, token] of tokens.sort(([a], [b]) => (a < b ? -1 : 1))) {
+  for (const token of tokens.sort((a, b) => (a.text < b.text ? -1 : 1))) {
     let run = runs.at(-1);
-    if (run && run.size + token.size <= PAGE_CHARACTERS) run.prefixTokens.push(text);
-    else runs.push((run = { prefixTokens: [text], size: 0, pages: [], room: 0 }));
+    if (run && run.size + token.size <= PAGE_CHARACTERS) run.prefixTokens.push(token.text);
+    else runs.push((run = { prefixTokens: [token.text], size: 0, rows: [] }));
     run.size += token.size;
     token.run = run;
   }
   return runs;
 }
 
-function addRow(run: Run, row: Row, size: number): void {
-  if (run.pages.at(-1)?.at(-1) === row) return;
-  if (size > run.room) {
-    run.pages.push([]);
-    run.room = PAGE_CHARACTERS;
+function pagesOf({ prefixTokens, size, rows }: Run): IndexPage[] {
+  if (size <= PAGE_CHARACTERS) return [{ prefixTokens, rows }];
+  const pages: IndexPage[] = [];
+  let room = 0;
+  // Best first, so that a token with more pages than a search may read loses only its least likely rows.
+  for (const row of rows.sort((a, b) => b.standing - a.standing)) {
+    if (sizeOf(row) > room) {
+      pages.push({ prefixTokens, rows: [] });
+      room = LARGEST_PAGE;
+    }
+    pages.at(-1)?.rows.push(row);
+    room -= sizeOf(row);
   }
-  run.pages.at(-1)?.push(row);
-  run.room -= size;
+  return pages;
 }
 
 /** Files each row under the start of each of its words, and fills pages with neighbouring tokens. */
 export function packPages(rows: Row[], words: string[]): { pages: IndexPage[]; shelves: Shelf[] } {
-  const { filed, tokens } = fileRows(rows, words);
-  const runs = shareOutRuns(tokens);
-  // Best first, so that a token with more pages than a search may read loses only its least likely rows.
-  for (const { row, size, under } of filed.sort((a, b) => b.standing - a.standing)) {
-    for (const { run } of under) if (run) addRow(run, row, size);
-  }
+  const { tokens, visitAll } = filingOf(rows, words);
+  visitAll((token, row) => {
+    if (token.lastRow !== row) token.size += sizeOf(row);
+    token.lastRow = row;
+  });
+  const runs = shareOutRuns([...tokens.values()].filter(({ size }) => size > 0));
+  visitAll(({ run }, row) => {
+    if (run?.rows.at(-1) !== row) run?.rows.push(row);
+  });
+  const shelved = runs.map((run) => ({ firstToken: run.prefixTokens[0], pages: pagesOf(run) }));
   return {
-    pages: runs.flatMap(({ prefixTokens, pages }) => pages.map((page) => ({ prefixTokens, rows: page }))),
-    shelves: runs.map(({ prefixTokens, pages }) => ({
-      firstToken: prefixTokens[0],
-      pageCount: pages.length,
-    })),
+    pages: shelved.flatMap(({ pages }) => pages),
+    shelves: shelved.map(({ firstToken, pages }) => ({ firstToken, pageCount: pages.length })),
   };
 }

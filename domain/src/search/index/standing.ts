@@ -12,8 +12,9 @@ export function standingOf(courseReady: boolean, ...parts: number[]): number {
   return Math.round(sum * 1000) / 1000;
 }
 
-export function tally<T>(items: Iterable<T>): Map<T, number> {
+/** How often each item is in the lists. */
+export function tally<T>(lists: T[][]): Map<T, number> {
   const counts = new Map<T, number>();
-  for (const item of items) counts.set(item, (counts.get(item) ?? 0) + 1);
+  for (const list of lists) for (const item of list) counts.set(item, (counts.get(item) ?? 0) + 1);
   return counts;
 }

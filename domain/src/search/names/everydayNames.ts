@@ -1,6 +1,6 @@
 import type { SearchTab } from '../contract';
 import { byTab } from '../index/shapes';
-import { singularOf, stemOf } from '../text/endings';
+import { rootOf, singularOf, stemOf } from '../text/endings';
 import { keyWords } from '../text/words';
 import { GENERAL_NAMES } from './general';
 import { JOB_NAMES } from './jobs';
@@ -44,25 +44,37 @@ function rulesIn(table: string) {
 
 const RULES = byTab((tab) => TABLES[tab].flatMap(rulesIn));
 
+/** Such as "childminder", which people also say as "childminding". */
+const DOER = /.{3}(?:er|or)$/;
+
 function testsFor(words: string[]): EverydayName['said'] {
   return words.map((word) => {
     // On its own, "books" is not "booking". In a phrase, or for a verb, any form will do.
     const formOf = words.length > 1 || word.endsWith('ing') ? stemOf : singularOf;
-    return (heard) => formOf(heard) === formOf(word);
+    return (heard) =>
+      formOf(heard) === formOf(word) ||
+      (DOER.test(word) && heard.endsWith('ing') && rootOf(heard) === rootOf(word));
   });
 }
 
-const BY_FIRST_STEM = byTab((tab) => {
+/** A "digger driver" is someone who is "driving a digger". */
+function wordOrders(words: string[]): string[][] {
+  return words.length === 2 && DOER.test(words[1] ?? '') ? [words, [...words].reverse()] : [words];
+}
+
+const BY_FIRST_ROOT = byTab((tab) => {
   const names = new Map<string | undefined, EverydayName[]>();
   for (const { words, meanings } of RULES[tab]) {
-    const [first] = words.map(stemOf);
-    names.set(first, [...(names.get(first) ?? []), { said: testsFor(words), meanings }]);
+    for (const order of wordOrders(words)) {
+      const [first] = order.map(rootOf);
+      names.set(first, [...(names.get(first) ?? []), { said: testsFor(order), meanings }]);
+    }
   }
   return names;
 });
 
-export function namesStartingWith(tab: SearchTab, stem: string): EverydayName[] {
-  return BY_FIRST_STEM[tab].get(stem) ?? [];
+export function namesStartingWith(tab: SearchTab, root: string): EverydayName[] {
+  return BY_FIRST_ROOT[tab].get(root) ?? [];
 }
 
 export function everydayWords(tab: SearchTab): string[] {

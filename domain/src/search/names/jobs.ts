@@ -41,6 +41,8 @@ janitor > caretaker
 sparky, sparkie, spark, electrics > electrician
 chippy, chippie, wood, woodwork > carpenter, joiner
 brickie, bricky, laying bricks > bricklayer
+designing houses, designing buildings > architect
+saving lives > paramedic, firefighter, doctor
 building houses > builder, bricklayer
 gas man, boiler man, boiler engineer, fixing boilers > gas engineer, heating engineer
 fixing pipes > plumber

@@ -37,8 +37,8 @@ multitasking, multi tasking > multiple tasks at the same time
 critical thinking > think critically
 creativity, being creative > think creatively
 staying calm, keeping calm, working under pressure, coping > cope with stress, tolerate stress, pressure
-conflict resolution, arguments, de escalation > conflict management, resolve conflicts
-dealing with, deal > handle, manage
+conflict resolution, arguments, de escalation, calming down > conflict management, resolve conflicts
+dealing with, deal, calm down > handle, manage
 angry customers, difficult customers, rude customers > customer complaints, difficult clients
 customer care, serving customers, helping customers > customer service, assist customers
 phone, phone manner, answering the phone, phone calls > telephone, answer incoming calls
@@ -66,7 +66,7 @@ injections, jabs > injections, vaccination
 lifting, heavy lifting, moving and handling > manual handling, lift heavy weights
 child protection > safeguarding
 care children, care kids, childcare, babysitting > supervise children, child care, baby care
-nappies, nappy > diapers
+nappies, nappy, changing nappies, nappy changing > childrens care routines, childrens basic physical needs
 food hygiene > food safety
 cooking > cooking techniques, cook
 knife skills, chopping > food cutting

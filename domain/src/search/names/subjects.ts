@@ -1,7 +1,7 @@
 /** What people call school subjects, kinds of qualification and awarding bodies. everydayNames.ts gives the format. */
 export const SUBJECT_NAMES = `
 a2 > alevel
-gcses, olevel, o level, igcse, cse > gcse
+gcses, olevel, o level, igcse, cse, year 10, year 11, ks4 > gcse
 fs, fsq, key skills, basic skills, skills for life > functional skills
 numeracy, numbers, arithmetic > mathematics
 literacy, reading and writing, read and write, spelling > english

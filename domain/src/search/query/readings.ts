@@ -1,5 +1,5 @@
 import { namesStartingWith } from '../names/everydayNames';
-import { stemOf } from '../text/endings';
+import { rootOf } from '../text/endings';
 import { wordsThatMatter, type QueryWord } from './sentences';
 import { splitJoined } from './spacing';
 import { joinedTerm, plainTerm, typedTerm, type Guess, type Reader, type Term } from './terms';
@@ -29,6 +29,8 @@ const PENALTY = {
   /** A guess costs a title both fit and closeness, so it must cost as much on the way to another name. */
   perDoubt: 1.55,
   laterName: 0.03,
+  /** In "start my own business", the words that looked like chatter are part of the name. */
+  explainedChatter: -0.1,
 };
 const MOST_READINGS = 12;
 /** A guess this far behind the best is too unlikely to look up another name for. */
@@ -77,9 +79,9 @@ function likelyGuesses({ text, guesses }: Term, { lexicon, leeway }: Reader): Gu
 
 function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
   const first = terms[at];
-  const stems = new Set(first && likelyGuesses(first, reader).map(({ text }) => stemOf(text)));
-  for (const { said, meanings } of [...stems].flatMap((stem) =>
-    namesStartingWith(reader.lexicon.tab, stem),
+  const roots = new Set(first && likelyGuesses(first, reader).map(({ text }) => rootOf(text)));
+  for (const { said, meanings } of [...roots].flatMap((root) =>
+    namesStartingWith(reader.lexicon.tab, root),
   )) {
     const heard = said.flatMap((isSaid, place) => {
       const term = terms[at + place];
@@ -91,6 +93,10 @@ function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewor
     const corrections = heard
       .filter(({ guess }) => guess.corrected)
       .map(({ term, guess }): Correction => [term.text, guess.text]);
+    const penalty =
+      PENALTY.otherName[reader.lexicon.tab] +
+      PENALTY.perDoubt * doubt +
+      PENALTY.explainedChatter * heard.filter(({ term }) => term.optional).length;
     yield* meanings
       .map((meaning, place) => ({
         length: said.length,
@@ -98,7 +104,7 @@ function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewor
           ...plainTerm(text, reader),
           standsFor: said.length / meaning.length,
         })),
-        penalty: PENALTY.otherName[reader.lexicon.tab] + PENALTY.laterName * place + PENALTY.perDoubt * doubt,
+        penalty: penalty + PENALTY.laterName * place,
         corrections,
       }))
       .filter((rewording) => rewording.terms.every(isFindable));

@@ -31,6 +31,7 @@ const CHATTY_PHRASES = [
   /\b(?:your|peoples|someones)(?= \w)/g,
   /\b(?:rubbish|bad|terrible|useless|awful|hopeless|poor|good|struggle|struggling) (?:at|with|to)\b/g,
   /\b(?:(?:part|full)[ -]time|for a living|from scratch|first(?= job))\b/g,
+  /(?<=\b(?:failed|did|liked|loved|enjoyed|hated)\b.*) (?:at|in) school\b/g,
   /\b(?:(?:change|switch) (?:of )?careers?|career change)\b/g,
 ];
 
@@ -52,13 +53,17 @@ const ASKS =
 const CLAUSE_BREAK =
   /[.;?!] |, (?=(?:i|im|id|ive|my|what|how|can|is|do|want|need)\b)| (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in) my\b/;
 
+/** As in "I failed maths and need it for college". */
+const REFERS_BACK = /\b(?:need|want|do|get|pass|resit|retake) (?:it|them)(?= (?:for|to|again)\b|$)/;
+
 export const namesSomething = (word: string) => !CHATTER.has(word) && !JOINING_WORDS.has(word);
 
 /** In "I work in a shop but I want to be a nurse", only the clause that asks for something counts. */
 function askingClause(text: string): string {
   if (!/\b(?:i|im|id|ive|my|me)\b/.test(text)) return text;
   const clauses = text.split(CLAUSE_BREAK).filter((clause) => splitWords(clause).some(namesSomething));
-  return clauses.find((clause) => ASKS.test(clause)) ?? text;
+  const asking = clauses.find((clause) => ASKS.test(clause));
+  return (asking && REFERS_BACK.test(asking) ? clauses[0] : asking) ?? text;
 }
 
 /** The words of the part of a folded sentence that says what is wanted. */

@@ -74,6 +74,8 @@ function costOf(typed: Shape, meant: Shape, limit: number): number {
   const cost = Math.min(
     byLetter,
     (bySound === 0 ? COST.sameSound : COST.nearSound + bySound) + LOOK_SHARE * Math.min(byLetter, 3),
+    // However unlike it looks, a word that sounds the same is worth a try.
+    bySound === 0 && typed.sound.length >= 4 ? limit : Infinity,
     begun ? COST.soundStart : Infinity,
     jumbled ? COST.jumbled : Infinity,
   );

@@ -2,60 +2,84 @@ import type { Lexicon } from '../index/lexicon';
 import { numberToken, wordToken, type Row } from '../index/shapes';
 import type { FetchShelf } from '../index/shelves';
 import { isFindable, type Reading } from '../query/readings';
-import type { Term } from '../query/terms';
+import { firstShelf, lookupsForEveryWord, lookupsForSomeWords, type Lookup, type Shelves } from './lookups';
 import { makeScorer } from './scoreRows';
 import type { Shortlist } from './shortlist';
-import { resultsWith } from './weights';
 
 /** What one search looks in, and where it puts what it finds. */
 export interface Finder {
   lexicon: Lexicon;
   weights: Float32Array;
   fetchShelf: FetchShelf;
+  inHand: Shelves;
   shortlist: Shortlist;
 }
 
 /** Below `leastScore`, a title shares only a stray word with the query, and no result is more honest. */
-const PARTIAL = { readings: 4, words: 4, leastScore: 0.4 };
-
-function rarestFirst({ terms }: Reading): Term[] {
-  const needed = terms.filter(({ optional, matches }) => !optional && matches.length > 0);
-  return needed.sort((a, b) => resultsWith(a) - resultsWith(b));
-}
+const PARTIAL = { readings: 4, leastScore: 0.4 };
+/** A best score under this is no better than a chance match. */
+export const CONVINCING_SCORE = 1.15;
+/** Beside a convincing result, another page is not worth reading for rows that fit this much worse. */
+const UNPROMISING_GAP = 0.16;
 
 async function scoreUnder(
   finder: Finder,
-  readings: Reading[],
+  lookups: Lookup[],
   partial: boolean,
   leastScore: number,
 ): Promise<void> {
-  const { lexicon, weights, fetchShelf, shortlist } = finder;
-  const lookups = readings.flatMap((reading) => {
-    const score = makeScorer(reading, lexicon, weights, partial);
-    const matches = rarestFirst(reading)
-      .slice(0, partial ? PARTIAL.words : 1)
-      .flatMap((term) => term.matches);
-    return matches.map(({ word, quality }) => ({ word, score, promise: quality - reading.penalty }));
-  });
+  const { lexicon, weights, fetchShelf, inHand, shortlist } = finder;
+  const readings = [...new Set(lookups.map(({ reading }) => reading))];
+  const scorers = new Map(
+    readings.map((reading) => [reading, makeScorer(reading, lexicon, weights, partial)]),
+  );
   // A search may use only so many pages, so the likeliest words ask first.
   lookups.sort((a, b) => b.promise - a.promise);
   const shelves = await Promise.all(lookups.map(({ word }) => fetchShelf(wordToken(word.text))));
-  lookups.forEach(({ word, score }, at) => {
+  lookups.forEach(({ word, reading, shelf }, at) => {
+    if (shelves[at]) inHand.add(shelf);
+    const score = scorers.get(reading);
     for (const row of shelves[at]?.rowsWith.get(word.id) ?? []) {
-      const hit = score(row);
+      const hit = score?.(row);
       if (hit && hit.score >= leastScore) shortlist.add(hit);
     }
   });
 }
 
-/** Rows with every word of some reading. They all have its rarest word, so only that word's pages are read. */
-export function findWithEveryWord(finder: Finder, readings: Reading[], leastScore: number): Promise<void> {
+/** Rows with every word of some reading. One page is read first, and others only if they could match it. */
+export async function findWithEveryWord(
+  finder: Finder,
+  readings: Reading[],
+  leastScore: number,
+): Promise<void> {
+  const { lexicon, inHand, shortlist } = finder;
   const findable = readings.filter(({ terms }) => terms.every(isFindable));
-  return scoreUnder(finder, findable, false, leastScore);
+  if (inHand.size === 0 && findable.length > 0) inHand.add(firstShelf(findable, lexicon));
+  const lookups = findable.flatMap((reading) => lookupsForEveryWord(reading, inHand, lexicon));
+  const further = lookups.filter(({ shelf }) => !inHand.has(shelf));
+  await scoreUnder(
+    finder,
+    lookups.filter(({ shelf }) => inHand.has(shelf)),
+    false,
+    leastScore,
+  );
+
+  const best = shortlist.best();
+  const leastPromise =
+    best && best.score > CONVINCING_SCORE ? Math.min(1, best.fit) - UNPROMISING_GAP : -Infinity;
+  await scoreUnder(
+    finder,
+    further.filter(({ promise }) => promise > leastPromise),
+    false,
+    leastScore,
+  );
 }
 
 export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<void> {
-  return scoreUnder(finder, readings.slice(0, PARTIAL.readings), true, PARTIAL.leastScore);
+  const lookups = readings
+    .slice(0, PARTIAL.readings)
+    .flatMap((reading) => lookupsForSomeWords(reading, finder.lexicon));
+  return scoreUnder(finder, lookups, true, PARTIAL.leastScore);
 }
 
 /** Each family with such a number, cut down to the members that have it. */

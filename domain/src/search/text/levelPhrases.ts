@@ -15,7 +15,7 @@ const SPOKEN_NUMBERS = [
 const SPOKEN_LEVELS = SPOKEN_NUMBERS.map((words) => {
   const [plain] = words.split('|');
   return new RegExp(
-    `(?<=\\b(?:${LEVEL}|entry|nvq|grade) )${plain}\\b|(?<=(?<!\\b(?:a|as|t|entry)[ -])\\b${LEVEL} )(?:${words})\\b`,
+    `(?=${words})(?:(?<=\\b(?:${LEVEL}|entry|nvq|grade) )${plain}|(?<=(?<!\\b(?:a|as|t|entry)[ -])\\b${LEVEL} )(?:${words}))\\b`,
   );
 });
 

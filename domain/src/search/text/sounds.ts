@@ -1,6 +1,7 @@
 /** English spellings of one sound, in the order in which they apply. X is "sh" or "ch". */
 const SOUND_RULES: [RegExp, string][] = [
   [/^p(?=[sn])|^[kg](?=n)|^w(?=r)|(?<=m)b(?=$|er|ing)|(?<=i)g(?=n(?:$|er|ing))|(?<=^[rw])h/g, ''],
+  [/(?<=[fs])t(?=w|m|en$|le)/g, ''],
   [/[pt]h/g, 'f'],
   [/igh/g, 'i'],
   [/gh/g, ''],
