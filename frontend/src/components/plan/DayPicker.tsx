@@ -8,12 +8,10 @@ import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 
 export function DayPicker({ value, onChange }: { value: Weekday[]; onChange: (days: Weekday[]) => void }) {
-  const { colours, textScale, cramped } = useTheme();
+  const { colours, textScale } = useTheme();
   const size = TARGET * Math.sqrt(textScale);
-  // The week keeps to one row, unless the text is too large for that.
-  const width = cramped ? { width: size } : { flex: 1, minWidth: 0, maxWidth: size };
   return (
-    <Row wrap={cramped} role="group" aria-label="Days" style={{ columnGap: 3, rowGap: 6 }}>
+    <Row wrap role="group" aria-label="Days" style={{ columnGap: 3, rowGap: 6 }}>
       {WEEKDAY_NAMES.map((name, index) => {
         const chosen = value.includes(index + 1);
         return (
@@ -24,7 +22,7 @@ export function DayPicker({ value, onChange }: { value: Weekday[]; onChange: (da
             label={name}
             onPress={() => onChange(toggled(value, index + 1).sort())}
             style={{
-              ...width,
+              width: size,
               height: size,
               borderRadius: radius.round,
               borderWidth: 1,
