@@ -1,10 +1,10 @@
+import { mean } from '@stepwell/domain/core/numbers';
+
 interface MarkPair {
   /** Both are shares of full marks, from 0 to 1. */
   given: number;
   predicted: number;
 }
-
-const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 
 /** Quadratic weighted kappa: 1 is full agreement and 0 is chance. Null when no two marks differ. */
 export function weightedKappa(pairs: MarkPair[]): number | null {

@@ -1,4 +1,5 @@
 import { addDays, mondayOf, type LocalDate } from '../core/dates';
+import { sumBy } from '../core/numbers';
 import { weekOf, type Streak } from '../progress/streak';
 
 export const monthStart = (date: LocalDate): LocalDate => `${date.slice(0, 8)}01`;
@@ -18,6 +19,6 @@ export function monthGrid(month: LocalDate): (LocalDate | null)[][] {
 export function weeklyMinutes(today: LocalDate, { days }: Streak, weeks: number) {
   return Array.from({ length: weeks }, (_, index) => {
     const monday = addDays(mondayOf(today), 7 * (index + 1 - weeks));
-    return { monday, minutes: weekOf(monday).reduce((sum, date) => sum + (days[date]?.minutes ?? 0), 0) };
+    return { monday, minutes: sumBy(weekOf(monday), (date) => days[date]?.minutes ?? 0) };
   });
 }

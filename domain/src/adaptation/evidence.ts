@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { sumBy } from '../core/numbers';
 
 const count = z.number().int().nonnegative();
 
@@ -49,7 +50,7 @@ export function evidenceOfGap(high: Tally, low?: Tally): number {
   const groups = low ? [high, low] : [high];
   if (!groups.every(isEnough)) return 0;
   const gap = meanSurplus(high) - (low ? meanSurplus(low) : 0);
-  const variance = varianceOfAnswer(groups) * groups.reduce((sum, { tried }) => sum + 1 / tried, 0);
+  const variance = varianceOfAnswer(groups) * sumBy(groups, ({ tried }) => 1 / tried);
   return (EFFECT * (gap - EFFECT / 2)) / variance;
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '../core/numbers';
 import { DAY_ONE_WEIGHTS, featuresOf, sigmoid, type Weights } from './predictor';
 import { replay, type PastAnswer } from './replay';
 
@@ -110,7 +111,7 @@ function improveOffsets({ right, weight, logOdds }: Table, offsets: Offsets): vo
     curvatures[place] = at(curvatures, place) + at(weight, row) * chance * (1 - chance);
   });
   // A step of at most 1 cannot overshoot far where every answer is the same.
-  const steps = slopes.map((slope, place) => Math.max(-1, Math.min(1, slope / at(curvatures, place))));
+  const steps = slopes.map((slope, place) => clamp(slope / at(curvatures, place), -1, 1));
   offsets.values = values.map((value, place) => value + at(steps, place));
   placeOfRow.forEach((place, row) => {
     logOdds[row] = at(logOdds, row) + at(steps, place);

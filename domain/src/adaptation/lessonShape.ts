@@ -1,3 +1,4 @@
+import { clamp } from '../core/numbers';
 import type { Block } from '../courses/lesson';
 import { chanceOn, practiceOn, type Sitting } from './practice';
 import type { TeachingPlan } from './teachingPlan';
@@ -42,6 +43,6 @@ export function workedStepsToShow(stepCount: number, conceptId: string, sitting:
   const { examplesFirst, fixedStructure } = sitting.plan;
   if (examplesFirst || fixedStructure || practiceOn(conceptId, sitting).right === 0) return stepCount;
   const chance = chanceOn({ id: '', conceptId, difficulty: 2 }, sitting);
-  const faded = Math.min(1, Math.max(0, (chance - FADE.from) / (FADE.to - FADE.from)));
+  const faded = clamp((chance - FADE.from) / (FADE.to - FADE.from), 0, 1);
   return stepCount - Math.ceil(faded * (stepCount - 1));
 }

@@ -1,3 +1,4 @@
+import { sum } from '../core/numbers';
 import type { Strength } from './answerTraits';
 import { describeFigure, TOKENS, type Figure, type Puzzle, type PuzzlePicture, type Token } from './puzzle';
 
@@ -33,14 +34,12 @@ function gap(sentence: string, options: string[], right: string): Draft {
   return choice('Which word fits the gap?', { kind: 'words', words }, options, right);
 }
 
-const total = (weights: number[]) => weights.reduce((sum, weight) => sum + weight);
-
 const scales = (left: number[], right: number[], options: number[]) =>
   choice(
     'Which weight balances the scales?',
     { kind: 'scales', left, right },
     options,
-    total(left) - total(right),
+    sum(left) - sum(right),
   );
 
 const plates = (count: number, each: number, options: number[]) =>

@@ -1,3 +1,4 @@
+import { clamp } from '../core/numbers';
 import type { Profile } from '../profile/profile';
 import { USUAL_ACCURACY, type Strength } from './answerTraits';
 import type { LearnerModel } from './learnerModel';
@@ -32,7 +33,7 @@ export function scoreOf(
   };
   const { tried: realAnswers = 0, surplus = 0 } = learner.strengths[strength] ?? {};
   // As if every question had been of middle difficulty.
-  const realRight = Math.min(realAnswers, Math.max(0, realAnswers * USUAL_ACCURACY[2] + surplus));
+  const realRight = clamp(realAnswers * USUAL_ACCURACY[2] + surplus, 0, realAnswers);
   const tried = puzzles.tried + REAL_ANSWER_WEIGHT * realAnswers;
   const right = puzzles.right + REAL_ANSWER_WEIGHT * realRight;
   return { score: (2 + right) / (4 + tried), certainty: tried / (4 + tried), puzzles, realAnswers };

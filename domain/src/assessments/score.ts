@@ -1,3 +1,5 @@
+import { sumBy } from '../core/numbers';
+
 /** A whole percentage, rounded down. Multiplying first keeps 29 of 50 at 58, where 0.58 × 100 gives 57.99. */
 export function percentOf(marks: number, outOf: number): number {
   return outOf === 0 ? 0 : Math.floor((marks * 100) / outOf);
@@ -13,5 +15,5 @@ export function marksToPass(outOf: number, passMark: number): number {
 }
 
 export function totalOf<Field extends string>(rows: readonly Record<Field, number>[], field: Field): number {
-  return rows.reduce((total, row) => total + row[field], 0);
+  return sumBy(rows, (row) => row[field]);
 }

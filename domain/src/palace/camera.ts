@@ -1,4 +1,5 @@
-import { boundsOf, clamp, middleOf, type Box, type Point, type Positions } from './geometry';
+import { clamp } from '../core/numbers';
+import { boundsOf, middleOf, type Box, type Point, type Positions } from './geometry';
 
 /** A layout point is drawn at point × scale + (x, y). */
 export interface Camera extends Point {

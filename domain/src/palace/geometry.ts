@@ -1,3 +1,5 @@
+import { clamp } from '../core/numbers';
+
 export interface Point {
   x: number;
   y: number;
@@ -17,8 +19,6 @@ export interface Disc extends Point {
 
 /** By concept id. */
 export type Positions = ReadonlyMap<string, Point>;
-
-export const clamp = (value: number, least: number, most: number) => Math.min(most, Math.max(least, value));
 
 // Math.hypot is several times slower, and the layout calls this in its inner loop.
 export const distance = (a: Point, b: Point) => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);

@@ -1,13 +1,5 @@
-import {
-  boxesMeet,
-  clamp,
-  distance,
-  distanceToBox,
-  middleOf,
-  padded,
-  type Box,
-  type Point,
-} from './geometry';
+import { clamp } from '../core/numbers';
+import { boxesMeet, distance, distanceToBox, middleOf, padded, type Box, type Point } from './geometry';
 import type { Orb, Scene } from './scene';
 import { wrapped, type Font, type Wrapped } from './wrapping';
 

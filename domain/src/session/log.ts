@@ -1,4 +1,5 @@
 import { localDateOf } from '../core/dates';
+import { clamp } from '../core/numbers';
 import { MAX_LOGGED_ANSWERS, MAX_SESSION_MINUTES, type SessionLog } from '../progress/sessionLog';
 import { lessonStagesOf, type Session } from './state';
 
@@ -24,7 +25,7 @@ export function logOf(session: Session, userId: string): SessionLog {
     endedAt: lastActiveAt,
     localDate: localDateOf(ended),
     localHour: ended.getHours(),
-    minutes: Math.min(MAX_SESSION_MINUTES, Math.max(1, Math.round(session.activeSeconds / 60))),
+    minutes: clamp(Math.round(session.activeSeconds / 60), 1, MAX_SESSION_MINUTES),
     completed: hasEarned(session),
     lessonIds: session.finishedLessonIds,
     revisitedConceptIds: session.revisitedIds,

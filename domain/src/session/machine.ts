@@ -1,3 +1,4 @@
+import { clamp } from '../core/numbers';
 import type { Response } from '../questions/question';
 import type { CharacterId } from '../tutor/characterId';
 import { adapted } from './adapt';
@@ -46,7 +47,7 @@ export function act(before: Session, action: Action, setting: Setting, now: numb
 
 function withTimePassed(session: Session, now: number): Session {
   const { step, lastActiveAt, activeSeconds } = session;
-  const seconds = Math.min(LONGEST_PAUSE_SECONDS, Math.max(0, now - lastActiveAt) / 1000);
+  const seconds = clamp((now - lastActiveAt) / 1000, 0, LONGEST_PAUSE_SECONDS);
   return {
     ...session,
     lastActiveAt: now,

@@ -1,11 +1,12 @@
 import type { TeachingPlan } from '../adaptation/teachingPlan';
+import { clamp } from '../core/numbers';
 import type { StepOf } from './state';
 
 /** A block can come in pieces: an explanation's plain sentences, an example's steps, or a task and then its checklist. */
 export function piecesOf({ block, given, revealed }: StepOf<'block'>, { stepByStep }: TeachingPlan) {
   const showing = (atFirst: number, total: number) => ({
     total,
-    shown: Math.min(total, Math.max(atFirst, revealed)),
+    shown: clamp(revealed, atFirst, total),
   });
   switch (block.type) {
     case 'explanation':

@@ -1,5 +1,6 @@
 import { addMonths } from 'date-fns/addMonths';
 import { atLocalTime, localDateOf, type LocalDate } from '../core/dates';
+import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
 import { routeOf } from '../pathways/route';
 import type { ProgressEvent } from '../progress/event';
@@ -55,7 +56,6 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
   return { standing: withPass(standing, completion), completion };
 }
 
-const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
 const passesIn = (results: Result[]) => results.filter(({ passed }) => passed).length;
 
 function resultsOf({ pathway, outline, progress }: Work): Result[] {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../core/numbers';
 import { hashText } from '../../core/random';
 import { centreOf, distance, pointAt, type Point } from '../geometry';
 import { gapBetween, LEAST_GAP, type Body } from './bodies';
@@ -33,7 +34,7 @@ export function startingSite(body: Body, grid: Grid): Point {
     grid.near(site).every((other) => distance(site, other) >= gapBetween(body, other)),
   );
   const costOf = (site: Point) =>
-    anchors.reduce((sum, anchor) => sum + distance(site, anchor) / anchors.length, 0) +
+    sumBy(anchors, (anchor) => distance(site, anchor) / anchors.length) +
     Math.hypot(site.x * SPRAWL.across, site.y * SPRAWL.down);
   const best = Array.from({ length: SITES_COMPARED }, () => sites.next().value).reduce((a, b) =>
     costOf(b) < costOf(a) ? b : a,

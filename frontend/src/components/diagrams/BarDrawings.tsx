@@ -1,3 +1,4 @@
+import { sumBy } from '@stepwell/domain/core/numbers';
 import type { DiagramOf } from '@stepwell/domain/questions/describeDiagram';
 import { Fragment } from 'react';
 import Svg, { Rect } from 'react-native-svg';
@@ -12,7 +13,7 @@ type Bar = DiagramOf<'barModel'>['bars'][number];
 
 const BAR_HEIGHT = 42;
 
-const totalOf = (parts: Bar['parts']) => parts.reduce((sum, { size }) => sum + size, 0);
+const totalOf = (parts: Bar['parts']) => sumBy(parts, ({ size }) => size);
 const piece = (start: number, span: number) => ({
   x: start + 1,
   y: 1,

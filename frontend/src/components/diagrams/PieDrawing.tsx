@@ -1,3 +1,4 @@
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import { letterOf } from '@stepwell/domain/questions/shown';
 import { Fragment } from 'react';
@@ -28,7 +29,7 @@ function slicePath(start: number, share: number): string {
 
 export function PieDrawing({ diagram: { points, unit } }: DrawingProps<'chart'>) {
   const { colours } = useTheme();
-  const sumOf = (some: typeof points) => some.reduce((sum, { value }) => sum + value, 0);
+  const sumOf = (some: typeof points) => sumBy(some, ({ value }) => value);
   const total = sumOf(points) || 1;
   return (
     <>

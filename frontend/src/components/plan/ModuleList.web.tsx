@@ -1,3 +1,4 @@
+import { clamp } from '@stepwell/domain/core/numbers';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
@@ -17,7 +18,7 @@ function DraggableRow({ index, rowHeight, ...list }: ModuleListProps & { index: 
     .activeCursor('grabbing')
     .onUpdate(({ translationY }) => offset.set(translationY))
     .onEnd(({ translationY }) => {
-      const to = Math.min(list.modules.length - 1, Math.max(0, index + Math.round(translationY / rowHeight)));
+      const to = clamp(index + Math.round(translationY / rowHeight), 0, list.modules.length - 1);
       if (to !== index) list.onMove(index, to);
     })
     .onFinalize(() => offset.set(0));

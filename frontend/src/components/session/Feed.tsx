@@ -1,3 +1,4 @@
+import { clamp } from '@stepwell/domain/core/numbers';
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useKeyboardOpen, useRoomToPin } from '../../hooks/session/useRoom';
@@ -31,7 +32,7 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
         view.measureLayout(content.current, (_left, top, _wide, height) => {
           const startAtTop = top < 1 ? 0 : contentTop.current + top - space.lg;
           const endInView = contentTop.current + top + height + ROOM_BELOW - room;
-          const y = toTop ? startAtTop : Math.min(startAtTop, Math.max(scrolled.current, endInView));
+          const y = toTop ? startAtTop : clamp(scrolled.current, endInView, startAtTop);
           scrolled.current = y;
           scroller.current?.scrollTo({ y, animated: !reducedMotion });
         });

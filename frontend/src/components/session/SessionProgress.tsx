@@ -1,3 +1,4 @@
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { countOf } from '@stepwell/domain/core/wording';
 import { standingOf, starsOf } from '@stepwell/domain/session/standing';
 import { stageOf } from '@stepwell/domain/session/state';
@@ -25,7 +26,7 @@ function StageBar({ session }: Pick<LiveSession, 'session'>) {
     const filled = place === session.place ? share : Number(place < session.place);
     return kind === 'agenda' ? [] : { filled, flex: kind === 'lesson' ? 2 : 1 };
   });
-  const whole = pieces.reduce((sum, { filled }) => sum + filled, 0) / pieces.length;
+  const whole = sumBy(pieces, ({ filled }) => filled) / pieces.length;
   const shape = { height: 8, borderRadius: radius.round };
   return (
     <Row grow gap="xs" {...progressRole({ label: 'Session progress', share: whole })}>

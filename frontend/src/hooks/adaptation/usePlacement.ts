@@ -1,5 +1,6 @@
 import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
 import { localDateOf } from '@stepwell/domain/core/dates';
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { markAnswer, type LogSetting } from '@stepwell/domain/progress/sessionEvent';
 import {
   MAX_SESSION_MINUTES,
@@ -19,7 +20,7 @@ import { useRecordSession } from '../progress/useRecordSession';
 const checkSchema = sessionLogSchema.pick({ id: true, startedAt: true, answers: true });
 type Check = z.infer<typeof checkSchema>;
 
-const minutesOf = (answers: LoggedAnswer[]) => answers.reduce((sum, { seconds }) => sum + seconds / 60, 0);
+const minutesOf = (answers: LoggedAnswer[]) => sumBy(answers, ({ seconds }) => seconds / 60);
 
 /** Runs one check. Each answer is kept on the device, so the check resumes where it was left. */
 export function usePlacement(setting: LogSetting) {

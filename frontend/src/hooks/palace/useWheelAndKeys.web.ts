@@ -1,4 +1,4 @@
-import { clamp } from '@stepwell/domain/palace/geometry';
+import { clamp } from '@stepwell/domain/core/numbers';
 import { useEffect, useEffectEvent, useRef, type KeyboardEvent } from 'react';
 import type { CameraControls } from './useCamera';
 

@@ -1,4 +1,5 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { countOf } from '@stepwell/domain/core/wording';
 import { statusSchema, type Status } from '@stepwell/domain/teams/standing';
 import type { Dashboard } from '@stepwell/domain/teams/views';
@@ -20,7 +21,7 @@ const GAP = 2;
 
 export function StatusChart({ totals, asOf }: Pick<Dashboard, 'totals'> & { asOf: LocalDate }) {
   const { colours, textScale, wide } = useTheme();
-  const peopleIn = (statuses: Status[]) => statuses.reduce((sum, status) => sum + totals[status], 0);
+  const peopleIn = (statuses: Status[]) => sumBy(statuses, (status) => totals[status]);
   const everyone = peopleIn(STATUSES);
   // An expiring pass is still a pass.
   const upToDate = peopleIn(['passed', 'expiring']);
