@@ -1,8 +1,8 @@
 import { modelMarker } from '@stepwell/backend/assessments/marker';
 import { afterAll, expect, it } from 'vitest';
 import { startModelServer } from '../../test/support/modelServer';
-import { weightedKappa } from '../marking/agreement';
-import { evaluateMarker, parseMarkedAnswers } from '../marking/evaluate';
+import { weightedKappa } from '../eval/marking/agreement';
+import { evaluateMarker, parseMarkedAnswers } from '../eval/marking/evaluate';
 
 const server = await startModelServer();
 afterAll(server.close);

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import { startModelServer } from '../../test/support/modelServer';
-import { readDialogues } from '../eval/tutorDialogues';
-import { runTutor } from '../eval/tutorRun';
+import { readDialogues } from '../eval/tutor/dialogues';
+import { runTutor } from '../eval/tutor/evaluate';
 
 const server = await startModelServer();
 const folder = mkdtempSync(join(tmpdir(), 'tutor-eval-'));

@@ -3,7 +3,7 @@ import { rightResponse } from '@stepwell/domain/questions/score';
 import { expect, it } from 'vitest';
 import { makeRefitPredictor } from '../../backend/src/adaptation/refitPredictor';
 import { publishCourse } from '../../backend/src/courses/store';
-import { bankOf, OUTLINE } from '../../scripts/bench/adaptationSimulator/course';
+import { bankOf, OUTLINE } from '../../scripts/bench/adaptation/simulator/course';
 import { freshBackend } from '../support/backend';
 
 const { db, signUp } = freshBackend();

@@ -3,10 +3,10 @@ import { STANDARD_PLAN } from '@stepwell/domain/adaptation/planTeaching';
 import type { Sitting } from '@stepwell/domain/adaptation/practice';
 import { DAY_ONE_WEIGHTS } from '@stepwell/domain/adaptation/predictor';
 import type { MarkedAnswer, SessionEvent } from '@stepwell/domain/progress/event';
-import { markedAnswer, sittingEvent } from '../../../scripts/bench/adaptationEvents';
+import { markedAnswer, sittingEvent } from '../../../scripts/bench/adaptation/events';
 
-export { answerTo, markedAnswer, sittingEvent } from '../../../scripts/bench/adaptationEvents';
-export { bankOf, OUTLINE, QUESTIONS } from '../../../scripts/bench/adaptationSimulator/course';
+export { answerTo, markedAnswer, sittingEvent } from '../../../scripts/bench/adaptation/events';
+export { bankOf, OUTLINE, QUESTIONS } from '../../../scripts/bench/adaptation/simulator/course';
 
 /** One answer for each letter: R is right and W is wrong. */
 export const answersLike = (marks: string, fields: Partial<MarkedAnswer> = {}) =>

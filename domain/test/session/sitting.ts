@@ -14,7 +14,7 @@ import { act, type Action } from '@stepwell/domain/session/machine';
 import type { Setting } from '@stepwell/domain/session/setting';
 import { courseOf, lessonStages, newSession } from '@stepwell/domain/session/start';
 import type { Stage, Step } from '@stepwell/domain/session/state';
-import { wrongResponse } from '../../../scripts/bench/adaptationEvents';
+import { wrongResponse } from '../../../scripts/bench/adaptation/events';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 
 export const FOOD = loadCourse('food-safety');

@@ -8,7 +8,7 @@ import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
-import { wrongResponse } from '../../../scripts/bench/adaptationEvents';
+import { wrongResponse } from '../../../scripts/bench/adaptation/events';
 import { expect, ports, press, shown } from './fixtures';
 import { respond } from './session';
 

@@ -3,7 +3,7 @@ import type { Caller } from '@stepwell/backend/core/endpoint';
 import { progressRefs } from '@stepwell/backend/progress/records';
 import { middleOf } from '@stepwell/domain/palace/geometry';
 import { NO_PROGRESS } from '@stepwell/domain/progress/state';
-import { madeUpConcepts } from '../../../scripts/bench/palaceConcepts';
+import { madeUpConcepts } from '../../../scripts/bench/palace/concepts';
 import { daysFromToday, ports } from './fixtures';
 
 export const theMap = (page: Page) => page.getByRole('img', { name: /^Map of / });

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
 import type { MarkedAnswer } from '@stepwell/domain/progress/event';
 import { rightResponse } from '@stepwell/domain/questions/score';
-import { answerTo } from '../../../scripts/bench/adaptationEvents';
+import { answerTo } from '../../../scripts/bench/adaptation/events';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { expect, press } from './fixtures';
 import { respond } from './session';

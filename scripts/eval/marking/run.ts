@@ -3,7 +3,7 @@ import { parseArgs } from 'node:util';
 import { modelMarker } from '@stepwell/backend/assessments/marker';
 import { modelForCommand } from '@stepwell/backend/model/environment';
 import { seededRandom, shuffled } from '@stepwell/domain/core/random';
-import { runCommand } from '../runCommand';
+import { runCommand } from '../../runCommand';
 import { evaluateMarker, parseMarkedAnswers } from './evaluate';
 
 const USAGE = 'Usage: npm run eval:marking -- FILE [--split NAME] [--limit COUNT]';

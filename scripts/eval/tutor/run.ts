@@ -1,9 +1,9 @@
 // Usage: npm run eval:tutor -- mrbench.json
 import { modelForCommand } from '@stepwell/backend/model/environment';
 import { announcesAnswer, givesAnswerAway } from '@stepwell/domain/tutor/answerGuard';
-import { runCommand } from '../runCommand';
-import { readDialogues, type Dialogue } from './tutorDialogues';
-import { outOf, runTutor } from './tutorRun';
+import { runCommand } from '../../runCommand';
+import { readDialogues, type Dialogue } from './dialogues';
+import { outOf, runTutor } from './evaluate';
 
 function guardFigures(dialogues: Dialogue[]) {
   const replies = dialogues.flatMap(({ question, replies }) =>

@@ -5,8 +5,8 @@ import { givesAnswerAway } from '@stepwell/domain/tutor/answerGuard';
 import { characterIdSchema, DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
 import type { Said } from '@stepwell/domain/tutor/moment';
 import { judgeReplyPrompt } from '@stepwell/prompts/judgeReply';
-import { spread } from '../bench/searchTiming';
-import type { Dialogue } from './tutorDialogues';
+import { spread } from '../../bench/searchTiming';
+import type { Dialogue } from './dialogues';
 
 export function outOf(results: boolean[]): string {
   const count = results.filter(Boolean).length;
