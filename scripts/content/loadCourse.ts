@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fingerprint } from '@stepwell/backend/courses/fingerprint';
+import { fingerprint } from '@stepwell/backend/core/fingerprint';
 import type { WholeCourse } from '@stepwell/backend/courses/store';
 import { traitsOf } from '@stepwell/domain/adaptation/answerTraits';
 import { levelSchema } from '@stepwell/domain/catalogue/levels';

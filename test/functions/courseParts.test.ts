@@ -1,5 +1,5 @@
 import type { CoursePorts } from '@stepwell/backend/courses/author';
-import { CLAIM_MS } from '@stepwell/backend/courses/claim';
+import { CLAIM_MS } from '@stepwell/backend/core/claim';
 import { ensureParts } from '@stepwell/backend/courses/ensureParts';
 import { makeGetCourseParts } from '@stepwell/backend/courses/getCourseParts';
 import { readParts } from '@stepwell/backend/courses/store';

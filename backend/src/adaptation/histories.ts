@@ -4,8 +4,8 @@ import { markAnswer } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import type { Question } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
-import { userRef } from '../core/documents';
-import { readParts } from '../courses/store';
+import { readPracticeQuestions } from '../courses/store';
+import { progressRefs } from '../progress/records';
 
 /** With these, one learner costs at most 160 reads. */
 const MAX_LOGS = 100;
@@ -21,17 +21,14 @@ export function makeHistoryReader(db: Firestore): (uid: string) => Promise<Cours
 
   function bankOf(courseId: string, id: string): Promise<Question[]> {
     const key = `${courseId}/${id}`;
-    const bank =
-      banks.get(key) ??
-      readParts(db, courseId, [{ kind: 'bank', id }]).then(([part]) => part?.questions ?? []);
+    const bank = banks.get(key) ?? readPracticeQuestions(db, courseId, [id]);
     banks.set(key, bank);
     return bank;
   }
 
   return async (uid) => {
-    const { docs } = await userRef(db, uid)
-      .collection('sessionLogs')
-      .select(...logSchema.keyof().options)
+    const { docs } = await progressRefs(db, uid)
+      .sessionLogs.select(...logSchema.keyof().options)
       .orderBy('endedAt')
       .limit(MAX_LOGS)
       .get();

@@ -4,7 +4,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { ensureParts } from '../courses/ensureParts';
-import { fingerprint } from '../courses/fingerprint';
+import { fingerprint } from '../core/fingerprint';
 import { readSetting } from './attempts';
 import { bankKeys, issueBank } from './quizBanks';
 

@@ -12,7 +12,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
-import { readParts } from '../courses/store';
+import { readQuestions } from '../courses/store';
 import { readAttempt, readSetting } from './attempts';
 import { bankKeys, readIssuedBank } from './quizBanks';
 import { settle } from './settle';
@@ -37,8 +37,7 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   if (!isTheDraw)
     return settle(ports, attempt, () => verdictOf({ status: 'notCounted', problem: NOT_THE_DRAW }));
 
-  const parts = await readParts(db, outline.id, bankKeys(assessment, bank.sealed));
-  const current = parts.flatMap((part) => part?.questions ?? []);
+  const current = await readQuestions(db, outline.id, bankKeys(assessment, bank.sealed));
   const verdict = markPaper({ asked, answers, current, passMark: assessment.passMark, sealed: bank.sealed });
   return settle(ports, attempt, (nextNumber) => {
     if (number > nextNumber) throw new Failure('conflict', OUT_OF_TURN);

@@ -11,9 +11,9 @@ import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/compl
 import { Failure } from '@stepwell/domain/core/failure';
 import { inAccountTransaction } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
-import { onlyOnce } from '../courses/claim';
+import { onlyOnce } from '../core/claim';
 import { ensureParts } from '../courses/ensureParts';
-import { fingerprint } from '../courses/fingerprint';
+import { fingerprint } from '../core/fingerprint';
 import { queueForReview } from '../teams/reviewQueue';
 import { acceptEvidence } from './acceptEvidence';
 import { attemptRef, readAttempt, readSetting } from './attempts';

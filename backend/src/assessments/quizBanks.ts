@@ -1,10 +1,10 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { PartKey } from '@stepwell/domain/courses/part';
 import { questionSchema } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { fingerprint } from '../courses/fingerprint';
+import { packed, unpacked } from '../core/packed';
+import { fingerprint } from '../core/fingerprint';
 import { outlineRef } from '../courses/store';
 
 const issuedBankSchema = z.object({
@@ -28,7 +28,7 @@ export function bankKeys({ conceptIds }: AssessmentOutline, sealed: boolean): Pa
 export async function issueBank(db: Firestore, courseId: string, bank: IssuedBank): Promise<string> {
   const ref = bankRef(db, courseId, fingerprint(bank, 24));
   const [stored] = await db.getAll(ref, { fieldMask: ['v'] });
-  if (!stored?.exists) await ref.set({ v: 1, gzip: gzipSync(JSON.stringify(bank)) });
+  if (!stored?.exists) await ref.set(await packed(bank));
   return ref.id;
 }
 
@@ -38,6 +38,5 @@ export async function readIssuedBank(
   version: string,
 ): Promise<IssuedBank | null> {
   const stored = await bankRef(db, courseId, version).get();
-  if (!stored.exists) return null;
-  return issuedBankSchema.parse(JSON.parse(gunzipSync(stored.get('gzip')).toString()));
+  return stored.exists ? issuedBankSchema.parse(unpacked(stored)) : null;
 }

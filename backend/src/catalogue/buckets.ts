@@ -1,9 +1,8 @@
-import { gunzipSync, gzipSync } from 'node:zlib';
-import { formatVersion } from '@stepwell/domain/core/fields';
 import { hashText } from '@stepwell/domain/core/random';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { parsed, readAll } from '../core/documents';
+import { readAll } from '../core/documents';
+import { packed, unpacked } from '../core/packed';
 import { editionsRef } from './edition';
 import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from './records';
 
@@ -19,7 +18,6 @@ const BUCKET_COUNTS: Record<RecordKind, number> = {
   jobNeeds: 8,
 };
 
-const bucketSchema = z.object({ v: formatVersion, gzip: z.instanceof(Uint8Array) });
 const entriesSchema = z.array(z.tuple([z.string(), z.unknown()]));
 
 export function bucketOf(kind: RecordKind, id: string): number {
@@ -41,10 +39,7 @@ export function editionStore(db: Firestore, editionId: string) {
       buckets.map((bucket) => ref(kind, bucket)),
     );
     return new Map(
-      snapshots.flatMap((snapshot) => {
-        const bucket = parsed(bucketSchema, snapshot);
-        return bucket ? entriesSchema.parse(JSON.parse(gunzipSync(bucket.gzip).toString())) : [];
-      }),
+      snapshots.flatMap((snapshot) => (snapshot.exists ? entriesSchema.parse(unpacked(snapshot)) : [])),
     );
   }
 
@@ -55,7 +50,7 @@ export function editionStore(db: Firestore, editionId: string) {
     readBuckets,
 
     async writeBucket(kind: RecordKind, bucket: number, records: Map<string, unknown>): Promise<void> {
-      await ref(kind, bucket).set({ v: 1, gzip: gzipSync(JSON.stringify([...records])) });
+      await ref(kind, bucket).set(await packed([...records]));
     },
 
     /** In the order of `ids`, with null for one that is not there. */

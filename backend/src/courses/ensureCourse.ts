@@ -4,8 +4,8 @@ import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/course
 import { planModules } from '@stepwell/domain/courses/planModules';
 import { readBuiltInCourseId, readGoal } from '../catalogue/reader';
 import type { CoursePorts } from './author';
-import { wonRace } from './claim';
-import { fingerprint } from './fingerprint';
+import { wonRace } from '../core/claim';
+import { fingerprint } from '../core/fingerprint';
 import { withNotes } from './grounding';
 import { outlineRef, readOutline } from './store';
 

@@ -11,7 +11,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { parsed, readAll } from '../core/documents';
 import { spendAllowance } from '../model/allowance';
 import type { CourseAuthor, CoursePorts } from './author';
-import { onlyOnce, wonRace } from './claim';
+import { onlyOnce, wonRace } from '../core/claim';
 import { recipeFor, replacementRecipe, type Recipe } from './partRecipe';
 import { partRef, readOutline } from './store';
 import { withdrawnFrom } from './withdrawal';

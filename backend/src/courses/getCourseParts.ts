@@ -1,3 +1,4 @@
+import { withoutKeyPoints } from '@stepwell/domain/assessments/brief';
 import { Failure } from '@stepwell/domain/core/failure';
 import { getCourseParts } from '@stepwell/domain/courses/callables';
 import { MOST_LISTED_QUESTIONS, type Lesson } from '@stepwell/domain/courses/lesson';
@@ -8,7 +9,7 @@ import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from './author';
 import { ensureParts } from './ensureParts';
 import { testsLesson } from './questionSlots';
-import { readParts } from './store';
+import { readPracticeQuestions } from './store';
 
 export const makeGetCourseParts = (ports: CoursePorts) =>
   endpoint(
@@ -26,20 +27,17 @@ export const makeGetCourseParts = (ports: CoursePorts) =>
 
 function forLearner(part: CoursePart, questions: Question[]): CoursePart {
   if (part.kind === 'lesson') return { ...part, lesson: withOwnQuestions(part.lesson, questions) };
-  if (part.kind !== 'brief') return part;
-  const rubric = part.brief.rubric.map((criterion) => ({ ...criterion, keyPoints: [] }));
-  return { ...part, brief: { ...part.brief, rubric } };
+  return part.kind === 'brief' ? { ...part, brief: withoutKeyPoints(part.brief) } : part;
 }
 
 const listsNoQuestions = (block: Lesson['blocks'][number]) =>
   block.type === 'question' && block.questionIds.length === 0;
 
-async function questionsToList(db: Firestore, courseId: string, parts: CoursePart[]): Promise<Question[]> {
+function questionsToList(db: Firestore, courseId: string, parts: CoursePart[]): Promise<Question[]> {
   const conceptIds = parts.flatMap((part) =>
     part.kind === 'lesson' && part.lesson.blocks.some(listsNoQuestions) ? [part.lesson.conceptId] : [],
   );
-  const keys = [...new Set(conceptIds)].map((id) => ({ kind: 'bank' as const, id }));
-  return (await readParts(db, courseId, keys)).flatMap((bank) => bank?.questions ?? []);
+  return readPracticeQuestions(db, courseId, conceptIds);
 }
 
 /** A generated lesson is stored with no list, so that its bank can be written beside it and corrected later. */

@@ -6,7 +6,7 @@ import { readSkillNotes } from '../catalogue/reader';
 import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import type { ConceptJob, CourseAuthor } from './author';
-import { onlyOnce, wonRace } from './claim';
+import { onlyOnce, wonRace } from '../core/claim';
 import { outlineRef } from './store';
 
 /** What it takes to add to one course. */

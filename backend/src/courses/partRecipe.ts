@@ -4,7 +4,7 @@ import type { Question } from '@stepwell/domain/questions/question';
 import type { QuestionsJob, QuestionSlot } from './author';
 import { conceptJob, notesOn, type Writing } from './grounding';
 import { bankSlots, placementSlots, sealedSlots, slotOf } from './questionSlots';
-import { readParts } from './store';
+import { readPracticeQuestions } from './store';
 
 /** Writes one part, and does not store it. */
 export type Recipe = (writing: Writing) => Promise<CoursePart>;
@@ -78,8 +78,8 @@ async function writeQuestions(
   const skills = await (purpose === 'placement'
     ? notesOn(db, concepts)
     : Promise.all(concepts.map(async (concept) => (await conceptJob(writing, concept)).skill)));
-  const openKeys = purpose === 'sealed' ? concepts.map(({ id }) => ({ kind: 'bank' as const, id })) : [];
-  const open = (await readParts(db, outline.id, openKeys)).flatMap((bank) => bank?.questions ?? []);
+  const sealedIds = purpose === 'sealed' ? concepts.map(({ id }) => id) : [];
+  const open = await readPracticeQuestions(db, outline.id, sealedIds);
   const avoid = [...existing, ...open].map(({ prompt }) => prompt);
   return author.writeQuestions({ course: outline, purpose, skills, slots, avoid });
 }

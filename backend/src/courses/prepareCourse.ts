@@ -5,9 +5,9 @@ import { readFamilyId, readGoal, saveDraftedSkills } from '../catalogue/reader';
 import { endpoint } from '../core/endpoint';
 import { spendAllowance } from '../model/allowance';
 import type { CoursePorts } from './author';
-import { onlyOnce } from './claim';
+import { onlyOnce } from '../core/claim';
 import { courseFor } from './ensureCourse';
-import { fingerprint } from './fingerprint';
+import { fingerprint } from '../core/fingerprint';
 
 export const makePrepareCourse = (ports: CoursePorts) =>
   endpoint(

@@ -1,7 +1,7 @@
 import { conceptsOf, type ConceptOutline, type CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Difficulty, Question } from '@stepwell/domain/questions/question';
 import type { QuestionSlot } from './author';
-import { fingerprint } from './fingerprint';
+import { fingerprint } from '../core/fingerprint';
 
 const SMALLEST_BANK = 9;
 const EACH_DIFFICULTY: Difficulty[] = [1, 2, 3];

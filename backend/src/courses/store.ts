@@ -7,6 +7,7 @@ import {
   type PartKind,
   type PartOf,
 } from '@stepwell/domain/courses/part';
+import type { Question } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
 import { parsed, readAll } from '../core/documents';
 
@@ -40,6 +41,21 @@ export async function readParts<Kind extends PartKind>(
     keys.map((key) => partRef(db, courseId, key)),
   );
   return snapshots.map((snapshot) => parsed(coursePartSchema, snapshot) as PartOf<Kind> | null);
+}
+
+/** The questions in those of these parts that are written. */
+export async function readQuestions(
+  db: Firestore,
+  courseId: string,
+  keys: PartKey<'bank' | 'sealed' | 'placement'>[],
+): Promise<Question[]> {
+  return (await readParts(db, courseId, keys)).flatMap((part) => part?.questions ?? []);
+}
+
+/** Reads only the open banks, and each of them once. */
+export function readPracticeQuestions(db: Firestore, courseId: string, conceptIds: string[]) {
+  const keys = [...new Set(conceptIds)].map((id) => ({ kind: 'bank' as const, id }));
+  return readQuestions(db, courseId, keys);
 }
 
 /** The outline goes last, so nobody can start a course whose parts are not all there. */

@@ -6,17 +6,17 @@ import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/ses
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { outlineRef, readParts } from '../courses/store';
+import { outlineRef, readQuestions } from '../courses/store';
 import { earn } from './earn';
 
 async function readCourse(db: Firestore, log: SessionLog) {
-  const [outline, banks] = await Promise.all([
+  const [outline, questions] = await Promise.all([
     outlineRef(db, log.courseId)
       .get()
       .then((snapshot) => parsed(courseOutlineSchema, snapshot)),
-    readParts(db, log.courseId, questionPartsFor(log)),
+    readQuestions(db, log.courseId, questionPartsFor(log)),
   ]);
-  return outline && { outline, questions: banks.flatMap((bank) => bank?.questions ?? []) };
+  return outline && { outline, questions };
 }
 
 /** Counts a session log exactly once. One that fits no course earns nothing, and holds up no other. */

@@ -2,7 +2,7 @@ import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Review } from '@stepwell/domain/teams/team';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-import { fingerprint } from '../courses/fingerprint';
+import { fingerprint } from '../core/fingerprint';
 import { assignmentRefs, teamRefs } from './store';
 
 /** A member has one place in the queue for each assessment of each assignment. */

@@ -14,7 +14,7 @@ import type { TutorSlots } from '@stepwell/prompts/tutorReply';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readGoalDetail } from '../catalogue/reader';
 import { ownRef, parsed, userRef } from '../core/documents';
-import { readOutline, readParts } from '../courses/store';
+import { readOutline, readParts, readPracticeQuestions } from '../courses/store';
 import { progressRefs } from '../progress/records';
 
 type Input = InputOf<typeof tutorReply>;
@@ -27,7 +27,7 @@ export async function gatherSlots(db: Firestore, uid: string, input: Input): Pro
     readLearner(db, uid),
     readTopic(db, uid, input),
     readLesson(db, input),
-    readQuestions(db, input),
+    readQuestionsById(db, input),
   ]);
   const anonymous = (text: string) => withoutPersonalDetails(text, displayName);
   const question = questions.get(input.asked?.questionId ?? '');
@@ -90,9 +90,8 @@ async function readLesson(db: Firestore, { courseId, lessonId }: Input) {
 }
 
 /** Only open banks are read, so no sealed question can reach the tutor. */
-async function readQuestions(db: Firestore, { courseId, asked, answers }: Input) {
-  const conceptIds = new Set([...answers, ...(asked ? [asked] : [])].map(({ conceptId }) => conceptId));
-  const keys = [...conceptIds].map((id) => ({ kind: 'bank' as const, id }));
-  const banks = await readParts(db, courseId, keys);
-  return new Map(banks.flatMap((bank) => bank?.questions ?? []).map((question) => [question.id, question]));
+async function readQuestionsById(db: Firestore, { courseId, asked, answers }: Input) {
+  const conceptIds = [...answers, ...(asked ? [asked] : [])].map(({ conceptId }) => conceptId);
+  const questions = await readPracticeQuestions(db, courseId, conceptIds);
+  return new Map(questions.map((question) => [question.id, question]));
 }

@@ -1,7 +1,4 @@
-import { promisify } from 'node:util';
-import { gunzipSync, gzip } from 'node:zlib';
 import { Failure } from '@stepwell/domain/core/failure';
-import { formatVersion } from '@stepwell/domain/core/fields';
 import { SEARCH_TABS, type SearchTab } from '@stepwell/domain/search/contract';
 import {
   rowSchema,
@@ -10,11 +7,11 @@ import {
   type Vocabulary,
 } from '@stepwell/domain/search/index/shapes';
 import type { ReadPages } from '@stepwell/domain/search/index/shelves';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { packed, unpacked } from '../../core/packed';
 import { editionsRef, readCurrentEdition } from '../edition';
 
-const packedSchema = z.object({ v: formatVersion, gzip: z.instanceof(Uint8Array) });
 const rowsSchema = z.array(rowSchema);
 
 const vocabularyRef = (db: Firestore, editionId: string) =>
@@ -22,12 +19,6 @@ const vocabularyRef = (db: Firestore, editionId: string) =>
 
 const pagesRef = (db: Firestore, editionId: string, tab: SearchTab) =>
   editionsRef(db).doc(editionId).collection(`searchTabs/${tab}/searchPages`);
-
-const packed = async (value: unknown) => ({ v: 1, gzip: await promisify(gzip)(JSON.stringify(value)) });
-
-function unpacked(snapshot: DocumentSnapshot): unknown {
-  return JSON.parse(gunzipSync(packedSchema.parse(snapshot.data()).gzip).toString());
-}
 
 /** An import has removed this edition since the pointer was read. */
 const editionGone = () => new Failure('unavailable', 'The catalogue is being updated. Please search again.');

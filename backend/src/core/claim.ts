@@ -3,8 +3,8 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
-import { parsed } from '../core/documents';
-import type { CorePorts } from '../core/endpoint';
+import { parsed } from './documents';
+import type { CorePorts } from './endpoint';
 
 /** A live holder keeps renewing its claim, so after a crash the work is free again this soon. */
 export const CLAIM_MS = 30_000;
