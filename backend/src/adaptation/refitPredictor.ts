@@ -1,6 +1,7 @@
 import { weightsPath } from '@stepwell/domain/adaptation/predictor';
 import { refitCourses } from '@stepwell/domain/adaptation/refit';
 import { formatVersion } from '@stepwell/domain/core/fields';
+import { UK_TIME_ZONE } from '@stepwell/domain/core/ukTime';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
@@ -17,7 +18,7 @@ const cursorSchema = z.object({ v: formatVersion, lastUid: z.string() });
 
 /** The weekly job that refits the predictor, and each question's difficulty, from real answers. */
 export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Hosting, 'region'>) {
-  const when = { schedule: 'every sunday 03:00', timeZone: 'Europe/London' };
+  const when = { schedule: 'every sunday 03:00', timeZone: UK_TIME_ZONE };
   return onSchedule({ ...when, region, memory: '1GiB', timeoutSeconds: 540 }, async () => {
     const uids = await nextLearners(db);
     const histories = await Promise.all(uids.map(makeHistoryReader(db)));

@@ -1,3 +1,4 @@
+import { chunked } from '@stepwell/domain/core/lists';
 import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
 import type { Completion } from '@stepwell/domain/teams/standing';
 import { parsed } from '../core/documents';
@@ -16,8 +17,7 @@ export async function settleAll(
   earlierPasses?: Completion[],
 ): Promise<void> {
   const outline = await readOutline(ports.db, assignment.courseId);
-  for (let start = 0; start < uids.length; start += PEOPLE_PER_TRANSACTION) {
-    const some = uids.slice(start, start + PEOPLE_PER_TRANSACTION);
+  for (const some of chunked(uids, PEOPLE_PER_TRANSACTION)) {
     await settle(ports, assignment, { uids: some, outline, earlierPasses });
   }
 }

@@ -1,4 +1,5 @@
 import { accountSchema } from '@stepwell/domain/account/account';
+import { HOUR_MS } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
@@ -15,7 +16,6 @@ import { assignmentsOf, codeRef, findTeam, teamRefs } from './store';
 import { addToTally, countMembers } from './tallies';
 
 const WRONG_CODES_AN_HOUR = 10;
-const HOUR_MS = 3_600_000;
 
 const WRONG_CODES_PATH = 'limits/joinCodes';
 const wrongCodesSchema = z.object({ v: formatVersion, times: z.array(instantSchema) });

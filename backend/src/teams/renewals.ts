@@ -1,5 +1,5 @@
 import { isFailure } from '@stepwell/domain/core/failure';
-import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { UK_TIME_ZONE, ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
@@ -43,7 +43,7 @@ async function onLatestCourse(ports: CoursePorts, assignment: Assignment): Promi
  */
 export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Hosting, 'region'>) {
   const { db, now } = ports;
-  const when = { schedule: 'every day 04:00', timeZone: 'Europe/London' };
+  const when = { schedule: 'every day 04:00', timeZone: UK_TIME_ZONE };
   return onSchedule({ ...when, region, memory: '512MiB', timeoutSeconds: 540 }, async () => {
     const [renewing, undelivered] = await Promise.all([
       db.collectionGroup('standings').where('renewOn', '<=', ukDateOf(now())).select().get(),

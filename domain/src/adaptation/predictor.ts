@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../core/dates';
 import { formatVersion } from '../core/fields';
 import type { Difficulty } from '../questions/question';
 import { questionTrace, type Practice, type SkillPractice } from './practiceRecord';
@@ -12,8 +13,6 @@ export interface Occasion {
   difficulty: Difficulty;
   at: number;
 }
-
-const MINUTE_MS = 60_000;
 
 const isNew = ({ right, wrong }: Practice) => right + wrong === 0;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../core/dates';
 import { idSchema, instantSchema } from '../core/fields';
 import { responseSchema } from '../questions/question';
 import { showQuestion, type ShownQuestion } from '../questions/shown';
@@ -6,7 +7,6 @@ import { quizBankSchema, type QuizBank } from './callables';
 import { drawQuiz } from './draw';
 
 export const MINUTES_PER_QUESTION = 1;
-export const MINUTE_MS = 60_000;
 
 /** A quiz in progress. It holds its own questions, so a newer bank never changes it. */
 export const quizDraftSchema = z.object({

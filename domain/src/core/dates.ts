@@ -7,7 +7,9 @@ export type LocalDate = string;
 /** 1 is Monday and 7 is Sunday. */
 export type Weekday = number;
 
-export const DAY_MS = 86_400_000;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
 
 // Calendar arithmetic runs in UTC, where every day has 24 hours.
 const dayNumber = (date: LocalDate) => Date.parse(date) / DAY_MS;
@@ -31,7 +33,7 @@ export function mondayOf(date: LocalDate): LocalDate {
 
 /** The date on this device's wall clock. */
 export function localDateOf(instant: Date): LocalDate {
-  return new Date(instant.getTime() - instant.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+  return new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
 }
 
 /** The instant at which this device's wall clock shows `time` (HH:MM) on `date`. */

@@ -1,4 +1,5 @@
 import { Failure } from '@stepwell/domain/core/failure';
+import { chunked } from '@stepwell/domain/core/lists';
 import type { Question } from '@stepwell/domain/questions/question';
 import { writeQuestionsPrompt } from '@stepwell/prompts/writeQuestions';
 import { z } from 'zod';
@@ -41,7 +42,8 @@ export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Pr
     }
   }
 
-  const fillGaps = () => inBatches(places.filter(({ question }) => !question)).map(fill);
+  const gaps = () => places.filter(({ question }) => !question);
+  const fillGaps = () => chunked(gaps(), BATCH_SIZE).map(fill);
   await Promise.all(fillGaps());
   // An outage now must not cost a set that is already good enough.
   await Promise.allSettled(fillGaps());
@@ -69,11 +71,6 @@ async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<M
     else place.lastProblem = reading.problem;
   }
   return drafts;
-}
-
-function inBatches(places: Place[]): Place[][] {
-  const length = Math.ceil(places.length / BATCH_SIZE);
-  return Array.from({ length }, (_, batch) => places.slice(batch * BATCH_SIZE, (batch + 1) * BATCH_SIZE));
 }
 
 function isEnough(questions: Question[], slots: QuestionSlot[]): boolean {

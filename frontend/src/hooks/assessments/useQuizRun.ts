@@ -1,5 +1,6 @@
 import { markPaper } from '@stepwell/domain/assessments/markQuiz';
-import { handedIn, MINUTE_MS, questionsOf, type QuizDraft } from '@stepwell/domain/assessments/quizDraft';
+import { handedIn, questionsOf, type QuizDraft } from '@stepwell/domain/assessments/quizDraft';
+import { MINUTE_MS } from '@stepwell/domain/core/dates';
 import { toggled } from '@stepwell/domain/core/lists';
 import { whatIsMissing } from '@stepwell/domain/questions/complete';
 import type { Response } from '@stepwell/domain/questions/question';
