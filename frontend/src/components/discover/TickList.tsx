@@ -1,3 +1,4 @@
+import { toggled } from '@stepwell/domain/core/lists';
 import { Choice } from '../kit/Choice';
 import type { RowWords } from '../kit/ListRow';
 
@@ -12,7 +13,7 @@ interface TickListProps<Value extends string> {
 export function TickList<Value extends string>({ values, words, ticked, onChange }: TickListProps<Value>) {
   return values.map((value) => {
     const selected = ticked.includes(value);
-    const toggle = () => onChange(selected ? ticked.filter((other) => other !== value) : [...ticked, value]);
+    const toggle = () => onChange(toggled(ticked, value));
     return <Choice key={value} role="checkbox" {...words[value]} selected={selected} onPress={toggle} />;
   });
 }

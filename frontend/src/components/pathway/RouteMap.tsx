@@ -6,12 +6,11 @@ import { View } from 'react-native';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../kit/Card';
-import { Icon } from '../kit/Icon';
+import { FoldingRow } from '../kit/FoldingRow';
 import { IconTile } from '../kit/IconTile';
 import { Row, Stack } from '../kit/Layout';
-import { RowBody, rowStyles } from '../kit/ListRow';
+import { RowBody } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
-import { Touchable } from '../kit/Touchable';
 import { hueOfModule, MARKER_SIZE, ModuleMarker, shareOfModule } from './ModuleMarker';
 import { ModuleSteps } from './ModuleSteps';
 
@@ -44,20 +43,9 @@ function Stop({ journey, module }: { journey: Journey; module: RouteModule }) {
         </Stack>
       )}
       <Card style={{ flex: 1, padding: 0, gap: 0, marginBottom: space.lg }}>
-        <Touchable
-          label={`${module.title}. ${detail}`}
-          aria-expanded={unfolded}
-          onPress={() => setChosen(!unfolded)}
-          style={rowStyles.row}
-        >
-          <RowBody
-            title={module.title}
-            detail={detail}
-            trailing={<Icon name={unfolded ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
-          >
-            <ProgressBar label={`${module.title} progress`} share={shareOfModule(module)} hue={hue} />
-          </RowBody>
-        </Touchable>
+        <FoldingRow title={module.title} detail={detail} open={unfolded} onChange={setChosen}>
+          <ProgressBar label={`${module.title} progress`} share={shareOfModule(module)} hue={hue} />
+        </FoldingRow>
         {unfolded && <ModuleSteps journey={journey} module={module} />}
       </Card>
     </Row>

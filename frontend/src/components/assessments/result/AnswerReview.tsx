@@ -4,11 +4,10 @@ import type { Question, Response } from '@stepwell/domain/questions/question';
 import { spokenFeedback } from '@stepwell/domain/questions/spoken';
 import { useState } from 'react';
 import { space } from '../../../theme/metrics';
+import { FoldingRow } from '../../kit/FoldingRow';
 import { Icon } from '../../kit/Icon';
 import { Row, Stack } from '../../kit/Layout';
-import { RowBody, rowStyles, spokenRow } from '../../kit/ListRow';
 import { Text } from '../../kit/Text';
-import { Touchable } from '../../kit/Touchable';
 import { QuestionView } from '../../questions/QuestionView';
 import { ReportMistake } from '../../questions/ReportMistake';
 import { ReadAloud } from '../../voice/ReadAloud';
@@ -42,21 +41,15 @@ export function AnswerReview({
 }: AnswerReviewProps) {
   const [open, setOpen] = useState(false);
   const { icon, tone, word } = OUTCOMES[outcome];
-  const words = { title: `Question ${number}: ${word}`, detail: topic };
   return (
     <>
-      <Touchable
-        label={spokenRow(words)}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={rowStyles.row}
-      >
-        <RowBody
-          {...words}
-          leading={<Icon name={icon} size={26} tone={tone} />}
-          trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
-        />
-      </Touchable>
+      <FoldingRow
+        title={`Question ${number}: ${word}`}
+        detail={topic}
+        leading={<Icon name={icon} size={26} tone={tone} />}
+        open={open}
+        onChange={setOpen}
+      />
       {open && (
         <Stack gap="sm" style={{ padding: space.md, paddingTop: 0 }}>
           {question ? (

@@ -7,9 +7,7 @@ import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { ListCard } from '../../kit/Card';
-import { Icon } from '../../kit/Icon';
-import { RowBody, rowStyles, spokenRow } from '../../kit/ListRow';
-import { Touchable } from '../../kit/Touchable';
+import { FoldingRow } from '../../kit/FoldingRow';
 import { SkillRow } from './SkillRow';
 import { TickAll } from './TickAll';
 
@@ -37,17 +35,7 @@ export function SkillGroupCard({
 
   return (
     <ListCard>
-      <Touchable
-        label={spokenRow(words)}
-        aria-expanded={open}
-        onPress={() => setOpen(!open)}
-        style={rowStyles.row}
-      >
-        <RowBody
-          {...words}
-          trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
-        />
-      </Touchable>
+      <FoldingRow {...words} open={open} onChange={setOpen} />
       {open &&
         listed.map((skill) => (
           <SkillRow
