@@ -37,5 +37,7 @@ supervise(async () => {
   console.log('Starting the emulators and building the web app…');
   const emulators = startEmulators({ folder, lasting: false });
   await Promise.all([emulators.then(() => seedCatalogue(emulatorAdmin().db)), serveWebBuild()]);
-  await stopAll((await succeeds(['node', '--import', 'tsx', ...process.argv.slice(2)])) ? 0 : 1);
+  // Playwright compiles its own tests. Under tsx, the functions that it sends to a page do not run there.
+  const loader = process.argv[2]?.endsWith('.ts') ? ['--import', 'tsx'] : [];
+  await stopAll((await succeeds(['node', ...loader, ...process.argv.slice(2)])) ? 0 : 1);
 });
