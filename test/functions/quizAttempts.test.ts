@@ -1,9 +1,13 @@
 import { attemptRef } from '@stepwell/backend/assessments/attempts';
 import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
+import { ownRef } from '@stepwell/backend/core/documents';
 import { partRef, readParts } from '@stepwell/backend/courses/store';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
+import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { sessionLogPath } from '@stepwell/domain/progress/sessionLog';
 import { expect, it, onTestFinished } from 'vitest';
 import { handIn, markAttempt } from '../../dev/seed/attempts';
+import { nextSegmentLog } from '../../dev/seed/study';
 import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
 
@@ -18,6 +22,15 @@ it('moves mastery once an attempt, shows skills on a pass, and lets the pass sta
   expect(await quiz.concept()).toMatchObject({ mastery: expect.closeTo(0.3), shownOn: '2027-01-11' });
   await quiz.submit({ shareRight: 0 });
   expect(await quiz.result()).toEqual({ attempts: 3, bestScore: 100, passedOn: '2027-01-11' });
+});
+
+it('counts a session whose sync failed before the quiz that followed it', async () => {
+  const quiz = await sitting('quiz');
+  const pathway = pathwaySchema.parse((await quiz.pathwayRef.get()).data());
+  const log = await nextSegmentLog(ports, { pathway, outline }, '2027-01-11');
+  await ownRef(db, log.userId, sessionLogPath(log.id)).create(log);
+  await quiz.submit();
+  expect(await quiz.concept()).toMatchObject({ mastery: expect.closeTo(0.7 * 0.05 + 0.3, 4) });
 });
 
 it('completes a pathway with its last required pass', async () => {

@@ -4,6 +4,7 @@ import { believedTime } from '@stepwell/domain/progress/believedTime';
 import type { Transaction } from 'firebase-admin/firestore';
 import { inAccountTransaction } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
+import { catchUp } from '../progress/catchUp';
 import { earn } from '../progress/earn';
 import { dropFromReview, queueForReview } from '../teams/reviewQueue';
 import { attemptRef, nextAttemptNumber, readAttempt, readSetting, type Setting } from './attempts';
@@ -29,12 +30,14 @@ export async function countAttempt(
  * Gives a waiting attempt its verdict, exactly once however many calls arrive.
  * `decide` is told the number that the assessment's next counted attempt must have.
  */
-export function settle(
+export async function settle(
   ports: CorePorts,
   { userId, id }: Attempt,
   decide: (nextNumber: number) => Verdict,
 ): Promise<Attempt> {
   const { db, now } = ports;
+  // Mastery depends on the order of events, and an earlier session may be waiting because its sync failed.
+  await catchUp(ports, userId);
   return inAccountTransaction(db, userId, async (transaction) => {
     const waiting = await readAttempt(db, userId, id, transaction);
     if (!isWaiting(waiting)) return waiting;
