@@ -2,6 +2,7 @@ import { readOpenReports } from '@stepwell/backend/courses/reports';
 import { readParts } from '@stepwell/backend/courses/store';
 import { withdraw, type CourseItem } from '@stepwell/backend/courses/withdrawal';
 import { Failure } from '@stepwell/domain/core/failure';
+import { append } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { countOf } from '@stepwell/domain/core/wording';
 import { mistakeReportSchema } from '@stepwell/domain/courses/callables';
@@ -50,7 +51,7 @@ async function list(db: Firestore): Promise<string> {
   for (const report of (await readOpenReports(db)).sort((a, b) => a.createdAt - b.createdAt)) {
     // A learner's control characters must not drive the operator's terminal.
     const note = `  ${ukDateOf(report.createdAt)}  ${report.note.replace(/\p{Cc}+/gu, ' ')}`;
-    notesByItem.set(pathOf(report), [...(notesByItem.get(pathOf(report)) ?? []), note]);
+    append(notesByItem, pathOf(report), note);
   }
   const sections = [...notesByItem]
     .sort(([, a], [, b]) => b.length - a.length)

@@ -1,15 +1,14 @@
 import { z } from 'zod';
+import { countSchema } from '../core/fields';
 import { sumBy } from '../core/numbers';
-
-const count = z.number().int().nonnegative();
 
 /** Answers of one kind, such as those given late in a sitting. */
 export const tallySchema = z.object({
-  tried: count,
-  hits: count,
+  tried: countSchema,
+  hits: countSchema,
   /** Hits beyond what the questions' difficulty would explain. */
   surplus: z.number(),
-  sittings: count,
+  sittings: countSchema,
   /** The sum over sittings of surplus² / tried, from which the swing between sittings follows. */
   squares: z.number(),
 });

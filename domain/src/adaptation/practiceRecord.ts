@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema } from '../core/fields';
+import { countSchema, instantSchema } from '../core/fields';
 
 /** More than any bank holds, and it keeps a concept's record a bounded size. */
 const QUESTIONS_KEPT = 24;
@@ -11,12 +11,10 @@ const KEPT = {
   question: 0.5,
 };
 
-const count = z.number().int().nonnegative();
-
 /** A trace is a fading average of answers, from -1 (all wrong) to 1 (all right). */
 export const practiceSchema = z.object({
-  right: count,
-  wrong: count,
+  right: countSchema,
+  wrong: countSchema,
   quickTrace: z.number(),
   slowTrace: z.number(),
   lastAt: instantSchema,

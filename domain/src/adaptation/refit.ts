@@ -1,3 +1,4 @@
+import { groupBy } from '../core/lists';
 import { fitWeights, type TrainingAnswer } from './fit';
 import type { Weights } from './predictor';
 import type { PastAnswer } from './replay';
@@ -37,7 +38,7 @@ export function refitCourses(histories: readonly CourseAnswer[][]): Map<string, 
 
 /** All of one learner's tries at a question count as one answer at most. */
 function capped(history: CourseAnswer[]): TrainingAnswer[] {
-  const tries = groupedBy(history, 'questionId');
+  const tries = groupBy(history, ({ questionId }) => questionId);
   const share = Math.min(1, MOST_ANSWERS_WORTH / tries.size);
   return history.map((answer) => ({
     ...answer,
@@ -48,17 +49,7 @@ function capped(history: CourseAnswer[]): TrainingAnswer[] {
 type IdField = 'courseId' | 'conceptId' | 'questionId';
 
 function widelyAnswered(answers: CourseAnswer[], field: IdField): [string, CourseAnswer[]][] {
-  return [...groupedBy(answers, field)].filter(
+  return [...groupBy(answers, (answer) => answer[field])].filter(
     ([, group]) => new Set(group.map(({ learnerId }) => learnerId)).size >= FEWEST_LEARNERS,
   );
-}
-
-function groupedBy(answers: CourseAnswer[], field: IdField): Map<string, CourseAnswer[]> {
-  const groups = new Map<string, CourseAnswer[]>();
-  for (const answer of answers) {
-    const group = groups.get(answer[field]) ?? [];
-    group.push(answer);
-    groups.set(answer[field], group);
-  }
-  return groups;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { localDateSchema } from '../core/dates';
-import { formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { assessmentTypeSchema, authorshipSchema, type AssessmentOutline } from '../courses/outline';
 import type { Pathway } from '../pathways/pathway';
 import { responseSchema } from '../questions/question';
@@ -46,11 +46,9 @@ const submissionSchema = writtenWorkSchema.extend({
 });
 export type Submission = z.infer<typeof submissionSchema>;
 
-const count = z.number().int().nonnegative();
-
 const quizMarkSchema = z.object({
   kind: z.literal('quiz'),
-  concepts: z.array(z.object({ id: idSchema, right: count, outOf: count })),
+  concepts: z.array(z.object({ id: idSchema, right: countSchema, outOf: countSchema })),
   /** Null for an assigned quiz, where it would give the keys away. */
   questions: z.record(z.string(), z.enum(['right', 'wrong', 'leftOut'])).nullable(),
 });
@@ -64,8 +62,8 @@ const rubricMarkSchema = z.object({
     z.object({
       id: idSchema,
       title: z.string(),
-      marks: count,
-      outOf: count,
+      marks: countSchema,
+      outOf: countSchema,
       /** The learner's own words, with their own spelling. */
       quotes: z.array(z.string()),
       nextStep: z.string(),
@@ -104,7 +102,7 @@ export const attemptSchema = submissionSchema.extend({
   /** When the server first saw it. */
   receivedAt: instantSchema.nullable().default(null),
   /** How often the marker has been tried. */
-  tries: count.default(0),
+  tries: countSchema.default(0),
   dispute: z.object({ note: z.string() }).nullable().default(null),
   /** A manager's. The comment and the id go if their account is deleted. */
   decision: z

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../core/fields';
+import { countSchema, idSchema } from '../core/fields';
 
 const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_MEGABYTES = 20;
@@ -19,7 +19,7 @@ const evidenceFileSchema = evidenceBase.extend({
   name: z.string().min(1).max(MAX_FILE_NAME_LENGTH),
   /** Every photo is redrawn as a JPEG before it is kept. */
   mime: z.enum(['image/jpeg', 'application/pdf']),
-  sizeBytes: z.number().int().nonnegative(),
+  sizeBytes: countSchema,
 });
 export type EvidenceFile = z.infer<typeof evidenceFileSchema>;
 

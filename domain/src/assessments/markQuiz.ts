@@ -1,3 +1,4 @@
+import { groupBy } from '../core/lists';
 import type { Question } from '../questions/question';
 import { isRight } from '../questions/score';
 import { verdictOf, type Submission, type Verdict } from './attempt';
@@ -26,10 +27,11 @@ export function markPaper({ asked, answers, passMark, current = asked, sealed = 
   const excusing = marked.filter(({ withdrawn }) => withdrawn).length <= asked.length * MOST_LEFT_OUT;
   const counted = marked.filter(({ right, withdrawn }) => right || !withdrawn || !excusing);
 
-  const concepts = [...new Set(counted.map(({ conceptId }) => conceptId))].map((id) => {
-    const own = counted.filter(({ conceptId }) => conceptId === id);
-    return { id, right: own.filter(({ right }) => right).length, outOf: own.length };
-  });
+  const concepts = [...groupBy(counted, ({ conceptId }) => conceptId)].map(([id, own]) => ({
+    id,
+    right: own.filter(({ right }) => right).length,
+    outOf: own.length,
+  }));
   const outcomes = marked.map((question) => {
     const miss = counted.includes(question) ? 'wrong' : 'leftOut';
     return [question.id, question.right ? 'right' : miss] as const;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../core/dates';
-import { idSchema, instantSchema } from '../core/fields';
+import { countSchema, idSchema, instantSchema } from '../core/fields';
 import { responseSchema } from '../questions/question';
 import { showQuestion, type ShownQuestion } from '../questions/shown';
 import { quizBankSchema, type QuizBank } from './callables';
@@ -17,7 +17,7 @@ export const quizDraftSchema = z.object({
   responses: z.record(z.string(), responseSchema),
   flagged: z.array(idSchema),
   /** The question that is showing. One past the last is the review page. */
-  place: z.number().int().nonnegative(),
+  place: countSchema,
   /** The visual, step-by-step version. This choice never leaves the device. */
   visual: z.boolean(),
   /** An instant rather than a countdown, so it is still right after the app has been closed. */

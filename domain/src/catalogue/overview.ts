@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { localDateSchema } from '../core/dates';
+import { countSchema } from '../core/fields';
 import { goalLinkSchema } from './detail';
 
 const sourceCreditSchema = z.object({
@@ -11,11 +12,9 @@ const sourceCreditSchema = z.object({
 });
 export type SourceCredit = z.infer<typeof sourceCreditSchema>;
 
-const count = z.number().int().nonnegative();
-
 export const catalogueOverviewSchema = z.object({
   /** `jobs` counts distinct job titles. */
-  counts: z.object({ qualifications: count, jobs: count, skills: count }),
+  counts: z.object({ qualifications: countSchema, jobs: countSchema, skills: countSchema }),
   sources: z.array(sourceCreditSchema),
   importedOn: localDateSchema,
   courseReady: z.array(goalLinkSchema),

@@ -9,6 +9,8 @@ export const idSchema = z
 /** Epoch milliseconds, so that a record reads the same from Firestore, a callable and the phone's files. */
 export const instantSchema = z.number().int().nonnegative();
 
+export const countSchema = z.number().int().nonnegative();
+
 export const fractionSchema = z.number().min(0).max(1);
 
 /** Every stored shape carries the version of its format. */

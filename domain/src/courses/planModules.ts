@@ -1,3 +1,4 @@
+import { groupBy } from '../core/lists';
 import { listOf } from '../core/wording';
 import { LONGEST_LESSON_TITLE } from './lesson';
 import { DEFAULT_PASS_MARK, type AssessmentType, type ModuleOutline } from './outline';
@@ -67,11 +68,8 @@ export function planModules(skills: readonly SkillToTeach[], planning: Planning)
 }
 
 function byGroup(skills: SkillToTeach[]): Bundle[] {
-  const groupOf = ({ group }: SkillToTeach) => group.trim() || UNGROUPED;
-  return [...new Set(skills.map(groupOf))].map((group) => ({
-    groups: [group],
-    skills: skills.filter((skill) => groupOf(skill) === group),
-  }));
+  const groups = groupBy(skills, ({ group }) => group.trim() || UNGROUPED);
+  return [...groups].map(([group, members]) => ({ groups: [group], skills: members }));
 }
 
 /** Only neighbours are joined, which keeps the teaching order. */

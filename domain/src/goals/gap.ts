@@ -1,4 +1,5 @@
 import type { GoalSkill } from '../catalogue/goal';
+import { groupBy } from '../core/lists';
 import { conceptsOf, LESSON_MINUTES, type CourseOutline } from '../courses/outline';
 import { standingOf, type Holdings, type Standing } from './holdings';
 
@@ -30,10 +31,7 @@ export function gapOf(skills: readonly GoalSkill[], holdings: Holdings): Gap {
 
 /** Groups come in the order of their first skill, and each keeps its skills' order. */
 export function groupSkills(skills: readonly GoalSkill[]): SkillGroup[] {
-  return [...new Set(skills.map(({ group }) => group))].map((name) => ({
-    name,
-    skills: skills.filter(({ group }) => group === name),
-  }));
+  return [...groupBy(skills, ({ group }) => group)].map(([name, members]) => ({ name, skills: members }));
 }
 
 /** The lesson time of a pathway made now, which leaves out every skill that is held. */

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../core/dates';
+import { groupBy } from '../core/lists';
 import { hashText } from '../core/random';
 import { linksOf, type ConceptLink } from '../progress/links';
 import type { Concept } from '../progress/state';
@@ -25,16 +26,12 @@ export interface Palace {
 export const moduleKeyOf = ({ courseId, moduleId }: Concept) => `${courseId}/${moduleId}`;
 
 function modulesOf(concepts: Concept[]): PalaceModule[] {
-  const modules = new Map<string, PalaceModule>();
-  for (const concept of concepts) {
-    const { courseId, moduleId, moduleTitle: title } = concept;
-    const id = moduleKeyOf(concept);
-    const module = modules.get(id) ?? { id, courseId, moduleId, title, concepts: [] };
-    module.concepts.push(concept);
-    modules.set(id, module);
-  }
+  const modules = [...groupBy(concepts, moduleKeyOf)].map(([id, members]) => {
+    const { courseId, moduleId, moduleTitle: title } = members[0];
+    return { id, courseId, moduleId, title, concepts: members };
+  });
   const courses = [...new Set(concepts.map(({ courseId }) => courseId))];
-  return [...modules.values()].sort((a, b) => courses.indexOf(a.courseId) - courses.indexOf(b.courseId));
+  return modules.sort((a, b) => courses.indexOf(a.courseId) - courses.indexOf(b.courseId));
 }
 
 function palaceFrom(concepts: Concept[], links: PalaceLink[]): Palace {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { countSchema, formatVersion, idSchema, instantSchema } from '../core/fields';
 
 export const PROFILE_PATH = 'profile/main';
 
@@ -29,7 +29,7 @@ export const profileSchema = z.object({
   /** By puzzle id, the places of the options picked, as digits. Empty when cleared. Scores are never stored here. */
   puzzleAnswers: z.record(z.string(), z.string()),
   /** The Discover card to open next, from 0. */
-  discoverCard: z.number().int().nonnegative(),
+  discoverCard: countSchema,
   discoverFinished: z.boolean(),
   /** When the learner last asked Stepwell to forget what it has inferred, or 0. */
   resetAt: instantSchema,

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '../adaptation/learnerModel';
 import { localDateSchema } from '../core/dates';
-import { formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { conceptRefSchema } from './event';
 import { NO_STREAK, streakSchema } from './streak';
 import { NO_TOTALS, totalsSchema } from './totals';
 
 /** `revision` is the number of the last event that changed the record, so a phone fetches only what is new. */
-const record = z.object({ v: formatVersion, revision: z.number().int().nonnegative() });
+const record = z.object({ v: formatVersion, revision: countSchema });
 
 export const summarySchema = record.extend({
   streak: streakSchema,

@@ -1,20 +1,21 @@
 import { z } from 'zod';
 import { addDays, daysBetween, localDateSchema, mondayOf, type LocalDate } from '../core/dates';
+import { countSchema } from '../core/fields';
+import { sumBy } from '../core/numbers';
 
 /** Over a year of daily study, which keeps the record a bounded size. */
 export const KEPT_DAYS = 400;
 
-const count = z.number().int().nonnegative();
-const daySchema = z.object({ sessions: count, minutes: count, weeklyTarget: count });
+const daySchema = z.object({ sessions: countSchema, minutes: countSchema, weeklyTarget: countSchema });
 
 export const streakSchema = z.object({
   /** The run of days that ends on `lastActiveDate`. */
-  current: count,
-  longest: count,
+  current: countSchema,
+  longest: countSchema,
   lastActiveDate: localDateSchema.nullable(),
   days: z.record(z.string(), daySchema),
   /** The newest date dropped from `days` and the run that ended on it, so a longer streak still counts in full. */
-  dropped: z.object({ date: localDateSchema, run: count }).nullable(),
+  dropped: z.object({ date: localDateSchema, run: countSchema }).nullable(),
 });
 export type Streak = z.infer<typeof streakSchema>;
 
@@ -65,7 +66,7 @@ export function weekOf(date: LocalDate): LocalDate[] {
 export function weeksOnPlan(today: LocalDate, { days }: Streak): number {
   const onPlan = (date: LocalDate) => {
     const active = weekOf(date).flatMap((day) => days[day] ?? []);
-    const sessions = active.reduce((sum, day) => sum + day.sessions, 0);
+    const sessions = sumBy(active, (day) => day.sessions);
     return active.some((day) => sessions >= day.weeklyTarget);
   };
   let weeks = 0;

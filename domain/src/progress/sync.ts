@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { defineCallable } from '../core/callable';
+import { countSchema } from '../core/fields';
 import { progressSchema, type Progress } from './state';
 
 /** Counts any waiting session logs, then returns the records that changed after `sinceRevision`. */
 export const syncProgress = defineCallable({
   name: 'syncProgress',
-  input: z.strictObject({ sinceRevision: z.number().int().nonnegative() }),
+  input: z.strictObject({ sinceRevision: countSchema }),
   output: z.object({ changes: progressSchema.nullable() }),
 });
 

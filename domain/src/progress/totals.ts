@@ -1,22 +1,21 @@
 import { z } from 'zod';
+import { countSchema } from '../core/fields';
 import { assessmentTypeSchema } from '../courses/outline';
 import type { ProgressEvent } from './event';
 
-const count = z.number().int().nonnegative();
-
 /** Lifetime counts, so that no screen or badge has to read the learner's history. */
 export const totalsSchema = z.object({
-  sessions: count,
-  revisions: count,
-  minutes: count,
-  rightAnswers: count,
-  lessons: count,
-  concepts: count,
-  links: count,
-  pathwaysCompleted: count,
-  passes: z.record(assessmentTypeSchema, count),
+  sessions: countSchema,
+  revisions: countSchema,
+  minutes: countSchema,
+  rightAnswers: countSchema,
+  lessons: countSchema,
+  concepts: countSchema,
+  links: countSchema,
+  pathwaysCompleted: countSchema,
+  passes: z.record(assessmentTypeSchema, countSchema),
   /** Assessments that were passed at a second or later attempt. */
-  passesOnRetry: count,
+  passesOnRetry: countSchema,
   tutorsMet: z.array(z.string()),
 });
 export type Totals = z.infer<typeof totalsSchema>;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { fractionSchema, idSchema } from '../core/fields';
+import { countSchema, fractionSchema, idSchema } from '../core/fields';
 import { coveredIds } from '../progress/conceptChanges';
 import type { SessionEvent } from '../progress/event';
 import { linksOf } from '../progress/links';
@@ -7,18 +7,16 @@ import { sessionLogSchema } from '../progress/sessionLog';
 import { progressOn, type Progress } from '../progress/state';
 import { streakOn } from '../progress/streak';
 
-const count = z.number().int().nonnegative();
-
 /** What one sitting changed. */
 export const sessionSummarySchema = sessionLogSchema
   .pick({ id: true, kind: true, pathwayId: true, characterId: true, minutes: true })
   .extend({
-    lessons: count,
+    lessons: countSchema,
     /** The lessons that were finished for the first time. */
     newLessonIds: z.array(idSchema),
-    answered: count,
-    right: count,
-    stars: count,
+    answered: countSchema,
+    right: countSchema,
+    stars: countSchema,
     concepts: z.array(
       z.object({
         id: idSchema,
@@ -29,7 +27,7 @@ export const sessionSummarySchema = sessionLogSchema
       }),
     ),
     links: z.array(z.object({ fromId: idSchema, toId: idSchema, isNew: z.boolean() })),
-    streak: z.object({ before: count, after: count }),
+    streak: z.object({ before: countSchema, after: countSchema }),
     badgeCodes: z.array(z.string()),
   });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
