@@ -9,6 +9,14 @@ export function pointAtEmulators(): void {
   process.env.FIREBASE_AUTH_EMULATOR_HOST = `${LOOPBACK}:${PORTS.auth}`;
 }
 
+/** Deletes every document of one emulated project. */
+export async function emptyProject(projectId: string): Promise<void> {
+  const documents = `/emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  await fetch(`http://${LOOPBACK}:${PORTS.firestore}${documents}`, { method: 'DELETE' }).catch((cause) => {
+    throw new Error('The emulators are not running. Start them with `npm run dev`.', { cause });
+  });
+}
+
 /** The Admin SDK on the emulated project that the app uses. */
 export function emulatorAdmin() {
   pointAtEmulators();

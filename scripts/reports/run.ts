@@ -1,9 +1,10 @@
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
+import { runCommand } from '../runCommand';
 import { runReportsCommand, USAGE } from './commands';
 
-async function main(): Promise<void> {
+runCommand(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: { project: { type: 'string' } },
@@ -17,9 +18,4 @@ async function main(): Promise<void> {
   console.log(
     await runReportsCommand(getFirestore(initializeApp({ projectId: values.project })), positionals),
   );
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
 });

@@ -3,7 +3,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { afterAll } from 'vitest';
-import { pointAtEmulators } from '../../dev/emulators/admin';
+import { emptyProject, pointAtEmulators } from '../../dev/emulators/admin';
 
 /** An empty project of this test file's own in the running emulators, with a clock that the test sets. */
 export function freshBackend() {
@@ -16,8 +16,7 @@ export function freshBackend() {
 
   afterAll(async () => {
     await deleteApp(app);
-    const documents = `/emulator/v1/projects/${projectId}/databases/(default)/documents`;
-    await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}${documents}`, { method: 'DELETE' });
+    await emptyProject(projectId);
   });
 
   /** Makes an account and returns it as a caller. */

@@ -1,8 +1,8 @@
-import { findProgram } from '../../../scripts/findProgram';
+import { findChromium } from '../../../scripts/findProgram';
 import { LOOPBACK, PORTS } from '../../../dev/emulators/settings';
 
 export const launchOptions = {
-  executablePath: process.env.CHROMIUM_PATH ?? findProgram('chromium', 'chromium-browser', 'google-chrome'),
+  executablePath: findChromium(),
   args: ['--disable-gpu', '--disable-quic', '--lang=en-GB'],
 };
 
