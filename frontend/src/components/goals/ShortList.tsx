@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useFirstFew } from '../../hooks/goals/useFirstFew';
+import { useFirstFew } from '../../hooks/app/useFirstFew';
 import { Button } from '../kit/Button';
 import { ListCard } from '../kit/Card';
 

@@ -5,7 +5,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { linkedTo, moduleKeyOf, type Palace } from '@stepwell/domain/palace/graph';
 import type { Concept } from '@stepwell/domain/progress/state';
 import { useNow, useToday } from '../../hooks/app/useToday';
-import { useFirstFew } from '../../hooks/goals/useFirstFew';
+import { useFirstFew } from '../../hooks/app/useFirstFew';
 import type { HueOf } from '../../hooks/palace/useModuleHues';
 import { useGo } from '../../navigation/useGo';
 import { useTheme } from '../../theme/useTheme';

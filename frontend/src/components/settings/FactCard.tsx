@@ -1,5 +1,5 @@
 import type { HueName } from '../../theme/colours';
-import { Bullets } from '../assessments/Bullets';
+import { Bullets } from '../kit/Bullets';
 import { Card } from '../kit/Card';
 import type { IconName } from '../kit/Icon';
 import { IconTile } from '../kit/IconTile';

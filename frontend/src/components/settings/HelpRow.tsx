@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
-import { TextLink } from '../goals/TextLink';
+import { TextLink } from '../kit/TextLink';
 import { Appear } from '../kit/Appear';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';

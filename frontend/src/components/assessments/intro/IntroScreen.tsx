@@ -17,7 +17,7 @@ import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
 import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
 import { READINESS_LOOKS } from '../attemptWords';
-import { Bullets } from '../Bullets';
+import { Bullets } from '../../kit/Bullets';
 import { PastAttempts } from './PastAttempts';
 
 interface IntroScreenProps {

@@ -6,7 +6,7 @@ import { space } from '../../../theme/metrics';
 import { Card, ListCard } from '../../kit/Card';
 import { Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
-import { Bullets } from '../Bullets';
+import { Bullets } from '../../kit/Bullets';
 import { EvidenceList } from '../evidence/EvidenceList';
 
 const PADDED = { padding: space.lg };

@@ -18,7 +18,7 @@ import { Section } from '../../kit/Section';
 import { Sheet } from '../../kit/Sheet';
 import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
 import { ReportMistake } from '../../questions/ReportMistake';
-import { Bullets } from '../Bullets';
+import { Bullets } from '../../kit/Bullets';
 import { EvidenceAdvice, EvidenceBox } from '../evidence/EvidenceBox';
 import { Rubric } from '../Rubric';
 import { Answers } from './Answers';

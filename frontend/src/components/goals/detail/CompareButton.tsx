@@ -5,7 +5,7 @@ import { space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { IconButton } from '../../kit/IconButton';
 import { Stack } from '../../kit/Layout';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../../kit/TextLink';
 
 /** A narrower header has no room for the word beside its title and the sync indicator. */
 const WIDTH_FOR_WORD = 375;

@@ -12,7 +12,7 @@ import { CourseReadyTag } from '../GoalList';
 import { AVAILABILITY_NAMES, describeLevel, factLine, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
 import { Headline } from '../Headline';
 import { sectorLook } from '../sectorLooks';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../../kit/TextLink';
 
 const DESCRIPTION_SHOWN_FIRST = 200;
 

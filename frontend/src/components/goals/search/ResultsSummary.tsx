@@ -6,7 +6,7 @@ import { Row, Stack } from '../../kit/Layout';
 import { Spinner } from '../../kit/Spinner';
 import { Text } from '../../kit/Text';
 import { spokenLine } from '../goalWords';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../../kit/TextLink';
 import { TAB_WORDS } from './tabWords';
 
 const CORRECTED = 'Showing results for';

@@ -17,7 +17,7 @@ import { CourseReadyGoals } from '../CourseReadyGoals';
 import { GoalSection } from '../GoalList';
 import { describeSize } from '../goalWords';
 import { SourceCredits } from '../SourceCredits';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../../kit/TextLink';
 import { SectorGrid } from './SectorGrid';
 
 const SOURCES = 'Where this information comes from';

@@ -3,7 +3,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { essentialSkills, groupSkills } from '@stepwell/domain/goals/gap';
 import type { Holdings } from '@stepwell/domain/goals/holdings';
 import { useState } from 'react';
-import { useFirstFew } from '../../../hooks/goals/useFirstFew';
+import { useFirstFew } from '../../../hooks/app/useFirstFew';
 import { useTickSkills } from '../../../hooks/goals/useHoldings';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';

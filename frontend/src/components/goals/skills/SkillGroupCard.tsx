@@ -2,7 +2,7 @@ import type { SkillGroup } from '@stepwell/domain/goals/gap';
 import { standingOf, type Holdings } from '@stepwell/domain/goals/holdings';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
-import { useFirstFew } from '../../../hooks/goals/useFirstFew';
+import { useFirstFew } from '../../../hooks/app/useFirstFew';
 import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';

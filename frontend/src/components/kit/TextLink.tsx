@@ -1,9 +1,9 @@
 import { radius } from '../../theme/metrics';
-import { Icon, type IconName } from '../kit/Icon';
-import { Row } from '../kit/Layout';
-import type { Action } from '../kit/Notice';
-import { Text } from '../kit/Text';
-import { Touchable } from '../kit/Touchable';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import type { Action } from './Notice';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface TextLinkProps extends Action {
   icon?: IconName;

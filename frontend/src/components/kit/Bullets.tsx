@@ -1,7 +1,7 @@
 import { useTheme } from '../../theme/useTheme';
-import { Icon, type IconName } from '../kit/Icon';
-import { Row, Stack } from '../kit/Layout';
-import { Text, type Tone } from '../kit/Text';
+import { Icon, type IconName } from './Icon';
+import { Row, Stack } from './Layout';
+import { Text, type Tone } from './Text';
 
 export function Bullets({ items, icon, tone = 'accent' }: { items: string[]; icon: IconName; tone?: Tone }) {
   const { lineHeight } = useTheme().type('body');
