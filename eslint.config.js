@@ -11,6 +11,14 @@ const DEVICE = from(
   '^(firebase/|idb-keyval|@react-native-async-storage/|expo-(auth-session|clipboard|crypto|document-picker|file-system|haptics|image-manipulator|image-picker|network|notifications|print|sharing|speech|web-browser))',
   'Only services/ knows Firebase or a device API.',
 );
+const NOT_IN_HERMES = [
+  '[property.name=/^(toSorted|fromAsync|isSubsetOf|symmetricDifference)$/]',
+  '[object.name=/^(Object|Map)$/][property.name="groupBy"]',
+  '[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat)$/]',
+].map((member) => ({
+  selector: `MemberExpression${member}`,
+  message: 'Hermes, which runs the app on phones, may lack this.',
+}));
 const restrict = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 module.exports = defineConfig([
@@ -36,8 +44,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
-    ignores: ['**/*.mts'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { disallowTypeAnnotations: false }],
@@ -61,5 +68,9 @@ module.exports = defineConfig([
   },
   { files: ['frontend/index.ts', 'frontend/src/**'], rules: restrict(TOOLING, SERVER, DEVICE) },
   { files: ['frontend/src/services/**'], rules: restrict(TOOLING, SERVER) },
+  {
+    files: ['frontend/src/**', 'domain/src/**'],
+    rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] },
+  },
   { files: ['frontend/test/**'], languageOptions: { globals: globals.jest } },
 ]);
