@@ -1,3 +1,5 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { z } from 'zod';
@@ -8,6 +10,9 @@ import type { ListQuery } from '../../services/services';
 import { loadingOf, type Loading } from './loading';
 import { useLearner } from './useLearner';
 import { useObservable } from './useObservable';
+
+// A saved copy can be in an older shape. Throwing while drawing would stop the read that replaces it.
+const UNREADABLE = new Failure('unavailable', MESSAGES.ourFault);
 
 function useUnsentSteps(): Step[] {
   const items = useObservable(useLearner().outbox.items);
@@ -32,10 +37,11 @@ export function useOwnDocument<S extends z.ZodType>(
     // A record made on this device is whole, and has its version, before the server has been asked.
     return current?.v === undefined ? query.data && null : current;
   }, [steps, path, query.data]);
-  return loadingOf(
-    query,
-    useMemo(() => document && schema.parse(document), [document, schema]),
-  );
+  const record = useMemo(() => document && schema.safeParse(document).data, [document, schema]);
+  const loading = loadingOf(query, record);
+  return document && !record && !query.isFetching
+    ? { ...loading, error: loading.error ?? UNREADABLE }
+    : loading;
 }
 
 /** The same for a collection. `wanted` must keep its identity between renders, and the order is the caller's to set. */
@@ -56,7 +62,11 @@ export function useOwnCollection<S extends z.ZodType>(
     [steps, path, wanted, query.data],
   );
   const records = useMemo(
-    () => documents && Object.values(documents).map((document) => schema.parse(document)),
+    () =>
+      documents &&
+      Object.values(documents)
+        .map((document) => schema.safeParse(document).data)
+        .filter((record) => record !== undefined),
     [documents, schema],
   );
   return loadingOf(query, records);
