@@ -19,7 +19,6 @@ import { useProgress } from '../progress/useProgress';
 
 export const OPEN_PATHWAYS: ListQuery = { where: { status: OPEN_STATUSES }, limit: 200 };
 const ALL_COMPLETED: ListQuery = { where: { status: ['completed'] }, newestBy: 'createdAt', limit: 50 };
-const COMPLETED = { all: ALL_COMPLETED, latest: { ...ALL_COMPLETED, limit: 1 } };
 
 const NOT_FOUND = new Failure('notFound', 'That pathway is no longer here. It may have been removed.');
 
@@ -78,15 +77,26 @@ export function useEarlyJourneys() {
   return { journeys: useJourneysOf(open, progress), progress: progress.data };
 }
 
+function lastCompletedId({ pathways }: Progress): string | undefined {
+  const completed = Object.values(pathways).flatMap(({ id, completedOn, revision }) =>
+    completedOn ? { id, completedOn, revision } : [],
+  );
+  return completed.sort((a, b) => b.completedOn.localeCompare(a.completedOn) || b.revision - a.revision)[0]
+    ?.id;
+}
+
 /** `all` grows with the learner's history, so it is for when they ask to see it. */
-export function useCompletedJourneys(which: keyof typeof COMPLETED): Loading<Journey[]> {
-  const pathways = useOwnCollection('pathways', COMPLETED[which], pathwaySchema);
+export function useCompletedJourneys(which: 'latest' | 'all'): Loading<Journey[]> {
   const progress = useProgress();
+  const latestId = progress.data && lastCompletedId(progress.data);
+  const latest = useMemo(() => ({ where: { id: [latestId ?? ''] }, limit: 1 }), [latestId]);
+  const wanted = which === 'all' ? ALL_COMPLETED : latest;
+  const pathways = useOwnCollection('pathways', wanted, pathwaySchema);
   const journeys = useJourneysOf(pathways, progress);
 
   // A tab can stay open while a pathway is completed. It leaves the open list, so it must join this one.
   const { queryClient } = useLearner();
-  const expected = Math.min(progress.data?.summary.totals.pathwaysCompleted ?? 0, COMPLETED[which].limit);
+  const expected = Math.min(progress.data?.summary.totals.pathwaysCompleted ?? 0, wanted.limit);
   const behind = pathways.data !== undefined && pathways.data.length < expected;
   useEffect(() => {
     if (behind) void queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
