@@ -1,5 +1,6 @@
 import type { LessonNotes } from '@stepwell/backend/courses/author';
 import type { SkillNotes } from '@stepwell/domain/catalogue/goal';
+import { bulleted } from '@stepwell/domain/core/wording';
 import type { Block } from '@stepwell/domain/courses/lesson';
 import { shortened } from '@stepwell/domain/courses/shortened';
 
@@ -15,8 +16,6 @@ const MOST_POINTS = 5;
 const isWritten = (text: string) => text.trim() !== '';
 const passage = (text: string) => shortened(text, LONGEST_PASSAGE);
 const lines = (texts: string[]) => texts.slice(0, MOST_POINTS).map((text) => shortened(text, LONGEST_LINE));
-
-export const bulleted = (points: string[]) => points.map((point) => `- ${point}`).join('\n');
 
 /** One lesson for each of the curriculum's, or else one from the description, or else none. */
 export function guideLessons({ name, description, curriculumLessons }: SkillNotes): GuideLesson[] {

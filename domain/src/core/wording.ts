@@ -15,3 +15,13 @@ export function durationOf(minutes: number): string {
   if (hours === 0) return rest;
   return minutes % 60 === 0 ? countOf(hours, 'hour') : `${countOf(hours, 'hour')} ${rest}`;
 }
+
+/** Short facts on one line. Those that do not apply are left out. */
+export const factLine = (...facts: (string | false | null | undefined)[]) =>
+  facts.filter(Boolean).join(' · ');
+
+/** As a markdown list. */
+export const bulleted = (points: readonly string[]) => points.map((point) => `- ${point}`).join('\n');
+
+export const numbered = (steps: readonly string[]) =>
+  steps.map((step, place) => `${place + 1}. ${step}`).join('\n');

@@ -1,3 +1,4 @@
+import { bulleted, numbered } from '../core/wording';
 import { parseNumber } from './number';
 import { quantityOf } from './quantity';
 import type { Question, Response } from './question';
@@ -48,10 +49,10 @@ function answerOf(question: Question): string {
     case 'chooseOne':
       return key.join('');
     case 'chooseSeveral':
-      return key.map((text) => `- ${text}`).join('\n');
+      return bulleted(key);
     case 'order':
-      return key.map((text, place) => `${place + 1}. ${text}`).join('\n');
+      return numbered(key);
     case 'match':
-      return question.pairs.map(({ left, right }) => `- ${left}: **${right}**`).join('\n');
+      return bulleted(question.pairs.map(({ left, right }) => `${left}: **${right}**`));
   }
 }

@@ -1,3 +1,4 @@
+import { bulleted } from '../core/wording';
 import type { Block, Lesson } from '../courses/lesson';
 import { tutorsOrder } from '../tutor/method';
 import { conceptToRevisit } from './revisit';
@@ -16,8 +17,6 @@ import {
 const PRACTICE_QUESTIONS = 2;
 const CHECK_QUESTIONS = 3;
 const REVISION_QUESTIONS = { alone: 3, each: 1 };
-
-export const bulleted = (points: string[]) => points.map((point) => `- ${point}`).join('\n');
 
 export function asks(purpose: Purpose, conceptId: string, count = 1): StepOf<'ask'>[] {
   return Array.from({ length: count }, () => ({ kind: 'ask', purpose, conceptId }));

@@ -1,10 +1,11 @@
 import { levelName } from '@stepwell/domain/catalogue/levels';
+import { factLine } from '@stepwell/domain/core/wording';
 import type { ListedGoal } from '@stepwell/domain/goals/suggestions';
 import { useGo } from '../../navigation/useGo';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
-import { COURSE_READY, factLine, spokenLine } from './goalWords';
+import { COURSE_READY, spokenLine } from './goalWords';
 import { sectorLook } from './sectorLooks';
 import { ShortList } from './ShortList';
 

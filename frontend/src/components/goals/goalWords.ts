@@ -16,10 +16,7 @@ export const AVAILABILITY_NAMES: Record<SearchResult['availability'], string | n
   endPoint: 'End-point assessment',
 };
 
-/** Short facts on one line, leaving out those that are missing. */
-export const factLine = (...facts: Part[]) => facts.filter(Boolean).join(' · ');
-
-/** The same for a screen reader or a voice. */
+/** Short facts for a screen reader or a voice, leaving out those that are missing. */
 export const spokenLine = (...parts: Part[]) =>
   parts.flatMap((part) => (part ? part.replace(/\.$/, '') : [])).join('. ');
 

@@ -1,5 +1,5 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import type { Progress } from '@stepwell/domain/progress/state';
 import { useNow } from '../../hooks/app/useToday';
 import { useGo } from '../../navigation/useGo';
@@ -11,9 +11,7 @@ export function PalaceCard({ progress }: { progress: Progress }) {
   const now = useNow();
   const { concepts } = progress.summary.totals;
   const due = Object.values(progress.concepts).filter((concept) => isDue(concept, now)).length;
-  const counts = [countOf(concepts, 'concept'), due > 0 && `${due} ready to revise`]
-    .filter(Boolean)
-    .join(' · ');
+  const counts = factLine(countOf(concepts, 'concept'), due > 0 && `${due} ready to revise`);
   return (
     <ListCard>
       <ListRow

@@ -1,3 +1,4 @@
+import { numbered } from '@stepwell/domain/core/wording';
 import type { Question } from '@stepwell/domain/questions/question';
 import { useState } from 'react';
 import { DiagramView } from '../diagrams/DiagramView';
@@ -10,13 +11,12 @@ import { Markdown } from '../markdown/Markdown';
 /** A picture of the numbers, then the way in, one step at a time. */
 export function Scaffold({ diagram, steps }: NonNullable<Question['scaffold']>) {
   const [count, setCount] = useState(1);
-  const lines = steps.slice(0, count).map((step, place) => `${place + 1}. ${step}`);
   return (
     <Card>
       <Tag icon="eye" hue="teal" label="Picture it" />
       <DiagramView diagram={diagram} />
       <Stack aria-live="polite">
-        <Markdown text={lines.join('\n')} variant="body" />
+        <Markdown text={numbered(steps.slice(0, count))} variant="body" />
       </Stack>
       {count < steps.length && (
         <Button kind="secondary" label="Show the next step" onPress={() => setCount(count + 1)} />

@@ -1,5 +1,6 @@
 import { BASIS_NAMES, type GoalRecord, type Pass } from '@stepwell/domain/assessments/record';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { factLine } from '@stepwell/domain/core/wording';
 import { useOwnFiles } from '../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
@@ -19,9 +20,7 @@ function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
   const go = useGo();
   const files = useOwnFiles();
   const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
-  const detail = [name, dateInWords(passedOn, 'short'), score !== null && `${score}%`]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = factLine(name, dateInWords(passedOn, 'short'), score !== null && `${score}%`);
   const isOwnWord = basis === 'self';
   return (
     <>

@@ -1,4 +1,4 @@
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import type { CompletionRow, StandingRow } from '@stepwell/domain/teams/rows';
 import type { Result } from '@stepwell/domain/teams/standing';
 import { STATUS_NAMES } from '@stepwell/domain/teams/words';
@@ -9,7 +9,7 @@ import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
 import { Initials } from './Initials';
-import { factLine, isRenewing, percent, shortDate } from './teamWords';
+import { isRenewing, percent, shortDate } from './teamWords';
 
 interface MarksSheetProps {
   title: string;

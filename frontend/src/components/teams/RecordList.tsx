@@ -1,9 +1,10 @@
+import { factLine } from '@stepwell/domain/core/wording';
 import type { CompletionRow } from '@stepwell/domain/teams/rows';
 import { useState } from 'react';
 import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { MarksSheet } from './MarksSheet';
-import { factLine, shortDate } from './teamWords';
+import { shortDate } from './teamWords';
 
 /** With `own`, the records are all one person's, so the name is left out. */
 export function RecordList({ records, own }: { records: CompletionRow[]; own?: boolean }) {

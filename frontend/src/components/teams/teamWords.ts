@@ -1,6 +1,6 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import type { StandingRow } from '@stepwell/domain/teams/rows';
 import { MAX_REVIEW_COUNT } from '@stepwell/domain/teams/views';
@@ -11,9 +11,6 @@ export const shortDate = (date: LocalDate | null) => (date ? dateInWords(date, '
 export const percent = (figure: number | null) => (figure === null ? NOTHING_YET : `${figure}%`);
 export const reviewFigure = (count: number) =>
   count < MAX_REVIEW_COUNT ? `${count}` : `${MAX_REVIEW_COUNT - 1}+`;
-
-/** Short facts on one line. Those that do not apply are left out. */
-export const factLine = (...facts: (string | false | null)[]) => facts.filter(Boolean).join(' · ');
 
 export function renewalPeriod(months: number): string {
   return months % 12 === 0 ? countOf(months / 12, 'year') : countOf(months, 'month');

@@ -1,4 +1,4 @@
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { myTeamsView } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
 import { ListCard } from '../../components/kit/Card';
@@ -8,7 +8,7 @@ import { Loadable } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
 import { Section } from '../../components/kit/Section';
 import { TeamNameSheet } from '../../components/teams/TeamNameSheet';
-import { factLine, reviewFigure, shortDate } from '../../components/teams/teamWords';
+import { reviewFigure, shortDate } from '../../components/teams/teamWords';
 import { useServices } from '../../hooks/app/useServices';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import { useGo } from '../../navigation/useGo';

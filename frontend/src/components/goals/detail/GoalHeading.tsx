@@ -1,6 +1,7 @@
 import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
 import { fundingMayApply } from '@stepwell/domain/catalogue/funding';
 import { sectorName } from '@stepwell/domain/catalogue/sectors';
+import { factLine } from '@stepwell/domain/core/wording';
 import { shortened } from '@stepwell/domain/courses/shortened';
 import { useState } from 'react';
 import { useToday } from '../../../hooks/app/useToday';
@@ -9,7 +10,7 @@ import { Row, Stack } from '../../kit/Layout';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
 import { CourseReadyTag } from '../GoalList';
-import { AVAILABILITY_NAMES, describeLevel, factLine, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
+import { AVAILABILITY_NAMES, describeLevel, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
 import { Headline } from '../Headline';
 import { sectorLook } from '../sectorLooks';
 import { TextLink } from '../../kit/TextLink';

@@ -1,6 +1,6 @@
 import type { QualificationDetail, QualificationVersion } from '@stepwell/domain/catalogue/detail';
 import type { Tier } from '@stepwell/domain/catalogue/goalRef';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { Button } from '../../kit/Button';
 import { ListCard } from '../../kit/Card';
@@ -9,7 +9,7 @@ import { ListRow } from '../../kit/ListRow';
 import { Section } from '../../kit/Section';
 import { Segmented } from '../../kit/Segmented';
 import { ChoiceSheet } from '../ChoiceSheet';
-import { AVAILABILITY_NAMES, factLine } from '../goalWords';
+import { AVAILABILITY_NAMES } from '../goalWords';
 
 const TIER_WORDS: Record<Tier, { label: string; hint: string }> = {
   foundation: { label: 'Foundation', hint: 'Foundation tier leads to grades 1 to 5.' },

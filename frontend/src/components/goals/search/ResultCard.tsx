@@ -1,6 +1,6 @@
 import { levelName } from '@stepwell/domain/catalogue/levels';
 import { sectorName } from '@stepwell/domain/catalogue/sectors';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import type { SearchResult, SearchTab } from '@stepwell/domain/search/contract';
 import { memo } from 'react';
 import type { SearchTerms } from '../../../hooks/goals/useSearch';
@@ -9,7 +9,7 @@ import { Row } from '../../kit/Layout';
 import { Chevron, RowBody } from '../../kit/ListRow';
 import { Tag } from '../../kit/Tag';
 import { CourseReadyTag } from '../GoalList';
-import { AVAILABILITY_NAMES, COURSE_READY, factLine, spokenLine } from '../goalWords';
+import { AVAILABILITY_NAMES, COURSE_READY, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
 
 function detailOf(
