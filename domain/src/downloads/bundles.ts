@@ -86,7 +86,7 @@ export function fortnightBundle(journey: Journey, today: LocalDate): Bundle {
 export function nextSessionsBundle(journey: Journey, dueConceptIds: string[] = []): Bundle {
   const coming = lessonsOfNext(journey, SEGMENTS_AHEAD);
   const finished = studiedBy(journey, coming).filter(({ lessons }) =>
-    lessons.every((lesson) => lesson.state !== 'toDo' || coming.includes(lesson)),
+    lessons.every((lesson) => lesson.state !== 'toLearn' || coming.includes(lesson)),
   );
   return bundleOf(journey, coming, stillToPass(journey, finished), dueConceptIds);
 }

@@ -6,7 +6,7 @@ export function lessonsCovered({ route }: Pick<Journey, 'route'>, { conceptIds }
   const lessons = route.modules
     .flatMap((module) => module.lessons)
     .filter(({ conceptId }) => conceptIds.includes(conceptId));
-  return lessons.filter(({ state }) => state !== 'toDo').length / Math.max(1, lessons.length);
+  return lessons.filter(({ state }) => state !== 'toLearn').length / Math.max(1, lessons.length);
 }
 
 /** The first that is not passed yet. Those that the pathway requires come before the rest. */

@@ -7,7 +7,7 @@ export interface RouteLesson {
   title: string;
   conceptId: string;
   /** `held` lessons teach a skill that the learner already has. */
-  state: 'toDo' | 'done' | 'held';
+  state: 'toLearn' | 'done' | 'held';
 }
 
 export interface RouteModule extends ModuleOutline {
@@ -39,7 +39,7 @@ export function routeOf(outline: CourseOutline, pathway: RoutePathway, progress:
 
   const passedQuiz = (module: ModuleOutline) =>
     module.assessments.some(({ id, type }) => type === 'quiz' && progress.assessments[id]?.passedOn);
-  const unfinished = ordered.filter((module) => countIn([module], 'toDo') > 0);
+  const unfinished = ordered.filter((module) => countIn([module], 'toLearn') > 0);
   const blocking = unfinished.filter((module) => !passedQuiz(module));
 
   const modules = ordered.map((module): RouteModule => {
@@ -49,7 +49,7 @@ export function routeOf(outline: CourseOutline, pathway: RoutePathway, progress:
   });
 
   const lessonsDone = countIn(modules, 'done');
-  const lessonsLeft = countIn(modules, 'toDo');
+  const lessonsLeft = countIn(modules, 'toLearn');
   const share = lessonsLeft === 0 ? 1 : lessonsDone / (lessonsDone + lessonsLeft);
   return { modules, lessonsDone, lessonsLeft, minutesLeft: lessonsLeft * LESSON_MINUTES, share };
 }
@@ -72,7 +72,7 @@ export function isPathwayComplete(
 function lessonsOf(module: ModuleOutline, done: Set<string>, held: Set<string>): RouteLesson[] {
   return module.concepts.flatMap((concept) =>
     concept.lessons.map((lesson): RouteLesson => {
-      const stateIfNotDone = held.has(concept.id) ? 'held' : 'toDo';
+      const stateIfNotDone = held.has(concept.id) ? 'held' : 'toLearn';
       return { ...lesson, conceptId: concept.id, state: done.has(lesson.id) ? 'done' : stateIfNotDone };
     }),
   );

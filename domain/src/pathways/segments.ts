@@ -28,7 +28,7 @@ export function sittingMinutes(sessionMinutes: SessionMinutes, shortSessions: bo
 export function segmentsLeft(route: Route, minutes: number): Segment[] {
   const perSitting = Math.max(1, Math.floor(minutes / LESSON_MINUTES));
   return route.modules.flatMap((module) => {
-    const left = module.lessons.filter(({ state }) => state === 'toDo');
+    const left = module.lessons.filter(({ state }) => state === 'toLearn');
     return left.flatMap((first, index) => {
       if (index % perSitting !== 0) return [];
       const lessons = left.slice(index, index + perSitting);

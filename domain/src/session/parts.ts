@@ -12,7 +12,7 @@ type Stages = Pick<Session, 'stages'>;
 /** The lessons still to do after the sitting's last. */
 export function lessonsAfter(session: Stages, { lessons }: Course): RouteLesson[] {
   const last = lessons.findIndex(({ id }) => id === lessonStagesOf(session).at(-1)?.id);
-  return last < 0 ? [] : lessons.slice(last + 1).filter(({ state }) => state === 'toDo');
+  return last < 0 ? [] : lessons.slice(last + 1).filter(({ state }) => state === 'toLearn');
 }
 
 /** One request for each of the sitting's lessons and for those just beyond it. A lesson always comes with its bank. */
@@ -40,7 +40,7 @@ export function revisionKeys({ stages }: Stages, course: Course): Keys {
   const lessons = course.lessons.filter(
     (lesson) =>
       lesson.id === course.lastLessonId ||
-      (lesson.state !== 'toDo' && asked.includes(lesson.conceptId)) ||
+      (lesson.state !== 'toLearn' && asked.includes(lesson.conceptId)) ||
       (isWritten(lesson) && optional.includes(lesson.conceptId)),
   );
   const nearby = course.lessons.filter(

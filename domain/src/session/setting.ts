@@ -61,7 +61,7 @@ export function keyPointsOf(lessons: Lesson[]): string[] {
 }
 
 export function isBehind({ id, state }: RouteLesson, { finishedLessonIds }: Session): boolean {
-  return state !== 'toDo' || finishedLessonIds.includes(id);
+  return state !== 'toLearn' || finishedLessonIds.includes(id);
 }
 
 /** The lessons of a concept that the learner has had, as far as they are on the device. */

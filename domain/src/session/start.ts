@@ -21,7 +21,7 @@ export function courseOf({
 /** Revision needs no pathway. A concept that was met without its lessons, as in a check, is revised as a whole. */
 export function courseForRevision(outline: CourseOutline, lessonsDone: readonly string[]): Course {
   const lessons = conceptsOf(outline).flatMap((concept) => {
-    const rest = concept.lessons.some(({ id }) => lessonsDone.includes(id)) ? 'toDo' : 'held';
+    const rest = concept.lessons.some(({ id }) => lessonsDone.includes(id)) ? 'toLearn' : 'held';
     return concept.lessons.map((lesson): RouteLesson => ({
       ...lesson,
       conceptId: concept.id,
@@ -52,7 +52,7 @@ export function lessonStages(
   if (lessons.length === 0) return [];
   const earlier = Object.values(concepts).filter(
     ({ id }) =>
-      course.lessons.some(({ conceptId, state }) => conceptId === id && state !== 'toDo') &&
+      course.lessons.some(({ conceptId, state }) => conceptId === id && state !== 'toLearn') &&
       lessons.every(({ conceptId }) => conceptId !== id),
   );
   const conceptIds = conceptsToRevise(earlier, now).map(({ id }) => id);

@@ -15,7 +15,8 @@ export function hueOfModule({ outline }: Pick<Journey, 'outline'>, moduleId: str
   return seriesHue(outline.modules.findIndex(({ id }) => id === moduleId));
 }
 
-export const shareOfModule = (module: RouteModule) => 1 - countIn([module], 'toDo') / module.lessons.length;
+export const shareOfModule = (module: RouteModule) =>
+  1 - countIn([module], 'toLearn') / module.lessons.length;
 
 /** A stop on the route. Its picture tells the status as well as its colour does. */
 export function ModuleMarker({ status, hue }: { status: RouteModule['status']; hue: HueName }) {

@@ -17,7 +17,7 @@ interface StepLook {
 const LESSON_LOOKS = {
   done: { icon: 'checkmark-circle', tone: 'good', note: 'Done' },
   held: { icon: 'checkmark-circle-outline', tone: 'blue', note: 'You have this skill' },
-  toDo: { icon: 'ellipse-outline', tone: 'quiet' },
+  toLearn: { icon: 'ellipse-outline', tone: 'quiet' },
   next: { icon: 'play-circle', tone: 'accent', note: 'Next' },
 } satisfies Record<string, StepLook>;
 

@@ -18,7 +18,7 @@ function describeModule(module: RouteModule): string {
   if (module.status === 'locked') return `Opens after ${listOf(module.waitsFor)}`;
   return module.status === 'done'
     ? 'No lessons left'
-    : `${countOf(countIn([module], 'toDo'), 'lesson')} to go`;
+    : `${countOf(countIn([module], 'toLearn'), 'lesson')} to go`;
 }
 
 function Stop({ journey, module }: { journey: Journey; module: RouteModule }) {

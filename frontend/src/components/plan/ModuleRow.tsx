@@ -23,7 +23,7 @@ export function ModuleRow({
   const { cramped } = useTheme();
   const module = modules[index];
   if (!module) return null;
-  const left = countIn([module], 'toDo');
+  const left = countIn([module], 'toLearn');
   const detail =
     left === 0 ? 'No lessons left' : `${countOf(left, 'lesson')} · ${durationOf(left * LESSON_MINUTES)}`;
   return (

@@ -15,7 +15,7 @@ function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress:
     (module) => module.lessons,
   );
   return (conceptId: string) =>
-    lessons.some((lesson) => lesson.conceptId === conceptId && lesson.state === 'toDo');
+    lessons.some((lesson) => lesson.conceptId === conceptId && lesson.state === 'toLearn');
 }
 
 /** Only skills that are still to learn are asked about, so a second check goes on to the rest. */

@@ -57,16 +57,16 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
   }, save);
   const editor = useEvidence(draft, edit, attempts);
   const { handIn, busy, error } = useHandIn(setting, () => save(null));
-  const [sheet, setSheet] = useState<'rubric' | 'toDo' | null>(null);
+  const [sheet, setSheet] = useState<'rubric' | 'missing' | null>(null);
 
   const prompts = promptsOf(brief);
-  const toDo = stillToDo(brief, draft);
+  const missing = stillToDo(brief, draft);
   const advice = adviceFrom(attempts[0]);
   const steps = brief.type === 'practical' ? brief.steps : [];
   const close = () => setSheet(null);
   const submit = () =>
-    toDo.length > 0
-      ? setSheet('toDo')
+    missing.length > 0
+      ? setSheet('missing')
       : handIn({ ...draft, number: nextNumberOf(setting), briefVersion: briefVersionOf(brief) });
 
   return (
@@ -122,13 +122,13 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
           <Rubric rubric={brief.rubric} />
         </Sheet>
       )}
-      {sheet === 'toDo' && (
+      {sheet === 'missing' && (
         <Sheet
           title="Before you submit"
           onClose={close}
           footer={<Button label="Back to my work" onPress={close} />}
         >
-          <Bullets items={toDo} icon="ellipse-outline" tone="amber" />
+          <Bullets items={missing} icon="ellipse-outline" tone="amber" />
         </Sheet>
       )}
     </Screen>
