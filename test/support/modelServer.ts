@@ -73,8 +73,6 @@ export async function startModelServer() {
   };
 }
 
-export type ModelServer = Awaited<ReturnType<typeof startModelServer>>;
-
 async function send(response: ServerResponse, reply: ScriptedReply, streamed: boolean): Promise<void> {
   if (typeof reply === 'string') return send(response, { text: reply }, streamed);
   if ('json' in reply)

@@ -4,7 +4,6 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 import { afterAll } from 'vitest';
 import { LOOPBACK, PORTS } from '../../dev/emulators/settings';
-import { freshBackend } from './backend';
 
 /** An empty project of this test file's own, guarded by the real rules. */
 export async function freshRules(projectId = `demo-${randomUUID().slice(0, 13)}`) {
@@ -32,10 +31,4 @@ export async function freshRules(projectId = `demo-${randomUUID().slice(0, 13)}`
         await Promise.all(Object.entries(documents).map(([path, data]) => db.doc(path).set(data)));
       }),
   };
-}
-
-/** One project, seen both as the server and through the rules. */
-export async function ruledBackend() {
-  const backend = freshBackend();
-  return { ...backend, ...(await freshRules(backend.projectId)) };
 }

@@ -4,7 +4,7 @@ import * as logger from 'firebase-functions/logger';
 import OpenAI from 'openai';
 import type { Model, ModelReply, ReplyOptions } from './model';
 
-export interface ModelSettings {
+interface ModelSettings {
   baseUrl: string;
   model: string;
   apiKey: string;

@@ -21,7 +21,7 @@ export const cardSchema = z.object({
   reviewedAt: instantSchema,
   dueAt: instantSchema,
 });
-export type Card = z.infer<typeof cardSchema>;
+type Card = z.infer<typeof cardSchema>;
 
 const daysSince = (card: Card, now: number) => Math.max(0, now - card.reviewedAt) / DAY_MS;
 

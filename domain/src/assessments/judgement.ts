@@ -14,7 +14,7 @@ export interface Judgement {
   confidence: number;
 }
 
-export interface Marking extends Pick<RubricMark, 'criteria' | 'confidence'> {
+interface Marking extends Pick<RubricMark, 'criteria' | 'confidence'> {
   score: number;
   doubt: ReviewReason | null;
 }

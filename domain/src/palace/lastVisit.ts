@@ -10,7 +10,7 @@ const storedSchema = z.object({
 });
 
 /** What the device remembers of the palace: where each concept was, and which parts have been shown. */
-export interface Visit {
+interface Visit {
   positions: Positions;
   seenIds: readonly string[];
 }

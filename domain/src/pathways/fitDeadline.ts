@@ -4,7 +4,7 @@ import { PACE_FACTOR, projectedEnd, sessionsPerWeek, type Rhythm } from './sched
 
 const WEEK: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
-export interface Deadline {
+interface Deadline {
   today: LocalDate;
   deadline: LocalDate;
   minutesLeft: number;

@@ -4,7 +4,7 @@ import type { Pace, Plan } from './pathway';
 export const PACE_FACTOR: Record<Pace, number> = { light: 0.5, steady: 1, intensive: 1.5 };
 
 export type Rhythm = Pick<Plan, 'weekdays' | 'pace' | 'sessionMinutes'>;
-export type Calendar = Pick<Plan, 'weekdays' | 'pace'> & { startDate: LocalDate };
+type Calendar = Pick<Plan, 'weekdays' | 'pace'> & { startDate: LocalDate };
 
 export const TIMES_OF_DAY = { morning: '08:00', afternoon: '13:00', evening: '19:00' };
 

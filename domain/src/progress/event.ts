@@ -13,7 +13,7 @@ export const conceptRefSchema = z.object({
   moduleId: idSchema,
   moduleTitle: z.string(),
 });
-export type ConceptRef = z.infer<typeof conceptRefSchema>;
+type ConceptRef = z.infer<typeof conceptRefSchema>;
 
 const markedAnswerSchema = loggedAnswerSchema
   .omit({ response: true })

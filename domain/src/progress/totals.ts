@@ -18,7 +18,7 @@ export const totalsSchema = z.object({
   passesOnRetry: countSchema,
   tutorsMet: z.array(z.string()),
 });
-export type Totals = z.infer<typeof totalsSchema>;
+type Totals = z.infer<typeof totalsSchema>;
 
 export const NO_TOTALS: Totals = {
   sessions: 0,
@@ -35,7 +35,7 @@ export const NO_TOTALS: Totals = {
 };
 
 /** What an event did for the first time. */
-export interface Firsts {
+interface Firsts {
   lessons: number;
   concepts: number;
   links: number;

@@ -2,7 +2,7 @@ import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
 import { observable } from './observable';
 import type { Speech, VoiceStyle } from './services';
 
-export type ReadingEnd = 'finished' | 'stopped' | 'noVoice';
+type ReadingEnd = 'finished' | 'stopped' | 'noVoice';
 
 /** The app's one voice. It reads a sentence at a time, which keeps under Android's length limit and shows the place. */
 export function createNarrator(speech: Speech) {

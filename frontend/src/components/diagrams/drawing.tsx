@@ -57,7 +57,7 @@ export function Label({ x, y, text, tone = 'text', size, anchor = 'middle' }: La
   );
 }
 
-export interface Callout extends Wanted {
+interface Callout extends Wanted {
   hue: HueName;
 }
 

@@ -1,3 +1,4 @@
+import { clamp } from '@stepwell/domain/core/numbers';
 import { View } from 'react-native';
 import type { HueName } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
@@ -11,7 +12,7 @@ export interface ProgressProps {
 }
 
 export function progressRole({ label, share }: ProgressProps) {
-  const percent = Math.round(Math.min(1, Math.max(0, share)) * 100);
+  const percent = Math.round(clamp(share, 0, 1) * 100);
   return {
     accessible: true,
     role: 'progressbar',
