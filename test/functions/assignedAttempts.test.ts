@@ -56,10 +56,17 @@ describe('an assigned quiz', () => {
     expect(await handIn(ports, caller, fromOpenBank)).toMatchObject({ status: 'notCounted' });
   });
 
+  it('gets no mark on a pathway that no team assigned', async () => {
+    const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
+    const fromSealedBank = await prepare();
+    await pathwayRef.update({ assignment: null });
+    expect(await handIn(ports, caller, fromSealedBank)).toMatchObject({ status: 'notCounted', score: null });
+  });
+
   it('is still marked, and still sealed, if it syncs after the learner has left the team', async () => {
     const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
     const offline = await prepare();
-    await pathwayRef.update({ assignment: null });
+    await pathwayRef.update({ assignment: null, formerTeamName: 'Kitchen' });
     expect(await handIn(ports, caller, offline)).toMatchObject({
       status: 'passed',
       mark: { questions: null },

@@ -9,6 +9,7 @@ import { markQuiz } from '@stepwell/domain/assessments/callables';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import { markPaper } from '@stepwell/domain/assessments/markQuiz';
 import { Failure } from '@stepwell/domain/core/failure';
+import { assignedBy } from '@stepwell/domain/pathways/pathway';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
@@ -32,7 +33,8 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   const asked = drawQuiz(bank?.questions ?? [], userId, number);
   const isTheDraw =
     bank?.assessmentId === assessment.id &&
-    (bank.sealed || pathway.assignment === null) &&
+    // Sealed questions on a personal pathway would let someone try out keys where no manager sees it.
+    (bank.sealed ? assignedBy(pathway) !== undefined : pathway.assignment === null) &&
     asked.map(({ id }) => id).join() === answers.map(({ questionId }) => questionId).join();
   if (!isTheDraw)
     return settle(ports, attempt, () => verdictOf({ status: 'notCounted', problem: NOT_THE_DRAW }));

@@ -73,7 +73,11 @@ export function settle(
 /** A pathway that leaves the team becomes the learner's own, with all their work. One not begun is paused. */
 function pathwayChange({ teamName }: Assignment, before: Standing, after: Standing | null) {
   if (after?.pathwayId !== before.pathwayId) {
-    return { assignment: null, ...(before.stage === 'notStarted' && { status: 'paused' }) };
+    return {
+      assignment: null,
+      formerTeamName: teamName,
+      ...(before.stage === 'notStarted' && { status: 'paused' }),
+    };
   }
   return {
     'assignment.teamName': teamName,

@@ -44,6 +44,8 @@ export const pathwaySchema = z.object({
   assignment: z
     .object({ id: idSchema, teamId: idSchema, teamName: z.string(), dueDate: localDateSchema })
     .nullable(),
+  /** Set when an assigned pathway becomes the learner's own. */
+  formerTeamName: z.string().optional(),
   createdAt: instantSchema,
   ...planSchema.shape,
   characterId: characterIdSchema,
@@ -53,3 +55,8 @@ export const pathwaySchema = z.object({
   projectedEnd: localDateSchema,
 });
 export type Pathway = z.infer<typeof pathwaySchema>;
+
+/** The name of the team that assigned a pathway, even if it has since left the team. */
+export function assignedBy({ assignment, formerTeamName }: Pathway): string | undefined {
+  return assignment?.teamName ?? formerTeamName;
+}
