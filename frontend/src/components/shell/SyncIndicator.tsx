@@ -15,9 +15,11 @@ import { Sheet } from '../kit/Sheet';
 
 function RefusedItem({ item }: { item: OutboxItem }) {
   const { outbox } = useLearner();
+  const [warned, setWarned] = useState(false);
   return (
     <Card>
       <RowBody icon="alert-circle" hue="amber" title={item.label} detail={item.refusal ?? ''} />
+      {warned && <Notice kind="warning" message="If you discard this work, you cannot get it back." />}
       <Row wrap gap="sm">
         <Button
           kind="secondary"
@@ -27,9 +29,9 @@ function RefusedItem({ item }: { item: OutboxItem }) {
         />
         <Button
           kind="danger"
-          label="Discard"
+          label={warned ? 'Yes, discard it' : 'Discard'}
           about={item.label}
-          onPress={() => void outbox.discard(item.id)}
+          onPress={() => (warned ? void outbox.discard(item.id) : setWarned(true))}
         />
       </Row>
     </Card>
