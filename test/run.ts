@@ -23,7 +23,14 @@ const SUITES = [
   vitest('emulator'),
   {
     name: 'phone',
-    command: ['jest', '--config', 'frontend/jest.config.js', '--json', `--outputFile=${reportFile('phone')}`],
+    command: [
+      'jest',
+      '--config',
+      'frontend/jest.config.js',
+      '--forceExit',
+      '--json',
+      `--outputFile=${reportFile('phone')}`,
+    ],
     counts: jestCounts,
   },
   {
