@@ -1,7 +1,8 @@
 import type { Puzzle } from '@stepwell/domain/adaptation/puzzle';
 import { View } from 'react-native';
-import { radius, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { choiceFrame } from '../kit/Choice';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
@@ -17,7 +18,6 @@ interface OptionTileProps {
 
 export function OptionTile({ option: { label, figure, token }, role, selected, onPress }: OptionTileProps) {
   const { colours, cramped } = useTheme();
-  const { accent } = colours.hues;
   const across = (token ? 3 : 2) - (cramped && !figure ? 1 : 0);
   return (
     <Touchable
@@ -31,10 +31,7 @@ export function OptionTile({ option: { label, figure, token }, role, selected, o
         minHeight: 72,
         alignItems: 'center',
         padding: space.sm,
-        borderRadius: radius.lg,
-        borderWidth: 2,
-        borderColor: selected ? accent.ink : colours.divider,
-        backgroundColor: selected ? accent.tint : colours.card,
+        ...choiceFrame(colours, selected),
       }}
     >
       {token && <TokenIcon token={token} />}

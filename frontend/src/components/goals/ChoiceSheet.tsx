@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { Choice } from '../kit/Choice';
 import { Stack } from '../kit/Layout';
 import type { RowWords } from '../kit/ListRow';
@@ -11,6 +12,8 @@ interface ChoiceSheetProps<T> {
   value: T;
   onChange: (value: T) => void;
   onClose: () => void;
+  /** Under the options. */
+  children?: ReactNode;
 }
 
 /** One choice from a list. Choosing closes it. */
@@ -36,6 +39,7 @@ export function ChoiceSheet<T extends string | number | null>(props: ChoiceSheet
           />
         ))}
       </Stack>
+      {props.children}
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import type { Colours } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from './Icon';
@@ -9,6 +10,16 @@ const MARKS = {
   radio: { on: 'checkmark-circle', off: 'ellipse-outline' },
 } as const;
 
+/** The edge and fill of any card that can be chosen. */
+export function choiceFrame({ hues: { accent }, divider, card }: Colours, selected: boolean) {
+  return {
+    borderRadius: radius.lg,
+    borderWidth: 2,
+    borderColor: selected ? accent.ink : divider,
+    backgroundColor: selected ? accent.tint : card,
+  };
+}
+
 interface ChoiceProps extends RowWords {
   role: keyof typeof MARKS;
   selected: boolean;
@@ -18,12 +29,11 @@ interface ChoiceProps extends RowWords {
 /** One option as a card. Put radios inside a Stack with role="radiogroup" and a label. */
 export function Choice({ role, selected, onPress, ...words }: ChoiceProps) {
   const { colours } = useTheme();
-  const { accent } = colours.hues;
   const mark = (
     <Icon
       name={MARKS[role][selected ? 'on' : 'off']}
       size={24}
-      colour={selected ? accent.ink : colours.edge}
+      colour={selected ? colours.hues.accent.ink : colours.edge}
     />
   );
   return (
@@ -32,13 +42,7 @@ export function Choice({ role, selected, onPress, ...words }: ChoiceProps) {
       aria-checked={selected}
       label={spokenRow(words)}
       onPress={onPress}
-      style={{
-        padding: space.lg - 2,
-        borderRadius: radius.lg,
-        borderWidth: 2,
-        borderColor: selected ? accent.ink : colours.divider,
-        backgroundColor: selected ? accent.tint : colours.card,
-      }}
+      style={[choiceFrame(colours, selected), { padding: space.lg - 2 }]}
     >
       <RowBody {...words} trailing={mark} />
     </Touchable>

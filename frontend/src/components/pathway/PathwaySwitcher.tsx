@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useToday } from '../../hooks/app/useToday';
 import { eachOnce, useChoosePathway } from '../../hooks/pathways/useChosenJourney';
 import { useCompletedJourneys } from '../../hooks/pathways/usePathways';
+import { ChoiceSheet } from '../goals/ChoiceSheet';
 import { Chip } from '../kit/Chip';
-import { Choice } from '../kit/Choice';
-import { Row, Stack } from '../kit/Layout';
-import { Sheet } from '../kit/Sheet';
+import { Row } from '../kit/Layout';
 import { Skeleton } from '../kit/Skeleton';
 import { describeDeadline, describeStanding } from './journeyWords';
 
@@ -19,27 +18,21 @@ function PathwaySheet({ journey, journeys, onClose }: SwitcherProps & { onClose:
   const completed = useCompletedJourneys('all');
   const choose = useChoosePathway();
   const today = useToday();
+  const options = eachOnce(journeys, completed.data).map((other) => ({
+    value: other.pathway.id,
+    title: other.pathway.title,
+    detail: [describeStanding(other, today), describeDeadline(other, today)].filter(Boolean).join('\n'),
+  }));
   return (
-    <Sheet title="Your pathways" onClose={onClose}>
-      <Stack role="radiogroup" aria-label="Your pathways" gap="sm">
-        {eachOnce(journeys, completed.data).map((other) => (
-          <Choice
-            key={other.pathway.id}
-            role="radio"
-            title={other.pathway.title}
-            detail={[describeStanding(other, today), describeDeadline(other, today)]
-              .filter(Boolean)
-              .join('\n')}
-            selected={other.pathway.id === journey.pathway.id}
-            onPress={() => {
-              choose(other.pathway.id);
-              onClose();
-            }}
-          />
-        ))}
-      </Stack>
+    <ChoiceSheet
+      title="Your pathways"
+      options={options}
+      value={journey.pathway.id}
+      onChange={choose}
+      onClose={onClose}
+    >
       {!completed.data && !completed.error && <Skeleton heights={[72]} />}
-    </Sheet>
+    </ChoiceSheet>
   );
 }
 

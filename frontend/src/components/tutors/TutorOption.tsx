@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { haptics } from '../../services/device/haptics';
-import { radius, space } from '../../theme/metrics';
+import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { choiceFrame } from '../kit/Choice';
 import { Icon } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
@@ -20,7 +21,6 @@ interface TutorOptionProps {
 /** The card round a tutor who can be chosen. */
 export function TutorOption({ label, sample, selected, onPress, style, children }: TutorOptionProps) {
   const { colours, cramped } = useTheme();
-  const { accent } = colours.hues;
   function choose() {
     haptics.select();
     onPress();
@@ -31,13 +31,7 @@ export function TutorOption({ label, sample, selected, onPress, style, children 
       aria-checked={selected}
       label={label}
       onPress={choose}
-      style={[
-        { gap: space.sm, padding: space.md, borderRadius: radius.lg, borderWidth: 2 },
-        selected
-          ? { borderColor: accent.ink, backgroundColor: accent.tint }
-          : { borderColor: colours.divider, backgroundColor: colours.card },
-        style,
-      ]}
+      style={[{ gap: space.sm, padding: space.md }, choiceFrame(colours, selected), style]}
     >
       {children}
       {selected && cramped && <Text variant="small">“{sample}”</Text>}
