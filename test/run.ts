@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { succeeds } from '../scripts/release/run';
+import { succeeds } from '../scripts/runProgram';
 
 const reportFile = (suite: string) => join(process.env.STEPWELL_DATA ?? '.', `${suite}.json`);
 const jestCounts = (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests });

@@ -9,7 +9,7 @@ import { emulatorAdmin } from '../dev/emulators/admin';
 import { ROOT, stopAll, supervise } from '../dev/emulators/processes';
 import { LOOPBACK, PORTS } from '../dev/emulators/settings';
 import { checkMachine, startEmulators } from '../dev/emulators/start';
-import { run, succeeds } from '../scripts/release/run';
+import { run, succeeds } from '../scripts/runProgram';
 import { addServiceWorker } from '../scripts/release/serviceWorker';
 
 const folder = join(ROOT, '.stepwell/test');

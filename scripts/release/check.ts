@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { runCommand } from '../runCommand';
 import { exportApp } from './exportApp';
 import { packFunctions } from './packFunctions';
-import { run } from './run';
+import { run } from '../runProgram';
 import { REQUIRED_SETTINGS } from './settings';
 
 const BUILD = resolve('dist/check');

@@ -5,7 +5,7 @@ import { runCommand } from '../runCommand';
 import { exportApp } from './exportApp';
 import { firebaseCommand } from './firebaseCommand';
 import { packFunctions } from './packFunctions';
-import { run } from './run';
+import { run } from '../runProgram';
 import { REQUIRED_SETTINGS } from './settings';
 
 runCommand(async () => {

@@ -1,4 +1,4 @@
-import { run } from './run';
+import { run } from '../runProgram';
 import { addServiceWorker } from './serviceWorker';
 
 /** Expo keeps the settings inside its cached modules, so a build with other settings needs a cleared cache. */

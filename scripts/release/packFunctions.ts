@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { build } from 'esbuild';
 import backend from '../../backend/package.json';
 import { FUNCTIONS_BUNDLE } from './functionsBundle';
-import { run } from './run';
+import { run } from '../runProgram';
 
 /** Makes a folder that installs and runs by itself, as Cloud Functions needs. It holds no secret. */
 export async function packFunctions(folder: string, env: NodeJS.ProcessEnv): Promise<void> {

@@ -5,7 +5,7 @@ import { formatVersion, idSchema, instantSchema } from '../core/fields';
 import { characterIdSchema } from '../tutor/characterId';
 
 export const SESSION_LENGTHS = [5, 10, 20, 30] as const;
-export const MAX_TIME_SLOTS = 4;
+const MAX_TIME_SLOTS = 4;
 /** Pathways that one learner has chosen and not yet finished. */
 export const MAX_OPEN_PATHWAYS = 50;
 export const OPEN_STATUSES = ['draft', 'active', 'paused'] as const;

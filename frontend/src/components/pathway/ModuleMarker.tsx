@@ -1,7 +1,6 @@
-import type { Journey } from '@stepwell/domain/pathways/journey';
-import { countIn, type RouteModule } from '@stepwell/domain/pathways/route';
+import type { RouteModule } from '@stepwell/domain/pathways/route';
 import { StyleSheet, View } from 'react-native';
-import { seriesHue, type HueName } from '../../theme/colours';
+import type { HueName } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../kit/Icon';
@@ -9,14 +8,6 @@ import { Icon } from '../kit/Icon';
 export const MARKER_SIZE = 40;
 
 const ICONS = { done: 'checkmark', open: 'footsteps', locked: 'lock-closed' } as const;
-
-/** A module keeps its colour whatever order the learner puts it in. */
-export function hueOfModule({ outline }: Pick<Journey, 'outline'>, moduleId: string): HueName {
-  return seriesHue(outline.modules.findIndex(({ id }) => id === moduleId));
-}
-
-export const shareOfModule = (module: RouteModule) =>
-  1 - countIn([module], 'toLearn') / module.lessons.length;
 
 /** A stop on the route. Its picture tells the status as well as its colour does. */
 export function ModuleMarker({ status, hue }: { status: RouteModule['status']; hue: HueName }) {

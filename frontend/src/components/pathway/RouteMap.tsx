@@ -11,7 +11,8 @@ import { IconTile } from '../kit/IconTile';
 import { Row, Stack } from '../kit/Layout';
 import { RowBody } from '../kit/ListRow';
 import { ProgressBar } from '../kit/ProgressBar';
-import { hueOfModule, MARKER_SIZE, ModuleMarker, shareOfModule } from './ModuleMarker';
+import { hueOfModule, shareOfModule } from './moduleLooks';
+import { MARKER_SIZE, ModuleMarker } from './ModuleMarker';
 import { ModuleSteps } from './ModuleSteps';
 
 function describeModule(module: RouteModule): string {

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
-import { hueOfModule, ModuleMarker, shareOfModule } from './ModuleMarker';
+import { hueOfModule, shareOfModule } from './moduleLooks';
+import { ModuleMarker } from './ModuleMarker';
 
 const STOPS_SHOWN = 4;
 

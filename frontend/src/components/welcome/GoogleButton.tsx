@@ -1,5 +1,5 @@
 import { useServices } from '../../hooks/app/useServices';
-import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 import { sessionChanged } from '../../state/session';
 import { useAppDispatch } from '../../state/store';
 import { Button } from '../kit/Button';
@@ -9,7 +9,7 @@ import { ErrorNotice } from '../kit/Notice';
 export function GoogleButton({ label = 'Continue with Google' }: { label?: string }) {
   const { auth, askGoogle } = useServices();
   const dispatch = useAppDispatch();
-  const { busy, error, run } = useAttempt();
+  const { busy, error, run } = useSignInStep();
   if (!askGoogle) return null;
 
   const signIn = async () => {

@@ -2,7 +2,6 @@ import { writtenWorkSchema } from '@stepwell/domain/assessments/attempt';
 import { quizDraftSchema } from '@stepwell/domain/assessments/quizDraft';
 import { idSchema } from '@stepwell/domain/core/fields';
 import { hashText } from '@stepwell/domain/core/random';
-import { useRef, useState } from 'react';
 import { z } from 'zod';
 import { useDraft } from '../app/useDraft';
 import type { AssessmentKey } from './useAssessment';
@@ -21,23 +20,3 @@ const nameOf = ({ pathwayId, assessmentId }: AssessmentKey) =>
 
 export const useQuizDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), quizDraftSchema);
 export const useWorkDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), workDraftSchema);
-
-export type Edit<T> = (change: Partial<T> | ((current: T) => Partial<T>)) => void;
-
-/** A draft held as state, which a text box needs to keep its cursor, and saved at every change. */
-export function useEditable<T>(first: () => T, save: (draft: T) => Promise<void>): [T, Edit<T>] {
-  const [draft, setDraft] = useState(first);
-  // A file can finish loading long after the render that asked for it.
-  const latest = useRef(draft);
-  return [
-    draft,
-    (change) => {
-      latest.current = {
-        ...latest.current,
-        ...(typeof change === 'function' ? change(latest.current) : change),
-      };
-      setDraft(latest.current);
-      void save(latest.current);
-    },
-  ];
-}

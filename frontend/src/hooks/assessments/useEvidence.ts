@@ -6,7 +6,8 @@ import { prepareFile } from '../../services/assessments/prepareFile';
 import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
-import type { Edit, WorkDraft } from './useDrafts';
+import type { WorkDraft } from './useDrafts';
+import type { Edit } from './useEditable';
 
 type StepId = Evidence['stepId'];
 

@@ -6,7 +6,8 @@ import { whatIsMissing } from '@stepwell/domain/questions/complete';
 import type { Response } from '@stepwell/domain/questions/question';
 import { useState } from 'react';
 import type { Setting } from './useAssessment';
-import { useEditable, useQuizDraft } from './useDrafts';
+import { useQuizDraft } from './useDrafts';
+import { useEditable } from './useEditable';
 import { useHandIn } from './useHandIn';
 import { useSecondsLeft } from './useSecondsLeft';
 

@@ -10,12 +10,12 @@ import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { EMAIL_FIELD } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
-import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 
 export function ResetPasswordScreen() {
   const { auth } = useServices();
   const [sentTo, setSentTo] = useState<string | null>(null);
-  const { busy, error, run } = useAttempt();
+  const { busy, error, run } = useSignInStep();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ email: emailSchema })),
     defaultValues: { email: '' },

@@ -12,7 +12,7 @@ import { Text } from '../../components/kit/Text';
 import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
-import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 import { useGo } from '../../navigation/useGo';
 
 const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
@@ -21,7 +21,7 @@ export function SignInScreen() {
   const { auth, askGoogle } = useServices();
   const go = useGo();
   const [askingAge, setAskingAge] = useState(false);
-  const { busy, error, run } = useAttempt();
+  const { busy, error, run } = useSignInStep();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { email: '', password: '' },

@@ -17,7 +17,7 @@ import { AgeQuestion } from '../../components/welcome/AgeQuestion';
 import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
-import { useAttempt } from '../../hooks/welcome/useAttempt';
+import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 import { useGo } from '../../navigation/useGo';
 import { sessionChanged } from '../../state/session';
 import { useAppDispatch } from '../../state/store';
@@ -33,7 +33,7 @@ export function SignUpScreen() {
   const go = useGo();
   const dispatch = useAppDispatch();
   const [ageConfirmed, setAgeConfirmed] = useState(false);
-  const { busy, error, run } = useAttempt();
+  const { busy, error, run } = useSignInStep();
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { displayName: '', email: '', password: '' },

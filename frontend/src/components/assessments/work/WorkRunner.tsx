@@ -5,7 +5,8 @@ import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/compl
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
 import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
-import { useEditable, useWorkDraft, type WorkDraft } from '../../../hooks/assessments/useDrafts';
+import { useWorkDraft, type WorkDraft } from '../../../hooks/assessments/useDrafts';
+import { useEditable } from '../../../hooks/assessments/useEditable';
 import { useEvidence } from '../../../hooks/assessments/useEvidence';
 import { useHandIn } from '../../../hooks/assessments/useHandIn';
 import { Button } from '../../kit/Button';
