@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { MEGABYTE, sizeInWords } from '../core/bytes';
 import { countSchema, idSchema } from '../core/fields';
 
-const MEGABYTE = 1024 * 1024;
 export const MAX_FILE_MEGABYTES = 20;
 export const MAX_FILE_BYTES = MAX_FILE_MEGABYTES * MEGABYTE;
 export const MAX_FILES = 10;
@@ -55,11 +55,6 @@ export function mimeOf(start: Uint8Array): string | null {
 export interface FileFacts {
   sizeBytes: number;
   start: Uint8Array;
-}
-
-/** Rounds up, so that a file just over the limit never reads as being on it. */
-export function sizeInWords(bytes: number): string {
-  return bytes < MEGABYTE ? `${Math.ceil(bytes / 1024)} KB` : `${Math.ceil((bytes * 10) / MEGABYTE) / 10} MB`;
 }
 
 /** Why a file cannot join `filesBefore` others, or null if it can. The phone and the server both ask. */

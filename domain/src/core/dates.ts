@@ -36,6 +36,9 @@ export function localDateOf(instant: Date): LocalDate {
   return new Date(instant.getTime() - instant.getTimezoneOffset() * MINUTE_MS).toISOString().slice(0, 10);
 }
 
+/** The time on this device's wall clock, as HH:MM. */
+export const localTimeOf = (instant: Date) => instant.toTimeString().slice(0, 5);
+
 /** The instant at which this device's wall clock shows `time` (HH:MM) on `date`. */
 export function atLocalTime(date: LocalDate, time = '12:00'): Date {
   return new Date(`${date}T${time}:00`);

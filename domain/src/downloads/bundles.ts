@@ -1,4 +1,5 @@
 import { addDays, type LocalDate } from '../core/dates';
+import { clamp, sum } from '../core/numbers';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
 import type { Journey } from '../pathways/journey';
 import type { RouteLesson, RouteModule } from '../pathways/route';
@@ -73,8 +74,7 @@ function sessionsInFortnight({ dueToday, pathway, segments }: Journey, today: Lo
   const later = Array.from({ length: FORTNIGHT_DAYS - 1 }, (_, day) =>
     sessionsOn(addDays(today, day + 1), pathway),
   );
-  const planned = later.reduce((sum, sessions) => sum + sessions, dueToday);
-  return Math.min(segments.length, Math.max(SEGMENTS_AHEAD, planned));
+  return clamp(dueToday + sum(later), SEGMENTS_AHEAD, segments.length);
 }
 
 export function fortnightBundle(journey: Journey, today: LocalDate): Bundle {

@@ -1,3 +1,4 @@
+import { sumBy } from '../core/numbers';
 import type { Download } from './bundles';
 
 /** Rounded from the built-in courses. A file's real size is known only once it is here. */
@@ -8,7 +9,7 @@ const TYPICAL_BYTES: Record<Download['kind'], number> = {
   quiz: 28_000,
 };
 
-export interface Tally {
+interface Tally {
   /** How many of the files are on the device, from 0 to 1. */
   share: number;
   bytesHere: number;
@@ -21,7 +22,7 @@ export function tallyOf(files: Download[], sizeOf: (file: Download) => number | 
   const missing = files.filter((file) => sizeOf(file) === undefined);
   return {
     share: missing.length === 0 ? 1 : 1 - missing.length / files.length,
-    bytesHere: files.reduce((sum, file) => sum + (sizeOf(file) ?? 0), 0),
-    bytesToFetch: missing.reduce((sum, { kind }) => sum + TYPICAL_BYTES[kind], 0),
+    bytesHere: sumBy(files, (file) => sizeOf(file) ?? 0),
+    bytesToFetch: sumBy(missing, ({ kind }) => TYPICAL_BYTES[kind]),
   };
 }

@@ -1,4 +1,4 @@
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { useState, type ReactNode } from 'react';
 import type { Removal } from '../../hooks/downloads/useRemoval';
 import { ConfirmSheet } from '../kit/ConfirmSheet';

@@ -1,4 +1,4 @@
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { useDownloadedBytes } from '../../hooks/downloads/useDownloadedBytes';
 import { useRemoval } from '../../hooks/downloads/useRemoval';
 import { Button } from '../kit/Button';

@@ -1,4 +1,4 @@
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import type { Bundle, Download } from '@stepwell/domain/downloads/bundles';
 import type { BundleState } from '../../hooks/downloads/useBundle';

@@ -1,5 +1,5 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { atLocalTime, localDateOf } from '@stepwell/domain/core/dates';
+import { atLocalTime, localDateOf, localTimeOf } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { useState } from 'react';
 import { Platform } from 'react-native';
@@ -20,7 +20,7 @@ export function DateTimeField({ mode, value, onChange, earliest, ...words }: Dat
   const isDate = mode === 'date';
   const shown = value && (isDate ? dateInWords(value, 'withYear') : value);
 
-  const choose = (picked: Date) => onChange(isDate ? localDateOf(picked) : picked.toTimeString().slice(0, 5));
+  const choose = (picked: Date) => onChange(isDate ? localDateOf(picked) : localTimeOf(picked));
 
   function pickerProps() {
     const today = localDateOf(new Date());

@@ -1,5 +1,5 @@
 import type { DataExport } from '@stepwell/domain/account/dataExport';
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { useSaveEvidence } from '../../hooks/settings/useExport';
 import { ListCard } from '../kit/Card';
 import { IconButton } from '../kit/IconButton';

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
+import { FoldingRow } from '../kit/FoldingRow';
 import { TextLink } from '../kit/TextLink';
 import { Appear } from '../kit/Appear';
-import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
-import { RowBody, rowStyles } from '../kit/ListRow';
 import { Text } from '../kit/Text';
-import { Touchable } from '../kit/Touchable';
 import { ReadAloud } from '../voice/ReadAloud';
 import type { HelpAnswer } from './helpAnswers';
 
@@ -16,12 +14,7 @@ export function HelpRow({ question, answer, link }: HelpAnswer) {
   const go = useGo();
   return (
     <>
-      <Touchable label={question} aria-expanded={open} onPress={() => setOpen(!open)} style={rowStyles.row}>
-        <RowBody
-          title={question}
-          trailing={<Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tone="quiet" />}
-        />
-      </Touchable>
+      <FoldingRow title={question} open={open} onChange={setOpen} />
       {open && (
         <Appear rise={-4} style={{ paddingHorizontal: space.lg }}>
           <Text tone="quiet">{answer}</Text>

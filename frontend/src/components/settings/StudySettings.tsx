@@ -1,4 +1,4 @@
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { Linking } from 'react-native';
 import { useSettings } from '../../hooks/app/useSettings';
 import { useDownloadedBytes } from '../../hooks/downloads/useDownloadedBytes';

@@ -1,5 +1,5 @@
 import { isDue, isWeak } from '@stepwell/domain/adaptation/revision';
-import { addDays, atLocalTime, DAY_MS } from '@stepwell/domain/core/dates';
+import { addDays, atLocalTime, HOUR_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { nextSessionsBundle } from '@stepwell/domain/downloads/bundles';
 import { useQueries } from '@tanstack/react-query';
@@ -10,7 +10,7 @@ import { useObservable } from '../app/useObservable';
 import { useToday } from '../app/useToday';
 import { useJourneys } from '../pathways/usePathways';
 
-const REST_MS = DAY_MS / 24;
+const REST_MS = HOUR_MS;
 /** A concept that falls due within this many days may open one of the next sessions. */
 const DUE_WITHIN_DAYS = 7;
 

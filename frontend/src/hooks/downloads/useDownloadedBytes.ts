@@ -1,6 +1,7 @@
+import { sum } from '@stepwell/domain/core/numbers';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 
 export function useDownloadedBytes(): number {
-  return [...useObservable(useLearner().downloads.sizes).values()].reduce((sum, bytes) => sum + bytes, 0);
+  return sum([...useObservable(useLearner().downloads.sizes).values()]);
 }

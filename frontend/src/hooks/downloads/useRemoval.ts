@@ -1,4 +1,5 @@
-import { sizeInWords } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { useToast } from '../../components/kit/Toast';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
@@ -11,7 +12,7 @@ export function useRemoval(matches: (name: string) => boolean) {
   const toast = useToast();
   const files = [...useObservable(downloads.sizes)].filter(([name]) => matches(name));
   const going = files.filter(([name]) => !kept.has(name));
-  const bytes = going.reduce((sum, [, size]) => sum + size, 0);
+  const bytes = sumBy(going, ([, size]) => size);
   return {
     bytes,
     keepsSome: going.length < files.length,

@@ -1,5 +1,5 @@
 import { dateInWords } from '@stepwell/domain/core/dateWords';
-import { localDateOf } from '@stepwell/domain/core/dates';
+import { localDateOf, localTimeOf } from '@stepwell/domain/core/dates';
 import { upcomingReminders } from '@stepwell/domain/pathways/reminders';
 import { useNow } from '../app/useToday';
 import { useJourneys } from '../pathways/usePathways';
@@ -9,5 +9,5 @@ export function useNextReminder(): string | null {
   const [next] = upcomingReminders(useJourneys().data ?? [], new Date(useNow()));
   if (!next) return null;
   const at = new Date(next.at);
-  return `${dateInWords(localDateOf(at), 'withWeekday')} at ${at.toTimeString().slice(0, 5)}`;
+  return `${dateInWords(localDateOf(at), 'withWeekday')} at ${localTimeOf(at)}`;
 }

@@ -1,3 +1,4 @@
+import { chunked } from '@stepwell/domain/core/lists';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import type { Bundle, Download } from '@stepwell/domain/downloads/bundles';
 import type { Journey } from '@stepwell/domain/pathways/journey';
@@ -24,8 +25,9 @@ export async function downloadBundle(
   const keys = [...own, ...revision].flatMap(({ kind, id }) =>
     kind === 'lesson' || kind === 'bank' ? { kind, id } : [],
   );
-  for (let start = 0; start < keys.length && !signal?.aborted; start += PARTS_A_STEP) {
-    await downloads.parts(pathway.courseId, keys.slice(start, start + PARTS_A_STEP));
+  for (const some of chunked(keys, PARTS_A_STEP)) {
+    if (signal?.aborted) return;
+    await downloads.parts(pathway.courseId, some);
   }
 
   const assessed = own.flatMap(({ kind, id }) => (kind === 'quiz' || kind === 'brief' ? id : []));

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
+import { chunked } from '@stepwell/domain/core/lists';
 import { getCourseParts, MAX_PARTS_PER_CALL } from '@stepwell/domain/courses/callables';
 import {
   coursePartSchema,
@@ -47,8 +48,7 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
     isWanted: (name: string) => boolean = () => true,
   ): Promise<CoursePart[]> {
     const fetched: CoursePart[] = [];
-    for (let start = 0; start < keys.length; start += MAX_PARTS_PER_CALL) {
-      const batch = keys.slice(start, start + MAX_PARTS_PER_CALL);
+    for (const batch of chunked(keys, MAX_PARTS_PER_CALL)) {
       const { parts } = await server.call(getCourseParts, { courseId, keys: batch });
       const writes = batch.map(async (key, index) => {
         const name = partFileName(courseId, key);

@@ -1,4 +1,5 @@
-import { sizeInWords, type Evidence, type EvidenceFile } from '@stepwell/domain/assessments/evidence';
+import type { Evidence, EvidenceFile } from '@stepwell/domain/assessments/evidence';
+import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { shortened } from '@stepwell/domain/courses/shortened';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
