@@ -3,7 +3,7 @@ import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { conceptsOf, type CourseOutline } from '@stepwell/domain/courses/outline';
 import { createPathway } from '@stepwell/domain/pathways/callables';
 import { newPathway } from '@stepwell/domain/pathways/newPathway';
-import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { DECLARED_SKILLS_PATH, declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import type { Firestore } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed, parsedById, userRef } from '../core/documents';
@@ -30,7 +30,7 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
   return endpoint(createPathway, async ({ uid }, goalKey) => {
     const { goal, outline } = await ensureCourse(ports, goalKey);
     const heldConceptIds = await heldConcepts(db, uid, outline);
-    const pathways = userRef(db, uid).collection('pathways');
+    const pathways = userRef(db, uid).collection(PATHWAYS);
 
     return inAccountTransaction(db, uid, async (transaction) => {
       const { docs } = await transaction.get(pathways.where('status', 'in', OPEN_STATUSES));

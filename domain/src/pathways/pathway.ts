@@ -10,7 +10,8 @@ const MAX_TIME_SLOTS = 4;
 export const MAX_OPEN_PATHWAYS = 50;
 export const OPEN_STATUSES = ['draft', 'active', 'paused'] as const;
 
-export const pathwayPath = (pathwayId: string) => `pathways/${pathwayId}`;
+export const PATHWAYS = 'pathways';
+export const pathwayPath = (pathwayId: string) => `${PATHWAYS}/${pathwayId}`;
 
 export const paceSchema = z.enum(['light', 'steady', 'intensive']);
 export type Pace = z.infer<typeof paceSchema>;

@@ -1,5 +1,5 @@
 import { createPathway, removePathway } from '@stepwell/domain/pathways/callables';
-import { pathwayPath, type Pathway, type Plan } from '@stepwell/domain/pathways/pathway';
+import { pathwayPath, PATHWAYS, type Pathway, type Plan } from '@stepwell/domain/pathways/pathway';
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { useMutation } from '@tanstack/react-query';
 import { useCallback } from 'react';
@@ -28,7 +28,7 @@ export function useCreatePathway() {
   return useMutation({
     async mutationFn({ goalType, goalRef }: GoalKey) {
       const pathway = await server.call(createPathway, { goalType, goalRef });
-      const queryKey = collectionKey('pathways', OPEN_PATHWAYS);
+      const queryKey = collectionKey(PATHWAYS, OPEN_PATHWAYS);
       queryClient.setQueryData<Record<string, DocumentData>>(
         queryKey,
         (open) => open && { ...open, [pathway.id]: pathway },
@@ -45,7 +45,7 @@ export function useRemovePathway() {
     async mutationFn(pathwayId: string) {
       await outbox.flush();
       await server.call(removePathway, { pathwayId });
-      await queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
+      await queryClient.invalidateQueries({ queryKey: collectionKey(PATHWAYS) });
     },
   });
 }

@@ -1,6 +1,12 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { byNearestDeadline, journeyOf, type Journey } from '@stepwell/domain/pathways/journey';
-import { OPEN_STATUSES, pathwayPath, pathwaySchema, type Pathway } from '@stepwell/domain/pathways/pathway';
+import {
+  OPEN_STATUSES,
+  pathwayPath,
+  PATHWAYS,
+  pathwaySchema,
+  type Pathway,
+} from '@stepwell/domain/pathways/pathway';
 import { progressOn, type Progress } from '@stepwell/domain/progress/state';
 import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
@@ -62,7 +68,7 @@ function useJourneysOf(pathways: Loading<Pathway[]>, progress: Loading<Progress>
 }
 
 export function useOpenPathways(): Loading<Pathway[]> {
-  return useOwnCollection('pathways', OPEN_PATHWAYS, pathwaySchema);
+  return useOwnCollection(PATHWAYS, OPEN_PATHWAYS, pathwaySchema);
 }
 
 /** Draft, active and paused pathways, and any that has only just been completed. */
@@ -91,7 +97,7 @@ export function useCompletedJourneys(which: 'latest' | 'all'): Loading<Journey[]
   const latestId = progress.data && lastCompletedId(progress.data);
   const latest = useMemo(() => ({ where: { id: [latestId ?? ''] }, limit: 1 }), [latestId]);
   const wanted = which === 'all' ? ALL_COMPLETED : latest;
-  const pathways = useOwnCollection('pathways', wanted, pathwaySchema);
+  const pathways = useOwnCollection(PATHWAYS, wanted, pathwaySchema);
   const journeys = useJourneysOf(pathways, progress);
 
   // A tab can stay open while a pathway is completed. It leaves the open list, so it must join this one.
@@ -99,7 +105,7 @@ export function useCompletedJourneys(which: 'latest' | 'all'): Loading<Journey[]
   const expected = Math.min(progress.data?.summary.totals.pathwaysCompleted ?? 0, wanted.limit);
   const behind = pathways.data !== undefined && pathways.data.length < expected;
   useEffect(() => {
-    if (behind) void queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
+    if (behind) void queryClient.invalidateQueries({ queryKey: collectionKey(PATHWAYS) });
   }, [behind, queryClient]);
 
   return journeys.data?.length === pathways.data?.length ? journeys : { ...journeys, data: undefined };

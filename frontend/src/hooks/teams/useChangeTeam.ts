@@ -1,4 +1,5 @@
 import type { InputOf } from '@stepwell/domain/core/callable';
+import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
 import { changeTeam, joinTeam } from '@stepwell/domain/teams/changes';
 import { teamView } from '@stepwell/domain/teams/views';
 import { useMutation } from '@tanstack/react-query';
@@ -11,7 +12,7 @@ import { ACCOUNT_PATH } from '../profile/useAccount';
 function useRefreshTeams() {
   const { queryClient } = useLearner();
   return () => {
-    for (const queryKey of [callKey(teamView), collectionKey('pathways'), documentKey(ACCOUNT_PATH)]) {
+    for (const queryKey of [callKey(teamView), collectionKey(PATHWAYS), documentKey(ACCOUNT_PATH)]) {
       void queryClient.invalidateQueries({ queryKey });
     }
   };

@@ -1,3 +1,4 @@
+import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
 import { useGo } from '../../navigation/useGo';
 import { collectionKey } from '../../services/account/queryCache';
 import { useLearner } from '../app/useLearner';
@@ -11,7 +12,7 @@ export function useOpenAssigned() {
   return (pathwayId: string | null) => {
     if (!pathwayId) return go.to('Record');
     // It may have been assigned or renewed since this phone last looked.
-    void queryClient.invalidateQueries({ queryKey: collectionKey('pathways') });
+    void queryClient.invalidateQueries({ queryKey: collectionKey(PATHWAYS) });
     choose(pathwayId);
     go.to('Pathway');
   };

@@ -1,4 +1,5 @@
 import { dayPartOf } from '@stepwell/domain/adaptation/patterns';
+import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
 import { NextAssessmentCard } from '../../components/home/NextAssessmentCard';
 import { OtherPathways } from '../../components/home/OtherPathways';
 import { PalaceCard } from '../../components/home/PalaceCard';
@@ -21,7 +22,7 @@ export function HomeScreen() {
   const { journeys, progress } = useEarlyJourneys();
   const { visualPathway } = useTeachingPlan();
   // A manager can assign a pathway at any time.
-  useRefreshOnReturn('pathways');
+  useRefreshOnReturn(PATHWAYS);
 
   const firstName = useAccount().data?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
