@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { ToastProvider } from './components/kit/Toast';
 import { ScreenBoundary } from './components/shell/ScreenBoundary';
+import { useBrowserKeyboard } from './hooks/app/useBrowserKeyboard';
 import { ServicesContext, useServices } from './hooks/app/useServices';
 import { loadedLater, loadTheRest } from './navigation/loadedLater';
 import { Navigation } from './navigation/Navigation';
@@ -34,6 +35,7 @@ function WelcomeOrLearner() {
 
 export function App({ services }: { services: Services }) {
   const [{ store, persistor }] = useState(createAppStore);
+  useBrowserKeyboard();
   return (
     <ServicesContext value={services}>
       <Provider store={store}>

@@ -8,6 +8,9 @@ export function PageStyle() {
       :root { color-scheme: ${dark ? 'dark' : 'light'}; -webkit-font-smoothing: antialiased; }
       :focus-visible { outline: 3px solid ${colours.text}; outline-offset: 2px; }
       [tabindex="-1"]:focus-visible { outline: none; }
+      [tabindex="0"] { scroll-margin: 8px; }
+      /* Scrolling areas and the tab bar touch the window's edge, which would cut off a ring outside them. */
+      div:not([role]):focus-visible, [aria-label="Home tabs"] :focus-visible { outline-offset: -3px; }
       textarea { field-sizing: content; max-height: 40vh; }
     `}</style>
   );

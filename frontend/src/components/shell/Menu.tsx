@@ -4,6 +4,7 @@ import { ScrollView } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MENU, type Destination } from '../../navigation/destinations';
+import { LEARNER_ROUTES } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -22,6 +23,13 @@ function useCurrentScreen(): string | undefined {
     [navigation],
   );
   return useSyncExternalStore(subscribe, () => navigation?.getCurrentRoute()?.name);
+}
+
+/** The first part of a screen's address, so that a team's pages still mark Teams. */
+function sectionOf(screen: string | undefined): string | undefined {
+  return Object.entries(LEARNER_ROUTES)
+    .find(([name]) => name === screen)?.[1]
+    .path.split('/')[0];
 }
 
 function MenuLink({
@@ -59,7 +67,7 @@ function MenuLink({
 export function Menu({ onClose }: { onClose?: () => void }) {
   const go = useGo();
   const currentScreen = useCurrentScreen();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left } = useSafeAreaInsets();
   const open = ({ name }: Destination) => {
     onClose?.();
     if (name !== currentScreen) go.fromHome(name);
@@ -71,6 +79,7 @@ export function Menu({ onClose }: { onClose?: () => void }) {
       contentContainerStyle={{
         flexGrow: 1,
         padding: space.md,
+        paddingLeft: left + space.md,
         paddingTop: top + space.sm,
         paddingBottom: bottom + space.md,
       }}
@@ -85,7 +94,7 @@ export function Menu({ onClose }: { onClose?: () => void }) {
             <MenuLink
               key={destination.name}
               destination={destination}
-              current={destination.name === currentScreen}
+              current={LEARNER_ROUTES[destination.name].path === sectionOf(currentScreen)}
               onPress={() => open(destination)}
             />
           ))}

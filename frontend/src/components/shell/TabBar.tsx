@@ -36,7 +36,14 @@ export function TabBar({ current }: { current: string | undefined }) {
             aria-selected={selected}
             label={label}
             onPress={() => go.to(name)}
-            style={{ flexGrow: 1, minWidth: 68, alignItems: 'center', gap: 2, paddingVertical: space.sm }}
+            style={{
+              flexGrow: 1,
+              minWidth: 68,
+              alignItems: 'center',
+              gap: 2,
+              paddingVertical: space.sm,
+              borderRadius: radius.md,
+            }}
           >
             <View
               style={[
