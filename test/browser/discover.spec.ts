@@ -12,7 +12,7 @@ const expectCard = (page: Page, card: number) =>
 async function skipCards(page: Page, first: number, last: number) {
   for (let card = first; card <= last; card += 1) {
     await expectCard(page, card);
-    await press(page, 'Skip this question');
+    await press(page, 'Skip: this question');
   }
 }
 
@@ -95,4 +95,15 @@ test('Discover saves each answer, goes back, and resumes after a reload', async 
     puzzleAnswers: { 'patterns-1': '2', 'memory-1': '2504' },
     discoverCard: 6,
   });
+});
+
+test('someone who came for a team at work goes straight to Teams, which ends Discover', async ({ page }) => {
+  const { uid, email } = await createLearner(ports, { profile: { discoverFinished: false } });
+  await page.goto('/sign-in');
+  await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(SAMPLE_PASSWORD);
+  await page.keyboard.press('Enter');
+  await press(page, 'I am here for a team at work');
+  await expect(shown(page, 'Training for work')).toBeVisible();
+  await expectStoredProfile({ uid }, { discoverFinished: true });
 });

@@ -7,7 +7,7 @@ export const discoverTour: Tour = async ({ page, learner, capture }) => {
     await expect(page.getByRole('progressbar', { name: `Question ${card} of` })).toBeVisible();
     await capture(name);
   }
-  const skip = () => press(page, 'Skip this question');
+  const skip = () => press(page, 'Skip: this question');
 
   await signIn(page, await learner(), '/discover');
   await pick(page, 'checkbox', 'Seeing it');

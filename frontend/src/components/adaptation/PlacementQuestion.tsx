@@ -4,11 +4,13 @@ import type { Question, Response } from '@stepwell/domain/questions/question';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useState } from 'react';
+import { View } from 'react-native';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { StepBar } from '../discover/StepBar';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
+import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { QuestionView } from '../questions/QuestionView';
 import { ReportMistake } from '../questions/ReportMistake';
 import { PLACEMENT_TITLE } from './PlacementIntro';
@@ -27,6 +29,7 @@ export function PlacementQuestion({ courseId, question, number, seed, onAnswer }
   const [response, setResponse] = useState<Response>([]);
   const [pressedNext, setPressedNext] = useState(false);
   const missing = whatIsMissing(question, response);
+  const start = useFocusOnArrival(number);
   const footer = (
     <>
       {pressedNext && missing !== null && <Notice kind="error" message={missing} />}
@@ -47,14 +50,16 @@ export function PlacementQuestion({ courseId, question, number, seed, onAnswer }
         count={`${number} of up to ${MAX_PLACEMENT_QUESTIONS}`}
         share={number / MAX_PLACEMENT_QUESTIONS}
       />
-      <QuestionView
-        question={question}
-        seed={seed}
-        response={response}
-        onChange={setResponse}
-        scaffold={visualNumbers}
-        calculator={calculator}
-      />
+      <View ref={start} tabIndex={-1} collapsable={false}>
+        <QuestionView
+          question={question}
+          seed={seed}
+          response={response}
+          onChange={setResponse}
+          scaffold={visualNumbers}
+          calculator={calculator}
+        />
+      </View>
       <ReportMistake
         courseId={courseId}
         part={{ kind: 'placement', id: courseId }}

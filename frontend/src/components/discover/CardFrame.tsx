@@ -1,12 +1,15 @@
 import type { Profile } from '@stepwell/domain/profile/profile';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { space } from '../../theme/metrics';
 import { Appear } from '../kit/Appear';
 import { Button } from '../kit/Button';
-import { Stack } from '../kit/Layout';
+import { Row, Stack } from '../kit/Layout';
 import { spokenRow, type RowWords } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
+import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { StepBar } from './StepBar';
 
 /** What surrounds a card: Discover, an extra round of puzzles, or a change to one answer. */
@@ -19,6 +22,8 @@ export interface CardFlow {
   submit: (changes: Partial<Profile>) => Promise<boolean>;
   skip?: () => void;
   back?: true | (() => void);
+  /** Under the card's choices. */
+  aside?: ReactNode;
 }
 
 interface CardFrameProps {
@@ -38,11 +43,21 @@ interface CardFrameProps {
 
 export function CardFrame({ flow, tag, question, hint, spoken, error, children, ...card }: CardFrameProps) {
   const { step, skip } = flow;
+  // Every card has the same title, so a screen reader starts at the question.
+  const start = useFocusOnArrival(question);
   const footer = (
     <>
       {!!error && <Notice kind="error" message={error} />}
-      <Button label={card.submitLabel ?? flow.submitLabel} onPress={card.onSubmit} />
-      {skip && <Button kind="quiet" label="Skip this question" onPress={skip} />}
+      <Row wrap gap="sm">
+        {skip && (
+          <Button kind="quiet" label="Skip" about="this question" onPress={skip} style={{ flexGrow: 1 }} />
+        )}
+        <Button
+          label={card.submitLabel ?? flow.submitLabel}
+          onPress={card.onSubmit}
+          style={{ flexGrow: 5 }}
+        />
+      </Row>
     </>
   );
   return (
@@ -57,14 +72,15 @@ export function CardFrame({ flow, tag, question, hint, spoken, error, children, 
       {step && <StepBar count={`${step.number} of ${step.of}`} share={step.number / step.of} />}
       <Appear>
         <Stack gap="lg">
-          <Stack gap="sm">
+          <View ref={start} tabIndex={-1} collapsable={false} style={{ gap: space.sm }}>
             {tag}
             <Text variant="title" level={2}>
               {question}
             </Text>
             <Text tone="quiet">{hint}</Text>
-          </Stack>
+          </View>
           {children}
+          {flow.aside}
         </Stack>
       </Appear>
     </Screen>

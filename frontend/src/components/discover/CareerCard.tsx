@@ -9,6 +9,7 @@ import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
 import { Section } from '../kit/Section';
+import { Spinner } from '../kit/Spinner';
 import { DictationField } from '../voice/DictationField';
 import { CardFrame, type CardFlow } from './CardFrame';
 
@@ -68,6 +69,7 @@ function CareerForm({ flow, start, saveDraft }: CareerFormProps) {
       {!!suggestions.error && (
         <Notice kind="offline" message="Jobs cannot be suggested at the moment. Your own words are enough." />
       )}
+      {suggestions.searching && <Spinner label="Finding jobs that match" />}
       {jobs.length > 0 && (
         <Section title="Jobs that match">
           <ListCard>

@@ -17,7 +17,7 @@ import { Tile, TokenIcon } from './Tile';
 
 const WORDS = {
   choose: {
-    hint: 'There is no timer, and this is not a test.',
+    hint: 'No timer. This is not a test.',
     instruction: 'Choose one answer. Then press Next.',
   },
   look: {

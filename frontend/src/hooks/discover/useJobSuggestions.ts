@@ -8,8 +8,10 @@ const SUGGESTIONS = 4;
 /** Jobs that match what is being typed. */
 export function useJobSuggestions(typed: string) {
   const [query] = useDebounce(typed, TYPING_PAUSE_MS);
-  return useCallQuery(
+  const asks = canSearch(query, null);
+  const { data, error } = useCallQuery(
     searchCatalogue,
-    canSearch(query, null) ? { query, tab: 'jobs', limit: SUGGESTIONS } : null,
+    asks ? { query, tab: 'jobs', limit: SUGGESTIONS } : null,
   );
+  return { data, error, searching: asks && !data && !error };
 }
