@@ -6,6 +6,7 @@ import { isTeaching, titleOf } from '@stepwell/domain/session/standing';
 import { stageOf, type Session } from '@stepwell/domain/session/state';
 import { directionsFor } from '@stepwell/domain/session/wording';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import type { SavedSession } from '../../hooks/session/useSavedSession';
 import { useSession } from '../../hooks/session/useSession';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd';
@@ -15,19 +16,18 @@ import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
-import { TutorComposer } from '../tutors/TutorComposer';
 import { TutorOfflineBanner } from '../tutors/TutorOfflineBanner';
 import { TutorThread } from '../tutors/TutorThread';
-import { HandsFreeBar } from '../voice/HandsFreeBar';
 import { ReadAloud } from '../voice/ReadAloud';
 import { Feed, InView } from './Feed';
 import { Preparing } from './Preparing';
 import { Provenance } from './Provenance';
+import { SessionFooter } from './SessionFooter';
 import { SessionProgress } from './SessionProgress';
 import { Steps } from './Steps';
 
 /** A longer title would fill the screen from the header, so it goes in the page. */
-const LONGEST_HEADER = 42;
+const longestHeader = (width: number) => (width < 360 ? 20 : 42);
 
 interface SessionPlayerProps {
   opened: Session;
@@ -43,16 +43,18 @@ function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string 
 
 export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerProps) {
   const { live, awaited } = useSession(opened, course);
-  const { session, setting, dispatch } = live;
+  const { session, setting } = live;
   const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
   const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved);
+  const { width } = useWindowDimensions();
   const [stopping, setStopping] = useState(false);
 
   const stage = stageOf(session);
   const title = stage ? titleOf(stage) : 'Session';
-  const fitsHeader = title.length <= LONGEST_HEADER;
+  const fitsHeader = title.length <= longestHeader(width);
+  const isOpeningGone = setting.plan.oneThingOnScreen && session.past.length > 0;
   const isBetween = session.step.kind === 'waiting' || session.step.kind === 'end';
-  const { button, decline, instruction } = directionsFor(session, setting);
+  const { instruction } = directionsFor(session, setting);
   const teaches = isTeaching(session.step);
   const handsFreeChip = !handsFree.on && <Chip icon="headset" label="Hands-free" onPress={handsFree.start} />;
 
@@ -60,11 +62,7 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
     stage &&
     hasEarned(session) && <Button kind="secondary" label="Finish here" onPress={() => setStopping(true)} />
   ) : (
-    <>
-      <Button label={button} onPress={() => dispatch({ type: 'next' })} />
-      {decline && <Button kind="secondary" label={decline} onPress={() => dispatch({ type: 'decline' })} />}
-      {handsFree.on ? <HandsFreeBar handsFree={handsFree} /> : teaches && <TutorComposer chat={chat} />}
-    </>
+    <SessionFooter {...live} chat={chat} handsFree={handsFree} />
   );
   const pinned = (
     <>
@@ -84,7 +82,7 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
         pinned={pinned}
         footer={footer}
       >
-        {!fitsHeader && (
+        {!fitsHeader && !isOpeningGone && (
           <Text variant="subheading" level={2}>
             {title}
           </Text>

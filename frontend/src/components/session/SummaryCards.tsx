@@ -123,15 +123,17 @@ export function NewLinks({ summary }: Props) {
         'No new links yet. A link forms when a session covers two concepts.'
       }
     >
-      <Card>
-        <LinkDrawing {...summary} />
-        <Button
-          kind="secondary"
-          icon="git-network"
-          label="Open my Mind Palace"
-          onPress={() => go.to('MindPalace')}
-        />
-      </Card>
+      {summary.links.length > 0 && (
+        <Card>
+          <LinkDrawing {...summary} />
+        </Card>
+      )}
+      <Button
+        kind="secondary"
+        icon="git-network"
+        label="Open my Mind Palace"
+        onPress={() => go.to('MindPalace')}
+      />
     </Section>
   );
 }

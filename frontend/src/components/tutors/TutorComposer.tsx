@@ -11,7 +11,15 @@ const MOST_LINES = 4;
 const BESIDE_THE_TEXT = 2 * TARGET + 4 * space.lg;
 const LETTER_WIDTH = 0.56;
 
-export function TutorComposer({ chat, autoFocus }: { chat: TutorChat; autoFocus?: boolean }) {
+interface TutorComposerProps {
+  chat: TutorChat;
+  autoFocus?: boolean;
+  onFocus?: () => void;
+  /** Leaves out Send, to fit an empty box into half a row. */
+  folded?: boolean;
+}
+
+export function TutorComposer({ chat, folded, ...field }: TutorComposerProps) {
   const text = useObservable(chat.typed);
   const { type, cramped } = useTheme();
   const { fontSize } = type('body');
@@ -35,21 +43,23 @@ export function TutorComposer({ chat, autoFocus }: { chat: TutorChat; autoFocus?
     <DictationField
       label={`Ask ${chat.tutor.name}`}
       hideLabel
-      placeholder={cramped ? 'Ask…' : `Ask ${chat.tutor.name}…`}
+      placeholder={cramped || folded ? 'Ask…' : `Ask ${chat.tutor.name}…`}
       value={text}
       onChangeText={chat.typed.set}
       onKeyPress={sendOnEnter}
-      autoFocus={autoFocus}
+      {...field}
       lines={Math.min(lines, mostLines)}
       numberOfLines={Platform.OS === 'web' ? 1 : mostLines}
       beside={
-        <IconButton
-          label="Send"
-          icon="arrow-up"
-          hue="accent"
-          disabled={!text.trim() || chat.thinking !== null}
-          onPress={send}
-        />
+        !folded && (
+          <IconButton
+            label="Send"
+            icon="arrow-up"
+            hue="accent"
+            disabled={!text.trim() || chat.thinking !== null}
+            onPress={send}
+          />
+        )
       }
     />
   );
