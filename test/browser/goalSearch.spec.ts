@@ -32,7 +32,7 @@ test('C3: numbers find their qualification, one letter sends nothing, and an emp
   await expect(shown(page, 'Showing results for')).toBeHidden();
   await press(page, 'Include close spellings');
 
-  await press(page, 'Any level');
+  await press(page, 'Level');
   await page.getByRole('radio', { name: /^Level 8/ }).click();
   await expect(shown(page, 'Your filters hide every result. There are none at Level 8.')).toBeVisible();
   await expectAccessible(page);

@@ -66,7 +66,7 @@ test('three taps after typing, with no model call, today’s session is on Home'
 test('a career changer confirms a past job’s skills, which count towards the jobs close to them', async ({
   page,
 }) => {
-  const learner = await createLearner(ports);
+  const learner = await createLearner(ports, { profile: { careerGoal: 'adult care worker' } });
   await signIn(page, learner);
   await press(page, 'Find a goal');
   await press(page, 'Add my past jobs');
@@ -88,6 +88,10 @@ test('a career changer confirms a past job’s skills, which count towards the j
   await press(page, 'Remove Retail assistant');
   await manager.click();
   await expect(shown(page, 'You already have 7 of 12 skills')).toBeVisible();
+
+  await press(page, 'Back');
+  await press(page, /^Adult care worker\. Job/);
+  await expect(shown(page, 'Further skills for this job')).toBeVisible();
 });
 
 test('two goals are compared at the pace of the learner’s own plan', async ({ page }) => {

@@ -18,7 +18,7 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
 
   await searchFor(page, 'food safty');
   await see('results', 'Showing results for');
-  await press(page, 'Any level');
+  await press(page, 'Level');
   await see('levels', 'like a doctorate');
   await page.getByRole('radio', { name: /^Level 8/ }).click();
   await see('filtered-out', 'Your filters hide every result');

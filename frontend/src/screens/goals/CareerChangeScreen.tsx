@@ -1,3 +1,4 @@
+import { AimedJobs } from '../../components/goals/career/AimedJobs';
 import { CareerSteps } from '../../components/goals/career/CareerSteps';
 import { CloseJobs } from '../../components/goals/career/CloseJobs';
 import { PastJobs } from '../../components/goals/career/PastJobs';
@@ -26,6 +27,7 @@ export function CareerChangeScreen() {
           <Stack gap="xl">
             <PastJobs jobs={jobs} holdings={holdings} />
             {(jobs.length === 0 || holdings.size === 0) && <CareerSteps />}
+            {holdings.size > 0 && <AimedJobs />}
             {holdings.size > 0 && <CloseJobs holdings={holdings} pastJobs={jobs} />}
           </Stack>
         )}

@@ -42,15 +42,16 @@ export function GoalSearchScreen({ route }: RouteProps<'GoalSearch'>) {
     page.current?.scrollTo({ y: 0, animated: false });
   }, [search.terms.sector, search.terms.tab]);
 
+  const corrected = search.found.data?.correctedQuery;
   const open = useCallback(
     (result: SearchResult, terms: SearchTerms) => {
       Keyboard.dismiss();
-      remember(terms);
+      remember({ ...terms, query: corrected ?? terms.query });
       if (terms.tab === 'skills') return go.to('SkillDetail', { skillId: result.id });
       const { goalType, goalRef } = goalOfResult(result, terms.tab);
       go.to('GoalDetail', { goalType, goalRef });
     },
-    [go, remember],
+    [go, remember, corrected],
   );
 
   return (

@@ -27,7 +27,7 @@ export function SearchControls({ search, tabs }: SearchControlsProps) {
         label={`Search ${listOf(tabs)}`}
         hideLabel
         hint={hintFor(search)}
-        placeholder={cramped ? 'Search' : `Search, such as “${TAB_WORDS[terms.tab].example}”`}
+        placeholder={cramped ? 'Search' : `Try “${TAB_WORDS[terms.tab].example}”`}
         icon="search"
         onePhrase
         enterKeyHint="search"

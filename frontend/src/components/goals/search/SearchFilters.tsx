@@ -40,20 +40,19 @@ export function SearchFilters({ search: { terms, change } }: { search: Search })
       {tab !== 'skills' && (
         <Chip
           icon="chevron-down"
-          label={level ? levelName(level) : ANY_LEVEL}
+          label={level ? levelName(level) : 'Level'}
           selected={level !== null}
           onPress={() => setOpen('level')}
         />
       )}
       <Chip
         icon="chevron-down"
-        label={sector ? sectorName(sector) : ANY_SECTOR}
+        label={sector ? sectorName(sector) : 'Sector'}
         selected={sector !== null}
         onPress={() => setOpen('sector')}
       />
       {tab === 'qualifications' && (
         <Chip
-          icon="options"
           label={extras > 0 ? `More (${extras})` : 'More'}
           selected={extras > 0}
           onPress={() => setOpen('more')}
