@@ -1,11 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { decisionSchema } from '@stepwell/domain/teams/changes';
 import { evidenceView } from '@stepwell/domain/teams/reviewViews';
-import type { QueuedWork } from '@stepwell/domain/teams/views';
+import { queueView, type QueuedWork } from '@stepwell/domain/teams/views';
 import { useCallback } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToast } from '../../components/kit/Toast';
 import { useGo } from '../../navigation/useGo';
+import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 import { useChangeTeam } from './useChangeTeam';
 
@@ -13,13 +14,15 @@ import { useChangeTeam } from './useChangeTeam';
 export function useReview(teamId: string, reviewId: string) {
   const go = useGo();
   const toast = useToast();
-  const { server } = useLearner();
+  const { server, queryClient } = useLearner();
   const { control, handleSubmit, setValue, formState } = useForm({
     resolver: zodResolver(decisionSchema),
     defaultValues: { approved: true, comment: '' },
   });
   const approving = useWatch({ control, name: 'approved' });
   const { mutate, isPending, isSuccess, error } = useChangeTeam(() => {
+    // Otherwise the queue would show this work again until it had been read afresh.
+    void queryClient.resetQueries({ queryKey: [...callKey(queueView), { view: 'queue' }] });
     toast.show(approving ? 'Signed off.' : 'Returned with your comment.');
     go.backTo('Team', { teamId, tab: 'review' });
   });

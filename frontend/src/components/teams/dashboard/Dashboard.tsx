@@ -1,10 +1,12 @@
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import { dashboardView, type TeamOverview } from '@stepwell/domain/teams/views';
+import { useSetParams } from '../../../hooks/goals/useSetParams';
 import { useTeamView } from '../../../hooks/teams/useTeamView';
 import { useTheme } from '../../../theme/useTheme';
 import { Card } from '../../kit/Card';
 import { Row } from '../../kit/Layout';
 import { Loadable } from '../../kit/Loadable';
+import { Notice } from '../../kit/Notice';
 import { AssignmentHeader } from './AssignmentHeader';
 import { HardestConcepts } from './HardestConcepts';
 import { Standings } from './Standings';
@@ -14,11 +16,20 @@ import { UnfinishedDelivery } from './UnfinishedDelivery';
 export function Dashboard({ team, assignment }: { team: TeamOverview; assignment: Assignment }) {
   const key = { teamId: team.id, assignmentId: assignment.id };
   const dashboard = useTeamView(dashboardView, { view: 'dashboard', ...key });
+  const setParams = useSetParams<'Team'>();
   const half = { flexGrow: 1, flexShrink: 1, flexBasis: 340 * useTheme().textScale };
   return (
     <>
       <AssignmentHeader team={team} assignment={assignment} />
       {!assignment.delivered && <UnfinishedDelivery {...key} />}
+      {team.memberCount === 0 && team.joinCode && (
+        <Notice
+          icon="key"
+          title="Nobody is in this team yet"
+          message={`Give people the code ${team.joinCode}.`}
+          action={{ label: 'Invite people', onPress: () => setParams({ tab: 'people' }) }}
+        />
+      )}
       <Loadable source={dashboard} skeleton={[240, 56, 120]}>
         {({ totals, hardest }) => (
           <>
