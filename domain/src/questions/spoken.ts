@@ -11,16 +11,22 @@ export const HOW_TO_ANSWER: Record<QuestionType, string> = {
   match: 'Choose a match for each item.',
 };
 
+/** Null where the prompt has said it already. */
+export function directionFor({ type, prompt }: Pick<ShownQuestion, 'type' | 'prompt'>): string | null {
+  return type === 'chooseSeveral' && /\b(?:choose|select) all\b/i.test(prompt) ? null : HOW_TO_ANSWER[type];
+}
+
 export const verdictOf = ({ right }: Feedback) => (right ? 'That is right' : 'Not quite');
 
 /** A question as it is read aloud, with its choices lettered in the order shown. */
 export function spokenQuestion(question: ShownQuestion, withScaffold = false): string {
-  const { type, prompt, diagram, scaffold, lefts, choices } = question;
+  const { prompt, diagram, scaffold, lefts, choices } = question;
+  const direction = directionFor(question);
   return [
     prompt,
     ...(diagram ? [describeDiagram(diagram)] : []),
     ...(withScaffold && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : []),
-    HOW_TO_ANSWER[type],
+    ...(direction ? [direction] : []),
     ...(lefts.length > 0 ? ['The items are:', ...lefts, 'The matches are:'] : []),
     // A choice has a line of its own, so that a screen can mark it while it is read.
     ...choices.flatMap((choice, place) => [`Option ${letterOf(place)}:`, choice]),

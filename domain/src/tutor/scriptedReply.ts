@@ -37,11 +37,10 @@ function possibleReplies(moment: Moment): string[] {
   if (test && (!request || request === 'answer')) return [replyToGapTest(test, message)];
 
   const replies = request ? REPLIES[request](moment) : linesAbout(message, moment);
-  const topic = moment.lesson ? `**${moment.lesson.title}**` : 'this topic';
   if (replies.length > 0) return replies;
   // The safeguarding check can miss an indirect disclosure, and here there is no model to notice it.
   const isPersonal = !request && /^\W*(?:i|im|ive|my|he|she|they)\b/i.test(message);
-  return [`I cannot find that in my notes on ${topic}. ${isPersonal ? WHERE_HELP_IS : CHOICES}`];
+  return [`I cannot find that in my notes on this topic. ${isPersonal ? WHERE_HELP_IS : CHOICES}`];
 }
 
 const handingOver = ({ characterId }: Moment, passages: string[]) =>

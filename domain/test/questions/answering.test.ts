@@ -106,6 +106,12 @@ describe('a shown question', () => {
     expect(spokenQuestion(shown)).toContain(`Which?\nChoose one.\nOption A:\n${shown.choices[0]}\nOption B:`);
   });
 
+  it('says to choose several only once', () => {
+    const spoken = (prompt: string) => spokenQuestion({ ...showQuestion(SEVERAL, 'seed'), prompt });
+    expect(spoken('Which?')).toContain('Which?\nChoose all that are right.\nOption A');
+    expect(spoken('Which? Choose all that apply.')).toContain('Choose all that apply.\nOption A');
+  });
+
   it.each(ALL)('of type $type is complete only when every part is given', (question) => {
     const key = rightResponse(question);
     expect(isComplete(question, key)).toBe(true);

@@ -40,6 +40,7 @@ function Overview({ journey }: { journey: Journey }) {
             {needed > 0
               ? `You need ${countOf(needed, 'more pass', 'more passes')} to finish.`
               : 'You have every pass that you need.'}
+            {passed + needed < all.length && ' The rest are optional.'}
           </Text>
         </Stack>
       </Row>

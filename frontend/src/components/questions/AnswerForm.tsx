@@ -1,5 +1,5 @@
 import { isAboutNumbers } from '@stepwell/domain/questions/shown';
-import { HOW_TO_ANSWER } from '@stepwell/domain/questions/spoken';
+import { directionFor } from '@stepwell/domain/questions/spoken';
 import { DiagramView } from '../diagrams/DiagramView';
 import { Card } from '../kit/Card';
 import { Stack } from '../kit/Layout';
@@ -37,6 +37,7 @@ export function AnswerForm({ scaffold, calculator, ...answer }: AnswerFormProps)
   const { question, marking, onChange } = answer;
   const { id, type, prompt, diagram } = question;
   const Input = INPUTS[type];
+  const direction = directionFor(question);
   const isPlain = prompt.length > LONGEST_BOLD_PROMPT || prompt.includes('**');
   return (
     <Stack key={id} gap="lg">
@@ -48,7 +49,7 @@ export function AnswerForm({ scaffold, calculator, ...answer }: AnswerFormProps)
       )}
       {scaffold && question.scaffold && <Scaffold {...question.scaffold} />}
       <Stack gap="sm">
-        <Markdown text={HOW_TO_ANSWER[type]} variant="small" tone="quiet" />
+        {!!direction && <Markdown text={direction} variant="small" tone="quiet" />}
         <Input {...answer} />
         {calculator && !marking && !question.noCalculator && isAboutNumbers(question) && (
           <Calculator
