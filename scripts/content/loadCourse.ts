@@ -31,7 +31,9 @@ const courseFile = z.object({
   description: z.string(),
   level: z.coerce.string().pipe(levelSchema),
   sector: sectorSchema,
-  modules: z.array(z.object({ id: z.string(), title: z.string(), requires: names, concepts: names, assessments: names })),
+  modules: z.array(
+    z.object({ id: z.string(), title: z.string(), requires: names, concepts: names, assessments: names }),
+  ),
 });
 
 const conceptFile = z.object({
@@ -39,7 +41,11 @@ const conceptFile = z.object({
   summary: z.string(),
   related: names,
   lessons: z.array(
-    z.object({ id: z.string(), title: z.string(), blocks: z.array(z.looseObject({ questionIds: names.optional() })) }),
+    z.object({
+      id: z.string(),
+      title: z.string(),
+      blocks: z.array(z.looseObject({ questionIds: names.optional() })),
+    }),
   ),
   questions: draftQuestions,
   sealedQuestions: draftQuestions,
@@ -63,14 +69,22 @@ function loadConcept(slug: string, name: string) {
   const { label, summary, related, ...written } = read(conceptFile, file);
   const conceptId = `${slug}-${name}`;
   const within = (id: string) => `${conceptId}-${id}`;
-  const part = (id: string, body: object) => ({ id, part: check(coursePartSchema, { v: 1, author: AUTHOR, ...body }, file) });
+  const part = (id: string, body: object) => ({
+    id,
+    part: check(coursePartSchema, { v: 1, author: AUTHOR, ...body }, file),
+  });
   const bank = (kind: string, questions: { id: string }[]) =>
-    part(conceptId, { kind, questions: questions.map((question) => ({ ...question, id: within(question.id), conceptId })) });
+    part(conceptId, {
+      kind,
+      questions: questions.map((question) => ({ ...question, id: within(question.id), conceptId })),
+    });
   const lessons = written.lessons.map(({ id, title, blocks }) => ({
     id: within(id),
     conceptId,
     title,
-    blocks: blocks.map((block) => (block.questionIds ? { ...block, questionIds: block.questionIds.map(within) } : block)),
+    blocks: blocks.map((block) =>
+      block.questionIds ? { ...block, questionIds: block.questionIds.map(within) } : block,
+    ),
   }));
   return {
     outline: { id: conceptId, label, related: related.map((other) => `${slug}-${other}`), lessons },
@@ -89,7 +103,12 @@ function loadAssessment(slug: string, name: string) {
   const id = `${slug}-${name}`;
   return {
     outline: { id, type: brief.type, title, conceptIds: concepts.map((concept) => `${slug}-${concept}`) },
-    parts: [{ id, part: check(coursePartSchema, { v: 1, author: AUTHOR, kind: 'brief', brief: { ...brief, id } }, file) }],
+    parts: [
+      {
+        id,
+        part: check(coursePartSchema, { v: 1, author: AUTHOR, kind: 'brief', brief: { ...brief, id } }, file),
+      },
+    ],
   };
 }
 
@@ -132,7 +151,15 @@ export function loadCourse(slug: string): BuiltInCourse {
   const modules = course.modules.map((module) => loadModule(slug, module));
   const outline = check(
     courseOutlineSchema,
-    { v: 1, id: slug, title, level, builtIn: true, author: AUTHOR, modules: modules.map((module) => module.outline) },
+    {
+      v: 1,
+      id: slug,
+      title,
+      level,
+      builtIn: true,
+      author: AUTHOR,
+      modules: modules.map((module) => module.outline),
+    },
     file,
   );
   // The version follows the outline alone, so a corrected lesson also reaches learners who have begun.
