@@ -6,7 +6,7 @@ import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
-import { StepBar } from '../discover/StepBar';
+import { StepBar } from '../kit/StepBar';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';

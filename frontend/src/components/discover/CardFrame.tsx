@@ -10,7 +10,7 @@ import { Notice } from '../kit/Notice';
 import { Screen } from '../kit/Screen';
 import { Text } from '../kit/Text';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
-import { StepBar } from './StepBar';
+import { StepBar } from '../kit/StepBar';
 
 /** What surrounds a card: Discover, an extra round of puzzles, or a change to one answer. */
 export interface CardFlow {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useToday } from '../../hooks/app/useToday';
 import { eachOnce, useChoosePathway } from '../../hooks/pathways/useChosenJourney';
 import { useCompletedJourneys } from '../../hooks/pathways/usePathways';
-import { ChoiceSheet } from '../goals/ChoiceSheet';
+import { ChoiceSheet } from '../kit/ChoiceSheet';
 import { Chip } from '../kit/Chip';
 import { Row } from '../kit/Layout';
 import { Skeleton } from '../kit/Skeleton';

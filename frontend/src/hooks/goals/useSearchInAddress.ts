@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { z } from 'zod';
 import type { Params } from '../../navigation/routes';
 import { useSearch, type Search } from './useSearch';
-import { useSetParams } from './useSetParams';
+import { useSetParams } from '../../navigation/useSetParams';
 
 const flag = z.stringbool().catch(false);
 

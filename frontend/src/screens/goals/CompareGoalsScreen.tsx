@@ -18,7 +18,7 @@ import { loadingFrom } from '../../hooks/app/loading';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useComparedGoal } from '../../hooks/goals/useComparedGoal';
 import { useOwnRhythm } from '../../hooks/goals/useOwnRhythm';
-import { useSetParams } from '../../hooks/goals/useSetParams';
+import { useSetParams } from '../../navigation/useSetParams';
 import type { RouteProps } from '../../navigation/routes';
 
 const FRAME = { title: 'Compare goals', back: true };

@@ -13,7 +13,7 @@ import { Waiting } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
-import { useSetParams } from '../../hooks/goals/useSetParams';
+import { useSetParams } from '../../navigation/useSetParams';
 import type { RouteProps } from '../../navigation/routes';
 
 const FRAME = {

@@ -14,7 +14,7 @@ import { ReviewTab } from '../../components/teams/ReviewTab';
 import { reviewFigure, shortDate } from '../../components/teams/teamWords';
 import { TrainingTab } from '../../components/teams/TrainingTab';
 import { useOnline } from '../../hooks/app/useLearner';
-import { useSetParams } from '../../hooks/goals/useSetParams';
+import { useSetParams } from '../../navigation/useSetParams';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import type { RouteProps } from '../../navigation/routes';
 import { useGo } from '../../navigation/useGo';

@@ -8,7 +8,7 @@ import { Field } from '../../kit/Field';
 import { ListRow } from '../../kit/ListRow';
 import { Section } from '../../kit/Section';
 import { Segmented } from '../../kit/Segmented';
-import { ChoiceSheet } from '../ChoiceSheet';
+import { ChoiceSheet } from '../../kit/ChoiceSheet';
 import { AVAILABILITY_NAMES } from '../goalWords';
 
 const TIER_WORDS: Record<Tier, { label: string; hint: string }> = {

@@ -8,7 +8,7 @@ import { Chip } from '../../kit/Chip';
 import { Row } from '../../kit/Layout';
 import { Sheet } from '../../kit/Sheet';
 import { SwitchRow } from '../../kit/SwitchRow';
-import { ChoiceSheet } from '../ChoiceSheet';
+import { ChoiceSheet } from '../../kit/ChoiceSheet';
 import { sectorLook } from '../sectorLooks';
 
 const ANY_LEVEL = 'Any level';

@@ -1,8 +1,8 @@
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import type { TeamOverview } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
-import { useSetParams } from '../../../hooks/goals/useSetParams';
-import { ChoiceSheet } from '../../goals/ChoiceSheet';
+import { useSetParams } from '../../../navigation/useSetParams';
+import { ChoiceSheet } from '../../kit/ChoiceSheet';
 import { Banner } from '../Banner';
 import { describeTerms } from '../teamWords';
 import { AssignmentOptions } from './AssignmentOptions';

@@ -1,6 +1,6 @@
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import { dashboardView, type TeamOverview } from '@stepwell/domain/teams/views';
-import { useSetParams } from '../../../hooks/goals/useSetParams';
+import { useSetParams } from '../../../navigation/useSetParams';
 import { useTeamView } from '../../../hooks/teams/useTeamView';
 import { useTheme } from '../../../theme/useTheme';
 import { Card } from '../../kit/Card';

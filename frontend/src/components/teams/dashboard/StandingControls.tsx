@@ -3,7 +3,7 @@ import { statusSchema, type Status } from '@stepwell/domain/teams/standing';
 import type { Dashboard, Sort } from '@stepwell/domain/teams/views';
 import { STATUS_NAMES } from '@stepwell/domain/teams/words';
 import { useState } from 'react';
-import { ChoiceSheet } from '../../goals/ChoiceSheet';
+import { ChoiceSheet } from '../../kit/ChoiceSheet';
 import { Chip } from '../../kit/Chip';
 import { Row } from '../../kit/Layout';
 import { STATUS_LOOKS } from '../StatusTag';

@@ -1,6 +1,6 @@
-import { Row, Stack } from '../kit/Layout';
-import { ProgressBar } from '../kit/ProgressBar';
-import { Text } from '../kit/Text';
+import { Row, Stack } from './Layout';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
 
 /** How far through some questions the learner is. `count` is such as "3 of 14". */
 export function StepBar({ count, share }: { count: string; share: number }) {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { Choice } from '../kit/Choice';
-import { Stack } from '../kit/Layout';
-import type { RowWords } from '../kit/ListRow';
-import { Sheet } from '../kit/Sheet';
-import { Text } from '../kit/Text';
+import { Choice } from './Choice';
+import { Stack } from './Layout';
+import type { RowWords } from './ListRow';
+import { Sheet } from './Sheet';
+import { Text } from './Text';
 
 interface ChoiceSheetProps<T> {
   title: string;
