@@ -15,8 +15,8 @@ const QUERIES = {
   'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
   'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
   'backend/src/pathways/hasWork.ts': [{ from: 'attempts', equal: ['pathwayId'] }],
+  'backend/src/progress/catchUp.ts': [{ from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' }],
   'backend/src/progress/syncProgress.ts': [
-    { from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' },
     { from: 'concepts', order: 'revision' },
     { from: 'pathwayProgress', order: 'revision' },
   ],
@@ -51,6 +51,7 @@ const QUERIES = {
     { from: 'attempts', equal: ['pathwayId', 'assessmentId'], order: 'submittedAt', descending: true },
   ],
   'frontend/src/hooks/pathways/usePathways.ts': [
+    { from: 'pathways', equal: ['id'] },
     { from: 'pathways', equal: ['status'] },
     { from: 'pathways', equal: ['status'], order: 'createdAt', descending: true },
   ],
