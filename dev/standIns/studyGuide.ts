@@ -1,7 +1,6 @@
 import type { BriefJob, CourseAuthor } from '@stepwell/backend/courses/author';
 import type { Brief } from '@stepwell/domain/assessments/brief';
-import { bulleted } from '@stepwell/domain/core/wording';
-import { shortened } from '@stepwell/domain/courses/shortened';
+import { bulleted, shortened } from '@stepwell/domain/core/wording';
 import { guideLessons } from './studyGuideLessons';
 
 const AUTHORSHIP = {

@@ -1,8 +1,7 @@
 import type { LessonNotes } from '@stepwell/backend/courses/author';
 import type { SkillNotes } from '@stepwell/domain/catalogue/goal';
-import { bulleted } from '@stepwell/domain/core/wording';
+import { bulleted, shortened } from '@stepwell/domain/core/wording';
 import type { Block } from '@stepwell/domain/courses/lesson';
-import { shortened } from '@stepwell/domain/courses/shortened';
 
 interface GuideLesson {
   title: string;

@@ -25,3 +25,13 @@ export const bulleted = (points: readonly string[]) => points.map((point) => `- 
 
 export const numbered = (steps: readonly string[]) =>
   steps.map((step, place) => `${place + 1}. ${step}`).join('\n');
+
+/** A share from 0 to 1, to the nearest whole percent. */
+export const percent = (share: number) => `${Math.round(share * 100)}%`;
+
+/** Cuts text that is too long at the end of a word, and shows that it was cut. */
+export function shortened(text: string, longest: number): string {
+  if (text.length <= longest) return text;
+  const lastSpace = text.lastIndexOf(' ', longest - 1);
+  return `${text.slice(0, lastSpace > 0 ? lastSpace : longest - 1)}…`;
+}

@@ -51,3 +51,12 @@ export const lessonSchema = z.object({
   blocks: z.array(blockSchema).min(3).max(6),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
+
+type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
+
+export function blocksOf<Type extends Block['type']>(
+  lesson: Pick<Lesson, 'blocks'> | null,
+  type: Type,
+): BlockOf<Type>[] {
+  return (lesson?.blocks ?? []).filter((block): block is BlockOf<Type> => block.type === type);
+}

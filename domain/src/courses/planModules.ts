@@ -1,9 +1,8 @@
 import { groupBy } from '../core/lists';
-import { listOf } from '../core/wording';
+import { listOf, shortened } from '../core/wording';
 import { LONGEST_LESSON_TITLE } from './lesson';
 import { DEFAULT_PASS_MARK, type AssessmentType, type ModuleOutline } from './outline';
 import { relatedConcepts } from './relatedConcepts';
-import { shortened } from './shortened';
 
 const FEWEST_CONCEPTS = 3;
 export const MOST_CONCEPTS_IN_A_MODULE = 6;

@@ -1,5 +1,5 @@
 import { nextMove, type NextMove } from '../adaptation/nextMove';
-import { blocksOf } from '../tutor/lessonParts';
+import { blocksOf } from '../courses/lesson';
 import { lessonsAfter } from './parts';
 import { currentLesson, lessonBehind, sittingOf, taughtLessons, type Setting } from './setting';
 import { asks, reminderOf, teachingSteps } from './stageSteps';

@@ -1,7 +1,7 @@
 import { workedStepsToShow } from '../adaptation/lessonShape';
 import { choosePracticeQuestion, practiceOn, type Aim } from '../adaptation/practice';
 import { isWeak } from '../adaptation/revision';
-import { blocksOf } from '../tutor/lessonParts';
+import { blocksOf } from '../courses/lesson';
 import {
   conceptIn,
   currentLesson,

@@ -1,12 +1,11 @@
 import type { Sitting } from '../adaptation/practice';
-import type { Lesson } from '../courses/lesson';
+import { blocksOf, type Lesson } from '../courses/lesson';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { CoursePart } from '../courses/part';
 import type { RouteLesson } from '../pathways/route';
 import { markAnswer } from '../progress/sessionEvent';
 import type { Progress } from '../progress/state';
 import type { Question } from '../questions/question';
-import { blocksOf } from '../tutor/lessonParts';
 import { stageOf, type Session } from './state';
 
 const MOST_KEY_POINTS = 8;

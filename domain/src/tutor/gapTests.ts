@@ -1,9 +1,8 @@
-import type { Lesson } from '../courses/lesson';
+import { blocksOf, type Lesson } from '../courses/lesson';
 import { soundOf } from '../search/text/sounds';
 import { withDigits } from '../voice/numberWords';
 import { sentencesOf } from '../voice/speakable';
 import { keyWords, shareFound } from './keyWords';
-import { blocksOf } from './lessonParts';
 
 const KEY_TERM = /\*\*(?!\s|not\*)([^*]{1,29}[^*:.\s])\*\*/;
 const FEWEST_OTHER_WORDS = 3;

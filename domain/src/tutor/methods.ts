@@ -1,9 +1,8 @@
 import { countOf, listOf } from '../core/wording';
-import type { Block, Lesson } from '../courses/lesson';
+import { blocksOf, type Block, type Lesson } from '../courses/lesson';
 import type { Question, Response } from '../questions/question';
 import { sentencesOf } from '../voice/speakable';
 import type { CharacterId } from './characterId';
-import { blocksOf } from './lessonParts';
 
 export interface Miss {
   lesson: Lesson | null;

@@ -1,9 +1,9 @@
-import { shortened } from '../courses/shortened';
+import { numbered, shortened } from '../core/wording';
+import { blocksOf } from '../courses/lesson';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
 import { givesAnswerAway } from './answerGuard';
 import { gapTests, replyToGapTest } from './gapTests';
 import { keyWords, shareFound } from './keyWords';
-import { blocksOf } from './lessonParts';
 import { METHODS } from './methods';
 import { guardedQuestion, type Moment } from './moment';
 import { requestIn, type Request } from './requests';
@@ -46,8 +46,6 @@ function possibleReplies(moment: Moment): string[] {
 const handingOver = ({ characterId }: Moment, passages: string[]) =>
   passages.map((passage) => `${passage}\n\n${METHODS[characterId].handOver}`);
 
-const listed = (lines: string[]) => lines.map((line, place) => `${place + 1}. ${line}`).join('\n');
-
 const REPLIES: Record<Request, (moment: Moment) => string[]> = {
   hint(moment) {
     const { asked, lesson } = moment;
@@ -60,10 +58,10 @@ const REPLIES: Record<Request, (moment: Moment) => string[]> = {
   anotherWay(moment) {
     const steps = moment.asked?.question.scaffold?.steps;
     return handingOver(moment, [
-      ...(steps ? [listed(steps)] : []),
+      ...(steps ? [numbered(steps)] : []),
       ...blocksOf(moment.lesson, 'explanation').flatMap(({ anotherWay, plain }) => [
         anotherWay,
-        listed(plain),
+        numbered(plain),
       ]),
     ]);
   },
@@ -71,7 +69,7 @@ const REPLIES: Record<Request, (moment: Moment) => string[]> = {
     handingOver(
       moment,
       blocksOf(moment.lesson, 'example').map(
-        ({ situation, steps, result }) => `${situation}\n\n${listed(steps)}\n\n${result}`,
+        ({ situation, steps, result }) => `${situation}\n\n${numbered(steps)}\n\n${result}`,
       ),
     ),
   test({ asked, lesson }) {

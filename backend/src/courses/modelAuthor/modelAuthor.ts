@@ -1,7 +1,7 @@
 import { briefSchema } from '@stepwell/domain/assessments/brief';
 import type { GoalSkill, SkillNotes } from '@stepwell/domain/catalogue/goal';
+import { shortened } from '@stepwell/domain/core/wording';
 import { assessmentTypeSchema, DEFAULT_LESSONS_PER_CONCEPT } from '@stepwell/domain/courses/outline';
-import { shortened } from '@stepwell/domain/courses/shortened';
 import { draftSkillsPrompt } from '@stepwell/prompts/draftSkills';
 import { planLessonsPrompt } from '@stepwell/prompts/planLessons';
 import { writeBriefPrompt } from '@stepwell/prompts/writeBrief';

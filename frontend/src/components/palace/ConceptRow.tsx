@@ -1,4 +1,5 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
+import { percent } from '@stepwell/domain/core/wording';
 import { moduleKeyOf } from '@stepwell/domain/palace/graph';
 import type { Concept } from '@stepwell/domain/progress/state';
 import { View } from 'react-native';
@@ -7,7 +8,7 @@ import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { ListRow } from '../kit/ListRow';
 import { lightOf } from './drawing/Paints';
-import { conceptInWords, DUE, percent } from './wording';
+import { conceptInWords, DUE } from './wording';
 
 const DOT = { least: 14, most: 30 };
 

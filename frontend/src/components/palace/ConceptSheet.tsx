@@ -1,7 +1,7 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
 import { localDateOf } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, percent } from '@stepwell/domain/core/wording';
 import { linkedTo, moduleKeyOf, type Palace } from '@stepwell/domain/palace/graph';
 import type { Concept } from '@stepwell/domain/progress/state';
 import { useNow, useToday } from '../../hooks/app/useToday';
@@ -18,7 +18,7 @@ import { Sheet } from '../kit/Sheet';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { ConceptRow } from './ConceptRow';
-import { conceptInWords, DUE, percent } from './wording';
+import { conceptInWords, DUE } from './wording';
 
 const LINKS_AT_FIRST = 2;
 

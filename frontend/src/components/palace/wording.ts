@@ -1,12 +1,10 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, percent } from '@stepwell/domain/core/wording';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import type { Concept } from '@stepwell/domain/progress/state';
 
 export const TITLE = 'Mind Palace';
 export const DUE = 'Ready to revise';
-
-export const percent = (share: number) => `${Math.round(share * 100)}%`;
 
 export function sizeInWords({ concepts, links }: Palace): string {
   return `${countOf(concepts.length, 'concept')}, ${countOf(links.length, 'link')}`;

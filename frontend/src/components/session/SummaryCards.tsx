@@ -1,4 +1,4 @@
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine, percent } from '@stepwell/domain/core/wording';
 import { letterOf } from '@stepwell/domain/questions/shown';
 import type { SessionSummary } from '@stepwell/domain/session/summary';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
@@ -22,8 +22,6 @@ import { Burst } from './Moment';
 
 type Props = { summary: SessionSummary };
 
-const percent = (share: number) => `${Math.round(share * 100)}%`;
-
 export function SummaryHero({ summary }: Props) {
   const { kind, characterId, lessons, concepts, minutes, answered, right, stars } = summary;
   const { noTimePressure, smallRewards } = useTeachingPlan();
@@ -41,7 +39,7 @@ export function SummaryHero({ summary }: Props) {
         {kind === 'revision' ? 'Revision complete' : 'Session complete'}
       </Text>
       <Text tone="onFill" centred>
-        {facts.filter(Boolean).join(' · ')}
+        {factLine(...facts)}
         {right > 0 && `\n${right} of ${answered} right first time`}
       </Text>
     </HeroCard>

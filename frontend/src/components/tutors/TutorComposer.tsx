@@ -1,3 +1,4 @@
+import { sumBy } from '@stepwell/domain/core/numbers';
 import { Platform, useWindowDimensions, type TextInputKeyPressEvent } from 'react-native';
 import { useObservable } from '../../hooks/app/useObservable';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
@@ -25,9 +26,9 @@ export function TutorComposer({ chat, folded, ...field }: TutorComposerProps) {
   const { fontSize } = type('body');
   const room = Math.min(useWindowDimensions().width, layout.column) - BESIDE_THE_TEXT;
   // A browser's text box does not grow by itself.
-  const lines = text
-    .split('\n')
-    .reduce((sum, line) => sum + Math.max(1, Math.ceil((line.length * fontSize * LETTER_WIDTH) / room)), 0);
+  const lines = sumBy(text.split('\n'), (line) =>
+    Math.max(1, Math.ceil((line.length * fontSize * LETTER_WIDTH) / room)),
+  );
   const mostLines = cramped ? MOST_LINES / 2 : MOST_LINES;
   const send = () => void chat.send(text);
 

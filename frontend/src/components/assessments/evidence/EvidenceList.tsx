@@ -1,6 +1,6 @@
 import type { Evidence, EvidenceFile } from '@stepwell/domain/assessments/evidence';
 import { sizeInWords } from '@stepwell/domain/core/bytes';
-import { shortened } from '@stepwell/domain/courses/shortened';
+import { shortened } from '@stepwell/domain/core/wording';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState } from 'react';

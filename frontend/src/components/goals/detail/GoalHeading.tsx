@@ -1,8 +1,7 @@
 import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
 import { fundingMayApply } from '@stepwell/domain/catalogue/funding';
 import { sectorName } from '@stepwell/domain/catalogue/sectors';
-import { factLine } from '@stepwell/domain/core/wording';
-import { shortened } from '@stepwell/domain/courses/shortened';
+import { factLine, shortened } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { useToday } from '../../../hooks/app/useToday';
 import { IconTile } from '../../kit/IconTile';
