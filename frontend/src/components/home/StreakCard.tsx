@@ -1,50 +1,10 @@
-import { WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
-import { streakOn, weekOf, weeksOnPlan, type Streak } from '@stepwell/domain/progress/streak';
-import { View } from 'react-native';
+import { streakOn, weeksOnPlan, type Streak } from '@stepwell/domain/progress/streak';
 import { useToday } from '../../hooks/app/useToday';
 import { useGo } from '../../navigation/useGo';
-import { radius } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
+import { WeekDots } from '../achievements/WeekDots';
 import { Card } from '../kit/Card';
-import { Icon } from '../kit/Icon';
-import { Row } from '../kit/Layout';
 import { Chevron, RowBody } from '../kit/ListRow';
-import { Text } from '../kit/Text';
-
-/** This week, Monday first, with a tick on each day that had a session. */
-export function WeekDots({ streak }: { streak: Streak }) {
-  const { colours } = useTheme();
-  const today = useToday();
-  const { ink } = colours.hues.amber;
-  return (
-    <Row aria-hidden gap="xs" justify="space-between">
-      {weekOf(today).map((date, index) => (
-        <View
-          key={date}
-          style={[
-            {
-              flex: 1,
-              maxWidth: 40,
-              minHeight: 40,
-              alignItems: 'center',
-              justifyContent: 'center',
-              borderRadius: radius.round,
-            },
-            { backgroundColor: streak.days[date] ? ink : colours.raised },
-            date === today && { borderWidth: 2, borderColor: ink },
-          ]}
-        >
-          {streak.days[date] ? (
-            <Icon name="checkmark" size={20} tone="page" />
-          ) : (
-            <Text variant="caption">{WEEKDAY_NAMES[index]?.[0]}</Text>
-          )}
-        </View>
-      ))}
-    </Row>
-  );
-}
 
 export function StreakCard({ streak }: { streak: Streak }) {
   const go = useGo();

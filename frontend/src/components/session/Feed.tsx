@@ -1,7 +1,8 @@
 import { clamp } from '@stepwell/domain/core/numbers';
 import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
-import { useKeyboardOpen, useRoomToPin } from '../../hooks/session/useRoom';
+import { useKeyboardOpen } from '../../hooks/session/useKeyboardOpen';
+import { useRoomToPin } from '../../hooks/session/useRoomToPin';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';

@@ -1,46 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { seriesHue } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
-
-const SIDE = 168;
-const SPECKS = 14;
-
-/** A still ring of confetti round its child. */
-export function Burst({ colour, children }: { colour?: string; children: ReactNode }) {
-  const { hues } = useTheme().colours;
-  return (
-    <View
-      style={{
-        width: SIDE,
-        height: SIDE,
-        alignSelf: 'center',
-        alignItems: 'center',
-        justifyContent: 'center',
-      }}
-    >
-      <Svg aria-hidden width={SIDE} height={SIDE} viewBox="-84 -84 168 168" style={{ position: 'absolute' }}>
-        {Array.from({ length: SPECKS }, (_, place) => {
-          const speck = {
-            fill: colour ?? hues[seriesHue(place)].ink,
-            opacity: colour ? 0.55 : 1,
-            transform: `rotate(${(360 * place) / SPECKS})`,
-          };
-          return place % 2 === 0 ? (
-            <Rect key={place} x={-2} y={-80} width={4} height={13} rx={2} {...speck} />
-          ) : (
-            <Circle key={place} cy={-66} r={3} {...speck} />
-          );
-        })}
-      </Svg>
-      {children}
-    </View>
-  );
-}
 
 /** A pause between steps: a reward, or a choice to make. */
 export function Moment({ picture, heading, text }: { picture: ReactNode; heading: string; text: string }) {

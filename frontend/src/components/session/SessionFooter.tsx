@@ -3,7 +3,7 @@ import { directionsFor } from '@stepwell/domain/session/wording';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useObservable } from '../../hooks/app/useObservable';
-import { useRoomToPin } from '../../hooks/session/useRoom';
+import { useRoomToPin } from '../../hooks/session/useRoomToPin';
 import type { LiveSession } from '../../hooks/session/useSession';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import type { HandsFree } from '../../hooks/voice/useHandsFree';

@@ -13,8 +13,9 @@ import { Markdown } from '../markdown/Markdown';
 import { TutorPortrait } from '../tutors/TutorPortrait';
 import { Agenda } from './Agenda';
 import { BlockView } from './BlockView';
+import { Burst } from './Burst';
 import { InView } from './Feed';
-import { Burst, Moment } from './Moment';
+import { Moment } from './Moment';
 import { QuestionStep } from './QuestionStep';
 import { Callout, Point, StepCard, type StepLook } from './StepCard';
 

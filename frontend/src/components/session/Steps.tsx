@@ -1,7 +1,7 @@
 import type { Journey } from '@stepwell/domain/pathways/journey';
 import { tutorsOpening } from '@stepwell/domain/session/speech';
 import { View } from 'react-native';
-import { useRoomToPin } from '../../hooks/session/useRoom';
+import { useRoomToPin } from '../../hooks/session/useRoomToPin';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';

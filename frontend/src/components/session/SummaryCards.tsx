@@ -6,7 +6,7 @@ import { useLearner } from '../../hooks/app/useLearner';
 import { useObservable } from '../../hooks/app/useObservable';
 import { useGo } from '../../navigation/useGo';
 import { seriesHue } from '../../theme/colours';
-import { WeekDots } from '../home/StreakCard';
+import { WeekDots } from '../achievements/WeekDots';
 import { Button } from '../kit/Button';
 import { Card, HeroCard, ListCard } from '../kit/Card';
 import { Stack } from '../kit/Layout';
@@ -17,8 +17,8 @@ import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { TutorPortrait } from '../tutors/TutorPortrait';
+import { Burst } from './Burst';
 import { LinkDrawing } from './LinkDrawing';
-import { Burst } from './Moment';
 
 type Props = { summary: SessionSummary };
 
