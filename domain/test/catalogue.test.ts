@@ -78,5 +78,7 @@ it('names the jobs that matched skills came from, where there are any', () => {
   expect(describeBasis({ basis: 'matched', basisSources: ['Cook', 'Baker'] })).toContain(
     'from its title, using “Cook” and “Baker”.',
   );
-  expect(describeBasis({ basis: 'matched', basisSources: [] })).toContain('from its title. Your');
+  expect(describeBasis({ basis: 'matched', basisSources: [] })).toContain(
+    'from its title. Your syllabus may differ. This list may be AI-written.',
+  );
 });

@@ -13,6 +13,7 @@ import { jobNeeds, jobRecords } from './records/jobRecords';
 import { familyRecords, qualificationRecords } from './records/qualificationRecords';
 import { skillRecords } from './records/skillRecords';
 import { searchEntries } from './searchEntries';
+import { withMatchedUses } from './skills/uses';
 
 export interface Catalogue {
   records: CatalogueRecords;
@@ -35,14 +36,15 @@ function courseReadyGoals(families: LinkedFamily[], jobs: Job[]) {
 /** Merges and links the sources in memory. The same input always gives the same catalogue. */
 export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]): Catalogue {
   const goals = linkGoals(sources, builtInCourses);
-  const { families, jobs, skills } = goals;
+  const { jobs } = goals;
+  const families = goals.families.map(goals.withMatches);
   const neighbours = makeNeighbourFinder(families);
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
     job: jobRecords(jobs, families, neighbours, sources.occupations),
     jobNeeds: jobNeeds(jobs),
-    skill: skillRecords(skills),
+    skill: skillRecords(withMatchedUses(goals.skills, families, sources.curricula)),
   };
   const entries = searchEntries(goals);
   const counts = {

@@ -9,13 +9,15 @@ import { makeSkillLinker, type LinkedFamily } from './qualifications/linkSkills'
 import { findSkillUses, type SkillUses } from './skills/uses';
 
 export interface LinkedGoals {
+  /** Without the skills and jobs that are matched from a title, which are slow to find. */
   families: LinkedFamily[];
+  withMatches: (family: LinkedFamily) => LinkedFamily;
   jobs: Job[];
   skills: SkillUses[];
   curricula: Curriculum[];
 }
 
-/** Merges the sources and gives each goal its skills. This is all that search needs. */
+/** Merges the sources, as far as search needs. */
 export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): LinkedGoals {
   const { occupations, curricula } = sources;
   const courses = serveCourses(builtInCourses);
@@ -25,12 +27,12 @@ export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): Li
   );
   const matcher = makeOccupationMatcher(occupations.filter((occupation) => occupation.skills.length > 0));
 
-  const families = groupIntoFamilies(sources.qualifications).map(
-    makeSkillLinker({ sources, skills, matcher, courses, everyday }),
-  );
+  const linker = makeSkillLinker({ sources, skills, matcher, courses, everyday });
+  const families = groupIntoFamilies(sources.qualifications).map(linker.withoutMatching);
   const jobs = mergeJobs(occupations, skills, matcher).map(courses.applyTo);
   return {
     families,
+    withMatches: linker.withMatching,
     jobs,
     skills: findSkillUses([...skills.values()], jobs, families, curricula),
     curricula,

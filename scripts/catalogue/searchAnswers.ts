@@ -30,11 +30,11 @@ function readLine(line: string): SearchRequest | string {
   }
 }
 
-function skillsOf({ jobs, families, curricula }: LinkedGoals, tab: SearchTab, id: string) {
+function skillsOf({ jobs, families, curricula, withMatches }: LinkedGoals, tab: SearchTab, id: string) {
   if (tab === 'jobs') return jobs.find((job) => job.id === occupationIdOf(id))?.skills;
   for (const family of families) {
     const member = family.members.find(({ goalRef }) => goalRef === id);
-    if (member) return (ownSyllabus(curricula, family, member) ?? family).skills;
+    if (member) return (ownSyllabus(curricula, family, member) ?? withMatches(family)).skills;
   }
   return undefined;
 }

@@ -13,7 +13,9 @@ const WORDING: Record<SkillBasis, (sources: string[]) => string> = {
     `These skills come from the published list for ${occupation}.`,
   matched: (jobs) => {
     const using = jobs.length > 0 ? `, using ${listOf(jobs)}` : '';
-    return `The register lists no skills for this qualification. We matched these from its title${using}. Your syllabus may differ.`;
+    // With no occupation to name, the list is usually one of our own.
+    const author = jobs.length > 0 ? '' : ' This list may be AI-written.';
+    return `The register lists no skills for this qualification. We matched these from its title${using}. Your syllabus may differ.${author}`;
   },
   drafted: () => 'AI drafted this list of skills. It is not an official list.',
   none: () => 'Stepwell has no list of skills for this goal yet.',

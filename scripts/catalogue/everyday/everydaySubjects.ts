@@ -56,10 +56,14 @@ function readRules(files: string[], sets: SkillSets): (family: Family) => Subjec
  */
 export function readEverydaySubjects() {
   const sets = readEverydaySkills();
-  return {
-    skills: [...sets.values()].flat(),
-    ruleFor: readRules(['subjects.yaml', 'corrections.yaml'], sets),
-    fallbackFor: readRules(['fallbacks.yaml'], sets),
-  };
+  const ruleFor = readRules(['subjects.yaml', 'corrections.yaml'], sets);
+  const fallbackFor = readRules(['fallbacks.yaml'], sets);
+
+  function ownSkillsFor(family: Family): GoalSkill[] {
+    const ruled = ruleFor(family)?.skills ?? [];
+    return ruled.length > 0 ? ruled : (fallbackFor(family)?.skills ?? []);
+  }
+
+  return { skills: [...sets.values()].flat(), ruleFor, fallbackFor, ownSkillsFor };
 }
 export type EverydaySubjects = ReturnType<typeof readEverydaySubjects>;

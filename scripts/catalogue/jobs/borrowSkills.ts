@@ -4,7 +4,7 @@ import { weighted } from '../matching/termIndex';
 import type { Occupation, Skill, SkillList } from '../model';
 import { arrangeSkills } from '../skills/grouping';
 import { statementSkill } from '../skills/statement';
-import { rememberedTerms, termsOf } from '../text/terms';
+import { rememberedTerms } from '../text/terms';
 import { textKey } from '../text/tidy';
 
 const LEAST_SCORE = 0.4;
@@ -66,10 +66,10 @@ export function makeSkillLender(
 
   /** Its own tasks, and its ISCO group's skills. Such a group can be wide, so tasks also sift what it offers. */
   function ofItsKind({ title, description, tasks, isco }: Occupation): Skill[] {
-    const ownTerms = termsOf([title, description, ...tasks].join(' '));
+    const ownTerms = new Set([title, description, ...tasks].flatMap(rememberedTerms));
     const fits = ({ name }: Skill) => {
       const terms = rememberedTerms(name);
-      return tasks.length === 0 || terms.filter((term) => ownTerms.includes(term)).length > terms.length / 2;
+      return tasks.length === 0 || terms.filter((term) => ownTerms.has(term)).length > terms.length / 2;
     };
     const found = [...tasks.map(taskSkill), ...sharedIn(isco ?? '').filter(fits)];
     return found.length > 0 ? found : [taskSkill(description)];

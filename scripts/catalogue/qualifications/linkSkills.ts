@@ -54,7 +54,16 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
     return syllabus ? { basis: 'curriculum', basisSources: [], ...syllabus } : undefined;
   }
 
-  return (family: Family): LinkedFamily => {
+  function withoutMatching(family: Family): LinkedFamily {
+    const list = knownList(family) ?? {
+      basis: 'matched',
+      basisSources: [],
+      skills: everyday.ownSkillsFor(family),
+    };
+    return { ...family, builtInCourse: null, higherTierSkills: null, occupationIds: [], ...list };
+  }
+
+  function withMatching(family: Family): LinkedFamily {
     const subject = {
       terms: subjectTerms(family.subject),
       level: levelNumber(family.level),
@@ -82,5 +91,7 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
         family.members[0].stated?.jobIds ?? (standard ? [standard.id] : suited.map(({ item }) => item.id)),
       ...list,
     };
-  };
+  }
+
+  return { withoutMatching, withMatching };
 }

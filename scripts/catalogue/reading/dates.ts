@@ -38,14 +38,14 @@ export function dateReader(file: string, texts: string[]) {
 
   const read = memoized((text: string) => {
     if (/^\d{5}(\.\d+)?$/.test(text)) return addDays(SPREADSHEET_DAY_ZERO, Math.floor(Number(text)));
-    const dates = patterns.map((pattern) => parse(simplified(text), pattern, CENTURY_PIVOT));
-    const date = dates.find((candidate) => candidate.getFullYear() > 1900);
-    return date ? format(date, 'yyyy-MM-dd') : null;
+    const readAs = (pattern: string) => parse(simplified(text), pattern, CENTURY_PIVOT);
+    const pattern = patterns.find((candidate) => readAs(candidate).getFullYear() > 1900);
+    return pattern ? format(readAs(pattern), 'yyyy-MM-dd') : null;
   });
 
   return (text: string, rowNumber: number): LocalDate | null => {
     if (!text) return null;
-    const date = read(text);
+    const date = read(text.replace(TIME, ''));
     if (!date)
       throw fileProblem(file, `row ${rowNumber} has "${text}" where a date belongs. Use YYYY-MM-DD.`);
     return date;

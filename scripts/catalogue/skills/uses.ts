@@ -42,13 +42,7 @@ function everySkillOf({ basis, subject, skills }: LinkedFamily, curricula: Curri
 
 const topicKey = (text: string) => nameTerms(text).toSorted().join();
 
-/** Our own skills are left out unless some goal uses them. */
-export function findSkillUses(
-  skills: Skill[],
-  jobs: Job[],
-  families: LinkedFamily[],
-  curricula: Curriculum[],
-): SkillUses[] {
+function familiesBySkill(skills: Skill[], families: LinkedFamily[], curricula: Curriculum[]) {
   const popularFirst = families.filter(isOpen).sort((a, b) => b.members.length - a.members.length);
   const topics = groupBy(
     skills.filter(({ name }) => name.length <= LONGEST_TOPIC),
@@ -62,12 +56,22 @@ export function findSkillUses(
       ({ id }) => id,
     );
   };
+  return usersBySkill(popularFirst, taughtBy);
+}
+
+/** Our own skills are left out unless some goal uses them. */
+export function findSkillUses(
+  skills: Skill[],
+  jobs: Job[],
+  families: LinkedFamily[],
+  curricula: Curriculum[],
+): SkillUses[] {
   const bestKnownFirst = jobs.toSorted(
     (a, b) =>
       Number(a.source === 'ons') - Number(b.source === 'ons') || b.otherTitles.length - a.otherTitles.length,
   );
   const jobsUsing = usersBySkill(bestKnownFirst, (job) => job.skills);
-  const familiesUsing = usersBySkill(popularFirst, taughtBy);
+  const familiesUsing = familiesBySkill(skills, families, curricula);
   return skills
     .map((skill) => ({
       skill,
@@ -75,4 +79,18 @@ export function findSkillUses(
       families: familiesUsing.get(skill.id) ?? [],
     }))
     .filter((uses) => uses.skill.source !== 'own' || countUses(uses) > 0);
+}
+
+/** A skill that matching has displaced from every list keeps the qualifications on its subject. */
+export function withMatchedUses(
+  all: SkillUses[],
+  matched: LinkedFamily[],
+  curricula: Curriculum[],
+): SkillUses[] {
+  const familiesUsing = familiesBySkill(
+    all.map(({ skill }) => skill),
+    matched,
+    curricula,
+  );
+  return all.map((uses) => ({ ...uses, families: familiesUsing.get(uses.skill.id) ?? uses.families }));
 }

@@ -64,6 +64,7 @@ function readUnitGroups(folder: string) {
 /** The natural word order loses capitals ("Esol tutor") that the indexed form keeps ("Tutor, ESOL"). */
 function withAcronyms(title: string, indexedAs: string): string {
   const acronyms: string[] = indexedAs.match(/\b[A-Z]{2,}\b/g) ?? [];
+  if (acronyms.length === 0) return title;
   return title.replace(/\w+/g, (word) => (acronyms.includes(word.toUpperCase()) ? word.toUpperCase() : word));
 }
 
