@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium, type Browser, type Page } from '@playwright/test';
@@ -81,9 +82,16 @@ async function main() {
     .filter((name) => !['run', 'tour'].includes(name));
   const browser = await chromium.launch(launchOptions);
   let faults = 0;
-  for (const look of LOOKS.filter(({ name }) => values.look?.includes(name) ?? true)) {
-    for (const feature of values.tour ?? features) faults += await replay(browser, feature, look);
+  const waiting = LOOKS.filter(({ name }) => values.look?.includes(name) ?? true)
+    .flatMap((look) => (values.tour ?? features).map((feature) => ({ look, feature })))
+    .values();
+  async function replayWhatIsWaiting() {
+    for (const { look, feature } of waiting) {
+      const found = await replay(browser, feature, look);
+      faults += found;
+    }
   }
+  await Promise.all(Array.from({ length: availableParallelism() }, replayWhatIsWaiting));
   await browser.close();
   console.log(`${faults} faults. The pictures are in ${values.out}.`);
   process.exit(faults === 0 ? 0 : 1);
