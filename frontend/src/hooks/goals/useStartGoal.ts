@@ -1,6 +1,7 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { useGo } from '../../navigation/useGo';
+import { useLeaveDiscover } from '../discover/useLeaveDiscover';
 import { useChoosePathway } from '../pathways/useChosenJourney';
 import { useCreatePathway } from '../pathways/usePathwayActions';
 import { useOpenPathways } from '../pathways/usePathways';
@@ -19,8 +20,10 @@ export function useStartGoal(goal: GoalKey) {
   const choose = useChoosePathway();
   const create = useCreatePathway();
   const begun = useBegunPathway(goal);
+  const leaveDiscover = useLeaveDiscover();
 
   function open({ id, status }: Pathway) {
+    leaveDiscover();
     if (status === 'draft') return go.to('Plan', { pathwayId: id });
     choose(id);
     go.to('Pathway');

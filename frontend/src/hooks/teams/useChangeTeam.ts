@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { collectionKey, documentKey } from '../../services/account/queryCache';
 import { callKey, useCallAction } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
+import { useLeaveDiscover } from '../discover/useLeaveDiscover';
 import { ACCOUNT_PATH } from '../profile/useAccount';
 
 /** A change to a team can also change the caller's own pathways and role. */
@@ -33,5 +34,10 @@ export function useChangeTeam(onDone?: () => void) {
 }
 
 export function useJoinTeam() {
-  return useCallAction(joinTeam, useRefreshTeams());
+  const refresh = useRefreshTeams();
+  const leaveDiscover = useLeaveDiscover();
+  return useCallAction(joinTeam, () => {
+    leaveDiscover();
+    refresh();
+  });
 }

@@ -1,5 +1,6 @@
 import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
 import { isFailure } from '@stepwell/domain/core/failure';
+import { myTeamsView } from '@stepwell/domain/teams/views';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsShowing } from '../../navigation/useIsShowing';
 import { loadingOf, type Loading } from '../app/loading';
@@ -34,4 +35,8 @@ export function useTeamView<View extends Callable>(
   const lostAccess = isFailure(query.error, 'forbidden', 'notFound');
   const stranded = query.isPlaceholderData && query.isPaused;
   return loadingOf(query, lostAccess || stranded ? undefined : query.data);
+}
+
+export function useMyTeams() {
+  return useTeamView(myTeamsView, { view: 'myTeams' }, 'kept');
 }

@@ -4,6 +4,7 @@ import { MorePuzzles } from '../../components/adaptation/MorePuzzles';
 import { ProfileAnswers } from '../../components/adaptation/ProfileAnswers';
 import { ResetProfile } from '../../components/adaptation/ResetProfile';
 import { Strengths } from '../../components/adaptation/Strengths';
+import { DISCOVER_CARDS } from '../../components/discover/discoverCards';
 import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
@@ -14,7 +15,8 @@ import { useGo } from '../../navigation/useGo';
 const OPENING = 'What Stepwell changes for you, and why. You decide what stays on.';
 
 export function HowILearnScreen() {
-  const { discoverFinished } = useProfile();
+  const { discoverFinished, discoverCard } = useProfile();
+  const leftPartWay = discoverCard > 0 && discoverCard < DISCOVER_CARDS.length;
   const { choices } = useTeaching();
   const go = useGo();
   const spoken = choices
@@ -27,7 +29,7 @@ export function HowILearnScreen() {
       speech={[OPENING, ...spoken].join('\n\n')}
     >
       <Text tone="quiet">{OPENING}</Text>
-      {!discoverFinished && (
+      {(!discoverFinished || leftPartWay) && (
         <Notice
           message="You have not finished Discover. Your answers so far are saved."
           action={{ label: 'Finish Discover', onPress: () => go.fromHome('Discover') }}

@@ -10,6 +10,7 @@ import { Waiting } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
 import { Text } from '../../components/kit/Text';
 import { RouteStrip } from '../../components/pathway/RouteStrip';
+import { ManagedTeams } from '../../components/teams/ManagedTeams';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useNow, useToday } from '../../hooks/app/useToday';
@@ -24,7 +25,8 @@ export function HomeScreen() {
   // A manager can assign a pathway at any time.
   useRefreshOnReturn(PATHWAYS);
 
-  const firstName = useAccount().data?.displayName.split(' ')[0];
+  const account = useAccount().data;
+  const firstName = account?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
   const [journey, ...others] = journeys.data ?? [];
 
@@ -50,6 +52,7 @@ export function HomeScreen() {
             </Card>
           )}
           <OtherPathways journeys={others} />
+          {account?.role === 'manager' && <ManagedTeams />}
         </>
       ) : (
         <Waiting source={journeys} skeleton={[190, 130, 84, 70]} />

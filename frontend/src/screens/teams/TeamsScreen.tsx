@@ -1,5 +1,3 @@
-import { countOf, factLine } from '@stepwell/domain/core/wording';
-import { myTeamsView } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
 import { ListCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -7,16 +5,18 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
 import { Screen } from '../../components/kit/Screen';
 import { Section } from '../../components/kit/Section';
+import { ManagedTeams } from '../../components/teams/ManagedTeams';
 import { TeamNameSheet } from '../../components/teams/TeamNameSheet';
-import { reviewFigure, shortDate } from '../../components/teams/teamWords';
 import { useServices } from '../../hooks/app/useServices';
-import { useTeamView } from '../../hooks/teams/useTeamView';
+import { useLeaveDiscover } from '../../hooks/discover/useLeaveDiscover';
+import { useMyTeams } from '../../hooks/teams/useTeamView';
 import { useGo } from '../../navigation/useGo';
 
 export function TeamsScreen() {
   const go = useGo();
   const { newId } = useServices();
-  const teams = useTeamView(myTeamsView, { view: 'myTeams' }, 'kept');
+  const teams = useMyTeams();
+  const leaveDiscover = useLeaveDiscover();
   const [newTeamId, setNewTeamId] = useState<string | null>(null);
   return (
     <Screen
@@ -33,29 +33,7 @@ export function TeamsScreen() {
                 message="In a team, a manager assigns training and sees who is up to date. Your own learning stays private."
               />
             )}
-            {managed.length > 0 && (
-              <Section title="Teams you manage">
-                <ListCard>
-                  {managed.map(({ id, name, closedOn, memberCount, reviewCount }) => (
-                    <ListRow
-                      key={id}
-                      icon={closedOn ? 'archive' : 'stats-chart'}
-                      hue={closedOn ? 'neutral' : 'accent'}
-                      title={name}
-                      detail={
-                        closedOn
-                          ? `Closed ${shortDate(closedOn)} · records kept`
-                          : factLine(
-                              countOf(memberCount, 'member'),
-                              reviewCount > 0 && `${reviewFigure(reviewCount)} to review`,
-                            )
-                      }
-                      onPress={() => go.to('Team', { teamId: id })}
-                    />
-                  ))}
-                </ListCard>
-              </Section>
-            )}
+            <ManagedTeams />
             {joined.length > 0 && (
               <Section title="Teams you are in">
                 <ListCard>
@@ -97,7 +75,10 @@ export function TeamsScreen() {
         <TeamNameSheet
           action="create"
           teamId={newTeamId}
-          onDone={() => go.to('Team', { teamId: newTeamId })}
+          onDone={() => {
+            leaveDiscover();
+            go.to('Team', { teamId: newTeamId });
+          }}
           onClose={() => setNewTeamId(null)}
         />
       )}
