@@ -1,6 +1,7 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
 import type { SearchEntries } from '@stepwell/domain/catalogue/searchEntry';
+import { sumBy } from '@stepwell/domain/core/numbers';
 import type { BuiltInCourse } from '../content/loadCourse';
 import { uniqueBy } from './collections';
 import type { Job } from './jobs/mergeJobs';
@@ -49,7 +50,7 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
   const entries = searchEntries(goals);
   const counts = {
     qualifications: records.qualification.size,
-    jobs: jobs.reduce((titles, job) => titles + 1 + job.otherTitles.length, 0),
+    jobs: sumBy(jobs, (job) => 1 + job.otherTitles.length),
     skills: entries.skills.length,
   };
   const overview = { counts, sources: sources.credits, courseReady: courseReadyGoals(families, jobs) };

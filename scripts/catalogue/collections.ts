@@ -1,19 +1,4 @@
-export function append<Key, Item>(lists: Map<Key, Item[]>, key: Key, item: Item): void {
-  const list = lists.get(key);
-  if (list) list.push(item);
-  else lists.set(key, [item]);
-}
-
-export type NonEmpty<Item> = [Item, ...Item[]];
-
-export function groupBy<Key, Item>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => Key,
-): Map<Key, NonEmpty<Item>> {
-  const groups = new Map<Key, NonEmpty<Item>>();
-  for (const item of items) append(groups, keyOf(item), item);
-  return groups;
-}
+import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
 
 /** Keeps the first item with each key. */
 export function uniqueBy<Item>(items: Iterable<Item>, keyOf: (item: Item) => unknown): Item[] {

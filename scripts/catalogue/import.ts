@@ -1,6 +1,7 @@
 import { parseArgs } from 'node:util';
 import { Failure } from '@stepwell/domain/core/failure';
 import { loadBuiltInCourses } from '../content/loadCourse';
+import { runCommand } from '../runCommand';
 import { buildCatalogue } from './build';
 import { download, DOWNLOADS } from './download';
 import { publishCatalogue } from './publish';
@@ -35,7 +36,4 @@ async function importCatalogue() {
   console.log(describeImport(catalogue, skipped));
 }
 
-importCatalogue().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(importCatalogue);

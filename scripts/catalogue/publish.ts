@@ -16,11 +16,11 @@ import { writeSearchIndex } from '@stepwell/backend/catalogue/search/indexStore'
 import type { CorePorts } from '@stepwell/backend/core/endpoint';
 import { publishCourse } from '@stepwell/backend/courses/store';
 import { Failure } from '@stepwell/domain/core/failure';
+import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Catalogue } from './build';
-import { groupBy } from './collections';
 
 const BUCKETS_AT_ONCE = 16;
 
@@ -32,8 +32,7 @@ async function writeRecords(
   from: EditionStore | null,
 ) {
   const fresh = groupBy(records, ([id]) => bucketOf(kind, id));
-  const rounds = groupBy(bucketNumbers(kind), (bucket) => Math.floor(bucket / BUCKETS_AT_ONCE));
-  for (const buckets of rounds.values()) {
+  for (const buckets of chunked(bucketNumbers(kind), BUCKETS_AT_ONCE)) {
     const earlier = from && kind !== 'jobNeeds' ? await from.readBuckets(kind, buckets) : [];
     const merged = groupBy([...earlier, ...buckets.flatMap((bucket) => fresh.get(bucket) ?? [])], ([id]) =>
       bucketOf(kind, id),

@@ -1,6 +1,6 @@
+import { groupBy } from '@stepwell/domain/core/lists';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import type { Catalogue } from './build';
-import { groupBy } from './collections';
 import type { Skipped } from './sources/readSources';
 
 /** What an import loaded and what it left out, for the operator. */

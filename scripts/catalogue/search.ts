@@ -1,6 +1,7 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { loadBuiltInCourses } from '../content/loadCourse';
+import { runCommand } from '../runCommand';
 import { linkGoals } from './linkGoals';
 import { makeAnswerer } from './searchAnswers';
 import { readSources } from './sources/readSources';
@@ -16,7 +17,4 @@ async function main(): Promise<void> {
   }
 }
 
-main().catch((error: unknown) => {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-});
+runCommand(main);

@@ -4,7 +4,8 @@ import type {
   SearchEntries,
   SkillEntry,
 } from '@stepwell/domain/catalogue/searchEntry';
-import { commonest, groupBy, highest } from './collections';
+import { groupBy } from '@stepwell/domain/core/lists';
+import { commonest, highest } from './collections';
 import type { Job } from './jobs/mergeJobs';
 import type { LinkedGoals } from './linkGoals';
 import type { LinkedFamily } from './qualifications/linkSkills';

@@ -1,4 +1,5 @@
-import { groupBy, highest, memoized } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
+import { highest, memoized } from '../collections';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
 import { weighted } from '../matching/termIndex';
 import type { Occupation, Skill, SkillList } from '../model';

@@ -1,4 +1,5 @@
-import { commonest, groupBy, highest, memoized, uniqueBy, type NonEmpty } from '../collections';
+import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
+import { commonest, highest, memoized, uniqueBy } from '../collections';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
 import { usualLevel } from '../matching/subject';
 import type { Occupation, Skill } from '../model';

@@ -1,4 +1,5 @@
-import { append, commonest } from '../collections';
+import { append } from '@stepwell/domain/core/lists';
+import { commonest } from '../collections';
 import type { Occupation } from '../model';
 import { textKey } from '../text/tidy';
 

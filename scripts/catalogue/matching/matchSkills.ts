@@ -1,5 +1,5 @@
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
-import { groupBy } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
 import type { SubjectRule } from '../everyday/everydaySubjects';
 import type { Occupation, Skill, SkillList } from '../model';
 import { arrangeSkills } from '../skills/grouping';

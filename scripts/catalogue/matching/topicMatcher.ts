@@ -1,4 +1,5 @@
-import { append, uniqueBy } from '../collections';
+import { append } from '@stepwell/domain/core/lists';
+import { uniqueBy } from '../collections';
 import type { Occupation, Skill } from '../model';
 import { rememberedTerms, termsOf } from '../text/terms';
 import { levelFit, nameTerms, sectorFit, usualLevel, type Subject } from './subject';

@@ -1,6 +1,7 @@
 import type { Level } from '@stepwell/domain/catalogue/levels';
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
-import { commonest, groupBy, type NonEmpty } from '../collections';
+import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
+import { commonest } from '../collections';
 import type { Qualification } from '../model';
 import { idFromText } from '../text/tidy';
 import { parseTitle, type ParsedTitle } from './title';

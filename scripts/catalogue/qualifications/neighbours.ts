@@ -1,4 +1,5 @@
-import { groupBy, uniqueBy } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
+import { uniqueBy } from '../collections';
 import { isOpen } from '../links';
 import { workTerms } from '../matching/occupationMatcher';
 import { levelNumber, sectorFit, subjectTerms } from '../matching/subject';

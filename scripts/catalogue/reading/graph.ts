@@ -1,5 +1,6 @@
+import { append } from '@stepwell/domain/core/lists';
 import { Parser } from 'n3';
-import { append, memoized } from '../collections';
+import { memoized } from '../collections';
 import { tidy } from '../text/tidy';
 import { parseFile } from './files';
 

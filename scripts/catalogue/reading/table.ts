@@ -6,7 +6,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet may put a title and notes above the header, within this many characters. */
 const HEADER_SEARCH_LENGTH = 20_000;
 
-export type Row<Field extends string> = Record<Field, string> & { rowNumber: number };
+type Row<Field extends string> = Record<Field, string> & { rowNumber: number };
 
 /** The row and delimiter that give most of the wanted headings. */
 function findHeader(text: string, headings: string[]) {

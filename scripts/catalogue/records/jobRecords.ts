@@ -1,6 +1,7 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
-import { append, uniqueBy } from '../collections';
+import { append } from '@stepwell/domain/core/lists';
+import { uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { makeUsualRouteFinder } from '../jobs/usualRoutes';
 import { isOpen, linkToFamily, linkToJob } from '../links';

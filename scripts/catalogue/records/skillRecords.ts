@@ -1,5 +1,5 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
-import { groupBy } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
 import { linkToFamily, linkToJob } from '../links';
 import type { Skill } from '../model';
 import { countUses, GOALS_SHOWN, type SkillUses } from '../skills/uses';

@@ -1,5 +1,6 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
-import { groupBy, uniqueBy } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
+import { uniqueBy } from '../collections';
 import type { Skill } from '../model';
 
 /** A heading with fewer skills than this would make a module too small to be worth its quiz. */

@@ -1,5 +1,6 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
-import { append, groupBy, uniqueBy } from '../collections';
+import { append, groupBy } from '@stepwell/domain/core/lists';
+import { uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
 import { isOpen } from '../links';
 import { nameTerms } from '../matching/subject';

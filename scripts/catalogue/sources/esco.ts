@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { append } from '../collections';
+import { append } from '@stepwell/domain/core/lists';
 import { parseIsco, sectorOfIsco } from '../jobs/isco';
 import { cleanJobTitles } from '../jobs/titles';
 import type { Occupation, Skill, SourceReader } from '../model';

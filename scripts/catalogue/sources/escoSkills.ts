@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { groupBy } from '../collections';
+import { groupBy } from '@stepwell/domain/core/lists';
 import type { Skill, Skip } from '../model';
 import { readTable } from '../reading/table';
 import { broadestGroup } from '../skills/grouping';

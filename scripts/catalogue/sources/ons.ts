@@ -1,5 +1,6 @@
 import { join } from 'node:path';
-import { groupBy, highest, type NonEmpty } from '../collections';
+import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
+import { highest } from '../collections';
 import { parseIsco, sectorOfIsco } from '../jobs/isco';
 import { cleanJobTitles } from '../jobs/titles';
 import type { Occupation, Skip, SourceReader } from '../model';

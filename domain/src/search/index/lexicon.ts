@@ -1,3 +1,5 @@
+import { append } from '../../core/lists';
+import { sumBy } from '../../core/numbers';
 import { SEARCH_TABS, type SearchTab } from '../contract';
 import { UNDERSTOOD_WORDS } from '../query/understoodWords';
 import { rootOf, singularOf } from '../text/endings';
@@ -49,12 +51,12 @@ export function openLexicon(vocabulary: Vocabulary, tab: SearchTab): Lexicon {
   const words = vocabulary.words.map((text, id) => ({ id, text, count: counts[id] ?? 0 }));
   const placeOf = (text: string) => firstPassing(words, (word) => word.text >= text);
   const countOnAllTabs = ({ id }: Word) =>
-    SEARCH_TABS.reduce((total, each) => total + (vocabulary.tabs[each].counts[id] ?? 0), 0);
+    sumBy(SEARCH_TABS, (each) => vocabulary.tabs[each].counts[id] ?? 0);
 
   const byRoot = new Map<string, Word[]>();
   for (const word of words.filter(({ count }) => count > 0)) {
     const root = rootOf(word.text);
-    byRoot.set(root, [...(byRoot.get(root) ?? []), word]);
+    append(byRoot, root, word);
   }
 
   function find(text: string) {

@@ -1,3 +1,4 @@
+import { sum } from '../../core/numbers';
 import type { Lexicon } from '../index/lexicon';
 import type { Row } from '../index/shapes';
 import type { Reading } from '../query/readings';
@@ -37,7 +38,7 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
   const matchOf = makeMatcher(terms, weights.length);
   const importance = Float64Array.from(terms, (term) => importanceOf(term, lexicon));
   const worths = importance.map((each, place) => each * (terms[place]?.standsFor ?? 1));
-  const totalWorth = worths.reduce((total, each) => total + each, 0);
+  const totalWorth = sum(worths);
   /** For the row in hand, its best answer to each term. */
   const qualities = new Float64Array(terms.length);
 

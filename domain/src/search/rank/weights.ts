@@ -1,3 +1,4 @@
+import { clamp, sumBy } from '../../core/numbers';
 import type { SearchTab } from '../contract';
 import type { Lexicon } from '../index/lexicon';
 import type { Term } from '../query/terms';
@@ -46,7 +47,7 @@ export function titleWeights({ words, tab }: Lexicon): Float32Array {
   });
 }
 
-export const resultsWith = ({ matches }: Term) => matches.reduce((total, { word }) => total + word.count, 0);
+export const resultsWith = ({ matches }: Term) => sumBy(matches, ({ word }) => word.count);
 
 /** In "prison officer", the subject matters more than the rank. */
 const GENERAL_WORDS = wordSet(`
@@ -63,5 +64,5 @@ export function importanceOf(term: Term, { resultCount }: Lexicon): number {
   if (term.optional) return 0;
   if (GENERAL_WORDS.has(term.text)) return IMPORTANCE.general;
   const rarity = IMPORTANCE.perRarity * Math.log((resultCount + 1) / (resultsWith(term) + 1));
-  return Math.max(IMPORTANCE.commonest, Math.min(1, rarity));
+  return clamp(rarity, IMPORTANCE.commonest, 1);
 }
