@@ -5,7 +5,7 @@ import { givesAnswerAway } from '@stepwell/domain/tutor/answerGuard';
 import { characterIdSchema, DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
 import type { Said } from '@stepwell/domain/tutor/moment';
 import { judgeReplyPrompt } from '@stepwell/prompts/judgeReply';
-import { spread } from '../../bench/searchTiming';
+import { spread } from '../../bench/timing';
 import type { Dialogue } from './dialogues';
 
 export function outOf(results: boolean[]): string {
