@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, Rect } from 'react-native-svg';
 import { radius, space } from '../../theme/metrics';
 import { Card } from '../kit/Card';
 import { Text } from '../kit/Text';
