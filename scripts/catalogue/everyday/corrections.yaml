@@ -59,3 +59,9 @@
 - { title: ^business support$, jobs: [Business administrator] }
 - { title: '^(operational )?(leaders|managers) (and|&) (leaders|managers)$', jobs: [Operations manager] }
 - { title: '^(developing )?leadership skills$', upToLevel: 3, jobs: [Team leader] }
+
+# T Levels, by the occupations that they are built on.
+- { title: ^digital business services$, jobs: [Data technician] }
+- { title: ^onsite construction$, jobs: [Carpentry and joinery, Bricklayer, Plasterer] }
+- { title: '^agriculture,? land management and production$', jobs: [Crop technician, Livestock unit technician] }
+- { title: ^legal services$, upToLevel: 3, jobs: [Paralegal] }
