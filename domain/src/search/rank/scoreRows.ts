@@ -1,4 +1,3 @@
-import { sum } from '../../core/numbers';
 import type { Lexicon } from '../index/lexicon';
 import type { Row } from '../index/shapes';
 import type { Reading } from '../query/readings';
@@ -38,7 +37,7 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
   const matchOf = makeMatcher(terms, weights.length);
   const importance = Float64Array.from(terms, (term) => importanceOf(term, lexicon));
   const worths = importance.map((each, place) => each * (terms[place]?.standsFor ?? 1));
-  const totalWorth = sum(worths);
+  const totalWorth = worths.reduce((total, each) => total + each, 0);
   /** For the row in hand, its best answer to each term. */
   const qualities = new Float64Array(terms.length);
 
