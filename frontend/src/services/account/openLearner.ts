@@ -35,6 +35,7 @@ export async function openLearner(services: Services, user: SignedInUser) {
     async settle(item) {
       if (item.earns) await copy.refresh();
       absorbSent(cache.queryClient, item);
+      await cache.saveNow();
     },
   });
 

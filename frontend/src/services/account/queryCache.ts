@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
@@ -11,6 +12,7 @@ import { collectionAfter, documentAfter } from '../outbox/overlay';
 import type { DeviceStore, DocumentData, ListQuery } from '../services';
 
 const FOLDER = 'saved';
+const FILE = 'queries';
 /** Raise this when a cached reply changes shape. The server holds the real data, so nothing is lost. */
 const CACHE_VERSION = '1';
 const FRESH_MS = 30_000;
@@ -40,7 +42,7 @@ export async function openQueryCache(store: DeviceStore) {
       shouldDehydrateQuery: ({ meta, state }) => meta?.keep === true && state.data !== undefined,
     },
     persister: createAsyncStoragePersister({
-      key: 'queries',
+      key: FILE,
       throttleTime: 200,
       storage: {
         getItem: (name) => store.read(FOLDER, name),
@@ -52,7 +54,17 @@ export async function openQueryCache(store: DeviceStore) {
   await persistQueryClientRestore(options);
   // Saved data shows at once, and each start also checks it against the server.
   await queryClient.invalidateQueries({ refetchType: 'none' });
-  return { queryClient, close: persistQueryClientSubscribe(options) };
+
+  const persistClient = (client: unknown) => store.write(FOLDER, FILE, JSON.stringify(client));
+  return {
+    queryClient,
+    /** Skips the persister's delay. A full disk loses only this copy, so it is not an error. */
+    saveNow: () =>
+      persistQueryClientSave({ ...options, persister: { ...options.persister, persistClient } }).catch(
+        () => {},
+      ),
+    close: persistQueryClientSubscribe(options),
+  };
 }
 
 /** Moves a sent item's changes into the cache, so nothing flickers when it leaves the outbox. */
