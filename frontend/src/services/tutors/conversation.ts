@@ -16,6 +16,7 @@ import { observable } from '../observable';
 import type { Server } from '../services';
 
 const TOO_SLOW = 'The tutor took too long to reply. Your message is kept.';
+const FROM_BEFORE = 'These earlier replies came from AI or from the lesson’s own text.';
 const FROM_LESSON = 'This reply comes from the lesson.';
 const FROM_AI = 'AI replies can have mistakes.';
 const TOO_LONG = `That message is too long. Use ${MAX_MESSAGE_LENGTH.toLocaleString('en-GB')} characters or fewer.`;
@@ -73,7 +74,12 @@ function requestFor({ characterId, courseId, pathwayId, lesson, asked, answers }
 
 /** One session's chat. A message joins the thread only with its reply, so no retry can double a turn. */
 export function openConversation(server: Pick<Server, 'call'>, saved: Message[]) {
-  const state = observable<ChatState>({ turns: saved, thinking: null, problem: null, notice: null });
+  const state = observable<ChatState>({
+    turns: saved,
+    thinking: null,
+    problem: null,
+    notice: saved.length > 0 ? FROM_BEFORE : null,
+  });
   /** Apart from the rest, so that typing redraws only the box. */
   const typed = observable('');
   const change = (changes: Partial<ChatState>) => state.set({ ...state.get(), ...changes });
