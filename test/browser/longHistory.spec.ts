@@ -9,7 +9,9 @@ import { gate } from './support/goals';
 
 test('a new device’s Home does not wait for its first sync', async ({ page }) => {
   const sam = await createLearner(ports);
-  await study(ports, sam, await startPathway(ports, sam, 'food-safety'), [-400, -2, -1].map(daysFromToday));
+  await study(ports, sam, await startPathway(ports, sam, 'food-safety'), [-2, -1].map(daysFromToday));
+  // On a course of its own, so that no later session goes over it and it is certain to be due.
+  await study(ports, sam, await startPathway(ports, sam, 'team-leading'), [daysFromToday(-400)]);
   const firstSync = gate();
   await page.route('**/syncProgress', (route) => firstSync.opened.then(() => route.continue()));
 
