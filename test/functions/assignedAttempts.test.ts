@@ -66,7 +66,7 @@ describe('an assigned quiz', () => {
   it('is still marked, and still sealed, if it syncs after the learner has left the team', async () => {
     const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
     const offline = await prepare();
-    await pathwayRef.update({ assignment: null, formerTeamName: 'Kitchen' });
+    await pathwayRef.update({ assignment: null, wasAssigned: true });
     expect(await handIn(ports, caller, offline)).toMatchObject({
       status: 'passed',
       mark: { questions: null },

@@ -9,7 +9,6 @@ import { markQuiz } from '@stepwell/domain/assessments/callables';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import { markPaper } from '@stepwell/domain/assessments/markQuiz';
 import { Failure } from '@stepwell/domain/core/failure';
-import { assignedBy } from '@stepwell/domain/pathways/pathway';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
@@ -34,7 +33,7 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   const isTheDraw =
     bank?.assessmentId === assessment.id &&
     // Sealed questions on a personal pathway would let someone try out keys where no manager sees it.
-    (bank.sealed ? assignedBy(pathway) !== undefined : pathway.assignment === null) &&
+    (bank.sealed === (pathway.assignment !== null) || pathway.wasAssigned) &&
     asked.map(({ id }) => id).join() === answers.map(({ questionId }) => questionId).join();
   if (!isTheDraw)
     return settle(ports, attempt, () => verdictOf({ status: 'notCounted', problem: NOT_THE_DRAW }));

@@ -75,7 +75,7 @@ function pathwayChange({ teamName }: Assignment, before: Standing, after: Standi
   if (after?.pathwayId !== before.pathwayId) {
     return {
       assignment: null,
-      formerTeamName: teamName,
+      wasAssigned: true,
       ...(before.stage === 'notStarted' && { status: 'paused' }),
     };
   }

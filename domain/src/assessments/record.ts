@@ -2,7 +2,6 @@ import type { LocalDate } from '../core/dates';
 import { dateInWords } from '../core/dateWords';
 import { assessmentsOf, conceptsOf, type AssessmentOutline } from '../courses/outline';
 import type { Journey } from '../pathways/journey';
-import { assignedBy } from '../pathways/pathway';
 import type { Progress } from '../progress/state';
 import type { Attempt } from './attempt';
 import type { Evidence } from './evidence';
@@ -75,7 +74,7 @@ function goalRecordOf(
   return {
     pathwayId: pathway.id,
     title: pathway.title,
-    standing: assignedBy(pathway) ? `${stage} · Assigned by ${assignedBy(pathway)}` : stage,
+    standing: pathway.assignment ? `${stage} · Assigned by ${pathway.assignment.teamName}` : stage,
     skillCount: skills.length,
     shownSkills: skills.filter(({ id }) => concepts[id]?.shownOn).map(({ id, label }) => ({ id, label })),
     passes: passed.map(({ assessment, passedOn, bestScore, attempt }) => {

@@ -45,8 +45,8 @@ export const pathwaySchema = z.object({
   assignment: z
     .object({ id: idSchema, teamId: idSchema, teamName: z.string(), dueDate: localDateSchema })
     .nullable(),
-  /** Set when an assigned pathway becomes the learner's own. */
-  formerTeamName: z.string().optional(),
+  /** Set when an assigned pathway becomes the learner's own. It names no team, because a team can be erased. */
+  wasAssigned: z.boolean().optional(),
   createdAt: instantSchema,
   ...planSchema.shape,
   characterId: characterIdSchema,
@@ -56,8 +56,3 @@ export const pathwaySchema = z.object({
   projectedEnd: localDateSchema,
 });
 export type Pathway = z.infer<typeof pathwaySchema>;
-
-/** The name of the team that assigned a pathway, even if it has since left the team. */
-export function assignedBy({ assignment, formerTeamName }: Pathway): string | undefined {
-  return assignment?.teamName ?? formerTeamName;
-}
