@@ -20,6 +20,8 @@ import { readDashboard, readExport, readMembers, readRecords, readStandings, rea
 import { readMembership, readMyTeams } from './memberViews';
 import { readEvidence, readQueue, readWork } from './reviews';
 
+type ViewInput = z.ZodObject<{ view: z.ZodLiteral<string> }>;
+
 export function makeReadTeams(ports: AssessmentPorts) {
   /** The reply goes through the view's schema, which drops every field that it does not name. */
   function open<Input extends z.ZodType, Output extends z.ZodType>(
@@ -53,9 +55,10 @@ export function makeReadTeams(ports: AssessmentPorts) {
     work: forManager(workView, readWork),
     evidence: forManager(evidenceView, readEvidence),
   };
+  const inputs = Object.values(views).map(({ callable }) => callable.input) as [ViewInput, ...ViewInput[]];
   const anyView = defineCallable({
     name: teamView.name,
-    input: z.looseObject({ view: z.enum(Object.keys(views)) }),
+    input: z.discriminatedUnion('view', inputs),
     output: z.unknown(),
     timeoutSeconds: evidenceView.timeoutSeconds,
   });
