@@ -17,7 +17,6 @@ export type ScriptedReply =
 
 const bodySchema = z.looseObject({
   model: z.string(),
-  stream: z.boolean().optional(),
   messages: z.array(z.object({ role: z.string(), content: z.string() })),
 });
 
@@ -44,7 +43,7 @@ export async function startModelServer() {
     const text = body.messages.map(({ content }) => content).join('\n');
     const request = { body, text, path: incoming.url, authorization: incoming.headers.authorization };
     requests.push(request);
-    await send(response, queue.shift() ?? (await responder(request)), body.stream === true);
+    await send(response, queue.shift() ?? (await responder(request)));
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
@@ -73,10 +72,9 @@ export async function startModelServer() {
   };
 }
 
-async function send(response: ServerResponse, reply: ScriptedReply, streamed: boolean): Promise<void> {
-  if (typeof reply === 'string') return send(response, { text: reply }, streamed);
-  if ('json' in reply)
-    return send(response, { text: JSON.stringify(reply.json), delayMs: reply.delayMs }, streamed);
+async function send(response: ServerResponse, reply: ScriptedReply): Promise<void> {
+  if (typeof reply === 'string') return send(response, { text: reply });
+  if ('json' in reply) return send(response, { text: JSON.stringify(reply.json), delayMs: reply.delayMs });
   if ('status' in reply) {
     response.writeHead(reply.status, { 'content-type': 'application/json', ...reply.headers });
     response.end(JSON.stringify({ error: { message: 'A scripted failure.', type: 'server_error' } }));
@@ -85,25 +83,16 @@ async function send(response: ServerResponse, reply: ScriptedReply, streamed: bo
   if ('stall' in reply && reply.stall === 'beforeHeaders') return;
   if ('text' in reply) await pause(reply.delayMs ?? 0);
 
-  response.writeHead(200, { 'content-type': streamed ? 'text/event-stream' : 'application/json' });
+  response.writeHead(200, { 'content-type': 'application/json' });
   if ('stall' in reply) {
-    response.write(streamed ? chunk({ content: 'Half a ' }) : '{"choices":[');
+    response.write('{"choices":[');
     return;
   }
   const finish = ('text' in reply && reply.finish) || 'stop';
-  if (streamed) {
-    const deltas = 'text' in reply ? reply.text.split(/(?<= )/).map((content) => ({ content })) : [reply];
-    response.end([...deltas.map((delta) => chunk(delta)), chunk({}, finish), 'data: [DONE]\n\n'].join(''));
-    return;
-  }
   const message = {
     role: 'assistant',
     content: null,
     ...('text' in reply ? { content: reply.text } : reply),
   };
   response.end(JSON.stringify({ choices: [{ index: 0, message, finish_reason: finish }] }));
-}
-
-function chunk(delta: object, finish: string | null = null): string {
-  return `data: ${JSON.stringify({ choices: [{ index: 0, delta, finish_reason: finish }] })}\n\n`;
 }

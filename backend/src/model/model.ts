@@ -9,8 +9,6 @@ export interface ModelReply {
 export interface ReplyOptions {
   /** Asks for one JSON object. */
   json?: boolean;
-  /** Streams the reply, and is given each new piece. */
-  onText?: (piece: string) => void;
 }
 
 export interface Model {

@@ -18,7 +18,7 @@ export function openAiModel({ baseUrl, model, apiKey }: ModelSettings): Model {
   // The SDK's retries sleep for as long as Retry-After asks, which can outlast the function.
   const { chat } = new OpenAI({ baseURL: baseUrl, apiKey, maxRetries: 0, organization: null, project: null });
 
-  async function send(prompt: Prompt, { json, onText }: ReplyOptions, signal: AbortSignal) {
+  async function send(prompt: Prompt, { json }: ReplyOptions, signal: AbortSignal) {
     const request = {
       model,
       messages: [{ role: 'system' as const, content: prompt.system }, ...prompt.messages],
@@ -26,12 +26,7 @@ export function openAiModel({ baseUrl, model, apiKey }: ModelSettings): Model {
       max_completion_tokens: prompt.maxTokens,
       ...(json && { response_format: { type: 'json_object' as const } }),
     };
-    if (!onText) return readWhole(await chat.completions.create(request, { signal }));
-    const stream = await chat.completions.create({ ...request, stream: true }, { signal });
-    const reply = await readStream(stream, onText);
-    // An aborted stream ends without an error.
-    signal.throwIfAborted();
-    return reply;
+    return readReply(await chat.completions.create(request, { signal }));
   }
 
   return {
@@ -52,27 +47,10 @@ export function openAiModel({ baseUrl, model, apiKey }: ModelSettings): Model {
   };
 }
 
-function readWhole({ choices: [choice] }: OpenAI.ChatCompletion): ModelReply {
+function readReply({ choices: [choice] }: OpenAI.ChatCompletion): ModelReply {
   if (!choice) throw new Error('The reply has no choices.');
   const { content, refusal } = choice.message;
   return { text: content ?? '', ending: refusal ? 'refused' : endingOf(choice.finish_reason ?? 'stop') };
-}
-
-async function readStream(
-  stream: AsyncIterable<OpenAI.ChatCompletionChunk>,
-  onText: (piece: string) => void,
-): Promise<ModelReply> {
-  const reply: ModelReply = { text: '', ending: 'cutOff' };
-  for await (const chunk of stream) {
-    const [choice] = chunk.choices;
-    if (choice?.delta.refusal) return { ...reply, ending: 'refused' };
-    if (choice?.delta.content) {
-      reply.text += choice.delta.content;
-      onText(choice.delta.content);
-    }
-    if (choice?.finish_reason) reply.ending = endingOf(choice.finish_reason);
-  }
-  return reply;
 }
 
 function endingOf(finishReason: string): ModelReply['ending'] {
