@@ -66,6 +66,9 @@ const cream: Colours = {
   hues: { ...light.hues, neutral: { ink: '#463E2C', tint: '#F1E9D3' } },
 };
 
+/** A day with a session is the same bright gold in every theme. */
+export const ACTIVE_DAY = { fill: dark.hues.amber.ink, ink: dark.page };
+
 export const PALETTES = { dark, light, cream };
 
 const SERIES: HueName[] = ['accent', 'teal', 'pink', 'amber', 'purple', 'good', 'blue'];

@@ -5,6 +5,7 @@ import type { Streak } from '@stepwell/domain/progress/streak';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/app/useToday';
+import { ACTIVE_DAY } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../kit/Card';
@@ -61,12 +62,12 @@ export function StreakCalendar({ streak: { days } }: { streak: Streak }) {
                 key={column}
                 style={[
                   styles.day,
-                  active.includes(date ?? '') && { backgroundColor: ink },
+                  active.includes(date ?? '') && { backgroundColor: ACTIVE_DAY.fill },
                   date === today && { borderWidth: 2, borderColor: ink },
                 ]}
               >
                 {date && (
-                  <Text variant="caption" tone={days[date] ? 'page' : 'quiet'}>
+                  <Text variant="caption" tone="quiet" style={days[date] && { color: ACTIVE_DAY.ink }}>
                     {dayNumber(date)}
                   </Text>
                 )}

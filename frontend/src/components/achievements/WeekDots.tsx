@@ -2,6 +2,7 @@ import { WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
 import { weekOf, type Streak } from '@stepwell/domain/progress/streak';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/app/useToday';
+import { ACTIVE_DAY } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../kit/Icon';
@@ -27,12 +28,12 @@ export function WeekDots({ streak }: { streak: Streak }) {
               justifyContent: 'center',
               borderRadius: radius.round,
             },
-            { backgroundColor: streak.days[date] ? ink : colours.raised },
+            { backgroundColor: streak.days[date] ? ACTIVE_DAY.fill : colours.raised },
             date === today && { borderWidth: 2, borderColor: ink },
           ]}
         >
           {streak.days[date] ? (
-            <Icon name="checkmark" size={20} tone="page" />
+            <Icon name="checkmark" size={20} colour={ACTIVE_DAY.ink} />
           ) : (
             <Text variant="caption">{WEEKDAY_NAMES[index]?.[0]}</Text>
           )}

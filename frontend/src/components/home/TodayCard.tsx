@@ -74,7 +74,7 @@ export function TodayCard({ journey }: { journey: Journey }) {
           <Touchable
             label={`${tutor} is your tutor. Choose a tutor`}
             onPress={() => go.to('Tutors', { pathwayId: id })}
-            style={{ gap: space.xs, borderRadius: radius.lg }}
+            style={{ gap: space.xs, borderRadius: radius.sm }}
           >
             <TutorPortrait id={characterId} size={72} />
             <Text variant="caption" tone="onFill" centred>

@@ -2,7 +2,7 @@ import { TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import type { TimeSliderProps } from './timeSliderProps';
 
-const RING_INSET = 12;
+const RING_INSET = 8;
 
 /** The browser's own slider. The phone library's web version cannot be used with a keyboard. */
 export function TimeSlider({ label, valueText, value, last, onChange }: TimeSliderProps) {
@@ -18,10 +18,8 @@ export function TimeSlider({ label, valueText, value, last, onChange }: TimeSlid
       style={{
         width: '100%',
         height: TARGET,
-        // The focus ring hugs the track, clear of the words above it.
-        boxSizing: 'content-box',
-        padding: `0 ${RING_INSET}px`,
-        margin: `0 ${-RING_INSET}px`,
+        margin: 0,
+        // The focus ring stays clear of the words above it.
         outlineOffset: -RING_INSET,
         borderRadius: TARGET,
         accentColor: colours.hues.accent.ink,
