@@ -10,6 +10,7 @@ export const welcomeTour: Tour = async ({ page, capture }) => {
   await press(page, 'Close');
 
   await press(page, 'Get started');
+  await expect(shown(page, 'Are you 17 or over?')).toBeVisible();
   await capture('age');
   await press(page, 'No, I am under 17');
   await capture('too-young');

@@ -81,5 +81,5 @@ export function StreakCalendar({ streak: { days } }: { streak: Streak }) {
 }
 
 const styles = StyleSheet.create({
-  day: { width: 37, height: 37, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  day: { width: 34, height: 34, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
 });

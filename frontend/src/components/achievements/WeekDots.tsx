@@ -23,7 +23,7 @@ export function WeekDots({ streak }: { streak: Streak }) {
             {
               flex: 1,
               maxWidth: 40,
-              minHeight: 40,
+              aspectRatio: 1,
               alignItems: 'center',
               justifyContent: 'center',
               borderRadius: radius.round,

@@ -30,7 +30,7 @@ export const spokenRow = ({ title, detail }: RowWords) => (detail ? `${title}. $
 export function RowBody({ title, detail, icon, hue, leading, trailing, children }: RowBodyProps) {
   const { cramped } = useTheme();
   return (
-    <Row>
+    <Row gap={cramped ? 'xs' : 'md'}>
       {leading ?? (icon && !cramped && <IconTile icon={icon} hue={hue} />)}
       <Stack grow gap="none">
         <Text variant="strong">{title}</Text>

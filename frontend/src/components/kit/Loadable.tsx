@@ -18,9 +18,10 @@ export function Waiting({ source: { error, refetch }, skeleton }: WaitingProps) 
   const look = isFailure(error, 'offline')
     ? ({ icon: 'cloud-offline', hue: 'neutral', title: 'You are offline' } as const)
     : ({ icon: 'alert-circle', hue: 'amber', title: 'That did not load' } as const);
+  const retry = isFailure(error, 'notFound') ? undefined : { label: 'Try again', onPress: refetch };
   return (
     <Announced message={messageOf(error)}>
-      <EmptyState {...look} message={messageOf(error)} action={{ label: 'Try again', onPress: refetch }} />
+      <EmptyState {...look} message={messageOf(error)} action={retry} />
     </Announced>
   );
 }

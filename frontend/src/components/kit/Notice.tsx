@@ -43,7 +43,7 @@ export function Notice({ message, kind = 'info', title, icon, action }: NoticePr
       urgent={kind === 'error'}
       style={{
         padding: space.md,
-        paddingBottom: action ? 0 : space.md,
+        paddingBottom: action && !cramped ? 0 : space.md,
         borderRadius: radius.lg,
         backgroundColor: colours.hues[hue].tint,
       }}

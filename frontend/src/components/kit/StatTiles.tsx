@@ -20,7 +20,11 @@ export function StatTiles({ stats }: { stats: Stat[] }) {
   return (
     <Row wrap gap="sm" align="stretch">
       {stats.map(({ icon, hue, figure, label }) => (
-        <Card key={label} hue={hue} style={{ flexGrow: 1, flexBasis, gap: 2, padding: space.md }}>
+        <Card
+          key={label}
+          hue={hue}
+          style={{ flexGrow: 1, flexBasis, gap: 2, padding: space.md, paddingRight: space.xs }}
+        >
           <Icon name={icon} size={20} tone={hue} />
           <Text variant="heading">{figure}</Text>
           <Text variant="small">{label}</Text>

@@ -50,7 +50,7 @@ export function ConceptList({ replay, hueOf, onOpen }: ConceptListProps) {
     <>
       <TextField
         label="Search your concepts"
-        placeholder="Search your concepts"
+        placeholder="Search"
         hideLabel
         icon="search"
         returnKeyType="search"

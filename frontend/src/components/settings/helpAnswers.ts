@@ -48,7 +48,7 @@ export const HELP_ANSWERS: HelpAnswer[] = [
       'Lessons are AI-written, and AI can be wrong. Press “Report a mistake” in the lesson. For written work, press “I think this mark is wrong” on your result.',
   },
   {
-    question: 'Do I get a real qualification?',
+    question: 'Do I get a real qualification here?',
     answer:
       'No. Stepwell prepares you for one. Only an awarding body can give it. When you finish a pathway, Stepwell shows you how to get the real award.',
     link: { label: 'Open my record', to: 'Record' },

@@ -45,8 +45,8 @@ export function SessionSummaryScreen() {
           <SummaryHero summary={summary} />
           <SyncState summary={summary} />
           <StreakChange summary={summary} />
-          <NewBadges codes={summary.badgeCodes} />
           {journey && <WhatNext journey={journey} summary={summary} />}
+          <NewBadges codes={summary.badgeCodes} />
           <ConceptsCovered summary={summary} />
           <NewLinks summary={summary} />
           {journey && <FinishDate journey={journey} />}

@@ -42,7 +42,11 @@ export function WorkResult({ setting, attempt: stored }: ResultProps) {
       footer={nothingToDo ? <Onward setting={setting} /> : <Button {...improve} />}
     >
       <Outcome setting={setting} attempt={attempt} />
-      {mark && <Criteria mark={mark} />}
+      {mark && (
+        <Section title="Your marks">
+          <Criteria mark={mark} />
+        </Section>
+      )}
       {missedMarks && latest && (
         <Stack gap="sm">
           {nothingToDo && <Button kind="secondary" {...improve} />}

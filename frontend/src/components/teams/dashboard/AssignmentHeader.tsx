@@ -31,7 +31,7 @@ export function AssignmentHeader({ team, assignment }: { team: TeamOverview; ass
             onPress: () => setSheet('edit'),
           },
         ]}
-        lead={several ? `${kind} · one of ${openFirst.length}` : kind}
+        lead={several ? `${kind} · ${openFirst.length} assigned` : kind}
         detail={describeTerms(assignment)}
         title={assignment.title}
       />

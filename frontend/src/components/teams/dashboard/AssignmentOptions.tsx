@@ -96,7 +96,7 @@ export function AssignmentOptions(props: OptionProps) {
         <ListRow
           icon="calendar"
           title="Change the due date"
-          detail={`It is ${shortDate(dueDate)} now.`}
+          detail={`The due date is ${shortDate(dueDate)}.`}
           onPress={() => choose('MoveDueDate')}
         />
         {memberIds && (
