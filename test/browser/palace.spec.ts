@@ -56,9 +56,15 @@ test('Acceptance 6: a segment with two new concepts adds two nodes, and one link
   await player(page, questionsIn('food-safety')).playUntil();
 
   // A synapse has no size until its link has finished growing.
-  const growing = page.waitForFunction(() => document.querySelector('[data-testid=synapses][d*="A0 0"]'));
+  await page.evaluate(() => {
+    const watch = () => {
+      if (document.querySelector('[data-testid=synapses][d*="A0 0"]'))
+        document.documentElement.dataset.grew = 'yes';
+    };
+    new MutationObserver(watch).observe(document.body, { subtree: true, childList: true, attributes: true });
+  });
   await openFromMenu(page, 'Mind Palace');
-  await growing;
+  await expect(page.locator('html')).toHaveAttribute('data-grew', 'yes');
   await expect(theMap(page).getByTestId('synapses')).toHaveAttribute('d', /A[1-9]/);
   await expect(theMap(page)).toHaveAccessibleName(/2 concepts, 1 link\./);
   await expect(drawn(page, 'concepts')).toHaveCount(2);

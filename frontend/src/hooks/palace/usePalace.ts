@@ -44,15 +44,19 @@ export function usePalace(): Loading<ArrangedPalace> {
     if (!concepts || !showing) return;
     let current = true;
     arrange(store, concepts).then((next) => {
-      if (!current) return;
-      startTransition(() => setArranged(next));
-      // On a full device the palace still opens, and is laid out again next time.
-      store.write(...FILE, writeVisit(next.palace, next.positions)).catch(() => undefined);
+      if (current) startTransition(() => setArranged(next));
     }, showBoundary);
     return () => {
       current = false;
     };
   }, [store, concepts, showing, showBoundary]);
+
+  // Saved only once it is drawn. Any sooner, and a sync just before that would find nothing new to grow.
+  useEffect(() => {
+    // On a full device the palace still opens, and is laid out again next time.
+    if (arranged)
+      store.write(...FILE, writeVisit(arranged.palace, arranged.positions)).catch(() => undefined);
+  }, [store, arranged]);
 
   return loadingFrom([progress], arranged);
 }
