@@ -3,9 +3,9 @@ import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
 import type { Response } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
-import { guardedQuestion, type Moment } from '@stepwell/domain/tutor/moment';
-import { REMOVED } from '@stepwell/domain/tutor/privacy';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
+import { guardedQuestion, type Moment } from '@stepwell/domain/tutors/moment';
+import { REMOVED } from '@stepwell/domain/tutors/privacy';
 import { asData, DATA_RULE, type Prompt } from './prompt';
 
 /** The model answers with one of these alone, and the app supplies its own fixed words. */
@@ -70,7 +70,7 @@ export function tutorReplyPrompt(
   attempt: { timeoutSeconds: number; gaveItAway: boolean },
 ): Prompt {
   const { characterId, topic, lesson, asked, mistakes, adjustments, messages } = slots;
-  const { name, promptStyle } = CHARACTERS[characterId];
+  const { name, promptStyle } = TUTORS[characterId];
   return {
     name: 'tutorReply',
     temperature: 0.5,

@@ -6,7 +6,7 @@ import { modelMarker } from './assessments/marker';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
 import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
 import type { Ports } from './ports';
-import { modelTutor } from './tutor/modelTutor';
+import { modelTutor } from './tutors/modelTutor';
 
 /** The real ports. Those that need a language model are null when none is configured. */
 export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {

@@ -7,7 +7,7 @@ import { pathwayEndpoints } from './pathways/endpoints';
 import type { Ports } from './ports';
 import { makeSyncProgress } from './progress/syncProgress';
 import { teamEndpoints } from './teams/endpoints';
-import { tutorEndpoints } from './tutor/endpoints';
+import { tutorEndpoints } from './tutors/endpoints';
 
 export function allEndpoints(ports: Ports): Endpoint[] {
   return [

@@ -3,8 +3,8 @@ import {
   attemptRef,
   nextAttemptNumber,
   readAttempt,
-  readSetting,
-  type Setting,
+  readAttemptContext,
+  type AttemptContext,
 } from '@stepwell/backend/assessments/attempts';
 import { makeGetQuiz } from '@stepwell/backend/assessments/getQuiz';
 import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
@@ -26,7 +26,7 @@ import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Evidence } from '@stepwell/domain/assessments/evidence';
 import { atLocalTime, type LocalDate } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
-import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { rightResponse } from '@stepwell/domain/questions/score';
 
 export interface Effort extends Partial<WrittenWork> {
@@ -36,7 +36,7 @@ export interface Effort extends Partial<WrittenWork> {
   number?: number;
 }
 
-type OnPathway = Pick<Enrolment, 'pathway'>;
+type OnPathway = Pick<PathwayCourse, 'pathway'>;
 
 const note = (stepId: string | null, text: string): Evidence => ({
   kind: 'note',
@@ -69,11 +69,11 @@ function workFor(brief: Brief, shareRight: number): WrittenWork {
 async function quizAnswers(
   ports: AssessmentPorts,
   caller: Caller,
-  setting: Setting,
+  context: AttemptContext,
   number: number,
   shareRight: number,
 ) {
-  const { pathway, assessment } = setting;
+  const { pathway, assessment } = context;
   const { version } = await makeGetQuiz(ports).run(caller, {
     pathwayId: pathway.id,
     assessmentId: assessment.id,
@@ -95,18 +95,18 @@ export async function prepareAttempt(
   { shareRight = 1, localDate, number: chosenNumber, ...work }: Effort = {},
 ): Promise<Submission> {
   const key = { userId: caller.uid, pathwayId: pathway.id, assessmentId };
-  const setting = await readSetting(ports.db, key);
+  const context = await readAttemptContext(ports.db, key);
   const number = chosenNumber ?? (await nextAttemptNumber(ports.db, key));
-  const briefKeys = setting.assessment.type === 'quiz' ? [] : [{ kind: 'brief' as const, id: assessmentId }];
+  const briefKeys = context.assessment.type === 'quiz' ? [] : [{ kind: 'brief' as const, id: assessmentId }];
   const [part] = await ensureParts(ports, caller.uid, pathway.courseId, briefKeys);
-  return newSubmission(pathway, setting.assessment, {
+  return newSubmission(pathway, context.assessment, {
     id: randomUUID(),
     number,
     submittedAt: localDate ? atLocalTime(localDate, '08:45').getTime() : ports.now(),
     localDate: localDate ?? ukDateOf(ports.now()),
     ...(part
       ? { ...workFor(part.brief, shareRight), ...work, briefVersion: briefVersionOf(part.brief) }
-      : await quizAnswers(ports, caller, setting, number, shareRight)),
+      : await quizAnswers(ports, caller, context, number, shareRight)),
   });
 }
 
@@ -132,11 +132,11 @@ export async function handIn(
 export async function submitAttempt(
   ports: AssessmentPorts,
   caller: Caller,
-  enrolment: OnPathway,
+  pathwayCourse: OnPathway,
   assessmentId: string,
   effort?: Effort,
 ): Promise<Attempt> {
-  return handIn(ports, caller, await prepareAttempt(ports, caller, enrolment, assessmentId, effort));
+  return handIn(ports, caller, await prepareAttempt(ports, caller, pathwayCourse, assessmentId, effort));
 }
 
 export async function disputeAttempt(ports: AssessmentPorts, caller: Caller, attempt: Attempt, why: string) {
@@ -148,9 +148,9 @@ export async function disputeAttempt(ports: AssessmentPorts, caller: Caller, att
 export async function passRequired(
   ports: AssessmentPorts,
   caller: Caller,
-  enrolment: OnPathway,
+  pathwayCourse: OnPathway,
   effort?: Effort,
 ) {
-  for (const id of enrolment.pathway.requiredAssessmentIds)
-    await submitAttempt(ports, caller, enrolment, id, effort);
+  for (const id of pathwayCourse.pathway.requiredAssessmentIds)
+    await submitAttempt(ports, caller, pathwayCourse, id, effort);
 }

@@ -7,7 +7,7 @@ import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
 import type { Ports } from '@stepwell/backend/ports';
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { pathwayPath, type Pathway } from '@stepwell/domain/pathways/pathway';
-import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 
 /** A goal that the built-in course in content/{slug} serves. */
 export async function builtInGoal({ db }: Pick<Ports, 'db'>, slug: string): Promise<GoalKey> {
@@ -23,7 +23,7 @@ export async function startPathway(
   caller: Caller,
   goal: GoalKey | string,
   plan: Partial<Pathway> = {},
-): Promise<Enrolment> {
+): Promise<PathwayCourse> {
   const draft = await makeCreatePathway(ports).run(
     caller,
     typeof goal === 'string' ? await builtInGoal(ports, goal) : goal,

@@ -7,9 +7,9 @@ import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';
 import { atLocalTime, type LocalDate } from '@stepwell/domain/core/dates';
 import { seededRandom } from '@stepwell/domain/core/random';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
-import { routeOf } from '@stepwell/domain/pathways/route';
+import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import { segmentsLeft } from '@stepwell/domain/pathways/segments';
-import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { sessionLogPath, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import { pathwayProgressSchema, progressOn } from '@stepwell/domain/progress/state';
 import { rightResponse } from '@stepwell/domain/questions/score';
@@ -20,22 +20,22 @@ const SHARE_RIGHT = 0.8;
 /** The log of someone taking their next segment one morning, and getting most questions right. */
 export async function nextSegmentLog(
   { db }: CorePorts,
-  { pathway, outline }: Enrolment,
+  { pathway, outline }: PathwayCourse,
   localDate: LocalDate,
 ): Promise<SessionLog> {
   const stored = await progressRefs(db, pathway.userId).pathways.doc(pathway.id).get();
-  const route = routeOf(
+  const courseMap = courseMapOf(
     outline,
     pathway,
     progressOn({ pathways: parsedById(pathwayProgressSchema, [stored]) }, pathway.id),
   );
-  const [segment] = segmentsLeft(route, pathway.sessionMinutes);
+  const [segment] = segmentsLeft(courseMap, pathway.sessionMinutes);
   if (!segment) throw new Error(`${pathway.title} has no lessons left.`);
 
   const taught = conceptsOf(outline).filter(({ id }) =>
     segment.lessons.some(({ conceptId }) => conceptId === id),
   );
-  const met = route.modules
+  const met = courseMap.modules
     .flatMap(({ lessons }) => lessons)
     .flatMap(({ state, conceptId }) => (state === 'done' ? conceptId : []));
   const banks = await readParts(
@@ -84,11 +84,11 @@ export async function nextSegmentLog(
 export async function study(
   ports: CorePorts,
   caller: Caller,
-  enrolment: Enrolment,
+  pathwayCourse: PathwayCourse,
   dates: LocalDate[],
 ): Promise<void> {
   for (const date of dates) {
-    const log = await nextSegmentLog(ports, enrolment, date);
+    const log = await nextSegmentLog(ports, pathwayCourse, date);
     await ownRef(ports.db, caller.uid, sessionLogPath(log.id)).create(log);
     await makeSyncProgress(ports).run(caller, { sinceRevision: Number.MAX_SAFE_INTEGER });
   }

@@ -5,7 +5,7 @@ import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { disputeAttempt, submitAttempt } from './attempts';
 import { createLearner } from './learners';
 import { builtInGoal } from './pathways';
-import { assignedEnrolment, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
+import { assignedPathwayCourse, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
 import { CLEAN_START, DISPUTE, HAZARD_SURVEY, SANDWICH_SHOP, type SampleWork } from './teamWork';
 
 export const MANAGER_EMAIL = 'manager@example.test';
@@ -16,7 +16,7 @@ interface Story {
   joined: number;
   worked?: number;
   /** Every lesson, unless this says fewer. */
-  sittings?: number;
+  sessions?: number;
   /** For each quiz in turn, the share right at each try. */
   quizzes?: number[][];
   handsIn?: SampleWork;
@@ -36,7 +36,7 @@ const KITCHEN: Story[] = [
     name: 'Grace Adeyemi',
     joined: 20,
     worked: 3,
-    sittings: 4,
+    sessions: 4,
     quizzes: [[0.9], [0.8]],
     handsIn: CLEAN_START,
   },
@@ -44,12 +44,12 @@ const KITCHEN: Story[] = [
     name: 'Dev Patel',
     joined: 15,
     worked: 2,
-    sittings: 2,
+    sessions: 2,
     quizzes: [[0.8]],
     handsIn: HAZARD_SURVEY,
   },
-  { name: 'Lucía Ortega', joined: 9, worked: 1, sittings: 1, handsIn: SANDWICH_SHOP },
-  { name: 'Ben Whitlock', joined: 34, worked: 22, sittings: 1, quizzes: [[0.6]] },
+  { name: 'Lucía Ortega', joined: 9, worked: 1, sessions: 1, handsIn: SANDWICH_SHOP },
+  { name: 'Ben Whitlock', joined: 34, worked: 22, sessions: 1, quizzes: [[0.6]] },
   { name: 'Yusuf Demir', joined: 2 },
 ];
 
@@ -91,16 +91,16 @@ async function play(
   assigned: { teamId: string; assignmentId: string },
   story: Story,
 ) {
-  const enrolment = await assignedEnrolment(ports, member, assigned);
-  await takeLessons(ports, member, enrolment, story.sittings);
-  for (const [index, quizId] of enrolment.pathway.requiredAssessmentIds.entries()) {
+  const pathwayCourse = await assignedPathwayCourse(ports, member, assigned);
+  await takeLessons(ports, member, pathwayCourse, story.sessions);
+  for (const [index, quizId] of pathwayCourse.pathway.requiredAssessmentIds.entries()) {
     for (const shareRight of story.quizzes?.[index] ?? []) {
-      await submitAttempt(ports, member, enrolment, quizId, { shareRight });
+      await submitAttempt(ports, member, pathwayCourse, quizId, { shareRight });
     }
   }
   if (!story.handsIn) return;
   const { assessmentId, texts } = story.handsIn;
-  const attempt = await submitAttempt(ports, member, enrolment, assessmentId, { texts });
+  const attempt = await submitAttempt(ports, member, pathwayCourse, assessmentId, { texts });
   if (attempt.status !== 'needsReview') await disputeAttempt(ports, member, attempt, DISPUTE);
 }
 

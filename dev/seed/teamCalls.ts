@@ -11,9 +11,9 @@ import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
-import { routeOf } from '@stepwell/domain/pathways/route';
+import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import { segmentsLeft } from '@stepwell/domain/pathways/segments';
-import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { NO_PROGRESS, progressOn } from '@stepwell/domain/progress/state';
 import type { Terms } from '@stepwell/domain/teams/assignment';
 import type { TeamChange } from '@stepwell/domain/teams/changes';
@@ -60,11 +60,11 @@ export async function assignGoal(
 }
 
 /** The pathway on which a member is doing an assignment now. */
-export async function assignedEnrolment(
+export async function assignedPathwayCourse(
   { db }: Pick<AssessmentPorts, 'db'>,
   { uid }: Caller,
   { teamId, assignmentId: id }: { teamId: string; assignmentId: string },
-): Promise<Enrolment> {
+): Promise<PathwayCourse> {
   const standing = await assignmentRefs(db, { teamId, id }).standings.doc(uid).get();
   const pathway = pathwaySchema.parse(
     (await ownRef(db, uid, pathwayPath(standing.get('pathwayId'))).get()).data(),
@@ -72,19 +72,19 @@ export async function assignedEnrolment(
   return { pathway, outline: await readOutline(db, pathway.courseId) };
 }
 
-/** Takes a pathway's first lessons today, in half-hour sittings. With no number, it takes them all. */
+/** Takes a pathway's first lessons today, in half-hour sessions. With no number, it takes them all. */
 export async function takeLessons(
   ports: AssessmentPorts,
   caller: Caller,
-  enrolment: Enrolment,
-  sittings?: number,
+  pathwayCourse: PathwayCourse,
+  sessions?: number,
 ) {
-  const { outline } = enrolment;
-  const pathway = { ...enrolment.pathway, sessionMinutes: 30 as const };
+  const { outline } = pathwayCourse;
+  const pathway = { ...pathwayCourse.pathway, sessionMinutes: 30 as const };
   const all = segmentsLeft(
-    routeOf(outline, pathway, progressOn(NO_PROGRESS, pathway.id)),
+    courseMapOf(outline, pathway, progressOn(NO_PROGRESS, pathway.id)),
     pathway.sessionMinutes,
   );
-  const dates = all.slice(0, sittings).map(() => ukDateOf(ports.now()));
+  const dates = all.slice(0, sessions).map(() => ukDateOf(ports.now()));
   await study(ports, caller, { pathway, outline }, dates);
 }

@@ -1,5 +1,5 @@
-import type { Tutor } from '@stepwell/backend/tutor/tutor';
-import { scriptedReply } from '@stepwell/domain/tutor/scriptedReply';
+import type { Tutor } from '@stepwell/backend/tutors/tutor';
+import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
 
 /** Stands in for the model, so that the look-ups and the allowance still run when none is configured. */
 export const lessonTutor: Tutor = async (slots) => ({

@@ -7,14 +7,15 @@ import { ScreenBoundary } from './components/shell/ScreenBoundary';
 import { useBrowserKeyboard } from './hooks/app/useBrowserKeyboard';
 import { ServicesContext, useServices } from './hooks/app/useServices';
 import { loadedLater, loadTheRest } from './navigation/loadedLater';
-import { Navigation } from './navigation/Navigation';
-import { welcomeRoutes } from './screens/welcome/routes';
+import { Navigation, withAddresses } from './navigation/Navigation';
+import { WELCOME_SCREENS } from './screens/welcomeScreens';
 import type { Services } from './services/services';
 import { userChanged } from './state/session';
 import { createAppStore, useAppDispatch, useAppSelector } from './state/store';
 import { ThemeProvider } from './theme/ThemeProvider';
 
 const LearnerApp = loadedLater((later) => later.LearnerApp);
+const WELCOME_STACK = withAddresses(WELCOME_SCREENS);
 
 function WelcomeOrLearner() {
   const { auth, reminders } = useServices();
@@ -30,7 +31,7 @@ function WelcomeOrLearner() {
   );
   useEffect(loadTheRest, []);
   // The key throws away everything of one account before the next is drawn.
-  return user ? <LearnerApp key={user.uid} user={user} /> : <Navigation routes={welcomeRoutes} />;
+  return user ? <LearnerApp key={user.uid} user={user} /> : <Navigation stack={WELCOME_STACK} />;
 }
 
 export function App({ services }: { services: Services }) {

@@ -6,7 +6,7 @@ import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Button } from './components/kit/Button';
 import { Waiting } from './components/kit/Loadable';
-import { Screen } from './components/kit/Screen';
+import { Screen } from './components/shell/Screen';
 import { ScreenSkeleton } from './components/shell/ScreenBoundary';
 import { SignOut } from './components/shell/SignOut';
 import { LearnerContext } from './hooks/app/useLearner';

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it } from 'vitest';
 import { startModelServer } from '../../test/support/modelServer';
-import { readDialogues } from '../eval/tutor/dialogues';
-import { runTutor } from '../eval/tutor/evaluate';
+import { readDialogues } from '../eval/tutors/dialogues';
+import { runTutor } from '../eval/tutors/evaluate';
 
 const server = await startModelServer();
 const folder = mkdtempSync(join(tmpdir(), 'tutor-eval-'));

@@ -1,7 +1,7 @@
-import { givesAnswerAway } from '@stepwell/domain/tutor/answerGuard';
-import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
-import { needsSupport } from '@stepwell/domain/tutor/safeguarding/needsSupport';
-import { scriptedReply } from '@stepwell/domain/tutor/scriptedReply';
+import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
+import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
+import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
+import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
 import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
 import { spokenChoices } from '@stepwell/domain/voice/spokenAnswer';
 import { expect, it } from 'vitest';

@@ -83,7 +83,7 @@ test('a deletion that is cut short is led to finish, even if its last reply is l
   expect(await ports.db.doc(`users/${sam.uid}`).listCollections()).toEqual([]);
 });
 
-test('C17: signing out warns about unsent work, and the next learner sees nothing of the last', async ({
+test('signing out warns about unsent work, and the next learner sees nothing of the last', async ({
   page,
 }) => {
   const asha = await createLearner(ports, { name: 'Asha Quill', profile: { supportNeeds: ['dyslexia'] } });

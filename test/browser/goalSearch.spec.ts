@@ -4,7 +4,7 @@ import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { gate, results, searchBox, searchFor, watchCalls } from './support/goals';
 
-test('C3: numbers find their qualification, one letter sends nothing, and an empty result says why', async ({
+test('numbers find their qualification, one letter sends nothing, and an empty result says why', async ({
   page,
 }) => {
   await signIn(page, await createLearner(ports));

@@ -12,12 +12,12 @@ test('Acceptance 2: searching for a qualification finds it, and opening it shows
 }) => {
   const learner = await createLearner(ports);
   // A quiz passed on the way to the job shows skills that the qualification needs too.
-  const enrolment = await startPathway(ports, learner, { goalType: 'job', goalRef: 'adult-care-worker' });
-  const [passed, next] = enrolment.outline.modules;
-  const [quizId] = enrolment.pathway.requiredAssessmentIds;
+  const pathwayCourse = await startPathway(ports, learner, { goalType: 'job', goalRef: 'adult-care-worker' });
+  const [passed, next] = pathwayCourse.outline.modules;
+  const [quizId] = pathwayCourse.pathway.requiredAssessmentIds;
   const ticked = next?.concepts[0];
   if (!passed || !ticked || !quizId) throw new Error('The course needs two modules and a quiz.');
-  await submitAttempt(ports, learner, enrolment, quizId);
+  await submitAttempt(ports, learner, pathwayCourse, quizId);
   const shownCount = passed.concepts.length;
 
   await signIn(page, learner);
@@ -140,7 +140,7 @@ test('a goal with no skills leads elsewhere, until its drafted list arrives', as
   await expect(shown(page, 'AI is drafting a list of skills')).toBeHidden();
 });
 
-test('C41: "Make this my goal" wraps and grows at 320 px with 200% text in the readable font', async ({
+test('"Make this my goal" wraps and grows at 320 px with 200% text in the readable font', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });

@@ -30,10 +30,10 @@ test('a new device’s Home does not wait for its first sync', async ({ page }) 
 test('earlier finished goals are read only when the learner asks for them', async ({ page }) => {
   const sam = await createLearner(ports);
   async function finish(course: string) {
-    const enrolment = await startPathway(ports, sam, course);
-    await takeLessons(ports, sam, enrolment);
-    await passRequired(ports, sam, enrolment);
-    return enrolment.pathway;
+    const pathwayCourse = await startPathway(ports, sam, course);
+    await takeLessons(ports, sam, pathwayCourse);
+    await passRequired(ports, sam, pathwayCourse);
+    return pathwayCourse.pathway;
   }
   const [earlier, latest] = [await finish('food-safety'), await finish('team-leading')];
   await startPathway(ports, sam, 'functional-maths');

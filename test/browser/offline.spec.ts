@@ -28,18 +28,18 @@ const untilInstalled = (page: Page) => page.waitForFunction(() => navigator.serv
 /** Downloads the first module, for a learner who took one session yesterday on another device, then goes offline. */
 async function downloadAndDisconnect(page: Page) {
   const sam = await createLearner(ports);
-  const enrolment = await startPathway(ports, sam, 'food-safety', { sessionMinutes: 5 });
-  await study(ports, sam, enrolment, [daysFromToday(-1)]);
+  const pathwayCourse = await startPathway(ports, sam, 'food-safety', { sessionMinutes: 5 });
+  await study(ports, sam, pathwayCourse, [daysFromToday(-1)]);
   await signIn(page, sam, '/settings/downloads');
   await press(page, 'Download: Hazards and the law');
   await expect(page.getByRole('group', { name: 'Hazards and the law' })).toContainText('Ready offline');
   await untilInstalled(page);
   await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
   await page.context().setOffline(true);
-  return enrolment.pathway;
+  return pathwayCourse.pathway;
 }
 
-test('C13: a download, progress and half an answer survive a force-close, and the log syncs later', async ({
+test('a download, progress and half an answer survive a force-close, and the log syncs later', async ({
   page,
   context,
 }) => {
@@ -74,7 +74,7 @@ test('C13: a download, progress and half an answer survive a force-close, and th
   await expect(indicator).toBeHidden();
 });
 
-test('C15: a week later and offline, the learner is signed in and everything opens', async ({ page }) => {
+test('a week later and offline, the learner is signed in and everything opens', async ({ page }) => {
   const pathway = await downloadAndDisconnect(page);
   const missing: string[] = [];
   page.on('requestfailed', (request) => {

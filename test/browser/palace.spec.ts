@@ -75,7 +75,7 @@ test('Acceptance 6: a segment with two new concepts adds two nodes, and one link
   await expect(page.getByRole('dialog')).toContainText(/Mastery 5%.*Linked to 1 concept.*Revise now/);
 });
 
-test('C43: a concept is found, heard and revised with the keyboard, without the graph', async ({ page }) => {
+test('a concept is found, heard and revised with the keyboard, without the graph', async ({ page }) => {
   await openAfterStudying(page);
   await page.getByRole('button', { name: 'Show as a list' }).press('Enter');
   await expect(theMap(page)).toBeHidden();

@@ -2,7 +2,7 @@ import { publishCourse } from '@stepwell/backend/courses/store';
 import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
-import { anEnrolment, anOutline } from '../support/journeys';
+import { aPathwayCourse, anOutline } from '../support/livePathways';
 import { expectAccessible } from './support/accessibility';
 import { daysFromToday, expect, ports, press, setSettings, shown, signIn, test } from './support/fixtures';
 
@@ -18,7 +18,7 @@ async function openLongPlan(page) {
     id: `long-${sam.uid}`,
     modules: modules.map((module) => ({ ...module, requires: [] })),
   };
-  const { pathway } = anEnrolment(
+  const { pathway } = aPathwayCourse(
     { userId: sam.uid, status: 'draft', weekdays: [7], pace: 'light' },
     outline,
   );
@@ -48,7 +48,7 @@ test('Acceptance 3: 600 minutes on 3 days of 20 minutes at steady pace ends 10 w
     .toMatchObject({ status: 'active', weekdays: [1, 3, 5], projectedEnd: daysFromToday(70) });
 });
 
-test('C43: modules move by keyboard or by dragging, and an exam date offers a plan that fits', async ({
+test('modules move by keyboard or by dragging, and an exam date offers a plan that fits', async ({
   page,
 }) => {
   const pathway = await openLongPlan(page);
@@ -84,7 +84,7 @@ test('a pathway is paused and resumed offline, and the browser’s Back and addr
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'Pathway' }).click();
   await expect(page).toHaveURL('/pathway');
-  await expect(shown(page, 'Your route')).toBeVisible();
+  await expect(shown(page, 'Your modules')).toBeVisible();
   await expectAccessible(page);
 
   await context.setOffline(true);

@@ -3,7 +3,7 @@ import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { createLearner } from '../../dev/seed/learners';
 import { builtInGoal, startPathway } from '../../dev/seed/pathways';
-import { assignedEnrolment, assignGoal, createTeam } from '../../dev/seed/teamCalls';
+import { assignedPathwayCourse, assignGoal, createTeam } from '../../dev/seed/teamCalls';
 import { loadCourse } from '../../scripts/content/loadCourse';
 import { expectAccessible } from './support/accessibility';
 import { answerQuiz, assessmentUrl, nextPaper, storedAttempts } from './support/assessments';
@@ -115,7 +115,7 @@ test('an assigned quiz is answered offline, marked on sync and shown by topic on
   const [manager, sam] = await Promise.all([createLearner(ports), createLearner(ports)]);
   const team = await createTeam(ports, manager, 'Kitchen', [sam]);
   const terms = { ...(await builtInGoal(ports, 'food-safety')), dueDate: daysFromToday(30) };
-  const { pathway } = await assignedEnrolment(ports, sam, await assignGoal(ports, team, terms));
+  const { pathway } = await assignedPathwayCourse(ports, sam, await assignGoal(ports, team, terms));
   const [quizId = ''] = pathway.requiredAssessmentIds;
   await signIn(page, sam, assessmentUrl(pathway, quizId));
   await press(page, 'Start quiz');

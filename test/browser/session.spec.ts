@@ -16,11 +16,11 @@ const isServer = ({ origin }: URL) => origin !== PHONE.baseURL;
 /** Starts the next session for a learner who studied on these days. */
 async function startSession(page: Page, daysAgo: number[], sessionMinutes: 5 | 10 = 5) {
   const caller = await createLearner(ports);
-  const enrolment = await startPathway(ports, caller, 'food-safety', { sessionMinutes });
+  const pathwayCourse = await startPathway(ports, caller, 'food-safety', { sessionMinutes });
   await study(
     ports,
     caller,
-    enrolment,
+    pathwayCourse,
     daysAgo.map((days) => daysFromToday(-days)),
   );
   await signIn(page, caller);
@@ -58,9 +58,7 @@ test('Acceptance 4: a streak of 4 becomes 5, and a second segment that day leave
   await expect(shown(page, /^5-day streak$/)).toBeVisible();
 });
 
-test('Acceptance 5 and C14: a lapsed streak restarts at 1, even on Wi-Fi that passes no data', async ({
-  page,
-}) => {
+test('Acceptance 5: a lapsed streak restarts at 1, even on Wi-Fi that passes no data', async ({ page }) => {
   const { playUntil } = await startSession(page, [6, 5, 4, 3]);
   await playUntil('Recap');
   await page.route(isServer, () => {});

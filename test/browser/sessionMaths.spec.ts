@@ -50,9 +50,7 @@ async function openLesson(page: Page, questions: object[], profile: Partial<Prof
 
 test.afterEach(({ page }) => page.unrouteAll({ behavior: 'ignoreErrors' }));
 
-test('C23, C24, C31 and C32: maths shows as written, and dyscalculia support adds pictures and a calculator', async ({
-  page,
-}) => {
+test('maths shows as written, and dyscalculia support adds pictures and a calculator', async ({ page }) => {
   const diagram = { kind: 'numberLine', title: 'Below zero', from: -5, to: 0, step: 1 };
   const scaffold = { diagram, steps: ['Find −5.', 'Go halfway to 0.'] };
   const questions = [
@@ -92,7 +90,7 @@ test('C23, C24, C31 and C32: maths shows as written, and dyscalculia support add
   await expect(thisStep(page)).toContainText('That is right');
 });
 
-test('C41: a 90-character option wraps at 320 px and 200% text, and a mistake in it can be reported', async ({
+test('a 90-character option wraps at 320 px and 200% text, and a mistake in it can be reported', async ({
   page,
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });

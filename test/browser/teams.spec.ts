@@ -4,7 +4,7 @@ import { dateInWords, dayInWords } from '@stepwell/domain/core/dateWords';
 import { passRequired, submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { builtInGoal } from '../../dev/seed/pathways';
-import { assignedEnrolment, assignGoal, createTeam, takeLessons } from '../../dev/seed/teamCalls';
+import { assignedPathwayCourse, assignGoal, createTeam, takeLessons } from '../../dev/seed/teamCalls';
 import { expectAccessible } from './support/accessibility';
 import { PHONE } from './support/chromium';
 import {
@@ -87,7 +87,7 @@ test('Acceptance 11: a learner joins by code, sees the assigned pathway on Home,
     teamId: pathname.split('/').at(-1) ?? '',
     assignmentId: searchParams.get('assignmentId') ?? '',
   };
-  await takeLessons(ports, learner, await assignedEnrolment(ports, learner, key), 1);
+  await takeLessons(ports, learner, await assignedPathwayCourse(ports, learner, key), 1);
   await page.reload();
   await expect(button(page, /^Sam Taylor\. In progress/)).toBeVisible();
   await expectAccessible(page);
@@ -99,9 +99,9 @@ test('at a desk, a manager sorts, filters, searches and exports, and still has t
   page,
 }) => {
   const { manager, bo, key, address } = await kitchen();
-  const enrolment = await assignedEnrolment(ports, bo, key);
-  await takeLessons(ports, bo, enrolment);
-  await passRequired(ports, bo, enrolment);
+  const pathwayCourse = await assignedPathwayCourse(ports, bo, key);
+  await takeLessons(ports, bo, pathwayCourse);
+  await passRequired(ports, bo, pathwayCourse);
   await page.setViewportSize({ width: 1280, height: 800 });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await signIn(page, manager, address);
@@ -140,7 +140,7 @@ test('at a desk, a manager sorts, filters, searches and exports, and still has t
   await expect(shown(page, 'Past training')).toBeVisible();
   await openTab(page, 'Records');
   await press(page, /^Bo Brâncuși/);
-  await expect(shown(page, enrolment.outline.id)).toBeVisible();
+  await expect(shown(page, pathwayCourse.outline.id)).toBeVisible();
 });
 
 test('a manager returns one piece of work with a comment and signs off another', async ({ page }) => {
@@ -148,13 +148,13 @@ test('a manager returns one piece of work with a comment and signs off another',
   const portfolio = await submitAttempt(
     ports,
     ann,
-    await assignedEnrolment(ports, ann, key),
+    await assignedPathwayCourse(ports, ann, key),
     'food-safety-hazard-survey',
   );
   const practical = await submitAttempt(
     ports,
     bo,
-    await assignedEnrolment(ports, bo, key),
+    await assignedPathwayCourse(ports, bo, key),
     'food-safety-clean-start',
   );
   await signIn(page, manager, address);
@@ -182,7 +182,7 @@ test('a manager returns one piece of work with a comment and signs off another',
   expect((await readAttempt(ports.db, bo.uid, practical.id)).status).toBe('passed');
 });
 
-test('C40: a member who enters the code again is told so, and keeps the pathway after leaving', async ({
+test('a member who enters the code again is told so, and keeps the pathway after leaving', async ({
   page,
 }) => {
   const { ann, code, key } = await kitchen();
@@ -192,7 +192,7 @@ test('C40: a member who enters the code again is told so, and keeps the pathway 
   await expect(shown(page, 'You are already a member of Harbour Kitchen.')).toBeVisible();
   await press(page, 'Open the team');
   await press(page, 'Take the skills check');
-  await expect(page).toHaveURL(new RegExp((await assignedEnrolment(ports, ann, key)).pathway.id));
+  await expect(page).toHaveURL(new RegExp((await assignedPathwayCourse(ports, ann, key)).pathway.id));
   await press(page, 'Back');
   await press(page, 'Leave this team');
   await press(page, 'Leave the team');

@@ -1,7 +1,7 @@
 import { ownRef } from '@stepwell/backend/core/documents';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
@@ -29,7 +29,7 @@ test('The Picker suggests three tutors, plays a sample, and the choice changes t
     {
       text: 'Try one small piece first.',
       lang: 'en-GB',
-      pitch: expect.closeTo(CHARACTERS.builder.voice.pitch),
+      pitch: expect.closeTo(TUTORS.builder.voice.pitch),
     },
   ]);
   await expectAccessible(page);
@@ -67,7 +67,7 @@ test('The chat survives a change of tutor and going offline, and gives helplines
   await expect(page.getByRole('link', { name: /^Samaritans.*116 123/ })).toBeVisible();
 });
 
-test('C22: a slow reply times out at 20 s and Retry doubles nothing; a refusal keeps the words', async ({
+test('a slow reply times out at 20 s and Retry doubles nothing; a refusal keeps the words', async ({
   page,
 }) => {
   await page.clock.install();

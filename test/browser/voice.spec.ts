@@ -49,9 +49,7 @@ test('A device with no voice and no recogniser says so, and the lesson carries o
   await expect(shown(page, 'This device has no voice')).toBeVisible();
 });
 
-test('C28 and C42: dictation adds each phrase to the box and sends nothing, and Send stays in view', async ({
-  page,
-}) => {
+test('dictation adds each phrase to the box and sends nothing, and Send stays in view', async ({ page }) => {
   const speech = await withSpeech(page);
   await openFirstLesson(page, await createLearner(ports));
   await press(page, 'Use the microphone');

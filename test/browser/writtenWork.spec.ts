@@ -24,15 +24,15 @@ const MEGABYTE = 1024 * 1024;
 async function begin(page: Page, name: string) {
   const assessmentId = `food-safety-${name}`;
   const sam = await createLearner(ports);
-  const enrolment = await startPathway(ports, sam, 'food-safety');
-  const { texts } = await prepareAttempt(ports, sam, enrolment, assessmentId);
-  await signIn(page, sam, assessmentUrl(enrolment.pathway, assessmentId));
+  const pathwayCourse = await startPathway(ports, sam, 'food-safety');
+  const { texts } = await prepareAttempt(ports, sam, pathwayCourse, assessmentId);
+  await signIn(page, sam, assessmentUrl(pathwayCourse.pathway, assessmentId));
   await expect(page.getByRole('heading', { name: 'How it is marked' })).toBeVisible();
   await press(page, /^Start (scenario|portfolio|practical)$/);
   return { sam, texts };
 }
 
-test('C33: a scenario survives a reload, waits offline, and can be disputed and improved', async ({
+test('a scenario survives a reload, waits offline, and can be disputed and improved', async ({
   page,
   context,
 }) => {
@@ -65,9 +65,7 @@ test('C33: a scenario survives a reload, waits offline, and can be disputed and 
   await expectAccessible(page);
 });
 
-test('Acceptance 10, C34 to C36: a portfolio refuses a 25 MB file, and keeps and sends the rest', async ({
-  page,
-}) => {
+test('Acceptance 10: a portfolio refuses a 25 MB file, and keeps and sends the rest', async ({ page }) => {
   const { sam, texts } = await begin(page, 'hazard-survey');
   await writeAnswers(page, texts);
   const button = 'PDF: add evidence';
@@ -150,7 +148,7 @@ test('a new device resumes marking that was left waiting, and shows evidence onl
   request,
 }) => {
   const sam = await createLearner(ports);
-  const enrolment = await startPathway(ports, sam, 'food-safety');
+  const pathwayCourse = await startPathway(ports, sam, 'food-safety');
   const assessmentId = 'food-safety-hazard-survey';
   const { buffer } = await sidewaysPhoto(page);
   await folderFileStore().write(uploadPath(sam.uid, 'photo'), buffer);
@@ -162,12 +160,12 @@ test('a new device resumes marking that was left waiting, and shows evidence onl
     mime: 'image/jpeg',
     sizeBytes: buffer.length,
   } as const;
-  const unmarked = submitAttempt({ ...ports, marker: null }, sam, enrolment, assessmentId, {
+  const unmarked = submitAttempt({ ...ports, marker: null }, sam, pathwayCourse, assessmentId, {
     evidence: [photo],
   });
   await expect(unmarked).rejects.toThrow('switched off');
 
-  await signIn(page, sam, assessmentUrl(enrolment.pathway, assessmentId));
+  await signIn(page, sam, assessmentUrl(pathwayCourse.pathway, assessmentId));
   await press(page, /^Waiting for marking/);
   await expect(page.getByRole('progressbar', { name: 'Your score' })).toHaveText('100%');
   const address = (await page.locator('img[src*="/evidence/"]').getAttribute('src')) ?? '';

@@ -21,7 +21,7 @@ import { createTeam, teamCalls } from '../../dev/seed/teamCalls';
 import { folderFileStore } from '../../dev/standIns/folderFileStore';
 import { freshBackend } from '../support/backend';
 import { busyLearner, CHAT } from '../support/busyLearner';
-import { aLog } from '../support/journeys';
+import { aLog } from '../support/livePathways';
 import { tracesOf } from '../support/traces';
 
 const { db, auth, now } = freshBackend();

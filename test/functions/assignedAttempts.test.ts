@@ -12,7 +12,7 @@ import { disputeAttempt, handIn } from '../../dev/seed/attempts';
 import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
 
-const { ports, sitting } = await withAssessments(freshBackend());
+const { ports, taking } = await withAssessments(freshBackend());
 const { db } = ports;
 const ASSIGNED = {
   assignment: { id: 'hygiene', teamId: 'kitchen', teamName: 'Kitchen', dueDate: '2027-06-30' },
@@ -27,7 +27,7 @@ async function decide({ userId: uid, id: attemptId }: Attempt, approved: boolean
 
 describe('an assigned quiz', () => {
   it('has its own questions, which reach the phone with no key, hint or explanation', async () => {
-    const [assigned, personal] = await Promise.all([sitting('quiz', ASSIGNED), sitting('quiz')]);
+    const [assigned, personal] = await Promise.all([taking('quiz', ASSIGNED), taking('quiz')]);
     const sealed = await makeGetQuiz(ports).run(assigned.caller, assigned.ids);
     const open = await makeGetQuiz(ports).run(personal.caller, personal.ids);
     expect(sealed.questions).toHaveLength(12);
@@ -38,7 +38,7 @@ describe('an assigned quiz', () => {
   });
 
   it('gives results by concept only, and none for a repeat', async () => {
-    const { submit } = await sitting('quiz', ASSIGNED);
+    const { submit } = await taking('quiz', ASSIGNED);
     const { score, mark } = await submit({ shareRight: 2 / 3 });
     expect(score).toBe(66);
     expect(mark).toEqual({
@@ -50,21 +50,21 @@ describe('an assigned quiz', () => {
   });
 
   it('cannot be passed with the open questions', async () => {
-    const { caller, prepare, pathwayRef } = await sitting('quiz');
+    const { caller, prepare, pathwayRef } = await taking('quiz');
     const fromOpenBank = await prepare();
     await pathwayRef.update(ASSIGNED);
     expect(await handIn(ports, caller, fromOpenBank)).toMatchObject({ status: 'notCounted' });
   });
 
   it('gets no mark on a pathway that no team assigned', async () => {
-    const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
+    const { caller, prepare, pathwayRef } = await taking('quiz', ASSIGNED);
     const fromSealedBank = await prepare();
     await pathwayRef.update({ assignment: null });
     expect(await handIn(ports, caller, fromSealedBank)).toMatchObject({ status: 'notCounted', score: null });
   });
 
   it('is still marked, and still sealed, if it syncs after the learner has left the team', async () => {
-    const { caller, prepare, pathwayRef } = await sitting('quiz', ASSIGNED);
+    const { caller, prepare, pathwayRef } = await taking('quiz', ASSIGNED);
     const offline = await prepare();
     await pathwayRef.update({ assignment: null, wasAssigned: true });
     expect(await handIn(ports, caller, offline)).toMatchObject({
@@ -76,7 +76,7 @@ describe('an assigned quiz', () => {
 
 describe('a manager’s review', () => {
   it('decides an assigned practical, with no marker, and only once', async () => {
-    const { caller, prepare, submit, result } = await sitting('practical', ASSIGNED);
+    const { caller, prepare, submit, result } = await taking('practical', ASSIGNED);
     const first = await handIn({ ...ports, marker: null }, caller, await prepare());
     expect(first).toMatchObject({ status: 'needsReview', reviewReason: 'signOff' });
     await expect(decide(first, true, caller.uid)).rejects.toMatchObject({ kind: 'forbidden' });
@@ -87,7 +87,7 @@ describe('a manager’s review', () => {
   });
 
   it('can overrule a disputed fail, but never takes away a pass', async () => {
-    const { caller, submit } = await sitting('scenario', ASSIGNED);
+    const { caller, submit } = await taking('scenario', ASSIGNED);
     const failed = await disputeAttempt(ports, caller, await submit({ shareRight: 0 }), 'I did say it.');
     expect(await decide(failed, true)).toMatchObject({ status: 'passed', score: null });
     const passed = await disputeAttempt(ports, caller, await submit(), '');
@@ -95,7 +95,7 @@ describe('a manager’s review', () => {
   });
 
   it('shows only waiting, assigned work and its own files', async () => {
-    const { caller, submit, pathwayRef } = await sitting('portfolio', ASSIGNED);
+    const { caller, submit, pathwayRef } = await taking('portfolio', ASSIGNED);
     const { id, texts } = await submit();
     const work = await readWorkForReview(ports, caller.uid, id);
     expect(work.texts).toEqual(texts);
@@ -110,7 +110,7 @@ describe('a manager’s review', () => {
   });
 
   it('loses its words, and keeps its result, when the manager’s account goes', async () => {
-    const { caller, submit } = await sitting('portfolio', ASSIGNED);
+    const { caller, submit } = await taking('portfolio', ASSIGNED);
     const { id } = await decide(await submit(), true, 'leaver');
     await forgetReviewer(db, 'leaver');
     expect(await readAttempt(db, caller.uid, id)).toMatchObject({

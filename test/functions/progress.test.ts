@@ -9,7 +9,7 @@ import { questionSchema } from '@stepwell/domain/questions/question';
 import fc from 'fast-check';
 import { beforeAll, expect, it } from 'vitest';
 import { freshBackend } from '../support/backend';
-import { aLog, anEnrolment, anOutline } from '../support/journeys';
+import { aLog, aPathwayCourse, anOutline } from '../support/livePathways';
 
 const backend = freshBackend();
 const { db } = backend;
@@ -45,7 +45,7 @@ beforeAll(async () => {
 async function enrol(changes = {}) {
   const caller = await backend.signUp();
   const own = (path) => db.doc(`users/${caller.uid}/${path}`);
-  await own('pathways/p').set(anEnrolment(changes).pathway);
+  await own('pathways/p').set(aPathwayCourse(changes).pathway);
   return {
     caller,
     own,
@@ -55,7 +55,7 @@ async function enrol(changes = {}) {
   };
 }
 
-it('C11: counts a log once when it is synced three times at once', async () => {
+it('counts a log once when it is synced three times at once', async () => {
   const { own, write, sync } = await enrol();
   await write(aLog('first', '2027-02-01', ['m0c0l0']));
   await sync();
@@ -67,7 +67,7 @@ it('C11: counts a log once when it is synced three times at once', async () => {
   expect((await own('sessionLogs/second').get()).get('pendingSync')).toBe(false);
 });
 
-it('C12: counts logs from days offline oldest first, on the days that they were done', async () => {
+it('counts logs from days offline oldest first, on the days that they were done', async () => {
   const { write, sync } = await enrol();
   const ids = ['g', 'f', 'e', 'd', 'c', 'b', 'a'];
   await write(...ids.map((id, day) => aLog(id, addDays('2027-01-29', day), ['m0c0l0'])));
@@ -114,19 +114,19 @@ it('writes nothing for an account that has been deleted', async () => {
 });
 
 it('agrees with the phone on any run of sessions', async () => {
-  const sitting = fc.tuple(
+  const session = fc.tuple(
     fc.nat(4),
     fc.subarray(['m0c0l0', 'm0c0l1', 'm0c1l0', 'm2c0l0']),
     fc.constantFrom('4', '5'),
   );
   await fc.assert(
-    fc.asyncProperty(fc.array(sitting, { minLength: 2, maxLength: 5 }), async (sittings) => {
+    fc.asyncProperty(fc.array(session, { minLength: 2, maxLength: 5 }), async (sessions) => {
       const { write, sync } = await enrol();
       let onPhone = NO_PROGRESS;
       let fromServer = NO_PROGRESS;
-      for (const [index, [day, lessons, typed]] of sittings.entries()) {
+      for (const [index, [day, lessons, typed]] of sessions.entries()) {
         const log = aLog(`log${index}`, addDays('2027-02-01', day), lessons, { answers: [answer(typed)] });
-        onPhone = applyEvent(onPhone, sessionEventOf(log, { ...anEnrolment(), questions: [question] }));
+        onPhone = applyEvent(onPhone, sessionEventOf(log, { ...aPathwayCourse(), questions: [question] }));
         await write(log);
         fromServer = withChanges(fromServer, await sync(fromServer.summary.revision));
       }

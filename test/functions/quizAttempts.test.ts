@@ -11,11 +11,11 @@ import { nextSegmentLog } from '../../dev/seed/study';
 import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
 
-const { ports, outline, sitting } = await withAssessments(freshBackend());
+const { ports, outline, taking } = await withAssessments(freshBackend());
 const { db } = ports;
 
 it('moves mastery once an attempt, shows skills on a pass, and lets the pass stand', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   expect(await quiz.submit({ shareRight: 0 })).toMatchObject({ status: 'failed', score: 0, number: 1 });
   expect(await quiz.concept()).toMatchObject({ mastery: 0, shownOn: null });
   expect(await quiz.submit()).toMatchObject({ status: 'passed', score: 100, number: 2 });
@@ -25,7 +25,7 @@ it('moves mastery once an attempt, shows skills on a pass, and lets the pass sta
 });
 
 it('counts a session whose sync failed before the quiz that followed it', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const pathway = pathwaySchema.parse((await quiz.pathwayRef.get()).data());
   const log = await nextSegmentLog(ports, { pathway, outline }, '2027-01-11');
   await ownRef(db, log.userId, sessionLogPath(log.id)).create(log);
@@ -34,14 +34,14 @@ it('counts a session whose sync failed before the quiz that followed it', async 
 });
 
 it('completes a pathway with its last required pass', async () => {
-  const quiz = await sitting('quiz', { heldConceptIds: conceptsOf(outline).map(({ id }) => id) });
+  const quiz = await taking('quiz', { heldConceptIds: conceptsOf(outline).map(({ id }) => id) });
   await quiz.pathwayRef.update({ requiredAssessmentIds: [quiz.assessment.id] });
   await quiz.submit();
   expect((await quiz.pathwayRef.get()).get('status')).toBe('completed');
 });
 
 it('counts a double tap on Submit once', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const submission = await quiz.prepare();
   await attemptRef(db, submission).create(submission);
   await Promise.all([1, 2].map(() => markAttempt(ports, quiz.caller, submission)));
@@ -50,7 +50,7 @@ it('counts a double tap on Submit once', async () => {
 });
 
 it('counts nothing for questions that the learner chose', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const fair = await quiz.prepare();
   const choices = [
     { answers: fair.answers.slice(0, 1) },
@@ -67,7 +67,7 @@ it('counts nothing for questions that the learner chose', async () => {
 });
 
 it('refuses a skip to a later attempt, a pass mark in the call, and another learner’s attempt', async () => {
-  const [quiz, other] = await Promise.all([sitting('quiz'), sitting('quiz')]);
+  const [quiz, other] = await Promise.all([taking('quiz'), taking('quiz')]);
   const skipped = await quiz.prepare({ number: 3 });
   const { run } = makeMarkQuiz(ports);
   await expect(handIn(ports, quiz.caller, skipped)).rejects.toMatchObject({ kind: 'conflict' });
@@ -78,7 +78,7 @@ it('refuses a skip to a later attempt, a pass mark in the call, and another lear
 });
 
 it('marks offline attempts in order when the first one’s call was lost', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const first = await quiz.prepare({ shareRight: 0 });
   await attemptRef(db, first).create(first);
   expect(await quiz.submit({ number: 2 })).toMatchObject({ status: 'passed', number: 2 });
@@ -86,7 +86,7 @@ it('marks offline attempts in order when the first one’s call was lost', async
 });
 
 it('keeps and marks the same paper from a second device, but counts only the first', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const onTablet = await quiz.prepare();
   await quiz.submit({ shareRight: 0 });
   expect(await handIn(ports, quiz.caller, onTablet)).toMatchObject({
@@ -98,7 +98,7 @@ it('keeps and marks the same paper from a second device, but counts only the fir
 });
 
 it('marks the downloaded questions after the bank has changed, leaving out a miss on a withdrawn one', async () => {
-  const quiz = await sitting('quiz');
+  const quiz = await taking('quiz');
   const offline = await quiz.prepare({ shareRight: 8 / 9 });
   const missedId = offline.answers.at(-1)?.questionId ?? '';
   for (const id of quiz.assessment.conceptIds) {

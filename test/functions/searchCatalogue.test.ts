@@ -38,13 +38,13 @@ async function documentsReadBy(work: () => Promise<unknown>): Promise<number> {
 beforeEach(() => publish('first', SEARCH_ENTRIES));
 afterEach(() => vi.restoreAllMocks());
 
-it.each([null, '2'])('C1: finds AQA GCSE Mathematics with the level filter at %s', async (level) => {
+it.each([null, '2'])('finds AQA GCSE Mathematics with the level filter at %s', async (level) => {
   const { results } = await coldFunction()('gcse maths', { level });
   expect(results[0]?.officialTitle).toBe('AQA Level 1/Level 2 GCSE (9-1) in Mathematics');
 });
 
 it.each([' a ', '', 'x'.repeat(301)])(
-  'C3: refuses a query of the wrong length before any read',
+  'refuses a query of the wrong length before any read',
   async (query) => {
     const refusal = () => expect(coldFunction()(query)).rejects.toMatchObject({ kind: 'invalid' });
     expect(await documentsReadBy(refusal)).toBe(0);

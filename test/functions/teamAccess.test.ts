@@ -30,7 +30,7 @@ async function teamWithWorkWaiting() {
   const assigned = await team.assign({ extraProof: ['portfolio'], dueDate: '2027-01-11' });
   await assigned.finish(ann, 80);
   const handIn = async (member: Caller, id = PORTFOLIO) =>
-    submitAttempt(ports, member, await assigned.enrolment(member), id);
+    submitAttempt(ports, member, await assigned.pathwayCourse(member), id);
   const attempt = await handIn(ann);
   const queue = async () => (await read(manager, queueView, { view: 'queue', teamId, page: 0 })).rows;
   const [waiting] = (await queue()) as [QueuedWork];
@@ -165,11 +165,11 @@ describe('the review queue', () => {
   });
 
   it('gives the manager a file that was handed in, and no other', async () => {
-    const { ann, manager, teamId, waiting, enrolment } = await teamWithWorkWaiting();
+    const { ann, manager, teamId, waiting, pathwayCourse } = await teamWithWorkWaiting();
     const pdf = Buffer.from('%PDF-1.4 the cleaning rota');
     for (const id of ['rota', 'payslip']) await ports.files.write(uploadPath(ann.uid, id), pdf);
     onTestFinished(() => ports.files.removeAll(filesFolder(ann.uid)));
-    await submitAttempt(ports, ann, await enrolment(ann), PORTFOLIO, {
+    await submitAttempt(ports, ann, await pathwayCourse(ann), PORTFOLIO, {
       evidence: [
         {
           kind: 'file',

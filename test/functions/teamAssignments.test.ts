@@ -100,17 +100,17 @@ describe('assigning', () => {
     } = await newTeam('Ann', 'Bo');
     const assigned = await assign({ dueDate: '2027-01-12' });
     await assigned.finish(ann);
-    await takeLessons(ports, bo, await assigned.enrolment(bo));
+    await takeLessons(ports, bo, await assigned.pathwayCourse(bo));
     setTime('2027-01-20T12:00Z');
     expect(await assigned.totals()).toEqual({ passed: 1, overdue: 1 });
 
     await change(manager, { action: 'moveDueDate', ...assigned.key, dueDate: '2027-02-01' });
     expect(await assigned.totals()).toEqual({ passed: 1, inProgress: 1 });
-    const enrolment = await assigned.enrolment(bo);
-    expect(enrolment.pathway.assignment?.dueDate).toBe('2027-02-01');
+    const pathwayCourse = await assigned.pathwayCourse(bo);
+    expect(pathwayCourse.pathway.assignment?.dueDate).toBe('2027-02-01');
 
     await change(manager, { action: 'withdraw', ...assigned.key });
-    await submitAttempt(ports, bo, enrolment, enrolment.pathway.requiredAssessmentIds[0] ?? '');
+    await submitAttempt(ports, bo, pathwayCourse, pathwayCourse.pathway.requiredAssessmentIds[0] ?? '');
     expect(await pathwaysOf(bo)).toMatchObject([{ assignment: null, status: 'completed' }]);
     setTime('2028-01-20T12:00Z');
     expect(await assigned.totals()).toEqual({ passed: 1, inProgress: 1 });
@@ -126,17 +126,17 @@ describe('the dashboard', () => {
       records,
     } = await newTeam('Ann');
     const assigned = await assign();
-    const enrolment = await assigned.enrolment(ann);
-    const [quizId = ''] = enrolment.pathway.requiredAssessmentIds;
-    await submitAttempt(ports, ann, enrolment, quizId, { shareRight: 0 });
-    await submitAttempt(ports, ann, enrolment, quizId);
+    const pathwayCourse = await assigned.pathwayCourse(ann);
+    const [quizId = ''] = pathwayCourse.pathway.requiredAssessmentIds;
+    await submitAttempt(ports, ann, pathwayCourse, quizId, { shareRight: 0 });
+    await submitAttempt(ports, ann, pathwayCourse, quizId);
     expect(await assigned.rows()).toMatchObject([
       { status: 'inProgress', progress: 10, score: 100, attempts: 2 },
     ]);
     expect((await assigned.dashboard()).hardest).toMatchObject(Array(3).fill({ score: 0, people: 1 }));
 
-    await takeLessons(ports, ann, enrolment);
-    await submitAttempt(ports, ann, enrolment, quizId, { shareRight: 0 });
+    await takeLessons(ports, ann, pathwayCourse);
+    await submitAttempt(ports, ann, pathwayCourse, quizId, { shareRight: 0 });
     expect(await assigned.rows()).toMatchObject([{ status: 'passed', progress: 100, attempts: 2 }]);
     expect(await records()).toMatchObject([{ courseId, completedOn: '2027-01-11', validUntil: null }]);
   });
@@ -164,7 +164,7 @@ describe('the dashboard', () => {
     });
   });
 
-  it('C37: exports formulas as text, and keeps a name with a comma in one cell', async () => {
+  it('exports formulas as text, and keeps a name with a comma in one cell', async () => {
     const { manager, assign } = await newTeam('=2+5', '@Dev', "O'Neill, Siân");
     const { csv } = await read(manager, exportView, { view: 'export', ...(await assign()).key, page: 0 });
     const firstCells = csv.split('\n').map((line) => /^(".*?"|[^,]*)/.exec(line)?.[0]);
@@ -173,7 +173,7 @@ describe('the dashboard', () => {
 });
 
 describe('records and renewals', () => {
-  it('C38: a goal assigned again starts incomplete, and the old record stays', async () => {
+  it('a goal assigned again starts incomplete, and the old record stays', async () => {
     setTime('2026-03-10T12:00Z');
     const {
       members: [ann],
@@ -195,7 +195,7 @@ describe('records and renewals', () => {
     expect((await records())[1]).toEqual(old);
   });
 
-  it('C39: on time and late are decided by the UK date', async () => {
+  it('on time and late are decided by the UK date', async () => {
     const {
       members: [ann, bo],
       assign,

@@ -7,7 +7,7 @@ import { teamBackend } from '../support/teamBackend';
 const { db, ports, signUp, join, change, read, newTeam, setTime, pathwaysOf, roleOf } = await teamBackend();
 
 describe('joining', () => {
-  it('C40: accepts a code in any case with spaces, once', async () => {
+  it('accepts a code in any case with spaces, once', async () => {
     const team = await newTeam();
     await db.doc('joinCodes/K7MP4X').set({ v: 1, teamId: team.teamId });
     await db.doc(`teams/${team.teamId}`).update({ joinCode: 'K7MP4X' });
@@ -71,7 +71,7 @@ describe('leaving', () => {
     } = await newTeam('Ann', 'Bo');
     const assigned = await team.assign();
     await assigned.finish(done, 90);
-    await takeLessons(ports, begun, await assigned.enrolment(begun));
+    await takeLessons(ports, begun, await assigned.pathwayCourse(begun));
 
     await change(done, { action: 'leave', teamId });
     await change(manager, { action: 'removeMember', teamId, memberId: begun.uid });

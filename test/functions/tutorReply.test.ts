@@ -1,13 +1,13 @@
 import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
-import { makeTutorReply } from '@stepwell/backend/tutor/endpoints';
-import { modelTutor } from '@stepwell/backend/tutor/modelTutor';
-import type { TutorPorts } from '@stepwell/backend/tutor/tutor';
+import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
+import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
+import type { TutorPorts } from '@stepwell/backend/tutors/tutor';
 import { adjustmentsFor } from '@stepwell/domain/adaptation/adjustments';
 import { EMPTY_LEARNER_MODEL } from '@stepwell/domain/adaptation/learnerModel';
 import { planTeaching } from '@stepwell/domain/adaptation/planTeaching';
 import { newProfile, supportNeedSchema, type Profile } from '@stepwell/domain/profile/profile';
 import { rightResponse } from '@stepwell/domain/questions/score';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
 import { freshBackend } from '../support/backend';
@@ -37,11 +37,11 @@ const lastPrompt = () => server.requests.at(-1)?.text ?? '';
 
 it('sends each character’s own method, with the same lesson and question', async () => {
   const { ask } = await learner();
-  for (const [characterId, character] of Object.entries(CHARACTERS)) {
+  for (const [characterId, character] of Object.entries(TUTORS)) {
     expect(await ask({ characterId })).toEqual({ text: GUIDING, notice: null });
-    expect(Object.values(CHARACTERS).filter(({ promptStyle }) => lastPrompt().includes(promptStyle))).toEqual(
-      [character],
-    );
+    expect(Object.values(TUTORS).filter(({ promptStyle }) => lastPrompt().includes(promptStyle))).toEqual([
+      character,
+    ]);
     for (const fact of [PATHWAY_TITLE, lesson.title, question.prompt]) expect(lastPrompt()).toContain(fact);
   }
 });

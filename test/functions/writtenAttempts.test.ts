@@ -14,7 +14,7 @@ import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
 import { startModelServer, type ModelRequest } from '../support/modelServer';
 
-const { ports, sitting } = await withAssessments(freshBackend());
+const { ports, taking } = await withAssessments(freshBackend());
 const { db, files } = ports;
 const server = await startModelServer();
 const withModel = {
@@ -39,7 +39,7 @@ beforeEach(() => {
 
 describe('a scenario', () => {
   it('asks the model once for a double tap, and not again for the same answer', async () => {
-    const { caller, prepare, result } = await sitting('scenario');
+    const { caller, prepare, result } = await taking('scenario');
     const submission = await prepare({ texts });
     await attemptRef(db, submission).create(submission);
     await Promise.all([1, 2].map(() => markAttempt(withModel, caller, submission)));
@@ -51,8 +51,8 @@ describe('a scenario', () => {
     expect(server.requests).toHaveLength(1);
   });
 
-  it('C19: waits unscored while there is no marker or it fails, and then resumes on the same allowance', async () => {
-    const { caller, prepare, result } = await sitting('scenario');
+  it('waits unscored while there is no marker or it fails, and then resumes on the same allowance', async () => {
+    const { caller, prepare, result } = await taking('scenario');
     const submission = await prepare({ texts });
     await expect(handIn({ ...ports, marker: null }, caller, submission)).rejects.toMatchObject({
       kind: 'unavailable',
@@ -70,7 +70,7 @@ describe('a scenario', () => {
   });
 
   it('earns nothing from a mark that needs review, and can be resubmitted', async () => {
-    const { caller, prepare, submit, result, concept } = await sitting('scenario');
+    const { caller, prepare, submit, result, concept } = await taking('scenario');
     server.respondWith(fullMarks(0.4));
     expect(await handIn(withModel, caller, await prepare({ texts }))).toMatchObject({
       status: 'needsReview',
@@ -81,7 +81,7 @@ describe('a scenario', () => {
   });
 
   it('goes to review when disputed, and a pass stands', async () => {
-    const { caller, submit, result } = await sitting('scenario');
+    const { caller, submit, result } = await taking('scenario');
     expect(await disputeAttempt(ports, caller, await submit(), '')).toMatchObject({
       status: 'needsReview',
       reviewReason: 'disputed',
@@ -90,7 +90,7 @@ describe('a scenario', () => {
   });
 
   it('reaches the model without the learner’s name, address or condition', async () => {
-    const { caller, prepare } = await sitting('scenario');
+    const { caller, prepare } = await taking('scenario');
     const personal = [`I am Sam (${caller.email}) and I have dyslexia. Throw it away.`];
     const attempt = await handIn(withModel, caller, await prepare({ texts: personal }));
     expect(attempt).toMatchObject({ score: 100, texts: personal });
@@ -98,7 +98,7 @@ describe('a scenario', () => {
   });
 
   it('is kept unmarked if its task was rewritten after the download', async () => {
-    const { caller, prepare, result } = await sitting('scenario');
+    const { caller, prepare, result } = await taking('scenario');
     const toOldTask = { ...(await prepare({ texts })), briefVersion: 1 };
     expect(await handIn(withModel, caller, toOldTask)).toMatchObject({
       status: 'notCounted',
@@ -109,7 +109,7 @@ describe('a scenario', () => {
   });
 
   it('cannot stand in for a quiz', async () => {
-    const { caller, prepare } = await sitting('quiz');
+    const { caller, prepare } = await taking('quiz');
     const disguised = { ...(await prepare()), type: 'scenario', status: 'marking', texts } as const;
     await expect(handIn(ports, caller, disguised)).rejects.toMatchObject({ kind: 'invalid' });
   });
@@ -130,7 +130,7 @@ describe('evidence', () => {
   }
 
   it('is moved out of the owner’s reach, so a later upload cannot swap it', async () => {
-    const { caller, submit } = await sitting('portfolio');
+    const { caller, submit } = await taking('portfolio');
     const evidence = [await upload(caller.uid, PDF)];
     expect(await submit({ evidence })).toMatchObject({ status: 'passed' });
     await upload(caller.uid, Buffer.from('%PDF-1.7 swap'));
@@ -142,7 +142,7 @@ describe('evidence', () => {
   });
 
   it('cannot be removed by describing it wrongly in a later attempt', async () => {
-    const { caller, submit } = await sitting('portfolio');
+    const { caller, submit } = await taking('portfolio');
     const file = await upload(caller.uid, PDF);
     await submit({ evidence: [file] });
     expect(await submit({ evidence: [{ ...file, mime: 'image/jpeg' }] })).toMatchObject({
@@ -156,8 +156,8 @@ describe('evidence', () => {
     ['up to 20 MB', Buffer.concat([PDF], MAX_FILE_BYTES + 1)],
     ['is empty', Buffer.alloc(0)],
     ['did not arrive', null],
-  ])('C35, C36: is checked again by the server: %s', async (reason, content) => {
-    const { caller, submit, result } = await sitting('portfolio');
+  ])('is checked again by the server: %s', async (reason, content) => {
+    const { caller, submit, result } = await taking('portfolio');
     const attempt = await submit({ evidence: [await upload(caller.uid, content)] });
     expect(attempt).toMatchObject({
       status: 'notCounted',
@@ -168,8 +168,8 @@ describe('evidence', () => {
     expect(await result()).toBeUndefined();
   });
 
-  it('C36: is limited to ten files', async () => {
-    const { caller, submit } = await sitting('portfolio');
+  it('is limited to ten files', async () => {
+    const { caller, submit } = await taking('portfolio');
     const evidence = await Promise.all(
       Array.from({ length: 11 }, (_, place) => upload(caller.uid, PDF, `f${place}`)),
     );
@@ -177,7 +177,7 @@ describe('evidence', () => {
   });
 
   it('must be complete for a practical, which then passes without moving mastery', async () => {
-    const { submit, concept } = await sitting('practical');
+    const { submit, concept } = await taking('practical');
     expect((await submit({ evidence: [] })).problem).toBe('Add evidence to steps 2, 5 and 6.');
     expect(await submit()).toMatchObject({ status: 'passed', number: 1 });
     expect(await concept()).toMatchObject({ mastery: 0, shownOn: '2027-01-11' });

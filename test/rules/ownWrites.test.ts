@@ -1,7 +1,7 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { characterIdSchema } from '@stepwell/domain/tutor/characterId';
+import { tutorIdSchema } from '@stepwell/domain/tutors/tutorId';
 import { beforeEach, describe, it } from 'vitest';
-import { aLog, anEnrolment } from '../support/journeys';
+import { aLog, aPathwayCourse } from '../support/livePathways';
 import { freshRules } from '../support/rules';
 
 const { as, seed } = await freshRules();
@@ -14,9 +14,9 @@ beforeEach(() =>
     'users/sam': { v: 1, displayName: 'Sam', email: 'sam@example.test', role: 'learner' },
     'users/kim': { v: 1, role: 'manager' },
     'users/sam/profile/skills': { v: 1, held: {} },
-    'users/sam/pathways/p': anEnrolment().pathway,
-    'users/sam/pathways/draft': anEnrolment({ status: 'draft' }).pathway,
-    'users/sam/pathways/done': anEnrolment({ status: 'completed' }).pathway,
+    'users/sam/pathways/p': aPathwayCourse().pathway,
+    'users/sam/pathways/draft': aPathwayCourse({ status: 'draft' }).pathway,
+    'users/sam/pathways/done': aPathwayCourse({ status: 'completed' }).pathway,
   }),
 );
 
@@ -35,7 +35,7 @@ describe('only its owner can write', () => {
       { status: 'active', heldConceptIds: ['m0c0'] },
     ],
     ['a session log', '/sessionLogs/own', log('own')],
-    ...characterIdSchema.options.map((characterId) => [
+    ...tutorIdSchema.options.map((characterId) => [
       `the tutor ${characterId}`,
       '/pathways/p',
       { characterId },
@@ -54,7 +54,7 @@ describe('not even its owner can write', () => {
     ['an empty name', '', { displayName: ' ' }],
     ['a long name', '', { displayName: 'a'.repeat(61) }],
     ['a skill as shown', '/profile/skills', { held: { a: 'shown' } }],
-    ['a new pathway', '/pathways/new', anEnrolment().pathway],
+    ['a new pathway', '/pathways/new', aPathwayCourse().pathway],
     ['a completion', '/pathways/p', { status: 'completed' }],
     ['a completed pathway as active', '/pathways/done', { status: 'active' }],
     ['an assignment', '/pathways/p', { assignment: { id: 'a' } }],

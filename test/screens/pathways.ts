@@ -8,7 +8,7 @@ export const pathwaysTour: Tour = async ({ page, learner, capture }) => {
   await signIn(page, sam);
   await capture('home-empty');
   await page.goto('/pathway');
-  await expect(shown(page, 'Your route will be here')).toBeVisible();
+  await expect(shown(page, 'Your modules will be here')).toBeVisible();
   await capture('pathway-empty');
 
   const food = await startPathway(ports, sam, 'food-safety', { examDate: daysFromToday(20) });

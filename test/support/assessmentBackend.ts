@@ -24,7 +24,7 @@ export async function withAssessments({ db, now, signUp }: ReturnType<typeof fre
   const ports = { db, now, author: null, marker: keyPointMarker, files: folderFileStore(folder) };
 
   /** A new learner, and the course's first assessment of one type. */
-  async function sitting(type: AssessmentType, changes: Partial<Pathway> = {}) {
+  async function taking(type: AssessmentType, changes: Partial<Pathway> = {}) {
     const assessment = assessmentsOf(outline).find((other) => other.type === type);
     if (!assessment) throw new Error(`The course has no ${type}.`);
     const caller = await signUp();
@@ -56,5 +56,5 @@ export async function withAssessments({ db, now, signUp }: ReturnType<typeof fre
     };
   }
 
-  return { ports, outline, sitting };
+  return { ports, outline, taking };
 }

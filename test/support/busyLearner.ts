@@ -15,7 +15,13 @@ import { passRequired, submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { builtInGoal, startPathway } from '../../dev/seed/pathways';
 import { nextSegmentLog } from '../../dev/seed/study';
-import { assignedEnrolment, assignGoal, createTeam, takeLessons, teamCalls } from '../../dev/seed/teamCalls';
+import {
+  assignedPathwayCourse,
+  assignGoal,
+  createTeam,
+  takeLessons,
+  teamCalls,
+} from '../../dev/seed/teamCalls';
 import type { FolderFileStore } from '../../dev/standIns/folderFileStore';
 
 export const CHAT = 'Why does a team need a plan?';
@@ -44,20 +50,20 @@ export async function busyLearner(ports: Ports & { files: FolderFileStore }) {
 
   async function handInEvidence(member: Caller, manager: Caller, teamName: string) {
     const key = await assignGoal(ports, await createTeam(ports, manager, teamName, [member]), terms);
-    const enrolment = await assignedEnrolment(ports, member, key);
+    const pathwayCourse = await assignedPathwayCourse(ports, member, key);
     const id = randomUUID();
     await files.write(uploadPath(member.uid, id), Buffer.from(PDF));
-    const attempt = await submitAttempt(ports, member, enrolment, 'food-safety-hazard-survey', {
+    const attempt = await submitAttempt(ports, member, pathwayCourse, 'food-safety-hazard-survey', {
       evidence: [
         { kind: 'file', id, stepId: null, name: 'Rota.pdf', mime: 'application/pdf', sizeBytes: PDF.length },
       ],
     });
-    return { ...key, enrolment, attempt };
+    return { ...key, pathwayCourse, attempt };
   }
 
   const assigned = await handInEvidence(learner, boss, 'Harbour Kitchen');
-  await takeLessons(ports, learner, assigned.enrolment);
-  await passRequired(ports, learner, assigned.enrolment);
+  await takeLessons(ports, learner, assigned.pathwayCourse);
+  await passRequired(ports, learner, assigned.pathwayCourse);
 
   const { teamId, attempt } = await handInEvidence(colleague, learner, 'Pastry Corner');
   const { read, change } = teamCalls(ports);

@@ -15,7 +15,7 @@ import { beforeEach } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
 import { builtInGoal } from '../../dev/seed/pathways';
 import {
-  assignedEnrolment,
+  assignedPathwayCourse,
   assignGoal,
   createTeam,
   FIRST_PAGE,
@@ -50,15 +50,15 @@ export async function teamBackend() {
 
     async function assign(terms: Partial<Terms> = {}, assignmentId?: string) {
       const key = await assignGoal(ports, team, { ...goal, dueDate: '2027-06-30', ...terms }, assignmentId);
-      const enrolment = (member: Caller) => assignedEnrolment(ports, member, key);
+      const pathwayCourse = (member: Caller) => assignedPathwayCourse(ports, member, key);
       const dashboard = () => calls.read(manager, dashboardView, { view: 'dashboard', ...key });
       const table = (asked: Partial<InputOf<typeof standingsView>> = {}) =>
         calls.read(manager, standingsView, { view: 'standings', ...key, ...FIRST_PAGE, ...asked });
 
       /** Takes every lesson, then earns an exact score in the quiz. */
       async function finish(member: Caller, score = 100) {
-        await takeLessons(ports, member, await enrolment(member));
-        const enrolled = await enrolment(member);
+        await takeLessons(ports, member, await pathwayCourse(member));
+        const enrolled = await pathwayCourse(member);
         const event: AttemptEvent = {
           type: 'attempt',
           id: randomUUID(),
@@ -75,14 +75,14 @@ export async function teamBackend() {
           assessmentType: 'quiz',
         };
         await db.runTransaction((transaction) =>
-          earn(ports, transaction, { uid: member.uid, event, enrolment: enrolled }),
+          earn(ports, transaction, { uid: member.uid, event, pathwayCourse: enrolled }),
         );
       }
 
       /** Only the statuses that someone has. */
       const totals = async () =>
         Object.fromEntries(Object.entries((await dashboard()).totals).filter(([, count]) => count !== 0));
-      return { key, enrolment, dashboard, totals, table, rows: async () => (await table()).rows, finish };
+      return { key, pathwayCourse, dashboard, totals, table, rows: async () => (await table()).rows, finish };
     }
 
     return {

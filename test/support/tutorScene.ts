@@ -5,7 +5,7 @@ import type { InputOf } from '@stepwell/domain/core/callable';
 import { newPathway } from '@stepwell/domain/pathways/newPathway';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import { newProfile, PROFILE_PATH, type Profile } from '@stepwell/domain/profile/profile';
-import type { tutorReply } from '@stepwell/domain/tutor/tutorReply';
+import type { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import type { Firestore } from 'firebase-admin/firestore';
 import { loadCourse } from '../../scripts/content/loadCourse';
 

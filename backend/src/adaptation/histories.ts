@@ -15,7 +15,7 @@ const MAX_ANSWERS = 1000;
 // Conversations with the tutor are never read.
 const logSchema = sessionLogSchema.pick({ kind: true, courseId: true, endedAt: true, answers: true });
 
-/** Reads a learner's practice answers from their first sitting on, marked against the course. */
+/** Reads a learner's practice answers from their first session on, marked against the course. */
 export function makeHistoryReader(db: Firestore): (uid: string) => Promise<CourseAnswer[]> {
   const banks = new Map<string, Promise<Question[]>>();
 

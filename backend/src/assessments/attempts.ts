@@ -2,7 +2,7 @@ import { attemptPath, attemptSchema, type Attempt } from '@stepwell/domain/asses
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
 import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
-import type { Enrolment } from '@stepwell/domain/progress/reducer';
+import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { pathwayProgressSchema } from '@stepwell/domain/progress/state';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { ownRef, parsed } from '../core/documents';
@@ -12,7 +12,7 @@ import { progressRefs } from '../progress/records';
 type Reader = Firestore | Transaction;
 type AssessmentKey = Pick<Attempt, 'userId' | 'pathwayId' | 'assessmentId'>;
 
-export interface Setting extends Enrolment {
+export interface AttemptContext extends PathwayCourse {
   assessment: AssessmentOutline;
 }
 
@@ -34,11 +34,11 @@ export async function readAttempt(
 }
 
 /** The course, and so the questions, rubric and pass mark, follow from the learner's own pathway. */
-export async function readSetting(
+export async function readAttemptContext(
   db: Firestore,
   { userId, pathwayId, assessmentId }: AssessmentKey,
   reader: Reader = db,
-): Promise<Setting> {
+): Promise<AttemptContext> {
   const [snapshot] = await reader.getAll(ownRef(db, userId, pathwayPath(pathwayId)));
   const pathway = parsed(pathwaySchema, snapshot);
   if (!pathway) throw new Failure('notFound', 'That pathway is no longer here.');

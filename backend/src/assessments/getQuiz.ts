@@ -5,14 +5,14 @@ import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { ensureParts } from '../courses/ensureParts';
 import { fingerprint } from '../core/fingerprint';
-import { readSetting } from './attempts';
+import { readAttemptContext } from './attempts';
 import { bankKeys, issueBank } from './quizBanks';
 
 export const makeGetQuiz = (ports: CoursePorts) =>
   endpoint(
     getQuiz,
     async ({ uid }, key): Promise<QuizBank> => {
-      const { pathway, outline, assessment } = await readSetting(ports.db, { userId: uid, ...key });
+      const { pathway, outline, assessment } = await readAttemptContext(ports.db, { userId: uid, ...key });
       if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
       const sealed = pathway.assignment !== null;
       const parts = await ensureParts(ports, uid, outline.id, bankKeys(assessment, sealed));

@@ -13,7 +13,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { readQuestions } from '../courses/store';
-import { readAttempt, readSetting } from './attempts';
+import { readAttempt, readAttemptContext } from './attempts';
 import { bankKeys, readIssuedBank } from './quizBanks';
 import { settle } from './settle';
 
@@ -27,7 +27,7 @@ const OUT_OF_TURN = 'An earlier attempt at this quiz has not arrived yet. Send t
 async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   const { db } = ports;
   const { userId, number, answers, bankVersion } = attempt;
-  const { pathway, outline, assessment } = await readSetting(db, attempt);
+  const { pathway, outline, assessment } = await readAttemptContext(db, attempt);
   const bank = bankVersion === null ? null : await readIssuedBank(db, outline.id, bankVersion);
   const asked = drawQuiz(bank?.questions ?? [], userId, number);
   const isTheDraw =

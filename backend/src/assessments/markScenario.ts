@@ -16,13 +16,13 @@ import { ensureParts } from '../courses/ensureParts';
 import { fingerprint } from '../core/fingerprint';
 import { queueForReview } from '../teams/reviewQueue';
 import { acceptEvidence } from './acceptEvidence';
-import { attemptRef, readAttempt, readSetting } from './attempts';
+import { attemptRef, readAttempt, readAttemptContext } from './attempts';
 import type { AssessmentPorts } from './ports';
 import { rememberedMark } from './rememberedMark';
 import { settle } from './settle';
 
 async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verdict> {
-  const { pathway, outline, assessment } = await readSetting(ports.db, attempt);
+  const { pathway, outline, assessment } = await readAttemptContext(ports.db, attempt);
   if (assessment.type !== attempt.type)
     throw new Failure('invalid', `That assessment is not a ${attempt.type}.`);
   const [part] = await ensureParts(ports, attempt.userId, outline.id, [{ kind: 'brief', id: assessment.id }]);
@@ -67,7 +67,7 @@ function takeUpDispute({ db, now }: CorePorts, uid: string, attemptId: string): 
     const attempt = await readAttempt(db, uid, attemptId, transaction);
     const disputed = afterDispute(attempt);
     if (disputed === attempt) return attempt;
-    const { pathway, assessment } = await readSetting(db, attempt, transaction);
+    const { pathway, assessment } = await readAttemptContext(db, attempt, transaction);
     transaction.set(attemptRef(db, attempt), disputed);
     queueForReview(db, transaction, {
       pathway,

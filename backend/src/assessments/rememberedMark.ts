@@ -1,6 +1,6 @@
 import { verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
-import { withoutPersonalDetails } from '@stepwell/domain/tutor/privacy';
+import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed, userRef } from '../core/documents';
 import { onlyOnce } from '../core/claim';

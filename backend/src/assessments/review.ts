@@ -8,18 +8,18 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CorePorts } from '../core/endpoint';
 import { readParts } from '../courses/store';
 import { dropFromReview } from '../teams/reviewQueue';
-import { readAttempt, readSetting } from './attempts';
+import { readAttempt, readAttemptContext } from './attempts';
 import type { AssessmentPorts } from './ports';
 import { countAttempt } from './settle';
 
 // Callers check that the reviewer manages the learner's team. This checks that the work is a manager's to see.
 async function readAwaitingReview(db: Firestore, uid: string, attemptId: string, transaction?: Transaction) {
   const attempt = await readAttempt(db, uid, attemptId, transaction);
-  const setting = await readSetting(db, attempt, transaction);
-  if (attempt.status !== 'needsReview' || setting.pathway.assignment === null) {
+  const context = await readAttemptContext(db, attempt, transaction);
+  if (attempt.status !== 'needsReview' || context.pathway.assignment === null) {
     throw new Failure('conflict', 'This work is no longer waiting for a review.');
   }
-  return { attempt, setting };
+  return { attempt, context };
 }
 
 export async function readWorkForReview(
@@ -27,9 +27,9 @@ export async function readWorkForReview(
   uid: string,
   attemptId: string,
 ): Promise<WorkForReview> {
-  const { attempt, setting } = await readAwaitingReview(db, uid, attemptId);
-  const { id, title, passMark } = setting.assessment;
-  const [part] = await readParts(db, setting.outline.id, [{ kind: 'brief', id }]);
+  const { attempt, context } = await readAwaitingReview(db, uid, attemptId);
+  const { id, title, passMark } = context.assessment;
+  const [part] = await readParts(db, context.outline.id, [{ kind: 'brief', id }]);
   if (!part) throw new Failure('unavailable', 'This task is being written again. Please try later.');
   return workForReviewSchema.parse({ ...attempt, title, passMark, brief: withoutKeyPoints(part.brief) });
 }
@@ -59,14 +59,14 @@ export async function decideAttempt(
   { uid, attemptId, approved, comment, reviewerId }: Review,
 ): Promise<void> {
   if (reviewerId === uid) throw new Failure('forbidden', 'You cannot sign off your own work.');
-  const { attempt, setting } = await readAwaitingReview(ports.db, uid, attemptId, transaction);
-  const { pathway, assessment } = setting;
+  const { attempt, context } = await readAwaitingReview(ports.db, uid, attemptId, transaction);
+  const { pathway, assessment } = context;
   const decided = afterDecision(
     attempt,
     { approved, comment, reviewerId, at: ports.now() },
     assessment.passMark,
   );
-  await countAttempt(ports, transaction, decided, setting);
+  await countAttempt(ports, transaction, decided, context);
   dropFromReview(ports.db, transaction, { pathway, assessmentId: assessment.id });
 }
 

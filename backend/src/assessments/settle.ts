@@ -7,20 +7,26 @@ import type { CorePorts } from '../core/endpoint';
 import { catchUp } from '../progress/catchUp';
 import { earn } from '../progress/earn';
 import { dropFromReview, queueForReview } from '../teams/reviewQueue';
-import { attemptRef, nextAttemptNumber, readAttempt, readSetting, type Setting } from './attempts';
+import {
+  attemptRef,
+  nextAttemptNumber,
+  readAttempt,
+  readAttemptContext,
+  type AttemptContext,
+} from './attempts';
 
 /** Stores a marked or decided attempt with what it earned. It reads first, so call it before any write. */
 export async function countAttempt(
   ports: CorePorts,
   transaction: Transaction,
   attempt: Attempt,
-  { assessment, ...enrolment }: Setting,
+  { assessment, ...pathwayCourse }: AttemptContext,
 ): Promise<void> {
-  const event = attemptEventOf(attempt, enrolment.outline, assessment);
+  const event = attemptEventOf(attempt, pathwayCourse.outline, assessment);
   await earn(ports, transaction, {
     uid: attempt.userId,
     event: { ...event, ...believedTime(event, ports.now()) },
-    enrolment,
+    pathwayCourse,
     receivedAt: attempt.receivedAt ?? ports.now(),
   });
   transaction.set(attemptRef(ports.db, attempt), attempt);
@@ -41,8 +47,8 @@ export async function settle(
   return inAccountTransaction(db, userId, async (transaction) => {
     const waiting = await readAttempt(db, userId, id, transaction);
     if (!isWaiting(waiting)) return waiting;
-    const setting = await readSetting(db, waiting, transaction);
-    const { pathway, assessment } = setting;
+    const context = await readAttemptContext(db, waiting, transaction);
+    const { pathway, assessment } = context;
     const number = await nextAttemptNumber(db, waiting, transaction);
 
     const marked = { ...waiting, ...decide(number), receivedAt: waiting.receivedAt ?? now() };
@@ -51,7 +57,7 @@ export async function settle(
       return marked;
     }
     const attempt = { ...marked, number };
-    await countAttempt(ports, transaction, attempt, setting);
+    await countAttempt(ports, transaction, attempt, context);
     if (attempt.status === 'needsReview') {
       queueForReview(db, transaction, {
         pathway,

@@ -35,7 +35,7 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
       await earn(ports, transaction, {
         uid,
         event: { ...event, ...believedTime(event, now()) },
-        enrolment: pathway ? { pathway, outline: course.outline } : undefined,
+        pathwayCourse: pathway ? { pathway, outline: course.outline } : undefined,
       });
     }
     transaction.update(waiting.ref, { pendingSync: false });

@@ -1,7 +1,7 @@
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
-import { applyEvent, type Enrolment } from '@stepwell/domain/progress/reducer';
+import { applyEvent, type PathwayCourse } from '@stepwell/domain/progress/reducer';
 import {
   conceptSchema,
   NO_PROGRESS,
@@ -20,7 +20,7 @@ interface Earning {
   uid: string;
   event: ProgressEvent;
   /** Absent only for work outside any pathway. */
-  enrolment?: Enrolment;
+  pathwayCourse?: PathwayCourse;
   /** When the server received the work, if that was before now. A slow marker then makes nobody late. */
   receivedAt?: number;
 }
@@ -32,7 +32,7 @@ interface Earning {
 export async function earn(
   { db, now }: CorePorts,
   transaction: Transaction,
-  { uid, event, enrolment, receivedAt = now() }: Earning,
+  { uid, event, pathwayCourse, receivedAt = now() }: Earning,
 ): Promise<void> {
   const refs = progressRefs(db, uid);
   const [summary, ...records] = await transaction.getAll(
@@ -45,11 +45,11 @@ export async function earn(
     concepts: parsedById(conceptSchema, records.slice(0, event.concepts.length)),
     pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
   };
-  const after = applyEvent(before, event, enrolment);
-  if (enrolment) {
-    const { id } = enrolment.pathway;
+  const after = applyEvent(before, event, pathwayCourse);
+  if (pathwayCourse) {
+    const { id } = pathwayCourse.pathway;
     await reportWork(db, transaction, {
-      ...enrolment,
+      ...pathwayCourse,
       earlier: progressOn(before, id),
       progress: progressOn(after, id),
       event,
@@ -62,7 +62,7 @@ export async function earn(
     transaction.set(refs.concepts.doc(concept.id), concept);
   for (const progress of Object.values(after.pathways)) {
     transaction.set(refs.pathways.doc(progress.id), progress);
-    if (progress.completedOn && enrolment && enrolment.pathway.status !== 'completed') {
+    if (progress.completedOn && pathwayCourse && pathwayCourse.pathway.status !== 'completed') {
       transaction.update(ownRef(db, uid, pathwayPath(progress.id)), { status: 'completed' });
     }
   }

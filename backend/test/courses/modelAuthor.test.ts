@@ -32,15 +32,15 @@ function alwaysWrites(changes: object, answer?: string[]) {
 }
 
 describe('generated questions', () => {
-  it.each(['B', '(b)', '12', 12])('C20: with the key %j, choosing 12 is right', async (key) => {
+  it.each(['B', '(b)', '12', 12])('with the key %j, choosing 12 is right', async (key) => {
     alwaysWrites({ key });
     expect((await writeQuestions()).map((question) => isRight(question, ['12']))).toEqual([true]);
   });
 
   it.each([
-    ['C20: a key that is no option', { key: 'E' }],
-    ['C20: a key that its sum contradicts', { key: '15' }],
-    ['C20: a wrong key with no sum', { key: '15', sum: undefined }],
+    ['a key that is no option', { key: 'E' }],
+    ['a key that its sum contradicts', { key: '15' }],
+    ['a wrong key with no sum', { key: '15', sum: undefined }],
     ['a wrong key with a sum to match', { key: '15', sum: '15' }],
     ['a numeric question with no scaffold', { scaffold: undefined }],
     ['LaTeX', { explanation: String.raw`\frac{15}{100} \times 80` }],
@@ -100,7 +100,7 @@ describe('generated questions', () => {
     expect(await writeQuestions(4)).toHaveLength(3);
   });
 
-  it('C19: keeps nothing from a set that stops partway through question 7', async () => {
+  it('keeps nothing from a set that stops partway through question 7', async () => {
     const questions = Array.from({ length: 9 }, (_, place) => percentQuestion(place + 1, 100 + 20 * place));
     const whole = JSON.stringify({ questions });
     server.respondWith(() => whole.slice(0, whole.indexOf('"slot":7') + 60));

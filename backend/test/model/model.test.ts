@@ -65,7 +65,7 @@ describe('asking for JSON', () => {
     `Here is the mark:\n\`\`\`json\n${JSON.stringify(MARK)}\n\`\`\``,
     `As {score, confidence}:\n\`\`\`\n${JSON.stringify(MARK)}\n\`\`\`\nAnything else?`,
     `<think>Perhaps {"score":10}.</think>${JSON.stringify(MARK)}`,
-  ])('C18: reads %j', async (text) => {
+  ])('reads %j', async (text) => {
     server.willReply(text);
     expect(await askForMark()).toEqual(MARK);
     expect(server.requests).toMatchObject([{ body: { response_format: { type: 'json_object' } } }]);
@@ -78,7 +78,7 @@ describe('asking for JSON', () => {
     [{ text: JSON.stringify(MARK), finish: 'length' }],
     [{ status: 429, headers: { 'retry-after': '3600' } }],
     [{ status: 500 }],
-  ])('C19: tries once more after %j, and fails after two', async (bad) => {
+  ])('tries once more after %j, and fails after two', async (bad) => {
     server.willReply(bad, { json: MARK }, bad, bad);
     expect(await askForMark()).toEqual(MARK);
     await expect(askForMark()).rejects.toMatchObject({ kind: 'unavailable' });
@@ -91,7 +91,7 @@ describe('asking for JSON', () => {
   });
 
   it.each([String.raw`\frac{3}{4} \times 8`, String.raw`6 \times 8`, String.raw`a \neq b`])(
-    'C25: rejects %s with single backslashes, and says why',
+    'rejects %s with single backslashes, and says why',
     async (latex) => {
       server.willReply(`{"text":"${latex}"}`, { json: { text: '3/4 × 8\n\tthen check' } });
       const reply = await askForJson(server.model, PROMPT, z.object({ text: z.string() }));

@@ -1,4 +1,4 @@
-import type { PlanSwitch, TeachingPlan } from './teachingPlan';
+import type { Adjustment, TeachingPlan } from './teachingPlan';
 
 const LEAD_LINES: Record<TeachingPlan['lead'], string[]> = {
   audio: [],
@@ -7,7 +7,7 @@ const LEAD_LINES: Record<TeachingPlan['lead'], string[]> = {
   task: ['Give the learner something small to try first, then explain why it works.'],
 };
 
-const SWITCH_LINES: [PlanSwitch, string][] = [
+const ADJUSTMENT_LINES: [Adjustment, string][] = [
   ['shortSessions', 'Keep each reply brief.'],
   ['oneThingOnScreen', 'Make one point or ask one question at a time.'],
   ['variedTasks', 'Vary what you ask the learner to do from one turn to the next.'],
@@ -35,7 +35,7 @@ const SWITCH_LINES: [PlanSwitch, string][] = [
 export function adjustmentsFor(plan: TeachingPlan, jobTitle?: string): string[] {
   return [
     ...LEAD_LINES[plan.lead],
-    ...SWITCH_LINES.filter(([key]) => plan[key]).map(([, line]) => line),
+    ...ADJUSTMENT_LINES.filter(([key]) => plan[key]).map(([, line]) => line),
     ...(jobTitle ? [`The job that the learner is aiming for is: ${jobTitle}.`] : []),
   ];
 }

@@ -2,23 +2,23 @@ import { z } from 'zod';
 import { countSchema } from '../core/fields';
 import { sumBy } from '../core/numbers';
 
-/** Answers of one kind, such as those given late in a sitting. */
+/** Answers of one kind, such as those given late in a session. */
 export const tallySchema = z.object({
   tried: countSchema,
   hits: countSchema,
   /** Hits beyond what the questions' difficulty would explain. */
   surplus: z.number(),
-  sittings: countSchema,
-  /** The sum over sittings of surplus² / tried, from which the swing between sittings follows. */
+  sessions: countSchema,
+  /** The sum over sessions of surplus² / tried, from which the swing between sessions follows. */
   squares: z.number(),
 });
 export type Tally = z.infer<typeof tallySchema>;
 
-export const NO_TALLY: Tally = { tried: 0, hits: 0, surplus: 0, sittings: 0, squares: 0 };
+export const NO_TALLY: Tally = { tried: 0, hits: 0, surplus: 0, sessions: 0, squares: 0 };
 
 /** The size of effect that is weighed against none. A gap of under half of it counts against a pattern. */
 const EFFECT = 0.2;
-/** How much sittings are assumed to add to the variance, and how many sittings that first guess is worth. */
+/** How much sessions are assumed to add to the variance, and how many sessions that first guess is worth. */
 const USUAL_SWING = { factor: 1.2, worth: 30 };
 
 export function combined(a: Tally, b: Tally): Tally {
@@ -26,19 +26,19 @@ export function combined(a: Tally, b: Tally): Tally {
     tried: a.tried + b.tried,
     hits: a.hits + b.hits,
     surplus: a.surplus + b.surplus,
-    sittings: a.sittings + b.sittings,
+    sessions: a.sessions + b.sessions,
     squares: a.squares + b.squares,
   };
 }
 
-export function tallyOfSitting(trials: { hit: boolean; expected: number }[]): Tally {
+export function tallyOfSession(trials: { hit: boolean; expected: number }[]): Tally {
   if (trials.length === 0) return NO_TALLY;
   const hits = trials.filter(({ hit }) => hit).length;
   const surplus = trials.reduce((sum, { expected }) => sum - expected, hits);
-  return { tried: trials.length, hits, surplus, sittings: 1, squares: surplus ** 2 / trials.length };
+  return { tried: trials.length, hits, surplus, sessions: 1, squares: surplus ** 2 / trials.length };
 }
 
-const isEnough = ({ tried, sittings }: Tally) => tried >= 15 && sittings >= 3;
+const isEnough = ({ tried, sessions }: Tally) => tried >= 15 && sessions >= 3;
 const meanSurplus = ({ surplus, tried }: Tally) => surplus / tried;
 
 /**
@@ -53,12 +53,12 @@ export function evidenceOfGap(high: Tally, low?: Tally): number {
   return (EFFECT * (gap - EFFECT / 2)) / variance;
 }
 
-/** Answers in one sitting share a topic and a mood, so where sittings swing widely each answer says less. */
+/** Answers in one session share a topic and a mood, so where sessions swing widely each answer says less. */
 function varianceOfAnswer(groups: Tally[]): number {
   const all = groups.reduce(combined);
   const rate = (all.hits + 2) / (all.tried + 4);
   const swing = groups.reduce((sum, group) => sum + group.squares - group.surplus * meanSurplus(group), 0);
   const alone = rate * (1 - rate);
   const { factor, worth } = USUAL_SWING;
-  return Math.max(alone, (swing + worth * factor * alone) / (all.sittings - groups.length + worth));
+  return Math.max(alone, (swing + worth * factor * alone) / (all.sessions - groups.length + worth));
 }

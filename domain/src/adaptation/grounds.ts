@@ -5,12 +5,12 @@ import { NO_TALLY, type Tally } from './evidence';
 import type { LearnerModel } from './learnerModel';
 import { LATE_FROM_MINUTE, sidesOf, type Pattern, type Patterns } from './patterns';
 import { scoreOf, type StrengthScore } from './strengths';
-import type { PlanSwitch } from './teachingPlan';
+import type { Adjustment } from './teachingPlan';
 
 /** One fact about a learner, in words for them, and the switches that it turns on. */
 export interface Ground {
   reason: string;
-  switches: PlanSwitch[];
+  adjustments: Adjustment[];
 }
 
 /** One wrong puzzle out of two leaves a score above this, and two wrong leave it below. */
@@ -19,30 +19,30 @@ const HELP_BELOW = 0.45;
 const NEEDS: Record<SupportNeed, Ground> = {
   adhd: {
     reason: 'You asked for ADHD support.',
-    switches: ['shortSessions', 'oneThingOnScreen', 'variedTasks', 'smallRewards'],
+    adjustments: ['shortSessions', 'oneThingOnScreen', 'variedTasks', 'smallRewards'],
   },
   dyslexia: {
     reason: 'You asked for dyslexia support.',
-    switches: ['audioFirst', 'readableText', 'visualPathway'],
+    adjustments: ['audioFirst', 'readableText', 'visualPathway'],
   },
   autism: {
     reason: 'You asked for autism support.',
-    switches: ['fixedStructure', 'plainWording', 'explicitInstructions'],
+    adjustments: ['fixedStructure', 'plainWording', 'explicitInstructions'],
   },
   dyscalculia: {
     reason: 'You asked for dyscalculia support.',
-    switches: ['visualNumbers', 'stepByStep', 'calculator', 'noTimePressure'],
+    adjustments: ['visualNumbers', 'stepByStep', 'calculator', 'noTimePressure'],
   },
 };
 
-const STRENGTH_HELP: Record<Strength, { noun: string; switches: PlanSwitch[] }> = {
-  memory: { noun: 'memory', switches: ['stepByStep', 'extraRecaps'] },
-  words: { noun: 'word', switches: ['plainWording'] },
-  numbers: { noun: 'number', switches: ['visualNumbers'] },
-  patterns: { noun: 'pattern', switches: ['examplesFirst'] },
+const STRENGTH_HELP: Record<Strength, { noun: string; adjustments: Adjustment[] }> = {
+  memory: { noun: 'memory', adjustments: ['stepByStep', 'extraRecaps'] },
+  words: { noun: 'word', adjustments: ['plainWording'] },
+  numbers: { noun: 'number', adjustments: ['visualNumbers'] },
+  patterns: { noun: 'pattern', adjustments: ['examplesFirst'] },
 };
 
-const PATTERN_HELP: Partial<Record<Pattern, PlanSwitch[]>> = {
+const PATTERN_HELP: Partial<Record<Pattern, Adjustment[]>> = {
   fadesLate: ['shortSessions'],
   guessesFast: ['pauseBeforeAnswer'],
   leansOnHints: ['tryBeforeHints'],
@@ -51,17 +51,17 @@ const PATTERN_HELP: Partial<Record<Pattern, PlanSwitch[]>> = {
 
 /** The same help as naming these needs, for a learner who would rather not have them stored. */
 export function overridesFor(needs: SupportNeed[]): Profile['overrides'] {
-  return Object.fromEntries(needs.flatMap((need) => NEEDS[need].switches).map((key) => [key, true]));
+  return Object.fromEntries(needs.flatMap((need) => NEEDS[need].adjustments).map((key) => [key, true]));
 }
 
 /** What the learner has told us. */
 export function statedGrounds({ supportNeeds, preferences, careerGoal, careerJobId }: Profile): Ground[] {
   const grounds = supportNeeds.map((need) => NEEDS[need]);
   if (preferences.includes('audio')) {
-    grounds.push({ reason: 'You said you like to listen.', switches: ['audioFirst'] });
+    grounds.push({ reason: 'You said you like to listen.', adjustments: ['audioFirst'] });
   }
   if (careerGoal.trim() || careerJobId) {
-    grounds.push({ reason: 'You told us the work you are aiming for.', switches: ['workExamples'] });
+    grounds.push({ reason: 'You told us the work you are aiming for.', adjustments: ['workExamples'] });
   }
   return grounds;
 }
@@ -70,12 +70,12 @@ export function statedGrounds({ supportNeeds, preferences, careerGoal, careerJob
 export function inferredGrounds({ puzzleAnswers }: Profile, learner: LearnerModel): Ground[] {
   const fromPatterns = learner.patterns.found.map((pattern) => ({
     reason: describePattern(pattern, learner.patterns),
-    switches: PATTERN_HELP[pattern] ?? [],
+    adjustments: PATTERN_HELP[pattern] ?? [],
   }));
   const fromStrengths = strengthSchema.options.flatMap((strength) => {
     const result = scoreOf(strength, puzzleAnswers, learner);
-    const { noun, switches } = STRENGTH_HELP[strength];
-    return result.score < HELP_BELOW ? { reason: describeScore(noun, result), switches } : [];
+    const { noun, adjustments } = STRENGTH_HELP[strength];
+    return result.score < HELP_BELOW ? { reason: describeScore(noun, result), adjustments } : [];
   });
   return [...fromPatterns, ...fromStrengths];
 }

@@ -67,18 +67,18 @@ export function outcomeOf(answer: MarkedAnswer, at: number): Outcome {
   return { questionId: answer.questionId, right: isUnaided(answer), at };
 }
 
-function learnerAfter(learner: LearnerModel, sitting: SessionEvent): LearnerModel {
+function learnerAfter(learner: LearnerModel, session: SessionEvent): LearnerModel {
   let { practice } = learner;
   const strengths = { ...learner.strengths };
-  for (const answer of sitting.answers) {
-    practice = practiceAfter(practice, outcomeOf(answer, sitting.at));
+  for (const answer of session.answers) {
+    practice = practiceAfter(practice, outcomeOf(answer, session.at));
     const { tried = 0, surplus = 0 } = strengths[answer.strength] ?? {};
     strengths[answer.strength] = {
       tried: tried + 1,
       surplus: surplus + Number(answer.right) - USUAL_ACCURACY[answer.difficulty],
     };
   }
-  return { ...learner, practice, strengths, patterns: patternsAfter(learner.patterns, sitting) };
+  return { ...learner, practice, strengths, patterns: patternsAfter(learner.patterns, session) };
 }
 
 function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEvent): ConceptMemory {

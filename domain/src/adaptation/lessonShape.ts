@@ -1,6 +1,6 @@
 import { clamp } from '../core/numbers';
 import type { Block } from '../courses/lesson';
-import { chanceOn, practiceOn, type Sitting } from './practice';
+import { chanceOn, practiceOn, type PracticeContext } from './practice';
 import type { TeachingPlan } from './teachingPlan';
 
 const FIXED_ORDER: Block['type'][] = ['explanation', 'diagram', 'example', 'task', 'question', 'recap'];
@@ -39,10 +39,10 @@ export function orderBlocks(blocks: readonly Block[], plan: TeachingPlan): Block
 }
 
 /** How many of a worked example's steps to give. The learner works out the rest before seeing them. */
-export function workedStepsToShow(stepCount: number, conceptId: string, sitting: Sitting): number {
-  const { examplesFirst, fixedStructure } = sitting.plan;
-  if (examplesFirst || fixedStructure || practiceOn(conceptId, sitting).right === 0) return stepCount;
-  const chance = chanceOn({ id: '', conceptId, difficulty: 2 }, sitting);
+export function workedStepsToShow(stepCount: number, conceptId: string, context: PracticeContext): number {
+  const { examplesFirst, fixedStructure } = context.plan;
+  if (examplesFirst || fixedStructure || practiceOn(conceptId, context).right === 0) return stepCount;
+  const chance = chanceOn({ id: '', conceptId, difficulty: 2 }, context);
   const faded = clamp((chance - FADE.from) / (FADE.to - FADE.from), 0, 1);
   return stepCount - Math.ceil(faded * (stepCount - 1));
 }

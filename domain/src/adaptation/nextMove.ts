@@ -1,7 +1,7 @@
 import type { ConceptOutline, CourseOutline } from '../courses/outline';
 import type { MarkedAnswer } from '../progress/event';
 import { isUnaided } from './learnerModel';
-import { isSecure, practiceOn, type Sitting } from './practice';
+import { isSecure, practiceOn, type PracticeContext } from './practice';
 import { isWeak } from './revision';
 
 const MISSES_BEFORE_HELP = 2;
@@ -17,21 +17,21 @@ export type NextMove =
   | { kind: 'prerequisite'; concept: ConceptOutline }
   | { kind: 'offerSkip' };
 
-/** What should follow the sitting's latest answer. */
-export function nextMove(sitting: Sitting, outline: Outline): NextMove {
-  const conceptId = sitting.answers.at(-1)?.conceptId;
+/** What should follow the session's latest answer. */
+export function nextMove(context: PracticeContext, outline: Outline): NextMove {
+  const conceptId = context.answers.at(-1)?.conceptId;
   if (!conceptId) return { kind: 'carryOn' };
-  const own = sitting.answers.filter((answer) => answer.conceptId === conceptId);
+  const own = context.answers.filter((answer) => answer.conceptId === conceptId);
   const runOf = (matches: (answer: MarkedAnswer) => boolean) =>
     own.reduce((run, answer) => (matches(answer) ? run + 1 : 0), 0);
 
-  const isEarly = !sitting.plan.fixedStructure && isSecure(conceptId, sitting);
+  const isEarly = !context.plan.fixedStructure && isSecure(conceptId, context);
   if (runOf(isUnaided) >= RUN_BEFORE_SKIP[isEarly ? 'early' : 'usual']) return { kind: 'offerSkip' };
   const misses = runOf(({ right }) => !right);
   if (misses === 0 || misses % MISSES_BEFORE_HELP !== 0) return { kind: 'carryOn' };
 
   const missing = prerequisitesOf(conceptId, outline).find(({ id }) => {
-    const practice = practiceOn(id, sitting);
+    const practice = practiceOn(id, context);
     return practice.right === 0 || isWeak(practice);
   });
   const isFirstHelp = misses === MISSES_BEFORE_HELP;

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { MarkedAnswer, SessionEvent } from '../progress/event';
 import type { Difficulty } from '../questions/question';
 import { USUAL_ACCURACY } from './answerTraits';
-import { combined, evidenceOfGap, NO_TALLY, tallyOfSitting, tallySchema, type Tally } from './evidence';
+import { combined, evidenceOfGap, NO_TALLY, tallyOfSession, tallySchema, type Tally } from './evidence';
 
 /** Too quick to have read the question. */
 export const FAST_ANSWER_SECONDS = 3;
@@ -37,8 +37,8 @@ export const NO_PATTERNS: Patterns = { tallies: {}, found: [] };
 
 /**
  * With no real pattern, a likelihood ratio ever reaches k with a chance of at most 1 / k (Ville's
- * inequality), however often we look. Looking once a sitting reaches it less often, so that together
- * these come to under 5% in simulation. Times of day get more of that, since each sitting has only one.
+ * inequality), however often we look. Looking once a session reaches it less often, so that together
+ * these come to under 5% in simulation. Times of day get more of that, since each session has only one.
  */
 const oddsToState = (pattern: Pattern) => (DAY_PARTS.some((part) => part === pattern) ? 70 : 110);
 
@@ -66,8 +66,8 @@ export function sidesOf(pattern: Pattern, tallies: Patterns['tallies']): [high: 
   }
 }
 
-export function patternsAfter(before: Patterns, sitting: SessionEvent): Patterns {
-  const added = talliesOf(sitting);
+export function patternsAfter(before: Patterns, session: SessionEvent): Patterns {
+  const added = talliesOf(session);
   const tallies: Patterns['tallies'] = {};
   for (const group of groupSchema.options) {
     tallies[group] = combined(before.tallies[group] ?? NO_TALLY, added[group] ?? NO_TALLY);
@@ -83,7 +83,7 @@ export function patternsAfter(before: Patterns, sitting: SessionEvent): Patterns
 
 function talliesOf({ answers, lessons, revisitedIds, localHour }: SessionEvent): Patterns['tallies'] {
   const accuracy = (chosen: MarkedAnswer[]) =>
-    tallyOfSitting(
+    tallyOfSession(
       chosen.map(({ right, difficulty }) => ({ hit: right, expected: USUAL_ACCURACY[difficulty] })),
     );
   // Revision comes early and has no example, so counting it would compare old work with new.
@@ -98,7 +98,7 @@ function talliesOf({ answers, lessons, revisitedIds, localHour }: SessionEvent):
     withoutExample: accuracy(newWork.filter(({ afterExample }) => !afterExample)),
     fast: accuracy(answers.filter(({ seconds }) => seconds < FAST_ANSWER_SECONDS)),
     unhurried: accuracy(answers.filter(({ seconds }) => seconds >= FAST_ANSWER_SECONDS)),
-    hinted: tallyOfSitting(
+    hinted: tallyOfSession(
       answers.map(({ hints, difficulty }) => ({ hit: hints > 0, expected: USUAL_HINT_RATE[difficulty] })),
     ),
     [dayPartOf(localHour)]: accuracy(answers),

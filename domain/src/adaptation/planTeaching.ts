@@ -2,12 +2,12 @@ import type { Preference, Profile } from '../profile/profile';
 import { describePattern, inferredGrounds, statedGrounds, type Ground } from './grounds';
 import { afterReset, EMPTY_LEARNER_MODEL, type LearnerModel } from './learnerModel';
 import { DAY_PARTS } from './patterns';
-import type { PlanSwitch, TeachingPlan } from './teachingPlan';
+import type { Adjustment, TeachingPlan } from './teachingPlan';
 
 type Opening = Exclude<TeachingPlan['lead'], 'audio'>;
 
 /** What a learner can switch on or off, by its key in `profile.overrides`. */
-export type ChoiceKey = PlanSwitch | `${Opening}First` | 'bestTime';
+export type ChoiceKey = Adjustment | `${Opening}First` | 'bestTime';
 
 export interface Choice {
   key: ChoiceKey;
@@ -23,7 +23,7 @@ export interface Teaching {
   choices: Choice[];
 }
 
-const ALL_OFF: Record<PlanSwitch, boolean> = {
+const ALL_OFF: Record<Adjustment, boolean> = {
   shortSessions: false,
   oneThingOnScreen: false,
   variedTasks: false,
@@ -45,7 +45,7 @@ const ALL_OFF: Record<PlanSwitch, boolean> = {
   tryBeforeHints: false,
   workExamples: false,
 };
-const SWITCHES = Object.keys(ALL_OFF) as PlanSwitch[];
+const ADJUSTMENTS = Object.keys(ALL_OFF) as Adjustment[];
 
 /** The plan of a learner about whom nothing is known. */
 export const STANDARD_PLAN: TeachingPlan = { ...ALL_OFF, lead: 'text', careerJobId: null, bestTime: null };
@@ -67,7 +67,7 @@ export function planTeaching(profile: Profile, history: LearnerModel): Teaching 
   const applied = asksFirst ? groundsAtDiscover : allGrounds;
 
   const plan = { ...STANDARD_PLAN };
-  const choices = SWITCHES.map((key) => {
+  const choices = ADJUSTMENTS.map((key) => {
     const choice = decide(profile, key, reasonIn(applied, key), reasonIn(allGrounds, key));
     plan[key] = choice.on;
     return choice;
@@ -93,8 +93,8 @@ export function planTeaching(profile: Profile, history: LearnerModel): Teaching 
   return { plan, choices };
 }
 
-function reasonIn(grounds: Ground[], key: PlanSwitch): string | undefined {
-  return grounds.find(({ switches }) => switches.includes(key))?.reason;
+function reasonIn(grounds: Ground[], key: Adjustment): string | undefined {
+  return grounds.find(({ adjustments }) => adjustments.includes(key))?.reason;
 }
 
 /** The learner's own switch always wins. */

@@ -18,20 +18,20 @@ export type Aim = keyof typeof TARGET_SUCCESS;
 const SEEN_COST = 0.2;
 const SAME_TYPE_COST = 0.04;
 
-/** A learner partway through a sitting. */
-export interface Sitting {
+/** A learner partway through a session. */
+export interface PracticeContext {
   plan: TeachingPlan;
-  /** `learner` and `concepts` are as they stood when the sitting began. */
+  /** `learner` and `concepts` are as they stood when the session began. */
   learner: LearnerModel;
   concepts: Record<string, { memory: ConceptMemory }>;
-  /** This sitting's first tries so far. */
+  /** This session's first tries so far. */
   answers: readonly MarkedAnswer[];
   weights: Weights;
   now: number;
 }
 
-/** A concept's record, including this sitting's answers. */
-export function practiceOn(conceptId: string, { concepts, answers, now }: Sitting): SkillPractice {
+/** A concept's record, including this session's answers. */
+export function practiceOn(conceptId: string, { concepts, answers, now }: PracticeContext): SkillPractice {
   return answers
     .filter((answer) => answer.conceptId === conceptId)
     .map((answer) => outcomeOf(answer, now))
@@ -40,20 +40,20 @@ export function practiceOn(conceptId: string, { concepts, answers, now }: Sittin
 
 export function chanceOn(
   { id, conceptId, difficulty }: Pick<Question, 'id' | 'conceptId' | 'difficulty'>,
-  sitting: Sitting,
+  context: PracticeContext,
 ): number {
-  const { learner, answers, weights, now } = sitting;
+  const { learner, answers, weights, now } = context;
   const overall = answers.reduce(
     (before, answer) => practiceAfter(before, outcomeOf(answer, now)),
     learner.practice,
   );
-  const skill = practiceOn(conceptId, sitting);
+  const skill = practiceOn(conceptId, context);
   return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
 }
 
 /** Even a new, hard question on the concept would be no stretch. */
-export function isSecure(conceptId: string, sitting: Sitting): boolean {
-  return chanceOn({ id: '', conceptId, difficulty: 3 }, sitting) >= TARGET_SUCCESS.practice;
+export function isSecure(conceptId: string, context: PracticeContext): boolean {
+  return chanceOn({ id: '', conceptId, difficulty: 3 }, context) >= TARGET_SUCCESS.practice;
 }
 
 /**
@@ -62,20 +62,20 @@ export function isSecure(conceptId: string, sitting: Sitting): boolean {
  */
 export function choosePracticeQuestion(
   candidates: readonly Question[],
-  sitting: Sitting,
+  context: PracticeContext,
   recentTypes: readonly QuestionType[] = [],
   aim: Aim = 'practice',
 ): Question | null {
   const lastType = recentTypes.at(-1);
-  const barredType = sitting.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
+  const barredType = context.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
   const costOf = (question: Question) =>
-    Math.abs(chanceOn(question, sitting) - TARGET_SUCCESS[aim]) +
-    (questionTrace(practiceOn(question.conceptId, sitting), question.id) === undefined ? 0 : SEEN_COST) +
+    Math.abs(chanceOn(question, context) - TARGET_SUCCESS[aim]) +
+    (questionTrace(practiceOn(question.conceptId, context), question.id) === undefined ? 0 : SEEN_COST) +
     (question.type === lastType ? SAME_TYPE_COST : 0);
 
   const [best] = candidates
     .filter(
-      ({ id, type }) => type !== barredType && !sitting.answers.some(({ questionId }) => questionId === id),
+      ({ id, type }) => type !== barredType && !context.answers.some(({ questionId }) => questionId === id),
     )
     .map((question) => ({ question, cost: costOf(question) }))
     .sort((a, b) => a.cost - b.cost);

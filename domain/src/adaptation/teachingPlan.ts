@@ -48,6 +48,6 @@ export interface TeachingPlan {
 }
 
 /** The parts of a plan that are simply on or off. */
-export type PlanSwitch = {
+export type Adjustment = {
   [Field in keyof TeachingPlan]: TeachingPlan[Field] extends boolean ? Field : never;
 }[keyof TeachingPlan];

@@ -1,6 +1,6 @@
 import { isWeak } from '../adaptation/revision';
 import type { AssessmentOutline } from '../courses/outline';
-import type { Journey } from '../pathways/journey';
+import type { LivePathway } from '../pathways/livePathway';
 import { lessonsCovered } from '../pathways/nextAssessment';
 import type { Progress } from '../progress/state';
 
@@ -14,11 +14,11 @@ export interface Readiness {
 
 /** Advice only: an assessment can be taken at any time. */
 export function readinessFor(
-  journey: Pick<Journey, 'route'>,
+  livePathway: Pick<LivePathway, 'courseMap'>,
   assessment: AssessmentOutline,
   concepts: Progress['concepts'],
 ): Readiness {
-  const covered = lessonsCovered(journey, assessment);
+  const covered = lessonsCovered(livePathway, assessment);
   const weakIds = assessment.conceptIds.filter((id) => concepts[id] && isWeak(concepts[id].memory.practice));
   if (covered < 1) return { level: covered === 0 ? 'notStarted' : 'learning', covered, weakIds };
   return { level: weakIds.length > 0 ? 'revise' : 'ready', covered, weakIds };

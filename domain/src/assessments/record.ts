@@ -1,7 +1,7 @@
 import type { LocalDate } from '../core/dates';
 import { dateInWords } from '../core/dateWords';
 import { assessmentsOf, conceptsOf, type AssessmentOutline } from '../courses/outline';
-import type { Journey } from '../pathways/journey';
+import type { LivePathway } from '../pathways/livePathway';
 import type { Progress } from '../progress/state';
 import type { Attempt } from './attempt';
 import type { Evidence } from './evidence';
@@ -48,7 +48,7 @@ export interface GoalRecord {
   notices: string[];
 }
 
-type Studied = Pick<Journey, 'pathway' | 'outline' | 'progress'>;
+type Studied = Pick<LivePathway, 'pathway' | 'outline' | 'progress'>;
 
 function goalRecordOf(
   { pathway, outline, progress }: Studied,
@@ -100,11 +100,11 @@ function goalRecordOf(
 
 /** What the learner has shown, by goal. A goal with nothing to show yet is left out. */
 export function recordOf(
-  journeys: readonly Studied[],
+  livePathways: readonly Studied[],
   concepts: Progress['concepts'],
   attempts: readonly Attempt[],
 ): GoalRecord[] {
-  return journeys
-    .map((journey) => goalRecordOf(journey, concepts, attempts))
+  return livePathways
+    .map((livePathway) => goalRecordOf(livePathway, concepts, attempts))
     .filter(({ shownSkills, passes }) => shownSkills.length + passes.length > 0);
 }

@@ -1,8 +1,8 @@
 import { addDays, type LocalDate } from '../core/dates';
 import { clamp, sum } from '../core/numbers';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
-import type { Journey } from '../pathways/journey';
-import type { RouteLesson, RouteModule } from '../pathways/route';
+import type { LivePathway } from '../pathways/livePathway';
+import type { MappedLesson, MappedModule } from '../pathways/courseMap';
 import { sessionsOn } from '../pathways/schedule';
 import { revisionKeys } from '../session/parts';
 import { courseOf, lessonStage } from '../session/start';
@@ -25,8 +25,8 @@ export interface Bundle {
 }
 
 function bundleOf(
-  journey: Journey,
-  lessons: RouteLesson[],
+  livePathway: LivePathway,
+  lessons: MappedLesson[],
   assessed: AssessmentOutline[],
   conceptIds: string[],
 ): Bundle {
@@ -42,51 +42,56 @@ function bundleOf(
     id,
   }));
   const stages = [{ kind: 'warmUp' as const, conceptIds }, ...lessons.map(lessonStage)];
-  const revision = revisionKeys({ stages }, courseOf(journey)).filter(
+  const revision = revisionKeys({ stages }, courseOf(livePathway)).filter(
     (key) => !taught.some(({ kind, id }) => kind === key.kind && id === key.id),
   );
   return { own: [...taught, ...assessments], revision };
 }
 
 /** Any concept may fall due while the learner is offline. */
-const everyConcept = ({ outline }: Journey) => conceptsOf(outline).map(({ id }) => id);
+const everyConcept = ({ outline }: LivePathway) => conceptsOf(outline).map(({ id }) => id);
 
-const lessonsOfNext = ({ segments }: Journey, count: number) =>
+const lessonsOfNext = ({ segments }: LivePathway, count: number) =>
   segments.slice(0, count).flatMap(({ lessons }) => lessons);
 
 /** The modules that the learner has studied, or will have after these lessons. */
-function studiedBy({ route }: Journey, coming: RouteLesson[]): RouteModule[] {
-  return route.modules.filter(({ lessons }) =>
+function studiedBy({ courseMap }: LivePathway, coming: MappedLesson[]): MappedModule[] {
+  return courseMap.modules.filter(({ lessons }) =>
     lessons.some((lesson) => lesson.state === 'done' || coming.includes(lesson)),
   );
 }
 
-const stillToPass = ({ progress }: Journey, modules: RouteModule[]) =>
+const stillToPass = ({ progress }: LivePathway, modules: MappedModule[]) =>
   modules.flatMap(({ assessments }) => assessments).filter(({ id }) => !progress.assessments[id]?.passedOn);
 
-export function moduleBundle(journey: Journey, module: RouteModule): Bundle {
+export function moduleBundle(livePathway: LivePathway, module: MappedModule): Bundle {
   // The model is never asked to write a lesson that the learner will skip.
-  const lessons = module.lessons.filter(({ state }) => state !== 'held' || journey.outline.builtIn);
-  return bundleOf(journey, lessons, module.assessments, everyConcept(journey));
+  const lessons = module.lessons.filter(({ state }) => state !== 'held' || livePathway.outline.builtIn);
+  return bundleOf(livePathway, lessons, module.assessments, everyConcept(livePathway));
 }
 
-function sessionsInFortnight({ dueToday, pathway, segments }: Journey, today: LocalDate): number {
+function sessionsInFortnight({ dueToday, pathway, segments }: LivePathway, today: LocalDate): number {
   const later = Array.from({ length: FORTNIGHT_DAYS - 1 }, (_, day) =>
     sessionsOn(addDays(today, day + 1), pathway),
   );
   return clamp(dueToday + sum(later), SEGMENTS_AHEAD, segments.length);
 }
 
-export function fortnightBundle(journey: Journey, today: LocalDate): Bundle {
-  const lessons = lessonsOfNext(journey, sessionsInFortnight(journey, today));
-  return bundleOf(journey, lessons, stillToPass(journey, studiedBy(journey, lessons)), everyConcept(journey));
+export function fortnightBundle(livePathway: LivePathway, today: LocalDate): Bundle {
+  const lessons = lessonsOfNext(livePathway, sessionsInFortnight(livePathway, today));
+  return bundleOf(
+    livePathway,
+    lessons,
+    stillToPass(livePathway, studiedBy(livePathway, lessons)),
+    everyConcept(livePathway),
+  );
 }
 
 /** What downloads unasked. Writing a part spends the learner's allowance, so assessments wait for their module's end. */
-export function nextSessionsBundle(journey: Journey, dueConceptIds: string[] = []): Bundle {
-  const coming = lessonsOfNext(journey, SEGMENTS_AHEAD);
-  const finished = studiedBy(journey, coming).filter(({ lessons }) =>
+export function nextSessionsBundle(livePathway: LivePathway, dueConceptIds: string[] = []): Bundle {
+  const coming = lessonsOfNext(livePathway, SEGMENTS_AHEAD);
+  const finished = studiedBy(livePathway, coming).filter(({ lessons }) =>
     lessons.every((lesson) => lesson.state !== 'toLearn' || coming.includes(lesson)),
   );
-  return bundleOf(journey, coming, stillToPass(journey, finished), dueConceptIds);
+  return bundleOf(livePathway, coming, stillToPass(livePathway, finished), dueConceptIds);
 }

@@ -1,9 +1,9 @@
 import type { GoalSkill } from '../catalogue/goal';
 import { groupBy } from '../core/lists';
 import { conceptsOf, LESSON_MINUTES, type CourseOutline } from '../courses/outline';
-import { standingOf, type Holdings, type Standing } from './holdings';
+import { holdingOf, type Holdings, type Holding } from './holdings';
 
-export interface Gap extends Record<Standing, number> {
+export interface Gap extends Record<Holding, number> {
   needed: number;
   /** Said or shown. */
   held: number;
@@ -24,7 +24,7 @@ export function essentialSkills(skills: readonly GoalSkill[]): GoalSkill[] {
 export function gapOf(skills: readonly GoalSkill[], holdings: Holdings): Gap {
   const counts = { shown: 0, said: 0, toLearn: 0 };
   const needed = new Set(essentialSkills(skills).map(({ id }) => id));
-  for (const id of needed) counts[standingOf(id, holdings)] += 1;
+  for (const id of needed) counts[holdingOf(id, holdings)] += 1;
   const held = counts.shown + counts.said;
   return { ...counts, needed: needed.size, held, share: held === 0 ? 0 : held / needed.size };
 }

@@ -2,10 +2,10 @@ import { MAX_DECLARED_SKILLS, type DeclaredSkills } from '../profile/declaredSki
 import type { Concept } from '../progress/state';
 
 /** `said` is the learner's own tick. `shown` comes from a check or a passed assessment. */
-export type Standing = 'shown' | 'said' | 'toLearn';
+export type Holding = 'shown' | 'said' | 'toLearn';
 
 /** Every skill that a learner holds, from any goal, by id. */
-export type Holdings = ReadonlyMap<string, Exclude<Standing, 'toLearn'>>;
+export type Holdings = ReadonlyMap<string, Exclude<Holding, 'toLearn'>>;
 
 type Ticks = DeclaredSkills['held'];
 
@@ -16,7 +16,7 @@ export function holdingsOf(ticks: Ticks, concepts: Record<string, Pick<Concept, 
   return holdings;
 }
 
-export function standingOf(skillId: string, holdings: Holdings): Standing {
+export function holdingOf(skillId: string, holdings: Holdings): Holding {
   return holdings.get(skillId) ?? 'toLearn';
 }
 

@@ -2,9 +2,9 @@ import type { GoalKey } from '../catalogue/goal';
 import type { LocalDate } from '../core/dates';
 import { assessmentsOf, type CourseOutline } from '../courses/outline';
 import { progressOn } from '../progress/state';
-import { DEFAULT_CHARACTER } from '../tutor/characterId';
+import { DEFAULT_TUTOR } from '../tutors/tutorId';
 import type { Pathway } from './pathway';
-import { routeOf } from './route';
+import { courseMapOf } from './courseMap';
 import { defaultSchedule, projectedEnd } from './schedule';
 
 interface Beginning extends Pick<Pathway, 'id' | 'userId' | 'heldConceptIds' | 'createdAt'> {
@@ -21,7 +21,7 @@ export function newPathway({
   ...own
 }: Beginning): Pathway {
   const moduleIds = outline.modules.map(({ id }) => id);
-  const { minutesLeft } = routeOf(outline, { ...own, moduleIds }, progressOn({ pathways: {} }, own.id));
+  const { minutesLeft } = courseMapOf(outline, { ...own, moduleIds }, progressOn({ pathways: {} }, own.id));
   const assessments = assessmentsOf(outline);
   const quizzes = assessments.filter(({ type }) => type === 'quiz');
   const schedule = defaultSchedule(today);
@@ -37,7 +37,7 @@ export function newPathway({
     ...schedule,
     moduleIds,
     examDate: null,
-    characterId: DEFAULT_CHARACTER,
+    characterId: DEFAULT_TUTOR,
     status: 'draft',
     startDate: today,
     projectedEnd: projectedEnd(today, minutesLeft, schedule),

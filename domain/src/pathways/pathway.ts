@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { goalKeySchema } from '../catalogue/goal';
 import { localDateSchema } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
-import { characterIdSchema } from '../tutor/characterId';
+import { tutorIdSchema } from '../tutors/tutorId';
 
 export const SESSION_LENGTHS = [5, 10, 20, 30] as const;
 const MAX_TIME_SLOTS = 4;
@@ -49,7 +49,7 @@ export const pathwaySchema = z.object({
   wasAssigned: z.boolean().optional(),
   createdAt: instantSchema,
   ...planSchema.shape,
-  characterId: characterIdSchema,
+  characterId: tutorIdSchema,
   status: z.enum([...OPEN_STATUSES, 'completed']),
   startDate: localDateSchema,
   /** As it stood when the plan was last saved. Screens work out the live date. */

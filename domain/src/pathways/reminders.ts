@@ -1,6 +1,6 @@
 import { atLocalTime, localDateOf } from '../core/dates';
 import { countOf } from '../core/wording';
-import type { Journey } from './journey';
+import type { LivePathway } from './livePathway';
 import { sessionDates } from './schedule';
 
 /** iOS keeps only the 64 soonest. The app tops the list up whenever it is opened. */
@@ -15,16 +15,16 @@ export interface Reminder {
 }
 
 /** The reminders that should be pending now: one for each time slot, on each planned day whose work is not done. */
-export function upcomingReminders(journeys: readonly Journey[], now: Date): Reminder[] {
+export function upcomingReminders(livePathways: readonly LivePathway[], now: Date): Reminder[] {
   const byTime = new Map<number, Reminder>();
-  for (const reminder of journeys.flatMap((journey) => remindersFor(journey, now))) {
+  for (const reminder of livePathways.flatMap((livePathway) => remindersFor(livePathway, now))) {
     if (!byTime.has(reminder.at)) byTime.set(reminder.at, reminder);
   }
   return [...byTime.values()].sort((a, b) => a.at - b.at).slice(0, MAX_PENDING_REMINDERS);
 }
 
 function remindersFor(
-  { pathway, status, segments, dueToday, sessionMinutes }: Journey,
+  { pathway, status, segments, dueToday, sessionMinutes }: LivePathway,
   now: Date,
 ): Reminder[] {
   if (status !== 'active' || segments.length === 0) return [];

@@ -6,7 +6,7 @@ import type { Concept } from './state';
 /** Keeps a concept's record a bounded size. No course has this many concepts. */
 const MAX_LINKS = 400;
 
-/** The concepts that a finished sitting taught or went over again. */
+/** The concepts that a finished session taught or went over again. */
 export function coveredIds(event: SessionEvent): string[] {
   if (!event.completed) return [];
   return [...new Set([...event.lessons.map(({ conceptId }) => conceptId), ...event.revisitedIds])];

@@ -3,7 +3,7 @@ import { learnFrom } from '../adaptation/learnerModel';
 import type { LocalDate } from '../core/dates';
 import type { CourseOutline } from '../courses/outline';
 import type { Pathway } from '../pathways/pathway';
-import { isPathwayComplete } from '../pathways/route';
+import { isPathwayComplete } from '../pathways/courseMap';
 import { conceptsAfter } from './conceptChanges';
 import type { ProgressEvent } from './event';
 import { linksOf } from './links';
@@ -15,7 +15,7 @@ import { totalsAfter } from './totals';
 const RECENT_EVENTS_KEPT = 100;
 
 /** The pathway that an event belongs to, with its course. */
-export interface Enrolment {
+export interface PathwayCourse {
   pathway: Pathway;
   outline: CourseOutline;
 }
@@ -24,13 +24,17 @@ export interface Enrolment {
  * The one rule by which anything is earned. The server runs it in a transaction, and the phone runs
  * it over its unsent events. `enrolment` is needed only to notice that the pathway is now complete.
  */
-export function applyEvent(progress: Progress, event: ProgressEvent, enrolment?: Enrolment): Progress {
+export function applyEvent(
+  progress: Progress,
+  event: ProgressEvent,
+  pathwayCourse?: PathwayCourse,
+): Progress {
   const { summary } = progress;
   if (summary.recentEventIds.includes(event.id)) return progress;
   const revision = summary.revision + 1;
 
   const before = event.pathwayId === null ? null : progressOn(progress, event.pathwayId);
-  const after = before && withCompletion({ ...pathwayAfter(before, event), revision }, event, enrolment);
+  const after = before && withCompletion({ ...pathwayAfter(before, event), revision }, event, pathwayCourse);
 
   const changed = conceptsAfter(progress.concepts, event, {
     revision,
@@ -66,15 +70,17 @@ export function applyEvent(progress: Progress, event: ProgressEvent, enrolment?:
 function withCompletion(
   progress: PathwayProgress,
   event: ProgressEvent,
-  enrolment?: Enrolment,
+  pathwayCourse?: PathwayCourse,
 ): PathwayProgress {
   const finishedNow =
     progress.completedOn === null &&
-    enrolment &&
-    isPathwayComplete(enrolment.outline, enrolment.pathway, progress);
+    pathwayCourse &&
+    isPathwayComplete(pathwayCourse.outline, pathwayCourse.pathway, progress);
   if (!finishedNow) return progress;
   // A sign-off, or a log from another device, can be the last to arrive without being the last work.
-  const passDates = enrolment.pathway.requiredAssessmentIds.map((id) => progress.assessments[id]?.passedOn);
+  const passDates = pathwayCourse.pathway.requiredAssessmentIds.map(
+    (id) => progress.assessments[id]?.passedOn,
+  );
   const completedOn = [progress.lastStudied?.date, ...passDates].reduce<LocalDate>(
     (latest, date) => (date && date > latest ? date : latest),
     event.localDate,

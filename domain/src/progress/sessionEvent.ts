@@ -9,7 +9,7 @@ import { isRight } from '../questions/score';
 import { conceptRefs, type MarkedAnswer, type SessionEvent } from './event';
 import type { LoggedAnswer, SessionLog } from './sessionLog';
 
-export interface LogSetting {
+export interface LogContext {
   outline: CourseOutline;
   pathway: Pathway | null;
   /** Any list that includes the questions which the log answers. */
@@ -32,7 +32,7 @@ export function markAnswer({ response, ...answer }: LoggedAnswer, question: Ques
 }
 
 /** Checks a log against its course and marks its answers. Anything that the course does not have is left out. */
-export function sessionEventOf(log: SessionLog, { outline, pathway, questions }: LogSetting): SessionEvent {
+export function sessionEventOf(log: SessionLog, { outline, pathway, questions }: LogContext): SessionEvent {
   const answers = log.answers.flatMap((answer, index) => {
     const question = questions.find(({ id }) => id === answer.questionId);
     const isFirstTry = log.answers.findIndex(({ questionId }) => questionId === answer.questionId) === index;

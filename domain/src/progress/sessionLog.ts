@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { localDateSchema } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
 import { responseSchema } from '../questions/question';
-import { characterIdSchema } from '../tutor/characterId';
+import { tutorIdSchema } from '../tutors/tutorId';
 
 export const MAX_LOGGED_ANSWERS = 80;
 export const MAX_LOGGED_MESSAGES = 60;
@@ -21,7 +21,7 @@ export const loggedAnswerSchema = z.object({
   hints: z.number().int().min(0).max(3),
   /** A worked example of this concept came just before. */
   afterExample: z.boolean(),
-  /** How far into the sitting the answer came. */
+  /** How far into the session the answer came. */
   atMinute: z.number().nonnegative(),
 });
 export type LoggedAnswer = z.infer<typeof loggedAnswerSchema>;
@@ -33,7 +33,7 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** What a learner did in one sitting. They write it once, and the server works out what it earned. */
+/** What a learner did in one session. They write it once, and the server works out what it earned. */
 export const sessionLogSchema = z.object({
   v: formatVersion,
   id: idSchema,
@@ -43,10 +43,10 @@ export const sessionLogSchema = z.object({
   pathwayId: idSchema.nullable(),
   courseId: idSchema,
   segmentId: idSchema.nullable(),
-  characterId: characterIdSchema,
+  characterId: tutorIdSchema,
   startedAt: instantSchema,
   endedAt: instantSchema,
-  /** The date and hour on the learner's own clock when the sitting ended. */
+  /** The date and hour on the learner's own clock when the session ended. */
   localDate: localDateSchema,
   localHour: z.number().int().min(0).max(23),
   minutes: z.number().int().min(0).max(MAX_SESSION_MINUTES),
@@ -54,7 +54,7 @@ export const sessionLogSchema = z.object({
   completed: z.boolean(),
   /** The lessons that were finished. */
   lessonIds: z.array(idSchema).max(12),
-  /** Concepts met before, which this sitting went over again. */
+  /** Concepts met before, which this session went over again. */
   revisitedConceptIds: z.array(idSchema).max(12),
   answers: z.array(loggedAnswerSchema).max(MAX_LOGGED_ANSWERS),
   messages: z.array(messageSchema).max(MAX_LOGGED_MESSAGES),

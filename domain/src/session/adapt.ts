@@ -1,7 +1,13 @@
 import { nextMove, type NextMove } from '../adaptation/nextMove';
 import { blocksOf } from '../courses/lesson';
 import { lessonsAfter } from './parts';
-import { currentLesson, lessonBehind, sittingOf, taughtLessons, type Setting } from './setting';
+import {
+  currentLesson,
+  lessonBehind,
+  practiceContextOf,
+  taughtLessons,
+  type SessionContext,
+} from './context';
 import { asks, reminderOf, teachingSteps } from './stageSteps';
 import { lessonStage } from './start';
 import {
@@ -21,15 +27,15 @@ const isPractice = (step: Planned) => 'purpose' in step && ['practice', 'revise'
 const first = (session: Session, steps: Planned[]) => ({ ...session, queue: [...steps, ...session.queue] });
 
 /** Changes what is queued, in the light of the question that was just marked. */
-export function adapted(session: Session, step: StepOf<'question'>, setting: Setting): Session {
+export function adapted(session: Session, step: StepOf<'question'>, context: SessionContext): Session {
   if (!isPractice(step)) return session;
   const stage = stageOf(session);
-  const lesson = currentLesson(session, setting);
+  const lesson = currentLesson(session, context);
   if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && !isFlawless(step)) {
     const stages = session.stages.map((other) =>
       other === stage ? { ...stage, questionsFirst: false } : other,
     );
-    return first({ ...session, stages }, teachingSteps(lesson, session, setting));
+    return first({ ...session, stages }, teachingSteps(lesson, session, context));
   }
 
   const practised = [...session.past, step].filter(isPractice);
@@ -37,9 +43,9 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   // A miss in revision is asked about again on another day, which shows more than asking straight away.
   const hasRoom = isLast && step.purpose === 'practice' && practised.length < MOST_PRACTICE_QUESTIONS;
   const oneMore = hasRoom ? asks('practice', step.question.conceptId) : [];
-  const next = lessonToSkipInto(session, setting);
-  const move = nextMove(sittingOf(session, setting), setting.outline);
-  const { fixedStructure } = setting.plan;
+  const next = lessonToSkipInto(session, context);
+  const move = nextMove(practiceContextOf(session, context), context.outline);
+  const { fixedStructure } = context.plan;
 
   if (move.kind === 'offerSkip') {
     return next && isLast
@@ -52,7 +58,7 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
       ? first(session, oneMore)
       : session;
   }
-  const help = helpFor(move, step, session, setting);
+  const help = helpFor(move, step, session, context);
   if (!help) return session;
   return first(
     session,
@@ -60,20 +66,25 @@ export function adapted(session: Session, step: StepOf<'question'>, setting: Set
   );
 }
 
-/** The sitting's next lesson. A sitting of one lesson has room for the pathway's next. */
-function lessonToSkipInto(session: Session, setting: Setting): LessonStage | undefined {
+/** The session's next lesson. A session of one lesson has room for the pathway's next. */
+function lessonToSkipInto(session: Session, context: SessionContext): LessonStage | undefined {
   const next = session.stages[session.place + 1];
   if (next?.kind === 'lesson') return next;
-  const [beyond] = lessonStagesOf(session).length === 1 ? lessonsAfter(session, setting) : [];
+  const [beyond] = lessonStagesOf(session).length === 1 ? lessonsAfter(session, context) : [];
   return beyond && lessonStage(beyond);
 }
 
 /** The prerequisite's key points if they are on the device, or else an explanation that has not been tried yet. */
-function helpFor(move: NextMove, { question }: StepOf<'question'>, session: Session, setting: Setting) {
-  const lesson = lessonBehind(question, session, setting);
+function helpFor(
+  move: NextMove,
+  { question }: StepOf<'question'>,
+  session: Session,
+  context: SessionContext,
+) {
+  const lesson = lessonBehind(question, session, context);
   const groundwork =
     move.kind === 'prerequisite'
-      ? reminderOf('prerequisite', move.concept.label, taughtLessons(move.concept.id, session, setting))
+      ? reminderOf('prerequisite', move.concept.label, taughtLessons(move.concept.id, session, context))
       : [];
   const otherWays = blocksOf(lesson, 'explanation').map(({ heading, anotherWay }): StepOf<'aside'> => ({
     kind: 'aside',

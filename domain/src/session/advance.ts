@@ -8,18 +8,18 @@ import {
   keyPointsOf,
   lessonBehind,
   questionsOf,
-  sittingOf,
+  practiceContextOf,
   taughtLessons,
   taughtQuestions,
-  type Setting,
-} from './setting';
+  type SessionContext,
+} from './context';
 import { stepsFor } from './stageSteps';
 import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
 
 const including = (ids: string[], id: string) => [...new Set([...ids, id])];
 
 /** Leaves the current step for the first in the queue that has something to show. */
-export function advance(session: Session, setting: Setting): Session {
+export function advance(session: Session, context: SessionContext): Session {
   const { step, past, revisitedIds, questionRun } = session;
   const revisitedId = conceptRevisitedBy(step);
   const left = {
@@ -28,27 +28,27 @@ export function advance(session: Session, setting: Setting): Session {
     questionRun: step.kind === 'question' ? questionRun + 1 : 0,
     revisitedIds: revisitedId ? including(revisitedIds, revisitedId) : revisitedIds,
   };
-  return takeNext(left, setting);
+  return takeNext(left, context);
 }
 
-/** Opens the stage that a sitting is waiting for. It returns the same object while there is nothing to do. */
-export function whenReady(session: Session, setting: Setting): Session {
+/** Opens the stage that a session is waiting for. It returns the same object while there is nothing to do. */
+export function whenReady(session: Session, context: SessionContext): Session {
   if (session.step.kind !== 'waiting') return session;
   const stage = stageOf(session);
   if (!stage) return { ...session, step: { kind: 'end' } };
-  const queue = stepsFor(stage, session, setting);
-  return queue ? takeNext({ ...session, queue }, setting) : session;
+  const queue = stepsFor(stage, session, context);
+  return queue ? takeNext({ ...session, queue }, context) : session;
 }
 
-function takeNext(before: Session, setting: Setting): Session {
+function takeNext(before: Session, context: SessionContext): Session {
   const [planned, ...queue] = before.queue;
   const moved = { ...before, queue, stepStartedAt: before.lastActiveAt };
   if (!planned)
-    return whenReady({ ...moved, place: moved.place + 1, past: [], step: { kind: 'waiting' } }, setting);
+    return whenReady({ ...moved, place: moved.place + 1, past: [], step: { kind: 'waiting' } }, context);
 
   const session = planned.kind === 'milestone' ? withStageFinished(moved) : moved;
-  const step = stepFrom(planned, session, setting);
-  return step ? { ...session, step } : takeNext(session, setting);
+  const step = stepFrom(planned, session, context);
+  return step ? { ...session, step } : takeNext(session, context);
 }
 
 function conceptRevisitedBy(step: Step): string | undefined {
@@ -67,21 +67,21 @@ function withStageFinished(session: Session): Session {
     : session;
 }
 
-function stepFrom(planned: Planned, session: Session, setting: Setting): Step | null {
-  if (planned.kind === 'ask') return questionStep(planned, session, setting);
-  if (planned.kind === 'milestone') return setting.plan.smallRewards ? planned : null;
+function stepFrom(planned: Planned, session: Session, context: SessionContext): Step | null {
+  if (planned.kind === 'ask') return questionStep(planned, session, context);
+  if (planned.kind === 'milestone') return context.plan.smallRewards ? planned : null;
 
   const stage = stageOf(session);
   if (planned.kind === 'aside' && planned.why === 'keyPoints' && stage?.kind === 'revise') {
     // A question's own feedback is enough for a lone miss.
-    const isNeeded = isWeak(practiceOn(stage.id, sittingOf(session, setting)));
-    return setting.plan.fixedStructure || isNeeded ? planned : null;
+    const isNeeded = isWeak(practiceOn(stage.id, practiceContextOf(session, context)));
+    return context.plan.fixedStructure || isNeeded ? planned : null;
   }
 
   if (planned.kind !== 'block' || planned.block.type !== 'example' || stage?.kind !== 'lesson')
     return planned;
   const count = planned.block.steps.length;
-  const given = workedStepsToShow(count, stage.conceptId, sittingOf(session, setting));
+  const given = workedStepsToShow(count, stage.conceptId, practiceContextOf(session, context));
   return { ...planned, given: given < count ? given : null };
 }
 
@@ -91,33 +91,33 @@ function aimOf(ask: StepOf<'ask'>, session: Session): Aim {
   return stage?.kind === 'lesson' && stage.questionsFirst ? 'skipping' : 'practice';
 }
 
-function questionStep(ask: StepOf<'ask'>, session: Session, setting: Setting): Step | null {
+function questionStep(ask: StepOf<'ask'>, session: Session, context: SessionContext): Step | null {
   const { purpose, conceptId } = ask;
-  const own = purpose === 'practice' ? currentLesson(session, setting) : undefined;
+  const own = purpose === 'practice' ? currentLesson(session, context) : undefined;
 
-  const candidates = own ? questionsOf(own, setting) : taughtQuestions(conceptId, session, setting);
+  const candidates = own ? questionsOf(own, context) : taughtQuestions(conceptId, session, context);
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
   const question = choosePracticeQuestion(
     candidates,
-    sittingOf(session, setting),
+    practiceContextOf(session, context),
     run.map((asked) => asked.question.type),
     aimOf(ask, session),
   );
 
   if (!question) {
     if (!looksBack(ask)) return null;
-    const points = keyPointsOf(taughtLessons(conceptId, session, setting));
+    const points = keyPointsOf(taughtLessons(conceptId, session, context));
     return {
       kind: 'recall',
       conceptId,
-      heading: conceptIn(setting, conceptId)?.label ?? '',
+      heading: conceptIn(context, conceptId)?.label ?? '',
       points,
       revealed: false,
     };
   }
 
-  const [example = null] = setting.plan.examplesFirst
-    ? blocksOf(lessonBehind(question, session, setting), 'example')
+  const [example = null] = context.plan.examplesFirst
+    ? blocksOf(lessonBehind(question, session, context), 'example')
     : [];
   return {
     kind: 'question',

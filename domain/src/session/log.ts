@@ -8,7 +8,7 @@ export function hasEarned({ kind, finishedLessonIds, revisitedIds }: Session): b
   return (kind === 'revision' ? revisitedIds : finishedLessonIds).length > 0;
 }
 
-/** A sitting ends at its last action, so one that is counted days later still belongs to its own day. */
+/** A session ends at its last action, so one that is counted days later still belongs to its own day. */
 export function logOf(session: Session, userId: string): SessionLog {
   const { id, kind, pathwayId, courseId, characterId, startedAt, lastActiveAt, messages } = session;
   const ended = new Date(lastActiveAt);

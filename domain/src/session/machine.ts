@@ -1,11 +1,11 @@
 import { clamp } from '../core/numbers';
 import type { Response } from '../questions/question';
-import type { CharacterId } from '../tutor/characterId';
+import type { TutorId } from '../tutors/tutorId';
 import { adapted } from './adapt';
 import { advance } from './advance';
 import { check, giveUp, hint } from './answering';
 import { piecesOf } from './pieces';
-import type { Setting } from './setting';
+import type { SessionContext } from './context';
 import { skippingInto } from './skipping';
 import { isOffer, type Session } from './state';
 
@@ -20,22 +20,22 @@ export type Action =
   | { type: 'hint' }
   | { type: 'giveUp' }
   | { type: 'note'; notes: string }
-  | { type: 'switchTutor'; characterId: CharacterId };
+  | { type: 'switchTutor'; characterId: TutorId };
 
-/** The one way in which a sitting changes, whether by touch or by voice. An action that does not apply does nothing. */
-export function act(before: Session, action: Action, setting: Setting, now: number): Session {
+/** The one way in which a session changes, whether by touch or by voice. An action that does not apply does nothing. */
+export function act(before: Session, action: Action, context: SessionContext, now: number): Session {
   const session = withTimePassed(before, now);
   const { step } = session;
   const open = step.kind === 'question' && !step.marked ? step : undefined;
   switch (action.type) {
     case 'next':
-      return next(session, setting);
+      return next(session, context);
     case 'decline':
-      return isOffer(step) ? advance(session, setting) : session;
+      return isOffer(step) ? advance(session, context) : session;
     case 'respond':
       return open ? { ...session, step: { ...open, response: action.response, nudge: null } } : session;
     case 'hint':
-      return open ? hint(session, open, setting.plan) : session;
+      return open ? hint(session, open, context.plan) : session;
     case 'giveUp':
       return open ? giveUp(session, open) : session;
     case 'note':
@@ -56,32 +56,32 @@ function withTimePassed(session: Session, now: number): Session {
   };
 }
 
-function next(session: Session, setting: Setting): Session {
+function next(session: Session, context: SessionContext): Session {
   const { step, queue } = session;
   switch (step.kind) {
     case 'waiting':
     case 'end':
       return session;
     case 'block': {
-      const { shown, total } = piecesOf(step, setting.plan);
+      const { shown, total } = piecesOf(step, context.plan);
       const further = { ...session, step: { ...step, revealed: shown + 1 } };
-      return shown < total ? further : advance(further, setting);
+      return shown < total ? further : advance(further, context);
     }
     case 'recall':
       return step.revealed || step.points.length === 0
-        ? advance(session, setting)
+        ? advance(session, context)
         : { ...session, step: { ...step, revealed: true } };
     case 'question':
       return step.marked
-        ? advance(adapted(session, step, setting), setting)
-        : check(session, step, setting.plan);
+        ? advance(adapted(session, step, context), context)
+        : check(session, step, context.plan);
     case 'offerHelp':
-      return advance({ ...session, queue: [...step.help, ...queue] }, setting);
+      return advance({ ...session, queue: [...step.help, ...queue] }, context);
     case 'offerCheck':
-      return advance({ ...session, queue: step.asks }, setting);
+      return advance({ ...session, queue: step.asks }, context);
     case 'offerSkip':
-      return advance(skippingInto(step.lesson, session), setting);
+      return advance(skippingInto(step.lesson, session), context);
     default:
-      return advance(session, setting);
+      return advance(session, context);
   }
 }

@@ -1,7 +1,7 @@
 import type { PartKey } from '../courses/part';
-import type { RouteLesson } from '../pathways/route';
+import type { MappedLesson } from '../pathways/courseMap';
 import { neighboursOf } from './revisit';
-import { conceptIn, type Course } from './setting';
+import { conceptIn, type Course } from './context';
 import { lessonStagesOf, type Session } from './state';
 
 export const LESSONS_AHEAD = 2;
@@ -9,13 +9,13 @@ export const LESSONS_AHEAD = 2;
 type Keys = PartKey<'lesson' | 'bank'>[];
 type Stages = Pick<Session, 'stages'>;
 
-/** The lessons still to do after the sitting's last. */
-export function lessonsAfter(session: Stages, { lessons }: Course): RouteLesson[] {
+/** The lessons still to do after the session's last. */
+export function lessonsAfter(session: Stages, { lessons }: Course): MappedLesson[] {
   const last = lessons.findIndex(({ id }) => id === lessonStagesOf(session).at(-1)?.id);
   return last < 0 ? [] : lessons.slice(last + 1).filter(({ state }) => state === 'toLearn');
 }
 
-/** One request for each of the sitting's lessons and for those just beyond it. A lesson always comes with its bank. */
+/** One request for each of the session's lessons and for those just beyond it. A lesson always comes with its bank. */
 export function lessonRequests(session: Stages, course: Course): Keys[] {
   return [...lessonStagesOf(session), ...lessonsAfter(session, course).slice(0, LESSONS_AHEAD)].map(
     ({ id, conceptId }) => [
@@ -35,7 +35,7 @@ export function revisionKeys({ stages }: Stages, course: Course): Keys {
       : [];
   });
   const neighbours = lessonStagesOf({ stages }).flatMap(({ conceptId }) => neighboursOf(conceptId, course));
-  const isWritten = ({ state }: RouteLesson) =>
+  const isWritten = ({ state }: MappedLesson) =>
     state === 'done' || (state === 'held' && course.outline.builtIn);
   const lessons = course.lessons.filter(
     (lesson) =>

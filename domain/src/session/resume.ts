@@ -11,7 +11,7 @@ function isSameWork(saved: Session, fresh: Session): boolean {
   return saved.courseId === fresh.courseId && sameStages;
 }
 
-/** A saved sitting is counted first if other work is about to replace it, or if what it earned belongs to an earlier day. */
+/** A saved session is counted first if other work is about to replace it, or if what it earned belongs to an earlier day. */
 export function mustCountFirst(saved: Session, fresh: Session): boolean {
   if (!isSameWork(saved, fresh)) return hasEarned(saved) || saved.asked.length > 0;
   return (
@@ -19,7 +19,7 @@ export function mustCountFirst(saved: Session, fresh: Session): boolean {
   );
 }
 
-/** What is left to save once a sitting is counted: the learner's place in an unfinished lesson, as a new sitting. */
+/** What is left to save once a session is counted: the learner's place in an unfinished lesson, as a new session. */
 export function carriedOver(session: Session, id: string): Session | null {
   const { past, step, queue, finishedLessonIds, lastActiveAt } = session;
   const stage = stageOf(session);
@@ -33,7 +33,7 @@ export function carriedOver(session: Session, id: string): Session | null {
   };
 }
 
-/** The saved sitting if it is for the same work, and otherwise the fresh one. Time away is not counted. */
+/** The saved session if it is for the same work, and otherwise the fresh one. Time away is not counted. */
 export function resumed(saved: Session | null, fresh: Session): Session {
   if (!saved || !isSameWork(saved, fresh)) return fresh;
   const { startedAt, lastActiveAt, characterId } = fresh;

@@ -1,9 +1,9 @@
-import { conceptIn, isBehind, taughtQuestions, type Course, type Setting } from './setting';
+import { conceptIn, isBehind, taughtQuestions, type Course, type SessionContext } from './context';
 import type { LessonStage, Session } from './state';
 
 const NEIGHBOURS = 4;
 
-/** The concepts that lead up to this one on the learner's route. */
+/** The concepts that lead up to this one in the learner's order. */
 export function neighboursOf(conceptId: string, { lessons }: Course): string[] {
   const ids = [...new Set(lessons.map((lesson) => lesson.conceptId))];
   return ids.slice(0, ids.indexOf(conceptId)).slice(-NEIGHBOURS);
@@ -11,22 +11,26 @@ export function neighboursOf(conceptId: string, { lessons }: Course): string[] {
 
 /**
  * A related concept that the learner has met. A concept's lessons take turns, so that each grows a different link.
- * Going over one twice in a sitting adds little, so the neighbour that has waited longest comes before that.
+ * Going over one twice in a session adds little, so the neighbour that has waited longest comes before that.
  */
-export function conceptToRevisit(stage: LessonStage, session: Session, setting: Setting): string | undefined {
-  const concept = conceptIn(setting, stage.conceptId);
-  const met = setting.lessons
+export function conceptToRevisit(
+  stage: LessonStage,
+  session: Session,
+  context: SessionContext,
+): string | undefined {
+  const concept = conceptIn(context, stage.conceptId);
+  const met = context.lessons
     .filter((lesson) => lesson.conceptId !== stage.conceptId && isBehind(lesson, session))
-    .filter(({ id, conceptId }) => conceptId in setting.concepts || session.finishedLessonIds.includes(id))
+    .filter(({ id, conceptId }) => conceptId in context.concepts || session.finishedLessonIds.includes(id))
     .map(({ conceptId }) => conceptId);
   const isWaiting = (id: string) => met.includes(id) && !session.revisitedIds.includes(id);
-  const lastMet = (id: string) => setting.concepts[id]?.lastReviewed ?? session.startedAt;
+  const lastMet = (id: string) => context.concepts[id]?.lastReviewed ?? session.startedAt;
   const turn = concept?.lessons.findIndex(({ id }) => id === stage.id) ?? 0;
   const inTurn = (ids: string[]) => ids[turn % ids.length];
 
   const related = concept?.related.filter((id) => met.includes(id)) ?? [];
-  const [neighbour] = neighboursOf(stage.conceptId, setting)
-    .filter((id) => isWaiting(id) && taughtQuestions(id, session, setting).length > 0)
+  const [neighbour] = neighboursOf(stage.conceptId, context)
+    .filter((id) => isWaiting(id) && taughtQuestions(id, session, context).length > 0)
     .sort((a, b) => lastMet(a) - lastMet(b));
   return inTurn(related.filter(isWaiting)) ?? neighbour ?? inTurn(related) ?? met.at(-1);
 }

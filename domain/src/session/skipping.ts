@@ -1,6 +1,6 @@
 import type { Block } from '../courses/lesson';
 import { conceptsOf } from '../courses/outline';
-import type { Setting } from './setting';
+import type { SessionContext } from './context';
 import { stageOf, type LessonStage, type Planned, type Session, type Stage } from './state';
 
 /** One skills check cannot reach every concept. Someone who showed this many probably knows others. */
@@ -8,9 +8,9 @@ const SHOWN_BEFORE_OFFER = 2;
 
 export const teaches = ({ type }: Block) => type !== 'question' && type !== 'recap';
 
-/** The offer to skip a lesson before any of it is read. It can come once a sitting, at a new concept. */
-export function openingOffer(lesson: LessonStage, session: Session, setting: Setting): Planned[] {
-  const { outline, concepts, plan } = setting;
+/** The offer to skip a lesson before any of it is read. It can come once a session, at a new concept. */
+export function openingOffer(lesson: LessonStage, session: Session, context: SessionContext): Planned[] {
+  const { outline, concepts, plan } = context;
   if (plan.fixedStructure || session.finishedLessonIds.length > 0 || lesson.conceptId in concepts) return [];
   const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
   return shown.length >= SHOWN_BEFORE_OFFER ? [{ kind: 'offerSkip', why: 'skillsShown', lesson }] : [];

@@ -3,10 +3,10 @@ import { describeDiagram } from '../questions/describeDiagram';
 import { feedbackFor } from '../questions/feedback';
 import { showQuestion } from '../questions/shown';
 import { spokenFeedback, spokenQuestion } from '../questions/spoken';
-import { afterWrongAnswer, openingLine } from '../tutor/method';
+import { afterWrongAnswer, openingLine } from '../tutors/method';
 import { isLearnersTurn, piecesOf } from './pieces';
-import { currentLesson, lessonBehind, type Setting } from './setting';
-import { titleOf } from './standing';
+import { currentLesson, lessonBehind, type SessionContext } from './context';
+import { titleOf } from './position';
 import { isOffer, stageOf, type Session, type StepOf } from './state';
 import { milestoneWords, nudgeWords, offerWords, PROMPTS } from './wording';
 
@@ -15,18 +15,22 @@ type Line = string | false | null | undefined;
 const joined = (lines: Line[]) => lines.filter(Boolean).join('\n');
 
 /** What the tutor says above a lesson's first block. */
-export function tutorsOpening(session: Session, setting: Setting): string | undefined {
+export function tutorsOpening(session: Session, context: SessionContext): string | undefined {
   const stage = stageOf(session);
-  const lesson = currentLesson(session, setting);
+  const lesson = currentLesson(session, context);
   const isFirst = session.step.kind === 'block' && session.past.every(({ kind }) => kind !== 'block');
   const isTaught = stage?.kind === 'lesson' && !stage.questionsFirst;
   return lesson && isFirst && isTaught ? openingLine(session.characterId, lesson) : undefined;
 }
 
 /** After a first miss: why that answer is wrong, and the tutor's own way to help. */
-export function afterMiss({ question, missed }: StepOf<'question'>, session: Session, setting: Setting) {
+export function afterMiss(
+  { question, missed }: StepOf<'question'>,
+  session: Session,
+  context: SessionContext,
+) {
   if (!missed) return undefined;
-  const miss = { lesson: lessonBehind(question, session, setting), question, response: missed };
+  const miss = { lesson: lessonBehind(question, session, context), question, response: missed };
   const hintsBefore = session.asked.at(-1)?.answer.hints ?? 0;
   return {
     hintsBefore,
@@ -39,18 +43,18 @@ export function afterMiss({ question, missed }: StepOf<'question'>, session: Ses
  * What to say now. `latest`, for hands-free use, is only what has just appeared. `whole` adds the open question after it, so
  * that it can be heard again. Choosing an option changes neither, so it never restarts the reading.
  */
-export function speechOf(session: Session, setting: Setting) {
+export function speechOf(session: Session, context: SessionContext) {
   const { step, place, past } = session;
   const isOpen = step.kind === 'question' && !step.marked;
   const question =
-    isOpen && spokenQuestion(showQuestion(step.question, session.id), setting.plan.visualNumbers);
-  const news = joined(linesOf(session, setting));
+    isOpen && spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers);
+  const news = joined(linesOf(session, context));
   const choice = isOffer(step) && `Say “yes” to choose: ${offerWords(step).accept}. Otherwise say “no”.`;
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);
   return { key: `${place}/${past.length}/${latest}`, latest, whole: joined([news, question]) };
 }
 
-function linesOf(session: Session, setting: Setting): Line[] {
+function linesOf(session: Session, context: SessionContext): Line[] {
   const { step, stages } = session;
   switch (step.kind) {
     case 'waiting':
@@ -59,10 +63,10 @@ function linesOf(session: Session, setting: Setting): Line[] {
     case 'agenda':
       return ['In this session:', ...stages.slice(1).map(titleOf)];
     case 'block':
-      return [step.revealed === 0 && tutorsOpening(session, setting), ...blockLines(step, setting.plan)];
+      return [step.revealed === 0 && tutorsOpening(session, context), ...blockLines(step, context.plan)];
     case 'question': {
       if (step.marked) return [spokenFeedback(feedbackFor(step.question, step.response))];
-      const miss = afterMiss(step, session, setting);
+      const miss = afterMiss(step, session, context);
 
       return miss?.hintsBefore === step.hints
         ? [PROMPTS.tryAgain, ...miss.notes, miss.tutor]

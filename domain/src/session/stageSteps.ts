@@ -1,8 +1,15 @@
 import { bulleted } from '../core/wording';
 import type { Block, Lesson } from '../courses/lesson';
-import { tutorsOrder } from '../tutor/method';
+import { tutorsOrder } from '../tutors/method';
 import { conceptToRevisit } from './revisit';
-import { keyPointsOf, lessonIn, questionsOf, taughtLessons, taughtQuestions, type Setting } from './setting';
+import {
+  keyPointsOf,
+  lessonIn,
+  questionsOf,
+  taughtLessons,
+  taughtQuestions,
+  type SessionContext,
+} from './context';
 import { openingOffer, teaches } from './skipping';
 import {
   lessonStagesOf,
@@ -33,44 +40,44 @@ export function reminderOf(
 
 const blockStep = (block: Block): Planned => ({ kind: 'block', block, revealed: 0, given: null, notes: '' });
 
-export function teachingSteps({ blocks }: Lesson, session: Session, { plan }: Setting): Planned[] {
+export function teachingSteps({ blocks }: Lesson, session: Session, { plan }: SessionContext): Planned[] {
   return tutorsOrder(session.characterId, blocks, plan).filter(teaches).map(blockStep);
 }
 
 /** A stage's steps, or null while it waits for its content. */
-export function stepsFor(stage: Stage, session: Session, setting: Setting): Planned[] | null {
-  const hasQuestions = (conceptId: string) => taughtQuestions(conceptId, session, setting).length > 0;
+export function stepsFor(stage: Stage, session: Session, context: SessionContext): Planned[] | null {
+  const hasQuestions = (conceptId: string) => taughtQuestions(conceptId, session, context).length > 0;
   switch (stage.kind) {
     case 'agenda':
       return [{ kind: 'agenda' }];
     case 'warmUp':
-      if (setting.awaitsRevision) return null;
+      if (context.awaitsRevision) return null;
       return stage.conceptIds
-        .filter((id) => hasQuestions(id) || taughtLessons(id, session, setting).length > 0)
+        .filter((id) => hasQuestions(id) || taughtLessons(id, session, context).length > 0)
         .flatMap((id) => asks('warmUp', id));
     case 'lesson':
-      return lessonSteps(stage, session, setting);
+      return lessonSteps(stage, session, context);
     case 'revise': {
-      if (setting.awaitsRevision) return null;
+      if (context.awaitsRevision) return null;
       if (!hasQuestions(stage.id)) return [...asks('revisit', stage.id), { kind: 'milestone' }];
       const isAlone = session.stages.filter(({ kind }) => kind === 'revise').length === 1;
       // The key points come last, because remembering unaided is what makes revision work.
       return [
         ...asks('revise', stage.id, REVISION_QUESTIONS[isAlone ? 'alone' : 'each']),
-        ...reminderOf('keyPoints', stage.title, taughtLessons(stage.id, session, setting)),
+        ...reminderOf('keyPoints', stage.title, taughtLessons(stage.id, session, context)),
         { kind: 'milestone' },
       ];
     }
     case 'check':
-      return checkSteps(session, setting);
+      return checkSteps(session, context);
   }
 }
 
-function lessonSteps(stage: LessonStage, session: Session, setting: Setting): Planned[] | null {
-  const lesson = lessonIn(setting, stage.id);
+function lessonSteps(stage: LessonStage, session: Session, context: SessionContext): Planned[] | null {
+  const lesson = lessonIn(context, stage.id);
   if (!lesson) return null;
-  const hasQuestions = questionsOf(lesson, setting).length > 0;
-  const blocks = tutorsOrder(session.characterId, lesson.blocks, setting.plan).filter((block) =>
+  const hasQuestions = questionsOf(lesson, context).length > 0;
+  const blocks = tutorsOrder(session.characterId, lesson.blocks, context.plan).filter((block) =>
     hasQuestions ? !(stage.questionsFirst && teaches(block)) : block.type !== 'question',
   );
   const perBlock = Math.ceil(PRACTICE_QUESTIONS / blocks.filter(({ type }) => type === 'question').length);
@@ -78,22 +85,22 @@ function lessonSteps(stage: LessonStage, session: Session, setting: Setting): Pl
     block.type === 'question' ? asks('practice', lesson.conceptId, perBlock) : blockStep(block),
   );
 
-  const revisitId = conceptToRevisit(stage, session, setting);
+  const revisitId = conceptToRevisit(stage, session, context);
   const recapPlace = steps.length - (blocks.at(-1)?.type === 'recap' ? 1 : 0);
   if (revisitId) steps.splice(recapPlace, 0, ...asks('revisit', revisitId));
 
-  const last = lessonIn(setting, session.finishedLessonIds.at(-1) ?? setting.lastLessonId);
+  const last = lessonIn(context, session.finishedLessonIds.at(-1) ?? context.lastLessonId);
   const recap =
-    setting.plan.extraRecaps && last && last !== lesson ? reminderOf('lastLesson', last.title, [last]) : [];
-  const offer = hasQuestions ? openingOffer(stage, session, setting) : [];
+    context.plan.extraRecaps && last && last !== lesson ? reminderOf('lastLesson', last.title, [last]) : [];
+  const offer = hasQuestions ? openingOffer(stage, session, context) : [];
   return [...offer, ...recap, ...steps, { kind: 'milestone' }];
 }
 
-/** Takes the sitting's concepts in turn, for as long as they have questions left. */
-function checkSteps(session: Session, setting: Setting): Planned[] {
+/** Takes the session's concepts in turn, for as long as they have questions left. */
+function checkSteps(session: Session, context: SessionContext): Planned[] {
   const conceptIds = [...new Set(lessonStagesOf(session).map(({ conceptId }) => conceptId))];
   const left = (conceptId: string) =>
-    taughtQuestions(conceptId, session, setting).filter(({ id }) =>
+    taughtQuestions(conceptId, session, context).filter(({ id }) =>
       session.asked.every(({ question }) => question.id !== id),
     ).length;
   const turns = Array.from({ length: CHECK_QUESTIONS }, (_, round) =>

@@ -1,20 +1,20 @@
 import { conceptsToRevise } from '../adaptation/revision';
 import type { TeachingPlan } from '../adaptation/teachingPlan';
 import { conceptsOf, hasPlacement, type CourseOutline } from '../courses/outline';
-import type { Journey } from '../pathways/journey';
-import type { RouteLesson } from '../pathways/route';
+import type { LivePathway } from '../pathways/livePathway';
+import type { MappedLesson } from '../pathways/courseMap';
 import type { Concept } from '../progress/state';
-import { conceptIn, type Course } from './setting';
+import { conceptIn, type Course } from './context';
 import type { LessonStage, Session, Stage } from './state';
 
 const MOST_REVISED_CONCEPTS = 3;
 
 export function courseOf({
   outline,
-  route,
+  courseMap,
   progress,
-}: Pick<Journey, 'outline' | 'route' | 'progress'>): Course {
-  const lessons = route.modules.flatMap((module) => (module.status === 'locked' ? [] : module.lessons));
+}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'>): Course {
+  const lessons = courseMap.modules.flatMap((module) => (module.status === 'locked' ? [] : module.lessons));
   return { outline, lessons, lastLessonId: progress.lessonsDone.at(-1) ?? null };
 }
 
@@ -22,7 +22,7 @@ export function courseOf({
 export function courseForRevision(outline: CourseOutline, lessonsDone: readonly string[]): Course {
   const lessons = conceptsOf(outline).flatMap((concept) => {
     const rest = concept.lessons.some(({ id }) => lessonsDone.includes(id)) ? 'toLearn' : 'held';
-    return concept.lessons.map((lesson): RouteLesson => ({
+    return concept.lessons.map((lesson): MappedLesson => ({
       ...lesson,
       conceptId: concept.id,
       state: lessonsDone.includes(lesson.id) ? 'done' : rest,
@@ -31,7 +31,7 @@ export function courseForRevision(outline: CourseOutline, lessonsDone: readonly 
   return { outline, lessons, lastLessonId: null };
 }
 
-export function lessonStage({ id, conceptId, title }: RouteLesson): LessonStage {
+export function lessonStage({ id, conceptId, title }: MappedLesson): LessonStage {
   return { kind: 'lesson', id, conceptId, title, questionsFirst: false };
 }
 
@@ -41,7 +41,7 @@ function withAgenda(stages: Stage[], plan: TeachingPlan): Stage[] {
 }
 
 export function lessonStages(
-  lessons: RouteLesson[],
+  lessons: MappedLesson[],
   {
     course,
     plan,

@@ -14,7 +14,7 @@ const lessonStageSchema = z.object({
 });
 export type LessonStage = z.infer<typeof lessonStageSchema>;
 
-/** A sitting is a list of stages. Each becomes a list of steps when the learner reaches it. */
+/** A session is a list of stages. Each becomes a list of steps when the learner reaches it. */
 const stageSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('agenda') }),
   z.object({ kind: z.literal('warmUp'), conceptIds: z.array(idSchema) }),
@@ -86,7 +86,7 @@ const plannedSchema = z.union([stepSchema, askSchema]);
 export type Planned = z.infer<typeof plannedSchema>;
 export type StepOf<Kind extends Planned['kind']> = Extract<Planned, { kind: Kind }>;
 
-/** A sitting in progress. Steps hold their own content, so a saved sitting reopens just as it was left. */
+/** A session in progress. Steps hold their own content, so a saved session reopens just as it was left. */
 export const sessionSchema = sessionLogSchema
   .pick({
     id: true,
@@ -100,7 +100,7 @@ export const sessionSchema = sessionLogSchema
   .extend({
     lastActiveAt: instantSchema,
     activeSeconds: z.number(),
-    /** It holds only the rest of a lesson that an earlier sitting began. */
+    /** It holds only the rest of a lesson that an earlier session began. */
     isCarriedOver: z.boolean(),
     stages: z.array(stageSchema),
     /** The current stage's place in `stages`. */

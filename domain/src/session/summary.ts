@@ -7,7 +7,7 @@ import { sessionLogSchema } from '../progress/sessionLog';
 import { progressOn, type Progress } from '../progress/state';
 import { streakOn } from '../progress/streak';
 
-/** What one sitting changed. */
+/** What one session changed. */
 export const sessionSummarySchema = sessionLogSchema
   .pick({ id: true, kind: true, pathwayId: true, characterId: true, minutes: true })
   .extend({

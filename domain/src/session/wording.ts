@@ -3,7 +3,7 @@ import { whatIsMissing } from '../questions/complete';
 import { HOW_TO_ANSWER } from '../questions/spoken';
 import { act } from './machine';
 import { isLearnersTurn, piecesOf } from './pieces';
-import type { Setting } from './setting';
+import type { SessionContext } from './context';
 import type { Offer, Session, StepOf } from './state';
 
 export const PROMPTS = {
@@ -60,11 +60,11 @@ export const milestoneWords = ({ kind }: Session) =>
 /** The main button's label, and the exact instruction that leads up to it. */
 export function directionsFor(
   session: Session,
-  setting: Setting,
+  context: SessionContext,
 ): { button: string; decline?: string; instruction: string } {
   const { step } = session;
   const then = (task: string, button: string) => ({ button, instruction: `${task} Then press ${button}.` });
-  const isLast = act(session, { type: 'next' }, setting, session.lastActiveAt).step.kind === 'end';
+  const isLast = act(session, { type: 'next' }, context, session.lastActiveAt).step.kind === 'end';
   const onward = isLast ? 'Finish' : 'Continue';
 
   switch (step.kind) {
@@ -74,13 +74,13 @@ export function directionsFor(
     case 'agenda':
       return then('Read what this session holds.', 'Start');
     case 'block': {
-      const { shown, total } = piecesOf(step, setting.plan);
+      const { shown, total } = piecesOf(step, context.plan);
       if (step.block.type === 'task') {
         return shown < total
           ? then('Do the task.', 'Check my work')
           : then('Tick each point that you had.', onward);
       }
-      if (isLearnersTurn(step, setting.plan)) return then('Work out the next step.', 'Show the step');
+      if (isLearnersTurn(step, context.plan)) return then('Work out the next step.', 'Show the step');
       return then(
         step.block.type === 'diagram' ? 'Look at the picture.' : 'Read the card.',
         shown < total ? 'Next step' : onward,

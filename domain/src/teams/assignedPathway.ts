@@ -5,7 +5,7 @@ import { smallestChangeToFit } from '../pathways/fitDeadline';
 import { newPathway } from '../pathways/newPathway';
 import type { Pathway } from '../pathways/pathway';
 import { projectedEnd, TIMES_OF_DAY, type Rhythm } from '../pathways/schedule';
-import { offeredSessionLengths, sittingMinutes } from '../pathways/segments';
+import { offeredSessionLengths, allowedMinutes } from '../pathways/segments';
 import type { Assignment } from './assignment';
 
 interface Start extends Pick<Pathway, 'id' | 'userId' | 'createdAt'> {
@@ -34,7 +34,7 @@ export function assignedPathway({ assignment, dueDate, teaching, ...start }: Sta
   const lengths = offeredSessionLengths(teaching.shortSessions);
   const fastest: Rhythm = {
     weekdays: [1, 2, 3, 4, 5, 6, 7],
-    sessionMinutes: sittingMinutes(30, teaching.shortSessions),
+    sessionMinutes: allowedMinutes(30, teaching.shortSessions),
     pace: 'intensive',
   };
   // When no plan can meet the date, aim for the soonest one that can be met.

@@ -2,9 +2,9 @@ import { addMonths } from 'date-fns/addMonths';
 import { atLocalTime, localDateOf, type LocalDate } from '../core/dates';
 import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
-import { routeOf } from '../pathways/route';
+import { courseMapOf } from '../pathways/courseMap';
 import type { ProgressEvent } from '../progress/event';
-import type { Enrolment } from '../progress/reducer';
+import type { PathwayCourse } from '../progress/reducer';
 import type { PathwayProgress } from '../progress/state';
 import { withPass } from './rounds';
 import { completionSchema, type Completion, type Result, type Standing } from './standing';
@@ -12,7 +12,7 @@ import { completionSchema, type Completion, type Result, type Standing } from '.
 /** Progress moves in coarse steps, so that watching it does not show how long someone's sessions are. */
 const PROGRESS_STEP = 10;
 
-export interface Work extends Enrolment {
+export interface Work extends PathwayCourse {
   earlier: PathwayProgress;
   /** With the event already counted. */
   progress: PathwayProgress;
@@ -70,7 +70,7 @@ function resultsOf({ pathway, outline, progress }: Work): Result[] {
 /** Revising, or taking a lesson again, while a sign-off is awaited must not make anyone late. */
 function countsTowardsCompletion(before: Standing, results: Result[], work: Work): boolean {
   const lessonsLeft = (progress: PathwayProgress) =>
-    routeOf(work.outline, work.pathway, progress).lessonsLeft;
+    courseMapOf(work.outline, work.pathway, progress).lessonsLeft;
   return (
     passesIn(results) > passesIn(before.results) || lessonsLeft(work.progress) < lessonsLeft(work.earlier)
   );
@@ -78,7 +78,7 @@ function countsTowardsCompletion(before: Standing, results: Result[], work: Work
 
 /** Each lesson and each required assessment is one step. A lesson skipped by placement counts as done. */
 function percentDone({ pathway, outline, progress }: Work, results: Result[]): number {
-  const { modules, lessonsLeft } = routeOf(outline, pathway, progress);
+  const { modules, lessonsLeft } = courseMapOf(outline, pathway, progress);
   const lessons = sum(modules.map((module) => module.lessons.length));
   const done = lessons - lessonsLeft + passesIn(results);
   return PROGRESS_STEP * Math.floor(((100 / PROGRESS_STEP) * done) / (lessons + results.length));

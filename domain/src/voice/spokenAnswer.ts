@@ -1,6 +1,6 @@
 import { parseNumber } from '../questions/number';
 import { isNear } from '../questions/score';
-import { keyWords, shareFound, tellingWords } from '../tutor/keyWords';
+import { keyWords, shareFound, tellingWords } from '../tutors/keyWords';
 import { withDigits } from './numberWords';
 import { speakable } from './speakable';
 

@@ -1,8 +1,8 @@
 import type { Question, Response } from '../questions/question';
 import { showQuestion } from '../questions/shown';
 import { spokenQuestion } from '../questions/spoken';
-import { requestIn } from '../tutor/requests';
-import { needsSupport } from '../tutor/safeguarding/needsSupport';
+import { requestIn } from '../tutors/requests';
+import { needsSupport } from '../tutors/safeguarding/needsSupport';
 import { commandIn, type Command } from './commands';
 import { spokenChoices, spokenNumber } from './spokenAnswer';
 

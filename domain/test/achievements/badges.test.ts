@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { aLog, eventOf } from '../../../test/support/journeys';
+import { aLog, eventOf } from '../../../test/support/livePathways';
 import { monthGrid, monthStart, weeklyMinutes } from '../../src/achievements/history';
 import { addDays, weekdayOf } from '../../src/core/dates';
 import { applyEvent } from '../../src/progress/reducer';

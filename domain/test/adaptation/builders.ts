@@ -1,11 +1,11 @@
 import { EMPTY_LEARNER_MODEL, learnFrom, type LearnerModel } from '@stepwell/domain/adaptation/learnerModel';
 import { STANDARD_PLAN } from '@stepwell/domain/adaptation/planTeaching';
-import type { Sitting } from '@stepwell/domain/adaptation/practice';
+import type { PracticeContext } from '@stepwell/domain/adaptation/practice';
 import { DAY_ONE_WEIGHTS } from '@stepwell/domain/adaptation/predictor';
 import type { MarkedAnswer, SessionEvent } from '@stepwell/domain/progress/event';
-import { markedAnswer, sittingEvent } from '../../../scripts/bench/adaptation/events';
+import { markedAnswer, eventOn } from '../../../scripts/bench/adaptation/events';
 
-export { answerTo, markedAnswer, sittingEvent } from '../../../scripts/bench/adaptation/events';
+export { answerTo, markedAnswer, eventOn } from '../../../scripts/bench/adaptation/events';
 export { bankOf, OUTLINE, QUESTIONS } from '../../../scripts/bench/adaptation/simulator/course';
 
 /** One answer for each letter: R is right and W is wrong. */
@@ -16,16 +16,16 @@ export const answersLike = (marks: string, fields: Partial<MarkedAnswer> = {}) =
 
 export function learnerAfter(
   days: number,
-  sittingOn: (day: number) => Partial<SessionEvent>,
+  sessionOn: (day: number) => Partial<SessionEvent>,
   start = EMPTY_LEARNER_MODEL,
 ): LearnerModel {
-  return Array.from({ length: days }, (_, day) => sittingEvent(day, sittingOn(day))).reduce(
+  return Array.from({ length: days }, (_, day) => eventOn(day, sessionOn(day))).reduce(
     (learner, event) => learnFrom(event, learner, {}).learner,
     start,
   );
 }
 
-export const sittingWith = (fields: Partial<Sitting> = {}): Sitting => ({
+export const contextWith = (fields: Partial<PracticeContext> = {}): PracticeContext => ({
   plan: STANDARD_PLAN,
   learner: EMPTY_LEARNER_MODEL,
   concepts: {},

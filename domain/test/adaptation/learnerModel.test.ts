@@ -11,7 +11,7 @@ import { DAY_MS } from '@stepwell/domain/core/dates';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { answersLike, learnerAfter, markedAnswer, sittingEvent } from './builders';
+import { answersLike, learnerAfter, markedAnswer, eventOn } from './builders';
 
 const START: ReturnType<typeof learnFrom> = {
   learner: EMPTY_LEARNER_MODEL,
@@ -25,11 +25,11 @@ function after(...events: ProgressEvent[]) {
   );
   return { learner, memory: concepts.m0c0?.memory ?? EMPTY_CONCEPT_MEMORY };
 }
-const studied = (day: number, marks: string) => sittingEvent(day, { answers: answersLike(marks) });
+const studied = (day: number, marks: string) => eventOn(day, { answers: answersLike(marks) });
 const dueDay = (...events: ProgressEvent[]) => (after(...events).memory.card?.dueAt ?? NaN) / DAY_MS;
 
 describe('the learner model', () => {
-  it('stays small and storable whatever is answered, in whatever order the sittings arrive', () => {
+  it('stays small and storable whatever is answered, in whatever order the sessions arrive', () => {
     const answer = fc.record({
       questionId: fc.nat(60).map((number) => `q${number}`),
       conceptId: fc.constant('m0c0'),
@@ -38,12 +38,12 @@ describe('the learner model', () => {
       seconds: fc.double({ min: 0, noNaN: true, noDefaultInfinity: true }),
       atMinute: fc.nat(120),
     });
-    const sitting = fc.record({ day: fc.nat(40_000), localHour: fc.nat(23), answers: fc.array(answer) });
+    const session = fc.record({ day: fc.nat(40_000), localHour: fc.nat(23), answers: fc.array(answer) });
     fc.assert(
-      fc.property(fc.array(sitting, { maxLength: 30, size: 'max' }), (sittings) => {
+      fc.property(fc.array(session, { maxLength: 30, size: 'max' }), (sessions) => {
         const state = after(
-          ...sittings.map(({ day, localHour, answers }) =>
-            sittingEvent(day, { localHour, answers: answers.map(markedAnswer) }),
+          ...sessions.map(({ day, localHour, answers }) =>
+            eventOn(day, { localHour, answers: answers.map(markedAnswer) }),
           ),
         );
         const stored = JSON.stringify(state);
@@ -57,12 +57,12 @@ describe('the learner model', () => {
   });
 
   it('does not count an answer that needed a hint as known', () => {
-    const { memory } = after(sittingEvent(0, { answers: answersLike('R', { hints: 1 }) }));
+    const { memory } = after(eventOn(0, { answers: answersLike('R', { hints: 1 }) }));
     expect(memory.practice).toMatchObject({ right: 0, wrong: 1 });
   });
 
   it('does not judge a learner by a placement check', () => {
-    const check = sittingEvent(0, { kind: 'placement', answers: answersLike('WWWW') });
+    const check = eventOn(0, { kind: 'placement', answers: answersLike('WWWW') });
     expect(after(check).learner).toBe(EMPTY_LEARNER_MODEL);
   });
 
@@ -99,13 +99,13 @@ describe('revision', () => {
   });
 
   it('waits longer for a skill that a placement check showed', () => {
-    const check = sittingEvent(0, { kind: 'placement', answers: answersLike('RR'), shownIds: ['m0c0'] });
+    const check = eventOn(0, { kind: 'placement', answers: answersLike('RR'), shownIds: ['m0c0'] });
     expect(dueDay(check)).toBe(60);
   });
 
   it('counts a marked assessment as a review, and an unmarked one as none', () => {
     const attempt = (conceptScores: Record<string, number>): ProgressEvent => ({
-      ...sittingEvent(5, {}),
+      ...eventOn(5, {}),
       type: 'attempt',
       assessmentId: 'quiz',
       assessmentType: 'quiz',

@@ -12,50 +12,50 @@ import type { TeachingPlan } from '@stepwell/domain/adaptation/teachingPlan';
 import type { Block } from '@stepwell/domain/courses/lesson';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { answersLike, answerTo, bankOf, OUTLINE, sittingEvent, sittingWith } from './builders';
+import { answersLike, answerTo, bankOf, OUTLINE, eventOn, contextWith } from './builders';
 
 const BANK = bankOf('m0c0');
 const planWith = (fields: Partial<TeachingPlan>) => ({ ...STANDARD_PLAN, ...fields });
 
 describe('the next practice question', () => {
   const difficultyAfter = (marks: string) =>
-    choosePracticeQuestion(BANK, sittingWith({ answers: answersLike(marks) }))?.difficulty;
+    choosePracticeQuestion(BANK, contextWith({ answers: answersLike(marks) }))?.difficulty;
 
   it('starts easy, and gets harder with right answers', () => {
     expect(['', 'WW', 'RRR'].map(difficultyAfter)).toEqual([1, 1, 3]);
   });
 
   it('is gentler in revision, and as hard as can be when it stands in for a lesson', () => {
-    const sitting = sittingWith({ answers: answersLike('R') });
-    expect(choosePracticeQuestion(BANK, sitting, [], 'revision')?.difficulty).toBe(1);
-    expect(choosePracticeQuestion(BANK, sitting, [], 'practice')?.difficulty).toBe(2);
-    expect(choosePracticeQuestion(BANK, sitting, [], 'skipping')?.difficulty).toBe(3);
+    const context = contextWith({ answers: answersLike('R') });
+    expect(choosePracticeQuestion(BANK, context, [], 'revision')?.difficulty).toBe(1);
+    expect(choosePracticeQuestion(BANK, context, [], 'practice')?.difficulty).toBe(2);
+    expect(choosePracticeQuestion(BANK, context, [], 'skipping')?.difficulty).toBe(3);
   });
 
   it('follows refitted difficulty over the written one', () => {
     const provedEasy = BANK.find(({ difficulty }) => difficulty === 3);
     const weights = { ...DAY_ONE_WEIGHTS, questions: { [provedEasy?.id ?? '']: 1.48 } };
-    expect(choosePracticeQuestion(BANK, sittingWith({ weights }))).toBe(provedEasy);
+    expect(choosePracticeQuestion(BANK, contextWith({ weights }))).toBe(provedEasy);
   });
 
   it('is a new one where there is one', () => {
     const [unseen, ...seen] = BANK;
-    const earlier = sittingEvent(0, {
+    const earlier = eventOn(0, {
       answers: seen.map((question, place) => answerTo(question, place > 1)),
     });
     const history = learnFrom(earlier, EMPTY_LEARNER_MODEL, { m0c0: { memory: EMPTY_CONCEPT_MEMORY } });
-    expect(choosePracticeQuestion(BANK, sittingWith(history))).toBe(unseen);
+    expect(choosePracticeQuestion(BANK, contextWith(history))).toBe(unseen);
   });
 
-  it('is never asked twice in a sitting', () => {
+  it('is never asked twice in a session', () => {
     const answers = BANK.map((question) => answerTo(question, true));
-    expect(choosePracticeQuestion(BANK, sittingWith({ answers }))).toBeNull();
+    expect(choosePracticeQuestion(BANK, contextWith({ answers }))).toBeNull();
   });
 
   it('is not of one type three times running when tasks are varied', () => {
     const sameType = BANK.filter(({ type }) => type === 'chooseOne');
     const choose = (variedTasks: boolean) =>
-      choosePracticeQuestion(sameType, sittingWith({ plan: planWith({ variedTasks }) }), [
+      choosePracticeQuestion(sameType, contextWith({ plan: planWith({ variedTasks }) }), [
         'chooseOne',
         'chooseOne',
       ]);
@@ -108,7 +108,7 @@ describe("a lesson's blocks", () => {
 
 describe('a worked example', () => {
   const stepsAfter = (marks: string, plan = STANDARD_PLAN) =>
-    workedStepsToShow(5, 'm0c0', sittingWith({ plan, answers: answersLike(marks) }));
+    workedStepsToShow(5, 'm0c0', contextWith({ plan, answers: answersLike(marks) }));
 
   it('fades from the end as skill grows, down to its first step', () => {
     expect([stepsAfter(''), stepsAfter('RWW'), stepsAfter('RRRRRR')]).toEqual([5, 5, 1]);
@@ -122,7 +122,7 @@ describe('a worked example', () => {
 
 describe('what follows an answer', () => {
   const moveAfter = (...answers: ReturnType<typeof answersLike>[]) =>
-    nextMove(sittingWith({ answers: answers.flat() }), OUTLINE);
+    nextMove(contextWith({ answers: answers.flat() }), OUTLINE);
 
   it.each([
     ['', 'carryOn'],
@@ -136,7 +136,7 @@ describe('what follows an answer', () => {
     const answers = [...answersLike('RRRR', { conceptId: 'm0c1' }), ...answersLike('RR')];
     expect(moveAfter(answers).kind).toBe('offerSkip');
     const plan = planWith({ fixedStructure: true });
-    expect(nextMove(sittingWith({ answers, plan }), OUTLINE).kind).toBe('carryOn');
+    expect(nextMove(contextWith({ answers, plan }), OUTLINE).kind).toBe('carryOn');
   });
 
   it('is no offer to skip when hints were used', () => {

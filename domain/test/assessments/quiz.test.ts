@@ -68,8 +68,8 @@ describe('the draw', () => {
 describe('marking', () => {
   it.each([
     ['Acceptance 9', 13, 20, 70, 65, 'failed'],
-    ['C29', 16, 23, 70, 69, 'failed'],
-    ['C30', 29, 50, 58, 58, 'passed'],
+    ['Just under the pass mark', 16, 23, 70, 69, 'failed'],
+    ['Exactly the pass mark', 29, 50, 58, 58, 'passed'],
   ])('%s: %i of %i against %i is %i and %s', (_, right, count, passMark, score, status) => {
     const asked = many(count);
     expect(markPaper({ asked, answers: answering(asked, right), passMark })).toMatchObject({ score, status });
@@ -92,12 +92,12 @@ describe('marking', () => {
     ['1/2', 0.5],
     ['£4.50', 4.5],
     ['−3', -3],
-  ])('C31: %s is right for %d', (typed, answer) => {
+  ])('%s is right for %d', (typed, answer) => {
     const answers = [{ questionId: 'sum', response: [typed] }];
     expect(markPaper({ asked: [sum(answer)], answers, passMark: 70 }).score).toBe(100);
   });
 
-  it('C31: asks for a number in place of 3x', () => {
+  it('asks for a number in place of 3x', () => {
     expect(whatIsMissing(sum(3), ['3x'])).toMatch(/Type a number/);
   });
 
@@ -124,7 +124,7 @@ describe('a quiz in progress', () => {
   const start = { id: 'attempt', uid: 'sam', number: 1, now: 1000 };
   const untimed = { visual: false, timed: false, extraPercent: 0 };
 
-  it('C21: always picking the second option fails, and the order holds on reopening', () => {
+  it('always picking the second option fails, and the order holds on reopening', () => {
     const draft = startQuiz(bank, start, untimed);
     const responses = Object.fromEntries(
       questionsOf(draft).map(({ id, choices }) => [id, choices.slice(1, 2)]),

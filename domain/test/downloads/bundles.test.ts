@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { aJourney, aLog, anEnrolment, anOutline, eventOf } from '../../../test/support/journeys';
+import { aLivePathway, aLog, aPathwayCourse, anOutline, eventOf } from '../../../test/support/livePathways';
 import {
   fortnightBundle,
   moduleBundle,
@@ -17,14 +17,18 @@ import { courseOf, lessonStage } from '../../src/session/start';
 const MONDAY = '2027-01-11';
 const ids = (files: Download[]) => files.map(({ id }) => id).join(' ');
 
-function journeyAfter(done: string[], plan = {}, outline = anOutline()) {
-  const enrolment = anEnrolment({ sessionMinutes: 5, ...plan }, outline);
-  return aJourney(MONDAY, enrolment, applyEvent(NO_PROGRESS, eventOf(aLog('log', '2027-01-08', done))));
+function livePathwayAfter(done: string[], plan = {}, outline = anOutline()) {
+  const pathwayCourse = aPathwayCourse({ sessionMinutes: 5, ...plan }, outline);
+  return aLivePathway(
+    MONDAY,
+    pathwayCourse,
+    applyEvent(NO_PROGRESS, eventOf(aLog('log', '2027-01-08', done))),
+  );
 }
 
 it('takes two sessions unasked, and a quiz only when they finish its module', () => {
-  expect(ids(nextSessionsBundle(journeyAfter([])).own)).toBe('m0c0 m0c0l0 m0c0l1');
-  const later = journeyAfter(['m0c0l0', 'm0c0l1']);
+  expect(ids(nextSessionsBundle(livePathwayAfter([])).own)).toBe('m0c0 m0c0l0 m0c0l1');
+  const later = livePathwayAfter(['m0c0l0', 'm0c0l1']);
   expect(ids(nextSessionsBundle(later).own)).toBe('m0c1 m0c1l0 m0c1l1 m0quiz');
   expect(ids(nextSessionsBundle(later).revision)).toBe('m0c0l1 m0c0');
   expect(ids(nextSessionsBundle(later, ['m0c0']).revision)).toBe('m0c0l0 m0c0l1 m0c0');
@@ -35,7 +39,7 @@ it.each([
   ['steady', 6, 2],
   ['intensive', 9, 3],
 ])('takes a fortnight at %s pace as %i sessions and %i quizzes', (pace, lessons, quizzes) => {
-  const { own } = fortnightBundle(journeyAfter([], { pace }), MONDAY);
+  const { own } = fortnightBundle(livePathwayAfter([], { pace }), MONDAY);
   expect(['lesson', 'quiz'].map((wanted) => own.filter(({ kind }) => kind === wanted).length)).toEqual([
     lessons,
     quizzes,
@@ -43,18 +47,18 @@ it.each([
 });
 
 it('never has a lesson written for a skill that the learner holds', () => {
-  const journey = journeyAfter([], { heldConceptIds: ['m0c0'] }, { ...anOutline(), builtIn: false });
-  const [first] = journey.route.modules.map((module) => moduleBundle(journey, module));
+  const livePathway = livePathwayAfter([], { heldConceptIds: ['m0c0'] }, { ...anOutline(), builtIn: false });
+  const [first] = livePathway.courseMap.modules.map((module) => moduleBundle(livePathway, module));
   expect(first && ids([...first.own, ...first.revision])).toBe('m0c1 m0c1l0 m0c1l1 m0quiz');
 });
 
 it('holds everything that each session of the fortnight goes on to ask for', () => {
-  const lessonIds = journeyAfter([]).segments.map(({ id }) => id);
+  const lessonIds = livePathwayAfter([]).segments.map(({ id }) => id);
   const conceptIds = lessonIds.map((id) => id.slice(0, 4));
   fc.assert(
     fc.property(fc.nat(11), fc.constantFrom(...SESSION_LENGTHS), (count, sessionMinutes) => {
       const done = lessonIds.slice(0, count);
-      const start = journeyAfter(done, { sessionMinutes });
+      const start = livePathwayAfter(done, { sessionMinutes });
       const { own, revision } = fortnightBundle(start, MONDAY);
       for (const { lessons } of start.segments.slice(0, 6)) {
         const stages = [{ kind: 'warmUp' as const, conceptIds }, ...lessons.map(lessonStage)];
@@ -63,7 +67,7 @@ it('holds everything that each session of the fortnight goes on to ask for', () 
             { kind: 'lesson', id },
             { kind: 'bank', id: conceptId },
           ]),
-          ...revisionKeys({ stages }, courseOf(journeyAfter(done))),
+          ...revisionKeys({ stages }, courseOf(livePathwayAfter(done))),
         ];
         expect([...own, ...revision]).toEqual(expect.arrayContaining(needed));
         done.push(...lessons.map(({ id }) => id));

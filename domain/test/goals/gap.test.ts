@@ -4,7 +4,7 @@ import { planModules } from '@stepwell/domain/courses/planModules';
 import { effortOf, placeOfSmaller } from '@stepwell/domain/goals/comparison';
 import { essentialSkills, gapOf, groupSkills, lessonMinutesToClose } from '@stepwell/domain/goals/gap';
 import { holdingsOf, tickChanges } from '@stepwell/domain/goals/holdings';
-import { routeOf } from '@stepwell/domain/pathways/route';
+import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import type { Rhythm } from '@stepwell/domain/pathways/schedule';
 import { MAX_DECLARED_SKILLS } from '@stepwell/domain/profile/declaredSkills';
 import { NO_PROGRESS, progressOn } from '@stepwell/domain/progress/state';
@@ -84,9 +84,9 @@ describe('the gap', () => {
           moduleIds: outline.modules.map(({ id }) => id),
           heldConceptIds: [...holdings.keys()],
         };
-        const route = routeOf(outline, pathway, progressOn(NO_PROGRESS, 'pathway'));
-        expect(lessonMinutesToClose(outline, holdings)).toBe(route.minutesLeft);
-        expect(gapOf(skills, holdings).toLearn * 3).toBe(route.lessonsLeft);
+        const courseMap = courseMapOf(outline, pathway, progressOn(NO_PROGRESS, 'pathway'));
+        expect(lessonMinutesToClose(outline, holdings)).toBe(courseMap.minutesLeft);
+        expect(gapOf(skills, holdings).toLearn * 3).toBe(courseMap.lessonsLeft);
       }),
     );
   });

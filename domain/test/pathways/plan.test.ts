@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aJourney, anEnrolment, anOutline } from '../../../test/support/journeys';
+import { aLivePathway, aPathwayCourse, anOutline } from '../../../test/support/livePathways';
 import { addDays, weekdayOf } from '../../src/core/dates';
 import { fitsDeadline, smallestChangeToFit } from '../../src/pathways/fitDeadline';
-import { byNearestDeadline } from '../../src/pathways/journey';
+import { byNearestDeadline } from '../../src/pathways/livePathway';
 import { moveModule } from '../../src/pathways/moduleOrder';
 import { SESSION_LENGTHS } from '../../src/pathways/pathway';
 import { defaultSchedule, projectedEnd, sessionsOn, sessionsPerWeek } from '../../src/pathways/schedule';
@@ -23,13 +23,13 @@ describe('the finish date', () => {
     ['steady', '2027-03-22'],
     ['light', '2027-05-31'],
     ['intensive', '2027-03-01'],
-  ])('C4: 600 minutes on three days of 20 at %s pace ends on %s', (pace, end) =>
+  ])('600 minutes on three days of 20 at %s pace ends on %s', (pace, end) =>
     expect(projectedEnd(MONDAY, 600, { ...threeDays, pace })).toBe(end),
   );
 
   it('moves with missed days, and leaves no backlog', () => {
-    const late = aJourney(addDays(MONDAY, 21));
-    expect(late.finishDate).toBe(addDays(aJourney(MONDAY).finishDate, 21));
+    const late = aLivePathway(addDays(MONDAY, 21));
+    expect(late.finishDate).toBe(addDays(aLivePathway(MONDAY).finishDate, 21));
     expect(late.dueToday).toBe(1);
   });
 });
@@ -87,13 +87,13 @@ describe('an exam date', () => {
   });
 
   it('puts its pathway first on Home, unless that one is paused', () => {
-    const journeys = [
+    const livePathways = [
       { id: 'paused', examDate: '2027-02-01', status: 'paused' },
       { id: 'open' },
       { id: 'june', examDate: '2027-06-01' },
       { id: 'march', assignment: { dueDate: '2027-03-01' } },
-    ].map((changes) => aJourney(MONDAY, anEnrolment(changes)));
-    expect(journeys.sort(byNearestDeadline).map(({ pathway }) => pathway.id)).toEqual([
+    ].map((changes) => aLivePathway(MONDAY, aPathwayCourse(changes)));
+    expect(livePathways.sort(byNearestDeadline).map(({ pathway }) => pathway.id)).toEqual([
       'march',
       'june',
       'open',

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aLog, anEnrolment, anOutline, eventOf } from '../../../test/support/journeys';
+import { aLog, aPathwayCourse, anOutline, eventOf } from '../../../test/support/livePathways';
 import { addDays } from '../../src/core/dates';
 import { conceptRefs } from '../../src/progress/event';
 import { linksOf } from '../../src/progress/links';
@@ -8,8 +8,8 @@ import { applyEvent } from '../../src/progress/reducer';
 import { NO_PROGRESS, progressSchema } from '../../src/progress/state';
 
 const DAY = '2027-01-11';
-const after = (events, enrolment?) =>
-  events.reduce((progress, event) => applyEvent(progress, event, enrolment), NO_PROGRESS);
+const after = (events, pathwayCourse?) =>
+  events.reduce((progress, event) => applyEvent(progress, event, pathwayCourse), NO_PROGRESS);
 const session = (id, lessonIds, changes = {}) => eventOf(aLog(id, DAY, lessonIds, changes));
 const quiz = (attemptNumber, score) => ({
   type: 'attempt',
@@ -67,25 +67,25 @@ describe('a marked attempt', () => {
   });
 
   it('completes the pathway once', () => {
-    const short = anEnrolment({}, anOutline({ modules: 1, concepts: 1, lessons: 1 }));
+    const short = aPathwayCourse({}, anOutline({ modules: 1, concepts: 1, lessons: 1 }));
     const { summary, pathways } = after([session('a', ['m0c0l0']), quiz(1, 80), quiz(2, 90)], short);
     expect([pathways.p.completedOn, summary.totals.pathwaysCompleted]).toEqual([DAY, 1]);
   });
 
   it('that arrives late dates the completion by the last work, and not by its own', () => {
-    const short = anEnrolment({}, anOutline({ modules: 1, concepts: 1, lessons: 1 }));
+    const short = aPathwayCourse({}, anOutline({ modules: 1, concepts: 1, lessons: 1 }));
     const lesson = eventOf(aLog('a', addDays(DAY, 9), ['m0c0l0']));
     expect(after([lesson, quiz(1, 80)], short).pathways.p.completedOn).toBe(addDays(DAY, 9));
   });
 });
 
 it('gives the same progress when events are repeated as when each comes once', () => {
-  const sittings = fc.array(
+  const sessions = fc.array(
     fc.tuple(fc.nat(9), fc.subarray(['m0c0l0', 'm0c0l1', 'm0c1l0', 'm1c0l0']), fc.nat(100)),
     { minLength: 1 },
   );
   fc.assert(
-    fc.property(sittings, fc.infiniteStream(fc.nat()), (drawn, picks) => {
+    fc.property(sessions, fc.infiniteStream(fc.nat()), (drawn, picks) => {
       const events = drawn.map(([day, lessons, score], index) =>
         lessons.length > 0 ? eventOf(aLog(`e${index}`, addDays(DAY, day), lessons)) : quiz(index + 1, score),
       );

@@ -24,17 +24,17 @@ it('shows until a whole day is missed', () => {
   expect([streakOn('2027-03-02', streak), streakOn('2027-03-03', streak)]).toEqual([4, 0]);
 });
 
-it('C8: carries over a 23-hour day', () => {
+it('carries over a 23-hour day', () => {
   expect(after([...runEnding('2027-03-28', 4), '2027-03-29']).current).toBe(5);
 });
 
-it('C9: uses the local date just after midnight', () => {
+it('uses the local date just after midnight', () => {
   const streak = after([...runEnding('2027-06-14', 4), localDateOf(new Date('2027-06-14T23:20:00Z'))]);
   expect(streak.current).toBe(5);
   expect(Object.keys(streak.days).slice(-2)).toEqual(['2027-06-14', '2027-06-15']);
 });
 
-it('C10: does not go back when the learner crosses a time zone', () => {
+it('does not go back when the learner crosses a time zone', () => {
   expect(after([...runEnding('2027-08-14', 5), '2027-08-13'])).toMatchObject({
     current: 5,
     lastActiveDate: '2027-08-14',

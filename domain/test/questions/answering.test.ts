@@ -49,11 +49,11 @@ describe('typed numbers', () => {
     ['−3', -3],
     ['1 1/2', 1.5],
     ['¾', 0.75],
-  ])('C31: %s is right for %d', (typed, answer) => {
+  ])('%s is right for %d', (typed, answer) => {
     expect(isRight(ask({ type: 'number', answer }), [typed])).toBe(true);
   });
 
-  it.each(['3x', '', '-', '3/', '1/0'])('C31: "%s" asks for a number and is not marked', (typed) => {
+  it.each(['3x', '', '-', '3/', '1/0'])('"%s" asks for a number and is not marked', (typed) => {
     expect(whatIsMissing(ask({ type: 'number', answer: 3 }), [typed])).toMatch(/^Type a number/);
   });
 

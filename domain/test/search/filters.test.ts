@@ -2,12 +2,9 @@ import { expect, it } from 'vitest';
 import { jobTitleRef } from '../../src/catalogue/goalRef';
 import { ask, titlesFor } from './ask';
 
-it.each([null, '1', '2'] as const)(
-  'C1: finds GCSE Mathematics with the level filter at %s',
-  async (level) => {
-    expect(await titlesFor('gcse maths', { level })).toEqual(['GCSE Mathematics']);
-  },
-);
+it.each([null, '1', '2'] as const)('finds GCSE Mathematics with the level filter at %s', async (level) => {
+  expect(await titlesFor('gcse maths', { level })).toEqual(['GCSE Mathematics']);
+});
 
 it('filters before it limits', async () => {
   expect((await ask('plumbing', { level: '3', limit: 1 })).results).toMatchObject([{ level: '3' }]);

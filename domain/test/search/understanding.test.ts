@@ -71,14 +71,14 @@ it.each([
   ['health & social care', 'health and social care'],
   ['childrens play', "children's play"],
   ['children’s play', "children's play"],
-])('C2: "%s" gives the same results as "%s"', async (one, other) => {
+])('"%s" gives the same results as "%s"', async (one, other) => {
   const { results } = await ask(one);
   expect(results).toHaveLength(2);
   expect(results).toEqual((await ask(other)).results);
 });
 
 it.each(['601/4608/4', '60146084', 'qan 601 4608 4', '601/46'])(
-  'C3: finds a qualification by "%s"',
+  'finds a qualification by "%s"',
   async (query) => {
     expect((await ask(query)).results).toMatchObject([
       { id: '60146084', guidedHours: 130, awardingBodyCount: 2 },
@@ -90,7 +90,7 @@ it('finds a number that ends in X, in either case', async () => {
   expect(await titlesFor('601/4838/x')).toEqual(['A level Psychology']);
 });
 
-it('C3: refuses one letter, and finds nothing for symbols or nonsense', async () => {
+it('refuses one letter, and finds nothing for symbols or nonsense', async () => {
   expect(canSearch('  a  ', null)).toBe(false);
   for (const query of ['((', 'zzqxv', '999/9999/9']) {
     expect(await ask(query)).toMatchObject({ results: [], emptyBecause: 'noMatch', correctedQuery: null });

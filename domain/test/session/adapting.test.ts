@@ -3,10 +3,10 @@ import { conceptRefs } from '@stepwell/domain/progress/event';
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { NO_PROGRESS } from '@stepwell/domain/progress/state';
 import { piecesOf } from '@stepwell/domain/session/pieces';
-import { starsOf } from '@stepwell/domain/session/standing';
+import { starsOf } from '@stepwell/domain/session/position';
 import { describe, expect, it } from 'vitest';
-import { sittingEvent } from '../adaptation/builders';
-import { FOOD, NOON, sit } from './sitting';
+import { eventOn } from '../adaptation/builders';
+import { FOOD, NOON, sit } from './player';
 
 describe('two misses', () => {
   it('bring another explanation, then one more question', () => {
@@ -43,7 +43,7 @@ describe('a run of right answers', () => {
     return learner;
   };
 
-  it.each([5, 10])('lets a %i-minute sitting take the next lesson by its questions alone', (minutes) => {
+  it.each([5, 10])('lets a %i-minute session take the next lesson by its questions alone', (minutes) => {
     const learner = skipping(minutes);
     expect(learner.playUntil('offerCheck')).toEqual(['practice', 'practice', 'recap']);
     expect(learner.session.finishedLessonIds).toHaveLength(2);
@@ -66,7 +66,7 @@ describe('a run of right answers', () => {
 describe('a learner who showed skills in a check', () => {
   const having = (...shownIds: string[]) => {
     const concepts = conceptRefs(FOOD.outline, shownIds);
-    const check = sittingEvent(0, { kind: 'placement', at: NOON, pathwayId: 'pathway', shownIds, concepts });
+    const check = eventOn(0, { kind: 'placement', at: NOON, pathwayId: 'pathway', shownIds, concepts });
     return applyEvent(NO_PROGRESS, check);
   };
   const progress = having('food-safety-hazards', 'food-safety-bacteria');
@@ -110,7 +110,7 @@ describe('the teaching plan', () => {
     learner.playUntil('explanation');
     learner.do('next');
     const { step } = learner.session;
-    expect(step.kind === 'block' && piecesOf(step, learner.setting.plan)).toEqual({ shown: 2, total: 6 });
+    expect(step.kind === 'block' && piecesOf(step, learner.context.plan)).toEqual({ shown: 2, total: 6 });
   });
 
   it('recaps the last lesson before the next', () => {

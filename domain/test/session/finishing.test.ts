@@ -6,7 +6,7 @@ import { sessionSchema } from '@stepwell/domain/session/state';
 import { summaryOf } from '@stepwell/domain/session/summary';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { NOON, sit } from './sitting';
+import { NOON, sit } from './player';
 
 function partwayThroughSecondLesson() {
   const learner = sit();
@@ -16,7 +16,7 @@ function partwayThroughSecondLesson() {
 }
 
 describe('stopping early', () => {
-  it('counts the finished lesson, and opens the next sitting where the learner was', () => {
+  it('counts the finished lesson, and opens the next session where the learner was', () => {
     const learner = partwayThroughSecondLesson();
     const { event, after } = learner.count();
     expect(event).toMatchObject({ completed: true, lessons: [{ id: 'food-safety-hazards-four-types' }] });
@@ -53,7 +53,7 @@ describe('stopping early', () => {
   });
 });
 
-it('sums up the concepts, links and streak that a sitting changed', () => {
+it('sums up the concepts, links and streak that a session changed', () => {
   const learner = sit({ minutes: 20 });
   learner.playUntil('end');
   expect(summaryOf(learner.count(), 0)).toMatchObject({
@@ -68,7 +68,7 @@ it('sums up the concepts, links and streak that a sitting changed', () => {
 });
 
 it('can be saved, finished and logged after any actions, under any plan', () => {
-  const switches = fc.subarray([
+  const adjustments = fc.subarray([
     'fixedStructure',
     'smallRewards',
     'stepByStep',
@@ -77,7 +77,7 @@ it('can be saved, finished and logged after any actions, under any plan', () => 
     'tryBeforeHints',
   ]);
   const move = fc.constantFrom('next', 'next', 'next', 'decline', 'hint', 'giveUp', 'right', 'wrong');
-  const property = fc.property(switches, fc.array(move, { maxLength: 150, size: 'max' }), (on, moves) => {
+  const property = fc.property(adjustments, fc.array(move, { maxLength: 150, size: 'max' }), (on, moves) => {
     const learner = sit({ minutes: 20, plan: Object.fromEntries(on.map((name) => [name, true])) });
     for (const name of moves) {
       if (name !== 'right' && name !== 'wrong') learner.do(name);

@@ -1,12 +1,12 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { whenReady } from '@stepwell/domain/session/advance';
 import { lessonRequests, revisionKeys } from '@stepwell/domain/session/parts';
-import { lessonIn, questionsOf } from '@stepwell/domain/session/setting';
+import { lessonIn, questionsOf } from '@stepwell/domain/session/context';
 import { speechOf } from '@stepwell/domain/session/speech';
 import { revisionStages } from '@stepwell/domain/session/start';
 import { directionsFor } from '@stepwell/domain/session/wording';
 import { describe, expect, it } from 'vitest';
-import { FOOD, NOON, progressAfter, sit } from './sitting';
+import { FOOD, NOON, progressAfter, sit } from './player';
 
 const FIRST = 'food-safety-hazards-four-types';
 const HAZARDS = 'food-safety-hazards';
@@ -24,8 +24,8 @@ describe('a lesson', () => {
     learner.playUntil('offerCheck');
     learner.do('next');
     expect(learner.playUntil('end')).toEqual(['check']);
-    const lesson = lessonIn(learner.setting, FIRST);
-    const taught = lesson ? questionsOf(lesson, learner.setting) : [];
+    const lesson = lessonIn(learner.context, FIRST);
+    const taught = lesson ? questionsOf(lesson, learner.context) : [];
     expect(learner.session.asked.filter(({ question }) => !taught.includes(question))).toEqual([]);
   });
 
@@ -37,20 +37,20 @@ describe('a lesson', () => {
     expect(learner.session.revisitedIds).toEqual([HAZARDS]);
   });
 
-  it('links back to a different concept in each lesson of a sitting, and has asked for its questions', () => {
+  it('links back to a different concept in each lesson of a session, and has asked for its questions', () => {
     const learner = sit({ progress: progressAfter({ minutes: 30 }), now: afterHazards.now });
     learner.playUntil('end');
-    const { session, setting } = learner;
+    const { session, context } = learner;
     expect(session.revisitedIds).toHaveLength(2);
     for (const id of session.revisitedIds) {
-      expect(revisionKeys(session, setting)).toContainEqual({ kind: 'bank', id });
+      expect(revisionKeys(session, context)).toContainEqual({ kind: 'bank', id });
     }
   });
 
   it('adds nothing to revision for a lone miss', () => {
     const scene = { progress: progressAfter({ minutes: 20 }), now: NOON + 7 * DAY_MS };
-    const { setting } = sit(scene);
-    const stages = revisionStages(Object.keys(setting.concepts), setting, setting.plan);
+    const { context } = sit(scene);
+    const stages = revisionStages(Object.keys(context.concepts), context, context.plan);
     expect(sit({ ...scene, stages }).playUntil('end', 'wrong')).toEqual(['revise', 'revise']);
   });
 
@@ -67,16 +67,16 @@ describe('a lesson', () => {
 
   it('goes over a concept from memory when the course has no questions', () => {
     const parts = ALL_PARTS.filter(({ kind }) => kind === 'lesson');
-    const learner = sit({ ...afterHazards, minutes: 5, setting: { parts } });
+    const learner = sit({ ...afterHazards, minutes: 5, context: { parts } });
     expect(learner.playUntil('recall')).not.toContain('practice');
-    expect(directionsFor(learner.session, learner.setting).button).toBe('Show the key points');
+    expect(directionsFor(learner.session, learner.context).button).toBe('Show the key points');
     learner.playUntil('recap');
-    expect(directionsFor(learner.session, learner.setting).button).toBe('Finish');
+    expect(directionsFor(learner.session, learner.context).button).toBe('Finish');
   });
 
   it('revises a concept with questions, and shows its key points only if it is weak', () => {
-    const { setting } = sit(afterHazards);
-    const scene = { ...afterHazards, stages: revisionStages([HAZARDS, 'unknown'], setting, setting.plan) };
+    const { context } = sit(afterHazards);
+    const scene = { ...afterHazards, stages: revisionStages([HAZARDS, 'unknown'], context, context.plan) };
     expect(sit(scene).playUntil('end', 'wrong').at(-1)).toBe('keyPoints');
     const learner = sit(scene);
     expect(learner.playUntil('end').join(' ')).toBe('revise revise revise');
@@ -115,7 +115,7 @@ describe('a question', () => {
     expect(learner.asking().marked).toBe(false);
     const heard = [1, 2, 3, 4].map(() => {
       learner.do('hint');
-      return speechOf(learner.session, learner.setting).latest;
+      return speechOf(learner.session, learner.context).latest;
     });
     const { hints } = learner.asking().question;
     expect(heard).toEqual([...hints, hints[2]]);
@@ -125,33 +125,33 @@ describe('a question', () => {
 
   it('is not read out again when an option is chosen', () => {
     const learner = atQuestion();
-    const before = speechOf(learner.session, learner.setting);
+    const before = speechOf(learner.session, learner.context);
     learner.do({ type: 'respond', response: ['Chemical'] });
-    expect(speechOf(learner.session, learner.setting)).toEqual(before);
+    expect(speechOf(learner.session, learner.context)).toEqual(before);
   });
 });
 
 describe('content that is still on its way', () => {
   it('teaches the first lesson, waits for the second, and carries on when it comes', () => {
     const parts = ALL_PARTS.filter((part) => part.kind !== 'lesson' || part.lesson.id === FIRST);
-    const learner = sit({ setting: { parts } });
+    const learner = sit({ context: { parts } });
     learner.playUntil('waiting');
-    const { session, setting } = learner;
+    const { session, context } = learner;
     expect(session.finishedLessonIds).toEqual([FIRST]);
-    expect(whenReady(session, setting)).toBe(session);
-    expect(whenReady(session, { ...setting, parts: ALL_PARTS }).step.kind).toBe('block');
+    expect(whenReady(session, context)).toBe(session);
+    expect(whenReady(session, { ...context, parts: ALL_PARTS }).step.kind).toBe('block');
   });
 
   it('leaves out a warm-up that is not on the device', () => {
     const parts = ALL_PARTS.filter((part) => !JSON.stringify(part).includes(`"conceptId":"${HAZARDS}"`));
-    const learner = sit({ ...afterHazards, now: NOON + 200 * DAY_MS, setting: { parts } });
+    const learner = sit({ ...afterHazards, now: NOON + 200 * DAY_MS, context: { parts } });
     expect(learner.session.stages[0]?.kind).toBe('warmUp');
     expect(learner.playUntil('end')).not.toContain('warmUp');
   });
 
-  it('asks for each lesson with its bank, and for two lessons beyond the sitting', () => {
-    const { session, setting } = sit();
-    const requests = lessonRequests(session, setting);
+  it('asks for each lesson with its bank, and for two lessons beyond the session', () => {
+    const { session, context } = sit();
+    const requests = lessonRequests(session, context);
     expect(requests).toHaveLength(4);
     expect(requests[0]).toEqual([
       { kind: 'lesson', id: FIRST },
@@ -160,8 +160,8 @@ describe('content that is still on its way', () => {
   });
 
   it('has nothing written just to revisit a skill that the learner already held', () => {
-    const { session, setting } = sit(afterHazards);
-    const lessons = setting.lessons.map((lesson) =>
+    const { session, context } = sit(afterHazards);
+    const lessons = context.lessons.map((lesson) =>
       lesson.state === 'done' ? { ...lesson, state: 'held' as const } : lesson,
     );
     const held = { lessons, lastLessonId: null, outline: FOOD.outline };

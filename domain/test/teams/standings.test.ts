@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aLog, eventOf } from '../../../test/support/journeys';
+import { aLog, eventOf } from '../../../test/support/livePathways';
 import { addDays } from '../../src/core/dates';
 import { pathwaySchema } from '../../src/pathways/pathway';
 import type { AttemptEvent } from '../../src/progress/event';
@@ -100,7 +100,7 @@ describe('work', () => {
       progress: { ...progressOn(NO_PROGRESS, 'p1'), ...progress },
     });
 
-  it('C29: never rounds a score up to the pass mark', () => {
+  it('never rounds a score up to the pass mark', () => {
     expect(after({ assessments: { quiz0: mark(69) } }).standing.score).toBe(69);
     expect(
       after({ assessments: { quiz0: mark(69), quiz1: mark(70), scenario2: mark(100) } }).standing.score,
@@ -116,8 +116,8 @@ describe('work', () => {
   it('does not make anyone late for taking a lesson again while a sign-off is awaited', () => {
     const nothing = progressOn(NO_PROGRESS, 'p1');
     const progress = { ...nothing, lessonsDone: ['l0'] };
-    const enrolment = { pathway: pathwayFor(), outline };
-    const lesson = { ...enrolment, progress, event: eventOf(aLog('a', TODAY, ['l0']), enrolment) };
+    const pathwayCourse = { pathway: pathwayFor(), outline };
+    const lesson = { ...pathwayCourse, progress, event: eventOf(aLog('a', TODAY, ['l0']), pathwayCourse) };
     const workedOn = (earlier: PathwayProgress) =>
       afterWork({ ...NEW_STANDING, workedOn: TODAY }, { ...lesson, earlier, receivedOn: '2027-07-01' })
         .standing.workedOn;

@@ -25,7 +25,7 @@ it.each(['', 'K7MP4', 'K7MP4XX', '../K7M', 'K'.repeat(500)])(
   },
 );
 
-it('C37: any name comes back from the CSV as one cell that is not a formula', () => {
+it('any name comes back from the CSV as one cell that is not a formula', () => {
   const anyName = fc.string({ unit: fc.constantFrom(...'=+-@\t\n",\'â aZ1'), minLength: 1 });
   fc.assert(
     fc.property(anyName, (name) => {

@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 
 const heard = (markdown: string) => sentencesOf(markdown).map(speakable).join(' ');
 
-it('C27: speaks no markup and loses no operator', () => {
+it('speaks no markup and loses no operator', () => {
   expect(heard('## Area\n**Multiply:** 3*4 = 12 cm²')).toBe(
     'Area. Multiply: 3 times 4 equals 12 square centimetres.',
   );

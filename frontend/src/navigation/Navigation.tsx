@@ -9,38 +9,48 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { Fragment, useMemo, type ComponentType, type ReactNode } from 'react';
 import { ScreenBoundary } from '../components/shell/ScreenBoundary';
 import { useTheme } from '../theme/useTheme';
-import type { Route } from './route';
+import { ADDRESSES, type Address } from './addresses';
+import type { Params, ScreenName, Screens } from './params';
 
 const Stack = createNativeStackNavigator();
 
 /** A screen of the stack. One that holds a navigator of its own lists that navigator's paths. */
-type StackRoute = Route<never> & { screens?: Record<string, string> };
+interface StackEntry extends Address {
+  name: string;
+  component: ComponentType;
+  screens?: Record<string, string>;
+}
+
+export function withAddresses(screens: Partial<Screens<Params>>): StackEntry[] {
+  return Object.entries(screens).map(([name, component]) => ({
+    name,
+    component: component as ComponentType,
+    ...ADDRESSES[name as ScreenName],
+  }));
+}
 
 interface NavigationProps {
   /** The first one is at the bottom of the stack. */
-  routes: Record<string, StackRoute>;
+  stack: StackEntry[];
   /** Opens these screens, whatever the address says. */
   initialState?: InitialState;
   /** Goes round the stack, inside the navigation container. */
   Frame?: ComponentType<{ children: ReactNode }>;
 }
 
-export function Navigation({ routes, initialState, Frame = Fragment }: NavigationProps) {
+export function Navigation({ stack, initialState, Frame = Fragment }: NavigationProps) {
   const { colours, dark, reducedMotion } = useTheme();
   const theme = useMemo(() => {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colours.page } };
   }, [dark, colours]);
   const linking = useMemo(() => {
-    const paths = Object.entries(routes).map(([name, { path, screens }]) => [
-      name,
-      screens ? { screens } : path,
-    ]);
+    const paths = stack.map(({ name, path, screens }) => [name, screens ? { screens } : path]);
     return {
       prefixes: ['stepwell://'],
-      config: { initialRouteName: Object.keys(routes)[0], screens: Object.fromEntries(paths) },
+      config: { initialRouteName: stack[0]?.name, screens: Object.fromEntries(paths) },
     };
-  }, [routes]);
+  }, [stack]);
 
   return (
     <NavigationContainer<ParamListBase>
@@ -54,8 +64,8 @@ export function Navigation({ routes, initialState, Frame = Fragment }: Navigatio
           screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
           screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
         >
-          {Object.entries(routes).map(([name, { title, component }]) => (
-            <Stack.Screen key={name} name={name} component={component as ComponentType} options={{ title }} />
+          {stack.map(({ name, title, component }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title }} />
           ))}
         </Stack.Navigator>
       </Frame>

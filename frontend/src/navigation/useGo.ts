@@ -1,7 +1,7 @@
 import { CommonActions, NavigationContainerRefContext, StackActions } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { isTab } from './destinations';
-import type { Params, ScreenName } from './routes';
+import type { Params, ScreenName } from './params';
 
 type Target = {
   [Name in ScreenName]: undefined extends Params[Name] ? [Name, Params[Name]?] : [Name, Params[Name]];

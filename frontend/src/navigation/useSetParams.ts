@@ -1,5 +1,5 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
-import type { Params, ScreenName } from './routes';
+import type { Params, ScreenName } from './params';
 
 /** Changes the open screen's parameters, and so its address, without adding a step to Back. */
 export function useSetParams<Name extends ScreenName>() {

@@ -1,6 +1,16 @@
 import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
 import { observable } from './observable';
-import type { Speech, VoiceStyle } from './services';
+
+export interface VoiceStyle {
+  rate: number;
+  pitch: number;
+}
+
+export interface Speech {
+  /** Resolves when the sentence ends or is stopped. Rejects if the device has no voice. */
+  say(sentence: string, style: VoiceStyle): Promise<void>;
+  stop(): void;
+}
 
 type ReadingEnd = 'finished' | 'stopped' | 'noVoice';
 

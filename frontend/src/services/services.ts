@@ -80,17 +80,6 @@ export interface Network {
   watch(listener: (connected: boolean) => void): Unsubscribe;
 }
 
-export interface VoiceStyle {
-  rate: number;
-  pitch: number;
-}
-
-export interface Speech {
-  /** Resolves when the sentence ends or is stopped. Rejects if the device has no voice. */
-  say(sentence: string, style: VoiceStyle): Promise<void>;
-  stop(): void;
-}
-
 export type ReminderAccess = 'granted' | 'denied' | 'unsupported';
 
 export interface Reminders {

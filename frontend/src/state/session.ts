@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SignedInUser } from '../services/services';
-import type { Comforts } from '../theme/useTheme';
+import type { ScreenAdjustments } from '../theme/useTheme';
 
 /** All of this is forgotten at sign-out. */
 interface Session {
@@ -9,9 +9,9 @@ interface Session {
   /** Set once someone has confirmed their age, until the server has opened their account. */
   newcomer: { displayName: string } | null;
   /** What the theme shows. Once someone is signed in, it follows their teaching plan. */
-  comforts: Comforts;
+  comforts: ScreenAdjustments;
   /** Chosen on the Welcome screen. They move to the profile at sign-in. */
-  welcomeChoices: Partial<Comforts>;
+  welcomeChoices: Partial<ScreenAdjustments>;
   /** The pathway that the Pathway and Assessments tabs show. */
   chosenPathwayId: string | null;
 }

@@ -3,14 +3,14 @@ import type { Colours } from './colours';
 import type { textStyle, TextVariant } from './typography';
 
 /** The adjustments that reach every screen. */
-export interface Comforts {
+export interface ScreenAdjustments {
   readableText: boolean;
   creamPage: boolean;
   audioFirst: boolean;
   explicitInstructions: boolean;
 }
 
-export interface Theme extends Comforts {
+export interface Theme extends ScreenAdjustments {
   dark: boolean;
   colours: Colours;
   /** The learner's font and size for one kind of text. */

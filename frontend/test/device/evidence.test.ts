@@ -13,7 +13,7 @@ function picked(name: string, content: string) {
   return { name, uri: file.uri };
 }
 
-test('C34: a portrait HEIC photo is replaced by a redrawn JPEG, shrunk by its long side', async () => {
+test('a portrait HEIC photo is replaced by a redrawn JPEG, shrunk by its long side', async () => {
   const redrawn = picked('redrawn.jpg', 'pixels');
   const image = { width: 3024, height: 4032, saveAsync: jest.fn(async () => redrawn), release() {} };
   const context = { renderAsync: async () => image, resize: jest.fn(), release() {} };

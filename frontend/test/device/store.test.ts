@@ -4,7 +4,7 @@ import { openStore } from '../../src/services/device/store';
 
 afterEach(() => jest.restoreAllMocks());
 
-test('C16: 8 MB of lessons are all there after a restart, and only for their account', async () => {
+test('8 MB of lessons are all there after a restart, and only for their account', async () => {
   const uid = randomUUID();
   const lesson = 'Keep food below 8°C. '.repeat(24_000);
   const names = Array.from({ length: 16 }, (_, place) => `lesson-${place}`);
@@ -18,7 +18,7 @@ test('C16: 8 MB of lessons are all there after a restart, and only for their acc
   expect(await openStore(randomUUID()).list('downloads')).toEqual([]);
 });
 
-test('C16: a phone that fills up midway says so, and keeps the queued work as it was', async () => {
+test('a phone that fills up midway says so, and keeps the queued work as it was', async () => {
   const store = openStore(randomUUID());
   await store.write('outbox', 'quiz', 'all of my answers');
   const { write } = File.prototype;

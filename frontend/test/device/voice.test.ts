@@ -13,7 +13,7 @@ const spoken = () => jest.mocked(speak).mock.calls.map(([text]) => text);
 
 beforeEach(() => jest.mocked(speak).mockReset());
 
-test('C26: a lesson of over 9,000 characters is read whole and in order, in pieces that Android accepts', async () => {
+test('a lesson of over 9,000 characters is read whole and in order, in pieces that Android accepts', async () => {
   jest.mocked(speak).mockImplementation((_, { onDone }) => onDone());
   expect(LESSON.length).toBeGreaterThan(9000);
   expect(await createNarrator(speech).read('lesson', LESSON, STYLE)).toBe('finished');
@@ -22,7 +22,7 @@ test('C26: a lesson of over 9,000 characters is read whole and in order, in piec
   expect(Math.max(...spoken().map(({ length }) => length))).toBeLessThan(ANDROID_LIMIT);
 });
 
-test('C26: Stop silences the rest too', async () => {
+test('Stop silences the rest too', async () => {
   jest.mocked(stop).mockImplementation(async () => jest.mocked(speak).mock.lastCall[1].onStopped());
   const narrator = createNarrator(speech);
   const reading = narrator.read('lesson', LESSON, STYLE);

@@ -43,7 +43,7 @@ it('waits for a long request while the server can be reached, and gives it up on
   expect(failed).toHaveBeenCalledWith(expect.objectContaining({ kind: 'offline' }));
 });
 
-it('C17: sends nothing once its account has signed out', async () => {
+it('sends nothing once its account has signed out', async () => {
   const { direct, server, close } = connect();
   close();
   await expect(server.write('users/sam/sessionLogs/a', {})).rejects.toMatchObject({ kind: 'signedOut' });

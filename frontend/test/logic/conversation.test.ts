@@ -1,13 +1,13 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
-import { SUPPORT_REPLY } from '@stepwell/domain/tutor/helplines';
-import { tutorReply } from '@stepwell/domain/tutor/tutorReply';
+import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
+import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { expect, it, vi } from 'vitest';
 import { LESSON } from '../../../test/support/tutorLesson';
-import { keptMessages, openConversation, type Setting } from '../../src/services/tutors/conversation';
+import { keptMessages, openConversation, type ChatContext } from '../../src/services/tutors/conversation';
 
-const SETTING: Setting = {
+const CONTEXT: ChatContext = {
   characterId: 'coach',
   courseId: 'food',
   pathwayId: null,
@@ -19,14 +19,14 @@ const SETTING: Setting = {
 function chat() {
   const call = vi.fn().mockResolvedValue({ text: 'A reply.', notice: null });
   const { state, typed, send } = openConversation({ call }, []);
-  function type(text: string, setting = SETTING) {
+  function type(text: string, context = CONTEXT) {
     typed.set(text);
-    return send(text, setting);
+    return send(text, context);
   }
   return { call, state, typed, type, thread: () => state.get().turns.map(({ text }) => text) };
 }
 
-it('C22: keeps the text after a timeout, and ends with one question and one reply', async () => {
+it('keeps the text after a timeout, and ends with one question and one reply', async () => {
   const { call, state, typed, type, thread } = chat();
   call.mockRejectedValueOnce(new Failure('timeout', MESSAGES.timeout));
   await type('Why?');
@@ -76,7 +76,7 @@ it('answers a disclosure on the phone, and never sends or logs it', async () => 
 it('keeps the conversation when the tutor changes', async () => {
   const { call, state, type } = chat();
   await type('First');
-  await type('Second', { ...SETTING, characterId: 'artist' });
+  await type('Second', { ...CONTEXT, characterId: 'artist' });
   expect(call.mock.lastCall?.[1]).toMatchObject({ characterId: 'artist', messages: { length: 3 } });
   expect(state.get().turns.flatMap(({ by }) => by ?? [])).toEqual(['coach', 'artist']);
 });

@@ -3,7 +3,7 @@ import { getCourseParts } from '@stepwell/domain/courses/callables';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { memoryStore } from '../../../test/support/memoryStore';
-import { openDownloads, RECHECK_MS } from '../../src/services/account/downloads';
+import { openDownloads, RECHECK_MS } from '../../src/services/downloads/downloads';
 import { MOMENT_MS, watchForDelay } from '../../src/services/outbox/delay';
 import { openOutbox } from '../../src/services/outbox/outbox';
 
@@ -36,7 +36,7 @@ async function aPhone() {
 }
 const WORK = { label: 'Your session', steps: [{ type: 'remove' as const, path: 'logs/one' }] };
 
-it('C16: 8 MB of lessons all open after a restart, with no network', async () => {
+it('8 MB of lessons all open after a restart, with no network', async () => {
   const { call, downloads, restart } = await aPhone();
   const keys = lessonKeys(Math.ceil(8.5e6 / JSON.stringify(template).length));
   await downloads.parts('course', keys);
@@ -49,7 +49,7 @@ it('C16: 8 MB of lessons all open after a restart, with no network', async () =>
   );
 });
 
-it('C16: on a full phone a download fails with a message, and queued work and earlier downloads are kept', async () => {
+it('on a full phone a download fails with a message, and queued work and earlier downloads are kept', async () => {
   const { store, downloads, title, outbox } = await aPhone();
   await title();
   await (await outbox(failing('offline'))).add(WORK);

@@ -6,7 +6,7 @@ it.each([
   ['(a+b)*c*(d)', String.raw`(a+b)\*c\*(d)`],
   ['2*-3*£4 and 2**3**2', String.raw`2\*-3\*£4 and 2\*\*3\*\*2`],
   ['*one* and **two**, then `2*3*4`', '*one* and **two**, then `2*3*4`'],
-])('C23: keeps the maths in %s', (written, escaped) => {
+])('keeps the maths in %s', (written, escaped) => {
   expect(withMathsKept(written)).toBe(escaped);
 });
 

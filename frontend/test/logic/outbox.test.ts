@@ -60,7 +60,7 @@ describe('the outbox', () => {
     expect(sent).toEqual(['attempt', 'log', 'marking', 'attempt']);
   });
 
-  it('C16: says when the device is full, and keeps the work that was already queued', async () => {
+  it('says when the device is full, and keeps the work that was already queued', async () => {
     const { outbox, store, addAll } = await open({ a: 'offline' });
     await addAll(work('a'));
     store.full = true;

@@ -4,7 +4,7 @@ import { seededRandom } from '@stepwell/domain/core/random';
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { NO_PROGRESS } from '@stepwell/domain/progress/state';
 import { expect, it } from 'vitest';
-import { aLog, anEnrolment, eventOf } from '../../../test/support/journeys';
+import { aLog, aPathwayCourse, eventOf } from '../../../test/support/livePathways';
 import { memoryStore } from '../../../test/support/memoryStore';
 import { openProgressCopy, withUnsentWork } from '../../src/services/account/progressCopy';
 import { openOutbox } from '../../src/services/outbox/outbox';
@@ -12,7 +12,7 @@ import { stepSender } from '../../src/services/outbox/sendStep';
 
 const SCHEDULES = 1000;
 const MOVES = 14;
-const enrolment = anEnrolment();
+const pathwayCourse = aPathwayCourse();
 const never = () => new Promise(() => {});
 
 /** As the rules and syncProgress behave: a log is written once, and counted at the next sync. */
@@ -29,7 +29,7 @@ function memoryServer() {
     },
     async call(_, { sinceRevision }) {
       for (const log of logs.values()) {
-        if (log.pendingSync) server.progress = applyEvent(server.progress, eventOf(log, enrolment));
+        if (log.pendingSync) server.progress = applyEvent(server.progress, eventOf(log, pathwayCourse));
         log.pendingSync = false;
       }
       const { summary, concepts, pathways } = server.progress;
@@ -104,7 +104,7 @@ async function playSchedule(seed) {
       await app.outbox.add({
         label: '',
         steps: [{ type: 'create', path: log.id, data: log }],
-        event: eventOf(log, enrolment),
+        event: eventOf(log, pathwayCourse),
       });
       shownBefore[device] += 1;
     }

@@ -24,14 +24,14 @@ function voice() {
 
 const LONG_LESSON = Array.from({ length: 300 }, (_, place) => `This is the sentence numbered ${place}.`);
 
-it('C26: reads 9,000 characters in order, a sentence at a time', async () => {
+it('reads 9,000 characters in order, a sentence at a time', async () => {
   const { narrator, spoken } = voice();
   const reading = narrator.read('lesson', LONG_LESSON.join(' '), STYLE);
   await vi.runAllTimersAsync();
   expect([await reading, spoken]).toEqual(['finished', LONG_LESSON]);
 });
 
-it('C26: Stop silences the rest too', async () => {
+it('Stop silences the rest too', async () => {
   const { narrator, spoken } = voice();
   const reading = narrator.read('lesson', LONG_LESSON.join(' '), STYLE);
   await vi.advanceTimersByTimeAsync(1.5 * SENTENCE_MS);

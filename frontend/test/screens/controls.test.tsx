@@ -5,7 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { DiagramView } from '../../src/components/diagrams/DiagramView';
 import { Button } from '../../src/components/kit/Button';
-import { Screen } from '../../src/components/kit/Screen';
+import { Screen } from '../../src/components/shell/Screen';
 import { Sheet } from '../../src/components/kit/Sheet';
 import { TextField } from '../../src/components/kit/TextField';
 import { ToastProvider, useToast } from '../../src/components/kit/Toast';
@@ -35,7 +35,7 @@ const keyboard = (change: 'Show' | 'Hide') =>
       DeviceEventEmitter.emit(`keyboard${moment}${change}`, { endCoordinates: KEYBOARD });
   });
 
-test('C42: the footer rises onto the keyboard, and the field being typed in scrolls into sight', async () => {
+test('the footer rises onto the keyboard, and the field being typed in scrolls into sight', async () => {
   await show(
     <Screen
       title="Reflect"
@@ -70,7 +70,7 @@ function NumberQuestion() {
 test.each([
   ['-2.5', ['Minus sign', '2', 'Decimal point', '5']],
   ['3/4', ['3', 'Fraction bar', '4']],
-])('C32: %s can be entered on a number pad that has only digits', async (answer, keys) => {
+])('%s can be entered on a number pad that has only digits', async (answer, keys) => {
   await show(<NumberQuestion />);
   const box = await screen.findByLabelText('Your answer');
   for (const key of keys) await (key.length > 1 ? press(key) : type('Your answer', box.props.value + key));

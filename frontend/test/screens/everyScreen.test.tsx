@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { CLEAN_START, HAZARD_SURVEY, SANDWICH_SHOP } from '../../../dev/seed/teamWork';
 import * as later from '../../src/later';
-import { LEARNER_ROUTES } from '../../src/navigation/routes';
-import { welcomeRoutes } from '../../src/screens/welcome/routes';
+import { ADDRESSES } from '../../src/navigation/addresses';
+import { LEARNER_SCREENS } from '../../src/screens/learnerScreens';
+import { WELCOME_SCREENS } from '../../src/screens/welcomeScreens';
 import { WelcomeScreen } from '../../src/screens/welcome/WelcomeScreen';
 import { settle } from '../support/fingers';
 import { ask, backend, launch } from '../support/phone';
@@ -24,26 +25,26 @@ beforeAll(async () => {
   paramsFor = (name) => ({ ...scene.params, ...own[name] });
 });
 
-async function expectToOpen({ path, component }, learner, params = {}) {
+async function expectToOpen(name, component, learner, params = {}) {
   await launch(
     learner,
-    path.replace(/:(\w+)/g, (_, name) => encodeURIComponent(params[name])),
+    ADDRESSES[name].path.replace(/:(\w+)/g, (_, param) => encodeURIComponent(params[param])),
   );
   await settle();
   expect(screen.UNSAFE_queryAllByType(component)).toHaveLength(1);
   expect(screen.queryAllByText(/^(Something went wrong|That did not load)$/)).toHaveLength(0);
 }
 
-test.each(Object.keys(welcomeRoutes))('%s opens', (name) =>
-  expectToOpen({ ...welcomeRoutes[name], component: later[`${name}Screen`] ?? WelcomeScreen }, null),
+test.each(Object.keys(WELCOME_SCREENS))('%s opens', (name) =>
+  expectToOpen(name, later[`${name}Screen`] ?? WelcomeScreen, null),
 );
 
-test.each(Object.keys(LEARNER_ROUTES))('%s opens', (name) =>
-  expectToOpen(LEARNER_ROUTES[name], scene.learner, paramsFor(name)),
+test.each(Object.keys(LEARNER_SCREENS))('%s opens', (name) =>
+  expectToOpen(name, LEARNER_SCREENS[name], scene.learner, paramsFor(name)),
 );
 
 test.each([SANDWICH_SHOP, HAZARD_SURVEY, CLEAN_START])(
   'an attempt at $assessmentId opens',
   ({ assessmentId }) =>
-    expectToOpen(LEARNER_ROUTES.Attempt, scene.learner, { ...scene.params, assessmentId }),
+    expectToOpen('Attempt', LEARNER_SCREENS.Attempt, scene.learner, { ...scene.params, assessmentId }),
 );

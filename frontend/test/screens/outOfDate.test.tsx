@@ -8,8 +8,8 @@ import { press, see } from '../support/fingers';
 import { ask, backend, launch } from '../support/phone';
 
 test('a draft leaves out the skills that were ticked after it was made', async () => {
-  const { learner, enrolment, pathwayId } = await backend.learnerWithPathway({ status: 'draft' });
-  const heldConceptIds = Array.from(conceptsOf(enrolment.outline), ({ id }) => id);
+  const { learner, pathwayCourse, pathwayId } = await backend.learnerWithPathway({ status: 'draft' });
+  const heldConceptIds = Array.from(conceptsOf(pathwayCourse.outline), ({ id }) => id);
   const held = Object.fromEntries(heldConceptIds.map((id) => [id, true]));
   await ask('write', `users/${learner.uid}/profile/skills`, { held });
 

@@ -16,7 +16,7 @@ async function expectPending(slots: string[]) {
   });
 }
 
-test('C5: a plan saved three times has one reminder a slot, and a change replaces them', async () => {
+test('a plan saved three times has one reminder a slot, and a change replaces them', async () => {
   const { learner, pathwayId } = await backend.learnerWithPathway(EVENINGS);
   for (let saves = 0; saves < 3; saves += 1) {
     await launch(learner, `plan/${pathwayId}`);

@@ -7,7 +7,7 @@ import { devPorts } from '../../../dev/functions/ports';
 import { disputeAttempt, submitAttempt } from '../../../dev/seed/attempts';
 import { createLearner } from '../../../dev/seed/learners';
 import { builtInGoal, startPathway } from '../../../dev/seed/pathways';
-import { assignedEnrolment, assignGoal, createTeam, takeLessons } from '../../../dev/seed/teamCalls';
+import { assignedPathwayCourse, assignGoal, createTeam, takeLessons } from '../../../dev/seed/teamCalls';
 import { SANDWICH_SHOP } from '../../../dev/seed/teamWork';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 
@@ -17,22 +17,22 @@ export const partsOf = (slug: string) => loadCourse(slug).parts.map(({ part }) =
 
 export async function learnerWithPathway(plan = {}) {
   const learner = await createLearner(ports);
-  const enrolment = await startPathway(ports, learner, 'food-safety', { characterId: 'coach', ...plan });
-  return { learner, enrolment, pathwayId: enrolment.pathway.id };
+  const pathwayCourse = await startPathway(ports, learner, 'food-safety', { characterId: 'coach', ...plan });
+  return { learner, pathwayCourse, pathwayId: pathwayCourse.pathway.id };
 }
 
 /** Has studied, taken a quiz and joined a team, and runs another team with work to review. */
 export async function learnerWithEverything() {
-  const { learner, enrolment, pathwayId } = await learnerWithPathway();
-  const [assessmentId] = enrolment.pathway.requiredAssessmentIds;
-  await takeLessons(ports, learner, enrolment, 2);
-  const attempt = await submitAttempt(ports, learner, enrolment, assessmentId, { shareRight: 0.5 });
+  const { learner, pathwayCourse, pathwayId } = await learnerWithPathway();
+  const [assessmentId] = pathwayCourse.pathway.requiredAssessmentIds;
+  await takeLessons(ports, learner, pathwayCourse, 2);
+  const attempt = await submitAttempt(ports, learner, pathwayCourse, assessmentId, { shareRight: 0.5 });
 
   const colleague = await createLearner(ports);
   const goal = await builtInGoal(ports, 'food-safety');
   const team = await createTeam(ports, learner, 'Kitchen', [colleague]);
   const assigned = await assignGoal(ports, team, { ...goal, dueDate: addDays(ukDateOf(Date.now()), 30) });
-  const training = await assignedEnrolment(ports, colleague, assigned);
+  const training = await assignedPathwayCourse(ports, colleague, assigned);
   await takeLessons(ports, colleague, training, 1);
   const work = await submitAttempt(ports, colleague, training, SANDWICH_SHOP.assessmentId, {
     shareRight: 0.5,
@@ -48,8 +48,8 @@ export async function learnerWithEverything() {
       pathwayId,
       assessmentId,
       attemptId: attempt.id,
-      courseId: enrolment.outline.id,
-      conceptIds: conceptsOf(enrolment.outline)[0].id,
+      courseId: pathwayCourse.outline.id,
+      conceptIds: conceptsOf(pathwayCourse.outline)[0].id,
       teamId: team.teamId,
       reviewId: review.id,
     },

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { nextAttemptNumber, readSetting } from '@stepwell/backend/assessments/attempts';
+import { nextAttemptNumber, readAttemptContext } from '@stepwell/backend/assessments/attempts';
 import { bankKeys } from '@stepwell/backend/assessments/quizBanks';
 import { userRef } from '@stepwell/backend/core/documents';
 import { readParts } from '@stepwell/backend/courses/store';
@@ -26,7 +26,7 @@ export async function nextPaper(
   assessmentId: string,
 ): Promise<Question[]> {
   const key = { userId, pathwayId, assessmentId };
-  const { pathway, assessment } = await readSetting(ports.db, key);
+  const { pathway, assessment } = await readAttemptContext(ports.db, key);
   const parts = await readParts(
     ports.db,
     pathway.courseId,

@@ -3,9 +3,9 @@ import { editCost } from '../text/editCost';
 import { rootOf } from '../text/endings';
 import { keyWords } from '../text/words';
 import type { Row, WordIds } from './shapes';
-import { share, standingOf, tally } from './standing';
+import { share, prominenceOf, tally } from './prominence';
 
-const STANDING = { mainTitle: 0.04, apprenticeship: 0.03, inverted: -0.1, widelyUsed: 0.12, typical: 0.04 };
+const PROMINENCE = { mainTitle: 0.04, apprenticeship: 0.03, inverted: -0.1, widelyUsed: 0.12, typical: 0.04 };
 const CONTEXT_WORDS = 15;
 const COMMON_WORD = 5;
 
@@ -84,13 +84,13 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
       // A title is typical of its occupation when the other titles use its words too.
       const typical =
         Math.min(names.length, ...words.map((word) => titlesWith.get(word) ?? 0)) / (names.length + 2);
-      const standing = standingOf(
+      const standing = prominenceOf(
         courseReady,
-        isMain ? STANDING.mainTitle : 0,
-        source === 'standard' ? STANDING.apprenticeship : 0,
-        isInverted ? STANDING.inverted : 0,
-        STANDING.widelyUsed * share((counted[place]?.uses ?? 1) - 1, 40),
-        STANDING.typical * typical,
+        isMain ? PROMINENCE.mainTitle : 0,
+        source === 'standard' ? PROMINENCE.apprenticeship : 0,
+        isInverted ? PROMINENCE.inverted : 0,
+        PROMINENCE.widelyUsed * share((counted[place]?.uses ?? 1) - 1, 40),
+        PROMINENCE.typical * typical,
       );
       const context = idsOf(isMain ? themes.filter((word) => !words.includes(word)) : []);
       return {

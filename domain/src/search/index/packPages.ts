@@ -16,19 +16,16 @@ const PAGE_CHARACTERS = 1_500_000;
 const LARGEST_PAGE = 3_000_000;
 
 /** The field names and punctuation of a row or a member, and one word's id with its comma. */
-const CHARACTERS = { row: 145, member: 60, word: 6 };
+const TUTORS = { row: 145, member: 60, word: 6 };
 
 /** Near enough its length as JSON, at a small part of the cost of writing it out. */
 function sizeOf({ id, title, mainTitle = '', kind, words, context, family }: Row): number {
-  let size = CHARACTERS.row + id.length + title.length + mainTitle.length + kind.length;
+  let size = TUTORS.row + id.length + title.length + mainTitle.length + kind.length;
   for (const member of family?.members ?? []) {
     size +=
-      CHARACTERS.member +
-      member.id.length +
-      member.officialTitle.length +
-      CHARACTERS.word * member.words.length;
+      TUTORS.member + member.id.length + member.officialTitle.length + TUTORS.word * member.words.length;
   }
-  return size + CHARACTERS.word * (words.length + context.length);
+  return size + TUTORS.word * (words.length + context.length);
 }
 
 /** The tokens by which a row is listed, rather than found by a word. */

@@ -4,7 +4,7 @@ import { availabilitySchema } from '../contract';
 import { takeLevel } from '../text/levelPhrases';
 import { fold, keyWords, wordSet } from '../text/words';
 import type { Row, WordIds } from './shapes';
-import { share, standingOf } from './standing';
+import { share, prominenceOf } from './prominence';
 
 /** Most learners who name no level want level 2 or 3. */
 const LEVEL_STANDING: Partial<Record<Level, number>> = {
@@ -15,7 +15,7 @@ const LEVEL_STANDING: Partial<Record<Level, number>> = {
   '4': 0.01,
 };
 const WELL_KNOWN_KIND = /^(?:GCSE|A level|T level|Functional Skills)$/i;
-const STANDING = { wellKnownKind: 0.06, manyBodies: 0.14 };
+const PROMINENCE = { wellKnownKind: 0.06, manyBodies: 0.14 };
 
 /** "Pearson Education Ltd" should not answer a search for education. */
 const COMPANY_WORDS = wordSet('ltd limited education training learning skills trading enterprises');
@@ -41,11 +41,11 @@ export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[
         (id) => !words.includes(id),
       );
       const bodies = new Set(offered.map((member) => member.awardingBody)).size;
-      const standing = standingOf(
+      const standing = prominenceOf(
         courseReady,
         LEVEL_STANDING[level] ?? 0,
-        WELL_KNOWN_KIND.test(kind) ? STANDING.wellKnownKind : 0,
-        availability === 'open' ? STANDING.manyBodies * share(bodies, 12) : 0,
+        WELL_KNOWN_KIND.test(kind) ? PROMINENCE.wellKnownKind : 0,
+        availability === 'open' ? PROMINENCE.manyBodies * share(bodies, 12) : 0,
       );
       const family = { availability, bodies, members };
       return [

@@ -1,10 +1,10 @@
 import type { SkillEntry } from '../../catalogue/searchEntry';
 import { keyWords } from '../text/words';
 import { wordToken, type Row, type WordIds } from './shapes';
-import { share, standingOf } from './standing';
+import { share, prominenceOf } from './prominence';
 
 /** The learner sees the main name, so another name counts for less, and least when the two share no word. */
-const STANDING = { otherName: -0.36, likeMainName: 0.24, widelyUsed: 0.08 };
+const PROMINENCE = { otherName: -0.36, likeMainName: 0.24, widelyUsed: 0.08 };
 /** A standard's statement is worded for one job. The others name a skill in general. */
 const SOURCE_STANDING = { own: 0.07, curriculum: 0.06, esco: 0.04, standard: 0 };
 
@@ -23,11 +23,11 @@ function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds): Row[] {
     const context = note || subject ? keyWords(`${note} ${subject}`) : [];
     const likeness =
       words.filter((word) => mainStarts.includes(wordToken(word))).length / (words.length || 1);
-    const standing = standingOf(
+    const standing = prominenceOf(
       false,
-      place === 0 ? 0 : STANDING.otherName + STANDING.likeMainName * likeness,
+      place === 0 ? 0 : PROMINENCE.otherName + PROMINENCE.likeMainName * likeness,
       SOURCE_STANDING[source],
-      STANDING.widelyUsed * share(usedBy, 100),
+      PROMINENCE.widelyUsed * share(usedBy, 100),
     );
     return {
       result,

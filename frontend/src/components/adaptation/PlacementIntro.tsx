@@ -4,7 +4,7 @@ import { Button } from '../kit/Button';
 import { HeroCard, ListCard } from '../kit/Card';
 import { Stack } from '../kit/Layout';
 import { ListRow, spokenRow, type RowWords } from '../kit/ListRow';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { Text } from '../kit/Text';
 
 export const PLACEMENT_TITLE = 'Skills check';

@@ -9,7 +9,7 @@ import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { StepBar } from '../kit/StepBar';
 import { Button } from '../kit/Button';
 import { Notice } from '../kit/Notice';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { QuestionView } from '../questions/QuestionView';
 import { ReportMistake } from '../questions/ReportMistake';

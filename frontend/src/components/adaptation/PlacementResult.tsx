@@ -10,7 +10,7 @@ import { Row, Stack } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
 import { ProgressRing } from '../kit/ProgressRing';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 import { PLACEMENT_TITLE } from './PlacementIntro';

@@ -1,7 +1,7 @@
 import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
 import { countOf } from '@stepwell/domain/core/wording';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { nextAssessment } from '@stepwell/domain/pathways/nextAssessment';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useAttempts } from '../../hooks/assessments/useAttempts';
@@ -16,14 +16,14 @@ import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 import { AssessmentRow } from './AssessmentRow';
 
-function Overview({ journey }: { journey: Journey }) {
+function Overview({ livePathway }: { livePathway: LivePathway }) {
   const go = useGo();
-  const { pathway, outline, progress } = journey;
+  const { pathway, outline, progress } = livePathway;
   const isPassed = (id: string) => !!progress.assessments[id]?.passedOn;
   const all = assessmentsOf(outline);
   const passed = all.filter(({ id }) => isPassed(id)).length;
   const needed = pathway.requiredAssessmentIds.filter((id) => !isPassed(id)).length;
-  const next = nextAssessment(journey);
+  const next = nextAssessment(livePathway);
   return (
     <Card>
       <Row stacks gap="lg">
@@ -55,16 +55,16 @@ function Overview({ journey }: { journey: Journey }) {
   );
 }
 
-export function AssessmentList({ journey }: { journey: Journey }) {
+export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
   const go = useGo();
-  const attempts = useAttempts({ pathwayId: journey.pathway.id }).data ?? [];
+  const attempts = useAttempts({ pathwayId: livePathway.pathway.id }).data ?? [];
   useRefreshOnReturn(ATTEMPTS);
-  const { notice } = journey.outline.author;
+  const { notice } = livePathway.outline.author;
   return (
     <>
-      <Overview journey={journey} />
+      <Overview livePathway={livePathway} />
       {notice && <Notice message={notice} />}
-      {journey.route.modules.map(
+      {livePathway.courseMap.modules.map(
         ({ id, title, concepts, assessments }, place) =>
           assessments.length > 0 && (
             <Section
@@ -76,7 +76,7 @@ export function AssessmentList({ journey }: { journey: Journey }) {
                 {assessments.map((assessment) => (
                   <AssessmentRow
                     key={assessment.id}
-                    {...{ journey, assessment }}
+                    {...{ livePathway, assessment }}
                     attempts={attempts.filter(({ assessmentId }) => assessmentId === assessment.id)}
                   />
                 ))}

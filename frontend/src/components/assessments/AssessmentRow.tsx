@@ -4,28 +4,28 @@ import { MINUTES_PER_QUESTION } from '@stepwell/domain/assessments/quizDraft';
 import { readinessFor } from '@stepwell/domain/assessments/readiness';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useGo } from '../../navigation/useGo';
 import { Row } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Tag } from '../kit/Tag';
-import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 import { lookOf, READINESS_LOOKS } from './attemptWords';
 
 /** A task's own time is in its brief, which may not be written yet. */
 const USUAL_TIME = { scenario: '10 to 25 min', portfolio: '20 to 30 min', practical: '15 to 40 min' };
 
 interface AssessmentRowProps {
-  journey: Journey;
+  livePathway: LivePathway;
   assessment: AssessmentOutline;
   /** Its own, newest first. */
   attempts: Attempt[];
 }
 
 /** A pass stands, so it is shown whatever came after it. */
-function outcomeOf({ journey, assessment: { id, type }, attempts }: AssessmentRowProps) {
-  const result = journey.progress.assessments[id];
+function outcomeOf({ livePathway, assessment: { id, type }, attempts }: AssessmentRowProps) {
+  const result = livePathway.progress.assessments[id];
   const [latest] = attempts;
   if (result?.passedOn)
     return lookOf(attempts.find(({ status }) => status === 'passed') ?? { type, status: 'passed' });
@@ -36,28 +36,28 @@ function outcomeOf({ journey, assessment: { id, type }, attempts }: AssessmentRo
 }
 
 export function AssessmentRow(props: AssessmentRowProps) {
-  const { journey, assessment } = props;
+  const { livePathway, assessment } = props;
   const { id, type, title, passMark, conceptIds } = assessment;
   const go = useGo();
   const concepts = useProgress().data?.concepts ?? {};
   const { name, icon, hue } = ASSESSMENT_LOOKS[type];
-  const result = journey.progress.assessments[id];
+  const result = livePathway.progress.assessments[id];
 
   const time =
     type === 'quiz' ? `${quizLength(conceptIds.length) * MINUTES_PER_QUESTION} min` : USUAL_TIME[type];
   const detail = `${name} · ${time}\nPass mark ${passMark}%`;
-  const standing = outcomeOf(props) ?? READINESS_LOOKS[readinessFor(journey, assessment, concepts).level];
+  const standing = outcomeOf(props) ?? READINESS_LOOKS[readinessFor(livePathway, assessment, concepts).level];
   const notes = [
     result &&
       countOf(result.attempts, 'attempt') + (result.bestScore === null ? '' : `, best ${result.bestScore}%`),
-    !result?.passedOn && journey.pathway.requiredAssessmentIds.includes(id) && 'Needed to finish',
+    !result?.passedOn && livePathway.pathway.requiredAssessmentIds.includes(id) && 'Needed to finish',
   ].filter((note) => typeof note === 'string');
 
   return (
     <ListRow
       {...{ title, detail, icon, hue }}
       label={[title, detail, standing.label, ...notes].join('. ')}
-      onPress={() => go.to('Assessment', { pathwayId: journey.pathway.id, assessmentId: id })}
+      onPress={() => go.to('Assessment', { pathwayId: livePathway.pathway.id, assessmentId: id })}
     >
       <Row wrap gap="xs">
         <Tag label={standing.label} hue={standing.hue} icon={standing.icon} />

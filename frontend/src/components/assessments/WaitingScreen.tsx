@@ -1,6 +1,6 @@
-import type { Loading } from '../../hooks/app/loading';
+import type { Loading } from '../../utils/loading';
 import { Waiting } from '../kit/Loadable';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 
 const STILL_LOADING: Loading<never> = { data: undefined, error: null, refetch: () => {} };
 

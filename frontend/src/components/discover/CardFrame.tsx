@@ -7,7 +7,7 @@ import { Button } from '../kit/Button';
 import { Row, Stack } from '../kit/Layout';
 import { spokenRow, type RowWords } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { Text } from '../kit/Text';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { StepBar } from '../kit/StepBar';

@@ -7,7 +7,7 @@ import { Button } from '../kit/Button';
 import { HeroCard, ListCard } from '../kit/Card';
 import { Stack } from '../kit/Layout';
 import { ListRow, spokenRow } from '../kit/ListRow';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { Section } from '../kit/Section';
 import { Text } from '../kit/Text';
 

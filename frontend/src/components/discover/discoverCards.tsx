@@ -2,17 +2,17 @@ import { strengthSchema } from '@stepwell/domain/adaptation/answerTraits';
 import { PUZZLES } from '@stepwell/domain/adaptation/puzzleBank';
 import type { Puzzle } from '@stepwell/domain/adaptation/puzzle';
 import type { CardFlow } from './CardFrame';
+import type { ProfilePart } from '../../navigation/params';
 import { CareerCard } from './CareerCard';
 import { PreferencesCard } from './PreferencesCard';
 import { PuzzleCard } from './PuzzleCard';
 import { SupportCard } from './SupportCard';
-import { SwitchCard, type SwitchQuestion } from './SwitchCard';
+import { AdjustmentCard, type AdjustmentQuestion } from './AdjustmentCard';
 
 /** The cards that can also be opened alone, to change an answer. */
 export const PROFILE_CARDS = { preferences: PreferencesCard, support: SupportCard, career: CareerCard };
-export type ProfilePart = keyof typeof PROFILE_CARDS;
 
-type Card = ProfilePart | SwitchQuestion | Puzzle;
+type Card = ProfilePart | AdjustmentQuestion | Puzzle;
 
 const puzzlesAt = (place: number) =>
   strengthSchema.options.flatMap((strength) => PUZZLES[strength][place] ?? []);
@@ -60,7 +60,11 @@ export const DISCOVER_CARDS: Card[] = [
 
 export function DiscoverCard({ card, flow }: { card: Card; flow: CardFlow }) {
   if (typeof card !== 'string') {
-    return 'sets' in card ? <SwitchCard flow={flow} {...card} /> : <PuzzleCard flow={flow} puzzle={card} />;
+    return 'sets' in card ? (
+      <AdjustmentCard flow={flow} {...card} />
+    ) : (
+      <PuzzleCard flow={flow} puzzle={card} />
+    );
   }
   const ProfileCard = PROFILE_CARDS[card];
   return <ProfileCard flow={flow} />;

@@ -1,5 +1,5 @@
 import { fortnightBundle } from '@stepwell/domain/downloads/bundles';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useToday } from '../../hooks/app/useToday';
@@ -26,12 +26,15 @@ function BarOnHero({ share }: { share: number }) {
   );
 }
 
-export function FortnightCard({ journey }: { journey: Journey }) {
+export function FortnightCard({ livePathway }: { livePathway: LivePathway }) {
   const today = useToday();
   const { cramped } = useTheme();
-  const bundle = useMemo(() => fortnightBundle(journey, today), [journey, today]);
+  const bundle = useMemo(() => fortnightBundle(livePathway, today), [livePathway, today]);
   // The card promises revision too, so it is not ready without it.
-  const state = useBundle('fortnight', journey, { own: [...bundle.own, ...bundle.revision], revision: [] });
+  const state = useBundle('fortnight', livePathway, {
+    own: [...bundle.own, ...bundle.revision],
+    revision: [],
+  });
   const { busy, share, error, start, stop } = state;
   const ready = share === 1 && !busy;
   if (bundle.own.length === 0) return null;

@@ -1,6 +1,6 @@
 import { moduleBundle } from '@stepwell/domain/downloads/bundles';
-import type { Journey } from '@stepwell/domain/pathways/journey';
-import type { RouteModule } from '@stepwell/domain/pathways/route';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { MappedModule } from '@stepwell/domain/pathways/courseMap';
 import { useMemo } from 'react';
 import { useBundle } from '../../hooks/downloads/useBundle';
 import { IconButton } from '../kit/IconButton';
@@ -12,10 +12,10 @@ import { Tag } from '../kit/Tag';
 import { ConfirmRemoval } from './ConfirmRemoval';
 import { describeContents, describeState } from './downloadWords';
 
-export function ModuleDownload({ journey, module }: { journey: Journey; module: RouteModule }) {
+export function ModuleDownload({ livePathway, module }: { livePathway: LivePathway; module: MappedModule }) {
   const { id, title } = module;
-  const bundle = useMemo(() => moduleBundle(journey, module), [journey, module]);
-  const state = useBundle(`module-${id}`, journey, bundle);
+  const bundle = useMemo(() => moduleBundle(livePathway, module), [livePathway, module]);
+  const state = useBundle(`module-${id}`, livePathway, bundle);
   const { busy, share, error, start, stop, removal } = state;
   const ready = share === 1 && !busy;
   return (

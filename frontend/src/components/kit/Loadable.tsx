@@ -1,6 +1,6 @@
 import { isFailure } from '@stepwell/domain/core/failure';
 import type { ReactNode } from 'react';
-import type { Loading } from '../../hooks/app/loading';
+import type { Loading } from '../../utils/loading';
 import { Announced } from './Announced';
 import { EmptyState } from './EmptyState';
 import { messageOf } from './Notice';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from './useIsShowing';
 
 /** Makes Android's Back do what the screen's own back button does. */
 export function useAndroidBack(onBack: (() => void) | undefined): void {

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { AccessibilityInfo, Platform, type View } from 'react-native';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from './useIsShowing';
 
 /**
  * Moves the focus to a view when its screen opens, or when `step` changes, so that keyboard and screen reader

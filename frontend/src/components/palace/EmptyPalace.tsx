@@ -1,12 +1,12 @@
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { View } from 'react-native';
-import { useChosenJourney } from '../../hooks/pathways/useChosenJourney';
+import { useChosenPathway } from '../../hooks/pathways/useChosenPathway';
 import { useNextAction } from '../../hooks/pathways/useNextAction';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
 import { Stack } from '../kit/Layout';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { Text } from '../kit/Text';
 import { Sketch, type Figure } from './drawing/Sketch';
 import { Sky } from './drawing/Sky';
@@ -32,21 +32,21 @@ const FIGURE: Figure = {
   ],
 };
 
-function NextButton({ journey }: { journey: Journey }) {
-  return <Button {...useNextAction(journey)} />;
+function NextButton({ livePathway }: { livePathway: LivePathway }) {
+  return <Button {...useNextAction(livePathway)} />;
 }
 
 export function EmptyPalace() {
   const go = useGo();
-  const { data, error } = useChosenJourney();
+  const { data, error } = useChosenPathway();
   return (
     <Screen
       title={TITLE}
       instruction="Press the button at the bottom to start. Come back here after your first session."
       speech={`${HEADING}. ${MESSAGE}`}
       footer={
-        data?.journey ? (
-          <NextButton journey={data.journey} />
+        data?.livePathway ? (
+          <NextButton livePathway={data.livePathway} />
         ) : (
           <Button
             label="Find a goal"

@@ -3,7 +3,7 @@ import { useModuleHues } from '../../hooks/palace/useModuleHues';
 import type { ArrangedPalace } from '../../hooks/palace/usePalace';
 import { useReplay } from '../../hooks/palace/useReplay';
 import { IconButton } from '../kit/IconButton';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 import { ConceptList } from './ConceptList';
 import { ConceptSheet } from './ConceptSheet';
 import { MapPanel } from './MapPanel';

@@ -23,7 +23,7 @@ function Overview({ palace }: { palace: Palace }) {
   const go = useGo();
   const now = useNow();
   const due = palace.concepts.filter((concept) => isDue(concept, now));
-  // A sitting covers one course: that of the concept most in need.
+  // A session covers one course: that of the concept most in need.
   const courseId = conceptsToRevise(due, now)[0]?.courseId;
   const next = conceptsToRevise(
     due.filter((concept) => concept.courseId === courseId),

@@ -13,7 +13,7 @@ import { ProgressBar } from '../kit/ProgressBar';
 import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
-import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 
 function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
   const { assessment, passedOn, score, basis, evidence } = pass;

@@ -1,13 +1,13 @@
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import { LESSON_MINUTES } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
-import { conceptIn, type Setting } from '@stepwell/domain/session/setting';
-import { titleOf } from '@stepwell/domain/session/standing';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { conceptIn, type SessionContext } from '@stepwell/domain/session/context';
+import { titleOf } from '@stepwell/domain/session/position';
 import type { Stage } from '@stepwell/domain/session/state';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { RowBody, type RowWords } from '../kit/ListRow';
 import { Stack } from '../kit/Layout';
-import { RouteStrip } from '../pathway/RouteStrip';
+import { ModuleStrip } from '../pathways/ModuleStrip';
 import { Callout, StepCard } from './StepCard';
 
 const LESSON_PARTS = {
@@ -19,19 +19,19 @@ const LESSON_PARTS = {
   recap: 'a recap',
 };
 
-function wordsFor(stage: Stage, setting: Setting): Omit<RowWords, 'title'> {
+function wordsFor(stage: Stage, context: SessionContext): Omit<RowWords, 'title'> {
   switch (stage.kind) {
     case 'warmUp':
       return {
         icon: 'sunny',
         hue: 'amber',
-        detail: stage.conceptIds.map((id) => conceptIn(setting, id)?.label).join('\n'),
+        detail: stage.conceptIds.map((id) => conceptIn(context, id)?.label).join('\n'),
       };
     case 'lesson':
       return {
         icon: 'book',
         hue: 'accent',
-        detail: setting.plan.noTimePressure
+        detail: context.plan.noTimePressure
           ? 'Lesson, at your own speed'
           : `Lesson, about ${LESSON_MINUTES} minutes`,
       };
@@ -42,15 +42,15 @@ function wordsFor(stage: Stage, setting: Setting): Omit<RowWords, 'title'> {
   }
 }
 
-export function Agenda({ session, setting, journey }: LiveSession & { journey?: Journey }) {
-  const { visualPathway, fixedStructure, lead } = setting.plan;
+export function Agenda({ session, context, livePathway }: LiveSession & { livePathway?: LivePathway }) {
+  const { visualPathway, fixedStructure, lead } = context.plan;
   const stages = session.stages.filter(({ kind }) => kind !== 'agenda');
   const parts = new Set([LESSON_PARTS[lead === 'audio' ? 'text' : lead], ...Object.values(LESSON_PARTS)]);
   return (
     <Stack gap="lg">
-      {visualPathway && journey && (
+      {visualPathway && livePathway && (
         <StepCard look={{ label: 'Where you are', icon: 'footsteps', hue: 'teal' }}>
-          <RouteStrip journey={journey} />
+          <ModuleStrip livePathway={livePathway} />
         </StepCard>
       )}
       <StepCard
@@ -58,7 +58,7 @@ export function Agenda({ session, setting, journey }: LiveSession & { journey?: 
         heading={`This session has ${countOf(stages.length, 'part')}`}
       >
         {stages.map((stage, place) => (
-          <RowBody key={place} title={`${place + 1}. ${titleOf(stage)}`} {...wordsFor(stage, setting)} />
+          <RowBody key={place} title={`${place + 1}. ${titleOf(stage)}`} {...wordsFor(stage, context)} />
         ))}
       </StepCard>
       {fixedStructure && session.kind === 'lesson' && (

@@ -6,7 +6,7 @@ import { useRoomToPin } from '../../hooks/session/useRoomToPin';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
-import { COLUMN, Screen, type ScreenProps } from '../kit/Screen';
+import { COLUMN, Screen, type ScreenProps } from '../shell/Screen';
 import { Scroller } from '../kit/Scroller';
 
 /** Shows the start of whatever follows. */

@@ -10,7 +10,7 @@ import { Label } from '../diagrams/drawing';
 const WIDTH = 250;
 const HALO = 26;
 
-/** The sitting's corner of the Mind Palace. A new link is a solid line, and one made stronger is dashed. */
+/** The session's corner of the Mind Palace. A new link is a solid line, and one made stronger is dashed. */
 export function LinkDrawing({ concepts, links }: Pick<SessionSummary, 'concepts' | 'links'>) {
   const { colours } = useTheme();
   const rise = concepts.length > 2 ? 62 : 0;

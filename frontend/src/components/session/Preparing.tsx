@@ -1,5 +1,5 @@
 import { stageOf } from '@stepwell/domain/session/state';
-import type { Loading } from '../../hooks/app/loading';
+import type { Loading } from '../../utils/loading';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { Appear } from '../kit/Appear';
 import { Waiting } from '../kit/Loadable';
@@ -10,8 +10,8 @@ const BEING_WRITTEN =
 /** A lesson that is already written arrives before this. */
 const EXPLAIN_AFTER_MS = 800;
 
-export function Preparing({ session, setting, source }: LiveSession & { source: Loading<unknown> }) {
-  const mayBeNew = !setting.outline.builtIn && stageOf(session)?.kind === 'lesson';
+export function Preparing({ session, context, source }: LiveSession & { source: Loading<unknown> }) {
+  const mayBeNew = !context.outline.builtIn && stageOf(session)?.kind === 'lesson';
   return (
     <>
       {mayBeNew && !source.error && (

@@ -7,9 +7,9 @@ import { Text } from '../kit/Text';
 import { ReportMistake } from '../questions/ReportMistake';
 
 /** Who wrote what is on screen, and the way to say that it is wrong. */
-export function Provenance({ session, setting }: LiveSession) {
+export function Provenance({ session, context }: LiveSession) {
   const { step, courseId } = session;
-  const { notice } = setting.outline.author;
+  const { notice } = context.outline.author;
   const stage = stageOf(session);
   const question = step.kind === 'question' ? step.question : undefined;
   const lesson = stage?.kind === 'lesson' ? ({ kind: 'lesson', id: stage.id } as const) : undefined;

@@ -1,11 +1,11 @@
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import { canGiveUp } from '@stepwell/domain/session/answering';
-import { conceptIn } from '@stepwell/domain/session/setting';
+import { conceptIn } from '@stepwell/domain/session/context';
 import { afterMiss } from '@stepwell/domain/session/speech';
-import { rightInARow } from '@stepwell/domain/session/standing';
+import { rightInARow } from '@stepwell/domain/session/position';
 import type { Purpose, StepOf } from '@stepwell/domain/session/state';
 import { nudgeWords, PROMPTS } from '@stepwell/domain/session/wording';
-import { afterRightAnswer } from '@stepwell/domain/tutor/method';
+import { afterRightAnswer } from '@stepwell/domain/tutors/method';
 import { useEffect, useState } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { haptics } from '../../services/device/haptics';
@@ -31,7 +31,7 @@ const LOOKS: Record<Purpose, StepLook> = {
 type QuestionStepProps = LiveSession & { step: StepOf<'question'> };
 
 /** A lesson's own example has just been seen, so it starts folded away. */
-function ExampleFirst({ step: { example, purpose }, setting }: QuestionStepProps) {
+function ExampleFirst({ step: { example, purpose }, context }: QuestionStepProps) {
   const [open, setOpen] = useState(purpose !== 'practice');
   if (!example) return null;
   if (!open)
@@ -46,7 +46,7 @@ function ExampleFirst({ step: { example, purpose }, setting }: QuestionStepProps
   return (
     <Settled>
       <BlockView
-        plan={setting.plan}
+        plan={context.plan}
         step={{ kind: 'block', block: example, revealed: Infinity, given: null, notes: '' }}
       />
     </Settled>
@@ -54,8 +54,8 @@ function ExampleFirst({ step: { example, purpose }, setting }: QuestionStepProps
 }
 
 /** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
-function Help({ step, session, setting, dispatch }: QuestionStepProps) {
-  const miss = afterMiss(step, session, setting);
+function Help({ step, session, context, dispatch }: QuestionStepProps) {
+  const miss = afterMiss(step, session, context);
   const nudge = nudgeWords(step);
   const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
     <InView key={hint}>
@@ -97,9 +97,9 @@ function Help({ step, session, setting, dispatch }: QuestionStepProps) {
 }
 
 export function QuestionStep(props: QuestionStepProps) {
-  const { step, session, setting, dispatch } = props;
+  const { step, session, context, dispatch } = props;
   const { question, purpose, response, marked, missed } = step;
-  const { plan } = setting;
+  const { plan } = context;
   const isRight = marked && feedbackFor(question, response).right;
   const run = rightInARow(session);
   const isFromEarlier = purpose === 'warmUp' || purpose === 'revisit';
@@ -112,7 +112,7 @@ export function QuestionStep(props: QuestionStepProps) {
       <ExampleFirst {...props} />
       <Row wrap gap="sm">
         <Tag {...LOOKS[purpose]} />
-        {isFromEarlier && <Tag label={conceptIn(setting, question.conceptId)?.label ?? ''} />}
+        {isFromEarlier && <Tag label={conceptIn(context, question.conceptId)?.label ?? ''} />}
         {plan.noTimePressure && <Tag icon="cafe" hue="good" label="Take your time" />}
       </Row>
       <QuestionView

@@ -1,4 +1,4 @@
-import { isTeaching } from '@stepwell/domain/session/standing';
+import { isTeaching } from '@stepwell/domain/session/position';
 import { directionsFor } from '@stepwell/domain/session/wording';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -30,10 +30,10 @@ function FoldedComposer({ chat }: { chat: TutorChat }) {
 
 type SessionFooterProps = LiveSession & { chat: TutorChat; handsFree: HandsFree };
 
-export function SessionFooter({ session, setting, dispatch, chat, handsFree }: SessionFooterProps) {
+export function SessionFooter({ session, context, dispatch, chat, handsFree }: SessionFooterProps) {
   const { cramped } = useTheme();
   const folds = !useRoomToPin() && !cramped;
-  const { button, decline } = directionsFor(session, setting);
+  const { button, decline } = directionsFor(session, context);
   const asks = isTeaching(session.step) && !handsFree.on;
   return (
     <>

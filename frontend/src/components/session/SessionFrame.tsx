@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 
-/** Stands in for a sitting that is still opening, or that cannot open. */
+/** Stands in for a session that is still opening, or that cannot open. */
 export function SessionFrame({ children }: { children: ReactNode }) {
   return (
     <Screen

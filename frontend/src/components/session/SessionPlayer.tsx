@@ -1,8 +1,8 @@
 import { countOf } from '@stepwell/domain/core/wording';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { hasEarned } from '@stepwell/domain/session/log';
-import type { Course } from '@stepwell/domain/session/setting';
-import { isTeaching, titleOf } from '@stepwell/domain/session/standing';
+import type { Course } from '@stepwell/domain/session/context';
+import { isTeaching, titleOf } from '@stepwell/domain/session/position';
 import { stageOf, type Session } from '@stepwell/domain/session/state';
 import { directionsFor } from '@stepwell/domain/session/wording';
 import { useState } from 'react';
@@ -33,7 +33,7 @@ interface SessionPlayerProps {
   opened: Session;
   saved: SavedSession;
   course: Course;
-  journey?: Journey;
+  livePathway?: LivePathway;
 }
 
 function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string {
@@ -41,9 +41,9 @@ function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string 
   return `You have finished ${countOf(finishedLessonIds.length, 'lesson')}. That counts. Next time, you carry on from here.`;
 }
 
-export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerProps) {
+export function SessionPlayer({ opened, saved, course, livePathway }: SessionPlayerProps) {
   const { live, awaited } = useSession(opened, course);
-  const { session, setting } = live;
+  const { session, context } = live;
   const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
   const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved);
   const { width } = useWindowDimensions();
@@ -52,9 +52,9 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
   const stage = stageOf(session);
   const title = stage ? titleOf(stage) : 'Session';
   const fitsHeader = title.length <= longestHeader(width);
-  const isOpeningGone = setting.plan.oneThingOnScreen && session.past.length > 0;
+  const isOpeningGone = context.plan.oneThingOnScreen && session.past.length > 0;
   const isBetween = session.step.kind === 'waiting' || session.step.kind === 'end';
-  const { instruction } = directionsFor(session, setting);
+  const { instruction } = directionsFor(session, context);
   const teaches = isTeaching(session.step);
   const handsFreeChip = !handsFree.on && <Chip icon="headset" label="Hands-free" onPress={handsFree.start} />;
 
@@ -91,7 +91,7 @@ export function SessionPlayer({ opened, saved, course, journey }: SessionPlayerP
           <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
         ) : (
           <>
-            <Steps {...live} journey={journey} beingRead={beingRead} />
+            <Steps {...live} livePathway={livePathway} beingRead={beingRead} />
             {session.step.kind === 'agenda' && <Row>{handsFreeChip}</Row>}
             {teaches && (
               <Stack gap="none">

@@ -1,8 +1,8 @@
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { countOf } from '@stepwell/domain/core/wording';
-import { standingOf, starsOf } from '@stepwell/domain/session/standing';
+import { positionOf, starsOf } from '@stepwell/domain/session/position';
 import { stageOf } from '@stepwell/domain/session/state';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSaveProfile } from '../../hooks/profile/useProfile';
@@ -21,7 +21,7 @@ import { TutorSheet } from '../tutors/TutorSheet';
 /** One piece of bar for each stage, so the learner sees both the next stop and the end. */
 function StageBar({ session }: Pick<LiveSession, 'session'>) {
   const { colours } = useTheme();
-  const { share } = standingOf(session);
+  const { share } = positionOf(session);
   const pieces = session.stages.flatMap(({ kind }, place) => {
     const filled = place === session.place ? share : Number(place < session.place);
     return kind === 'agenda' ? [] : { filled, flex: kind === 'lesson' ? 2 : 1 };
@@ -39,11 +39,11 @@ function StageBar({ session }: Pick<LiveSession, 'session'>) {
   );
 }
 
-export function SessionProgress({ session, setting: { plan }, dispatch }: LiveSession) {
+export function SessionProgress({ session, context: { plan }, dispatch }: LiveSession) {
   const [choosing, setChoosing] = useState(false);
   const saveProfile = useSaveProfile();
-  const { stepNumber, steps, stageNumber, stagesAlike } = standingOf(session);
-  const { name } = CHARACTERS[session.characterId];
+  const { stepNumber, steps, stageNumber, stagesAlike } = positionOf(session);
+  const { name } = TUTORS[session.characterId];
   const unit = stageOf(session)?.kind === 'lesson' ? 'Lesson' : 'Concept';
 
   return (

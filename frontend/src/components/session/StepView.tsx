@@ -1,8 +1,8 @@
 import type { TeachingPlan } from '@stepwell/domain/adaptation/teachingPlan';
 import { countOf } from '@stepwell/domain/core/wording';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
-import { starsOf } from '@stepwell/domain/session/standing';
+import { starsOf } from '@stepwell/domain/session/position';
 import type { Step, StepOf } from '@stepwell/domain/session/state';
 import { milestoneWords, offerWords, PROMPTS } from '@stepwell/domain/session/wording';
 import { memo } from 'react';
@@ -69,15 +69,15 @@ export const StillStep = memo(function StillStep({ step, plan }: { step: Step; p
   }
 });
 
-export function StepView(props: LiveSession & { journey?: Journey }) {
-  const { session, setting, dispatch } = props;
+export function StepView(props: LiveSession & { livePathway?: LivePathway }) {
+  const { session, context, dispatch } = props;
   const { step, characterId } = session;
   switch (step.kind) {
     case 'agenda':
       return <Agenda {...props} />;
     case 'block':
       return (
-        <BlockView step={step} plan={setting.plan} onNotes={(notes) => dispatch({ type: 'note', notes })} />
+        <BlockView step={step} plan={context.plan} onNotes={(notes) => dispatch({ type: 'note', notes })} />
       );
     case 'question':
       return <QuestionStep {...props} step={step} />;
@@ -104,6 +104,6 @@ export function StepView(props: LiveSession & { journey?: Journey }) {
       return <Moment picture={tutor} {...offerWords(step)} />;
     }
     default:
-      return <StillStep step={step} plan={setting.plan} />;
+      return <StillStep step={step} plan={context.plan} />;
   }
 }

@@ -1,4 +1,4 @@
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { tutorsOpening } from '@stepwell/domain/session/speech';
 import { View } from 'react-native';
 import { useRoomToPin } from '../../hooks/session/useRoomToPin';
@@ -13,22 +13,25 @@ import { InView, Settled } from './Feed';
 import { StepView, StillStep } from './StepView';
 
 /** The stage's finished steps, then the current one. */
-export function Steps({ beingRead, ...live }: LiveSession & { journey?: Journey; beingRead?: string }) {
-  const { session, setting } = live;
+export function Steps({
+  beingRead,
+  ...live
+}: LiveSession & { livePathway?: LivePathway; beingRead?: string }) {
+  const { session, context } = live;
   const { explicitInstructions } = useTheme();
   const isPinned = useRoomToPin();
   const stepKey = `${session.place}/${session.past.length}`;
   const start = useFocusOnArrival(stepKey);
-  const opening = tutorsOpening(session, setting);
+  const opening = tutorsOpening(session, context);
   // Where the instruction scrolls with the page, finished steps would push it out of sight.
-  const showsPast = !setting.plan.oneThingOnScreen && (isPinned || !explicitInstructions);
+  const showsPast = !context.plan.oneThingOnScreen && (isPinned || !explicitInstructions);
 
   return (
     <>
       {showsPast && (
         <Settled>
           {session.past.map((step, place) => (
-            <StillStep key={`${session.place}/${place}`} step={step} plan={setting.plan} />
+            <StillStep key={`${session.place}/${place}`} step={step} plan={context.plan} />
           ))}
         </Settled>
       )}

@@ -1,7 +1,7 @@
 import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
-import type { Journey } from '@stepwell/domain/pathways/journey';
-import type { RouteModule } from '@stepwell/domain/pathways/route';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { MappedModule } from '@stepwell/domain/pathways/courseMap';
 import type { SessionSummary } from '@stepwell/domain/session/summary';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useToday } from '../../hooks/app/useToday';
@@ -11,14 +11,14 @@ import { Button } from '../kit/Button';
 import { Card } from '../kit/Card';
 import { RowBody } from '../kit/ListRow';
 import { Section } from '../kit/Section';
-import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
-import { RouteStrip } from '../pathway/RouteStrip';
+import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
+import { ModuleStrip } from '../pathways/ModuleStrip';
 
-function LessonsDone({ journey }: { journey: Journey }) {
-  const action = useNextAction(journey);
+function LessonsDone({ livePathway }: { livePathway: LivePathway }) {
+  const action = useNextAction(livePathway);
   const words =
-    journey.status === 'completed'
-      ? { title: 'Pathway complete', detail: journey.pathway.title }
+    livePathway.status === 'completed'
+      ? { title: 'Pathway complete', detail: livePathway.pathway.title }
       : { title: 'Every lesson is done', detail: 'Pass the assessments to complete your pathway.' };
   return (
     <Card>
@@ -28,7 +28,13 @@ function LessonsDone({ journey }: { journey: Journey }) {
   );
 }
 
-function ModuleDone({ journey: { pathway, progress }, module }: { journey: Journey; module: RouteModule }) {
+function ModuleDone({
+  livePathway: { pathway, progress },
+  module,
+}: {
+  livePathway: LivePathway;
+  module: MappedModule;
+}) {
   const go = useGo();
   const assessment = module.assessments.find(({ id }) => !progress.assessments[id]?.passedOn);
   return (
@@ -46,18 +52,18 @@ function ModuleDone({ journey: { pathway, progress }, module }: { journey: Journ
   );
 }
 
-/** What this sitting has opened up: the end of the lessons, the end of a module, or one more lesson. */
-export function WhatNext({ journey, summary }: { journey: Journey; summary: SessionSummary }) {
+/** What this session has opened up: the end of the lessons, the end of a module, or one more lesson. */
+export function WhatNext({ livePathway, summary }: { livePathway: LivePathway; summary: SessionSummary }) {
   const go = useGo();
   const { smallRewards } = useTeachingPlan();
-  const next = journey.segments[0]?.lessons[0];
-  const finished = journey.route.modules.find(
+  const next = livePathway.segments[0]?.lessons[0];
+  const finished = livePathway.courseMap.modules.find(
     ({ status, lessons }) => status === 'done' && lessons.some(({ id }) => summary.newLessonIds.includes(id)),
   );
-  if (!next) return finished && <LessonsDone journey={journey} />;
+  if (!next) return finished && <LessonsDone livePathway={livePathway} />;
   return (
     <>
-      {finished && <ModuleDone journey={journey} module={finished} />}
+      {finished && <ModuleDone livePathway={livePathway} module={finished} />}
       {smallRewards && (
         <Card>
           <RowBody icon="flash" hue="pink" title="One more?" detail={next.title} />
@@ -65,7 +71,7 @@ export function WhatNext({ journey, summary }: { journey: Journey; summary: Sess
             kind="secondary"
             icon="play"
             label="Do one more lesson"
-            onPress={() => go.instead('Session', { pathwayId: journey.pathway.id, lessonId: next.id })}
+            onPress={() => go.instead('Session', { pathwayId: livePathway.pathway.id, lessonId: next.id })}
           />
         </Card>
       )}
@@ -73,17 +79,17 @@ export function WhatNext({ journey, summary }: { journey: Journey; summary: Sess
   );
 }
 
-export function FinishDate({ journey }: { journey: Journey }) {
+export function FinishDate({ livePathway }: { livePathway: LivePathway }) {
   const today = useToday();
-  const next = journey.segments[0]?.lessons[0];
+  const next = livePathway.segments[0]?.lessons[0];
   if (!next) return null;
   return (
     <Section title="Your pathway">
       <Card>
-        <RouteStrip journey={journey} />
+        <ModuleStrip livePathway={livePathway} />
         <RowBody
-          title={`On course to finish by ${dayInWords(journey.finishDate, today)}`}
-          detail={`${countOf(journey.route.lessonsLeft, 'lesson')} to go. Next: ${next.title}`}
+          title={`On course to finish by ${dayInWords(livePathway.finishDate, today)}`}
+          detail={`${countOf(livePathway.courseMap.lessonsLeft, 'lesson')} to go. Next: ${next.title}`}
         />
       </Card>
     </Section>

@@ -1,4 +1,4 @@
-import { DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
+import { DEFAULT_TUTOR } from '@stepwell/domain/tutors/tutorId';
 import { useSettings } from '../../hooks/app/useSettings';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
@@ -10,7 +10,7 @@ import { SwitchRow } from '../kit/SwitchRow';
 import { Text } from '../kit/Text';
 import { TutorPortrait } from '../tutors/TutorPortrait';
 import { TextSizeField } from '../welcome/TextSizeField';
-import { ComfortSwitch } from './ComfortSwitch';
+import { AdjustmentRow } from './AdjustmentRow';
 import { ThemeChoice } from './ThemeChoice';
 
 /** A scrap of a lesson. It arrives again whenever motion is switched, to show the difference. */
@@ -21,7 +21,7 @@ function Preview() {
       <Appear key={String(reducedMotion)} rise={24} role="group" aria-label="Preview">
         <Stack>
           <Row align="flex-start">
-            {!cramped && <TutorPortrait id={DEFAULT_CHARACTER} size={44} />}
+            {!cramped && <TutorPortrait id={DEFAULT_TUTOR} size={44} />}
             <Stack grow gap="none">
               <Text variant="caption" tone="accent">
                 Preview
@@ -45,14 +45,14 @@ export function ReadingSettings() {
       <TextSizeField />
       <Preview />
       <ListCard>
-        <ComfortSwitch
+        <AdjustmentRow
           name="readableText"
           icon="text"
           hue="amber"
           title="Dyslexia-friendly font"
           detail="Clear letters with more space."
         />
-        <ComfortSwitch
+        <AdjustmentRow
           name="explicitInstructions"
           icon="checkbox"
           hue="good"

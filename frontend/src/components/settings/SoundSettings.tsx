@@ -8,7 +8,7 @@ import { RowBody, rowStyles } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { useToast } from '../kit/Toast';
 import { NO_VOICE } from '../voice/ReadAloud';
-import { ComfortSwitch } from './ComfortSwitch';
+import { AdjustmentRow } from './AdjustmentRow';
 
 /** Each change is heard straight away. */
 export function SoundSettings() {
@@ -30,7 +30,7 @@ export function SoundSettings() {
   return (
     <Section title="Sound">
       <ListCard>
-        <ComfortSwitch
+        <AdjustmentRow
           name="audioFirst"
           icon="headset"
           hue="pink"

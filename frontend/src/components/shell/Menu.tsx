@@ -4,7 +4,7 @@ import { ScrollView } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MENU, type Destination } from '../../navigation/destinations';
-import { LEARNER_ROUTES } from '../../navigation/routes';
+import { ADDRESSES } from '../../navigation/addresses';
 import { useGo } from '../../navigation/useGo';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -27,7 +27,7 @@ function useCurrentScreen(): string | undefined {
 
 /** The first part of a screen's address, so that a team's pages still mark Teams. */
 function sectionOf(screen: string | undefined): string | undefined {
-  return Object.entries(LEARNER_ROUTES)
+  return Object.entries(ADDRESSES)
     .find(([name]) => name === screen)?.[1]
     .path.split('/')[0];
 }
@@ -94,7 +94,7 @@ export function Menu({ onClose }: { onClose?: () => void }) {
             <MenuLink
               key={destination.name}
               destination={destination}
-              current={LEARNER_ROUTES[destination.name].path === sectionOf(currentScreen)}
+              current={ADDRESSES[destination.name].path === sectionOf(currentScreen)}
               onPress={() => open(destination)}
             />
           ))}

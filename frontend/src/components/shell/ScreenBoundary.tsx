@@ -2,11 +2,11 @@ import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { Platform, View } from 'react-native';
 import { useGo } from '../../navigation/useGo';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from '../kit/useIsShowing';
 import { space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
-import { COLUMN, Screen } from '../kit/Screen';
+import { COLUMN, Screen } from './Screen';
 import { Skeleton } from '../kit/Skeleton';
 
 function Crashed({ resetErrorBoundary }: FallbackProps) {

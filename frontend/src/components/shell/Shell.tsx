@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useComfortsFromPlan } from '../../hooks/app/useComfortsFromPlan';
+import { useScreenAdjustments } from '../../hooks/app/useScreenAdjustments';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
 import { useAccount } from '../../hooks/profile/useAccount';
@@ -15,7 +15,7 @@ import { SyncIndicator } from './SyncIndicator';
 
 /** Work that goes on whichever screen is open. It draws nothing, so its updates redraw nothing. */
 function BackgroundWork() {
-  useComfortsFromPlan();
+  useScreenAdjustments();
   useKeepReminders();
   useDownloadAhead();
   // Read now, so that the menu and Settings have it offline.

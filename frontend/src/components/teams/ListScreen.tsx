@@ -1,7 +1,7 @@
 import { createContext, useCallback, useRef } from 'react';
 import { View, type ScrollView } from 'react-native';
 import { space } from '../../theme/metrics';
-import { Screen, type ScreenProps } from '../kit/Screen';
+import { Screen, type ScreenProps } from '../shell/Screen';
 
 export const ScrollToView = createContext<((view: View | null) => void) | null>(null);
 

@@ -7,9 +7,9 @@ import { Row } from '../kit/Layout';
 import { ListRow, RowBody } from '../kit/ListRow';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
-import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 import { Initials } from './Initials';
-import { isRenewing, percent, shortDate } from './teamWords';
+import { isRenewing, scoreInWords, shortDate } from './teamWords';
 
 interface MarksSheetProps {
   title: string;
@@ -18,7 +18,7 @@ interface MarksSheetProps {
 }
 
 function factsOf(row: MarksSheetProps['row']): Record<string, string> {
-  const marks = { Score: percent(row.score), Attempts: `${row.attempts}` };
+  const marks = { Score: scoreInWords(row.score), Attempts: `${row.attempts}` };
   const completed = factLine(shortDate(row.completedOn), row.completedOn && (row.late ? 'late' : 'on time'));
   if ('courseId' in row) {
     const validUntil = row.validUntil ? shortDate(row.validUntil) : 'No end date';
@@ -27,7 +27,7 @@ function factsOf(row: MarksSheetProps['row']): Record<string, string> {
   const renewing = isRenewing(row);
   return {
     Status: STATUS_NAMES[row.status],
-    [renewing ? 'Progress on the renewal' : 'Progress']: percent(row.progress),
+    [renewing ? 'Progress on the renewal' : 'Progress']: scoreInWords(row.progress),
     ...marks,
     [renewing ? 'Last completed' : 'Completed']: completed,
     ...(row.dueOn && { [row.completedOn ? 'Renew by' : 'Due']: shortDate(row.dueOn) }),

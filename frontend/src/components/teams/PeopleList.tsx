@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH } from '@stepwell/domain/teams/views';
 import { useContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Loading } from '../../hooks/app/loading';
+import type { Loading } from '../../utils/loading';
 import type { Listing } from '../../hooks/teams/useListing';
 import { space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';

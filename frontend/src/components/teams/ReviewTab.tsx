@@ -12,7 +12,7 @@ import { ListRow } from '../kit/ListRow';
 import { Loadable } from '../kit/Loadable';
 import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
-import { ASSESSMENT_LOOKS } from '../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 import { Initials } from './Initials';
 import { Pager } from './Pager';
 

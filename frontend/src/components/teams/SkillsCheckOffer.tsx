@@ -1,15 +1,15 @@
 import { hasPlacement } from '@stepwell/domain/courses/outline';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useGo } from '../../navigation/useGo';
 import { Notice } from '../kit/Notice';
 
 /** An assigned pathway starts without the goal's own screen, where the check is usually offered. */
 export function SkillsCheckOffer({ pathwayId }: { pathwayId: string }) {
   const go = useGo();
-  const journey = useJourney(pathwayId).data;
-  if (!journey || !hasPlacement(journey.outline)) return null;
-  if (journey.route.lessonsLeft === 0 || journey.progress.testedOut.length > 0) return null;
-  const { title, courseId } = journey.pathway;
+  const livePathway = useLivePathway(pathwayId).data;
+  if (!livePathway || !hasPlacement(livePathway.outline)) return null;
+  if (livePathway.courseMap.lessonsLeft === 0 || livePathway.progress.testedOut.length > 0) return null;
+  const { title, courseId } = livePathway.pathway;
   return (
     <Notice
       icon="speedometer"

@@ -8,7 +8,7 @@ import { MAX_REVIEW_COUNT } from '@stepwell/domain/teams/views';
 const NOTHING_YET = '–';
 
 export const shortDate = (date: LocalDate | null) => (date ? dateInWords(date, 'short') : NOTHING_YET);
-export const percent = (figure: number | null) => (figure === null ? NOTHING_YET : `${figure}%`);
+export const scoreInWords = (figure: number | null) => (figure === null ? NOTHING_YET : `${figure}%`);
 export const reviewFigure = (count: number) =>
   count < MAX_REVIEW_COUNT ? `${count}` : `${MAX_REVIEW_COUNT - 1}+`;
 

@@ -1,4 +1,4 @@
-import { HELPLINES } from '@stepwell/domain/tutor/helplines';
+import { HELPLINES } from '@stepwell/domain/tutors/helplines';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../kit/Button';

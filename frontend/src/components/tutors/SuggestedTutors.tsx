@@ -1,5 +1,5 @@
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
-import type { Suggestion } from '@stepwell/domain/tutor/suggestions';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
+import type { Suggestion } from '@stepwell/domain/tutors/suggestions';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
@@ -15,7 +15,7 @@ export function SuggestedTutors({
   return (
     <Stack gap="sm" role="radiogroup" aria-label="Suggested tutors">
       {suggestions.map(({ id, reason }) => {
-        const { name, styleSummary, sample } = CHARACTERS[id];
+        const { name, styleSummary, sample } = TUTORS[id];
         return (
           <TutorOption
             key={id}

@@ -1,5 +1,5 @@
-import { characterIdSchema, type CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import { tutorIdSchema, type TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
@@ -9,8 +9,8 @@ import { TutorPortrait } from './TutorPortrait';
 const NARROWEST_CARD = 136;
 
 export interface TutorChoice {
-  selected: CharacterId;
-  onSelect: (id: CharacterId) => void;
+  selected: TutorId;
+  onSelect: (id: TutorId) => void;
 }
 
 /** Twelve divides by every number of columns that fits, so the rows are always full. */
@@ -18,8 +18,8 @@ export function TutorGrid({ selected, onSelect }: TutorChoice) {
   const { textScale } = useTheme();
   return (
     <Row wrap align="stretch" role="radiogroup" aria-label="All tutors">
-      {characterIdSchema.options.map((id) => {
-        const { name, styleSummary, sample } = CHARACTERS[id];
+      {tutorIdSchema.options.map((id) => {
+        const { name, styleSummary, sample } = TUTORS[id];
         return (
           <TutorOption
             key={id}

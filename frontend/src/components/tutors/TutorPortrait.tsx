@@ -1,5 +1,5 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { memo, useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, ClipPath, Defs, G, Path } from 'react-native-svg';
@@ -11,7 +11,7 @@ import { bodyOf, HEAD_TILT, headOf, type Mood } from './portraits/face';
 const CLOSE_UP_BELOW = 48;
 
 interface TutorPortraitProps {
-  id: CharacterId;
+  id: TutorId;
   size: number;
   mood?: Mood;
 }
@@ -32,7 +32,7 @@ export const TutorPortrait = memo(function TutorPortrait({ id, size, mood = 'cal
             <Circle cx={60} cy={60} r={60} />
           </ClipPath>
         </Defs>
-        <Circle cx={60} cy={60} r={60} fill={CHARACTERS[id].colour} />
+        <Circle cx={60} cy={60} r={60} fill={TUTORS[id].colour} />
         <Circle cx={60} cy={56} r={46} fill={WHITE} opacity={0.22} />
         <G strokeLinecap="round" strokeLinejoin="round">
           <G clipPath={`url(#${frame})`}>

@@ -1,5 +1,5 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState } from 'react';
 import type { Turn } from '../../services/tutors/conversation';
 import { space, TARGET } from '../../theme/metrics';
@@ -13,7 +13,7 @@ import { HelplinesButton } from './Helplines';
 import { TutorBubble } from './TutorSays';
 
 interface TutorReplyProps {
-  id: CharacterId;
+  id: TutorId;
   turn: Turn;
   /** The latest reply can be heard, and says where it came from. */
   isLatest: boolean;
@@ -33,7 +33,7 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           <ReadAloud
             label="Read this reply aloud"
             text={turn.text}
-            voice={CHARACTERS[id].voice}
+            voice={TUTORS[id].voice}
             autoplay={turn.autoplay}
             onSentence={setSentence}
           />

@@ -1,5 +1,5 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState, type ReactNode } from 'react';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
@@ -9,7 +9,7 @@ import { ReadAloud } from '../voice/ReadAloud';
 import { TutorBubble } from './TutorSays';
 
 interface TutorSampleProps {
-  id: CharacterId;
+  id: TutorId;
   autoplay: boolean;
   /** The screen's main button, which shares a row with the play button. */
   children: ReactNode;
@@ -19,7 +19,7 @@ interface TutorSampleProps {
 export function TutorSample({ id, autoplay, children }: TutorSampleProps) {
   const { cramped } = useTheme();
   const [sentence, setSentence] = useState<number | null>(null);
-  const { name, sample, voice } = CHARACTERS[id];
+  const { name, sample, voice } = TUTORS[id];
   return (
     <>
       {!cramped && (

@@ -1,5 +1,5 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, space } from '../../theme/metrics';
@@ -11,14 +11,14 @@ import type { Mood } from './portraits/face';
 import { TutorPortrait } from './TutorPortrait';
 
 interface Speaker {
-  id: CharacterId;
+  id: TutorId;
   mood?: Mood;
 }
 
 export function TutorBubble({ id, mood, children }: Speaker & { children: ReactNode }) {
   const { colours } = useTheme();
   return (
-    <Row stacks role="group" aria-label={`${CHARACTERS[id].name} says`} gap="sm" align="flex-start">
+    <Row stacks role="group" aria-label={`${TUTORS[id].name} says`} gap="sm" align="flex-start">
       <TutorPortrait id={id} size={40} mood={mood} />
       <View style={[styles.bubble, styles.tutors, { backgroundColor: colours.hues.neutral.tint }]}>
         {children}

@@ -1,16 +1,16 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { TutorGrid } from './TutorGrid';
 
 interface TutorSheetProps {
-  current: CharacterId;
-  onChoose: (id: CharacterId) => void;
+  current: TutorId;
+  onChoose: (id: TutorId) => void;
   onClose: () => void;
 }
 
 export function TutorSheet({ current, onChoose, onClose }: TutorSheetProps) {
-  function choose(id: CharacterId) {
+  function choose(id: TutorId) {
     onChoose(id);
     onClose();
   }

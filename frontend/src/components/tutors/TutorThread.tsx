@@ -1,4 +1,4 @@
-import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
+import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import { Fragment, type ReactNode } from 'react';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import { useTheme } from '../../theme/useTheme';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useReadAloud } from '../../hooks/voice/useReadAloud';
-import { useIsShowing } from '../../navigation/useIsShowing';
-import type { VoiceStyle } from '../../services/services';
+import { useIsShowing } from '../kit/useIsShowing';
+import type { VoiceStyle } from '../../services/narrator';
 import { useTheme } from '../../theme/useTheme';
 import { IconButton } from '../kit/IconButton';
 import { useToast } from '../kit/Toast';

@@ -2,7 +2,7 @@ import { MINIMUM_AGE } from '@stepwell/domain/account/account';
 import { useState } from 'react';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';
-import { Screen } from '../kit/Screen';
+import { Screen } from '../shell/Screen';
 
 const QUESTION = {
   title: `Are you ${MINIMUM_AGE} or over?`,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { sessionChanged } from '../../state/session';
 import { useAppDispatch, useAppSelector } from '../../state/store';
-import type { Comforts } from '../../theme/useTheme';
+import type { ScreenAdjustments } from '../../theme/useTheme';
 import { ListCard } from '../kit/Card';
 import { Chip } from '../kit/Chip';
 import { Row } from '../kit/Layout';
@@ -14,7 +14,7 @@ export function ReadingOptions() {
   const [open, setOpen] = useState(false);
   const dispatch = useAppDispatch();
   const { comforts, welcomeChoices } = useAppSelector(({ session }) => session);
-  const choose = (choice: Partial<Comforts>) =>
+  const choose = (choice: Partial<ScreenAdjustments>) =>
     dispatch(
       sessionChanged({
         comforts: { ...comforts, ...choice },

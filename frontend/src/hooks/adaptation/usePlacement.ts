@@ -1,14 +1,14 @@
 import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
 import { localDateOf } from '@stepwell/domain/core/dates';
 import { sumBy } from '@stepwell/domain/core/numbers';
-import { markAnswer, type LogSetting } from '@stepwell/domain/progress/sessionEvent';
+import { markAnswer, type LogContext } from '@stepwell/domain/progress/sessionEvent';
 import {
   MAX_SESSION_MINUTES,
   sessionLogSchema,
   type LoggedAnswer,
 } from '@stepwell/domain/progress/sessionLog';
 import type { Question, Response } from '@stepwell/domain/questions/question';
-import { DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
+import { DEFAULT_TUTOR } from '@stepwell/domain/tutors/tutorId';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import type { z } from 'zod';
@@ -23,8 +23,8 @@ type Check = z.infer<typeof checkSchema>;
 const minutesOf = (answers: LoggedAnswer[]) => sumBy(answers, ({ seconds }) => seconds / 60);
 
 /** Runs one check. Each answer is kept on the device, so the check resumes where it was left. */
-export function usePlacement(setting: LogSetting) {
-  const { outline, pathway, questions } = setting;
+export function usePlacement(context: LogContext) {
+  const { outline, pathway, questions } = context;
   const { uid } = useLearner();
   const { newId } = useServices();
   const recordSession = useRecordSession();
@@ -53,7 +53,7 @@ export function usePlacement(setting: LogSetting) {
           pathwayId: pathway?.id ?? null,
           courseId: outline.id,
           segmentId: null,
-          characterId: pathway?.characterId ?? DEFAULT_CHARACTER,
+          characterId: pathway?.characterId ?? DEFAULT_TUTOR,
           endedAt: now.getTime(),
           localDate: localDateOf(now),
           localHour: now.getHours(),
@@ -64,7 +64,7 @@ export function usePlacement(setting: LogSetting) {
           messages: [],
           pendingSync: true,
         },
-        setting,
+        context,
       );
       await save(null);
       return event;

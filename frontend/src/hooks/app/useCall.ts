@@ -1,6 +1,6 @@
 import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
-import { loadingOf, type Loading } from './loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from './useLearner';
 
 const UNUSED_REPLY_MS = 10 * 60_000;

@@ -7,7 +7,7 @@ import { collectionKey, documentKey } from '../../services/account/queryCache';
 import { ownPath, type Step } from '../../services/outbox/item';
 import { collectionAfter, documentAfter } from '../../services/outbox/overlay';
 import type { ListQuery } from '../../services/services';
-import { loadingOf, type Loading } from './loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from './useLearner';
 import { useObservable } from './useObservable';
 

@@ -1,6 +1,6 @@
 import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from '../../components/kit/useIsShowing';
 import { collectionKey } from '../../services/account/queryCache';
 
 const WHILE_OPEN_MS = 60_000;

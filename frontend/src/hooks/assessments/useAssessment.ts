@@ -1,33 +1,29 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
-import type { Loading } from '../app/loading';
-import { useJourney } from '../pathways/usePathways';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { Loading } from '../../utils/loading';
+import { useLivePathway } from '../pathways/usePathways';
 
 const NOT_FOUND = new Failure('notFound', 'That assessment is not part of this pathway.');
-
-export interface AssessmentKey {
-  pathwayId: string;
-  assessmentId: string;
-}
+import type { AssessmentKey } from '../../navigation/params';
 
 /** One assessment on one of the learner's pathways. */
-export interface Setting {
+export interface AssessmentContext {
   ids: AssessmentKey;
-  journey: Journey;
+  livePathway: LivePathway;
   assessment: AssessmentOutline;
 }
 
-export function useAssessment({ pathwayId, assessmentId }: AssessmentKey): Loading<Setting> {
-  const { data: journey, error, refetch } = useJourney(pathwayId);
-  const assessment = journey && assessmentsOf(journey.outline).find(({ id }) => id === assessmentId);
+export function useAssessment({ pathwayId, assessmentId }: AssessmentKey): Loading<AssessmentContext> {
+  const { data: livePathway, error, refetch } = useLivePathway(pathwayId);
+  const assessment = livePathway && assessmentsOf(livePathway.outline).find(({ id }) => id === assessmentId);
   return {
-    data: assessment && { ids: { pathwayId, assessmentId }, journey, assessment },
-    error: journey && !assessment ? NOT_FOUND : error,
+    data: assessment && { ids: { pathwayId, assessmentId }, livePathway, assessment },
+    error: livePathway && !assessment ? NOT_FOUND : error,
     refetch,
   };
 }
 
-export function nextNumberOf({ journey, assessment }: Setting): number {
-  return (journey.progress.assessments[assessment.id]?.attempts ?? 0) + 1;
+export function nextNumberOf({ livePathway, assessment }: AssessmentContext): number {
+  return (livePathway.progress.assessments[assessment.id]?.attempts ?? 0) + 1;
 }

@@ -3,12 +3,12 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { useEffect, useMemo } from 'react';
 import { attemptIn } from '../../services/assessments/sending';
 import type { ListQuery } from '../../services/services';
-import type { Loading } from '../app/loading';
+import type { Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useOwnCollection, useOwnDocument } from '../app/useOwnData';
 import { PROGRESS_KEY } from '../progress/useProgress';
-import type { AssessmentKey } from './useAssessment';
+import type { AssessmentKey } from '../../navigation/params';
 
 const MOST_LISTED = { assessment: 12, pathway: 40 };
 const NOT_FOUND = new Failure('notFound', 'That attempt is not here. It may still be on another device.');

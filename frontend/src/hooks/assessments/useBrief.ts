@@ -1,15 +1,15 @@
 import type { Brief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
 import { useEffect, useEffectEvent } from 'react';
-import { partFileName } from '../../services/account/downloads';
-import type { Loading } from '../app/loading';
+import { partFileName } from '../../services/downloads/downloads';
+import type { Loading } from '../../utils/loading';
 import { useLearner, useOnline } from '../app/useLearner';
 import { useCourseParts } from '../courses/useCourseParts';
-import type { Setting } from './useAssessment';
+import type { AssessmentContext } from './useAssessment';
 import { useAttempts } from './useAttempts';
 
 /** The device's copy of a task, which is fetched again once the server has said that it is out of date. */
-export function useBrief({ ids, journey: { outline } }: Setting): Loading<Brief> {
+export function useBrief({ ids, livePathway: { outline } }: AssessmentContext): Loading<Brief> {
   const { downloads } = useLearner();
   const online = useOnline();
   const key = { kind: 'brief', id: ids.assessmentId } as const;

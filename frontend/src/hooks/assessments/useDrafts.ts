@@ -4,7 +4,7 @@ import { idSchema } from '@stepwell/domain/core/fields';
 import { hashText } from '@stepwell/domain/core/random';
 import { z } from 'zod';
 import { useDraft } from '../app/useDraft';
-import type { AssessmentKey } from './useAssessment';
+import type { AssessmentKey } from '../../navigation/params';
 
 const workDraftSchema = writtenWorkSchema.extend({
   /** The attempt's, chosen at the start so that handing it in twice stores it once. */

@@ -12,14 +12,17 @@ import { useRef } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { EVIDENCE_FOLDER, stepsToSend } from '../../services/assessments/sending';
 import { useLearner } from '../app/useLearner';
-import type { Setting } from './useAssessment';
+import type { AssessmentContext } from './useAssessment';
 import { useAttempts } from './useAttempts';
 
 /** `verdict` is the phone's own marking, which shows until the server's arrives. */
 type HandIn = Handed & { verdict?: Verdict };
 
 /** Queues an attempt, clears its draft and opens its result. It never waits for the network. */
-export function useHandIn({ ids, journey, assessment }: Setting, clearDraft: () => Promise<void>) {
+export function useHandIn(
+  { ids, livePathway, assessment }: AssessmentContext,
+  clearDraft: () => Promise<void>,
+) {
   const { outbox, store } = useLearner();
   const go = useGo();
   const earlier = useAttempts(ids).data ?? [];
@@ -29,7 +32,7 @@ export function useHandIn({ ids, journey, assessment }: Setting, clearDraft: () 
   const { mutate, isPending, isSuccess, error } = useMutation({
     async mutationFn({ verdict, ...handed }: HandIn) {
       const now = new Date();
-      const submission = newSubmission(journey.pathway, assessment, {
+      const submission = newSubmission(livePathway.pathway, assessment, {
         ...handed,
         submittedAt: now.getTime(),
         localDate: localDateOf(now),
@@ -46,7 +49,7 @@ export function useHandIn({ ids, journey, assessment }: Setting, clearDraft: () 
         ),
         event:
           verdict &&
-          attemptEventOf(attemptSchema.parse({ ...submission, ...verdict }), journey.outline, assessment),
+          attemptEventOf(attemptSchema.parse({ ...submission, ...verdict }), livePathway.outline, assessment),
         earns: true,
       });
       go.instead('AttemptResult', { ...ids, attemptId: handed.id });

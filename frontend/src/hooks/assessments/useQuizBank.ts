@@ -1,14 +1,14 @@
 import type { QuizBank } from '@stepwell/domain/assessments/callables';
 import { useQuery } from '@tanstack/react-query';
 import { downloadQuiz, savedQuiz } from '../../services/assessments/offline';
-import { loadingOf, type Loading } from '../app/loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
-import type { Setting } from './useAssessment';
+import type { AssessmentContext } from './useAssessment';
 
 const FRESH_MS = 30 * 60_000;
 
 /** The device's copy opens at once. With a connection it is then replaced, so corrections arrive. */
-export function useQuizBank({ journey: { pathway }, assessment }: Setting): Loading<QuizBank> {
+export function useQuizBank({ livePathway: { pathway }, assessment }: AssessmentContext): Loading<QuizBank> {
   const learner = useLearner();
   const key = [pathway.id, assessment.id, pathway.assignment !== null];
   const saved = useQuery({

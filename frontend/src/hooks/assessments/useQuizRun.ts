@@ -5,17 +5,17 @@ import { toggled } from '@stepwell/domain/core/lists';
 import { whatIsMissing } from '@stepwell/domain/questions/complete';
 import type { Response } from '@stepwell/domain/questions/question';
 import { useState } from 'react';
-import type { Setting } from './useAssessment';
+import type { AssessmentContext } from './useAssessment';
 import { useQuizDraft } from './useDrafts';
 import { useEditable } from './useEditable';
 import { useHandIn } from './useHandIn';
 import { useSecondsLeft } from './useSecondsLeft';
 
 /** Moves through a quiz. Every change is saved on the device as it is made. */
-export function useQuizRun(setting: Setting, opened: QuizDraft) {
-  const { save } = useQuizDraft(setting.ids);
+export function useQuizRun(context: AssessmentContext, opened: QuizDraft) {
+  const { save } = useQuizDraft(context.ids);
   const [draft, edit] = useEditable(() => opened, save);
-  const { handIn, ...handing } = useHandIn(setting, () => save(null));
+  const { handIn, ...handing } = useHandIn(context, () => save(null));
   const [prompted, setPrompted] = useState(false);
   const secondsLeft = useSecondsLeft(draft.endsAt);
 
@@ -59,7 +59,7 @@ export function useQuizRun(setting: Setting, opened: QuizDraft) {
     submit() {
       const { paper } = draft;
       const handed = handedIn(draft);
-      const { passMark } = setting.assessment;
+      const { passMark } = context.assessment;
       const verdict = paper.sealed
         ? undefined
         : markPaper({ asked: paper.questions, answers: handed.answers, passMark });

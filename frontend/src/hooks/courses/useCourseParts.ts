@@ -1,8 +1,8 @@
 import type { PartKey, PartOf } from '@stepwell/domain/courses/part';
 import { queryOptions, useQuery } from '@tanstack/react-query';
-import type { OpenKind } from '../../services/account/downloads';
+import type { OpenKind } from '../../services/downloads/downloads';
 import type { Learner } from '../../services/account/openLearner';
-import { loadingOf, type Loading } from '../app/loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 
 export function partsQuery<Kind extends OpenKind>(

@@ -2,7 +2,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 import type { Server } from '../../services/services';
-import { loadingOf, type Loading } from '../app/loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 
 async function fetchOutline(server: Server, courseId: string): Promise<CourseOutline> {

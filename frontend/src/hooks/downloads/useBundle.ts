@@ -1,8 +1,8 @@
 import type { Bundle } from '@stepwell/domain/downloads/bundles';
 import { tallyOf } from '@stepwell/domain/downloads/tally';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useMutation, useMutationState } from '@tanstack/react-query';
-import { downloadBundle, fileNameOf } from '../../services/account/bundles';
+import { downloadBundle, fileNameOf } from '../../services/downloads/bundles';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useRemoval } from './useRemoval';
@@ -10,8 +10,8 @@ import { useRemoval } from './useRemoval';
 export type BundleState = ReturnType<typeof useBundle>;
 
 /** One download that the learner controls. It carries on when they leave the screen, and is found again by `name`. */
-export function useBundle(name: string, journey: Journey, bundle: Bundle) {
-  const { pathway } = journey;
+export function useBundle(name: string, livePathway: LivePathway, bundle: Bundle) {
+  const { pathway } = livePathway;
   const learner = useLearner();
   const sizes = useObservable(learner.downloads.sizes);
   const mutationKey = ['download', pathway.id, name];
@@ -20,7 +20,7 @@ export function useBundle(name: string, journey: Journey, bundle: Bundle) {
     // Stopping shows at once, though the request in flight still finishes and is kept.
     mutationFn: ({ signal }: AbortController) =>
       Promise.race([
-        downloadBundle(learner, journey, bundle, signal),
+        downloadBundle(learner, livePathway, bundle, signal),
         new Promise((stopped) => signal.addEventListener('abort', stopped)),
       ]),
   });

@@ -4,18 +4,18 @@ import { isFailure } from '@stepwell/domain/core/failure';
 import { nextSessionsBundle } from '@stepwell/domain/downloads/bundles';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { downloadBundle, fileNameOf } from '../../services/account/bundles';
+import { downloadBundle, fileNameOf } from '../../services/downloads/bundles';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useToday } from '../app/useToday';
-import { useJourneys } from '../pathways/usePathways';
+import { useLivePathways } from '../pathways/usePathways';
 
 const REST_MS = HOUR_MS;
 /** A concept that falls due within this many days may open one of the next sessions. */
 const DUE_WITHIN_DAYS = 7;
 
 function useNextSessions() {
-  const journeys = useJourneys().data;
+  const livePathways = useLivePathways().data;
   const { concepts } = useObservable(useLearner().progress);
   const today = useToday();
   return useMemo(() => {
@@ -23,17 +23,17 @@ function useNextSessions() {
     const dueIds = Object.values(concepts)
       .filter((concept) => isDue(concept, soon) || isWeak(concept.memory.practice))
       .map(({ id }) => id);
-    return (journeys ?? [])
+    return (livePathways ?? [])
       .filter(({ status }) => status === 'active')
-      .map((journey) => ({ journey, bundle: nextSessionsBundle(journey, dueIds) }));
-  }, [journeys, concepts, today]);
+      .map((livePathway) => ({ livePathway, bundle: nextSessionsBundle(livePathway, dueIds) }));
+  }, [livePathways, concepts, today]);
 }
 
 /** The files that would only download again if they were removed. */
 export function useKeptFiles(): ReadonlySet<string> {
   return new Set(
-    useNextSessions().flatMap(({ journey, bundle: { own, revision } }) =>
-      [...own, ...revision].map((file) => fileNameOf(journey.pathway, file)),
+    useNextSessions().flatMap(({ livePathway, bundle: { own, revision } }) =>
+      [...own, ...revision].map((file) => fileNameOf(livePathway.pathway, file)),
     ),
   );
 }
@@ -42,11 +42,11 @@ export function useKeptFiles(): ReadonlySet<string> {
 export function useDownloadAhead(): void {
   const learner = useLearner();
   useQueries({
-    queries: useNextSessions().map(({ journey, bundle }) => ({
-      queryKey: ['downloadAhead', journey.pathway.id, bundle],
+    queries: useNextSessions().map(({ livePathway, bundle }) => ({
+      queryKey: ['downloadAhead', livePathway.pathway.id, bundle],
       // A failed try can spend the learner's allowance, so unless the connection was lost it rests like a good one.
       queryFn: () =>
-        downloadBundle(learner, journey, bundle).then(
+        downloadBundle(learner, livePathway, bundle).then(
           () => true,
           (error: unknown) => (isFailure(error, 'offline') ? Promise.reject(error) : false),
         ),

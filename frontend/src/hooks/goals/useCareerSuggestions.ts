@@ -6,7 +6,7 @@ import {
   type ListedGoal,
 } from '@stepwell/domain/goals/suggestions';
 import { canSearch, searchCatalogue, type SearchTab } from '@stepwell/domain/search/contract';
-import { loadingFrom, type Loading } from '../app/loading';
+import { loadingFrom, type Loading } from '../../utils/loading';
 import { useCallQuery } from '../app/useCall';
 import { useProfile } from '../profile/useProfile';
 import { CATALOGUE_TIMING, useGoal } from './useCatalogue';

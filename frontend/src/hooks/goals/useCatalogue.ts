@@ -4,7 +4,7 @@ import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
 import { MAX_HELD_SKILLS, readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import type { Holdings } from '@stepwell/domain/goals/holdings';
-import type { Loading } from '../app/loading';
+import type { Loading } from '../../utils/loading';
 import { useCallQuery } from '../app/useCall';
 
 /** The catalogue changes only when it is imported again. */

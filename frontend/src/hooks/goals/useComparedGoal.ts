@@ -2,7 +2,7 @@ import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { effortOf, type Effort } from '@stepwell/domain/goals/comparison';
 import type { Rhythm } from '@stepwell/domain/pathways/schedule';
-import { loadingFrom, type Loading } from '../app/loading';
+import { loadingFrom, type Loading } from '../../utils/loading';
 import { useGoal } from './useCatalogue';
 import { useGoalCourse } from './useGoalCourse';
 import { useHoldings } from './useHoldings';

@@ -5,7 +5,7 @@ import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import { needsDraft } from '@stepwell/domain/goals/drafting';
 import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
-import type { Loading } from '../app/loading';
+import type { Loading } from '../../utils/loading';
 import { callKey, useCallQuery } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 import { CATALOGUE_TIMING } from './useCatalogue';

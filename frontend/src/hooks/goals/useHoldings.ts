@@ -7,7 +7,7 @@ import {
 } from '@stepwell/domain/profile/declaredSkills';
 import { useMemo } from 'react';
 import { useToast } from '../../components/kit/Toast';
-import { loadingFrom, type Loading } from '../app/loading';
+import { loadingFrom, type Loading } from '../../utils/loading';
 import { useOwnDocument } from '../app/useOwnData';
 import { useSave } from '../app/useSave';
 import { useProgress } from '../progress/useProgress';

@@ -1,14 +1,14 @@
 import { defaultSchedule, type Rhythm } from '@stepwell/domain/pathways/schedule';
 import { useToday } from '../app/useToday';
-import { useJourneys } from '../pathways/usePathways';
+import { useLivePathways } from '../pathways/usePathways';
 
 /** How often and how long the learner studies: as on their most pressing pathway, or else as a new plan would start. */
 export function useOwnRhythm(): { rhythm: Rhythm; planTitle: string | null } {
   const today = useToday();
-  const journey = useJourneys().data?.find(({ status }) => status !== 'draft');
-  if (!journey) return { rhythm: defaultSchedule(today), planTitle: null };
+  const livePathway = useLivePathways().data?.find(({ status }) => status !== 'draft');
+  if (!livePathway) return { rhythm: defaultSchedule(today), planTitle: null };
   return {
-    rhythm: { ...journey.pathway, sessionMinutes: journey.sessionMinutes },
-    planTitle: journey.pathway.title,
+    rhythm: { ...livePathway.pathway, sessionMinutes: livePathway.sessionMinutes },
+    planTitle: livePathway.pathway.title,
   };
 }

@@ -1,7 +1,7 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { distinctGoals } from '@stepwell/domain/goals/suggestions';
 import { DECLARED_SKILLS_PATH } from '@stepwell/domain/profile/declaredSkills';
-import { loadingFrom } from '../app/loading';
+import { loadingFrom } from '../../utils/loading';
 import { useSave } from '../app/useSave';
 import { useDeclaredSkills } from './useHoldings';
 

@@ -7,7 +7,7 @@ import {
 import { keepPreviousData, useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { loadingOf } from '../app/loading';
+import { loadingOf } from '../../utils/loading';
 import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 import { CATALOGUE_TIMING } from './useCatalogue';

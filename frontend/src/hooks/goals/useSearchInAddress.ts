@@ -3,7 +3,7 @@ import { sectorSchema } from '@stepwell/domain/catalogue/sectors';
 import { MAX_QUERY_LENGTH, searchTabSchema } from '@stepwell/domain/search/contract';
 import { useEffect } from 'react';
 import { z } from 'zod';
-import type { Params } from '../../navigation/routes';
+import type { Params } from '../../navigation/params';
 import { useSearch, type Search } from './useSearch';
 import { useSetParams } from '../../navigation/useSetParams';
 

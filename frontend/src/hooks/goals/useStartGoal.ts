@@ -2,7 +2,7 @@ import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { useGo } from '../../navigation/useGo';
 import { useLeaveDiscover } from '../discover/useLeaveDiscover';
-import { useChoosePathway } from '../pathways/useChosenJourney';
+import { useChoosePathway } from '../pathways/useChosenPathway';
 import { useCreatePathway } from '../pathways/usePathwayActions';
 import { useOpenPathways } from '../pathways/usePathways';
 import { isSameGoal } from '@stepwell/domain/goals/suggestions';

@@ -2,7 +2,7 @@ import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { useQueries, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { hueOfModule } from '../../components/pathway/moduleLooks';
+import { hueOfModule } from '../../components/pathways/moduleLooks';
 import { seriesHue, type HueName } from '../../theme/colours';
 import { useLearner } from '../app/useLearner';
 import { outlineQuery } from '../courses/useOutline';

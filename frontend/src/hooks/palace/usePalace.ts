@@ -6,9 +6,9 @@ import { runInSlices } from '@stepwell/domain/palace/layout/slices';
 import type { Progress } from '@stepwell/domain/progress/state';
 import { startTransition, useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from '../../components/kit/useIsShowing';
 import type { DeviceStore } from '../../services/services';
-import { loadingFrom, type Loading } from '../app/loading';
+import { loadingFrom, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useProgress } from '../progress/useProgress';
 

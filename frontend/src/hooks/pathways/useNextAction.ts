@@ -1,14 +1,18 @@
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { nextAssessment } from '@stepwell/domain/pathways/nextAssessment';
 import type { IconName } from '../../components/kit/Icon';
 import { useGo } from '../../navigation/useGo';
 import { useSavePathway } from './usePathwayActions';
 
 /** The one thing to do next on a pathway. */
-export function useNextAction(journey: Journey): { label: string; icon: IconName; onPress: () => void } {
+export function useNextAction(livePathway: LivePathway): {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+} {
   const go = useGo();
   const savePathway = useSavePathway();
-  const { pathway, status, segments, finishDate } = journey;
+  const { pathway, status, segments, finishDate } = livePathway;
   const pathwayId = pathway.id;
 
   if (status === 'draft')
@@ -22,7 +26,7 @@ export function useNextAction(journey: Journey): { label: string; icon: IconName
   }
   if (segments.length > 0)
     return { label: 'Start session', icon: 'play', onPress: () => go.to('Session', { pathwayId }) };
-  const assessment = status === 'active' && nextAssessment(journey);
+  const assessment = status === 'active' && nextAssessment(livePathway);
   if (assessment) {
     return {
       label: 'Open next assessment',

@@ -1,5 +1,5 @@
 import { Failure } from '@stepwell/domain/core/failure';
-import { byNearestDeadline, journeyOf, type Journey } from '@stepwell/domain/pathways/journey';
+import { byNearestDeadline, livePathwayOf, type LivePathway } from '@stepwell/domain/pathways/livePathway';
 import {
   OPEN_STATUSES,
   pathwayPath,
@@ -14,7 +14,7 @@ import { useEffect, useMemo } from 'react';
 import { collectionKey } from '../../services/account/queryCache';
 import type { ListQuery } from '../../services/services';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
-import { loadingFrom, loadingOf, type Loading } from '../app/loading';
+import { loadingFrom, loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useOwnCollection, useOwnDocument } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
@@ -32,7 +32,10 @@ const combineOutlines = (queries: UseQueryResult<CourseOutline>[]) =>
   queries.map((query) => loadingOf(query, query.data));
 
 /** Joins pathways to their courses and the learner's progress, the nearest deadline first. */
-function useJourneysOf(pathways: Loading<Pathway[]>, progress: Loading<Progress>): Loading<Journey[]> {
+function useLivePathwaysOf(
+  pathways: Loading<Pathway[]>,
+  progress: Loading<Progress>,
+): Loading<LivePathway[]> {
   const { server } = useLearner();
   const today = useToday();
   const { shortSessions } = useTeachingPlan();
@@ -44,13 +47,13 @@ function useJourneysOf(pathways: Loading<Pathway[]>, progress: Loading<Progress>
     combine: combineOutlines,
   });
 
-  const journeys = useMemo(() => {
+  const livePathways = useMemo(() => {
     const earned = progress.data;
     if (!pathways.data || !earned) return undefined;
     const ready = pathways.data.flatMap((pathway) => {
       const outline = outlines.find(({ data }) => data?.id === pathway.courseId)?.data;
       return outline
-        ? journeyOf({
+        ? livePathwayOf({
             pathway,
             outline,
             progress: progressOn(earned, pathway.id),
@@ -64,7 +67,7 @@ function useJourneysOf(pathways: Loading<Pathway[]>, progress: Loading<Progress>
     return ready.length === 0 && pathways.data.length > 0 ? undefined : ready.sort(byNearestDeadline);
   }, [pathways.data, progress.data, outlines, today, shortSessions, holdings]);
 
-  return loadingFrom([pathways, progress, ...outlines], journeys);
+  return loadingFrom([pathways, progress, ...outlines], livePathways);
 }
 
 export function useOpenPathways(): Loading<Pathway[]> {
@@ -72,15 +75,15 @@ export function useOpenPathways(): Loading<Pathway[]> {
 }
 
 /** Draft, active and paused pathways, and any that has only just been completed. */
-export function useJourneys(): Loading<Journey[]> {
-  return useJourneysOf(useOpenPathways(), useProgress());
+export function useLivePathways(): Loading<LivePathway[]> {
+  return useLivePathwaysOf(useOpenPathways(), useProgress());
 }
 
 /** The same, with no wait for a new device's first sync. It suits only a screen that can do without concepts. */
-export function useEarlyJourneys() {
+export function useEarlyPathways() {
   const open = useOpenPathways();
   const progress = useEarlyProgress(open.data);
-  return { journeys: useJourneysOf(open, progress), progress: progress.data };
+  return { livePathways: useLivePathwaysOf(open, progress), progress: progress.data };
 }
 
 function lastCompletedId({ pathways }: Progress): string | undefined {
@@ -92,13 +95,13 @@ function lastCompletedId({ pathways }: Progress): string | undefined {
 }
 
 /** `all` grows with the learner's history, so it is for when they ask to see it. */
-export function useCompletedJourneys(which: 'latest' | 'all'): Loading<Journey[]> {
+export function useCompletedPathways(which: 'latest' | 'all'): Loading<LivePathway[]> {
   const progress = useProgress();
   const latestId = progress.data && lastCompletedId(progress.data);
   const latest = useMemo(() => ({ where: { id: [latestId ?? ''] }, limit: 1 }), [latestId]);
   const wanted = which === 'all' ? ALL_COMPLETED : latest;
   const pathways = useOwnCollection(PATHWAYS, wanted, pathwaySchema);
-  const journeys = useJourneysOf(pathways, progress);
+  const livePathways = useLivePathwaysOf(pathways, progress);
 
   // A tab can stay open while a pathway is completed. It leaves the open list, so it must join this one.
   const { queryClient } = useLearner();
@@ -108,11 +111,13 @@ export function useCompletedJourneys(which: 'latest' | 'all'): Loading<Journey[]
     if (behind) void queryClient.invalidateQueries({ queryKey: collectionKey(PATHWAYS) });
   }, [behind, queryClient]);
 
-  return journeys.data?.length === pathways.data?.length ? journeys : { ...journeys, data: undefined };
+  return livePathways.data?.length === pathways.data?.length
+    ? livePathways
+    : { ...livePathways, data: undefined };
 }
 
 /** Any one pathway, open or completed. A null id waits. */
-export function useJourney(pathwayId: string | null): Loading<Journey> {
+export function useLivePathway(pathwayId: string | null): Loading<LivePathway> {
   const open = useOpenPathways();
   const listed = open.data?.find(({ id }) => id === pathwayId);
   const single = useOwnDocument(
@@ -120,12 +125,16 @@ export function useJourney(pathwayId: string | null): Loading<Journey> {
     pathwaySchema,
   );
   const pathway = listed ?? single.data;
-  const journeys = useJourneysOf(
+  const livePathways = useLivePathwaysOf(
     loadingFrom(
       [open, single],
       useMemo(() => (pathway ? [pathway] : undefined), [pathway]),
     ),
     useProgress(),
   );
-  return { ...journeys, data: journeys.data?.[0], error: pathway === null ? NOT_FOUND : journeys.error };
+  return {
+    ...livePathways,
+    data: livePathways.data?.[0],
+    error: pathway === null ? NOT_FOUND : livePathways.error,
+  };
 }

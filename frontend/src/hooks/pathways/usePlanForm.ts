@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { planSchema, type Plan } from '@stepwell/domain/pathways/pathway';
 import { projectedEnd, TIMES_OF_DAY } from '@stepwell/domain/pathways/schedule';
 import { useForm, useWatch } from 'react-hook-form';
@@ -7,7 +7,7 @@ import { useToast } from '../../components/kit/Toast';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
 import { useSettings } from '../app/useSettings';
 import { useToday } from '../app/useToday';
-import { useChoosePathway } from './useChosenJourney';
+import { useChoosePathway } from './useChosenPathway';
 import { useSavePathway } from './usePathwayActions';
 import { useReminderAccess } from './useReminders';
 
@@ -19,7 +19,7 @@ const SAVED = {
 };
 
 /** The plan as it is being edited. Saving starts a draft, and asks to show reminders. */
-export function usePlanForm({ pathway, sessionMinutes, route }: Journey, onSaved: () => void) {
+export function usePlanForm({ pathway, sessionMinutes, courseMap }: LivePathway, onSaved: () => void) {
   const today = useToday();
   const { bestTime } = useTeachingPlan();
   const [settings] = useSettings();
@@ -49,7 +49,7 @@ export function usePlanForm({ pathway, sessionMinutes, route }: Journey, onSaved
     async (valid) => {
       const saved = await savePathway(pathway, {
         ...valid,
-        projectedEnd: projectedEnd(today, route.minutesLeft, valid),
+        projectedEnd: projectedEnd(today, courseMap.minutesLeft, valid),
         ...(isDraft && { status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }),
       });
       if (!saved) return;

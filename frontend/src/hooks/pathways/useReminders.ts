@@ -5,7 +5,7 @@ import { useGo } from '../../navigation/useGo';
 import type { ReminderAccess } from '../../services/services';
 import { useServices } from '../app/useServices';
 import { useSettings } from '../app/useSettings';
-import { useJourneys } from './usePathways';
+import { useLivePathways } from './usePathways';
 
 const ACCESS_KEY = ['reminderAccess'];
 
@@ -34,13 +34,13 @@ export function useKeepReminders(): void {
   const { reminders } = useServices();
   const [{ reminders: wanted }] = useSettings();
   const { access } = useReminderAccess();
-  const journeys = useJourneys().data;
+  const livePathways = useLivePathways().data;
   const go = useGo();
 
   useEffect(() => {
-    if (journeys && access === 'granted')
-      void reminders.replaceAll(wanted ? upcomingReminders(journeys, new Date()) : []);
-  }, [reminders, journeys, access, wanted]);
+    if (livePathways && access === 'granted')
+      void reminders.replaceAll(wanted ? upcomingReminders(livePathways, new Date()) : []);
+  }, [reminders, livePathways, access, wanted]);
 
   useEffect(() => reminders.watchTaps((pathwayId) => go.fromHome('Session', { pathwayId })), [reminders, go]);
 }

@@ -3,7 +3,7 @@ import { NO_PROGRESS, progressSchema, type Progress } from '@stepwell/domain/pro
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { Learner } from '../../services/account/openLearner';
 import { ownPath } from '../../services/outbox/item';
-import type { Loading } from '../app/loading';
+import type { Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useProgress } from './useProgress';
 

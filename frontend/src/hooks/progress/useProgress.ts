@@ -1,6 +1,6 @@
 import type { Progress } from '@stepwell/domain/progress/state';
 import { useQuery } from '@tanstack/react-query';
-import { loadingOf, type Loading } from '../app/loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 

@@ -5,11 +5,11 @@ import { useMemo } from 'react';
 import { shareAsPdf } from '../../services/device/share';
 import { recordHtml } from '../../services/record/recordHtml';
 import type { ListQuery } from '../../services/services';
-import { loadingFrom, type Loading } from '../app/loading';
+import { loadingFrom, type Loading } from '../../utils/loading';
 import { useOwnCollection } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
-import { eachOnce } from '../pathways/useChosenJourney';
-import { useCompletedJourneys, useJourneys } from '../pathways/usePathways';
+import { eachOnce } from '../pathways/useChosenPathway';
+import { useCompletedPathways, useLivePathways } from '../pathways/usePathways';
 import { useAccount } from '../profile/useAccount';
 import { useProgress } from '../progress/useProgress';
 
@@ -46,13 +46,13 @@ function useWrittenPasses(pathwayIds: string[] | null) {
 export function useRecord(whole: boolean): Loading<LearnerRecord> {
   const account = useAccount();
   const progress = useProgress();
-  const open = useJourneys();
-  const completed = useCompletedJourneys(whole ? 'all' : 'latest');
-  const journeys = eachOnce(open.data, completed.data);
+  const open = useLivePathways();
+  const completed = useCompletedPathways(whole ? 'all' : 'latest');
+  const livePathways = eachOnce(open.data, completed.data);
   const finished = progress.data?.summary.totals.pathwaysCompleted ?? 0;
   const earlierGoals = whole ? 0 : Math.max(0, finished - 1);
   const attempts = useWrittenPasses(
-    progress.data && earlierGoals === 0 ? null : journeys.map(({ pathway }) => pathway.id),
+    progress.data && earlierGoals === 0 ? null : livePathways.map(({ pathway }) => pathway.id),
   );
   const written = attempts.data ?? (attempts.error && []);
   const record = account.data &&
@@ -61,7 +61,7 @@ export function useRecord(whole: boolean): Loading<LearnerRecord> {
     progress.data &&
     written && {
       name: account.data.displayName,
-      goals: recordOf(journeys, progress.data.concepts, written),
+      goals: recordOf(livePathways, progress.data.concepts, written),
       earlierGoals,
     };
   return loadingFrom([account, open, completed, progress], record || undefined);

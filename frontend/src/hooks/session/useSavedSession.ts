@@ -1,13 +1,13 @@
 import { logOf } from '@stepwell/domain/session/log';
 import { carriedOver, mustCountFirst, resumed } from '@stepwell/domain/session/resume';
-import type { LogSetting } from '@stepwell/domain/progress/sessionEvent';
-import { starsOf } from '@stepwell/domain/session/standing';
+import type { LogContext } from '@stepwell/domain/progress/sessionEvent';
+import { starsOf } from '@stepwell/domain/session/position';
 import { newSession, type SessionPlan } from '@stepwell/domain/session/start';
 import { sessionSchema, type Session } from '@stepwell/domain/session/state';
 import { summaryOf } from '@stepwell/domain/session/summary';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import type { Loading } from '../app/loading';
+import type { Loading } from '../../utils/loading';
 import { useDraft } from '../app/useDraft';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
@@ -15,8 +15,8 @@ import { useRecordSession } from '../progress/useRecordSession';
 
 export type SavedSession = ReturnType<typeof useSavedSession>;
 
-/** Opens the sitting saved under `name`, or a new one from `plan`. Once it is open, later plans are ignored. */
-export function useSavedSession(name: string, plan: SessionPlan, course: Omit<LogSetting, 'questions'>) {
+/** Opens the session saved under `name`, or a new one from `plan`. Once it is open, later plans are ignored. */
+export function useSavedSession(name: string, plan: SessionPlan, course: Omit<LogContext, 'questions'>) {
   const { uid } = useLearner();
   const { newId } = useServices();
   const { draft, save } = useDraft(name, sessionSchema);
@@ -24,7 +24,7 @@ export function useSavedSession(name: string, plan: SessionPlan, course: Omit<Lo
   const [{ id, now }] = useState(() => ({ id: newId(), now: Date.now() }));
   const [opened, setOpened] = useState<Session>();
 
-  /** The log has the sitting's own id, so counting it again after a crash changes nothing. */
+  /** The log has the session's own id, so counting it again after a crash changes nothing. */
   async function count(session: Session) {
     const questions = session.asked.map(({ question }) => question);
     const counted = await record(logOf(session, uid), { ...course, questions });

@@ -1,6 +1,6 @@
 import { act, type Action } from '@stepwell/domain/session/machine';
 import { whenReady } from '@stepwell/domain/session/advance';
-import type { Course, Setting } from '@stepwell/domain/session/setting';
+import type { Course, SessionContext } from '@stepwell/domain/session/context';
 import type { Session } from '@stepwell/domain/session/state';
 import { useState } from 'react';
 import { usePredictorWeights } from '../adaptation/usePredictorWeights';
@@ -9,17 +9,17 @@ import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useSessionParts } from './useSessionParts';
 
-/** A sitting in progress, as every part of its screen sees it. */
+/** A session in progress, as every part of its screen sees it. */
 export interface LiveSession {
   session: Session;
-  setting: Setting;
+  context: SessionContext;
   dispatch: (...actions: Action[]) => void;
 }
 
 export function useSession(opened: Session, course: Course) {
   const [session, setSession] = useState(opened);
   const { awaited, ...content } = useSessionParts(session, course);
-  const setting: Setting = {
+  const context: SessionContext = {
     ...course,
     ...content,
     plan: useTeachingPlan(),
@@ -28,14 +28,14 @@ export function useSession(opened: Session, course: Course) {
     weights: usePredictorWeights(session.courseId),
   };
 
-  const ready = whenReady(session, setting);
+  const ready = whenReady(session, context);
   if (ready !== session) setSession(ready);
 
   function dispatch(...actions: Action[]) {
     const now = Date.now();
-    setSession((current) => actions.reduce((before, action) => act(before, action, setting, now), current));
+    setSession((current) => actions.reduce((before, action) => act(before, action, context, now), current));
   }
 
-  const live: LiveSession = { session, setting, dispatch };
+  const live: LiveSession = { session, context, dispatch };
   return { live, awaited };
 }

@@ -8,7 +8,7 @@ import { useGo } from '../../navigation/useGo';
 import { useLastSummary } from './useLastSummary';
 import type { SavedSession } from './useSavedSession';
 
-/** Saves a sitting at every change, and counts it when it ends or when the learner leaves with something earned. */
+/** Saves a session at every change, and counts it when it ends or when the learner leaves with something earned. */
 export function useSessionEnd(session: Session, messages: Message[], { save, count }: SavedSession) {
   const go = useGo();
   const toast = useToast();

@@ -1,14 +1,14 @@
 import { LESSONS_AHEAD, lessonRequests, revisionKeys } from '@stepwell/domain/session/parts';
-import type { Course } from '@stepwell/domain/session/setting';
+import type { Course } from '@stepwell/domain/session/context';
 import { lessonStagesOf, stageOf, type Session } from '@stepwell/domain/session/state';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { partFileName } from '../../services/account/downloads';
-import { loadingOf } from '../app/loading';
+import { partFileName } from '../../services/downloads/downloads';
+import { loadingOf } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { partsQuery } from '../courses/useCourseParts';
 
-/** A sitting's content as it arrives. Each lesson is its own request, made once the one before it has an answer. */
+/** A session's content as it arrives. Each lesson is its own request, made once the one before it has an answer. */
 export function useSessionParts(session: Session, course: Course) {
   const { downloads, queryClient } = useLearner();
   const { courseId, kind, stages, place } = session;

@@ -1,5 +1,5 @@
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { currentLesson, lessonBehind } from '@stepwell/domain/session/setting';
+import { currentLesson, lessonBehind } from '@stepwell/domain/session/context';
 import { speechOf } from '@stepwell/domain/session/speech';
 import { isOffer } from '@stepwell/domain/session/state';
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
@@ -8,8 +8,8 @@ import { useTutorChat } from '../tutors/useTutorChat';
 import { useHandsFree } from '../voice/useHandsFree';
 import type { LiveSession } from './useSession';
 
-/** Joins the tutor to a sitting: the chat, the voice that reads each step, and hands-free use. */
-export function useSessionTutor({ session, setting, dispatch }: LiveSession) {
+/** Joins the tutor to a session: the chat, the voice that reads each step, and hands-free use. */
+export function useSessionTutor({ session, context, dispatch }: LiveSession) {
   const { step, characterId, courseId, pathwayId } = session;
   const asking = step.kind === 'question' ? step : null;
 
@@ -18,7 +18,7 @@ export function useSessionTutor({ session, setting, dispatch }: LiveSession) {
     courseId,
     pathwayId,
     lesson:
-      (asking && lessonBehind(asking.question, session, setting)) ?? currentLesson(session, setting) ?? null,
+      (asking && lessonBehind(asking.question, session, context)) ?? currentLesson(session, context) ?? null,
 
     asked: asking && { question: asking.question, open: !asking.marked, hintsShown: asking.hints },
     answers: session.asked.map(({ answer }) => answer),
@@ -26,7 +26,7 @@ export function useSessionTutor({ session, setting, dispatch }: LiveSession) {
     onHint: () => dispatch({ type: 'hint' }),
   });
 
-  const speech = speechOf(session, setting);
+  const speech = speechOf(session, context);
   const open = asking && !asking.marked ? asking.question : null;
   const handsFree = useHandsFree({
     chat,

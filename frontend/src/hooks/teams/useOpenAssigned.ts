@@ -2,7 +2,7 @@ import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
 import { useGo } from '../../navigation/useGo';
 import { collectionKey } from '../../services/account/queryCache';
 import { useLearner } from '../app/useLearner';
-import { useChoosePathway } from '../pathways/useChosenJourney';
+import { useChoosePathway } from '../pathways/useChosenPathway';
 
 /** Opens an assigned pathway. Someone who passed, left and came back has none, so their record opens. */
 export function useOpenAssigned() {

@@ -2,8 +2,8 @@ import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable
 import { isFailure } from '@stepwell/domain/core/failure';
 import { myTeamsView } from '@stepwell/domain/teams/views';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsShowing } from '../../navigation/useIsShowing';
-import { loadingOf, type Loading } from '../app/loading';
+import { useIsShowing } from '../../components/kit/useIsShowing';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 

@@ -1,29 +1,29 @@
 import type { Message } from '@stepwell/domain/progress/sessionLog';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
-import { guardedQuestion } from '@stepwell/domain/tutor/moment';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
+import { guardedQuestion } from '@stepwell/domain/tutors/moment';
 import { commandIn } from '@stepwell/domain/voice/commands';
 import { useMemo, useState } from 'react';
-import { keptMessages, openConversation, type Setting } from '../../services/tutors/conversation';
+import { keptMessages, openConversation, type ChatContext } from '../../services/tutors/conversation';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 
-interface ChatOptions extends Setting {
+interface ChatOptions extends ChatContext {
   /** The conversation of a session that is being picked up again. It is read once. */
   savedMessages?: Message[];
   /** Shows the open question's next hint. The session counts hints, so the chat never shows one itself. */
   onHint: () => void;
 }
 
-export function useTutorChat({ savedMessages = [], onHint, ...setting }: ChatOptions) {
+export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOptions) {
   const { server } = useLearner();
   const [conversation] = useState(() => openConversation(server, savedMessages));
   const state = useObservable(conversation.state);
   const messages = useMemo(() => keptMessages(state.turns), [state.turns]);
-  const { characterId, asked } = setting;
-  const hasHint = guardedQuestion(setting) !== null;
+  const { characterId, asked } = context;
+  const hasHint = guardedQuestion(context) !== null;
 
   async function send(text: string, how?: { spoken: boolean }) {
-    if (!hasHint || commandIn(text) !== 'hint') return conversation.send(text, setting, how);
+    if (!hasHint || commandIn(text) !== 'hint') return conversation.send(text, context, how);
     if (!how?.spoken) conversation.typed.set('');
     onHint();
     return '';
@@ -32,7 +32,7 @@ export function useTutorChat({ savedMessages = [], onHint, ...setting }: ChatOpt
   return {
     ...state,
     characterId,
-    tutor: CHARACTERS[characterId],
+    tutor: TUTORS[characterId],
     /** For the session's draft and its log. */
     messages,
     typed: conversation.typed,

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from '../../components/kit/useIsShowing';
 import { listen, type ListeningEnd } from '../../services/device/recogniser';
 import { useServices } from '../app/useServices';
 

@@ -1,10 +1,10 @@
 import type { Response } from '@stepwell/domain/questions/question';
-import { QUICK_REPLIES } from '@stepwell/domain/tutor/requests';
+import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import type { Command } from '@stepwell/domain/voice/commands';
 import { fasterThan, slowerThan } from '@stepwell/domain/voice/speechRates';
 import { askedAgain, howToAnswer, understand, type OpenQuestion } from '@stepwell/domain/voice/understand';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useIsShowing } from '../../navigation/useIsShowing';
+import { useIsShowing } from '../../components/kit/useIsShowing';
 import { closeMicrophone, listen, type ListeningEnd } from '../../services/device/recogniser';
 import { takeTurns } from '../../services/voice/takeTurns';
 import { useServices } from '../app/useServices';

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useId, useSyncExternalStore } from 'react';
-import { useIsShowing } from '../../navigation/useIsShowing';
-import type { VoiceStyle } from '../../services/services';
+import { useIsShowing } from '../../components/kit/useIsShowing';
+import type { VoiceStyle } from '../../services/narrator';
 import { useServices } from '../app/useServices';
 import { useSettings } from '../app/useSettings';
 

@@ -7,7 +7,7 @@ import { BadgeGrid } from '../../components/achievements/BadgeGrid';
 import { StreakCalendar } from '../../components/achievements/StreakCalendar';
 import { WeeklyMinutes } from '../../components/achievements/WeeklyMinutes';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { StatTiles, type Stat } from '../../components/kit/StatTiles';
 import { useToday } from '../../hooks/app/useToday';
 import { useProgress } from '../../hooks/progress/useProgress';

@@ -1,11 +1,11 @@
 import type { Profile } from '@stepwell/domain/profile/profile';
 import { DiscoverCard, PROFILE_CARDS } from '../../components/discover/discoverCards';
 import { useSaveProfile } from '../../hooks/profile/useProfile';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { HowILearnScreen } from './HowILearnScreen';
 
-export function EditProfileScreen({ route: { params } }: RouteProps<'EditProfile'>) {
+export function EditProfileScreen({ route: { params } }: PropsOf<'EditProfile'>) {
   const saveProfile = useSaveProfile();
   const go = useGo();
   // An address can be mistyped.

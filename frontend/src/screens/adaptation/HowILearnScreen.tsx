@@ -6,7 +6,7 @@ import { ResetProfile } from '../../components/adaptation/ResetProfile';
 import { Strengths } from '../../components/adaptation/Strengths';
 import { DISCOVER_CARDS } from '../../components/discover/discoverCards';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { useTeaching } from '../../hooks/adaptation/useTeachingPlan';
 import { useProfile } from '../../hooks/profile/useProfile';

@@ -1,4 +1,4 @@
-import type { LogSetting } from '@stepwell/domain/progress/sessionEvent';
+import type { LogContext } from '@stepwell/domain/progress/sessionEvent';
 import type { ReactNode } from 'react';
 import { PLACEMENT_TITLE, PlacementIntro } from '../../components/adaptation/PlacementIntro';
 import { PlacementQuestion } from '../../components/adaptation/PlacementQuestion';
@@ -7,25 +7,25 @@ import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Waiting } from '../../components/kit/Loadable';
 import { ErrorNotice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { usePlacement } from '../../hooks/adaptation/usePlacement';
-import { usePlacementSetting } from '../../hooks/adaptation/usePlacementSetting';
-import type { RouteProps } from '../../navigation/routes';
+import { usePlacementContext } from '../../hooks/adaptation/usePlacementContext';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
-export function PlacementScreen({ route: { params } }: RouteProps<'Placement'>) {
-  const setting = usePlacementSetting(params.courseId, params.pathwayId);
-  if (setting.data) return <Placement setting={setting.data} />;
+export function PlacementScreen({ route: { params } }: PropsOf<'Placement'>) {
+  const context = usePlacementContext(params.courseId, params.pathwayId);
+  if (context.data) return <Placement context={context.data} />;
   return (
     <Between instruction="Wait while the questions load.">
-      <Waiting source={setting} />
+      <Waiting source={context} />
     </Between>
   );
 }
 
-function Placement({ setting }: { setting: LogSetting }) {
-  const { outline, questions } = setting;
-  const { check, question, start, answer, finish } = usePlacement(setting);
+function Placement({ context }: { context: LogContext }) {
+  const { outline, questions } = context;
+  const { check, question, start, answer, finish } = usePlacement(context);
   const go = useGo();
 
   if (finish.data) {

@@ -9,15 +9,15 @@ import { PuzzleCard } from '../../components/discover/PuzzleCard';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { useProfile, useSaveProfile } from '../../hooks/profile/useProfile';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { HowILearnScreen } from './HowILearnScreen';
 
 const TITLE = 'Extra round';
 
-export function PuzzlesScreen({ route: { params } }: RouteProps<'Puzzles'>) {
+export function PuzzlesScreen({ route: { params } }: PropsOf<'Puzzles'>) {
   const { data: strength } = strengthSchema.safeParse(params.strength);
   return strength ? <Round strength={strength} /> : <HowILearnScreen />;
 }

@@ -1,23 +1,23 @@
 import { AssessmentList } from '../../components/assessments/AssessmentList';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
-import { NoPathway } from '../../components/pathway/NoPathway';
-import { PathwaySwitcher } from '../../components/pathway/PathwaySwitcher';
-import { useChosenJourney } from '../../hooks/pathways/useChosenJourney';
+import { Screen } from '../../components/shell/Screen';
+import { NoPathway } from '../../components/pathways/NoPathway';
+import { PathwaySwitcher } from '../../components/pathways/PathwaySwitcher';
+import { useChosenPathway } from '../../hooks/pathways/useChosenPathway';
 
 export function AssessmentsScreen() {
-  const chosen = useChosenJourney();
+  const chosen = useChosenPathway();
   return (
     <Screen
       title="Assessments"
       instruction="These are your assessments, module by module. Press one to read about it. It does not start until you choose."
     >
       <Loadable source={chosen} skeleton={[180, 260, 260]}>
-        {({ journey, journeys }) =>
-          journey ? (
+        {({ livePathway, livePathways }) =>
+          livePathway ? (
             <>
-              <PathwaySwitcher journey={journey} journeys={journeys} />
-              <AssessmentList journey={journey} />
+              <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
+              <AssessmentList livePathway={livePathway} />
             </>
           ) : (
             <NoPathway

@@ -2,18 +2,18 @@ import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
 import { QuizResult } from '../../components/assessments/result/QuizResult';
 import { WorkResult } from '../../components/assessments/result/WorkResult';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
-import { loadingFrom } from '../../hooks/app/loading';
+import { loadingFrom } from '../../utils/loading';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useAssessment } from '../../hooks/assessments/useAssessment';
 import { useOneAttempt } from '../../hooks/assessments/useAttempts';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
-export function AttemptResultScreen({ route }: RouteProps<'AttemptResult'>) {
-  const setting = useAssessment(route.params);
+export function AttemptResultScreen({ route }: PropsOf<'AttemptResult'>) {
+  const context = useAssessment(route.params);
   const attempt = useOneAttempt(route.params);
   useRefreshOnReturn(ATTEMPTS);
-  if (!setting.data || !attempt.data)
-    return <WaitingScreen title="Result" source={loadingFrom([setting, attempt], undefined)} />;
-  const Result = setting.data.assessment.type === 'quiz' ? QuizResult : WorkResult;
-  return <Result setting={setting.data} attempt={attempt.data} />;
+  if (!context.data || !attempt.data)
+    return <WaitingScreen title="Result" source={loadingFrom([context, attempt], undefined)} />;
+  const Result = context.data.assessment.type === 'quiz' ? QuizResult : WorkResult;
+  return <Result context={context.data} attempt={attempt.data} />;
 }

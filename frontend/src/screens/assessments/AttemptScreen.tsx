@@ -2,42 +2,42 @@ import { QuizRunner } from '../../components/assessments/quiz/QuizRunner';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
 import { WorkRunner } from '../../components/assessments/work/WorkRunner';
 import { EmptyState } from '../../components/kit/EmptyState';
-import { Screen } from '../../components/kit/Screen';
-import { useAssessment, type Setting } from '../../hooks/assessments/useAssessment';
+import { Screen } from '../../components/shell/Screen';
+import { useAssessment, type AssessmentContext } from '../../hooks/assessments/useAssessment';
 import { useBrief } from '../../hooks/assessments/useBrief';
 import { useAttempts } from '../../hooks/assessments/useAttempts';
 import { useQuizDraft, useWorkDraft } from '../../hooks/assessments/useDrafts';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
-function QuizAttempt({ setting }: { setting: Setting }) {
+function QuizAttempt({ context }: { context: AssessmentContext }) {
   const go = useGo();
-  const { draft } = useQuizDraft(setting.ids);
+  const { draft } = useQuizDraft(context.ids);
   if (draft === undefined) return <WaitingScreen />;
-  if (draft) return <QuizRunner key={draft.id} setting={setting} draft={draft} />;
+  if (draft) return <QuizRunner key={draft.id} context={context} draft={draft} />;
   return (
     <Screen title="Quiz" instruction="Press Open the quiz." back>
       <EmptyState
         icon="help-circle"
         title="No attempt is open"
         message="Open the quiz to start one, or to see your results."
-        action={{ label: 'Open the quiz', onPress: () => go.backTo('Assessment', setting.ids) }}
+        action={{ label: 'Open the quiz', onPress: () => go.backTo('Assessment', context.ids) }}
       />
     </Screen>
   );
 }
 
-function WorkAttempt({ setting }: { setting: Setting }) {
-  const brief = useBrief(setting);
-  const attempts = useAttempts(setting.ids).data;
-  const { draft } = useWorkDraft(setting.ids);
+function WorkAttempt({ context }: { context: AssessmentContext }) {
+  const brief = useBrief(context);
+  const attempts = useAttempts(context.ids).data;
+  const { draft } = useWorkDraft(context.ids);
   if (!brief.data || !attempts || draft === undefined) return <WaitingScreen source={brief} />;
-  return <WorkRunner setting={setting} brief={brief.data} saved={draft} attempts={attempts} />;
+  return <WorkRunner context={context} brief={brief.data} saved={draft} attempts={attempts} />;
 }
 
-export function AttemptScreen({ route }: RouteProps<'Attempt'>) {
-  const setting = useAssessment(route.params);
-  if (!setting.data) return <WaitingScreen source={setting} />;
-  const Attempt = setting.data.assessment.type === 'quiz' ? QuizAttempt : WorkAttempt;
-  return <Attempt setting={setting.data} />;
+export function AttemptScreen({ route }: PropsOf<'Attempt'>) {
+  const context = useAssessment(route.params);
+  if (!context.data) return <WaitingScreen source={context} />;
+  const Attempt = context.data.assessment.type === 'quiz' ? QuizAttempt : WorkAttempt;
+  return <Attempt context={context.data} />;
 }

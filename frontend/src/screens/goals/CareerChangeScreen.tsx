@@ -4,8 +4,8 @@ import { CloseJobs } from '../../components/goals/career/CloseJobs';
 import { PastJobs } from '../../components/goals/career/PastJobs';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
-import { loadingFrom } from '../../hooks/app/loading';
+import { Screen } from '../../components/shell/Screen';
+import { loadingFrom } from '../../utils/loading';
 import { useHoldings } from '../../hooks/goals/useHoldings';
 import { usePastJobs } from '../../hooks/goals/usePastJobs';
 

@@ -11,15 +11,15 @@ import { Button } from '../../components/kit/Button';
 import { HeroCard } from '../../components/kit/Card';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { useToast } from '../../components/kit/Toast';
-import { loadingFrom } from '../../hooks/app/loading';
+import { loadingFrom } from '../../utils/loading';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useComparedGoal } from '../../hooks/goals/useComparedGoal';
 import { useOwnRhythm } from '../../hooks/goals/useOwnRhythm';
 import { useSetParams } from '../../navigation/useSetParams';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
 const FRAME = { title: 'Compare goals', back: true };
 
@@ -89,7 +89,7 @@ function Comparison({ keys, onChange }: { keys: [GoalKey, GoalKey]; onChange: ()
   );
 }
 
-export function CompareGoalsScreen({ route }: RouteProps<'CompareGoals'>) {
+export function CompareGoalsScreen({ route }: PropsOf<'CompareGoals'>) {
   const setParams = useSetParams<'CompareGoals'>();
   const { secondType, secondRef, ...first } = route.params;
   const choose = (second?: GoalKey) =>

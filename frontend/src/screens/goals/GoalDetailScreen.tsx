@@ -10,11 +10,11 @@ import { StartGoal } from '../../components/goals/detail/StartGoal';
 import { describeLevel, spokenLine } from '../../components/goals/goalWords';
 import { Stack } from '../../components/kit/Layout';
 import { Waiting } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
 import { useSetParams } from '../../navigation/useSetParams';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
 const FRAME = {
   title: 'Goal',
@@ -35,7 +35,7 @@ function spokenGoal({ title, level, description, skills }: GoalDetail, notice?: 
   );
 }
 
-export function GoalDetailScreen({ route: { params: key } }: RouteProps<'GoalDetail'>) {
+export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail'>) {
   const setParams = useSetParams<'GoalDetail'>();
   const loading = useGoal(key);
   const outline = useGoalCourse(key).data;

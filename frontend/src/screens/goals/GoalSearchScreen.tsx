@@ -9,11 +9,11 @@ import { SearchFilters } from '../../components/goals/search/SearchFilters';
 import { SearchResults } from '../../components/goals/search/SearchResults';
 import { SearchStart } from '../../components/goals/search/SearchStart';
 import { Stack } from '../../components/kit/Layout';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { useRecentSearches } from '../../hooks/goals/useRecentSearches';
 import type { Search, SearchTerms } from '../../hooks/goals/useSearch';
 import { useSearchInAddress } from '../../hooks/goals/useSearchInAddress';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 const RESULTS_READ_ALOUD = 10;
@@ -31,7 +31,7 @@ function isNearEnd({ contentOffset, contentSize, layoutMeasurement: view }: Nati
   return contentSize.height - contentOffset.y < 2 * view.height;
 }
 
-export function GoalSearchScreen({ route }: RouteProps<'GoalSearch'>) {
+export function GoalSearchScreen({ route }: PropsOf<'GoalSearch'>) {
   const go = useGo();
   const search = useSearchInAddress(route.params);
   const { remember } = useRecentSearches();

@@ -6,17 +6,17 @@ import { TickAll } from '../../components/goals/skills/TickAll';
 import { Button } from '../../components/kit/Button';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
-import { loadingFrom } from '../../hooks/app/loading';
+import { loadingFrom } from '../../utils/loading';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useHoldings, useTickSkills } from '../../hooks/goals/useHoldings';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 const ASK = 'People in this job often have these skills. Tick the ones that you can do. Each tick is saved.';
 
-export function PastJobScreen({ route }: RouteProps<'PastJob'>) {
+export function PastJobScreen({ route }: PropsOf<'PastJob'>) {
   const go = useGo();
   const job = useGoal({ goalType: 'job', goalRef: route.params.goalRef });
   const held = useHoldings();

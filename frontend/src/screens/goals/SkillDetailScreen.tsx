@@ -1,11 +1,11 @@
 import { spokenLine } from '../../components/goals/goalWords';
 import { SkillView } from '../../components/goals/skills/SkillView';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { useSkill } from '../../hooks/goals/useCatalogue';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
-export function SkillDetailScreen({ route }: RouteProps<'SkillDetail'>) {
+export function SkillDetailScreen({ route }: PropsOf<'SkillDetail'>) {
   const skill = useSkill(route.params.skillId);
   return (
     <Screen

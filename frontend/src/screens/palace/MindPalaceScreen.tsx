@@ -1,5 +1,5 @@
 import { Waiting } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { EmptyPalace } from '../../components/palace/EmptyPalace';
 import { Explorer } from '../../components/palace/Explorer';
 import { TITLE } from '../../components/palace/wording';

@@ -1,26 +1,26 @@
 import { dayPartOf } from '@stepwell/domain/adaptation/patterns';
 import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
-import { NextAssessmentCard } from '../../components/home/NextAssessmentCard';
-import { OtherPathways } from '../../components/home/OtherPathways';
-import { PalaceCard } from '../../components/home/PalaceCard';
-import { StreakCard } from '../../components/home/StreakCard';
-import { describeToday, FindGoalCard, TodayCard } from '../../components/home/TodayCard';
+import { NextAssessmentCard } from '../../components/pathways/home/NextAssessmentCard';
+import { OtherPathways } from '../../components/pathways/home/OtherPathways';
+import { PalaceCard } from '../../components/pathways/home/PalaceCard';
+import { StreakCard } from '../../components/pathways/home/StreakCard';
+import { describeToday, FindGoalCard, TodayCard } from '../../components/pathways/home/TodayCard';
 import { Card } from '../../components/kit/Card';
 import { Waiting } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
-import { RouteStrip } from '../../components/pathway/RouteStrip';
+import { ModuleStrip } from '../../components/pathways/ModuleStrip';
 import { ManagedTeams } from '../../components/teams/ManagedTeams';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useNow, useToday } from '../../hooks/app/useToday';
-import { useEarlyJourneys } from '../../hooks/pathways/usePathways';
+import { useEarlyPathways } from '../../hooks/pathways/usePathways';
 import { useAccount } from '../../hooks/profile/useAccount';
 
 /** Always the same four cards in the same order: today, streak, next assessment and Mind Palace. */
 export function HomeScreen() {
   const today = useToday();
-  const { journeys, progress } = useEarlyJourneys();
+  const { livePathways, progress } = useEarlyPathways();
   const { visualPathway } = useTeachingPlan();
   // A manager can assign a pathway at any time.
   useRefreshOnReturn(PATHWAYS);
@@ -28,34 +28,34 @@ export function HomeScreen() {
   const account = useAccount().data;
   const firstName = account?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
-  const [journey, ...others] = journeys.data ?? [];
+  const [livePathway, ...others] = livePathways.data ?? [];
 
   return (
     <Screen
       title="Home"
       instruction="The first card is your next step. Press its button to begin."
-      speech={[greeting, ...Object.values(describeToday(journey, today))].join('\n')}
+      speech={[greeting, ...Object.values(describeToday(livePathway, today))].join('\n')}
     >
       <Text variant="display" level={2}>
         {greeting}
       </Text>
-      {journeys.data && progress ? (
+      {livePathways.data && progress ? (
         <>
-          {journey ? <TodayCard journey={journey} /> : <FindGoalCard />}
+          {livePathway ? <TodayCard livePathway={livePathway} /> : <FindGoalCard />}
           <StreakCard streak={progress.summary.streak} />
-          <NextAssessmentCard journey={journey} />
+          <NextAssessmentCard livePathway={livePathway} />
           <PalaceCard progress={progress} />
-          {journey && visualPathway && (
+          {livePathway && visualPathway && (
             <Card>
-              <Text variant="strong">Your route</Text>
-              <RouteStrip journey={journey} />
+              <Text variant="strong">Your modules</Text>
+              <ModuleStrip livePathway={livePathway} />
             </Card>
           )}
-          <OtherPathways journeys={others} />
+          <OtherPathways livePathways={others} />
           {account?.role === 'manager' && <ManagedTeams />}
         </>
       ) : (
-        <Waiting source={journeys} skeleton={[190, 130, 84, 70]} />
+        <Waiting source={livePathways} skeleton={[190, 130, 84, 70]} />
       )}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { dayInWords } from '@stepwell/domain/core/dateWords';
-import { deadlineOf, type Journey } from '@stepwell/domain/pathways/journey';
+import { deadlineOf, type LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { offeredSessionLengths } from '@stepwell/domain/pathways/segments';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
@@ -7,20 +7,20 @@ import { DateTimeField } from '../../components/kit/DateTimeField';
 import { Field } from '../../components/kit/Field';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
 import { Waiting } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Segmented } from '../../components/kit/Segmented';
-import { DayPicker } from '../../components/plan/DayPicker';
-import { DeadlineCheck } from '../../components/plan/DeadlineCheck';
-import { describeFinish, FinishCard } from '../../components/plan/FinishCard';
-import { ModuleOrder } from '../../components/plan/ModuleOrder';
-import { describePace } from '../../components/plan/planWords';
-import { TimePicker } from '../../components/plan/TimePicker';
+import { DayPicker } from '../../components/pathways/plan/DayPicker';
+import { DeadlineCheck } from '../../components/pathways/plan/DeadlineCheck';
+import { describeFinish, FinishCard } from '../../components/pathways/plan/FinishCard';
+import { ModuleOrder } from '../../components/pathways/plan/ModuleOrder';
+import { describePace } from '../../components/pathways/plan/planWords';
+import { TimePicker } from '../../components/pathways/plan/TimePicker';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useToday } from '../../hooks/app/useToday';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { usePlanForm } from '../../hooks/pathways/usePlanForm';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 const FRAME = {
@@ -36,25 +36,25 @@ const PACES = [
   { value: 'intensive', label: 'Intensive' },
 ] as const;
 
-function PlanForm({ journey }: { journey: Journey }) {
-  const { pathway, route } = journey;
+function PlanForm({ livePathway }: { livePathway: LivePathway }) {
+  const { pathway, courseMap } = livePathway;
   const go = useGo();
   const today = useToday();
   const { shortSessions, bestTime } = useTeachingPlan();
   const [dragging, setDragging] = useState(false);
   const [isNew] = useState(pathway.status === 'draft');
-  const { plan, change, save, errors, changed, saving } = usePlanForm(journey, () =>
+  const { plan, change, save, errors, changed, saving } = usePlanForm(livePathway, () =>
     go.fromHome(isNew ? 'Home' : 'Pathway'),
   );
 
   const lengths = offeredSessionLengths(shortSessions);
   const deadline = deadlineOf({ ...pathway, ...plan });
-  const finish = describeFinish(today, route.minutesLeft, plan);
+  const finish = describeFinish(today, courseMap.minutesLeft, plan);
   const deadlineCheck = deadline && (
     <DeadlineCheck
       deadline={deadline}
       rhythm={plan}
-      minutesLeft={route.minutesLeft}
+      minutesLeft={courseMap.minutesLeft}
       lengths={lengths}
       onChange={change}
     />
@@ -117,7 +117,7 @@ function PlanForm({ journey }: { journey: Journey }) {
         </Section>
       )}
       <ModuleOrder
-        modules={route.modules}
+        modules={courseMap.modules}
         moduleIds={plan.moduleIds}
         onChange={(moduleIds) => change({ moduleIds })}
         onDragging={setDragging}
@@ -127,12 +127,12 @@ function PlanForm({ journey }: { journey: Journey }) {
   );
 }
 
-export function PlanScreen({ route }: RouteProps<'Plan'>) {
-  const journey = useJourney(route.params.pathwayId);
-  if (journey.data) return <PlanForm journey={journey.data} />;
+export function PlanScreen({ route }: PropsOf<'Plan'>) {
+  const livePathway = useLivePathway(route.params.pathwayId);
+  if (livePathway.data) return <PlanForm livePathway={livePathway.data} />;
   return (
     <Screen {...FRAME}>
-      <Waiting source={journey} skeleton={[120, 72, 72, 120]} />
+      <Waiting source={livePathway} skeleton={[120, 72, 72, 120]} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
 import { Appear } from '../../components/kit/Appear';
 import { Button } from '../../components/kit/Button';
@@ -8,19 +8,23 @@ import { HeroCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { Summit } from '../../components/record/Summit';
 import { WhatNext } from '../../components/record/WhatNext';
 import { useToday } from '../../hooks/app/useToday';
 import { useGoal } from '../../hooks/goals/useCatalogue';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useProgress } from '../../hooks/progress/useProgress';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
-function Celebration({ journey: { pathway, outline, progress, route } }: { journey: Journey }) {
+function Celebration({
+  livePathway: { pathway, outline, progress, courseMap },
+}: {
+  livePathway: LivePathway;
+}) {
   const go = useGo();
   const today = useToday();
   const concepts = useProgress().data?.concepts ?? {};
@@ -55,7 +59,7 @@ function Celebration({ journey: { pathway, outline, progress, route } }: { journ
       <Appear delay={150}>
         <StatTiles
           stats={[
-            { icon: 'book', hue: 'blue', figure: String(route.lessonsDone), label: 'Lessons' },
+            { icon: 'book', hue: 'blue', figure: String(courseMap.lessonsDone), label: 'Lessons' },
             { icon: 'ribbon', hue: 'good', figure: String(passes.length), label: 'Passes' },
             { icon: 'sparkles', hue: 'amber', figure: String(shown.length), label: 'Skills shown' },
           ]}
@@ -68,11 +72,11 @@ function Celebration({ journey: { pathway, outline, progress, route } }: { journ
   );
 }
 
-export function PathwayCompleteScreen({ route }: RouteProps<'PathwayComplete'>) {
+export function PathwayCompleteScreen({ route }: PropsOf<'PathwayComplete'>) {
   const go = useGo();
-  const journey = useJourney(route.params.pathwayId);
-  if (!journey.data) return <WaitingScreen title="Your pathway" source={journey} />;
-  if (journey.data.status === 'completed') return <Celebration journey={journey.data} />;
+  const livePathway = useLivePathway(route.params.pathwayId);
+  if (!livePathway.data) return <WaitingScreen title="Your pathway" source={livePathway} />;
+  if (livePathway.data.status === 'completed') return <Celebration livePathway={livePathway.data} />;
   return (
     <Screen title="Your pathway" instruction="Press See my pathway to find what is left." back>
       <EmptyState

@@ -8,7 +8,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Row, Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { GoalRecordCard } from '../../components/record/GoalRecordCard';

@@ -1,42 +1,43 @@
 import type { CourseOutline } from '@stepwell/domain/courses/outline';
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { courseForRevision, revisionStages } from '@stepwell/domain/session/start';
-import { DEFAULT_CHARACTER } from '@stepwell/domain/tutor/characterId';
+import { DEFAULT_TUTOR } from '@stepwell/domain/tutors/tutorId';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Waiting } from '../../components/kit/Loadable';
 import { SessionFrame } from '../../components/session/SessionFrame';
 import { SessionPlayer } from '../../components/session/SessionPlayer';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useOutline } from '../../hooks/courses/useOutline';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useProgress } from '../../hooks/progress/useProgress';
 import { useSavedSession } from '../../hooks/session/useSavedSession';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 interface RevisionProps {
   conceptIds: string[];
   outline: CourseOutline;
   /** Missing when the concept came from a skills check, or its pathway was removed. */
-  journey?: Journey;
+  livePathway?: LivePathway;
 }
 
-function Revision({ conceptIds, outline, journey }: RevisionProps) {
-  const pathway = journey?.pathway ?? null;
-  const course = courseForRevision(outline, journey?.progress.lessonsDone ?? []);
+function Revision({ conceptIds, outline, livePathway }: RevisionProps) {
+  const pathway = livePathway?.pathway ?? null;
+  const course = courseForRevision(outline, livePathway?.progress.lessonsDone ?? []);
   const saved = useSavedSession(
     `revision-${outline.id}`,
     {
       kind: 'revision',
       pathwayId: pathway?.id ?? null,
       courseId: outline.id,
-      characterId: pathway?.characterId ?? DEFAULT_CHARACTER,
+      characterId: pathway?.characterId ?? DEFAULT_TUTOR,
       stages: revisionStages(conceptIds, course, useTeachingPlan()),
     },
     { outline, pathway },
   );
   const opened = saved.opening.data;
-  if (opened) return <SessionPlayer opened={opened} saved={saved} course={course} journey={journey} />;
+  if (opened)
+    return <SessionPlayer opened={opened} saved={saved} course={course} livePathway={livePathway} />;
   return (
     <SessionFrame>
       <Waiting source={saved.opening} />
@@ -44,23 +45,23 @@ function Revision({ conceptIds, outline, journey }: RevisionProps) {
   );
 }
 
-/** A sitting belongs to one course, which is that of the first concept named. */
-export function ReviseScreen({ route: { params } }: RouteProps<'Revise'>) {
+/** A session belongs to one course, which is that of the first concept named. */
+export function ReviseScreen({ route: { params } }: PropsOf<'Revise'>) {
   const go = useGo();
   const progress = useProgress();
   const known = Object.values(progress.data?.concepts ?? {});
   const met = params.conceptIds.split(',').flatMap((wanted) => known.filter(({ id }) => id === wanted));
   const [first] = met;
   const outline = useOutline(first?.courseId ?? null);
-  const journey = useJourney(first?.pathwayId ?? null);
+  const livePathway = useLivePathway(first?.pathwayId ?? null);
 
-  if (outline.data && (journey.data || journey.error || !first?.pathwayId)) {
+  if (outline.data && (livePathway.data || livePathway.error || !first?.pathwayId)) {
     return (
       <Revision
         key={params.conceptIds}
         conceptIds={met.map(({ id }) => id)}
         outline={outline.data}
-        journey={journey.data}
+        livePathway={livePathway.data}
       />
     );
   }

@@ -1,4 +1,4 @@
-import type { Journey } from '@stepwell/domain/pathways/journey';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { courseOf, lessonStages } from '@stepwell/domain/session/start';
 import { useState } from 'react';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -9,9 +9,9 @@ import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useLearner } from '../../hooks/app/useLearner';
 import { useObservable } from '../../hooks/app/useObservable';
 import { useNow } from '../../hooks/app/useToday';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useSavedSession } from '../../hooks/session/useSavedSession';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 const NOT_OPEN = {
@@ -25,11 +25,11 @@ const ALL_DONE = {
   message: 'Your pathway shows what comes next. You can take any lesson again from there.',
 } as const;
 
-function LessonSession({ journey, lessonId }: { journey: Journey; lessonId?: string }) {
-  const { pathway, outline, segments } = journey;
+function LessonSession({ livePathway, lessonId }: { livePathway: LivePathway; lessonId?: string }) {
+  const { pathway, outline, segments } = livePathway;
   const go = useGo();
   const { concepts } = useObservable(useLearner().progress);
-  const course = courseOf(journey);
+  const course = courseOf(livePathway);
   const lessons = lessonId
     ? course.lessons.filter(({ id }) => id === lessonId)
     : (segments[0]?.lessons ?? []);
@@ -44,7 +44,7 @@ function LessonSession({ journey, lessonId }: { journey: Journey; lessonId?: str
 
   const opened = saved.opening.data;
   if (opened?.stages.length)
-    return <SessionPlayer opened={opened} saved={saved} course={course} journey={journey} />;
+    return <SessionPlayer opened={opened} saved={saved} course={course} livePathway={livePathway} />;
   return (
     <SessionFrame>
       {opened ? (
@@ -59,19 +59,19 @@ function LessonSession({ journey, lessonId }: { journey: Journey; lessonId?: str
   );
 }
 
-export function SessionScreen({ route: { params } }: RouteProps<'Session'>) {
-  const journey = useJourney(params.pathwayId);
-  if (journey.data)
+export function SessionScreen({ route: { params } }: PropsOf<'Session'>) {
+  const livePathway = useLivePathway(params.pathwayId);
+  if (livePathway.data)
     return (
       <LessonSession
         key={`${params.pathwayId}/${params.lessonId}`}
-        journey={journey.data}
+        livePathway={livePathway.data}
         lessonId={params.lessonId}
       />
     );
   return (
     <SessionFrame>
-      <Waiting source={journey} />
+      <Waiting source={livePathway} />
     </SessionFrame>
   );
 }

@@ -2,7 +2,7 @@ import { listOf } from '@stepwell/domain/core/wording';
 import { NewBadges } from '../../components/achievements/NewBadges';
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Skeleton } from '../../components/kit/Skeleton';
 import {
   ConceptsCovered,
@@ -12,14 +12,14 @@ import {
   SyncState,
 } from '../../components/session/SummaryCards';
 import { FinishDate, WhatNext } from '../../components/session/WhatNext';
-import { useJourney } from '../../hooks/pathways/usePathways';
+import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useLastSummary } from '../../hooks/session/useLastSummary';
 import { useGo } from '../../navigation/useGo';
 
 export function SessionSummaryScreen() {
   const go = useGo();
   const { summary } = useLastSummary();
-  const { data: journey } = useJourney(summary?.pathwayId ?? null);
+  const { data: livePathway } = useLivePathway(summary?.pathwayId ?? null);
   const speech = summary
     ? `Well done. You covered: ${listOf(summary.concepts.map(({ label }) => label))}. You have a ${summary.streak.after}-day streak.`
     : undefined;
@@ -45,11 +45,11 @@ export function SessionSummaryScreen() {
           <SummaryHero summary={summary} />
           <SyncState summary={summary} />
           <StreakChange summary={summary} />
-          {journey && <WhatNext journey={journey} summary={summary} />}
+          {livePathway && <WhatNext livePathway={livePathway} summary={summary} />}
           <NewBadges codes={summary.badgeCodes} />
           <ConceptsCovered summary={summary} />
           <NewLinks summary={summary} />
-          {journey && <FinishDate journey={journey} />}
+          {livePathway && <FinishDate livePathway={livePathway} />}
         </>
       )}
     </Screen>

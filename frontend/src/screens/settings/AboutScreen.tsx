@@ -5,7 +5,7 @@ import { ListCard } from '../../components/kit/Card';
 import { Stack } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 

@@ -7,7 +7,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Row, Stack } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { NameSheet } from '../../components/settings/NameSheet';

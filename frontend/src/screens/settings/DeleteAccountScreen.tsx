@@ -1,5 +1,5 @@
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { DeleteButton } from '../../components/settings/DeleteButton';
 import { FactCard, spokenFacts, type Facts } from '../../components/settings/FactCard';

@@ -4,15 +4,15 @@ import { SpaceUsed } from '../../components/downloads/SpaceUsed';
 import { ListCard } from '../../components/kit/Card';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
-import { NoPathway } from '../../components/pathway/NoPathway';
-import { PathwaySwitcher } from '../../components/pathway/PathwaySwitcher';
+import { NoPathway } from '../../components/pathways/NoPathway';
+import { PathwaySwitcher } from '../../components/pathways/PathwaySwitcher';
 import { useDownloadedBytes } from '../../hooks/downloads/useDownloadedBytes';
-import { useChosenJourney } from '../../hooks/pathways/useChosenJourney';
+import { useChosenPathway } from '../../hooks/pathways/useChosenPathway';
 
 export function DownloadsScreen() {
-  const chosen = useChosenJourney();
+  const chosen = useChosenPathway();
   const bytes = useDownloadedBytes();
   return (
     <Screen
@@ -21,16 +21,16 @@ export function DownloadsScreen() {
       back
     >
       <Loadable source={chosen} skeleton={[220, 320]}>
-        {({ journey, journeys }) => (
+        {({ livePathway, livePathways }) => (
           <>
-            {journey ? (
-              <Stack key={journey.pathway.id} gap="lg">
-                <PathwaySwitcher journey={journey} journeys={journeys} />
-                <FortnightCard journey={journey} />
-                <Section title="Modules" detail={journey.pathway.title}>
+            {livePathway ? (
+              <Stack key={livePathway.pathway.id} gap="lg">
+                <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
+                <FortnightCard livePathway={livePathway} />
+                <Section title="Modules" detail={livePathway.pathway.title}>
                   <ListCard>
-                    {journey.route.modules.map((module) => (
-                      <ModuleDownload key={module.id} journey={journey} module={module} />
+                    {livePathway.courseMap.modules.map((module) => (
+                      <ModuleDownload key={module.id} livePathway={livePathway} module={module} />
                     ))}
                   </ListCard>
                 </Section>

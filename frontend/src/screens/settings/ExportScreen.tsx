@@ -1,6 +1,6 @@
 import { Button } from '../../components/kit/Button';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { ExportReady } from '../../components/settings/ExportReady';
 import { FactCard, spokenFacts, type Facts } from '../../components/settings/FactCard';

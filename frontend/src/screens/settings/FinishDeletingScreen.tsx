@@ -1,6 +1,6 @@
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { DeleteButton } from '../../components/settings/DeleteButton';
 import { useSignOut } from '../../hooks/app/useSignOut';
 

@@ -1,6 +1,6 @@
-import { HELPLINES } from '@stepwell/domain/tutor/helplines';
+import { HELPLINES } from '@stepwell/domain/tutors/helplines';
 import { ListCard } from '../../components/kit/Card';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { HELP_ANSWERS } from '../../components/settings/helpAnswers';
 import { HelpRow } from '../../components/settings/HelpRow';

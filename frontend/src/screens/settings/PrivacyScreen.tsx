@@ -1,7 +1,7 @@
 import { HeroCard } from '../../components/kit/Card';
 import { Icon } from '../../components/kit/Icon';
 import { Stack } from '../../components/kit/Layout';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { FactCard, spokenFacts } from '../../components/settings/FactCard';

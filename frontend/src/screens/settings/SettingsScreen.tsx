@@ -2,7 +2,7 @@ import { Button } from '../../components/kit/Button';
 import { ListCard } from '../../components/kit/Card';
 import { Stack } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { PageLinks } from '../../components/settings/PageLinks';
 import { ReadingSettings } from '../../components/settings/ReadingSettings';

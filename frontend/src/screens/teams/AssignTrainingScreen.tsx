@@ -5,12 +5,12 @@ import { EmptyState } from '../../components/kit/EmptyState';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
 import { Loadable } from '../../components/kit/Loadable';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { TermsForm } from '../../components/teams/assign/TermsForm';
 import { Banner } from '../../components/teams/Banner';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
 import { useAssignForm } from '../../hooks/teams/useAssignForm';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 function describeSize(outline: CourseOutline): string {
@@ -18,7 +18,7 @@ function describeSize(outline: CourseOutline): string {
   return `${countOf(lessons, 'AI-written lesson')} · about ${durationOf(lessons * LESSON_MINUTES)}`;
 }
 
-export function AssignTrainingScreen({ route: { params } }: RouteProps<'AssignTraining'>) {
+export function AssignTrainingScreen({ route: { params } }: PropsOf<'AssignTraining'>) {
   const go = useGo();
   const course = useGoalCourse(params);
   const { control, unsaved, busy, error, submit } = useAssignForm(params.teamId, params);

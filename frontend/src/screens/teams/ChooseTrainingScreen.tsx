@@ -1,13 +1,13 @@
 import { GoalPicker } from '../../components/goals/GoalPicker';
-import { Screen } from '../../components/kit/Screen';
-import type { RouteProps } from '../../navigation/routes';
+import { Screen } from '../../components/shell/Screen';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 export function ChooseTrainingScreen({
   route: {
     params: { teamId },
   },
-}: RouteProps<'ChooseTraining'>) {
+}: PropsOf<'ChooseTraining'>) {
   const go = useGo();
   return (
     <Screen

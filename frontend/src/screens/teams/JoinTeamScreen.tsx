@@ -8,7 +8,7 @@ import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { useToast } from '../../components/kit/Toast';
 import { Banner } from '../../components/teams/Banner';
 import { WHAT_IS_SHARED, WhatIsShared } from '../../components/teams/WhatIsShared';

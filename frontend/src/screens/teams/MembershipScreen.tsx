@@ -3,7 +3,7 @@ import { Fragment, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Banner } from '../../components/teams/Banner';
 import { ConfirmChange } from '../../components/teams/ConfirmChange';
@@ -14,7 +14,7 @@ import { shortDate } from '../../components/teams/teamWords';
 import { WHAT_IS_SHARED, WhatIsShared } from '../../components/teams/WhatIsShared';
 import { useOpenAssigned } from '../../hooks/teams/useOpenAssigned';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 const INSTRUCTION =
@@ -24,7 +24,7 @@ export function MembershipScreen({
   route: {
     params: { teamId },
   },
-}: RouteProps<'Membership'>) {
+}: PropsOf<'Membership'>) {
   const go = useGo();
   const openAssigned = useOpenAssigned();
   const membership = useTeamView(membershipView, { view: 'membership', teamId }, 'kept');

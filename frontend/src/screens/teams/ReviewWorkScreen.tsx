@@ -7,18 +7,18 @@ import { Row } from '../../components/kit/Layout';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
 import { Loadable } from '../../components/kit/Loadable';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { QueuedRow } from '../../components/teams/ReviewTab';
 import { useReview } from '../../hooks/teams/useReview';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
 export function ReviewWorkScreen({
   route: {
     params: { teamId, reviewId },
   },
-}: RouteProps<'ReviewWork'>) {
+}: PropsOf<'ReviewWork'>) {
   const source = useTeamView(workView, { view: 'work', teamId, reviewId }, 'still');
   const { control, decide, deciding, error, unsaved, loadFile } = useReview(teamId, reviewId);
   return (

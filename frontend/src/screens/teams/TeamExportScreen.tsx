@@ -6,15 +6,15 @@ import { Card } from '../../components/kit/Card';
 import { RowBody } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { Pager } from '../../components/teams/Pager';
 import { shortDate } from '../../components/teams/teamWords';
 import { useCopy } from '../../hooks/teams/useCopy';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
-export function TeamExportScreen({ route: { params } }: RouteProps<'TeamExport'>) {
+export function TeamExportScreen({ route: { params } }: PropsOf<'TeamExport'>) {
   const { teamId, assignmentId = null } = params;
   const { copy } = useCopy();
   const [page, setPage] = useState(0);

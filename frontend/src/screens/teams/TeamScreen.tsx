@@ -16,7 +16,7 @@ import { TrainingTab } from '../../components/teams/TrainingTab';
 import { useOnline } from '../../hooks/app/useLearner';
 import { useSetParams } from '../../navigation/useSetParams';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { useTheme } from '../../theme/useTheme';
 
@@ -52,7 +52,7 @@ const TABS = [
 const ROOMY_WIDTH = 360;
 const LONGEST_HEADER_NAME = 20;
 
-export function TeamScreen({ route: { params } }: RouteProps<'Team'>) {
+export function TeamScreen({ route: { params } }: PropsOf<'Team'>) {
   const { teamId, assignmentId } = params;
   const go = useGo();
   const setParams = useSetParams<'Team'>();

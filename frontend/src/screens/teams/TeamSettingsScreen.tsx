@@ -3,21 +3,21 @@ import { useState } from 'react';
 import { ListCard } from '../../components/kit/Card';
 import { ListRow, type RowWords } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { SETTING_SHEETS } from '../../components/teams/SettingSheets';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { RouteProps } from '../../navigation/routes';
+import type { PropsOf } from '../../navigation/params';
 
 type SheetName = keyof typeof SETTING_SHEETS;
-type Setting = RowWords & { sheet: SheetName };
+type SettingRow = RowWords & { sheet: SheetName };
 
-function settingsOf({ closedOn, joinCode, isMember }: TeamOverview): Setting[] {
+function settingsOf({ closedOn, joinCode, isMember }: TeamOverview): SettingRow[] {
   if (closedOn) {
     const detail = 'Remove it and all its records, permanently.';
     return [{ sheet: 'Erase', icon: 'trash', hue: 'danger', title: 'Delete the team', detail }];
   }
-  const settings: Setting[] = [
+  const settings: SettingRow[] = [
     { sheet: 'Rename', icon: 'create', title: 'Rename the team', detail: 'Members see the new name.' },
     {
       sheet: 'ReplaceCode',
@@ -55,7 +55,7 @@ export function TeamSettingsScreen({
   route: {
     params: { teamId },
   },
-}: RouteProps<'TeamSettings'>) {
+}: PropsOf<'TeamSettings'>) {
   const source = useTeamView(teamView, { view: 'team', teamId });
   const [opened, open] = useState<SheetName | null>(null);
   const SettingSheet = opened && SETTING_SHEETS[opened];

@@ -3,7 +3,7 @@ import { ListCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { ManagedTeams } from '../../components/teams/ManagedTeams';
 import { TeamNameSheet } from '../../components/teams/TeamNameSheet';

@@ -1,38 +1,38 @@
-import { DEFAULT_CHARACTER, type CharacterId } from '@stepwell/domain/tutor/characterId';
-import { CHARACTERS } from '@stepwell/domain/tutor/characters';
-import { suggestTutors } from '@stepwell/domain/tutor/suggestions';
+import { DEFAULT_TUTOR, type TutorId } from '@stepwell/domain/tutors/tutorId';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
+import { suggestTutors } from '@stepwell/domain/tutors/suggestions';
 import { useEffect, useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { useToast } from '../../components/kit/Toast';
-import { PathwaySwitcher } from '../../components/pathway/PathwaySwitcher';
+import { PathwaySwitcher } from '../../components/pathways/PathwaySwitcher';
 import { SuggestedTutors } from '../../components/tutors/SuggestedTutors';
 import { TutorGrid } from '../../components/tutors/TutorGrid';
 import { TutorIntroduction } from '../../components/tutors/TutorIntroduction';
 import { TutorSample } from '../../components/tutors/TutorSample';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
-import { useChoosePathway, useChosenJourney } from '../../hooks/pathways/useChosenJourney';
+import { useChoosePathway, useChosenPathway } from '../../hooks/pathways/useChosenPathway';
 import { useSavePathway } from '../../hooks/pathways/usePathwayActions';
 import { useGo } from '../../navigation/useGo';
-import type { TutorParams } from './routes';
+import type { PropsOf } from '../../navigation/params';
 
-export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors'] } }) {
+export function TutorsScreen({ route }: PropsOf<'Tutors'>) {
   const pathwayId = route.params?.pathwayId;
-  const chosen = useChosenJourney();
+  const chosen = useChosenPathway();
   const choosePathway = useChoosePathway();
   const savePathway = useSavePathway();
   const suggestions = suggestTutors(useTeachingPlan());
   const toast = useToast();
   const go = useGo();
-  const [picked, setPicked] = useState<CharacterId | null>(null);
+  const [picked, setPicked] = useState<TutorId | null>(null);
   useEffect(() => (pathwayId ? choosePathway(pathwayId) : undefined), [pathwayId, choosePathway]);
 
-  const pathway = chosen.data?.journey?.pathway;
-  const selected = picked ?? pathway?.characterId ?? suggestions[0]?.id ?? DEFAULT_CHARACTER;
-  const { name } = CHARACTERS[selected];
+  const pathway = chosen.data?.livePathway?.pathway;
+  const selected = picked ?? pathway?.characterId ?? suggestions[0]?.id ?? DEFAULT_TUTOR;
+  const { name } = TUTORS[selected];
 
   async function learnWithSelected() {
     if (!pathway || !(await savePathway(pathway, { characterId: selected }))) return;
@@ -51,9 +51,9 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
       instruction="Press a tutor to see how they talk. Then press the button at the bottom."
       speech={[
         'Suggested for you.',
-        ...suggestions.map(({ id, reason }) => `${CHARACTERS[id].name}. ${reason}`),
+        ...suggestions.map(({ id, reason }) => `${TUTORS[id].name}. ${reason}`),
         'All twelve tutors.',
-        ...Object.values(CHARACTERS).map((tutor) => `${tutor.name}. ${tutor.styleSummary}`),
+        ...Object.values(TUTORS).map((tutor) => `${tutor.name}. ${tutor.styleSummary}`),
       ].join('\n')}
       back
       footer={
@@ -63,11 +63,14 @@ export function TutorsScreen({ route }: { route: { params: TutorParams['Tutors']
       }
     >
       <Loadable source={chosen} skeleton={[144]}>
-        {({ journey, journeys }) =>
-          journey ? (
+        {({ livePathway, livePathways }) =>
+          livePathway ? (
             <>
-              <PathwaySwitcher journey={journey} journeys={journeys} />
-              <TutorIntroduction id={journey.pathway.characterId} pathwayTitle={journey.pathway.title} />
+              <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
+              <TutorIntroduction
+                id={livePathway.pathway.characterId}
+                pathwayTitle={livePathway.pathway.title}
+              />
             </>
           ) : (
             <Notice message="Meet the tutors now. When you have a goal, you can choose one to teach it." />

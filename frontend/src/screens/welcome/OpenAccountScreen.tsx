@@ -3,7 +3,7 @@ import { isFailure } from '@stepwell/domain/core/failure';
 import { useEffect } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Waiting } from '../../components/kit/Loadable';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { ScreenSkeleton } from '../../components/shell/ScreenBoundary';
 import { AgeQuestion } from '../../components/welcome/AgeQuestion';
 import { useCallAction } from '../../hooks/app/useCall';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { EMAIL_FIELD } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';

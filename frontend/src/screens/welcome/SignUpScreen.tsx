@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice } from '../../components/kit/Notice';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { AgeQuestion } from '../../components/welcome/AgeQuestion';
 import { GoogleButton } from '../../components/welcome/GoogleButton';

@@ -1,7 +1,7 @@
 import { Button } from '../../components/kit/Button';
 import { Stack } from '../../components/kit/Layout';
 import { RowBody, spokenRow, type RowWords } from '../../components/kit/ListRow';
-import { Screen } from '../../components/kit/Screen';
+import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { ReadingOptions } from '../../components/welcome/ReadingOptions';
 import { WelcomeArt } from '../../components/welcome/WelcomeArt';

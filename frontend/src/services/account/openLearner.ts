@@ -6,7 +6,7 @@ import { keepRetrying } from '../outbox/retries';
 import { stepSender } from '../outbox/sendStep';
 import type { Services, SignedInUser } from '../services';
 import { openConnection } from './connection';
-import { openDownloads } from './downloads';
+import { openDownloads } from '../downloads/downloads';
 import { openProgressCopy, withUnsentWork } from './progressCopy';
 import { absorbSent, openQueryCache } from './queryCache';
 

@@ -1,7 +1,7 @@
 import { getQuiz, quizBankSchema, type QuizBank } from '@stepwell/domain/assessments/callables';
 import type { ModuleOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
-import { DOWNLOADS_FOLDER } from '../account/downloads';
+import { DOWNLOADS_FOLDER } from '../downloads/downloads';
 import type { Learner } from '../account/openLearner';
 import { readSaved } from '../readSaved';
 

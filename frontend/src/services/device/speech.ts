@@ -1,5 +1,5 @@
 import { speak, stop } from 'expo-speech';
-import type { Speech } from '../services';
+import type { Speech } from '../narrator';
 
 /** An iPhone's silent switch mutes the app's own audio session, so the system is asked for one for speech. */
 const VOICE = { language: 'en-GB', useApplicationAudioSession: false };

@@ -35,7 +35,7 @@ async function follow(task: UploadTask, onProgress: (share: number) => void): Pr
   await task.catch(fail).finally(() => clearTimeout(stall));
 }
 
-/** The Storage SDK loads on first use, because most sittings never touch a file. */
+/** The Storage SDK loads on first use, because most sessions never touch a file. */
 export function firebaseStorage({ app }: Pick<Firebase, 'app'>): FileStorage {
   async function locate(path: string) {
     const sdk = await import('firebase/storage');

@@ -6,12 +6,12 @@ import {
   type LoggedAnswer,
   type Message,
 } from '@stepwell/domain/progress/sessionLog';
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
-import { SUPPORT_REPLY } from '@stepwell/domain/tutor/helplines';
-import type { Moment, Said } from '@stepwell/domain/tutor/moment';
-import { needsSupport } from '@stepwell/domain/tutor/safeguarding/needsSupport';
-import { scriptedReply } from '@stepwell/domain/tutor/scriptedReply';
-import { MAX_SENT_ANSWERS, MAX_SENT_MESSAGES, tutorReply } from '@stepwell/domain/tutor/tutorReply';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
+import type { Moment, Said } from '@stepwell/domain/tutors/moment';
+import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
+import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
+import { MAX_SENT_ANSWERS, MAX_SENT_MESSAGES, tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { observable } from '../observable';
 import type { Server } from '../services';
 
@@ -21,7 +21,7 @@ const FROM_LESSON = 'This reply comes from the lesson.';
 const FROM_AI = 'AI replies can have mistakes.';
 const TOO_LONG = `That message is too long. Use ${MAX_MESSAGE_LENGTH.toLocaleString('en-GB')} characters or fewer.`;
 
-export interface Setting extends Omit<Moment, 'messages'> {
+export interface ChatContext extends Omit<Moment, 'messages'> {
   courseId: string;
   pathwayId: string | null;
   answers: LoggedAnswer[];
@@ -29,7 +29,7 @@ export interface Setting extends Omit<Moment, 'messages'> {
 
 export interface Turn extends Message {
   /** The tutor at the time, so that a switch does not change who said what. */
-  by?: CharacterId;
+  by?: TutorId;
   /** A disclosure or its reply. It stays on this screen, and is neither logged nor sent with later messages. */
   sensitive?: boolean;
   /** A new reply that hands-free mode is not already reading out. */
@@ -55,7 +55,10 @@ export function keptMessages(turns: Turn[]): Message[] {
   return turns.filter(({ sensitive }) => !sensitive).map(({ role, text, at }) => ({ role, text, at }));
 }
 
-function requestFor({ characterId, courseId, pathwayId, lesson, asked, answers }: Setting, messages: Said[]) {
+function requestFor(
+  { characterId, courseId, pathwayId, lesson, asked, answers }: ChatContext,
+  messages: Said[],
+) {
   return {
     characterId,
     courseId,
@@ -84,13 +87,13 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
   const typed = observable('');
   const change = (changes: Partial<ChatState>) => state.set({ ...state.get(), ...changes });
 
-  async function outcomeOf(text: string, setting: Setting): Promise<Outcome> {
+  async function outcomeOf(text: string, context: ChatContext): Promise<Outcome> {
     if (needsSupport(text)) return SUPPORT;
     if (text.length > MAX_MESSAGE_LENGTH) return { message: TOO_LONG };
     const messages: Said[] = [...keptMessages(state.get().turns), { role: 'learner', text }];
-    const fromLesson = (notice = FROM_LESSON) => ({ text: scriptedReply({ ...setting, messages }), notice });
+    const fromLesson = (notice = FROM_LESSON) => ({ text: scriptedReply({ ...context, messages }), notice });
     try {
-      const reply = await server.call(tutorReply, requestFor(setting, messages));
+      const reply = await server.call(tutorReply, requestFor(context, messages));
       if ('refused' in reply) return { message: MESSAGES.tutorRefused };
       if ('needsSupport' in reply) return SUPPORT;
       return 'useLesson' in reply ? fromLesson(reply.notice) : { ...reply, notice: reply.notice ?? FROM_AI };
@@ -103,14 +106,14 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
   }
 
   /** Resolves to what the learner is told: the reply, or what went wrong. */
-  async function send(words: string, setting: Setting, { spoken = false } = {}): Promise<string> {
+  async function send(words: string, context: ChatContext, { spoken = false } = {}): Promise<string> {
     const text = words.trim();
     if (!text || state.get().thinking) return '';
     const sentAt = Date.now();
     if (typed.get().trim() === text) typed.set('');
     change({ thinking: text, problem: null });
 
-    const outcome = await outcomeOf(text, setting);
+    const outcome = await outcomeOf(text, context);
     if ('message' in outcome) {
       if (!typed.get()) typed.set(text);
       change({ thinking: null, problem: outcome });
@@ -125,7 +128,7 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
         text: outcome.text,
         at: Date.now(),
         sensitive,
-        by: setting.characterId,
+        by: context.characterId,
         autoplay: !spoken,
       },
     ];

@@ -1,7 +1,7 @@
 import { readinessFor } from '@stepwell/domain/assessments/readiness';
 import { conceptRefs } from '@stepwell/domain/progress/event';
 import type { ReactNode } from 'react';
-import type { Setting } from '../../../hooks/assessments/useAssessment';
+import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
@@ -10,18 +10,18 @@ import { IconTile } from '../../kit/IconTile';
 import { Row } from '../../kit/Layout';
 import { Notice } from '../../kit/Notice';
 import { ProgressBar } from '../../kit/ProgressBar';
-import { Screen } from '../../kit/Screen';
+import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { StatTiles, type Stat } from '../../kit/StatTiles';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
-import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
 import { READINESS_LOOKS } from '../attemptWords';
 import { Bullets } from '../../kit/Bullets';
 import { PastAttempts } from './PastAttempts';
 
 interface IntroScreenProps {
-  setting: Setting;
+  context: AssessmentContext;
   /** What happens in this kind of assessment. */
   summary: string;
   /** Left out until the assessment has loaded. */
@@ -31,13 +31,17 @@ interface IntroScreenProps {
 }
 
 /** What every assessment says before it starts. */
-export function IntroScreen({ setting, summary, size, footer, children }: IntroScreenProps) {
-  const { journey, assessment } = setting;
+export function IntroScreen({ context, summary, size, footer, children }: IntroScreenProps) {
+  const { livePathway, assessment } = context;
   const go = useGo();
   const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
-  const { level, covered, weakIds } = readinessFor(journey, assessment, useProgress().data?.concepts ?? {});
+  const { level, covered, weakIds } = readinessFor(
+    livePathway,
+    assessment,
+    useProgress().data?.concepts ?? {},
+  );
   const { advice, ...readiness } = READINESS_LOOKS[level];
-  const topics = conceptRefs(journey.outline, assessment.conceptIds).map(({ label }) => label);
+  const topics = conceptRefs(livePathway.outline, assessment.conceptIds).map(({ label }) => label);
   const stats: Stat[] | undefined = size && [
     { icon: 'list', hue: 'accent', figure: String(size.count), label: size.of },
     { icon: 'time', hue: 'blue', figure: `${size.minutes} min`, label: 'Usual time' },
@@ -66,9 +70,9 @@ export function IntroScreen({ setting, summary, size, footer, children }: IntroS
         </Text>
       </Row>
       <Text tone="quiet">{summary}</Text>
-      {journey.outline.author.notice && <Notice message={journey.outline.author.notice} />}
+      {livePathway.outline.author.notice && <Notice message={livePathway.outline.author.notice} />}
       {stats && <StatTiles stats={stats} />}
-      <PastAttempts setting={setting} />
+      <PastAttempts context={context} />
       {children}
       <Section title="What it covers">
         <Card>
@@ -92,7 +96,7 @@ export function IntroScreen({ setting, summary, size, footer, children }: IntroS
           )}
         </Card>
       </Section>
-      {!journey.outline.author.notice && <Tag icon="sparkles" label="AI-written" />}
+      {!livePathway.outline.author.notice && <Tag icon="sparkles" label="AI-written" />}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { useState } from 'react';
 import { useRefreshOnReturn } from '../../../hooks/app/useRefreshOnReturn';
-import type { Setting } from '../../../hooks/assessments/useAssessment';
+import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
@@ -13,7 +13,7 @@ import { lookOf } from '../attemptWords';
 
 const SHOWN_AT_FIRST = 2;
 
-export function PastAttempts({ setting: { ids } }: { setting: Setting }) {
+export function PastAttempts({ context: { ids } }: { context: AssessmentContext }) {
   const go = useGo();
   const [expanded, setExpanded] = useState(false);
   const attempts = useAttempts(ids).data ?? [];

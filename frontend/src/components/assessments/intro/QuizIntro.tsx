@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
 import { useLearner } from '../../../hooks/app/useLearner';
 import { useServices } from '../../../hooks/app/useServices';
-import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
+import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useUnsentAttempts } from '../../../hooks/assessments/useAttempts';
 import { useQuizDraft } from '../../../hooks/assessments/useDrafts';
 import { useQuizBank } from '../../../hooks/assessments/useQuizBank';
@@ -21,8 +21,8 @@ const SUMMARY = 'You can skip a question, flag it and change your answers before
 const ASSIGNED = 'Your manager sees your score. You get results by topic, and the answers are not shown.';
 const OVERTAKEN = 'You finished this attempt on another device, so the one begun here will not count.';
 
-export function QuizIntro({ setting }: { setting: Setting }) {
-  const { ids, journey } = setting;
+export function QuizIntro({ context }: { context: AssessmentContext }) {
+  const { ids, livePathway } = context;
   const go = useGo();
   const { uid } = useLearner();
   const { newId } = useServices();
@@ -32,7 +32,7 @@ export function QuizIntro({ setting }: { setting: Setting }) {
     timed: false,
     extraPercent: 0,
   });
-  const bank = useQuizBank(setting);
+  const bank = useQuizBank(context);
   const { draft, save } = useQuizDraft(ids);
 
   // An assigned quiz is counted only when it syncs, but it has used its number.
@@ -42,7 +42,7 @@ export function QuizIntro({ setting }: { setting: Setting }) {
         !item.refusal && attempt.pathwayId === ids.pathwayId && attempt.assessmentId === ids.assessmentId,
     )
     .map(({ attempt }) => attempt.number);
-  const number = Math.max(nextNumberOf(setting), ...usedNumbers.map((used) => used + 1));
+  const number = Math.max(nextNumberOf(context), ...usedNumbers.map((used) => used + 1));
   const questions: QuizBank['questions'][number][] = bank.data?.questions ?? [];
   const count = drawQuiz(questions, uid, number).length;
 
@@ -62,8 +62,8 @@ export function QuizIntro({ setting }: { setting: Setting }) {
 
   return (
     <IntroScreen
-      setting={setting}
-      summary={journey.pathway.assignment ? `${SUMMARY} ${ASSIGNED}` : SUMMARY}
+      context={context}
+      summary={livePathway.pathway.assignment ? `${SUMMARY} ${ASSIGNED}` : SUMMARY}
       size={bank.data && { count, of: 'Questions', minutes: count * MINUTES_PER_QUESTION }}
       footer={<Button icon="play" {...action} />}
     >

@@ -1,5 +1,5 @@
 import { totalOf } from '@stepwell/domain/assessments/score';
-import type { Setting } from '../../../hooks/assessments/useAssessment';
+import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
 import { useWorkDraft } from '../../../hooks/assessments/useDrafts';
@@ -10,29 +10,29 @@ import { Section } from '../../kit/Section';
 import { Rubric } from '../Rubric';
 import { IntroScreen } from './IntroScreen';
 
-function summaryOf({ journey, assessment: { type } }: Setting): string {
+function summaryOf({ livePathway, assessment: { type } }: AssessmentContext): string {
   if (type === 'scenario')
     return 'Read a short situation, then say what you would do. You can type or speak your answer.';
   const task =
     type === 'portfolio'
       ? 'Do a real task. Add photos, a PDF or notes, then say how it went.'
       : 'Follow a checklist. Add evidence as you go, then say how it went.';
-  const outcome = journey.pathway.assignment
+  const outcome = livePathway.pathway.assignment
     ? 'Your manager sees all of it, and signs it off.'
     : 'Only your reflection is marked, so the result reads “self-recorded”.';
   return `${task} ${outcome}`;
 }
 
-export function WorkIntro({ setting }: { setting: Setting }) {
-  const { ids, assessment } = setting;
+export function WorkIntro({ context }: { context: AssessmentContext }) {
+  const { ids, assessment } = context;
   const go = useGo();
-  const brief = useBrief(setting);
+  const brief = useBrief(context);
   const { draft } = useWorkDraft(ids);
   const fresh = useAttempts(ids).data?.length ? 'Improve and resubmit' : `Start ${assessment.type}`;
   return (
     <IntroScreen
-      setting={setting}
-      summary={summaryOf(setting)}
+      context={context}
+      summary={summaryOf(context)}
       size={
         brief.data && { count: totalOf(brief.data.rubric, 'marks'), of: 'Marks', minutes: brief.data.minutes }
       }

@@ -5,14 +5,14 @@ import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
-import type { Setting } from '../../../hooks/assessments/useAssessment';
+import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useQuizRun } from '../../../hooks/assessments/useQuizRun';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
 import { IconButton } from '../../kit/IconButton';
 import { Row } from '../../kit/Layout';
 import { ErrorNotice, Notice } from '../../kit/Notice';
-import { Screen } from '../../kit/Screen';
+import { Screen } from '../../shell/Screen';
 import { AnswerForm } from '../../questions/AnswerForm';
 import { ReportMistake } from '../../questions/ReportMistake';
 import { QuizBar } from './QuizBar';
@@ -26,8 +26,8 @@ function speechFor(question: ShownQuestion, visual: boolean): string {
   return [spokenQuestion(question), ...help].join('\n');
 }
 
-export function QuizRunner({ setting, draft }: { setting: Setting; draft: QuizDraft }) {
-  const quiz = useQuizRun(setting, draft);
+export function QuizRunner({ context, draft }: { context: AssessmentContext; draft: QuizDraft }) {
+  const quiz = useQuizRun(context, draft);
   const { questions, current, place, secondsLeft } = quiz;
   const { calculator } = useTeachingPlan();
   const scroll = useRef<ScrollView>(null);
@@ -113,7 +113,7 @@ export function QuizRunner({ setting, draft }: { setting: Setting; draft: QuizDr
           />
           <ReportMistake
             key={current.id}
-            courseId={setting.journey.outline.id}
+            courseId={context.livePathway.outline.id}
             part={{ kind: draft.paper.sealed ? 'sealed' : 'bank', id: current.shown.conceptId }}
             questionId={current.id}
           />

@@ -10,11 +10,11 @@ const WITH_MANAGER = 'Your manager will read your answer and decide. If you have
 const ALONE =
   'The mark will be shown as “needs review”. Nobody else reads your own work, so to get a new mark, improve your answer and submit it again. If you have passed, you keep your pass.';
 
-export function Dispute({ setting, attempt }: ResultProps) {
+export function Dispute({ context, attempt }: ResultProps) {
   const [open, setOpen] = useState(false);
   const [note, setNote] = useState('');
   const dispute = useDispute(attempt);
-  const assigned = setting.journey.pathway.assignment !== null;
+  const assigned = context.livePathway.pathway.assignment !== null;
   return (
     <>
       <Button kind="quiet" label="I think this mark is wrong" onPress={() => setOpen(true)} />

@@ -1,14 +1,17 @@
-import type { Setting } from '../../../hooks/assessments/useAssessment';
-import { useChoosePathway } from '../../../hooks/pathways/useChosenJourney';
+import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
+import { useChoosePathway } from '../../../hooks/pathways/useChosenPathway';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 
 /** Leaves a result: for the celebration if the pathway is now finished, and otherwise for its assessments. */
-export function Onward({ setting: { journey, ids } }: { setting: Setting }) {
+export function Onward({ context: { livePathway, ids } }: { context: AssessmentContext }) {
   const go = useGo();
   const choose = useChoosePathway();
   const { pathwayId, assessmentId } = ids;
-  if (journey.status === 'completed' && journey.pathway.requiredAssessmentIds.includes(assessmentId)) {
+  if (
+    livePathway.status === 'completed' &&
+    livePathway.pathway.requiredAssessmentIds.includes(assessmentId)
+  ) {
     return (
       <Button
         icon="flag"

@@ -1,6 +1,6 @@
 import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/record';
-import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
+import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { NewBadges } from '../../achievements/NewBadges';
 import { Announced } from '../../kit/Announced';
@@ -16,33 +16,33 @@ import { lookOf, REVIEW_REASONS } from '../attemptWords';
 import { MarkingWait } from './MarkingWait';
 
 export interface ResultProps {
-  setting: Setting;
+  context: AssessmentContext;
   attempt: Attempt;
 }
 
-export const isLatest = ({ setting, attempt }: ResultProps) => attempt.number >= nextNumberOf(setting) - 1;
+export const isLatest = ({ context, attempt }: ResultProps) => attempt.number >= nextNumberOf(context) - 1;
 
-export function spokenOutcome({ setting, attempt }: ResultProps): string {
+export function spokenOutcome({ context, attempt }: ResultProps): string {
   const score =
     attempt.score === null
       ? ''
-      : ` You scored ${attempt.score}%. The pass mark is ${setting.assessment.passMark}%.`;
+      : ` You scored ${attempt.score}%. The pass mark is ${context.assessment.passMark}%.`;
   return `${lookOf(attempt).label}.${score}`;
 }
 
-function detailOf({ setting, attempt }: ResultProps): string {
+function detailOf({ context, attempt }: ResultProps): string {
   const basis = basisOf(attempt);
   if (attempt.score === null) return attempt.decision ? BASIS_NAMES[basis] : `Attempt ${attempt.number}`;
   const marked = basis === 'self' ? 'For your reflection' : BASIS_NAMES[basis];
-  return `Pass mark ${setting.assessment.passMark}%\n${attempt.status === 'needsReview' ? 'Not final' : marked}`;
+  return `Pass mark ${context.assessment.passMark}%\n${attempt.status === 'needsReview' ? 'Not final' : marked}`;
 }
 
-function reviewAdvice({ setting, attempt }: ResultProps): string | null {
+function reviewAdvice({ context, attempt }: ResultProps): string | null {
   const { status, reviewReason } = attempt;
   if (status !== 'needsReview' || !reviewReason) return null;
-  if (!isLatest({ setting, attempt }))
+  if (!isLatest({ context, attempt }))
     return `${REVIEW_REASONS[reviewReason]} You have made another attempt since.`;
-  if (setting.journey.pathway.assignment) {
+  if (context.livePathway.pathway.assignment) {
     return `${REVIEW_REASONS[reviewReason]} It is with your manager now. You can keep learning while you wait.`;
   }
   if (reviewReason === 'signOff')
@@ -53,14 +53,14 @@ function reviewAdvice({ setting, attempt }: ResultProps): string | null {
 /** The top of every result: the score, the verdict and anything that the learner must know about it. */
 export function Outcome(props: ResultProps) {
   const { attempt } = props;
-  const { journey, assessment } = props.setting;
+  const { livePathway, assessment } = props.context;
   const { score, status, problem, decision } = attempt;
   const look = lookOf(attempt);
   const earned = Object.entries(useProgress().data?.summary.achievements ?? {});
   const badgeCodes = earned.flatMap(([code, at]) => (at === attempt.submittedAt ? code : []));
   const advice = reviewAdvice(props);
   const passStands =
-    ['failed', 'needsReview'].includes(status) && journey.progress.assessments[assessment.id]?.passedOn;
+    ['failed', 'needsReview'].includes(status) && livePathway.progress.assessments[assessment.id]?.passedOn;
   return (
     <>
       <Announced message={spokenOutcome(props)}>

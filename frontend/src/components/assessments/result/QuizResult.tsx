@@ -10,7 +10,7 @@ import { Card, ListCard } from '../../kit/Card';
 import { Row, Stack } from '../../kit/Layout';
 import { Loadable } from '../../kit/Loadable';
 import { ProgressBar } from '../../kit/ProgressBar';
-import { Screen } from '../../kit/Screen';
+import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
 import { AnswerReview } from './AnswerReview';
@@ -26,17 +26,17 @@ function markedHere(attempt: Attempt, bank: Question[], passMark: number): Attem
     : attempt;
 }
 
-export function QuizResult({ setting, attempt: stored }: ResultProps) {
-  const { ids, journey, assessment } = setting;
+export function QuizResult({ context, attempt: stored }: ResultProps) {
+  const { ids, livePathway, assessment } = context;
   const go = useGo();
-  const bank = useQuizBank(setting);
+  const bank = useQuizBank(context);
   const refused = useUnsentAttempts().some(({ item, attempt }) => attempt.id === stored.id && item.refusal);
   const questions = bank.data?.sealed === false ? bank.data.questions : [];
   const attempt = refused ? stored : markedHere(stored, questions, assessment.passMark);
 
   const mark = attempt.mark?.kind === 'quiz' ? attempt.mark : null;
   const outcomes = mark?.questions;
-  const topics = conceptRefs(journey.outline, assessment.conceptIds).flatMap(({ id, label }) => {
+  const topics = conceptRefs(livePathway.outline, assessment.conceptIds).flatMap(({ id, label }) => {
     const tally = mark?.concepts.find((concept) => concept.id === id);
     return tally ? [{ ...tally, label }] : [];
   });
@@ -51,7 +51,7 @@ export function QuizResult({ setting, attempt: stored }: ResultProps) {
       title="Quiz result"
       instruction="Read your result. Press a question to see its answer. Then use the button at the bottom."
       speech={[
-        spokenOutcome({ setting, attempt }),
+        spokenOutcome({ context, attempt }),
         ...topics.map(({ label, right, outOf }) => `${label}: ${right} out of ${outOf}.`),
       ].join('\n')}
       autoplay
@@ -60,11 +60,11 @@ export function QuizResult({ setting, attempt: stored }: ResultProps) {
         needsRetry ? (
           <Button icon="refresh" label="Try again" onPress={() => go.backTo('Assessment', ids)} />
         ) : (
-          <Onward setting={setting} />
+          <Onward context={context} />
         )
       }
     >
-      <Outcome setting={setting} attempt={attempt} />
+      <Outcome context={context} attempt={attempt} />
       {mark && (
         <Section
           title="By topic"
@@ -110,7 +110,7 @@ export function QuizResult({ setting, attempt: stored }: ResultProps) {
                       outcome={outcomes[questionId] ?? 'leftOut'}
                       topic={topics.find(({ id }) => id === question?.conceptId)?.label}
                       seed={attempt.id}
-                      courseId={journey.outline.id}
+                      courseId={livePathway.outline.id}
                     />
                   );
                 })}

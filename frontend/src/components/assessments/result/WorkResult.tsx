@@ -4,26 +4,26 @@ import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwn
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
-import { Screen } from '../../kit/Screen';
+import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
-import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
 import { Criteria, spokenCriteria } from './Criteria';
 import { Dispute } from './Dispute';
 import { HandedInWork } from './HandedInWork';
 import { Onward } from './Onward';
 import { isLatest, Outcome, spokenOutcome, type ResultProps } from './Outcome';
 
-export function WorkResult({ setting, attempt: stored }: ResultProps) {
-  const { ids, journey, assessment } = setting;
+export function WorkResult({ context, attempt: stored }: ResultProps) {
+  const { ids, livePathway, assessment } = context;
   const go = useGo();
   const files = useOwnFiles();
-  const brief = useBrief(setting);
+  const brief = useBrief(context);
   useFreeSentFiles(stored);
 
   const attempt = afterDispute(stored);
   const mark = attempt.mark?.kind === 'rubric' ? attempt.mark : null;
-  const withManager = attempt.status === 'needsReview' && journey.pathway.assignment !== null;
-  const latest = isLatest({ setting, attempt });
+  const withManager = attempt.status === 'needsReview' && livePathway.pathway.assignment !== null;
+  const latest = isLatest({ context, attempt });
   const nothingToDo = !latest || attempt.status === 'passed' || withManager || isWaiting(attempt);
   const missedMarks = mark?.criteria.some(({ marks, outOf }) => marks < outOf);
   const improve = {
@@ -36,12 +36,12 @@ export function WorkResult({ setting, attempt: stored }: ResultProps) {
     <Screen
       title={`${ASSESSMENT_LOOKS[assessment.type].name} result`}
       instruction="Read your result and what each part earned. Then use the button at the bottom."
-      speech={[spokenOutcome({ setting, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
+      speech={[spokenOutcome({ context, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
       autoplay
       back
-      footer={nothingToDo ? <Onward setting={setting} /> : <Button {...improve} />}
+      footer={nothingToDo ? <Onward context={context} /> : <Button {...improve} />}
     >
-      <Outcome setting={setting} attempt={attempt} />
+      <Outcome context={context} attempt={attempt} />
       {mark && (
         <Section title="Your marks">
           <Criteria mark={mark} />
@@ -58,7 +58,7 @@ export function WorkResult({ setting, attempt: stored }: ResultProps) {
               onPress={() => go.to('Revise', { conceptIds: assessment.conceptIds.join() })}
             />
           )}
-          {isOpenToDispute(attempt) && <Dispute setting={setting} attempt={attempt} />}
+          {isOpenToDispute(attempt) && <Dispute context={context} attempt={attempt} />}
         </Stack>
       )}
       <Section title="What you submitted">

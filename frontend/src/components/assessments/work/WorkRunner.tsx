@@ -4,7 +4,7 @@ import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
-import { nextNumberOf, type Setting } from '../../../hooks/assessments/useAssessment';
+import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useWorkDraft, type WorkDraft } from '../../../hooks/assessments/useDrafts';
 import { useEditable } from '../../../hooks/assessments/useEditable';
 import { useEvidence } from '../../../hooks/assessments/useEvidence';
@@ -14,10 +14,10 @@ import { Card } from '../../kit/Card';
 import { Chip } from '../../kit/Chip';
 import { Row } from '../../kit/Layout';
 import { ErrorNotice, Notice } from '../../kit/Notice';
-import { Screen } from '../../kit/Screen';
+import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { Sheet } from '../../kit/Sheet';
-import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
 import { ReportMistake } from '../../questions/ReportMistake';
 import { Bullets } from '../../kit/Bullets';
 import { EvidenceAdvice, EvidenceBox } from '../evidence/EvidenceBox';
@@ -39,7 +39,7 @@ function adviceFrom({ mark, decision, problem }: Partial<Attempt> = {}): string 
 }
 
 interface WorkRunnerProps {
-  setting: Setting;
+  context: AssessmentContext;
   brief: Brief;
   saved: WorkDraft | null;
   /** Newest first. With no draft, the work starts from the latest, so that it can be improved. */
@@ -47,9 +47,9 @@ interface WorkRunnerProps {
 }
 
 /** Where a scenario, portfolio or practical is done. */
-export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps) {
+export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps) {
   const { newId } = useServices();
-  const { save } = useWorkDraft(setting.ids);
+  const { save } = useWorkDraft(context.ids);
   const [draft, edit] = useEditable<WorkDraft>(() => {
     // The app may have closed between handing a draft in and clearing it.
     if (saved && !attempts.some(({ id }) => id === saved.id)) return saved;
@@ -57,7 +57,7 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
     return { id: newId(), note: '', texts, stepsDone, evidence };
   }, save);
   const editor = useEvidence(draft, edit, attempts);
-  const { handIn, busy, error } = useHandIn(setting, () => save(null));
+  const { handIn, busy, error } = useHandIn(context, () => save(null));
   const [sheet, setSheet] = useState<'rubric' | 'missing' | null>(null);
 
   const prompts = promptsOf(brief);
@@ -68,7 +68,7 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
   const submit = () =>
     missing.length > 0
       ? setSheet('missing')
-      : handIn({ ...draft, number: nextNumberOf(setting), briefVersion: briefVersionOf(brief) });
+      : handIn({ ...draft, number: nextNumberOf(context), briefVersion: briefVersionOf(brief) });
 
   return (
     <Screen
@@ -88,7 +88,7 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
         </>
       }
     >
-      <TaskCard title={setting.assessment.title} brief={brief} />
+      <TaskCard title={context.assessment.title} brief={brief} />
       {!!advice && <Notice icon="arrow-up-circle" title="From your last attempt" message={advice} />}
       {brief.type === 'portfolio' && (
         <Section title="Your evidence" detail="Add at least one piece. Here are some ideas.">
@@ -116,7 +116,7 @@ export function WorkRunner({ setting, brief, saved, attempts }: WorkRunnerProps)
         </Row>
         <Answers prompts={prompts} texts={draft.texts} onChange={(texts) => edit({ texts })} />
       </Section>
-      <ReportMistake courseId={setting.journey.outline.id} part={{ kind: 'brief', id: brief.id }} />
+      <ReportMistake courseId={context.livePathway.outline.id} part={{ kind: 'brief', id: brief.id }} />
 
       {sheet === 'rubric' && (
         <Sheet title="How it is marked" onClose={close}>

@@ -6,7 +6,7 @@ import { distinctGoals } from '@stepwell/domain/goals/suggestions';
 import { useState } from 'react';
 import { useCloseJobs } from '../../../hooks/goals/useCatalogue';
 import { useGo } from '../../../navigation/useGo';
-import { useIsShowing } from '../../../navigation/useIsShowing';
+import { useIsShowing } from '../../kit/useIsShowing';
 import { Card } from '../../kit/Card';
 import { Row } from '../../kit/Layout';
 import { Chevron, RowBody } from '../../kit/ListRow';

@@ -49,14 +49,14 @@ export function GapCard({ goal, gap }: { goal: Goal; gap: Gap }) {
         </Stack>
       </Row>
       <Row wrap gap="sm">
-        {(['shown', 'said', 'toLearn'] as const).map((standing) => {
-          const { words, icon, tone } = STANDING_LOOKS[standing];
+        {(['shown', 'said', 'toLearn'] as const).map((holding) => {
+          const { words, icon, tone } = STANDING_LOOKS[holding];
           return (
             <Tag
-              key={standing}
+              key={holding}
               icon={icon}
               hue={tone === 'quiet' ? 'neutral' : tone}
-              label={`${words}: ${gap[standing]}`}
+              label={`${words}: ${gap[holding]}`}
             />
           );
         })}

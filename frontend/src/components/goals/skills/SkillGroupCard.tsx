@@ -1,5 +1,5 @@
 import type { SkillGroup } from '@stepwell/domain/goals/gap';
-import { standingOf, type Holdings } from '@stepwell/domain/goals/holdings';
+import { holdingOf, type Holdings } from '@stepwell/domain/goals/holdings';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { useFirstFew } from '../../../hooks/app/useFirstFew';
@@ -41,7 +41,7 @@ export function SkillGroupCard({
           <SkillRow
             key={skill.id}
             skill={skill}
-            standing={standingOf(skill.id, holdings)}
+            holding={holdingOf(skill.id, holdings)}
             onTick={onTick}
             onOpen={() => go.to('SkillDetail', { skillId: skill.id })}
           />

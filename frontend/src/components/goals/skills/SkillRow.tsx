@@ -1,4 +1,4 @@
-import type { Standing } from '@stepwell/domain/goals/holdings';
+import type { Holding } from '@stepwell/domain/goals/holdings';
 import { StyleSheet, View } from 'react-native';
 import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { radius, space } from '../../../theme/metrics';
@@ -14,19 +14,19 @@ export const STANDING_LOOKS = {
   shown: { words: 'Shown', icon: 'ribbon', tone: 'good' },
   said: { words: 'You said', icon: 'checkbox', tone: 'blue' },
   toLearn: { words: 'To learn', icon: 'square-outline', tone: 'quiet' },
-} as const satisfies Record<Standing, { words: string; icon: IconName; tone: Tone }>;
+} as const satisfies Record<Holding, { words: string; icon: IconName; tone: Tone }>;
 
 interface SkillRowProps {
   skill: { id: string; name: string };
-  standing: Standing;
+  holding: Holding;
   onTick: TickSkills;
   onOpen?: () => void;
 }
 
 /** A skill that has been shown has no tick box, because the learner's word cannot undo a result. */
-export function SkillRow({ skill: { id, name }, standing, onTick, onOpen }: SkillRowProps) {
+export function SkillRow({ skill: { id, name }, holding, onTick, onOpen }: SkillRowProps) {
   const { cramped } = useTheme();
-  const { words, icon, tone } = STANDING_LOOKS[standing];
+  const { words, icon, tone } = STANDING_LOOKS[holding];
   const mark = <Icon name={icon} size={24} tone={tone} />;
   // Large text needs the whole width, so the mark and the button move under the name.
   const body = (
@@ -45,16 +45,16 @@ export function SkillRow({ skill: { id, name }, standing, onTick, onOpen }: Skil
   );
   return (
     <Row gap="none">
-      {standing === 'shown' ? (
+      {holding === 'shown' ? (
         <View accessible style={styles.body}>
           {body}
         </View>
       ) : (
         <Touchable
           role="checkbox"
-          aria-checked={standing === 'said'}
+          aria-checked={holding === 'said'}
           label={spokenLine(name, words)}
-          onPress={() => onTick([id], standing !== 'said')}
+          onPress={() => onTick([id], holding !== 'said')}
           style={styles.body}
         >
           {body}

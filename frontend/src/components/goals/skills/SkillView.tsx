@@ -1,6 +1,6 @@
 import type { SkillDetail } from '@stepwell/domain/catalogue/detail';
 import { countOf } from '@stepwell/domain/core/wording';
-import { standingOf } from '@stepwell/domain/goals/holdings';
+import { holdingOf } from '@stepwell/domain/goals/holdings';
 import { useHoldings, useTickSkills } from '../../../hooks/goals/useHoldings';
 import { useGo } from '../../../navigation/useGo';
 import { ListCard } from '../../kit/Card';
@@ -38,7 +38,7 @@ export function SkillView({ skill }: { skill: SkillDetail }) {
             <ListCard>
               <SkillRow
                 skill={{ id, name: held.has(id) ? 'You have this skill' : 'Tick if you can already do this' }}
-                standing={standingOf(id, held)}
+                holding={holdingOf(id, held)}
                 onTick={onTick}
               />
             </ListCard>

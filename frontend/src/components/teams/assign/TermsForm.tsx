@@ -9,7 +9,7 @@ import { Chip } from '../../kit/Chip';
 import { Choice } from '../../kit/Choice';
 import { Row, Stack } from '../../kit/Layout';
 import { Section } from '../../kit/Section';
-import { ASSESSMENT_LOOKS } from '../../pathway/assessmentLooks';
+import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
 import { renewalPeriod } from '../teamWords';
 import { DueDateField, PeopleField } from './TermFields';
 

@@ -13,7 +13,7 @@ import { Touchable } from '../../kit/Touchable';
 import { Initials } from '../Initials';
 import { WAITING } from '../StandingCard';
 import { STATUS_LOOKS, StatusTag } from '../StatusTag';
-import { isRenewing, percent, shortDate } from '../teamWords';
+import { isRenewing, scoreInWords, shortDate } from '../teamWords';
 import type { Arranging } from './StandingControls';
 
 interface Column {
@@ -66,7 +66,7 @@ function Progress({ row }: { row: StandingRow }) {
           <ProgressBar label={`${name}: progress`} share={progress / 100} hue={STATUS_LOOKS[status].hue} />
         </Stack>
         <Text variant="small" style={{ minWidth: 44 }}>
-          {percent(progress)}
+          {scoreInWords(progress)}
         </Text>
       </Row>
       {note && (
@@ -82,7 +82,7 @@ const COLUMNS: Column[] = [
   { title: 'Name', sort: 'sortName', flex: 26, cell: (row, open) => <Who row={row} onPress={open} /> },
   { title: 'Status', flex: 13, cell: (row) => <StatusTag status={row.status} /> },
   { title: 'Progress', sort: 'progress', flex: 15, cell: (row) => <Progress row={row} /> },
-  { title: 'Score', sort: 'score', flex: 8, cell: (row) => <Figure text={percent(row.score)} /> },
+  { title: 'Score', sort: 'score', flex: 8, cell: (row) => <Figure text={scoreInWords(row.score)} /> },
   { title: 'Attempts', sort: 'attempts', flex: 10, cell: (row) => <Figure text={`${row.attempts}`} /> },
   {
     title: 'Completed',

@@ -1,4 +1,4 @@
-import type { CharacterId } from '@stepwell/domain/tutor/characterId';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import type { Drawing } from './drawing';
 import { analyst } from './analyst';
 import { apprentice } from './apprentice';
@@ -13,7 +13,7 @@ import { navigator } from './navigator';
 import { questioner } from './questioner';
 import { storyteller } from './storyteller';
 
-export const DRAWINGS: Record<CharacterId, Drawing> = {
+export const DRAWINGS: Record<TutorId, Drawing> = {
   analyst,
   apprentice,
   artist,

@@ -1,0 +1,97 @@
+import { accountSchema } from '@stepwell/domain/account/account';
+import { adjustmentsFor } from '@stepwell/domain/adaptation/adjustments';
+import { planTeaching, STANDARD_PLAN } from '@stepwell/domain/adaptation/planTeaching';
+import type { InputOf } from '@stepwell/domain/core/callable';
+import { Failure, isFailure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
+import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { PROFILE_PATH, profileSchema } from '@stepwell/domain/profile/profile';
+import { NO_PROGRESS, summarySchema } from '@stepwell/domain/progress/state';
+import { isRight } from '@stepwell/domain/questions/score';
+import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
+import type { tutorReply } from '@stepwell/domain/tutors/tutorReply';
+import type { TutorSlots } from '@stepwell/prompts/tutorReply';
+import type { Firestore } from 'firebase-admin/firestore';
+import { readGoalDetail } from '../catalogue/reader';
+import { ownRef, parsed, userRef } from '../core/documents';
+import { readOutline, readParts, readPracticeQuestions } from '../courses/store';
+import { progressRefs } from '../progress/records';
+
+type Input = InputOf<typeof tutorReply>;
+
+const RECENT_MISTAKES = 3;
+
+/** Looks up everything that the ids stand for. Nothing in the result says who the learner is. */
+export async function gatherSlots(db: Firestore, uid: string, input: Input): Promise<TutorSlots> {
+  const [{ displayName, adjustments }, topic, lesson, questions] = await Promise.all([
+    readLearner(db, uid),
+    readTopic(db, uid, input),
+    readLesson(db, input),
+    readQuestionsById(db, input),
+  ]);
+  const anonymous = (text: string) => withoutPersonalDetails(text, displayName);
+  const question = questions.get(input.asked?.questionId ?? '');
+  if (input.asked && !question)
+    throw new Failure('notFound', 'The tutor can only help with practice questions.');
+
+  const mistakes = input.answers.flatMap(({ questionId, response }) => {
+    const tried = questions.get(questionId);
+    return tried && !isRight(tried, response)
+      ? { question: tried.prompt, answered: response.map(anonymous) }
+      : [];
+  });
+  return {
+    characterId: input.characterId,
+    topic,
+    lesson,
+    asked: input.asked && question ? { ...input.asked, question } : null,
+    adjustments,
+    mistakes: mistakes.slice(-RECENT_MISTAKES),
+    messages: input.messages.map(({ role, text }) => ({ role, text: anonymous(text) })),
+  };
+}
+
+async function readLearner(db: Firestore, uid: string) {
+  const records = await db.getAll(
+    userRef(db, uid),
+    ownRef(db, uid, PROFILE_PATH),
+    progressRefs(db, uid).summary,
+  );
+  const account = parsed(accountSchema, records[0]);
+  if (!account) throw new Failure('signedOut', MESSAGES.signInAgain);
+  const profile = parsed(profileSchema, records[1]);
+  const { learner } = parsed(summarySchema, records[2]) ?? NO_PROGRESS.summary;
+  const plan = profile ? planTeaching(profile, learner).plan : STANDARD_PLAN;
+  const jobTitle = plan.careerJobId ? await findJobTitle(db, plan.careerJobId) : undefined;
+  return { displayName: account.displayName, adjustments: adjustmentsFor(plan, jobTitle) };
+}
+
+/** The tutor carries on without a job that has left the catalogue. */
+async function findJobTitle(db: Firestore, goalRef: string) {
+  try {
+    return (await readGoalDetail(db, { goalType: 'job', goalRef })).title;
+  } catch (error) {
+    if (isFailure(error)) return undefined;
+    throw error;
+  }
+}
+
+async function readTopic(db: Firestore, uid: string, { pathwayId, courseId }: Input) {
+  const pathway = pathwayId && parsed(pathwaySchema, await ownRef(db, uid, pathwayPath(pathwayId)).get());
+  // A concept can still be revised after its pathway has been removed.
+  return pathway && pathway.courseId === courseId ? pathway.title : (await readOutline(db, courseId)).title;
+}
+
+async function readLesson(db: Firestore, { courseId, lessonId }: Input) {
+  if (!lessonId) return null;
+  const [part] = await readParts(db, courseId, [{ kind: 'lesson', id: lessonId }]);
+  if (!part) throw new Failure('notFound', 'That lesson is not in this course.');
+  return part.lesson;
+}
+
+/** Only open banks are read, so no sealed question can reach the tutor. */
+async function readQuestionsById(db: Firestore, { courseId, asked, answers }: Input) {
+  const conceptIds = [...answers, ...(asked ? [asked] : [])].map(({ conceptId }) => conceptId);
+  const questions = await readPracticeQuestions(db, courseId, conceptIds);
+  return new Map(questions.map((question) => [question.id, question]));
+}

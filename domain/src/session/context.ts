@@ -1,0 +1,106 @@
+import type { PracticeContext } from '../adaptation/practice';
+import { blocksOf, type Lesson } from '../courses/lesson';
+import { conceptsOf, type CourseOutline } from '../courses/outline';
+import type { CoursePart } from '../courses/part';
+import type { MappedLesson } from '../pathways/courseMap';
+import { markAnswer } from '../progress/sessionEvent';
+import type { Progress } from '../progress/state';
+import type { Question } from '../questions/question';
+import { stageOf, type Session } from './state';
+
+const MOST_KEY_POINTS = 8;
+
+/** The course, and how far through it the learner was when the session opened. */
+export interface Course {
+  outline: CourseOutline;
+  /** The lessons that are not locked, in the learner's order. */
+  lessons: MappedLesson[];
+  lastLessonId: string | null;
+}
+
+/** Everything outside a session that decides what comes next in it. */
+export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | 'learner' | 'weights'> {
+  concepts: Progress['concepts'];
+  /** The lessons and banks that have arrived so far. */
+  parts: CoursePart[];
+  /** The parts for going over earlier concepts are worth waiting for. */
+  awaitsRevision: boolean;
+}
+
+export function markedAnswersOf({ asked }: Session) {
+  return asked.map(({ answer, question }) => markAnswer(answer, question));
+}
+
+export function practiceContextOf(
+  session: Session,
+  { plan, learner, concepts, weights }: SessionContext,
+): PracticeContext {
+  return { plan, learner, concepts, weights, answers: markedAnswersOf(session), now: session.lastActiveAt };
+}
+
+export function conceptIn({ outline }: Pick<Course, 'outline'>, conceptId: string) {
+  return conceptsOf(outline).find(({ id }) => id === conceptId);
+}
+
+export function lessonIn({ parts }: SessionContext, lessonId: string | null): Lesson | undefined {
+  return parts
+    .flatMap((part) => (part.kind === 'lesson' ? part.lesson : []))
+    .find(({ id }) => id === lessonId);
+}
+
+export function currentLesson(session: Session, context: SessionContext): Lesson | undefined {
+  const stage = stageOf(session);
+  return lessonIn(context, stage?.kind === 'lesson' ? stage.id : null);
+}
+
+/** The latest recaps. A study guide's lesson may have none, and then its explanation serves. */
+export function keyPointsOf(lessons: Lesson[]): string[] {
+  const recaps = lessons.flatMap((lesson) => blocksOf(lesson, 'recap')).flatMap(({ points }) => points);
+  const explained = lessons
+    .flatMap((lesson) => blocksOf(lesson, 'explanation'))
+    .flatMap((block) => block.text);
+  return (recaps.length > 0 ? recaps : explained).slice(-MOST_KEY_POINTS);
+}
+
+export function isBehind({ id, state }: MappedLesson, { finishedLessonIds }: Session): boolean {
+  return state !== 'toLearn' || finishedLessonIds.includes(id);
+}
+
+/** The lessons of a concept that the learner has had, as far as they are on the device. */
+export function taughtLessons(conceptId: string, session: Session, context: SessionContext): Lesson[] {
+  return context.lessons
+    .filter((lesson) => lesson.conceptId === conceptId && isBehind(lesson, session))
+    .flatMap(({ id }) => lessonIn(context, id) ?? []);
+}
+
+function bankOf(conceptId: string, { parts }: SessionContext): Question[] {
+  const banks = parts.flatMap((part) => (part.kind === 'bank' ? [part.questions] : []));
+  return banks.find(([first]) => first?.conceptId === conceptId) ?? [];
+}
+
+export function questionsOf(lesson: Lesson, context: SessionContext): Question[] {
+  const lists = blocksOf(lesson, 'question').map(({ questionIds }) => questionIds);
+  return bankOf(lesson.conceptId, context).filter(({ id }) =>
+    lists.some((list) => list.length === 0 || list.includes(id)),
+  );
+}
+
+/** A bank covers all of its concept's lessons, and nobody is asked about a lesson that they have not had. */
+export function taughtQuestions(conceptId: string, session: Session, context: SessionContext): Question[] {
+  const isPartway = context.lessons.some(
+    (lesson) => lesson.conceptId === conceptId && !isBehind(lesson, session),
+  );
+  if (!isPartway) return bankOf(conceptId, context);
+  return [
+    ...new Set(taughtLessons(conceptId, session, context).flatMap((lesson) => questionsOf(lesson, context))),
+  ];
+}
+
+/** The lesson that taught what a question asks. */
+export function lessonBehind(question: Question, session: Session, context: SessionContext): Lesson | null {
+  return (
+    [currentLesson(session, context), ...taughtLessons(question.conceptId, session, context)].find(
+      (lesson) => lesson && questionsOf(lesson, context).some(({ id }) => id === question.id),
+    ) ?? null
+  );
+}

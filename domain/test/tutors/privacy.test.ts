@@ -1,0 +1,47 @@
+import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+it.each([
+  ['Siân O’Neill', "I'm siân o'neill, sian@example.com", "I'm [name], [email]"],
+  ['Siân O’Neill', 'sian here', '[name] here'],
+  ['Sam Taylor', 'Is Sam’s sample the same?', 'Is [name]’s sample the same?'],
+  ['Will Cook', 'Will it pass if I cook it?', 'Will it pass if I cook it?'],
+  ['Will Cook', 'im will. Thanks, Will', 'im [name]. Thanks, [name]'],
+  ['Sam', 'my name is Samantha', 'my name is [name]'],
+  ['Sam', 'Do I add 3 and 4?', 'Do I add 3 and 4?'],
+])('for %s, turns "%s" into "%s"', (name, typed, sent) => {
+  expect(withoutPersonalDetails(typed, name)).toBe(sent);
+});
+
+it.each([
+  'ADHD',
+  'a.d.h.d',
+  'AuDHD',
+  'dyslexia',
+  'dislexic',
+  'dyslexsia',
+  'autistic',
+  'Autism',
+  'dyscalculia',
+  'discalcula',
+  'Aspergers',
+])('removes "%s"', (condition) => {
+  expect(withoutPersonalDetails(`I have ${condition} so go slowly`, 'Sam')).toBe(
+    'I have [a condition] so go slowly',
+  );
+});
+
+it('treats any name as text, never as a pattern', () => {
+  fc.assert(fc.property(fc.string(), (name) => withoutPersonalDetails('3 + 4 = 7?', name) === '3 + 4 = 7?'));
+});
+
+it('keeps a condition that the task is about, unless the learner claims it', () => {
+  expect(
+    withoutPersonalDetails(
+      'I am autistic. Noise can distress autistic people.',
+      'Sam',
+      'Support a man with autism.',
+    ),
+  ).toBe('I am [a condition]. Noise can distress autistic people.');
+});

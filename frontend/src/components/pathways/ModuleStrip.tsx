@@ -1,0 +1,51 @@
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { Fragment } from 'react';
+import { View } from 'react-native';
+import { useTheme } from '../../theme/useTheme';
+import { Icon } from '../kit/Icon';
+import { Row } from '../kit/Layout';
+import { hueOfModule, shareOfModule } from './moduleLooks';
+import { ModuleMarker } from './ModuleMarker';
+
+const STOPS_SHOWN = 4;
+
+/** The pathway as one line of pictures: the stops round the learner's place, then the finish. */
+export function ModuleStrip({ livePathway }: { livePathway: LivePathway }) {
+  const { colours } = useTheme();
+  const { modules } = livePathway.courseMap;
+  const done = modules.filter(({ status }) => status === 'done').length;
+  const first = Math.max(
+    0,
+    Math.min(modules.findIndex(({ status }) => status !== 'done') - 1, modules.length - STOPS_SHOWN),
+  );
+  return (
+    <Row accessible role="img" aria-label={`${done} of ${modules.length} modules done`} gap="xs">
+      {modules.slice(first, first + STOPS_SHOWN).map((module) => {
+        const hue = hueOfModule(livePathway, module.id);
+        return (
+          <Fragment key={module.id}>
+            <ModuleMarker status={module.status} hue={hue} />
+            <View
+              style={{
+                flex: 1,
+                height: 4,
+                borderRadius: 2,
+                overflow: 'hidden',
+                backgroundColor: colours.raised,
+              }}
+            >
+              <View
+                style={{
+                  height: 4,
+                  width: `${100 * shareOfModule(module)}%`,
+                  backgroundColor: colours.hues[hue].ink,
+                }}
+              />
+            </View>
+          </Fragment>
+        );
+      })}
+      <Icon name="flag" size={24} tone="amber" />
+    </Row>
+  );
+}

@@ -1,0 +1,39 @@
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { lessonsCovered, nextAssessment } from '@stepwell/domain/pathways/nextAssessment';
+import { useGo } from '../../../navigation/useGo';
+import { ListCard } from '../../kit/Card';
+import { ListRow } from '../../kit/ListRow';
+import { ProgressBar } from '../../kit/ProgressBar';
+
+const LOOK = { icon: 'ribbon', hue: 'good', title: 'Next assessment' } as const;
+
+export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway | undefined }) {
+  const go = useGo();
+  const started = livePathway && livePathway.status !== 'draft';
+  const assessment = started && nextAssessment(livePathway);
+  return (
+    <ListCard>
+      {assessment ? (
+        <ListRow
+          {...LOOK}
+          detail={assessment.title}
+          onPress={() =>
+            go.to('Assessment', { pathwayId: livePathway.pathway.id, assessmentId: assessment.id })
+          }
+        >
+          <ProgressBar
+            label="Lessons done for this assessment"
+            hue="good"
+            share={lessonsCovered(livePathway, assessment)}
+          />
+        </ListRow>
+      ) : (
+        <ListRow
+          {...LOOK}
+          detail={started ? 'You have passed them all.' : 'These come with your pathway.'}
+          onPress={() => go.to('Assessments')}
+        />
+      )}
+    </ListCard>
+  );
+}

@@ -1,0 +1,101 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
+import { whenInWords } from '@stepwell/domain/core/dateWords';
+import { countOf } from '@stepwell/domain/core/wording';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { TUTORS } from '@stepwell/domain/tutors/tutors';
+import { useToday } from '../../../hooks/app/useToday';
+import { useNextAction } from '../../../hooks/pathways/useNextAction';
+import { useGo } from '../../../navigation/useGo';
+import { radius, space } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+import { Button } from '../../kit/Button';
+import { HeroCard } from '../../kit/Card';
+import { Row, Stack } from '../../kit/Layout';
+import { Text } from '../../kit/Text';
+import { Touchable } from '../../kit/Touchable';
+import { describeDeadline, describeStanding } from '../pathwayWords';
+import { TutorPortrait } from '../../tutors/TutorPortrait';
+
+const NO_GOAL = {
+  lead: 'Your next step',
+  headline: 'What could you become?',
+  detail: 'Search for a job, a qualification or a skill.',
+};
+
+export function describeToday(livePathway: LivePathway | undefined, today: LocalDate): typeof NO_GOAL {
+  if (!livePathway) return NO_GOAL;
+  const { pathway, status, segments, dueToday, progress, nextDate } = livePathway;
+  const deadline = describeDeadline(livePathway, today);
+  const segment = segments[0];
+  if (status !== 'active' || !segment)
+    return { lead: describeStanding(livePathway, today), headline: pathway.title, detail: deadline ?? '' };
+
+  const rest = progress.lastStudied?.date === today ? 'Done for today' : 'Rest day';
+  return {
+    lead:
+      dueToday > 0
+        ? `Today · ${countOf(segment.estMinutes, 'minute')}`
+        : `${rest} · next ${whenInWords(nextDate, today)}`,
+    headline: segment.lessons[0]?.title ?? pathway.title,
+    detail: [pathway.title, deadline].filter(Boolean).join('\n'),
+  };
+}
+
+function Words({ lead, headline, detail }: typeof NO_GOAL) {
+  return (
+    <Stack grow gap="xs">
+      <Text variant="label" tone="onFill">
+        {lead}
+      </Text>
+      <Text variant={headline.length > 40 ? 'heading' : 'title'} tone="onFill" level={3}>
+        {headline}
+      </Text>
+      {!!detail && (
+        <Text variant="small" tone="onFill">
+          {detail}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
+  const today = useToday();
+  const go = useGo();
+  const { cramped } = useTheme();
+  const action = useNextAction(livePathway);
+  const { id, characterId } = livePathway.pathway;
+  const tutor = TUTORS[characterId].name;
+  return (
+    <HeroCard>
+      <Row align="flex-start">
+        <Words {...describeToday(livePathway, today)} />
+        {!cramped && (
+          <Touchable
+            label={`${tutor} is your tutor. Choose a tutor`}
+            onPress={() => go.to('Tutors', { pathwayId: id })}
+            style={{ gap: space.xs, borderRadius: radius.sm }}
+          >
+            <TutorPortrait id={characterId} size={72} />
+            <Text variant="caption" tone="onFill" centred>
+              {tutor}
+            </Text>
+          </Touchable>
+        )}
+      </Row>
+      <Button kind="onHero" {...action} />
+    </HeroCard>
+  );
+}
+
+export function FindGoalCard() {
+  const go = useGo();
+  return (
+    <HeroCard>
+      <Row>
+        <Words {...NO_GOAL} />
+      </Row>
+      <Button kind="onHero" icon="search" label="Find a goal" onPress={() => go.to('GoalSearch')} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,61 @@
+import { daysBetween, type LocalDate } from '@stepwell/domain/core/dates';
+import { dayInWords, WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
+import { countOf, listOf } from '@stepwell/domain/core/wording';
+import { smallestChangeToFit } from '@stepwell/domain/pathways/fitDeadline';
+import type { Plan } from '@stepwell/domain/pathways/pathway';
+import { projectedEnd, type Rhythm } from '@stepwell/domain/pathways/schedule';
+import { useToday } from '../../../hooks/app/useToday';
+import { Notice } from '../../kit/Notice';
+
+function describeChange(from: Rhythm, to: Rhythm): string {
+  const newDays = WEEKDAY_NAMES.filter(
+    (_, index) => to.weekdays.includes(index + 1) && !from.weekdays.includes(index + 1),
+  );
+  const changes = [
+    newDays.length > 0 && `add ${listOf(newDays)}`,
+    to.sessionMinutes !== from.sessionMinutes && `use ${to.sessionMinutes}-minute sessions`,
+    to.pace !== from.pace && `choose ${to.pace} pace`,
+  ];
+  return listOf(changes.filter((change) => change !== false));
+}
+
+interface DeadlineCheckProps {
+  deadline: LocalDate;
+  rhythm: Rhythm;
+  minutesLeft: number;
+  lengths: Plan['sessionMinutes'][];
+  onChange: (rhythm: Rhythm) => void;
+}
+
+/** Says whether the plan finishes in time, and offers the smallest change that would. */
+export function DeadlineCheck({ deadline, rhythm, minutesLeft, lengths, onChange }: DeadlineCheckProps) {
+  const today = useToday();
+  if (rhythm.weekdays.length === 0) return null;
+  if (deadline < today)
+    return <Notice kind="warning" message="That date has passed. Your plan still works without it." />;
+
+  const spare = daysBetween(projectedEnd(today, minutesLeft, rhythm), deadline);
+  if (spare >= 0) {
+    const when = spare === 0 ? 'on the day' : `${countOf(spare, 'day')} before it`;
+    return <Notice kind="good" title="Your plan fits" message={`You would finish ${when}.`} />;
+  }
+
+  const title = `This plan ends ${countOf(-spare, 'day')} too late`;
+  const fitting = smallestChangeToFit(rhythm, { today, deadline, minutesLeft }, lengths);
+  if (!fitting)
+    return (
+      <Notice
+        kind="warning"
+        title={title}
+        message="No plan finishes by then. Put the modules that you need most at the top."
+      />
+    );
+  return (
+    <Notice
+      kind="warning"
+      title={title}
+      message={`To finish on ${dayInWords(projectedEnd(today, minutesLeft, fitting), today)}, ${describeChange(rhythm, fitting)}.`}
+      action={{ label: 'Make this change', onPress: () => onChange(fitting) }}
+    />
+  );
+}

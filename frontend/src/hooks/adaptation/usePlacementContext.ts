@@ -1,0 +1,37 @@
+import type { CourseOutline } from '@stepwell/domain/courses/outline';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
+import type { LogContext } from '@stepwell/domain/progress/sessionEvent';
+import { progressOn, type Progress } from '@stepwell/domain/progress/state';
+import { loadingFrom, type Loading } from '../../utils/loading';
+import { useCourseParts } from '../courses/useCourseParts';
+import { useOutline } from '../courses/useOutline';
+import { useOpenPathways } from '../pathways/usePathways';
+import { useProgress } from '../progress/useProgress';
+
+function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress: Progress) {
+  if (!pathway) return (conceptId: string) => !progress.concepts[conceptId]?.shownOn;
+  const lessons = courseMapOf(outline, pathway, progressOn(progress, pathway.id)).modules.flatMap(
+    (module) => module.lessons,
+  );
+  return (conceptId: string) =>
+    lessons.some((lesson) => lesson.conceptId === conceptId && lesson.state === 'toLearn');
+}
+
+/** Only skills that are still to learn are asked about, so a second check goes on to the rest. */
+export function usePlacementContext(courseId: string, pathwayId?: string): Loading<LogContext> {
+  const outline = useOutline(courseId);
+  const parts = useCourseParts(courseId, [{ kind: 'placement', id: courseId }]);
+  const pathways = useOpenPathways();
+  const progress = useProgress();
+  const sources = [outline, parts, pathways, progress];
+  if (!outline.data || !parts.data || !pathways.data || !progress.data)
+    return loadingFrom<LogContext>(sources, undefined);
+
+  const pathway = pathways.data.find((open) => open.id === pathwayId && open.courseId === courseId) ?? null;
+  const isToLearn = stillToLearn(outline.data, pathway, progress.data);
+  const questions = parts.data
+    .flatMap((part) => part.questions)
+    .filter(({ conceptId }) => isToLearn(conceptId));
+  return loadingFrom(sources, { outline: outline.data, pathway, questions });
+}

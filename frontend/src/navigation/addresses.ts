@@ -1,0 +1,69 @@
+import type { ScreenName } from './params';
+
+export interface Address {
+  /** Its place on the web. Parameters are strings, so that every screen can be reloaded or bookmarked. */
+  path: string;
+  /** Shown in the browser's tab. */
+  title: string;
+}
+
+export const ADDRESSES: Record<ScreenName, Address> = {
+  Home: { path: '', title: 'Home' },
+  Pathway: { path: 'pathway', title: 'Pathway' },
+  Plan: { path: 'plan/:pathwayId', title: 'Your plan' },
+
+  Discover: { path: 'discover', title: 'Discover' },
+
+  GoalSearch: { path: 'goals', title: 'Find a goal' },
+  GoalDetail: { path: 'goals/:goalType/:goalRef', title: 'Goal' },
+  SkillDetail: { path: 'skills/:skillId', title: 'Skill' },
+  CompareGoals: { path: 'compare/:goalType/:goalRef', title: 'Compare goals' },
+  CareerChange: { path: 'career', title: 'Change career' },
+  PastJob: { path: 'career/:goalRef', title: 'Past job' },
+
+  HowILearn: { path: 'how-i-learn', title: 'How I learn' },
+  EditProfile: { path: 'profile/:part', title: 'Your profile' },
+  Puzzles: { path: 'puzzles/:strength', title: 'Extra round' },
+  Placement: { path: 'skills-check/:courseId', title: 'Skills check' },
+
+  Session: { path: 'session/:pathwayId', title: 'Session' },
+  Revise: { path: 'revise/:conceptIds', title: 'Revise' },
+  SessionSummary: { path: 'summary', title: 'Session summary' },
+
+  Tutors: { path: 'tutors', title: 'Choose your tutor' },
+
+  Assessments: { path: 'assessments', title: 'Assessments' },
+  Assessment: { path: 'assessment/:pathwayId/:assessmentId', title: 'Assessment' },
+  Attempt: { path: 'assessment/:pathwayId/:assessmentId/attempt', title: 'Your attempt' },
+  AttemptResult: { path: 'assessment/:pathwayId/:assessmentId/result/:attemptId', title: 'Your result' },
+  Record: { path: 'record', title: 'My record' },
+  PathwayComplete: { path: 'finished/:pathwayId', title: 'Pathway finished' },
+
+  MindPalace: { path: 'mind-palace', title: 'Mind Palace' },
+
+  Achievements: { path: 'achievements', title: 'Achievements' },
+
+  Teams: { path: 'teams', title: 'Teams' },
+  JoinTeam: { path: 'teams/join', title: 'Join a team' },
+  Membership: { path: 'teams/member/:teamId', title: 'Your team' },
+  Team: { path: 'teams/manage/:teamId', title: 'Team' },
+  TeamSettings: { path: 'teams/manage/:teamId/settings', title: 'Team settings' },
+  ChooseTraining: { path: 'teams/manage/:teamId/assign', title: 'Choose training' },
+  AssignTraining: { path: 'teams/manage/:teamId/assign/:goalType/:goalRef', title: 'Assign training' },
+  ReviewWork: { path: 'teams/manage/:teamId/review/:reviewId', title: 'Review work' },
+  TeamExport: { path: 'teams/manage/:teamId/export', title: 'Export' },
+
+  Settings: { path: 'settings', title: 'Settings' },
+  Downloads: { path: 'settings/downloads', title: 'Downloads' },
+  Account: { path: 'settings/account', title: 'Your account' },
+  ExportData: { path: 'settings/export', title: 'Export my data' },
+  DeleteAccount: { path: 'settings/delete', title: 'Delete account' },
+  Privacy: { path: 'privacy', title: 'Privacy' },
+  About: { path: 'about', title: 'About' },
+  Help: { path: 'help', title: 'Help' },
+
+  Welcome: { path: 'welcome', title: 'Welcome' },
+  SignUp: { path: 'sign-up', title: 'Create your account' },
+  SignIn: { path: 'sign-in', title: 'Sign in' },
+  ResetPassword: { path: 'reset-password', title: 'Reset your password' },
+};
