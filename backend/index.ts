@@ -7,14 +7,14 @@ import { allEndpoints } from './src/endpoints';
 import { makeRenewTraining } from './src/teams/renewals';
 
 const ports = createPorts(initializeApp(), process.env);
-const hosting = {
+const deployment = {
   region: process.env.FUNCTIONS_REGION || DEFAULT_REGION,
   modelSecrets: process.env.AI_MODEL ? ['AI_API_KEY'] : [],
 };
 
 // Firebase names each function after its export, and the callables' names come from their contracts.
 module.exports = {
-  ...serve(allEndpoints(ports), hosting),
-  refitPredictor: makeRefitPredictor(ports, hosting),
-  renewTraining: makeRenewTraining(ports, hosting),
+  ...serve(allEndpoints(ports), deployment),
+  refitPredictor: makeRefitPredictor(ports, deployment),
+  renewTraining: makeRenewTraining(ports, deployment),
 };

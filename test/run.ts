@@ -36,13 +36,13 @@ const SUITES = [
   {
     name: 'browser',
     command: ['playwright', 'test', '--reporter=list,json'],
-    counts: ({ stats }) => ({ passed: stats.expected + stats.flaky, failed: stats.unexpected }),
+    counts: ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected, flaky: stats.flaky }),
   },
 ];
 
 async function main() {
   const named = process.argv.slice(2);
-  const total = { passed: 0, failed: 0 };
+  const total = { passed: 0, failed: 0, flaky: 0 };
   for (const { name, command, counts } of SUITES.filter(
     (suite) => named.length === 0 || named.includes(suite.name),
   )) {
@@ -50,14 +50,18 @@ async function main() {
     const succeeded = await succeeds(['npx', ...command], {
       env: { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile(name) },
     });
-    const { passed = 0, failed = 0 } = existsSync(reportFile(name))
-      ? counts(JSON.parse(readFileSync(reportFile(name), 'utf8')))
-      : {};
+    const {
+      passed = 0,
+      failed = 0,
+      flaky = 0,
+    } = existsSync(reportFile(name)) ? counts(JSON.parse(readFileSync(reportFile(name), 'utf8'))) : {};
     total.passed += passed;
+    total.flaky += flaky;
     // A suite that cannot load reports no failed test, and must still count as a failure.
     total.failed += succeeded ? failed : Math.max(1, failed);
   }
-  console.log(`\n${total.passed} passed, ${total.failed} failed`);
+  console.log(`\n${total.flaky} flaky: passed only when tried again, and not counted below`);
+  console.log(`${total.passed} passed, ${total.failed} failed`);
   process.exitCode = total.failed === 0 && total.passed > 0 ? 0 : 1;
 }
 

@@ -8,6 +8,8 @@ import { packFunctions } from './packFunctions';
 import { run } from '../runProgram';
 import { REQUIRED_SETTINGS } from './settings';
 
+const WEB_FOLDER = 'dist/web';
+
 runCommand(async () => {
   if (existsSync('.env')) process.loadEnvFile();
   const missing = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
@@ -15,11 +17,12 @@ runCommand(async () => {
   modelFromEnvironment(process.env);
 
   await packFunctions('dist/functions', process.env);
-  await exportApp(resolve('dist/web'), ['--platform', 'web']);
+  await exportApp(resolve(WEB_FOLDER), ['--platform', 'web']);
   await run([
     ...firebaseCommand(),
     'deploy',
     `--project=${process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID}`,
     ...process.argv.slice(2),
   ]);
+  console.log(`The web app is in ${WEB_FOLDER}. Copy it to your static host, as docs/deployment.md says.`);
 });

@@ -34,8 +34,6 @@ export async function addServiceWorker(folder: string): Promise<void> {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: '/index.html',
-    // Firebase Hosting's own pages, such as the one that resets a password.
-    navigateFallbackDenylist: [/^\/__\//],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,

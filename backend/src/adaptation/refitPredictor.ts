@@ -7,7 +7,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import type { Hosting } from '../core/serve';
+import type { Deployment } from '../core/serve';
 import { makeHistoryReader } from './histories';
 
 const LEARNERS_A_RUN = 500;
@@ -17,7 +17,7 @@ const CURSOR_PATH = 'jobs/refitPredictor';
 const cursorSchema = z.object({ v: formatVersion, lastUid: z.string() });
 
 /** The weekly job that refits the predictor, and each question's difficulty, from real answers. */
-export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Hosting, 'region'>) {
+export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Deployment, 'region'>) {
   const when = { schedule: 'every sunday 03:00', timeZone: UK_TIME_ZONE };
   return onSchedule({ ...when, region, memory: '1GiB', timeoutSeconds: 540 }, async () => {
     const uids = await nextLearners(db);

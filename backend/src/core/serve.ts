@@ -4,7 +4,7 @@ import { HttpsError, onCall, type CallableRequest, type FunctionsErrorCode } fro
 import * as logger from 'firebase-functions/logger';
 import type { Caller, Endpoint } from './endpoint';
 
-export interface Hosting {
+export interface Deployment {
   region: string;
   /** The names of the secrets that functions which use the model are given. */
   modelSecrets: string[];
@@ -26,7 +26,7 @@ const STATUS: Record<FailureKind, FunctionsErrorCode> = {
 };
 
 /** Turns endpoints into Cloud Functions, keyed by name. Each refuses anyone who is not signed in. */
-export function serve(endpoints: Endpoint[], { region, modelSecrets }: Hosting) {
+export function serve(endpoints: Endpoint[], { region, modelSecrets }: Deployment) {
   const entries = endpoints.map(({ callable, needs, run }) => {
     const options = {
       region,

@@ -4,7 +4,7 @@ import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assign
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { parsed } from '../core/documents';
-import type { Hosting } from '../core/serve';
+import type { Deployment } from '../core/serve';
 import type { CoursePorts } from '../courses/author';
 import { ensureCourse } from '../courses/ensureCourse';
 import { deliver, settleAll } from './deliver';
@@ -41,7 +41,7 @@ async function onLatestCourse(ports: CoursePorts, assignment: Assignment): Promi
  * Each night, starts the renewals that have fallen due and finishes any delivery that failed part-way.
  * Opening a team starts its renewals too, and no status depends on either.
  */
-export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Hosting, 'region'>) {
+export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Deployment, 'region'>) {
   const { db, now } = ports;
   const when = { schedule: 'every day 04:00', timeZone: UK_TIME_ZONE };
   return onSchedule({ ...when, region, memory: '512MiB', timeoutSeconds: 540 }, async () => {
