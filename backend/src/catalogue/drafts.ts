@@ -6,7 +6,7 @@ import { parsed } from '../core/documents';
 import type { RecordOf } from './records';
 
 const draftSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   /** The model that wrote it. */
   authorId: z.string(),
   goal: goalLinkSchema,

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { parsed } from '../core/documents';
 
 const editionSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   editionId: idSchema,
   overview: catalogueOverviewSchema,
   /** The current version's course id, by slug. */

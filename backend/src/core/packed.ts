@@ -4,7 +4,7 @@ import { formatVersion } from '@stepwell/domain/core/fields';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-const packedSchema = z.object({ v: formatVersion, gzip: z.instanceof(Uint8Array) });
+const packedSchema = z.object({ v: formatVersion(1), gzip: z.instanceof(Uint8Array) });
 
 /** A document that holds one large value as gzipped JSON. */
 export const packed = async (value: unknown) => ({

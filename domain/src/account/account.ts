@@ -20,7 +20,7 @@ export const newPasswordSchema = z
 
 /** `users/{uid}`. The server makes it, and its owner may change only the display name. */
 export const accountSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: z.string(),
   email: z.string(),
   displayName: z.string(),

@@ -45,7 +45,7 @@ const offsets = z.record(z.string(), z.number());
 
 /** A logistic regression. Changing the list of features needs a new format version. */
 export const weightsSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   features: z.array(z.number()).length(FEATURES.length),
   /** How much easier than expected each concept and each question has proved, by id. */
   concepts: offsets,

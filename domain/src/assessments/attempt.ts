@@ -26,7 +26,7 @@ export type AttemptStatus = z.infer<typeof statusSchema>;
 
 /** What a learner hands in. They write it once, and until then it is a draft on their device. */
 const submissionSchema = writtenWorkSchema.extend({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   userId: z.string(),
   pathwayId: idSchema,

@@ -7,7 +7,7 @@ import { shownQuestionSchema } from '../questions/shown';
 import { verdictSchema } from './attempt';
 
 const sealedQuestionSchema = shownQuestionSchema.extend({ difficulty: difficultySchema });
-const bankBase = z.object({ v: formatVersion, version: idSchema });
+const bankBase = z.object({ v: formatVersion(1), version: idSchema });
 
 /** Everything from which one quiz is drawn. An assigned quiz's bank is sealed: it has no keys. */
 export const quizBankSchema = z.discriminatedUnion('sealed', [

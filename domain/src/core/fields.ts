@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { MESSAGES } from './messages';
 
 /** Safe as a Firestore id, a map key, a URL part and a file name. */
 export const idSchema = z
@@ -13,5 +14,8 @@ export const countSchema = z.number().int().nonnegative();
 
 export const fractionSchema = z.number().min(0).max(1);
 
-/** Every stored shape carries the version of its format. */
-export const formatVersion = z.literal(1);
+/** The `v` of one kind of stored record. Past 1, its schema is wrapped in `versioned`. */
+export const formatVersion = <Version extends number>(version: Version) =>
+  z.literal(version, {
+    error: ({ input }) => (typeof input === 'number' && input > version ? MESSAGES.newerRecord : undefined),
+  });

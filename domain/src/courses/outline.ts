@@ -44,7 +44,7 @@ export type ModuleOutline = z.infer<typeof moduleOutlineSchema>;
 
 /** One version of a course, at `courses/{id}`. Its outline never changes: a new version has a new id. */
 export const courseOutlineSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   title: z.string(),
   level: levelSchema.nullable(),

@@ -5,7 +5,7 @@ import { questionSchema } from '../questions/question';
 import { lessonSchema } from './lesson';
 import { authorshipSchema } from './outline';
 
-const partBase = z.object({ v: formatVersion, author: authorshipSchema });
+const partBase = z.object({ v: formatVersion(1), author: authorshipSchema });
 const questions = z.array(questionSchema);
 
 /** The unit in which a course is written, stored and downloaded. */

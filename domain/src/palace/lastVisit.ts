@@ -4,7 +4,7 @@ import type { Positions } from './geometry';
 import { partIdsOf, type Palace } from './graph';
 
 const storedSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   places: z.array(z.tuple([z.string(), z.int32(), z.int32()])),
   seenIds: z.array(z.string()),
 });

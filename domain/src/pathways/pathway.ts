@@ -32,7 +32,7 @@ export const planSchema = z.object({
 export type Plan = z.infer<typeof planSchema>;
 
 export const pathwaySchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   userId: z.string(),
   ...goalKeySchema.shape,

@@ -6,7 +6,7 @@ export const MAX_DECLARED_SKILLS = 3000;
 export const MAX_PAST_JOBS = 10;
 
 export const declaredSkillsSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   /** The skills that a learner says they have. A map, so that ticks made on two devices merge. */
   held: z.record(z.string(), z.boolean()),
   /** The goalRefs of jobs that they have done, the last named first. */

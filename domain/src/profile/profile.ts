@@ -13,7 +13,7 @@ export const MAX_CAREER_GOAL_LENGTH = 200;
 
 /** What the learner has told us. What the app infers is in the progress summary, which only the server writes. */
 export const profileSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   userId: z.string(),
   ageConfirmed17: z.boolean(),
   /** In the order in which they were picked. */

@@ -35,7 +35,7 @@ export type Message = z.infer<typeof messageSchema>;
 
 /** What a learner did in one session. They write it once, and the server works out what it earned. */
 export const sessionLogSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   userId: z.string(),
   kind: z.enum(['lesson', 'revision', 'placement']),

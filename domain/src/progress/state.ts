@@ -7,7 +7,7 @@ import { NO_STREAK, streakSchema } from './streak';
 import { NO_TOTALS, totalsSchema } from './totals';
 
 /** `revision` is the number of the last event that changed the record, so a phone fetches only what is new. */
-const record = z.object({ v: formatVersion, revision: countSchema });
+const record = z.object({ v: formatVersion(1), revision: countSchema });
 
 export const summarySchema = record.extend({
   streak: streakSchema,

@@ -31,7 +31,7 @@ export const termsSchema = z.object({
 export type Terms = z.infer<typeof termsSchema>;
 
 export const assignmentSchema = termsSchema.extend({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   teamId: idSchema,
   teamName: z.string(),

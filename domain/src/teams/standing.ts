@@ -25,7 +25,7 @@ export type Result = z.infer<typeof resultSchema>;
 
 /** One person's marks in one round of an assignment. Each renewal is a new round. */
 const roundSchema = listedPersonSchema.extend({
-  v: formatVersion,
+  v: formatVersion(1),
   teamId: idSchema,
   assignmentId: idSchema,
   round: z.number().int().min(1),

@@ -16,7 +16,7 @@ export const teamNameSchema = z
 
 /** `teams/{id}`. Each member is a document under it, so people who join together never wait for each other. */
 export const teamSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   name: z.string(),
   managerId: z.string(),
@@ -28,7 +28,7 @@ export const teamSchema = z.object({
 export type Team = z.infer<typeof teamSchema>;
 
 export const memberSchema = listedPersonSchema.extend({
-  v: formatVersion,
+  v: formatVersion(1),
   teamId: idSchema,
   joinedOn: localDateSchema,
   /** Set first and deleted last, so that leaving can be finished after a failure. */
@@ -38,7 +38,7 @@ export type Member = z.infer<typeof memberSchema>;
 
 /** A piece of assigned work that waits for the manager. */
 export const reviewSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: idSchema,
   uid: z.string(),
   assignmentId: idSchema,

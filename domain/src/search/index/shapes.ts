@@ -43,7 +43,7 @@ const shelfSchema = z.object({ firstToken: z.string(), pageCount: z.number() });
 export type Shelf = z.infer<typeof shelfSchema>;
 
 export const vocabularySchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   words: z.array(z.string()),
   tabs: z.record(
     searchTabSchema,

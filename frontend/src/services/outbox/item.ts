@@ -24,7 +24,7 @@ const stepSchema = z.discriminatedUnion('type', [
 export type Step = z.infer<typeof stepSchema>;
 
 export const outboxItemSchema = z.object({
-  v: formatVersion,
+  v: formatVersion(1),
   id: z.string(),
   /** Rises with each item, whatever the device's clock does. */
   sequence: z.number(),
