@@ -40,7 +40,7 @@ export async function download({ source, file, url }: Download, folder: string):
   const staging = await mkdtemp(join(folder, '.download-'));
   try {
     await writeFile(join(staging, file), (await fetchText(url)).replace(EMAIL_ADDRESS, ''));
-    readSource(source, staging);
+    await readSource(source, staging);
     await mkdir(join(folder, source), { recursive: true });
     await rename(join(staging, file), join(folder, source, file));
   } catch (error) {

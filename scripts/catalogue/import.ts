@@ -29,7 +29,7 @@ async function importCatalogue() {
     showStep(`Downloading ${source.url}`);
     await download(source, values.from);
   }
-  const { sources, skipped } = readSources(values.from, (source) => showStep(`Reading ${source}`));
+  const { sources, skipped } = await readSources(values.from, (source) => showStep(`Reading ${source}`));
   showStep('Linking qualifications, jobs and skills');
   const catalogue = buildCatalogue(sources, loadBuiltInCourses());
   await publishCatalogue({ db, now: Date.now }, catalogue, showStep);

@@ -2,6 +2,7 @@ import type { QualificationVersion } from '@stepwell/domain/catalogue/detail';
 import type { FundingOffer } from '@stepwell/domain/catalogue/funding';
 import type { GoalSkill, SkillBasis, SkillNotes } from '@stepwell/domain/catalogue/goal';
 import type { Tier } from '@stepwell/domain/catalogue/goalRef';
+import type { OccupationDemand, OccupationPay } from '@stepwell/domain/catalogue/labourMarket';
 import type { Level } from '@stepwell/domain/catalogue/levels';
 import type { SourceCredit } from '@stepwell/domain/catalogue/overview';
 import type { OccupationEntry, SkillEntry } from '@stepwell/domain/catalogue/searchEntry';
@@ -62,16 +63,21 @@ export interface Curriculum {
   skills: GoalSkill[];
 }
 
+/** Figures for one group of the UK classification, whose code has one to four digits. */
+export type BySoc<Figures> = Figures & { soc: string };
+
 /** What the sources say, in one shape, before anything is merged or linked. */
 export interface Sources {
   qualifications: Qualification[];
   occupations: Occupation[];
   skills: Skill[];
   curricula: Curriculum[];
+  pay?: BySoc<OccupationPay>[];
+  demand?: BySoc<OccupationDemand>[];
   credits: SourceCredit[];
 }
 
 /** Counts one left-out row under its reason. */
 export type Skip = (reason: string) => void;
 
-export type SourceReader = (folder: string, skip: Skip) => Partial<Sources>;
+export type SourceReader = (folder: string, skip: Skip) => Partial<Sources> | Promise<Partial<Sources>>;

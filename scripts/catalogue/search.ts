@@ -11,7 +11,7 @@ const USAGE = 'Usage: npm run -s catalogue:search -- --from FOLDER < QUERIES.jso
 async function main(): Promise<void> {
   const { from } = parseArgs({ options: { from: { type: 'string' } } }).values;
   if (!from) throw new Error(USAGE);
-  const answer = await makeAnswerer(linkGoals(readSources(from).sources, loadBuiltInCourses()));
+  const answer = await makeAnswerer(linkGoals((await readSources(from)).sources, loadBuiltInCourses()));
   for await (const line of createInterface({ input: process.stdin })) {
     if (line.trim()) console.log(JSON.stringify(await answer(line.trim())));
   }

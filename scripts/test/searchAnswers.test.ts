@@ -3,7 +3,7 @@ import { linkGoals } from '../catalogue/linkGoals';
 import { makeAnswerer } from '../catalogue/searchAnswers';
 import { readFiles, SAMPLE_FILES } from './catalogue/sampleSources';
 
-const goals = linkGoals(readFiles(SAMPLE_FILES).sources, []);
+const goals = linkGoals((await readFiles(SAMPLE_FILES)).sources, []);
 const answerer = makeAnswerer(goals);
 const answer = async (line: string) => (await answerer)(line);
 const thatcher = goals.jobs.find(({ title }) => title === 'Thatcher');

@@ -8,7 +8,7 @@ import { publishCatalogue } from '../../scripts/catalogue/publish';
 import { buildFiles, filesOf } from '../../scripts/test/catalogue/sampleSources';
 import { freshBackend } from '../support/backend';
 
-const catalogue = buildFiles();
+const catalogue = await buildFiles();
 const caller = { uid: 'sam', email: 'sam@example.test', signedInAt: 0 };
 const qualification = (goalRef: string) => ({ goalType: 'qualification' as const, goalRef });
 const skillId = (name: string) => catalogue.entries.skills.find((skill) => skill.name === name)?.id ?? '';
@@ -133,9 +133,9 @@ describe('drafted skills', () => {
   });
 });
 
-describe('an import', () => {
+describe('an import', async () => {
   const { db, read, publish } = catalogueBackend();
-  const smaller = buildFiles(filesOf('dfe-funded'));
+  const smaller = await buildFiles(filesOf('dfe-funded'));
   const expectQualifications = async (qualifications: number) =>
     expect(await read({ view: 'overview' })).toMatchObject({ overview: { counts: { qualifications } } });
 

@@ -8,6 +8,7 @@ import { readTable } from '../reading/table';
 import { overlap, termsOf } from '../text/terms';
 import { capitalised, textKey, tidy } from '../text/tidy';
 import { openGovernmentCredit } from './credits';
+import { CATCH_ALL } from './socGroups';
 
 const GROUP_COLUMNS = {
   code: 'SOC 2020 Unit Group',
@@ -30,9 +31,6 @@ const INDEX_COLUMNS = {
 
 const filled = (text: string) => tidy(text.replace('<blank>', ''));
 const bullets = (text: string) => text.split('~').map(filled).filter(Boolean);
-
-/** "Not elsewhere classified". */
-const CATCH_ALL = /n\.e\.c/;
 
 const inEverydayWords = (description: string) =>
   filled(description)

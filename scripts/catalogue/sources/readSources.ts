@@ -2,11 +2,13 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import type { SourceReader, Sources } from '../model';
 import { fileProblem } from '../reading/files';
+import { readDemand } from './demand';
 import { readEsco } from './esco';
 import { readFunded } from './funded';
 import { readOak } from './oak';
 import { readOfqual } from './ofqual';
 import { readOns } from './ons';
+import { readPay } from './pay';
 import { readStandards } from './standards';
 
 /** By folder name. Where two sources describe the same thing, the earlier one is believed. */
@@ -16,6 +18,8 @@ const READERS = {
   'skills-england': readStandards,
   esco: readEsco,
   'ons-soc2020': readOns,
+  'ons-ashe': readPay,
+  'occupations-in-demand': readDemand,
   'oak-curriculum': readOak,
 } satisfies Record<string, SourceReader>;
 export type SourceName = keyof typeof READERS;
@@ -28,10 +32,16 @@ export interface Skipped {
 }
 
 /** Reads one source from the folder that holds its files, and refuses it if nothing in it can be used. */
-export function readSource(source: SourceName, folder: string) {
+export async function readSource(source: SourceName, folder: string) {
   const counts = new Map<string, number>();
-  const read = READERS[source](folder, (reason) => counts.set(reason, (counts.get(reason) ?? 0) + 1));
-  if (![read.qualifications, read.occupations, read.curricula].some((records) => records?.length)) {
+  const read: Partial<Sources> = await READERS[source](folder, (reason) =>
+    counts.set(reason, (counts.get(reason) ?? 0) + 1),
+  );
+  if (
+    ![read.qualifications, read.occupations, read.curricula, read.pay, read.demand].some(
+      (records) => records?.length,
+    )
+  ) {
     throw fileProblem(
       folder,
       `nothing here can be used (${[...counts.keys()].join('; ') || 'no records found'}).`,
@@ -40,8 +50,8 @@ export function readSource(source: SourceName, folder: string) {
   return { ...read, skipped: [...counts].map(([reason, count]): Skipped => ({ source, reason, count })) };
 }
 
-/** Reads whichever of the six sources the folder holds. */
-export function readSources(folder: string, onSource?: (name: SourceName) => void) {
+/** Reads whichever of the sources the folder holds. */
+export async function readSources(folder: string, onSource?: (name: SourceName) => void) {
   const present = SOURCE_NAMES.filter((name) => existsSync(join(folder, name)));
   if (present.length === 0) {
     throw fileProblem(
@@ -49,15 +59,18 @@ export function readSources(folder: string, onSource?: (name: SourceName) => voi
       `no source was found. It needs at least one of these folders: ${SOURCE_NAMES.join(', ')}.`,
     );
   }
-  const parts = present.map((name) => {
+  const parts = [];
+  for (const name of present) {
     onSource?.(name);
-    return readSource(name, join(folder, name));
-  });
+    parts.push(await readSource(name, join(folder, name)));
+  }
   const sources: Sources = {
     qualifications: parts.flatMap((part) => part.qualifications ?? []),
     occupations: parts.flatMap((part) => part.occupations ?? []),
     skills: parts.flatMap((part) => part.skills ?? []),
     curricula: parts.flatMap((part) => part.curricula ?? []),
+    pay: parts.flatMap((part) => part.pay ?? []),
+    demand: parts.flatMap((part) => part.demand ?? []),
     credits: parts.flatMap((part) => part.credits ?? []),
   };
   return { sources, skipped: parts.flatMap((part) => part.skipped) };

@@ -4,7 +4,7 @@ import { describe, expect, it } from 'vitest';
 import { describeImport } from '../../catalogue/report';
 import { buildFiles, filesOf, REGISTER, registerRow, SAMPLE_FILES } from './sampleSources';
 
-const catalogue = buildFiles();
+const catalogue = await buildFiles();
 const { records } = catalogue;
 const familyOf = (id: string, from = records) => from.family.get(from.qualification.get(id)?.familyId ?? '');
 const jobCalled = (title: string) => [...records.job.values()].find((job) => job.title === title);
@@ -55,11 +55,11 @@ describe('qualifications', () => {
     });
   });
 
-  it('use our own lists for an everyday subject that no source describes', () => {
+  it('use our own lists for an everyday subject that no source describes', async () => {
     const reading = registerRow('900/0010/0', 'Acme Level 2 Award in ESOL Skills for Life (Reading)', {
       'Qualification SSA': '14.1',
     });
-    const built = buildFiles({ 'ofqual/Qualifications.csv': Papa.unparse([reading]) });
+    const built = await buildFiles({ 'ofqual/Qualifications.csv': Papa.unparse([reading]) });
     expect(names(familyOf('90000100', built.records))).toContain('Find information in a text');
   });
 });
@@ -115,8 +115,8 @@ describe('jobs', () => {
 describe('the whole build', () => {
   it.each(['ofqual', 'dfe-funded', 'skills-england', 'esco', 'ons-soc2020', 'oak-curriculum'])(
     'works from %s alone',
-    (source) => {
-      const built = buildFiles(filesOf(source));
+    async (source) => {
+      const built = await buildFiles(filesOf(source));
       expect(Math.max(...Object.values(built.overview.counts))).toBeGreaterThan(0);
       for (const kind of RECORD_KINDS) {
         for (const record of built.records[kind].values())
@@ -127,8 +127,8 @@ describe('the whole build', () => {
     },
   );
 
-  it('gives the same ids and records whatever the order of the rows', () => {
-    const reordered = buildFiles({
+  it('gives the same ids and records whatever the order of the rows', async () => {
+    const reordered = await buildFiles({
       ...SAMPLE_FILES,
       'ofqual/Qualifications.csv': Papa.unparse(REGISTER.toReversed()),
     });

@@ -41,7 +41,7 @@ const register = TITLES.map((title, at) =>
 );
 const { records } = buildCatalogue(
   {
-    ...readFiles({ 'ofqual/Qualifications.csv': Papa.unparse(register) }).sources,
+    ...(await readFiles({ 'ofqual/Qualifications.csv': Papa.unparse(register) })).sources,
     skills: [...core, ...options],
     occupations: [
       occupation('Bicycle mechanic', { source: 'standard', skills: arrangeSkills(core, options) }),

@@ -4,9 +4,9 @@ import { filesOf, fundedRow, readFiles, REGISTER, registerRow, SAMPLE_FILES } fr
 
 const register = Papa.unparse(REGISTER);
 const readRegister = (content: string | Buffer) => readFiles({ 'ofqual/Qualifications.csv': content });
-const readOffers = (...dates: string[]) =>
-  readFiles({ 'dfe-funded/approved.csv': Papa.unparse([fundedRow(...dates)]) }).sources.qualifications[0]
-    ?.funding;
+const readOffers = async (...dates: string[]) =>
+  (await readFiles({ 'dfe-funded/approved.csv': Papa.unparse([fundedRow(...dates)]) })).sources
+    .qualifications[0]?.funding;
 
 describe('a file re-saved by a spreadsheet', () => {
   it.each([
@@ -20,8 +20,8 @@ describe('a file re-saved by a spreadsheet', () => {
       'columns in another order',
       Papa.unparse(REGISTER, { columns: Object.keys(registerRow('', '')).reverse() }),
     ],
-  ])('reads the same with %s', (_change, content) => {
-    expect(readRegister(content)).toEqual(readRegister(register));
+  ])('reads the same with %s', async (_change, content) => {
+    expect(await readRegister(content)).toEqual(await readRegister(register));
   });
 
   it.each([
@@ -31,8 +31,8 @@ describe('a file re-saved by a spreadsheet', () => {
     ['1-Sep-22', '31 July 2027'],
     ['01.09.2022', 'Jul 31, 2027'],
     ['44805', '46599'],
-  ])('reads the dates %s and %s', (from, to) => {
-    expect(readOffers(from, to)).toEqual([
+  ])('reads the dates %s and %s', async (from, to) => {
+    expect(await readOffers(from, to)).toEqual([
       { name: 'Funding for ages 16 to 19', from: '2022-09-01', to: '2027-07-31' },
     ]);
   });
@@ -46,34 +46,34 @@ describe('a file that cannot be trusted is refused by name and cause', () => {
     [register.replace(/\r[^]*/, ''), /there are no rows/],
     [Buffer.from(register.replace('Acme', 'Café'), 'latin1'), /this is not UTF-8/],
     ['', /this file is empty/],
-  ])('register %#', (content, cause) => {
-    expect(() => readRegister(content)).toThrow(new RegExp(`Qualifications.csv: ${cause.source}`));
+  ])('register %#', async (content, cause) => {
+    await expect(readRegister(content)).rejects.toThrow(new RegExp(`Qualifications.csv: ${cause.source}`));
   });
 
-  it('has an impossible date, or dates in both orders', () => {
-    expect(() => readOffers('31/02/2022')).toThrow(/approved.csv: row 2 has "31\/02\/2022"/);
-    expect(() => readOffers('13/01/2022', '07/31/2027')).toThrow(/has the day first but/);
+  it('has an impossible date, or dates in both orders', async () => {
+    await expect(readOffers('31/02/2022')).rejects.toThrow(/approved.csv: row 2 has "31\/02\/2022"/);
+    await expect(readOffers('13/01/2022', '07/31/2027')).rejects.toThrow(/has the day first but/);
   });
 
-  it('is cut short, or missing from its set', () => {
-    expect(() => readFiles({ 'skills-england/apprenticeshipstandards.json': '[{"title":' })).toThrow(
+  it('is cut short, or missing from its set', async () => {
+    await expect(readFiles({ 'skills-england/apprenticeshipstandards.json': '[{"title":' })).rejects.toThrow(
       /standards.json: .* valid JSON/,
     );
-    expect(() => readFiles({ 'oak-curriculum/art-key-stage-4.ttl': '<a> <b>' })).toThrow(
+    await expect(readFiles({ 'oak-curriculum/art-key-stage-4.ttl': '<a> <b>' })).rejects.toThrow(
       /4.ttl: .* valid Turtle/,
     );
-    expect(() => readFiles({ 'esco/notes.txt': '' })).toThrow(/csv: this file is missing/);
-    expect(() => readFiles({ 'photos/cat.txt': '' })).toThrow(/no source was found/);
+    await expect(readFiles({ 'esco/notes.txt': '' })).rejects.toThrow(/csv: this file is missing/);
+    await expect(readFiles({ 'photos/cat.txt': '' })).rejects.toThrow(/no source was found/);
   });
 });
 
 describe('reading the sources', () => {
-  it('counts each kind of skipped row', () => {
+  it('counts each kind of skipped row', async () => {
     const bad = [
       registerRow('6.01E+07', 'Acme Award'),
       registerRow('900/0009/9', 'Acme Award', { 'Qualification Level': 'None' }),
     ];
-    const { skipped } = readFiles({
+    const { skipped } = await readFiles({
       ...SAMPLE_FILES,
       'ofqual/Qualifications.csv': Papa.unparse([...REGISTER, ...bad, ...bad]),
     });
@@ -87,8 +87,8 @@ describe('reading the sources', () => {
     ]);
   });
 
-  it('takes zero hours as not stated, and falls back on the older columns', () => {
-    const { qualifications } = readFiles(filesOf('ofqual')).sources;
+  it('takes zero hours as not stated, and falls back on the older columns', async () => {
+    const { qualifications } = (await readFiles(filesOf('ofqual'))).sources;
     expect(
       qualifications.slice(0, 5).map(({ guidedHours, availability }) => [guidedHours, availability]),
     ).toEqual([
@@ -100,8 +100,8 @@ describe('reading the sources', () => {
     ]);
   });
 
-  it('dates each source from its own contents', () => {
-    const dates = readFiles(SAMPLE_FILES).sources.credits.map(({ dated }) => dated);
+  it('dates each source from its own contents', async () => {
+    const dates = (await readFiles(SAMPLE_FILES)).sources.credits.map(({ dated }) => dated);
     expect(dates).toEqual(['2020-03-16', '2025-02-18', '2026-05-27', '2021-07-05', null, null]);
   });
 });

@@ -93,15 +93,15 @@ export function writeFolder(files: Record<string, string | Buffer>): string {
   return folder;
 }
 
-export function readFiles(files: Record<string, string | Buffer>) {
+export async function readFiles(files: Record<string, string | Buffer>) {
   const folder = writeFolder(files);
   try {
-    return readSources(folder);
+    return await readSources(folder);
   } finally {
     rmSync(folder, { recursive: true });
   }
 }
 
-export function buildFiles(files = SAMPLE_FILES) {
-  return buildCatalogue(readFiles(files).sources, []);
+export async function buildFiles(files = SAMPLE_FILES) {
+  return buildCatalogue((await readFiles(files)).sources, []);
 }
