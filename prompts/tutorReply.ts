@@ -1,5 +1,5 @@
 import type { Block } from '@stepwell/domain/courses/lesson';
-import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
+import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
 import type { Response } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';

@@ -2,46 +2,14 @@ import type { Criterion } from '../assessments/brief';
 import { sumFault } from '../questions/keyCheck';
 import type { Question } from '../questions/question';
 import { isNear } from '../questions/score';
-import type { Diagram } from './diagram';
+import { diagramFaults } from '../diagrams/diagram';
 import type { Block } from './lesson';
 
-/** More than this cannot be told apart on a phone. */
-const MOST_TICKS = 40;
 const QUANTITY = /^[-−]?£?\d[\d,./: ]*\s?[\p{L}%°²³/]*$/u;
 
 /** Keeps the descriptions of the checks that failed. */
 const found = (...faults: (string | false | null)[]) => faults.filter((fault) => typeof fault === 'string');
 const hasRepeats = (texts: string[]) => new Set(texts).size < texts.length;
-
-/** What a schema cannot see: a diagram that is well formed but cannot be drawn truthfully. */
-function diagramFaults(diagram: Diagram | undefined): string[] {
-  switch (diagram?.kind) {
-    case 'numberLine': {
-      const { from, to, step, marks, zones, jumps } = diagram;
-      const spans = [...zones, ...jumps].flatMap((span) => [span.from, span.to]);
-      const points = [...marks.map(({ at }) => at), ...spans];
-      return found(
-        from >= to && 'The number line does not run from low to high.',
-        points.some((point) => point < from || point > to) && 'Something lies off the number line.',
-        zones.some((zone) => zone.from >= zone.to) && 'A zone does not run from low to high.',
-        step !== undefined && (to - from) / step > MOST_TICKS && 'The number line has too many ticks.',
-      );
-    }
-    case 'fraction':
-      return found(
-        diagram.bars.some((bar) => bar.shaded > bar.parts) && 'A bar shades more parts than it has.',
-      );
-    case 'chart':
-      return found(diagram.points.every(({ value }) => value === 0) && 'Every value in the chart is zero.');
-    case 'shape':
-      return found(
-        diagram.shape !== 'circle' && !diagram.height && `The ${diagram.shape} has no height.`,
-        diagram.shape === 'cuboid' && !diagram.depth && 'The cuboid has no depth.',
-      );
-    default:
-      return [];
-  }
-}
 
 export function lessonFaults(blocks: readonly Block[]): string[] {
   const lacks = (type: Block['type']) => !blocks.some((block) => block.type === type);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
-import { diagramSchema } from './diagram';
+import { diagramSchema } from '../diagrams/diagram';
 
 export const MOST_LISTED_QUESTIONS = 8;
 export const LONGEST_LESSON_TITLE = 200;

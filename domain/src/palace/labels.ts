@@ -1,7 +1,7 @@
 import { clamp } from '../core/numbers';
 import { boxesMeet, distance, distanceToBox, middleOf, padded, type Box, type Point } from './geometry';
 import type { Orb, Scene } from './scene';
-import { wrapped, type Font, type Wrapped } from './wrapping';
+import { wrapped, type Font, type Wrapped } from '../core/wrapping';
 
 export interface Label extends Box, Wrapped {
   /** The id of the concept or module that it names. */

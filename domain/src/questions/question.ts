@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
-import { diagramSchema } from '../courses/diagram';
+import { diagramSchema } from '../diagrams/diagram';
 
 const sentence = z.string().min(1).max(400);
 const phrase = z.string().min(1).max(160);

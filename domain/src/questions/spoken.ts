@@ -1,4 +1,4 @@
-import { describeDiagram } from './describeDiagram';
+import { describeDiagram } from '../diagrams/diagram';
 import type { Feedback } from './feedback';
 import type { QuestionType } from './question';
 import { letterOf, type ShownQuestion } from './shown';

@@ -1,5 +1,5 @@
 import type { TeachingPlan } from '../adaptation/teachingPlan';
-import { describeDiagram } from '../questions/describeDiagram';
+import { describeDiagram } from '../diagrams/diagram';
 import { feedbackFor } from '../questions/feedback';
 import { showQuestion } from '../questions/shown';
 import { spokenFeedback, spokenQuestion } from '../questions/spoken';

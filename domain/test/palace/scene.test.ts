@@ -10,7 +10,7 @@ import {
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { labelsOf } from '@stepwell/domain/palace/labels';
 import { openingScale, orbAt, sceneOf } from '@stepwell/domain/palace/scene';
-import { wrapped } from '@stepwell/domain/palace/wrapping';
+import { wrapped } from '@stepwell/domain/core/wrapping';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { anyPalace, pairsOf, palaceWith, placesOf } from './palaces';

@@ -1,7 +1,6 @@
-import { diagramSchema } from '@stepwell/domain/courses/diagram';
+import { describeDiagram, diagramSchema } from '@stepwell/domain/diagrams/diagram';
 import { afterKey, resultOf } from '@stepwell/domain/questions/calculator';
 import { isComplete, whatIsMissing } from '@stepwell/domain/questions/complete';
-import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import { parseNumber } from '@stepwell/domain/questions/number';
 import { quantityOf } from '@stepwell/domain/questions/quantity';

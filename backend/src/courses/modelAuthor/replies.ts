@@ -1,6 +1,6 @@
 import { briefSchema, type Brief } from '@stepwell/domain/assessments/brief';
 import { skillNotesSchema } from '@stepwell/domain/catalogue/goal';
-import { diagramSchema } from '@stepwell/domain/courses/diagram';
+import { diagramSchema } from '@stepwell/domain/diagrams/diagram';
 import { briefFaults, lessonFaults } from '@stepwell/domain/courses/faults';
 import { lessonSchema } from '@stepwell/domain/courses/lesson';
 import { z } from 'zod';

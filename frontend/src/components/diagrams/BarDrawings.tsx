@@ -1,5 +1,5 @@
 import { sumBy } from '@stepwell/domain/core/numbers';
-import type { DiagramOf } from '@stepwell/domain/questions/describeDiagram';
+import type { DiagramOf } from '@stepwell/domain/diagrams/diagram';
 import { Fragment } from 'react';
 import Svg, { Rect } from 'react-native-svg';
 import { seriesHue } from '../../theme/colours';

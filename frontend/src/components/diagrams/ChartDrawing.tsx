@@ -1,3 +1,4 @@
+import { textWidth, wrapped } from '@stepwell/domain/core/wrapping';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import { letterOf } from '@stepwell/domain/questions/shown';
 import { Fragment } from 'react';
@@ -5,7 +6,7 @@ import Svg, { Circle, Line, Polyline, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../kit/Text';
 import { Key, Label, useLabelSize, type DrawingProps } from './drawing';
-import { axisFor, scale, textWidth, wrapped } from './geometry';
+import { axisFor, scale } from './geometry';
 
 const PLOT_HEIGHT = 150;
 const MOST_NAME_LINES = 3;
@@ -28,7 +29,8 @@ export function ChartDrawing({ diagram: { style, unit, points }, width }: Drawin
   const barWidth = Math.min(56, column * 0.68);
 
   const nameSize = size - 1;
-  const written = points.map(({ label }) => wrapped(label, column - 2, nameSize));
+  const font = { fontSize: nameSize, lineHeight: size + 2, letterSpacing: 0 };
+  const written = points.map(({ label }) => wrapped(label, column - 2, font, Infinity).lines);
   const fits =
     written.every((lines) => lines.length <= MOST_NAME_LINES) &&
     [...written.flat(), ...values.map((value) => quantityOf(value))].every(

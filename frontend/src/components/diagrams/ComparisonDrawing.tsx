@@ -1,3 +1,4 @@
+import { textWidth } from '@stepwell/domain/core/wrapping';
 import { View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { radius, space } from '../../theme/metrics';
@@ -5,7 +6,6 @@ import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { HUE_OF_TONE, type DrawingProps } from './drawing';
-import { textWidth } from './geometry';
 
 /** A column's padding, its bullet and the gap to the next column. */
 const COLUMN_TRIM = 42;

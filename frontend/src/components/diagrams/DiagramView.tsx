@@ -1,5 +1,4 @@
-import type { Diagram } from '@stepwell/domain/courses/diagram';
-import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
+import { describeDiagram, type Diagram } from '@stepwell/domain/diagrams/diagram';
 import { useState } from 'react';
 import { Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';

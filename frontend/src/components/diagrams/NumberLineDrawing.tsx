@@ -1,9 +1,10 @@
+import { textWidth } from '@stepwell/domain/core/wrapping';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import { Fragment } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { Callouts, HUE_OF_TONE, Key, Label, lettered, useLabelSize, type DrawingProps } from './drawing';
-import { inLanes, laneCount, scale, sizeToFit, textWidth, thinned, ticksBetween } from './geometry';
+import { inLanes, laneCount, scale, sizeToFit, thinned, ticksBetween } from './geometry';
 
 const JUMP_HEIGHT = 34;
 const TICK = 6;

@@ -1,3 +1,4 @@
+import { textWidth } from '@stepwell/domain/core/wrapping';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import { Fragment } from 'react';
 import Svg, { Circle, Line } from 'react-native-svg';
@@ -5,7 +6,7 @@ import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Callouts, Key, Label, lettered, useLabelSize, type DrawingProps } from './drawing';
-import { axisFor, inLanes, scale, textWidth, thinned } from './geometry';
+import { axisFor, inLanes, scale, thinned } from './geometry';
 
 const MOST_SQUARES = 14;
 /** Leaves a square to spare beyond the furthest point. */

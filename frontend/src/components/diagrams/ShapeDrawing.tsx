@@ -1,9 +1,9 @@
-import type { DiagramOf } from '@stepwell/domain/questions/describeDiagram';
+import { textWidth } from '@stepwell/domain/core/wrapping';
+import type { DiagramOf } from '@stepwell/domain/diagrams/diagram';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { Label, useLabelSize, type DrawingProps } from './drawing';
-import { textWidth } from './geometry';
 
 const TALLEST = 160;
 const SHORTEST_SIDE = 18;

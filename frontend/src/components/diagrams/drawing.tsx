@@ -1,5 +1,5 @@
-import type { Diagram } from '@stepwell/domain/courses/diagram';
-import type { DiagramOf } from '@stepwell/domain/questions/describeDiagram';
+import { textWidth } from '@stepwell/domain/core/wrapping';
+import type { Diagram, DiagramOf } from '@stepwell/domain/diagrams/diagram';
 import { letterOf } from '@stepwell/domain/questions/shown';
 import { Fragment } from 'react';
 import { View } from 'react-native';
@@ -8,7 +8,7 @@ import type { HueName } from '../../theme/colours';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { inkOf, Text, type Tone } from '../kit/Text';
-import { textWidth, type Placed, type Wanted } from './geometry';
+import { type Placed, type Wanted } from './geometry';
 
 export interface DrawingProps<Kind extends Diagram['kind']> {
   diagram: DiagramOf<Kind>;

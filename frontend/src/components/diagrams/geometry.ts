@@ -1,3 +1,5 @@
+import { textWidth } from '@stepwell/domain/core/wrapping';
+
 /** A label that wants to sit over `at`. */
 export interface Wanted {
   text: string;
@@ -14,13 +16,6 @@ export interface Placed {
 
 const LABEL_GAP = 10;
 const SMALLEST_LABEL = 11;
-const NARROW = /[ .,:;'’!()/fijlrt]/g;
-
-/** SVG cannot measure text, so this errs on the wide side for both of the app's fonts. */
-export function textWidth(text: string, fontSize: number): number {
-  const narrow = text.match(NARROW)?.length ?? 0;
-  return fontSize * (0.4 * narrow + 0.67 * (text.length - narrow));
-}
 
 /** The size at which a label fits a space, or null if it would be too small to read. */
 export function sizeToFit(text: string, room: number, largest: number): number | null {
@@ -78,14 +73,4 @@ export function thinned(ticks: number[], length: number, labelSize: number): num
   const stride = Math.max(1, Math.ceil((labelSize * (ticks.length - 1)) / length));
   const anchor = Math.max(0, ticks.indexOf(0));
   return ticks.filter((_, place) => (place - anchor) % stride === 0);
-}
-
-/** Breaks a label between words, to fit a width where it can. */
-export function wrapped(text: string, room: number, fontSize: number): string[] {
-  return text.split(' ').reduce<string[]>((lines, word) => {
-    const joined = `${lines.at(-1)} ${word}`;
-    return lines.length > 0 && textWidth(joined, fontSize) <= room
-      ? [...lines.slice(0, -1), joined]
-      : [...lines, word];
-  }, []);
 }

@@ -1,5 +1,5 @@
 import type { QuizDraft } from '@stepwell/domain/assessments/quizDraft';
-import { describeDiagram } from '@stepwell/domain/questions/describeDiagram';
+import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
 import type { ShownQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useEffect, useRef } from 'react';
