@@ -2,6 +2,7 @@ rules_version = '2';
 
 // The learner writes what they did, and the server writes what it earned.
 // Whatever is not granted here is closed to clients, and reached only through a function.
+// An update can meet a document that is still at an earlier version, so a newer field is read with `get`.
 service cloud.firestore {
   match /databases/{database}/documents {
     match /predictorWeights/{courseId} {
@@ -35,17 +36,25 @@ service cloud.firestore {
         return value is string && value.size() <= longest;
       }
 
-      function isId(value) {
-        return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,199}');
+      // Rules have no loops. Splitting the joined list again shows that each item is text with no space in it.
+      function isListOf(value, pattern, longest) {
+        return value == [] || (value is list && value.size() <= longest && value.join(' ').split(' ') == value
+          && value.join(' ').matches(pattern + '( ' + pattern + ')*'));
       }
 
       function isIdList(value, longest) {
-        return value is list && value.size() <= longest
-          && value.join(' ').matches('([A-Za-z0-9][A-Za-z0-9_-]{0,199}( |$))*');
+        return isListOf(value, '[A-Za-z0-9][A-Za-z0-9_-]{0,199}', longest)
+          && !value.hasAny(['constructor', 'hasOwnProperty', 'isPrototypeOf', 'propertyIsEnumerable',
+            'toLocaleString', 'toString', 'valueOf']);
+      }
+
+      function isId(value) {
+        return isIdList([value], 1);
       }
 
       function isDate(value) {
-        return value is string && value.matches('20[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        return value is string && value.matches('20([02468][048]|[13579][26])-02-29|20[0-9]{2}-('
+          + '(0[1-9]|1[0-2])-(0[1-9]|1[0-9]|2[0-8])|(0[13-9]|1[0-2])-(29|30)|(0[13578]|1[02])-31)');
       }
 
       function isWhole(value, least, most) {
@@ -74,16 +83,20 @@ service cloud.firestore {
       }
 
       match /profile/main {
+        function isAdjustments(value) {
+          return value is map && value.values().hasOnly([true, false, null]) && isIdList(value.keys(), 40);
+        }
+
         function isProfile(profile) {
           return isSubset(profile.preferences, ['audio', 'visual', 'reading', 'handsOn'])
             && isSubset(profile.supportNeeds, ['adhd', 'dyslexia', 'autism', 'dyscalculia'])
             && (profile.supportConsentAt == null ? profile.supportNeeds == [] : isInstant(profile.supportConsentAt))
             && isText(profile.careerGoal, 200)
             && (profile.careerJobId == null || isId(profile.careerJobId))
-            && profile.overrides is map && profile.overrides.values().hasOnly([true, false, null])
-            && isIdList(profile.overrides.keys(), 40)
+            && isAdjustments(profile.get('adjustments', {}))
             && profile.puzzleAnswers is map && isIdList(profile.puzzleAnswers.keys(), 100)
-            && profile.puzzleAnswers.values().join(' ').matches('([0-9]{0,8}( |$)){0,100}')
+            // An answer can be empty, and splitting drops an empty last item.
+            && isListOf(profile.puzzleAnswers.values().concat(['0']), '[0-9]{0,8}', 101)
             && isWhole(profile.discoverCard, 0, 15) && profile.discoverFinished is bool
             && isInstant(profile.resetAt)
             && isInstant(profile.updatedAt);
@@ -91,7 +104,7 @@ service cloud.firestore {
 
         allow update: if mayWrite() && isProfile(request.resource.data)
           && changesOnly(['preferences', 'supportNeeds', 'supportConsentAt', 'careerGoal', 'careerJobId',
-            'overrides', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
+            'adjustments', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
       }
 
       match /profile/skills {
@@ -105,8 +118,7 @@ service cloud.firestore {
       match /pathways/{pathwayId} {
         function isPlan(plan) {
           return isSubset(plan.weekdays, [1, 2, 3, 4, 5, 6, 7]) && plan.weekdays.size() > 0
-            && plan.timeSlots is list && plan.timeSlots.size() <= 4
-            && plan.timeSlots.join(' ').matches('(([01][0-9]|2[0-3]):[0-5][0-9]( |$)){1,4}')
+            && isListOf(plan.timeSlots, '([01][0-9]|2[0-3]):[0-5][0-9]', 4) && plan.timeSlots.size() > 0
             && plan.sessionMinutes in [5, 10, 20, 30]
             && plan.pace in ['light', 'steady', 'intensive']
             && isSubset(plan.moduleIds, resource.data.moduleIds) && plan.moduleIds.hasAll(resource.data.moduleIds)
@@ -155,6 +167,10 @@ service cloud.firestore {
       }
 
       match /attempts/{attemptId} {
+        function areTexts(texts) {
+          return isText(texts[0], 4000) && isText(texts[1], 4000) && isText(texts[2], 4000) && isText(texts[3], 4000);
+        }
+
         // No score, verdict or pass mark can be among these fields. The server checks each answer and file.
         function isSubmission(work) {
           return hasExactly(work, ['v', 'id', 'userId', 'pathwayId', 'assessmentId', 'type', 'status', 'number',
@@ -165,9 +181,9 @@ service cloud.firestore {
             && work.status == (work.type == 'quiz' ? 'submitted' : 'marking')
             && isWhole(work.number, 1, 100000) && isInstant(work.submittedAt) && isDate(work.localDate)
             && (work.bankVersion == null || isId(work.bankVersion))
-            && (work.briefVersion == null || work.briefVersion is int)
+            && (work.briefVersion == null || isWhole(work.briefVersion, 0, 9007199254740991))
             && work.answers is list && work.answers.size() <= 60
-            && work.texts is list && work.texts.size() <= 4 && isText(work.texts.join(''), 16000)
+            && work.texts is list && work.texts.size() <= 4 && areTexts(work.texts.concat(['', '', '', '']))
             && isIdList(work.stepsDone, 10)
             && work.evidence is list && work.evidence.size() <= 20;
         }

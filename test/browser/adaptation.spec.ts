@@ -29,7 +29,7 @@ test('How I learn gives evidence and a switch for each change, and the server ho
   await expectStoredProfile(learner, {
     supportNeeds: [],
     supportConsentAt: null,
-    overrides: { smallRewards: false },
+    adjustments: { smallRewards: false },
   });
 
   await press(page, 'Play an extra round');

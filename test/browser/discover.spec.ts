@@ -91,7 +91,7 @@ test('Discover saves each answer, goes back, and resumes after a reload', async 
   await expectStoredProfile(learner, {
     supportNeeds: [],
     supportConsentAt: null,
-    overrides: { visualNumbers: true, stepByStep: true, calculator: true, noTimePressure: true },
+    adjustments: { visualNumbers: true, stepByStep: true, calculator: true, noTimePressure: true },
     puzzleAnswers: { 'patterns-1': '2', 'memory-1': '2504' },
     discoverCard: 6,
   });

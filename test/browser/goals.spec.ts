@@ -145,7 +145,7 @@ test('"Make this my goal" wraps and grows at 320 px with 200% text in the readab
 }) => {
   await page.setViewportSize({ width: 320, height: 640 });
   await setSettings(page, { textScale: 2, theme: 'light' });
-  const learner = await createLearner(ports, { profile: { overrides: { readableText: true } } });
+  const learner = await createLearner(ports, { profile: { adjustments: { readableText: true } } });
   await signIn(page, learner, '/goals/qualification/60146084');
   await expect(shown(page, 'typical guided hours')).toBeVisible();
   await expect(shown(page, 'About this course')).toBeVisible();

@@ -171,7 +171,7 @@ test('the map pans, zooms and replays offline, and fit puts everything back', as
 test('a palace keeps its arrangement as it grows, and a large one opens from modules to concepts', async ({
   page,
 }) => {
-  const caller = await createLearner(ports, { profile: { overrides: { readableText: true } } });
+  const caller = await createLearner(ports, { profile: { adjustments: { readableText: true } } });
   // Fitting a bigger palace rescales the picture, but keeps the order across and down.
   async function orderOfFirstTen() {
     const shapes = (await drawn(page, 'concepts').all()).slice(0, 10);

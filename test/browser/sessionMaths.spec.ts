@@ -57,7 +57,7 @@ test('maths shows as written, and dyscalculia support adds pictures and a calcul
     { type: 'number', prompt: 'What is half of −5?', answer: -2.5, scaffold },
     { type: 'number', prompt: 'Write three quarters.', answer: 0.75, noCalculator: true },
   ];
-  await openLesson(page, questions, { supportNeeds: ['dyscalculia'], overrides: { stepByStep: false } });
+  await openLesson(page, questions, { supportNeeds: ['dyscalculia'], adjustments: { stepByStep: false } });
 
   await expect(thisStep(page)).toContainText(['Volume is 2*3*4 = 24', ...TEXT.slice(1, 3)].join(''));
   await expect(thisStep(page).locator('span', { hasText: /^Volume$/ })).toHaveCSS('font-family', /SemiBold/);
@@ -100,7 +100,7 @@ test('a 90-character option wraps at 320 px and 200% text, and a mistake in it c
     { text: 'Carry on', feedback: 'No.' },
   ];
   await openLesson(page, [{ type: 'chooseOne', prompt: 'What next?', options }], {
-    overrides: { readableText: true },
+    adjustments: { readableText: true },
   });
   await press(page, 'Continue');
   await page.getByRole('radio', { name: LONG_OPTION }).click();

@@ -14,7 +14,7 @@ test('each setting shows at once, reaches other screens and survives a restart',
   const screen = page.getByRole('main');
 
   await pick(page, 'radio', 'Cream');
-  await expectStoredProfile(sam, { overrides: { creamPage: true } });
+  await expectStoredProfile(sam, { adjustments: { creamPage: true } });
   await expect(screen).not.toHaveCSS('background-color', /^rgb\((9, 9, 11|255, 255, 255)\)/);
   await pick(page, 'radio', 'Light');
   await expect(screen).toHaveCSS('background-color', 'rgb(255, 255, 255)');
@@ -28,7 +28,7 @@ test('each setting shows at once, reaches other screens and survives a restart',
   await expect.poll(takeSpoken).toMatchObject([{ text: 'This is how fast I will read.', rate: 1.25 }]);
   await pick(page, 'switch', 'Audio autoplay');
   await expectStoredProfile(sam, {
-    overrides: { creamPage: false, readableText: true, explicitInstructions: true, audioFirst: true },
+    adjustments: { creamPage: false, readableText: true, explicitInstructions: true, audioFirst: true },
   });
   await expect(shown(page, 'These come only in the phone app.')).toBeVisible();
 

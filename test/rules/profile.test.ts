@@ -37,7 +37,7 @@ describe('a profile', () => {
     ],
     ['support needs with consent', { supportNeeds: ['adhd'], supportConsentAt: 5 }],
     ['an answer to every puzzle', { puzzleAnswers: everyPuzzle, discoverCard: 14 }],
-    ['switches', { overrides: { calculator: true, smallRewards: false, stepByStep: null } }],
+    ['switches', { adjustments: { calculator: true, smallRewards: false, stepByStep: null } }],
     ['a reset', { ...newProfile('sam', 2), resetAt: 2 }],
   ])('takes %s from its owner', (_, fields) => assertSucceeds(change(fields)));
 
@@ -49,7 +49,7 @@ describe('a profile', () => {
     ['cognitive scores', { cognitiveScores: { words: 1 } }],
     ['a puzzle answer that is not digits', { puzzleAnswers: { 'words-1': 'right' } }],
     ['a puzzle answer that is a map', { puzzleAnswers: { 'words-1': { right: true } } }],
-    ['a switch that is text', { overrides: { calculator: 'on' } }],
+    ['a switch that is text', { adjustments: { calculator: 'on' } }],
     ['a card before the first', { discoverCard: -1 }],
     ['a reset that is not a time', { resetAt: 'now' }],
     ['another owner', { userId: 'kim' }],

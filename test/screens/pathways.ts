@@ -4,7 +4,7 @@ import { daysFromToday, expect, ports, press, shown, signIn } from '../browser/s
 import type { Tour } from './tour';
 
 export const pathwaysTour: Tour = async ({ page, learner, capture }) => {
-  const sam = await learner({ profile: { overrides: { visualPathway: true } } });
+  const sam = await learner({ profile: { adjustments: { visualPathway: true } } });
   await signIn(page, sam);
   await capture('home-empty');
   await page.goto('/pathway');

@@ -58,8 +58,8 @@ async function replay(browser: Browser, feature: string, look: (typeof LOOKS)[nu
   await tour({
     page,
     learner: (details) => {
-      const overrides = { ...details?.profile?.overrides, ...(readableText && { readableText }) };
-      return createLearner(ports, { ...details, profile: { ...details?.profile, overrides } });
+      const adjustments = { ...details?.profile?.adjustments, ...(readableText && { readableText }) };
+      return createLearner(ports, { ...details, profile: { ...details?.profile, adjustments } });
     },
     async capture(name) {
       await savePicture(page, pathOf(name));

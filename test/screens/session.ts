@@ -5,14 +5,14 @@ import { player, questionsIn } from '../browser/support/session';
 import type { Tour } from './tour';
 
 export const sessionTour: Tour = async ({ page, learner, capture }) => {
-  const overrides = {
+  const adjustments = {
     visualPathway: true,
     smallRewards: true,
     visualNumbers: true,
     calculator: true,
     oneThingOnScreen: true,
   };
-  const caller = await learner({ profile: { overrides } });
+  const caller = await learner({ profile: { adjustments } });
   const food = await startPathway(ports, caller, 'food-safety', { sessionMinutes: 10 });
   await study(ports, caller, food, [daysFromToday(-60), daysFromToday(-59)]);
   const maths = await startPathway(ports, caller, 'functional-maths');

@@ -50,7 +50,7 @@ const PATTERN_HELP: Partial<Record<Pattern, Adjustment[]>> = {
 };
 
 /** The same help as naming these needs, for a learner who would rather not have them stored. */
-export function overridesFor(needs: SupportNeed[]): Profile['overrides'] {
+export function adjustmentsForNeeds(needs: SupportNeed[]): Profile['adjustments'] {
   return Object.fromEntries(needs.flatMap((need) => NEEDS[need].adjustments).map((key) => [key, true]));
 }
 

@@ -6,7 +6,7 @@ import type { Adjustment, TeachingPlan } from './teachingPlan';
 
 type Opening = Exclude<TeachingPlan['lead'], 'audio'>;
 
-/** What a learner can switch on or off, by its key in `profile.overrides`. */
+/** What a learner can switch on or off, by its key in `profile.adjustments`. */
 export type ChoiceKey = Adjustment | `${Opening}First` | 'bestTime';
 
 export interface Choice {
@@ -98,8 +98,8 @@ function reasonIn(grounds: Ground[], key: Adjustment): string | undefined {
 }
 
 /** The learner's own switch always wins. */
-function decide({ overrides }: Profile, key: ChoiceKey, toApply?: string, toOffer?: string): Choice {
-  const own = overrides[key];
+function decide({ adjustments }: Profile, key: ChoiceKey, toApply?: string, toOffer?: string): Choice {
+  const own = adjustments[key];
   if (typeof own === 'boolean') {
     const reason = [toApply ?? toOffer, `You switched this ${own ? 'on' : 'off'}.`].filter(Boolean).join(' ');
     return { key, on: own, source: 'learner', reason };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countSchema, formatVersion, idSchema, instantSchema } from '../core/fields';
+import { renamed, versioned } from '../core/versioned';
 
 export const PROFILE_PATH = 'profile/main';
 
@@ -11,11 +12,8 @@ export type SupportNeed = z.infer<typeof supportNeedSchema>;
 
 export const MAX_CAREER_GOAL_LENGTH = 200;
 
-/** What the learner has told us. What the app infers is in the progress summary, which only the server writes. */
-export const profileSchema = z.object({
-  v: formatVersion(1),
-  userId: z.string(),
-  ageConfirmed17: z.boolean(),
+/** The part of a profile that its owner writes. */
+export const profileChoicesSchema = z.object({
   /** In the order in which they were picked. */
   preferences: z.array(preferenceSchema),
   supportNeeds: z.array(supportNeedSchema),
@@ -24,8 +22,8 @@ export const profileSchema = z.object({
   careerGoal: z.string().max(MAX_CAREER_GOAL_LENGTH),
   /** Set when the career goal was picked from the catalogue's jobs. */
   careerJobId: idSchema.nullable(),
-  /** The learner's own switches, by teaching plan field. Null hands the choice back to Stepwell. */
-  overrides: z.record(z.string(), z.boolean().nullable()),
+  /** The learner's own choices, by teaching plan field. Null hands the choice back to Stepwell. */
+  adjustments: z.record(z.string(), z.boolean().nullable()),
   /** By puzzle id, the places of the options picked, as digits. Empty when cleared. Scores are never stored here. */
   puzzleAnswers: z.record(z.string(), z.string()),
   /** The Discover card to open next, from 0. */
@@ -33,25 +31,34 @@ export const profileSchema = z.object({
   discoverFinished: z.boolean(),
   /** When the learner last asked Stepwell to forget what it has inferred, or 0. */
   resetAt: instantSchema,
-  updatedAt: instantSchema,
 });
+export type ProfileChoices = z.infer<typeof profileChoicesSchema>;
+
+/** What the learner has told us. What the app infers is in the progress summary, which only the server writes. */
+export const profileSchema = versioned(
+  profileChoicesSchema.extend({
+    v: formatVersion(2),
+    userId: z.string(),
+    ageConfirmed17: z.boolean(),
+    updatedAt: instantSchema,
+  }),
+  renamed('overrides', 'adjustments'),
+);
 export type Profile = z.infer<typeof profileSchema>;
 
+export const NO_CHOICES: ProfileChoices = {
+  preferences: [],
+  supportNeeds: [],
+  supportConsentAt: null,
+  careerGoal: '',
+  careerJobId: null,
+  adjustments: {},
+  puzzleAnswers: {},
+  discoverCard: 0,
+  discoverFinished: false,
+  resetAt: 0,
+};
+
 export function newProfile(userId: string, now: number): Profile {
-  return {
-    v: 1,
-    userId,
-    ageConfirmed17: true,
-    preferences: [],
-    supportNeeds: [],
-    supportConsentAt: null,
-    careerGoal: '',
-    careerJobId: null,
-    overrides: {},
-    puzzleAnswers: {},
-    discoverCard: 0,
-    discoverFinished: false,
-    resetAt: 0,
-    updatedAt: now,
-  };
+  return { v: 2, userId, ageConfirmed17: true, ...NO_CHOICES, updatedAt: now };
 }

@@ -51,7 +51,7 @@ describe('each part of the profile changes the plan', () => {
     ],
     [{ careerGoal: 'Run a café' }, { workExamples: true }],
     [{ careerJobId: 'chef' }, { workExamples: true, careerJobId: 'chef' }],
-    [{ overrides: { creamPage: true } }, { creamPage: true }],
+    [{ adjustments: { creamPage: true } }, { creamPage: true }],
     [missed('memory'), { stepByStep: true, extraRecaps: true }],
     [missed('words'), { plainWording: true }],
     [missed('numbers'), { visualNumbers: true }],
@@ -92,7 +92,7 @@ describe('patterns in real sessions', () => {
         : { localHour: 21, answers: answersLike('RWRWRWRW') },
     );
     expect(teach({}, learner).plan.bestTime).toBe('morning');
-    expect(teach({ overrides: { bestTime: false } }, learner).plan.bestTime).toBeNull();
+    expect(teach({ adjustments: { bestTime: false } }, learner).plan.bestTime).toBeNull();
   });
 
   it('are not stated when harder questions explain the drop', () => {
@@ -118,7 +118,7 @@ describe('for any profile', () => {
     preferences: fc.shuffledSubarray(preferenceSchema.options),
     supportNeeds: fc.subarray(supportNeedSchema.options),
     careerGoal: fc.constantFrom('', 'I am Sam, sam@example.test, and I have ADHD'),
-    overrides: fc.dictionary(fc.constantFrom(...keys), fc.boolean()),
+    adjustments: fc.dictionary(fc.constantFrom(...keys), fc.boolean()),
   });
 
   it("the learner's own switch wins", () => {
@@ -126,7 +126,7 @@ describe('for any profile', () => {
     fc.assert(
       fc.property(
         profiles,
-        (fields) => void expect(teach(fields, learner).plan).toMatchObject(fields.overrides),
+        (fields) => void expect(teach(fields, learner).plan).toMatchObject(fields.adjustments),
       ),
     );
   });

@@ -47,7 +47,6 @@ export interface Server {
   list(path: string, query: ListQuery): Promise<Record<string, DocumentData>>;
   /** Creates the document, or merges into it. Maps merge by key, and lists are replaced. */
   write(path: string, data: DocumentData): Promise<void>;
-  remove(path: string): Promise<void>;
 }
 
 /** Where evidence files are kept. */

@@ -9,7 +9,7 @@ interface Session {
   /** Set once someone has confirmed their age, until the server has opened their account. */
   newcomer: { displayName: string } | null;
   /** What the theme shows. Once someone is signed in, it follows their teaching plan. */
-  comforts: ScreenAdjustments;
+  adjustments: ScreenAdjustments;
   /** Chosen on the Welcome screen. They move to the profile at sign-in. */
   welcomeChoices: Partial<ScreenAdjustments>;
   /** The pathway that the Pathway and Assessments tabs show. */
@@ -19,7 +19,7 @@ interface Session {
 const initialState: Session = {
   user: null,
   newcomer: null,
-  comforts: { readableText: false, creamPage: false, audioFirst: false, explicitInstructions: false },
+  adjustments: { readableText: false, creamPage: false, audioFirst: false, explicitInstructions: false },
   welcomeChoices: {},
   chosenPathwayId: null,
 };

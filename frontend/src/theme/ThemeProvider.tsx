@@ -39,12 +39,12 @@ function useLoadedFont(wanted: keyof typeof FONT_FILES) {
 
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const [settings] = useSettings();
-  const comforts = useAppSelector(({ session }) => session.comforts);
-  const font = useLoadedFont(comforts.readableText ? 'readable' : 'standard');
+  const adjustments = useAppSelector(({ session }) => session.adjustments);
+  const font = useLoadedFont(adjustments.readableText ? 'readable' : 'standard');
   const deviceReducedMotion = useDeviceReducedMotion();
   const { width, fontScale } = useWindowDimensions();
 
-  const palette = comforts.creamPage ? 'cream' : settings.theme;
+  const palette = adjustments.creamPage ? 'cream' : settings.theme;
   const textScale = Math.min(MAX_TEXT_SCALE, settings.textScale * fontScale);
   const reducedMotion = settings.reducedMotion ?? deviceReducedMotion;
   const cramped = width / textScale < 300;
@@ -52,7 +52,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
 
   const theme = useMemo<Theme>(
     () => ({
-      ...comforts,
+      ...adjustments,
       dark: palette === 'dark',
       colours: PALETTES[palette],
       type: (variant) => textStyle(variant, textScale, font === 'readable'),
@@ -61,7 +61,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       cramped,
       wide,
     }),
-    [comforts, palette, textScale, font, reducedMotion, cramped, wide],
+    [adjustments, palette, textScale, font, reducedMotion, cramped, wide],
   );
   const paperTheme = useMemo(() => paperThemeOf(theme), [theme]);
   const paperSettings = useMemo(() => ({ rippleEffectEnabled: !reducedMotion }), [reducedMotion]);

@@ -34,7 +34,7 @@ async function aPhone() {
     openOutbox({ store, send, newId: () => `id${(ids += 1)}`, settle: async () => {} });
   return { store, course, call, downloads, restart, title, outbox };
 }
-const WORK = { label: 'Your session', steps: [{ type: 'remove' as const, path: 'logs/one' }] };
+const WORK = { label: 'Your session', steps: [{ type: 'create' as const, path: 'logs/one', data: {} }] };
 
 it('8 MB of lessons all open after a restart, with no network', async () => {
   const { call, downloads, restart } = await aPhone();

@@ -12,7 +12,6 @@ const REQUESTS = {
   call: (caller, name, input) => endpoints[name].run(caller, input),
   read: async (path) => (await ports.db.doc(path).get()).data() ?? null,
   write: async (path, data) => void (await ports.db.doc(path).set(data, { merge: true })),
-  remove: async (path) => void (await ports.db.doc(path).delete()),
   async list(path, { where = {}, newestBy, limit }: ListQuery) {
     let query: Query = ports.db.collection(path).limit(limit);
     for (const [field, values] of Object.entries(where)) query = query.where(field, 'in', values);

@@ -62,7 +62,6 @@ function phoneServices(signedIn: Caller | null) {
       read: (path) => ask('read', path),
       list: (path, query) => ask('list', path, query),
       write: (path, data) => ask('write', path, data),
-      remove: (path) => ask('remove', path),
     },
     files: { upload: jest.fn(async () => {}), addressOf: async (path) => `file:///${path}` },
     network: { watch: () => () => {} },

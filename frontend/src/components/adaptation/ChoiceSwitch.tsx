@@ -10,7 +10,7 @@ export function ChoiceSwitch({ choice: { key, on }, detail }: { choice: Choice; 
       {...CHOICE_WORDS[key]}
       detail={detail}
       value={on}
-      onChange={(value) => saveProfile({ overrides: { [key]: value } })}
+      onChange={(value) => saveProfile({ adjustments: { [key]: value } })}
     />
   );
 }

@@ -20,7 +20,7 @@ const resolver = zodResolver(z.object({ wanted: z.boolean(CHOOSE_OR_SKIP) }));
 
 /** A "no" leaves the choice with Stepwell, so it never cancels support that is asked for later. */
 export function AdjustmentCard({ flow, sets, question, yes, no }: AdjustmentQuestion & { flow: CardFlow }) {
-  const saved = useProfile().overrides[sets];
+  const saved = useProfile().adjustments[sets];
   const { control, handleSubmit } = useForm<{ wanted: boolean }>({
     resolver,
     defaultValues: { wanted: saved === null ? false : saved },
@@ -34,7 +34,7 @@ export function AdjustmentCard({ flow, sets, question, yes, no }: AdjustmentQues
       instruction={`Choose one answer. Then press ${flow.submitLabel}.`}
       spoken={[yes, no]}
       error={fieldState.error?.message}
-      onSubmit={handleSubmit(({ wanted }) => flow.submit({ overrides: { [sets]: wanted || null } }))}
+      onSubmit={handleSubmit(({ wanted }) => flow.submit({ adjustments: { [sets]: wanted || null } }))}
     >
       <Stack role="radiogroup" aria-label={question}>
         <Choice role="radio" {...yes} selected={field.value === true} onPress={() => field.onChange(true)} />

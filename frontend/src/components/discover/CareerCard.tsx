@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_CAREER_GOAL_LENGTH, profileSchema } from '@stepwell/domain/profile/profile';
+import { MAX_CAREER_GOAL_LENGTH, profileChoicesSchema } from '@stepwell/domain/profile/profile';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraft } from '../../hooks/app/useDraft';
@@ -13,7 +13,7 @@ import { Spinner } from '../kit/Spinner';
 import { DictationField } from '../voice/DictationField';
 import { CardFrame, type CardFlow } from './CardFrame';
 
-const careerSchema = profileSchema.pick({ careerGoal: true, careerJobId: true });
+const careerSchema = profileChoicesSchema.pick({ careerGoal: true, careerJobId: true });
 type Career = z.infer<typeof careerSchema>;
 
 export function CareerCard({ flow }: { flow: CardFlow }) {

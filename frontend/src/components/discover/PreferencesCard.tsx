@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { preferenceSchema, profileSchema } from '@stepwell/domain/profile/profile';
+import { preferenceSchema, profileChoicesSchema } from '@stepwell/domain/profile/profile';
 import { useController, useForm } from 'react-hook-form';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { Stack } from '../kit/Layout';
@@ -7,7 +7,7 @@ import { CardFrame, type CardFlow } from './CardFrame';
 import { PREFERENCE_WORDS } from './profileWords';
 import { TickList } from './TickList';
 
-const resolver = zodResolver(profileSchema.pick({ preferences: true }));
+const resolver = zodResolver(profileChoicesSchema.pick({ preferences: true }));
 
 export function PreferencesCard({ flow }: { flow: CardFlow }) {
   const { preferences } = useProfile();

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { overridesFor } from '@stepwell/domain/adaptation/grounds';
-import { profileSchema, supportNeedSchema } from '@stepwell/domain/profile/profile';
+import { adjustmentsForNeeds } from '@stepwell/domain/adaptation/grounds';
+import { profileChoicesSchema, supportNeedSchema } from '@stepwell/domain/profile/profile';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useProfile } from '../../hooks/profile/useProfile';
@@ -13,7 +13,7 @@ import { CardFrame, type CardFlow } from './CardFrame';
 import { NEED_WORDS } from './profileWords';
 import { TickList } from './TickList';
 
-const resolver = zodResolver(profileSchema.pick({ supportNeeds: true }));
+const resolver = zodResolver(profileChoicesSchema.pick({ supportNeeds: true }));
 
 const NONE = { title: 'None of these' };
 
@@ -31,7 +31,7 @@ export function SupportCard({ flow }: { flow: CardFlow }) {
     return saved.supportConsentAt === null ? setAskingConsent(true) : flow.submit({ supportNeeds });
   });
   const agree = () => flow.submit({ supportNeeds: field.value, supportConsentAt: Date.now() });
-  const adjustOnly = () => flow.submit({ overrides: overridesFor(field.value) });
+  const adjustOnly = () => flow.submit({ adjustments: adjustmentsForNeeds(field.value) });
 
   return (
     <CardFrame

@@ -74,7 +74,7 @@ export function SessionProgress({ session, context: { plan }, dispatch }: LiveSe
           role="switch"
           label="Step by step"
           aria-checked={plan.stepByStep}
-          onPress={() => void saveProfile({ overrides: { stepByStep: !plan.stepByStep } })}
+          onPress={() => void saveProfile({ adjustments: { stepByStep: !plan.stepByStep } })}
           style={{ paddingLeft: space.xs, borderRadius: radius.md }}
         >
           <Row gap="sm" justify="space-between">

@@ -14,7 +14,7 @@ export function AdjustmentRow({ name, onChange, ...words }: AdjustmentRowProps) 
   const plan = useTeachingPlan();
   const saveProfile = useSaveProfile();
   function change(on: boolean) {
-    void saveProfile({ overrides: { [name]: on } });
+    void saveProfile({ adjustments: { [name]: on } });
     onChange?.(on);
   }
   return <SwitchRow {...words} value={plan[name]} onChange={change} />;

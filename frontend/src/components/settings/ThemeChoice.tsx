@@ -44,7 +44,7 @@ export function ThemeChoice() {
 
   function choose(name: keyof typeof PALETTES) {
     if (name !== 'cream') change({ theme: name });
-    if (creamPage !== (name === 'cream')) void saveProfile({ overrides: { creamPage: !creamPage } });
+    if (creamPage !== (name === 'cream')) void saveProfile({ adjustments: { creamPage: !creamPage } });
   }
 
   return (

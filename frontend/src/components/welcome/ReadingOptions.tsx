@@ -13,11 +13,11 @@ import { TextSizeField } from './TextSizeField';
 export function ReadingOptions() {
   const [open, setOpen] = useState(false);
   const dispatch = useAppDispatch();
-  const { comforts, welcomeChoices } = useAppSelector(({ session }) => session);
+  const { adjustments, welcomeChoices } = useAppSelector(({ session }) => session);
   const choose = (choice: Partial<ScreenAdjustments>) =>
     dispatch(
       sessionChanged({
-        comforts: { ...comforts, ...choice },
+        adjustments: { ...adjustments, ...choice },
         welcomeChoices: { ...welcomeChoices, ...choice },
       }),
     );
@@ -34,7 +34,7 @@ export function ReadingOptions() {
               hue="amber"
               title="Dyslexia-friendly font"
               detail="Clear letters with more space."
-              value={comforts.readableText}
+              value={adjustments.readableText}
               onChange={(readableText) => choose({ readableText })}
             />
             <SwitchRow
@@ -42,7 +42,7 @@ export function ReadingOptions() {
               hue="pink"
               title="Read aloud"
               detail="Questions and lessons are read to you."
-              value={comforts.audioFirst}
+              value={adjustments.audioFirst}
               onChange={(audioFirst) => choose({ audioFirst })}
             />
           </ListCard>

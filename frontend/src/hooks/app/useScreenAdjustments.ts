@@ -15,12 +15,12 @@ export function useScreenAdjustments(): void {
   };
 
   useLayoutEffect(() => {
-    dispatch(sessionChanged({ comforts: { readableText, creamPage, audioFirst, explicitInstructions } }));
+    dispatch(sessionChanged({ adjustments: { readableText, creamPage, audioFirst, explicitInstructions } }));
   }, [dispatch, readableText, creamPage, audioFirst, explicitInstructions]);
 
   useEffect(() => {
     if (Object.keys(welcomeChoices).length === 0) return;
-    void saveProfile({ overrides: welcomeChoices });
+    void saveProfile({ adjustments: welcomeChoices });
     dispatch(sessionChanged({ welcomeChoices: {} }));
   }, [dispatch, saveProfile, welcomeChoices]);
 }

@@ -1,4 +1,4 @@
-import { PROFILE_PATH, type Profile } from '@stepwell/domain/profile/profile';
+import { PROFILE_PATH, type Profile, type ProfileChoices } from '@stepwell/domain/profile/profile';
 import { createContext, useCallback, useContext } from 'react';
 import { useSave } from '../app/useSave';
 
@@ -11,11 +11,12 @@ export function useProfile(): Profile {
   return profile;
 }
 
-/** Maps such as `overrides` merge by key. An empty map clears one. */
+/** Maps such as `adjustments` merge by key. An empty map clears one. */
 export function useSaveProfile() {
   const save = useSave();
   return useCallback(
-    (changes: Partial<Profile>) => save('Your profile', PROFILE_PATH, { ...changes, updatedAt: Date.now() }),
+    (changes: Partial<ProfileChoices>) =>
+      save('Your profile', PROFILE_PATH, { ...changes, updatedAt: Date.now() }),
     [save],
   );
 }

@@ -67,7 +67,6 @@ export function openConnection(uid: string, direct: Server, network: Network) {
     read: (path) => reading(() => direct.read(path)),
     list: (path, query) => reading(() => direct.list(path, query)),
     write: (path, data) => watched(() => direct.write(path, data)),
-    remove: (path) => watched(() => direct.remove(path)),
   };
 
   const stopWatching = network.watch((connected) => {

@@ -3,7 +3,6 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import {
   collection,
-  deleteDoc,
   doc,
   getDoc,
   getDocs,
@@ -69,6 +68,5 @@ export function firebaseServer({ app, region }: Firebase): Server {
         return Object.fromEntries(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
       }),
     write: (path, data) => promptly(() => setDoc(doc(db, path), data, { merge: true })),
-    remove: (path) => promptly(() => deleteDoc(doc(db, path))),
   };
 }

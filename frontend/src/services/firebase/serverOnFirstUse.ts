@@ -9,6 +9,5 @@ export function serverOnFirstUse(firebase: Firebase): Server {
     read: async (path) => (await server()).read(path),
     list: async (path, query) => (await server()).list(path, query),
     write: async (path, data) => (await server()).write(path, data),
-    remove: async (path) => (await server()).remove(path),
   };
 }

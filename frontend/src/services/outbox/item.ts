@@ -1,5 +1,7 @@
 import type { Callable, InputOf } from '@stepwell/domain/core/callable';
 import { formatVersion } from '@stepwell/domain/core/fields';
+import { renamed, versioned } from '@stepwell/domain/core/versioned';
+import { PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { progressEventSchema } from '@stepwell/domain/progress/event';
 import { z } from 'zod';
 
@@ -10,7 +12,6 @@ const stepSchema = z.discriminatedUnion('type', [
   /** A document that is written once and never changed by its owner. */
   z.object({ type: z.literal('create'), path: z.string(), data }),
   z.object({ type: z.literal('merge'), path: z.string(), data }),
-  z.object({ type: z.literal('remove'), path: z.string() }),
   z.object({ type: z.literal('call'), name: z.string(), input: z.unknown(), timeoutSeconds: z.number() }),
   /** Sends a file that the device store keeps. */
   z.object({
@@ -23,8 +24,8 @@ const stepSchema = z.discriminatedUnion('type', [
 ]);
 export type Step = z.infer<typeof stepSchema>;
 
-export const outboxItemSchema = z.object({
-  v: formatVersion(1),
+const itemSchema = z.object({
+  v: formatVersion(2),
   id: z.string(),
   /** Rises with each item, whatever the device's clock does. */
   sequence: z.number(),
@@ -39,7 +40,19 @@ export const outboxItemSchema = z.object({
   /** Why the server refused it. A refused item is kept until the learner retries or discards it. */
   refusal: z.string().nullable(),
 });
-export type OutboxItem = z.infer<typeof outboxItemSchema>;
+export type OutboxItem = z.infer<typeof itemSchema>;
+
+/** A change to a profile follows the profile's own upgrade. A reset named the version too, which no change may. */
+function withAdjustments(step: Step): Step {
+  if (step.type !== 'merge' || step.path !== PROFILE_PATH) return step;
+  const { v: _, ...change } = step.data;
+  return { ...step, data: renamed('overrides', 'adjustments')(change) };
+}
+
+export const outboxItemSchema = versioned(itemSchema, (old: Pick<OutboxItem, 'steps'>) => ({
+  ...old,
+  steps: old.steps.map(withAdjustments),
+}));
 
 export type Work = Pick<OutboxItem, 'label' | 'steps'> & Partial<Pick<OutboxItem, 'event' | 'earns'>>;
 

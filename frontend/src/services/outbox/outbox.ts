@@ -118,7 +118,7 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
     async add({ label, steps, event = null, earns = event !== null }: Work): Promise<string> {
       const sequence = (items.get().at(-1)?.sequence ?? 0) + 1;
       const item: OutboxItem = {
-        v: 1,
+        v: 2,
         id: newId(),
         sequence,
         label,

@@ -1,8 +1,6 @@
+import { isMap } from '@stepwell/domain/core/versioned';
 import type { DocumentData, ListQuery } from '../services';
 import type { Step } from './item';
-
-const isMap = (value: unknown): value is DocumentData =>
-  typeof value === 'object' && value !== null && !Array.isArray(value);
 
 /** As Firestore merges: maps by key, and anything else, an empty map included, by replacing. */
 export function merged(document: DocumentData | null, change: DocumentData): DocumentData {
@@ -22,7 +20,6 @@ export function documentAfter(
 ): DocumentData | null {
   return steps.reduce((current, step) => {
     if (!('path' in step) || step.path !== path) return current;
-    if (step.type === 'remove') return null;
     return step.type === 'create' ? (current ?? step.data) : merged(current, step.data);
   }, document);
 }

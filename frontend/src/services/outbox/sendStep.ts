@@ -44,8 +44,6 @@ export function stepSender({ uid, server, store, files, onUploadProgress }: Send
       case 'create':
       case 'merge':
         return write(step);
-      case 'remove':
-        return server.remove(own(step.path));
       case 'call': {
         const { name, timeoutSeconds } = step;
         await server.call({ name, timeoutSeconds, input: z.unknown(), output: z.unknown() }, step.input);
