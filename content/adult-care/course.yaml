@@ -2,6 +2,25 @@ title: Starting in Adult Care
 description: Learn what a new care worker needs to know, following the themes of the Care Certificate in England. It prepares you for Level 2 study, but does not replace supervised training or assessment at work.
 level: 2
 sector: 1
+names: [care certificate]
+needs: [workplace, practicalTraining]
+serves:
+  - qualifications:
+      - Adult (Social )?Care
+      - \w+ in Care
+    kinds: [Diploma, Extended Diploma, Certificate]
+    covers: part
+    lacks: The course is a first step. The qualification is much longer, and an assessor must watch you give real care.
+    needs: [workplace, practicalTraining]
+  - qualifications:
+      - (Preparing to Work in |(An )?Introduction to )?(Adult (Social )?Care|the Care Sector)
+      - \w+ in Care
+    covers: part
+    lacks: The course is a first step. The qualification has its own units, which go further.
+  - jobs: [Adult care worker, Care worker, Care assistant, Care home worker, Care at home worker, Home care worker, Home carer]
+    covers: part
+    lacks: The course teaches what a new care worker needs to know. Your employer trains you and checks your work.
+    needs: [workplace, practicalTraining]
 modules:
   - id: your-role
     title: Your role in care

@@ -2,6 +2,16 @@ title: Food Safety in Catering
 description: Learn to prepare, cook and serve food safely in a UK kitchen. Practise real decisions about hygiene, temperature, allergens and the law.
 level: 2
 sector: 7
+names: [food hygiene, food safety]
+serves:
+  - qualifications:
+      - (Principles of )?Food (Safety|Hygiene)( (and|&) (Hygiene|Safety))?( (in|for) Catering.*)?
+    kinds: [Award]
+    covers: all
+  - qualifications:
+      - (Principles of )?Food (Safety|Hygiene)( (and|&) (Hygiene|Safety))?( (in|for) Catering.*)?
+    covers: part
+    lacks: It follows the short Level 2 Award. This qualification may have more topics.
 modules:
   - id: foundations
     title: Hazards and the law

@@ -2,6 +2,12 @@ title: Functional Skills Maths
 description: Learn the Level 2 maths that adults use at work and at home, from fractions and money to measures and data. Every method comes with a picture and small steps, with and without a calculator.
 level: 2
 sector: 2
+names: [functional skills maths, functional maths]
+serves:
+  - qualifications:
+      - Functional Skills Math(s|ematics)
+    kinds: [Functional Skills]
+    covers: all
 modules:
   - id: number
     title: Everyday numbers

@@ -1,41 +1,20 @@
-import { join } from 'node:path';
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
-import { levelSchema } from '@stepwell/domain/catalogue/levels';
-import { z } from 'zod';
+import { courseServing, type ServedGoal } from '@stepwell/domain/courses/serving';
 import type { BuiltInCourse } from '../content/loadCourse';
 import type { Job } from './jobs/mergeJobs';
 import type { Skill, SkillList } from './model';
 import type { Family } from './qualifications/families';
-import { END_POINT_KIND } from './qualifications/title';
-import { patternSchema, readYaml } from './reading/yamlFile';
 
-const servesSchema = z.record(
-  z.string(),
-  z.strictObject({
-    level: z.coerce.string().pipe(levelSchema),
-    qualifications: z.array(patternSchema),
-    jobs: z.array(z.string()),
-  }),
-);
-
-function skillListOf({ slug, outline }: BuiltInCourse): SkillList & { builtInCourse: string } {
-  const skills = outline.modules.flatMap(({ title, concepts }) =>
-    concepts.map(({ id, label, lessons }): GoalSkill => ({
-      id,
-      name: label,
-      group: title,
-      essential: true,
-      lessonCount: lessons.length,
-    })),
-  );
+function skillListOf({ slug, outline, about }: BuiltInCourse): SkillList & { builtInCourse: string } {
+  const skills = about.skills.map(({ summary: _summary, ...skill }): GoalSkill => skill);
   return { basis: 'course', basisSources: [outline.title], skills, builtInCourse: slug };
 }
 
-function conceptSkills(course: BuiltInCourse): Skill[] {
-  return skillListOf(course).skills.map(({ id, name, group }) => ({
+function conceptSkills({ about }: BuiltInCourse): Skill[] {
+  return about.skills.map(({ id, name, group, summary }) => ({
     id,
     name,
-    description: course.summaries[id] ?? '',
+    description: summary,
     otherNames: [],
     groups: [group],
     source: 'own',
@@ -44,25 +23,24 @@ function conceptSkills(course: BuiltInCourse): Skill[] {
   }));
 }
 
-/** Joins the built-in courses to the goals that content/serves.yaml says they teach. */
+/** Joins the built-in courses to the goals that they say they teach. */
 export function serveCourses(courses: BuiltInCourse[]) {
-  const serves = readYaml(join(__dirname, '../../content/serves.yaml'), servesSchema);
+  const listings = courses.map(({ listing }) => listing);
+  function courseFor(goal: ServedGoal) {
+    const served = courseServing(listings, goal);
+    return courses.find(({ listing }) => listing === served?.listing);
+  }
   return {
     skills: courses.flatMap(conceptSkills),
 
-    forFamily({ title, level, kind }: Family) {
-      const course = courses.find(
-        ({ slug }) =>
-          serves[slug]?.level === level && serves[slug].qualifications.some((pattern) => pattern.test(title)),
-      );
-      return course && kind !== END_POINT_KIND
-        ? { ...skillListOf(course), description: course.description }
-        : null;
+    forFamily(family: Family) {
+      const course = courseFor({ ...family, goalType: 'qualification', goalRef: family.id });
+      return course ? { ...skillListOf(course), description: course.listing.description } : null;
     },
 
     /** A served job keeps its published skills, as further ones. */
     applyTo(job: Job): Job {
-      const course = courses.find(({ slug }) => serves[slug]?.jobs.includes(job.title));
+      const course = courseFor({ ...job, goalType: 'job', goalRef: job.id, kind: 'Job' });
       if (!course) return job;
       const served = skillListOf(course);
       const further = job.skills.filter(({ name }) => !served.skills.some((skill) => skill.name === name));

@@ -44,11 +44,15 @@ export const blockSchema = z.discriminatedUnion('type', [
 ]);
 export type Block = z.infer<typeof blockSchema>;
 
+export const glossarySchema = z.array(z.object({ word: heading, meaning: line })).max(30);
+
 export const lessonSchema = z.object({
   id: idSchema,
   conceptId: idSchema,
   title: z.string().min(1).max(LONGEST_LESSON_TITLE),
   blocks: z.array(blockSchema).min(3).max(6),
+  /** Its concept's key words. */
+  glossary: glossarySchema.optional(),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 

@@ -28,6 +28,8 @@ const conceptOutlineSchema = z.object({
   label: z.string(),
   /** Concepts worth revisiting beside this one, closest first, from any module. */
   related: z.array(idSchema),
+  /** What to know first. `course` is the identity of a course that teaches it: this one, wherever it does. */
+  requires: z.array(z.object({ id: idSchema, label: z.string(), course: idSchema })).optional(),
   lessons: z.array(z.object({ id: idSchema, title: z.string() })).min(1),
 });
 export type ConceptOutline = z.infer<typeof conceptOutlineSchema>;
@@ -42,7 +44,10 @@ const moduleOutlineSchema = z.object({
 });
 export type ModuleOutline = z.infer<typeof moduleOutlineSchema>;
 
-/** One version of a course, at `courses/{id}`. Its outline never changes: a new version has a new id. */
+/**
+ * One version of a course, at `courses/{id}`. What it holds, and in what order, never changes: that makes a new
+ * version. A built-in course's words are corrected in all of its versions.
+ */
 export const courseOutlineSchema = z.object({
   v: formatVersion(1),
   id: idSchema,
@@ -51,11 +56,19 @@ export const courseOutlineSchema = z.object({
   builtIn: z.boolean(),
   author: authorshipSchema,
   modules: z.array(moduleOutlineSchema).min(1),
+  /** Set once a newer version of a built-in course is published. */
+  newestId: idSchema.optional(),
+  /** Changes with any lesson, question or brief of a built-in course, so a device knows to fetch them again. */
+  contentStamp: z.string().optional(),
 });
 export type CourseOutline = z.infer<typeof courseOutlineSchema>;
 
 export function conceptsOf(outline: Pick<CourseOutline, 'modules'>): ConceptOutline[] {
   return outline.modules.flatMap((module) => module.concepts);
+}
+
+export function lessonsIn(outline: Pick<CourseOutline, 'modules'>): ConceptOutline['lessons'] {
+  return conceptsOf(outline).flatMap((concept) => concept.lessons);
 }
 
 export function assessmentsOf(outline: Pick<CourseOutline, 'modules'>): AssessmentOutline[] {

@@ -1,0 +1,8 @@
+export const VERSION_LENGTH = 10;
+const VERSION = new RegExp(`-[0-9a-f]{${VERSION_LENGTH}}$`);
+
+/** What all versions of a course share: a built-in course's folder name. Any other course has one version. */
+export const courseIdentity = (courseId: string) => courseId.replace(VERSION, '');
+
+export const isSameCourse = (oneId: string, otherId: string) =>
+  courseIdentity(oneId) === courseIdentity(otherId);

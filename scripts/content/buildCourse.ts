@@ -1,0 +1,134 @@
+import { fingerprint } from '@stepwell/backend/core/fingerprint';
+import type { WholeCourse } from '@stepwell/backend/courses/store';
+import { traitsOf } from '@stepwell/domain/adaptation/answerTraits';
+import { VERSION_LENGTH } from '@stepwell/domain/courses/identity';
+import type { CourseAbout, CourseListing } from '@stepwell/domain/courses/listing';
+import { DEFAULT_PASS_MARK, type ConceptOutline, type ModuleOutline } from '@stepwell/domain/courses/outline';
+import type { Library } from './library';
+import { ownerOf, type WrittenConcept } from './readConcept';
+import { writtenAssessments, writtenConcepts, type WrittenCourse, type WrittenModule } from './readCourse';
+
+const SIGNED = { v: 1, author: { id: 'built-in', notice: null } } as const;
+const PLACEMENT_QUESTIONS_PER_CONCEPT = 4;
+
+export interface BuiltInCourse extends WholeCourse {
+  /** The folder's name, which is the course's identity in every version. */
+  slug: string;
+  listing: CourseListing;
+  about: CourseAbout;
+  /** The shared skills that each concept builds, by concept id. */
+  builds: Record<string, string[]>;
+}
+
+export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
+
+/** The open questions that go beyond recall and are hardest to guess. */
+export function placementQuestions({ questions }: WrittenConcept) {
+  return questions
+    .filter(({ difficulty }) => difficulty > 1)
+    .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck)
+    .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
+}
+
+function conceptParts({ id, lessons, questions, sealedQuestions }: WrittenConcept): WholeCourse['parts'] {
+  return [
+    ...lessons.map((lesson) => ({ id: lesson.id, part: { ...SIGNED, kind: 'lesson' as const, lesson } })),
+    { id, part: { ...SIGNED, kind: 'bank', questions } },
+    { id, part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions } },
+  ];
+}
+
+function conceptOutline(library: Library, course: WrittenCourse, concept: WrittenConcept): ConceptOutline {
+  const inCourse = (wanted: string) => writtenConcepts(course).find(({ ref }) => ref === wanted);
+  return {
+    id: concept.id,
+    label: concept.label,
+    related: concept.related.flatMap((ref) => inCourse(ref)?.id ?? []),
+    requires: concept.requires
+      .flatMap((ref) => library.concept(ref) ?? [])
+      .map(({ id, label, ref }) => ({ id, label, course: inCourse(ref) ? course.slug : ownerOf(ref) })),
+    lessons: concept.lessons.map(({ id, title }) => ({ id, title })),
+  };
+}
+
+function moduleOutline(library: Library, course: WrittenCourse, module: WrittenModule): ModuleOutline {
+  const { id, title, requires, concepts } = module;
+  const quiz = { id: module.assessmentIds[0], type: 'quiz' as const };
+  const assessments = [{ brief: quiz, title: `${title} quiz`, concepts }, ...module.assessments];
+  return {
+    id,
+    title,
+    requires,
+    concepts: concepts.map((concept) => conceptOutline(library, course, concept)),
+    assessments: assessments.map((assessment) => ({
+      id: assessment.brief.id,
+      type: assessment.brief.type,
+      title: assessment.title,
+      conceptIds: idsOf(assessment.concepts),
+      passMark: DEFAULT_PASS_MARK,
+    })),
+  };
+}
+
+/** A version follows from what must be done and in what order, and from no wording. */
+function versionOf(modules: ModuleOutline[]): string {
+  const layout = modules.map(({ id, requires, concepts, assessments }) => [
+    id,
+    requires,
+    concepts.map((concept) => [concept.id, idsOf(concept.lessons)]),
+    assessments.map(({ title: _title, ...assessment }) => assessment),
+  ]);
+  return fingerprint(layout, VERSION_LENGTH);
+}
+
+function contentsOf({ modules, syllabus }: WrittenCourse): Pick<CourseAbout, 'skills' | 'syllabus'> {
+  return {
+    skills: modules.flatMap(({ title, concepts }) =>
+      concepts.map(({ id, label, summary, lessons }) => ({
+        id,
+        name: label,
+        summary,
+        group: title,
+        essential: true,
+        lessonCount: lessons.length,
+      })),
+    ),
+    syllabus: syllabus && {
+      title: syllabus.title,
+      statements: syllabus.statements.map(({ number, says, taughtIn }) => ({
+        number,
+        says,
+        conceptIds: idsOf(taughtIn),
+      })),
+    },
+  };
+}
+
+/** A course as it is published. Null if its own file could not be read. */
+export function buildCourse(library: Library, course: WrittenCourse): BuiltInCourse | null {
+  const { slug, head } = course;
+  if (!head || course.modules.length === 0) return null;
+  const { sources, checkedOn, serves, ...listed } = head;
+  const concepts = writtenConcepts(course);
+  const modules = course.modules.map((module) => moduleOutline(library, course, module));
+  const id = `${slug}-${versionOf(modules)}`;
+  return {
+    slug,
+    listing: {
+      ...listed,
+      slug,
+      serves: serves.map((rule) => ({ ...rule, level: rule.level ?? head.level })),
+    },
+    about: { ...contentsOf(course), sources, checkedOn },
+    builds: Object.fromEntries(concepts.map((concept) => [concept.id, concept.builds])),
+    outline: { ...SIGNED, id, title: head.title, level: head.level, builtIn: true, modules },
+    parts: [
+      ...concepts.flatMap(conceptParts),
+      ...writtenAssessments(course).map(({ brief }) => ({
+        id: brief.id,
+        part: { ...SIGNED, kind: 'brief' as const, brief },
+      })),
+      { id, part: { ...SIGNED, kind: 'placement', questions: concepts.flatMap(placementQuestions) } },
+    ],
+  };
+}

@@ -1,0 +1,27 @@
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { onTestFinished } from 'vitest';
+import { parse, stringify } from 'yaml';
+import { checkContent } from '../../scripts/content/checkContent';
+import { CONTENT_FOLDER, describeFaults } from '../../scripts/content/contentFolder';
+import { openLibrary } from '../../scripts/content/library';
+import { loadCourse } from '../../scripts/content/loadCourse';
+
+/** A copy of the content folder that one test may edit. */
+export function contentCopy() {
+  const root = mkdtempSync(join(tmpdir(), 'content'));
+  onTestFinished(() => rmSync(root, { recursive: true }));
+  cpSync(CONTENT_FOLDER, root, { recursive: true });
+  const write = (file: string, text: string) => writeFileSync(join(root, file), text);
+  return {
+    write,
+    edit(file: string, change: (data: ReturnType<typeof parse>) => unknown) {
+      const data = existsSync(join(root, file)) ? parse(readFileSync(join(root, file), 'utf8')) : {};
+      change(data);
+      write(file, stringify(data));
+    },
+    load: (slug: string) => loadCourse(slug, openLibrary(root)),
+    faults: (...slugs: string[]) => describeFaults(checkContent(slugs, openLibrary(root)).faults),
+  };
+}
