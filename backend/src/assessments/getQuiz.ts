@@ -11,12 +11,20 @@ import { bankKeys, issueBank } from './quizBanks';
 export const makeGetQuiz = (ports: CoursePorts) =>
   endpoint(
     getQuiz,
-    async ({ uid }, key): Promise<QuizBank> => {
+    async ({ uid }, { types, ...key }): Promise<QuizBank> => {
       const { pathway, outline, assessment } = await readAttemptContext(ports.db, { userId: uid, ...key });
       if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
       const sealed = pathway.assignment !== null;
       const parts = await ensureParts(ports, uid, outline.id, bankKeys(assessment, sealed));
-      const questions = parts.flatMap((part) => part.questions);
+      const all = parts.flatMap((part) => part.questions);
+      const questions = all.filter(({ type }) => types?.includes(type) ?? true);
+      // Nobody may narrow an assigned quiz to the types that they find easiest.
+      if (questions.length < all.length && (sealed || questions.length === 0)) {
+        throw new Failure(
+          'invalid',
+          'This quiz needs a newer version of Stepwell. Update the app, then try again.',
+        );
+      }
       const version = await issueBank(ports.db, outline.id, {
         assessmentId: assessment.id,
         sealed,

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { fractionSchema } from '../core/fields';
+import { rulesFor } from '../questions/kinds';
 import { difficultySchema, type Difficulty, type Question } from '../questions/question';
+import { luckOf } from '../questions/score';
 
 export const strengthSchema = z.enum(['patterns', 'words', 'numbers', 'memory']);
 export type Strength = z.infer<typeof strengthSchema>;
@@ -23,25 +25,7 @@ export function traitsOf(question: Question): AnswerTraits {
 }
 
 function strengthOf(question: Question): Strength {
-  if (question.type === 'number' || question.sum || question.scaffold) return 'numbers';
-  if (question.type === 'order') return 'memory';
-  return question.type === 'match' || question.diagram ? 'patterns' : 'words';
-}
-
-const orderings = (count: number): number => (count <= 1 ? 1 : count * orderings(count - 1));
-
-function luckOf(question: Question): number {
-  switch (question.type) {
-    case 'chooseOne':
-      return 1 / question.options.length;
-    case 'chooseSeveral':
-      // Any set of options but none, one or all.
-      return 1 / (2 ** question.options.length - question.options.length - 2);
-    case 'number':
-      return 0;
-    case 'order':
-      return 1 / orderings(question.items.length);
-    case 'match':
-      return 1 / orderings(question.pairs.length);
-  }
+  if (question.sum || question.scaffold) return 'numbers';
+  const { strength } = rulesFor(question);
+  return strength === 'words' && question.diagram ? 'patterns' : strength;
 }

@@ -6,7 +6,7 @@ import { difficultySchema, questionSchema } from '../questions/question';
 import { shownQuestionSchema } from '../questions/shown';
 import { verdictSchema } from './attempt';
 
-const sealedQuestionSchema = shownQuestionSchema.extend({ difficulty: difficultySchema });
+const sealedQuestionSchema = shownQuestionSchema.and(z.object({ difficulty: difficultySchema }));
 const bankBase = z.object({ v: formatVersion(1), version: idSchema });
 
 /** Everything from which one quiz is drawn. An assigned quiz's bank is sealed: it has no keys. */
@@ -18,7 +18,12 @@ export type QuizBank = z.infer<typeof quizBankSchema>;
 
 export const getQuiz = defineCallable({
   name: 'getQuiz',
-  input: z.strictObject({ pathwayId: idSchema, assessmentId: idSchema }),
+  input: z.strictObject({
+    pathwayId: idSchema,
+    assessmentId: idSchema,
+    /** The question types that the app can ask. The server leaves the others out, so that both make one draw. */
+    types: z.array(z.string().max(40)).max(100).optional(),
+  }),
   output: quizBankSchema,
   // The questions may have to be written first.
   timeoutSeconds: 240,

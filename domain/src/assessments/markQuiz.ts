@@ -1,6 +1,6 @@
 import { groupBy } from '../core/lists';
 import type { Question } from '../questions/question';
-import { isRight } from '../questions/score';
+import { markOf } from '../questions/score';
 import { verdictOf, type Submission, type Verdict } from './attempt';
 import { percentOf, statusFor, totalOf } from './score';
 
@@ -21,22 +21,26 @@ export function markPaper({ asked, answers, passMark, current = asked, sealed = 
   const marked = asked.map((question) => {
     const response = answers.find(({ questionId }) => questionId === question.id)?.response ?? [];
     const latest = current.find(({ id }) => id === question.id);
-    const right = isRight(question, response) || (latest !== undefined && isRight(latest, response));
-    return { id: question.id, conceptId: question.conceptId, right, withdrawn: !latest };
+    const then = markOf(question, response);
+    const now = markOf(latest ?? question, response);
+    const { outOf } = then;
+    const marks = Math.max(then.marks, Math.floor((now.marks * outOf) / now.outOf));
+    const { id, conceptId } = question;
+    return { id, conceptId, marks, outOf, right: marks === outOf, withdrawn: !latest };
   });
   const excusing = marked.filter(({ withdrawn }) => withdrawn).length <= asked.length * MOST_LEFT_OUT;
   const counted = marked.filter(({ right, withdrawn }) => right || !withdrawn || !excusing);
 
   const concepts = [...groupBy(counted, ({ conceptId }) => conceptId)].map(([id, own]) => ({
     id,
-    right: own.filter(({ right }) => right).length,
-    outOf: own.length,
+    right: totalOf(own, 'marks'),
+    outOf: totalOf(own, 'outOf'),
   }));
   const outcomes = marked.map((question) => {
     const miss = counted.includes(question) ? 'wrong' : 'leftOut';
     return [question.id, question.right ? 'right' : miss] as const;
   });
-  const score = percentOf(totalOf(concepts, 'right'), counted.length);
+  const score = percentOf(totalOf(concepts, 'right'), totalOf(concepts, 'outOf'));
   return verdictOf({
     status: statusFor(score, passMark),
     score,

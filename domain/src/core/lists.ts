@@ -26,3 +26,5 @@ export function groupBy<Key, Item>(
   for (const item of items) append(groups, keyOf(item), item);
   return groups;
 }
+
+export const hasRepeats = (items: readonly unknown[]) => new Set(items).size < items.length;

@@ -3,7 +3,7 @@ import { goalKeySchema } from '../catalogue/goal';
 import { defineCallable } from '../core/callable';
 import { idSchema } from '../core/fields';
 import { courseOutlineSchema } from './outline';
-import { coursePartSchema } from './part';
+import { readablePartSchema } from './part';
 
 export const MAX_PARTS_PER_CALL = 24;
 export const MAX_REPORT_NOTE_LENGTH = 1000;
@@ -35,7 +35,7 @@ export const getCourseParts = defineCallable({
     courseId: idSchema,
     keys: z.array(partKeySchema).max(MAX_PARTS_PER_CALL),
   }),
-  output: z.object({ parts: z.array(coursePartSchema) }),
+  output: z.object({ parts: z.array(readablePartSchema) }),
   timeoutSeconds: WRITING_SECONDS,
 });
 

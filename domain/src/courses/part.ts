@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { briefSchema } from '../assessments/brief';
 import { formatVersion } from '../core/fields';
+import { knownItems } from '../core/knownItems';
 import { questionSchema } from '../questions/question';
-import { lessonSchema } from './lesson';
+import { blockSchema, lessonSchema } from './lesson';
 import { authorshipSchema } from './outline';
 
 const partBase = z.object({ v: formatVersion(1), author: authorshipSchema });
@@ -20,6 +21,19 @@ export const coursePartSchema = z.discriminatedUnion('kind', [
   partBase.extend({ kind: z.literal('placement'), questions }),
 ]);
 export type CoursePart = z.infer<typeof coursePartSchema>;
+
+const [lesson, bank, sealed, brief, placement] = coursePartSchema.options;
+const known = { questions: knownItems(questionSchema) };
+
+/** A part as the app reads it, without any question or lesson block that is newer than the app. */
+export const readablePartSchema = z.discriminatedUnion('kind', [
+  lesson.extend({ lesson: lessonSchema.extend({ blocks: knownItems(blockSchema) }) }),
+  bank.extend(known),
+  sealed,
+  brief,
+  placement.extend(known),
+]);
+
 export type PartKind = CoursePart['kind'];
 export type PartOf<Kind extends PartKind> = Extract<CoursePart, { kind: Kind }>;
 

@@ -17,7 +17,7 @@ type ConceptRef = z.infer<typeof conceptRefSchema>;
 
 const markedAnswerSchema = loggedAnswerSchema
   .omit({ response: true })
-  .extend({ right: z.boolean(), ...answerTraitsSchema.shape });
+  .extend({ right: z.boolean(), misconception: idSchema.optional(), ...answerTraitsSchema.shape });
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
 
 const eventBase = z.object({

@@ -5,7 +5,7 @@ import type { PartKey } from '../courses/part';
 import type { Pathway } from '../pathways/pathway';
 import { sessionsPerWeek } from '../pathways/schedule';
 import type { Question } from '../questions/question';
-import { isRight } from '../questions/score';
+import { markOf } from '../questions/score';
 import { conceptRefs, type MarkedAnswer, type SessionEvent } from './event';
 import type { LoggedAnswer, SessionLog } from './sessionLog';
 
@@ -23,11 +23,13 @@ export function questionPartsFor(log: SessionLog): PartKey<'bank' | 'placement'>
 }
 
 export function markAnswer({ response, ...answer }: LoggedAnswer, question: Question): MarkedAnswer {
+  const { right, misconception } = markOf(question, response);
   return {
     ...answer,
     conceptId: question.conceptId,
     ...traitsOf(question),
-    right: isRight(question, response),
+    right,
+    ...(misconception && { misconception }),
   };
 }
 

@@ -1,9 +1,8 @@
 import { evaluateSum } from './arithmetic';
+import { rulesFor } from './kinds';
 import { parseNumber } from './number';
 import type { Question } from './question';
-import { isNear } from './score';
 
-const NUMBER_IN_TEXT = /(?:[-−]£?)?(?:(?:\d+ )?\d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?)/g;
 const LETTER = /^(?:option )?\(?([a-z])[).]?$/;
 
 const tidy = (text: string) => text.trim().toLowerCase();
@@ -27,20 +26,7 @@ export function sumFault(question: Question): string | null {
   if (question.sum === undefined) return null;
   const value = evaluateSum(question.sum);
   if (value === null) return `The sum "${question.sum}" cannot be worked out.`;
-  return keyIs(value, question) ? null : `The sum "${question.sum}" gives ${value}, which is not the key.`;
-}
-
-function keyIs(value: number, question: Question): boolean {
-  if (question.type === 'number') return isNear(value, question.answer, question.tolerance);
-  return (
-    question.type === 'chooseOne' && question.options.some(({ text, right }) => right && shows(text, value))
-  );
-}
-
-/** True when the text has the value in it, exactly or rounded to the places that the text shows. */
-function shows(text: string, value: number): boolean {
-  return (text.match(NUMBER_IN_TEXT) ?? []).some((written) => {
-    const places = written.split('.')[1]?.length ?? 0;
-    return isNear(value, parseNumber(written) ?? NaN, written.includes('/') ? 0 : 0.5 / 10 ** places);
-  });
+  return rulesFor(question).keyIs?.(question, value)
+    ? null
+    : `The sum "${question.sum}" gives ${value}, which is not the key.`;
 }

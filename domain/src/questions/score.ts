@@ -1,35 +1,17 @@
-import { parseNumber } from './number';
-import type { Question, Response } from './question';
+import { markBy } from './applyRules';
+import type { Response } from './fields';
+import { rulesFor, type Ask } from './kinds';
 
-/** Absorbs binary rounding, as in 0.1 + 0.2. */
-const EPSILON = 1e-9;
+/** The marks that a response earns, and the misconception that it shows, if any. */
+export const markOf = (question: Ask, response: Response) => markBy(rulesFor(question), question, response);
 
-export function isNear(value: number, target: number, tolerance = 0): boolean {
-  return Math.abs(value - target) <= tolerance + EPSILON;
-}
+export const isRight = (question: Ask, response: Response) => markOf(question, response).right;
 
 /** The response that a learner who knows the answer gives. */
-export function rightResponse(question: Question): Response {
-  switch (question.type) {
-    case 'chooseOne':
-    case 'chooseSeveral':
-      return question.options.filter(({ right }) => right).map(({ text }) => text);
-    case 'number':
-      return [String(question.answer)];
-    case 'order':
-      return question.items;
-    case 'match':
-      return question.pairs.map(({ right }) => right);
-  }
-}
+export const rightResponse = (question: Ask) => rulesFor(question).rightResponse(question);
 
-export function isRight(question: Question, response: Response): boolean {
-  const key = rightResponse(question);
-  if (response.length !== key.length) return false;
-  if (question.type === 'number') {
-    const value = parseNumber(response[0] ?? '', question.unit);
-    return value !== null && isNear(value, question.answer, question.tolerance);
-  }
-  if (question.type === 'chooseSeveral') return key.every((text) => response.includes(text));
-  return key.every((text, index) => response[index] === text);
-}
+/** A finished answer that is not right. */
+export const wrongResponse = (question: Ask) => rulesFor(question).wrongResponse(question);
+
+/** The chance of a right answer from a blind guess. */
+export const luckOf = (question: Ask) => rulesFor(question).luck(question);

@@ -1,7 +1,7 @@
 import { FAST_ANSWER_SECONDS } from '../adaptation/patterns';
 import type { TeachingPlan } from '../adaptation/teachingPlan';
 import { isComplete } from '../questions/complete';
-import { isRight } from '../questions/score';
+import { isRight, luckOf } from '../questions/score';
 import type { Session, StepOf } from './state';
 
 type Open = StepOf<'question'>;
@@ -13,7 +13,7 @@ const changed = (session: Session, step: Open, changes: Partial<Open>): Session 
 
 /** A first miss earns a second try, except in the quick check or where only one option would be left. */
 function allowsSecondTry({ purpose, question }: Open): boolean {
-  return purpose !== 'check' && !(question.type === 'chooseOne' && question.options.length === 2);
+  return purpose !== 'check' && luckOf(question) < 1 / 2;
 }
 
 export const canGiveUp = (step: Open) =>

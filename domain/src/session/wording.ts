@@ -1,6 +1,7 @@
 import { countOf } from '../core/wording';
 import { whatIsMissing } from '../questions/complete';
-import { HOW_TO_ANSWER } from '../questions/spoken';
+import { showQuestion } from '../questions/shown';
+import { directionOf } from '../questions/spoken';
 import { act } from './machine';
 import { isLearnersTurn, piecesOf } from './pieces';
 import type { SessionContext } from './context';
@@ -88,7 +89,10 @@ export function directionsFor(
     }
     case 'question':
       if (step.marked) return then('Read the feedback.', onward);
-      return then(HOW_TO_ANSWER[step.question.type], step.nudge === 'sure' ? 'Yes, check it' : 'Check');
+      return then(
+        directionOf(showQuestion(step.question, '')),
+        step.nudge === 'sure' ? 'Yes, check it' : 'Check',
+      );
     case 'recall':
       if (step.revealed) return then('Compare these points with what you said.', onward);
       return then('Say what you remember.', step.points.length > 0 ? 'Show the key points' : onward);

@@ -1,5 +1,4 @@
-import { parseNumber } from '../questions/number';
-import { isNear } from '../questions/score';
+import { isNear, parseNumber } from '../questions/number';
 import { withDigits } from '../voice/numberWords';
 
 const NUMBER = /(?:(?<![\w)] ?)[-−]|(?<=[a-z] )[-−])?£?(?:\d+ \d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?(?:\/\d+)?)/g;

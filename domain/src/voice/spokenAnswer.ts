@@ -1,5 +1,4 @@
-import { parseNumber } from '../questions/number';
-import { isNear } from '../questions/score';
+import { isNear, parseNumber } from '../questions/number';
 import { keyWords, shareFound, tellingWords } from '../tutors/keyWords';
 import { withDigits } from './numberWords';
 import { speakable } from './speakable';

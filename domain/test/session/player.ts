@@ -7,14 +7,13 @@ import { segmentsLeft } from '@stepwell/domain/pathways/segments';
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { NO_PROGRESS, progressOn, type Progress } from '@stepwell/domain/progress/state';
-import { rightResponse } from '@stepwell/domain/questions/score';
+import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 import { whenReady } from '@stepwell/domain/session/advance';
 import { logOf } from '@stepwell/domain/session/log';
 import { act, type Action } from '@stepwell/domain/session/machine';
 import type { SessionContext } from '@stepwell/domain/session/context';
 import { courseOf, lessonStages, newSession } from '@stepwell/domain/session/start';
 import type { Stage, Step } from '@stepwell/domain/session/state';
-import { wrongResponse } from '../../../scripts/bench/adaptation/events';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 
 export const FOOD = loadCourse('food-safety');

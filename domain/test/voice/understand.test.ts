@@ -1,13 +1,12 @@
+import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenChoices, spokenNumber } from '@stepwell/domain/voice/spokenAnswer';
 import { howToAnswer, understand } from '@stepwell/domain/voice/understand';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { CHOOSE_ONE, CHOOSE_SEVERAL, MATCH, numberQuestion, ORDER } from '../../../test/support/tutorLesson';
 
-const SHELVES = {
-  question: CHOOSE_ONE,
-  shown: ['Beside the salad', 'On the bottom shelf', 'On the top shelf'],
-};
+const opened = (question, choices) => ({ ...showQuestion(question, ''), choices });
+const SHELVES = opened(CHOOSE_ONE, ['Beside the salad', 'On the bottom shelf', 'On the top shelf']);
 
 it.each([
   ['Next.', 'next'],
@@ -76,7 +75,7 @@ it.each([
 });
 
 it('accepts a number with a word from its question', () => {
-  const open = { question: numberQuestion(9, 'How many trays are needed?'), shown: [] };
+  const open = opened(numberQuestion(9, 'How many trays are needed?'), []);
   expect(understand('nine trays', open)).toEqual({ kind: 'answer', response: ['9'] });
 });
 
@@ -90,7 +89,7 @@ it('takes a number as an option’s value before its place', () => {
 });
 
 it('takes several options at once, or across a pause', () => {
-  const open = { question: CHOOSE_SEVERAL, shown: ['Warmth', 'Light', 'Moisture', 'Salt'] };
+  const open = opened(CHOOSE_SEVERAL, ['Warmth', 'Light', 'Moisture', 'Salt']);
   const both = { kind: 'answer', response: ['Warmth', 'Moisture'] };
   expect(understand('A and C', open)).toEqual(both);
   expect(understand('warmth', open)).toEqual({ kind: 'partial', picked: ['Warmth'] });
@@ -99,14 +98,14 @@ it('takes several options at once, or across a pause', () => {
 
 it('takes an order as one run of letters', () => {
   const shown = ['Add soap', 'Wet your hands', 'Dry with a towel', 'Rinse well'];
-  expect(understand('BADC', { question: ORDER, shown })).toEqual({
+  expect(understand('BADC', opened(ORDER, shown))).toEqual({
     kind: 'answer',
     response: ['Wet your hands', 'Add soap', 'Rinse well', 'Dry with a towel'],
   });
 });
 
 it('asks for pairs one at a time, and fills in the last', () => {
-  const open = { question: MATCH, shown: ['Salad', 'Raw meat', 'Raw fish'] };
+  const open = opened(MATCH, ['Salad', 'Raw meat', 'Raw fish']);
   expect(understand('raw meat', open)).toEqual({ kind: 'partial', picked: ['Raw meat'] });
   expect(howToAnswer(open, ['Raw meat'])).toContain('Blue');
   expect(understand('C', open, ['Raw meat'])).toEqual({
@@ -119,14 +118,14 @@ it('only ever answers with options that are shown', () => {
   const word = fc.constantFrom('a', 'b', 'f', 'last', 'zero', 'nine', 'and', 'top', 'option', '(');
   fc.assert(
     fc.property(fc.array(word), (words) =>
-      spokenChoices(words.join(' '), SHELVES.shown).every((text) => SHELVES.shown.includes(text)),
+      spokenChoices(words.join(' '), SHELVES.choices).every((text) => SHELVES.choices.includes(text)),
     ),
   );
 });
 
 it('takes "no" as an answer only while a question is open', () => {
   expect(understand('No thanks', null)).toEqual({ kind: 'command', command: 'no' });
-  expect(understand('no', { question: CHOOSE_ONE, shown: ['Yes', 'No'] })).toEqual({
+  expect(understand('no', opened(CHOOSE_ONE, ['Yes', 'No']))).toEqual({
     kind: 'answer',
     response: ['No'],
   });

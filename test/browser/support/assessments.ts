@@ -7,8 +7,7 @@ import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Question } from '@stepwell/domain/questions/question';
-import { rightResponse } from '@stepwell/domain/questions/score';
-import { wrongResponse } from '../../../scripts/bench/adaptation/events';
+import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 import { expect, ports, press, shown } from './fixtures';
 import { respond } from './session';
 

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { Question, Response } from '@stepwell/domain/questions/question';
-import { rightResponse } from '@stepwell/domain/questions/score';
+import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 import { loadCourse } from '../../../scripts/content/loadCourse';
-import { wrongResponse } from '../../../scripts/bench/adaptation/events';
 import { MAIN_BUTTON, questionShownIn } from '../../support/sessionScreen';
 import { expect, press } from './fixtures';
 

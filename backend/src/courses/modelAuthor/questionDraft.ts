@@ -1,6 +1,9 @@
 import { questionFaults } from '@stepwell/domain/courses/faults';
 import { optionNamedBy } from '@stepwell/domain/questions/keyCheck';
-import { questionSchema, type Question } from '@stepwell/domain/questions/question';
+import { questionBase, questionSchema, type Question } from '@stepwell/domain/questions/question';
+import { match, order } from '@stepwell/domain/questions/types/arrange';
+import { chooseOne } from '@stepwell/domain/questions/types/choose';
+import { number } from '@stepwell/domain/questions/types/number';
 import { z } from 'zod';
 import type { Reading } from '../../model/readJson';
 import type { QuestionSlot } from '../author';
@@ -11,19 +14,20 @@ import { markupFaults } from './replies';
 const textOrNumber = z.union([z.string(), z.number()]).transform(String);
 export const oneOrSeveral = z.union([textOrNumber.transform((text) => [text]), z.array(textOrNumber)]);
 
-const [chooseOne, , number, order, match] = questionSchema.options;
-const FROM_SLOT = { id: true, conceptId: true, difficulty: true } as const;
+/** The slot gives the rest. */
+const help = questionBase.omit({ id: true, conceptId: true, difficulty: true }).shape;
 
 /** A question as the model writes it. */
 export const questionDraftSchema = z.discriminatedUnion('type', [
-  chooseOne.omit(FROM_SLOT).extend({
+  chooseOne.schema.extend({
+    ...help,
     type: z.enum(['chooseOne', 'chooseSeveral']),
     options: z.array(z.object({ text: textOrNumber, feedback: z.string().nullish() })),
     key: oneOrSeveral,
   }),
-  number.omit(FROM_SLOT),
-  order.omit(FROM_SLOT),
-  match.omit(FROM_SLOT),
+  number.schema.extend(help),
+  order.schema.extend(help),
+  match.schema.extend(help),
 ]);
 type QuestionDraft = z.infer<typeof questionDraftSchema>;
 

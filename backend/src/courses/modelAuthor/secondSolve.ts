@@ -1,7 +1,7 @@
-import { seededRandom, shuffled } from '@stepwell/domain/core/random';
 import { optionNamedBy } from '@stepwell/domain/questions/keyCheck';
 import type { Question } from '@stepwell/domain/questions/question';
-import { isRight, rightResponse } from '@stepwell/domain/questions/score';
+import { isRight } from '@stepwell/domain/questions/score';
+import { showQuestion } from '@stepwell/domain/questions/shown';
 import { solveQuestionsPrompt } from '@stepwell/prompts/solveQuestions';
 import { z } from 'zod';
 import { askForJson } from '../../model/askForJson';
@@ -25,7 +25,7 @@ export async function confirmedBySecondSolve(
 
   return questions.filter((question, place) => {
     const answer = solutions.find(({ number }) => number === place + 1)?.answer ?? [];
-    const choices = choicesOf(question);
+    const { choices } = showQuestion(question, '');
     return isRight(
       question,
       answer.map((given) => optionNamedBy(given, choices) ?? given),
@@ -34,14 +34,13 @@ export async function confirmedBySecondSolve(
 }
 
 function withoutKey(question: Question) {
-  const { type, prompt, diagram } = question;
-  if (type === 'number') return { type, prompt, diagram, unit: question.unit };
-  const left = type === 'match' ? question.pairs.map((pair) => pair.left) : undefined;
-  return { type, prompt, diagram, left, choices: choicesOf(question) };
-}
-
-function choicesOf(question: Question): string[] {
-  if (question.type === 'number') return [];
-  const choices = 'options' in question ? question.options.map(({ text }) => text) : rightResponse(question);
-  return shuffled(choices, seededRandom(question.id));
+  const { type, prompt, diagram, unit, lefts, choices } = showQuestion(question, '');
+  return {
+    type,
+    prompt,
+    diagram,
+    ...(unit && { unit }),
+    ...(lefts.length > 0 && { left: lefts }),
+    ...(choices.length > 0 && { choices }),
+  };
 }

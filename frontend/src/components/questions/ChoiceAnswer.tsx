@@ -4,9 +4,13 @@ import { Stack } from '../kit/Layout';
 import type { AnswerProps } from './answerProps';
 import { OptionCard, type Verdict } from './OptionCard';
 
-export function ChoiceAnswer({ question, response, onChange, marking }: AnswerProps) {
-  const several = question.type === 'chooseSeveral';
-
+export function ChoiceAnswer({
+  question,
+  response,
+  onChange,
+  marking,
+  several,
+}: AnswerProps & { several?: boolean }) {
   function verdictOn(choice: string): Verdict | undefined {
     if (!marking) return undefined;
     if (marking.key.includes(choice)) return response.includes(choice) ? 'right' : 'missed';
@@ -30,3 +34,5 @@ export function ChoiceAnswer({ question, response, onChange, marking }: AnswerPr
     </Stack>
   );
 }
+
+export const SeveralAnswer = (props: AnswerProps) => <ChoiceAnswer {...props} several />;

@@ -21,13 +21,7 @@ const KEYS = [
   { label: 'Fraction bar', face: '/', edit: (typed: string) => `${typed}/` },
 ];
 
-export function NumberAnswer({
-  question: { unit },
-  response,
-  onChange,
-  marking,
-  onSubmit,
-}: AnswerProps & { onSubmit?: () => void }) {
+export function NumberAnswer({ question: { unit }, response, onChange, marking, onSubmit }: AnswerProps) {
   const input = useRef<TextInput>(null);
   const typed = response[0] ?? '';
   const change = (text: string) => onChange(text ? [text.slice(0, LONGEST_NUMBER)] : []);

@@ -26,7 +26,7 @@ export function QuestionView({
   ...form
 }: QuestionViewProps) {
   const feedback = revealed ? feedbackFor(question, form.response) : undefined;
-  const marking = feedback && { key: rightResponse(question), right: feedback.right };
+  const marking = feedback && { ...feedback, key: rightResponse(question) };
   return (
     <Stack gap="lg">
       <AnswerForm {...form} question={showQuestion(question, seed)} marking={marking} />

@@ -1,10 +1,13 @@
+import type { Marking } from '@stepwell/domain/questions/kind';
 import type { Response } from '@stepwell/domain/questions/question';
-import type { ShownQuestion } from '@stepwell/domain/questions/shown';
+import type { ShownAsk } from '@stepwell/domain/questions/kinds';
 
-export interface AnswerProps {
-  question: ShownQuestion;
+export interface AnswerProps<Shown = ShownAsk> {
+  question: Shown;
   response: Response;
   onChange: (response: Response) => void;
   /** Locks the answer, and shows which parts of it were right. */
-  marking?: { key: Response; right: boolean };
+  marking?: Pick<Marking, 'right' | 'parts'> & { key: Response };
+  /** The keyboard's Enter was pressed in an answer box. */
+  onSubmit?: () => void;
 }

@@ -31,7 +31,7 @@ export function useSessionTutor({ session, context, dispatch }: LiveSession) {
   const handsFree = useHandsFree({
     chat,
     step: { key: speech.key, speech: speech.latest },
-    question: open && { question: open, shown: showQuestion(open, session.id).choices },
+    question: open && showQuestion(open, session.id),
     onNext: () => dispatch({ type: 'next' }),
     onDecline: isOffer(step) ? () => dispatch({ type: 'decline' }) : undefined,
     onAnswer: (response) => dispatch({ type: 'respond', response }, { type: 'next' }),

@@ -1,8 +1,9 @@
 import type { Response } from '@stepwell/domain/questions/question';
+import type { ShownQuestion } from '@stepwell/domain/questions/shown';
 import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import type { Command } from '@stepwell/domain/voice/commands';
 import { fasterThan, slowerThan } from '@stepwell/domain/voice/speechRates';
-import { askedAgain, howToAnswer, understand, type OpenQuestion } from '@stepwell/domain/voice/understand';
+import { askedAgain, howToAnswer, understand } from '@stepwell/domain/voice/understand';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsShowing } from '../../components/kit/useIsShowing';
 import { closeMicrophone, listen, type ListeningEnd } from '../../services/device/recogniser';
@@ -19,7 +20,7 @@ interface HandsFreeOptions {
   chat: TutorChat;
   /** `speech` is read whenever `key` changes. */
   step: { key: string | number; speech: string };
-  question: OpenQuestion | null;
+  question: ShownQuestion | null;
   onNext: () => void;
   /** Given while the step is an offer, which "yes" takes and "no" turns down. */
   onDecline?: () => void;
@@ -52,7 +53,7 @@ export function useHandsFree({ chat, step, question, onNext, onDecline, onAnswer
     picked.current = [];
     changeSettings({ speechRate: speed });
     // After a hint, the step's speech is only that hint, and someone who is not looking needs the options again.
-    const isAsked = !question || step.speech.includes(question.question.prompt);
+    const isAsked = !question || step.speech.includes(question.prompt);
     await say(isAsked ? wholeStep : `${step.speech}\n${askedAgain(question)}`, speed);
   }
 

@@ -1,6 +1,7 @@
 import { getQuiz, quizBankSchema, type QuizBank } from '@stepwell/domain/assessments/callables';
 import type { ModuleOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
+import { QUESTION_TYPES } from '@stepwell/domain/questions/kinds';
 import { DOWNLOADS_FOLDER } from '../downloads/downloads';
 import type { Learner } from '../account/openLearner';
 import { readSaved } from '../readSaved';
@@ -25,7 +26,7 @@ export async function downloadQuiz(
   pathway: Pathway,
   assessmentId: string,
 ): Promise<QuizBank> {
-  const bank = await server.call(getQuiz, { pathwayId: pathway.id, assessmentId });
+  const bank = await server.call(getQuiz, { pathwayId: pathway.id, assessmentId, types: QUESTION_TYPES });
   await store.write(DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId), JSON.stringify(bank));
   await downloads.relist();
   return bank;

@@ -3,7 +3,7 @@ import { isFailure } from '@stepwell/domain/core/failure';
 import { chunked } from '@stepwell/domain/core/lists';
 import { getCourseParts, MAX_PARTS_PER_CALL } from '@stepwell/domain/courses/callables';
 import {
-  coursePartSchema,
+  readablePartSchema,
   type CoursePart,
   type PartKey,
   type PartKind,
@@ -38,7 +38,7 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
     const name = partFileName(courseId, key);
     const content = await readSaved(store, DOWNLOADS_FOLDER, name);
     const since = checkedAt.get(name) ?? stampSchema.safeParse(content).data?.savedAt ?? 0;
-    const part = coursePartSchema.safeParse(content).data;
+    const part = readablePartSchema.safeParse(content).data;
     return { key, name, part, isOld: Math.abs(Date.now() - since) > RECHECK_MS };
   }
 

@@ -1,0 +1,113 @@
+import { z } from 'zod';
+import { hasRepeats } from '../../core/lists';
+import { singlesOut } from '../../tutors/statedTexts';
+import { spokenChoices } from '../../voice/spokenAnswer';
+import { phrase, shownAs, slipSchema, written, type Response, type ShownBase } from '../fields';
+import { foundAmong, questionKind, slipped, type Mix } from '../kind';
+import { isNear, parseNumber } from '../number';
+import { bulleted } from '../../core/wording';
+
+const QUANTITY = /^[-−]?£?\d[\d,./: ]*\s?[\p{L}%°²³/]*$/u;
+const NUMBER_IN_TEXT = /(?:[-−]£?)?(?:(?:\d+ )?\d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?)/g;
+
+/** `feedback` says why a wrong option is tempting and why it is wrong. */
+const optionSchema = z
+  .object({ text: phrase, right: z.boolean().default(false), ...slipSchema.partial().shape })
+  .refine((option) => option.right || option.feedback !== undefined, 'A wrong option needs feedback.');
+
+const optionsSchema = z
+  .array(optionSchema)
+  .min(2)
+  .max(6)
+  .refine((options) => !hasRepeats(options.map(({ text }) => text)), 'Options must differ.');
+
+interface Choice {
+  prompt: string;
+  options: z.infer<typeof optionsSchema>;
+}
+
+const textsOf = (options: Choice['options'], right: boolean) =>
+  options.filter((option) => option.right === right).map(({ text }) => text);
+
+/** How many of the lettered choices a response holds. */
+export const pickedCount = ({ choices }: ShownBase, response: Response) =>
+  choices.filter((choice) => response.includes(choice)).length;
+
+/** True when the text has the value in it, exactly or rounded to the places that the text shows. */
+function shows(text: string, value: number): boolean {
+  return (text.match(NUMBER_IN_TEXT) ?? []).some((digits) => {
+    const places = digits.split('.')[1]?.length ?? 0;
+    return isNear(value, parseNumber(digits) ?? NaN, digits.includes('/') ? 0 : 0.5 / 10 ** places);
+  });
+}
+
+/** The response is the text of each chosen option. */
+const choosing = {
+  strength: 'words' as const,
+  show: ({ options }: Choice, mix: Mix) => ({ choices: mix(options).map(({ text }) => text) }),
+  judge({ options }: Choice, response: Response) {
+    const { share, notes } = foundAmong(textsOf(options, true), response, 'right answers');
+    const slips = slipped(options.filter(({ text, right }) => !right && response.includes(text)));
+    return { ...slips, share, notes: [...notes, ...slips.notes] };
+  },
+  leaks: ({ options, prompt }: Choice, reply: string) =>
+    singlesOut(reply, textsOf(options, true), textsOf(options, false), prompt),
+  faults: ({ options }: Choice) => [
+    options.some(({ text }) => /\b(all|none|both) of the above\b/i.test(text)) &&
+      'An option refers to the others by place, but options are shuffled.',
+  ],
+  needsScaffold: ({ options }: Choice) => options.every(({ text }) => QUANTITY.test(text)),
+  rightResponse: ({ options }: Choice) => textsOf(options, true),
+  wrongResponse: ({ options }: Choice) => [
+    ...textsOf(options, true).slice(1),
+    ...textsOf(options, false).slice(0, 1),
+  ],
+};
+
+export const chooseOne = questionKind(
+  written('chooseOne', {
+    options: optionsSchema.refine((all) => textsOf(all, true).length === 1, 'Exactly one option is right.'),
+  }),
+  shownAs('chooseOne', {}),
+  {
+    ...choosing,
+    direction: () => 'Choose one.',
+    missing: (shown, response) => (pickedCount(shown, response) === 1 ? null : 'Choose one answer.'),
+    answer: ({ options }) => textsOf(options, true).join(''),
+    askAloud: () => 'Say one letter.',
+    hear({ choices }, said) {
+      const named = spokenChoices(said, choices);
+      if (named.length === 0) return null;
+      return named.length === 1 ? { response: named, done: true } : { response: [], done: false };
+    },
+    keyIs: ({ options }, value) => textsOf(options, true).some((text) => shows(text, value)),
+    luck: ({ options }) => 1 / options.length,
+  },
+);
+
+export const chooseSeveral = questionKind(
+  written('chooseSeveral', {
+    options: optionsSchema.refine(
+      (all) => textsOf(all, true).length > 1 && textsOf(all, false).length > 0,
+      'Two or more options are right, and at least one is wrong.',
+    ),
+  }),
+  shownAs('chooseSeveral', {}),
+  {
+    ...choosing,
+    direction: () => 'Choose all that are right.',
+    directs: /\b(?:choose|select) all\b/i,
+    missing: (shown, response) => (pickedCount(shown, response) > 1 ? null : 'Choose two or more answers.'),
+    answer: ({ options }) => bulleted(textsOf(options, true)),
+    askAloud: (_, soFar) =>
+      soFar.length === 0 ? 'Say all the letters that you choose.' : 'Which others do you choose?',
+    hear({ choices }, said, soFar) {
+      const named = spokenChoices(said, choices);
+      const response = [...new Set([...soFar, ...named])];
+      // At least two options are right, so one alone means that a pause cut the learner short.
+      return named.length === 0 ? null : { response, done: response.length > 1 };
+    },
+    // Any set of options but none, one or all.
+    luck: ({ options }) => 1 / (2 ** options.length - options.length - 2),
+  },
+);

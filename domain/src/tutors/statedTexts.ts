@@ -1,0 +1,58 @@
+import { sentencesOf } from '../voice/speakable';
+import { keyWords, shareFound, tellingWords } from './keyWords';
+
+/** A text is named when this much of what tells it from the other options is there. */
+const NAMED = 0.6;
+
+const wording = (text: string) =>
+  ` ${text
+    .toLowerCase()
+    .replaceAll('−', '-')
+    .match(/-?\d+(?:[.,/:]\d+)*|\p{L}+|[×÷+²³]/gu)
+    ?.join(' ')} `;
+
+/** Which of the texts a passage names. The question's own words are no sign, as any hint may repeat them. */
+function namedIn(passage: string, texts: string[], prompt = ''): boolean[] {
+  // Options such as "36 × 7" and "36 + 7" differ in nothing but their exact wording.
+  const quoted = texts.map((text) => wording(passage).includes(wording(text)));
+  const said = keyWords(passage);
+  const given = keyWords(prompt);
+  return tellingWords(texts).map((telling, place) => {
+    if (quoted[place]) return true;
+    const fresh = telling.filter((word) => !given.includes(word));
+    return shareFound(fresh.length > 0 ? fresh : telling, said) >= NAMED;
+  });
+}
+
+/** Setting a right option beside a wrong one, to compare them, leaves the choice with the learner. */
+export function singlesOut(reply: string, right: string[], wrong: string[], prompt: string): boolean {
+  const texts = [...right, ...wrong];
+  const singledOut = sentencesOf(reply).flatMap((sentence) => {
+    const named = namedIn(sentence, texts, prompt);
+    const found = texts.filter((_, place) => named[place]);
+    return found.every((text) => right.includes(text)) ? found : [];
+  });
+  return new Set(singledOut).size > right.length / 2;
+}
+
+export function listsInOrder(reply: string, items: string[]): boolean {
+  // An item's place is the number of clauses after which it has been named.
+  const clauses = reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/);
+  const namedSoFar = clauses.map((_, last) => namedIn(clauses.slice(0, last + 1).join(' '), items));
+  const places = items
+    .map((_, item) => namedSoFar.findIndex((named) => named[item]))
+    .filter((place) => place >= 0);
+  // The last item follows from the others.
+  const enough = Math.max(3, items.length - 1);
+  return places.length >= enough && places.every((place, index) => place >= (places[index - 1] ?? 0));
+}
+
+export function joinsPairs(reply: string, pairs: { left: string; right: string }[]): boolean {
+  const lefts = pairs.map(({ left }) => left);
+  const rights = pairs.map(({ right }) => right);
+  const joined = sentencesOf(reply).flatMap((sentence) => {
+    const [hasLeft, hasRight] = [namedIn(sentence, lefts), namedIn(sentence, rights)];
+    return pairs.filter((_, place) => hasLeft[place] && hasRight[place]);
+  });
+  return new Set(joined).size > pairs.length / 2;
+}
