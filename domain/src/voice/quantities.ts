@@ -1,3 +1,4 @@
+import { aroundFractions, type Fraction } from '../core/notation';
 import { PART_NAMES } from './numberWords';
 
 const UNITS: Record<string, string> = {
@@ -49,8 +50,8 @@ function money(_: string, amount: string, scale = '') {
   return `${pounds} ${plural(pounds, 'pound')}${pence === '00' ? '' : ` ${Number(pence)} pence`}`;
 }
 
-function fraction(_: string, whole: string | undefined, top: string, bottom: string) {
-  const name = PART_NAMES.get(Number(bottom));
+function fraction({ whole, top, bottom }: Fraction) {
+  const name = /^\d+$/.test(top) && PART_NAMES.get(Number(bottom));
   const parts = name ? plural(top, name).replace('halfs', 'halves') : `over ${bottom}`;
   return `${whole ? `${whole} and ` : ''}${top} ${parts}`;
 }
@@ -59,12 +60,14 @@ function fraction(_: string, whole: string | undefined, top: string, bottom: str
 export function quantitiesInWords(text: string): string {
   // In "C = 12 + 3g", the g is a letter of the formula.
   const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
-  return spaced
+  const measured = spaced
     .replace(/ ?([¼-¾⅐-⅞])/g, (_, sign: string) => ` ${sign.normalize('NFKC').replace('⁄', '/')}`)
     .replace(PHONE_NUMBER, (digits) => [...digits.replaceAll(' ', '')].join(' '))
     .replace(MEASURE, measure)
-    .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1')
-    .replace(/(?<![\d/.])(?:(\d+) )?(\d+)\/(\d+(?:,\d{3})*)(?![\d/]|\.\d)/g, fraction)
+    .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1');
+  return aroundFractions(measured)
+    .map((piece) => (typeof piece === 'string' ? piece : fraction(piece)))
+    .join('')
     .replace(new RegExp(`£(${AMOUNT})( million| billion)?`, 'g'), money)
     .replace(/(?<=\ban? [\d,]+ (?:pound|\w*metre|\w*gram|\w*litre))s\b/gi, '')
     .replace(/(?<=\d)p\b/g, ' pence')

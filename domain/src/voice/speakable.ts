@@ -1,3 +1,4 @@
+import { withPowersSaid } from '../core/notation';
 import { quantitiesInWords } from './quantities';
 
 /** Far below the 4,000 characters that Android speaks at once. */
@@ -42,9 +43,8 @@ const SYMBOLS: Rule[] = [
   [/\+/g, ' plus '],
   [/√/g, ' the square root of '],
   [/π/g, ' pi '],
-  [/²|\^2\b/g, ' squared'],
-  [/³|\^3\b/g, ' cubed'],
-  [/\^/g, ' to the power of '],
+  [/²/g, ' squared'],
+  [/³/g, ' cubed'],
   [/&/g, ' and '],
   [/\be\.g\./g, 'for example'],
   [/\bi\.e\./g, 'that is'],
@@ -68,7 +68,7 @@ const applying = (rules: Rule[], start: string) =>
 
 /** One sentence as it should be heard: no markup, and every operator, fraction and unit in words. */
 export function speakable(sentence: string): string {
-  return applying(SYMBOLS, quantitiesInWords(applying([...MARKUP, ...SIGNS], sentence)))
+  return applying(SYMBOLS, quantitiesInWords(applying([...MARKUP, ...SIGNS], withPowersSaid(sentence))))
     .replace(/\s+/g, ' ')
     .replace(/(?<=\() | (?=[,.)](?!\d))/g, '')
     .trim()

@@ -1,11 +1,12 @@
 import { Fragment, type ComponentType, type ReactNode } from 'react';
-import { Text as Span, View } from 'react-native';
+import { View } from 'react-native';
 import type { ASTNode, RenderFunction, RenderRules } from 'react-native-markdown-display';
 import { radius, space } from '../../theme/metrics';
 import type { TextVariant } from '../../theme/typography';
 import type { Theme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Text, type Tone } from '../kit/Text';
+import { MathsRuns } from './MathsText';
 import { spansOf } from './source';
 
 export type Frame = ComponentType<{ children: ReactNode }>;
@@ -87,22 +88,25 @@ export function rulesFor(
       const Paragraph = spans.some(({ marked }) => marked) ? ReadingFrame : Fragment;
       return (
         <Paragraph key={node.key}>
-          <Text variant={variant} tone={tone} style={parents.some(isHeading) && bold}>
-            {spans.map(({ text, within, marked }, place) => (
-              <Span
-                key={place}
-                testID={marked ? 'being-read' : undefined}
-                style={[
-                  within.includes('strong') && bold,
-                  within.includes('em') && { fontStyle: 'italic' },
-                  within.includes('code_inline') && { color: colours.text, backgroundColor: colours.raised },
-                  marked && beingRead,
-                ]}
-              >
-                {text}
-              </Span>
-            ))}
-          </Text>
+          <MathsRuns
+            variant={variant}
+            tone={tone}
+            style={parents.some(isHeading) && bold}
+            runs={spans.map(({ text, within, marked }) => ({
+              text,
+              literal: within.includes('code_inline'),
+              testID: marked ? 'being-read' : undefined,
+              style: {
+                ...(within.includes('strong') && bold),
+                ...(within.includes('em') && { fontStyle: 'italic' }),
+                ...(within.includes('code_inline') && {
+                  color: colours.text,
+                  backgroundColor: colours.raised,
+                }),
+                ...(marked && beingRead),
+              },
+            }))}
+          />
         </Paragraph>
       );
     },
