@@ -116,6 +116,12 @@ service cloud.firestore {
       }
 
       match /pathways/{pathwayId} {
+        function isExamReport(report) {
+          return hasExactly(report, ['examDate', 'outcome', 'saidOn'])
+            && isDate(report.examDate) && isDate(report.saidOn)
+            && report.outcome in ['passed', 'notPassed', 'waiting', 'notTaken'];
+        }
+
         function isPlan(plan) {
           return isSubset(plan.weekdays, [1, 2, 3, 4, 5, 6, 7]) && plan.weekdays.size() > 0
             && isListOf(plan.timeSlots, '([01][0-9]|2[0-3]):[0-5][0-9]', 4) && plan.timeSlots.size() > 0
@@ -123,6 +129,7 @@ service cloud.firestore {
             && plan.pace in ['light', 'steady', 'intensive']
             && isSubset(plan.moduleIds, resource.data.moduleIds) && plan.moduleIds.hasAll(resource.data.moduleIds)
             && (plan.examDate == null || isDate(plan.examDate))
+            && (!('examReport' in plan) || isExamReport(plan.examReport))
             && isCharacter(plan.characterId)
             && isDate(plan.startDate) && isDate(plan.projectedEnd);
         }
@@ -142,15 +149,21 @@ service cloud.firestore {
         allow update: if mayWrite() && isPlan(request.resource.data) && isOwnStatus(request.resource.data.status)
           && isOwnHeld(request.resource.data.heldConceptIds)
           && changesOnly(['weekdays', 'timeSlots', 'sessionMinutes', 'pace', 'moduleIds', 'examDate',
-            'characterId', 'status', 'startDate', 'projectedEnd', 'heldConceptIds']);
+            'characterId', 'status', 'startDate', 'projectedEnd', 'heldConceptIds', 'examReport']);
       }
 
       match /sessionLogs/{logId} {
+        function isEarlierWork(work) {
+          return hasExactly(work, ['lessonIds', 'revisitedConceptIds'])
+            && isIdList(work.lessonIds, 12) && isIdList(work.revisitedConceptIds, 12);
+        }
+
         // Rules cannot look inside each answer or message, so the server checks those before it counts a log.
         function isSessionLog(log) {
           return hasExactly(log, ['v', 'id', 'userId', 'kind', 'pathwayId', 'courseId', 'segmentId', 'characterId',
               'startedAt', 'endedAt', 'localDate', 'localHour', 'minutes', 'completed', 'lessonIds',
-              'revisitedConceptIds', 'answers', 'messages', 'pendingSync'])
+              'revisitedConceptIds', 'answers', 'messages', 'pendingSync'].concat('earlier' in log ? ['earlier'] : []))
+            && (!('earlier' in log) || isEarlierWork(log.earlier))
             && log.v == 1 && log.id == logId && isId(logId) && log.userId == uid && log.pendingSync == true
             && log.kind in ['lesson', 'revision', 'placement']
             && (log.pathwayId == null || isId(log.pathwayId)) && isId(log.courseId)

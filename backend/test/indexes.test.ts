@@ -16,6 +16,7 @@ const QUERIES = {
   'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
   'backend/src/pathways/hasWork.ts': [{ from: 'attempts', equal: ['pathwayId'] }],
   'backend/src/progress/catchUp.ts': [{ from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' }],
+  'backend/src/progress/countLog.ts': [{ from: 'pathways', equal: ['status'] }],
   'backend/src/progress/syncProgress.ts': [
     { from: 'concepts', order: 'revision' },
     { from: 'pathwayProgress', order: 'revision' },

@@ -8,6 +8,8 @@ const { as, seed } = await freshRules();
 const [sam, kim, nobody] = [as('sam'), as('kim'), as(null)];
 const merge = (db, path, data) => db.doc(`users/sam${path}`).set(data, { merge: true });
 const log = (id, changes = {}) => ({ ...aLog(id, '2027-01-11', ['m0c0l0']), ...changes });
+const earlier = { lessonIds: ['m0c0l1'], revisitedConceptIds: [] };
+const examReport = { examDate: '2027-06-01', outcome: 'passed', saidOn: '2027-06-02' };
 
 beforeEach(() =>
   seed({
@@ -35,6 +37,8 @@ describe('only its owner can write', () => {
       { status: 'active', heldConceptIds: ['m0c0'] },
     ],
     ['a session log', '/sessionLogs/own', log('own')],
+    ['a later log of a session', '/sessionLogs/own-2', log('own-2', { earlier })],
+    ['how an exam went', '/pathways/done', { examReport }],
     ...tutorIdSchema.options.map((characterId) => [
       `the tutor ${characterId}`,
       '/pathways/p',
@@ -67,6 +71,12 @@ describe('not even its owner can write', () => {
     ['no days', '/pathways/p', { weekdays: [] }],
     ['a time that does not exist', '/pathways/p', { timeSlots: ['25:00'] }],
     ['a length that is not offered', '/pathways/p', { sessionMinutes: 45 }],
+    ['an exam result with a grade', '/pathways/p', { examReport: { ...examReport, grade: 9 } }],
+    [
+      'earlier work that is not a list',
+      '/sessionLogs/a',
+      log('a', { earlier: { ...earlier, lessonIds: 'a' } }),
+    ],
     ['a log as already counted', '/sessionLogs/a', log('a', { pendingSync: false })],
     ['a log with a score', '/sessionLogs/a', log('a', { mastery: 1 })],
     ['a log in another name', '/sessionLogs/a', log('a', { userId: 'kim' })],

@@ -1,10 +1,10 @@
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
-import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { pathwayPath, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { believedTime } from '@stepwell/domain/progress/believedTime';
 import { questionPartsFor, sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { inAccountTransaction, ownRef, parsed } from '../core/documents';
+import { inAccountTransaction, ownRef, parsed, parsedById, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { outlineRef, readQuestions } from '../courses/store';
 import { earn } from './earn';
@@ -31,7 +31,11 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
     if (current?.get('pendingSync') !== true) return;
     if (log && course) {
       const pathway = named?.get('courseId') === log.courseId ? parsed(pathwaySchema, named) : null;
-      const event = sessionEventOf(log, { ...course, pathway });
+      const active = await transaction.get(
+        userRef(db, uid).collection(PATHWAYS).where('status', '==', 'active'),
+      );
+      const activePathways = Object.values(parsedById(pathwaySchema, active.docs));
+      const event = sessionEventOf(log, { ...course, pathway, activePathways });
       await earn(ports, transaction, {
         uid,
         event: { ...event, ...believedTime(event, now()) },

@@ -38,6 +38,19 @@ export function tallyOfSession(trials: { hit: boolean; expected: number }[]): Ta
   return { tried: trials.length, hits, surplus, sessions: 1, squares: surplus ** 2 / trials.length };
 }
 
+/** Adds more answers from a session that `total` already holds `soFar` of. They stay one session. */
+export function withMoreOfSession(total: Tally, soFar: Tally, more: Tally) {
+  const { tried, hits, surplus } = combined(soFar, more);
+  const session =
+    tried === 0 ? NO_TALLY : { tried, hits, surplus, sessions: 1, squares: surplus ** 2 / tried };
+  const added = {
+    ...more,
+    sessions: session.sessions - soFar.sessions,
+    squares: session.squares - soFar.squares,
+  };
+  return { total: combined(total, added), session };
+}
+
 const isEnough = ({ tried, sessions }: Tally) => tried >= 15 && sessions >= 3;
 const meanSurplus = ({ surplus, tried }: Tally) => surplus / tried;
 

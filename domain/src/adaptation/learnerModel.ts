@@ -86,7 +86,8 @@ function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEv
     .filter((answer) => answer.conceptId === conceptId)
     .map((answer) => outcomeOf(answer, event.at));
   const score = event.type === 'attempt' ? (event.conceptScores[conceptId] ?? null) : shareRight(outcomes);
-  if (event.type === 'attempt' && score === null) return memory;
+  if (score === null && (event.type === 'attempt' || event.earlier?.coveredIds.includes(conceptId)))
+    return memory;
 
   const card = memory.card ?? (event.shownIds.includes(conceptId) ? settledCard(event.at) : null);
   return {

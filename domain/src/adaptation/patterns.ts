@@ -2,7 +2,15 @@ import { z } from 'zod';
 import type { MarkedAnswer, SessionEvent } from '../progress/event';
 import type { Difficulty } from '../questions/question';
 import { USUAL_ACCURACY } from './answerTraits';
-import { combined, evidenceOfGap, NO_TALLY, tallyOfSession, tallySchema, type Tally } from './evidence';
+import {
+  combined,
+  evidenceOfGap,
+  NO_TALLY,
+  tallyOfSession,
+  tallySchema,
+  withMoreOfSession,
+  type Tally,
+} from './evidence';
 
 /** Too quick to have read the question. */
 export const FAST_ANSWER_SECONDS = 3;
@@ -29,6 +37,8 @@ type Group = z.infer<typeof groupSchema>;
 
 export const patternsSchema = z.object({
   tallies: z.partialRecord(groupSchema, tallySchema),
+  /** The latest session's own tallies, which its next lesson adds to. */
+  latest: z.partialRecord(groupSchema, tallySchema).optional(),
   found: z.array(patternSchema),
 });
 export type Patterns = z.infer<typeof patternsSchema>;
@@ -69,8 +79,12 @@ export function sidesOf(pattern: Pattern, tallies: Patterns['tallies']): [high: 
 export function patternsAfter(before: Patterns, session: SessionEvent): Patterns {
   const added = talliesOf(session);
   const tallies: Patterns['tallies'] = {};
+  const latest: Patterns['tallies'] = {};
   for (const group of groupSchema.options) {
-    tallies[group] = combined(before.tallies[group] ?? NO_TALLY, added[group] ?? NO_TALLY);
+    const soFar = (session.earlier && before.latest?.[group]) ?? NO_TALLY;
+    const after = withMoreOfSession(before.tallies[group] ?? NO_TALLY, soFar, added[group] ?? NO_TALLY);
+    tallies[group] = after.total;
+    if (after.session.tried > 0) latest[group] = after.session;
   }
   // A stated pattern stays until the evidence turns against it, so lessons do not switch back and forth.
   const found = patternSchema.options.filter(
@@ -78,7 +92,7 @@ export function patternsAfter(before: Patterns, session: SessionEvent): Patterns
       evidenceOfGap(...sidesOf(pattern, tallies)) >
       (before.found.includes(pattern) ? 0 : Math.log(oddsToState(pattern))),
   );
-  return { tallies, found };
+  return { tallies, latest, found };
 }
 
 function talliesOf({ answers, lessons, revisitedIds, localHour }: SessionEvent): Patterns['tallies'] {

@@ -21,18 +21,23 @@ const SAME_TYPE_COST = 0.04;
 /** A learner partway through a session. */
 export interface PracticeContext {
   plan: TeachingPlan;
-  /** `learner` and `concepts` are as they stood when the session began. */
   learner: LearnerModel;
   concepts: Record<string, { memory: ConceptMemory }>;
   /** This session's first tries so far. */
   answers: readonly MarkedAnswer[];
+  /** How many of those `learner` and `concepts` hold already. */
+  counted?: number;
   weights: Weights;
   now: number;
 }
 
 /** A concept's record, including this session's answers. */
-export function practiceOn(conceptId: string, { concepts, answers, now }: PracticeContext): SkillPractice {
+export function practiceOn(
+  conceptId: string,
+  { concepts, answers, counted, now }: PracticeContext,
+): SkillPractice {
   return answers
+    .slice(counted)
     .filter((answer) => answer.conceptId === conceptId)
     .map((answer) => outcomeOf(answer, now))
     .reduce(skillPracticeAfter, (concepts[conceptId]?.memory ?? EMPTY_CONCEPT_MEMORY).practice);
@@ -42,11 +47,10 @@ export function chanceOn(
   { id, conceptId, difficulty }: Pick<Question, 'id' | 'conceptId' | 'difficulty'>,
   context: PracticeContext,
 ): number {
-  const { learner, answers, weights, now } = context;
-  const overall = answers.reduce(
-    (before, answer) => practiceAfter(before, outcomeOf(answer, now)),
-    learner.practice,
-  );
+  const { learner, answers, counted, weights, now } = context;
+  const overall = answers
+    .slice(counted)
+    .reduce((before, answer) => practiceAfter(before, outcomeOf(answer, now)), learner.practice);
   const skill = practiceOn(conceptId, context);
   return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
 }

@@ -1,9 +1,7 @@
 import { addDays, type LocalDate } from '../core/dates';
-import { clamp, sum } from '../core/numbers';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
 import type { LivePathway } from '../pathways/livePathway';
 import type { MappedLesson, MappedModule } from '../pathways/courseMap';
-import { sessionsOn } from '../pathways/schedule';
 import { revisionKeys } from '../session/parts';
 import { courseOf, lessonStage } from '../session/start';
 
@@ -70,11 +68,12 @@ export function moduleBundle(livePathway: LivePathway, module: MappedModule): Bu
   return bundleOf(livePathway, lessons, module.assessments, everyConcept(livePathway));
 }
 
-function sessionsInFortnight({ dueToday, pathway, segments }: LivePathway, today: LocalDate): number {
-  const later = Array.from({ length: FORTNIGHT_DAYS - 1 }, (_, day) =>
-    sessionsOn(addDays(today, day + 1), pathway),
+function sessionsInFortnight({ timetable }: LivePathway, today: LocalDate): number {
+  const end = addDays(today, FORTNIGHT_DAYS);
+  return Math.max(
+    SEGMENTS_AHEAD,
+    timetable.filter(({ kind, date }) => kind === 'lessons' && date < end).length,
   );
-  return clamp(dueToday + sum(later), SEGMENTS_AHEAD, segments.length);
 }
 
 export function fortnightBundle(livePathway: LivePathway, today: LocalDate): Bundle {

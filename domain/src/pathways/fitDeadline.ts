@@ -1,17 +1,14 @@
-import type { LocalDate, Weekday } from '../core/dates';
+import { daysBetween, type LocalDate, type Weekday } from '../core/dates';
 import { paceSchema, type Plan } from './pathway';
-import { PACE_FACTOR, projectedEnd, sessionsPerWeek, type Rhythm } from './schedule';
+import { PACE_FACTOR, sessionsPerWeek, weeksNeeded, type Rhythm } from './schedule';
+import { lastDayOf, timetableOf, type Workload } from './timetable';
 
 const WEEK: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
-interface Deadline {
-  today: LocalDate;
-  deadline: LocalDate;
-  minutesLeft: number;
-}
+type Deadline = Workload & { deadline: LocalDate };
 
-export function fitsDeadline(rhythm: Rhythm, { today, deadline, minutesLeft }: Deadline): boolean {
-  return projectedEnd(today, minutesLeft, rhythm) <= deadline;
+export function fitsDeadline(rhythm: Rhythm, { deadline, ...workload }: Deadline): boolean {
+  return lastDayOf(timetableOf(workload, rhythm), workload.today) <= deadline;
 }
 
 /**
@@ -31,12 +28,15 @@ export function smallestChangeToFit(
     Number(other.pace !== rhythm.pace);
   const weeklyMinutes = (other: Rhythm) => other.sessionMinutes * sessionsPerWeek(other);
 
-  const fitting = withMoreDays(rhythm.weekdays)
+  const nearestFirst = withMoreDays(rhythm.weekdays)
     .flatMap((weekdays) =>
       lengths.flatMap((sessionMinutes) => paces.map((pace) => ({ weekdays, sessionMinutes, pace }))),
     )
-    .filter((other) => fitsDeadline(other, deadline));
-  return fitting.sort((a, b) => changes(a) - changes(b) || weeklyMinutes(a) - weeklyMinutes(b))[0] ?? null;
+    .sort((a, b) => changes(a) - changes(b) || weeklyMinutes(a) - weeklyMinutes(b));
+  // Dating a plan that would take years is slow, and one that is weeks too long needs no dating.
+  const weeksAllowed = daysBetween(deadline.today, deadline.deadline) / 7 + 3;
+  const mayFit = (other: Rhythm) => weeksNeeded(deadline.courseMap.minutesLeft, other) <= weeksAllowed;
+  return nearestFirst.find((other) => mayFit(other) && fitsDeadline(other, deadline)) ?? null;
 }
 
 /** These days, then with one more, two more and so on. Each new day is the furthest from the others. */

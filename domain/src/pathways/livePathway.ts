@@ -1,11 +1,11 @@
-import { addDays, type LocalDate } from '../core/dates';
+import type { LocalDate } from '../core/dates';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { Holdings } from '../goals/holdings';
 import type { PathwayProgress } from '../progress/state';
 import type { Pathway, Plan } from './pathway';
 import { isPathwayComplete, courseMapOf, type CourseMap } from './courseMap';
-import { projectedEnd, sessionDates, sessionsOn } from './schedule';
-import { segmentsLeft, allowedMinutes, type Segment } from './segments';
+import { allowedMinutes, type Segment } from './segments';
+import { lastDayOf, timetableOf, todaysSessions, type DatedSession } from './timetable';
 
 interface PathwayFacts {
   pathway: Pathway;
@@ -19,14 +19,17 @@ export interface LivePathway extends PathwayFacts {
   status: Pathway['status'];
   courseMap: CourseMap;
   sessionMinutes: Plan['sessionMinutes'];
-  /** The sessions that are left, in order. */
+  today: LocalDate;
+  /** All the work that is left, by date. Missed days leave no backlog: the work rolls forward. */
+  timetable: DatedSession[];
+  /** The timetable's lessons, a session at a time. */
   segments: Segment[];
-  /** Missed days leave no backlog: the work rolls forward, and this date moves. */
+  /** The timetable's last day. It holds still for as long as the plan is kept. */
   finishDate: LocalDate;
-  /** Sessions planned for today and not yet done. */
+  /** Sessions of any kind that are planned for today and not yet done. */
   dueToday: number;
-  /** The next planned day after today. */
-  nextDate: LocalDate;
+  /** Some lessons of today's session are done, and some are not. */
+  isPartway: boolean;
 }
 
 interface TodaysFacts extends PathwayFacts {
@@ -52,30 +55,36 @@ export function livePathwayOf(facts: TodaysFacts): LivePathway {
   const pathway = withSkillsHeldNow(facts);
   const courseMap = courseMapOf(outline, pathway, progress);
   const sessionMinutes = allowedMinutes(pathway.sessionMinutes, shortSessions);
-  const doneToday = progress.lastStudied?.date === today ? progress.lastStudied.sessions : 0;
-  const tomorrow = addDays(today, 1);
+  const workload = { today, courseMap, pathway, progress };
+  const rhythm = { ...pathway, sessionMinutes };
+  const timetable = timetableOf(workload, rhythm);
   // Only an event completes a pathway, as on the server.
   const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress);
   return {
-    pathway,
+    ...workload,
     outline,
-    progress,
     status: complete ? 'completed' : pathway.status,
-    courseMap,
     sessionMinutes,
-    segments: segmentsLeft(courseMap, sessionMinutes),
-    finishDate: projectedEnd(today, courseMap.minutesLeft, { ...pathway, sessionMinutes }),
-    dueToday: Math.max(0, sessionsOn(today, pathway) - doneToday),
-    nextDate: sessionDates(tomorrow, 1, pathway)[0] ?? tomorrow,
+    timetable,
+    segments: timetable.flatMap((session) => (session.kind === 'lessons' ? session.segment : [])),
+    finishDate: lastDayOf(timetable, today),
+    dueToday: timetable.filter(({ date }) => date === today).length,
+    isPartway: todaysSessions(workload, rhythm).begun > 0,
   };
 }
 
-/** The date by which the work must be done, if there is one. */
-export function deadlineOf({
-  assignment,
-  examDate,
-}: Pick<Pathway, 'assignment' | 'examDate'>): LocalDate | null {
-  return assignment?.dueDate ?? examDate;
+/** The date by which the work must be done, if there is one. An assignment stays due, but an exam passes. */
+export function deadlineOf(
+  { assignment, examDate }: Pick<Pathway, 'assignment' | 'examDate'>,
+  today: LocalDate,
+): LocalDate | null {
+  return assignment?.dueDate ?? (examDate && examDate >= today ? examDate : null);
+}
+
+/** The deadline, if it is still ahead and the plan no longer meets it. */
+export function deadlineAtRisk({ pathway, status, finishDate, today }: LivePathway): LocalDate | null {
+  const deadline = deadlineOf(pathway, today);
+  return status === 'active' && deadline && deadline >= today && finishDate > deadline ? deadline : null;
 }
 
 const STATUS_ORDER: Pathway['status'][] = ['active', 'draft', 'paused', 'completed'];
@@ -85,7 +94,15 @@ const NEVER = '9999-12-31';
 export function byNearestDeadline(a: LivePathway, b: LivePathway): number {
   return (
     STATUS_ORDER.indexOf(a.status) - STATUS_ORDER.indexOf(b.status) ||
-    (deadlineOf(a.pathway) ?? NEVER).localeCompare(deadlineOf(b.pathway) ?? NEVER) ||
+    (deadlineOf(a.pathway, a.today) ?? NEVER).localeCompare(deadlineOf(b.pathway, b.today) ?? NEVER) ||
     b.pathway.createdAt - a.pathway.createdAt
   );
+}
+
+/** Home's order: pathways with work due today, then those studied today, then the rest as they were. */
+export function todayFirst(livePathways: readonly LivePathway[]): LivePathway[] {
+  const active = livePathways.filter(({ status }) => status === 'active');
+  const due = active.filter(({ dueToday }) => dueToday > 0);
+  const studied = active.filter(({ progress, today }) => progress.lastStudied?.date === today);
+  return [...new Set([...due, ...studied, ...livePathways])];
 }

@@ -31,6 +31,14 @@ export const planSchema = z.object({
 });
 export type Plan = z.infer<typeof planSchema>;
 
+/** What the learner said about an exam. It is their word, and earns nothing. */
+const examReportSchema = z.object({
+  examDate: localDateSchema,
+  outcome: z.enum(['passed', 'notPassed', 'waiting', 'notTaken']),
+  saidOn: localDateSchema,
+});
+export type ExamOutcome = z.infer<typeof examReportSchema>['outcome'];
+
 export const pathwaySchema = z.object({
   v: formatVersion(1),
   id: idSchema,
@@ -49,6 +57,7 @@ export const pathwaySchema = z.object({
   wasAssigned: z.boolean().optional(),
   createdAt: instantSchema,
   ...planSchema.shape,
+  examReport: examReportSchema.optional(),
   characterId: tutorIdSchema,
   status: z.enum([...OPEN_STATUSES, 'completed']),
   startDate: localDateSchema,

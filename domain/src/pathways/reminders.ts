@@ -1,7 +1,7 @@
 import { atLocalTime, localDateOf } from '../core/dates';
 import { countOf } from '../core/wording';
 import type { LivePathway } from './livePathway';
-import { sessionDates } from './schedule';
+import { sessionDates, sessionsOn } from './schedule';
 
 /** iOS keeps only the 64 soonest. The app tops the list up whenever it is opened. */
 export const MAX_PENDING_REMINDERS = 64;
@@ -24,14 +24,16 @@ export function upcomingReminders(livePathways: readonly LivePathway[], now: Dat
 }
 
 function remindersFor(
-  { pathway, status, segments, dueToday, sessionMinutes }: LivePathway,
+  { pathway, status, segments, progress, sessionMinutes }: LivePathway,
   now: Date,
 ): Reminder[] {
-  if (status !== 'active' || segments.length === 0) return [];
+  if (status !== 'active') return [];
   const today = localDateOf(now);
   // Twice the limit, because an intensive plan puts two sessions on some dates.
   const dates = new Set(sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway));
-  if (dueToday === 0) dates.delete(today);
+  const { lastStudied } = progress;
+  if (lastStudied?.date === today && lastStudied.sessions >= sessionsOn(today, pathway)) dates.delete(today);
+  const work = segments.length > 0 ? `about ${countOf(sessionMinutes, 'minute')}` : 'your next assessment';
   return [...dates]
     .flatMap((date) => pathway.timeSlots.map((time) => atLocalTime(date, time).getTime()))
     .filter((at) => at > now.getTime())
@@ -39,6 +41,6 @@ function remindersFor(
       at,
       pathwayId: pathway.id,
       title: 'Your next step is ready',
-      body: `${pathway.title}: about ${countOf(sessionMinutes, 'minute')}.`,
+      body: `${pathway.title}: ${work}.`,
     }));
 }

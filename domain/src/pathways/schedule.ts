@@ -1,10 +1,11 @@
-import { addDays, daysBetween, weekdayOf, type LocalDate } from '../core/dates';
+import { addDays, daysBetween, mondayOf, weekdayOf, type LocalDate } from '../core/dates';
+import { sumBy } from '../core/numbers';
 import type { Pace, Plan } from './pathway';
 
 export const PACE_FACTOR: Record<Pace, number> = { light: 0.5, steady: 1, intensive: 1.5 };
 
 export type Rhythm = Pick<Plan, 'weekdays' | 'pace' | 'sessionMinutes'>;
-type Calendar = Pick<Plan, 'weekdays' | 'pace'> & { startDate: LocalDate };
+export type Calendar = Pick<Plan, 'weekdays' | 'pace'> & { startDate: LocalDate };
 
 export const TIMES_OF_DAY = { morning: '08:00', afternoon: '13:00', evening: '19:00' };
 
@@ -47,4 +48,12 @@ export function sessionDates(from: LocalDate, count: number, calendar: Calendar)
     dates.push(...Array<LocalDate>(sessionsOn(date, calendar)).fill(date));
   }
   return dates.slice(0, count);
+}
+
+/** The sessions that these plans ask for in a date's week. A first week that is cut short still takes a whole week of one. */
+export function weeklyTarget(date: LocalDate, plans: readonly Calendar[]): number {
+  if (plans.length === 0) return 0;
+  const week = Array.from({ length: 7 }, (_, day) => addDays(mondayOf(date), day));
+  const planned = sumBy(plans, (plan) => sumBy(week, (day) => sessionsOn(day, plan)));
+  return Math.max(1, planned, Math.floor(Math.min(...plans.map(sessionsPerWeek))));
 }

@@ -1,3 +1,4 @@
+import { chunked } from '../core/lists';
 import { LESSON_MINUTES } from '../courses/outline';
 import { SESSION_LENGTHS, type Plan } from './pathway';
 import type { CourseMap, MappedLesson } from './courseMap';
@@ -6,11 +7,10 @@ const SHORT_SESSION_MINUTES = 10;
 
 type SessionMinutes = Plan['sessionMinutes'];
 
-/** One session: consecutive lessons of one module. */
+/** One session's lessons. They run on past a module's end, so every session but the last is full. */
 export interface Segment {
   /** Its first lesson's id. */
   id: string;
-  moduleId: string;
   lessons: MappedLesson[];
   estMinutes: number;
 }
@@ -24,15 +24,16 @@ export function allowedMinutes(sessionMinutes: SessionMinutes, shortSessions: bo
   return shortSessions && sessionMinutes > SHORT_SESSION_MINUTES ? SHORT_SESSION_MINUTES : sessionMinutes;
 }
 
-/** Groups the lessons that are left. Progress is kept by lesson, so a new length regroups them and loses nothing. */
-export function segmentsLeft(courseMap: CourseMap, minutes: number): Segment[] {
-  const perSession = Math.max(1, Math.floor(minutes / LESSON_MINUTES));
-  return courseMap.modules.flatMap((module) => {
-    const left = module.lessons.filter(({ state }) => state === 'toLearn');
-    return left.flatMap((first, index) => {
-      if (index % perSession !== 0) return [];
-      const lessons = left.slice(index, index + perSession);
-      return { id: first.id, moduleId: module.id, lessons, estMinutes: lessons.length * LESSON_MINUTES };
-    });
-  });
+export const lessonsPerSession = (minutes: number) => Math.max(1, Math.floor(minutes / LESSON_MINUTES));
+
+/**
+ * Groups the lessons that are left. Progress is kept by lesson, so a new length regroups them and loses nothing.
+ * `begun` is how many lessons of the first session are done already.
+ */
+export function segmentsLeft(courseMap: CourseMap, minutes: number, begun = 0): Segment[] {
+  const size = lessonsPerSession(minutes);
+  const left = courseMap.modules.flatMap(({ lessons }) => lessons).filter(({ state }) => state === 'toLearn');
+  return [left.slice(0, size - begun), ...chunked(left.slice(size - begun), size)].flatMap((lessons) =>
+    lessons[0] ? { id: lessons[0].id, lessons, estMinutes: lessons.length * LESSON_MINUTES } : [],
+  );
 }

@@ -9,7 +9,13 @@ const MAX_LINKS = 400;
 /** The concepts that a finished session taught or went over again. */
 export function coveredIds(event: SessionEvent): string[] {
   if (!event.completed) return [];
-  return [...new Set([...event.lessons.map(({ conceptId }) => conceptId), ...event.revisitedIds])];
+  return [
+    ...new Set([
+      ...event.lessons.map(({ conceptId }) => conceptId),
+      ...event.revisitedIds,
+      ...(event.earlier?.coveredIds ?? []),
+    ]),
+  ];
 }
 
 /** The event's own concepts as they stand after it. `lessonsDone` is what its pathway held before it. */
@@ -47,7 +53,9 @@ function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readon
   if (!covered.includes(concept.id)) return concept;
 
   const links = { ...concept.links };
+  const wasCovered = (id: string) => event.earlier?.coveredIds.includes(id);
   for (const otherId of covered.filter((id) => id > concept.id)) {
+    if (wasCovered(concept.id) && wasCovered(otherId)) continue;
     const link = links[otherId];
     if (!link && Object.keys(links).length >= MAX_LINKS) continue;
     links[otherId] = {
@@ -55,9 +63,9 @@ function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readon
       madeOn: link?.madeOn ?? event.localDate,
     };
   }
-  const firstCompletion = event.lessons.some(
-    ({ id, conceptId }) => conceptId === concept.id && !lessonsDone.includes(id),
-  );
+  const firstCompletion =
+    !event.earlier?.taughtIds.includes(concept.id) &&
+    event.lessons.some(({ id, conceptId }) => conceptId === concept.id && !lessonsDone.includes(id));
   return {
     ...concept,
     links,

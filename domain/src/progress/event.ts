@@ -38,8 +38,10 @@ const sessionEventSchema = eventBase.extend({
   lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
   revisitedIds: z.array(idSchema),
   answers: z.array(markedAnswerSchema),
-  /** How many sessions the learner's plan asked for in that week. */
-  weeklyTarget: z.number().int().min(1),
+  /** Set when the event carries on a session: the concepts that it had taught, and all that it had covered. */
+  earlier: z.object({ taughtIds: z.array(idSchema), coveredIds: z.array(idSchema) }).optional(),
+  /** How many sessions all of the learner's plans asked for in that week. */
+  weeklyTarget: z.number().int().min(0),
 });
 export type SessionEvent = z.infer<typeof sessionEventSchema>;
 

@@ -8,12 +8,18 @@ export function pathwayAfter(progress: PathwayProgress, event: ProgressEvent): P
 function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayProgress {
   const { lastStudied } = progress;
   const isLatest = event.lessons.length > 0 && event.localDate >= (lastStudied?.date ?? '');
-  const earlierThatDay = lastStudied?.date === event.localDate ? lastStudied.sessions : 0;
+  const lessonsDone = [...new Set([...progress.lessonsDone, ...event.lessons.map(({ id }) => id)])];
+  const thatDay = lastStudied?.date === event.localDate ? lastStudied : null;
+  const studied = {
+    date: event.localDate,
+    sessions: (thatDay?.sessions ?? 0) + (event.earlier ? 0 : 1),
+    lessons: (thatDay?.lessons ?? 0) + lessonsDone.length - progress.lessonsDone.length,
+  };
   return {
     ...progress,
-    lessonsDone: [...new Set([...progress.lessonsDone, ...event.lessons.map(({ id }) => id)])],
+    lessonsDone,
     testedOut: [...new Set([...progress.testedOut, ...event.shownIds])],
-    lastStudied: isLatest ? { date: event.localDate, sessions: earlierThatDay + 1 } : lastStudied,
+    lastStudied: isLatest ? studied : lastStudied,
   };
 }
 

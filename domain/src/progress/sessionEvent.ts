@@ -3,7 +3,7 @@ import { conceptsShownBy } from '../adaptation/placement';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { PartKey } from '../courses/part';
 import type { Pathway } from '../pathways/pathway';
-import { sessionsPerWeek } from '../pathways/schedule';
+import { weeklyTarget } from '../pathways/schedule';
 import type { Question } from '../questions/question';
 import { markOf } from '../questions/score';
 import { conceptRefs, type MarkedAnswer, type SessionEvent } from './event';
@@ -12,6 +12,8 @@ import type { LoggedAnswer, SessionLog } from './sessionLog';
 export interface LogContext {
   outline: CourseOutline;
   pathway: Pathway | null;
+  /** All of the learner's active pathways. Left out, the log's own is the only one. */
+  activePathways?: readonly Pathway[];
   /** Any list that includes the questions which the log answers. */
   questions: readonly Question[];
 }
@@ -33,8 +35,17 @@ export function markAnswer({ response, ...answer }: LoggedAnswer, question: Ques
   };
 }
 
+function earlierConcepts(earlier: NonNullable<SessionLog['earlier']>, outline: CourseOutline) {
+  const taughtIds = conceptsOf(outline)
+    .filter(({ lessons }) => lessons.some(({ id }) => earlier.lessonIds.includes(id)))
+    .map(({ id }) => id);
+  const covered = conceptRefs(outline, [...taughtIds, ...earlier.revisitedConceptIds]);
+  return { taughtIds, coveredIds: covered.map(({ id }) => id) };
+}
+
 /** Checks a log against its course and marks its answers. Anything that the course does not have is left out. */
-export function sessionEventOf(log: SessionLog, { outline, pathway, questions }: LogContext): SessionEvent {
+export function sessionEventOf(log: SessionLog, context: LogContext): SessionEvent {
+  const { outline, pathway, questions, activePathways = pathway ? [pathway] : [] } = context;
   const answers = log.answers.flatMap((answer, index) => {
     const question = questions.find(({ id }) => id === answer.questionId);
     const isFirstTry = log.answers.findIndex(({ questionId }) => questionId === answer.questionId) === index;
@@ -50,6 +61,8 @@ export function sessionEventOf(log: SessionLog, { outline, pathway, questions }:
   const shownIds = isPlacement ? conceptsShownBy(answers, outline) : [];
   // A concept that a placement check found to be new has not been met yet.
   const touched = isPlacement ? shownIds : [...lessons, ...answers].map(({ conceptId }) => conceptId);
+  const earlier = log.earlier && earlierConcepts(log.earlier, outline);
+  const linked = lessons.length > 0 ? (earlier?.coveredIds ?? []) : [];
 
   return {
     type: 'session',
@@ -62,11 +75,12 @@ export function sessionEventOf(log: SessionLog, { outline, pathway, questions }:
     characterId: log.characterId,
     minutes: log.minutes,
     completed: log.completed && (isPlacement || lessons.length + revisitedIds.length > 0),
-    concepts: conceptRefs(outline, [...touched, ...revisitedIds]),
+    concepts: conceptRefs(outline, [...touched, ...revisitedIds, ...linked]),
     lessons,
     revisitedIds,
     shownIds,
     answers,
-    weeklyTarget: Math.max(1, Math.floor(pathway ? sessionsPerWeek(pathway) : 1)),
+    ...(earlier && { earlier }),
+    weeklyTarget: weeklyTarget(log.localDate, activePathways),
   };
 }

@@ -9,6 +9,8 @@ export const MAX_LOGGED_MESSAGES = 60;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_SESSION_MINUTES = 120;
 
+const fewIds = z.array(idSchema).max(12);
+
 export const sessionLogPath = (logId: string) => `sessionLogs/${logId}`;
 
 /** A first try at a question. It holds no mark: the server scores it against the course. */
@@ -33,7 +35,10 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
-/** What a learner did in one session. They write it once, and the server works out what it earned. */
+/**
+ * What a learner did in a session, up to the end of a lesson or of the session. They write it once, and the
+ * server works out what it earned.
+ */
 export const sessionLogSchema = z.object({
   v: formatVersion(1),
   id: idSchema,
@@ -46,16 +51,18 @@ export const sessionLogSchema = z.object({
   characterId: tutorIdSchema,
   startedAt: instantSchema,
   endedAt: instantSchema,
-  /** The date and hour on the learner's own clock when the session ended. */
+  /** The date and hour on the learner's own clock when this work ended. */
   localDate: localDateSchema,
   localHour: z.number().int().min(0).max(23),
   minutes: z.number().int().min(0).max(MAX_SESSION_MINUTES),
   /** False when the learner stopped before finishing any lesson. */
   completed: z.boolean(),
   /** The lessons that were finished. */
-  lessonIds: z.array(idSchema).max(12),
+  lessonIds: fewIds,
   /** Concepts met before, which this session went over again. */
-  revisitedConceptIds: z.array(idSchema).max(12),
+  revisitedConceptIds: fewIds,
+  /** What the same session's earlier logs held, so that mastery, links and sessions each count once. */
+  earlier: z.object({ lessonIds: fewIds, revisitedConceptIds: fewIds }).optional(),
   answers: z.array(loggedAnswerSchema).max(MAX_LOGGED_ANSWERS),
   messages: z.array(messageSchema).max(MAX_LOGGED_MESSAGES),
   /** True until the server has counted it. */

@@ -40,8 +40,10 @@ export const pathwayProgressSchema = record.extend({
   lessonsDone: z.array(idSchema),
   /** Concepts that a placement check on this pathway showed. */
   testedOut: z.array(idSchema),
-  /** The last date with a lesson session, and how many it had. */
-  lastStudied: z.object({ date: localDateSchema, sessions: z.number().int() }).nullable(),
+  /** The last date with a lesson session, how many it had, and how many new lessons they finished. */
+  lastStudied: z
+    .object({ date: localDateSchema, sessions: z.number().int(), lessons: countSchema.optional() })
+    .nullable(),
   assessments: z.record(
     z.string(),
     z.object({

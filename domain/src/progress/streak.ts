@@ -24,15 +24,15 @@ export const NO_STREAK: Streak = { current: 0, longest: 0, lastActiveDate: null,
 /** The streak follows from the set of active dates, so the order in which sessions arrive does not matter. */
 export function withSession(
   streak: Streak,
-  session: { localDate: LocalDate; minutes: number; weeklyTarget: number },
+  session: { localDate: LocalDate; minutes: number; weeklyTarget: number; earlier?: object },
 ): Streak {
   const day = streak.days[session.localDate];
   const days = {
     ...streak.days,
     [session.localDate]: {
-      sessions: (day?.sessions ?? 0) + 1,
+      sessions: (day?.sessions ?? 0) + (session.earlier ? 0 : 1),
       minutes: (day?.minutes ?? 0) + session.minutes,
-      weeklyTarget: Math.min(day?.weeklyTarget ?? Infinity, session.weeklyTarget),
+      weeklyTarget: Math.max(day?.weeklyTarget ?? 0, session.weeklyTarget),
     },
   };
   if (day) return { ...streak, days };
@@ -62,12 +62,12 @@ export function weekOf(date: LocalDate): LocalDate[] {
   return [0, 1, 2, 3, 4, 5, 6].map((offset) => addDays(monday, offset));
 }
 
-/** Weeks in a row with as many sessions as the plan asked for. This week counts once it is met. */
+/** Weeks in a row with as many sessions as the plans last asked for. This week counts once it is met. */
 export function weeksOnPlan(today: LocalDate, { days }: Streak): number {
   const onPlan = (date: LocalDate) => {
     const active = weekOf(date).flatMap((day) => days[day] ?? []);
-    const sessions = sumBy(active, (day) => day.sessions);
-    return active.some((day) => sessions >= day.weeklyTarget);
+    const target = active.at(-1)?.weeklyTarget ?? 0;
+    return target > 0 && sumBy(active, (day) => day.sessions) >= target;
   };
   let weeks = 0;
   while (onPlan(addDays(today, -7 * (weeks + 1)))) weeks += 1;

@@ -59,7 +59,7 @@ export function totalsAfter(totals: Totals, event: ProgressEvent, firsts: Firsts
   if (event.kind === 'placement') return next;
   return {
     ...next,
-    sessions: totals.sessions + Number(event.completed),
+    sessions: totals.sessions + Number(event.completed && !event.earlier),
     revisions: totals.revisions + Number(event.completed && event.kind === 'revision'),
     minutes: totals.minutes + event.minutes,
     rightAnswers: totals.rightAnswers + event.answers.filter(({ right }) => right).length,

@@ -13,6 +13,7 @@ import {
   taughtQuestions,
   type SessionContext,
 } from './context';
+import { checkpointOf } from './log';
 import { stepsFor } from './stageSteps';
 import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
 
@@ -60,8 +61,10 @@ const looksBack = ({ purpose }: StepOf<'ask' | 'question'>) => purpose === 'warm
 
 function withStageFinished(session: Session): Session {
   const stage = stageOf(session);
-  if (stage?.kind === 'lesson')
-    return { ...session, finishedLessonIds: including(session.finishedLessonIds, stage.id) };
+  if (stage?.kind === 'lesson') {
+    const finished = { ...session, finishedLessonIds: including(session.finishedLessonIds, stage.id) };
+    return { ...finished, checkpoints: [...session.checkpoints, checkpointOf(finished)] };
+  }
   return stage?.kind === 'revise'
     ? { ...session, revisitedIds: including(session.revisitedIds, stage.id) }
     : session;

@@ -10,7 +10,7 @@ import { stageOf, type Session } from './state';
 
 const MOST_KEY_POINTS = 8;
 
-/** The course, and how far through it the learner was when the session opened. */
+/** The course, and how far through it the learner is. */
 export interface Course {
   outline: CourseOutline;
   /** The lessons that are not locked, in the learner's order. */
@@ -35,7 +35,16 @@ export function practiceContextOf(
   session: Session,
   { plan, learner, concepts, weights }: SessionContext,
 ): PracticeContext {
-  return { plan, learner, concepts, weights, answers: markedAnswersOf(session), now: session.lastActiveAt };
+  const counted = session.checkpoints[(session.counted?.logs ?? 0) - 1]?.answers;
+  return {
+    plan,
+    learner,
+    concepts,
+    weights,
+    answers: markedAnswersOf(session),
+    counted,
+    now: session.lastActiveAt,
+  };
 }
 
 export function conceptIn({ outline }: Pick<Course, 'outline'>, conceptId: string) {

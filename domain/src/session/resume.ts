@@ -5,10 +5,19 @@ import { stageOf, type Session, type Stage } from './state';
 
 const idsOf = (stages: Stage[]) => stages.flatMap((stage) => ('id' in stage ? stage.id : []));
 
+/** A finished lesson may or may not have been counted yet, so the fresh session can begin at it or after it. */
 function isSameWork(saved: Session, fresh: Session): boolean {
   const [was, wanted] = [idsOf(saved.stages), idsOf(fresh.stages)];
-  const sameStages = fresh.kind === 'revision' ? was.join() === wanted.join() : was[0] === wanted[0];
+  const reached = was.slice(0, saved.finishedLessonIds.length + 1);
+  const sameStages =
+    fresh.kind === 'revision' ? was.join() === wanted.join() : reached.some((id) => id === wanted[0]);
   return saved.courseId === fresh.courseId && sameStages;
+}
+
+/** Whether opening this lesson would carry on from where the learner left off. */
+export function isPartwayTo(lessonId: string, saved: Session): boolean {
+  const [next] = idsOf(saved.stages).filter((id) => !saved.finishedLessonIds.includes(id));
+  return next === lessonId && (saved.isCarriedOver || saved.activeSeconds > 0);
 }
 
 /** A saved session is counted first if other work is about to replace it, or if what it earned belongs to an earlier day. */

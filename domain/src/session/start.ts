@@ -3,18 +3,24 @@ import type { TeachingPlan } from '../adaptation/teachingPlan';
 import { conceptsOf, hasPlacement, type CourseOutline } from '../courses/outline';
 import type { LivePathway } from '../pathways/livePathway';
 import type { MappedLesson } from '../pathways/courseMap';
+import type { Segment } from '../pathways/segments';
 import type { Concept } from '../progress/state';
 import { conceptIn, type Course } from './context';
 import type { LessonStage, Session, Stage } from './state';
 
 const MOST_REVISED_CONCEPTS = 3;
 
+/** A module that is locked now is included if the next session will reach it. */
 export function courseOf({
   outline,
   courseMap,
   progress,
-}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'>): Course {
-  const lessons = courseMap.modules.flatMap((module) => (module.status === 'locked' ? [] : module.lessons));
+  segments = [],
+}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'> & { segments?: Segment[] }): Course {
+  const isReached = (lesson: MappedLesson) => segments[0]?.lessons.includes(lesson);
+  const lessons = courseMap.modules
+    .filter((module) => module.status !== 'locked' || module.lessons.some(isReached))
+    .flatMap((module) => module.lessons);
   return { outline, lessons, lastLessonId: progress.lessonsDone.at(-1) ?? null };
 }
 
@@ -90,6 +96,8 @@ export function newSession(plan: SessionPlan, id: string, now: number): Session 
     questionRun: 0,
     finishedLessonIds: [],
     revisitedIds: [],
+    checkpoints: [],
+    counted: null,
     messages: [],
   };
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from '../core/fields';
+import { countSchema, idSchema, instantSchema } from '../core/fields';
 import { blockSchema } from '../courses/lesson';
 import { loggedAnswerSchema, sessionLogSchema } from '../progress/sessionLog';
 import { questionSchema, responseSchema } from '../questions/question';
+import { sessionSummarySchema } from './summary';
 
 const lessonStageSchema = z.object({
   kind: z.literal('lesson'),
@@ -86,6 +87,16 @@ const plannedSchema = z.union([stepSchema, askSchema]);
 export type Planned = z.infer<typeof plannedSchema>;
 export type StepOf<Kind extends Planned['kind']> = Extract<Planned, { kind: Kind }>;
 
+/** How much a session held at one moment. */
+const checkpointSchema = z.object({
+  at: instantSchema,
+  seconds: z.number(),
+  lessons: countSchema,
+  revisits: countSchema,
+  answers: countSchema,
+});
+export type Checkpoint = z.infer<typeof checkpointSchema>;
+
 /** A session in progress. Steps hold their own content, so a saved session reopens just as it was left. */
 export const sessionSchema = sessionLogSchema
   .pick({
@@ -115,6 +126,10 @@ export const sessionSchema = sessionLogSchema
     questionRun: z.number(),
     finishedLessonIds: z.array(idSchema),
     revisitedIds: z.array(idSchema),
+    /** One for each finished lesson. Each ends a log. */
+    checkpoints: z.array(checkpointSchema).default([]),
+    /** How many of those logs have been counted, and what they earned. */
+    counted: z.object({ logs: countSchema, summary: sessionSummarySchema }).nullable().default(null),
   });
 export type Session = z.infer<typeof sessionSchema>;
 

@@ -16,6 +16,8 @@ export const sessionSummarySchema = sessionLogSchema
     newLessonIds: z.array(idSchema),
     answered: countSchema,
     right: countSchema,
+    /** The concept of each first try that was wrong. */
+    missedConceptIds: z.array(idSchema).default([]),
     stars: countSchema,
     concepts: z.array(
       z.object({
@@ -38,6 +40,7 @@ interface Counted {
   after: Progress;
 }
 
+/** What one log changed. */
 export function summaryOf({ event, before, after }: Counted, stars: number): SessionSummary {
   const { id, kind, pathwayId, characterId, minutes, lessons, answers, localDate } = event;
   const covered = coveredIds(event);
@@ -53,6 +56,7 @@ export function summaryOf({ event, before, after }: Counted, stars: number): Ses
     newLessonIds: lessons.map((lesson) => lesson.id).filter((lessonId) => !doneBefore.includes(lessonId)),
     answered: answers.length,
     right: answers.filter(({ right }) => right).length,
+    missedConceptIds: answers.flatMap(({ right, conceptId }) => (right ? [] : conceptId)),
     concepts: covered
       .flatMap((conceptId) => after.concepts[conceptId] ?? [])
       .map((concept) => {
@@ -76,5 +80,28 @@ export function summaryOf({ event, before, after }: Counted, stars: number): Ses
     badgeCodes: Object.keys(after.summary.achievements).filter(
       (code) => !(code in before.summary.achievements),
     ),
+  };
+}
+
+/** A session's summary so far, with its next log's added. */
+export function summaryAfter(soFar: SessionSummary | undefined, next: SessionSummary): SessionSummary {
+  if (!soFar) return next;
+  const concepts = new Map(soFar.concepts.map((concept) => [concept.id, concept]));
+  for (const concept of next.concepts) {
+    concepts.set(concept.id, { ...concept, ...concepts.get(concept.id), after: concept.after });
+  }
+  return {
+    ...next,
+    id: soFar.id,
+    minutes: soFar.minutes + next.minutes,
+    lessons: soFar.lessons + next.lessons,
+    newLessonIds: [...soFar.newLessonIds, ...next.newLessonIds],
+    answered: soFar.answered + next.answered,
+    right: soFar.right + next.right,
+    missedConceptIds: [...soFar.missedConceptIds, ...next.missedConceptIds],
+    concepts: [...concepts.values()],
+    links: [...soFar.links, ...next.links],
+    streak: { before: soFar.streak.before, after: next.streak.after },
+    badgeCodes: [...soFar.badgeCodes, ...next.badgeCodes],
   };
 }

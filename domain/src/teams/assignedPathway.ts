@@ -1,11 +1,14 @@
 import type { TeachingPlan } from '../adaptation/teachingPlan';
 import type { LocalDate } from '../core/dates';
-import { assessmentsOf, conceptsOf, LESSON_MINUTES, type CourseOutline } from '../courses/outline';
+import { assessmentsOf, type CourseOutline } from '../courses/outline';
+import { courseMapOf } from '../pathways/courseMap';
 import { smallestChangeToFit } from '../pathways/fitDeadline';
 import { newPathway } from '../pathways/newPathway';
 import type { Pathway } from '../pathways/pathway';
-import { projectedEnd, TIMES_OF_DAY, type Rhythm } from '../pathways/schedule';
+import { TIMES_OF_DAY, type Rhythm } from '../pathways/schedule';
 import { offeredSessionLengths, allowedMinutes } from '../pathways/segments';
+import { lastDayOf, promisedEnd, timetableOf } from '../pathways/timetable';
+import { progressOn } from '../progress/state';
 import type { Assignment } from './assignment';
 
 interface Start extends Pick<Pathway, 'id' | 'userId' | 'createdAt'> {
@@ -30,7 +33,9 @@ export function assignedPathway({ assignment, dueDate, teaching, ...start }: Sta
       extraProof.some((type) => type === assessment.type),
   );
 
-  const minutesLeft = conceptsOf(outline).flatMap(({ lessons }) => lessons).length * LESSON_MINUTES;
+  const pathway = { ...draft, requiredAssessmentIds: required.map((assessment) => assessment.id) };
+  const progress = progressOn({ pathways: {} }, pathway.id);
+  const workload = { today, pathway, progress, courseMap: courseMapOf(outline, pathway, progress) };
   const lengths = offeredSessionLengths(teaching.shortSessions);
   const fastest: Rhythm = {
     weekdays: [1, 2, 3, 4, 5, 6, 7],
@@ -38,16 +43,15 @@ export function assignedPathway({ assignment, dueDate, teaching, ...start }: Sta
     pace: 'intensive',
   };
   // When no plan can meet the date, aim for the soonest one that can be met.
-  const soonest = projectedEnd(today, minutesLeft, fastest);
+  const soonest = lastDayOf(timetableOf(workload, fastest), today);
   const deadline = dueDate > soonest ? dueDate : soonest;
-  const rhythm = smallestChangeToFit(draft, { today, deadline, minutesLeft }, lengths) ?? fastest;
+  const rhythm = smallestChangeToFit(draft, { ...workload, deadline }, lengths) ?? fastest;
 
   return {
-    ...draft,
+    ...pathway,
     ...rhythm,
     timeSlots: teaching.bestTime ? [TIMES_OF_DAY[teaching.bestTime]] : draft.timeSlots,
-    projectedEnd: projectedEnd(today, minutesLeft, rhythm),
-    requiredAssessmentIds: required.map((assessment) => assessment.id),
+    projectedEnd: promisedEnd(workload, rhythm),
     assignment: { id, teamId, teamName, dueDate },
     status: 'active',
   };

@@ -55,7 +55,8 @@ describe('dated sessions', () => {
 });
 
 describe('an exam date', () => {
-  const by = (deadline) => ({ today: MONDAY, deadline, minutesLeft: 600 });
+  const tenHours = aPathwayCourse({}, anOutline({ modules: 3, concepts: 10, lessons: 4 }));
+  const by = (deadline) => ({ ...aLivePathway(MONDAY, tenHours), deadline });
 
   it('leaves a plan that fits as it is', () => {
     expect(smallestChangeToFit(threeDays, by('2027-03-22'), SESSION_LENGTHS)).toEqual(threeDays);

@@ -3,34 +3,41 @@ import { DAY_ONE_WEIGHTS } from '@stepwell/domain/adaptation/predictor';
 import type { TeachingPlan } from '@stepwell/domain/adaptation/teachingPlan';
 import { newPathway } from '@stepwell/domain/pathways/newPathway';
 import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { segmentsLeft } from '@stepwell/domain/pathways/segments';
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { NO_PROGRESS, progressOn, type Progress } from '@stepwell/domain/progress/state';
 import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 import { whenReady } from '@stepwell/domain/session/advance';
-import { logOf } from '@stepwell/domain/session/log';
+import { logsOf } from '@stepwell/domain/session/log';
 import { act, type Action } from '@stepwell/domain/session/machine';
 import type { SessionContext } from '@stepwell/domain/session/context';
 import { courseOf, lessonStages, newSession } from '@stepwell/domain/session/start';
 import type { Stage, Step } from '@stepwell/domain/session/state';
+import { summaryAfter, summaryOf } from '@stepwell/domain/session/summary';
+import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 
 export const FOOD = loadCourse('food-safety');
 export const NOON = new Date(2027, 1, 1, 12).getTime();
 
-const { outline } = FOOD;
-const pathway = newPathway({
-  id: 'pathway',
-  userId: 'sam',
-  goal: { goalType: 'qualification', goalRef: 'food', title: outline.title },
-  outline,
-  heldConceptIds: [],
-  createdAt: NOON,
-  today: '2027-02-01',
-});
+export const pathwayOn = ({ outline }: Pick<typeof FOOD, 'outline'>, today = '2027-02-01') =>
+  newPathway({
+    id: 'pathway',
+    userId: 'sam',
+    goal: { goalType: 'qualification', goalRef: 'food', title: outline.title },
+    outline,
+    heldConceptIds: [],
+    createdAt: NOON,
+    today,
+  });
 
 interface Scene {
+  content?: Pick<typeof FOOD, 'outline' | 'parts'>;
+  /** Takes the pathway and its next lessons from here, as the app does. */
+  live?: LivePathway;
+  tutor?: TutorId;
   plan?: Partial<TeachingPlan>;
   minutes?: number;
   progress?: Progress;
@@ -46,17 +53,19 @@ function nameOf(step: Step): string {
   return step.kind === 'question' ? step.purpose : step.kind;
 }
 
-/** A learner at the start of their next food safety segment. */
+/** A learner at the start of their next segment, which is of food safety unless the scene says otherwise. */
 export function sit({ minutes = 10, progress = NO_PROGRESS, now = NOON, ...scene }: Scene = {}) {
   const plan = { ...STANDARD_PLAN, ...scene.plan };
+  const { content = FOOD, live, tutor = 'navigator' } = scene;
+  const { outline } = content;
+  const pathway = live?.pathway ?? pathwayOn(content);
   const own = progressOn(progress, pathway.id);
   const courseMap = courseMapOf(outline, pathway, own);
-  const course = courseOf({ outline, courseMap, progress: own });
+  const segments = live?.segments ?? segmentsLeft(courseMap, minutes);
+  const course = courseOf({ outline, courseMap, progress: own, segments });
   const { concepts, summary } = progress;
-  const stages =
-    scene.stages ??
-    lessonStages(segmentsLeft(courseMap, minutes)[0]?.lessons ?? [], { course, plan, concepts, now });
-  const parts = FOOD.parts.map(({ part }) => part);
+  const stages = scene.stages ?? lessonStages(segments[0]?.lessons ?? [], { course, plan, concepts, now });
+  const parts = content.parts.map(({ part }) => part);
   const context: SessionContext = {
     ...course,
     plan,
@@ -68,7 +77,7 @@ export function sit({ minutes = 10, progress = NO_PROGRESS, now = NOON, ...scene
     ...scene.context,
   };
   const fresh = newSession(
-    { kind: 'lesson', pathwayId: pathway.id, courseId: outline.id, characterId: 'navigator', stages },
+    { kind: 'lesson', pathwayId: pathway.id, courseId: outline.id, characterId: tutor, stages },
     `log-${now}`,
     now,
   );
@@ -121,8 +130,17 @@ export function sit({ minutes = 10, progress = NO_PROGRESS, now = NOON, ...scene
     },
     count() {
       const questions = learner.session.asked.map(({ question }) => question);
-      const event = sessionEventOf(logOf(learner.session, 'sam'), { outline, pathway, questions });
-      return { event, before: progress, after: applyEvent(progress, event) };
+      const events = logsOf(learner.session, 'sam').map((log) =>
+        sessionEventOf(log, { outline, pathway, questions }),
+      );
+      let after = progress;
+      let summary;
+      for (const event of events) {
+        const before = after;
+        after = applyEvent(before, event, { outline, pathway });
+        summary = summaryAfter(summary, summaryOf({ event, before, after }, 0));
+      }
+      return { event: events[0], events, after, summary };
     },
   };
   return learner;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { aLog, eventOf } from '../../../test/support/livePathways';
+import { aLivePathway, aLog, eventOf } from '../../../test/support/livePathways';
 import { addDays } from '../../src/core/dates';
 import { pathwaySchema } from '../../src/pathways/pathway';
 import type { AttemptEvent } from '../../src/progress/event';
@@ -158,9 +158,10 @@ describe('an assigned pathway', () => {
             }),
           );
           const longest = shortSessions ? 10 : 30;
-          const possible = lessons * 5 <= Math.floor(days / 7) * 10.5 * longest;
+          const possible = lessons * 5 <= Math.ceil((days + 1) * 1.5) * longest;
+          const { finishDate } = aLivePathway(TODAY, { pathway, outline: outlineWith(lessons) });
           expect(pathway.sessionMinutes).toBeLessThanOrEqual(longest);
-          expect(pathway.projectedEnd <= dueDate).toBe(possible);
+          expect(finishDate <= dueDate).toBe(possible);
         },
       ),
     );

@@ -1,5 +1,5 @@
-import { monthGrid, monthStart, nextMonth, previousMonth } from '@stepwell/domain/achievements/history';
-import { dateInWords, WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
+import { monthGrid, monthStart } from '@stepwell/domain/achievements/history';
+import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { listOf } from '@stepwell/domain/core/wording';
 import type { Streak } from '@stepwell/domain/progress/streak';
 import { useState } from 'react';
@@ -9,8 +9,8 @@ import { ACTIVE_DAY } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../kit/Card';
-import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Layout';
+import { MonthHeading } from '../kit/MonthHeading';
 import { Text } from '../kit/Text';
 
 const dayNumber = (date: string) => String(Number(date.slice(8)));
@@ -25,36 +25,13 @@ export function StreakCalendar({ streak: { days } }: { streak: Streak }) {
 
   return (
     <Card>
-      <Row gap="none" justify="space-between">
-        <IconButton
-          label="Previous month"
-          icon="chevron-back"
-          disabled={month <= (dates[0] ?? today)}
-          onPress={() => setMonth(previousMonth(month))}
-        />
-        <Text variant="strong" level={2} centred>
-          {dateInWords(month, 'month')}
-        </Text>
-        <IconButton
-          label="Next month"
-          icon="chevron-forward"
-          disabled={month >= monthStart(today)}
-          onPress={() => setMonth(nextMonth(month))}
-        />
-      </Row>
+      <MonthHeading month={month} from={dates[0] ?? today} to={today} onChange={setMonth} />
       <Stack
         accessible
         role="img"
         gap="xs"
         aria-label={`Days with a session in ${dateInWords(month, 'month')}: ${listOf(active.map(dayNumber)) || 'none'}`}
       >
-        <Row gap="none">
-          {WEEKDAY_NAMES.map((name) => (
-            <Text key={name} variant="caption" tone="quiet" centred style={{ flex: 1 }}>
-              {name[0]}
-            </Text>
-          ))}
-        </Row>
         {monthGrid(month).map((week, row) => (
           <Row key={row} gap="none" justify="space-around">
             {week.map((date, column) => (

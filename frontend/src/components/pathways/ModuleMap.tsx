@@ -25,7 +25,7 @@ function describeModule(module: MappedModule): string {
 function Stop({ livePathway, module }: { livePathway: LivePathway; module: MappedModule }) {
   const { colours, cramped } = useTheme();
   const [chosen, setChosen] = useState<boolean | null>(null);
-  const unfolded = chosen ?? module.id === livePathway.segments[0]?.moduleId;
+  const unfolded = chosen ?? module.lessons.some(({ id }) => id === livePathway.segments[0]?.id);
   const hue = hueOfModule(livePathway, module.id);
   const detail = describeModule(module);
   return (

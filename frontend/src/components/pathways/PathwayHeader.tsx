@@ -7,6 +7,7 @@ import { Row, Stack } from '../kit/Layout';
 import { ProgressRing } from '../kit/ProgressRing';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
+import { LateNotice } from './LateNotice';
 import { describeDeadline, describeStanding } from './pathwayWords';
 
 export function PathwayHeader({ livePathway }: { livePathway: LivePathway }) {
@@ -28,6 +29,7 @@ export function PathwayHeader({ livePathway }: { livePathway: LivePathway }) {
         </Stack>
       </Row>
       {deadline && <Tag hue="amber" icon="calendar" label={deadline} />}
+      <LateNotice livePathway={livePathway} />
       <Button {...action} />
     </Card>
   );

@@ -1,6 +1,8 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dayInWords } from '@stepwell/domain/core/dateWords';
+import { examOutcomeOf } from '@stepwell/domain/pathways/exam';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { ExamOutcome } from '@stepwell/domain/pathways/pathway';
 
 export function describeStanding({ status, courseMap, finishDate }: LivePathway, today: LocalDate): string {
   if (status !== 'active') return { draft: 'Not started', paused: 'Paused', completed: 'Completed' }[status];
@@ -9,10 +11,18 @@ export function describeStanding({ status, courseMap, finishDate }: LivePathway,
     : `Finishes ${dayInWords(finishDate, today)}`;
 }
 
-export function describeDeadline(
-  { pathway: { assignment, examDate } }: LivePathway,
-  today: LocalDate,
-): string | null {
+const EXAM_OUTCOMES: Record<ExamOutcome, string | null> = {
+  passed: 'You said that you passed the exam',
+  waiting: 'Waiting for your exam result',
+  notPassed: null,
+  notTaken: null,
+};
+
+export function describeDeadline({ pathway }: LivePathway, today: LocalDate): string | null {
+  const { assignment, examDate } = pathway;
   if (assignment) return `From ${assignment.teamName} · due ${dayInWords(assignment.dueDate, today)}`;
-  return examDate && `Exam on ${dayInWords(examDate, today)}`;
+  if (examDate === today) return 'Exam today';
+  if (examDate && examDate > today) return `Exam on ${dayInWords(examDate, today)}`;
+  const outcome = examOutcomeOf(pathway);
+  return outcome && EXAM_OUTCOMES[outcome];
 }

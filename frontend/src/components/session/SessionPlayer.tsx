@@ -42,10 +42,10 @@ function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string 
 }
 
 export function SessionPlayer({ opened, saved, course, livePathway }: SessionPlayerProps) {
-  const { live, awaited } = useSession(opened, course);
+  const { live, awaited, onCounted } = useSession(opened, course);
   const { session, context } = live;
   const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
-  const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved);
+  const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved, onCounted);
   const { width } = useWindowDimensions();
   const [stopping, setStopping] = useState(false);
 

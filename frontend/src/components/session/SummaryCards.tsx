@@ -47,7 +47,7 @@ export function SummaryHero({ summary }: Props) {
 }
 
 export function SyncState({ summary }: Props) {
-  const item = useObservable(useLearner().outbox.items).find(({ event }) => event?.id === summary.id);
+  const item = useObservable(useLearner().outbox.items).find(({ event }) => event?.id.startsWith(summary.id));
   if (!item) return null;
   if (item.refusal)
     return <Notice kind="warning" title="This session could not be saved" message={item.refusal} />;

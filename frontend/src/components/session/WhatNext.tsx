@@ -1,6 +1,6 @@
 import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
-import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { deadlineAtRisk, type LivePathway } from '@stepwell/domain/pathways/livePathway';
 import type { MappedModule } from '@stepwell/domain/pathways/courseMap';
 import type { SessionSummary } from '@stepwell/domain/session/summary';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
@@ -12,6 +12,7 @@ import { Card } from '../kit/Card';
 import { RowBody } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
+import { LateNotice } from '../pathways/LateNotice';
 import { ModuleStrip } from '../pathways/ModuleStrip';
 
 function LessonsDone({ livePathway }: { livePathway: LivePathway }) {
@@ -88,10 +89,11 @@ export function FinishDate({ livePathway }: { livePathway: LivePathway }) {
       <Card>
         <ModuleStrip livePathway={livePathway} />
         <RowBody
-          title={`On course to finish by ${dayInWords(livePathway.finishDate, today)}`}
+          title={`${deadlineAtRisk(livePathway) ? 'Your plan ends on' : 'On course to finish by'} ${dayInWords(livePathway.finishDate, today)}`}
           detail={`${countOf(livePathway.courseMap.lessonsLeft, 'lesson')} to go. Next: ${next.title}`}
         />
       </Card>
+      <LateNotice livePathway={livePathway} />
     </Section>
   );
 }

@@ -1,7 +1,12 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { nextAssessment } from '@stepwell/domain/pathways/nextAssessment';
+import { promisedEnd } from '@stepwell/domain/pathways/timetable';
+import { isPartwayTo } from '@stepwell/domain/session/resume';
+import { sessionSchema } from '@stepwell/domain/session/state';
 import type { IconName } from '../../components/kit/Icon';
 import { useGo } from '../../navigation/useGo';
+import { useDraft } from '../app/useDraft';
+import { nextSessionName } from '../session/useSavedSession';
 import { useSavePathway } from './usePathwayActions';
 
 /** The one thing to do next on a pathway. */
@@ -12,8 +17,9 @@ export function useNextAction(livePathway: LivePathway): {
 } {
   const go = useGo();
   const savePathway = useSavePathway();
-  const { pathway, status, segments, finishDate } = livePathway;
+  const { pathway, status, segments, sessionMinutes, isPartway } = livePathway;
   const pathwayId = pathway.id;
+  const saved = useDraft(nextSessionName(pathwayId), sessionSchema).draft;
 
   if (status === 'draft')
     return { label: 'Finish my plan', icon: 'calendar', onPress: () => go.to('Plan', { pathwayId }) };
@@ -21,11 +27,21 @@ export function useNextAction(livePathway: LivePathway): {
     return {
       label: 'Resume pathway',
       icon: 'play',
-      onPress: () => void savePathway(pathway, { status: 'active', projectedEnd: finishDate }),
+      onPress: () =>
+        void savePathway(pathway, {
+          status: 'active',
+          projectedEnd: promisedEnd(livePathway, { ...pathway, sessionMinutes }),
+        }),
     };
   }
-  if (segments.length > 0)
-    return { label: 'Start session', icon: 'play', onPress: () => go.to('Session', { pathwayId }) };
+  if (segments[0]) {
+    const isBegun = isPartway || (saved && isPartwayTo(segments[0].id, saved));
+    return {
+      label: isBegun ? 'Continue session' : 'Start session',
+      icon: 'play',
+      onPress: () => go.to('Session', { pathwayId }),
+    };
+  }
   const assessment = status === 'active' && nextAssessment(livePathway);
   if (assessment) {
     return {

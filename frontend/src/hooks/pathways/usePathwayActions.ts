@@ -10,7 +10,7 @@ import { useSave } from '../app/useSave';
 import { OPEN_PATHWAYS } from './usePathways';
 
 type OwnFields = Plan &
-  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd' | 'heldConceptIds'> & {
+  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd' | 'heldConceptIds' | 'examReport'> & {
     status: 'active' | 'paused';
   };
 

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { planSchema, type Plan } from '@stepwell/domain/pathways/pathway';
-import { projectedEnd, TIMES_OF_DAY } from '@stepwell/domain/pathways/schedule';
+import { TIMES_OF_DAY } from '@stepwell/domain/pathways/schedule';
+import { promisedEnd, timetableOf } from '@stepwell/domain/pathways/timetable';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToast } from '../../components/kit/Toast';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
@@ -18,8 +20,28 @@ const SAVED = {
   unwanted: 'Plan saved.',
 };
 
+/** Where a plan would lead. With no days chosen, it has no end. */
+function previewOf({ pathway, outline, progress, today, sessionMinutes }: LivePathway, plan: Plan) {
+  const workload = {
+    today,
+    pathway,
+    progress,
+    courseMap: courseMapOf(outline, { ...pathway, ...plan }, progress),
+  };
+  const isAsSaved =
+    pathway.status !== 'draft' &&
+    plan.pace === pathway.pace &&
+    plan.sessionMinutes === sessionMinutes &&
+    plan.weekdays.join() === pathway.weekdays.join();
+  const saved = isAsSaved ? pathway.projectedEnd : undefined;
+  const end = plan.weekdays.length > 0 ? promisedEnd(workload, plan, saved) : undefined;
+  return { workload, timetable: timetableOf(workload, plan), end };
+}
+export type PlanPreview = ReturnType<typeof previewOf>;
+
 /** The plan as it is being edited. Saving starts a draft, and asks to show reminders. */
-export function usePlanForm({ pathway, sessionMinutes, courseMap }: LivePathway, onSaved: () => void) {
+export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
+  const { pathway, sessionMinutes } = livePathway;
   const today = useToday();
   const { bestTime } = useTeachingPlan();
   const [settings] = useSettings();
@@ -49,7 +71,7 @@ export function usePlanForm({ pathway, sessionMinutes, courseMap }: LivePathway,
     async (valid) => {
       const saved = await savePathway(pathway, {
         ...valid,
-        projectedEnd: projectedEnd(today, courseMap.minutesLeft, valid),
+        projectedEnd: previewOf(livePathway, valid).end,
         ...(isDraft && { status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }),
       });
       if (!saved) return;
@@ -62,6 +84,7 @@ export function usePlanForm({ pathway, sessionMinutes, courseMap }: LivePathway,
 
   return {
     plan,
+    preview: previewOf(livePathway, plan),
     change,
     save: () => void save(),
     errors: formState.errors,

@@ -3,6 +3,7 @@ import { sessionEventOf, type LogContext } from '@stepwell/domain/progress/sessi
 import { sessionLogPath, sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import { useCallback } from 'react';
 import { useLearner } from '../app/useLearner';
+import { useOpenPathways } from '../pathways/usePathways';
 
 const LABELS: Record<SessionLog['kind'], string> = {
   lesson: 'Session',
@@ -10,12 +11,16 @@ const LABELS: Record<SessionLog['kind'], string> = {
   placement: 'Skills check',
 };
 
-/** Queues a finished session, and returns what it earned without waiting for the network. */
+/** Queues a session's log, and returns what it earned without waiting for the network. */
 export function useRecordSession() {
   const { outbox, progress } = useLearner();
+  const open = useOpenPathways().data;
   return useCallback(
     async (log: SessionLog, context: LogContext) => {
-      const event = sessionEventOf(log, context);
+      const event = sessionEventOf(log, {
+        ...context,
+        activePathways: open?.filter(({ status }) => status === 'active'),
+      });
       const before = progress.get();
       await outbox.add({
         label: `${LABELS[log.kind]}: ${context.outline.title}`,
@@ -24,6 +29,6 @@ export function useRecordSession() {
       });
       return { event, before, after: applyEvent(before, event) };
     },
-    [outbox, progress],
+    [outbox, progress, open],
   );
 }

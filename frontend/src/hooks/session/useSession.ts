@@ -37,5 +37,6 @@ export function useSession(opened: Session, course: Course) {
   }
 
   const live: LiveSession = { session, context, dispatch };
-  return { live, awaited };
+  const onCounted = (counted: Session['counted']) => setSession((current) => ({ ...current, counted }));
+  return { live, awaited, onCounted };
 }

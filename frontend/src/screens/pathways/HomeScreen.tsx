@@ -1,5 +1,8 @@
 import { dayPartOf } from '@stepwell/domain/adaptation/patterns';
+import { todayFirst } from '@stepwell/domain/pathways/livePathway';
 import { PATHWAYS } from '@stepwell/domain/pathways/pathway';
+import { LateNotice } from '../../components/pathways/LateNotice';
+import { ExamQuestion } from '../../components/pathways/home/ExamQuestion';
 import { NextAssessmentCard } from '../../components/pathways/home/NextAssessmentCard';
 import { OtherPathways } from '../../components/pathways/home/OtherPathways';
 import { PalaceCard } from '../../components/pathways/home/PalaceCard';
@@ -28,7 +31,7 @@ export function HomeScreen() {
   const account = useAccount().data;
   const firstName = account?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
-  const [livePathway, ...others] = livePathways.data ?? [];
+  const [livePathway, ...others] = todayFirst(livePathways.data ?? []);
 
   return (
     <Screen
@@ -42,6 +45,10 @@ export function HomeScreen() {
       {livePathways.data && progress ? (
         <>
           {livePathway ? <TodayCard livePathway={livePathway} /> : <FindGoalCard />}
+          {livePathways.data.map((each) => (
+            <LateNotice key={each.pathway.id} livePathway={each} />
+          ))}
+          <ExamQuestion livePathways={livePathways.data} />
           <StreakCard streak={progress.summary.streak} />
           <NextAssessmentCard livePathway={livePathway} />
           <PalaceCard progress={progress} />

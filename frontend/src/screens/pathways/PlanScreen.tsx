@@ -1,5 +1,5 @@
 import { dayInWords } from '@stepwell/domain/core/dateWords';
-import { deadlineOf, type LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { offeredSessionLengths } from '@stepwell/domain/pathways/segments';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
@@ -14,6 +14,7 @@ import { DayPicker } from '../../components/pathways/plan/DayPicker';
 import { DeadlineCheck } from '../../components/pathways/plan/DeadlineCheck';
 import { describeFinish, FinishCard } from '../../components/pathways/plan/FinishCard';
 import { ModuleOrder } from '../../components/pathways/plan/ModuleOrder';
+import { PlanCalendar } from '../../components/pathways/plan/PlanCalendar';
 import { describePace } from '../../components/pathways/plan/planWords';
 import { TimePicker } from '../../components/pathways/plan/TimePicker';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
@@ -43,18 +44,18 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
   const { shortSessions, bestTime } = useTeachingPlan();
   const [dragging, setDragging] = useState(false);
   const [isNew] = useState(pathway.status === 'draft');
-  const { plan, change, save, errors, changed, saving } = usePlanForm(livePathway, () =>
+  const { plan, preview, change, save, errors, changed, saving } = usePlanForm(livePathway, () =>
     go.fromHome(isNew ? 'Home' : 'Pathway'),
   );
 
   const lengths = offeredSessionLengths(shortSessions);
-  const deadline = deadlineOf({ ...pathway, ...plan });
-  const finish = describeFinish(today, courseMap.minutesLeft, plan);
+  const deadline = pathway.assignment?.dueDate ?? plan.examDate;
+  const finish = describeFinish(preview, plan);
   const deadlineCheck = deadline && (
     <DeadlineCheck
       deadline={deadline}
       rhythm={plan}
-      minutesLeft={courseMap.minutesLeft}
+      workload={preview.workload}
       lengths={lengths}
       onChange={change}
     />
@@ -114,6 +115,19 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           {plan.examDate && (
             <Button kind="quiet" label="Remove the date" onPress={() => change({ examDate: null })} />
           )}
+        </Section>
+      )}
+      {preview.timetable.length > 0 && (
+        <Section
+          title="Your calendar"
+          detail="An assessment follows its last lesson, so that day takes longer."
+        >
+          <PlanCalendar
+            timetable={preview.timetable}
+            deadline={
+              deadline ? { date: deadline, label: pathway.assignment ? 'Due date' : 'Exam' } : undefined
+            }
+          />
         </Section>
       )}
       <ModuleOrder

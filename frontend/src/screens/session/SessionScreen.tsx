@@ -10,7 +10,7 @@ import { useLearner } from '../../hooks/app/useLearner';
 import { useObservable } from '../../hooks/app/useObservable';
 import { useNow } from '../../hooks/app/useToday';
 import { useLivePathway } from '../../hooks/pathways/usePathways';
-import { useSavedSession } from '../../hooks/session/useSavedSession';
+import { nextSessionName, useSavedSession } from '../../hooks/session/useSavedSession';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
@@ -26,16 +26,17 @@ const ALL_DONE = {
 } as const;
 
 function LessonSession({ livePathway, lessonId }: { livePathway: LivePathway; lessonId?: string }) {
-  const { pathway, outline, segments } = livePathway;
+  const { pathway, outline, courseMap, segments } = livePathway;
   const go = useGo();
   const { concepts } = useObservable(useLearner().progress);
   const course = courseOf(livePathway);
-  const lessons = lessonId
-    ? course.lessons.filter(({ id }) => id === lessonId)
-    : (segments[0]?.lessons ?? []);
+  const open = courseMap.modules.flatMap(({ status, lessons }) => (status === 'locked' ? [] : lessons));
+  const lessons = lessonId ? open.filter(({ id }) => id === lessonId) : (segments[0]?.lessons ?? []);
   const stages = lessonStages(lessons, { course, concepts, plan: useTeachingPlan(), now: useNow() });
   // A lesson taken out of turn is saved apart, so that it never costs the learner their place in the next one.
-  const [name] = useState(`${lessons[0]?.id === segments[0]?.id ? 'session' : 'lesson'}-${pathway.id}`);
+  const [name] = useState(
+    lessons[0]?.id === segments[0]?.id ? nextSessionName(pathway.id) : `lesson-${pathway.id}`,
+  );
   const saved = useSavedSession(
     name,
     { kind: 'lesson', pathwayId: pathway.id, courseId: outline.id, characterId: pathway.characterId, stages },

@@ -2,6 +2,7 @@ import type { LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { DatedSession } from '@stepwell/domain/pathways/timetable';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useToday } from '../../../hooks/app/useToday';
 import { useNextAction } from '../../../hooks/pathways/useNextAction';
@@ -13,7 +14,9 @@ import { HeroCard } from '../../kit/Card';
 import { Row, Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
 import { Touchable } from '../../kit/Touchable';
+import { ASSESSMENT_LOOKS } from '../assessmentLooks';
 import { describeDeadline, describeStanding } from '../pathwayWords';
+import { describeSession } from '../sessionLooks';
 import { TutorPortrait } from '../../tutors/TutorPortrait';
 
 const NO_GOAL = {
@@ -22,21 +25,27 @@ const NO_GOAL = {
   detail: 'Search for a job, a qualification or a skill.',
 };
 
+/** The timetable's next session. An assessment that was tried, or is for another day, never stands before a lesson. */
+function nextUp({ timetable, today, progress }: LivePathway): DatedSession | undefined {
+  const standsAside = (session: DatedSession) =>
+    session.kind === 'assessment' && (session.date > today || session.assessment.id in progress.assessments);
+  return timetable.find((session) => !standsAside(session)) ?? timetable[0];
+}
+
 export function describeToday(livePathway: LivePathway | undefined, today: LocalDate): typeof NO_GOAL {
   if (!livePathway) return NO_GOAL;
-  const { pathway, status, segments, dueToday, progress, nextDate } = livePathway;
+  const { pathway, status, progress } = livePathway;
   const deadline = describeDeadline(livePathway, today);
-  const segment = segments[0];
-  if (status !== 'active' || !segment)
+  const next = nextUp(livePathway);
+  if (status !== 'active' || !next)
     return { lead: describeStanding(livePathway, today), headline: pathway.title, detail: deadline ?? '' };
 
+  const { title, detail } = describeSession(next);
+  const size = next.kind === 'lessons' ? countOf(next.segment.estMinutes, 'minute') : detail;
   const rest = progress.lastStudied?.date === today ? 'Done for today' : 'Rest day';
   return {
-    lead:
-      dueToday > 0
-        ? `Today · ${countOf(segment.estMinutes, 'minute')}`
-        : `${rest} · next ${whenInWords(nextDate, today)}`,
-    headline: segment.lessons[0]?.title ?? pathway.title,
+    lead: next.date === today ? `Today · ${size}` : `${rest} · next ${whenInWords(next.date, today)}`,
+    headline: title,
     detail: [pathway.title, deadline].filter(Boolean).join('\n'),
   };
 }
@@ -66,6 +75,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
   const action = useNextAction(livePathway);
   const { id, characterId } = livePathway.pathway;
   const tutor = TUTORS[characterId].name;
+  const next = livePathway.status === 'active' ? nextUp(livePathway) : undefined;
   return (
     <HeroCard>
       <Row align="flex-start">
@@ -83,7 +93,16 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
           </Touchable>
         )}
       </Row>
-      <Button kind="onHero" {...action} />
+      {next?.kind === 'assessment' ? (
+        <Button
+          kind="onHero"
+          icon="ribbon"
+          label={`Open the ${ASSESSMENT_LOOKS[next.assessment.type].name.toLowerCase()}`}
+          onPress={() => go.to('Assessment', { pathwayId: id, assessmentId: next.assessment.id })}
+        />
+      ) : (
+        <Button kind="onHero" {...action} />
+      )}
     </HeroCard>
   );
 }

@@ -3,8 +3,8 @@ import { dayInWords, WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import { smallestChangeToFit } from '@stepwell/domain/pathways/fitDeadline';
 import type { Plan } from '@stepwell/domain/pathways/pathway';
-import { projectedEnd, type Rhythm } from '@stepwell/domain/pathways/schedule';
-import { useToday } from '../../../hooks/app/useToday';
+import type { Rhythm } from '@stepwell/domain/pathways/schedule';
+import { lastDayOf, timetableOf, type Workload } from '@stepwell/domain/pathways/timetable';
 import { Notice } from '../../kit/Notice';
 
 function describeChange(from: Rhythm, to: Rhythm): string {
@@ -22,26 +22,33 @@ function describeChange(from: Rhythm, to: Rhythm): string {
 interface DeadlineCheckProps {
   deadline: LocalDate;
   rhythm: Rhythm;
-  minutesLeft: number;
+  workload: Workload;
   lengths: Plan['sessionMinutes'][];
   onChange: (rhythm: Rhythm) => void;
 }
 
 /** Says whether the plan finishes in time, and offers the smallest change that would. */
-export function DeadlineCheck({ deadline, rhythm, minutesLeft, lengths, onChange }: DeadlineCheckProps) {
-  const today = useToday();
+export function DeadlineCheck({ deadline, rhythm, workload, lengths, onChange }: DeadlineCheckProps) {
+  const { today } = workload;
+  const lastDay = (plan: Rhythm) => lastDayOf(timetableOf(workload, plan), today);
   if (rhythm.weekdays.length === 0) return null;
   if (deadline < today)
     return <Notice kind="warning" message="That date has passed. Your plan still works without it." />;
 
-  const spare = daysBetween(projectedEnd(today, minutesLeft, rhythm), deadline);
+  const spare = daysBetween(lastDay(rhythm), deadline);
   if (spare >= 0) {
     const when = spare === 0 ? 'on the day' : `${countOf(spare, 'day')} before it`;
-    return <Notice kind="good" title="Your plan fits" message={`You would finish ${when}.`} />;
+    return (
+      <Notice
+        kind="good"
+        title="Your plan fits"
+        message={`You would finish ${when}, assessments included.`}
+      />
+    );
   }
 
   const title = `This plan ends ${countOf(-spare, 'day')} too late`;
-  const fitting = smallestChangeToFit(rhythm, { today, deadline, minutesLeft }, lengths);
+  const fitting = smallestChangeToFit(rhythm, { ...workload, deadline }, lengths);
   if (!fitting)
     return (
       <Notice
@@ -54,7 +61,7 @@ export function DeadlineCheck({ deadline, rhythm, minutesLeft, lengths, onChange
     <Notice
       kind="warning"
       title={title}
-      message={`To finish on ${dayInWords(projectedEnd(today, minutesLeft, fitting), today)}, ${describeChange(rhythm, fitting)}.`}
+      message={`To finish on ${dayInWords(lastDay(fitting), today)}, ${describeChange(rhythm, fitting)}.`}
       action={{ label: 'Make this change', onPress: () => onChange(fitting) }}
     />
   );

@@ -1,28 +1,33 @@
-import { dayInWords } from '@stepwell/domain/core/dateWords';
+import { daysBetween } from '@stepwell/domain/core/dates';
+import { dayInWords, whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf, durationOf } from '@stepwell/domain/core/wording';
-import { projectedEnd, weeksNeeded, type Rhythm } from '@stepwell/domain/pathways/schedule';
-import type { LocalDate } from '@stepwell/domain/core/dates';
+import type { Rhythm } from '@stepwell/domain/pathways/schedule';
+import { lastDayOf } from '@stepwell/domain/pathways/timetable';
+import type { PlanPreview } from '../../../hooks/pathways/usePlanForm';
 import { Announced } from '../../kit/Announced';
 import { HeroCard } from '../../kit/Card';
 import { Text } from '../../kit/Text';
 
-export function describeFinish(today: LocalDate, minutesLeft: number, rhythm: Rhythm) {
+export function describeFinish({ workload, timetable, end }: PlanPreview, rhythm: Rhythm) {
+  const {
+    today,
+    courseMap: { minutesLeft },
+  } = workload;
   if (minutesLeft === 0)
     return {
       lead: 'You have no lessons left',
-      headline: 'Ready to prove it',
-      detail: 'You can go straight to the assessments.',
+      headline: timetable.length > 0 ? 'Ready to prove it' : 'All done',
+      detail:
+        timetable.length > 0 ? 'You can go straight to the assessments.' : 'You can take any lesson again.',
     };
-  if (rhythm.weekdays.length === 0)
-    return {
-      lead: 'To see your finish date',
-      headline: 'Choose a day',
-      detail: `${durationOf(minutesLeft)} of lessons`,
-    };
+  const lessons = `${durationOf(minutesLeft)} of lessons`;
+  if (!end) return { lead: 'To see your finish date', headline: 'Choose a day', detail: lessons };
+
+  const weeks = Math.max(1, Math.ceil(daysBetween(today, end) / 7));
   return {
-    lead: 'You would finish on',
-    headline: dayInWords(projectedEnd(today, minutesLeft, rhythm), today),
-    detail: `${countOf(weeksNeeded(minutesLeft, rhythm), 'week')} · ${durationOf(minutesLeft)} of lessons`,
+    lead: 'You would finish by',
+    headline: dayInWords(end, today),
+    detail: `${countOf(weeks, 'week')} · ${lessons}\nYour last session is ${whenInWords(lastDayOf(timetable, today), today)}.`,
   };
 }
 

@@ -1,0 +1,24 @@
+import { daysBetween } from '@stepwell/domain/core/dates';
+import { dayInWords } from '@stepwell/domain/core/dateWords';
+import { countOf } from '@stepwell/domain/core/wording';
+import { deadlineAtRisk, type LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { useGo } from '../../navigation/useGo';
+import { Notice } from '../kit/Notice';
+
+/** Shows nothing while the plan meets its deadline. */
+export function LateNotice({ livePathway }: { livePathway: LivePathway }) {
+  const go = useGo();
+  const { pathway, finishDate, today } = livePathway;
+  const deadline = deadlineAtRisk(livePathway);
+  if (!deadline) return null;
+  const late = countOf(daysBetween(deadline, finishDate), 'day');
+  return (
+    <Notice
+      kind="warning"
+      icon="calendar"
+      title={`Your plan ends ${late} after ${pathway.assignment ? 'it is due' : 'your exam'}`}
+      message={`${pathway.title} finishes on ${dayInWords(finishDate, today)}.`}
+      action={{ label: 'Change my plan', onPress: () => go.to('Plan', { pathwayId: pathway.id }) }}
+    />
+  );
+}
