@@ -39,6 +39,8 @@ export const assessmentsTour: Tour = async ({ page, learner, capture }) => {
   await answerQuiz(page, await nextPaper(food.pathway, quizId), { from: 1, right: 7 });
   await see('Your questions', 'quiz-review');
   await press(page, 'Submit');
+  await see('Submit with answers missing?', 'quiz-blanks');
+  await press(page, 'Submit anyway');
   await press(page, /^Question 8: Missed/);
   await see('Not quite', 'quiz-result');
 

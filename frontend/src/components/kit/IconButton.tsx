@@ -12,6 +12,7 @@ interface IconButtonProps {
   tone?: Tone;
   /** Puts the icon on a tinted disc. */
   hue?: HueName;
+  repeats?: boolean;
   disabled?: boolean;
 }
 

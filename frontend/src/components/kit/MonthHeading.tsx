@@ -20,6 +20,7 @@ export function MonthHeading({ month, from, to, onChange }: MonthHeadingProps) {
       <Row gap="none" justify="space-between">
         <IconButton
           label="Previous month"
+          repeats
           icon="chevron-back"
           disabled={month <= from}
           onPress={() => onChange(previousMonth(month))}
@@ -29,6 +30,7 @@ export function MonthHeading({ month, from, to, onChange }: MonthHeadingProps) {
         </Text>
         <IconButton
           label="Next month"
+          repeats
           icon="chevron-forward"
           disabled={month >= monthStart(to)}
           onPress={() => onChange(nextMonth(month))}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../../theme/useTheme';
 import type { DialogProps } from './dialogProps';
 import { DialogWindow } from './DialogWindow';
+import { onePress } from './onePress';
 import { DialogToast } from './Toast';
 
 /** A dialog over a dimmed screen. It holds the focus, and Back, Escape or a tap outside closes it. */
@@ -25,7 +26,7 @@ export function Overlay({ label, onClose, style, children }: DialogProps & { sty
           collapsable={false}
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={onePress(onClose)}
         />
         {children}
       </KeyboardAvoidingView>

@@ -3,6 +3,7 @@ import { Platform, type AccessibilityProps, type StyleProp, type ViewStyle } fro
 import { TouchableRipple } from 'react-native-paper';
 import { TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { onePress } from './onePress';
 
 /** Paper's `borderless` clips to the corners, but would also make Android's ripple an unbounded circle. */
 const ANDROID_RIPPLE = { color: 'rgba(128, 128, 128, 0.3)', borderless: false, foreground: true };
@@ -17,6 +18,8 @@ interface TouchableProps extends Pick<
   role?: 'button' | 'link' | 'checkbox' | 'radio' | 'switch' | 'tab';
   /** Marks the link to the screen that is open. */
   current?: boolean;
+  /** Counts every tap, as a keypad must. Otherwise two quick taps are one press. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -28,6 +31,7 @@ export function Touchable({
   role = 'button',
   current,
   onPress,
+  repeats,
   disabled,
   style,
   children,
@@ -51,7 +55,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={onePress(onPress, repeats)}
       style={({ pressed }) => [
         { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
         style,

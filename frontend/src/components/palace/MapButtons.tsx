@@ -21,8 +21,8 @@ export function MapButtons({ camera, onKey }: { camera: CameraControls; onKey: (
         <IconButton label="How to read the map" icon="help" tone="quiet" onPress={onKey} />
       </Row>
       <Row gap="none" style={[floating, { right: space.sm }]}>
-        <IconButton label="Zoom out" icon="remove" tone="quiet" onPress={camera.zoomOut} />
-        <IconButton label="Zoom in" icon="add" tone="quiet" onPress={camera.zoomIn} />
+        <IconButton label="Zoom out" repeats icon="remove" tone="quiet" onPress={camera.zoomOut} />
+        <IconButton label="Zoom in" repeats icon="add" tone="quiet" onPress={camera.zoomIn} />
         <IconButton label="Fit to screen" icon="scan-outline" tone="quiet" onPress={camera.fit} />
       </Row>
     </>

@@ -16,6 +16,7 @@ export function PadKey({ face, hue = 'neutral', ...control }: PadKeyProps) {
   const { colours } = useTheme();
   return (
     <Touchable
+      repeats
       {...control}
       style={{
         flex: 1,

@@ -50,11 +50,18 @@ export function SoundSettings() {
           <Row gap="sm">
             <IconButton
               label="Speak more slowly"
+              repeats
               icon="remove"
               hue="neutral"
               {...stepTo(slowerThan(speechRate))}
             />
-            <IconButton label="Speak faster" icon="add" hue="neutral" {...stepTo(fasterThan(speechRate))} />
+            <IconButton
+              label="Speak faster"
+              repeats
+              icon="add"
+              hue="neutral"
+              {...stepTo(fasterThan(speechRate))}
+            />
           </Row>
         </Row>
       </ListCard>

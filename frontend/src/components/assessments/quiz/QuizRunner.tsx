@@ -1,14 +1,16 @@
 import type { QuizDraft } from '@stepwell/domain/assessments/quizDraft';
 import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
+import { countOf } from '@stepwell/domain/core/wording';
 import type { ShownQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
 import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useQuizRun } from '../../../hooks/assessments/useQuizRun';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
+import { ConfirmSheet } from '../../kit/ConfirmSheet';
 import { IconButton } from '../../kit/IconButton';
 import { Row } from '../../kit/Layout';
 import { ErrorNotice, Notice } from '../../kit/Notice';
@@ -32,7 +34,10 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
   const { calculator } = useTeachingPlan();
   const scroll = useRef<ScrollView>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [place]);
+  const [asking, setAsking] = useState(false);
 
+  const blanks = questions.filter(({ answered }) => !answered).length;
+  const submit = blanks > 0 ? () => setAsking(true) : quiz.submit;
   const onward = { label: place === questions.length - 1 ? 'Review answers' : 'Next', onPress: quiz.next };
   const footer = (
     <>
@@ -48,7 +53,7 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
         />
         <Button
           style={{ flex: 1 }}
-          {...(current ? onward : { label: 'Submit', busy: quiz.busy, onPress: quiz.submit })}
+          {...(current ? onward : { label: 'Submit', busy: quiz.busy, onPress: submit })}
         />
       </Row>
     </>
@@ -120,6 +125,19 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
         </>
       ) : (
         <QuizOverview questions={questions} onOpen={quiz.goTo} locked={secondsLeft === 0} />
+      )}
+      {asking && (
+        <ConfirmSheet
+          title="Submit with answers missing?"
+          message={`${countOf(blanks, 'question')} will earn no mark. You cannot change your answers after you submit.`}
+          confirmLabel="Submit anyway"
+          cancelLabel="Back to my quiz"
+          onConfirm={() => {
+            setAsking(false);
+            quiz.submit();
+          }}
+          onClose={() => setAsking(false)}
+        />
       )}
     </Screen>
   );

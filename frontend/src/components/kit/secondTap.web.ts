@@ -1,0 +1,25 @@
+import { DOUBLE_TAP, type Tap } from './doubleTap';
+
+/** Covers the spot for a moment, so that a second tap cannot select text or move the focus either. */
+export function expectSecondTap({ pageX, pageY }: Tap) {
+  const { withinMs, withinPx } = DOUBLE_TAP;
+  const cover = document.createElement('div');
+  Object.assign(cover.style, {
+    position: 'fixed',
+    left: `${pageX - window.scrollX - withinPx}px`,
+    top: `${pageY - window.scrollY - withinPx}px`,
+    padding: `${withinPx}px`,
+    borderRadius: '50%',
+    cursor: 'pointer',
+    zIndex: 2 ** 31 - 1,
+    webkitTapHighlightColor: 'transparent',
+  });
+  for (const type of ['mousedown', 'touchend'])
+    cover.addEventListener(type, (event) => event.preventDefault());
+  document.body.append(cover);
+  // Unlike a timer, an animation starts with the next frame, so slow drawing does not use up the time.
+  cover.animate(null, withinMs).onfinish = () => cover.remove();
+}
+
+/** The cover takes a second tap before any control hears of it. */
+export const isSecondTap = () => false;
