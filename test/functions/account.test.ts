@@ -154,6 +154,6 @@ it('exports two years of daily chats whole, in pages that fit a callable', async
   const { file, counts, pageBytes } = await exported(learner);
   expect(counts).toEqual({ profile: 2, sessionLogs: 730, usage: 1 });
   expect(Object.keys(file.records.sessionLogs)).toHaveLength(730);
-  expect(pageBytes).toHaveLength(4);
+  expect(pageBytes).toHaveLength(5);
   expect(Math.max(...pageBytes)).toBeLessThan(PAGE_BYTES * 1.01);
 });

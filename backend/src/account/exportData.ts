@@ -2,7 +2,7 @@ import { exportData, type ExportPage, type Place } from '@stepwell/domain/accoun
 import { filesFolder } from '@stepwell/domain/assessments/evidence';
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
-import { FieldPath, type DocumentReference } from 'firebase-admin/firestore';
+import { DocumentReference, FieldPath } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
 import { teamDataOf } from '../teams/personalData';
@@ -12,6 +12,12 @@ import { findAuthUser, type AccountPorts } from './ports';
 export const PAGE_BYTES = 2_000_000;
 const DOCUMENTS_A_READ = 100;
 
+/** Values that Firestore can hold and JSON cannot. A reference would otherwise bring the server's own client. */
+function asText(_key: string, value: unknown): unknown {
+  if (value instanceof DocumentReference) return value.path;
+  return typeof value === 'number' && !Number.isFinite(value) ? String(value) : value;
+}
+
 /** Firestore is asked which collections there are, so a new one is never missed. */
 async function* recordsAfter(user: DocumentReference, after: Place | null) {
   const names = (await user.listCollections()).map(({ id }) => id).sort();
@@ -20,7 +26,11 @@ async function* recordsAfter(user: DocumentReference, after: Place | null) {
     let query = collection === after?.collection ? inOrder.startAfter(after.id) : inOrder;
     for (;;) {
       const { docs } = await query.get();
-      yield* docs.map((snapshot) => ({ collection, id: snapshot.id, data: snapshot.data() }));
+      yield* docs.map((snapshot) => ({
+        collection,
+        id: snapshot.id,
+        json: JSON.stringify(snapshot.data(), asText),
+      }));
       if (docs.length < DOCUMENTS_A_READ) break;
       query = inOrder.startAfter(docs.at(-1));
     }

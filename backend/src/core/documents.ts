@@ -1,6 +1,7 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import type { DocumentReference, DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
 
 export function userRef(db: Firestore, uid: string): DocumentReference {
@@ -12,12 +13,34 @@ export function ownRef(db: Firestore, uid: string, path: string): DocumentRefere
   return db.doc(`users/${uid}/${path}`);
 }
 
+function checked<S extends z.ZodType>(schema: S, snapshot: DocumentSnapshot) {
+  const result = schema.safeParse(snapshot.data());
+  const faults = result.error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
+  if (faults) logger.error(`${snapshot.ref.path} cannot be read`, { faults });
+  return result;
+}
+
+/** A stored document in its current version. */
+export function opened<S extends z.ZodType>(schema: S, snapshot: DocumentSnapshot): z.output<S> {
+  const result = checked(schema, snapshot);
+  if (!result.success) throw new Failure('conflict', MESSAGES.unreadable, { cause: result.error });
+  return result.data;
+}
+
+/** Null when the document is missing or cannot be read. For a record that the work in hand can do without. */
+export function ifReadable<S extends z.ZodType>(
+  schema: S,
+  snapshot: DocumentSnapshot | undefined,
+): z.output<S> | null {
+  return snapshot?.exists ? (checked(schema, snapshot).data ?? null) : null;
+}
+
 /** Null when the document does not exist. */
 export function parsed<S extends z.ZodType>(
   schema: S,
   snapshot: DocumentSnapshot | undefined,
 ): z.output<S> | null {
-  return snapshot?.exists ? schema.parse(snapshot.data()) : null;
+  return snapshot?.exists ? opened(schema, snapshot) : null;
 }
 
 /** Firestore's own getAll refuses an empty list. */
@@ -50,6 +73,6 @@ export function parsedById<S extends z.ZodType>(
   snapshots: DocumentSnapshot[],
 ): Record<string, z.output<S>> {
   return Object.fromEntries(
-    snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, schema.parse(snapshot.data())]),
+    snapshots.filter(({ exists }) => exists).map((snapshot) => [snapshot.id, opened(schema, snapshot)]),
   );
 }

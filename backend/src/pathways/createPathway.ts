@@ -6,7 +6,7 @@ import { newPathway } from '@stepwell/domain/pathways/newPathway';
 import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { DECLARED_SKILLS_PATH, declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import type { Firestore } from 'firebase-admin/firestore';
-import { inAccountTransaction, ownRef, parsed, parsedById, userRef } from '../core/documents';
+import { ifReadable, inAccountTransaction, ownRef, userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { ensureCourse } from '../courses/ensureCourse';
@@ -21,7 +21,7 @@ async function heldConcepts(db: Firestore, uid: string, outline: CourseOutline):
     ownRef(db, uid, DECLARED_SKILLS_PATH),
     ...ids.map((id) => concepts.doc(id)),
   );
-  const declared = parsed(declaredSkillsSchema, ticks);
+  const declared = ifReadable(declaredSkillsSchema, ticks);
   return ids.filter((id, index) => declared?.held[id] || met[index]?.get('shownOn'));
 }
 
@@ -34,7 +34,9 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
 
     return inAccountTransaction(db, uid, async (transaction) => {
       const { docs } = await transaction.get(pathways.where('status', 'in', OPEN_STATUSES));
-      const chosen = Object.values(parsedById(pathwaySchema, docs)).filter(({ assignment }) => !assignment);
+      const chosen = docs
+        .flatMap((stored) => ifReadable(pathwaySchema, stored) ?? [])
+        .filter(({ assignment }) => !assignment);
       const existing = chosen.find(
         ({ goalType, goalRef }) => goalType === goal.goalType && goalRef === goal.goalRef,
       );

@@ -2,10 +2,10 @@ import { afterReset } from '@stepwell/domain/adaptation/learnerModel';
 import { PROFILE_PATH, profileSchema } from '@stepwell/domain/profile/profile';
 import { NO_PROGRESS, summarySchema } from '@stepwell/domain/progress/state';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { inAccountTransaction, ownRef, parsed } from '../core/documents';
+import { ifReadable, inAccountTransaction, ownRef, parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { countLog } from './countLog';
 import { progressRefs } from './records';
+import { countOrRefuse } from './refusedLogs';
 
 /** The phone syncs after each log that it sends, so more than one is rare. Any others wait for the next call. */
 const LOGS_PER_CALL = 25;
@@ -20,28 +20,35 @@ export async function catchUp(ports: CorePorts, uid: string): Promise<number | n
     .limit(LOGS_PER_CALL)
     .get();
   // Read second, so it includes any log that another call counted before the query could find it.
-  const { summary, forgetting, hasProfile } = await readSummary(db, uid);
+  const { summary, forgetting, upgraded, hasProfile } = await readLearner(db, uid);
   // With no profile the account may be gone, which the transaction reports.
-  if (forgetting || !hasProfile) await forgetIfAsked(db, uid);
+  if (forgetting || upgraded || !hasProfile) await followProfile(db, uid);
   else if (waiting.empty) return summary.revision;
 
-  for (const log of waiting.docs) await countLog(ports, uid, log);
+  for (const log of waiting.docs) await countOrRefuse(ports, uid, log);
   return null;
 }
 
-/** `forgetting` is the summary to store, if the learner has asked for a reset that is not yet made. */
-async function readSummary(db: Firestore, uid: string, reader: Firestore | Transaction = db) {
-  const [profile, stored] = await reader.getAll(ownRef(db, uid, PROFILE_PATH), progressRefs(db, uid).summary);
-  const summary = parsed(summarySchema, stored) ?? NO_PROGRESS.summary;
-  const learner = afterReset(summary.learner, parsed(profileSchema, profile)?.resetAt ?? 0);
-  const forgetting = learner !== summary.learner && { ...summary, learner, revision: summary.revision + 1 };
-  return { summary, forgetting, hasProfile: profile?.exists };
+async function readLearner(db: Firestore, uid: string, reader: Firestore | Transaction = db) {
+  const [own, earned] = await reader.getAll(ownRef(db, uid, PROFILE_PATH), progressRefs(db, uid).summary);
+  const profile = ifReadable(profileSchema, own);
+  const summary = parsed(summarySchema, earned) ?? NO_PROGRESS.summary;
+  const learner = afterReset(summary.learner, profile?.resetAt ?? 0);
+  return {
+    summary,
+    /** The summary to store, if the learner has asked for a reset that is not yet made. */
+    forgetting: learner !== summary.learner && { ...summary, learner, revision: summary.revision + 1 },
+    /** The profile to store, if it is at an earlier version. Its owner has no way to clear an old field. */
+    upgraded: own?.get('v') !== profile?.v && profile,
+    hasProfile: own?.exists,
+  };
 }
 
-/** Honours a learner's request to forget what Stepwell has inferred about them. */
-function forgetIfAsked(db: Firestore, uid: string): Promise<void> {
+/** Honours a learner's request to forget what Stepwell has inferred, and stores an upgraded profile. */
+function followProfile(db: Firestore, uid: string): Promise<void> {
   return inAccountTransaction(db, uid, async (transaction) => {
-    const { forgetting } = await readSummary(db, uid, transaction);
+    const { forgetting, upgraded } = await readLearner(db, uid, transaction);
     if (forgetting) transaction.set(progressRefs(db, uid).summary, forgetting);
+    if (upgraded) transaction.set(ownRef(db, uid, PROFILE_PATH), upgraded);
   });
 }

@@ -1,3 +1,5 @@
+import { Failure } from '@stepwell/domain/core/failure';
+import { MESSAGES } from '@stepwell/domain/core/messages';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
@@ -7,6 +9,7 @@ import {
   NO_PROGRESS,
   pathwayProgressSchema,
   progressOn,
+  progressSchema,
   summarySchema,
   type Progress,
 } from '@stepwell/domain/progress/state';
@@ -46,6 +49,8 @@ export async function earn(
     pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
   };
   const after = applyEvent(before, event, pathwayCourse);
+  // Extreme figures in one event could otherwise leave progress that no later event can read.
+  if (!progressSchema.safeParse(after).success) throw new Failure('conflict', MESSAGES.unreadable);
   if (pathwayCourse) {
     const { id } = pathwayCourse.pathway;
     await reportWork(db, transaction, {

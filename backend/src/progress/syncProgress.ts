@@ -1,3 +1,4 @@
+import { Failure } from '@stepwell/domain/core/failure';
 import {
   conceptSchema,
   pathwayProgressSchema,
@@ -10,10 +11,14 @@ import { parsed, parsedById } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { catchUp } from './catchUp';
 import { progressRefs } from './records';
+import { refusalOf, requeueIfRefused } from './refusedLogs';
 
 export function makeSyncProgress(ports: CorePorts) {
-  return endpoint(syncProgress, async ({ uid }, { sinceRevision }) => {
+  return endpoint(syncProgress, async ({ uid }, { sinceRevision, logId }) => {
+    if (logId) await requeueIfRefused(ports, uid, logId);
     const standing = await catchUp(ports, uid);
+    const refusal = logId && (await refusalOf(ports, uid, logId));
+    if (refusal) throw new Failure('conflict', refusal);
     const isUpToDate = standing !== null && standing <= sinceRevision;
     return { changes: isUpToDate ? null : await changesSince(ports.db, uid, sinceRevision) };
   });

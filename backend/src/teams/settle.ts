@@ -12,7 +12,7 @@ import { netTally, tallyOf } from '@stepwell/domain/teams/tally';
 import { memberSchema } from '@stepwell/domain/teams/team';
 import { isDeepStrictEqual } from 'node:util';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { ownRef, parsed, userRef } from '../core/documents';
+import { ifReadable, ownRef, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { progressRefs } from '../progress/records';
 import { reviewRef } from './reviewQueue';
@@ -102,7 +102,7 @@ async function readPeople(db: Firestore, transaction: Transaction, key: Assignme
     );
     const hasAccount = account?.exists === true;
     // Members write their own profiles, and an odd one must not hold up everyone else.
-    const profile = profileSchema.safeParse(storedProfile?.data()).data;
+    const profile = ifReadable(profileSchema, storedProfile);
     const { learner } = parsed(summarySchema, summary) ?? NO_PROGRESS.summary;
     return {
       uid,

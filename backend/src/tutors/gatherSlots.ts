@@ -13,7 +13,7 @@ import type { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import type { TutorSlots } from '@stepwell/prompts/tutorReply';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readGoalDetail } from '../catalogue/reader';
-import { ownRef, parsed, userRef } from '../core/documents';
+import { ifReadable, ownRef, parsed, userRef } from '../core/documents';
 import { readOutline, readParts, readPracticeQuestions } from '../courses/store';
 import { progressRefs } from '../progress/records';
 
@@ -59,7 +59,7 @@ async function readLearner(db: Firestore, uid: string) {
   );
   const account = parsed(accountSchema, records[0]);
   if (!account) throw new Failure('signedOut', MESSAGES.signInAgain);
-  const profile = parsed(profileSchema, records[1]);
+  const profile = ifReadable(profileSchema, records[1]);
   const { learner } = parsed(summarySchema, records[2]) ?? NO_PROGRESS.summary;
   const plan = profile ? planTeaching(profile, learner).plan : STANDARD_PLAN;
   const jobTitle = plan.careerJobId ? await findJobTitle(db, plan.careerJobId) : undefined;

@@ -17,7 +17,8 @@ export const exportData = defineCallable({
   name: 'exportData',
   input: z.strictObject({ after: placeSchema.nullable() }),
   output: z.object({
-    records: z.array(placeSchema.extend({ data: fields })),
+    /** Each as JSON text. A learner's own record can hold values and keys that a callable cannot carry. */
+    records: z.array(placeSchema.extend({ json: z.string() })),
     /** What is held outside the learner's own collections. It comes with the last page, and only with that. */
     rest: z.object({ account: fields, signIn: fields, teams: fields, files: z.array(z.string()) }).nullable(),
   }),
@@ -36,10 +37,12 @@ function timesAsText(_key: string, value: unknown): unknown {
   return isInstant && Number.isInteger(value) ? new Date(value).toISOString() : value;
 }
 
+type ExportedRecord = Place & { data: unknown };
+
 const withEvidence = z.object({ evidence: z.array(evidenceSchema) });
 
 /** A file's name is in its attempt. One whose attempt never arrived goes by its id. */
-function describeFiles(paths: string[], records: ExportPage['records']) {
+function describeFiles(paths: string[], records: ExportedRecord[]) {
   const known = records.flatMap(({ data }) => filesIn(withEvidence.safeParse(data).data?.evidence ?? []));
   return paths.map((path) => {
     const id = path.slice(path.lastIndexOf('/') + 1);
@@ -55,12 +58,12 @@ export async function gatherExport(
   fetchPage: (input: InputOf<typeof exportData>) => Promise<ExportPage>,
   exportedAt: number,
 ) {
-  const all: ExportPage['records'] = [];
+  const all: ExportedRecord[] = [];
   let rest: ExportPage['rest'] = null;
   while (!rest) {
     const last = all.at(-1);
     const page = await fetchPage({ after: last ? { collection: last.collection, id: last.id } : null });
-    all.push(...page.records);
+    all.push(...page.records.map(({ json, ...place }) => ({ ...place, data: JSON.parse(json) })));
     rest = page.rest;
   }
 

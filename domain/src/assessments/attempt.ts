@@ -25,7 +25,7 @@ const statusSchema = z.enum(['submitted', 'marking', 'passed', 'failed', 'needsR
 export type AttemptStatus = z.infer<typeof statusSchema>;
 
 /** What a learner hands in. They write it once, and until then it is a draft on their device. */
-const submissionSchema = writtenWorkSchema.extend({
+export const submissionSchema = writtenWorkSchema.extend({
   v: formatVersion(1),
   id: idSchema,
   userId: z.string(),

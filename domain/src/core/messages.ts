@@ -7,5 +7,6 @@ export const MESSAGES = {
   timeout: 'That took too long. Check your connection, then try again.',
   signInAgain: 'Stepwell could not confirm who you are. Please sign in again.',
   ourFault: 'Something went wrong on our side. Nothing is lost. Please try again.',
+  unreadable: 'Stepwell cannot read a record that this needs. Your work is kept. Try again after an update.',
   newerRecord: 'A newer version of Stepwell saved this. Update Stepwell to open it.',
 } as const;

@@ -42,7 +42,11 @@ export const profileSchema = versioned(
     ageConfirmed17: z.boolean(),
     updatedAt: instantSchema,
   }),
-  renamed('overrides', 'adjustments'),
+  ({ puzzleAnswers, ...old }) => ({
+    ...renamed('overrides', 'adjustments')(old),
+    // Version 1's rules also let an answer's digits in as a number.
+    puzzleAnswers: Object.fromEntries(Object.entries(puzzleAnswers).map(([id, digits]) => [id, `${digits}`])),
+  }),
 );
 export type Profile = z.infer<typeof profileSchema>;
 

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 import { defineCallable } from '../core/callable';
-import { countSchema } from '../core/fields';
+import { countSchema, idSchema } from '../core/fields';
 import { progressSchema, type Progress } from './state';
 
 /** Counts any waiting session logs, then returns the records that changed after `sinceRevision`. */
 export const syncProgress = defineCallable({
   name: 'syncProgress',
-  input: z.strictObject({ sinceRevision: countSchema }),
+  input: z.strictObject({
+    sinceRevision: countSchema,
+    /** A sent log that has earned nothing yet. If the server cannot count it, the call fails with the reason. */
+    logId: idSchema.optional(),
+  }),
   output: z.object({ changes: progressSchema.nullable() }),
 });
 

@@ -21,12 +21,14 @@ function RefusedItem({ item }: { item: OutboxItem }) {
       <RowBody icon="alert-circle" hue="amber" title={item.label} detail={item.refusal ?? ''} />
       {warned && <Notice kind="warning" message="If you discard this work, you cannot get it back." />}
       <Row wrap gap="sm">
-        <Button
-          kind="secondary"
-          label="Try again"
-          about={item.label}
-          onPress={() => void outbox.retry(item)}
-        />
+        {!item.unreadable && (
+          <Button
+            kind="secondary"
+            label="Try again"
+            about={item.label}
+            onPress={() => void outbox.retry(item)}
+          />
+        )}
         <Button
           kind="danger"
           label={warned ? 'Yes, discard it' : 'Discard'}

@@ -33,7 +33,7 @@ export async function openLearner(services: Services, user: SignedInUser) {
     newId: services.newId,
     send: stepSender({ uid, server, store, files: services.files, onUploadProgress }),
     async settle(item) {
-      if (item.earns) await copy.refresh();
+      if (item.earns) await copy.collect(item);
       absorbSent(cache.queryClient, item);
       await cache.saveNow();
     },

@@ -10,10 +10,11 @@ import {
 import { pathsOf, type OutboxItem } from '../outbox/item';
 import { collectionAfter, documentAfter } from '../outbox/overlay';
 import type { DeviceStore, DocumentData, ListQuery } from '../services';
+import { openSavedQueries } from './savedQueries';
 
 const FOLDER = 'saved';
 const FILE = 'queries';
-/** Raise this when a cached reply changes shape. The server holds the real data, so nothing is lost. */
+/** Of the file as a whole. Raising it empties the cache, which leaves an offline learner with nothing to open. */
 const CACHE_VERSION = '1';
 const FRESH_MS = 30_000;
 
@@ -44,6 +45,7 @@ export async function openQueryCache(store: DeviceStore) {
     persister: createAsyncStoragePersister({
       key: FILE,
       throttleTime: 200,
+      deserialize: openSavedQueries,
       storage: {
         getItem: (name) => store.read(FOLDER, name),
         setItem: (name, text) => store.write(FOLDER, name, text),
@@ -51,7 +53,8 @@ export async function openQueryCache(store: DeviceStore) {
       },
     }),
   };
-  await persistQueryClientRestore(options);
+  // It is only a copy, so a damaged file must not stop the account from opening.
+  await persistQueryClientRestore(options).catch(() => {});
   // Saved data shows at once, and each start also checks it against the server.
   await queryClient.invalidateQueries({ refetchType: 'none' });
 

@@ -1,8 +1,10 @@
+import { attemptPath, submissionSchema } from '@stepwell/domain/assessments/attempt';
 import type { Callable, InputOf } from '@stepwell/domain/core/callable';
 import { formatVersion } from '@stepwell/domain/core/fields';
 import { renamed, versioned } from '@stepwell/domain/core/versioned';
 import { PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { progressEventSchema } from '@stepwell/domain/progress/event';
+import { sessionLogPath, sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import { z } from 'zod';
 
 const data = z.record(z.string(), z.unknown());
@@ -40,7 +42,10 @@ const itemSchema = z.object({
   /** Why the server refused it. A refused item is kept until the learner retries or discards it. */
   refusal: z.string().nullable(),
 });
-export type OutboxItem = z.infer<typeof itemSchema>;
+export type OutboxItem = z.infer<typeof itemSchema> & {
+  /** It stands for a saved file that this version cannot read. That file is never rewritten. */
+  unreadable?: true;
+};
 
 /** A change to a profile follows the profile's own upgrade. A reset named the version too, which no change may. */
 function withAdjustments(step: Step): Step {
@@ -49,10 +54,44 @@ function withAdjustments(step: Step): Step {
   return { ...step, data: renamed('overrides', 'adjustments')(change) };
 }
 
-export const outboxItemSchema = versioned(itemSchema, (old: Pick<OutboxItem, 'steps'>) => ({
+const savedItemSchema = versioned(itemSchema, (old: Pick<OutboxItem, 'steps'>) => ({
   ...old,
   steps: old.steps.map(withAdjustments),
 }));
+
+/** The whole records that an item can hold. The rules accept each only in its current version. */
+const CREATED_RECORDS = [
+  { pathStart: sessionLogPath(''), schema: sessionLogSchema },
+  { pathStart: attemptPath(''), schema: submissionSchema },
+];
+
+function withCurrentRecord(step: Step): Step {
+  if (step.type !== 'create') return step;
+  const kind = CREATED_RECORDS.find(({ pathStart }) => step.path.startsWith(pathStart));
+  return kind ? { ...step, data: kind.schema.parse(step.data) } : step;
+}
+
+/** A saved file's item, upgraded. One that cannot be read is shown as refused, so it is never lost unseen. */
+export function openItem(id: string, text: string): OutboxItem {
+  let saved: unknown;
+  try {
+    saved = JSON.parse(text);
+    const item = savedItemSchema.parse(saved);
+    return { ...item, steps: item.steps.map(withCurrentRecord) };
+  } catch {
+    const label = itemSchema.pick({ label: true }).safeParse(saved).data?.label ?? 'Saved work';
+    const refusal = 'Stepwell cannot read this. It is kept on this device, in case an update can read it.';
+    return { ...newItem({ label, steps: [] }, id, 0), refusal, unreadable: true };
+  }
+}
+
+export function newItem(
+  { label, steps, event = null, earns = event !== null }: Work,
+  id: string,
+  sequence: number,
+): OutboxItem {
+  return { v: 2, id, sequence, label, steps, stepsDone: 0, event, earns, refusal: null };
+}
 
 export type Work = Pick<OutboxItem, 'label' | 'steps'> & Partial<Pick<OutboxItem, 'event' | 'earns'>>;
 

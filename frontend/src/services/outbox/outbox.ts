@@ -1,16 +1,15 @@
 import { isFailure } from '@stepwell/domain/core/failure';
 import { observable } from '../observable';
-import { readSaved } from '../readSaved';
 import type { DeviceStore } from '../services';
-import { outboxItemSchema, pathsOf, type OutboxItem, type Step, type Work } from './item';
+import { newItem, openItem, pathsOf, type OutboxItem, type Step, type Work } from './item';
 
-const FOLDER = 'outbox';
+export const OUTBOX_FOLDER = 'outbox';
 
 interface OutboxPorts {
   store: DeviceStore;
   newId: () => string;
   send: (step: Step) => Promise<void>;
-  /** Brings the device's copy of the server up to date. The item stays until this succeeds. */
+  /** Brings the device's copy of the server up to date. The item stays until this succeeds, and this can refuse it. */
   settle: (item: OutboxItem) => Promise<void>;
 }
 
@@ -31,18 +30,18 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
   }
 
   const has = (id: string) => items.get().some((item) => item.id === id);
-  const save = (item: OutboxItem) => inTurn(() => store.write(FOLDER, item.id, JSON.stringify(item)));
+  const save = (item: OutboxItem) => inTurn(() => store.write(OUTBOX_FOLDER, item.id, JSON.stringify(item)));
   const forget = (id: string) => items.set(items.get().filter((item) => item.id !== id));
 
   async function update(item: OutboxItem) {
-    if (!has(item.id)) return;
+    if (!has(item.id) || item.unreadable) return;
     items.set(items.get().map((other) => (other.id === item.id ? item : other)));
     // If the disk is full, the older copy only makes a restart repeat a step, which is safe.
     await save(item).catch(() => {});
   }
 
   async function discard(id: string) {
-    await inTurn(() => store.remove(FOLDER, id));
+    await inTurn(() => store.remove(OUTBOX_FOLDER, id));
     forget(id);
   }
 
@@ -74,11 +73,11 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
         item = { ...item, stepsDone: item.stepsDone + 1 };
         await update(item);
       }
+      await settle(item);
     } catch (error) {
       if (!isFailure(error, 'forbidden', 'invalid', 'notFound', 'conflict')) throw error;
       return update({ ...item, refusal: error.message });
     }
-    await settle(item);
     await discard(item.id);
   }
 
@@ -115,19 +114,9 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
     catchUp,
     discard,
     /** Shows the work at once, and resolves to its id when it is safe on the device. It never waits for the network. */
-    async add({ label, steps, event = null, earns = event !== null }: Work): Promise<string> {
+    async add(work: Work): Promise<string> {
       const sequence = (items.get().at(-1)?.sequence ?? 0) + 1;
-      const item: OutboxItem = {
-        v: 2,
-        id: newId(),
-        sequence,
-        label,
-        steps,
-        stepsDone: 0,
-        event,
-        earns,
-        refusal: null,
-      };
+      const item = newItem(work, newId(), sequence);
       items.set([...items.get(), item]);
       await save(item).catch((error) => {
         forget(item.id);
@@ -145,10 +134,12 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
 
 const oldestFirst = (a: OutboxItem, b: OutboxItem) => a.sequence - b.sequence;
 
-const savedIds = async (store: DeviceStore) => (await store.list(FOLDER)).map(({ name }) => name);
+const savedIds = async (store: DeviceStore) => (await store.list(OUTBOX_FOLDER)).map(({ name }) => name);
 
-/** A file that cannot be read is left where it is, and holds up nothing. */
 async function loadItems(store: DeviceStore, ids: string[]): Promise<OutboxItem[]> {
-  const saved = await Promise.all(ids.map((id) => readSaved(store, FOLDER, id)));
-  return saved.flatMap((content) => outboxItemSchema.safeParse(content).data ?? []).sort(oldestFirst);
+  const loading = ids.map(async (id) => {
+    const text = await store.read(OUTBOX_FOLDER, id);
+    return text === null ? [] : openItem(id, text);
+  });
+  return (await Promise.all(loading)).flat().sort(oldestFirst);
 }
