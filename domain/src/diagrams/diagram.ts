@@ -5,7 +5,9 @@ import { chart } from './kinds/chart';
 import { comparison } from './kinds/comparison';
 import { fraction } from './kinds/fraction';
 import { numberLine } from './kinds/numberLine';
+import { pictures } from './kinds/pictures';
 import { plot } from './kinds/plot';
+import { scene } from './kinds/scene';
 import { shape } from './kinds/shape';
 import { steps } from './kinds/steps';
 
@@ -16,7 +18,9 @@ export const diagramSchema = z.discriminatedUnion('kind', [
   comparison.schema,
   fraction.schema,
   numberLine.schema,
+  pictures.schema,
   plot.schema,
+  scene.schema,
   shape.schema,
   steps.schema,
 ]);
@@ -29,7 +33,9 @@ const KINDS: { [Kind in Diagram['kind']]: KindRules<DiagramOf<Kind>> } = {
   comparison,
   fraction,
   numberLine,
+  pictures,
   plot,
+  scene,
   shape,
   steps,
 };

@@ -1,0 +1,356 @@
+import { carton, chemicalLabel, fire, FLAME, padlock, wisps } from './parts';
+import {
+  box,
+  C,
+  disc,
+  edged,
+  line,
+  moved,
+  oval,
+  ring,
+  shadow,
+  shape,
+  times,
+  turned,
+  words,
+  type Art,
+} from './pen';
+
+const PUDDLE =
+  'M8 86c-6-9 12-13 24-12c14-6 34-4 42 1c20 0 27 9 16 14c-4 8-24 6-34 8c-16 3-24-1-30-4c-9 0-16-2-18-7z';
+
+const heater: Art = [
+  shadow(36),
+  line('M27 88l-4 8M73 88l4 8', C.ink, 4),
+  box(15, 42, 70, 48, C.slate, 7),
+  box(21, 53, 58, 31, C.ink, 3),
+  line('M27 60h46M27 68h46M27 76h46', C.orange, 4),
+  line('M32 60h36M32 68h36M32 76h36', C.yellow, 1.2),
+  disc(75, 47.5, 2.4, C.red),
+];
+const bin: Art = [
+  shadow(26),
+  edged('M28 46h44l-4 49H32z', C.slate),
+  line('M40 55l1 30M50 55v30M60 55l-1 30', C.steel),
+  box(42, 92, 16, 5, C.ink),
+];
+const scrap = (x: number, y: number, colour: string) =>
+  moved(
+    x,
+    y,
+    1,
+    edged('M-7-2l4-6l8 1l3 7l-5 6l-8-1z', colour, C.steel, 1),
+    line('M-3-2l4 1l1 4', C.shade, 1.2),
+  );
+const ladder = (steps: string): Art => [
+  shadow(36),
+  line('M58 8l24 87M50 58h21', C.slate, 3.5),
+  line(steps, C.gold, 4.5),
+  line('M36 8L18 95M58 8L48 95', C.yellow, 5.5),
+  box(31, 3, 33, 8, C.ink, 3),
+  line('M17 96h3M47 96h3M81 96h3', C.ink, 5),
+];
+const extinguisher = (band: string, outlet: Art = line('M45 24Q25 24 26 50v22', C.ink, 4)): Art => [
+  shadow(21, 52),
+  outlet,
+  box(47, 19, 10, 14, C.steel),
+  line('M48 19l21-8M52 22h18', C.ink, 3.5),
+  shape('M36 46a16 16 0 0 1 32 0v48H36z', C.red),
+  box(35, 90, 34, 7, C.ink),
+  box(36, 46, 32, 15, band, 0),
+  box(42, 65, 20, 20, C.white),
+  moved(44, 67, 0.16, shape(FLAME, C.red)),
+  line('M41 42q1-5 6-7', C.shine, 2.5),
+];
+const drawer = (x: number, y: number): Art => [
+  box(x, y, 38, 23, C.silver),
+  box(x + 13, y + 5, 12, 5, C.white, 1),
+  line(`M${x + 12} ${y + 16}h14`, C.slate, 3),
+];
+const cabinet: Art = [shadow(30), box(27, 15, 46, 82, C.slate, 3), drawer(31, 19), drawer(31, 45)];
+const fridge = (reading: string, colour: string): Art => [
+  shadow(32),
+  box(22, 2, 54, 95, C.steel, 5),
+  box(31, 5, 36, 15, C.ink, 3),
+  words(reading, 49, 17, 12, colour),
+];
+const hole: Art = [
+  oval(50, 82, 46, 15, C.darkWood),
+  oval(50, 83, 39, 11, '#4A2E1B'),
+  oval(50, 87, 32, 7, C.ink),
+  shape('M62 70q14-24 34 4q-14 2-34-4z', C.darkWood),
+  disc(10, 94, 3, C.darkWood),
+  disc(92, 93, 2.5, C.darkWood),
+];
+const ball = (x: number, y: number) =>
+  moved(x, y, 1, disc(0, 0, 12, C.red), shape('M0-12q-11 12 0 24q11-12 0-24z', C.white));
+const brick = (x: number, y: number, colour: string, letter: string): Art => [
+  box(x, y, 17, 17, colour, 3),
+  words(letter, x + 8.5, y + 13, 12, C.white),
+];
+const teddy = (x: number, y: number) =>
+  moved(
+    x,
+    y,
+    1,
+    oval(0, 17, 10, 12, C.darkWood),
+    line('M-13 15l7-5M13 15l-7-5M-12 28l6-3M12 28l-6-3', C.darkWood, 7),
+    disc(-8, -8, 4.5, C.darkWood),
+    disc(8, -8, 4.5, C.darkWood),
+    disc(0, 0, 10, C.darkWood),
+    oval(0, 19, 5, 6, C.card),
+    oval(0, 3.5, 4.5, 3.5, C.card),
+    line('M-4-2v.1M4-2v.1M0 2.5v.1', C.ink, 2.4),
+  );
+const wheel = (x: number, y: number, radius: number): Art => [
+  disc(x, y, radius, C.ink),
+  disc(x, y, radius * 0.42, C.silver),
+];
+
+export const FLOOR = {
+  spill: [
+    shape(PUDDLE, C.water),
+    line('M22 85q8 4 18 3M56 91h14', C.sky, 2.5),
+    oval(10, 97, 5, 2, C.water),
+    turned(
+      -8,
+      66,
+      62,
+      edged('M52 46l36 5v24l-36 5z', C.red),
+      oval(52, 63, 8, 18, C.darkRed),
+      line('M54 46q16-16 22 14', C.slate),
+    ),
+    shape('M54 68q-10 0-20 12h22z', C.water),
+  ],
+  'wet-floor-sign': [
+    shadow(32),
+    edged('M58 24l22 70H66z', C.gold),
+    edged('M35 20h26l9 76h-8l-2-6H34l-2 6h-8z', C.yellow),
+    box(41, 24, 14, 4, C.darkWood),
+    edged('M48 36l13 23H35z', C.yellow, C.ink, 2.5),
+    line('M48 45v6M48 55v.1', C.ink, 2.5),
+    words('WET', 47.5, 73, 11, C.ink),
+    words('FLOOR', 47.5, 84, 10, C.ink),
+  ],
+  'cable-trailing': [
+    line('M16 84c14 14 44 10 40-12c-3-14-22-10-15 4c8 16 26 22 34 6c4-9-4-16 8-19', C.ink, 6),
+    line('M16 84c14 14 44 10 40-12c-3-14-22-10-15 4c8 16 26 22 34 6c4-9-4-16 8-19', C.orange, 3.5),
+    line('M92 58h6M92 66h6', C.gold, 3),
+    box(80, 54, 13, 16, C.ink, 4),
+    turned(35, 12, 80, box(0, 73, 22, 14, C.ink, 4), line('M6 78h3M6 82h3M14 80h2', C.white, 1.6)),
+  ],
+  'cable-covered': [
+    line('M2 86h96', C.orange, 4),
+    edged('M13 77h74l4 17H9z', C.ink),
+    times(5, (place) => shape(`M${19 + place * 14} 77h7l-6 17h-7z`, C.yellow)),
+  ],
+  'rug-curled': [
+    edged('M18 66h66l4 12l-22 18H4z', C.purple),
+    line('M62 90H14l8-18h56', C.cream),
+    edged('M46 76l12 5l-14 5l-12-5z', C.yellow),
+    shape('M66 98l24-19l6 15z', C.shade),
+    edged('M66 96q10-12-2-34q22 2 24 16z', C.cream, C.wood, 1.5),
+  ],
+  heater,
+  'heater-covered': [
+    heater,
+    edged('M24 42q20-6 42 0l2 34q-12 5-22 0t-24 3z', C.pink),
+    line('M23 69q12-6 23-2t21 0', C.white, 3),
+    oval(52, 52, 9, 6, '#85532FAA'),
+    wisps(48, 33, C.slate),
+  ],
+  bin: [bin, edged('M25 45q25-17 50 0z', C.steel), box(44, 31, 12, 5, C.ink)],
+  'bin-overflowing': [
+    turned(-58, 25, 45, edged('M25 45q22-15 44 0z', C.steel)),
+    disc(52, 41, 15, C.ink),
+    turned(25, 66, 34, box(62, 20, 9, 26, C.leaf, 3)),
+    scrap(38, 41, C.white),
+    scrap(53, 28, C.cream),
+    bin,
+    line('M66 44q10 0 10 14M66 44q4 6 1 14', C.yellow, 4),
+    scrap(15, 91, C.white),
+    scrap(84, 92, C.cream),
+    turned(70, 85, 76, box(81, 69, 9, 15, C.red)),
+  ],
+  'bin-on-fire': [
+    shadow(24),
+    moved(14, 0, 0.72, fire),
+    scrap(40, 60, C.white),
+    scrap(60, 60, C.white),
+    edged('M28 62h44l-6 34H34z', C.slate),
+    line('M39 68l2 22M50 68v22M61 68l-2 22', C.steel),
+  ],
+  boxes: [
+    shadow(44),
+    carton(13, 60, 37, 28),
+    carton(50, 60, 37, 28),
+    carton(31, 35, 38, 25),
+    box(8, 88, 84, 4, C.darkWood, 1),
+    times(3, (place) => box(10 + place * 35, 91, 10, 6, C.darkWood, 1)),
+  ],
+  'boxes-leaning': [
+    shadow(28, 38),
+    carton(22, 74, 30, 23),
+    turned(6, 40, 72, carton(22, 51, 38, 23)),
+    turned(13, 46, 50, carton(30, 29, 34, 22)),
+    turned(23, 56, 28, carton(34, 7, 46, 22)),
+    line('M88 30q5 6 5 14M80 44q3 4 3 9', C.slate),
+  ],
+  ladder: ladder('M32 28h23M28 46h25M25 64h26M21 82h28'),
+  'ladder-broken': [
+    ladder('M32 28h23M28 46h25M25 62l9 11M51 62l-9 10M21 84h28'),
+    line('M34 62l-2-5M38 63v-8M42 61l2-5', C.red),
+  ],
+  'extinguisher-water': extinguisher(C.red),
+  'extinguisher-foam': extinguisher(C.cream),
+  'extinguisher-co2': extinguisher('#111111', [
+    line('M46 24H30l-4 10', C.ink, 4),
+    edged('M24 34h5l1 32l-18-4z', C.ink),
+  ]),
+  'extinguisher-powder': extinguisher(C.blue),
+  'extinguisher-wet-chemical': extinguisher('#FFE312'),
+  cabinet: [cabinet, drawer(31, 71), padlock(68, 46, 0.65, C.gold)],
+  'cabinet-open': moved(
+    -14,
+    0,
+    1,
+    cabinet,
+    box(31, 70, 38, 23, C.ink),
+    [C.card, C.white, C.teal, C.card].map((colour, place) =>
+      box(36 + place * 8, 63 + place * 2, 30, 20, colour),
+    ),
+    shape('M31 76l36 6v17l-36-6z', C.steel),
+    box(66, 76, 40, 25, C.slate),
+    drawer(67, 77),
+  ),
+  fridge: [fridge('3°C', C.white), box(25, 23, 48, 70, C.white, 3), line('M32 42v22', C.slate, 3.5)],
+  'fridge-open': [
+    fridge('12°C', C.white),
+    box(26, 23, 46, 70, C.sky),
+    box(31, 29, 9, 17, C.white),
+    box(45, 37, 19, 9, C.yellow),
+    disc(37, 62, 7, C.leaf),
+    disc(54, 64, 5, C.red),
+    box(33, 80, 28, 10, C.pink),
+    line('M27 47h44M27 70h44', C.steel),
+    edged('M74 23l21-6v82l-21-6z', C.white, C.steel, 2),
+    line('M89 46v22', C.slate, 3),
+  ],
+  rat: [
+    shadow(32),
+    line('M26 88Q4 90 6 74t14-14', C.pink, 3),
+    shape('M22 92c-2-30 34-36 48-20l22 13q-6 8-22 7z', '#6B6470'),
+    disc(68, 69, 7, '#6B6470'),
+    disc(68, 69, 4, C.pink),
+    disc(78, 81, 1.8, C.ink),
+    disc(92, 85, 2.5, C.pink),
+    line('M34 94h9M62 94h9', C.pink, 3.5),
+    line('M8 96h2M16 99h2M84 98h2', C.ink, 3),
+    line('M86 86l6 7M84 87l1 7', C.ink, 0.8),
+  ],
+  forklift: [
+    shadow(46),
+    line('M24 58V22h26l14 38', C.ink, 4),
+    line('M31 44v14h12M56 56l-5-10m-4 2l8-4', C.slate, 4),
+    edged('M6 62q0-6 8-6h14l6 8h32v22H6z', C.orange),
+    box(5, 72, 12, 14, C.slate),
+    box(32, 14, 8, 6, C.yellow),
+    line('M71 12v78', C.slate, 6),
+    line('M76 66v27h21', C.ink, 4),
+    wheel(22, 87, 10),
+    wheel(56, 85, 12),
+  ],
+  hole,
+  'hole-fenced': [
+    moved(7, 6, 0.86, hole),
+    line('M10 48v47M90 48v47', C.slate, 4),
+    line('M4 96h13M83 96h13', C.ink, 5),
+    [48, 68].map((y) => [
+      box(6, y, 88, 11, C.white),
+      times(5, (place) => shape(`M${13 + place * 17} ${y}h9l-5 11h-9z`, C.red)),
+    ]),
+  ],
+  'plank-with-nails': [
+    shadow(44),
+    turned(
+      -9,
+      50,
+      86,
+      times(4, (place) =>
+        edged(
+          `M${20 + place * 19} 80l${place % 2 ? 4 : 0}-21l${place % 2 ? -1 : 3} 21z`,
+          C.slate,
+          C.slate,
+          1.2,
+        ),
+      ),
+      box(4, 78, 92, 14, C.darkWood),
+      box(4, 77, 92, 9, C.card),
+      line('M12 82h22M52 81h30', C.wood, 1.2),
+    ),
+  ],
+  'drum-leaking': [
+    moved(14, 20, 0.82, edged(PUDDLE, C.lime, C.leaf, 2)),
+    box(16, 26, 46, 66, C.blue, 5),
+    oval(39, 27, 23, 5, C.navy),
+    line('M16 44h46M16 76h46', C.navy, 3),
+    chemicalLabel(38, 60),
+    line('M60 67q13 2 14 20', C.lime, 5),
+    line('M58 61l3 5l-3 5', C.ink),
+  ],
+  'drill-damaged': [
+    shadow(42),
+    line('M2 46h14', C.slate, 3),
+    box(13, 40, 12, 12, C.ink),
+    edged('M42 54h14l4 26H46z', C.ink),
+    box(23, 34, 42, 23, C.teal, 8),
+    line('M50 41h8M50 46h8', C.ink),
+    line('M54 81q0 12 10 11M84 90q10-1 13 5', C.ink, 6),
+    line('M65 91q9-10 18-2', C.darkWood, 2.5),
+    line('M65 93q9 4 18-2', C.blue, 2.5),
+    line('M68 79l-3-7M75 77v-9M82 79l4-7', C.orange, 2.5),
+  ],
+  toys: [
+    teddy(48, 54),
+    ball(16, 84),
+    turned(18, 80, 70, brick(72, 62, C.blue, 'A')),
+    turned(-14, 70, 90, brick(64, 82, C.green, 'B')),
+    box(34, 89, 22, 7, C.orange, 3),
+    box(39, 85, 11, 6, C.orange),
+    wheel(39, 97, 3),
+    wheel(51, 97, 3),
+  ],
+  'toy-box': [
+    shadow(38),
+    teddy(36, 46),
+    ball(64, 56),
+    box(16, 60, 68, 37, C.teal, 4),
+    box(13, 58, 74, 8, C.navy, 3),
+    words('TOYS', 50, 87, 15, C.white),
+  ],
+  wheelchair: [
+    shadow(38),
+    line('M16 24h10l5 40h36l9 22h11M30 48h30v15', C.slate, 4),
+    line('M31 32l3 28h30', C.blue, 7),
+    times(4, (place) => turned(place * 45, 38, 73, line('M16 73h44', C.steel, 1))),
+    ring(38, 73, 22, C.ink, 4.5),
+    disc(38, 73, 4, C.ink),
+    wheel(73, 91, 6),
+  ],
+  plant: [
+    shadow(20),
+    [-52, 52, -26, 26, 0].map((turn, place) =>
+      turned(
+        turn,
+        50,
+        72,
+        shape(
+          `M50 72q-17-${30 + place * 2} 0-${46 + place * 4}q17 ${16 + place * 2} 0 ${46 + place * 4}z`,
+          place === 2 || place === 3 ? C.leaf : C.green,
+        ),
+      ),
+    ),
+    edged('M36 72h28l-4 24H40z', C.orange),
+    box(32, 68, 36, 8, '#D65A0B', 3),
+  ],
+};
