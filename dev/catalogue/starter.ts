@@ -26,7 +26,7 @@ const jobSchema = z.strictObject({
 type StarterQualification = z.infer<typeof qualificationSchema>;
 type StarterJob = z.infer<typeof jobSchema>;
 
-const CREDIT = {
+export const STARTER_CREDIT = {
   name: 'Starter catalogue',
   publisher: 'Stepwell',
   terms: 'Real titles, numbers and levels, with AI-written descriptions and skills',
@@ -96,6 +96,6 @@ export function readStarterSources(): Sources {
     occupations: jobs.map((job) => toOccupation(job, sets)),
     skills: [...sets.values()].flat(),
     curricula: [],
-    credits: [CREDIT],
+    credits: [STARTER_CREDIT],
   };
 }

@@ -1,7 +1,5 @@
-import { findCurrentEdition } from '@stepwell/backend/catalogue/edition';
 import type { Ports } from '@stepwell/backend/ports';
 import { addDays, localDateOf } from '@stepwell/domain/core/dates';
-import { seedCatalogue } from '../catalogue/seed';
 import { emulatorAdmin } from '../emulators/admin';
 import { devPorts } from '../functions/ports';
 import { submitAttempt } from './attempts';
@@ -55,11 +53,10 @@ export const SAMPLE_LOGINS = [
   { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
 ];
 
-/** Adds the starter catalogue and the sample accounts, and leaves whatever is there already. */
+/** Adds the sample accounts, and leaves whatever is there already. */
 export async function seedWhatIsMissing(): Promise<void> {
   // No environment, so that making the samples never calls a paid model.
   const ports = devPorts(emulatorAdmin().app, {});
-  if (!(await findCurrentEdition(ports.db))) await seedCatalogue(ports.db);
   for (const { email, seed } of SAMPLE_LOGINS) {
     const { users } = await ports.auth.getUsers([{ email }]);
     if (users.length === 0) await seed(ports);

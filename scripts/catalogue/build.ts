@@ -2,8 +2,8 @@ import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
 import type { SearchEntries } from '@stepwell/domain/catalogue/searchEntry';
 import { sumBy } from '@stepwell/domain/core/numbers';
+import { leadGoal } from '@stepwell/domain/courses/courseGoal';
 import type { BuiltInCourse } from '../content/loadCourse';
-import { uniqueBy } from './collections';
 import type { Job } from './jobs/mergeJobs';
 import { linkGoals } from './linkGoals';
 import { isOpen, linkToFamily, linkToJob } from './links';
@@ -23,15 +23,16 @@ export interface Catalogue {
   courses: BuiltInCourse[];
 }
 
-/** For each course, the qualification that most awarding bodies offer, and its first job. */
-function courseReadyGoals(families: LinkedFamily[], jobs: Job[]) {
-  const onePerCourse = <Goal extends { builtInCourse: string | null }>(goals: Goal[]) =>
-    uniqueBy(
-      goals.filter((goal) => goal.builtInCourse),
-      (goal) => goal.builtInCourse,
-    );
-  const popularFirst = families.filter(isOpen).sort((a, b) => b.members.length - a.members.length);
-  return [...onePerCourse(popularFirst).map(linkToFamily), ...onePerCourse(jobs).map(linkToJob)];
+/** For each course, the wholly covered qualification that most awarding bodies offer, and its first job. */
+function courseReadyGoals(courses: BuiltInCourse[], families: LinkedFamily[], jobs: Job[]) {
+  const popularFirst = families
+    .filter((family) => family.builtInCourse && isOpen(family))
+    .sort((a, b) => b.members.length - a.members.length)
+    .map(linkToFamily);
+  return [
+    ...courses.map(({ listing }) => leadGoal(listing, popularFirst)),
+    ...courses.flatMap(({ slug }) => jobs.find((job) => job.builtInCourse === slug) ?? []).map(linkToJob),
+  ];
 }
 
 /** Merges and links the sources in memory. The same input always gives the same catalogue. */
@@ -53,6 +54,10 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
     jobs: sumBy(jobs, (job) => 1 + job.otherTitles.length),
     skills: entries.skills.length,
   };
-  const overview = { counts, sources: sources.credits, courseReady: courseReadyGoals(families, jobs) };
+  const overview = {
+    counts,
+    sources: sources.credits,
+    courseReady: courseReadyGoals(builtInCourses, families, jobs),
+  };
   return { records, entries, overview, courses: builtInCourses };
 }

@@ -27,12 +27,14 @@ export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): Li
   );
   const matcher = makeOccupationMatcher(occupations.filter((occupation) => occupation.skills.length > 0));
 
-  const linker = makeSkillLinker({ sources, skills, matcher, courses, everyday });
-  const families = groupIntoFamilies(sources.qualifications).map(linker.withoutMatching);
-  const jobs = mergeJobs(occupations, skills, matcher).map(courses.applyTo);
+  const linker = makeSkillLinker({ sources, skills, matcher, everyday });
+  const families = groupIntoFamilies(sources.qualifications)
+    .map(linker.withoutMatching)
+    .map(courses.markFamily);
+  const jobs = mergeJobs(occupations, skills, matcher).map(courses.markJob);
   return {
     families,
-    withMatches: linker.withMatching,
+    withMatches: (family) => courses.markFamily(linker.withMatching(family)),
     jobs,
     skills: findSkillUses([...skills.values()], jobs, families, curricula),
     curricula,

@@ -14,12 +14,12 @@ import {
 import { RECORD_KINDS, type RecordKind } from '@stepwell/backend/catalogue/records';
 import { writeSearchIndex } from '@stepwell/backend/catalogue/search/indexStore';
 import type { CorePorts } from '@stepwell/backend/core/endpoint';
-import { publishCourse } from '@stepwell/backend/courses/store';
 import { Failure } from '@stepwell/domain/core/failure';
 import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import type { Firestore } from 'firebase-admin/firestore';
+import { offering, storeCourses } from '../content/publishContent';
 import type { Catalogue } from './build';
 
 const BUCKETS_AT_ONCE = 16;
@@ -64,7 +64,8 @@ export async function publishCatalogue(
   catalogue: Catalogue,
   onStep?: (step: string) => void,
 ) {
-  const replacedId = (await findCurrentEdition(db))?.editionId;
+  const before = await findCurrentEdition(db);
+  const replacedId = before?.editionId;
   const editionId = `${now()}-${randomUUID().slice(0, 8)}`;
   const replaced = replacedId ? editionStore(db, replacedId) : null;
 
@@ -75,11 +76,10 @@ export async function publishCatalogue(
   onStep?.('Writing the search index');
   await writeSearchIndex(db, editionId, buildSearchIndex(catalogue.entries));
   onStep?.('Writing the built-in courses');
-  for (const course of catalogue.courses) await publishCourse(db, course);
+  await storeCourses(db, catalogue.courses);
 
   const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
-  const builtInCourses = Object.fromEntries(catalogue.courses.map(({ slug, outline }) => [slug, outline.id]));
-  await switchTo(db, { v: 1, editionId, overview, builtInCourses }, replacedId);
+  await switchTo(db, { v: 1, editionId, overview, ...offering(catalogue.courses, before) }, replacedId);
   onStep?.('The new catalogue is serving. Removing old editions');
   await removeEditionsBefore(db, editionId, replacedId);
 }

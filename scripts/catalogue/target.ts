@@ -5,10 +5,12 @@ import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 export const LOCAL_PROJECT = 'demo-stepwell';
 const LOCAL_EMULATOR = '127.0.0.1:8080';
 
-/** A `demo-` project exists only in the emulator. Any other is real, and uses the operator's Google credentials. */
+/** A `demo-` project exists only in the emulator. */
+export const isEmulated = (projectId: string) => projectId.startsWith('demo-');
+
+/** A real project uses the operator's Google credentials. */
 export async function connectTo(projectId: string): Promise<{ db: Firestore; name: string }> {
-  const emulator =
-    process.env.FIRESTORE_EMULATOR_HOST ?? (projectId.startsWith('demo-') ? LOCAL_EMULATOR : null);
+  const emulator = process.env.FIRESTORE_EMULATOR_HOST ?? (isEmulated(projectId) ? LOCAL_EMULATOR : null);
   if (emulator) {
     process.env.FIRESTORE_EMULATOR_HOST = emulator;
     process.env.METADATA_SERVER_DETECTION = 'none';

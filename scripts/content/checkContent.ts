@@ -7,6 +7,7 @@ import { checkReleased } from './released';
 import { checkConcept } from './rules/conceptRules';
 import { checkCourse } from './rules/courseRules';
 import { checkGuessing } from './rules/guessingRules';
+import { checkNames } from './rules/nameRules';
 import { checkSyllabus } from './rules/syllabusRules';
 
 /** Its folder's concepts, so that their faults show even while the course's own file cannot be read. */
@@ -17,7 +18,7 @@ function checkOwnConcepts(library: Library, { slug }: WrittenCourse): void {
   }
 }
 
-const RULES = [checkOwnConcepts, checkCourse, checkGuessing, checkSyllabus, checkReleased];
+const RULES = [checkOwnConcepts, checkCourse, checkGuessing, checkSyllabus, checkNames, checkReleased];
 
 export interface CheckedContent {
   /** Those with no fault in their own files or in a concept that they use. */

@@ -91,7 +91,7 @@ test('a career changer confirms a past job’s skills, which count towards the j
 
   await press(page, 'Back');
   await press(page, /^Adult care worker\. Job/);
-  await expect(shown(page, 'Further skills for this job')).toBeVisible();
+  await expect(shown(page, 'A first course for this job')).toBeVisible();
 });
 
 test('two goals are compared at the pace of the learner’s own plan', async ({ page }) => {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { partRef, publishCourse } from '@stepwell/backend/courses/store';
+import { publishCourse } from '@stepwell/backend/courses/store';
 import { evidencePath, filesFolder, filesIn, uploadPath } from '@stepwell/domain/assessments/evidence';
 import { prepareAttempt, submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
@@ -193,9 +193,8 @@ test('an answer to a task that was corrected meanwhile is kept, and reopens with
   await writeAnswers(page, ['Make a new meal.']);
 
   const question = 'What would you say to Leila?';
-  await partRef(ports.db, copy.outline.id, { kind: 'brief', id: assessmentId }).update({
-    'brief.question': question,
-  });
+  copy.parts[0].part.brief.question = question;
+  await publishCourse(ports.db, copy);
   await press(page, 'Submit');
   await expect(shown(page, /^We corrected this task/)).toBeVisible();
   await press(page, 'Improve and resubmit');

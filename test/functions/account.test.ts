@@ -28,7 +28,7 @@ const { db, auth, now } = freshBackend();
 const folder = mkdtempSync(join(tmpdir(), 'stepwell-account-'));
 const ports = { ...devPorts(auth.app, {}), now, files: folderFileStore(folder) };
 afterAll(() => rmSync(folder, { recursive: true }));
-await seedCatalogue(db);
+await seedCatalogue(db, ['food-safety', 'team-leading']);
 
 const remove = (caller: Caller, keepSignIn = false) => makeDeleteAccount(ports).run(caller, { keepSignIn });
 const reopen = (caller: Caller) =>

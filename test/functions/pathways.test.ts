@@ -16,7 +16,7 @@ const create = async (caller) =>
   makeCreatePathway({ ...backend, author: null }).run(caller, await builtInGoal(backend, 'food-safety'));
 const remove = (caller, pathwayId) => makeRemovePathway(backend).run(caller, { pathwayId });
 
-beforeAll(() => seedCatalogue(db).then(() => {}));
+beforeAll(() => seedCatalogue(db, ['food-safety']).then(() => {}));
 
 describe('openAccount', () => {
   const open = (uid, input = {}) =>

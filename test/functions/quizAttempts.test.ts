@@ -1,7 +1,7 @@
 import { attemptRef } from '@stepwell/backend/assessments/attempts';
 import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
 import { ownRef } from '@stepwell/backend/core/documents';
-import { partRef, readParts } from '@stepwell/backend/courses/store';
+import { publishCourse, readParts } from '@stepwell/backend/courses/store';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { sessionLogPath } from '@stepwell/domain/progress/sessionLog';
@@ -102,12 +102,10 @@ it('marks the downloaded questions after the bank has changed, leaving out a mis
   const offline = await quiz.prepare({ shareRight: 8 / 9 });
   const missedId = offline.answers.at(-1)?.questionId ?? '';
   for (const id of quiz.assessment.conceptIds) {
-    const key = { kind: 'bank', id } as const;
-    const questions = (await readParts(db, outline.id, [key]))[0]?.questions ?? [];
-    await partRef(db, outline.id, key).update({
-      questions: questions.filter((question) => question.id !== missedId),
-    });
-    onTestFinished(async () => void (await partRef(db, outline.id, key).update({ questions })));
+    const [bank] = await readParts(db, outline.id, [{ kind: 'bank', id }]);
+    const publish = (part) => publishCourse(db, { outline, parts: [{ id, part }] });
+    await publish({ ...bank, questions: bank.questions.filter((question) => question.id !== missedId) });
+    onTestFinished(() => publish(bank));
   }
   expect((await quiz.prepare()).bankVersion).not.toBe(offline.bankVersion);
   expect(await handIn(ports, quiz.caller, offline)).toMatchObject({

@@ -54,7 +54,7 @@ it.each(supportNeedSchema.options)('sends the teaching plan of a learner with %s
 });
 
 it('sends no condition, name or email, even when the learner types them', async () => {
-  await seedCatalogue(db);
+  await seedCatalogue(db, ['food-safety']);
   const { ask, caller } = await learner({
     supportNeeds: supportNeedSchema.options,
     careerGoal: 'Imogen’s ADHD cafe',

@@ -17,7 +17,7 @@ export async function smallCatalogue(db: Firestore, builtInCourses: Edition['bui
 
   const counts = { qualifications: 0, jobs: 0, skills: SKILLS.length };
   const overview = { counts, sources: [], importedOn: '2027-01-11', courseReady: [] };
-  await currentEditionRef(db).set({ v: 1, editionId: 'small', overview, builtInCourses } satisfies Edition);
+  await currentEditionRef(db).set({ v: 1, editionId: 'small', overview, builtInCourses });
   const unlinked = { jobs: [], jobCount: 0, qualifications: [], qualificationCount: 0, relatedSkills: [] };
   for (const skill of SKILLS) await put('skill', skill.id, { ...skill, category: 'Selling', ...unlinked });
 

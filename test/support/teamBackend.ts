@@ -31,7 +31,7 @@ export async function teamBackend() {
   const backend = freshBackend();
   const { db, now, clock, signUp } = backend;
   const ports = { db, now, author: null, marker: keyPointMarker, files: folderFileStore() };
-  await seedCatalogue(db);
+  await seedCatalogue(db, ['food-safety']);
   const goal = await builtInGoal(ports, 'food-safety');
   const { outline } = await ensureCourse(ports, goal);
   await outlineRef(db, outline.id).update({ modules: outline.modules.slice(0, 1) });

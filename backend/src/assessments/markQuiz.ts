@@ -38,7 +38,9 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   if (!isTheDraw)
     return settle(ports, attempt, () => verdictOf({ status: 'notCounted', problem: NOT_THE_DRAW }));
 
-  const current = await readQuestions(db, outline.id, bankKeys(assessment, bank.sealed));
+  // A concept may have moved to another module since these were drawn.
+  const conceptIds = [...new Set(asked.map(({ conceptId }) => conceptId))];
+  const current = await readQuestions(db, outline.id, bankKeys({ conceptIds }, bank.sealed));
   const verdict = markPaper({ asked, answers, current, passMark: assessment.passMark, sealed: bank.sealed });
   return settle(ports, attempt, (nextNumber) => {
     if (number > nextNumber) throw new Failure('conflict', OUT_OF_TURN);

@@ -1,10 +1,13 @@
+import { courseIdentity } from '@stepwell/domain/courses/identity';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { PartKey } from '@stepwell/domain/courses/part';
 import { questionSchema } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
+import { readAll } from '../core/documents';
 import { packed, unpacked } from '../core/packed';
 import { fingerprint } from '../core/fingerprint';
+import { findManifest } from '../courses/published';
 import { outlineRef } from '../courses/store';
 
 const issuedBankSchema = z.object({
@@ -17,7 +20,10 @@ type IssuedBank = z.infer<typeof issuedBankSchema>;
 const bankRef = (db: Firestore, courseId: string, version: string) =>
   outlineRef(db, courseId).collection('quizBanks').doc(version);
 
-export function bankKeys({ conceptIds }: AssessmentOutline, sealed: boolean): PartKey<'bank' | 'sealed'>[] {
+export function bankKeys(
+  { conceptIds }: Pick<AssessmentOutline, 'conceptIds'>,
+  sealed: boolean,
+): PartKey<'bank' | 'sealed'>[] {
   return conceptIds.map((id) => ({ kind: sealed ? 'sealed' : 'bank', id }));
 }
 
@@ -26,10 +32,20 @@ export function bankKeys({ conceptIds }: AssessmentOutline, sealed: boolean): Pa
  * arrives, and whatever was corrected meanwhile, the server can then repeat the phone's draw.
  */
 export async function issueBank(db: Firestore, courseId: string, bank: IssuedBank): Promise<string> {
-  const ref = bankRef(db, courseId, fingerprint(bank, 24));
+  const ref = bankRef(db, courseIdentity(courseId), fingerprint(bank, 24));
   const [stored] = await db.getAll(ref, { fieldMask: ['v'] });
   if (!stored?.exists) await ref.set(await packed(bank));
   return ref.id;
+}
+
+/** 1.0.0 kept banks under each version, and the pathway may have moved to a newer one since. */
+async function findUnderVersions(db: Firestore, courseId: string, version: string) {
+  const courseIds = (await findManifest(db, courseId))?.versionIds ?? [courseId];
+  const stored = await readAll(
+    db,
+    courseIds.map((id) => bankRef(db, id, version)),
+  );
+  return stored.find(({ exists }) => exists);
 }
 
 export async function readIssuedBank(
@@ -37,6 +53,7 @@ export async function readIssuedBank(
   courseId: string,
   version: string,
 ): Promise<IssuedBank | null> {
-  const stored = await bankRef(db, courseId, version).get();
-  return stored.exists ? issuedBankSchema.parse(unpacked(stored)) : null;
+  const shared = await bankRef(db, courseIdentity(courseId), version).get();
+  const stored = shared.exists ? shared : await findUnderVersions(db, courseId, version);
+  return stored ? issuedBankSchema.parse(unpacked(stored)) : null;
 }

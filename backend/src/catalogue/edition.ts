@@ -1,6 +1,7 @@
 import { catalogueOverviewSchema } from '@stepwell/domain/catalogue/overview';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, idSchema } from '@stepwell/domain/core/fields';
+import { courseListingSchema } from '@stepwell/domain/courses/listing';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
@@ -11,6 +12,7 @@ const editionSchema = z.object({
   overview: catalogueOverviewSchema,
   /** The current version's course id, by slug. */
   builtInCourses: z.record(z.string(), idSchema),
+  listings: z.array(courseListingSchema).default([]),
 });
 export type Edition = z.infer<typeof editionSchema>;
 

@@ -2,6 +2,7 @@ import { closestJobs } from '@stepwell/domain/catalogue/closeJobs';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { editionStore } from './buckets';
+import { overviewOf, withClaims } from './courseLinks';
 import { readCurrentEdition } from './edition';
 import { readGoalDetail, readSkillDetail } from './reader';
 import type { RecordOf } from './records';
@@ -9,8 +10,7 @@ import type { RecordOf } from './records';
 export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
   let cached: { editionId: string; jobs: RecordOf<'jobNeeds'>[] } | null = null;
 
-  async function readJobNeeds() {
-    const { editionId } = await readCurrentEdition(db);
+  async function readJobNeeds(editionId: string) {
     if (cached?.editionId !== editionId) {
       cached = { editionId, jobs: await editionStore(db, editionId).readEvery('jobNeeds') };
     }
@@ -24,9 +24,12 @@ export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
       case 'skill':
         return { view: input.view, skill: await readSkillDetail(db, input.skillId) };
       case 'overview':
-        return { view: input.view, overview: (await readCurrentEdition(db)).overview };
-      case 'closeJobs':
-        return { view: input.view, jobs: closestJobs(await readJobNeeds(), input.heldSkillIds) };
+        return { view: input.view, overview: overviewOf(await readCurrentEdition(db)) };
+      case 'closeJobs': {
+        const edition = await readCurrentEdition(db);
+        const jobs = closestJobs(await readJobNeeds(edition.editionId), input.heldSkillIds);
+        return { view: input.view, jobs: withClaims(edition, jobs) };
+      }
     }
   });
 }

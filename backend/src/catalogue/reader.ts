@@ -8,7 +8,8 @@ import {
 } from '@stepwell/domain/catalogue/goal';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore } from 'firebase-admin/firestore';
-import { editionStore } from './buckets';
+import { editionStore, type EditionStore } from './buckets';
+import { findConcept, findCourseGoal, joinedToCourse, withClaims } from './courseLinks';
 import { findDraftedSkills, storeFirstDraft, type SkillDraft } from './drafts';
 import { readCurrentEdition } from './edition';
 import { readJobDetail, readQualification, readQualificationDetail } from './goalDetail';
@@ -17,30 +18,39 @@ async function currentStore(db: Firestore) {
   return editionStore(db, (await readCurrentEdition(db)).editionId);
 }
 
-export async function readGoalDetail(db: Firestore, { goalType, goalRef }: GoalKey): Promise<GoalDetail> {
-  const store = await currentStore(db);
-  return goalType === 'job' ? readJobDetail(store, goalRef) : readQualificationDetail(db, store, goalRef);
+export async function readGoalDetail(db: Firestore, key: GoalKey): Promise<GoalDetail> {
+  const edition = await readCurrentEdition(db);
+  const course = await findCourseGoal(db, edition, key);
+  if (course) return course;
+  const store = editionStore(db, edition.editionId);
+  const { goalType, goalRef } = key;
+  const stored =
+    goalType === 'job' ? readJobDetail(store, goalRef) : readQualificationDetail(db, store, goalRef);
+  return joinedToCourse(db, edition, await stored);
 }
 
 export async function readGoal(db: Firestore, goalKey: GoalKey): Promise<Goal> {
   return goalSchema.parse(await readGoalDetail(db, goalKey));
 }
 
-async function readSkills(db: Firestore, ids: string[]) {
-  const store = await currentStore(db);
+async function readSkills(db: Firestore, store: EditionStore, ids: string[]) {
   const [published, drafted] = await Promise.all([store.read('skill', ids), findDraftedSkills(db, ids)]);
   return ids.flatMap((id, place) => published[place] ?? drafted.find((skill) => skill.id === id) ?? []);
 }
 
 /** In the order of `ids`. An id that no edition or draft has ever held is left out. */
 export async function readSkillNotes(db: Firestore, ids: string[]): Promise<SkillNotes[]> {
-  return (await readSkills(db, ids)).map((skill) => skillNotesSchema.parse(skill));
+  return (await readSkills(db, await currentStore(db), ids)).map((skill) => skillNotesSchema.parse(skill));
 }
 
 export async function readSkillDetail(db: Firestore, id: string): Promise<SkillDetail> {
-  const [skill] = await readSkills(db, [id]);
+  const edition = await readCurrentEdition(db);
+  const concept = await findConcept(db, edition, id);
+  if (concept) return concept;
+  const [skill] = await readSkills(db, editionStore(db, edition.editionId), [id]);
   if (!skill) throw new Failure('notFound', 'That skill is not in the catalogue. Search for another one.');
-  return skillDetailSchema.parse(skill);
+  const { jobs, qualifications, ...detail } = skillDetailSchema.parse(skill);
+  return { ...detail, jobs: withClaims(edition, jobs), qualifications: withClaims(edition, qualifications) };
 }
 
 export async function readBuiltInCourseId(db: Firestore, slug: string): Promise<string> {

@@ -40,7 +40,7 @@ export const RECORD_SCHEMAS = {
       nearest: true,
     })
     .extend({ ...syllabusSchema.shape, typicalHours: z.number().int().positive().nullable() }),
-  job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true }),
+  job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true, course: true }),
   skill: skillDetailSchema.extend(skillNotesSchema.shape),
   /** Each job's essential skills and nothing more, so that all of them fit in a few documents. */
   jobNeeds: z.object({ job: goalLinkSchema, skillIds: z.array(z.string()) }),

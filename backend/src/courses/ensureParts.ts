@@ -8,12 +8,12 @@ import {
   type PartOf,
 } from '@stepwell/domain/courses/part';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { parsed, readAll } from '../core/documents';
+import { parsed } from '../core/documents';
 import { spendAllowance } from '../model/allowance';
 import type { CourseAuthor, CoursePorts } from './author';
 import { onlyOnce, wonRace } from '../core/claim';
 import { recipeFor, replacementRecipe, type Recipe } from './partRecipe';
-import { partRef, readOutline } from './store';
+import { partIn, partRef, readOutline, readPartSnapshots } from './store';
 import { withdrawnFrom } from './withdrawal';
 
 const NO_SUCH_PART = 'That is not part of this course.';
@@ -32,8 +32,7 @@ export async function ensureParts<Kind extends PartKind>(
   courseId: string,
   keys: PartKey<Kind>[],
 ): Promise<PartOf<Kind>[]> {
-  const refs = keys.map((key) => partRef(ports.db, courseId, key));
-  const ready = (await readAll(ports.db, refs)).map(finishedPart);
+  const ready = (await readPartSnapshots(ports.db, courseId, keys)).map(finishedPart);
   if (!ready.includes(null)) return ready as PartOf<Kind>[];
 
   const outline = await readOutline(ports.db, courseId);
@@ -46,7 +45,7 @@ export async function ensureParts<Kind extends PartKind>(
 }
 
 function finishedPart(snapshot: DocumentSnapshot): CoursePart | null {
-  return withdrawnFrom(snapshot).length > 0 ? null : parsed(coursePartSchema, snapshot);
+  return withdrawnFrom(snapshot).length > 0 ? null : partIn(snapshot);
 }
 
 function recipeOrRefuse(outline: CourseOutline, key: PartKey): Recipe {

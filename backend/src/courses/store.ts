@@ -1,4 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
+import { chunked } from '@stepwell/domain/core/lists';
+import { courseIdentity } from '@stepwell/domain/courses/identity';
 import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
 import {
   coursePartSchema,
@@ -8,8 +10,11 @@ import {
   type PartOf,
 } from '@stepwell/domain/courses/part';
 import type { Question } from '@stepwell/domain/questions/question';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parsed, readAll } from '../core/documents';
+import { packed, unpacked } from '../core/packed';
+
+const PARTS_A_BATCH = 200;
 
 export interface WholeCourse {
   outline: CourseOutline;
@@ -20,8 +25,37 @@ export function outlineRef(db: Firestore, courseId: string) {
   return db.collection('courses').doc(courseId);
 }
 
-export function partRef(db: Firestore, courseId: string, { kind, id }: PartKey) {
+function ownPartRef(db: Firestore, courseId: string, { kind, id }: PartKey) {
   return outlineRef(db, courseId).collection('parts').doc(`${kind}_${id}`);
+}
+
+/** All versions of a course share its parts, so one correction reaches them all. */
+export function partRef(db: Firestore, courseId: string, { kind, id }: PartKey) {
+  return ownPartRef(db, courseIdentity(courseId), {
+    kind,
+    id: kind === 'placement' ? courseIdentity(id) : id,
+  });
+}
+
+/** 1.0.0 kept parts under each version. Those serve until the course is published again. */
+export async function readPartSnapshots(db: Firestore, courseId: string, keys: PartKey[]) {
+  const shared = await readAll(
+    db,
+    keys.map((key) => partRef(db, courseId, key)),
+  );
+  if (courseIdentity(courseId) === courseId || shared.every(({ exists }) => exists)) return shared;
+  const own = await readAll(
+    db,
+    keys.map((key) => ownPartRef(db, courseId, key)),
+  );
+  return own.map((snapshot, place) => (shared[place]?.exists ? shared[place] : snapshot));
+}
+
+/** A published part is packed. One that a model wrote is not, so that its questions can be withdrawn. */
+export function partIn(snapshot: DocumentSnapshot): CoursePart | null {
+  return snapshot.get('gzip')
+    ? coursePartSchema.parse(unpacked(snapshot))
+    : parsed(coursePartSchema, snapshot);
 }
 
 export async function readOutline(db: Firestore, courseId: string): Promise<CourseOutline> {
@@ -36,11 +70,7 @@ export async function readParts<Kind extends PartKind>(
   courseId: string,
   keys: PartKey<Kind>[],
 ): Promise<(PartOf<Kind> | null)[]> {
-  const snapshots = await readAll(
-    db,
-    keys.map((key) => partRef(db, courseId, key)),
-  );
-  return snapshots.map((snapshot) => parsed(coursePartSchema, snapshot) as PartOf<Kind> | null);
+  return (await readPartSnapshots(db, courseId, keys)).map(partIn) as (PartOf<Kind> | null)[];
 }
 
 /** The questions in those of these parts that are written. */
@@ -60,8 +90,14 @@ export function readPracticeQuestions(db: Firestore, courseId: string, conceptId
 
 /** The outline goes last, so nobody can start a course whose parts are not all there. */
 export async function publishCourse(db: Firestore, { outline, parts }: WholeCourse): Promise<void> {
-  const batch = db.batch();
-  for (const { id, part } of parts) batch.set(partRef(db, outline.id, { kind: part.kind, id }), part);
-  batch.set(outlineRef(db, outline.id), outline);
-  await batch.commit();
+  for (const some of chunked(parts, PARTS_A_BATCH)) {
+    const batch = db.batch();
+    await Promise.all(
+      some.map(async ({ id, part }) =>
+        batch.set(partRef(db, outline.id, { kind: part.kind, id }), await packed(part)),
+      ),
+    );
+    await batch.commit();
+  }
+  await outlineRef(db, outline.id).set(outline);
 }

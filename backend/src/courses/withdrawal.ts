@@ -26,7 +26,10 @@ export async function withdraw(
   { courseId, part: key, questionId }: CourseItem,
 ): Promise<void> {
   if ((await readOutline(db, courseId)).builtIn) {
-    throw new Failure('conflict', 'That course is built in. Correct its file in content/ and import again.');
+    throw new Failure(
+      'conflict',
+      'That course is built in. Correct its file in content/ and run content:publish.',
+    );
   }
   await db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(partRef(db, courseId, key));

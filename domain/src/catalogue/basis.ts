@@ -3,10 +3,7 @@ import type { GoalDetail } from './detail';
 import type { SkillBasis } from './goal';
 
 const WORDING: Record<SkillBasis, (sources: string[]) => string> = {
-  course: ([course, published]) => {
-    const further = published ? ` Its further skills come from the published list for ${published}.` : '';
-    return `The skills to learn come from Stepwell’s course ${course}.${further}`;
-  },
+  course: ([course]) => `The skills to learn come from Stepwell’s course ${course}.`,
   standard: ([standard]) => `These skills come from the published apprenticeship standard ${standard}.`,
   curriculum: () => 'These topics follow the national curriculum, in teaching order.',
   occupation: ([occupation = 'this kind of work']) =>

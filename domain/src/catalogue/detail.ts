@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
+import { courseAboutSchema, coverageSchema } from '../courses/listing';
 import { fundingOfferSchema } from './funding';
 import { goalKeySchema, goalSchema } from './goal';
 import { TIERS } from './goalRef';
@@ -14,6 +15,8 @@ export const goalLinkSchema = goalKeySchema.extend({
   level: levelSchema.nullable(),
   sector: sectorSchema,
   courseReady: z.boolean(),
+  /** Its course teaches only part of it. */
+  coversPart: z.boolean().optional(),
 });
 export type GoalLink = z.infer<typeof goalLinkSchema>;
 
@@ -31,11 +34,16 @@ export const qualificationVersionSchema = z.object({
 });
 export type QualificationVersion = z.infer<typeof qualificationVersionSchema>;
 
+const goalCourseSchema = coverageSchema.extend({ title: z.string(), ...courseAboutSchema.shape });
+export type GoalCourse = z.infer<typeof goalCourseSchema>;
+
 const sharedDetail = goalSchema.extend({
   /** The course, standard or occupations that the skills came from. */
   basisSources: z.array(z.string()),
   /** Only for a goal with no skills: the closest goals that have some. */
   nearest: links,
+  /** Its built-in course, which is joined to it when it is read. */
+  course: goalCourseSchema.optional(),
 });
 
 export const qualificationDetailSchema = sharedDetail.extend({

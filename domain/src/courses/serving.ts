@@ -1,6 +1,6 @@
 import type { Goal } from '../catalogue/goal';
 import { parseQualificationRef } from '../catalogue/goalRef';
-import type { CourseListing, Coverage, Serving } from './listing';
+import type { CourseListing, Serving } from './listing';
 
 /** `title` is a qualification's short title, or a job's main title. */
 export type ServedGoal = Pick<Goal, 'goalType' | 'goalRef' | 'title' | 'level'> & { kind: string };
@@ -24,7 +24,7 @@ function serves(serving: Serving, { goalType, goalRef, title, kind, level }: Ser
 export function courseServing(
   listings: readonly CourseListing[],
   goal: ServedGoal,
-): { listing: CourseListing; coverage: Coverage } | null {
+): { listing: CourseListing; coverage: Serving } | null {
   const found = listings.flatMap((listing) => {
     const coverage = listing.serves.find((serving) => serves(serving, goal));
     return coverage ? { listing, coverage } : [];

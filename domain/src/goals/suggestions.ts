@@ -10,7 +10,7 @@ const RECENT_SEARCHES_KEPT = 5;
 export type ListedGoal = Omit<GoalLink, 'sector'> & { sector: Sector | null };
 
 export function goalOfResult(
-  { id, title, kind, level, sector, courseReady }: SearchResult,
+  { id, title, kind, level, sector, courseReady, coversPart }: SearchResult,
   tab: SearchTab,
 ): ListedGoal {
   return {
@@ -21,6 +21,7 @@ export function goalOfResult(
     level,
     sector,
     courseReady,
+    coversPart,
   };
 }
 

@@ -56,6 +56,7 @@ const searchResultSchema = z.object({
   awardingBodyCount: z.number().int(),
   availability: availabilitySchema,
   courseReady: z.boolean(),
+  coversPart: z.boolean().optional(),
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;
 

@@ -1,5 +1,4 @@
 import type { Syllabus } from '@stepwell/backend/catalogue/records';
-import type { ServedCourses } from '../builtInCourses';
 import type { EverydaySubjects } from '../everyday/everydaySubjects';
 import { makeSkillMatcher } from '../matching/matchSkills';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
@@ -22,7 +21,6 @@ interface Evidence {
   sources: Sources;
   skills: Map<string, Skill>;
   matcher: OccupationMatcher;
-  courses: ServedCourses;
   everyday: EverydaySubjects;
 }
 
@@ -31,7 +29,7 @@ const MOST_JOBS = 8;
 const SCHOOL_KINDS = /GCSE|^AS? level/;
 
 /** Gives each family the best-founded list of skills that there is for it. */
-export function makeSkillLinker({ sources, skills, matcher, courses, everyday }: Evidence) {
+export function makeSkillLinker({ sources, skills, matcher, everyday }: Evidence) {
   const matchSkills = makeSkillMatcher(skills, sources.occupations, matcher);
   const standards = sources.occupations.filter(({ source }) => source === 'standard');
   const standardsById = new Map(standards.map((standard) => [standard.id, standard]));
@@ -45,8 +43,6 @@ export function makeSkillLinker({ sources, skills, matcher, courses, everyday }:
   }
 
   function knownList(family: Family): (SkillList & Partial<LinkedFamily>) | undefined {
-    const served = courses.forFamily(family);
-    if (served) return served;
     const published = family.members[0].stated ?? assessedStandard(family);
     if (published)
       return { basis: published.basis, basisSources: published.basisSources, skills: published.skills };

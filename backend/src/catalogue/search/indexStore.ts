@@ -10,7 +10,7 @@ import type { ReadPages } from '@stepwell/domain/search/index/shelves';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { packed, unpacked } from '../../core/packed';
-import { editionsRef, readCurrentEdition } from '../edition';
+import { editionsRef, readCurrentEdition, type Edition } from '../edition';
 
 const rowsSchema = z.array(rowSchema);
 
@@ -37,14 +37,14 @@ export async function writeSearchIndex(db: Firestore, editionId: string, index: 
 
 /** Each call reads one document, or as many pages as it is asked for. */
 export interface StoredIndex {
-  readEditionId(): Promise<string>;
+  readEdition(): Promise<Edition>;
   readVocabulary(editionId: string): Promise<Vocabulary>;
   pageReader(editionId: string): ReadPages;
 }
 
 export function storedIndex(db: Firestore): StoredIndex {
   return {
-    readEditionId: async () => (await readCurrentEdition(db)).editionId,
+    readEdition: () => readCurrentEdition(db),
 
     async readVocabulary(editionId) {
       const snapshot = await vocabularyRef(db, editionId).get();

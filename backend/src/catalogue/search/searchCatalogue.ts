@@ -1,6 +1,7 @@
 import { isFailure } from '@stepwell/domain/core/failure';
 import { searchCatalogue } from '@stepwell/domain/search/contract';
 import { openSearch, type Search } from '@stepwell/domain/search/engine';
+import { withCourses } from '@stepwell/domain/search/withCourses';
 import { endpoint, type CorePorts } from '../../core/endpoint';
 import { storedIndex, type StoredIndex } from './indexStore';
 
@@ -14,12 +15,12 @@ export function searchCurrentEdition(index: StoredIndex, now: () => number): Sea
   let check: { at: number; search: Promise<Search> } | null = null;
 
   async function openCurrent(): Promise<Search> {
-    const editionId = await index.readEditionId();
+    const { editionId, listings, overview } = await index.readEdition();
     if (serving?.editionId !== editionId) {
       const vocabulary = await index.readVocabulary(editionId);
       serving = { editionId, search: openSearch(vocabulary, index.pageReader(editionId), CACHED_PAGES) };
     }
-    return serving.search;
+    return withCourses(serving.search, listings, overview.courseReady);
   }
 
   const attempt: Search = async (request) => {

@@ -4,14 +4,10 @@ import type { ListedGoal } from '@stepwell/domain/goals/suggestions';
 import { useGo } from '../../navigation/useGo';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
-import { Tag } from '../kit/Tag';
-import { COURSE_READY, spokenLine } from './goalWords';
+import { claimInWords, CourseTag } from './CourseTag';
+import { spokenLine } from './goalWords';
 import { sectorLook } from './sectorLooks';
 import { ShortList } from './ShortList';
-
-export function CourseReadyTag() {
-  return <Tag label={COURSE_READY} hue="good" icon="flash" />;
-}
 
 interface GoalListProps {
   title: string;
@@ -26,7 +22,7 @@ export function GoalList({ title, goals, first, onPick }: GoalListProps) {
   return (
     <ShortList about={title} first={first}>
       {goals.map((goal) => {
-        const { goalType, goalRef, kind, level, courseReady } = goal;
+        const { goalType, goalRef, kind, level } = goal;
         const detail = factLine(kind, level && levelName(level));
         return (
           <ListRow
@@ -34,10 +30,10 @@ export function GoalList({ title, goals, first, onPick }: GoalListProps) {
             {...sectorLook(goal.sector)}
             title={goal.title}
             detail={detail}
-            label={spokenLine(goal.title, detail, courseReady && COURSE_READY)}
+            label={spokenLine(goal.title, detail, claimInWords(goal))}
             onPress={() => (onPick ? onPick(goal) : go.to('GoalDetail', { goalType, goalRef }))}
           >
-            {courseReady && <CourseReadyTag />}
+            {goal.courseReady && <CourseTag goal={goal} />}
           </ListRow>
         );
       })}

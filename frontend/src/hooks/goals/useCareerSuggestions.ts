@@ -6,6 +6,7 @@ import {
   type ListedGoal,
 } from '@stepwell/domain/goals/suggestions';
 import { canSearch, searchCatalogue, type SearchTab } from '@stepwell/domain/search/contract';
+import { claimOf } from '../../components/goals/CourseTag';
 import { loadingFrom, type Loading } from '../../utils/loading';
 import { useCallQuery } from '../app/useCall';
 import { useProfile } from '../profile/useProfile';
@@ -32,7 +33,7 @@ export function useCareerSuggestions(): Loading<ListedGoal[]> {
   if (!jobs.data || !qualifications.data || waitingForJob)
     return loadingFrom<ListedGoal[]>([jobs, qualifications], undefined);
 
-  const pickedJob = job ? [{ ...job, kind: 'Job', courseReady: job.builtInCourse !== null }] : [];
+  const pickedJob = job ? [{ ...job, kind: 'Job', ...claimOf(job) }] : [];
   const waysIn = courseReadyFirst([...(job ? relatedGoals(job) : []), ...qualifications.data]);
   return loadingFrom(
     [jobs, qualifications],

@@ -4,6 +4,7 @@ import { essentialSkills } from '@stepwell/domain/goals/gap';
 import { useState } from 'react';
 import { CourseReadyGoals } from '../../components/goals/CourseReadyGoals';
 import { CompareButton } from '../../components/goals/detail/CompareButton';
+import { spokenCoverage } from '../../components/goals/detail/CourseCoverage';
 import { JobView } from '../../components/goals/detail/JobView';
 import { QualificationView } from '../../components/goals/detail/QualificationView';
 import { StartGoal } from '../../components/goals/detail/StartGoal';
@@ -23,12 +24,14 @@ const FRAME = {
   back: true,
 };
 
-function spokenGoal({ title, level, description, skills }: GoalDetail, notice?: string | null): string {
+function spokenGoal(goal: GoalDetail, notice?: string | null): string {
+  const { title, level, description, skills } = goal;
   const names = essentialSkills(skills).map(({ name }) => name);
   return spokenLine(
     title,
     level && describeLevel(level, ', '),
     description,
+    ...spokenCoverage(goal),
     notice,
     names.length > 0 && 'These are its skills',
     ...names,
@@ -57,7 +60,7 @@ export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail
     setParams({ goalRef });
   }
 
-  const teachable = outline !== null && goal.skills.length > 0;
+  const teachable = outline !== null && (goal.course ?? goal).skills.length > 0;
   return (
     <Screen
       {...FRAME}

@@ -15,12 +15,12 @@ import { Notice } from '../../kit/Notice';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Section } from '../../kit/Section';
 import { Tag } from '../../kit/Tag';
-import { CourseReadyTag } from '../GoalList';
-import { COURSE_READY, spokenLine } from '../goalWords';
+import { claimInWords, CourseTag } from '../CourseTag';
+import { spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
 
 function CloseJobCard({
-  job: { goalType, goalRef, title, sector, held, needed, courseReady },
+  job: { goalType, goalRef, title, sector, held, needed, ...claim },
 }: {
   job: CloseJob;
 }) {
@@ -29,14 +29,14 @@ function CloseJobCard({
   const gap = held === needed ? 'No gap' : `${needed - held} to learn`;
   return (
     <Card
-      label={spokenLine(title, detail, gap, courseReady && COURSE_READY)}
+      label={spokenLine(title, detail, gap, claimInWords(claim))}
       onPress={() => go.to('GoalDetail', { goalType, goalRef })}
     >
       <RowBody {...sectorLook(sector)} title={title} detail={detail} trailing={<Chevron />} />
       <ProgressBar label={detail} share={held / needed} hue="good" />
       <Row wrap gap="sm">
         <Tag label={gap} />
-        {courseReady && <CourseReadyTag />}
+        <CourseTag goal={claim} />
       </Row>
     </Card>
   );

@@ -9,7 +9,7 @@ import { Row, Stack } from '../../kit/Layout';
 import { Chevron } from '../../kit/ListRow';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
-import { CourseReadyTag } from '../GoalList';
+import { claimOf, CourseTag } from '../CourseTag';
 import { kindOf, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
 import { MEASURES, type Measure, type Pair } from './measures';
@@ -83,7 +83,7 @@ export function ComparisonTable({ pair }: { pair: Pair }) {
                 {kindOf(goal)}
               </Text>
             </Stack>
-            {goal.builtInCourse !== null && <CourseReadyTag />}
+            <CourseTag goal={claimOf(goal)} />
           </Card>
         ))}
       </Row>

@@ -22,7 +22,7 @@ export function CourseNotices({ goal }: { goal: GoalDetail }) {
   const needed = essentialSkills(goal.skills).length;
   const message = [
     outline.author.notice,
-    taught < needed && `It has lessons for ${taught} of the ${countOf(needed, 'skill')}.`,
+    !goal.course && taught < needed && `It has lessons for ${taught} of the ${countOf(needed, 'skill')}.`,
   ]
     .filter(Boolean)
     .join(' ');

@@ -1,4 +1,5 @@
 import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
+import { isCourseGoal } from '@stepwell/domain/courses/courseGoal';
 import { essentialSkills, lessonMinutesToClose } from '@stepwell/domain/goals/gap';
 import { useGoalCourse } from '../../../hooks/goals/useGoalCourse';
 import { useHoldings } from '../../../hooks/goals/useHoldings';
@@ -11,6 +12,8 @@ const MOST_TILES = 3;
 
 function explain(goal: GoalDetail): string {
   if (goal.goalType === 'job') return 'Stepwell helps you prepare for this job. It awards no qualifications.';
+  if (isCourseGoal(goal))
+    return 'This is not a regulated qualification. Stepwell keeps a record of what you pass.';
   const hours =
     goal.guidedHours === null
       ? 'No guided hours are listed.'
@@ -65,7 +68,7 @@ export function GoalFigures({ goal }: { goal: GoalDetail }) {
     figure: outline && holdings ? briefDuration(lessonMinutesToClose(outline, holdings)) : '…',
     label: 'Stepwell lessons',
   };
-  const taught = outline !== null && !error && goal.skills.length > 0;
+  const taught = outline !== null && !error && (goal.course ?? goal).skills.length > 0;
   const stats = taught
     ? [...catalogueStats(goal).slice(0, MOST_TILES - 1), lessonTime]
     : catalogueStats(goal);

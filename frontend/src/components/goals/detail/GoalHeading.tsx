@@ -8,7 +8,7 @@ import { IconTile } from '../../kit/IconTile';
 import { Row, Stack } from '../../kit/Layout';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
-import { CourseReadyTag } from '../GoalList';
+import { claimOf, CourseTag } from '../CourseTag';
 import { AVAILABILITY_NAMES, describeLevel, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
 import { Headline } from '../Headline';
 import { sectorLook } from '../sectorLooks';
@@ -43,7 +43,7 @@ export function GoalHeading({ goal }: { goal: GoalDetail }) {
       <Headline>{goal.title}</Headline>
       <Row wrap gap="sm">
         {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
-        {goal.builtInCourse !== null && <CourseReadyTag />}
+        <CourseTag goal={claimOf(goal)} />
         {!!warning && <Tag label={warning} hue="amber" />}
         {fundingMayApply(qualification?.funding ?? [], today).length > 0 && (
           <Tag label={FUNDING_MAY_APPLY} hue="teal" />

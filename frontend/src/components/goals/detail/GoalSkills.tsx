@@ -13,6 +13,7 @@ import { Section } from '../../kit/Section';
 import { Spinner } from '../../kit/Spinner';
 import { GoalSection } from '../GoalList';
 import { SkillChecklist } from '../skills/SkillChecklist';
+import { CourseCoverage } from './CourseCoverage';
 import { CourseNotices } from './CourseNotices';
 import { GapCard } from './GapCard';
 
@@ -48,10 +49,15 @@ function SkillDraft({ goal }: { goal: GoalDetail }) {
 /** The gap analysis, or the nearest goals where this one lists no skills. */
 export function GoalSkills({ goal }: { goal: GoalDetail }) {
   const holdings = useHoldings();
+  // A pathway follows the course, so where that is only part of the goal, both lists are shown.
+  const partCourse = goal.course?.covers === 'part' ? goal.course : null;
+  const { skills } = partCourse ?? goal;
+  const ownTitle = partCourse ? 'Skills in the qualification' : 'Skills';
   return (
     <Stack gap="lg">
       <SkillDraft goal={goal} />
-      {goal.skills.length === 0 ? (
+      {goal.course && <CourseCoverage goal={goal} course={goal.course} />}
+      {skills.length === 0 ? (
         <>
           <Notice
             kind="warning"
@@ -65,13 +71,20 @@ export function GoalSkills({ goal }: { goal: GoalDetail }) {
           {(held) => (
             <>
               <CourseNotices goal={goal} />
-              <GapCard goal={goal} gap={gapOf(goal.skills, held)} />
-              <Section
-                title={goal.goalType === 'job' ? 'Essential skills' : 'Skills'}
-                detail={describeBasis(goal)}
-              >
-                <SkillChecklist goal={goal} holdings={held} />
-              </Section>
+              <GapCard goal={goal} gap={gapOf(skills, held)} />
+              {partCourse && (
+                <Section title="Skills in the course" detail="Your pathway teaches these.">
+                  <SkillChecklist goal={partCourse} holdings={held} />
+                </Section>
+              )}
+              {goal.skills.length > 0 && (
+                <Section
+                  title={goal.goalType === 'job' ? 'Essential skills' : ownTitle}
+                  detail={describeBasis(goal)}
+                >
+                  <SkillChecklist goal={goal} holdings={held} />
+                </Section>
+              )}
             </>
           )}
         </Loadable>

@@ -1,6 +1,7 @@
 import type { QualificationDetail, QualificationVersion } from '@stepwell/domain/catalogue/detail';
 import type { Tier } from '@stepwell/domain/catalogue/goalRef';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
+import { isCourseGoal } from '@stepwell/domain/courses/courseGoal';
 import { useState } from 'react';
 import { Button } from '../../kit/Button';
 import { ListCard } from '../../kit/Card';
@@ -49,6 +50,7 @@ function describeVersion({ officialTitle, qualNumber, guidedHours, availability 
 export function AwardingBodyChoice({ goal, onSwitch }: ChoiceProps) {
   const [choosing, setChoosing] = useState(false);
   const { versions } = goal;
+  if (isCourseGoal(goal)) return null;
   return (
     <Section
       title="Awarding body"

@@ -8,8 +8,8 @@ import { Card } from '../../kit/Card';
 import { Row } from '../../kit/Layout';
 import { Chevron, RowBody } from '../../kit/ListRow';
 import { Tag } from '../../kit/Tag';
-import { CourseReadyTag } from '../GoalList';
-import { AVAILABILITY_NAMES, COURSE_READY, spokenLine } from '../goalWords';
+import { claimInWords, CourseTag } from '../CourseTag';
+import { AVAILABILITY_NAMES, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
 
 function detailOf(
@@ -35,12 +35,12 @@ export interface ResultCardProps {
 
 /** Memoised, so that a long list of results does not slow typing. */
 export const ResultCard = memo(function ResultCard({ result, terms, onOpen }: ResultCardProps) {
-  const { title, courseReady } = result;
+  const { title } = result;
   const detail = detailOf(result, terms.tab);
   const level = result.level && levelName(result.level);
   const hours = result.guidedHours ? countOf(result.guidedHours, 'guided hour') : null;
   const warning = AVAILABILITY_NAMES[result.availability];
-  const tags = spokenLine(level, hours, warning, courseReady && COURSE_READY);
+  const tags = spokenLine(level, hours, warning, claimInWords(result));
   return (
     <Card label={spokenLine(title, detail, tags)} onPress={() => onOpen(result, terms)}>
       <RowBody {...sectorLook(result.sector)} title={title} detail={detail} trailing={<Chevron />} />
@@ -49,7 +49,7 @@ export const ResultCard = memo(function ResultCard({ result, terms, onOpen }: Re
           {!!level && <Tag label={level} hue="accent" />}
           {!!hours && <Tag label={hours} />}
           {!!warning && <Tag label={warning} hue="amber" />}
-          {courseReady && <CourseReadyTag />}
+          <CourseTag goal={result} />
         </Row>
       )}
     </Card>

@@ -7,7 +7,6 @@ import { useFirstFew } from '../../../hooks/app/useFirstFew';
 import { useTickSkills } from '../../../hooks/goals/useHoldings';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
-import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
 import { SkillGroupCard } from './SkillGroupCard';
 
@@ -36,26 +35,18 @@ function SkillGroups({ skills, holdings }: { skills: GoalSkill[]; holdings: Hold
 }
 
 /** A goal's skills by group, each with a tick that is saved at once. A long list unfolds a part at a time. */
-export function SkillChecklist({ goal: { skills, basis }, holdings }: { goal: Goal; holdings: Holdings }) {
+export function SkillChecklist({
+  goal: { skills },
+  holdings,
+}: {
+  goal: Pick<Goal, 'skills'>;
+  holdings: Holdings;
+}) {
   const [withOptional, setWithOptional] = useState(false);
   const optional = skills.filter(({ essential }) => !essential);
   const essentialGroups = <SkillGroups skills={essentialSkills(skills)} holdings={holdings} />;
   if (optional.length === 0) return essentialGroups;
 
-  // Where a built-in course serves a job, the skills outside the gap are the job's own list, so they stay in view.
-  if (basis === 'course') {
-    return (
-      <Stack gap="xl">
-        {essentialGroups}
-        <Section
-          title="Further skills for this job"
-          detail={`These ${optional.length} go further than Stepwell’s course. ${OUTSIDE_GAP}`}
-        >
-          <SkillGroups skills={optional} holdings={holdings} />
-        </Section>
-      </Stack>
-    );
-  }
   return (
     <Stack gap="sm">
       {essentialGroups}

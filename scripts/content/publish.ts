@@ -1,0 +1,23 @@
+import { parseArgs } from 'node:util';
+import { countOf } from '@stepwell/domain/core/wording';
+import { connectTo, isEmulated, LOCAL_PROJECT } from '../catalogue/target';
+import { runCommand } from '../runCommand';
+import { checkContent } from './checkContent';
+import { describeFaults, type Fault } from './contentFolder';
+import { lostInProject, publishContent } from './publishContent';
+
+function refuse(faults: Fault[]): void {
+  if (faults.length > 0) throw new Error(`${describeFaults(faults)}\nNothing was published.`);
+}
+
+runCommand(async () => {
+  const { project } = parseArgs({ options: { project: { type: 'string', default: LOCAL_PROJECT } } }).values;
+  const { courses, faults } = checkContent();
+  refuse(faults);
+  const { db, name } = await connectTo(project);
+  if (!isEmulated(project)) refuse(await lostInProject(db, courses));
+  const written = await publishContent(db, courses);
+  console.log(
+    `Published ${countOf(courses.length, 'course')} to ${name}. ${countOf(written, 'part')} changed.`,
+  );
+});
