@@ -1,0 +1,38 @@
+import { COST_BANDS } from '../careers/framework';
+import { sumBy } from '../core/numbers';
+import type { Milestone, RouteContext, TimedStep } from './route';
+import { roughPounds } from './words';
+
+/** What a step costs someone who holds `level` when they reach it. */
+export function priceOf(step: TimedStep, level: number, { framework }: RouteContext): Milestone['price'] {
+  const cost = step.cost ? framework.funding.costs[step.cost] : undefined;
+  if (!cost) return null;
+  const exception = cost.unless.find(
+    ({ upToAge = Infinity, belowLevel = Infinity, fromLevel = 0 }) =>
+      step.ageAtStart <= upToAge && level < belowLevel && level >= fromLevel,
+  );
+  const { band, label, text } = exception ?? cost;
+  return { band, label: step.fee ? `About ${roughPounds(step.fee)}` : label, text, link: cost.link ?? null };
+}
+
+export function whyUnfunded({ standard, level, ageAtStart }: TimedStep, context: RouteContext): string | null {
+  if (!standard) return null;
+  const rule = context.framework.funding.unfunded.find(
+    (cut) =>
+      cut.from <= context.today &&
+      (cut.standards.includes(standard) || cut.level === level) &&
+      ageAtStart >= (cut.fromAge ?? 0),
+  );
+  return rule?.text ?? null;
+}
+
+/** The dearest cost that has no figure, and the sum of those that have one. */
+export function costInWords(remaining: Milestone[]): string {
+  const fees = sumBy(remaining, ({ fee }) => fee ?? 0);
+  const [dearest] = remaining
+    .flatMap(({ price, fee }) => (price && !fee && price.band !== 'free' ? [price] : []))
+    .reverse()
+    .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
+  if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';
+  return fees > 0 ? `${dearest.label}, plus about ${roughPounds(fees)}` : dearest.label;
+}
