@@ -83,5 +83,5 @@ unfunded:
     fromAge: 22
     text: Since January 2026, the government does not fund level 7 apprenticeships for most people over 21. An employer would have to pay.
   - from: 2026-09-01
-    standards: [ST0007, ST0148, ST0170, ST0192, ST0272, ST0330, ST0384, ST0385, ST0386, ST0556, ST0708, ST0809, ST0843, ST0945, ST1016, ST1380]
+    standards: [ST0007, ST0170, ST0192, ST0272, ST0330, ST0384, ST0385, ST0386, ST0556, ST0708, ST0809, ST0843, ST0945, ST1016, ST1379, ST1380]
     text: The government began to withdraw funding for this apprenticeship in September 2026. An employer may have to pay.

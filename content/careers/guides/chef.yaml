@@ -16,7 +16,7 @@ hours: 40 to 45
 conditions: [active, noisy, fast, team, messy, shifts, uniform]
 interests: { making: 6, solving: 2, creating: 4, helping: 2, leading: 4, sorting: 4 }
 skills: [cook, prepare-ingredients, knife-skills, follow-recipes, present-food, bake, food-hygiene, allergens, store-food, plan-menus, control-stock, work-at-pace, teamwork]
-leadsTo: [head-chef, catering-manager, restaurant-manager, baker, food-technologist, team-leader]
+leadsTo: [head-chef, catering-manager, restaurant-manager, baker, food-technologist]
 usual: [food-hygiene-certificate]
 ways:
   - kind: apprenticeship

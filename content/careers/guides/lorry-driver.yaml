@@ -15,7 +15,7 @@ hours: 38 to 52
 conditions: [alone, routine, travel, away, shifts, nights, lifting]
 interests: { making: 7, solving: 2, creating: 1, helping: 1, leading: 2, sorting: 5 }
 skills: [drive-large, drive-safely, vehicle-checks, drivers-hours, plan-routes, secure-loads, road-rules, delivery-paperwork, lift-safely, stay-alert, work-alone, manage-time]
-leadsTo: [bus-driver, transport-planner, transport-manager, driving-instructor, plant-operator, team-leader]
+leadsTo: [bus-driver, transport-planner, transport-manager, driving-instructor, plant-operator]
 prepare: [manual-handling]
 age: { law: 18 }
 law: [hgv-licence, driver-cpc]

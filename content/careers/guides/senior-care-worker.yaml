@@ -3,7 +3,8 @@ names: [Senior carer, Lead adult care worker, Senior care assistant, Care team l
 field: care
 icon: heart
 soc: 6136
-pay: 0
+pay: 29381
+inDemand: true
 checked: 2027-01
 about: You care for adults and lead the other care workers on your shift.
 day:
@@ -23,7 +24,7 @@ ways:
   - kind: workingUp
     from: { job: adult-care-worker, months: 12 }
     steps:
-      - { paidTraining: Gain the level 3 Diploma in Adult Care at work, level: 3, months: 15 }
+      - { paidTraining: Gain the level 3 Diploma in Adult Care at work, number: 610/1372/9, level: 3, months: 15 }
   - kind: apprenticeship
     from: { job: adult-care-worker, months: 12 }
     steps:

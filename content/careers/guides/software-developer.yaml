@@ -16,7 +16,7 @@ hours: 37 to 40
 conditions: [desk, quiet, home, team, alone]
 interests: { making: 3, solving: 7, creating: 3, helping: 1, leading: 2, sorting: 5 }
 skills: [write-code, debug, test-software, version-control, design-software, databases, user-needs, secure-systems, agile, solve-problems, technical-writing, keep-learning, teamwork]
-leadsTo: [devops-engineer, data-engineer, systems-architect, it-manager, team-leader]
+leadsTo: [devops-engineer, data-engineer, systems-architect, it-manager]
 prepare: [digital-skills]
 ways:
   - kind: university

@@ -16,7 +16,7 @@ hours: 37 to 45
 conditions: [desk, quiet, varied, public, fast, home]
 interests: { making: 1, solving: 5, creating: 3, helping: 4, leading: 6, sorting: 5 }
 skills: [legal-advice, legal-research, legal-documents, manage-cases, present-case, interview-people, negotiate, weigh-evidence, read-complex, write-clearly, confidentiality, client-relationships, manage-time]
-leadsTo: [barrister, company-secretary, compliance-officer, university-lecturer, team-leader]
+leadsTo: [barrister, company-secretary, compliance-officer, university-lecturer]
 prepare: [data-protection]
 law:
   - { exam: Solicitors Qualifying Examination (SQE), id: sqe, months: 12, fee: 5000, detail: Two sets of exams. A preparation course costs extra. Some firms pay for both., link: https://sqe.sra.org.uk }

@@ -14,7 +14,7 @@ import {
 import { CONDITIONS, FIELDS, INTERESTS, JOB_ICONS, keyOf } from './vocabulary';
 
 /** A step that is particular to one job. What it leaves out comes from its type. */
-const ownStepSchema = stepFactsSchema.partial().extend({
+export const ownStepSchema = stepFactsSchema.partial().extend({
   type: stepTypeSchema,
   title: stepFactsSchema.shape.title,
   /** Lets the guide name the step elsewhere, and keeps learners' ticks when its title changes. */
@@ -68,7 +68,7 @@ export const guideSchema = z.strictObject({
   interests: z.record(z.enum(INTERESTS), z.number().int().min(1).max(7)),
   /** Shared skills, the most important first. */
   skills: z.array(slugSchema).min(10).max(16),
-  leadsTo: z.array(slugSchema).min(1).max(8),
+  leadsTo: z.array(slugSchema).max(8),
   /** The built-in course that teaches the job's own skills. */
   taughtBy: z.array(slugSchema).default([]),
   /** Shared milestones that help, but that nobody requires. */

@@ -30,7 +30,8 @@ export function whyUnfunded({ standard, level, ageAtStart }: TimedStep, context:
 export function costInWords(remaining: Milestone[]): string {
   const fees = sumBy(remaining, ({ fee }) => fee ?? 0);
   const [dearest] = remaining
-    .flatMap(({ price, fee }) => (price && !fee && price.band !== 'free' ? [price] : []))
+    // That a course is free is worth saying. That an application is free is not.
+.flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
     .reverse()
     .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
   if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';
