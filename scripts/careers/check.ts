@@ -17,8 +17,21 @@ import { guideFile } from './readGuide';
 /** Each way's length for a 19-year-old with no qualifications, so that a writer can see one that is untrue. */
 function describeLengths(guide: Guide, careers: Careers): string {
   const today = localDateOf(new Date());
-  const start = startingPointSchema.parse({ statedOn: today, age: '19-20', english: 'none', maths: 'none', highest: 'none' });
-  const { routes } = planRoutes(guide, { ...careers, start, today, courses: new Set(), marks: {}, pastJobs: [] });
+  const start = startingPointSchema.parse({
+    statedOn: today,
+    age: '19-20',
+    english: 'none',
+    maths: 'none',
+    highest: 'none',
+  });
+  const { routes } = planRoutes(guide, {
+    ...careers,
+    start,
+    today,
+    courses: new Set(),
+    marks: {},
+    pastJobs: [],
+  });
   return `${guide.id}: ${factLine(...routes.map(({ wayId, months }) => `${wayId} ${lengthInWords(months)}`))}`;
 }
 
@@ -28,7 +41,9 @@ async function differencesFrom(folder: string, write: boolean) {
   if (write) {
     const named = new Set(numbersNamed(careers.guides, careers.framework).map(({ number }) => number));
     published.qualifications
-      .filter(({ qualNumber, availability }) => named.has(qualNumber) && availability === 'open')
+      .filter(
+        ({ qualNumber, availability }) => qualNumber && named.has(qualNumber) && availability === 'open',
+      )
       .forEach(writeNamedQualification);
   }
   return comparePublished(careers, published);
@@ -43,7 +58,8 @@ runCommand(async () => {
   const chosen = positionals.map((name) => guideFile(basename(name, '.yaml')));
   const missing = chosen.find((file) => !openContentFolder().has(file));
   if (missing) throw new Error(`There is no guide at content/${missing}.`);
-  const isChosen = (file: string) => chosen.length === 0 || chosen.includes(file) || !file.includes('/guides/');
+  const isChosen = (file: string) =>
+    chosen.length === 0 || chosen.includes(file) || !file.includes('/guides/');
 
   const differences = values.from ? await differencesFrom(values.from, values.write) : [];
   const { careers, faults } = readCareers();
@@ -54,6 +70,7 @@ runCommand(async () => {
   if (chosen.length > 0) for (const guide of guides) console.log(describeLengths(guide, careers));
   const unlinked = new Set(guides.flatMap(({ leadsTo }) => leadsTo));
   for (const { id } of careers.guides) unlinked.delete(id);
-  if (unlinked.size > 0) console.log(`Left out of leadsTo, as they have no guide: ${[...unlinked].join(', ')}.`);
+  if (unlinked.size > 0)
+    console.log(`Left out of leadsTo, as they have no guide: ${[...unlinked].join(', ')}.`);
   console.log(`No faults in ${countOf(guides.length, 'guide')}.`);
 });

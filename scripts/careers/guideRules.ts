@@ -17,7 +17,8 @@ const MUST_STATE: Partial<Record<OwnStep['type'], (keyof OwnStep)[]>> = {
   licence: ['link'],
 };
 
-const repeated = (ids: string[]) => [...groupBy(ids, (id) => id).values()].flatMap(([, again]) => again ?? []);
+const repeated = (ids: string[]) =>
+  [...groupBy(ids, (id) => id).values()].flatMap(([, again]) => again ?? []);
 
 function checkLists({ fault }: ContentFile, guide: Guide, { skills, framework }: Careers): void {
   for (const field of ['skills', 'conditions', 'leadsTo'] as const) {
@@ -25,37 +26,47 @@ function checkLists({ fault }: ContentFile, guide: Guide, { skills, framework }:
   }
   for (const id of guide.skills) if (!skills.has(id)) fault('skills', `There is no shared skill "${id}".`);
   for (const id of guide.prepare) {
-    if (framework.milestones[id]?.kind !== 'preparation') fault('prepare', `"${id}" is not a preparation milestone.`);
+    if (framework.milestones[id]?.kind !== 'preparation')
+      fault('prepare', `"${id}" is not a preparation milestone.`);
   }
   for (const pair of OPPOSITE_CONDITIONS) {
-    if (pair.every((condition) => guide.conditions.includes(condition))) fault('conditions', `Choose ${pair.join(' or ')}.`);
+    if (pair.every((condition) => guide.conditions.includes(condition)))
+      fault('conditions', `Choose ${pair.join(' or ')}.`);
   }
   if (guide.leadsTo.includes(guide.id)) fault('leadsTo', 'It names itself.');
 }
 
 function checkSteps({ fault }: ContentFile, guide: Guide, { framework }: Careers): void {
-  const ownNeeds = [...guide.law, ...guide.usual].flatMap((need) => (typeof need === 'string' ? [] : (need.id ?? [])));
+  const ownNeeds = [...guide.law, ...guide.usual].flatMap((need) =>
+    typeof need === 'string' ? [] : (need.id ?? []),
+  );
   for (const { field, step } of stepsNamedBy(guide)) {
     for (const ref of typeof step === 'string' ? [step] : (step.includes ?? [])) {
-      if (!framework.milestones[ref] && !ownNeeds.includes(ref)) fault(field, `There is no milestone "${ref}".`);
+      if (!framework.milestones[ref] && !ownNeeds.includes(ref))
+        fault(field, `There is no milestone "${ref}".`);
     }
   }
   for (const { field, step } of ownStepsOf(guide)) {
-    for (const name of MUST_STATE[step.type] ?? []) if (step[name] === undefined) fault(field, `State its ${name}.`);
-    if (step.cost && !framework.funding.costs[step.cost]) fault(`${field}.cost`, `There is no cost "${step.cost}".`);
+    for (const name of MUST_STATE[step.type] ?? [])
+      if (step[name] === undefined) fault(field, `State its ${name}.`);
+    if (step.cost && !framework.funding.costs[step.cost])
+      fault(`${field}.cost`, `There is no cost "${step.cost}".`);
   }
 }
 
 function checkWays({ fault }: ContentFile, guide: Guide, { guides, framework }: Careers): void {
-  for (const id of repeated(guide.ways.map(wayIdOf))) fault('ways', `Two ways are "${id}". Give one an id and a name.`);
+  for (const id of repeated(guide.ways.map(wayIdOf)))
+    fault('ways', `Two ways are "${id}". Give one an id and a name.`);
   if (guide.ways.every(({ kind, uncommon }) => uncommon || framework.wayKinds[kind].upToAge)) {
     fault('ways', 'Give a usual way in that is open to adults.');
   }
   for (const [place, { id, name, from }] of guide.ways.entries()) {
     if (id && !name) fault(`ways[${place + 1}]`, 'A way with its own id needs a name.');
-    if (from && !guides.some((other) => other.id === from.job)) fault(`ways[${place + 1}].from`, `There is no guide "${from.job}".`);
+    if (from && !guides.some((other) => other.id === from.job))
+      fault(`ways[${place + 1}].from`, `There is no guide "${from.job}".`);
   }
-  if (guidesBefore(guide, guides).includes(guide)) fault('ways', 'The jobs that come first lead back to this one.');
+  if (guidesBefore(guide, guides).includes(guide))
+    fault('ways', 'The jobs that come first lead back to this one.');
 }
 
 /** A name belongs to one guide, so that a search for it has one answer. */
@@ -71,7 +82,8 @@ function checkNames(folder: ContentFolder, guides: Guide[]): void {
 
 export function checkGuides(folder: ContentFolder, careers: Careers): void {
   for (const guide of careers.guides) {
-    for (const rule of [checkLists, checkSteps, checkWays]) rule(folder.open(guideFile(guide.id)), guide, careers);
+    for (const rule of [checkLists, checkSteps, checkWays])
+      rule(folder.open(guideFile(guide.id)), guide, careers);
   }
   checkNames(folder, careers.guides);
 }

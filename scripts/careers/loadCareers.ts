@@ -11,14 +11,27 @@ export function readCareers(root?: string): { careers: Careers; faults: Fault[] 
   const folder = openContentFolder(root);
   const framework = readFramework(folder);
   if (!framework) throw new Error(describeFaults(folder.faults));
-  const guides = folder.namesIn('careers/guides').sort().flatMap((id) => readGuide(folder, id) ?? []);
-  const careers = { framework, guides, skills: readSkills(folder), qualifications: readNamedQualifications(folder) };
+  const guides = folder
+    .namesIn('careers/guides')
+    .sort()
+    .flatMap((id) => readGuide(folder, id) ?? []);
+  const careers = {
+    framework,
+    guides,
+    skills: readSkills(folder),
+    qualifications: readNamedQualifications(folder),
+  };
 
   checkGuides(folder, careers);
   const held = new Set(careers.qualifications.map(({ number }) => number));
   for (const { file, field, number } of numbersNamed(guides, framework)) {
     if (held.has(number)) continue;
-    folder.open(file).fault(`${field}.number`, `${number} has no file in careers/qualifications. Check with --from and --write.`);
+    folder
+      .open(file)
+      .fault(
+        `${field}.number`,
+        `${number} has no file in careers/qualifications. Check with --from and --write.`,
+      );
   }
   return { careers, faults: folder.faults };
 }
@@ -28,5 +41,8 @@ export function loadCareers(): Careers {
   const { careers, faults } = readCareers();
   if (faults.length > 0) throw new Error(describeFaults(faults));
   const ids = new Set(careers.guides.map(({ id }) => id));
-  return { ...careers, guides: careers.guides.map((guide) => ({ ...guide, leadsTo: guide.leadsTo.filter((id) => ids.has(id)) })) };
+  return {
+    ...careers,
+    guides: careers.guides.map((guide) => ({ ...guide, leadsTo: guide.leadsTo.filter((id) => ids.has(id)) })),
+  };
 }

@@ -32,13 +32,20 @@ export function readNamedQualifications(folder: ContentFolder): NamedQualificati
 export function writeNamedQualification(from: Qualification): void {
   const { qualNumber: number, officialTitle: title, awardingBody: body, level, sector } = from;
   mkdirSync(join(CONTENT_FOLDER, FOLDER), { recursive: true });
-  writeFileSync(join(CONTENT_FOLDER, FOLDER, `${from.goalRef}.yaml`), stringify({ number, title, body, level, sector }, { lineWidth: 0 }));
+  writeFileSync(
+    join(CONTENT_FOLDER, FOLDER, `${from.goalRef}.yaml`),
+    stringify({ number, title, body, level, sector }, { lineWidth: 0 }),
+  );
 }
 
 /** Each place where a guide or a shared milestone gives a qualification number. */
 export function numbersNamed(guides: Guide[], framework: Framework) {
   return [
-    ...Object.entries(framework.milestones).map(([field, step]) => ({ file: 'careers/milestones', field, step })),
+    ...Object.entries(framework.milestones).map(([field, step]) => ({
+      file: 'careers/milestones',
+      field,
+      step,
+    })),
     ...guides.flatMap((guide) => ownStepsOf(guide).map((own) => ({ file: guideFile(guide.id), ...own }))),
   ].flatMap(({ step: { number, level }, ...place }) => (number ? [{ ...place, number, level }] : []));
 }

@@ -9,7 +9,7 @@ import type { Careers } from './careers';
 import { numbersNamed } from './namedQualifications';
 import { guideFile, ownStepsOf } from './readGuide';
 
-interface Published extends Pick<Sources, 'qualifications' | 'pay' | 'demand'> {
+interface Published extends Required<Pick<Sources, 'qualifications' | 'pay' | 'demand'>> {
   socCodes: Set<string>;
   standards: Pick<Standard, 'referenceNumber' | 'level' | 'typicalDuration'>[];
 }
@@ -30,11 +30,14 @@ export async function readPublished(folder: string): Promise<Published> {
 function labourMarket({ soc, pay, inDemand }: Guide, published: Published): Difference[] {
   if (!published.socCodes.has(soc)) return [['soc', `${soc} is not a SOC 2020 code.`]];
   const differences: Difference[] = [];
-  const [nearest] = published.pay.filter((row) => soc.startsWith(row.soc)).sort((a, b) => b.soc.length - a.soc.length);
+  const [nearest] = published.pay
+    .filter((row) => soc.startsWith(row.soc))
+    .sort((a, b) => b.soc.length - a.soc.length);
   // The careers service's ranges are not in the published files.
   const stated = typeof pay === 'number' ? `${pay}` : 'group' in pay && `{ group: ${pay.group} }`;
   const actual = nearest && (nearest.soc === soc ? `${nearest.median}` : `{ group: ${nearest.median} }`);
-  if (stated && stated !== actual) differences.push(['pay', `The published figure is ${actual ?? 'missing'}.`]);
+  if (stated && stated !== actual)
+    differences.push(['pay', `The published figure is ${actual ?? 'missing'}.`]);
 
   const wanted = published.demand.some((row) => row.soc === soc && row.level !== 'notHigh');
   if (wanted !== inDemand) differences.push(['inDemand', `The published list makes this ${wanted}.`]);
@@ -63,7 +66,11 @@ export function comparePublished({ guides, framework }: Careers, published: Publ
     return level && !row.level.split('/').includes(String(level)) ? fault(`is at level ${row.level}`) : [];
   });
   const facts = guides.flatMap((guide) =>
-    [...labourMarket(guide, published), ...standards(guide, published)].map(([field, message]) => ({ file: guideFile(guide.id), field, message })),
+    [...labourMarket(guide, published), ...standards(guide, published)].map(([field, message]) => ({
+      file: guideFile(guide.id),
+      field,
+      message,
+    })),
   );
   return [...numbers, ...facts];
 }

@@ -1,4 +1,10 @@
-import { frameworkSchema, fundingSchema, milestonesSchema, waysSchema, type Framework } from '@stepwell/domain/careers/framework';
+import {
+  frameworkSchema,
+  fundingSchema,
+  milestonesSchema,
+  waysSchema,
+  type Framework,
+} from '@stepwell/domain/careers/framework';
 import type { ContentFolder } from '../content/contentFolder';
 
 /** Null if one of its files cannot be used. */
@@ -10,10 +16,18 @@ export function readFramework(folder: ContentFolder): Framework | null {
 
   const written = folder.namesIn('careers/milestones').flatMap((name) => {
     const file = folder.open(`careers/milestones/${name}.yaml`);
-    return Object.entries(file.check(milestonesSchema, file.read()) ?? {}).map(([id, milestone]) => ({ file, id, milestone }));
+    return Object.entries(file.check(milestonesSchema, file.read()) ?? {}).map(([id, milestone]) => ({
+      file,
+      id,
+      milestone,
+    }));
   });
   const milestones = Object.fromEntries(written.map(({ id, milestone }) => [id, milestone]));
-  const types = Object.entries(ways.stepTypes).map(([type, milestone]) => ({ file: waysFile, id: `stepTypes.${type}`, milestone }));
+  const types = Object.entries(ways.stepTypes).map(([type, milestone]) => ({
+    file: waysFile,
+    id: `stepTypes.${type}`,
+    milestone,
+  }));
 
   for (const { file, id, milestone } of written) {
     if (milestones[id] !== milestone) file.fault(id, 'Another milestone has this id.');

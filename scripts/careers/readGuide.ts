@@ -1,5 +1,11 @@
 import { stepTypeSchema } from '@stepwell/domain/careers/framework';
-import { guideSchema, ownStepSchema, type Guide, type OwnStep, type StepRef } from '@stepwell/domain/careers/guide';
+import {
+  guideSchema,
+  ownStepSchema,
+  type Guide,
+  type OwnStep,
+  type StepRef,
+} from '@stepwell/domain/careers/guide';
 import type { ContentFolder } from '../content/contentFolder';
 
 export const guideFile = (id: string) => `careers/guides/${id}.yaml`;
@@ -20,14 +26,24 @@ export function readGuide(folder: ContentFolder, id: string): Guide | null {
     });
   }
   const ways = Array.isArray(written.ways)
-    ? written.ways.map((way: { steps?: unknown } | null, place) => ({ ...way, steps: expand(way?.steps, `ways[${place + 1}].steps`) }))
+    ? written.ways.map((way: { steps?: unknown } | null, place) => ({
+        ...way,
+        steps: expand(way?.steps, `ways[${place + 1}].steps`),
+      }))
     : written.ways;
-  return file.check(guideSchema, { ...written, id, ways, law: expand(written.law, 'law'), usual: expand(written.usual, 'usual') });
+  return file.check(guideSchema, {
+    ...written,
+    id,
+    ways,
+    law: expand(written.law, 'law'),
+    usual: expand(written.usual, 'usual'),
+  });
 }
 
 /** Every step that a guide names, with where it names it. */
 export function stepsNamedBy(guide: Guide): { field: string; step: StepRef }[] {
-  const at = (field: string, steps: StepRef[]) => steps.map((step, place) => ({ field: `${field}[${place + 1}]`, step }));
+  const at = (field: string, steps: StepRef[]) =>
+    steps.map((step, place) => ({ field: `${field}[${place + 1}]`, step }));
   return [
     ...at('law', guide.law),
     ...at('usual', guide.usual),
@@ -36,5 +52,7 @@ export function stepsNamedBy(guide: Guide): { field: string; step: StepRef }[] {
 }
 
 export function ownStepsOf(guide: Guide): { field: string; step: OwnStep }[] {
-  return stepsNamedBy(guide).flatMap(({ field, step }) => (typeof step === 'string' ? [] : [{ field, step }]));
+  return stepsNamedBy(guide).flatMap(({ field, step }) =>
+    typeof step === 'string' ? [] : [{ field, step }],
+  );
 }

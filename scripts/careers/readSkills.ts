@@ -9,7 +9,9 @@ const groupsSchema = z.record(z.string(), z.record(z.string(), z.string()));
 export function readSkills(folder: ContentFolder): Map<string, SharedSkill> {
   const skills = new Map<string, SharedSkill>();
   const names = new Set<string>();
-  const files = folder.namesIn('skills').sort((a, b) => Number(b === TRANSFERABLE) - Number(a === TRANSFERABLE));
+  const files = folder
+    .namesIn('skills')
+    .sort((a, b) => Number(b === TRANSFERABLE) - Number(a === TRANSFERABLE));
   for (const fileName of files) {
     const file = folder.open(`skills/${fileName}.yaml`);
     for (const [group, lines] of Object.entries(file.check(groupsSchema, file.read() ?? {}) ?? {})) {

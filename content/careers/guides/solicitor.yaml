@@ -31,7 +31,8 @@ ways:
     note: Your degree can be in any subject.
     steps: [{ postgraduate: Law conversion course, months: 9 }, sqe, *legal-work]
   - kind: apprenticeship
-    note: Firms usually ask for three good A levels.
+    note: There are few places. Firms usually ask for three good A levels.
+    uncommon: true
     entry: { english: gcse, maths: gcse, level: 3 }
     steps:
       - { apprenticeship: Solicitor, standard: ST0246, level: 7, months: 72, includes: [sqe] }

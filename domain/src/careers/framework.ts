@@ -1,14 +1,18 @@
 import { z } from 'zod';
 import { localDateSchema } from '../core/dates';
 
-export const slugSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use small letters, digits and hyphens.');
+export const slugSchema = z
+  .string()
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use small letters, digits and hyphens.');
 export const sentenceSchema = z.string().min(1).max(220);
 export const monthsSchema = z.number().min(0).max(144);
 export const linkSchema = z.string().regex(/^https:\/\/\S+$/, 'Give a whole https address.');
 export const ageSchema = z.number().int().min(16).max(70);
 export const checkedSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Write a month, such as 2027-01.');
 export const standardCodeSchema = z.string().regex(/^ST\d{4}$/, 'Write a code such as ST0152.');
-export const qualNumberSchema = z.string().regex(/^\d{3}\/\d{4}\/[\dX]$/, 'Write a number such as 601/4608/4.');
+export const qualNumberSchema = z
+  .string()
+  .regex(/^\d{3}\/\d{4}\/[\dX]$/, 'Write a number such as 601/4608/4.');
 
 export const wayKindSchema = z.enum([
   'apprenticeship',
@@ -87,7 +91,10 @@ export type Price = z.infer<typeof priceSchema>;
 
 export const fundingSchema = z.strictObject({
   checked: checkedSchema,
-  pay: z.record(z.enum(['median', 'group', 'range']), z.strictObject({ label: z.string(), source: z.string() })),
+  pay: z.record(
+    z.enum(['median', 'group', 'range']),
+    z.strictObject({ label: z.string(), source: z.string() }),
+  ),
   costs: z.record(
     slugSchema,
     priceSchema.extend({

@@ -15,7 +15,10 @@ export function priceOf(step: TimedStep, level: number, { framework }: RouteCont
   return { band, label: step.fee ? `About ${roughPounds(step.fee)}` : label, text, link: cost.link ?? null };
 }
 
-export function whyUnfunded({ standard, level, ageAtStart }: TimedStep, context: RouteContext): string | null {
+export function whyUnfunded(
+  { standard, level, ageAtStart }: TimedStep,
+  context: RouteContext,
+): string | null {
   if (!standard) return null;
   const rule = context.framework.funding.unfunded.find(
     (cut) =>
@@ -31,7 +34,7 @@ export function costInWords(remaining: Milestone[]): string {
   const fees = sumBy(remaining, ({ fee }) => fee ?? 0);
   const [dearest] = remaining
     // That a course is free is worth saying. That an application is free is not.
-.flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
+    .flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
     .reverse()
     .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
   if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';

@@ -26,7 +26,9 @@ function approaches({ way: { from } }: Leg, context: RouteContext): Leg[][] {
     way.steps.every((ref) => resolveStep(ref, guide, framework).time !== 'unpaid'),
   );
   const canEarn = start.needsToEarn && earning.some(({ way }) => way.kind !== 'graduate');
-  const runs = (canEarn ? earning : usual).flatMap((leg) => approaches(leg, context).map((run) => [...run, leg]));
+  const runs = (canEarn ? earning : usual).flatMap((leg) =>
+    approaches(leg, context).map((run) => [...run, leg]),
+  );
   return pastJobs.includes(from.job) ? [[], ...runs] : runs;
 }
 

@@ -11,7 +11,11 @@ export function guideNamed(id: string, { guides }: RouteContext) {
 
 function preparation({ guide }: Leg, { framework }: RouteContext): Step[] {
   const resolve = (id: string) => resolveStep(id, guide, framework);
-  const skills = { ...resolve(framework.everyRoute.skills), id: `${guide.id}_skills`, taughtBy: guide.taughtBy };
+  const skills = {
+    ...resolve(framework.everyRoute.skills),
+    id: `${guide.id}_skills`,
+    taughtBy: guide.taughtBy,
+  };
   return [skills, ...guide.prepare.map(resolve), resolve(framework.everyRoute.prepare)];
 }
 
@@ -20,7 +24,11 @@ function experience({ way: { from } }: Leg, context: RouteContext): Step[] {
   const earlier = guideNamed(from.job, context);
   const { months } = from;
   const title = `Gain experience: ${earlier.title}`;
-  const step = resolveStep({ type: 'work', id: `experience-${months}`, title, months }, earlier, context.framework);
+  const step = resolveStep(
+    { type: 'work', id: `experience-${months}`, title, months },
+    earlier,
+    context.framework,
+  );
   return [{ ...step, after: [], age: youngestFor(earlier) }];
 }
 
@@ -53,7 +61,14 @@ export function sequence(earlier: Leg[], goal: Leg, context: RouteContext): Lear
   }
 
   const { id, title, about } = goal.guide;
-  const job = landmark({ id: `${id}_job`, kind: 'job', title, detail: about, months: 0, age: youngestFor(goal.guide) });
+  const job = landmark({
+    id: `${id}_job`,
+    kind: 'job',
+    title,
+    detail: about,
+    months: 0,
+    age: youngestFor(goal.guide),
+  });
   const once = [...groupBy(steps, (step) => step.id).values()].map(([first]) => first);
   return withImplied([...once, forLearner(job, context)]);
 }

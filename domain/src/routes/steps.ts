@@ -60,7 +60,9 @@ export function withLeadIns(step: Step, guide: Guide, framework: Framework): Ste
     .flatMap(({ after }) => after.map((ref) => resolveStep(ref, guide, framework)))
     .filter(({ id }) => !step.includes.some((included) => included.id === id))
     // Nobody is sent to ask for work that they are too young to take.
-    .map((leadIn) => (leadIn.kind === 'application' && step.time === 'paid' ? { ...leadIn, age: step.age } : leadIn));
+    .map((leadIn) =>
+      leadIn.kind === 'application' && step.time === 'paid' ? { ...leadIn, age: step.age } : leadIn,
+    );
   return [
     ...leadIns
       .sort((a, b) => Number(a.kind === 'application') - Number(b.kind === 'application'))
@@ -91,7 +93,9 @@ export function stepsOfWay(way: Way, guide: Guide, framework: Framework): Step[]
   const expand = (step: Step) => withLeadIns(step, guide, framework);
   const stated = statedSteps(way, guide, framework);
   const included = new Set(stated.flatMap(({ includes }) => includes.map(({ id }) => id)));
-  const needs = [...guide.law, ...guide.usual].map(resolve).filter(({ id }) => !stated.some((step) => step.id === id));
+  const needs = [...guide.law, ...guide.usual]
+    .map(resolve)
+    .filter(({ id }) => !stated.some((step) => step.id === id));
 
   const lastFullTime = stated.filter(({ time }) => time !== 'spare').at(-1);
   const hasTheJob = (lastFullTime && isInTheJob(lastFullTime)) || stated.at(-1)?.kind === 'application';

@@ -5,8 +5,15 @@ import { landmark } from './steps';
 
 function waitUntil(age: number, months: number, context: RouteContext): LearnerStep {
   const detail = `You need to be ${age} for the next step. Your birthday may come sooner than we have allowed.`;
-  return forLearner(landmark({ id: `age-${age}`, kind: 'wait', title: `Turn ${age}`, detail, months }), context);
+  return forLearner(
+    landmark({ id: `age-${age}`, kind: 'wait', title: `Turn ${age}`, detail, months }),
+    context,
+  );
 }
+
+/** Preparation, and confirming what you hold, go on beside everything else. */
+const holdsNothingUp = ({ kind, alongside }: LearnerStep) =>
+  kind === 'preparation' || (kind === 'check' && alongside);
 
 /** Dates each step, and adds a wait wherever the learner would be too young for the next one. */
 export function timeline(steps: LearnerStep[], context: RouteContext): TimedStep[] {
@@ -16,7 +23,7 @@ export function timeline(steps: LearnerStep[], context: RouteContext): TimedStep
   let byMonth = 0;
 
   const add = (step: LearnerStep, start: number) => {
-    const end = step.doneBy || step.kind === 'preparation' ? 0 : start + step.months;
+    const end = step.doneBy || holdsNothingUp(step) ? 0 : start + step.months;
     ends.set(step.id, end);
     byMonth = Math.max(byMonth, end);
     timed.push({ ...step, byMonth, ageAtStart: Math.floor((ageToday + start) / 12) });

@@ -10,11 +10,15 @@ import { CONTENT_FOLDER, describeFaults } from '../../content/contentFolder';
 import { careers, guideTo } from './learners';
 
 const copy = mkdtempSync(join(tmpdir(), 'careers-'));
-for (const name of ['careers', 'skills']) cpSync(join(CONTENT_FOLDER, name), join(copy, name), { recursive: true });
+for (const name of ['careers', 'skills'])
+  cpSync(join(CONTENT_FOLDER, name), join(copy, name), { recursive: true });
 afterAll(() => rmSync(copy, { recursive: true }));
 
 test('everything that a guide names resolves, and a stored guide reads back the same', () => {
-  const { careers: { guides }, faults } = readCareers();
+  const {
+    careers: { guides },
+    faults,
+  } = readCareers();
   expect(describeFaults(faults)).toBe('');
   expect(guideSchema.array().parse(JSON.parse(JSON.stringify(guides)))).toStrictEqual(guides);
 });
@@ -27,7 +31,11 @@ test.each([
   ['610/3899/4', '999/9999/9', 'ways[2].steps[1].number: 999/9999/9 has no file'],
   ['Sparky', 'Nurse', 'names: "Nurse" is also a name in nurse.yaml.'],
   ['kind: tLevel', 'kind: college', 'ways: Two ways are "college".'],
-  ['kind: tLevel', 'kind: tLevel\n    from: { job: electrician, months: 6 }', 'ways: The jobs that come first lead back'],
+  [
+    'kind: tLevel',
+    'kind: tLevel\n    from: { job: electrician, months: 6 }',
+    'ways: The jobs that come first lead back',
+  ],
 ])('a fault names its file and field: %s as %s', (right, wrong, fault) => {
   const file = 'careers/guides/electrician.yaml';
   writeFileSync(join(copy, file), readFileSync(join(CONTENT_FOLDER, file), 'utf8').replace(right, wrong));
@@ -37,7 +45,11 @@ test.each([
 test('what the publishers have changed or withdrawn is reported', () => {
   const guide = guideTo('electrician');
   const register = (closed) =>
-    careers.qualifications.map(({ number, level }) => ({ qualNumber: number, level, availability: number === closed ? 'withdrawn' : 'open' }));
+    careers.qualifications.map(({ number, level }) => ({
+      qualNumber: number,
+      level,
+      availability: number === closed ? 'withdrawn' : 'open',
+    }));
   const same = {
     socCodes: new Set([guide.soc]),
     qualifications: register(null),
@@ -45,11 +57,19 @@ test('what the publishers have changed or withdrawn is reported', () => {
     demand: [{ soc: guide.soc, level: 'elevated' }],
     standards: [{ referenceNumber: 'ST0152', level: '3', typicalDuration: 54 }],
   };
-  const reported = (changes) => comparePublished({ ...careers, guides: [guide] }, { ...same, ...changes }).map(({ message }) => message);
+  const reported = (changes) =>
+    comparePublished({ ...careers, guides: [guide] }, { ...same, ...changes }).map(({ message }) => message);
 
   expect(reported({})).toEqual([]);
   expect(reported({ socCodes: new Set() })).toEqual(['5241 is not a SOC 2020 code.']);
-  expect(reported({ qualifications: register('610/3899/4'), pay: [{ soc: '524', median: 41000 }], demand: [], standards: [] })).toEqual([
+  expect(
+    reported({
+      qualifications: register('610/3899/4'),
+      pay: [{ soc: '524', median: 41000 }],
+      demand: [],
+      standards: [],
+    }),
+  ).toEqual([
     '610/3899/4 is not open to learners.',
     'The published figure is { group: 41000 }.',
     'The published list makes this false.',
@@ -58,7 +78,10 @@ test('what the publishers have changed or withdrawn is reported', () => {
 });
 
 test('a shared skill is shown once all of one course’s concepts that build it are passed', () => {
-  const courses = [{ hands: ['food-hygiene', 'keep-clean'], fridges: ['food-hygiene'] }, { mops: ['keep-clean'] }];
+  const courses = [
+    { hands: ['food-hygiene', 'keep-clean'], fridges: ['food-hygiene'] },
+    { mops: ['keep-clean'] },
+  ];
   expect([...skillsShown(courses, new Set(['hands']))]).toEqual(['keep-clean']);
   expect([...skillsShown(courses, new Set(['hands', 'fridges']))]).toEqual(['food-hygiene', 'keep-clean']);
 });

@@ -10,7 +10,8 @@ const graduate = { ...aLevels, highest: 'degree' };
 
 const way = (wayId, ...learner) => plan(...learner).routes.find((route) => route.wayId === wayId);
 const step = (route, id) => route.milestones.find((milestone) => milestone.id === id);
-const toDo = (route) => route.milestones.filter(({ doneBy, kind }) => !doneBy && kind !== 'preparation').map(({ title }) => title);
+const toDo = (route) =>
+  route.milestones.filter(({ doneBy, kind }) => !doneBy && kind !== 'preparation').map(({ title }) => title);
 
 test('someone of 17 with grade 3 in maths starts towards Electrician with maths, here', () => {
   const [best] = plan('electrician', grade3).routes;
@@ -19,16 +20,32 @@ test('someone of 17 with grade 3 in maths starts towards Electrician with maths,
   expect(best.startHere).toMatchObject({ title: 'Maths, level 2', course: 'functional-maths' });
   expect(best.nextOutside.action).toBe('Ask a college about a free maths exam');
   expect(best.milestones.map(({ id, status }) => `${id} ${status}`)).toEqual([
-    'english-2 done', 'maths-2 here', 'electrician_skills selfStudy', 'site-safety here',
-    'electrician_find-apprenticeship elsewhere', 'ST0152 elsewhere', 'ecs-card elsewhere', 'electrician_job elsewhere',
+    'english-2 done',
+    'maths-2 here',
+    'electrician_skills selfStudy',
+    'site-safety here',
+    'electrician_find-apprenticeship elsewhere',
+    'ST0152 elsewhere',
+    'ecs-card elsewhere',
+    'electrician_job elsewhere',
   ]);
 });
 
 test('the ladder fills the gap below a nursing degree, and checks come before placements', () => {
   expect(toDo(way('university', 'nurse', nothing))).toEqual([
-    'English, level 1', 'English, level 2', 'Maths, level 1', 'Maths, level 2', 'GCSE Science', 'Access to Higher Education Diploma',
-    'Apply through UCAS', 'Enhanced DBS check', 'Medical check', 'Nursing degree',
-    'Register with the Nursing and Midwifery Council (NMC)', 'Apply for jobs', 'Nurse',
+    'English, level 1',
+    'English, level 2',
+    'Maths, level 1',
+    'Maths, level 2',
+    'GCSE Science',
+    'Access to Higher Education Diploma',
+    'Apply through UCAS',
+    'Enhanced DBS check',
+    'Medical check',
+    'Nursing degree',
+    'Register with the Nursing and Midwifery Council (NMC)',
+    'Apply for jobs',
+    'Nurse',
   ]);
   expect(toDo(way('university', 'nurse', grade3))).toContain('A levels, or another level 3');
 });
@@ -60,7 +77,9 @@ test('a recorded result moves the route, and outranks a tick', () => {
   const after = (grade) => {
     expect(gradesFor(maths.id, careers.framework)).toContain(grade);
     const marks = marksSchema.parse(withMark({}, maths, { ticked: true, result: { grade, on: today } }));
-    return toDo(way('apprenticeship', 'electrician', nothing, { marks })).filter((title) => title.startsWith('Maths'));
+    return toDo(way('apprenticeship', 'electrician', nothing, { marks })).filter((title) =>
+      title.startsWith('Maths'),
+    );
   };
   expect(after('U')).toEqual(['Maths, level 1', 'Maths, level 2']);
   expect(after('3')).toEqual(['Maths, level 2']);
@@ -69,7 +88,10 @@ test('a recorded result moves the route, and outranks a tick', () => {
 
 test('a qualification counts after a change of job, and an application does not', () => {
   const law = way('university', 'solicitor', aLevels);
-  const marks = ['solicitor_ucas', 'solicitor_law-degree'].reduce((made, id) => withMark(made, step(law, id), { ticked: true }), {});
+  const marks = ['solicitor_ucas', 'solicitor_law-degree'].reduce(
+    (made, id) => withMark(made, step(law, id), { ticked: true }),
+    {},
+  );
   expect(plan('primary-school-teacher', aLevels, { marks }).routes[0].wayId).toBe('graduate');
   expect(toDo(way('university', 'nurse', aLevels, { marks }))).toContain('Apply through UCAS');
 });
@@ -84,26 +106,48 @@ test('age decides which ways are open, what they cost and whether they are funde
   expect(way('college', 'electrician', grade3).cost).toMatch(/^Free under 19, plus about £/);
   expect(way('college', 'electrician', aLevels).cost).toMatch(/^Fees or a learner loan, plus about £/);
   expect(step(way('apprenticeship', 'solicitor', { ...aLevels, age: '18' }), 'ST0246').unfunded).toBeNull();
-  expect(step(plan('solicitor', { ...aLevels, needsToEarn: true }).routes.at(-1), 'ST0246').unfunded).toMatch(/over 21/);
+  expect(step(plan('solicitor', { ...aLevels, needsToEarn: true }).routes.at(-1), 'ST0246').unfunded).toMatch(
+    /over 21/,
+  );
 });
 
 test('a senior job goes through the junior one, unless the learner has done it', () => {
   const induction = 'Induction and the Care Certificate';
   expect(toDo(way('workingUp', 'senior-care-worker', nothing))).toContain(induction);
-  expect(toDo(way('workingUp', 'senior-care-worker', nothing, { pastJobs: ['adult-care-worker'] }))).not.toContain(induction);
+  expect(
+    toDo(way('workingUp', 'senior-care-worker', nothing, { pastJobs: ['adult-care-worker'] })),
+  ).not.toContain(induction);
 });
 
 test('a licence gained in an apprenticeship is not paid for again, but what it needs comes first', () => {
   expect(toDo(way('apprenticeship', 'lorry-driver', aLevels))).toEqual([
-    'Full car driving licence', 'Find an apprenticeship', 'Apprenticeship: Large goods vehicle driver', 'HGV driver',
+    'Full car driving licence',
+    'Find an apprenticeship',
+    'Apprenticeship: Large goods vehicle driver',
+    'HGV driver',
   ]);
 });
 
 test('facts are put in plain words', () => {
-  expect([0.5, 9, 12, 18, 22, 66].map(lengthInWords)).toEqual(['2 weeks', '9 months', '1 year', '18 months', '2 years', '5½ years']);
-  expect(payInWords({ pay: 39647 }, careers.framework)).toMatchObject({ amount: '£40,000', source: expect.stringContaining('Office for National Statistics') });
-  expect(entryInWords(way('university', 'nurse', nothing).entry)).toEqual(['English, level 2', 'Maths, level 2', 'Science, GCSE grade 4', 'A levels, or another level 3']);
-  expect(needsOf(guideTo('security-officer'), careers.framework).map(({ need, title }) => `${need}: ${title}`)).toEqual([
-    'law: SIA licence', 'law: Be 18 or over', 'usual: Background checks',
+  expect([0.5, 9, 12, 18, 22, 66].map(lengthInWords)).toEqual([
+    '2 weeks',
+    '9 months',
+    '1 year',
+    '18 months',
+    '2 years',
+    '5½ years',
   ]);
+  expect(payInWords({ pay: 39647 }, careers.framework)).toMatchObject({
+    amount: '£40,000',
+    source: expect.stringContaining('Office for National Statistics'),
+  });
+  expect(entryInWords(way('university', 'nurse', nothing).entry)).toEqual([
+    'English, level 2',
+    'Maths, level 2',
+    'Science, GCSE grade 4',
+    'A levels, or another level 3',
+  ]);
+  expect(
+    needsOf(guideTo('security-officer'), careers.framework).map(({ need, title }) => `${need}: ${title}`),
+  ).toEqual(['law: SIA licence', 'law: Be 18 or over', 'usual: Background checks']);
 });
