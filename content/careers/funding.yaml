@@ -17,7 +17,7 @@ costs:
     link: https://www.gov.uk/improve-english-maths-it-skills
   apprenticeship:
     band: free
-    label: No fees
+    label: No course fees
     text: You pay no fees and you earn a wage. The lowest apprentice wage is £8 an hour from April 2026.
     link: https://www.gov.uk/national-minimum-wage-rates
   bootcamp:

@@ -32,10 +32,10 @@ export function whyUnfunded(
 /** The dearest cost that has no figure, and the sum of those that have one. */
 export function costInWords(remaining: Milestone[]): string {
   const fees = sumBy(remaining, ({ fee }) => fee ?? 0);
-  const [dearest] = remaining
+  const [dearest] = [...remaining]
+    .sort((a, b) => b.months - a.months)
     // That a course is free is worth saying. That an application is free is not.
     .flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
-    .reverse()
     .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
   if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';
   return fees > 0 ? `${dearest.label}, plus about ${roughPounds(fees)}` : dearest.label;

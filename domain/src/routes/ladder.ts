@@ -44,12 +44,11 @@ function subjectRungs(subject: Subject, need: number, guide: Guide, context: Rou
   const reached = Math.max(
     ...ids.map((id, place) => (heldBy(id, context) ? place + 1 : Number(isLevel1Result(context.marks[id])))),
   );
-  const rung = (rank: number) =>
-    forLearner(
-      resolveStep(ids[rank - 1] ?? ids[0], guide, context.framework),
-      context,
-      answer.rank >= rank ? 'said' : reached >= rank ? 'implied' : null,
-    );
+  const rung = (rank: number) => {
+    const step = resolveStep(ids[rank - 1] ?? ids[0], guide, context.framework);
+    if (answer.rank >= rank) return forLearner(step, context, 'said');
+    return forLearner(step, context, reached >= rank ? 'implied' : null);
+  };
 
   const top = rung(need);
   // Someone who is unsure is not sent back to level 1 before they have found out.
@@ -65,7 +64,8 @@ function scienceRung(guide: Guide, context: RouteContext): LearnerStep {
   const likely = start.maths === 'gcsePass' && HIGHEST_ANSWERS[start.highest].rank >= 2;
   const assumed = likely && start.science === null && !marks[framework.ladder.science]?.result;
   const step = resolveStep(framework.ladder.science, guide, framework);
-  return forLearner(step, context, start.science ? 'said' : assumed ? 'assumed' : null);
+  if (start.science) return forLearner(step, context, 'said');
+  return forLearner(step, context, assumed ? 'assumed' : null);
 }
 
 function levelRungs(need: number, reached: number, guide: Guide, context: RouteContext): LearnerStep[] {

@@ -45,11 +45,12 @@ function milestonesOf(goal: Leg, context: RouteContext): Milestone[] {
   return quickest.steps.map((step) => {
     const course = step.taughtBy.find((folder) => context.courses.has(folder)) ?? null;
     const untaught = step.id === `${goal.guide.id}_skills` ? 'selfStudy' : 'elsewhere';
+    const where = course ? 'here' : untaught;
     const price = priceOf(step, level, context);
     level = Math.max(level, levelGiven(step));
     return {
       ...step,
-      status: step.doneBy ? 'done' : course ? 'here' : untaught,
+      status: step.doneBy ? 'done' : where,
       course,
       need: needs.find(({ id }) => id === step.id)?.need ?? null,
       price,
