@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { boxesMeet, distance } from '@stepwell/domain/palace/geometry';
+import { boxesMeet, distance } from '@stepwell/domain/core/geometry';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
 import { study } from '../../dev/seed/study';

@@ -1,5 +1,5 @@
 import { clamp } from '../core/numbers';
-import { boundsOf, middleOf, type Box, type Point, type Positions } from './geometry';
+import { boundsOf, middleOf, type Box, type Point, type Positions } from '../core/geometry';
 
 /** A layout point is drawn at point × scale + (x, y). */
 export interface Camera extends Point {

@@ -1,5 +1,5 @@
 import { clamp } from '../core/numbers';
-import { boxesMeet, distance, distanceToBox, middleOf, padded, type Box, type Point } from './geometry';
+import { boxesMeet, distance, distanceToBox, middleOf, padded, type Box, type Point } from '../core/geometry';
 import type { Orb, Scene } from './scene';
 import { wrapped, type Font, type Wrapped } from '../core/wrapping';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatVersion } from '../core/fields';
-import type { Positions } from './geometry';
+import type { Positions } from '../core/geometry';
 import { partIdsOf, type Palace } from './graph';
 
 const storedSchema = z.object({

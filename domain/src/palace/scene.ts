@@ -8,7 +8,7 @@ import {
   type Disc,
   type Point,
   type Positions,
-} from './geometry';
+} from '../core/geometry';
 import type { Palace, PalaceModule } from './graph';
 import { GAPS, LEAST_GAP } from './layout/bodies';
 

@@ -1,4 +1,4 @@
-import { boundsOf, distance, type Positions } from '@stepwell/domain/palace/geometry';
+import { boundsOf, distance, type Positions } from '@stepwell/domain/core/geometry';
 import { palaceOn, partIdsOf } from '@stepwell/domain/palace/graph';
 import { readVisit, writeVisit } from '@stepwell/domain/palace/lastVisit';
 import { LEAST_GAP } from '@stepwell/domain/palace/layout/bodies';

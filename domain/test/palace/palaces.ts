@@ -1,6 +1,6 @@
 import { EMPTY_CONCEPT_MEMORY } from '@stepwell/domain/adaptation/learnerModel';
 import { addDays } from '@stepwell/domain/core/dates';
-import type { Positions } from '@stepwell/domain/palace/geometry';
+import type { Positions } from '@stepwell/domain/core/geometry';
 import { palaceOf, type Palace } from '@stepwell/domain/palace/graph';
 import { layOut } from '@stepwell/domain/palace/layout/layOut';
 import { runAtOnce } from '@stepwell/domain/palace/layout/slices';

@@ -6,7 +6,7 @@ import {
   distanceToBox,
   middleOf,
   padded,
-} from '@stepwell/domain/palace/geometry';
+} from '@stepwell/domain/core/geometry';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { labelsOf } from '@stepwell/domain/palace/labels';
 import { openingScale, orbAt, sceneOf } from '@stepwell/domain/palace/scene';

@@ -1,7 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import type { Caller } from '@stepwell/backend/core/endpoint';
 import { progressRefs } from '@stepwell/backend/progress/records';
-import { middleOf } from '@stepwell/domain/palace/geometry';
+import { middleOf } from '@stepwell/domain/core/geometry';
 import { NO_PROGRESS } from '@stepwell/domain/progress/state';
 import { madeUpConcepts } from '../../../scripts/bench/palace/concepts';
 import { daysFromToday, ports } from './fixtures';

@@ -1,4 +1,4 @@
-import type { Point, Positions } from '../geometry';
+import type { Point, Positions } from '../../core/geometry';
 import type { Palace } from '../graph';
 
 /** In layout units, which are pixels at a zoom of 1. No two concepts' centres are ever closer. */

@@ -1,4 +1,4 @@
-import { centreOf, distance, type Point } from '../geometry';
+import { centreOf, distance, type Point } from '../../core/geometry';
 import { gapBetween, GAPS, type Body } from './bodies';
 import type { Grid } from './grid';
 

@@ -1,4 +1,4 @@
-import type { Point } from '../geometry';
+import type { Point } from '../../core/geometry';
 import { GAPS, type Body } from './bodies';
 
 const CELL = GAPS.betweenCourses * 1.3;

@@ -1,4 +1,4 @@
-import type { Point, Positions } from '../geometry';
+import type { Point, Positions } from '../../core/geometry';
 import type { Palace } from '../graph';
 import { bodiesOf, type Body } from './bodies';
 import { applyForces, applyGravity, move, neighboursOf } from './forces';

@@ -1,6 +1,6 @@
 import { sumBy } from '../../core/numbers';
 import { hashText } from '../../core/random';
-import { centreOf, distance, pointAt, type Point } from '../geometry';
+import { centreOf, distance, pointAt, type Point } from '../../core/geometry';
 import { gapBetween, LEAST_GAP, type Body } from './bodies';
 import type { Grid } from './grid';
 

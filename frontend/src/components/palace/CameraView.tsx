@@ -1,5 +1,5 @@
 import type { Camera } from '@stepwell/domain/palace/camera';
-import type { Box, Point } from '@stepwell/domain/palace/geometry';
+import type { Box, Point } from '@stepwell/domain/core/geometry';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';

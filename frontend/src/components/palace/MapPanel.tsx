@@ -1,6 +1,6 @@
 import { conceptsToRevise, isDue } from '@stepwell/domain/adaptation/revision';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
-import type { Size } from '@stepwell/domain/palace/geometry';
+import type { Size } from '@stepwell/domain/core/geometry';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { startTransition, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';

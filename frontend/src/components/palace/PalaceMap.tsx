@@ -1,4 +1,4 @@
-import { distanceToBox, type Point, type Size } from '@stepwell/domain/palace/geometry';
+import { distanceToBox, type Point, type Size } from '@stepwell/domain/core/geometry';
 import { orbAt } from '@stepwell/domain/palace/scene';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Circle } from 'react-native-svg';

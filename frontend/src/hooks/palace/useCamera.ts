@@ -1,5 +1,5 @@
 import { fitted, lookingAt, panned, zoomed, type Camera, type Outlook } from '@stepwell/domain/palace/camera';
-import { middleOf, type Point } from '@stepwell/domain/palace/geometry';
+import { middleOf, type Point } from '@stepwell/domain/core/geometry';
 import { startTransition, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useDebouncedCallback } from 'use-debounce';

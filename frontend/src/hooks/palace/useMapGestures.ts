@@ -1,4 +1,4 @@
-import type { Point } from '@stepwell/domain/palace/geometry';
+import type { Point } from '@stepwell/domain/core/geometry';
 import { Gesture } from 'react-native-gesture-handler';
 import type { CameraControls } from './useCamera';
 

@@ -1,6 +1,6 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
 import { fitted, spreadToFill } from '@stepwell/domain/palace/camera';
-import { boundsOf, middleOf, padded, type Size } from '@stepwell/domain/palace/geometry';
+import { boundsOf, middleOf, padded, type Size } from '@stepwell/domain/core/geometry';
 import { labelsOf } from '@stepwell/domain/palace/labels';
 import { openingScale, sceneOf } from '@stepwell/domain/palace/scene';
 import { useMemo } from 'react';

@@ -1,4 +1,4 @@
-import type { Positions } from '@stepwell/domain/palace/geometry';
+import type { Positions } from '@stepwell/domain/core/geometry';
 import { palaceOf, type Palace } from '@stepwell/domain/palace/graph';
 import { readVisit, writeVisit } from '@stepwell/domain/palace/lastVisit';
 import { layOut } from '@stepwell/domain/palace/layout/layOut';

@@ -1,4 +1,4 @@
-import { nearestIn } from '@stepwell/domain/palace/geometry';
+import { nearestIn } from '@stepwell/domain/core/geometry';
 import type { Label } from '@stepwell/domain/palace/labels';
 import { memo } from 'react';
 import { G, Line, Rect, Text, type TextProps } from 'react-native-svg';

@@ -1,4 +1,4 @@
-import type { Disc } from '@stepwell/domain/palace/geometry';
+import type { Disc } from '@stepwell/domain/core/geometry';
 import { memo } from 'react';
 import { Circle } from 'react-native-svg';
 import type { HueName } from '../../../theme/colours';

@@ -1,4 +1,4 @@
-import type { Size } from '@stepwell/domain/palace/geometry';
+import type { Size } from '@stepwell/domain/core/geometry';
 import type { Scene } from '@stepwell/domain/palace/scene';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';

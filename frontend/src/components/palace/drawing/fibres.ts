@@ -1,5 +1,5 @@
 import { hashText, seededRandom } from '@stepwell/domain/core/random';
-import { distance, pointAt, type Disc, type Point } from '@stepwell/domain/palace/geometry';
+import { distance, pointAt, type Disc, type Point } from '@stepwell/domain/core/geometry';
 import type { Orb, Strand } from '@stepwell/domain/palace/scene';
 
 const BEND = 0.16;

@@ -1,4 +1,4 @@
-import { clamp } from '../core/numbers';
+import { clamp } from './numbers';
 
 export interface Point {
   x: number;
