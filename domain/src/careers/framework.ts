@@ -6,7 +6,7 @@ export const slugSchema = z
   .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'Use small letters, digits and hyphens.');
 export const sentenceSchema = z.string().min(1).max(220);
 export const monthsSchema = z.number().min(0).max(144);
-export const linkSchema = z.string().regex(/^https:\/\/\S+$/, 'Give a whole https address.');
+const linkSchema = z.string().regex(/^https:\/\/\S+$/, 'Give a whole https address.');
 export const ageSchema = z.number().int().min(16).max(70);
 export const checkedSchema = z.string().regex(/^20\d\d-(0[1-9]|1[0-2])$/, 'Write a month, such as 2027-01.');
 export const standardCodeSchema = z.string().regex(/^ST\d{4}$/, 'Write a code such as ST0152.');
