@@ -8,6 +8,7 @@ import { checkConcept } from './rules/conceptRules';
 import { checkCourse } from './rules/courseRules';
 import { checkGuessing } from './rules/guessingRules';
 import { checkNames } from './rules/nameRules';
+import { checkSkillsBuilt } from './rules/skillRules';
 import { checkSyllabus } from './rules/syllabusRules';
 
 /** Its folder's concepts, so that their faults show even while the course's own file cannot be read. */
@@ -18,7 +19,15 @@ function checkOwnConcepts(library: Library, { slug }: WrittenCourse): void {
   }
 }
 
-const RULES = [checkOwnConcepts, checkCourse, checkGuessing, checkSyllabus, checkNames, checkReleased];
+const RULES = [
+  checkOwnConcepts,
+  checkCourse,
+  checkGuessing,
+  checkSyllabus,
+  checkNames,
+  checkSkillsBuilt,
+  checkReleased,
+];
 
 export interface CheckedContent {
   /** Those with no fault in their own files or in a concept that they use. */
