@@ -11,7 +11,11 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'unit',
-          include: ['{domain,backend,scripts,dev}/test/**/*.test.ts', 'frontend/test/logic/**/*.test.ts'],
+          include: [
+            '{domain,backend,scripts,dev}/test/**/*.test.ts',
+            'frontend/test/logic/**/*.test.ts',
+            'test/upgrades/*.test.ts',
+          ],
         },
       },
       { extends: true, test: { name: 'emulator', include: ['test/{rules,functions}/**/*.test.ts'] } },

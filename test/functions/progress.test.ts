@@ -84,8 +84,8 @@ it('returns only what changed', async () => {
   expect(await sync(2)).toBeNull();
 });
 
-it('passes over a malformed log, and one for a course or pathway that is not there', async () => {
-  const { write, sync } = await enrol();
+it('keeps and refuses a log that it cannot count, holds up no other, and counts it once it can', async () => {
+  const { caller, own, write, sync } = await enrol();
   await write(
     { ...aLog('malformed', '2027-02-01', ['m0c0l0']), answers: ['right'] },
     aLog('noCourse', '2027-02-02', ['m0c0l0'], { courseId: 'other' }),
@@ -93,6 +93,16 @@ it('passes over a malformed log, and one for a course or pathway that is not the
     aLog('good', '2027-02-04', ['m0c1l0']),
   );
   expect((await sync()).summary.totals).toMatchObject({ sessions: 1, lessons: 1 });
+
+  const retry = (logId) => makeSyncProgress(backend).run(caller, { sinceRevision: 0, logId });
+  await expect(retry('malformed')).rejects.toThrow('cannot read');
+  await expect(retry('noCourse')).rejects.toThrow('course is not in Stepwell');
+  expect((await own('sessionLogs/malformed').get()).get('answers')).toEqual(['right']);
+
+  await publishCourse(db, { outline: { ...anOutline(), id: 'other' }, parts: [] });
+  await retry('noCourse');
+  const { recentEventIds } = (await retry('noCourse')).changes.summary;
+  expect(recentEventIds.filter((id) => id === 'noCourse')).toHaveLength(1);
 });
 
 it('completes the pathway with its last lesson', async () => {

@@ -6,10 +6,10 @@ import { afterAll } from 'vitest';
 import { LOOPBACK, PORTS } from '../../dev/emulators/settings';
 
 /** An empty project of this test file's own, guarded by the real rules. */
-export async function freshRules() {
+export async function freshRules(projectId = `demo-${randomUUID().slice(0, 13)}`) {
   setLogLevel('silent');
   const environment = await initializeTestEnvironment({
-    projectId: `demo-${randomUUID().slice(0, 13)}`,
+    projectId,
     firestore: {
       host: LOOPBACK,
       port: PORTS.firestore,

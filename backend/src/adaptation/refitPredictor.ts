@@ -14,7 +14,7 @@ const LEARNERS_A_RUN = 500;
 
 /** Each run carries on through the accounts from where the last one stopped. */
 const CURSOR_PATH = 'jobs/refitPredictor';
-const cursorSchema = z.object({ v: formatVersion(1), lastUid: z.string() });
+export const cursorSchema = z.object({ v: formatVersion(1), lastUid: z.string() });
 
 /** The weekly job that refits the predictor, and each question's difficulty, from real answers. */
 export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Deployment, 'region'>) {

@@ -10,7 +10,7 @@ import { fingerprint } from '../core/fingerprint';
 import { findManifest } from '../courses/published';
 import { outlineRef } from '../courses/store';
 
-const issuedBankSchema = z.object({
+export const issuedBankSchema = z.object({
   assessmentId: z.string(),
   sealed: z.boolean(),
   questions: z.array(questionSchema),

@@ -1,4 +1,5 @@
-import { verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
+import { formatVersion } from '@stepwell/domain/core/fields';
+import { verdictOf, verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
 import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
@@ -9,6 +10,8 @@ import { spendAllowance } from '../model/allowance';
 import { attemptRef, readAttempt } from './attempts';
 import { markAnswer, type AnswerToMark } from './marker';
 import type { AssessmentPorts } from './ports';
+
+export const rememberedMarkSchema = verdictSchema.extend({ v: formatVersion(1) });
 
 const NO_MARKER =
   'AI marking is switched off just now. Your work is kept, and will be marked when it is back.';
@@ -47,7 +50,10 @@ export function rememberedMark(
   const ref = ownRef(db, userId, `marks/${key}`);
 
   return onlyOnce(ports, `mark_${key}`, {
-    find: async () => parsed(verdictSchema, await ref.get()),
+    find: async () => {
+      const kept = parsed(rememberedMarkSchema, await ref.get());
+      return kept && verdictOf(kept);
+    },
     async make() {
       if (marker.metered) await payForTry(ports, attempt);
       const verdict = await markAnswer(marker, await anonymous(db, userId, job));

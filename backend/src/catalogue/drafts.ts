@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { parsed } from '../core/documents';
 import type { RecordOf } from './records';
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   v: formatVersion(1),
   /** The model that wrote it. */
   authorId: z.string(),

@@ -6,7 +6,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
 
-const editionSchema = z.object({
+export const editionSchema = z.object({
   v: formatVersion(1),
   editionId: idSchema,
   overview: catalogueOverviewSchema,

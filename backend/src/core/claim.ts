@@ -1,3 +1,4 @@
+import { formatVersion } from '@stepwell/domain/core/fields';
 import { setTimeout as pause } from 'node:timers/promises';
 import { Failure } from '@stepwell/domain/core/failure';
 import { GrpcStatus, type DocumentReference } from 'firebase-admin/firestore';
@@ -12,7 +13,7 @@ const RENEW_EVERY_MS = CLAIM_MS / 3;
 const LONGEST_WAIT_MS = 200_000;
 const POLL_MS = { first: 100, longest: 1500 };
 
-const claimSchema = z.object({ expiresAt: z.number() });
+export const claimSchema = z.object({ v: formatVersion(1), expiresAt: z.number() });
 const lostRaceSchema = z.object({
   code: z.literal([GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND]),
 });

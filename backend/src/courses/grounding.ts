@@ -1,5 +1,6 @@
+import { formatVersion } from '@stepwell/domain/core/fields';
 import { skillNotesSchema, type SkillNotes } from '@stepwell/domain/catalogue/goal';
-import type { ConceptOutline, CourseOutline } from '@stepwell/domain/courses/outline';
+import { authorshipSchema, type ConceptOutline, type CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readSkillNotes } from '../catalogue/reader';
@@ -15,7 +16,11 @@ export interface Writing extends CorePorts {
   outline: CourseOutline;
 }
 
-const lessonPlanSchema = z.object({ lessons: skillNotesSchema.shape.curriculumLessons });
+export const lessonPlanSchema = z.object({
+  v: formatVersion(1),
+  author: authorshipSchema,
+  lessons: skillNotesSchema.shape.curriculumLessons,
+});
 
 /** Pairs each skill with the catalogue's notes, or with its name alone where there are none. */
 export async function withNotes<Skill extends { id: string; name: string }>(db: Firestore, skills: Skill[]) {

@@ -13,7 +13,10 @@ export const MOST_REPORTS_A_DAY = 30;
 /** Under `users/{uid}`, so that deleting an account removes its reports too. */
 const REPORTS = 'mistakeReports';
 
-const storedReportSchema = mistakeReportSchema.extend({ v: formatVersion(1), createdAt: instantSchema });
+export const storedReportSchema = mistakeReportSchema.extend({
+  v: formatVersion(1),
+  createdAt: instantSchema,
+});
 
 export const makeReportMistake = ({ db, now }: CorePorts) =>
   endpoint(reportMistake, async ({ uid }, report) => {

@@ -1,3 +1,4 @@
+import { formatVersion } from '@stepwell/domain/core/fields';
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { randomInt } from 'node:crypto';
@@ -28,7 +29,11 @@ const USED_UP: Record<keyof AiLimits, string> = {
   everyone: `Stepwell has reached its limit for AI today. ${RESETS} Lessons that are already written still work.`,
 };
 
-const usageSchema = z.object({ date: z.string(), used: z.record(z.string(), z.number()) });
+export const usageSchema = z.object({
+  v: formatVersion(1),
+  date: z.string(),
+  used: z.record(z.string(), z.number()),
+});
 
 /**
  * Call before asking the model. Fails with `limit`, spending nothing, when the jobs do not fit.

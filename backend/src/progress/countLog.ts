@@ -5,7 +5,7 @@ import { believedTime } from '@stepwell/domain/progress/believedTime';
 import { questionPartsFor, sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { inAccountTransaction, opened, ownRef, parsed, parsedById, userRef } from '../core/documents';
+import { ifReadable, inAccountTransaction, opened, ownRef, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { outlineRef, readQuestions } from '../courses/store';
 import { earn } from './earn';
@@ -35,7 +35,7 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
     const active = await transaction.get(
       userRef(db, uid).collection(PATHWAYS).where('status', '==', 'active'),
     );
-    const activePathways = Object.values(parsedById(pathwaySchema, active.docs));
+    const activePathways = active.docs.flatMap((stored) => ifReadable(pathwaySchema, stored) ?? []);
     const event = sessionEventOf(log, { ...course, pathway, activePathways });
     await earn(ports, transaction, {
       uid,

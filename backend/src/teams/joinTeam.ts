@@ -18,7 +18,7 @@ import { addToTally, countMembers } from './tallies';
 const WRONG_CODES_AN_HOUR = 10;
 
 const WRONG_CODES_PATH = 'limits/joinCodes';
-const wrongCodesSchema = z.object({ v: formatVersion(1), times: z.array(instantSchema) });
+export const wrongCodesSchema = z.object({ v: formatVersion(1), times: z.array(instantSchema) });
 
 const UNKNOWN_CODE = 'No team has that code. Check it with your manager, then try again.';
 

@@ -14,7 +14,7 @@ import { teamRefs } from './store';
 /** A tally is spread over this many documents, so a whole shift can finish at once. It is also the cost of reading one. */
 const SHARDS = 10;
 
-const shardSchema = z.object({ v: formatVersion(1), sums: z.record(z.string(), z.number()) });
+export const shardSchema = z.object({ v: formatVersion(1), sums: z.record(z.string(), z.number()) });
 
 const shardsOf = (tallies: CollectionReference) =>
   Array.from({ length: SHARDS }, (_, index) => tallies.doc(String(index)));

@@ -2,25 +2,42 @@ import { z } from 'zod';
 import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '../adaptation/learnerModel';
 import { localDateSchema } from '../core/dates';
 import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { renamed, versioned, type Stored } from '../core/versioned';
 import { conceptRefSchema } from './event';
 import { NO_STREAK, streakSchema } from './streak';
 import { NO_TOTALS, totalsSchema } from './totals';
 
 /** `revision` is the number of the last event that changed the record, so a phone fetches only what is new. */
-const record = z.object({ v: formatVersion(1), revision: countSchema });
+const record = z.object({ revision: countSchema });
 
-export const summarySchema = record.extend({
-  streak: streakSchema,
-  totals: totalsSchema,
-  /** When each badge was earned, by its code. */
-  achievements: z.record(z.string(), instantSchema),
-  learner: learnerModelSchema,
-  /** Lets a phone tell which of its waiting events are already counted. */
-  recentEventIds: z.array(z.string()),
-});
+/** Version 1's tallies called their sessions "sittings". */
+function withSessionTallies(old: { learner: { patterns: { tallies: Record<string, Stored> } } }) {
+  const { patterns } = old.learner;
+  const rename = renamed('sittings', 'sessions');
+  const tallies = Object.entries(patterns.tallies).map(([kind, tally]) => [kind, rename(tally)]);
+  return {
+    ...old,
+    learner: { ...old.learner, patterns: { ...patterns, tallies: Object.fromEntries(tallies) } },
+  };
+}
+
+export const summarySchema = versioned(
+  record.extend({
+    v: formatVersion(2),
+    streak: streakSchema,
+    totals: totalsSchema,
+    /** When each badge was earned, by its code. */
+    achievements: z.record(z.string(), instantSchema),
+    learner: learnerModelSchema,
+    /** Lets a phone tell which of its waiting events are already counted. */
+    recentEventIds: z.array(z.string()),
+  }),
+  withSessionTallies,
+);
 export type Summary = z.infer<typeof summarySchema>;
 
 export const conceptSchema = record.extend({
+  v: formatVersion(1),
   ...conceptRefSchema.shape,
   /** The pathway on which it was last met. */
   pathwayId: idSchema.nullable(),
@@ -36,6 +53,7 @@ export const conceptSchema = record.extend({
 export type Concept = z.infer<typeof conceptSchema>;
 
 export const pathwayProgressSchema = record.extend({
+  v: formatVersion(1),
   id: idSchema,
   lessonsDone: z.array(idSchema),
   /** Concepts that a placement check on this pathway showed. */
@@ -66,7 +84,7 @@ export type Progress = z.infer<typeof progressSchema>;
 
 export const NO_PROGRESS: Progress = {
   summary: {
-    v: 1,
+    v: 2,
     revision: 0,
     streak: NO_STREAK,
     totals: NO_TOTALS,

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { Failure } from '@stepwell/domain/core/failure';
 import { describe, expect, it } from 'vitest';
+import { z } from 'zod';
+import { aLog, eventOf } from '../../../test/support/livePathways';
 import { memoryStore } from '../../../test/support/memoryStore';
-import { readDrafts } from '../../src/services/account/drafts';
-import { openProgressCopy } from '../../src/services/account/progressCopy';
+import { openDraft, readDrafts, saveDraft } from '../../src/services/account/drafts';
+import { openProgressCopy, withUnsentWork } from '../../src/services/account/progressCopy';
+import { openQueryCache } from '../../src/services/account/queryCache';
 import { openOutbox } from '../../src/services/outbox/outbox';
 import { collectionAfter, documentAfter } from '../../src/services/outbox/overlay';
 import { stepSender } from '../../src/services/outbox/sendStep';
@@ -81,13 +84,53 @@ describe('a saved file that cannot be read', () => {
     expect(sent).toEqual(['a', 'b']);
   });
 
+  it.each([
+    ['cut short', '{"v":1,', 'Saved work'],
+    ['from a newer version', '{"v":99,"label":"Your quiz"}', 'Your quiz'],
+  ])('is shown as refused and left as it is, when it is %s', async (_, text, label) => {
+    const store = memoryStore();
+    await store.write('outbox', 'odd', text);
+    const { outbox } = await open({}, store);
+    await outbox.retry(outbox.items.get()[0]);
+    expect(outbox.items.get()).toMatchObject([{ label, refusal: expect.stringContaining('cannot read') }]);
+    expect(await store.read('outbox', 'odd')).toBe(text);
+  });
+
+  it('is set aside as refused if it is a draft, and comes back when it can be read', async () => {
+    const device = await open({});
+    await saveDraft(device.store, 'answer', { words: ['Wash'] });
+    expect(await openDraft(device, 'answer', z.object({ text: z.string() }))).toBeNull();
+    await saveDraft(device.store, 'answer', { text: 'Another try' });
+    await saveDraft(device.store, 'answer', null);
+    expect(device.outbox.items.get()).toMatchObject([{ unreadable: true }]);
+
+    const later = z.object({ words: z.array(z.string()) });
+    expect(await openDraft(device, 'answer', later)).toEqual({ words: ['Wash'] });
+    expect(device.outbox.items.get()).toEqual([]);
+  });
+
   it('does not stop the account from opening', async () => {
     const store = memoryStore();
     await store.write('saved', 'progress', '');
     await store.write('drafts', 'answer', '');
     expect((await openProgressCopy(store, {})).confirmed.get().summary.revision).toBe(0);
     expect(await readDrafts(store)).toEqual([undefined]);
+    await store.write('saved', 'queries', '{"buster":');
+    expect((await openQueryCache(store)).queryClient.getQueryCache().getAll()).toEqual([]);
   });
+});
+
+it('a session that the server cannot count stays on the device as refused, and shows no credit', async () => {
+  const store = memoryStore();
+  const call = async (_, { logId }) => (logId ? Promise.reject(new Failure('conflict', `No ${logId}.`)) : {});
+  const copy = await openProgressCopy(store, { call });
+  const outbox = await openOutbox({ store, newId: randomUUID, send: async () => {}, settle: copy.collect });
+  const log = aLog('one', '2027-02-01', ['m0c0l0']);
+  const steps = [{ type: 'create', path: 'sessionLogs/one', data: log }];
+  await outbox.add({ label: 'Your session', steps, event: eventOf(log) });
+  await outbox.flush();
+  expect(outbox.items.get()).toMatchObject([{ steps, refusal: 'No one.' }]);
+  expect(withUnsentWork(copy.confirmed, outbox.items).get().summary.totals.sessions).toBe(0);
 });
 
 describe('two tabs', () => {

@@ -1,5 +1,6 @@
+import { careerDraftSchema } from '@stepwell/domain/account/draftSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_CAREER_GOAL_LENGTH, profileChoicesSchema } from '@stepwell/domain/profile/profile';
+import { MAX_CAREER_GOAL_LENGTH } from '@stepwell/domain/profile/profile';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useDraft } from '../../hooks/app/useDraft';
@@ -13,12 +14,11 @@ import { Spinner } from '../kit/Spinner';
 import { DictationField } from '../voice/DictationField';
 import { CardFrame, type CardFlow } from './CardFrame';
 
-const careerSchema = profileChoicesSchema.pick({ careerGoal: true, careerJobId: true });
-type Career = z.infer<typeof careerSchema>;
+type Career = z.infer<typeof careerDraftSchema>;
 
 export function CareerCard({ flow }: { flow: CardFlow }) {
   const { careerGoal, careerJobId } = useProfile();
-  const { draft, save } = useDraft('career-goal', careerSchema);
+  const { draft, save } = useDraft('career-goal', careerDraftSchema);
   if (draft === undefined) return null;
   return <CareerForm flow={flow} start={draft ?? { careerGoal, careerJobId }} saveDraft={save} />;
 }
@@ -31,7 +31,7 @@ interface CareerFormProps {
 
 function CareerForm({ flow, start, saveDraft }: CareerFormProps) {
   const { control, handleSubmit, setValue } = useForm({
-    resolver: zodResolver(careerSchema),
+    resolver: zodResolver(careerDraftSchema),
     defaultValues: start,
   });
   const [goal, jobId] = useWatch({ control, name: ['careerGoal', 'careerJobId'] });

@@ -1,12 +1,9 @@
+import { checkDraftSchema } from '@stepwell/domain/account/draftSchemas';
 import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
 import { localDateOf } from '@stepwell/domain/core/dates';
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { markAnswer, type LogContext } from '@stepwell/domain/progress/sessionEvent';
-import {
-  MAX_SESSION_MINUTES,
-  sessionLogSchema,
-  type LoggedAnswer,
-} from '@stepwell/domain/progress/sessionLog';
+import { MAX_SESSION_MINUTES, type LoggedAnswer } from '@stepwell/domain/progress/sessionLog';
 import type { Question, Response } from '@stepwell/domain/questions/question';
 import { DEFAULT_TUTOR } from '@stepwell/domain/tutors/tutorId';
 import { useMutation } from '@tanstack/react-query';
@@ -17,8 +14,7 @@ import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 import { useRecordSession } from '../progress/useRecordSession';
 
-const checkSchema = sessionLogSchema.pick({ id: true, startedAt: true, answers: true });
-type Check = z.infer<typeof checkSchema>;
+type Check = z.infer<typeof checkDraftSchema>;
 
 const minutesOf = (answers: LoggedAnswer[]) => sumBy(answers, ({ seconds }) => seconds / 60);
 
@@ -28,7 +24,7 @@ export function usePlacement(context: LogContext) {
   const { uid } = useLearner();
   const { newId } = useServices();
   const recordSession = useRecordSession();
-  const { draft: check, save } = useDraft(`placement-${outline.id}`, checkSchema);
+  const { draft: check, save } = useDraft(`placement-${outline.id}`, checkDraftSchema);
 
   function questionAfter(answers: LoggedAnswer[]): Question | null {
     const marked = answers.flatMap((answer) =>

@@ -1,3 +1,4 @@
+import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import type { Attempt } from '@stepwell/domain/assessments/attempt';
 import { filesIn, type Evidence } from '@stepwell/domain/assessments/evidence';
 import { useMutation } from '@tanstack/react-query';
@@ -6,7 +7,6 @@ import { prepareFile } from '../../services/assessments/prepareFile';
 import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
-import type { WorkDraft } from './useDrafts';
 import type { Edit } from './useEditable';
 
 type StepId = Evidence['stepId'];

@@ -1,15 +1,14 @@
+import { recentSearchesSchema } from '@stepwell/domain/account/draftSchemas';
 import { withRecentSearch } from '@stepwell/domain/goals/suggestions';
-import { searchTabSchema } from '@stepwell/domain/search/contract';
 import { useCallback } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useDraft } from '../app/useDraft';
 
-const recentSchema = z.array(z.object({ query: z.string(), tab: searchTabSchema }));
-type RecentSearch = z.infer<typeof recentSchema>[number];
+type RecentSearch = z.infer<typeof recentSearchesSchema>[number];
 
 /** Searches that led somewhere. They stay on this device. */
 export function useRecentSearches() {
-  const { draft, save } = useDraft('recent-searches', recentSchema);
+  const { draft, save } = useDraft('recent-searches', recentSearchesSchema);
   const remember = useCallback(
     ({ query, tab }: RecentSearch) => {
       if (query) void save(withRecentSearch(draft ?? [], { query, tab }));

@@ -1,3 +1,4 @@
+import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
 import type { Brief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
@@ -5,7 +6,7 @@ import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/compl
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
 import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
-import { useWorkDraft, type WorkDraft } from '../../../hooks/assessments/useDrafts';
+import { useWorkDraft } from '../../../hooks/assessments/useDrafts';
 import { useEditable } from '../../../hooks/assessments/useEditable';
 import { useEvidence } from '../../../hooks/assessments/useEvidence';
 import { useHandIn } from '../../../hooks/assessments/useHandIn';

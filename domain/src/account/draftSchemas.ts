@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { writtenWorkSchema } from '../assessments/attempt';
+import { idSchema } from '../core/fields';
+import { profileChoicesSchema } from '../profile/profile';
+import { sessionLogSchema } from '../progress/sessionLog';
+import { searchTabSchema } from '../search/contract';
+
+export const workDraftSchema = writtenWorkSchema.extend({
+  /** The attempt's, chosen at the start so that handing it in twice stores it once. */
+  id: idSchema,
+  /** A note that is still being written. */
+  note: z.string(),
+});
+export type WorkDraft = z.infer<typeof workDraftSchema>;
+
+export const checkDraftSchema = sessionLogSchema.pick({ id: true, startedAt: true, answers: true });
+
+export const careerDraftSchema = profileChoicesSchema.pick({ careerGoal: true, careerJobId: true });
+
+export const recentSearchesSchema = z.array(z.object({ query: z.string(), tab: searchTabSchema }));

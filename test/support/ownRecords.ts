@@ -1,0 +1,62 @@
+import { accountSchema } from '@stepwell/domain/account/account';
+import { attemptSchema, newSubmission } from '@stepwell/domain/assessments/attempt';
+import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
+import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
+import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
+import { aLog, aPathwayCourse } from './livePathways';
+
+/**
+ * Every record that a learner writes, with a sound example. `created` ones are written whole, and the others
+ * are changed. `unchecked` names the lists of maps, which rules cannot look inside.
+ */
+export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }).pathway) {
+  const submission = (id) =>
+    newSubmission(
+      pathway,
+      { id: 'task', type: 'scenario' },
+      { id, number: 1, briefVersion: 1, texts: ['My answer'], submittedAt: 1, localDate: '2027-01-11' },
+    );
+  const records = [
+    {
+      path: '',
+      schema: accountSchema,
+      sound: accountSchema.parse({
+        v: 1,
+        id: uid,
+        email: '',
+        displayName: 'Sam',
+        role: 'learner',
+        createdAt: 1,
+      }),
+    },
+    { path: '/profile/main', schema: profileSchema, sound: newProfile(uid, 1) },
+    { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
+    { path: '/pathways/other', schema: pathwaySchema, sound: { ...pathway, id: 'other', status: 'draft' } },
+    {
+      path: '/sessionLogs/other',
+      schema: sessionLogSchema,
+      sound: aLog('other', '2027-01-11', [], {
+        userId: uid,
+        pathwayId: pathway.id,
+        courseId: pathway.courseId,
+      }),
+      created: true,
+      unchecked: ['answers', 'messages'],
+    },
+    {
+      path: '/attempts/new',
+      schema: attemptSchema,
+      sound: submission('new'),
+      created: true,
+      unchecked: ['answers', 'evidence'],
+    },
+    {
+      path: '/attempts/marked',
+      schema: attemptSchema,
+      sound: attemptSchema.parse({ ...submission('marked'), status: 'failed', score: 40 }),
+      allowedChange: { dispute: { note: 'I did say that.' } },
+    },
+  ];
+  return records.map((record) => ({ ...record, path: `users/${uid}${record.path}` }));
+}
