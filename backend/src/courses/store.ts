@@ -1,6 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { chunked } from '@stepwell/domain/core/lists';
-import { courseIdentity } from '@stepwell/domain/courses/identity';
+import { courseIdentity, sharedPartId } from '@stepwell/domain/courses/identity';
 import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
 import {
   coursePartSchema,
@@ -30,11 +30,8 @@ function ownPartRef(db: Firestore, courseId: string, { kind, id }: PartKey) {
 }
 
 /** All versions of a course share its parts, so one correction reaches them all. */
-export function partRef(db: Firestore, courseId: string, { kind, id }: PartKey) {
-  return ownPartRef(db, courseIdentity(courseId), {
-    kind,
-    id: kind === 'placement' ? courseIdentity(id) : id,
-  });
+export function partRef(db: Firestore, courseId: string, key: PartKey) {
+  return ownPartRef(db, courseIdentity(courseId), { ...key, id: sharedPartId(key) });
 }
 
 /** 1.0.0 kept parts under each version. Those serve until the course is published again. */

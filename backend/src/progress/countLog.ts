@@ -1,13 +1,15 @@
 import { Failure } from '@stepwell/domain/core/failure';
+import { isSameCourse } from '@stepwell/domain/courses/identity';
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
-import { pathwayPath, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { OPEN_STATUSES, pathwayPath, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { believedTime } from '@stepwell/domain/progress/believedTime';
 import { questionPartsFor, sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { ifReadable, inAccountTransaction, opened, ownRef, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { outlineRef, readQuestions } from '../courses/store';
+import { outlineRef, readOutline, readQuestions } from '../courses/store';
+import { completeOthers } from './completeOthers';
 import { earn } from './earn';
 
 async function readCourse(db: Firestore, log: SessionLog) {
@@ -27,21 +29,29 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
   const log = opened(sessionLogSchema, waiting);
   const course = await readCourse(db, log);
 
-  await inAccountTransaction(db, uid, async (transaction) => {
+  const counted = await inAccountTransaction(db, uid, async (transaction) => {
     const pathwayRefs = log.pathwayId ? [ownRef(db, uid, pathwayPath(log.pathwayId))] : [];
     const [current, named] = await transaction.getAll(waiting.ref, ...pathwayRefs);
-    if (current?.get('pendingSync') !== true) return;
-    const pathway = named?.get('courseId') === log.courseId ? parsed(pathwaySchema, named) : null;
-    const active = await transaction.get(
-      userRef(db, uid).collection(PATHWAYS).where('status', '==', 'active'),
+    if (current?.get('pendingSync') !== true) return null;
+    const stored = parsed(pathwaySchema, named);
+    const pathway = stored && isSameCourse(stored.courseId, log.courseId) ? stored : null;
+    // The pathway may have moved to a newer version while this waited on a phone.
+    const hasMoved = pathway && pathway.courseId !== log.courseId;
+    const outline = hasMoved ? await readOutline(db, pathway.courseId) : course.outline;
+    const { docs } = await transaction.get(
+      userRef(db, uid).collection(PATHWAYS).where('status', 'in', OPEN_STATUSES),
     );
-    const activePathways = active.docs.flatMap((stored) => ifReadable(pathwaySchema, stored) ?? []);
-    const event = sessionEventOf(log, { ...course, pathway, activePathways });
+    const open = docs.flatMap((each) => ifReadable(pathwaySchema, each) ?? []);
+    const activePathways = open.filter(({ status }) => status === 'active');
+    const claimed = sessionEventOf(log, { ...course, outline, pathway, activePathways });
+    const event = { ...claimed, ...believedTime(claimed, now()) };
     await earn(ports, transaction, {
       uid,
-      event: { ...event, ...believedTime(event, now()) },
-      pathwayCourse: pathway ? { pathway, outline: course.outline } : undefined,
+      event,
+      pathwayCourse: pathway ? { pathway, outline } : undefined,
     });
     transaction.update(waiting.ref, { pendingSync: false });
+    return { open, event };
   });
+  if (counted && course.outline.builtIn) await completeOthers(ports, counted.open, counted.event);
 }

@@ -3,6 +3,7 @@ import { MESSAGES } from '@stepwell/domain/core/messages';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import type { ProgressEvent } from '@stepwell/domain/progress/event';
+import { pathwayAfter } from '@stepwell/domain/progress/pathwayChanges';
 import { applyEvent, type PathwayCourse } from '@stepwell/domain/progress/reducer';
 import {
   conceptSchema,
@@ -18,6 +19,7 @@ import { ownRef, parsed, parsedById } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { reportWork } from '../teams/reportWork';
 import { progressRefs } from './records';
+import { withSharedLessons } from './sharedLessons';
 
 interface Earning {
   uid: string;
@@ -48,7 +50,9 @@ export async function earn(
     concepts: parsedById(conceptSchema, records.slice(0, event.concepts.length)),
     pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
   };
-  const after = applyEvent(before, event, pathwayCourse);
+  const withShared = (own: PathwayCourse) =>
+    withSharedLessons(db, transaction, own, pathwayAfter(progressOn(before, own.pathway.id), event));
+  const after = applyEvent(before, event, pathwayCourse && (await withShared(pathwayCourse)));
   // Extreme figures in one event could otherwise leave progress that no later event can read.
   if (!progressSchema.safeParse(after).success) throw new Failure('conflict', MESSAGES.unreadable);
   if (pathwayCourse) {

@@ -11,7 +11,7 @@ export const MAX_REPORT_NOTE_LENGTH = 1000;
 /** Writing and checking a new bank of questions takes several model calls, one after another. */
 const WRITING_SECONDS = 240;
 
-const partKeySchema = z.strictObject({
+export const partKeySchema = z.strictObject({
   kind: z.enum(['lesson', 'bank', 'sealed', 'brief', 'placement']),
   id: idSchema,
 });

@@ -6,3 +6,7 @@ export const courseIdentity = (courseId: string) => courseId.replace(VERSION, ''
 
 export const isSameCourse = (oneId: string, otherId: string) =>
   courseIdentity(oneId) === courseIdentity(otherId);
+
+/** A part's id in every version. The placement set goes by its course's id. */
+export const sharedPartId = ({ kind, id }: { kind: string; id: string }) =>
+  kind === 'placement' ? courseIdentity(id) : id;

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../core/dates';
 import { groupBy } from '../core/lists';
 import { hashText } from '../core/random';
+import { courseIdentity } from '../courses/identity';
 import { linksOf, type ConceptLink } from '../progress/links';
 import type { Concept } from '../progress/state';
 import { fold } from '../search/text/words';
@@ -23,15 +24,16 @@ export interface Palace {
   modules: PalaceModule[];
 }
 
-export const moduleKeyOf = ({ courseId, moduleId }: Concept) => `${courseId}/${moduleId}`;
+export const moduleKeyOf = ({ courseId, moduleId }: Concept) => `${courseIdentity(courseId)}/${moduleId}`;
 
 function modulesOf(concepts: Concept[]): PalaceModule[] {
   const modules = [...groupBy(concepts, moduleKeyOf)].map(([id, members]) => {
     const { courseId, moduleId, moduleTitle: title } = members[0];
     return { id, courseId, moduleId, title, concepts: members };
   });
-  const courses = [...new Set(concepts.map(({ courseId }) => courseId))];
-  return modules.sort((a, b) => courses.indexOf(a.courseId) - courses.indexOf(b.courseId));
+  const courses = [...new Set(concepts.map(({ courseId }) => courseIdentity(courseId)))];
+  const placeOf = ({ courseId }: PalaceModule) => courses.indexOf(courseIdentity(courseId));
+  return modules.sort((a, b) => placeOf(a) - placeOf(b));
 }
 
 function palaceFrom(concepts: Concept[], links: PalaceLink[]): Palace {

@@ -17,3 +17,10 @@ export const removePathway = defineCallable({
   input: z.strictObject({ pathwayId: idSchema }),
   output: z.object({}),
 });
+
+/** Moves an open pathway of the learner's own to the newest version of its course, with all of its progress. */
+export const addWhatIsNew = defineCallable({
+  name: 'addWhatIsNew',
+  input: z.strictObject({ pathwayId: idSchema }),
+  output: pathwaySchema,
+});

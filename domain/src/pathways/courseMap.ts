@@ -33,13 +33,14 @@ export function courseMapOf(
   outline: CourseOutline,
   pathway: MappedPathway,
   progress: PathwayProgress,
+  doneElsewhere?: ReadonlySet<string>,
 ): CourseMap {
   const held = new Set([...pathway.heldConceptIds, ...progress.testedOut]);
   const done = new Set(progress.lessonsDone);
   const place = (module: ModuleOutline) => pathway.moduleIds.indexOf(module.id);
   const ordered = [...outline.modules]
     .sort((a, b) => place(a) - place(b))
-    .map((module) => ({ ...module, lessons: lessonsOf(module, done, held) }));
+    .map((module) => ({ ...module, lessons: lessonsOf(module, done, held, doneElsewhere) }));
 
   const passedQuiz = (module: ModuleOutline) =>
     module.assessments.some(({ id, type }) => type === 'quiz' && progress.assessments[id]?.passedOn);
@@ -62,21 +63,24 @@ export function countIn(modules: { lessons: MappedLesson[] }[], state: MappedLes
   return modules.flatMap(({ lessons }) => lessons).filter((lesson) => lesson.state === state).length;
 }
 
+export function hasPassedRequired(pathway: Pathway, progress: PathwayProgress): boolean {
+  return pathway.requiredAssessmentIds.every((id) => progress.assessments[id]?.passedOn);
+}
+
 export function isPathwayComplete(
   outline: CourseOutline,
   pathway: Pathway,
   progress: PathwayProgress,
+  doneElsewhere?: ReadonlySet<string>,
 ): boolean {
-  return (
-    courseMapOf(outline, pathway, progress).lessonsLeft === 0 &&
-    pathway.requiredAssessmentIds.every((id) => progress.assessments[id]?.passedOn)
-  );
+  return hasPassedRequired(pathway, progress) && courseMapOf(outline, pathway, progress, doneElsewhere).lessonsLeft === 0;
 }
 
-function lessonsOf(module: ModuleOutline, done: Set<string>, held: Set<string>): MappedLesson[] {
+function lessonsOf(module: ModuleOutline, done: Set<string>, held: Set<string>, doneElsewhere?: ReadonlySet<string>): MappedLesson[] {
   return module.concepts.flatMap((concept) =>
     concept.lessons.map((lesson): MappedLesson => {
-      const stateIfNotDone = held.has(concept.id) ? 'held' : 'toLearn';
+      const stateIfNeeded = doneElsewhere?.has(lesson.id) ? 'done' : 'toLearn';
+      const stateIfNotDone = held.has(concept.id) ? 'held' : stateIfNeeded;
       return { ...lesson, conceptId: concept.id, state: done.has(lesson.id) ? 'done' : stateIfNotDone };
     }),
   );

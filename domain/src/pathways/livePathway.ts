@@ -1,10 +1,12 @@
 import type { LocalDate } from '../core/dates';
+import { isCourseGoal } from '../courses/courseGoal';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { Holdings } from '../goals/holdings';
 import type { PathwayProgress } from '../progress/state';
 import type { Pathway, Plan } from './pathway';
 import { isPathwayComplete, courseMapOf, type CourseMap } from './courseMap';
 import { allowedMinutes, type Segment } from './segments';
+import { lessonsDoneElsewhere } from './sharedLessons';
 import { lastDayOf, timetableOf, todaysSessions, type DatedSession } from './timetable';
 
 interface PathwayFacts {
@@ -37,6 +39,8 @@ interface TodaysFacts extends PathwayFacts {
   shortSessions: boolean;
   /** Only a draft needs them. */
   holdings?: Holdings;
+  /** By pathway id, for the lessons that courses share. */
+  allProgress?: Record<string, PathwayProgress>;
 }
 
 /**
@@ -50,16 +54,22 @@ function withSkillsHeldNow({ pathway, outline, progress, holdings }: TodaysFacts
   return { ...pathway, heldConceptIds };
 }
 
+/** Where the goal is the course itself, a corrected title is the pathway's too. */
+function withTitleNow(pathway: Pathway, { title }: CourseOutline): Pathway {
+  return isCourseGoal(pathway) && pathway.title !== title ? { ...pathway, title } : pathway;
+}
+
 export function livePathwayOf(facts: TodaysFacts): LivePathway {
   const { outline, progress, today, shortSessions } = facts;
-  const pathway = withSkillsHeldNow(facts);
-  const courseMap = courseMapOf(outline, pathway, progress);
+  const pathway = withTitleNow(withSkillsHeldNow(facts), outline);
+  const doneElsewhere = lessonsDoneElsewhere(outline, pathway, facts.allProgress ?? {});
+  const courseMap = courseMapOf(outline, pathway, progress, doneElsewhere);
   const sessionMinutes = allowedMinutes(pathway.sessionMinutes, shortSessions);
   const workload = { today, courseMap, pathway, progress };
   const rhythm = { ...pathway, sessionMinutes };
   const timetable = timetableOf(workload, rhythm);
   // Only an event completes a pathway, as on the server.
-  const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress);
+  const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress, doneElsewhere);
   return {
     ...workload,
     outline,

@@ -13,7 +13,14 @@ interface Beginning extends Pick<Pathway, 'id' | 'userId' | 'heldConceptIds' | '
   today: LocalDate;
 }
 
-/** A draft on the default plan. Finishing it takes each module's quiz or, with no quizzes, the last assessment. */
+/** Finishing takes each module's quiz or, with no quizzes, the last assessment. */
+export function requiredAssessmentIdsOf(outline: CourseOutline): string[] {
+  const all = assessmentsOf(outline);
+  const quizzes = all.filter(({ type }) => type === 'quiz');
+  return (quizzes.length > 0 ? quizzes : all.slice(-1)).map(({ id }) => id);
+}
+
+/** A draft on the default plan. */
 export function newPathway({
   goal: { goalType, goalRef, title },
   outline,
@@ -22,8 +29,6 @@ export function newPathway({
 }: Beginning): Pathway {
   const moduleIds = outline.modules.map(({ id }) => id);
   const { minutesLeft } = courseMapOf(outline, { ...own, moduleIds }, progressOn({ pathways: {} }, own.id));
-  const assessments = assessmentsOf(outline);
-  const quizzes = assessments.filter(({ type }) => type === 'quiz');
   const schedule = defaultSchedule(today);
   return {
     v: 1,
@@ -32,7 +37,7 @@ export function newPathway({
     goalRef,
     title,
     courseId: outline.id,
-    requiredAssessmentIds: (quizzes.length > 0 ? quizzes : assessments.slice(-1)).map(({ id }) => id),
+    requiredAssessmentIds: requiredAssessmentIdsOf(outline),
     assignment: null,
     ...schedule,
     moduleIds,

@@ -18,6 +18,8 @@ const RECENT_EVENTS_KEPT = 100;
 export interface PathwayCourse {
   pathway: Pathway;
   outline: CourseOutline;
+  /** Lessons that count here, though they were finished on other pathways. */
+  doneElsewhere?: ReadonlySet<string>;
 }
 
 /**
@@ -75,7 +77,7 @@ function withCompletion(
   const finishedNow =
     progress.completedOn === null &&
     pathwayCourse &&
-    isPathwayComplete(pathwayCourse.outline, pathwayCourse.pathway, progress);
+    isPathwayComplete(pathwayCourse.outline, pathwayCourse.pathway, progress, pathwayCourse.doneElsewhere);
   if (!finishedNow) return progress;
   // A sign-off, or a log from another device, can be the last to arrive without being the last work.
   const passDates = pathwayCourse.pathway.requiredAssessmentIds.map(

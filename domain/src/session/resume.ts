@@ -1,4 +1,5 @@
 import { localDateOf } from '../core/dates';
+import { isSameCourse } from '../courses/identity';
 import { hasEarned } from './log';
 import { newSession } from './start';
 import { stageOf, type Session, type Stage } from './state';
@@ -11,7 +12,7 @@ function isSameWork(saved: Session, fresh: Session): boolean {
   const reached = was.slice(0, saved.finishedLessonIds.length + 1);
   const sameStages =
     fresh.kind === 'revision' ? was.join() === wanted.join() : reached.some((id) => id === wanted[0]);
-  return saved.courseId === fresh.courseId && sameStages;
+  return isSameCourse(saved.courseId, fresh.courseId) && sameStages;
 }
 
 /** Whether opening this lesson would carry on from where the learner left off. */

@@ -3,6 +3,7 @@ import { getCourseParts } from '@stepwell/domain/courses/callables';
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { memoryStore } from '../../../test/support/memoryStore';
+import { correctDownloads } from '../../src/services/downloads/corrections';
 import { openDownloads, RECHECK_MS } from '../../src/services/downloads/downloads';
 import { MOMENT_MS, watchForDelay } from '../../src/services/outbox/delay';
 import { openOutbox } from '../../src/services/outbox/outbox';
@@ -110,4 +111,31 @@ it('mentions waiting work only once one item has waited more than a moment', asy
   await outbox.add(WORK);
   await pass(MOMENT_MS * 2);
   expect(seen).toEqual([true, false]);
+});
+
+it('keeps what 1.0.0 downloaded, for every version of its course', async () => {
+  const { store, call, restart } = await aPhone();
+  await store.write('courses', 'food-safety-0b65aaa0e3.lesson.l0', JSON.stringify(template));
+  call.mockImplementation(failing('offline'));
+  const downloads = await restart();
+  for (const courseId of ['food-safety-0b65aaa0e3', 'food-safety-0123456789'])
+    expect(await downloads.parts(courseId, lessonKeys(1))).toEqual([template]);
+  expect(downloads.sizes.get().size).toBe(1);
+});
+
+it('corrects downloads before they are opened, once for each correction, and again after a failure', async () => {
+  const { store, course, call, downloads, title } = await aPhone();
+  const outline = { id: 'course', modules: [], contentStamp: 'second' };
+  const correct = () => correctDownloads({ store, downloads, server: { call } }, { pathway: { id: 'p' }, outline });
+  await title();
+  course.title = 'Corrected';
+  call.mockImplementationOnce(failing('offline'));
+  await expect(correct()).rejects.toMatchObject({ kind: 'offline' });
+  expect(await title()).toBe('First');
+
+  await correct();
+  call.mockClear();
+  await correct();
+  expect(await title()).toBe('Corrected');
+  expect(call).not.toHaveBeenCalled();
 });

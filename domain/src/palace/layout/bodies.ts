@@ -1,4 +1,5 @@
 import type { Point, Positions } from '../../core/geometry';
+import { courseIdentity } from '../../courses/identity';
 import type { Palace } from '../graph';
 
 /** In layout units, which are pixels at a zoom of 1. No two concepts' centres are ever closer. */
@@ -32,8 +33,8 @@ export function bodiesOf({ modules, links }: Palace, saved: Positions): Body[] {
   const courses = new Map<string, Body[]>();
   for (const { courseId, concepts } of modules) {
     const module: Body[] = [];
-    const course = courses.get(courseId) ?? [];
-    courses.set(courseId, course);
+    const course = courses.get(courseIdentity(courseId)) ?? [];
+    courses.set(courseIdentity(courseId), course);
     for (const { id } of concepts) {
       const { x, y } = saved.get(id) ?? { x: 0, y: 0 };
       const held = saved.has(id);

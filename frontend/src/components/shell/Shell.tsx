@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useScreenAdjustments } from '../../hooks/app/useScreenAdjustments';
+import { useCorrections } from '../../hooks/downloads/useCorrections';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
 import { useAccount } from '../../hooks/profile/useAccount';
@@ -17,6 +18,7 @@ import { SyncIndicator } from './SyncIndicator';
 function BackgroundWork() {
   useScreenAdjustments();
   useKeepReminders();
+  useCorrections();
   useDownloadAhead();
   // Read now, so that the menu and Settings have it offline.
   useAccount();

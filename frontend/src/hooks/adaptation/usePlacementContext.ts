@@ -1,6 +1,7 @@
 import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
+import { lessonsDoneElsewhere } from '@stepwell/domain/pathways/sharedLessons';
 import type { LogContext } from '@stepwell/domain/progress/sessionEvent';
 import { progressOn, type Progress } from '@stepwell/domain/progress/state';
 import { loadingFrom, type Loading } from '../../utils/loading';
@@ -11,7 +12,8 @@ import { useProgress } from '../progress/useProgress';
 
 function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress: Progress) {
   if (!pathway) return (conceptId: string) => !progress.concepts[conceptId]?.shownOn;
-  const lessons = courseMapOf(outline, pathway, progressOn(progress, pathway.id)).modules.flatMap(
+  const doneElsewhere = lessonsDoneElsewhere(outline, pathway, progress.pathways);
+  const lessons = courseMapOf(outline, pathway, progressOn(progress, pathway.id), doneElsewhere).modules.flatMap(
     (module) => module.lessons,
   );
   return (conceptId: string) =>

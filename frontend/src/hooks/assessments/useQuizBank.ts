@@ -10,7 +10,7 @@ const FRESH_MS = 30 * 60_000;
 /** The device's copy opens at once. With a connection it is then replaced, so corrections arrive. */
 export function useQuizBank({ livePathway: { pathway }, assessment }: AssessmentContext): Loading<QuizBank> {
   const learner = useLearner();
-  const key = [pathway.id, assessment.id, pathway.assignment !== null];
+  const key = [pathway.id, pathway.courseId, assessment.id, pathway.assignment !== null];
   const saved = useQuery({
     queryKey: ['savedQuiz', ...key],
     queryFn: () => savedQuiz(learner, pathway, assessment.id),

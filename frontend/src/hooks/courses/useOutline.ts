@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
 import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
@@ -11,12 +12,12 @@ async function fetchOutline(server: Server, courseId: string): Promise<CourseOut
   return courseOutlineSchema.parse(outline);
 }
 
-/** An outline never changes, so it is read once and kept. */
+/** An outline is kept. A built-in one can be corrected, so it is checked at each start and after an hour. */
 export function outlineQuery(server: Server, courseId: string | null) {
   return queryOptions({
     queryKey: ['outline', courseId],
     queryFn: courseId === null ? skipToken : () => fetchOutline(server, courseId),
-    staleTime: 'static',
+    staleTime: ({ state }) => (state.data?.builtIn ? HOUR_MS : 'static'),
     meta: { keep: true },
   });
 }

@@ -11,6 +11,7 @@ import type { DeviceStore } from '../../services/services';
 import { loadingFrom, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useProgress } from '../progress/useProgress';
+import { useCorrectedConcepts } from './useCorrectedConcepts';
 
 const FILE = ['saved', 'palace'] as const;
 const PACING = {
@@ -37,7 +38,7 @@ export function usePalace(): Loading<ArrangedPalace> {
   const progress = useProgress();
   const showing = useIsShowing();
   const { showBoundary } = useErrorBoundary();
-  const concepts = progress.data?.concepts;
+  const concepts = useCorrectedConcepts(progress.data?.concepts);
   const [arranged, setArranged] = useState<ArrangedPalace>();
 
   useEffect(() => {

@@ -60,6 +60,7 @@ function useLivePathwaysOf(
             today,
             shortSessions,
             holdings,
+            allProgress: earned.pathways,
           })
         : [];
     });

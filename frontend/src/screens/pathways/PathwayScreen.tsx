@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
+import { WhatIsNewOffer } from '../../components/pathways/WhatIsNewOffer';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { describeStanding } from '../../components/pathways/pathwayWords';
@@ -36,6 +37,7 @@ export function PathwayScreen() {
               <PathwayHeader livePathway={livePathway} />
               {livePathway.pathway.assignment && <SkillsCheckOffer pathwayId={livePathway.pathway.id} />}
               {livePathway.outline.author.notice && <Notice message={livePathway.outline.author.notice} />}
+              <WhatIsNewOffer livePathway={livePathway} />
               <Section title="Your modules">
                 <ModuleMap livePathway={livePathway} />
               </Section>

@@ -8,6 +8,7 @@ import { HeroCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
+import { WhatIsNewOffer } from '../../components/pathways/WhatIsNewOffer';
 import { Screen } from '../../components/shell/Screen';
 import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
@@ -20,11 +21,8 @@ import { useProgress } from '../../hooks/progress/useProgress';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
-function Celebration({
-  livePathway: { pathway, outline, progress, courseMap },
-}: {
-  livePathway: LivePathway;
-}) {
+function Celebration({ livePathway }: { livePathway: LivePathway }) {
+  const { pathway, outline, progress, courseMap } = livePathway;
   const go = useGo();
   const today = useToday();
   const concepts = useProgress().data?.concepts ?? {};
@@ -65,6 +63,7 @@ function Celebration({
           ]}
         />
       </Appear>
+      <WhatIsNewOffer livePathway={livePathway} />
       <Loadable source={detail} skeleton={[240, 160]}>
         {(goal) => <WhatNext goal={goal} />}
       </Loadable>

@@ -1,7 +1,8 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { chunked } from '@stepwell/domain/core/lists';
-import { getCourseParts, MAX_PARTS_PER_CALL } from '@stepwell/domain/courses/callables';
+import { getCourseParts, MAX_PARTS_PER_CALL, partKeySchema } from '@stepwell/domain/courses/callables';
+import { courseIdentity, isSameCourse, sharedPartId } from '@stepwell/domain/courses/identity';
 import {
   readablePartSchema,
   type CoursePart,
@@ -22,7 +23,29 @@ const stampSchema = z.object({ savedAt: z.number() });
 
 export type OpenKind = Exclude<PartKind, 'sealed'>;
 
-export const partFileName = (courseId: string, { kind, id }: PartKey) => `${courseId}.${kind}.${id}`;
+/** All versions of a course share its parts, so a download outlives a move to a newer one. */
+export const partFileName = (courseId: string, key: PartKey) =>
+  `${courseIdentity(courseId)}.${key.kind}.${sharedPartId(key)}`;
+
+/** The files that are parts. The folder holds quizzes too. */
+function partFiles(names: Iterable<string>) {
+  return [...names].flatMap((name) => {
+    const [courseId = '', kind, id] = name.split('.');
+    const key = partKeySchema.safeParse({ kind, id }).data as PartKey<OpenKind> | undefined;
+    return key ? { name, courseId, key } : [];
+  });
+}
+
+/** 1.0.0 named each file after one version of its course. It gives whether any file was renamed. */
+async function renameVersionFiles(store: DeviceStore, names: Iterable<string>): Promise<boolean> {
+  const old = partFiles(names).filter(({ name, courseId, key }) => name !== partFileName(courseId, key));
+  for (const { name, courseId, key } of old) {
+    const text = await store.read(DOWNLOADS_FOLDER, name);
+    if (text) await store.write(DOWNLOADS_FOLDER, partFileName(courseId, key), text);
+    await store.remove(DOWNLOADS_FOLDER, name);
+  }
+  return old.length > 0;
+}
 
 /** The course parts on this device. A part that has been fetched once opens with no network. */
 export async function openDownloads(store: DeviceStore, server: Pick<Server, 'call'>) {
@@ -31,6 +54,8 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
   /** Bytes, by file name. */
   const sizes = observable<ReadonlyMap<string, number>>(await listSizes());
   const relist = async () => sizes.set(await listSizes());
+  // On a full device the rest are renamed at the next start.
+  if (await renameVersionFiles(store, sizes.get().keys()).catch(() => true)) await relist();
   /** When each file's last check began. One that the server refused is not tried again at every opening. */
   const checkedAt = new Map<string, number>();
 
@@ -82,6 +107,11 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
       recheck(courseId, old);
       const fetched = await fetchAndSave(courseId, missing);
       return copies.map(({ part }) => part ?? fetched.shift()) as PartOf<Kind>[];
+    },
+    /** Replaces every part of a course that is on the device. */
+    async refresh(courseId: string): Promise<void> {
+      const here = partFiles(sizes.get().keys()).filter((file) => isSameCourse(file.courseId, courseId));
+      await fetchAndSave(courseId, here.map(({ key }) => key), (name) => sizes.get().has(name));
     },
     async remove(names: string[]): Promise<void> {
       await Promise.all(names.map((name) => store.remove(DOWNLOADS_FOLDER, name))).finally(relist);
