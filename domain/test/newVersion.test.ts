@@ -11,7 +11,8 @@ const today = '2027-01-11';
 const { outline: newest } = loadCourse('food-safety');
 const idsOf = (items) => items.map(({ id }) => id);
 const goal = { goalType: 'job', goalRef: 'cook', title: 'Cook' } as const;
-const begin = (outline) => newPathway({ id: 'p', userId: 'u', heldConceptIds: [], createdAt: 0, goal, outline, today });
+const begin = (outline) =>
+  newPathway({ id: 'p', userId: 'u', heldConceptIds: [], createdAt: 0, goal, outline, today });
 
 it('puts every module after those that it builds on, whatever order the learner had chosen', () => {
   fc.assert(
@@ -41,9 +42,18 @@ it('offers nothing when a course has only been rearranged', () => {
 });
 
 it('counts a lesson from another pathway, except on assigned training', () => {
-  const allProgress = { other: { ...progressOn(NO_PROGRESS, 'other'), lessonsDone: [lessonsIn(newest)[0].id] } };
-  const facts = { outline: newest, progress: progressOn(NO_PROGRESS, 'p'), today, shortSessions: false, allProgress };
-  const done = (assignment) => livePathwayOf({ ...facts, pathway: { ...begin(newest), assignment } }).courseMap.lessonsDone;
+  const allProgress = {
+    other: { ...progressOn(NO_PROGRESS, 'other'), lessonsDone: [lessonsIn(newest)[0].id] },
+  };
+  const facts = {
+    outline: newest,
+    progress: progressOn(NO_PROGRESS, 'p'),
+    today,
+    shortSessions: false,
+    allProgress,
+  };
+  const done = (assignment) =>
+    livePathwayOf({ ...facts, pathway: { ...begin(newest), assignment } }).courseMap.lessonsDone;
   expect(done(null)).toBe(1);
   expect(done({ id: 'a', teamId: 't', teamName: 'Kitchen', dueDate: today })).toBe(0);
 });

@@ -13,6 +13,8 @@ const HEADING =
   "# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.\n";
 const fileOf = (slug: string) => `${slug}/released.yaml`;
 
+export const isReleased = (library: Library, slug: string) => library.has(fileOf(slug));
+
 function idsIn(course: WrittenCourse): z.infer<typeof releasedSchema> {
   const concepts = writtenConcepts(course);
   return {

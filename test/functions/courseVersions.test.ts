@@ -28,7 +28,8 @@ const food = loadCourse('food-safety');
 const COURSE = 'food-safety/course.yaml';
 const HAZARDS = 'food-safety/concepts/hazards.yaml';
 const own = async ({ uid }, path) => (await ownRef(db, uid, path).get()).data();
-const addWhatIsNew = (learner, { pathway }) => makeAddWhatIsNew(ports).run(learner, { pathwayId: pathway.id });
+const addWhatIsNew = (learner, { pathway }) =>
+  makeAddWhatIsNew(ports).run(learner, { pathwayId: pathway.id });
 const search = (query) => makeSearchCatalogue(ports).run({ uid: 'anyone' }, { query, tab: 'qualifications' });
 
 beforeEach(() => publishContent(db, [food]).then(() => {}));
@@ -40,7 +41,13 @@ function shortCourse() {
   return {
     ...food,
     slug: 'kitchen-start',
-    listing: { ...listing, slug: 'kitchen-start', title: 'Kitchen Start', names: ['pot washing'], serves: [] },
+    listing: {
+      ...listing,
+      slug: 'kitchen-start',
+      title: 'Kitchen Start',
+      names: ['pot washing'],
+      serves: [],
+    },
     outline: { ...outline, id, modules: outline.modules.slice(0, 1) },
   };
 }
@@ -48,13 +55,17 @@ function shortCourse() {
 describe('a pathway begun under 1.0.0', () => {
   const courseId = 'food-safety-0b65aaa0e3';
   const bank = { kind: 'bank', id: 'food-safety-hazards' } as const;
-  const rightText = ({ questions }) => questions.find(({ options }) => options).options.find(({ right }) => right).text;
+  const rightText = ({ questions }) =>
+    questions.find(({ options }) => options).options.find(({ right }) => right).text;
 
   /** That release kept an outline, its parts and its quizzes under an id that hashed the titles. */
   async function begin() {
     await outlineRef(db, courseId).set({ ...food.outline, id: courseId });
     const { part } = food.parts.find(({ id, part: { kind } }) => id === bank.id && kind === 'bank');
-    await outlineRef(db, courseId).collection('parts').doc(`bank_${bank.id}`).set({ ...part, questions: [] });
+    await outlineRef(db, courseId)
+      .collection('parts')
+      .doc(`bank_${bank.id}`)
+      .set({ ...part, questions: [] });
     const sam = await signUp();
     return { sam, begun: await startPathway(ports, sam, 'food-safety', { courseId }) };
   }
@@ -64,7 +75,8 @@ describe('a pathway begun under 1.0.0', () => {
     const content = contentCopy();
     content.edit(HAZARDS, (concept) => {
       concept.label = concept.lessons[0].title = 'Corrected';
-      concept.questions.find(({ options }) => options).options.find(({ right }) => right).text = 'The true key';
+      concept.questions.find(({ options }) => options).options.find(({ right }) => right).text =
+        'The true key';
     });
     const corrected = content.load('food-safety');
     expect(await publishContent(db, [corrected])).toBeLessThanOrEqual(3);
@@ -82,29 +94,49 @@ describe('a pathway begun under 1.0.0', () => {
     await study(ports, sam, begun, ['2027-01-10']);
     const unsentLog = await nextSegmentLog(ports, begun, '2027-01-11');
     const unsentQuiz = await prepareAttempt(ports, sam, begun, quizId);
-    const issued = await outlineRef(db, 'food-safety').collection('quizBanks').doc(unsentQuiz.bankVersion).get();
+    const issued = await outlineRef(db, 'food-safety')
+      .collection('quizBanks')
+      .doc(unsentQuiz.bankVersion)
+      .get();
     await outlineRef(db, courseId).collection('quizBanks').doc(issued.id).set(issued.data());
     await issued.ref.delete();
     const before = await own(sam, `pathwayProgress/${begun.pathway.id}`);
 
     const content = contentCopy();
     content.edit(COURSE, ({ modules }) =>
-      modules.push({ id: 'more', title: 'More', concepts: [modules[0].concepts.shift(), 'team-leading/feedback'], assessments: [] }),
+      modules.push({
+        id: 'more',
+        title: 'More',
+        concepts: [modules[0].concepts.shift(), 'team-leading/feedback'],
+        assessments: [],
+      }),
     );
     const grown = content.load('food-safety');
     await publishContent(db, [grown]);
-    expect(await readOutline(db, courseId)).toMatchObject({ newestId: grown.outline.id, modules: food.outline.modules });
+    expect(await readOutline(db, courseId)).toMatchObject({
+      newestId: grown.outline.id,
+      modules: food.outline.modules,
+    });
     expect(await readIssuedBank(db, courseId, issued.id)).not.toBeNull();
 
     const moved = await addWhatIsNew(sam, begun);
-    expect(moved).toMatchObject({ courseId: grown.outline.id, moduleIds: [...begun.pathway.moduleIds, 'more'] });
+    expect(moved).toMatchObject({
+      courseId: grown.outline.id,
+      moduleIds: [...begun.pathway.moduleIds, 'more'],
+    });
     expect(await addWhatIsNew(sam, begun)).toEqual(moved);
-    expect(await own(sam, `concepts/${bank.id}`)).toMatchObject({ courseId: moved.courseId, moduleId: 'more' });
+    expect(await own(sam, `concepts/${bank.id}`)).toMatchObject({
+      courseId: moved.courseId,
+      moduleId: 'more',
+    });
 
     await ownRef(db, sam.uid, `sessionLogs/${unsentLog.id}`).create(unsentLog);
     await catchUp(ports, sam.uid);
     expect(await handIn(ports, sam, unsentQuiz)).toMatchObject({ status: 'passed', score: 100 });
-    expect((await own(sam, `pathwayProgress/${moved.id}`)).lessonsDone).toEqual([...before.lessonsDone, ...unsentLog.lessonIds]);
+    expect((await own(sam, `pathwayProgress/${moved.id}`)).lessonsDone).toEqual([
+      ...before.lessonsDone,
+      ...unsentLog.lessonIds,
+    ]);
     expect(JSON.stringify(await lostInProject(db, [food]))).toContain('team-leading-feedback is published');
   });
 });
@@ -116,26 +148,32 @@ it('leaves a finished pathway as it was earned', async () => {
   await passRequired(ports, sam, finished);
   await expect(addWhatIsNew(sam, finished)).rejects.toMatchObject({ kind: 'conflict' });
   await expect(addWhatIsNew(await signUp(), finished)).rejects.toMatchObject({ kind: 'notFound' });
-  expect(await own(sam, `pathways/${finished.pathway.id}`)).toEqual({ ...finished.pathway, status: 'completed' });
-});
-
-it.each(['before', 'after'])('counts lessons finished in another course %s the quiz is passed', async (when) => {
-  await publishContent(db, [shortCourse()]);
-  const sam = await signUp();
-  const short = await startPathway(ports, sam, courseGoal('kitchen-start'), { status: 'paused' });
-  const other = await startOnEarlierVersion(ports, sam, 1);
-  const steps = [() => takeLessons(ports, sam, other), () => passRequired(ports, sam, short)];
-  for (const step of when === 'before' ? steps : steps.reverse()) {
-    expect(await own(sam, `pathways/${short.pathway.id}`)).toMatchObject({ status: 'paused' });
-    await step();
-  }
-  expect(await own(sam, `pathways/${short.pathway.id}`)).toMatchObject({ status: 'completed' });
-  expect((await own(sam, 'progress/summary')).totals).toMatchObject({
-    lessons: lessonsIn(short.outline).length,
-    pathwaysCompleted: 1,
-    passes: { quiz: 1 },
+  expect(await own(sam, `pathways/${finished.pathway.id}`)).toEqual({
+    ...finished.pathway,
+    status: 'completed',
   });
 });
+
+it.each(['before', 'after'])(
+  'counts lessons finished in another course %s the quiz is passed',
+  async (when) => {
+    await publishContent(db, [shortCourse()]);
+    const sam = await signUp();
+    const short = await startPathway(ports, sam, courseGoal('kitchen-start'), { status: 'paused' });
+    const other = await startOnEarlierVersion(ports, sam, 1);
+    const steps = [() => takeLessons(ports, sam, other), () => passRequired(ports, sam, short)];
+    for (const step of when === 'before' ? steps : steps.reverse()) {
+      expect(await own(sam, `pathways/${short.pathway.id}`)).toMatchObject({ status: 'paused' });
+      await step();
+    }
+    expect(await own(sam, `pathways/${short.pathway.id}`)).toMatchObject({ status: 'completed' });
+    expect((await own(sam, 'progress/summary')).totals).toMatchObject({
+      lessons: lessonsIn(short.outline).length,
+      pathwaysCompleted: 1,
+      passes: { quiz: 1 },
+    });
+  },
+);
 
 describe('a course published after the catalogue was imported', () => {
   it('is found first by its everyday name, and can be assigned', async () => {
@@ -163,7 +201,9 @@ describe('a course published after the catalogue was imported', () => {
       skills,
       course: { covers: 'part', needs: expect.arrayContaining(['workplace']), skills: care.about.skills },
     });
-    expect((await readSkillDetail(db, 'adult-care-infection')).qualifications).toMatchObject([courseGoal('adult-care')]);
+    expect((await readSkillDetail(db, 'adult-care-infection')).qualifications).toMatchObject([
+      courseGoal('adult-care'),
+    ]);
   });
 });
 

@@ -29,7 +29,9 @@ export const coursesTour: Tour = async ({ page, learner, capture }) => {
   await searchFor(page, 'care certificate');
   await see('found-by-name', 'Stepwell course');
   await searchFor(page, 'diploma in care');
-  await results(page, /Course covers part/).first().click();
+  await results(page, /Course covers part/)
+    .first()
+    .click();
   await see('covers-part', 'Take the skills check');
 
   await page.goto(`/goals/qualification/${courseGoal('adult-care').goalRef}`);

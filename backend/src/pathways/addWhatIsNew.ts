@@ -26,7 +26,8 @@ async function moveConcepts(db: Firestore, transaction: Transaction, uid: string
   const ids = Object.values(parsedById(conceptSchema, records)).flatMap(({ id, courseId }) =>
     isSameCourse(courseId, newest.id) ? id : [],
   );
-  for (const place of conceptRefs(newest, ids)) transaction.update(refs.concepts.doc(place.id), { ...place, revision });
+  for (const place of conceptRefs(newest, ids))
+    transaction.update(refs.concepts.doc(place.id), { ...place, revision });
   transaction.update(refs.summary, { revision });
 }
 
@@ -39,7 +40,10 @@ export function makeAddWhatIsNew({ db }: CorePorts) {
       if (pathway.assignment)
         throw new Failure('forbidden', 'This pathway stays as your manager assigned it. Finish it first.');
       if (pathway.status === 'completed')
-        throw new Failure('conflict', 'This pathway is finished. Choose its goal again to learn what is new.');
+        throw new Failure(
+          'conflict',
+          'This pathway is finished. Choose its goal again to learn what is new.',
+        );
 
       const outline = await readOutline(db, pathway.courseId);
       if (!outline.newestId) return pathway;

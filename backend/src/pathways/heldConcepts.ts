@@ -15,4 +15,3 @@ export async function heldConcepts(db: Firestore, uid: string, outline: CourseOu
   const declared = ifReadable(declaredSkillsSchema, ticks);
   return ids.filter((id, index) => declared?.held[id] || met[index]?.get('shownOn'));
 }
-

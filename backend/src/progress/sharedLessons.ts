@@ -14,8 +14,14 @@ export async function withSharedLessons(
   progress: PathwayProgress,
 ): Promise<PathwayCourse> {
   const onlyLessonsAreLeft =
-    !progress.completedOn && hasPassedRequired(pathway, progress) && courseMapOf(outline, pathway, progress).lessonsLeft > 0;
+    !progress.completedOn &&
+    hasPassedRequired(pathway, progress) &&
+    courseMapOf(outline, pathway, progress).lessonsLeft > 0;
   if (!onlyLessonsAreLeft || !sharesLessons(outline, pathway)) return { pathway, outline };
   const { docs } = await transaction.get(progressRefs(db, pathway.userId).pathways);
-  return { pathway, outline, doneElsewhere: lessonsDoneElsewhere(outline, pathway, parsedById(pathwayProgressSchema, docs)) };
+  return {
+    pathway,
+    outline,
+    doneElsewhere: lessonsDoneElsewhere(outline, pathway, parsedById(pathwayProgressSchema, docs)),
+  };
 }

@@ -73,10 +73,18 @@ export function isPathwayComplete(
   progress: PathwayProgress,
   doneElsewhere?: ReadonlySet<string>,
 ): boolean {
-  return hasPassedRequired(pathway, progress) && courseMapOf(outline, pathway, progress, doneElsewhere).lessonsLeft === 0;
+  return (
+    hasPassedRequired(pathway, progress) &&
+    courseMapOf(outline, pathway, progress, doneElsewhere).lessonsLeft === 0
+  );
 }
 
-function lessonsOf(module: ModuleOutline, done: Set<string>, held: Set<string>, doneElsewhere?: ReadonlySet<string>): MappedLesson[] {
+function lessonsOf(
+  module: ModuleOutline,
+  done: Set<string>,
+  held: Set<string>,
+  doneElsewhere?: ReadonlySet<string>,
+): MappedLesson[] {
   return module.concepts.flatMap((concept) =>
     concept.lessons.map((lesson): MappedLesson => {
       const stateIfNeeded = doneElsewhere?.has(lesson.id) ? 'done' : 'toLearn';

@@ -6,7 +6,8 @@ import type { Pathway } from './pathway';
 /** What a course has gained since a version, or null if it has only been reworded or rearranged. */
 export function whatIsNew(version: CourseOutline, newest: CourseOutline) {
   const added = new Set(idsOnlyIn(newest, version));
-  const newTitles = (items: { id: string; title: string }[]) => items.flatMap(({ id, title }) => (added.has(id) ? title : []));
+  const newTitles = (items: { id: string; title: string }[]) =>
+    items.flatMap(({ id, title }) => (added.has(id) ? title : []));
   if (added.size === 0) return null;
   return {
     lessons: newTitles(lessonsIn(newest)).length,
@@ -54,8 +55,8 @@ export function onNewestVersion(
     courseId: newest.id,
     moduleIds: moduleOrder(pathway.moduleIds, outline, newest),
     heldConceptIds: [...new Set([...pathway.heldConceptIds, ...alsoHeld])],
-    requiredAssessmentIds: [...new Set([...requiredAssessmentIdsOf(newest), ...pathway.requiredAssessmentIds])].filter(
-      (id) => assessmentsOf(newest).some((assessment) => assessment.id === id),
-    ),
+    requiredAssessmentIds: [
+      ...new Set([...requiredAssessmentIdsOf(newest), ...pathway.requiredAssessmentIds]),
+    ].filter((id) => assessmentsOf(newest).some((assessment) => assessment.id === id)),
   };
 }

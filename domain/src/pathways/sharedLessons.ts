@@ -16,5 +16,7 @@ export function lessonsDoneElsewhere(
   pathway: Pick<Pathway, 'assignment'>,
   progress: Record<string, Pick<PathwayProgress, 'lessonsDone'>>,
 ): ReadonlySet<string> {
-  return new Set(sharesLessons(outline, pathway) ? Object.values(progress).flatMap(({ lessonsDone }) => lessonsDone) : []);
+  return new Set(
+    sharesLessons(outline, pathway) ? Object.values(progress).flatMap(({ lessonsDone }) => lessonsDone) : [],
+  );
 }

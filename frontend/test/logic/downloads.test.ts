@@ -126,7 +126,8 @@ it('keeps what 1.0.0 downloaded, for every version of its course', async () => {
 it('corrects downloads before they are opened, once for each correction, and again after a failure', async () => {
   const { store, course, call, downloads, title } = await aPhone();
   const outline = { id: 'course', modules: [], contentStamp: 'second' };
-  const correct = () => correctDownloads({ store, downloads, server: { call } }, { pathway: { id: 'p' }, outline });
+  const correct = () =>
+    correctDownloads({ store, downloads, server: { call } }, { pathway: { id: 'p' }, outline });
   await title();
   course.title = 'Corrected';
   call.mockImplementationOnce(failing('offline'));

@@ -4,6 +4,7 @@ import { idsOf } from '../buildCourse';
 import type { ContentFile } from '../contentFolder';
 import type { Library } from '../library';
 import { writtenAssessments, writtenConcepts, type WrittenCourse } from '../readCourse';
+import { isReleased } from '../released';
 import { repeatsIn } from './conceptRules';
 
 /** A required course can be as short as an hour, with its quizzes. */
@@ -87,6 +88,10 @@ export function checkCourse(library: Library, course: WrittenCourse): void {
   const file = library.open(course.file);
   if (head && head.sources.length > 0 !== (head.checkedOn !== null))
     file.fault('checkedOn', 'Give both `sources` and `checkedOn`, or neither.');
+  if (head && !isReleased(library, course.slug)) {
+    if (head.sources.length === 0) file.fault('sources', 'A new course names its sources.');
+    if (!library.has(`${course.slug}/syllabus.yaml`)) file.fault('', 'A new course has a syllabus.yaml.');
+  }
   if (modules.length === 0) return;
 
   const isWhole = modules.every(

@@ -43,7 +43,9 @@ function NewModules({ news }: Pick<OfferProps, 'news'>) {
 function AddToPathway({ livePathway, news, onClose }: OfferProps) {
   const toast = useToast();
   const { add, after } = useAddWhatIsNew(livePathway, () => toast.show('Added to your pathway.'));
-  const [was, willBe] = [livePathway, after ?? livePathway].map(({ finishDate }) => dateInWords(finishDate, 'withYear'));
+  const [was, willBe] = [livePathway, after ?? livePathway].map(({ finishDate }) =>
+    dateInWords(finishDate, 'withYear'),
+  );
   const footer = (
     <>
       <ErrorNotice error={add.error} />
@@ -54,9 +56,14 @@ function AddToPathway({ livePathway, news, onClose }: OfferProps) {
   return (
     <Sheet title={TITLE} onClose={onClose} footer={footer}>
       <Text>You choose whether to add these. You keep every lesson and pass that you have.</Text>
-      {was !== willBe && <Notice icon="calendar" message={`Your finish date would move from ${was} to ${willBe}.`} />}
+      {was !== willBe && (
+        <Notice icon="calendar" message={`Your finish date would move from ${was} to ${willBe}.`} />
+      )}
       {after && deadlineAtRisk(after) && (
-        <Notice kind="warning" message="You would finish after your exam. You can change your plan to finish sooner." />
+        <Notice
+          kind="warning"
+          message="You would finish after your exam. You can change your plan to finish sooner."
+        />
       )}
       <NewModules news={news} />
     </Sheet>
@@ -73,7 +80,9 @@ function StartAnother({ livePathway, news, onClose }: OfferProps) {
   );
   return (
     <Sheet title={TITLE} onClose={onClose} footer={footer}>
-      <Text>Your finished pathway stays on your record. A new pathway leaves out the lessons that you have done.</Text>
+      <Text>
+        Your finished pathway stays on your record. A new pathway leaves out the lessons that you have done.
+      </Text>
       <NewModules news={news} />
     </Sheet>
   );
@@ -86,7 +95,9 @@ export function WhatIsNewOffer({ livePathway }: Pick<OfferProps, 'livePathway'>)
   const showing = useIsShowing();
   if (!news) return null;
   const counts = { lesson: news.lessons, assessment: news.assessments };
-  const detail = listOf(Object.entries(counts).flatMap(([name, count]) => (count ? countOf(count, name) : [])));
+  const detail = listOf(
+    Object.entries(counts).flatMap(([name, count]) => (count ? countOf(count, name) : [])),
+  );
   const Offer = livePathway.status === 'completed' ? StartAnother : AddToPathway;
   return (
     <>

@@ -13,9 +13,12 @@ import { useProgress } from '../progress/useProgress';
 function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress: Progress) {
   if (!pathway) return (conceptId: string) => !progress.concepts[conceptId]?.shownOn;
   const doneElsewhere = lessonsDoneElsewhere(outline, pathway, progress.pathways);
-  const lessons = courseMapOf(outline, pathway, progressOn(progress, pathway.id), doneElsewhere).modules.flatMap(
-    (module) => module.lessons,
-  );
+  const lessons = courseMapOf(
+    outline,
+    pathway,
+    progressOn(progress, pathway.id),
+    doneElsewhere,
+  ).modules.flatMap((module) => module.lessons);
   return (conceptId: string) =>
     lessons.some((lesson) => lesson.conceptId === conceptId && lesson.state === 'toLearn');
 }

@@ -25,7 +25,9 @@ export function useCorrectedConcepts(concepts: Progress['concepts'] | undefined)
       .flatMap((named) => {
         const met = concepts[named.id];
         if (met?.courseId !== named.courseId) return [];
-        return met.label === named.label && met.moduleTitle === named.moduleTitle ? [] : [[met.id, { ...met, ...named }] as const];
+        return met.label === named.label && met.moduleTitle === named.moduleTitle
+          ? []
+          : [[met.id, { ...met, ...named }] as const];
       });
     return corrected.length > 0 ? { ...concepts, ...Object.fromEntries(corrected) } : concepts;
   }, [concepts, outlines]);

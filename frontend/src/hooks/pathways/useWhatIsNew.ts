@@ -39,6 +39,7 @@ export function useAddWhatIsNew(livePathway: LivePathway, onAdded: () => void) {
     onSuccess: onAdded,
   });
   const moved = newest && holdings && onNewestVersion(livePathway, newest, (id) => holdings.has(id));
-  const after = moved && livePathwayOf({ ...livePathway, pathway: moved, outline: newest, shortSessions, allProgress });
+  const after =
+    moved && livePathwayOf({ ...livePathway, pathway: moved, outline: newest, shortSessions, allProgress });
   return { add, after };
 }

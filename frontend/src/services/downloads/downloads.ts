@@ -111,7 +111,11 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
     /** Replaces every part of a course that is on the device. */
     async refresh(courseId: string): Promise<void> {
       const here = partFiles(sizes.get().keys()).filter((file) => isSameCourse(file.courseId, courseId));
-      await fetchAndSave(courseId, here.map(({ key }) => key), (name) => sizes.get().has(name));
+      await fetchAndSave(
+        courseId,
+        here.map(({ key }) => key),
+        (name) => sizes.get().has(name),
+      );
     },
     async remove(names: string[]): Promise<void> {
       await Promise.all(names.map((name) => store.remove(DOWNLOADS_FOLDER, name))).finally(relist);
