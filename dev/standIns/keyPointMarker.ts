@@ -1,8 +1,8 @@
 import type { Marker } from '@stepwell/backend/assessments/marker';
 import type { Criterion } from '@stepwell/domain/assessments/brief';
 import { totalOf } from '@stepwell/domain/assessments/score';
+import { rootOf } from '@stepwell/domain/core/stems';
 import MiniSearch from 'minisearch';
-import { stemmer } from 'stemmer';
 
 const SMALL_WORDS = new Set(
   `a an and are as at be because by could describes do explains for from gives has have her his how i if in is it its
@@ -16,11 +16,12 @@ const ENOUGH_WORDS = 0.4;
 const LONG_ANSWER_WORDS = 60;
 
 const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+|\n+/);
-const stemOf = (word: string) => (word === '' || SMALL_WORDS.has(word.toLowerCase()) ? null : stemmer(word));
+const termOf = (word: string) =>
+  word === '' || SMALL_WORDS.has(word.toLowerCase()) ? null : rootOf(word.toLowerCase());
 
 function judgeCriterion({ id, marks, keyPoints }: Criterion, sentences: MiniSearch) {
   const quotes = keyPoints.flatMap((point) => {
-    const wanted = new Set(point.split(/[\s\p{P}]+/u).flatMap((word) => stemOf(word) ?? []));
+    const wanted = new Set(point.split(/[\s\p{P}]+/u).flatMap((word) => termOf(word) ?? []));
     const least = Math.max(Math.min(2, wanted.size), wanted.size * ENOUGH_WORDS);
     const match = sentences.search(point).find(({ queryTerms }) => queryTerms.length >= least);
     return match ? [String(match.id)] : [];
@@ -39,7 +40,7 @@ export const keyPointMarker: Marker = {
   async judge({ task, questions, rubric, answer }) {
     const sentences = new MiniSearch({
       fields: ['id'],
-      processTerm: stemOf,
+      processTerm: termOf,
       searchOptions: { fuzzy: (term) => (term.length > 4 ? 0.25 : false) },
     });
     const given = [task, ...questions].flatMap(sentencesOf);

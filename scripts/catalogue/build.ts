@@ -6,8 +6,9 @@ import { leadGoal } from '@stepwell/domain/courses/courseGoal';
 import type { BuiltInCourse } from '../content/loadCourse';
 import type { Job } from './jobs/mergeJobs';
 import { linkGoals } from './linkGoals';
-import { isOpen, linkToFamily, linkToJob } from './links';
+import { linkToFamily, linkToJob } from './links';
 import type { Sources } from './model';
+import { isOpen } from './qualifications/families';
 import type { LinkedFamily } from './qualifications/linkSkills';
 import { makeNeighbourFinder } from './qualifications/neighbours';
 import { jobNeeds, jobRecords } from './records/jobRecords';
@@ -44,7 +45,7 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
-    job: jobRecords(jobs, families, neighbours, sources.occupations),
+    job: jobRecords(jobs, families, neighbours, sources),
     jobNeeds: jobNeeds(jobs),
     skill: skillRecords(withMatchedUses(goals.skills, families, sources.curricula)),
   };

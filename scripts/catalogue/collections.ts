@@ -22,8 +22,12 @@ export function commonest<Value>(values: Iterable<Value>): Value | undefined {
   return highest(groupBy(values, (value) => value).values(), (same) => same.length)?.[0];
 }
 
-export function memoized<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new Map<Key, Value>();
+type Memory<Key, Value> = { get(key: Key): Value | undefined; set(key: Key, value: Value): unknown };
+
+export function memoized<Key, Value>(
+  compute: (key: Key) => Value,
+  known: Memory<Key, Value> = new Map(),
+): (key: Key) => Value {
   return (key) => {
     let value = known.get(key);
     if (value === undefined) known.set(key, (value = compute(key)));

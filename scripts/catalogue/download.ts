@@ -5,7 +5,7 @@ import { REGISTER_FILE } from './sources/ofqual';
 import { readSource, type SourceName } from './sources/readSources';
 import { STANDARDS_FILE } from './sources/standardsFeed';
 
-interface Download {
+export interface Download {
   source: SourceName;
   file: string;
   url: string;

@@ -7,6 +7,7 @@ import type { Curriculum, Sources } from './model';
 import { groupIntoFamilies } from './qualifications/families';
 import { makeSkillLinker, type LinkedFamily } from './qualifications/linkSkills';
 import { findSkillUses, type SkillUses } from './skills/uses';
+import { readSyllabuses } from './syllabuses/readSyllabuses';
 
 export interface LinkedGoals {
   /** Without the skills and jobs that are matched from a title, which are slow to find. */
@@ -22,12 +23,16 @@ export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): Li
   const { occupations, curricula } = sources;
   const courses = serveCourses(builtInCourses);
   const everyday = readEverydaySubjects();
+  const syllabuses = readSyllabuses();
   const skills = new Map(
-    [...sources.skills, ...everyday.skills, ...courses.skills].map((skill) => [skill.id, skill]),
+    [...sources.skills, ...everyday.skills, ...syllabuses.skills, ...courses.skills].map((skill) => [
+      skill.id,
+      skill,
+    ]),
   );
   const matcher = makeOccupationMatcher(occupations.filter((occupation) => occupation.skills.length > 0));
 
-  const linker = makeSkillLinker({ sources, skills, matcher, everyday });
+  const linker = makeSkillLinker({ sources, skills, matcher, everyday, syllabuses });
   const families = groupIntoFamilies(sources.qualifications)
     .map(linker.withoutMatching)
     .map(courses.markFamily);

@@ -1,9 +1,6 @@
 import type { GoalLink } from '@stepwell/domain/catalogue/detail';
 import type { Job } from './jobs/mergeJobs';
-import type { Family } from './qualifications/families';
 import type { LinkedFamily } from './qualifications/linkSkills';
-
-export const isOpen = ({ members }: Family) => members[0].availability === 'open';
 
 export function linkToFamily({ members, title, kind, level, sector, builtInCourse }: LinkedFamily): GoalLink {
   return {

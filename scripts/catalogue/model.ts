@@ -30,6 +30,10 @@ export interface Qualification extends QualificationVersion {
   /** The register's own type, such as "GCE A Level". */
   type: string;
   funding: FundingOffer[];
+  assessmentMethods?: string[];
+  specificationUrl?: string;
+  /** Nobody is still studying it. A withdrawn one goes on being awarded for a while. */
+  noLongerAwarded?: boolean;
   /** The id of the occupation whose standard it assesses. */
   standardId: string | null;
   /** Set by a source that states these itself, so that nothing is matched from the title. */

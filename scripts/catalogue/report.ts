@@ -3,12 +3,21 @@ import { countOf, listOf } from '@stepwell/domain/core/wording';
 import type { Catalogue } from './build';
 import type { Skipped } from './sources/readSources';
 
+interface LeftOut {
+  skipped: Skipped[];
+  /** The sources that the folder lacks. */
+  absent: string[];
+}
+
 /** What an import loaded and what it left out, for the operator. */
-export function describeImport({ overview: { counts }, records }: Catalogue, skipped: Skipped[]): string {
-  const byBasis = groupBy(
-    records.qualification.values(),
-    ({ familyId }) => records.family.get(familyId)?.basis,
-  );
+export function describeImport(
+  { overview: { counts }, records }: Catalogue,
+  { skipped, absent }: LeftOut,
+): string {
+  const open = [...records.qualification.values()].filter(({ availability }) => availability === 'open');
+  const byBasis = groupBy(open, ({ familyId }) => records.family.get(familyId)?.basis);
+  const jobsWith = (figure: 'pay' | 'demand') =>
+    countOf([...records.job.values()].filter((job) => job[figure]).length, 'occupation');
   const bases = [...byBasis].map(
     ([basis, members]) => `  ${basis}: ${countOf(members.length, 'qualification')}`,
   );
@@ -19,7 +28,13 @@ export function describeImport({ overview: { counts }, records }: Catalogue, ski
   ];
   return [
     `Loaded ${listOf(loaded)}.`,
-    ...(bases.length > 0 ? ['Where their skills come from:', ...bases.sort()] : []),
+    ...(bases.length > 0
+      ? [`Where the skills of ${countOf(open.length, 'open qualification')} come from:`, ...bases.sort()]
+      : []),
+    `There is pay for ${jobsWith('pay')}, and demand for ${jobsWith('demand')}.`,
+    ...(absent.length > 0
+      ? [`Not in the folder: ${listOf(absent)}. docs/catalogue.md says what each adds.`]
+      : []),
     skipped.length > 0 ? 'Skipped:' : 'Nothing was skipped.',
     ...skipped.map(
       ({ source, reason, count }) => `  ${source}: ${reason} (${count.toLocaleString('en-GB')})`,

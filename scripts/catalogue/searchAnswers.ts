@@ -1,4 +1,5 @@
 import { occupationIdOf } from '@stepwell/domain/catalogue/goalRef';
+import { findOutsideRegister, type OutsideRegister } from '@stepwell/domain/catalogue/outsideRegister';
 import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import {
   searchCatalogue,
@@ -16,6 +17,7 @@ interface Answer {
   titles: string[];
   skills: string[];
   ms: number;
+  outsideRegister?: OutsideRegister;
   error?: string;
 }
 
@@ -58,6 +60,7 @@ export async function makeAnswerer(goals: LinkedGoals): Promise<(line: string) =
       titles: judgedTitles(request.tab, results),
       skills: skills?.map(({ name }) => name) ?? [],
       ms,
+      outsideRegister: findOutsideRegister(request.query) ?? undefined,
     };
   };
 }

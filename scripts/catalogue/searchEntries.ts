@@ -13,7 +13,7 @@ import { countUses, GOALS_SHOWN, type SkillUses } from './skills/uses';
 import { textKey } from './text/tidy';
 
 function familyEntry({ title, kind, level, sector, builtInCourse, members }: LinkedFamily): FamilyEntry {
-  const versions = members.map((member) => ({ ...member, id: member.goalRef }));
+  const versions = members.map((member) => ({ id: member.goalRef, ...member }));
   return { title, kind, level, sector, courseReady: builtInCourse !== null, members: versions };
 }
 

@@ -3,14 +3,17 @@ import { initializeApp } from 'firebase-admin/app';
 import { getFirestore, type Firestore } from 'firebase-admin/firestore';
 
 export const LOCAL_PROJECT = 'demo-stepwell';
-const LOCAL_EMULATOR = '127.0.0.1:8080';
+const EMULATOR_PORT = 8080;
+
+/** Where `npm run dev` starts it, given the same offset. */
+const localEmulator = () => `127.0.0.1:${EMULATOR_PORT + Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0)}`;
 
 /** A `demo-` project exists only in the emulator. */
 export const isEmulated = (projectId: string) => projectId.startsWith('demo-');
 
 /** A real project uses the operator's Google credentials. */
 export async function connectTo(projectId: string): Promise<{ db: Firestore; name: string }> {
-  const emulator = process.env.FIRESTORE_EMULATOR_HOST ?? (isEmulated(projectId) ? LOCAL_EMULATOR : null);
+  const emulator = process.env.FIRESTORE_EMULATOR_HOST ?? (isEmulated(projectId) ? localEmulator() : null);
   if (emulator) {
     process.env.FIRESTORE_EMULATOR_HOST = emulator;
     process.env.METADATA_SERVER_DETECTION = 'none';

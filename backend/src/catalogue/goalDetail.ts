@@ -1,4 +1,10 @@
-import type { JobDetail, QualificationDetail } from '@stepwell/domain/catalogue/detail';
+import { takesNoLearners } from '@stepwell/domain/catalogue/availability';
+import type {
+  GoalLink,
+  JobDetail,
+  QualificationDetail,
+  QualificationVersion,
+} from '@stepwell/domain/catalogue/detail';
 import {
   jobTitleRef,
   occupationIdOf,
@@ -49,9 +55,20 @@ export async function readQualificationDetail(
       ...version,
       goalRef: qualificationRef(version.goalRef, askedTier),
     })),
+    openInstead: takesNoLearners(own.availability) ? openInPlaceOf(own, stored) : [],
     tier: higherTierSkills ? (askedTier ?? 'foundation') : null,
     tiers: higherTierSkills ? TIERS.map((tier) => ({ tier, goalRef: qualificationRef(id, tier) })) : [],
   };
+}
+
+/** An open version of the same qualification, by the same body if there is one. Failing that, the closest others. */
+function openInPlaceOf(closed: QualificationVersion, family: RecordOf<'family'>): GoalLink[] {
+  const open = family.versions.filter(({ availability }) => availability === 'open');
+  const version = open.find(({ awardingBody }) => awardingBody === closed.awardingBody) ?? open[0];
+  if (!version) return family.openInstead ?? [];
+  const { goalRef, officialTitle: title } = version;
+  const { kind, level, sector, builtInCourse } = family;
+  return [{ goalType: 'qualification', goalRef, title, kind, level, sector, courseReady: !!builtInCourse }];
 }
 
 /** A draft takes the place of a guess, never of a published list. */

@@ -21,6 +21,8 @@ export const RECORD_SCHEMAS = {
   qualification: qualificationVersionSchema.extend({
     familyId: idSchema,
     funding: qualificationDetailSchema.shape.funding,
+    assessmentMethods: qualificationDetailSchema.shape.assessmentMethods,
+    specificationUrl: qualificationDetailSchema.shape.specificationUrl,
     /** Set where its exam board teaches different units from the rest of the family. */
     ownSyllabus: syllabusSchema.nullable(),
   }),
@@ -38,6 +40,7 @@ export const RECORD_SCHEMAS = {
       leadsTo: true,
       nextLevel: true,
       nearest: true,
+      openInstead: true,
     })
     .extend({ ...syllabusSchema.shape, typicalHours: z.number().int().positive().nullable() }),
   job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true, course: true }),

@@ -35,6 +35,10 @@ export function stepsToAward(goal: GoalDetail): AwardStep[] {
       title: 'Find the current version',
       detail: `This version is closed to new learners. Ask ${awardingBody} or a college what has replaced it.`,
     },
+    notYet: {
+      title: 'Ask when it starts',
+      detail: `This version is not open to learners yet. Ask ${awardingBody} or a college when it starts.`,
+    },
     endPoint: {
       title: 'Find an apprenticeship',
       detail:

@@ -6,6 +6,8 @@ const WORDING: Record<SkillBasis, (sources: string[]) => string> = {
   course: ([course]) => `The skills to learn come from Stepwell’s course ${course}.`,
   standard: ([standard]) => `These skills come from the published apprenticeship standard ${standard}.`,
   curriculum: () => 'These topics follow the national curriculum, in teaching order.',
+  syllabus: ([followed]) =>
+    `These topics are AI-written, and based on ${followed}. Your course’s topics and options may differ.`,
   occupation: ([occupation = 'this kind of work']) =>
     `These skills come from the published list for ${occupation}.`,
   matched: (jobs) => {

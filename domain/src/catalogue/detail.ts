@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
 import { courseAboutSchema, coverageSchema } from '../courses/listing';
+import { availabilitySchema } from './availability';
 import { fundingOfferSchema } from './funding';
-import { goalKeySchema, goalSchema } from './goal';
+import { goalKeySchema, goalSchema, skillNotesSchema } from './goal';
 import { TIERS } from './goalRef';
+import { occupationDemandSchema, occupationPaySchema } from './labourMarket';
 import { levelSchema } from './levels';
 import { sectorSchema } from './sectors';
 
@@ -30,7 +32,7 @@ export const qualificationVersionSchema = z.object({
   /** With its slashes. Null where the source states no number. */
   qualNumber: z.string().nullable(),
   guidedHours: z.number().int().positive().nullable(),
-  availability: z.enum(['open', 'withdrawn', 'endPoint']),
+  availability: availabilitySchema,
 });
 export type QualificationVersion = z.infer<typeof qualificationVersionSchema>;
 
@@ -60,6 +62,11 @@ export const qualificationDetailSchema = sharedDetail.extend({
   tiers: z.array(z.object({ tier: z.enum(TIERS), goalRef: idSchema })),
   /** Past and future offers too: pass them through `fundingMayApply`. */
   funding: z.array(fundingOfferSchema),
+  /** In the register's words, such as "Portfolio of Evidence". */
+  assessmentMethods: z.array(z.string()).optional(),
+  specificationUrl: z.string().optional(),
+  /** Only for one that takes no learners: the closest that do. */
+  openInstead: links.optional(),
   leadsTo: links,
   nextLevel: links,
 });
@@ -76,6 +83,10 @@ export const jobDetailSchema = sharedDetail.extend({
   entryRoutes: z.array(z.string()),
   /** Lowest level first. */
   qualifications: links,
+  /** Its code in the UK classification, or the first two or three digits where the sources are less sure. */
+  soc: z.string().optional(),
+  pay: occupationPaySchema.optional(),
+  demand: occupationDemandSchema.optional(),
 });
 export type JobDetail = z.infer<typeof jobDetailSchema>;
 
@@ -89,6 +100,7 @@ export const skillDetailSchema = z.object({
   id: idSchema,
   name: z.string(),
   description: z.string(),
+  keyPoints: skillNotesSchema.shape.keyPoints,
   category: z.string(),
   /** The first few of `jobCount`. */
   jobs: links,

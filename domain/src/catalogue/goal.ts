@@ -11,6 +11,7 @@ const skillBasisSchema = z.enum([
   'course',
   'standard',
   'curriculum',
+  'syllabus',
   'occupation',
   'matched',
   'drafted',
@@ -50,6 +51,8 @@ export const skillNotesSchema = z.object({
   id: idSchema,
   name: z.string(),
   description: z.string(),
+  /** For a topic of a syllabus. Its description is these, joined. */
+  keyPoints: z.array(z.string()).optional(),
   curriculumLessons: z.array(
     z.object({
       title: z.string(),

@@ -1,3 +1,4 @@
+import type { Availability } from './availability';
 import type { Level } from './levels';
 import type { Sector } from './sectors';
 
@@ -25,7 +26,7 @@ export interface FamilyEntry {
     officialTitle: string;
     awardingBody: string;
     guidedHours: number | null;
-    availability: 'open' | 'withdrawn' | 'endPoint';
+    availability: Availability;
   }[];
 }
 
@@ -38,6 +39,9 @@ export interface OccupationEntry {
   source: 'standard' | 'esco' | 'ons' | 'own';
   courseReady: boolean;
 }
+
+/** Starts the name of a skill that is only a topic. Search looks for the topic. */
+export const KNOWLEDGE_OF = 'Knowledge of ';
 
 export interface SkillEntry {
   id: string;

@@ -7,7 +7,8 @@ import { relatedConcepts } from './relatedConcepts';
 const FEWEST_CONCEPTS = 3;
 export const MOST_CONCEPTS_IN_A_MODULE = 6;
 const LONGEST_JOINED_TITLE = 60;
-const UNGROUPED = 'Core skills';
+/** The headings of skills that share no subject. They say nothing, so no module takes its name from one. */
+export const CATCH_ALL_GROUPS = { skills: 'Core skills', knowledge: 'Key knowledge' };
 
 const ASSESSMENT_NAMES: Record<AssessmentType, string> = {
   quiz: 'quiz',
@@ -67,7 +68,7 @@ export function planModules(skills: readonly SkillToTeach[], planning: Planning)
 }
 
 function byGroup(skills: SkillToTeach[]): Bundle[] {
-  const groups = groupBy(skills, ({ group }) => group.trim() || UNGROUPED);
+  const groups = groupBy(skills, ({ group }) => group.trim() || CATCH_ALL_GROUPS.skills);
   return [...groups].map(([group, members]) => ({ groups: [group], skills: members }));
 }
 
@@ -96,13 +97,23 @@ function splitLarge({ groups, skills }: Bundle, cumulative: boolean) {
   const count = Math.ceil(skills.length / MOST_CONCEPTS_IN_A_MODULE);
   const startOf = (part: number) => Math.ceil((part * skills.length) / count);
   const idOf = (part: number) => `m-${skills[startOf(part)]?.id}`;
-  const title = titleOf(groups);
-  return Array.from({ length: count }, (_, part) => ({
-    id: idOf(part),
-    title: count === 1 ? title : `${title}, part ${part + 1}`,
-    requires: cumulative && part > 0 ? [idOf(part - 1)] : [],
-    skills: skills.slice(startOf(part), startOf(part + 1)),
-  }));
+  const subjects = groups.filter((group) => !Object.values(CATCH_ALL_GROUPS).includes(group));
+  return Array.from({ length: count }, (_, part) => {
+    const members = skills.slice(startOf(part), startOf(part + 1));
+    const numbering = count === 1 ? '' : `, part ${part + 1}`;
+    return {
+      id: idOf(part),
+      title: subjects.length > 0 ? titleOf(subjects) + numbering : titleFromSkills(members),
+      requires: cumulative && part > 0 ? [idOf(part - 1)] : [],
+      skills: members,
+    };
+  });
+}
+
+/** The shortest name is the likeliest to fit whole. */
+function titleFromSkills(skills: SkillToTeach[]): string {
+  const [shortest = ''] = skills.map(({ name }) => name).sort((a, b) => a.length - b.length);
+  return shortened(shortest, LONGEST_JOINED_TITLE) + (skills.length > 1 ? ', and more' : '');
 }
 
 function titleOf(groups: string[]): string {

@@ -1,6 +1,6 @@
+import { rootOf } from '../core/stems';
+
 const MOST_RELATED = 4;
-/** Enough of a word to match "fraction" with "fractions", and "manage" with "managing". */
-const STEM_LENGTH = 5;
 const LINKING_WORDS = new Set(['with', 'from', 'that', 'their', 'into', 'using', 'within', 'other', 'about']);
 
 interface Named {
@@ -10,7 +10,7 @@ interface Named {
 
 function stemsOf(name: string): Set<string> {
   const words = name.toLowerCase().match(/\p{L}{4,}/gu) ?? [];
-  return new Set(words.filter((word) => !LINKING_WORDS.has(word)).map((word) => word.slice(0, STEM_LENGTH)));
+  return new Set(words.filter((word) => !LINKING_WORDS.has(word)).map(rootOf));
 }
 
 /**

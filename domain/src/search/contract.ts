@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { availabilitySchema } from '../catalogue/availability';
 import { levelSchema } from '../catalogue/levels';
 import { sectorSchema } from '../catalogue/sectors';
 import { defineCallable } from '../core/callable';
@@ -37,8 +38,6 @@ const searchRequestSchema = z
     message: `Type at least ${MIN_QUERY_LENGTH} characters, or choose a sector.`,
   });
 export type SearchRequest = z.output<typeof searchRequestSchema>;
-
-export const availabilitySchema = z.enum(['open', 'withdrawn', 'endPoint']);
 
 const searchResultSchema = z.object({
   /** A qualification's or job's goalRef, or a skill's id. A family gives its best-matching member. */

@@ -2,6 +2,7 @@ import { SEARCH_TABS, type SearchReply, type SearchRequest, type SearchTab } fro
 import { openLexicon } from './index/lexicon';
 import { levelToken, sectorToken, type SearchIndex, type Vocabulary } from './index/shapes';
 import { makeShelfCache, type ReadPages } from './index/shelves';
+import { withOpenAlternatives } from './openAlternatives';
 import { parseQuery, withCorrections, type ParsedQuery } from './query/parseQuery';
 import { readingsOf } from './query/readings';
 import type { QueryWord } from './query/sentences';
@@ -27,6 +28,10 @@ export type Search = (request: SearchRequest) => Promise<SearchReply>;
 const OVERRULING_SCORE = 1.05;
 /** A title that has every word but scores under this has them by accident, so the nearest are added. */
 const ACCIDENTAL_SCORE = 0.7;
+
+const WHOLE_NUMBER_LENGTH = 8;
+/** A whole number names one qualification, so nothing hides it. */
+const UNFILTERED = { level: null, sector: null, includeWithdrawn: true, includeEndPoint: true };
 
 function remembering<Key, Value>(compute: (key: Key) => Value): (key: Key) => Value {
   const known = new Map<Key, Value>();
@@ -79,7 +84,7 @@ function tabOpener(vocabulary: Vocabulary, readPages: ReadPages, cachedPages: nu
 }
 
 function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
-  return async (request) => {
+  return async function search(request): Promise<SearchReply> {
     const { query, offset, limit } = request;
     const { lexicon, speller, weights, beginReading } = openTab(request.tab);
     const reader: Reader = {
@@ -88,7 +93,8 @@ function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
       leeway: request.exactWords ? 'exact' : 'usual',
     };
     const parsed = parseQuery(query, reader);
-    const shortlist = makeShortlist(request, parsed.level);
+    const byWholeNumber = request.tab === 'qualifications' && parsed.number?.length === WHOLE_NUMBER_LENGTH;
+    const shortlist = makeShortlist(byWholeNumber ? { ...request, ...UNFILTERED } : request, parsed.level);
     const finder: Finder = {
       lexicon,
       weights,
@@ -101,7 +107,7 @@ function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
     const hits = shortlist.ranked();
     const corrections = hits[0] ? [...parsed.corrections, ...correctionsFor(hits[0])] : [];
     const corrected = withCorrections(fold(query), corrections);
-    return {
+    const reply = {
       results: hits.slice(offset, offset + limit).map((hit) => resultOf(hit, query)),
       total: hits.length,
       nextOffset: offset + limit < hits.length ? offset + limit : null,
@@ -109,6 +115,7 @@ function searchWith(openTab: ReturnType<typeof tabOpener>): Search {
       partial: partial && hits.length > 0,
       emptyBecause: shortlist.emptyBecause(),
     };
+    return byWholeNumber ? withOpenAlternatives(reply, request, search) : reply;
   };
 }
 

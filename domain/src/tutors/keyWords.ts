@@ -1,15 +1,11 @@
+import { stemOf } from '../core/stems';
+
 const SMALL_WORDS = new Set(
   `a about all also am an and any are as at be because been but by can could did do does for from get had has have he
   her him his how i if in into is it its just like may me mean means might must my of ok on one or our out please
   she should so some tell than that the their them then there these they this those to too up us was we were what whats
   when where which who why will with would you your`.split(/\s+/),
 );
-
-/** Rough, but the same for both sides of a comparison: "chilled", "chills" and "chilling" agree. */
-function stemOf(word: string): string {
-  if (/\d/.test(word)) return word;
-  return word.replace(/(?<=...)(?:ing|ed|ly|ies|es|s|e|y)$/, '').replace(/(.)\1$/, '$1');
-}
 
 /** The stems of the words and numbers that carry a text's meaning, in order. */
 export function keyWords(text: string): string[] {

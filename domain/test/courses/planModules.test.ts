@@ -26,6 +26,14 @@ it('splits a long group evenly, and chains its parts only in a curriculum', () =
   expect(plan(skills).flatMap(({ requires }) => requires)).toEqual([]);
 });
 
+it('names a module after its skills when their heading says nothing', () => {
+  expect(plan(skillsIn(times(8, 'Core skills'))).map(({ title }) => title)).toEqual([
+    'S0, and more',
+    'S4, and more',
+  ]);
+  expect(plan(skillsIn(['Key knowledge', 'Stock', 'Stock'])).map(({ title }) => title)).toEqual(['Stock']);
+});
+
 it('joins small neighbouring groups under both their names', () => {
   const modules = plan(skillsIn(['Stock', 'Money', 'Money', ...times(4, 'Customers')]));
   expect(modules.map(({ title }) => title)).toEqual(['Stock and Money', 'Customers']);

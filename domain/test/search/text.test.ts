@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { editCost } from '../../src/search/text/editCost';
-import { rootOf } from '../../src/search/text/endings';
+import { rootOf } from '../../src/core/stems';
 import { soundOf } from '../../src/search/text/sounds';
 
 const distinct = (words: string, keyOf: (word: string) => string) =>

@@ -58,12 +58,16 @@ export function readEverydaySubjects() {
   const sets = readEverydaySkills();
   const ruleFor = readRules(['subjects.yaml', 'corrections.yaml'], sets);
   const fallbackFor = readRules(['fallbacks.yaml'], sets);
+  const fieldFor = readRules(['fields.yaml'], sets);
 
   function ownSkillsFor(family: Family): GoalSkill[] {
-    const ruled = ruleFor(family)?.skills ?? [];
-    return ruled.length > 0 ? ruled : (fallbackFor(family)?.skills ?? []);
+    for (const find of [ruleFor, fallbackFor, fieldFor]) {
+      const skills = find(family)?.skills;
+      if (skills?.length) return skills;
+    }
+    return [];
   }
 
-  return { skills: [...sets.values()].flat(), ruleFor, fallbackFor, ownSkillsFor };
+  return { skills: [...sets.values()].flat(), ruleFor, fallbackFor, fieldFor, ownSkillsFor };
 }
 export type EverydaySubjects = ReturnType<typeof readEverydaySubjects>;

@@ -22,6 +22,7 @@ function mergeNamesakes([first, ...rest]: NonEmpty<Occupation>): Job {
   const all = [first, ...rest];
   const further = rest.flatMap(({ skills }) => skills.filter((skill) => skill.essential));
   return {
+    standsFor: all.map(({ id }) => id),
     ...first,
     otherTitles: all.flatMap(({ otherTitles }) => otherTitles),
     tasks: all.find(({ tasks }) => tasks.length > 0)?.tasks ?? [],
@@ -30,7 +31,6 @@ function mergeNamesakes([first, ...rest]: NonEmpty<Occupation>): Job {
       [...first.skills, ...further.map((skill) => ({ ...skill, essential: false }))],
       ({ id }) => id,
     ),
-    standsFor: all.map(({ id }) => id),
     lenderId: null,
     builtInCourse: null,
   };

@@ -1,9 +1,14 @@
 import { append } from '@stepwell/domain/core/lists';
-import { commonest } from '../collections';
+import { commonest, highest } from '../collections';
+import { makeOccupationMatcher } from '../matching/occupationMatcher';
+import { usualLevel } from '../matching/subject';
+import { weighted } from '../matching/termIndex';
 import type { Occupation } from '../model';
 import { textKey } from '../text/tidy';
 
 const CLEAR_MAJORITY = 0.6;
+const LEAST_LIKENESS = 0.35;
+const MOST_LEVELS_APART = 1.5;
 
 /** The longest start, of two digits or more, that most of the codes share. */
 function agreedStart(codes: string[]): string | undefined {
@@ -14,6 +19,11 @@ function agreedStart(codes: string[]): string | undefined {
   }
   return undefined;
 }
+
+const isSameKindOfWork = (job: Occupation, coded: Occupation) =>
+  job.isco
+    ? job.isco === coded.isco
+    : job.sector === coded.sector && Math.abs(usualLevel(job) - usualLevel(coded)) <= MOST_LEVELS_APART;
 
 /** Finds a job's SOC code, or its start, from where the ONS files its titles and its ISCO code. */
 export function makeSocFinder(occupations: Occupation[]): (job: Occupation) => string | undefined {
@@ -29,17 +39,30 @@ export function makeSocFinder(occupations: Occupation[]): (job: Occupation) => s
     }
   }
   const codesOf = (title: string) => byTitle.get(textKey(title)) ?? [];
+  const codesInSector = ({ sector }: Occupation, titles: string[]) =>
+    titles.flatMap((title) => bySectorAndTitle.get(textKey(`${sector} ${title}`)) ?? []);
+  const matcher = makeOccupationMatcher(occupations.filter(({ soc }) => soc));
 
-  return ({ soc, isco, sector, title, otherTitles }) => {
+  function ofLikeTitle(job: Occupation): string | undefined {
+    const alike = matcher
+      .about(weighted([job.title, 1]))
+      .filter(({ item, score }) => score >= LEAST_LIKENESS && isSameKindOfWork(job, item));
+    return highest(alike, ({ score }) => score)?.item.soc;
+  }
+
+  return (job) => {
+    const { soc, isco, title, otherTitles } = job;
     if (soc) return soc;
     // One other title can mean different work, so it needs a second to agree with it.
-    const others = otherTitles.flatMap(codesOf);
+    const others = isco ? codesInSector(job, otherTitles) : otherTitles.flatMap(codesOf);
     const agreed = agreedStart(codesOf(title)) ?? agreedStart(others.length > 1 ? others : []);
-    if (agreed) return agreed;
-    if (isco) return agreedStart(byIsco.get(isco) ?? []);
+    if (agreed?.length === 4) return agreed;
     // A standard has no code. "Junior estate agent" is an estate agent, so long as both are in one sector.
-    return [title.replace(/^\S+ /, ''), ...otherTitles].flatMap(
-      (each) => bySectorAndTitle.get(textKey(`${sector} ${each}`)) ?? [],
-    )[0];
+    const filed = isco
+      ? agreedStart(byIsco.get(isco) ?? [])
+      : codesInSector(job, [title.replace(/^\S+ /, ''), ...otherTitles])[0];
+    const start = agreed ?? filed;
+    const like = ofLikeTitle(job);
+    return like?.startsWith(start ?? '') ? like : start;
   };
 }

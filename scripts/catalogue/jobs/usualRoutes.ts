@@ -2,16 +2,13 @@ import { join } from 'node:path';
 import { z } from 'zod';
 import { uniqueBy } from '../collections';
 import { levelNumber } from '../matching/subject';
-import type { Occupation } from '../model';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import { patternSchema, readYaml } from '../reading/yamlFile';
-import { makeSocFinder } from './soc';
 
 const routesSchema = z.record(z.string(), z.tuple([z.number(), z.number()], patternSchema));
 
-/** Finds the qualifications that routes.yaml gives for a job's kind of work. */
-export function makeUsualRouteFinder(families: LinkedFamily[], occupations: Occupation[]) {
-  const socOf = makeSocFinder(occupations);
+/** Finds the qualifications that routes.yaml gives for a SOC code. */
+export function makeUsualRouteFinder(families: LinkedFamily[]) {
   const widestFirst = families.toSorted(
     (a, b) => b.members.length - a.members.length || a.title.length - b.title.length,
   );
@@ -32,8 +29,7 @@ export function makeUsualRouteFinder(families: LinkedFamily[], occupations: Occu
     ),
   );
 
-  return (job: Occupation): LinkedFamily[] => {
-    const soc = socOf(job) ?? '';
+  return (soc = ''): LinkedFamily[] => {
     // A code that ends in 9 holds whatever fits nowhere else, so its neighbours' routes say nothing about it.
     const lengths = soc[3] === '9' ? [4] : [4, 3, 2];
     return lengths.map((length) => routes.get(soc.slice(0, length))).find(Boolean) ?? [];

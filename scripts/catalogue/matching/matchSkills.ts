@@ -9,7 +9,7 @@ import { nameTerms, type Subject } from './subject';
 import { bestFirst, type Scored, type WeightedTerms } from './termIndex';
 import { makeTopicMatcher } from './topicMatcher';
 
-const NO_SKILLS: SkillList = { basis: 'none', basisSources: [], skills: [] };
+export const NO_SKILLS: SkillList = { basis: 'none', basisSources: [], skills: [] };
 
 /** Unrelated skills are worse than none, so a weak or thin match is refused. */
 const LEAST_OCCUPATION_SCORE = 0.5;
@@ -44,6 +44,8 @@ interface SkillRequest extends Subject {
   rule: SubjectRule | undefined;
   /** Asked when no occupation is close. */
   findFallback: () => SubjectRule | undefined;
+  /** Asked when the fallback gives nothing, as when its jobs' source is not imported. */
+  findField: () => SubjectRule | undefined;
 }
 
 /** `occupationIds` is set when a rule names the jobs that the subject leads to. */
@@ -133,6 +135,7 @@ export function makeSkillMatcher(
       byRule(request, request.rule) ??
       borrowed(request, bestFirst(request.occupations, least).slice(0, MOST_OCCUPATIONS)) ??
       byRule(request, request.findFallback()) ??
+      byRule(request, request.findField()) ??
       listFrom(request, []) ??
       borrowed(request, lendersOfParts(request)) ??
       NO_SKILLS

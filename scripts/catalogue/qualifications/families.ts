@@ -18,6 +18,11 @@ export interface Family extends ParsedTitle {
   members: NonEmpty<Qualification>;
 }
 
+export const isOpen = ({ members }: Family) => members[0].availability === 'open';
+/** A place on the funding list shows that it ended only lately. */
+export const isStillStudied = ({ members }: Family) =>
+  members.some(({ noLongerAwarded, funding }) => !noLongerAwarded || funding.length > 0);
+
 const TYPICAL_HOURS: Record<string, number> = {
   GCSE: 120,
   'AS level': 180,
@@ -57,8 +62,8 @@ export function groupIntoFamilies(listed: Qualification[]): Family[] {
   return [...families].map(([id, [{ member: first, ...name }, ...others]]) => {
     const members: NonEmpty<Qualification> = [first, ...others.map(({ member }) => member)];
     return {
-      ...name,
       id,
+      ...name,
       description: first.stated?.description ?? '',
       level: first.level,
       sector: commonest(members.map(({ sector }) => sector)) ?? first.sector,

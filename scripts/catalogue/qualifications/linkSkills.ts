@@ -1,12 +1,13 @@
 import type { Syllabus } from '@stepwell/backend/catalogue/records';
 import type { EverydaySubjects } from '../everyday/everydaySubjects';
-import { makeSkillMatcher } from '../matching/matchSkills';
+import { makeSkillMatcher, NO_SKILLS } from '../matching/matchSkills';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
 import { levelNumber, subjectParts, subjectTerms } from '../matching/subject';
 import { bestFirst } from '../matching/termIndex';
 import type { Skill, SkillList, Sources } from '../model';
+import type { Syllabuses } from '../syllabuses/readSyllabuses';
 import { textKey } from '../text/tidy';
-import type { Family } from './families';
+import { isOpen, isStillStudied, type Family } from './families';
 import { skillLimit } from './size';
 import { findSyllabus } from './syllabus';
 import { END_POINT_KIND } from './title';
@@ -22,14 +23,19 @@ interface Evidence {
   skills: Map<string, Skill>;
   matcher: OccupationMatcher;
   everyday: EverydaySubjects;
+  syllabuses: Syllabuses;
 }
 
 const LEAST_JOB_SCORE = 0.42;
 const MOST_JOBS = 8;
 const SCHOOL_KINDS = /GCSE|^AS? level/;
 
+function linked(family: Family, list: SkillList & Partial<LinkedFamily>): LinkedFamily {
+  return { builtInCourse: null, higherTierSkills: null, occupationIds: [], ...family, ...list };
+}
+
 /** Gives each family the best-founded list of skills that there is for it. */
-export function makeSkillLinker({ sources, skills, matcher, everyday }: Evidence) {
+export function makeSkillLinker({ sources, skills, matcher, everyday, syllabuses }: Evidence) {
   const matchSkills = makeSkillMatcher(skills, sources.occupations, matcher);
   const standards = sources.occupations.filter(({ source }) => source === 'standard');
   const standardsById = new Map(standards.map((standard) => [standard.id, standard]));
@@ -43,23 +49,29 @@ export function makeSkillLinker({ sources, skills, matcher, everyday }: Evidence
   }
 
   function knownList(family: Family): (SkillList & Partial<LinkedFamily>) | undefined {
-    const published = family.members[0].stated ?? assessedStandard(family);
-    if (published)
-      return { basis: published.basis, basisSources: published.basisSources, skills: published.skills };
-    const syllabus = findSyllabus(sources.curricula, family, family.members[0]);
-    return syllabus ? { basis: 'curriculum', basisSources: [], ...syllabus } : undefined;
+    const units = findSyllabus(sources.curricula, family, family.members[0]);
+    if (units) return { basis: 'curriculum', basisSources: [], ...units };
+    const standard = assessedStandard(family);
+    const syllabus = standard ? undefined : syllabuses.forFamily(family);
+    const listed = family.members[0].stated ?? standard;
+    return (
+      syllabus ??
+      (listed && { basis: listed.basis, basisSources: listed.basisSources, skills: listed.skills })
+    );
   }
 
   function withoutMatching(family: Family): LinkedFamily {
     const list = knownList(family) ?? {
       basis: 'matched',
       basisSources: [],
-      skills: everyday.ownSkillsFor(family),
+      skills: isOpen(family) ? everyday.ownSkillsFor(family) : [],
     };
-    return { ...family, builtInCourse: null, higherTierSkills: null, occupationIds: [], ...list };
+    return linked(family, list);
   }
 
   function withMatching(family: Family): LinkedFamily {
+    // Over half of the register is no longer awarded. Such a page points to what is open, so nothing is guessed.
+    if (!isStillStudied(family)) return linked(family, knownList(family) ?? NO_SKILLS);
     const subject = {
       terms: subjectTerms(family.subject),
       level: levelNumber(family.level),
@@ -71,22 +83,18 @@ export function makeSkillLinker({ sources, skills, matcher, everyday }: Evidence
     const list =
       knownList(family) ??
       matchSkills({
-        ...subject,
         parts: subjectParts(family.subject),
+        ...subject,
         occupations,
         rule: everyday.ruleFor(family),
         findFallback: () => everyday.fallbackFor(family),
+        findField: () => everyday.fieldFor(family),
         limit: skillLimit(family),
         isSchoolSubject: SCHOOL_KINDS.test(family.kind),
       });
-    return {
-      ...family,
-      builtInCourse: null,
-      higherTierSkills: null,
-      occupationIds:
-        family.members[0].stated?.jobIds ?? (standard ? [standard.id] : suited.map(({ item }) => item.id)),
-      ...list,
-    };
+    const jobIds =
+      family.members[0].stated?.jobIds ?? (standard ? [standard.id] : suited.map(({ item }) => item.id));
+    return linked(family, { occupationIds: jobIds, ...list });
   }
 
   return { withoutMatching, withMatching };

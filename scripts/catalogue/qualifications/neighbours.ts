@@ -1,14 +1,14 @@
 import { groupBy } from '@stepwell/domain/core/lists';
 import { uniqueBy } from '../collections';
-import { isOpen } from '../links';
 import { workTerms } from '../matching/occupationMatcher';
 import { levelNumber, sectorFit, subjectTerms } from '../matching/subject';
 import { bestFirst, termIndex, type Scored } from '../matching/termIndex';
 import type { Occupation } from '../model';
+import { isOpen } from './families';
 import type { LinkedFamily } from './linkSkills';
 
 const SHOWN = 4;
-const LEAST_LIKENESS = { nextLevel: 0.55, nearest: 0.25, job: 0.72 };
+const LEAST_LIKENESS = { nextLevel: 0.55, instead: 0.55, nearest: 0.25, job: 0.72 };
 
 /** Entry level has three steps of its own. */
 function stepOf({ level, title }: LinkedFamily): number {
@@ -60,6 +60,10 @@ export function makeNeighbourFinder(families: LinkedFamily[]) {
       const nextStep = Math.min(...higher.map(({ step }) => step));
       return shortlist(higher.filter(({ step }) => step === nextStep));
     },
+
+    /** For a family that takes no learners: the same subject, within one level of its own. */
+    openInstead: (family: LinkedFamily) =>
+      shortlist(alike(family, LEAST_LIKENESS.instead, (stepsUp) => Math.abs(stepsUp) <= 1)),
 
     /** Those whose subject is a job's own work. */
     namedAfter({ title, sector }: Occupation): Scored<LinkedFamily>[] {

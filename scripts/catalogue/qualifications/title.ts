@@ -20,6 +20,8 @@ const NAMED_KINDS: [string, RegExp][] = [
 
 const SIZE =
   /\b(?:(?:Higher National|Extended|Subsidiary|Foundation|Introductory|Advanced|Short) )?(?:Technical )?(?:Award|Certificate|Diploma)\b/i;
+/** "Double Award" is part of the name. */
+const SIZE_ALONE = new RegExp(`(?<!\\((?:Double|Single) )${SIZE.source}`, 'i');
 const AFTER_SIZE = new RegExp(`.*${SIZE.source} in (.+)`, 'i');
 /** "Diploma for Managers" names who it is for, which does not stand alone as a title. */
 const FOR_PEOPLE = new RegExp(`${SIZE.source} for (?:[\\w&-]+ ){0,3}\\w+(?:ers|ors|ists|ants|ians)\\b`, 'i');
@@ -62,7 +64,7 @@ function withoutAwardingBody(title: string): string {
 function subjectIn(text: string): string {
   const bare = trimmed(text.replace(LEVEL, ' ').replace(REGISTER_NOTES, ' '));
   const afterSize = AFTER_SIZE.exec(bare)?.[1];
-  return trimmed((afterSize ?? bare).replace(FORM_WORDS, '').replace(SIZE, '')).replace(
+  return trimmed((afterSize ?? bare).replace(FORM_WORDS, '').replace(SIZE_ALONE, '')).replace(
     /^\((.*?)\)(?!\))/,
     '$1',
   );
@@ -78,7 +80,7 @@ export function parseTitle(officialTitle: string, type: string): ParsedTitle {
 
   const namedKind = NAMED_KINDS.find(([, pattern]) => pattern.test(described))?.[0];
   const size = SIZE.exec(officialTitle)?.[0].replace(/Technical /i, '');
-  const subject = namedKind ? found.replace(SYLLABUS_NAME, '') : found;
+  const subject = namedKind ? found.replace(SYLLABUS_NAME, '').replace(/^.*\bGCE in /, '') : found;
   const step = /\bEntry (?:Level )?([1-3])\b/i.exec(officialTitle)?.[1];
   const kind =
     namedKind ?? (size && wordsCapitalised(size)) ?? /\bNVQ\b/.exec(officialTitle)?.[0] ?? 'Qualification';

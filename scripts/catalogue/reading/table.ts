@@ -26,12 +26,17 @@ function findHeader(text: string, headings: string[]) {
 }
 
 /** Reads the named columns of a CSV file, whatever their order, case or delimiter. Blank rows are dropped. */
-export function readTable<Field extends string>(file: string, columns: Record<Field, string>): Row<Field>[] {
+export function readTable<Field extends string>(
+  file: string,
+  columns: Record<Field, string>,
+  optional: NoInfer<Field>[] = [],
+): Row<Field>[] {
   const text = readText(file).replace(/\r+\n?/g, '\n');
   const header = findHeader(text, Object.values(columns));
   if (!header) throw fileProblem(file, 'this file is empty.');
-  if (header.missing.length > 0) {
-    throw fileProblem(file, `there is no column "${header.missing[0]}". Keep the publisher's headings.`);
+  const lacking = header.missing.find((heading) => !optional.some((field) => columns[field] === heading));
+  if (lacking) {
+    throw fileProblem(file, `there is no column "${lacking}". Keep the publisher's headings.`);
   }
 
   const places = Object.entries<string>(columns).map(([field, heading]) => {

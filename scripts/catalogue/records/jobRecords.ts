@@ -2,20 +2,23 @@ import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
 import { append } from '@stepwell/domain/core/lists';
 import { uniqueBy } from '../collections';
+import { makeLabourMarketFinder } from '../jobs/labourMarket';
 import type { Job } from '../jobs/mergeJobs';
+import { makeSocFinder } from '../jobs/soc';
 import { makeUsualRouteFinder } from '../jobs/usualRoutes';
-import { isOpen, linkToFamily, linkToJob } from '../links';
+import { linkToFamily, linkToJob } from '../links';
 import { bestFirst, type Scored } from '../matching/termIndex';
-import type { Occupation } from '../model';
+import type { Sources } from '../model';
+import { isOpen } from '../qualifications/families';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import type { NeighbourFinder } from '../qualifications/neighbours';
 
 const QUALIFICATIONS_AT_A_LEVEL = 3;
 
 /** Finds the qualifications that lead to a job, lowest level first. */
-function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder, occupations: Occupation[]) {
+function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder) {
   const open = families.filter(isOpen);
-  const usualRoutesTo = makeUsualRouteFinder(open, occupations);
+  const usualRoutesTo = makeUsualRouteFinder(open);
   const courseReady = open.filter(({ builtInCourse }) => builtInCourse);
   // A qualification comes first when this job is its closest, and when many awarding bodies offer it.
   const routesTo = new Map<string | null, Scored<LinkedFamily>[]>();
@@ -25,14 +28,14 @@ function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder, 
     }
   }
 
-  return (job: Job): LinkedFamily[] => {
+  return (job: Job, soc: string | undefined): LinkedFamily[] => {
     const leading = bestFirst([...job.standsFor, job.lenderId].flatMap((id) => routesTo.get(id) ?? []));
     const sameCourse = courseReady.filter(({ builtInCourse }) => builtInCourse === job.builtInCourse);
     const closest = leading.filter(({ item }) => job.standsFor.includes(item.occupationIds[0] ?? ''));
     const found = [
       ...sameCourse,
       ...closest.map(({ item }) => item),
-      ...usualRoutesTo(job),
+      ...usualRoutesTo(soc),
       ...[...leading, ...neighbours.namedAfter(job)].map(({ item }) => item),
     ];
     const routes = uniqueBy(found, ({ level, title }) => `${level} ${title}`);
@@ -46,15 +49,27 @@ export function jobRecords(
   jobs: Job[],
   families: LinkedFamily[],
   neighbours: NeighbourFinder,
-  occupations: Occupation[],
+  sources: Sources,
 ): CatalogueRecords['job'] {
-  const routesTo = makeRouteFinder(families, neighbours, occupations);
+  const routesTo = makeRouteFinder(families, neighbours);
+  const socOf = makeSocFinder(sources.occupations);
+  const labourMarketOf = makeLabourMarketFinder(sources);
   return new Map(
     jobs.map((job) => {
       const { title, otherTitles, description, tasks, entryRoutes, level, sector } = job;
       const { basis, basisSources, skills, builtInCourse } = job;
-      const about = { title, otherTitles, description, tasks, entryRoutes, level, sector };
-      const qualifications = routesTo(job).map(linkToFamily);
+      const soc = socOf(job);
+      const about = {
+        title,
+        otherTitles,
+        description,
+        tasks,
+        entryRoutes,
+        level,
+        sector,
+        ...labourMarketOf(soc),
+      };
+      const qualifications = routesTo(job, soc).map(linkToFamily);
       return [job.id, { ...about, basis, basisSources, skills, builtInCourse, qualifications, nearest: [] }];
     }),
   );

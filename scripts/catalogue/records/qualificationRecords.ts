@@ -1,13 +1,18 @@
 import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
-import { qualificationVersionSchema } from '@stepwell/domain/catalogue/detail';
+import { takesNoLearners } from '@stepwell/domain/catalogue/availability';
+import type { QualificationVersion } from '@stepwell/domain/catalogue/detail';
 import type { Job } from '../jobs/mergeJobs';
 import { linkToFamily, linkToJob } from '../links';
 import type { Curriculum, Qualification } from '../model';
+import { isStillStudied } from '../qualifications/families';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import type { NeighbourFinder } from '../qualifications/neighbours';
 import { ownSyllabus } from '../qualifications/syllabus';
 
-const versionOf = (member: Qualification) => qualificationVersionSchema.parse(member);
+function versionOf(member: Qualification): QualificationVersion {
+  const { goalRef, officialTitle, awardingBody, qualNumber, guidedHours, availability } = member;
+  return { goalRef, officialTitle, awardingBody, qualNumber, guidedHours, availability };
+}
 
 export function qualificationRecords(
   families: LinkedFamily[],
@@ -16,8 +21,14 @@ export function qualificationRecords(
   return new Map(
     families.flatMap((family) =>
       family.members.map((member) => {
-        const own = { funding: member.funding, ownSyllabus: ownSyllabus(curricula, family, member) };
-        return [member.goalRef, { ...versionOf(member), familyId: family.id, ...own }];
+        const { funding, assessmentMethods, specificationUrl } = member;
+        const own = {
+          funding,
+          assessmentMethods,
+          specificationUrl,
+          ownSyllabus: ownSyllabus(curricula, family, member),
+        };
+        return [member.goalRef, { familyId: family.id, ...versionOf(member), ...own }];
       }),
     ),
   );
@@ -32,15 +43,18 @@ export function familyRecords(
   return new Map(
     families.map((family) => {
       const { id, subject: _subject, members, occupationIds, ...stored } = family;
-      const nextLevel = neighbours.nextLevel(family);
-      const nearest = family.skills.length > 0 ? [] : neighbours.nearest(family);
+      const nextLevel = isStillStudied(family) ? neighbours.nextLevel(family) : [];
+      const closed = members.every(({ availability }) => takesNoLearners(availability));
+      const openInstead = closed ? neighbours.openInstead(family) : [];
+      const nearest = family.skills.length > 0 || closed ? [] : neighbours.nearest(family);
       const leadsTo = new Set(occupationIds.flatMap((occupationId) => jobFor.get(occupationId) ?? []));
       const links = {
         leadsTo: [...leadsTo].map(linkToJob),
         nextLevel: nextLevel.map(linkToFamily),
+        openInstead: openInstead.map(linkToFamily),
         nearest: nearest.map(linkToFamily),
       };
-      return [id, { ...stored, ...links, versions: members.map(versionOf) }];
+      return [id, { versions: members.map(versionOf), ...stored, ...links }];
     }),
   );
 }

@@ -1,12 +1,14 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { groupBy } from '@stepwell/domain/core/lists';
+import { CATCH_ALL_GROUPS } from '@stepwell/domain/courses/planModules';
 import { uniqueBy } from '../collections';
 import type { Skill } from '../model';
 
 /** A heading with fewer skills than this would make a module too small to be worth its quiz. */
 const SMALLEST_GROUP = 3;
 
-export const broadestGroup = (isKnowledge: boolean) => (isKnowledge ? 'Key knowledge' : 'Core skills');
+export const broadestGroup = (isKnowledge: boolean) =>
+  isKnowledge ? CATCH_ALL_GROUPS.knowledge : CATCH_ALL_GROUPS.skills;
 
 /** Each skill goes under its narrowest heading that enough of the others share. */
 function chooseHeadings(skills: Skill[]): Map<Skill, string> {

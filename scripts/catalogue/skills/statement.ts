@@ -2,6 +2,7 @@ import type { Skill } from '../model';
 import { headline } from '../text/headline';
 import { capitalised, idFromText, tidy } from '../text/tidy';
 import { broadestGroup } from './grouping';
+import { topicAsSkill } from './topicName';
 
 const NAME_LENGTH = 120;
 
@@ -41,7 +42,8 @@ const THEMES: [string, RegExp][] = [
 
 /** A published sentence as a skill. The same words give the same id, so goals that share them share the skill. */
 export function statementSkill(statement: string, isKnowledge: boolean): Skill {
-  const name = headline(statement, NAME_LENGTH);
+  const point = headline(statement, NAME_LENGTH);
+  const name = /^\p{Lu}\p{Ll}+$/u.test(point) ? topicAsSkill(point.toLowerCase()) : point;
   const theme = THEMES.find(([, pattern]) => pattern.test(name))?.[0];
   return {
     id: idFromText('sk', statement),

@@ -2,9 +2,9 @@ import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { append, groupBy } from '@stepwell/domain/core/lists';
 import { uniqueBy } from '../collections';
 import type { Job } from '../jobs/mergeJobs';
-import { isOpen } from '../links';
 import { nameTerms } from '../matching/subject';
 import type { Curriculum, Skill } from '../model';
+import { isOpen } from '../qualifications/families';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 
 /** A skill and the goals that use it, with those that cannot do without it first. */

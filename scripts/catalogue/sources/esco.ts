@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import { append } from '@stepwell/domain/core/lists';
 import { parseIsco, sectorOfIsco } from '../jobs/isco';
 import { cleanJobTitles } from '../jobs/titles';
@@ -6,8 +5,8 @@ import type { Occupation, Skill, SourceReader } from '../model';
 import { dateReader, latest } from '../reading/dates';
 import { readTable } from '../reading/table';
 import { arrangeSkills } from '../skills/grouping';
-import { capitalised, idFromText, tidy } from '../text/tidy';
-import { CONCEPT_COLUMNS, readEscoSkills } from './escoSkills';
+import { capitalised, idFromText } from '../text/tidy';
+import { CONCEPT_COLUMNS, escoFile, escoText, readEscoSkills } from './escoSkills';
 
 const RELATION_COLUMNS = { occupation: 'occupationUri', type: 'relationType', skill: 'skillUri' };
 
@@ -15,13 +14,13 @@ export const readEsco: SourceReader = (folder, skip) => {
   const skills = readEscoSkills(folder, skip);
   const essential = new Map<string, Skill[]>();
   const optional = new Map<string, Skill[]>();
-  for (const row of readTable(join(folder, 'occupationSkillRelations.csv'), RELATION_COLUMNS)) {
+  for (const row of readTable(escoFile(folder, 'occupationSkillRelations'), RELATION_COLUMNS)) {
     const skill = skills.get(row.skill);
     if (skill) append(row.type.toLowerCase() === 'essential' ? essential : optional, row.occupation, skill);
     else skip('a link names a skill that is not listed');
   }
 
-  const file = join(folder, 'occupations_en.csv');
+  const file = escoFile(folder, 'occupations');
   const rows = readTable(file, { ...CONCEPT_COLUMNS, isco: 'iscoGroup', modified: 'modifiedDate' });
   const occupations = rows.flatMap((row): Occupation[] => {
     const isco = parseIsco(row.isco);
@@ -30,14 +29,14 @@ export const readEsco: SourceReader = (folder, skip) => {
       skip('an occupation has no name, ISCO code or essential skills');
       return [];
     }
-    const title = capitalised(tidy(row.label));
+    const title = capitalised(escoText(row.label));
     return [
       {
         id: idFromText('esco', row.uri),
         title,
-        otherTitles: cleanJobTitles(row.otherLabels.split('\n'), skip),
+        otherTitles: cleanJobTitles(row.otherLabels.split('\n').map(escoText), skip),
         keywords: [],
-        description: tidy(row.description),
+        description: escoText(row.description),
         tasks: [],
         entryRoutes: [],
         sector: sectorOfIsco(isco),

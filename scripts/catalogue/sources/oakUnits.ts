@@ -23,7 +23,7 @@ function fitsUnit(meaning: string, unitTerms: Set<string>): boolean {
   return terms.filter((term) => unitTerms.has(term)).length > terms.length / 2;
 }
 
-/** Most units are in the programmes of several boards and tiers, and are read once. */
+/** Most units are in the programmes of several boards and tiers, and are read once. A Map would keep every graph. */
 export const readUnit = memoized((variant: GraphNode): Omit<Skill, 'groups'> => {
   const name = variant.text('label');
   const lessons = inSequence(variant.linked('hasLessonInclusion')).flatMap((inclusion) =>
@@ -58,4 +58,4 @@ export const readUnit = memoized((variant: GraphNode): Omit<Skill, 'groups'> => 
       })),
     })),
   };
-});
+}, new WeakMap());

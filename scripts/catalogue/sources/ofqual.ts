@@ -1,8 +1,10 @@
 import { join } from 'node:path';
-import type { SourceReader } from '../model';
+import { memoized } from '../collections';
+import type { Qualification, SourceReader } from '../model';
 import { dateReader, latest } from '../reading/dates';
-import { fileProblem } from '../reading/files';
+import { amountReader } from '../reading/numbers';
 import { readTable } from '../reading/table';
+import { tidy } from '../text/tidy';
 import { openGovernmentCredit } from './credits';
 import { toQualification } from './registerRow';
 
@@ -20,45 +22,49 @@ const COLUMNS = {
   hours: 'Guided Learning Hours',
   minimumHours: 'Minimum Guided Learning Hours',
   maximumHours: 'Maximum Guided Learning Hours',
+  methods: 'Assessment Methods',
+  specification: 'Link To Specification',
   standard: 'Apprenticeship Standard Reference Number',
 };
 
-/** Hours are whole numbers, so a mark before three digits separates thousands. Zero means "not stated". */
-function parseHours(text: string, file: string, rowNumber: number): number | null {
-  const hours = Number(text.replace(/[\s,.'’](?=\d{3}\b)/g, '').replace(',', '.'));
-  if (!Number.isFinite(hours) || hours < 0) {
-    throw fileProblem(
-      file,
-      `row ${rowNumber} has "${text}" where hours belong. Use a whole number, or leave it blank.`,
-    );
-  }
-  return Math.round(hours) || null;
+const parseMethods = memoized((text: string) => text.split(/[,;]/).map(tidy).filter(Boolean));
+
+/** Learners open this link, so anything but a web address is dropped. */
+const parseLink = (text: string) =>
+  /^https?:\/\/[\w-]+\./i.test(text) && URL.canParse(text) ? new URL(text).href : undefined;
+
+function closedAs(status: string) {
+  if (/not\s+yet/i.test(status)) return 'notYet';
+  return /no\s+longer|withdrawn|expired/i.test(status) ? 'withdrawn' : null;
 }
 
 export const readOfqual: SourceReader = (folder, skip) => {
   const file = join(folder, REGISTER_FILE);
-  const rows = readTable(file, COLUMNS).flatMap((row) => {
-    const qualification = toQualification(row, skip);
-    return qualification ? [{ ...row, qualification }] : [];
+  const hours = amountReader(file, 'hours');
+  const rows = readTable(file, COLUMNS, ['methods', 'specification']).flatMap((row) => {
+    const listed = toQualification(row, skip);
+    return listed ? [{ row, listed }] : [];
   });
 
-  const qualifications = rows.map(({ qualification, ...row }) => {
-    const hours = (text: string) => parseHours(text, file, row.rowNumber);
-    return {
-      ...qualification,
-      availability: /no\s+longer|withdrawn|expired/i.test(row.status)
-        ? ('withdrawn' as const)
-        : qualification.availability,
-      guidedHours: hours(row.hours) ?? hours(row.minimumHours) ?? hours(row.maximumHours),
-      standardId: /st\d{4}/.exec(`${row.standard} ${row.title}`.toLowerCase())?.[0] ?? null,
-    };
-  });
+  const qualifications = rows.map(({ row, listed }): Qualification => ({
+    // Node 20 gives a hidden class to each object that starts with a spread and then gains fields, which is slow.
+    noLongerAwarded: /no\s+longer\s+awarded/i.test(row.status),
+    ...listed,
+    availability: closedAs(row.status) ?? listed.availability,
+    guidedHours:
+      hours(row.hours, row.rowNumber) ??
+      hours(row.minimumHours, row.rowNumber) ??
+      hours(row.maximumHours, row.rowNumber),
+    assessmentMethods: parseMethods(row.methods),
+    specificationUrl: parseLink(row.specification),
+    standardId: /st\d{4}/i.exec(`${row.standard} ${row.title}`)?.[0].toLowerCase() ?? null,
+  }));
 
   const readDate = dateReader(
     file,
-    rows.map((row) => row.regulatedOn),
+    rows.map(({ row }) => row.regulatedOn),
   );
-  const dated = latest(rows.map((row) => readDate(row.regulatedOn, row.rowNumber)));
+  const dated = latest(rows.map(({ row }) => readDate(row.regulatedOn, row.rowNumber)));
   return {
     qualifications,
     credits: [openGovernmentCredit('Register of Regulated Qualifications', 'Ofqual', dated)],

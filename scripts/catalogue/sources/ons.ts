@@ -116,8 +116,8 @@ function toOccupation(entries: NonEmpty<ReturnType<typeof readIndex>[number]>): 
     );
   });
   return {
-    ...about,
     id,
+    ...about,
     title: main.title,
     otherTitles: entries.filter((entry) => entry !== main).map(({ title }) => title),
     keywords: CATCH_ALL.test(subGroupTitle) ? [] : [groupName],

@@ -73,5 +73,6 @@ export async function readSources(folder: string, onSource?: (name: SourceName) 
     demand: parts.flatMap((part) => part.demand ?? []),
     credits: parts.flatMap((part) => part.credits ?? []),
   };
-  return { sources, skipped: parts.flatMap((part) => part.skipped) };
+  const absent = SOURCE_NAMES.filter((name) => !present.includes(name));
+  return { sources, skipped: parts.flatMap((part) => part.skipped), absent };
 }

@@ -47,14 +47,15 @@ export function toQualification(row: RegisterRow, skip: Skip): Qualification | n
   const id = row.number.toUpperCase().replace(/\.0+$|[\s/,.'’]/g, '');
   const level = parseLevel(row.level);
   const sector = parseSector(row.sector);
-  if (!/^\d{7}[\dX]$/.test(id)) return refuse('no readable qualification number');
+  if (!/^(\d{7}[\dX]|Q\d{7})$/.test(id)) return refuse('no readable qualification number');
   if (!row.title) return refuse('no title');
   if (!level) return refuse('no single level');
   if (!sector) return refuse('no known sector');
 
   return {
     goalRef: id,
-    qualNumber: `${id.slice(0, 3)}/${id.slice(3, 7)}/${id.slice(7)}`,
+    // The oldest numbers start with Q, and have no slashes.
+    qualNumber: id.startsWith('Q') ? id : `${id.slice(0, 3)}/${id.slice(3, 7)}/${id.slice(7)}`,
     officialTitle: tidy(row.title),
     awardingBody: tidy(row.body),
     type: tidy(row.type),

@@ -1,4 +1,4 @@
-import { stemmer } from 'stemmer';
+import { rootOf } from '@stepwell/domain/core/stems';
 import { memoized } from '../collections';
 
 const GRAMMAR = new Set(
@@ -8,15 +8,11 @@ const GRAMMAR = new Set(
   ),
 );
 
-/** Words that the stemmer would join to an unrelated word, or part from a related one. */
-const STEM_OVERRIDES: [RegExp, string][] = [
+/** Words for one trade that share no root, and words whose root belongs to another trade. */
+const TRADE_WORDS: [RegExp, string][] = [
   [/^engineer/, 'engineer'],
   [/^animat/, 'animation'],
-  [/^hospitality/, 'hospitality'],
   [/^physic(s|ist)/, 'physics'],
-  [/^communit/, 'community'],
-  [/^polic(y|ies)/, 'policy'],
-  [/^officer/, 'officer'],
   [/^career/, 'career'],
   [/^car(es?|ers?|ing)$/, 'care'],
   [/^business/, 'business'],
@@ -60,16 +56,9 @@ const STEM_OVERRIDES: [RegExp, string][] = [
   [/^analy/, 'analyse'],
 ];
 
-/** Porter's stem, less the ending that tells a trade from its worker: plumbing, plumber; joinery, joiner. */
-const stem = memoized((word: string) => {
-  if (GRAMMAR.has(word)) return null;
-  const override = STEM_OVERRIDES.find(([pattern]) => pattern.test(word));
-  if (override) return override[1];
-  return stemmer(word)
-    .replace(/(?<=.{3})(eri|er|ri|ist|e|i)$/, '')
-    .replace(/y$/, '')
-    .replace(/([^s])\1$/, '$1');
-});
+const termOf = memoized((word: string) =>
+  GRAMMAR.has(word) ? null : (TRADE_WORDS.find(([pattern]) => pattern.test(word))?.[1] ?? rootOf(word)),
+);
 
 /** The distinct stems of a text's meaningful words, in order. */
 export function termsOf(text: string): string[] {
@@ -79,7 +68,7 @@ export function termsOf(text: string): string[] {
     .toLowerCase()
     .replace(/make[ -]up/g, 'makeup')
     .match(/[a-z]{2,}/g) ?? []) {
-    const term = stem(word);
+    const term = termOf(word);
     if (term !== null && !terms.includes(term)) terms.push(term);
   }
   return terms;

@@ -136,7 +136,10 @@ describe('the whole build', () => {
   });
 
   it('reports what it loaded and skipped', () => {
-    const report = describeImport(catalogue, [{ source: 'ofqual', reason: 'no title', count: 1200 }]);
+    const report = describeImport(catalogue, {
+      skipped: [{ source: 'ofqual', reason: 'no title', count: 1200 }],
+      absent: [],
+    });
     expect(report).toContain(
       'Loaded 8 qualifications (6 families), 7 job titles (4 occupations) and 18 skills.',
     );

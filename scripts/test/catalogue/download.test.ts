@@ -1,23 +1,15 @@
-import { once } from 'node:events';
 import { readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createServer, type ServerResponse } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { ServerResponse } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { download, DOWNLOADS } from '../../catalogue/download';
 import { connectTo } from '../../catalogue/target';
+import { serve } from './localServer';
 import { SAMPLE_FILES, writeFolder } from './sampleSources';
 import { STANDARDS } from './sampleWork';
 
 const REGISTER_PATH = 'ofqual/Qualifications.csv';
 const register = SAMPLE_FILES[REGISTER_PATH] ?? '';
-
-async function serve(respond: (response: ServerResponse) => void) {
-  const server = createServer((_request, response) => respond(response)).listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  onTestFinished(() => void server.close());
-  return { host: `127.0.0.1:${(server.address() as AddressInfo).port}` };
-}
 
 async function downloadFrom(source: string, respond: (response: ServerResponse) => void) {
   const { host } = await serve(respond);

@@ -100,6 +100,36 @@ describe('reading the sources', () => {
     ]);
   });
 
+  const readRow = async (number, rest = {}) =>
+    (await readRegister(Papa.unparse([registerRow(number, 'Acme Award', rest)]))).sources.qualifications[0];
+
+  it('keeps the oldest form of number, and does not count "not yet available" as open', async () => {
+    expect(await readRow('Q1019900')).toMatchObject({ goalRef: 'Q1019900', qualNumber: 'Q1019900' });
+    const coming = await readRow('900/0009/9', { 'Qualification Status': 'Not yet available to learners' });
+    expect(coming.availability).toBe('notYet');
+  });
+
+  it('lists the assessment methods', async () => {
+    const row = await readRow('900/0009/9', { 'Assessment Methods': ' Coursework, Written Examination' });
+    expect(row.assessmentMethods).toEqual(['Coursework', 'Written Examination']);
+  });
+
+  it.each([
+    ['HTTPS://example.test/a spec.pdf', 'https://example.test/a%20spec.pdf'],
+    ['javascript:alert(1)', undefined],
+    ['http://tbc', undefined],
+  ])('keeps the specification link %s only if it is a web address', async (link, kept) => {
+    expect((await readRow('900/0009/9', { 'Link To Specification': link })).specificationUrl).toBe(kept);
+  });
+
+  it('reads ESCO under its own file names', async () => {
+    const renamed = Object.entries(filesOf('esco')).map(([file, text]) => [
+      file.replace(/(_en)?\.csv/, '_en.csv'),
+      text,
+    ]);
+    expect(await readFiles(Object.fromEntries(renamed))).toEqual(await readFiles(filesOf('esco')));
+  });
+
   it('dates each source from its own contents', async () => {
     const dates = (await readFiles(SAMPLE_FILES)).sources.credits.map(({ dated }) => dated);
     expect(dates).toEqual(['2020-03-16', '2025-02-18', '2026-05-27', '2021-07-05', null, null]);

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { parseTitle } from '../../catalogue/qualifications/title';
+import { statementSkill } from '../../catalogue/skills/statement';
+import { topicAsSkill } from '../../catalogue/skills/topicName';
+import { inBritishEnglish } from '../../catalogue/text/britishEnglish';
 import { headline } from '../../catalogue/text/headline';
 import { termsOf } from '../../catalogue/text/terms';
 
@@ -60,4 +63,23 @@ describe('stems', () => {
       expect(termsOf(words)).toHaveLength(2);
     },
   );
+});
+
+it.each([
+  ['Replace faucets', 'Replace taps'],
+  ['Change diapers in an elevator', 'Change nappies in a lift'],
+  ['A real estate agent', 'An estate agent'],
+  ['Analyze and organize colors', 'Analyse and organise colours'],
+  ['Resize the entire prize, and seize a citizen', 'Resize the entire prize, and seize a citizen'],
+])('puts "%s" into British English', (text, british) => {
+  expect(inBritishEnglish(text)).toBe(british);
+});
+
+it('names a bare topic as knowledge, and leaves a proper name or a phrase alone', () => {
+  expect(['hair', 'Python', 'hair products'].map(topicAsSkill)).toEqual([
+    'Knowledge of hair',
+    'Python',
+    'hair products',
+  ]);
+  expect(statementSkill('K4: Sustainability.', true).name).toBe('Knowledge of sustainability');
 });

@@ -1,6 +1,6 @@
 import type { OccupationEntry } from '../../catalogue/searchEntry';
 import { editCost } from '../text/editCost';
-import { rootOf } from '../text/endings';
+import { rootOf } from '../../core/stems';
 import { keyWords } from '../text/words';
 import type { Row, WordIds } from './shapes';
 import { share, prominenceOf, tally } from './prominence';

@@ -2,7 +2,7 @@ import { append } from '../../core/lists';
 import { sumBy } from '../../core/numbers';
 import { SEARCH_TABS, type SearchTab } from '../contract';
 import { UNDERSTOOD_WORDS } from '../query/understoodWords';
-import { rootOf, singularOf } from '../text/endings';
+import { rootOf, singularOf } from '../../core/stems';
 import type { Shelf, Vocabulary } from './shapes';
 
 export interface Word {

@@ -1,6 +1,6 @@
+import { availabilitySchema } from '../../catalogue/availability';
 import type { Level } from '../../catalogue/levels';
 import type { FamilyEntry } from '../../catalogue/searchEntry';
-import { availabilitySchema } from '../contract';
 import { takeLevel } from '../text/levelPhrases';
 import { fold, keyWords, wordSet } from '../text/words';
 import type { Row, WordIds } from './shapes';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import { availabilitySchema } from '../../catalogue/availability';
 import { levelSchema, type Level } from '../../catalogue/levels';
 import { sectorSchema, type Sector } from '../../catalogue/sectors';
 import { formatVersion } from '../../core/fields';
-import { availabilitySchema, searchTabSchema, type SearchTab } from '../contract';
+import { searchTabSchema, type SearchTab } from '../contract';
 
 /** Places in the vocabulary's sorted list of words. */
 const wordIdsSchema = z.array(z.number());

@@ -1,4 +1,4 @@
-import type { SkillEntry } from '../../catalogue/searchEntry';
+import { KNOWLEDGE_OF, type SkillEntry } from '../../catalogue/searchEntry';
 import { keyWords } from '../text/words';
 import { wordToken, type Row, type WordIds } from './shapes';
 import { share, prominenceOf } from './prominence';
@@ -17,7 +17,7 @@ function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds): Row[] {
   // These two sources file a skill under its subject. The others' categories are too long or too vague.
   const subject = source === 'own' || source === 'curriculum' ? kind : '';
 
-  return [...new Set([title, ...otherNames])].map((name, place) => {
+  return [...new Set([title.replace(KNOWLEDGE_OF, ''), ...otherNames])].map((name, place) => {
     const note = name.endsWith(')') ? (CLOSING_NOTE.exec(name)?.[0] ?? '') : '';
     const words = keyWords(name.slice(0, name.length - note.length));
     const context = note || subject ? keyWords(`${note} ${subject}`) : [];

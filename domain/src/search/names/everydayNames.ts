@@ -1,6 +1,6 @@
 import type { SearchTab } from '../contract';
 import { byTab } from '../index/shapes';
-import { rootOf, singularOf, stemOf } from '../text/endings';
+import { rootOf, singularOf, stemOf } from '../../core/stems';
 import { keyWords } from '../text/words';
 import { GENERAL_NAMES } from './general';
 import { JOB_NAMES } from './jobs';

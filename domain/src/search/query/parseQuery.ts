@@ -20,7 +20,7 @@ export interface ParsedQuery {
 const MOST_WORDS = 14;
 
 function numberIn(folded: string): string | null {
-  const typed = /\b\d{3}[/ -]?\d{4}[/ -]?[\dx]\b|^\d{3}\/[\d/]+$|^\d{5,7}$/.exec(
+  const typed = /\b\d{3}[/ -]?\d{4}[/ -]?[\dx]\b|\bq\d{7}\b|^\d{3}\/[\d/]+$|^\d{5,7}$/.exec(
     folded.replace(/ ?\/ ?/g, '/'),
   );
   const number = typed?.[0].replace(/[/ -]/g, '') ?? '';

@@ -1,5 +1,5 @@
 import { namesStartingWith } from '../names/everydayNames';
-import { rootOf } from '../text/endings';
+import { rootOf } from '../../core/stems';
 import { wordsThatMatter, type QueryWord } from './sentences';
 import { splitJoined } from './spacing';
 import { joinedTerm, plainTerm, typedTerm, type Guess, type Reader, type Term } from './terms';

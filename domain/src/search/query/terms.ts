@@ -1,5 +1,5 @@
 import type { Lexicon, Word } from '../index/lexicon';
-import { singularOf, stemOf } from '../text/endings';
+import { singularOf, stemOf } from '../../core/stems';
 import type { QueryWord } from './sentences';
 import type { Speller } from './speller';
 

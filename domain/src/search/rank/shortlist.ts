@@ -20,7 +20,12 @@ export function wholeTitleTest(query: string): (title: string) => boolean {
 /** Gathers hits, keeping the best row of each result that the filters allow. */
 export function makeShortlist(request: SearchRequest, namedLevel: Level | null) {
   const { tab, level, sector, includeWithdrawn, includeEndPoint } = request;
-  const shown = { open: true, withdrawn: includeWithdrawn, endPoint: includeEndPoint };
+  const shown = {
+    open: true,
+    withdrawn: includeWithdrawn,
+    notYet: includeWithdrawn,
+    endPoint: includeEndPoint,
+  };
   const isWholeTitle = wholeTitleTest(request.query);
   const kept = new Map<number, Hit>();
   let best: Hit | null = null;

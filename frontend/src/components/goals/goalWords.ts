@@ -13,6 +13,7 @@ export const FUNDING_MAY_APPLY = 'Funding may apply';
 export const AVAILABILITY_NAMES: Record<SearchResult['availability'], string | null> = {
   open: null,
   withdrawn: 'Withdrawn',
+  notYet: 'Not open yet',
   endPoint: 'End-point assessment',
 };
 

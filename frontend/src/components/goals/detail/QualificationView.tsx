@@ -16,6 +16,7 @@ import { AwardingBodyChoice, TierChoice, type ChoiceProps } from './Qualificatio
 
 const WARNINGS = {
   withdrawn: 'This qualification no longer takes new learners.',
+  notYet: 'This qualification is on the register, but does not take learners yet.',
   endPoint: 'This is the final test of an apprenticeship. Only apprentices can take it.',
 };
 

@@ -1,4 +1,4 @@
-import { wordSet } from './words';
+// Every comparison of English words goes through these. Each takes one word in lower case.
 
 const IRREGULAR_PLURALS = new Map([
   ['children', 'child'],
@@ -16,12 +16,12 @@ const IRREGULAR_PLURALS = new Map([
 ]);
 
 /** These only look like a shorter word with an ending: a nursery has little to do with a nurse. */
-const OWN_ROOTS = wordSet(`
-  nursery news hospitality policy officer academy battery gallery mastery stationery factory plant
+const OWN_ROOTS = new Set(
+  `nursery news hospitality policy officer academy battery gallery mastery stationery factory plant
   tenant infant mother mentor motor doctor tractor major minor liver letter master matter number
   paper porter corner army party organic organist physical physician authority personality community
-  university universal humanity customer department
-`);
+  university universal humanity customer department`.split(/\s+/),
+);
 
 const ENDING =
   /(?:ational|ation|ative|ator|ate|ician|icity|ical|ic|istry|ist|ism|mental|ment|ancy|ance|ant|ency|ence|ional|ion|ive|ity|ship|ery|(?<=t)ry|(?<=ur)al|(?<=[sty]|ll)or|(?<=ys)(?:is|t)|(?<=ar)ian|(?<=[^aeiou])y)$/;

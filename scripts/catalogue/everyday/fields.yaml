@@ -1,0 +1,162 @@
+# For a subject that no occupation and no rule of fallbacks.yaml fits: the skills of the field that it is in.
+# The format is that of subjects.yaml. The first rule that fits is used, so narrow fields come before wide ones.
+
+# Animals and land
+- { title: '(animal|canine|dog|equine|pet|cats)\b.*first aid|first aid for cats', skills: [Animal first aid] }
+- { title: '(equine|animal).(assisted|facilitated)|therapeutic riding', skills: [Animal behaviour and welfare, Helping conversations] }
+- { title: 'therap|treadmill|massage|rehabilitation \(|myofascial|osteopath|podiatry|animal laser', sectors: [3], skills: [Animal therapy] }
+- { title: 'veterinary|animal medicines|suitably qualified|animal practice|equine practice', sectors: [2, 3], skills: [Veterinary support, Animal care] }
+- { title: 'forest (school|kinderg)|coastal school|bushcraft|learning (outdoors|beyond)|outdoor (play|learning)', skills: [Outdoor learning] }
+- { title: '\btrees?\b|treework|arbor|assisted fell|branch removal|forestry', sectors: [3], skills: [Tree work] }
+- { title: '\bpest|rodent|fumigant', skills: [Controlling pests] }
+- { title: 'wildlife|conservation|ecolog(y|ists)|rewilding|invasive|knotweed|countryside', sectors: [2, 3, 5], skills: [Wildlife conservation] }
+- { title: 'animal|canine|feline|\b(dogs?|cats?|pets?|birds?|zoo)\b|equine|horse|reptile|primate|elephant|puppy|foaling|stud practice|species studies|farrier', sectors: [3, 4, 13, 14], skills: [Animal behaviour and welfare] }
+- { title: 'agricultur|agroecolog|farming|land.based|livestock', sectors: [3, 14], skills: [Farming] }
+- { title: 'horticultur|garden|orchard|green industries', sectors: [3, 14], skills: [Growing plants, Looking after land] }
+- { title: 'coach|riding', sectors: [3], skills: [Coaching sport] }
+
+# Emergencies and security
+- { title: 'first (respon|person on)|emergency (care|oxygen|medic)|defibrillat|\b(AED|BLS)\b|anaphyla|casualty|life support|oxygen therapy|resuscitation|major trauma|ambulance (service|response)|patient transport|midazolam', sectors: [1], skills: [Emergency care] }
+- { title: 'incident command|breathing apparatus|fire (and|&) rescue|firefight|fire (service|operations|control|behaviour)|rescue (operations|officers|for)|traffic collision', skills: [Fire and rescue operations] }
+- { title: 'fire.?(door|stopping|rated|resist|detection|protection|sprinkler)|sprinkler|penetration sealing|emergency lighting|maintenance of portable fire', skills: [Fire protection in buildings] }
+- { title: 'fire investigation', skills: [Fire safety, Investigation] }
+- { title: '\bfire\b', skills: [Fire safety] }
+- { title: 'physical intervention|conflict|restraints|aggress|violence (in|and har)|self defence|personal safety', skills: [Managing conflict] }
+- { title: 'cyber', skills: [Cyber security, Computer systems] }
+- { title: 'close protection|cctv|surveillance|terroris|hostile environment|private security|security (op|risk|manage|consult|and safety)|store detective|protective operations|vehicle search|behavioural detection', skills: [Security operations] }
+- { title: 'investigat(ive|ing|ions)|(criminal|research and) investigation|open source intelligence', skills: [Investigation] }
+- { title: 'crime prevention|community safety|safer communities|gangs|policing', skills: [Community safety] }
+- { title: 'drone|unmanned aircraft|airspace', skills: [Flying drones] }
+- { title: 'maritime(?! math)|submarine|underwater warfare|workboat', skills: [Working at sea] }
+- { title: 'pool (plant|operations|water)', skills: [Pool plant] }
+- { title: '(teach|learn|leader).*swim|swim.*(teach|leader)|aquatic (teaching|activity)|aquacise', sectors: [8], skills: [Teaching swimming] }
+- { title: '\bpool\b|water safety', sectors: [8], skills: [Pool and water safety] }
+- { title: 'crowd|spectator|pit barrier|\bevents?\b', sectors: [1, 7, 8, 15], skills: [Running events] }
+- { title: 'off.road driving|response (driv|ambulance)|defensive driving|driving skills', skills: [Advanced driving] }
+
+# Health and community
+- { title: 'domestic abuse|abuse aware|stalking|sexual (violence|exploit)|coercive|(financial|labour) exploitation', skills: [Supporting people after abuse] }
+- { title: 'trauma|adverse childhood', sectors: [1, 13, 14], skills: [Trauma and recovery] }
+- { title: 'safe ?guarding', skills: [Safeguarding, Helping conversations] }
+- { title: '\bmediation|restorative', skills: [Mediation] }
+- { title: 'homeless|rough sleeping|housing (practice|management|maintenance|and comm)|tenant support|(maintaining a|pre) tenancy', skills: [Housing services] }
+- { title: 'supported employment|job.seekers|career (guidance|information)|employment advis|systematic instruction', skills: [Supporting people into work] }
+- { title: 'advoca|advice or guidance|(debt|generalist|information and) advice|debt management|mckenzie', skills: [Advice and advocacy] }
+- { title: '(lead|manag).*(social care|children.s care|adult care)', sectors: [1], skills: [Leading a care service] }
+- { title: 'moving people|people handling|proportionate handling|safe handling for', sectors: [1], skills: [Moving and handling] }
+- { title: '\bfalls\b|frailty|assisted living|enabled care|trusted assessor|mental capacity', sectors: [1], skills: [Independent living support] }
+- { title: 'ADHD|attention deficit|dyspraxia|dyslexia|neurodivers|special educational needs', skills: [Learning differences, Supporting learners] }
+- { title: 'deafblind|deaf (aware|people)|braille|augmentative|lip.?reading|hands on sign', skills: [Sensory and communication support] }
+- { title: 'pharmacy', sectors: [1], skills: [Pharmacy work, Handling medicines] }
+- { title: 'op(h)?thalm|eyecare|low vision|spectacle|optical (tech|support|dispens)', skills: [Eye care] }
+- { title: 'addict|gambling.related|smoking cessation|habit management', skills: [Promoting health, Helping conversations] }
+- { title: 'nutrition|nutrient', sectors: [1, 2, 7, 8], skills: [Nutrition science] }
+- { title: 'hypnotherap|reiki|reflexology|holistic|complementary|integrative healthcare|auricular|stone therapy|aromatherap|massage|cupping|dry needling', sectors: [1, 7, 8], skills: [Complementary therapy] }
+- { title: 'therapeutic(ally| skills)|brief therapy|diverse clients|counsell|psychotherap', sectors: [1], skills: [Helping conversations, Mental health] }
+- { title: 'mental health|bereavement|loneliness|mindfulness|psychological|body image', skills: [Mental health, Helping conversations] }
+- { title: 'early (years|childhood|learning)|child ?care|child development|children.s care|babies|parenting|playwork', skills: [Child development, Caring for children] }
+- { title: 'social care|caregiving|learning disabilit|care sector', skills: [Person-centred care, Safe practice in care] }
+- { title: 'exercise|physical activity|fitness|conditioning$|padwork|activity sessions', sectors: [1, 8], skills: [Exercise and the body, Coaching exercise] }
+- { title: 'wellness|well.?being|lifestyle|behaviour change|menopause|sexual health|health (check|improve|inequal)|social prescrib|vaccination|weight management|public health', sectors: [1, 3, 8, 14, 15], skills: [Promoting health] }
+- { title: 'youth (work|council)', skills: [Youth work, Safeguarding] }
+- { title: 'community (development|campaign|engagement|planning|work)|social (value|impact|cohesion|empower)|uniting communities', skills: [Community work] }
+- { title: 'celebran', skills: [Leading ceremonies] }
+
+# Hair, beauty, food and property
+- { title: 'piercing|tattooing', skills: [Piercing and tattooing] }
+- { title: 'filler|botulinum|inject|skin (boost|tight|science)|peel|mesotherapy|derm.?abrasion|plasma|ultrasound|radio ?frequency|non-surgical|electrocautery|thermolysis|tattoo fade', sectors: [1, 7], skills: [Advanced skin treatments, Salon practice] }
+- { title: '\blash|\bbrow', sectors: [7], skills: [Lashes and brows, Salon practice] }
+- { title: 'barber|men.s hair(?<!women.s hair)', sectors: [7], skills: [Barbering, Salon practice] }
+- { title: 'hair|trichology', sectors: [7], skills: [Hairdressing, Salon practice] }
+- { title: 'beauty|tanning|electrotherapy|body electrical|\bspa\b|salon|dermatitis|\bnail|make.?up|manicure|pedicure|face art', sectors: [7], skills: [Beauty treatments, Salon practice] }
+- { title: 'food (safety|allerg)', skills: [Supervising food safety] }
+- { title: 'proficiency in|food (process|industry|manufactur|supply)|meat|dairy', sectors: [3, 4, 7], skills: [Food manufacturing] }
+- { title: '\b(wines?|spirits|sake|beer|cellar)\b', sectors: [7], skills: [Knowing drinks] }
+- { title: 'hospitality|tourism', sectors: [7, 8, 15], skills: [Managing hospitality] }
+- { title: 'cabin crew|aviation industry|passenger|tourists|travel (and|services)', sectors: [4, 8], skills: [Travel and tourism, Serving customers] }
+- { title: '\bletting|estate agent|property (agency|advice|manage|auction)|residential (property|valuation)|tenancy deposit|rented sector|leasehold', sectors: [5, 7, 15], skills: [Property agency] }
+- { title: 'retail|counter sales', sectors: [7], skills: [Shop work, Serving customers] }
+- { title: 'cleaning', sectors: [7], skills: [Cleaning, Health and safety] }
+
+# Buildings and industry
+- { title: 'rights (and|&) responsibilit|responsibilities and rights', skills: [Rights at work] }
+- { title: 'union rep', skills: [Representing workers] }
+- { title: 'waste ?water|water (network|production|efficiency|industry|and (enviro|other))|reservoir|sewage|leakage detection|reverse osmosis', skills: [Water and wastewater] }
+- { title: 'waste|operator competence|reuse and|recycling|sustainable resource', skills: [Managing waste] }
+- { title: 'asbestos|legionella|compressed gas|oxy-|hydrogen safety|explosive', skills: [Controlling hazardous substances] }
+- { title: 'f.gas|refrigera|air conditioning', sectors: [4, 5], skills: [Refrigerants] }
+- { title: '\bADAS\b|driver assistance|wheel alignment|auto electrical|\bMOT\b|body building|motorhome|vehicle.*(repair|rectif|mainten)|fuel cell', sectors: [4], skills: [Vehicle repair, Health and safety] }
+- { title: 'solar|photovoltaic|heat pump|renewable|green technolog|environmental technolog|hydrogen|energy storage|carbon capture|wind turbine|electric vehicle', sectors: [3, 4, 5], skills: [Renewable energy systems] }
+- { title: 'insulation', sectors: [5], skills: [Insulating buildings] }
+- { title: 'damp|moisture|ventilation|wall tie|in housing|traditional.*buildings|(residential|domestic) (prop|build|dwell)|for housing', sectors: [5], skills: [Building condition] }
+- { title: 'building (control|regulations|inspector|safety)', skills: [Building control] }
+- { title: 'construction.*manage|manage.*construction', sectors: [5], skills: [Managing construction] }
+- { title: '\bdoors?\b|hardware|fenestration|lock(s|ing)|hinges|automated gate|shutter|glazing', sectors: [5], skills: ['Doors, windows and hardware'] }
+- { title: '(underground|buried) services|utility (avoid|locat)|excavation|network construction|^SA0[0-4]\d|street ?works', sectors: [5, 6], skills: [Working near utilities] }
+- { title: 'thorough examination|playgrounds|work equipment reg|thermograph|thermal imaging', skills: [Inspecting equipment] }
+- { title: 'excavator|crane op|telescopic|lorry loader|work platform|plant (operations|simulator)|lift truck|fork.?lift', skills: [Operating machinery] }
+- { title: 'electrical|initial verification', sectors: [4, 5], skills: [Electrical installation, Health and safety] }
+- { title: 'plumbing|heating|pipework', sectors: [4, 5], skills: [Plumbing, Working on site] }
+- { title: 'mineral|quarr|\bmines?\b|aggregate|geotechnical|dimension stone|weighbridge', sectors: [4, 5], skills: [Quarries and minerals] }
+- { title: 'process safety|behavioural safety|safety (management|procedures|standards)|health and safety|energy isolation', skills: [Managing safety] }
+- { title: 'timber|wood ?(tech|preserv|machin)|saw doctor', sectors: [4, 5], skills: [Working with timber] }
+- { title: 'six sigma|\blean\b|productivity (?!skills)|of productivity|and productivity|business improvement|quality control|manufacturing excellence', sectors: [2, 4, 15], skills: [Improving quality, Leading change] }
+- { title: 'carbon|sustainab|climate change|circular economy|green (building|ambassador|economy)|energy (management|efficiency)|environmental (challenges|responsib|manage|aware)', skills: [Sustainable working] }
+- { title: 'draught(ing|sman)|(parametric|3D) modelling|architectural technology|technology and design|\bCAD\b', sectors: [4, 5], skills: [Engineering design, Designing products] }
+- { title: 'construction|roofing|steelfixing|cladding|fa[cç]ade|sub.?structure|industrial services|walling|fencing|wet trades|coatings|paint systems|skimming', sectors: [3, 5], skills: [Specialist construction work, Working on site] }
+- { title: 'logistics|supply chain|ports and shipping|customs|dangerous goods|haulage|transport op|load safety|tanker|warehous|procurement (management|\()', skills: [Moving goods] }
+- { title: 'manufactur|packaging|\bprint\b|signmaking|\bclay\b|\bglass\b|paper tech|process (tech|operations)|furniture|fabrication', sectors: [4, 5, 7], skills: [Making products] }
+- { title: 'engineering', sectors: [4], skills: [Engineering workshop, Engineering design] }
+
+# Technology and business
+- { title: '\bAI\b|artificial intelligence|machine learning', skills: [Using artificial intelligence] }
+- { title: 'accounting|bookkeeping|payroll|tax agents', sectors: [15], skills: [Bookkeeping, Accounting] }
+- { title: 'cloud|virtual(isation| machine)|systems administrators', sectors: [6], skills: [Cloud systems] }
+- { title: 'cabl(e|ing)|fibre|network|OTDR', sectors: [6], skills: [Cabling and networks] }
+- { title: 'embedded|software (eng|systems)|python|\bRDK\b|\bapps\b|web design', sectors: [6, 9], skills: [Programming, Building software] }
+- { title: 'data (model|analy)|data-led|interpreting data|business (statistics|calculations)|geographical information', skills: [Analysing data, Handling data] }
+- { title: 'digital (productivity|tools|administrators|contact)|touch typing|document control|medical administration', skills: [Office work, Working with information] }
+- { title: 'digital (technology|business tech|industries|society)', skills: [Computer systems, Programming] }
+- { title: 'insurance', sectors: [15], skills: [Insurance] }
+- { title: 'financial (studies|foundations)|personal finance', skills: [Managing your money] }
+- { title: 'compliance|financial crime|bribery|fraud|risk (manage|and|in)|crisis management|emergency preparedness|urban resilience', skills: [Risk and compliance] }
+- { title: 'wealth|pension|retirement|invest(ment|ing)|banking|financ(e|ial)|equity release|CeMAP|mortgage|securities|trading|lending|documentary credit|guarantees|employee benefits|cash management', sectors: [15], skills: [Financial services] }
+- { title: 'paralegal|legal|\blaw\b|control of goods', sectors: [1, 15], skills: [Legal practice] }
+- { title: '\bbid|tender', sectors: [15], skills: [Winning contracts] }
+- { title: 'marketing|martech|\bSEO\b|search engine|social media|e-? ?commerce|\bbrand\b|\bmarket\b|campaigns|^content|customer (behaviour|journey|groups)', sectors: [6, 7, 15], skills: [Marketing, Selling] }
+- { title: '\bsales\b|selling|prospects|value proposition|customer', sectors: [4, 7, 15], skills: [Selling, Serving customers] }
+- { title: 'entrepreneur|enterprise|(starting|creating) a.*business|business plan|start-up', sectors: [7, 9, 14, 15], skills: [Starting a business, Marketing] }
+- { title: 'innovation|transformation|business model|design thinking', sectors: [14, 15], skills: [Leading change] }
+- { title: 'project (design|coordinat|manage)|leading a project', skills: [Managing projects, Leading people] }
+
+# Teaching, arts and study
+- { title: 'assessing|assessment|assessors|quality assurance|invigilat', sectors: [8, 13, 14], skills: [Assessing learners, Assuring quality] }
+- { title: 'physical education|school sport|sports? (development|coach)|coach education', sectors: [8, 13], skills: [Coaching sport] }
+- { title: 'climbing|bouldering|camping|walk leader|paddleboard', sectors: [8], skills: [Leading outdoors] }
+- { title: '(dance|drama|music).*(teach|pedagogy|leadership)|teaching.*dance', skills: [Teaching performers, Teaching a group] }
+- { title: '(english|literacy|TEFL).*teaching|teaching.*(TEFL|reading)|phonics', skills: [Teaching English, Teaching a group] }
+- { title: 'coach|mentor|buddying', sectors: [9, 13, 15], skills: [Mentoring, Helping conversations] }
+- { title: 'learning support|supporting (learners|children|pupils|your child)', sectors: [13, 14], skills: [Supporting learners, Safeguarding] }
+- { title: 'teach|educators|education and training|training (course|provision)|pedagogy', skills: [Teaching a group, Assessing learners] }
+- { title: 'leader|leading|manage(ment|rs)|executive', sectors: [14, 15], skills: [Leading people, Managing an organisation] }
+- { title: 'ESOL|IELTS|CEFR|^[BC][12]$', sectors: [12, 14], skills: [Advanced English] }
+- { title: 'spoken english|debating|group speaking|\boral\b|oracy|communicat(ion skills|ing with others)', sectors: [9, 12, 14], skills: [Speaking and listening] }
+- { title: 'sign language', skills: [Signing, Everyday signing] }
+- { title: 'translation|interpreting|bilingual', sectors: [1, 12], skills: [Interpreting, Using another language] }
+- { title: 'film|moving image|photograph(y|ic)', sectors: [7, 9], skills: [Photography and film, Studying film and media] }
+- { title: 'journalism|radio', sectors: [9], skills: [Journalism and media, Writing an essay] }
+- { title: '(screen|creative) ?writing', skills: [Writing creatively] }
+- { title: 'music (production|business)|sound|urban beats', sectors: [9], skills: [Music production, Reading and hearing music] }
+- { title: 'music|choral', sectors: [9], skills: [Playing music, Reading and hearing music] }
+- { title: 'danc|choreograph', sectors: [9], skills: [Dance technique, Performing] }
+- { title: 'perform|drama|acting', sectors: [9, 13], skills: [Acting and speaking, Performing] }
+- { title: 'fashion|textiles|quilting|millinery|furnishings', sectors: [9], skills: [Sewing and textiles] }
+- { title: 'craft|making', sectors: [9], skills: [Making by hand] }
+- { title: '\bart\b|sketchbook|design|interiors', sectors: [9, 14], skills: [Art and design, Graphic design] }
+- { title: 'islamic|jewish|talmud|torah|christian|theology|biblical', sectors: [10], skills: [Studying a faith] }
+- { title: 'laboratory|chromatography|industrial science|pharmaceutical', sectors: [2, 4], skills: [Working scientifically, Chemistry] }
+- { title: '(applied|double|single|natural|award\)?) sciences?', sectors: [2, 14], skills: [Working scientifically, Living things, Chemistry, Physics] }
+- { title: 'critical (thinking|analysis)|thinking skills|analytical thinking|cognitive skills|theory of knowledge|research methods|(for|to) (university|higher education)', skills: [Thinking critically, Doing a project] }
+- { title: 'adult(hood| life)|independent life|travelling|skills for life|life and work|keeping safe', sectors: [14], skills: [Living independently, Wellbeing and relationships] }
+- { title: 'get a job|vocational skills|trans(ferable|versal) skills|remote working|professional skills', sectors: [14, 15], skills: [Finding work, Doing well at work] }
+- { title: '(emotional|social) skills|resilience|transitions|personal change|orientation|own development|time manage', sectors: [14, 15], skills: [Personal development, Wellbeing and relationships] }
