@@ -22,3 +22,7 @@ export const tone = z.enum(['neutral', 'cool', 'good', 'caution', 'danger']).def
 export const titled = z.object({ title: z.string().min(1).max(100) });
 
 export const said = (text: string) => text.replace(/(?<!\w)\?/, 'unknown') || 'blank';
+
+/** YAML and templates give a bare 12 as a number. */
+export const shortText = z.union([z.string().max(40), z.number().transform(String)]);
+export const unit = z.string().max(8).default('');

@@ -33,7 +33,7 @@ export const scene = diagramKind({
       ...wanted.map(
         (thing) =>
           !placed.includes(thing) &&
-          `No free slot suits ${thing}. The wall holds 4 things, the back holds 4 doors, table things or floor things, and the front holds 4 floor things.`,
+          `No free slot suits ${thing}. The wall, the back and the front each hold 4. Doors and table things need the back, and flat things need the front.`,
       ),
     ];
   },

@@ -5,7 +5,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { seriesHue } from '../../theme/colours';
 import { useTheme } from '../../theme/useTheme';
 import { Stack } from '../kit/Layout';
-import { Text } from '../kit/Text';
+import { MathsText } from '../markdown/MathsText';
 import { Callouts, HUE_OF_TONE, Key, Label, lettered, useLabelSize, type DrawingProps } from './drawing';
 import { inLanes, laneCount, sizeToFit } from './geometry';
 
@@ -28,7 +28,7 @@ export function FractionDrawing({ diagram: { bars }, width }: DrawingProps<'frac
     const { ink } = colours.hues[seriesHue(place)];
     return (
       <Stack key={place} gap="xs">
-        <Text variant="small">{label}</Text>
+        <MathsText variant="small" text={label} />
         <Svg width={width} height={BAR_HEIGHT}>
           {Array.from({ length: parts }, (_, part) => (
             <Rect
@@ -70,7 +70,7 @@ function ModelBar({ bar, unit, width }: { bar: Bar; unit: number; width: number 
 
   return (
     <Stack gap="xs">
-      <Text variant="small">{bar.label}</Text>
+      <MathsText variant="small" text={bar.label} />
       <Svg width={width} height={BAR_HEIGHT + below}>
         {parts.map(({ text, hue, start, span, fitted, at }, place) => (
           <Fragment key={place}>

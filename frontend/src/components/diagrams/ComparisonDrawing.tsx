@@ -4,7 +4,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
-import { Text } from '../kit/Text';
+import { MathsText } from '../markdown/MathsText';
 import { HUE_OF_TONE, type DrawingProps } from './drawing';
 
 /** A column's padding, its bullet and the gap to the next column. */
@@ -40,9 +40,7 @@ export function ComparisonDrawing({ diagram: { columns }, width }: DrawingProps<
             }}
           >
             <View style={{ paddingHorizontal: 10, paddingVertical: space.sm, backgroundColor: ink }}>
-              <Text variant="label" tone="page">
-                {heading}
-              </Text>
+              <MathsText variant="label" tone="page" text={heading} />
             </View>
             <Stack gap="sm" style={{ padding: 10 }}>
               {points.map((point, line) => (
@@ -50,7 +48,7 @@ export function ComparisonDrawing({ diagram: { columns }, width }: DrawingProps<
                   <Svg width={6} height={lineHeight} style={{ flexShrink: 0 }}>
                     <Circle cx={3} cy={lineHeight / 2} r={3} fill={ink} />
                   </Svg>
-                  <Text variant="small">{point}</Text>
+                  <MathsText variant="small" text={point} />
                 </Row>
               ))}
             </Stack>

@@ -1,4 +1,5 @@
 import { textWidth } from '@stepwell/domain/core/wrapping';
+import { endsOfRange, type Inequality } from '@stepwell/domain/diagrams/kinds/numberLine';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
 import { Fragment } from 'react';
 import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
@@ -24,6 +25,18 @@ function Jump({ from, to, y }: { from: number; to: number; y: number }) {
       <Path d={`M${to} ${y}l-6-11h12z`} fill={ink} />
     </>
   );
+}
+
+/** `x` places a number, or the edge of the line for an end that has none. */
+function Range({ range, x }: { range: Inequality; x: (at: number | undefined, way: string) => number }) {
+const { colours } = useTheme();
+const { ink } = colours.hues.pink;
+const ends = endsOfRange(range);
+return (<>
+<Path d={`M${ends.map(({ at, way }) => `${x(at, way)} 0`).join('L')}`} stroke={ink} strokeWidth={5} />
+{ends.map(({ at, open, way }) => at === undefined ? <Path key={way} d={`M${x(at, way)} 0m${way === 'left' ? '-5 0l15' : '5 0l-15'} -9v18z`} fill={ink} /> :
+<Circle key={way} cx={x(at, way)} cy={0} r={7} fill={open ? colours.card : ink} stroke={ink} strokeWidth={3} />)}
+</>);
 }
 
 export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>) {
@@ -67,7 +80,7 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
     size,
   );
   const callouts = inLanes(labels, width, size);
-  const above = callouts.length > 0 ? laneCount(callouts) * laneHeight - top : band + TICK;
+  const above = callouts.length > 0 ? laneCount(callouts) * laneHeight - top : band + TICK + 4;
   const height = above + TICK + laneCount(numbers) * laneHeight;
 
   return (
@@ -114,6 +127,7 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
             strokeWidth={2}
           />
         ))}
+        {diagram.range && <Range range={diagram.range} x={(at, way) => x(at ?? (way === 'left' ? from : to))} />}
         {jumps.map((jump, place) => (
           <Jump key={place} from={x(jump.from)} to={x(jump.to)} y={-band - 2} />
         ))}

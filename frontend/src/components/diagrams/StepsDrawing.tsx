@@ -5,7 +5,7 @@ import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Tag } from '../kit/Tag';
-import { Text } from '../kit/Text';
+import { MathsText } from '../markdown/MathsText';
 import { Label, useLabelSize, type DrawingProps } from './drawing';
 
 export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'>) {
@@ -23,8 +23,8 @@ export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'
                 <Label x={middle} y={middle} text={String(place + 1)} tone="page" />
               </Svg>
               <Stack gap="none" style={{ flexShrink: 1 }}>
-                <Text variant="strong">{label}</Text>
-                {!!detail && <Text variant="small">{detail}</Text>}
+                <MathsText variant="strong" text={label} />
+                {!!detail && <MathsText variant="small" text={detail} />}
               </Stack>
             </Row>
             {(cycle || place < steps.length - 1) && (

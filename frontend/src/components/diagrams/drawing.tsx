@@ -1,3 +1,4 @@
+import { withPowersRaised } from '@stepwell/domain/core/notation';
 import { textWidth } from '@stepwell/domain/core/wrapping';
 import type { Diagram, DiagramOf } from '@stepwell/domain/diagrams/diagram';
 import { letterOf } from '@stepwell/domain/questions/shown';
@@ -7,7 +8,8 @@ import { Line, Rect, Text as SvgText } from 'react-native-svg';
 import type { HueName } from '../../theme/colours';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
-import { inkOf, Text, type Tone } from '../kit/Text';
+import { inkOf, type Tone } from '../kit/Text';
+import { MathsText } from '../markdown/MathsText';
 import { type Placed, type Wanted } from './geometry';
 
 export interface DrawingProps<Kind extends Diagram['kind']> {
@@ -52,7 +54,7 @@ export function Label({ x, y, text, tone = 'text', size, anchor = 'middle' }: La
       fontFamily={type('label').fontFamily}
       fill={inkOf(colours, tone)}
     >
-      {text}
+      {withPowersRaised(text)}
     </SvgText>
   );
 }
@@ -124,7 +126,7 @@ export function Key({ entries }: { entries: KeyEntry[] }) {
       {entries.map(({ text, hue }, place) => (
         <Row key={place} gap="sm">
           <View style={{ width: 12, height: 12, borderRadius: 4, backgroundColor: hues[hue].ink }} />
-          <Text variant="small">{text}</Text>
+          <MathsText variant="small" text={text} />
         </Row>
       ))}
     </Stack>

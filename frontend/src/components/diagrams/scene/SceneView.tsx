@@ -22,17 +22,18 @@ type Scene = Pick<DiagramOf<'scene'>, 'backdrop' | 'things'>;
 const { width: WIDTH, height: HEIGHT } = SCENE_SIZE;
 const WIDEST = 520;
 /** Takes the glare off the room on a dark page, and leaves the things bright. */
-const DUSK = box(0, 0, WIDTH, HEIGHT, '#1E1B4B22', 0);
+const DUSK = box(0, 0, WIDTH, HEIGHT, '#1E1B4B14', 0);
 
 const inColumn = (column: number, art: Art) => moved(((column - 1) * WIDTH) / COLUMNS.length, 0, 1, art);
 
 function inRow({ thing, row }: PlacedThing): Art {
   const art = THING_ART[thing];
+  const onFloor = row === 'back' ? moved(2, 131, 0.96, art) : moved(1, 234, 0.98, art);
   return {
-    wall: moved(10, 7, 0.8, art),
+    wall: moved(13, 10, 0.74, art),
     door: moved(0, FLOOR_LINE - 98, 1, art),
     table: moved(9, 91, 0.82, art),
-    floor: row === 'back' ? moved(3, 133, 0.94, art) : moved(2, 236, 0.96, art),
+    flat: moved(4, 228, 0.92, art), furniture: onFloor, standing: onFloor,
   }[ABOUT[thing].home];
 }
 

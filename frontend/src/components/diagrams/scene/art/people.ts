@@ -16,12 +16,12 @@ const CASUALTY: Person = { skin: '#F2C19D', hair: C.darkWood, top: C.orange, leg
 const ELDER: Person = { skin: '#E9B794', hair: C.white, top: C.purple, legs: C.slate };
 
 const SMILE = line('M47 23q3 2.5 6 0', C.ink, 1.1);
-const face = ({ skin, hair }: Person, mouth: Art): Art => [
+const face = ({ skin, hair }: Person, mouth: Art, eyes = line('M46.5 19v.1M53.5 19v.1', C.ink, 2)): Art => [
   disc(50, 16, 10.5, hair),
   box(47, 25, 6, 8, skin, 3),
   oval(50, 19, 9, 9.5, skin),
   shape('M40 17q1-11 11-10q9 0 9 10q-5-2-7-6q-5 5-13 6z', hair),
-  line('M46.5 19v.1M53.5 19v.1', C.ink, 2),
+  eyes,
   mouth,
 ];
 const hanging = ({ top, skin }: Person, hands = skin): Art => [
@@ -191,7 +191,7 @@ export const PEOPLE = {
     line('M58 68l5 22l18-6', CASUALTY.legs, 11),
     line('M85 82l3 8', C.ink, 6),
     oval(16, 79, 7, 3.2, '#DDA47C'),
-    { transform: 'translate(0 138) scale(1 -1)', art: profile(CASUALTY, 14, 69, -112, false) },
+    turned(-98, 14, 68, moved(-36, 49, 1, face(CASUALTY, oval(50, 24.5, 1.6, 1.2, C.darkRed), line('M44.5 19h3.5M52 19h3.5', C.ink, 1)))),
     line('M33 65l6 16l-15-1', '#D65A0B', 6.5),
   ],
 };
