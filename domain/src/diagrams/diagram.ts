@@ -27,18 +27,72 @@ import { tree } from './kinds/tree';
 import { venn } from './kinds/venn';
 
 /** Diagrams are data, so the app can draw them in any theme and describe them aloud. */
-export const diagramSchema = z.discriminatedUnion('kind', [angles.schema, barModel.schema, bearings.schema, chart.schema, circle.schema, comparison.schema, compound.schema, counters.schema, cubes.schema, document.schema, fraction.schema, map.schema, numberLine.schema, parallel.schema, pictures.schema, placeValue.schema, plot.schema, polygon.schema, scene.schema, shape.schema, steps.schema, table.schema, tiles.schema, tree.schema, venn.schema]);
+export const diagramSchema = z.discriminatedUnion('kind', [
+  angles.schema,
+  barModel.schema,
+  bearings.schema,
+  chart.schema,
+  circle.schema,
+  comparison.schema,
+  compound.schema,
+  counters.schema,
+  cubes.schema,
+  document.schema,
+  fraction.schema,
+  map.schema,
+  numberLine.schema,
+  parallel.schema,
+  pictures.schema,
+  placeValue.schema,
+  plot.schema,
+  polygon.schema,
+  scene.schema,
+  shape.schema,
+  steps.schema,
+  table.schema,
+  tiles.schema,
+  tree.schema,
+  venn.schema,
+]);
 export type Diagram = z.infer<typeof diagramSchema>;
 export type DiagramOf<Kind extends Diagram['kind']> = Extract<Diagram, { kind: Kind }>;
 
-const KINDS: { [Kind in Diagram['kind']]: KindRules<DiagramOf<Kind>> } = { angles, barModel, bearings, chart, circle, comparison, compound, counters, cubes, document, fraction, map, numberLine, parallel, pictures, placeValue, plot, polygon, scene, shape, steps, table, tiles, tree, venn };
+const KINDS: { [Kind in Diagram['kind']]: KindRules<DiagramOf<Kind>> } = {
+  angles,
+  barModel,
+  bearings,
+  chart,
+  circle,
+  comparison,
+  compound,
+  counters,
+  cubes,
+  document,
+  fraction,
+  map,
+  numberLine,
+  parallel,
+  pictures,
+  placeValue,
+  plot,
+  polygon,
+  scene,
+  shape,
+  steps,
+  table,
+  tiles,
+  tree,
+  venn,
+};
 
 const rulesOf = ({ kind }: Diagram): KindRules<Diagram> => KINDS[kind];
 const applying = (lines: Lines = []) => lines.filter((line): line is string => !!line);
 
 /** A diagram in words, a sentence a line. */
 export function describeDiagram(diagram: Diagram): string {
-  return applying([diagram.title, ...rulesOf(diagram).lines(diagram)]).map((line) => line.replace(/(?<![.?!,:])$/, '.')).join('\n');
+  return applying([diagram.title, ...rulesOf(diagram).lines(diagram)])
+    .map((line) => line.replace(/(?<![.?!,:])$/, '.'))
+    .join('\n');
 }
 
 /** Why a diagram that fits its schema cannot be drawn truthfully. */

@@ -7,7 +7,10 @@ const pair = z.tuple([z.number(), z.number()]);
 
 /** What is done to a shape on a grid, in this order. */
 export const imageSchema = z.object({
-  reflect: z.string().regex(/^(?:[xy] ?= ?[-−]?\d+(?:\.\d+)?|y ?= ?[-−]?x)$/, 'Write a mirror such as "x=2" or "y=-x".').optional(),
+  reflect: z
+    .string()
+    .regex(/^(?:[xy] ?= ?[-−]?\d+(?:\.\d+)?|y ?= ?[-−]?x)$/, 'Write a mirror such as "x=2" or "y=-x".')
+    .optional(),
   /** Degrees clockwise. */
   rotate: z.number().multipleOf(90).optional(),
   enlarge: z.number().positive().optional(),
@@ -24,7 +27,10 @@ function reflected({ x, y }: Point, mirror: string): Point {
   return axis === 'x' ? at(2 * Number(value) - x, y) : at(x, 2 * Number(value) - y);
 }
 
-export function imageOf(point: Point, { reflect, rotate = 0, enlarge = 1, about = [0, 0], move = [0, 0] }: z.infer<typeof imageSchema>): Point {
+export function imageOf(
+  point: Point,
+  { reflect, rotate = 0, enlarge = 1, about = [0, 0], move = [0, 0] }: z.infer<typeof imageSchema>,
+): Point {
   const start = reflect ? reflected(point, reflect) : point;
   const [x, y] = [(start.x - about[0]) * enlarge, (start.y - about[1]) * enlarge];
   const [cos, sin] = [Math.round(Math.cos(radians(rotate))), Math.round(Math.sin(radians(rotate)))];

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { diagramKind, label, titled } from '../kind';
 
-const NAMES = { email: 'An email', letter: 'A letter', notice: 'A notice', article: 'An article', form: 'A form' };
+const NAMES = {
+  email: 'An email',
+  letter: 'A letter',
+  notice: 'A notice',
+  article: 'An article',
+  form: 'A form',
+};
 
 /** A text to read, in the look of its real kind. */
 export const document = diagramKind({
@@ -20,7 +26,11 @@ export const document = diagramKind({
     boxes: z.array(z.string().min(1).max(200)).min(1).max(12).optional(),
   }),
   lines: ({ style, heading, from, to, date, text = '', boxes = [] }) => [
-    NAMES[style], heading, from && `${style === 'article' ? 'By' : 'From'} ${from}`, to && `To ${to}`, date,
+    NAMES[style],
+    heading,
+    from && `${style === 'article' ? 'By' : 'From'} ${from}`,
+    to && `To ${to}`,
+    date,
     ...text.split('\n'),
     ...boxes.map((box) => (box.includes('|') ? box.replace(/ ?\|/, ':') : `${box}: blank`)),
   ],

@@ -7,8 +7,11 @@ const MOST_TICKS = 40;
 
 export type Inequality = Partial<Record<'above' | 'atLeast' | 'below' | 'atMost', number>>;
 
-export const endsOfRange = ({ above, atLeast, below, atMost }: Inequality) => [
-{ at: above ?? atLeast, open: above !== undefined, way: 'left' }, { at: below ?? atMost, open: below !== undefined, way: 'right' }] as const;
+export const endsOfRange = ({ above, atLeast, below, atMost }: Inequality) =>
+  [
+    { at: above ?? atLeast, open: above !== undefined, way: 'left' },
+    { at: below ?? atMost, open: below !== undefined, way: 'right' },
+  ] as const;
 
 export const numberLine = diagramKind({
   schema: titled.extend({
@@ -45,7 +48,14 @@ export const numberLine = diagramKind({
     };
     return [
       `A number line from ${amount(from)} to ${amount(to)}`,
-      Object.keys(range).length > 0 && `A line joins ${endsOfRange(range).map(({ at, open, way }) => at === undefined ? `an arrow that points ${way}` : `${open ? 'an open' : 'a filled'} circle at ${amount(at)}`).join(' and ')}`,
+      Object.keys(range).length > 0 &&
+        `A line joins ${endsOfRange(range)
+          .map(({ at, open, way }) =>
+            at === undefined
+              ? `an arrow that points ${way}`
+              : `${open ? 'an open' : 'a filled'} circle at ${amount(at)}`,
+          )
+          .join(' and ')}`,
       ...zones.map((zone) => `${zone.label}: from ${amount(zone.from)} to ${amount(zone.to)}`),
       ...marks.map(
         ({ at, label }) => `${said(label)}: marked at ${(label.includes('?') ? landing : amount)(at)}`,
@@ -54,7 +64,7 @@ export const numberLine = diagramKind({
     ];
   },
   faults({ from, to, step, marks, zones, jumps, range = {} }) {
-const [low, high] = endsOfRange(range);
+    const [low, high] = endsOfRange(range);
     const spans = [...zones, ...jumps].flatMap((span) => [span.from, span.to]);
     const points = [...marks.map(({ at }) => at), ...spans, ...Object.values(range)];
     return [

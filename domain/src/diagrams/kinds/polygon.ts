@@ -19,7 +19,10 @@ const schema = titled.extend({
   sides: marks,
   unit,
   /** A letter for each corner. */
-  corners: z.string().regex(/^[A-Z]{3,12}$/).optional(),
+  corners: z
+    .string()
+    .regex(/^[A-Z]{3,12}$/)
+    .optional(),
   /** The numbers of the sides that are marked as equal. */
   equal: z.array(z.number().int().min(1)).max(12).default([]),
   /** The base runs on past corner 2, and this labels the angle outside. */
@@ -34,7 +37,8 @@ export function insideAngles({ regular, angles, sides }: Polygon): number[] {
   if (regular) return Array<number>(regular).fill(180 - 360 / regular);
   if (allKnown(angles.map(sizeOf))) return angles.map(sizeOf);
   const [a = NaN, b = NaN, c = NaN] = sides.map(sizeOf);
-  const between = (one: number, other: number, opposite: number) => Math.acos((one ** 2 + other ** 2 - opposite ** 2) / (2 * one * other)) / radians(1);
+  const between = (one: number, other: number, opposite: number) =>
+    Math.acos((one ** 2 + other ** 2 - opposite ** 2) / (2 * one * other)) / radians(1);
   const found = [between(c, a, b), between(a, b, c), between(b, c, a)];
   return sides.length === 3 && allKnown(found) ? found : [];
 }
@@ -66,29 +70,45 @@ export const polygon = diagramKind({
     const side = (place: number) => `from ${corner(place)} to ${corner(place + 1)}`;
     return [
       `A shape with ${count} ${regular ? 'equal' : 'straight'} sides`,
-      ...angles.map((angle, place) => textOf(angle, '°') && `The angle at ${corner(place)} is ${saidSize(angle, '°')}`),
-      ...sides.map((length, place) => textOf(length, '') && `The side ${side(place)} is ${saidSize(length, diagram.unit)}`),
+      ...angles.map(
+        (angle, place) => textOf(angle, '°') && `The angle at ${corner(place)} is ${saidSize(angle, '°')}`,
+      ),
+      ...sides.map(
+        (length, place) =>
+          textOf(length, '') && `The side ${side(place)} is ${saidSize(length, diagram.unit)}`,
+      ),
       equal.length > 0 && `The sides ${listOf(equal.map((number) => side(number - 1)))} are marked as equal`,
-      !!exterior && `The base runs on past ${corner(1)}, and the outside angle there is ${said(textOf(exterior, '°'))}`,
+      !!exterior &&
+        `The base runs on past ${corner(1)}, and the outside angle there is ${said(textOf(exterior, '°'))}`,
     ];
   },
   faults(diagram) {
     const angles = insideAngles(diagram);
     const total = 180 * (angles.length - 2);
-    if (angles.length === 0) return ['Give regular, or the size of every angle, or three sides that can make a triangle.'];
+    if (angles.length === 0)
+      return ['Give regular, or the size of every angle, or three sides that can make a triangle.'];
     if (Math.abs(sum(angles) - total) > 0.5) return [`The angles do not add up to ${total}°.`];
-    if (angles.some((angle) => angle < 10 || angle > 170)) return ['A polygon is drawn with angles from 10° to 170°.'];
+    if (angles.some((angle) => angle < 10 || angle > 170))
+      return ['A polygon is drawn with angles from 10° to 170°.'];
     const corners = cornersOf(diagram);
     const lengths = sidesOf(corners).map((ends) => distance(...ends));
     const scales = diagram.sides.map((side, place) => sizeOf(side) / (lengths[place] ?? NaN)).filter(Boolean);
     const differ = (sizes: number[]) => sizes.some((size) => !isAbout(size, sizes[0] ?? size));
     const isOff = (given: number, drawn = NaN) => Math.abs(given - drawn) > 1;
-    const isTangled = sidesOf(corners).some((ends) => corners.some((corner) => leftOf(...ends, corner) < -1e-6));
+    const isTangled = sidesOf(corners).some((ends) =>
+      corners.some((corner) => leftOf(...ends, corner) < -1e-6),
+    );
     return [
-      Math.max(diagram.sides.length, diagram.angles.length) > angles.length && 'There are more labels than sides.',
-      (isTangled || differ(scales) || diagram.angles.some((angle, place) => isOff(sizeOf(angle), angles[place]))) && 'No polygon has these sides and these angles.',
-      isOff(180 - sizeOf(diagram.exterior), angles[1]) && 'The exterior angle and angle 2 do not add up to 180°.',
-      differ(diagram.equal.map((number) => lengths[number - 1] ?? NaN)) && 'The sides marked as equal are not equal.',
+      Math.max(diagram.sides.length, diagram.angles.length) > angles.length &&
+        'There are more labels than sides.',
+      (isTangled ||
+        differ(scales) ||
+        diagram.angles.some((angle, place) => isOff(sizeOf(angle), angles[place]))) &&
+        'No polygon has these sides and these angles.',
+      isOff(180 - sizeOf(diagram.exterior), angles[1]) &&
+        'The exterior angle and angle 2 do not add up to 180°.',
+      differ(diagram.equal.map((number) => lengths[number - 1] ?? NaN)) &&
+        'The sides marked as equal are not equal.',
       diagram.corners && diagram.corners.length !== angles.length && 'Give one letter for each corner.',
     ];
   },
@@ -96,7 +116,14 @@ export const polygon = diagramKind({
     const sized = insideAngles(diagram).map((size, place) => `${textOf(diagram.angles[place], '°')}=${size}`);
     const largest = Math.max(...diagram.sides.map(sizeOf).filter(Boolean));
     // Its angles alone fix a triangle.
-    const sides = diagram.sides.map((side) => sized.length > 3 && sizeOf(side) ? asShare(side, diagram.unit, largest) : textOf(side, diagram.unit));
-    return { ...diagram, angles: roughAngles(sized), sides, ...(diagram.exterior && { exterior: textOf(diagram.exterior, '°') }) };
+    const sides = diagram.sides.map((side) =>
+      sized.length > 3 && sizeOf(side) ? asShare(side, diagram.unit, largest) : textOf(side, diagram.unit),
+    );
+    return {
+      ...diagram,
+      angles: roughAngles(sized),
+      sides,
+      ...(diagram.exterior && { exterior: textOf(diagram.exterior, '°') }),
+    };
   },
 });

@@ -3,14 +3,31 @@ import { listOf } from '../../core/wording';
 import { diagramKind, titled, unit } from '../kind';
 import { asShare, measure, saidSize, sizeOf, textOf } from '../measure';
 
-const name = z.enum(['rectangle', 'triangle', 'isosceles', 'parallelogram', 'trapezium', 'kite', 'circle', 'cuboid', 'prism', 'pyramid', 'cylinder', 'cone', 'sphere']);
+const name = z.enum([
+  'rectangle',
+  'triangle',
+  'isosceles',
+  'parallelogram',
+  'trapezium',
+  'kite',
+  'circle',
+  'cuboid',
+  'prism',
+  'pyramid',
+  'cylinder',
+  'cone',
+  'sphere',
+]);
 type Name = z.infer<typeof name>;
 
 const SIZES = ['width', 'height', 'depth', 'top', 'slant'] as const;
 const ROUND: Name[] = ['circle', 'cylinder', 'cone', 'sphere'];
 const DEEP: Name[] = ['cuboid', 'prism', 'pyramid'];
 const SLOPING: Name[] = ['triangle', 'isosceles', 'parallelogram', 'trapezium', 'prism', 'cone'];
-const FULL_NAMES: Partial<Record<Name, string>> = { isosceles: 'triangle with two equal sides', prism: 'prism whose end is a right-angled triangle' };
+const FULL_NAMES: Partial<Record<Name, string>> = {
+  isosceles: 'triangle with two equal sides',
+  prism: 'prism whose end is a right-angled triangle',
+};
 /** By their faces, because the solid's name is often the answer. */
 const NETS: Partial<Record<Name, string>> = {
   cuboid: 'net of 6 faces with square corners: a column of 4, with 1 on each side',
@@ -37,8 +54,16 @@ export const shape = diagramKind({
   }),
   lines(diagram) {
     const { shape, net } = diagram;
-    const words = { width: ROUND.includes(shape) ? 'across' : 'wide', height: 'high', depth: 'deep', top: 'along the top', slant: 'along the slope' };
-    const sizes = SIZES.flatMap((size) => textOf(diagram[size], '') ? `${saidSize(diagram[size], diagram.unit)} ${words[size]}` : []);
+    const words = {
+      width: ROUND.includes(shape) ? 'across' : 'wide',
+      height: 'high',
+      depth: 'deep',
+      top: 'along the top',
+      slant: 'along the slope',
+    };
+    const sizes = SIZES.flatMap((size) =>
+      textOf(diagram[size], '') ? `${saidSize(diagram[size], diagram.unit)} ${words[size]}` : [],
+    );
     return [[`A ${(net ? NETS : FULL_NAMES)[shape] ?? shape}`, listOf(sizes)].filter(Boolean).join(', ')];
   },
   faults: ({ shape, height, depth, top, slant, net }) => [
@@ -47,12 +72,17 @@ export const shape = diagramKind({
     (shape === 'trapezium') !== !!top && 'A trapezium has a top, and no other shape does.',
     !!slant && !SLOPING.includes(shape) && `A ${shape} cannot show a slant.`,
     sizeOf(slant) <= sizeOf(height) && 'The slant is not longer than the height.',
-    net && shape === 'pyramid' && !!textOf(height, '') && 'A net cannot label a pyramid’s height. Write it as "=4".',
+    net &&
+      shape === 'pyramid' &&
+      !!textOf(height, '') &&
+      'A net cannot label a pyramid’s height. Write it as "=4".',
     net && !NETS[shape] && `There is no net for a ${shape}.`,
   ],
   sealed(diagram) {
     const largest = Math.max(...SIZES.map((size) => sizeOf(diagram[size]) || 0));
-    const shares = SIZES.flatMap((size) => (diagram[size] ? [[size, asShare(diagram[size], diagram.unit, largest)]] : []));
+    const shares = SIZES.flatMap((size) =>
+      diagram[size] ? [[size, asShare(diagram[size], diagram.unit, largest)]] : [],
+    );
     return { ...diagram, ...Object.fromEntries(shares) };
   },
 });

@@ -4,14 +4,17 @@ import { diagramKind, said, titled } from '../kind';
 
 const MOST_COLUMNS = 8;
 
-export const cellsOf = (rows: readonly string[]) => rows.map((row) => row.split('|').map((cell) => cell.trim()));
+export const cellsOf = (rows: readonly string[]) =>
+  rows.map((row) => row.split('|').map((cell) => cell.trim()));
 
 /** How many marks a cell such as "tally 7" shows. */
 export const tallyIn = (cell: string) => Number(/^tally ([1-3]?\d)$/.exec(cell)?.[1] ?? 0);
 
 export function saidCell(cell: string): string {
   const marks = tallyIn(cell);
-  return marks ? `tally marks, ${countOf(Math.floor(marks / 5), 'crossed group')} and ${marks % 5} single` : said(cell);
+  return marks
+    ? `tally marks, ${countOf(Math.floor(marks / 5), 'crossed group')} and ${marks % 5} single`
+    : said(cell);
 }
 
 export const table = diagramKind({
@@ -22,13 +25,19 @@ export const table = diagramKind({
   }),
   lines({ rows }) {
     const [headings = [], ...body] = cellsOf(rows);
-    return ['A table', ...body.map((cells) => cells.map((cell, column) => [headings[column], saidCell(cell)].filter(Boolean).join(': ')).join('; '))];
+    return [
+      'A table',
+      ...body.map((cells) =>
+        cells.map((cell, column) => [headings[column], saidCell(cell)].filter(Boolean).join(': ')).join('; '),
+      ),
+    ];
   },
   faults({ rows }) {
     const counts = cellsOf(rows).map((cells) => cells.length);
     return [
       new Set(counts).size > 1 && 'The rows of the table have different numbers of cells.',
-      counts.some((count) => count < 2 || count > MOST_COLUMNS) && `A table has 2 to ${MOST_COLUMNS} columns.`,
+      counts.some((count) => count < 2 || count > MOST_COLUMNS) &&
+        `A table has 2 to ${MOST_COLUMNS} columns.`,
     ];
   },
 });

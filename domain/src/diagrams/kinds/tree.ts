@@ -18,7 +18,9 @@ const leadingTo = (branch: z.ZodType<Branch>) => end.extend({ next: fork(branch)
 export const endsOf = ({ next }: Branch): number => (next ? sumBy(next, endsOf) : 1);
 
 function forksFrom(path: string, branches: Branch[]): string[] {
-  const ways = branches.map(({ label, chance }) => said(label) + (chance === undefined ? '' : `, marked ${said(chance)}`));
+  const ways = branches.map(
+    ({ label, chance }) => said(label) + (chance === undefined ? '' : `, marked ${said(chance)}`),
+  );
   return [
     `From ${path}, branches lead to: ${ways.join('; ')}`,
     ...branches.flatMap(({ label, next }) => (next ? forksFrom(`${path}, then ${said(label)}`, next) : [])),
@@ -27,7 +29,11 @@ function forksFrom(path: string, branches: Branch[]): string[] {
 
 /** A probability, frequency or factor tree. */
 export const tree = diagramKind({
-  schema: titled.extend({ kind: z.literal('tree'), root: shortText.default(''), branches: fork(leadingTo(leadingTo(leadingTo(end.strict())))) }),
+  schema: titled.extend({
+    kind: z.literal('tree'),
+    root: shortText.default(''),
+    branches: fork(leadingTo(leadingTo(leadingTo(end.strict())))),
+  }),
   lines: ({ root, branches }) => ['A tree diagram', ...forksFrom(said(root || 'the start'), branches)],
   faults: ({ branches }) => [sumBy(branches, endsOf) > MOST_ENDS && `A tree has room for ${MOST_ENDS} ends.`],
 });

@@ -12,7 +12,8 @@ const schema = titled.extend({
   regions: z.partialRecord(region, shortText),
 });
 
-export const regionsOf = ({ regions }: z.infer<typeof schema>) => region.options.flatMap((name) => (regions[name] ? { name, text: regions[name] } : []));
+export const regionsOf = ({ regions }: z.infer<typeof schema>) =>
+  region.options.flatMap((name) => (regions[name] ? { name, text: regions[name] } : []));
 
 export const venn = diagramKind({
   schema,
@@ -20,9 +21,16 @@ export const venn = diagramKind({
     `A Venn diagram, with overlapping circles for ${listOf(diagram.sets)}`,
     ...regionsOf(diagram).map(({ name, text }) => {
       const within = diagram.sets.filter((_, place) => name.includes('abc'.charAt(place)));
-      const where = name === 'none' ? 'Outside the circles' : `In ${listOf(within)}${within.length < diagram.sets.length ? ' only' : ''}`;
+      const where =
+        name === 'none'
+          ? 'Outside the circles'
+          : `In ${listOf(within)}${within.length < diagram.sets.length ? ' only' : ''}`;
       return `${where}: ${said(text)}`;
     }),
   ],
-  faults: (diagram) => [diagram.sets.length === 2 && regionsOf(diagram).some(({ name }) => name.includes('c')) && 'A region needs a third set.'],
+  faults: (diagram) => [
+    diagram.sets.length === 2 &&
+      regionsOf(diagram).some(({ name }) => name.includes('c')) &&
+      'A region needs a third set.',
+  ],
 });

@@ -16,14 +16,18 @@ const ROWS_FOR: Record<Home, Row[]> = {
   wall: ['wall'],
   door: ['back'],
   table: ['back'],
-  flat: ['front'], furniture: ['back', 'front'], standing: ['front', 'back'],
+  flat: ['front'],
+  furniture: ['back', 'front'],
+  standing: ['front', 'back'],
 };
 /** These orders keep a half-empty scene balanced, with the tables joined and the door at the far end. */
 const COLUMNS_FOR: Record<Home, Column[]> = {
   wall: [3, 4, 2, 1],
   door: [4, 3, 2, 1],
   table: [1, 2, 3, 4],
-  flat: [2, 4, 3, 1], furniture: [4, 3, 1, 2], standing: [3, 1, 4, 2],
+  flat: [2, 4, 3, 1],
+  furniture: [4, 3, 1, 2],
+  standing: [3, 1, 4, 2],
 };
 const ACROSS = { 1: 'far left', 2: 'middle left', 3: 'middle right', 4: 'far right' };
 

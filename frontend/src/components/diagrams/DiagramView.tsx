@@ -57,7 +57,11 @@ export function DiagramView({ diagram }: { diagram: Diagram }) {
   const isText = diagram.kind === 'document' || diagram.kind === 'table';
   return (
     <Stack
-      {...(!isText && { accessible: true, role: 'img', 'aria-label': withPowersSaid(describeDiagram(diagram)) })}
+      {...(!isText && {
+        accessible: true,
+        role: 'img',
+        'aria-label': withPowersSaid(describeDiagram(diagram)),
+      })}
       // A screen that is covered by another has no width.
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(Math.floor(layout.width))}
     >

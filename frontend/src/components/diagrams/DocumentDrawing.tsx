@@ -15,7 +15,13 @@ import type { DrawingProps } from './drawing';
 type Head = Pick<DiagramOf<'document'>, 'heading' | 'from' | 'to' | 'date'>;
 
 function Facts({ text, centred }: { text: string; centred?: boolean }) {
-  return !!text && <Text variant="small" centred={centred}>{text}</Text>;
+  return (
+    !!text && (
+      <Text variant="small" centred={centred}>
+        {text}
+      </Text>
+    )
+  );
 }
 
 function EmailHead({ heading, from, to, date }: Head) {
@@ -26,9 +32,17 @@ function EmailHead({ heading, from, to, date }: Head) {
         <Text variant="strong">{heading}</Text>
       </Row>
       <View>
-        {Object.entries({ From: from, To: to, Date: date }).map(([name, value]) => !!value && (
-          <Text key={name} variant="small"><Text variant="label" tone="blue">{name}: </Text>{value}</Text>
-        ))}
+        {Object.entries({ From: from, To: to, Date: date }).map(
+          ([name, value]) =>
+            !!value && (
+              <Text key={name} variant="small">
+                <Text variant="label" tone="blue">
+                  {name}:{' '}
+                </Text>
+                {value}
+              </Text>
+            ),
+        )}
       </View>
     </>
   );
@@ -38,7 +52,14 @@ function LetterHead({ heading, from, to, date }: Head) {
   const address = (text = '') => text.replaceAll(', ', '\n');
   return (
     <>
-      {[address(from), date].map((text, place) => !!text && <Text key={place} variant="small" style={{ textAlign: 'right' }}>{text}</Text>)}
+      {[address(from), date].map(
+        (text, place) =>
+          !!text && (
+            <Text key={place} variant="small" style={{ textAlign: 'right' }}>
+              {text}
+            </Text>
+          ),
+      )}
       <Facts text={address(to)} />
       {!!heading && <Text variant="strong">{heading}</Text>}
     </>
@@ -49,7 +70,11 @@ function NoticeHead({ heading, from, to, date }: Head) {
   return (
     <Stack gap="xs" align="center">
       <Icon name="megaphone" size={26} tone="amber" />
-      {!!heading && <Text variant="heading" centred>{heading}</Text>}
+      {!!heading && (
+        <Text variant="heading" centred>
+          {heading}
+        </Text>
+      )}
       <Facts centred text={factLine(from, to && `To ${to}`, date)} />
     </Stack>
   );
@@ -91,8 +116,19 @@ export function DocumentDrawing({ diagram }: DrawingProps<'document'>) {
   const { Top, hue } = STYLES[diagram.style];
   const padding = cramped ? space.sm : space.md;
   return (
-    <View style={{ borderWidth: 1, borderColor: hue ? colours.hues[hue].ink : colours.edge, borderRadius: hue ? radius.md : 3, backgroundColor: colours.page, overflow: 'hidden' }}>
-      <Stack gap="sm" style={[{ padding }, hue ? { backgroundColor: colours.hues[hue].tint } : { paddingBottom: 0 }]}>
+    <View
+      style={{
+        borderWidth: 1,
+        borderColor: hue ? colours.hues[hue].ink : colours.edge,
+        borderRadius: hue ? radius.md : 3,
+        backgroundColor: colours.page,
+        overflow: 'hidden',
+      }}
+    >
+      <Stack
+        gap="sm"
+        style={[{ padding }, hue ? { backgroundColor: colours.hues[hue].tint } : { paddingBottom: 0 }]}
+      >
         <Top {...diagram} />
       </Stack>
       <Stack style={{ padding }}>

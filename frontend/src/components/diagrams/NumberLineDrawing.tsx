@@ -29,14 +29,33 @@ function Jump({ from, to, y }: { from: number; to: number; y: number }) {
 
 /** `x` places a number, or the edge of the line for an end that has none. */
 function Range({ range, x }: { range: Inequality; x: (at: number | undefined, way: string) => number }) {
-const { colours } = useTheme();
-const { ink } = colours.hues.pink;
-const ends = endsOfRange(range);
-return (<>
-<Path d={`M${ends.map(({ at, way }) => `${x(at, way)} 0`).join('L')}`} stroke={ink} strokeWidth={5} />
-{ends.map(({ at, open, way }) => at === undefined ? <Path key={way} d={`M${x(at, way)} 0m${way === 'left' ? '-5 0l15' : '5 0l-15'} -9v18z`} fill={ink} /> :
-<Circle key={way} cx={x(at, way)} cy={0} r={7} fill={open ? colours.card : ink} stroke={ink} strokeWidth={3} />)}
-</>);
+  const { colours } = useTheme();
+  const { ink } = colours.hues.pink;
+  const ends = endsOfRange(range);
+  return (
+    <>
+      <Path d={`M${ends.map(({ at, way }) => `${x(at, way)} 0`).join('L')}`} stroke={ink} strokeWidth={5} />
+      {ends.map(({ at, open, way }) =>
+        at === undefined ? (
+          <Path
+            key={way}
+            d={`M${x(at, way)} 0m${way === 'left' ? '-5 0l15' : '5 0l-15'} -9v18z`}
+            fill={ink}
+          />
+        ) : (
+          <Circle
+            key={way}
+            cx={x(at, way)}
+            cy={0}
+            r={7}
+            fill={open ? colours.card : ink}
+            stroke={ink}
+            strokeWidth={3}
+          />
+        ),
+      )}
+    </>
+  );
 }
 
 export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>) {
@@ -127,7 +146,9 @@ export function NumberLineDrawing({ diagram, width }: DrawingProps<'numberLine'>
             strokeWidth={2}
           />
         ))}
-        {diagram.range && <Range range={diagram.range} x={(at, way) => x(at ?? (way === 'left' ? from : to))} />}
+        {diagram.range && (
+          <Range range={diagram.range} x={(at, way) => x(at ?? (way === 'left' ? from : to))} />
+        )}
         {jumps.map((jump, place) => (
           <Jump key={place} from={x(jump.from)} to={x(jump.to)} y={-band - 2} />
         ))}

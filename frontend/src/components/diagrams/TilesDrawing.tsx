@@ -1,3 +1,4 @@
+import { chunked } from '@stepwell/domain/core/lists';
 import { textWidth } from '@stepwell/domain/core/wrapping';
 import { tilesOf } from '@stepwell/domain/diagrams/kinds/tiles';
 import { View } from 'react-native';
@@ -18,16 +19,33 @@ function Heap({ tiles }: { tiles: ReturnType<typeof tilesOf> }) {
   const { hues } = useTheme().colours;
   const { size } = useLabelSize();
   return (
-    <View style={{ flex: 1, flexDirection: 'row', flexWrap: 'wrap-reverse', alignItems: 'flex-start', justifyContent: 'center', gap: 2 }}>
+    <View
+      style={{
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap-reverse',
+        alignItems: 'flex-start',
+        justifyContent: 'center',
+        gap: 2,
+      }}
+    >
       {tiles.flatMap(({ tile, count, negative, text }) => {
         const { across, up, hue } = TILES[tile];
         const [width, height] = [Math.max(across * (size + 12), textWidth(text, size) + 6), up * (size + 12)];
-        const look = negative ? { fill: hues.danger.tint, stroke: hues.danger.ink, strokeWidth: 1.5 } : { fill: hues[hue].ink };
-        return Array.from({ length: count }, (_, place) => (
-          <Svg key={`${tile}${place}`} width={width} height={height}>
+        const look = negative
+          ? { fill: hues.danger.tint, stroke: hues.danger.ink, strokeWidth: 1.5 }
+          : { fill: hues[hue].ink };
+        const drawn = Array.from({ length: count }, (_, place) => (
+          <Svg key={place} width={width} height={height}>
             <Rect x={1} y={1} width={width - 2} height={height - 2} rx={5} {...look} />
             <Label x={width / 2} y={height / 2} text={text} tone={negative ? 'danger' : 'page'} />
           </Svg>
+        ));
+        // Two ones are about as tall as a letter, so the next row has something to stand on.
+        return chunked(drawn, tile === 'one' ? 2 : 1).map((pile, place) => (
+          <View key={`${tile}${place}`} style={{ gap: 2 }}>
+            {pile}
+          </View>
         ));
       })}
     </View>
@@ -46,8 +64,21 @@ export function TilesDrawing({ diagram: { left, right, letter }, width: room }: 
       </Row>
       {right && (
         <Svg width={width} height={56}>
-          <Path d={`${pan(width * 0.24)}H${width * 0.76}${pan(width * 0.76)}`} fill="none" stroke={colours.quiet} strokeWidth={4} strokeLinecap="round" strokeLinejoin="round" />
-          <Path d={`M${width / 2} 22l20 31h-40z`} fill={colours.edge} stroke={colours.edge} strokeWidth={4} strokeLinejoin="round" />
+          <Path
+            d={`${pan(width * 0.24)}H${width * 0.76}${pan(width * 0.76)}`}
+            fill="none"
+            stroke={colours.quiet}
+            strokeWidth={4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+          <Path
+            d={`M${width / 2} 22l20 31h-40z`}
+            fill={colours.edge}
+            stroke={colours.edge}
+            strokeWidth={4}
+            strokeLinejoin="round"
+          />
         </Svg>
       )}
     </View>

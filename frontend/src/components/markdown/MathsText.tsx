@@ -78,7 +78,7 @@ function PieceView({ piece: { content, style: own, testID }, look }: { piece: Pi
       textAlign: 'center',
     });
   const bar = {
-    height: Math.max(1.5, fontSize / 11),
+    height: Math.round(fontSize / 10),
     borderRadius: 1,
     backgroundColor: own?.color ?? inkOf(colours, tone),
   };

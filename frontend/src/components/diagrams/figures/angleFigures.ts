@@ -12,7 +12,12 @@ export function anglesFigure({ angles }: DiagramOf<'angles'>): Mark[] {
   const turnedBy = (count: number) => sum(angles.slice(0, count).map(sizeOf));
   const arm = (heading: number): Mark => ({ path: [ORIGIN, towards(ORIGIN, heading, 1)] });
   return [
-    ...angles.map((angle, place) => ({ vertex: ORIGIN, from: turnedBy(place), sweep: sizeOf(angle), text: textOf(angle, '°') })),
+    ...angles.map((angle, place) => ({
+      vertex: ORIGIN,
+      from: turnedBy(place),
+      sweep: sizeOf(angle),
+      text: textOf(angle, '°'),
+    })),
     ...(angles.length > 1 && turnedBy(angles.length) === 90 ? [rightAngle(ORIGIN, 0)] : []),
     arm(0),
     ...angles.map((_, place) => arm(turnedBy(place + 1))),
@@ -24,9 +29,15 @@ export function parallelFigure({ upper, lower }: DiagramOf<'parallel'>): Mark[] 
   const crossingAt = (y: number) => at(y / Math.tan(radians(slope)), y);
   const reach = Math.abs(crossingAt(0.5).x) + 1.2;
   return [
-    ...[{ marked: upper, y: 0.5 }, { marked: lower, y: -0.5 }].flatMap(({ marked, y }): Mark[] => [
+    ...[
+      { marked: upper, y: 0.5 },
+      { marked: lower, y: -0.5 },
+    ].flatMap(({ marked, y }): Mark[] => [
       ...anglesAt(marked).map(({ quarter, angle }) => ({
-        vertex: crossingAt(y), from: (quarter % 2 ? slope : 0) + (quarter < 2 ? 0 : 180), sweep: sizeOf(angle), text: textOf(angle, '°'),
+        vertex: crossingAt(y),
+        from: (quarter % 2 ? slope : 0) + (quarter < 2 ? 0 : 180),
+        sweep: sizeOf(angle),
+        text: textOf(angle, '°'),
       })),
       { path: [at(-reach, y), at(reach, y)] },
       // The arrow that says "parallel" keeps to the end that is further from the angles.
@@ -51,7 +62,12 @@ export function polygonFigure(diagram: DiagramOf<'polygon'>): Mark[] {
       const isTicked = diagram.equal.includes(place + 1);
       return [
         { vertex: corner, from, sweep, text: textOf(diagram.angles[place], '°') },
-        { text: diagram.corners?.[place] ?? '', at: corner, away: [from + sweep / 2 + 180, 270], quiet: true },
+        {
+          text: diagram.corners?.[place] ?? '',
+          at: corner,
+          away: [from + sweep / 2 + 180, 270],
+          quiet: true,
+        },
         { ...beside(corner, next, textOf(diagram.sides[place], diagram.unit)), ...(isTicked && { gap: 10 }) },
         ...(isTicked ? [{ path: [90, -90].map((turn) => towards(middle, from + turn, span * 0.03)) }] : []),
         ...(diagram.exterior && place === 1 ? outside : []),
@@ -64,16 +80,20 @@ export function bearingsFigure({ from, unit, legs }: DiagramOf<'bearings'>): Mar
   const longest = Math.max(...legs.map(({ distance }) => sizeOf(distance) || 1));
   const marks: Mark[] = [];
   let [start, name] = [ORIGIN, from];
-  const stop = (heading: number): Mark[] => [{ dot: start }, { text: name, at: start, away: [heading, 270, ...ALL_ROUND], gap: 8 }];
+  const stop = (away: number[]): Mark[] => [{ dot: start }, { text: name, at: start, away, gap: 8 }];
   for (const { to, bearing, distance } of legs) {
     const heading = 90 - sizeOf(bearing);
     // A very short leg would have no room for its labels.
     const end = towards(start, heading, Math.max(sizeOf(distance) || 1, longest * 0.6));
     marks.push(
       { vertex: start, from: heading, sweep: sizeOf(bearing), text: bearingText(bearing) },
-      ...northFrom(start, longest * 0.6), { path: [start, end] }, beside(start, end, textOf(distance, unit)), ...stop(270 - sizeOf(bearing) / 2),
+      ...northFrom(start, longest * 0.6),
+      { path: [start, end] },
+      beside(start, end, textOf(distance, unit)),
+      // The name keeps to the part of the turn that the bearing leaves free.
+      ...stop([0.5, 0.25, 0.75].map((share) => 90 + share * (360 - sizeOf(bearing)))),
     );
     [start, name] = [end, to];
   }
-  return [...marks, ...stop(270)];
+  return [...marks, ...stop(ALL_ROUND)];
 }

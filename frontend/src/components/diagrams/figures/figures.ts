@@ -8,8 +8,16 @@ import { treeFigure, vennFigure } from './setFigures';
 import { cubesFigure, shapeFigure } from './shapeFigures';
 
 const SCALED = {
-  angles: anglesFigure, bearings: bearingsFigure, circle: circleFigure, compound: compoundFigure, cubes: cubesFigure,
-  map: mapFigure, parallel: parallelFigure, polygon: polygonFigure, shape: shapeFigure, venn: vennFigure,
+  angles: anglesFigure,
+  bearings: bearingsFigure,
+  circle: circleFigure,
+  compound: compoundFigure,
+  cubes: cubesFigure,
+  map: mapFigure,
+  parallel: parallelFigure,
+  polygon: polygonFigure,
+  shape: shapeFigure,
+  venn: vennFigure,
 };
 const IN_PIXELS = { plot: plotFigure, tree: treeFigure };
 export const FIGURES = { ...SCALED, ...IN_PIXELS };

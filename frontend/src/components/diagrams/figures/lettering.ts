@@ -15,7 +15,15 @@ export function letteringOf(text: string, room: number, size: number): Lettering
   const [only, ...rest] = aroundFractions(text);
   if (typeof only === 'object' && !only.whole && rest.length === 0) {
     const lines = [only.top, only.bottom];
-    return { lines, stacked: true, width: Math.max(...lines.map((line) => textWidth(line, size))) + 2, height: 2 * lineHeight };
+    return {
+      lines,
+      stacked: true,
+      width: Math.max(...lines.map((line) => textWidth(line, size))) + 2,
+      height: 2 * lineHeight,
+    };
   }
-  return { ...wrapped(text, room, { fontSize: size, lineHeight, letterSpacing: 0 }, Infinity), stacked: false };
+  return {
+    ...wrapped(text, room, { fontSize: size, lineHeight, letterSpacing: 0 }, Infinity),
+    stacked: false,
+  };
 }

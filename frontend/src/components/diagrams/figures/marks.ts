@@ -49,7 +49,12 @@ export interface Room {
 export const FACE = 0.16;
 export const ALL_ROUND = [90, 45, 135, 0, 180, 270, 315, 225];
 
-export const rectangle = (x: number, y: number, width: number, height: number) => [at(x, y), at(x + width, y), at(x + width, y + height), at(x, y + height)];
+export const rectangle = (x: number, y: number, width: number, height: number) => [
+  at(x, y),
+  at(x + width, y),
+  at(x + width, y + height),
+  at(x, y + height),
+];
 
 /** `squash` flattens a circle that is seen at a slant. */
 export function arc(centre: Point, radius: number, from = 0, sweep = 360, squash = 1): Point[] {
@@ -61,7 +66,8 @@ export function arc(centre: Point, radius: number, from = 0, sweep = 360, squash
 }
 
 /** What is still to be found stands out from what is given. */
-export const hueOfSize = (text: string): HueName | undefined => (/^[\d.,]+(?:°| [a-z]+)?$/.test(text) ? undefined : 'amber');
+export const hueOfSize = (text: string): HueName | undefined =>
+  /^[\d.,]+(?:°| [a-z]+)?$/.test(text) ? undefined : 'amber';
 
 /** To the right of a line, which is outside a shape that is walked anticlockwise. */
 export function beside(from: Point, to: Point, text: string): Writing {

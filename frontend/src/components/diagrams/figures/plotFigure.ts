@@ -20,11 +20,17 @@ const NAMED_AT = [0.92, 0.08, 0.7];
 
 function gridFor(values: number[], asked?: Ends) {
   const whole = values.every(Number.isInteger);
-  const beyond = (value: number) => (whole ? Math.sign(value) * Math.ceil(Math.abs(value) * SPARE) : value * SPARE);
-  const covered = asked ? [...asked, ...values.filter((value) => value < asked[0] || value > asked[1])] : [0, ...values.map(beyond)];
+  const beyond = (value: number) =>
+    whole ? Math.sign(value) * Math.ceil(Math.abs(value) * SPARE) : value * SPARE;
+  const covered = asked
+    ? [...asked, ...values.filter((value) => value < asked[0] || value > asked[1])]
+    : [0, ...values.map(beyond)];
   // Another grid is better if only its lines pass through every point.
   const grids = [1, 0.5, 1.5].map((share) => axisFor(covered, MOST_SQUARES * share));
-  return grids.find(({ ticks }) => values.every((value) => ticks.includes(value))) ?? axisFor(covered, MOST_SQUARES);
+  return (
+    grids.find(({ ticks }) => values.every((value) => ticks.includes(value))) ??
+    axisFor(covered, MOST_SQUARES)
+  );
 }
 
 /** The stretches of a curve that lie on the grid. */
@@ -46,9 +52,20 @@ export function plotFigure(diagram: DiagramOf<'plot'>, { width, size }: Room): M
   const { points, joined, line, curves = [] } = diagram;
   const shapes = shapesOf(diagram);
   const corners = shapes.flatMap((shape) => shape.corners);
-  const everything = [...points, ...(line ?? []), ...corners, ...(diagram.y ? [] : curves.flatMap((curve) => samplesOf(curve, diagram)))];
-  const across = gridFor(everything.map(({ x }) => x), diagram.x);
-  const up = gridFor(everything.map(({ y }) => y), diagram.y);
+  const everything = [
+    ...points,
+    ...(line ?? []),
+    ...corners,
+    ...(diagram.y ? [] : curves.flatMap((curve) => samplesOf(curve, diagram))),
+  ];
+  const across = gridFor(
+    everything.map(({ x }) => x),
+    diagram.x,
+  );
+  const up = gridFor(
+    everything.map(({ y }) => y),
+    diagram.y,
+  );
   const widest = (ticks: number[]) => Math.max(...ticks.map((tick) => textWidth(quantityOf(tick), size)));
 
   const room = width - 2 * MARGIN - widest(up.ticks) - 7 - widest(across.ticks) / 2;
@@ -58,30 +75,63 @@ export function plotFigure(diagram: DiagramOf<'plot'>, { width, size }: Room): M
   const top = right * aspect;
   const [x, y] = [scale(across.ends, [0, right]), scale(up.ends, [0, top])];
   const placed = (point: Point) => at(x(point.x), y(point.y));
-  const rule = (tick: number, ends: Ends) => (tick === clamp(0, ...ends) ? ({ hue: 'neutral', weight: 'thin' } as const) : ({ weight: 'grid' } as const));
+  const rule = (tick: number, ends: Ends) =>
+    tick === clamp(0, ...ends)
+      ? ({ hue: 'neutral', weight: 'thin' } as const)
+      : ({ weight: 'grid' } as const);
   const inwards = (spot: Point) => (spot.x > right / 2 ? [135, 180, 225, 90, 270] : [45, 0, 315, 90, 270]);
-  const number = (tick: number, spot: Point, heading: number): Mark => ({ text: quantityOf(tick), at: spot, away: [heading], gap: 7, quiet: true });
+  const number = (tick: number, spot: Point, heading: number): Mark => ({
+    text: quantityOf(tick),
+    at: spot,
+    away: [heading],
+    gap: 7,
+    quiet: true,
+  });
 
   return [
     ...across.ticks.map((tick) => ({ path: [at(x(tick), 0), at(x(tick), top)], ...rule(tick, across.ends) })),
     ...up.ticks.map((tick) => ({ path: [at(0, y(tick)), at(right, y(tick))], ...rule(tick, up.ends) })),
-    ...thinned(across.ticks, right, widest(across.ticks) + 4).map((tick) => number(tick, at(x(tick), 0), 270)),
+    ...thinned(across.ticks, right, widest(across.ticks) + 4).map((tick) =>
+      number(tick, at(x(tick), 0), 270),
+    ),
     ...thinned(up.ticks, top, size + 3).map((tick) => number(tick, at(0, y(tick)), 180)),
-    ...(line ? [{ path: line.map(placed), hue: shapes.length + curves.length > 0 ? 'purple' : 'teal' } as const] : []),
+    ...(line
+      ? [{ path: line.map(placed), hue: shapes.length + curves.length > 0 ? 'purple' : 'teal' } as const]
+      : []),
     ...(joined && points.length > 1 ? [{ path: points.map(placed) }] : []),
     ...curves.flatMap((curve, place): Mark[] => {
-const hue = seriesHue(place + 1);
-const paths = stretchesOf(curve, diagram.x ?? across.ends, up.ends).map((stretch) => stretch.map(placed));
-// Each name sits at its own share of the way along, so that lines which cross keep their names apart.
-const spot = paths.flat()[Math.floor(paths.flat().length * (NAMED_AT[place] ?? 0.5))] ?? at(0, 0);
-return [...paths.map((path) => ({ path, hue })), { text: curve.label ?? '', at: spot, away: inwards(spot), hue, backed: true }];}),
+      const hue = seriesHue(place + 1);
+      const paths = stretchesOf(curve, diagram.x ?? across.ends, up.ends).map((stretch) =>
+        stretch.map(placed),
+      );
+      // Each name sits at its own share of the way along, so that lines which cross keep their names apart.
+      const spot = paths.flat()[Math.floor(paths.flat().length * (NAMED_AT[place] ?? 0.5))] ?? at(0, 0);
+      return [
+        ...paths.map((path) => ({ path, hue })),
+        { text: curve.label ?? '', at: spot, away: inwards(spot), hue, backed: true },
+      ];
+    }),
     ...shapes.flatMap(({ corners, label = '' }, place): Mark[] => {
       const [path, hue] = [corners.map(placed), seriesHue(place)];
       const [from, to, third] = path;
-      if (from && to && !third) return [{ path, hue, arrow: true }, { ...beside(to, from, label), hue, backed: true }];
-      return [{ path, hue, fill: 0.25 }, { text: label, at: centreOf(path) }];
+      if (from && to && !third)
+        return [
+          { path, hue, arrow: true },
+          { ...beside(to, from, label), hue, backed: true },
+        ];
+      return [
+        { path, hue, fill: 0.25 },
+        { text: label, at: centreOf(path) },
+      ];
     }),
     ...points.map((point) => ({ dot: placed(point) })),
-    ...[...points, ...corners].map((point): Mark => ({ text: point.label ?? '', at: placed(point), away: inwards(placed(point)), gap: 7, hue: 'accent', backed: true })),
+    ...[...points, ...corners].map((point): Mark => ({
+      text: point.label ?? '',
+      at: placed(point),
+      away: inwards(placed(point)),
+      gap: 7,
+      hue: 'accent',
+      backed: true,
+    })),
   ];
 }

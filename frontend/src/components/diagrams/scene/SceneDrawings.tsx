@@ -32,7 +32,17 @@ export function SceneDrawing({ diagram }: DrawingProps<'scene'>) {
       <SceneView
         scene={diagram}
         over={({ thing, note }) =>
-          !!note && <View style={{ flex: 1, padding: 2, justifyContent: ABOUT[thing].home === 'wall' ? 'flex-start' : 'flex-end' }}><Pin number={noted.findIndex((other) => other.thing === thing) + 1} /></View>
+          !!note && (
+            <View
+              style={{
+                flex: 1,
+                padding: 2,
+                justifyContent: ABOUT[thing].home === 'wall' ? 'flex-start' : 'flex-end',
+              }}
+            >
+              <Pin number={noted.findIndex((other) => other.thing === thing) + 1} />
+            </View>
+          )
         }
       />
       {noted.map(({ thing, note }, place) => (

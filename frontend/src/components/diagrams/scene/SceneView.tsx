@@ -33,7 +33,9 @@ function inRow({ thing, row }: PlacedThing): Art {
     wall: moved(13, 10, 0.74, art),
     door: moved(0, FLOOR_LINE - 98, 1, art),
     table: moved(9, 91, 0.82, art),
-    flat: moved(4, 228, 0.92, art), furniture: onFloor, standing: onFloor,
+    flat: moved(4, 228, 0.92, art),
+    furniture: onFloor,
+    standing: onFloor,
   }[ABOUT[thing].home];
 }
 

@@ -236,7 +236,10 @@ export const FLOOR = {
     edged('M74 23l21-6v82l-21-6z', C.white, C.steel, 2),
     line('M89 46v22', C.slate, 3),
   ],
-  rat: moved(12, 22, 0.76,
+  rat: moved(
+    12,
+    22,
+    0.76,
     shadow(32),
     line('M26 88Q4 90 6 74t14-14', C.pink, 3),
     shape('M22 92c-2-30 34-36 48-20l22 13q-6 8-22 7z', '#6B6470'),
@@ -246,7 +249,8 @@ export const FLOOR = {
     disc(92, 85, 2.5, C.pink),
     line('M34 94h9M62 94h9', C.pink, 3.5),
     line('M8 96h2M16 99h2M84 98h2', C.ink, 3),
-    line('M86 86l6 7M84 87l1 7', C.ink, 0.8),),
+    line('M86 86l6 7M84 87l1 7', C.ink, 0.8),
+  ),
   forklift: [
     shadow(46),
     line('M24 58V22h26l14 38', C.ink, 4),

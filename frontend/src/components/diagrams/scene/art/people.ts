@@ -191,7 +191,17 @@ export const PEOPLE = {
     line('M58 68l5 22l18-6', CASUALTY.legs, 11),
     line('M85 82l3 8', C.ink, 6),
     oval(16, 79, 7, 3.2, '#DDA47C'),
-    turned(-98, 14, 68, moved(-36, 49, 1, face(CASUALTY, oval(50, 24.5, 1.6, 1.2, C.darkRed), line('M44.5 19h3.5M52 19h3.5', C.ink, 1)))),
+    turned(
+      -98,
+      14,
+      68,
+      moved(
+        -36,
+        49,
+        1,
+        face(CASUALTY, oval(50, 24.5, 1.6, 1.2, C.darkRed), line('M44.5 19h3.5M52 19h3.5', C.ink, 1)),
+      ),
+    ),
     line('M33 65l6 16l-15-1', '#D65A0B', 6.5),
   ],
 };
