@@ -20,7 +20,7 @@ Write one five-minute lesson as five or six blocks. Teach every key point, expla
 - One "explanation" of 60 to 110 words. "plain" keeps every fact, in literal sentences. "anotherWay" is a different angle for someone who is stuck, not a rewording.
 - One "example", worked through in small steps.
 - One "diagram" where a picture really helps, with labels of a few words. Marks, zones and jumps lie on their number line.
-- One "task" that is safe and can be done on the spot, with what a good attempt includes.
+- One "task" that is safe and can be done on the spot, with what a good attempt includes. It is not marked, so it is never a sum. Set "opener" to true only if it needs nothing that the lesson teaches.
 - One "question" block, written as {"type":"question"}. The app fills it.
 - A "recap" comes last.
 

@@ -110,3 +110,13 @@ test('Home draws from saved data before any reply arrives', async ({ page }) => 
   await page.reload();
   await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
 });
+
+test('Home asks how an exam went, and no longer announces it', async ({ page }) => {
+  const sam = await createLearner(ports);
+  const { pathway } = await startPathway(ports, sam, 'food-safety', { examDate: daysFromToday(-1) });
+  await signIn(page, sam);
+  await press(page, 'I did not pass');
+  await expect(page.getByRole('button', { name: 'Set a new exam date' })).toBeVisible();
+  await expect(shown(page, /Exam on/)).toBeHidden();
+  await expect.poll(() => stored(pathway)).toMatchObject({ examReport: { outcome: 'notPassed' } });
+});

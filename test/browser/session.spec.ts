@@ -95,7 +95,7 @@ test('Acceptance 7: a downloaded segment plays offline, and its log syncs on rec
   await context.setOffline(false);
   await expect
     .poll(countedToday)
-    .toMatchObject([{ completed: true, lessonIds: ['food-safety-hazards-four-types'] }]);
+    .toMatchObject([{ completed: true, lessonIds: ['food-safety-hazards-four-types'] }, { lessonIds: [] }]);
 });
 
 test('a session helps after two misses, resumes offline after a restart, and counts what was finished', async ({
@@ -104,6 +104,7 @@ test('a session helps after two misses, resumes offline after a restart, and cou
   const { playUntil, miss, countedToday } = await startSession(page, [], 10);
   await playUntil('Practice');
   await miss();
+  await playUntil('Practice');
   await miss();
   await expect(shown(page, /^Imagine four bowls of soup/)).toBeVisible();
 
@@ -116,7 +117,7 @@ test('a session helps after two misses, resumes offline after a restart, and cou
   await press(page, 'Stop and see my summary');
   await expect(shown(page, /^1 lesson · /)).toBeVisible();
   await press(page, 'Done');
-  await press(page, 'Start session');
+  await press(page, 'Continue session');
   await expect(thisStep(page)).toContainText('The missing screw');
 
   await page.goto('/revise/food-safety-hazards');
@@ -124,6 +125,28 @@ test('a session helps after two misses, resumes offline after a restart, and cou
   await expect(shown(page, 'Revision complete')).toBeVisible();
   await expect.poll(countedToday).toMatchObject([
     { kind: 'lesson', lessonIds: ['food-safety-hazards-four-types'] },
+    { kind: 'lesson', completed: false },
     { kind: 'revision', completed: true, revisitedConceptIds: ['food-safety-hazards'] },
   ]);
+});
+
+test('a lesson counts when it is finished, and Home says Continue after the app is closed', async ({
+  page,
+}) => {
+  const { playUntil, countedToday } = await startSession(page, [], 10);
+  await playUntil('Practice');
+  await expect(thisStep(page)).toBeInViewport({ ratio: 1 });
+  await playUntil('Lesson 1 is finished, and it counts.');
+  await press(page, 'Previous card');
+  await expect(page.getByRole('dialog')).toContainText('Key points');
+  await page.goto('/');
+  await expect(shown(page, /^1-day streak$/)).toBeVisible();
+  await expect.poll(countedToday).toMatchObject([{ lessonIds: ['food-safety-hazards-four-types'] }]);
+
+  await press(page, 'Continue session');
+  await playUntil();
+  await expect(shown(page, /^2 lessons · /)).toBeVisible();
+  await expect(shown(page, 'Mastery 5% · new')).toBeVisible();
+  await expect(shown(page, 'A new streak starts today.')).toBeVisible();
+  await expect.poll(countedToday).toHaveLength(2);
 });

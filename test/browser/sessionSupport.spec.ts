@@ -32,7 +32,7 @@ test('with no support need, a lesson opens at once and its finished blocks stay'
 
 test('with ADHD, there is one thing on screen, small rewards, and "one more?"', async ({ page }) => {
   const { playUntil } = await openFirstLesson(page, ['adhd']);
-  await playUntil('See it');
+  await playUntil('Worked example');
   await expect(shown(page, FULL_WORDING)).toBeHidden();
   await playUntil('You earned a star');
   await playUntil('Lesson finished');
@@ -71,6 +71,7 @@ test('with autism, an agenda comes first, the wording is literal, and nothing ch
   await expect(shown(page, 'Read the card. Then press Continue.')).toBeVisible();
   await playUntil('Practice');
   await miss();
+  await playUntil('Practice');
   await miss();
   await expect(shown(page, 'Would you like some help?')).toBeVisible();
   await press(page, 'No, carry on');

@@ -5,7 +5,7 @@ import { expect, ports, press, signIn, test } from './support/fixtures';
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-test('on a small phone, the tutor’s box shares a row with the main button until it is used', async ({
+test('on a small phone, the tools share a row with the main button, and the chat keeps what was typed', async ({
   page,
 }) => {
   const learner = await createLearner(ports);
@@ -14,10 +14,10 @@ test('on a small phone, the tutor’s box shares a row with the main button unti
   await press(page, 'Start session');
   const ask = page.getByRole('textbox', { name: /^Ask/ });
   const send = page.getByRole('button', { name: 'Send', exact: true });
-  await expect(ask).toBeVisible();
-  expect((await ask.boundingBox())?.x).toBeGreaterThan(160);
+  expect((await page.getByRole('button', { name: 'Continue' }).boundingBox())?.x).toBeGreaterThan(160);
   await expectAccessible(page);
 
+  await press(page, 'Chat with Navigator');
   await ask.fill('What is a hazard?');
   await expect(send).toBeInViewport();
   await press(page, 'Continue');

@@ -7,7 +7,7 @@ import { startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { withSpeech } from './support/speech';
-import { holdTutorCalls, messageBox, openFirstLesson, sendMessage, thread } from './support/tutor';
+import { holdTutorCalls, messageBox, openChat, openFirstLesson, sendMessage, thread } from './support/tutor';
 
 test('The Picker suggests three tutors, plays a sample, and the choice changes the lesson', async ({
   page,
@@ -46,6 +46,7 @@ test('The chat survives a change of tutor and going offline, and gives helplines
   context,
 }) => {
   await openFirstLesson(page, await createLearner(ports));
+  await openChat(page);
   await press(page, 'Say it another way');
   await expect(thread(page)).toContainText('No AI model is set up');
 

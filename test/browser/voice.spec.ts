@@ -82,7 +82,7 @@ test('A lesson is finished by voice alone', async ({ page }) => {
 
   await press(page, 'Hands-free');
   await speech.say('stop');
-  await expect(messageBox(page)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Chat with Navigator' })).toBeVisible();
   await speech.takeSpoken();
 
   await speech.set({ slow: true });

@@ -11,9 +11,9 @@ export const pathwaysTour: Tour = async ({ page, learner, capture }) => {
   await expect(shown(page, 'Your modules will be here')).toBeVisible();
   await capture('pathway-empty');
 
-  const food = await startPathway(ports, sam, 'food-safety', { examDate: daysFromToday(20) });
+  const food = await startPathway(ports, sam, 'food-safety', { examDate: daysFromToday(14) });
   await study(ports, sam, food, [-4, -3, -2, -1].map(daysFromToday));
-  await startPathway(ports, sam, 'functional-maths');
+  await startPathway(ports, sam, 'functional-maths', { examDate: daysFromToday(-2) });
   await page.goto('/');
   await expect(shown(page, '4-day streak')).toBeVisible();
   await expect(shown(page, 'Your other pathways')).toBeVisible();
@@ -29,6 +29,11 @@ export const pathwaysTour: Tour = async ({ page, learner, capture }) => {
   await press(page, /^Edit plan/);
   await expect(shown(page, 'Module order')).toBeVisible();
   await capture('plan');
+  await page
+    .getByRole('button', { name: /^Week from/, disabled: false })
+    .last()
+    .click();
+  await capture('plan-calendar');
 
   await page.context().setOffline(true);
   await press(page, 'Save my plan');

@@ -36,13 +36,17 @@ export const sessionTour: Tour = async ({ page, learner, capture }) => {
   await capture('report');
   await press(page, 'Close');
   await stopAt('Worked example', 'example');
-  await playUntil('Practice');
+  await press(page, 'Previous card');
+  await capture('look-back');
+  await press(page, 'Back to where I was');
+  await stopAt('Practice', 'question');
   await press(page, 'Give me a hint');
   await answer('wrong');
   await capture('second-try');
   await press(page, 'Show the answer');
   await capture('answer-shown');
   await press(page, 'Continue');
+  await playUntil('Practice');
   await miss();
   await capture('more-help');
   await stopAt('Recap', 'recap');
@@ -57,7 +61,14 @@ export const sessionTour: Tour = async ({ page, learner, capture }) => {
 
   await page.goto(`/session/${maths.pathway.id}`);
   await stopAt('See it', 'diagram');
+  await stopAt('Try it', 'try-it');
   await stopAt('Practice', 'numbers');
+  await page.goto('/revise/food-safety-hazards');
+  await press(page, 'Start');
+  for (let turn = 0; turn < 3; turn += 1) await playUntil('Revision').then(miss);
+  await playUntil();
+  await expect(shown(page, '0 of 3 right first time')).toBeVisible();
+  await capture('summary-hard');
   await page.goto('/revise/nothing');
   await expect(shown(page, 'Nothing to revise here')).toBeVisible();
   await capture('nothing-to-revise');

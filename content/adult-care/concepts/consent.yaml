@@ -47,6 +47,7 @@ lessons:
         result: His refusal is respected, and its cause can be fixed.
       - type: task
         heading: Ask for consent
+        opener: true
         instruction: Say or write how you would ask to help someone brush their hair.
         lookFor:
           - You say what you would like to do.

@@ -55,6 +55,7 @@ lessons:
         result: He reaches hospital quickly, when stroke treatment works best.
       - type: task
         heading: Say where you are
+        opener: true
         instruction: Without phoning anyone, say what you would tell a call handler about where you are now.
         lookFor:
           - You gave the full address and postcode.

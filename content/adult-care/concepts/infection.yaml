@@ -47,6 +47,7 @@ lessons:
         result: The germs do not reach anyone's cup.
       - type: task
         heading: Time your hands
+        opener: true
         instruction: Start a timer and look away. Rub your hands as you normally would when washing. Check the time. Then try again for a full 20 seconds.
         lookFor:
           - You rubbed the palms, the backs and between the fingers.

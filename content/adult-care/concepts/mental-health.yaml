@@ -101,6 +101,7 @@ lessons:
         result: His headaches ease, and people get their full visits.
       - type: task
         heading: Know your early signs
+        opener: true
         instruction: Think of a recent busy week. Name one early sign of stress in yourself, one trigger and one source of support. You do not need to share this.
         lookFor:
           - Your sign is something that you could notice early.

@@ -46,6 +46,7 @@ lessons:
         result: His route is clear, even at night.
       - type: task
         heading: Look at your own room
+        opener: true
         instruction: Look at the route from your seat to the door. Imagine walking it with a frame, in poor light. Find one hazard.
         lookFor:
           - You name the hazard and the harm it could cause.

@@ -48,6 +48,7 @@ lessons:
         result: Imran's memory would have missed the bun. The record let the customer make a safe choice.
       - type: task
         heading: Practise your answer
+        opener: true
         instruction: A customer asks, "Does this cake have nuts in it?" You do not know. Say or write your exact reply.
         lookFor:
           - You did not guess or say "probably".

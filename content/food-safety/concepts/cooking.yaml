@@ -145,13 +145,10 @@ questions:
         from: 0
         to: 5
         step: 1
-        marks:
-          - at: 0.5
-            label: Time at 75°C
       steps:
-        - At 75°C, food needs half a minute.
-        - At 70°C, it needs four times as long.
-        - Count four half minutes along the line.
+        - The clock starts when the core reaches 70°C.
+        - Recall the time that goes with this temperature.
+        - Find that time on the line.
     explanation: A core temperature of 70°C for 2 minutes makes food safe. At 75°C, it takes 30 seconds.
     hints:
       - Safe cooking needs both a temperature and a time.

@@ -49,6 +49,7 @@ lessons:
         result: The tongs were the vehicle. Marek now has one pair for raw food and another for cooked food.
       - type: task
         heading: Trace the trail
+        opener: true
         instruction: Picture yourself opening a pack of raw chicken at home, cutting it up and putting it in a pan. List everything that you touch before your hands are clean again.
         lookFor:
           - You listed the packet, the knife and the board.

@@ -54,6 +54,7 @@ lessons:
         result: One order needed two hand washes. Kofi washed each time that he changed from a dirty job to a clean one.
       - type: task
         heading: Time your hand wash
+        opener: true
         instruction: Rub your hands as if you were washing them. Stop when you usually would. Then do it again with a timer set to 20 seconds.
         lookFor:
           - You noticed whether your usual wash is too short.

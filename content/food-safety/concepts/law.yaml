@@ -50,6 +50,7 @@ lessons:
         result: Amara's duty was to report the fault. The business's duty was to fix it.
       - type: task
         heading: Find the food handlers
+        opener: true
         instruction: Think of a café or canteen that you know. List everyone who touches the food, plates or cutlery before a meal reaches you.
         lookFor:
           - You included the people who cook and the people who serve.

@@ -52,6 +52,7 @@ lessons:
         result: Hassan reported the first sign, so no contaminated flour was used.
       - type: task
         heading: Inspect one cupboard
+        opener: true
         instruction: Shine a torch into the back of a food cupboard. Look without touching. If you are not at home, list where you would look.
         lookFor:
           - You checked the corners for droppings or insects.

@@ -57,14 +57,10 @@ lessons:
           - She waits until the number stops changing. It shows 67°C.
           - She writes down the reading, then cleans and disinfects the probe again.
         result: The soup is hotter than 63°C, so it is being held safely. The dial showed only the setting.
-      - type: task
-        heading: Draw your own thermometer
-        instruction: Draw a line on paper. From memory, mark the temperatures for a freezer, a fridge and hot holding. Then shade the danger zone.
-        lookFor:
-          - The freezer is at −18°C.
-          - The fridge is at 5°C or colder.
-          - Hot holding starts at 63°C.
-          - The shading runs from 8°C to 63°C.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds: [q1, q2, q3, q4]
       - type: recap
@@ -216,14 +212,9 @@ questions:
         to: 100
         step: 20
         unit: °C
-        marks:
-          - at: 8
-            label: Chilled limit
-          - at: 37
-            label: Body heat
       steps:
-        - The danger zone starts at the chilled limit.
-        - Body heat is near the middle of the zone.
+        - Picture the danger zone on this line.
+        - Hot food must stay above that zone.
         - Recall the number where the zone ends.
     explanation: Hot food must be held at 63°C or hotter. This stops harmful bacteria from multiplying.
     hints:
@@ -316,6 +307,25 @@ questions:
       - Work out how long the chilli has had no heat.
       - Compare that time with the limit for hot food.
       - After the limit has passed, nothing can make the food safe.
+  - id: try1
+    type: match
+    difficulty: 1
+    prompt: Label a thermometer from memory. Match each place to its temperature.
+    pairs:
+      - left: A freezer
+        right: −18°C
+      - left: A fridge
+        right: 5°C or colder
+      - left: The danger zone
+        right: 8°C to 63°C
+      - left: Hot holding
+        right: 63°C or hotter
+    explanation: A freezer runs at −18°C, and a fridge at 5°C or colder. The danger zone runs from 8°C to 63°C, and hot holding starts at 63°C.
+    hints:
+      - Start with the coldest place.
+      - Only the freezer is below zero.
+      - The danger zone lies between chilled food and hot food.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

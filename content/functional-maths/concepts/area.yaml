@@ -105,6 +105,7 @@ lessons:
         result: The area is 28.26 m². The edge is 18.84 m long.
       - type: task
         heading: Find pi on a mug
+        opener: true
         instruction: Wrap string or a strip of paper once around the top of an empty mug. Mark that length. See how many times it fits across the top of the mug.
         lookFor:
           - It fits a little more than 3 times.

@@ -56,12 +56,10 @@ lessons:
           - The total is 30. The mean is 30 ÷ 5 = 6.
           - The range is 10 − 3 = 7.
         result: In minutes, the median is 5, the mode is 3, the mean is 6 and the range is 7.
-      - type: task
-        heading: Make a mean with your hands
-        instruction: Make three piles of 2, 3 and 7 small things, or draw them. Move things between the piles until all the piles are equal.
-        lookFor:
-          - Each pile now has 4.
-          - 'That is the mean: (2 + 3 + 7) ÷ 3 = 4.'
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -147,13 +145,10 @@ lessons:
           - 'Count the calls: 3 + 5 + 2 = 10.'
           - 'Divide: 140 ÷ 10 = 14.'
         result: The estimated mean is 14 minutes.
-      - type: task
-        heading: Try groups of whole numbers
-        instruction: At a till, 6 shoppers buy 1 to 5 items. Another 4 shoppers buy 6 to 10 items. Find the two midpoints. Then estimate the mean number of items.
-        lookFor:
-          - The midpoints are 3 and 8.
-          - The estimated total is 3 × 6 + 8 × 4 = 50 items.
-          - The estimated mean is 50 ÷ 10 = 5 items.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try2
       - type: question
         questionIds:
           - q2
@@ -481,6 +476,114 @@ questions:
         - Write the four midpoints.
         - Multiply each by the size of its bar.
         - Add the results, then divide by the total staff.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: Three piles hold 2, 3 and 7 coins. You move coins until all the piles are equal. How many are in each pile?
+    answer: 4
+    sum: (2 + 3 + 7) / 3
+    mistakes:
+      - value: 12
+        feedback: That is all of the coins. Share them between the piles.
+      - value: 3
+        feedback: That is the middle pile, which is the median.
+    explanation: There are 12 coins, and 12 ÷ 3 = 4. That is the mean.
+    hints:
+      - No coins are added or taken away.
+      - Add up all the coins, then share them equally.
+      - Work out 12 ÷ 3.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Make the piles equal
+        bars:
+          - label: Now
+            parts:
+              - size: 2
+                label: '2'
+                tone: cool
+              - size: 3
+                label: '3'
+                tone: cool
+              - size: 7
+                label: '7'
+                tone: cool
+          - label: Equal
+            parts:
+              - size: 4
+                label: '?'
+                tone: good
+              - size: 4
+                label: '?'
+                tone: good
+              - size: 4
+                label: '?'
+                tone: good
+      steps:
+        - Add the three piles.
+        - Share the total between the equal piles.
+
+  - id: try2
+    type: number
+    difficulty: 1
+    prompt: At a till, 4 shoppers buy 1 to 3 items. Another 6 shoppers buy 4 to 10 items. Find the two midpoints. Then estimate the mean number of items.
+    answer: 5
+    unit: items
+    sum: (2 * 4 + 7 * 6) / 10
+    mistakes:
+      - value: 4.5
+        feedback: That is the mean of the midpoints. The groups are different sizes.
+      - value: 50
+        feedback: That is the estimated total. Divide by the number of shoppers.
+    explanation: The midpoints are 2 and 7. The estimated total is 2 × 4 + 7 × 6 = 50 items. 50 ÷ 10 = 5.
+    hints:
+      - A midpoint is halfway between the ends of its group.
+      - Multiply each midpoint by its number of shoppers, then add.
+      - Divide 8 + 42 by the 10 shoppers.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: One block for each shopper
+        bars:
+          - label: First group
+            parts:
+              - size: 2
+                label: '2'
+                tone: cool
+              - size: 2
+                label: '2'
+                tone: cool
+              - size: 2
+                label: '2'
+                tone: cool
+              - size: 2
+                label: '2'
+                tone: cool
+          - label: Second group
+            parts:
+              - size: 7
+                label: '7'
+                tone: good
+              - size: 7
+                label: '7'
+                tone: good
+              - size: 7
+                label: '7'
+                tone: good
+              - size: 7
+                label: '7'
+                tone: good
+              - size: 7
+                label: '7'
+                tone: good
+              - size: 7
+                label: '7'
+                tone: good
+      steps:
+        - Each block shows its midpoint.
+        - Add all the blocks.
+        - Divide by the number of blocks.
 
 sealedQuestions:
   - id: s1

@@ -159,13 +159,10 @@ lessons:
           - 20°C is halfway between them. Go up from 20°C to the line.
           - Read across. The line is at about 40.
         result: Ben can expect to sell about 40 drinks. This is an estimate.
-      - type: task
-        heading: Draw a scatter diagram
-        instruction: Draw two axes. Put hours of practice along the bottom and mistakes up the side. Each pair gives hours, then mistakes. Put a dot at (1, 9), (2, 8), (3, 5), (4, 4) and (5, 2). Add a straight line through the middle of the dots.
-        lookFor:
-          - Both axes have labels and equal steps.
-          - Your line slopes down, with dots on both sides.
-          - The correlation is negative.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -516,6 +513,39 @@ questions:
         - Find the total fall in value.
         - Share it between the 4 years.
         - Count along to 5 years.
+
+  - id: try1
+    type: chooseOne
+    difficulty: 1
+    prompt: Five people practise typing. Each dot shows their hours of practice and their mistakes. Follow the dots from left to right. What is the correlation?
+    diagram:
+      kind: plot
+      title: Practice and mistakes
+      xLabel: Hours
+      yLabel: Mistakes
+      points:
+        - x: 1
+          y: 9
+        - x: 2
+          y: 8
+        - x: 3
+          y: 5
+        - x: 4
+          y: 4
+        - x: 5
+          y: 2
+    options:
+      - text: Positive
+        feedback: In a positive correlation, the dots rise from left to right.
+      - text: There is none
+        feedback: The dots lie close to a straight line, so there is a pattern.
+      - text: Negative
+        right: true
+    explanation: As the hours go up, the mistakes go down. The dots slope down, so the correlation is negative.
+    hints:
+      - Imagine a straight line through the middle of the dots.
+      - Does that line slope up or down?
+      - More practice goes with fewer mistakes.
 
 sealedQuestions:
   - id: s1

@@ -73,12 +73,10 @@ lessons:
           - Move 2 up. Up is positive, so y is 2.
           - Write x first, then y.
         result: The drain is at (−3, 2).
-      - type: task
-        heading: Finish a rectangle
-        instruction: Draw a large cross, with (0, 0) where the lines meet. Mark (−2, 1), (3, 1) and (3, −2). Add a fourth point to make a rectangle.
-        lookFor:
-          - Your point is 2 left and 2 down from the origin.
-          - Its coordinates are (−2, −2).
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -524,6 +522,40 @@ questions:
         - Add the two known angles.
         - Take them from the total.
         - Halve the rest.
+
+  - id: try1
+    type: chooseOne
+    difficulty: 1
+    prompt: Three corners of a rectangle are A (−2, 1), B (3, 1) and C (3, −2). Where is the fourth corner?
+    diagram:
+      kind: plot
+      title: Three corners
+      xLabel: x
+      yLabel: y
+      points:
+        - x: -2
+          y: 1
+          label: A
+        - x: 3
+          y: 1
+          label: B
+        - x: 3
+          y: -2
+          label: C
+    options:
+      - text: (−2, −2)
+        right: true
+      - text: (2, −2)
+        feedback: That is to the right of the origin. The corner is under A.
+      - text: (−2, 3)
+        feedback: That is above A. The corner is level with C.
+      - text: (−2, −3)
+        feedback: That is lower than C. The corner is level with C.
+    explanation: The corner is under A, so x is −2. It is level with C, so y is −2.
+    hints:
+      - The missing corner is at the bottom left.
+      - It is straight below A, and level with C.
+      - Take its first number from A and its second from C.
 
 sealedQuestions:
   - id: s1

@@ -123,12 +123,10 @@ lessons:
           - 24 ÷ 4 = 6.
           - 'Check: 6 × 0.4 = 2.4.'
         result: Femi gets 6 pieces.
-      - type: task
-        heading: Weigh your shopping
-        instruction: Add 1.5 kg of potatoes and 0.375 kg of cheese. Write one number under the other, with the points in line.
-        lookFor:
-          - You wrote 1.5 as 1.500.
-          - The total is 1.875 kg.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q3
@@ -443,6 +441,41 @@ questions:
       steps:
         - Add the three pieces.
         - Count on from that total to 10.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: You buy 1.5 kg of potatoes and 0.375 kg of cheese. Line up the decimal points, then add. What is the total weight?
+    noCalculator: true
+    answer: 1.875
+    unit: kg
+    sum: 1.5 + 0.375
+    mistakes:
+      - value: 0.39
+        feedback: You lined up the last digits. Line up the points.
+      - value: 1.38
+        feedback: The 5 in 1.5 is five tenths. Write it as 1.500.
+    explanation: Write 1.5 as 1.500. Then 1.500 + 0.375 = 1.875 kg.
+    hints:
+      - Give both numbers three decimal places.
+      - Write 1.5 as 1.500.
+      - Add 500 thousandths and 375 thousandths. Keep the whole 1.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Your shopping
+        bars:
+          - label: Kilograms
+            parts:
+              - size: 1.5
+                label: '1.500'
+                tone: cool
+              - size: 0.375
+                label: '0.375'
+                tone: good
+      steps:
+        - Write one number under the other, with the points in line.
+        - Add each column, starting on the right.
 
 sealedQuestions:
   - id: s1

@@ -53,13 +53,10 @@ lessons:
           - 4 × 6 = 24.
           - 'Add the parts: 600 + 180 + 24 = 804.'
         result: 'Marek has 804 tins. He checks with the inverse: 804 ÷ 6 = 134.'
-      - type: task
-        heading: Share a bill
-        instruction: Three people share a £156 bill equally. Split 156 into 150 and 6. Divide each part by 3. Then check by multiplying.
-        lookFor:
-          - 150 ÷ 3 = 50 and 6 ÷ 3 = 2.
-          - Each person pays £52.
-          - Your check is 52 × 3 = 156.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -490,6 +487,50 @@ questions:
       steps:
         - Round to the nearest thousand pounds and the nearest ten staff.
         - Divide, then compare.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: Three people share a £156 bill equally. Split 156 into 150 and 6, and divide each part by 3. How much does each person pay?
+    noCalculator: true
+    answer: 52
+    unit: £
+    sum: 156 / 3
+    mistakes:
+      - value: 50
+        feedback: That shares only the £150. Share the £6 too.
+      - value: 56
+        feedback: The £6 must be divided by 3 as well.
+    explanation: 150 ÷ 3 = 50 and 6 ÷ 3 = 2, so each person pays £52. To check, 52 × 3 = 156.
+    hints:
+      - Share one part at a time.
+      - Work out 150 ÷ 3, then 6 ÷ 3.
+      - Add 50 and 2.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Share the bill
+        bars:
+          - label: Bill
+            parts:
+              - size: 156
+                label: £150 + £6
+                tone: cool
+          - label: People
+            parts:
+              - size: 52
+                label: '?'
+                tone: good
+              - size: 52
+                label: '?'
+                tone: good
+              - size: 52
+                label: '?'
+                tone: good
+      steps:
+        - Share £150 between the three people.
+        - Share the other £6.
+        - Add the two shares.
 
 sealedQuestions:
   - id: s1

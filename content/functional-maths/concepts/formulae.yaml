@@ -127,13 +127,10 @@ lessons:
           - 'Multiply: 30 × 3 = 90.'
           - 'Add: 40 + 90 = 130.'
         result: The job costs £130.
-      - type: task
-        heading: Price a taxi ride
-        instruction: A taxi fare in pounds is F = 3 + 2m, where m is the miles. Find the fare for 6 miles. Use a new line for each step.
-        lookFor:
-          - You wrote 3 + 2 × 6.
-          - You multiplied first to get 12.
-          - The fare is £15.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q3
@@ -470,6 +467,55 @@ questions:
       steps:
         - Replace w with 3.
         - Write the result of each step.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: A taxi fare in pounds is F = 3 + 2m, where m is the number of miles. Put 6 in place of m. What is the fare for 6 miles?
+    answer: 15
+    unit: £
+    sum: 3 + 2 * 6
+    mistakes:
+      - value: 30
+        feedback: Multiply before you add.
+      - value: 29
+        feedback: 2m means 2 × m. It does not mean 26.
+    explanation: F = 3 + 2 × 6. Multiply first to get 12. Then 3 + 12 = £15.
+    hints:
+      - 2m means 2 × m.
+      - Write 3 + 2 × 6, and multiply first.
+      - Add 3 to 12.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The fare
+        bars:
+          - label: Pounds
+            parts:
+              - size: 3
+                label: £3
+                tone: good
+              - size: 2
+                label: £2
+                tone: cool
+              - size: 2
+                label: £2
+                tone: cool
+              - size: 2
+                label: £2
+                tone: cool
+              - size: 2
+                label: £2
+                tone: cool
+              - size: 2
+                label: £2
+                tone: cool
+              - size: 2
+                label: £2
+                tone: cool
+      steps:
+        - Find the cost of the 6 miles.
+        - Add the £3 that every ride costs.
 
 sealedQuestions:
   - id: s1

@@ -68,6 +68,7 @@ lessons:
         result: The tin that is 3/4 full has more paint.
       - type: task
         heading: Fold a fraction
+        opener: true
         instruction: Fold a piece of paper in half and shade one half. Fold it in half again. Open it and count the parts.
         lookFor:
           - There are 4 equal parts, and 2 are shaded.
@@ -133,13 +134,10 @@ lessons:
           - 'Add the top numbers: 3 + 2 = 5. That makes 5/4.'
           - 4 quarters make one whole hour. 1 quarter is left.
         result: Elena has worked 1 1/4 hours of overtime.
-      - type: task
-        heading: Find a fraction of an amount
-        instruction: You have £60. You spend 1/2 of it on food and 1/4 of it on travel. Draw a bar with 4 equal parts and shade what you spend. How many pounds is that?
-        lookFor:
-          - You shaded 2/4 + 1/4 = 3/4 of the bar.
-          - One quarter is 60 ÷ 4 = £15.
-          - Three quarters is 3 × 15 = £45.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q3
@@ -483,6 +481,39 @@ questions:
       steps:
         - Count the shaded twelfths in both bars.
         - How many of the 12 are not spent?
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: You have £60. You spend 1/2 of it on food and 1/4 of it on travel. Think of the £60 as 4 equal parts. How much do you spend?
+    answer: 45
+    unit: £
+    sum: 60 / 4 * 3
+    mistakes:
+      - value: 15
+        feedback: That is one quarter. Count how many quarters you spend.
+      - value: 30
+        feedback: That is only the food. Add the travel.
+    explanation: You spend 2/4 + 1/4 = 3/4. One quarter is 60 ÷ 4 = £15, so three quarters is £45.
+    hints:
+      - One half is the same as two quarters.
+      - Find one quarter of £60.
+      - You spend three parts of £15.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: Each bar is £60
+        bars:
+          - parts: 4
+            shaded: 2
+            label: Food
+          - parts: 4
+            shaded: 1
+            label: Travel
+      steps:
+        - Find what one part is worth.
+        - Count all the shaded parts.
+        - Multiply.
 
 sealedQuestions:
   - id: s1

@@ -157,13 +157,10 @@ lessons:
           - The block has 5 of these cubes.
           - 'Share the mass between them: 40 ÷ 5 = 8.'
         result: The density is 8 g/cm³.
-      - type: task
-        heading: Check a payslip
-        instruction: You earn £14 an hour. You work 10 normal hours and 2 hours at time and a half. Work out each part, then the total.
-        lookFor:
-          - Normal pay is 10 × 14 = £140.
-          - The overtime rate is 14 + 7 = £21, so overtime pay is £42.
-          - The total is £182.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q2
@@ -593,6 +590,46 @@ questions:
         - Find the normal pay.
         - Find the extra hours and their rate.
         - Add the two amounts of pay.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: You earn £14 an hour. You work 10 normal hours, and 2 hours at time and a half. Work out each part. What is your total pay?
+    answer: 182
+    unit: £
+    sum: 10 * 14 + 2 * 21
+    mistakes:
+      - value: 168
+        feedback: The 2 extra hours are paid at a higher rate.
+      - value: 196
+        feedback: That is double time. Time and a half adds half of £14.
+    explanation: Normal pay is 10 × 14 = £140. The overtime rate is 14 + 7 = £21, so overtime pay is £42. The total is £182.
+    hints:
+      - Time and a half is the normal rate, plus half of it.
+      - Normal pay is 10 × £14. Overtime is 2 × £21.
+      - Add £140 and £42.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Pay for one hour
+        bars:
+          - label: Normal
+            parts:
+              - size: 14
+                label: £14
+                tone: cool
+          - label: Overtime
+            parts:
+              - size: 14
+                label: £14
+                tone: cool
+              - size: 7
+                label: £7
+                tone: good
+      steps:
+        - Find the pay for 10 normal hours.
+        - Find the pay for 2 hours of overtime.
+        - Add them.
 
 sealedQuestions:
   - id: s1

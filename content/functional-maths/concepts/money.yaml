@@ -147,12 +147,10 @@ lessons:
           - 'Year 2: 5% of £1,050 is £52.50.'
           - 'Add it on: 1,050 + 52.50 = 1,102.50.'
         result: Idris has £1,102.50. He has earned £102.50 in interest.
-      - type: task
-        heading: Watch £100 grow
-        instruction: Start with £100. Add 10% interest. Then add 10% of the new balance. Compare the two amounts of interest.
-        lookFor:
-          - The balances are £110 and then £121.
-          - The interest grows from £10 to £11.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q2
@@ -485,6 +483,49 @@ questions:
         - Write the balance after each year.
         - Take £1,500 from the last balance.
         - Round to two decimal places.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: You save £100. After a year, the bank adds 10% interest. After another year, it adds 10% of the new balance. What is your balance then?
+    answer: 121
+    unit: £
+    sum: 100 * 1.1 * 1.1
+    mistakes:
+      - value: 120
+        feedback: The second 10% is worked out on £110, not on £100.
+      - value: 110
+        feedback: That is the balance after one year.
+    explanation: The balances are £110 and then £121. The interest grows from £10 to £11.
+    hints:
+      - Work out one year at a time.
+      - After the first year, you have £110.
+      - Add 10% of £110, which is £11.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Your savings
+        bars:
+          - label: First year
+            parts:
+              - size: 100
+                label: £100
+                tone: cool
+              - size: 10
+                label: '?'
+                tone: good
+          - label: Second year
+            parts:
+              - size: 110
+                label: New balance
+                tone: cool
+              - size: 11
+                label: '?'
+                tone: good
+      steps:
+        - Add 10% to £100.
+        - Find 10% of the new balance.
+        - Add that too.
 
 sealedQuestions:
   - id: s1

@@ -64,12 +64,10 @@ lessons:
           - Move left. You reach −5 first, then −12, then −20.
           - The number furthest left is the lowest.
         result: Freezer B, at −20°C, is the coldest.
-      - type: task
-        heading: Draw your own line
-        instruction: Draw a line and write 0 in the middle. Mark 4, −2, −7 and 1 on it. You can draw a line like this in an exam too.
-        lookFor:
-          - From left to right you have −7, −2, 0, 1, 4.
-          - −7 is further from zero than −2.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -146,13 +144,10 @@ lessons:
               to: -12
               label: '−4'
         caption: Multiply or divide a negative number by a positive number, and it stays negative. Here, 3 × −4 = −12 and −12 ÷ 3 = −4.
-      - type: task
-        heading: Follow a winter day
-        instruction: At 6 am it is −3°C. By noon it is 8 degrees warmer. Sketch a line and use two jumps to find the noon temperature.
-        lookFor:
-          - Your first jump is 3, from −3 to 0.
-          - Your second jump is the other 5.
-          - You finish at 5°C.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try2
       - type: question
         questionIds:
           - q3
@@ -200,7 +195,7 @@ questions:
             label: Colder than zero
             tone: cool
       steps:
-        - Point to each temperature on the line.
+        - Find where each temperature would be on the line.
         - Choose the one furthest left.
 
   - id: q2
@@ -305,7 +300,7 @@ questions:
             label: Has money
             tone: good
       steps:
-        - Point to each balance on the line.
+        - Find where each balance would be on the line.
         - Read them from left to right.
 
   - id: q5
@@ -497,6 +492,61 @@ questions:
         - Count from −14 to −20.
         - Count from −20 to −32.
         - Add the two counts.
+
+  - id: try1
+    type: order
+    difficulty: 1
+    prompt: Put these numbers in the order that they have on the line, from left to right.
+    diagram:
+      kind: numberLine
+      title: Zero is in the middle
+      from: -10
+      to: 10
+      step: 5
+    items:
+      - −7
+      - −2
+      - '1'
+      - '4'
+    explanation: Negative numbers are left of zero. −7 is further from zero than −2, so it comes first.
+    hints:
+      - Negative numbers are left of zero.
+      - The further left a number is, the lower it is.
+      - Start with the negative number that is furthest from zero.
+
+  - id: try2
+    type: number
+    difficulty: 1
+    prompt: At 6 am it is −3°C. By noon it is 8 degrees warmer. Jump up to zero first, then jump the rest. What is the temperature at noon?
+    noCalculator: true
+    answer: 5
+    unit: °C
+    sum: -3 + 8
+    mistakes:
+      - value: 11
+        feedback: Start at −3, not at 3.
+      - value: -11
+        feedback: Warmer means that you move right, not left.
+    explanation: The first jump is 3, from −3 to 0. That leaves 5 more, so you finish at 5°C.
+    hints:
+      - Warmer means that you move right on the line.
+      - It takes 3 degrees to reach zero.
+      - Take those 3 degrees away from 8.
+    scaffold:
+      diagram:
+        kind: numberLine
+        title: Start at −3
+        from: -4
+        to: 8
+        step: 2
+        unit: °C
+        jumps:
+          - from: -3
+            to: 0
+            label: First jump
+      steps:
+        - Count the degrees in the first jump.
+        - Carry on until you have moved 8 in all.
 
 sealedQuestions:
   - id: s1

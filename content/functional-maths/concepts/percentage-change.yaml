@@ -208,12 +208,10 @@ lessons:
           - 'The original is 10 parts: 6 × 10 = £60.'
           - 'Check: 20% of £60 is £12, and 60 − 12 = 48.'
         result: The boots cost £60 before the sale.
-      - type: task
-        heading: Draw the missing part
-        instruction: A shirt costs £27 after 10% off. Draw a bar with 10 boxes and cross one out. Share £27 between the rest. What was the original price?
-        lookFor:
-          - 9 boxes are left, and each is worth £3.
-          - All 10 boxes make £30.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q2
@@ -573,6 +571,35 @@ questions:
       steps:
         - Find 1% of his old pay.
         - Use it to find the 4% rise.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: A shirt costs £27 after 10% off. Think of the original price as 10 equal boxes, with one taken away. What was the original price?
+    answer: 30
+    unit: £
+    sum: 27 / 9 * 10
+    mistakes:
+      - value: 29.7
+        feedback: That adds 10% of the sale price. The 10% came off the original price.
+      - value: 24.3
+        feedback: The 10% has already been taken off.
+    explanation: 9 boxes are left, and each is worth 27 ÷ 9 = £3. All 10 boxes make £30.
+    hints:
+      - The sale price is 9 of the 10 boxes.
+      - Divide £27 by 9 to find one box.
+      - Multiply £3 by 10.
+    scaffold:
+      diagram:
+        kind: fraction
+        title: The original price
+        bars:
+          - parts: 10
+            shaded: 9
+            label: The shaded part is £27
+      steps:
+        - Share £27 between the shaded boxes.
+        - Find what all 10 boxes are worth.
 
 sealedQuestions:
   - id: s1

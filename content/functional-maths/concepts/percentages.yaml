@@ -144,12 +144,10 @@ lessons:
           - 5% is half of £8, which is £4.
           - 'Add the pieces: 24 + 4 = 28.'
         result: The deposit is £28.
-      - type: task
-        heading: Work out a tip
-        instruction: A meal costs £40. Find 10%, then 5%. Use them to find a 15% tip.
-        lookFor:
-          - 10% is £4 and 5% is £2.
-          - The tip is £6.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q2
@@ -509,6 +507,50 @@ questions:
       steps:
         - Find 10% of 600, then 80%.
         - Split the seats sold into 4 equal parts.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: A meal costs £40. Find 10%, then 5%. Use them to find a 15% tip.
+    noCalculator: true
+    answer: 6
+    unit: £
+    sum: 40 * 15 / 100
+    mistakes:
+      - value: 4
+        feedback: That is 10%. Add 5% too.
+      - value: 46
+        feedback: That is the meal and the tip together. Give only the tip.
+    explanation: 10% is £4 and 5% is £2, so the tip is £6.
+    hints:
+      - 15% is 10% and 5% together.
+      - Divide £40 by 10. Halve that for 5%.
+      - Add £4 and £2.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Build 15%
+        bars:
+          - label: Pieces
+            parts:
+              - size: 10
+                label: 10%
+                tone: cool
+              - size: 5
+                label: 5%
+                tone: cool
+          - label: Money
+            parts:
+              - size: 10
+                label: '?'
+                tone: good
+              - size: 5
+                label: '?'
+                tone: good
+      steps:
+        - Divide £40 by 10 to find 10%.
+        - Halve that to find 5%.
+        - Add the two pieces.
 
 sealedQuestions:
   - id: s1

@@ -120,12 +120,10 @@ lessons:
           - The milk is late on half of those days. That is 1 day in 10.
           - 'Multiplying gives the same result: 0.2 × 0.5 = 0.1.'
         result: The probability that both are late is 0.1, or 10%.
-      - type: task
-        heading: List every lunch
-        instruction: A meal deal has soup or salad, with tea, coffee or juice. List every possible pair. If you choose a pair at random, how likely is soup with tea?
-        lookFor:
-          - You have 6 pairs, because 2 × 3 = 6.
-          - Only one pair is soup with tea, so the probability is 1/6.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q3
@@ -531,6 +529,43 @@ questions:
         - Find the probability of not red.
         - Multiply for each route.
         - Add the two results.
+
+  - id: try1
+    type: chooseOne
+    difficulty: 1
+    prompt: A meal deal has soup or salad, with tea, coffee or juice. List every possible pair. If you choose a pair at random, how likely is soup with tea?
+    scaffold:
+      diagram:
+        kind: comparison
+        title: Every pair
+        columns:
+          - heading: Soup
+            points:
+              - With tea
+              - With coffee
+              - With juice
+          - heading: Salad
+            points:
+              - With tea
+              - With coffee
+              - With juice
+      steps:
+        - Count all the pairs.
+        - Count the pairs that are soup with tea.
+    options:
+      - text: 1/5
+        feedback: You added 2 and 3. Each food goes with each drink, so multiply.
+      - text: 1/6
+        right: true
+      - text: 1/3
+        feedback: That is the chance of tea with either food.
+      - text: 1/2
+        feedback: That is the chance of soup with any drink.
+    explanation: There are 2 × 3 = 6 pairs. Only one is soup with tea, so the probability is 1/6.
+    hints:
+      - List the pairs with soup, then the pairs with salad.
+      - Count all the pairs. That number goes on the bottom.
+      - Each of the 2 foods has 3 pairs. You want only one pair.
 
 sealedQuestions:
   - id: s1

@@ -59,12 +59,10 @@ lessons:
           - Cement is 1 part, so it is 6 kg.
           - 'Sand is 4 parts: 4 × 6 = 24 kg.'
         result: She uses 6 kg of cement and 24 kg of sand. Together they make 30 kg.
-      - type: task
-        heading: Share twelve things
-        instruction: 'Find 12 small things, such as coins, or draw 12 dots. Share them into two groups in the ratio 1:2.'
-        lookFor:
-          - There are 3 parts, and each part is 4.
-          - Your groups have 4 and 8.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -637,6 +635,46 @@ questions:
       steps:
         - Find the total hours of work.
         - Divide by the 3 hours that each machine works.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: Share 12 coins into two groups in the ratio 1:2. Count the parts first. How many coins are in the bigger group?
+    answer: 8
+    unit: coins
+    sum: 12 / 3 * 2
+    mistakes:
+      - value: 6
+        feedback: That makes two equal groups. The ratio has 3 parts.
+      - value: 4
+        feedback: That is the smaller group.
+    explanation: There are 3 parts, and each part is 4 coins. The groups have 4 and 8.
+    hints:
+      - Add the numbers in the ratio to count the parts.
+      - Divide 12 by 3 to find one part.
+      - The bigger group is two parts of 4.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: 12 coins in all
+        bars:
+          - label: Smaller
+            parts:
+              - size: 1
+                label: '?'
+                tone: cool
+          - label: Bigger
+            parts:
+              - size: 1
+                label: '?'
+                tone: good
+              - size: 1
+                label: '?'
+                tone: good
+      steps:
+        - Count all the boxes.
+        - Share the 12 coins between them.
+        - Add up the boxes in the bigger group.
 
 sealedQuestions:
   - id: s1

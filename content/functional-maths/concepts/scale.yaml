@@ -81,13 +81,10 @@ lessons:
           - 'Multiply: 6 × 50 = 300 cm.'
           - 'Change to metres: 300 ÷ 100 = 3.'
         result: The real wall is 3 m long.
-      - type: task
-        heading: Draw a bed to scale
-        instruction: 'A bed is 200 cm long and 100 cm wide. Work out its size at a scale of 1:50. Then sketch it.'
-        lookFor:
-          - You divided both lengths by 50.
-          - Your rectangle is 4 cm by 2 cm.
-          - You wrote the scale next to it.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -368,7 +365,7 @@ questions:
         height: 2
         depth: 3
       steps:
-        - Point to the face at one end.
+        - Look at the face at one end.
         - Find the two lengths along its edges.
 
   - id: q7
@@ -505,6 +502,42 @@ questions:
         - Choose the two lengths you see looking down.
         - Divide each by 2 to get centimetres.
         - Multiply the results.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: A bed is 200 cm long. A plan has a scale of 1:50, so 1 cm on it stands for 50 cm. How long is the bed on the plan?
+    answer: 4
+    unit: cm
+    sum: 200 / 50
+    mistakes:
+      - value: 10000
+        feedback: A plan is smaller than the real thing, so divide.
+      - value: 150
+        feedback: Divide by 50. Do not take it away.
+    explanation: Divide the real length by 50. 200 ÷ 50 = 4 cm.
+    hints:
+      - The plan is smaller than the real bed.
+      - Find how many times 50 cm fits into the bed.
+      - Work out 200 ÷ 50.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Real lengths
+        bars:
+          - label: The bed
+            parts:
+              - size: 200
+                label: 200 cm
+                tone: cool
+          - label: 1 cm on the plan
+            parts:
+              - size: 50
+                label: 50 cm
+                tone: good
+      steps:
+        - Count how many short bars fit along the bed.
+        - Each one is 1 cm on the plan.
 
 sealedQuestions:
   - id: s1

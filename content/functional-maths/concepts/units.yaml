@@ -76,12 +76,10 @@ lessons:
           - 'There are 5 kilograms, so multiply: 5 × 2.2 = 11.'
           - 'Check: pounds are smaller than kilograms, so the number should be larger.'
         result: The puppy weighs about 11 lb.
-      - type: task
-        heading: Convert your hand
-        instruction: Measure or guess the length of your hand in centimetres. Change it to inches. Use 1 inch = 2.5 cm.
-        lookFor:
-          - You divided by 2.5. For example, 20 cm is 8 inches.
-          - Your number of inches is smaller than your number of centimetres.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -137,13 +135,10 @@ lessons:
           - Move straight across to the kilometres axis.
           - Read the number there. It is 24.
         result: 15 miles is about 24 km.
-      - type: task
-        heading: Draw a conversion graph
-        instruction: Draw two axes. Mark 0 to 10 kg along the bottom and 0 to 25 lb up the side. Put a dot at 10 kg and 22 lb. Join it to zero with a straight line. Use it to read 5 kg in pounds.
-        lookFor:
-          - The steps on each axis are equal.
-          - Your line starts at zero on both axes.
-          - 5 kg reads as about 11 lb.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try2
       - type: question
         questionIds:
           - q3
@@ -549,6 +544,92 @@ questions:
         - Find the litres in 2 gallons.
         - Multiply by 15.
         - Multiply by the price.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: A hand is 20 cm long. Use 1 inch = 2.5 cm. How long is the hand in inches?
+    answer: 8
+    unit: inches
+    sum: 20 / 2.5
+    mistakes:
+      - value: 50
+        feedback: An inch is longer than a centimetre, so you need fewer of them. Divide.
+    explanation: 20 ÷ 2.5 = 8 inches. The number of inches is smaller than the number of centimetres.
+    hints:
+      - You need fewer inches than centimetres.
+      - Find how many times 2.5 fits into 20.
+      - 10 cm is 4 inches. Double that.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: Lengths
+        bars:
+          - label: The hand
+            parts:
+              - size: 20
+                label: 20 cm
+                tone: cool
+          - label: 2 inches
+            parts:
+              - size: 5
+                label: 5 cm
+                tone: good
+      steps:
+        - Count how many short bars fit along the hand.
+        - Each one is 2 inches.
+
+  - id: try2
+    type: number
+    difficulty: 1
+    prompt: This graph converts kilograms to pounds. Go up from 5 kg to the line, then across. About how many pounds is 5 kg?
+    tolerance: 0.5
+    diagram:
+      kind: plot
+      title: Kilograms and pounds
+      xLabel: Kilograms
+      yLabel: Pounds
+      points:
+        - x: 10
+          y: 22
+          label: 22 lb
+      line:
+        - x: 0
+          y: 0
+        - x: 10
+          y: 22
+    answer: 11
+    unit: lb
+    sum: 22 / 10 * 5
+    mistakes:
+      - value: 22
+        feedback: That is 10 kg. Start from 5 kg.
+    explanation: 5 kg is half of 10 kg, so it is half of 22 lb. That is 11 lb.
+    hints:
+      - Find 5 on the bottom axis.
+      - 5 kg is halfway along the line.
+      - Find half of 22.
+    scaffold:
+      diagram:
+        kind: barModel
+        title: The same weight
+        bars:
+          - label: Kilograms
+            parts:
+              - size: 11
+                label: 5 kg
+                tone: cool
+              - size: 11
+                label: 5 kg
+                tone: cool
+          - label: Pounds
+            parts:
+              - size: 22
+                label: 22 lb
+                tone: good
+      steps:
+        - Both bars show 10 kg.
+        - Find half of the pounds.
 
 sealedQuestions:
   - id: s1

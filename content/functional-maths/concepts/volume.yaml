@@ -55,12 +55,10 @@ lessons:
           - 'Multiply by the height: 314 × 30 = 9,420 cm³.'
           - 'Change to litres: 9,420 ÷ 1,000 = 9.42.'
         result: The pot holds 9.42 litres.
-      - type: task
-        heading: Use a formula that you are given
-        instruction: For other shapes, the exam gives you the formula. For a pyramid, volume = base area × height ÷ 3. A candle is a pyramid 10 cm high. Its square base is 6 cm by 6 cm. Find its volume.
-        lookFor:
-          - The base area is 6 × 6 = 36 cm².
-          - The volume is 36 × 10 ÷ 3 = 120 cm³.
+      - type: question
+        tryIt: true
+        questionIds:
+          - try1
       - type: question
         questionIds:
           - q1
@@ -113,6 +111,7 @@ lessons:
         result: Isla needs 34 m² of fabric.
       - type: task
         heading: Count the faces
+        opener: true
         instruction: Pick up any box or closed book. Touch each face and count it. Find the faces that match each other.
         lookFor:
           - You counted 6 faces.
@@ -394,6 +393,36 @@ questions:
         - Find the distance around, then multiply by the height.
         - Find the area of the base.
         - Add the two areas.
+
+  - id: try1
+    type: number
+    difficulty: 1
+    prompt: For a pyramid, volume = base area × height ÷ 3. The exam gives you formulae like this. A pyramid candle is 10 cm high, and its base is 6 cm by 6 cm. Find its volume.
+    answer: 120
+    unit: cm³
+    sum: 6 * 6 * 10 / 3
+    mistakes:
+      - value: 360
+        feedback: That is a cuboid. Divide by 3 for a pyramid.
+      - value: 20
+        feedback: Use the area of the base, which is 6 × 6.
+    explanation: The base area is 6 × 6 = 36 cm². The volume is 36 × 10 ÷ 3 = 120 cm³.
+    hints:
+      - Find the area of the base first.
+      - Multiply the base area by the height.
+      - Work out 360 ÷ 3.
+    scaffold:
+      diagram:
+        kind: shape
+        title: The base of the candle
+        shape: rectangle
+        unit: cm
+        width: 6
+        height: 6
+      steps:
+        - Find the area of this base.
+        - Multiply it by the height.
+        - Divide by 3.
 
 sealedQuestions:
   - id: s1

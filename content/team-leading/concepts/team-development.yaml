@@ -112,6 +112,7 @@ lessons:
         result: The standard stays high, and others see that it is safe to report a mistake.
       - type: task
         heading: Prepare your first sentence
+        opener: true
         instruction: Imagine that someone tells you they have deleted an important file. Say aloud, or write, your first two sentences.
         lookFor:
           - You thanked them for telling you.

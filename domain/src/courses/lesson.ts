@@ -34,11 +34,15 @@ export const blockSchema = z.discriminatedUnion('type', [
     instruction: markdown,
     /** What a good attempt includes. The learner checks their own against it. */
     lookFor: z.array(line).min(1).max(5),
+    /** It needs nothing that the lesson teaches, so it may come first. */
+    opener: z.boolean().optional(),
   }),
   /** Asks one of these from the concept's bank, chosen to suit the learner. With none listed, any may be asked. */
   z.object({
     type: z.literal('question'),
     questionIds: z.array(idSchema).max(MOST_LISTED_QUESTIONS).default([]),
+    /** A marked "Try it": one guided question, on top of the lesson's practice. */
+    tryIt: z.boolean().optional(),
   }),
   z.object({ type: z.literal('recap'), points: z.array(line).min(1).max(5) }),
 ]);
@@ -56,7 +60,7 @@ export const lessonSchema = z.object({
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 
-type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
+export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
 
 export function blocksOf<Type extends Block['type']>(
   lesson: Pick<Lesson, 'blocks'> | null,

@@ -6,8 +6,8 @@ import type { Pathway } from './pathway';
 import { projectedEnd, sessionsOn, type Calendar, type Rhythm } from './schedule';
 import { lessonsPerSession, segmentsLeft, type Segment } from './segments';
 
-/** The formula rounds up to whole weeks, and a light plan's last session can come this long before its date. */
-const MOST_DAYS_TO_SPARE = 14;
+/** The formula rounds up to whole weeks, so a plan's last session can come one turn of its pattern before that date. */
+const DAYS_IN_PATTERN = { light: 14, steady: 7, intensive: 14 };
 
 /** One piece of work on one day of a plan. A new kind of session is a new member here. */
 export type DatedSession = { date: LocalDate } & (
@@ -97,7 +97,7 @@ export function lastDayOf(timetable: DatedSession[], today: LocalDate): LocalDat
 export function promisedEnd(workload: Workload, rhythm: Rhythm, saved?: LocalDate): LocalDate {
   const { today, courseMap } = workload;
   const lastDay = lastDayOf(timetableOf(workload, rhythm), today);
-  if (saved && saved >= lastDay && daysBetween(lastDay, saved) <= MOST_DAYS_TO_SPARE) return saved;
+  if (saved && saved >= lastDay && daysBetween(lastDay, saved) <= DAYS_IN_PATTERN[rhythm.pace]) return saved;
   const formula = projectedEnd(today, courseMap.minutesLeft, rhythm);
   return formula > lastDay ? formula : lastDay;
 }

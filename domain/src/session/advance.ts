@@ -14,6 +14,7 @@ import {
   type SessionContext,
 } from './context';
 import { checkpointOf } from './log';
+import { pacedQueue, unmarkedRunAfter } from './pacing';
 import { stepsFor } from './stageSteps';
 import { stageOf, type Planned, type Session, type Step, type StepOf } from './state';
 
@@ -27,9 +28,10 @@ export function advance(session: Session, context: SessionContext): Session {
     ...session,
     past: [...past, step],
     questionRun: step.kind === 'question' ? questionRun + 1 : 0,
+    unmarkedRun: unmarkedRunAfter(session),
     revisitedIds: revisitedId ? including(revisitedIds, revisitedId) : revisitedIds,
   };
-  return takeNext(left, context);
+  return takeNext({ ...left, queue: pacedQueue(left, context) }, context);
 }
 
 /** Opens the stage that a session is waiting for. It returns the same object while there is nothing to do. */
@@ -94,11 +96,22 @@ function aimOf(ask: StepOf<'ask'>, session: Session): Aim {
   return stage?.kind === 'lesson' && stage.questionsFirst ? 'skipping' : 'practice';
 }
 
+function candidatesFor(
+  { purpose, conceptId, questionIds }: StepOf<'ask'>,
+  session: Session,
+  context: SessionContext,
+) {
+  const lesson = purpose === 'practice' || purpose === 'tryIt' ? currentLesson(session, context) : undefined;
+  if (!lesson) return taughtQuestions(conceptId, session, context);
+  const guidedIds = blocksOf(lesson, 'question').flatMap((block) => (block.tryIt ? block.questionIds : []));
+  return questionsOf(lesson, context).filter(({ id }) =>
+    questionIds?.length ? questionIds.includes(id) : !guidedIds.includes(id),
+  );
+}
+
 function questionStep(ask: StepOf<'ask'>, session: Session, context: SessionContext): Step | null {
   const { purpose, conceptId } = ask;
-  const own = purpose === 'practice' ? currentLesson(session, context) : undefined;
-
-  const candidates = own ? questionsOf(own, context) : taughtQuestions(conceptId, session, context);
+  const candidates = candidatesFor(ask, session, context);
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
   const question = choosePracticeQuestion(
     candidates,

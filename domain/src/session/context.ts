@@ -105,6 +105,12 @@ export function taughtQuestions(conceptId: string, session: Session, context: Se
   ];
 }
 
+export function unaskedQuestions(conceptId: string, session: Session, context: SessionContext): Question[] {
+  return taughtQuestions(conceptId, session, context).filter(({ id }) =>
+    session.asked.every(({ question }) => question.id !== id),
+  );
+}
+
 /** The lesson that taught what a question asks. */
 export function lessonBehind(question: Question, session: Session, context: SessionContext): Lesson | null {
   return (

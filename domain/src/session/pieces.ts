@@ -20,6 +20,12 @@ export function piecesOf({ block, given, revealed }: StepOf<'block'>, { stepBySt
   }
 }
 
+/** A picture that follows its card waits for the card's last piece. */
+export function pictureShown(step: StepOf<'block'>, plan: TeachingPlan) {
+  const { shown, total } = piecesOf(step, plan);
+  return step.picture?.isFirst || shown === total ? step.picture : undefined;
+}
+
 /** The next step of a faded example is the learner's to work out. */
 export function isLearnersTurn(step: StepOf<'block'>, plan: TeachingPlan): boolean {
   const { shown, total } = piecesOf(step, plan);

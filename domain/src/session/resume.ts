@@ -31,7 +31,7 @@ export function mustCountFirst(saved: Session, fresh: Session): boolean {
 
 /** What is left to save once a session is counted: the learner's place in an unfinished lesson, as a new session. */
 export function carriedOver(session: Session, id: string): Session | null {
-  const { past, step, queue, finishedLessonIds, lastActiveAt } = session;
+  const { past, step, queue, unmarkedRun, finishedLessonIds, lastActiveAt } = session;
   const stage = stageOf(session);
   if (stage?.kind !== 'lesson' || past.length === 0 || finishedLessonIds.includes(stage.id)) return null;
   return {
@@ -39,6 +39,7 @@ export function carriedOver(session: Session, id: string): Session | null {
     past,
     step,
     queue,
+    unmarkedRun,
     isCarriedOver: true,
   };
 }

@@ -8,6 +8,9 @@ const SHOWN_BEFORE_OFFER = 2;
 
 export const teaches = ({ type }: Block) => type !== 'question' && type !== 'recap';
 
+const isSkippable = (step: Planned) =>
+  step.kind === 'block' ? teaches(step.block) : step.kind === 'ask' && step.purpose === 'tryIt';
+
 /** The offer to skip a lesson before any of it is read. It can come once a session, at a new concept. */
 export function openingOffer(lesson: LessonStage, session: Session, context: SessionContext): Planned[] {
   const { outline, concepts, plan } = context;
@@ -28,8 +31,6 @@ export function skippingInto(lesson: LessonStage, session: Session): Session {
       { ...lesson, questionsFirst: true },
       ...others(stages.slice(place + 1)),
     ],
-    queue: isSkipped(stageOf(session))
-      ? queue.filter((step) => step.kind !== 'block' || !teaches(step.block))
-      : queue,
+    queue: isSkipped(stageOf(session)) ? queue.filter((step) => !isSkippable(step)) : queue,
   };
 }

@@ -4,7 +4,7 @@ import { feedbackFor } from '../questions/feedback';
 import { showQuestion } from '../questions/shown';
 import { spokenFeedback, spokenQuestion } from '../questions/spoken';
 import { afterWrongAnswer, openingLine } from '../tutors/method';
-import { isLearnersTurn, piecesOf } from './pieces';
+import { isLearnersTurn, pictureShown, piecesOf } from './pieces';
 import { currentLesson, lessonBehind, type SessionContext } from './context';
 import { titleOf } from './position';
 import { isOffer, stageOf, type Session, type StepOf } from './state';
@@ -63,7 +63,7 @@ function linesOf(session: Session, context: SessionContext): Line[] {
     case 'agenda':
       return ['In this session:', ...stages.slice(1).map(titleOf)];
     case 'block':
-      return [step.revealed === 0 && tutorsOpening(session, context), ...blockLines(step, context.plan)];
+      return [step.revealed === 0 && tutorsOpening(session, context), ...cardLines(step, context.plan)];
     case 'question': {
       if (step.marked) return [spokenFeedback(feedbackFor(step.question, step.response))];
       const miss = afterMiss(step, session, context);
@@ -83,6 +83,14 @@ function linesOf(session: Session, context: SessionContext): Line[] {
       return [heading, text];
     }
   }
+}
+
+function cardLines(step: StepOf<'block'>, plan: TeachingPlan): Line[] {
+  const own = blockLines(step, plan);
+  const picture = pictureShown(step, plan);
+  if (!picture || (picture.isFirst && step.revealed > 0)) return own;
+  const described = blockLines({ ...step, block: picture.block }, plan);
+  return picture.isFirst ? [...described, ...own] : [...own, ...described];
 }
 
 function blockLines(step: StepOf<'block'>, plan: TeachingPlan): Line[] {

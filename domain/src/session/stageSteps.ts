@@ -1,6 +1,8 @@
 import { bulleted } from '../core/wording';
-import type { Block, Lesson } from '../courses/lesson';
-import { tutorsOrder } from '../tutors/method';
+import { blocksOf, type Lesson } from '../courses/lesson';
+import { recallsFirst } from '../tutors/method';
+import { DEFAULT_TUTOR } from '../tutors/tutorId';
+import { cardsOf, stepOf } from './cards';
 import { conceptToRevisit } from './revisit';
 import {
   keyPointsOf,
@@ -8,8 +10,10 @@ import {
   questionsOf,
   taughtLessons,
   taughtQuestions,
+  unaskedQuestions,
   type SessionContext,
 } from './context';
+import { lookBack } from './pacing';
 import { openingOffer, teaches } from './skipping';
 import {
   lessonStagesOf,
@@ -38,10 +42,10 @@ export function reminderOf(
   return text ? [{ kind: 'aside', why, heading, text }] : [];
 }
 
-const blockStep = (block: Block): Planned => ({ kind: 'block', block, revealed: 0, given: null, notes: '' });
-
-export function teachingSteps({ blocks }: Lesson, session: Session, { plan }: SessionContext): Planned[] {
-  return tutorsOrder(session.characterId, blocks, plan).filter(teaches).map(blockStep);
+export function teachingSteps(lesson: Lesson, session: Session, { plan }: SessionContext): Planned[] {
+  return cardsOf(lesson, session.characterId, plan, true)
+    .filter(({ block }) => teaches(block))
+    .map(stepOf);
 }
 
 /** A stage's steps, or null while it waits for its content. */
@@ -77,34 +81,46 @@ function lessonSteps(stage: LessonStage, session: Session, context: SessionConte
   const lesson = lessonIn(context, stage.id);
   if (!lesson) return null;
   const hasQuestions = questionsOf(lesson, context).length > 0;
-  const blocks = tutorsOrder(session.characterId, lesson.blocks, context.plan).filter((block) =>
-    hasQuestions ? !(stage.questionsFirst && teaches(block)) : block.type !== 'question',
-  );
-  const perBlock = Math.ceil(PRACTICE_QUESTIONS / blocks.filter(({ type }) => type === 'question').length);
-  const steps = blocks.flatMap((block) =>
-    block.type === 'question' ? asks('practice', lesson.conceptId, perBlock) : blockStep(block),
-  );
+  const isSkipping = hasQuestions && stage.questionsFirst;
+  const { characterId, unmarkedRun, finishedLessonIds } = session;
 
+  // After a recap, the link back comes first, to break up the reading. With none left to ask, the explanation does.
+  const followsReading = hasQuestions && unmarkedRun > 0 && !isSkipping;
   const revisitId = conceptToRevisit(stage, session, context);
-  const recapPlace = steps.length - (blocks.at(-1)?.type === 'recap' ? 1 : 0);
-  if (revisitId) steps.splice(recapPlace, 0, ...asks('revisit', revisitId));
+  const linksFirst = followsReading || recallsFirst(characterId, context.plan);
+  const opening = linksFirst ? lookBack(session, context, revisitId) : undefined;
+  const cards =
+    followsReading && !opening
+      ? cardsOf(lesson, DEFAULT_TUTOR, { ...context.plan, lead: 'text' }, hasQuestions)
+      : cardsOf(lesson, characterId, context.plan, hasQuestions);
 
-  const last = lessonIn(context, session.finishedLessonIds.at(-1) ?? context.lastLessonId);
+  const practiceBlocks = blocksOf(lesson, 'question').filter(({ tryIt }) => !tryIt).length;
+  const steps = cards.flatMap((card): Planned[] => {
+    const { block } = card;
+    if (block.type !== 'question') return isSkipping && teaches(block) ? [] : [stepOf(card)];
+    if (!block.tryIt)
+      return asks('practice', lesson.conceptId, Math.ceil(PRACTICE_QUESTIONS / practiceBlocks));
+    const { questionIds } = block;
+    return isSkipping ? [] : [{ kind: 'ask', purpose: 'tryIt', conceptId: lesson.conceptId, questionIds }];
+  });
+
+  const recapPlace = steps.length - (cards.at(-1)?.block.type === 'recap' ? 1 : 0);
+  if (revisitId && revisitId !== opening?.conceptId)
+    steps.splice(recapPlace, 0, ...asks('revisit', revisitId));
+
+  // A lesson that ended in this session has only just had its recap.
+  const last = finishedLessonIds.length === 0 ? lessonIn(context, context.lastLessonId) : undefined;
   const recap =
     context.plan.extraRecaps && last && last !== lesson ? reminderOf('lastLesson', last.title, [last]) : [];
   const offer = hasQuestions ? openingOffer(stage, session, context) : [];
-  return [...offer, ...recap, ...steps, { kind: 'milestone' }];
+  return [...offer, ...(opening ? [opening] : []), ...recap, ...steps, { kind: 'milestone' }];
 }
 
 /** Takes the session's concepts in turn, for as long as they have questions left. */
 function checkSteps(session: Session, context: SessionContext): Planned[] {
   const conceptIds = [...new Set(lessonStagesOf(session).map(({ conceptId }) => conceptId))];
-  const left = (conceptId: string) =>
-    taughtQuestions(conceptId, session, context).filter(({ id }) =>
-      session.asked.every(({ question }) => question.id !== id),
-    ).length;
   const turns = Array.from({ length: CHECK_QUESTIONS }, (_, round) =>
-    conceptIds.filter((id) => left(id) > round),
+    conceptIds.filter((id) => unaskedQuestions(id, session, context).length > round),
   );
   const chosen = turns.flat().slice(0, CHECK_QUESTIONS);
   return chosen.length > 0 ? [{ kind: 'offerCheck', asks: chosen.flatMap((id) => asks('check', id)) }] : [];

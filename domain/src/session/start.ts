@@ -94,6 +94,7 @@ export function newSession(plan: SessionPlan, id: string, now: number): Session 
     queue: [],
     asked: [],
     questionRun: 0,
+    unmarkedRun: 0,
     finishedLessonIds: [],
     revisitedIds: [],
     checkpoints: [],

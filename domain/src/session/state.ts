@@ -25,11 +25,17 @@ const stageSchema = z.discriminatedUnion('kind', [
 ]);
 export type Stage = z.infer<typeof stageSchema>;
 
-const purposeSchema = z.enum(['warmUp', 'practice', 'revisit', 'revise', 'check']);
+const purposeSchema = z.enum(['warmUp', 'tryIt', 'practice', 'revisit', 'revise', 'check']);
 export type Purpose = z.infer<typeof purposeSchema>;
 
 /** A question that is not chosen until its turn, so that it suits every answer before it. */
-const askSchema = z.object({ kind: z.literal('ask'), purpose: purposeSchema, conceptId: idSchema });
+const askSchema = z.object({
+  kind: z.literal('ask'),
+  purpose: purposeSchema,
+  conceptId: idSchema,
+  /** The only questions that will do. */
+  questionIds: z.array(idSchema).optional(),
+});
 
 const asideSchema = z.object({
   kind: z.literal('aside'),
@@ -45,6 +51,8 @@ const stepSchema = z.discriminatedUnion('kind', [
   z.object({
     kind: z.literal('block'),
     block: blockSchema,
+    /** A diagram that shares the step. */
+    picture: z.object({ block: blockSchema, isFirst: z.boolean() }).optional(),
     /** How many of its pieces the learner has asked to see. */
     revealed: z.number(),
     /** In a faded example, how many steps are given before the learner works out the rest. */
@@ -124,6 +132,8 @@ export const sessionSchema = sessionLogSchema
     asked: z.array(z.object({ question: questionSchema, answer: loggedAnswerSchema })),
     /** How many questions have come one straight after another. */
     questionRun: z.number(),
+    /** How many steps have gone by since the last question. */
+    unmarkedRun: countSchema.default(0),
     finishedLessonIds: z.array(idSchema),
     revisitedIds: z.array(idSchema),
     /** One for each finished lesson. Each ends a log. */

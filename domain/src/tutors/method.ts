@@ -17,6 +17,9 @@ export function tutorsOrder(id: TutorId, blocks: readonly Block[], plan: Teachin
   return plan.lead === 'diagram' || plan.lead === 'task' ? ordered : [...new Set([...leading, ...ordered])];
 }
 
+export const recallsFirst = (id: TutorId, plan: TeachingPlan) =>
+  !plan.fixedStructure && !!METHODS[id].recallsFirst;
+
 export function openingLine(id: TutorId, lesson: Lesson): string {
   return METHODS[id].opening(lesson);
 }

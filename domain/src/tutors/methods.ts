@@ -14,6 +14,8 @@ export interface Miss {
 interface Method {
   /** The first block of each of these kinds comes first. The rest keep the writer's order. */
   leadsWith: Block['type'][];
+  /** Each lesson opens with a question on earlier work. */
+  recallsFirst?: true;
   /** The learner's plan can change the order, so this never says what comes first. */
   opening: (lesson: Lesson) => string;
   /** Made from the lesson or the question, where they have what it needs. */
@@ -174,9 +176,9 @@ export const METHODS: Record<TutorId, Method> = {
     handOver: 'How would you draw that? Try a quick sketch.',
   },
   gardener: {
-    leadsWith: ['recap'],
-    opening: ({ title }) =>
-      `Take your time. First, recall one thing that you know already. Then we will add **${title}**.`,
+    leadsWith: [],
+    recallsFirst: true,
+    opening: ({ title }) => `Take your time. We will add **${title}** to what you know already.`,
     afterMiss: ({ lesson }) =>
       using(
         lesson?.title,

@@ -14,7 +14,7 @@ interface Mention {
   asResult: boolean;
 }
 
-function numbersIn(passage: string): Mention[] {
+export function numbersIn(passage: string): Mention[] {
   const text = withDigits(passage.replaceAll('**', '').replace(/^\s*\d+[.)] /gm, ''));
   return [...text.matchAll(NUMBER)].flatMap(({ 0: digits, index }) => {
     const value = parseNumber(digits);

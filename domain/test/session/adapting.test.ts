@@ -6,13 +6,19 @@ import { piecesOf } from '@stepwell/domain/session/pieces';
 import { starsOf } from '@stepwell/domain/session/position';
 import { describe, expect, it } from 'vitest';
 import { eventOn } from '../adaptation/builders';
-import { FOOD, NOON, sit } from './player';
+import { FOOD, NOON, progressAfter, sit } from './player';
 
 describe('two misses', () => {
   it('bring another explanation, then one more question', () => {
     const learner = sit();
     learner.playUntil('practice');
-    expect(learner.playUntil('recap', 'wrong')).toEqual(['practice', 'practice', 'anotherWay', 'practice']);
+    expect(learner.playUntil('recap', 'wrong')).toEqual([
+      'practice',
+      'task',
+      'practice',
+      'anotherWay',
+      'practice',
+    ]);
   });
 
   it('bring back a prerequisite that went badly', () => {
@@ -101,8 +107,9 @@ describe('a learner who showed skills in a check', () => {
 });
 
 describe('the teaching plan', () => {
-  it.each(['diagram', 'task'] as const)('can open a lesson with its %s', (lead) => {
-    expect(sit({ plan: { lead } }).at()).toBe(lead);
+  it('can open a lesson with its picture or with a task', () => {
+    expect(sit({ plan: { lead: 'diagram' } }).session.step).toMatchObject({ picture: { isFirst: true } });
+    expect(sit({ plan: { lead: 'task' } }).at()).toBe('task');
   });
 
   it('gives an explanation one sentence at a time', () => {
@@ -114,13 +121,8 @@ describe('the teaching plan', () => {
   });
 
   it('recaps the last lesson before the next', () => {
-    const learner = sit({ plan: { extraRecaps: true } });
-    learner.playUntil('lastLesson');
-    expect(learner.session).toMatchObject({
-      place: 1,
-      past: [],
-      step: { heading: 'The four types of hazard' },
-    });
+    const learner = sit({ plan: { extraRecaps: true }, progress: progressAfter({ minutes: 5 }) });
+    expect(learner.session.step).toMatchObject({ why: 'lastLesson', heading: 'The four types of hazard' });
   });
 
   it('puts a worked example with each question', () => {

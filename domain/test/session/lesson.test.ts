@@ -16,7 +16,7 @@ const afterHazards = { progress: progressAfter({}), now: NOON + DAY_MS / 24 };
 describe('a lesson', () => {
   it('comes a block at a time, and ends with an optional quick check', () => {
     const seen = sit({ minutes: 5, plan: { fixedStructure: true } }).playUntil('end');
-    expect(seen.join(' ')).toBe('agenda explanation diagram example task practice practice recap offerCheck');
+    expect(seen.join(' ')).toBe('agenda explanation example practice task practice recap offerCheck');
   });
 
   it('asks nothing about a lesson that the learner has not had', () => {
@@ -139,7 +139,7 @@ describe('content that is still on its way', () => {
     const { session, context } = learner;
     expect(session.finishedLessonIds).toEqual([FIRST]);
     expect(whenReady(session, context)).toBe(session);
-    expect(whenReady(session, { ...context, parts: ALL_PARTS }).step.kind).toBe('block');
+    expect(whenReady(session, { ...context, parts: ALL_PARTS }).step).toMatchObject({ purpose: 'revisit' });
   });
 
   it('leaves out a warm-up that is not on the device', () => {

@@ -2,7 +2,7 @@ import { STANDARD_PLAN } from '@stepwell/domain/adaptation/planTeaching';
 import type { TeachingPlan } from '@stepwell/domain/adaptation/teachingPlan';
 import { tutorIdSchema, type TutorId } from '@stepwell/domain/tutors/tutorId';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
-import { afterWrongAnswer, openingLine, tutorsOrder } from '@stepwell/domain/tutors/method';
+import { afterWrongAnswer, openingLine, recallsFirst, tutorsOrder } from '@stepwell/domain/tutors/method';
 import { suggestTutors } from '@stepwell/domain/tutors/suggestions';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -23,7 +23,7 @@ const anyPlan = fc
 
 it.each<[string, (id: TutorId) => unknown]>([
   ['opening', (id) => openingLine(id, LESSON)],
-  ['order of blocks', (id) => orderFor(id)],
+  ['order of blocks', (id) => [recallsFirst(id, STANDARD_PLAN), orderFor(id)]],
   [
     'move after a miss',
     (id) => afterWrongAnswer(id, { lesson: LESSON, question: numberQuestion(8), response: ['5'] }),

@@ -1,6 +1,8 @@
 import { markupFaults } from '@stepwell/backend/courses/modelAuthor/replies';
 import { lessonFaults, questionFaults } from '@stepwell/domain/courses/faults';
+import { giveawayFaults } from '@stepwell/domain/courses/giveaways';
 import { blocksOf } from '@stepwell/domain/courses/lesson';
+import { taskFaults } from '@stepwell/domain/courses/tasks';
 import { idsOf, placementQuestions } from '../buildCourse';
 import type { ContentFile } from '../contentFolder';
 import type { Library } from '../library';
@@ -24,10 +26,11 @@ function checkItems({ fault }: ContentFile, concept: WrittenConcept): void {
     }
   }
   const { lessons, questions, sealedQuestions, glossary } = concept;
-  each('lessons', lessons, ({ blocks }) => lessonFaults(blocks));
-  each('questions', questions, questionFaults);
+  each('lessons', lessons, ({ blocks }) => [...lessonFaults(blocks), ...taskFaults(blocks)]);
+  each('questions', questions, (question) => [...questionFaults(question), ...giveawayFaults(question)]);
   each('sealedQuestions', sealedQuestions, (sealed) => [
     ...questionFaults(sealed),
+    ...giveawayFaults(sealed),
     ...(questions.some(({ prompt }) => prompt === sealed.prompt)
       ? ['An open question has this prompt.']
       : []),

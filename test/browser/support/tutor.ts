@@ -4,15 +4,21 @@ import { startPathway } from '../../../dev/seed/pathways';
 import { expect, ports, press, signIn } from './fixtures';
 
 export const messageBox = (page: Page) => page.getByRole('textbox', { name: /^Ask / });
+const chatButton = (page: Page) => page.getByRole('button', { name: /^Chat with / });
 export const thread = (page: Page) => page.getByRole('log', { name: 'Conversation' });
 
 export async function openFirstLesson(page: Page, caller: Caller) {
   const { pathway } = await startPathway(ports, caller, 'food-safety', { sessionMinutes: 5 });
   await signIn(page, caller, `/session/${pathway.id}`);
-  await expect(messageBox(page)).toBeVisible();
+  await expect(chatButton(page)).toBeVisible();
+}
+
+export async function openChat(page: Page) {
+  if (!(await messageBox(page).isVisible())) await chatButton(page).click();
 }
 
 export async function sendMessage(page: Page, text: string) {
+  await openChat(page);
   await messageBox(page).fill(text);
   await press(page, 'Send');
 }

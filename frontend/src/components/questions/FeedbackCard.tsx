@@ -3,6 +3,7 @@ import { verdictOf } from '@stepwell/domain/questions/spoken';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Announced } from '../kit/Announced';
+import { Appear } from '../kit/Appear';
 import { Card } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
@@ -15,9 +16,11 @@ export function FeedbackCard({ feedback }: { feedback: Feedback }) {
   const hue = right ? 'good' : 'amber';
   return (
     <Announced message={verdictOf(feedback)}>
-      <Card hue={hue}>
+      <Card hue={hue} style={{ gap: space.sm, padding: space.md }}>
         <Row gap="sm">
-          <Icon name={right ? 'checkmark-circle' : 'bulb'} size={26} tone={hue} />
+          <Appear pop={right} rise={0}>
+            <Icon name={right ? 'checkmark-circle' : 'bulb'} size={28} tone={hue} />
+          </Appear>
           <Text variant="subheading" tone={hue}>
             {verdictOf(feedback)}
           </Text>

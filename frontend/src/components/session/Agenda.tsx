@@ -1,5 +1,5 @@
 import { countOf, listOf } from '@stepwell/domain/core/wording';
-import { LESSON_MINUTES } from '@stepwell/domain/courses/outline';
+import { hasPlacement, LESSON_MINUTES } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { conceptIn, type SessionContext } from '@stepwell/domain/session/context';
 import { titleOf } from '@stepwell/domain/session/position';
@@ -15,7 +15,6 @@ const LESSON_PARTS = {
   diagram: 'a picture',
   example: 'an example',
   task: 'a task',
-  question: 'questions',
   recap: 'a recap',
 };
 
@@ -46,6 +45,7 @@ export function Agenda({ session, context, livePathway }: LiveSession & { livePa
   const { visualPathway, fixedStructure, lead } = context.plan;
   const stages = session.stages.filter(({ kind }) => kind !== 'agenda');
   const parts = new Set([LESSON_PARTS[lead === 'audio' ? 'text' : lead], ...Object.values(LESSON_PARTS)]);
+  const questions = hasPlacement(context.outline) ? 'There is a question after every one or two cards. ' : '';
   return (
     <Stack gap="lg">
       {visualPathway && livePathway && (
@@ -66,7 +66,7 @@ export function Agenda({ session, context, livePathway }: LiveSession & { livePa
           label="The same order every time"
           icon="repeat"
           hue="teal"
-          text={`Lessons go in this order: ${listOf([...parts])}. Some lessons have fewer parts. Nothing changes unless you say yes.`}
+          text={`Lessons go in this order: ${listOf([...parts])}. Some lessons have fewer parts. ${questions}Nothing changes unless you say yes.`}
         />
       )}
     </Stack>

@@ -1,5 +1,5 @@
 import type { TeachingPlan } from '@stepwell/domain/adaptation/teachingPlan';
-import { isLearnersTurn, piecesOf } from '@stepwell/domain/session/pieces';
+import { isLearnersTurn, pictureShown, piecesOf } from '@stepwell/domain/session/pieces';
 import type { StepOf } from '@stepwell/domain/session/state';
 import { PROMPTS } from '@stepwell/domain/session/wording';
 import type { HueName } from '../../theme/colours';
@@ -43,7 +43,20 @@ interface BlockViewProps {
   onNotes?: (notes: string) => void;
 }
 
-export function BlockView({ step, plan, onNotes }: BlockViewProps) {
+export function BlockView(props: BlockViewProps) {
+  const { step, plan } = props;
+  const picture = pictureShown(step, plan);
+  const drawn = picture && <BlockCard plan={plan} step={{ ...step, block: picture.block }} />;
+  return (
+    <Stack>
+      {picture?.isFirst && drawn}
+      <BlockCard {...props} />
+      {!picture?.isFirst && drawn}
+    </Stack>
+  );
+}
+
+function BlockCard({ step, plan, onNotes }: BlockViewProps) {
   const { block } = step;
   const { shown, total } = piecesOf(step, plan);
   switch (block.type) {

@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { seriesHue } from '../../theme/colours';
 import { useTheme } from '../../theme/useTheme';
+import { Appear } from '../kit/Appear';
 
 const SIDE = 168;
 const SPECKS = 14;
 
-/** A still ring of confetti round its child. */
+/** A ring of confetti round its child. */
 export function Burst({ colour, children }: { colour?: string; children: ReactNode }) {
   const { hues } = useTheme().colours;
   return (
-    <View
+    <Appear
+      pop
       style={{
         width: SIDE,
         height: SIDE,
@@ -35,6 +36,6 @@ export function Burst({ colour, children }: { colour?: string; children: ReactNo
         })}
       </Svg>
       {children}
-    </View>
+    </Appear>
   );
 }

@@ -1,5 +1,5 @@
 import { clamp } from '@stepwell/domain/core/numbers';
-import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, useState, type ReactNode } from 'react';
 import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useKeyboardOpen } from '../../hooks/session/useKeyboardOpen';
 import { useRoomToPin } from '../../hooks/session/useRoomToPin';
@@ -14,11 +14,14 @@ const ROOM_BELOW = 96;
 
 const BringIntoView = createContext<((view: View, toTop: boolean) => void) | null>(null);
 
+const FeedHeight = createContext(0);
+
 /** A screen that follows what arrives in it. `pinned` stays at the top, while there is room for it. */
 export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: ReactNode }) {
-  const { reducedMotion, colours } = useTheme();
+  const { reducedMotion } = useTheme();
   const hasRoom = useRoomToPin();
   const isTyping = useKeyboardOpen();
+  const [height, setHeight] = useState(0);
   const scroller = useRef<ScrollView>(null);
   const content = useRef<View>(null);
   const contentTop = useRef(0);
@@ -31,7 +34,7 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       scroller.current?.getNativeScrollRef()?.measureInWindow((_x, _y, _width, room) => {
         if (!content.current) return;
         view.measureLayout(content.current, (_left, top, _wide, height) => {
-          const startAtTop = top < 1 ? 0 : contentTop.current + top - space.lg;
+          const startAtTop = top < 1 ? 0 : contentTop.current + top - (toTop ? 0 : space.lg);
           const endInView = contentTop.current + top + height + ROOM_BELOW - room;
           const y = toTop ? startAtTop : clamp(scrolled.current, endInView, startAtTop);
           scrolled.current = y;
@@ -48,7 +51,9 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       style={{ gap: space.lg }}
       onLayout={({ nativeEvent }) => (contentTop.current = nativeEvent.layout.y)}
     >
-      <BringIntoView value={bringIntoView}>{children}</BringIntoView>
+      <BringIntoView value={bringIntoView}>
+        <FeedHeight value={height}>{children}</FeedHeight>
+      </BringIntoView>
     </View>
   );
   if (!hasRoom) {
@@ -67,8 +72,8 @@ export function Feed({ pinned, children, ...screen }: ScreenProps & { pinned: Re
       <Scroller
         ref={scroller}
         onScroll={onScroll}
-        style={{ borderTopWidth: 1, borderColor: colours.divider }}
-        contentContainerStyle={[COLUMN, { padding: space.lg }]}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        contentContainerStyle={[COLUMN, { paddingHorizontal: space.lg }]}
       >
         {items}
       </Scroller>
@@ -87,12 +92,23 @@ interface InViewProps {
 export function InView({ cue, toTop = false, children }: InViewProps) {
   const bringIntoView = useContext(BringIntoView);
   const view = useRef<View>(null);
+  // Until the feed is measured, there may be too little below a step to bring it to the top.
+  const hasRoomBelow = useContext(FeedHeight) > 0;
   useEffect(() => {
     const frame = requestAnimationFrame(() => view.current && bringIntoView?.(view.current, toTop));
     return () => cancelAnimationFrame(frame);
-  }, [bringIntoView, cue, toTop]);
+  }, [bringIntoView, cue, toTop, hasRoomBelow]);
   return (
     <View ref={view} collapsable={false}>
+      {children}
+    </View>
+  );
+}
+
+/** Fills the feed, so that the current step can sit at the top with the finished ones out of sight. */
+export function Screenful({ children }: { children: ReactNode }) {
+  return (
+    <View style={{ minHeight: useContext(FeedHeight), gap: space.md, paddingBottom: space.xs }}>
       {children}
     </View>
   );

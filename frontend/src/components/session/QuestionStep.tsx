@@ -15,13 +15,14 @@ import { Row, Stack } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
 import { Tag } from '../kit/Tag';
 import { QuestionView } from '../questions/QuestionView';
-import { TutorSays } from '../tutors/TutorSays';
 import { BlockView } from './BlockView';
 import { InView, Settled } from './Feed';
 import { Callout, type StepLook } from './StepCard';
+import { TutorCorner } from './TutorCorner';
 
 const LOOKS: Record<Purpose, StepLook> = {
   warmUp: { label: 'Warm-up', icon: 'sunny', hue: 'amber' },
+  tryIt: { label: 'Try it', icon: 'hand-left', hue: 'teal' },
   practice: { label: 'Practice', icon: 'extension-puzzle', hue: 'pink' },
   revisit: { label: 'Link back', icon: 'git-network', hue: 'teal' },
   revise: { label: 'Revision', icon: 'refresh', hue: 'blue' },
@@ -30,9 +31,10 @@ const LOOKS: Record<Purpose, StepLook> = {
 
 type QuestionStepProps = LiveSession & { step: StepOf<'question'> };
 
-/** A lesson's own example has just been seen, so it starts folded away. */
-function ExampleFirst({ step: { example, purpose }, context }: QuestionStepProps) {
-  const [open, setOpen] = useState(purpose !== 'practice');
+/** An example that has just been seen starts folded away. */
+function ExampleFirst({ step: { example, purpose }, session, context }: QuestionStepProps) {
+  const wasSeen = session.past.some((seen) => seen.kind === 'block' && seen.block.type === 'example');
+  const [open, setOpen] = useState(!wasSeen || purpose === 'revisit');
   if (!example) return null;
   if (!open)
     return (
@@ -54,7 +56,8 @@ function ExampleFirst({ step: { example, purpose }, context }: QuestionStepProps
 }
 
 /** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
-function Help({ step, session, context, dispatch }: QuestionStepProps) {
+function Help({ step, ...live }: QuestionStepProps) {
+  const { session, context, dispatch } = live;
   const miss = afterMiss(step, session, context);
   const nudge = nudgeWords(step);
   const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
@@ -79,7 +82,7 @@ function Help({ step, session, context, dispatch }: QuestionStepProps) {
             <Announced message={PROMPTS.tryAgain}>
               <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
             </Announced>
-            <TutorSays id={session.characterId} text={miss.tutor} mood="thinking" />
+            <TutorCorner {...live} text={miss.tutor} mood="thinking" />
           </Stack>
         </InView>
       )}
@@ -88,6 +91,12 @@ function Help({ step, session, context, dispatch }: QuestionStepProps) {
         <InView cue={nudge}>
           <Notice kind="warning" icon="hand-left" message={nudge} />
         </InView>
+      )}
+      {!miss && (
+        <TutorCorner
+          {...live}
+          text={step.hints === 0 ? 'Press the light bulb for a hint.' : 'Ask me if you need more help.'}
+        />
       )}
       {canGiveUp(step) && (
         <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
@@ -133,8 +142,9 @@ export function QuestionStep(props: QuestionStepProps) {
           {run > 1 && <Tag icon="flame" hue="pink" label={`${run} in a row`} />}
         </Row>
       )}
-      {isRight && (
-        <TutorSays id={session.characterId} text={afterRightAnswer(session.characterId)} mood="pleased" />
+      {isRight && <TutorCorner {...props} text={afterRightAnswer(session.characterId)} mood="pleased" />}
+      {marked && !isRight && (
+        <TutorCorner {...props} text="Mistakes help you learn. Ask me about this one." />
       )}
     </Stack>
   );

@@ -1,52 +1,107 @@
 import { isTeaching } from '@stepwell/domain/session/position';
-import { directionsFor } from '@stepwell/domain/session/wording';
-import { useState } from 'react';
-import { View } from 'react-native';
-import { useObservable } from '../../hooks/app/useObservable';
-import { useRoomToPin } from '../../hooks/session/useRoomToPin';
+import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import type { LiveSession } from '../../hooks/session/useSession';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import type { HandsFree } from '../../hooks/voice/useHandsFree';
+import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../kit/Button';
+import { Icon, type IconName } from '../kit/Icon';
 import { Row } from '../kit/Layout';
+import { Touchable } from '../kit/Touchable';
 import { TutorComposer } from '../tutors/TutorComposer';
 import { HandsFreeBar } from '../voice/HandsFreeBar';
 
-/** Room for one short word and the microphone. */
-const FOLDED_WIDTH = 118;
-const OWN_ROW = { flexBasis: '100%' } as const;
+/** How the message box was opened, or null while it is closed. */
+export type Composing = 'typing' | 'speaking' | null;
 
-/** Shares a row with the main button until it is used. */
-function FoldedComposer({ chat }: { chat: TutorChat }) {
-  const [used, setUsed] = useState(false);
-  const folded = !useObservable(chat.typed) && !used;
+interface ToolProps {
+  label: string;
+  icon: IconName;
+  /** Left out, the button is greyed and keeps its place. */
+  onPress?: () => void;
+  isOpen?: boolean;
+}
+
+function Tool({ label, icon, onPress, isOpen }: ToolProps) {
+  const { hues } = useTheme().colours;
   return (
-    <View style={folded ? { flexBasis: FOLDED_WIDTH, flexGrow: 1, minWidth: 0 } : OWN_ROW}>
-      <TutorComposer chat={chat} folded={folded} onFocus={() => setUsed(true)} />
-    </View>
+    <Touchable
+      label={label}
+      aria-expanded={isOpen}
+      disabled={!onPress}
+      onPress={() => onPress?.()}
+      style={{
+        flexGrow: 1,
+        alignItems: 'center',
+        borderRadius: radius.lg,
+        backgroundColor: hues[isOpen ? 'accent' : 'neutral'].tint,
+        opacity: onPress ? 1 : 0.4,
+      }}
+    >
+      <Icon name={icon} size={24} tone={isOpen ? 'accent' : undefined} />
+    </Touchable>
   );
 }
 
-type SessionFooterProps = LiveSession & { chat: TutorChat; handsFree: HandsFree };
+interface SessionFooterProps extends LiveSession {
+  button: string;
+  decline?: string;
+  chat: TutorChat;
+  handsFree: HandsFree;
+  composing: Composing;
+  onCompose: (composing: Composing) => void;
+  onLookBack?: () => void;
+}
 
-export function SessionFooter({ session, context, dispatch, chat, handsFree }: SessionFooterProps) {
+export function SessionFooter({
+  session,
+  dispatch,
+  button,
+  decline,
+  chat,
+  handsFree,
+  composing,
+  onCompose,
+  onLookBack,
+}: SessionFooterProps) {
   const { cramped } = useTheme();
-  const folds = !useRoomToPin() && !cramped;
-  const { button, decline } = directionsFor(session, context);
-  const asks = isTeaching(session.step) && !handsFree.on;
+  const hasTools = isTeaching(session.step) && !handsFree.on;
   return (
     <>
-      <Row wrap gap="sm">
+      {hasTools && composing && (
+        <TutorComposer chat={chat} autoFocus={composing === 'typing'} autoListen={composing === 'speaking'} />
+      )}
+      <Row wrap align="stretch" style={{ gap: 6 }}>
+        {hasTools && (
+          <>
+            {chat.isAsking ? (
+              <Tool
+                label={QUICK_REPLIES.hint}
+                icon="bulb-outline"
+                onPress={chat.hasHint ? chat.hint : undefined}
+              />
+            ) : (
+              <Tool label="Previous card" icon="arrow-undo-outline" onPress={onLookBack} />
+            )}
+            <Tool
+              label={`Chat with ${chat.tutor.name}`}
+              icon="chatbubble-outline"
+              isOpen={!!composing}
+              onPress={() => onCompose(composing ? null : 'typing')}
+            />
+            {!composing && (
+              <Tool label="Use the microphone" icon="mic-outline" onPress={() => onCompose('speaking')} />
+            )}
+          </>
+        )}
         <Button
           label={button}
           onPress={() => dispatch({ type: 'next' })}
-          style={{ flexGrow: 8, flexBasis: '50%' }}
+          style={{ flexGrow: 20, flexShrink: 1, flexBasis: cramped ? '100%' : 120, paddingHorizontal: 8 }}
         />
-        {asks && folds && <FoldedComposer key={session.stepStartedAt} chat={chat} />}
       </Row>
       {decline && <Button kind="secondary" label={decline} onPress={() => dispatch({ type: 'decline' })} />}
-      {asks && !folds && <TutorComposer chat={chat} />}
       {handsFree.on && <HandsFreeBar handsFree={handsFree} />}
     </>
   );

@@ -1,12 +1,12 @@
 import { countOf } from '@stepwell/domain/core/wording';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { earlierCards } from '@stepwell/domain/session/earlierCards';
 import { hasEarned } from '@stepwell/domain/session/log';
 import type { Course } from '@stepwell/domain/session/context';
-import { isTeaching, titleOf } from '@stepwell/domain/session/position';
-import { stageOf, type Session } from '@stepwell/domain/session/state';
+import { isTeaching } from '@stepwell/domain/session/position';
+import { stageOf, type Session, type Step } from '@stepwell/domain/session/state';
 import { directionsFor } from '@stepwell/domain/session/wording';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { SavedSession } from '../../hooks/session/useSavedSession';
 import { useSession } from '../../hooks/session/useSession';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd';
@@ -15,19 +15,17 @@ import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Row, Stack } from '../kit/Layout';
-import { Text } from '../kit/Text';
 import { TutorOfflineBanner } from '../tutors/TutorOfflineBanner';
 import { TutorThread } from '../tutors/TutorThread';
 import { ReadAloud } from '../voice/ReadAloud';
+import { EarlierCards } from './EarlierCards';
 import { Feed, InView } from './Feed';
 import { Preparing } from './Preparing';
 import { Provenance } from './Provenance';
-import { SessionFooter } from './SessionFooter';
-import { SessionProgress } from './SessionProgress';
+import { SessionFooter, type Composing } from './SessionFooter';
+import { SessionProgress, StepHeading } from './SessionProgress';
+import { StepByStepSwitch } from './StepByStepSwitch';
 import { Steps } from './Steps';
-
-/** A longer title would fill the screen from the header, so it goes in the page. */
-const longestHeader = (width: number) => (width < 360 ? 20 : 42);
 
 interface SessionPlayerProps {
   opened: Session;
@@ -46,65 +44,92 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
   const { session, context } = live;
   const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
   const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved, onCounted);
-  const { width } = useWindowDimensions();
   const [stopping, setStopping] = useState(false);
+  const [lookingBack, setLookingBack] = useState<Step[]>();
+  // An empty message box closes with its step, to give the next one the room.
+  const stepKey = `${session.place}/${session.past.length}`;
+  const [{ openedAt, composing }, setComposer] = useState({
+    openedAt: stepKey,
+    composing: null as Composing,
+  });
+  const compose = (how: Composing) => setComposer({ openedAt: stepKey, composing: how });
+  if (composing && openedAt !== stepKey) compose(chat.typed.get() ? 'typing' : null);
 
   const stage = stageOf(session);
-  const title = stage ? titleOf(stage) : 'Session';
-  const fitsHeader = title.length <= longestHeader(width);
-  const isOpeningGone = context.plan.oneThingOnScreen && session.past.length > 0;
   const isBetween = session.step.kind === 'waiting' || session.step.kind === 'end';
-  const { instruction } = directionsFor(session, context);
+  const { instruction, ...buttons } = directionsFor(session, context);
   const teaches = isTeaching(session.step);
-  const handsFreeChip = !handsFree.on && <Chip icon="headset" label="Hands-free" onPress={handsFree.start} />;
+  const earlier = earlierCards(session, context);
+  const lookBack = earlier.length > 0 ? () => setLookingBack(earlier) : undefined;
+
+  function goHandsFree() {
+    compose(null);
+    handsFree.start();
+  }
 
   const footer = isBetween ? (
     stage &&
     hasEarned(session) && <Button kind="secondary" label="Finish here" onPress={() => setStopping(true)} />
   ) : (
-    <SessionFooter {...live} chat={chat} handsFree={handsFree} />
+    <SessionFooter
+      {...live}
+      {...buttons}
+      chat={chat}
+      handsFree={handsFree}
+      composing={composing}
+      onCompose={compose}
+      onLookBack={lookBack}
+    />
   );
-  const pinned = (
+  const controls = (
     <>
-      <TutorOfflineBanner />
-      <SessionProgress {...live} />
+      <StepByStepSwitch on={context.plan.stepByStep} />
+      {!isBetween && !handsFree.on && <ReadAloud label="Play audio" {...playing} />}
     </>
   );
 
   return (
     <>
       <Feed
-        title={fitsHeader ? title : 'Session'}
+        title="Session"
         instruction={instruction}
         speech={null}
         back={hasEarned(session) ? () => setStopping(true) : true}
-        action={!isBetween && !handsFree.on && <ReadAloud label="Play audio" {...playing} />}
-        pinned={pinned}
+        middle={<SessionProgress session={session} />}
+        action={controls}
+        pinned={<TutorOfflineBanner />}
         footer={footer}
       >
-        {!fitsHeader && !isOpeningGone && (
-          <Text variant="subheading" level={2}>
-            {title}
-          </Text>
-        )}
         {isBetween ? (
-          <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
-        ) : (
           <>
-            <Steps {...live} livePathway={livePathway} beingRead={beingRead} />
-            {session.step.kind === 'agenda' && <Row>{handsFreeChip}</Row>}
-            {teaches && (
-              <Stack gap="none">
-                <TutorThread chat={chat} from={session.stepStartedAt} ReplyFrame={InView}>
-                  {handsFreeChip}
-                </TutorThread>
-
-                <Provenance {...live} />
-              </Stack>
-            )}
+            <StepHeading {...live} />
+            <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
           </>
+        ) : (
+          <Steps {...live} livePathway={livePathway} beingRead={beingRead}>
+            {teaches && (
+              <TutorThread
+                chat={chat}
+                from={session.stepStartedAt}
+                ReplyFrame={InView}
+                suggests={!!composing}
+              />
+            )}
+            <Stack gap="none" style={{ marginTop: 'auto' }}>
+              <Row wrap gap="sm">
+                {!handsFree.on && <Chip icon="headset" label="Hands-free" onPress={goHandsFree} />}
+                {lookBack && (chat.isAsking || !teaches) && (
+                  <Chip icon="arrow-undo-outline" label="Previous card" onPress={lookBack} />
+                )}
+              </Row>
+              {teaches && <Provenance {...live} />}
+            </Stack>
+          </Steps>
         )}
       </Feed>
+      {lookingBack && (
+        <EarlierCards cards={lookingBack} plan={context.plan} onClose={() => setLookingBack(undefined)} />
+      )}
       {stopping && (
         <ConfirmSheet
           title="Stop here?"

@@ -31,18 +31,16 @@ export const StillStep = memo(function StillStep({ step, plan }: { step: Step; p
   switch (step.kind) {
     case 'block':
       return <BlockView step={step} plan={plan} />;
-    case 'question':
+    case 'question': {
+      const { answer, explanation } = feedbackFor(step.question, step.response);
       return (
         <StepCard look={{ label: 'Answered', icon: 'checkmark-done', hue: 'neutral' }}>
           <Markdown text={step.question.prompt} variant="body" />
-          <Callout
-            label="The answer"
-            icon="checkmark-circle"
-            hue="neutral"
-            text={feedbackFor(step.question, step.response).answer}
-          />
+          <Callout label="The answer" icon="checkmark-circle" hue="neutral" text={answer} />
+          <Markdown text={explanation} variant="body" />
         </StepCard>
       );
+    }
     case 'recall':
       return (
         <StepCard look={{ label: 'Remember it', icon: 'git-network', hue: 'teal' }} heading={step.heading}>

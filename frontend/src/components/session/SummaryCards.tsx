@@ -1,5 +1,6 @@
 import { countOf, factLine, percent } from '@stepwell/domain/core/wording';
 import { letterOf } from '@stepwell/domain/questions/shown';
+import { outcomeOf } from '@stepwell/domain/session/outcome';
 import type { SessionSummary } from '@stepwell/domain/session/summary';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useLearner } from '../../hooks/app/useLearner';
@@ -23,25 +24,43 @@ import { LinkDrawing } from './LinkDrawing';
 type Props = { summary: SessionSummary };
 
 export function SummaryHero({ summary }: Props) {
-  const { kind, characterId, lessons, concepts, minutes, answered, right, stars } = summary;
+  const { kind, characterId, lessons, concepts, minutes, stars } = summary;
+  const go = useGo();
   const { noTimePressure, smallRewards } = useTeachingPlan();
   const facts = [
     kind === 'revision' ? countOf(concepts.length, 'concept') : countOf(lessons, 'lesson'),
     !noTimePressure && countOf(minutes, 'minute'),
     smallRewards && countOf(stars, 'star'),
   ];
+  const { wasHard, heading, score, advice, conceptIdsToRevise } = outcomeOf(summary);
+  const tutor = <TutorPortrait id={characterId} size={100} mood={wasHard ? 'calm' : 'pleased'} />;
   return (
-    <HeroCard style={{ gap: 0, paddingTop: 12 }}>
-      <Burst colour="#FFFFFF">
-        <TutorPortrait id={characterId} size={100} mood="pleased" />
-      </Burst>
+    <HeroCard style={!wasHard && { gap: 0, paddingTop: 12 }}>
+      {wasHard ? (
+        <Stack style={{ alignSelf: 'center' }}>{tutor}</Stack>
+      ) : (
+        <Burst colour="#FFFFFF">{tutor}</Burst>
+      )}
       <Text variant="title" tone="onFill" level={2} centred>
-        {kind === 'revision' ? 'Revision complete' : 'Session complete'}
+        {heading}
       </Text>
       <Text tone="onFill" centred>
         {factLine(...facts)}
-        {right > 0 && `\n${right} of ${answered} right first time`}
+        {score && `\n${score}`}
       </Text>
+      {advice && (
+        <>
+          <Text tone="onFill" centred>
+            {advice}
+          </Text>
+          <Button
+            kind="onHero"
+            icon="refresh"
+            label="Go over it again"
+            onPress={() => go.instead('Revise', { conceptIds: conceptIdsToRevise.join() })}
+          />
+        </>
+      )}
     </HeroCard>
   );
 }

@@ -29,6 +29,8 @@ export interface ScreenProps {
   autoplay?: boolean;
   /** Shows the back button. A function replaces what it does. */
   back?: boolean | (() => void);
+  /** Takes the title's place in the header. The page then has its own first-level heading. */
+  middle?: ReactNode;
   /** At most one more header button. */
   action?: ReactNode;
   /** Stays in view above the keyboard. It holds the screen's main button. */
@@ -51,6 +53,7 @@ export function Screen(props: ScreenProps) {
     speech = `${title}. ${instruction}`,
     autoplay,
     back,
+    middle,
     action,
     footer,
     frame = 'column',
@@ -67,9 +70,10 @@ export function Screen(props: ScreenProps) {
 
   const column = frame === 'wide' ? { ...COLUMN, maxWidth: layout.wideColumn } : COLUMN;
   const bottom = aboveTabs ? 0 : insets.bottom;
-  const opening = (cramped || explicitInstructions) && (
+  const titleInPage = cramped && !middle;
+  const opening = (titleInPage || explicitInstructions) && (
     <>
-      {cramped && <ScreenTitle title={title} />}
+      {titleInPage && <ScreenTitle title={title} />}
       {explicitInstructions && <Notice icon="list" title="What to do" message={instruction} />}
     </>
   );
@@ -89,7 +93,12 @@ export function Screen(props: ScreenProps) {
       }}
     >
       <View ref={start} tabIndex={-1} style={column}>
-        <ScreenHeader title={title} onMenu={openMenu} onBack={back === true ? go.back : back || undefined}>
+        <ScreenHeader
+          title={title}
+          middle={middle}
+          onMenu={openMenu}
+          onBack={back === true ? go.back : back || undefined}
+        >
           {status}
           {action}
           {speech !== null && <ReadAloud label="Read this screen aloud" text={speech} autoplay={autoplay} />}

@@ -7,6 +7,7 @@ import { Text } from '../kit/Text';
 
 interface ScreenHeaderProps {
   title: string;
+  middle?: ReactNode;
   onMenu?: () => void;
   onBack?: () => void;
   children: ReactNode;
@@ -21,14 +22,14 @@ export function ScreenTitle({ title }: { title: string }) {
 }
 
 /** Always in one order: menu, back, title, actions. With large text the title moves into the page. */
-export function ScreenHeader({ title, onMenu, onBack, children }: ScreenHeaderProps) {
+export function ScreenHeader({ title, middle, onMenu, onBack, children }: ScreenHeaderProps) {
   const { cramped } = useTheme();
   return (
     <Row gap="none" style={{ minHeight: 56, padding: space.xs }}>
       {onMenu && <IconButton label="Open menu" icon="menu" onPress={onMenu} />}
       {onBack && <IconButton label="Back" icon="chevron-back" onPress={onBack} />}
       <Stack grow style={{ paddingLeft: onMenu || onBack ? space.xs : space.md }}>
-        {!cramped && <ScreenTitle title={title} />}
+        {middle ?? (!cramped && <ScreenTitle title={title} />)}
       </Stack>
       {children}
     </Row>

@@ -15,12 +15,10 @@ const LETTER_WIDTH = 0.56;
 interface TutorComposerProps {
   chat: TutorChat;
   autoFocus?: boolean;
-  onFocus?: () => void;
-  /** Leaves out Send, to fit an empty box into half a row. */
-  folded?: boolean;
+  autoListen?: boolean;
 }
 
-export function TutorComposer({ chat, folded, ...field }: TutorComposerProps) {
+export function TutorComposer({ chat, ...field }: TutorComposerProps) {
   const text = useObservable(chat.typed);
   const { type, cramped } = useTheme();
   const { fontSize } = type('body');
@@ -44,7 +42,7 @@ export function TutorComposer({ chat, folded, ...field }: TutorComposerProps) {
     <DictationField
       label={`Ask ${chat.tutor.name}`}
       hideLabel
-      placeholder={cramped || folded ? 'Ask…' : `Ask ${chat.tutor.name}…`}
+      placeholder={cramped ? 'Ask…' : `Ask ${chat.tutor.name}…`}
       value={text}
       onChangeText={chat.typed.set}
       onKeyPress={sendOnEnter}
@@ -52,15 +50,13 @@ export function TutorComposer({ chat, folded, ...field }: TutorComposerProps) {
       lines={Math.min(lines, mostLines)}
       numberOfLines={Platform.OS === 'web' ? 1 : mostLines}
       beside={
-        !folded && (
-          <IconButton
-            label="Send"
-            icon="arrow-up"
-            hue="accent"
-            disabled={!text.trim() || chat.thinking !== null}
-            onPress={send}
-          />
-        )
+        <IconButton
+          label="Send"
+          icon="arrow-up"
+          hue="accent"
+          disabled={!text.trim() || chat.thinking !== null}
+          onPress={send}
+        />
       }
     />
   );

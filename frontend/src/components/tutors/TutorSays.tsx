@@ -15,11 +15,16 @@ interface Speaker {
   mood?: Mood;
 }
 
-export function TutorBubble({ id, mood, children }: Speaker & { children: ReactNode }) {
+export function TutorBubble({
+  id,
+  mood,
+  portrait,
+  children,
+}: Speaker & { portrait?: ReactNode; children: ReactNode }) {
   const { colours } = useTheme();
   return (
     <Row stacks role="group" aria-label={`${TUTORS[id].name} says`} gap="sm" align="flex-start">
-      <TutorPortrait id={id} size={40} mood={mood} />
+      {portrait ?? <TutorPortrait id={id} size={40} mood={mood} />}
       <View style={[styles.bubble, styles.tutors, { backgroundColor: colours.hues.neutral.tint }]}>
         {children}
       </View>

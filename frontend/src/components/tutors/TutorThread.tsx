@@ -1,5 +1,5 @@
 import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
-import { Fragment, type ReactNode } from 'react';
+import { Fragment } from 'react';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import { useTheme } from '../../theme/useTheme';
 import { Announced } from '../kit/Announced';
@@ -18,11 +18,11 @@ interface TutorThreadProps {
   from?: number;
   /** Goes round each thing that the tutor says, so that the screen can scroll to it. */
   ReplyFrame?: Frame;
-  /** More chips, after the quick replies. */
-  children?: ReactNode;
+  /** Shows the quick replies. */
+  suggests: boolean;
 }
 
-export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, children }: TutorThreadProps) {
+export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }: TutorThreadProps) {
   const { colours } = useTheme();
   const { characterId, tutor, thinking, problem, notice, send } = chat;
   const turns = chat.turns.filter(({ at }) => at >= from);
@@ -82,13 +82,13 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, children }:
             />
           </ReplyFrame>
         )}
-        <Row wrap gap="sm">
-          {chat.hasHint && (
-            <Chip {...quickReply(QUICK_REPLIES.hint)} icon="bulb-outline" onPress={chat.hint} />
-          )}
-          {!latest?.sensitive && offers.map((label) => <Chip key={label} {...quickReply(label)} />)}
-          {children}
-        </Row>
+        {suggests && !latest?.sensitive && (
+          <Row wrap gap="sm">
+            {offers.map((label) => (
+              <Chip key={label} {...quickReply(label)} />
+            ))}
+          </Row>
+        )}
       </Stack>
     </Stack>
   );

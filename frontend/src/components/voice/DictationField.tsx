@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useDictation } from '../../hooks/voice/useDictation';
 import { IconButton } from '../kit/IconButton';
@@ -11,12 +11,20 @@ interface DictationFieldProps extends Omit<TextFieldProps, 'action' | 'ref'> {
   onChangeText: (text: string) => void;
   /** Stops at the first pause, as suits a search box. */
   onePhrase?: boolean;
+  /** Starts listening as soon as it appears. */
+  autoListen?: boolean;
   /** A button outside the box, level with its last line. */
   beside?: ReactNode;
 }
 
 /** A text box that can also be spoken into. What was heard stays in the box, to be checked and changed. */
-export function DictationField({ onePhrase, beside, onChangeText, ...field }: DictationFieldProps) {
+export function DictationField({
+  onePhrase,
+  autoListen,
+  beside,
+  onChangeText,
+  ...field
+}: DictationFieldProps) {
   const input = useRef<TextInput>(null);
   const { state, start, stop } = useDictation(
     field.value,
@@ -27,6 +35,9 @@ export function DictationField({ onePhrase, beside, onChangeText, ...field }: Di
   async function speak() {
     if ((await start()) !== 'done') input.current?.focus();
   }
+
+  const onAppear = useEffectEvent(() => autoListen && speak());
+  useEffect(() => void onAppear(), []);
 
   function type(text: string) {
     stop();

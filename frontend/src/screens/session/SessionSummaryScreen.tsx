@@ -1,4 +1,6 @@
 import { listOf } from '@stepwell/domain/core/wording';
+import { outcomeOf } from '@stepwell/domain/session/outcome';
+import type { SessionSummary } from '@stepwell/domain/session/summary';
 import { NewBadges } from '../../components/achievements/NewBadges';
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -16,13 +18,19 @@ import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useLastSummary } from '../../hooks/session/useLastSummary';
 import { useGo } from '../../navigation/useGo';
 
+function speechOf(summary: SessionSummary): string {
+  const { heading, score, advice } = outcomeOf(summary);
+  const covered = `You covered: ${listOf(summary.concepts.map(({ label }) => label))}.`;
+  return [heading, score, advice, covered, `You have a ${summary.streak.after}-day streak.`]
+    .filter(Boolean)
+    .join('\n');
+}
+
 export function SessionSummaryScreen() {
   const go = useGo();
   const { summary } = useLastSummary();
   const { data: livePathway } = useLivePathway(summary?.pathwayId ?? null);
-  const speech = summary
-    ? `Well done. You covered: ${listOf(summary.concepts.map(({ label }) => label))}. You have a ${summary.streak.after}-day streak.`
-    : undefined;
+  const speech = summary ? speechOf(summary) : undefined;
 
   return (
     <Screen
