@@ -11,8 +11,11 @@ import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from './useLearner';
 import { useObservable } from './useObservable';
 
-// A saved copy can be in an older shape. Throwing while drawing would stop the read that replaces it.
-const UNREADABLE = new Failure('unavailable', MESSAGES.ourFault);
+// Not thrown, because throwing while drawing would stop the read that replaces a damaged copy.
+function unreadable({ issues }: z.ZodError): Failure {
+  const isNewer = issues.some(({ message }) => message === MESSAGES.newerRecord);
+  return new Failure('unavailable', isNewer ? MESSAGES.newerRecord : MESSAGES.ourFault);
+}
 
 function useUnsentSteps(): Step[] {
   const items = useObservable(useLearner().outbox.items);
@@ -37,10 +40,10 @@ export function useOwnDocument<S extends z.ZodType>(
     // A record made on this device is whole, and has its version, before the server has been asked.
     return current?.v === undefined ? query.data && null : current;
   }, [steps, path, query.data]);
-  const record = useMemo(() => document && schema.safeParse(document).data, [document, schema]);
-  const loading = loadingOf(query, record);
-  return document && !record && !query.isFetching
-    ? { ...loading, error: loading.error ?? UNREADABLE }
+  const parsed = useMemo(() => document && schema.safeParse(document), [document, schema]);
+  const loading = loadingOf(query, parsed && parsed.data);
+  return parsed?.error && !query.isFetching
+    ? { ...loading, error: loading.error ?? unreadable(parsed.error) }
     : loading;
 }
 
