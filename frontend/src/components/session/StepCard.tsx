@@ -9,6 +9,7 @@ import { Row, Stack } from '../kit/Layout';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { Markdown } from '../markdown/Markdown';
+import { MathsText } from '../markdown/MathsText';
 
 export interface StepLook {
   label: string;
@@ -31,9 +32,9 @@ export function StepCard({
       <Stack gap="sm">
         <Tag {...look} />
         {!!heading && (
-          <Text variant="heading" level={2}>
-            {heading}
-          </Text>
+          <View accessible role="heading" aria-level={2} style={{ flexShrink: 1 }}>
+            <MathsText variant="heading" text={heading} />
+          </View>
         )}
       </Stack>
       {children}
