@@ -37,7 +37,7 @@ export function SceneDrawing({ diagram }: DrawingProps<'scene'>) {
               style={{
                 flex: 1,
                 padding: 2,
-                justifyContent: ABOUT[thing].home === 'wall' ? 'flex-start' : 'flex-end',
+                justifyContent: ABOUT[thing].home === 'flat' ? 'center' : 'flex-start',
               }}
             >
               <Pin number={noted.findIndex((other) => other.thing === thing) + 1} />
