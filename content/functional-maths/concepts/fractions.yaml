@@ -153,17 +153,17 @@ lessons:
 
 questions:
   - id: q1
-    type: number
+    type: fraction
     difficulty: 1
-    prompt: A team has 8 people, and 3 of them work nights. What fraction of the team works nights? Type a fraction, such as 1/2.
+    prompt: A team has 8 people, and 3 of them work nights. What fraction of the team works nights?
     noCalculator: true
-    answer: 0.375
+    answer: 3/8
     mistakes:
-      - value: 0.6
+      - value: 3/5
         feedback: 5 is the number who do not work nights. Use the whole team on the bottom.
-      - value: 0.625
+      - value: 5/8
         feedback: That is the fraction who do not work nights.
-      - value: 2.6666666666666665
+      - value: 8/3
         feedback: The part goes on top and the whole goes on the bottom.
     sum: '3 / 8'
     explanation: The part is 3 people and the whole is 8 people. The fraction is 3/8.
@@ -221,13 +221,13 @@ questions:
         - Count the parts up to that point on each other bar.
 
   - id: q3
-    type: number
+    type: fraction
     difficulty: 1
-    prompt: Work out 1/5 + 2/5. Type a fraction, such as 1/2.
+    prompt: Work out 1/5 + 2/5.
     noCalculator: true
-    answer: 0.6
+    answer: 3/5
     mistakes:
-      - value: 0.3
+      - value: 3/10
         feedback: Do not add the bottom numbers. The parts are still fifths.
     sum: 1 / 5 + 2 / 5
     explanation: Both are fifths. 1 fifth and 2 fifths make 3 fifths, or 3/5.
@@ -291,17 +291,17 @@ questions:
         - Find the one with the most shading.
 
   - id: q5
-    type: number
+    type: fraction
     difficulty: 2
-    prompt: A tank is 7/8 full. A farmer uses 1/4 of a full tank. What fraction of a full tank is left? Type a fraction.
+    prompt: A tank is 7/8 full. A farmer uses 1/4 of a full tank. What fraction of a full tank is left?
     noCalculator: true
-    answer: 0.625
+    answer: 5/8
     mistakes:
-      - value: 1.5
+      - value: 3/2
         feedback: Do not subtract the bottom numbers. Make them the same first.
-      - value: 0.75
+      - value: 3/4
         feedback: 1/4 is two eighths, not one.
-      - value: 1.125
+      - value: 9/8
         feedback: You added. Using some means subtract.
     sum: 7 / 8 - 1 / 4
     explanation: 1/4 is 2/8. Then 7/8 − 2/8 = 5/8.
@@ -408,16 +408,16 @@ questions:
         - How many of those blocks do not attend?
 
   - id: q8
-    type: number
+    type: fraction
     difficulty: 3
     prompt: A plank is 3 1/4 feet long. Sam cuts off 1 1/2 feet. How many feet are left? Type a fraction or a mixed number.
     noCalculator: true
-    answer: 1.75
+    answer: 1 3/4
     unit: feet
     mistakes:
-      - value: 2.25
+      - value: 2 1/4
         feedback: You took the quarter from the half. Change both lengths to quarters first.
-      - value: 4.75
+      - value: 4 3/4
         feedback: You added. Cutting off means subtract.
     sum: (3 + 1 / 4) - (1 + 1 / 2)
     explanation: 3 1/4 is 13/4 and 1 1/2 is 6/4. Then 13/4 − 6/4 = 7/4, which is 1 3/4 feet.

@@ -271,17 +271,17 @@ questions:
         - Write 7% in the same way.
 
   - id: q4
-    type: number
+    type: fraction
     difficulty: 2
-    prompt: Write 35% as a fraction. Type a fraction, such as 1/2.
+    prompt: Write 35% as a fraction.
     noCalculator: true
-    answer: 0.35
+    answer: 7/20
     mistakes:
-      - value: 0.6
+      - value: 3/5
         feedback: 3/5 is 60%. The digits do not become the top and bottom numbers.
-      - value: 0.02857142857142857
+      - value: 1/35
         feedback: 35 is the part, so it goes on top.
-      - value: 3.5
+      - value: 7/2
         feedback: Per cent means out of 100, not out of 10.
     sum: '35 / 100'
     explanation: 35% is 35/100. Divide both numbers by 5 to simplify it to 7/20.

@@ -139,17 +139,17 @@ lessons:
 
 questions:
   - id: q1
-    type: number
+    type: fraction
     difficulty: 1
-    prompt: A box has 2 red pens and 3 blue pens. You take one at random. What is the probability that it is red? Type a fraction, such as 1/2.
+    prompt: A box has 2 red pens and 3 blue pens. You take one at random. What is the probability that it is red?
     noCalculator: true
-    answer: 0.4
+    answer: 2/5
     mistakes:
-      - value: 0.6666666666666666
+      - value: 2/3
         feedback: The bottom number is all the pens, not only the blue ones.
-      - value: 0.6
+      - value: 3/5
         feedback: That is the probability of blue.
-      - value: 0.5
+      - value: 1/2
         feedback: There are two colours, but they are not equally likely.
     sum: 2 / (2 + 3)
     explanation: There are 5 pens, and 2 are red. The probability is 2/5.
@@ -362,9 +362,9 @@ questions:
         - Count those with two heads.
 
   - id: q6
-    type: number
+    type: fraction
     difficulty: 2
-    prompt: The table shows how staff travel. One person is chosen at random from all the staff. What is the probability that they work nights and come by bus? Type a fraction.
+    prompt: The table shows how staff travel. One person is chosen at random from all the staff. What is the probability that they work nights and come by bus?
     diagram:
       kind: comparison
       title: How staff travel
@@ -378,13 +378,13 @@ questions:
             - 5 by car
             - 3 by bus
     noCalculator: true
-    answer: 0.15
+    answer: 3/20
     mistakes:
-      - value: 0.375
+      - value: 3/8
         feedback: That uses only the night staff. Use all the staff.
-      - value: 0.42857142857142855
+      - value: 3/7
         feedback: That uses only the bus users. Use all the staff.
-      - value: 0.35
+      - value: 7/20
         feedback: That is everyone who comes by bus.
     sum: 3 / (8 + 4 + 5 + 3)
     explanation: There are 20 staff. 3 work nights and come by bus. The probability is 3/20.

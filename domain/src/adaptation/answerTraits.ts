@@ -3,6 +3,7 @@ import { fractionSchema } from '../core/fields';
 import { rulesFor } from '../questions/kinds';
 import { difficultySchema, type Difficulty, type Question } from '../questions/question';
 import { luckOf } from '../questions/score';
+import { isAboutNumbers } from '../questions/shown';
 
 export const strengthSchema = z.enum(['patterns', 'words', 'numbers', 'memory']);
 export type Strength = z.infer<typeof strengthSchema>;
@@ -25,7 +26,7 @@ export function traitsOf(question: Question): AnswerTraits {
 }
 
 function strengthOf(question: Question): Strength {
-  if (question.sum || question.scaffold) return 'numbers';
+  if (question.sum || isAboutNumbers(question)) return 'numbers';
   const { strength } = rulesFor(question);
   return strength === 'words' && question.diagram ? 'patterns' : strength;
 }

@@ -1,8 +1,10 @@
 import type { Criterion } from '../assessments/brief';
 import { hasRepeats } from '../core/lists';
+import { isComplete } from '../questions/complete';
 import { sumFault } from '../questions/keyCheck';
 import { rulesFor } from '../questions/kinds';
-import type { Question } from '../questions/question';
+import { responseSchema, type Question } from '../questions/question';
+import { isRight, rightResponse } from '../questions/score';
 import { diagramFaults } from '../diagrams/diagram';
 import type { Block } from './lesson';
 
@@ -34,13 +36,22 @@ export function briefFaults(brief: {
 }
 
 export function questionFaults(question: Question): string[] {
-  const rules = rulesFor(question);
   return found(
     sumFault(question),
-    !!rules.needsScaffold?.(question) && !question.scaffold && 'A question about numbers needs a scaffold.',
+    !!rulesFor(question).needsScaffold?.(question) && !question.scaffold && 'A question about numbers needs a scaffold.',
     hasRepeats(question.hints) && 'Two hints are the same.',
-    ...rules.faults(question),
+    ...answerFaults(question),
     ...diagramFaults(question.diagram),
     ...diagramFaults(question.scaffold?.diagram),
+  );
+}
+
+function answerFaults(question: Question): string[] {
+  const faults = found(...rulesFor(question).faults(question));
+  if (faults.length > 0) return faults;
+  const key = rightResponse(question);
+  return found(
+    !responseSchema.safeParse(key).success && 'The answer is too long to store.',
+    !(isComplete(question, key) && isRight(question, key)) && 'The answer is not in the form that is asked for.',
   );
 }

@@ -1,5 +1,6 @@
 import type { Response, ShownBase } from './fields';
 import { slipped, type Marking, type Mix, type Rules } from './kind';
+import { lettered } from './letters';
 
 type AnyAsk = Pick<ShownBase, 'prompt' | 'diagram' | 'marks'> & {
   type: string;
@@ -44,4 +45,9 @@ export function showBy<Ask extends AnyAsk, Shown>(rules: Rules<Ask, Shown>, ask:
     ...(marks > 1 && { marks }),
     ...rules.show(ask, mix),
   } as Shown;
+}
+
+/** What there is to choose from or to work on, as it is read aloud. */
+export function spokenBy<Ask, Shown extends ShownBase>(rules: Rules<Ask, Shown>, shown: Shown): string[] {
+  return [...(rules.spoken?.(shown) ?? []), ...lettered(shown.choices)];
 }

@@ -1,12 +1,12 @@
-import { evaluateSum } from './arithmetic';
+import { calculate } from './maths/evaluate';
 import { quantityOf } from './quantity';
 
 const LONGEST_SUM = 60;
 
 /** The value of what has been keyed in so far, or nothing while it is unfinished. */
 export function resultOf(sum: string): string {
-  const value = evaluateSum(sum.replace(/=$/, ''));
-  return value === null ? '' : quantityOf(value);
+  const value = calculate(sum.replace(/=$/, ''));
+  return value === null ? '' : quantityOf(value.valueOf());
 }
 
 /** `C` clears and `<` deletes. After `=`, a sign carries on from the result and anything else starts again. */

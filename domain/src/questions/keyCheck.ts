@@ -1,5 +1,5 @@
-import { evaluateSum } from './arithmetic';
 import { rulesFor } from './kinds';
+import { calculate } from './maths/evaluate';
 import { parseNumber } from './number';
 import type { Question } from './question';
 
@@ -24,8 +24,8 @@ export function optionNamedBy(key: string, options: readonly string[]): string |
 /** Why a question's own `sum` does not give its key. Null when it does, or when there is no sum. */
 export function sumFault(question: Question): string | null {
   if (question.sum === undefined) return null;
-  const value = evaluateSum(question.sum);
-  if (value === null) return `The sum "${question.sum}" cannot be worked out.`;
+  const value = calculate(question.sum)?.valueOf();
+  if (value === undefined) return `The sum "${question.sum}" cannot be worked out.`;
   return rulesFor(question).keyIs?.(question, value)
     ? null
     : `The sum "${question.sum}" gives ${value}, which is not the key.`;

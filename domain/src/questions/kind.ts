@@ -1,3 +1,4 @@
+import type Fraction from 'fraction.js';
 import type { z } from 'zod';
 import type { Response, ShownBase } from './fields';
 
@@ -35,6 +36,8 @@ export type Mix = <Item>(items: readonly Item[]) => Item[];
 export interface Rules<Ask, Shown> {
   /** The strength that it draws on most. */
   strength: 'patterns' | 'words' | 'numbers' | 'memory';
+  /** For a type whose strength depends on what it holds. */
+  isAboutNumbers?(question: Ask | Shown): boolean;
   /** The type's own share of the shown form. It must hold nothing that gives the key. */
   show(question: Ask, mix: Mix): Omit<Shown, 'type' | keyof ShownBase> & Partial<ShownBase>;
   /** How to answer, in a sentence. */
@@ -62,6 +65,8 @@ export interface Rules<Ask, Shown> {
   needsScaffold?(question: Ask): boolean;
   /** Whether the key has this value, which the question's `sum` gave. */
   keyIs?(question: Ask, value: number): boolean;
+  /** The same question with another key, for a slip that is carried forward. */
+  withKey?(question: Ask, value: Fraction): Ask;
   /** The chance of a right answer from a blind guess. */
   luck(question: Ask): number;
   rightResponse(question: Ask): Response;

@@ -1,21 +1,15 @@
 import { z } from 'zod';
-import type { NonEmpty } from '../core/lists';
 import type { Rules } from './kind';
-import { match, order } from './types/arrange';
-import { chooseOne, chooseSeveral } from './types/choose';
-import { number } from './types/number';
+import { shownSingleSchema, SINGLES, singleSchema } from './singles';
+import { parts } from './types/parts';
 
-const KINDS = { chooseOne, chooseSeveral, number, order, match };
-
-type Kind = (typeof KINDS)[keyof typeof KINDS];
-const each = <Field extends keyof Kind>(field: Field) =>
-  Object.values(KINDS).map((kind) => kind[field]) as NonEmpty<Kind[Field]>;
+const KINDS = { ...SINGLES, parts };
 
 /** What a question asks and how it is answered, without its place in a course. */
-export const askSchema = z.discriminatedUnion('type', each('schema'));
+export const askSchema = z.discriminatedUnion('type', [...singleSchema.options, parts.schema]);
 export type Ask = z.infer<typeof askSchema>;
 
-export const shownAskSchema = z.discriminatedUnion('type', each('shownSchema'));
+export const shownAskSchema = z.discriminatedUnion('type', [...shownSingleSchema.options, parts.shownSchema]);
 export type ShownAsk = z.infer<typeof shownAskSchema>;
 
 export const QUESTION_TYPES = Object.keys(KINDS);

@@ -24,7 +24,13 @@ export function misconceptionsNamedBy(question: unknown): string[] {
 export function withRepairs(written: unknown, listed: readonly Misconception[]): unknown {
   if (Array.isArray(written)) return written.map((item) => withRepairs(item, listed));
   if (!isMap(written)) return written;
-  const feedback = listed.find(({ id }) => id === written.misconception)?.repair;
+  const repairOf = (named: unknown) => listed.find(({ id }) => id === named)?.repair;
+  const [[answer = '', said] = [], ...others] = Object.entries(written);
+  // A wrong answer written on one line, as "answer: id".
+  if (others.length === 0 && answer !== 'misconception' && repairOf(said)) {
+    return { [answer]: { misconception: said, feedback: repairOf(said) } };
+  }
+  const feedback = repairOf(written.misconception);
   const fields = Object.entries(written).map(
     ([field, value]) => [field, withRepairs(value, listed)] as const,
   );

@@ -1,3 +1,4 @@
+import Fraction from 'fraction.js';
 import { withDigits } from '../voice/numberWords';
 import { isSameUnit } from './units';
 
@@ -40,7 +41,10 @@ export function plainDigits(typed: string): string {
 
 const valueOf = (digits = '0') => Number(digits.replaceAll(',', ''));
 
-interface Amount {
+/** The fraction that a number stands for: a short decimal exactly, and 0.333… as a third. */
+export const asFraction = (value: number) => new Fraction(/\.\d{10}/.test(String(value)) ? value : String(value));
+
+export interface Amount {
   value: number;
   /** As it was typed, or empty. */
   unit: string;

@@ -21,6 +21,7 @@ export function showQuestion(question: Question, seed: string): ShownQuestion {
   return { id, conceptId, noCalculator, ...(scaffold && { scaffold }), ...shown };
 }
 
-export function isAboutNumbers(question: Pick<ShownQuestion, 'type' | 'scaffold'>): boolean {
-  return rulesFor(question).strength === 'numbers' || question.scaffold !== undefined;
+export function isAboutNumbers(question: Question | ShownQuestion): boolean {
+  const rules = rulesFor(question);
+  return rules.strength === 'numbers' || !!rules.isAboutNumbers?.(question) || question.scaffold !== undefined;
 }

@@ -1,7 +1,7 @@
 import { describeDiagram } from '../diagrams/diagram';
+import { spokenBy } from './applyRules';
 import type { Feedback } from './feedback';
 import { rulesFor, type ShownAsk } from './kinds';
-import { lettered } from './letters';
 import type { ShownQuestion } from './shown';
 
 export const directionOf = (question: ShownAsk) => rulesFor(question).direction(question);
@@ -18,15 +18,14 @@ export function verdictOf({ right, marks, outOf }: Feedback): string {
 
 /** A question as it is read aloud, with its choices lettered in the order shown. */
 export function spokenQuestion(question: ShownQuestion, withScaffold = false): string {
-  const { prompt, diagram, scaffold, choices } = question;
+  const { prompt, diagram, scaffold } = question;
   const direction = directionFor(question);
   return [
     prompt,
     ...(diagram ? [describeDiagram(diagram)] : []),
     ...(withScaffold && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : []),
     ...(direction ? [direction] : []),
-    ...(rulesFor(question).spoken?.(question) ?? []),
-    ...lettered(choices),
+    ...spokenBy(rulesFor(question), question),
   ].join('\n');
 }
 

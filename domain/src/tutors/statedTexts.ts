@@ -1,3 +1,4 @@
+import { plainDigits } from '../questions/number';
 import { sentencesOf } from '../voice/speakable';
 import { keyWords, shareFound, tellingWords } from './keyWords';
 
@@ -49,10 +50,17 @@ export function listsInOrder(reply: string, items: string[]): boolean {
 
 export function joinsPairs(reply: string, pairs: { left: string; right: string }[]): boolean {
   const lefts = pairs.map(({ left }) => left);
-  const rights = pairs.map(({ right }) => right);
+  const rights = [...new Set(pairs.map(({ right }) => right))];
   const joined = sentencesOf(reply).flatMap((sentence) => {
     const [hasLeft, hasRight] = [namedIn(sentence, lefts), namedIn(sentence, rights)];
-    return pairs.filter((_, place) => hasLeft[place] && hasRight[place]);
+    return pairs.filter(({ right }, place) => hasLeft[place] && hasRight[rights.indexOf(right)]);
   });
   return new Set(joined).size > pairs.length / 2;
+}
+
+/** Whether a reply holds a piece of maths, however it is spaced, that the question does not hold itself. */
+export function quotesMaths(reply: string, maths: string, prompt: string): boolean {
+  const spaced = (text: string) =>
+    ` ${plainDigits(text.replace(/[²³]/g, '^$&')).match(/\d+(?:\.\d+)?|\p{L}+|[^\s*]/gu)?.join(' ')} `;
+  return spaced(reply).includes(spaced(maths)) && !spaced(prompt).includes(spaced(maths));
 }

@@ -5,7 +5,7 @@ import { speakable } from './speakable';
 
 const LEAD_IN =
   /^(?:(?:um|er|ok|okay|well|maybe|i think|i choose|i pick|i would say|(?:the|my) answer is|answer|it is|it['’]?s|that['’]?s)[, ]+)+/;
-const withoutLeadIn = (phrase: string) =>
+export const withoutLeadIn = (phrase: string) =>
   phrase
     .toLowerCase()
     .trim()
@@ -20,6 +20,12 @@ const PLACES = [
   'd dee fourth 4th',
   'e ee fifth 5th',
   'f ef eff sixth 6th',
+  'g gee seventh 7th',
+  'h aitch eighth 8th',
+  'i eye ninth 9th',
+  'j jay tenth 10th',
+  'k kay eleventh 11th',
+  'l el twelfth 12th',
 ].map((names) => names.split(' '));
 const JOINING_WORDS = new Set('the one ones option options letter choice number and then is also'.split(' '));
 
@@ -47,8 +53,11 @@ export function spokenNumber(phrase: string, unit = '', prompt = ''): string | n
   return isAnswer ? amount.replace('£', '') : null;
 }
 
+export const spokenValue = (phrase: string, unit?: string, prompt?: string) =>
+  parseNumber(spokenNumber(phrase, unit, prompt) ?? '');
+
 function byValue(phrase: string, shown: string[]): number[] {
-  const valueOf = (text: string) => parseNumber(spokenNumber(text) ?? '') ?? NaN;
+  const valueOf = (text: string) => spokenValue(text) ?? NaN;
   const said = valueOf(phrase);
   const equal = shown.flatMap((text, place) => (isNear(valueOf(text.replace('−', '-')), said) ? place : []));
   return equal.length === 1 ? equal : [];

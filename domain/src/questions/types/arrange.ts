@@ -3,7 +3,7 @@ import { hasRepeats } from '../../core/lists';
 import { bulleted, numbered } from '../../core/wording';
 import { joinsPairs, listsInOrder } from '../../tutors/statedTexts';
 import { spokenChoices } from '../../voice/spokenAnswer';
-import { phrase, shownAs, written, type Response, type ShownBase } from '../fields';
+import { orOneLine, phrase, shownAs, written, type Response, type ShownBase } from '../fields';
 import { questionKind, tallied, type Heard, type Mix } from '../kind';
 import { pickedCount } from './choose';
 
@@ -49,7 +49,7 @@ export const order = questionKind(
 );
 
 const pairsSchema = z
-  .array(z.object({ left: phrase, right: phrase }))
+  .array(orOneLine(z.object({ left: phrase, right: phrase }), (left, right) => ({ left, right })))
   .min(3)
   .max(5);
 const sideOf = (pairs: z.infer<typeof pairsSchema>, side: 'left' | 'right') =>

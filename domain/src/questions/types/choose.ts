@@ -1,19 +1,25 @@
 import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
+import { bulleted } from '../../core/wording';
 import { singlesOut } from '../../tutors/statedTexts';
 import { spokenChoices } from '../../voice/spokenAnswer';
-import { phrase, shownAs, slipSchema, written, type Response, type ShownBase } from '../fields';
+import { orOneLine, phrase, shownAs, slipFrom, slipSchema, written, type Response, type ShownBase } from '../fields';
 import { foundAmong, questionKind, slipped, type Mix } from '../kind';
 import { isNear, parseNumber } from '../number';
-import { bulleted } from '../../core/wording';
 
 const QUANTITY = /^[-−]?£?\d[\d,./: ]*\s?[\p{L}%°²³/]*$/u;
 const NUMBER_IN_TEXT = /(?:[-−]£?)?(?:(?:\d+ )?\d+\/\d+|\d+(?:,\d{3})*(?:\.\d+)?)/g;
 
 /** `feedback` says why a wrong option is tempting and why it is wrong. */
-const optionSchema = z
+const fullOption = z
   .object({ text: phrase, right: z.boolean().default(false), ...slipSchema.partial().shape })
   .refine((option) => option.right || option.feedback !== undefined, 'A wrong option needs feedback.');
+
+/** In short, a right option is its text alone, and a wrong one is "text: feedback". */
+const optionSchema = z.preprocess(
+  (option) => (typeof option === 'object' ? option : { text: option, right: true }),
+  orOneLine(fullOption, (text, said) => (text === 'text' ? { text: said } : { text, ...slipFrom(said) })),
+);
 
 const optionsSchema = z
   .array(optionSchema)

@@ -6,7 +6,7 @@ import { Stack } from '../kit/Layout';
 import { Markdown } from '../markdown/Markdown';
 import type { AnswerProps } from './answerProps';
 import { Calculator } from './Calculator';
-import { inputFor } from './inputs';
+import { inputFor } from './inputs/inputFor';
 import { Scaffold } from './Scaffold';
 
 /** A longer prompt is easier to read in ordinary type. */
@@ -23,9 +23,9 @@ export interface AnswerFormProps extends AnswerProps {
 /** A prompt and the way to answer it. It needs no key, and no dragging. */
 export function AnswerForm({ scaffold, calculator, ...answer }: AnswerFormProps) {
   const { question, marking, onChange } = answer;
-  const { id, type, prompt, diagram } = question;
+  const { id, type, prompt, diagram, marks } = question;
   const { Input, takesResult } = inputFor(type);
-  const direction = directionFor(question);
+  const direction = [directionFor(question), marks && `${marks} marks.`].filter(Boolean).join(' ');
   const isPlain = prompt.length > LONGEST_BOLD_PROMPT || prompt.includes('**');
   return (
     <Stack key={id} gap="lg">

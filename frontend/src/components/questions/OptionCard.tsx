@@ -1,20 +1,14 @@
+import { withPowersSaid } from '@stepwell/domain/core/notation';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { haptics } from '../../services/device/haptics';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { Markdown } from '../markdown/Markdown';
-
-const VERDICTS = {
-  right: { hue: 'good', icon: 'checkmark-circle', words: 'Right' },
-  wrong: { hue: 'amber', icon: 'close-circle', words: 'Not right' },
-  missed: { hue: 'good', icon: 'checkmark-circle-outline', words: 'This was right' },
-} as const;
-export type Verdict = keyof typeof VERDICTS;
+import { labelWith, useInk, VerdictIcon, type Verdict } from './verdicts';
 
 interface OptionCardProps {
   text: string;
@@ -44,13 +38,12 @@ export function OptionCard({
   children,
 }: OptionCardProps) {
   const { colours, type } = useTheme();
-  const mark = verdict && VERDICTS[verdict];
-  const { ink, tint } = colours.hues[mark?.hue ?? 'accent'];
+  const { ink, tint } = useInk(verdict);
   const side = type('label').lineHeight + 10;
   return (
     <Touchable
       role={role}
-      label={[text, status, mark?.words].filter(Boolean).join('. ')}
+      label={labelWith(verdict, withPowersSaid(text), status)}
       aria-checked={role === 'button' ? undefined : chosen}
       aria-expanded={expanded}
       disabled={locked}
@@ -59,10 +52,11 @@ export function OptionCard({
         onPress();
       }}
       style={{
-        padding: space.md,
+        paddingHorizontal: space.md,
+        paddingVertical: 10,
         borderRadius: radius.lg,
         borderWidth: 2,
-        borderColor: chosen || mark || expanded ? ink : colours.divider,
+        borderColor: chosen || verdict || expanded ? ink : colours.divider,
         backgroundColor: chosen ? tint : colours.card,
       }}
     >
@@ -82,7 +76,7 @@ export function OptionCard({
           <Markdown text={text} variant="body" />
           {children}
         </Stack>
-        {mark && <Icon name={mark.icon} size={24} tone={mark.hue} />}
+        <VerdictIcon verdict={verdict} />
       </Row>
     </Touchable>
   );

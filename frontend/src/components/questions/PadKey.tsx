@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import type { HueName } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -5,9 +6,12 @@ import { Icon, type IconName } from '../kit/Icon';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 
+/** A word has to fit a key that is as wide as one digit's. */
+const WORD = { fontSize: 15, lineHeight: 20, letterSpacing: 0 };
+
 interface PadKeyProps {
   label: string;
-  face: string | { icon: IconName };
+  face: string | { icon: IconName; turn?: number };
   hue?: HueName;
   onPress: () => void;
 }
@@ -26,11 +30,11 @@ export function PadKey({ face, hue = 'neutral', ...control }: PadKeyProps) {
       }}
     >
       {typeof face === 'string' ? (
-        <Text variant="heading" tone={hue}>
+        <Text variant="heading" tone={hue} style={/^[a-z]{2}/.test(face) && WORD}>
           {face}
         </Text>
       ) : (
-        <Icon name={face.icon} size={24} tone={hue} />
+        <View style={{ transform: [{ rotate: `${face.turn ?? 0}deg` }] }}><Icon name={face.icon} size={24} tone={hue} /></View>
       )}
     </Touchable>
   );

@@ -2,7 +2,7 @@ import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { Fragment } from 'react';
+import { Fragment, useMemo } from 'react';
 import { Stack } from '../kit/Layout';
 import type { Frame } from '../markdown/rules';
 import { AnswerForm, type AnswerFormProps } from './AnswerForm';
@@ -25,11 +25,12 @@ export function QuestionView({
   FeedbackFrame = Fragment,
   ...form
 }: QuestionViewProps) {
+  const shown = useMemo(() => showQuestion(question, seed), [question, seed]);
   const feedback = revealed ? feedbackFor(question, form.response) : undefined;
   const marking = feedback && { ...feedback, key: rightResponse(question) };
   return (
     <Stack gap="lg">
-      <AnswerForm {...form} question={showQuestion(question, seed)} marking={marking} />
+      <AnswerForm {...form} question={shown} marking={marking} />
       {feedback && (
         <FeedbackFrame>
           <FeedbackCard feedback={feedback} />

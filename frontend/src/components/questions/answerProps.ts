@@ -10,4 +10,7 @@ export interface AnswerProps<Shown = ShownAsk> {
   marking?: Pick<Marking, 'right' | 'parts'> & { key: Response };
   /** The keyboard's Enter was pressed in an answer box. */
   onSubmit?: () => void;
+  /** Puts the keypad away, where another box on the page has the focus. */
+  folded?: boolean;
+  onFocus?: () => void;
 }

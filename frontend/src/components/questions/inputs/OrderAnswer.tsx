@@ -1,8 +1,8 @@
 import { toggled } from '@stepwell/domain/core/lists';
-import { Button } from '../kit/Button';
-import { Stack } from '../kit/Layout';
-import type { AnswerProps } from './answerProps';
-import { OptionCard } from './OptionCard';
+import { Button } from '../../kit/Button';
+import { Stack } from '../../kit/Layout';
+import type { AnswerProps } from '../answerProps';
+import { OptionCard } from '../OptionCard';
 
 /** Each tap gives an item the next number, and a second tap takes it back. Nothing moves until it is marked. */
 export function OrderAnswer({ question: { choices }, response, onChange, marking }: AnswerProps) {

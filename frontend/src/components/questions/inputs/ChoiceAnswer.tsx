@@ -1,8 +1,9 @@
 import { toggled } from '@stepwell/domain/core/lists';
 import { letterOf } from '@stepwell/domain/questions/shown';
-import { Stack } from '../kit/Layout';
-import type { AnswerProps } from './answerProps';
-import { OptionCard, type Verdict } from './OptionCard';
+import { Stack } from '../../kit/Layout';
+import type { AnswerProps } from '../answerProps';
+import { OptionCard } from '../OptionCard';
+import { verdictOn } from '../verdicts';
 
 export function ChoiceAnswer({
   question,
@@ -11,12 +12,6 @@ export function ChoiceAnswer({
   marking,
   several,
 }: AnswerProps & { several?: boolean }) {
-  function verdictOn(choice: string): Verdict | undefined {
-    if (!marking) return undefined;
-    if (marking.key.includes(choice)) return response.includes(choice) ? 'right' : 'missed';
-    return response.includes(choice) ? 'wrong' : undefined;
-  }
-
   return (
     <Stack gap="sm" role={several ? 'group' : 'radiogroup'} aria-label="Answers">
       {question.choices.map((choice, place) => (
@@ -26,7 +21,7 @@ export function ChoiceAnswer({
           badge={letterOf(place)}
           role={several ? 'checkbox' : 'radio'}
           chosen={response.includes(choice)}
-          verdict={verdictOn(choice)}
+          verdict={verdictOn(choice, response, marking)}
           locked={!!marking}
           onPress={() => onChange(several ? toggled(response, choice) : [choice])}
         />

@@ -1,12 +1,12 @@
 import { letterOf } from '@stepwell/domain/questions/shown';
 import { Fragment, useState } from 'react';
-import { space } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../kit/Icon';
-import { Row, Stack } from '../kit/Layout';
-import { Text } from '../kit/Text';
-import type { AnswerProps } from './answerProps';
-import { OptionCard } from './OptionCard';
+import { space } from '../../../theme/metrics';
+import { useTheme } from '../../../theme/useTheme';
+import { Icon } from '../../kit/Icon';
+import { Row, Stack } from '../../kit/Layout';
+import { Text } from '../../kit/Text';
+import type { AnswerProps } from '../answerProps';
+import { OptionCard } from '../OptionCard';
 
 /** One item at a time opens its list of partners. Choosing one opens the next item that has none. */
 export function MatchAnswer({ question: { lefts, choices }, response, onChange, marking }: AnswerProps) {
