@@ -30,10 +30,19 @@ export function placementQuestions({ questions }: WrittenConcept) {
     .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
 }
 
-function conceptParts({ id, lessons, questions, sealedQuestions }: WrittenConcept): WholeCourse['parts'] {
+function conceptParts({
+  id,
+  lessons,
+  questions,
+  sealedQuestions,
+  misconceptions,
+}: WrittenConcept): WholeCourse['parts'] {
   return [
     ...lessons.map((lesson) => ({ id: lesson.id, part: { ...SIGNED, kind: 'lesson' as const, lesson } })),
-    { id, part: { ...SIGNED, kind: 'bank', questions } },
+    {
+      id,
+      part: { ...SIGNED, kind: 'bank', questions, ...(misconceptions.length > 0 && { misconceptions }) },
+    },
     { id, part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions } },
   ];
 }

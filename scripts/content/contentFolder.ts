@@ -36,11 +36,16 @@ function fieldAt(start: string, data: unknown, [key, ...rest]: PropertyKey[]): s
   return fieldAt(start + step, value, rest);
 }
 
+/** An item of a list that is written as "this: that". Its schema turns it into named fields. */
+const isOneLine = (list: unknown, item: unknown) =>
+  Array.isArray(list) && isObject(item) && Object.keys(item).length === 1;
+
 /** Fields that a schema has dropped: a misspelt name, or the end of a text that a comma cut short. */
 function droppedFields(written: unknown, kept: unknown): PropertyKey[][] {
   if (!isObject(written) || !isObject(kept) || Array.isArray(written) !== Array.isArray(kept)) return [];
   return Object.entries(written).flatMap(([name, value]) => {
     const key = Array.isArray(written) ? Number(name) : name;
+    if (isOneLine(written, value)) return [];
     return key in kept ? droppedFields(value, kept[key]).map((path) => [key, ...path]) : [[key]];
   });
 }

@@ -1,4 +1,9 @@
 import { glossarySchema, lessonSchema, type Lesson } from '@stepwell/domain/courses/lesson';
+import {
+  misconceptionSchema,
+  misconceptionsNamedBy,
+  withRepairs,
+} from '@stepwell/domain/questions/misconception';
 import { questionSchema, type Question } from '@stepwell/domain/questions/question';
 import { z } from 'zod';
 import { nameSchema, type ContentFolder } from './contentFolder';
@@ -27,6 +32,7 @@ const headSchema = z.object({
   /** The shared skills that it builds. */
   builds: names,
   glossary: glossarySchema.default([]),
+  misconceptions: z.array(misconceptionSchema).max(20).default([]),
 });
 
 /** A concept of the course's own is named alone, and another course's as `course/name`. */
@@ -49,7 +55,13 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
 
   function readList<Schema extends z.ZodType>(field: string, list: unknown, schema: Schema) {
     return ((data && file.check(items, list, field)) ?? []).flatMap((item) => {
-      const checked = file.check(schema, { ...item, id: within(item.id), conceptId }, `${field}[${item.id}]`);
+      const at = `${field}[${item.id}]`;
+      const written = withRepairs({ ...item, id: within(item.id), conceptId }, head.misconceptions);
+      const checked = file.check(schema, written, at);
+      for (const named of misconceptionsNamedBy(checked)) {
+        if (!head.misconceptions.some(({ id }) => id === named))
+          file.fault(at, `${named} is not listed in misconceptions.`);
+      }
       return checked === null ? [] : [checked];
     });
   }

@@ -113,7 +113,7 @@ test('the visual version of a maths quiz keeps its timer, is marked offline and 
   await press(page, 'See all questions');
   await press(page, `Question ${paper.findIndex(({ type }) => type === 'number') + 1}. To answer`);
   await expect(shown(page, 'Picture it')).toBeVisible();
-  await respond(page, { type: 'number' }, ['3x']);
+  await page.getByRole('textbox', { name: /^Your answer/ }).fill('3x');
   await press(page, /^(Next|Review answers)$/);
   await expect(shown(page, /^Type a number/)).toBeVisible();
   await press(page, 'See all questions');

@@ -53,7 +53,9 @@ const GESTURES: { [Type in QuestionType]: (shown: ShownOf<Type>, response: Respo
   scale: onScale,
   protractor: onScale,
   sort: (_, response) =>
-    response.map((entry) => entry.split('\n')).flatMap(([item = '', group = '']) => [radio(item), ...times(1, group)]),
+    response
+      .map((entry) => entry.split('\n'))
+      .flatMap(([item = '', group = '']) => [radio(item), ...times(1, group)]),
   hazards: (shown, response) =>
     placedThings(shown)
       .filter(({ thing }) => response.includes(thing))
@@ -77,7 +79,10 @@ const GESTURES: { [Type in QuestionType]: (shown: ShownOf<Type>, response: Respo
       ...times(placeOf(y, point.y) ?? 0, 'Move up'),
     ]),
   barChart: ({ scale }, response) =>
-    response.flatMap((height) => [...times(placeOf(scale, Number(height)) ?? 0, 'Raise the bar'), ...times(1, 'Next bar')]),
+    response.flatMap((height) => [
+      ...times(placeOf(scale, Number(height)) ?? 0, 'Raise the bar'),
+      ...times(1, 'Next bar'),
+    ]),
   gaps: ({ gaps }, response) =>
     response.flatMap((text, place) => [
       ...times(1, `Gap ${place + 1}`),
@@ -91,11 +96,17 @@ const GESTURES: { [Type in QuestionType]: (shown: ShownOf<Type>, response: Respo
     })),
   parts: ({ parts }, response) =>
     parts.flatMap((part, place) =>
-      gesturesFor(part, partOf(response, place)).map((gesture) => ({ ...gesture, within: `Part ${partName(place)}` })),
+      gesturesFor(part, partOf(response, place)).map((gesture) => ({
+        ...gesture,
+        within: `Part ${partName(place)}`,
+      })),
     ),
 };
 
 /** How to give a response to a question that has none yet. */
-export function gesturesFor<Type extends QuestionType>(shown: ShownOf<Type> & { type: Type }, response: Response): Gesture[] {
+export function gesturesFor<Type extends QuestionType>(
+  shown: ShownOf<Type> & { type: Type },
+  response: Response,
+): Gesture[] {
   return GESTURES[shown.type as Type](shown, response);
 }

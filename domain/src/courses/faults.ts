@@ -38,7 +38,9 @@ export function briefFaults(brief: {
 export function questionFaults(question: Question): string[] {
   return found(
     sumFault(question),
-    !!rulesFor(question).needsScaffold?.(question) && !question.scaffold && 'A question about numbers needs a scaffold.',
+    !!rulesFor(question).needsScaffold?.(question) &&
+      !question.scaffold &&
+      'A question about numbers needs a scaffold.',
     hasRepeats(question.hints) && 'Two hints are the same.',
     ...answerFaults(question),
     ...diagramFaults(question.diagram),
@@ -52,6 +54,7 @@ function answerFaults(question: Question): string[] {
   const key = rightResponse(question);
   return found(
     !responseSchema.safeParse(key).success && 'The answer is too long to store.',
-    !(isComplete(question, key) && isRight(question, key)) && 'The answer is not in the form that is asked for.',
+    !(isComplete(question, key) && isRight(question, key)) &&
+      'The answer is not in the form that is asked for.',
   );
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { briefSchema } from '../assessments/brief';
 import { formatVersion } from '../core/fields';
 import { knownItems } from '../core/knownItems';
+import { misconceptionSchema } from '../questions/misconception';
 import { questionSchema } from '../questions/question';
 import { blockSchema, lessonSchema } from './lesson';
 import { authorshipSchema } from './outline';
@@ -13,7 +14,11 @@ const questions = z.array(questionSchema);
 export const coursePartSchema = z.discriminatedUnion('kind', [
   partBase.extend({ kind: z.literal('lesson'), lesson: lessonSchema }),
   /** One concept's questions, for practice and personal quizzes. A study guide's may be empty. */
-  partBase.extend({ kind: z.literal('bank'), questions }),
+  partBase.extend({
+    kind: z.literal('bank'),
+    questions,
+    misconceptions: z.array(misconceptionSchema).optional(),
+  }),
   /** One concept's questions for assigned quizzes. This part never leaves the server. */
   partBase.extend({ kind: z.literal('sealed'), questions }),
   partBase.extend({ kind: z.literal('brief'), brief: briefSchema }),

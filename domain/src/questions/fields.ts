@@ -43,7 +43,9 @@ export const slipSchema = z.object({ feedback: sentence, misconception: idSchema
 /** The usual wrong answers. */
 export const mistakesOf = <Value extends z.ZodType>(value: Value) =>
   z
-    .array(orOneLine(z.object({ value, ...slipSchema.shape }), (key, said) => ({ value: key, ...slipFrom(said) })))
+    .array(
+      orOneLine(z.object({ value, ...slipSchema.shape }), (key, said) => ({ value: key, ...slipFrom(said) })),
+    )
     .max(4)
     .default([]);
 

@@ -42,7 +42,8 @@ export function plainDigits(typed: string): string {
 const valueOf = (digits = '0') => Number(digits.replaceAll(',', ''));
 
 /** The fraction that a number stands for: a short decimal exactly, and 0.333… as a third. */
-export const asFraction = (value: number) => new Fraction(/\.\d{10}/.test(String(value)) ? value : String(value));
+export const asFraction = (value: number) =>
+  new Fraction(/\.\d{10}/.test(String(value)) ? value : String(value));
 
 export interface Amount {
   value: number;

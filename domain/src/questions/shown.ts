@@ -23,5 +23,7 @@ export function showQuestion(question: Question, seed: string): ShownQuestion {
 
 export function isAboutNumbers(question: Question | ShownQuestion): boolean {
   const rules = rulesFor(question);
-  return rules.strength === 'numbers' || !!rules.isAboutNumbers?.(question) || question.scaffold !== undefined;
+  return (
+    rules.strength === 'numbers' || !!rules.isAboutNumbers?.(question) || question.scaffold !== undefined
+  );
 }

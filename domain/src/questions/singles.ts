@@ -21,10 +21,27 @@ import { time } from './types/time';
 
 /** Every type that asks one thing, and so can also be a part of a longer question. A new type is listed here. */
 export const SINGLES = {
-  chooseOne, chooseSeveral, order, match, sort,
-  number, fraction, ratio, time, expression,
-  numberLine, scale, protractor, clock, shade, plot, barChart,
-  gaps, tap, correct, hazards,
+  chooseOne,
+  chooseSeveral,
+  order,
+  match,
+  sort,
+  number,
+  fraction,
+  ratio,
+  time,
+  expression,
+  numberLine,
+  scale,
+  protractor,
+  clock,
+  shade,
+  plot,
+  barChart,
+  gaps,
+  tap,
+  correct,
+  hazards,
 };
 
 type Kind = (typeof SINGLES)[keyof typeof SINGLES];

@@ -61,6 +61,8 @@ export function joinsPairs(reply: string, pairs: { left: string; right: string }
 /** Whether a reply holds a piece of maths, however it is spaced, that the question does not hold itself. */
 export function quotesMaths(reply: string, maths: string, prompt: string): boolean {
   const spaced = (text: string) =>
-    ` ${plainDigits(text.replace(/[²³]/g, '^$&')).match(/\d+(?:\.\d+)?|\p{L}+|[^\s*]/gu)?.join(' ')} `;
+    ` ${plainDigits(text.replace(/[²³]/g, '^$&'))
+      .match(/\d+(?:\.\d+)?|\p{L}+|[^\s*]/gu)
+      ?.join(' ')} `;
   return spaced(reply).includes(spaced(maths)) && !spaced(prompt).includes(spaced(maths));
 }

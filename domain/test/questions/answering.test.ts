@@ -4,23 +4,13 @@ import { isComplete, whatIsMissing } from '@stepwell/domain/questions/complete';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import { parseNumber } from '@stepwell/domain/questions/number';
 import { quantityOf } from '@stepwell/domain/questions/quantity';
-import { questionSchema } from '@stepwell/domain/questions/question';
 import { isRight, rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { ask } from '../../../test/support/questionExamples';
 
-const ask = (fields: object) =>
-  questionSchema.parse({
-    id: 'q',
-    conceptId: 'c',
-    difficulty: 1,
-    prompt: 'Which?',
-    explanation: 'Secret reason.',
-    hints: ['Secret 1', 'Secret 2', 'Secret 3'],
-    ...fields,
-  });
 const wrong = (text: string) => ({ text, feedback: `Secret: not ${text}.` });
 const right = (text: string) => ({ text, right: true });
 

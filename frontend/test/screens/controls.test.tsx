@@ -9,7 +9,7 @@ import { Screen } from '../../src/components/shell/Screen';
 import { Sheet } from '../../src/components/kit/Sheet';
 import { TextField } from '../../src/components/kit/TextField';
 import { ToastProvider, useToast } from '../../src/components/kit/Toast';
-import { NumberAnswer } from '../../src/components/questions/NumberAnswer';
+import { NumberAnswer } from '../../src/components/questions/inputs/TypedAnswer';
 import { createAppStore } from '../../src/state/store';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
 import { expectFitForPhone, press, settle, type } from '../support/fingers';
@@ -70,10 +70,10 @@ function NumberQuestion() {
 test.each([
   ['-2.5', ['Minus sign', '2', 'Decimal point', '5']],
   ['3/4', ['3', 'Fraction bar', '4']],
-])('%s can be entered on a number pad that has only digits', async (answer, keys) => {
+])('%s can be entered on the maths keypad', async (answer, keys) => {
   await show(<NumberQuestion />);
   const box = await screen.findByLabelText('Your answer');
-  for (const key of keys) await (key.length > 1 ? press(key) : type('Your answer', box.props.value + key));
+  for (const key of keys) await press(key);
   expect(box).toHaveDisplayValue(answer);
 });
 

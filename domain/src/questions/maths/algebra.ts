@@ -43,13 +43,26 @@ const bracketedSums = (expression: Expression) =>
 /** How many numbers and letters are written. A fraction in its lowest terms counts as one number. */
 function sizeOf(node: Expression): number {
   if (!('operands' in node)) return 1;
-  const [top, bottom] = (operandsOf(node, '/') ?? []).map((side) => (sizeOf(side) === 1 ? evaluate(side) : null));
+  const [top, bottom] = (operandsOf(node, '/') ?? []).map((side) =>
+    sizeOf(side) === 1 ? evaluate(side) : null,
+  );
   if (top && bottom && top.gcd(bottom).equals(1)) return 1;
   return node.operands.reduce((size, operand) => size + sizeOf(operand), 0);
 }
 
+/** The largest number under a root sign, since 2√3 is simpler than √12. */
+const surdOf = (expression: Expression) =>
+  Math.max(
+    0,
+    ...nodesOf(expression)
+      .flatMap((node) => operandsOf(node, 'sqrt') ?? [])
+      .map((under) => evaluate(under)?.valueOf() ?? 0),
+  );
+
 const isAsShort = (given: Expression, key: Expression) =>
-  sizeOf(given) <= sizeOf(key) && namesIn(given).length <= namesIn(key).length;
+  sizeOf(given) <= sizeOf(key) &&
+  namesIn(given).length <= namesIn(key).length &&
+  surdOf(given) <= surdOf(key);
 
 /** Whether an expression that equals the key is also in the form asked for. The key shows how far to go. */
 export const HAS_FORM = {
@@ -58,12 +71,21 @@ export const HAS_FORM = {
   factorised(given, key) {
     const factors = bracketedSums(key).flatMap((sum) => [sum, { operator: 'negative', operands: [sum] }]);
     const own = bracketedSums(given);
-    return !isSum(given) && own.length > 0 && own.every((sum) => factors.some((one) => isEquivalent(sum, one)));
+    return (
+      !isSum(given) && own.length > 0 && own.every((sum) => factors.some((one) => isEquivalent(sum, one)))
+    );
   },
   standard(given) {
     const [front, tens] = operandsOf(given, '*') ?? [];
     const [base, index] = (tens && operandsOf(tens, '**')) ?? [];
     const size = front && sizeOf(front) === 1 ? evaluate(front)?.abs() : null;
-    return !!(size?.gte(1) && size.lt(10) && base && evaluate(base)?.equals(10) && index && sizeOf(index) === 1);
+    return !!(
+      size?.gte(1) &&
+      size.lt(10) &&
+      base &&
+      evaluate(base)?.equals(10) &&
+      index &&
+      sizeOf(index) === 1
+    );
   },
 } satisfies Record<string, (given: Expression, key: Expression) => boolean>;

@@ -24,7 +24,10 @@ function power(base: Fraction, index: Fraction): Fraction {
 /** Halves round away from zero, as they are taught. Negative places round to tens, hundreds and so on. */
 function round(value: Fraction, places = new Fraction(0)): Fraction {
   if (places.abs().gt(MOST_PLACES)) throw new RangeError('Too many places.');
-  return value.abs().roundTo(power(new Fraction(10), places.neg())).mul(value.s);
+  return value
+    .abs()
+    .roundTo(power(new Fraction(10), places.neg()))
+    .mul(value.s);
 }
 
 const DEGREE = Math.PI / 180;

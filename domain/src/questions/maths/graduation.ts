@@ -34,7 +34,8 @@ export function graduate(
 
 export const placesOn = ({ last }: Graduation) => Array.from({ length: last + 1 }, (_, place) => place);
 
-export const valueAt = ({ from, step }: Graduation, place: number) => Number((from + place * step).toFixed(12));
+export const valueAt = ({ from, step }: Graduation, place: number) =>
+  Number((from + place * step).toFixed(12));
 
 /** Null for a value that is not on a mark. */
 export function placeOf({ from, step, last }: Graduation, value: number | null): number | null {

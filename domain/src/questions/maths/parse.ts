@@ -3,14 +3,18 @@ import jsep from 'jsep';
 import { plainDigits } from '../number';
 
 /** Brackets are kept, as the operator "group", since a question can ask for an answer with or without them. */
-export type Expression = { number: Fraction } | { name: string } | { operator: string; operands: Expression[] };
+export type Expression =
+  { number: Fraction } | { name: string } | { operator: string; operands: Expression[] };
 
 const LONGEST = 300;
 const SIGNS = { '×': '*', '÷': '/', '−': '-', π: 'pi', '^': '**', '≤': '<=', '≥': '>=', '≠': '!=' };
 
 function treeOf(parsed: jsep.Expression): Expression {
   const node = parsed as jsep.CoreExpression;
-  const applied = (operator: string, ...nodes: jsep.Expression[]) => ({ operator, operands: nodes.map(treeOf) });
+  const applied = (operator: string, ...nodes: jsep.Expression[]) => ({
+    operator,
+    operands: nodes.map(treeOf),
+  });
   switch (node.type) {
     case 'Literal':
       if (/^[\d.]+$/.test(node.raw)) return { number: new Fraction(node.raw.replace(/\.$/, '')) };

@@ -39,11 +39,17 @@ export function readTime(typed: string): Time | null {
 }
 
 const AMOUNT = String.raw`(\d[\d./ ]*?)`;
-const LENGTH = new RegExp(`^(?:${AMOUNT} ?h(?:ours?|rs?)?,? ?(?:and )?)?(?:${AMOUNT} ?(m(?:in(?:ute)?s?)?)?)?$`);
+const LENGTH = new RegExp(
+  `^(?:${AMOUNT} ?h(?:ours?|rs?)?,? ?(?:and )?)?(?:${AMOUNT} ?(m(?:in(?:ute)?s?)?)?)?$`,
+);
 
 /** A length of time: "2h 15min", "135 minutes", "2.25 hours" or "2:15". A bare number could be either unit. */
 export function readDuration(typed: string): Time | null {
-  const text = withDigits(plainDigits(typed).replace('half an hour', '30 min').replace(/^an hour/, '1 hour'));
+  const text = withDigits(
+    plainDigits(typed)
+      .replace('half an hour', '30 min')
+      .replace(/^an hour/, '1 hour'),
+  );
   const [found, hours, rest, unit] = LENGTH.exec(text.replace(/^(\d+):([0-5]\d)$/, '$1h $2')) ?? [];
   const [inHours, inMinutes] = [parseNumber(hours ?? '0'), parseNumber(rest ?? '0')];
   if (!found || !(hours || unit) || inHours === null || inMinutes === null) return null;
@@ -55,7 +61,8 @@ export function readDuration(typed: string): Time | null {
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** As a clock face shows it: "2:35". */
-export const faceTime = (minutes: number) => `${Math.floor(minutes / 60) % 12 || 12}:${twoDigits(minutes % 60)}`;
+export const faceTime = (minutes: number) =>
+  `${Math.floor(minutes / 60) % 12 || 12}:${twoDigits(minutes % 60)}`;
 
 export function timeInWords({ minutes, form }: Time): string {
   if (form === '12-hour') return `${faceTime(minutes)} ${minutes < HALF_DAY ? 'am' : 'pm'}`;

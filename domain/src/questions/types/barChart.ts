@@ -41,7 +41,10 @@ export const barChart = questionKind(schema, shownSchema, {
     response.length === lefts.length && response.some(Boolean) ? null : 'Set the height of each bar.',
   judge: ({ answer }, response) =>
     tallied(
-      answer.map((height, place) => place < response.length && isNear(parseNumber(response[place] || '0') ?? NaN, height)),
+      answer.map(
+        (height, place) =>
+          place < response.length && isNear(parseNumber(response[place] || '0') ?? NaN, height),
+      ),
       'bars right',
     ),
   answer: ({ bars, answer, unit }) =>
@@ -55,11 +58,13 @@ export const barChart = questionKind(schema, shownSchema, {
     return { response, done: response.length === lefts.length };
   },
   leaks: ({ answer, prompt }, reply) =>
-    answer.filter((height) => statesNumber(reply, { prompt, answer: height, tolerance: 0 })).length > answer.length / 2,
+    answer.filter((height) => statesNumber(reply, { prompt, answer: height, tolerance: 0 })).length >
+    answer.length / 2,
   faults: (question) => [
     question.bars.length !== question.answer.length && 'Each bar needs one height.',
     hasRepeats(question.bars) && 'Two bars have the same name.',
-    question.answer.some((height) => placeOf(scaleOf(question), height) === null) && 'A height is not on a line of the scale.',
+    question.answer.some((height) => placeOf(scaleOf(question), height) === null) &&
+      'A height is not on a line of the scale.',
     scaleOf(question).last > MOST_STEPS && `There are more than ${MOST_STEPS} steps.`,
   ],
   luck: () => 0,

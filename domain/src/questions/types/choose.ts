@@ -3,7 +3,16 @@ import { hasRepeats } from '../../core/lists';
 import { bulleted } from '../../core/wording';
 import { singlesOut } from '../../tutors/statedTexts';
 import { spokenChoices } from '../../voice/spokenAnswer';
-import { orOneLine, phrase, shownAs, slipFrom, slipSchema, written, type Response, type ShownBase } from '../fields';
+import {
+  orOneLine,
+  phrase,
+  shownAs,
+  slipFrom,
+  slipSchema,
+  written,
+  type Response,
+  type ShownBase,
+} from '../fields';
 import { foundAmong, questionKind, slipped, type Mix } from '../kind';
 import { isNear, parseNumber } from '../number';
 
@@ -13,7 +22,10 @@ const NUMBER_IN_TEXT = /(?:[-−]£?)?(?:(?:\d+ )?\d+\/\d+|\d+(?:,\d{3})*(?:\.\d
 /** `feedback` says why a wrong option is tempting and why it is wrong. */
 const fullOption = z
   .object({ text: phrase, right: z.boolean().default(false), ...slipSchema.partial().shape })
-  .refine((option) => option.right || option.feedback !== undefined, 'A wrong option needs feedback.');
+  .refine(
+    (option) => option.right || option.feedback !== undefined,
+    'A wrong option needs feedback, or a listed misconception.',
+  );
 
 /** In short, a right option is its text alone, and a wrong one is "text: feedback". */
 const optionSchema = z.preprocess(

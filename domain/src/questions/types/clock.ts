@@ -37,7 +37,8 @@ const typed = typedRules<z.infer<typeof schema>, number>({
 export const clock = questionKind(schema, shownAs('clock', { hands: z.number().int().nullable() }), {
   ...typed,
   show: ({ read, answer }) => ({ hands: read ? readFace(answer) : null }),
-  direction: ({ hands }) => (hands === null ? 'Choose a hand. Then tap the clock, or use the arrows.' : 'Give a time.'),
+  direction: ({ hands }) =>
+    hands === null ? 'Choose a hand. Then tap the clock, or use the arrows.' : 'Give a time.',
   missing({ hands }, [given]) {
     if (readFace(given) !== null) return null;
     return hands === null ? 'Set the hands of the clock.' : 'Type a time, such as 4:05.';
@@ -62,6 +63,8 @@ export const clock = questionKind(schema, shownAs('clock', { hands: z.number().i
   },
   faults: (question) => [
     ...typed.faults(question),
-    !question.read && (readFace(question.answer) ?? 0) % CLOCK_STEP > 0 && 'A clock is set in steps of five minutes.',
+    !question.read &&
+      (readFace(question.answer) ?? 0) % CLOCK_STEP > 0 &&
+      'A clock is set in steps of five minutes.',
   ],
 });

@@ -39,7 +39,9 @@ function problemWith(typed: string, { letters, subject }: z.infer<typeof shownSc
   const given = read(typed, subjectOf(subject));
   if (!given) return 'Finish the expression. Check its signs and brackets.';
   if (namesIn(given).every((name) => letters.includes(name))) return null;
-  return letters.length > 0 ? `Use no letters but ${listOf(letters)}.` : 'Use numbers and signs, with no letters.';
+  return letters.length > 0
+    ? `Use no letters but ${listOf(letters)}.`
+    : 'Use numbers and signs, with no letters.';
 }
 
 const SPOKEN_SIGNS = Object.entries({
@@ -70,7 +72,8 @@ export const expression = questionKind(schema, shownSchema, {
     read: (text, { answer }) => read(text, subjectOf(answer)),
     isSame: isEquivalent,
     formFault: (given, key, { form }) => !!form && !HAS_FORM[form](given, key) && ADVICE[form],
-    write: (_, { answer }) => answer.replaceAll('-', '−').replaceAll('*', '×').replaceAll('<=', '≤').replaceAll('>=', '≥'),
+    write: (_, { answer }) =>
+      answer.replaceAll('-', '−').replaceAll('*', '×').replaceAll('<=', '≤').replaceAll('>=', '≥'),
     other: (_, { answer }) => `${answer} + 1`,
   }),
   show({ answer, prompt }) {

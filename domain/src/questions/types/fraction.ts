@@ -25,7 +25,9 @@ const typed = typedRules<Ask, Amount>({
     return top > bottom && (form === 'mixed' || whole > 0) && 'Write it as a mixed number.';
   },
   write: ({ value, fraction }, { form, answer }) =>
-    fraction && !form ? answer : asFraction(value).toFraction(form === 'mixed' || (form !== 'improper' && !!fraction?.whole)),
+    fraction && !form
+      ? answer
+      : asFraction(value).toFraction(form === 'mixed' || (form !== 'improper' && !!fraction?.whole)),
   other: ({ value }, { mistakes }) =>
     asFraction(readAmount(mistakes[0]?.value ?? '')?.value ?? value + 1).toFraction(),
 });

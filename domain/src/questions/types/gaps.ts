@@ -32,10 +32,16 @@ function gapsOf({ text, bank }: Ask): { keys: string[]; choices: string[] }[] {
 }
 
 /** A typed word needs its capitals only where the key has some, and a number is marked by its value. */
-function fits(typed: string, key: string): boolean {
+export function fits(typed: string, key: string): boolean {
   if (/^[-−£]?\d/.test(key) && parseNumber(key) !== null) return parseNumber(typed) === parseNumber(key);
   return [typed, typed.toLowerCase()].map(asTyped).includes(asTyped(key));
 }
+
+export const withGapsNamed = (pieces: string[]) =>
+  filledIn(
+    pieces,
+    pieces.slice(1).map((_, place) => ` (gap ${place + 1}) `),
+  );
 
 const keysOf = (question: Ask) => gapsOf(question).map(({ keys }) => keys[0] ?? '');
 
@@ -58,16 +64,24 @@ export const gaps = questionKind(
     judge: (question, response) =>
       tallied(
         gapsOf(question).map(({ keys, choices }, place) =>
-          keys.some((key) => (choices.length > 0 ? response[place] === key : fits(response[place] ?? '', key))),
+          keys.some((key) =>
+            choices.length > 0 ? response[place] === key : fits(response[place] ?? '', key),
+          ),
         ),
         'gaps right',
       ),
     answer: (question) =>
-      filledIn(splitAtBrackets(question.text).outside, keysOf(question).map((key) => (/^\w(?:.*\w)?$/.test(key) ? `**${key}**` : key))),
-    spoken: (shown) => [filledIn(shown.pieces, shown.gaps.map((_, place) => ` (gap ${place + 1}) `))],
+      filledIn(
+        splitAtBrackets(question.text).outside,
+        keysOf(question).map((key) => (/^\w(?:.*\w)?$/.test(key) ? `**${key}**` : key)),
+      ),
+    spoken: ({ pieces }) => [withGapsNamed(pieces)],
     askAloud(shown, { length }) {
       const choices = shown.gaps[length]?.choices.map(sayable) ?? [];
-      return [`What goes in gap ${length + 1}?`, ...(choices.length > 0 ? lettered(choices) : ['Say it or spell it.'])].join('\n');
+      return [
+        `What goes in gap ${length + 1}?`,
+        ...(choices.length > 0 ? lettered(choices) : ['Say it or spell it.']),
+      ].join('\n');
     },
     hear(shown, said, soFar) {
       const choices = shown.gaps[soFar.length]?.choices ?? [];
@@ -76,28 +90,44 @@ export const gaps = questionKind(
       const start = said.toLowerCase().lastIndexOf(words);
       const typed = start < 0 ? words : said.slice(start, start + words.length);
       const chosen = spokenChoices(said, choices.map(sayable));
-      const named = choices.length > 0 ? choices.filter((choice) => chosen.includes(sayable(choice))) : [typed];
-      if (named.length !== 1 || (choices.length === 0 && (!words || words.split(' ').length > MOST_SPOKEN_WORDS))) return null;
-      return { response: [...soFar, ...named.map((word) => word.slice(0, LONGEST_GAP))], done: soFar.length + 1 === shown.gaps.length };
+      const named =
+        choices.length > 0 ? choices.filter((choice) => chosen.includes(sayable(choice))) : [typed];
+      if (
+        named.length !== 1 ||
+        (choices.length === 0 && (!words || words.split(' ').length > MOST_SPOKEN_WORDS))
+      )
+        return null;
+      return {
+        response: [...soFar, ...named.map((word) => word.slice(0, LONGEST_GAP))],
+        done: soFar.length + 1 === shown.gaps.length,
+      };
     },
     leaks(question, reply) {
       const right = [...new Set(keysOf(question))];
-      const wrong = gapsOf(question).flatMap(({ choices }) => choices.filter((word) => !right.includes(word)));
+      const wrong = gapsOf(question).flatMap(({ choices }) =>
+        choices.filter((word) => !right.includes(word)),
+      );
       return singlesOut(reply, right.map(sayable), [...new Set(wrong)].map(sayable), question.prompt);
     },
     faults(question) {
       const all = gapsOf(question);
       return [
-        (all.length === 0 || all.length > MOST_GAPS) && `The text has 1 to ${MOST_GAPS} gaps, in square brackets.`,
-        all.some(({ keys, choices }) => [...keys, ...choices].some((word) => !word || word.length > LONGEST_GAP)) &&
-          `What fills a gap has 1 to ${LONGEST_GAP} characters.`,
-        all.some(({ choices }) => hasRepeats(choices) || choices.length === 1 || choices.length > MOST_CHOICES) &&
-          `A gap has 2 to ${MOST_CHOICES} different choices.`,
+        (all.length === 0 || all.length > MOST_GAPS) &&
+          `The text has 1 to ${MOST_GAPS} gaps, in square brackets.`,
+        all.some(({ keys, choices }) =>
+          [...keys, ...choices].some((word) => !word || word.length > LONGEST_GAP),
+        ) && `What fills a gap has 1 to ${LONGEST_GAP} characters.`,
+        all.some(
+          ({ choices }) => hasRepeats(choices) || choices.length === 1 || choices.length > MOST_CHOICES,
+        ) && `A gap has 2 to ${MOST_CHOICES} different choices.`,
       ];
     },
-    luck: (question) => gapsOf(question).reduce((luck, { choices }) => (choices.length > 0 ? luck / choices.length : 0), 1),
+    luck: (question) =>
+      gapsOf(question).reduce((luck, { choices }) => (choices.length > 0 ? luck / choices.length : 0), 1),
     rightResponse: keysOf,
     wrongResponse: (question) =>
-      gapsOf(question).map(({ keys, choices }) => choices.find((word) => !keys.includes(word)) ?? `not ${keys[0]}`),
+      gapsOf(question).map(
+        ({ keys, choices }) => choices.find((word) => !keys.includes(word)) ?? `not ${keys[0]}`,
+      ),
   },
 );

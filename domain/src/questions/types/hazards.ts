@@ -24,30 +24,41 @@ const sceneOf = (question: Ask) => ({
 });
 
 const wordsFor = (question: Ask, list: 'hazards' | 'safe') =>
-  placedThings(sceneOf(question)).flatMap(({ thing, words }) => (question[list].includes(thing) ? words : []));
+  placedThings(sceneOf(question)).flatMap(({ thing, words }) =>
+    question[list].includes(thing) ? words : [],
+  );
 
 /** The response is the name of each thing that was tapped. */
-export const hazards = questionKind(schema, shownAs('hazards', { backdrop, things, count: z.number().int() }), {
-  strength: 'patterns',
-  show: (question) => ({ ...sceneOf(question), count: question.hazards.length }),
-  direction: ({ count }) => `Choose ${countOf(count, 'thing')} in the picture.`,
-  missing: (shown, response) =>
-    shown.things.filter((thing) => response.includes(thing)).length === shown.count
-      ? null
-      : `Choose ${countOf(shown.count, 'thing')}.`,
-  judge: (question, response) => judgeFinds(question.hazards, response, question.hazards.length),
-  answer: (question) => bulleted(wordsFor(question, 'hazards')),
-  spoken: (shown) => lettered(placedThings(shown).map(({ words }) => words)),
-  askAloud: (_, soFar) => (soFar.length === 0 ? 'Say the letter of each one.' : 'Which others do you choose?'),
-  hear(shown, said, soFar) {
-    const placed = placedThings(shown);
-    const named = spokenChoices(said, placed.map(({ words }) => words));
-    const picks = placed.filter(({ words }) => named.includes(words)).map(({ thing }) => thing);
-    return withPicksSaid(soFar, picks, shown.count);
+export const hazards = questionKind(
+  schema,
+  shownAs('hazards', { backdrop, things, count: z.number().int() }),
+  {
+    strength: 'patterns',
+    show: (question) => ({ ...sceneOf(question), count: question.hazards.length }),
+    direction: ({ count }) => `Choose ${countOf(count, 'thing')} in the picture.`,
+    missing: (shown, response) =>
+      shown.things.filter((thing) => response.includes(thing)).length === shown.count
+        ? null
+        : `Choose ${countOf(shown.count, 'thing')}.`,
+    judge: (question, response) => judgeFinds(question.hazards, response, question.hazards.length),
+    answer: (question) => bulleted(wordsFor(question, 'hazards')),
+    spoken: (shown) => lettered(placedThings(shown).map(({ words }) => words)),
+    askAloud: (_, soFar) =>
+      soFar.length === 0 ? 'Say the letter of each one.' : 'Which others do you choose?',
+    hear(shown, said, soFar) {
+      const placed = placedThings(shown);
+      const named = spokenChoices(
+        said,
+        placed.map(({ words }) => words),
+      );
+      const picks = placed.filter(({ words }) => named.includes(words)).map(({ thing }) => thing);
+      return withPicksSaid(soFar, picks, shown.count);
+    },
+    leaks: (question, reply) =>
+      singlesOut(reply, wordsFor(question, 'hazards'), wordsFor(question, 'safe'), question.prompt),
+    faults: (question) => diagramFaults({ kind: 'scene', title: question.prompt, ...sceneOf(question) }),
+    luck: ({ hazards: { length }, safe }) => luckOfFinding(length, length, length + safe.length),
+    rightResponse: (question) => question.hazards,
+    wrongResponse: (question) => [...question.safe.slice(0, 1), ...question.hazards.slice(1)],
   },
-  leaks: (question, reply) => singlesOut(reply, wordsFor(question, 'hazards'), wordsFor(question, 'safe'), question.prompt),
-  faults: (question) => diagramFaults({ kind: 'scene', title: question.prompt, ...sceneOf(question) }),
-  luck: ({ hazards: { length }, safe }) => luckOfFinding(length, length, length + safe.length),
-  rightResponse: (question) => question.hazards,
-  wrongResponse: (question) => [...question.safe.slice(0, 1), ...question.hazards.slice(1)],
-});
+);

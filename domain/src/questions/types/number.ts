@@ -17,7 +17,9 @@ export const numberFields = {
   /** How far from `answer` still counts. */
   tolerance: z.number().nonnegative().default(0),
   unit: unitSchema,
-  mistakes: mistakesOf(z.preprocess((value) => (typeof value === 'string' ? readAmount(value)?.value : value), z.number())),
+  mistakes: mistakesOf(
+    z.preprocess((value) => (typeof value === 'string' ? readAmount(value)?.value : value), z.number()),
+  ),
 };
 export type Numeric = z.infer<z.ZodObject<typeof numberFields>> & { prompt: string };
 
@@ -26,21 +28,29 @@ type Form = 'fraction' | 'decimal';
 
 /** The form that a prompt asks for, as in "Write 3/8 as a decimal", unless it offers a choice of forms. */
 function formAskedBy(prompt: string): Form | undefined {
-  const asked = /\b(?:as|type|give) an? (fraction|decimal)\b(?![^.?]*\b(?:fraction|decimal|percentage)\b)/i.exec(prompt);
-  return /\bor (?:as )?an? (?:fraction|decimal)/.test(prompt) ? undefined : (asked?.[1]?.toLowerCase() as Form | undefined);
+  const asked =
+    /\b(?:as|type|give) an? (fraction|decimal)\b(?![^.?]*\b(?:fraction|decimal|percentage)\b)/i.exec(prompt);
+  return /\bor (?:as )?an? (?:fraction|decimal)/.test(prompt)
+    ? undefined
+    : (asked?.[1]?.toLowerCase() as Form | undefined);
 }
 
 function unitFault({ unit: typed }: Amount, { unit, prompt }: Asked): string | null {
   if (!typed || [unit, unit.split(' ')[0] ?? ''].some((wanted) => isSameUnit(typed, wanted))) return null;
   if (unit && isUnit(typed)) return `Check the unit. Give your answer in ${unit}.`;
   // "9 trays" answers "How many trays?"
-  const isCounted = typed === '£' || (typed.length > 1 && shareFound(keyWords(typed), keyWords(prompt)) === 1);
+  const isCounted =
+    typed === '£' || (typed.length > 1 && shareFound(keyWords(typed), keyWords(prompt)) === 1);
   if (isCounted) return null;
   return isUnit(typed) ? 'Type a number with no unit.' : NOT_A_NUMBER;
 }
 
 /** What was typed, or else what to tell the learner. */
-export function amountIn(asked: Asked, [typed = '']: Response, form = formAskedBy(asked.prompt)): Amount | string {
+export function amountIn(
+  asked: Asked,
+  [typed = '']: Response,
+  form = formAskedBy(asked.prompt),
+): Amount | string {
   const amount = readAmount(typed);
   const pieces = amount ? Object.values(amount.fraction ?? [amount.value]) : [NaN];
   if (form === 'fraction' && (!pieces.every(Number.isInteger) || amount?.unit === '%')) {
@@ -69,7 +79,9 @@ export const oneNumber = {
       : slipped(question.mistakes.filter(({ value }) => isGiven(value)));
   },
   answer: ({ answer, unit, prompt }: Numeric) =>
- formAskedBy(prompt) === 'fraction' ? `${asTyped(answer, prompt)} ${unit}`.trim() : quantityOf(answer, unit),
+    formAskedBy(prompt) === 'fraction'
+      ? `${asTyped(answer, prompt)} ${unit}`.trim()
+      : quantityOf(answer, unit),
   askAloud: () => 'Say the number.',
   hear({ unit, prompt }: ShownBase, said: string) {
     const digits = spokenNumber(said, unit, prompt);
@@ -95,6 +107,9 @@ export const number = questionKind(written('number', numberFields), shownAs('num
   withKey: (question, value) => ({
     ...question,
     answer: value.valueOf(),
-    tolerance: Math.max(question.tolerance, value.round(2).equals(value) || value.abs().lt(1, 10) ? 0 : ROUNDING),
+    tolerance: Math.max(
+      question.tolerance,
+      value.round(2).equals(value) || value.abs().lt(1, 10) ? 0 : ROUNDING,
+    ),
   }),
 });

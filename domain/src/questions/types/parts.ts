@@ -25,7 +25,10 @@ const partSchema = z.preprocess(
 /** A long text, as markdown, that every part is about. */
 const text = z.string().min(1).max(5000).optional();
 const schema = written('parts', { text, parts: z.array(partSchema).min(2).max(6) });
-const shownSchema = shownAs('parts', { text, parts: z.array(shownSingleSchema.and(z.object({ method: z.boolean() }))) });
+const shownSchema = shownAs('parts', {
+  text,
+  parts: z.array(shownSingleSchema.and(z.object({ method: z.boolean() }))),
+});
 type Part = z.infer<typeof partSchema>;
 type Shown = z.infer<typeof shownSchema>;
 
@@ -57,12 +60,17 @@ function markParts(parts: Part[], response: Response): Marking[] {
     if (own.right) return own;
     if (part.method && partOf(response, place).length === 0) {
       const result = parts.find((later, at) => at > place && !later.method);
-      return result && mark(result, parts.indexOf(result)).right ? { ...own, right: true, marks: own.outOf } : own;
+      return result && mark(result, parts.indexOf(result)).right
+        ? { ...own, right: true, marks: own.outOf }
+        : own;
     }
     const carried = carriedTo(place, parts, response);
     const followed = carried && rulesFor(part).withKey?.(part, carried);
     if (!followed || !mark(followed, place).right) return own;
-    return { ...mark(followed, place), notes: ['Your method is right, so the earlier slip costs nothing here.'] };
+    return {
+      ...mark(followed, place),
+      notes: ['Your method is right, so the earlier slip costs nothing here.'],
+    };
   });
 }
 
@@ -82,7 +90,8 @@ export const parts = questionKind(schema, shownSchema, {
     ...(question.text && { text: question.text }),
     parts: question.parts.map((part) => ({ ...showBy(rulesFor(part), part, mix), method: !!part.method })),
   }),
-  direction: (shown) => (shown.parts.some(({ method }) => method) ? 'Your working can earn marks too.' : 'Answer each part.'),
+  direction: (shown) =>
+    shown.parts.some(({ method }) => method) ? 'Your working can earn marks too.' : 'Answer each part.',
   missing(shown, response) {
     const problems = problemWith(shown, response).map((problem, place) => {
       const isSkipped = shown.parts[place]?.method && partOf(response, place).length === 0;
@@ -97,7 +106,9 @@ export const parts = questionKind(schema, shownSchema, {
       share: sumBy(marked, ({ marks }) => marks) / sumBy(marked, ({ outOf }) => outOf),
       notes: marked.flatMap(({ right, notes }, place) => {
         const isMissed = !right && partOf(response, place).length > 0;
-        return notes.length > 0 || isMissed ? `**Part ${partName(place)}:** ${notes.join(' ') || 'This is not right.'}` : [];
+        return notes.length > 0 || isMissed
+          ? `**Part ${partName(place)}:** ${notes.join(' ') || 'This is not right.'}`
+          : [];
       }),
       misconception: marked.find(({ misconception }) => misconception)?.misconception,
       parts: marked,
@@ -122,17 +133,23 @@ export const parts = questionKind(schema, shownSchema, {
   askAloud(shown, soFar) {
     const { place, part, own } = openPart(shown, soFar);
     if (!part) return '';
-    const asked = own.length > 0 ? [] : [`Part ${letterOf(place)}:`, part.prompt, ...spokenBy(rulesFor(part), part)];
+    const asked =
+      own.length > 0 ? [] : [`Part ${letterOf(place)}:`, part.prompt, ...spokenBy(rulesFor(part), part)];
     return [...asked, rulesFor(part).askAloud(part, own)].join('\n');
   },
   hear(shown, said, soFar) {
     const { place, part, own } = openPart(shown, soFar);
     const heard = part && rulesFor(part).hear(part, said, own);
     if (!heard) return null;
-    return { response: withPart(shown, soFar, place, heard.response), done: heard.done && place === shown.parts.length - 1 };
+    return {
+      response: withPart(shown, soFar, place, heard.response),
+      done: heard.done && place === shown.parts.length - 1,
+    };
   },
   leaks: (question, reply) =>
-    question.parts.some((part) => rulesFor(part).leaks({ ...part, prompt: `${question.prompt} ${part.prompt}` }, reply)),
+    question.parts.some((part) =>
+      rulesFor(part).leaks({ ...part, prompt: `${question.prompt} ${part.prompt}` }, reply),
+    ),
   faults: (question) => [
     question.marks !== undefined && 'Marks go on the parts.',
     !!question.parts.at(-1)?.method && 'The last part cannot be working.',
@@ -143,7 +160,9 @@ export const parts = questionKind(schema, shownSchema, {
       return [
         ...rules.faults(part),
         ...diagramFaults(part.diagram),
-        !!part.carry && !isSound && `"${part.carry}" does not give its number or fraction from the earlier parts.`,
+        !!part.carry &&
+          !isSound &&
+          `"${part.carry}" does not give its number or fraction from the earlier parts.`,
       ].map((fault) => !!fault && `Part ${partName(place)}: ${fault}`);
     }),
   ],

@@ -21,7 +21,10 @@ const axisSchema = z
   .array(z.number())
   .min(2)
   .max(3)
-  .refine(([from = 0, to = 0, step = 1]) => step > 0 && to > from && (to - from) / step <= MOST_STEPS, `An axis runs from low to high, in at most ${MOST_STEPS} steps.`);
+  .refine(
+    ([from = 0, to = 0, step = 1]) => step > 0 && to > from && (to - from) / step <= MOST_STEPS,
+    `An axis runs from low to high, in at most ${MOST_STEPS} steps.`,
+  );
 
 const drawn = {
   axes: z.array(textOf(30)).length(2).default(['x', 'y']),
@@ -30,7 +33,12 @@ const drawn = {
   join: z.enum(['line', 'shape']).optional(),
 };
 /** The answer is points, such as "(1, 2) (3, 4)", or a straight line, such as "y = 2x + 1". */
-const schema = written('plot', { ...drawn, x: axisSchema, y: axisSchema.optional(), answer: z.string().max(200) });
+const schema = written('plot', {
+  ...drawn,
+  x: axisSchema,
+  y: axisSchema.optional(),
+  answer: z.string().max(200),
+});
 const shownSchema = shownAs('plot', {
   ...drawn,
   x: graduationSchema,
@@ -47,7 +55,10 @@ export interface Point {
 }
 
 export const pointsIn = (text = ''): Point[] =>
-  [...plainDigits(text).matchAll(/\( ?(-?[\d.]+) ?, ?(-?[\d.]+) ?\)/g)].map(([, x, y]) => ({ x: Number(x), y: Number(y) }));
+  [...plainDigits(text).matchAll(/\( ?(-?[\d.]+) ?, ?(-?[\d.]+) ?\)/g)].map(([, x, y]) => ({
+    x: Number(x),
+    y: Number(y),
+  }));
 
 /** A response holds one of these for each point. */
 export const pointText = ({ x, y }: Point) => `(${x}, ${y})`.replaceAll('-', '−');
@@ -77,7 +88,9 @@ const countFor = (question: Ask) => (isLine(question) ? 2 : pointsIn(question.an
 function rightPoints(question: Ask): Point[] {
   if (!isLine(question)) return pointsIn(question.answer);
   const equation = parseAlgebra(question.answer);
-  return crossings(gridOf(question)).filter((point) => equation && evaluate(equation, { ...point })?.equals(1));
+  return crossings(gridOf(question)).filter(
+    (point) => equation && evaluate(equation, { ...point })?.equals(1),
+  );
 }
 
 function isStraight([a, b, ...rest]: Point[]): boolean {
@@ -94,7 +107,9 @@ function pointSaid(said: string): Point | null {
   if (/^(?:at )?(?:the )?origin$/.test(text)) return { x: 0, y: 0 };
   const ways: string[] = text.match(/\b(?:right|across|along|left|up|down)\b/g) ?? [];
   const sizes = (text.match(/\d+(?:\.\d+)?/g) ?? []).map(Number);
-  const rest = text.split(/[^a-z]+/).filter((word) => !['', 'and', 'then', 'to', 'the', ...ways].includes(word));
+  const rest = text
+    .split(/[^a-z]+/)
+    .filter((word) => !['', 'and', 'then', 'to', 'the', ...ways].includes(word));
   if (ways.length === 0 || ways.length !== sizes.length || rest.length > 0) return null;
   const towards = (...names: string[]) => sizes[ways.findIndex((way) => names.includes(way))] ?? 0;
   return { x: towards('right', 'across', 'along') - towards('left'), y: towards('up') - towards('down') };
@@ -104,7 +119,14 @@ export const plot = questionKind(schema, shownSchema, {
   strength: 'patterns',
   show(question) {
     const { axes, given, join } = question;
-    return { ...gridOf(question), axes, given, ...(join && { join }), count: countFor(question), isLine: isLine(question) };
+    return {
+      ...gridOf(question),
+      axes,
+      given,
+      ...(join && { join }),
+      count: countFor(question),
+      isLine: isLine(question),
+    };
   },
   direction: (shown) =>
     `Plot ${countOf(shown.count, 'point')}${shown.isLine ? ' on the line' : ''}. Tap the grid, or use the arrows.`,
@@ -117,15 +139,22 @@ export const plot = questionKind(schema, shownSchema, {
     const points = pointsIn(response.join());
     const given = [...new Set(points.map(pointText))];
     const length = Math.max(given.length, countFor(question));
-    const judged = tallied(Array.from({ length }, (_, place) => key.includes(given[place] ?? '')), 'points right');
-    const isSwapped = points.some(({ x, y }) => !key.includes(pointText({ x, y })) && key.includes(pointText({ x: y, y: x })));
+    const judged = tallied(
+      Array.from({ length }, (_, place) => key.includes(given[place] ?? '')),
+      'points right',
+    );
+    const isSwapped = points.some(
+      ({ x, y }) => !key.includes(pointText({ x, y })) && key.includes(pointText({ x: y, y: x })),
+    );
     const advice = 'The first number says how far across. The second says how far up or down.';
     return isSwapped ? { ...judged, notes: [...(judged.notes ?? []), advice] } : judged;
   },
   answer: (question) => `${isLine(question) ? 'The line through ' : ''}${listOf(rightResponse(question))}`,
   spoken: describeGrid,
   askAloud: (_, soFar) =>
-    soFar.length === 0 ? 'Say how far right or left a point is, and how far up or down.' : 'Where is the next point?',
+    soFar.length === 0
+      ? 'Say how far right or left a point is, and how far up or down.'
+      : 'Where is the next point?',
   hear(shown, said, soFar) {
     const point = pointSaid(said);
     if (!point) return null;
@@ -141,7 +170,8 @@ export const plot = questionKind(schema, shownSchema, {
     return [
       isLine(question)
         ? !isStraight(points) && 'The answer is not a straight line through two crossings of the grid.'
-        : (points.length === 0 || points.length > MOST_POINTS) && `The answer has 1 to ${MOST_POINTS} points.`,
+        : (points.length === 0 || points.length > MOST_POINTS) &&
+          `The answer has 1 to ${MOST_POINTS} points.`,
       all.some((point) => !isOn(gridOf(question), point)) && 'A point is not on a crossing of the grid.',
       hasRepeats(points.map(pointText)) && 'Two points are the same.',
     ];
@@ -150,7 +180,9 @@ export const plot = questionKind(schema, shownSchema, {
   rightResponse,
   wrongResponse(question) {
     const key = rightPoints(question).map(pointText);
-    const others = crossings(gridOf(question)).map(pointText).filter((point) => !key.includes(point));
+    const others = crossings(gridOf(question))
+      .map(pointText)
+      .filter((point) => !key.includes(point));
     return [...others.slice(0, 1), ...rightResponse(question).slice(1)];
   },
 });

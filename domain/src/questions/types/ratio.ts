@@ -21,7 +21,13 @@ const inWords = (terms: Fraction[]) =>
 
 const dividedBy = (terms: Fraction[], divisor: Fraction | number) => terms.map((term) => term.div(divisor));
 const IN_FORM = {
-  simplest: (terms: Fraction[]) => inWords(dividedBy(terms, terms.reduce((a, b) => a.gcd(b)))),
+  simplest: (terms: Fraction[]) =>
+    inWords(
+      dividedBy(
+        terms,
+        terms.reduce((a, b) => a.gcd(b)),
+      ),
+    ),
   '1:n': (terms: Fraction[]) => inWords(dividedBy(terms, terms[0] ?? 1)),
 };
 const ADVICE = { simplest: 'Write it in its simplest form.', '1:n': 'Write it so that it starts with 1.' };

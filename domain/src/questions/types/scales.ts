@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { countOf, listOf } from '../../core/wording';
+import { quotesMaths } from '../../tutors/statedTexts';
 import { withDigits } from '../../voice/numberWords';
 import { spokenValue, withoutLeadIn } from '../../voice/spokenAnswer';
 import { amountSchema, mistakesOf, shownAs, written, type Response, type ShownBase } from '../fields';
@@ -39,7 +40,9 @@ export function describeScale(shown: ShownScale): string[] {
   const numbers = placesOn(scale).flatMap((place) => (place % scale.every ? [] : labelAt(scale, place)));
   return [
     `A ${nameOf(shown)}${unit && ` in ${unit}`}, numbered ${listOf(numbers)}.`,
-    ...(scale.every > 1 ? [`There are ${countOf(scale.every, 'equal step')} from one number to the next.`] : []),
+    ...(scale.every > 1
+      ? [`There are ${countOf(scale.every, 'equal step')} from one number to the next.`]
+      : []),
     ...(pointer === null ? [] : [`The reading is ${placeInWords(scale, pointer)}.`]),
   ];
 }
@@ -72,23 +75,33 @@ function scaleRules<Ask extends Numeric & { read?: boolean }>(
       shown.pointer === null ? `Tap the ${nameOf(shown)}, or use the arrows.` : 'Give a number.',
     missing(shown: ShownScale, response: Response) {
       if (shown.pointer !== null) return oneNumber.missing(shown, response);
-      return oneNumber.missing({ ...shown, prompt: '' }, response) && `Choose a place on the ${nameOf(shown)}.`;
+      return (
+        oneNumber.missing({ ...shown, prompt: '' }, response) && `Choose a place on the ${nameOf(shown)}.`
+      );
     },
     judge: (question: Ask, response: Response) =>
       oneNumber.judge(question.read ? question : { ...question, prompt: '' }, response),
     answer(question: Ask) {
       const [{ scale }, place] = [drawingOf(question), keyPlace(question) ?? 0];
-      const value = scale.fractions ? `${label(question, place)} ${question.unit}`.trim() : oneNumber.answer({ ...question, prompt: '' });
+      const value = scale.fractions
+        ? `${label(question, place)} ${question.unit}`.trim()
+        : oneNumber.answer({ ...question, prompt: '' });
       return place % scale.every === 0 ? value : `${value}, which is ${placeInWords(scale, place)}`;
     },
     spoken: describeScale,
     askAloud: ({ pointer, scale }: ShownScale) =>
-      pointer === null ? `Say where it goes, such as "one mark after ${labelAt(scale, 0)}".` : 'Say the number.',
+      pointer === null
+        ? `Say where it goes, such as "one mark after ${labelAt(scale, 0)}".`
+        : 'Say the number.',
     hear(shown: ShownScale, said: string) {
       if (shown.pointer !== null) return oneNumber.hear(shown, said);
       const place = placeSaid(shown, said);
       if (place !== null) return { response: [labelAt(shown.scale, place)], done: true };
       return oneNumber.hear(shown, said) && { response: [], done: false };
+    },
+    leaks(question: Ask, reply: string) {
+      const place = placeInWords(drawingOf(question).scale, keyPlace(question) ?? 0);
+      return oneNumber.leaks(question, reply) || quotesMaths(withDigits(reply), place, question.prompt);
     },
     faults: (question: Ask) => [
       ...oneNumber.faults(question),
@@ -136,7 +149,10 @@ export const numberLine = questionKind(
   scaleRules<z.infer<typeof lineSchema>>((question) => ({ look: 'line', scale: marksOf(question) })),
 );
 
-const scaleSchema = written('scale', { ...range, read, look: z.enum(INSTRUMENTS).default('dial') }).refine(isEven, UNEVEN);
+const scaleSchema = written('scale', { ...range, read, look: z.enum(INSTRUMENTS).default('dial') }).refine(
+  isEven,
+  UNEVEN,
+);
 export const scale = questionKind(
   scaleSchema,
   shownAs('scale', shownFields),

@@ -18,11 +18,18 @@ const own = {
   whole: z.number().positive().optional(),
 };
 /** The answer is the share to shade: 3/4, 0.3 or 35%. */
-const schema = written('shade', { ...own, answer: amountSchema, mistakes: mistakesOf(amountSchema), unit: unitSchema });
+const schema = written('shade', {
+  ...own,
+  answer: amountSchema,
+  mistakes: mistakesOf(amountSchema),
+  unit: unitSchema,
+});
 type Ask = z.infer<typeof schema>;
 
 /** The response has a digit for each part: 1 where it is shaded. */
-export const shading = (shaded: number, parts: number): Response => ['1'.repeat(Math.max(0, shaded)).padEnd(parts, '0')];
+export const shading = (shaded: number, parts: number): Response => [
+  '1'.repeat(Math.max(0, shaded)).padEnd(parts, '0'),
+];
 export const cellsOf = ([digits = '']: Response) => [...digits].map((digit) => digit === '1');
 
 const partsOf = ({ parts, answer }: Ask) => parts ?? Math.min(100, Number(asFraction(answer).d));
@@ -36,7 +43,9 @@ export const shade = questionKind(schema, shownAs('shade', own), {
   judge({ answer, mistakes, parts }, response) {
     const cells = cellsOf(response);
     const share = cells.filter(Boolean).length / (parts ?? cells.length);
-    return isNear(share, answer) ? { share: 1 } : slipped(mistakes.filter(({ value }) => isNear(share, value)));
+    return isNear(share, answer)
+      ? { share: 1 }
+      : slipped(mistakes.filter(({ value }) => isNear(share, value)));
   },
   answer: (question) => `${countFor(question)} of ${countOf(partsOf(question), 'equal part')}`,
   spoken: ({ parts, whole, unit }) => [
@@ -49,14 +58,17 @@ export const shade = questionKind(schema, shownAs('shade', own), {
     const count = spokenValue(said, 'equal parts boxes squares') ?? 0;
     const parts = shown.parts ?? soFar[0]?.length;
     if (!Number.isInteger(count) || count < 1 || count > (parts ?? MOST_SPLITS)) return null;
-    return parts ? { response: shading(count, parts), done: true } : { response: shading(0, count), done: false };
+    return parts
+      ? { response: shading(count, parts), done: true }
+      : { response: shading(0, count), done: false };
   },
   leaks: (question, reply) => statesNumber(reply, { ...question, answer: countFor(question), tolerance: 0 }),
   faults: (question) => [
     (question.answer <= 0 || question.answer > 1) && 'The answer is a share of the whole, such as 3/4.',
     !isWhole(question.answer * partsOf(question)) && 'The answer is not a whole number of parts.',
     !question.parts && partsOf(question) > MOST_SPLITS && `A bar splits into at most ${MOST_SPLITS} parts.`,
-    question.mistakes.some(({ value }) => isNear(value, question.answer)) && 'A listed mistake counts as right.',
+    question.mistakes.some(({ value }) => isNear(value, question.answer)) &&
+      'A listed mistake counts as right.',
   ],
   keyIs: ({ answer }, value) => isNear(answer, value),
   luck: ({ parts }) => (parts ? 1 / parts : 0),

@@ -36,10 +36,19 @@ export const sort = questionKind(schema, shownAs('sort', {}), {
     lefts.every((item) => groupOf(item, choices, response)) ? null : 'Put every item in a group.',
   judge(question, response) {
     // An item that is in several groups at once is in none.
-    const homesOf = (item: string) => Object.keys(question.groups).filter((group) => response.includes(placing(item, group)));
-    return tallied(pairsOf(question).map(({ left, right }) => homesOf(left).join('\n') === right), 'in the right group');
+    const homesOf = (item: string) =>
+      Object.keys(question.groups).filter((group) => response.includes(placing(item, group)));
+    return tallied(
+      pairsOf(question).map(({ left, right }) => homesOf(left).join('\n') === right),
+      'in the right group',
+    );
   },
-  answer: ({ groups }) => bulleted(Object.entries(groups).map(([name, items]) => `**${name}:** ${items.join('; ')}`).sort()),
+  answer: ({ groups }) =>
+    bulleted(
+      Object.entries(groups)
+        .map(([name, items]) => `**${name}:** ${items.join('; ')}`)
+        .sort(),
+    ),
   spoken: ({ lefts }) => ['The items are:', ...lefts, 'The groups are:'],
   askAloud: ({ lefts }, soFar) => `Which group does this go in?\n${lefts[soFar.length]}`,
   hear({ lefts, choices }, said, soFar) {
@@ -52,5 +61,6 @@ export const sort = questionKind(schema, shownAs('sort', {}), {
   faults: ({ groups }) => [hasRepeats(Object.values(groups).flat()) && 'Two items are the same.'],
   luck: (question) => Object.keys(question.groups).length ** -pairsOf(question).length,
   rightResponse: (question) => pairsOf(question).map(({ left, right }) => placing(left, right)),
-  wrongResponse: (question) => pairsOf(question).map(({ left }, _, [first]) => placing(left, first?.right ?? '')),
+  wrongResponse: (question) =>
+    pairsOf(question).map(({ left }, _, [first]) => placing(left, first?.right ?? '')),
 });

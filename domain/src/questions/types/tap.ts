@@ -18,7 +18,11 @@ const schema = written('tap', {
   /** How many of them are enough, if not all. */
   pick: z.number().int().min(1).optional(),
 });
-const shownSchema = shownAs('tap', { pieces: z.array(z.string()), by: z.enum(['word', 'sentence']), count: z.number().int() });
+const shownSchema = shownAs('tap', {
+  pieces: z.array(z.string()),
+  by: z.enum(['word', 'sentence']),
+  count: z.number().int(),
+});
 type Ask = z.infer<typeof schema>;
 
 const unbracketed = (text: string) => text.replace(/[[\]]/g, '');
@@ -28,23 +32,33 @@ function read({ text, pick }: Ask) {
   const { inside } = splitAtBrackets(text);
   const sentences = sentencesOf(unbracketed(text));
   const by = inside.every((target) => sentences.includes(target)) ? ('sentence' as const) : ('word' as const);
-  const words = text.replace(/\[[^\]]*\]/g, (target) => target.replace(/\s+/g, '] [')).trim().split(/\s+/);
+  const words = text
+    .replace(/\[[^\]]*\]/g, (target) => target.replace(/\s+/g, '] ['))
+    .trim()
+    .split(/\s+/);
   const pieces = by === 'sentence' ? sentences : words.map(unbracketed);
-  const isKey = pieces.map((piece, place) => (by === 'sentence' ? inside.includes(piece) : !!words[place]?.includes('[')));
+  const isKey = pieces.map((piece, place) =>
+    by === 'sentence' ? inside.includes(piece) : !!words[place]?.includes('['),
+  );
   const placesWhere = (wanted: boolean) => isKey.flatMap((is, place) => (is === wanted ? String(place) : []));
   const key = placesWhere(true);
-  const textsAt = (places: string[]) => places.map((place) => pieces[Number(place)] ?? '').map((piece) => (by === 'word' ? bare(piece) : piece));
+  const textsAt = (places: string[]) =>
+    places.map((place) => pieces[Number(place)] ?? '').map((piece) => (by === 'word' ? bare(piece) : piece));
   return { by, pieces, key, others: placesWhere(false), count: pick ?? key.length, textsAt };
 }
 
 /** A word that is there twice needs "first" or "second". One that no recogniser would write is named by its neighbour. */
 function wordSaid(said: string, pieces: string[]): number[] {
   const placesOf = (word: string) =>
-    pieces.flatMap((piece, place) => (bare(piece).toLowerCase() === bare(withLettersJoined(word)) ? place : []));
+    pieces.flatMap((piece, place) =>
+      bare(piece).toLowerCase() === bare(withLettersJoined(word)) ? place : [],
+    );
   const [, way, ordinal, word = ''] =
     /^(?:(?:the )?word (after|before) )?(?:(?:the )?(first|second|third|fourth) )?(.+)$/.exec(said) ?? [];
   const places = placesOf(word).filter((_, turn) => !ordinal || ORDINALS[turn] === ordinal);
-  return places.map((place) => place + (way ? (way === 'after' ? 1 : -1) : 0)).filter((place) => place in pieces);
+  return places
+    .map((place) => place + (way ? (way === 'after' ? 1 : -1) : 0))
+    .filter((place) => place in pieces);
 }
 
 /** The response is the place of each word or sentence that was tapped. */
@@ -56,7 +70,9 @@ export const tap = questionKind(schema, shownSchema, {
   },
   direction: ({ by, count }) => `Choose ${countOf(count, by)}.`,
   missing: ({ by, count, pieces }, response) =>
-    pieces.filter((_, place) => response.includes(String(place))).length === count ? null : `Choose ${countOf(count, by)}.`,
+    pieces.filter((_, place) => response.includes(String(place))).length === count
+      ? null
+      : `Choose ${countOf(count, by)}.`,
   judge(question, response) {
     const { key, count } = read(question);
     return judgeFinds(key, response, count);
@@ -77,7 +93,9 @@ export const tap = questionKind(schema, shownSchema, {
     const places =
       by === 'word'
         ? wordSaid(withoutLeadIn(said), pieces)
-        : spokenChoices(said.replace(/\bsentences?\b/gi, 'number'), pieces).map((piece) => pieces.indexOf(piece));
+        : spokenChoices(said.replace(/\bsentences?\b/gi, 'number'), pieces).map((piece) =>
+            pieces.indexOf(piece),
+          );
     if (by === 'word' && places.length > 1) return { response: soFar, done: false };
     return withPicksSaid(soFar, places.map(String), count);
   },
@@ -85,7 +103,9 @@ export const tap = questionKind(schema, shownSchema, {
     const { by, key, others, textsAt } = read(question);
     if (by === 'sentence') return singlesOut(reply, textsAt(key), textsAt(others), question.prompt);
     // Any hint may use a small word such as "was", so one counts only where it is picked out.
-    const named = (reply.match(/(?<=["“‘*]|\s')[\p{L}'’]+|[\p{L}'’]{6,}/gu) ?? []).map((word) => bare(word).toLowerCase());
+    const named = (reply.match(/(?<=["“‘*]|\s')[\p{L}'’]+|[\p{L}'’]{6,}/gu) ?? []).map((word) =>
+      bare(word).toLowerCase(),
+    );
     return textsAt(key).filter((word) => named.includes(word.toLowerCase())).length > key.length / 2;
   },
   faults(question) {

@@ -17,7 +17,7 @@ const ADVICE = {
   mixed: 'Write it in hours and minutes.',
 };
 
-const isLength = ({ answer }: Ask) => readTime(answer) === null;
+const isLength = ({ answer }: Ask) => readTime(answer) === null && /[hm]/.test(answer);
 const readerFor = (length: boolean) => (length ? readDuration : readTime);
 const write = ({ minutes, form }: Time, question: Ask) =>
   isLength(question) ? durationOf(minutes) : timeInWords({ minutes, form: question.form ?? form });
@@ -36,13 +36,18 @@ export const time = questionKind(schema, shownAs('time', { isLength: z.boolean()
   direction: (shown) => (shown.isLength ? 'Give a length of time.' : 'Give a time.'),
   missing(shown, [given = '']) {
     if (readerFor(shown.isLength)(given)) return null;
-    return shown.isLength ? 'Type hours and minutes, such as 1 h 5 min.' : 'Type a time, such as 16:05 or 4:05 pm.';
+    return shown.isLength
+      ? 'Type hours and minutes, such as 1 h 5 min.'
+      : 'Type a time, such as 16:05 or 4:05 pm.';
   },
   judge(question, response) {
     const [given, key] = [readTime(response[0] ?? ''), readTime(question.answer)];
-    if (!given || !key || Math.abs(given.minutes - key.minutes) !== HALF_DAY) return typed.judge(question, response);
+    if (!given || !key || Math.abs(given.minutes - key.minutes) !== HALF_DAY)
+      return typed.judge(question, response);
     const judged = typed.judge(question, response);
-    return judged.notes?.length ? judged : { share: 1 / 2, notes: ['Check whether it is before or after midday.'] };
+    return judged.notes?.length
+      ? judged
+      : { share: 1 / 2, notes: ['Check whether it is before or after midday.'] };
   },
   askAloud: (shown) => (shown.isLength ? 'Say the hours and minutes.' : 'Say the time.'),
   hear(shown, said) {

@@ -47,7 +47,9 @@ export function MathsKeypad({ signs, onKey, onDelete }: MathsKeypadProps) {
       />
     );
   const [first, second, third, fourth] = signs;
-  const remove = <PadKey key="delete" label="Backspace" face={{ icon: 'backspace-outline' }} onPress={onDelete} />;
+  const remove = (
+    <PadKey key="delete" label="Backspace" face={{ icon: 'backspace-outline' }} onPress={onDelete} />
+  );
   const rows = [
     { digits: '789', side: [keyFor(fourth), remove] },
     { digits: '456', side: [keyFor(second), keyFor(third)] },

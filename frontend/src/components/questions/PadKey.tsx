@@ -34,7 +34,9 @@ export function PadKey({ face, hue = 'neutral', ...control }: PadKeyProps) {
           {face}
         </Text>
       ) : (
-        <View style={{ transform: [{ rotate: `${face.turn ?? 0}deg` }] }}><Icon name={face.icon} size={24} tone={hue} /></View>
+        <View style={{ transform: [{ rotate: `${face.turn ?? 0}deg` }] }}>
+          <Icon name={face.icon} size={24} tone={hue} />
+        </View>
       )}
     </Touchable>
   );

@@ -20,7 +20,16 @@ interface TileProps {
 }
 
 /** A word or a short phrase that can be picked. */
-export function Tile({ text, label = text, role = 'button', chosen = false, verdict, locked, style, onPress }: TileProps) {
+export function Tile({
+  text,
+  label = text,
+  role = 'button',
+  chosen = false,
+  verdict,
+  locked,
+  style,
+  onPress,
+}: TileProps) {
   const { colours } = useTheme();
   const { ink, tint } = useInk(verdict);
   return (

@@ -15,7 +15,11 @@ export const verdictIf = (right: boolean | undefined): Verdict | undefined =>
   right === undefined ? undefined : right ? 'right' : 'wrong';
 
 /** For one of several things that can be picked. */
-export function verdictOn(pick: string, response: Response, marking: AnswerProps['marking']): Verdict | undefined {
+export function verdictOn(
+  pick: string,
+  response: Response,
+  marking: AnswerProps['marking'],
+): Verdict | undefined {
   if (!marking) return undefined;
   if (response.includes(pick)) return verdictIf(marking.right || marking.key.includes(pick));
   return !marking.right && marking.key.includes(pick) ? 'missed' : undefined;

@@ -27,7 +27,8 @@ export function around(centre: Spot, distance: number, degrees: number): Spot {
 }
 
 /** From −180 to 180. */
-export const degreesTo = (centre: Spot, { x, y }: Spot) => (Math.atan2(x - centre.x, centre.y - y) * 180) / Math.PI;
+export const degreesTo = (centre: Spot, { x, y }: Spot) =>
+  (Math.atan2(x - centre.x, centre.y - y) * 180) / Math.PI;
 
 export const between = (from: Spot, to: Spot) => ({ x1: from.x, y1: from.y, x2: to.x, y2: to.y });
 
@@ -56,7 +57,8 @@ export function Board({ width, height, onLayout, label, onPick, slides, children
     across: Math.abs(nativeEvent.pageX - start.current.x),
     down: Math.abs(nativeEvent.pageY - start.current.y),
   });
-  const pick = ({ nativeEvent }: GestureResponderEvent) => onPick?.({ x: nativeEvent.locationX, y: nativeEvent.locationY });
+  const pick = ({ nativeEvent }: GestureResponderEvent) =>
+    onPick?.({ x: nativeEvent.locationX, y: nativeEvent.locationY });
   const touches: ViewProps = {
     onStartShouldSetResponder: () => !!onPick,
     onResponderGrant({ nativeEvent }) {

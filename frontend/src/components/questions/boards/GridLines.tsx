@@ -8,7 +8,9 @@ import { between, type Spot } from './Board';
 
 /** The room that an upright axis needs for its numbers. */
 export const gutterFor = (axis: Graduation, size: number) =>
-  Math.max(...placesOn(axis).map((place) => (place % axis.every ? 0 : textWidth(labelAt(axis, place), size)))) + 12;
+  Math.max(
+    ...placesOn(axis).map((place) => (place % axis.every ? 0 : textWidth(labelAt(axis, place), size))),
+  ) + 12;
 
 interface GridLinesProps {
   axis: Graduation;
@@ -22,7 +24,10 @@ export function GridLines({ axis, ends, size }: GridLinesProps) {
   return placesOn(axis).map((place) => {
     const [from, to] = ends(place);
     const [isAxis, isNumbered] = [valueAt(axis, place) === 0, place % axis.every === 0];
-    const label = from.y === to.y ? { x: from.x - 8, y: from.y, anchor: 'end' as const } : { x: from.x, y: from.y + size };
+    const label =
+      from.y === to.y
+        ? { x: from.x - 8, y: from.y, anchor: 'end' as const }
+        : { x: from.x, y: from.y + size };
     return (
       <Fragment key={place}>
         <Line

@@ -74,9 +74,19 @@ function ruler(room: Room): Instrument {
     height: 108,
     body: <Rect x={0} y={50} width={room.width} height={54} rx={8} fill={room.colours.raised} />,
     level: (share, ink) => (
-      <Rect x={start} y={16} width={scale.at(share, 0).x - start} height={26} rx={3} fill={ink} opacity={0.5} />
+      <Rect
+        x={start}
+        y={16}
+        width={scale.at(share, 0).x - start}
+        height={26}
+        rx={3}
+        fill={ink}
+        opacity={0.5}
+      />
     ),
-    pointer: (share, ink) => <Line {...between(scale.at(share, -38), scale.at(share, 14))} {...stroke(ink, 3)} />,
+    pointer: (share, ink) => (
+      <Line {...between(scale.at(share, -38), scale.at(share, 14))} {...stroke(ink, 3)} />
+    ),
   };
 }
 
@@ -99,7 +109,9 @@ function jug(room: Room): Instrument {
       const { y } = scale.at(share, 0);
       return <Rect x={left} y={y} width={right - left} height={232 - y} fill={ink} opacity={0.4} />;
     },
-    pointer: (share, ink) => <Line {...between(scale.at(share, 0), scale.at(share, right - left))} {...stroke(ink, 3)} />,
+    pointer: (share, ink) => (
+      <Line {...between(scale.at(share, 0), scale.at(share, right - left))} {...stroke(ink, 3)} />
+    ),
   };
 }
 
@@ -124,7 +136,9 @@ function thermometer(room: Room): Instrument {
         </>
       );
     },
-    pointer: (share, ink) => <Line {...between(scale.at(share, -30), scale.at(share, 14))} {...stroke(ink, 3)} />,
+    pointer: (share, ink) => (
+      <Line {...between(scale.at(share, -30), scale.at(share, 14))} {...stroke(ink, 3)} />
+    ),
   };
 }
 
@@ -140,7 +154,9 @@ function dial({ width, labelWidth, colours }: Room): Instrument {
     shareAt: (spot) => degreesTo(centre, spot) / SWEEP + 1 / 2,
     labelInset: 22 + Math.max(8, labelWidth / 2),
     grows: 'right',
-    body: <Circle cx={centre.x} cy={centre.y} r={size - 4} {...stroke(colours.raised, 8)} fill={colours.page} />,
+    body: (
+      <Circle cx={centre.x} cy={centre.y} r={size - 4} {...stroke(colours.raised, 8)} fill={colours.page} />
+    ),
     pointer: (share, ink) => (
       <>
         <Line {...between(centre, at(share, 2))} {...stroke(ink, 3.5)} />
@@ -168,7 +184,13 @@ function protractor({ width, colours }: Room): Instrument {
     body: (
       <>
         <Path d={wedge(1, 0)} fill={colours.hues.blue.tint} />
-        <Rect x={centre.x - size} y={centre.y - 1} width={size * 2} height={15} fill={colours.hues.blue.tint} />
+        <Rect
+          x={centre.x - size}
+          y={centre.y - 1}
+          width={size * 2}
+          height={15}
+          fill={colours.hues.blue.tint}
+        />
         <Line {...between(centre, at(0, -18))} {...stroke(colours.text, 3)} />
       </>
     ),
@@ -183,5 +205,10 @@ function protractor({ width, colours }: Room): Instrument {
 }
 
 export const INSTRUMENTS: Record<ShownScale['look'], (room: Room) => Instrument> = {
-  line, ruler, jug, thermometer, dial, protractor,
+  line,
+  ruler,
+  jug,
+  thermometer,
+  dial,
+  protractor,
 };

@@ -34,8 +34,8 @@ export function ClockAnswer(props: AnswerProps<ShownOf<'clock'>>) {
   const minutes = question.hands ?? readFace(response[0]) ?? 0;
   const numbers = { short: Math.floor(minutes / 60), long: (minutes % 60) / CLOCK_STEP };
   function pointTo(number: number) {
-    const { short, long } = { ...numbers, [hand]: (number + 12) % 12 };
-    onChange([faceTime(short * 60 + long * CLOCK_STEP)]);
+    const moved = { ...numbers, [hand]: (number + 12) % 12 };
+    onChange([faceTime(moved.short * 60 + moved.long * CLOCK_STEP)]);
   }
   // The short hand is already part of the way to the next number, by as much as the long hand says.
   const numberAt = (degrees: number) => Math.round(degrees / 30 - (hand === 'short' ? numbers.long / 24 : 0));
@@ -58,11 +58,21 @@ export function ClockAnswer(props: AnswerProps<ShownOf<'clock'>>) {
           slides
           onPick={isOpen ? (spot) => pointTo(numberAt(degreesTo(centre, spot))) : undefined}
         >
-          <Circle cx={size} cy={size} r={size - 4} fill={colours.page} stroke={colours.raised} strokeWidth={8} />
+          <Circle
+            cx={size}
+            cy={size}
+            r={size - 4}
+            fill={colours.page}
+            stroke={colours.raised}
+            strokeWidth={8}
+          />
           {MINUTES.map((minute) => (
             <Line
               key={minute}
-              {...between(around(centre, size - 11, minute * 6), around(centre, size - (minute % 5 ? 16 : 20), minute * 6))}
+              {...between(
+                around(centre, size - 11, minute * 6),
+                around(centre, size - (minute % 5 ? 16 : 20), minute * 6),
+              )}
               stroke={minute % 5 ? colours.edge : colours.text}
               strokeWidth={minute % 5 ? 1.25 : 2}
             />
@@ -80,8 +90,16 @@ export function ClockAnswer(props: AnswerProps<ShownOf<'clock'>>) {
             <Segmented label="The hand to move" options={HANDS} value={hand} onChange={setHand} />
             <Arrows
               arrows={[
-                { label: 'Turn the hand back', icon: 'arrow-undo', onPress: () => pointTo(numbers[hand] - 1) },
-                { label: 'Turn the hand forward', icon: 'arrow-redo', onPress: () => pointTo(numbers[hand] + 1) },
+                {
+                  label: 'Turn the hand back',
+                  icon: 'arrow-undo',
+                  onPress: () => pointTo(numbers[hand] - 1),
+                },
+                {
+                  label: 'Turn the hand forward',
+                  icon: 'arrow-redo',
+                  onPress: () => pointTo(numbers[hand] + 1),
+                },
               ]}
             />
           </>

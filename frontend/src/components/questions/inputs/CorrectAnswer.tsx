@@ -9,7 +9,12 @@ import type { AnswerProps } from '../answerProps';
 import { VerdictIcon, verdictIf } from '../verdicts';
 
 /** The box starts with the faulty sentence. The keyboard's own corrections are off, as they would do the work. */
-export function CorrectAnswer({ question: { text }, response: [typed = text], onChange, marking }: AnswerProps<ShownOf<'correct'>>) {
+export function CorrectAnswer({
+  question: { text },
+  response: [typed = text],
+  onChange,
+  marking,
+}: AnswerProps<ShownOf<'correct'>>) {
   const lettersPerLine = useTheme().cramped ? 12 : 32;
   return (
     <Stack gap="sm">
@@ -33,7 +38,9 @@ export function CorrectAnswer({ question: { text }, response: [typed = text], on
           )
         }
       />
-      {!marking && typed !== text && <Button kind="quiet" icon="refresh" label="Undo my changes" onPress={() => onChange([])} />}
+      {!marking && typed !== text && (
+        <Button kind="quiet" icon="refresh" label="Undo my changes" onPress={() => onChange([])} />
+      )}
     </Stack>
   );
 }

@@ -13,18 +13,26 @@ import { Tile } from '../Tile';
 import { verdictIf } from '../verdicts';
 
 /** One gap is open at a time, with its choices or its box under the text. */
-export function GapsAnswer({ question: { pieces, gaps }, response, onChange, marking, onSubmit }: AnswerProps<ShownOf<'gaps'>>) {
+export function GapsAnswer({
+  question: { pieces, gaps },
+  response,
+  onChange,
+  marking,
+  onSubmit,
+}: AnswerProps<ShownOf<'gaps'>>) {
   const { colours } = useTheme();
   const fillings = gaps.map((_, place) => response[place] ?? '');
   const [open, setOpen] = useState(Math.max(0, fillings.indexOf('')));
   const choices = gaps[open]?.choices ?? [];
   const next = fillings.findIndex((filling, place) => !filling && place !== open);
-  const fill = (text: string) => onChange(fillings.map((filling, place) => (place === open ? text : filling)));
+  const fill = (text: string) =>
+    onChange(fillings.map((filling, place) => (place === open ? text : filling)));
 
   function gapAt(place: number) {
     const filling = fillings[place] ?? '';
     const key = marking?.key[place] ?? '';
-    const isRight = marking && (marking.right || (gaps[place]?.choices.length ? filling === key : fits(filling, key)));
+    const isRight =
+      marking && (marking.right || (gaps[place]?.choices.length ? filling === key : fits(filling, key)));
     const isOpen = !marking && place === open;
     return (
       <Tile
@@ -34,7 +42,10 @@ export function GapsAnswer({ question: { pieces, gaps }, response, onChange, mar
         verdict={verdictIf(isRight)}
         locked={!!marking}
         onPress={() => setOpen(place)}
-        style={{ ...(!filling && { minWidth: 72, borderStyle: 'dashed' }), ...(!marking && !isOpen && { borderColor: colours.edge }) }}
+        style={{
+          ...(!filling && { minWidth: 72, borderStyle: 'dashed' }),
+          ...(!marking && !isOpen && { borderColor: colours.edge }),
+        }}
       />
     );
   }
@@ -43,7 +54,12 @@ export function GapsAnswer({ question: { pieces, gaps }, response, onChange, mar
     <Stack>
       <Card>
         {/* A screen reader hears the text once, whole, and not a word at a time. */}
-        <View accessible role="img" aria-label={withGapsNamed(pieces)} style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }} />
+        <View
+          accessible
+          role="img"
+          aria-label={withGapsNamed(pieces)}
+          style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
+        />
         <Row wrap style={{ columnGap: 5, rowGap: 6 }}>
           {pieces.map((piece, place) => (
             <Fragment key={place}>

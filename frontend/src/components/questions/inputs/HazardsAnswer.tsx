@@ -40,8 +40,20 @@ export function HazardsAnswer({ question, response, onChange, marking }: AnswerP
         }}
       >
         {isRinged && (
-          <View style={{ position: 'absolute', top: 2, right: 2, borderRadius: radius.round, backgroundColor: colours.card }}>
-            {verdict ? <VerdictIcon verdict={verdict} /> : <Icon name="alert-circle" size={24} tone="accent" />}
+          <View
+            style={{
+              position: 'absolute',
+              top: 2,
+              right: 2,
+              borderRadius: radius.round,
+              backgroundColor: colours.card,
+            }}
+          >
+            {verdict ? (
+              <VerdictIcon verdict={verdict} />
+            ) : (
+              <Icon name="alert-circle" size={24} tone="accent" />
+            )}
           </View>
         )}
       </Touchable>

@@ -18,7 +18,13 @@ import { hueOf, verdictIf } from '../verdicts';
 import { SINGLE_INPUTS, type AnswerInput } from './singleInputs';
 
 /** All the parts are on one page. Only the box in use has its keypad, and the source can be opened from any part. */
-export function PartsAnswer({ question, response, onChange, marking, onSubmit }: AnswerProps<ShownOf<'parts'>>) {
+export function PartsAnswer({
+  question,
+  response,
+  onChange,
+  marking,
+  onSubmit,
+}: AnswerProps<ShownOf<'parts'>>) {
   const { text, diagram, parts } = question;
   const { colours } = useTheme();
   const [inUse, setInUse] = useState(0);
@@ -38,13 +44,21 @@ export function PartsAnswer({ question, response, onChange, marking, onSubmit }:
         const worth = countOf(part.marks ?? 1, 'mark');
         const [name, direction] = [`Part ${partName(place)}`, directionFor(part)];
         return (
-          <Stack key={place} gap="sm" role="group" aria-label={name} style={{ paddingTop: space.md, borderTopWidth: 1, borderColor: colours.divider }}>
+          <Stack
+            key={place}
+            gap="sm"
+            role="group"
+            aria-label={name}
+            style={{ paddingTop: space.md, borderTopWidth: 1, borderColor: colours.divider }}
+          >
             <Row gap="sm" wrap>
               <Tag label={name} hue={hueOf(verdictIf(marked?.right))} />
               <Text variant="small" tone="quiet" style={{ flexGrow: 1 }}>
                 {factLine(part.method && 'Working', marked ? `${marked.marks} of ${worth}` : worth)}
               </Text>
-              {!!source && place > 0 && <Chip icon="reader-outline" label="Look again" onPress={() => setRereading(true)} />}
+              {!!source && place > 0 && (
+                <Chip icon="reader-outline" label="Look again" onPress={() => setRereading(true)} />
+              )}
             </Row>
             <Markdown text={part.prompt} variant="strong" />
             {part.diagram && (

@@ -1,7 +1,13 @@
 import { clamp } from '@stepwell/domain/core/numbers';
 import { valueAt, type Graduation } from '@stepwell/domain/questions/maths/graduation';
 import type { ShownOf } from '@stepwell/domain/questions/shown';
-import { describeGrid, pointInWords, pointsIn, pointText, type Point } from '@stepwell/domain/questions/types/plot';
+import {
+  describeGrid,
+  pointInWords,
+  pointsIn,
+  pointText,
+  type Point,
+} from '@stepwell/domain/questions/types/plot';
 import { useId, useState } from 'react';
 import { Circle, ClipPath, Defs, G, Line, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../../theme/useTheme';
@@ -47,7 +53,10 @@ export function PlotAnswer({ question, response, onChange, marking }: AnswerProp
   }
   /** A tap chooses the point that is there, or else adds the next one, or else moves the chosen one. */
   function pick(spot: Spot) {
-    const text = snapped({ x: scale([left, right], endsOf(x))(spot.x), y: scale([bottom, top], endsOf(y))(spot.y) });
+    const text = snapped({
+      x: scale([left, right], endsOf(x))(spot.x),
+      y: scale([bottom, top], endsOf(y))(spot.y),
+    });
     put([slots.indexOf(text), slots.indexOf('')].find((slot) => slot >= 0) ?? active, text);
   }
   const nudge = (across: number, up: number) => () =>
@@ -66,7 +75,9 @@ export function PlotAnswer({ question, response, onChange, marking }: AnswerProp
     const spots = (join === 'line' ? all.sort((one, other) => one.x - other.x) : all).map(spotOf);
     const isClosed = join === 'shape' && own.length === count;
     const path = `M${spots.map((spot) => `${spot.x} ${spot.y}`).join('L')}${isClosed ? 'Z' : ''}`;
-    return <Path d={path} stroke={stroke} strokeWidth={3} fill={isClosed ? stroke : 'none'} fillOpacity={0.15} />;
+    return (
+      <Path d={path} stroke={stroke} strokeWidth={3} fill={isClosed ? stroke : 'none'} fillOpacity={0.15} />
+    );
   }
   const missed = verdict === 'wrong' ? (marking?.key ?? []) : [];
   const good = colours.hues.good.ink;
@@ -74,14 +85,33 @@ export function PlotAnswer({ question, response, onChange, marking }: AnswerProp
 
   return (
     <Card>
-      <Board {...board} height={bottom + size * 3} label={describeGrid(question).join(' ')} onPick={marking ? undefined : pick}>
+      <Board
+        {...board}
+        height={bottom + size * 3}
+        label={describeGrid(question).join(' ')}
+        onPick={marking ? undefined : pick}
+      >
         <Defs>
           <ClipPath id={clip}>
             <Rect x={left - 2} y={top - 2} width={right - left + 4} height={bottom - top + 4} />
           </ClipPath>
         </Defs>
-        <GridLines axis={x} size={size} ends={(place) => [{ x: toX(valueAt(x, place)), y: bottom }, { x: toX(valueAt(x, place)), y: top }]} />
-        <GridLines axis={y} size={size} ends={(place) => [{ x: left, y: toY(valueAt(y, place)) }, { x: right, y: toY(valueAt(y, place)) }]} />
+        <GridLines
+          axis={x}
+          size={size}
+          ends={(place) => [
+            { x: toX(valueAt(x, place)), y: bottom },
+            { x: toX(valueAt(x, place)), y: top },
+          ]}
+        />
+        <GridLines
+          axis={y}
+          size={size}
+          ends={(place) => [
+            { x: left, y: toY(valueAt(y, place)) },
+            { x: right, y: toY(valueAt(y, place)) },
+          ]}
+        />
         <Label x={(left + right) / 2} y={bottom + size * 2.3} text={axes[0] ?? ''} size={size} />
         <Label x={0} y={size / 2} anchor="start" text={axes[1] ?? ''} size={size} />
         <G clipPath={`url(#${clip})`}>
@@ -92,18 +122,37 @@ export function PlotAnswer({ question, response, onChange, marking }: AnswerProp
           <Handle key={place} at={spotOf(point)} ink={colours.text} glows={false} />
         ))}
         {pointsIn(missed.join()).map((point, place) => (
-          <Circle key={place} cx={toX(point.x)} cy={toY(point.y)} r={10} stroke={good} strokeWidth={3} fill="none" />
+          <Circle
+            key={place}
+            cx={toX(point.x)}
+            cy={toY(point.y)}
+            r={10}
+            stroke={good}
+            strokeWidth={3}
+            fill="none"
+          />
         ))}
         {slots.flatMap((text, place) =>
           pointsIn(text).map((point) => (
-            <Handle key={place} at={spotOf(point)} ink={missed.includes(text) ? good : ink} glows={!marking && place === active} />
+            <Handle
+              key={place}
+              at={spotOf(point)}
+              ink={missed.includes(text) ? good : ink}
+              glows={!marking && place === active}
+            />
           )),
         )}
       </Board>
       {!marking && count > 1 && (
         <Row gap="sm" wrap justify="center" role="radiogroup" aria-label="The point to move">
           {slots.map((_, place) => (
-            <Chip key={place} role="radio" label={`Point ${place + 1}`} selected={place === active} onPress={() => setActive(place)} />
+            <Chip
+              key={place}
+              role="radio"
+              label={`Point ${place + 1}`}
+              selected={place === active}
+              onPress={() => setActive(place)}
+            />
           ))}
         </Row>
       )}
@@ -117,7 +166,10 @@ export function PlotAnswer({ question, response, onChange, marking }: AnswerProp
           ]}
         />
       )}
-      <Readout text={marking ? `You plotted ${slots.filter(Boolean).join(', ') || 'no points'}` : where} verdict={verdict} />
+      <Readout
+        text={marking ? `You plotted ${slots.filter(Boolean).join(', ') || 'no points'}` : where}
+        verdict={verdict}
+      />
     </Card>
   );
 }

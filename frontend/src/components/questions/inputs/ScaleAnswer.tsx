@@ -33,7 +33,10 @@ export function ScaleAnswer(props: AnswerProps<ShownScale>) {
 
   const numbered = placesOn(scale).filter((mark) => mark % every === 0);
   const widest = Math.max(...numbered.map((mark) => textWidth(labelAt(scale, mark), 1)));
-  const size = Math.min(look === 'protractor' ? PROTRACTOR_LABEL : usual, (board.width / Math.max(6, numbered.length) - 4) / widest);
+  const size = Math.min(
+    look === 'protractor' ? PROTRACTOR_LABEL : usual,
+    (board.width / Math.max(6, numbered.length) - 4) / widest,
+  );
   const drawn = INSTRUMENTS[look]({ width: board.width, labelWidth: widest * size, colours });
 
   const placeIn = ([value = '']: string[]) => placeOf(scale, parseNumber(value));
@@ -45,13 +48,22 @@ export function ScaleAnswer(props: AnswerProps<ShownScale>) {
   };
   const from = place ?? 0;
   const arrows: Arrow[] = [
-    { label: 'Down to a numbered mark', icon: 'play-back', onPress: () => moveTo((Math.ceil(from / every) - 1) * every) },
+    {
+      label: 'Down to a numbered mark',
+      icon: 'play-back',
+      onPress: () => moveTo((Math.ceil(from / every) - 1) * every),
+    },
     { label: 'Down one mark', icon: 'caret-back', onPress: () => moveTo(from - 1) },
     { label: 'Up one mark', icon: 'caret-forward', onPress: () => moveTo(from + 1) },
-    { label: 'Up to a numbered mark', icon: 'play-forward', onPress: () => moveTo((Math.floor(from / every) + 1) * every) },
+    {
+      label: 'Up to a numbered mark',
+      icon: 'play-forward',
+      onPress: () => moveTo((Math.floor(from / every) + 1) * every),
+    },
   ];
   // The protractor's end numbers sit just above its base line.
-  const labelShare = (mark: number) => (drawn.backwardsInset ? clamp(mark / last, 0.045, 0.955) : mark / last);
+  const labelShare = (mark: number) =>
+    drawn.backwardsInset ? clamp(mark / last, 0.045, 0.955) : mark / last;
 
   return (
     <Stack>
@@ -77,16 +89,37 @@ export function ScaleAnswer(props: AnswerProps<ShownScale>) {
           {place !== null && drawn.pointer(place / last, ink)}
           {numbered.map((mark) => (
             <Fragment key={mark}>
-              <Label {...drawn.at(labelShare(mark), drawn.labelInset)} text={labelAt(scale, mark)} size={size} />
+              <Label
+                {...drawn.at(labelShare(mark), drawn.labelInset)}
+                text={labelAt(scale, mark)}
+                size={size}
+              />
               {!!drawn.backwardsInset && (
-                <Label {...drawn.at(labelShare(mark), drawn.backwardsInset)} text={labelAt(scale, last - mark)} size={size} tone="blue" />
+                <Label
+                  {...drawn.at(labelShare(mark), drawn.backwardsInset)}
+                  text={labelAt(scale, last - mark)}
+                  size={size}
+                  tone="blue"
+                />
               )}
             </Fragment>
           ))}
-          {look !== 'protractor' && <Label x={board.width} y={usual / 2 + 1} anchor="end" text={unit} tone="quiet" />}
+          {look !== 'protractor' && (
+            <Label x={board.width} y={usual / 2 + 1} anchor="end" text={unit} tone="quiet" />
+          )}
         </Board>
-        {isSet && !marking && <Arrows arrows={drawn.grows === 'left' ? [...arrows].reverse() : arrows} turn={TURNS[drawn.grows]} />}
-        {isSet && <Readout text={place === null ? 'Not placed yet' : `Placed ${placeInWords(scale, place)}`} verdict={verdict} />}
+        {isSet && !marking && (
+          <Arrows
+            arrows={drawn.grows === 'left' ? [...arrows].reverse() : arrows}
+            turn={TURNS[drawn.grows]}
+          />
+        )}
+        {isSet && (
+          <Readout
+            text={place === null ? 'Not placed yet' : `Placed ${placeInWords(scale, place)}`}
+            verdict={verdict}
+          />
+        )}
       </Card>
       {!isSet && <NumberAnswer {...props} />}
     </Stack>

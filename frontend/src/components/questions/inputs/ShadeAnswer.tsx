@@ -67,13 +67,16 @@ export function ShadeAnswer({ question, response, onChange, marking }: AnswerPro
   const wide = (board.width + gap) / columns;
   const high = rows === 1 ? 84 : Math.min(wide, 84, 320 / rows);
 
-  const worth = (count: number) => whole && isWhole((whole * 100) / parts) && quantityOf((whole * count) / parts, unit);
+  const worth = (count: number) =>
+    whole && isWhole((whole * 100) / parts) && quantityOf((whole * count) / parts, unit);
   const each = worth(1);
   const size = each && sizeToFit(each, wide - gap, labelSize);
 
-  const flip = (flipped: number) => onChange([cells.map((on, place) => (on === (place === flipped) ? 0 : 1)).join('')]);
+  const flip = (flipped: number) =>
+    onChange([cells.map((on, place) => (on === (place === flipped) ? 0 : 1)).join('')]);
   function pick({ x, y }: Spot) {
-    const place = clamp(Math.floor(y / high), 0, rows - 1) * columns + clamp(Math.floor(x / wide), 0, columns - 1);
+    const place =
+      clamp(Math.floor(y / high), 0, rows - 1) * columns + clamp(Math.floor(x / wide), 0, columns - 1);
     if (parts > MOST_ONE_BY_ONE) onChange(shading(place + 1, parts));
     else flip(place);
   }
@@ -86,8 +89,14 @@ export function ShadeAnswer({ question, response, onChange, marking }: AnswerPro
   return (
     <Card>
       {!question.parts && !marking && (
-        <Counter labels={['Split into fewer parts', 'Split into more parts']} message={countOf(parts, 'part')} onStep={split}>
-          <Text variant="strong" centred>{parts === 1 ? 'One whole' : `${parts} equal parts`}</Text>
+        <Counter
+          labels={['Split into fewer parts', 'Split into more parts']}
+          message={countOf(parts, 'part')}
+          onStep={split}
+        >
+          <Text variant="strong" centred>
+            {parts === 1 ? 'One whole' : `${parts} equal parts`}
+          </Text>
         </Counter>
       )}
       {!!whole && <Text variant="small" tone="quiet" centred>{`${quantityOf(whole, unit)} in all`}</Text>}
@@ -106,7 +115,13 @@ export function ShadeAnswer({ question, response, onChange, marking }: AnswerPro
                 stroke={on ? colours.hues[hue].ink : colours.edge}
               />
               {!!each && !!size && (
-                <Label x={x + (wide - gap) / 2} y={y + (high - gap) / 2} text={each} size={size} tone={on ? 'page' : 'quiet'} />
+                <Label
+                  x={x + (wide - gap) / 2}
+                  y={y + (high - gap) / 2}
+                  text={each}
+                  size={size}
+                  tone={on ? 'page' : 'quiet'}
+                />
               )}
             </Fragment>
           );
@@ -118,7 +133,11 @@ export function ShadeAnswer({ question, response, onChange, marking }: AnswerPro
         onStep={marking ? undefined : (by) => flip(by > 0 ? cells.indexOf(false) : cells.lastIndexOf(true))}
       >
         <VerdictIcon verdict={verdict} />
-        <MathsText variant="subheading" centred text={shaded > 0 ? `Shaded: ${shaded}/${parts}` : 'None shaded'} />
+        <MathsText
+          variant="subheading"
+          centred
+          text={shaded > 0 ? `Shaded: ${shaded}/${parts}` : 'None shaded'}
+        />
         {shaded > 0 && !!each && <Text variant="subheading" tone={hue}>{`= ${worth(shaded)}`}</Text>}
       </Counter>
     </Card>

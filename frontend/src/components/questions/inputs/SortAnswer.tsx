@@ -18,7 +18,12 @@ import { verdictIf } from '../verdicts';
 const HUES = ['blue', 'pink', 'purple', 'teal'] as const;
 
 /** One item is always chosen, so a tap on a group files it and chooses the next. A filed item can be taken back. */
-export function SortAnswer({ question: { lefts: items, choices: groups }, response, onChange, marking }: AnswerProps) {
+export function SortAnswer({
+  question: { lefts: items, choices: groups },
+  response,
+  onChange,
+  marking,
+}: AnswerProps) {
   const { hues } = useTheme().colours;
   const [picked, setPicked] = useState('');
   const inGroup = (group?: string) => items.filter((item) => groupOf(item, groups, response) === group);
@@ -30,15 +35,32 @@ export function SortAnswer({ question: { lefts: items, choices: groups }, respon
       {waiting.length > 0 && (
         <Row gap="sm" wrap role="radiogroup" aria-label="Items to sort">
           {waiting.map((item) => (
-            <Tile key={item} role="radio" text={item} chosen={!marking && item === current} locked={!!marking} onPress={() => setPicked(item)} />
+            <Tile
+              key={item}
+              role="radio"
+              text={item}
+              chosen={!marking && item === current}
+              locked={!!marking}
+              onPress={() => setPicked(item)}
+            />
           ))}
         </Row>
       )}
-      {!marking && <Readout text={current ? `Where does “${current}” go?` : 'All sorted. Tap an item to take it back.'} />}
+      {!marking && (
+        <Readout
+          text={current ? `Where does “${current}” go?` : 'All sorted. Tap an item to take it back.'}
+        />
+      )}
       {groups.map((group, place) => {
         const hue = HUES[place] ?? 'blue';
         return (
-          <Stack key={group} gap="none" role="group" aria-label={`Group: ${group}`} style={{ borderRadius: radius.lg, backgroundColor: hues[hue].tint }}>
+          <Stack
+            key={group}
+            gap="none"
+            role="group"
+            aria-label={`Group: ${group}`}
+            style={{ borderRadius: radius.lg, backgroundColor: hues[hue].tint }}
+          >
             <Touchable
               label={group}
               disabled={!!marking || !current}

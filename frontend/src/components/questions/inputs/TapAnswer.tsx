@@ -10,7 +10,12 @@ import { verdictOn } from '../verdicts';
 const SENTENCE = { justifyContent: 'space-between', paddingVertical: 6 } as const;
 
 /** Words are tiles. Sentences stay one passage, in which the chosen ones light up. */
-export function TapAnswer({ question: { pieces, by, count }, response, onChange, marking }: AnswerProps<ShownOf<'tap'>>) {
+export function TapAnswer({
+  question: { pieces, by, count },
+  response,
+  onChange,
+  marking,
+}: AnswerProps<ShownOf<'tap'>>) {
   const tiles = pieces.map((piece, place) => {
     const pick = String(place);
     const [chosen, verdict] = [response.includes(pick), verdictOn(pick, response, marking)];
@@ -23,7 +28,11 @@ export function TapAnswer({ question: { pieces, by, count }, response, onChange,
         verdict={verdict}
         locked={!!marking}
         onPress={() => onChange(withPick(response, pick, count))}
-        style={by === 'word' ? undefined : { ...SENTENCE, ...(!chosen && !verdict && { borderColor: 'transparent' }) }}
+        style={
+          by === 'word'
+            ? undefined
+            : { ...SENTENCE, ...(!chosen && !verdict && { borderColor: 'transparent' }) }
+        }
       />
     );
   });

@@ -18,7 +18,17 @@ interface TypedAnswerProps extends AnswerProps<ShownBase> {
 }
 
 /** One box for a piece of maths, filled from the keypad or a real keyboard. */
-export function TypedAnswer({ question: { unit }, signs, lead, response, onChange, marking, onSubmit, folded, onFocus }: TypedAnswerProps) {
+export function TypedAnswer({
+  question: { unit },
+  signs,
+  lead,
+  response,
+  onChange,
+  marking,
+  onSubmit,
+  folded,
+  onFocus,
+}: TypedAnswerProps) {
   const typed = response[0] ?? '';
   const change = (text: string) => onChange(text ? [text.slice(0, LONGEST)] : []);
   const [before, after] = unit === '£' ? [unit, ''] : [lead, unit];
@@ -79,7 +89,9 @@ export function TypedAnswer({ question: { unit }, signs, lead, response, onChang
   );
 }
 
-export const NumberAnswer = (props: AnswerProps<ShownBase>) => <TypedAnswer {...props} signs={['.', '−', '/', ' ']} />;
+export const NumberAnswer = (props: AnswerProps<ShownBase>) => (
+  <TypedAnswer {...props} signs={['.', '−', '/', ' ']} />
+);
 
 export const FractionAnswer = (props: AnswerProps) => <TypedAnswer {...props} signs={['/', '−', ' ']} />;
 
