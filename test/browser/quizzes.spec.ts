@@ -8,7 +8,6 @@ import { loadCourse } from '../../scripts/content/loadCourse';
 import { expectAccessible } from './support/accessibility';
 import { answerQuiz, assessmentUrl, nextPaper, storedAttempts } from './support/assessments';
 import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
-import { respond } from './support/session';
 
 /** No built-in quiz can score exactly 65, so this makes one of twenty questions. */
 async function publishLongQuiz(): Promise<string> {

@@ -12,7 +12,7 @@ import { ToastProvider, useToast } from '../../src/components/kit/Toast';
 import { NumberAnswer } from '../../src/components/questions/inputs/TypedAnswer';
 import { createAppStore } from '../../src/state/store';
 import { ThemeProvider } from '../../src/theme/ThemeProvider';
-import { expectFitForPhone, press, settle, type } from '../support/fingers';
+import { expectFitForPhone, press, settle } from '../support/fingers';
 import { backend } from '../support/phone';
 
 const HOME_BAR = 34;

@@ -57,7 +57,7 @@ function wordSaid(said: string, pieces: string[]): number[] {
     /^(?:(?:the )?word (after|before) )?(?:(?:the )?(first|second|third|fourth) )?(.+)$/.exec(said) ?? [];
   const places = placesOf(word).filter((_, turn) => !ordinal || ORDINALS[turn] === ordinal);
   return places
-    .map((place) => place + (way ? (way === 'after' ? 1 : -1) : 0))
+    .map((place) => place + Number(way === 'after') - Number(way === 'before'))
     .filter((place) => place in pieces);
 }
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { quotesMaths } from '../../tutors/statedTexts';
 import { mistakesOf, textOf, type Response } from '../fields';
 import { slipped, type Judgement } from '../kind';

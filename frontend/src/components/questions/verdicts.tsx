@@ -11,8 +11,10 @@ const VERDICTS = {
 export type Verdict = keyof typeof VERDICTS;
 
 /** Undefined until the answer is marked. */
-export const verdictIf = (right: boolean | undefined): Verdict | undefined =>
-  right === undefined ? undefined : right ? 'right' : 'wrong';
+export function verdictIf(right: boolean | undefined): Verdict | undefined {
+  if (right === undefined) return undefined;
+  return right ? 'right' : 'wrong';
+}
 
 /** For one of several things that can be picked. */
 export function verdictOn(
