@@ -26,7 +26,7 @@ export async function playEvery(
     const { result } = await response.json();
     await route.fulfill({ response, json: { result: { ...result, parts: result.parts.map(rewritten) } } });
   });
-  const { pathway } = await startPathway(ports, caller, 'functional-maths', { sessionMinutes: 15 });
+  const { pathway } = await startPathway(ports, caller, 'functional-maths', { sessionMinutes: 10 });
   await signIn(page, caller, `/session/${pathway.id}`);
 
   const main = page.getByRole('button', { name: MAIN_BUTTON });
