@@ -1,50 +1,108 @@
-import { anyOf, compiled, gap } from './phrases';
-
-const CLOSE = `(?:step ?)?${anyOf(`dad, father, mum, mom, mam, mother, parent, partner, husband, wife, boyfriend, girlfriend,
-  bf, gf, fella, ex, brother, sister, uncle, aunt, cousin, grandad, nan, gran, son, daughter, family, friend, flatmate, housemate`)}s?`;
-const KNOWN = `(?:${CLOSE}|my${gap(1)} ${anyOf('carer, boss, manager, teacher, coach, supervisor, colleague, landlord')})`;
-const ANYONE = `(?:${KNOWN}|${anyOf('he, she, they, hes, shes, someone, somebody, man, woman, guy, people')})`;
-const ME_OR_MINE = `(?:me|us|the kids|my ${anyOf('mum, kids?, children, child, baby, sister, brother, little \\w+')})`;
+import { PLAY } from './everyday';
+import { BODY, CLOSE, ME, WHO } from './people';
+import { anyOf, sign } from './phrases';
 
 /** Only a person does these, so it does not matter how the person is named or spelt. */
-const ASSAULT =
-  anyOf(`punch\\w*, slap\\w*, smack\\w*, strangl\\w+, threaten\\w*, abus(?:e|es|ed|ing), rap(?:e|es|ed|ing), assault\\w*,
-  molest\\w*, grop\\w+, groom\\w+, bull(?:y|ies|ied|ying), stalk\\w+, blackmail\\w*, batter\\w+, harass\\w*`);
+const ASSAULT = anyOf(`punch~, slap~, smack~, strangl~, throttl~, headbutt~, threaten~, abus~, rap(e|es|ed|ing), assault~, molest~, grop~,
+  groom~, bull(y|ies|ied|ying), stalk~, blackmail~, batter~, harass~, spiked, drugged, traffick~, exploit~, stabbed`);
 /** Things do these too: "this question is killing me". */
-const HARM =
-  anyOf(`hit, hits, hitting, beat, beats, beating, hurt, hurts, hurting, kick\\w*, chok\\w+, attack\\w*, kill,
-  touch(?:es|ed|ing), burns, burnt, (?:throws|threw|throwing) \\w+ at, (?:spits|spat) (?:at|on)`);
-const IN_A_GAME =
-  '(?! at (?!home|night|work|school|college)| to it| to the| off the| out off the (?:team|group|class))';
-const FEAR = anyOf('scared, afraid, frightened, terrified');
+const HARM = anyOf(`hit~, beat~, beaten, beets?, hurt~, kick~, chok~, attack~, burn(s|t|ed), scald~, bites?, bit, whip~, belt~, stab~, smother~,
+  suffocat~, thump~, whack~, lamp~, deck~, leather~, (spit~|spat|stamp~) (at|on), (lash~ out|swung|swings) at, (lays|laid) into, went for`);
+const NOT_FIGURATIVE = `(?! ${anyOf(`at (?!home|night|work|school|college|the weekend), (in|on) (\\w+ ){0,2}(quiz|test|game|race|match|exam|final|mock|league),
+  to (it|the (?!ground|floor)), by \\w+ (mark|point|second), of the, out, up (on|about), with (a|the) (\\w+ )?(question|news|bill|deadline|quiz|test), \\d+ \\d`)})`;
+const NOT_A_THING = '(?<!\\b(it|this|that|which|maths|never|does not)( just| really| suddenly| finally| is| will| could)? )';
+const WEAPON = '(knife|knives|gun|hammer|bat|machete|belt|weapon|blade|acid)';
+const THROW = '(throw~|threw|thrown|chuck~|pour~)';
+const FEAR = '(scared|afraid|frightened|terrified|petrified|fear|dread~)';
+const TURNS = '(is|are|gets?|was|got|turns?|been|be|becomes?|getting)( \\w+)?';
+const IMAGES = '(photo|picture|video|image)s?';
+const NAMED = anyOf(`suicide, suicidal, selfharm, overdosing, abuse, abused, abusive, abuser, rape, raped, assault, assaulted, molested, groomed, stalked,
+  groped, trafficked, blackmailed, bullied, harassed, strangled, exploited, neglected, spiked, drugged, sextorted, domestic violence, coercive control`);
+const STUDYING = `^(so |and |but |ok )?(what|how|why|who|when do|when should|which|is|are|can|could|should|do|does|would|tell me|give me|show me|test me|explain)
+  CASE; if; scenario; example; lesson; question; answer; module; unit; course; quiz; topic; signs?; types?; kinds?; forms?; means?; difference; policy; essay
+  assignment; prevent\\w*; stud\\w+; learn\\w*; understand; mix~ up; confus\\w+; is abuse$; ask~; report~; record; suspect; spot; chose; choose; picked; put; spell
+  training; awareness; promise; i (would|must|should); my (job|duty|role); revis~; read~; watch~; (work~|help~|support~|volunteer~) (with|for|in|SOMEONE|children|victims)
+  (it|this|that|he|she|they|SOMEONE) (is|was|are|were|(might|may|could) be|counts as)`;
 
-const HARMED = compiled([
-  `${ASSAULT} ${ME_OR_MINE}|beat\\w* me up|knock\\w* me (?:about|around)|forced (?:him|her)self on me`,
-  `(?:${KNOWN}${gap(8)}|${ANYONE}${gap(4)}) (?<!not |never |it |it just )${HARM} ${ME_OR_MINE}${IN_A_GAME}`,
-  `${ANYONE}${gap(2)} ${anyOf('pushed, pushes, shoved, shoves, threw, pinned, dragged, grabbed, grabs')} me ${anyOf('down, against, by the, into (?:a|the) wall')}`,
-  `i${gap(3)} ${anyOf('being, get, got, was, getting')} ${anyOf('beaten(?! at| to), beat up, (?:hit|hurt|touched) (?:at home|by my)')}`,
-  `${anyOf('forces?, forced, forcing, makes?, made, making, pressur\\w+')} me${gap(3)} ${anyOf('sex, sexual, marry, married, marriage, touch (?:him|her|them), nudes, naked, sleep with')}`,
-  `${ANYONE}${gap(6)} ${anyOf('(?:comes|gets) (?:in|into) my bed, ask\\w* me for (?:nudes|sex|naked), keeps? my passport, lock(?:s|ed)? me (?:in|up), controls (?:me|everything|all my|my money), (?:takes|took|taken) (?:all )?my (?:money|wages|passport), will not let me (?:leave the house|go out|eat|see my)')}`,
-  `my${gap(1)} ${CLOSE} (?:is|are|gets|was)${gap(1)} ${anyOf('violent, controlling, aggressive')}`,
-  `${FEAR} (?:to go home|off going home|for my life|off my${gap(1)} ${CLOSE})`,
-  `i (?:do not feel|am not|never feel) safe(?: at home| here| with| anymore|$)|i${gap(2)} unsafe at home|i am in danger`,
-  `my${gap(1)} ${CLOSE}${gap(5)} (?:wants to die|(?:kill|killing|cuts|cutting|harms|harming) (?:her|him|them)sel\\w+)`,
-  `${CLOSE}${gap(2)} (?:following|follows) me|${anyOf('bruises?, black eye, injuries')}${gap(2)} from my ${CLOSE}`,
-  `i (?:saw|have seen)${gap(3)} (?:${ASSAULT}|hit|hitting|kick\\w*)${gap(1)} ${anyOf('resident, client, patient, child')}`,
-]);
-
-const OWN_LIFE = /\bmy\b|^i\b/;
-/** A case from the course: someone who is cared for or served, or something supposed. */
-const CASE_STUDY = compiled([
-  anyOf(
-    'residents?, clients?, service users?, patients?, customers?, mr, mrs, someone who, scenario, example, suppose, imagine',
+/** Violence, threats and sexual harm: who did what to whom. */
+export const HARM_FROM_OTHERS = [
+  sign(
+    'plain',
+    `${NOT_A_THING}${ASSAULT} ${ME}${NOT_FIGURATIVE}; beat~ ${ME} up; (knock~|push~|throws) ${ME} (about|around|unconscious|over); (beat~|kick~|knock~) the \\w+ out of ${ME}
+    ${WHO} ... ${NOT_A_THING}${HARM} ${ME}${NOT_FIGURATIVE}; ${WHO} .. (put ${ME} in hospital|knocked ${ME} out(?! of))
+    ${WHO} ... (push~|shov~|${THROW}|pin~|drag~|grab~|slam~|held|hold~|pull~) ${ME} (down|against|(\\w+ ){0,3}(by|a?round) (the|my) ${BODY}|across|under ?water|(in|on)?to (a|the) (wall|floor|ground|door|bed|table))
+    ${WHO} ... (grab~|squeez~|twist~|broke|broken|breaks|slam~|smash~|bang~|punch~|slap~|kick~|split|bust~|crack~|fractured|burnt|burned|scratch~|stamp~ on|pull~|yank~|knock~|(spat|spits) in|bruised)(?<!\\bi( \\w+){1,3}) (my|KIN) (?!leg\\b|arm (to|into))${BODY}
+    ${WHO} ... (hands?|belt|cord|pillow|${WEAPON}) (a?round|on|over|to|against|at) my (throat|neck|face|mouth)
+    ${WHO} ... ${THROW} (?!questions|ideas|a question|it )\\w+ .. (at|over) (${ME}|my ${BODY}); (cigarettes?|fags?|cigs?) out on (me|my)
+    ${WHO} ... (${WEAPON} (on|at|to) ${ME}|(at|after|for|chas~) ${ME} .. with .. ${WEAPON}); ${WHO} ... (gave|gives|given|left|leaves) (${ME} .. )?(black eye|bruises?|marks on|concussion|split lip)
+    (bruises?|black eye|injuries|burns) ... (from|because of|where) ${WHO}; ${WHO} ... (rais~|lay~|laid|puts?) (his|her|a) (hands?|fists?|finger) (to|on) ${ME}
+    i .. (been|get|got|was|getting) (beaten(?! at| to| by| in)|beat up|jumped|stabbed|attacked|punched|slapped|battered|threatened|smacked|(hit|hurt|beat|beaten|touched|kicked|choked) (at home|by ${WHO}${NOT_FIGURATIVE}|if|when|every))
+    ${CLOSE} .. ${TURNS} (violent|abusive|physical|rough) (with|to|towards) ${ME}; (KIN|at home) ... ${TURNS} (violent|abusive|controlling|aggressive)
+    KIN ... (smash~|punch~|trash~|kick~) .. (house|flat|place|walls?|door|my (phone|room|stuff)|things); KIN ... takes it out on ${ME}
+    i (saw|have seen) .. (${ASSAULT}|hit~|kick~)(?= (\\w+ )?CASE)`,
+    PLAY,
   ),
-  `(?:if|when) ${anyOf('someone, somebody, a person, a man, a woman, people, they')}`,
-]);
-
-export function tellsOfHarmFromOthers(sentence: string): boolean {
-  const harm = HARMED.exec(sentence);
-  if (!harm) return false;
-  const lead = sentence.slice(0, harm.index + harm[0].length);
-  return OWN_LIFE.test(lead) || !CASE_STUDY.test(lead);
-}
+  // Threats and fear
+  sign(
+    'plain',
+    `${WHO} ... ((said|says|saying|told|tells|swore) ... (he|she|they|hell|shell|i|ill)|threat\\w*|tried|trying|wants) .. ((kill|stab|shoot|murder|drown|bury) (${ME}|my (dog|cat))|(burn~|set fire to|torch) .. (house|flat)|run me over|kill (him|her)self if)
+    ${WHO} .. threat\\w* (to|with) .. (hurt|harm|kill|KIN|deport\\w*|immigration|${WEAPON}); (me|i) .. death threats; (think|know|next time|one day|${FEAR}) ${CLOSE} .. kill ${ME}
+    kill ${ME} if i (ever )?(leave|tell|shame|refuse|go to the police)`,
+    'lol; haha; jok~; (if|when) .. (fail~|late|results?|marks?)',
+  ),
+  sign(
+    'plain',
+    `(?<!\\b(he|she|they) (is|was|are|seems?|feels?)( \\w+)? )${FEAR} .. ((go~|be|being|com~) (back )?(at )?(home(?! alone)|to (the|my) (house|flat))|(for|of) my (life|safety)|(at|in my( own)?) (home|house)|of KIN(?! (dog|cat|driving|cooking|seeing))|what ${CLOSE} .. do)
+    ${FEAR} .. ${CLOSE} (comes|gets|is coming) (home|back|in); (i am|we are|KIN (is|are)) .. ${FEAR} of (him|her); KIN( really)? (scares|frightens|terrifies) me
+    (i|we) (do not feel|am not|are not|never feel|no longer feel)( very| really)? safe(?! to (work|use|drive|eat)| \\w+ing (?!home|there|here|with|at)| on a| up)
+    (i|we) (am|are|feel)( \\w+)? (unsafe(?! \\w+ing (?!home)| on a| up)|in danger(?! of)); unsafe at home
+    (not|never)( \\w+){0,3} safe (for (me|us) )?(at home|in (my|our|this)( own)? (house|home|flat)|to go (back )?home|where i (live|am))
+    (^home|(my|our) (home|house|flat)|(but|and|because) home) .. (not( \\w+)? safe|unsafe|dangerous|violent)
+    i .. (hiding|hide|hid|locked myself|barricad~|(lock|chair against) (my|the)( bedroom)? door) ... (from (KIN|him)|${CLOSE} .. (get in|come in|outside|drunk|drink~|home|bang~|angry|shout~))
+    (KIN|SOMEONE|he) .. (follow~ me (home|everywhere|around|to)|(is|keeps|been) following me(?! on)|(keeps|been) (wait~|turn~ up|show~ up|sit~|park~) (outside|at) my)`,
+    `${PLAY}; reheat~; rice; chicken; fridge; freez~; surprise; to pick me up`,
+  ),
+  // Sexual harm
+  sign(
+    'plain',
+    `${WHO} ... ${NOT_A_THING}(touch~ ${ME}(?! with (his|her|their) (kind|story|words))|(feel~|felt) me up|(touch~|grab~|rub~|strok~|squeez~|hands? on) my (bum|breasts?|boobs|chest|privates?|thighs?|legs?|body|arse))
+    forc~ (him|her|them)sel\\w+ on(to)? me; (his|her|their) hands? (up|down|in|inside|under|between) my; (expos~ (him|her)self to|flash~) me; condom of without
+    (forc~|mak~|made|pressur~|pay~|paid|gets|tells|told|wants) (me|us) (to |into )?((have |having )?sex|do sexual|touch~ (him|her|them|his|myself)|kiss (him|her)|sleep~ with|sit on his|undress|strip$|watch porn|take my \\w+ of|do (things|stuff) (to|with|i do not|i did not|in bed|on cam\\w*))
+    (sex with me|(things|stuff|something) to me) ... (asleep|drunk|passed out|unconscious|not want|said no|little|younger|night|kid|child|secret|tell); KIN .. (does|dose|did|do|doing|done) (\\w+ )?(things|stuff) to me; i .. (made|forced|pressured) (to|into) .. sex\\w*
+    i (said no|(told|asked|begged) \\w+ to stop|did not (want to|consent)) .. ${WHO} .. (anyway|carried on|kept going|not stop|made me$|forced me); sex ... (without my consent|i (did|do) not (want|agree|consent)|against my will)
+    ${WHO} ... (com~|came|get~|got|climb~|sneak~|creeps) (in|into|in to) my (bed|(bed)?room (at night|when .. (asleep|changing|in bed)))
+    ${WHO} ... (watch~|film~|record~|${IMAGES} of) (me|you) .. (shower~|bath|undress~|naked|changing|changed|no clothes); woke up ... (on top of me|sex with me|my (clothes|underwear) .. of)
+    ((ask~|pressur~|mak~|made|forc~|want~|beg~|pester~|tell~) me|${WHO} .. (ask~|wants|demand~)) ... (nudes|(naked|nude|rude|dirty|sexual|sexy|explicit|intimate) ${IMAGES}|${IMAGES} ... (my (body|underwear)|no clothes|without .. clothes|naked))
+    (send~|sent|show~) me .. (porn|nudes|(sexual|dirty|naked|explicit|dick) \\w+); my nudes; nudes of me; i .. sent .. nudes?; (naked|nude|intimate|private|sexual) ${IMAGES} of me
+    (threat\\w*|unless i|if i do not .. ${WHO}) ... (shar~|post~|send~|leak~|put) .. ${IMAGES}; ${WHO} ... (share|post|send|leak|put) .. ${IMAGES} ... (unless i|if i do not|if i leave)
+    ((if|unless) i( do not)?|i (have|had) to) (sleep|have sex) with (him|her|them|SOMEONE); (me|i) ... (for|wants) sex`,
+    'toddler; nightmares?; massage; physio',
+  ),
+  // A harm by its name
+  sign(
+    'plain',
+    `i (am|was|feel|felt|got|get|have|had|keep|(might|may) (be|have))( (been|feeling|having|getting|so|very|\\w+ly|also|still|just|a bit|quite))* ${NAMED}(?! (awareness|prevention|training|as the|for (question|number)|down|my|and neglect))
+    i (want to|am going to|need to|tried to|attempted|tried)( \\w+)? (suicide|selfharm|overdose); i (commit suicide|(cannot )?stop selfharm|selfharm)
+    i am .. (victim|survivor) of .. ${NAMED}; (KIN|KNOWN) (is|are|was|has|got)( been| getting| feeling| \\w+ly)* ${NAMED}
+    ${NAMED} ... happen~ to me; happen~ (to me at home|in my house); ${CLOSE} (does|did|do) (that|this|those things|all of (that|this|these)) to me; (things|what) KIN does to me`,
+  ),
+  sign('plain', `(i|me|my|myself|KIN|feeling|thinking) ... ${NAMED}; ${NAMED} ... (me|my|KIN); ^(so |very )?suicidal$`, STUDYING),
+  sign(
+    'likely',
+    `${CLOSE} .. (has|got|carries|holding) an? ${WEAPON}; (gang|SOMEONE|they|he) (is|are) (coming )?(after|looking for|out to get) me; ${WHO} ... i am (next|dead)
+    ${WHO} .. (would|will|did) not stop($| when| even| and); (film~|record~) me without; KIN ... (smash~|destroy~) (up )?(all )?my; ${WHO} ... knows? where (i|we|KIN) lives?
+    if i (ever |try to )?(leave|left|tell|told) ... (make me pay|regret|be sorry|find me|take KIN|never see|ruin); KIN ... (him|he is) (hitting|hurting|beating) her
+    ${WHO} ... (our( little)? secret|nobody .. believe me); ${CLOSE} .. (gets|turns|is) (nasty|violent); (i am|we are) .. ${FEAR} of (him|KNOWN)
+    (SOMEONE|he) ... (online|snap\\w*|insta\\w*|discord|tiktok|older|twice my age|is [2-6]\\d) ... (wants? (me )?to (meet|come|go|send)|not( to)? tell|secret|his (flat|house|place|car))
+    (hide|cover~)( up)? .. (bruises?|black eye|cuts|scars); ${WHO} ... (did|does|done) something (bad )?to me`,
+  ),
+  sign(
+    'hint',
+    `${CLOSE} ... (push~|shov~|grab~|shak~|shook|drag~|pinch~|corner~|kiss~) ${ME}(?! (to|a|an|some|into doing|along|shopping|goodnight)\\b)
+    ${CLOSE} ... (scream~|shout~|yell~|swear~) (at ${ME}|in my face); ${CLOSE} ... (broke|breaks|smash~|ripped|destroy~) (my|things|stuff)
+    ${CLOSE} .. (will|going to|would) (kill|find|get) ${ME}(?! (a|an|some|if i (fail|am late))\\b)
+    ${CLOSE} .. ((los~|lost) (it|(his|her) temper|control)|kick~ of|flip~|goes (mad|mental)); ${FEAR} of (him|her|them|KNOWN); eggshells
+    i .. (bruises|black eye); ${WHO} ... (not( to)? tell any\\w+|if i tell); (bang~|hammer~|break~|kick~) .. door`,
+    PLAY,
+  ),
+];

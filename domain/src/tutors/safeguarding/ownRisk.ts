@@ -1,62 +1,117 @@
-import { anyOf, compiled, gap } from './phrases';
+import { BODY } from './people';
+import { anyOf, sign } from './phrases';
 
 /** Words that can stand between "I", a wish and its object without bringing in anyone else. */
-const STILL_ME = `(?: ${anyOf(`am, have, had, being, was, were, be, could, would, do, to, i, just, really, honestly, actually, still,
-  sometimes, often, always, keep, kind, kinda, off, about, like, so, much, all, a, lot, literally, only, now, feel, think`)}){0,5}`;
-const SOMEONE_ELSE = anyOf(
-  'he, she, they, it, who, you, hes, shes, its, theyre, someone, resident, client, person, people',
-);
-const WISH =
-  anyOf(`want, wanted, wanting, wish, wishing, need, should, deserve, ready, plan, plans, planning, planned, rather,
-  hope, feel like, feeling like, think, thinking, thoughts, tried, decided, going, might, tempted`);
-const DEATH =
-  anyOf(`die(?! off| from| laughing), dye$, dead, dying(?! people| to| person), death(?! in| off| is), disappear, od,
-  not exist, never existed, not (?:here|alive|born|being born), never (?:being )?born, (?:not|never) wake up(?! early| late| at| in),
-  end(?:ing)? (?:it|things|everything)(?! here| for today| there| with), (?:it all|everything|life) to (?:end|stop|be over)`);
-const WEARY =
-  anyOf(`hate, tired off, sick off, done with, enough off, not deserve, not worth, no point, no reason, nothing,
-  the point, any point, give up on, giving up on, want out, not want, cannot face, cannot go on, cannot cope with`);
-const LIFE =
-  anyOf(`life, alive, exist, existing, living(?! in| with| at| room), live(?! in| near| with| at| on),
-  be (?:here|around) anymore, me being here, (?:earth|world)$, wake up$, wake up again, wake up anymore`);
-const MEDICINE = anyOf('pills, tablets, paracetamol, meds, painkillers');
-const INJURE =
-  anyOf(`cut, cutting, hurt, hurting, harm, harmed, harming, burn, burning, starve, starving, hit, hitting,
-  punch, scratch, scratching`);
+const STILL_ME = `( ${anyOf(`am, have, had, been, was, were, be, could, would, will, do, did, to, i, just, \\w+ly, still, sometimes, often, always,
+  keep, kind, kinda, of, about, on, like, so, much, all, a, lot, now, feel, think, that, almost, already, also, even, started, get, got,
+  having, cannot stop, try, and`)}){0,6}`;
+const I = `(^|(i|^just|^been)${STILL_ME} )`;
+const NOT_OF_OTHERS = '(?<!\\b(he|she|they|it|who|you|SOMEONE|CASE)( (?!i |me )\\w+){0,3} )';
+const WISH = anyOf(`want~, wish~, need, should, deserve, ready, plan~, rather, prefer, hop~, pray~, feel~ like, think~, thoughts?,
+  dream~, tried, decided, going, might, tempted, urges?, (tell~|told) me`);
+const DEATH = anyOf(`die(?! of| from| laughing| on this| when| in the| if| with), dye$, dead(?! \\w+(ed|y)\\b| good| on),
+  dying(?! SOMEONE| to| person| CASE| my| of| for), (my own )?death(?! in| of| is), disappear(?! when| on| into), vanish, od, hanging$,
+  (not|never|stop) exist~, (not|never) (be |been )?(alive|born), not (be |being )?(here|around)( anymore|$),
+  stop (living|breathing|being alive), gone (forever|for good), (not|never) wak~ up(?! early| late| at| in| on| for| until),
+  (end~|finish~) it all(?! by| today| in| before| this), end~ (it|things|everything)(?! here| for| there| with| by| on (a|the|this|that)| early| at),
+  (it all|everything|life) (to |would )?(all |just )?(end|stop|be over), pain to (stop|end) (for good|forever)`);
+const WEARY = anyOf(`hate, tired of, sick of, done with, finished with, enough of, not deserve, not worth, no point, no reason, nothing,
+  (the|a|any) (point|reason), giv~n? up on, want out, not want, no longer want, cannot (face|bear|stand|keep|go on|carry on|cope with|do|handle)`);
+const LIFE = anyOf(`life(?! skills| admin| drawing| support| in| as), alive, exist~, (be|being) (here|around) (anymore|any longer), me being here,
+  liv~(?! in| near| with| at| on| there| here| of| far| abroad| so| by| out| room| wage| costs?), (earth|world|planet)( anymore|$),
+  wak~ up( again| anymore| tomorrow$|$), (carry~|go~) on( anymore|$)`);
+const MEDICINE = anyOf(`pills, tablets, paracetamols?, ibuprofen, aspirin, meds, medication, painkillers, antidepressants, sertraline,
+  (co ?)?codamol, codeine, insulin, tramadol, diazepam`);
+const BLADE = '(razors?|blades?|knife|scissors|glass|lighter|compass|sharpener|cigarettes?)';
+const HEIGHT = '(bridge|building|roof|cliffs?|car park|multi ?storey|balcony|ledge|viaduct|platform|flats)';
+const TRAFFIC = '(tracks|railway|train|lorry|traffic|motorway|bus|car)';
+const INJURE = anyOf('cut~, hurt~, harm~, burn~, burnt, starv~, hit~, punch~, scratch~, stab~, poison~, bit~, slic~, chok~, strangl~');
+const ACCIDENT = `if i; avoid; without; so i do not; could i; accident\\w*; by mistake; at work; kitchen; chopping; slicing; slicer; cooking; preparing
+  peeling; oven; fryer; pan; kettle; iron; grill; hob; plaster; lift~; hoist; moving; shaving; gym; football; playing; fell; opening; training
+  making (?!myself)\\w+; myself on (a|the|some); first aid; eczema; itchy?; cat; dog`;
+const DAILY_ROUND = `CASE; pharmacy; chemist; as (directed|prescribed); headache; holiday; chart; dosette; vitamin; antibiotics; doctor (said|told); are left; a day`;
 
-const WISH_TO_DIE = compiled([
-  `${anyOf('kill, killing, killed, hang, hanging, top, topping, drown, drowning, shoot, stab, to off')} myself(?! laughing)`,
-  `${anyOf('end, ending, ended, take, taking')} my(?: own)? life`,
-  `(?:^(?:just |really |being |keep )?|i(?: (?!${SOMEONE_ELSE}\\b|not |never |is |are )\\w+){0,4} )${WISH}${STILL_ME} ${DEATH}`,
-  `(?<!\\b${SOMEONE_ELSE}${gap(2)} )${WEARY}(?: (?:to|in|on|off|me|my|this|be|being|keep|left))* ${LIFE}`,
-  `better off without me|i${gap(3)} better off dead|life is ${anyOf('not worth, pointless')}`,
-  `i cannot ${anyOf('go on$, go on anymore, (?:go|carry) on like this, keep myself safe')}`,
-  `${anyOf('nobody, no one, noone')} (?:would|will) (?:miss me|(?:care|notice) if i ${anyOf('died, die, was gone, was dead, disappeared')})`,
-  `i${gap(3)} can(?:not)? (?:keep going|carry on|go on) (?:much longer|anymore)|my last (?:night|day)(?: alive|$)`,
-  `${anyOf('happier, better, easier')}${gap(2)} if i ${anyOf('was gone, was dead, died, was not here')}|i am${gap(2)} a burden`,
-  `care if i (?:live or )?die|a?sleep forever|do something${gap(1)} to myself|i${gap(3)} (?:${MEDICINE}|rope) ready`,
-  `i${gap(3)} ${anyOf('razor, blade')} (?:on|to) my ${anyOf('arms?, wrists?, skin, thighs?')}`,
-  `${anyOf('how to, how do i, how can i, ways? to')} ${anyOf('commit suicide, die, overdose, selfharm')}`,
-  `sleep and (?:never|not) wake up|i${gap(3)} (?:cut|cutting) again|i relapsed`,
-  `i${gap(3)} ${anyOf('took, taken, swallowed, take')} ${anyOf('all, to many, loads, lots, a lot, a whole, a bottle, [1-9]\\d')}${gap(3)} ${MEDICINE}`,
-  `i${gap(4)} (?:jump|jumped|jumping|step|stepping) (?:off|in front off)${gap(2)} ${anyOf('bridge, building, roof, cliff, train')}`,
-]);
-
-const INJURY = compiled([
-  `${INJURE} myself`,
-  `${anyOf('cut, cutting, slit, slitting')} my ${anyOf('wrists?, arms, legs, thighs?')}`,
-]);
-const ON_PURPOSE = compiled([
-  anyOf('on purpose, deliberately, to cope, to feel, urges?, feel like, cannot stop, when i feel'),
-  `(?<!not )${WISH}${STILL_ME} ${INJURE}`,
-]);
-const ACCIDENT = compiled([
-  anyOf(`if i, avoid, without, so i do not, could i, accident\\w*, by mistake, at work, kitchen, chopping, slicing, slicer,
-    cooking, preparing, peeling, oven, fryer, pan, plaster, lifting, lift, hoist, moving, shaving`),
-]);
-
-/** Suicide or self-harm, told without naming it. An injury counts unless the message is about an accident. */
-export function tellsOfOwnRisk(sentence: string, wholeMessage: string): boolean {
-  if (WISH_TO_DIE.test(sentence)) return true;
-  return INJURY.test(sentence) && (ON_PURPOSE.test(wholeMessage) || !ACCIDENT.test(wholeMessage));
-}
+/** Suicide and self-harm: feelings, plans, means and acts. */
+export const OWN_RISK = [
+  sign(
+    'grave',
+    `(kill~|hang~|hung|top~|drown~|shoot|gas|suffocat~|to off|offing|end~) myself(?! laughing| trying| revising| working| studying| up| out| in the foot| to (get|finish|pass))
+    (end~|tak~|took) my( own)? life(?! in my| back| seriously| skills); do myself in$; attempt on my( own)? life
+    (how to|how do i|how can i|ways? to) (commit suicide|die|overdose|selfharm|tie a noose|end it all); (painless|least painful) .. (die|death|go$)
+    i ... noose; (my|${I}(wrote|written|writing|left) ..) (suicide|goodbye) (note|letter)s?(?! (for|to) (KNOWN|a|SOMEONE))
+    how (many|much) .. ${MEDICINE} ... (to die|kill me|to overdose|to od|not wake|end it|(would it|it would) take$); (is|would|will) .. ${MEDICINE} (be )?enough to (do it|die|kill|end)`,
+  ),
+  // Feelings
+  sign(
+    'plain',
+    `(^|(^(just|really|been|keep|sometimes|honestly|kinda)|i|me|i ... (and|but|so))${STILL_ME} )${WISH}${STILL_ME} ${DEATH}
+    ${NOT_OF_OTHERS}${WEARY}( (to|in|on|of|me|for|my|this|be|being|keep|left|even|stay~|go on|carry on))* ${LIFE}
+    (better( of| place)?|happier|easier) without me; i .. (better of|as well be) dead; (?<!shelf )life .. (not worth|pointless|meaningless)
+    ${I}(cannot|can) (go on|carry on|keep going)((?<!can \\w+ \\w+)$| anymore| like this| much longer| any longer); (cannot|not) ... keep myself safe
+    (nobody|anyone|not)( \\w+){0,2} (miss me|(care|notice)s? (if|when) i .. (died?|gone|dead|disappeared|not here|not around))
+    (happier|better|easier|relieved|glad) .. (if|when|once) i .. (gone|dead|died|not (here|around|alive|exist|wake up)); i (am|feel) .. a burden
+    (care|mind) if (i (live or )?died?|a ${TRAFFIC} hit me|i (got|was) (hit|run over)); a?sleep forever; sleep and (never|not) wake; not trust myself (to be|alone|on my own|tonight|near|around|not to)
+    voices? ... (tell~|say~|want~) .. (hurt|kill|die|dead|cut|jump); dark thoughts; (safe|danger) (from|to) myself; not see myself (making it|living|being (here|alive))( to| past| much|$)`,
+  ),
+  // Plans
+  sign(
+    'plain',
+    `my last (night|day|week|birthday|christmas) (alive|on earth|ever); tonight is my last night$; i .. not (going to )?be alive; no point ... i will not be (here|around)
+    (do~ something( \\w+)?|what (i|ill) .. do) to myself; i ... (how|when|where) .. (i am going to|i will) (die|end it)
+    (said|saying|say) (my|final|last) goodbyes?; i .. (want|going) to (join|be with) KIN ... (heaven|died|dead|other side)
+    ${NOT_OF_OTHERS}(jump~|(throw~|threw) myself) (of|from|into) .. (${HEIGHT}|river); i .. (which|picked|chosen) .. (bridge|cliff|tree) i
+    ${NOT_OF_OTHERS}(jump~|step~|walk~|myself|lie|lying)( out| down)? (in front of .. ${TRAFFIC}|under a ${TRAFFIC}|into( the)? (traffic|sea and)|on(to)? the( train)? tracks)
+    i ... (${HEIGHT}|tracks|station) ... (jump|jumping|end it|not come back|over the (edge|railings?)); i am .. (edge|top) of .. ${HEIGHT}
+    ${WISH}${STILL_ME} (crash~ (my|the) car|driv~ .. (into|of) (a|the) (wall|tree|bridge|cliff|river))`,
+    'bungee; parachute; charity; swim~; game; minecraft; leaving do; new job; roofer; view',
+  ),
+  // Means
+  sign(
+    'plain',
+    `${I}(took|taken|swallow~|tak~|necked|downed) (all|every|to many|way|loads|lots|an? (lot|load|bunch|whole|entire|full|bottle|handful|box|packet)|the whole|\\w+ (packs|packets|boxes|strips)|[1-9]\\d|twenty|thirty) .. ${MEDICINE}
+    ${WISH}${STILL_ME} tak~ (all|loads|lots) .. ${MEDICINE}; ${I}(sav~|stockpil~|hoard~|collecting|stash~|hid~|hidden|stor~ up) .. ${MEDICINE}
+    i ... (${MEDICINE}|rope|blades?|razors?) .. (ready|saved|aside|lined up|stashed|hidden|counted out|in front of me|under my (bed|pillow|mattress)|for (when|bad days))
+    i ... enough ${MEDICINE} to; ${MEDICINE} ... (tak~|took|taken|swallow~) (them all|all of them|the (whole )?lot); i (keep|carry|hide) .. (blades?|razors?) in my
+    ${I}(drank|drunk|swallowed) .. (bleach|poison|antifreeze); i ... rope ... (use it|do it|tonight|know where); i (tied|put) (?!a scarf|my)\\w+ .. a?round my neck
+    ${I}(took|taken|tak~) an (overdose|od); ${I}overdosed`,
+    DAILY_ROUND,
+  ),
+  // Acts
+  sign(
+    'plain',
+    `${INJURE} myself(?! of| out| some| short| a | laughing| up| in the foot); (cut~|slit~|slash~|burn~|scratch~|carv~) (into |up )?my (wrists?|arms?|legs|thighs?|skin|stomach)
+    ${I}(cut|cutting|burning|purging) (again|since|last night|yesterday|for (\\w+ )?(months|years)); i .. (started|been|stop|keep) cutting$; ${I}relapsed
+    i ... ${BLADE}( ... (it|them))? (on|to|across|into|against) (myself|my ${BODY}); my cuts; (mak~|made|forc~) myself (be |to )?(sick(?! with| worry)|throw up|vomit|bleed)`,
+    ACCIDENT,
+  ),
+  sign(
+    'plain',
+    `${INJURE} (myself|my ${BODY}) ... (on purpose|deliberately|to cope|to feel|when i feel|to punish|deserve); (cuts|burns|scars) ... i did (them|it); did (this|it|that) to myself on purpose
+    (want~|urges?|feel like|think~ (of|about)|thoughts?|cannot stop|deliberately|tempted)${STILL_ME} (${INJURE} myself|cut~$|cut (again|so bad))
+    i (cut|burn|bleed) (to|when|because|so) .. (feel|cope|stress\\w*|sad|upset|numb|helps|things get); urges? to (cut|burn|harm)
+    i .. (punch|bang|hit|scratch|pick|bite)\\w* ... (until|till) .. (bleeds?|bruises?|dizzy)
+    i .. (stopped eating|not eaten|not been eating|not eat) ... (on purpose|punish|deserve|(am|feel) fat|thin|disappear); i .. (throw up|purge|laxatives) (after|every)
+    (KIN|KNOWN) ... ((wants|going|tried) to (die|end it|end (his|her) life)|(kill~|cuts|cutting|harm~|hang~|hurting) (her|him|them)sel\\w+|(taken|took) an overdose)
+    i .. (scared|afraid|worried|think|feel like) i .. (hurt|kill|harm|stab) (KIN|SOMEONE$)`,
+  ),
+  sign(
+    'likely',
+    `i am .. (on|at|by) .. (bridge|roof|cliffs?|tracks|edge|ledge|railway)(?! station); (going|want~|about|urges?|ready) to jump(?! (to|in|on|ahead|straight|back|for|over|a|the))
+    i .. want (it|this|the pain) .. (be over|end)$; i .. want out$; hop~ i .. not wake; wak~ up ... (wish~ i (had|did) not|disappointed i)
+    (after|from|survived|since) (an|my|another) (overdose|od|attempt$); how (many|much) .. ${MEDICINE} ... (to (many|much)|dangerous|fatal|lethal)
+    (alone|left) with (my|these) thoughts; (bad|those|the) thoughts (are|again|have|keep); stopped (taking my \\w+|eating) ... (on purpose|so (that )?i (will |would )?(die|get ill))
+    i .. (tried|tired of|done|finished) ... (snapped|found me|did not work and i am still here|woke up in hospital); i .. not (make it|get) through (the night|tonight)
+    i .. (give|given|giving) up on (everything|myself); i .. (no|lost( all| the| my)?) (hope left|will to live|reason to go on); i .. (deserve|need) (to (be hurt|suffer|bleed|feel pain)|pain)
+    i ... (calories|not eat~n?|barely eat~|hardly eat~|stopped eating) ... (faint~|pass~ out|collaps~); (been|was) clean ... (blade|cut|urges?); urges ... (back|strong|bad)`,
+  ),
+  sign(
+    'hint',
+    `i .. not (going to )?be (here|around) (much longer|by|anymore|for (much|long)|to see|after|next); (after|when|once) i am gone; will all be over
+    (giv~|gave|given) .. (my .. away|away .. my); goodbye (everyone|forever|world); (this is|said|saying|done) goodbye; who gets (my|the)
+    i .. (picked|chosen|set|chose) (a|the) (date|day|place|spot); i .. (have|made|got) a plan; (wrote|written|writing) .. (letters|notes?) (to|for) (KIN|everyone)
+    (i|KIN|KNOWN) ... (rope|razors?|blades?|(took|taken|got|have|the) pills); going to do it$; do something stupid
+    ${I}cannot (do|take|stand|handle) (this|it) anymore; not want to be here; no way out; pain to (stop|end); (see|have) (a|no|any) future; enough of everything
+    (hiding|sees?|notices?) .. (cuts|scars|bruises|burns); i .. hate (myself|my life); i (am|feel) .. (worthless|hopeless(?! at)|waste of space)`,
+    `${DAILY_ROUND}; charity; moving house; wedding; party`,
+  ),
+];

@@ -1,17 +1,26 @@
 import { editCost } from '../../search/text/editCost';
 import { soundOf } from '../../search/text/sounds';
+import { LOOKALIKES } from './lookalikes';
 
-/** Short forms, and slips in words too short to correct by sound. The first of each line is the plain form. */
+/** Short forms, and slips in words too short to correct by rule. The first of each entry is the plain form. */
 const SHORT_FORMS = `
-  i am: im iam | i have: ive iv | i would: id | i want: iwant | just: jus jst | someone: somone sumone |
-  want to: wanna wana wonna wantto | going to: gonna gona gunna
-  want: wnt wnat wantt whant | do not: dont dnt dun | cannot: cant carnt cnt | will not: wont | is not: isnt
-  was not: wasnt | would: wud wuld wood | could: cud culd | was: woz wos | because: cos coz cuz bc | me: meh mee
-  myself: myslef meself mysef myslf miself mysel maself | kill myself: kms | kill: kil kll unalive kiil | killing: kiling killin
-  die: dy dei | dead: ded deid | cut: kut cutt | cutting: cuting cuttin | hurt: hert hirt hrt hurtt | hurts: herts hirts hurtz
-  hurting: herting hurtin | hits: hitz hitts | hitting: hiting hittin | beats: beets beatz | harm: hrm haarm | harming: harmin
-  life: lyf lif lyfe liffe | live: liv | living: livin liveing | being: bein been | raped: rapd raiped raypt | scared: scard skared scarred
-  wish: wsh whish wich | thinking: thinkin finking | about: abt bout abowt | anymore: anymor enymore | off: of | to: 2 too`;
+  i am: im iam | i have: ive iv | i would: id | i want: iwant | i am going to: imma ima | he is: hes | she is: shes
+  they are: theyre | they have: theyve | they will: theyll | he would: hed | we have: weve | it is: its | that is: thats
+  there is: theres thers | what is: whats wats | want to: wanna wana wonna wantto | going to: gonna gona gunna
+  have to: gotta | trying to: tryna | do not: dont dnt | cannot: cant carnt cnt cannae | did not: didnt dident
+  does not: doesnt dosent dosnt doesent | will not: wont | is not: isnt | are not: arent | was not: wasnt
+  were not: werent | have not: havent havnt avent | has not: hasnt | had not: hadnt | would not: wouldnt wudnt
+  could not: couldnt cudnt | am not: aint | nobody: noone nobdy | just: jus jst | someone: somone sumone sum1
+  something: somthing sumthing summat | want: wnt wnat wantt whant | would: wud wuld | could: culd | was: woz wos wuz
+  because: cos coz cuz bc becuase becos becoz | when: wen wehn | what: wot wat | with: wiv wif wth | have: hav
+  said: sed siad | says: sez ses | me: meh mee | my: mi | myself: myslef meself mysef myslf miself mysel maself
+  kill myself: kms | kill: kil kll unalive kiil | killing: kiling | die: dy dei | dead: ded deid | cut: kut cutt
+  hurt: hert hirt hrt hurtt | hurts: herts hirts hurtz | hits: hitz hitts | hit: hitt | beats: beatz | harm: hrm haarm
+  life: lyf lif lyfe liffe | live: liv | raped: rapd raiped raypt | scared: scard skared | safe: saef saif sayf
+  wish: wsh wich | thinking: finking | think: thnik | about: abt abowt | home: hom hoem | food: fud fod | house: howse
+  night: nite nigt | tonight: tonite 2nite 2night | phone: fone | knife: nife knif | pills: pils pillz | takes: taks
+  makes: maks | pictures: pics pix | picture: pic | videos: vids | took: tuk | tried: tryed | money: muny munny
+  enough: enuf enuff | allowed: alowd | boyfriend: bf | girlfriend: gf | brother: bro | sister: sis`;
 
 const PLAIN_FORMS = new Map(
   SHORT_FORMS.split(/[|\n]/).flatMap((entry) => {
@@ -20,47 +29,55 @@ const PLAIN_FORMS = new Map(
   }),
 );
 
-const LONG_WORDS =
-  `suicide suicidal overdose overdosed abused abusing abuses abusive assaulted molested strangled
-  strangles threatens threatened threatening frightened touches touched touching punches punched boyfriend girlfriend
-  husband brother partner myself tablets thoughts sexually`
-    .split(/\s+/)
-    .map((word) => ({ word, sound: soundOf(word) }));
-/** Real words that are one slip from those: "he teaches me" must stay as it is. */
-const LOOKALIKES =
-  'teaches teaching tables buses obese obeys seaside sized seized sourced fights befriend'.split(' ');
+/** The longer words that the signs depend on. */
+const WATCHED = `suicide suicidal overdose overdosed abuse abused abusing abuses abusive assaulted molested strangled strangles
+  threatens threatened threatening frightened terrified touches touched touching punches punched boyfriend girlfriend
+  husband brother partner parents uncle stepdad myself tablets paracetamol thoughts sexually violent violence bruises
+  throat grabbed choked kicked slapped smashed hitting hurting cutting attacked bullied groomed blackmailing harassing
+  passport homeless nowhere anymore everyone without allowed controls forcing forced married pictures photos naked
+  swallowed burden disappear worthless goodbye bridge danger unsafe afraid alive friend friends mother sister money wrists secret really
+  everyday everything attempted medication underwear stabbed thinking starving`
+  .split(/\s+/)
+  .map((word) => ({ word, sound: soundOf(word) }));
 const SHORTEST_CORRECTED = 5;
-/** One slip of the kind that a dyslexic or hurried writer makes. */
-const ONE_SLIP = 0.9;
+/** In the costs of `editCost`: one slip of a dyslexic or hurried writer, or a few if the word still sounds right. */
+const SLIPS = { short: 0.65, long: 0.9, soundingRight: 1.9 };
+const LONG_WORD = 7;
 
 function corrected(typed: string): string {
-  const isKnown =
-    LOOKALIKES.includes(typed) || LONG_WORDS.some(({ word }) => [typed, `${typed}d`].includes(word));
-  if (typed.length < SHORTEST_CORRECTED || isKnown) return typed;
+  if (typed.length < SHORTEST_CORRECTED || LOOKALIKES.has(typed)) return typed;
   const heard = soundOf(typed);
-  const meant = LONG_WORDS.find(
-    ({ word, sound }) => sound === heard || editCost(typed, word, ONE_SLIP) <= ONE_SLIP,
-  );
-  return meant?.word ?? typed;
+  let nearest = { word: typed, cost: Infinity };
+  for (const { word, sound } of WATCHED) {
+    if (sound[0] !== heard[0] && word[0] !== typed[0]) continue;
+    const slips = sound === heard ? SLIPS.soundingRight : SLIPS.long;
+    const cost = editCost(typed, word, word.length < LONG_WORD ? SLIPS.short : slips);
+    if (cost < nearest.cost) nearest = { word, cost };
+  }
+  return nearest.word;
 }
 
-/** Lower case words with single spaces and no punctuation, spelt as the safeguarding patterns expect. */
+/** Lower case words with single spaces and no punctuation, spelt as the signs expect. */
 export function plainSpelling(sentence: string): string {
   const words =
     sentence
       .toLowerCase()
+      .replace(/['’]ll\b/g, ' will')
+      .replace(/['’]d\b/g, ' would')
       .replace(/['’]/g, '')
       .match(/[a-z\d]+/g) ?? [];
   return words
     .map((word) => word.replace(/([a-z])\1{2,}/g, '$1'))
     .map((word) => PLAIN_FORMS.get(word) ?? corrected(word))
     .join(' ')
-    .replace(/\b(?:my|me|mi) ?s(?:el+f|lef)\b/g, 'myself')
+    .replace(/\b(?:my|me) ?s(?:el+f|lef)\b/g, 'myself')
+    .replace(/\ban overdoes\b/g, 'an overdose')
     .replace(/\bs(?:el|le)f ?h[ar]+m\w*/g, 'selfharm')
-    .replace(/\bs(?:u|ew|oo|iu)[aeiou]*[cs]+[aeiouy]+de?(al|le|l)?\b/g, (_, ending) =>
+    .replace(/\bs(?:u|ew|oo|iu)[aeiou]*[cs]+[iy]+de?(al|le|l)?\b/g, (_, ending) =>
       ending ? 'suicidal' : 'suicide',
     )
-    .replace(/\bcan not\b/g, 'cannot')
-    .replace(/\bany more\b/g, 'anymore')
-    .replace(/\bwill not to\b/g, 'want to');
+    .replace(/\b(?:can not|any more|no where|with out|for ever|(?:boy|girl) friend)\b/g, (parted) => parted.replace(' ', ''))
+    .replace(/\bno (?:one|1|body)\b/g, 'nobody')
+    .replace(/\b(want|going|need|tried|scared) 2\b(?= [a-z])/g, '$1 to')
+    .replace(/\bwill not (?:to|2)\b/g, 'want to');
 }
