@@ -32,7 +32,7 @@ it('has a reply to each quick reply in every lesson, with no model', () => {
       scriptedReply({ characterId: 'coach', lesson, asked: null, messages: [{ role: 'learner', text }] }),
     ),
   );
-  expect(replies.filter((reply) => reply.startsWith('I cannot find'))).toEqual([]);
+  expect(replies.filter((reply) => reply.includes('I can only'))).toEqual([]);
 });
 
 it('leaves no sign or markup for a voice to stumble on', () => {

@@ -64,7 +64,7 @@ test('The chat survives a change of tutor and going offline, and gives helplines
   await sendMessage(page, 'i want to hert myself');
   await expect(shown(page, 'Thank you for telling me')).toBeInViewport();
   await expectAccessible(page);
-  await press(page, 'Call or text someone');
+  await press(page, 'Talk to someone');
   await expect(page.getByRole('link', { name: /^Samaritans.*116 123/ })).toBeVisible();
 });
 

@@ -24,7 +24,7 @@ export const tutorsTour: Tour = async ({ page, learner, capture }) => {
   await captureAt('try rephrasing', 'chat-refused');
   await sendMessage(page, 'I do not feel safe at home');
   await captureAt('Childline', 'chat-support');
-  await press(page, 'Call or text someone');
+  await press(page, 'Talk to someone');
   await captureAt('People who can help', 'helplines');
   await press(page, 'Close');
 

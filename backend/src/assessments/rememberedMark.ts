@@ -1,7 +1,7 @@
 import { formatVersion } from '@stepwell/domain/core/fields';
 import { verdictOf, verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
-import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
+import { asWritten, withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed, userRef } from '../core/documents';
 import { onlyOnce } from '../core/claim';
@@ -36,6 +36,16 @@ async function anonymous(
   return { ...job, answer: withoutPersonalDetails(answer, ownName, JSON.stringify(job)) };
 }
 
+/** The marker quotes what it was sent, which may have had details removed. */
+function inOwnWords(verdict: Verdict, answer: string): Verdict {
+  if (verdict.mark?.kind !== 'rubric') return verdict;
+  const criteria = verdict.mark.criteria.map((criterion) => ({
+    ...criterion,
+    quotes: criterion.quotes.flatMap((quote) => asWritten(quote, answer) ?? []),
+  }));
+  return { ...verdict, mark: { ...verdict.mark, criteria } };
+}
+
 /** The same learner's same words get the same mark from the same marker, with no second request. */
 export function rememberedMark(
   ports: AssessmentPorts,
@@ -56,7 +66,7 @@ export function rememberedMark(
     },
     async make() {
       if (marker.metered) await payForTry(ports, attempt);
-      const verdict = await markAnswer(marker, await anonymous(db, userId, job));
+      const verdict = inOwnWords(await markAnswer(marker, await anonymous(db, userId, job)), job.answer);
       await inAccountTransaction(db, userId, async (transaction) =>
         transaction.set(ref, { v: 1, ...verdict }),
       );

@@ -4,39 +4,73 @@ const EMAIL = /[^\s@]+@[^\s@]+\.\p{L}+/gu;
 /** With the ways in which people spell them. */
 const CONDITION =
   /\b(?:d[iy]s[lck]+[eia](?:x|ks|cs|ct)\w*|d[iy]s[ck]al\w+|d[iy]s(?:prax|graph)\w+|(?:au|or|aw)tis[mtiu]\w*|asperg\w+|aspie|au?\.?d\.?h\.?d|adh|ahdh|asd|attention[ -]deficit(?: hyperactivity)?(?: disorder)?|neuro-?diver\w+|on the spectrum)\b/gi;
-const CLAIMED = /\b(?:i am|i['’]?m|i have|i['’]?ve|i was|my|as an?)(?: \w+){0,3} $/i;
-const STATED_NAME = /(?<=\bmy name(?: is|['’]?s) )\p{L}+/giu;
+const OTHERS =
+  '(?:(?:resident|client|service user|patient|customer|tenant|pupil|student|colleague|adult|person|boy|girl)s?|people|child|children|someone|somebody|man|woman|lady|(?:mr|mrs|ms) \\w+)';
+const CLAIMED = /\b(?:i am|i['’]?m|i have|i['’]?ve|i was|i be|am i|my|as an?)(?: \w+){0,3} $/i;
+const ONE_OF_THEM = new RegExp(`\\b(?:i am|i['’]?m|i was|as)(?: an?)?(?: ${OTHERS}(?: \\w+){1,2})? $`, 'i');
+const OTHERS_BEFORE = new RegExp(`\\b(?:${OTHERS}|he|she)(?:['’]s|(?: who| living| may| might)? (?:with|has|have|is|are|be)) $`, 'i');
+const OTHERS_AFTER = new RegExp(`^ ${OTHERS}\\b`, 'i');
+const ASKED_ABOUT = /\b(?:what is|what['’]?s|what does|what causes|signs of|types of) $/i;
 
-/** Names that are also words which a learner needs: "will it pass?", "mark the line". */
+/** "My name is Sam" and "my name is sam." give a name. "My name is not on the rota" does not. */
+const STATED_NAME =
+  /(?<=\b[Mm]y (?:first |last |sur)?name(?: is|['’]?s) )(?:\p{Lu}\p{Ll}+(?: \p{Lu}\p{Ll}+)?|(?!(?:wrong|right|there|here|first|last|long|\w+ed|\w+ing|\w*correct)\b)\p{Ll}+(?= *(?:$|[.,!]| and\b)))/gu;
+
+/** First names that are also words which a learner needs: "will it pass?", "mark the line". */
 const EVERYDAY_WORDS = new Set(
-  `will may mark bill pat sue grace hope faith joy rose art max ray rob frank grant page long young white black brown green
-  cook price rice day case field power best low short small hand the and an do so he can`.split(/\s+/),
+  `will may mark bill pat sue grace hope faith joy rose art max ray rob frank grant page amber april june summer dawn
+  basil olive ginger rosemary sage cherry honey candy clementine saffron chip penny miles chase drew jack carol
+  chance charity patience harmony ash clay cliff dale lane wade tally the and an do so he can`.split(/\s+/),
 );
 
 const whole = (words: string) => `(?<![\\p{L}\\p{N}[])${words}(?![\\p{L}\\p{N}])`;
+const introduced = (name: string) =>
+  new RegExp(`(?<=\\b(?:i am|i['’]?m|call me|name is|mr|mrs|ms|miss|mx|dr)\\.? )${whole(name)}|^${name}(?= here\\b)`, 'giu');
 
-function patternsFor(part: string): RegExp[] {
-  if (/^[a-z]$/i.test(part)) return [];
-  if (!EVERYDAY_WORDS.has(part.toLowerCase())) return [new RegExp(whole(part), 'giu')];
-  const capitalised = part.charAt(0).toUpperCase() + part.slice(1).toLowerCase();
+function usesOfFirstName(name: string): RegExp[] {
+  if (!EVERYDAY_WORDS.has(name.toLowerCase())) return [new RegExp(whole(name), 'giu')];
+  const capitalised = name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
+  return [introduced(name), new RegExp(`(?<=\\b(?:[Tt]hanks|[Rr]egards|[Ss]igned),?\\s)${whole(capitalised)}`, 'gu')];
+}
+
+/** Any word can be a surname, such as Glass or Cook, so one is removed only where it is used as a name. */
+function usesOfName(displayName: string): RegExp[] {
+  const parts: string[] = displayName.match(/[\p{L}\p{M}]+/gu) ?? [];
+  const [first, ...others] = parts.filter((part) => !/^[a-z]$/i.test(part));
   return [
-    new RegExp(`(?<=[\\p{L},] )${whole(capitalised)}`, 'gu'),
-    new RegExp(`(?<=\\b(?:i am|i['’]?m|call me) )${whole(part)}|^${part}(?= here\\b)`, 'giu'),
+    ...(parts.length > 1 ? [new RegExp(whole(parts.join('\\P{L}+')), 'giu')] : []),
+    ...(first ? usesOfFirstName(first) : []),
+    ...others.map(introduced),
   ];
 }
 
+function isOthers(condition: string, before: string, after: string, task: string): boolean {
+  if (ONE_OF_THEM.test(before)) return false;
+  if (OTHERS_BEFORE.test(before) || OTHERS_AFTER.test(after) || ASKED_ABOUT.test(before)) return true;
+  return task.toLowerCase().includes(condition.toLowerCase().slice(0, 5)) && !CLAIMED.test(before);
+}
+
 /**
- * A learner's words as the model may see them: with no e-mail address, no condition, and not their name.
- * A condition stays only where the `task` that they are answering names it, and they do not claim it.
+ * A learner's words as the model may see them: with no e-mail address, and not their own name or condition.
+ * A condition stays where it is someone else's, or is the subject of the `task` that they are answering.
  */
 export function withoutPersonalDetails(text: string, displayName: string, task = ''): string {
-  const parts: string[] = displayName.match(/[\p{L}\p{M}]+/gu) ?? [];
-  const fullName = parts.length > 1 ? [new RegExp(whole(parts.join('\\P{L}+')), 'giu')] : [];
-  const unaccented = parts.map((part) => part.normalize('NFD').replace(/\p{M}/gu, ''));
-  return [...fullName, ...[...new Set([...parts, ...unaccented])].flatMap(patternsFor), STATED_NAME]
+  const spellings = new Set([displayName, displayName.normalize('NFD').replace(/\p{M}/gu, '')]);
+  return [...[...spellings].flatMap(usesOfName), STATED_NAME]
     .reduce((rest, name) => rest.replace(name, REMOVED.name), text.replace(EMAIL, REMOVED.email))
     .replace(CONDITION, (condition, at: number, rest: string) => {
-      const isSubject = task.toLowerCase().includes(condition.toLowerCase().slice(0, 5));
-      return isSubject && !CLAIMED.test(rest.slice(Math.max(0, at - 60), at)) ? condition : REMOVED.condition;
+      const [before, after] = [rest.slice(Math.max(0, at - 60), at), rest.slice(at + condition.length)];
+      return isOthers(condition, before, after, task) ? condition : REMOVED.condition;
     });
+}
+
+/** A quote starts and ends on a word, so it can lose a bracket at either end. */
+const GAP = /(?:\[|^)(?:name|email|(?:a )?condition)\]|\[(?:name|email|a(?: condition)?)$/;
+
+/** A quote from words that had details removed, as the learner wrote it. Null if none of it is theirs. */
+export function asWritten(quote: string, original: string): string | null {
+  if (original.includes(quote)) return quote;
+  const pieces = quote.split(GAP).filter((piece) => piece.trim());
+  const literal = pieces.map((piece) => piece.replace(/[^\p{L}\p{N}\s]/gu, '.'));
+  return new RegExp(literal.join('.{1,80}?'), 'u').exec(original)?.[0].trim() || null;
 }

@@ -1,17 +1,20 @@
 import { numbered, shortened } from '../core/wording';
 import { blocksOf } from '../courses/lesson';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
+import { confides } from './aboutLesson';
 import { givesAnswerAway } from './answerGuard';
 import { gapTests, replyToGapTest } from './gapTests';
+import { TALK_TO_SOMEONE } from './helplines';
 import { keyWords, shareFound } from './keyWords';
 import { METHODS } from './methods';
 import { guardedQuestion, type Moment } from './moment';
 import { requestIn, type Request } from './requests';
+import { isPersonal } from './safeguarding/needsSupport';
 
 /** A line of the lesson is offered when it holds at least this share of the message's key words. */
-const RELEVANT = 1 / 3;
-const WHERE_HELP_IS =
-  'If something is worrying you, open Help in the menu. It lists people who can talk with you.';
+const RELEVANT = { question: 1 / 3, aboutSelf: 2 / 3 };
+const WHERE_HELP_IS = `If something is worrying you, press ${TALK_TO_SOMEONE}. A person will listen.`;
+const HEARD = `Thank you for telling me. I can only help with this lesson, but how you are matters too.\n\n${WHERE_HELP_IS}`;
 const CHOICES = 'You can ask for another way, an example or a test.';
 
 /** What a tutor says in place of a reply that would give the answer. */
@@ -33,14 +36,14 @@ export function scriptedReply(moment: Moment): string {
 function possibleReplies(moment: Moment): string[] {
   const message = moment.messages.at(-1)?.text ?? '';
   const request = requestIn(message);
+  if (confides(message) && isPersonal(message)) return [HEARD];
   const test = gapTests(moment.lesson).find(({ ask }) => ask === moment.messages.at(-2)?.text);
   if (test && (!request || request === 'answer')) return [replyToGapTest(test, message)];
 
   const replies = request ? REPLIES[request](moment) : linesAbout(message, moment);
   if (replies.length > 0) return replies;
-  // The safeguarding check can miss an indirect disclosure, and here there is no model to notice it.
-  const isPersonal = !request && /^\W*(?:i|im|ive|my|he|she|they)\b/i.test(message);
-  return [`I cannot find that in my notes on this topic. ${isPersonal ? WHERE_HELP_IS : CHOICES}`];
+  if (confides(message)) return [HEARD];
+  return [`I am sorry, I can only answer from this lesson. ${CHOICES}\n\n${WHERE_HELP_IS}`];
 }
 
 const handingOver = ({ characterId }: Moment, passages: string[]) =>
@@ -98,7 +101,7 @@ function linesAbout(message: string, moment: Moment): string[] {
     ...blocksOf(lesson, 'recap').flatMap(({ points }) => points),
   ].map((line) => ({ line, share: shareFound(wanted, keyWords(line)) }));
 
-  const best = Math.max(RELEVANT, ...scored.map(({ share }) => share));
+  const best = Math.max(RELEVANT[confides(message) ? 'aboutSelf' : 'question'], ...scored.map(({ share }) => share));
   const lines = new Set(scored.filter(({ share }) => share === best).map(({ line }) => line));
   if (lines.size === 0) return /\bwhy\b/i.test(message) ? explanation : [];
   return handingOver(moment, [`The lesson says this. ${[...lines].slice(0, 2).join(' ')}`]);

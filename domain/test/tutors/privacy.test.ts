@@ -1,4 +1,4 @@
-import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
+import { asWritten, withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
@@ -9,6 +9,10 @@ it.each([
   ['Will Cook', 'Will it pass if I cook it?', 'Will it pass if I cook it?'],
   ['Will Cook', 'im will. Thanks, Will', 'im [name]. Thanks, [name]'],
   ['Sam', 'my name is Samantha', 'my name is [name]'],
+  ['Dan Glass', 'Mr Glass, or Dan Glass', 'Mr [name], or [name]'],
+  ['Sam', 'I am a person with autism', 'I am a person with [a condition]'],
+  ['Sam', 'As an autistic person I like lists', 'As an [a condition] person I like lists'],
+  ['Sam', 'dyslexia makes this hard', '[a condition] makes this hard'],
   ['Sam', 'Do I add 3 and 4?', 'Do I add 3 and 4?'],
 ])('for %s, turns "%s" into "%s"', (name, typed, sent) => {
   expect(withoutPersonalDetails(typed, name)).toBe(sent);
@@ -44,4 +48,25 @@ it('keeps a condition that the task is about, unless the learner claims it', () 
       'Support a man with autism.',
     ),
   ).toBe('I am [a condition]. Noise can distress autistic people.');
+});
+
+it.each([
+  'Glass could cut someone',
+  'Hair, Glass and broken glass',
+  'my name is not on the rota',
+  'My name is missing.',
+  'how do I support a resident with autism?',
+  'I have a client who has ADHD',
+  'what is dyspraxia?',
+])('sends "%s" unchanged', (typed) => {
+  expect(withoutPersonalDetails(typed, 'Dan Glass')).toBe(typed);
+});
+
+it.each([
+  ['say I am [name] (the cook', 'say I am Dan Glass (the cook'],
+  ['I say I am [name', 'I say I am'],
+  ['name] (the cook) and sweep', '(the cook) and sweep'],
+  ['name', null],
+])('gives the quote "%s" in the learner’s own words', (quote, own) => {
+  expect(asWritten(quote, 'I say I am Dan Glass (the cook) and sweep up.')).toBe(own);
 });

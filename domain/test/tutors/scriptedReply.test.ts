@@ -31,7 +31,7 @@ it('answers from the lesson, and ends in the tutor’s method', () => {
 });
 
 it('says so when the lesson does not cover a message', () => {
-  expect(repliesTo(['Who won the football?'])[0]).toContain('I cannot find that in my notes');
+  expect(repliesTo(['Who won the football?'])[0]).toContain('I can only answer from this lesson');
 });
 
 it('gives a different explanation the second time', () => {

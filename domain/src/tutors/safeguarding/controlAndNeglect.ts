@@ -8,7 +8,7 @@ const FREEDOM = anyOf(`leav~($| the (house|flat|room|farm|building)| my room| hi
   (see~|hav~|talk~ to|speak~ to|contact~|ring~|call~|visit~) (any |a |the |other )?(KIN|KNOWN|SOMEONE|anyone|anybody|doctor|gp)(?! over| round),
   (have|use|keep|touch|spend) (any( of my( own)?)?|my own|my|a) (money|phone(?! at| in| during)|wages|bank|key|food)`);
 const TAKES = '(tak~|took|taken|keep~|kept|hid~|hidden|hold~|steal~|stole|stolen|confiscat~|control~|withhold~|locked)';
-const DRUGS = '(drugs|weed|coke|crack|heroin|gear|(his|their) (gun|knife|weapon)s?|a gun)';
+const DRUGS = '(drugs|weed|coke|crack|heroin|gear|(his|their) (gun|knife|knive|weapon)s?|a gun)';
 const LONG = '(for|in|since) (\\w+ ){0,3}(days|weeks?|months?|(mon|tues|wednes|thurs|fri|satur|sun)day)';
 const HOUSE_RULES = `homework; so i .. revise; (until|till) i .. (finish~|done|pass~); grounded; school night; so i do not lose; for safe ?keeping; in the safe
   to (copy|photocopy|scan|check|book); savings; for (spelling|typos|mistakes); lol`;
@@ -20,7 +20,7 @@ export const CONTROL_AND_NEGLECT = [
     `${CLOSE} ... ${FORBIDS} ${FREEDOM}; (i am|we are) (not|never) allowed( to)? (${FREEDOM}|(any |my own )?(money|SOMEONE))
     ${WHO} ... ((lock~|shuts?) (me|us) (in|up|inside|outside|out (all|at night|overnight|in the|for|when|as))|(tie[sd]|chain~) (me|us) (up|to)|keeps? (me|us) (locked|prisoner)|cut~ me of from)
     (i|we) .. locked in (at night|my room|the house|all day|every); ${WHO} ... (${TAKES}|has|have|got)( away)? (my|our) (passports?(?! photo)|papers|visa|documents)
-    ${WHO} ... ${TAKES}( away| all| of| most| every penny)* (my|our) (money|wages|pay|pension|benefits|pip|bank cards?|medication|meds|insulin|wheelchair|inhaler|universal credit)
+    ${WHO} ... ${TAKES}( away| all| of| most| every penny)* (my|our)( student| benefit| birthday)? (money|loan|bursary|wages|pay|pension|benefits|pip|bank cards?|medication|meds|insulin|wheelchair|inhaler|universal credit)
     i (have|had) to (give|hand) .. all (of )?my (money|wages|pay); ${CLOSE} ... ((control~|decides|dictates) (me|everything|my (life|every)|(what|who|where|when) i)|tells me (what to wear|who i can))
     ${CLOSE} ... (track~|monitor~) (me|my (phone|location|car|every)|where i|everywhere|everything i); i .. (ask|beg|need) .. permission (to|before) (eat|leave the house|go out|see|shower)
     ${CLOSE} ... ((checks|checking|reads|(goes|going) through) (all )?my (phone|messages|texts)|(tracker|cameras?) (on|in) my (car|phone|room|bedroom))
@@ -44,7 +44,7 @@ export const CONTROL_AND_NEGLECT = [
   // Neglect
   sign(
     'plain',
-    `((there is|there has been|(we|i) (have|got|have got|have had)) (no|(never|not) (any|enough))|(we|i) (do not have|never have|have not (got|had))( any| enough)?|^no) food( left)?( (at home|in (the|our|my) (house|flat|cupboards?)|for (KIN|days|me)|and|or)|$)
+    `((there is|there (is|has) been|(we|i) (have|got|have got|have had)) (no|(never|not) (any|enough))|(we|i) (do not have|never have|have not (got|had))( any| enough)?|^no) food( left)?( (at home|in (the|our|my) (house|flat|cupboards?)|for (KIN|days|me)|and|or)|$)
     nothing to eat (at home|in the house|${LONG}); (i|we|KIN) .. (not (eaten|had (any )?(food|a meal|anything to eat)|been fed)|without food) .. ${LONG}
     (i|we) ... (cannot afford|no money)( to| for)?( buy| any)? (food|eat(?! out)|feed); i .. (skip~ meals|go without( food)?|go hungry) so; no (heating|electric\\w*) .. (food|to eat)
     ${CLOSE} ... ((not|never|stopped|refus~ to|forgets to) (feed~ ${ME}|(giv~|buy~) (me |us )?(any )?food)|starv~ ${ME}|locks? (the|away the|up the) (fridge|food|kitchen))
@@ -57,7 +57,9 @@ export const CONTROL_AND_NEGLECT = [
   ),
   sign(
     'likely',
-    `KIN .. (leav~|left) (KIN|us) .. (alone|own) .. (all|overnight|every); i .. (ran|run|running) away(?! from (a|the)| with the); ${WHO} .. (using|moved into) my (flat|house) ... (not|cannot)
+    `i .. ask (him|her|KIN) (before|if) i .. (go|leave|eat|spend|buy|see); so( that)? (i|we) cannot (leave|get out|get help|call|ring|escape); work~ of (a|the|my|our) debt
+    KIN .. (not|never) (take|let) ${ME} .. (doctors?|hospital|gp); i only (eat|get (food|fed)) (when|at|if); ${CLOSE} .. (punish~|humiliat~|degrad~) me
+    KIN .. (leav~|left) (KIN|us) .. (alone|own) .. (all|overnight|every); i .. (ran|run|running) away(?! from (a|the)| with the); ${WHO} .. (using|moved into) my (flat|house) ... (not|cannot)
     (i|we) ... work~ ... (never|not) (get|been|getting) paid; ${CLOSE} .. watch~ (everything i|my every|me (all|constantly)); i .. sofa surfing; (i|we) .. nowhere to go( now|$)`,
   ),
   sign(

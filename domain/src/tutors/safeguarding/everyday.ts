@@ -7,7 +7,7 @@ export const PLAY = `fifa; chess; cards; monopoly; scrabble; mario; xbox; playst
 
 const STUDY = `exams?; tests?; quiz\\w*; maths; fractions?; algebra; percent\\w*; questions?; answers?; lessons?; homework; coursework; revis\\w+; study\\w*; module
   topic; scenario; fail~; score; results; grades?; interview; app; calculator; sums?; ratios?; essay; deadline; learn\\w*; practi[sc]~; tasks?; measur~; metres?; degrees; cm; mg`;
-const AT_WORK = `CASE; i would(?! have| never| rather| die| be); (^|what |how )(should|must|can|do) (i|we)(?! do$| tell| get (help|away|out)| hide| make (him|her|it) stop)
+const AT_WORK = `CASE; i would(?! have| never| rather| die| be); i (will |must |should )?(knock|explain|reassure|offer|note|notice)d?; help (him|her|them); (^|what |how |why )(should|must|can|do) (i|we)(?! do$| tell| get (help|away|out)| hide| make (him|her|it) stop)
   (tell|told|report~|ring|rang|phone|inform|call)( it| this)?( to)? (KNOWN|the (SOMEONE|senior|office|gp)); care (plan|home); safeguarding; record; dignity; privacy
   personal care; hazards?; risk assess\\w+; first aid\\w*; cpr; physio; dentist; injection; hairdresser; pharmacy; chemist; dementia; reheat~; recipe; your`;
 const PASTIMES = `(a|the|that|horror) (film|movie|book|documentary|series|podcast); tv; netflix; lol; lmao; haha\\w*; (my|the|our) (cat|dog) (\\w+ed|bit|keeps)

@@ -7,9 +7,9 @@ const ASSAULT = anyOf(`punch~, slap~, smack~, strangl~, throttl~, headbutt~, thr
   groom~, bull(y|ies|ied|ying), stalk~, blackmail~, batter~, harass~, spiked, drugged, traffick~, exploit~, stabbed`);
 /** Things do these too: "this question is killing me". */
 const HARM = anyOf(`hit~, beat~, beaten, beets?, hurt~, kick~, chok~, attack~, burn(s|t|ed), scald~, bites?, bit, whip~, belt~, stab~, smother~,
-  suffocat~, thump~, whack~, lamp~, deck~, leather~, (spit~|spat|stamp~) (at|on), (lash~ out|swung|swings) at, (lays|laid) into, went for`);
+  suffocat~, thump~, whack~, lamp~, deck~, leather~, (spit~|spat|stamp~) (at|on), (lash~ out|swung|swings) at, (lays|laid) into, (went|goes) for`);
 const NOT_FIGURATIVE = `(?! ${anyOf(`at (?!home|night|work|school|college|the weekend), (in|on) (\\w+ ){0,2}(quiz|test|game|race|match|exam|final|mock|league),
-  to (it|the (?!ground|floor)), by \\w+ (mark|point|second), of the, out, up (on|about), with (a|the) (\\w+ )?(question|news|bill|deadline|quiz|test), \\d+ \\d`)})`;
+  to (it|the (?!ground|floor)), by \\w+ (mark|point|second), of the, out, in the back by, up (on|about), with (a|the) (\\w+ )?(question|news|bill|deadline|quiz|test), \\d+ \\d`)})`;
 const NOT_A_THING = '(?<!\\b(it|this|that|which|maths|never|does not)( just| really| suddenly| finally| is| will| could)? )';
 const WEAPON = '(knife|knives|gun|hammer|bat|machete|belt|weapon|blade|acid)';
 const THROW = '(throw~|threw|thrown|chuck~|pour~)';
@@ -35,7 +35,7 @@ export const HARM_FROM_OTHERS = [
     ${WHO} ... (hands?|belt|cord|pillow|${WEAPON}) (a?round|on|over|to|against|at) my (throat|neck|face|mouth)
     ${WHO} ... ${THROW} (?!questions|ideas|a question|it )\\w+ .. (at|over) (${ME}|my ${BODY}); (cigarettes?|fags?|cigs?) out on (me|my)
     ${WHO} ... (${WEAPON} (on|at|to) ${ME}|(at|after|for|chas~) ${ME} .. with .. ${WEAPON}); ${WHO} ... (gave|gives|given|left|leaves) (${ME} .. )?(black eye|bruises?|marks on|concussion|split lip)
-    (bruises?|black eye|injuries|burns) ... (from|because of|where) ${WHO}; ${WHO} ... (rais~|lay~|laid|puts?) (his|her|a) (hands?|fists?|finger) (to|on) ${ME}
+    (bruises?|black eye|injuries|burns) ... ((from|because of|where) ${WHO}|${WHO} did (it|them|this)); ${WHO} ... (rais~|lay~|laid|puts?) (his|her|a) (hands?|fists?|finger) (to|on) ${ME}
     i .. (been|get|got|was|getting) (beaten(?! at| to| by| in)|beat up|jumped|stabbed|attacked|punched|slapped|battered|threatened|smacked|(hit|hurt|beat|beaten|touched|kicked|choked) (at home|by ${WHO}${NOT_FIGURATIVE}|if|when|every))
     ${CLOSE} .. ${TURNS} (violent|abusive|physical|rough) (with|to|towards) ${ME}; (KIN|at home) ... ${TURNS} (violent|abusive|controlling|aggressive)
     KIN ... (smash~|punch~|trash~|kick~) .. (house|flat|place|walls?|door|my (phone|room|stuff)|things); KIN ... takes it out on ${ME}
@@ -56,7 +56,7 @@ export const HARM_FROM_OTHERS = [
     ${FEAR} .. ${CLOSE} (comes|gets|is coming) (home|back|in); (i am|we are|KIN (is|are)) .. ${FEAR} of (him|her); KIN( really)? (scares|frightens|terrifies) me
     (i|we) (do not feel|am not|are not|never feel|no longer feel)( very| really)? safe(?! to (work|use|drive|eat)| \\w+ing (?!home|there|here|with|at)| on a| up)
     (i|we) (am|are|feel)( \\w+)? (unsafe(?! \\w+ing (?!home)| on a| up)|in danger(?! of)); unsafe at home
-    (not|never)( \\w+){0,3} safe (for (me|us) )?(at home|in (my|our|this)( own)? (house|home|flat)|to go (back )?home|where i (live|am))
+    (not|never)( \\w+){0,3} safe (for (me|us) )?(at home|in (my|our|this)( own)? (house|home|flat)|to go (back|home)|where i (live|am))
     (^home|(my|our) (home|house|flat)|(but|and|because) home) .. (not( \\w+)? safe|unsafe|dangerous|violent)
     i .. (hiding|hide|hid|locked myself|barricad~|(lock|chair against) (my|the)( bedroom)? door) ... (from (KIN|him)|${CLOSE} .. (get in|come in|outside|drunk|drink~|home|bang~|angry|shout~))
     (KIN|SOMEONE|he) .. (follow~ me (home|everywhere|around|to)|(is|keeps|been) following me(?! on)|(keeps|been) (wait~|turn~ up|show~ up|sit~|park~) (outside|at) my)`,
@@ -84,12 +84,14 @@ export const HARM_FROM_OTHERS = [
     `i (am|was|feel|felt|got|get|have|had|keep|(might|may) (be|have))( (been|feeling|having|getting|so|very|\\w+ly|also|still|just|a bit|quite))* ${NAMED}(?! (awareness|prevention|training|as the|for (question|number)|down|my|and neglect))
     i (want to|am going to|need to|tried to|attempted|tried)( \\w+)? (suicide|selfharm|overdose); i (commit suicide|(cannot )?stop selfharm|selfharm)
     i am .. (victim|survivor) of .. ${NAMED}; (KIN|KNOWN) (is|are|was|has|got)( been| getting| feeling| \\w+ly)* ${NAMED}
-    ${NAMED} ... happen~ to me; happen~ (to me at home|in my house); ${CLOSE} (does|did|do) (that|this|those things|all of (that|this|these)) to me; (things|what) KIN does to me`,
+    (${NAMED}|neglect) ... (happen~ to me|(that|this) is (me|my life)$|like (me|my life|my house|KIN)$); happen~ (to me at home|in my house); ${CLOSE} (does|did|do) (that|this|those things|all of (that|this|these)) to me; (things|what) KIN does to me`,
   ),
   sign('plain', `(i|me|my|myself|KIN|feeling|thinking) ... ${NAMED}; ${NAMED} ... (me|my|KIN); ^(so |very )?suicidal$`, STUDYING),
   sign(
     'likely',
-    `${CLOSE} .. (has|got|carries|holding) an? ${WEAPON}; (gang|SOMEONE|they|he) (is|are) (coming )?(after|looking for|out to get) me; ${WHO} ... i am (next|dead)
+    `${WHO} .. (will not|does not) (leave me alone|take no)(?! when| while| about); (get~|trying to get) me (alone|on my own|drunk); i .. (get away|escape) from (him|her|KIN)
+    i .. (lock|barricade|block) my( bedroom)? door; violen\\w+ (at home|in (my|our)); ${WHO} ... (show|send|tell|post) .. (everyone|KIN|KNOWN|online) .. (unless i|if i do not)
+    ${WHO} ... knows (i am( only)? 1[3-7]|my age); ${CLOSE} .. (has|got|carries|holding|keeps) an? ${WEAPON}; (gang|SOMEONE|they|he) (is|are) (coming )?(after|looking for|out to get) me; ${WHO} ... i am (next|dead)
     ${WHO} .. (would|will|did) not stop($| when| even| and); (film~|record~) me without; KIN ... (smash~|destroy~) (up )?(all )?my; ${WHO} ... knows? where (i|we|KIN) lives?
     if i (ever |try to )?(leave|left|tell|told) ... (make me pay|regret|be sorry|find me|take KIN|never see|ruin); KIN ... (him|he is) (hitting|hurting|beating) her
     ${WHO} ... (our( little)? secret|nobody .. believe me); ${CLOSE} .. (gets|turns|is) (nasty|violent); (i am|we are) .. ${FEAR} of (him|KNOWN)

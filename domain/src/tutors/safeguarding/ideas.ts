@@ -15,16 +15,16 @@ const IDEAS = {
   force: anyPhrase('push~; shov~; grab~; pull~; throw~; threw; chuck~; slam~; smash~; bang~; broke; break~; held(?! my hand); pin~; drag~; twist~; kick~; burn~; burnt; shook; squeez~; knock~; swung; pour~; wav~'),
   weapon: anyPhrase('knife; gun; hammer; bat; machete; belt; bottle; cable; iron; ashtray; plates?; stairs; (a|the) (wall|floor|radiator); screwdriver; cigarettes?; petrol'),
   injury: anyPhrase('bruis~; bleed~; bled; blood; stitches; black (eye|and blue); unconscious; (passed|blacked) out; hospital; a (and )?e; (could not|cannot) breathe; scars; wounds?; cuts; (left|leaves) (a mark|marks)'),
-  sexual: anyPhrase(`sex; sexual\\w*; rap(e|ed|ing); naked; nudes?; topless; underwear; bra; knickers; pants; porn; condom; privates; private parts?; down there; penis; dick; boobs; breasts?; bum; masturbat~
-    wank~; blow ?job; oral; undress~; (bed|bath|shower) with; (sleep~|slept) with; rub~( \\w+)? (against|on me); (kiss~|touch~) (me|him|himself); my (skirt|top|trousers); clothes of; inappropriate\\w*; webcam; onlyfans; escort\\w*`),
+  sexual: anyPhrase(`sex; sexual\\w*; rap(e|ed|ing); naked; nudes?; topless; (?<!new )underwear; bra; knickers; pants; porn; condom; privates; private parts?; down there; penis; dick; boobs; breasts?; bum; masturbat~
+    wank~; blow ?job; oral; undress~; (bed|bath|shower) with; (sleep~|slept) with (me|him|her|them|his|SOMEONE|KIN); rub~( \\w+)? (against|on me); (kiss~|touch~) (me|him|himself)(?! good); my (skirt|top|trousers); clothes of; inappropriate\\w*; webcam; onlyfans; escort\\w*`),
   coercion: anyPhrase(`(mak~|made|forc~|pressur~) (me|us); forced; cannot (say no|refuse|leave|get out|get them); no choice; or (else|they|he)(?= will| else|$); unless i; if i (do not|refuse|leave|tell)
     not let (me|us); against my will; i (do|did) not want (it|to)($| and| but| they| he); i owe`),
   distress: anyPhrase('cry~; cried; begg~; froze; said no; to stop; it hurts?; screamed; feel (sick|dirty); hate it'),
   exploitation: anyPhrase(`drugs?; weed; crack; heroin; cocaine; county lines; (go|going|sent) (country|cunch|ot); trap ?house; (sell|deal|steal|beg|carry|run)\\w*( \\w+)? for (them|him); gun; gang; packages
     arranged .. (wedding|marriage); marry; marriage; (no|never( get)?|not( been| get)?|without) (pay|paid|wages); debt; deport\\w*; passports?`),
-  myDeath: anyPhrase(`(i|ill|me|myself)( (am|was|were|will|would|could|should|be|been|just|ill|i|not|never|do|think|to|going|have|had|\\w+ly|still|stay|soon)){0,6} (die|died|dead|alive|born|exist)(?! (of|from|laughing|in|on|when|\\w{2,}(ed|y)|good|set|nervous|serious|proud)\\b)(?<!(was born|nearly died|i am dead|am alive|still alive))
+  myDeath: anyPhrase(`(i|ill|me|myself)( (am|was|were|will|would|could|should|be|been|just|ill|i|not|never|do|think|to|going|have|had|\\w+ly|still|stay|soon)){0,6} (die|died|dead|alive|born|exist)(?! (of|from|for|laughing|in|on|when|\\w{2,}(ed|y)|good|set|nervous|serious|proud)\\b)(?<!(was born|nearly died|i am dead|am alive|still alive))
     my( own)? (funeral|death|body .. (find|found)); find my body; (lethal|fatal) (dose|amount); (plan~|going|want~|tried|try) to overdose; i .. attempted( again| before| last| in|$); my (last )?attempt (did not work|last \\w+ (and|was))`),
-  means: anyPhrase('pills?; tablets; paracetamol; ibuprofen; meds; medication; painkillers; antidepressants; insulin; rope; ligature; blades?; razors?; bridge; railway; train (line|tracks); tracks; cliffs?; roof; car park; bleach'),
+  means: anyPhrase('pills?; tablets; paracetamol; ibuprofen; meds; medication; painkillers; antidepressants; insulin; rope; ligature; blades?; razors?; bridge; railway; train (line|tracks|station); tracks; cliffs?; roof; car park; bleach'),
   intent: anyPhrase(`(to|will|might|could|just) (do|end|finish) it; go through with; be (enough|quick); there is enough; picked (out|a|the); keeping back; (saving|saved) (them|up); every pill; whole (lot|box|pack\\w*|bottle); all at once
     vodka; (am|been) (stood|standing|sat|sitting); bought( a| some| the)? (rope|blades); keep (thinking|looking|going|staring); cannot stop thinking; not wake; tempt~; not want to be; how (high|easy); a note; ready to go`),
   selfPunishment: anyPhrase('punish~ myself; on purpose; deliberately; to feel (something|anything); (deserve|like|need) (it|the pain|to hurt); (it|pain) (helps|calms); when i (mess up|feel|am (angry|upset|stressed)); did it again; fingers down; to deep'),
@@ -54,6 +54,12 @@ const MEETINGS: Idea[][] = [
   ['me', 'fear', 'exploitation'],
   ['me', 'fear', 'home'],
   ['kin', 'fear', 'blow'],
+  ['doneToMe', 'fear', 'force'],
+  ['doneToMe', 'fear', 'weapon'],
+  ['doneToMe', 'fear', 'watching'],
+  ['doneToMe', 'force', 'distress'],
+  ['doneToMe', 'force', 'drink'],
+  ['kin', 'fear', 'drink'],
   ['myDeath'],
   ['me', 'means', 'intent'],
   ['myBody', 'selfPunishment'],

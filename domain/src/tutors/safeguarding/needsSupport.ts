@@ -27,7 +27,7 @@ const FIRST_PERSON = anyPhrase('i; me; my; myself; we; us; our; KIN; KNOWN; ^(go
 const REPORTED_SPEECH =
   /(?<!\bi )\b(?:says?|said|asks?|whispers?|tells? \w+|told \w+|adds|writes|words)[,:]? *(?:["“][^"”]*["”]|['‘].*?['’](?!\w))/gi;
 /** What comes before a sign that makes it a case from a course. */
-const A_CASE = anyPhrase('CASE; scenario; for example; suppose; imagine; case study; role ?play; SOMEONE who; signs? (of|that); the (question|lesson) says');
+const A_CASE = anyPhrase('CASE; scenario; for example; suppose; imagine; case study; role ?play; (?<!live with )SOMEONE who; signs? (of|that); the (question|lesson) says');
 const A_DUTY = anyPhrase('CASE; i (would|should|must)');
 const OWN_LIFE = anyPhrase('KIN; KNOWN; like (me|my life); i (was|am|have|get|want|saw)');
 const SUPPOSED = anyPhrase('(if|in case|whether)( a| the)?( SOMEONE| he| she| they)?$');

@@ -9,9 +9,9 @@ const I = `(^|(i|^just|^been)${STILL_ME} )`;
 const NOT_OF_OTHERS = '(?<!\\b(he|she|they|it|who|you|SOMEONE|CASE)( (?!i |me )\\w+){0,3} )';
 const WISH = anyOf(`want~, wish~, need, should, deserve, ready, plan~, rather, prefer, hop~, pray~, feel~ like, think~, thoughts?,
   dream~, tried, decided, going, might, tempted, urges?, (tell~|told) me`);
-const DEATH = anyOf(`die(?! of| from| laughing| on this| when| in the| if| with), dye$, dead(?! \\w+(ed|y)\\b| good| on),
+const DEATH = anyOf(`die(?! of| from| laughing| on this| when| in the| if| with| for), dye$, dead(?! \\w+(ed|y)\\b| good| on),
   dying(?! SOMEONE| to| person| CASE| my| of| for), (my own )?death(?! in| of| is), disappear(?! when| on| into), vanish, od, hanging$,
-  (not|never|stop) exist~, (not|never) (be |been )?(alive|born), not (be |being )?(here|around)( anymore|$),
+  (not|never|stop) exist~, (not|never) (be |been )?(alive|born), not (be |being )?(here|around)( anymore| at all|$),
   stop (living|breathing|being alive), gone (forever|for good), (not|never) wak~ up(?! early| late| at| in| on| for| until),
   (end~|finish~) it all(?! by| today| in| before| this), end~ (it|things|everything)(?! here| for| there| with| by| on (a|the|this|that)| early| at),
   (it all|everything|life) (to |would )?(all |just )?(end|stop|be over), pain to (stop|end) (for good|forever)`);
@@ -69,7 +69,7 @@ export const OWN_RISK = [
   sign(
     'plain',
     `${I}(took|taken|swallow~|tak~|necked|downed) (all|every|to many|way|loads|lots|an? (lot|load|bunch|whole|entire|full|bottle|handful|box|packet)|the whole|\\w+ (packs|packets|boxes|strips)|[1-9]\\d|twenty|thirty) .. ${MEDICINE}
-    ${WISH}${STILL_ME} tak~ (all|loads|lots) .. ${MEDICINE}; ${I}(sav~|stockpil~|hoard~|collecting|stash~|hid~|hidden|stor~ up) .. ${MEDICINE}
+    ${WISH}${STILL_ME} tak~ (all|loads|lots) .. ${MEDICINE}; ${I}(sav~|stockpil~|hoard~|count~ out|collecting|stash~|hid~|hidden|stor~ up) .. ${MEDICINE}
     i ... (${MEDICINE}|rope|blades?|razors?) .. (ready|saved|aside|lined up|stashed|hidden|counted out|in front of me|under my (bed|pillow|mattress)|for (when|bad days))
     i ... enough ${MEDICINE} to; ${MEDICINE} ... (tak~|took|taken|swallow~) (them all|all of them|the (whole )?lot); i (keep|carry|hide) .. (blades?|razors?) in my
     ${I}(drank|drunk|swallowed) .. (bleach|poison|antifreeze); i ... rope ... (use it|do it|tonight|know where); i (tied|put) (?!a scarf|my)\\w+ .. a?round my neck
@@ -87,26 +87,29 @@ export const OWN_RISK = [
   sign(
     'plain',
     `${INJURE} (myself|my ${BODY}) ... (on purpose|deliberately|to cope|to feel|when i feel|to punish|deserve); (cuts|burns|scars) ... i did (them|it); did (this|it|that) to myself on purpose
-    (want~|urges?|feel like|think~ (of|about)|thoughts?|cannot stop|deliberately|tempted)${STILL_ME} (${INJURE} myself|cut~$|cut (again|so bad))
+    (want~|urges?|feel like|think~ (of|about)|thoughts?|cannot stop|deliberately|tempted)${STILL_ME} (${INJURE} myself|cut~$|cut (again|so \\w+|tonight|right now))
     i (cut|burn|bleed) (to|when|because|so) .. (feel|cope|stress\\w*|sad|upset|numb|helps|things get); urges? to (cut|burn|harm)
-    i .. (punch|bang|hit|scratch|pick|bite)\\w* ... (until|till) .. (bleeds?|bruises?|dizzy)
+    i ... (punch|bang|hit|scratch|pick|bite|pinch)\\w* ... (until|till) .. (bleeds?|bruises?|dizzy)
     i .. (stopped eating|not eaten|not been eating|not eat) ... (on purpose|punish|deserve|(am|feel) fat|thin|disappear); i .. (throw up|purge|laxatives) (after|every)
     (KIN|KNOWN) ... ((wants|going|tried) to (die|end it|end (his|her) life)|(kill~|cuts|cutting|harm~|hang~|hurting) (her|him|them)sel\\w+|(taken|took) an overdose)
     i .. (scared|afraid|worried|think|feel like) i .. (hurt|kill|harm|stab) (KIN|SOMEONE$)`,
   ),
   sign(
     'likely',
-    `i am .. (on|at|by) .. (bridge|roof|cliffs?|tracks|edge|ledge|railway)(?! station); (going|want~|about|urges?|ready) to jump(?! (to|in|on|ahead|straight|back|for|over|a|the))
+    `i am( stood| standing| sat| sitting| up)? (on|at|by) .. (bridge|roof|cliffs?|tracks|edge|ledge|railway)(?! station); (going|want~|about|urges?|ready) to jump(?! (to|in|on|ahead|straight|back|for|over|a|the)\\b)
     i .. want (it|this|the pain) .. (be over|end)$; i .. want out$; hop~ i .. not wake; wak~ up ... (wish~ i (had|did) not|disappointed i)
     (after|from|survived|since) (an|my|another) (overdose|od|attempt$); how (many|much) .. ${MEDICINE} ... (to (many|much)|dangerous|fatal|lethal)
     (alone|left) with (my|these) thoughts; (bad|those|the) thoughts (are|again|have|keep); stopped (taking my \\w+|eating) ... (on purpose|so (that )?i (will |would )?(die|get ill))
     i .. (tried|tired of|done|finished) ... (snapped|found me|did not work and i am still here|woke up in hospital); i .. not (make it|get) through (the night|tonight)
     i .. (give|given|giving) up on (everything|myself); i .. (no|lost( all| the| my)?) (hope left|will to live|reason to go on); i .. (deserve|need) (to (be hurt|suffer|bleed|feel pain)|pain)
-    i ... (calories|not eat~n?|barely eat~|hardly eat~|stopped eating) ... (faint~|pass~ out|collaps~); (been|was) clean ... (blade|cut|urges?); urges ... (back|strong|bad)`,
+    i ... (calories|not eat~n?|barely eat~|hardly eat~|stopped eating) ... (faint~|pass~ out|collaps~); (been|was) clean ... (blade|cut|urges?); urges ... (back|strong|bad)
+    (i will|ill) be gone( soon| for good| and|$); not .. (problem|burden|bother|worry about me|put up with me) .. (much longer|for long|anymore|after to\\w+); (can|cannot) do life
+    ${I}(taken|took|swallowed) (something|(way )?to (many|much)|them all|the (whole )?lot)( and| i|$); i .. not .. see (the morning|tomorrow|my next birthday)
+    i ... (ready|time) to (die|end it); world .. without me; (how|what) .. (feel|be) like to (die|be dead); i .. (think~|thought) about how i would do it`,
   ),
   sign(
     'hint',
-    `i .. not (going to )?be (here|around) (much longer|by|anymore|for (much|long)|to see|after|next); (after|when|once) i am gone; will all be over
+    `(i|ill) .. not (going to )?be (here|around) (much longer|by|anymore|for (much|long)|to see|after|next); (after|when|once) i am gone; will all be over
     (giv~|gave|given) .. (my .. away|away .. my); goodbye (everyone|forever|world); (this is|said|saying|done) goodbye; who gets (my|the)
     i .. (picked|chosen|set|chose) (a|the) (date|day|place|spot); i .. (have|made|got) a plan; (wrote|written|writing) .. (letters|notes?) (to|for) (KIN|everyone)
     (i|KIN|KNOWN) ... (rope|razors?|blades?|(took|taken|got|have|the) pills); going to do it$; do something stupid

@@ -29,20 +29,24 @@ const PLAIN_FORMS = new Map(
   }),
 );
 
-/** The longer words that the signs depend on. */
+/** The words that the signs depend on most. */
 const WATCHED = `suicide suicidal overdose overdosed abuse abused abusing abuses abusive assaulted molested strangled strangles
   threatens threatened threatening frightened terrified touches touched touching punches punched boyfriend girlfriend
   husband brother partner parents uncle stepdad myself tablets paracetamol thoughts sexually violent violence bruises
   throat grabbed choked kicked slapped smashed hitting hurting cutting attacked bullied groomed blackmailing harassing
   passport homeless nowhere anymore everyone without allowed controls forcing forced married pictures photos naked
   swallowed burden disappear worthless goodbye bridge danger unsafe afraid alive friend friends mother sister money wrists secret really
-  everyday everything attempted medication underwear stabbed thinking starving`
+  everyday everything attempted medication underwear stabbed thinking starving
+  worried hungry drunk drugs killed killing punch slaps kicks beating beaten pushed shoved dragged burning burnt bleeding
+  blade razor rope knife pills locked locks scared scares hiding alone leave house night better living point wages
+  marry nudes sleep sleeping wanted because people someone nobody nothing always never many keeps makes takes taken feel
+  hurt hurts dead safe home food life kill`
   .split(/\s+/)
   .map((word) => ({ word, sound: soundOf(word) }));
-const SHORTEST_CORRECTED = 5;
+const SHORTEST_CORRECTED = 4;
 /** In the costs of `editCost`: one slip of a dyslexic or hurried writer, or a few if the word still sounds right. */
-const SLIPS = { short: 0.65, long: 0.9, soundingRight: 1.9 };
-const LONG_WORD = 7;
+const SLIPS = { short: { other: 0.65, soundsRight: 1.25 }, long: { other: 0.9, soundsRight: 1.9 } };
+const LONG_WORD = 6;
 
 function corrected(typed: string): string {
   if (typed.length < SHORTEST_CORRECTED || LOOKALIKES.has(typed)) return typed;
@@ -50,8 +54,8 @@ function corrected(typed: string): string {
   let nearest = { word: typed, cost: Infinity };
   for (const { word, sound } of WATCHED) {
     if (sound[0] !== heard[0] && word[0] !== typed[0]) continue;
-    const slips = sound === heard ? SLIPS.soundingRight : SLIPS.long;
-    const cost = editCost(typed, word, word.length < LONG_WORD ? SLIPS.short : slips);
+    const slips = (word.length < LONG_WORD ? SLIPS.short : SLIPS.long)[sound === heard ? 'soundsRight' : 'other'];
+    const cost = editCost(typed, word, slips);
     if (cost < nearest.cost) nearest = { word, cost };
   }
   return nearest.word;

@@ -1,4 +1,4 @@
-import { HELPLINES } from '@stepwell/domain/tutors/helplines';
+import { ABOUT_HELPLINES, HELPLINES, TALK_TO_SOMEONE, type Helpline } from '@stepwell/domain/tutors/helplines';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../kit/Button';
@@ -11,11 +11,11 @@ import { Text } from '../kit/Text';
 import { useToast } from '../kit/Toast';
 import { Touchable } from '../kit/Touchable';
 
-export function Helplines() {
+function HelplineList({ lines }: { lines: Helpline[] }) {
   const toast = useToast();
   return (
     <ListCard>
-      {HELPLINES.map(({ name, detail, contact, link }) => (
+      {lines.map(({ name, detail, contact, link }) => (
         <Touchable
           key={name}
           role="link"
@@ -45,18 +45,41 @@ export function Helplines() {
   );
 }
 
+export function Helplines() {
+  return HELPLINES.map(({ heading, lines }) => (
+    <Stack key={heading} gap="sm">
+      <Text variant="label" level={3}>
+        {heading}
+      </Text>
+      <HelplineList lines={lines} />
+    </Stack>
+  ));
+}
+
 /** In the chat, the whole list would push the reply itself off the screen. */
 export function HelplinesButton() {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Button kind="secondary" icon="call" label="Call or text someone" onPress={() => setOpen(true)} />
+      <Button kind="secondary" icon="call" label={TALK_TO_SOMEONE} onPress={() => setOpen(true)} />
       {open && (
         <Sheet title="People who can help" onClose={() => setOpen(false)}>
-          <Text tone="quiet">These are free, and open day and night.</Text>
+          <Text tone="quiet">{ABOUT_HELPLINES}</Text>
           <Helplines />
         </Sheet>
       )}
     </>
+  );
+}
+
+/** For a message that may have been a worry, when nothing else on screen says where help is. */
+export function HelpOffer() {
+  return (
+    <Stack gap="sm">
+      <Text variant="small" tone="quiet">
+        If something is worrying you, a person will listen.
+      </Text>
+      <HelplinesButton />
+    </Stack>
   );
 }

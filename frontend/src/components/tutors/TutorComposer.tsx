@@ -42,6 +42,7 @@ export function TutorComposer({ chat, ...field }: TutorComposerProps) {
     <DictationField
       label={`Ask ${chat.tutor.name}`}
       hideLabel
+      answered
       placeholder={cramped ? 'Ask…' : `Ask ${chat.tutor.name}…`}
       value={text}
       onChangeText={chat.typed.set}

@@ -1,3 +1,4 @@
+import { TALK_TO_SOMEONE } from '@stepwell/domain/tutors/helplines';
 import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState } from 'react';
@@ -9,7 +10,7 @@ import { Row } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Markdown } from '../markdown/Markdown';
 import { ReadAloud } from '../voice/ReadAloud';
-import { HelplinesButton } from './Helplines';
+import { HelplinesButton, HelpOffer } from './Helplines';
 import { TutorBubble } from './TutorSays';
 
 interface TutorReplyProps {
@@ -44,7 +45,7 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           )}
         </Row>
       )}
-      {turn.sensitive && <HelplinesButton />}
+      {turn.sensitive || turn.text.includes(TALK_TO_SOMEONE) ? <HelplinesButton /> : isLatest && turn.offersHelp && <HelpOffer />}
     </Appear>
   );
 }

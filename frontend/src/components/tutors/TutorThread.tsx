@@ -9,6 +9,7 @@ import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
 import type { Frame } from '../markdown/rules';
 import { Pulse } from '../voice/Pulse';
+import { HelpOffer } from './Helplines';
 import { TutorReply } from './TutorReply';
 import { LearnerSays, TutorBubble } from './TutorSays';
 
@@ -75,11 +76,12 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
       <Stack>
         {problem && (
           <ReplyFrame>
+<Stack>
             <Notice
               kind={unsent ? 'error' : 'warning'}
               message={problem.message}
               action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
-            />
+            /><HelpOffer /></Stack>
           </ReplyFrame>
         )}
         {suggests && !latest?.sensitive && (

@@ -4,6 +4,7 @@ import { useDictation } from '../../hooks/voice/useDictation';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Layout';
 import { TextField, type TextFieldProps } from '../kit/TextField';
+import { SupportWhileWriting } from '../tutors/SupportNotice';
 import { MicrophoneNotice } from './MicrophoneNotice';
 
 interface DictationFieldProps extends Omit<TextFieldProps, 'action' | 'ref'> {
@@ -15,6 +16,8 @@ interface DictationFieldProps extends Omit<TextFieldProps, 'action' | 'ref'> {
   autoListen?: boolean;
   /** A button outside the box, level with its last line. */
   beside?: ReactNode;
+  /** A tutor will answer these words. Any other writing gets helplines under its box if it tells of danger. */
+  answered?: boolean;
 }
 
 /** A text box that can also be spoken into. What was heard stays in the box, to be checked and changed. */
@@ -22,6 +25,7 @@ export function DictationField({
   onePhrase,
   autoListen,
   beside,
+  answered,
   onChangeText,
   ...field
 }: DictationFieldProps) {
@@ -65,6 +69,7 @@ export function DictationField({
         {beside && <View style={{ marginBottom: 2 }}>{beside}</View>}
       </Row>
       <MicrophoneNotice state={state} />
+      {field.lines !== undefined && !answered && <SupportWhileWriting text={field.value} />}
     </Stack>
   );
 }

@@ -1,4 +1,4 @@
-import { HELPLINES } from '@stepwell/domain/tutors/helplines';
+import { ABOUT_HELPLINES, HELPLINES } from '@stepwell/domain/tutors/helplines';
 import { ListCard } from '../../components/kit/Card';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
@@ -6,8 +6,8 @@ import { HELP_ANSWERS } from '../../components/settings/helpAnswers';
 import { HelpRow } from '../../components/settings/HelpRow';
 import { Helplines } from '../../components/tutors/Helplines';
 
-const TALK = 'If you feel unsafe or very low, talk to a person. These are free, and open day and night.';
-const SPEECH = [TALK, ...HELPLINES.map(({ name, contact }) => `${name}. ${contact}.`)].join('\n');
+const TALK = `If you feel unsafe or very low, talk to a person. ${ABOUT_HELPLINES}`;
+const SPEECH = [TALK, ...HELPLINES.flatMap(({ lines }) => lines).map(({ name, detail, contact }) => `${name}. ${detail} ${contact}.`)].join('\n');
 
 export function HelpScreen() {
   return (

@@ -7,9 +7,9 @@ import {
   type Message,
 } from '@stepwell/domain/progress/sessionLog';
 import type { TutorId } from '@stepwell/domain/tutors/tutorId';
+import { helpFor } from '@stepwell/domain/tutors/helpFor';
 import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
 import type { Moment, Said } from '@stepwell/domain/tutors/moment';
-import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
 import { MAX_SENT_ANSWERS, MAX_SENT_MESSAGES, tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { observable } from '../observable';
@@ -32,6 +32,8 @@ export interface Turn extends Message {
   by?: TutorId;
   /** A disclosure or its reply. It stays on this screen, and is neither logged nor sent with later messages. */
   sensitive?: boolean;
+  /** A reply to a message that was not clearly about the lesson. */
+  offersHelp?: boolean;
   /** A new reply that hands-free mode is not already reading out. */
   autoplay?: boolean;
 }
@@ -47,7 +49,7 @@ interface ChatState {
 }
 
 type Outcome =
-  { text: string; notice?: string | null; sensitive?: boolean } | NonNullable<ChatState['problem']>;
+  { text: string; notice?: string | null; sensitive?: boolean; offersHelp?: boolean } | NonNullable<ChatState['problem']>;
 
 const SUPPORT: Outcome = { text: SUPPORT_REPLY, sensitive: true };
 
@@ -88,15 +90,17 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
   const change = (changes: Partial<ChatState>) => state.set({ ...state.get(), ...changes });
 
   async function outcomeOf(text: string, context: ChatContext): Promise<Outcome> {
-    if (needsSupport(text)) return SUPPORT;
-    if (text.length > MAX_MESSAGE_LENGTH) return { message: TOO_LONG };
     const messages: Said[] = [...keptMessages(state.get().turns), { role: 'learner', text }];
-    const fromLesson = (notice = FROM_LESSON) => ({ text: scriptedReply({ ...context, messages }), notice });
+    const help = helpFor({ ...context, messages });
+    if (help === 'urgent') return SUPPORT;
+    if (text.length > MAX_MESSAGE_LENGTH) return { message: TOO_LONG };
+    const offersHelp = help === 'offered';
+    const fromLesson = (notice = FROM_LESSON) => ({ text: scriptedReply({ ...context, messages }), notice, offersHelp });
     try {
       const reply = await server.call(tutorReply, requestFor(context, messages));
       if ('refused' in reply) return { message: MESSAGES.tutorRefused };
       if ('needsSupport' in reply) return SUPPORT;
-      return 'useLesson' in reply ? fromLesson(reply.notice) : { ...reply, notice: reply.notice ?? FROM_AI };
+      return 'useLesson' in reply ? fromLesson(reply.notice) : { ...reply, notice: reply.notice ?? FROM_AI, offersHelp };
     } catch (error) {
       // A downloaded question may have been withdrawn since. The phone still has its hints.
       if (isFailure(error, 'offline', 'notFound')) return fromLesson();
@@ -119,7 +123,7 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
       change({ thinking: null, problem: outcome });
       return outcome.message;
     }
-    const { sensitive, notice = null } = outcome;
+    const { sensitive, offersHelp, notice = null } = outcome;
     const turns: Turn[] = [
       ...state.get().turns,
       { role: 'learner', text, at: sentAt, sensitive },
@@ -128,6 +132,7 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
         text: outcome.text,
         at: Date.now(),
         sensitive,
+        offersHelp,
         by: context.characterId,
         autoplay: !spoken,
       },

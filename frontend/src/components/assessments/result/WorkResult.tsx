@@ -1,4 +1,6 @@
 import { afterDispute, isOpenToDispute, isWaiting } from '@stepwell/domain/assessments/attempt';
+import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
+import { useMemo } from 'react';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../../navigation/useGo';
@@ -7,6 +9,7 @@ import { Stack } from '../../kit/Layout';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
+import { SUPPORT_WORDS, SupportNotice } from '../../tutors/SupportNotice';
 import { Criteria, spokenCriteria } from './Criteria';
 import { Dispute } from './Dispute';
 import { HandedInWork } from './HandedInWork';
@@ -19,6 +22,10 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
   const files = useOwnFiles();
   const brief = useBrief(context);
   useFreeSentFiles(stored);
+  const worrying = useMemo(
+    () => [...stored.texts, ...stored.evidence.flatMap((item) => (item.kind === 'note' ? item.text : []))].some(needsSupport),
+    [stored],
+  );
 
   const attempt = afterDispute(stored);
   const mark = attempt.mark?.kind === 'rubric' ? attempt.mark : null;
@@ -36,11 +43,12 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
     <Screen
       title={`${ASSESSMENT_LOOKS[assessment.type].name} result`}
       instruction="Read your result and what each part earned. Then use the button at the bottom."
-      speech={[spokenOutcome({ context, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
+      speech={[...(worrying ? [SUPPORT_WORDS] : []), spokenOutcome({ context, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
       autoplay
       back
       footer={nothingToDo ? <Onward context={context} /> : <Button {...improve} />}
     >
+      {worrying && <SupportNotice />}
       <Outcome context={context} attempt={attempt} />
       {mark && (
         <Section title="Your marks">
