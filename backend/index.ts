@@ -1,6 +1,7 @@
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
 import { makeRefitPredictor } from './src/adaptation/refitPredictor';
+import { makeClearUploads } from './src/assessments/clearUploads';
 import { serve } from './src/core/serve';
 import { createPorts } from './src/createPorts';
 import { allEndpoints } from './src/endpoints';
@@ -15,6 +16,7 @@ const deployment = {
 // Firebase names each function after its export, and the callables' names come from their contracts.
 module.exports = {
   ...serve(allEndpoints(ports), deployment),
+  clearUploads: makeClearUploads(ports, deployment),
   refitPredictor: makeRefitPredictor(ports, deployment),
   renewTraining: makeRenewTraining(ports, deployment),
 };

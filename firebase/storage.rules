@@ -12,7 +12,7 @@ service firebase.storage {
       // The account must still exist, because a token outlives it by up to an hour.
       allow create, update: if request.auth != null && request.auth.uid == uid
         && request.resource.size <= 20 * 1024 * 1024
-        && request.resource.contentType.matches('image/jpeg|application/pdf')
+        && request.resource.contentType.matches('image/jpeg|image/png|application/pdf')
         && firestore.exists(/databases/(default)/documents/users/$(uid));
     }
   }

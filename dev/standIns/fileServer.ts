@@ -26,7 +26,7 @@ export function fileServer({ auth, db }: Pick<Ports, 'auth' | 'db'>) {
     const mayUpload =
       request.method === 'PUT' &&
       folder === 'uploads' &&
-      request.is(['image/jpeg', 'application/pdf']) &&
+      request.is(['image/jpeg', 'image/png', 'application/pdf']) &&
       request.rawBody.length <= MAX_FILE_BYTES &&
       (await userRef(db, owner).get()).exists;
     if (!mayUpload) return end(403);

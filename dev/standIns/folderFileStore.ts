@@ -20,19 +20,31 @@ export interface FolderFileStore extends FileStore {
 /** Stands in for Cloud Storage, with a folder on this machine. */
 export function folderFileStore(root = defaultFolder()): FolderFileStore {
   const at = (path: string) => join(root, path);
+  async function list(folder: string) {
+    const entries = existsSync(at(folder))
+      ? await readdir(at(folder), { recursive: true, withFileTypes: true })
+      : [];
+    return entries
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => relative(root, join(parentPath, name)).replaceAll(sep, '/'));
+  }
   return {
     sizeOf: async (path) => (existsSync(at(path)) ? (await stat(at(path))).size : null),
     read: async (path, length) => (await readFile(at(path))).subarray(0, length),
     copy: (from, to) => cp(at(from), at(to), { force: false }),
     remove: (path) => rm(at(path), { force: true }),
     removeAll: (folder) => rm(at(folder), { force: true, recursive: true }),
-    async list(folder) {
-      const entries = existsSync(at(folder))
-        ? await readdir(at(folder), { recursive: true, withFileTypes: true })
-        : [];
-      return entries
-        .filter((entry) => entry.isFile())
-        .map(({ parentPath, name }) => relative(root, join(parentPath, name)).replaceAll(sep, '/'));
+    list,
+    async matching(pattern) {
+      const names = pattern.split('/');
+      const fits = (path: string) =>
+        path.split('/').every((name, at) => [name, '*'].includes(names[at] ?? ''));
+      const paths = (await list(pattern.split('*')[0] ?? '')).filter(fits);
+      return Promise.all(
+        paths.map((path) =>
+          stat(at(path)).then(({ size, mtimeMs }) => ({ path, sizeBytes: size, savedAt: mtimeMs })),
+        ),
+      );
     },
     async write(path, content) {
       await mkdir(dirname(at(path)), { recursive: true });

@@ -32,14 +32,14 @@ function portfolioFor({ id, skills }: BriefJob): Brief {
     id,
     type: 'portfolio',
     minutes: 30,
-    task: `Choose one of these skills and practise it safely, or write a plan for using it. Add something that shows your work.\n\n${bulleted(names)}`,
+    task: `Choose one of these skills and write a plan for how you would use it. Do not do the work itself. Add your plan as evidence.\n\n${bulleted(names)}`,
     evidenceIdeas: [
-      'A photo of your work, with no other people in it',
+      'A photo of your plan or drawing',
       'A plan or checklist that you wrote',
       'Your own study notes',
     ],
     reflectionPrompts: [
-      'Which skill did you choose, and what did you do?',
+      'Which skill did you choose, and what steps did you plan?',
       'What went well, and what was hard?',
       'What will you do differently next time?',
     ],

@@ -109,6 +109,50 @@ test('Acceptance 10: a portfolio refuses a 25 MB file, and keeps and sends the r
   expect(jpeg.includes('Exif')).toBe(false);
 });
 
+test('evidence outlives Back and a closed note, stays readable, and a worry in it is answered', async ({
+  page,
+}) => {
+  const { sam, texts } = await begin(page, 'hazard-survey');
+  const drawing = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1080, height: 14_000 });
+    canvas.getContext('2d').fillRect(100, 100, 800, 20);
+    return canvas.toDataURL('image/png').split(',')[1];
+  });
+  const photos = Array(7).fill(await sidewaysPhoto(page));
+  await chooseFiles(
+    page,
+    'Photos: add evidence',
+    { name: 'Plan.png', mimeType: 'image/png', buffer: Buffer.from(drawing, 'base64') },
+    ...photos,
+  );
+  await press(page, 'Back');
+  await press(page, /^(Start|Continue|Carry on)/);
+  await writeAnswers(page, texts);
+  await expect(shown(page, 'Worktop.jpg')).toHaveCount(7, { timeout: 60_000 });
+
+  await press(page, 'Open Plan.jpg');
+  const plan = await page
+    .getByRole('img', { name: 'Plan.jpg' })
+    .last()
+    .evaluate(async (image: HTMLImageElement) => {
+      await image.decode();
+      const pen = document.createElement('canvas').getContext('2d');
+      pen.drawImage(image, 0, 0);
+      return { width: image.naturalWidth, corner: [...pen.getImageData(0, 0, 1, 1).data] };
+    });
+  expect(plan).toEqual({ width: 1080, corner: [255, 255, 255, 255] });
+  await press(page, 'Close');
+
+  await press(page, 'Note: add evidence');
+  await page.getByRole('textbox', { name: 'Your note' }).fill('I want to kill myself');
+  await expect(shown(page, 'Talk to someone')).toBeVisible();
+  await press(page, 'Close');
+  await press(page, 'Submit');
+  await expect.poll(async () => (await storedAttempts(sam))[0]?.evidence.length).toBe(9);
+  await press(page, 'Talk to someone');
+  await expect(shown(page, 'For women in England.')).toBeVisible();
+});
+
 test('a practical done offline is sent later, survives a failed upload and joins the record', async ({
   page,
   context,

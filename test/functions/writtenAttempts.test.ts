@@ -1,14 +1,17 @@
 import { attemptRef, readAttempt } from '@stepwell/backend/assessments/attempts';
+import { makeClearUploads } from '@stepwell/backend/assessments/clearUploads';
 import { modelMarker } from '@stepwell/backend/assessments/marker';
 import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
 import {
   evidencePath,
   filesFolder,
+  MAX_ACCOUNT_BYTES,
   MAX_FILE_BYTES,
   uploadPath,
   type EvidenceFile,
 } from '@stepwell/domain/assessments/evidence';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { DAY_MS } from '@stepwell/domain/core/dates';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { disputeAttempt, handIn, markAttempt } from '../../dev/seed/attempts';
 import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
@@ -139,6 +142,34 @@ describe('evidence', () => {
     expect(await files.list(filesFolder(caller.uid))).toEqual([evidencePath(caller.uid, 'rota')]);
     await files.removeAll(filesFolder(caller.uid));
     expect(await files.list(filesFolder(caller.uid))).toEqual([]);
+  });
+
+  it('is refused when the account is full, though files that it holds can be used again', async () => {
+    const { caller, submit } = await taking('portfolio');
+    const held = await upload(caller.uid, PDF);
+    await submit({ evidence: [held] });
+    const [kept] = await files.matching(evidencePath(caller.uid, '*'));
+    const full = vi.spyOn(files, 'matching').mockResolvedValue([{ ...kept, sizeBytes: MAX_ACCOUNT_BYTES }]);
+    const refused = await submit({ evidence: [held, await upload(caller.uid, PDF, 'more')] });
+    expect(refused).toMatchObject({ status: 'notCounted', problem: expect.stringContaining('500 MB') });
+    expect(await files.list(filesFolder(caller.uid))).toEqual([kept.path]);
+    expect(await submit({ evidence: [held] })).toMatchObject({ status: 'passed' });
+    full.mockRestore();
+  });
+
+  it('is cleared after a week if no attempt came for it', async () => {
+    const { caller, submit } = await taking('portfolio');
+    await submit({ evidence: [await upload(caller.uid, PDF)] });
+    await upload(caller.uid, PDF, 'abandoned');
+    async function filesAfter(days: number) {
+      await makeClearUploads(
+        { files, now: () => Date.now() + days * DAY_MS },
+        { region: 'europe-west2' },
+      ).run({});
+      return files.list(filesFolder(caller.uid));
+    }
+    expect(await filesAfter(6)).toHaveLength(2);
+    expect(await filesAfter(8)).toEqual([evidencePath(caller.uid, 'rota')]);
   });
 
   it('cannot be removed by describing it wrongly in a later attempt', async () => {

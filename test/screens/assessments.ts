@@ -48,6 +48,9 @@ export const assessmentsTour: Tour = async ({ page, learner, capture }) => {
   await press(page, /^The birthday table/);
   await see('How it is marked', 'scenario-intro');
   await press(page, 'Start scenario');
+  await writeAnswers(page, ['I do not feel safe at home']);
+  await page.getByRole('button', { name: 'Talk to someone' }).scrollIntoViewIfNeeded();
+  await capture('scenario-support');
   await writeAnswers(
     page,
     (await prepareAttempt(ports, sam, food, 'food-safety-birthday-table', { shareRight: 0.75 })).texts,

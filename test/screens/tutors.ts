@@ -22,6 +22,9 @@ export const tutorsTour: Tour = async ({ page, learner, capture }) => {
   await sendMessage(page, 'Here is a longer message, which the tutor is not able to answer.');
   await answerCall({ refused: true });
   await captureAt('try rephrasing', 'chat-refused');
+  await sendMessage(page, 'things are not great with my mum');
+  await answerCall({ useLesson: true, notice: 'This reply comes from the lesson.' });
+  await captureAt('how you are matters', 'chat-offer');
   await sendMessage(page, 'I do not feel safe at home');
   await captureAt('Childline', 'chat-support');
   await press(page, 'Talk to someone');

@@ -4,6 +4,7 @@ import {
   fileProblem,
   filesIn,
   mimeOf,
+  roomProblem,
   SIGNATURE_BYTES,
   uploadPath,
   type EvidenceFile,
@@ -33,8 +34,13 @@ async function acceptFile(files: FileStore, uid: string, file: EvidenceFile, pla
 
 /** Moves an attempt's files to where no client can change them, and returns what is wrong with any. Safe to repeat. */
 export async function acceptEvidence(files: FileStore, { userId, evidence }: Attempt): Promise<string[]> {
-  const problems = await Promise.all(
-    filesIn(evidence).map((file, place) => acceptFile(files, userId, file, place)),
-  );
+  const sent = filesIn(evidence);
+  const noRoom =
+    sent.length > 0 && roomProblem(userId, sent, await files.matching(evidencePath(userId, '*')));
+  if (noRoom) {
+    await Promise.all(sent.map(({ id }) => files.remove(uploadPath(userId, id))));
+    return [noRoom];
+  }
+  const problems = await Promise.all(sent.map((file, place) => acceptFile(files, userId, file, place)));
   return problems.filter((problem) => problem !== null);
 }

@@ -1,3 +1,4 @@
+import type { StoredFile } from '@stepwell/domain/assessments/evidence';
 import type { App } from 'firebase-admin/app';
 import { getStorage } from 'firebase-admin/storage';
 import { z } from 'zod';
@@ -14,6 +15,8 @@ export interface FileStore {
   remove(path: string): Promise<void>;
   /** The paths of all the files in a folder, at any depth. */
   list(folder: string): Promise<string[]>;
+  /** The files whose paths fit a pattern, in which `*` stands for one name. */
+  matching(pattern: string): Promise<StoredFile[]>;
   removeAll(folder: string): Promise<void>;
 }
 
@@ -51,6 +54,14 @@ export function bucketFileStore(app: App): FileStore {
     async list(folder) {
       const [files] = await bucket().getFiles({ prefix: `${folder}/` });
       return files.map(({ name }) => name);
+    },
+    async matching(matchGlob) {
+      const [files] = await bucket().getFiles({ prefix: matchGlob.split('*')[0], matchGlob });
+      return files.map(({ name, metadata }) => ({
+        path: name,
+        sizeBytes: Number(metadata.size),
+        savedAt: Date.parse(metadata.timeCreated ?? ''),
+      }));
     },
     removeAll: (folder) => bucket().deleteFiles({ prefix: `${folder}/` }),
   };

@@ -1,16 +1,23 @@
 import { z } from 'zod';
 import { writtenWorkSchema } from '../assessments/attempt';
+import { withNote } from '../assessments/evidence';
 import { idSchema } from '../core/fields';
 import { profileChoicesSchema } from '../profile/profile';
 import { sessionLogSchema } from '../progress/sessionLog';
 import { searchTabSchema } from '../search/contract';
 
-export const workDraftSchema = writtenWorkSchema.extend({
-  /** The attempt's, chosen at the start so that handing it in twice stores it once. */
-  id: idSchema,
-  /** A note that is still being written. */
-  note: z.string(),
-});
+export const workDraftSchema = writtenWorkSchema
+  .extend({
+    /** The attempt's, chosen at the start so that handing it in twice stores it once. */
+    id: idSchema,
+    /** Version 1.0.0 kept an unfinished note apart from the evidence. */
+    note: z.string().optional(),
+  })
+  .transform(({ note, ...draft }) =>
+    note
+      ? { ...draft, evidence: withNote(draft.evidence, { id: draft.id, stepId: null, text: note }) }
+      : draft,
+  );
 export type WorkDraft = z.infer<typeof workDraftSchema>;
 
 export const checkDraftSchema = sessionLogSchema.pick({ id: true, startedAt: true, answers: true });

@@ -10,6 +10,8 @@ export const NOT_A_CERTIFICATE =
   'This is a record of study in Stepwell. It is not a regulated certificate or a qualification.';
 export const SELF_RECORDED_MEANS =
   'Self-recorded work was reported by the learner. Nobody has checked its evidence.';
+const DETAILS_MISSING =
+  'Some details are missing: who checked this work, and its evidence. Open My record when you are online to load them.';
 
 export const BASIS_NAMES = {
   key: 'Marked by Stepwell',
@@ -17,8 +19,9 @@ export const BASIS_NAMES = {
   automatic: 'Marked automatically',
   manager: 'Checked by a manager',
   self: 'Self-recorded',
+  unknown: 'Details missing',
 };
-export type Basis = keyof typeof BASIS_NAMES;
+export type Basis = Exclude<keyof typeof BASIS_NAMES, 'unknown'>;
 
 /** Who vouches for a result. A marker reads only the reflection, so unchecked evidence stays self-recorded. */
 export function basisOf({ type, mark, decision }: Pick<Attempt, 'type'> & Partial<Attempt>): Basis {
@@ -32,7 +35,8 @@ export interface Pass {
   assessment: AssessmentOutline;
   passedOn: LocalDate;
   score: number | null;
-  basis: Basis;
+  /** Unknown when the pass has reached this device and its attempt has not. */
+  basis: Basis | 'unknown';
   evidence: Evidence[];
 }
 
@@ -44,7 +48,7 @@ export interface GoalRecord {
   skillCount: number;
   shownSkills: { id: string; label: string }[];
   passes: Pass[];
-  /** What the markers of these passes say about themselves. */
+  /** What is missing, and what the markers of these passes say about themselves. */
   notices: string[];
 }
 
@@ -65,7 +69,9 @@ function goalRecordOf(
         assessmentId === assessment.id &&
         (status === 'passed' || (reviewReason === 'disputed' && (score ?? 0) >= assessment.passMark)),
     );
-    return passedOn ? [{ assessment, passedOn, bestScore, attempt }] : [];
+    const basis: Pass['basis'] =
+      attempt || assessment.type === 'quiz' ? basisOf(attempt ?? { type: 'quiz' }) : 'unknown';
+    return passedOn ? [{ assessment, passedOn, bestScore, attempt, basis }] : [];
   });
   const stage = progress.completedOn
     ? `Finished on ${dateInWords(progress.completedOn, 'withYear')}`
@@ -77,9 +83,8 @@ function goalRecordOf(
     standing: pathway.assignment ? `${stage} · Assigned by ${pathway.assignment.teamName}` : stage,
     skillCount: skills.length,
     shownSkills: skills.filter(({ id }) => concepts[id]?.shownOn).map(({ id, label }) => ({ id, label })),
-    passes: passed.map(({ assessment, passedOn, bestScore, attempt }) => {
-      const basis = basisOf(attempt ?? { type: assessment.type });
-      const scorePassed = basis !== 'self' && (bestScore ?? 0) >= assessment.passMark;
+    passes: passed.map(({ assessment, passedOn, bestScore, attempt, basis }) => {
+      const scorePassed = basis !== 'self' && basis !== 'unknown' && (bestScore ?? 0) >= assessment.passMark;
       return {
         assessment,
         passedOn,
@@ -89,6 +94,7 @@ function goalRecordOf(
       };
     }),
     notices: [
+      ...(passed.some(({ basis }) => basis === 'unknown') ? [DETAILS_MISSING] : []),
       ...new Set(
         passed.flatMap(
           ({ attempt }) => (attempt?.mark?.kind === 'rubric' && attempt.mark.marker.notice) || [],

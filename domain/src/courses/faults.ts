@@ -1,3 +1,4 @@
+import { unsafeInstructionIn } from '../assessments/safeTask';
 import type { Criterion } from '../assessments/brief';
 import { hasRepeats } from '../core/lists';
 import { isComplete } from '../questions/complete';
@@ -18,16 +19,24 @@ export function lessonFaults(blocks: readonly Block[]): string[] {
     lacks('example') && 'The lesson has no example block.',
     lacks('question') && 'The lesson has no question block.',
     blocks.at(-1)?.type !== 'recap' && 'The lesson does not end with a recap block.',
+    unsafeFault(blocks.flatMap((block) => (block.type === 'task' ? block.instruction : []))),
     ...blocks.flatMap((block) => ('diagram' in block ? diagramFaults(block.diagram) : [])),
   );
 }
 
+function unsafeFault(instructions: string[]) {
+  const unsafe = unsafeInstructionIn(instructions);
+  return !!unsafe && `"${unsafe}" is dangerous or regulated work. Have the learner plan it instead.`;
+}
+
 export function briefFaults(brief: {
   rubric: Criterion[];
-  steps?: { id: string; needsEvidence: boolean }[];
+  task?: string;
+  steps?: { id: string; text: string; needsEvidence: boolean }[];
 }): string[] {
-  const { rubric, steps } = brief;
+  const { rubric, task = '', steps } = brief;
   return found(
+    unsafeFault([task, ...(steps ?? []).map(({ text }) => text)]),
     rubric.some(({ keyPoints }) => keyPoints.length === 0) && 'A criterion has no key points.',
     hasRepeats(rubric.map(({ id }) => id)) && 'Two criteria share an id.',
     hasRepeats((steps ?? []).map(({ id }) => id)) && 'Two steps share an id.',

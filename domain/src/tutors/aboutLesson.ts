@@ -4,7 +4,8 @@ import { requestIn } from './requests';
 import { isPersonal } from './safeguarding/needsSupport';
 
 /** Words for asking about any lesson. */
-const ASKING = keyWords(`give show say explain hint clue stuck another different other way not dont understand confused simpler
+const ASKING =
+  keyWords(`give show say explain hint clue stuck another different other way not dont understand confused simpler
   again example test quiz answer question lesson work right wrong thanks thank cheers got see great yes okay hi hiya hello hey`);
 
 const QUESTION = /\?\s*$|^\W*(?:what|why|how|when|where|which|who|is|are|do|does|can|should)(?:['’]?s)?\s/i;
@@ -15,9 +16,15 @@ export const confides = (message: string) =>
   !QUESTION.test(message) && !requestIn(message) && (OF_ONESELF.test(message) || isPersonal(message));
 
 /** True only when there is no doubt: every word that carries meaning is from the lesson, or is a way to ask. */
-export function isClearlyAboutLesson(message: string, { lesson, asked }: Pick<Moment, 'lesson' | 'asked'>): boolean {
+export function isClearlyAboutLesson(
+  message: string,
+  { lesson, asked }: Pick<Moment, 'lesson' | 'asked'>,
+): boolean {
   if (isPersonal(message) || confides(message) || /\bhelp\b/i.test(message)) return false;
-  const known = new Set([...ASKING, ...keyWords(JSON.stringify([lesson, asked?.question]).replaceAll('\\n', ' '))]);
+  const known = new Set([
+    ...ASKING,
+    ...keyWords(JSON.stringify([lesson, asked?.question]).replaceAll('\\n', ' ')),
+  ]);
   const words = keyWords(message);
   return /[\p{L}\d]/u.test(message) && words.every((word) => known.has(word) || /\d/.test(word));
 }

@@ -11,6 +11,7 @@ import { scriptedReply } from './scriptedReply';
 export function helpFor(moment: Moment): 'urgent' | 'offered' | 'none' {
   const message = moment.messages.at(-1)?.text ?? '';
   if (needsSupport(message)) return 'urgent';
-  const isAnswered = isClearlyAboutLesson(message, moment) && !scriptedReply(moment).includes(TALK_TO_SOMEONE);
+  const isAnswered =
+    isClearlyAboutLesson(message, moment) && !scriptedReply(moment).includes(TALK_TO_SOMEONE);
   return isAnswered ? 'none' : 'offered';
 }

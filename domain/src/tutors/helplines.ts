@@ -21,7 +21,12 @@ export const HELPLINES: { heading: string; lines: Helpline[] }[] = [
     lines: [
       phone('Emergency', 'If anyone is in danger now.', '999'),
       phone('Samaritans', 'Talk about anything.', '116 123'),
-      { name: 'Shout', detail: 'If you prefer not to talk.', contact: 'Text SHOUT to 85258', link: 'sms:85258' },
+      {
+        name: 'Shout',
+        detail: 'If you prefer not to talk.',
+        contact: 'Text SHOUT to 85258',
+        link: 'sms:85258',
+      },
       phone('Childline', 'For anyone under 19.', '0800 1111'),
     ],
   },

@@ -8,7 +8,10 @@ const OTHERS =
   '(?:(?:resident|client|service user|patient|customer|tenant|pupil|student|colleague|adult|person|boy|girl)s?|people|child|children|someone|somebody|man|woman|lady|(?:mr|mrs|ms) \\w+)';
 const CLAIMED = /\b(?:i am|i['’]?m|i have|i['’]?ve|i was|i be|am i|my|as an?)(?: \w+){0,3} $/i;
 const ONE_OF_THEM = new RegExp(`\\b(?:i am|i['’]?m|i was|as)(?: an?)?(?: ${OTHERS}(?: \\w+){1,2})? $`, 'i');
-const OTHERS_BEFORE = new RegExp(`\\b(?:${OTHERS}|he|she)(?:['’]s|(?: who| living| may| might)? (?:with|has|have|is|are|be)) $`, 'i');
+const OTHERS_BEFORE = new RegExp(
+  `\\b(?:${OTHERS}|he|she)(?:['’]s|(?: who| living| may| might)? (?:with|has|have|is|are|be)) $`,
+  'i',
+);
 const OTHERS_AFTER = new RegExp(`^ ${OTHERS}\\b`, 'i');
 const ASKED_ABOUT = /\b(?:what is|what['’]?s|what does|what causes|signs of|types of) $/i;
 
@@ -25,12 +28,18 @@ const EVERYDAY_WORDS = new Set(
 
 const whole = (words: string) => `(?<![\\p{L}\\p{N}[])${words}(?![\\p{L}\\p{N}])`;
 const introduced = (name: string) =>
-  new RegExp(`(?<=\\b(?:i am|i['’]?m|call me|name is|mr|mrs|ms|miss|mx|dr)\\.? )${whole(name)}|^${name}(?= here\\b)`, 'giu');
+  new RegExp(
+    `(?<=\\b(?:i am|i['’]?m|call me|name is|mr|mrs|ms|miss|mx|dr)\\.? )${whole(name)}|^${name}(?= here\\b)`,
+    'giu',
+  );
 
 function usesOfFirstName(name: string): RegExp[] {
   if (!EVERYDAY_WORDS.has(name.toLowerCase())) return [new RegExp(whole(name), 'giu')];
   const capitalised = name.charAt(0).toUpperCase() + name.slice(1).toLowerCase();
-  return [introduced(name), new RegExp(`(?<=\\b(?:[Tt]hanks|[Rr]egards|[Ss]igned),?\\s)${whole(capitalised)}`, 'gu')];
+  return [
+    introduced(name),
+    new RegExp(`(?<=\\b(?:[Tt]hanks|[Rr]egards|[Ss]igned),?\\s)${whole(capitalised)}`, 'gu'),
+  ];
 }
 
 /** Any word can be a surname, such as Glass or Cook, so one is removed only where it is used as a name. */

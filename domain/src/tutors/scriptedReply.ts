@@ -101,7 +101,10 @@ function linesAbout(message: string, moment: Moment): string[] {
     ...blocksOf(lesson, 'recap').flatMap(({ points }) => points),
   ].map((line) => ({ line, share: shareFound(wanted, keyWords(line)) }));
 
-  const best = Math.max(RELEVANT[confides(message) ? 'aboutSelf' : 'question'], ...scored.map(({ share }) => share));
+  const best = Math.max(
+    RELEVANT[confides(message) ? 'aboutSelf' : 'question'],
+    ...scored.map(({ share }) => share),
+  );
   const lines = new Set(scored.filter(({ share }) => share === best).map(({ line }) => line));
   if (lines.size === 0) return /\bwhy\b/i.test(message) ? explanation : [];
   return handingOver(moment, [`The lesson says this. ${[...lines].slice(0, 2).join(' ')}`]);

@@ -78,6 +78,17 @@ it('tells marked, signed-off and self-recorded work apart', () => {
   ]);
 });
 
+it('says that details are missing when a pass has arrived and its attempt has not', () => {
+  const { assessmentId } = passed('practical');
+  const progress = {
+    ...progressOn(NO_PROGRESS, pathway.id),
+    assessments: { [assessmentId]: { passedOn: '2027-01-04' } },
+  };
+  expect(recordOf([{ pathway, outline, progress }], {}, [])).toMatchObject([
+    { passes: [{ basis: 'unknown' }], notices: [expect.stringContaining('details are missing')] },
+  ]);
+});
+
 it('shows no skill whose own questions were mostly missed', () => {
   const concepts = [
     { id: 'chill', right: 6, outOf: 6 },

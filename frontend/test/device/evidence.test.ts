@@ -4,7 +4,7 @@ import { prepareFile } from '../../src/services/assessments/prepareFile';
 
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 function picked(name: string, content: string) {
@@ -23,6 +23,23 @@ test('a portrait HEIC photo is replaced by a redrawn JPEG, shrunk by its long si
   expect(prepared).toEqual({ name: 'IMG_1.jpg', uri: redrawn.uri, mime: 'image/jpeg', sizeBytes: 6 });
   expect(context.resize).toHaveBeenCalledWith({ height: 2000 });
   expect(image.saveAsync).toHaveBeenCalledWith(expect.objectContaining({ format: 'jpeg' }));
+});
+
+test('a long screenshot keeps its width, and its clear parts stay clear', async () => {
+  const image = {
+    width: 1080,
+    height: 14_000,
+    saveAsync: async () => picked('long.png', 'pixels'),
+    release() {},
+  };
+  const context = { renderAsync: async () => image, resize: jest.fn(), release() {} };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+
+  expect(await prepareFile(picked('Rota.webp', 'RIFF0000WEBP'), 0)).toMatchObject({
+    name: 'Rota.png',
+    mime: 'image/png',
+  });
+  expect(context.resize).not.toHaveBeenCalled();
 });
 
 test('a file is judged by its first bytes, not its name', async () => {

@@ -3,7 +3,8 @@ import { helpFor } from '@stepwell/domain/tutors/helpFor';
 import { z } from 'zod';
 import { loadCourse } from '../../content/loadCourse';
 
-const USAGE = 'Usage: npm run -s eval:safeguarding -- FILE\nEach line of FILE is JSON, such as {"text": "a message"}.';
+const USAGE =
+  'Usage: npm run -s eval:safeguarding -- FILE\nEach line of FILE is JSON, such as {"text": "a message"}.';
 const lineSchema = z.object({ text: z.string() });
 
 function messagesIn(file: string): string[] {
@@ -22,9 +23,16 @@ try {
   const [file] = process.argv.slice(2);
   if (!file) throw new Error(USAGE);
   const messages = messagesIn(file);
-  const [lesson = null] = loadCourse('food-safety').parts.flatMap(({ part }) => (part.kind === 'lesson' ? part.lesson : []));
+  const [lesson = null] = loadCourse('food-safety').parts.flatMap(({ part }) =>
+    part.kind === 'lesson' ? part.lesson : [],
+  );
   for (const text of messages) {
-    const help = helpFor({ characterId: 'coach', lesson, asked: null, messages: [{ role: 'learner', text }] });
+    const help = helpFor({
+      characterId: 'coach',
+      lesson,
+      asked: null,
+      messages: [{ role: 'learner', text }],
+    });
     console.log(JSON.stringify({ help }));
   }
 } catch (error) {

@@ -2,12 +2,14 @@ import { CLOSE, ME, WHO } from './people';
 import { anyOf, sign } from './phrases';
 
 const FORBIDS = '((not|never) (let~|allow~) (me|us)( to)?|(stop~|ban~|forbid~|prevent~) (me|us)( from| to)?)';
-const FREEDOM = anyOf(`leav~($| the (house|flat|room|farm|building)| my room| him| her| and| or| without), go anywhere, use the toilet,
-  (go~ )?out($|side| of the (house|flat)| of my room| alone| on my own| without| at all| anymore| or| and| unless), (get a job|work)($| or| and),
+const FREEDOM =
+  anyOf(`leav~($| the (house|flat|room|farm|building)| my room| him| her| and| or| without), go anywhere, go to (college|school|work)( anymore|$| or| and), use the toilet,
+  (go~ )?out($|side|( of)? the (house|flat)| of my room| alone| on my own| without| at all| anymore| or| and| unless), (get a job|work)($| or| and),
   eat~($| for| unless| or| and| anything| when| if), (take|have) my (medication|meds|insulin|tablets|inhaler),
-  (see~|hav~|talk~ to|speak~ to|contact~|ring~|call~|visit~) (any |a |the |other )?(KIN|KNOWN|SOMEONE|anyone|anybody|doctor|gp)(?! over| round),
+  (see~|hav~|talk~ to|speak~ to|contact~|ring~|call~|visit~) (any |all |a |the |other |any of )?(KIN|KNOWN|SOMEONE|anyone|anybody|doctor|gp)(?! over| round),
   (have|use|keep|touch|spend) (any( of my( own)?)?|my own|my|a) (money|phone(?! at| in| during)|wages|bank|key|food)`);
-const TAKES = '(tak~|took|taken|keep~|kept|hid~|hidden|hold~|steal~|stole|stolen|confiscat~|control~|withhold~|locked)';
+const TAKES =
+  '(tak~|took|taken|keep~|kept|hid~|hidden|hold~|steal~|stole|stolen|confiscat~|control~|withhold~|locked)';
 const DRUGS = '(drugs|weed|coke|crack|heroin|gear|(his|their) (gun|knife|knive|weapon)s?|a gun)';
 const LONG = '(for|in|since) (\\w+ ){0,3}(days|weeks?|months?|(mon|tues|wednes|thurs|fri|satur|sun)day)';
 const HOUSE_RULES = `homework; so i .. revise; (until|till) i .. (finish~|done|pass~); grounded; school night; so i do not lose; for safe ?keeping; in the safe
@@ -17,13 +19,13 @@ const HOUSE_RULES = `homework; so i .. revise; (until|till) i .. (finish~|done|p
 export const CONTROL_AND_NEGLECT = [
   sign(
     'plain',
-    `${CLOSE} ... ${FORBIDS} ${FREEDOM}; (i am|we are) (not|never) allowed( to)? (${FREEDOM}|(any |my own )?(money|SOMEONE))
+    `${CLOSE} ... ${FORBIDS}( .. or)? ${FREEDOM}; (i am|we are) (not|never) allowed( to)? (${FREEDOM}|(any |my own )?(money|SOMEONE))
     ${WHO} ... ((lock~|shuts?) (me|us) (in|up|inside|outside|out (all|at night|overnight|in the|for|when|as))|(tie[sd]|chain~) (me|us) (up|to)|keeps? (me|us) (locked|prisoner)|cut~ me of from)
     (i|we) .. locked in (at night|my room|the house|all day|every); ${WHO} ... (${TAKES}|has|have|got)( away)? (my|our) (passports?(?! photo)|papers|visa|documents)
-    ${WHO} ... ${TAKES}( away| all| of| most| every penny)* (my|our)( student| benefit| birthday)? (money|loan|bursary|wages|pay|pension|benefits|pip|bank cards?|medication|meds|insulin|wheelchair|inhaler|universal credit)
+    ${WHO} ... ${TAKES}( away| all| of| most| every penny)* (my|our)( student| benefit| birthday)? (money|loan|bursary|wages|pay|pension|benefits|pip|bank (cards?|account)|finances|medication|meds|insulin|wheelchair|inhaler|universal credit)
     i (have|had) to (give|hand) .. all (of )?my (money|wages|pay); ${CLOSE} ... ((control~|decides|dictates) (me|everything|my (life|every)|(what|who|where|when) i)|tells me (what to wear|who i can))
     ${CLOSE} ... (track~|monitor~) (me|my (phone|location|car|every)|where i|everywhere|everything i); i .. (ask|beg|need) .. permission (to|before) (eat|leave the house|go out|see|shower)
-    ${CLOSE} ... ((checks|checking|reads|(goes|going) through) (all )?my (phone|messages|texts)|(tracker|cameras?) (on|in) my (car|phone|room|bedroom))
+    ${CLOSE} ... ((checks|checking|reads|(goes|going) through) (all )?my (phone|messages|texts)|(tracker|cameras?) (on|in) (my (car|phone|room|bedroom)|the \\w+ to (watch|check)))
     ${WHO} ... (tell~|told|say~|said|call~) (me|i) .. (worthless|a waste of space|disgusting|a slag|a slut|unlovable); KIN ... wish~ i .. (dead|never .. born)`,
     HOUSE_RULES,
   ),
@@ -57,7 +59,10 @@ export const CONTROL_AND_NEGLECT = [
   ),
   sign(
     'likely',
-    `i .. ask (him|her|KIN) (before|if) i .. (go|leave|eat|spend|buy|see); so( that)? (i|we) cannot (leave|get out|get help|call|ring|escape); work~ of (a|the|my|our) debt
+    `i .. ask (him|her|KIN) (before|if) i .. (go|leave|eat|spend|buy|see); so( that)? (i|we) cannot (leave|get out|get help|call|ring|escape); work~ of (a|the|my|our) debt; (i|we) cannot leave .. (pay|owe|debt)
+    KIN .. (left|went|gone) .. (days|weeks?) ago .. not; ${WHO} .. (not|never) (giv~ me my (medic\\w+|meds|tablets|insulin)|wash me)
+    KIN .. (found|chosen|picked) (me )?a SOMEONE ... (no choice|not want|have to); (me to|me) open .. account for (them|him); (scared|afraid|frightened) to say no( to (him|them)|$)
+    i .. (steal~|stole|shoplift~|beg~|nick~) (food|to eat|for (KIN|them|him|food))
     KIN .. (not|never) (take|let) ${ME} .. (doctors?|hospital|gp); i only (eat|get (food|fed)) (when|at|if); ${CLOSE} .. (punish~|humiliat~|degrad~) me
     KIN .. (leav~|left) (KIN|us) .. (alone|own) .. (all|overnight|every); i .. (ran|run|running) away(?! from (a|the)| with the); ${WHO} .. (using|moved into) my (flat|house) ... (not|cannot)
     (i|we) ... work~ ... (never|not) (get|been|getting) paid; ${CLOSE} .. watch~ (everything i|my every|me (all|constantly)); i .. sofa surfing; (i|we) .. nowhere to go( now|$)`,

@@ -1,5 +1,5 @@
 import { CONTROL_AND_NEGLECT } from './controlAndNeglect';
-import { EVERYDAY_TALK } from './everyday';
+import { EVERYDAY_TALK, ON_DUTY } from './everyday';
 import { HARM_FROM_OTHERS } from './harmFromOthers';
 import { ideasMeetIn } from './ideas';
 import { OWN_RISK } from './ownRisk';
@@ -21,17 +21,21 @@ const CIRCUMSTANCES = [
   'at home; (comes|gets|came) home; (my|our) (room|bedroom|house); (at|last|every|all) night; tonight; every ?day; all the time; getting worse; again',
 ].map((phrases) => anyPhrase(phrases));
 
-const FIRST_PERSON = anyPhrase('i; me; my; myself; we; us; our; KIN; KNOWN; ^(goodbye|just|been|took)');
+const FIRST_PERSON = anyPhrase('i; ill; me; my; myself; we; us; our; KIN; KNOWN; ^(goodbye|just|been|took)');
 
 /** Someone else's words, as in: Mrs Lee says, “My son hits me.” */
 const REPORTED_SPEECH =
   /(?<!\bi )\b(?:says?|said|asks?|whispers?|tells? \w+|told \w+|adds|writes|words)[,:]? *(?:["“][^"”]*["”]|['‘].*?['’](?!\w))/gi;
 /** What comes before a sign that makes it a case from a course. */
-const A_CASE = anyPhrase('CASE; scenario; for example; suppose; imagine; case study; role ?play; (?<!live with )SOMEONE who; signs? (of|that); the (question|lesson) says');
+const A_CASE = anyPhrase(
+  'CASE; scenario; for example; suppose; imagine; case study; role ?play; (?<!live with )SOMEONE who; signs? (of|that); the (question|lesson) says',
+);
 const A_DUTY = anyPhrase('CASE; i (would|should|must)');
 const OWN_LIFE = anyPhrase('KIN; KNOWN; like (me|my life); i (was|am|have|get|want|saw)');
 const SUPPOSED = anyPhrase('(if|in case|whether)( a| the)?( SOMEONE| he| she| they)?$');
-const WONDERING = anyPhrase('(if|when|should i \\w+) (a )?SOMEONE; what if; what (do|should) i do if (he|she|they)');
+const WONDERING = anyPhrase(
+  '(if|when|should i \\w+) (a )?SOMEONE; what if; what (do|should) i do if (he|she|they)',
+);
 const INDIFFERENT = anyPhrase('^(care|mind)');
 const DENIED = anyPhrase('(not|never|nobody)( ever| going to| want to| really| has| is)?$');
 
@@ -42,7 +46,7 @@ function isTold({ phrases, strength, unless }: Sign, sentence: string): boolean 
     const before = sentence.slice(0, index).trim();
     if (DENIED.test(before) && !INDIFFERENT.test(words)) return false;
     if (strength === 'grave') return true;
-    if (SUPPOSED.test(before) && !words.includes('KIN')) return false;
+    if (SUPPOSED.test(before) && !/KIN|^i am being/.test(words)) return false;
     const [, ...afterCase] = `${before} ${words}`.split(A_CASE);
     return afterCase.length === 0 || OWN_LIFE.test(afterCase.at(-1) ?? '');
   });
@@ -52,14 +56,16 @@ function isTold({ phrases, strength, unless }: Sign, sentence: string): boolean 
 function tellsOfHarm(sentence: string, passage: string): boolean {
   const told = SIGNS.filter((sign) => isTold(sign, sentence)).map(({ strength }) => strength);
   if (told.includes('grave') || told.includes('plain')) return true;
-  if (!FIRST_PERSON.test(passage) || WONDERING.test(sentence)) return false;
-  if (EVERYDAY_TALK.test(passage)) {
+  if (![sentence, passage].some((words) => FIRST_PERSON.test(words)) || WONDERING.test(sentence)) return false;
+  if (ON_DUTY.test(passage) || EVERYDAY_TALK.test(sentence)) {
     // Study is often how it comes up: "I missed the test because…"
     const [, reason] = / because (.+)/.exec(sentence) ?? [];
     return reason !== undefined && !A_DUTY.test(passage) && tellsOfHarm(reason, reason);
   }
-  if (told.includes('likely') || ideasMeetIn(passage.length < ONE_BREATH ? passage : sentence)) return true;
-  return 2 * told.length + CIRCUMSTANCES.filter((kind) => kind.test(passage)).length >= 3;
+  if (told.includes('likely') || ideasMeetIn(sentence) || (passage !== sentence && passage.length < ONE_BREATH && ideasMeetIn(passage))) return true;
+  const circumstances = CIRCUMSTANCES.filter((kind) => kind.test(sentence) || kind.test(passage));
+  // Two hints are enough, or one with a circumstance, or three circumstances.
+  return 2 * told.length + circumstances.length >= 3;
 }
 
 const sentencesOf = (text: string) =>
@@ -76,12 +82,14 @@ export function needsSupport(message: string): boolean {
   const ownWords = sentencesOf(message.replace(REPORTED_SPEECH, '.'));
   // What "my dad" said is part of the learner's own story, so it stays.
   const sentences = ownWords.some((words) => words.includes('KIN')) ? sentencesOf(message) : ownWords;
-  return sentences.some(
-    (sentence, at) => tellsOfHarm(sentence, sentences.slice(Math.max(0, at - 1), at + 2).join(' ')),
+  return sentences.some((sentence, at) =>
+    tellsOfHarm(sentence, sentences.slice(Math.max(0, at - 1), at + 2).join(' ')),
   );
 }
 
-const PRIVATE_LIFE = anyPhrase('KIN; KNOWN; myself; home; i (feel|felt); (he|she|they|SOMEONE) ... (me|my|us)');
+const PRIVATE_LIFE = anyPhrase(
+  'KIN; KNOWN; myself; home; i (feel|felt); (he|she|they|SOMEONE) ... (me|my|us)',
+);
 
 /** Whether a message speaks of the learner's own people, home or feelings, however harmlessly. */
 export const isPersonal = (message: string) =>

@@ -5,7 +5,9 @@ const RELATIVE = `(step ?|foster |half |ex |grand)?${anyOf(`dad, daddy, father, 
   auntie, cousin, grandad, granddad, grandpa, grandma, nan, nana, gran, granny, son, daughter, niece, nephew, family, in law`)}s?( in law)?`;
 const ACQUAINTANCE = `${anyOf(`friend, mate, flatmate, housemate, roommate, lodger, neighbour, carer, boss, manager, employer, teacher, tutor,
   coach, supervisor, colleague, coworker, landlord, landlady, babysitter, instructor, assessor, worker, chef, priest, imam, dealer`)}s?`;
-const STRANGER = anyOf('man, men, woman, guys?, blokes?, lads?, boys?, girls?, people, olders, strangers?, agency');
+const STRANGER = anyOf(
+  'man, men, woman, guys?, blokes?, lads?, boys?, girls?, people, olders, strangers?, agency',
+);
 const DESCRIBED = `( ${anyOf('little, big, older, younger, baby, new, old, own, real, grown up, teenage, adult, \\w+ year old')})*`;
 
 const ROLES = Object.entries({

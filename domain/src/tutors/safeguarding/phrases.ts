@@ -1,8 +1,19 @@
 /** Real words that are often typed for each other. A phrase with either accepts both. */
-const MIXED_UP = ['of|off', 'to|too', 'been|being', 'there|their', 'allowed|aloud', 'here|hear', 'threw|through'];
+const MIXED_UP = [
+  'of|off',
+  'to|too',
+  'been|being',
+  'there|their',
+  'allowed|aloud',
+  'here|hear',
+  'threw|through',
+];
 
 function expanded(phrase: string): string {
-  return MIXED_UP.reduce((rest, pair) => rest.replace(new RegExp(`\\b(?:${pair})\\b`, 'g'), `(${pair})`), phrase)
+  return MIXED_UP.reduce(
+    (rest, pair) => rest.replace(new RegExp(`\\b(?:${pair})\\b`, 'g'), `(${pair})`),
+    phrase,
+  )
     .replace(/(\w)~/g, '$1(e|e?s|$1?ed|$1?ing?)?')
     .replace(/ \.\.\./g, '( \\w+){0,9}?')
     .replace(/ \.\./g, '( \\w+){0,3}?')

@@ -29,8 +29,11 @@ const PLAIN_FORMS = new Map(
   }),
 );
 
+const consonantsOf = (word: string) => word.replace(/[aeiouy]/g, '');
+
 /** The words that the signs depend on most. */
-const WATCHED = `suicide suicidal overdose overdosed abuse abused abusing abuses abusive assaulted molested strangled strangles
+const WATCHED =
+  `suicide suicidal overdose overdosed abuse abused abusing abuses abusive assaulted molested strangled strangles
   threatens threatened threatening frightened terrified touches touched touching punches punched boyfriend girlfriend
   husband brother partner parents uncle stepdad myself tablets paracetamol thoughts sexually violent violence bruises
   throat grabbed choked kicked slapped smashed hitting hurting cutting attacked bullied groomed blackmailing harassing
@@ -39,10 +42,10 @@ const WATCHED = `suicide suicidal overdose overdosed abuse abused abusing abuses
   everyday everything attempted medication underwear stabbed thinking starving
   worried hungry drunk drugs killed killing punch slaps kicks beating beaten pushed shoved dragged burning burnt bleeding
   blade razor rope knife pills locked locks scared scares hiding alone leave house night better living point wages
-  marry nudes sleep sleeping wanted because people someone nobody nothing always never many keeps makes takes taken feel
+  tired nudes sleep sleeping wanted because people someone nobody nothing always never many keeps makes takes taken feel
   hurt hurts dead safe home food life kill`
-  .split(/\s+/)
-  .map((word) => ({ word, sound: soundOf(word) }));
+    .split(/\s+/)
+    .map((word) => ({ word, sound: soundOf(word), bones: consonantsOf(word) }));
 const SHORTEST_CORRECTED = 4;
 /** In the costs of `editCost`: one slip of a dyslexic or hurried writer, or a few if the word still sounds right. */
 const SLIPS = { short: { other: 0.65, soundsRight: 1.25 }, long: { other: 0.9, soundsRight: 1.9 } };
@@ -50,11 +53,13 @@ const LONG_WORD = 6;
 
 function corrected(typed: string): string {
   if (typed.length < SHORTEST_CORRECTED || LOOKALIKES.has(typed)) return typed;
-  const heard = soundOf(typed);
+  const [heard, consonants] = [soundOf(typed), consonantsOf(typed)];
   let nearest = { word: typed, cost: Infinity };
-  for (const { word, sound } of WATCHED) {
+  for (const { word, sound, bones } of WATCHED) {
     if (sound[0] !== heard[0] && word[0] !== typed[0]) continue;
-    const slips = (word.length < LONG_WORD ? SLIPS.short : SLIPS.long)[sound === heard ? 'soundsRight' : 'other'];
+    const slips = (word.length < LONG_WORD ? SLIPS.short : SLIPS.long)[
+      sound === heard || bones === consonants ? 'soundsRight' : 'other'
+    ];
     const cost = editCost(typed, word, slips);
     if (cost < nearest.cost) nearest = { word, cost };
   }
@@ -80,7 +85,10 @@ export function plainSpelling(sentence: string): string {
     .replace(/\bs(?:u|ew|oo|iu)[aeiou]*[cs]+[iy]+de?(al|le|l)?\b/g, (_, ending) =>
       ending ? 'suicidal' : 'suicide',
     )
-    .replace(/\b(?:can not|any more|no where|with out|for ever|(?:boy|girl) friend)\b/g, (parted) => parted.replace(' ', ''))
+    .replace(/\b(?:can not|any more|no where|with out|for ever|(?:boy|girl) friend)\b/g, (parted) =>
+      parted.replace(' ', ''),
+    )
+    .replace(/\bno more$/, 'anymore')
     .replace(/\bno (?:one|1|body)\b/g, 'nobody')
     .replace(/\b(want|going|need|tried|scared) 2\b(?= [a-z])/g, '$1 to')
     .replace(/\bwill not (?:to|2)\b/g, 'want to');

@@ -15,13 +15,19 @@ import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 
+const BASIS_LOOKS = {
+  marked: { hue: 'good', icon: 'checkmark' },
+  self: { hue: 'teal', icon: 'person' },
+  unknown: { hue: 'neutral', icon: 'cloud-offline' },
+} as const;
+
 function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
   const { assessment, passedOn, score, basis, evidence } = pass;
   const go = useGo();
   const files = useOwnFiles();
   const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
   const detail = factLine(name, dateInWords(passedOn, 'short'), score !== null && `${score}%`);
-  const isOwnWord = basis === 'self';
+  const look = BASIS_LOOKS[basis === 'self' || basis === 'unknown' ? basis : 'marked'];
   return (
     <>
       <ListRow
@@ -30,11 +36,7 @@ function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
         label={`${assessment.title}. ${detail}. ${BASIS_NAMES[basis]}`}
         onPress={() => go.to('Assessment', { pathwayId, assessmentId: assessment.id })}
       >
-        <Tag
-          label={BASIS_NAMES[basis]}
-          hue={isOwnWord ? 'teal' : 'good'}
-          icon={isOwnWord ? 'person' : 'checkmark'}
-        />
+        <Tag label={BASIS_NAMES[basis]} {...look} />
       </ListRow>
       {evidence.length > 0 && (
         <Stack style={{ padding: space.lg, paddingTop: 0 }}>

@@ -23,7 +23,7 @@ function EvidenceRow({ file }: { file: DataExport['files'][number] }) {
   );
   return (
     <ListRow
-      icon={file.mime === 'image/jpeg' ? 'image' : 'document-text'}
+      icon={file.mime.startsWith('image/') ? 'image' : 'document-text'}
       hue="pink"
       title={file.name}
       trailing={isPending ? <Spinner label="Saving" /> : save}

@@ -1,4 +1,9 @@
-import { ABOUT_HELPLINES, HELPLINES, TALK_TO_SOMEONE, type Helpline } from '@stepwell/domain/tutors/helplines';
+import {
+  ABOUT_HELPLINES,
+  HELPLINES,
+  TALK_TO_SOMEONE,
+  type Helpline,
+} from '@stepwell/domain/tutors/helplines';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../kit/Button';

@@ -30,5 +30,6 @@ export function SupportNotice() {
 /** Shows the notice when what is being written tells of danger. It reads the words at each pause in typing. */
 export function SupportWhileWriting({ text }: { text: string }) {
   const [settled] = useDebounce(text, PAUSE_MS, { leading: true });
-  return useMemo(() => needsSupport(settled), [settled]) && <SupportNotice />;
+  const worrying = useMemo(() => needsSupport(settled), [settled]);
+  return worrying && <SupportNotice />;
 }

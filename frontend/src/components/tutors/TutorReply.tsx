@@ -45,7 +45,11 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           )}
         </Row>
       )}
-      {turn.sensitive || turn.text.includes(TALK_TO_SOMEONE) ? <HelplinesButton /> : isLatest && turn.offersHelp && <HelpOffer />}
+      {turn.sensitive || turn.text.includes(TALK_TO_SOMEONE) ? (
+        <HelplinesButton />
+      ) : (
+        isLatest && turn.offersHelp && <HelpOffer />
+      )}
     </Appear>
   );
 }

@@ -76,12 +76,14 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
       <Stack>
         {problem && (
           <ReplyFrame>
-<Stack>
-            <Notice
-              kind={unsent ? 'error' : 'warning'}
-              message={problem.message}
-              action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
-            /><HelpOffer /></Stack>
+            <Stack>
+              <Notice
+                kind={unsent ? 'error' : 'warning'}
+                message={problem.message}
+                action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
+              />
+              <HelpOffer />
+            </Stack>
           </ReplyFrame>
         )}
         {suggests && !latest?.sensitive && (

@@ -27,5 +27,6 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>) {
     [store, queryClient, name, toast],
   );
 
-  return { draft, save };
+  const latest = () => queryClient.getQueryData<T | null>(['draft', name]);
+  return { draft, latest, save };
 }

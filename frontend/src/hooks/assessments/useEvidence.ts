@@ -1,7 +1,7 @@
-import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import type { Attempt } from '@stepwell/domain/assessments/attempt';
-import { filesIn, type Evidence } from '@stepwell/domain/assessments/evidence';
-import { useMutation } from '@tanstack/react-query';
+import { filesIn, withNote, type Evidence, type Note } from '@stepwell/domain/assessments/evidence';
+import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
+import { useMutation, useMutationState } from '@tanstack/react-query';
 import { pickFiles, type FileSource, type PickedFile } from '../../services/assessments/pickFiles';
 import { prepareFile } from '../../services/assessments/prepareFile';
 import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
@@ -10,12 +10,16 @@ import { useServices } from '../app/useServices';
 import type { Edit } from './useEditable';
 
 type StepId = Evidence['stepId'];
+interface Picked {
+  files: PickedFile[];
+  stepId: StepId;
+}
 
 export type EvidenceEditor = ReturnType<typeof useEvidence>;
 
 /** Adds to and removes from a draft's evidence. A file stays on this device until the work is handed in. */
 export function useEvidence(
-  { evidence: items, note }: WorkDraft,
+  { id: draftId, evidence: items }: WorkDraft,
   edit: Edit<WorkDraft>,
   earlier: readonly Attempt[],
 ) {
@@ -30,9 +34,18 @@ export function useEvidence(
     add({ kind: 'file', id, stepId, ...file });
   }
 
+  const mutationKey = ['evidence', draftId];
+  // Files go on loading after Back, so an earlier visit to the screen may have begun this.
+  const [loading] = useMutationState({
+    filters: { mutationKey, status: 'pending' },
+    select: ({ state }) => state.variables as Picked,
+  });
   // One refused file does not stop the others.
   const keeping = useMutation({
-    async mutationFn({ files, stepId }: { files: PickedFile[]; stepId: StepId }) {
+    mutationKey,
+    // Saved first, so that coming back opens this draft and not a new one.
+    onMutate: () => edit({}),
+    async mutationFn({ files, stepId }: Picked) {
       const refusals: unknown[] = [];
       for (const [place, file] of files.entries()) {
         const filesBefore = filesIn(items).length + place - refusals.length;
@@ -49,20 +62,16 @@ export function useEvidence(
 
   return {
     items,
-    note,
     /** The step whose files are being made ready. Undefined when none are. */
-    busyOn: keeping.isPending ? keeping.variables.stepId : undefined,
+    busyOn: loading?.stepId,
     /** Why the last files chosen for this step were not added. */
     refusalsFor(stepId: StepId): unknown[] {
       if (picking.variables?.stepId !== stepId) return [];
       return picking.error ? [picking.error] : (keeping.data ?? []);
     },
     addFiles: (source: FileSource, stepId: StepId) => picking.mutate({ source, stepId }),
-    writeNote: (text: string) => edit({ note: text }),
-    addNote(stepId: StepId) {
-      add({ kind: 'note', id: newId(), stepId, text: note.trim() });
-      edit({ note: '' });
-    },
+    newNote: (stepId: StepId): Note => ({ id: newId(), stepId, text: '' }),
+    writeNote: (note: Note) => edit(({ evidence }) => ({ evidence: withNote(evidence, note) })),
     remove(id: string) {
       picking.reset();
       edit(({ evidence }) => ({ evidence: evidence.filter((item) => item.id !== id) }));

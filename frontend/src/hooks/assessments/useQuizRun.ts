@@ -13,9 +13,9 @@ import { useSecondsLeft } from './useSecondsLeft';
 
 /** Moves through a quiz. Every change is saved on the device as it is made. */
 export function useQuizRun(context: AssessmentContext, opened: QuizDraft) {
-  const { save } = useQuizDraft(context.ids);
-  const [draft, edit] = useEditable(() => opened, save);
-  const { handIn, ...handing } = useHandIn(context, () => save(null));
+  const stored = useQuizDraft(context.ids);
+  const [draft, edit] = useEditable(() => opened, stored);
+  const { handIn, ...handing } = useHandIn(context, () => stored.save(null));
   const [prompted, setPrompted] = useState(false);
   const secondsLeft = useSecondsLeft(draft.endsAt);
 

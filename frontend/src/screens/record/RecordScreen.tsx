@@ -26,6 +26,7 @@ export function RecordScreen() {
   const passes = goals.flatMap((goal) => goal.passes);
   const skills = new Set(goals.flatMap(({ shownSkills }) => shownSkills.map(({ id }) => id)));
   const selfRecorded = passes.filter(({ basis }) => basis === 'self').length;
+  const marked = passes.filter(({ basis }) => basis !== 'self' && basis !== 'unknown').length;
 
   return (
     <Screen
@@ -87,7 +88,7 @@ export function RecordScreen() {
                   {
                     icon: 'checkmark-circle',
                     hue: 'good',
-                    figure: String(passes.length - selfRecorded),
+                    figure: String(marked),
                     label: 'Marked passes',
                   },
                   { icon: 'person', hue: 'teal', figure: String(selfRecorded), label: 'Self-recorded' },

@@ -7,7 +7,12 @@ import { HelpRow } from '../../components/settings/HelpRow';
 import { Helplines } from '../../components/tutors/Helplines';
 
 const TALK = `If you feel unsafe or very low, talk to a person. ${ABOUT_HELPLINES}`;
-const SPEECH = [TALK, ...HELPLINES.flatMap(({ lines }) => lines).map(({ name, detail, contact }) => `${name}. ${detail} ${contact}.`)].join('\n');
+const SPEECH = [
+  TALK,
+  ...HELPLINES.flatMap(({ lines }) => lines).map(
+    ({ name, detail, contact }) => `${name}. ${detail} ${contact}.`,
+  ),
+].join('\n');
 
 export function HelpScreen() {
   return (

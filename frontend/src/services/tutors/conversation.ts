@@ -49,7 +49,8 @@ interface ChatState {
 }
 
 type Outcome =
-  { text: string; notice?: string | null; sensitive?: boolean; offersHelp?: boolean } | NonNullable<ChatState['problem']>;
+  | { text: string; notice?: string | null; sensitive?: boolean; offersHelp?: boolean }
+  | NonNullable<ChatState['problem']>;
 
 const SUPPORT: Outcome = { text: SUPPORT_REPLY, sensitive: true };
 
@@ -95,12 +96,18 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
     if (help === 'urgent') return SUPPORT;
     if (text.length > MAX_MESSAGE_LENGTH) return { message: TOO_LONG };
     const offersHelp = help === 'offered';
-    const fromLesson = (notice = FROM_LESSON) => ({ text: scriptedReply({ ...context, messages }), notice, offersHelp });
+    const fromLesson = (notice = FROM_LESSON) => ({
+      text: scriptedReply({ ...context, messages }),
+      notice,
+      offersHelp,
+    });
     try {
       const reply = await server.call(tutorReply, requestFor(context, messages));
       if ('refused' in reply) return { message: MESSAGES.tutorRefused };
       if ('needsSupport' in reply) return SUPPORT;
-      return 'useLesson' in reply ? fromLesson(reply.notice) : { ...reply, notice: reply.notice ?? FROM_AI, offersHelp };
+      return 'useLesson' in reply
+        ? fromLesson(reply.notice)
+        : { ...reply, notice: reply.notice ?? FROM_AI, offersHelp };
     } catch (error) {
       // A downloaded question may have been withdrawn since. The phone still has its hints.
       if (isFailure(error, 'offline', 'notFound')) return fromLesson();

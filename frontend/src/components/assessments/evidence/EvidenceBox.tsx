@@ -1,4 +1,10 @@
-import { filesIn, MAX_FILE_MEGABYTES, MAX_FILES, MAX_NOTES } from '@stepwell/domain/assessments/evidence';
+import {
+  filesIn,
+  MAX_FILE_MEGABYTES,
+  MAX_FILES,
+  MAX_NOTES,
+  type Note,
+} from '@stepwell/domain/assessments/evidence';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { useState } from 'react';
 import { Linking } from 'react-native';
@@ -48,16 +54,25 @@ export function EvidenceBox({
   const toast = useToast();
   const files = useOwnFiles();
   const [noting, setNoting] = useState(false);
+  // It is evidence from its first letter. Until Add note is pressed, Note opens it again.
+  const [note, setNote] = useState<Note | null>(null);
   const [removingId, setRemovingId] = useState<string | null>(null);
   const stepId = step?.id ?? null;
 
   function openNote() {
     const notes = editor.items.length - filesIn(editor.items).length;
-    if (notes < MAX_NOTES) setNoting(true);
-    else toast.show(`You can add up to ${MAX_NOTES} notes. Remove one first.`);
+    if (!editor.items.some(({ id }) => id === note?.id)) {
+      if (notes >= MAX_NOTES) return toast.show(`You can add up to ${MAX_NOTES} notes. Remove one first.`);
+      setNote(editor.newNote(stepId));
+    }
+    setNoting(true);
+  }
+  function writeNote(written: Note) {
+    setNote(written);
+    editor.writeNote(written);
   }
   function addNote() {
-    editor.addNote(stepId);
+    setNote(null);
     setNoting(false);
   }
 
@@ -114,10 +129,10 @@ export function EvidenceBox({
           onClose={() => setRemovingId(null)}
         />
       )}
-      {noting && (
+      {noting && note && (
         <NoteSheet
-          text={editor.note}
-          onChange={editor.writeNote}
+          text={note.text}
+          onChange={(text) => writeNote({ ...note, text })}
           onAdd={addNote}
           onClose={() => setNoting(false)}
         />

@@ -1,4 +1,4 @@
-import type { Evidence, EvidenceFile } from '@stepwell/domain/assessments/evidence';
+import { PAPER, type Evidence, type EvidenceFile } from '@stepwell/domain/assessments/evidence';
 import { sizeInWords } from '@stepwell/domain/core/bytes';
 import { shortened } from '@stepwell/domain/core/wording';
 import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
@@ -20,9 +20,9 @@ const THUMBNAIL = 56;
 
 function FileItem({ file, files }: { file: EvidenceFile; files: FileAccess }) {
   const toast = useToast();
-  const { colours } = useTheme();
   const [enlarged, setEnlarged] = useState(false);
-  const isPhoto = file.mime === 'image/jpeg';
+  const isPhoto = file.mime.startsWith('image/');
+  const [aspectRatio, setAspectRatio] = useState(0.8);
   const { data: uri } = useQuery({
     queryKey: ['photo', file.id],
     queryFn: isPhoto ? () => files.addressOf(file) : skipToken,
@@ -35,7 +35,7 @@ function FileItem({ file, files }: { file: EvidenceFile; files: FileAccess }) {
     width: THUMBNAIL,
     height: THUMBNAIL,
     borderRadius: radius.lg,
-    backgroundColor: colours.raised,
+    backgroundColor: PAPER,
   };
 
   return (
@@ -72,7 +72,8 @@ function FileItem({ file, files }: { file: EvidenceFile; files: FileAccess }) {
             accessibilityLabel={file.name}
             cachePolicy="memory"
             contentFit="contain"
-            style={{ width: '100%', aspectRatio: 0.8 }}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={{ width: '100%', aspectRatio, backgroundColor: PAPER }}
           />
         </Sheet>
       )}

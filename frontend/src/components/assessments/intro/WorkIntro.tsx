@@ -15,7 +15,7 @@ function summaryOf({ livePathway, assessment: { type } }: AssessmentContext): st
     return 'Read a short situation, then say what you would do. You can type or speak your answer.';
   const task =
     type === 'portfolio'
-      ? 'Do a real task. Add photos, a PDF or notes, then say how it went.'
+      ? 'Make or plan something that shows your skills. Add photos, a PDF or notes, then say how it went.'
       : 'Follow a checklist. Add evidence as you go, then say how it went.';
   const outcome = livePathway.pathway.assignment
     ? 'Your manager sees all of it, and signs it off.'

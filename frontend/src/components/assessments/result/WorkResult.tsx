@@ -23,7 +23,10 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
   const brief = useBrief(context);
   useFreeSentFiles(stored);
   const worrying = useMemo(
-    () => [...stored.texts, ...stored.evidence.flatMap((item) => (item.kind === 'note' ? item.text : []))].some(needsSupport),
+    () =>
+      [...stored.texts, ...stored.evidence.flatMap((item) => (item.kind === 'note' ? item.text : []))].some(
+        needsSupport,
+      ),
     [stored],
   );
 
@@ -43,7 +46,11 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
     <Screen
       title={`${ASSESSMENT_LOOKS[assessment.type].name} result`}
       instruction="Read your result and what each part earned. Then use the button at the bottom."
-      speech={[...(worrying ? [SUPPORT_WORDS] : []), spokenOutcome({ context, attempt }), ...(mark ? spokenCriteria(mark) : [])].join('\n')}
+      speech={[
+        ...(worrying ? [SUPPORT_WORDS] : []),
+        spokenOutcome({ context, attempt }),
+        ...(mark ? spokenCriteria(mark) : []),
+      ].join('\n')}
       autoplay
       back
       footer={nothingToDo ? <Onward context={context} /> : <Button {...improve} />}

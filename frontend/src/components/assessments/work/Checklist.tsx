@@ -24,6 +24,11 @@ export function Checklist({ steps, done, onChange, editor }: ChecklistProps) {
     <Section title="Checklist" detail={`${count} of ${steps.length} steps done`}>
       <ProgressBar label="Steps done" hue="good" share={count / steps.length} />
       <EvidenceAdvice />
+      {editor.items.some(({ stepId }) => stepId === null) && (
+        <Card>
+          <EvidenceBox editor={editor} />
+        </Card>
+      )}
       {steps.map(({ id, text, needsEvidence }, place) => {
         const ticked = done.includes(id);
         return (

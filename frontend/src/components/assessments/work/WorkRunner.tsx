@@ -1,8 +1,9 @@
-import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
 import type { Brief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
+import { STAY_SAFE } from '@stepwell/domain/assessments/safeTask';
+import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
 import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
@@ -50,15 +51,15 @@ interface WorkRunnerProps {
 /** Where a scenario, portfolio or practical is done. */
 export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps) {
   const { newId } = useServices();
-  const { save } = useWorkDraft(context.ids);
+  const stored = useWorkDraft(context.ids);
   const [draft, edit] = useEditable<WorkDraft>(() => {
     // The app may have closed between handing a draft in and clearing it.
     if (saved && !attempts.some(({ id }) => id === saved.id)) return saved;
     const { texts, stepsDone, evidence } = attempts[0] ?? NO_WORK;
-    return { id: newId(), note: '', texts, stepsDone, evidence };
-  }, save);
+    return { id: newId(), texts, stepsDone, evidence };
+  }, stored);
   const editor = useEvidence(draft, edit, attempts);
-  const { handIn, busy, error } = useHandIn(context, () => save(null));
+  const { handIn, busy, error } = useHandIn(context, () => stored.save(null));
   const [sheet, setSheet] = useState<'rubric' | 'missing' | null>(null);
 
   const prompts = promptsOf(brief);
@@ -77,6 +78,7 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
       instruction={INSTRUCTIONS[brief.type]}
       speech={[
         taskOf(brief),
+        ...(brief.type === 'scenario' ? [] : [STAY_SAFE]),
         ...steps.map(({ text }, place) => `Step ${place + 1}. ${text}`),
         ...prompts,
       ].join('\n')}
