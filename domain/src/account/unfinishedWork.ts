@@ -1,9 +1,9 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { writtenWorkSchema } from '../assessments/attempt';
 import { quizDraftSchema } from '../assessments/quizDraft';
 import { countOf } from '../core/wording';
 import { sessionLogSchema } from '../progress/sessionLog';
 import { sessionSchema } from '../session/state';
-import { workDraftSchema } from './draftSchemas';
 
 const anyOf = (...lists: unknown[][]) =>
   lists.flat().some((entry) => typeof entry !== 'string' || entry.trim() !== '');
@@ -25,7 +25,9 @@ const KINDS: { names: [one: string, many: string]; begun: z.ZodType }[] = [
   },
   {
     names: ['written assessment', 'written assessments'],
-    begun: workDraftSchema.refine(({ texts, stepsDone, evidence }) => anyOf(texts, stepsDone, evidence)),
+    begun: writtenWorkSchema
+      .extend({ note: z.string() })
+      .refine(({ texts, stepsDone, evidence, note }) => anyOf(texts, stepsDone, evidence, [note])),
   },
   {
     names: ['skills check', 'skills checks'],

@@ -9,7 +9,7 @@ const STUDY = `exams?; tests?; quiz\\w*; maths; fractions?; algebra; percent\\w*
   topic; scenario; fail~; score; results; grades?; interview; app; calculator; sums?; ratios?; essay; deadline; learn\\w*; practi[sc]~; tasks?; measur~; metres?; degrees; cm; mg`;
 const AT_WORK = `CASE; i would(?! have| never| rather| die| be); i (will |must |should )?(knock|explain|reassure|offer|note|notice)d?; help (him|her|them); (^|what |how |why )(should|must|can|do) (i|we)(?! do$| tell| get (help|away|out)| hide| make (him|her|it) stop)
   (tell|told|report~|ring|rang|phone|inform|call)( it| this)?( to)? (KNOWN|the (SOMEONE|senior|office|gp)); i (must|should|will|need to) report; care (plan|home); safeguarding; record; dignity; privacy
-  personal care; hazards?; risk assess\\w+; first aid\\w*; cpr; physio; dentist; injection; hairdresser; pharmacy; chemist; dementia; reheat~; recipe; your`;
+  personal care; hazards?; risk assess\\w+; first aid\\w*; cpr; physio; dentist; injection; hairdresser; pharmacy; chemist; dementia; reheat~; out of date; recipe; your`;
 const PASTIMES = `(a|the|that|horror) (film|movie|book|documentary|series|podcast); tv; netflix; lol; lmao; haha\\w*; (my|the|our) (cat|dog) (\\w+ed|bit|keeps)
   spiders?; wasps?; holiday; gym; football; pulling my leg; twist~ my arm (to|into); surprise; present`;
 

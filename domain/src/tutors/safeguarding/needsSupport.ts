@@ -56,13 +56,19 @@ function isTold({ phrases, strength, unless }: Sign, sentence: string): boolean 
 function tellsOfHarm(sentence: string, passage: string): boolean {
   const told = SIGNS.filter((sign) => isTold(sign, sentence)).map(({ strength }) => strength);
   if (told.includes('grave') || told.includes('plain')) return true;
-  if (![sentence, passage].some((words) => FIRST_PERSON.test(words)) || WONDERING.test(sentence)) return false;
+  if (![sentence, passage].some((words) => FIRST_PERSON.test(words)) || WONDERING.test(sentence))
+    return false;
   if (ON_DUTY.test(passage) || EVERYDAY_TALK.test(sentence)) {
     // Study is often how it comes up: "I missed the test because…"
     const [, reason] = / because (.+)/.exec(sentence) ?? [];
     return reason !== undefined && !A_DUTY.test(passage) && tellsOfHarm(reason, reason);
   }
-  if (told.includes('likely') || ideasMeetIn(sentence) || (passage !== sentence && passage.length < ONE_BREATH && ideasMeetIn(passage))) return true;
+  if (
+    told.includes('likely') ||
+    ideasMeetIn(sentence) ||
+    (passage !== sentence && passage.length < ONE_BREATH && ideasMeetIn(passage))
+  )
+    return true;
   const circumstances = CIRCUMSTANCES.filter((kind) => kind.test(sentence) || kind.test(passage));
   // Two hints are enough, or one with a circumstance, or three circumstances.
   return 2 * told.length + circumstances.length >= 3;

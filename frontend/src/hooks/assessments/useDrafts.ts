@@ -1,4 +1,4 @@
-import { workDraftSchema } from '@stepwell/domain/account/draftSchemas';
+import { withNoteAsEvidence, workDraftSchema } from '@stepwell/domain/account/draftSchemas';
 import { quizDraftSchema } from '@stepwell/domain/assessments/quizDraft';
 import { hashText } from '@stepwell/domain/core/random';
 import { useDraft } from '../app/useDraft';
@@ -9,4 +9,5 @@ const nameOf = ({ pathwayId, assessmentId }: AssessmentKey) =>
   `attempt-${pathwayId}-${hashText(assessmentId)}`;
 
 export const useQuizDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), quizDraftSchema);
-export const useWorkDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), workDraftSchema);
+export const useWorkDraft = (ids: AssessmentKey) =>
+  useDraft(nameOf(ids), workDraftSchema.transform(withNoteAsEvidence));

@@ -56,7 +56,7 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
     // The app may have closed between handing a draft in and clearing it.
     if (saved && !attempts.some(({ id }) => id === saved.id)) return saved;
     const { texts, stepsDone, evidence } = attempts[0] ?? NO_WORK;
-    return { id: newId(), texts, stepsDone, evidence };
+    return { id: newId(), note: '', texts, stepsDone, evidence };
   }, stored);
   const editor = useEvidence(draft, edit, attempts);
   const { handIn, busy, error } = useHandIn(context, () => stored.save(null));
