@@ -1,6 +1,6 @@
 import { withPowersSaid } from '@stepwell/domain/core/notation';
 import { describeDiagram, type Diagram } from '@stepwell/domain/diagrams/diagram';
-import { useState, type ComponentType } from 'react';
+import { memo, useState, type ComponentType } from 'react';
 import { Stack } from '../kit/Layout';
 import { MathsText } from '../markdown/MathsText';
 import { BarModelDrawing, FractionDrawing } from './BarDrawings';
@@ -50,7 +50,7 @@ const DRAWINGS: { [Kind in Diagram['kind']]: ComponentType<DrawingProps<Kind>> }
 };
 
 /** Drawn at the width that it is given, never scaled, so its labels stay a readable size. */
-export function DiagramView({ diagram }: { diagram: Diagram }) {
+export const DiagramView = memo(function DiagramView({ diagram }: { diagram: Diagram }) {
   const [width, setWidth] = useState(FIRST_WIDTH);
   const Drawing = DRAWINGS[diagram.kind] as ComponentType<{ diagram: Diagram; width: number }>;
   // A screen reader moves through these a piece at a time.
@@ -69,4 +69,4 @@ export function DiagramView({ diagram }: { diagram: Diagram }) {
       <Drawing diagram={diagram} width={width} />
     </Stack>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
-import { createContext, Fragment, useContext, useMemo } from 'react';
+import { createContext, Fragment, memo, useContext, useMemo } from 'react';
 import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
 import type { TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
@@ -34,7 +34,12 @@ interface MarkdownProps {
   marked?: number | null;
 }
 
-export function Markdown({ text, variant = 'lesson', tone = 'text', marked = null }: MarkdownProps) {
+export const Markdown = memo(function Markdown({
+  text,
+  variant = 'lesson',
+  tone = 'text',
+  marked = null,
+}: MarkdownProps) {
   const theme = useTheme();
   const beingRead = useContext(SentenceBeingRead);
   const frame = useContext(ReadingFrame);
@@ -45,4 +50,4 @@ export function Markdown({ text, variant = 'lesson', tone = 'text', marked = nul
       {withMathsKept(withSentenceMarked(text, sentence))}
     </MarkdownDisplay>
   );
-}
+});

@@ -15,6 +15,7 @@ import { Row, Stack } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
 import { Tag } from '../kit/Tag';
 import { QuestionView } from '../questions/QuestionView';
+import type { Mood } from '../tutors/portraits/face';
 import { BlockView } from './BlockView';
 import { InView, Settled } from './Feed';
 import { Callout, type StepLook } from './StepCard';
@@ -56,8 +57,7 @@ function ExampleFirst({ step: { example, purpose }, session, context }: Question
 }
 
 /** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
-function Help({ step, ...live }: QuestionStepProps) {
-  const { session, context, dispatch } = live;
+function Help({ step, session, context }: QuestionStepProps) {
   const miss = afterMiss(step, session, context);
   const nudge = nudgeWords(step);
   const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
@@ -78,12 +78,9 @@ function Help({ step, ...live }: QuestionStepProps) {
       {hints.slice(0, earlier)}
       {miss && (
         <InView>
-          <Stack>
-            <Announced message={PROMPTS.tryAgain}>
-              <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
-            </Announced>
-            <TutorCorner {...live} text={miss.tutor} mood="thinking" />
-          </Stack>
+          <Announced message={PROMPTS.tryAgain}>
+            <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
+          </Announced>
         </InView>
       )}
       {hints.slice(earlier)}
@@ -92,17 +89,19 @@ function Help({ step, ...live }: QuestionStepProps) {
           <Notice kind="warning" icon="hand-left" message={nudge} />
         </InView>
       )}
-      {!miss && (
-        <TutorCorner
-          {...live}
-          text={step.hints === 0 ? 'Press the light bulb for a hint.' : 'Ask me if you need more help.'}
-        />
-      )}
-      {canGiveUp(step) && (
-        <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
-      )}
     </>
   );
+}
+
+function tutorsLine(
+  { step, session, context }: QuestionStepProps,
+  isRight: boolean,
+): { text: string; mood?: Mood } {
+  if (isRight) return { text: afterRightAnswer(session.characterId), mood: 'pleased' };
+  if (step.marked) return { text: 'Mistakes help you learn. Ask me about this one.' };
+  const miss = afterMiss(step, session, context);
+  if (miss) return { text: miss.tutor, mood: 'thinking' };
+  return { text: step.hints === 0 ? 'Press the light bulb for a hint.' : 'Ask me if you need more help.' };
 }
 
 export function QuestionStep(props: QuestionStepProps) {
@@ -142,9 +141,9 @@ export function QuestionStep(props: QuestionStepProps) {
           {run > 1 && <Tag icon="flame" hue="pink" label={`${run} in a row`} />}
         </Row>
       )}
-      {isRight && <TutorCorner {...props} text={afterRightAnswer(session.characterId)} mood="pleased" />}
-      {marked && !isRight && (
-        <TutorCorner {...props} text="Mistakes help you learn. Ask me about this one." />
+      <TutorCorner {...props} {...tutorsLine(props, isRight)} />
+      {canGiveUp(step) && (
+        <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
       )}
     </Stack>
   );

@@ -1,5 +1,5 @@
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { radius } from '../../theme/metrics';
 import { Touchable } from '../kit/Touchable';
@@ -17,13 +17,15 @@ export function TutorCorner({
   mood,
 }: LiveSession & { text: string; mood?: Mood }) {
   const [choosing, setChoosing] = useState(false);
+  // A portrait is slow to draw, so feedback does not wait for the new face.
+  const face = useDeferredValue(mood);
   const portrait = (
     <Touchable
       label={`Change tutor: ${TUTORS[characterId].name}`}
       onPress={() => setChoosing(true)}
       style={{ borderRadius: radius.md }}
     >
-      <TutorPortrait id={characterId} size={48} mood={mood} />
+      <TutorPortrait id={characterId} size={48} mood={face} />
     </Touchable>
   );
   return (

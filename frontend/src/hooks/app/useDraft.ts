@@ -8,8 +8,9 @@ import { useLearner } from './useLearner';
 /**
  * Work in progress that is saved on the device at every change. `draft` is undefined while it loads and
  * null when there is none. Saving null removes it. `name` may hold letters, digits, hyphens and underscores.
+ * A caller that is not `subscribed` is not drawn again by a save.
  */
-export function useDraft<T>(name: string, schema: z.ZodType<T>) {
+export function useDraft<T>(name: string, schema: z.ZodType<T>, { subscribed = true } = {}) {
   const { store, outbox, queryClient } = useLearner();
   const toast = useToast();
   const { data: draft } = useQuery({
@@ -17,6 +18,7 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>) {
     queryFn: () => openDraft({ store, outbox }, name, schema),
     networkMode: 'always',
     staleTime: Infinity,
+    subscribed,
   });
 
   const save = useCallback(

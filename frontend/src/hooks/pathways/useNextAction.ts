@@ -4,6 +4,7 @@ import { promisedEnd } from '@stepwell/domain/pathways/timetable';
 import { isPartwayTo } from '@stepwell/domain/session/resume';
 import { sessionSchema } from '@stepwell/domain/session/state';
 import type { IconName } from '../../components/kit/Icon';
+import { useIsShowing } from '../../components/kit/useIsShowing';
 import { useGo } from '../../navigation/useGo';
 import { useDraft } from '../app/useDraft';
 import { nextSessionName } from '../session/useSavedSession';
@@ -19,7 +20,7 @@ export function useNextAction(livePathway: LivePathway): {
   const savePathway = useSavePathway();
   const { pathway, status, segments, sessionMinutes, isPartway } = livePathway;
   const pathwayId = pathway.id;
-  const saved = useDraft(nextSessionName(pathwayId), sessionSchema).draft;
+  const saved = useDraft(nextSessionName(pathwayId), sessionSchema, { subscribed: useIsShowing() }).draft;
 
   if (status === 'draft')
     return { label: 'Finish my plan', icon: 'calendar', onPress: () => go.to('Plan', { pathwayId }) };

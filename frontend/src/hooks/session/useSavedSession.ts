@@ -24,10 +24,10 @@ export const nextSessionName = (pathwayId: string) => `session-${pathwayId}`;
 export function useSavedSession(name: string, plan: SessionPlan, course: Omit<LogContext, 'questions'>) {
   const { uid } = useLearner();
   const { newId } = useServices();
-  const { draft, save } = useDraft(name, sessionSchema);
+  const [opened, setOpened] = useState<Session>();
+  const { draft, save } = useDraft(name, sessionSchema, { subscribed: !opened });
   const record = useRecordSession();
   const [{ id, now }] = useState(() => ({ id: newId(), now: Date.now() }));
-  const [opened, setOpened] = useState<Session>();
   const [counting] = useState(() => new Map<string, Promise<Counted>>());
 
   /** Counts each log that is not counted yet, one call at a time. Counting one again after a crash changes nothing. */
