@@ -70,6 +70,12 @@ function subjectIn(text: string): string {
   );
 }
 
+/** Every awarding body's version of a national qualification has one subject, however each words it. */
+function nationalSubject(found: string, officialTitle: string): string {
+  if (/Digital Functional Skills/i.test(officialTitle)) return 'Digital';
+  return found.replace(SYLLABUS_NAME, '').replace(/^.*\bGCE in /, '');
+}
+
 /** Takes an official title apart, as in "NCFE Level 2 Certificate in Understanding Autism (RQF)". */
 export function parseTitle(officialTitle: string, type: string): ParsedTitle {
   const described = `${type} ${officialTitle}`;
@@ -80,7 +86,7 @@ export function parseTitle(officialTitle: string, type: string): ParsedTitle {
 
   const namedKind = NAMED_KINDS.find(([, pattern]) => pattern.test(described))?.[0];
   const size = SIZE.exec(officialTitle)?.[0].replace(/Technical /i, '');
-  const subject = namedKind ? found.replace(SYLLABUS_NAME, '').replace(/^.*\bGCE in /, '') : found;
+  const subject = namedKind ? nationalSubject(found, officialTitle) : found;
   const step = /\bEntry (?:Level )?([1-3])\b/i.exec(officialTitle)?.[1];
   const kind =
     namedKind ?? (size && wordsCapitalised(size)) ?? /\bNVQ\b/.exec(officialTitle)?.[0] ?? 'Qualification';
