@@ -228,3 +228,34 @@ extended-project:
       Writing the project report: A report alone is about 5,000 words | An artefact needs a report of at least 1,000 | Reach a supported conclusion
       Presenting your project: Speak to non-specialists | Cover process and findings | Answer live questions
       Reviewing your project: Judge it against your aims | Say what you learned | Say what you would change
+
+a-level-film:
+  follows: Eduqas A level Film Studies
+  serves:
+    - { level: 3, title: A level Film Studies }
+  modules:
+    How films work:
+      Cinematography and mise-en-scène: Framing and lighting guide attention | Setting and costume carry meaning | Camera movement places the viewer
+      Editing, sound and performance: Continuity editing hides its cuts | Diegetic sound belongs to the story’s world | Acting styles vary
+      Narrative, ideology and the spectator: A plot orders a story’s events | Films carry values | Spectators respond in different ways
+    Kinds of cinema:
+      American cinema: Studios controlled classical Hollywood | New Hollywood gave directors more freedom | Independent films work outside the mainstream
+      British and global film: Films reflect their society | Funding shapes what is made | National cinemas have their own styles
+      Documentary, silent and experimental film: Documentaries construct their account of reality | Silent movements developed visual storytelling | Experimental films break conventions
+      Making a short film or screenplay: Work to a set brief | Learn from other short films | Evaluate your choices
+
+a-level-philosophy:
+  follows: AQA A level Philosophy
+  serves:
+    - { level: 3, title: A level Philosophy }
+  modules:
+    Knowledge and morality:
+      Defining knowledge: The traditional view is justified true belief | Gettier cases challenge it | Replies add or replace a condition
+      Perception, reason and doubt: Realists and idealists dispute what we perceive | Rationalists claim knowledge without experience | Descartes tested belief by doubt
+      Normative ethical theories: Utilitarians judge consequences | Kant judges maxims | Aristotle asks what a virtuous person would do
+      Moral language and its application: Realists hold that there are moral facts | Anti-realists deny it | Apply theories to lying, stealing and eating animals
+    God and mind:
+      The concept and existence of God: Divine attributes may conflict | Arguments are ontological, teleological or cosmological | Evil is evidence against
+      The meaning of religious claims: Cognitivists treat them as true or false | Flew asked what would falsify them | Hick appealed to verification after death
+      Dualism: Substance dualists separate mind from body | Property dualists appeal to consciousness | Interaction is hard to explain
+      Physicalism and functionalism: Behaviourists analyse mind as dispositions | Identity theorists equate it with brain states | Functionalists define it by causal role

@@ -77,3 +77,20 @@ aat-4-accounting:
       Audit and assurance: Auditors must be independent | Evidence supports their opinion
       Cash and financial management: Forecast cash needs | Weigh risk, return and liquidity
       Credit and debt management: Assess customers before giving credit | Collect debts within the law
+
+a-level-accounting:
+  follows: AQA A level Accounting
+  serves:
+    - { level: 3, title: A level Accounting }
+  modules:
+    Financial accounting:
+      The double entry model: Source documents feed books of prime entry | Each entry has a debit and a credit | Capital and revenue spending are kept apart
+      Verifying records: A trial balance reveals only some errors | Control accounts check the ledgers | Bank reconciliation checks cash
+      Accounting concepts: Accruals match income and costs to a period | Prudence avoids overstating profit | Consistency allows comparison
+      Sole traders and partnerships: Adjust for depreciation, accruals and doubtful debts | Rebuild figures from incomplete records | An appropriation account shares partners’ profit
+      Company accounts and ratios: Equity includes shares and reserves | A cash flow statement explains the change in cash | Ratios need comparison and context
+    Management accounting:
+      Budgeting and standard costs: Budgets plan and control | Variances compare actual with standard | One variance can cause another
+      Marginal, absorption and activity costing: Contribution guides short-term decisions | Absorption shares out overheads | Activity costing uses cost drivers
+      Investment appraisal: Payback is the time to recover the outlay | Net present value discounts cash flows | Other factors matter too
+      Ethics for accountants: Act with integrity and objectivity | Keep competence and confidentiality | Behave professionally

@@ -96,3 +96,19 @@ gcse-music:
       Solo performance: Play or sing accurately | Control your tone | Shape the music expressively
       Ensemble performance: Keep in time and in tune | Listen for balance | Hold your own part
       Composing: Write one piece to a brief and one freely | Develop your ideas | Give a recording and a score or written account
+
+gcse-media:
+  follows: Eduqas GCSE Media Studies
+  serves:
+    - { level: 1/2, title: GCSE Media Studies }
+  modules:
+    Understanding the media:
+      How media make meaning: Images, words and sound carry connotations | Genres have conventions | Narratives follow patterns
+      How media represent people: Producers select what to show | Stereotypes simplify groups | Some groups are rarely shown
+      Who makes the media: Large companies own many outlets | Funding comes from adverts, sales or a licence fee | Regulators set rules
+      Who uses the media: Products target audiences | People seek information, identity, company and entertainment | They read one product in different ways
+    Set products and production:
+      Print media: Study adverts, posters, magazines and newspapers | Analyse layout and language | Compare older and newer products
+      Television and radio: Camera work, editing and sound shape meaning | Programmes reflect their time | Public service broadcasters have duties
+      Music video, games and online media: Artists build an image across platforms | Audiences take part | Products reach global markets
+      Creating a media product: Follow a set brief | State your aims | Use your own images and words

@@ -89,6 +89,7 @@ gcse-religious-studies:
     Studying two religions:
       Beliefs and teachings: Explain each religion’s central beliefs | Refer to its sources of authority | Show how beliefs influence people
       Religious practices: Describe worship and festivals | Explain why they matter | Compare traditions within a religion
+      Religion in British society: Christianity is Britain’s main religious tradition | Many people follow other faiths or none | Compare contrasting beliefs on an issue
       Evaluating a religious claim: Give reasons for and against | Use religious teaching | Reach a justified conclusion
     Commonly chosen themes:
       Relationships and families: Religions teach about marriage and sex | Views on divorce and contraception differ | Gender equality is debated

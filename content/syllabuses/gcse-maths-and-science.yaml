@@ -58,6 +58,7 @@ gcse-statistics:
     Analysing data and chance:
       Correlation: A scatter graph shows association | Extrapolation is unreliable | Rank correlation runs from −1 to 1
       Time series and index numbers: Moving averages show a trend | Seasonal variation repeats | An index compares with a base of 100
+      Estimating from samples: A sample’s mean estimates the population’s | Larger samples are more reliable | A biased sample misleads at any size
       Probability and risk: More trials give a better estimate | Tree diagrams combine events | Relative risk compares two groups
       Standard deviation and distributions [higher]: Standard deviation measures spread about the mean | About 95% of normal data is within two of them | A binomial model counts successes in fixed trials
 

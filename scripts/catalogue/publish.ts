@@ -19,6 +19,7 @@ import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import type { Firestore } from 'firebase-admin/firestore';
+import { readStudyRules } from '../careers/readStudyRules';
 import { offering, storeCourses } from '../content/publishContent';
 import type { Catalogue } from './build';
 
@@ -64,6 +65,7 @@ export async function publishCatalogue(
   catalogue: Catalogue,
   onStep?: (step: string) => void,
 ) {
+  const studyRules = readStudyRules();
   const before = await findCurrentEdition(db);
   const replacedId = before?.editionId;
   const editionId = `${now()}-${randomUUID().slice(0, 8)}`;
@@ -79,7 +81,7 @@ export async function publishCatalogue(
   await storeCourses(db, catalogue.courses);
 
   const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
-  await switchTo(db, { v: 1, editionId, overview, ...offering(catalogue.courses, before) }, replacedId);
+  await switchTo(db, { v: 1, editionId, overview, studyRules, ...offering(catalogue.courses, before) }, replacedId);
   onStep?.('The new catalogue is serving. Removing old editions');
   await removeEditionsBefore(db, editionId, replacedId);
 }

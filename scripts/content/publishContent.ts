@@ -9,6 +9,7 @@ import { courseIdentity } from '@stepwell/domain/courses/identity';
 import { courseOutlineSchema, type CourseOutline } from '@stepwell/domain/courses/outline';
 import { corrected, idsOnlyIn } from '@stepwell/domain/courses/versions';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { readStudyRules } from '../careers/readStudyRules';
 import { uniqueBy } from '../catalogue/collections';
 import type { BuiltInCourse } from './buildCourse';
 import type { Fault } from './contentFolder';
@@ -98,6 +99,6 @@ export function offering(courses: BuiltInCourse[], before: Offered | null): Offe
 export async function publishContent(db: Firestore, courses: BuiltInCourse[]): Promise<number> {
   const written = await storeCourses(db, courses);
   const edition = await findCurrentEdition(db);
-  if (edition) await currentEditionRef(db).update(offering(courses, edition));
+  if (edition) await currentEditionRef(db).update({ ...offering(courses, edition), studyRules: readStudyRules() });
   return written;
 }

@@ -24,7 +24,11 @@ test('numbers find their qualification, one letter sends nothing, and an empty r
   expect(searches.map(({ query }) => query)).toEqual(['((', '601/4608/4', '60146084']);
   await results(page).first().click();
   await expect(shown(page, 'AQA Level 1/Level 2 GCSE (9-1) in Mathematics')).toBeVisible();
+  await expect(shown(page, /^English and maths courses and exams are free/)).toBeVisible();
   await press(page, 'Back');
+
+  await searchFor(page, 'prince2');
+  await expect(page.getByRole('link', { name: /^Go to PeopleCert/ })).toBeVisible();
 
   await searchFor(page, 'food safty');
   await expect(shown(page, 'Showing results for food safety')).toBeVisible();

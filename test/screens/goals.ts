@@ -16,6 +16,9 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
   await see('sources', /^The catalogue has/);
   await press(page, 'Close');
 
+  await searchFor(page, 'driving theory test');
+  await see('outside-register', 'Book on GOV.UK');
+
   await searchFor(page, 'food safty');
   await see('results', 'Showing results for');
   await press(page, 'Level');

@@ -1,4 +1,5 @@
 import { catalogueOverviewSchema } from '@stepwell/domain/catalogue/overview';
+import { studyRulesSchema } from '@stepwell/domain/catalogue/studyTerms';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, idSchema } from '@stepwell/domain/core/fields';
 import { courseListingSchema } from '@stepwell/domain/courses/listing';
@@ -13,6 +14,7 @@ export const editionSchema = z.object({
   /** The current version's course id, by slug. */
   builtInCourses: z.record(z.string(), idSchema),
   listings: z.array(courseListingSchema).default([]),
+  studyRules: studyRulesSchema.optional(),
 });
 export type Edition = z.infer<typeof editionSchema>;
 

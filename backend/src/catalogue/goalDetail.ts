@@ -12,6 +12,7 @@ import {
   qualificationRef,
   TIERS,
 } from '@stepwell/domain/catalogue/goalRef';
+import { studyTermsOf, type StudyRules } from '@stepwell/domain/catalogue/studyTerms';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { EditionStore } from './buckets';
@@ -33,6 +34,7 @@ export async function readQualificationDetail(
   db: Firestore,
   store: EditionStore,
   goalRef: string,
+  rules?: StudyRules,
 ): Promise<QualificationDetail> {
   const { familyId, ownSyllabus, ...own } = await readQualification(store, goalRef);
   const [stored] = await store.read('family', [familyId]);
@@ -55,6 +57,8 @@ export async function readQualificationDetail(
       ...version,
       goalRef: qualificationRef(version.goalRef, askedTier),
     })),
+    terms: studyTermsOf({ ...family, ...own }, rules) ?? null,
+    funding: takesNoLearners(own.availability) ? [] : own.funding,
     openInstead: takesNoLearners(own.availability) ? openInPlaceOf(own, stored) : [],
     tier: higherTierSkills ? (askedTier ?? 'foundation') : null,
     tiers: higherTierSkills ? TIERS.map((tier) => ({ tier, goalRef: qualificationRef(id, tier) })) : [],

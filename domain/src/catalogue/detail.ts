@@ -8,6 +8,7 @@ import { TIERS } from './goalRef';
 import { occupationDemandSchema, occupationPaySchema } from './labourMarket';
 import { levelSchema } from './levels';
 import { sectorSchema } from './sectors';
+import { studyTermsSchema } from './studyTerms';
 
 /** Enough to list a goal and open it. */
 export const goalLinkSchema = goalKeySchema.extend({
@@ -65,6 +66,7 @@ export const qualificationDetailSchema = sharedDetail.extend({
   /** In the register's words, such as "Portfolio of Evidence". */
   assessmentMethods: z.array(z.string()).optional(),
   specificationUrl: z.string().optional(),
+  terms: studyTermsSchema.nullish(),
   /** Only for one that takes no learners: the closest that do. */
   openInstead: links.optional(),
   leadsTo: links,

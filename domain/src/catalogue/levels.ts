@@ -21,3 +21,9 @@ export const LEVEL_IN_PLAIN_WORDS: Record<Level, string> = {
 export function levelName(level: Level): string {
   return level === 'entry' ? 'Entry level' : `Level ${level}`;
 }
+
+export function levelNumber(level: Level): number {
+  if (level === 'entry') return 0;
+  return level === '1/2' ? 2 : Number(level);
+}
+

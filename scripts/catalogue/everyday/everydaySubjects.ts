@@ -1,8 +1,8 @@
 import { join } from 'node:path';
+import { levelNumber } from '@stepwell/domain/catalogue/levels';
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { sectorSchema } from '@stepwell/domain/catalogue/sectors';
 import { z } from 'zod';
-import { levelNumber } from '../matching/subject';
 import type { Family } from '../qualifications/families';
 import { skillLimit } from '../qualifications/size';
 import { patternSchema, readYaml } from '../reading/yamlFile';

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
+import { levelNumber } from '@stepwell/domain/catalogue/levels';
 import { z } from 'zod';
 import { uniqueBy } from '../collections';
-import { levelNumber } from '../matching/subject';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import { patternSchema, readYaml } from '../reading/yamlFile';
 

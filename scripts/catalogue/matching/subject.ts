@@ -1,4 +1,4 @@
-import type { Level } from '@stepwell/domain/catalogue/levels';
+import { levelNumber } from '@stepwell/domain/catalogue/levels';
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
 import { memoized } from '../collections';
 import { usualLevelOfIsco } from '../jobs/isco';
@@ -45,11 +45,6 @@ export function subjectParts(subject: string): WeightedTerms[] {
     .replace(SETTING, '')
     .split(/,| and | & |\//i);
   return parts.map((part) => weighted([part, 1])).filter(({ size }) => size > 0);
-}
-
-export function levelNumber(level: Level): number {
-  if (level === 'entry') return 0;
-  return level === '1/2' ? 2 : Number(level);
 }
 
 const MIDDLE_LEVEL = 3;

@@ -1,8 +1,9 @@
+import { levelNumber } from '@stepwell/domain/catalogue/levels';
 import type { Syllabus } from '@stepwell/backend/catalogue/records';
 import type { EverydaySubjects } from '../everyday/everydaySubjects';
 import { makeSkillMatcher, NO_SKILLS } from '../matching/matchSkills';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
-import { levelNumber, subjectParts, subjectTerms } from '../matching/subject';
+import { subjectParts, subjectTerms } from '../matching/subject';
 import { bestFirst } from '../matching/termIndex';
 import type { Skill, SkillList, Sources } from '../model';
 import type { Syllabuses } from '../syllabuses/readSyllabuses';

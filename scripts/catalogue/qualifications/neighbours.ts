@@ -1,7 +1,8 @@
+import { levelNumber } from '@stepwell/domain/catalogue/levels';
 import { groupBy } from '@stepwell/domain/core/lists';
 import { uniqueBy } from '../collections';
 import { workTerms } from '../matching/occupationMatcher';
-import { levelNumber, sectorFit, subjectTerms } from '../matching/subject';
+import { sectorFit, subjectTerms } from '../matching/subject';
 import { bestFirst, termIndex, type Scored } from '../matching/termIndex';
 import type { Occupation } from '../model';
 import { isOpen } from './families';

@@ -11,6 +11,7 @@ import { ShortList } from '../ShortList';
 import { GoalFigures } from './GoalFigures';
 import { GoalHeading } from './GoalHeading';
 import { GoalSkills } from './GoalSkills';
+import { PayAndDemand } from './PayAndDemand';
 
 function Points({ title, icon, points }: { title: string; icon: IconName; points: string[] }) {
   if (points.length === 0) return null;
@@ -56,6 +57,7 @@ export function JobView({ goal }: { goal: JobDetail }) {
         <GoalFigures goal={goal} />
         <GoalSkills goal={goal} />
       </Stack>
+      <PayAndDemand pay={goal.pay} demand={goal.demand} />
       <Points title="What the work is" icon="checkmark" points={goal.tasks} />
       <Points title="How people get in" icon="enter-outline" points={goal.entryRoutes} />
       <QualificationsByLevel qualifications={goal.qualifications} />

@@ -9,6 +9,7 @@ import { NoResults } from './NoResults';
 import { OtherTabs } from './OtherTabs';
 import { ResultCard, type ResultCardProps } from './ResultCard';
 import { ResultsSummary } from './ResultsSummary';
+import { SearchAdvice } from './SearchAdvice';
 
 interface SearchResultsProps extends Pick<ResultCardProps, 'onOpen'> {
   search: Search;
@@ -21,6 +22,7 @@ export function SearchResults({ search, tabs, onOpen }: SearchResultsProps) {
   return (
     <Stack gap="xs">
       <ResultsSummary found={found} search={search} />
+      <SearchAdvice found={found} />
       {found.total === 0 && <NoResults found={found} change={search.change} />}
       <Stack role="group" aria-label="Results" style={found.total > 0 && { paddingBottom: space.md }}>
         {found.results.map((result) => (

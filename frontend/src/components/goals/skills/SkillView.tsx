@@ -3,6 +3,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { holdingOf } from '@stepwell/domain/goals/holdings';
 import { useHoldings, useTickSkills } from '../../../hooks/goals/useHoldings';
 import { useGo } from '../../../navigation/useGo';
+import { Bullets } from '../../kit/Bullets';
 import { ListCard } from '../../kit/Card';
 import { Stack } from '../../kit/Layout';
 import { ListRow } from '../../kit/ListRow';
@@ -32,7 +33,7 @@ export function SkillView({ skill }: { skill: SkillDetail }) {
       <Stack>
         {!!category && <Tag label={category} hue="accent" icon="bulb" />}
         <Headline>{name}</Headline>
-        {!!description && description.replace(/\.$/, '') !== name && <Text tone="quiet">{description}</Text>}
+        {skill.keyPoints ? <Bullets items={skill.keyPoints} icon="bulb-outline" /> : !!description && description.replace(/\.$/, '') !== name && <Text tone="quiet">{description}</Text>}
         <Loadable source={holdings} skeleton={[62]}>
           {(held) => (
             <ListCard>
