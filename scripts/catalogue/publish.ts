@@ -81,7 +81,11 @@ export async function publishCatalogue(
   await storeCourses(db, catalogue.courses);
 
   const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
-  await switchTo(db, { v: 1, editionId, overview, studyRules, ...offering(catalogue.courses, before) }, replacedId);
+  await switchTo(
+    db,
+    { v: 1, editionId, overview, studyRules, ...offering(catalogue.courses, before) },
+    replacedId,
+  );
   onStep?.('The new catalogue is serving. Removing old editions');
   await removeEditionsBefore(db, editionId, replacedId);
 }

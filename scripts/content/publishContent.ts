@@ -99,6 +99,7 @@ export function offering(courses: BuiltInCourse[], before: Offered | null): Offe
 export async function publishContent(db: Firestore, courses: BuiltInCourse[]): Promise<number> {
   const written = await storeCourses(db, courses);
   const edition = await findCurrentEdition(db);
-  if (edition) await currentEditionRef(db).update({ ...offering(courses, edition), studyRules: readStudyRules() });
+  if (edition)
+    await currentEditionRef(db).update({ ...offering(courses, edition), studyRules: readStudyRules() });
   return written;
 }

@@ -37,7 +37,13 @@ export async function joinedToCourse(
   const goal: GoalDetail =
     stored.goalType === 'job'
       ? { ...stored, nearest, qualifications: claimed(stored.qualifications) }
-      : { ...stored, nearest, leadsTo: claimed(stored.leadsTo), nextLevel: claimed(stored.nextLevel), openInstead: claimed(stored.openInstead ?? []) };
+      : {
+          ...stored,
+          nearest,
+          leadsTo: claimed(stored.leadsTo),
+          nextLevel: claimed(stored.nextLevel),
+          openInstead: claimed(stored.openInstead ?? []),
+        };
   const served = courseServing(
     edition.listings,
     goal.goalType === 'job' ? { ...goal, kind: 'Job', title: goal.occupationTitle } : goal,

@@ -25,7 +25,9 @@ export async function readGoalDetail(db: Firestore, key: GoalKey): Promise<GoalD
   const store = editionStore(db, edition.editionId);
   const { goalType, goalRef } = key;
   const stored =
-    goalType === 'job' ? readJobDetail(store, goalRef) : readQualificationDetail(db, store, goalRef, edition.studyRules);
+    goalType === 'job'
+      ? readJobDetail(store, goalRef)
+      : readQualificationDetail(db, store, goalRef, edition.studyRules);
   return joinedToCourse(db, edition, await stored);
 }
 

@@ -26,4 +26,3 @@ export function levelNumber(level: Level): number {
   if (level === 'entry') return 0;
   return level === '1/2' ? 2 : Number(level);
 }
-

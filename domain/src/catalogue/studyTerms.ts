@@ -40,7 +40,10 @@ export function studyRulesOf({ funding, entryByLevel }: Framework): StudyRules {
     costs: Object.fromEntries(
       Object.entries(funding.costs).map(([id, cost]) => [
         id,
-        { cases: [...cost.unless, cost].map(({ label, text }) => ({ label, text })), link: cost.link ?? null },
+        {
+          cases: [...cost.unless, cost].map(({ label, text }) => ({ label, text })),
+          link: cost.link ?? null,
+        },
       ]),
     ),
   };
@@ -75,7 +78,11 @@ function entryAndCost(goal: Studied, rules: StudyRules): [entry: string[], costI
   if (goal.kind === 'T Level') return [['Age 16 to 19', ...usual], 'free'];
   if (goal.kind === 'Access to HE') return [usual, 'access'];
   if (isGradedExam(goal)) return [['Skill at about the grade below'], 'own'];
-  if (isShort(goal)) return [[level > 2 ? 'Sometimes experience or an earlier certificate' : 'Often no qualifications'], 'own'];
+  if (isShort(goal))
+    return [
+      [level > 2 ? 'Sometimes experience or an earlier certificate' : 'Often no qualifications'],
+      'own',
+    ];
   return [usual, byLevel];
 }
 

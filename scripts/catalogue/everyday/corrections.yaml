@@ -5,6 +5,9 @@
   upToLevel: 3
   skills: [Uniformed services]
   jobs: [Police officer, Firefighter, Prison officer]
+- title: ^care$
+  skills: [Person-centred care, Safe practice in care, Safeguarding]
+  jobs: [Adult care worker]
 - title: ^nursing$
   upToLevel: 3
   skills: [The human body, Person-centred care, Clinical skills]

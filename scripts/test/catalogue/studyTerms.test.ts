@@ -5,7 +5,10 @@ import { readStudyRules } from '../../careers/readStudyRules';
 
 const rules = readStudyRules();
 const termsOf = (goal) =>
-  studyTermsOf({ title: 'Thatching', kind: 'Diploma', level: '3', availability: 'open', guidedHours: null, ...goal }, rules);
+  studyTermsOf(
+    { title: 'Thatching', kind: 'Diploma', level: '3', availability: 'open', guidedHours: null, ...goal },
+    rules,
+  );
 
 it.each([
   [{ title: 'GCSE Mathematics', kind: 'GCSE', level: '1/2' }, /assessment/, /English and maths .* free/],

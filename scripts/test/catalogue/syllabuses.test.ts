@@ -7,7 +7,12 @@ import { readSyllabuses } from '../../catalogue/syllabuses/readSyllabuses';
 import { buildFiles, registerRow, writeFolder } from './sampleSources';
 
 const POINTS = 'Reed lasts longest | Straw costs less';
-const syllabus = (title, modules, rest = {}) => ({ follows: title, serves: [{ level: 2, title }], modules, ...rest });
+const syllabus = (title, modules, rest = {}) => ({
+  follows: title,
+  serves: [{ level: 2, title }],
+  modules,
+  ...rest,
+});
 
 function listFor(title, written) {
   const folder = writeFolder({ 'crafts.yaml': stringify(written) });
@@ -58,7 +63,9 @@ it('gives A level Biology its topics, shares them with the AS level, and hands t
     registerRow(`900/0000/${at}`, `Acme Level 3 ${kind} in Biology`, { 'Qualification Level': 'Level 3' }),
   );
   const { records } = await buildFiles({ 'ofqual/Qualifications.csv': Papa.unparse(rows) });
-  const [whole, half] = ['90000000', '90000001'].map((id) => records.family.get(records.qualification.get(id).familyId));
+  const [whole, half] = ['90000000', '90000001'].map((id) =>
+    records.family.get(records.qualification.get(id).familyId),
+  );
 
   expect(whole.basis).toBe('syllabus');
   expect(whole.skills.length).toBeGreaterThanOrEqual(35);

@@ -23,7 +23,12 @@ export function PayAndDemand({ pay, demand }: Pick<JobDetail, 'pay' | 'demand'>)
     <Section title="Pay and demand" detail={`For the group “${group}”. This job may differ.`}>
       <ListCard>
         {pay && (
-          <ListRow icon="cash" hue="good" title={`About ${roughPounds(pay.median)} a year`} detail={describePay(pay)} />
+          <ListRow
+            icon="cash"
+            hue="good"
+            title={`About ${roughPounds(pay.median)} a year`}
+            detail={describePay(pay)}
+          />
         )}
         {demand && (
           <ListRow

@@ -18,7 +18,10 @@ interface FactsProps {
 export function EntryNeeds({ goal: { terms } }: FactsProps) {
   if (!terms) return null;
   return (
-    <Section title="What you need to start" detail="This is usual. Each college or trainer sets its own rules.">
+    <Section
+      title="What you need to start"
+      detail="This is usual. Each college or trainer sets its own rules."
+    >
       <Card>
         <Bullets items={terms.entry} icon="enter-outline" />
       </Card>
@@ -41,7 +44,10 @@ export function HowAssessed({ goal: { assessmentMethods, specificationUrl } }: F
         {specificationUrl ? (
           <OutsideLink label="Read the specification" url={specificationUrl} />
         ) : (
-          <OutsideLink label="Look it up on the register" url="https://www.gov.uk/find-a-regulated-qualification" />
+          <OutsideLink
+            label="Look it up on the register"
+            url="https://www.gov.uk/find-a-regulated-qualification"
+          />
         )}
       </ListCard>
     </Section>

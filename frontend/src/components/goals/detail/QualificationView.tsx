@@ -1,4 +1,3 @@
-import type { QualificationDetail } from '@stepwell/domain/catalogue/detail';
 import { isCourseGoal } from '@stepwell/domain/courses/courseGoal';
 import { Stack } from '../../kit/Layout';
 import { Notice } from '../../kit/Notice';

@@ -13,8 +13,16 @@ const METHODS: Record<string, RowWords> = {
   'Practical Examination': { icon: 'construct', title: 'Practical exam' },
   'Practical Demonstration/Assignment': { icon: 'hammer', title: 'Practical task or assignment' },
   'Task-based Controlled Assessment': { icon: 'timer', title: 'Supervised task' },
-  Coursework: { icon: 'document-text', title: 'Coursework', detail: 'Marked work that you do during the course' },
-  'Portfolio of Evidence': { icon: 'folder-open', title: 'Portfolio', detail: 'Examples of your work, collected over time' },
+  Coursework: {
+    icon: 'document-text',
+    title: 'Coursework',
+    detail: 'Marked work that you do during the course',
+  },
+  'Portfolio of Evidence': {
+    icon: 'folder-open',
+    title: 'Portfolio',
+    detail: 'Examples of your work, collected over time',
+  },
   'Professional Discussion': { icon: 'chatbubbles', title: 'Discussion with an assessor' },
   Observation: { icon: 'eye', title: 'Observation', detail: 'An assessor watches you work' },
   'Presentation and Questioning': { icon: 'easel', title: 'Presentation with questions' },
@@ -25,8 +33,14 @@ export const describeMethod = (name: string): RowWords => METHODS[name] ?? { ico
 /** Only for the national kinds, whose worth is the same everywhere. Others show their jobs and next level. */
 export function whatItOpens({ title, kind, level }: QualificationDetail): string[] {
   if (ENGLISH_OR_MATHS.test(title) && levelNumber(level) === 2) {
-    const university = kind === 'GCSE' ? 'University, with a level 3 qualification too' : 'Some degrees, with a level 3 too. Others ask for the GCSE.';
-    return [`Many jobs, apprenticeships and level 3 courses${kind === 'GCSE' ? ', with grade 4' : ''}`, university];
+    const university =
+      kind === 'GCSE'
+        ? 'University, with a level 3 qualification too'
+        : 'Some degrees, with a level 3 too. Others ask for the GCSE.';
+    return [
+      `Many jobs, apprenticeships and level 3 courses${kind === 'GCSE' ? ', with grade 4' : ''}`,
+      university,
+    ];
   }
   if (kind === 'GCSE') return ['A levels and other level 3 courses, with other GCSEs'];
   if (kind === 'A level') return ['University or a higher apprenticeship, usually with two more A levels'];

@@ -14,7 +14,12 @@ export function SearchAdvice({ found: { terms, results } }: { found: Found }) {
   if (outside) {
     return (
       <ListCard style={{ marginBottom: space.md }}>
-        <ListRow icon="compass" hue="amber" title={`${outside.name} is outside Ofqual’s register`} detail={outside.advice} />
+        <ListRow
+          icon="compass"
+          hue="amber"
+          title={`${outside.name} is outside Ofqual’s register`}
+          detail={outside.advice}
+        />
         <OutsideLink {...outside.link} />
       </ListCard>
     );

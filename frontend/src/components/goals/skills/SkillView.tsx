@@ -33,7 +33,11 @@ export function SkillView({ skill }: { skill: SkillDetail }) {
       <Stack>
         {!!category && <Tag label={category} hue="accent" icon="bulb" />}
         <Headline>{name}</Headline>
-        {skill.keyPoints ? <Bullets items={skill.keyPoints} icon="bulb-outline" /> : !!description && description.replace(/\.$/, '') !== name && <Text tone="quiet">{description}</Text>}
+        {skill.keyPoints ? (
+          <Bullets items={skill.keyPoints} icon="bulb-outline" />
+        ) : (
+          !!description && description.replace(/\.$/, '') !== name && <Text tone="quiet">{description}</Text>
+        )}
         <Loadable source={holdings} skeleton={[62]}>
           {(held) => (
             <ListCard>
