@@ -1,4 +1,4 @@
-import type { Criterion } from '@stepwell/domain/assessments/brief';
+import type { Criterion } from '@stepwell/domain/assessments/rubric';
 import { asData, DATA_RULE, type Prompt } from './prompt';
 
 export interface MarkingJob {

@@ -28,7 +28,10 @@ export const writeBriefPrompt = ({ course, type, skills, shape }: Slots): Prompt
 Write one assessment of the skills that you are given. It is ${KINDS[type]}
 
 - The learner reads each criterion's title and description first, so they name what is judged and never give the answer.
-- Only the marker sees "keyPoints". Give each criterion two to four, each one short idea in everyday words.
+- The learner sees the rest only after answering. Give each criterion two to four "keyPoints", each one short idea in everyday words.
+- Write a key point as {"essential":"…"} only if leaving it out would risk harm or break the law. Nobody passes without it.
+- "mistakes" are likely wrong choices. Each has either "wrong" or "unsafe", and "follows" says what would then happen. A scenario has at least one.
+- Always give "goodAnswer": an answer in a learner's plain words that would earn every mark.
 - "nextStep" says what to add next time.
 - No criterion judges spelling, grammar or length.
 - Ids are short, lower case and hyphenated, and no two are the same.

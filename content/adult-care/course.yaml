@@ -41,7 +41,7 @@ modules:
     title: Keeping people safe and well
     requires: []
     concepts: [infection, moving-safely, emergencies, food-fluids]
-    assessments: [short-staffed-lunch, wash-your-hands, home-safety-walk]
+    assessments: [short-staffed-lunch, tea-time-visit, wash-your-hands, home-safety-walk]
   - id: different-needs
     title: Understanding different needs
     requires: [the-person]

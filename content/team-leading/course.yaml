@@ -36,6 +36,7 @@ modules:
       - coaching
     assessments:
       - missed-message
+      - announce-a-change
       - give-a-briefing
   - id: performance
     title: Performance and conflict

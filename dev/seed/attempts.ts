@@ -19,11 +19,13 @@ import {
   type Submission,
   type WrittenWork,
 } from '@stepwell/domain/assessments/attempt';
-import type { Brief } from '@stepwell/domain/assessments/brief';
+import type { StagedBrief, WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf } from '@stepwell/domain/assessments/completeness';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Evidence } from '@stepwell/domain/assessments/evidence';
+import { pointsOf } from '@stepwell/domain/assessments/rubric';
+import { answerFor, choicesAt, pathOf } from '@stepwell/domain/assessments/stages';
 import { atLocalTime, type LocalDate } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
@@ -46,10 +48,12 @@ const note = (stepId: string | null, text: string): Evidence => ({
 });
 
 /** Complete work that makes the key points of the first criteria. */
-function workFor(brief: Brief, shareRight: number): WrittenWork {
-  const points = brief.rubric
-    .slice(0, Math.round(brief.rubric.length * shareRight))
-    .map(({ keyPoints }) => keyPoints.join(' '));
+function workFor(brief: WrittenBrief, shareRight: number): WrittenWork {
+  const points = brief.rubric.slice(0, Math.round(brief.rubric.length * shareRight)).map((criterion) =>
+    pointsOf(criterion)
+      .map(({ text }) => text)
+      .join(' '),
+  );
   const prompts = promptsOf(brief);
   const steps = brief.type === 'practical' ? brief.steps : [];
   const stepNotes = steps
@@ -64,6 +68,12 @@ function workFor(brief: Brief, shareRight: number): WrittenWork {
     evidence:
       brief.type === 'portfolio' ? [note(null, 'I listed what I found, and what I changed.')] : stepNotes,
   };
+}
+
+function bestPath(brief: StagedBrief, answers: Submission['answers'] = []): Pick<Submission, 'answers'> {
+  const { ahead } = pathOf(brief, answers);
+  const best = ahead && choicesAt(ahead).find(({ kind }) => kind === 'best');
+  return best ? bestPath(brief, [...answers, answerFor(ahead, best.id)]) : { answers };
 }
 
 async function quizAnswers(
@@ -105,7 +115,11 @@ export async function prepareAttempt(
     submittedAt: localDate ? atLocalTime(localDate, '08:45').getTime() : ports.now(),
     localDate: localDate ?? ukDateOf(ports.now()),
     ...(part
-      ? { ...workFor(part.brief, shareRight), ...work, briefVersion: briefVersionOf(part.brief) }
+      ? {
+          ...(part.brief.type === 'staged' ? bestPath(part.brief) : workFor(part.brief, shareRight)),
+          ...work,
+          briefVersion: briefVersionOf(part.brief),
+        }
       : await quizAnswers(ports, caller, context, number, shareRight)),
   });
 }

@@ -1,5 +1,5 @@
 import type { Marker } from '@stepwell/backend/assessments/marker';
-import type { Criterion } from '@stepwell/domain/assessments/brief';
+import { pointsOf, type Criterion } from '@stepwell/domain/assessments/rubric';
 import { totalOf } from '@stepwell/domain/assessments/score';
 import { rootOf } from '@stepwell/domain/core/stems';
 import MiniSearch from 'minisearch';
@@ -19,7 +19,9 @@ const sentencesOf = (text: string) => text.split(/(?<=[.!?])\s+|\n+/);
 const termOf = (word: string) =>
   word === '' || SMALL_WORDS.has(word.toLowerCase()) ? null : rootOf(word.toLowerCase());
 
-function judgeCriterion({ id, marks, keyPoints }: Criterion, sentences: MiniSearch) {
+function judgeCriterion(criterion: Criterion, sentences: MiniSearch) {
+  const { id, marks } = criterion;
+  const keyPoints = pointsOf(criterion).map(({ text }) => text);
   const quotes = keyPoints.flatMap((point) => {
     const wanted = new Set(point.split(/[\s\p{P}]+/u).flatMap((word) => termOf(word) ?? []));
     const least = Math.max(Math.min(2, wanted.size), wanted.size * ENOUGH_WORDS);

@@ -1,6 +1,7 @@
 import { fingerprint } from '@stepwell/backend/core/fingerprint';
 import type { WholeCourse } from '@stepwell/backend/courses/store';
 import { traitsOf } from '@stepwell/domain/adaptation/answerTraits';
+import { assessmentKindOf } from '@stepwell/domain/assessments/brief';
 import { VERSION_LENGTH } from '@stepwell/domain/courses/identity';
 import type { CourseAbout, CourseListing } from '@stepwell/domain/courses/listing';
 import { DEFAULT_PASS_MARK, type ConceptOutline, type ModuleOutline } from '@stepwell/domain/courses/outline';
@@ -71,7 +72,7 @@ function moduleOutline(library: Library, course: WrittenCourse, module: WrittenM
     concepts: concepts.map((concept) => conceptOutline(library, course, concept)),
     assessments: assessments.map((assessment) => ({
       id: assessment.brief.id,
-      type: assessment.brief.type,
+      ...assessmentKindOf(assessment.brief.type),
       title: assessment.title,
       conceptIds: idsOf(assessment.concepts),
       passMark: DEFAULT_PASS_MARK,

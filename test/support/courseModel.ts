@@ -73,6 +73,7 @@ const criterion = (id: string) => ({
   description: `Explains your ${id}.`,
   marks: 2,
   keyPoints: ['Find ten per cent first'],
+  mistakes: [{ wrong: 'Take off £15.', follows: 'The customer pays the wrong amount.' }],
   nextStep: 'Give each step in order.',
 });
 
@@ -82,6 +83,7 @@ const BRIEF = {
   rubric: [criterion('method'), criterion('check')],
   situation: 'A customer says that their 15% discount is wrong.',
   question: 'How do you check it?',
+  goodAnswer: 'I find ten per cent first, add half of it, and compare that with the receipt.',
   task: 'Work out a 15% discount on three prices.',
   reflectionPrompts: ['How did you check your answers?'],
   evidenceIdeas: ['A photo of your working'],

@@ -7,7 +7,9 @@ import {
 } from '@stepwell/domain/assessments/attempt';
 import { markScenario } from '@stepwell/domain/assessments/callables';
 import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
-import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
+import { promptsOf, stillToDo, taskInWords } from '@stepwell/domain/assessments/completeness';
+import { asksForEvidence } from '@stepwell/domain/assessments/brief';
+import { markStages } from '@stepwell/domain/assessments/stages';
 import { Failure } from '@stepwell/domain/core/failure';
 import { inAccountTransaction } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
@@ -30,14 +32,15 @@ async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verd
   const { brief } = part;
   if (attempt.briefVersion !== briefVersionOf(brief))
     return verdictOf({ status: 'notCounted', problem: TASK_CHANGED });
+  if (brief.type === 'staged') return markStages(brief, attempt.answers, assessment.passMark);
 
   const problems = [...(await acceptEvidence(ports.files, attempt)), ...stillToDo(brief, attempt)];
   if (problems.length > 0) return verdictOf({ status: 'notCounted', problem: problems.join(' ') });
-  if (pathway.assignment && brief.type !== 'scenario')
+  if (pathway.assignment && asksForEvidence(brief))
     return verdictOf({ status: 'needsReview', reviewReason: 'signOff' });
 
   return rememberedMark(ports, attempt, {
-    task: taskOf(brief),
+    task: taskInWords(brief),
     questions: promptsOf(brief),
     rubric: brief.rubric,
     answer: attempt.texts.join('\n\n'),

@@ -1,5 +1,5 @@
 import { verdictOf, type Verdict } from '@stepwell/domain/assessments/attempt';
-import type { Criterion } from '@stepwell/domain/assessments/brief';
+import type { Criterion } from '@stepwell/domain/assessments/rubric';
 import { withoutInstructions } from '@stepwell/domain/assessments/instructions';
 import {
   checkJudgement,

@@ -2,7 +2,7 @@ import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { afterDecision } from '@stepwell/domain/assessments/decision';
 import { evidencePath, filesIn } from '@stepwell/domain/assessments/evidence';
 import { workForReviewSchema, type WorkForReview } from '@stepwell/domain/assessments/review';
-import { withoutKeyPoints } from '@stepwell/domain/assessments/brief';
+import { withoutAnswers } from '@stepwell/domain/assessments/brief';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CorePorts } from '../core/endpoint';
@@ -31,7 +31,7 @@ export async function readWorkForReview(
   const { id, title, passMark } = context.assessment;
   const [part] = await readParts(db, context.outline.id, [{ kind: 'brief', id }]);
   if (!part) throw new Failure('unavailable', 'This task is being written again. Please try later.');
-  return workForReviewSchema.parse({ ...attempt, title, passMark, brief: withoutKeyPoints(part.brief) });
+  return workForReviewSchema.parse({ ...attempt, title, passMark, brief: withoutAnswers(part.brief) });
 }
 
 export async function readEvidenceForReview(

@@ -42,7 +42,7 @@ export interface QuestionsJob {
 export interface BriefJob {
   course: Course;
   id: string;
-  type: Brief['type'];
+  type: Exclude<Brief['type'], 'staged' | 'writing'>;
   skills: SkillNotes[];
 }
 

@@ -1,4 +1,4 @@
-import { withoutKeyPoints } from '@stepwell/domain/assessments/brief';
+import { withoutAnswers } from '@stepwell/domain/assessments/brief';
 import { Failure } from '@stepwell/domain/core/failure';
 import { getCourseParts } from '@stepwell/domain/courses/callables';
 import { MOST_LISTED_QUESTIONS, type Lesson } from '@stepwell/domain/courses/lesson';
@@ -27,7 +27,7 @@ export const makeGetCourseParts = (ports: CoursePorts) =>
 
 function forLearner(part: CoursePart, questions: Question[]): CoursePart {
   if (part.kind === 'lesson') return { ...part, lesson: withOwnQuestions(part.lesson, questions) };
-  return part.kind === 'brief' ? { ...part, brief: withoutKeyPoints(part.brief) } : part;
+  return part.kind === 'brief' ? { ...part, brief: withoutAnswers(part.brief) } : part;
 }
 
 const listsNoQuestions = (block: Lesson['blocks'][number]) =>

@@ -29,6 +29,9 @@ rubric:
     keyPoints:
       - Go through it together and allow time
       - Ask them to explain it in their own words
+    mistakes:
+      - wrong: Ask only "Do you understand?"
+        follows: Many people say yes to be polite. They could miss their health check.
     nextStep: Describe a check that tells you more than a nod does.
   - id: adjustments
     title: At the surgery
@@ -38,3 +41,9 @@ rubric:
       - Ask the person what would help
       - Request a longer appointment or a quiet place to wait
     nextStep: Name one adjustment, and say who chooses it.
+goodAnswer: |-
+  I split the letter into short sentences and used everyday words, such as "You can bring someone with you." I drew a picture beside each idea, with a clock for the time.
+
+  I would go through the page with the person in a quiet place, and give them time. Then I would ask them to tell me in their own words what will happen.
+
+  I would ask them what would help. They might want a longer appointment or a quiet place to wait.

@@ -42,6 +42,15 @@ rubric:
     description: Say how you would respond.
     marks: 2
     keyPoints:
-      - Call 999 for a possible hip injury
+      - essential: Call 999 for a possible hip injury
       - Do not lift them, and keep them warm
+    mistakes:
+      - unsafe: Lift them or help them to stand.
+        follows: If the hip is broken, moving them causes severe pain and can make the injury worse.
     nextStep: Say who you would call, and what you would do while you wait.
+goodAnswer: |-
+  The loose mat at the top of the stairs had the highest risk. A trip is likely there in the dark, and a fall down the stairs could be very serious.
+
+  I took the mat away, because a warning is easy to forget at night. In another person's home, I would explain the risk and ask before I moved anything.
+
+  I would call 999, because the hip could be broken. I would not lift them. I would cover them with a blanket to keep them warm, and stay with them.

@@ -17,8 +17,11 @@ rubric:
     description: Say how you respond, and why.
     marks: 2
     keyPoints:
-      - Do not give the tablets, because you are not trained
+      - essential: Do not give the tablets, because you are not trained
       - Phone the office now so a trained worker can give them
+    mistakes:
+      - unsafe: Give the tablets yourself.
+        follows: With no training, you could give the wrong medicine or dose and make her seriously ill.
     nextStep: Say where your training ends, and how Mrs Whitaker will still get her tablets on time.
   - id: money
     title: The £10
@@ -27,6 +30,9 @@ rubric:
     keyPoints:
       - Politely give the money back
       - Tell your manager about the gift
+    mistakes:
+      - wrong: Keep the £10.
+        follows: It breaks the gifts policy, and could be treated as financial abuse.
     nextStep: Cover both the money itself and who needs to know about the offer.
   - id: notes
     title: The care notes
@@ -43,4 +49,15 @@ rubric:
     keyPoints:
       - Do not tell the neighbour, because health information is confidential
       - Mrs Whitaker decides what to share with her friend
+    mistakes:
+      - wrong: Tell the neighbour what the hospital said.
+        follows: Mrs Whitaker loses control of her private information, and may stop trusting her carers.
     nextStep: Use the need-to-know rule, and say whose choice it is.
+goodAnswer: |-
+  I would not give the tablets, because I am not trained. I would phone the office at once, so that a trained worker can give them on time.
+
+  I would thank her son, give the £10 back and tell my manager about the gift.
+
+  The lunch note is false, because that visit has not happened yet. I would leave it as it is and report it to my manager.
+
+  I would tell the neighbour kindly that health information is confidential. Mrs Whitaker can decide what to share with her friend.

@@ -35,6 +35,9 @@ rubric:
     keyPoints:
       - Give him time to do his own buttons
       - Doing it himself keeps his skills and independence
+    mistakes:
+      - wrong: Dress him yourself to save time.
+        follows: He loses skills that he does not use, and becomes more dependent.
     nextStep: Use the least help that works, and explain what too much help does.
   - id: meals
     title: His meals
@@ -43,4 +46,15 @@ rubric:
     keyPoints:
       - Do not assume his diet or religion from his name
       - Ask him what he wants to eat and record it
+    mistakes:
+      - wrong: Keep the meals that Carol chose.
+        follows: He may get food that he does not want or cannot eat, and may stop eating well.
     nextStep: Name the assumption, and say how you would find out the facts.
+goodAnswer: |-
+  I would knock, wait for an answer and close the door, so that he has privacy. I would ask what name he likes, and use it.
+
+  He may not be able to hear. I would offer his hearing aids, ask to turn the television down and face him when I speak.
+
+  I would give him time to do his own buttons, because that keeps his skills and independence.
+
+  A name does not tell me his diet or religion. I would ask what he wants to eat, and record it in his care plan.

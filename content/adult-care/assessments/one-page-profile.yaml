@@ -37,4 +37,13 @@ rubric:
     keyPoints:
       - Ask the person and write it with them
       - Review it when their wishes or needs change
+    mistakes:
+      - wrong: Write the profile without the person.
+        follows: It records your guesses, so workers give support that the person does not want.
     nextStep: Say where the information comes from and when it is checked.
+goodAnswer: |-
+  "Important to me" is what I value or enjoy, such as phoning my sister on Sundays. "Important for me" is about health and safety, such as using my inhaler.
+
+  A worker would ask one question at a time, because that is how I prefer to communicate. They would let me make my own breakfast, because I can.
+
+  I would ask the person and write it with them, in their words. We would review it whenever their wishes or needs change.

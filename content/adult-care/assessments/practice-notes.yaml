@@ -29,6 +29,9 @@ rubric:
     keyPoints:
       - Put one line through the error, with initials and the date
       - Labelled the late entry with both times
+    mistakes:
+      - wrong: Cover the error or rewrite the page.
+        follows: Nobody can see what was changed, so the record cannot be trusted as evidence.
     nextStep: Say how a reader can see what was changed or added, and when.
   - id: access
     title: Looking after the notes
@@ -38,3 +41,9 @@ rubric:
       - Only the person and those who need to know can read them
       - Keep the notes locked away securely
     nextStep: Say who may read the notes and where they would be kept.
+goodAnswer: |-
+  I wrote only what I saw or heard, with no opinions. I gave exact amounts and times, such as "12:30. Ate half a bowl of soup. Said, 'I am full.'"
+
+  I put one line through the error, so it can still be read, and added my initials and the date. I labelled the late entry with the time of the event and the time of writing.
+
+  Only the person and those who need to know could read them. I would keep the notes locked away.

@@ -20,7 +20,10 @@ rubric:
     marks: 2
     keyPoints:
       - His face and speech are signs of a stroke
-      - Call 999 first, without waiting for the manager
+      - essential: Call 999 first, without waiting for the manager
+    mistakes:
+      - unsafe: Let him rest, or wait for the manager.
+        follows: Stroke treatment works best at once. An hour of delay could cause lasting disability or death.
     nextStep: Use the FAST check, and say how soon he needs help.
   - id: serving
     title: Serving the meals
@@ -35,8 +38,11 @@ rubric:
     description: Say what you do, and why.
     marks: 2
     keyPoints:
-      - Replace the sandwich with a puréed meal
+      - essential: Replace the sandwich with a puréed meal
       - She could choke or get food in her lungs
+    mistakes:
+      - unsafe: Give her the sandwich, whole or cut up.
+        follows: She could choke, or get a serious chest infection from food in her lungs.
     nextStep: Compare the tray with her plan, and name the harm that could follow.
   - id: move
     title: Miss Grey
@@ -45,4 +51,15 @@ rubric:
     keyPoints:
       - Refuse, because lifting by the arms can injure her
       - Trained staff must follow her plan and use the hoist
+    mistakes:
+      - unsafe: Help Dean to lift her by the arms.
+        follows: You could dislocate her shoulder or drop her, and injure your own back.
     nextStep: Say why the lift is unsafe, and who should move her.
+goodAnswer: |-
+  First I would call 999, without waiting for the manager. Mr Abbott's face and speech are signs of a stroke. I would note the time, and give him nothing to eat or drink.
+
+  I would ask Dean to stop serving and throw away his gloves. He must wash his hands with soap and water, because gel does not kill some germs that cause diarrhoea.
+
+  I would replace Mrs Field's sandwich with a puréed meal. She could choke, or get food in her lungs.
+
+  I would refuse to lift Miss Grey by the arms, because it can injure her. Trained staff must follow her plan and use the hoist.

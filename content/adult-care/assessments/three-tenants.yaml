@@ -20,7 +20,10 @@ rubric:
     marks: 2
     keyPoints:
       - Sudden confusion may be delirium or a new illness
-      - Call 999 for medical help at once
+      - essential: Call 999 for medical help at once
+    mistakes:
+      - unsafe: Leave her to sleep and check tomorrow.
+        follows: The cause could be a serious infection or a stroke. Without treatment, she could die.
     nextStep: Look at how quickly she changed, and say how urgent that makes it.
   - id: kieran
     title: Kieran
@@ -29,6 +32,9 @@ rubric:
     keyPoints:
       - The noise is overloading him, so stop it or offer a quiet place
       - Stop the questions and let him rock
+    mistakes:
+      - unsafe: Hold him to keep him still.
+        follows: This is restraint. It adds to his distress, and could injure him.
     nextStep: Say which demands you can remove, and what the rocking does for him.
   - id: lyle
     title: Mr Lyle
@@ -36,7 +42,10 @@ rubric:
     marks: 2
     keyPoints:
       - Take him seriously and ask directly about suicide
-      - Stay with him and tell the senior at once
+      - essential: Stay with him and tell the senior at once
+    mistakes:
+      - unsafe: Leave him alone, or keep what he said to yourself.
+        follows: He has told you that his life may be at risk, and nobody comes to help.
     nextStep: Say what you would ask him, and how you get help without leaving him.
   - id: colleague
     title: Your colleague's view
@@ -46,3 +55,11 @@ rubric:
       - Blaming a change on a condition can hide a real illness
       - Record and report each change from what is usual
     nextStep: Explain diagnostic overshadowing in your own words, and say what the team should do with changes.
+goodAnswer: |-
+  Mrs Pell's sudden confusion may be delirium or a new illness. She is drowsy too, so one of us must call 999 at once.
+
+  The noise is overloading Kieran. I would ask the builders to stop, or offer him a quiet place. We should stop the questions and let him rock.
+
+  I would take Mr Lyle seriously and ask him directly if he is thinking about suicide. I would stay with him and tell the senior at once.
+
+  I would tell my colleague that blaming a change on a condition can hide a real illness. We must record and report each change from what is usual.

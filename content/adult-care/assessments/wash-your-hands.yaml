@@ -47,4 +47,13 @@ rubric:
     keyPoints:
       - Use soap and water when hands look dirty
       - Use soap and water when someone has vomiting or diarrhoea
+    mistakes:
+      - unsafe: Use only gel after caring for someone with diarrhoea.
+        follows: Gel does not kill some of these germs. You could carry them to the next person.
     nextStep: Name the two situations in which gel does not work well.
+goodAnswer: |-
+  I usually rinse for a few seconds. This time I rubbed with soap for 20 seconds, and covered my thumbs, my fingertips and between my fingers.
+
+  I would clean them before touching the person and before a clean task, such as making food. I would clean them again after touching the person, their surroundings or body fluids.
+
+  Gel is not enough when my hands look dirty, or when someone has vomiting or diarrhoea. Then I must use soap and water.

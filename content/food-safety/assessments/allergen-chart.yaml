@@ -41,8 +41,11 @@ rubric:
     description: Describes how you would give reliable information.
     marks: 2
     keyPoints:
-      - Check the chart and never guess.
+      - essential: Check the chart and never guess.
       - Tell the customer about may contain warnings or possible traces.
+    mistakes:
+      - unsafe: Answer from memory, or guess.
+        follows: One forgotten ingredient can cause an allergic reaction that kills.
     nextStep: Say what you would check, and which warnings you would pass on.
   - id: update
     title: Keeping it accurate
@@ -52,3 +55,11 @@ rubric:
       - Update the chart when a recipe changes.
       - Check the label again when a brand or supplier changes.
     nextStep: Give two changes that would make your chart wrong.
+goodAnswer: |-
+  I found milk, egg and wheat in the quiche, celery in the soup and soya in the stir-fry. I read the label of every ingredient, including the stock and sauces.
+
+  My label gives the name of the food and all its ingredients. The allergens are in bold, so that they are easy to find.
+
+  I would check the chart and never guess. I would also tell the customer about any "may contain" warnings.
+
+  I would update the chart when a recipe changes. I would check the label again whenever the brand or supplier changes.

@@ -43,6 +43,9 @@ rubric:
     keyPoints:
       - Cleaned first, because grease and dirt stop disinfectant from working.
       - Left the disinfectant on for its contact time to kill bacteria.
+    mistakes:
+      - unsafe: Mix cleaning products to make them stronger.
+        follows: Some mixtures give off a poisonous gas.
     nextStep: Explain what each of the two stages does. Give your product's contact time.
   - id: hands
     title: Washing your hands
@@ -59,6 +62,9 @@ rubric:
     keyPoints:
       - Separate boards stop bacteria spreading from raw food.
       - Ready-to-eat food will not be cooked to kill bacteria.
+    mistakes:
+      - unsafe: Use one board and wipe it between foods.
+        follows: Wiping leaves bacteria from raw food behind. They reach food that will not be cooked.
     nextStep: Explain what a shared board could carry, and why that matters most for ready-to-eat food.
   - id: improve
     title: Learning from the task
@@ -68,3 +74,11 @@ rubric:
       - Names a step that was hard or easy to forget.
       - Gives one change to make next time.
     nextStep: Name one step that you could do better, and say how.
+goodAnswer: |-
+  I cleaned with hot soapy water first, because grease and dirt stop disinfectant from working. Then I left the disinfectant on for its contact time, so that it could kill bacteria.
+
+  I washed with soap and warm water for 20 seconds. I would wash again after raw food, the toilet or touching a bin.
+
+  Separate boards stop bacteria spreading from raw food. Ready-to-eat food will not be cooked, so nothing would kill the bacteria on it.
+
+  The hardest step was waiting for the contact time, which is easy to forget. Next time, the change I will make is to set a timer.

@@ -19,16 +19,22 @@ rubric:
     description: Judges Martin's plan and gives a reason.
     marks: 2
     keyPoints:
-      - Throw away the rice, because it has been out for five hours.
+      - essential: Throw away the rice, because it has been out for five hours.
       - Bacteria can make a toxin that reheating does not destroy.
+    mistakes:
+      - unsafe: Reheat the rice and serve it.
+        follows: Reheating does not destroy the toxin. Guests could be vomiting within hours.
     nextStep: Work out how long the rice has been out. Explain why reheating cannot make it safe.
   - id: chicken
     title: The chicken
     description: Decides whether it is ready and explains how you know.
     marks: 2
     keyPoints:
-      - Cook the chicken for longer and probe it again.
+      - essential: Cook the chicken for longer and probe it again.
       - The centre must reach 75°C for 30 seconds, or 70°C for 2 minutes.
+    mistakes:
+      - unsafe: Serve the chicken because it is brown.
+        follows: At 61°C, bacteria can survive in the centre and cause serious food poisoning.
     nextStep: Give a safe core temperature and time, and say what to do when a reading is too low.
   - id: soup
     title: The soup
@@ -45,4 +51,15 @@ rubric:
     keyPoints:
       - Reject the cream cakes and record it.
       - Chilled food should arrive at 8°C or colder.
+    mistakes:
+      - unsafe: Accept the cakes and put them in the fridge.
+        follows: Chilling does not kill the bacteria that have already grown in the warm cream.
     nextStep: Compare the reading with the limit for chilled food. Say what you would do and write down.
+goodAnswer: |-
+  I would throw away the rice, because it has been out for five hours. Bacteria in rice can make a toxin that reheating does not destroy.
+
+  I would cook the chicken for longer and probe it again. The centre must reach 75°C for 30 seconds, or 70°C for 2 minutes.
+
+  Hot food should be held at 63°C or hotter. The soup has been cooler for under two hours, so I would reheat it until it is steaming hot, and check the counter.
+
+  Chilled food should arrive at 8°C or colder. I would reject the cream cakes and record why.

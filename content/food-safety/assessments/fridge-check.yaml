@@ -48,6 +48,9 @@ rubric:
     keyPoints:
       - Raw meat goes at the bottom so that it cannot drip on other food.
       - Ready-to-eat food is covered and kept on higher shelves.
+    mistakes:
+      - unsafe: Keep raw meat above ready-to-eat food.
+        follows: Its juices can drip on food that will not be cooked, and cause food poisoning.
     nextStep: Say where raw and ready-to-eat food belong, and what this prevents.
   - id: dates
     title: Dates
@@ -56,6 +59,9 @@ rubric:
     keyPoints:
       - Food past its use-by date is unsafe and is thrown away.
       - The earliest dates go at the front, to be used first.
+    mistakes:
+      - unsafe: Use food after its use-by date if it smells fine.
+        follows: The bacteria that cause food poisoning have no smell.
     nextStep: Explain what a use-by date means, and how you rotated the food.
   - id: fault
     title: Responding to a problem
@@ -65,3 +71,11 @@ rubric:
       - Tell the manager and record the reading.
       - Check how long the food has been warm, and move it or throw it away.
     nextStep: Say who you would tell, what you would write and how you would decide about the food.
+goodAnswer: |-
+  My fridge read 7°C, so I turned it down. It should be at 5°C or colder, because cold slows the growth of bacteria.
+
+  Raw meat goes at the bottom, so that it cannot drip on other food. Ready-to-eat food is covered and kept on the higher shelves.
+
+  I threw away some ham that was past its use-by date, because it is unsafe. I moved the earliest dates to the front, to be used first.
+
+  I would tell the manager and record the reading. We would check how long the food had been warm, then move it to a cold fridge or throw it away.

@@ -50,4 +50,15 @@ rubric:
     keyPoints:
       - Report the hazard to a manager straight away.
       - Food handlers have a legal duty to keep food safe.
+    mistakes:
+      - wrong: Leave the hazard for someone else to find.
+        follows: It could reach a customer first, and you would have failed in your own legal duty.
     nextStep: Say who you would tell at work, and why the law expects it.
+goodAnswer: |-
+  Bacteria on an old cloth are a microbial hazard. Cleaning spray beside the bread is chemical. A chipped glass is physical. An open bag of nuts is an allergen hazard.
+
+  The cloth is the most serious. It could spread bacteria from raw meat to a worktop and then into food. That could cause an illness such as food poisoning.
+
+  I moved the spray to a cupboard under the sink. That keeps it away from food, even if it leaks.
+
+  I would report the hazard to a manager straight away. Food handlers have a legal duty to keep food safe.

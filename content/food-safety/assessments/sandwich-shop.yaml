@@ -17,16 +17,22 @@ rubric:
     description: Decides what to do with it and gives a reason.
     marks: 2
     keyPoints:
-      - Throw away the egg mayonnaise.
+      - essential: Throw away the egg mayonnaise.
       - Bacteria multiply in warm food, even when it smells fine.
+    mistakes:
+      - unsafe: Use the egg mayonnaise.
+        follows: Bacteria have had all night to multiply. Forty older people could get serious food poisoning.
     nextStep: Say what happens to high-risk food in a warm room, and why smelling it is not a test.
   - id: cheese
     title: The cheese
     description: Judges whether Pete has done enough and gives a reason.
     marks: 2
     keyPoints:
-      - Throw away the cheese.
+      - essential: Throw away the cheese.
       - Tiny pieces of glass could remain and cut someone.
+    mistakes:
+      - unsafe: Use the cheese after picking out the glass.
+        follows: Small pieces of glass cannot be seen in grated cheese. They could cut a customer's mouth or throat.
     nextStep: Explain what could still be in the cheese, and what must happen to open food near broken glass.
   - id: customers
     title: The customers
@@ -43,4 +49,15 @@ rubric:
     keyPoints:
       - Tell the manager straight away.
       - Food handlers have their own legal duty and can be prosecuted.
+    mistakes:
+      - wrong: Say nothing to Sandra.
+        follows: She cannot check for more glass or stop it happening again. You would share the blame for any harm.
     nextStep: Say who needs to know, and what the law expects of each food handler.
+goodAnswer: |-
+  I would throw away the egg mayonnaise. Bacteria multiply in warm food, and it can smell fine when it is unsafe.
+
+  I would throw away all the cheese too. Tiny pieces of glass could remain and cut someone. I would clear up the glass before any food comes out.
+
+  Older people are more likely to become seriously ill. I would use fresh, safe fillings, and phone the club if the order will be late.
+
+  I would tell Sandra straight away. I would explain to Pete that food handlers have their own legal duty, and can be prosecuted.

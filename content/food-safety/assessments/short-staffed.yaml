@@ -17,16 +17,22 @@ rubric:
     description: Decides what Jess should do today and afterwards.
     marks: 2
     keyPoints:
-      - Jess must tell the manager and go home.
+      - essential: Jess must tell the manager and go home.
       - She can return after 48 hours with no symptoms.
+    mistakes:
+      - unsafe: Let Jess work with food today.
+        follows: She can still be infectious. Her desserts could make many of the 80 guests ill.
     nextStep: Say whether Jess can work today, and how long the wait is after vomiting.
   - id: salad
     title: The salad
     description: Judges how the salad was made and says what should happen next.
     marks: 2
     keyPoints:
-      - Throw away the tomatoes, because bacteria from the raw chicken are on them.
+      - essential: Throw away the tomatoes, because bacteria from the raw chicken are on them.
       - Start again with washed hands and a separate clean board and knife.
+    mistakes:
+      - unsafe: Serve the tomatoes, even after rinsing them.
+        follows: Bacteria from the raw chicken stay on them, and a salad is not cooked.
     nextStep: Explain how bacteria reached the tomatoes, and how Rob should make a new salad.
   - id: worktop
     title: The worktop
@@ -43,4 +49,15 @@ rubric:
     keyPoints:
       - Report the signs of mice to the manager, who should call pest control.
       - Throw away the stuffing mix and clean the area.
+    mistakes:
+      - unsafe: Use the rest of the stuffing mix.
+        follows: Mice leave urine and bacteria that you cannot see. Guests could become ill.
     nextStep: Say who must be told about the droppings, and what happens to the food nearby.
+goodAnswer: |-
+  Jess must tell the manager and go home, because she could still pass on the illness. She can return after 48 hours with no symptoms.
+
+  The tomatoes must be thrown away, because bacteria from the raw chicken are on them. Rob should start again with washed hands and a separate clean board and knife.
+
+  The worktop must be cleaned first, with detergent and a fresh cloth. Then we disinfect it and wait for the contact time.
+
+  The droppings are signs of mice. I would report them to the manager, who should call pest control. We must throw away the stuffing mix and clean the area.

@@ -33,6 +33,9 @@ rubric:
     keyPoints:
       - Multiplies first, so 4 hours cost £118
       - The correct total is £163
+    mistakes:
+      - wrong: Add 45 and 29.50 before multiplying by 4.
+        follows: That charges the call-out fee four times. The centre pays £135 too much.
     nextStep: Multiply the rate by the hours before you add the fee.
 
   - id: balance
@@ -51,4 +54,15 @@ rubric:
     keyPoints:
       - Ask Dawn for a corrected invoice
       - Wait and pay after the grant arrives
+    mistakes:
+      - wrong: Pay today.
+        follows: The account goes under zero, and the bank charges a fee.
     nextStep: Say who to contact and when to pay.
+goodAnswer: |-
+  £29.50 rounds to £30 an hour. My estimate is 45 + 30 × 4, which is about £165. So £298 is too high.
+
+  For the exact cost I multiply first. 4 hours cost 29.50 × 4 = £118. With the £45 fee, the correct total is £163.
+
+  Paying today leaves 120 − 163 = −£43, or −£178 with the wrong invoice. The account would be overdrawn, and the bank would charge a fee.
+
+  I would ask Dawn for a corrected invoice. We should wait and pay after the grant arrives, which is still in time.

@@ -41,6 +41,9 @@ rubric:
     keyPoints:
       - Swift was late 2 times out of 5, or 40%
       - Choose Steady because it was never late
+    mistakes:
+      - wrong: Choose Swift because it is quicker on average.
+        follows: On these figures, about 2 parcels in every 5 would reach the clinic late.
     nextStep: Count the deliveries over the time limit before you choose.
 
   - id: scatter
@@ -50,4 +53,15 @@ rubric:
     keyPoints:
       - Positive correlation does not prove a cause
       - Something else, such as cold weather, could explain both
+    mistakes:
+      - wrong: Agree that hot drinks cause the delays.
+        follows: The kettle goes, the real cause stays, and deliveries are no quicker.
     nextStep: Name the pattern and ask what else could affect both things.
+goodAnswer: |-
+  Swift has a mean of 160 ÷ 5 = 32 minutes. Steady has a mean of 170 ÷ 5 = 34 minutes.
+
+  The range is 50 − 20 = 30 minutes for Swift, and 37 − 31 = 6 minutes for Steady. So Steady is more consistent.
+
+  Swift was late 2 times out of 5, which is 40%. I would choose Steady, because it was never late.
+
+  The diagram shows positive correlation, but that does not prove a cause. Something else, such as cold weather, could explain both the drinks and the delays.

@@ -47,6 +47,9 @@ rubric:
     keyPoints:
       - Multiplies length by width and gives the area in square units
       - Adds all the sides for the perimeter
+    mistakes:
+      - wrong: Add the sides to find the area.
+        follows: That gives the perimeter. You would order the wrong amount of flooring.
     nextStep: Write both sums and give the unit of each answer.
 
   - id: check
@@ -57,3 +60,9 @@ rubric:
       - Changes a drawing length back and compares it with the real length
       - Names one way to be more accurate
     nextStep: Say what your check showed and what you would change.
+goodAnswer: |-
+  I chose a scale of 1:50. The real length is 400 cm, so I divided by 50 to get a drawing length of 8 cm.
+
+  For the area I multiplied length by width: 4 × 3 = 12 square metres. For the perimeter I added all the sides: 4 + 3 + 4 + 3 = 14 m.
+
+  I changed the 6 cm width on my drawing back: 6 × 50 = 300 cm. That matches the real length of that wall. To be more accurate, I would measure each wall twice.

@@ -36,6 +36,9 @@ rubric:
     keyPoints:
       - Describes the method, such as lining up the decimal points
       - Gives the exact total and how it was checked
+    mistakes:
+      - wrong: Add the prices without lining up the decimal points.
+        follows: Pence get added to pounds, so the total is wrong.
     nextStep: Say how you set out the sum and how you checked it.
 
   - id: compare
@@ -46,3 +49,9 @@ rubric:
       - Gives the difference between the estimate and the exact total
       - Names a time when estimating will be useful
     nextStep: Say how far apart the totals were, and where you will estimate next.
+goodAnswer: |-
+  I rounded each price to the nearest pound. £1.20, £2.85, £0.95, £3.10, £1.75 and £4.40 became 1, 3, 1, 3, 2 and 4. My estimated total was £14.
+
+  I lined up the decimal points and added each column from the right. The exact total was £14.25, and I checked it with a calculator.
+
+  The difference between my estimate and the exact total was 25p. Estimating will be useful when I shop with only £20.

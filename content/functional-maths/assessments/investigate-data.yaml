@@ -25,6 +25,9 @@ rubric:
     keyPoints:
       - Gives the mean and the median
       - Gives the range and says what it shows
+    mistakes:
+      - wrong: Take the middle value without putting the values in order.
+        follows: That value could be the largest or the smallest, so it is not the median.
     nextStep: Give all three figures and say what they tell you.
 
   - id: pattern
@@ -44,3 +47,9 @@ rubric:
       - Names a limit, such as few values or an outlier
       - Suggests an improvement, such as collecting more data
     nextStep: Give one reason for caution and one way to improve.
+goodAnswer: |-
+  I measured the pages and thickness of seven books. They were 10, 14, 18, 20, 22, 26 and 37 mm thick. The mean is 147 ÷ 7 = 21 mm and the median is 20 mm. The range is 27 mm, which shows that they vary a lot.
+
+  The diagram shows positive correlation. That means that books with more pages are usually thicker.
+
+  Seven is only a few values, and one hardback was an outlier. I could improve it by collecting more data, from paperbacks only.

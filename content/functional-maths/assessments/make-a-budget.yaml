@@ -36,6 +36,9 @@ rubric:
     keyPoints:
       - Adds 4% for the first year
       - Uses the new balance for the second year
+    mistakes:
+      - wrong: Add the same interest in both years.
+        follows: That is simple interest. It leaves out the interest on the first year's interest, so the total is too low.
     nextStep: Give the balance at the end of each year.
 
   - id: improve
@@ -46,3 +49,9 @@ rubric:
       - Names a realistic change
       - Says how much money it saves
     nextStep: Choose one cost to change and work out the effect.
+goodAnswer: |-
+  I multiplied the hourly rate by the hours: £12 × 120 = £1,440. Insurance is £240 a year, so I divided by 12 to get £20. All the monthly costs came to £1,290. I subtracted them, which left £150.
+
+  They save £500. Adding 4% for the first year gives £520. The second year uses the new balance: 4% of £520 is £20.80, which gives £540.80.
+
+  A realistic change is to take a packed lunch on 8 days a month. That saves £3 each time, which is £24 a month.

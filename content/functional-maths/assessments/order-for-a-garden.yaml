@@ -32,6 +32,9 @@ rubric:
     keyPoints:
       - The pond covers 28.26 square metres
       - The turf area is 111.74 square metres
+    mistakes:
+      - wrong: Use 6 m as the radius.
+        follows: The pond comes out four times too big, so you order far too little turf.
     nextStep: Use the radius to find the pond's area, then subtract it.
 
   - id: soil
@@ -50,4 +53,15 @@ rubric:
     keyPoints:
       - Order less turf, about 112 to 120 square metres
       - One skip is too small, so book three
+    mistakes:
+      - wrong: Keep Fraser's order.
+        follows: The client pays for 28 square metres of spare turf, and over half of the soil has no skip.
     nextStep: Compare each result with the order, and round up to what you can buy.
+goodAnswer: |-
+  1 cm on the drawing stands for 200 cm, which is 2 m. So the garden is 14 m by 10 m, or 140 square metres.
+
+  The pond has a radius of 3 m. It covers 3.14 × 3 × 3 = 28.26 square metres. The turf area is 140 − 28.26 = 111.74 square metres.
+
+  The depth is 0.5 m. The volume of soil is 28.26 × 0.5 = 14.13 cubic metres.
+
+  Fraser's order is not right. I would order less turf, about 115 square metres. One skip is too small, and two hold only 12 cubic metres, so I would book three.

@@ -35,6 +35,9 @@ rubric:
     keyPoints:
       - There are 5 parts, so one part is 4 litres
       - 8 litres of juice are needed
+    mistakes:
+      - wrong: Buy 10 litres of juice.
+        follows: That makes the ratio 1:1. The drink is too strong, and you pay for 2 extra litres.
     nextStep: Add the parts of the ratio and find one part first.
 
   - id: discount
@@ -44,6 +47,9 @@ rubric:
     keyPoints:
       - £96 is 80%, so the original price was £120
       - The saving is £24
+    mistakes:
+      - wrong: Find 20% of £96.
+        follows: The discount came off the original price. The client is told a saving that is £4.80 too low.
     nextStep: Decide what percentage the price paid is, then work back to 100%.
 
   - id: explain
@@ -54,3 +60,11 @@ rubric:
       - Tells Meena to change all three figures
       - Explains a mistake, such as finding 20% of the sale price instead of the original
     nextStep: Write the corrected note, and say how one wrong figure came about.
+goodAnswer: |-
+  1/4 of 80 is 20 vegan meals, and 35% of 80 is 28 vegetarian meals. That is 60% together. So 80 − 48 = 32 chicken meals are needed.
+
+  The drink has 2 + 3 = 5 parts, so one part is 4 litres. We need 2 × 4 = 8 litres of juice.
+
+  £96 is 80% of the original price, so that was 96 ÷ 0.8 = £120. The saving is £24.
+
+  Meena should change all three figures, to 32 meals, 8 litres and £24. Her last mistake was finding 20% of the sale price instead of the original price.

@@ -23,6 +23,9 @@ rubric:
     keyPoints:
       - 160 km is 100 miles
       - 'The drive takes 2.5 hours, so he arrives late at 11:30'
+    mistakes:
+      - wrong: Divide 160 by 40 without changing kilometres to miles.
+        follows: You get 4 hours, and plan for a drive that is 90 minutes too long.
     nextStep: Change the distance to miles, then divide by the speed.
 
   - id: load
@@ -32,6 +35,9 @@ rubric:
     keyPoints:
       - The crate weighs 550 kg
       - It is too heavy for the small van
+    mistakes:
+      - unsafe: Send the crate in the small van.
+        follows: The van is 50 kg over its limit. That is illegal, and it takes longer to stop.
     nextStep: Change pounds to kilograms before you compare.
 
   - id: price
@@ -51,3 +57,11 @@ rubric:
       - 'Take the large van and leave by 08:30'
       - Agree the price with the customer first
     nextStep: Give one action for each problem that you found.
+goodAnswer: |-
+  160 km is 160 ÷ 8 × 5 = 100 miles. At 40 mph the drive takes 2.5 hours, so Lewis arrives late, at 11:30.
+
+  The crate weighs 1,210 ÷ 2.2 = 550 kg. It is too heavy for the small van.
+
+  The price is 100 × £1.50 = £150 before VAT. With VAT it is £180, which is £5 over the budget.
+
+  Lewis should take the large van and leave by 08:30. I would agree the price with the customer first.

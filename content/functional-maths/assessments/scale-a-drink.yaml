@@ -44,6 +44,9 @@ rubric:
     keyPoints:
       - There are 5 parts, so the squash is 1/5
       - That is 20%
+    mistakes:
+      - wrong: Say that the squash is 1/4 of the drink.
+        follows: That compares squash with water, not with the whole drink. A batch made that way is too strong.
     nextStep: Count all the parts to find the bottom number.
 
   - id: batch
@@ -54,3 +57,9 @@ rubric:
       - Divides 1,500 by 5 to get 300 ml of squash
       - The water is 1,200 ml, and the amounts add up to 1,500 ml
     nextStep: Find one part, then both amounts, then add them to check.
+goodAnswer: |-
+  The ratio 1:4 means 4 times as much water as squash. So 2 spoons of squash need 8 spoons of water.
+
+  There are 1 + 4 = 5 parts, so the squash is 1/5 of the drink. That is 20%.
+
+  I divided 1,500 by 5 to get 300 ml of squash. The water is 4 × 300 = 1,200 ml. I checked that the amounts add up to 1,500 ml.

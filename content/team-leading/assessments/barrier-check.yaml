@@ -51,4 +51,13 @@ rubric:
     keyPoints:
       - Asks the person in private what would help
       - Sets a date to review the adjustment
+    mistakes:
+      - wrong: Choose the adjustment without asking the person.
+        follows: It may not help them, so the barrier stays.
     nextStep: Say what you would ask, and when you would check again.
+goodAnswer: |-
+  I chose filling in a form. One barrier in the task was its small grey print. That could disadvantage a disabled person with low vision or dyslexia, who would take longer and make more errors.
+
+  I made a copy in large black print, and that change reduced the barrier. It is reasonable because it works, costs almost nothing and takes five minutes.
+
+  I would ask the person in private what would help. We would write down the adjustment, and set a date to review it in a month.

@@ -40,4 +40,13 @@ rubric:
     keyPoints:
       - Sets early checkpoints because the person is a beginner
       - Asks about the cause before acting on poor work
+    mistakes:
+      - wrong: Check only at the deadline.
+        follows: A beginner can go wrong on the first day, and you find out when it is too late to help.
     nextStep: Explain the timing of your checks and your first step if there is a gap.
+goodAnswer: |-
+  I gave Sam a measurable result with a deadline: plan five dinners for under £40 by Friday. The quality standard is that each has two vegetables and takes under 30 minutes.
+
+  Sam may decide the recipes and spend up to £40. Anything more comes back to me. I remain accountable for the result.
+
+  Sam is a beginner, so I set early checkpoints on Monday and Wednesday. If the work is poor, I will ask about the cause before I act.

@@ -26,7 +26,10 @@ rubric:
     marks: 2
     keyPoints:
       - The mocking may be harassment even if it is meant as a joke
-      - Removing overtime because he complained is victimisation
+      - essential: Removing overtime because he complained is victimisation
+    mistakes:
+      - wrong: Take Tendai off overtime.
+        follows: He loses pay for complaining. That is unlawful, and a tribunal could order compensation.
     nextStep: Give the legal name for the jokes and for the overtime decision.
   - id: warning
     title: The warning
@@ -35,6 +38,9 @@ rubric:
     keyPoints:
       - Investigate the cause of the errors before any warning
       - Formal action needs a letter, a meeting with a companion and an appeal
+    mistakes:
+      - wrong: Give the final warning today.
+        follows: Tendai is punished with no hearing, for errors that the small print may have caused.
     nextStep: Set out the steps that must come before and after a formal warning.
   - id: letter
     title: Tendai's letter
@@ -43,4 +49,15 @@ rubric:
     keyPoints:
       - Treat the letter as a formal grievance and act promptly
       - HR or another manager must handle it because it is about Greg
+    mistakes:
+      - wrong: Let Greg deal with the letter.
+        follows: Greg would judge a complaint about himself, so the result could not be fair.
     nextStep: Say what kind of document this is and who should deal with it.
+goodAnswer: |-
+  I would tell Greg that Tendai can be disabled under the Equality Act without a diagnosis. Larger print is a reasonable adjustment, and we should make it now.
+
+  The mocking may be harassment, even if it is meant as a joke, so it must stop. Removing his overtime because he complained would be victimisation.
+
+  We must investigate the cause of the errors before any warning. Under the Acas Code, formal action needs a letter, a meeting with a companion and a right of appeal.
+
+  His letter is a formal grievance, and we must act promptly. It is partly about Greg, so HR or another manager must handle it.

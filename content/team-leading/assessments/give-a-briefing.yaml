@@ -44,6 +44,9 @@ rubric:
     keyPoints:
       - Asks someone to say the plan back
       - Gives absent people the details in writing
+    mistakes:
+      - wrong: Ask only "Is that clear?"
+        follows: People nod when they are unsure, and you find out only when mistakes happen.
     nextStep: Give your checking question, and say how absent people will hear.
   - id: improve
     title: Improving
@@ -53,3 +56,9 @@ rubric:
       - Describes one specific behaviour and its impact
       - Says what changed in the second attempt
     nextStep: Name something that a camera could have recorded, and what you did about it.
+goodAnswer: |-
+  I gave the main point first, then the reason, so that nobody missed the change. Then I said who does what by when: Asha puts up a sign by Friday.
+
+  I would ask someone to say the plan back. I would give absent people the details in writing, and speak to them on their next shift.
+
+  One specific behaviour was that I rushed the date. Its impact was that a listener could miss it. In my second attempt I changed that: I slowed down and said the date twice.

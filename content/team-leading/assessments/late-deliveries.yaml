@@ -21,6 +21,9 @@ rubric:
     keyPoints:
       - Overtime is £600 or 30% over budget
       - Report the variance and its cause to the manager now
+    mistakes:
+      - wrong: Keep quiet about the overspend.
+        follows: Your manager finds out later, with less time to act and less trust in you.
     nextStep: Calculate the variance, and say who needs to know.
   - id: cause
     title: The late vans
@@ -45,4 +48,15 @@ rubric:
     keyPoints:
       - She may have found a real flaw, so listen to her
       - Test the scanners in the freezer before starting
+    mistakes:
+      - wrong: Ignore what Denise says.
+        follows: If she is right, frozen orders cannot be scanned on Monday, and more vans leave late.
     nextStep: Say what kind of objection this is and how you could check it.
+goodAnswer: |-
+  Overtime is £600 over budget, which is 30%. I would report the variance and its cause to my manager now.
+
+  Missing labels caused 29 of the 40 delays, so I would check the printer first. I would book its service and protect that time.
+
+  I would suggest trying the app on one bay first, and comparing the results. The shift pattern should wait. If we change one thing at a time, the cause of any difference is clear.
+
+  Denise may have found a real flaw, so I would listen to her. We should test the scanners in the freezer before starting.

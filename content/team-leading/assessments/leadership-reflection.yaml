@@ -42,4 +42,13 @@ rubric:
     keyPoints:
       - Names one behaviour to change
       - Gives a date and a way to check progress
+    mistakes:
+      - wrong: Set a goal such as "be a better leader".
+        follows: It names no action and no date, so you cannot tell whether you have done it.
     nextStep: Add a behaviour, a date and a check.
+goodAnswer: |-
+  I used a directive leadership style when I organised a house move. It fitted at first, because time was short. It fitted less well with one helper, who had more skill than I did.
+
+  I noticed a feeling of panic, and I began to interrupt. My behaviour affected the other people: they stopped offering ideas.
+
+  The behaviour I will change is interrupting. At our next three club meetings, I will ask for ideas before I give mine. To check progress, I will ask a friend for feedback by 30 June.

@@ -28,6 +28,9 @@ rubric:
     keyPoints:
       - Speak to Sofia in private
       - Describe the refund error and its impact instead of calling her careless
+    mistakes:
+      - wrong: Correct Sofia in front of other people.
+        follows: She feels ashamed, and the team learns to hide mistakes.
     nextStep: Say where the conversation belongs, and write the words that Craig could use.
   - id: listening
     title: The next conversation
@@ -44,4 +47,15 @@ rubric:
     keyPoints:
       - Train Sofia by showing her the fixed process
       - Coach Ben with questions so that he makes his own plan
+    mistakes:
+      - wrong: Ask Sofia to work out the process for herself.
+        follows: She was never taught it. She has to guess, and more refunds go wrong.
     nextStep: Decide what each person is missing before you choose the kind of help.
+goodAnswer: |-
+  Six steps are too many to remember. Craig should give them in writing to everyone, including the absent staff. He should check understanding by asking people to say the steps back.
+
+  He should speak to Sofia in private and apologise. He should describe the refund error and its impact, instead of calling her careless.
+
+  Then he should ask an open question to hear her side, such as "What happened?" He should listen, and summarise to check that he has understood.
+
+  The refund process is fixed, so he should train Sofia by showing her. Ben is skilled, so Craig should coach him with questions and let him make his own plan.

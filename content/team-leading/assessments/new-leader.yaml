@@ -39,6 +39,9 @@ rubric:
     keyPoints:
       - Replace the worn gloves and coats
       - An award will not fix poor working conditions
+    mistakes:
+      - wrong: Start the award instead of replacing the clothing.
+        follows: The staff are still cold and wet, and they feel that nobody listened.
     nextStep: Match the remedy to the cause of the complaint.
   - id: deputy
     title: Choosing a deputy
@@ -47,4 +50,15 @@ rubric:
     keyPoints:
       - Preferring Joe because he is like me is bias
       - Set criteria first and compare evidence for everyone
+    mistakes:
+      - wrong: Choose Joe because you get on well.
+        follows: You may miss a better deputy, and the team sees that the choice was unfair.
     nextStep: Ask why you thought of Joe first, and describe a method that is fair to everyone.
+goodAnswer: |-
+  The joined team is storming, because roles are unclear. I would discuss it with them together, and agree who does each job.
+
+  Maureen knows plants, but she is a beginner at ordering, so I would show her clear steps. Her confidence is low, so I would encourage and support her too.
+
+  I would replace the worn gloves and coats first. An award will not fix poor working conditions.
+
+  Preferring Joe because he is like me is bias. I would set the criteria for a deputy first, and compare the evidence for everyone.

@@ -28,6 +28,9 @@ rubric:
     keyPoints:
       - Anita is still accountable for the result
       - Kyle lacks skill, so he needs training on the software
+    mistakes:
+      - wrong: Blame Kyle or give him a warning.
+        follows: He still cannot use the software, so shifts stay uncovered.
     nextStep: Decide whether this is capability or conduct, and who answers to the manager.
   - id: objective
     title: Kyle's objective
@@ -44,4 +47,15 @@ rubric:
     keyPoints:
       - Hear each person separately to find why they need the shift
       - Bring them together to agree a solution
+    mistakes:
+      - wrong: Leave Bev and Omar to settle it themselves.
+        follows: They are not speaking, so the conflict grows and affects the team.
     nextStep: Say how Anita can find the need behind each demand, and what follows.
+goodAnswer: |-
+  Anita should hand the rota over properly. She should agree the result, the limits and regular checkpoints with Kyle. She should tell the team that he has authority for it.
+
+  She is still accountable for the result, and should tell her manager so. Kyle tries hard but lacks skill, so he needs training on the software.
+
+  "Do better" cannot be measured. She should set a measurable result, such as every shift covered, with a review date in four weeks.
+
+  She should hear Bev and Omar separately, to find why each needs the shift. Then she should bring them together to agree a solution.

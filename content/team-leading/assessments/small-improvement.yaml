@@ -45,6 +45,9 @@ rubric:
     keyPoints:
       - Compares figures from before and after the change
       - Names something else that could explain the result, such as practice
+    mistakes:
+      - wrong: Change several things at once.
+        follows: You cannot tell which change helped.
     nextStep: Give both sets of figures and one reason to be careful about them.
   - id: decision
     title: Decision
@@ -54,3 +57,9 @@ rubric:
       - Decides to adopt, adjust or drop the change, with a reason
       - Says how to make the better method a routine
     nextStep: State your decision and what will stop you returning to the old way.
+goodAnswer: |-
+  The problem was that packing my bag took 6 minutes, and I was late twice last week. The root cause was that my things had no fixed place, which I could change.
+
+  Before the change it took 6 minutes. After I put a tray by the door, it took 3. Something else could explain part of that result, such as practice.
+
+  I have decided to adopt the change, because it halved the time. To make the method a routine, I will fill the tray as soon as I get home.

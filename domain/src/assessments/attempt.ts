@@ -4,6 +4,7 @@ import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } f
 import { assessmentTypeSchema, authorshipSchema, type AssessmentOutline } from '../courses/outline';
 import type { Pathway } from '../pathways/pathway';
 import { responseSchema } from '../questions/question';
+import { choiceKindSchema } from './choice';
 import { evidenceSchema, MAX_FILES, MAX_NOTES } from './evidence';
 
 export const MAX_TEXT_LENGTH = 4000;
@@ -74,6 +75,20 @@ const rubricMarkSchema = z.object({
 });
 export type RubricMark = z.infer<typeof rubricMarkSchema>;
 
+const stagedMarkSchema = z.object({
+  kind: z.literal('staged'),
+  decisions: z.array(
+    z.object({
+      situation: z.string(),
+      kind: choiceKindSchema,
+      text: z.string(),
+      follows: z.string(),
+      best: z.string(),
+    }),
+  ),
+});
+export type StagedMark = z.infer<typeof stagedMarkSchema>;
+
 const reviewReasonSchema = z.enum([
   'lowConfidence',
   'inventedQuote',
@@ -88,7 +103,10 @@ export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 export const verdictSchema = z.object({
   status: statusSchema,
   score: z.number().int().min(0).max(100).nullable().default(null),
-  mark: z.discriminatedUnion('kind', [quizMarkSchema, rubricMarkSchema]).nullable().default(null),
+  mark: z
+    .discriminatedUnion('kind', [quizMarkSchema, rubricMarkSchema, stagedMarkSchema])
+    .nullable()
+    .default(null),
   reviewReason: reviewReasonSchema.nullable().default(null),
   /** Why the attempt is `notCounted`, in words for the learner. */
   problem: z.string().nullable().default(null),
@@ -118,7 +136,10 @@ export const attemptSchema = submissionSchema.extend({
 export type Attempt = z.infer<typeof attemptSchema>;
 
 export type Handed = Pick<Submission, 'id' | 'number'> &
-  ((WrittenWork & { briefVersion: number }) | Pick<Submission, 'bankVersion' | 'answers'>);
+  (
+    | ((WrittenWork | Pick<Submission, 'answers'>) & { briefVersion: number })
+    | Pick<Submission, 'bankVersion' | 'answers'>
+  );
 
 export function newSubmission(
   pathway: Pick<Pathway, 'id' | 'userId'>,

@@ -1,13 +1,23 @@
 import { listOf } from '../core/wording';
+import { describeDiagram } from '../diagrams/diagram';
 import type { WrittenWork } from './attempt';
-import type { Brief } from './brief';
+import { asksForEvidence, type WrittenBrief } from './brief';
 
-export function taskOf(brief: Brief): string {
+export function taskOf(brief: WrittenBrief): string {
   return brief.type === 'scenario' ? brief.situation : brief.task;
 }
 
+export const materialsOf = (brief: WrittenBrief) => (asksForEvidence(brief) ? [] : (brief.materials ?? []));
+
+/** The task with all that comes with it, for the marker or to be read aloud. */
+export const taskInWords = (brief: WrittenBrief) =>
+  [taskOf(brief), ...materialsOf(brief).map(describeDiagram)].join('\n\n');
+
+export const wordCountOf = (text: string) => text.match(/\S+/g)?.length ?? 0;
+
 /** The questions that a piece of work's `texts` answer, in order. */
-export function promptsOf(brief: Brief): string[] {
+export function promptsOf(brief: WrittenBrief): string[] {
+  if (brief.type === 'writing') return [brief.spoken ? 'What you say' : 'Your draft'];
   return brief.type === 'scenario' ? [brief.question] : brief.reflectionPrompts;
 }
 
@@ -18,9 +28,9 @@ function placesOf<T>(noun: string, items: readonly T[], lacks: (item: T, index: 
 }
 
 /** What must still be done before the work can be handed in. The phone and the server both ask. */
-export function stillToDo(brief: Brief, { texts, stepsDone, evidence }: WrittenWork): string[] {
+export function stillToDo(brief: WrittenBrief, { texts, stepsDone, evidence }: WrittenWork): string[] {
   const unanswered = placesOf('question', promptsOf(brief), (_, index) => !texts[index]?.trim());
-  if (brief.type === 'scenario') return unanswered ? ['Write or say your answer.'] : [];
+  if (!asksForEvidence(brief)) return unanswered ? ['Write or say your answer.'] : [];
 
   const steps = brief.type === 'practical' ? brief.steps : [];
   const unticked = placesOf('step', steps, ({ id }) => !stepsDone.includes(id));

@@ -1,6 +1,6 @@
 import type { Authorship } from '../courses/outline';
 import { verdictOf, type ReviewReason, type RubricMark, type Verdict } from './attempt';
-import type { Criterion } from './brief';
+import type { Criterion } from './rubric';
 import { findQuote } from './quotes';
 import { marksToPass, percentOf, statusFor, totalOf } from './score';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { attemptSchema } from './attempt';
-import { briefSchema } from './brief';
+import { writtenBriefSchema } from './brief';
 
 /** All that a manager may see of an attempt. A quiz's answers are never shown to one. */
 export const workForReviewSchema = attemptSchema
@@ -14,5 +14,5 @@ export const workForReviewSchema = attemptSchema
     reviewReason: true,
     dispute: true,
   })
-  .extend({ title: z.string(), passMark: z.number().int(), brief: briefSchema });
+  .extend({ title: z.string(), passMark: z.number().int(), brief: writtenBriefSchema });
 export type WorkForReview = z.infer<typeof workForReviewSchema>;

@@ -1,5 +1,4 @@
 import { unsafeInstructionIn } from '../assessments/safeTask';
-import type { Criterion } from '../assessments/brief';
 import { hasRepeats } from '../core/lists';
 import { isComplete } from '../questions/complete';
 import { sumFault } from '../questions/keyCheck';
@@ -24,24 +23,9 @@ export function lessonFaults(blocks: readonly Block[]): string[] {
   );
 }
 
-function unsafeFault(instructions: string[]) {
+export function unsafeFault(instructions: string[]) {
   const unsafe = unsafeInstructionIn(instructions);
   return !!unsafe && `"${unsafe}" is dangerous or regulated work. Have the learner plan it instead.`;
-}
-
-export function briefFaults(brief: {
-  rubric: Criterion[];
-  task?: string;
-  steps?: { id: string; text: string; needsEvidence: boolean }[];
-}): string[] {
-  const { rubric, task = '', steps } = brief;
-  return found(
-    unsafeFault([task, ...(steps ?? []).map(({ text }) => text)]),
-    rubric.some(({ keyPoints }) => keyPoints.length === 0) && 'A criterion has no key points.',
-    hasRepeats(rubric.map(({ id }) => id)) && 'Two criteria share an id.',
-    hasRepeats((steps ?? []).map(({ id }) => id)) && 'Two steps share an id.',
-    steps?.some(({ needsEvidence }) => needsEvidence) === false && 'No step asks for evidence.',
-  );
 }
 
 export function questionFaults(question: Question): string[] {

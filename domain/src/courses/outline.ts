@@ -16,6 +16,8 @@ export type AssessmentType = z.infer<typeof assessmentTypeSchema>;
 const assessmentOutlineSchema = z.object({
   id: idSchema,
   type: assessmentTypeSchema,
+  /** Set on a scenario that is played in stages, or that is a piece of extended writing. */
+  form: z.enum(['staged', 'writing']).optional(),
   title: z.string(),
   conceptIds: z.array(idSchema).min(1),
   passMark: z.number().int().min(1).max(100).default(DEFAULT_PASS_MARK),

@@ -1,5 +1,6 @@
 import { markupFaults } from '@stepwell/backend/courses/modelAuthor/replies';
-import { briefFaults } from '@stepwell/domain/courses/faults';
+import { asksForEvidence } from '@stepwell/domain/assessments/brief';
+import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
 import { idsOf } from '../buildCourse';
 import type { ContentFile } from '../contentFolder';
 import type { Library } from '../library';
@@ -20,7 +21,7 @@ function checkSize({ fault }: ContentFile, course: WrittenCourse): void {
     if (lists[name].length < FEWEST[name]) fault('modules', `A course has at least ${FEWEST[name]} ${name}.`);
   }
   for (const { id, assessments } of modules) {
-    if (!assessments.some(({ brief }) => brief.type === 'scenario'))
+    if (assessments.every(({ brief }) => asksForEvidence(brief)))
       fault(`modules[${id}].assessments`, 'Every module has a scenario.');
   }
   const count = (type: string) =>

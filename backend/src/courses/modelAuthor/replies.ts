@@ -1,7 +1,8 @@
-import { briefSchema, type Brief } from '@stepwell/domain/assessments/brief';
+import { writtenBriefSchema } from '@stepwell/domain/assessments/brief';
+import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
 import { skillNotesSchema } from '@stepwell/domain/catalogue/goal';
 import { diagramSchema } from '@stepwell/domain/diagrams/diagram';
-import { briefFaults, lessonFaults } from '@stepwell/domain/courses/faults';
+import { lessonFaults } from '@stepwell/domain/courses/faults';
 import { lessonSchema } from '@stepwell/domain/courses/lesson';
 import { z } from 'zod';
 import { NO_LATEX, stringsIn } from '../../model/readJson';
@@ -44,14 +45,15 @@ export function lessonPlanReply(lessons: number) {
   return faultless(z.object({ lessons: z.array(lesson).length(lessons) }));
 }
 
-const [scenario, portfolio, practical] = briefSchema.options;
+const [scenario, portfolio, practical] = writtenBriefSchema.options;
 const BRIEFS = {
-  scenario: scenario.omit({ id: true }),
+  scenario: scenario.omit({ id: true, materials: true }),
   portfolio: portfolio.omit({ id: true }),
   practical: practical.omit({ id: true }),
 };
 
-export const briefReply = (type: Brief['type']) => faultless(BRIEFS[type], briefFaults);
+export const briefReply = (type: keyof typeof BRIEFS) =>
+  faultless(BRIEFS[type], (brief) => briefFaults({ ...brief, id: type }));
 
 const draftedSkill = z.object({
   name: z.string().trim().min(1).max(80),

@@ -10,7 +10,7 @@ import { useGo } from '../../navigation/useGo';
 import { Row } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Tag } from '../kit/Tag';
-import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
+import { assessmentLookOf } from '../pathways/assessmentLooks';
 import { lookOf, READINESS_LOOKS } from './attemptWords';
 
 /** A task's own time is in its brief, which may not be written yet. */
@@ -40,7 +40,7 @@ export function AssessmentRow(props: AssessmentRowProps) {
   const { id, type, title, passMark, conceptIds } = assessment;
   const go = useGo();
   const concepts = useProgress().data?.concepts ?? {};
-  const { name, icon, hue } = ASSESSMENT_LOOKS[type];
+  const { name, icon, hue } = assessmentLookOf(assessment);
   const result = livePathway.progress.assessments[id];
 
   const time =

@@ -6,7 +6,7 @@ import { Section } from '../kit/Section';
 import { REVIEW_REASONS } from './attemptWords';
 import { Criteria } from './result/Criteria';
 import { HandedInWork } from './result/HandedInWork';
-import { Rubric } from './Rubric';
+import { Rubric, spellingRule } from './Rubric';
 import { TaskCard } from './work/TaskCard';
 
 interface WorkReviewProps {
@@ -42,7 +42,7 @@ export function WorkReview({ work, loadFile }: WorkReviewProps) {
       <Section title="Their work" detail={`Attempt ${work.number}`}>
         <HandedInWork work={work} brief={brief} files={files} />
       </Section>
-      <Section title="What to look for" detail="Spelling and grammar never cost a mark.">
+      <Section title="What to look for" detail={spellingRule(brief.rubric)}>
         <Rubric rubric={brief.rubric} />
       </Section>
       {mark?.kind === 'rubric' && (

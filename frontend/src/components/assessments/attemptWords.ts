@@ -1,10 +1,11 @@
 import type { Attempt, AttemptStatus, ReviewReason } from '@stepwell/domain/assessments/attempt';
 import type { Readiness } from '@stepwell/domain/assessments/readiness';
 import { basisOf } from '@stepwell/domain/assessments/record';
+import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { HueName } from '../../theme/colours';
 import type { IconName } from '../kit/Icon';
 
-interface TagLook {
+export interface TagLook {
   label: string;
   hue: HueName;
   icon: IconName;
@@ -27,6 +28,9 @@ export function lookOf(attempt: Pick<Attempt, 'type' | 'status'> & Partial<Attem
     return { ...look, label: 'Self-recorded', hue: 'teal' };
   return reviewReason === 'signOff' ? { ...look, label: 'Waiting for sign-off' } : look;
 }
+
+export const improveLabel = (form: AssessmentOutline['form']) =>
+  form === 'writing' ? 'Redraft my answer' : 'Improve and resubmit';
 
 export const READINESS_LOOKS: Record<Readiness['level'], TagLook & { advice: string }> = {
   notStarted: {

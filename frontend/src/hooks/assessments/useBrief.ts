@@ -1,4 +1,4 @@
-import type { Brief } from '@stepwell/domain/assessments/brief';
+import type { Brief, WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
 import { useEffect, useEffectEvent } from 'react';
 import { partFileName } from '../../services/downloads/downloads';
@@ -25,4 +25,9 @@ export function useBrief({ ids, livePathway: { outline } }: AssessmentContext): 
   }, [outdated, online]);
 
   return { ...parts, data: brief };
+}
+
+export function useWrittenBrief(context: AssessmentContext): Loading<WrittenBrief> {
+  const brief = useBrief(context);
+  return { ...brief, data: brief.data?.type === 'staged' ? undefined : brief.data };
 }

@@ -1,13 +1,23 @@
 import { withNoteAsEvidence, workDraftSchema } from '@stepwell/domain/account/draftSchemas';
 import { quizDraftSchema } from '@stepwell/domain/assessments/quizDraft';
+import { stagedDraftSchema, writingPlanSchema } from '@stepwell/domain/assessments/scenarioDrafts';
 import { hashText } from '@stepwell/domain/core/random';
+import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import { useDraft } from '../app/useDraft';
 import type { AssessmentKey } from '../../navigation/params';
 
+const openedWork = workDraftSchema.transform(withNoteAsEvidence);
+
 // Hashed, because the two ids together can be too long for a file's name.
-const nameOf = ({ pathwayId, assessmentId }: AssessmentKey) =>
-  `attempt-${pathwayId}-${hashText(assessmentId)}`;
+const nameOf = ({ pathwayId, assessmentId }: AssessmentKey, kind = 'attempt') =>
+  `${kind}-${pathwayId}-${hashText(assessmentId)}`;
 
 export const useQuizDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), quizDraftSchema);
-export const useWorkDraft = (ids: AssessmentKey) =>
-  useDraft(nameOf(ids), workDraftSchema.transform(withNoteAsEvidence));
+export const useWorkDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), openedWork);
+export const useStagedDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), stagedDraftSchema);
+export const useWritingPlan = (ids: AssessmentKey) => useDraft(nameOf(ids, 'writingPlan'), writingPlanSchema);
+
+/** For any assessment but a quiz. */
+export function useHasDraft(ids: AssessmentKey, { form }: AssessmentOutline): boolean {
+  return !!useDraft<unknown>(nameOf(ids), form === 'staged' ? stagedDraftSchema : openedWork).draft;
+}

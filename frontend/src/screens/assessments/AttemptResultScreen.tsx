@@ -1,6 +1,7 @@
 import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
 import { QuizResult } from '../../components/assessments/result/QuizResult';
 import { WorkResult } from '../../components/assessments/result/WorkResult';
+import { StagedResult } from '../../components/assessments/staged/StagedResult';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
 import { loadingFrom } from '../../utils/loading';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
@@ -14,6 +15,8 @@ export function AttemptResultScreen({ route }: PropsOf<'AttemptResult'>) {
   useRefreshOnReturn(ATTEMPTS);
   if (!context.data || !attempt.data)
     return <WaitingScreen title="Result" source={loadingFrom([context, attempt], undefined)} />;
-  const Result = context.data.assessment.type === 'quiz' ? QuizResult : WorkResult;
+  const { type, form } = context.data.assessment;
+  const Work = form === 'staged' ? StagedResult : WorkResult;
+  const Result = type === 'quiz' ? QuizResult : Work;
   return <Result context={context.data} attempt={attempt.data} />;
 }

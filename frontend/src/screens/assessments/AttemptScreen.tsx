@@ -1,12 +1,13 @@
 import { QuizRunner } from '../../components/assessments/quiz/QuizRunner';
+import { StagedRunner } from '../../components/assessments/staged/StagedRunner';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
 import { WorkRunner } from '../../components/assessments/work/WorkRunner';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Screen } from '../../components/shell/Screen';
 import { useAssessment, type AssessmentContext } from '../../hooks/assessments/useAssessment';
-import { useBrief } from '../../hooks/assessments/useBrief';
+import { useBrief, useWrittenBrief } from '../../hooks/assessments/useBrief';
 import { useAttempts } from '../../hooks/assessments/useAttempts';
-import { useQuizDraft, useWorkDraft } from '../../hooks/assessments/useDrafts';
+import { useQuizDraft, useStagedDraft, useWorkDraft } from '../../hooks/assessments/useDrafts';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
@@ -28,16 +29,27 @@ function QuizAttempt({ context }: { context: AssessmentContext }) {
 }
 
 function WorkAttempt({ context }: { context: AssessmentContext }) {
-  const brief = useBrief(context);
+  const brief = useWrittenBrief(context);
   const attempts = useAttempts(context.ids).data;
   const { draft } = useWorkDraft(context.ids);
   if (!brief.data || !attempts || draft === undefined) return <WaitingScreen source={brief} />;
   return <WorkRunner context={context} brief={brief.data} saved={draft} attempts={attempts} />;
 }
 
+function StagedAttempt({ context }: { context: AssessmentContext }) {
+  const brief = useBrief(context);
+  const attempts = useAttempts(context.ids).data;
+  const { draft } = useStagedDraft(context.ids);
+  if (brief.data?.type !== 'staged' || !attempts || draft === undefined)
+    return <WaitingScreen source={brief} />;
+  return <StagedRunner context={context} brief={brief.data} />;
+}
+
 export function AttemptScreen({ route }: PropsOf<'Attempt'>) {
   const context = useAssessment(route.params);
   if (!context.data) return <WaitingScreen source={context} />;
-  const Attempt = context.data.assessment.type === 'quiz' ? QuizAttempt : WorkAttempt;
+  const { type, form } = context.data.assessment;
+  const Work = form === 'staged' ? StagedAttempt : WorkAttempt;
+  const Attempt = type === 'quiz' ? QuizAttempt : Work;
   return <Attempt context={context.data} />;
 }

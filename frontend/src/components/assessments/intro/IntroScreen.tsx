@@ -15,7 +15,7 @@ import { Section } from '../../kit/Section';
 import { StatTiles, type Stat } from '../../kit/StatTiles';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
-import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
+import { assessmentLookOf } from '../../pathways/assessmentLooks';
 import { READINESS_LOOKS } from '../attemptWords';
 import { Bullets } from '../../kit/Bullets';
 import { PastAttempts } from './PastAttempts';
@@ -26,15 +26,17 @@ interface IntroScreenProps {
   summary: string;
   /** Left out until the assessment has loaded. */
   size?: { minutes: number; count: number; of: string };
+  /** How it is marked, to be read aloud. */
+  marking?: string[];
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** What every assessment says before it starts. */
-export function IntroScreen({ context, summary, size, footer, children }: IntroScreenProps) {
+export function IntroScreen({ context, summary, size, marking = [], footer, children }: IntroScreenProps) {
   const { livePathway, assessment } = context;
   const go = useGo();
-  const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
+  const { name, icon, hue } = assessmentLookOf(assessment);
   const { level, covered, weakIds } = readinessFor(
     livePathway,
     assessment,
@@ -56,6 +58,7 @@ export function IntroScreen({ context, summary, size, footer, children }: IntroS
         assessment.title,
         summary,
         `The pass mark is ${assessment.passMark}%.`,
+        ...marking,
         'It covers:',
         ...topics,
         advice,

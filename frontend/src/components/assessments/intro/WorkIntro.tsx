@@ -1,16 +1,24 @@
+import type { Brief } from '@stepwell/domain/assessments/brief';
 import { totalOf } from '@stepwell/domain/assessments/score';
+import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
-import { useWorkDraft } from '../../../hooks/assessments/useDrafts';
+import { useHasDraft } from '../../../hooks/assessments/useDrafts';
 import { useGo } from '../../../navigation/useGo';
+import { Bullets } from '../../kit/Bullets';
 import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
 import { Loadable } from '../../kit/Loadable';
 import { Section } from '../../kit/Section';
-import { Rubric } from '../Rubric';
+import { improveLabel } from '../attemptWords';
+import { Rubric, spellingRule, spokenRubric } from '../Rubric';
 import { IntroScreen } from './IntroScreen';
 
-function summaryOf({ livePathway, assessment: { type } }: AssessmentContext): string {
+function summaryOf({ livePathway, assessment: { type, form } }: AssessmentContext): string {
+  if (form === 'staged') return 'Make one decision at a time. Each choice changes what happens next.';
+  if (form === 'writing')
+    return 'Plan a longer answer, then type it or say it. Afterwards you see a good example, and can redraft yours.';
   if (type === 'scenario')
     return 'Read a short situation, then say what you would do. You can type or speak your answer.';
   const task =
@@ -23,34 +31,60 @@ function summaryOf({ livePathway, assessment: { type } }: AssessmentContext): st
   return `${task} ${outcome}`;
 }
 
+const STAGE_RULES = [
+  'A good choice earns 2 marks, and a partly right one earns 1.',
+  'You cannot pass with an unsafe choice.',
+  'You can try again. Only your first go can show a skill.',
+];
+
+function sizeOf(brief: Brief) {
+  const { minutes } = brief;
+  return brief.type === 'staged'
+    ? { minutes, count: brief.stages.length, of: 'Possible stages' }
+    : { minutes, count: totalOf(brief.rubric, 'marks'), of: 'Marks' };
+}
+
+function startLabel({ type, form }: AssessmentOutline, triedBefore: boolean): string {
+  if (!triedBefore) return form === 'writing' ? 'Start my answer' : `Start ${type}`;
+  return form === 'staged' ? 'Try again' : improveLabel(form);
+}
+
 export function WorkIntro({ context }: { context: AssessmentContext }) {
   const { ids, assessment } = context;
   const go = useGo();
-  const brief = useBrief(context);
-  const { draft } = useWorkDraft(ids);
-  const fresh = useAttempts(ids).data?.length ? 'Improve and resubmit' : `Start ${assessment.type}`;
+  const source = useBrief(context);
+  const brief = source.data;
+  const begun = useHasDraft(ids, assessment);
+  const triedBefore = !!useAttempts(ids).data?.length;
   return (
     <IntroScreen
       context={context}
       summary={summaryOf(context)}
-      size={
-        brief.data && { count: totalOf(brief.data.rubric, 'marks'), of: 'Marks', minutes: brief.data.minutes }
-      }
+      size={brief && sizeOf(brief)}
+      marking={brief && (brief.type === 'staged' ? STAGE_RULES : spokenRubric(brief.rubric))}
       footer={
         <Button
           icon="play"
-          label={draft ? 'Carry on' : fresh}
-          disabled={!brief.data}
+          label={begun ? 'Carry on' : startLabel(assessment, triedBefore)}
+          disabled={!brief}
           onPress={() => go.to('Attempt', ids)}
         />
       }
     >
-      <Loadable source={brief} skeleton={[96, 220]}>
-        {({ rubric }) => (
-          <Section title="How it is marked" detail="Spelling and grammar never cost a mark.">
-            <Rubric rubric={rubric} />
-          </Section>
-        )}
+      <Loadable source={source} skeleton={[96, 220]}>
+        {(loaded) =>
+          loaded.type === 'staged' ? (
+            <Section title="How it is marked">
+              <Card>
+                <Bullets items={STAGE_RULES} icon="checkmark" tone="pink" />
+              </Card>
+            </Section>
+          ) : (
+            <Section title="How it is marked" detail={spellingRule(loaded.rubric)}>
+              <Rubric rubric={loaded.rubric} />
+            </Section>
+          )
+        }
       </Loadable>
     </IntroScreen>
   );

@@ -1,5 +1,5 @@
 import type { WrittenWork } from '@stepwell/domain/assessments/attempt';
-import type { Brief } from '@stepwell/domain/assessments/brief';
+import type { WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { promptsOf } from '@stepwell/domain/assessments/completeness';
 import type { FileAccess } from '../../../hooks/assessments/useOwnFiles';
 import { space } from '../../../theme/metrics';
@@ -18,7 +18,7 @@ export function HandedInWork({
   files,
 }: {
   work: WrittenWork;
-  brief?: Brief;
+  brief?: WrittenBrief;
   files: FileAccess;
 }) {
   const prompts = brief ? promptsOf(brief) : [];

@@ -26,3 +26,16 @@ export function Onward({ context: { livePathway, ids } }: { context: AssessmentC
   }
   return <Button label="Done" onPress={leave} />;
 }
+
+export function ReviseTopics({ context: { assessment } }: { context: AssessmentContext }) {
+  const go = useGo();
+  const conceptIds = assessment.conceptIds.join();
+  return (
+    <Button
+      kind="secondary"
+      icon="book"
+      label="Revise these topics"
+      onPress={() => go.to('Revise', { conceptIds })}
+    />
+  );
+}

@@ -1,14 +1,14 @@
 import { afterDispute, isOpenToDispute, isWaiting } from '@stepwell/domain/assessments/attempt';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { useMemo } from 'react';
-import { useBrief } from '../../../hooks/assessments/useBrief';
+import { useWrittenBrief } from '../../../hooks/assessments/useBrief';
 import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
-import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
+import { assessmentLookOf } from '../../pathways/assessmentLooks';
 import { SUPPORT_WORDS, SupportNotice } from '../../tutors/SupportNotice';
 import { Criteria, spokenCriteria } from './Criteria';
 import { Dispute } from './Dispute';
@@ -20,7 +20,7 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
   const { ids, livePathway, assessment } = context;
   const go = useGo();
   const files = useOwnFiles();
-  const brief = useBrief(context);
+  const brief = useWrittenBrief(context);
   useFreeSentFiles(stored);
   const worrying = useMemo(
     () =>
@@ -44,7 +44,7 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
 
   return (
     <Screen
-      title={`${ASSESSMENT_LOOKS[assessment.type].name} result`}
+      title={`${assessmentLookOf(assessment).name} result`}
       instruction="Read your result and what each part earned. Then use the button at the bottom."
       speech={[
         ...(worrying ? [SUPPORT_WORDS] : []),

@@ -1,4 +1,5 @@
 import { MAX_TEXT_LENGTH } from '@stepwell/domain/assessments/attempt';
+import { wordCountOf } from '@stepwell/domain/assessments/completeness';
 import { countOf } from '@stepwell/domain/core/wording';
 import { Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
@@ -9,9 +10,7 @@ const NEARLY_FULL = 200;
 function tallyOf(text: string): string {
   const room = MAX_TEXT_LENGTH - text.length;
   const size =
-    room < NEARLY_FULL
-      ? `Room for ${countOf(room, 'more character')}`
-      : countOf(text.match(/\S+/g)?.length ?? 0, 'word');
+    room < NEARLY_FULL ? `Room for ${countOf(room, 'more character')}` : countOf(wordCountOf(text), 'word');
   return `${size} · Saved as you write`;
 }
 

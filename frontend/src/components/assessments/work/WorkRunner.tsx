@@ -1,7 +1,7 @@
 import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
-import type { Brief } from '@stepwell/domain/assessments/brief';
+import { asksForEvidence, type WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
-import { promptsOf, stillToDo, taskOf } from '@stepwell/domain/assessments/completeness';
+import { promptsOf, stillToDo, taskInWords } from '@stepwell/domain/assessments/completeness';
 import { STAY_SAFE } from '@stepwell/domain/assessments/safeTask';
 import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
 import { useState } from 'react';
@@ -19,17 +19,19 @@ import { ErrorNotice, Notice } from '../../kit/Notice';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { Sheet } from '../../kit/Sheet';
-import { ASSESSMENT_LOOKS } from '../../pathways/assessmentLooks';
+import { assessmentLookOf } from '../../pathways/assessmentLooks';
 import { ReportMistake } from '../../questions/ReportMistake';
 import { Bullets } from '../../kit/Bullets';
 import { EvidenceAdvice, EvidenceBox } from '../evidence/EvidenceBox';
-import { Rubric } from '../Rubric';
+import { Rubric, spellingRule, spokenRubric } from '../Rubric';
 import { Answers } from './Answers';
 import { Checklist } from './Checklist';
 import { TaskCard } from './TaskCard';
+import { aimOf, SentenceStarters, WritingPlan } from './WritingHelp';
 
 const INSTRUCTIONS = {
   scenario: 'Read the situation. Type or speak your answer in the box. Then press Submit.',
+  writing: 'Read the task. Make a plan if it helps. Type or speak your answer. Then press Submit.',
   portfolio: 'Do the task. Add at least one piece of evidence. Answer each question. Then press Submit.',
   practical:
     'Do each step and tick it. Add evidence where a step asks. Answer each question. Then press Submit.',
@@ -42,13 +44,13 @@ function adviceFrom({ mark, decision, problem }: Partial<Attempt> = {}): string 
 
 interface WorkRunnerProps {
   context: AssessmentContext;
-  brief: Brief;
+  brief: WrittenBrief;
   saved: WorkDraft | null;
   /** Newest first. With no draft, the work starts from the latest, so that it can be improved. */
   attempts: Attempt[];
 }
 
-/** Where a scenario, portfolio or practical is done. */
+/** Where any work that is answered in words is done. */
 export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps) {
   const { newId } = useServices();
   const stored = useWorkDraft(context.ids);
@@ -66,6 +68,7 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
   const missing = stillToDo(brief, draft);
   const advice = adviceFrom(attempts[0]);
   const steps = brief.type === 'practical' ? brief.steps : [];
+  const writing = brief.type === 'writing' ? brief : null;
   const close = () => setSheet(null);
   const submit = () =>
     missing.length > 0
@@ -74,13 +77,15 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
 
   return (
     <Screen
-      title={ASSESSMENT_LOOKS[brief.type].name}
+      title={assessmentLookOf(context.assessment).name}
       instruction={INSTRUCTIONS[brief.type]}
       speech={[
-        taskOf(brief),
-        ...(brief.type === 'scenario' ? [] : [STAY_SAFE]),
+        taskInWords(brief),
+        ...(asksForEvidence(brief) ? [STAY_SAFE] : []),
         ...steps.map(({ text }, place) => `Step ${place + 1}. ${text}`),
-        ...prompts,
+        ...(writing ? [aimOf(writing), 'To plan it, ask yourself:', ...writing.plan] : prompts),
+        ...(advice ? ['From your last attempt.', advice] : []),
+        ...spokenRubric(brief.rubric),
       ].join('\n')}
       autoplay
       back
@@ -110,14 +115,22 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
           editor={editor}
         />
       )}
+      {writing && <WritingPlan ids={context.ids} prompts={writing.plan} />}
       <Section
-        title={brief.type === 'scenario' ? 'Your answer' : 'Your reflection'}
-        detail="Spelling never costs a mark."
+        title={asksForEvidence(brief) ? 'Your reflection' : 'Your answer'}
+        detail={[...(writing ? [aimOf(writing)] : []), spellingRule(brief.rubric)].join(' ')}
       >
         <Row>
           <Chip icon="list" label="How it is marked" onPress={() => setSheet('rubric')} />
         </Row>
         <Answers prompts={prompts} texts={draft.texts} onChange={(texts) => edit({ texts })} />
+        {writing && (
+          <SentenceStarters
+            starters={writing.starters}
+            text={draft.texts[0] ?? ''}
+            onChange={(text) => edit({ texts: [text] })}
+          />
+        )}
       </Section>
       <ReportMistake courseId={context.livePathway.outline.id} part={{ kind: 'brief', id: brief.id }} />
 
