@@ -45,7 +45,7 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           )}
         </Row>
       )}
-      {turn.sensitive || turn.text.includes(TALK_TO_SOMEONE) ? (
+      {turn.sensitive || (isLatest && turn.text.includes(TALK_TO_SOMEONE)) ? (
         <HelplinesButton />
       ) : (
         isLatest && turn.offersHelp && <HelpOffer />

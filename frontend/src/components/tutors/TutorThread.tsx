@@ -52,7 +52,7 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
                 <TutorReply
                   turn={turn}
                   id={turn.by ?? characterId}
-                  isLatest={turn === latest && !thinking}
+                  isLatest={turn === latest && !thinking && !problem}
                   notice={notice}
                 />
               </ReplyFrame>
