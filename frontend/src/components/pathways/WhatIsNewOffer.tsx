@@ -5,10 +5,10 @@ import type { WhatIsNew } from '@stepwell/domain/pathways/newVersion';
 import { useState } from 'react';
 import { useStartGoal } from '../../hooks/goals/useStartGoal';
 import { useAddWhatIsNew, useWhatIsNew } from '../../hooks/pathways/useWhatIsNew';
-import { ShortList } from '../goals/ShortList';
 import { Bullets } from '../kit/Bullets';
 import { Button } from '../kit/Button';
 import { ListCard } from '../kit/Card';
+import { FoldingRow } from '../kit/FoldingRow';
 import { Stack } from '../kit/Layout';
 import { ListRow, rowStyles } from '../kit/ListRow';
 import { ErrorNotice, Notice } from '../kit/Notice';
@@ -26,17 +26,25 @@ interface OfferProps {
 }
 
 function NewModules({ news }: Pick<OfferProps, 'news'>) {
+  const [openId, setOpenId] = useState<string | null>(null);
   return (
-    <ShortList about="modules with something new" first={3}>
+    <ListCard>
       {news.modules.map(({ id, title, added }) => (
-        <Stack key={id} gap="sm" style={rowStyles.row}>
-          <Text variant="strong" level={3}>
-            {title}
-          </Text>
-          <Bullets icon="add-circle" items={added} />
+        <Stack key={id} gap="none">
+          <FoldingRow
+            title={title}
+            detail={`${added.length} new`}
+            open={id === openId}
+            onChange={(open) => setOpenId(open ? id : null)}
+          />
+          {id === openId && (
+            <Stack style={[rowStyles.row, { paddingTop: 0 }]}>
+              <Bullets icon="sparkles-outline" items={added} />
+            </Stack>
+          )}
         </Stack>
       ))}
-    </ShortList>
+    </ListCard>
   );
 }
 
@@ -81,7 +89,7 @@ function StartAnother({ livePathway, news, onClose }: OfferProps) {
   return (
     <Sheet title={TITLE} onClose={onClose} footer={footer}>
       <Text>
-        Your finished pathway stays on your record. A new pathway leaves out the lessons that you have done.
+        Your finished pathway stays on your record. A new pathway leaves out the skills that you already have.
       </Text>
       <NewModules news={news} />
     </Sheet>

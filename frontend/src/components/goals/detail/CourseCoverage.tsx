@@ -48,7 +48,7 @@ export function CourseCoverage({ goal, course }: { goal: GoalDetail; course: Goa
         {needs.length > 0 && (
           <Stack gap="xs">
             <Text variant="label">You also need</Text>
-            <Bullets icon="add-circle" tone="amber" items={needs.map((need) => NEEDS[need])} />
+            <Bullets icon="flag" tone="amber" items={needs.map((need) => NEEDS[need])} />
           </Stack>
         )}
       </Stack>

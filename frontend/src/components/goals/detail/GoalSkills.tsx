@@ -71,11 +71,13 @@ export function GoalSkills({ goal }: { goal: GoalDetail }) {
           {(held) => (
             <>
               <CourseNotices goal={goal} />
-              <GapCard goal={goal} gap={gapOf(skills, held)} />
-              {partCourse && (
+              {partCourse ? (
                 <Section title="Skills in the course" detail="Your pathway teaches these.">
+                  <GapCard goal={goal} gap={gapOf(skills, held)} />
                   <SkillChecklist goal={partCourse} holdings={held} />
                 </Section>
+              ) : (
+                <GapCard goal={goal} gap={gapOf(skills, held)} />
               )}
               {goal.skills.length > 0 && (
                 <Section
