@@ -11,7 +11,7 @@ import { prepareStarter, refreshCatalogue } from './seed';
 const SETTLING_MS = 300;
 
 /** A course with a fault is reported and left as it was last published. The others go ahead. */
-export async function prepareContent() {
+async function prepareContent() {
   const library = openLibrary();
   const courses = [];
   for (const slug of library.courseSlugs()) {
@@ -23,21 +23,31 @@ export async function prepareContent() {
   return prepareStarter(courses);
 }
 
-/** Publishes each edit to `content/`, one at a time. */
-export function watchContent(db: Firestore): void {
-  async function publish() {
-    const written = await refreshCatalogue(db, await prepareContent());
-    console.log(`Content: ${countOf(written, 'part')} changed. Reload the app to see your edit.`);
+/**
+ * Publishes `content/`, and from then on each edit, one at a time. The files are read while the database
+ * starts, so that their size adds little to the wait.
+ */
+export function serveContent(database: Promise<Firestore>): Promise<unknown> {
+  async function publish(after?: Promise<void>) {
+    const [db, content] = await Promise.all([database, Promise.resolve(after).then(prepareContent)]);
+    return refreshCatalogue(db, content);
   }
-  let last = Promise.resolve();
+  const publishEdit = () =>
+    publish().then(
+      (written) => console.log(`Content: ${countOf(written, 'part')} changed. Reload the app to see your edit.`),
+      (error: Error) => console.error(error.message),
+    );
+
+  // Nothing is read until it is watched, so no edit falls between the two.
+  const watcher = watch(CONTENT_FOLDER, { ignoreInitial: true });
+  const first = publish(new Promise((ready) => watcher.once('ready', ready)));
+  let last: Promise<unknown> = first;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  const enqueue = () => (last = last.then(publish).catch((error: Error) => console.error(error.message)));
-  watch(CONTENT_FOLDER, { ignoreInitial: true })
-    .on('error', (error) =>
-      console.error(`Edits are not being watched, so use npm run content:publish. ${error}`),
-    )
+  watcher
+    .on('error', (error) => console.error(`Edits are not being watched, so use npm run content:publish. ${error}`))
     .on('all', () => {
       clearTimeout(timer);
-      timer = setTimeout(enqueue, SETTLING_MS);
+      timer = setTimeout(() => (last = last.then(publishEdit)), SETTLING_MS);
     });
+  return first;
 }
