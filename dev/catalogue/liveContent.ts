@@ -34,7 +34,8 @@ export function serveContent(database: Promise<Firestore>): Promise<unknown> {
   }
   const publishEdit = () =>
     publish().then(
-      (written) => console.log(`Content: ${countOf(written, 'part')} changed. Reload the app to see your edit.`),
+      (written) =>
+        console.log(`Content: ${countOf(written, 'part')} changed. Reload the app to see your edit.`),
       (error: Error) => console.error(error.message),
     );
 
@@ -44,7 +45,9 @@ export function serveContent(database: Promise<Firestore>): Promise<unknown> {
   let last: Promise<unknown> = first;
   let timer: ReturnType<typeof setTimeout> | undefined;
   watcher
-    .on('error', (error) => console.error(`Edits are not being watched, so use npm run content:publish. ${error}`))
+    .on('error', (error) =>
+      console.error(`Edits are not being watched, so use npm run content:publish. ${error}`),
+    )
     .on('all', () => {
       clearTimeout(timer);
       timer = setTimeout(() => (last = last.then(publishEdit)), SETTLING_MS);
