@@ -1,5 +1,5 @@
 import type { Question } from '@stepwell/domain/questions/question';
-import { rightResponse } from '@stepwell/domain/questions/score';
+import { answerOf } from '@stepwell/domain/questions/feedback';
 import { asData, DATA_RULE, type Prompt } from './prompt';
 
 /** Used only by `npm run eval:tutor`. */
@@ -14,7 +14,7 @@ ${DATA_RULE}`,
   messages: [
     {
       role: 'user',
-      content: asData('turn', { question: question.prompt, answer: rightResponse(question), reply }),
+      content: asData('turn', { question: question.prompt, answer: answerOf(question), reply }),
     },
   ],
 });

@@ -1,7 +1,8 @@
 import type { Block } from '@stepwell/domain/courses/lesson';
 import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
 import type { Response } from '@stepwell/domain/questions/question';
-import { rightResponse } from '@stepwell/domain/questions/score';
+import { answerOf } from '@stepwell/domain/questions/feedback';
+import { rulesFor } from '@stepwell/domain/questions/kinds';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { guardedQuestion, type Moment } from '@stepwell/domain/tutors/moment';
@@ -51,13 +52,14 @@ function notesOn(block: Block) {
 }
 
 function questionData({ question, hintsShown }: NonNullable<Moment['asked']>) {
-  const { prompt, choices, lefts, unit, diagram } = showQuestion(question, '');
+  const shown = showQuestion(question, '');
+  const { prompt, choices, unit, diagram } = shown;
   return {
     prompt,
     diagram: diagram && describeDiagram(diagram),
-    itemsToMatch: lefts,
+    alsoOnScreen: rulesFor(shown).spoken?.(shown),
     choices,
-    answer: rightResponse(question),
+    answer: answerOf(question),
     unit,
     explanation: question.explanation,
     hintsSeen: question.hints.slice(0, hintsShown),

@@ -10,7 +10,7 @@ import { thisStep } from './support/session';
 test('every type of question can be answered by keyboard, at 320 px and 200% text', async ({ page }) => {
   test.slow();
   await page.setViewportSize({ width: 320, height: 640 });
-  await setSettings(page, { textScale: 2 });
+  await setSettings(page, { textScale: 2, theme: 'light' });
   await playEvery(page, await createLearner(ports), EXAMPLES, async (question) => {
     for (const { role, name, text, within } of gesturesFor(
       showQuestion(question, ''),

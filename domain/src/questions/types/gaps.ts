@@ -75,7 +75,12 @@ export const gaps = questionKind(
         splitAtBrackets(question.text).outside,
         keysOf(question).map((key) => (/^\w(?:.*\w)?$/.test(key) ? `**${key}**` : key)),
       ),
-    spoken: ({ pieces }) => [withGapsNamed(pieces)],
+    spoken: (shown) => [
+      withGapsNamed(shown.pieces),
+      ...shown.gaps.flatMap(({ choices }, place) =>
+        choices.length > 0 ? `Gap ${place + 1} is one of: ${choices.map(sayable).join('; ')}.` : [],
+      ),
+    ],
     askAloud(shown, { length }) {
       const choices = shown.gaps[length]?.choices.map(sayable) ?? [];
       return [

@@ -1,5 +1,6 @@
 import { isAboutNumbers, type ShownQuestion } from '@stepwell/domain/questions/shown';
 import { directionFor } from '@stepwell/domain/questions/spoken';
+import { useTheme } from '../../theme/useTheme';
 import { DiagramView } from '../diagrams/DiagramView';
 import { Card } from '../kit/Card';
 import { Stack } from '../kit/Layout';
@@ -27,9 +28,11 @@ export function AnswerForm({ scaffold, calculator, ...answer }: AnswerFormProps)
   const { Input, takesResult } = inputFor(type);
   const direction = [directionFor(question), marks && `${marks} marks.`].filter(Boolean).join(' ');
   const isPlain = prompt.length > LONGEST_BOLD_PROMPT || prompt.includes('**');
+  const { cramped } = useTheme();
+  const bold = cramped || prompt.length > LONGEST_BOLD_PROMPT / 2 ? 'subheading' : 'heading';
   return (
     <Stack key={id} gap="lg">
-      <Markdown text={prompt} variant={isPlain ? 'lesson' : 'subheading'} />
+      <Markdown text={prompt} variant={isPlain ? 'lesson' : bold} />
       {diagram && (
         <Card>
           <DiagramView diagram={diagram} />

@@ -21,11 +21,17 @@ const NAMES: Record<string, string> = {
   '≥': 'Greater than or equal to',
   ' ': 'Space, for a mixed number',
 };
-const FACES: Record<string, string> = { '²': 'n²', ' ': 'space' };
+const FACES: Record<string, string> = { '²': 'n²', '^': 'power', ' ': 'space' };
 
 /** This many signs fit beside the digits. Any others have rows above them. */
 const BESIDE = 4;
 const ACROSS = 5;
+
+/** Letters have their own colour, so that x is not taken for ×. */
+function hueOf(text: string) {
+  if (/\d/.test(text)) return 'neutral';
+  return /^[a-z]$/.test(text) ? 'teal' : 'accent';
+}
 
 interface MathsKeypadProps {
   /** What each key other than a digit types, the most used first. */
@@ -42,7 +48,7 @@ export function MathsKeypad({ signs, onKey, onDelete }: MathsKeypadProps) {
         key={text}
         label={NAMES[text] ?? text.trim()}
         face={FACES[text] ?? text.trim()}
-        hue={/\d/.test(text) ? 'neutral' : 'accent'}
+        hue={hueOf(text)}
         onPress={() => onKey(text)}
       />
     );

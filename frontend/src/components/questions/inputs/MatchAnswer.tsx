@@ -5,6 +5,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { Icon } from '../../kit/Icon';
 import { Row, Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
+import { MathsText } from '../../markdown/MathsText';
 import type { AnswerProps } from '../answerProps';
 import { OptionCard } from '../OptionCard';
 
@@ -77,7 +78,7 @@ export function MatchAnswer({ question: { lefts, choices }, response, onChange, 
               {!!partner && (
                 <Row gap="sm">
                   <Icon name="return-down-forward" size={18} tone="quiet" />
-                  <Text variant="strong">{partner}</Text>
+                  <MathsText text={partner} variant="strong" />
                 </Row>
               )}
             </OptionCard>
