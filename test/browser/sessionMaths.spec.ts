@@ -60,7 +60,7 @@ test('maths shows as written, and dyscalculia support adds pictures and a calcul
   await openLesson(page, questions, { supportNeeds: ['dyscalculia'], adjustments: { stepByStep: false } });
 
   await expect(thisStep(page)).toContainText(['Volume is 2*3*4 = 24', ...TEXT.slice(1, 3)].join(''));
-  await expect(thisStep(page).locator('span', { hasText: /^Volume$/ })).toHaveCSS('font-family', /SemiBold/);
+  await expect(thisStep(page).locator('span', { hasText: /^Volume$/ }).last()).toHaveCSS('font-family', /SemiBold/);
   await expect(thisStep(page).locator('img, b, a')).toHaveCount(0);
   await press(page, 'Continue');
 
@@ -68,7 +68,9 @@ test('maths shows as written, and dyscalculia support adds pictures and a calcul
   await expect(page.getByRole('img', { name: /A number line from −5 to 0/ })).toBeVisible();
   await press(page, 'Show the next step');
   await expect(shown(page, 'Go halfway to 0.')).toBeVisible();
-  for (const key of ['Calculator', 'Minus', '5', 'Divide', '2', 'Use as my answer']) await press(page, key);
+  await press(page, 'Calculator');
+  for (const name of ['Minus', '5', 'Divide', '2', 'Use as my answer'])
+    await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
   await expect(box).toHaveValue('−2.5');
 
   await box.fill('3x');

@@ -37,6 +37,14 @@ describe('an assigned quiz', () => {
     expect(sealed.questions.filter(({ id }) => open.questions.some((other) => other.id === id))).toEqual([]);
   });
 
+  it('asks an app that lacks one of its types to update, where a personal quiz leaves that type out', async () => {
+    const [assigned, personal] = await Promise.all([taking('quiz', ASSIGNED), taking('quiz')]);
+    const get = ({ caller, ids }, types) => makeGetQuiz(ports).run(caller, { ...ids, types });
+    await expect(get(assigned, ['order'])).rejects.toThrow(/Update the app/);
+    const { questions } = await get(personal, ['chooseOne']);
+    expect(new Set(questions.map(({ type }) => type))).toEqual(new Set(['chooseOne']));
+  });
+
   it('gives results by concept only, and none for a repeat', async () => {
     const { submit } = await taking('quiz', ASSIGNED);
     const { score, mark } = await submit({ shareRight: 2 / 3 });

@@ -140,6 +140,11 @@ it.each([
   expect(faultsOf(ask(fields)).join()).toMatch(fault);
 });
 
+it('the items to sort come in many orders', () => {
+  const orders = ['a', 'b', 'c', 'd', 'e', 'f'].map((seed) => showQuestion(example('sort'), seed).lefts.join());
+  expect(new Set(orders).size).toBeGreaterThan(3);
+});
+
 describe('a question in parts', () => {
   it.each([
     [['a:12', 'b:180'], 3],

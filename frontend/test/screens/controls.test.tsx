@@ -97,7 +97,8 @@ test('each kind of diagram draws with native SVG', async () => {
   const blocks = ['functional-maths', 'food-safety', 'team-leading']
     .flatMap(backend.partsOf)
     .flatMap((part) => part.lesson?.blocks ?? []);
-  const diagrams = blocks.flatMap((block) => block.diagram ?? []);
+  // Tables and documents are real text, not pictures.
+  const diagrams = blocks.flatMap((block) => block.diagram ?? []).filter(({ kind }) => !['table', 'document'].includes(kind));
   const kinds = new Map(diagrams.map((diagram) => [`${diagram.kind} ${diagram.style}`, diagram]));
   await show([...kinds].map(([kind, diagram]) => <DiagramView key={kind} diagram={diagram} />));
   expect(kinds.size).toBeGreaterThan(7);

@@ -167,7 +167,7 @@ function dial({ width, labelWidth, colours }: Room): Instrument {
 }
 
 function protractor({ width, colours }: Room): Instrument {
-  const size = width / 2 - 22;
+  const size = width / 2 - 14;
   const centre = { x: width / 2, y: size + 24 };
   const at = (share: number, inset: number) => around(centre, size - inset, 90 - share * 180);
   const wedge = (share: number, inset: number) => {
@@ -178,8 +178,8 @@ function protractor({ width, colours }: Room): Instrument {
     height: size + 44,
     at,
     shareAt: (spot) => (90 - degreesTo(centre, spot)) / 180,
-    labelInset: 60,
-    backwardsInset: 31,
+    labelInset: Math.min(60, size * 0.43),
+    backwardsInset: Math.min(31, size * 0.23),
     grows: 'left',
     body: (
       <>
@@ -191,14 +191,14 @@ function protractor({ width, colours }: Room): Instrument {
           height={15}
           fill={colours.hues.blue.tint}
         />
-        <Line {...between(centre, at(0, -18))} {...stroke(colours.text, 3)} />
+        <Line {...between(centre, at(0, -12))} {...stroke(colours.text, 3)} />
       </>
     ),
     level: (share, ink) => <Path d={wedge(share, size - 30)} fill={ink} opacity={0.45} />,
     pointer: (share, ink) => (
       <>
-        <Line {...between(centre, at(share, -7))} {...stroke(ink, 3)} />
-        <Handle at={at(share, -11)} ink={ink} glows={false} />
+        <Line {...between(centre, at(share, -2))} {...stroke(ink, 3)} />
+        <Handle at={at(share, -6)} ink={ink} glows={false} />
       </>
     ),
   };

@@ -20,7 +20,7 @@ export function GapsAnswer({
   marking,
   onSubmit,
 }: AnswerProps<ShownOf<'gaps'>>) {
-  const { colours } = useTheme();
+  const { colours, textScale } = useTheme();
   const fillings = gaps.map((_, place) => response[place] ?? '');
   const [open, setOpen] = useState(Math.max(0, fillings.indexOf('')));
   const choices = gaps[open]?.choices ?? [];
@@ -60,7 +60,7 @@ export function GapsAnswer({
           aria-label={withGapsNamed(pieces)}
           style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
         />
-        <Row wrap style={{ columnGap: 5, rowGap: 6 }}>
+        <Row wrap style={{ columnGap: 5 * textScale, rowGap: 6 }}>
           {pieces.map((piece, place) => (
             <Fragment key={place}>
               {piece.match(/\n|\S+/g)?.map((word, turn) => (

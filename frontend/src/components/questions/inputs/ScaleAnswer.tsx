@@ -16,8 +16,8 @@ import { useInk, verdictIf } from '../verdicts';
 import { NumberAnswer } from './TypedAnswer';
 
 const TURNS = { right: 0, left: 180, up: -90 };
-/** Two rings of numbers have to fit inside a protractor. */
-const PROTRACTOR_LABEL = 13;
+/** Two rings of numbers have to fit inside a protractor, so their size is a share of its width. */
+const PROTRACTOR_LABEL = 1 / 24;
 
 /** A number line, a measuring scale or a protractor, to set or to read. */
 export function ScaleAnswer(props: AnswerProps<ShownScale>) {
@@ -34,7 +34,7 @@ export function ScaleAnswer(props: AnswerProps<ShownScale>) {
   const numbered = placesOn(scale).filter((mark) => mark % every === 0);
   const widest = Math.max(...numbered.map((mark) => textWidth(labelAt(scale, mark), 1)));
   const size = Math.min(
-    look === 'protractor' ? PROTRACTOR_LABEL : usual,
+    look === 'protractor' ? PROTRACTOR_LABEL * board.width : usual,
     (board.width / Math.max(6, numbered.length) - 4) / widest,
   );
   const drawn = INSTRUMENTS[look]({ width: board.width, labelWidth: widest * size, colours });
