@@ -60,7 +60,11 @@ test('maths shows as written, and dyscalculia support adds pictures and a calcul
   await openLesson(page, questions, { supportNeeds: ['dyscalculia'], adjustments: { stepByStep: false } });
 
   await expect(thisStep(page)).toContainText(['Volume is 2*3*4 = 24', ...TEXT.slice(1, 3)].join(''));
-  await expect(thisStep(page).locator('span', { hasText: /^Volume$/ }).last()).toHaveCSS('font-family', /SemiBold/);
+  await expect(
+    thisStep(page)
+      .locator('span', { hasText: /^Volume$/ })
+      .last(),
+  ).toHaveCSS('font-family', /SemiBold/);
   await expect(thisStep(page).locator('img, b, a')).toHaveCount(0);
   await press(page, 'Continue');
 

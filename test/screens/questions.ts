@@ -40,13 +40,18 @@ const VARIANTS = [
 export const questionsTour: Tour = async ({ page, learner, capture }) => {
   const isMissed = ({ id }) =>
     ['numberLine', 'plot', 'barChart', 'sort', 'gaps', 'hazards', 'parts', 'tap'].includes(id);
-  await playEvery(page, await learner({ profile: { adjustments: { oneThingOnScreen: true } } }), [...EXAMPLES.slice(4), ...VARIANTS], async (question) => {
-    if (['sort', 'gaps'].includes(question.id)) await capture(`${question.id}-new`);
-    await respond(page, question, (isMissed(question) ? wrongResponse : rightResponse)(question));
-    await capture(question.id);
-    await press(page, 'Check');
-    if (!isMissed(question)) return;
-    await press(page, 'Show the answer');
-    await capture(`${question.id}-missed`);
-  });
+  await playEvery(
+    page,
+    await learner({ profile: { adjustments: { oneThingOnScreen: true } } }),
+    [...EXAMPLES.slice(4), ...VARIANTS],
+    async (question) => {
+      if (['sort', 'gaps'].includes(question.id)) await capture(`${question.id}-new`);
+      await respond(page, question, (isMissed(question) ? wrongResponse : rightResponse)(question));
+      await capture(question.id);
+      await press(page, 'Check');
+      if (!isMissed(question)) return;
+      await press(page, 'Show the answer');
+      await capture(`${question.id}-missed`);
+    },
+  );
 };

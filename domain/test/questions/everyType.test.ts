@@ -141,7 +141,9 @@ it.each([
 });
 
 it('the items to sort come in many orders', () => {
-  const orders = ['a', 'b', 'c', 'd', 'e', 'f'].map((seed) => showQuestion(example('sort'), seed).lefts.join());
+  const orders = ['a', 'b', 'c', 'd', 'e', 'f'].map((seed) =>
+    showQuestion(example('sort'), seed).lefts.join(),
+  );
   expect(new Set(orders).size).toBeGreaterThan(3);
 });
 

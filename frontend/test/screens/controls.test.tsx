@@ -98,7 +98,9 @@ test('each kind of diagram draws with native SVG', async () => {
     .flatMap(backend.partsOf)
     .flatMap((part) => part.lesson?.blocks ?? []);
   // Tables and documents are real text, not pictures.
-  const diagrams = blocks.flatMap((block) => block.diagram ?? []).filter(({ kind }) => !['table', 'document'].includes(kind));
+  const diagrams = blocks
+    .flatMap((block) => block.diagram ?? [])
+    .filter(({ kind }) => !['table', 'document'].includes(kind));
   const kinds = new Map(diagrams.map((diagram) => [`${diagram.kind} ${diagram.style}`, diagram]));
   await show([...kinds].map(([kind, diagram]) => <DiagramView key={kind} diagram={diagram} />));
   expect(kinds.size).toBeGreaterThan(7);

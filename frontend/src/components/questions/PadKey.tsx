@@ -30,7 +30,11 @@ export function PadKey({ face, hue = 'neutral', ...control }: PadKeyProps) {
       }}
     >
       {typeof face === 'string' ? (
-        <Text variant="heading" tone={hue} style={[/^[a-z]{2}/.test(face) && WORD, /^[a-z]$/.test(face) && { fontStyle: 'italic' }]}>
+        <Text
+          variant="heading"
+          tone={hue}
+          style={[/^[a-z]{2}/.test(face) && WORD, /^[a-z]$/.test(face) && { fontStyle: 'italic' }]}
+        >
           {face}
         </Text>
       ) : (
