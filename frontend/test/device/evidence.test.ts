@@ -7,6 +7,9 @@ jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
+/** A redrawn file is checked again, and this is a picture's signature that can be written as text. */
+const PICTURE = 'GIF89a';
+
 function picked(name: string, content: string) {
   const file = new File(Paths.cache, name);
   file.write(content);
@@ -14,7 +17,7 @@ function picked(name: string, content: string) {
 }
 
 test('a portrait HEIC photo is replaced by a redrawn JPEG, shrunk by its long side', async () => {
-  const redrawn = picked('redrawn.jpg', 'pixels');
+  const redrawn = picked('redrawn.jpg', PICTURE);
   const image = { width: 3024, height: 4032, saveAsync: jest.fn(async () => redrawn), release() {} };
   const context = { renderAsync: async () => image, resize: jest.fn(), release() {} };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
@@ -29,7 +32,7 @@ test('a long screenshot keeps its width, and its clear parts stay clear', async 
   const image = {
     width: 1080,
     height: 14_000,
-    saveAsync: async () => picked('long.png', 'pixels'),
+    saveAsync: async () => picked('long.png', PICTURE),
     release() {},
   };
   const context = { renderAsync: async () => image, resize: jest.fn(), release() {} };
