@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { levelNumber } from '@stepwell/domain/catalogue/levels';
+import { groupBy } from '@stepwell/domain/core/lists';
 import { z } from 'zod';
-import { uniqueBy } from '../collections';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import { patternSchema, readYaml } from '../reading/yamlFile';
 
@@ -12,17 +12,13 @@ export function makeUsualRouteFinder(families: LinkedFamily[]) {
   const widestFirst = families.toSorted(
     (a, b) => b.members.length - a.members.length || a.title.length - b.title.length,
   );
+  const byLevel = groupBy(widestFirst, ({ level }) => levelNumber(level));
   const routes = new Map(
     Object.entries(readYaml(join(__dirname, 'routes.yaml'), routesSchema)).flatMap(
       ([codes, [lowest, highest, ...patterns]]) => {
-        const inRange = widestFirst.filter(
-          ({ level }) => levelNumber(level) >= lowest && levelNumber(level) <= highest,
-        );
+        const inRange = [...byLevel].filter(([level]) => level >= lowest && level <= highest);
         const picked = patterns.flatMap((pattern) =>
-          uniqueBy(
-            inRange.filter(({ title }) => pattern.test(title)),
-            ({ level }) => levelNumber(level),
-          ),
+          inRange.flatMap(([, offered]) => offered.find(({ title }) => pattern.test(title)) ?? []),
         );
         return codes.split(' ').map((code) => [code, picked] as const);
       },

@@ -31,14 +31,15 @@ export function readDemand(folder: string, skip: Skip) {
   const people = amountReader(file, 'workers');
   const all = readTable(file, COLUMNS).flatMap((row): BySoc<OccupationDemand>[] => {
     const [soc, year, level] = [fourDigits(row.soc), fourDigits(row.year), LEVELS.get(textKey(row.level))];
-    if (!soc || !row.level) {
-      skip('no occupation code or level of demand');
+    if (!row.soc || !row.name || !row.level) {
+      skip('no occupation code, name or level of demand');
       return [];
     }
-    if (!year || !level) {
-      const [text, wanted] = year ? [row.level, 'a level such as "Critical demand"'] : [row.year, 'a year'];
-      throw fileProblem(file, `row ${row.rowNumber} has "${text}" where ${wanted} belongs.`);
-    }
+    const misplaced = (text: string, wanted: string) =>
+      fileProblem(file, `row ${row.rowNumber} has "${text}" where ${wanted} belongs.`);
+    if (!soc) throw misplaced(row.soc, 'a four-digit occupation code');
+    if (!year) throw misplaced(row.year, 'a year');
+    if (!level) throw misplaced(row.level, 'a level such as "Critical demand"');
     const workers = people(row.workers, row.rowNumber);
     return [{ soc, group: socGroupName(row.name), year: Number(year), level, workers }];
   });

@@ -61,7 +61,8 @@ describe('the demand list', () => {
     ]);
   });
 
-  it('refuses a level that it does not know', async () => {
+  it('refuses a level or a code that it cannot read', async () => {
+    await expect(readFiles(demandFile({ soc20_unit: '5.1E+03' }))).rejects.toThrow(/four-digit/);
     await expect(readFiles(demandFile({ demand_level: 'Busy' }))).rejects.toThrow(/row 2 has "Busy"/);
   });
 });

@@ -3,13 +3,14 @@ import { SEARCH_TABS, type SearchTab } from '@stepwell/domain/search/contract';
 import {
   rowSchema,
   vocabularySchema,
+  type Row,
   type SearchIndex,
   type Vocabulary,
 } from '@stepwell/domain/search/index/shapes';
 import type { ReadPages } from '@stepwell/domain/search/index/shelves';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { packed, unpacked } from '../../core/packed';
+import { packed, packedJson, unpacked } from '../../core/packed';
 import { editionsRef, readCurrentEdition, type Edition } from '../edition';
 
 const rowsSchema = z.array(rowSchema);
@@ -23,15 +24,29 @@ const pagesRef = (db: Firestore, editionId: string, tab: SearchTab) =>
 /** An import has removed this edition since the pointer was read. */
 const editionGone = () => new Failure('unavailable', 'The catalogue is being updated. Please search again.');
 
+/** A row is on a page for each of its words, and is turned into JSON only once. */
+function makePageEncoder(): (rows: Row[]) => Buffer {
+  const encoded = new Map<Row, Buffer>();
+  function afterComma(row: Row): Buffer {
+    let bytes = encoded.get(row);
+    if (!bytes) encoded.set(row, (bytes = Buffer.from(`,${JSON.stringify(row)}`)));
+    return bytes;
+  }
+  return (rows) => {
+    const items = rows.map((row, place) => (place === 0 ? afterComma(row).subarray(1) : afterComma(row)));
+    return Buffer.concat([Buffer.from('['), ...items, Buffer.from(']')]);
+  };
+}
+
 export async function writeSearchIndex(db: Firestore, editionId: string, index: SearchIndex): Promise<void> {
-  async function writePages(tab: SearchTab) {
+  for (const tab of SEARCH_TABS) {
+    const encode = makePageEncoder();
     for (const [place, { prefixTokens, rows }] of index.pages[tab].entries()) {
       // A query returns documents in order of id, which keeps a token's best rows first.
       const page = pagesRef(db, editionId, tab).doc(String(place).padStart(5, '0'));
-      await page.set({ prefixTokens, ...(await packed(rows)) });
+      await page.set({ prefixTokens, ...(await packedJson(encode(rows))) });
     }
   }
-  await Promise.all(SEARCH_TABS.map(writePages));
   await vocabularyRef(db, editionId).set(await packed(index.vocabulary));
 }
 

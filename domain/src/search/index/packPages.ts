@@ -12,20 +12,20 @@ import {
 
 /** Of JSON. Neighbouring tokens share a page up to this size, which is quick to read. */
 const PAGE_CHARACTERS = 1_500_000;
-/** For one common token. It gzips to about a sixth of this, inside Firestore's 1 MiB for a document. */
+/** For one common token. It gzips to under a third of this, inside Firestore's 1 MiB for a document. */
 const LARGEST_PAGE = 3_000_000;
 
 /** The field names and punctuation of a row or a member, and one word's id with its comma. */
-const TUTORS = { row: 145, member: 60, word: 6 };
+const CHARACTERS = { row: 145, member: 60, word: 6 };
 
 /** Near enough its length as JSON, at a small part of the cost of writing it out. */
 function sizeOf({ id, title, mainTitle = '', kind, words, context, family }: Row): number {
-  let size = TUTORS.row + id.length + title.length + mainTitle.length + kind.length;
+  let size = CHARACTERS.row + id.length + title.length + mainTitle.length + kind.length;
   for (const member of family?.members ?? []) {
     size +=
-      TUTORS.member + member.id.length + member.officialTitle.length + TUTORS.word * member.words.length;
+      CHARACTERS.member + member.id.length + member.officialTitle.length + CHARACTERS.word * member.words.length;
   }
-  return size + TUTORS.word * (words.length + context.length);
+  return size + CHARACTERS.word * (words.length + context.length);
 }
 
 /** The tokens by which a row is listed, rather than found by a word. */
