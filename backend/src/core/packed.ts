@@ -10,7 +10,10 @@ const packedSchema = z.object({ v: formatVersion(1), gzip: z.instanceof(Uint8Arr
 const QUICK = { level: 3, chunkSize: 256 * 1024 };
 
 /** For a value that is already JSON. */
-export const packedJson = async (json: string | Buffer) => ({ v: 1, gzip: await promisify(gzip)(json, QUICK) });
+export const packedJson = async (json: string | Buffer) => ({
+  v: 1,
+  gzip: await promisify(gzip)(json, QUICK),
+});
 
 /** A document that holds one large value as gzipped JSON. */
 export const packed = (value: unknown) => packedJson(JSON.stringify(value));

@@ -23,7 +23,10 @@ function sizeOf({ id, title, mainTitle = '', kind, words, context, family }: Row
   let size = CHARACTERS.row + id.length + title.length + mainTitle.length + kind.length;
   for (const member of family?.members ?? []) {
     size +=
-      CHARACTERS.member + member.id.length + member.officialTitle.length + CHARACTERS.word * member.words.length;
+      CHARACTERS.member +
+      member.id.length +
+      member.officialTitle.length +
+      CHARACTERS.word * member.words.length;
   }
   return size + CHARACTERS.word * (words.length + context.length);
 }

@@ -26,7 +26,9 @@ export function SearchAdvice({ found: { terms, results } }: { found: Found }) {
   }
   const [first, second] = results;
   if (!first || terms.includeWithdrawn || !takesNoLearners(first.availability)) return null;
-  const next = second ? 'Under it is what you can take instead.' : 'Its page shows any open ones that are like it.';
+  const next = second
+    ? 'Under it is what you can take instead.'
+    : 'Its page shows any open ones that are like it.';
   return (
     <Stack style={{ marginBottom: space.md }}>
       <Notice message={`That qualification takes no new learners. ${next}`} />
