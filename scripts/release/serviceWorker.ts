@@ -34,6 +34,8 @@ export async function addServiceWorker(folder: string): Promise<void> {
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: LARGEST_FILE_BYTES,
     navigateFallback: '/index.html',
+    // Firebase Authentication's pages, such as the one that resets a password, can share the app's domain.
+    navigateFallbackDenylist: [/^\/__\//],
     clientsClaim: true,
     cleanupOutdatedCaches: true,
     inlineWorkboxRuntime: true,
