@@ -5,6 +5,9 @@ import { assessmentKindOf } from '@stepwell/domain/assessments/brief';
 import { VERSION_LENGTH } from '@stepwell/domain/courses/identity';
 import type { CourseAbout, CourseListing } from '@stepwell/domain/courses/listing';
 import { DEFAULT_PASS_MARK, type ConceptOutline, type ModuleOutline } from '@stepwell/domain/courses/outline';
+import { templatesIn } from '@stepwell/domain/courses/pools';
+import { drawQuestions } from '@stepwell/domain/templates/draw';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { Library } from './library';
 import { ownerOf, type WrittenConcept } from './readConcept';
 import { writtenAssessments, writtenConcepts, type WrittenCourse, type WrittenModule } from './readCourse';
@@ -23,28 +26,29 @@ export interface BuiltInCourse extends WholeCourse {
 
 export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
 
-/** The open questions that go beyond recall and are hardest to guess. */
-export function placementQuestions({ questions }: WrittenConcept) {
-  return questions
-    .filter(({ difficulty }) => difficulty > 1)
-    .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck)
+/** The practice questions that go beyond recall and are hardest to guess. */
+export function placementQuestions(concept: WrittenConcept) {
+  const beyondRecall = ({ difficulty }: Askable) => difficulty > 1;
+  const templates = templatesIn(concept, 'practice').filter(beyondRecall);
+  const each = Math.ceil(PLACEMENT_QUESTIONS_PER_CONCEPT / templates.length);
+  const occasion = { pool: 'practice', key: 'placement', sector: null } as const;
+  return [...templates.flatMap((template) => drawQuestions(template, occasion, each)), ...concept.questions.filter(beyondRecall)]
+    .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck || Number(a.type === 'parts') - Number(b.type === 'parts'))
     .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
 }
 
-function conceptParts({
-  id,
-  lessons,
-  questions,
-  sealedQuestions,
-  misconceptions,
-}: WrittenConcept): WholeCourse['parts'] {
+/** Without the lists that are empty. */
+const filledOnly = <Lists extends Record<string, unknown[]>>(lists: Lists) =>
+  Object.fromEntries(Object.entries(lists).filter(([, list]) => list.length > 0)) as Partial<Lists>;
+
+function conceptParts(concept: WrittenConcept): WholeCourse['parts'] {
+  const { id, lessons, questions, quiz, mock, sealedQuestions, misconceptions } = concept;
+  const sealed = templatesIn(concept, 'sealed');
+  const templates = concept.templates.filter((template) => !sealed.includes(template));
   return [
     ...lessons.map((lesson) => ({ id: lesson.id, part: { ...SIGNED, kind: 'lesson' as const, lesson } })),
-    {
-      id,
-      part: { ...SIGNED, kind: 'bank', questions, ...(misconceptions.length > 0 && { misconceptions }) },
-    },
-    { id, part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions } },
+    { id, part: { ...SIGNED, kind: 'bank', questions, ...filledOnly({ quiz, mock, templates, misconceptions }) } },
+    { id, part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions, ...filledOnly({ templates: sealed }) } },
   ];
 }
 

@@ -53,6 +53,10 @@ function droppedFields(written: unknown, kept: unknown): PropertyKey[][] {
 const UNKNOWN_FIELD =
   'There is no such field. If this is part of a text with a comma, put the text in quotes.';
 
+/** A fault for each field that a schema has dropped. */
+export const unknownFields = (written: unknown, kept: unknown) =>
+  droppedFields(written, kept).map((path) => `${fieldAt('', written, path)}: ${UNKNOWN_FIELD}`);
+
 /** Reads content files, and collects their faults so that all can be reported at once. */
 export function openContentFolder(root = CONTENT_FOLDER) {
   const faults: Fault[] = [];

@@ -5,6 +5,7 @@ import {
   withRepairs,
 } from '@stepwell/domain/questions/misconception';
 import { questionSchema, type Question } from '@stepwell/domain/questions/question';
+import { poolSchema, templateFrom, writtenTemplateSchema, type Askable, type Pool, type Template } from '@stepwell/domain/templates/template';
 import { z } from 'zod';
 import { nameSchema, type ContentFolder } from './contentFolder';
 
@@ -15,12 +16,22 @@ export interface WrittenConcept extends z.infer<typeof headSchema> {
   id: string;
   file: string;
   lessons: Lesson[];
+  /** The fixed questions for practice. */
   questions: Question[];
+  quiz: Question[];
+  mock: Question[];
   sealedQuestions: Question[];
+  /** Those of every pool. */
+  templates: Template[];
   /** False when something in the file did not fit its schema, and so may be missing here. */
   isWhole: boolean;
 }
 
+export const fixedQuestionsOf = ({ questions, quiz, mock, sealedQuestions }: WrittenConcept) =>
+  [questions, quiz, mock, sealedQuestions].flat();
+export const askablesOf = (concept: WrittenConcept): Askable[] => [...fixedQuestionsOf(concept), ...concept.templates];
+
+const pooledSchema = questionSchema.and(z.object({ pool: poolSchema.exclude(['sealed']).default('practice') }));
 const names = z.array(z.string()).default([]);
 const items = z.array(z.looseObject({ id: z.string() })).min(1);
 
@@ -47,13 +58,14 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
   const faultsBefore = folder.faults.length;
   const file = folder.open(conceptFile(ref));
   const data = file.read();
-  const { lessons, questions, sealedQuestions, ...rest } = data ?? {};
+  const { lessons, questions, sealedQuestions, templates, ...rest } = data ?? {};
   // A faulty head must not hide the faults below it.
   const head = (data && file.check(headSchema, rest)) ?? headSchema.parse({ label: '?', summary: '?' });
   const conceptId = ref.replace('/', '-');
   const within = (id: string) => `${conceptId}-${id}`;
 
   function readList<Schema extends z.ZodType>(field: string, list: unknown, schema: Schema) {
+    if (list === undefined && field !== 'lessons') return [];
     return ((data && file.check(items, list, field)) ?? []).flatMap((item) => {
       const at = `${field}[${item.id}]`;
       const written = withRepairs({ ...item, id: within(item.id), conceptId }, head.misconceptions);
@@ -74,6 +86,9 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
     ...(head.glossary.length > 0 && { glossary: head.glossary }),
   });
 
+  const pooled = readList('questions', questions, pooledSchema);
+  const inPool = (wanted: Pool) => pooled.flatMap(({ pool, ...question }) => (pool === wanted ? question : []));
+
   return {
     ...head,
     ref,
@@ -82,7 +97,10 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
     related: head.related.map((name) => conceptRef(ownerOf(ref), name)),
     requires: head.requires.map((name) => conceptRef(ownerOf(ref), name)),
     lessons: readList('lessons', lessons, lessonSchema).map(finished),
-    questions: readList('questions', questions, questionSchema),
+    questions: inPool('practice'),
+    quiz: inPool('quiz'),
+    mock: inPool('mock'),
+    templates: readList('templates', templates, writtenTemplateSchema).map(templateFrom),
     sealedQuestions: readList('sealedQuestions', sealedQuestions, questionSchema),
     isWhole: folder.faults.length === faultsBefore,
   };

@@ -2,9 +2,10 @@ import { outcomeOf } from '@stepwell/domain/adaptation/learnerModel';
 import type { CourseAnswer } from '@stepwell/domain/adaptation/refit';
 import { markAnswer } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
-import type { Question } from '@stepwell/domain/questions/question';
+import { questionNamed } from '@stepwell/domain/templates/draw';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { Firestore } from 'firebase-admin/firestore';
-import { readPracticeQuestions } from '../courses/store';
+import { readSources } from '../courses/answeredQuestions';
 import { progressRefs } from '../progress/records';
 
 /** With these, one learner costs at most 160 reads. */
@@ -17,11 +18,11 @@ const logSchema = sessionLogSchema.pick({ kind: true, courseId: true, endedAt: t
 
 /** Reads a learner's practice answers from their first session on, marked against the course. */
 export function makeHistoryReader(db: Firestore): (uid: string) => Promise<CourseAnswer[]> {
-  const banks = new Map<string, Promise<Question[]>>();
+  const banks = new Map<string, Promise<Askable[]>>();
 
-  function bankOf(courseId: string, id: string): Promise<Question[]> {
+  function bankOf(courseId: string, id: string): Promise<Askable[]> {
     const key = `${courseId}/${id}`;
-    const bank = banks.get(key) ?? readPracticeQuestions(db, courseId, [id]);
+    const bank = banks.get(key) ?? readSources(db, courseId, [{ kind: 'bank', id }]);
     banks.set(key, bank);
     return bank;
   }
@@ -38,10 +39,10 @@ export function makeHistoryReader(db: Firestore): (uid: string) => Promise<Cours
       .flatMap(({ answers, courseId, endedAt }) => answers.map((answer) => ({ answer, courseId, endedAt })));
 
     const history: CourseAnswer[] = [];
-    const banksUsed = new Set<Promise<Question[]>>();
+    const banksUsed = new Set<Promise<Askable[]>>();
     for (const { answer, courseId, endedAt } of logged.slice(0, MAX_ANSWERS)) {
       const bank = bankOf(courseId, answer.conceptId);
-      const question = (await bank).find(({ id }) => id === answer.questionId);
+      const question = questionNamed(answer.questionId, await bank);
       if (question) {
         const { conceptId, difficulty } = question;
         const outcome = outcomeOf(markAnswer(answer, question), endedAt);

@@ -6,17 +6,17 @@ import type { CoursePorts } from '../courses/author';
 import { ensureParts } from '../courses/ensureParts';
 import { fingerprint } from '../core/fingerprint';
 import { readAttemptContext } from './attempts';
-import { bankKeys, issueBank } from './quizBanks';
+import { bankKeys, issueBank, questionsToIssue } from './quizBanks';
 
 export const makeGetQuiz = (ports: CoursePorts) =>
   endpoint(
     getQuiz,
-    async ({ uid }, { types, ...key }): Promise<QuizBank> => {
+    async ({ uid }, { types, sector = null, ...key }): Promise<QuizBank> => {
       const { pathway, outline, assessment } = await readAttemptContext(ports.db, { userId: uid, ...key });
       if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
       const sealed = pathway.assignment !== null;
       const parts = await ensureParts(ports, uid, outline.id, bankKeys(assessment, sealed));
-      const all = parts.flatMap((part) => part.questions);
+      const all = questionsToIssue(parts, uid, sector);
       const questions = all.filter(({ type }) => types?.includes(type) ?? true);
       // Nobody may narrow an assigned quiz to the types that they find easiest.
       if (questions.length < all.length && (sealed || questions.length === 0)) {

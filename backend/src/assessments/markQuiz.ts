@@ -9,10 +9,11 @@ import { markQuiz } from '@stepwell/domain/assessments/callables';
 import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import { markPaper } from '@stepwell/domain/assessments/markQuiz';
 import { Failure } from '@stepwell/domain/core/failure';
+import { asItStandsNow } from '@stepwell/domain/templates/draw';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
-import { readQuestions } from '../courses/store';
+import { readSources } from '../courses/answeredQuestions';
 import { readAttempt, readAttemptContext } from './attempts';
 import { bankKeys, readIssuedBank } from './quizBanks';
 import { settle } from './settle';
@@ -40,7 +41,8 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
 
   // A concept may have moved to another module since these were drawn.
   const conceptIds = [...new Set(asked.map(({ conceptId }) => conceptId))];
-  const current = await readQuestions(db, outline.id, bankKeys({ conceptIds }, bank.sealed));
+  const sources = await readSources(db, outline.id, bankKeys({ conceptIds }, bank.sealed));
+  const current = asked.flatMap((question) => asItStandsNow(question, sources) ?? []);
   const verdict = markPaper({ asked, answers, current, passMark: assessment.passMark, sealed: bank.sealed });
   return settle(ports, attempt, (nextNumber) => {
     if (number > nextNumber) throw new Failure('conflict', OUT_OF_TURN);

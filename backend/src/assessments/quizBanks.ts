@@ -1,6 +1,9 @@
+import type { Sector } from '@stepwell/domain/catalogue/sectors';
+import { hashText } from '@stepwell/domain/core/random';
 import { courseIdentity } from '@stepwell/domain/courses/identity';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
-import type { PartKey } from '@stepwell/domain/courses/part';
+import type { PartKey, PartOf } from '@stepwell/domain/courses/part';
+import { quizQuestionsIn } from '@stepwell/domain/courses/pools';
 import { questionSchema } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -9,6 +12,9 @@ import { packed, unpacked } from '../core/packed';
 import { fingerprint } from '../core/fingerprint';
 import { findManifest } from '../courses/published';
 import { outlineRef } from '../courses/store';
+
+/** Templates give this many sets of numbers. Classmates seldom share one, yet few banks need to be kept. */
+const EDITIONS = 16;
 
 export const issuedBankSchema = z.object({
   assessmentId: z.string(),
@@ -25,6 +31,12 @@ export function bankKeys(
   sealed: boolean,
 ): PartKey<'bank' | 'sealed'>[] {
   return conceptIds.map((id) => ({ kind: sealed ? 'sealed' : 'bank', id }));
+}
+
+/** Templates are worked here, so that a sealed one stays on the server. No choice of a learner's changes an assigned quiz. */
+export function questionsToIssue(parts: PartOf<'bank' | 'sealed'>[], uid: string, sector: Sector | null) {
+  const key = String(hashText(uid) % EDITIONS);
+  return parts.flatMap((part) => quizQuestionsIn(part, { key, sector: part.kind === 'sealed' ? null : sector }));
 }
 
 /**

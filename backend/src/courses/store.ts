@@ -70,19 +70,10 @@ export async function readParts<Kind extends PartKind>(
   return (await readPartSnapshots(db, courseId, keys)).map(partIn) as (PartOf<Kind> | null)[];
 }
 
-/** The questions in those of these parts that are written. */
-export async function readQuestions(
-  db: Firestore,
-  courseId: string,
-  keys: PartKey<'bank' | 'sealed' | 'placement'>[],
-): Promise<Question[]> {
-  return (await readParts(db, courseId, keys)).flatMap((part) => part?.questions ?? []);
-}
-
 /** Reads only the open banks, and each of them once. */
-export function readPracticeQuestions(db: Firestore, courseId: string, conceptIds: string[]) {
+export async function readPracticeQuestions(db: Firestore, courseId: string, conceptIds: string[]): Promise<Question[]> {
   const keys = [...new Set(conceptIds)].map((id) => ({ kind: 'bank' as const, id }));
-  return readQuestions(db, courseId, keys);
+  return (await readParts(db, courseId, keys)).flatMap((part) => part?.questions ?? []);
 }
 
 /** The outline goes last, so nobody can start a course whose parts are not all there. */

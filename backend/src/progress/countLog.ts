@@ -8,19 +8,20 @@ import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/ses
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { ifReadable, inAccountTransaction, opened, ownRef, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { outlineRef, readOutline, readQuestions } from '../courses/store';
+import { questionsAnswered, readSources } from '../courses/answeredQuestions';
+import { outlineRef, readOutline } from '../courses/store';
 import { completeOthers } from './completeOthers';
 import { earn } from './earn';
 
 async function readCourse(db: Firestore, log: SessionLog) {
-  const [outline, questions] = await Promise.all([
+  const [outline, sources] = await Promise.all([
     outlineRef(db, log.courseId)
       .get()
       .then((snapshot) => parsed(courseOutlineSchema, snapshot)),
-    readQuestions(db, log.courseId, questionPartsFor(log)),
+    readSources(db, log.courseId, questionPartsFor(log)),
   ]);
   if (!outline) throw new Failure('notFound', 'This session’s course is not in Stepwell. Your work is kept.');
-  return { outline, questions };
+  return { outline, questions: await questionsAnswered(db, log.courseId, sources, log.answers) };
 }
 
 /** Counts a session log exactly once. */

@@ -8,13 +8,15 @@ import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { PROFILE_PATH, profileSchema } from '@stepwell/domain/profile/profile';
 import { NO_PROGRESS, summarySchema } from '@stepwell/domain/progress/state';
 import { isRight } from '@stepwell/domain/questions/score';
+import { banksFor } from '@stepwell/domain/progress/sessionEvent';
 import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import type { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import type { TutorSlots } from '@stepwell/prompts/tutorReply';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readGoalDetail } from '../catalogue/reader';
 import { ifReadable, ownRef, parsed, userRef } from '../core/documents';
-import { readOutline, readParts, readPracticeQuestions } from '../courses/store';
+import { questionsAnswered, readSources } from '../courses/answeredQuestions';
+import { readOutline, readParts } from '../courses/store';
 import { progressRefs } from '../progress/records';
 
 type Input = InputOf<typeof tutorReply>;
@@ -91,7 +93,7 @@ async function readLesson(db: Firestore, { courseId, lessonId }: Input) {
 
 /** Only open banks are read, so no sealed question can reach the tutor. */
 async function readQuestionsById(db: Firestore, { courseId, asked, answers }: Input) {
-  const conceptIds = [...answers, ...(asked ? [asked] : [])].map(({ conceptId }) => conceptId);
-  const questions = await readPracticeQuestions(db, courseId, conceptIds);
+  const named = [...answers, ...(asked ? [asked] : [])];
+  const questions = await questionsAnswered(db, courseId, await readSources(db, courseId, banksFor(named)), named);
   return new Map(questions.map((question) => [question.id, question]));
 }

@@ -5,6 +5,29 @@ related:
   - scale
   - measures
 
+misconceptions:
+  - id: wrong-share
+    name: Finding the other share
+    repair: That is the other share. The numbers in a ratio follow the order of the words.
+  - id: part-as-whole
+    name: Taking one side of a ratio as the whole
+    repair: The whole is both sides of the ratio together. Add the parts first.
+  - id: share-as-total
+    name: Taking one amount as the total
+    repair: The amount that you know is not the total. Ask how many parts it stands for, then divide by that.
+  - id: stopped-at-one
+    name: Stopping after finding one
+    repair: You found one, and that is the right first step. Now multiply by the number that you need.
+  - id: reversed
+    name: Writing a ratio the wrong way round
+    repair: The numbers are the wrong way round. Write them in the same order as the words.
+  - id: adding
+    name: Adding instead of multiplying
+    repair: Amounts in proportion change by multiplying, not by adding. Find the amount for one first.
+  - id: direct-for-inverse
+    name: Expecting more workers to take longer
+    repair: More workers need less time. Multiply to find the time for one, then divide.
+
 lessons:
   - id: share
     title: Mix and share in a ratio
@@ -69,6 +92,12 @@ lessons:
           - q4
           - q7
           - q8
+          - simplify
+          - shade-share
+          - mix
+          - as-fraction
+          - difference
+          - buy-enough
       - type: recap
         points:
           - A ratio counts equal parts.
@@ -153,6 +182,9 @@ lessons:
           - q5
           - q6
           - q9
+          - unit-cost
+          - fill-jug
+          - more-hands
       - type: recap
         points:
           - 'Direct proportion: divide to find one, then multiply.'
@@ -675,6 +707,216 @@ questions:
         - Count all the boxes.
         - Share the 12 coins between them.
         - Add up the boxes in the bigger group.
+
+templates:
+  - id: simplify
+    type: ratio
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | place | few | many
+      care | care home | carers | residents
+      construction | building site | electricians | labourers
+      teaching | school trip | adults | children
+      food | hotel | chefs | waiters
+      sport | swimming club | coaches | swimmers
+    let: a = 1..3; b = a + 1..8; k = 2..6; x = a * k; y = b * k
+    if: gcd(a, b) = 1
+    prompt: A $place in $town has $x $few and $y $many. Write the ratio of $few to $many in its simplest form.
+    answer: $a:$b
+    form: simplest
+    working:
+      - Write the numbers in the order of the words: $x:$y
+      - Find the biggest number that divides both: k
+      - Divide both numbers by it: $a:$b
+    mistakes:
+      - $b:$a: reversed
+      - $a:$(a + b): That compares the $few with everyone.
+    picture: { kind: counters, title: The two groups, groups: [{ label: $Few, count: $x }, { label: $Many, count: $y }] }
+
+  - id: shade-share
+    type: shade
+    difficulty: 1
+    let: a = 1..5; b = 1..5; k = 2..4; shifts = (a + b) * k
+    if: gcd(a, b) = 1; a != b; shifts <= 20
+    prompt: $name and $name2 share $shifts shifts in the ratio $a:$b. Each box is one shift. Shade the shifts that $name works.
+    parts: $shifts
+    answer: a / (a + b)
+    working:
+      - Add the parts: all = a + b
+      - Find the shifts in one part: k = shifts / all
+      - Multiply by the parts that $name has: $k × $a = $(k * a) boxes
+    mistakes:
+      - b / all: wrong-share
+
+  - id: mix
+    difficulty: 2
+    rows: |
+      work | mix | first | second | unit | one
+      construction | dry mortar mix | cement | sand | kg | 4..15
+      care | a drink for residents | squash | water | ml | 100..300 by 25
+      food | salad dressing | vinegar | oil | ml | 20..90 by 5
+      land | potting mix | grit | compost | litres | 4..15
+      arts engineering | grey paint | black paint | white paint | ml | 50..250 by 25
+    let: a = 1..2; b = 3..5; total = (a + b) * one
+    if: gcd(a, b) = 1
+    prompt: $name makes $total $unit of $mix. $He uses $first and $second in the ratio $a:$b. How much $second does $he use?
+    unit: $unit
+    working:
+      - Add the parts: parts = a + b
+      - Find one part: one = total / parts
+      - Multiply by the parts of $second: one * b
+    mistakes:
+      - total / b: part-as-whole
+      - one * a: wrong-share
+    picture:
+      kind: barModel
+      title: $total $unit in all
+      bars:
+        - { label: $First, parts: [{ repeat: a, size: 1, label: '?' }] }
+        - { label: $Second, parts: [{ repeat: b, size: 1, label: '?', tone: cool }] }
+
+  - id: as-fraction
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | place | things | first | second
+      care | clinic | appointments | morning | afternoon
+      retail | shop | sales | cash | card
+      digital | help desk | faults | hardware | software
+      engineering | garage | cars | electric | petrol
+      business | firm | staff | part-time | full-time
+    let: a = 1..5; b = a + 1..9
+    if: gcd(a, b) = 1
+    prompt: At a $place in $town, the ratio of $first $things to $second $things is $a:$b. What fraction of these are $first $things?
+    working:
+      - Add the parts to find the whole: all = a + b
+      - Write the parts for $first $things over the whole: $answer
+    answer: a / all
+    mistakes:
+      - a / b: part-as-whole
+      - b / all: wrong-share
+    picture:
+      kind: barModel
+      title: All the $things
+      bars:
+        - { label: $First, parts: [{ repeat: a, size: 1, label: '', tone: cool }] }
+        - { label: $Second, parts: [{ repeat: b, size: 1, label: '' }] }
+
+  - id: difference
+    difficulty: 3
+    rows: |
+      work | cost
+      retail | the rent for a market stall
+      construction land | the cost of hiring a digger
+      arts | the rent for a studio
+      any | an energy bill
+    let: a = 2..4; b = a + 2..9; one = £15..60 by 5; more = £(b - a) * one
+    if: gcd(a, b) = 1
+    prompt: $name and $name2 share $cost in the ratio $a:$b. $name2 pays $more more than $name. How much do they pay in total?
+    unit: £
+    working:
+      - Find how many more parts $name2 pays: gap = b - a
+      - Find one part: one = more / gap
+      - Multiply by all the parts: one * (a + b)
+    mistakes:
+      - one: stopped-at-one
+      - one * b: That is only what $name2 pays. Add what $name pays.
+      - more / b * (a + b): share-as-total
+    picture:
+      kind: barModel
+      title: The marked blocks make $more
+      bars:
+        - { label: $name, parts: [{ repeat: a, size: 1, label: '' }] }
+        - { label: $name2, parts: [{ repeat: a, size: 1, label: '' }, { repeat: gap, size: 1, label: '?', tone: cool }] }
+
+  - id: buy-enough
+    type: parts
+    difficulty: 3
+    rows: |
+      work | mix | first | second | size | one | price
+      construction | dry mortar mix | cement | sand | 25 | 55..140 by 5 | £6..8 by 0.25
+      food | flour mix | rye flour | white flour | 5 | 11..29 | £7..9 by 0.25
+      land | horse feed | barley | oats | 20 | 45..110 by 5 | £11..14 by 0.5
+    let: b = 3..5; total = (1 + b) * one
+    if: one % size != 0
+    prompt: $name needs $total kg of $mix. It is $first and $second in the ratio 1:$b. $First is sold only in $size kg bags, at $price each.
+    working:
+      - Divide the mix by all the parts: one = total / (1 + b)
+      - Divide by the size of a bag: exact = one / size
+      - Round up to whole bags: bags = ceil(exact)
+      - Multiply by the price: cost = £bags * price
+    parts:
+      - { prompt: How much $first does $he need?, answer: one, unit: kg, mistakes: [total / b: part-as-whole] }
+      - { prompt: How many bags must $he buy?, answer: bags, carry: ceil(a / $size), mistakes: [bags - 1: That is not enough. Round up.] }
+      - { prompt: What do the bags cost?, answer: cost, unit: £, carry: b * $price }
+
+  - id: unit-cost
+    difficulty: 1
+    rows: |
+      work | things | each
+      care | boxes of gloves | £4..8 by 0.5
+      construction | tubes of sealant | £3..7 by 0.5
+      food | trays of eggs | £4..7 by 0.5
+      digital | network cables | £2..6 by 0.5
+      business teaching | packs of paper | £3..6 by 0.5
+    let: n = 2..6; m = n + 1..12; cost = £n * each
+    prompt: $name pays $cost for $n $things. What do $m cost at the same price each?
+    unit: £
+    working:
+      - Find the cost of one: each = cost / n
+      - Multiply by the new number: each * m
+    mistakes:
+      - cost + m - n: adding
+      - each: stopped-at-one
+    picture: { kind: barModel, title: $n $things, bars: [{ label: $cost, parts: [{ repeat: n, size: 1, label: '?' }] }] }
+
+  - id: fill-jug
+    type: scale
+    difficulty: 2
+    rows: |
+      dish | liquid | each
+      pancakes | milk | 50..100 by 25
+      risotto | stock | 150..250 by 50
+      curry | coconut milk | 75..125 by 25
+      porridge | milk | 150..250 by 25
+    let: n = [2, 4, 6]; m = 3..10; given = n * each
+    if: m != n; m * each < 1000; m * each % 50 = 0
+    prompt: $name has a recipe for $dish. It uses $given ml of $liquid for $n people. Fill the jug with enough for $m people.
+    look: jug
+    to: 1000
+    step: 50
+    unit: ml
+    working:
+      - Find the amount for one person: each = given / n
+      - Multiply by the new number of people: each * m
+
+  - id: more-hands
+    difficulty: 3
+    rows: |
+      work | workers | job | unit
+      construction | painters | paint a block of flats | days
+      care | cleaners | deep clean a ward | hours
+      retail | assistants | count the stock | hours
+      land | pickers | clear an orchard | days
+      digital business | technicians | set up the new laptops | hours
+    let: n = 2..6; m = n + 1..9; after = 2..9; before = m * after / n
+    if: before % 1 = 0; before <= 15; after != n
+    prompt: $n $workers take $before $unit to $job. How long would $m $workers take? They all work at the same rate.
+    unit: $unit
+    working:
+      - Find how long one person would take: alone = n * before
+      - Share that time between the new team: alone / m
+    mistakes:
+      - before / n * m: direct-for-inverse
+      - alone: That is the time for one person. Now share it between $m.
+    picture:
+      kind: barModel
+      title: The same amount of work
+      bars:
+        - { label: $n $workers, parts: [{ repeat: n, size: $before, label: $before }] }
+        - { label: $m $workers, parts: [{ repeat: m, size: $after, label: '?', tone: cool }] }
 
 sealedQuestions:
   - id: s1

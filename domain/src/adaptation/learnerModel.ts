@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../core/fields';
 import type { MarkedAnswer, ProgressEvent, SessionEvent } from '../progress/event';
+import { sourceIdOf } from '../templates/drawnId';
 import { strengthSchema, USUAL_ACCURACY } from './answerTraits';
 import { NO_PATTERNS, patternsAfter, patternsSchema } from './patterns';
 import {
@@ -64,7 +65,7 @@ export function afterReset(learner: LearnerModel, resetAt: number): LearnerModel
 export const isUnaided = ({ right, hints }: Pick<MarkedAnswer, 'right' | 'hints'>) => right && hints === 0;
 
 export function outcomeOf(answer: MarkedAnswer, at: number): Outcome {
-  return { questionId: answer.questionId, right: isUnaided(answer), at };
+  return { questionId: sourceIdOf(answer.questionId), right: isUnaided(answer), at };
 }
 
 function learnerAfter(learner: LearnerModel, session: SessionEvent): LearnerModel {

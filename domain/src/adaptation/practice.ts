@@ -1,5 +1,7 @@
 import type { MarkedAnswer } from '../progress/event';
 import type { Question, QuestionType } from '../questions/question';
+import { sourceIdOf } from '../templates/drawnId';
+import { isTemplate, type Askable } from '../templates/template';
 import { EMPTY_CONCEPT_MEMORY, outcomeOf, type ConceptMemory, type LearnerModel } from './learnerModel';
 import { practiceAfter, questionTrace, skillPracticeAfter, type SkillPractice } from './practiceRecord';
 import { chanceOfRight, type Weights } from './predictor';
@@ -16,6 +18,8 @@ export type Aim = keyof typeof TARGET_SUCCESS;
 
 /** A question that was met before is asked only if it is this much nearer the target than any new one. */
 const SEEN_COST = 0.2;
+/** A template gives a new question each time, so having met it matters less. */
+const SEEN_TEMPLATE_COST = 0.06;
 const SAME_TYPE_COST = 0.04;
 
 /** A learner partway through a session. */
@@ -62,19 +66,26 @@ export function isSecure(conceptId: string, context: PracticeContext): boolean {
 
 /**
  * The question nearest to the target chance, favouring new questions and a change of type. Null when none
- * is left to ask. `recentTypes` are the types of the questions that came straight before, oldest first.
+ * is left to ask, which is never so of a template.
+ * `recentTypes` are the types of the questions that came straight before, oldest first.
  */
-export function choosePracticeQuestion(
-  candidates: readonly Question[],
+export function choosePracticeQuestion<Candidate extends Askable>(
+  candidates: readonly Candidate[],
   context: PracticeContext,
   recentTypes: readonly QuestionType[] = [],
   aim: Aim = 'practice',
-): Question | null {
+): Candidate | null {
   const lastType = recentTypes.at(-1);
   const barredType = context.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
-  const costOf = (question: Question) =>
+  function stalenessOf(candidate: Candidate) {
+    const { id, conceptId } = candidate;
+    if (questionTrace(practiceOn(conceptId, context), id) === undefined) return 0;
+    const timesToday = context.answers.filter(({ questionId }) => sourceIdOf(questionId) === id).length;
+    return isTemplate(candidate) ? SEEN_TEMPLATE_COST * (1 + timesToday) : SEEN_COST;
+  }
+  const costOf = (question: Candidate) =>
     Math.abs(chanceOn(question, context) - TARGET_SUCCESS[aim]) +
-    (questionTrace(practiceOn(question.conceptId, context), question.id) === undefined ? 0 : SEEN_COST) +
+    stalenessOf(question) +
     (question.type === lastType ? SAME_TYPE_COST : 0);
 
   const [best] = candidates

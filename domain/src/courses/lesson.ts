@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../core/fields';
 import { diagramSchema } from '../diagrams/diagram';
 
-export const MOST_LISTED_QUESTIONS = 8;
+export const MOST_LISTED_QUESTIONS = 24;
 export const LONGEST_LESSON_TITLE = 200;
 
 const markdown = z.string().min(1).max(1200);

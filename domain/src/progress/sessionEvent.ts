@@ -18,10 +18,14 @@ export interface LogContext {
   questions: readonly Question[];
 }
 
+export const banksFor = (answers: readonly { conceptId: string }[]): PartKey<'bank'>[] =>
+  [...new Set(answers.map(({ conceptId }) => conceptId))].map((id) => ({ kind: 'bank', id }));
+
 /** The course parts that hold the questions which a log answers. */
 export function questionPartsFor(log: SessionLog): PartKey<'bank' | 'placement'>[] {
-  if (log.kind === 'placement') return [{ kind: 'placement', id: log.courseId }];
-  return [...new Set(log.answers.map(({ conceptId }) => conceptId))].map((id) => ({ kind: 'bank', id }));
+  // A skills check borrows from the banks, and may have borrowed other questions since it was taken.
+  const banks = banksFor(log.answers);
+  return log.kind === 'placement' ? [{ kind: 'placement', id: log.courseId }, ...banks] : banks;
 }
 
 export function markAnswer({ response, ...answer }: LoggedAnswer, question: Question): MarkedAnswer {

@@ -2,6 +2,8 @@ import { workedStepsToShow } from '../adaptation/lessonShape';
 import { choosePracticeQuestion, practiceOn, type Aim } from '../adaptation/practice';
 import { isWeak } from '../adaptation/revision';
 import { blocksOf } from '../courses/lesson';
+import type { Question } from '../questions/question';
+import { questionFrom } from '../templates/draw';
 import {
   conceptIn,
   currentLesson,
@@ -109,17 +111,26 @@ function candidatesFor(
   );
 }
 
-function questionStep(ask: StepOf<'ask'>, session: Session, context: SessionContext): Step | null {
-  const { purpose, conceptId } = ask;
-  const candidates = candidatesFor(ask, session, context);
+function nextQuestion(ask: StepOf<'ask'>, session: Session, context: SessionContext, candidates = candidatesFor(ask, session, context)): Question | null {
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
-  const question = choosePracticeQuestion(
+  const chosen = choosePracticeQuestion(
     candidates,
     practiceContextOf(session, context),
     run.map((asked) => asked.question.type),
     aimOf(ask, session),
   );
+  if (!chosen) return null;
+  const askedIds = session.asked.map(({ question }) => question.id);
+  const key = `${session.id}/${askedIds.length}`;
+  return (
+    questionFrom(chosen, { pool: 'practice', key, sector: context.sector ?? null }, askedIds) ??
+    nextQuestion(ask, session, context, candidates.filter((other) => other !== chosen))
+  );
+}
 
+function questionStep(ask: StepOf<'ask'>, session: Session, context: SessionContext): Step | null {
+  const { purpose, conceptId } = ask;
+  const question = nextQuestion(ask, session, context);
   if (!question) {
     if (!looksBack(ask)) return null;
     const points = keyPointsOf(taughtLessons(conceptId, session, context));

@@ -1,11 +1,15 @@
 import type { PracticeContext } from '../adaptation/practice';
+import type { Sector } from '../catalogue/sectors';
 import { blocksOf, type Lesson } from '../courses/lesson';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { CoursePart } from '../courses/part';
+import { practiceIn } from '../courses/pools';
 import type { MappedLesson } from '../pathways/courseMap';
 import { markAnswer } from '../progress/sessionEvent';
 import type { Progress } from '../progress/state';
 import type { Question } from '../questions/question';
+import { sourceIdOf } from '../templates/drawnId';
+import type { Askable } from '../templates/template';
 import { stageOf, type Session } from './state';
 
 const MOST_KEY_POINTS = 8;
@@ -25,6 +29,8 @@ export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | '
   parts: CoursePart[];
   /** The parts for going over earlier concepts are worth waiting for. */
   awaitsRevision: boolean;
+  /** The learner's line of work, in which templates set their questions. */
+  sector?: Sector | null;
 }
 
 export function markedAnswersOf({ asked }: Session) {
@@ -82,12 +88,12 @@ export function taughtLessons(conceptId: string, session: Session, context: Sess
     .flatMap(({ id }) => lessonIn(context, id) ?? []);
 }
 
-function bankOf(conceptId: string, { parts }: SessionContext): Question[] {
-  const banks = parts.flatMap((part) => (part.kind === 'bank' ? [part.questions] : []));
+function bankOf(conceptId: string, { parts }: SessionContext): Askable[] {
+  const banks = parts.flatMap((part) => (part.kind === 'bank' ? [practiceIn(part)] : []));
   return banks.find(([first]) => first?.conceptId === conceptId) ?? [];
 }
 
-export function questionsOf(lesson: Lesson, context: SessionContext): Question[] {
+export function questionsOf(lesson: Lesson, context: SessionContext): Askable[] {
   const lists = blocksOf(lesson, 'question').map(({ questionIds }) => questionIds);
   return bankOf(lesson.conceptId, context).filter(({ id }) =>
     lists.some((list) => list.length === 0 || list.includes(id)),
@@ -95,7 +101,7 @@ export function questionsOf(lesson: Lesson, context: SessionContext): Question[]
 }
 
 /** A bank covers all of its concept's lessons, and nobody is asked about a lesson that they have not had. */
-export function taughtQuestions(conceptId: string, session: Session, context: SessionContext): Question[] {
+export function taughtQuestions(conceptId: string, session: Session, context: SessionContext): Askable[] {
   const isPartway = context.lessons.some(
     (lesson) => lesson.conceptId === conceptId && !isBehind(lesson, session),
   );
@@ -105,7 +111,7 @@ export function taughtQuestions(conceptId: string, session: Session, context: Se
   ];
 }
 
-export function unaskedQuestions(conceptId: string, session: Session, context: SessionContext): Question[] {
+export function unaskedQuestions(conceptId: string, session: Session, context: SessionContext): Askable[] {
   return taughtQuestions(conceptId, session, context).filter(({ id }) =>
     session.asked.every(({ question }) => question.id !== id),
   );
@@ -115,7 +121,7 @@ export function unaskedQuestions(conceptId: string, session: Session, context: S
 export function lessonBehind(question: Question, session: Session, context: SessionContext): Lesson | null {
   return (
     [currentLesson(session, context), ...taughtLessons(question.conceptId, session, context)].find(
-      (lesson) => lesson && questionsOf(lesson, context).some(({ id }) => id === question.id),
+      (lesson) => lesson && questionsOf(lesson, context).some(({ id }) => id === sourceIdOf(question.id)),
     ) ?? null
   );
 }

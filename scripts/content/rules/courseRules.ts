@@ -4,6 +4,7 @@ import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
 import { idsOf } from '../buildCourse';
 import type { ContentFile } from '../contentFolder';
 import type { Library } from '../library';
+import { askablesOf } from '../readConcept';
 import { writtenAssessments, writtenConcepts, type WrittenCourse } from '../readCourse';
 import { isReleased } from '../released';
 import { repeatsIn } from './conceptRules';
@@ -54,7 +55,7 @@ function checkIds({ fault }: ContentFile, course: WrittenCourse): void {
     idsOf(course.modules),
     idsOf(listed),
     across(({ lessons }) => lessons),
-    across(({ questions, sealedQuestions }) => [...questions, ...sealedQuestions]),
+    across(askablesOf),
     course.modules.flatMap(({ assessmentIds }) => assessmentIds),
   ];
   for (const id of lists.flatMap(repeatsIn)) fault('modules', `The id ${id} is used twice.`);

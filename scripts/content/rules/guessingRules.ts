@@ -1,7 +1,7 @@
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { percent } from '@stepwell/domain/core/wording';
 import type { Library } from '../library';
-import { ownerOf } from '../readConcept';
+import { fixedQuestionsOf, ownerOf } from '../readConcept';
 import { writtenConcepts, type WrittenCourse } from '../readCourse';
 
 /** A blind guess among four options scores a quarter. No trick may score much more. */
@@ -24,7 +24,7 @@ const TRICKS: Record<string, (text: string, place: number) => number> = {
 export function checkGuessing(library: Library, course: WrittenCourse): void {
   const questions = writtenConcepts(course)
     .filter(({ ref }) => ownerOf(ref) === course.slug)
-    .flatMap((concept) => [...concept.questions, ...concept.sealedQuestions])
+    .flatMap(fixedQuestionsOf)
     .filter((question) => question.type === 'chooseOne');
   if (questions.length < FEWEST_TO_JUDGE) return;
 

@@ -1,6 +1,6 @@
 import { idsOf } from '../buildCourse';
 import type { Library } from '../library';
-import { conceptRef, type WrittenConcept } from '../readConcept';
+import { askablesOf, conceptRef, type WrittenConcept } from '../readConcept';
 import { writtenAssessments, writtenConcepts, type WrittenCourse } from '../readCourse';
 import { repeatsIn } from './conceptRules';
 
@@ -13,7 +13,7 @@ function assesses(course: WrittenCourse, name: string, taughtIn: WrittenConcept[
   }
   const concept = taughtIn.find(({ ref }) => ref === conceptRef(course.slug, first));
   if (!concept) return false;
-  const ids = idsOf([...concept.questions, ...concept.sealedQuestions]);
+  const ids = idsOf(askablesOf(concept));
   return !concept.isWhole || ids.includes(`${concept.id}-${questionId}`);
 }
 
