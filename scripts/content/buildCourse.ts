@@ -32,8 +32,14 @@ export function placementQuestions(concept: WrittenConcept) {
   const templates = templatesIn(concept, 'practice').filter(beyondRecall);
   const each = Math.ceil(PLACEMENT_QUESTIONS_PER_CONCEPT / templates.length);
   const occasion = { pool: 'practice', key: 'placement', sector: null } as const;
-  return [...templates.flatMap((template) => drawQuestions(template, occasion, each)), ...concept.questions.filter(beyondRecall)]
-    .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck || Number(a.type === 'parts') - Number(b.type === 'parts'))
+  return [
+    ...templates.flatMap((template) => drawQuestions(template, occasion, each)),
+    ...concept.questions.filter(beyondRecall),
+  ]
+    .sort(
+      (a, b) =>
+        traitsOf(a).luck - traitsOf(b).luck || Number(a.type === 'parts') - Number(b.type === 'parts'),
+    )
     .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
 }
 
@@ -47,8 +53,14 @@ function conceptParts(concept: WrittenConcept): WholeCourse['parts'] {
   const templates = concept.templates.filter((template) => !sealed.includes(template));
   return [
     ...lessons.map((lesson) => ({ id: lesson.id, part: { ...SIGNED, kind: 'lesson' as const, lesson } })),
-    { id, part: { ...SIGNED, kind: 'bank', questions, ...filledOnly({ quiz, mock, templates, misconceptions }) } },
-    { id, part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions, ...filledOnly({ templates: sealed }) } },
+    {
+      id,
+      part: { ...SIGNED, kind: 'bank', questions, ...filledOnly({ quiz, mock, templates, misconceptions }) },
+    },
+    {
+      id,
+      part: { ...SIGNED, kind: 'sealed', questions: sealedQuestions, ...filledOnly({ templates: sealed }) },
+    },
   ];
 }
 

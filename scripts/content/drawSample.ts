@@ -31,14 +31,19 @@ function lineFor(question: Question, seed: string) {
   const shown = showQuestion(question, seed);
   const units =
     shown.type === 'parts'
-      ? shown.parts.map(({ unit }, place) => unit && `Unit for part ${partName(place).toUpperCase()}: ${unit}`)
+      ? shown.parts.map(
+          ({ unit }, place) => unit && `Unit for part ${partName(place).toUpperCase()}: ${unit}`,
+        )
       : [shown.unit && `Unit: ${shown.unit}`];
   const prompt = [spokenQuestion(shown), ...units].filter(Boolean).join('\n');
   return { concept: question.conceptId, type: question.type, prompt, answer: answerOf(question) };
 }
 
 /** Practice on each concept in turn. `only` keeps the questions and templates whose id holds that text. */
-export function drawSample({ parts }: BuiltInCourse, { count, seed, only = '' }: { count: number; seed: string; only?: string }) {
+export function drawSample(
+  { parts }: BuiltInCourse,
+  { count, seed, only = '' }: { count: number; seed: string; only?: string },
+) {
   const banks = parts
     .map(({ part }) => (part.kind === 'bank' ? practiceIn(part).filter(({ id }) => id.includes(only)) : []))
     .filter((sources) => sources.length > 0);

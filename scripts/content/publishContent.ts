@@ -68,9 +68,9 @@ async function writeChanges(
 
   // If this stops part-way, the next run writes again whatever this one may have touched.
   if (before) {
- await record({ stamp: '', partStamps: stampsOf(stamped.filter(isStored)) });
- await retireTemplates(db, slug, await templatesReplacedBy(db, slug, changed));
-}
+    await record({ stamp: '', partStamps: stampsOf(stamped.filter(isStored)) });
+    await retireTemplates(db, slug, await templatesReplacedBy(db, slug, changed));
+  }
   await publishCourse(db, { outline, parts: changed });
   await Promise.all([
     aboutRef(db, slug).set(await packed(about)),

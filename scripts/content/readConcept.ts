@@ -5,7 +5,14 @@ import {
   withRepairs,
 } from '@stepwell/domain/questions/misconception';
 import { questionSchema, type Question } from '@stepwell/domain/questions/question';
-import { poolSchema, templateFrom, writtenTemplateSchema, type Askable, type Pool, type Template } from '@stepwell/domain/templates/template';
+import {
+  poolSchema,
+  templateFrom,
+  writtenTemplateSchema,
+  type Askable,
+  type Pool,
+  type Template,
+} from '@stepwell/domain/templates/template';
 import { z } from 'zod';
 import { nameSchema, type ContentFolder } from './contentFolder';
 
@@ -29,9 +36,14 @@ export interface WrittenConcept extends z.infer<typeof headSchema> {
 
 export const fixedQuestionsOf = ({ questions, quiz, mock, sealedQuestions }: WrittenConcept) =>
   [questions, quiz, mock, sealedQuestions].flat();
-export const askablesOf = (concept: WrittenConcept): Askable[] => [...fixedQuestionsOf(concept), ...concept.templates];
+export const askablesOf = (concept: WrittenConcept): Askable[] => [
+  ...fixedQuestionsOf(concept),
+  ...concept.templates,
+];
 
-const pooledSchema = questionSchema.and(z.object({ pool: poolSchema.exclude(['sealed']).default('practice') }));
+const pooledSchema = questionSchema.and(
+  z.object({ pool: poolSchema.exclude(['sealed']).default('practice') }),
+);
 const names = z.array(z.string()).default([]);
 const items = z.array(z.looseObject({ id: z.string() })).min(1);
 
@@ -87,7 +99,8 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
   });
 
   const pooled = readList('questions', questions, pooledSchema);
-  const inPool = (wanted: Pool) => pooled.flatMap(({ pool, ...question }) => (pool === wanted ? question : []));
+  const inPool = (wanted: Pool) =>
+    pooled.flatMap(({ pool, ...question }) => (pool === wanted ? question : []));
 
   return {
     ...head,

@@ -16,7 +16,8 @@ runCommand(() => {
   });
   const [slug, ...others] = positionals;
   const count = Number(values.count);
-  if (!slug || others.length > 0) throw new Error('Use: content:sample -- COURSE --count N --seed S --only TEXT');
+  if (!slug || others.length > 0)
+    throw new Error('Use: content:sample -- COURSE --count N --seed S --only TEXT');
   if (!Number.isInteger(count) || count < 1 || count > MOST)
     throw new Error(`--count is a whole number from 1 to ${MOST}.`);
   for (const line of drawSample(loadCourse(slug), { ...values, count })) console.log(JSON.stringify(line));

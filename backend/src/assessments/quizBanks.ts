@@ -36,7 +36,9 @@ export function bankKeys(
 /** Templates are worked here, so that a sealed one stays on the server. No choice of a learner's changes an assigned quiz. */
 export function questionsToIssue(parts: PartOf<'bank' | 'sealed'>[], uid: string, sector: Sector | null) {
   const key = String(hashText(uid) % EDITIONS);
-  return parts.flatMap((part) => quizQuestionsIn(part, { key, sector: part.kind === 'sealed' ? null : sector }));
+  return parts.flatMap((part) =>
+    quizQuestionsIn(part, { key, sector: part.kind === 'sealed' ? null : sector }),
+  );
 }
 
 /**

@@ -16,20 +16,28 @@ const retiredRef = (db: Firestore, courseId: string, name: string) =>
   outlineRef(db, courseIdentity(courseId)).collection('retiredTemplates').doc(name);
 
 /** Every question and template in those of these parts that are written. */
-export async function readSources(db: Firestore, courseId: string, keys: PartKey<'bank' | 'sealed' | 'placement'>[]) {
+export async function readSources(
+  db: Firestore,
+  courseId: string,
+  keys: PartKey<'bank' | 'sealed' | 'placement'>[],
+) {
   return (await readParts(db, courseId, keys)).flatMap((part) => (part ? sourcesIn(part) : []));
 }
 
 /** A phone may go on asking from a template after it is corrected, so the server keeps each one that it replaces. */
 export async function retireTemplates(db: Firestore, courseId: string, templates: Template[]): Promise<void> {
-  await Promise.all(templates.map(async (each) => retiredRef(db, courseId, nameOf(each)).set(await packed(each))));
+  await Promise.all(
+    templates.map(async (each) => retiredRef(db, courseId, nameOf(each)).set(await packed(each))),
+  );
 }
 
 /** The stored templates that these parts are about to replace. */
 export async function templatesReplacedBy(db: Firestore, courseId: string, parts: WholeCourse['parts']) {
   const banks = parts.flatMap(({ id, part }) => (part.kind === 'bank' ? { id, ...part } : []));
   const staying = banks.flatMap(({ templates = [] }) => templates.map(nameOf));
-  return (await readSources(db, courseId, banks)).filter(isTemplate).filter((old) => !staying.includes(nameOf(old)));
+  return (await readSources(db, courseId, banks))
+    .filter(isTemplate)
+    .filter((old) => !staying.includes(nameOf(old)));
 }
 
 /** The questions that these answers name, each as its learner was asked it. */
@@ -41,7 +49,11 @@ export async function questionsAnswered(
 ): Promise<Question[]> {
   const current = sources.filter(isTemplate).map(nameOf);
   const named = new Set(answers.flatMap(({ questionId }) => readDrawnId(questionId) ?? []).map(nameOf));
-  const refs = [...named].filter((name) => !current.includes(name)).map((name) => retiredRef(db, courseId, name));
-  const retired = (await readAll(db, refs)).flatMap((stored) => (stored.exists ? templateSchema.parse(unpacked(stored)) : []));
+  const refs = [...named]
+    .filter((name) => !current.includes(name))
+    .map((name) => retiredRef(db, courseId, name));
+  const retired = (await readAll(db, refs)).flatMap((stored) =>
+    stored.exists ? templateSchema.parse(unpacked(stored)) : [],
+  );
   return answers.flatMap(({ questionId }) => questionNamed(questionId, [...sources, ...retired]) ?? []);
 }

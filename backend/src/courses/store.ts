@@ -71,7 +71,11 @@ export async function readParts<Kind extends PartKind>(
 }
 
 /** Reads only the open banks, and each of them once. */
-export async function readPracticeQuestions(db: Firestore, courseId: string, conceptIds: string[]): Promise<Question[]> {
+export async function readPracticeQuestions(
+  db: Firestore,
+  courseId: string,
+  conceptIds: string[],
+): Promise<Question[]> {
   const keys = [...new Set(conceptIds)].map((id) => ({ kind: 'bank' as const, id }));
   return (await readParts(db, courseId, keys)).flatMap((part) => part?.questions ?? []);
 }

@@ -94,6 +94,11 @@ async function readLesson(db: Firestore, { courseId, lessonId }: Input) {
 /** Only open banks are read, so no sealed question can reach the tutor. */
 async function readQuestionsById(db: Firestore, { courseId, asked, answers }: Input) {
   const named = [...answers, ...(asked ? [asked] : [])];
-  const questions = await questionsAnswered(db, courseId, await readSources(db, courseId, banksFor(named)), named);
+  const questions = await questionsAnswered(
+    db,
+    courseId,
+    await readSources(db, courseId, banksFor(named)),
+    named,
+  );
   return new Map(questions.map((question) => [question.id, question]));
 }

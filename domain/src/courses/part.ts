@@ -38,7 +38,12 @@ const known = { questions: knownItems(questionSchema) };
 /** A part as the app reads it, without any question or lesson block that is newer than the app. */
 export const readablePartSchema = z.discriminatedUnion('kind', [
   lesson.extend({ lesson: lessonSchema.extend({ blocks: knownItems(blockSchema) }) }),
-  bank.extend({ ...known, quiz: known.questions.optional(), mock: known.questions.optional(), templates: knownItems(templateSchema).optional() }),
+  bank.extend({
+    ...known,
+    quiz: known.questions.optional(),
+    mock: known.questions.optional(),
+    templates: knownItems(templateSchema).optional(),
+  }),
   sealed,
   brief,
   placement.extend(known),

@@ -17,19 +17,28 @@ export function sourcesIn({ questions, templates = [], quiz = [], mock = [] }: Q
 export const templatesIn = ({ templates = [] }: Questions, pool: Pool) =>
   templates.filter((template) => poolsOf(template).includes(pool));
 
-export const practiceIn = (bank: Questions): Askable[] => [...bank.questions, ...templatesIn(bank, 'practice')];
+export const practiceIn = (bank: Questions): Askable[] => [
+  ...bank.questions,
+  ...templatesIn(bank, 'practice'),
+];
 
 /** One pool's fixed questions, and fresh ones from its templates. No two pools share a question. */
 export function questionsIn(part: Questions, occasion: Occasion): Question[] {
   const { pool } = occasion;
-  const drawn = [...groupBy(templatesIn(part, pool), ({ difficulty }) => difficulty).values()].flatMap((peers) =>
-    peers.flatMap((template) => drawQuestions(template, occasion, Math.ceil(DRAWN_AT_EACH_DIFFICULTY / peers.length))),
+  const drawn = [...groupBy(templatesIn(part, pool), ({ difficulty }) => difficulty).values()].flatMap(
+    (peers) =>
+      peers.flatMap((template) =>
+        drawQuestions(template, occasion, Math.ceil(DRAWN_AT_EACH_DIFFICULTY / peers.length)),
+      ),
   );
   return [...(pool === 'quiz' || pool === 'mock' ? (part[pool] ?? []) : part.questions), ...drawn];
 }
 
 /** What a quiz on one concept is drawn from. A concept with nothing kept for quizzes lends its practice questions. */
-export function quizQuestionsIn(part: PartOf<'bank' | 'sealed'>, occasion: Omit<Occasion, 'pool'>): Question[] {
+export function quizQuestionsIn(
+  part: PartOf<'bank' | 'sealed'>,
+  occasion: Omit<Occasion, 'pool'>,
+): Question[] {
   const unseen = questionsIn(part, { ...occasion, pool: part.kind === 'sealed' ? 'sealed' : 'quiz' });
   return unseen.length > 0 ? unseen : part.questions;
 }

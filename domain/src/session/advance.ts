@@ -111,7 +111,12 @@ function candidatesFor(
   );
 }
 
-function nextQuestion(ask: StepOf<'ask'>, session: Session, context: SessionContext, candidates = candidatesFor(ask, session, context)): Question | null {
+function nextQuestion(
+  ask: StepOf<'ask'>,
+  session: Session,
+  context: SessionContext,
+  candidates = candidatesFor(ask, session, context),
+): Question | null {
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
   const chosen = choosePracticeQuestion(
     candidates,
@@ -124,7 +129,12 @@ function nextQuestion(ask: StepOf<'ask'>, session: Session, context: SessionCont
   const key = `${session.id}/${askedIds.length}`;
   return (
     questionFrom(chosen, { pool: 'practice', key, sector: context.sector ?? null }, askedIds) ??
-    nextQuestion(ask, session, context, candidates.filter((other) => other !== chosen))
+    nextQuestion(
+      ask,
+      session,
+      context,
+      candidates.filter((other) => other !== chosen),
+    )
   );
 }
 

@@ -21,7 +21,9 @@ function bracketed(text: string): { inputs: string[]; rest: string } {
     }
     if (depth === 0) return { inputs, rest: text.slice(start) };
   }
-  throw new TemplateFault(`"${text}" has no closing bracket. Inside [ ] or { }, put quotes round text with a comma.`);
+  throw new TemplateFault(
+    `"${text}" has no closing bracket. Inside [ ] or { }, put quotes round text with a comma.`,
+  );
 }
 
 function numberText(formula: string, currency: string, scope: Scope, reader: Reader): string {
@@ -45,7 +47,7 @@ function wordsNamed(name: string, scope: Scope, fill: (text: string) => string):
 export function fillBlanks(text: string, scope: Scope, reader: Reader = 'person', depth = 0): string {
   const fill = (inner: string) => fillBlanks(inner, scope, reader, depth + 1);
   let [done, rest] = ['', text];
-  for (let blank; (blank = BLANK.exec(rest)); ) {
+  for (let blank; (blank = BLANK.exec(rest));) {
     if (depth > DEEPEST || done.length > LONGEST) throw new TemplateFault(`"${text}" never stops growing.`);
     const [{ length }, currency = '', name = ''] = blank;
     done += rest.slice(0, blank.index);
@@ -59,7 +61,8 @@ export function fillBlanks(text: string, scope: Scope, reader: Reader = 'person'
     rest = call?.rest ?? rest;
 
     if (call && format) done += currency + fill(format(call.inputs, scope));
-    else if (/^[a-z]\w*$/i.test(subject) && !scope.numbers[subject]) done += currency + wordsNamed(subject, scope, fill);
+    else if (/^[a-z]\w*$/i.test(subject) && !scope.numbers[subject])
+      done += currency + wordsNamed(subject, scope, fill);
     else done += numberText(subject, currency, scope, reader);
   }
   return done + rest;

@@ -57,7 +57,11 @@ export function drawQuestions(
 }
 
 /** A fixed question itself, or a fresh one from a template. A variant comes again only when all have been asked. */
-export function questionFrom(askable: Askable, occasion: Occasion, askedIds: readonly string[] = []): Question | null {
+export function questionFrom(
+  askable: Askable,
+  occasion: Occasion,
+  askedIds: readonly string[] = [],
+): Question | null {
   if (!isTemplate(askable)) return askable;
   return drawQuestions(askable, occasion, 1, askedIds)[0] ?? drawQuestions(askable, occasion, 1)[0] ?? null;
 }

@@ -21,7 +21,8 @@ export function drawFaults({ question, isCalculated }: Rendered): string[] {
   const { hints, scaffold, diagram } = question;
   const asks: Ask[] = question.type === 'parts' ? [question, ...question.parts] : [question];
   const tells = (what: string, text: string) =>
-    rulesFor(question).leaks(question, text) && `${what} gives the answer away: "${text.replaceAll('\n', ' ')}"`;
+    rulesFor(question).leaks(question, text) &&
+    `${what} gives the answer away: "${text.replaceAll('\n', ' ')}"`;
   return [
     ...questionFaults(question),
     asks.some(isUntidy) && 'The answer is not tidy. Round it, or build the other numbers from it.',

@@ -18,7 +18,8 @@ const pluralOf = (word: string) =>
   /(?:s|x|ch|sh)$/.test(word) ? `${word}es` : `${word.replace(/(?<=[^aeiou])y$/, 'ie')}s`;
 
 /** A word, or the one that "$name" stands for. */
-const wordFrom = (input: string, scope: Scope) => (input.startsWith('$') && scope.words.get(input.slice(1))) || input;
+const wordFrom = (input: string, scope: Scope) =>
+  (input.startsWith('$') && scope.words.get(input.slice(1))) || input;
 
 export function listed(name: string, scope: Scope, arrange = (list: Fraction[]) => list): string {
   const list = scope.lists.get(name);
@@ -37,7 +38,8 @@ export const FORMATS = new Map(
     words: ofNumber((value) => inWords(value.round().valueOf())),
     nth: ofNumber((value) => ordinal(value.valueOf())),
     signed: ofNumber(signed),
-    dp: ([formula = '', places = '2'], scope) => toPlaces(workOut(formula, scope), workOut(places, scope).valueOf()),
+    dp: ([formula = '', places = '2'], scope) =>
+      toPlaces(workOut(formula, scope), workOut(places, scope).valueOf()),
     sorted: ([name = ''], scope) => listed(name, scope, inOrder),
     ratio(inputs, scope) {
       const shared = workOut(`gcd(${inputs.join()})`, scope);
@@ -61,7 +63,8 @@ export const FORMATS = new Map(
     if: ([condition = '', yes = '', no = ''], scope) => (holds(condition, scope) ? yes : no),
     pick([formula = '', ...choices], scope) {
       const choice = choices[workOut(formula, scope).valueOf() - 1];
-      if (choice === undefined) throw new NoValue(`In $pick, "${formula}" must be from 1 to ${choices.length}.`);
+      if (choice === undefined)
+        throw new NoValue(`In $pick, "${formula}" must be from 1 to ${choices.length}.`);
       return choice;
     },
   }),

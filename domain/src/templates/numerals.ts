@@ -8,7 +8,8 @@ const DAY = 2 * HALF_DAY;
 
 const signOf = (value: Fraction) => (value.lt(0) ? '−' : '');
 const ends = (value: Fraction, places = MOST_PLACES) => 10 ** places % Number(value.d) === 0;
-const grouped = (digits: string) => digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(?:\d{3})+$)/g, ','));
+const grouped = (digits: string) =>
+  digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(?:\d{3})+$)/g, ','));
 
 export const toPlaces = (value: Fraction, places: number) =>
   signOf(value) + grouped(value.abs().round(places).valueOf().toFixed(places));
@@ -16,7 +17,9 @@ export const toPlaces = (value: Fraction, places: number) =>
 /** "1,200", "−0.5", or "6.666…" for a decimal that goes on. */
 function decimal(value: Fraction): string {
   const size = value.abs();
-  const digits = ends(size) ? grouped(size.toString()) : `${toPlaces(size.floor(PLACES_BEFORE_DOTS), PLACES_BEFORE_DOTS)}…`;
+  const digits = ends(size)
+    ? grouped(size.toString())
+    : `${toPlaces(size.floor(PLACES_BEFORE_DOTS), PLACES_BEFORE_DOTS)}…`;
   return signOf(value) + digits;
 }
 
@@ -38,7 +41,8 @@ export function numeral(value: Fraction, style?: Style): string {
 /** For code to read: "1200", "-0.5" or "20/3". */
 export const bareNumeral = (value: Fraction) => (ends(value) ? value.toString() : value.toFraction());
 
-const SMALL = `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
+const SMALL =
+  `zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen
   seventeen eighteen nineteen`.split(/\s+/);
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const LARGE = Object.entries({ billion: 1e9, million: 1e6, thousand: 1000, hundred: 100 });
@@ -46,7 +50,8 @@ const LARGE = Object.entries({ billion: 1e9, million: 1e6, thousand: 1000, hundr
 export function inWords(whole: number): string {
   if (whole < 0) return `minus ${inWords(-whole)}`;
   const [name, size] = LARGE.find(([, least]) => whole >= least) ?? [];
-  if (!size) return SMALL[whole] ?? `${TENS[Math.floor(whole / 10) - 2]}${whole % 10 ? `-${SMALL[whole % 10]}` : ''}`;
+  if (!size)
+    return SMALL[whole] ?? `${TENS[Math.floor(whole / 10) - 2]}${whole % 10 ? `-${SMALL[whole % 10]}` : ''}`;
   const rest = whole % size;
   return `${inWords(Math.floor(whole / size))} ${name}${rest ? `${rest < 100 ? ' and' : ''} ${inWords(rest)}` : ''}`;
 }

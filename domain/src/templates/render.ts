@@ -33,18 +33,26 @@ function withKeysWorked(ask: Stored, scope: Scope): Stored {
     const value = workOut(formula, scope);
     if (type === 'fraction') return value.toFraction();
     // Somebody whose slip gives an endless decimal types it to two places.
-    return (isMistake && type === 'number' && !value.round(6).equals(value) ? value.round(2) : value).valueOf();
+    return (
+      isMistake && type === 'number' && !value.round(6).equals(value) ? value.round(2) : value
+    ).valueOf();
   }
   const worked = (mistake: unknown) => {
     const [[key, said] = [], ...others] = isMap(mistake) ? Object.entries(mistake) : [];
     return key && others.length === 0 ? { [String(valueOf(key, true))]: said } : mistake;
   };
-  return { ...ask, answer: valueOf(answer), ...(Array.isArray(mistakes) && { mistakes: mistakes.map(worked) }) };
+  return {
+    ...ask,
+    answer: valueOf(answer),
+    ...(Array.isArray(mistakes) && { mistakes: mistakes.map(worked) }),
+  };
 }
 
 function describeIssue({ path, message }: z.core.$ZodIssue): string {
   const field = path.map((key) => (typeof key === 'number' ? `[${key + 1}]` : `.${String(key)}`)).join('');
-  const advice = /^\.(?:hints|explanation)$/.test(field) ? ' Give a working, or else hints and an explanation.' : '';
+  const advice = /^\.(?:hints|explanation)$/.test(field)
+    ? ' Give a working, or else hints and an explanation.'
+    : '';
   const isUnlisted = field.endsWith('.feedback') && message.includes('undefined');
   return `${field.slice(1)}: ${isUnlisted ? 'Give a sentence, or the id of a listed misconception.' : message}${advice}`;
 }
@@ -52,7 +60,9 @@ function describeIssue({ path, message }: z.core.$ZodIssue): string {
 /** The question that a template gives for one draw, and how it came about. Throws a `TemplateFault`. */
 export function render(template: Template, draw: Draw, { scope } = chooseValues(template.source, draw)) {
   const { source, type, conceptId, difficulty } = template;
-  const fields: Stored = Object.fromEntries(Object.entries(source).filter(([name]) => !NOT_FIELDS.includes(name)));
+  const fields: Stored = Object.fromEntries(
+    Object.entries(source).filter(([name]) => !NOT_FIELDS.includes(name)),
+  );
   const unit = typeof source.unit === 'string' ? fillBlanks(source.unit, scope) : '';
   const moneyStyle = unit === '£' ? 'money' : undefined;
   const style = type === 'fraction' || type === 'shade' ? 'fraction' : moneyStyle;
@@ -66,17 +76,25 @@ export function render(template: Template, draw: Draw, { scope } = chooseValues(
       throw new TemplateFault(`The working ends at ${last.value}, but the answer is ${answer}.`);
     setNumber(scope, 'answer', answer, style);
     fields.answer = 'answer';
-  } else if (typeof source.answer === 'string' && !scope.words.has('answer')) scope.words.set('answer', source.answer);
+  } else if (typeof source.answer === 'string' && !scope.words.has('answer'))
+    scope.words.set('answer', source.answer);
 
   const help = helpFrom(steps, scope, { unit: type === 'shade' ? '' : unit, hasParts: type === 'parts' });
   if (source.picture && !help) throw new TemplateFault('A picture needs a working.');
   if (source.picture) fields.scaffold = { diagram: source.picture, steps: help?.instructions };
-  const finished = { id: drawnId(template, draw), conceptId, difficulty, hints: help?.hints, explanation: help?.explanation };
+  const finished = {
+    id: drawnId(template, draw),
+    conceptId,
+    difficulty,
+    hints: help?.hints,
+    explanation: help?.explanation,
+  };
   const { written, parsed } = fillFields(withKeysWorked({ ...fields, type }, scope), finished, scope);
   if (!parsed.success) throw new NoValue(parsed.error.issues.map(describeIssue).join(' '));
 
   const question: Question = parsed.data;
-  const needsScaffold = rulesFor(question).needsScaffold?.(question) ?? (type === 'parts' && isAboutNumbers(question));
+  const needsScaffold =
+    rulesFor(question).needsScaffold?.(question) ?? (type === 'parts' && isAboutNumbers(question));
   if (help && needsScaffold) question.scaffold ??= { diagram: help.chart, steps: help.instructions };
   return { question, written, isCalculated: !!last && sumOf(last, scope) !== '' };
 }

@@ -36,11 +36,15 @@ function rowsIn(table: string) {
   const [heading = '', ...lines] = table.split('\n').filter((line) => line.trim());
   const names = cellsOf(heading);
   if (lines.length === 0 || !names.every((name) => /^[a-z]\w*$/.test(name)))
-    throw new TemplateFault('Begin rows with a line of one-word names in small letters, such as "thing | price".');
+    throw new TemplateFault(
+      'Begin rows with a line of one-word names in small letters, such as "thing | price".',
+    );
   return lines.map((line) => {
     const cells = cellsOf(line);
     if (cells.length !== names.length)
-      throw new TemplateFault(`The row "${line}" has ${cells.length} cells, and there are ${names.length} names.`);
+      throw new TemplateFault(
+        `The row "${line}" has ${cells.length} cells, and there are ${names.length} names.`,
+      );
     const sectors = cells[names.indexOf('work')]?.split(/[ ,]+/).map(sectorNamed) ?? [];
     return { line, sectors, cells: names.map((name, place) => [name, cells[place] ?? ''] as const) };
   });

@@ -52,7 +52,8 @@ export function setList(scope: Scope, name: string, list: Fraction[], style?: St
   scope.lists.set(name, list);
   scope.styles.set(name, style);
   list.forEach((value, place) => setNumber(scope, `${name}${place + 1}`, value, style));
-  for (const [kind, value] of Object.entries(statistics)) if (value) setNumber(scope, `${kind}_${name}`, value);
+  for (const [kind, value] of Object.entries(statistics))
+    if (value) setNumber(scope, `${kind}_${name}`, value);
 }
 
 const MOST_KEPT = 5000;
@@ -71,9 +72,11 @@ export function workOut(formula: string, scope: Scope): Fraction {
   if (!expression) throw new TemplateFault(`"${formula}" is not a formula.`);
   const value = evaluate(expression, scope.numbers);
   if (value) return value;
-  const isTiedMode = (name: string) => name.startsWith('mode_') && scope.lists.has(name.slice('mode_'.length));
+  const isTiedMode = (name: string) =>
+    name.startsWith('mode_') && scope.lists.has(name.slice('mode_'.length));
   const unknown = namesIn(expression).find((name) => !scope.numbers[name] && !isTiedMode(name));
-  if (unknown) throw new TemplateFault(`In "${formula}", ${unknown} is not a number that has been set before it.`);
+  if (unknown)
+    throw new TemplateFault(`In "${formula}", ${unknown} is not a number that has been set before it.`);
   throw new NoValue(`"${formula}" has no value. Look for a division by zero or an unknown function.`);
 }
 

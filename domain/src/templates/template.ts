@@ -39,7 +39,10 @@ export const templateSchema = head.extend({
 export type Template = z.infer<typeof templateSchema>;
 
 /** A template as a writer gives it, with all its fields side by side. */
-export const writtenTemplateSchema = sourceSchema.extend({ ...head.shape, type: typeSchema.default('number') });
+export const writtenTemplateSchema = sourceSchema.extend({
+  ...head.shape,
+  type: typeSchema.default('number'),
+});
 
 export function templateFrom(written: z.infer<typeof writtenTemplateSchema>): Template {
   const { id, conceptId, difficulty, pool, type, ...source } = written;

@@ -30,7 +30,8 @@ function trial(template: Template, seed: number, tried: Map<number, Trial>): Tri
     const falseSum = falseSumIn([question.explanation, ...question.hints].join('\n'));
     if (falseSum) throw new TemplateFault(`"${falseSum}" is not true.`);
     const faults = drawFaults(rendered);
-    const example = faults[0] && ` It asks "${shortened(question.prompt, 200)}", and the answer is ${answerOf(question)}.`;
+    const example =
+      faults[0] && ` It asks "${shortened(question.prompt, 200)}", and the answer is ${answerOf(question)}.`;
     tried.set(values.variant, { values, faults, example });
     return { values, faults, example };
   } catch (fault) {
@@ -45,7 +46,9 @@ function summaryOf(trials: Trial[]): string[] {
   return [...groupBy(found, ({ fault }) => fault.replace(/".*"|\d+/g, '')).values()]
     .sort((a, b) => b.length - a.length)
     .slice(0, 2)
-    .map((same) => `In ${same.length} of ${trials.length} seeds: ${same[0].fault}${same[0].example}`.replace(/\s+/g, ' '));
+    .map((same) =>
+      `In ${same.length} of ${trials.length} seeds: ${same[0].fault}${same[0].example}`.replace(/\s+/g, ' '),
+    );
 }
 
 function faultsAcross(template: Template, trials: Trial[]): string[] {
@@ -63,16 +66,23 @@ function faultsAcross(template: Template, trials: Trial[]): string[] {
   if (lostRows.length > 0) return lostRows;
 
   const variants = [...new Set(sound.map(({ variant }) => variant))];
-  const isDealt = poolsOf(template).every((pool) => variants.some((each) => poolOfVariant(template, each) === pool));
+  const isDealt = poolsOf(template).every((pool) =>
+    variants.some((each) => poolOfVariant(template, each) === pool),
+  );
   if (variants.length >= FEWEST_VARIANTS && isDealt) return [];
-  return [`It gives only ${variants.length} different questions, not counting names. Add rows, or widen a range.`];
+  return [
+    `It gives only ${variants.length} different questions, not counting names. Add rows, or widen a range.`,
+  ];
 }
 
 /** What is wrong with a template, from trying 200 seeds. */
 export function templateFaults(template: Template): string[] {
   const tried = new Map<number, Trial>();
   try {
-    return faultsAcross(template, Array.from({ length: SEEDS }, (_, seed) => trial(template, seed, tried)));
+    return faultsAcross(
+      template,
+      Array.from({ length: SEEDS }, (_, seed) => trial(template, seed, tried)),
+    );
   } catch (fault) {
     if (fault instanceof TemplateFault) return [fault.message];
     throw fault;

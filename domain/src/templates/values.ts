@@ -48,13 +48,15 @@ function itemFrom(written: string, random: Random): string | null {
 
 /** A row's cell or a list's item is words, unless it is a number or a range. */
 function setCell(scope: Scope, name: string, cell: string, random: Random): void {
-  if (LITERAL.test(cell) || RANGE.test(cell)) setNumber(scope, name, numberFrom(cell, scope, random), styleOf(cell));
+  if (LITERAL.test(cell) || RANGE.test(cell))
+    setNumber(scope, name, numberFrom(cell, scope, random), styleOf(cell));
   else scope.words.set(name, cell);
 }
 
 function severalFrom([, count = '', kind, each = '']: string[], scope: Scope, random: Random): Fraction[] {
   const length = workOut(count, scope).valueOf();
-  if (length < 1 || length > LONGEST_LIST) throw new TemplateFault(`A list has 1 to ${LONGEST_LIST} numbers.`);
+  if (length < 1 || length > LONGEST_LIST)
+    throw new TemplateFault(`A list has 1 to ${LONGEST_LIST} numbers.`);
   const list: Fraction[] = [];
   for (let tries = 0; list.length < length; tries += 1) {
     if (tries === MOST_TRIES) throw new NoValue(`"${each}" has too few different numbers.`);
@@ -66,7 +68,8 @@ function severalFrom([, count = '', kind, each = '']: string[], scope: Scope, ra
 
 function define(scope: Scope, line: string, randomFor: (name: string) => Random): void {
   const [, name, written] = /^([a-z]\w*) *= *(.+)$/.exec(line) ?? [];
-  if (!name || !written) throw new TemplateFault(`In let, write "${line}" as "name = value", with a small first letter.`);
+  if (!name || !written)
+    throw new TemplateFault(`In let, write "${line}" as "name = value", with a small first letter.`);
   if (scope.styles.has(name) || scope.words.has(name)) throw new TemplateFault(`${name} is set twice.`);
   const random = randomFor(name);
   const several = SEVERAL.exec(written);
@@ -98,14 +101,19 @@ export function chooseValues(source: Source, { seed, sector }: Draw): Values {
     const scope = emptyScope();
     const randomFor = (name: string) => seededRandom(`${seed}/${tries}/${name}`);
     try {
-      for (const [name, cell] of rows.flatMap(({ cells }) => cells)) setCell(scope, name, cell, randomFor(name));
-      const inRows = new Set(rows.flatMap(({ cells }) => cells.flatMap(([name, cell]) => (RANGE.test(cell) ? [] : name))));
+      for (const [name, cell] of rows.flatMap(({ cells }) => cells))
+        setCell(scope, name, cell, randomFor(name));
+      const inRows = new Set(
+        rows.flatMap(({ cells }) => cells.flatMap(([name, cell]) => (RANGE.test(cell) ? [] : name))),
+      );
       for (const line of definitions) define(scope, line, randomFor);
       const unmet = conditions.find((condition) => !holds(condition, scope));
       obstacle = `"${unmet}" is too seldom true. Build the numbers from the answer instead.`;
       if (unmet) continue;
 
-      const varying = [...Object.entries(scope.numbers), ...scope.words].filter(([name]) => !inRows.has(name));
+      const varying = [...Object.entries(scope.numbers), ...scope.words].filter(
+        ([name]) => !inRows.has(name),
+      );
       const [first, ...others] = chosen.map(({ place }) => place);
       const key = [...others, ...varying.map(([, value]) => value.valueOf())].join();
       scope.words = new Map([...castOf(seededRandom(`${seed}/cast`)), ...scope.words]);

@@ -20,14 +20,16 @@ interface Step {
 /** Works out each step that is a formula, and adds its name to the scope. */
 export function workSteps({ working = [] }: Source, scope: Scope, lastStyle?: Style): Step[] {
   return working.map((written, place) => {
-    const [says = '', shows = ''] = typeof written === 'string' ? [written] : (Object.entries(written)[0] ?? []);
+    const [says = '', shows = ''] =
+      typeof written === 'string' ? [written] : (Object.entries(written)[0] ?? []);
     if (!shows || shows.includes('$')) return { says, shows };
     const [, name, pound, formula = ''] = /^(?:([a-z]\w*) *= *)?(£?) *([^]*)$/.exec(shows) ?? [];
     if (!isFormula(formula))
       throw new TemplateFault(`"${shows}" is not a formula. A step in words alone has no colon.`);
     const value = workOut(formula, scope);
     const known = name && scope.numbers[name];
-    if (known && !known.equals(value)) throw new TemplateFault(`"${shows}" gives ${value}, but ${name} is ${known}.`);
+    if (known && !known.equals(value))
+      throw new TemplateFault(`"${shows}" gives ${value}, but ${name} is ${known}.`);
     const usual = scope.styles.get(name ?? formula) ?? (place === working.length - 1 ? lastStyle : undefined);
     const style = pound ? 'money' : usual;
     if (name) setNumber(scope, name, value, style);
@@ -53,10 +55,17 @@ export function sumOf({ shows, value }: Step, scope: Scope, hidden: Step[] = [])
 }
 
 const sentence = (says: string, maths = '') =>
-  (maths ? `${says.replace(/\.$/, '')}${says.endsWith('?') ? '' : ':'} ${maths}` : says).replace(/(?<![.?!…])$/, '.');
+  (maths ? `${says.replace(/\.$/, '')}${says.endsWith('?') ? '' : ':'} ${maths}` : says).replace(
+    /(?<![.?!…])$/,
+    '.',
+  );
 
 /** The explanation, hints and scaffold that one working gives. In several parts, every result may be an answer. */
-export function helpFrom(steps: Step[], scope: Scope, { unit, hasParts }: { unit: string; hasParts: boolean }) {
+export function helpFrom(
+  steps: Step[],
+  scope: Scope,
+  { unit, hasParts }: { unit: string; hasParts: boolean },
+) {
   const lines = steps.map((step, place) => {
     const says = fillBlanks(step.says, scope);
     const isAnswer = place === steps.length - 1 && !!unit && unit !== '£';
@@ -85,6 +94,11 @@ export function helpFrom(steps: Step[], scope: Scope, { unit, hasParts }: { unit
     explanation: numbered(lines.map(({ worked }) => worked)),
     hints: [first.says, ...later.map((pieces) => pieces.filter(Boolean).join(' '))],
     instructions,
-    chart: { kind: 'steps' as const, title: 'One step at a time', steps: lines.map(({ label }) => ({ label })), cycle: false },
+    chart: {
+      kind: 'steps' as const,
+      title: 'One step at a time',
+      steps: lines.map(({ label }) => ({ label })),
+      cycle: false,
+    },
   };
 }

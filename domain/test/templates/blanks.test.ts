@@ -13,9 +13,15 @@ it.each([
   ['$price £$price £$half £$b €$(a * half) $$half $5', '£4.50 £4.50 £4.50 −£1 €13.50 $4.50 $5'],
   ['$f $frac(14 / 8) $mixed(14 / 8) $ratio(12, 18, 6) $a:$a', '3/4 7/4 1 3/4 2:3:1 3:3'],
   ['$dp(half, 2) $plain(big) $nth(a) $nth(112) $nth(21)', '4.50 1200 3rd 112th 21st'],
-  ['$words(4006); $words(1250342)', 'four thousand and six; one million two hundred and fifty thousand three hundred and forty-two'],
+  [
+    '$words(4006); $words(1250342)',
+    'four thousand and six; one million two hundred and fifty thousand three hundred and forty-two',
+  ],
   ['$start $time(start + 25) $time12(start) $duration(65)', '23:50 00:15 11:50 pm 1 hour 5 minutes'],
-  ['$count(1, box), $count(a, box), $count(a, $thing), $count(a, child, children)', '1 box, 3 boxes, 3 aprons, 3 children'],
+  [
+    '$count(1, box), $count(a, box), $count(a, $thing), $count(a, child, children)',
+    '1 box, 3 boxes, 3 aprons, 3 children',
+  ],
   ['$an($thing), $an(unit), $note', 'an apron, a unit, Apron 3'],
   ['$terms(b:x^2, 0:y, a:x, b); $(a)x $signed(b); $a(x + 1)', '−x^2 + 3x − 1; 3x − 1; 3(x + 1)'],
   ['$if(a > b, more, less) $pick(a, Mon, Tue, $thing)', 'more apron'],
@@ -34,6 +40,7 @@ it('gives each person one set of pronouns, and never two people the same initial
   expect(pronouns.size).toBeGreaterThan(70);
 });
 
-it.each(['$constructor', '$(a.constructor)', '$(process.exit(1))', '$toString(a)'])('never runs %s as code', (text) =>
-  expect(() => fillBlanks(text, scope)).toThrow(/not set|not a formula|no value/),
+it.each(['$constructor', '$(a.constructor)', '$(process.exit(1))', '$toString(a)'])(
+  'never runs %s as code',
+  (text) => expect(() => fillBlanks(text, scope)).toThrow(/not set|not a formula|no value/),
 );

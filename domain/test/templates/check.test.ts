@@ -4,15 +4,24 @@ import { render } from '../../src/templates/render';
 import { templateFaults } from '../../src/templates/templateFaults';
 import { aTemplate, mix, WRITTEN } from './support';
 
-it.each(WRITTEN)('passes the manual’s example $id', (written) => expect(templateFaults(aTemplate(written))).toEqual([]));
+it.each(WRITTEN)('passes the manual’s example $id', (written) =>
+  expect(templateFaults(aTemplate(written))).toEqual([]),
+);
 
 it.each(EXAMPLES)('can make a $type question', (example) => {
-  const { question } = render(aTemplate({ ...example, prompt: '$a', let: 'a = 7' }), { seed: 1, sector: null });
+  const { question } = render(aTemplate({ ...example, prompt: '$a', let: 'a = 7' }), {
+    seed: 1,
+    sector: null,
+  });
   expect(question).toMatchObject({ ...example, id: question.id, prompt: '7' });
 });
 
 const [first, second] = WRITTEN[0].working;
-const bar = (part: object) => ({ kind: 'barModel', title: 'Mix', bars: [{ label: 'All', parts: [{ size: 1, label: '?', ...part }] }] });
+const bar = (part: object) => ({
+  kind: 'barModel',
+  title: 'Mix',
+  bars: [{ label: 'All', parts: [{ size: 1, label: '?', ...part }] }],
+});
 
 it.each([
   [{ prompt: 'Share $totl.' }, '$totl is not set'],
@@ -31,4 +40,6 @@ it.each([
   [{ rows: `${WRITTEN[0].rows}food | tea | milk | water | ml | 0` }, 'The row "food | tea'],
   [{ rows: `${WRITTEN[0].rows}mining | a | b | c | kg | 4` }, '"mining" is not a line of work'],
   [{ rows: 'mix | first | second | unit | one\ntea | milk | water | ml | 20' }, 'only 5 different questions'],
-])('says what is wrong with %j', (changes, fault) => expect(templateFaults(mix(changes)).join()).toContain(fault));
+])('says what is wrong with %j', (changes, fault) =>
+  expect(templateFaults(mix(changes)).join()).toContain(fault),
+);

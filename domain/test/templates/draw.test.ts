@@ -56,7 +56,9 @@ it('gives a seed the question that it has always given, or stored answers would 
 });
 
 it.each(WRITTEN)('makes $id again from its id alone, after the template has been stored', (written) => {
-  const part = readablePartSchema.parse(JSON.parse(JSON.stringify({ ...BANK, questions: [], templates: [aTemplate(written)] })));
+  const part = readablePartSchema.parse(
+    JSON.parse(JSON.stringify({ ...BANK, questions: [], templates: [aTemplate(written)] })),
+  );
   const questions = drawQuestions(aTemplate(written), { ...PRACTICE, sector: 5 }, 8);
   expect(questions).toHaveLength(8);
   for (const question of questions) {
@@ -66,7 +68,9 @@ it.each(WRITTEN)('makes $id again from its id alone, after the template has been
 });
 
 it('names the misconception behind a computed mistake', () => {
-  const question = seeded(mix({ mistakes: [{ 'one * a': { misconception: 'other-share', feedback: 'That is $first.' } }] }));
+  const question = seeded(
+    mix({ mistakes: [{ 'one * a': { misconception: 'other-share', feedback: 'That is $first.' } }] }),
+  );
   expect(markOf(question, wrongResponse(question))).toMatchObject({
     misconception: 'other-share',
     notes: [expect.stringMatching(/cement|vinegar/)],
@@ -75,9 +79,9 @@ it('names the misconception behind a computed mistake', () => {
 
 it('sets most questions, but not all, in the learner’s line of work', () => {
   const aboutMortar = (sector: number) =>
-    Array.from({ length: 100 }, (_, key) => questionFrom(mix(), { ...PRACTICE, key: String(key), sector })).filter(
-      (question) => question?.prompt.includes('mortar'),
-    ).length;
+    Array.from({ length: 100 }, (_, key) =>
+      questionFrom(mix(), { ...PRACTICE, key: String(key), sector }),
+    ).filter((question) => question?.prompt.includes('mortar')).length;
   expect(aboutMortar(5)).toBeGreaterThan(70);
   expect(aboutMortar(7)).toBeLessThan(30);
   expect(aboutMortar(7)).toBeGreaterThan(0);
@@ -94,7 +98,11 @@ it('asks every variant before it repeats one, and never runs out', () => {
   const proofread = aTemplate(WRITTEN.at(-1));
   const asked: Question[] = [];
   for (let turn = 0; turn < 12; turn += 1) {
-    const next = questionFrom(proofread, { ...PRACTICE, key: String(turn) }, asked.map(({ id }) => id));
+    const next = questionFrom(
+      proofread,
+      { ...PRACTICE, key: String(turn) },
+      asked.map(({ id }) => id),
+    );
     if (next) asked.push(next);
   }
   expect(asked).toHaveLength(12);
@@ -106,7 +114,9 @@ it('lends practice questions to a quiz only while the concept keeps nothing for 
   const bank = { ...BANK, questions: fixed('practice'), mock: fixed('mock') };
   expect(quizQuestionsIn(bank, PRACTICE)).toEqual(bank.questions);
   expect(quizQuestionsIn({ ...bank, quiz: fixed('quiz') }, PRACTICE)).toEqual(fixed('quiz'));
-  expect(quizQuestionsIn({ ...bank, templates: [mix()] }, PRACTICE).map(({ id }) => id.slice(0, 5))).toEqual(Array(6).fill('mix__'));
+  expect(quizQuestionsIn({ ...bank, templates: [mix()] }, PRACTICE).map(({ id }) => id.slice(0, 5))).toEqual(
+    Array(6).fill('mix__'),
+  );
   expect(questionsIn(bank, { ...PRACTICE, pool: 'mock' })).toEqual(bank.mock);
 });
 

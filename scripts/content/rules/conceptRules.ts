@@ -19,7 +19,8 @@ const FEWEST = { open: 8, quiz: 6, sealed: 4, placement: 3 };
 /** A template counts as two questions. */
 const sizeOf = (pool: Askable[]) => sumBy(pool, (askable) => (isTemplate(askable) ? 2 : 1));
 const lacksADifficulty = (pool: Askable[]) => new Set(pool.map(({ difficulty }) => difficulty)).size < 3;
-const wordingOf = (question: Question) => JSON.stringify([question.prompt, question.diagram, answerOf(question)]);
+const wordingOf = (question: Question) =>
+  JSON.stringify([question.prompt, question.diagram, answerOf(question)]);
 
 export const repeatsIn = (texts: string[]) => texts.filter((text, place) => texts.indexOf(text) !== place);
 
@@ -47,7 +48,8 @@ function checkItems({ fault }: ContentFile, concept: WrittenConcept): void {
     ]);
   }
   for (const template of templates) {
-    for (const message of checkTemplate(template)) fault(`templates[${shortId(concept, template.id)}]`, message);
+    for (const message of checkTemplate(template))
+      fault(`templates[${shortId(concept, template.id)}]`, message);
   }
   for (const id of [lessons, askablesOf(concept)].flatMap((items) => repeatsIn(idsOf(items))))
     fault('', `The id ${shortId(concept, id)} is used twice.`);
@@ -73,7 +75,9 @@ function checkPools({ fault }: ContentFile, concept: WrittenConcept): void {
 
 function checkListed({ fault }: ContentFile, concept: WrittenConcept): void {
   const practice = practiceIn(concept);
-  const listed = concept.lessons.flatMap((lesson) => blocksOf(lesson, 'question').flatMap((block) => block.questionIds));
+  const listed = concept.lessons.flatMap((lesson) =>
+    blocksOf(lesson, 'question').flatMap((block) => block.questionIds),
+  );
   for (const id of listed.filter((wanted) => !idsOf(practice).includes(wanted)))
     fault('lessons', `${shortId(concept, id)} is listed in questionIds, but is not a practice question.`);
   for (const unlisted of practice.filter(({ id }) => !listed.includes(id))) {

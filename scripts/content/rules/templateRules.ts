@@ -11,7 +11,9 @@ import { cached } from '../cache';
 import { unknownFields } from '../contentFolder';
 
 const RULES_FOLDER = join(__dirname, '../../../domain/src/templates');
-const codeIn = memoized((folder: string) => readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8')));
+const codeIn = memoized((folder: string) =>
+  readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8')),
+);
 
 function faultsOf(template: Template): string[] {
   const faults = templateFaults(template);

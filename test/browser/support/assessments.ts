@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { nextAttemptNumber, readAttemptContext } from '@stepwell/backend/assessments/attempts';
-import { bankKeys } from '@stepwell/backend/assessments/quizBanks';
+import { bankKeys, questionsToIssue } from '@stepwell/backend/assessments/quizBanks';
 import { userRef } from '@stepwell/backend/core/documents';
 import { readParts } from '@stepwell/backend/courses/store';
 import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
@@ -32,7 +32,11 @@ export async function nextPaper(
     bankKeys(assessment, pathway.assignment !== null),
   );
   return drawQuiz(
-    parts.flatMap((part) => part?.questions ?? []),
+    questionsToIssue(
+      parts.flatMap((part) => part ?? []),
+      userId,
+      null,
+    ),
     userId,
     await nextAttemptNumber(ports.db, key),
   );
