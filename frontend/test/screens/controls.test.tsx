@@ -68,7 +68,7 @@ function NumberQuestion() {
 }
 
 test.each([
-  ['-2.5', ['Minus sign', '2', 'Decimal point', '5']],
+  ['−2.5', ['Minus sign', '2', 'Decimal point', '5']],
   ['3/4', ['3', 'Fraction bar', '4']],
 ])('%s can be entered on the maths keypad', async (answer, keys) => {
   await show(<NumberQuestion />);
