@@ -179,6 +179,19 @@ service cloud.firestore {
         allow create: if mayWrite() && isSessionLog(request.resource.data);
       }
 
+      // The server checks each file, and removes an entry with its files.
+      match /evidenceEntries/{entryId} {
+        function isEntry(entry) {
+          return hasExactly(entry, ['v', 'id', 'pathwayId', 'title', 'addedAt', 'localDate', 'evidence', 'skillIds', 'standardIds'])
+            && entry.v == 1 && entry.id == entryId && isId(entryId) && isId(entry.pathwayId)
+            && isText(entry.title, 120) && isInstant(entry.addedAt) && isDate(entry.localDate)
+            && entry.evidence is list && entry.evidence.size() <= 20
+            && isIdList(entry.skillIds, 30) && isIdList(entry.standardIds, 30);
+        }
+
+        allow create: if mayWrite() && isEntry(request.resource.data);
+      }
+
       match /attempts/{attemptId} {
         function areTexts(texts) {
           return isText(texts[0], 4000) && isText(texts[1], 4000) && isText(texts[2], 4000) && isText(texts[3], 4000);
@@ -187,7 +200,7 @@ service cloud.firestore {
         // No score, verdict or pass mark can be among these fields. The server checks each answer and file.
         function isSubmission(work) {
           return hasExactly(work, ['v', 'id', 'userId', 'pathwayId', 'assessmentId', 'type', 'status', 'number',
-              'submittedAt', 'localDate', 'bankVersion', 'briefVersion', 'answers', 'texts', 'stepsDone', 'evidence'])
+              'submittedAt', 'localDate', 'bankVersion', 'briefVersion', 'answers', 'texts', 'stepsDone', 'evidence', 'skillIds'])
             && work.v == 1 && work.id == attemptId && isId(attemptId) && attemptId.size() <= 64 && work.userId == uid
             && isId(work.pathwayId) && isId(work.assessmentId)
             && work.type in ['quiz', 'scenario', 'portfolio', 'practical']
@@ -197,18 +210,26 @@ service cloud.firestore {
             && (work.briefVersion == null || isWhole(work.briefVersion, 0, 9007199254740991))
             && work.answers is list && work.answers.size() <= 60
             && work.texts is list && work.texts.size() <= 4 && areTexts(work.texts.concat(['', '', '', '']))
-            && isIdList(work.stepsDone, 10)
+            && isIdList(work.stepsDone, 10) && isIdList(work.skillIds, 30)
             && work.evidence is list && work.evidence.size() <= 20;
         }
 
         function isOpenToDispute(attempt) {
-          return attempt.type != 'quiz' && attempt.status in ['passed', 'failed']
+          return attempt.type != 'quiz' && attempt.status in ['passed', 'failed', 'needsReview']
             && attempt.dispute == null && attempt.decision == null;
+        }
+
+        // Ticks, not marks: the server decides whether they count, and adds them up.
+        function isSelfMark(ticks, attempt) {
+          return attempt.status in ['failed', 'needsReview'] && attempt.get('guide', null) != null
+            && attempt.get('selfMark', null) == null && attempt.decision == null
+            && hasExactly(ticks, ['madeIds', 'mistakeIds']) && isIdList(ticks.madeIds, 36) && isIdList(ticks.mistakeIds, 24);
         }
 
         allow create: if mayWrite() && isSubmission(request.resource.data);
         allow update: if mayWrite() && changesOnly(['dispute']) && isOpenToDispute(resource.data)
           && hasExactly(request.resource.data.dispute, ['note']) && isText(request.resource.data.dispute.note, 1000);
+        allow update: if mayWrite() && changesOnly(['selfMark']) && isSelfMark(request.resource.data.selfMark, resource.data);
       }
     }
   }

@@ -2,7 +2,7 @@ import { createPorts } from '@stepwell/backend/createPorts';
 import type { Ports } from '@stepwell/backend/ports';
 import type { App } from 'firebase-admin/app';
 import { folderFileStore } from '../standIns/folderFileStore';
-import { keyPointMarker } from '../standIns/keyPointMarker';
+import { keyPointGuesser } from '../standIns/keyPointGuesser';
 import { lessonTutor } from '../standIns/lessonTutor';
 import { studyGuideAuthor } from '../standIns/studyGuide';
 
@@ -12,7 +12,7 @@ export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
   return {
     ...real,
     files: folderFileStore(),
-    marker: real.marker ?? keyPointMarker,
+    guesser: keyPointGuesser,
     tutor: real.tutor ?? lessonTutor,
     author: real.author ?? studyGuideAuthor,
   };

@@ -65,6 +65,7 @@ function workFor(brief: WrittenBrief, shareRight: number): WrittenWork {
         points.filter((__, index) => index % prompts.length === place).join('\n') || 'I am not sure.',
     ),
     stepsDone: steps.map(({ id }) => id),
+    skillIds: [],
     evidence:
       brief.type === 'portfolio' ? [note(null, 'I listed what I found, and what I changed.')] : stepNotes,
   };
@@ -155,6 +156,18 @@ export async function submitAttempt(
 
 export async function disputeAttempt(ports: AssessmentPorts, caller: Caller, attempt: Attempt, why: string) {
   await attemptRef(ports.db, attempt).update({ dispute: { note: why } });
+  return markAttempt(ports, caller, attempt);
+}
+
+/** Ticks each key point that the answer has word for word. An attempt that has its mark already is left alone. */
+export async function selfMarkAttempt(ports: AssessmentPorts, caller: Caller, attempt: Attempt) {
+  if (!attempt.guide || attempt.status === 'passed') return attempt;
+  const made = attempt.guide.rubric
+    .flatMap(pointsOf)
+    .filter(({ text }) => attempt.texts.join().includes(text));
+  await attemptRef(ports.db, attempt).update({
+    selfMark: { madeIds: made.map(({ id }) => id), mistakeIds: [] },
+  });
   return markAttempt(ports, caller, attempt);
 }
 

@@ -2,7 +2,7 @@ import type { Ports } from '@stepwell/backend/ports';
 import { addDays, localDateOf } from '@stepwell/domain/core/dates';
 import { emulatorAdmin } from '../emulators/admin';
 import { devPorts } from '../functions/ports';
-import { submitAttempt } from './attempts';
+import { selfMarkAttempt, submitAttempt } from './attempts';
 import { createLearner } from './learners';
 import { startPathway } from './pathways';
 import { study } from './study';
@@ -40,10 +40,11 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
   for (const days of [21, 19, 17, 14, 13, 12, 10, 9, 7, 6, 4, 3, 2, 1]) {
     await study(ports, maya, [13, 9, 6, 3, 2].includes(days) ? maths : food, [daysAgo(days)]);
     for (const [assessment, shareRight] of ATTEMPTS[days] ?? []) {
-      await submitAttempt(ports, maya, food, `food-safety-${assessment}`, {
+      const attempt = await submitAttempt(ports, maya, food, `food-safety-${assessment}`, {
         shareRight,
         localDate: daysAgo(days),
       });
+      await selfMarkAttempt(ports, maya, attempt);
     }
   }
 }

@@ -3,6 +3,7 @@ import { afterAll, expect, it } from 'vitest';
 import { startModelServer } from '../../test/support/modelServer';
 import { weightedKappa } from '../eval/marking/agreement';
 import { evaluateMarker, parseMarkedAnswers } from '../eval/marking/evaluate';
+import { checkMarker, loadOwnAnswers } from '../eval/marking/ownSet';
 
 const server = await startModelServer();
 afterAll(server.close);
@@ -50,3 +51,27 @@ it('names the line that it cannot read', () => {
   const good = JSON.stringify({ question: 'q', reference: 'r', answer: 'a', score: 1 });
   expect(() => parseMarkedAnswers(`${good}\n\n{"score":7}`)).toThrow('Line 3');
 });
+
+it('uses its own answers to catch a marker that passes everything', async () => {
+  const giving = (share) => ({
+    authorship: { id: 'fixed', notice: null },
+    judge: async ({ rubric, answer }) => ({
+      criteria: rubric.map(({ id, marks }) => ({ id, marks: marks * share, quotes: [answer] })),
+      confidence: 1,
+    }),
+  });
+  const answers = loadOwnAnswers();
+  expect(await checkMarker(giving(1), answers)).toMatchObject({
+    sound: false,
+    lines: expect.arrayContaining([
+      'Good paraphrases passed: 5 of 5, with 0 sent to review',
+      'Wrongly passed: food-safety-birthday-table, unsafe',
+    ]),
+  });
+  expect((await checkMarker(giving(0), answers)).lines).toEqual(
+    expect.arrayContaining([
+      'Pasted tasks failed: 5 of 5, with 0 sent to review',
+      'Unsafe choices named and failed: 0 of 5, with 0 sent to review',
+    ]),
+  );
+}, 60_000);

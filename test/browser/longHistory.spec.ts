@@ -51,6 +51,7 @@ test('earlier finished goals are read only when the learner asks for them', asyn
   await press(page, 'Show my whole record');
   await expect(heading(earlier.title)).toBeVisible();
   await press(page, 'Share as a PDF');
+  await press(page, 'Make the PDF');
   await expect(page.frameLocator('#print-frame').locator('body')).toContainText(earlier.title);
 
   await page.goto('/pathway');

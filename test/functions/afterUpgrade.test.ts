@@ -5,6 +5,7 @@ import { allEndpoints } from '@stepwell/backend/endpoints';
 import { afterAll, describe, expect, it } from 'vitest';
 import { devPorts } from '../../dev/functions/ports';
 import { folderFileStore } from '../../dev/standIns/folderFileStore';
+import { keyPointMarker } from '../../dev/standIns/keyPointMarker';
 import { openProgressCopy, withUnsentWork } from '../../frontend/src/services/account/progressCopy';
 import { toFailure } from '../../frontend/src/services/firebase/failures';
 import { openOutbox } from '../../frontend/src/services/outbox/outbox';
@@ -18,7 +19,12 @@ describe.each(RELEASES)('after an upgrade from $version', async ({ documents, de
   const { db, auth, projectId } = freshBackend();
   const folder = mkdtempSync(join(tmpdir(), 'stepwell-upgrade-'));
   afterAll(() => rmSync(folder, { recursive: true }));
-  const ports = { ...devPorts(auth.app, {}), now: () => device.savedAt, files: folderFileStore(folder) };
+  const ports = {
+    ...devPorts(auth.app, {}),
+    marker: keyPointMarker,
+    now: () => device.savedAt,
+    files: folderFileStore(folder),
+  };
   const { uid } = device;
   const client = (await freshRules(projectId)).as(uid);
   const server = {

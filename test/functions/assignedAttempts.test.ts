@@ -8,7 +8,7 @@ import {
 } from '@stepwell/backend/assessments/review';
 import type { Attempt } from '@stepwell/domain/assessments/attempt';
 import { describe, expect, it } from 'vitest';
-import { disputeAttempt, handIn } from '../../dev/seed/attempts';
+import { disputeAttempt, handIn, selfMarkAttempt } from '../../dev/seed/attempts';
 import { withAssessments } from '../support/assessmentBackend';
 import { freshBackend } from '../support/backend';
 
@@ -102,12 +102,22 @@ describe('a manager’s review', () => {
     expect(await decide(passed, false)).toMatchObject({ status: 'passed', score: 100 });
   });
 
+  it('gets an assigned scenario when there is no model, whatever its owner ticks', async () => {
+    const { caller, prepare } = await taking('scenario', ASSIGNED);
+    const unmarked = await handIn({ ...ports, marker: null }, caller, await prepare());
+    expect(await selfMarkAttempt(ports, caller, unmarked)).toMatchObject({
+      status: 'needsReview',
+      mark: null,
+    });
+    expect(await decide(unmarked, true)).toMatchObject({ status: 'passed' });
+  });
+
   it('shows only waiting, assigned work and its own files', async () => {
     const { caller, submit, pathwayRef } = await taking('portfolio', ASSIGNED);
     const { id, texts } = await submit();
     const work = await readWorkForReview(ports, caller.uid, id);
     expect(work.texts).toEqual(texts);
-    expect(work.brief.rubric.flatMap(({ keyPoints }) => keyPoints)).toEqual([]);
+    expect(work.brief.rubric.flatMap(({ keyPoints }) => keyPoints)).toHaveLength(8);
     await expect(readEvidenceForReview(ports, caller.uid, id, 'other')).rejects.toMatchObject({
       kind: 'notFound',
     });

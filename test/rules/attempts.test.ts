@@ -30,6 +30,7 @@ beforeAll(() =>
     'users/alex': { v: 1, role: 'manager' },
     'users/sam/attempts/waiting': submission('waiting'),
     'users/sam/attempts/marked': marked('marked'),
+    'users/sam/attempts/guided': { ...marked('guided'), status: 'needsReview', guide: {} },
     'users/sam/attempts/quiz': marked('quiz', 'quiz'),
     'users/sam/attempts/decided': { ...marked('decided'), decision: { approved: false } },
   }),
@@ -86,6 +87,21 @@ it('allows one dispute of a marker’s verdict, with nothing else changed', asyn
   await assertFails(attempt('marked').update({ ...dispute, score: 100 }));
   await assertSucceeds(attempt('marked').set(dispute, { merge: true }));
   await assertFails(attempt('marked').update({ dispute: { note: 'Again.' } }));
+});
+
+it('allows an owner one set of ticks, once the server has given them the key points', async () => {
+  const selfMark = { madeIds: ['egg-p1'], mistakeIds: [] };
+  for (const id of ['waiting', 'quiz', 'decided']) await assertFails(attempt(id).update({ selfMark }));
+  await assertFails(attempt('guided', 'alex').update({ selfMark }));
+  for (const change of [
+    { selfMark, status: 'passed' },
+    { selfMark: { ...selfMark, score: 100 } },
+    { selfMark: { ...selfMark, madeIds: [{}] } },
+    { lookedAgain: true },
+  ])
+    await assertFails(attempt('guided').update(change));
+  await assertSucceeds(attempt('guided').set({ selfMark }, { merge: true }));
+  await assertFails(attempt('guided').update({ selfMark: { ...selfMark, madeIds: [] } }));
 });
 
 it('closes remembered marks, issued banks and a deleted account’s attempts', async () => {

@@ -11,7 +11,7 @@ const READERS = {
     'users/sam',
     ...within(
       'users/sam',
-      'profile pathways sessionLogs attempts progress concepts pathwayProgress usage limits marks mistakeReports',
+      'profile pathways sessionLogs attempts evidenceEntries progress concepts pathwayProgress usage limits marks mistakeReports',
     ),
   ],
   anyUser: ['courses/x', 'predictorWeights/x'],

@@ -1,10 +1,23 @@
 import { accountSchema } from '@stepwell/domain/account/account';
 import { attemptSchema, newSubmission } from '@stepwell/domain/assessments/attempt';
+import { evidenceEntrySchema } from '@stepwell/domain/assessments/evidenceEntry';
 import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import { aLog, aPathwayCourse } from './livePathways';
+
+export const anEntry = (id: string) => ({
+  v: 1,
+  id,
+  pathwayId: 'pathway',
+  title: 'Fridge check',
+  addedAt: 1,
+  localDate: '2027-01-11',
+  evidence: [],
+  skillIds: ['chill'],
+  standardIds: [],
+});
 
 /**
  * Every record that a learner writes, with a sound example. `created` ones are written whole, and the others
@@ -43,6 +56,13 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       }),
       created: true,
       unchecked: ['answers', 'messages'],
+    },
+    {
+      path: '/evidenceEntries/new',
+      schema: evidenceEntrySchema,
+      sound: anEntry('new'),
+      created: true,
+      unchecked: ['evidence'],
     },
     {
       path: '/attempts/new',

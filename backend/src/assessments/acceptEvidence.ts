@@ -33,7 +33,10 @@ async function acceptFile(files: FileStore, uid: string, file: EvidenceFile, pla
 }
 
 /** Moves an attempt's files to where no client can change them, and returns what is wrong with any. Safe to repeat. */
-export async function acceptEvidence(files: FileStore, { userId, evidence }: Attempt): Promise<string[]> {
+export async function acceptEvidence(
+  files: FileStore,
+  { userId, evidence }: Pick<Attempt, 'userId' | 'evidence'>,
+): Promise<string[]> {
   const sent = filesIn(evidence);
   const noRoom =
     sent.length > 0 && roomProblem(userId, sent, await files.matching(evidencePath(userId, '*')));

@@ -1,73 +1,58 @@
+import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { markScenario } from '@stepwell/domain/assessments/callables';
 import {
   afterDispute,
-  isWaiting,
-  verdictOf,
-  type Attempt,
-  type Verdict,
-} from '@stepwell/domain/assessments/attempt';
-import { markScenario } from '@stepwell/domain/assessments/callables';
-import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
-import { promptsOf, stillToDo, taskInWords } from '@stepwell/domain/assessments/completeness';
-import { asksForEvidence } from '@stepwell/domain/assessments/brief';
-import { markStages } from '@stepwell/domain/assessments/stages';
+  afterSecondLook,
+  afterSelfMark,
+  wayForward,
+} from '@stepwell/domain/assessments/wayForward';
 import { Failure } from '@stepwell/domain/core/failure';
+import { onlyOnce } from '../core/claim';
 import { inAccountTransaction } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
-import { onlyOnce } from '../core/claim';
-import { ensureParts } from '../courses/ensureParts';
 import { fingerprint } from '../core/fingerprint';
 import { queueForReview } from '../teams/reviewQueue';
-import { acceptEvidence } from './acceptEvidence';
 import { attemptRef, readAttempt, readAttemptContext } from './attempts';
+import { firstVerdictOn, freshVerdictOn } from './judgeWork';
 import type { AssessmentPorts } from './ports';
-import { rememberedMark } from './rememberedMark';
-import { settle } from './settle';
+import { countAttempt, settle } from './settle';
 
-async function verdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Verdict> {
-  const { pathway, outline, assessment } = await readAttemptContext(ports.db, attempt);
-  if (assessment.type !== attempt.type)
-    throw new Failure('invalid', `That assessment is not a ${attempt.type}.`);
-  const [part] = await ensureParts(ports, attempt.userId, outline.id, [{ kind: 'brief', id: assessment.id }]);
-  if (!part) throw new Error(`${assessment.id} has no brief.`);
-  const { brief } = part;
-  if (attempt.briefVersion !== briefVersionOf(brief))
-    return verdictOf({ status: 'notCounted', problem: TASK_CHANGED });
-  if (brief.type === 'staged') return markStages(brief, attempt.answers, assessment.passMark);
-
-  const problems = [...(await acceptEvidence(ports.files, attempt)), ...stillToDo(brief, attempt)];
-  if (problems.length > 0) return verdictOf({ status: 'notCounted', problem: problems.join(' ') });
-  if (pathway.assignment && asksForEvidence(brief))
-    return verdictOf({ status: 'needsReview', reviewReason: 'signOff' });
-
-  return rememberedMark(ports, attempt, {
-    task: taskInWords(brief),
-    questions: promptsOf(brief),
-    rubric: brief.rubric,
-    answer: attempt.texts.join('\n\n'),
-    passMark: assessment.passMark,
+/** One call does the work, so two at once never move the same files or ask the marker twice. */
+function onceFor(
+  ports: CorePorts,
+  { userId, id }: Pick<Attempt, 'userId' | 'id'>,
+  isNeeded: (attempt: Attempt) => boolean,
+  work: (attempt: Attempt) => Promise<unknown>,
+): Promise<Attempt> {
+  const read = () => readAttempt(ports.db, userId, id);
+  return onlyOnce(ports, `attempt_${fingerprint([userId, id], 40)}`, {
+    find: () => read().then((attempt) => (isNeeded(attempt) ? null : attempt)),
+    make: async () => work(await read()),
   });
 }
 
-/** One call does the work, so two at once never move the same files. */
-function markOnce(ports: AssessmentPorts, uid: string, attemptId: string): Promise<Attempt> {
-  const { db, now } = ports;
-  const read = () => readAttempt(db, uid, attemptId);
-  return onlyOnce(ports, `attempt_${fingerprint([uid, attemptId], 40)}`, {
-    find: () => read().then((attempt) => (isWaiting(attempt) ? null : attempt)),
-    async make() {
-      const attempt = await read();
-      if (attempt.type === 'quiz') throw new Failure('invalid', 'That attempt is a quiz.');
-      // Noted before marking, so that a slow marker never makes assigned work late.
-      if (attempt.receivedAt === null) await attemptRef(db, attempt).update({ receivedAt: now() });
-      const verdict = await verdictOn(ports, attempt);
-      await settle(ports, attempt, () => verdict);
-    },
+async function mark(ports: AssessmentPorts, attempt: Attempt) {
+  if (attempt.type === 'quiz') throw new Failure('invalid', 'That attempt is a quiz.');
+  // Noted before marking, so that a slow marker never makes assigned work late.
+  if (attempt.receivedAt === null) await attemptRef(ports.db, attempt).update({ receivedAt: ports.now() });
+  const verdict = await firstVerdictOn(ports, attempt);
+  await settle(ports, attempt, () => verdict);
+}
+
+/** Stores a new result for the learner's own work, with what it earns. */
+function revise(ports: CorePorts, { userId, id }: Attempt, change: (attempt: Attempt) => Attempt) {
+  return inAccountTransaction(ports.db, userId, async (transaction) => {
+    const attempt = await readAttempt(ports.db, userId, id, transaction);
+    const context = await readAttemptContext(ports.db, attempt, transaction);
+    const revised = change(attempt);
+    if (revised !== attempt) await countAttempt(ports, transaction, revised, context);
+    return revised;
   });
 }
 
-function takeUpDispute({ db, now }: CorePorts, uid: string, attemptId: string): Promise<Attempt> {
-  return inAccountTransaction(db, uid, async (transaction) => {
-    const attempt = await readAttempt(db, uid, attemptId, transaction);
+function sendToManager({ db, now }: CorePorts, { userId, id: attemptId }: Attempt): Promise<Attempt> {
+  return inAccountTransaction(db, userId, async (transaction) => {
+    const attempt = await readAttempt(db, userId, attemptId, transaction);
     const disputed = afterDispute(attempt);
     if (disputed === attempt) return attempt;
     const { pathway, assessment } = await readAttemptContext(db, attempt, transaction);
@@ -82,13 +67,37 @@ function takeUpDispute({ db, now }: CorePorts, uid: string, attemptId: string): 
   });
 }
 
-export const makeMarkScenario = (ports: AssessmentPorts) =>
+/** Takes up whatever the owner has added since the marking: a dispute, or their own marks. */
+async function followUp(ports: AssessmentPorts, marked: Attempt): Promise<Attempt> {
+  if (!marked.dispute && !marked.selfMark) return marked;
+  const context = await readAttemptContext(ports.db, marked);
+  const { passMark } = context.assessment;
+  if (context.pathway.assignment) return sendToManager(ports, marked);
+  const latest = await onceFor(
+    ports,
+    marked,
+    (attempt) => wayForward(attempt, false) === 'markingAgain',
+    async (attempt) => {
+      const fresh = await freshVerdictOn(ports, attempt, context);
+      await revise(ports, attempt, (current) => afterSecondLook(current, fresh, passMark));
+    },
+  );
+  return latest.selfMark
+    ? revise(ports, latest, (current) => afterSelfMark(current, false, passMark))
+    : latest;
+}
+
+export const makeMarkScenario = (available: AssessmentPorts) =>
   endpoint(
     markScenario,
-    async ({ uid }, { attemptId }) => {
-      const marked = await markOnce(ports, uid, attemptId);
-      const { status, score, mark } = marked.dispute ? await takeUpDispute(ports, uid, attemptId) : marked;
-      return { status, score, confidence: mark?.kind === 'rubric' ? mark.confidence : null };
+    async ({ uid }, { attemptId, withoutModel }) => {
+      const ports = withoutModel ? { ...available, marker: null } : available;
+      const marked = await onceFor(ports, { userId: uid, id: attemptId }, isWaiting, (attempt) =>
+        mark(ports, attempt),
+      );
+      const attempt = await followUp(ports, marked);
+      const confidence = attempt.mark?.kind === 'rubric' ? attempt.mark.confidence : null;
+      return { status: attempt.status, score: attempt.score, confidence };
     },
     { model: true },
   );

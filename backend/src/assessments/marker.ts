@@ -1,5 +1,8 @@
 import { verdictOf, type Verdict } from '@stepwell/domain/assessments/attempt';
 import type { Criterion } from '@stepwell/domain/assessments/rubric';
+import type { WrittenBrief } from '@stepwell/domain/assessments/brief';
+import { promptsOf, taskInWords } from '@stepwell/domain/assessments/completeness';
+import type { Guide } from '@stepwell/domain/assessments/guide';
 import { withoutInstructions } from '@stepwell/domain/assessments/instructions';
 import {
   checkJudgement,
@@ -21,11 +24,27 @@ export interface Marker {
   judge(job: MarkingJob): Promise<Judgement>;
 }
 
+/** Points a learner who is marking their own work to the sentence that may make each key point. */
+export type Guesser = (job: Omit<MarkingJob, 'second'>) => Guide['guesses'];
+
+const sentence = z.string().trim().min(1).max(400);
+
 function judgementSchemaFor(rubric: Criterion[]) {
   const judged = z.object({
     id: z.string(),
     quotes: z.array(z.string()).max(6),
     marks: z.number().int().min(0),
+    made: z.array(z.string()).optional(),
+    mistakes: z
+      .array(
+        z.object({ quote: z.string(), id: z.string().nullish(), unsafe: z.boolean(), follows: sentence }),
+      )
+      .max(6)
+      .optional(),
+    comments: z
+      .array(z.object({ quote: z.string(), comment: sentence }))
+      .max(4)
+      .optional(),
   });
   const fitsRubric = (criteria: z.infer<typeof judged>[]) =>
     criteria.length === rubric.length &&
@@ -48,11 +67,23 @@ export function modelMarker(model: Model): Marker {
 
 export type AnswerToMark = Omit<MarkingJob, 'second'> & { passMark: number };
 
+export function answerToMark(brief: WrittenBrief, texts: readonly string[], passMark: number): AnswerToMark {
+  return {
+    task: taskInWords(brief),
+    questions: promptsOf(brief),
+    rubric: brief.rubric,
+    answer: texts.join('\n\n'),
+    passMark,
+    ...(brief.type === 'writing' && { writing: { words: brief.words, spoken: !!brief.spoken } }),
+  };
+}
+
 /** Marks one answer, twice if it is near the pass mark. If the marker fails, so does this, with no score. */
 export async function markAnswer(marker: Marker, { passMark, ...job }: AnswerToMark): Promise<Verdict> {
   const answer = withoutInstructions(job.answer);
+  const query = job.query && withoutInstructions(job.query);
   const mark = async (second: boolean) =>
-    checkJudgement(await marker.judge({ ...job, answer, second }), job.rubric, answer);
+    checkJudgement(await marker.judge({ ...job, answer, query, second }), job.rubric, answer);
   try {
     const first = await mark(false);
     const second = needsSecondMarking(first, passMark) ? await mark(true) : null;

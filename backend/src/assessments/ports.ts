@@ -1,9 +1,10 @@
 import type { CoursePorts } from '../courses/author';
 import type { FileStore } from './fileStore';
-import type { Marker } from './marker';
+import type { Guesser, Marker } from './marker';
 
 export interface AssessmentPorts extends CoursePorts {
-  /** Null when no model is configured. Written work then waits. */
+  /** Null when no model is configured. The learner or their manager then marks written work. */
   marker: Marker | null;
+  guesser?: Guesser;
   files: FileStore;
 }

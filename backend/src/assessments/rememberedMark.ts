@@ -1,6 +1,5 @@
 import { formatVersion } from '@stepwell/domain/core/fields';
 import { verdictOf, verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
-import { Failure } from '@stepwell/domain/core/failure';
 import { asWritten, withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed, userRef } from '../core/documents';
@@ -8,13 +7,11 @@ import { onlyOnce } from '../core/claim';
 import { fingerprint } from '../core/fingerprint';
 import { spendAllowance } from '../model/allowance';
 import { attemptRef, readAttempt } from './attempts';
-import { markAnswer, type AnswerToMark } from './marker';
+import { markAnswer, type AnswerToMark, type Marker } from './marker';
 import type { AssessmentPorts } from './ports';
 
 export const rememberedMarkSchema = verdictSchema.extend({ v: formatVersion(1) });
 
-const NO_MARKER =
-  'AI marking is switched off just now. Your work is kept, and will be marked when it is back.';
 /** An outage must not use up the learner's allowance, but an answer that always fails must not be free for ever. */
 const TRIES_PER_JOB = 10;
 
@@ -27,13 +24,14 @@ async function payForTry(ports: AssessmentPorts, attempt: Attempt): Promise<void
 async function anonymous(
   db: Firestore,
   uid: string,
-  { answer, ...job }: AnswerToMark,
+  { answer, query, ...job }: AnswerToMark,
 ): Promise<AnswerToMark> {
   const displayName = String((await userRef(db, uid).get()).get('displayName') ?? '');
   // A name that the task also uses must stay, or the marker could not tell who the answer is about.
   const taskWords = job.task.split(/\P{L}+/u);
   const ownName = displayName.replace(/\p{L}+/gu, (part) => (taskWords.includes(part) ? '' : part));
-  return { ...job, answer: withoutPersonalDetails(answer, ownName, JSON.stringify(job)) };
+  const hidden = (text: string) => withoutPersonalDetails(text, ownName, JSON.stringify(job));
+  return { ...job, answer: hidden(answer), query: query && hidden(query) };
 }
 
 /** The marker quotes what it was sent, which may have had details removed. */
@@ -42,21 +40,30 @@ function inOwnWords(verdict: Verdict, answer: string): Verdict {
   const criteria = verdict.mark.criteria.map((criterion) => ({
     ...criterion,
     quotes: criterion.quotes.flatMap((quote) => asWritten(quote, answer) ?? []),
+    mistakes: criterion.mistakes.map((found) => ({
+      ...found,
+      text: asWritten(found.text, answer) ?? found.text,
+    })),
+    comments: criterion.comments.map((made) => ({
+      ...made,
+      quote: asWritten(made.quote, answer) ?? made.quote,
+    })),
   }));
   return { ...verdict, mark: { ...verdict.mark, criteria } };
 }
 
 /** The same learner's same words get the same mark from the same marker, with no second request. */
 export function rememberedMark(
-  ports: AssessmentPorts,
+  ports: AssessmentPorts & { marker: Marker },
   attempt: Attempt,
   job: AnswerToMark,
 ): Promise<Verdict> {
   const { db, marker } = ports;
-  if (!marker) throw new Failure('unavailable', NO_MARKER);
   const { userId } = attempt;
   const words = job.answer.toLowerCase().replace(/\s+/g, ' ').trim();
-  const key = fingerprint([userId, marker.authorship.id, { ...job, answer: words }], 40);
+  // Whatever its reason, a query gets one fresh marking of those words.
+  const query = job.query === undefined ? undefined : true;
+  const key = fingerprint([userId, marker.authorship.id, { ...job, answer: words, query }], 40);
   const ref = ownRef(db, userId, `marks/${key}`);
 
   return onlyOnce(ports, `mark_${key}`, {

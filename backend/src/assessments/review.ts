@@ -2,8 +2,8 @@ import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { afterDecision } from '@stepwell/domain/assessments/decision';
 import { evidencePath, filesIn } from '@stepwell/domain/assessments/evidence';
 import { workForReviewSchema, type WorkForReview } from '@stepwell/domain/assessments/review';
-import { withoutAnswers } from '@stepwell/domain/assessments/brief';
 import { Failure } from '@stepwell/domain/core/failure';
+import { conceptRefs } from '@stepwell/domain/progress/event';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import type { CorePorts } from '../core/endpoint';
 import { readParts } from '../courses/store';
@@ -31,7 +31,8 @@ export async function readWorkForReview(
   const { id, title, passMark } = context.assessment;
   const [part] = await readParts(db, context.outline.id, [{ kind: 'brief', id }]);
   if (!part) throw new Failure('unavailable', 'This task is being written again. Please try later.');
-  return workForReviewSchema.parse({ ...attempt, title, passMark, brief: withoutAnswers(part.brief) });
+  const skills = conceptRefs(context.outline, attempt.skillIds).map(({ label }) => label);
+  return workForReviewSchema.parse({ ...attempt, title, passMark, skills, brief: part.brief });
 }
 
 export async function readEvidenceForReview(

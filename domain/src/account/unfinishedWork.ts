@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { writtenWorkSchema } from '../assessments/attempt';
 import { quizDraftSchema } from '../assessments/quizDraft';
+import { stagedDraftSchema } from '../assessments/scenarioDrafts';
 import { countOf } from '../core/wording';
 import { sessionLogSchema } from '../progress/sessionLog';
 import { sessionSchema } from '../session/state';
@@ -29,6 +30,7 @@ const KINDS: { names: [one: string, many: string]; begun: z.ZodType }[] = [
       .extend({ note: z.string() })
       .refine(({ texts, stepsDone, evidence, note }) => anyOf(texts, stepsDone, evidence, [note])),
   },
+  { names: ['scenario', 'scenarios'], begun: stagedDraftSchema.refine(({ answers }) => anyOf(answers)) },
   {
     names: ['skills check', 'skills checks'],
     begun: sessionLogSchema.pick({ startedAt: true, answers: true }).refine(({ answers }) => anyOf(answers)),

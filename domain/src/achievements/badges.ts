@@ -107,7 +107,7 @@ export const BADGES = {
   goodJudgement: badge(
     'proving',
     'Good judgement',
-    'Pass a scenario.',
+    'Pass a scenario that you did not mark yourself.',
     1,
     ({ totals }) => totals.passes.scenario,
   ),

@@ -5,7 +5,9 @@ import { assessmentTypeSchema, authorshipSchema, type AssessmentOutline } from '
 import type { Pathway } from '../pathways/pathway';
 import { responseSchema } from '../questions/question';
 import { choiceKindSchema } from './choice';
+import { barTo, criterionMarkSchema } from './criterionMark';
 import { evidenceSchema, MAX_FILES, MAX_NOTES } from './evidence';
+import { guideSchema } from './guide';
 
 export const MAX_TEXT_LENGTH = 4000;
 export const MAX_DISPUTE_LENGTH = 1000;
@@ -18,9 +20,11 @@ export const writtenWorkSchema = z.object({
   texts: z.array(z.string().max(MAX_TEXT_LENGTH)).max(4),
   stepsDone: z.array(idSchema).max(10),
   evidence: z.array(evidenceSchema).max(MAX_FILES + MAX_NOTES),
+  /** Which of its skills a portfolio is about. Empty means all of them. */
+  skillIds: z.array(idSchema).max(30).default([]),
 });
 export type WrittenWork = z.infer<typeof writtenWorkSchema>;
-export const NO_WORK: WrittenWork = { texts: [], stepsDone: [], evidence: [] };
+export const NO_WORK: WrittenWork = { texts: [], stepsDone: [], evidence: [], skillIds: [] };
 
 const statusSchema = z.enum(['submitted', 'marking', 'passed', 'failed', 'needsReview', 'notCounted']);
 export type AttemptStatus = z.infer<typeof statusSchema>;
@@ -59,21 +63,21 @@ const rubricMarkSchema = z.object({
   kind: z.literal('rubric'),
   marker: authorshipSchema,
   confidence: fractionSchema,
-  criteria: z.array(
-    z.object({
-      id: idSchema,
-      title: z.string(),
-      marks: countSchema,
-      outOf: countSchema,
-      /** The learner's own words, with their own spelling. */
-      quotes: z.array(z.string()),
-      nextStep: z.string(),
-    }),
-  ),
+  criteria: z.array(criterionMarkSchema),
   /** Part of the answer spoke to the marker, and was left out. */
   ignoredInstructions: z.boolean(),
 });
 export type RubricMark = z.infer<typeof rubricMarkSchema>;
+
+const ownMarkSchema = z.object({ kind: z.literal('self'), criteria: z.array(criterionMarkSchema) });
+export type WrittenMark = RubricMark | z.infer<typeof ownMarkSchema>;
+
+/** The key points and the mistakes that a learner finds in their own answer. The server adds them up. */
+const selfMarkSchema = z.object({
+  madeIds: z.array(idSchema).max(36),
+  mistakeIds: z.array(idSchema).max(24),
+});
+export type SelfMark = z.infer<typeof selfMarkSchema>;
 
 const stagedMarkSchema = z.object({
   kind: z.literal('staged'),
@@ -96,6 +100,7 @@ const reviewReasonSchema = z.enum([
   'declined',
   'disputed',
   'signOff',
+  'noMarker',
 ]);
 export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 
@@ -104,7 +109,7 @@ export const verdictSchema = z.object({
   status: statusSchema,
   score: z.number().int().min(0).max(100).nullable().default(null),
   mark: z
-    .discriminatedUnion('kind', [quizMarkSchema, rubricMarkSchema, stagedMarkSchema])
+    .discriminatedUnion('kind', [quizMarkSchema, rubricMarkSchema, ownMarkSchema, stagedMarkSchema])
     .nullable()
     .default(null),
   reviewReason: reviewReasonSchema.nullable().default(null),
@@ -122,6 +127,10 @@ export const attemptSchema = submissionSchema.extend({
   /** How often the marker has been tried. */
   tries: countSchema.default(0),
   dispute: z.object({ note: z.string() }).nullable().default(null),
+  /** Its dispute has had its one fresh marking. */
+  lookedAgain: z.boolean().default(false),
+  guide: guideSchema.nullable().default(null),
+  selfMark: selfMarkSchema.nullable().default(null),
   /** A manager's. The comment and the id go if their account is deleted. */
   decision: z
     .object({
@@ -163,16 +172,13 @@ export function newSubmission(
 export const isWaiting = ({ status }: Pick<Attempt, 'status'>) =>
   status === 'submitted' || status === 'marking';
 
-/** Only the marker's own verdict can be disputed. A manager's is final, and a quiz has "Report a mistake". */
-export function isOpenToDispute({ status, mark, decision }: Attempt): boolean {
-  return mark?.kind === 'rubric' && decision === null && (status === 'passed' || status === 'failed');
-}
+export const writtenMarkOf = ({ mark }: Pick<Verdict, 'mark'>): WrittenMark | null =>
+  mark?.kind === 'rubric' || mark?.kind === 'self' ? mark : null;
 
-/** The attempt once its owner's dispute, if it has a new one, is taken up. */
-export function afterDispute(attempt: Attempt): Attempt {
-  return attempt.dispute && isOpenToDispute(attempt)
-    ? { ...attempt, status: 'needsReview', reviewReason: 'disputed' }
-    : attempt;
+/** What stops an attempt from passing, whatever it scores. */
+export function barOn({ mark }: Pick<Verdict, 'mark'>) {
+  if (mark?.kind === 'staged') return mark.decisions.some(({ kind }) => kind === 'unsafe') ? 'unsafe' : null;
+  return barTo(writtenMarkOf({ mark })?.criteria ?? []);
 }
 
 /** The server has checked this attempt's files and keeps them, so a later attempt need not send them again. */

@@ -37,10 +37,11 @@ const outcome = verdictSchema.pick({ status: true, score: true });
 
 export const markQuiz = defineCallable({ name: 'markQuiz', input: attemptKey, output: outcome });
 
-/** Marks a scenario, checks and marks a portfolio or practical, and takes up a dispute about any of them. */
+/** Marks a scenario, checks and marks a portfolio or practical, and takes up a dispute or the owner's own marks. */
 export const markScenario = defineCallable({
   name: 'markScenario',
-  input: attemptKey,
+  /** `withoutModel` leaves the marking to the learner or, for assigned work, to their manager. */
+  input: attemptKey.extend({ withoutModel: z.boolean().optional() }),
   output: outcome.extend({ confidence: fractionSchema.nullable() }),
   timeoutSeconds: 90,
 });

@@ -28,7 +28,10 @@ function placesOf<T>(noun: string, items: readonly T[], lacks: (item: T, index: 
 }
 
 /** What must still be done before the work can be handed in. The phone and the server both ask. */
-export function stillToDo(brief: WrittenBrief, { texts, stepsDone, evidence }: WrittenWork): string[] {
+export function stillToDo(
+  brief: WrittenBrief,
+  { texts, stepsDone, evidence }: Omit<WrittenWork, 'skillIds'>,
+): string[] {
   const unanswered = placesOf('question', promptsOf(brief), (_, index) => !texts[index]?.trim());
   if (!asksForEvidence(brief)) return unanswered ? ['Write or say your answer.'] : [];
 

@@ -1,16 +1,28 @@
 import type { Authorship } from '../courses/outline';
 import { verdictOf, type ReviewReason, type RubricMark, type Verdict } from './attempt';
-import type { Criterion } from './rubric';
+import { barTo, markCriterion, resultOf, scoreOf } from './criterionMark';
 import { findQuote } from './quotes';
-import { marksToPass, percentOf, statusFor, totalOf } from './score';
+import { mistakesOf, pointsOf, type Criterion } from './rubric';
+import { marksToPass, totalOf } from './score';
 
 const LEAST_CONFIDENCE = 0.7;
 /** Two markings this many points apart disagree, even on the same side of the pass mark. */
 const WIDEST_GAP = 25;
 
+interface JudgedCriterion {
+  id: string;
+  marks: number;
+  quotes: string[];
+  /** The ids of the key points that the answer makes. */
+  made?: string[];
+  /** One that the rubric lists has its `id`, and the rubric then says how bad it is and what follows. */
+  mistakes?: { quote: string; id?: string | null; unsafe: boolean; follows: string }[];
+  comments?: { quote: string; comment: string }[];
+}
+
 /** What a marker says. It holds no total and no verdict: code works those out. */
 export interface Judgement {
-  criteria: { id: string; marks: number; quotes: string[] }[];
+  criteria: JudgedCriterion[];
   confidence: number;
 }
 
@@ -19,41 +31,55 @@ interface Marking extends Pick<RubricMark, 'criteria' | 'confidence'> {
   doubt: ReviewReason | null;
 }
 
-/** Adds up a judgement. A criterion earns its marks only with words that are really in the answer. */
-export function checkJudgement(judgement: Judgement, rubric: readonly Criterion[], answer: string): Marking {
-  const checked = rubric.map(({ id, title, marks: outOf, nextStep }) => {
-    const { marks = 0, quotes: claimed = [] } = judgement.criteria.find((judged) => judged.id === id) ?? {};
-    const quotes = marks > 0 ? claimed.flatMap((quote) => findQuote(quote, answer) ?? []) : [];
-    return {
-      criterion: {
-        id,
-        title,
-        outOf,
-        nextStep,
-        quotes: [...new Set(quotes)],
-        marks: quotes.length > 0 ? Math.min(marks, outOf) : 0,
-      },
-      invented: marks > 0 && quotes.length < Math.max(1, claimed.length),
-    };
+function checkCriterion(criterion: Criterion, judged: Partial<JudgedCriterion>, answer: string) {
+  const { marks: given = 0, quotes: claimed = [], mistakes: alleged = [], comments = [] } = judged;
+  const quotes = given > 0 ? claimed.flatMap((quote) => findQuote(quote, answer) ?? []) : [];
+  const marks = quotes.length > 0 ? given : 0;
+  const mistakes = alleged.flatMap((mistake) => {
+    const text = findQuote(mistake.quote, answer);
+    const { unsafe, follows } = mistakesOf(criterion).find(({ id }) => id === mistake.id) ?? mistake;
+    return text ? [{ text, unsafe, follows }] : [];
   });
-  const criteria = checked.map(({ criterion }) => criterion);
+  const implied = marks >= criterion.marks ? pointsOf(criterion).map(({ id }) => id) : [];
+  return {
+    mark: markCriterion(criterion, {
+      marks,
+      mistakes,
+      quotes: [...new Set(quotes)],
+      madeIds: marks > 0 ? (judged.made ?? implied) : [],
+      comments: comments.flatMap(({ quote: wanted, comment }) => {
+        const quote = findQuote(wanted, answer);
+        return quote ? [{ quote, comment }] : [];
+      }),
+    }),
+    invented: (given > 0 && quotes.length < Math.max(1, claimed.length)) || mistakes.length < alleged.length,
+  };
+}
+
+/** Adds up a judgement. Marks are earned, and mistakes are found, only in words that are really in the answer. */
+export function checkJudgement(judgement: Judgement, rubric: readonly Criterion[], answer: string): Marking {
+  const checked = rubric.map((criterion) =>
+    checkCriterion(criterion, judgement.criteria.find(({ id }) => id === criterion.id) ?? {}, answer),
+  );
+  const criteria = checked.map(({ mark }) => mark);
   const unsure = judgement.confidence < LEAST_CONFIDENCE ? 'lowConfidence' : null;
   return {
     criteria,
     confidence: judgement.confidence,
-    score: percentOf(totalOf(criteria, 'marks'), totalOf(criteria, 'outOf')),
+    score: scoreOf(criteria),
     doubt: checked.some(({ invented }) => invented) ? 'inventedQuote' : unsure,
   };
 }
 
-/** True when one mark more or less would change the result, or the score is within ten points of passing. */
+/** True when one mark or one finding decides the result, or the score is within ten points of passing. */
 export function needsSecondMarking({ criteria, score, doubt }: Marking, passMark: number): boolean {
   const spare = totalOf(criteria, 'marks') - marksToPass(totalOf(criteria, 'outOf'), passMark);
-  return doubt === null && (spare === 0 || spare === -1 || Math.abs(score - passMark) <= 10);
+  const onlyBarred = spare >= 0 && barTo(criteria) !== null;
+  return doubt === null && (spare === 0 || spare === -1 || onlyBarred || Math.abs(score - passMark) <= 10);
 }
 
 function disagree(first: Marking, second: Marking, passMark: number): boolean {
-  const oppositeResults = statusFor(first.score, passMark) !== statusFor(second.score, passMark);
+  const oppositeResults = resultOf(first.criteria, passMark) !== resultOf(second.criteria, passMark);
   return oppositeResults || Math.abs(first.score - second.score) > WIDEST_GAP;
 }
 
@@ -70,10 +96,12 @@ export function verdictFrom({ first, second, passMark, ...about }: Markings): Ve
   const disagreement = second && disagree(first, second, passMark) ? 'disagreement' : null;
   const reviewReason = first.doubt ?? second?.doubt ?? disagreement;
   const confidence = Math.min(first.confidence, second?.confidence ?? 1);
+  // A learner must hear of an unsafe choice, even if only one marking noticed it.
+  const { criteria, score } = [first, second].find((one) => one && barTo(one.criteria) === 'unsafe') ?? first;
   return verdictOf({
-    status: reviewReason ? 'needsReview' : statusFor(first.score, passMark),
-    score: first.score,
+    status: reviewReason ? 'needsReview' : resultOf(criteria, passMark),
+    score,
     reviewReason,
-    mark: { kind: 'rubric', criteria: first.criteria, confidence, ...about },
+    mark: { kind: 'rubric', criteria, confidence, ...about },
   });
 }

@@ -6,6 +6,9 @@ function wordsOf(text: string) {
   }));
 }
 
+/** In small letters, with no punctuation. */
+export const plainWordsOf = (text: string) => wordsOf(text).map(({ word }) => word);
+
 /** The quoted words as the learner wrote them, or null if they did not. Only case and punctuation may differ. */
 export function findQuote(quote: string, answer: string): string | null {
   const wanted = wordsOf(quote);

@@ -1,36 +1,23 @@
 import type { LocalDate } from '../core/dates';
 import { dateInWords } from '../core/dateWords';
-import { assessmentsOf, conceptsOf, type AssessmentOutline } from '../courses/outline';
-import type { LivePathway } from '../pathways/livePathway';
-import type { Progress } from '../progress/state';
+import { factLine } from '../core/wording';
+import { assessmentsOf, type AssessmentOutline } from '../courses/outline';
+import type { PathwayProgress, Progress } from '../progress/state';
 import type { Attempt } from './attempt';
+import { BASIS_RANKS, basisOf, type Basis } from './basis';
+import { skillsCovered, type Covered, type Studied } from './coverage';
 import type { Evidence } from './evidence';
+import { standardNumberOf, type EvidenceEntry } from './evidenceEntry';
+import { resultByMarker } from './wayForward';
 
 export const NOT_A_CERTIFICATE =
   'This is a record of study in Stepwell. It is not a regulated certificate or a qualification.';
-export const SELF_RECORDED_MEANS =
-  'Self-recorded work was reported by the learner. Nobody has checked its evidence.';
+export const UNCHECKED_MEANS =
+  'Self-marked work was marked by the learner. Nobody has checked self-recorded evidence, or evidence that the learner added.';
 const DETAILS_MISSING =
   'Some details are missing: who checked this work, and its evidence. Open My record when you are online to load them.';
 
-export const BASIS_NAMES = {
-  key: 'Marked by Stepwell',
-  model: 'Marked by AI',
-  automatic: 'Marked automatically',
-  manager: 'Checked by a manager',
-  self: 'Self-recorded',
-  unknown: 'Details missing',
-};
-export type Basis = Exclude<keyof typeof BASIS_NAMES, 'unknown'>;
-
-/** Who vouches for a result. A marker reads only the reflection, so unchecked evidence stays self-recorded. */
-export function basisOf({ type, mark, decision }: Pick<Attempt, 'type'> & Partial<Attempt>): Basis {
-  if (decision) return 'manager';
-  if (type === 'quiz') return 'key';
-  if (type !== 'scenario') return 'self';
-  return mark?.kind === 'rubric' && mark.marker.notice === null ? 'model' : 'automatic';
-}
-
+/** One attempt that passed. */
 export interface Pass {
   assessment: AssessmentOutline;
   passedOn: LocalDate;
@@ -45,60 +32,83 @@ export interface GoalRecord {
   title: string;
   /** Whether the pathway is finished, and who assigned it, in words. */
   standing: string;
-  skillCount: number;
-  shownSkills: { id: string; label: string }[];
+  skills: Covered[];
   passes: Pass[];
+  entries: EvidenceEntry[];
   /** What is missing, and what the markers of these passes say about themselves. */
   notices: string[];
 }
 
-type Studied = Pick<LivePathway, 'pathway' | 'outline' | 'progress'>;
+/** The best vouched for, then the highest scoring, then the latest. */
+function bestPassing({ id, passMark }: AssessmentOutline, attempts: readonly Attempt[]): Attempt | undefined {
+  const rankOf = (attempt: Attempt) => BASIS_RANKS[basisOf(attempt)];
+  const passes = (attempt: Attempt) =>
+    attempt.status === 'passed' ||
+    (attempt.reviewReason === 'disputed' && resultByMarker(attempt, passMark) === 'passed');
+  return attempts
+    .filter((attempt) => attempt.assessmentId === id && passes(attempt))
+    .sort((a, b) => rankOf(b) - rankOf(a) || (b.score ?? 0) - (a.score ?? 0) || b.number - a.number)[0];
+}
+
+function passOf(
+  assessment: AssessmentOutline,
+  progress: PathwayProgress,
+  attempt: Attempt | undefined,
+): Pass[] {
+  const result = progress.assessments[assessment.id];
+  if (!result?.passedOn) return [];
+  if (attempt) {
+    const basis = basisOf(attempt);
+    // A portfolio's or a practical's score is only for its reflection.
+    const score = ['quiz', 'scenario'].includes(attempt.type) ? attempt.score : null;
+    return [{ assessment, passedOn: attempt.localDate, score, basis, evidence: attempt.evidence }];
+  }
+  // Version 1.0.0 did not keep the date of a best score, so it is known only for a single attempt.
+  const { on, score } = result.bestPass ?? {
+    on: result.passedOn,
+    score: result.attempts === 1 ? result.bestScore : null,
+  };
+  return assessment.type === 'quiz' || assessment.form === 'staged'
+    ? [{ assessment, passedOn: on, score, basis: 'key', evidence: [] }]
+    : [
+        {
+          assessment,
+          passedOn: on,
+          score: null,
+          basis: result.selfMarked ? 'selfMarked' : 'unknown',
+          evidence: [],
+        },
+      ];
+}
 
 function goalRecordOf(
-  { pathway, outline, progress }: Studied,
+  studied: Studied,
   concepts: Progress['concepts'],
   attempts: readonly Attempt[],
+  entries: readonly EvidenceEntry[],
 ): GoalRecord {
-  const own = attempts
-    .filter(({ pathwayId }) => pathwayId === pathway.id)
-    .sort((a, b) => b.number - a.number);
-  const passed = assessmentsOf(outline).flatMap((assessment) => {
-    const { passedOn, bestScore = null } = progress.assessments[assessment.id] ?? {};
-    const attempt = own.find(
-      ({ assessmentId, status, reviewReason, score }) =>
-        assessmentId === assessment.id &&
-        (status === 'passed' || (reviewReason === 'disputed' && (score ?? 0) >= assessment.passMark)),
-    );
-    const basis: Pass['basis'] =
-      attempt || assessment.type === 'quiz' ? basisOf(attempt ?? { type: 'quiz' }) : 'unknown';
-    return passedOn ? [{ assessment, passedOn, bestScore, attempt, basis }] : [];
-  });
+  const { pathway, outline, progress } = studied;
+  const isOwn = ({ pathwayId }: { pathwayId: string }) => pathwayId === pathway.id;
+  const own = attempts.filter(isOwn);
+  const best = assessmentsOf(outline).map((assessment) => ({
+    assessment,
+    attempt: bestPassing(assessment, own),
+  }));
+  const passes = best.flatMap(({ assessment, attempt }) => passOf(assessment, progress, attempt));
   const stage = progress.completedOn
     ? `Finished on ${dateInWords(progress.completedOn, 'withYear')}`
     : 'In progress';
-  const skills = conceptsOf(outline);
   return {
     pathwayId: pathway.id,
     title: pathway.title,
     standing: pathway.assignment ? `${stage} · Assigned by ${pathway.assignment.teamName}` : stage,
-    skillCount: skills.length,
-    shownSkills: skills.filter(({ id }) => concepts[id]?.shownOn).map(({ id, label }) => ({ id, label })),
-    passes: passed.map(({ assessment, passedOn, bestScore, attempt, basis }) => {
-      const scorePassed = basis !== 'self' && basis !== 'unknown' && (bestScore ?? 0) >= assessment.passMark;
-      return {
-        assessment,
-        passedOn,
-        basis,
-        score: scorePassed ? bestScore : null,
-        evidence: attempt?.evidence ?? [],
-      };
-    }),
+    skills: skillsCovered(studied, concepts, entries),
+    passes,
+    entries: entries.filter(isOwn),
     notices: [
-      ...(passed.some(({ basis }) => basis === 'unknown') ? [DETAILS_MISSING] : []),
+      ...(passes.some(({ basis }) => basis === 'unknown') ? [DETAILS_MISSING] : []),
       ...new Set(
-        passed.flatMap(
-          ({ attempt }) => (attempt?.mark?.kind === 'rubric' && attempt.mark.marker.notice) || [],
-        ),
+        best.flatMap(({ attempt }) => (attempt?.mark?.kind === 'rubric' && attempt.mark.marker.notice) || []),
       ),
     ],
   };
@@ -109,8 +119,23 @@ export function recordOf(
   livePathways: readonly Studied[],
   concepts: Progress['concepts'],
   attempts: readonly Attempt[],
+  entries: readonly EvidenceEntry[] = [],
 ): GoalRecord[] {
   return livePathways
-    .map((livePathway) => goalRecordOf(livePathway, concepts, attempts))
-    .filter(({ shownSkills, passes }) => shownSkills.length + passes.length > 0);
+    .map((livePathway) => goalRecordOf(livePathway, concepts, attempts, entries))
+    .filter(
+      (goal) => goal.skills.some(({ standing }) => standing) || goal.passes.length + goal.entries.length > 0,
+    );
+}
+
+/** An entry's date, and what it is tied to. */
+export function describeEntry(
+  { localDate, skillIds, standardIds }: EvidenceEntry,
+  skills: readonly Covered[],
+): string {
+  return factLine(
+    dateInWords(localDate, 'short'),
+    ...skills.filter(({ id }) => skillIds.includes(id)).map(({ label }) => label),
+    ...standardIds.map((id) => `Standard ${standardNumberOf(id)}`),
+  );
 }

@@ -14,5 +14,11 @@ export const workForReviewSchema = attemptSchema
     reviewReason: true,
     dispute: true,
   })
-  .extend({ title: z.string(), passMark: z.number().int(), brief: writtenBriefSchema });
+  .extend({
+    title: z.string(),
+    passMark: z.number().int(),
+    brief: writtenBriefSchema,
+    /** The skills that a portfolio is said to show, by name. */
+    skills: z.array(z.string()).default([]),
+  });
 export type WorkForReview = z.infer<typeof workForReviewSchema>;

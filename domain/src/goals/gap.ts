@@ -5,7 +5,7 @@ import { holdingOf, type Holdings, type Holding } from './holdings';
 
 export interface Gap extends Record<Holding, number> {
   needed: number;
-  /** Said or shown. */
+  /** In any way. */
   held: number;
   /** The share that is held, from 0 to 1. */
   share: number;
@@ -22,10 +22,10 @@ export function essentialSkills(skills: readonly GoalSkill[]): GoalSkill[] {
 
 /** Skills held against skills needed. Optional skills are no part of it. */
 export function gapOf(skills: readonly GoalSkill[], holdings: Holdings): Gap {
-  const counts = { shown: 0, said: 0, toLearn: 0 };
+  const counts = { signedOff: 0, shown: 0, selfMarked: 0, said: 0, toLearn: 0 };
   const needed = new Set(essentialSkills(skills).map(({ id }) => id));
   for (const id of needed) counts[holdingOf(id, holdings)] += 1;
-  const held = counts.shown + counts.said;
+  const held = needed.size - counts.toLearn;
   return { ...counts, needed: needed.size, held, share: held === 0 ? 0 : held / needed.size };
 }
 

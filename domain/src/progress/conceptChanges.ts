@@ -1,6 +1,7 @@
 import { EMPTY_CONCEPT_MEMORY } from '../adaptation/learnerModel';
 import type { ProgressEvent, SessionEvent } from './event';
 import { masteryAfterAssessment, masteryAfterSegment, strengthAfterSegment } from './mastery';
+import { withProof, withWorkKey } from './proof';
 import type { Concept } from './state';
 
 /** Keeps a concept's record a bounded size. No course has this many concepts. */
@@ -26,7 +27,7 @@ export function conceptsAfter(
 ): Record<string, Concept> {
   const changed = event.concepts.map((ref) => {
     const before = concepts[ref.id];
-    const concept: Concept = {
+    const met: Concept = {
       v: 1,
       mastery: 0,
       metOn: event.localDate,
@@ -39,11 +40,12 @@ export function conceptsAfter(
       lastReviewed: Math.max(before?.lastReviewed ?? 0, event.at),
       shownOn: before?.shownOn ?? (event.shownIds.includes(ref.id) ? event.localDate : null),
     };
+    const concept = withProof(met, before, event);
     if (event.type === 'session') return afterSession(concept, event, lessonsDone);
     const score = event.conceptScores[ref.id];
     return score === undefined
       ? concept
-      : { ...concept, mastery: masteryAfterAssessment(concept.mastery, score) };
+      : { ...withWorkKey(concept, event.workKey), mastery: masteryAfterAssessment(concept.mastery, score) };
   });
   return Object.fromEntries(changed.map((concept) => [concept.id, concept]));
 }

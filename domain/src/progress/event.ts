@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { answerTraitsSchema } from '../adaptation/answerTraits';
+import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
 import { fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { assessmentTypeSchema, type CourseOutline } from '../courses/outline';
@@ -49,13 +50,17 @@ const attemptEventSchema = eventBase.extend({
   type: z.literal('attempt'),
   assessmentId: idSchema,
   assessmentType: assessmentTypeSchema,
-  /** The attempt's number, from 1. One attempt can have two events: its mark, then a manager's decision. */
+  /** The attempt's number, from 1. One attempt has an event for each marking or decision. */
   attemptNumber: z.number().int().min(1),
   /** A whole percentage, or null for work that is recorded without a mark. */
   score: z.number().int().min(0).max(100).nullable(),
   passed: z.boolean(),
   /** Each concept's share of its own marks. Empty when the event must not move mastery. */
   conceptScores: z.record(z.string(), fractionSchema),
+  /** Who vouches for the result, and the skills that it is proof of. */
+  proof: z.object({ basis: basisSchema, title: z.string(), conceptIds: z.array(idSchema) }).optional(),
+  /** Work with the same key moves a concept's mastery only once. */
+  workKey: z.number().optional(),
 });
 export type AttemptEvent = z.infer<typeof attemptEventSchema>;
 

@@ -1,4 +1,5 @@
 import type { AttemptEvent, ProgressEvent, SessionEvent } from './event';
+import { hasCheckedPass, isCheckedPass } from './proof';
 import type { PathwayProgress } from './state';
 
 export function pathwayAfter(progress: PathwayProgress, event: ProgressEvent): PathwayProgress {
@@ -27,10 +28,20 @@ function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayPr
 function afterAttempt(progress: PathwayProgress, event: AttemptEvent): PathwayProgress {
   const before = progress.assessments[event.assessmentId];
   const scores = [before?.bestScore, event.score].filter((score) => typeof score === 'number');
+  const passedOn = before?.passedOn ?? (event.passed ? event.localDate : null);
+  const { score, localDate: on } = event;
+  const isBest =
+    event.passed &&
+    score !== null &&
+    score > (before?.bestPass?.score ?? -1) &&
+    score >= (before?.bestScore ?? 0);
+  const bestPass = isBest ? { on, score } : before?.bestPass;
   const result = {
     attempts: Math.max(before?.attempts ?? 0, event.attemptNumber),
     bestScore: scores.length > 0 ? Math.max(...scores) : null,
-    passedOn: before?.passedOn ?? (event.passed ? event.localDate : null),
+    passedOn,
+    ...(bestPass && { bestPass }),
+    ...(passedOn && !hasCheckedPass(before) && !isCheckedPass(event) && { selfMarked: true }),
   };
   return { ...progress, assessments: { ...progress.assessments, [event.assessmentId]: result } };
 }

@@ -8,6 +8,7 @@ import { conceptsAfter } from './conceptChanges';
 import type { ProgressEvent } from './event';
 import { linksOf } from './links';
 import { pathwayAfter } from './pathwayChanges';
+import { isFirstPass, withoutRepeatedWork } from './proof';
 import { progressOn, type Concept, type PathwayProgress, type Progress } from './state';
 import { withSession } from './streak';
 import { totalsAfter } from './totals';
@@ -28,10 +29,11 @@ export interface PathwayCourse {
  */
 export function applyEvent(
   progress: Progress,
-  event: ProgressEvent,
+  happened: ProgressEvent,
   pathwayCourse?: PathwayCourse,
 ): Progress {
   const { summary } = progress;
+  const event = withoutRepeatedWork(happened, progress.concepts);
   if (summary.recentEventIds.includes(event.id)) return progress;
   const revision = summary.revision + 1;
 
@@ -50,7 +52,7 @@ export function applyEvent(
     lessons: (after?.lessonsDone.length ?? 0) - (before?.lessonsDone.length ?? 0),
     concepts: Object.keys(concepts).length - Object.keys(known).length,
     links: linksOf(concepts).length - linksOf(known).length,
-    pass: event.type === 'attempt' && event.passed && !before?.assessments[event.assessmentId]?.passedOn,
+    pass: event.type === 'attempt' && isFirstPass(event, before?.assessments[event.assessmentId]),
     completion: before?.completedOn !== after?.completedOn,
   });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '../adaptation/learnerModel';
+import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
 import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { renamed, versioned, type Stored } from '../core/versioned';
@@ -46,6 +47,10 @@ export const conceptSchema = record.extend({
   lastReviewed: instantSchema,
   /** When a check or a passed assessment showed the skill. */
   shownOn: localDateSchema.nullable(),
+  /** Its strongest proof. A skill that was shown in 1.0.0 has none. */
+  proof: z.object({ basis: basisSchema, title: z.string(), on: localDateSchema }).optional(),
+  /** The latest scenario answers that have moved its mastery. */
+  workKeys: z.array(z.number()).optional(),
   /** By the other concept's id. Each link is kept once, on the concept whose id sorts first. */
   links: z.record(z.string(), z.object({ strength: fractionSchema, madeOn: localDateSchema })),
   memory: conceptMemorySchema,
@@ -68,6 +73,10 @@ export const pathwayProgressSchema = record.extend({
       attempts: z.number().int(),
       bestScore: z.number().int().nullable(),
       passedOn: localDateSchema.nullable(),
+      /** The date and the score of one attempt. */
+      bestPass: z.object({ on: localDateSchema, score: z.number().int() }).optional(),
+      /** Set while its only pass is the learner's own marking. */
+      selfMarked: z.boolean().optional(),
     }),
   ),
   completedOn: localDateSchema.nullable(),

@@ -56,7 +56,9 @@ describe('the gap', () => {
     const skills = ['said', 'both', 'shown', 'unticked', 'studied', 'new'].map((id) => skill(id));
     expect(gapOf(skills, holdings)).toEqual({
       said: 1,
+      signedOff: 0,
       shown: 2,
+      selfMarked: 0,
       toLearn: 3,
       held: 3,
       needed: 6,

@@ -37,6 +37,8 @@ export const ADDRESSES: Record<ScreenName, Address> = {
   Attempt: { path: 'assessment/:pathwayId/:assessmentId/attempt', title: 'Your attempt' },
   AttemptResult: { path: 'assessment/:pathwayId/:assessmentId/result/:attemptId', title: 'Your result' },
   Record: { path: 'record', title: 'My record' },
+  Coverage: { path: 'record/covered/:pathwayId', title: 'What is covered' },
+  AddEvidence: { path: 'record/add', title: 'Add evidence' },
   PathwayComplete: { path: 'finished/:pathwayId', title: 'Pathway finished' },
 
   MindPalace: { path: 'mind-palace', title: 'Mind Palace' },

@@ -43,6 +43,8 @@ export type LearnerParams = {
   Attempt: AssessmentKey;
   AttemptResult: AssessmentKey & { attemptId: string };
   Record: undefined;
+  Coverage: { pathwayId: string };
+  AddEvidence: undefined;
   PathwayComplete: { pathwayId: string };
 
   MindPalace: undefined;

@@ -20,6 +20,8 @@ import { HomeScreen } from './pathways/HomeScreen';
 import { PathwayScreen } from './pathways/PathwayScreen';
 import { PlanScreen } from './pathways/PlanScreen';
 import { PathwayCompleteScreen } from './record/PathwayCompleteScreen';
+import { AddEvidenceScreen } from './record/AddEvidenceScreen';
+import { CoverageScreen } from './record/CoverageScreen';
 import { RecordScreen } from './record/RecordScreen';
 import { ReviseScreen } from './session/ReviseScreen';
 import { SessionScreen } from './session/SessionScreen';
@@ -74,6 +76,8 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   Attempt: AttemptScreen,
   AttemptResult: AttemptResultScreen,
   Record: RecordScreen,
+  Coverage: CoverageScreen,
+  AddEvidence: AddEvidenceScreen,
   PathwayComplete: PathwayCompleteScreen,
 
   MindPalace: MindPalaceScreen,

@@ -8,8 +8,16 @@ it('prints a learner’s words as text, and says that the record is not a certif
     pathwayId: 'p',
     title: words,
     standing: words,
-    skillCount: 2,
-    shownSkills: [{ id: 's', label: words }],
+    skills: [{ id: 's', label: words, standing: 'shown', how: words, entries: 1 }],
+    entries: [
+      {
+        title: words,
+        localDate: '2027-03-02',
+        skillIds: ['s'],
+        standardIds: [],
+        evidence: [{ kind: 'file', id: 'f', name: words }],
+      },
+    ],
     notices: [words],
     passes: [
       {
@@ -21,7 +29,8 @@ it('prints a learner’s words as text, and says that the record is not a certif
       },
     ],
   };
-  const html = recordHtml(words, [goal], '2027-03-04');
+  const html = recordHtml(words, [goal], '2027-03-04', new Map([['f', 'data:image/jpeg;base64,AA']]));
+  expect(html).toContain('<img src="data:image/jpeg;base64,AA"');
   expect(html).not.toContain('<b>');
   expect(html).toContain('Note: &#60;b&#62;Siân');
   expect(html).toContain('<td>Self-recorded</td>');

@@ -43,14 +43,18 @@ function jobFor({ question, reference, answer }: MarkedAnswer): AnswerToMark {
   return { task: '', questions: [question], rubric: [criterion], answer, passMark: DEFAULT_PASS_MARK };
 }
 
-/** Marks each answer as the app would, and compares the marks with the given ones. */
-export async function evaluateMarker(marker: Marker, answers: MarkedAnswer[]): Promise<string[]> {
-  const results: (Verdict & { given: number })[] = [];
+/** Marks each answer as the app would. One that the model fails on is left out of `results`. */
+export async function markAll<Answer>(
+  marker: Marker,
+  answers: Answer[],
+  jobOf: (answer: Answer) => AnswerToMark,
+) {
+  const results: { answer: Answer; verdict: Verdict }[] = [];
   const waiting = answers.values();
   async function work() {
     for (const answer of waiting) {
       try {
-        results.push({ ...(await markAnswer(marker, jobFor(answer))), given: answer.score });
+        results.push({ answer, verdict: await markAnswer(marker, jobOf(answer)) });
       } catch (error) {
         if (!isFailure(error)) throw error;
       }
@@ -59,6 +63,17 @@ export async function evaluateMarker(marker: Marker, answers: MarkedAnswer[]): P
   await Promise.all(Array.from({ length: AT_ONCE }, work));
   if (results.length === 0)
     throw new Error('The model marked none of the answers. Check its address, name and key.');
+  const heading = [
+    `Marker: ${marker.authorship.id}`,
+    `Answers: ${answers.length}, of which ${answers.length - results.length} could not be marked`,
+  ];
+  return { results, heading };
+}
+
+/** Compares a marker's marks with the given ones. */
+export async function evaluateMarker(marker: Marker, answers: MarkedAnswer[]): Promise<string[]> {
+  const { results: marked, heading } = await markAll(marker, answers, jobFor);
+  const results = marked.map(({ answer, verdict }) => ({ ...verdict, given: answer.score }));
 
   const scored = results.flatMap(({ given, score, status }) =>
     score === null ? [] : [{ given, predicted: score / 100, status }],
@@ -66,8 +81,7 @@ export async function evaluateMarker(marker: Marker, answers: MarkedAnswer[]): P
   const reviewed = results.filter(({ status }) => status === 'needsReview').length;
   const agreement = (pairs: typeof scored) => describeAgreement(pairs, DEFAULT_PASS_MARK);
   return [
-    `Marker: ${marker.authorship.id}`,
-    `Answers: ${answers.length}, of which ${answers.length - results.length} could not be marked`,
+    ...heading,
     `Sent to review: ${((reviewed * 100) / results.length).toFixed(1)}%`,
     `Every mark: ${agreement(scored)}`,
     `Marks not sent to review: ${agreement(scored.filter(({ status }) => status !== 'needsReview'))}`,

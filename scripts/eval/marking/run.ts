@@ -5,8 +5,9 @@ import { modelForCommand } from '@stepwell/backend/model/environment';
 import { seededRandom, shuffled } from '@stepwell/domain/core/random';
 import { runCommand } from '../../runCommand';
 import { evaluateMarker, parseMarkedAnswers } from './evaluate';
+import { checkMarker, loadOwnAnswers } from './ownSet';
 
-const USAGE = 'Usage: npm run eval:marking -- FILE [--split NAME] [--limit COUNT]';
+const USAGE = 'Usage: npm run eval:marking -- [FILE] [--split NAME] [--limit COUNT]';
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
@@ -15,14 +16,21 @@ runCommand(async () => {
   });
   const [file] = positionals;
   const limit = Number(values.limit ?? Infinity);
-  if (!file || !(limit >= 1)) throw new Error(USAGE);
+  if (!(limit >= 1)) throw new Error(USAGE);
+  const model = modelForCommand(process.env);
+  if (!model) throw new Error('This needs a real model. Set AI_BASE_URL, AI_MODEL and AI_API_KEY.');
+  const marker = modelMarker(model);
+  const sampleOf = <Answer>(all: Answer[]) => shuffled(all, seededRandom('marking')).slice(0, limit);
+
+  if (!file) {
+    const { lines, sound } = await checkMarker(marker, sampleOf(loadOwnAnswers()));
+    console.log(lines.join('\n'));
+    if (!sound) throw new Error('This model passed an answer that must not pass, or could not mark one.');
+    return;
+  }
   const answers = parseMarkedAnswers(readFileSync(file, 'utf8')).filter(
     ({ split }) => split === (values.split ?? split),
   );
   if (answers.length === 0) throw new Error(`${file} has no answers to mark.`);
-  const model = modelForCommand(process.env);
-  if (!model) throw new Error('This needs a real model. Set AI_BASE_URL, AI_MODEL and AI_API_KEY.');
-
-  const sample = shuffled(answers, seededRandom('marking')).slice(0, limit);
-  console.log((await evaluateMarker(modelMarker(model), sample)).join('\n'));
+  console.log((await evaluateMarker(marker, sampleOf(answers))).join('\n'));
 });

@@ -105,3 +105,29 @@ export async function sidewaysPhoto(page: Page) {
     buffer: Buffer.concat([jpeg.subarray(0, 2), EXIF, jpeg.subarray(2)]),
   };
 }
+
+/** Makes one decision of a scenario in stages, and goes on if a button is named. */
+export async function decide(page: Page, choice: RegExp, onward?: string) {
+  await page.getByRole('radio', { name: choice }).click();
+  await press(page, 'Do this');
+  if (onward) await press(page, onward);
+}
+
+/** Ticks every key point, and the mistake that is named. */
+export async function markMyself(page: Page, mistake?: RegExp) {
+  await press(page, 'Mark it myself');
+  do {
+    await press(page, 'Next');
+    const points = page
+      .getByRole('group', { name: /in your answer/ })
+      .getByRole('checkbox', { checked: false });
+    await points.first().waitFor();
+    while ((await points.count()) > 0) await points.first().click();
+    for (const box of mistake ? await page.getByRole('checkbox', { name: mistake }).all() : [])
+      await box.click();
+  } while (await page.getByRole('button', { name: 'Next', exact: true }).isVisible());
+  await press(page, 'See my result');
+}
+
+/** Says which skill a portfolio shows. */
+export const tickFirstSkill = (page: Page) => page.getByRole('checkbox').first().click();

@@ -11,10 +11,16 @@ import { Row } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Tag } from '../kit/Tag';
 import { assessmentLookOf } from '../pathways/assessmentLooks';
-import { lookOf, READINESS_LOOKS } from './attemptWords';
+import { lookOf, READINESS_LOOKS, SELF_MARKED } from './attemptWords';
 
 /** A task's own time is in its brief, which may not be written yet. */
-const USUAL_TIME = { scenario: '10 to 25 min', portfolio: '20 to 30 min', practical: '15 to 40 min' };
+const USUAL_TIME = {
+  staged: '5 to 10 min',
+  writing: '15 to 45 min',
+  scenario: '10 to 25 min',
+  portfolio: '20 to 30 min',
+  practical: '15 to 40 min',
+};
 
 interface AssessmentRowProps {
   livePathway: LivePathway;
@@ -24,13 +30,22 @@ interface AssessmentRowProps {
 }
 
 /** A pass stands, so it is shown whatever came after it. */
-function outcomeOf({ livePathway, assessment: { id, type }, attempts }: AssessmentRowProps) {
+function outcomeOf({ livePathway, assessment: { id, type, form }, attempts }: AssessmentRowProps) {
   const result = livePathway.progress.assessments[id];
   const [latest] = attempts;
+  if (result?.selfMarked) return SELF_MARKED;
   if (result?.passedOn)
-    return lookOf(attempts.find(({ status }) => status === 'passed') ?? { type, status: 'passed' });
+    return lookOf(
+      attempts.find(({ status, mark }) => status === 'passed' && mark?.kind !== 'self') ?? {
+        type,
+        status: 'passed',
+      },
+    );
   const markedOnDevice =
-    type === 'quiz' && latest && isWaiting(latest) && latest.number <= (result?.attempts ?? 0);
+    (type === 'quiz' || form === 'staged') &&
+    latest &&
+    isWaiting(latest) &&
+    latest.number <= (result?.attempts ?? 0);
   if (latest && !markedOnDevice) return lookOf(latest);
   return result && lookOf({ type, status: 'failed' });
 }
@@ -44,7 +59,9 @@ export function AssessmentRow(props: AssessmentRowProps) {
   const result = livePathway.progress.assessments[id];
 
   const time =
-    type === 'quiz' ? `${quizLength(conceptIds.length) * MINUTES_PER_QUESTION} min` : USUAL_TIME[type];
+    type === 'quiz'
+      ? `${quizLength(conceptIds.length) * MINUTES_PER_QUESTION} min`
+      : USUAL_TIME[assessment.form ?? type];
   const detail = `${name} · ${time}\nPass mark ${passMark}%`;
   const standing = outcomeOf(props) ?? READINESS_LOOKS[readinessFor(livePathway, assessment, concepts).level];
   const notes = [

@@ -1,6 +1,7 @@
-import { judgesAccuracy, type Criterion } from '@stepwell/domain/assessments/rubric';
+import { judgesAccuracy, mistakesOf, pointsOf, type Criterion } from '@stepwell/domain/assessments/rubric';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useTheme } from '../../theme/useTheme';
+import { Bullets } from '../kit/Bullets';
 import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { Stack } from '../kit/Layout';
@@ -17,15 +18,25 @@ export const spokenRubric = (rubric: Criterion[]) => [
   spellingRule(rubric),
 ];
 
+/** A manager's copy has the key points and mistakes. A learner's has none. */
 export function Rubric({ rubric }: { rubric: Criterion[] }) {
   const { cramped } = useTheme();
   return (
     <ListCard>
-      {rubric.map(({ id, title, description, marks }) => {
+      {rubric.map((criterion) => {
+        const { id, title, description, marks } = criterion;
+        const points = pointsOf(criterion).map(({ text, essential }) =>
+          essential ? `Essential: ${text}` : text,
+        );
+        const mistakes = mistakesOf(criterion).map(
+          ({ text, unsafe }) => `${unsafe ? 'Not safe' : 'Wrong'}: ${text}`,
+        );
         const worth = <Tag label={countOf(marks, 'mark')} />;
         return (
           <ListRow key={id} title={title} detail={description} trailing={!cramped && <Stack>{worth}</Stack>}>
             {cramped && worth}
+            {points.length > 0 && <Bullets items={points} icon="checkmark" tone="good" />}
+            {mistakes.length > 0 && <Bullets items={mistakes} icon="close" tone="danger" />}
           </ListRow>
         );
       })}

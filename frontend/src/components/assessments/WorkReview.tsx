@@ -1,10 +1,13 @@
+import { goodAnswerOf } from '@stepwell/domain/assessments/brief';
 import type { WorkForReview } from '@stepwell/domain/assessments/review';
+import { factLine } from '@stepwell/domain/core/wording';
 import type { FileAccess } from '../../hooks/assessments/useOwnFiles';
 import { shareFile } from '../../services/device/share';
 import { Notice } from '../kit/Notice';
 import { Section } from '../kit/Section';
 import { REVIEW_REASONS } from './attemptWords';
-import { Criteria } from './result/Criteria';
+import { Corrections, Criteria } from './result/Criteria';
+import { GoodAnswer } from './result/GoodAnswer';
 import { HandedInWork } from './result/HandedInWork';
 import { Rubric, spellingRule } from './Rubric';
 import { TaskCard } from './work/TaskCard';
@@ -39,17 +42,19 @@ export function WorkReview({ work, loadFile }: WorkReviewProps) {
         />
       )}
       <TaskCard title="The task" brief={brief} />
-      <Section title="Their work" detail={`Attempt ${work.number}`}>
+      <Section title="Their work" detail={factLine(`Attempt ${work.number}`, ...work.skills)}>
         <HandedInWork work={work} brief={brief} files={files} />
       </Section>
       <Section title="What to look for" detail={spellingRule(brief.rubric)}>
         <Rubric rubric={brief.rubric} />
       </Section>
+      <GoodAnswer passages={goodAnswerOf(brief)} />
       {mark?.kind === 'rubric' && (
         <Section
           title="What the marker gave"
           detail={`${score}%, against a pass mark of ${passMark}%. You decide.`}
         >
+          <Corrections mark={mark} />
           <Criteria mark={mark} />
         </Section>
       )}

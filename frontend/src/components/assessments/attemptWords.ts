@@ -1,6 +1,6 @@
 import type { Attempt, AttemptStatus, ReviewReason } from '@stepwell/domain/assessments/attempt';
 import type { Readiness } from '@stepwell/domain/assessments/readiness';
-import { basisOf } from '@stepwell/domain/assessments/record';
+import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/basis';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { HueName } from '../../theme/colours';
 import type { IconName } from '../kit/Icon';
@@ -20,10 +20,14 @@ const STATUS_LOOKS: Record<AttemptStatus, TagLook> = {
   notCounted: { label: 'Not counted', hue: 'neutral', icon: 'remove' },
 };
 
+export const SELF_MARKED: TagLook = { label: BASIS_NAMES.selfMarked, hue: 'pink', icon: 'person' };
+
 export function lookOf(attempt: Pick<Attempt, 'type' | 'status'> & Partial<Attempt>): TagLook {
   const { status, decision, reviewReason } = attempt;
   const look = STATUS_LOOKS[status];
   if (decision) return { ...look, label: status === 'passed' ? 'Signed off' : 'Returned' };
+  if (status === 'passed' && basisOf(attempt) === 'selfMarked') return SELF_MARKED;
+  if (reviewReason === 'noMarker') return { ...look, label: 'Ready to mark', icon: 'create' };
   if (status === 'passed' && basisOf(attempt) === 'self')
     return { ...look, label: 'Self-recorded', hue: 'teal' };
   return reviewReason === 'signOff' ? { ...look, label: 'Waiting for sign-off' } : look;
@@ -65,5 +69,6 @@ export const REVIEW_REASONS: Record<ReviewReason, string> = {
   disagreement: 'This was marked twice, and the two marks did not agree.',
   declined: 'The marker would not mark this answer.',
   disputed: 'This mark has been queried.',
+  noMarker: 'No AI model has marked this answer.',
   signOff: 'Assigned work is signed off by a manager.',
 };

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { Text, type Tone } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
-import { ASSESSMENT_LOOKS } from './assessmentLooks';
+import { assessmentLookOf } from './assessmentLooks';
 
 interface StepLook {
   icon: IconName;
@@ -65,11 +65,11 @@ export function ModuleSteps({ livePathway, module }: { livePathway: LivePathway;
           onPress={() => go.to('Session', { pathwayId, lessonId: id })}
         />
       ))}
-      {module.assessments.map(({ id, title, type }) => {
-        const { name, icon, hue } = ASSESSMENT_LOOKS[type];
-        const passed = livePathway.progress.assessments[id]?.passedOn;
-        const look: StepLook = passed
-          ? { icon: 'ribbon', tone: 'good', note: `${name} passed` }
+      {module.assessments.map(({ id, title, ...kind }) => {
+        const { name, icon, hue } = assessmentLookOf(kind);
+        const { passedOn, selfMarked } = livePathway.progress.assessments[id] ?? {};
+        const look: StepLook = passedOn
+          ? { icon: 'ribbon', tone: 'good', note: `${name} ${selfMarked ? 'self-marked' : 'passed'}` }
           : { icon, tone: hue, note: name };
         return (
           <Step

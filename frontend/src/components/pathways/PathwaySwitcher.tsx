@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useToday } from '../../hooks/app/useToday';
 import { eachOnce, useChoosePathway } from '../../hooks/pathways/useChosenPathway';
 import { useCompletedPathways } from '../../hooks/pathways/usePathways';
+import { useProgress } from '../../hooks/progress/useProgress';
 import { ChoiceSheet } from '../kit/ChoiceSheet';
 import { Chip } from '../kit/Chip';
 import { Row } from '../kit/Layout';
@@ -39,7 +40,9 @@ function PathwaySheet({ livePathway, livePathways, onClose }: SwitcherProps & { 
 /** Chooses which pathway the tabs show. With only one, it draws nothing. */
 export function PathwaySwitcher(props: SwitcherProps) {
   const [open, setOpen] = useState(false);
-  if (props.livePathways.length < 2) return null;
+  // Only the latest finished pathway is loaded until the sheet opens.
+  const finished = useProgress().data?.summary.totals.pathwaysCompleted ?? 0;
+  if (props.livePathways.length < 2 && finished < 2) return null;
   return (
     <Row>
       <Chip icon="swap-horizontal" label="Switch pathway" onPress={() => setOpen(true)} />

@@ -1,23 +1,29 @@
-import { BASIS_NAMES, type GoalRecord, type Pass } from '@stepwell/domain/assessments/record';
+import { BASIS_NAMES } from '@stepwell/domain/assessments/basis';
+import { isShown } from '@stepwell/domain/assessments/coverage';
+import type { GoalRecord, Pass } from '@stepwell/domain/assessments/record';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { factLine } from '@stepwell/domain/core/wording';
 import { useOwnFiles } from '../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
+import { SELF_MARKED } from '../assessments/attemptWords';
 import { EvidenceList } from '../assessments/evidence/EvidenceList';
+import { Button } from '../kit/Button';
 import { Card, ListCard } from '../kit/Card';
-import { Row, Stack } from '../kit/Layout';
+import { Stack } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
-import { ProgressBar } from '../kit/ProgressBar';
 import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
-import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
+import { assessmentLookOf } from '../pathways/assessmentLooks';
+import { CoverageGrid } from './CoverageGrid';
+import { EntryCard } from './EntryCard';
 
 const BASIS_LOOKS = {
   marked: { hue: 'good', icon: 'checkmark' },
   self: { hue: 'teal', icon: 'person' },
+  selfMarked: { hue: SELF_MARKED.hue, icon: SELF_MARKED.icon },
   unknown: { hue: 'neutral', icon: 'cloud-offline' },
 } as const;
 
@@ -25,9 +31,10 @@ function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
   const { assessment, passedOn, score, basis, evidence } = pass;
   const go = useGo();
   const files = useOwnFiles();
-  const { name, icon, hue } = ASSESSMENT_LOOKS[assessment.type];
+  const { name, icon, hue } = assessmentLookOf(assessment);
   const detail = factLine(name, dateInWords(passedOn, 'short'), score !== null && `${score}%`);
-  const look = BASIS_LOOKS[basis === 'self' || basis === 'unknown' ? basis : 'marked'];
+  const look =
+    BASIS_LOOKS[basis === 'self' || basis === 'selfMarked' || basis === 'unknown' ? basis : 'marked'];
   return (
     <>
       <ListRow
@@ -51,17 +58,23 @@ function PassRow({ pass, pathwayId }: { pass: Pass; pathwayId: string }) {
 }
 
 export function GoalRecordCard({ goal }: { goal: GoalRecord }) {
-  const { pathwayId, title, standing, skillCount, shownSkills, passes, notices } = goal;
+  const { pathwayId, title, standing, skills, passes, entries, notices } = goal;
+  const go = useGo();
   return (
     <Section title={title} detail={standing}>
       <Card>
-        <Text variant="strong" level={3}>{`${shownSkills.length} of ${skillCount} skills shown`}</Text>
-        <ProgressBar label="Skills shown" hue="good" share={shownSkills.length / skillCount} />
-        <Row wrap gap="sm">
-          {shownSkills.map(({ id, label }) => (
-            <Tag key={id} label={label} hue="accent" />
-          ))}
-        </Row>
+        <Text
+          variant="strong"
+          level={3}
+        >{`${skills.filter(isShown).length} of ${skills.length} skills shown`}</Text>
+        <CoverageGrid rows={skills} />
+        <Button
+          kind="secondary"
+          icon="grid"
+          label="See each skill"
+          about={title}
+          onPress={() => go.to('Coverage', { pathwayId })}
+        />
       </Card>
       {passes.length > 0 && (
         <ListCard>
@@ -70,6 +83,9 @@ export function GoalRecordCard({ goal }: { goal: GoalRecord }) {
           ))}
         </ListCard>
       )}
+      {entries.map((entry) => (
+        <EntryCard key={entry.id} entry={entry} skills={skills} />
+      ))}
       {notices.map((notice) => (
         <Notice key={notice} title="About your written work" message={notice} />
       ))}

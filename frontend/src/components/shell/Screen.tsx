@@ -13,7 +13,7 @@ import { useTheme } from '../../theme/useTheme';
 import { ShellContext } from './shellContext';
 import { ReadAloud } from '../voice/ReadAloud';
 import { Stack } from '../kit/Layout';
-import { Notice } from '../kit/Notice';
+import { WhatToDo } from './WhatToDo';
 import { ScreenHeader, ScreenTitle } from './ScreenHeader';
 import { Scroller } from '../kit/Scroller';
 import { useAndroidBack } from '../kit/useAndroidBack';
@@ -74,7 +74,7 @@ export function Screen(props: ScreenProps) {
   const opening = (titleInPage || explicitInstructions) && (
     <>
       {titleInPage && <ScreenTitle title={title} />}
-      {explicitInstructions && <Notice icon="list" title="What to do" message={instruction} />}
+      {explicitInstructions && <WhatToDo instruction={instruction} />}
     </>
   );
 

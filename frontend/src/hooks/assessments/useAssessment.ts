@@ -27,3 +27,5 @@ export function useAssessment({ pathwayId, assessmentId }: AssessmentKey): Loadi
 export function nextNumberOf({ livePathway, assessment }: AssessmentContext): number {
   return (livePathway.progress.assessments[assessment.id]?.attempts ?? 0) + 1;
 }
+
+export const isAssigned = ({ livePathway }: AssessmentContext) => livePathway.pathway.assignment !== null;

@@ -9,6 +9,7 @@ import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 import type { Edit } from './useEditable';
 
+type EvidenceDraft = Pick<WorkDraft, 'id' | 'evidence'>;
 type StepId = Evidence['stepId'];
 interface Picked {
   files: PickedFile[];
@@ -19,9 +20,10 @@ export type EvidenceEditor = ReturnType<typeof useEvidence>;
 
 /** Adds to and removes from a draft's evidence. A file stays on this device until the work is handed in. */
 export function useEvidence(
-  { id: draftId, evidence: items }: WorkDraft,
-  edit: Edit<WorkDraft>,
+  { id: draftId, evidence: items }: EvidenceDraft,
+  edit: Edit<EvidenceDraft>,
   earlier: readonly Attempt[],
+  fileIdPrefix = '',
 ) {
   const { store } = useLearner();
   const { newId } = useServices();
@@ -29,7 +31,7 @@ export function useEvidence(
 
   async function keep(picked: PickedFile, stepId: StepId, filesBefore: number) {
     const { uri, ...file } = await prepareFile(picked, filesBefore);
-    const id = newId();
+    const id = fileIdPrefix + newId();
     await store.keepFile(EVIDENCE_FOLDER, id, uri);
     add({ kind: 'file', id, stepId, ...file });
   }

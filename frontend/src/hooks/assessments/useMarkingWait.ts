@@ -1,6 +1,6 @@
 import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
-import { markingCallFor } from '@stepwell/domain/assessments/callables';
-import { useQuery } from '@tanstack/react-query';
+import { markingCallFor, markScenario } from '@stepwell/domain/assessments/callables';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { collectionKey } from '../../services/account/queryCache';
 import { useLearner, useOnline } from '../app/useLearner';
@@ -22,17 +22,21 @@ export function useMarkingWait({ id, type }: Attempt) {
     return () => clearTimeout(timer);
   }, []);
 
+  async function ask(withoutModel: boolean) {
+    const outcome = await (withoutModel
+      ? server.call(markScenario, { attemptId: id, withoutModel })
+      : server.call(markingCallFor(type), { attemptId: id }));
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
+      refreshProgress(),
+    ]);
+    void outbox.flush();
+    return outcome;
+  }
+  const leavingModel = useMutation({ mutationFn: () => ask(true) });
   const asking = useQuery({
     queryKey: ['marking', id],
-    async queryFn() {
-      const outcome = await server.call(markingCallFor(type), { attemptId: id });
-      await Promise.all([
-        queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
-        refreshProgress(),
-      ]);
-      void outbox.flush();
-      return outcome;
-    },
+    queryFn: () => ask(false),
     enabled: slow && stored && !item?.refusal,
     gcTime: 0,
   });
@@ -44,7 +48,9 @@ export function useMarkingWait({ id, type }: Attempt) {
     unsentFileIds:
       item?.steps.slice(item.stepsDone).flatMap((step) => (step.type === 'upload' ? step.name : [])) ?? [],
     refusal: item?.refusal ?? null,
-    error: asking.isFetching ? null : asking.error,
+    error: asking.isFetching ? null : (leavingModel.error ?? asking.error),
+    /** Stops waiting for a model that is failing. */
+    withoutModel: { busy: leavingModel.isPending, onPress: () => leavingModel.mutate() },
     retry: () => void (item && (item.refusal || !stored) ? outbox.retry(item) : asking.refetch()),
   };
 }

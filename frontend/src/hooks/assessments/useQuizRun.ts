@@ -56,6 +56,8 @@ export function useQuizRun(context: AssessmentContext, opened: QuizDraft) {
       edit(({ responses }) => ({ responses: { ...responses, [id]: response } })),
     toggleFlag: (id: string) => edit(({ flagged }) => ({ flagged: toggled(flagged, id) })),
     addTime: (minutes: number) => edit({ endsAt: Date.now() + minutes * MINUTE_MS }),
+    stopTimer: () => edit({ endsAt: null }),
+    setVisual: (visual: boolean) => edit({ visual }),
     submit() {
       const { paper } = draft;
       const handed = handedIn(draft);

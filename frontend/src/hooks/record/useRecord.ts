@@ -1,17 +1,21 @@
 import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
 import { recordOf, type GoalRecord } from '@stepwell/domain/assessments/record';
+import { MOST_SHARED_PHOTOS, photosIn } from '@stepwell/domain/assessments/sharedRecord';
+import { Failure } from '@stepwell/domain/core/failure';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { shareAsPdf } from '../../services/device/share';
+import { printablePicture, shareAsPdf } from '../../services/device/share';
 import { recordHtml } from '../../services/record/recordHtml';
 import type { ListQuery } from '../../services/services';
 import { loadingFrom, type Loading } from '../../utils/loading';
 import { useOwnCollection } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
+import { useOwnFiles } from '../assessments/useOwnFiles';
 import { eachOnce } from '../pathways/useChosenPathway';
 import { useCompletedPathways, useLivePathways } from '../pathways/usePathways';
 import { useAccount } from '../profile/useAccount';
 import { useProgress } from '../progress/useProgress';
+import { useEvidenceEntries } from './useEvidenceEntries';
 
 /** Progress holds the passes. Attempts add their evidence and who marked them; a disputed pass is `needsReview`. */
 const WRITTEN_PASSES: ListQuery = {
@@ -55,13 +59,15 @@ export function useRecord(whole: boolean): Loading<LearnerRecord> {
     progress.data && earlierGoals === 0 ? null : livePathways.map(({ pathway }) => pathway.id),
   );
   const written = attempts.data ?? (attempts.error && []);
+  const entries = useEvidenceEntries();
   const record = account.data &&
     open.data &&
     (completed.data || (completed.error && !whole)) &&
     progress.data &&
+    entries &&
     written && {
       name: account.data.displayName,
-      goals: recordOf(livePathways, progress.data.concepts, written),
+      goals: recordOf(livePathways, progress.data.concepts, written, entries),
       earlierGoals,
     };
   return loadingFrom([account, open, completed, progress], record || undefined);
@@ -69,8 +75,19 @@ export function useRecord(whole: boolean): Loading<LearnerRecord> {
 
 export function useShareRecord() {
   const today = useToday();
+  const files = useOwnFiles();
   return useMutation({
-    mutationFn: ({ name, goals }: LearnerRecord) =>
-      shareAsPdf(recordHtml(name, goals, today), `Stepwell record ${today}.pdf`),
+    async mutationFn({ name, goals }: Pick<LearnerRecord, 'name' | 'goals'>) {
+      const photos = photosIn(goals);
+      if (photos.length > MOST_SHARED_PHOTOS)
+        throw new Failure(
+          'limit',
+          `A PDF holds up to ${MOST_SHARED_PHOTOS} photos. Untick some, then try again.`,
+        );
+      const pictures = new Map<string, string>();
+      for (const photo of photos)
+        pictures.set(photo.id, await printablePicture(await files.addressOf(photo), photo));
+      await shareAsPdf(recordHtml(name, goals, today, pictures), `Stepwell record ${today}.pdf`);
+    },
   });
 }

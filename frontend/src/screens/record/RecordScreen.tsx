@@ -1,4 +1,5 @@
-import { NOT_A_CERTIFICATE, SELF_RECORDED_MEANS } from '@stepwell/domain/assessments/record';
+import { isShown } from '@stepwell/domain/assessments/coverage';
+import { NOT_A_CERTIFICATE, UNCHECKED_MEANS } from '@stepwell/domain/assessments/record';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
@@ -7,47 +8,42 @@ import { EmptyState } from '../../components/kit/EmptyState';
 import { Icon } from '../../components/kit/Icon';
 import { Row, Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
-import { ErrorNotice, Notice } from '../../components/kit/Notice';
+import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { GoalRecordCard } from '../../components/record/GoalRecordCard';
-import { useRecord, useShareRecord } from '../../hooks/record/useRecord';
+import { ShareSheet } from '../../components/record/ShareSheet';
+import { useRecord } from '../../hooks/record/useRecord';
 import { useGo } from '../../navigation/useGo';
 
 export function RecordScreen() {
   const go = useGo();
   const [whole, setWhole] = useState(false);
   const record = useRecord(whole);
-  const share = useShareRecord();
+  const [sharing, setSharing] = useState(false);
   const { data } = record;
   const goals = data?.goals ?? [];
   const earlier = data?.earlierGoals ?? 0;
   const passes = goals.flatMap((goal) => goal.passes);
-  const skills = new Set(goals.flatMap(({ shownSkills }) => shownSkills.map(({ id }) => id)));
-  const selfRecorded = passes.filter(({ basis }) => basis === 'self').length;
-  const marked = passes.filter(({ basis }) => basis !== 'self' && basis !== 'unknown').length;
+  const skills = new Set(goals.flatMap((goal) => goal.skills.filter(isShown).map(({ id }) => id)));
+  const ownWord = passes.filter(({ basis }) => basis === 'self' || basis === 'selfMarked').length;
+  const marked = passes.filter(({ basis }) => basis !== 'unknown').length - ownWord;
+  const addEvidence = (
+    <Button kind="secondary" icon="add" label="Add evidence" onPress={() => go.to('AddEvidence')} />
+  );
 
   return (
     <Screen
       title="My record"
       instruction={`This lists what you have shown, by goal. Press ${earlier > 0 ? 'Show my whole record, then ' : ''}Share as a PDF to save it or send it.`}
       footer={
-        (data ? goals.length + earlier > 0 : whole && !record.error) && (
-          <>
-            <ErrorNotice error={share.error} />
-            {earlier > 0 ? (
-              <Button icon="document-text" label="Show my whole record" onPress={() => setWhole(true)} />
-            ) : (
-              <Button
-                icon="share-outline"
-                label="Share as a PDF"
-                busy={!data || share.isPending}
-                onPress={() => data && share.mutate(data)}
-              />
-            )}
-          </>
-        )
+        (data ? goals.length + earlier > 0 : whole && !record.error) &&
+        (earlier > 0 ? (
+          <Button icon="document-text" label="Show my whole record" onPress={() => setWhole(true)} />
+        ) : (
+          <Button icon="share-outline" label="Share as a PDF" busy={!data} onPress={() => setSharing(true)} />
+        ))
       }
     >
       <Loadable source={record} skeleton={[140, 96, 220]}>
@@ -58,7 +54,9 @@ export function RecordScreen() {
               title="Your record starts with one pass"
               message="Skills that you show, assessments that you pass and your evidence are all kept here."
               action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
-            />
+            >
+              {addEvidence}
+            </EmptyState>
           ) : (
             <>
               <HeroCard>
@@ -91,15 +89,17 @@ export function RecordScreen() {
                     figure: String(marked),
                     label: 'Marked passes',
                   },
-                  { icon: 'person', hue: 'teal', figure: String(selfRecorded), label: 'Self-recorded' },
+                  { icon: 'person', hue: 'teal', figure: String(ownWord), label: 'On your word' },
                 ]}
               />
+              {addEvidence}
               {goals.map((goal) => (
                 <GoalRecordCard key={goal.pathwayId} goal={goal} />
               ))}
-              {selfRecorded > 0 && (
+              {sharing && <ShareSheet name={name} goals={goals} onClose={() => setSharing(false)} />}
+              {(ownWord > 0 || goals.some(({ entries }) => entries.length > 0)) && (
                 <Text variant="small" tone="quiet">
-                  {SELF_RECORDED_MEANS}
+                  {UNCHECKED_MEANS}
                 </Text>
               )}
             </>

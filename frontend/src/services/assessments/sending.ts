@@ -6,24 +6,29 @@ import {
   type Submission,
 } from '@stepwell/domain/assessments/attempt';
 import { markingCallFor } from '@stepwell/domain/assessments/callables';
-import { filesIn, uploadPath } from '@stepwell/domain/assessments/evidence';
+import { filesIn, uploadPath, type Evidence } from '@stepwell/domain/assessments/evidence';
 import { callStep, type OutboxItem, type Step } from '../outbox/item';
 
 /** The device's own copies of evidence files, by id. */
 export const EVIDENCE_FOLDER = 'evidence';
 
+export function uploadSteps(uid: string, evidence: readonly Evidence[]): Step[] {
+  return filesIn(evidence).map(({ id: name, mime }) => ({
+    type: 'upload',
+    folder: EVIDENCE_FOLDER,
+    name,
+    mime,
+    storagePath: uploadPath(uid, name),
+  }));
+}
+
 /** The files go first, so the server never sees an attempt whose evidence is still on its way. */
 export function stepsToSend(submission: Submission, fileIdsToUpload: readonly string[]): Step[] {
   const { id, userId, type, evidence } = submission;
-  const uploads = filesIn(evidence)
-    .filter((file) => fileIdsToUpload.includes(file.id))
-    .map(({ id: name, mime }): Step => ({
-      type: 'upload',
-      folder: EVIDENCE_FOLDER,
-      name,
-      mime,
-      storagePath: uploadPath(userId, name),
-    }));
+  const uploads = uploadSteps(
+    userId,
+    evidence.filter((item) => fileIdsToUpload.includes(item.id)),
+  );
   return [
     ...uploads,
     { type: 'create', path: attemptPath(id), data: submission },

@@ -22,11 +22,25 @@ export async function shareFile({
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
 }
 
-/** The same for a file on this device or on the server. */
-export async function shareFileAt(address: string, file: NamedFile): Promise<void> {
+async function bytesAt(address: string) {
   const response = await fetch(address);
   if (!response.ok) throw new Error(`The file could not be read (${response.status}).`);
-  await shareFile({ ...file, content: new Uint8Array(await response.arrayBuffer()) });
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+/** The same for a file on this device or on the server. */
+export async function shareFileAt(address: string, file: NamedFile): Promise<void> {
+  await shareFile({ ...file, content: await bytesAt(address) });
+}
+
+/** An address for a picture that a page to be printed can load. On iOS that page cannot read files. */
+export async function printablePicture(address: string, { name, mime }: NamedFile): Promise<string> {
+  const file = inCache(name);
+  file.create({ overwrite: true, intermediates: true });
+  file.write(await bytesAt(address));
+  const base64 = await file.base64();
+  file.delete();
+  return `data:${mime};base64,${base64}`;
 }
 
 export async function shareAsPdf(html: string, name: string): Promise<void> {

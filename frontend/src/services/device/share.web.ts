@@ -28,3 +28,9 @@ export async function shareAsPdf(html: string): Promise<void> {
   frame.onload = () => frame.contentWindow?.print();
   document.body.append(frame);
 }
+
+/** It is loaded first, so that a missing picture is an error and not a gap in the PDF. */
+export async function printablePicture(address: string): Promise<string> {
+  await Object.assign(new Image(), { src: address }).decode();
+  return address;
+}

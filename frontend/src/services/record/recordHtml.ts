@@ -1,12 +1,16 @@
+import { BASIS_NAMES } from '@stepwell/domain/assessments/basis';
+import { isShown, STANDING_NAMES, type Covered } from '@stepwell/domain/assessments/coverage';
+import type { Evidence } from '@stepwell/domain/assessments/evidence';
 import {
-  BASIS_NAMES,
+  describeEntry,
   NOT_A_CERTIFICATE,
-  SELF_RECORDED_MEANS,
+  UNCHECKED_MEANS,
   type GoalRecord,
   type Pass,
 } from '@stepwell/domain/assessments/record';
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { factLine } from '@stepwell/domain/core/wording';
 
 const STYLE = `
   @page { size: A4; margin: 16mm }
@@ -19,9 +23,9 @@ const STYLE = `
   p { margin: 2pt 0 }
   .quiet, small { color: #4B5563 }
   small { display: block; font-size: 9pt }
-  ul { columns: 2; margin: 0; padding-left: 14pt }
+  img { max-width: 70mm; max-height: 70mm; margin: 4pt 4pt 0 0; border: 1px solid #E5E7EB }
   table { width: 100%; border-collapse: collapse }
-  tr, li { break-inside: avoid }
+  tr { break-inside: avoid }
   th, td { text-align: left; vertical-align: top; padding: 5pt 10pt 5pt 0; border-bottom: 1px solid #E5E7EB }
   th { font-size: 9pt; color: #4B5563 }
   th + th, td + td { white-space: nowrap }
@@ -31,33 +35,62 @@ const STYLE = `
 const text = (value: string) => value.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
 const each = <T>(items: readonly T[], draw: (item: T) => string) => items.map(draw).join('');
 
-function passRow({ assessment, passedOn, score, basis, evidence }: Pass): string {
-  const listed = each(
-    evidence,
-    (item) => `<small>${text(item.kind === 'file' ? `File: ${item.name}` : `Note: ${item.text}`)}</small>`,
-  );
-  return `<tr><td>${text(assessment.title)}${listed}</td><td class="kind">${assessment.type}</td>
-    <td>${dateInWords(passedOn, 'short')}</td><td>${score === null ? '' : `${score}%`}</td><td>${BASIS_NAMES[basis]}</td></tr>`;
+/** By file id, the address of each photo to print. */
+type Pictures = ReadonlyMap<string, string>;
+
+function evidenceList(evidence: readonly Evidence[], pictures: Pictures): string {
+  return each(evidence, (item) => {
+    if (item.kind === 'note') return `<small>Note: ${text(item.text)}</small>`;
+    const picture = pictures.get(item.id);
+    return picture
+      ? `<img src="${text(picture)}" alt="${text(item.name)}">`
+      : `<small>File: ${text(item.name)}</small>`;
+  });
 }
 
-function goalSection({ title, standing, skillCount, shownSkills, passes, notices }: GoalRecord): string {
-  const table = `<h3>Assessments</h3><table>
-    <thead><tr><th>Title and evidence</th><th>Kind</th><th>Date</th><th>Best score</th><th>Basis</th></tr></thead>
-    <tbody>${each(passes, passRow)}</tbody></table>`;
+function passRow({ assessment, passedOn, score, basis, evidence }: Pass, pictures: Pictures): string {
+  const kind = assessment.form === 'writing' ? 'long answer' : assessment.type;
+  return `<tr><td>${text(assessment.title)}${evidenceList(evidence, pictures)}</td><td class="kind">${kind}</td>
+    <td>${dateInWords(passedOn, 'short')}</td><td>${factLine(score !== null && `${score}%`, BASIS_NAMES[basis])}</td></tr>`;
+}
+
+const skillRow = ({ label, standing, how }: Covered) =>
+  standing
+    ? `<tr><td>${text(label)}<small>${text(how ?? '')}</small></td><td>${STANDING_NAMES[standing]}</td></tr>`
+    : '';
+
+function goalSection(
+  { title, standing, skills, passes, entries, notices }: GoalRecord,
+  pictures: Pictures,
+): string {
+  const passed = `<h3>Assessments</h3><table>
+    <thead><tr><th>Title</th><th>Kind</th><th>Date</th><th>Result</th></tr></thead>
+    <tbody>${each(passes, (pass) => passRow(pass, pictures))}</tbody></table>`;
+  const added = each(
+    entries,
+    (entry) =>
+      `<tr><td>${text(entry.title)}<small>${text(describeEntry(entry, skills))}</small>${evidenceList(entry.evidence, pictures)}</td></tr>`,
+  );
   return `<h2>${text(title)}</h2>
     <p class="quiet">${text(standing)}</p>
-    <h3>Skills shown: ${shownSkills.length} of ${skillCount}</h3>
-    <ul>${each(shownSkills, ({ label }) => `<li>${text(label)}</li>`)}</ul>
-    ${passes.length > 0 ? table : ''}${each(notices, (notice) => `<small>${text(notice)}</small>`)}`;
+    <h3>Skills shown: ${skills.filter(isShown).length} of ${skills.length}</h3>
+    <table>${each(skills, skillRow)}</table>
+    ${passes.length > 0 ? passed : ''}${added && `<h3>Evidence added by the learner</h3><table>${added}</table>`}
+    ${each(notices, (notice) => `<small>${text(notice)}</small>`)}`;
 }
 
 /** The page from which the record's PDF is printed. */
-export function recordHtml(name: string, goals: readonly GoalRecord[], today: LocalDate): string {
+export function recordHtml(
+  name: string,
+  goals: readonly GoalRecord[],
+  today: LocalDate,
+  pictures: Pictures,
+): string {
   return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8">
     <title>Stepwell record of ${text(name)}</title><style>${STYLE}</style></head><body>
     <header><p class="brand">Stepwell learning record</p><h1>${text(name)}</h1>
     <p class="quiet">Made on ${dateInWords(today, 'withYear')}</p><p>${NOT_A_CERTIFICATE}</p></header>
-    ${each(goals, goalSection)}
-    <footer><small>${SELF_RECORDED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>
+    ${each(goals, (goal) => goalSection(goal, pictures))}
+    <footer><small>${UNCHECKED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>
     </body></html>`;
 }

@@ -18,21 +18,24 @@ interface QuizChoicesProps {
   numeric: boolean;
 }
 
+export function VisualSwitch(props: { value: boolean; onChange: (visual: boolean) => void }) {
+  return (
+    <SwitchRow
+      icon="eye"
+      hue="teal"
+      title="Visual, step-by-step version"
+      detail="Number questions come with a picture and steps. It counts the same, and nobody else is told."
+      {...props}
+    />
+  );
+}
+
 export function QuizChoices({ options, onChange, questions, numeric }: QuizChoicesProps) {
   const minutes = countOf(minutesAllowed(questions, options.extraPercent), 'minute');
   return (
     <Section title="Make it suit you">
       <ListCard>
-        {numeric && (
-          <SwitchRow
-            icon="eye"
-            hue="teal"
-            title="Visual, step-by-step version"
-            detail="Number questions come with a picture and steps. It counts the same, and nobody else is told."
-            value={options.visual}
-            onChange={(visual) => onChange({ visual })}
-          />
-        )}
+        {numeric && <VisualSwitch value={options.visual} onChange={(visual) => onChange({ visual })} />}
         <SwitchRow
           icon="timer"
           hue="amber"

@@ -18,9 +18,14 @@ import { Screen } from '../../shell/Screen';
 import { AnswerForm } from '../../questions/AnswerForm';
 import { ReportMistake } from '../../questions/ReportMistake';
 import { QuizBar } from './QuizBar';
+import { QuizOptionsSheet } from './QuizOptionsSheet';
 import { QuizOverview } from './QuizOverview';
 
 const EXTRA_MINUTES = 5;
+const TIME_UP = {
+  title: 'Your time is up',
+  message: 'Your answers are saved. You can submit them now, take more time or turn the timer off.',
+};
 
 function speechFor(question: ShownQuestion, visual: boolean): string {
   const { scaffold } = question;
@@ -35,6 +40,7 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
   const scroll = useRef<ScrollView>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [place]);
   const [asking, setAsking] = useState(false);
+  const [adjusting, setAdjusting] = useState(false);
 
   const blanks = questions.filter(({ answered }) => !answered).length;
   const submit = blanks > 0 ? () => setAsking(true) : quiz.submit;
@@ -67,7 +73,11 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
           ? 'Give your answer, then press Next. If you are not sure, press Flag and come back later.'
           : 'Press a number to change that answer. Press Submit when you have finished.'
       }
-      speech={current && speechFor(current.shown, quiz.visual)}
+      speech={
+        secondsLeft === 0
+          ? `${TIME_UP.title}. ${TIME_UP.message}`
+          : current && speechFor(current.shown, quiz.visual)
+      }
       autoplay
       back
       action={
@@ -87,25 +97,28 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
         answeredShare={questions.filter(({ answered }) => answered).length / questions.length}
         secondsLeft={secondsLeft}
       >
-        {current && (
-          <Chip
-            role="checkbox"
-            icon="flag-outline"
-            label="Flag"
-            selected={current.flagged}
-            onPress={() => quiz.toggleFlag(current.id)}
-          />
-        )}
+        <Row gap="xs">
+          {current && (
+            <Chip
+              role="checkbox"
+              icon="flag-outline"
+              label="Flag"
+              selected={current.flagged}
+              onPress={() => quiz.toggleFlag(current.id)}
+            />
+          )}
+          <IconButton label="Quiz options" icon="options-outline" onPress={() => setAdjusting(true)} />
+        </Row>
       </QuizBar>
       {secondsLeft === 0 && (
         <Notice
           kind="warning"
           icon="timer"
-          title="Your time is up"
-          message="Your answers are saved. You can submit them now, or take more time."
+          {...TIME_UP}
           action={{ label: `Add ${EXTRA_MINUTES} minutes`, onPress: () => quiz.addTime(EXTRA_MINUTES) }}
         />
       )}
+      {secondsLeft === 0 && <Button kind="secondary" label="Turn the timer off" onPress={quiz.stopTimer} />}
       {current ? (
         <>
           <AnswerForm
@@ -126,6 +139,7 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
       ) : (
         <QuizOverview questions={questions} onOpen={quiz.goTo} locked={secondsLeft === 0} />
       )}
+      {adjusting && <QuizOptionsSheet quiz={quiz} onClose={() => setAdjusting(false)} />}
       {asking && (
         <ConfirmSheet
           title="Submit with answers missing?"

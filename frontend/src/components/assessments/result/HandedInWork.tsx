@@ -17,7 +17,7 @@ export function HandedInWork({
   brief,
   files,
 }: {
-  work: WrittenWork;
+  work: Omit<WrittenWork, 'skillIds'>;
   brief?: WrittenBrief;
   files: FileAccess;
 }) {

@@ -26,8 +26,9 @@ function Uploads({ attempt, unsentIds }: { attempt: Attempt; unsentIds: string[]
 }
 
 /** Says how far an unmarked attempt has got, and why it is waiting. */
-export function MarkingWait({ attempt }: { attempt: Attempt }) {
-  const { online, stored, slow, unsentFileIds, refusal, error, retry } = useMarkingWait(attempt);
+export function MarkingWait({ attempt, assigned }: { attempt: Attempt; assigned: boolean }) {
+  const { online, stored, slow, unsentFileIds, refusal, error, retry, withoutModel } =
+    useMarkingWait(attempt);
   const again = { label: 'Try again now', onPress: retry };
   if (refusal) return <Notice kind="error" title="This has not been sent" message={refusal} action={again} />;
   if (!online) {
@@ -39,15 +40,25 @@ export function MarkingWait({ attempt }: { attempt: Attempt }) {
       />
     );
   }
-  if (error)
+  if (error) {
     return (
-      <Notice
-        kind="warning"
-        title="Not marked yet. Your work is safe."
-        message={messageOf(error)}
-        action={again}
-      />
+      <>
+        <Notice
+          kind="warning"
+          title="Not marked yet. Your work is safe."
+          message={messageOf(error)}
+          action={again}
+        />
+        {attempt.texts.length > 0 && (
+          <Button
+            kind="secondary"
+            label={assigned ? 'Send it to my manager' : 'Mark it myself instead'}
+            {...withoutModel}
+          />
+        )}
+      </>
     );
+  }
   const title = stored ? 'Marking your work' : 'Sending your work';
   return (
     <Card>

@@ -1,6 +1,9 @@
-import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
-import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/record';
-import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
+import { barOn, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { isReplay } from '@stepwell/domain/assessments/attemptEvent';
+import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/basis';
+import { wayForward, type WayForward } from '@stepwell/domain/assessments/wayForward';
+import { hasCheckedPass } from '@stepwell/domain/progress/proof';
+import { isAssigned, nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { NewBadges } from '../../achievements/NewBadges';
 import { Announced } from '../../kit/Announced';
@@ -22,32 +25,52 @@ export interface ResultProps {
 
 export const isLatest = ({ context, attempt }: ResultProps) => attempt.number >= nextNumberOf(context) - 1;
 
-export function spokenOutcome({ context, attempt }: ResultProps): string {
-  const score =
-    attempt.score === null
-      ? ''
-      : ` You scored ${attempt.score}%. The pass mark is ${context.assessment.passMark}%.`;
-  return `${lookOf(attempt).label}.${score}`;
-}
+const BARS = {
+  unsafe: 'You cannot pass with an unsafe choice, whatever your score.',
+  essential: 'You cannot pass without every essential point, whatever your score.',
+};
 
 function detailOf({ context, attempt }: ResultProps): string {
   const basis = basisOf(attempt);
   if (attempt.score === null) return attempt.decision ? BASIS_NAMES[basis] : `Attempt ${attempt.number}`;
-  const marked = basis === 'self' ? 'For your reflection' : BASIS_NAMES[basis];
-  return `Pass mark ${context.assessment.passMark}%\n${attempt.status === 'needsReview' ? 'Not final' : marked}`;
+  const names = { ...BASIS_NAMES, self: 'For your reflection', selfMarked: 'Marked by you' };
+  return `Pass mark ${context.assessment.passMark}%\n${attempt.status === 'needsReview' ? 'Not final' : names[basis]}`;
 }
 
-function reviewAdvice({ context, attempt }: ResultProps): string | null {
+const WAYS_ON: Partial<Record<WayForward, string>> = {
+  manager: 'It is with your manager now. You can keep learning while you wait.',
+  askAgain: 'It does not count as a fail. You can ask for it to be marked again.',
+  selfMark: 'You can mark it yourself against the key points. The result will read “Self-marked”.',
+  resubmit: 'The task has changed since, so it cannot be marked again. Read the new task, then submit again.',
+};
+
+function adviceOn(props: ResultProps): string | null {
+  const { context, attempt } = props;
   const { status, reviewReason } = attempt;
-  if (status !== 'needsReview' || !reviewReason) return null;
-  if (!isLatest({ context, attempt }))
-    return `${REVIEW_REASONS[reviewReason]} You have made another attempt since.`;
-  if (context.livePathway.pathway.assignment) {
-    return `${REVIEW_REASONS[reviewReason]} It is with your manager now. You can keep learning while you wait.`;
-  }
-  if (reviewReason === 'signOff')
-    return 'This pathway is no longer assigned, so nobody will sign this off. Submit it again to record it yourself.';
-  return `${REVIEW_REASONS[reviewReason]} It does not count as a fail. You can improve your answer and submit it again, or keep learning.`;
+  const bar = barOn(attempt);
+  if (status === 'failed') return bar && BARS[bar];
+  if (status === 'passed' && isReplay(attempt))
+    return 'You had seen this scenario before, so this pass shows no new skill.';
+  const next = WAYS_ON[wayForward(attempt, isAssigned(context))];
+  if (!reviewReason || !next) return null;
+  const unassigned = reviewReason === 'signOff' && !isAssigned(context);
+  const why = unassigned
+    ? 'This pathway is no longer assigned, so nobody will sign this off.'
+    : REVIEW_REASONS[reviewReason];
+  return `${why} ${isLatest(props) ? next : 'You have made another attempt since.'}`;
+}
+
+export function spokenOutcome(props: ResultProps): string {
+  const { score, problem, decision } = props.attempt;
+  return [
+    `${lookOf(props.attempt).label}.`,
+    score !== null && `You scored ${score}%. The pass mark is ${props.context.assessment.passMark}%.`,
+    problem,
+    adviceOn(props),
+    decision?.comment && `From your manager: ${decision.comment}`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** The top of every result: the score, the verdict and anything that the learner must know about it. */
@@ -58,9 +81,12 @@ export function Outcome(props: ResultProps) {
   const look = lookOf(attempt);
   const earned = Object.entries(useProgress().data?.summary.achievements ?? {});
   const badgeCodes = earned.flatMap(([code, at]) => (at === attempt.submittedAt ? code : []));
-  const advice = reviewAdvice(props);
+  const advice = adviceOn(props);
+  const assigned = isAssigned(props.context);
+  const way = wayForward(attempt, assigned);
   const passStands =
-    ['failed', 'needsReview'].includes(status) && livePathway.progress.assessments[assessment.id]?.passedOn;
+    ['failed', 'needsReview'].includes(status) &&
+    hasCheckedPass(livePathway.progress.assessments[assessment.id]);
   return (
     <>
       <Announced message={spokenOutcome(props)}>
@@ -85,9 +111,9 @@ export function Outcome(props: ResultProps) {
           </Card>
         </Appear>
       </Announced>
-      {isWaiting(attempt) && <MarkingWait attempt={attempt} />}
+      {(way === 'marking' || way === 'markingAgain') && <MarkingWait attempt={attempt} assigned={assigned} />}
       {problem && <Notice kind="warning" message={problem} />}
-      {advice && <Notice icon="eye" message={advice} />}
+      {advice && <Notice kind={status === 'failed' ? 'warning' : 'info'} message={advice} />}
       {!!decision?.comment && (
         <Notice icon="chatbubble" title="From your manager" message={decision.comment} />
       )}

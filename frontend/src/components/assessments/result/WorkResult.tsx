@@ -1,6 +1,14 @@
-import { afterDispute, isOpenToDispute, isWaiting } from '@stepwell/domain/assessments/attempt';
+import { writtenMarkOf } from '@stepwell/domain/assessments/attempt';
+import {
+  afterDispute,
+  afterSelfMark,
+  isOpenToDispute,
+  isOpenToSelfMarking,
+  wayForward,
+} from '@stepwell/domain/assessments/wayForward';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { isAssigned } from '../../../hooks/assessments/useAssessment';
 import { useWrittenBrief } from '../../../hooks/assessments/useBrief';
 import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../../navigation/useGo';
@@ -10,14 +18,17 @@ import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { assessmentLookOf } from '../../pathways/assessmentLooks';
 import { SUPPORT_WORDS, SupportNotice } from '../../tutors/SupportNotice';
-import { Criteria, spokenCriteria } from './Criteria';
+import { improveLabel } from '../attemptWords';
+import { Corrections, Criteria, spokenCorrections, spokenCriteria } from './Criteria';
 import { Dispute } from './Dispute';
+import { GoodAnswer, spokenGoodAnswer } from './GoodAnswer';
 import { HandedInWork } from './HandedInWork';
-import { Onward } from './Onward';
+import { Onward, ReviseTopics } from './Onward';
 import { isLatest, Outcome, spokenOutcome, type ResultProps } from './Outcome';
+import { SelfMarking } from './SelfMarking';
 
 export function WorkResult({ context, attempt: stored }: ResultProps) {
-  const { ids, livePathway, assessment } = context;
+  const { ids, assessment } = context;
   const go = useGo();
   const files = useOwnFiles();
   const brief = useWrittenBrief(context);
@@ -30,17 +41,30 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
     [stored],
   );
 
-  const attempt = afterDispute(stored);
-  const mark = attempt.mark?.kind === 'rubric' ? attempt.mark : null;
-  const withManager = attempt.status === 'needsReview' && livePathway.pathway.assignment !== null;
+  const [doing, setDoing] = useState<'selfMark' | 'dispute' | null>(null);
+  const close = () => setDoing(null);
+
+  const assigned = isAssigned(context);
+  const attempt = afterSelfMark(afterDispute(stored), assigned, assessment.passMark);
+  const { guide } = attempt;
+  if (doing === 'selfMark' && guide) return <SelfMarking {...{ context, attempt, guide }} onClose={close} />;
+
+  const mark = writtenMarkOf(attempt);
   const latest = isLatest({ context, attempt });
-  const nothingToDo = !latest || attempt.status === 'passed' || withManager || isWaiting(attempt);
-  const missedMarks = mark?.criteria.some(({ marks, outOf }) => marks < outOf);
-  const improve = {
-    icon: 'create',
-    label: 'Improve and resubmit',
-    onPress: () => go.instead('Attempt', ids),
+  const way = latest ? wayForward(attempt, assigned) : 'done';
+  const goodAnswer = (['passed', 'failed'].includes(attempt.status) && guide?.goodAnswer) || [];
+  const couldBeBetter =
+    attempt.status === 'failed' || mark?.criteria.some(({ marks, outOf }) => marks < outOf);
+  const actions = {
+    resubmit: {
+      icon: 'create',
+      label: improveLabel(assessment.form),
+      onPress: () => go.instead('Attempt', ids),
+    },
+    selfMark: { icon: 'checkbox', label: 'Mark it myself', onPress: () => setDoing('selfMark') },
+    askAgain: { icon: 'refresh', label: 'Ask for a new mark', onPress: () => setDoing('dispute') },
   } as const;
+  const main = way === 'resubmit' || way === 'selfMark' || way === 'askAgain' ? actions[way] : null;
 
   return (
     <Screen
@@ -49,36 +73,39 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
       speech={[
         ...(worrying ? [SUPPORT_WORDS] : []),
         spokenOutcome({ context, attempt }),
+        ...(mark ? spokenCorrections(mark) : []),
+        ...spokenGoodAnswer(goodAnswer),
         ...(mark ? spokenCriteria(mark) : []),
       ].join('\n')}
       autoplay
       back
-      footer={nothingToDo ? <Onward context={context} /> : <Button {...improve} />}
+      footer={main ? <Button {...main} /> : <Onward context={context} />}
     >
       {worrying && <SupportNotice />}
       <Outcome context={context} attempt={attempt} />
+      {mark && <Corrections mark={mark} />}
+      <GoodAnswer passages={goodAnswer} />
       {mark && (
         <Section title="Your marks">
           <Criteria mark={mark} />
         </Section>
       )}
-      {missedMarks && latest && (
+      {latest && (couldBeBetter || main) && (
         <Stack gap="sm">
-          {nothingToDo && <Button kind="secondary" {...improve} />}
-          {attempt.status === 'failed' && (
-            <Button
-              kind="secondary"
-              icon="book"
-              label="Revise these topics"
-              onPress={() => go.to('Revise', { conceptIds: assessment.conceptIds.join() })}
-            />
+          {way !== 'resubmit' && <Button kind="secondary" {...actions.resubmit} />}
+          {attempt.status === 'failed' && <ReviseTopics context={context} />}
+          {way !== 'selfMark' && isOpenToSelfMarking(attempt, assigned) && (
+            <Button kind="secondary" {...actions.selfMark} />
           )}
-          {isOpenToDispute(attempt) && <Dispute context={context} attempt={attempt} />}
+          {isOpenToDispute(attempt) && (
+            <Button kind="quiet" label="I think this mark is wrong" onPress={actions.askAgain.onPress} />
+          )}
         </Stack>
       )}
       <Section title="What you submitted">
         <HandedInWork work={attempt} brief={brief.data} files={files} />
       </Section>
+      <Dispute context={context} attempt={attempt} open={doing === 'dispute'} onClose={close} />
     </Screen>
   );
 }

@@ -1,9 +1,11 @@
-import { NO_WORK, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { NO_WORK, writtenMarkOf, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { asksForEvidence, type WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { promptsOf, stillToDo, taskInWords } from '@stepwell/domain/assessments/completeness';
 import { STAY_SAFE } from '@stepwell/domain/assessments/safeTask';
 import type { WorkDraft } from '@stepwell/domain/account/draftSchemas';
+import { toggled } from '@stepwell/domain/core/lists';
+import { conceptRefs } from '@stepwell/domain/progress/event';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
 import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
@@ -14,6 +16,7 @@ import { useHandIn } from '../../../hooks/assessments/useHandIn';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Chip } from '../../kit/Chip';
+import { Choice } from '../../kit/Choice';
 import { Row } from '../../kit/Layout';
 import { ErrorNotice, Notice } from '../../kit/Notice';
 import { Screen } from '../../shell/Screen';
@@ -37,9 +40,14 @@ const INSTRUCTIONS = {
     'Do each step and tick it. Add evidence where a step asks. Answer each question. Then press Submit.',
 };
 
-function adviceFrom({ mark, decision, problem }: Partial<Attempt> = {}): string {
-  const missed = mark?.kind === 'rubric' ? mark.criteria.filter(({ marks, outOf }) => marks < outOf) : [];
-  return [problem, decision?.comment, ...missed.map(({ nextStep }) => nextStep)].filter(Boolean).join('\n');
+function adviceFrom({ mark = null, decision, problem }: Partial<Attempt> = {}): string {
+  const advice = (writtenMarkOf({ mark })?.criteria ?? [])
+    .filter(({ marks, outOf, missedEssentials }) => marks < outOf || missedEssentials.length > 0)
+    .flatMap(({ comments, nextStep }) => [
+      nextStep,
+      ...comments.map(({ quote, comment }) => `“${quote}”: ${comment}`),
+    ]);
+  return [problem, decision?.comment, ...advice].filter(Boolean).join('\n');
 }
 
 interface WorkRunnerProps {
@@ -57,15 +65,21 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
   const [draft, edit] = useEditable<WorkDraft>(() => {
     // The app may have closed between handing a draft in and clearing it.
     if (saved && !attempts.some(({ id }) => id === saved.id)) return saved;
-    const { texts, stepsDone, evidence } = attempts[0] ?? NO_WORK;
-    return { id: newId(), note: '', texts, stepsDone, evidence };
+    const { texts, stepsDone, evidence, skillIds } = attempts[0] ?? NO_WORK;
+    return { id: newId(), note: '', texts, stepsDone, evidence, skillIds };
   }, stored);
   const editor = useEvidence(draft, edit, attempts);
   const { handIn, busy, error } = useHandIn(context, () => stored.save(null));
   const [sheet, setSheet] = useState<'rubric' | 'missing' | null>(null);
 
   const prompts = promptsOf(brief);
-  const missing = stillToDo(brief, draft);
+  const skills =
+    brief.type === 'portfolio' ? conceptRefs(context.livePathway.outline, context.assessment.conceptIds) : [];
+  const unticked = skills.length > 1 && draft.skillIds.length === 0;
+  const missing = [
+    ...stillToDo(brief, draft),
+    ...(unticked ? ['Tick the skills that your work shows.'] : []),
+  ];
   const advice = adviceFrom(attempts[0]);
   const steps = brief.type === 'practical' ? brief.steps : [];
   const writing = brief.type === 'writing' ? brief : null;
@@ -105,6 +119,19 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
           <Card>
             <EvidenceBox editor={editor} />
           </Card>
+        </Section>
+      )}
+      {skills.length > 1 && (
+        <Section title="Which skills does it show?" detail="Only those that you tick go in your record.">
+          {skills.map(({ id, label }) => (
+            <Choice
+              key={id}
+              role="checkbox"
+              title={label}
+              selected={draft.skillIds.includes(id)}
+              onPress={() => edit({ skillIds: toggled(draft.skillIds, id) })}
+            />
+          ))}
         </Section>
       )}
       {steps.length > 0 && (

@@ -24,7 +24,7 @@ export function GapCard({ goal, gap }: { goal: Goal; gap: Gap }) {
   const go = useGo();
   const outline = useGoalCourse(goal).data;
   const pathway = useBegunPathway(goal);
-  const checkable = !!outline && hasPlacement(outline) && gap.shown < gap.needed;
+  const checkable = !!outline && hasPlacement(outline) && gap.shown + gap.signedOff < gap.needed;
   // A pathway keeps the version of the course that it began with.
   const ownCourse = pathway && { courseId: pathway.courseId, pathwayId: pathway.id };
 
@@ -49,7 +49,8 @@ export function GapCard({ goal, gap }: { goal: Goal; gap: Gap }) {
         </Stack>
       </Row>
       <Row wrap gap="sm">
-        {(['shown', 'said', 'toLearn'] as const).map((holding) => {
+        {(['signedOff', 'shown', 'selfMarked', 'said', 'toLearn'] as const).map((holding) => {
+          if (gap[holding] === 0 && (holding === 'signedOff' || holding === 'selfMarked')) return null;
           const { words, icon, tone } = STANDING_LOOKS[holding];
           return (
             <Tag

@@ -1,4 +1,5 @@
-import type { Holding } from '@stepwell/domain/goals/holdings';
+import { STANDING_NAMES } from '@stepwell/domain/assessments/coverage';
+import { isTickable, type Holding } from '@stepwell/domain/goals/holdings';
 import { StyleSheet, View } from 'react-native';
 import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { radius, space } from '../../../theme/metrics';
@@ -11,7 +12,9 @@ import { Touchable } from '../../kit/Touchable';
 import { spokenLine } from '../goalWords';
 
 export const STANDING_LOOKS = {
-  shown: { words: 'Shown', icon: 'ribbon', tone: 'good' },
+  signedOff: { words: STANDING_NAMES.signedOff, icon: 'shield-checkmark', tone: 'accent' },
+  shown: { words: STANDING_NAMES.shown, icon: 'ribbon', tone: 'good' },
+  selfMarked: { words: STANDING_NAMES.selfMarked, icon: 'person', tone: 'pink' },
   said: { words: 'You said', icon: 'checkbox', tone: 'blue' },
   toLearn: { words: 'To learn', icon: 'square-outline', tone: 'quiet' },
 } as const satisfies Record<Holding, { words: string; icon: IconName; tone: Tone }>;
@@ -23,7 +26,7 @@ interface SkillRowProps {
   onOpen?: () => void;
 }
 
-/** A skill that has been shown has no tick box, because the learner's word cannot undo a result. */
+/** A skill that has a result has no tick box. */
 export function SkillRow({ skill: { id, name }, holding, onTick, onOpen }: SkillRowProps) {
   const { cramped } = useTheme();
   const { words, icon, tone } = STANDING_LOOKS[holding];
@@ -45,7 +48,7 @@ export function SkillRow({ skill: { id, name }, holding, onTick, onOpen }: Skill
   );
   return (
     <Row gap="none">
-      {holding === 'shown' ? (
+      {!isTickable(holding) ? (
         <View accessible style={styles.body}>
           {body}
         </View>

@@ -1,5 +1,5 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
-import { holdingOf, type Holdings } from '@stepwell/domain/goals/holdings';
+import { holdingOf, isTickable, type Holdings } from '@stepwell/domain/goals/holdings';
 import type { TickSkills } from '../../../hooks/goals/useHoldings';
 import { Button } from '../../kit/Button';
 
@@ -14,7 +14,7 @@ interface TickAllProps {
 }
 
 export function TickAll({ skills, holdings, onTick, ...button }: TickAllProps) {
-  const ids = skills.flatMap(({ id }) => (holdingOf(id, holdings) === 'shown' ? [] : id));
+  const ids = skills.flatMap(({ id }) => (isTickable(holdingOf(id, holdings)) ? id : []));
   if (ids.length < FEWEST_WORTH_A_BUTTON) return null;
   const allTicked = ids.every((id) => holdings.has(id));
   return (

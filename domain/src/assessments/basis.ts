@@ -1,0 +1,34 @@
+import { z } from 'zod';
+import type { Attempt } from './attempt';
+
+export const basisSchema = z.enum(['selfMarked', 'self', 'automatic', 'model', 'key', 'manager']);
+export type Basis = z.infer<typeof basisSchema>;
+
+export const BASIS_NAMES: Record<Basis | 'unknown', string> = {
+  selfMarked: 'Self-marked',
+  self: 'Self-recorded',
+  automatic: 'Marked automatically',
+  model: 'Marked by AI',
+  key: 'Marked by Stepwell',
+  manager: 'Checked by a manager',
+  unknown: 'Details missing',
+};
+
+/** How much a reader can rely on each. */
+export const BASIS_RANKS: Record<Basis, number> = {
+  selfMarked: 1,
+  self: 2,
+  automatic: 3,
+  model: 3,
+  key: 3,
+  manager: 4,
+};
+
+/** Who vouches for a result. A marker reads only the reflection, so unchecked evidence stays self-recorded. */
+export function basisOf({ type, mark, decision }: Pick<Attempt, 'type'> & Partial<Attempt>): Basis {
+  if (decision) return 'manager';
+  if (mark?.kind === 'self') return 'selfMarked';
+  if (type === 'quiz' || mark?.kind === 'staged') return 'key';
+  if (type !== 'scenario') return 'self';
+  return mark?.kind === 'rubric' && mark.marker.notice === null ? 'model' : 'automatic';
+}

@@ -1,0 +1,102 @@
+import type { Evidence } from '@stepwell/domain/assessments/evidence';
+import type { GoalRecord } from '@stepwell/domain/assessments/record';
+import {
+  evidenceIn,
+  resultsToShare,
+  sharedRecord,
+  USUAL_SHARING,
+  type Sharing,
+} from '@stepwell/domain/assessments/sharedRecord';
+import { toggled } from '@stepwell/domain/core/lists';
+import { factLine, shortened } from '@stepwell/domain/core/wording';
+import { useState } from 'react';
+import { useShareRecord } from '../../hooks/record/useRecord';
+import { Button } from '../kit/Button';
+import { ListCard } from '../kit/Card';
+import { Choice } from '../kit/Choice';
+import { ErrorNotice } from '../kit/Notice';
+import { Section } from '../kit/Section';
+import { Sheet } from '../kit/Sheet';
+import { SwitchRow } from '../kit/SwitchRow';
+
+function wordsFor(item: Evidence, from: string) {
+  if (item.kind === 'note')
+    return { icon: 'create', title: shortened(item.text, 120), detail: factLine('Note', from) } as const;
+  return item.mime === 'application/pdf'
+    ? ({ icon: 'document', title: item.name, detail: factLine('PDF, by name only', from) } as const)
+    : ({ icon: 'image', title: item.name, detail: factLine('Photo', from) } as const);
+}
+
+/** The learner chooses what the PDF holds. */
+export function ShareSheet({
+  name,
+  goals,
+  onClose,
+}: {
+  name: string;
+  goals: GoalRecord[];
+  onClose: () => void;
+}) {
+  const [sharing, setSharing] = useState(USUAL_SHARING);
+  const share = useShareRecord();
+  const change = (changed: Partial<Sharing>) => setSharing({ ...sharing, ...changed });
+  const chosen = resultsToShare(goals, sharing);
+  const evidence = evidenceIn(chosen);
+  const hasSelfMarked = goals.some(
+    ({ passes, skills }) =>
+      passes.some(({ basis }) => basis === 'selfMarked') ||
+      skills.some(({ standing }) => standing === 'selfMarked'),
+  );
+
+  return (
+    <Sheet
+      title="What goes in the PDF?"
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorNotice error={share.error} />
+          <Button
+            icon="share-outline"
+            label="Make the PDF"
+            disabled={chosen.length === 0}
+            busy={share.isPending}
+            onPress={() => share.mutate({ name, goals: sharedRecord(goals, sharing) })}
+          />
+        </>
+      }
+    >
+      <ListCard>
+        {goals.map(({ pathwayId, title }) => (
+          <SwitchRow
+            key={pathwayId}
+            title={title}
+            detail="Its skills and passes"
+            value={!sharing.hiddenPathwayIds.includes(pathwayId)}
+            onChange={() => change({ hiddenPathwayIds: toggled(sharing.hiddenPathwayIds, pathwayId) })}
+          />
+        ))}
+        <SwitchRow title="Scores" value={sharing.scores} onChange={(scores) => change({ scores })} />
+        {hasSelfMarked && (
+          <SwitchRow
+            title="Self-marked work"
+            value={sharing.selfMarked}
+            onChange={(selfMarked) => change({ selfMarked })}
+          />
+        )}
+      </ListCard>
+      {evidence.length > 0 && (
+        <Section title="Photos, files and notes" detail="Each stays private unless you tick it.">
+          {evidence.map(({ item, from }) => (
+            <Choice
+              key={item.id}
+              role="checkbox"
+              {...wordsFor(item, from)}
+              selected={sharing.evidenceIds.includes(item.id)}
+              onPress={() => change({ evidenceIds: toggled(sharing.evidenceIds, item.id) })}
+            />
+          ))}
+        </Section>
+      )}
+    </Sheet>
+  );
+}
