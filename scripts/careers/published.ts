@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import type { Guide } from '@stepwell/domain/careers/guide';
+import { uniqueBy } from '../catalogue/collections';
 import type { Sources } from '../catalogue/model';
 import { readTable } from '../catalogue/reading/table';
 import { readSource, type SourceName } from '../catalogue/sources/readSources';
@@ -9,13 +10,17 @@ import type { Careers } from './careers';
 import { numbersNamed } from './namedQualifications';
 import { guideFile, ownStepsOf } from './readGuide';
 
-interface Published extends Required<Pick<Sources, 'qualifications' | 'pay' | 'demand'>> {
-  socCodes: Set<string>;
-  standards: Pick<Standard, 'referenceNumber' | 'level' | 'typicalDuration'>[];
+/** Nothing is compared with a source that is left out. */
+interface Published extends Partial<Pick<Sources, 'qualifications' | 'pay' | 'demand'>> {
+  socCodes?: Set<string>;
+  standards?: Pick<Standard, 'referenceNumber' | 'level' | 'typicalDuration'>[];
 }
 type Difference = [field: string, message: string];
 
-export async function readPublished(folder: string): Promise<Published> {
+const standardsIn = (folder: string) =>
+  readStandardsFeed(join(folder, 'skills-england', STANDARDS_FILE), () => {});
+
+export async function readPublished(folder: string): Promise<Required<Published>> {
   const read = (name: SourceName) => readSource(name, join(folder, name));
   const index = readTable(join(folder, 'ons-soc2020/coding-index.csv'), { soc: 'SOC_2020' });
   return {
@@ -23,30 +28,41 @@ export async function readPublished(folder: string): Promise<Published> {
     qualifications: (await read('ofqual')).qualifications ?? [],
     pay: (await read('ons-ashe')).pay ?? [],
     demand: (await read('occupations-in-demand')).demand ?? [],
-    standards: readStandardsFeed(join(folder, 'skills-england', STANDARDS_FILE), () => {}),
+    standards: standardsIn(folder),
+  };
+}
+
+/** From the sources that an import has read. */
+export function publishedIn(folder: string, sources: Sources, absent: SourceName[]): Published {
+  const has = (name: SourceName) => !absent.includes(name);
+  return {
+    ...(has('ofqual') && { qualifications: uniqueBy(sources.qualifications, ({ goalRef }) => goalRef) }),
+    ...(has('ons-ashe') && { pay: sources.pay }),
+    ...(has('occupations-in-demand') && { demand: sources.demand }),
+    ...(has('skills-england') && { standards: standardsIn(folder) }),
   };
 }
 
 function labourMarket({ soc, pay, inDemand }: Guide, published: Published): Difference[] {
-  if (!published.socCodes.has(soc)) return [['soc', `${soc} is not a SOC 2020 code.`]];
+  if (published.socCodes?.has(soc) === false) return [['soc', `${soc} is not a SOC 2020 code.`]];
   const differences: Difference[] = [];
-  const [nearest] = published.pay
+  const [nearest] = (published.pay ?? [])
     .filter((row) => soc.startsWith(row.soc))
     .sort((a, b) => b.soc.length - a.soc.length);
   // The careers service's ranges are not in the published files.
   const stated = typeof pay === 'number' ? `${pay}` : 'group' in pay && `{ group: ${pay.group} }`;
   const actual = nearest && (nearest.soc === soc ? `${nearest.median}` : `{ group: ${nearest.median} }`);
-  if (stated && stated !== actual)
+  if (published.pay && stated && stated !== actual)
     differences.push(['pay', `The published figure is ${actual ?? 'missing'}.`]);
 
-  const wanted = published.demand.some((row) => row.soc === soc && row.level !== 'notHigh');
-  if (wanted !== inDemand) differences.push(['inDemand', `The published list makes this ${wanted}.`]);
+  const wanted = published.demand?.some((row) => row.soc === soc && row.level !== 'notHigh');
+  if (wanted === !inDemand) differences.push(['inDemand', `The published list makes this ${wanted}.`]);
   return differences;
 }
 
 function standards(guide: Guide, published: Published): Difference[] {
   return ownStepsOf(guide).flatMap(({ field, step }): Difference[] => {
-    if (!step.standard) return [];
+    if (!step.standard || !published.standards) return [];
     const standard = published.standards.find(({ referenceNumber }) => referenceNumber === step.standard);
     if (!standard) return [[field, `${step.standard} is not approved for delivery.`]];
     const months = standard.typicalDuration || step.months;
@@ -57,11 +73,11 @@ function standards(guide: Guide, published: Published): Difference[] {
 
 /** Where guides and milestones differ from the publishers' files, or name something that is withdrawn. */
 export function comparePublished({ guides, framework }: Careers, published: Published): Fault[] {
-  const register = new Map(published.qualifications.map((row) => [row.qualNumber, row]));
+  const register = new Map(published.qualifications?.map((row) => [row.qualNumber, row]));
   const numbers = numbersNamed(guides, framework).flatMap(({ file, field, number, level }) => {
     const fault = (problem: string) => [{ file, field, message: `${number} ${problem}.` }];
     const row = register.get(number);
-    if (!row) return fault('is not in the register');
+    if (!row) return published.qualifications ? fault('is not in the register') : [];
     if (row.availability !== 'open') return fault('is not open to learners');
     return level && !row.level.split('/').includes(String(level)) ? fault(`is at level ${row.level}`) : [];
   });

@@ -3,6 +3,7 @@ import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
 import type { SearchEntries } from '@stepwell/domain/catalogue/searchEntry';
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { leadGoal } from '@stepwell/domain/courses/courseGoal';
+import type { Careers } from '../careers/careers';
 import type { BuiltInCourse } from '../content/loadCourse';
 import type { Job } from './jobs/mergeJobs';
 import { linkGoals } from './linkGoals';
@@ -22,6 +23,7 @@ export interface Catalogue {
   entries: SearchEntries;
   overview: Omit<CatalogueOverview, 'importedOn'>;
   courses: BuiltInCourse[];
+  careers?: Careers;
 }
 
 /** For each course, the wholly covered qualification that most awarding bodies offer, and its first job. */
@@ -37,15 +39,19 @@ function courseReadyGoals(courses: BuiltInCourse[], families: LinkedFamily[], jo
 }
 
 /** Merges and links the sources in memory. The same input always gives the same catalogue. */
-export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]): Catalogue {
-  const goals = linkGoals(sources, builtInCourses);
+export function buildCatalogue(
+  sources: Sources,
+  builtInCourses: BuiltInCourse[],
+  careers?: Careers,
+): Catalogue {
+  const goals = linkGoals(sources, builtInCourses, careers);
   const { jobs } = goals;
   const families = goals.families.map(goals.withMatches);
   const neighbours = makeNeighbourFinder(families);
   const records = {
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
-    job: jobRecords(jobs, families, neighbours, sources),
+    job: jobRecords(goals, families, neighbours),
     jobNeeds: jobNeeds(jobs),
     skill: skillRecords(withMatchedUses(goals.skills, families, sources.curricula)),
   };
@@ -60,5 +66,5 @@ export function buildCatalogue(sources: Sources, builtInCourses: BuiltInCourse[]
     sources: sources.credits,
     courseReady: courseReadyGoals(builtInCourses, families, jobs),
   };
-  return { records, entries, overview, courses: builtInCourses };
+  return { records, entries, overview, courses: builtInCourses, careers };
 }

@@ -1,6 +1,8 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { Failure } from '@stepwell/domain/core/failure';
+import { loadCareers } from '../careers/loadCareers';
+import { comparePublished, publishedIn } from '../careers/published';
 import { loadBuiltInCourses } from '../content/loadCourse';
 import { buildCatalogue } from './build';
 import { download, type Download } from './download';
@@ -16,9 +18,11 @@ const showStep = (step: string) => console.log(`${Math.round(process.uptime())} 
 
 /** Apart from the publishing, so that the sources' memory is free before that begins. */
 async function readAndLink(folder: string) {
+  const careers = loadCareers();
   const { sources, ...leftOut } = await readSources(folder, (source) => showStep(`Reading ${source}`));
   showStep('Linking qualifications, jobs and skills');
-  return { catalogue: buildCatalogue(sources, loadBuiltInCourses()), leftOut };
+  const outOfDate = comparePublished(careers, publishedIn(folder, sources, leftOut.absent));
+  return { catalogue: buildCatalogue(sources, loadBuiltInCourses(), careers), leftOut, outOfDate };
 }
 
 /** With no `--from`, it downloads the sources that have a fixed address and loads those. */
@@ -40,7 +44,7 @@ export async function importCatalogue(args: string[], downloads: Download[], own
     showStep(`Downloading ${source.url}`);
     await download(source, folder);
   }
-  const { catalogue, leftOut } = await readAndLink(folder);
+  const { catalogue, leftOut, outOfDate } = await readAndLink(folder);
   await publishCatalogue({ db, now: Date.now }, catalogue, showStep);
-  console.log(describeImport(catalogue, leftOut));
+  console.log(describeImport(catalogue, leftOut, outOfDate));
 }

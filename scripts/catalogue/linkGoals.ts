@@ -1,7 +1,12 @@
+import type { JobDetail } from '@stepwell/domain/catalogue/detail';
+import type { Careers } from '../careers/careers';
 import type { BuiltInCourse } from '../content/loadCourse';
 import { serveCourses } from './builtInCourses';
 import { readEverydaySubjects } from './everyday/everydaySubjects';
+import { joinGuides, makeGuideLinker, sharedSkill, type ReplacedJob } from './jobs/joinGuides';
+import { makeLabourMarketFinder } from './jobs/labourMarket';
 import { mergeJobs, type Job } from './jobs/mergeJobs';
+import { makeSocFinder } from './jobs/soc';
 import { makeOccupationMatcher } from './matching/occupationMatcher';
 import type { Curriculum, Sources } from './model';
 import { groupIntoFamilies } from './qualifications/families';
@@ -14,16 +19,22 @@ export interface LinkedGoals {
   families: LinkedFamily[];
   withMatches: (family: LinkedFamily) => LinkedFamily;
   jobs: Job[];
+  replaced: ReplacedJob[];
+  labourMarketOf: (job: Job) => Pick<JobDetail, 'soc' | 'pay' | 'demand'>;
+  careers?: Careers;
+  courseSlugs: ReadonlySet<string>;
   skills: SkillUses[];
   curricula: Curriculum[];
 }
 
 /** Merges the sources, as far as search needs. */
-export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): LinkedGoals {
+export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[], careers?: Careers): LinkedGoals {
   const { occupations, curricula } = sources;
   const courses = serveCourses(builtInCourses);
   const everyday = readEverydaySubjects();
   const syllabuses = readSyllabuses();
+  const guides = careers?.guides ?? [];
+  const shared = [...(careers?.skills.values() ?? [])];
   const skills = new Map(
     [...sources.skills, ...everyday.skills, ...syllabuses.skills, ...courses.skills].map((skill) => [
       skill.id,
@@ -36,12 +47,20 @@ export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[]): Li
   const families = groupIntoFamilies(sources.qualifications)
     .map(linker.withoutMatching)
     .map(courses.markFamily);
-  const jobs = mergeJobs(occupations, skills, matcher).map(courses.markJob);
+  const socOf = makeSocFinder(occupations);
+  const figuresFor = makeLabourMarketFinder(sources);
+  const joined = joinGuides(mergeJobs(occupations, skills, matcher), guides, shared, socOf);
+  const jobs = joined.jobs.map(courses.markJob);
+  const withGuides = makeGuideLinker(guides, shared);
   return {
     families,
-    withMatches: (family) => courses.markFamily(linker.withMatching(family)),
+    withMatches: (family) => courses.markFamily(withGuides(linker.withMatching(family))),
     jobs,
-    skills: findSkillUses([...skills.values()], jobs, families, curricula),
+    replaced: joined.replaced,
+    labourMarketOf: (job) => figuresFor(socOf(job)),
+    careers,
+    courseSlugs: new Set(builtInCourses.map(({ slug }) => slug)),
+    skills: findSkillUses([...shared.map(sharedSkill), ...skills.values()], jobs, families, curricula),
     curricula,
   };
 }

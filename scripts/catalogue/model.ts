@@ -4,7 +4,7 @@ import type { GoalSkill, SkillBasis, SkillNotes } from '@stepwell/domain/catalog
 import type { Tier } from '@stepwell/domain/catalogue/goalRef';
 import type { OccupationDemand, OccupationPay } from '@stepwell/domain/catalogue/labourMarket';
 import type { Level } from '@stepwell/domain/catalogue/levels';
-import type { SourceCredit } from '@stepwell/domain/catalogue/overview';
+import type { SourceCredit } from '@stepwell/domain/catalogue/credit';
 import type { OccupationEntry, SkillEntry } from '@stepwell/domain/catalogue/searchEntry';
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
 
@@ -56,6 +56,7 @@ export interface Occupation extends SkillList {
   /** Its four-digit code in the UK classification, which only the ONS states. */
   soc?: string;
   source: OccupationEntry['source'];
+  credits?: SourceCredit[];
 }
 
 /** One GCSE's units in teaching order. */

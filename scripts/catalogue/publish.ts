@@ -19,6 +19,7 @@ import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import type { Firestore } from 'firebase-admin/firestore';
+import { storeCareers } from '../careers/publishCareers';
 import { readStudyRules } from '../careers/readStudyRules';
 import { offering, storeCourses } from '../content/publishContent';
 import type { Catalogue } from './build';
@@ -79,11 +80,14 @@ export async function publishCatalogue(
   await writeSearchIndex(db, editionId, buildSearchIndex(catalogue.entries));
   onStep?.('Writing the built-in courses');
   await storeCourses(db, catalogue.courses);
+  const guides = catalogue.careers && {
+    careersStamp: await storeCareers(db, catalogue.careers, catalogue.courses),
+  };
 
   const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
   await switchTo(
     db,
-    { v: 1, editionId, overview, studyRules, ...offering(catalogue.courses, before) },
+    { v: 1, editionId, overview, studyRules, ...guides, ...offering(catalogue.courses, before) },
     replacedId,
   );
   onStep?.('The new catalogue is serving. Removing old editions');

@@ -1,5 +1,6 @@
 import { groupBy } from '@stepwell/domain/core/lists';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
+import type { Fault } from '../content/contentFolder';
 import type { Catalogue } from './build';
 import type { Skipped } from './sources/readSources';
 
@@ -13,6 +14,7 @@ interface LeftOut {
 export function describeImport(
   { overview: { counts }, records }: Catalogue,
   { skipped, absent }: LeftOut,
+  outOfDate: Fault[] = [],
 ): string {
   const open = [...records.qualification.values()].filter(({ availability }) => availability === 'open');
   const byBasis = groupBy(open, ({ familyId }) => records.family.get(familyId)?.basis);
@@ -35,6 +37,10 @@ export function describeImport(
     ...(absent.length > 0
       ? [`Not in the folder: ${listOf(absent)}. docs/catalogue.md says what each adds.`]
       : []),
+    ...(outOfDate.length > 0
+      ? ['Career guides that name something withdrawn, or differ from these files:']
+      : []),
+    ...outOfDate.map(({ file, field, message }) => `  ${file}, ${field}: ${message}`),
     skipped.length > 0 ? 'Skipped:' : 'Nothing was skipped.',
     ...skipped.map(
       ({ source, reason, count }) => `  ${source}: ${reason} (${count.toLocaleString('en-GB')})`,

@@ -1,5 +1,6 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
+import { loadCareers } from '../careers/loadCareers';
 import { loadBuiltInCourses } from '../content/loadCourse';
 import { runCommand } from '../runCommand';
 import { linkGoals } from './linkGoals';
@@ -11,7 +12,9 @@ const USAGE = 'Usage: npm run -s catalogue:search -- --from FOLDER < QUERIES.jso
 async function main(): Promise<void> {
   const { from } = parseArgs({ options: { from: { type: 'string' } } }).values;
   if (!from) throw new Error(USAGE);
-  const answer = await makeAnswerer(linkGoals((await readSources(from)).sources, loadBuiltInCourses()));
+  const answer = await makeAnswerer(
+    linkGoals((await readSources(from)).sources, loadBuiltInCourses(), loadCareers()),
+  );
   for await (const line of createInterface({ input: process.stdin })) {
     if (line.trim()) console.log(JSON.stringify(await answer(line.trim())));
   }

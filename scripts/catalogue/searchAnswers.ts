@@ -9,6 +9,7 @@ import {
 } from '@stepwell/domain/search/contract';
 import { searchInMemory } from '@stepwell/domain/search/engine';
 import { z } from 'zod';
+import { goalAnswer } from './goalAnswers';
 import type { LinkedGoals } from './linkGoals';
 import { ownSyllabus } from './qualifications/syllabus';
 import { searchEntries } from './searchEntries';
@@ -17,6 +18,7 @@ interface Answer {
   titles: string[];
   skills: string[];
   ms: number;
+  goal?: ReturnType<typeof goalAnswer>;
   outsideRegister?: OutsideRegister;
   error?: string;
 }
@@ -60,6 +62,7 @@ export async function makeAnswerer(goals: LinkedGoals): Promise<(line: string) =
       titles: judgedTitles(request.tab, results),
       skills: skills?.map(({ name }) => name) ?? [],
       ms,
+      goal: results[0] && goalAnswer(goals, request.tab, results[0]),
       outsideRegister: findOutsideRegister(request.query) ?? undefined,
     };
   };

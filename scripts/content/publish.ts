@@ -1,5 +1,7 @@
 import { parseArgs } from 'node:util';
 import { countOf } from '@stepwell/domain/core/wording';
+import { loadCareers } from '../careers/loadCareers';
+import { publishCareers } from '../careers/publishCareers';
 import { connectTo, isEmulated, LOCAL_PROJECT } from '../catalogue/target';
 import { runCommand } from '../runCommand';
 import { checkContent } from './checkContent';
@@ -14,10 +16,12 @@ runCommand(async () => {
   const { project } = parseArgs({ options: { project: { type: 'string', default: LOCAL_PROJECT } } }).values;
   const { courses, faults } = checkContent();
   refuse(faults);
+  const careers = loadCareers();
   const { db, name } = await connectTo(project);
   if (!isEmulated(project)) refuse(await lostInProject(db, courses));
   const written = await publishContent(db, courses);
+  await publishCareers(db, careers, courses);
   console.log(
-    `Published ${countOf(courses.length, 'course')} to ${name}. ${countOf(written, 'part')} changed.`,
+    `Published ${countOf(courses.length, 'course')} and ${countOf(careers.guides.length, 'career guide')} to ${name}. ${countOf(written, 'part')} changed.`,
   );
 });

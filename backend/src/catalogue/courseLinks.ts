@@ -36,7 +36,12 @@ export async function joinedToCourse(
   const nearest = claimed(stored.nearest);
   const goal: GoalDetail =
     stored.goalType === 'job'
-      ? { ...stored, nearest, qualifications: claimed(stored.qualifications) }
+      ? {
+          ...stored,
+          nearest,
+          qualifications: claimed(stored.qualifications),
+          relatedJobs: claimed(stored.relatedJobs ?? []),
+        }
       : {
           ...stored,
           nearest,

@@ -15,6 +15,8 @@ export const editionSchema = z.object({
   builtInCourses: z.record(z.string(), idSchema),
   listings: z.array(courseListingSchema).default([]),
   studyRules: studyRulesSchema.optional(),
+  /** Changes whenever the career guides do. */
+  careersStamp: z.string().optional(),
 });
 export type Edition = z.infer<typeof editionSchema>;
 

@@ -88,9 +88,8 @@ async function withDraft(
   return { ...family, basis: 'drafted', basisSources: [], nearest: [], skills };
 }
 
-export async function readJobDetail(store: EditionStore, goalRef: string): Promise<JobDetail> {
+export function jobDetailOf(job: RecordOf<'job'> | null, goalRef: string): JobDetail {
   const id = occupationIdOf(goalRef);
-  const [job] = await store.read('job', [id]);
   if (!job) throw goalNotFound();
 
   const title = job.otherTitles.find((other) => jobTitleRef(id, other) === goalRef) ?? job.title;

@@ -1,7 +1,9 @@
+import { skillsShown } from '@stepwell/domain/careers/skills';
 import { closestJobs } from '@stepwell/domain/catalogue/closeJobs';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { editionStore } from './buckets';
+import { findCareers } from './careers';
 import { overviewOf, withClaims } from './courseLinks';
 import { readCurrentEdition } from './edition';
 import { readGoalDetail, readSkillDetail } from './reader';
@@ -27,7 +29,9 @@ export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
         return { view: input.view, overview: overviewOf(await readCurrentEdition(db)) };
       case 'closeJobs': {
         const edition = await readCurrentEdition(db);
-        const jobs = closestJobs(await readJobNeeds(edition.editionId), input.heldSkillIds);
+        const builds = Object.values((await findCareers(db, edition))?.builds ?? {});
+        const held = [...input.heldSkillIds, ...skillsShown(builds, new Set(input.heldSkillIds))];
+        const jobs = closestJobs(await readJobNeeds(edition.editionId), held);
         return { view: input.view, jobs: withClaims(edition, jobs) };
       }
     }

@@ -8,11 +8,12 @@ import {
 } from '@stepwell/domain/catalogue/goal';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore } from 'firebase-admin/firestore';
-import { editionStore, type EditionStore } from './buckets';
+import { editionStore } from './buckets';
+import { findCareers, readJobDetail, sharedSkillRecord } from './careers';
 import { findConcept, findCourseGoal, joinedToCourse, withClaims } from './courseLinks';
 import { findDraftedSkills, storeFirstDraft, type SkillDraft } from './drafts';
-import { readCurrentEdition } from './edition';
-import { readJobDetail, readQualification, readQualificationDetail } from './goalDetail';
+import { readCurrentEdition, type Edition } from './edition';
+import { readQualification, readQualificationDetail } from './goalDetail';
 
 async function currentStore(db: Firestore) {
   return editionStore(db, (await readCurrentEdition(db)).editionId);
@@ -26,7 +27,7 @@ export async function readGoalDetail(db: Firestore, key: GoalKey): Promise<GoalD
   const { goalType, goalRef } = key;
   const stored =
     goalType === 'job'
-      ? readJobDetail(store, goalRef)
+      ? readJobDetail(db, edition, goalRef)
       : readQualificationDetail(db, store, goalRef, edition.studyRules);
   return joinedToCourse(db, edition, await stored);
 }
@@ -35,21 +36,30 @@ export async function readGoal(db: Firestore, goalKey: GoalKey): Promise<Goal> {
   return goalSchema.parse(await readGoalDetail(db, goalKey));
 }
 
-async function readSkills(db: Firestore, store: EditionStore, ids: string[]) {
-  const [published, drafted] = await Promise.all([store.read('skill', ids), findDraftedSkills(db, ids)]);
-  return ids.flatMap((id, place) => published[place] ?? drafted.find((skill) => skill.id === id) ?? []);
+async function readSkills(db: Firestore, edition: Edition, ids: string[]) {
+  const [published, drafted, careers] = await Promise.all([
+    editionStore(db, edition.editionId).read('skill', ids),
+    findDraftedSkills(db, ids),
+    findCareers(db, edition),
+  ]);
+  return ids.flatMap(
+    (id, place) =>
+      sharedSkillRecord(id, careers, published[place]) ?? drafted.find((skill) => skill.id === id) ?? [],
+  );
 }
 
 /** In the order of `ids`. An id that no edition or draft has ever held is left out. */
 export async function readSkillNotes(db: Firestore, ids: string[]): Promise<SkillNotes[]> {
-  return (await readSkills(db, await currentStore(db), ids)).map((skill) => skillNotesSchema.parse(skill));
+  return (await readSkills(db, await readCurrentEdition(db), ids)).map((skill) =>
+    skillNotesSchema.parse(skill),
+  );
 }
 
 export async function readSkillDetail(db: Firestore, id: string): Promise<SkillDetail> {
   const edition = await readCurrentEdition(db);
   const concept = await findConcept(db, edition, id);
   if (concept) return concept;
-  const [skill] = await readSkills(db, editionStore(db, edition.editionId), [id]);
+  const [skill] = await readSkills(db, edition, [id]);
   if (!skill) throw new Failure('notFound', 'That skill is not in the catalogue. Search for another one.');
   const { jobs, qualifications, ...detail } = skillDetailSchema.parse(skill);
   return { ...detail, jobs: withClaims(edition, jobs), qualifications: withClaims(edition, qualifications) };

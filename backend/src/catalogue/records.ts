@@ -43,7 +43,19 @@ export const RECORD_SCHEMAS = {
       openInstead: true,
     })
     .extend({ ...syllabusSchema.shape, typicalHours: z.number().int().positive().nullable() }),
-  job: jobDetailSchema.omit({ goalType: true, goalRef: true, occupationTitle: true, course: true }),
+  job: jobDetailSchema
+    .omit({
+      goalType: true,
+      goalRef: true,
+      occupationTitle: true,
+      course: true,
+      career: true,
+      relatedJobs: true,
+    })
+    .extend({
+      /** The guide that has taken this published job's place. */
+      guideId: idSchema.optional(),
+    }),
   skill: skillDetailSchema.extend(skillNotesSchema.shape),
   /** Each job's essential skills and nothing more, so that all of them fit in a few documents. */
   jobNeeds: z.object({ job: goalLinkSchema, skillIds: z.array(z.string()) }),

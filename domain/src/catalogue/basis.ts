@@ -4,6 +4,7 @@ import type { SkillBasis } from './goal';
 
 const WORDING: Record<SkillBasis, (sources: string[]) => string> = {
   course: ([course]) => `The skills to learn come from Stepwell’s course ${course}.`,
+  guide: () => 'These skills come from Stepwell’s AI-written guide to this job.',
   standard: ([standard]) => `These skills come from the published apprenticeship standard ${standard}.`,
   curriculum: () => 'These topics follow the national curriculum, in teaching order.',
   syllabus: ([followed]) =>

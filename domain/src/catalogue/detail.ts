@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { careerSchema } from '../careers/published';
 import { idSchema } from '../core/fields';
 import { courseAboutSchema, coverageSchema } from '../courses/listing';
 import { availabilitySchema } from './availability';
+import { sourceCreditSchema } from './credit';
 import { fundingOfferSchema } from './funding';
-import { goalKeySchema, goalSchema, skillNotesSchema } from './goal';
+import { goalKeySchema, goalSchema, goalSkillSchema, skillNotesSchema } from './goal';
 import { TIERS } from './goalRef';
 import { occupationDemandSchema, occupationPaySchema } from './labourMarket';
 import { levelSchema } from './levels';
@@ -89,6 +91,14 @@ export const jobDetailSchema = sharedDetail.extend({
   soc: z.string().optional(),
   pay: occupationPaySchema.optional(),
   demand: occupationDemandSchema.optional(),
+  /** Where its published text comes from. */
+  credits: z.array(sourceCreditSchema).optional(),
+  /** Its guide, which is joined to it when it is read. */
+  career: careerSchema.optional(),
+  /** The jobs that its guide leads to. With no guide, the nearest jobs that have one. */
+  relatedJobs: links.optional(),
+  /** The skills that its guide's list replaced. A learner may have ticked some. */
+  listedSkills: z.array(goalSkillSchema).optional(),
 });
 export type JobDetail = z.infer<typeof jobDetailSchema>;
 

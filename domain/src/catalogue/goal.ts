@@ -9,6 +9,7 @@ export type GoalKey = z.infer<typeof goalKeySchema>;
 /** Where a goal's list of skills comes from. */
 const skillBasisSchema = z.enum([
   'course',
+  'guide',
   'standard',
   'curriculum',
   'syllabus',
@@ -28,6 +29,8 @@ export const goalSkillSchema = z.object({
   essential: z.boolean(),
   /** Set where a built-in course or the curriculum fixes it. */
   lessonCount: z.number().int().positive().optional(),
+  /** Holding every skill in any one of these lists counts as holding this one. */
+  heldThrough: z.array(z.array(idSchema)).optional(),
 });
 export type GoalSkill = z.infer<typeof goalSkillSchema>;
 

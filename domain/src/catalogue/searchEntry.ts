@@ -36,6 +36,7 @@ export interface OccupationEntry {
   otherTitles: string[];
   sector: Sector;
   level: Level | null;
+  /** `own` is a career guide. */
   source: 'standard' | 'esco' | 'ons' | 'own';
   courseReady: boolean;
 }

@@ -13,6 +13,8 @@ export interface Job extends Occupation {
   /** The occupation whose skills it borrows. */
   lenderId: string | null;
   builtInCourse: string | null;
+  /** The published skills that its guide's list replaced. */
+  listedSkills?: Occupation['skills'];
 }
 
 /** UK sources know best what a title means in the UK. */
@@ -31,6 +33,7 @@ function mergeNamesakes([first, ...rest]: NonEmpty<Occupation>): Job {
       [...first.skills, ...further.map((skill) => ({ ...skill, essential: false }))],
       ({ id }) => id,
     ),
+    credits: [...new Set(all.flatMap(({ credits = [] }) => credits))],
     lenderId: null,
     builtInCourse: null,
   };
@@ -90,11 +93,16 @@ export function mergeJobs(
     return commonest(oncePerTitle ?? []) ?? [];
   });
 
+  const ukCredits = occupations.find(({ source }) => source === 'ons')?.credits ?? [];
+
   const namesakes = groupBy(withDistinctTitles(occupations), ({ title }) => textKey(title));
   const jobs = [...namesakes.values()].map(mergeNamesakes).map((job) => ({
     ...job,
     ...(job.skills.length === 0 && borrowSkills(job)),
-    entryRoutes: job.entryRoutes.length > 0 ? job.entryRoutes : usualRoutes(job.isco),
+    ...(job.entryRoutes.length === 0 && {
+      entryRoutes: usualRoutes(job.isco),
+      credits: [...new Set([...(job.credits ?? []), ...ukCredits])],
+    }),
   }));
   return withOwnTitles(jobs);
 }

@@ -44,6 +44,7 @@ function openAndBestKnownFirst(qualifications: Qualification[]): Qualification[]
   return qualifications.toSorted(
     (a, b) =>
       Number(b.availability === 'open') - Number(a.availability === 'open') ||
+      Number(!!b.stated) - Number(!!a.stated) ||
       renown(b) - renown(a) ||
       (a.goalRef < b.goalRef ? 1 : -1),
   );

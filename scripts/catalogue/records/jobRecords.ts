@@ -2,13 +2,12 @@ import type { CatalogueRecords } from '@stepwell/backend/catalogue/records';
 import { LEVELS } from '@stepwell/domain/catalogue/levels';
 import { append } from '@stepwell/domain/core/lists';
 import { uniqueBy } from '../collections';
-import { makeLabourMarketFinder } from '../jobs/labourMarket';
+import type { ReplacedJob } from '../jobs/joinGuides';
 import type { Job } from '../jobs/mergeJobs';
-import { makeSocFinder } from '../jobs/soc';
 import { makeUsualRouteFinder } from '../jobs/usualRoutes';
+import type { LinkedGoals } from '../linkGoals';
 import { linkToFamily, linkToJob } from '../links';
 import { bestFirst, type Scored } from '../matching/termIndex';
-import type { Sources } from '../model';
 import { isOpen } from '../qualifications/families';
 import type { LinkedFamily } from '../qualifications/linkSkills';
 import type { NeighbourFinder } from '../qualifications/neighbours';
@@ -46,19 +45,16 @@ function makeRouteFinder(families: LinkedFamily[], neighbours: NeighbourFinder) 
 }
 
 export function jobRecords(
-  jobs: Job[],
+  { jobs, replaced, labourMarketOf }: LinkedGoals,
   families: LinkedFamily[],
   neighbours: NeighbourFinder,
-  sources: Sources,
 ): CatalogueRecords['job'] {
   const routesTo = makeRouteFinder(families, neighbours);
-  const socOf = makeSocFinder(sources.occupations);
-  const labourMarketOf = makeLabourMarketFinder(sources);
+  // Where a guide has the id of the job that it replaced, the guide's record is the one kept.
   return new Map(
-    jobs.map((job) => {
-      const { title, otherTitles, description, tasks, entryRoutes, level, sector } = job;
-      const { basis, basisSources, skills, builtInCourse } = job;
-      const soc = socOf(job);
+    [...replaced, ...jobs].map((job: ReplacedJob) => {
+      const { title, otherTitles, description, tasks, entryRoutes, level, sector, credits } = job;
+      const { basis, basisSources, skills, listedSkills, builtInCourse, guideId } = job;
       const about = {
         title,
         otherTitles,
@@ -67,10 +63,16 @@ export function jobRecords(
         entryRoutes,
         level,
         sector,
-        ...labourMarketOf(soc),
+        credits,
+        ...labourMarketOf(job),
       };
-      const qualifications = routesTo(job, soc).map(linkToFamily);
-      return [job.id, { ...about, basis, basisSources, skills, builtInCourse, qualifications, nearest: [] }];
+      const links = {
+        builtInCourse,
+        guideId,
+        qualifications: routesTo(job, about.soc).map(linkToFamily),
+        nearest: [],
+      };
+      return [job.id, { ...about, basis, basisSources, skills, listedSkills, ...links }];
     }),
   );
 }

@@ -71,7 +71,7 @@ export function findSkillUses(
     (a, b) =>
       Number(a.source === 'ons') - Number(b.source === 'ons') || b.otherTitles.length - a.otherTitles.length,
   );
-  const jobsUsing = usersBySkill(bestKnownFirst, (job) => job.skills);
+  const jobsUsing = usersBySkill(bestKnownFirst, (job) => [...job.skills, ...(job.listedSkills ?? [])]);
   const familiesUsing = familiesBySkill(skills, families, curricula);
   return skills
     .map((skill) => ({

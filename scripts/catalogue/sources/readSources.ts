@@ -66,7 +66,9 @@ export async function readSources(folder: string, onSource?: (name: SourceName) 
   }
   const sources: Sources = {
     qualifications: parts.flatMap((part) => part.qualifications ?? []),
-    occupations: parts.flatMap((part) => part.occupations ?? []),
+    occupations: parts.flatMap(({ occupations = [], credits }) =>
+      occupations.map((each) => ({ ...each, credits })),
+    ),
     skills: parts.flatMap((part) => part.skills ?? []),
     curricula: parts.flatMap((part) => part.curricula ?? []),
     pay: parts.flatMap((part) => part.pay ?? []),

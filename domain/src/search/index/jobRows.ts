@@ -5,7 +5,14 @@ import { keyWords } from '../text/words';
 import type { Row, WordIds } from './shapes';
 import { share, prominenceOf, tally } from './prominence';
 
-const PROMINENCE = { mainTitle: 0.04, apprenticeship: 0.03, inverted: -0.1, widelyUsed: 0.12, typical: 0.04 };
+const PROMINENCE = {
+  mainTitle: 0.04,
+  guide: 0.08,
+  apprenticeship: 0.03,
+  inverted: -0.1,
+  widelyUsed: 0.12,
+  typical: 0.04,
+};
 const CONTEXT_WORDS = 15;
 const COMMON_WORD = 5;
 
@@ -87,6 +94,7 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
       const standing = prominenceOf(
         courseReady,
         isMain ? PROMINENCE.mainTitle : 0,
+        source === 'own' ? PROMINENCE.guide : 0,
         source === 'standard' ? PROMINENCE.apprenticeship : 0,
         isInverted ? PROMINENCE.inverted : 0,
         PROMINENCE.widelyUsed * share((counted[place]?.uses ?? 1) - 1, 40),
