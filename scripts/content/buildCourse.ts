@@ -147,7 +147,15 @@ export function buildCourse(library: Library, course: WrittenCourse): BuiltInCou
     },
     about: { ...contentsOf(course), sources, checkedOn },
     builds: Object.fromEntries(concepts.map((concept) => [concept.id, concept.builds])),
-    outline: { ...SIGNED, id, title: head.title, level: head.level, builtIn: true, modules },
+    outline: {
+      ...SIGNED,
+      id,
+      title: head.title,
+      level: head.level,
+      builtIn: true,
+      modules,
+      ...(course.exam && { exam: course.exam.exam }),
+    },
     parts: [
       ...concepts.flatMap(conceptParts),
       ...writtenAssessments(course).map(({ brief }) => ({

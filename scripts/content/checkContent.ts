@@ -6,6 +6,7 @@ import { readCourse, writtenConcepts, type WrittenCourse } from './readCourse';
 import { checkReleased } from './released';
 import { checkConcept } from './rules/conceptRules';
 import { checkCourse } from './rules/courseRules';
+import { checkExam } from './rules/examRules';
 import { checkGuessing } from './rules/guessingRules';
 import { checkNames } from './rules/nameRules';
 import { checkSkillsBuilt } from './rules/skillRules';
@@ -24,6 +25,7 @@ const RULES = [
   checkCourse,
   checkGuessing,
   checkSyllabus,
+  checkExam,
   checkNames,
   checkSkillsBuilt,
   checkReleased,
@@ -33,6 +35,8 @@ export interface CheckedContent {
   /** Those with no fault in their own files or in a concept that they use. */
   courses: BuiltInCourse[];
   faults: Fault[];
+  /** What the exams that are marked as short of questions still need. */
+  needs: Fault[];
 }
 
 /** Holds the named courses, or all of them, to every rule. */
@@ -55,5 +59,8 @@ export function checkContent(slugs?: string[], library = openLibrary()): Checked
   return {
     courses: checked.flatMap(({ written, built }) => (built && faultsOf(written).length === 0 ? built : [])),
     faults: faults.sort((a, b) => a.file.localeCompare(b.file)),
+    needs: checked.flatMap(({ written: { exam } }) =>
+      exam?.shortOfQuestions ? exam.needs.map((message) => ({ file: exam.file, field: '', message })) : [],
+    ),
   };
 }

@@ -41,8 +41,12 @@ export const askablesOf = (concept: WrittenConcept): Askable[] => [
   ...concept.templates,
 ];
 
-const pooledSchema = questionSchema.and(
-  z.object({ pool: poolSchema.exclude(['sealed']).default('practice') }),
+/** A mock paper gives no hints, so its writer need not. */
+const PLAIN_HINTS = ['Reread it slowly.', 'Recall its lesson.', 'Give your best attempt.'];
+
+const pooledSchema = z.preprocess(
+  (item: { pool?: string }) => (item.pool === 'mock' ? { hints: PLAIN_HINTS, ...item } : item),
+  questionSchema.and(z.object({ pool: poolSchema.exclude(['sealed']).default('practice') })),
 );
 const names = z.array(z.string()).default([]);
 const items = z.array(z.looseObject({ id: z.string() })).min(1);

@@ -5,6 +5,7 @@ import type { ContentFile } from './contentFolder';
 import { courseHeadSchema, modulesSchema } from './courseFile';
 import type { Library } from './library';
 import { conceptFile, conceptRef, ownerOf, type WrittenConcept } from './readConcept';
+import { readExam, type WrittenExam } from './readExam';
 
 interface WrittenAssessment {
   name: string;
@@ -31,9 +32,11 @@ export interface WrittenCourse {
   head: z.infer<typeof courseHeadSchema> | null;
   modules: WrittenModule[];
   syllabus: ReturnType<typeof readSyllabus>;
+  exam: WrittenExam | null;
 }
 
-export const writtenConcepts = ({ modules }: WrittenCourse) => modules.flatMap(({ concepts }) => concepts);
+export const writtenConcepts = ({ modules }: Pick<WrittenCourse, 'modules'>) =>
+  modules.flatMap(({ concepts }) => concepts);
 export const writtenAssessments = ({ modules }: WrittenCourse) =>
   modules.flatMap(({ assessments }) => assessments);
 
@@ -99,7 +102,7 @@ export function readCourse(library: Library, slug: string): WrittenCourse {
   const file = library.open(`${slug}/course.yaml`);
   const data = file.read();
   const { modules, ...head } = data ?? {};
-  return {
+  const course: Omit<WrittenCourse, 'exam'> = {
     slug,
     file: file.path,
     head: data && file.check(courseHeadSchema, head),
@@ -111,4 +114,5 @@ export function readCourse(library: Library, slug: string): WrittenCourse {
     })),
     syllabus: readSyllabus(library, slug),
   };
+  return { ...course, exam: readExam(library, slug, writtenConcepts(course)) };
 }

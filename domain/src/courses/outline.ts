@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { levelSchema } from '../catalogue/levels';
 import { formatVersion, idSchema } from '../core/fields';
+import { examSchema } from '../exams/exam';
 
 export const LESSON_MINUTES = 5;
 export const DEFAULT_LESSONS_PER_CONCEPT = 3;
@@ -58,6 +59,7 @@ export const courseOutlineSchema = z.object({
   builtIn: z.boolean(),
   author: authorshipSchema,
   modules: z.array(moduleOutlineSchema).min(1),
+  exam: examSchema.optional(),
   /** Set once a newer version of a built-in course is published. */
   newestId: idSchema.optional(),
   /** Changes with any lesson, question or brief of a built-in course, so a device knows to fetch them again. */
