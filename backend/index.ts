@@ -1,5 +1,6 @@
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
+import { makeFinishDeletions } from './src/account/deleteAccount';
 import { makeRefitPredictor } from './src/adaptation/refitPredictor';
 import { makeClearUploads } from './src/assessments/clearUploads';
 import { serve } from './src/core/serve';
@@ -17,6 +18,7 @@ const deployment = {
 module.exports = {
   ...serve(allEndpoints(ports), deployment),
   clearUploads: makeClearUploads(ports, deployment),
+  finishDeletions: makeFinishDeletions(ports, deployment),
   refitPredictor: makeRefitPredictor(ports, deployment),
   renewTraining: makeRenewTraining(ports, deployment),
 };

@@ -74,7 +74,8 @@ service cloud.firestore {
           'questioner', 'apprentice', 'detective', 'artist', 'gardener', 'mentor'];
       }
 
-      allow get: if isOwner();
+      // A device whose sign-in has gone can see that the account has too, and erase its own copy.
+      allow get: if isOwner() || resource == null;
       allow update: if isOwner() && changesOnly(['displayName'])
         && isText(request.resource.data.displayName, 60) && request.resource.data.displayName.trim().size() > 0;
 
@@ -82,7 +83,21 @@ service cloud.firestore {
         allow read: if isOwner();
       }
 
+      // When each field of another document was last chosen. Only its owner's devices use it.
+      match /choiceTimes/{name} {
+        allow create, update: if mayWrite() && hasExactly(request.resource.data, ['v', 'times'])
+          && request.resource.data.v == 1
+          && request.resource.data.times is map && request.resource.data.times.size() <= 10000;
+      }
+
       match /profile/main {
+        function isDisplay(value) {
+          return value is map && value.keys().hasOnly(['theme', 'textScale', 'reducedMotion'])
+            && value.get('theme', 'dark') in ['dark', 'light']
+            && value.get('textScale', 1) >= 0.5 && value.get('textScale', 1) <= 3
+            && value.get('reducedMotion', null) in [true, false, null];
+        }
+
         function isAdjustments(value) {
           return value is map && value.values().hasOnly([true, false, null]) && isIdList(value.keys(), 40);
         }
@@ -94,6 +109,7 @@ service cloud.firestore {
             && isText(profile.careerGoal, 200)
             && (profile.careerJobId == null || isId(profile.careerJobId))
             && isAdjustments(profile.get('adjustments', {}))
+            && isDisplay(profile.get('display', {}))
             && profile.puzzleAnswers is map && isIdList(profile.puzzleAnswers.keys(), 100)
             // An answer can be empty, and splitting drops an empty last item.
             && isListOf(profile.puzzleAnswers.values().concat(['0']), '[0-9]{0,8}', 101)
@@ -104,7 +120,7 @@ service cloud.firestore {
 
         allow update: if mayWrite() && isProfile(request.resource.data)
           && changesOnly(['preferences', 'supportNeeds', 'supportConsentAt', 'careerGoal', 'careerJobId',
-            'adjustments', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
+            'adjustments', 'display', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
       }
 
       match /profile/skills {

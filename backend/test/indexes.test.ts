@@ -6,9 +6,11 @@ import { sourceFiles } from '../../test/support/sourceFiles';
 
 /** Every query, by the file that makes it. `order` is also the field of a range. */
 const QUERIES = {
+  'backend/src/account/deleteAccount.ts': [{ from: 'deletions', order: 'begunAt' }],
   'backend/src/adaptation/histories.ts': [{ from: 'sessionLogs', order: 'endedAt' }],
   'backend/src/assessments/markQuiz.ts': [
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'status'] },
+    { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'drawnAs'] },
   ],
   'backend/src/assessments/review.ts': [{ from: 'attempts', group: true, equal: ['decision.reviewerId'] }],
   'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],

@@ -9,6 +9,7 @@ import { ServicesContext, useServices } from './hooks/app/useServices';
 import { loadedLater, loadTheRest } from './navigation/loadedLater';
 import { Navigation, withAddresses } from './navigation/Navigation';
 import { WELCOME_SCREENS } from './screens/welcomeScreens';
+import { eraseDeletedAccounts } from './services/account/deletedElsewhere';
 import type { Services } from './services/services';
 import { userChanged } from './state/session';
 import { createAppStore, useAppDispatch, useAppSelector } from './state/store';
@@ -18,7 +19,8 @@ const LearnerApp = loadedLater((later) => later.LearnerApp);
 const WELCOME_STACK = withAddresses(WELCOME_SCREENS);
 
 function WelcomeOrLearner() {
-  const { auth, reminders } = useServices();
+  const services = useServices();
+  const { auth, reminders } = services;
   const dispatch = useAppDispatch();
   const user = useAppSelector(({ session }) => session.user);
   useEffect(
@@ -28,6 +30,11 @@ function WelcomeOrLearner() {
         if (!current) void reminders.replaceAll([]);
       }),
     [auth, reminders, dispatch],
+  );
+  const uid = user?.uid;
+  useEffect(
+    () => services.network.watch((connected) => connected && void eraseDeletedAccounts(services, uid)),
+    [services, uid],
   );
   useEffect(loadTheRest, []);
   // The key throws away everything of one account before the next is drawn.

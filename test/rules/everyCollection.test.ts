@@ -11,12 +11,12 @@ const READERS = {
     'users/sam',
     ...within(
       'users/sam',
-      'profile pathways sessionLogs attempts evidenceEntries progress concepts pathwayProgress usage limits marks mistakeReports',
+      'profile choiceTimes pathways sessionLogs attempts evidenceEntries progress concepts pathwayProgress usage limits marks mistakeReports',
     ),
   ],
   anyUser: ['courses/x', 'predictorWeights/x'],
   server: [
-    ...'catalogue catalogueEditions catalogueDrafts declinedDrafts claims jobs aiUsage teams joinCodes'
+    ...'catalogue catalogueEditions catalogueDrafts declinedDrafts claims deletions jobs aiUsage teams joinCodes'
       .split(' ')
       .map((name) => `${name}/x`),
     ...within('catalogueEditions/x', 'buckets searchWords searchTabs searchTabs/x/searchPages'),

@@ -19,6 +19,7 @@ export function memoryStore() {
         .filter(([key]) => key.startsWith(`${folder}/`))
         .map(([key, text]) => ({ name: key.slice(folder.length + 1), bytes: text.length })),
     remove: async (folder, name) => void files.delete(`${folder}/${name}`),
+    watchOtherTabs: () => () => {},
     erase: async () => files.clear(),
   };
   return store;

@@ -5,6 +5,7 @@ import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
+import { choiceTimesSchema } from '@stepwell/domain/sync/choices';
 import { aLog, aPathwayCourse } from './livePathways';
 
 export const anEntry = (id: string) => ({
@@ -45,6 +46,7 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
     },
     { path: '/profile/main', schema: profileSchema, sound: newProfile(uid, 1) },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
+    { path: '/choiceTimes/account', schema: choiceTimesSchema, sound: { v: 1, times: { '/displayName': 1 } } },
     { path: '/pathways/other', schema: pathwaySchema, sound: { ...pathway, id: 'other', status: 'draft' } },
     {
       path: '/sessionLogs/other',

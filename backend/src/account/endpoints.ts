@@ -3,7 +3,8 @@ import type { Ports } from '../ports';
 import { makeDeleteAccount } from './deleteAccount';
 import { makeExportData } from './exportData';
 import { makeOpenAccount } from './openAccount';
+import { makeReadClock } from './readClock';
 
 export function accountEndpoints(ports: Ports): Endpoint[] {
-  return [makeOpenAccount(ports), makeExportData(ports), makeDeleteAccount(ports)];
+  return [makeOpenAccount(ports), makeExportData(ports), makeDeleteAccount(ports), makeReadClock(ports)];
 }

@@ -1,12 +1,12 @@
 import { attemptPath, attemptSchema, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
-import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { pathwayProgressSchema } from '@stepwell/domain/progress/state';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { ownRef, parsed } from '../core/documents';
 import { readOutline } from '../courses/store';
+import { findWorkedPathway } from '../pathways/removed';
 import { progressRefs } from '../progress/records';
 
 type Reader = Firestore | Transaction;
@@ -39,8 +39,7 @@ export async function readAttemptContext(
   { userId, pathwayId, assessmentId }: AssessmentKey,
   reader: Reader = db,
 ): Promise<AttemptContext> {
-  const [snapshot] = await reader.getAll(ownRef(db, userId, pathwayPath(pathwayId)));
-  const pathway = parsed(pathwaySchema, snapshot);
+  const pathway = await findWorkedPathway(db, { userId, pathwayId }, reader);
   if (!pathway) throw new Failure('notFound', 'That pathway is no longer here.');
   const outline = await readOutline(db, pathway.courseId);
   const assessment = assessmentsOf(outline).find(({ id }) => id === assessmentId);

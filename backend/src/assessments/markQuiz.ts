@@ -22,7 +22,7 @@ const MOST_WAITING = 20;
 const NOT_THE_DRAW =
   'These are not the questions that Stepwell set for this attempt. Please take the quiz again.';
 const REPEATED =
-  'You already answered these questions on another device, and that attempt is the one that counts. Try again for a new set.';
+  'You have already handed in these questions twice. Try again for a new set.';
 const OUT_OF_TURN = 'An earlier attempt at this quiz has not arrived yet. Send that one first.';
 
 async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
@@ -44,26 +44,36 @@ async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
   const sources = await readSources(db, outline.id, bankKeys({ conceptIds }, bank.sealed));
   const current = asked.flatMap((question) => asItStandsNow(question, sources) ?? []);
   const verdict = markPaper({ asked, answers, current, passMark: assessment.passMark, sealed: bank.sealed });
+  // Without a limit, someone could keep to one paper and find its sealed keys by trial.
+  const isSpent = bank.sealed && (await wasRepeated(db, attempt));
   return settle(ports, attempt, (nextNumber) => {
     if (number > nextNumber) throw new Failure('conflict', OUT_OF_TURN);
     if (number === nextNumber) return verdict;
-    // A score for a repeat would let someone find sealed keys by trial, with no attempt on their record.
-    return verdictOf({ ...(!bank.sealed && verdict), status: 'notCounted', problem: REPEATED });
+    // Another device took this number first, so this counts as the next attempt.
+    return isSpent ? verdictOf({ status: 'notCounted', problem: REPEATED }) : { ...verdict, drawnAs: number };
   });
 }
 
-/** Attempts that were sent before this one, but whose own call never arrived. */
-async function waitingBefore(db: Firestore, { userId, pathwayId, assessmentId, number }: Attempt) {
-  const { docs } = await userRef(db, userId)
+function atSameQuiz(db: Firestore, { userId, pathwayId, assessmentId }: Attempt) {
+  return userRef(db, userId)
     .collection(ATTEMPTS)
     .where('pathwayId', '==', pathwayId)
-    .where('assessmentId', '==', assessmentId)
+    .where('assessmentId', '==', assessmentId);
+}
+
+async function wasRepeated(db: Firestore, attempt: Attempt): Promise<boolean> {
+  return !(await atSameQuiz(db, attempt).where('drawnAs', '==', attempt.number).limit(1).get()).empty;
+}
+
+/** Attempts that were sent before this one, but whose own call never arrived. */
+async function waitingBefore(db: Firestore, attempt: Attempt) {
+  const { docs } = await atSameQuiz(db, attempt)
     .where('status', '==', 'submitted')
     .limit(MOST_WAITING)
     .get();
   return docs
     .flatMap((snapshot) => attemptSchema.safeParse(snapshot.data()).data ?? [])
-    .filter((other) => other.number < number)
+    .filter((other) => other.number < attempt.number)
     .sort((a, b) => a.number - b.number);
 }
 

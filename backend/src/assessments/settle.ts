@@ -39,7 +39,7 @@ export async function countAttempt(
 export async function settle(
   ports: CorePorts,
   { userId, id }: Attempt,
-  decide: (nextNumber: number) => Verdict,
+  decide: (nextNumber: number) => Verdict & Pick<Attempt, 'drawnAs'>,
 ): Promise<Attempt> {
   const { db, now } = ports;
   // Mastery depends on the order of events, and an earlier session may be waiting because its sync failed.

@@ -4,16 +4,17 @@ import { pathwayPath } from '@stepwell/domain/pathways/pathway';
 import { inAccountTransaction, ownRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { hasWork } from './hasWork';
+import { setAside } from './removed';
 
 export function makeRemovePathway({ db }: CorePorts) {
   return endpoint(removePathway, ({ uid }, { pathwayId }) =>
     inAccountTransaction(db, uid, async (transaction) => {
-      const ref = ownRef(db, uid, pathwayPath(pathwayId));
-      if ((await transaction.get(ref)).get('assignment'))
+      const stored = await transaction.get(ownRef(db, uid, pathwayPath(pathwayId)));
+      if (stored.get('assignment'))
         throw new Failure('forbidden', 'Only your manager can withdraw an assigned pathway.');
       if (await hasWork(db, transaction, uid, pathwayId))
         throw new Failure('conflict', 'You have done work on this pathway. Pause it instead.');
-      transaction.delete(ref);
+      if (stored.exists) await setAside(db, transaction, uid, stored);
       return {};
     }),
   );

@@ -1,15 +1,16 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { isSameCourse } from '@stepwell/domain/courses/identity';
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
-import { OPEN_STATUSES, pathwayPath, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
+import { OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { believedTime } from '@stepwell/domain/progress/believedTime';
 import { questionPartsFor, sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { ifReadable, inAccountTransaction, opened, ownRef, parsed, userRef } from '../core/documents';
+import { ifReadable, inAccountTransaction, opened, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { questionsAnswered, readSources } from '../courses/answeredQuestions';
 import { outlineRef, readOutline } from '../courses/store';
+import { findWorkedPathway } from '../pathways/removed';
 import { completeOthers } from './completeOthers';
 import { earn } from './earn';
 
@@ -31,10 +32,12 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
   const course = await readCourse(db, log);
 
   const counted = await inAccountTransaction(db, uid, async (transaction) => {
-    const pathwayRefs = log.pathwayId ? [ownRef(db, uid, pathwayPath(log.pathwayId))] : [];
-    const [current, named] = await transaction.getAll(waiting.ref, ...pathwayRefs);
-    if (current?.get('pendingSync') !== true) return null;
-    const stored = parsed(pathwaySchema, named);
+    const { pathwayId } = log;
+    const [current, stored] = await Promise.all([
+      transaction.get(waiting.ref),
+      pathwayId ? findWorkedPathway(db, { userId: uid, pathwayId }, transaction) : null,
+    ]);
+    if (current.get('pendingSync') !== true) return null;
     const pathway = stored && isSameCourse(stored.courseId, log.courseId) ? stored : null;
     // The pathway may have moved to a newer version while this waited on a phone.
     const hasMoved = pathway && pathway.courseId !== log.courseId;

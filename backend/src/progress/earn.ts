@@ -57,6 +57,9 @@ export async function earn(
   if (!progressSchema.safeParse(after).success) throw new Failure('conflict', MESSAGES.unreadable);
   if (pathwayCourse) {
     const { id } = pathwayCourse.pathway;
+    // Only a pathway with no work can be removed, and its first work brings it back.
+    const ref = ownRef(db, uid, pathwayPath(id));
+    const wasRemoved = !before.pathways[id] && !(await transaction.get(ref)).exists;
     await reportWork(db, transaction, {
       ...pathwayCourse,
       earlier: progressOn(before, id),
@@ -64,6 +67,7 @@ export async function earn(
       event,
       receivedOn: ukDateOf(receivedAt),
     });
+    if (wasRemoved) transaction.set(ref, pathwayCourse.pathway);
   }
 
   transaction.set(refs.summary, after.summary);

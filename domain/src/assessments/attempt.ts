@@ -124,6 +124,8 @@ export const attemptSchema = submissionSchema.extend({
   ...verdictSchema.shape,
   /** When the server first saw it. */
   receivedAt: instantSchema.nullable().default(null),
+  /** The number that drew a quiz's questions, if another device had taken that number first. */
+  drawnAs: z.number().int().optional(),
   /** How often the marker has been tried. */
   tries: countSchema.default(0),
   dispute: z.object({ note: z.string() }).nullable().default(null),

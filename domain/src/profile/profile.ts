@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countSchema, formatVersion, idSchema, instantSchema } from '../core/fields';
 import { renamed, versioned } from '../core/versioned';
+import { displaySchema } from './display';
 
 export const PROFILE_PATH = 'profile/main';
 
@@ -24,6 +25,7 @@ export const profileChoicesSchema = z.object({
   careerJobId: idSchema.nullable(),
   /** The learner's own choices, by teaching plan field. Null hands the choice back to Stepwell. */
   adjustments: z.record(z.string(), z.boolean().nullable()),
+  display: displaySchema.default({}),
   /** By puzzle id, the places of the options picked, as digits. Empty when cleared. Scores are never stored here. */
   puzzleAnswers: z.record(z.string(), z.string()),
   /** The Discover card to open next, from 0. */
@@ -57,6 +59,7 @@ export const NO_CHOICES: ProfileChoices = {
   careerGoal: '',
   careerJobId: null,
   adjustments: {},
+  display: {},
   puzzleAnswers: {},
   discoverCard: 0,
   discoverFinished: false,

@@ -54,12 +54,14 @@ function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readon
   const covered = coveredIds(event);
   if (!covered.includes(concept.id)) return concept;
 
+  // The same lesson can be finished on two devices.
+  const isRepeat = event.lessons.length > 0 && event.lessons.every(({ id }) => lessonsDone.includes(id));
   const links = { ...concept.links };
   const wasCovered = (id: string) => event.earlier?.coveredIds.includes(id);
   for (const otherId of covered.filter((id) => id > concept.id)) {
     if (wasCovered(concept.id) && wasCovered(otherId)) continue;
     const link = links[otherId];
-    if (!link && Object.keys(links).length >= MAX_LINKS) continue;
+    if (link ? isRepeat : Object.keys(links).length >= MAX_LINKS) continue;
     links[otherId] = {
       strength: strengthAfterSegment(link?.strength ?? 0),
       madeOn: link?.madeOn ?? event.localDate,

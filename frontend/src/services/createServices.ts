@@ -2,7 +2,7 @@ import { getRandomBytes } from 'expo-crypto';
 import { network } from './device/network';
 import { reminders } from './device/reminders';
 import { speech } from './device/speech';
-import { openStore } from './device/store';
+import { openStore, storedAccounts } from './device/store';
 import { firebaseAuth } from './firebase/auth';
 import type { Firebase } from './firebase/connect';
 import { serverOnFirstUse } from './firebase/serverOnFirstUse';
@@ -20,6 +20,7 @@ export function createServices(firebase: Firebase, askGoogle: AskGoogle | null):
     files: firebaseStorage(firebase),
     askGoogle,
     openStore,
+    storedAccounts,
     network,
     narrator: createNarrator(speech),
     reminders,

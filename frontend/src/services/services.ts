@@ -47,6 +47,11 @@ export interface Server {
   list(path: string, query: ListQuery): Promise<Record<string, DocumentData>>;
   /** Creates the document, or merges into it. Maps merge by key, and lists are replaced. */
   write(path: string, data: DocumentData): Promise<void>;
+  /** Reads one document, then makes the writes that `decide` gives, by path, as one transaction. */
+  readThenWrite(
+    path: string,
+    decide: (stored: DocumentData | null) => Record<string, DocumentData>,
+  ): Promise<void>;
 }
 
 /** Where evidence files are kept. */
@@ -70,6 +75,8 @@ export interface DeviceStore {
   fileUri(folder: string, name: string): Promise<string | null>;
   list(folder: string): Promise<{ name: string; bytes: number }[]>;
   remove(folder: string, name: string): Promise<void>;
+  /** Tells the listener of each file that another browser tab writes or removes. */
+  watchOtherTabs(listener: (folder: string, name: string) => void): Unsubscribe;
   /** Removes everything. Later writes are ignored, so that nothing in flight brings data back. */
   erase(): Promise<void>;
 }
@@ -96,6 +103,8 @@ export interface Services {
   server: Server;
   files: FileStorage;
   openStore(uid: string): DeviceStore;
+  /** The uid of each account that has a store on this device. */
+  storedAccounts(): Promise<string[]>;
   network: Network;
   narrator: Narrator;
   reminders: Reminders;

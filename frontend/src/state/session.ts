@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { displaySchema, type Display } from '@stepwell/domain/profile/display';
 import type { SignedInUser } from '../services/services';
 import type { ScreenAdjustments } from '../theme/useTheme';
+import { settingsChanged } from './settings';
 
 /** All of this is forgotten at sign-out. */
 interface Session {
@@ -12,6 +14,8 @@ interface Session {
   adjustments: ScreenAdjustments;
   /** Chosen on the Welcome screen. They move to the profile at sign-in. */
   welcomeChoices: Partial<ScreenAdjustments>;
+  /** Chosen on this device, and not yet in the profile. */
+  displayChoices: Display;
   /** The pathway that the Pathway and Assessments tabs show. */
   chosenPathwayId: string | null;
 }
@@ -21,6 +25,7 @@ const initialState: Session = {
   newcomer: null,
   adjustments: { readableText: false, creamPage: false, audioFirst: false, explicitInstructions: false },
   welcomeChoices: {},
+  displayChoices: {},
   chosenPathwayId: null,
 };
 
@@ -37,6 +42,10 @@ export const sessionSlice = createSlice({
       ...payload,
     }),
   },
+  extraReducers: (builder) =>
+    builder.addCase(settingsChanged, (state, { payload }) => {
+      Object.assign(state.displayChoices, displaySchema.parse(payload));
+    }),
 });
 
 export const { userChanged, sessionChanged } = sessionSlice.actions;

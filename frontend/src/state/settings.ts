@@ -1,16 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Display } from '@stepwell/domain/profile/display';
 
-/** Choices that belong to this device. Teaching adjustments belong to the account, in its profile. */
-export interface Settings {
-  theme: 'dark' | 'light';
-  textScale: number;
-  /** Null follows the device's own setting. */
-  reducedMotion: boolean | null;
+/** What this device shows, even with nobody signed in. Teaching adjustments are in the account's profile. */
+export interface Settings extends Required<Display> {
   speechRate: number;
   reminders: boolean;
 }
 
-const initialState: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   theme: 'dark',
   textScale: 1,
   reducedMotion: null,
@@ -20,10 +17,11 @@ const initialState: Settings = {
 
 export const settingsSlice = createSlice({
   name: 'settings',
-  initialState,
+  initialState: DEFAULT_SETTINGS,
   reducers: {
     settingsChanged: (state, { payload }: PayloadAction<Partial<Settings>>) => ({ ...state, ...payload }),
+    displayFollowed: (state, { payload }: PayloadAction<Display>) => void Object.assign(state, payload),
   },
 });
 
-export const { settingsChanged } = settingsSlice.actions;
+export const { settingsChanged, displayFollowed } = settingsSlice.actions;

@@ -14,6 +14,8 @@ import { stepSender } from '../../src/services/outbox/sendStep';
 const change = (path, data = {}) => ({ type: 'merge', path, data });
 const work = (...paths) => ({ label: paths[0], steps: paths.map((path) => change(path)) });
 
+const readClocks = async () => ({ device: Date.now(), server: Date.now() });
+
 /** `failures` gives the kind of failure that each path meets. */
 async function open(failures, store = memoryStore()) {
   const sent = [];
@@ -157,12 +159,13 @@ describe('two tabs', () => {
 describe('all work waits, in its order and unrefused,', () => {
   it.each([
     ['when a write times out', 'timeout'],
+    ['when the server fails', 'unavailable'],
     ['when the rules refuse the sign-in itself', 'forbidden'],
   ])('%s', async (_, kind) => {
     const written = [];
     const fail = () => Promise.reject(new Failure(kind, ''));
     const write = async (path) => (path.endsWith('first') ? fail() : void written.push(path));
-    const send = stepSender({ uid: 'sam', server: { write, read: fail } });
+    const send = stepSender({ uid: 'sam', server: { readThenWrite: write, read: fail }, readClocks });
     const outbox = await openOutbox({
       store: memoryStore(),
       newId: randomUUID,
@@ -178,10 +181,10 @@ describe('all work waits, in its order and unrefused,', () => {
 
 describe('a write that the rules refuse', () => {
   const server = {
-    write: () => Promise.reject(new Failure('forbidden', '')),
+    readThenWrite: () => Promise.reject(new Failure('forbidden', '')),
     read: async () => ({ status: 'submitted', v: 1 }),
   };
-  const send = stepSender({ uid: 'sam', server });
+  const send = (step) => stepSender({ uid: 'sam', server, readClocks })(step, Date.now());
 
   it('counts as sent when it is already stored', () =>
     expect(send(change('a', { status: 'submitted' }))).resolves.toBeUndefined());

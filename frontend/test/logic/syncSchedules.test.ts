@@ -63,7 +63,7 @@ async function startApp(files, real, isLost, newId) {
   const outbox = await openOutbox({
     store,
     newId,
-    send: stepSender({ uid: 'sam', server, store }),
+    send: stepSender({ uid: 'sam', server, store, readClocks: async () => ({ device: Date.now(), server: Date.now() }) }),
     settle: copy.refresh,
   });
   return {

@@ -11,7 +11,7 @@ import { App } from '../../src/App';
 import '../../src/later';
 import { reminders } from '../../src/services/device/reminders';
 import { speech } from '../../src/services/device/speech';
-import { openStore } from '../../src/services/device/store';
+import { openStore, storedAccounts } from '../../src/services/device/store';
 import { createNarrator } from '../../src/services/narrator';
 import { observable } from '../../src/services/observable';
 
@@ -62,11 +62,15 @@ function phoneServices(signedIn: Caller | null) {
       read: (path) => ask('read', path),
       list: (path, query) => ask('list', path, query),
       write: (path, data) => ask('write', path, data),
+      async readThenWrite(path, decide) {
+        for (const write of Object.entries(decide(await ask('read', path)))) await ask('write', ...write);
+      },
     },
     files: { upload: jest.fn(async () => {}), addressOf: async (path) => `file:///${path}` },
     network: { watch: () => () => {} },
     askGoogle: null,
     openStore,
+    storedAccounts,
     reminders,
     narrator: createNarrator(speech),
     newId: randomUUID,

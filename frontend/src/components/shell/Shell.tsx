@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useScreenAdjustments } from '../../hooks/app/useScreenAdjustments';
+import { useSharedDisplay } from '../../hooks/app/useSharedDisplay';
 import { useCorrections } from '../../hooks/downloads/useCorrections';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
@@ -17,6 +18,7 @@ import { SyncIndicator } from './SyncIndicator';
 /** Work that goes on whichever screen is open. It draws nothing, so its updates redraw nothing. */
 function BackgroundWork() {
   useScreenAdjustments();
+  useSharedDisplay();
   useKeepReminders();
   useCorrections();
   useDownloadAhead();

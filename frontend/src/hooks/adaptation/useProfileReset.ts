@@ -5,13 +5,13 @@ import { useProfile, useSaveProfile } from '../profile/useProfile';
 import { useTeachingPlan } from './useTeachingPlan';
 
 export function useProfileReset() {
-  const { adjustments } = useProfile();
+  const { adjustments, display, resetAt } = useProfile();
   const { readableText, creamPage } = useTeachingPlan();
   const saveProfile = useSaveProfile();
   const { outbox } = useLearner();
   const toast = useToast();
 
-  // The font and page colour stay, because a learner may need them to get through Discover again.
+  // The font, text size and colours stay, because a learner may need them to get through Discover again.
   const adjustmentsLeft = {
     ...Object.fromEntries(Object.keys(adjustments).map((key) => [key, null])),
     readableText: readableText || null,
@@ -19,7 +19,8 @@ export function useProfileReset() {
   };
 
   async function reset(changes: Partial<ProfileChoices>) {
-    const kept = await saveProfile({ ...changes, resetAt: Date.now() });
+    // Only a later time is a new reset, and this device's clock may be behind.
+    const kept = await saveProfile({ ...changes, resetAt: Math.max(Date.now(), resetAt + 1) });
     // The server forgets at its next sync, so one is queued behind the change.
     if (kept) await outbox.add({ label: 'Your reset', steps: [], earns: true }).catch(toast.failure);
     return kept;
@@ -27,6 +28,6 @@ export function useProfileReset() {
 
   return {
     forgetInferences: () => reset({ puzzleAnswers: {} }),
-    clearProfile: () => reset({ ...NO_CHOICES, adjustments: adjustmentsLeft }),
+    clearProfile: () => reset({ ...NO_CHOICES, display, adjustments: adjustmentsLeft }),
   };
 }

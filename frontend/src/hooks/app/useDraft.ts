@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import type { z } from 'zod';
 import { useToast } from '../../components/kit/Toast';
-import { openDraft, saveDraft } from '../../services/account/drafts';
+import { draftKey, openDraft, saveDraft } from '../../services/account/drafts';
 import { useLearner } from './useLearner';
 
 /**
@@ -14,7 +14,7 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>, { subscribed = t
   const { store, outbox, queryClient } = useLearner();
   const toast = useToast();
   const { data: draft } = useQuery({
-    queryKey: ['draft', name],
+    queryKey: draftKey(name),
     queryFn: () => openDraft({ store, outbox }, name, schema),
     networkMode: 'always',
     staleTime: Infinity,
@@ -23,12 +23,12 @@ export function useDraft<T>(name: string, schema: z.ZodType<T>, { subscribed = t
 
   const save = useCallback(
     async (next: T | null) => {
-      queryClient.setQueryData(['draft', name], next);
+      queryClient.setQueryData(draftKey(name), next);
       await saveDraft(store, name, next).catch(toast.failure);
     },
     [store, queryClient, name, toast],
   );
 
-  const latest = () => queryClient.getQueryData<T | null>(['draft', name]);
+  const latest = () => queryClient.getQueryData<T | null>(draftKey(name));
   return { draft, latest, save };
 }

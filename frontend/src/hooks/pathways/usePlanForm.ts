@@ -4,6 +4,8 @@ import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { planSchema, type Plan } from '@stepwell/domain/pathways/pathway';
 import { TIMES_OF_DAY } from '@stepwell/domain/pathways/schedule';
 import { promisedEnd, timetableOf } from '@stepwell/domain/pathways/timetable';
+import { changedFields } from '@stepwell/domain/sync/choices';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToast } from '../../components/kit/Toast';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
@@ -50,6 +52,7 @@ export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
   const choosePathway = useChoosePathway();
   const toast = useToast();
   const isDraft = pathway.status === 'draft';
+  const [opened] = useState(pathway);
 
   const { control, setValue, handleSubmit, formState } = useForm<Plan>({
     resolver: zodResolver(planSchema),
@@ -69,11 +72,13 @@ export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
 
   const save = handleSubmit(
     async (valid) => {
-      const saved = await savePathway(pathway, {
-        ...valid,
-        projectedEnd: previewOf(livePathway, valid).end,
-        ...(isDraft && { status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }),
-      });
+      const edited = { ...valid, projectedEnd: previewOf(livePathway, valid).end };
+      const saved = await savePathway(
+        pathway,
+        isDraft
+          ? { ...edited, status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }
+          : changedFields<typeof edited>(opened, edited),
+      );
       if (!saved) return;
       choosePathway(pathway.id);
       onSaved();

@@ -1,4 +1,3 @@
-import { isFailure } from '@stepwell/domain/core/failure';
 import { useQuery } from '@tanstack/react-query';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
@@ -9,12 +8,12 @@ export function useHalfDeleted() {
   const { store } = useLearner();
   const { data, isLoading } = useQuery({
     queryKey: ['halfDeleted'],
-    queryFn: () =>
-      auth.isBeingDeleted().catch(async (error) => {
-        // With no records and no sign-in, the account was deleted on another device.
-        if (isFailure(error, 'signedOut')) await store.erase();
-        throw error;
-      }),
+    async queryFn() {
+      const isBeingDeleted = await auth.isBeingDeleted();
+      // Deletion may have begun on another device, and it cannot be undone.
+      if (isBeingDeleted) await store.erase();
+      return isBeingDeleted;
+    },
     retry: false,
   });
   return { halfDeleted: data === true, checking: isLoading };

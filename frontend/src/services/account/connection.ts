@@ -1,10 +1,17 @@
 import { Failure, isFailure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
+import { readClock } from '@stepwell/domain/sync/clock';
 import { observable } from '../observable';
 import type { Network, Server } from '../services';
 
 const RECHECK_MS = 5000;
 const SLOW_REQUEST_MS = 10_000;
+
+const failureOf = (request: Promise<unknown>) =>
+  request.then(
+    () => null,
+    (error: unknown) => error,
+  );
 
 /** Wraps the server for one account, and learns from its requests whether it can really be reached. */
 export function openConnection(uid: string, direct: Server, network: Network) {
@@ -12,22 +19,27 @@ export function openConnection(uid: string, direct: Server, network: Network) {
   /** The server no longer accepts this sign-in. */
   const refused = observable(false);
   let deviceConnected = true;
-  let checking = false;
+  let checking: Promise<void> | null = null;
   let closed = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   // Wi-Fi can be connected and pass no data, and one slow function proves nothing, so a small read decides.
+  async function isReachable(): Promise<boolean> {
+    const read = await failureOf(direct.read(`users/${uid}`));
+    // Firestore's own 500 looks just like a lost connection, so a function gives a second opinion.
+    const last = isFailure(read, 'offline') ? await failureOf(direct.call(readClock, {})) : read;
+    return !isFailure(last, 'offline', 'timeout');
+  }
+
   async function check() {
-    if (checking || closed || !deviceConnected) return;
-    checking = true;
+    if (closed || !deviceConnected) return;
     clearTimeout(timer);
-    const reached = await direct.read(`users/${uid}`).then(
-      () => true,
-      (error) => !isFailure(error, 'offline', 'timeout'),
-    );
-    checking = false;
-    online.set(reached && deviceConnected);
-    if (!reached) timer = setTimeout(check, RECHECK_MS);
+    checking ??= isReachable().then((reached) => {
+      checking = null;
+      online.set(reached && deviceConnected);
+      if (!reached) timer = setTimeout(check, RECHECK_MS);
+    });
+    await checking;
   }
 
   // A lesson that is being written may take minutes, but nobody should wait that long on a dead connection.
@@ -49,9 +61,12 @@ export function openConnection(uid: string, direct: Server, network: Network) {
     try {
       return await whileReachable(request());
     } catch (error) {
-      if (isFailure(error, 'offline', 'timeout')) void check();
+      if (isFailure(error, 'timeout')) void check();
       if (isFailure(error, 'signedOut')) refused.set(true);
-      throw error;
+      if (!isFailure(error, 'offline')) throw error;
+      // A browser hides a crashed function's reply. If other requests get through, the fault is ours.
+      if (online.get()) await check();
+      throw online.get() ? new Failure('unavailable', MESSAGES.ourFault, { cause: error }) : error;
     }
   }
 
@@ -67,6 +82,7 @@ export function openConnection(uid: string, direct: Server, network: Network) {
     read: (path) => reading(() => direct.read(path)),
     list: (path, query) => reading(() => direct.list(path, query)),
     write: (path, data) => watched(() => direct.write(path, data)),
+    readThenWrite: (path, decide) => watched(() => direct.readThenWrite(path, decide)),
   };
 
   const stopWatching = network.watch((connected) => {

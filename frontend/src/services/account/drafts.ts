@@ -6,6 +6,13 @@ import type { DeviceStore } from '../services';
 
 const DRAFTS_FOLDER = 'drafts';
 
+export const draftKey = (name: string) => ['draft', name] as const;
+
+/** Tells the listener the name of each draft that another tab saves or removes. */
+export function watchDrafts(store: DeviceStore, listener: (name: string) => void) {
+  return store.watchOtherTabs((folder, name) => folder === DRAFTS_FOLDER && listener(name));
+}
+
 /** Null removes it. */
 export function saveDraft(store: DeviceStore, name: string, draft: unknown): Promise<void> {
   return draft === null

@@ -5,7 +5,9 @@ import { openOutbox } from '../outbox/outbox';
 import { keepRetrying } from '../outbox/retries';
 import { stepSender } from '../outbox/sendStep';
 import type { Services, SignedInUser } from '../services';
+import { clockReader } from './clocks';
 import { openConnection } from './connection';
+import { draftKey, watchDrafts } from './drafts';
 import { openDownloads } from '../downloads/downloads';
 import { openProgressCopy, withUnsentWork } from './progressCopy';
 import { absorbSent, openQueryCache } from './queryCache';
@@ -28,10 +30,11 @@ export async function openLearner(services: Services, user: SignedInUser) {
   const uploads = observable<Record<string, number>>({});
   const onUploadProgress = (path: string, share: number) => uploads.set({ ...uploads.get(), [path]: share });
 
+  const readClocks = clockReader(server);
   const outbox = await openOutbox({
     store,
     newId: services.newId,
-    send: stepSender({ uid, server, store, files: services.files, onUploadProgress }),
+    send: stepSender({ uid, server, store, files: services.files, readClocks, onUploadProgress }),
     async settle(item) {
       if (item.earns) await copy.collect(item);
       absorbSent(cache.queryClient, item);
@@ -44,6 +47,9 @@ export async function openLearner(services: Services, user: SignedInUser) {
     return online.subscribe(() => setOnline(online.get()));
   });
   const stopRetrying = keepRetrying(outbox, online);
+  const stopFollowingDrafts = watchDrafts(store, (name) =>
+    cache.queryClient.invalidateQueries({ queryKey: draftKey(name), refetchType: 'all' }),
+  );
 
   return {
     ...user,
@@ -60,6 +66,7 @@ export async function openLearner(services: Services, user: SignedInUser) {
     refreshProgress: copy.refresh,
     close() {
       stopRetrying();
+      stopFollowingDrafts();
       cache.close();
       connection.close();
     },

@@ -29,7 +29,7 @@ export async function openQueryCache(store: DeviceStore) {
       queries: {
         staleTime: FRESH_MS,
         gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && isFailure(error, 'offline'),
+        retry: (failures, error) => failures < 1 && [error, error.cause].some((one) => isFailure(one, 'offline')),
       },
       // An action that needs a connection says so at once, and does not wait for one.
       mutations: { networkMode: 'always' },
@@ -73,7 +73,8 @@ export async function openQueryCache(store: DeviceStore) {
 /** Moves a sent item's changes into the cache, so nothing flickers when it leaves the outbox. */
 export function absorbSent(queryClient: QueryClient, item: OutboxItem): void {
   const { steps } = item;
-  const serverActed = item.earns || steps.some(({ type }) => type === 'call');
+  // A change can lose to a later one from another device.
+  const mayDiffer = item.earns || steps.some(({ type }) => type === 'call' || type === 'merge');
   for (const path of new Set(pathsOf(item))) {
     const collection = path.slice(0, path.lastIndexOf('/'));
     const isNew = steps.some((step) => 'data' in step && step.path === path && step.data.v !== undefined);
@@ -90,7 +91,7 @@ export function absorbSent(queryClient: QueryClient, item: OutboxItem): void {
     }
     // A read that began before the write could still answer with the old document.
     for (const queryKey of [documentKey(path), collectionKey(collection)]) {
-      if (serverActed || queryClient.isFetching({ queryKey }))
+      if (mayDiffer || queryClient.isFetching({ queryKey }))
         void queryClient.invalidateQueries({ queryKey });
     }
   }

@@ -3,9 +3,16 @@ import type { DeviceStore } from '../services';
 import { couldNotSave } from './storeFailure';
 import { removeTemporaryFiles } from './temporaryFiles';
 
+const ACCOUNTS = 'accounts';
+
+export async function storedAccounts(): Promise<string[]> {
+  const accounts = new Directory(Paths.document, ACCOUNTS);
+  return accounts.exists ? accounts.list().map(({ name }) => name) : [];
+}
+
 /** Files, because Android's AsyncStorage holds only a few megabytes. */
 export function openStore(uid: string): DeviceStore {
-  const root = new Directory(Paths.document, 'accounts', uid);
+  const root = new Directory(Paths.document, ACCOUNTS, uid);
   const existing = (folder: string, name: string) => {
     const file = new File(root, folder, name);
     return file.exists ? file : null;
@@ -33,6 +40,7 @@ export function openStore(uid: string): DeviceStore {
       return directory.exists ? directory.list().map(({ name, size }) => ({ name, bytes: size ?? 0 })) : [];
     },
     remove: async (folder, name) => existing(folder, name)?.delete(),
+    watchOtherTabs: () => () => {},
     async erase() {
       erased = true;
       if (root.exists) root.delete();

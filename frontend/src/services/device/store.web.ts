@@ -2,10 +2,22 @@ import { clear, createStore, del, get, getMany, keys, set } from 'idb-keyval';
 import type { DeviceStore } from '../services';
 import { couldNotSave } from './storeFailure';
 
+const PREFIX = 'stepwell-';
+
+export async function storedAccounts(): Promise<string[]> {
+  // Firefox could not list databases before version 126.
+  const databases = (await indexedDB.databases?.().catch(() => [])) ?? [];
+  return databases.flatMap(({ name }) => (name?.startsWith(PREFIX) ? name.slice(PREFIX.length) : []));
+}
+
 export function openStore(uid: string): DeviceStore {
-  const databaseName = `stepwell-${uid}`;
+  const databaseName = PREFIX + uid;
   const database = createStore(databaseName, 'files');
+  const otherTabs = new BroadcastChannel(databaseName);
   let erased = false;
+
+  // Unless it is asked, a browser that is short of space may clear unsent work. Only a secure page can ask.
+  navigator.storage?.persist?.().catch(() => {});
 
   // A database is deleted only once every tab has let go of it. If it cannot open, the first read says so.
   database('readonly', ({ transaction: { db } }) => {
@@ -22,7 +34,10 @@ export function openStore(uid: string): DeviceStore {
 
   return {
     read: async (folder, name) => (await find<string>(`${folder}/${name}`)) ?? null,
-    write: (folder, name, text) => put(`${folder}/${name}`, text),
+    async write(folder, name, text) {
+      await put(`${folder}/${name}`, text);
+      otherTabs.postMessage([folder, name]);
+    },
     keepFile: async (folder, name, uri) => put(`${folder}/${name}`, await (await fetch(uri)).blob()),
     async fileUri(folder, name) {
       const file = await find<Blob>(`${folder}/${name}`);
@@ -39,6 +54,12 @@ export function openStore(uid: string): DeviceStore {
     },
     async remove(folder, name) {
       if (!erased) await del(`${folder}/${name}`, database);
+      otherTabs.postMessage([folder, name]);
+    },
+    watchOtherTabs(listener) {
+      const hear = ({ data }: MessageEvent<[folder: string, name: string]>) => listener(...data);
+      otherTabs.addEventListener('message', hear);
+      return () => otherTabs.removeEventListener('message', hear);
     },
     async erase() {
       if (erased) return;

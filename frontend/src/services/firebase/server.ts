@@ -10,6 +10,7 @@ import {
   limit,
   orderBy,
   query,
+  runTransaction,
   setDoc,
   setLogLevel,
   where,
@@ -68,5 +69,18 @@ export function firebaseServer({ app, region }: Firebase): Server {
         return Object.fromEntries(docs.map((snapshot) => [snapshot.id, snapshot.data()]));
       }),
     write: (path, data) => promptly(() => setDoc(doc(db, path), data, { merge: true })),
+    readThenWrite: (path, decide) =>
+      promptly(() =>
+        runTransaction(
+          db,
+          async (transaction) => {
+            const stored = (await transaction.get(doc(db, path))).data() ?? null;
+            for (const [target, data] of Object.entries(decide(stored)))
+              transaction.set(doc(db, target), data, { merge: true });
+          },
+          // The outbox retries for itself.
+          { maxAttempts: 1 },
+        ),
+      ),
   };
 }

@@ -9,5 +9,6 @@ export function serverOnFirstUse(firebase: Firebase): Server {
     read: async (path) => (await server()).read(path),
     list: async (path, query) => (await server()).list(path, query),
     write: async (path, data) => (await server()).write(path, data),
+    readThenWrite: async (path, decide) => (await server()).readThenWrite(path, decide),
   };
 }

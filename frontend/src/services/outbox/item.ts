@@ -25,12 +25,15 @@ const stepSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type Step = z.infer<typeof stepSchema>;
+export type WriteStep = Extract<Step, { type: 'create' | 'merge' }>;
 
 const itemSchema = z.object({
   v: formatVersion(2),
   id: z.string(),
   /** Rises with each item, whatever the device's clock does. */
   sequence: z.number(),
+  /** By the device's clock. */
+  madeAt: z.number().nullable().default(null),
   /** What the learner would call it, such as "Your plan". */
   label: z.string(),
   steps: z.array(stepSchema),
@@ -90,7 +93,7 @@ export function newItem(
   id: string,
   sequence: number,
 ): OutboxItem {
-  return { v: 2, id, sequence, label, steps, stepsDone: 0, event, earns, refusal: null };
+  return { v: 2, id, sequence, madeAt: Date.now(), label, steps, stepsDone: 0, event, earns, refusal: null };
 }
 
 export type Work = Pick<OutboxItem, 'label' | 'steps'> & Partial<Pick<OutboxItem, 'event' | 'earns'>>;

@@ -8,7 +8,7 @@ export const OUTBOX_FOLDER = 'outbox';
 interface OutboxPorts {
   store: DeviceStore;
   newId: () => string;
-  send: (step: Step) => Promise<void>;
+  send: (step: Step, madeAt: OutboxItem['madeAt']) => Promise<void>;
   /** Brings the device's copy of the server up to date. The item stays until this succeeds, and this can refuse it. */
   settle: (item: OutboxItem) => Promise<void>;
 }
@@ -69,7 +69,7 @@ export async function openOutbox({ store, newId, send, settle }: OutboxPorts) {
     try {
       for (const step of item.steps.slice(item.stepsDone)) {
         if (!has(item.id)) return;
-        await send(step);
+        await send(step, item.madeAt);
         item = { ...item, stepsDone: item.stepsDone + 1 };
         await update(item);
       }
