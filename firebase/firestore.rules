@@ -178,7 +178,8 @@ service cloud.firestore {
         function isSessionLog(log) {
           return hasExactly(log, ['v', 'id', 'userId', 'kind', 'pathwayId', 'courseId', 'segmentId', 'characterId',
               'startedAt', 'endedAt', 'localDate', 'localHour', 'minutes', 'completed', 'lessonIds',
-              'revisitedConceptIds', 'answers', 'messages', 'pendingSync'].concat('earlier' in log ? ['earlier'] : []))
+              'revisitedConceptIds', 'answers', 'messages', 'pendingSync'].concat('earlier' in log ? ['earlier'] : [])
+              .concat(log.get('retaken', null) is bool ? ['retaken'] : []))
             && (!('earlier' in log) || isEarlierWork(log.earlier))
             && log.v == 1 && log.id == logId && isId(logId) && log.userId == uid && log.pendingSync == true
             && log.kind in ['lesson', 'revision', 'placement']

@@ -1,7 +1,11 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { makeDeleteAccount } from '@stepwell/backend/account/deleteAccount';
+import {
+  makeDeleteAccount,
+  makeFinishDeletions,
+  STALLED_DELETION_MS,
+} from '@stepwell/backend/account/deleteAccount';
 import { makeExportData, PAGE_BYTES } from '@stepwell/backend/account/exportData';
 import { makeOpenAccount } from '@stepwell/backend/account/openAccount';
 import { findAuthUser } from '@stepwell/backend/account/ports';
@@ -123,6 +127,20 @@ it('can be run again after failing at each step, and never reopens in between', 
   expect(await findAuthUser(auth, learner.uid)).toBeDefined();
   await remove(learner);
   await remove(learner);
+  expect([await findAuthUser(auth, learner.uid), await tracesOf(ports, learner)]).toEqual([undefined, []]);
+});
+
+it('is finished by the server when it stops partway and the learner never returns', async () => {
+  const learner = await createLearner(ports);
+  await ownRef(db, learner.uid, 'sessionLogs/chat').set({ messages: [CHAT] });
+  const outage = vi.spyOn(ports.files, 'removeAll').mockRejectedValueOnce(new Error('Outage'));
+  await expect(remove(learner, true)).rejects.toThrow('Outage');
+  outage.mockRestore();
+  const finishAfter = (ms) => makeFinishDeletions({ ...ports, now: () => now() + ms }, {}).run({});
+
+  await finishAfter(0);
+  expect(await findAuthUser(auth, learner.uid)).toBeDefined();
+  await finishAfter(STALLED_DELETION_MS);
   expect([await findAuthUser(auth, learner.uid), await tracesOf(ports, learner)]).toEqual([undefined, []]);
 });
 

@@ -1,16 +1,16 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { allEndpoints } from '@stepwell/backend/endpoints';
 import { afterAll, describe, expect, it } from 'vitest';
 import { devPorts } from '../../dev/functions/ports';
 import { folderFileStore } from '../../dev/standIns/folderFileStore';
 import { keyPointMarker } from '../../dev/standIns/keyPointMarker';
+import { clockReader } from '../../frontend/src/services/account/clocks';
 import { openProgressCopy, withUnsentWork } from '../../frontend/src/services/account/progressCopy';
-import { toFailure } from '../../frontend/src/services/firebase/failures';
 import { openOutbox } from '../../frontend/src/services/outbox/outbox';
 import { stepSender } from '../../frontend/src/services/outbox/sendStep';
 import { freshBackend } from '../support/backend';
+import { deviceServer } from '../support/deviceServer';
 import { memoryStore } from '../support/memoryStore';
 import { freshRules } from '../support/rules';
 import { RELEASES } from '../upgrades/releases';
@@ -26,19 +26,7 @@ describe.each(RELEASES)('after an upgrade from $version', async ({ documents, de
     files: folderFileStore(folder),
   };
   const { uid } = device;
-  const client = (await freshRules(projectId)).as(uid);
-  const server = {
-    call: ({ name }, input) =>
-      allEndpoints(ports)
-        .find(({ callable }) => callable.name === name)
-        .run({ uid }, input),
-    read: async (path) => (await client.doc(path).get()).data() ?? null,
-    write: (path, data) =>
-      client
-        .doc(path)
-        .set(data, { merge: true })
-        .catch((error) => Promise.reject(toFailure(error))),
-  };
+  const server = deviceServer(ports, (await freshRules(projectId)).as(uid), uid);
   const files = {
     upload: (path, { uri }) => ports.files.write(path, Buffer.from(uri.split(',')[1], 'base64')),
   };
@@ -50,7 +38,7 @@ describe.each(RELEASES)('after an upgrade from $version', async ({ documents, de
     const copy = await openProgressCopy(store, server);
     const outbox = await openOutbox({
       store,
-      send: stepSender({ uid, server, store, files }),
+      send: stepSender({ uid, server, store, files, readClocks: clockReader(server, ports.now) }),
       settle: copy.collect,
     });
     const shown = withUnsentWork(copy.confirmed, outbox.items).get();

@@ -45,7 +45,7 @@ describe('an assigned quiz', () => {
     expect(new Set(questions.map(({ type }) => type))).toEqual(new Set(['chooseOne']));
   });
 
-  it('gives results by concept only, and none for a repeat', async () => {
+  it('gives results by concept only, and marks one paper at most twice', async () => {
     const { submit } = await taking('quiz', ASSIGNED);
     const { score, mark } = await submit({ shareRight: 2 / 3 });
     expect(score).toBe(66);
@@ -54,6 +54,7 @@ describe('an assigned quiz', () => {
       questions: null,
       concepts: Array(3).fill({ id: expect.any(String), right: 2, outOf: 3 }),
     });
+    expect(await submit({ number: 1 })).toMatchObject({ status: 'passed', number: 2 });
     expect(await submit({ number: 1 })).toMatchObject({ status: 'notCounted', score: null, mark: null });
   });
 

@@ -85,16 +85,17 @@ it('marks offline attempts in order when the first one’s call was lost', async
   expect((await attemptRef(db, first).get()).get('status')).toBe('failed');
 });
 
-it('keeps and marks the same paper from a second device, but counts only the first', async () => {
+it('counts a pass from an offline device after a fail on another, and lets it stand', async () => {
   const quiz = await taking('quiz');
   const onTablet = await quiz.prepare();
   await quiz.submit({ shareRight: 0 });
   expect(await handIn(ports, quiz.caller, onTablet)).toMatchObject({
-    status: 'notCounted',
+    status: 'passed',
+    number: 2,
     score: 100,
     answers: onTablet.answers,
   });
-  expect(await quiz.result()).toEqual({ attempts: 1, bestScore: 0, passedOn: null });
+  expect(await quiz.result()).toEqual({ attempts: 2, bestScore: 100, passedOn: '2027-01-11' });
 });
 
 it('marks the downloaded questions after the bank has changed, leaving out a miss on a withdrawn one', async () => {

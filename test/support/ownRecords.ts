@@ -46,7 +46,11 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
     },
     { path: '/profile/main', schema: profileSchema, sound: newProfile(uid, 1) },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
-    { path: '/choiceTimes/account', schema: choiceTimesSchema, sound: { v: 1, times: { '/displayName': 1 } } },
+    {
+      path: '/choiceTimes/account',
+      schema: choiceTimesSchema,
+      sound: { v: 1, times: { '/displayName': 1 } },
+    },
     { path: '/pathways/other', schema: pathwaySchema, sound: { ...pathway, id: 'other', status: 'draft' } },
     {
       path: '/sessionLogs/other',
@@ -57,6 +61,7 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
         courseId: pathway.courseId,
       }),
       created: true,
+      allowedChange: { retaken: true },
       unchecked: ['answers', 'messages'],
     },
     {

@@ -21,8 +21,7 @@ import { settle } from './settle';
 const MOST_WAITING = 20;
 const NOT_THE_DRAW =
   'These are not the questions that Stepwell set for this attempt. Please take the quiz again.';
-const REPEATED =
-  'You have already handed in these questions twice. Try again for a new set.';
+const REPEATED = 'You have already handed in these questions twice. Try again for a new set.';
 const OUT_OF_TURN = 'An earlier attempt at this quiz has not arrived yet. Send that one first.';
 
 async function mark(ports: CorePorts, attempt: Attempt): Promise<Attempt> {
@@ -67,10 +66,7 @@ async function wasRepeated(db: Firestore, attempt: Attempt): Promise<boolean> {
 
 /** Attempts that were sent before this one, but whose own call never arrived. */
 async function waitingBefore(db: Firestore, attempt: Attempt) {
-  const { docs } = await atSameQuiz(db, attempt)
-    .where('status', '==', 'submitted')
-    .limit(MOST_WAITING)
-    .get();
+  const { docs } = await atSameQuiz(db, attempt).where('status', '==', 'submitted').limit(MOST_WAITING).get();
   return docs
     .flatMap((snapshot) => attemptSchema.safeParse(snapshot.data()).data ?? [])
     .filter((other) => other.number < attempt.number)

@@ -15,7 +15,12 @@ async function readRemoved(db: Firestore, uid: string, reader: Firestore | Trans
 }
 
 /** Reads and then writes. */
-export async function setAside(db: Firestore, transaction: Transaction, uid: string, stored: DocumentSnapshot) {
+export async function setAside(
+  db: Firestore,
+  transaction: Transaction,
+  uid: string,
+  stored: DocumentSnapshot,
+) {
   const pathways = [stored.data(), ...(await readRemoved(db, uid, transaction))].slice(0, MOST_KEPT);
   transaction.set(removedRef(db, uid), { v: 1, pathways });
   transaction.delete(stored.ref);

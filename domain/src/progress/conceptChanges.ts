@@ -54,8 +54,9 @@ function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readon
   const covered = coveredIds(event);
   if (!covered.includes(concept.id)) return concept;
 
-  // The same lesson can be finished on two devices.
-  const isRepeat = event.lessons.length > 0 && event.lessons.every(({ id }) => lessonsDone.includes(id));
+  // Two devices can each finish the same lesson, as if for the first time.
+  const isRepeat =
+    !event.retaken && event.lessons.length > 0 && event.lessons.every(({ id }) => lessonsDone.includes(id));
   const links = { ...concept.links };
   const wasCovered = (id: string) => event.earlier?.coveredIds.includes(id);
   for (const otherId of covered.filter((id) => id > concept.id)) {

@@ -37,6 +37,7 @@ const sessionEventSchema = eventBase.extend({
   ...sessionLogSchema.pick({ kind: true, characterId: true, localHour: true, minutes: true, completed: true })
     .shape,
   lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
+  retaken: z.boolean().optional(),
   revisitedIds: z.array(idSchema),
   answers: z.array(markedAnswerSchema),
   /** Set when the event carries on a session: the concepts that it had taught, and all that it had covered. */

@@ -85,6 +85,7 @@ export function sessionEventOf(log: SessionLog, context: LogContext): SessionEve
     shownIds,
     answers,
     ...(earlier && { earlier }),
+    ...(log.retaken && { retaken: true }),
     weeklyTarget: weeklyTarget(log.localDate, activePathways),
   };
 }

@@ -63,6 +63,8 @@ export const sessionLogSchema = z.object({
   revisitedConceptIds: fewIds,
   /** What the same session's earlier logs held, so that mastery, links and sessions each count once. */
   earlier: z.object({ lessonIds: fewIds, revisitedConceptIds: fewIds }).optional(),
+  /** The learner chose to take lessons that their device already showed as done. */
+  retaken: z.boolean().optional(),
   answers: z.array(loggedAnswerSchema).max(MAX_LOGGED_ANSWERS),
   messages: z.array(messageSchema).max(MAX_LOGGED_MESSAGES),
   /** True until the server has counted it. */

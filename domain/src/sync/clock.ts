@@ -19,10 +19,11 @@ export interface Clocks {
   server: number;
 }
 
-/** When something really happened. The device's clock may have been changed since, so the nearer reading is taken. */
+/** When something really happened, given what the device's clock showed then. It is never in the future. */
 export function trueTime(claimed: number, { device, server }: Clocks): number {
-  const isSameClock = Math.abs(device - claimed) <= Math.abs(server - claimed);
-  return Math.min(server, isSameClock ? claimed + server - device : claimed);
+  const wentWrongSince =
+    Math.abs(device - server) >= DAY_MS && claimed <= server && server - claimed < Math.abs(device - claimed);
+  return wentWrongSince ? claimed : Math.min(server, claimed + server - device);
 }
 
 const INSTANT_FIELD = /^at$|At$/;

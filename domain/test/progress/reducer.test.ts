@@ -35,8 +35,15 @@ describe('a finished segment', () => {
   });
 
   it('strengthens the link when taken again, but adds no mastery', () => {
-    const { concepts } = after(['a', 'b', 'c'].map((id) => session(id, ['m0c0l0', 'm0c1l0'])));
+    const { concepts } = after(
+      ['a', 'b', 'c'].map((id) => session(id, ['m0c0l0', 'm0c1l0'], { retaken: id !== 'a' })),
+    );
     expect(concepts.m0c0).toMatchObject({ mastery: 0.05, links: { m0c1: { strength: 0.3 } } });
+  });
+
+  it('grows the link once when two devices each finish it', () => {
+    const { concepts } = after(['phone', 'tablet'].map((id) => session(id, ['m0c0l0', 'm0c1l0'])));
+    expect(concepts.m0c0).toMatchObject({ mastery: 0.05, links: { m0c1: { strength: 0.1 } } });
   });
 
   it('links a five-minute lesson to the concept that it revisits', () => {

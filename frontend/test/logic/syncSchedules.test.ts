@@ -63,7 +63,12 @@ async function startApp(files, real, isLost, newId) {
   const outbox = await openOutbox({
     store,
     newId,
-    send: stepSender({ uid: 'sam', server, store, readClocks: async () => ({ device: Date.now(), server: Date.now() }) }),
+    send: stepSender({
+      uid: 'sam',
+      server,
+      store,
+      readClocks: async () => ({ device: Date.now(), server: Date.now() }),
+    }),
     settle: copy.refresh,
   });
   return {

@@ -1,6 +1,7 @@
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { sessionEventOf, type LogContext } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogPath, sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
+import { progressOn } from '@stepwell/domain/progress/state';
 import { useCallback } from 'react';
 import { useLearner } from '../app/useLearner';
 import { useOpenPathways } from '../pathways/usePathways';
@@ -16,12 +17,15 @@ export function useRecordSession() {
   const { outbox, progress } = useLearner();
   const open = useOpenPathways().data;
   return useCallback(
-    async (log: SessionLog, context: LogContext) => {
+    async (finished: SessionLog, context: LogContext) => {
+      const before = progress.get();
+      const { lessonsDone } = progressOn(before, finished.pathwayId ?? '');
+      const retaken = finished.lessonIds.some((id) => lessonsDone.includes(id));
+      const log = { ...finished, ...(retaken && { retaken }) };
       const event = sessionEventOf(log, {
         ...context,
         activePathways: open?.filter(({ status }) => status === 'active'),
       });
-      const before = progress.get();
       await outbox.add({
         label: `${LABELS[log.kind]}: ${context.outline.title}`,
         steps: [{ type: 'create', path: sessionLogPath(log.id), data: sessionLogSchema.parse(log) }],

@@ -19,7 +19,10 @@ import { useRecordSession } from '../progress/useRecordSession';
 type Counted = Session['counted'];
 export type SavedSession = ReturnType<typeof useSavedSession>;
 
-const MOVED = new Failure('conflict', 'You opened this session in another tab. Press Try again to carry on here.');
+const MOVED = new Failure(
+  'conflict',
+  'You opened this session in another tab. Press Try again to carry on here.',
+);
 
 /** Where a pathway's next session is saved. */
 export const nextSessionName = (pathwayId: string) => `session-${pathwayId}`;

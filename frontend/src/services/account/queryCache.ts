@@ -29,7 +29,8 @@ export async function openQueryCache(store: DeviceStore) {
       queries: {
         staleTime: FRESH_MS,
         gcTime: Infinity,
-        retry: (failures, error) => failures < 1 && [error, error.cause].some((one) => isFailure(one, 'offline')),
+        retry: (failures, error) =>
+          failures < 1 && [error, error.cause].some((one) => isFailure(one, 'offline')),
       },
       // An action that needs a connection says so at once, and does not wait for one.
       mutations: { networkMode: 'always' },
@@ -91,8 +92,7 @@ export function absorbSent(queryClient: QueryClient, item: OutboxItem): void {
     }
     // A read that began before the write could still answer with the old document.
     for (const queryKey of [documentKey(path), collectionKey(collection)]) {
-      if (mayDiffer || queryClient.isFetching({ queryKey }))
-        void queryClient.invalidateQueries({ queryKey });
+      if (mayDiffer || queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
     }
   }
 }

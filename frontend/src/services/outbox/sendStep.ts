@@ -26,7 +26,8 @@ export function stepSender({ uid, server, store, files, readClocks, onUploadProg
       await writeStep(step, madeAt);
     } catch (error) {
       // Later work must wait too: the server refuses a quiz attempt that overtakes the one before it.
-      if (isFailure(error, 'timeout', 'unavailable')) throw new Failure('offline', MESSAGES.offline, { cause: error });
+      if (isFailure(error, 'timeout', 'unavailable'))
+        throw new Failure('offline', MESSAGES.offline, { cause: error });
       if (!isFailure(error, 'forbidden')) throw error;
       // An owner can always read, so a second refusal is about the sign-in and not about this work.
       const stored = await server.read(ownPath(uid, path)).catch((cause) => {
