@@ -15,9 +15,14 @@ export const solveQuestionsPrompt = ({ course, paper }: Slots): Prompt => ({
 
 - chooseOne: the exact text of the one right choice.
 - chooseSeveral: the exact text of every right choice.
-- number: the number alone, rounded as the question asks.
+- number, fraction, ratio, time, expression, numberLine, scale, protractor and clock: the value alone, in the form that is asked for.
 - order: every choice, in the right order.
-- match: the choice that goes with each "left" item, in the order of "left".
+- match and sort: the choice that goes with each "left" item, in the order of "left".
+- gaps, barChart and parts: the answer for each gap, bar or part, in order.
+- shade: how many parts to shade, as "3 of 8".
+- plot: each point, as "(1, 2)". For a line, give two points on the grid.
+- tap: each word or sentence to tap.
+- correct: the whole text, corrected.
 
 If a question is unclear, rests on something false, or has no right answer or more than one, give an empty list. Do not guess.
 

@@ -1,9 +1,10 @@
 import type { SkillNotes } from '@stepwell/domain/catalogue/goal';
 import { COURSE_STYLE, courseData, fromUser, skillData, type CourseSlots } from './courseStyle';
 import { asData, type Prompt } from './prompt';
+import { FURTHER_TYPES, TEMPLATES } from './questionFormats';
 
 const PURPOSES = {
-  bank: 'These are for practice. Make over half chooseOne, and mix the other types where they suit. Ask only what the slot’s lesson teaches.',
+  bank: 'These are for practice. Make at most half chooseOne, and use the other types where they suit. Ask only what the slot’s lesson teaches.',
   sealed:
     'These are for a quiz that an employer sets. Make them all chooseOne, spread over the lessons, each in a new situation.',
   placement:
@@ -34,10 +35,12 @@ Write one question for each wanted slot. ${PURPOSES[purpose]}
 - "items" and "pairs" are written in the right order. The app shuffles them.
 - The three "hints" are a nudge, the method, then nearly the answer. The first two never give it away.
 - A calculated answer has a "sum" that gives it, using only digits, + - * / ^, brackets and pi. Say in the prompt how to round, and set "tolerance" to match.
-- A number question, or one whose options are all quantities, has a "scaffold": a diagram and small steps that do not state the answer.
+- A number, fraction, ratio or time question, or one whose options are all quantities, has a "scaffold": a diagram and small steps that do not state the answer.
 - A slot with a "lastProblem" was tried before. Write a new question without that problem.
 
-Reply as {"questions":[...]}. Each question has its "slot" number, and otherwise fits this JSON Schema: ${shape}`,
+${[FURTHER_TYPES, ...(purpose === 'bank' ? [TEMPLATES] : [])].join('\n\n')}
+
+Reply as {"questions":[...]}. Each has its "slot" number. Unless it follows an example above, it fits this JSON Schema: ${shape}`,
   messages: fromUser(
     courseData(course),
     ...skills.map((skill) =>

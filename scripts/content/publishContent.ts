@@ -2,7 +2,7 @@ import { currentEditionRef, findCurrentEdition, type Edition } from '@stepwell/b
 import { parsedById } from '@stepwell/backend/core/documents';
 import { fingerprint } from '@stepwell/backend/core/fingerprint';
 import { packed } from '@stepwell/backend/core/packed';
-import { retireTemplates, templatesReplacedBy } from '@stepwell/backend/courses/answeredQuestions';
+import { keepReplacedTemplates } from '@stepwell/backend/courses/answeredQuestions';
 import { aboutRef, findManifest, manifestRef, type Manifest } from '@stepwell/backend/courses/published';
 import { outlineRef, partRef, publishCourse } from '@stepwell/backend/courses/store';
 import { sum } from '@stepwell/domain/core/numbers';
@@ -69,7 +69,7 @@ async function writeChanges(
   // If this stops part-way, the next run writes again whatever this one may have touched.
   if (before) {
     await record({ stamp: '', partStamps: stampsOf(stamped.filter(isStored)) });
-    await retireTemplates(db, slug, await templatesReplacedBy(db, slug, changed));
+    await keepReplacedTemplates(db, slug, changed);
   }
   await publishCourse(db, { outline, parts: changed });
   await Promise.all([

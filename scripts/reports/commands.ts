@@ -1,3 +1,4 @@
+import { questionsAnswered } from '@stepwell/backend/courses/answeredQuestions';
 import { readOpenReports } from '@stepwell/backend/courses/reports';
 import { readParts } from '@stepwell/backend/courses/store';
 import { withdraw, type CourseItem } from '@stepwell/backend/courses/withdrawal';
@@ -6,6 +7,7 @@ import { append } from '@stepwell/domain/core/lists';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { countOf } from '@stepwell/domain/core/wording';
 import { mistakeReportSchema } from '@stepwell/domain/courses/callables';
+import { sourcesIn } from '@stepwell/domain/courses/pools';
 import type { Firestore } from 'firebase-admin/firestore';
 import { stringify } from 'yaml';
 
@@ -61,8 +63,8 @@ async function list(db: Firestore): Promise<string> {
 
 async function show(db: Firestore, { courseId, part: key, questionId }: CourseItem): Promise<string> {
   const [part] = await readParts(db, courseId, [key]);
-  const questions = part && 'questions' in part ? part.questions : [];
-  const item = questionId === null ? part : questions.find(({ id }) => id === questionId);
+  const sources = part && 'questions' in part ? sourcesIn(part) : [];
+  const [item] = questionId === null ? [part] : await questionsAnswered(db, courseId, sources, [{ questionId }]);
   if (!item) throw new Failure('notFound', 'That item is not stored. It may be withdrawn already.');
   return stringify(item);
 }

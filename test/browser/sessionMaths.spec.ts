@@ -33,6 +33,7 @@ async function openLesson(page: Page, questions: object[], profile: Partial<Prof
     const conceptId = part.kind === 'bank' && part.questions[0]?.conceptId;
     return {
       ...part,
+      templates: [],
       questions: questions.map((own, place) => ({ ...shared, conceptId, id: `q${place}`, ...own })),
     };
   }

@@ -11,12 +11,12 @@ import { bankKeys, issueBank, questionsToIssue } from './quizBanks';
 export const makeGetQuiz = (ports: CoursePorts) =>
   endpoint(
     getQuiz,
-    async ({ uid }, { types, sector = null, ...key }): Promise<QuizBank> => {
+    async ({ uid }, { types, ...key }): Promise<QuizBank> => {
       const { pathway, outline, assessment } = await readAttemptContext(ports.db, { userId: uid, ...key });
       if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
       const sealed = pathway.assignment !== null;
       const parts = await ensureParts(ports, uid, outline.id, bankKeys(assessment, sealed));
-      const all = questionsToIssue(parts, uid, sector);
+      const all = questionsToIssue(parts, pathway);
       const questions = all.filter(({ type }) => types?.includes(type) ?? true);
       // Nobody may narrow an assigned quiz to the types that they find easiest.
       if (questions.length < all.length && (sealed || questions.length === 0)) {

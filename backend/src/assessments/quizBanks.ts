@@ -1,9 +1,9 @@
-import type { Sector } from '@stepwell/domain/catalogue/sectors';
 import { hashText } from '@stepwell/domain/core/random';
 import { courseIdentity } from '@stepwell/domain/courses/identity';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { PartKey, PartOf } from '@stepwell/domain/courses/part';
 import { quizQuestionsIn } from '@stepwell/domain/courses/pools';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { questionSchema } from '@stepwell/domain/questions/question';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
@@ -33,11 +33,11 @@ export function bankKeys(
   return conceptIds.map((id) => ({ kind: sealed ? 'sealed' : 'bank', id }));
 }
 
-/** Templates are worked here, so that a sealed one stays on the server. No choice of a learner's changes an assigned quiz. */
-export function questionsToIssue(parts: PartOf<'bank' | 'sealed'>[], uid: string, sector: Sector | null) {
-  const key = String(hashText(uid) % EDITIONS);
+/** Templates are worked here, so that a sealed one stays on the server. */
+export function questionsToIssue(parts: PartOf<'bank' | 'sealed'>[], { userId, sector }: Pathway) {
+  const key = String(hashText(userId) % EDITIONS);
   return parts.flatMap((part) =>
-    quizQuestionsIn(part, { key, sector: part.kind === 'sealed' ? null : sector }),
+    quizQuestionsIn(part, { key, sector: sector ?? null }),
   );
 }
 

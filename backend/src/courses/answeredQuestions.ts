@@ -24,20 +24,13 @@ export async function readSources(
   return (await readParts(db, courseId, keys)).flatMap((part) => (part ? sourcesIn(part) : []));
 }
 
-/** A phone may go on asking from a template after it is corrected, so the server keeps each one that it replaces. */
-export async function retireTemplates(db: Firestore, courseId: string, templates: Template[]): Promise<void> {
-  await Promise.all(
-    templates.map(async (each) => retiredRef(db, courseId, nameOf(each)).set(await packed(each))),
-  );
-}
-
-/** The stored templates that these parts are about to replace. */
-export async function templatesReplacedBy(db: Firestore, courseId: string, parts: WholeCourse['parts']) {
+/** Keeps each stored template that these parts are about to replace, since a phone may go on asking from it. */
+export async function keepReplacedTemplates(db: Firestore, courseId: string, parts: WholeCourse['parts']): Promise<void> {
   const banks = parts.flatMap(({ id, part }) => (part.kind === 'bank' ? { id, ...part } : []));
   const staying = banks.flatMap(({ templates = [] }) => templates.map(nameOf));
-  return (await readSources(db, courseId, banks))
-    .filter(isTemplate)
-    .filter((old) => !staying.includes(nameOf(old)));
+  const stored = (await readSources(db, courseId, banks)).filter(isTemplate);
+  const replaced = stored.filter((old) => !staying.includes(nameOf(old)));
+  await Promise.all(replaced.map(async (old) => retiredRef(db, courseId, nameOf(old)).set(await packed(old))));
 }
 
 /** The questions that these answers name, each as its learner was asked it. */

@@ -2,7 +2,8 @@ import type { Brief } from '@stepwell/domain/assessments/brief';
 import type { Goal, GoalSkill, SkillNotes } from '@stepwell/domain/catalogue/goal';
 import type { Block } from '@stepwell/domain/courses/lesson';
 import type { AssessmentType, Authorship, CourseOutline } from '@stepwell/domain/courses/outline';
-import type { Difficulty, Question } from '@stepwell/domain/questions/question';
+import type { Difficulty } from '@stepwell/domain/questions/question';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { SkillDraft } from '../catalogue/drafts';
 import type { AllowancePorts } from '../model/allowance';
 
@@ -57,7 +58,7 @@ export interface CourseAuthor {
   /** The lessons that it can make for a skill. This is instant, so an outline needs no model call. */
   lessonTitles: (skill: GoalSkill, notes: SkillNotes) => string[];
   writeLesson: (job: LessonJob) => Promise<Block[]>;
-  writeQuestions: (job: QuestionsJob) => Promise<Question[]>;
+  writeQuestions: (job: QuestionsJob) => Promise<Askable[]>;
   writeBrief: (job: BriefJob) => Promise<Brief>;
   /** Decides what each lesson teaches, for a skill that no curriculum covers. */
   planLessons?: (job: ConceptJob) => Promise<LessonNotes[]>;

@@ -3,7 +3,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { getCourseParts } from '@stepwell/domain/courses/callables';
 import { MOST_LISTED_QUESTIONS, type Lesson } from '@stepwell/domain/courses/lesson';
 import type { CoursePart } from '@stepwell/domain/courses/part';
-import type { Question } from '@stepwell/domain/questions/question';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { Firestore } from 'firebase-admin/firestore';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from './author';
@@ -25,7 +25,7 @@ export const makeGetCourseParts = (ports: CoursePorts) =>
     { model: true },
   );
 
-function forLearner(part: CoursePart, questions: Question[]): CoursePart {
+function forLearner(part: CoursePart, questions: Askable[]): CoursePart {
   if (part.kind === 'lesson') return { ...part, lesson: withOwnQuestions(part.lesson, questions) };
   return part.kind === 'brief' ? { ...part, brief: withoutAnswers(part.brief) } : part;
 }
@@ -33,7 +33,7 @@ function forLearner(part: CoursePart, questions: Question[]): CoursePart {
 const listsNoQuestions = (block: Lesson['blocks'][number]) =>
   block.type === 'question' && block.questionIds.length === 0;
 
-function questionsToList(db: Firestore, courseId: string, parts: CoursePart[]): Promise<Question[]> {
+function questionsToList(db: Firestore, courseId: string, parts: CoursePart[]): Promise<Askable[]> {
   const conceptIds = parts.flatMap((part) =>
     part.kind === 'lesson' && part.lesson.blocks.some(listsNoQuestions) ? [part.lesson.conceptId] : [],
   );
@@ -41,7 +41,7 @@ function questionsToList(db: Firestore, courseId: string, parts: CoursePart[]): 
 }
 
 /** A generated lesson is stored with no list, so that its bank can be written beside it and corrected later. */
-function withOwnQuestions(lesson: Lesson, questions: Question[]): Lesson {
+function withOwnQuestions(lesson: Lesson, questions: Askable[]): Lesson {
   const own = questions.filter((question) => testsLesson(question, lesson.id));
   const questionIds = own.slice(0, MOST_LISTED_QUESTIONS).map(({ id }) => id);
   const blocks = lesson.blocks.map((block) => (listsNoQuestions(block) ? { ...block, questionIds } : block));

@@ -1,6 +1,8 @@
 import { assessmentsOf, conceptsOf, type CourseOutline } from '@stepwell/domain/courses/outline';
 import { coursePartSchema, type CoursePart, type PartKey } from '@stepwell/domain/courses/part';
+import { sourcesIn } from '@stepwell/domain/courses/pools';
 import type { Question } from '@stepwell/domain/questions/question';
+import { isTemplate, promptOf, type Askable } from '@stepwell/domain/templates/template';
 import type { QuestionsJob, QuestionSlot } from './author';
 import { conceptJob, notesOn, type Writing } from './grounding';
 import { bankSlots, placementSlots, sealedSlots, slotOf } from './questionSlots';
@@ -25,9 +27,14 @@ export function recipeFor(outline: CourseOutline, { kind, id }: PartKey): Recipe
 export function replacementRecipe(part: QuestionsPart, withdrawn: Question[]): Recipe {
   return async (writing) => {
     const slots = withdrawn.map((question) => slotOf(question, writing.outline));
-    const added = await writeQuestions(writing, part.kind, slots, [...part.questions, ...withdrawn]);
-    return signed(writing, { kind: part.kind, questions: [...part.questions, ...added] });
+    const added = await writeQuestions(writing, part.kind, slots, [...sourcesIn(part), ...withdrawn]);
+    return signed(writing, holding(part.kind, [...sourcesIn(part), ...added]));
   };
+}
+
+function holding(kind: QuestionsPart['kind'], written: Askable[]) {
+  const templates = written.filter(isTemplate);
+  return { kind, questions: written.filter((each) => !isTemplate(each)), ...(templates.length > 0 && { templates }) };
 }
 
 function signed({ author }: Writing, body: object): CoursePart {
@@ -63,15 +70,15 @@ function briefRecipe(outline: CourseOutline, id: string): Recipe | null {
 
 function questionsRecipe(kind: QuestionsPart['kind'], slots: QuestionSlot[]): Recipe {
   return async (writing) =>
-    signed(writing, { kind, questions: await writeQuestions(writing, kind, slots, []) });
+    signed(writing, holding(kind, await writeQuestions(writing, kind, slots, [])));
 }
 
 async function writeQuestions(
   writing: Writing,
   purpose: QuestionsJob['purpose'],
   slots: QuestionSlot[],
-  existing: Question[],
-): Promise<Question[]> {
+  existing: Askable[],
+): Promise<Askable[]> {
   const { db, outline, author } = writing;
   const concepts = conceptsOf(outline).filter(({ id }) => slots.some(({ conceptId }) => conceptId === id));
   // Placement asks what a learner knew before the course, so it does not wait for lesson plans.
@@ -80,6 +87,6 @@ async function writeQuestions(
     : Promise.all(concepts.map(async (concept) => (await conceptJob(writing, concept)).skill)));
   const sealedIds = purpose === 'sealed' ? concepts.map(({ id }) => id) : [];
   const open = await readPracticeQuestions(db, outline.id, sealedIds);
-  const avoid = [...existing, ...open].map(({ prompt }) => prompt);
+  const avoid = [...existing, ...open].map(promptOf);
   return author.writeQuestions({ course: outline, purpose, skills, slots, avoid });
 }

@@ -38,7 +38,7 @@ export function questionIdFor({ lesson, conceptId }: QuestionSlot, content: unkn
   return `${lesson?.id ?? conceptId}-q${fingerprint(content, 12)}`;
 }
 
-export function testsLesson(question: Question, lessonId: string): boolean {
+export function testsLesson(question: Pick<Question, 'id'>, lessonId: string): boolean {
   return question.id.startsWith(`${lessonId}-q`);
 }
 

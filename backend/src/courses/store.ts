@@ -9,7 +9,8 @@ import {
   type PartKind,
   type PartOf,
 } from '@stepwell/domain/courses/part';
-import type { Question } from '@stepwell/domain/questions/question';
+import { practiceIn } from '@stepwell/domain/courses/pools';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parsed, readAll } from '../core/documents';
 import { packed, unpacked } from '../core/packed';
@@ -75,9 +76,9 @@ export async function readPracticeQuestions(
   db: Firestore,
   courseId: string,
   conceptIds: string[],
-): Promise<Question[]> {
+): Promise<Askable[]> {
   const keys = [...new Set(conceptIds)].map((id) => ({ kind: 'bank' as const, id }));
-  return (await readParts(db, courseId, keys)).flatMap((part) => part?.questions ?? []);
+  return (await readParts(db, courseId, keys)).flatMap((part) => (part ? practiceIn(part) : []));
 }
 
 /** The outline goes last, so nobody can start a course whose parts are not all there. */

@@ -1,6 +1,9 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { coursePartSchema, type PartKey } from '@stepwell/domain/courses/part';
+import { sourcesIn, type Questions } from '@stepwell/domain/courses/pools';
 import { questionSchema, type Question } from '@stepwell/domain/questions/question';
+import { questionNamed } from '@stepwell/domain/templates/draw';
+import { sourceIdOf } from '@stepwell/domain/templates/drawnId';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
@@ -36,11 +39,12 @@ export async function withdraw(
     const part = parsed(coursePartSchema, snapshot);
     if (part && questionId === null) return transaction.delete(snapshot.ref);
 
-    const questions = part && 'questions' in part ? part.questions : [];
-    const faulty = questions.find(({ id }) => id === questionId);
+    const held: Questions = part && 'questions' in part ? part : { questions: [] };
+    const faulty = questionNamed(questionId ?? '', sourcesIn(held));
     if (!faulty) throw new Failure('notFound', 'The course has no such item. It may be withdrawn already.');
     return transaction.update(snapshot.ref, {
-      questions: questions.filter((question) => question !== faulty),
+      questions: held.questions.filter((question) => question !== faulty),
+      ...(held.templates && { templates: held.templates.filter(({ id }) => id !== sourceIdOf(faulty.id)) }),
       withdrawn: [...withdrawnFrom(snapshot), faulty],
     });
   });

@@ -44,7 +44,10 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
         createdAt: now(),
         today: ukDateOf(now()),
       });
-      const pathway = { ...draft, characterId: existing?.characterId ?? draft.characterId };
+      // Maths for a future bricklayer is set on a building site.
+      const job = goal.goalType === 'job' ? goal : chosen.find(({ goalType }) => goalType === 'job');
+      const sector = job?.sector ?? goal.sector;
+      const pathway = { ...draft, sector, characterId: existing?.characterId ?? draft.characterId };
       transaction.set(pathways.doc(id), pathway);
       return pathway;
     });

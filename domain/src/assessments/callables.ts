@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { sectorSchema } from '../catalogue/sectors';
 import { defineCallable } from '../core/callable';
 import { formatVersion, fractionSchema, idSchema } from '../core/fields';
 import type { AssessmentType } from '../courses/outline';
@@ -24,8 +23,6 @@ export const getQuiz = defineCallable({
     assessmentId: idSchema,
     /** The question types that the app can ask. The server leaves the others out, so that both make one draw. */
     types: z.array(z.string().max(40)).max(100).optional(),
-    /** The learner's line of work, in which templates set their questions. */
-    sector: sectorSchema.nullish(),
   }),
   output: quizBankSchema,
   // The questions may have to be written first.

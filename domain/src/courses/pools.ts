@@ -34,11 +34,12 @@ export function questionsIn(part: Questions, occasion: Occasion): Question[] {
   return [...(pool === 'quiz' || pool === 'mock' ? (part[pool] ?? []) : part.questions), ...drawn];
 }
 
-/** What a quiz on one concept is drawn from. A concept with nothing kept for quizzes lends its practice questions. */
+/** What a quiz on one concept is drawn from. Practice lends its questions at any difficulty where there is nothing else. */
 export function quizQuestionsIn(
   part: PartOf<'bank' | 'sealed'>,
   occasion: Omit<Occasion, 'pool'>,
 ): Question[] {
   const unseen = questionsIn(part, { ...occasion, pool: part.kind === 'sealed' ? 'sealed' : 'quiz' });
-  return unseen.length > 0 ? unseen : part.questions;
+  const covered = new Set(unseen.map(({ difficulty }) => difficulty));
+  return [...unseen, ...part.questions.filter(({ difficulty }) => !covered.has(difficulty))];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { goalKeySchema } from '../catalogue/goal';
+import { sectorSchema } from '../catalogue/sectors';
 import { localDateSchema } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
 import { tutorIdSchema } from '../tutors/tutorId';
@@ -45,6 +46,8 @@ export const pathwaySchema = z.object({
   userId: z.string(),
   ...goalKeySchema.shape,
   title: z.string(),
+  /** The line of work in which templates set their questions. */
+  sector: sectorSchema.optional(),
   courseId: idSchema,
   /** Skills held when the pathway started. Their lessons are left out. */
   heldConceptIds: z.array(idSchema),

@@ -20,6 +20,8 @@ export interface Course {
   /** The lessons that are not locked, in the learner's order. */
   lessons: MappedLesson[];
   lastLessonId: string | null;
+  /** The learner's line of work, in which templates set their questions. */
+  sector?: Sector;
 }
 
 /** Everything outside a session that decides what comes next in it. */
@@ -29,8 +31,6 @@ export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | '
   parts: CoursePart[];
   /** The parts for going over earlier concepts are worth waiting for. */
   awaitsRevision: boolean;
-  /** The learner's line of work, in which templates set their questions. */
-  sector?: Sector | null;
 }
 
 export function markedAnswersOf({ asked }: Session) {

@@ -3,7 +3,6 @@ import type { TeachingPlan } from '../adaptation/teachingPlan';
 import { conceptsOf, hasPlacement, type CourseOutline } from '../courses/outline';
 import type { LivePathway } from '../pathways/livePathway';
 import type { MappedLesson } from '../pathways/courseMap';
-import type { Segment } from '../pathways/segments';
 import type { Concept } from '../progress/state';
 import { conceptIn, type Course } from './context';
 import type { LessonStage, Session, Stage } from './state';
@@ -16,12 +15,13 @@ export function courseOf({
   courseMap,
   progress,
   segments = [],
-}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'> & { segments?: Segment[] }): Course {
+  pathway,
+}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'> & Partial<Pick<LivePathway, 'segments' | 'pathway'>>): Course {
   const isReached = (lesson: MappedLesson) => segments[0]?.lessons.includes(lesson);
   const lessons = courseMap.modules
     .filter((module) => module.status !== 'locked' || module.lessons.some(isReached))
     .flatMap((module) => module.lessons);
-  return { outline, lessons, lastLessonId: progress.lessonsDone.at(-1) ?? null };
+  return { outline, lessons, lastLessonId: progress.lessonsDone.at(-1) ?? null, sector: pathway?.sector };
 }
 
 /** Revision needs no pathway. A concept that was met without its lessons, as in a check, is revised as a whole. */

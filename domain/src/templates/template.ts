@@ -54,5 +54,11 @@ export function templateFrom(written: z.infer<typeof writtenTemplateSchema>): Te
 export type Askable = Question | Template;
 export const isTemplate = (askable: Askable): askable is Template => 'source' in askable;
 
+/** The words that tell it from another. Many questions on a text have the same instruction. */
+export function promptOf(askable: Askable): string {
+  const fields: Record<string, unknown> = isTemplate(askable) ? askable.source : askable;
+  return [fields.prompt, fields.text].filter(Boolean).join(' ');
+}
+
 /** A fault in how a template is written, in words for its writer. */
 export class TemplateFault extends Error {}

@@ -34,8 +34,7 @@ export async function nextPaper(
   return drawQuiz(
     questionsToIssue(
       parts.flatMap((part) => part ?? []),
-      userId,
-      null,
+      pathway,
     ),
     userId,
     await nextAttemptNumber(ports.db, key),

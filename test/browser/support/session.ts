@@ -1,17 +1,19 @@
 import type { Page } from '@playwright/test';
+import { practiceIn } from '@stepwell/domain/courses/pools';
 import type { Question, Response } from '@stepwell/domain/questions/question';
 import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
+import type { Askable } from '@stepwell/domain/templates/template';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { gesturesFor } from '../../support/gestures';
-import { MAIN_BUTTON, questionShownIn } from '../../support/sessionScreen';
+import { MAIN_BUTTON, OPEN_QUESTION, questionShownIn } from '../../support/sessionScreen';
 import { expect, press } from './fixtures';
 
 export const thisStep = (page: Page) => page.getByRole('region', { name: 'This step' });
 const mainButton = (page: Page) => page.getByRole('button', { name: MAIN_BUTTON });
 
-export function questionsIn(slug: string): Question[] {
-  return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? part.questions : []));
+export function questionsIn(slug: string): Askable[] {
+  return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? practiceIn(part) : []));
 }
 
 /** Gives a response through the controls of any screen that shows a question. */
@@ -24,8 +26,8 @@ export async function respond(page: Page, question: Question, response: Response
 }
 
 /** Plays a session as a learner who knows these questions' answers. */
-export function player(page: Page, questions: Question[]) {
-  const question = async () => questionShownIn(await thisStep(page).innerText(), questions);
+export function player(page: Page, questions: Askable[]) {
+  const question = async () => questionShownIn(await thisStep(page).getByTestId(OPEN_QUESTION).getAttribute('data-testid'), questions);
 
   async function answer(how: 'right' | 'wrong') {
     const asked = await question();

@@ -1,6 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { chunked } from '@stepwell/domain/core/lists';
-import type { Question } from '@stepwell/domain/questions/question';
+import { promptOf, type Askable } from '@stepwell/domain/templates/template';
 import { writeQuestionsPrompt } from '@stepwell/prompts/writeQuestions';
 import { z } from 'zod';
 import { askForJson } from '../../model/askForJson';
@@ -9,6 +9,7 @@ import type { QuestionsJob, QuestionSlot } from '../author';
 import { questionDraftSchema, readQuestion } from './questionDraft';
 import { shapeOf } from './replies';
 import { confirmedBySecondSolve } from './secondSolve';
+import { readTemplate, samplesOf } from './templateDraft';
 
 /** As many as fit comfortably in one reply. */
 const BATCH_SIZE = 9;
@@ -21,23 +22,24 @@ const replySchema = z.object({ questions: z.array(z.looseObject({ slot: z.number
 
 interface Place {
   slot: QuestionSlot;
-  question: Question | null;
+  question: Askable | null;
   /** Why the last try at this slot was thrown away. */
   lastProblem?: string;
 }
 
 /** Every question returned has passed the checks in code and a second solve. A failed one is asked for once more. */
-export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Promise<Question[]> {
+export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Promise<Askable[]> {
   const places = job.slots.map((slot): Place => ({ slot, question: null }));
   const accepted = () => places.flatMap(({ question }) => question ?? []);
-  const asked = () => [...job.avoid, ...accepted().map(({ prompt }) => prompt)];
+  const asked = () => [...job.avoid, ...accepted().map(promptOf)];
 
   async function fill(batch: Place[]) {
     const drafts = await draft(model, { ...job, avoid: asked() }, batch);
-    const confirmed = await confirmedBySecondSolve(model, job.course, [...drafts.values()]);
-    for (const [place, question] of drafts) {
-      if (!confirmed.includes(question)) place.lastProblem = 'A second reader did not reach its key.';
-      else if (asked().includes(question.prompt)) place.lastProblem = 'It repeated another question.';
+    const tries = [...drafts].map(([place, question]) => ({ place, question, samples: samplesOf(question) }));
+    const confirmed = await confirmedBySecondSolve(model, job.course, tries.flatMap(({ samples }) => samples));
+    for (const { place, question, samples } of tries) {
+      if (!samples.every((sample) => confirmed.includes(sample))) place.lastProblem = 'A second reader did not reach its key.';
+      else if (asked().includes(promptOf(question))) place.lastProblem = 'It repeated another question.';
       else place.question = question;
     }
   }
@@ -51,7 +53,7 @@ export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Pr
   return accepted();
 }
 
-async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<Map<Place, Question>> {
+async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<Map<Place, Askable>> {
   const skills = job.skills.filter(({ id }) => batch.some(({ slot }) => slot.conceptId === id));
   const wanted = batch.map(({ slot, lastProblem }, index) => ({
     slot: index + 1,
@@ -60,20 +62,26 @@ async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<M
     difficulty: slot.difficulty,
     lastProblem,
   }));
-  const prompt = writeQuestionsPrompt({ ...job, skills, wanted, shape: shapeOf(questionDraftSchema) });
+  const shape = shapeOf(questionDraftSchema, ['steps', 'table', 'numberLine', 'fraction', 'barModel', 'chart', 'shape']);
+  const prompt = writeQuestionsPrompt({ ...job, skills, wanted, shape });
   const { questions } = await askForJson(model, prompt, replySchema);
 
-  const drafts = new Map<Place, Question>();
+  const drafts = new Map<Place, Askable>();
   for (const [index, place] of batch.entries()) {
     const written = questions.find(({ slot }) => slot === index + 1);
-    const reading = written ? readQuestion(written, place.slot) : { problem: 'It was left out.' };
+    const reading = written ? read(written, place.slot, job) : { problem: 'It was left out.' };
     if ('value' in reading) drafts.set(place, reading.value);
     else place.lastProblem = reading.problem;
   }
   return drafts;
 }
 
-function isEnough(questions: Question[], slots: QuestionSlot[]): boolean {
+function read({ slot: _number, ...written }: { slot: number }, slot: QuestionSlot, { purpose }: QuestionsJob) {
+  if (!('let' in written || 'rows' in written)) return readQuestion(written, slot);
+  return purpose === 'bank' ? readTemplate(written, slot) : { problem: 'Write a question here, not a template.' };
+}
+
+function isEnough(questions: Askable[], slots: QuestionSlot[]): boolean {
   const hasEachDifficulty = slots.every((slot) =>
     questions.some(({ difficulty }) => difficulty === slot.difficulty),
   );

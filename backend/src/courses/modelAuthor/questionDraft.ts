@@ -1,4 +1,5 @@
 import { questionFaults } from '@stepwell/domain/courses/faults';
+import { giveawayFaults } from '@stepwell/domain/courses/giveaways';
 import { optionNamedBy } from '@stepwell/domain/questions/keyCheck';
 import { questionBase, questionSchema, type Question } from '@stepwell/domain/questions/question';
 import { match, order } from '@stepwell/domain/questions/types/arrange';
@@ -17,7 +18,7 @@ export const oneOrSeveral = z.union([textOrNumber.transform((text) => [text]), z
 /** The slot gives the rest. */
 const help = questionBase.omit({ id: true, conceptId: true, difficulty: true }).shape;
 
-/** A question as the model writes it. */
+/** The commonest types, as the model writes them. It writes the others as the manual has them. */
 export const questionDraftSchema = z.discriminatedUnion('type', [
   chooseOne.schema.extend({
     ...help,
@@ -32,16 +33,16 @@ export const questionDraftSchema = z.discriminatedUnion('type', [
 type QuestionDraft = z.infer<typeof questionDraftSchema>;
 
 /** Turns a draft into a question, with every check that code can make. */
-export function readQuestion(written: unknown, slot: QuestionSlot): Reading<Question> {
+export function readQuestion(written: object, slot: QuestionSlot): Reading<Question> {
   const draft = questionDraftSchema.safeParse(written);
-  if (!draft.success) return { problem: z.prettifyError(draft.error) };
-  const body = withKeyOnOptions(draft.data);
+  if (!draft.success && 'options' in written) return { problem: z.prettifyError(draft.error) };
+  const body = draft.success ? withKeyOnOptions(draft.data) : written;
   if (!body) return { problem: 'The key is not the text of an option.' };
 
   const content = { ...body, conceptId: slot.conceptId, difficulty: slot.difficulty };
   const question = questionSchema.safeParse({ ...content, id: questionIdFor(slot, content) });
   if (!question.success) return { problem: z.prettifyError(question.error) };
-  const faults = [...questionFaults(question.data), ...markupFaults(question.data)];
+  const faults = [questionFaults, giveawayFaults, markupFaults].flatMap((check) => check(question.data));
   return faults.length > 0 ? { problem: faults.join(' ') } : { value: question.data };
 }
 

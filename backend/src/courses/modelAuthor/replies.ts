@@ -1,7 +1,7 @@
 import { writtenBriefSchema } from '@stepwell/domain/assessments/brief';
 import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
 import { skillNotesSchema } from '@stepwell/domain/catalogue/goal';
-import { diagramSchema } from '@stepwell/domain/diagrams/diagram';
+import { diagramSchema, type Diagram } from '@stepwell/domain/diagrams/diagram';
 import { lessonFaults } from '@stepwell/domain/courses/faults';
 import { lessonSchema } from '@stepwell/domain/courses/lesson';
 import { z } from 'zod';
@@ -24,9 +24,17 @@ export function markupFaults(content: unknown): string[] {
 /** A named shape is spelt out once, however many fields use it. */
 const namedShapes = z.registry<{ id: string }>().add(diagramSchema, { id: 'diagram' });
 
-/** The model is shown the very schema that its reply is parsed with. */
-export function shapeOf(schema: z.ZodType): string {
-  return JSON.stringify(z.toJSONSchema(schema, { io: 'input', metadata: namedShapes }));
+/** The model is shown the very schema that its reply is parsed with. Naming `diagrams` leaves the other kinds out. */
+export function shapeOf(schema: z.ZodType, diagrams?: Diagram['kind'][]): string {
+  const isShown = diagramSchema.options.map(({ shape }) => diagrams?.includes(shape.kind.value) ?? true);
+  const shape = z.toJSONSchema(schema, {
+    io: 'input',
+    metadata: namedShapes,
+    override({ zodSchema, jsonSchema }) {
+      if (zodSchema === diagramSchema) jsonSchema.oneOf = jsonSchema.oneOf?.filter((_, place) => isShown[place]);
+    },
+  });
+  return JSON.stringify(shape);
 }
 
 function faultless<S extends z.ZodType>(schema: S, faultsOf: (value: z.output<S>) => string[] = () => []): S {

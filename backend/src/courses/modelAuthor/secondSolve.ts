@@ -1,5 +1,7 @@
+import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
 import { optionNamedBy } from '@stepwell/domain/questions/keyCheck';
-import type { Question } from '@stepwell/domain/questions/question';
+import { rulesFor } from '@stepwell/domain/questions/kinds';
+import type { Question, Response } from '@stepwell/domain/questions/question';
 import { isRight } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { solveQuestionsPrompt } from '@stepwell/prompts/solveQuestions';
@@ -25,20 +27,27 @@ export async function confirmedBySecondSolve(
 
   return questions.filter((question, place) => {
     const answer = solutions.find(({ number }) => number === place + 1)?.answer ?? [];
-    const { choices } = showQuestion(question, '');
-    return isRight(
-      question,
-      answer.map((given) => optionNamedBy(given, choices) ?? given),
+    const shown = showQuestion(question, '');
+    const asGiven = answer.map((given) => optionNamedBy(given, shown.choices) ?? given);
+    // A type that is answered by touch has a response in a form of its own, but can also take words.
+    const asHeard = asGiven.reduce<Response>(
+      (soFar, phrase) => rulesFor(shown).hear(shown, phrase, soFar)?.response ?? [],
+      [],
     );
+    return isRight(question, asGiven) || (!('options' in question) && isRight(question, asHeard));
   });
 }
 
 function withoutKey(question: Question) {
-  const { type, prompt, diagram, unit, lefts, choices } = showQuestion(question, '');
+  const shown = showQuestion(question, '');
+  const { type, prompt, diagram, unit, lefts, choices } = shown;
+  const shows = lefts.length > 0 ? [] : (rulesFor(shown).spoken?.(shown) ?? []);
   return {
     type,
     prompt,
-    diagram,
+    // A diagram's own fields can hold a size that is not written on it.
+    diagram: diagram && describeDiagram(diagram),
+    ...(shows.length > 0 && { shows }),
     ...(unit && { unit }),
     ...(lefts.length > 0 && { left: lefts }),
     ...(choices.length > 0 && { choices }),

@@ -116,7 +116,7 @@ export function QuestionStep(props: QuestionStepProps) {
   }, [isRight]);
 
   return (
-    <Stack>
+    <Stack testID={`question-${question.id}`}>
       <ExampleFirst {...props} />
       <Row wrap gap="sm">
         <Tag {...LOOKS[purpose]} />
