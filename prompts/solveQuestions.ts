@@ -19,7 +19,7 @@ export const solveQuestionsPrompt = ({ course, paper }: Slots): Prompt => ({
 - order: every choice, in the right order.
 - match and sort: the choice that goes with each "left" item, in the order of "left".
 - gaps, barChart and parts: the answer for each gap, bar or part, in order.
-- shade: how many parts to shade, as "3 of 8".
+- shade: how many parts to shade. For one whole bar, first give how many parts to split it into.
 - plot: each point, as "(1, 2)". For a line, give two points on the grid.
 - tap: each word or sentence to tap.
 - correct: the whole text, corrected.

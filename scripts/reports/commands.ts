@@ -64,7 +64,8 @@ async function list(db: Firestore): Promise<string> {
 async function show(db: Firestore, { courseId, part: key, questionId }: CourseItem): Promise<string> {
   const [part] = await readParts(db, courseId, [key]);
   const sources = part && 'questions' in part ? sourcesIn(part) : [];
-  const [item] = questionId === null ? [part] : await questionsAnswered(db, courseId, sources, [{ questionId }]);
+  const [item] =
+    questionId === null ? [part] : await questionsAnswered(db, courseId, sources, [{ questionId }]);
   if (!item) throw new Failure('notFound', 'That item is not stored. It may be withdrawn already.');
   return stringify(item);
 }

@@ -16,11 +16,15 @@ it('still has the first four courses', () => {
   );
 });
 
-it.each(library.courseSlugs())('%s meets every rule', (slug) => {
-  const { courses, faults } = checkContent([slug], library);
-  expect(describeFaults(faults)).toBe('');
-  expect(courses).toHaveLength(1);
-}, 300_000);
+it.each(library.courseSlugs())(
+  '%s meets every rule',
+  (slug) => {
+    const { courses, faults } = checkContent([slug], library);
+    expect(describeFaults(faults)).toBe('');
+    expect(courses).toHaveLength(1);
+  },
+  300_000,
+);
 
 describe('the check', () => {
   it('reports every fault at once, by file and field, and only to the courses that it touches', () => {

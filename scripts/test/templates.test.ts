@@ -29,9 +29,12 @@ it('publishes each question in its own pool, and nothing sealed in an open part'
     questions.push({ ...named(questions, 'q4'), id: 'paper', pool: 'mock' });
   });
   const parts = content.load('functional-maths').parts.map(({ part }) => part);
-  const kindsWith = (id) => parts.filter((part) => JSON.stringify(part).includes(`ratio-${id}`)).map(({ kind }) => kind);
+  const kindsWith = (id) =>
+    parts.filter((part) => JSON.stringify(part).includes(`ratio-${id}`)).map(({ kind }) => kind);
   expect([kindsWith('secret'), kindsWith('paper')]).toEqual([['sealed'], ['bank']]);
-  const bank = parts.find((part) => part.kind === 'bank' && named(sourcesIn(part), 'functional-maths-ratio-paper'));
+  const bank = parts.find(
+    (part) => part.kind === 'bank' && named(sourcesIn(part), 'functional-maths-ratio-paper'),
+  );
   expect(named(bank.questions, 'functional-maths-ratio-paper')).toBeUndefined();
 });
 

@@ -1,3 +1,4 @@
+import { questionFrom } from '@stepwell/domain/templates/draw';
 import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
 import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
@@ -12,7 +13,20 @@ function textsIn(value: unknown): string[] {
   return value && typeof value === 'object' ? Object.values(value).flatMap(textsIn) : [];
 }
 
-const parts = loadBuiltInCourses().flatMap((course) => course.parts.map(({ part }) => part));
+/** Each template gives way to one of its questions. */
+const drawn = ({ templates = [], ...part }) =>
+  templates.length === 0
+    ? part
+    : {
+        ...part,
+        questions: [
+          ...part.questions,
+          ...templates.map((each) =>
+            questionFrom(each, { pool: each.pool ?? 'practice', key: '', sector: null }),
+          ),
+        ],
+      };
+const parts = loadBuiltInCourses().flatMap((course) => course.parts.map(({ part }) => drawn(part)));
 const texts = [...new Set(textsIn(parts))].filter((text) => text.includes(' '));
 const questions = parts.flatMap((part) => (part.kind === 'bank' ? part.questions : []));
 const lessons = parts.flatMap((part) => (part.kind === 'lesson' ? part.lesson : []));

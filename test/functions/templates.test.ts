@@ -27,7 +27,9 @@ const maths = loadCourse('functional-maths');
 const bank = maths.parts.find(({ id, part }) => id === RATIO && part.kind === 'bank').part;
 const mix = bank.templates.find(({ id }) => id === `${RATIO}-mix`);
 const asked = questionFrom(mix, { pool: 'practice', key: 'offline', sector: 5 });
-const quiz = assessmentsOf(maths.outline).find(({ type, conceptIds }) => type === 'quiz' && conceptIds.includes(RATIO));
+const quiz = assessmentsOf(maths.outline).find(
+  ({ type, conceptIds }) => type === 'quiz' && conceptIds.includes(RATIO),
+);
 
 beforeEach(() => publishContent(db, [maths]).then(() => {}));
 
@@ -44,8 +46,10 @@ async function begin() {
 
 it('marks a late log against the template that asked it, after its numbers have been changed', async () => {
   const { sam, begun } = await begin();
-  const log = await nextSegmentLog(db, begun, '2027-01-04');
-  const answers = [{ ...log.answers[0], questionId: asked.id, conceptId: RATIO, response: rightResponse(asked) }];
+  const log = await nextSegmentLog(ports, begun, '2027-01-04');
+  const answers = [
+    { ...log.answers[0], questionId: asked.id, conceptId: RATIO, response: rightResponse(asked) },
+  ];
   await publishEdited(({ templates }) => {
     templates.find(({ id }) => id === 'mix').let = 'a = 1..2; b = 7..9; total = (a + b) * one';
   });
@@ -69,7 +73,9 @@ it('sets a quiz of unseen questions, and marks it as it was asked after every te
 
 it('sends no formula or key of a sealed template', async () => {
   const { sam, begun } = await begin();
-  await publishEdited(({ templates }) => templates.push({ ...templates.find(({ id }) => id === 'mix'), id: 'secret', pool: 'sealed' }));
+  await publishEdited(({ templates }) =>
+    templates.push({ ...templates.find(({ id }) => id === 'mix'), id: 'secret', pool: 'sealed' }),
+  );
   const pathwayId = begun.pathway.id;
   const assignment = { id: 'a', teamId: 't', teamName: 'Site', dueDate: '2027-06-01' };
   await ownRef(db, sam.uid, `pathways/${pathwayId}`).update({ assignment });

@@ -36,9 +36,7 @@ export function bankKeys(
 /** Templates are worked here, so that a sealed one stays on the server. */
 export function questionsToIssue(parts: PartOf<'bank' | 'sealed'>[], { userId, sector }: Pathway) {
   const key = String(hashText(userId) % EDITIONS);
-  return parts.flatMap((part) =>
-    quizQuestionsIn(part, { key, sector: sector ?? null }),
-  );
+  return parts.flatMap((part) => quizQuestionsIn(part, { key, sector: sector ?? null }));
 }
 
 /**

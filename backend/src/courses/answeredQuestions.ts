@@ -25,12 +25,18 @@ export async function readSources(
 }
 
 /** Keeps each stored template that these parts are about to replace, since a phone may go on asking from it. */
-export async function keepReplacedTemplates(db: Firestore, courseId: string, parts: WholeCourse['parts']): Promise<void> {
+export async function keepReplacedTemplates(
+  db: Firestore,
+  courseId: string,
+  parts: WholeCourse['parts'],
+): Promise<void> {
   const banks = parts.flatMap(({ id, part }) => (part.kind === 'bank' ? { id, ...part } : []));
   const staying = banks.flatMap(({ templates = [] }) => templates.map(nameOf));
   const stored = (await readSources(db, courseId, banks)).filter(isTemplate);
   const replaced = stored.filter((old) => !staying.includes(nameOf(old)));
-  await Promise.all(replaced.map(async (old) => retiredRef(db, courseId, nameOf(old)).set(await packed(old))));
+  await Promise.all(
+    replaced.map(async (old) => retiredRef(db, courseId, nameOf(old)).set(await packed(old))),
+  );
 }
 
 /** The questions that these answers name, each as its learner was asked it. */

@@ -34,7 +34,11 @@ export function replacementRecipe(part: QuestionsPart, withdrawn: Question[]): R
 
 function holding(kind: QuestionsPart['kind'], written: Askable[]) {
   const templates = written.filter(isTemplate);
-  return { kind, questions: written.filter((each) => !isTemplate(each)), ...(templates.length > 0 && { templates }) };
+  return {
+    kind,
+    questions: written.filter((each) => !isTemplate(each)),
+    ...(templates.length > 0 && { templates }),
+  };
 }
 
 function signed({ author }: Writing, body: object): CoursePart {
@@ -69,8 +73,7 @@ function briefRecipe(outline: CourseOutline, id: string): Recipe | null {
 }
 
 function questionsRecipe(kind: QuestionsPart['kind'], slots: QuestionSlot[]): Recipe {
-  return async (writing) =>
-    signed(writing, holding(kind, await writeQuestions(writing, kind, slots, [])));
+  return async (writing) => signed(writing, holding(kind, await writeQuestions(writing, kind, slots, [])));
 }
 
 async function writeQuestions(

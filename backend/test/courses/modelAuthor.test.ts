@@ -69,14 +69,14 @@ describe('generated questions', () => {
 
   const steps = ['Wet', 'Soap', 'Rinse'];
   it.each([
-    [{ type: 'number', answer: 12, unit: '£' }, ['£12.00'], ['13']],
+    [{ type: 'number', answer: 12, unit: '£', sum: '80 * 0.15' }, ['£12.00'], ['13']],
     [{ type: 'chooseSeveral', key: ['8', 'D'] }, ['20', '8'], ['8']],
     [{ type: 'order', items: steps }, ['wet', 'soap', 'rinse'], steps.toReversed()],
     [{ type: 'match', pairs: steps.map((right, place) => ({ left: `Step ${place}`, right })) }, steps, []],
   ])('keeps %j only when the second reader agrees', async (changes, agreeing, differing) => {
-    alwaysWrites({ ...changes, sum: undefined }, agreeing);
+    alwaysWrites({ sum: undefined, ...changes }, agreeing);
     expect(await writeQuestions()).toMatchObject([{ type: changes.type }]);
-    alwaysWrites({ ...changes, sum: undefined }, differing);
+    alwaysWrites({ sum: undefined, ...changes }, differing);
     await expect(writeQuestions()).rejects.toThrow('failed our checks');
   });
 

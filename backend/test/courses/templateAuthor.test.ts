@@ -13,7 +13,12 @@ function write(draft, solve, purpose = 'bank') {
   server.respondWith((request) => ({
     json: dataIn(request, 'wanted')
       ? { questions: [{ slot: 1, ...draft }] }
-      : { solutions: dataIn(request, 'paper').map((asked) => ({ number: asked.number, answer: solve(asked) })) },
+      : {
+          solutions: dataIn(request, 'paper').map((asked) => ({
+            number: asked.number,
+            answer: solve(asked),
+          })),
+        },
   }));
   return modelAuthor(server.model).writeQuestions({
     course: { title: 'Retail Skills', level: null },
@@ -31,7 +36,7 @@ function unitCost({ prompt }) {
 
 it('keeps a template that passes the check and a second solve, from a short prompt', async () => {
   expect(await write(TEMPLATE_EXAMPLE, unitCost)).toMatchObject([{ difficulty: 2, source: { if: 'm > n' } }]);
-  expect(JSON.stringify(server.requests[0]).length).toBeLessThan(22_000);
+  expect(server.requests[0].text.length).toBeLessThan(17_000);
 });
 
 const [first] = TEMPLATE_EXAMPLE.working;
@@ -57,23 +62,36 @@ const ANSWERS = {
   scale: [['350'], ['300']],
   protractor: [['65'], ['115']],
   clock: [['14:35'], ['14:30']],
-  shade: [['6 of 8'], ['3 of 8']],
-  plot: [['(1, 2)', '(3, 4)'], ['(2, 1)', '(3, 4)']],
-  barChart: [['12', '6'], ['6', '12']],
+  shade: [['6'], ['3']],
+  plot: [
+    ['(1, 2)', '(3, 4)'],
+    ['(2, 1)', '(3, 4)'],
+  ],
+  barChart: [
+    ['12', '6'],
+    ['6', '12'],
+  ],
   gaps: [['is'], ['are']],
   tap: [['recieve'], ['rota']],
   correct: [['We were late.'], ['We is late.']],
-  parts: [['12', '180'], ['14', '210']],
+  parts: [
+    ['12', '180'],
+    ['14', '210'],
+  ],
 };
 const HELP = {
   prompt: 'Answer this.',
   explanation: 'Because.',
   hints: ['Look.', 'Think.', 'Check.'],
-  scaffold: { diagram: { kind: 'steps', title: 'Method', steps: [{ label: 'Look' }, { label: 'Think' }] }, steps: ['Look.'] },
+  scaffold: {
+    diagram: { kind: 'steps', title: 'Method', steps: [{ label: 'Look' }, { label: 'Think' }] },
+    steps: ['Look.'],
+  },
 };
 
 it.each(TYPE_EXAMPLES)('keeps a $type question only if the second reader agrees', async (example) => {
-  const sorted = ({ left }) => left.map((item) => (example.groups.Fridge.includes(item) ? 'Fridge' : 'Shelf'));
+  const sorted = ({ left }) =>
+    left.map((item) => (example.groups.Fridge.includes(item) ? 'Fridge' : 'Shelf'));
   const [right, wrong = Array(4).fill('Shelf')] = ANSWERS[example.type] ?? [];
   expect(await write({ ...HELP, ...example }, (asked) => right ?? sorted(asked))).toHaveLength(1);
   await expect(write({ ...HELP, ...example }, () => wrong)).rejects.toThrow('failed our checks');

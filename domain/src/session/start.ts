@@ -16,7 +16,8 @@ export function courseOf({
   progress,
   segments = [],
   pathway,
-}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'> & Partial<Pick<LivePathway, 'segments' | 'pathway'>>): Course {
+}: Pick<LivePathway, 'outline' | 'courseMap' | 'progress'> &
+  Partial<Pick<LivePathway, 'segments' | 'pathway'>>): Course {
   const isReached = (lesson: MappedLesson) => segments[0]?.lessons.includes(lesson);
   const lessons = courseMap.modules
     .filter((module) => module.status !== 'locked' || module.lessons.some(isReached))

@@ -33,7 +33,9 @@ test('a newcomer signs up, finds a goal, makes a plan and finishes a session', a
   await waitFor(() => expect(notificationCentre.pending).not.toEqual([]));
 
   await press('Start session');
-  await playToSummary(backend.partsOf('food-safety').flatMap((part) => [...(part.questions ?? []), ...(part.templates ?? [])]));
+  await playToSummary(
+    backend.partsOf('food-safety').flatMap((part) => [...(part.questions ?? []), ...(part.templates ?? [])]),
+  );
   await press('Done');
   await screen.findByLabelText(/1.day streak/);
 

@@ -7,7 +7,10 @@ import { MAIN_BUTTON, OPEN_QUESTION, questionShownIn } from '../../../test/suppo
 import { labelled, press, settle, type, until } from './fingers';
 
 async function answerRightly(questions: Askable[]) {
-  const question = questionShownIn(within(screen.getByLabelText('This step')).getByTestId(OPEN_QUESTION).props.testID, questions);
+  const question = questionShownIn(
+    within(screen.getByLabelText('This step')).getByTestId(OPEN_QUESTION).props.testID,
+    questions,
+  );
   for (const { name, text } of gesturesFor(showQuestion(question, ''), rightResponse(question)))
     await (text === undefined ? press(name) : type(name, text));
 }

@@ -38,6 +38,7 @@ function checkItems({ fault }: ContentFile, concept: WrittenConcept): void {
     }
   }
   const { lessons, questions, quiz, mock, sealedQuestions, templates, glossary } = concept;
+  each('lessons', lessons, ({ blocks }) => [...lessonFaults(blocks), ...taskFaults(blocks)]);
   const pools = [questions, quiz, mock, sealedQuestions];
   for (const [place, pool] of pools.entries()) {
     const earlier = pools.slice(0, place).flat().map(wordingOf);

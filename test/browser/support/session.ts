@@ -27,7 +27,8 @@ export async function respond(page: Page, question: Question, response: Response
 
 /** Plays a session as a learner who knows these questions' answers. */
 export function player(page: Page, questions: Askable[]) {
-  const question = async () => questionShownIn(await thisStep(page).getByTestId(OPEN_QUESTION).getAttribute('data-testid'), questions);
+  const question = async () =>
+    questionShownIn(await thisStep(page).getByTestId(OPEN_QUESTION).getAttribute('data-testid'), questions);
 
   async function answer(how: 'right' | 'wrong') {
     const asked = await question();

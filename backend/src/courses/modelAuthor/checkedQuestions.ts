@@ -36,9 +36,14 @@ export async function writeCheckedQuestions(model: Model, job: QuestionsJob): Pr
   async function fill(batch: Place[]) {
     const drafts = await draft(model, { ...job, avoid: asked() }, batch);
     const tries = [...drafts].map(([place, question]) => ({ place, question, samples: samplesOf(question) }));
-    const confirmed = await confirmedBySecondSolve(model, job.course, tries.flatMap(({ samples }) => samples));
+    const confirmed = await confirmedBySecondSolve(
+      model,
+      job.course,
+      tries.flatMap(({ samples }) => samples),
+    );
     for (const { place, question, samples } of tries) {
-      if (!samples.every((sample) => confirmed.includes(sample))) place.lastProblem = 'A second reader did not reach its key.';
+      if (!samples.every((sample) => confirmed.includes(sample)))
+        place.lastProblem = 'A second reader did not reach its key.';
       else if (asked().includes(promptOf(question))) place.lastProblem = 'It repeated another question.';
       else place.question = question;
     }
@@ -62,7 +67,15 @@ async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<M
     difficulty: slot.difficulty,
     lastProblem,
   }));
-  const shape = shapeOf(questionDraftSchema, ['steps', 'table', 'numberLine', 'fraction', 'barModel', 'chart', 'shape']);
+  const shape = shapeOf(questionDraftSchema, [
+    'steps',
+    'table',
+    'numberLine',
+    'fraction',
+    'barModel',
+    'chart',
+    'shape',
+  ]);
   const prompt = writeQuestionsPrompt({ ...job, skills, wanted, shape });
   const { questions } = await askForJson(model, prompt, replySchema);
 
@@ -76,9 +89,15 @@ async function draft(model: Model, job: QuestionsJob, batch: Place[]): Promise<M
   return drafts;
 }
 
-function read({ slot: _number, ...written }: { slot: number }, slot: QuestionSlot, { purpose }: QuestionsJob) {
+function read(
+  { slot: _number, ...written }: { slot: number },
+  slot: QuestionSlot,
+  { purpose }: QuestionsJob,
+) {
   if (!('let' in written || 'rows' in written)) return readQuestion(written, slot);
-  return purpose === 'bank' ? readTemplate(written, slot) : { problem: 'Write a question here, not a template.' };
+  return purpose === 'bank'
+    ? readTemplate(written, slot)
+    : { problem: 'Write a question here, not a template.' };
 }
 
 function isEnough(questions: Askable[], slots: QuestionSlot[]): boolean {

@@ -31,7 +31,8 @@ export function shapeOf(schema: z.ZodType, diagrams?: Diagram['kind'][]): string
     io: 'input',
     metadata: namedShapes,
     override({ zodSchema, jsonSchema }) {
-      if (zodSchema === diagramSchema) jsonSchema.oneOf = jsonSchema.oneOf?.filter((_, place) => isShown[place]);
+      if (zodSchema === diagramSchema)
+        jsonSchema.oneOf = jsonSchema.oneOf?.filter((_, place) => isShown[place]);
     },
   });
   return JSON.stringify(shape);

@@ -1,7 +1,13 @@
 import { isMap } from '@stepwell/domain/core/versioned';
 import type { Question } from '@stepwell/domain/questions/question';
 import { drawQuestions } from '@stepwell/domain/templates/draw';
-import { isTemplate, templateFrom, writtenTemplateSchema, type Askable, type Template } from '@stepwell/domain/templates/template';
+import {
+  isTemplate,
+  templateFrom,
+  writtenTemplateSchema,
+  type Askable,
+  type Template,
+} from '@stepwell/domain/templates/template';
 import { templateFaults } from '@stepwell/domain/templates/templateFaults';
 import { z } from 'zod';
 import type { Reading } from '../../model/readJson';
@@ -14,7 +20,9 @@ const SAMPLES = 2;
 
 /** The questions that a second reader must solve for this to be accepted. */
 export const samplesOf = (askable: Askable): Question[] =>
-  isTemplate(askable) ? drawQuestions(askable, { pool: 'practice', key: '', sector: null }, SAMPLES) : [askable];
+  isTemplate(askable)
+    ? drawQuestions(askable, { pool: 'practice', key: '', sector: null }, SAMPLES)
+    : [askable];
 
 /** Firestore cannot store one. */
 function hasListInList(node: unknown): boolean {
