@@ -26,6 +26,8 @@ ways:
     entry: { maths: gcse }
     steps:
       - { degree: Psychology degree, detail: Choose one that the British Psychological Society accredits. The degree alone does not make you a psychologist. }
+      - dbs-enhanced
+      - medical
       - &assist { work: Work as an assistant psychologist or in mental health, months: 24 }
       - &apply { application: Apply for a clinical psychology training place, months: 9, detail: 'You apply in autumn, to start the next September.', link: https://www.clearing-house.org.uk }
       - &doctorate { paidTraining: Doctorate in clinical psychology, level: 8, months: 36, detail: 'The NHS pays your fees and a salary. You do placements, classes and research.', link: https://www.clearing-house.org.uk }

@@ -25,6 +25,7 @@ ways:
     entry: { maths: gcse, science: true }
     steps:
       - { degree: 'Degree in forensic science, chemistry or biology', detail: 'For forensic science, choose a course that the Chartered Society of Forensic Sciences accredits.' }
+      - security-vetting
       - { work: Work as a laboratory assistant or analyst, months: 12 }
   - kind: apprenticeship
     note: Very few places are with forensic laboratories.

@@ -31,6 +31,7 @@ ways:
     note: There is very strong competition for the NHS scheme. You can also start as an assistant manager.
     steps:
       - { degree: 'Degree in health management, business or another subject' }
+      - background-check
       - &scheme { work: NHS graduate scheme or an assistant manager post, months: 24, link: https://graduates.nhs.uk }
   - kind: graduate
     note: Your degree can be in any subject.

@@ -23,7 +23,9 @@ ways:
   - kind: graduate
     note: Your degree can be in any subject. Civil Service nationality rules apply.
     steps:
+      - find-work
       - &apply { application: Apply to be a trainee probation officer, months: 5, link: https://prisonandprobationjobs.gov.uk }
+      - security-vetting
       - &pqip { paidTraining: Professional Qualification in Probation (PQiP), level: 6, months: 21, detail: 'Paid work with university study. It takes 15 to 21 months, depending on the programme.', link: https://prisonandprobationjobs.gov.uk }
   - kind: workingUp
     note: You need experience with people whose behaviour is difficult. Civil Service nationality rules apply.
@@ -36,7 +38,9 @@ ways:
   - kind: university
     steps:
       - { degree: Degree in criminology or another subject }
+      - find-work
       - *apply
+      - security-vetting
       - *pqip
   - kind: direct
     name: Train without a degree
@@ -44,5 +48,6 @@ ways:
     uncommon: true
     entry: { english: 2, maths: 2, level: 3 }
     steps:
+      - find-work
       - *apply
       - { paidTraining: Professional Qualification in Probation (PQiP) for non-graduates, level: 6, months: 27, link: https://prisonandprobationjobs.gov.uk }

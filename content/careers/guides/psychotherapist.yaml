@@ -26,6 +26,7 @@ ways:
     note: Most people train later in life. You pay for your own therapy and supervision as well as the fees.
     steps:
       - { degree: 'Degree in psychology, social work or a related subject' }
+      - dbs-enhanced
       - &support { work: Work with people in mental health or care, months: 24 }
       - &train { postgraduate: Accredited psychotherapy training, months: 48, partTime: true, detail: 'Part-time study at master’s level, with about 450 hours of supervised work with clients.', link: https://www.psychotherapy.org.uk }
   - kind: graduate
