@@ -23,6 +23,7 @@ ways:
     note: Most dancers have trained since childhood, and ballet schools start full time at 16. Contracts are short, and most dancers earn far less than the typical figure.
     entry: { maths: 0 }
     steps:
+      - &classes { training: Take dance classes several times a week, months: 36, detail: You need a high standard to pass the audition. Tick this now if you have already trained for years. }
       - { degree: Degree in professional dance, detail: 'You get in by audition, so you need years of classes first. Check that the course qualifies for a full student loan.' }
       - &audition { application: Audition for companies and agents, months: 6, detail: You need photographs and a short film of your dancing., action: Find open auditions and apply for one, link: https://www.onedanceuk.org }
   - kind: college
@@ -30,6 +31,6 @@ ways:
     note: Fees are high. A Dance and Drama Award can help some students aged 16 to 23.
     entry: { english: 0, maths: 0, level: 0 }
     steps:
-      - { training: Take dance classes several times a week, months: 36, detail: You need a high standard to pass the audition. Years of classes that you have already taken count. }
+      - *classes
       - { course: Diploma in Professional Dance, number: 600/0973/1, level: 6, months: 36, cost: own, detail: Full-time training at a private dance school. You get in by audition., link: https://www.gov.uk/dance-drama-awards }
       - *audition

@@ -28,10 +28,11 @@ ways:
       - dbs-enhanced
       - self-employment
   - kind: college
-    name: If you already speak two languages
-    note: You must already be fluent in English and another language. Police work also needs vetting.
+    name: Interpreting courses, with no degree
+    note: You must be fluent in English and another language before the courses. Police work also needs vetting.
     entry: { english: 2, maths: 0 }
     steps:
+      - { training: Become fluent in a second language, months: 60, detail: Tick this now if you already speak and write two languages very well. }
       - { course: Certificate in Community Interpreting, number: 610/3039/9, level: 3, months: 6, partTime: true }
       - { course: Diploma in Public Service Interpreting, number: 501/1250/8, level: 6, months: 10, partTime: true, cost: own, age: 19, detail: Courts and the police ask for this level. It lets you join the national register., link: https://www.ciol.org.uk }
       - dbs-enhanced

@@ -22,7 +22,7 @@ ways:
     name: Play, record and build an audience
     note: You need no qualification, but you need years of practice. Most musicians earn far less than the typical figure, and also teach or have another job.
     steps:
-      - { training: Take lessons and practise every day, months: 36, detail: Years of playing or singing that you have already done count. }
+      - &lessons { training: Take lessons and practise every day, months: 36, detail: Tick this now if you have already played or sung for years. }
       - &gigs { portfolio: Play live and release recordings, months: 12 }
       - self-employment
   - kind: university
@@ -30,11 +30,13 @@ ways:
     note: This is the usual way into classical music. Conservatoires audition you, and expect about grade 8 or above.
     entry: { maths: 0 }
     steps:
+      - *lessons
       - { degree: Music degree, months: 48, detail: 'It takes four years at a conservatoire, or three at most universities.' }
       - self-employment
   - kind: college
     note: You usually audition, so you must already play or sing.
     steps:
+      - *lessons
       - { course: Extended Diploma in Music Performance and Production, number: 601/6475/X, level: 3, months: 22 }
       - *gigs
       - self-employment
