@@ -1,11 +1,11 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { AssessmentKey } from '../../navigation/params';
 import type { Loading } from '../../utils/loading';
 import { useLivePathway } from '../pathways/usePathways';
 
 const NOT_FOUND = new Failure('notFound', 'That assessment is not part of this pathway.');
-import type { AssessmentKey } from '../../navigation/params';
 
 /** One assessment on one of the learner's pathways. */
 export interface AssessmentContext {

@@ -89,7 +89,7 @@ export function RecordScreen() {
                     figure: String(marked),
                     label: 'Marked passes',
                   },
-                  { icon: 'person', hue: 'teal', figure: String(ownWord), label: 'On your word' },
+                  { icon: 'person', hue: 'teal', figure: String(ownWord), label: 'Self-assessed' },
                 ]}
               />
               {addEvidence}
