@@ -66,8 +66,8 @@ test('a scenario in stages follows each choice, and is marked offline and again 
   await signIn(page, sam, assessmentUrl(pathway, 'adult-care-tea-time-visit'));
   await press(page, 'Start scenario');
   await decide(page, /^Explain the risk/, 'Carry on');
-  await decide(page, /^Take both his hands/);
-  await expect(shown(page, /His legs give way/)).toBeVisible();
+  await decide(page, /^Take both her hands/);
+  await expect(shown(page, /Her legs give way/)).toBeVisible();
   await page.reload();
   await press(page, 'Carry on');
 
@@ -76,7 +76,7 @@ test('a scenario in stages follows each choice, and is marked offline and again 
   await decide(page, /^Tell the office/, 'See my result');
   await expect(page.getByRole('progressbar', { name: 'Your score' })).toHaveText('75%');
   await expect(shown(page, /^You cannot pass with an unsafe choice, whatever/)).toBeVisible();
-  await expect(shown(page, /^Ask him to stay seated/)).toBeVisible();
+  await expect(shown(page, /^Ask her to stay seated/)).toBeVisible();
   await context.setOffline(false);
   await expect.poll(() => storedAttempts(sam)).toMatchObject([{ status: 'failed', score: 75 }]);
 });

@@ -12,7 +12,7 @@ export const scenariosTour: Tour = async ({ page, learner, capture }) => {
   await expect(shown(page, 'Decision 1')).toBeVisible();
   await capture('stage');
   await decide(page, /^Say nothing more/, 'Carry on');
-  await decide(page, /^Help him into his chair/);
+  await decide(page, /^Help her into her chair/);
   await capture('what-follows');
   await press(page, 'Carry on');
   await decide(page, /^Tell the office/, 'See my result');
