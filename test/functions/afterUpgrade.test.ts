@@ -51,9 +51,11 @@ describe.each(RELEASES)('after an upgrade from $version', async ({ documents, de
       expect(counted.pathways[id]).toMatchObject({ lessonsDone, assessments });
 
     const attempts = await db.collection(`users/${uid}/attempts`).get();
+    const disputed = attempts.docs.filter((attempt) => attempt.get('dispute'));
+    expect(disputed.map((attempt) => attempt.get('lookedAgain'))).toEqual([true]);
     expect(attempts.docs.map((attempt) => attempt.get('status')).sort()).toEqual([
       'failed',
-      'needsReview',
+      'failed',
       'passed',
       'passed',
     ]);

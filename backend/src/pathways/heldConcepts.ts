@@ -18,7 +18,7 @@ export async function heldConcepts(db: Firestore, uid: string, outline: CourseOu
   );
   const declared = ifReadable(declaredSkillsSchema, ticks);
   return ids.filter((id, index) => {
- const concept = parsed(provedSchema, met[index]);
- return declared?.held[id] || (concept && standingOf(concept));
-});
+    const concept = parsed(provedSchema, met[index]);
+    return declared?.held[id] || (concept && standingOf(concept));
+  });
 }
