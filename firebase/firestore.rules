@@ -182,7 +182,7 @@ service cloud.firestore {
               .concat(log.get('retaken', null) is bool ? ['retaken'] : []))
             && (!('earlier' in log) || isEarlierWork(log.earlier))
             && log.v == 1 && log.id == logId && isId(logId) && log.userId == uid && log.pendingSync == true
-            && log.kind in ['lesson', 'revision', 'placement']
+            && log.kind in ['lesson', 'revision', 'placement', 'selfStudy', 'cards']
             && (log.pathwayId == null || isId(log.pathwayId)) && isId(log.courseId)
             && (log.segmentId == null || isId(log.segmentId)) && isCharacter(log.characterId)
             && isInstant(log.startedAt) && isInstant(log.endedAt)
@@ -194,6 +194,32 @@ service cloud.firestore {
         }
 
         allow create: if mayWrite() && isSessionLog(request.resource.data);
+      }
+
+      match /topicRatings/{pathwayId} {
+        allow create, update: if mayWrite() && isId(pathwayId) && hasExactly(request.resource.data, ['v', 'ratings'])
+          && request.resource.data.v == 1 && request.resource.data.ratings is map
+          && isIdList(request.resource.data.ratings.keys(), 3000)
+          && request.resource.data.ratings.values().hasOnly(['notYet', 'partly', 'confident']);
+      }
+
+      // A card's schedule comes from the learner's own grades, and earns nothing.
+      match /studyCards/{cardId} {
+        function isMemory(memory) {
+          return hasExactly(memory, ['stability', 'difficulty', 'reviewedAt', 'dueAt'])
+            && memory.stability > 0 && memory.stability <= 36500 && memory.difficulty >= 1 && memory.difficulty <= 10
+            && isInstant(memory.reviewedAt) && isInstant(memory.dueAt);
+        }
+
+        function isCard(card) {
+          return hasExactly(card, ['v', 'id', 'pathwayId', 'topicId', 'front', 'back', 'createdAt', 'memory', 'removed'])
+            && card.v == 1 && card.id == cardId && isId(cardId) && isId(card.pathwayId) && isId(card.topicId)
+            && isText(card.front, 300) && isText(card.back, 1000) && isInstant(card.createdAt)
+            && (card.memory == null || isMemory(card.memory)) && card.removed is bool;
+        }
+
+        allow create: if mayWrite() && isCard(request.resource.data);
+        allow update: if mayWrite() && isCard(request.resource.data) && changesOnly(['front', 'back', 'memory', 'removed']);
       }
 
       // The server checks each file, and removes an entry with its files.

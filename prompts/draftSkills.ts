@@ -18,7 +18,8 @@ List the skills that a regulated UK qualification with this title and level usua
 - "name" is two to five words and starts with a verb, such as "Control temperature". A learner ticks it if they can already do it.
 - "group" is the unit that it belongs to. A group has three to six skills, listed together.
 - "description" is one or two sentences on what the learner must know and do.
-- The guesses were matched from words in the title, and may be unrelated. Keep an idea from them only if it belongs.
+- The guesses were matched from words in the title, and may be unrelated. Keep each one that belongs, and no other.
+- Where a skill is the same as a guess, copy that guess exactly into "guess". Learners may have ticked it already.
 - If the title does not tell you the subject, give an empty list. Unrelated skills are worse than none.
 
 Your reply must fit this JSON Schema: ${shape}`,

@@ -4,7 +4,6 @@ import type { App } from 'firebase-admin/app';
 import { folderFileStore } from '../standIns/folderFileStore';
 import { keyPointGuesser } from '../standIns/keyPointGuesser';
 import { lessonTutor } from '../standIns/lessonTutor';
-import { studyGuideAuthor } from '../standIns/studyGuide';
 
 /** The real ports, with a stand-in wherever this machine lacks the real thing. */
 export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
@@ -14,6 +13,5 @@ export function devPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     files: folderFileStore(),
     guesser: keyPointGuesser,
     tutor: real.tutor ?? lessonTutor,
-    author: real.author ?? studyGuideAuthor,
   };
 }

@@ -1,5 +1,7 @@
 import { goalLinkSchema, type GoalLink } from '@stepwell/domain/catalogue/detail';
+import type { Goal } from '@stepwell/domain/catalogue/goal';
 import { formatVersion, idSchema } from '@stepwell/domain/core/fields';
+import { withSkillIds } from '@stepwell/domain/goals/drafting';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
@@ -16,8 +18,8 @@ type StoredDraft = z.infer<typeof draftSchema>;
 
 export interface SkillDraft {
   authorId: string;
-  /** In teaching order. */
-  skills: { name: string; group: string; description: string }[];
+  /** In teaching order. `guess` is the name of the listed skill that one restates. */
+  skills: { name: string; group: string; description: string; guess?: string | null }[];
 }
 
 // Drafts live outside the editions, and a family's id is the same in each, so they outlast an import.
@@ -31,8 +33,8 @@ export async function findDraft(db: Firestore, familyId: string): Promise<Stored
 }
 
 /** The first draft stands, because learners may already have ticked its skills. */
-export async function storeFirstDraft(db: Firestore, familyId: string, goal: GoalLink, draft: SkillDraft) {
-  const skills = draft.skills.map((skill, place) => ({ ...skill, id: draftedSkillId(familyId, place) }));
+export async function storeFirstDraft(db: Firestore, familyId: string, goal: GoalLink & Pick<Goal, 'skills'>, draft: SkillDraft) {
+  const skills = withSkillIds(draft.skills, goal.skills, (place) => draftedSkillId(familyId, place));
   const stored = draftSchema.parse({ v: 1, authorId: draft.authorId, goal, skills });
   await db.runTransaction(async (transaction) => {
     const existing = await transaction.get(draftRef(db, familyId));

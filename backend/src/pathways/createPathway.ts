@@ -6,14 +6,15 @@ import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@step
 import { ifReadable, inAccountTransaction, userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
-import { ensureCourse } from '../courses/ensureCourse';
+import { courseOrSelfStudy } from '../selfStudy/courseOrSelfStudy';
+import { pathwayToReuse } from '../selfStudy/pathwayToReuse';
 import { hasWork } from './hasWork';
 import { heldConcepts } from './heldConcepts';
 
 export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'author'>) {
   const { db, now } = ports;
   return endpoint(createPathway, async ({ uid }, goalKey) => {
-    const { goal, outline } = await ensureCourse(ports, goalKey);
+    const { goal, outline } = await courseOrSelfStudy(ports, goalKey);
     const heldConceptIds = await heldConcepts(db, uid, outline);
     const pathways = userRef(db, uid).collection(PATHWAYS);
 
@@ -22,9 +23,10 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
       const chosen = docs
         .flatMap((stored) => ifReadable(pathwaySchema, stored) ?? [])
         .filter(({ assignment }) => !assignment);
-      const existing = chosen.find(
+      const sameGoal = chosen.filter(
         ({ goalType, goalRef }) => goalType === goal.goalType && goalRef === goal.goalRef,
       );
+      const existing = await pathwayToReuse(db, sameGoal, outline);
       if (existing && (existing.status !== 'draft' || (await hasWork(db, transaction, uid, existing.id))))
         return existing;
       if (!existing && chosen.length >= MAX_OPEN_PATHWAYS) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { instantSchema } from '../core/fields';
 import type { MarkedAnswer, ProgressEvent, SessionEvent } from '../progress/event';
+import { isOwnStudy } from '../progress/sessionLog';
 import { sourceIdOf } from '../templates/drawnId';
 import { strengthSchema, USUAL_ACCURACY } from './answerTraits';
 import { NO_PATTERNS, patternsAfter, patternsSchema } from './patterns';
@@ -46,7 +47,7 @@ export function learnFrom<Concept extends { memory: ConceptMemory }>(
 ): { learner: LearnerModel; concepts: Record<string, Concept> } {
   // A placement check asks about things not yet taught, so it says nothing of how someone learns.
   const showsHowTheyLearn =
-    event.type === 'session' && event.kind !== 'placement' && event.at >= learner.resetAt;
+    event.type === 'session' && event.kind !== 'placement' && !isOwnStudy(event) && event.at >= learner.resetAt;
   const changed = Object.entries(concepts).map(
     ([id, concept]) => [id, { ...concept, memory: memoryAfter(concept.memory, id, event) }] as const,
   );

@@ -33,7 +33,9 @@ const conceptOutlineSchema = z.object({
   related: z.array(idSchema),
   /** What to know first. `course` is the identity of a course that teaches it: this one, wherever it does. */
   requires: z.array(z.object({ id: idSchema, label: z.string(), course: idSchema })).optional(),
-  lessons: z.array(z.object({ id: idSchema, title: z.string() })).min(1),
+  /** Empty in self-study, where `keyPoints` says what the topic covers. */
+  lessons: z.array(z.object({ id: idSchema, title: z.string() })),
+  keyPoints: z.array(z.string()).optional(),
 });
 export type ConceptOutline = z.infer<typeof conceptOutlineSchema>;
 

@@ -15,7 +15,7 @@ const templates = z.array(templateSchema).optional();
 /** The unit in which a course is written, stored and downloaded. */
 export const coursePartSchema = z.discriminatedUnion('kind', [
   partBase.extend({ kind: z.literal('lesson'), lesson: lessonSchema }),
-  /** One concept's open questions. `questions` are for practice. A study guide's may be empty. */
+  /** One concept's open questions. `questions` are for practice. One stored by 1.0.0 may be empty. */
   partBase.extend({
     kind: z.literal('bank'),
     questions,

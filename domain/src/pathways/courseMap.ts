@@ -1,4 +1,4 @@
-import { LESSON_MINUTES, type CourseOutline, type ModuleOutline } from '../courses/outline';
+import { LESSON_MINUTES, lessonsIn, type CourseOutline, type ModuleOutline } from '../courses/outline';
 import type { PathwayProgress } from '../progress/state';
 import type { Pathway } from './pathway';
 
@@ -29,6 +29,9 @@ export interface CourseMap {
 
 type MappedPathway = Pick<Pathway, 'moduleIds' | 'heldConceptIds'>;
 
+/** Self-study has none. Having none left is then no sign of being finished. */
+const hasLessons = (outline: CourseOutline) => lessonsIn(outline).length > 0;
+
 export function courseMapOf(
   outline: CourseOutline,
   pathway: MappedPathway,
@@ -55,7 +58,7 @@ export function courseMapOf(
 
   const lessonsDone = countIn(modules, 'done');
   const lessonsLeft = countIn(modules, 'toLearn');
-  const share = lessonsLeft === 0 ? 1 : lessonsDone / (lessonsDone + lessonsLeft);
+  const share = lessonsLeft === 0 ? Number(hasLessons(outline)) : lessonsDone / (lessonsDone + lessonsLeft);
   return { modules, lessonsDone, lessonsLeft, minutesLeft: lessonsLeft * LESSON_MINUTES, share };
 }
 
@@ -74,6 +77,7 @@ export function isPathwayComplete(
   doneElsewhere?: ReadonlySet<string>,
 ): boolean {
   return (
+    hasLessons(outline) &&
     hasPassedRequired(pathway, progress) &&
     courseMapOf(outline, pathway, progress, doneElsewhere).lessonsLeft === 0
   );

@@ -3,8 +3,10 @@ import { isCourseGoal } from '../courses/courseGoal';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { Holdings } from '../goals/holdings';
 import type { PathwayProgress } from '../progress/state';
+import { isSelfStudy, withoutLessons } from '../selfStudy/outline';
 import type { Pathway, Plan } from './pathway';
 import { isPathwayComplete, courseMapOf, type CourseMap } from './courseMap';
+import { sessionsOn } from './schedule';
 import { allowedMinutes, type Segment } from './segments';
 import { lessonsDoneElsewhere } from './sharedLessons';
 import { lastDayOf, timetableOf, todaysSessions, type DatedSession } from './timetable';
@@ -19,6 +21,8 @@ interface PathwayFacts {
 export interface LivePathway extends PathwayFacts {
   /** Completion shows here as soon as it is earned, before the server has confirmed it. */
   status: Pathway['status'];
+  /** It has topics and no lessons, so its timetable is empty and its `finishDate` is not one to show. */
+  selfStudy: boolean;
   courseMap: CourseMap;
   sessionMinutes: Plan['sessionMinutes'];
   today: LocalDate;
@@ -59,26 +63,33 @@ function withTitleNow(pathway: Pathway, { title }: CourseOutline): Pathway {
   return isCourseGoal(pathway) && pathway.title !== title ? { ...pathway, title } : pathway;
 }
 
+function studySessionsDue({ pathway, progress: { lastStudied }, today }: TodaysFacts): number {
+  return Math.max(0, sessionsOn(today, pathway) - (lastStudied?.date === today ? lastStudied.sessions : 0));
+}
+
 export function livePathwayOf(facts: TodaysFacts): LivePathway {
-  const { outline, progress, today, shortSessions } = facts;
+  const { progress, today, shortSessions } = facts;
+  const selfStudy = isSelfStudy(facts.outline);
+  const outline = selfStudy ? withoutLessons(facts.outline) : facts.outline;
   const pathway = withTitleNow(withSkillsHeldNow(facts), outline);
   const doneElsewhere = lessonsDoneElsewhere(outline, pathway, facts.allProgress ?? {});
   const courseMap = courseMapOf(outline, pathway, progress, doneElsewhere);
   const sessionMinutes = allowedMinutes(pathway.sessionMinutes, shortSessions);
   const workload = { today, courseMap, pathway, progress };
   const rhythm = { ...pathway, sessionMinutes };
-  const timetable = timetableOf(workload, rhythm);
+  const timetable = selfStudy ? [] : timetableOf(workload, rhythm);
   // Only an event completes a pathway, as on the server.
   const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress, doneElsewhere);
   return {
     ...workload,
     outline,
+    selfStudy,
     status: complete ? 'completed' : pathway.status,
     sessionMinutes,
     timetable,
     segments: timetable.flatMap((session) => (session.kind === 'lessons' ? session.segment : [])),
     finishDate: lastDayOf(timetable, today),
-    dueToday: timetable.filter(({ date }) => date === today).length,
+    dueToday: selfStudy ? studySessionsDue(facts) : timetable.filter(({ date }) => date === today).length,
     isPartway: todaysSessions(workload, rhythm).begun > 0,
   };
 }

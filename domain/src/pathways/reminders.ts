@@ -24,7 +24,7 @@ export function upcomingReminders(livePathways: readonly LivePathway[], now: Dat
 }
 
 function remindersFor(
-  { pathway, status, segments, progress, sessionMinutes }: LivePathway,
+  { pathway, status, segments, progress, sessionMinutes, selfStudy }: LivePathway,
   now: Date,
 ): Reminder[] {
   if (status !== 'active') return [];
@@ -33,7 +33,7 @@ function remindersFor(
   const dates = new Set(sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway));
   const { lastStudied } = progress;
   if (lastStudied?.date === today && lastStudied.sessions >= sessionsOn(today, pathway)) dates.delete(today);
-  const work = segments.length > 0 ? `about ${countOf(sessionMinutes, 'minute')}` : 'your next assessment';
+  const work = selfStudy || segments.length > 0 ? `about ${countOf(sessionMinutes, 'minute')}` : 'your next assessment';
   return [...dates]
     .flatMap((date) => pathway.timeSlots.map((time) => atLocalTime(date, time).getTime()))
     .filter((at) => at > now.getTime())

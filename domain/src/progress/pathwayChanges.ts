@@ -1,5 +1,6 @@
 import type { AttemptEvent, ProgressEvent, SessionEvent } from './event';
 import { hasCheckedPass, isCheckedPass } from './proof';
+import { isOwnStudy } from './sessionLog';
 import type { PathwayProgress } from './state';
 
 export function pathwayAfter(progress: PathwayProgress, event: ProgressEvent): PathwayProgress {
@@ -8,7 +9,8 @@ export function pathwayAfter(progress: PathwayProgress, event: ProgressEvent): P
 
 function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayProgress {
   const { lastStudied } = progress;
-  const isLatest = event.lessons.length > 0 && event.localDate >= (lastStudied?.date ?? '');
+  const isPlanned = event.lessons.length > 0 || (event.kind === 'selfStudy' && event.completed);
+  const isLatest = isPlanned && event.localDate >= (lastStudied?.date ?? '');
   const lessonsDone = [...new Set([...progress.lessonsDone, ...event.lessons.map(({ id }) => id)])];
   const thatDay = lastStudied?.date === event.localDate ? lastStudied : null;
   const studied = {
@@ -21,6 +23,7 @@ function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayPr
     lessonsDone,
     testedOut: [...new Set([...progress.testedOut, ...event.shownIds])],
     lastStudied: isLatest ? studied : lastStudied,
+    ...(isOwnStudy(event) && { minutesLogged: (progress.minutesLogged ?? 0) + event.minutes }),
   };
 }
 

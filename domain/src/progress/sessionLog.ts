@@ -5,13 +5,18 @@ import { responseSchema } from '../questions/question';
 import { tutorIdSchema } from '../tutors/tutorId';
 
 export const MAX_LOGGED_ANSWERS = 80;
+export const MAX_LOGGED_IDS = 12;
 export const MAX_LOGGED_MESSAGES = 60;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_SESSION_MINUTES = 120;
 
-const fewIds = z.array(idSchema).max(12);
+const fewIds = z.array(idSchema).max(MAX_LOGGED_IDS);
 
-export const sessionLogPath = (logId: string) => `sessionLogs/${logId}`;
+export const SESSION_LOGS = 'sessionLogs';
+export const sessionLogPath = (logId: string) => `${SESSION_LOGS}/${logId}`;
+
+/** Study that the learner logged, or a round of their own cards. No tutor took part, and nothing was marked. */
+export const isOwnStudy = ({ kind }: Pick<SessionLog, 'kind'>) => kind === 'selfStudy' || kind === 'cards';
 
 /** A first try at a question. It holds no mark: the server scores it against the course. */
 export const loggedAnswerSchema = z.object({
@@ -43,7 +48,7 @@ export const sessionLogSchema = z.object({
   v: formatVersion(1),
   id: idSchema,
   userId: z.string(),
-  kind: z.enum(['lesson', 'revision', 'placement']),
+  kind: z.enum(['lesson', 'revision', 'placement', 'selfStudy', 'cards']),
   /** Null for a placement check that is taken before there is a pathway. */
   pathwayId: idSchema.nullable(),
   courseId: idSchema,

@@ -67,6 +67,8 @@ export const pathwayProgressSchema = record.extend({
   lastStudied: z
     .object({ date: localDateSchema, sessions: z.number().int(), lessons: countSchema.optional() })
     .nullable(),
+  /** Of self-study. */
+  minutesLogged: countSchema.optional(),
   assessments: z.record(
     z.string(),
     z.object({

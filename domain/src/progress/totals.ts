@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { countSchema } from '../core/fields';
 import { assessmentTypeSchema } from '../courses/outline';
 import type { ProgressEvent } from './event';
+import { isOwnStudy } from './sessionLog';
 
 /** Lifetime counts, so that no screen or badge has to read the learner's history. */
 export const totalsSchema = z.object({
@@ -60,9 +61,9 @@ export function totalsAfter(totals: Totals, event: ProgressEvent, firsts: Firsts
   return {
     ...next,
     sessions: totals.sessions + Number(event.completed && !event.earlier),
-    revisions: totals.revisions + Number(event.completed && event.kind === 'revision'),
+    revisions: totals.revisions + Number(event.completed && (event.kind === 'revision' || event.kind === 'cards')),
     minutes: totals.minutes + event.minutes,
     rightAnswers: totals.rightAnswers + event.answers.filter(({ right }) => right).length,
-    tutorsMet: [...new Set([...totals.tutorsMet, event.characterId])].sort(),
+    tutorsMet: isOwnStudy(event) ? totals.tutorsMet : [...new Set([...totals.tutorsMet, event.characterId])].sort(),
   };
 }

@@ -12,6 +12,12 @@ export const ADDRESSES: Record<ScreenName, Address> = {
   Pathway: { path: 'pathway', title: 'Pathway' },
   Plan: { path: 'plan/:pathwayId', title: 'Your plan' },
 
+  Topic: { path: 'study/:pathwayId/topic', title: 'Topic' },
+  RateTopics: { path: 'study/:pathwayId/rate', title: 'Rate topics' },
+  LogStudy: { path: 'study/:pathwayId/log', title: 'Log study' },
+  StudyCards: { path: 'study/:pathwayId/cards', title: 'Revision cards' },
+  EditCard: { path: 'study/:pathwayId/card/:topicId', title: 'Your card' },
+
   Discover: { path: 'discover', title: 'Discover' },
 
   GoalSearch: { path: 'goals', title: 'Find a goal' },

@@ -16,6 +16,14 @@ export type LearnerParams = {
   Pathway: undefined;
   Plan: { pathwayId: string };
 
+  /** With no topic named, the plan's next one. */
+  Topic: { pathwayId: string; topicId?: string };
+  RateTopics: { pathwayId: string };
+  LogStudy: { pathwayId: string; topicId?: string };
+  StudyCards: { pathwayId: string };
+  /** With no card named, a new one. */
+  EditCard: { pathwayId: string; topicId: string; cardId?: string };
+
   Discover: undefined;
 
   GoalSearch: Partial<Record<Exclude<keyof SearchRequest, 'offset' | 'limit'>, string>> | undefined;

@@ -23,6 +23,11 @@ import { PathwayCompleteScreen } from './record/PathwayCompleteScreen';
 import { AddEvidenceScreen } from './record/AddEvidenceScreen';
 import { CoverageScreen } from './record/CoverageScreen';
 import { RecordScreen } from './record/RecordScreen';
+import { EditCardScreen } from './selfStudy/EditCardScreen';
+import { LogStudyScreen } from './selfStudy/LogStudyScreen';
+import { RateTopicsScreen } from './selfStudy/RateTopicsScreen';
+import { StudyCardsScreen } from './selfStudy/StudyCardsScreen';
+import { TopicScreen } from './selfStudy/TopicScreen';
 import { ReviseScreen } from './session/ReviseScreen';
 import { SessionScreen } from './session/SessionScreen';
 import { SessionSummaryScreen } from './session/SessionSummaryScreen';
@@ -50,6 +55,12 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   Home: HomeScreen,
   Pathway: PathwayScreen,
   Plan: PlanScreen,
+
+  Topic: TopicScreen,
+  RateTopics: RateTopicsScreen,
+  LogStudy: LogStudyScreen,
+  StudyCards: StudyCardsScreen,
+  EditCard: EditCardScreen,
 
   Discover: DiscoverScreen,
 

@@ -68,6 +68,7 @@ const draftedSkill = z.object({
   name: z.string().trim().min(1).max(80),
   group: z.string().trim().min(1).max(60),
   description: z.string().trim().min(1).max(400),
+  guess: z.string().max(1000).nullish(),
 });
 
 export const skillsReply = faultless(z.object({ skills: z.array(draftedSkill).max(30) }))

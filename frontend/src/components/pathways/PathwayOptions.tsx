@@ -11,7 +11,7 @@ import { describeDays } from './plan/planWords';
 import { useChoosePathway } from '../../hooks/pathways/useChosenPathway';
 
 export function PathwayOptions({
-  livePathway: { pathway, status, progress, sessionMinutes },
+  livePathway: { pathway, status, progress, sessionMinutes, selfStudy },
 }: {
   livePathway: LivePathway;
 }) {
@@ -40,13 +40,13 @@ export function PathwayOptions({
             onPress={() => go.to('Plan', { pathwayId })}
           />
         )}
-        <ListRow
+        {!selfStudy && <ListRow
           icon="happy"
           hue="pink"
           title="Choose a tutor"
           detail="Each one teaches in a different way."
           onPress={() => go.to('Tutors', { pathwayId })}
-        />
+        />}
         <ListRow
           icon="flag"
           hue="amber"
@@ -68,7 +68,7 @@ export function PathwayOptions({
             icon="trash"
             hue="danger"
             title="Remove pathway"
-            detail="You have not started its lessons."
+            detail={selfStudy ? 'You have not logged any study.' : 'You have not started its lessons.'}
             onPress={() => setRemoving(true)}
           />
         )}

@@ -3,9 +3,13 @@ import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { examOutcomeOf } from '@stepwell/domain/pathways/exam';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import type { ExamOutcome } from '@stepwell/domain/pathways/pathway';
+import { SELF_STUDY } from '../selfStudy/studyWords';
 
-export function describeStanding({ status, courseMap, finishDate }: LivePathway, today: LocalDate): string {
-  if (status !== 'active') return { draft: 'Not started', paused: 'Paused', completed: 'Completed' }[status];
+export const STATUS_NAMES = { draft: 'Not started', paused: 'Paused', completed: 'Completed' };
+
+export function describeStanding({ status, courseMap, finishDate, selfStudy }: LivePathway, today: LocalDate): string {
+  if (selfStudy) return status === 'active' ? SELF_STUDY : `Self-study · ${STATUS_NAMES[status]}`;
+  if (status !== 'active') return STATUS_NAMES[status];
   return courseMap.lessonsLeft === 0
     ? 'Only assessments are left'
     : `Finishes ${dayInWords(finishDate, today)}`;

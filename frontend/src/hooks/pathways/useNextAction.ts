@@ -35,6 +35,8 @@ export function useNextAction(livePathway: LivePathway): {
         }),
     };
   }
+  if (livePathway.selfStudy && status === 'active')
+    return { label: 'Open next topic', icon: 'book', onPress: () => go.to('Topic', { pathwayId }) };
   if (segments[0]) {
     const isBegun = isPartway || (saved && isPartwayTo(segments[0].id, saved));
     return {

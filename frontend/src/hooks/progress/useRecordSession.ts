@@ -10,6 +10,8 @@ const LABELS: Record<SessionLog['kind'], string> = {
   lesson: 'Session',
   revision: 'Revision',
   placement: 'Skills check',
+  selfStudy: 'Study',
+  cards: 'Revision cards',
 };
 
 /** Queues a session's log, and returns what it earned without waiting for the network. */

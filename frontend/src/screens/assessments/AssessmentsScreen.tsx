@@ -1,5 +1,6 @@
 import { AssessmentList } from '../../components/assessments/AssessmentList';
 import { Loadable } from '../../components/kit/Loadable';
+import { SelfStudyAssessments } from '../../components/selfStudy/SelfStudyAssessments';
 import { Screen } from '../../components/shell/Screen';
 import { NoPathway } from '../../components/pathways/NoPathway';
 import { PathwaySwitcher } from '../../components/pathways/PathwaySwitcher';
@@ -17,7 +18,7 @@ export function AssessmentsScreen() {
           livePathway ? (
             <>
               <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
-              <AssessmentList livePathway={livePathway} />
+              {livePathway.selfStudy ? <SelfStudyAssessments livePathway={livePathway} /> : <AssessmentList livePathway={livePathway} />}
             </>
           ) : (
             <NoPathway

@@ -11,6 +11,7 @@ import { StartGoal } from '../../components/goals/detail/StartGoal';
 import { describeLevel, spokenLine } from '../../components/goals/goalWords';
 import { Stack } from '../../components/kit/Layout';
 import { Waiting } from '../../components/kit/Loadable';
+import { NO_LESSONS } from '../../components/selfStudy/NoLessonsNotice';
 import { Screen } from '../../components/shell/Screen';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
@@ -60,13 +61,13 @@ export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail
     setParams({ goalRef });
   }
 
-  const teachable = outline !== null && (goal.course ?? goal).skills.length > 0;
+  const hasSkills = (goal.course ?? goal).skills.length > 0;
   return (
     <Screen
       {...FRAME}
-      speech={spokenGoal(goal, outline?.author.notice)}
+      speech={spokenGoal(goal, outline === null ? `${NO_LESSONS.title}. ${NO_LESSONS.message}` : null)}
       action={<CompareButton goal={key} />}
-      footer={<StartGoal key={key.goalRef} goal={key} teachable={teachable} />}
+      footer={<StartGoal key={key.goalRef} goal={key} teachable={hasSkills} />}
     >
       <Stack gap="xl">
         {goal.goalType === 'job' ? (
@@ -74,7 +75,7 @@ export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail
         ) : (
           <QualificationView goal={goal} onSwitch={switchTo} />
         )}
-        {!teachable && <CourseReadyGoals except={goal.nearest} />}
+        {(outline === null || !hasSkills) && <CourseReadyGoals except={goal.nearest} />}
       </Stack>
     </Screen>
   );

@@ -10,6 +10,7 @@ import { StreakCard } from '../../components/pathways/home/StreakCard';
 import { describeToday, FindGoalCard, TodayCard } from '../../components/pathways/home/TodayCard';
 import { Card } from '../../components/kit/Card';
 import { Waiting } from '../../components/kit/Loadable';
+import { NextStudyCard } from '../../components/selfStudy/NextStudyCard';
 import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { ModuleStrip } from '../../components/pathways/ModuleStrip';
@@ -32,6 +33,7 @@ export function HomeScreen() {
   const firstName = account?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
   const [livePathway, ...others] = todayFirst(livePathways.data ?? []);
+  const FirstCard = livePathway?.selfStudy && livePathway.status === 'active' ? NextStudyCard : TodayCard;
 
   return (
     <Screen
@@ -44,7 +46,7 @@ export function HomeScreen() {
       </Text>
       {livePathways.data && progress ? (
         <>
-          {livePathway ? <TodayCard livePathway={livePathway} /> : <FindGoalCard />}
+          {livePathway ? <FirstCard livePathway={livePathway} /> : <FindGoalCard />}
           {livePathways.data.map((each) => (
             <LateNotice key={each.pathway.id} livePathway={each} />
           ))}
@@ -52,7 +54,7 @@ export function HomeScreen() {
           <StreakCard streak={progress.summary.streak} />
           <NextAssessmentCard livePathway={livePathway} />
           <PalaceCard progress={progress} />
-          {livePathway && visualPathway && (
+          {livePathway && !livePathway.selfStudy && visualPathway && (
             <Card>
               <Text variant="strong">Your modules</Text>
               <ModuleStrip livePathway={livePathway} />

@@ -7,6 +7,7 @@ import { DateTimeField } from '../../components/kit/DateTimeField';
 import { Field } from '../../components/kit/Field';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
 import { Waiting } from '../../components/kit/Loadable';
+import { describeStudyPlan } from '../../components/selfStudy/describeStudyPlan';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Segmented } from '../../components/kit/Segmented';
@@ -38,7 +39,7 @@ const PACES = [
 ] as const;
 
 function PlanForm({ livePathway }: { livePathway: LivePathway }) {
-  const { pathway, courseMap } = livePathway;
+  const { pathway, courseMap, selfStudy } = livePathway;
   const go = useGo();
   const today = useToday();
   const { shortSessions, bestTime } = useTeachingPlan();
@@ -50,8 +51,8 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
 
   const lengths = offeredSessionLengths(shortSessions);
   const deadline = pathway.assignment?.dueDate ?? plan.examDate;
-  const finish = describeFinish(preview, plan);
-  const deadlineCheck = deadline && (
+  const finish = selfStudy ? describeStudyPlan(livePathway, plan) : describeFinish(preview, plan);
+  const deadlineCheck = deadline && !selfStudy && (
     <DeadlineCheck
       deadline={deadline}
       rhythm={plan}
@@ -101,7 +102,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           {deadlineCheck}
         </Section>
       ) : (
-        <Section title="Exam date" detail="Optional. Stepwell checks that your plan finishes in time.">
+        <Section title="Exam date" detail={`Optional. ${selfStudy ? finish.detail : 'Stepwell checks that your plan finishes in time.'}`}>
           <DateTimeField
             mode="date"
             label="Exam date"
@@ -117,7 +118,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           )}
         </Section>
       )}
-      {preview.timetable.length > 0 && (
+      {!selfStudy && preview.timetable.length > 0 && (
         <Section
           title="Your calendar"
           detail="An assessment follows its last lesson, so that day takes longer."
@@ -130,12 +131,12 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           />
         </Section>
       )}
-      <ModuleOrder
+      {!selfStudy && <ModuleOrder
         modules={courseMap.modules}
         moduleIds={plan.moduleIds}
         onChange={(moduleIds) => change({ moduleIds })}
         onDragging={setDragging}
-      />
+      />}
       <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." />
     </Screen>
   );

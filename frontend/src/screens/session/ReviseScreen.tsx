@@ -4,6 +4,7 @@ import { courseForRevision, revisionStages } from '@stepwell/domain/session/star
 import { DEFAULT_TUTOR } from '@stepwell/domain/tutors/tutorId';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Waiting } from '../../components/kit/Loadable';
+import { ReviseTopics } from '../../components/selfStudy/ReviseTopics';
 import { SessionFrame } from '../../components/session/SessionFrame';
 import { SessionPlayer } from '../../components/session/SessionPlayer';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
@@ -55,6 +56,8 @@ export function ReviseScreen({ route: { params } }: PropsOf<'Revise'>) {
   const outline = useOutline(first?.courseId ?? null);
   const livePathway = useLivePathway(first?.pathwayId ?? null);
 
+  if (livePathway.data?.selfStudy)
+    return <ReviseTopics pathwayId={livePathway.data.pathway.id} topicIds={met.map(({ id }) => id)} />;
   if (outline.data && (livePathway.data || livePathway.error || !first?.pathwayId)) {
     return (
       <Revision

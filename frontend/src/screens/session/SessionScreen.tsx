@@ -13,6 +13,7 @@ import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { nextSessionName, useSavedSession } from '../../hooks/session/useSavedSession';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
+import { TopicScreen } from '../selfStudy/TopicScreen';
 
 const NOT_OPEN = {
   icon: 'lock-closed',
@@ -62,6 +63,8 @@ function LessonSession({ livePathway, lessonId }: { livePathway: LivePathway; le
 
 export function SessionScreen({ route: { params } }: PropsOf<'Session'>) {
   const livePathway = useLivePathway(params.pathwayId);
+  // A reminder opens this screen, whatever kind of pathway it is for.
+  if (livePathway.data?.selfStudy) return <TopicScreen route={{ params }} />;
   if (livePathway.data)
     return (
       <LessonSession

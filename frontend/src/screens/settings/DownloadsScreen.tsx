@@ -4,6 +4,7 @@ import { SpaceUsed } from '../../components/downloads/SpaceUsed';
 import { ListCard } from '../../components/kit/Card';
 import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
+import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { NoPathway } from '../../components/pathways/NoPathway';
@@ -26,14 +27,14 @@ export function DownloadsScreen() {
             {livePathway ? (
               <Stack key={livePathway.pathway.id} gap="lg">
                 <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
-                <FortnightCard livePathway={livePathway} />
+                {livePathway.selfStudy ? <Notice icon="book" title="Nothing to download" message={`${livePathway.pathway.title} is self-study. Its topics, your cards and your log work offline.`} /> : <><FortnightCard livePathway={livePathway} />
                 <Section title="Modules" detail={livePathway.pathway.title}>
                   <ListCard>
                     {livePathway.courseMap.modules.map((module) => (
                       <ModuleDownload key={module.id} livePathway={livePathway} module={module} />
                     ))}
                   </ListCard>
-                </Section>
+                </Section></>}
               </Stack>
             ) : (
               <NoPathway

@@ -4,13 +4,15 @@ import { essentialSkills, lessonMinutesToClose } from '@stepwell/domain/goals/ga
 import { useGoalCourse } from '../../../hooks/goals/useGoalCourse';
 import { useHoldings } from '../../../hooks/goals/useHoldings';
 import { Stack } from '../../kit/Layout';
+import { ErrorNotice } from '../../kit/Notice';
 import { StatTiles, type Stat } from '../../kit/StatTiles';
 import { Text } from '../../kit/Text';
+import { NoLessonsNotice } from '../../selfStudy/NoLessonsNotice';
 import { briefDuration } from '../goalWords';
 
 const MOST_TILES = 3;
 
-function explain(goal: GoalDetail): string {
+function explain(goal: GoalDetail, taught: boolean): string {
   if (goal.goalType === 'job') return 'Stepwell helps you prepare for this job. It awards no qualifications.';
   if (isCourseGoal(goal))
     return 'This is not a regulated qualification. Stepwell keeps a record of what you pass.';
@@ -18,6 +20,7 @@ function explain(goal: GoalDetail): string {
     goal.guidedHours === null
       ? 'No guided hours are listed.'
       : 'Guided hours are time with a teacher on the official course.';
+  if (!taught) return `${hours} Stepwell does not award this qualification.`;
   return `${hours} Stepwell prepares you for this qualification. It does not award it.`;
 }
 
@@ -60,7 +63,7 @@ function catalogueStats(goal: GoalDetail): Stat[] {
 
 /** The official figures, and apart from them the time that Stepwell's own lessons would take. */
 export function GoalFigures({ goal }: { goal: GoalDetail }) {
-  const { data: outline, error } = useGoalCourse(goal);
+  const { data: outline, error, refetch } = useGoalCourse(goal);
   const holdings = useHoldings().data;
   const lessonTime: Stat = {
     icon: 'play-circle',
@@ -75,9 +78,11 @@ export function GoalFigures({ goal }: { goal: GoalDetail }) {
 
   return (
     <Stack gap="sm">
+      {outline === undefined && <ErrorNotice error={error} onRetry={refetch} />}
+      {outline === null && goal.skills.length > 0 && <NoLessonsNotice />}
       {stats.length > 0 && <StatTiles stats={stats} />}
       <Text variant="small" tone="quiet">
-        {explain(goal)}
+        {explain(goal, !!outline)}
       </Text>
     </Stack>
   );

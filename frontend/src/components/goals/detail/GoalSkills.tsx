@@ -14,7 +14,6 @@ import { Spinner } from '../../kit/Spinner';
 import { GoalSection } from '../GoalList';
 import { SkillChecklist } from '../skills/SkillChecklist';
 import { CourseCoverage } from './CourseCoverage';
-import { CourseNotices } from './CourseNotices';
 import { GapCard } from './GapCard';
 
 const DRAFTING = 'AI is drafting a list of skills';
@@ -70,7 +69,6 @@ export function GoalSkills({ goal }: { goal: GoalDetail }) {
         <Loadable source={holdings} skeleton={[180, 280]}>
           {(held) => (
             <>
-              <CourseNotices goal={goal} />
               {partCourse ? (
                 <Section title="Skills in the course" detail="Your pathway teaches these.">
                   <GapCard goal={goal} gap={gapOf(skills, held)} />

@@ -4,11 +4,13 @@ import { useGo } from '../../../navigation/useGo';
 import { ListCard } from '../../kit/Card';
 import { ListRow } from '../../kit/ListRow';
 import { ProgressBar } from '../../kit/ProgressBar';
+import { AddEvidenceRow } from '../../selfStudy/AddEvidenceRow';
 
 const LOOK = { icon: 'ribbon', hue: 'good', title: 'Next assessment' } as const;
 
 export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway | undefined }) {
   const go = useGo();
+  if (livePathway?.selfStudy) return <ListCard><AddEvidenceRow pathwayId={livePathway.pathway.id} /></ListCard>;
   const started = livePathway && livePathway.status !== 'draft';
   const assessment = started && nextAssessment(livePathway);
   return (

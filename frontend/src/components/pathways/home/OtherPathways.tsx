@@ -6,6 +6,7 @@ import { ListCard } from '../../kit/Card';
 import { ListRow } from '../../kit/ListRow';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Section } from '../../kit/Section';
+import { ConfidenceBar } from '../../selfStudy/ConfidenceBar';
 import { describeDeadline, describeStanding } from '../pathwayWords';
 
 export function OtherPathways({ livePathways }: { livePathways: LivePathway[] }) {
@@ -28,7 +29,7 @@ export function OtherPathways({ livePathways }: { livePathways: LivePathway[] })
               go.to('Pathway');
             }}
           >
-            <ProgressBar label="Lessons done" hue="teal" share={livePathway.courseMap.share} />
+            {livePathway.selfStudy ? <ConfidenceBar livePathway={livePathway} /> : <ProgressBar label="Lessons done" hue="teal" share={livePathway.courseMap.share} />}
           </ListRow>
         ))}
       </ListCard>

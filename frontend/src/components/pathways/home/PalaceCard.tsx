@@ -18,7 +18,7 @@ export function PalaceCard({ progress }: { progress: Progress }) {
         icon="git-network"
         hue="purple"
         title="Mind Palace"
-        detail={concepts > 0 ? counts : 'It grows with each lesson.'}
+        detail={concepts > 0 ? counts : 'It grows as you learn.'}
         onPress={() => go.to('MindPalace')}
       />
     </ListCard>

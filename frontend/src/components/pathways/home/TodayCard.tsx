@@ -50,7 +50,7 @@ export function describeToday(livePathway: LivePathway | undefined, today: Local
   };
 }
 
-function Words({ lead, headline, detail }: typeof NO_GOAL) {
+export function Words({ lead, headline, detail }: typeof NO_GOAL) {
   return (
     <Stack grow gap="xs">
       <Text variant="label" tone="onFill">
@@ -80,7 +80,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
     <HeroCard>
       <Row align="flex-start">
         <Words {...describeToday(livePathway, today)} />
-        {!cramped && (
+        {!cramped && !livePathway.selfStudy && (
           <Touchable
             label={`${tutor} is your tutor. Choose a tutor`}
             onPress={() => go.to('Tutors', { pathwayId: id })}
