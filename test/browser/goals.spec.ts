@@ -148,7 +148,7 @@ test('"Make this my goal" wraps and grows at 320 px with 200% text in the readab
   const learner = await createLearner(ports, { profile: { adjustments: { readableText: true } } });
   await signIn(page, learner, '/goals/qualification/60146084');
   await expect(shown(page, 'typical guided hours')).toBeVisible();
-  await expect(shown(page, 'About this course')).toBeVisible();
+  await expect(shown(page, 'No lessons yet')).toBeVisible();
 
   const button = page.getByRole('button', { name: 'Make this my goal' });
   const label = button.getByText('Make this my goal');

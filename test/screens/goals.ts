@@ -61,7 +61,7 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
     .getByRole('button', { name: /to learn/ })
     .first()
     .click();
-  await see('job', 'About this course');
+  await see('job', 'No lessons yet');
   await press(page, 'Back');
   await press(page, 'Back');
 

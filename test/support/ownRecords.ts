@@ -6,7 +6,10 @@ import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import { choiceTimesSchema } from '@stepwell/domain/sync/choices';
+import { memoryAfterRecall, studyCardSchema } from '@stepwell/domain/selfStudy/cards';
+import { topicRatingsSchema } from '@stepwell/domain/selfStudy/ratings';
 import { aLog, aPathwayCourse } from './livePathways';
+import { aStudyCard } from './studyCards';
 
 export const anEntry = (id: string) => ({
   v: 1,
@@ -71,6 +74,9 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       created: true,
       unchecked: ['evidence'],
     },
+    { path: '/topicRatings/other', schema: topicRatingsSchema, sound: { v: 1, ratings: { cells: 'partly' } } },
+    { path: '/studyCards/new', schema: studyCardSchema, sound: aStudyCard('new'), created: true },
+    { path: '/studyCards/other', schema: studyCardSchema, sound: aStudyCard('other', { memory: memoryAfterRecall({ memory: null }, 'knew', 1) }) },
     {
       path: '/attempts/new',
       schema: attemptSchema,
