@@ -16,7 +16,11 @@ const QUERIES = {
   'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],
   'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
   'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
-  'backend/src/pathways/hasWork.ts': [{ from: 'attempts', equal: ['pathwayId'] }, { from: 'evidenceEntries', equal: ['pathwayId'] }, { from: 'studyCards', equal: ['pathwayId', 'removed'] }],
+  'backend/src/pathways/hasWork.ts': [
+    { from: 'attempts', equal: ['pathwayId'] },
+    { from: 'evidenceEntries', equal: ['pathwayId'] },
+    { from: 'studyCards', equal: ['pathwayId', 'removed'] },
+  ],
   'backend/src/progress/catchUp.ts': [{ from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' }],
   'backend/src/progress/countLog.ts': [{ from: 'pathways', equal: ['status'] }],
   'backend/src/progress/syncProgress.ts': [
@@ -49,7 +53,9 @@ const QUERIES = {
     { from: 'members', group: true, equal: ['uid'] },
     { from: 'assignments', order: 'createdAt', descending: true },
   ],
-  'frontend/src/components/selfStudy/RecentStudy.tsx': [{ from: 'sessionLogs', equal: ['pathwayId'], order: 'endedAt', descending: true }],
+  'frontend/src/components/selfStudy/RecentStudy.tsx': [
+    { from: 'sessionLogs', equal: ['pathwayId'], order: 'endedAt', descending: true },
+  ],
   'frontend/src/hooks/selfStudy/useNotebook.ts': [{ from: 'studyCards', equal: ['pathwayId', 'removed'] }],
   'frontend/src/hooks/assessments/useAttempts.ts': [
     { from: 'attempts', equal: ['pathwayId'], order: 'submittedAt', descending: true },

@@ -74,9 +74,17 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       created: true,
       unchecked: ['evidence'],
     },
-    { path: '/topicRatings/other', schema: topicRatingsSchema, sound: { v: 1, ratings: { cells: 'partly' } } },
+    {
+      path: '/topicRatings/other',
+      schema: topicRatingsSchema,
+      sound: { v: 1, ratings: { cells: 'partly' } },
+    },
     { path: '/studyCards/new', schema: studyCardSchema, sound: aStudyCard('new'), created: true },
-    { path: '/studyCards/other', schema: studyCardSchema, sound: aStudyCard('other', { memory: memoryAfterRecall({ memory: null }, 'knew', 1) }) },
+    {
+      path: '/studyCards/other',
+      schema: studyCardSchema,
+      sound: aStudyCard('other', { memory: memoryAfterRecall({ memory: null }, 'knew', 1) }),
+    },
     {
       path: '/attempts/new',
       schema: attemptSchema,

@@ -33,7 +33,12 @@ export async function findDraft(db: Firestore, familyId: string): Promise<Stored
 }
 
 /** The first draft stands, because learners may already have ticked its skills. */
-export async function storeFirstDraft(db: Firestore, familyId: string, goal: GoalLink & Pick<Goal, 'skills'>, draft: SkillDraft) {
+export async function storeFirstDraft(
+  db: Firestore,
+  familyId: string,
+  goal: GoalLink & Pick<Goal, 'skills'>,
+  draft: SkillDraft,
+) {
   const skills = withSkillIds(draft.skills, goal.skills, (place) => draftedSkillId(familyId, place));
   const stored = draftSchema.parse({ v: 1, authorId: draft.authorId, goal, skills });
   await db.runTransaction(async (transaction) => {

@@ -12,7 +12,8 @@ export async function hasWork(
   uid: string,
   pathwayId: string,
 ): Promise<boolean> {
-  const own = (collection: string) => userRef(db, uid).collection(collection).where('pathwayId', '==', pathwayId);
+  const own = (collection: string) =>
+    userRef(db, uid).collection(collection).where('pathwayId', '==', pathwayId);
   const kept = [own(ATTEMPTS), own(EVIDENCE_ENTRIES), own(STUDY_CARDS).where('removed', '==', false)];
   const [progress, ...found] = await Promise.all([
     transaction.get(progressRefs(db, uid).pathways.doc(pathwayId)),

@@ -47,7 +47,10 @@ export function learnFrom<Concept extends { memory: ConceptMemory }>(
 ): { learner: LearnerModel; concepts: Record<string, Concept> } {
   // A placement check asks about things not yet taught, so it says nothing of how someone learns.
   const showsHowTheyLearn =
-    event.type === 'session' && event.kind !== 'placement' && !isOwnStudy(event) && event.at >= learner.resetAt;
+    event.type === 'session' &&
+    event.kind !== 'placement' &&
+    !isOwnStudy(event) &&
+    event.at >= learner.resetAt;
   const changed = Object.entries(concepts).map(
     ([id, concept]) => [id, { ...concept, memory: memoryAfter(concept.memory, id, event) }] as const,
   );

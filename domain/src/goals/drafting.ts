@@ -20,13 +20,16 @@ export function withSkillIds<Drafted extends { name: string; guess?: string | nu
   listed: readonly { id: string; name: string }[],
   newId: (place: number) => string,
 ): (Drafted & { id: string })[] {
-  const named = (name?: string | null) => listed.find((skill) => name && wordingOf(skill.name) === wordingOf(name));
+  const named = (name?: string | null) =>
+    listed.find((skill) => name && wordingOf(skill.name) === wordingOf(name));
   return drafted.map((skill, place) => {
     const same = named(skill.name) ?? named(skill.guess);
     // Where a skill was split in two, only one part can be it.
     const heir =
       drafted.find(({ name }) => named(name) === same) ??
       drafted.find(({ name, guess }) => !named(name) && named(guess) === same);
-    return same && heir === skill ? { ...skill, id: same.id, name: same.name } : { ...skill, id: newId(place) };
+    return same && heir === skill
+      ? { ...skill, id: same.id, name: same.name }
+      : { ...skill, id: newId(place) };
   });
 }

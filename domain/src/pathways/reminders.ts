@@ -33,7 +33,8 @@ function remindersFor(
   const dates = new Set(sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway));
   const { lastStudied } = progress;
   if (lastStudied?.date === today && lastStudied.sessions >= sessionsOn(today, pathway)) dates.delete(today);
-  const work = selfStudy || segments.length > 0 ? `about ${countOf(sessionMinutes, 'minute')}` : 'your next assessment';
+  const work =
+    selfStudy || segments.length > 0 ? `about ${countOf(sessionMinutes, 'minute')}` : 'your next assessment';
   return [...dates]
     .flatMap((date) => pathway.timeSlots.map((time) => atLocalTime(date, time).getTime()))
     .filter((at) => at > now.getTime())

@@ -61,9 +61,12 @@ export function totalsAfter(totals: Totals, event: ProgressEvent, firsts: Firsts
   return {
     ...next,
     sessions: totals.sessions + Number(event.completed && !event.earlier),
-    revisions: totals.revisions + Number(event.completed && (event.kind === 'revision' || event.kind === 'cards')),
+    revisions:
+      totals.revisions + Number(event.completed && (event.kind === 'revision' || event.kind === 'cards')),
     minutes: totals.minutes + event.minutes,
     rightAnswers: totals.rightAnswers + event.answers.filter(({ right }) => right).length,
-    tutorsMet: isOwnStudy(event) ? totals.tutorsMet : [...new Set([...totals.tutorsMet, event.characterId])].sort(),
+    tutorsMet: isOwnStudy(event)
+      ? totals.tutorsMet
+      : [...new Set([...totals.tutorsMet, event.characterId])].sort(),
   };
 }

@@ -40,7 +40,9 @@ export function keyPointsOf({ name, description, keyPoints = [], curriculumLesso
 
 /** Every skill is a topic, under its published heading, so the list matches the learner's own course. */
 export function topicModules(skills: readonly { skill: GoalSkill; notes: SkillNotes }[]): ModuleOutline[] {
-  const once = skills.filter(({ skill }, place) => skills.findIndex((other) => other.skill.id === skill.id) === place);
+  const once = skills.filter(
+    ({ skill }, place) => skills.findIndex((other) => other.skill.id === skill.id) === place,
+  );
   const groups = groupBy(once, ({ skill }) => skill.group.trim() || CATCH_ALL_GROUPS.skills);
   return [...groups].map(([title, members]) => ({
     id: `m-${members[0].skill.id}`,

@@ -10,7 +10,11 @@ export interface Study {
 }
 
 /** Own study is an ordinary log with no lessons or answers, so it earns a streak and concepts, and no mastery. */
-export function studyLogOf(id: string, pathway: Pathway, { kind, topicIds, endedAt, ...study }: Study): SessionLog {
+export function studyLogOf(
+  id: string,
+  pathway: Pathway,
+  { kind, topicIds, endedAt, ...study }: Study,
+): SessionLog {
   const minutes = Math.min(MAX_SESSION_MINUTES, Math.max(1, Math.round(study.minutes)));
   const ended = new Date(endedAt);
   return {

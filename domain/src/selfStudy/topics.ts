@@ -52,7 +52,10 @@ export function comingUp(
   topics: readonly Topic[],
   count: number,
 ): { date: LocalDate; topic: Topic }[] {
-  const dates = [...Array<LocalDate>(dueToday).fill(today), ...sessionDates(addDays(today, 1), count, pathway)];
+  const dates = [
+    ...Array<LocalDate>(dueToday).fill(today),
+    ...sessionDates(addDays(today, 1), count, pathway),
+  ];
   const unsure = topics.filter((topic) => !isConfident(topic));
   const turns = studyOrder(unsure.length > 0 ? unsure : topics);
   return dates.slice(0, count).flatMap((date, place) => {
@@ -62,6 +65,11 @@ export function comingUp(
 }
 
 /** How many sessions a plan has from today until the day before an exam, counted up to `enough`. */
-export function sessionsBefore(exam: LocalDate, today: LocalDate, calendar: Calendar, enough: number): number {
+export function sessionsBefore(
+  exam: LocalDate,
+  today: LocalDate,
+  calendar: Calendar,
+  enough: number,
+): number {
   return sessionDates(today, enough, calendar).filter((date) => daysBetween(date, exam) > 0).length;
 }

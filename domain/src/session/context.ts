@@ -68,7 +68,7 @@ export function currentLesson(session: Session, context: SessionContext): Lesson
   return lessonIn(context, stage?.kind === 'lesson' ? stage.id : null);
 }
 
-/** The latest recaps. A study guide's lesson may have none, and then its explanation serves. */
+/** The latest recaps. A lesson may have none, and then its explanation serves. */
 export function keyPointsOf(lessons: Lesson[]): string[] {
   const recaps = lessons.flatMap((lesson) => blocksOf(lesson, 'recap')).flatMap(({ points }) => points);
   const explained = lessons

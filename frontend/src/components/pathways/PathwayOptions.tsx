@@ -40,13 +40,15 @@ export function PathwayOptions({
             onPress={() => go.to('Plan', { pathwayId })}
           />
         )}
-        {!selfStudy && <ListRow
-          icon="happy"
-          hue="pink"
-          title="Choose a tutor"
-          detail="Each one teaches in a different way."
-          onPress={() => go.to('Tutors', { pathwayId })}
-        />}
+        {!selfStudy && (
+          <ListRow
+            icon="happy"
+            hue="pink"
+            title="Choose a tutor"
+            detail="Each one teaches in a different way."
+            onPress={() => go.to('Tutors', { pathwayId })}
+          />
+        )}
         <ListRow
           icon="flag"
           hue="amber"

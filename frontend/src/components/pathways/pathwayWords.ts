@@ -7,7 +7,10 @@ import { SELF_STUDY } from '../selfStudy/studyWords';
 
 export const STATUS_NAMES = { draft: 'Not started', paused: 'Paused', completed: 'Completed' };
 
-export function describeStanding({ status, courseMap, finishDate, selfStudy }: LivePathway, today: LocalDate): string {
+export function describeStanding(
+  { status, courseMap, finishDate, selfStudy }: LivePathway,
+  today: LocalDate,
+): string {
   if (selfStudy) return status === 'active' ? SELF_STUDY : `Self-study · ${STATUS_NAMES[status]}`;
   if (status !== 'active') return STATUS_NAMES[status];
   return courseMap.lessonsLeft === 0

@@ -17,7 +17,11 @@ export function ConfidenceBar({ livePathway }: { livePathway: LivePathway }) {
           {describeCards(notebook)}
         </Text>
       )}
-      <ProgressBar label="Topics that you rated confident" hue="teal" share={topics.filter(isConfident).length / topics.length} />
+      <ProgressBar
+        label="Topics that you rated confident"
+        hue="teal"
+        share={topics.filter(isConfident).length / topics.length}
+      />
     </>
   );
 }

@@ -14,7 +14,9 @@ export function LessonsOffer({ pathway }: { pathway: Pathway }) {
   const go = useGo();
   const create = useCreatePathway();
   const course = useGoalCourse(pathway).data;
-  const isTaken = useOpenPathways().data?.some((other) => other.id !== pathway.id && isSameGoal(other, pathway));
+  const isTaken = useOpenPathways().data?.some(
+    (other) => other.id !== pathway.id && isSameGoal(other, pathway),
+  );
   // The new pathway is listed just before its plan opens, so this stays until then.
   if (!course || (isTaken && !create.isPending)) return null;
   return (

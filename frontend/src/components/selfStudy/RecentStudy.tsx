@@ -21,7 +21,10 @@ export function RecentStudy({ notebook: { livePathway, topics } }: { notebook: N
   if (logs.length === 0) return null;
   const named = (ids: string[]) => topics.flatMap((topic) => (ids.includes(topic.id) ? topic.label : []));
   return (
-    <Section title="Latest study" detail={`${durationOf(livePathway.progress.minutesLogged ?? 0)} logged in all.`}>
+    <Section
+      title="Latest study"
+      detail={`${durationOf(livePathway.progress.minutesLogged ?? 0)} logged in all.`}
+    >
       <ListCard>
         {logs.map((log) => (
           <ListRow
@@ -29,7 +32,11 @@ export function RecentStudy({ notebook: { livePathway, topics } }: { notebook: N
             icon={log.kind === 'cards' ? 'albums' : 'time'}
             hue={log.kind === 'cards' ? 'purple' : 'blue'}
             title={shortened(named(log.revisitedConceptIds).join('; '), LONGEST_TITLE)}
-            detail={factLine(dateInWords(log.localDate, 'dayAndMonth'), durationOf(log.minutes), log.kind === 'cards' && 'Cards')}
+            detail={factLine(
+              dateInWords(log.localDate, 'dayAndMonth'),
+              durationOf(log.minutes),
+              log.kind === 'cards' && 'Cards',
+            )}
           />
         ))}
       </ListCard>

@@ -43,7 +43,11 @@ function RecallScreen({ item: { topic, card }, done, size, onGrade }: RecallProp
       instruction="Say the answer to yourself. Press the button to check it. Then choose how well you knew it."
       speech={[topic.label, question, ...(turned ? answer : [])].join('\n')}
       back
-      footer={!turned && <Button label={card ? 'Show the answer' : 'Show the key points'} onPress={() => setTurned(true)} />}
+      footer={
+        !turned && (
+          <Button label={card ? 'Show the answer' : 'Show the key points'} onPress={() => setTurned(true)} />
+        )
+      }
     >
       <StepBar count={`${done + 1} of ${size}`} share={done / size} />
       <HeroCard style={{ paddingVertical: space.xxl }}>
@@ -87,13 +91,29 @@ export function Round({ notebook, items }: { notebook: Notebook; items: RecallIt
   const { item, size, recalls, grade } = useRound(notebook, items);
   const pathwayId = notebook.livePathway.pathway.id;
   if (item)
-    return <RecallScreen key={recalls.length} item={item} done={recalls.length} size={size} onGrade={(recall) => void grade(recall)} />;
+    return (
+      <RecallScreen
+        key={recalls.length}
+        item={item}
+        done={recalls.length}
+        size={size}
+        onGrade={(recall) => void grade(recall)}
+      />
+    );
 
   const more = { label: 'Revise more cards', onPress: () => go.instead('StudyCards', { pathwayId }) };
   const emptyTitle = notebook.cards.length > 0 ? 'No cards are due' : 'No cards yet';
-  const stats = RECALLS.map(({ recall, ...look }) => ({ ...look, figure: `${recalls.filter((each) => each === recall).length}` }));
+  const stats = RECALLS.map(({ recall, ...look }) => ({
+    ...look,
+    figure: `${recalls.filter((each) => each === recall).length}`,
+  }));
   return (
-    <Screen title={ROUND_TITLE} instruction="Press Done to go back." back footer={<Button label="Done" onPress={go.back} />}>
+    <Screen
+      title={ROUND_TITLE}
+      instruction="Press Done to go back."
+      back
+      footer={<Button label="Done" onPress={go.back} />}
+    >
       <EmptyState
         icon={size > 0 ? 'checkmark-done' : 'albums'}
         hue={size > 0 ? 'good' : 'purple'}

@@ -15,7 +15,13 @@ function EarlierTask({ livePathway, task }: { livePathway: LivePathway; task: As
   if (!draft && !livePathway.progress.assessments[task.id]) return null;
   return (
     <ListCard>
-      <ListRow icon="folder-open" hue="amber" title={task.title} detail="Your earlier work." onPress={() => go.to('Assessment', ids)} />
+      <ListRow
+        icon="folder-open"
+        hue="amber"
+        title={task.title}
+        detail="Your earlier work."
+        onPress={() => go.to('Assessment', ids)}
+      />
     </ListCard>
   );
 }
@@ -32,7 +38,12 @@ export function SelfStudyAssessments({ livePathway }: { livePathway: LivePathway
       />
       <ListCard>
         <AddEvidenceRow pathwayId={pathway.id} />
-        <ListRow icon="document-text" title="See my record" detail="Share it with a teacher or an employer." onPress={() => go.to('Record')} />
+        <ListRow
+          icon="document-text"
+          title="See my record"
+          detail="Share it with a teacher or an employer."
+          onPress={() => go.to('Record')}
+        />
       </ListCard>
       {assessmentsOf(outline).map((task) => (
         <EarlierTask key={task.id} livePathway={livePathway} task={task} />

@@ -68,8 +68,20 @@ function Tools({ notebook }: { notebook: Notebook }) {
   const pathwayId = livePathway.pathway.id;
   return (
     <ListCard>
-      <ListRow icon="time" hue="blue" title="Log study" detail="Classes, reading and practice all count." onPress={() => go.to('LogStudy', { pathwayId })} />
-      <ListRow icon="albums" hue="purple" title="Revision cards" detail={describeCards(notebook)} onPress={() => go.to('StudyCards', { pathwayId })} />
+      <ListRow
+        icon="time"
+        hue="blue"
+        title="Log study"
+        detail="Classes, reading and practice all count."
+        onPress={() => go.to('LogStudy', { pathwayId })}
+      />
+      <ListRow
+        icon="albums"
+        hue="purple"
+        title="Revision cards"
+        detail={describeCards(notebook)}
+        onPress={() => go.to('StudyCards', { pathwayId })}
+      />
       <ListRow
         icon="options"
         hue="amber"

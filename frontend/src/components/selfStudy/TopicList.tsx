@@ -10,7 +10,13 @@ import { ListRow } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { describeStudied, RATING_LOOKS } from './studyWords';
 
-export function UnderHeadings({ topics, children }: { topics: readonly Topic[]; children: (group: Topic[]) => ReactNode }) {
+export function UnderHeadings({
+  topics,
+  children,
+}: {
+  topics: readonly Topic[];
+  children: (group: Topic[]) => ReactNode;
+}) {
   return [...groupBy(topics, ({ moduleTitle }) => moduleTitle)].map(([title, group]) => (
     <Stack key={title} gap="sm">
       <Text variant="label" tone="quiet" level={3}>
@@ -32,7 +38,11 @@ export function TopicList({ notebook: { livePathway, topics, cards } }: { notebo
         key={topic.id}
         {...{ icon, hue }}
         title={topic.label}
-        detail={factLine(rating, made > 0 && countOf(made, 'card'), describeStudied(topic, livePathway.today))}
+        detail={factLine(
+          rating,
+          made > 0 && countOf(made, 'card'),
+          describeStudied(topic, livePathway.today),
+        )}
         onPress={() => go.to('Topic', { pathwayId: livePathway.pathway.id, topicId: topic.id })}
       />
     );

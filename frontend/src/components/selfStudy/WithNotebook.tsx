@@ -25,6 +25,8 @@ export function WithNotebook({ pathwayId, ...frame }: Frame & { pathwayId: strin
   const livePathway = useLivePathway(pathwayId);
   if (!livePathway.data) return <WaitingScreen title={frame.title} source={livePathway} />;
   if (!livePathway.data.selfStudy)
-    return <MissingScreen title={frame.title} message="This pathway has lessons. Open it from the Pathway tab." />;
+    return (
+      <MissingScreen title={frame.title} message="This pathway has lessons. Open it from the Pathway tab." />
+    );
   return <Opened livePathway={livePathway.data} {...frame} />;
 }

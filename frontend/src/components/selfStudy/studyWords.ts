@@ -10,9 +10,17 @@ import type { IconName } from '../kit/Icon';
 
 export const SELF_STUDY = 'Self-study · no lessons';
 
-export const RATING_LOOKS: Record<Rating | 'unrated', { title: string; detail?: string; icon: IconName; hue: HueName }> = {
+export const RATING_LOOKS: Record<
+  Rating | 'unrated',
+  { title: string; detail?: string; icon: IconName; hue: HueName }
+> = {
   unrated: { title: 'Not rated', icon: 'help', hue: 'neutral' },
-  notYet: { title: 'Not yet', detail: 'It is new to me, or I find it hard.', icon: 'ellipse-outline', hue: 'blue' },
+  notYet: {
+    title: 'Not yet',
+    detail: 'It is new to me, or I find it hard.',
+    icon: 'ellipse-outline',
+    hue: 'blue',
+  },
   partly: { title: 'Partly', detail: 'I know some of it.', icon: 'contrast', hue: 'amber' },
   confident: { title: 'Confident', detail: 'I could explain it to someone.', icon: 'ellipse', hue: 'teal' },
 };

@@ -9,9 +9,9 @@ import { isSameGoal } from '@stepwell/domain/goals/suggestions';
 
 /** The pathway to this goal that the learner chose and has already begun. Lessons can follow self-study, so it is the newest. */
 export function useBegunPathway(goal: GoalKey): Pathway | undefined {
-  return useOpenPathways().data?.filter(
-    (pathway) => isSameGoal(pathway, goal) && pathway.status !== 'draft' && !pathway.assignment,
-  ).sort((a, b) => b.createdAt - a.createdAt)[0];
+  return useOpenPathways()
+    .data?.filter((pathway) => isSameGoal(pathway, goal) && pathway.status !== 'draft' && !pathway.assignment)
+    .sort((a, b) => b.createdAt - a.createdAt)[0];
 }
 
 /** Leads to the plan of a new pathway, or to the pathway that is already under way. */

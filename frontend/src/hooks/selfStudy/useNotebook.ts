@@ -1,5 +1,11 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
-import { cardsDue, MOST_CARDS, STUDY_CARDS, studyCardSchema, type StudyCard } from '@stepwell/domain/selfStudy/cards';
+import {
+  cardsDue,
+  MOST_CARDS,
+  STUDY_CARDS,
+  studyCardSchema,
+  type StudyCard,
+} from '@stepwell/domain/selfStudy/cards';
 import { ratingsPath, topicRatingsSchema } from '@stepwell/domain/selfStudy/ratings';
 import { topicsOf, type Topic } from '@stepwell/domain/selfStudy/topics';
 import { useMemo } from 'react';
@@ -21,7 +27,10 @@ export function useNotebook(livePathway: LivePathway): Loading<Notebook> {
   const { concepts } = useObservable(useLearner().progress);
   const rated = useOwnDocument(ratingsPath(id), topicRatingsSchema);
   // Two devices can each add the last cards that fit.
-  const query = useMemo(() => ({ where: { pathwayId: [id], removed: [false] }, limit: 2 * MOST_CARDS }), [id]);
+  const query = useMemo(
+    () => ({ where: { pathwayId: [id], removed: [false] }, limit: 2 * MOST_CARDS }),
+    [id],
+  );
   const cards = useOwnCollection(STUDY_CARDS, query, studyCardSchema);
   const notebook =
     rated.data === undefined || !cards.data

@@ -1,4 +1,11 @@
-import { memoryAfterRecall, MOST_CARDS, studyCardPath, type CardSides, type Recall, type StudyCard } from '@stepwell/domain/selfStudy/cards';
+import {
+  memoryAfterRecall,
+  MOST_CARDS,
+  studyCardPath,
+  type CardSides,
+  type Recall,
+  type StudyCard,
+} from '@stepwell/domain/selfStudy/cards';
 import { ratingsPath, type Rating } from '@stepwell/domain/selfStudy/ratings';
 import { studyLogOf, type Study } from '@stepwell/domain/selfStudy/studyLog';
 import { useToast } from '../../components/kit/Toast';
@@ -15,11 +22,15 @@ export function useNotebookChanges({ livePathway: { pathway, outline }, cards }:
   const toast = useToast();
   const record = useRecordSession();
   const { newId } = useServices();
-  const saveCard = (id: string, change: Partial<StudyCard>) => save(`Card: ${pathway.title}`, studyCardPath(id), change);
+  const saveCard = (id: string, change: Partial<StudyCard>) =>
+    save(`Card: ${pathway.title}`, studyCardPath(id), change);
 
   return {
     rate: (topicId: string, rating: Rating) =>
-      save(`Topic rating: ${pathway.title}`, ratingsPath(pathway.id), { v: 1, ratings: { [topicId]: rating } }),
+      save(`Topic rating: ${pathway.title}`, ratingsPath(pathway.id), {
+        v: 1,
+        ratings: { [topicId]: rating },
+      }),
 
     async addCard(topicId: string, sides: CardSides) {
       if (cards.length >= MOST_CARDS) {

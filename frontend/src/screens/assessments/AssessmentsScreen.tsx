@@ -18,7 +18,11 @@ export function AssessmentsScreen() {
           livePathway ? (
             <>
               <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
-              {livePathway.selfStudy ? <SelfStudyAssessments livePathway={livePathway} /> : <AssessmentList livePathway={livePathway} />}
+              {livePathway.selfStudy ? (
+                <SelfStudyAssessments livePathway={livePathway} />
+              ) : (
+                <AssessmentList livePathway={livePathway} />
+              )}
             </>
           ) : (
             <NoPathway

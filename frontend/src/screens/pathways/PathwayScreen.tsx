@@ -21,12 +21,18 @@ export function PathwayScreen() {
   const speech = shown && [
     shown.pathway.title,
     describeStanding(shown, today),
-    ...shown.courseMap.modules.map(({ title, status }, index) => shown.selfStudy ? title : `Module ${index + 1}: ${title}, ${status}`),
+    ...shown.courseMap.modules.map(({ title, status }, index) =>
+      shown.selfStudy ? title : `Module ${index + 1}: ${title}, ${status}`,
+    ),
   ];
   return (
     <Screen
       title="Pathway"
-      instruction={shown?.selfStudy ? 'This is self-study, so it has no lessons. Press a topic to see what it covers. Your plan is at the end.' : 'These are your modules, from top to bottom. Press a module to see its lessons. Your plan is at the end.'}
+      instruction={
+        shown?.selfStudy
+          ? 'This is self-study, so it has no lessons. Press a topic to see what it covers. Your plan is at the end.'
+          : 'These are your modules, from top to bottom. Press a module to see its lessons. Your plan is at the end.'
+      }
       speech={speech?.join('\n')}
     >
       <Loadable source={chosen} skeleton={[180, 88, 88, 88]}>
@@ -34,12 +40,18 @@ export function PathwayScreen() {
           livePathway ? (
             <Fragment key={livePathway.pathway.id}>
               <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
-              {livePathway.selfStudy ? <SelfStudyPathway livePathway={livePathway} /> : <><PathwayHeader livePathway={livePathway} />
-              {livePathway.pathway.assignment && <SkillsCheckOffer pathwayId={livePathway.pathway.id} />}
-              <WhatIsNewOffer livePathway={livePathway} />
-              <Section title="Your modules">
-                <ModuleMap livePathway={livePathway} />
-              </Section></>}
+              {livePathway.selfStudy ? (
+                <SelfStudyPathway livePathway={livePathway} />
+              ) : (
+                <>
+                  <PathwayHeader livePathway={livePathway} />
+                  {livePathway.pathway.assignment && <SkillsCheckOffer pathwayId={livePathway.pathway.id} />}
+                  <WhatIsNewOffer livePathway={livePathway} />
+                  <Section title="Your modules">
+                    <ModuleMap livePathway={livePathway} />
+                  </Section>
+                </>
+              )}
               <PathwayOptions livePathway={livePathway} />
             </Fragment>
           ) : (

@@ -102,7 +102,10 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           {deadlineCheck}
         </Section>
       ) : (
-        <Section title="Exam date" detail={`Optional. ${selfStudy ? finish.detail : 'Stepwell checks that your plan finishes in time.'}`}>
+        <Section
+          title="Exam date"
+          detail={`Optional. ${selfStudy ? 'The top of this page then says whether each topic gets a session.' : 'Stepwell checks that your plan finishes in time.'}`}
+        >
           <DateTimeField
             mode="date"
             label="Exam date"
@@ -131,12 +134,14 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           />
         </Section>
       )}
-      {!selfStudy && <ModuleOrder
-        modules={courseMap.modules}
-        moduleIds={plan.moduleIds}
-        onChange={(moduleIds) => change({ moduleIds })}
-        onDragging={setDragging}
-      />}
+      {!selfStudy && (
+        <ModuleOrder
+          modules={courseMap.modules}
+          moduleIds={plan.moduleIds}
+          onChange={(moduleIds) => change({ moduleIds })}
+          onDragging={setDragging}
+        />
+      )}
       <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." />
     </Screen>
   );

@@ -41,14 +41,22 @@ function CardForm({ notebook, topic, card }: { notebook: Notebook; topic: Topic;
     setStage('done');
     toast.show(message);
   }
-  const save = handleSubmit((sides) => closeAfter(card ? editCard(card, sides) : addCard(topic.id, sides), 'Card saved.'));
+  const save = handleSubmit((sides) =>
+    closeAfter(card ? editCard(card, sides) : addCard(topic.id, sides), 'Card saved.'),
+  );
 
   return (
     <Screen
       title={TITLE}
       instruction="Write a question and its answer. Then press Save card."
       back
-      footer={<Button label="Save card" busy={formState.isSubmitting || stage === 'done'} onPress={() => void save()} />}
+      footer={
+        <Button
+          label="Save card"
+          busy={formState.isSubmitting || stage === 'done'}
+          onPress={() => void save()}
+        />
+      }
     >
       <TopicHeading topic={topic} />
       {SIDES.map(({ name, ...words }) => (
@@ -57,7 +65,12 @@ function CardForm({ notebook, topic, card }: { notebook: Notebook; topic: Topic;
           control={control}
           name={name}
           render={({ field, fieldState }) => (
-            <DictationField {...words} value={field.value} onChangeText={field.onChange} error={fieldState.error?.message} />
+            <DictationField
+              {...words}
+              value={field.value}
+              onChangeText={field.onChange}
+              error={fieldState.error?.message}
+            />
           )}
         />
       ))}
@@ -83,7 +96,13 @@ export function EditCardScreen({ route: { params } }: PropsOf<'EditCard'>) {
       {(notebook) => {
         const topic = notebook.topics.find(({ id }) => id === params.topicId);
         if (!topic) return <MissingScreen title={TITLE} message="That topic is not part of this pathway." />;
-        return <CardForm notebook={notebook} topic={topic} card={notebook.cards.find(({ id }) => id === params.cardId)} />;
+        return (
+          <CardForm
+            notebook={notebook}
+            topic={topic}
+            card={notebook.cards.find(({ id }) => id === params.cardId)}
+          />
+        );
       }}
     </WithNotebook>
   );

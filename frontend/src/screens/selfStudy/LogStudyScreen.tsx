@@ -60,7 +60,9 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
       back
       footer={
         <>
-          {stage === 'tried' && topicIds.length === 0 && <Notice kind="warning" message="Tick at least one topic." />}
+          {stage === 'tried' && topicIds.length === 0 && (
+            <Notice kind="warning" message="Tick at least one topic." />
+          )}
           <Button label="Save to my log" busy={stage === 'saving'} onPress={() => void save()} />
         </>
       }
@@ -71,7 +73,13 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
       <Section title="For how long?">
         <Row wrap gap="sm" role="radiogroup" aria-label="How long you studied">
           {LENGTHS.map((length) => (
-            <Chip key={length} role="radio" label={`${length} min`} selected={length === minutes} onPress={() => setMinutes(length)} />
+            <Chip
+              key={length}
+              role="radio"
+              label={`${length} min`}
+              selected={length === minutes}
+              onPress={() => setMinutes(length)}
+            />
           ))}
         </Row>
       </Section>
@@ -79,11 +87,19 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
         <UnderHeadings topics={showsAll ? topics : named}>
           {(group) =>
             group.map(({ id, label }) => (
-              <Choice key={id} role="checkbox" title={label} selected={topicIds.includes(id)} onPress={() => tick(id)} />
+              <Choice
+                key={id}
+                role="checkbox"
+                title={label}
+                selected={topicIds.includes(id)}
+                onPress={() => tick(id)}
+              />
             ))
           }
         </UnderHeadings>
-        {!showsAll && <Button kind="quiet" icon="add" label="Add other topics" onPress={() => setShowsAll(true)} />}
+        {!showsAll && (
+          <Button kind="quiet" icon="add" label="Add other topics" onPress={() => setShowsAll(true)} />
+        )}
       </Section>
     </Screen>
   );

@@ -27,7 +27,12 @@ function Rater({ notebook }: { notebook: Notebook }) {
   const go = useGo();
   const toast = useToast();
   const { rate } = useNotebookChanges(notebook);
-  const [place, setPlace] = useState(Math.max(0, topics.findIndex(({ rating }) => !rating)));
+  const [place, setPlace] = useState(
+    Math.max(
+      0,
+      topics.findIndex(({ rating }) => !rating),
+    ),
+  );
   const topic = topics[place];
   if (!topic) return null;
 
@@ -54,7 +59,13 @@ function Rater({ notebook }: { notebook: Notebook }) {
       <Section title={QUESTION}>
         <Stack gap="sm" role="radiogroup" aria-label={QUESTION}>
           {RATINGS.map((rating) => (
-            <Choice key={rating} role="radio" {...RATING_LOOKS[rating]} selected={topic.rating === rating} onPress={() => void choose(topic.id, rating)} />
+            <Choice
+              key={rating}
+              role="radio"
+              {...RATING_LOOKS[rating]}
+              selected={topic.rating === rating}
+              onPress={() => void choose(topic.id, rating)}
+            />
           ))}
         </Stack>
       </Section>
@@ -63,7 +74,9 @@ function Rater({ notebook }: { notebook: Notebook }) {
           <KeyPoints topic={topic} />
         </Card>
       </Section>
-      {place > 0 && <Button kind="quiet" icon="arrow-back" label="Previous topic" onPress={() => setPlace(place - 1)} />}
+      {place > 0 && (
+        <Button kind="quiet" icon="arrow-back" label="Previous topic" onPress={() => setPlace(place - 1)} />
+      )}
     </Screen>
   );
 }

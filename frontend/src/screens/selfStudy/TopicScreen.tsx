@@ -43,7 +43,8 @@ function TopicPage({ notebook, topic }: { notebook: Notebook; topic: Topic }) {
           <KeyPoints topic={topic} />
         </Card>
         <Text variant="small" tone="quiet">
-          This list may be AI-written, so check it against your course. Do practical work only with a teacher or supervisor.
+          This list may be AI-written, so check it against your course. Do practical work only with a teacher
+          or supervisor.
         </Text>
       </Section>
       <Section title="How well do you know it?">

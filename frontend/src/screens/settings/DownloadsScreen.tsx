@@ -27,14 +27,24 @@ export function DownloadsScreen() {
             {livePathway ? (
               <Stack key={livePathway.pathway.id} gap="lg">
                 <PathwaySwitcher livePathway={livePathway} livePathways={livePathways} />
-                {livePathway.selfStudy ? <Notice icon="book" title="Nothing to download" message={`${livePathway.pathway.title} is self-study. Its topics, your cards and your log work offline.`} /> : <><FortnightCard livePathway={livePathway} />
-                <Section title="Modules" detail={livePathway.pathway.title}>
-                  <ListCard>
-                    {livePathway.courseMap.modules.map((module) => (
-                      <ModuleDownload key={module.id} livePathway={livePathway} module={module} />
-                    ))}
-                  </ListCard>
-                </Section></>}
+                {livePathway.selfStudy ? (
+                  <Notice
+                    icon="book"
+                    title="Nothing to download"
+                    message={`${livePathway.pathway.title} is self-study. Its topics, your cards and your log work offline.`}
+                  />
+                ) : (
+                  <>
+                    <FortnightCard livePathway={livePathway} />
+                    <Section title="Modules" detail={livePathway.pathway.title}>
+                      <ListCard>
+                        {livePathway.courseMap.modules.map((module) => (
+                          <ModuleDownload key={module.id} livePathway={livePathway} module={module} />
+                        ))}
+                      </ListCard>
+                    </Section>
+                  </>
+                )}
               </Stack>
             ) : (
               <NoPathway

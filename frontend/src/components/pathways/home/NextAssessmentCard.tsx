@@ -10,7 +10,12 @@ const LOOK = { icon: 'ribbon', hue: 'good', title: 'Next assessment' } as const;
 
 export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway | undefined }) {
   const go = useGo();
-  if (livePathway?.selfStudy) return <ListCard><AddEvidenceRow pathwayId={livePathway.pathway.id} /></ListCard>;
+  if (livePathway?.selfStudy)
+    return (
+      <ListCard>
+        <AddEvidenceRow pathwayId={livePathway.pathway.id} />
+      </ListCard>
+    );
   const started = livePathway && livePathway.status !== 'draft';
   const assessment = started && nextAssessment(livePathway);
   return (

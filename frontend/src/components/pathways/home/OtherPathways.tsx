@@ -29,7 +29,11 @@ export function OtherPathways({ livePathways }: { livePathways: LivePathway[] })
               go.to('Pathway');
             }}
           >
-            {livePathway.selfStudy ? <ConfidenceBar livePathway={livePathway} /> : <ProgressBar label="Lessons done" hue="teal" share={livePathway.courseMap.share} />}
+            {livePathway.selfStudy ? (
+              <ConfidenceBar livePathway={livePathway} />
+            ) : (
+              <ProgressBar label="Lessons done" hue="teal" share={livePathway.courseMap.share} />
+            )}
           </ListRow>
         ))}
       </ListCard>
