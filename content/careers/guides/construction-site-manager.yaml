@@ -29,8 +29,10 @@ ways:
       - cscs-card
       - { paidTraining: Work as an assistant site manager, months: 24 }
   - kind: workingUp
-    from: { job: construction-supervisor, months: 24 }
+    from: { job: carpenter, months: 36 }
+    note: Carpentry is one example. Any building trade can lead here.
     steps:
+      - { work: Work as a site supervisor, months: 30 }
       - { paidTraining: Gain the NVQ in Construction Site Management, number: 601/8345/7, level: 6, months: 12 }
   - kind: apprenticeship
     note: The degree stage builds on a level 4 qualification, so most people do both stages with one employer.
