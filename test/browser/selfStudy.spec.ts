@@ -1,4 +1,5 @@
 import { ownRef, userRef } from '@stepwell/backend/core/documents';
+import { outlineRef } from '@stepwell/backend/courses/store';
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
@@ -47,4 +48,21 @@ test('self-study works offline, is counted on reconnecting, and brings a forgott
   await page.clock.setFixedTime(Date.now() + DAY_MS);
   await page.reload();
   await expect(shown(page, '1 card to revise')).toBeVisible();
+});
+
+test('a stored study guide opens as self-study, and offers lessons now that its goal has a course', async ({ page }) => {
+  const sam = await createLearner(ports);
+  const { pathway, outline } = await startPathway(ports, sam, 'food-safety');
+  const guide = { ...outline, id: `guide-${pathway.id}`, builtIn: false, author: { id: 'study-guide', notice: 'No AI model.' } };
+  await outlineRef(ports.db, guide.id).set(guide);
+  await ownRef(ports.db, sam.uid, `pathways/${pathway.id}`).update({ courseId: guide.id });
+
+  await signIn(page, sam, '/pathway');
+  await expect(shown(page, 'Self-study · no lessons')).toBeVisible();
+  await expect(shown(page, /Finishes|\d+ lessons/)).toHaveCount(0);
+  await press(page, 'Take the lessons');
+  await expect(shown(page, 'You would finish by')).toBeVisible();
+  await press(page, 'Start my pathway');
+  await expect(page.getByRole('button', { name: 'Start session' })).toBeVisible();
+  await expect(shown(page, 'Self-study · no lessons')).toBeVisible();
 });

@@ -1,4 +1,5 @@
-import { expect, press, shown, signIn } from '../browser/support/fixtures';
+import { userRef } from '@stepwell/backend/core/documents';
+import { expect, ports, press, shown, signIn } from '../browser/support/fixtures';
 import { BIOLOGY, writeCard } from '../browser/support/selfStudy';
 import type { Tour } from './tour';
 
@@ -7,7 +8,8 @@ export const selfStudyTour: Tour = async ({ page, learner, capture }) => {
     await expect(shown(page, text).first()).toBeVisible();
     await capture(name);
   }
-  await signIn(page, await learner(), `/goals/qualification/${BIOLOGY.goalRef}`);
+  const sam = await learner();
+  await signIn(page, sam, `/goals/qualification/${BIOLOGY.goalRef}`);
   await see('goal', 'No lessons yet');
   await press(page, 'Make this my goal');
   await see('plan', 'There is no finish date');
@@ -29,6 +31,8 @@ export const selfStudyTour: Tour = async ({ page, learner, capture }) => {
   await press(page, 'Save card');
   await see('topic', 'Due today');
   await press(page, 'Log study');
+  await press(page, 'Add other topics');
+  await page.getByRole('checkbox', { name: 'Proteins' }).click();
   await see('log', 'For how long?');
   await press(page, 'Save to my log');
   await expect(shown(page, 'Studied today')).toBeVisible();
@@ -40,6 +44,10 @@ export const selfStudyTour: Tour = async ({ page, learner, capture }) => {
   await see('recall', 'How did you do?');
   await press(page, 'I knew it');
   await see('round', 'Round finished');
+  const { docs } = await userRef(ports.db, sam.uid).collection('concepts').where('label', '==', 'Proteins').get();
+  await page.goto(`/revise/${docs[0].id}`);
+  await press(page, 'Show the key points');
+  await see('whole-topic', 'How did you do?');
   await page.goto('/assessments');
   await see('assessments', 'Self-study has no quizzes');
   await press(page, /^Add evidence/);

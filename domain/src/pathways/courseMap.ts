@@ -56,7 +56,8 @@ export function courseMapOf(
     return { ...module, status: waitsFor.length > 0 ? 'locked' : 'open', waitsFor };
   });
 
-  const lessonsDone = countIn(modules, 'done');
+  // A pathway that began as a study guide keeps its count.
+  const lessonsDone = hasLessons(outline) ? countIn(modules, 'done') : done.size;
   const lessonsLeft = countIn(modules, 'toLearn');
   const share = lessonsLeft === 0 ? Number(hasLessons(outline)) : lessonsDone / (lessonsDone + lessonsLeft);
   return { modules, lessonsDone, lessonsLeft, minutesLeft: lessonsLeft * LESSON_MINUTES, share };

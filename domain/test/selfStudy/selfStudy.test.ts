@@ -1,4 +1,4 @@
-import { addDays, atLocalTime, daysBetween } from '@stepwell/domain/core/dates';
+import { atLocalTime, daysBetween } from '@stepwell/domain/core/dates';
 import { lessonsIn } from '@stepwell/domain/courses/outline';
 import { deadlineAtRisk } from '@stepwell/domain/pathways/livePathway';
 import { upcomingReminders } from '@stepwell/domain/pathways/reminders';
@@ -146,6 +146,7 @@ it('opens a study guide as self-study, with its topics, progress and tasks', () 
     segments: [],
     progress: { lessonsDone: ['m0c0l0'] },
   });
+  expect(live.courseMap.lessonsDone).toBe(1);
   expect(lessonsIn(live.outline)).toEqual([]);
   expect(live.outline.modules[0].assessments).toEqual(guide.outline.modules[0].assessments);
   expect(topicsOf(live, {}, progress.concepts).slice(0, 2)).toMatchObject([

@@ -10,7 +10,7 @@ export function AddEvidenceRow({ pathwayId }: { pathwayId: string }) {
       icon="attach"
       hue="good"
       title="Add evidence"
-      detail="Keep photos, files and notes in My record."
+      detail="Photos, files and notes."
       onPress={() => {
         choose(pathwayId);
         go.to('AddEvidence');

@@ -72,7 +72,7 @@ function Tools({ notebook }: { notebook: Notebook }) {
         icon="time"
         hue="blue"
         title="Log study"
-        detail="Classes, reading and practice all count."
+        detail="Classes and reading count."
         onPress={() => go.to('LogStudy', { pathwayId })}
       />
       <ListRow
@@ -98,7 +98,7 @@ function ComingUp({ notebook: { livePathway, topics } }: { notebook: Notebook })
   const go = useGo();
   const { pathway, today } = livePathway;
   return (
-    <Section title="Coming up" detail="Suggested from your ratings. You can study any topic.">
+    <Section title="Coming up" detail="Suggested from your ratings.">
       <ListCard>
         {comingUp(livePathway, topics, SESSIONS_AHEAD).map(({ date, topic }, place) => (
           <ListRow

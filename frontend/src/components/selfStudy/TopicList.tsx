@@ -1,29 +1,30 @@
-import { groupBy } from '@stepwell/domain/core/lists';
+import { groupBy, toggled } from '@stepwell/domain/core/lists';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
-import type { Topic } from '@stepwell/domain/selfStudy/topics';
-import type { ReactNode } from 'react';
+import { isConfident, studyOrder, type Topic } from '@stepwell/domain/selfStudy/topics';
+import { useState, type ReactNode } from 'react';
 import type { Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useGo } from '../../navigation/useGo';
 import { ListCard } from '../kit/Card';
-import { Stack } from '../kit/Layout';
+import { FoldingRow } from '../kit/FoldingRow';
 import { ListRow } from '../kit/ListRow';
-import { Text } from '../kit/Text';
 import { describeStudied, RATING_LOOKS } from './studyWords';
 
-export function UnderHeadings({
-  topics,
-  children,
-}: {
+interface GroupsProps {
   topics: readonly Topic[];
+  /** The topic whose group starts open. */
+  firstId?: string;
+  describe: (group: Topic[]) => string;
   children: (group: Topic[]) => ReactNode;
-}) {
+}
+
+/** Topics folded under their headings, because a syllabus can have dozens. */
+export function TopicGroups({ topics, firstId, describe, children }: GroupsProps) {
+  const [open, setOpen] = useState(topics.flatMap(({ id, moduleTitle }) => (id === firstId ? moduleTitle : [])));
   return [...groupBy(topics, ({ moduleTitle }) => moduleTitle)].map(([title, group]) => (
-    <Stack key={title} gap="sm">
-      <Text variant="label" tone="quiet" level={3}>
-        {title}
-      </Text>
-      {children(group)}
-    </Stack>
+    <ListCard key={title}>
+      <FoldingRow title={title} detail={describe(group)} open={open.includes(title)} onChange={() => setOpen(toggled(open, title))} />
+      {open.includes(title) && children(group)}
+    </ListCard>
   ));
 }
 
@@ -47,5 +48,9 @@ export function TopicList({ notebook: { livePathway, topics, cards } }: { notebo
       />
     );
   }
-  return <UnderHeadings topics={topics}>{(group) => <ListCard>{group.map(rowFor)}</ListCard>}</UnderHeadings>;
+  return (
+    <TopicGroups topics={topics} firstId={studyOrder(topics)[0]?.id} describe={(group) => `Confident in ${group.filter(isConfident).length} of ${group.length}`}>
+      {(group) => group.map(rowFor)}
+    </TopicGroups>
+  );
 }

@@ -2,22 +2,24 @@ import { addDays, atLocalTime } from '@stepwell/domain/core/dates';
 import { toggled } from '@stepwell/domain/core/lists';
 import { durationOf } from '@stepwell/domain/core/wording';
 import { MAX_LOGGED_IDS, MAX_SESSION_MINUTES } from '@stepwell/domain/progress/sessionLog';
+import { studyOrder, type Topic } from '@stepwell/domain/selfStudy/topics';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { Choice } from '../../components/kit/Choice';
-import { Row } from '../../components/kit/Layout';
+import { Row, Stack } from '../../components/kit/Layout';
 import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Segmented } from '../../components/kit/Segmented';
 import { useToast } from '../../components/kit/Toast';
-import { UnderHeadings } from '../../components/selfStudy/TopicList';
+import { TopicGroups } from '../../components/selfStudy/TopicList';
 import { WithNotebook } from '../../components/selfStudy/WithNotebook';
 import { Screen } from '../../components/shell/Screen';
 import type { Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useNotebookChanges } from '../../hooks/selfStudy/useNotebookChanges';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
+import { space } from '../../theme/metrics';
 
 const TITLE = 'Log study';
 const LENGTHS = [5, 10, 20, 30, 45, 60, 90, MAX_SESSION_MINUTES];
@@ -43,6 +45,10 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
     if (ids.length <= MAX_LOGGED_IDS) setTopicIds(ids);
     else toast.show(`You can log up to ${MAX_LOGGED_IDS} topics at a time.`);
   }
+
+  const choiceFor = ({ id, label }: Topic) => (
+    <Choice key={id} role="checkbox" title={label} selected={topicIds.includes(id)} onPress={() => tick(id)} />
+  );
 
   async function save() {
     if (topicIds.length === 0) return setStage('tried');
@@ -84,21 +90,15 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
         </Row>
       </Section>
       <Section title="Which topics?" detail="Topics that you study together are linked in your Mind Palace.">
-        <UnderHeadings topics={showsAll ? topics : named}>
-          {(group) =>
-            group.map(({ id, label }) => (
-              <Choice
-                key={id}
-                role="checkbox"
-                title={label}
-                selected={topicIds.includes(id)}
-                onPress={() => tick(id)}
-              />
-            ))
-          }
-        </UnderHeadings>
-        {!showsAll && (
-          <Button kind="quiet" icon="add" label="Add other topics" onPress={() => setShowsAll(true)} />
+        {showsAll ? (
+          <TopicGroups topics={topics} firstId={topicId ?? studyOrder(topics)[0]?.id} describe={(group) => `${group.filter(({ id }) => topicIds.includes(id)).length} of ${group.length} ticked`}>
+            {(group) => <Stack gap="sm" style={{ padding: space.sm }}>{group.map(choiceFor)}</Stack>}
+          </TopicGroups>
+        ) : (
+          <>
+            {named.map(choiceFor)}
+            <Button kind="quiet" icon="add" label="Add other topics" onPress={() => setShowsAll(true)} />
+          </>
         )}
       </Section>
     </Screen>
