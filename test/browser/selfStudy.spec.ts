@@ -50,10 +50,17 @@ test('self-study works offline, is counted on reconnecting, and brings a forgott
   await expect(shown(page, '1 card to revise')).toBeVisible();
 });
 
-test('a stored study guide opens as self-study, and offers lessons now that its goal has a course', async ({ page }) => {
+test('a stored study guide opens as self-study, and offers lessons now that its goal has a course', async ({
+  page,
+}) => {
   const sam = await createLearner(ports);
   const { pathway, outline } = await startPathway(ports, sam, 'food-safety');
-  const guide = { ...outline, id: `guide-${pathway.id}`, builtIn: false, author: { id: 'study-guide', notice: 'No AI model.' } };
+  const guide = {
+    ...outline,
+    id: `guide-${pathway.id}`,
+    builtIn: false,
+    author: { id: 'study-guide', notice: 'No AI model.' },
+  };
   await outlineRef(ports.db, guide.id).set(guide);
   await ownRef(ports.db, sam.uid, `pathways/${pathway.id}`).update({ courseId: guide.id });
 

@@ -44,7 +44,10 @@ export const selfStudyTour: Tour = async ({ page, learner, capture }) => {
   await see('recall', 'How did you do?');
   await press(page, 'I knew it');
   await see('round', 'Round finished');
-  const { docs } = await userRef(ports.db, sam.uid).collection('concepts').where('label', '==', 'Proteins').get();
+  const { docs } = await userRef(ports.db, sam.uid)
+    .collection('concepts')
+    .where('label', '==', 'Proteins')
+    .get();
   await page.goto(`/revise/${docs[0].id}`);
   await press(page, 'Show the key points');
   await see('whole-topic', 'How did you do?');

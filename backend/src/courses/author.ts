@@ -50,8 +50,6 @@ export interface BriefJob {
 /** Writes the courses that are not built in. Whatever it returns is checked and fit to show. */
 export interface CourseAuthor {
   authorship: Authorship;
-  /** Whether its work counts against the AI allowance. */
-  metered: boolean;
   assessmentTypes: readonly AssessmentType[];
   /** Whether it may add to a course that `other` began. */
   continues: (other: Authorship) => boolean;

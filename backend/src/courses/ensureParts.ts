@@ -67,7 +67,7 @@ function makePartWriter(ports: CoursePorts, uid: string, outline: CourseOutline)
 
   async function writeAndStore(snapshot: DocumentSnapshot, recipe: Recipe) {
     const writing = { ...ports, outline, author: authorOrRefuse(ports, outline) };
-    if (writing.author.metered) await spend();
+    await spend();
     const stored = parsed(coursePartSchema, snapshot);
     if (!stored || !('questions' in stored)) return wonRace(snapshot.ref.create(await recipe(writing)));
     const mended = await replacementRecipe(stored, withdrawnFrom(snapshot))(writing);

@@ -23,7 +23,7 @@ export const makePrepareCourse = (ports: CoursePorts) =>
 async function withDraftedSkills(ports: CoursePorts, uid: string, goal: Goal): Promise<Goal> {
   const { db, author } = ports;
   if (!author?.draftSkills || !needsDraft(goal)) return goal;
-  const { draftSkills, authorship, metered } = author;
+  const { draftSkills, authorship } = author;
   const familyId = await readFamilyId(db, goal.goalRef);
   // Remembers that this author could not tell what the title covers, so that it is asked only once.
   const declined = db.collection('declinedDrafts').doc(`${familyId}_${fingerprint(authorship.id, 10)}`);
@@ -34,7 +34,7 @@ async function withDraftedSkills(ports: CoursePorts, uid: string, goal: Goal): P
       return !needsDraft(current) || (await declined.get()).exists ? current : null;
     },
     async make() {
-      if (metered) await spendAllowance(ports, uid, 'writing');
+      await spendAllowance(ports, uid, 'writing');
       const skills = await draftSkills(goal);
       if (skills.length === 0) return declined.set({ v: 1, authorId: authorship.id });
       return saveDraftedSkills(db, goal.goalRef, { authorId: authorship.id, skills });

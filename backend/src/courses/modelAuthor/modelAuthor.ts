@@ -19,7 +19,6 @@ const LONGEST_NAME_IN_TITLE = 120;
 export function modelAuthor(model: Model): CourseAuthor {
   return {
     authorship: { id: `${ID_PREFIX}${model.id}`, notice: null },
-    metered: true,
     assessmentTypes: assessmentTypeSchema.options,
     continues: ({ id }) => id.startsWith(ID_PREFIX),
     lessonTitles,

@@ -19,10 +19,17 @@ interface GroupsProps {
 
 /** Topics folded under their headings, because a syllabus can have dozens. */
 export function TopicGroups({ topics, firstId, describe, children }: GroupsProps) {
-  const [open, setOpen] = useState(topics.flatMap(({ id, moduleTitle }) => (id === firstId ? moduleTitle : [])));
+  const [open, setOpen] = useState(
+    topics.flatMap(({ id, moduleTitle }) => (id === firstId ? moduleTitle : [])),
+  );
   return [...groupBy(topics, ({ moduleTitle }) => moduleTitle)].map(([title, group]) => (
     <ListCard key={title}>
-      <FoldingRow title={title} detail={describe(group)} open={open.includes(title)} onChange={() => setOpen(toggled(open, title))} />
+      <FoldingRow
+        title={title}
+        detail={describe(group)}
+        open={open.includes(title)}
+        onChange={() => setOpen(toggled(open, title))}
+      />
       {open.includes(title) && children(group)}
     </ListCard>
   ));
@@ -49,7 +56,11 @@ export function TopicList({ notebook: { livePathway, topics, cards } }: { notebo
     );
   }
   return (
-    <TopicGroups topics={topics} firstId={studyOrder(topics)[0]?.id} describe={(group) => `Confident in ${group.filter(isConfident).length} of ${group.length}`}>
+    <TopicGroups
+      topics={topics}
+      firstId={studyOrder(topics)[0]?.id}
+      describe={(group) => `Confident in ${group.filter(isConfident).length} of ${group.length}`}
+    >
       {(group) => group.map(rowFor)}
     </TopicGroups>
   );

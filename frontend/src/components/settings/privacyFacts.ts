@@ -7,7 +7,7 @@ export const PRIVACY_FACTS: Facts[] = [
     hue: 'blue',
     points: [
       'Your name, your email and your answers in Discover.',
-      'Your plans, sessions, tutor chats, answers, marks and evidence.',
+      'Your plans, sessions, tutor chats, answers, marks, topic ratings, revision cards and evidence.',
       'What it works out about how you learn. You can see and reset this in “How I learn”.',
       'It uses these to teach you, and keeps them until you delete your account.',
       'Many learners’ answers together help it to choose better questions. The result names nobody.',

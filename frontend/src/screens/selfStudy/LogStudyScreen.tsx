@@ -47,7 +47,13 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
   }
 
   const choiceFor = ({ id, label }: Topic) => (
-    <Choice key={id} role="checkbox" title={label} selected={topicIds.includes(id)} onPress={() => tick(id)} />
+    <Choice
+      key={id}
+      role="checkbox"
+      title={label}
+      selected={topicIds.includes(id)}
+      onPress={() => tick(id)}
+    />
   );
 
   async function save() {
@@ -91,8 +97,18 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
       </Section>
       <Section title="Which topics?" detail="Topics that you study together are linked in your Mind Palace.">
         {showsAll ? (
-          <TopicGroups topics={topics} firstId={topicId ?? studyOrder(topics)[0]?.id} describe={(group) => `${group.filter(({ id }) => topicIds.includes(id)).length} of ${group.length} ticked`}>
-            {(group) => <Stack gap="sm" style={{ padding: space.sm }}>{group.map(choiceFor)}</Stack>}
+          <TopicGroups
+            topics={topics}
+            firstId={topicId ?? studyOrder(topics)[0]?.id}
+            describe={(group) =>
+              `${group.filter(({ id }) => topicIds.includes(id)).length} of ${group.length} ticked`
+            }
+          >
+            {(group) => (
+              <Stack gap="sm" style={{ padding: space.sm }}>
+                {group.map(choiceFor)}
+              </Stack>
+            )}
           </TopicGroups>
         ) : (
           <>

@@ -4,7 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
 import { Loadable } from '../../components/kit/Loadable';
-import { ErrorNotice, Notice } from '../../components/kit/Notice';
+import { ErrorNotice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { TermsForm } from '../../components/teams/assign/TermsForm';
 import { Banner } from '../../components/teams/Banner';
@@ -41,7 +41,6 @@ export function AssignTrainingScreen({ route: { params } }: PropsOf<'AssignTrain
           outline ? (
             <>
               <Banner lead="The course" detail={describeSize(outline)} title={outline.title} />
-              {outline.author.notice && <Notice message={outline.author.notice} />}
               <TermsForm teamId={params.teamId} outline={outline} control={control} />
             </>
           ) : (

@@ -8,7 +8,6 @@ import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { IconTile } from '../../kit/IconTile';
 import { Row } from '../../kit/Layout';
-import { Notice } from '../../kit/Notice';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
@@ -73,7 +72,6 @@ export function IntroScreen({ context, summary, size, marking = [], footer, chil
         </Text>
       </Row>
       <Text tone="quiet">{summary}</Text>
-      {livePathway.outline.author.notice && <Notice message={livePathway.outline.author.notice} />}
       {stats && <StatTiles stats={stats} />}
       <PastAttempts context={context} />
       {children}
@@ -99,7 +97,7 @@ export function IntroScreen({ context, summary, size, marking = [], footer, chil
           )}
         </Card>
       </Section>
-      {!livePathway.outline.author.notice && <Tag icon="sparkles" label="AI-written" />}
+      {!livePathway.selfStudy && <Tag icon="sparkles" label="AI-written" />}
     </Screen>
   );
 }
