@@ -16,17 +16,25 @@ export const USAGE = `Usage: npm run reports -- --project ID [COMMAND]
   show ITEM      The item as it is stored, with its key
   withdraw ITEM  Take it out so that it is written again, and close its reports
   dismiss ITEM   Close its reports and keep it
-ITEM is COURSE/KIND/ID or COURSE/KIND/ID/QUESTION, as the list prints it.`;
+ITEM is COURSE/KIND/ID or COURSE/KIND/ID/QUESTION, as the list prints it.
+A career guide is guide/ID: correct its file, publish it, then dismiss it.`;
 
 const itemSchema = mistakeReportSchema.pick({ courseId: true, part: true, questionId: true });
 
-const pathOf = ({ courseId, part, questionId }: CourseItem) =>
-  [courseId, part.kind, part.id, ...(questionId ? [questionId] : [])].join('/');
+type Reported = CourseItem | { guideId: string };
+
+function pathOf(item: Reported): string {
+  if ('guideId' in item) return `guide/${item.guideId}`;
+  const { courseId, part, questionId } = item;
+  return [courseId, part.kind, part.id, ...(questionId ? [questionId] : [])].join('/');
+}
 
 /** Gives the text to print. */
 export async function runReportsCommand(db: Firestore, [command = 'list', path, ...extra]: string[]) {
   if (command === 'list' && path === undefined) return list(db);
   if (path === undefined || extra.length > 0) throw new Failure('invalid', USAGE);
+  const guideId = /^guide\/([^/]+)$/.exec(path)?.[1];
+  if (guideId && command === 'dismiss') return close(db, { guideId });
   const item = parseItem(path);
   switch (command) {
     case 'show':
@@ -71,7 +79,7 @@ async function show(db: Firestore, { courseId, part: key, questionId }: CourseIt
 }
 
 /** Closing a whole part also closes the reports on its questions. */
-async function close(db: Firestore, item: CourseItem): Promise<string> {
+async function close(db: Firestore, item: Reported): Promise<string> {
   const reports = (await readOpenReports(db)).filter((report) =>
     `${pathOf(report)}/`.startsWith(`${pathOf(item)}/`),
   );

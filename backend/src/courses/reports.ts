@@ -1,8 +1,10 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
-import { mistakeReportSchema, reportMistake } from '@stepwell/domain/courses/callables';
+import { guideReportSchema, mistakeReportSchema, reportMistake } from '@stepwell/domain/courses/callables';
 import type { Firestore } from 'firebase-admin/firestore';
+import { findCareers } from '../catalogue/careers';
+import { readCurrentEdition } from '../catalogue/edition';
 import { inAccountTransaction, userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { recipeFor } from './partRecipe';
@@ -13,14 +15,16 @@ export const MOST_REPORTS_A_DAY = 30;
 /** Under `users/{uid}`, so that deleting an account removes its reports too. */
 const REPORTS = 'mistakeReports';
 
-export const storedReportSchema = mistakeReportSchema.extend({
-  v: formatVersion(1),
-  createdAt: instantSchema,
-});
+const stored = { v: formatVersion(1), createdAt: instantSchema };
+export const storedReportSchema = mistakeReportSchema.extend(stored).or(guideReportSchema.extend(stored));
 
 export const makeReportMistake = ({ db, now }: CorePorts) =>
   endpoint(reportMistake, async ({ uid }, report) => {
-    if (!recipeFor(await readOutline(db, report.courseId), report.part)) {
+    if ('guideId' in report) {
+      const careers = await findCareers(db, await readCurrentEdition(db));
+      if (!careers?.guides.some(({ id }) => id === report.guideId))
+        throw new Failure('notFound', 'There is no guide to that job, so it cannot be reported.');
+    } else if (!recipeFor(await readOutline(db, report.courseId), report.part)) {
       throw new Failure('notFound', 'That is not part of this course, so it cannot be reported.');
     }
     const reports = userRef(db, uid).collection(REPORTS);

@@ -1,4 +1,5 @@
 label: Communicate clearly
+builds: [adapt-communication]
 summary: Listen well, check understanding and adapt to each person's hearing, sight, speech and language.
 related: [person-centred, learning-disability-autism, records, dignity]
 lessons:

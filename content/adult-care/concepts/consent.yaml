@@ -1,4 +1,5 @@
 label: Seek valid consent
+builds: [consent]
 summary: Ask for consent before care, respond properly to refusal and follow the principles of the Mental Capacity Act.
 related: [duty-of-care, communication, safeguarding, dementia]
 lessons:

@@ -1,4 +1,5 @@
 label: Understand dementia
+builds: [dementia-care]
 summary: Know how dementia affects people, tell it apart from sudden confusion and look for the need behind distress.
 related: [communication, consent, person-centred, mental-health]
 lessons:

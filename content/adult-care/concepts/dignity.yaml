@@ -1,4 +1,5 @@
 label: Uphold dignity and equality
+builds: [person-centred]
 summary: Protect privacy during care, recognise discrimination and adjust support so that everyone is included.
 related: [person-centred, communication, safeguarding]
 lessons:

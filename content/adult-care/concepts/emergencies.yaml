@@ -1,4 +1,5 @@
 label: Respond to emergencies
+builds: [emergencies]
 summary: Recognise an emergency, get the right help quickly and act within your training after a fall or in a fire.
 related: [moving-safely, duty-of-care, food-fluids, records]
 lessons:

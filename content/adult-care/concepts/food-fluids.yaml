@@ -1,4 +1,5 @@
 label: Support eating and drinking
+builds: [support-eating]
 summary: Help people to eat and drink enough, keep accurate charts and follow swallowing and allergy plans.
 related: [person-centred, records, emergencies, infection]
 lessons:

@@ -1,4 +1,5 @@
 label: Prevent infection
+builds: [infection-control]
 summary: Stop germs from spreading through hand hygiene, protective equipment and safe handling of laundry and waste.
 related: [food-fluids, moving-safely, duty-of-care]
 lessons:

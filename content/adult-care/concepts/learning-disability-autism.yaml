@@ -1,4 +1,5 @@
 label: Support neurodivergent adults
+builds: [disability-support]
 summary: Understand learning disability and autism, make reasonable adjustments and take changes in health seriously.
 related: [communication, dignity, consent, dementia]
 lessons:

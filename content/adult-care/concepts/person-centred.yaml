@@ -1,4 +1,5 @@
 label: Give person-centred care
+builds: [person-centred]
 summary: Build support around each person's history, wishes and abilities, and notice when their needs change.
 related: [dignity, communication, mental-health, role]
 lessons:

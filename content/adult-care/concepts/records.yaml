@@ -1,4 +1,5 @@
 label: Handle information safely
+builds: [keep-records, confidentiality]
 summary: Write accurate care records, keep them secure and share them only with people who need to know.
 related: [duty-of-care, safeguarding, communication]
 lessons:

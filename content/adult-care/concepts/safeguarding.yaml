@@ -1,4 +1,5 @@
 label: Safeguard adults
+builds: [safeguarding]
 summary: Recognise the signs of abuse and neglect, and respond correctly when someone tells you about harm.
 related: [speaking-up, records, consent, duty-of-care]
 lessons:

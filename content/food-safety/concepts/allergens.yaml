@@ -1,4 +1,5 @@
 label: Recognise allergen risks
+builds: [allergens]
 summary: Name the 14 allergens, find them in everyday ingredients and act fast in an allergic emergency.
 related: [allergy-orders, hazards, cross-contamination]
 lessons:

@@ -1,4 +1,5 @@
 label: Handle allergy orders
+builds: [allergens]
 summary: Give customers accurate allergen information and prepare their meals without cross-contact.
 related: [allergens, cross-contamination, law, cleaning]
 lessons:

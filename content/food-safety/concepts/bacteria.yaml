@@ -1,4 +1,5 @@
 label: Prevent food poisoning
+builds: [food-hygiene]
 summary: Understand how bacteria multiply, where harmful germs come from and who is most at risk.
 related: [temperature, hazards, cross-contamination, cooking]
 lessons:

@@ -1,4 +1,5 @@
 label: Clean and disinfect
+builds: [keep-clean]
 summary: Use the right products in the right order, and follow a cleaning schedule.
 related: [cross-contamination, pests, hazards]
 lessons:

@@ -1,4 +1,5 @@
 label: Cook food thoroughly
+builds: [food-hygiene]
 summary: Defrost food safely, cook it to the centre and check that it is done.
 related: [temperature, cooling, bacteria, cross-contamination]
 lessons:

@@ -1,4 +1,5 @@
 label: Cool and reheat safely
+builds: [store-food]
 summary: Move cooked food through the danger zone quickly, and reheat it thoroughly only once.
 related: [temperature, cooking, bacteria, haccp]
 lessons:

@@ -1,4 +1,5 @@
 label: Stop cross-contamination
+builds: [food-hygiene]
 summary: Keep bacteria on raw food away from food that is ready to eat.
 related: [hygiene, cleaning, bacteria, storage]
 lessons:

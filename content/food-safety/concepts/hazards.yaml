@@ -1,4 +1,5 @@
 label: Spot food hazards
+builds: [food-hygiene]
 summary: Recognise microbial, chemical, physical and allergenic hazards, and keep them out of food.
 related: [bacteria, allergens, cross-contamination, law]
 lessons:

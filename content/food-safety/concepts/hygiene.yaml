@@ -1,4 +1,5 @@
 label: Maintain personal hygiene
+builds: [food-hygiene]
 summary: Wash your hands properly, dress for food work and know when you are not fit to work.
 related: [cross-contamination, bacteria, law]
 lessons:

@@ -1,4 +1,5 @@
 label: Store food safely
+builds: [store-food]
 summary: Check deliveries, put food in the right place, and use date marks to rotate stock.
 related: [temperature, cross-contamination, pests, haccp]
 lessons:

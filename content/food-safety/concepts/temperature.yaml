@@ -1,4 +1,5 @@
 label: Control temperature
+builds: [store-food]
 summary: Keep food out of the danger zone, measure it with a probe and hold it safely during service.
 related: [bacteria, cooking, cooling, storage]
 lessons:

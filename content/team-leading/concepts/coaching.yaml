@@ -1,4 +1,5 @@
 label: Coach team members
+builds: [coach]
 summary: Choose between training, coaching and mentoring, and use questions to help someone make their own plan.
 related:
   - briefing-listening

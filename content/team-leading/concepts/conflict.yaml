@@ -1,4 +1,5 @@
 label: Resolve conflict
+builds: [calm-conflict]
 summary: Tell useful disagreement from harmful conflict, and help people to agree by finding what each one needs.
 related:
   - fair-procedures

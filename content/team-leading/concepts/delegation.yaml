@@ -1,4 +1,5 @@
 label: Delegate work
+builds: [delegate]
 summary: Hand over suitable tasks with a clear result, enough authority and agreed checks.
 related:
   - leadership-styles

@@ -1,4 +1,5 @@
 label: Apply equality law
+builds: [treat-fairly]
 summary: Recognise discrimination and harassment, and make reasonable adjustments for disabled workers.
 related:
   - conflict

@@ -1,4 +1,5 @@
 label: Give useful feedback
+builds: [give-feedback]
 summary: Describe behaviour and its effect, hear the other side, and agree what happens next.
 related:
   - briefing-listening

@@ -1,4 +1,5 @@
 label: Adapt leadership style
+builds: [lead-team]
 summary: Choose how to decide, and how much to direct, from the task, the person and the time available.
 related:
   - self-awareness

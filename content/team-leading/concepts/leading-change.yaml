@@ -1,4 +1,5 @@
 label: Lead change
+builds: [lead-change]
 summary: Explain a change honestly, respond to the real reasons for resistance, and make the new way last.
 related:
   - briefing-listening

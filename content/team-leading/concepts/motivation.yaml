@@ -1,4 +1,5 @@
 label: Motivate people
+builds: [motivate]
 summary: Remove causes of frustration, and shape work so that people have choice, progress and connection.
 related:
   - delegation

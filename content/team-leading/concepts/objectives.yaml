@@ -1,4 +1,5 @@
 label: Manage performance
+builds: [set-targets]
 summary: Agree measurable objectives, review them regularly, and find the cause when work falls short.
 related:
   - feedback

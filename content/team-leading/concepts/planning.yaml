@@ -1,4 +1,5 @@
 label: Prioritise and plan
+builds: [prioritise]
 summary: Sort work by urgency and importance, and build a plan that fits the hours and the order of tasks.
 related:
   - delegation

@@ -1,4 +1,5 @@
 label: Solve problems
+builds: [solve-problems]
 summary: Define a problem with facts, find its root cause, and test a solution before relying on it.
 related:
   - budgets-measures

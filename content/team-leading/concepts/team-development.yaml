@@ -1,4 +1,5 @@
 label: Develop a team
+builds: [lead-team]
 summary: Help a group to agree its goal, roles and ways of working, and make it safe to speak up.
 related:
   - conflict

@@ -2,6 +2,7 @@ import type { Goal } from '../catalogue/goal';
 import type { CourseOutline } from '../courses/outline';
 import { weeksNeeded, type Rhythm } from '../pathways/schedule';
 import { gapOf, lessonMinutesToClose, type Gap } from './gap';
+import { holdingsFor } from './heldThrough';
 import type { Holdings } from './holdings';
 
 /** What a goal would ask of one learner. */
@@ -17,7 +18,7 @@ export function effortOf(
   outline: Pick<CourseOutline, 'modules'> | null,
   { holdings, rhythm }: { holdings: Holdings; rhythm: Rhythm },
 ): Effort {
-  const gap = gapOf(skills, holdings);
+  const gap = gapOf(skills, holdingsFor(skills, holdings));
   const minutes = outline && lessonMinutesToClose(outline, holdings);
   return {
     gap: gap.needed > 0 ? gap : null,

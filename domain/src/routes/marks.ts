@@ -15,27 +15,33 @@ const markSchema = z.object({
   title: z.string().max(120),
   /** The level that finishing it gives, or 0. */
   level: z.number().int().min(0).max(8),
-  ticked: z.boolean(),
-  result: z.object({ grade: z.enum([...GCSE_GRADES, ...OTHER_GRADES]), on: localDateSchema }).nullable(),
+  ticked: z.boolean().default(false),
+  result: z.object({ grade: z.enum([...GCSE_GRADES, ...OTHER_GRADES]), on: localDateSchema }).nullable().default(null),
   /** When they mean to take the next action. */
-  due: localDateSchema.nullable(),
+  due: localDateSchema.nullable().default(null),
 });
-type Mark = z.infer<typeof markSchema>;
+export type Mark = z.infer<typeof markSchema>;
 
-/** By milestone id, for all of a learner's routes at once. */
+/** By milestone id, for all of a learner's routes at once. Rules cannot check each, so a bad one reads as blank. */
 export const marksSchema = z
-  .record(idSchema, markSchema)
+  .record(idSchema, markSchema.catch({ title: '', level: 0, ticked: false, result: null, due: null }))
   .refine((marks) => Object.keys(marks).length <= MAX_MARKS, `You can keep up to ${MAX_MARKS} steps.`);
 export type Marks = z.infer<typeof marksSchema>;
 
-export function withMark(
-  marks: Marks,
-  step: Pick<Step, 'id' | 'title' | 'level' | 'months'>,
-  change: Partial<Pick<Mark, 'ticked' | 'result' | 'due'>>,
-): Marks {
-  const blank = { title: step.title, level: levelGiven(step), ticked: false, result: null, due: null };
-  return { ...marks, [step.id]: { ...blank, ...marks[step.id], ...change } };
+export type MarkChange = Partial<Pick<Mark, 'ticked' | 'result' | 'due'>>;
+
+/** What to merge into the stored marks. */
+export function markChange(step: Pick<Step, 'id' | 'title' | 'level' | 'months'>, change: MarkChange) {
+  return { [step.id]: { title: step.title, level: levelGiven(step), ...change } };
 }
+
+/** The newest first. */
+export function realResults(marks: Marks) {
+  return Object.entries(marks)
+    .flatMap(([id, { title, result }]) => (result ? { id, title, ...result } : []))
+    .sort((a, b) => b.on.localeCompare(a.on));
+}
+export type RealResult = ReturnType<typeof realResults>[number];
 
 /** A recorded result outranks a tick. */
 export function finishedBy(mark: Mark | undefined): 'result' | 'ticked' | null {

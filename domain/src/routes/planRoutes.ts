@@ -8,6 +8,7 @@ import type { Leg, Milestone, Route, RouteContext } from './route';
 import { guideNamed, sequence } from './sequence';
 import { statedAge } from './startingPoint';
 import { levelGiven, resolveStep } from './steps';
+import { firstToStudy, skillsStepId } from './study';
 import { timeline } from './timeline';
 import { needsOf } from './words';
 
@@ -44,7 +45,7 @@ function milestonesOf(goal: Leg, context: RouteContext): Milestone[] {
   let level = levelHeld(context);
   return quickest.steps.map((step) => {
     const course = step.taughtBy.find((folder) => context.courses.has(folder)) ?? null;
-    const untaught = step.id === `${goal.guide.id}_skills` ? 'selfStudy' : 'elsewhere';
+    const untaught = step.id === skillsStepId(goal.guide.id) ? 'selfStudy' : 'elsewhere';
     const where = course ? 'here' : untaught;
     const price = priceOf(step, level, context);
     level = Math.max(level, levelGiven(step));
@@ -73,10 +74,6 @@ function routeBy(goal: Leg, context: RouteContext): Route {
     ({ kind, status }) => kind !== 'preparation' || status !== 'elsewhere',
   );
   const remaining = milestones.filter(({ status }) => status !== 'done');
-  const canStartNow = ({ kind, alongside, after }: Milestone) =>
-    (kind === 'preparation' || alongside) && !remaining.some(({ id }) => after.includes(id));
-  const first = (status: Milestone['status']) =>
-    remaining.find((milestone) => milestone.status === status && canStartNow(milestone));
 
   return {
     wayId: wayIdOf(way),
@@ -93,7 +90,7 @@ function routeBy(goal: Leg, context: RouteContext): Route {
     uncertain:
       milestones.some(({ doneBy }) => doneBy === 'assumed') ||
       remaining.some(({ id }) => id === ladder.unknown || id === ladder.overseas),
-    startHere: first('here') ?? first('selfStudy') ?? null,
+    startHere: firstToStudy(remaining),
     nextOutside: remaining.find(({ kind, action }) => kind !== 'preparation' && action) ?? null,
   };
 }

@@ -25,7 +25,7 @@ export interface Leg {
 }
 
 /** `implied` follows from something later being done. `assumed` is a guess, which a screen must show as one. */
-export type DoneBy = 'said' | 'ticked' | 'result' | 'implied' | 'assumed';
+export type DoneBy = 'said' | 'ticked' | 'result' | 'studied' | 'implied' | 'assumed';
 
 export interface LearnerStep extends Step {
   doneBy: DoneBy | null;

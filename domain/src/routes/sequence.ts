@@ -2,6 +2,7 @@ import { groupBy } from '../core/lists';
 import { entryOf, forLearner, ladderTo } from './ladder';
 import type { LearnerStep, Leg, RouteContext } from './route';
 import { landmark, levelGiven, resolveStep, stepsOfWay, youngestFor, type Step } from './steps';
+import { skillsStepId } from './study';
 
 export function guideNamed(id: string, { guides }: RouteContext) {
   const guide = guides.find((other) => other.id === id);
@@ -13,7 +14,7 @@ function preparation({ guide }: Leg, { framework }: RouteContext): Step[] {
   const resolve = (id: string) => resolveStep(id, guide, framework);
   const skills = {
     ...resolve(framework.everyRoute.skills),
-    id: `${guide.id}_skills`,
+    id: skillsStepId(guide.id),
     taughtBy: guide.taughtBy,
   };
   return [skills, ...guide.prepare.map(resolve), resolve(framework.everyRoute.prepare)];

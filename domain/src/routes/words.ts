@@ -1,5 +1,6 @@
 import type { Entry, Framework } from '../careers/framework';
 import type { Guide } from '../careers/guide';
+import type { LocalDate } from '../core/dates';
 import { countOf } from '../core/wording';
 import { resolveStep } from './steps';
 
@@ -13,6 +14,18 @@ export function lengthInWords(months: number): string {
   const halfYears = Math.round(months / 6);
   return halfYears % 2 === 0 ? countOf(halfYears / 2, 'year') : `${(halfYears - 1) / 2}½ years`;
 }
+
+/** When a route of this length would end. */
+export function arrivalInWords(months: number, today: LocalDate): string {
+  if (months === 0) return 'ready now';
+  if (months < 12) return `in about ${lengthInWords(months)}`;
+  const [year = 0, month = 1] = today.split('-').map(Number);
+  return `by about ${year + Math.floor((month - 1 + months) / 12)}`;
+}
+
+export const gradeInWords = (grade: string) => (grade.length === 1 ? `Grade ${grade}` : grade);
+
+export const REAL_RESULTS = 'Results from outside Stepwell';
 
 export function payInWords({ pay }: Guide, { funding }: Framework) {
   if (typeof pay === 'number') return { amount: roughPounds(pay), ...funding.pay.median };

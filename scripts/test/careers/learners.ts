@@ -1,3 +1,4 @@
+import { markChange, marksSchema } from '@stepwell/domain/routes/marks';
 import { planRoutes } from '@stepwell/domain/routes/planRoutes';
 import { startingPointSchema } from '@stepwell/domain/routes/startingPoint';
 import { loadCareers } from '../../careers/loadCareers';
@@ -17,3 +18,6 @@ export const plan = (id, answers, more = {}) =>
     today,
     ...more,
   });
+
+export const withMark = (marks, step, change) =>
+  marksSchema.parse({ ...marks, ...markChange(step, { ...marks[step.id], ...change }) });

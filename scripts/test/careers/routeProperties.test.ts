@@ -1,9 +1,8 @@
-import { withMark } from '@stepwell/domain/routes/marks';
 import { AGE_BANDS, HIGHEST_ANSWERS, SUBJECT_ANSWERS } from '@stepwell/domain/routes/startingPoint';
 import { needsOf } from '@stepwell/domain/routes/words';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { careers, plan } from './learners';
+import { careers, plan, withMark } from './learners';
 
 const anyOf = (table) => fc.constantFrom(...Object.keys(table));
 const startingPoints = fc.record({

@@ -1,7 +1,7 @@
-import { gradesFor, marksSchema, withMark } from '@stepwell/domain/routes/marks';
+import { gradesFor } from '@stepwell/domain/routes/marks';
 import { entryInWords, lengthInWords, needsOf, payInWords } from '@stepwell/domain/routes/words';
 import { expect, test } from 'vitest';
-import { careers, guideTo, plan, today } from './learners';
+import { careers, guideTo, plan, today, withMark } from './learners';
 
 const nothing = { age: '19-20', english: 'none', maths: 'none', highest: 'none' };
 const grade3 = { age: '17', english: 'gcsePass', maths: 'gcseLow', highest: 'level1' };
@@ -76,7 +76,7 @@ test('a recorded result moves the route, and outranks a tick', () => {
   const maths = step(way('apprenticeship', 'electrician', nothing), 'maths-2');
   const after = (grade) => {
     expect(gradesFor(maths.id, careers.framework)).toContain(grade);
-    const marks = marksSchema.parse(withMark({}, maths, { ticked: true, result: { grade, on: today } }));
+    const marks = withMark({}, maths, { ticked: true, result: { grade, on: today } });
     return toDo(way('apprenticeship', 'electrician', nothing, { marks })).filter((title) =>
       title.startsWith('Maths'),
     );

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { Colours } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -24,10 +25,13 @@ interface ChoiceProps extends RowWords {
   role: keyof typeof MARKS;
   selected: boolean;
   onPress: () => void;
+  /** For a screen reader, where `children` add to the words. */
+  label?: string;
+  children?: ReactNode;
 }
 
 /** One option as a card. Put radios inside a Stack with role="radiogroup" and a label. */
-export function Choice({ role, selected, onPress, ...words }: ChoiceProps) {
+export function Choice({ role, selected, onPress, label, ...words }: ChoiceProps) {
   const { colours } = useTheme();
   const mark = (
     <Icon
@@ -40,7 +44,7 @@ export function Choice({ role, selected, onPress, ...words }: ChoiceProps) {
     <Touchable
       role={role}
       aria-checked={selected}
-      label={spokenRow(words)}
+      label={label ?? spokenRow(words)}
       onPress={onPress}
       style={[choiceFrame(colours, selected), { padding: space.lg - 2 }]}
     >

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { mistakeReportSchema, type MistakeReport } from '@stepwell/domain/courses/callables';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useReportMistake } from '../../hooks/session/useReportMistake';
+import { useReportMistake, type Reported } from '../../hooks/session/useReportMistake';
 import { radius, space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
@@ -16,10 +16,11 @@ import { DictationField } from '../voice/DictationField';
 
 const noteSchema = mistakeReportSchema.pick({ note: true });
 
-type ReportMistakeProps = Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null };
+type ReportMistakeProps = Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null } | { guideId: string };
 
 /** A quiet link that opens the form. What was typed is kept if the sheet is closed. */
-export function ReportMistake({ courseId, part, questionId = null }: ReportMistakeProps) {
+export function ReportMistake(about: ReportMistakeProps) {
+  const reported: Reported = 'guideId' in about ? about : { ...about, questionId: about.questionId ?? null };
   const [open, setOpen] = useState(false);
   const toast = useToast();
   const report = useReportMistake();
@@ -34,7 +35,7 @@ export function ReportMistake({ courseId, part, questionId = null }: ReportMista
     reset();
     toast.show('Thank you. Your report is saved.');
   }
-  const send = handleSubmit(({ note }) => report.mutate({ courseId, part, questionId, note }, { onSuccess }));
+  const send = handleSubmit(({ note }) => report.mutate({ ...reported, note }, { onSuccess }));
 
   return (
     <>
@@ -62,7 +63,7 @@ export function ReportMistake({ courseId, part, questionId = null }: ReportMista
           footer={<Button label="Send report" busy={report.isPending} onPress={() => void send()} />}
         >
           <Text tone="quiet">
-            Lessons and questions can have mistakes. Your report helps us to correct them for everyone.
+            {'guideId' in about ? 'Guides' : 'Lessons and questions'} can have mistakes. Your report helps us to correct them for everyone.
           </Text>
           <DictationField
             label="What is wrong?"

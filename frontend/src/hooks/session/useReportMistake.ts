@@ -4,12 +4,14 @@ import { callStep } from '../../services/outbox/item';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 
+export type Reported = Omit<MistakeReport, 'id' | 'note'> | { guideId: string };
+
 /** Queues a report, so that it can be made offline. */
 export function useReportMistake() {
   const { outbox } = useLearner();
   const { newId } = useServices();
   return useMutation({
-    mutationFn: (report: Omit<MistakeReport, 'id'>) =>
+    mutationFn: (report: Reported & { note: string }) =>
       outbox.add({ label: 'Mistake report', steps: [callStep(reportMistake, { ...report, id: newId() })] }),
   });
 }

@@ -22,6 +22,7 @@ import { useSetParams } from '../../navigation/useSetParams';
 import type { PropsOf } from '../../navigation/params';
 
 const FRAME = { title: 'Compare goals', back: true };
+const ABOUT_ROUTES = 'A job’s time, cost and entry needs are for the way in that fits you best, in England.';
 
 function ChooseSecond({ first, onPick }: { first: GoalKey; onPick: (second: GoalKey) => void }) {
   const toast = useToast();
@@ -74,8 +75,7 @@ function Comparison({ keys, onChange }: { keys: [GoalKey, GoalKey]; onChange: ()
                   {describeOutcome(pair)}
                 </Text>
                 <Text variant="small" tone="onFill">
-                  {plan}: {rhythm.sessionMinutes} minutes, {countOf(rhythm.weekdays.length, 'day')} a week,{' '}
-                  {rhythm.pace} pace.
+                  {pair.some(({ goal }) => goal.goalType === 'job') ? ABOUT_ROUTES : `${plan}: ${rhythm.sessionMinutes} minutes, ${countOf(rhythm.weekdays.length, 'day')} a week, ${rhythm.pace} pace.`}
                 </Text>
               </Stack>
             </HeroCard>

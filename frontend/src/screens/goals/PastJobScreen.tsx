@@ -10,7 +10,8 @@ import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { loadingFrom } from '../../utils/loading';
 import { useGoal } from '../../hooks/goals/useCatalogue';
-import { useHoldings, useTickSkills } from '../../hooks/goals/useHoldings';
+import { useHoldings } from '../../hooks/goals/useHoldings';
+import { useTickSkills } from '../../hooks/goals/useTickSkills';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 

@@ -1,3 +1,4 @@
+import { careerSchema } from '@stepwell/domain/careers/published';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
 import { membershipView, myTeamsView } from '@stepwell/domain/teams/views';
@@ -14,6 +15,7 @@ const KEPT: [QueryKey, z.ZodType][] = [
   [['collection'], raw],
   [['predictorWeights'], raw],
   [['progress'], z.boolean()],
+  [['career'], careerSchema.nullable()],
   [['outline'], courseOutlineSchema],
   [['call', readCatalogue.name], readCatalogue.output],
   [['call', myTeamsView.name, { view: 'myTeams' }], myTeamsView.output],

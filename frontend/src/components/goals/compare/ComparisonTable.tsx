@@ -12,10 +12,13 @@ import { Text } from '../../kit/Text';
 import { claimOf, CourseTag } from '../CourseTag';
 import { kindOf, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
-import { MEASURES, type Measure, type Pair } from './measures';
+import { measuresFor, NOT_STATED, type Measure, type Pair } from './measures';
+
+const LONGEST_IN_LARGE_TYPE = 14;
 
 function MeasureRow({ measure: { name, icon, read, smaller }, pair }: { measure: Measure; pair: Pair }) {
   const { cramped } = useTheme();
+  const isWordy = pair.some((side) => (read(side)?.figure.length ?? 0) > LONGEST_IN_LARGE_TYPE);
   const marked = smaller && placeOfSmaller(pair.map(smaller.amount));
   return (
     <Stack gap="xs" style={{ padding: space.md }}>
@@ -27,7 +30,7 @@ function MeasureRow({ measure: { name, icon, read, smaller }, pair }: { measure:
       </Row>
       <Row stacks gap={cramped ? 'lg' : 'xxl'} align="flex-start">
         {pair.map((side, place) => {
-          const { figure, note } = read(side);
+          const { figure, note } = read(side) ?? NOT_STATED;
           const mark = marked === place && smaller?.label;
           return (
             <Stack
@@ -40,7 +43,7 @@ function MeasureRow({ measure: { name, icon, read, smaller }, pair }: { measure:
             >
               <Stack gap="none">
                 {cramped && <Text variant="caption">{side.goal.title}</Text>}
-                <Text variant="heading">{figure}</Text>
+                <Text variant={isWordy ? 'label' : 'heading'}>{figure}</Text>
                 {!!note && (
                   <Text variant="small" tone="quiet">
                     {note}
@@ -88,7 +91,7 @@ export function ComparisonTable({ pair }: { pair: Pair }) {
         ))}
       </Row>
       <ListCard>
-        {MEASURES.map((measure) => (
+        {measuresFor(pair).map((measure) => (
           <MeasureRow key={measure.name} measure={measure} pair={pair} />
         ))}
       </ListCard>

@@ -4,32 +4,33 @@ import { placeOfSmaller } from '@stepwell/domain/goals/comparison';
 import type { ComparedGoal } from '../../../hooks/goals/useComparedGoal';
 import type { IconName } from '../../kit/Icon';
 import { spokenLine } from '../goalWords';
+import { describeJobOutcome, REAL_MEASURES } from './realMeasures';
 
 export type Pair = readonly [ComparedGoal, ComparedGoal];
 
 export interface Measure {
   name: string;
   icon: IconName;
-  read: (side: ComparedGoal) => { figure: string; note?: string };
+  read: (side: ComparedGoal) => { figure: string; note?: string } | null | undefined;
   /** Marks the goal with the smaller amount. */
   smaller?: { label: string; amount: (side: ComparedGoal) => number | undefined };
 }
 
-const NOT_STATED = { figure: 'Not stated' };
+export const NOT_STATED = { figure: 'Not stated' };
 
-export const MEASURES: Measure[] = [
+const MEASURES: Measure[] = [
+...REAL_MEASURES,
   {
     name: 'Level',
     icon: 'podium',
     read: ({ goal: { level } }) =>
-      level ? { figure: levelName(level), note: LEVEL_IN_PLAIN_WORDS[level] } : NOT_STATED,
+      level && { figure: levelName(level), note: LEVEL_IN_PLAIN_WORDS[level] },
   },
   {
     name: 'Guided hours',
     icon: 'time',
     read({ goal }) {
-      if (goal.goalType === 'job') return { figure: 'None', note: 'only qualifications have them' };
-      if (goal.guidedHours === null) return NOT_STATED;
+      if (goal.goalType === 'job' || goal.guidedHours === null) return null;
       return {
         figure: countOf(goal.guidedHours, 'hour'),
         note: goal.hoursAreTypical ? 'typical for its kind' : 'on the official course',
@@ -51,15 +52,22 @@ export const MEASURES: Measure[] = [
   {
     name: 'At your pace',
     icon: 'calendar',
-    read: ({ time }) =>
-      time
+    read({ goal, time }) {
+      if (goal.goalType === 'job') return null;
+      return time
         ? { figure: countOf(time.weeks, 'week'), note: `${durationOf(time.minutes)} of Stepwell lessons` }
-        : { figure: 'Not known', note: 'no lessons yet' },
-    smaller: { label: 'Sooner', amount: ({ time }) => time?.weeks },
+        : { figure: 'Not known', note: 'no lessons yet' };
+},
+    smaller: { label: 'Sooner', amount: ({ goal, time }) => (goal.goalType === 'job' ? undefined : time?.weeks) },
   },
 ];
 
+/** Those that say something of either goal. */
+export const measuresFor = (pair: Pair) => MEASURES.filter(({ read }) => pair.some(read));
+
 export function describeOutcome(pair: Pair): string {
+  const ofJobs = describeJobOutcome(pair);
+  if (ofJobs) return ofJobs;
   const [{ time: first }, { time: second }] = pair;
   if (!first || !second)
     return 'Stepwell cannot say which is sooner, because it has no lessons for one or both.';
@@ -75,7 +83,7 @@ export function describeOutcome(pair: Pair): string {
 export function spokenComparison(pair: Pair): string {
   const sides = pair.flatMap((side) => [
     side.goal.title,
-    ...MEASURES.map(({ name, read }) => `${name}: ${read(side).figure}`),
+    ...measuresFor(pair).map(({ name, read }) => `${name}: ${(read(side) ?? NOT_STATED).figure}`),
   ]);
   return spokenLine(...sides, describeOutcome(pair));
 }

@@ -8,6 +8,8 @@ import { IconTile } from '../../kit/IconTile';
 import { Row, Stack } from '../../kit/Layout';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
+import { PictureHero } from '../../routes/picture/PictureHero';
+import { fieldOfSector } from '../../routes/picture/WorkPicture';
 import { claimOf, CourseTag } from '../CourseTag';
 import { AVAILABILITY_NAMES, describeLevel, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
 import { Headline } from '../Headline';
@@ -31,16 +33,18 @@ function Description({ text }: { text: string }) {
 export function GoalHeading({ goal }: { goal: GoalDetail }) {
   const today = useToday();
   const qualification = goal.goalType === 'qualification' ? goal : null;
+  const lead = factLine(kindOf(goal), sectorName(goal.sector));
   const warning = qualification && AVAILABILITY_NAMES[qualification.availability];
   return (
     <Stack gap="sm">
+      {qualification ? (<>
       <Row gap="sm">
         <IconTile {...sectorLook(goal.sector)} size={32} />
         <Text variant="label" tone="quiet">
-          {factLine(kindOf(goal), sectorName(goal.sector))}
+          {lead}
         </Text>
       </Row>
-      <Headline>{goal.title}</Headline>
+      <Headline>{goal.title}</Headline></>) : (<PictureHero lead={lead} title={goal.title} field={fieldOfSector(goal.sector)} />)}
       <Row wrap gap="sm">
         {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
         <CourseTag goal={claimOf(goal)} />

@@ -1,11 +1,12 @@
 import type { JobDetail } from '@stepwell/domain/catalogue/detail';
-import { listOf } from '@stepwell/domain/core/wording';
+import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { factLine, listOf } from '@stepwell/domain/core/wording';
 import { Icon, type IconName } from '../../kit/Icon';
 import { Row, Stack } from '../../kit/Layout';
 import { rowStyles } from '../../kit/ListRow';
 import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
-import { GoalList } from '../GoalList';
+import { GoalList, GoalSection } from '../GoalList';
 import { describeLevel } from '../goalWords';
 import { ShortList } from '../ShortList';
 import { GoalFigures } from './GoalFigures';
@@ -29,7 +30,7 @@ function Points({ title, icon, points }: { title: string; icon: IconName; points
   );
 }
 
-function QualificationsByLevel({ qualifications }: Pick<JobDetail, 'qualifications'>) {
+export function QualificationsByLevel({ qualifications }: Pick<JobDetail, 'qualifications'>) {
   if (qualifications.length === 0) return null;
   return (
     <Section title="Qualifications that lead to it">
@@ -48,24 +49,38 @@ function QualificationsByLevel({ qualifications }: Pick<JobDetail, 'qualificatio
   );
 }
 
+export function OtherNames({ goal }: { goal: JobDetail }) {
+  const names = [goal.occupationTitle, ...goal.otherTitles].filter((title) => title !== goal.title);
+  if (names.length === 0) return null;
+  return (
+    <Section title="Other names for this work">
+      <Text tone="quiet">{listOf(names)}.</Text>
+    </Section>
+  );
+}
+
+/** A job with no career guide, in its publishers' words. */
 export function JobView({ goal }: { goal: JobDetail }) {
-  const otherTitles = [goal.occupationTitle, ...goal.otherTitles].filter((title) => title !== goal.title);
   return (
     <>
+      <GoalHeading goal={goal} />
+      <PayAndDemand pay={goal.pay} demand={goal.demand} />
+      <GoalSection title="Similar jobs with a route" detail="Stepwell has no route to this job. These are the nearest that have one." goals={goal.relatedJobs ?? []} />
       <Stack gap="lg">
-        <GoalHeading goal={goal} />
         <GoalFigures goal={goal} />
         <GoalSkills goal={goal} />
       </Stack>
-      <PayAndDemand pay={goal.pay} demand={goal.demand} />
       <Points title="What the work is" icon="checkmark" points={goal.tasks} />
       <Points title="How people get in" icon="enter-outline" points={goal.entryRoutes} />
       <QualificationsByLevel qualifications={goal.qualifications} />
-      {otherTitles.length > 0 && (
-        <Section title="Other names for this work">
-          <Text tone="quiet">{listOf(otherTitles)}.</Text>
-        </Section>
-      )}
+      <OtherNames goal={goal} />
+      <Section title="Where this comes from" detail="This is published text, and the ways in may have changed. Check with an employer or your careers service.">
+        {goal.credits?.map(({ name, publisher, dated }) => (
+          <Text key={name} variant="small">
+            {factLine(name, publisher, dated && dateInWords(dated, 'month'))}
+          </Text>
+        ))}
+      </Section>
     </>
   );
 }

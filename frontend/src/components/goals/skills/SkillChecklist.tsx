@@ -4,7 +4,7 @@ import { essentialSkills, groupSkills } from '@stepwell/domain/goals/gap';
 import type { Holdings } from '@stepwell/domain/goals/holdings';
 import { useState } from 'react';
 import { useFirstFew } from '../../../hooks/app/useFirstFew';
-import { useTickSkills } from '../../../hooks/goals/useHoldings';
+import { useTickSkills } from '../../../hooks/goals/useTickSkills';
 import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
@@ -16,7 +16,11 @@ const GROUPS_SHOWN_FIRST = 6;
 const OUTSIDE_GAP = 'They are not part of this goal’s gap or pathway.';
 
 function SkillGroups({ skills, holdings }: { skills: GoalSkill[]; holdings: Holdings }) {
-  const onTick = useTickSkills();
+  const tick = useTickSkills();
+  // A skill that is held through other ticks stays held until they go too.
+  const ticksBehind = (skillId: string) =>
+    (skills.find(({ id }) => id === skillId)?.heldThrough ?? []).filter((others) => others.every((id) => holdings.has(id))).flat();
+  const onTick = (ids: string[], ticked: boolean) => tick(ticked ? ids : [...ids, ...ids.flatMap(ticksBehind)], ticked);
   const [groups, more] = useFirstFew(groupSkills(skills), GROUPS_SHOWN_FIRST, 'groups of skills');
   return (
     <Stack gap="sm">

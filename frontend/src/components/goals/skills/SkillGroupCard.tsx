@@ -3,7 +3,7 @@ import { holdingOf, type Holdings } from '@stepwell/domain/goals/holdings';
 import { countOf } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { useFirstFew } from '../../../hooks/app/useFirstFew';
-import type { TickSkills } from '../../../hooks/goals/useHoldings';
+import type { TickSkills } from '../../../hooks/goals/useTickSkills';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { ListCard } from '../../kit/Card';

@@ -1,7 +1,7 @@
 import { STANDING_NAMES } from '@stepwell/domain/assessments/coverage';
 import { isTickable, type Holding } from '@stepwell/domain/goals/holdings';
 import { StyleSheet, View } from 'react-native';
-import type { TickSkills } from '../../../hooks/goals/useHoldings';
+import type { TickSkills } from '../../../hooks/goals/useTickSkills';
 import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { Icon, type IconName } from '../../kit/Icon';

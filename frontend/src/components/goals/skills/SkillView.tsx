@@ -1,7 +1,8 @@
 import type { SkillDetail } from '@stepwell/domain/catalogue/detail';
 import { countOf } from '@stepwell/domain/core/wording';
 import { holdingOf } from '@stepwell/domain/goals/holdings';
-import { useHoldings, useTickSkills } from '../../../hooks/goals/useHoldings';
+import { useHoldings } from '../../../hooks/goals/useHoldings';
+import { useTickSkills } from '../../../hooks/goals/useTickSkills';
 import { useGo } from '../../../navigation/useGo';
 import { Bullets } from '../../kit/Bullets';
 import { ListCard } from '../../kit/Card';

@@ -1,6 +1,6 @@
 import type { GoalSkill } from '@stepwell/domain/catalogue/goal';
 import { holdingOf, isTickable, type Holdings } from '@stepwell/domain/goals/holdings';
-import type { TickSkills } from '../../../hooks/goals/useHoldings';
+import type { TickSkills } from '../../../hooks/goals/useTickSkills';
 import { Button } from '../../kit/Button';
 
 const FEWEST_WORTH_A_BUTTON = 3;

@@ -1,0 +1,76 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
+import { dayInWords } from '@stepwell/domain/core/dateWords';
+import { factLine } from '@stepwell/domain/core/wording';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import type { Mark } from '@stepwell/domain/routes/marks';
+import type { DoneBy, Milestone, Route } from '@stepwell/domain/routes/route';
+import { gradeInWords, lengthInWords } from '@stepwell/domain/routes/words';
+import type { HueName } from '../../theme/colours';
+import type { IconName } from '../kit/Icon';
+
+interface Look {
+  icon: IconName;
+  hue: HueName;
+}
+
+export const WAY_LOOKS: Record<Route['kind'], Look> = {
+  apprenticeship: { icon: 'hammer', hue: 'amber' },
+  college: { icon: 'school', hue: 'blue' },
+  tLevel: { icon: 'construct', hue: 'teal' },
+  university: { icon: 'library', hue: 'purple' },
+  graduate: { icon: 'ribbon', hue: 'pink' },
+  shortCourse: { icon: 'flash', hue: 'teal' },
+  workingUp: { icon: 'trending-up', hue: 'good' },
+  direct: { icon: 'paper-plane', hue: 'pink' },
+};
+
+export const STEP_LOOKS: Record<Milestone['kind'], Look> = {
+  qualification: { icon: 'school', hue: 'purple' },
+  preparation: { icon: 'book', hue: 'amber' },
+  training: { icon: 'hammer', hue: 'pink' },
+  work: { icon: 'briefcase', hue: 'pink' },
+  check: { icon: 'shield-checkmark', hue: 'teal' },
+  licence: { icon: 'card', hue: 'teal' },
+  application: { icon: 'search', hue: 'blue' },
+  wait: { icon: 'hourglass', hue: 'neutral' },
+  job: { icon: 'flag', hue: 'amber' },
+};
+
+export const NEED_TAGS = {
+  law: { label: 'The law', hue: 'amber' },
+  usual: { label: 'Usually needed', hue: 'blue' },
+} as const;
+
+export const EARNING_WORDS: Record<Route['earning'], string> = {
+  paid: 'paid',
+  partly: 'partly paid',
+  spare: 'fits around a job',
+  unpaid: 'unpaid',
+};
+
+const DONE_WORDS: Record<DoneBy, string> = {
+  said: 'You have this',
+  ticked: 'Done',
+  result: 'Done',
+  studied: 'Done in Stepwell',
+  implied: 'Covered by a later step',
+  assumed: 'We assumed that you have this',
+};
+
+export const routeLength = ({ months }: Route) => (months > 0 ? `About ${lengthInWords(months)}` : 'Ready now');
+
+/** Whether a step is done, taught here or done elsewhere, and the most useful fact about it. */
+export function describeStep(step: Milestone, today: LocalDate, mark?: Mark, pathway?: LivePathway): string {
+  const result = mark?.result && gradeInWords(mark.result.grade);
+  if (step.doneBy) return factLine(DONE_WORDS[step.doneBy], result);
+  if (step.kind === 'job') return 'Your goal';
+  if (step.kind === 'wait') return `Up to ${lengthInWords(step.months)}`;
+  const due = mark?.due && `by ${dayInWords(mark.due, today)}`;
+  if (step.status === 'elsewhere') {
+    const fact = step.course ? 'lessons finished' : step.months > 0 && `about ${lengthInWords(step.months)}`;
+    return factLine('Outside Stepwell', due ?? fact, result);
+  }
+  const map = pathway?.courseMap;
+  const lessons = map && `${map.lessonsDone} of ${map.lessonsDone + map.lessonsLeft} lessons`;
+  return factLine(step.status === 'here' ? 'Learn it here' : 'Prepare here', step.course && lessons, due, result);
+}

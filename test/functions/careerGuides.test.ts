@@ -1,0 +1,67 @@
+import { currentEditionRef } from '@stepwell/backend/catalogue/edition';
+import { readGoalDetail, readSkillDetail } from '@stepwell/backend/catalogue/reader';
+import { makeReportMistake } from '@stepwell/backend/courses/reports';
+import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
+import { jobTitleRef } from '@stepwell/domain/catalogue/goalRef';
+import { holdingsFor } from '@stepwell/domain/goals/heldThrough';
+import { afterAll, expect, it } from 'vitest';
+import { seedCatalogue } from '../../dev/catalogue/seed';
+import { createLearner } from '../../dev/seed/learners';
+import { loadCareers } from '../../scripts/careers/loadCareers';
+import { publishCareers } from '../../scripts/careers/publishCareers';
+import { runReportsCommand } from '../../scripts/reports/commands';
+import { freshBackend } from '../support/backend';
+
+const { ports } = await freshBackend();
+const { db } = ports;
+const careers = loadCareers();
+await seedCatalogue(db, ['food-safety']);
+afterAll(() => publishCareers(db, careers, []));
+
+const job = (goalRef) => readGoalDetail(db, { goalType: 'job', goalRef });
+
+it('serves a guide under any of its names, with the guides that its routes pass through', async () => {
+  const { title, career } = await job(jobTitleRef('senior-care-worker', 'Senior carer'));
+  expect([title, career.guide.id, career.courses]).toEqual(['Senior carer', 'senior-care-worker', ['food-safety']]);
+  expect(career.guides.map(({ id }) => id)).toContain('adult-care-worker');
+});
+
+it('counts a shared skill once every concept that builds it is held', async () => {
+  const { skills } = await job('chef');
+  const holding = (held) => holdingsFor(skills, new Map(Object.entries(held))).get('allergens');
+  expect(holding({ 'food-safety-allergens': 'shown' })).toBeUndefined();
+  expect(holding({ 'food-safety-allergens': 'shown', 'food-safety-allergy-orders': 'said' })).toBe('said');
+  expect(holding({ allergens: 'said', 'food-safety-allergens': 'shown', 'food-safety-allergy-orders': 'signedOff' })).toBe('shown');
+});
+
+it('corrects and adds guides with no new import', async () => {
+  const { editionId } = (await currentEditionRef(db).get()).data();
+  const chef = careers.guides.find(({ id }) => id === 'chef');
+  const skills = new Map(careers.skills).set('allergens', { ...careers.skills.get('allergens'), name: 'Control allergens' });
+  const guides = [{ ...chef, pay: 31000 }, { ...chef, id: 'galley-cook', title: 'Galley cook', names: ['Sea cook'] }];
+  await publishCareers(db, { ...careers, guides, skills }, []);
+
+  expect((await job('chef')).career.guide.pay).toBe(31000);
+  expect((await job('galley-cook')).skills.find(({ id }) => id === 'allergens').heldThrough).toHaveLength(1);
+  expect((await readSkillDetail(db, 'allergens')).name).toBe('Control allergens');
+  expect((await currentEditionRef(db).get()).get('editionId')).toBe(editionId);
+});
+
+it('takes a report on a guide, for the operator to list and close', async () => {
+  const learner = await createLearner(ports);
+  const report = (guideId) => makeReportMistake(ports).run(learner, { id: guideId, guideId, note: 'The pay is old.' });
+  await expect(report('no-such-job')).rejects.toMatchObject({ kind: 'notFound' });
+  await report('chef');
+  expect(await runReportsCommand(db, [])).toMatch(/^guide\/chef {2}\(1 report\)\n.*The pay is old/);
+  expect(await runReportsCommand(db, ['dismiss', 'guide/chef'])).toBe('Closed 1 report.');
+});
+
+it('tells two versions of one qualification apart by name', async () => {
+  const learner = await createLearner(ports);
+  const create = (goalRef) => makeCreatePathway(ports).run(learner, { goalType: 'qualification', goalRef });
+  const first = await create('60146084');
+  expect(first.title).toBe('GCSE Mathematics');
+  expect((await create('60146084-higher')).title).toBe('GCSE Mathematics (AQA, higher tier)');
+  expect((await db.doc(`users/${learner.uid}/pathways/${first.id}`).get()).get('title')).toBe('GCSE Mathematics (AQA, foundation tier)');
+  expect((await create('60146084-foundation')).id).toBe(first.id);
+});
