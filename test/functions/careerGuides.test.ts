@@ -4,19 +4,17 @@ import { makeReportMistake } from '@stepwell/backend/courses/reports';
 import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
 import { jobTitleRef } from '@stepwell/domain/catalogue/goalRef';
 import { holdingsFor } from '@stepwell/domain/goals/heldThrough';
-import { afterAll, expect, it } from 'vitest';
+import { expect, it } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
-import { createLearner } from '../../dev/seed/learners';
 import { loadCareers } from '../../scripts/careers/loadCareers';
 import { publishCareers } from '../../scripts/careers/publishCareers';
 import { runReportsCommand } from '../../scripts/reports/commands';
 import { freshBackend } from '../support/backend';
 
-const { ports } = await freshBackend();
+const ports = { ...freshBackend(), author: null };
 const { db } = ports;
 const careers = loadCareers();
 await seedCatalogue(db, ['food-safety']);
-afterAll(() => publishCareers(db, careers, []));
 
 const job = (goalRef) => readGoalDetail(db, { goalType: 'job', goalRef });
 
@@ -48,7 +46,7 @@ it('corrects and adds guides with no new import', async () => {
 });
 
 it('takes a report on a guide, for the operator to list and close', async () => {
-  const learner = await createLearner(ports);
+  const learner = await ports.signUp();
   const report = (guideId) => makeReportMistake(ports).run(learner, { id: guideId, guideId, note: 'The pay is old.' });
   await expect(report('no-such-job')).rejects.toMatchObject({ kind: 'notFound' });
   await report('chef');
@@ -57,7 +55,7 @@ it('takes a report on a guide, for the operator to list and close', async () => 
 });
 
 it('tells two versions of one qualification apart by name', async () => {
-  const learner = await createLearner(ports);
+  const learner = await ports.signUp();
   const create = (goalRef) => makeCreatePathway(ports).run(learner, { goalType: 'qualification', goalRef });
   const first = await create('60146084');
   expect(first.title).toBe('GCSE Mathematics');

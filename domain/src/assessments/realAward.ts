@@ -13,6 +13,7 @@ export function stepsToAward(goal: GoalDetail): AwardStep[] {
         title: 'Check what employers ask for',
         detail:
           goal.entryRoutes[0] ??
+          (goal.career && 'This job’s page shows the ways in, and how long each would take you.') ??
           'Read a few adverts for this job. Note any qualification or licence that they need.',
       },
       {

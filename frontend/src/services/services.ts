@@ -92,7 +92,7 @@ export interface Reminders {
   access(options: { ask: boolean }): Promise<ReminderAccess>;
   /** Afterwards, exactly these are pending. */
   replaceAll(reminders: Reminder[]): Promise<void>;
-  watchTaps(listener: (pathwayId: string) => void): Unsubscribe;
+  watchTaps(listener: (pathwayId: string | null) => void): Unsubscribe;
 }
 
 /** Everything that the entry point hands to the app. */

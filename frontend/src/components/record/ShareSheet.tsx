@@ -9,6 +9,8 @@ import {
 } from '@stepwell/domain/assessments/sharedRecord';
 import { toggled } from '@stepwell/domain/core/lists';
 import { factLine, shortened } from '@stepwell/domain/core/wording';
+import type { RealResult } from '@stepwell/domain/routes/marks';
+import { gradeInWords } from '@stepwell/domain/routes/words';
 import { useState } from 'react';
 import { useShareRecord } from '../../hooks/record/useRecord';
 import { Button } from '../kit/Button';
@@ -31,13 +33,17 @@ function wordsFor(item: Evidence, from: string) {
 export function ShareSheet({
   name,
   goals,
+  results,
   onClose,
 }: {
   name: string;
   goals: GoalRecord[];
+  results: RealResult[];
   onClose: () => void;
 }) {
   const [sharing, setSharing] = useState(USUAL_SHARING);
+  const [hiddenResults, setHiddenResults] = useState<string[]>([]);
+  const chosenResults = results.filter(({ id }) => !hiddenResults.includes(id));
   const share = useShareRecord();
   const change = (changed: Partial<Sharing>) => setSharing({ ...sharing, ...changed });
   const chosen = resultsToShare(goals, sharing);
@@ -58,9 +64,9 @@ export function ShareSheet({
           <Button
             icon="share-outline"
             label="Make the PDF"
-            disabled={chosen.length === 0}
+            disabled={chosen.length + chosenResults.length === 0}
             busy={share.isPending}
-            onPress={() => share.mutate({ name, goals: sharedRecord(goals, sharing) })}
+            onPress={() => share.mutate({ name, goals: sharedRecord(goals, sharing), results: chosenResults })}
           />
         </>
       }
@@ -74,6 +80,9 @@ export function ShareSheet({
             value={!sharing.hiddenPathwayIds.includes(pathwayId)}
             onChange={() => change({ hiddenPathwayIds: toggled(sharing.hiddenPathwayIds, pathwayId) })}
           />
+        ))}
+        {results.map(({ id, title, grade }) => (
+          <SwitchRow key={id} title={title} detail={gradeInWords(grade)} value={!hiddenResults.includes(id)} onChange={() => setHiddenResults(toggled(hiddenResults, id))} />
         ))}
         <SwitchRow title="Scores" value={sharing.scores} onChange={(scores) => change({ scores })} />
         {hasSelfMarked && (

@@ -8,7 +8,7 @@ import { useCompletedPathways, useLivePathways, useOpenPathways } from './usePat
 export function useChoosePathway() {
   const dispatch = useAppDispatch();
   return useCallback(
-    (chosenPathwayId: string) => void dispatch(sessionChanged({ chosenPathwayId })),
+    (chosenPathwayId: string | null) => void dispatch(sessionChanged({ chosenPathwayId })),
     [dispatch],
   );
 }
@@ -33,6 +33,6 @@ export function useChosenPathway(): Loading<{
   const isComing = (choseCompleted || livePathways.length === 0) && !completed.data && !completed.error;
   return loadingFrom(
     [open],
-    open.data && !isComing ? { livePathway: chosen ?? livePathways[0] ?? null, livePathways } : undefined,
+    open.data && !isComing ? { livePathway: chosen ?? livePathways.find(({ pathway }) => !pathway.putAway) ?? null, livePathways } : undefined,
   );
 }

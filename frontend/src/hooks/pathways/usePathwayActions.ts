@@ -10,7 +10,7 @@ import { useSave } from '../app/useSave';
 import { OPEN_PATHWAYS } from './usePathways';
 
 type OwnFields = Plan &
-  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd' | 'heldConceptIds' | 'examReport'> & {
+  Pick<Pathway, 'characterId' | 'startDate' | 'projectedEnd' | 'heldConceptIds' | 'examReport' | 'putAway'> & {
     status: 'active' | 'paused';
   };
 
@@ -20,6 +20,15 @@ export function useSavePathway() {
     ({ id, title }: Pathway, changes: Partial<OwnFields>) => save(`Plan: ${title}`, pathwayPath(id), changes),
     [save],
   );
+}
+
+/** A pathway that is put away is also paused, so that it plans nothing and sends no reminders. */
+export function usePutAway() {
+  const savePathway = useSavePathway();
+  return {
+    putAway: (pathway: Pathway) => savePathway(pathway, { putAway: true, ...(pathway.status === 'active' && { status: 'paused' }) }),
+    bringBack: (pathway: Pathway) => savePathway(pathway, { putAway: false, ...(pathway.status === 'paused' && { status: 'active' }) }),
+  };
 }
 
 /** Needs a connection. It gives a new draft, or the pathway that is already open for the goal. */

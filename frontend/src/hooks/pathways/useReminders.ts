@@ -1,10 +1,14 @@
 import { upcomingReminders } from '@stepwell/domain/pathways/reminders';
+import { stepReminders } from '@stepwell/domain/routes/reminders';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useGo } from '../../navigation/useGo';
 import type { ReminderAccess } from '../../services/services';
 import { useServices } from '../app/useServices';
 import { useSettings } from '../app/useSettings';
+import { useMyRoute } from '../routes/useMyRoute';
+import { useSavedRoute } from '../routes/useSavedRoute';
+import { useChoosePathway } from './useChosenPathway';
 import { useLivePathways } from './usePathways';
 
 const ACCESS_KEY = ['reminderAccess'];
@@ -29,18 +33,34 @@ export function useReminderAccess() {
   return { access, ask };
 }
 
-/** Keeps the pending reminders in step with the plans, and opens today's session when one is tapped. */
+/** Gives the reminders that are due after a moment, or nothing until the plans have loaded. */
+export function useRemindersAfter() {
+  const livePathways = useLivePathways().data;
+  const route = useMyRoute().data?.route;
+  const marks = useSavedRoute().data?.marks;
+  return useCallback(
+    (now: Date) => livePathways && upcomingReminders(livePathways, now, route && marks && stepReminders(route, marks, now)),
+    [livePathways, route, marks],
+  );
+}
+
+/** Keeps the pending reminders in step with the plans and the route, and opens what a tapped one is about. */
 export function useKeepReminders(): void {
   const { reminders } = useServices();
   const [{ reminders: wanted }] = useSettings();
   const { access } = useReminderAccess();
-  const livePathways = useLivePathways().data;
+  const remindersAfter = useRemindersAfter();
+  const choose = useChoosePathway();
   const go = useGo();
 
   useEffect(() => {
-    if (livePathways && access === 'granted')
-      void reminders.replaceAll(wanted ? upcomingReminders(livePathways, new Date()) : []);
-  }, [reminders, livePathways, access, wanted]);
+    const upcoming = access === 'granted' && remindersAfter(new Date());
+    if (upcoming) void reminders.replaceAll(wanted ? upcoming : []);
+  }, [reminders, remindersAfter, access, wanted]);
 
-  useEffect(() => reminders.watchTaps((pathwayId) => go.fromHome('Session', { pathwayId })), [reminders, go]);
+  useEffect(() => reminders.watchTaps((pathwayId) => {
+if (pathwayId) return go.fromHome('Session', { pathwayId });
+choose(null);
+go.fromHome('Pathway');
+}), [reminders, go, choose]);
 }

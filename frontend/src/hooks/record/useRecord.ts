@@ -2,6 +2,7 @@ import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
 import { recordOf, type GoalRecord } from '@stepwell/domain/assessments/record';
 import { MOST_SHARED_PHOTOS, photosIn } from '@stepwell/domain/assessments/sharedRecord';
 import { Failure } from '@stepwell/domain/core/failure';
+import type { RealResult } from '@stepwell/domain/routes/marks';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { printablePicture, shareAsPdf } from '../../services/device/share';
@@ -77,7 +78,7 @@ export function useShareRecord() {
   const today = useToday();
   const files = useOwnFiles();
   return useMutation({
-    async mutationFn({ name, goals }: Pick<LearnerRecord, 'name' | 'goals'>) {
+    async mutationFn({ name, goals, results }: Pick<LearnerRecord, 'name' | 'goals'> & { results: RealResult[] }) {
       const photos = photosIn(goals);
       if (photos.length > MOST_SHARED_PHOTOS)
         throw new Failure(
@@ -87,7 +88,7 @@ export function useShareRecord() {
       const pictures = new Map<string, string>();
       for (const photo of photos)
         pictures.set(photo.id, await printablePicture(await files.addressOf(photo), photo));
-      await shareAsPdf(recordHtml(name, goals, today, pictures), `Stepwell record ${today}.pdf`);
+      await shareAsPdf(recordHtml(name, goals, today, pictures, results), `Stepwell record ${today}.pdf`);
     },
   });
 }

@@ -14,10 +14,13 @@ import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { Summit } from '../../components/record/Summit';
 import { WhatNext } from '../../components/record/WhatNext';
+import { NextOnRoute } from '../../components/routes/NextOnRoute';
 import { useToday } from '../../hooks/app/useToday';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { useProgress } from '../../hooks/progress/useProgress';
+import { useMyRoute, useStepTaughtBy } from '../../hooks/routes/useMyRoute';
+import { useShowRoute } from '../../hooks/routes/useStartRoute';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
@@ -27,15 +30,19 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
   const today = useToday();
   const concepts = useProgress().data?.concepts ?? {};
   const detail = useGoal(pathway);
+  const mine = useMyRoute().data;
+  const step = useStepTaughtBy(pathway)?.step;
+  const showRoute = useShowRoute();
+  const onward = step ? { icon: 'footsteps' as const, label: 'See my route', onPress: showRoute } : { icon: 'search' as const, label: 'Find my next goal', onPress: () => go.to('GoalSearch') };
   const passes = Object.values(progress.assessments).filter(({ passedOn }) => passedOn);
   const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
   return (
     <Screen
       title="Pathway finished"
-      instruction="You have finished. Read what you can do next. Then press Find my next goal."
+      instruction={`You have finished. Read what you can do next. Then press ${onward.label}.`}
       speech={`Well done. You finished ${pathway.title}. Stepwell prepares you, and does not award qualifications. Your next steps are on this screen.`}
       back
-      footer={<Button icon="search" label="Find my next goal" onPress={() => go.to('GoalSearch')} />}
+      footer={<Button {...onward} />}
     >
       <Appear rise={24}>
         <HeroCard>
@@ -64,9 +71,9 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
         />
       </Appear>
       <WhatIsNewOffer livePathway={livePathway} />
-      <Loadable source={detail} skeleton={[240, 160]}>
+      {mine && step ? <NextOnRoute {...mine} finished={step} /> : <Loadable source={detail} skeleton={[240, 160]}>
         {(goal) => <WhatNext goal={goal} />}
-      </Loadable>
+      </Loadable>}
     </Screen>
   );
 }

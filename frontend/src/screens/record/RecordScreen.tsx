@@ -1,6 +1,7 @@
 import { isShown } from '@stepwell/domain/assessments/coverage';
 import { NOT_A_CERTIFICATE, UNCHECKED_MEANS } from '@stepwell/domain/assessments/record';
 import { countOf } from '@stepwell/domain/core/wording';
+import { realResults } from '@stepwell/domain/routes/marks';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { HeroCard } from '../../components/kit/Card';
@@ -14,7 +15,9 @@ import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { GoalRecordCard } from '../../components/record/GoalRecordCard';
 import { ShareSheet } from '../../components/record/ShareSheet';
+import { RealResults } from '../../components/routes/RealResults';
 import { useRecord } from '../../hooks/record/useRecord';
+import { useSavedRoute } from '../../hooks/routes/useSavedRoute';
 import { useGo } from '../../navigation/useGo';
 
 export function RecordScreen() {
@@ -25,6 +28,8 @@ export function RecordScreen() {
   const { data } = record;
   const goals = data?.goals ?? [];
   const earlier = data?.earlierGoals ?? 0;
+  const results = realResults(useSavedRoute().data?.marks ?? {});
+  const isEmpty = goals.length + earlier + results.length === 0;
   const passes = goals.flatMap((goal) => goal.passes);
   const skills = new Set(goals.flatMap((goal) => goal.skills.filter(isShown).map(({ id }) => id)));
   const ownWord = passes.filter(({ basis }) => basis === 'self' || basis === 'selfMarked').length;
@@ -38,7 +43,7 @@ export function RecordScreen() {
       title="My record"
       instruction={`This lists what you have shown, by goal. Press ${earlier > 0 ? 'Show my whole record, then ' : ''}Share as a PDF to save it or send it.`}
       footer={
-        (data ? goals.length + earlier > 0 : whole && !record.error) &&
+        (data ? !isEmpty : whole && !record.error) &&
         (earlier > 0 ? (
           <Button icon="document-text" label="Show my whole record" onPress={() => setWhole(true)} />
         ) : (
@@ -48,7 +53,7 @@ export function RecordScreen() {
     >
       <Loadable source={record} skeleton={[140, 96, 220]}>
         {({ name }) =>
-          goals.length + earlier === 0 ? (
+          isEmpty ? (
             <EmptyState
               icon="document-text"
               title="Your record starts with one pass"
@@ -93,10 +98,11 @@ export function RecordScreen() {
                 ]}
               />
               {addEvidence}
+              <RealResults results={results} />
               {goals.map((goal) => (
                 <GoalRecordCard key={goal.pathwayId} goal={goal} />
               ))}
-              {sharing && <ShareSheet name={name} goals={goals} onClose={() => setSharing(false)} />}
+              {sharing && <ShareSheet name={name} goals={goals} results={results} onClose={() => setSharing(false)} />}
               {(ownWord > 0 || goals.some(({ entries }) => entries.length > 0)) && (
                 <Text variant="small" tone="quiet">
                   {UNCHECKED_MEANS}

@@ -34,7 +34,7 @@ export const reminders: Reminders = {
       await Notifications.cancelAllScheduledNotificationsAsync();
       for (const { at, title, body, pathwayId } of wanted) {
         await Notifications.scheduleNotificationAsync({
-          content: { title, body, sound: true, data: { pathwayId } },
+          content: { title, body, sound: true, data: pathwayId ? { pathwayId } : { route: true } },
           trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: at, channelId: CHANNEL },
         });
       }
@@ -47,8 +47,9 @@ export const reminders: Reminders = {
 
   watchTaps(listener) {
     const open = (response: Notifications.NotificationResponse | null) => {
-      const pathwayId = response?.notification.request.content.data?.pathwayId;
-      if (typeof pathwayId !== 'string') return;
+      const data = response?.notification.request.content.data;
+      const pathwayId = typeof data?.pathwayId === 'string' ? data.pathwayId : null;
+      if (!pathwayId && !data?.route) return;
       Notifications.clearLastNotificationResponse();
       listener(pathwayId);
     };

@@ -11,6 +11,8 @@ import {
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { factLine } from '@stepwell/domain/core/wording';
+import type { RealResult } from '@stepwell/domain/routes/marks';
+import { gradeInWords, REAL_RESULTS } from '@stepwell/domain/routes/words';
 
 const STYLE = `
   @page { size: A4; margin: 16mm }
@@ -79,18 +81,24 @@ function goalSection(
     ${each(notices, (notice) => `<small>${text(notice)}</small>`)}`;
 }
 
+function resultsSection(results: readonly RealResult[]): string {
+  const rows = each(results, ({ title, grade, on }) => `<tr><td>${text(title)}</td><td>${gradeInWords(grade)}</td><td>${dateInWords(on, 'short')}</td></tr>`);
+  return rows && `<h2>${REAL_RESULTS}</h2><p class="quiet">The learner recorded these. Stepwell has not checked them.</p><table>${rows}</table>`;
+}
+
 /** The page from which the record's PDF is printed. */
 export function recordHtml(
   name: string,
   goals: readonly GoalRecord[],
   today: LocalDate,
   pictures: Pictures,
+  results: readonly RealResult[] = [],
 ): string {
   return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8">
     <title>Stepwell record of ${text(name)}</title><style>${STYLE}</style></head><body>
     <header><p class="brand">Stepwell learning record</p><h1>${text(name)}</h1>
     <p class="quiet">Made on ${dateInWords(today, 'withYear')}</p><p>${NOT_A_CERTIFICATE}</p></header>
-    ${each(goals, (goal) => goalSection(goal, pictures))}
+    ${resultsSection(results)}${each(goals, (goal) => goalSection(goal, pictures))}
     <footer><small>${UNCHECKED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>
     </body></html>`;
 }

@@ -7,6 +7,8 @@ import { useToday } from '../../../hooks/app/useToday';
 import { eachOnce } from '../../../hooks/pathways/useChosenPathway';
 import { useSavePathway } from '../../../hooks/pathways/usePathwayActions';
 import { useCompletedPathways } from '../../../hooks/pathways/usePathways';
+import { useStepTaughtBy } from '../../../hooks/routes/useMyRoute';
+import { useShowRoute } from '../../../hooks/routes/useStartRoute';
 import { useGo } from '../../../navigation/useGo';
 import { Card } from '../../kit/Card';
 import { Chip } from '../../kit/Chip';
@@ -50,9 +52,11 @@ function Reply({
   pathway: Pathway;
 }) {
   const go = useGo();
+  const showRoute = useShowRoute();
+  const isOnRoute = !!useStepTaughtBy(pathway);
   const newDate = { label: 'Set a new exam date', onPress: () => go.to('Plan', { pathwayId: pathway.id }) };
   const action = {
-    passed: { label: 'Find my next goal', onPress: () => go.to('GoalSearch') },
+    passed: isOnRoute ? { label: 'Record it on my route', onPress: showRoute } : { label: 'Find my next goal', onPress: () => go.to('GoalSearch') },
     notPassed: newDate,
     notTaken: newDate,
     waiting: undefined,
