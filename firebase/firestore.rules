@@ -131,6 +131,33 @@ service cloud.firestore {
           && request.resource.data.held.values().hasOnly([true, false]);
       }
 
+      // Rules cannot look inside each mark. Only its owner's devices use them, and they ignore a bad one.
+      match /profile/route {
+        function isStartingPoint(start) {
+          return start.keys().hasOnly(['statedOn', 'age', 'nation', 'english', 'maths', 'highest', 'science',
+              'holds', 'needsToEarn'])
+            && isDate(start.statedOn)
+            && start.get('age', null) in [null, '17', '18', '19-20', '21-23', '24+']
+            && start.get('nation', 'england') in ['england', 'scotland', 'wales', 'northernIreland']
+            && [start.get('english', 'none'), start.get('maths', 'none')].hasOnly(['gcsePass', 'gcseLow',
+              'functional2', 'functional1', 'overseas', 'none', 'unknown'])
+            && start.get('highest', 'none') in ['none', 'level1', 'level2', 'level3', 'level4', 'degree',
+              'overseasSchool', 'overseasDegree', 'unknown']
+            && start.get('science', null) in [true, false, null]
+            && isIdList(start.get('holds', []), 50) && start.get('needsToEarn', false) is bool;
+        }
+
+        function isRoute(route) {
+          return route.keys().hasOnly(['v', 'start', 'jobId', 'wayId', 'marks']) && route.v == 1
+            && (route.get('start', null) == null || isStartingPoint(route.start))
+            && (route.get('jobId', null) == null || isId(route.jobId))
+            && (route.get('wayId', null) == null || isId(route.wayId))
+            && isIdList(route.get('marks', {}).keys(), 300);
+        }
+
+        allow create, update: if mayWrite() && isRoute(request.resource.data);
+      }
+
       match /pathways/{pathwayId} {
         function isExamReport(report) {
           return hasExactly(report, ['examDate', 'outcome', 'saidOn'])
@@ -146,7 +173,7 @@ service cloud.firestore {
             && isSubset(plan.moduleIds, resource.data.moduleIds) && plan.moduleIds.hasAll(resource.data.moduleIds)
             && (plan.examDate == null || isDate(plan.examDate))
             && (!('examReport' in plan) || isExamReport(plan.examReport))
-            && isCharacter(plan.characterId)
+            && isCharacter(plan.characterId) && plan.get('putAway', false) is bool
             && isDate(plan.startDate) && isDate(plan.projectedEnd);
         }
 
@@ -159,13 +186,14 @@ service cloud.firestore {
         // A learner can tick any skill, so this gives nothing away. An assigned pathway is never a draft.
         function isOwnHeld(conceptIds) {
           return conceptIds == resource.data.heldConceptIds
-            || (resource.data.status == 'draft' && isIdList(conceptIds, 3000));
+            || (resource.data.status == 'draft' && isIdList(conceptIds, 3000))
+            || (resource.data.status != 'completed' && isSubset(conceptIds, resource.data.heldConceptIds));
         }
 
         allow update: if mayWrite() && isPlan(request.resource.data) && isOwnStatus(request.resource.data.status)
           && isOwnHeld(request.resource.data.heldConceptIds)
           && changesOnly(['weekdays', 'timeSlots', 'sessionMinutes', 'pace', 'moduleIds', 'examDate',
-            'characterId', 'status', 'startDate', 'projectedEnd', 'heldConceptIds', 'examReport']);
+            'characterId', 'status', 'startDate', 'projectedEnd', 'heldConceptIds', 'putAway', 'examReport']);
       }
 
       match /sessionLogs/{logId} {

@@ -11,11 +11,16 @@ import { thisStep } from './support/session';
 /** The app starts again with no server to reach. */
 async function reloadOffline(page) {
   const { origin } = new URL(page.url());
-  await page.route((url) => url.origin !== origin, (route) => route.abort('internetdisconnected'));
+  await page.route(
+    (url) => url.origin !== origin,
+    (route) => route.abort('internetdisconnected'),
+  );
   await page.reload();
 }
 
-test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths lesson in eight taps', async ({ page }) => {
+test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths lesson in eight taps', async ({
+  page,
+}) => {
   await signIn(page, await createLearner(ports), '/goals');
   await searchFor(page, 'electrician');
   await page.evaluate(() => {
@@ -25,7 +30,9 @@ test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths
   await page.getByRole('tab', { name: 'Jobs' }).click();
   await results(page, /^Electrician\. Job/).click();
   await answerQuestions(page, STARTS.grade3);
-  await expect(page.getByRole('radio', { name: /^Apprenticeship\. About 5.? years.*Best fit/ })).toBeChecked();
+  await expect(
+    page.getByRole('radio', { name: /^Apprenticeship\. About 5.? years.*Best fit/ }),
+  ).toBeChecked();
   await expectAccessible(page);
   await press(page, 'Make this my goal');
   await expect(shown(page, 'On your route to Electrician')).toBeVisible();
@@ -45,12 +52,15 @@ test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths
   await expect(shown(page, /^Grade 5 · .* · You said$/)).toBeVisible();
 });
 
-test('a graduate’s route to Nurse is shorter than one from no GCSEs, and both open offline', async ({ browser }) => {
+test('a graduate’s route to Nurse is shorter than one from no GCSEs, and both open offline', async ({
+  browser,
+}) => {
   async function yearOfArrival(answers) {
     const page = await browser.newPage();
     await signIn(page, await createLearner(ports), '/goals/job/nurse');
     await press(page, 'Make this my goal');
-    for (const name of answers) await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+    for (const name of answers)
+      await page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
     await press(page, 'Start my pathway');
     await page.getByRole('tab', { name: 'Pathway' }).click();
     await expect(routeStep(page, 'Nurse. Your goal')).toBeVisible();
@@ -65,7 +75,9 @@ test('a graduate’s route to Nurse is shorter than one from no GCSEs, and both 
   expect(await yearOfArrival(STARTS.graduate)).toBeLessThan(await yearOfArrival(STARTS.noGcses));
 });
 
-test('unticking a skill brings its lessons back, and switching awarding body puts the old pathway away', async ({ page }) => {
+test('unticking a skill brings its lessons back, and switching awarding body puts the old pathway away', async ({
+  page,
+}) => {
   const learner = await createLearner(ports);
   await ownRef(ports.db, learner.uid, DECLARED_SKILLS_PATH).update({ held: { 'food-safety-hazards': true } });
   const { outline } = await startPathway(ports, learner, 'food-safety');

@@ -20,7 +20,11 @@ const job = (goalRef) => readGoalDetail(db, { goalType: 'job', goalRef });
 
 it('serves a guide under any of its names, with the guides that its routes pass through', async () => {
   const { title, career } = await job(jobTitleRef('senior-care-worker', 'Senior carer'));
-  expect([title, career.guide.id, career.courses]).toEqual(['Senior carer', 'senior-care-worker', ['food-safety']]);
+  expect([title, career.guide.id, career.courses]).toEqual([
+    'Senior carer',
+    'senior-care-worker',
+    ['food-safety'],
+  ]);
   expect(career.guides.map(({ id }) => id)).toContain('adult-care-worker');
 });
 
@@ -29,14 +33,26 @@ it('counts a shared skill once every concept that builds it is held', async () =
   const holding = (held) => holdingsFor(skills, new Map(Object.entries(held))).get('allergens');
   expect(holding({ 'food-safety-allergens': 'shown' })).toBeUndefined();
   expect(holding({ 'food-safety-allergens': 'shown', 'food-safety-allergy-orders': 'said' })).toBe('said');
-  expect(holding({ allergens: 'said', 'food-safety-allergens': 'shown', 'food-safety-allergy-orders': 'signedOff' })).toBe('shown');
+  expect(
+    holding({
+      allergens: 'said',
+      'food-safety-allergens': 'shown',
+      'food-safety-allergy-orders': 'signedOff',
+    }),
+  ).toBe('shown');
 });
 
 it('corrects and adds guides with no new import', async () => {
   const { editionId } = (await currentEditionRef(db).get()).data();
   const chef = careers.guides.find(({ id }) => id === 'chef');
-  const skills = new Map(careers.skills).set('allergens', { ...careers.skills.get('allergens'), name: 'Control allergens' });
-  const guides = [{ ...chef, pay: 31000 }, { ...chef, id: 'galley-cook', title: 'Galley cook', names: ['Sea cook'] }];
+  const skills = new Map(careers.skills).set('allergens', {
+    ...careers.skills.get('allergens'),
+    name: 'Control allergens',
+  });
+  const guides = [
+    { ...chef, pay: 31000 },
+    { ...chef, id: 'galley-cook', title: 'Galley cook', names: ['Sea cook'] },
+  ];
   await publishCareers(db, { ...careers, guides, skills }, []);
 
   expect((await job('chef')).career.guide.pay).toBe(31000);
@@ -47,7 +63,8 @@ it('corrects and adds guides with no new import', async () => {
 
 it('takes a report on a guide, for the operator to list and close', async () => {
   const learner = await ports.signUp();
-  const report = (guideId) => makeReportMistake(ports).run(learner, { id: guideId, guideId, note: 'The pay is old.' });
+  const report = (guideId) =>
+    makeReportMistake(ports).run(learner, { id: guideId, guideId, note: 'The pay is old.' });
   await expect(report('no-such-job')).rejects.toMatchObject({ kind: 'notFound' });
   await report('chef');
   expect(await runReportsCommand(db, [])).toMatch(/^guide\/chef {2}\(1 report\)\n.*The pay is old/);
@@ -60,6 +77,8 @@ it('tells two versions of one qualification apart by name', async () => {
   const first = await create('60146084');
   expect(first.title).toBe('GCSE Mathematics');
   expect((await create('60146084-higher')).title).toBe('GCSE Mathematics (AQA, higher tier)');
-  expect((await db.doc(`users/${learner.uid}/pathways/${first.id}`).get()).get('title')).toBe('GCSE Mathematics (AQA, foundation tier)');
+  expect((await db.doc(`users/${learner.uid}/pathways/${first.id}`).get()).get('title')).toBe(
+    'GCSE Mathematics (AQA, foundation tier)',
+  );
   expect((await create('60146084-foundation')).id).toBe(first.id);
 });

@@ -1,6 +1,11 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { ROUTE_PATH, savedRouteSchema } from '@stepwell/domain/routes/savedRoute';
-import { AGE_BANDS, HIGHEST_ANSWERS, startingPointSchema, SUBJECT_ANSWERS } from '@stepwell/domain/routes/startingPoint';
+import {
+  AGE_BANDS,
+  HIGHEST_ANSWERS,
+  startingPointSchema,
+  SUBJECT_ANSWERS,
+} from '@stepwell/domain/routes/startingPoint';
 import { beforeEach, expect, it } from 'vitest';
 import { aPathwayCourse } from '../support/livePathways';
 import { freshRules } from '../support/rules';
@@ -8,7 +13,10 @@ import { freshRules } from '../support/rules';
 const PATH = `users/sam/${ROUTE_PATH}`;
 const statedOn = '2027-01-11';
 const { as, seed } = await freshRules();
-const save = (uid, change) => as(uid).doc(PATH).set({ v: 1, ...change }, { merge: true });
+const save = (uid, change) =>
+  as(uid)
+    .doc(PATH)
+    .set({ v: 1, ...change }, { merge: true });
 const pathway = (more) => ({ ...aPathwayCourse().pathway, heldConceptIds: ['m0c0', 'm0c1'], ...more });
 const changePathway = (id, change, uid = 'sam') => as(uid).doc(`users/sam/pathways/${id}`).update(change);
 
@@ -46,7 +54,9 @@ it('takes every answer that the app offers, and no other', async () => {
 });
 
 it('keeps up to 300 marks, and an unreadable one spoils no other', async () => {
-  await assertFails(save('sam', { marks: Object.fromEntries(Array.from({ length: 301 }, (_, at) => [`s${at}`, {}])) }));
+  await assertFails(
+    save('sam', { marks: Object.fromEntries(Array.from({ length: 301 }, (_, at) => [`s${at}`, {}])) }),
+  );
   await save('sam', { marks: { dbs: { title: 'DBS check', level: 0, ticked: true }, odd: 7 } });
   const { marks } = savedRouteSchema.parse((await as('sam').doc(PATH).get()).data());
   expect([marks.dbs.ticked, marks.odd.ticked]).toEqual([true, false]);

@@ -5,6 +5,7 @@ import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
+import { savedRouteSchema } from '@stepwell/domain/routes/savedRoute';
 import { choiceTimesSchema } from '@stepwell/domain/sync/choices';
 import { memoryAfterRecall, studyCardSchema } from '@stepwell/domain/selfStudy/cards';
 import { topicRatingsSchema } from '@stepwell/domain/selfStudy/ratings';
@@ -48,6 +49,11 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       }),
     },
     { path: '/profile/main', schema: profileSchema, sound: newProfile(uid, 1) },
+    {
+      path: '/profile/route',
+      schema: savedRouteSchema,
+      sound: savedRouteSchema.parse({ v: 1, start: { statedOn: '2027-01-11' } }),
+    },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
     {
       path: '/choiceTimes/account',

@@ -1,5 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { isSameGoal } from '@stepwell/domain/goals/suggestions';
 import { createPathway } from '@stepwell/domain/pathways/callables';
 import { newPathway } from '@stepwell/domain/pathways/newPathway';
 import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
@@ -8,12 +9,13 @@ import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { courseOrSelfStudy } from '../selfStudy/courseOrSelfStudy';
 import { pathwayToReuse } from '../selfStudy/pathwayToReuse';
+import { distinctTitles } from './distinctTitles';
 import { hasWork } from './hasWork';
 import { heldConcepts } from './heldConcepts';
 
 export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'author'>) {
   const { db, now } = ports;
-  return endpoint(createPathway, async ({ uid }, goalKey) => {
+  return endpoint(createPathway, async ({ uid }, { jobSector, ...goalKey }) => {
     const { goal, outline } = await courseOrSelfStudy(ports, goalKey);
     const heldConceptIds = await heldConcepts(db, uid, outline);
     const pathways = userRef(db, uid).collection(PATHWAYS);
@@ -23,9 +25,7 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
       const chosen = docs
         .flatMap((stored) => ifReadable(pathwaySchema, stored) ?? [])
         .filter(({ assignment }) => !assignment);
-      const sameGoal = chosen.filter(
-        ({ goalType, goalRef }) => goalType === goal.goalType && goalRef === goal.goalRef,
-      );
+      const sameGoal = chosen.filter((pathway) => isSameGoal(pathway, goal));
       const existing = await pathwayToReuse(db, sameGoal, outline);
       if (existing && (existing.status !== 'draft' || (await hasWork(db, transaction, uid, existing.id))))
         return existing;
@@ -48,8 +48,10 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
       });
       // Maths for a future bricklayer is set on a building site.
       const job = goal.goalType === 'job' ? goal : chosen.find(({ goalType }) => goalType === 'job');
-      const sector = job?.sector ?? goal.sector;
-      const pathway = { ...draft, sector, characterId: existing?.characterId ?? draft.characterId };
+      const sector = (job !== goal && jobSector) || (job?.sector ?? goal.sector);
+      const { title, others } = await distinctTitles(db, goal, chosen);
+      for (const other of others) transaction.update(pathways.doc(other.id), { title: other.title });
+      const pathway = { ...draft, title, sector, characterId: existing?.characterId ?? draft.characterId };
       transaction.set(pathways.doc(id), pathway);
       return pathway;
     });

@@ -54,7 +54,9 @@ export const mistakeReportSchema = z.strictObject({
 });
 export type MistakeReport = z.infer<typeof mistakeReportSchema>;
 
-export const guideReportSchema = mistakeReportSchema.pick({ id: true, note: true }).extend({ guideId: idSchema });
+export const guideReportSchema = mistakeReportSchema
+  .pick({ id: true, note: true })
+  .extend({ guideId: idSchema });
 
 export const reportMistake = defineCallable({
   name: 'reportMistake',

@@ -11,7 +11,10 @@ const versionNamed = ({ versions }: Versioned, goalRef: string) =>
 /** Those of `goals` that are this qualification, at another tier or from another awarding body. */
 export const otherVersionsOf = <Goal extends GoalKey>(qualification: Versioned, goals: readonly Goal[]) =>
   goals.filter(
-    (goal) => goal.goalType === 'qualification' && !isSameGoal(goal, qualification) && versionNamed(qualification, goal.goalRef),
+    (goal) =>
+      goal.goalType === 'qualification' &&
+      !isSameGoal(goal, qualification) &&
+      versionNamed(qualification, goal.goalRef),
   );
 
 /** Such as "GCSE Mathematics (AQA, higher tier)". An official title starts with its body's everyday name. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { goalKeySchema } from '../catalogue/goal';
+import { sectorSchema } from '../catalogue/sectors';
 import { defineCallable } from '../core/callable';
 import { idSchema } from '../core/fields';
 import { pathwaySchema } from './pathway';
@@ -7,7 +8,11 @@ import { pathwaySchema } from './pathway';
 /** Makes a draft pathway, or returns the one that the learner already has open for this goal. */
 export const createPathway = defineCallable({
   name: 'createPathway',
-  input: z.strictObject(goalKeySchema.shape),
+  input: z.strictObject({
+    ...goalKeySchema.shape,
+    /** Of the job that the learner's route leads to. */
+    jobSector: sectorSchema.optional(),
+  }),
   output: pathwaySchema,
 });
 

@@ -58,8 +58,13 @@ function withSkillsHeldNow({ pathway, outline, progress, holdings }: TodaysFacts
   return { ...pathway, heldConceptIds };
 }
 
+const PREPARATION = ' (preparation)';
+
 /** Where the goal is the course itself, a corrected title is the pathway's too. */
 function withTitleNow(pathway: Pathway, { title }: CourseOutline): Pathway {
+  // A job's lessons are not the job, so their share and finish date must not carry its bare name.
+  if (pathway.goalType === 'job' && !pathway.assignment && !pathway.title.endsWith(PREPARATION))
+    return { ...pathway, title: pathway.title + PREPARATION };
   return isCourseGoal(pathway) && pathway.title !== title ? { ...pathway, title } : pathway;
 }
 

@@ -63,6 +63,8 @@ export const pathwaySchema = z.object({
   examReport: examReportSchema.optional(),
   characterId: tutorIdSchema,
   status: z.enum([...OPEN_STATUSES, 'completed']),
+  /** Kept off Home and the tabs until the learner brings it back. */
+  putAway: z.boolean().optional(),
   startDate: localDateSchema,
   /** As it stood when the plan was last saved. Screens work out the live date. */
   projectedEnd: localDateSchema,

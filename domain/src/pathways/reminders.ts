@@ -9,18 +9,27 @@ export const MAX_PENDING_REMINDERS = 64;
 export interface Reminder {
   /** Epoch milliseconds. */
   at: number;
-  pathwayId: string;
+  /** Null for a step of the route. */
+  pathwayId: string | null;
   title: string;
   body: string;
 }
 
 /** The reminders that should be pending now: one for each time slot, on each planned day whose work is not done. */
-export function upcomingReminders(livePathways: readonly LivePathway[], now: Date): Reminder[] {
+export function upcomingReminders(
+  livePathways: readonly LivePathway[],
+  now: Date,
+  others: Reminder[] = [],
+): Reminder[] {
   const byTime = new Map<number, Reminder>();
   for (const reminder of livePathways.flatMap((livePathway) => remindersFor(livePathway, now))) {
     if (!byTime.has(reminder.at)) byTime.set(reminder.at, reminder);
   }
-  return [...byTime.values()].sort((a, b) => a.at - b.at).slice(0, MAX_PENDING_REMINDERS);
+  const soonerFirst = (a: Reminder, b: Reminder) => a.at - b.at;
+  // `others` come only once, so daily ones never crowd them out.
+  return [...others, ...[...byTime.values()].sort(soonerFirst)]
+    .slice(0, MAX_PENDING_REMINDERS)
+    .sort(soonerFirst);
 }
 
 function remindersFor(

@@ -16,7 +16,10 @@ const markSchema = z.object({
   /** The level that finishing it gives, or 0. */
   level: z.number().int().min(0).max(8),
   ticked: z.boolean().default(false),
-  result: z.object({ grade: z.enum([...GCSE_GRADES, ...OTHER_GRADES]), on: localDateSchema }).nullable().default(null),
+  result: z
+    .object({ grade: z.enum([...GCSE_GRADES, ...OTHER_GRADES]), on: localDateSchema })
+    .nullable()
+    .default(null),
   /** When they mean to take the next action. */
   due: localDateSchema.nullable().default(null),
 });

@@ -11,7 +11,9 @@ export function stepReminders({ milestones }: Route, marks: Marks, now: Date): R
   return milestones
     .flatMap(({ id, title, action, doneBy }) => {
       const due = !doneBy && marks[id]?.due;
-      return due && action ? { at: atLocalTime(due, TIME).getTime(), pathwayId: null, title, body: `${action}.` } : [];
+      return due && action
+        ? { at: atLocalTime(due, TIME).getTime(), pathwayId: null, title, body: `${action}.` }
+        : [];
     })
     .filter(({ at }) => at > now.getTime());
 }

@@ -25,15 +25,23 @@ export function firstToStudy(remaining: Milestone[]): Milestone | null {
     ({ kind, alongside, after }) =>
       (kind === 'preparation' || alongside) && !remaining.some(({ id }) => after.includes(id)),
   );
-  return ready.find(({ status }) => status === 'here') ?? ready.find(({ status }) => status === 'selfStudy') ?? null;
+  return (
+    ready.find(({ status }) => status === 'here') ??
+    ready.find(({ status }) => status === 'selfStudy') ??
+    null
+  );
 }
 
 /** A finished pathway ends a step of preparation. A qualification still needs its real assessment. */
 export function withFinished(route: Route, finished: readonly Studied[], jobId: string): Route {
   const milestones = route.milestones.map((step): Milestone => {
     if (step.doneBy || !finished.some((pathway) => teaches(pathway, step, jobId))) return step;
-    return step.kind === 'preparation' ? { ...step, status: 'done', doneBy: 'studied' } : { ...step, status: 'elsewhere' };
+    return step.kind === 'preparation'
+      ? { ...step, status: 'done', doneBy: 'studied' }
+      : { ...step, status: 'elsewhere' };
   });
-  const toStudy = milestones.filter(({ status, course }) => status !== 'done' && !(course && status === 'elsewhere'));
+  const toStudy = milestones.filter(
+    ({ status, course }) => status !== 'done' && !(course && status === 'elsewhere'),
+  );
   return { ...route, milestones, startHere: firstToStudy(toStudy) };
 }

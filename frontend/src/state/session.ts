@@ -18,6 +18,8 @@ interface Session {
   displayChoices: Display;
   /** The pathway that the Pathway and Assessments tabs show. */
   chosenPathwayId: string | null;
+  /** For a learner with a route, what the Pathway tab shows. It starts on the route. */
+  pathwayView?: 'route' | 'modules';
 }
 
 const initialState: Session = {

@@ -8,15 +8,27 @@ import { plan, today, withMark } from './learners';
 
 const courses = new Set(['functional-maths-1', 'functional-maths', 'site-safety']);
 const routeWith = (marks) =>
-  plan('electrician', { age: '18', english: 'gcsePass', maths: 'none', highest: 'level1' }, { courses, marks }).routes.find(({ kind }) => kind === 'apprenticeship');
+  plan(
+    'electrician',
+    { age: '18', english: 'gcsePass', maths: 'none', highest: 'level1' },
+    { courses, marks },
+  ).routes.find(({ kind }) => kind === 'apprenticeship');
 const route = routeWith({});
 const step = ({ milestones }, id) => milestones.find((milestone) => milestone.id === id);
 const after = (...slugs) =>
-  withFinished(route, slugs.map((slug) => ({ goalType: 'qualification', goalRef: 'any', courseId: `${slug}-0123456789` })), 'electrician');
+  withFinished(
+    route,
+    slugs.map((slug) => ({ goalType: 'qualification', goalRef: 'any', courseId: `${slug}-0123456789` })),
+    'electrician',
+  );
 
 it('leads on from finished lessons, without claiming their qualification', () => {
   const next = after('functional-maths-1');
-  expect([route.startHere.id, next.startHere.id, next.nextOutside.id]).toEqual(['maths-1', 'maths-2', 'maths-1']);
+  expect([route.startHere.id, next.startHere.id, next.nextOutside.id]).toEqual([
+    'maths-1',
+    'maths-2',
+    'maths-1',
+  ]);
   expect([step(next, 'maths-1').status, next.months]).toEqual(['elsewhere', route.months]);
 });
 
@@ -27,7 +39,8 @@ it('ends a step of preparation with its pathway, and still has something to star
 
 it('reminds of a dated step until it is done or its time has passed', () => {
   const dated = withMark({}, step(route, 'maths-2'), { due: '2027-02-01' });
-  const times = (marks, now = today) => stepReminders(routeWith(marks), marks, atLocalTime(now)).map(({ at }) => at);
+  const times = (marks, now = today) =>
+    stepReminders(routeWith(marks), marks, atLocalTime(now)).map(({ at }) => at);
   expect(times(dated)).toEqual([atLocalTime('2027-02-01', '09:00').getTime()]);
   expect(times(dated, '2027-02-01')).toEqual([]);
   expect(times(withMark(dated, step(route, 'maths-2'), { ticked: true }))).toEqual([]);
@@ -40,5 +53,9 @@ it('lists results for the record, but not ticks', () => {
 });
 
 it('gives a year only for a long route', () => {
-  expect([3, 14, 60].map((months) => arrivalInWords(months, '2027-11-20'))).toEqual(['in about 3 months', 'by about 2029', 'by about 2032']);
+  expect([3, 14, 60].map((months) => arrivalInWords(months, '2027-11-20'))).toEqual([
+    'in about 3 months',
+    'by about 2029',
+    'by about 2032',
+  ]);
 });

@@ -14,4 +14,5 @@ export async function answerQuestions(page: Page, answers: string[]) {
   for (const answer of answers) await press(page, answer);
 }
 
-export const routeStep = (page: Page, words = '') => page.getByRole('button', { name: new RegExp(`^Step \\d+: ${words}`) });
+export const routeStep = (page: Page, words = '') =>
+  page.getByRole('button', { name: new RegExp(`^Step \\d+: ${words}`) });

@@ -1,6 +1,6 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useState } from 'react';
-import { useRemovePathway, useSavePathway } from '../../hooks/pathways/usePathwayActions';
+import { usePutAway, useRemovePathway, useSavePathway } from '../../hooks/pathways/usePathwayActions';
 import { useGo } from '../../navigation/useGo';
 import { ListCard } from '../kit/Card';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
@@ -19,6 +19,7 @@ export function PathwayOptions({
   const toast = useToast();
   const savePathway = useSavePathway();
   const choose = useChoosePathway();
+  const { putAway } = usePutAway();
   const remove = useRemovePathway();
   const [removing, setRemoving] = useState(false);
   const { id: pathwayId, goalType, goalRef } = pathway;
@@ -27,6 +28,12 @@ export function PathwayOptions({
     choose(pathwayId);
     if (await savePathway(pathway, { status: 'paused' }))
       toast.show('Paused. Your progress is kept, and reminders stop.');
+  }
+
+  async function putThisAway() {
+    if (!(await putAway(pathway))) return;
+    choose(null);
+    toast.show('Put away. You can bring it back from this tab.');
   }
 
   return (
@@ -63,6 +70,15 @@ export function PathwayOptions({
             title="Pause pathway"
             detail="Take a break. Nothing is lost."
             onPress={() => void pause()}
+          />
+        )}
+        {!pathway.putAway && (
+          <ListRow
+            icon="archive"
+            hue="neutral"
+            title="Put pathway away"
+            detail="It leaves Home. You can bring it back."
+            onPress={() => void putThisAway()}
           />
         )}
         {progress.revision === 0 && !pathway.assignment && (

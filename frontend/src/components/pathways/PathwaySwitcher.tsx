@@ -22,7 +22,12 @@ function PathwaySheet({ livePathway, livePathways, onClose }: SwitcherProps & { 
   const options = eachOnce(livePathways, completed.data).map((other) => ({
     value: other.pathway.id,
     title: other.pathway.title,
-    detail: [describeStanding(other, today), describeDeadline(other, today)].filter(Boolean).join('\n'),
+    detail: [
+      other.pathway.putAway ? 'Put away' : describeStanding(other, today),
+      describeDeadline(other, today),
+    ]
+      .filter(Boolean)
+      .join('\n'),
   }));
   return (
     <ChoiceSheet

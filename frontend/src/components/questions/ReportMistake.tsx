@@ -16,7 +16,8 @@ import { DictationField } from '../voice/DictationField';
 
 const noteSchema = mistakeReportSchema.pick({ note: true });
 
-type ReportMistakeProps = Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null } | { guideId: string };
+type ReportMistakeProps =
+  (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null }) | { guideId: string };
 
 /** A quiet link that opens the form. What was typed is kept if the sheet is closed. */
 export function ReportMistake(about: ReportMistakeProps) {
@@ -63,7 +64,8 @@ export function ReportMistake(about: ReportMistakeProps) {
           footer={<Button label="Send report" busy={report.isPending} onPress={() => void send()} />}
         >
           <Text tone="quiet">
-            {'guideId' in about ? 'Guides' : 'Lessons and questions'} can have mistakes. Your report helps us to correct them for everyone.
+            {'guideId' in about ? 'Guides' : 'Lessons and questions'} can have mistakes. Your report helps us
+            to correct them for everyone.
           </Text>
           <DictationField
             label="What is wrong?"

@@ -66,7 +66,9 @@ export function ShareSheet({
             label="Make the PDF"
             disabled={chosen.length + chosenResults.length === 0}
             busy={share.isPending}
-            onPress={() => share.mutate({ name, goals: sharedRecord(goals, sharing), results: chosenResults })}
+            onPress={() =>
+              share.mutate({ name, goals: sharedRecord(goals, sharing), results: chosenResults })
+            }
           />
         </>
       }
@@ -82,7 +84,13 @@ export function ShareSheet({
           />
         ))}
         {results.map(({ id, title, grade }) => (
-          <SwitchRow key={id} title={title} detail={gradeInWords(grade)} value={!hiddenResults.includes(id)} onChange={() => setHiddenResults(toggled(hiddenResults, id))} />
+          <SwitchRow
+            key={id}
+            title={title}
+            detail={gradeInWords(grade)}
+            value={!hiddenResults.includes(id)}
+            onChange={() => setHiddenResults(toggled(hiddenResults, id))}
+          />
         ))}
         <SwitchRow title="Scores" value={sharing.scores} onChange={(scores) => change({ scores })} />
         {hasSelfMarked && (

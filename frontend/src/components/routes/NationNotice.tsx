@@ -11,7 +11,12 @@ export function NationNotice({ framework }: { framework: Framework }) {
   const { name, service, link } = framework.nations[nation];
   return (
     <ListCard>
-      <ListRow icon="location" hue="amber" title="These steps are for England" detail={`Courses, costs and checks can differ in ${name}.`} />
+      <ListRow
+        icon="location"
+        hue="amber"
+        title="These steps are for England"
+        detail={`Courses, costs and checks can differ in ${name}.`}
+      />
       <OutsideLink label={`Check with ${service}`} url={link} />
     </ListCard>
   );

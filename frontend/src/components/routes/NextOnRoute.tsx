@@ -5,7 +5,7 @@ import { Card, ListCard } from '../kit/Card';
 import { ListRow, RowBody } from '../kit/ListRow';
 import { OutsideLink } from '../kit/OutsideLink';
 import { Section } from '../kit/Section';
-import { STEP_LOOKS } from './routeLooks';
+import { stepLook } from './routeLooks';
 import { StudyButton } from './StudyButton';
 
 /** What follows a finished pathway: its real assessment or the next step outside, and the next step to study. */
@@ -14,16 +14,19 @@ export function NextOnRoute({ finished, ...mine }: MyRoute & { finished: Milesto
   const { startHere, nextOutside } = useStudiedRoute(mine);
   const outside = finished.kind === 'preparation' || finished.doneBy ? nextOutside : finished;
   return (
-    <Section title={`Next on your route to ${guide.title}`} detail="Stepwell prepares you. It does not award qualifications.">
+    <Section
+      title={`Next on your route to ${guide.title}`}
+      detail="Stepwell prepares you. It does not award qualifications."
+    >
       {outside?.action && outside.link && (
         <ListCard>
-          <ListRow {...STEP_LOOKS[outside.kind]} title={outside.title} detail={outside.detail} />
+          <ListRow {...stepLook(outside)} title={outside.title} detail={outside.detail} />
           <OutsideLink label={outside.action} url={outside.link} />
         </ListCard>
       )}
       {startHere && (
         <Card>
-          <RowBody {...STEP_LOOKS[startHere.kind]} title={startHere.title} detail={startHere.detail} />
+          <RowBody {...stepLook(startHere)} title={startHere.title} detail={startHere.detail} />
           <StudyButton step={startHere} jobId={guide.id} />
         </Card>
       )}

@@ -12,7 +12,13 @@ export function RealResults({ results }: { results: RealResult[] }) {
     <Section title={REAL_RESULTS} detail="You recorded these. Stepwell has not checked them.">
       <ListCard>
         {results.map(({ id, title, grade, on }) => (
-          <ListRow key={id} icon="ribbon" hue="amber" title={title} detail={factLine(gradeInWords(grade), dateInWords(on, 'short'), 'You said')} />
+          <ListRow
+            key={id}
+            icon="ribbon"
+            hue="amber"
+            title={title}
+            detail={factLine(gradeInWords(grade), dateInWords(on, 'short'), 'You said')}
+          />
         ))}
       </ListCard>
     </Section>

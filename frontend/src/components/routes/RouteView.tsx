@@ -1,3 +1,4 @@
+import type { LocalDate } from '@stepwell/domain/core/dates';
 import { arrivalInWords } from '@stepwell/domain/routes/words';
 import { useState } from 'react';
 import { useToday } from '../../hooks/app/useToday';
@@ -14,10 +15,17 @@ import { ListRow } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
 import { NationNotice } from './NationNotice';
+import { describeStep } from './routeLooks';
 import { RouteTrail } from './RouteTrail';
 import { StartingPointSheet } from './StartingPointSheet';
 
 const OUTSIDE = 'Next, outside Stepwell';
+
+export const spokenRoute = ({ career, route }: MyRoute, today: LocalDate) =>
+  [
+    `Your route to ${career.guide.title}`,
+    ...route.milestones.map((step) => `${step.title}. ${describeStep(step, today)}`),
+  ].join('\n');
 
 function RouteOptions({ career: { guide, framework }, route }: MyRoute) {
   const go = useGo();
@@ -34,8 +42,20 @@ function RouteOptions({ career: { guide, framework }, route }: MyRoute) {
           detail={`Your way in: ${route.name}`}
           onPress={() => go.to('GoalDetail', { goalType: 'job', goalRef: guide.id })}
         />
-        <ListRow icon="person" hue="teal" title="Your starting point" detail="Your age, grades and where you live" onPress={() => setSheet('start')} />
-        <ListRow icon="archive" hue="neutral" title="Stop following this route" detail="Nothing is lost." onPress={() => setSheet('stop')} />
+        <ListRow
+          icon="person"
+          hue="teal"
+          title="Your starting point"
+          detail="Your age, grades and where you live"
+          onPress={() => setSheet('start')}
+        />
+        <ListRow
+          icon="archive"
+          hue="neutral"
+          title="Stop following this route"
+          detail="Nothing is lost."
+          onPress={() => setSheet('stop')}
+        />
       </ListCard>
       {sheet === 'start' && <StartingPointSheet framework={framework} onClose={close} />}
       {sheet === 'stop' && (
@@ -68,13 +88,19 @@ export function RouteView(mine: MyRoute) {
           <Text variant="display" level={2}>
             {career.guide.title}
           </Text>
-          <Text tone={arrived ? 'good' : 'quiet'}>{arrived ? 'You have this job. Well done.' : arrivalInWords(route.months, today)}</Text>
+          <Text tone={arrived ? 'good' : 'quiet'}>
+            {arrived ? 'You have this job. Well done.' : arrivalInWords(route.months, today)}
+          </Text>
         </Row>
       </Stack>
       <NationNotice framework={career.framework} />
       <RouteTrail career={career} route={route} openId={openId} onOpen={setOpenId} />
       {next && (
-        <Touchable label={`${OUTSIDE}: ${next.action}`} onPress={() => setOpenId(next.id)} style={{ borderRadius: radius.xl }}>
+        <Touchable
+          label={`${OUTSIDE}: ${next.action}`}
+          onPress={() => setOpenId(next.id)}
+          style={{ borderRadius: radius.xl }}
+        >
           <HeroCard>
             <Row>
               <Stack grow gap="none">
@@ -91,7 +117,8 @@ export function RouteView(mine: MyRoute) {
         </Touchable>
       )}
       <Text variant="small" tone="quiet">
-        This route is AI-written, for England. Its length is an estimate, and leaves out any wait for a course to start.
+        This route is AI-written, for England. Its length is an estimate, and leaves out any wait for a course
+        to start.
         {route.uncertain && ' It may change when you confirm what you already have.'}
       </Text>
       <RouteOptions career={career} route={route} />

@@ -18,7 +18,12 @@ export function StartingPointSheet({ framework, onClose }: { framework: Framewor
   const { setStart } = useSaveRoute();
   const [open, setOpen] = useState<string | null>(null);
   const nations = Object.entries(framework.nations).map(([id, { name }]) => [id, { label: name }]);
-  const nation: StartingQuestion = { field: 'nation', name: 'Where you live', ask: 'Where do you live?', answers: Object.fromEntries(nations) };
+  const nation: StartingQuestion = {
+    field: 'nation',
+    name: 'Where you live',
+    ask: 'Where do you live?',
+    answers: Object.fromEntries(nations),
+  };
 
   return (
     <Sheet title="Your starting point" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
@@ -32,9 +37,21 @@ export function StartingPointSheet({ framework, onClose }: { framework: Framewor
               onChange={(opened) => setOpen(opened ? field : null)}
             />
             {open === field && (
-              <Row wrap gap="sm" role="radiogroup" aria-label={ask} style={{ padding: space.lg, paddingTop: 0 }}>
+              <Row
+                wrap
+                gap="sm"
+                role="radiogroup"
+                aria-label={ask}
+                style={{ padding: space.lg, paddingTop: 0 }}
+              >
                 {Object.entries(answers).map(([value, { label }]) => (
-                  <Chip key={value} role="radio" label={label} selected={value === start?.[field]} onPress={() => void setStart({ [field]: value })} />
+                  <Chip
+                    key={value}
+                    role="radio"
+                    label={label}
+                    selected={value === start?.[field]}
+                    onPress={() => void setStart({ [field]: value })}
+                  />
                 ))}
               </Row>
             )}
@@ -47,7 +64,8 @@ export function StartingPointSheet({ framework, onClose }: { framework: Framewor
         />
       </ListCard>
       <Text variant="small" tone="quiet">
-        If you have another qualification or a licence, open its step and tick it. A manager cannot see these answers.
+        If you have another qualification or a licence, open its step and tick it. A manager cannot see these
+        answers.
       </Text>
     </Sheet>
   );

@@ -1,4 +1,9 @@
-import { AGE_BANDS, HIGHEST_ANSWERS, SUBJECT_ANSWERS, type StartingPoint } from '@stepwell/domain/routes/startingPoint';
+import {
+  AGE_BANDS,
+  HIGHEST_ANSWERS,
+  SUBJECT_ANSWERS,
+  type StartingPoint,
+} from '@stepwell/domain/routes/startingPoint';
 import { useSaveRoute } from '../../hooks/routes/useSavedRoute';
 import { Announced } from '../kit/Announced';
 import { Chip } from '../kit/Chip';
@@ -16,9 +21,19 @@ export interface StartingQuestion {
 
 export const QUESTIONS: StartingQuestion[] = [
   { field: 'age', name: 'Age', ask: 'How old are you?', answers: AGE_BANDS },
-  { field: 'english', name: 'English', ask: 'What is your best result in English?', answers: SUBJECT_ANSWERS },
+  {
+    field: 'english',
+    name: 'English',
+    ask: 'What is your best result in English?',
+    answers: SUBJECT_ANSWERS,
+  },
   { field: 'maths', name: 'Maths', ask: 'What is your best result in maths?', answers: SUBJECT_ANSWERS },
-  { field: 'highest', name: 'Highest qualification', ask: 'What is your highest qualification?', answers: HIGHEST_ANSWERS },
+  {
+    field: 'highest',
+    name: 'Highest qualification',
+    ask: 'What is your highest qualification?',
+    answers: HIGHEST_ANSWERS,
+  },
 ];
 
 type Answers = Partial<StartingPoint>;
@@ -40,7 +55,8 @@ export function StartingQuestions({ answers, onChange, onSaved }: StartingQuesti
     if (await setStart(all)) onSaved?.(all);
   }
   const give = place === QUESTIONS.length - 1 ? finish : onChange;
-  const takeBack = (field: string) => onChange(Object.fromEntries(Object.entries(answers).filter(([name]) => name !== field)));
+  const takeBack = (field: string) =>
+    onChange(Object.fromEntries(Object.entries(answers).filter(([name]) => name !== field)));
 
   return (
     <Stack>
@@ -53,7 +69,9 @@ export function StartingQuestions({ answers, onChange, onSaved }: StartingQuesti
       <Row wrap gap="sm" role="group" aria-label={question.ask}>
         {Object.entries(question.answers).map(([value, { label }], at) => (
           // By place, so that the keyboard's focus stays among the answers.
-          <Chip key={at} label={label} onPress={() => void give({ ...answers, [question.field]: value })} />
+          <Stack key={at} style={{ flexGrow: 1, maxWidth: '100%' }}>
+            <Chip label={label} onPress={() => void give({ ...answers, [question.field]: value })} />
+          </Stack>
         ))}
       </Row>
       <Row wrap justify="space-between">

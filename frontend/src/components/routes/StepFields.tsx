@@ -24,15 +24,29 @@ export interface StepProps {
 }
 
 /** A date that is saved as soon as it is a sound one. A browser reports each half-typed year. */
-function SavedDate({ value, onChange, faultIn, ...field }: Omit<DateTimeFieldProps, 'mode'> & { faultIn: (date: LocalDate) => string | undefined }) {
+function SavedDate({
+  value,
+  onChange,
+  faultIn,
+  ...field
+}: Omit<DateTimeFieldProps, 'mode'> & { faultIn: (date: LocalDate) => string | undefined }) {
   const [typed, setTyped] = useState({ over: value, date: value });
   const date = typed.over === value ? typed.date : value;
-  const errorIn = (given: string) => localDateSchema.safeParse(given).error?.issues[0]?.message ?? faultIn(given);
+  const errorIn = (given: string) =>
+    localDateSchema.safeParse(given).error?.issues[0]?.message ?? faultIn(given);
   function change(given: string | null) {
     setTyped({ over: value, date: given });
     if (given && !errorIn(given)) onChange(given);
   }
-  return <DateTimeField {...field} mode="date" value={date} error={date && date !== value ? errorIn(date) : undefined} onChange={change} />;
+  return (
+    <DateTimeField
+      {...field}
+      mode="date"
+      value={date}
+      error={date && date !== value ? errorIn(date) : undefined}
+      onChange={change}
+    />
+  );
 }
 
 const REMINDER_WORDS = {

@@ -27,7 +27,12 @@ function ScienceQuestion({ assumed }: { assumed: boolean }) {
         detail={assumed ? 'Most people with your grades do, so your route counts it.' : undefined}
       />
       <Row wrap gap="sm" role="radiogroup" aria-label="Do you have this?">
-        <Chip role="radio" label="Yes, I have it" selected={!assumed} onPress={() => void setStart({ science: true })} />
+        <Chip
+          role="radio"
+          label="Yes, I have it"
+          selected={!assumed}
+          onPress={() => void setStart({ science: true })}
+        />
         <Chip role="radio" label="No, not yet" onPress={() => void setStart({ science: false })} />
       </Row>
     </Card>
@@ -41,15 +46,24 @@ function NextAction({ step: { action, link, price, number } }: StepProps) {
     <ListCard>
       {action && link && <OutsideLink label={action} url={link} />}
       {price && <ListRow title={`Cost: ${price.label}`} detail={price.text} />}
-      {price?.link && price.link !== link && <OutsideLink label="Check what you would pay" url={price.link} />}
+      {price?.link && price.link !== link && (
+        <OutsideLink label="Check what you would pay" url={price.link} />
+      )}
       {goalRef && (
-        <ListRow title="About this qualification" onPress={() => go.to('GoalDetail', { goalType: 'qualification', goalRef })} />
+        <ListRow
+          title="About this qualification"
+          onPress={() => go.to('GoalDetail', { goalType: 'qualification', goalRef })}
+        />
       )}
     </ListCard>
   );
 }
 
-export function StepSheet({ footer, onClose, ...props }: StepProps & { footer: ReactNode; onClose: () => void }) {
+export function StepSheet({
+  footer,
+  onClose,
+  ...props
+}: StepProps & { footer: ReactNode; onClose: () => void }) {
   const { step, mark, framework } = props;
   const { doneBy, kind } = step;
   const today = useToday();
@@ -68,7 +82,9 @@ export function StepSheet({ footer, onClose, ...props }: StepProps & { footer: R
         {step.need && <Tag {...NEED_TAGS[step.need]} />}
       </Row>
       <Text>{step.detail}</Text>
-      {step.includes.length > 0 && <Text tone="quiet">It includes: {listOf(step.includes.map(({ title }) => title))}.</Text>}
+      {step.includes.length > 0 && (
+        <Text tone="quiet">It includes: {listOf(step.includes.map(({ title }) => title))}.</Text>
+      )}
       {hasAction && step.course && (
         <Text variant="small" tone="quiet">
           Stepwell prepares you. You take the real assessment at a college or test centre.

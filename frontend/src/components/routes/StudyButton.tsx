@@ -21,7 +21,7 @@ function Begin({ step, jobId }: StudyButtonProps) {
   return (
     <>
       <ErrorNotice error={error} />
-      <Button icon="play" label="Start this step" about={step.title} busy={starting} onPress={() => start()} />
+      <Button icon="play" label="Start this step" about={step.title} busy={starting} onPress={start} />
     </>
   );
 }

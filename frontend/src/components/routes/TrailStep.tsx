@@ -10,16 +10,17 @@ import { Row, Stack } from '../kit/Layout';
 import { Chevron } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
-import { STEP_LOOKS } from './routeLooks';
+import { stepLook } from './routeLooks';
 
 const HALO = 64;
 /** How far each marker stands from the edge, so that the trail winds. */
 const SWAY = [0, 26, 0, 30, 4, 24];
 const CENTRED = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round } as const;
 
-function Marker({ step: { kind, doneBy }, current }: { step: Milestone; current: boolean }) {
+function Marker({ step, current }: { step: Milestone; current: boolean }) {
   const { page, hues } = useTheme().colours;
-  const { icon, hue } = STEP_LOOKS[kind];
+  const { kind, doneBy } = step;
+  const { icon, hue } = stepLook(step);
   const filled = (fill: string, ink = page) => ({ fill, edge: fill, ink });
   const ringed = (ink: string) => ({ fill: page, edge: ink, ink });
   function look() {
@@ -32,7 +33,12 @@ function Marker({ step: { kind, doneBy }, current }: { step: Milestone; current:
   const size = current ? 50 : 44;
   return (
     <View style={[CENTRED, { width: HALO, height: HALO }, current && { backgroundColor: hues.accent.tint }]}>
-      <View style={[CENTRED, { width: size, height: size, borderWidth: 3, borderColor: edge, backgroundColor: fill }]}>
+      <View
+        style={[
+          CENTRED,
+          { width: size, height: size, borderWidth: 3, borderColor: edge, backgroundColor: fill },
+        ]}
+      >
         <Icon name={name} size={current ? 24 : 20} colour={ink} />
       </View>
     </View>
@@ -94,7 +100,11 @@ export function TrailStep({ step, place, detail, current, onPress, children }: T
           </Row>
         </Row>
       </Touchable>
-      {children && <Stack style={{ marginTop: space.sm, marginLeft: cramped ? 0 : swayAt(place) + HALO + space.sm }}>{children}</Stack>}
+      {children && (
+        <Stack style={{ marginTop: space.sm, marginLeft: cramped ? 0 : swayAt(place) + HALO + space.sm }}>
+          {children}
+        </Stack>
+      )}
     </View>
   );
 }

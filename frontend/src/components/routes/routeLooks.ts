@@ -24,7 +24,7 @@ export const WAY_LOOKS: Record<Route['kind'], Look> = {
   direct: { icon: 'paper-plane', hue: 'pink' },
 };
 
-export const STEP_LOOKS: Record<Milestone['kind'], Look> = {
+const STEP_LOOKS: Record<Milestone['kind'], Look> = {
   qualification: { icon: 'school', hue: 'purple' },
   preparation: { icon: 'book', hue: 'amber' },
   training: { icon: 'hammer', hue: 'pink' },
@@ -35,6 +35,16 @@ export const STEP_LOOKS: Record<Milestone['kind'], Look> = {
   wait: { icon: 'hourglass', hue: 'neutral' },
   job: { icon: 'flag', hue: 'amber' },
 };
+
+const SUBJECT_ICONS = { maths: 'calculator', english: 'chatbubbles', science: 'flask' } as const;
+
+export function stepLook({ id, kind, alongside }: Milestone): Look {
+  const subject = Object.entries(SUBJECT_ICONS).find(([name]) => id.split('-').includes(name));
+  return {
+    ...STEP_LOOKS[kind],
+    ...(kind === 'qualification' && alongside && subject && { icon: subject[1] }),
+  };
+}
 
 export const NEED_TAGS = {
   law: { label: 'The law', hue: 'amber' },
@@ -57,7 +67,8 @@ const DONE_WORDS: Record<DoneBy, string> = {
   assumed: 'We assumed that you have this',
 };
 
-export const routeLength = ({ months }: Route) => (months > 0 ? `About ${lengthInWords(months)}` : 'Ready now');
+export const routeLength = ({ months }: Route) =>
+  months > 0 ? `About ${lengthInWords(months)}` : 'Ready now';
 
 /** Whether a step is done, taught here or done elsewhere, and the most useful fact about it. */
 export function describeStep(step: Milestone, today: LocalDate, mark?: Mark, pathway?: LivePathway): string {
@@ -72,5 +83,10 @@ export function describeStep(step: Milestone, today: LocalDate, mark?: Mark, pat
   }
   const map = pathway?.courseMap;
   const lessons = map && `${map.lessonsDone} of ${map.lessonsDone + map.lessonsLeft} lessons`;
-  return factLine(step.status === 'here' ? 'Learn it here' : 'Prepare here', step.course && lessons, due, result);
+  return factLine(
+    step.status === 'here' ? 'Learn it here' : 'Self-study here',
+    step.course && lessons,
+    due,
+    result,
+  );
 }

@@ -51,7 +51,7 @@ export function NextStudyCard({ livePathway }: { livePathway: LivePathway }) {
   return (
     <HeroCard>
       <Row>
-        <Words {...words} detail={lines.filter(Boolean).join('\n')} />
+        <Words {...words} pathway={livePathway.pathway} detail={lines.filter(Boolean).join('\n')} />
       </Row>
       <Button kind="onHero" {...action} />
     </HeroCard>

@@ -7,6 +7,7 @@ export const PRIVACY_FACTS: Facts[] = [
     hue: 'blue',
     points: [
       'Your name, your email and your answers in Discover.',
+      'The age group, grades, dates and results that you give for your route.',
       'Your plans, sessions, tutor chats, answers, marks, topic ratings, revision cards and evidence.',
       'What it works out about how you learn. You can see and reset this in “How I learn”.',
       'It uses these to teach you, and keeps them until you delete your account.',

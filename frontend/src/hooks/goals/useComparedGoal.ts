@@ -12,17 +12,17 @@ import { useGoalCourse } from './useGoalCourse';
 import { useDeclaredSkills, useHoldings } from './useHoldings';
 
 /** `route` is the best fit, for a job that has a guide. */
-export type ComparedGoal = Effort & { goal: GoalDetail; notice: string | null; route?: Route };
+export type ComparedGoal = Effort & { goal: GoalDetail; route?: Route };
 
 export function useComparedGoal(key: GoalKey, rhythm: Rhythm): Loading<ComparedGoal> {
   const learner = { today: useToday(), pastJobs: useDeclaredSkills().data?.pastJobs };
   const sources = [useGoal(key), useGoalCourse(key), useHoldings(), useSavedRoute()] as const;
   const [{ data: goal }, { data: outline }, { data: holdings }, { data: saved }] = sources;
-  if (!goal || !holdings || !saved || outline === undefined) return loadingFrom<ComparedGoal>([...sources], undefined);
+  if (!goal || !holdings || !saved || outline === undefined)
+    return loadingFrom<ComparedGoal>([...sources], undefined);
   const career = goal.goalType === 'job' ? goal.career : undefined;
   return loadingFrom([...sources], {
     goal,
-    notice: outline?.author.notice ?? null,
     route: career && routesFor(career, saved, learner).routes[0],
     ...effortOf(goal, outline, { holdings, rhythm }),
   });

@@ -1,8 +1,5 @@
 import { holdingsOf, type Holdings } from '@stepwell/domain/goals/holdings';
-import {
-  DECLARED_SKILLS_PATH,
-  declaredSkillsSchema,
-} from '@stepwell/domain/profile/declaredSkills';
+import { DECLARED_SKILLS_PATH, declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { useMemo } from 'react';
 import { loadingFrom, type Loading } from '../../utils/loading';
 import { useOwnDocument } from '../app/useOwnData';

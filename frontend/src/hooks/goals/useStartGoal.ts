@@ -29,9 +29,18 @@ export function useStartGoal(goal: GoalKey) {
     go.to('Pathway');
   }
 
+  const startThen = (onCreated?: () => void) =>
+    create.mutate(goal, {
+      onSuccess(pathway) {
+        onCreated?.();
+        open(pathway);
+      },
+    });
+
   return {
+    startThen,
     begun: begun !== undefined,
-    start: () => (begun ? open(begun) : create.mutate(goal, { onSuccess: open })),
+    start: () => (begun ? open(begun) : startThen()),
     starting: create.isPending,
     error: create.error,
   };

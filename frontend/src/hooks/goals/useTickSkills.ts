@@ -22,7 +22,10 @@ export function useTickSkills(): TickSkills {
   async function bringLessonsBack(skillIds: string[]) {
     for (const pathway of pathways.filter(({ status }) => status !== 'draft')) {
       const heldConceptIds = pathway.heldConceptIds.filter((id) => !skillIds.includes(id));
-      if (heldConceptIds.length < pathway.heldConceptIds.length && (await savePathway(pathway, { heldConceptIds })))
+      if (
+        heldConceptIds.length < pathway.heldConceptIds.length &&
+        (await savePathway(pathway, { heldConceptIds }))
+      )
         toast.show(`That is back in your pathway for ${pathway.title}.`);
     }
   }

@@ -8,7 +8,8 @@ import { useCompletedPathways, useLivePathways, useOpenPathways } from './usePat
 export function useChoosePathway() {
   const dispatch = useAppDispatch();
   return useCallback(
-    (chosenPathwayId: string | null) => void dispatch(sessionChanged({ chosenPathwayId })),
+    (chosenPathwayId: string | null, pathwayView: 'route' | 'modules' = 'modules') =>
+      void dispatch(sessionChanged({ chosenPathwayId, pathwayView })),
     [dispatch],
   );
 }
@@ -33,6 +34,8 @@ export function useChosenPathway(): Loading<{
   const isComing = (choseCompleted || livePathways.length === 0) && !completed.data && !completed.error;
   return loadingFrom(
     [open],
-    open.data && !isComing ? { livePathway: chosen ?? livePathways.find(({ pathway }) => !pathway.putAway) ?? null, livePathways } : undefined,
+    open.data && !isComing
+      ? { livePathway: chosen ?? livePathways.find(({ pathway }) => !pathway.putAway) ?? null, livePathways }
+      : undefined,
   );
 }

@@ -8,7 +8,7 @@ import { useIsShowing } from '../../components/kit/useIsShowing';
 import { useGo } from '../../navigation/useGo';
 import { useDraft } from '../app/useDraft';
 import { nextSessionName } from '../session/useSavedSession';
-import { useSavePathway } from './usePathwayActions';
+import { usePutAway, useSavePathway } from './usePathwayActions';
 
 /** The one thing to do next on a pathway. */
 export function useNextAction(livePathway: LivePathway): {
@@ -18,10 +18,13 @@ export function useNextAction(livePathway: LivePathway): {
 } {
   const go = useGo();
   const savePathway = useSavePathway();
+  const { bringBack } = usePutAway();
   const { pathway, status, segments, sessionMinutes, isPartway } = livePathway;
   const pathwayId = pathway.id;
   const saved = useDraft(nextSessionName(pathwayId), sessionSchema, { subscribed: useIsShowing() }).draft;
 
+  if (pathway.putAway)
+    return { label: 'Bring it back', icon: 'arrow-undo', onPress: () => void bringBack(pathway) };
   if (status === 'draft')
     return { label: 'Finish my plan', icon: 'calendar', onPress: () => go.to('Plan', { pathwayId }) };
   if (status === 'paused') {

@@ -24,7 +24,11 @@ import { useEarlyProgress } from '../progress/useEarlyProgress';
 import { useProgress } from '../progress/useProgress';
 
 export const OPEN_PATHWAYS: ListQuery = { where: { status: OPEN_STATUSES }, limit: 200 };
-export const ALL_COMPLETED: ListQuery = { where: { status: ['completed'] }, newestBy: 'createdAt', limit: 50 };
+export const ALL_COMPLETED: ListQuery = {
+  where: { status: ['completed'] },
+  newestBy: 'createdAt',
+  limit: 50,
+};
 
 const NOT_FOUND = new Failure('notFound', 'That pathway is no longer here. It may have been removed.');
 

@@ -11,6 +11,7 @@ import { useToast } from '../../components/kit/Toast';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
 import { useSettings } from '../app/useSettings';
 import { useToday } from '../app/useToday';
+import { useStepTaughtBy } from '../routes/useMyRoute';
 import { useChoosePathway } from './useChosenPathway';
 import { useSavePathway } from './usePathwayActions';
 import { useReminderAccess } from './useReminders';
@@ -42,7 +43,7 @@ function previewOf({ pathway, outline, progress, today, sessionMinutes }: LivePa
 export type PlanPreview = ReturnType<typeof previewOf>;
 
 /** The plan as it is being edited. Saving starts a draft, and asks to show reminders. */
-export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
+export function usePlanForm(livePathway: LivePathway) {
   const { pathway, sessionMinutes } = livePathway;
   const today = useToday();
   const { bestTime } = useTeachingPlan();
@@ -51,6 +52,7 @@ export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
   const savePathway = useSavePathway();
   const choosePathway = useChoosePathway();
   const toast = useToast();
+  const isOnRoute = !!useStepTaughtBy(pathway);
   const isDraft = pathway.status === 'draft';
   const [opened] = useState(pathway);
 
@@ -70,28 +72,29 @@ export function usePlanForm(livePathway: LivePathway, onSaved: () => void) {
     }
   }
 
-  const save = handleSubmit(
-    async (valid) => {
-      const edited = { ...valid, projectedEnd: previewOf(livePathway, valid).end };
-      const saved = await savePathway(
-        pathway,
-        isDraft
-          ? { ...edited, status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }
-          : changedFields<typeof edited>(opened, edited),
-      );
-      if (!saved) return;
-      choosePathway(pathway.id);
-      onSaved();
-      toast.show(SAVED[settings.reminders ? await reminders.ask() : 'unwanted']);
-    },
-    (errors) => toast.show(Object.values(errors)[0]?.message ?? 'Check your plan, then try again.'),
-  );
+  const submit = (onSaved: () => void) =>
+    handleSubmit(
+      async (valid) => {
+        const edited = { ...valid, projectedEnd: previewOf(livePathway, valid).end };
+        const saved = await savePathway(
+          pathway,
+          isDraft
+            ? { ...edited, status: 'active', startDate: today, heldConceptIds: pathway.heldConceptIds }
+            : changedFields<typeof edited>(opened, edited),
+        );
+        if (!saved) return;
+        choosePathway(pathway.id, isDraft && isOnRoute ? 'route' : 'modules');
+        onSaved();
+        toast.show(SAVED[settings.reminders ? await reminders.ask() : 'unwanted']);
+      },
+      (errors) => toast.show(Object.values(errors)[0]?.message ?? 'Check your plan, then try again.'),
+    );
 
   return {
     plan,
     preview: previewOf(livePathway, plan),
     change,
-    save: () => void save(),
+    save: (onSaved: () => void) => void submit(onSaved)(),
     errors: formState.errors,
     changed: formState.isDirty,
     saving: formState.isSubmitting,

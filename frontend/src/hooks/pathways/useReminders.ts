@@ -39,7 +39,9 @@ export function useRemindersAfter() {
   const route = useMyRoute().data?.route;
   const marks = useSavedRoute().data?.marks;
   return useCallback(
-    (now: Date) => livePathways && upcomingReminders(livePathways, now, route && marks && stepReminders(route, marks, now)),
+    (now: Date) =>
+      livePathways &&
+      upcomingReminders(livePathways, now, route && marks && stepReminders(route, marks, now)),
     [livePathways, route, marks],
   );
 }
@@ -58,9 +60,13 @@ export function useKeepReminders(): void {
     if (upcoming) void reminders.replaceAll(wanted ? upcoming : []);
   }, [reminders, remindersAfter, access, wanted]);
 
-  useEffect(() => reminders.watchTaps((pathwayId) => {
-if (pathwayId) return go.fromHome('Session', { pathwayId });
-choose(null);
-go.fromHome('Pathway');
-}), [reminders, go, choose]);
+  useEffect(
+    () =>
+      reminders.watchTaps((pathwayId) => {
+        if (pathwayId) return go.fromHome('Session', { pathwayId });
+        choose(null, 'route');
+        go.fromHome('Pathway');
+      }),
+    [reminders, go, choose],
+  );
 }

@@ -78,7 +78,11 @@ export function useShareRecord() {
   const today = useToday();
   const files = useOwnFiles();
   return useMutation({
-    async mutationFn({ name, goals, results }: Pick<LearnerRecord, 'name' | 'goals'> & { results: RealResult[] }) {
+    async mutationFn({
+      name,
+      goals,
+      results,
+    }: Pick<LearnerRecord, 'name' | 'goals'> & { results: RealResult[] }) {
       const photos = photosIn(goals);
       if (photos.length > MOST_SHARED_PHOTOS)
         throw new Failure(

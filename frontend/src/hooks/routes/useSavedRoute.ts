@@ -23,7 +23,10 @@ export function useSaveRoute() {
     choose: (choice: Pick<SavedRoute, 'jobId' | 'wayId'>) => change('Your route', choice),
     // The date is the age's, by which the learner grows older.
     setStart: (answers: Partial<StartingPoint>) =>
-      change('Your starting point', { start: { ...answers, ...((!hasStart || answers.age) && { statedOn: today }) } }),
-    mark: (step: Milestone, said: MarkChange) => change(`Step: ${step.title}`, { marks: markChange(step, said) }),
+      change('Your starting point', {
+        start: { ...answers, ...((!hasStart || answers.age) && { statedOn: today }) },
+      }),
+    mark: (step: Milestone, said: MarkChange) =>
+      change(`Step: ${step.title}`, { marks: markChange(step, said) }),
   };
 }

@@ -1,3 +1,4 @@
+import type { Guide } from '@stepwell/domain/careers/guide';
 import { PATHWAYS, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import type { Route } from '@stepwell/domain/routes/route';
 import { goalTeaching, withFinished } from '@stepwell/domain/routes/study';
@@ -15,18 +16,18 @@ import { useProgress } from '../progress/useProgress';
 import { useSaveRoute } from './useSavedRoute';
 import { usePathwayFinder } from './useStudy';
 
-/** With no pathway chosen, the Pathway tab opens on the route. */
 export function useShowRoute() {
   const go = useGo();
   const choose = useChoosePathway();
   return () => {
-    choose(null);
+    choose(null, 'route');
     go.to('Pathway');
   };
 }
 
 /** Saves a route, and leads to the plan for its first step in Stepwell unless that is under way. */
-export function useStartRoute(jobId: string) {
+export function useStartRoute(job: Guide) {
+  const jobId = job.id;
   const { uid, server } = useLearner();
   const go = useGo();
   const toast = useToast();
@@ -42,7 +43,7 @@ export function useStartRoute(jobId: string) {
     const finished = Object.values(stored).flatMap((each) => pathwaySchema.safeParse(each).data ?? []);
     const step = withFinished(route, finished, jobId).startHere;
     if (!step || (pathwayFor(step)?.status ?? 'draft') !== 'draft') return null;
-    return create.mutateAsync(goalTeaching(step, jobId));
+    return create.mutateAsync({ ...goalTeaching(step, jobId), job });
   }
 
   const { mutate: start, isPending: starting } = useMutation({

@@ -8,7 +8,8 @@ import type { MyRoute } from './useMyRoute';
 /** Finds the unfinished pathway that teaches a step. */
 export function usePathwayFinder(jobId: string) {
   const open = useLivePathways().data ?? [];
-  return (step: Milestone) => open.find(({ pathway, status }) => status !== 'completed' && teaches(pathway, step, jobId));
+  return (step: Milestone) =>
+    open.find(({ pathway, status }) => status !== 'completed' && teaches(pathway, step, jobId));
 }
 
 /** The route, once the pathways that the learner has finished are counted. */

@@ -1,7 +1,6 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import { countOf } from '@stepwell/domain/core/wording';
 import { isSameGoal, relatedGoals } from '@stepwell/domain/goals/suggestions';
-import { ComparisonNotes } from '../../components/goals/compare/ComparisonNotes';
 import { ComparisonTable } from '../../components/goals/compare/ComparisonTable';
 import { describeOutcome, spokenComparison } from '../../components/goals/compare/measures';
 import { CourseReadyGoals } from '../../components/goals/CourseReadyGoals';
@@ -75,12 +74,18 @@ function Comparison({ keys, onChange }: { keys: [GoalKey, GoalKey]; onChange: ()
                   {describeOutcome(pair)}
                 </Text>
                 <Text variant="small" tone="onFill">
-                  {pair.some(({ goal }) => goal.goalType === 'job') ? ABOUT_ROUTES : `${plan}: ${rhythm.sessionMinutes} minutes, ${countOf(rhythm.weekdays.length, 'day')} a week, ${rhythm.pace} pace.`}
+                  {pair.some(({ goal }) => goal.goalType === 'job')
+                    ? ABOUT_ROUTES
+                    : `${plan}: ${rhythm.sessionMinutes} minutes, ${countOf(rhythm.weekdays.length, 'day')} a week, ${rhythm.pace} pace.`}
                 </Text>
               </Stack>
             </HeroCard>
             <ComparisonTable pair={pair} />
-            <ComparisonNotes pair={pair} />
+            {pair.some(({ goal }) => goal.goalType === 'qualification') && (
+              <Text variant="small" tone="quiet">
+                “At your pace” counts Stepwell’s lessons only. Getting the real qualification takes longer.
+              </Text>
+            )}
           </>
         )}
       </Loadable>

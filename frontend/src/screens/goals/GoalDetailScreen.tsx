@@ -12,9 +12,11 @@ import { describeLevel, spokenLine } from '../../components/goals/goalWords';
 import { Stack } from '../../components/kit/Layout';
 import { Waiting } from '../../components/kit/Loadable';
 import { NO_LESSONS } from '../../components/selfStudy/NoLessonsNotice';
+import { GuidePage } from '../../components/routes/guide/GuidePage';
 import { Screen } from '../../components/shell/Screen';
 import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useGoalCourse } from '../../hooks/goals/useGoalCourse';
+import { useSavedRoute } from '../../hooks/routes/useSavedRoute';
 import { useSetParams } from '../../navigation/useSetParams';
 import type { PropsOf } from '../../navigation/params';
 
@@ -46,12 +48,23 @@ export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail
   // The page stays in place while another tier or awarding body loads.
   const [previous, setPrevious] = useState<GoalDetail>();
   const goal = loading.data ?? (loading.error ? undefined : previous);
+  const saved = useSavedRoute();
 
-  if (!goal) {
+  if (goal?.goalType === 'job' && goal.career && saved.data)
+    return (
+      <GuidePage
+        {...FRAME}
+        action={<CompareButton goal={key} />}
+        goal={goal}
+        career={goal.career}
+        saved={saved.data}
+      />
+    );
+  if (!goal || (goal.goalType === 'job' && goal.career)) {
     const missing = isFailure(loading.error, 'notFound', 'invalid');
     return (
       <Screen {...FRAME} footer={missing && <StartGoal goal={key} teachable={false} />}>
-        <Waiting source={loading} skeleton={[120, 96, 180, 240]} />
+        <Waiting source={goal ? saved : loading} skeleton={[120, 96, 180, 240]} />
       </Screen>
     );
   }
@@ -67,7 +80,7 @@ export function GoalDetailScreen({ route: { params: key } }: PropsOf<'GoalDetail
       {...FRAME}
       speech={spokenGoal(goal, outline === null ? `${NO_LESSONS.title}. ${NO_LESSONS.message}` : null)}
       action={<CompareButton goal={key} />}
-      footer={<StartGoal key={key.goalRef} goal={key} teachable={hasSkills} />}
+      footer={<StartGoal key={key.goalRef} goal={key} detail={goal} teachable={hasSkills} />}
     >
       <Stack gap="xl">
         {goal.goalType === 'job' ? (

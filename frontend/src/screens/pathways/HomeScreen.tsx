@@ -20,6 +20,7 @@ import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useNow, useToday } from '../../hooks/app/useToday';
 import { useEarlyPathways } from '../../hooks/pathways/usePathways';
 import { useAccount } from '../../hooks/profile/useAccount';
+import { useMyRoute } from '../../hooks/routes/useMyRoute';
 
 /** Always the same four cards in the same order: today, streak, next assessment and Mind Palace. */
 export function HomeScreen() {
@@ -32,14 +33,16 @@ export function HomeScreen() {
   const account = useAccount().data;
   const firstName = account?.displayName.split(' ')[0];
   const greeting = [`Good ${dayPartOf(new Date(useNow()).getHours())}`, firstName].filter(Boolean).join(', ');
-  const [livePathway, ...others] = todayFirst(livePathways.data ?? []);
+  const job = useMyRoute().data?.career.guide.title;
+  const inUse = livePathways.data?.filter(({ pathway }) => !pathway.putAway) ?? [];
+  const [livePathway, ...others] = todayFirst(inUse);
   const FirstCard = livePathway?.selfStudy && livePathway.status === 'active' ? NextStudyCard : TodayCard;
 
   return (
     <Screen
       title="Home"
       instruction="The first card is your next step. Press its button to begin."
-      speech={[greeting, ...Object.values(describeToday(livePathway, today))].join('\n')}
+      speech={[greeting, ...Object.values(describeToday(livePathway, today, job))].join('\n')}
     >
       <Text variant="display" level={2}>
         {greeting}
@@ -50,7 +53,7 @@ export function HomeScreen() {
           {livePathways.data.map((each) => (
             <LateNotice key={each.pathway.id} livePathway={each} />
           ))}
-          <ExamQuestion livePathways={livePathways.data} />
+          <ExamQuestion livePathways={inUse} />
           <StreakCard streak={progress.summary.streak} />
           <NextAssessmentCard livePathway={livePathway} />
           <PalaceCard progress={progress} />

@@ -22,6 +22,7 @@ import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useToday } from '../../hooks/app/useToday';
 import { useLivePathway } from '../../hooks/pathways/usePathways';
 import { usePlanForm } from '../../hooks/pathways/usePlanForm';
+import { useStepTaughtBy } from '../../hooks/routes/useMyRoute';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
@@ -45,9 +46,8 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
   const { shortSessions, bestTime } = useTeachingPlan();
   const [dragging, setDragging] = useState(false);
   const [isNew] = useState(pathway.status === 'draft');
-  const { plan, preview, change, save, errors, changed, saving } = usePlanForm(livePathway, () =>
-    go.fromHome(isNew ? 'Home' : 'Pathway'),
-  );
+  const { plan, preview, change, save, errors, changed, saving } = usePlanForm(livePathway);
+  const isOnRoute = !!useStepTaughtBy(pathway);
 
   const lengths = offeredSessionLengths(shortSessions);
   const deadline = pathway.assignment?.dueDate ?? plan.examDate;
@@ -67,9 +67,26 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
       {...FRAME}
       speech={`Your plan for ${pathway.title}. ${finish.lead} ${finish.headline}. ${FRAME.instruction}`}
       scrollEnabled={!dragging}
-      footer={<Button label={isNew ? 'Start my pathway' : 'Save my plan'} busy={saving} onPress={save} />}
+      footer={
+        <>
+          <Button
+            label={isNew ? 'Start my pathway' : 'Save my plan'}
+            busy={saving}
+            onPress={() => save(() => go.fromHome(isNew ? 'Home' : 'Pathway'))}
+          />
+          {isNew && isOnRoute && courseMap.lessonsLeft > 0 && (
+            <Button
+              kind="quiet"
+              icon="play"
+              label="Start a lesson now"
+              disabled={saving}
+              onPress={() => save(() => go.fromHome('Session', { pathwayId: pathway.id }))}
+            />
+          )}
+        </>
+      }
     >
-      <FinishCard {...finish} />
+      <FinishCard {...finish} pathway={pathway} />
       <Section title="Days">
         <Field label="Days" hideLabel error={errors.weekdays?.message}>
           <DayPicker value={plan.weekdays} onChange={(weekdays) => change({ weekdays })} />

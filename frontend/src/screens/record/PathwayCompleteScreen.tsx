@@ -33,7 +33,9 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
   const mine = useMyRoute().data;
   const step = useStepTaughtBy(pathway)?.step;
   const showRoute = useShowRoute();
-  const onward = step ? { icon: 'footsteps' as const, label: 'See my route', onPress: showRoute } : { icon: 'search' as const, label: 'Find my next goal', onPress: () => go.to('GoalSearch') };
+  const onward = step
+    ? { icon: 'footsteps' as const, label: 'See my route', onPress: showRoute }
+    : { icon: 'search' as const, label: 'Find my next goal', onPress: () => go.to('GoalSearch') };
   const passes = Object.values(progress.assessments).filter(({ passedOn }) => passedOn);
   const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
   return (
@@ -71,9 +73,13 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
         />
       </Appear>
       <WhatIsNewOffer livePathway={livePathway} />
-      {mine && step ? <NextOnRoute {...mine} finished={step} /> : <Loadable source={detail} skeleton={[240, 160]}>
-        {(goal) => <WhatNext goal={goal} />}
-      </Loadable>}
+      {mine && step ? (
+        <NextOnRoute {...mine} finished={step} />
+      ) : (
+        <Loadable source={detail} skeleton={[240, 160]}>
+          {(goal) => <WhatNext goal={goal} />}
+        </Loadable>
+      )}
     </Screen>
   );
 }

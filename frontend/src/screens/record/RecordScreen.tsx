@@ -102,7 +102,9 @@ export function RecordScreen() {
               {goals.map((goal) => (
                 <GoalRecordCard key={goal.pathwayId} goal={goal} />
               ))}
-              {sharing && <ShareSheet name={name} goals={goals} results={results} onClose={() => setSharing(false)} />}
+              {sharing && (
+                <ShareSheet name={name} goals={goals} results={results} onClose={() => setSharing(false)} />
+              )}
               {(ownWord > 0 || goals.some(({ entries }) => entries.length > 0)) && (
                 <Text variant="small" tone="quiet">
                   {UNCHECKED_MEANS}

@@ -82,8 +82,15 @@ function goalSection(
 }
 
 function resultsSection(results: readonly RealResult[]): string {
-  const rows = each(results, ({ title, grade, on }) => `<tr><td>${text(title)}</td><td>${gradeInWords(grade)}</td><td>${dateInWords(on, 'short')}</td></tr>`);
-  return rows && `<h2>${REAL_RESULTS}</h2><p class="quiet">The learner recorded these. Stepwell has not checked them.</p><table>${rows}</table>`;
+  const rows = each(
+    results,
+    ({ title, grade, on }) =>
+      `<tr><td>${text(title)}</td><td>${gradeInWords(grade)}</td><td>${dateInWords(on, 'short')}</td></tr>`,
+  );
+  return (
+    rows &&
+    `<h2>${REAL_RESULTS}</h2><p class="quiet">The learner recorded these. Stepwell has not checked them.</p><table>${rows}</table>`
+  );
 }
 
 /** The page from which the record's PDF is printed. */

@@ -16,15 +16,14 @@ export interface Measure {
   smaller?: { label: string; amount: (side: ComparedGoal) => number | undefined };
 }
 
-export const NOT_STATED = { figure: 'Not stated' };
+export const NOT_STATED = { figure: 'Not stated', note: '' };
 
 const MEASURES: Measure[] = [
-...REAL_MEASURES,
+  ...REAL_MEASURES,
   {
     name: 'Level',
     icon: 'podium',
-    read: ({ goal: { level } }) =>
-      level && { figure: levelName(level), note: LEVEL_IN_PLAIN_WORDS[level] },
+    read: ({ goal: { level } }) => level && { figure: levelName(level), note: LEVEL_IN_PLAIN_WORDS[level] },
   },
   {
     name: 'Guided hours',
@@ -57,8 +56,11 @@ const MEASURES: Measure[] = [
       return time
         ? { figure: countOf(time.weeks, 'week'), note: `${durationOf(time.minutes)} of Stepwell lessons` }
         : { figure: 'Not known', note: 'no lessons yet' };
-},
-    smaller: { label: 'Sooner', amount: ({ goal, time }) => (goal.goalType === 'job' ? undefined : time?.weeks) },
+    },
+    smaller: {
+      label: 'Sooner',
+      amount: ({ goal, time }) => (goal.goalType === 'job' ? undefined : time?.weeks),
+    },
   },
 ];
 

@@ -1,5 +1,5 @@
 import { placeOfSmaller } from '@stepwell/domain/goals/comparison';
-import { entryInWords, lengthInWords, payInWords, roughPounds } from '@stepwell/domain/routes/words';
+import { entryInWords, payInWords, roughPounds } from '@stepwell/domain/routes/words';
 import { routeLength } from '../../routes/routeLooks';
 import type { Measure, Pair } from './measures';
 
@@ -15,7 +15,12 @@ export const REAL_MEASURES: Measure[] = [
         return { figure: amount, note: `${label}. ${source}` };
       }
       const { pay } = goal;
-      return pay && { figure: roughPounds(pay.median), note: `${pay.group}. Office for National Statistics, ${pay.year}` };
+      return (
+        pay && {
+          figure: roughPounds(pay.median),
+          note: `${pay.group}. Office for National Statistics, ${pay.year}`,
+        }
+      );
     },
   },
   {
@@ -30,7 +35,9 @@ export const REAL_MEASURES: Measure[] = [
     read({ goal, route }) {
       if (goal.goalType === 'job') return route && { figure: route.cost };
       const [cheapest] = goal.terms?.cost?.cases ?? [];
-      return cheapest && { figure: goal.terms?.cost?.cases.at(-1)?.label ?? cheapest.label, note: cheapest.text };
+      return (
+        cheapest && { figure: goal.terms?.cost?.cases.at(-1)?.label ?? cheapest.label, note: cheapest.text }
+      );
     },
   },
   {
@@ -38,7 +45,7 @@ export const REAL_MEASURES: Measure[] = [
     icon: 'enter',
     read({ goal, route }) {
       const needs = goal.goalType === 'job' ? route && entryInWords(route.entry) : goal.terms?.entry;
-      return needs && { figure: needs.join('\n') || 'No set grades' };
+      return needs && { figure: needs.map((need) => `• ${need}`).join('\n') || 'No set grades' };
     },
   },
 ];
@@ -50,5 +57,5 @@ export function describeJobOutcome(pair: Pair): string | null {
   if (!first || !second) return 'Here is what each goal asks of you.';
   const sooner = placeOfSmaller([first.months, second.months]);
   if (sooner === null) return 'Each job would take you about as long to reach.';
-  return `${pair[sooner].goal.title} is about ${lengthInWords(Math.abs(first.months - second.months))} closer.`;
+  return `${pair[sooner].goal.title} is the quicker job for you to reach.`;
 }

@@ -14,7 +14,8 @@ import { describeGap } from '../goalWords';
 import { STANDING_LOOKS } from '../skills/SkillRow';
 
 function adviceOn({ toLearn }: Gap, { begun, checkable }: { begun: boolean; checkable: boolean }): string {
-  if (begun) return 'Untick a skill to bring it back into your pathway. New ticks count towards your next goals.';
+  if (begun)
+    return 'Untick a skill to bring it back into your pathway. New ticks count towards your next goals.';
   if (toLearn === 0) return 'Your pathway will have no lessons. It will go straight to the assessments.';
   if (checkable) return 'Tick what you can do, or take a short check. Both make your pathway shorter.';
   return 'Tick what you can already do. Your pathway will leave those skills out.';

@@ -13,7 +13,8 @@ import { briefDuration } from '../goalWords';
 const MOST_TILES = 3;
 
 function explain(goal: GoalDetail, taught: boolean): string {
-  if (goal.goalType === 'job') return 'Stepwell helps you prepare for this job. It awards no qualifications.';
+  if (goal.goalType === 'job')
+    return 'Stepwell helps you prepare for this job. It awards no qualifications, and getting the job takes longer.';
   if (isCourseGoal(goal))
     return 'This is not a regulated qualification. Stepwell keeps a record of what you pass.';
   const hours =
@@ -38,12 +39,7 @@ function catalogueStats(goal: GoalDetail): Stat[] {
   if (goal.goalType === 'job')
     return [
       ...skills,
-      ...counted(
-        goal.qualifications.length,
-        { icon: 'school', hue: 'blue' },
-        'way to qualify',
-        'ways to qualify',
-      ),
+      ...counted(goal.qualifications.length, { icon: 'school', hue: 'blue' }, 'related qualification'),
     ];
   return [
     ...skills,

@@ -37,14 +37,19 @@ export function GoalHeading({ goal }: { goal: GoalDetail }) {
   const warning = qualification && AVAILABILITY_NAMES[qualification.availability];
   return (
     <Stack gap="sm">
-      {qualification ? (<>
-      <Row gap="sm">
-        <IconTile {...sectorLook(goal.sector)} size={32} />
-        <Text variant="label" tone="quiet">
-          {lead}
-        </Text>
-      </Row>
-      <Headline>{goal.title}</Headline></>) : (<PictureHero lead={lead} title={goal.title} field={fieldOfSector(goal.sector)} />)}
+      {qualification ? (
+        <>
+          <Row gap="sm">
+            <IconTile {...sectorLook(goal.sector)} size={32} />
+            <Text variant="label" tone="quiet">
+              {lead}
+            </Text>
+          </Row>
+          <Headline>{goal.title}</Headline>
+        </>
+      ) : (
+        <PictureHero lead={lead} title={goal.title} field={fieldOfSector(goal.sector)} />
+      )}
       <Row wrap gap="sm">
         {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
         <CourseTag goal={claimOf(goal)} />

@@ -1,8 +1,9 @@
 import { describeBasis } from '@stepwell/domain/catalogue/basis';
 import type { GoalDetail } from '@stepwell/domain/catalogue/detail';
 import { gapOf } from '@stepwell/domain/goals/gap';
+import { holdingsFor } from '@stepwell/domain/goals/heldThrough';
 import { useSkillDraft } from '../../../hooks/goals/useGoalCourse';
-import { useHoldings } from '../../../hooks/goals/useHoldings';
+import { useDeclaredSkills, useHoldings } from '../../../hooks/goals/useHoldings';
 import { Announced } from '../../kit/Announced';
 import { Card } from '../../kit/Card';
 import { Stack } from '../../kit/Layout';
@@ -47,7 +48,12 @@ function SkillDraft({ goal }: { goal: GoalDetail }) {
 
 /** The gap analysis, or the nearest goals where this one lists no skills. */
 export function GoalSkills({ goal }: { goal: GoalDetail }) {
-  const holdings = useHoldings();
+  const own = useHoldings();
+  const holdings = { ...own, data: own.data && holdingsFor(goal.skills, own.data) };
+  const answered = useDeclaredSkills().data?.held ?? {};
+  const earlier = (goal.goalType === 'job' ? (goal.listedSkills ?? []) : [])
+    .filter(({ id }) => id in answered || own.data?.has(id))
+    .map((skill) => ({ ...skill, essential: true }));
   // A pathway follows the course, so where that is only part of the goal, both lists are shown.
   const partCourse = goal.course?.covers === 'part' ? goal.course : null;
   const { skills } = partCourse ?? goal;
@@ -83,6 +89,14 @@ export function GoalSkills({ goal }: { goal: GoalDetail }) {
                   detail={describeBasis(goal)}
                 >
                   <SkillChecklist goal={goal} holdings={held} />
+                </Section>
+              )}
+              {earlier.length > 0 && (
+                <Section
+                  title="Skills from an earlier list"
+                  detail="Your ticks and passes for this job are kept."
+                >
+                  <SkillChecklist goal={{ skills: earlier }} holdings={held} />
                 </Section>
               )}
             </>

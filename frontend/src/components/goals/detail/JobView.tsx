@@ -65,7 +65,11 @@ export function JobView({ goal }: { goal: JobDetail }) {
     <>
       <GoalHeading goal={goal} />
       <PayAndDemand pay={goal.pay} demand={goal.demand} />
-      <GoalSection title="Similar jobs with a route" detail="Stepwell has no route to this job. These are the nearest that have one." goals={goal.relatedJobs ?? []} />
+      <GoalSection
+        title="Similar jobs with a route"
+        detail="Stepwell has no route to this job. These are the nearest that have one."
+        goals={goal.relatedJobs ?? []}
+      />
       <Stack gap="lg">
         <GoalFigures goal={goal} />
         <GoalSkills goal={goal} />
@@ -74,7 +78,10 @@ export function JobView({ goal }: { goal: JobDetail }) {
       <Points title="How people get in" icon="enter-outline" points={goal.entryRoutes} />
       <QualificationsByLevel qualifications={goal.qualifications} />
       <OtherNames goal={goal} />
-      <Section title="Where this comes from" detail="This is published text, and the ways in may have changed. Check with an employer or your careers service.">
+      <Section
+        title="Where this comes from"
+        detail="This is published text, and the ways in may have changed. Check with an employer or your careers service."
+      >
         {goal.credits?.map(({ name, publisher, dated }) => (
           <Text key={name} variant="small">
             {factLine(name, publisher, dated && dateInWords(dated, 'month'))}

@@ -11,9 +11,17 @@ import { ErrorNotice } from '../../kit/Notice';
 import { Sheet } from '../../kit/Sheet';
 import { Text } from '../../kit/Text';
 
-export function StartGoal({ goal, detail, teachable }: { goal: GoalKey; detail?: GoalDetail; teachable: boolean }) {
+export function StartGoal({
+  goal,
+  detail,
+  teachable,
+}: {
+  goal: GoalKey;
+  detail?: GoalDetail;
+  teachable: boolean;
+}) {
   const go = useGo();
-  const { begun, start, starting, error } = useStartGoal(goal);
+  const { begun, start, startThen, starting, error } = useStartGoal(goal);
   const { putAway } = usePutAway();
   const [asking, setAsking] = useState(false);
   const inUse = useOpenPathways().data?.filter((pathway) => !pathway.assignment && !pathway.putAway) ?? [];
@@ -22,15 +30,26 @@ export function StartGoal({ goal, detail, teachable }: { goal: GoalKey; detail?:
 
   function answer(onOpened?: () => void) {
     setAsking(false);
-    start(onOpened);
+    startThen(onOpened);
   }
 
   if (!begun && !teachable)
-    return <Button kind="secondary" icon="search" label="Find another goal" onPress={() => go.backTo('GoalSearch')} />;
+    return (
+      <Button
+        kind="secondary"
+        icon="search"
+        label="Find another goal"
+        onPress={() => go.backTo('GoalSearch')}
+      />
+    );
   return (
     <>
       <ErrorNotice error={error} />
-      <Button label={begun ? 'Open my pathway' : 'Make this my goal'} busy={starting} onPress={() => (other ? setAsking(true) : start())} />
+      <Button
+        label={begun ? 'Open my pathway' : 'Make this my goal'}
+        busy={starting}
+        onPress={() => (other ? setAsking(true) : start())}
+      />
       {asking && qualification && other && (
         <Sheet
           title="Switch to this version?"
@@ -43,9 +62,12 @@ export function StartGoal({ goal, detail, teachable }: { goal: GoalKey; detail?:
           }
         >
           <Text>
-            You have a pathway for {versionTitle(qualification, other.goalRef)}. This is {versionTitle(qualification)}.
+            You have a pathway for {versionTitle(qualification, other.goalRef)}. This is{' '}
+            {versionTitle(qualification)}.
           </Text>
-          <Text tone="quiet">If you switch, the first pathway is put away. Its progress is kept, and you can bring it back.</Text>
+          <Text tone="quiet">
+            If you switch, the first pathway is put away. Its progress is kept, and you can bring it back.
+          </Text>
         </Sheet>
       )}
     </>

@@ -19,8 +19,11 @@ function SkillGroups({ skills, holdings }: { skills: GoalSkill[]; holdings: Hold
   const tick = useTickSkills();
   // A skill that is held through other ticks stays held until they go too.
   const ticksBehind = (skillId: string) =>
-    (skills.find(({ id }) => id === skillId)?.heldThrough ?? []).filter((others) => others.every((id) => holdings.has(id))).flat();
-  const onTick = (ids: string[], ticked: boolean) => tick(ticked ? ids : [...ids, ...ids.flatMap(ticksBehind)], ticked);
+    (skills.find(({ id }) => id === skillId)?.heldThrough ?? [])
+      .filter((others) => others.every((id) => holdings.has(id)))
+      .flat();
+  const onTick = (ids: string[], ticked: boolean) =>
+    tick(ticked ? ids : [...ids, ...ids.flatMap(ticksBehind)], ticked);
   const [groups, more] = useFirstFew(groupSkills(skills), GROUPS_SHOWN_FIRST, 'groups of skills');
   return (
     <Stack gap="sm">

@@ -56,7 +56,9 @@ function Reply({
   const isOnRoute = !!useStepTaughtBy(pathway);
   const newDate = { label: 'Set a new exam date', onPress: () => go.to('Plan', { pathwayId: pathway.id }) };
   const action = {
-    passed: isOnRoute ? { label: 'Record it on my route', onPress: showRoute } : { label: 'Find my next goal', onPress: () => go.to('GoalSearch') },
+    passed: isOnRoute
+      ? { label: 'Record it on my route', onPress: showRoute }
+      : { label: 'Find my next goal', onPress: () => go.to('GoalSearch') },
     notPassed: newDate,
     notTaken: newDate,
     waiting: undefined,

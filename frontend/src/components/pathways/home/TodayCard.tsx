@@ -6,6 +6,8 @@ import type { DatedSession } from '@stepwell/domain/pathways/timetable';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useToday } from '../../../hooks/app/useToday';
 import { useNextAction } from '../../../hooks/pathways/useNextAction';
+import { useMyRoute } from '../../../hooks/routes/useMyRoute';
+import { useShowRoute } from '../../../hooks/routes/useStartRoute';
 import { useGo } from '../../../navigation/useGo';
 import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
@@ -17,6 +19,7 @@ import { Touchable } from '../../kit/Touchable';
 import { ASSESSMENT_LOOKS } from '../assessmentLooks';
 import { describeDeadline, describeStanding } from '../pathwayWords';
 import { describeSession } from '../sessionLooks';
+import { RouteLine } from '../../routes/RouteLine';
 import { TutorPortrait } from '../../tutors/TutorPortrait';
 
 const NO_GOAL = {
@@ -32,8 +35,13 @@ function nextUp({ timetable, today, progress }: LivePathway): DatedSession | und
   return timetable.find((session) => !standsAside(session)) ?? timetable[0];
 }
 
-export function describeToday(livePathway: LivePathway | undefined, today: LocalDate): typeof NO_GOAL {
-  if (!livePathway) return NO_GOAL;
+export function describeToday(
+  livePathway: LivePathway | undefined,
+  today: LocalDate,
+  job?: string,
+): typeof NO_GOAL {
+  if (!livePathway)
+    return job ? { ...NO_GOAL, headline: `Your route to ${job}`, detail: 'See what to do next.' } : NO_GOAL;
   const { pathway, status, progress } = livePathway;
   const deadline = describeDeadline(livePathway, today);
   const next = nextUp(livePathway);
@@ -50,7 +58,12 @@ export function describeToday(livePathway: LivePathway | undefined, today: Local
   };
 }
 
-export function Words({ lead, headline, detail }: typeof NO_GOAL) {
+export function Words({
+  lead,
+  headline,
+  detail,
+  pathway,
+}: typeof NO_GOAL & Partial<Pick<LivePathway, 'pathway'>>) {
   return (
     <Stack grow gap="xs">
       <Text variant="label" tone="onFill">
@@ -64,6 +77,7 @@ export function Words({ lead, headline, detail }: typeof NO_GOAL) {
           {detail}
         </Text>
       )}
+      {pathway && <RouteLine pathway={pathway} />}
     </Stack>
   );
 }
@@ -79,7 +93,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
   return (
     <HeroCard>
       <Row align="flex-start">
-        <Words {...describeToday(livePathway, today)} />
+        <Words {...describeToday(livePathway, today)} pathway={livePathway.pathway} />
         {!cramped && !livePathway.selfStudy && (
           <Touchable
             label={`${tutor} is your tutor. Choose a tutor`}
@@ -109,12 +123,19 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
 
 export function FindGoalCard() {
   const go = useGo();
+  const today = useToday();
+  const showRoute = useShowRoute();
+  const job = useMyRoute().data?.career.guide.title;
   return (
     <HeroCard>
       <Row>
-        <Words {...NO_GOAL} />
+        <Words {...describeToday(undefined, today, job)} />
       </Row>
-      <Button kind="onHero" icon="search" label="Find a goal" onPress={() => go.to('GoalSearch')} />
+      {job ? (
+        <Button kind="onHero" icon="footsteps" label="Open my route" onPress={showRoute} />
+      ) : (
+        <Button kind="onHero" icon="search" label="Find a goal" onPress={() => go.to('GoalSearch')} />
+      )}
     </HeroCard>
   );
 }

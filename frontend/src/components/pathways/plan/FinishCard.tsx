@@ -1,12 +1,15 @@
 import { daysBetween } from '@stepwell/domain/core/dates';
 import { dayInWords, whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf, durationOf } from '@stepwell/domain/core/wording';
+import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Rhythm } from '@stepwell/domain/pathways/schedule';
 import { lastDayOf } from '@stepwell/domain/pathways/timetable';
 import type { PlanPreview } from '../../../hooks/pathways/usePlanForm';
 import { Announced } from '../../kit/Announced';
 import { HeroCard } from '../../kit/Card';
+import { Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
+import { RouteLine } from '../../routes/RouteLine';
 
 export function describeFinish({ workload, timetable, end }: PlanPreview, rhythm: Rhythm) {
   const {
@@ -31,9 +34,20 @@ export function describeFinish({ workload, timetable, end }: PlanPreview, rhythm
   };
 }
 
-export function FinishCard({ lead, headline, detail }: ReturnType<typeof describeFinish>) {
+export function FinishCard({
+  lead,
+  headline,
+  detail,
+  pathway,
+}: ReturnType<typeof describeFinish> & { pathway: Pathway }) {
   return (
     <HeroCard>
+      <Stack gap="none">
+        <Text variant="subheading" tone="onFill" level={2}>
+          {pathway.title}
+        </Text>
+        <RouteLine pathway={pathway} />
+      </Stack>
       <Announced message={`${lead} ${headline}`}>
         <Text tone="onFill">{lead}</Text>
         <Text variant="display" tone="onFill">

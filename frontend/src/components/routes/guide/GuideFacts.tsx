@@ -13,6 +13,7 @@ import { Section } from '../../kit/Section';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
 import { ReportMistake } from '../../questions/ReportMistake';
+import { NEED_TAGS } from '../routeLooks';
 
 export function PayCard({ guide, framework }: Career) {
   const { amount, label, source } = payInWords(guide, framework);
@@ -84,7 +85,10 @@ export function AboutGuide({ guide, framework }: Career) {
       <ListCard>
         <OutsideLink label={`Free advice: ${england.service}`} url={england.link} />
         <FoldingRow title="If you live outside England" open={open} onChange={setOpen} />
-        {open && Object.values(others).map(({ name, service, link }) => <OutsideLink key={name} label={`${name}: ${service}`} url={link} />)}
+        {open &&
+          Object.values(others).map(({ name, service, link }) => (
+            <OutsideLink key={name} label={`${name}: ${service}`} url={link} />
+          ))}
       </ListCard>
       <ReportMistake guideId={guide.id} />
     </Section>

@@ -4,12 +4,14 @@ import type { JobDetail } from '@stepwell/domain/catalogue/detail';
 import { factLine } from '@stepwell/domain/core/wording';
 import type { SavedRoute } from '@stepwell/domain/routes/savedRoute';
 import { payInWords } from '@stepwell/domain/routes/words';
+import { useGoalCourse } from '../../../hooks/goals/useGoalCourse';
 import { useWaysIn } from '../../../hooks/routes/useWaysIn';
 import { GoalSkills } from '../../goals/detail/GoalSkills';
 import { OtherNames, QualificationsByLevel } from '../../goals/detail/JobView';
 import { GoalSection } from '../../goals/GoalList';
 import { spokenLine } from '../../goals/goalWords';
 import { Stack } from '../../kit/Layout';
+import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { Screen, type ScreenProps } from '../../shell/Screen';
 import { PictureHero } from '../picture/PictureHero';
@@ -28,6 +30,7 @@ interface GuidePageProps extends Pick<ScreenProps, 'title' | 'back' | 'action'> 
 export function GuidePage({ goal, career, saved, ...frame }: GuidePageProps) {
   const { guide, framework } = career;
   const ways = useWaysIn(career, saved);
+  const outline = useGoalCourse(goal).data;
   const pay = payInWords(guide, framework);
   return (
     <Screen
@@ -46,7 +49,12 @@ export function GuidePage({ goal, career, saved, ...frame }: GuidePageProps) {
     >
       <Stack gap="xl">
         <Stack>
-          <PictureHero lead={factLine('Job', FIELDS[guide.field].name)} title={goal.title} field={guide.field} icon={guide.icon} />
+          <PictureHero
+            lead={factLine('Job', FIELDS[guide.field].name)}
+            title={goal.title}
+            field={guide.field}
+            icon={guide.icon}
+          />
           <Text>{guide.about}</Text>
           {goal.title !== guide.title && (
             <Text variant="small" tone="quiet">
@@ -58,7 +66,15 @@ export function GuidePage({ goal, career, saved, ...frame }: GuidePageProps) {
         <WaysIn ways={ways} />
         <Needs {...career} />
         <TheWork {...career} />
-        <GoalSkills goal={goal} />
+        <Stack>
+          {outline === null && (
+            <Notice
+              title="This job’s skills are self-study"
+              message="Stepwell has no lessons for them yet. You get the topics, a plan and a place for your own cards and evidence."
+            />
+          )}
+          <GoalSkills goal={goal} />
+        </Stack>
         <QualificationsByLevel qualifications={goal.qualifications} />
         <GoalSection title="Jobs it leads to" goals={goal.relatedJobs ?? []} first={3} />
         <OtherNames goal={goal} />

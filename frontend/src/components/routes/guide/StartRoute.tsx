@@ -10,8 +10,13 @@ import { Sheet } from '../../kit/Sheet';
 import { StartingQuestions } from '../StartingQuestions';
 
 export function StartRoute({ goal, ways }: { goal: GoalKey; ways: WaysInState }) {
-  const { career: { guide }, saved, chosen, isMine } = ways;
-  const { start, starting } = useStartRoute(guide.id);
+  const {
+    career: { guide },
+    saved,
+    chosen,
+    isMine,
+  } = ways;
+  const { start, starting } = useStartRoute(guide);
   const showRoute = useShowRoute();
   const preparation = useStartGoal(goal);
   const [sheet, setSheet] = useState<'questions' | 'change' | null>(null);
@@ -26,14 +31,25 @@ export function StartRoute({ goal, ways }: { goal: GoalKey; ways: WaysInState })
     return saved.jobId && !isMine ? setSheet('change') : begin(chosen);
   }
 
-  if (isMine && !starting && saved.wayId === chosen.wayId) return <Button label="Open my route" onPress={showRoute} />;
+  if (isMine && !starting && saved.wayId === chosen.wayId)
+    return <Button label="Open my route" onPress={showRoute} />;
   return (
     <>
-      <Button label={isMine && !starting ? 'Change to this way in' : 'Make this my goal'} busy={starting} onPress={press} />
-      {preparation.begun && !isMine && <Button kind="quiet" label="Open my pathway" onPress={() => preparation.start()} />}
+      <Button
+        label={isMine && !starting ? 'Change to this way in' : 'Make this my goal'}
+        busy={starting}
+        onPress={press}
+      />
+      {preparation.begun && !isMine && (
+        <Button kind="quiet" label="Open my pathway" onPress={preparation.start} />
+      )}
       {sheet === 'questions' && (
         <Sheet title="Where are you starting from?" onClose={close}>
-          <StartingQuestions answers={ways.answers} onChange={ways.setAnswers} onSaved={(answers) => begin(ways.planWith(answers).chosen)} />
+          <StartingQuestions
+            answers={ways.answers}
+            onChange={ways.setAnswers}
+            onSaved={(answers) => begin(ways.planWith(answers).chosen)}
+          />
         </Sheet>
       )}
       {sheet === 'change' && (

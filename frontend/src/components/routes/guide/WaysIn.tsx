@@ -22,9 +22,19 @@ import { RouteTrail } from '../RouteTrail';
 import { StartingPointSheet } from '../StartingPointSheet';
 import { StartingQuestions } from '../StartingQuestions';
 
-const whyUnfunded = ({ milestones }: Route) => milestones.find(({ unfunded, doneBy }) => unfunded && !doneBy)?.unfunded;
+const whyUnfunded = ({ milestones }: Route) =>
+  milestones.find(({ unfunded, doneBy }) => unfunded && !doneBy)?.unfunded;
 
-function WayCard({ route, reason, ...choice }: { route: Route; reason?: string; selected: boolean; onPress: () => void }) {
+function WayCard({
+  route,
+  reason,
+  ...choice
+}: {
+  route: Route;
+  reason?: string;
+  selected: boolean;
+  onPress: () => void;
+}) {
   const length = factLine(routeLength(route), EARNING_WORDS[route.earning]);
   const caution = whyUnfunded(route) ? 'Funding has ended' : route.uncommon && 'Less common';
   return (
@@ -77,15 +87,30 @@ function ChosenWay({ career, route }: MyRoute) {
 }
 
 export function WaysIn({ ways }: { ways: WaysInState }) {
-  const { career, routes, reason, chosen, saved: { start } } = ways;
+  const {
+    career,
+    routes,
+    reason,
+    chosen,
+    saved: { start },
+  } = ways;
   const { setStart } = useSaveRoute();
   const [editing, setEditing] = useState(false);
   return (
-    <Section title="Ways in, from where you are" detail={start ? undefined : 'Four taps show how long each way would take you.'}>
+    <Section
+      title="Ways in, from where you are"
+      detail={start ? undefined : 'Four taps show how long each way would take you.'}
+    >
       {start ? (
         <Row wrap gap="sm">
           <Chip icon="person" label="My answers" onPress={() => setEditing(true)} />
-          <Chip role="checkbox" icon="cash-outline" label="Earn as I learn" selected={start.needsToEarn} onPress={() => void setStart({ needsToEarn: !start.needsToEarn })} />
+          <Chip
+            role="checkbox"
+            icon="cash-outline"
+            label="Earn as I learn"
+            selected={start.needsToEarn}
+            onPress={() => void setStart({ needsToEarn: !start.needsToEarn })}
+          />
         </Row>
       ) : (
         <Card>
@@ -95,7 +120,13 @@ export function WaysIn({ ways }: { ways: WaysInState }) {
       <NationNotice framework={career.framework} />
       <Stack gap="sm" role="radiogroup" aria-label="Ways in">
         {routes.map((route, place) => (
-          <WayCard key={route.wayId} route={route} reason={place === 0 ? reason : undefined} selected={route === chosen} onPress={() => ways.pick(route.wayId)} />
+          <WayCard
+            key={route.wayId}
+            route={route}
+            reason={place === 0 ? reason : undefined}
+            selected={route === chosen}
+            onPress={() => ways.pick(route.wayId)}
+          />
         ))}
       </Stack>
       {chosen.uncertain && (

@@ -30,7 +30,15 @@ export function WorkPicture({ field, icon, width = 140 }: WorkPictureProps) {
         <Circle cx={81} cy={61} r={44} fill={WHITE} opacity={0.08} />
         {DRAWINGS[field].map(([colour, path, line], place) =>
           line ? (
-            <Path key={place} d={path} fill="none" stroke={colour} strokeWidth={line} strokeLinecap="round" strokeLinejoin="round" />
+            <Path
+              key={place}
+              d={path}
+              fill="none"
+              stroke={colour}
+              strokeWidth={line}
+              strokeLinecap="round"
+              strokeLinejoin="round"
+            />
           ) : (
             <Path key={place} d={path} fill={colour} />
           ),
@@ -39,7 +47,7 @@ export function WorkPicture({ field, icon, width = 140 }: WorkPictureProps) {
       {icon && (
         <View
           style={[
-            { position: 'absolute', left: 8 * scale, top: 4 * scale, width: badge, height: badge },
+            { position: 'absolute', left: 4 * scale, top: 0, width: badge, height: badge },
             { borderRadius: badge, backgroundColor: WHITE, alignItems: 'center', justifyContent: 'center' },
           ]}
         >

@@ -13,7 +13,8 @@ const PINK = '#F9A8D4';
 const ROSE = '#FB7185';
 const GREEN = '#34D399';
 
-const dot = (x: number, y: number, r: number) => `M${x - r} ${y}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`;
+const dot = (x: number, y: number, r: number) =>
+  `M${x - r} ${y}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`;
 
 function box(x: number, y: number, width: number, height: number, r = 2): string {
   const corner = (dx: number, dy: number) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
@@ -29,7 +30,10 @@ function gear(colour: string, x: number, y: number, r: number): Shape[] {
     const [reach, angle] = [place % 4 < 2 ? r : r * 0.76, (place * Math.PI) / 16];
     return `${(x + reach * Math.cos(angle)).toFixed(1)} ${(y + reach * Math.sin(angle)).toFixed(1)}`;
   });
-  return [[colour, `M${corners.join('L')}z`], [INK, dot(x, y, r * 0.3)]];
+  return [
+    [colour, `M${corners.join('L')}z`],
+    [INK, dot(x, y, r * 0.3)],
+  ];
 }
 
 /** One drawing for each kind of work, on a canvas of 140 by 120. The top left corner is kept for a badge. */
