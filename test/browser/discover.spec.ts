@@ -97,6 +97,30 @@ test('Discover saves each answer, goes back, and resumes after a reload', async 
   });
 });
 
+test('each answer in Discover agrees with its effect, and the example card shows it', async ({ page }) => {
+  const learner = await createLearner(ports);
+  await signIn(page, learner, '/discover');
+  await skipCards(page, 1, 1);
+  await pick(page, 'checkbox', 'Dyscalculia');
+  await press(page, 'Next');
+  await press(page, 'No, only switch on the help');
+  await expectCard(page, 3);
+  await press(page, 'Back');
+  await expect(page.getByRole('checkbox', { name: /^The help that is already on/ })).toBeChecked();
+  await expect(page.getByRole('checkbox', { name: 'None of these' })).not.toBeChecked();
+  await pick(page, 'checkbox', 'None of these');
+  await pick(page, 'checkbox', 'ADHD');
+  await press(page, 'Next');
+  await press(page, 'Yes, I agree');
+
+  await skipCards(page, 3, 6);
+  await expect(shown(page, 'You earned a star')).toBeVisible();
+  await expect(shown(page, 'I will choose the length')).toBeHidden();
+  await pick(page, 'radio', 'No, leave them out');
+  await expect(shown(page, 'You earned a star')).toBeHidden();
+  await expectStoredProfile(learner, { adjustments: { visualNumbers: null, smallRewards: false } });
+});
+
 test('someone who came for a team at work goes straight to Teams, which ends Discover', async ({ page }) => {
   const { uid, email } = await createLearner(ports, { profile: { discoverFinished: false } });
   await page.goto('/sign-in');

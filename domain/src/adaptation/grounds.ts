@@ -1,5 +1,5 @@
 import { countOf, listOf } from '../core/wording';
-import type { Profile, SupportNeed } from '../profile/profile';
+import { supportNeedSchema, type Profile, type SupportNeed } from '../profile/profile';
 import { strengthSchema, type Strength } from './answerTraits';
 import { NO_TALLY, type Tally } from './evidence';
 import type { LearnerModel } from './learnerModel';
@@ -15,6 +15,8 @@ export interface Ground {
 
 /** One wrong puzzle out of two leaves a score above this, and two wrong leave it below. */
 const HELP_BELOW = 0.45;
+/** One puzzle is too little to change anything. Two are enough. */
+const LEAST_CERTAINTY = 0.3;
 
 const NEEDS: Record<SupportNeed, Ground> = {
   adhd: {
@@ -54,6 +56,15 @@ export function adjustmentsForNeeds(needs: SupportNeed[]): Profile['adjustments'
   return Object.fromEntries(needs.flatMap((need) => NEEDS[need].adjustments).map((key) => [key, true]));
 }
 
+/** The switches that stand in for a need which is not stored: those of any need that has most of its own on. */
+export function unnamedSupport({ adjustments, supportNeeds }: Profile): Adjustment[] {
+  return supportNeedSchema.options.flatMap((need) => {
+    const own = NEEDS[need].adjustments;
+    const on = own.filter((key) => adjustments[key]);
+    return !supportNeeds.includes(need) && on.length > own.length / 2 ? on : [];
+  });
+}
+
 /** What the learner has told us. */
 export function statedGrounds({ supportNeeds, preferences, careerGoal, careerJobId }: Profile): Ground[] {
   const grounds = supportNeeds.map((need) => NEEDS[need]);
@@ -75,7 +86,7 @@ export function inferredGrounds({ puzzleAnswers }: Profile, learner: LearnerMode
   const fromStrengths = strengthSchema.options.flatMap((strength) => {
     const result = scoreOf(strength, puzzleAnswers, learner);
     const { noun, adjustments } = STRENGTH_HELP[strength];
-    return result.score < HELP_BELOW ? { reason: describeScore(noun, result), adjustments } : [];
+    return result.score < HELP_BELOW && result.certainty >= LEAST_CERTAINTY ? { reason: describeScore(noun, result), adjustments } : [];
   });
   return [...fromPatterns, ...fromStrengths];
 }

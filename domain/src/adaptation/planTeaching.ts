@@ -93,6 +93,12 @@ export function planTeaching(profile: Profile, history: LearnerModel): Teaching 
   return { plan, choices };
 }
 
+/** The switch that makes a "no" come true. Where nothing asks for the adjustment, it leaves room for support that is chosen later. */
+export function switchForNo(key: Adjustment, profile: Profile, learner: LearnerModel): false | null {
+  const unswitched = { ...profile, adjustments: { ...profile.adjustments, [key]: null } };
+  return planTeaching(unswitched, learner).plan[key] ? false : null;
+}
+
 function reasonIn(grounds: Ground[], key: Adjustment): string | undefined {
   return grounds.find(({ adjustments }) => adjustments.includes(key))?.reason;
 }

@@ -164,3 +164,8 @@ describe('strengths', () => {
     }
   });
 });
+
+it('changes nothing for one missed puzzle', () => {
+  const profile = { ...newProfile('sam', 0), puzzleAnswers: { 'numbers-1': '9' } };
+  expect(planTeaching(profile, EMPTY_LEARNER_MODEL).plan.visualNumbers).toBe(false);
+});

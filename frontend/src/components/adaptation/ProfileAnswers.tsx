@@ -1,3 +1,4 @@
+import { unnamedSupport } from '@stepwell/domain/adaptation/grounds';
 import { listOf } from '@stepwell/domain/core/wording';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useGo } from '../../navigation/useGo';
@@ -7,7 +8,9 @@ import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
 
 export function ProfileAnswers() {
-  const { preferences, supportNeeds, careerGoal } = useProfile();
+  const profile = useProfile();
+  const { preferences, supportNeeds, careerGoal } = profile;
+  const withNoNeed = unnamedSupport(profile).length > 0 ? 'Switches only' : 'None';
   const go = useGo();
   return (
     <Section title="What you told Stepwell">
@@ -19,7 +22,7 @@ export function ProfileAnswers() {
         />
         <ListRow
           title="Support"
-          detail={listOf(supportNeeds.map((need) => NEED_WORDS[need].title)) || 'None'}
+          detail={listOf(supportNeeds.map((need) => NEED_WORDS[need].title)) || withNoNeed}
           onPress={() => go.to('EditProfile', { part: 'support' })}
         />
         <ListRow

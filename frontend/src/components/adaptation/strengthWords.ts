@@ -10,6 +10,6 @@ export const STRENGTH_WORDS: Record<Strength, Required<Omit<RowWords, 'detail'>>
 
 export function certaintyWords(certainty: number): string {
   if (certainty === 0) return 'Not known yet';
-  if (certainty < 0.65) return 'Not sure yet';
+  if (certainty < 0.65) return 'A first guide';
   return certainty < 0.9 ? 'Fairly sure' : 'Very sure';
 }

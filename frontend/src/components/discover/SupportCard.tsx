@@ -1,9 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { adjustmentsForNeeds } from '@stepwell/domain/adaptation/grounds';
-import { profileChoicesSchema, supportNeedSchema } from '@stepwell/domain/profile/profile';
+import { adjustmentsForNeeds, unnamedSupport } from '@stepwell/domain/adaptation/grounds';
+import { listOf } from '@stepwell/domain/core/wording';
+import { profileChoicesSchema, supportNeedSchema, type Profile } from '@stepwell/domain/profile/profile';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useProfile } from '../../hooks/profile/useProfile';
+import { CHOICE_WORDS } from '../adaptation/choiceWords';
 import { Button } from '../kit/Button';
 import { Choice } from '../kit/Choice';
 import { Stack } from '../kit/Layout';
@@ -25,13 +27,32 @@ export function SupportCard({ flow }: { flow: CardFlow }) {
   });
   const { field } = useController({ control, name: 'supportNeeds' });
   const [askingConsent, setAskingConsent] = useState(false);
+  // After a refusal of consent no need is stored, so the help itself is the answer that is shown.
+  const [unnamed] = useState(unnamedSupport(saved));
+  const [keepsHelp, setKeepsHelp] = useState(unnamed.length > 0);
+  const helpOnly = {
+    title: 'The help that is already on',
+    detail: listOf(unnamed.map((key) => CHOICE_WORDS[key].title)),
+  };
+
+  function chooseNone() {
+    field.onChange([]);
+    setKeepsHelp(false);
+  }
+
+  function save(changes: Partial<Profile>, switchedOn: Profile['adjustments'] = {}) {
+    const dropped = keepsHelp ? [] : unnamed;
+    const adjustments = { ...Object.fromEntries(dropped.map((key) => [key, null])), ...switchedOn };
+    // An empty map would clear every switch.
+    return flow.submit(Object.keys(adjustments).length > 0 ? { ...changes, adjustments } : changes);
+  }
 
   const submit = handleSubmit(({ supportNeeds }) => {
-    if (supportNeeds.length === 0) return flow.submit({ supportNeeds, supportConsentAt: null });
-    return saved.supportConsentAt === null ? setAskingConsent(true) : flow.submit({ supportNeeds });
+    if (supportNeeds.length === 0) return save({ supportNeeds, supportConsentAt: null });
+    return saved.supportConsentAt === null ? setAskingConsent(true) : save({ supportNeeds });
   });
-  const agree = () => flow.submit({ supportNeeds: field.value, supportConsentAt: Date.now() });
-  const adjustOnly = () => flow.submit({ adjustments: adjustmentsForNeeds(field.value) });
+  const agree = () => save({ supportNeeds: field.value, supportConsentAt: Date.now() });
+  const adjustOnly = () => save({}, adjustmentsForNeeds(field.value));
 
   return (
     <CardFrame
@@ -39,7 +60,7 @@ export function SupportCard({ flow }: { flow: CardFlow }) {
       question="Would you like support with any of these?"
       hint="This is optional. You do not need a diagnosis."
       instruction={`Tick any support that you want, or none. Then press ${flow.submitLabel}.`}
-      spoken={[...Object.values(NEED_WORDS), NONE]}
+      spoken={[...Object.values(NEED_WORDS), ...(unnamed.length > 0 ? [helpOnly] : []), NONE]}
       onSubmit={submit}
     >
       <Stack>
@@ -49,11 +70,14 @@ export function SupportCard({ flow }: { flow: CardFlow }) {
           ticked={field.value}
           onChange={field.onChange}
         />
+        {unnamed.length > 0 && (
+          <Choice role="checkbox" {...helpOnly} selected={keepsHelp} onPress={() => setKeepsHelp(!keepsHelp)} />
+        )}
         <Choice
           role="checkbox"
           {...NONE}
-          selected={field.value.length === 0}
-          onPress={() => field.onChange([])}
+          selected={field.value.length === 0 && !keepsHelp}
+          onPress={chooseNone}
         />
       </Stack>
       {askingConsent && (

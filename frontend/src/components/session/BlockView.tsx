@@ -19,7 +19,7 @@ const LOOKS = {
   recap: { label: 'Recap', icon: 'bookmark', hue: 'good' },
 } satisfies Record<string, StepLook>;
 
-function NumberedLines({ lines, shown, hue }: { lines: string[]; shown: number; hue: HueName }) {
+export function NumberedLines({ lines, shown, hue }: { lines: string[]; shown: number; hue: HueName }) {
   return (
     <Stack aria-live="polite">
       {lines.slice(0, shown).map((line, place) => (
