@@ -1,7 +1,7 @@
 import { weightsPath, weightsSchema } from '@stepwell/domain/adaptation/predictor';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { expect, it } from 'vitest';
-import { makeRefitPredictor } from '../../backend/src/adaptation/refitPredictor';
+import { makeRefitPredictor, refitOnNext } from '../../backend/src/adaptation/refitPredictor';
 import { publishCourse } from '../../backend/src/courses/store';
 import { bankOf, OUTLINE } from '../../scripts/bench/adaptation/simulator/course';
 import { freshBackend } from '../support/backend';
@@ -20,7 +20,7 @@ async function learnerWith(answers: unknown[]) {
     .set({ kind: 'lesson', courseId: OUTLINE.id, endedAt: 1, answers });
 }
 
-it("publishes each question's difficulty once five learners have answered, passing over a malformed log", async () => {
+it("publishes each question's difficulty once five learners have answered, and adds each later answer once", async () => {
   await refit();
   const bank = { v: 1, kind: 'bank', author: OUTLINE.author, questions: BANK } as const;
   await publishCourse(db, { outline: OUTLINE, parts: [{ id: 'm0c0', part: bank }] });
@@ -42,4 +42,15 @@ it("publishes each question's difficulty once five learners have answered, passi
   const { questions } = weightsSchema.parse(await published());
   expect(questions[MISSED_BY_ALL]).toBeLessThan(-0.3);
   expect(questions[GOT_BY_ALL]).toBeGreaterThan(0.1);
+
+  // Seven accounts take two runs of four.
+  await learnerWith(answers);
+  const lap = async () => {
+    await refitOnNext(db, 4);
+    await refitOnNext(db, 4);
+    return weightsSchema.parse(await published());
+  };
+  const later = await lap();
+  expect(later.questions[MISSED_BY_ALL]).toBeLessThan(questions[MISSED_BY_ALL] ?? NaN);
+  expect(await lap()).toEqual(later);
 });

@@ -82,4 +82,11 @@ describe('what Stepwell infers', () => {
     await assertFails(as(null).doc(WEIGHTS).get());
     await assertFails(as('sam').doc(WEIGHTS).set(DAY_ONE_WEIGHTS));
   });
+
+  it('from too few learners to share can be neither read nor written', async () => {
+    for (const path of ['jobs/refitPredictor', 'jobs/refitPredictor/ledgers/course']) {
+      await assertFails(as('sam').doc(path).get());
+      await assertFails(as('sam').doc(path).set({ v: 1 }));
+    }
+  });
 });

@@ -36,7 +36,15 @@ export const discoverTour: Tour = async ({ page, learner, capture }) => {
   await capture('recall');
   await skip();
 
-  for (const [place, name] of ['rewards', 'examples', 'structure', 'wording', 'steps', 'numbers', 'font'].entries()) {
+  for (const [place, name] of [
+    'rewards',
+    'examples',
+    'structure',
+    'wording',
+    'steps',
+    'numbers',
+    'font',
+  ].entries()) {
     await expect(page.getByRole('progressbar', { name: `Question ${7 + place} of` })).toBeVisible();
     await page.getByRole('radio').first().click();
     await capture(name);

@@ -16,8 +16,14 @@ const MAX_ANSWERS = 1000;
 // Conversations with the tutor are never read.
 const logSchema = sessionLogSchema.pick({ kind: true, courseId: true, endedAt: true, answers: true });
 
-/** Reads a learner's practice answers from their first session on, marked against the course. */
-export function makeHistoryReader(db: Firestore): (uid: string) => Promise<CourseAnswer[]> {
+/**
+ * Reads a learner's practice answers from their first session on, marked against the course. A log is new if it
+ * reached the server after `from`, and waits for a later run if it did so after `to`.
+ */
+export function makeHistoryReader(
+  db: Firestore,
+  { from, to }: { from: number; to: number },
+): (uid: string) => Promise<CourseAnswer[]> {
   const banks = new Map<string, Promise<Askable[]>>();
 
   function bankOf(courseId: string, id: string): Promise<Askable[]> {
@@ -33,20 +39,21 @@ export function makeHistoryReader(db: Firestore): (uid: string) => Promise<Cours
       .orderBy('endedAt')
       .limit(MAX_LOGS)
       .get();
-    const logged = docs
-      .flatMap((doc) => logSchema.safeParse(doc.data()).data ?? [])
-      .filter(({ kind }) => kind !== 'placement')
-      .flatMap(({ answers, courseId, endedAt }) => answers.map((answer) => ({ answer, courseId, endedAt })));
+    const logged = docs.flatMap((doc) => {
+      const log = logSchema.safeParse(doc.data()).data;
+      const arrivedAt = doc.createTime.toMillis();
+      if (!log || log.kind === 'placement' || arrivedAt > to) return [];
+      return log.answers.map((answer) => ({ ...log, answer, wasCounted: arrivedAt <= from }));
+    });
 
     const history: CourseAnswer[] = [];
     const banksUsed = new Set<Promise<Askable[]>>();
-    for (const { answer, courseId, endedAt } of logged.slice(0, MAX_ANSWERS)) {
+    for (const { answer, courseId, endedAt, wasCounted } of logged.slice(0, MAX_ANSWERS)) {
       const bank = bankOf(courseId, answer.conceptId);
       const question = questionNamed(answer.questionId, await bank);
       if (question) {
-        const { conceptId, difficulty } = question;
         const outcome = outcomeOf(markAnswer(answer, question), endedAt);
-        history.push({ learnerId: uid, courseId, conceptId, difficulty, ...outcome });
+        history.push({ learnerId: uid, courseId, wasCounted, ...outcome });
       }
       if (banksUsed.add(bank).size === MAX_BANKS) break;
     }

@@ -1,38 +1,67 @@
+import { featureBeliefSchema } from '@stepwell/domain/adaptation/fit';
 import { weightsPath } from '@stepwell/domain/adaptation/predictor';
-import { refitCourses } from '@stepwell/domain/adaptation/refit';
-import { formatVersion } from '@stepwell/domain/core/fields';
+import { ledgerSchema, publishable, refit } from '@stepwell/domain/adaptation/refit';
+import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
 import { UK_TIME_ZONE } from '@stepwell/domain/core/ukTime';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
-import { parsed } from '../core/documents';
+import { parsed, readAll } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
+import { packed, unpacked } from '../core/packed';
 import type { Deployment } from '../core/serve';
 import { makeHistoryReader } from './histories';
 
 const LEARNERS_A_RUN = 500;
 
-/** Each run carries on through the accounts from where the last one stopped. */
 const CURSOR_PATH = 'jobs/refitPredictor';
-export const cursorSchema = z.object({ v: formatVersion(1), lastUid: z.string() });
 
-/** The weekly job that refits the predictor, and each question's difficulty, from real answers. */
+/**
+ * Each run carries on through the accounts from where the last one stopped. One lap of them all takes the logs
+ * that arrived between two times, and the next lap goes on from the later. So no answer is counted twice.
+ */
+export const cursorSchema = z.object({
+  v: formatVersion(1),
+  /** Empty once a lap has ended. */
+  lastUid: z.string(),
+  lap: z.object({ from: instantSchema, to: instantSchema }).optional(),
+  features: featureBeliefSchema.optional(),
+});
+
+/** The weekly job that adds real answers to the predictor, and to each question's difficulty. */
 export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Deployment, 'region'>) {
   const when = { schedule: 'every sunday 03:00', timeZone: UK_TIME_ZONE };
-  return onSchedule({ ...when, region, memory: '1GiB', timeoutSeconds: 540 }, async () => {
-    const uids = await nextLearners(db);
-    const histories = await Promise.all(uids.map(makeHistoryReader(db)));
-    const courses = [...refitCourses(histories)];
-    await Promise.all(courses.map(([courseId, weights]) => db.doc(weightsPath(courseId)).set(weights)));
-    const lastUid = uids.at(-1);
-    if (lastUid) await db.doc(CURSOR_PATH).set({ v: 1, lastUid });
-  });
+  return onSchedule({ ...when, region, memory: '1GiB', timeoutSeconds: 540 }, () =>
+    refitOnNext(db, LEARNERS_A_RUN),
+  );
 }
 
-async function nextLearners(db: Firestore): Promise<string[]> {
-  const cursor = parsed(cursorSchema, await db.doc(CURSOR_PATH).get());
-  const fromStart = db.collection('users').select().orderBy(FieldPath.documentId()).limit(LEARNERS_A_RUN);
-  const queries = cursor ? [fromStart.startAfter(cursor.lastUid), fromStart] : [fromStart];
-  const pages = await Promise.all(queries.map((query) => query.get()));
-  return [...new Set(pages.flatMap(({ docs }) => docs.map(({ id }) => id)))].slice(0, LEARNERS_A_RUN);
+export async function refitOnNext(db: Firestore, learnerCount: number): Promise<void> {
+  const stored = await db.doc(CURSOR_PATH).get();
+  const cursor = parsed(cursorSchema, stored);
+  const { lap, lastUid } =
+    cursor?.lap && cursor.lastUid
+      ? { lap: cursor.lap, lastUid: cursor.lastUid }
+      : { lap: { from: cursor?.lap?.to ?? 0, to: stored.readTime.toMillis() }, lastUid: '' };
+
+  const accounts = db.collection('users').select().orderBy(FieldPath.documentId()).limit(learnerCount);
+  const uids = (await (lastUid ? accounts.startAfter(lastUid) : accounts).get()).docs.map(({ id }) => id);
+  const histories = await Promise.all(uids.map(makeHistoryReader(db, lap)));
+  const withNews = histories.filter((history) => history.some(({ wasCounted }) => !wasCounted));
+
+  const ledgerRef = (courseId: string) => stored.ref.collection('ledgers').doc(courseId);
+  const courseIds = [...new Set(withNews.flat().map(({ courseId }) => courseId))];
+  const ledgers = (await readAll(db, courseIds.map(ledgerRef)))
+    .filter(({ exists }) => exists)
+    .map((ledger) => [ledger.id, ledgerSchema.parse(unpacked(ledger))] as const);
+  const learned = refit(withNews, { features: cursor?.features, ledgers: new Map(ledgers) });
+
+  // One batch, which fails if another run has moved the cursor. A run that is repeated then adds nothing.
+  const batch = db.batch();
+  const moved = { v: 1, lastUid: uids[learnerCount - 1] ?? '', lap, features: learned.features };
+  if (stored.updateTime) batch.update(stored.ref, moved, { lastUpdateTime: stored.updateTime });
+  else batch.create(stored.ref, moved);
+  for (const [courseId, ledger] of learned.ledgers) batch.set(ledgerRef(courseId), await packed(ledger));
+  for (const [courseId, weights] of publishable(learned)) batch.set(db.doc(weightsPath(courseId)), weights);
+  await batch.commit();
 }

@@ -1,14 +1,45 @@
-import { clamp } from '../core/numbers';
+import { z } from 'zod';
+import { clamp, sumBy } from '../core/numbers';
 import { DAY_ONE_WEIGHTS, featuresOf, sigmoid, type Weights } from './predictor';
 import { replay, type PastAnswer } from './replay';
 
 const PASSES = 8;
-const PRIOR = Float64Array.from(DAY_ONE_WEIGHTS.features);
+const LONGEST_STEP = 0.5;
+const PRIOR = DAY_ONE_WEIGHTS.features;
 const WIDTH = PRIOR.length;
 /** The pull towards the day-one weights, worth a few hundred answers. */
 const FEATURE_PULL = 50;
 /** The pull of offsets towards 0 before any data, and how many offsets that first guess is worth. */
 const OFFSET_PRIOR = { pull: 4, worth: 20 };
+
+/** About a thousand answers for an offset, and half a million for the features. Past that, the oldest fade. */
+const MOST_CERTAINTY = { offset: 200, features: 100_000 };
+
+/** The weights, and the curvature of the likelihood around them, row by row. */
+export const featureBeliefSchema = z.object({
+  values: z.array(z.number()).length(WIDTH),
+  curvature: z.array(z.number()).length(WIDTH ** 2),
+});
+export type FeatureBelief = z.infer<typeof featureBeliefSchema>;
+
+export const offsetBeliefSchema = z.object({ value: z.number(), certainty: z.number().positive() });
+type OffsetBelief = z.infer<typeof offsetBeliefSchema>;
+
+/** All that answers so far have shown. Its size does not depend on how many there were. */
+export interface Belief {
+  features: FeatureBelief;
+  concepts: Record<string, OffsetBelief>;
+  questions: Record<string, OffsetBelief>;
+}
+
+export const DAY_ONE_BELIEF: Belief = {
+  features: {
+    values: PRIOR,
+    curvature: PRIOR.flatMap((_, row) => PRIOR.map((_, column) => (row === column ? FEATURE_PULL : 0))),
+  },
+  concepts: {},
+  questions: {},
+};
 
 export interface TrainingAnswer extends PastAnswer {
   /** How much the answer counts. 1 unless given. */
@@ -28,27 +59,67 @@ interface Table {
 interface Offsets {
   ids: string[];
   placeOfRow: number[];
+  earlier: (OffsetBelief | undefined)[];
   values: Float64Array;
+  certainties: Float64Array;
+  /** Towards 0, for an offset that has no earlier belief. */
   pull: number;
 }
 
-const at = (values: Float64Array, index: number) => values[index] ?? 0;
+const at = (values: ArrayLike<number>, index: number) => values[index] ?? 0;
 
-/** Fits the predictor by Newton's method, taking the features and each kind of offset in turn. */
-export function fitWeights(answers: readonly TrainingAnswer[]): Weights {
+/**
+ * Adds answers to a belief by Newton's method, taking the features and each kind of offset in turn. The earlier
+ * belief is the prior (Laplace's approximation), so fitting in batches comes close to fitting all at once.
+ */
+export function beliefAfter(earlier: Belief, answers: readonly TrainingAnswer[]): Belief {
   const table = tableOf(answers);
-  const features = new Float64Array(WIDTH);
-  const concepts = offsetsFor(answers.map(({ conceptId }) => conceptId));
-  const questions = offsetsFor(answers.map(({ questionId }) => questionId));
+  const features = Float64Array.from(earlier.features.values);
+  table.columns.forEach((column, index) => addTo(table.logOdds, column, at(features, index)));
+  const concepts = startOffsets(
+    table,
+    answers.map(({ conceptId }) => conceptId),
+    earlier.concepts,
+  );
+  const questions = startOffsets(
+    table,
+    answers.map(({ questionId }) => questionId),
+    earlier.questions,
+  );
+  let { curvature } = earlier.features;
   for (let pass = 0; pass < PASSES; pass += 1) {
-    improveFeatures(table, features);
+    curvature = improveFeatures(table, features, earlier.features);
     improveOffsets(table, concepts);
     improveOffsets(table, questions);
   }
-  const byId = ({ ids, values }: Offsets) =>
-    Object.fromEntries(ids.map((id, place) => [id, at(values, place)]));
-  return { v: 1, features: [...features], concepts: byId(concepts), questions: byId(questions) };
+
+  const kept = Math.min(1, MOST_CERTAINTY.features / at(curvature, 0));
+  // Fading towards the day-one pull keeps a feature that never varies from losing all curvature.
+  const faded = curvature.map(
+    (value, place) => kept * value + (1 - kept) * at(DAY_ONE_BELIEF.features.curvature, place),
+  );
+  const byId = ({ ids, values, certainties }: Offsets) =>
+    Object.fromEntries(
+      ids.map((id, place) => [
+        id,
+        { value: at(values, place), certainty: Math.min(MOST_CERTAINTY.offset, at(certainties, place)) },
+      ]),
+    );
+  return {
+    features: { values: [...features], curvature: faded },
+    concepts: { ...earlier.concepts, ...byId(concepts) },
+    questions: { ...earlier.questions, ...byId(questions) },
+  };
 }
+
+export function weightsOf({ features, concepts, questions }: Belief): Weights {
+  const valuesOf = (offsets: Belief['concepts']) =>
+    Object.fromEntries(Object.entries(offsets).map(([id, { value }]) => [id, value]));
+  return { v: 2, features: features.values, concepts: valuesOf(concepts), questions: valuesOf(questions) };
+}
+
+export const fitWeights = (answers: readonly TrainingAnswer[]) =>
+  weightsOf(beliefAfter(DAY_ONE_BELIEF, answers));
 
 function tableOf(answers: readonly TrainingAnswer[]): Table {
   const blank = () => new Float64Array(answers.length);
@@ -64,14 +135,33 @@ function tableOf(answers: readonly TrainingAnswer[]): Table {
   return table;
 }
 
-function offsetsFor(idOfRow: string[]): Offsets {
+function startOffsets({ logOdds }: Table, idOfRow: string[], known: Belief['concepts']): Offsets {
   const ids = [...new Set(idOfRow)];
   const places = new Map(ids.map((id, place) => [id, place]));
   const placeOfRow = idOfRow.map((id) => places.get(id) ?? 0);
-  return { ids, placeOfRow, values: new Float64Array(ids.length), pull: OFFSET_PRIOR.pull };
+  const earlier = ids.map((id) => (Object.hasOwn(known, id) ? known[id] : undefined));
+  const values = Float64Array.from(earlier, (belief) => belief?.value ?? 0);
+  addTo(
+    logOdds,
+    Float64Array.from(placeOfRow, (place) => at(values, place)),
+    1,
+  );
+  return {
+    ids,
+    placeOfRow,
+    earlier,
+    values,
+    certainties: new Float64Array(ids.length),
+    pull: OFFSET_PRIOR.pull,
+  };
 }
 
-function improveFeatures({ columns, right, weight, logOdds }: Table, weights: Float64Array): void {
+/** Returns the curvature that it stepped by. */
+function improveFeatures(
+  { columns, right, weight, logOdds }: Table,
+  weights: Float64Array,
+  earlier: FeatureBelief,
+): number[] {
   const chances = logOdds.map(sigmoid);
   const errors = chances.map((chance, row) => at(right, row) - chance);
   const spreads = chances.map((chance, row) => at(weight, row) * chance * (1 - chance));
@@ -79,16 +169,22 @@ function improveFeatures({ columns, right, weight, logOdds }: Table, weights: Fl
   // Each equation is one row of the symmetric curvature matrix, followed by its slope.
   const equations: Float64Array[] = [];
   for (const [index, column] of columns.entries()) {
+    const pulls = earlier.curvature.slice(index * WIDTH, (index + 1) * WIDTH);
     const mirrored = equations.map((above) => at(above, index));
-    const [own = 0, ...later] = columns.slice(index).map((other) => sumOfProducts(column, other, spreads));
-    const slope =
-      sumOfProducts(column, errors, weight) + FEATURE_PULL * (at(PRIOR, index) - at(weights, index));
-    equations.push(Float64Array.of(...mirrored, own + FEATURE_PULL, ...later, slope));
+    const rest = columns
+      .slice(index)
+      .map((other, step) => sumOfProducts(column, other, spreads) + at(pulls, index + step));
+    const pullBack = sumBy(pulls, (pull, other) => pull * (at(earlier.values, other) - at(weights, other)));
+    equations.push(Float64Array.of(...mirrored, ...rest, sumOfProducts(column, errors, weight) + pullBack));
   }
 
+  const curvature = equations.flatMap((equation) => [...equation.subarray(0, WIDTH)]);
   const steps = solve(equations);
-  addTo(weights, steps, 1);
-  columns.forEach((column, index) => addTo(logOdds, column, at(steps, index)));
+  // Newton's method can overshoot from a start that the answers contradict, so no weight moves far at once.
+  const share = Math.min(1, LONGEST_STEP / Math.max(...steps.map(Math.abs)));
+  addTo(weights, steps, share);
+  columns.forEach((column, index) => addTo(logOdds, column, share * at(steps, index)));
+  return curvature;
 }
 
 function sumOfProducts(a: Float64Array, b: Float64Array, c: Float64Array): number {
@@ -102,9 +198,9 @@ function addTo(totals: Float64Array, values: Float64Array, factor: number): void
 }
 
 function improveOffsets({ right, weight, logOdds }: Table, offsets: Offsets): void {
-  const { placeOfRow, values, pull } = offsets;
-  const slopes = values.map((value) => -pull * value);
-  const curvatures = values.map(() => pull);
+  const { placeOfRow, earlier, values, pull } = offsets;
+  const curvatures = values.map((_, place) => earlier[place]?.certainty ?? pull);
+  const slopes = values.map((value, place) => at(curvatures, place) * ((earlier[place]?.value ?? 0) - value));
   placeOfRow.forEach((place, row) => {
     const chance = sigmoid(at(logOdds, row));
     slopes[place] = at(slopes, place) + at(weight, row) * (at(right, row) - chance);
@@ -112,6 +208,7 @@ function improveOffsets({ right, weight, logOdds }: Table, offsets: Offsets): vo
   });
   // A step of at most 1 cannot overshoot far where every answer is the same.
   const steps = slopes.map((slope, place) => clamp(slope / at(curvatures, place), -1, 1));
+  offsets.certainties = curvatures;
   offsets.values = values.map((value, place) => value + at(steps, place));
   placeOfRow.forEach((place, row) => {
     logOdds[row] = at(logOdds, row) + at(steps, place);

@@ -86,7 +86,9 @@ export function inferredGrounds({ puzzleAnswers }: Profile, learner: LearnerMode
   const fromStrengths = strengthSchema.options.flatMap((strength) => {
     const result = scoreOf(strength, puzzleAnswers, learner);
     const { noun, adjustments } = STRENGTH_HELP[strength];
-    return result.score < HELP_BELOW && result.certainty >= LEAST_CERTAINTY ? { reason: describeScore(noun, result), adjustments } : [];
+    return result.score < HELP_BELOW && result.certainty >= LEAST_CERTAINTY
+      ? { reason: describeScore(noun, result), adjustments }
+      : [];
   });
   return [...fromPatterns, ...fromStrengths];
 }

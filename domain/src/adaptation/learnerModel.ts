@@ -8,19 +8,19 @@ import { NO_PATTERNS, patternsAfter, patternsSchema } from './patterns';
 import {
   NO_PRACTICE,
   NO_SKILL_PRACTICE,
-  practiceAfter,
-  practiceSchema,
+  overallPracticeSchema,
   skillPracticeAfter,
   skillPracticeSchema,
   type Outcome,
 } from './practiceRecord';
+import { overallAfterAll } from './replay';
 import { cardAfter, cardSchema, settledCard } from './revisionCard';
 
 /** What Stepwell has inferred about a learner. It uses no fitted weights, so phone and server always agree. */
 export const learnerModelSchema = z.object({
   /** The learner's last reset. Nothing from before it counts. */
   resetAt: instantSchema,
-  practice: practiceSchema,
+  practice: overallPracticeSchema,
   patterns: patternsSchema,
   /** Real answers by the strength that they drew on. `surplus` is right answers beyond the usual for their difficulty. */
   strengths: z.partialRecord(strengthSchema, z.object({ tried: z.number().int(), surplus: z.number() })),
@@ -55,7 +55,7 @@ export function learnFrom<Concept extends { memory: ConceptMemory }>(
     ([id, concept]) => [id, { ...concept, memory: memoryAfter(concept.memory, id, event) }] as const,
   );
   return {
-    learner: showsHowTheyLearn ? learnerAfter(learner, event) : learner,
+    learner: showsHowTheyLearn ? learnerAfter(learner, event, concepts) : learner,
     concepts: Object.fromEntries(changed),
   };
 }
@@ -68,15 +68,28 @@ export function afterReset(learner: LearnerModel, resetAt: number): LearnerModel
 /** An answer that needed a hint is not yet one that the learner can give alone. */
 export const isUnaided = ({ right, hints }: Pick<MarkedAnswer, 'right' | 'hints'>) => right && hints === 0;
 
-export function outcomeOf(answer: MarkedAnswer, at: number): Outcome {
-  return { questionId: sourceIdOf(answer.questionId), right: isUnaided(answer), at };
+export function outcomeOf(answer: MarkedAnswer, at: number) {
+  const { conceptId, difficulty } = answer;
+  return { questionId: sourceIdOf(answer.questionId), conceptId, difficulty, right: isUnaided(answer), at };
 }
 
-function learnerAfter(learner: LearnerModel, session: SessionEvent): LearnerModel {
-  let { practice } = learner;
+export type Memories = Record<string, { memory: ConceptMemory }>;
+
+/** The learner's overall record once these answers are added. */
+export function overallWith(
+  answers: readonly MarkedAnswer[],
+  at: number,
+  learner: LearnerModel,
+  concepts: Memories,
+) {
+  const outcomes = answers.map((answer) => outcomeOf(answer, at));
+  return overallAfterAll(learner.practice, (id) => concepts[id]?.memory.practice, outcomes);
+}
+
+function learnerAfter(learner: LearnerModel, session: SessionEvent, concepts: Memories): LearnerModel {
+  const practice = overallWith(session.answers, session.at, learner, concepts);
   const strengths = { ...learner.strengths };
   for (const answer of session.answers) {
-    practice = practiceAfter(practice, outcomeOf(answer, session.at));
     const { tried = 0, surplus = 0 } = strengths[answer.strength] ?? {};
     strengths[answer.strength] = {
       tried: tried + 1,

@@ -2,8 +2,14 @@ import type { MarkedAnswer } from '../progress/event';
 import type { Question, QuestionType } from '../questions/question';
 import { sourceIdOf } from '../templates/drawnId';
 import { isTemplate, type Askable } from '../templates/template';
-import { EMPTY_CONCEPT_MEMORY, outcomeOf, type ConceptMemory, type LearnerModel } from './learnerModel';
-import { practiceAfter, questionTrace, skillPracticeAfter, type SkillPractice } from './practiceRecord';
+import {
+  EMPTY_CONCEPT_MEMORY,
+  outcomeOf,
+  overallWith,
+  type LearnerModel,
+  type Memories,
+} from './learnerModel';
+import { questionTrace, skillPracticeAfter, type SkillPractice } from './practiceRecord';
 import { chanceOfRight, type Weights } from './predictor';
 import type { TeachingPlan } from './teachingPlan';
 
@@ -26,7 +32,7 @@ const SAME_TYPE_COST = 0.04;
 export interface PracticeContext {
   plan: TeachingPlan;
   learner: LearnerModel;
-  concepts: Record<string, { memory: ConceptMemory }>;
+  concepts: Memories;
   /** This session's first tries so far. */
   answers: readonly MarkedAnswer[];
   /** How many of those `learner` and `concepts` hold already. */
@@ -47,14 +53,15 @@ export function practiceOn(
     .reduce(skillPracticeAfter, (concepts[conceptId]?.memory ?? EMPTY_CONCEPT_MEMORY).practice);
 }
 
+const overallIn = ({ answers, counted, now, learner, concepts }: PracticeContext) =>
+  overallWith(answers.slice(counted), now, learner, concepts);
+
 export function chanceOn(
   { id, conceptId, difficulty }: Pick<Question, 'id' | 'conceptId' | 'difficulty'>,
   context: PracticeContext,
+  overall = overallIn(context),
 ): number {
-  const { learner, answers, counted, weights, now } = context;
-  const overall = answers
-    .slice(counted)
-    .reduce((before, answer) => practiceAfter(before, outcomeOf(answer, now)), learner.practice);
+  const { weights, now } = context;
   const skill = practiceOn(conceptId, context);
   return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
 }
@@ -83,8 +90,9 @@ export function choosePracticeQuestion<Candidate extends Askable>(
     const timesToday = context.answers.filter(({ questionId }) => sourceIdOf(questionId) === id).length;
     return isTemplate(candidate) ? SEEN_TEMPLATE_COST * (1 + timesToday) : SEEN_COST;
   }
+  const overall = overallIn(context);
   const costOf = (question: Candidate) =>
-    Math.abs(chanceOn(question, context) - TARGET_SUCCESS[aim]) +
+    Math.abs(chanceOn(question, context, overall) - TARGET_SUCCESS[aim]) +
     stalenessOf(question) +
     (question.type === lastType ? SAME_TYPE_COST : 0);
 

@@ -21,6 +21,12 @@ export const practiceSchema = z.object({
 });
 export type Practice = z.infer<typeof practiceSchema>;
 
+/** A learner's record over every concept. `leaning` is how far they have proved to differ from the day-one forecast. */
+export const overallPracticeSchema = practiceSchema.extend({
+  leaning: z.array(z.object({ weight: z.number(), certainty: z.number() })).optional(),
+});
+export type OverallPractice = z.infer<typeof overallPracticeSchema>;
+
 export const skillPracticeSchema = practiceSchema.extend({
   /** The questions that were answered, longest ago first. */
   questions: z.array(z.object({ id: z.string(), trace: z.number() })),

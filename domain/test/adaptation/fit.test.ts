@@ -1,7 +1,9 @@
 import { fitWeights } from '@stepwell/domain/adaptation/fit';
 import { chanceOfRight, DAY_ONE_WEIGHTS, weightsSchema } from '@stepwell/domain/adaptation/predictor';
-import { refitCourses, type CourseAnswer } from '@stepwell/domain/adaptation/refit';
+import { publishable, refit, type CourseAnswer } from '@stepwell/domain/adaptation/refit';
 import { replay } from '@stepwell/domain/adaptation/replay';
+import { chunked } from '@stepwell/domain/core/lists';
+import { mean } from '@stepwell/domain/core/numbers';
 import { seededRandom, shuffled } from '@stepwell/domain/core/random';
 import { describe, expect, it } from 'vitest';
 
@@ -51,7 +53,50 @@ describe('fitting', () => {
   });
 });
 
+describe('the day-one weights', () => {
+  it.each([0.3, 0.6, 0.95])('come to forecast %f for a learner who is right that often', (share) => {
+    const random = seededRandom('one learner');
+    const answers = Array.from({ length: 600 }, (_, place) => ({
+      ...answer('u1', `q${place}`, random() < share),
+      conceptId: `c${place % 200}`,
+    }));
+    const later = [...replay(answers)].slice(100);
+    expect(
+      mean(later.map(([{ right }, occasion]) => chanceOfRight(occasion, DAY_ONE_WEIGHTS) - Number(right))),
+    ).toBeCloseTo(0, 1);
+  });
+});
+
 describe('a refit', () => {
+  const refitCourses = (histories: CourseAnswer[][]) => publishable(refit(histories));
+
+  it('comes within two points of one large fit after ten small ones, and stores no more', () => {
+    const learners = crowd(1000);
+    const weekly = chunked(learners, 100).reduce((learned, week) => refit(week, learned), refit([]));
+    const forecasts = (learned: typeof weekly) =>
+      [...replay(crowd(3).flat())].map(([, occasion]) =>
+        chanceOfRight(occasion, publishable(learned).get('course') ?? DAY_ONE_WEIGHTS),
+      );
+    const gaps = (learned: typeof weekly) => {
+      const whole = forecasts(refit(learners));
+      return mean(forecasts(learned).map((chance, place) => Math.abs(chance - (whole[place] ?? NaN))));
+    };
+    expect(gaps(weekly)).toBeLessThan(0.02);
+    expect(gaps(refit(learners.slice(-100)))).toBeGreaterThan(2 * gaps(weekly));
+    expect(Object.keys(weekly.ledgers.get('course')?.questions ?? {})).toHaveLength(4);
+  });
+
+  it('adds up learners across weeks, and counts nobody twice', () => {
+    const [first = [], ...others] = crowd(5);
+    const again = others.map((history) => [
+      ...history.map((old) => ({ ...old, wasCounted: true })),
+      ...history,
+    ]);
+    const learned = refit(again, refit(others));
+    expect(publishable(learned).size).toBe(0);
+    expect(publishable(refit([first], learned)).size).toBe(1);
+  });
+
   it('is barely moved by one learner who answers a question wrongly a thousand times', () => {
     const offset = (histories: CourseAnswer[][]) =>
       refitCourses(histories).get('course')?.questions.easy ?? NaN;

@@ -14,7 +14,12 @@ const SAMPLE = {
   diagram: diagramSchema.parse({
     kind: 'barModel',
     title: 'A quarter of £20',
-    bars: [{ label: '£20', parts: ['cool', 'neutral', 'neutral', 'neutral'].map((tone) => ({ size: 1, label: '£5', tone })) }],
+    bars: [
+      {
+        label: '£20',
+        parts: ['cool', 'neutral', 'neutral', 'neutral'].map((tone) => ({ size: 1, label: '£5', tone })),
+      },
+    ],
   }),
 };
 
@@ -33,7 +38,11 @@ const EXTRAS: Partial<Record<ChoiceKey, [label: string, on: string, off?: string
   extraRecaps: ['Last lesson', 'To find a half, divide by 2.'],
   calculator: ['Beside the question', 'A calculator, for sums such as 20 ÷ 4.'],
   noTimePressure: ['This lesson', 'Take your time.', 'About 5 minutes.'],
-  examplesFirst: ['A quarter of £12', '12 ÷ 4 = 3, so it is £3. Now you try one.', 'Work it out. A hint is there if you want it.'],
+  examplesFirst: [
+    'A quarter of £12',
+    '12 ÷ 4 = 3, so it is £3. Now you try one.',
+    'Work it out. A hint is there if you want it.',
+  ],
   pauseBeforeAnswer: ['Sure?', 'That was quick. Read it once more, then check.'],
   tryBeforeHints: ['Try it first', 'If you still want a hint, ask again.'],
   workExamples: ['At work', 'A cook uses this to make a quarter of a recipe.'],

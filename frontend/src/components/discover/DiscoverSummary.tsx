@@ -21,8 +21,18 @@ import { Text } from '../kit/Text';
 const HEADING = 'Your profile is ready';
 
 const WHAT_NEXT: RowWords[] = [
-  { icon: 'speedometer', hue: 'good', title: 'Skip what you know', detail: 'If your goal has a skills check, it can shorten your pathway.' },
-  { icon: 'help-buoy', hue: 'amber', title: 'Help when you are stuck', detail: 'Stepwell tries different kinds, and remembers which work for you.' },
+  {
+    icon: 'speedometer',
+    hue: 'good',
+    title: 'Skip what you know',
+    detail: 'If your goal has a skills check, it can shorten your pathway.',
+  },
+  {
+    icon: 'help-buoy',
+    hue: 'amber',
+    title: 'Help when you are stuck',
+    detail: 'Stepwell tries different kinds, and remembers which work for you.',
+  },
 ];
 
 /** One puzzle is no measure of anyone, so this says only what happened. */
@@ -63,7 +73,10 @@ export function DiscoverSummary({ onBack, onFinish }: { onBack: () => void; onFi
       </HeroCard>
       <LessonPreview />
       {reasoned.length > 0 && (
-        <Section title="Your lessons" detail="Press a switch to see what it does. They are all in How I learn.">
+        <Section
+          title="Your lessons"
+          detail="Press a switch to see what it does. They are all in How I learn."
+        >
           <ListCard>
             {reasoned.map((choice) => (
               <ChoiceSwitch key={choice.key} choice={choice} detail={CHOICE_WORDS[choice.key].detail} />

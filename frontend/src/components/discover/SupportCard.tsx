@@ -71,7 +71,12 @@ export function SupportCard({ flow }: { flow: CardFlow }) {
           onChange={field.onChange}
         />
         {unnamed.length > 0 && (
-          <Choice role="checkbox" {...helpOnly} selected={keepsHelp} onPress={() => setKeepsHelp(!keepsHelp)} />
+          <Choice
+            role="checkbox"
+            {...helpOnly}
+            selected={keepsHelp}
+            onPress={() => setKeepsHelp(!keepsHelp)}
+          />
         )}
         <Choice
           role="checkbox"
