@@ -283,6 +283,55 @@ questions:
       - Think about why people carry two injectors.
       - Recall how long to wait after the first one.
       - The waiting time is five minutes, and it has passed.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which of these is one of the 14 allergens that must be declared?
+    options:
+      - Garlic: It is not one of the 14.
+      - Tomato: It is not one of the 14.
+      - Strawberry: It is not one of the 14.
+      - Mustard
+    explanation: Mustard is on the list. Other foods can still cause allergies.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which allergen is tahini made from?
+    options:
+      - Sesame
+      - Peanuts: It is made from a seed.
+      - Milk: It has no dairy.
+      - Celery: It is made from a seed.
+    explanation: Tahini is a paste of sesame seeds, often used in hummus.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: After one mouthful, a customer's tongue swells and he struggles to breathe. He has no auto-injector. What do you do first?
+    options:
+      - Give him water: Water does not help, and he could choke.
+      - Call 999 at once
+      - Walk him outside for some air: Walking can make it much worse.
+      - Check the recipe sheet: That wastes vital time.
+    explanation: These are signs of anaphylaxis, which needs an ambulance at once.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: How much of an allergen can cause a severe reaction?
+    options:
+      - A spoonful: Far less can do it.
+      - A full portion: Far less can do it.
+      - A tiny trace
+      - Only an amount you can taste: Far less can do it.
+    explanation: Even a trace can kill.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -278,6 +278,67 @@ questions:
       - An allergen is not alive, so it cannot be killed.
       - Ask which method removes traces from hidden places.
       - Think about the seal and the space under the blades.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: How must allergens appear in a list of ingredients?
+    options:
+      - As code numbers: They must be named.
+      - At the very end, in smaller print: They must be easy to see.
+      - Only as pictures: They must be named in words.
+      - Emphasised, such as in bold
+    explanation: They must stand out from the other ingredients.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What should you do before you prepare a meal for someone with an allergy?
+    options:
+      - Wash hands, worktop and tools
+      - Turn the oven up to a higher heat: Heat does not remove allergens.
+      - Brush away any crumbs: Traces will remain.
+      - Use hand gel: Gel does not remove allergens.
+    explanation: Traces on hands, worktops and tools can reach the meal.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: Two burgers look the same. One is for a customer with a milk allergy, and the server cannot remember which. What should happen?
+    options:
+      - Look inside both buns: Milk may not be visible.
+      - Make a new one
+      - Ask the customer to try a bite: A bite could kill.
+      - Serve both: The customer could eat the wrong one.
+    explanation: When there is any doubt, make the dish again.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: A customer orders a takeaway by phone. When must allergen information be available?
+    options:
+      - Only at delivery: They need it to choose.
+      - Only for a customer's first order: Recipes can change.
+      - At ordering and at delivery
+      - Only in the shop: Phone orders count too.
+    explanation: It is needed before the order is placed, and again when the food arrives.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A customer with coeliac disease asks for gluten-free toast. The only toaster is used for ordinary bread. What is safest?
+    options:
+      - Shake the toaster out first: Crumbs will remain.
+      - Toast it for longer: Heat does not destroy gluten.
+      - Scrape the toast afterwards: Traces will remain.
+      - Grill it on a clean tray
+    explanation: Shared equipment carries crumbs, so use a clean, separate surface.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

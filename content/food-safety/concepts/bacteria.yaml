@@ -308,6 +308,79 @@ questions:
       - Notice where the sandwiches were kept.
       - Recall which germ is unusual because it grows in the cold.
       - It is also linked with pâté and soft cheese.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which conditions help food poisoning bacteria to multiply fastest?
+    options:
+      - Cold and moist: Cold slows them down.
+      - Warm and dry: They need moisture.
+      - Warm and moist
+      - Very hot and dry: High heat kills most bacteria.
+    explanation: Bacteria need food, moisture, warmth and time.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why can uncooked dried pasta be kept safely in a cupboard?
+    options:
+      - It has no germs on it at all: Dry food can carry germs.
+      - It is too acidic: Pasta is not acidic.
+      - Darkness stops bacteria growing: Bacteria grow in the dark.
+      - It has too little moisture
+    explanation: Bacteria cannot multiply without moisture.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which raw food is most often linked to Campylobacter?
+    options:
+      - Chicken
+      - Rice: Rice is linked to Bacillus cereus.
+      - Apples: Fruit is a rare source.
+      - White fish: Fish is a rare source.
+    explanation: Raw poultry is the main source of Campylobacter.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is a toxin?
+    options:
+      - A coat that protects bacteria from heat: That describes a spore.
+      - A poison that some bacteria make
+      - A chemical that kills germs: That is a disinfectant.
+      - A harmless mould: A toxin is harmful.
+    explanation: Some bacteria make poisons in food, and cooking may not destroy them.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A care home's fridge breaks down overnight. Which food from it is the greatest risk?
+    options:
+      - Strawberry jam: Its sugar slows bacteria.
+      - Pickled onions in vinegar: Acid slows bacteria.
+      - Egg mayonnaise
+      - Whole lemons: They are acidic and have a skin.
+    explanation: Moist, ready-to-eat food with protein lets bacteria multiply fast.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why must leeks be washed before they are prepared?
+    options:
+      - Washing destroys toxins: Water does not destroy toxins.
+      - Washing takes away their allergens: Allergens are part of a food.
+      - Wet leeks keep longer: Moisture helps bacteria grow.
+      - Soil can carry harmful bacteria
+    explanation: Soil is a source of harmful bacteria.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

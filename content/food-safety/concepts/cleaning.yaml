@@ -302,6 +302,79 @@ questions:
       - A schedule answers four questions.
       - Match each sentence in this schedule to one of the questions.
       - Imagine the team on Monday. Nobody thinks that it is their job.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What does a detergent do?
+    options:
+      - Removes grease and dirt
+      - Reduces bacteria to a safe level: A disinfectant does that.
+      - Destroys spores: Spores survive it.
+      - Keeps pests away: It is not a pest control.
+    explanation: Detergent lifts grease and dirt. It does not kill bacteria.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is a disinfectant's contact time?
+    options:
+      - How long it keeps once opened: That is its shelf life.
+      - How long it must stay on
+      - How long you scrub: Scrubbing is part of cleaning.
+      - How often it must be used: The schedule says that.
+    explanation: It needs that long on the surface to work.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which of these most needs disinfecting as well as cleaning?
+    options:
+      - A ceiling: Hands and food do not touch it.
+      - The dry store floor: It needs only cleaning.
+      - A fridge handle
+      - A window pane: It needs only cleaning.
+    explanation: Disinfect whatever food or hands touch.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Where do you find how much water to add to a sanitiser?
+    options:
+      - By its smell: Smell does not show strength.
+      - From the amount of foam: Foam does not show strength.
+      - On the delivery note: That lists only what was sent.
+      - On the maker's label
+    explanation: The maker's dilution is the one that works safely.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: You have sprayed a greasy worktop with sanitiser and wiped the grease off. What comes next?
+    options:
+      - Spray again and leave it to work
+      - Start preparing food: It has not been disinfected yet.
+      - Polish it dry with a clean tea towel: It has not been disinfected yet.
+      - Add some bleach on top: Never mix chemicals.
+    explanation: The first spray cleans. The second disinfects, if it is left for its contact time.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the safest way to dry washed pans?
+    options:
+      - Rub them with a tea towel: Cloths can spread bacteria.
+      - Leave them in the air
+      - Stack them wet: Trapped water helps bacteria grow.
+      - Wipe them with a dishcloth: Cloths can spread bacteria.
+    explanation: Air drying adds no bacteria.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

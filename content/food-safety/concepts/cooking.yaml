@@ -280,6 +280,79 @@ questions:
       - The usual time is meant for thawed chicken.
       - Ask what the heat must do first, and which part is affected most.
       - The outside will be ready long before the inside.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which core temperature and time show that food is safely cooked?
+    options:
+      - 63°C for 30 seconds: That is too short at this heat.
+      - 55°C for 2 minutes: That is too cool.
+      - 75°C for 30 seconds
+      - 50°C for 10 minutes: That is too cool.
+    explanation: Use 75°C for 30 seconds, or 70°C for 2 minutes.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why must a frozen turkey be fully thawed before it is roasted?
+    options:
+      - Thawing kills the bacteria on the skin: Thawing kills nothing.
+      - The skin will not brown: The risk is inside.
+      - It will taste salty: Taste is not the risk.
+      - The centre may stay undercooked
+    explanation: Ice in the centre stops it from getting hot enough.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A probe shows 58°C in the middle of a chicken pie that is baking. What should you do?
+    options:
+      - Cook it longer and check again
+      - Serve it if the pastry has browned: Colour does not show core heat.
+      - Probe the edge instead: The centre is what matters.
+      - Put it in the hot counter: That will not cook it.
+    explanation: Food that is not hot enough is cooked for longer, then checked again.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which sign suggests that a chicken thigh is cooked through?
+    options:
+      - The skin is golden brown: The inside may be raw.
+      - The juices run clear
+      - It smells cooked: Smell does not show core heat.
+      - The outside is very hot: The centre heats last.
+    explanation: Clear juices and no pink meat are good signs. A probe confirms it.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why should a large pan of stew be stirred while it cooks?
+    options:
+      - To add air: Air does not make it safe.
+      - To break down allergens: Allergens survive cooking.
+      - To heat it evenly
+      - To destroy any spores: Spores survive normal cooking.
+    explanation: Bacteria can survive in cool spots.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A tray holds pork chops of different sizes. Which one should you probe?
+    options:
+      - The smallest: It cooks first.
+      - The brownest one: Colour does not show core heat.
+      - The nearest: It may not be the coolest.
+      - The thickest
+    explanation: The thickest piece is the slowest to cook.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -300,6 +300,79 @@ questions:
       - Notice where Carla works now.
       - Recall which UK nation has its own rule for reheating.
       - The soup is not yet hot enough for Scotland, and it is still on the heat.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: How soon should cooked rice be cooled and put in the fridge?
+    options:
+      - Within one hour
+      - Within four hours: Toxins can form by then.
+      - By the end of the shift: That could be many hours.
+      - By morning: That is far too long.
+    explanation: Spores in rice grow quickly, so cool it within one hour.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the best way to cool a large pot of soup?
+    options:
+      - Leave it on the hob with its lid on: The lid keeps heat in.
+      - Divide it into shallow trays
+      - Stand it outside: Pests could reach it.
+      - Put the pot in the fridge: It warms the other food.
+    explanation: Shallow portions lose heat fastest.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: How often may cooked food be reheated?
+    options:
+      - Twice: Each time adds risk.
+      - Once each day: Each time adds risk.
+      - Only once
+      - Until its use-by date: The date does not allow that.
+    explanation: Each reheating takes food through the danger zone again.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A cook puts cold curry into a bain-marie to warm up for lunch. What is wrong with this?
+    options:
+      - It will dry the curry out: That harms only its quality.
+      - It gets too hot: It is not hot enough.
+      - It uses too much power: Cost is not the danger.
+      - It heats too slowly
+    explanation: A holding unit keeps food hot. Reheat the food first.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: In Scotland, how hot must reheated food be?
+    options:
+      - At least 82°C
+      - At least 63°C: That is for hot holding.
+      - At least 70°C: Scotland asks for more.
+      - At least 75°C: Scotland asks for more.
+    explanation: Scottish law sets 82°C for reheating.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A cooked lasagne was left on a worktop all night to cool. What should you do?
+    options:
+      - Reheat it until it steams: Toxins can survive heat.
+      - Throw it away
+      - Chill it now: Chilling does not undo the harm.
+      - Taste a little first: Unsafe food can taste normal.
+    explanation: Toxins may have formed, and reheating may not destroy them.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

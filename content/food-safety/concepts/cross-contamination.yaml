@@ -277,6 +277,79 @@ questions:
       - The two foods must never be out at the same time.
       - Finish everything to do with the raw job before you start the next job.
       - Clear, clean and disinfect come first, in that order.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is cross-contamination?
+    options:
+      - Bacteria moving from one thing to another
+      - Bacteria multiplying in food that is left warm: That is growth.
+      - Food going stale: That is a loss of quality.
+      - Bacteria surviving cooking: That is undercooking.
+    explanation: Bacteria pass to food by touch, by drips, or on hands and tools.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: A cook uses one pair of tongs for raw and cooked burgers. What is the main risk?
+    options:
+      - The raw burgers start to cook too soon: That does not make anyone ill.
+      - Bacteria reach the cooked burgers
+      - The tongs go rusty: The danger is to the food.
+      - The burgers break up: That harms only their quality.
+    explanation: Tools can carry bacteria from raw food to food that is ready to eat.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: In the usual colour code, what is a red chopping board for?
+    options:
+      - Cooked meat: That is usually yellow.
+      - Salad: That is usually green.
+      - Raw meat
+      - Raw fish: That is usually blue.
+    explanation: Red boards are kept for raw meat.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: Juice from raw beef has dripped onto an uncovered trifle. What should happen to the trifle?
+    options:
+      - Scrape off the top layer: Bacteria may have spread further.
+      - Freeze it: Freezing does not kill bacteria.
+      - Serve it within the hour: A few bacteria can cause illness.
+      - Throw all of it away
+    explanation: It will not be cooked, so nothing can make it safe.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A food van has one worktop. Raw chicken was just prepared on it. What must happen before sandwiches are made there?
+    options:
+      - Clean it, then disinfect it
+      - Wipe it with a dry cloth: That spreads bacteria.
+      - Leave it to dry for ten minutes: Bacteria survive drying.
+      - Rinse it with water: Water does not kill bacteria.
+    explanation: Separate the jobs by time, and clean and disinfect between them.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why is contamination most dangerous on ready-to-eat food?
+    options:
+      - It costs more to replace: Cost is not a safety matter.
+      - It will not be cooked again
+      - It always holds more allergens: Any food can hold allergens.
+      - It is always served warm: Much of it is served cold.
+    explanation: No later step will kill the bacteria.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -283,6 +283,115 @@ questions:
       - An inspector knows that things go wrong in every kitchen.
       - Ask which records are believable, then which shows safe food.
       - Look for a corrective action.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is a critical control point?
+    options:
+      - The place where all deliveries are signed for: It is a step, not a place.
+      - A step that is essential for safety
+      - The busiest time of day: It is not about time.
+      - A manager's office: It is a step, not a place.
+    explanation: It is a step where control is essential to remove a hazard or make it safe.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which of these is a critical limit?
+    options:
+      - Keep soup nice and hot: That cannot be measured.
+      - Serve soup in a warmed bowl: That is about quality.
+      - Hold soup at 63°C or above
+      - Make fresh soup every morning: That sets no safety limit.
+    explanation: A critical limit is a measurable line between safe and unsafe.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which of these is monitoring?
+    options:
+      - Throwing out food that is too warm: That is a corrective action.
+      - Calling an engineer: That is a corrective action.
+      - Writing a menu: That checks nothing.
+      - Reading a fridge thermometer
+    explanation: Monitoring is checking that a control is working.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: When is a corrective action needed?
+    options:
+      - When a limit is not met
+      - After every check: Most checks pass.
+      - Only after a customer complains: That is too late.
+      - Only during an inspection: It is needed whenever a check fails.
+    explanation: It puts things right when a check fails.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A supervisor asks you to fill in tomorrow's fridge readings today. What should you do?
+    options:
+      - Copy today's readings into the sheet: That is a false record.
+      - Refuse, and record real readings
+      - Write them in pencil: They would still be invented.
+      - Use last week's average: That is a false record.
+    explanation: A record must be a true reading, made at the time.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: Your check shows that a fridge is at 12°C. What should you do?
+    options:
+      - Write down 5°C: That is a false record.
+      - Record it, and look again the next day: The food is at risk now.
+      - Report it, and record what is done
+      - Leave the box blank: That hides the problem.
+    explanation: When a check fails, act, report and record.
+
+  - id: m7
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which catering businesses need food safety procedures based on HACCP?
+    options:
+      - Only chains: Small businesses need them too.
+      - Only those that cook meat: All food has hazards.
+      - Only those with a poor rating: The rating makes no difference.
+      - All of them
+    explanation: Every catering business needs them, whatever its size.
+
+  - id: m8
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: When should a kitchen review its food safety plan?
+    options:
+      - When the menu changes
+      - Only after someone is ill: The plan should prevent illness.
+      - Never: Plans go out of date.
+      - When its prices go up: Prices bring no hazards.
+    explanation: A change of dish, equipment or method can bring new hazards.
+
+  - id: m9
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the first thing to work out in a HACCP plan?
+    options:
+      - Who will sign the records each day: Records come later.
+      - What could make food unsafe
+      - Which probe to buy: Monitoring comes later.
+      - How often to check: Monitoring comes later.
+    explanation: You must know the hazards before you can control them.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -274,6 +274,79 @@ questions:
       - Imagine a new worker on the next shift.
       - Ask what the bottle tells that person.
       - The label says lemonade.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which of these is a physical hazard in food?
+    options:
+      - A staple from a box
+      - A trace of bleach: Bleach is a chemical hazard.
+      - Salmonella: Bacteria are a microbial hazard.
+      - Sesame that is not declared: Sesame is an allergenic hazard.
+    explanation: A physical hazard is an object that can cut or choke someone.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Fly spray lands on a tray of scones. Which type of contamination is this?
+    options:
+      - Physical: No object has fallen in.
+      - Chemical
+      - Microbial: That means germs.
+      - Allergenic: That means a food that causes an allergy.
+    explanation: Sprays and cleaning products are chemical hazards.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A light bulb shatters above an open tub of grated cheese. What should you do with the cheese?
+    options:
+      - Pick out the glass you can see: Tiny pieces will remain.
+      - Use it only in cooked dishes: Heat does not remove glass.
+      - Throw it away and report it
+      - Sieve it twice: Splinters pass through a sieve.
+    explanation: Glass can be too small to see, so none of the food is safe.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What does it mean when food is contaminated?
+    options:
+      - It has been overcooked: That harms only its quality.
+      - It has been frozen for a month: Freezing adds nothing to food.
+      - It has lost some of its colour: Looks do not show contamination.
+      - Something harmful is in it
+    explanation: Contaminated food holds something harmful or unwanted, even if it seems normal.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why are drawing pins kept off a kitchen noticeboard?
+    options:
+      - They could fall into food
+      - They attract flies: Flies come for food and waste.
+      - They give off harmful fumes: Pins give off nothing.
+      - They can cause an allergy: The risk is an injury.
+    explanation: Small loose objects are physical hazards.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A porter wants to keep floor cleaner on the shelf above the flour. What is the best advice?
+    options:
+      - Tighten the lid first: The bottle could still leak.
+      - Use a separate cupboard
+      - Move it to a smaller bottle: It would lose its label.
+      - Put a cloth over the flour: A leak would soak through.
+    explanation: Chemicals are kept in their own labelled containers, away from food.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -327,6 +327,79 @@ questions:
       - Think about what the swelling and fluid show.
       - The rule for an infected cut differs from the rule for a clean one.
       - Stefan should not make this decision alone.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the best way to dry your hands in a kitchen?
+    options:
+      - On a clean tea towel: Shared cloths gather bacteria.
+      - On your apron: An apron may be dirty.
+      - On a paper towel
+      - By shaking them: Damp hands spread bacteria.
+    explanation: A single-use towel does not put bacteria back on clean hands.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: You were sick during the night, and are due at work. What should you do?
+    options:
+      - Go in, and wear gloves for the whole shift: Gloves do not stop the spread.
+      - Go in if you feel better: You can still pass it on.
+      - Take medicine and go in: Medicine only hides symptoms.
+      - Phone your manager and stay away
+    explanation: Report it, and do not handle food until 48 hours after the last symptom.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the main purpose of a food handler's protective clothing?
+    options:
+      - To protect the food
+      - To keep your own clothes clean: That is not its main purpose.
+      - To look smart: Looks do not make food safe.
+      - To show who is in charge: It is worn for hygiene.
+    explanation: Clean work clothes keep dirt, hair and bacteria off food.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why should a wristwatch be taken off before preparing food?
+    options:
+      - Steam could damage it: The rule protects the food.
+      - It traps dirt and bacteria
+      - It distracts you from your work: The risk is contamination.
+      - It affects probe readings: It has no effect on a probe.
+    explanation: Watches trap bacteria, and parts can fall into food.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A cook sneezes into a tissue while making salads, then bins the tissue. What must she do next?
+    options:
+      - Put gloves on and carry on: Dirty hands contaminate gloves.
+      - Use hand gel: Gel does not replace washing.
+      - Wash her hands with soap
+      - Wipe her hands on her apron: That spreads bacteria.
+    explanation: Bacteria from the nose pass through a tissue onto hands.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the safe way to taste a sauce?
+    options:
+      - Use a washed finger: Skin carries bacteria.
+      - Sip from the stirring spoon: It goes back into the pan.
+      - Keep one spoon for the whole shift: It would carry saliva to the food.
+      - Use a clean spoon each time
+    explanation: Anything that has touched your mouth must not go back into food.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

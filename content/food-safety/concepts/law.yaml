@@ -281,6 +281,115 @@ questions:
       - Think about how soon someone could become ill.
       - Ask whether each action protects today's customers.
       - Only one action stops the cooking now.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Who enforces food safety law in a local café?
+    options:
+      - Council officers
+      - The police: They do not inspect kitchens.
+      - The fire and rescue service: It checks fire safety.
+      - The café's suppliers: They have no legal powers.
+    explanation: Environmental health officers work for the local council.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What does due diligence mean?
+    options:
+      - Paying every fine by its due date: It is a defence, not a payment.
+      - Taking all reasonable care
+      - Serving food quickly: Speed is not part of it.
+      - Having insurance: Insurance does not show care.
+    explanation: A business can defend itself by showing that it took all reasonable care.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What must an employer provide for food handlers by law?
+    options:
+      - A free meal on every working shift: The law does not ask for this.
+      - A yearly blood test: The law does not ask for this.
+      - Instruction that suits their job
+      - Their own knives: The law does not ask for this.
+    explanation: Food handlers must be supervised, and instructed or trained for their work.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What does a hygiene improvement notice tell a business to do?
+    options:
+      - Close down straight away: That needs a prohibition notice.
+      - Dismiss the staff responsible: An officer cannot order that.
+      - Refund customers: It does not deal with refunds.
+      - Fix faults by a set date
+    explanation: It names what is wrong, and gives a time to put it right.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the best food hygiene rating in England?
+    options:
+      - A rating of five
+      - A rating of one: That means major improvement is needed.
+      - A rating of three: That means generally satisfactory.
+      - A rating of ten: The scale does not go that high.
+    explanation: Ratings run from 0 to 5, and 5 means very good.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: An officer shows her ID and asks to inspect the kitchen during a busy lunch. The owner is out. What should you do?
+    options:
+      - Ask her to book a visit: She needs no appointment.
+      - Let her in now
+      - Wait for the owner to return: The owner need not be there.
+      - Refuse entry: That is an offence.
+    explanation: Officers can enter at any reasonable time. Obstructing one is an offence.
+
+  - id: m7
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which of these must a food handler report to their manager by law?
+    options:
+      - A sprained ankle: It cannot pass into food.
+      - Hay fever: It is not an infection.
+      - An infected cut
+      - A mild headache: It cannot pass into food.
+    explanation: Report any illness or infection that could pass into food.
+
+  - id: m8
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A customer says that your café's chicken made him ill. What would best show that the café took care?
+    options:
+      - Good reviews from other customers: They do not show what was done.
+      - The menu: It does not show any checks.
+      - The chef's memory: Memory is weak evidence.
+      - That day's cooking records
+    explanation: Records made at the time are evidence of due diligence.
+
+  - id: m9
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What can a court do to someone who commits a serious food safety offence?
+    options:
+      - Fine them or send them to prison
+      - Only give a warning: Courts can do much more.
+      - Only order them to take more training: Courts can do much more.
+      - Nothing, if they are staff: Staff can be prosecuted too.
+    explanation: Serious offences can lead to a fine, prison or both.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

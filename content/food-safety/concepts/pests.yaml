@@ -279,6 +279,79 @@ questions:
       - Think about what a rat or a gull could reach.
       - Check each choice against the rules for kitchen bins and outside bins.
       - Every bag must be outside and under a closed lid.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which of these is a sign of mice?
+    options:
+      - Mould on a wall: That shows damp.
+      - Dented tins: That shows rough handling.
+      - Gnawed packets
+      - Ice inside a freezer: That shows a poor seal.
+    explanation: Mice gnaw packets and leave droppings.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the best way to keep flies out when a kitchen window is open?
+    options:
+      - Use fly spray every hour: Spray can land on food.
+      - Dim the lights: Flies still come for food.
+      - Keep a swatter nearby: They would already be inside.
+      - Fit a mesh screen
+    explanation: Stopping pests from getting in is better than killing them.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Who should put down rat poison at a restaurant?
+    options:
+      - A pest controller
+      - The head chef: Cooks are not trained for it.
+      - Whoever sees the rat first: That person should report it.
+      - The cleaner: Cleaners are not trained for it.
+    explanation: Poison is a chemical hazard, so it is left to a trained person.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Why should outside bins have tight lids?
+    options:
+      - To keep the waste cool: A lid does not cool it.
+      - To keep pests out
+      - To kill bacteria: A lid kills nothing.
+      - To make room for more waste: A full bin needs emptying.
+    explanation: Waste gives pests food and shelter.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A sack of rice has a chewed corner, with droppings beside it. You have reported it. What should happen to the rice?
+    options:
+      - Use the half that is furthest away: Any of it may be contaminated.
+      - Rinse it well: Rinsing does not make it safe.
+      - Throw the whole sack away
+      - Move it to a sealed tub: It is already contaminated.
+    explanation: Pests contaminate more than you can see.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Why is dry food stored on shelves, clear of the floor and walls?
+    options:
+      - To keep the food warm: Dry stores should be cool.
+      - To extend its best-before date: The date does not change.
+      - To hide it from view: It should be easy to inspect.
+      - To make pests easier to spot
+    explanation: The gap lets you clean, and see signs of pests.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -305,6 +305,115 @@ questions:
       - Three of these have a safety problem.
       - Check the kind of date, the label and the packaging of each.
       - One kind of date is only about quality.
+
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What does a best-before date tell you?
+    options:
+      - When the food becomes unsafe to eat: That is a use-by date.
+      - When it was packed: That is a packing date.
+      - When quality may start to fall
+      - When it was delivered: That is on the delivery note.
+    explanation: Best before is about quality. Use by is about safety.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: You have two packs of ham. One says use by 4 May and one says use by 9 May. It is 2 May. Which do you use first?
+    options:
+      - The 9 May pack: The other would go out of date.
+      - Whichever is at the front: Check the dates.
+      - The larger: Size does not matter.
+      - The 4 May pack
+    explanation: Use the earliest date first.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: Chilled chicken arrives at 14°C. What should you do?
+    options:
+      - Reject it and record why
+      - Chill it as quickly as you can: Bacteria may have multiplied.
+      - Freeze it: Freezing does not kill bacteria.
+      - Cook it the same day: You cannot tell how long it was warm.
+    explanation: Reject, report and record a delivery that is too warm.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: A tin of tomatoes is bulging. What should you do?
+    options:
+      - Open it and check how it smells: Smell does not show safety.
+      - Set it aside and report it
+      - Boil the contents: Never use a swollen tin.
+      - Use it first: Never use a swollen tin.
+    explanation: A bulge can mean that bacteria are making gas inside.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Half a tin of beans is left over. How should it be stored?
+    options:
+      - Chilled, in the open tin: Metal can pass into the food.
+      - In the dry store, under foil: Once open, it needs chilling.
+      - Chilled, in a labelled tub
+      - Beside the hob: That is too warm.
+    explanation: Move it to a covered, labelled container, and chill it.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What should a dry store be like?
+    options:
+      - Warm and dark: Warmth spoils food.
+      - Cool and damp: Damp brings mould.
+      - Sunny: Sunlight warms the food.
+      - Cool and airy
+    explanation: Cool, dry, airy stores slow spoilage and mould.
+
+  - id: m7
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: A bag of frozen prawns arrives as one solid lump, full of ice. What does this suggest?
+    options:
+      - It thawed and froze again
+      - It was frozen very soon after packing: That keeps prawns separate.
+      - It is extra fresh: Ice does not show freshness.
+      - It is already cooked: Ice does not show that.
+    explanation: Clumps and ice show that food may have thawed on the way.
+
+  - id: m8
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: What is the purpose of stock rotation?
+    options:
+      - To keep the shelves looking full: That is not about safety.
+      - To use older food first
+      - To chill food evenly: It is about dates.
+      - To use the freshest food first: Older food would go out of date.
+    explanation: Older stock is used while it is still in date.
+
+  - id: m9
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: You make a tub of coleslaw for tomorrow. Besides its name and allergens, what must its label show?
+    options:
+      - Its weight: That does not keep it safe.
+      - The cost of the ingredients: That does not keep it safe.
+      - The date to use it by
+      - The shelf it belongs on: That does not show its age.
+    explanation: A date tells everyone when it must be used or thrown away.
+
 sealedQuestions:
   - id: s1
     type: chooseOne

@@ -327,6 +327,78 @@ questions:
       - Only the freezer is below zero.
       - The danger zone lies between chilled food and hot food.
 
+  - id: m1
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: Which range is called the danger zone?
+    options:
+      - From 8°C to 63°C
+      - From 0°C to 5°C: That is a good fridge.
+      - From 63°C to 75°C: That is safe hot holding.
+      - From 75°C to 100°C: That heat kills most bacteria.
+    explanation: Bacteria multiply most readily between 8°C and 63°C.
+
+  - id: m2
+    pool: mock
+    type: chooseOne
+    difficulty: 1
+    prompt: How hot must food be kept in a heated counter?
+    options:
+      - At least 37°C: Bacteria grow fastest there.
+      - At least 63°C
+      - At least 50°C: That is in the danger zone.
+      - At least 55°C: That is in the danger zone.
+    explanation: Hot food is held at 63°C or above.
+
+  - id: m3
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What does freezing do to most bacteria in food?
+    options:
+      - Kills them all: Most survive.
+      - Makes them multiply slowly: They cannot multiply when frozen.
+      - Stops them multiplying
+      - Destroys their toxins: Toxins survive freezing.
+    explanation: They survive, and multiply again when the food thaws.
+
+  - id: m4
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What must you do to a probe between checking two foods?
+    options:
+      - Wipe it on a tea towel: That spreads bacteria.
+      - Rinse it under the cold tap: Water does not kill bacteria.
+      - Let it cool: It would still be dirty.
+      - Clean and disinfect it
+    explanation: A dirty probe carries bacteria from one food to the next.
+
+  - id: m5
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: In Leeds, chilled sandwiches have been on a buffet at room temperature for five hours. What should happen to them?
+    options:
+      - Throw them away
+      - Chill them for tomorrow: They are past the limit.
+      - Sell them now: They are past the limit.
+      - Give them to the staff: They are unsafe for anyone.
+    explanation: Chilled food can be out once, for up to four hours.
+
+  - id: m6
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: Which reading shows that a freezer is at the recommended temperature?
+    options:
+      - It reads −10°C: That is too warm.
+      - It reads −18°C
+      - It reads −5°C: That is too warm.
+      - It reads 0°C: Food would begin to thaw.
+    explanation: A freezer should run at −18°C or colder.
+
 sealedQuestions:
   - id: s1
     type: chooseOne
