@@ -202,15 +202,22 @@ service cloud.firestore {
             && isIdList(work.lessonIds, 12) && isIdList(work.revisitedConceptIds, 12);
         }
 
+        function isMockPlace(mock) {
+          return hasExactly(mock, ['paperId', 'partId', 'minutesLeft'])
+            && isId(mock.paperId) && isId(mock.partId) && isWhole(mock.minutesLeft, 0, 240);
+        }
+
         // Rules cannot look inside each answer or message, so the server checks those before it counts a log.
         function isSessionLog(log) {
           return hasExactly(log, ['v', 'id', 'userId', 'kind', 'pathwayId', 'courseId', 'segmentId', 'characterId',
               'startedAt', 'endedAt', 'localDate', 'localHour', 'minutes', 'completed', 'lessonIds',
               'revisitedConceptIds', 'answers', 'messages', 'pendingSync'].concat('earlier' in log ? ['earlier'] : [])
+              .concat('mock' in log ? ['mock'] : [])
               .concat(log.get('retaken', null) is bool ? ['retaken'] : []))
             && (!('earlier' in log) || isEarlierWork(log.earlier))
+            && (!('mock' in log) || isMockPlace(log.mock))
             && log.v == 1 && log.id == logId && isId(logId) && log.userId == uid && log.pendingSync == true
-            && log.kind in ['lesson', 'revision', 'placement', 'selfStudy', 'cards']
+            && log.kind in ['lesson', 'revision', 'placement', 'selfStudy', 'cards', 'mock']
             && (log.pathwayId == null || isId(log.pathwayId)) && isId(log.courseId)
             && (log.segmentId == null || isId(log.segmentId)) && isCharacter(log.characterId)
             && isInstant(log.startedAt) && isInstant(log.endedAt)

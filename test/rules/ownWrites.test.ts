@@ -9,6 +9,7 @@ const [sam, kim, nobody] = [as('sam'), as('kim'), as(null)];
 const merge = (db, path, data) => db.doc(`users/sam${path}`).set(data, { merge: true });
 const log = (id, changes = {}) => ({ ...aLog(id, '2027-01-11', ['m0c0l0']), ...changes });
 const earlier = { lessonIds: ['m0c0l1'], revisitedConceptIds: [] };
+const mock = { paperId: 'paper', partId: 'a', minutesLeft: 0 };
 const examReport = { examDate: '2027-06-01', outcome: 'passed', saidOn: '2027-06-02' };
 
 beforeEach(() =>
@@ -38,6 +39,7 @@ describe('only its owner can write', () => {
     ],
     ['a session log', '/sessionLogs/own', log('own')],
     ['a later log of a session', '/sessionLogs/own-2', log('own-2', { earlier })],
+    ['the answers to a mock', '/sessionLogs/paper-1', log('paper-1', { kind: 'mock', mock })],
     ['how an exam went', '/pathways/done', { examReport }],
     ...tutorIdSchema.options.map((characterId) => [
       `the tutor ${characterId}`,
@@ -78,6 +80,8 @@ describe('not even its owner can write', () => {
       log('a', { earlier: { ...earlier, lessonIds: 'a' } }),
     ],
     ['a log as already counted', '/sessionLogs/a', log('a', { pendingSync: false })],
+    ['a mock with its marks', '/sessionLogs/a', log('a', { kind: 'mock', mock: { ...mock, marks: 30 } })],
+    ['a mock result', '/pathwayProgress/p', { mocks: [mock] }],
     ['a log with a score', '/sessionLogs/a', log('a', { mastery: 1 })],
     ['a log in another name', '/sessionLogs/a', log('a', { userId: 'kim' })],
     ['a log with too many messages', '/sessionLogs/a', log('a', { messages: Array(61).fill({}) })],

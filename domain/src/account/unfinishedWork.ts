@@ -3,6 +3,7 @@ import { writtenWorkSchema } from '../assessments/attempt';
 import { quizDraftSchema } from '../assessments/quizDraft';
 import { stagedDraftSchema } from '../assessments/scenarioDrafts';
 import { countOf } from '../core/wording';
+import { mockDraftSchema, openSectionOf } from '../exams/mockDraft';
 import { sessionLogSchema } from '../progress/sessionLog';
 import { sessionSchema } from '../session/state';
 
@@ -29,6 +30,12 @@ const KINDS: { names: [one: string, many: string]; begun: z.ZodType }[] = [
     begun: writtenWorkSchema
       .extend({ note: z.string() })
       .refine(({ texts, stepsDone, evidence, note }) => anyOf(texts, stepsDone, evidence, [note])),
+  },
+  {
+    names: ['mock paper', 'mock papers'],
+    begun: mockDraftSchema.refine((draft) =>
+      openSectionOf(draft)?.questions.some(({ id }) => anyOf(draft.given[id] ?? [], [draft.working[id] ?? ''])),
+    ),
   },
   { names: ['scenario', 'scenarios'], begun: stagedDraftSchema.refine(({ answers }) => anyOf(answers)) },
   {

@@ -45,10 +45,11 @@ export function learnFrom<Concept extends { memory: ConceptMemory }>(
   learner: LearnerModel,
   concepts: Record<string, Concept>,
 ): { learner: LearnerModel; concepts: Record<string, Concept> } {
-  // A placement check asks about things not yet taught, so it says nothing of how someone learns.
+  // A placement check or a mock asks about things not yet taught, so it says nothing of how someone learns.
   const showsHowTheyLearn =
     event.type === 'session' &&
     event.kind !== 'placement' &&
+    event.kind !== 'mock' &&
     !isOwnStudy(event) &&
     event.at >= learner.resetAt;
   const changed = Object.entries(concepts).map(

@@ -31,8 +31,11 @@ export interface QuizOptions {
   extraPercent: number;
 }
 
+export const withExtraTime = (minutes: number, extraPercent: number) =>
+  Math.ceil((minutes * (100 + extraPercent)) / 100);
+
 export function minutesAllowed(questions: number, extraPercent: number): number {
-  return Math.ceil((questions * MINUTES_PER_QUESTION * (100 + extraPercent)) / 100);
+  return withExtraTime(questions * MINUTES_PER_QUESTION, extraPercent);
 }
 
 function paperFrom<Bank extends QuizBank>(bank: Bank, uid: string, number: number): Bank {

@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from '../core/dates';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
+import { mockBanksOf } from '../exams/exam';
 import type { LivePathway } from '../pathways/livePathway';
 import type { MappedLesson, MappedModule } from '../pathways/courseMap';
 import { revisionKeys } from '../session/parts';
@@ -18,7 +19,7 @@ export interface Download {
 export interface Bundle {
   /** Its lessons, their question banks and its assessments. */
   own: Download[];
-  /** Earlier lessons and banks that its sessions go back to. They come with it, and belong to their own modules. */
+  /** Earlier lessons and banks that its sessions go back to, and the banks for mocks. They belong to their own modules. */
   revision: Download[];
 }
 
@@ -40,7 +41,11 @@ function bundleOf(
     id,
   }));
   const stages = [{ kind: 'warmUp' as const, conceptIds }, ...lessons.map(lessonStage)];
-  const revision = revisionKeys({ stages }, courseOf(livePathway)).filter(
+  const earlier = revisionKeys({ stages }, courseOf(livePathway));
+  const forMocks = mockBanksOf(livePathway.outline.exam).filter(
+    (bank) => !earlier.some(({ kind, id }) => kind === 'bank' && id === bank.id),
+  );
+  const revision = [...earlier, ...forMocks].filter(
     (key) => !taught.some(({ kind, id }) => kind === key.kind && id === key.id),
   );
   return { own: [...taught, ...assessments], revision };

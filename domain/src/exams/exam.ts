@@ -70,3 +70,13 @@ export const questionMarksOf = ({ parts }: Pick<Exam, 'parts'>) =>
   sumBy(parts.filter(asksQuestions), ({ marks = 0 }) => marks);
 
 export const mockPartsOf = ({ parts }: Pick<Exam, 'parts'>) => parts.filter(({ mockMarks }) => mockMarks > 0);
+
+/** The real paper's time for each mark, over these marks. */
+export const mockMinutesOf = (part: ExamPart, marks = part.mockMarks) =>
+  Math.max(1, Math.round((part.minutes * marks) / (part.marks ?? marks)));
+
+/** The banks from which its mocks are drawn. */
+export const mockBanksOf = (exam: Exam | undefined) =>
+  (exam && mockPartsOf(exam).length > 0 ? exam.topics : []).flatMap(({ conceptIds }) =>
+    conceptIds.map((id) => ({ kind: 'bank' as const, id })),
+  );

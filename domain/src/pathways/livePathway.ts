@@ -1,15 +1,16 @@
 import type { LocalDate } from '../core/dates';
 import { isCourseGoal } from '../courses/courseGoal';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
+import { runUpOf } from '../exams/runUp';
 import type { Holdings } from '../goals/holdings';
-import type { PathwayProgress } from '../progress/state';
+import { NO_PROGRESS, type PathwayProgress, type Progress } from '../progress/state';
 import { isSelfStudy, withoutLessons } from '../selfStudy/outline';
 import type { Pathway, Plan } from './pathway';
 import { isPathwayComplete, courseMapOf, type CourseMap } from './courseMap';
 import { sessionsOn } from './schedule';
 import { allowedMinutes, type Segment } from './segments';
 import { lessonsDoneElsewhere } from './sharedLessons';
-import { lastDayOf, timetableOf, todaysSessions, type DatedSession } from './timetable';
+import { lastDayOf, todaysSessions, type DatedSession } from './timetable';
 
 interface PathwayFacts {
   pathway: Pathway;
@@ -24,13 +25,15 @@ export interface LivePathway extends PathwayFacts {
   /** It has topics and no lessons, so its timetable is empty and its `finishDate` is not one to show. */
   selfStudy: boolean;
   courseMap: CourseMap;
+  /** All that the learner has met, in any course. */
+  concepts: Progress['concepts'];
   sessionMinutes: Plan['sessionMinutes'];
   today: LocalDate;
   /** All the work that is left, by date. Missed days leave no backlog: the work rolls forward. */
   timetable: DatedSession[];
   /** The timetable's lessons, a session at a time. */
   segments: Segment[];
-  /** The timetable's last day. It holds still for as long as the plan is kept. */
+  /** The last day of lessons and assessments. It holds still for as long as the plan is kept. */
   finishDate: LocalDate;
   /** Sessions of any kind that are planned for today and not yet done. */
   dueToday: number;
@@ -43,6 +46,7 @@ interface TodaysFacts extends PathwayFacts {
   shortSessions: boolean;
   /** Only a draft needs them. */
   holdings?: Holdings;
+  concepts?: Progress['concepts'];
   /** By pathway id, for the lessons that courses share. */
   allProgress?: Record<string, PathwayProgress>;
 }
@@ -73,21 +77,20 @@ function studySessionsDue({ pathway, progress: { lastStudied }, today }: TodaysF
 }
 
 export function livePathwayOf(facts: TodaysFacts): LivePathway {
-  const { progress, today, shortSessions } = facts;
+  const { progress, today, shortSessions, concepts = NO_PROGRESS.concepts } = facts;
   const selfStudy = isSelfStudy(facts.outline);
   const outline = selfStudy ? withoutLessons(facts.outline) : facts.outline;
   const pathway = withTitleNow(withSkillsHeldNow(facts), outline);
   const doneElsewhere = lessonsDoneElsewhere(outline, pathway, facts.allProgress ?? {});
   const courseMap = courseMapOf(outline, pathway, progress, doneElsewhere);
   const sessionMinutes = allowedMinutes(pathway.sessionMinutes, shortSessions);
-  const workload = { today, courseMap, pathway, progress };
+  const workload = { today, courseMap, pathway, progress, outline, concepts };
   const rhythm = { ...pathway, sessionMinutes };
-  const timetable = selfStudy ? [] : timetableOf(workload, rhythm);
+  const timetable = selfStudy ? [] : runUpOf(workload, rhythm);
   // Only an event completes a pathway, as on the server.
   const complete = progress.revision > 0 && isPathwayComplete(outline, pathway, progress, doneElsewhere);
   return {
     ...workload,
-    outline,
     selfStudy,
     status: complete ? 'completed' : pathway.status,
     sessionMinutes,
@@ -125,9 +128,13 @@ export function byNearestDeadline(a: LivePathway, b: LivePathway): number {
   );
 }
 
+/** Active, or finished with practice still to do before its exam. */
+export const isUnderWay = ({ status, timetable }: LivePathway) =>
+  status === 'active' || (status === 'completed' && timetable.length > 0);
+
 /** Home's order: pathways with work due today, then those studied today, then the rest as they were. */
 export function todayFirst(livePathways: readonly LivePathway[]): LivePathway[] {
-  const active = livePathways.filter(({ status }) => status === 'active');
+  const active = livePathways.filter(isUnderWay);
   const due = active.filter(({ dueToday }) => dueToday > 0);
   const studied = active.filter(({ progress, today }) => progress.lastStudied?.date === today);
   return [...new Set([...due, ...studied, ...livePathways])];

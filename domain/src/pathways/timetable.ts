@@ -1,5 +1,6 @@
 import { addDays, daysBetween, type LocalDate } from '../core/dates';
 import type { AssessmentOutline } from '../courses/outline';
+import type { ExamPart } from '../exams/exam';
 import type { PathwayProgress } from '../progress/state';
 import type { CourseMap } from './courseMap';
 import type { Pathway } from './pathway';
@@ -11,7 +12,7 @@ const DAYS_IN_PATTERN = { light: 14, steady: 7, intensive: 14 };
 
 /** One piece of work on one day of a plan. A new kind of session is a new member here. */
 export type DatedSession = { date: LocalDate } & (
-  { kind: 'lessons'; segment: Segment } | { kind: 'assessment'; assessment: AssessmentOutline }
+  { kind: 'lessons'; segment: Segment } | { kind: 'assessment'; assessment: AssessmentOutline } | { kind: 'practice'; concepts: { id: string; label: string }[] } | { kind: 'mock'; part: ExamPart; minutes: number }
 );
 
 /** What a pathway has left to do, seen from today. */
@@ -56,11 +57,11 @@ function assessmentsLeft({ courseMap, pathway, progress }: Workload, segments: S
  * All the work that is left, by date. Lessons fill every planned session, as the finish date's formula assumes.
  * An assessment joins the day on which its lessons end, one to a session, and the last day takes any still waiting.
  */
-export function timetableOf(workload: Workload, rhythm: Rhythm): DatedSession[] {
+export function timetableOf(workload: Workload, rhythm: Rhythm, firstIds?: ReadonlySet<string>): DatedSession[] {
   if (rhythm.weekdays.length === 0) return [];
   const calendar = calendarOf(workload, rhythm);
   const { left, begun } = todaysSessions(workload, rhythm);
-  const segments = segmentsLeft(workload.courseMap, rhythm.sessionMinutes, begun);
+  const segments = segmentsLeft(workload.courseMap, rhythm.sessionMinutes, begun, firstIds);
   const waiting = assessmentsLeft(workload, segments);
   const passedToday = workload.pathway.requiredAssessmentIds.filter(
     (id) => workload.progress.assessments[id]?.passedOn === workload.today,
@@ -87,7 +88,7 @@ export function timetableOf(workload: Workload, rhythm: Rhythm): DatedSession[] 
 
 /** The day on which the pathway would be complete. This, and not the formula, decides whether a deadline is met. */
 export function lastDayOf(timetable: DatedSession[], today: LocalDate): LocalDate {
-  return timetable.at(-1)?.date ?? today;
+  return timetable.filter(({ kind }) => kind !== 'practice' && kind !== 'mock').at(-1)?.date ?? today;
 }
 
 /**

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { answerTraitsSchema } from '../adaptation/answerTraits';
 import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
-import { fractionSchema, idSchema, instantSchema } from '../core/fields';
+import { countSchema, fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { assessmentTypeSchema, type CourseOutline } from '../courses/outline';
 import { loggedAnswerSchema, sessionLogSchema } from './sessionLog';
 
@@ -18,7 +18,7 @@ type ConceptRef = z.infer<typeof conceptRefSchema>;
 
 const markedAnswerSchema = loggedAnswerSchema
   .omit({ response: true })
-  .extend({ right: z.boolean(), misconception: idSchema.optional(), ...answerTraitsSchema.shape });
+  .extend({ right: z.boolean(), marks: countSchema.optional(), outOf: countSchema.optional(), misconception: idSchema.optional(), ...answerTraitsSchema.shape });
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
 
 const eventBase = z.object({
@@ -34,7 +34,7 @@ const eventBase = z.object({
 
 const sessionEventSchema = eventBase.extend({
   type: z.literal('session'),
-  ...sessionLogSchema.pick({ kind: true, characterId: true, localHour: true, minutes: true, completed: true })
+  ...sessionLogSchema.pick({ kind: true, characterId: true, localHour: true, minutes: true, completed: true, mock: true })
     .shape,
   lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
   retaken: z.boolean().optional(),

@@ -1,3 +1,4 @@
+import { preparationAfter } from '../exams/results';
 import type { AttemptEvent, ProgressEvent, SessionEvent } from './event';
 import { hasCheckedPass, isCheckedPass } from './proof';
 import { isOwnStudy } from './sessionLog';
@@ -20,6 +21,7 @@ function afterSession(progress: PathwayProgress, event: SessionEvent): PathwayPr
   };
   return {
     ...progress,
+    ...preparationAfter(progress, event),
     lessonsDone,
     testedOut: [...new Set([...progress.testedOut, ...event.shownIds])],
     lastStudied: isLatest ? studied : lastStudied,

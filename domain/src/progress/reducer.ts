@@ -2,6 +2,7 @@ import { withNewBadges } from '../achievements/badges';
 import { learnFrom } from '../adaptation/learnerModel';
 import type { LocalDate } from '../core/dates';
 import type { CourseOutline } from '../courses/outline';
+import { withUnseenAnswers } from '../exams/unseen';
 import type { Pathway } from '../pathways/pathway';
 import { isPathwayComplete } from '../pathways/courseMap';
 import { conceptsAfter } from './conceptChanges';
@@ -44,7 +45,7 @@ export function applyEvent(
     revision,
     lessonsDone: before?.lessonsDone ?? [],
   });
-  const { learner, concepts } = learnFrom(event, summary.learner, changed);
+  const { learner, concepts } = learnFrom(event, summary.learner, withUnseenAnswers(changed, progress.concepts, event));
   const known = pickKnown(progress.concepts, Object.keys(concepts));
 
   const studied = event.type === 'session' && event.completed && event.kind !== 'placement';

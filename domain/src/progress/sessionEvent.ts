@@ -29,12 +29,14 @@ export function questionPartsFor(log: SessionLog): PartKey<'bank' | 'placement'>
 }
 
 export function markAnswer({ response, ...answer }: LoggedAnswer, question: Question): MarkedAnswer {
-  const { right, misconception } = markOf(question, response);
+  const { right, marks, outOf, misconception } = markOf(question, response);
   return {
     ...answer,
     conceptId: question.conceptId,
     ...traitsOf(question),
     right,
+    marks,
+    outOf,
     ...(misconception && { misconception }),
   };
 }
@@ -56,6 +58,7 @@ export function sessionEventOf(log: SessionLog, context: LogContext): SessionEve
     return question && isFirstTry ? [markAnswer(answer, question)] : [];
   });
   const isPlacement = log.kind === 'placement';
+  const mock = log.kind === 'mock' && answers.length > 0 && log.mock;
   const lessons = conceptsOf(outline)
     .flatMap((concept) => concept.lessons.map(({ id }) => ({ id, conceptId: concept.id })))
     .filter(
@@ -78,13 +81,14 @@ export function sessionEventOf(log: SessionLog, context: LogContext): SessionEve
     kind: log.kind,
     characterId: log.characterId,
     minutes: log.minutes,
-    completed: log.completed && (isPlacement || lessons.length + revisitedIds.length > 0),
+    completed: log.completed && (isPlacement || !!mock || lessons.length + revisitedIds.length > 0),
     concepts: conceptRefs(outline, [...touched, ...revisitedIds, ...linked]),
     lessons,
     revisitedIds,
     shownIds,
     answers,
     ...(earlier && { earlier }),
+    ...(mock && { mock }),
     ...(log.retaken && { retaken: true }),
     weeklyTarget: weeklyTarget(log.localDate, activePathways),
   };

@@ -40,6 +40,13 @@ export const messageSchema = z.object({
 });
 export type Message = z.infer<typeof messageSchema>;
 
+/** The paper that a section of a mock belongs to, and how much of it is still to sit. */
+export const mockPlaceSchema = z.object({
+  paperId: idSchema,
+  partId: idSchema,
+  minutesLeft: z.number().int().min(0).max(240),
+});
+
 /**
  * What a learner did in a session, up to the end of a lesson or of the session. They write it once, and the
  * server works out what it earned.
@@ -48,7 +55,7 @@ export const sessionLogSchema = z.object({
   v: formatVersion(1),
   id: idSchema,
   userId: z.string(),
-  kind: z.enum(['lesson', 'revision', 'placement', 'selfStudy', 'cards']),
+  kind: z.enum(['lesson', 'revision', 'placement', 'selfStudy', 'cards', 'mock']),
   /** Null for a placement check that is taken before there is a pathway. */
   pathwayId: idSchema.nullable(),
   courseId: idSchema,
@@ -70,6 +77,7 @@ export const sessionLogSchema = z.object({
   earlier: z.object({ lessonIds: fewIds, revisitedConceptIds: fewIds }).optional(),
   /** The learner chose to take lessons that their device already showed as done. */
   retaken: z.boolean().optional(),
+  mock: mockPlaceSchema.optional(),
   answers: z.array(loggedAnswerSchema).max(MAX_LOGGED_ANSWERS),
   messages: z.array(messageSchema).max(MAX_LOGGED_MESSAGES),
   /** True until the server has counted it. */

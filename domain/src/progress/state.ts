@@ -4,6 +4,8 @@ import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
 import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
 import { renamed, versioned, type Stored } from '../core/versioned';
+import { preparationSchema } from '../exams/results';
+import { unseenSchema } from '../exams/unseen';
 import { conceptRefSchema } from './event';
 import { NO_STREAK, streakSchema } from './streak';
 import { NO_TOTALS, totalsSchema } from './totals';
@@ -54,6 +56,7 @@ export const conceptSchema = record.extend({
   /** By the other concept's id. Each link is kept once, on the concept whose id sorts first. */
   links: z.record(z.string(), z.object({ strength: fractionSchema, madeOn: localDateSchema })),
   memory: conceptMemorySchema,
+  unseen: unseenSchema.optional(),
 });
 export type Concept = z.infer<typeof conceptSchema>;
 
@@ -82,6 +85,7 @@ export const pathwayProgressSchema = record.extend({
     }),
   ),
   completedOn: localDateSchema.nullable(),
+  ...preparationSchema.shape,
 });
 export type PathwayProgress = z.infer<typeof pathwayProgressSchema>;
 

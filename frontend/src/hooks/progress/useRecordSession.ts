@@ -12,6 +12,7 @@ const LABELS: Record<SessionLog['kind'], string> = {
   placement: 'Skills check',
   selfStudy: 'Study',
   cards: 'Revision cards',
+  mock: 'Mock paper',
 };
 
 /** Queues a session's log, and returns what it earned without waiting for the network. */
