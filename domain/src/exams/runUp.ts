@@ -18,7 +18,7 @@ const LEFT_AFTER_A_ROUND = 0.75;
 /** A second concept from the same topic counts for this much, so that a round is mixed. */
 const SAME_TOPIC = 0.5;
 /** Time to practise what one mock showed before the next. */
-const DAYS_BETWEEN_MOCKS = { fewest: 5, most: 28 };
+export const DAYS_BETWEEN_MOCKS = { fewest: 5, most: 28 };
 const FURTHEST_DAYS = 366;
 
 export type ExamWorkload = Workload & Candidate & { outline: CourseOutline; progress: PathwayProgress };

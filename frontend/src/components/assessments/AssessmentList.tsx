@@ -1,79 +1,56 @@
 import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
-import { countOf } from '@stepwell/domain/core/wording';
+import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
-import { nextAssessment } from '@stepwell/domain/pathways/nextAssessment';
+import { useState } from 'react';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useAttempts } from '../../hooks/assessments/useAttempts';
 import { useGo } from '../../navigation/useGo';
-import { Button } from '../kit/Button';
-import { Card, ListCard } from '../kit/Card';
-import { Row, Stack } from '../kit/Layout';
+import { ListCard } from '../kit/Card';
+import { FoldingRow } from '../kit/FoldingRow';
 import { ListRow } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
-import { ProgressRing } from '../kit/ProgressRing';
 import { Section } from '../kit/Section';
-import { Text } from '../kit/Text';
+import { hueOfModule } from '../pathways/moduleLooks';
 import { AssessmentRow } from './AssessmentRow';
 
-function Overview({ livePathway }: { livePathway: LivePathway }) {
-  const go = useGo();
-  const { pathway, outline, progress } = livePathway;
-  const isPassed = (id: string) => !!progress.assessments[id]?.passedOn;
-  const all = assessmentsOf(outline);
-  const passed = all.filter(({ id }) => isPassed(id)).length;
-  const needed = pathway.requiredAssessmentIds.filter((id) => !isPassed(id)).length;
-  const next = nextAssessment(livePathway);
-  return (
-    <Card>
-      <Row stacks gap="lg">
-        <ProgressRing
-          label="Assessments passed"
-          share={passed / Math.max(1, all.length)}
-          figure={`${passed}/${all.length}`}
-        />
-        <Stack gap="xs" style={{ flexShrink: 1 }}>
-          <Text variant="heading" level={2}>
-            {pathway.title}
-          </Text>
-          <Text variant="small" tone="quiet">
-            {needed > 0
-              ? `You need ${countOf(needed, 'more pass', 'more passes')} to finish.`
-              : 'You have every pass that you need.'}
-            {passed + needed < all.length && ' The rest are optional.'}
-          </Text>
-        </Stack>
-      </Row>
-      {next && (
-        <Button
-          label="Open next assessment"
-          icon="ribbon"
-          onPress={() => go.to('Assessment', { pathwayId: pathway.id, assessmentId: next.id })}
-        />
-      )}
-    </Card>
-  );
-}
-
+/** Every assessment, folded under its module. */
 export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
   const go = useGo();
-  const attempts = useAttempts({ pathwayId: livePathway.pathway.id }).data ?? [];
+  const { pathway, outline, progress, courseMap } = livePathway;
+  const attempts = useAttempts({ pathwayId: pathway.id }).data ?? [];
   useRefreshOnReturn(ATTEMPTS);
-  const { notice } = livePathway.outline.author;
+  const [openId, setOpenId] = useState<string | null>(null);
+
+  const isPassed = ({ id }: { id: string }) => !!progress.assessments[id]?.passedOn;
+  const isNeeded = (one: { id: string }) => pathway.requiredAssessmentIds.includes(one.id) && !isPassed(one);
+  const all = assessmentsOf(outline);
+  const needed = all.filter(isNeeded).length;
+  const standing =
+    needed > 0 ? `You need ${countOf(needed, 'more pass', 'more passes')} to finish.` : 'You have every pass that you need.';
+  const hasOptional = all.some((one) => !isPassed(one) && !isNeeded(one));
+
   return (
     <>
-      <Overview livePathway={livePathway} />
-      {notice && <Notice message={notice} />}
-      {livePathway.courseMap.modules.map(
-        ({ id, title, concepts, assessments }, place) =>
-          assessments.length > 0 && (
-            <Section
-              key={id}
-              title={`${place + 1}. ${title}`}
-              detail={concepts.map(({ label }) => label).join(' · ')}
-            >
-              <ListCard>
-                {assessments.map((assessment) => (
+      {outline.author.notice && <Notice message={outline.author.notice} />}
+      <Section title={pathway.title} detail={hasOptional ? `${standing} The rest are optional.` : standing}>
+        {courseMap.modules
+          .filter(({ assessments }) => assessments.length > 0)
+          .map(({ id, title, assessments }) => {
+            const [passed, toPass] = [assessments.filter(isPassed).length, assessments.filter(isNeeded).length];
+            return (
+              <ListCard key={id}>
+                <FoldingRow
+                  title={title}
+                  detail={
+                    factLine(passed > 0 && `${passed} passed`, toPass > 0 && `${toPass} needed to finish`) || 'Optional'
+                  }
+                  icon={toPass === 0 && passed > 0 ? 'checkmark-circle' : 'ribbon'}
+                  hue={hueOfModule(livePathway, id)}
+                  open={id === openId}
+                  onChange={(open) => setOpenId(open ? id : null)}
+                />
+                {(id === openId ? assessments : []).map((assessment) => (
                   <AssessmentRow
                     key={assessment.id}
                     {...{ livePathway, assessment }}
@@ -81,9 +58,9 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
                   />
                 ))}
               </ListCard>
-            </Section>
-          ),
-      )}
+            );
+          })}
+      </Section>
       <ListCard>
         <ListRow
           icon="document-text"

@@ -1,0 +1,42 @@
+import { percentOf } from '@stepwell/domain/assessments/score';
+import { countOf, listOf } from '@stepwell/domain/core/wording';
+import { asksQuestions, type Exam, type ExamPart, type ExamTopic } from '@stepwell/domain/exams/exam';
+import { gradeFor, type ExamReadiness, type Prediction } from '@stepwell/domain/exams/readiness';
+import { seriesHue } from '../../theme/colours';
+
+const LEVELS = { unknown: 'Too early to say', notYet: 'Not ready yet', nearly: 'Nearly ready', ready: 'Likely to pass' };
+
+export const calculatorRule = ({ calculator }: ExamPart) =>
+  calculator !== undefined && (calculator ? 'calculator allowed' : 'no calculator');
+
+export const mockTitle = ({ parts }: Exam, part: ExamPart) =>
+  parts.length > 1 ? `Mock paper, ${part.title}` : 'Mock paper';
+
+/** The accent is kept for the gauge. */
+export const hueOfTopic = ({ topics }: Exam, topic: ExamTopic) => seriesHue(topics.indexOf(topic) + 1);
+
+export const rangeOf = ({ low, high, outOf }: Prediction, between = '–') =>
+  `${percentOf(low, outOf)}${between}${percentOf(high, outOf)}%`;
+
+function describeGrades(exam: Exam, { low, high, outOf }: Prediction) {
+  const [least, most] = [low, high].map((marks) => gradeFor(exam, marks, outOf));
+  if (!most) return null;
+  if (!least) return `That is up to grade ${most}.`;
+  return `That is about grade ${least === most ? most : `${least} to ${most}`}.`;
+}
+
+export function describeReadiness(exam: Exam, readiness: ExamReadiness): { title: string; detail: string } {
+  if (readiness.level === 'unknown') {
+    const more = countOf(readiness.answersNeeded, 'more new question');
+    return {
+      title: LEVELS.unknown,
+      detail: `Answer ${more} on different skills, and you will see your likely marks here.`,
+    };
+  }
+  const leftOut = exam.parts.filter((part) => !asksQuestions(part)).map(({ title }) => title);
+  const scope = leftOut.length > 0 ? `This leaves out ${listOf(leftOut)}.` : describeGrades(exam, readiness);
+  return {
+    title: readiness.level === 'ready' && leftOut.length > 0 ? 'Ready for part of it' : LEVELS[readiness.level],
+    detail: [scope, 'Not yet checked against real results.'].filter(Boolean).join(' '),
+  };
+}
