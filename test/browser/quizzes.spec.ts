@@ -34,6 +34,7 @@ test('Acceptance 9: a score of 65 against a pass mark of 70 fails, and offers a 
   const { pathway } = await startPathway(ports, sam, 'food-safety', { courseId: await publishLongQuiz() });
   const paper = await nextPaper(pathway, 'long');
   await signIn(page, sam, '/assessments');
+  await press(page, /^Hazards and the law\./);
   await press(page, /^Long quiz/);
   await expect(page.getByRole('switch', { name: /^Use a timer/ })).not.toBeChecked();
   await press(page, 'Start quiz');

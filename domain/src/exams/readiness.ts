@@ -7,6 +7,8 @@ import { forecastOf, type Candidate } from './forecast';
 const EIGHT_IN_TEN = 1.2816;
 /** How much a good or a bad day moves a whole paper, in log-odds. */
 const DAY_SPREAD = 0.2;
+/** How far the marks of one question are won or lost together. */
+const TOGETHER = 0.5;
 /** No one concept can be more than a third of the evidence that is needed. */
 export const EVIDENCE = { answers: 15, fromOneConcept: 5 };
 
@@ -44,7 +46,8 @@ export function examReadinessOf(exam: Exam, candidate: Candidate, now: number): 
   const outOf = questionMarksOf(exam);
   const middle = totalOf(expected, 'marks');
   const scatter = sumBy(expected, (each) => each.marks * (1 - each.marks / each.outOf));
-  const reach = EIGHT_IN_TEN * Math.sqrt(variance() + scatter * exam.typical.marks + (DAY_SPREAD * scatter) ** 2);
+  const ofTheDraw = scatter * (1 + (exam.typical.marks - 1) * TOGETHER);
+  const reach = EIGHT_IN_TEN * Math.sqrt(variance() + ofTheDraw + (DAY_SPREAD * scatter) ** 2);
   // Both ends count, and each whole mark stands for half a mark on either side.
   const low = clamp(Math.ceil(middle - reach), 0, Math.floor(middle));
   const high = clamp(Math.floor(middle + reach), Math.ceil(middle), outOf);

@@ -33,13 +33,15 @@ export function upcomingReminders(
 }
 
 function remindersFor(
-  { pathway, status, segments, progress, sessionMinutes, selfStudy }: LivePathway,
+  { pathway, status, segments, progress, sessionMinutes, selfStudy, timetable }: LivePathway,
   now: Date,
 ): Reminder[] {
-  if (status !== 'active') return [];
+  if (status !== 'active' && status !== 'completed') return [];
   const today = localDateOf(now);
   // Twice the limit, because an intensive plan puts two sessions on some dates.
-  const dates = new Set(sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway));
+  const planned = sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway);
+  const isRunUp = status === 'completed';
+  const dates = new Set(isRunUp ? timetable.map(({ date }) => date) : planned);
   const { lastStudied } = progress;
   if (lastStudied?.date === today && lastStudied.sessions >= sessionsOn(today, pathway)) dates.delete(today);
   const work =
@@ -51,6 +53,6 @@ function remindersFor(
       at,
       pathwayId: pathway.id,
       title: 'Your next step is ready',
-      body: `${pathway.title}: ${work}.`,
+      body: `${pathway.title}: ${isRunUp ? 'practice for your exam' : work}.`,
     }));
 }

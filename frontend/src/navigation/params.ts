@@ -9,6 +9,11 @@ export interface AssessmentKey {
   assessmentId: string;
 }
 
+export interface MockKey {
+  pathwayId: string;
+  partId: string;
+}
+
 export type ProfilePart = 'preferences' | 'support' | 'career';
 
 export type LearnerParams = {
@@ -40,8 +45,8 @@ export type LearnerParams = {
 
   /** With no lesson named, the pathway's next segment. */
   Session: { pathwayId: string; lessonId?: string };
-  /** Concept ids, joined by commas. */
-  Revise: { conceptIds: string };
+  /** Concept ids, joined by commas. With a pathway, they need not have been met. */
+  Revise: { conceptIds: string; pathwayId?: string };
   SessionSummary: undefined;
 
   Tutors: { pathwayId?: string } | undefined;
@@ -50,6 +55,9 @@ export type LearnerParams = {
   Assessment: AssessmentKey;
   Attempt: AssessmentKey;
   AttemptResult: AssessmentKey & { attemptId: string };
+  Mock: MockKey;
+  MockResult: MockKey & { paperId: string };
+  RealExam: { pathwayId: string };
   Record: undefined;
   Coverage: { pathwayId: string };
   AddEvidence: undefined;

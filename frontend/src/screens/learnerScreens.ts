@@ -9,6 +9,9 @@ import { AssessmentsScreen } from './assessments/AssessmentsScreen';
 import { AttemptResultScreen } from './assessments/AttemptResultScreen';
 import { AttemptScreen } from './assessments/AttemptScreen';
 import { DiscoverScreen } from './discover/DiscoverScreen';
+import { MockResultScreen } from './exams/MockResultScreen';
+import { MockScreen } from './exams/MockScreen';
+import { RealExamScreen } from './exams/RealExamScreen';
 import { CareerChangeScreen } from './goals/CareerChangeScreen';
 import { CompareGoalsScreen } from './goals/CompareGoalsScreen';
 import { GoalDetailScreen } from './goals/GoalDetailScreen';
@@ -86,6 +89,9 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   Assessment: AssessmentScreen,
   Attempt: AttemptScreen,
   AttemptResult: AttemptResultScreen,
+  Mock: MockScreen,
+  MockResult: MockResultScreen,
+  RealExam: RealExamScreen,
   Record: RecordScreen,
   Coverage: CoverageScreen,
   AddEvidence: AddEvidenceScreen,

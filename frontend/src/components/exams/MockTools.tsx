@@ -13,7 +13,7 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
   const working = draft.working[questionId];
   const [isReading, setIsReading] = useState(false);
   const texts = new Set(
-    draft.sections.flatMap(({ questions }) => questions).flatMap((one) => ('parts' in one && one.text) || []),
+    draft.sections.flatMap(({ questions }) => questions).flatMap((one) => (one.type === 'parts' && one.text) || []),
   );
   return (
     <>

@@ -40,3 +40,13 @@ export function describeReadiness(exam: Exam, readiness: ExamReadiness): { title
     detail: [scope, 'Not yet checked against real results.'].filter(Boolean).join(' '),
   };
 }
+
+export function spokenReadiness(exam: Exam, readiness: ExamReadiness): string {
+  const { title, detail } = describeReadiness(exam, readiness);
+  if (readiness.level === 'unknown') return `${title}. ${detail}`;
+  return [
+    `${title}. If you sat it today, you would probably get ${rangeOf(readiness, ' to ')}.`,
+    `The usual pass mark is ${exam.passMark}%. ${detail}`,
+    `You can gain most in ${readiness.topics[0]?.topic.title}.`,
+  ].join('\n');
+}

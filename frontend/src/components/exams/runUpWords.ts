@@ -17,7 +17,7 @@ export function describeLeftOut(
   outline: CourseOutline,
   timetable: DatedSession[],
   examDate: LocalDate | null,
-  most = Infinity,
+  most: number,
 ): string {
   const { labels = [], marks } = examDate ? leftOutOf(outline, timetable, examDate) : {};
   if (labels.length === 0) return '';

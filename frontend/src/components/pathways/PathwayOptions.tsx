@@ -11,7 +11,7 @@ import { describeDays } from './plan/planWords';
 import { useChoosePathway } from '../../hooks/pathways/useChosenPathway';
 
 export function PathwayOptions({
-  livePathway: { pathway, status, progress, sessionMinutes, selfStudy },
+  livePathway: { pathway, outline, status, progress, sessionMinutes, selfStudy },
 }: {
   livePathway: LivePathway;
 }) {
@@ -39,7 +39,7 @@ export function PathwayOptions({
   return (
     <Section title="Your plan">
       <ListCard>
-        {status !== 'completed' && (
+        {(status !== 'completed' || outline.exam) && (
           <ListRow
             icon="calendar"
             title="Edit plan"

@@ -52,12 +52,14 @@ export function useOwnCollection<S extends z.ZodType>(
   path: string,
   wanted: ListQuery,
   schema: S,
+  enabled = true,
 ): Loading<z.output<S>[]> {
   const { uid, server } = useLearner();
   const steps = useUnsentSteps();
   const query = useQuery({
     queryKey: collectionKey(path, wanted),
     queryFn: () => server.list(ownPath(uid, path), wanted),
+    enabled,
     meta: { keep: true },
   });
   const documents = useMemo(

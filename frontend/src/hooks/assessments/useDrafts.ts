@@ -17,7 +17,7 @@ export const useWorkDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), opened
 export const useStagedDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), stagedDraftSchema);
 export const useWritingPlan = (ids: AssessmentKey) => useDraft(nameOf(ids, 'writingPlan'), writingPlanSchema);
 
-/** For any assessment but a quiz. */
-export function useHasDraft(ids: AssessmentKey, { form }: AssessmentOutline): boolean {
-  return !!useDraft<unknown>(nameOf(ids), form === 'staged' ? stagedDraftSchema : openedWork).draft;
+export function useAnyDraft(ids: AssessmentKey, { type, form }: AssessmentOutline, subscribed = true) {
+  const schema = type === 'quiz' ? quizDraftSchema : form === 'staged' ? stagedDraftSchema : openedWork;
+  return useDraft<unknown>(nameOf(ids), schema, { subscribed }).draft;
 }

@@ -19,6 +19,7 @@ import { useLearner } from '../app/useLearner';
 import { useOwnCollection, useOwnDocument } from '../app/useOwnData';
 import { useToday } from '../app/useToday';
 import { outlineQuery } from '../courses/useOutline';
+import { useWithExamsAhead } from '../exams/useWithExamsAhead';
 import { useHoldings } from '../goals/useHoldings';
 import { useEarlyProgress } from '../progress/useEarlyProgress';
 import { useProgress } from '../progress/useProgress';
@@ -64,6 +65,7 @@ function useLivePathwaysOf(
             today,
             shortSessions,
             holdings,
+            concepts: earned.concepts,
             allProgress: earned.pathways,
           })
         : [];
@@ -79,16 +81,17 @@ export function useOpenPathways(): Loading<Pathway[]> {
   return useOwnCollection(PATHWAYS, OPEN_PATHWAYS, pathwaySchema);
 }
 
-/** Draft, active and paused pathways, and any that has only just been completed. */
+/** Draft, active and paused pathways, and any that has only just been completed or has its exam ahead. */
 export function useLivePathways(): Loading<LivePathway[]> {
-  return useLivePathwaysOf(useOpenPathways(), useProgress());
+  const progress = useProgress();
+  return useLivePathwaysOf(useWithExamsAhead(useOpenPathways(), progress.data), progress);
 }
 
 /** The same, with no wait for a new device's first sync. It suits only a screen that can do without concepts. */
 export function useEarlyPathways() {
   const open = useOpenPathways();
   const progress = useEarlyProgress(open.data);
-  return { livePathways: useLivePathwaysOf(open, progress), progress: progress.data };
+  return { livePathways: useLivePathwaysOf(useWithExamsAhead(open, progress.data), progress), progress: progress.data };
 }
 
 function lastCompletedId({ pathways }: Progress): string | undefined {

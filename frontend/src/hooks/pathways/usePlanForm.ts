@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { runUpOf } from '@stepwell/domain/exams/runUp';
 import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { planSchema, type Plan } from '@stepwell/domain/pathways/pathway';
 import { TIMES_OF_DAY } from '@stepwell/domain/pathways/schedule';
-import { promisedEnd, timetableOf } from '@stepwell/domain/pathways/timetable';
+import { promisedEnd } from '@stepwell/domain/pathways/timetable';
 import { changedFields } from '@stepwell/domain/sync/choices';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -24,11 +25,13 @@ const SAVED = {
 };
 
 /** Where a plan would lead. With no days chosen, it has no end. */
-function previewOf({ pathway, outline, progress, today, sessionMinutes }: LivePathway, plan: Plan) {
+function previewOf({ pathway, outline, progress, concepts, today, sessionMinutes }: LivePathway, plan: Plan) {
   const workload = {
     today,
     pathway,
     progress,
+    outline,
+    concepts,
     courseMap: courseMapOf(outline, { ...pathway, ...plan }, progress),
   };
   const isAsSaved =
@@ -38,7 +41,7 @@ function previewOf({ pathway, outline, progress, today, sessionMinutes }: LivePa
     plan.weekdays.join() === pathway.weekdays.join();
   const saved = isAsSaved ? pathway.projectedEnd : undefined;
   const end = plan.weekdays.length > 0 ? promisedEnd(workload, plan, saved) : undefined;
-  return { workload, timetable: timetableOf(workload, plan), end };
+  return { workload, timetable: runUpOf(workload, plan), end };
 }
 export type PlanPreview = ReturnType<typeof previewOf>;
 

@@ -56,7 +56,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
     <DeadlineCheck
       deadline={deadline}
       rhythm={plan}
-      workload={preview.workload}
+      preview={preview}
       lengths={lengths}
       onChange={change}
     />

@@ -46,8 +46,24 @@ function Revision({ conceptIds, outline, livePathway }: RevisionProps) {
   );
 }
 
+function ExamPractice({ pathwayId, conceptIds }: { pathwayId: string; conceptIds: string[] }) {
+  const source = useLivePathway(pathwayId);
+  if (source.data) return <Revision conceptIds={conceptIds} outline={source.data.outline} livePathway={source.data} />;
+  return (
+    <SessionFrame>
+      <Waiting source={source} />
+    </SessionFrame>
+  );
+}
+
+export function ReviseScreen({ route }: PropsOf<'Revise'>) {
+  const { pathwayId, conceptIds } = route.params;
+  if (!pathwayId) return <ReviseWhereMet route={route} />;
+  return <ExamPractice key={conceptIds} pathwayId={pathwayId} conceptIds={conceptIds.split(',')} />;
+}
+
 /** A session belongs to one course, which is that of the first concept named. */
-export function ReviseScreen({ route: { params } }: PropsOf<'Revise'>) {
+function ReviseWhereMet({ route: { params } }: PropsOf<'Revise'>) {
   const go = useGo();
   const progress = useProgress();
   const known = Object.values(progress.data?.concepts ?? {});

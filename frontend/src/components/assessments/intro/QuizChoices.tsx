@@ -1,4 +1,4 @@
-import { minutesAllowed, type QuizOptions } from '@stepwell/domain/assessments/quizDraft';
+import { MINUTES_PER_QUESTION, withExtraTime, type QuizOptions } from '@stepwell/domain/assessments/quizDraft';
 import { countOf } from '@stepwell/domain/core/wording';
 import { space } from '../../../theme/metrics';
 import { ListCard } from '../../kit/Card';
@@ -30,12 +30,13 @@ export function VisualSwitch(props: { value: boolean; onChange: (visual: boolean
   );
 }
 
-export function QuizChoices({ options, onChange, questions, numeric }: QuizChoicesProps) {
-  const minutes = countOf(minutesAllowed(questions, options.extraPercent), 'minute');
+type Timing = Pick<QuizOptions, 'timed' | 'extraPercent'>;
+
+export function TimerChoices(props: { minutes: number; options: Timing; onChange: (change: Partial<Timing>) => void }) {
+  const { options, onChange } = props;
+  const minutes = countOf(withExtraTime(props.minutes, options.extraPercent), 'minute');
   return (
-    <Section title="Make it suit you">
-      <ListCard>
-        {numeric && <VisualSwitch value={options.visual} onChange={(visual) => onChange({ visual })} />}
+    <>
         <SwitchRow
           icon="timer"
           hue="amber"
@@ -57,6 +58,16 @@ export function QuizChoices({ options, onChange, questions, numeric }: QuizChoic
             />
           </Stack>
         )}
+    </>
+  );
+}
+
+export function QuizChoices({ options, onChange, questions, numeric }: QuizChoicesProps) {
+  return (
+    <Section title="Make it suit you">
+      <ListCard>
+        {numeric && <VisualSwitch value={options.visual} onChange={(visual) => onChange({ visual })} />}
+        <TimerChoices minutes={questions * MINUTES_PER_QUESTION} {...{ options, onChange }} />
       </ListCard>
     </Section>
   );

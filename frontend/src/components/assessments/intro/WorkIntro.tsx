@@ -4,7 +4,7 @@ import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
-import { useHasDraft } from '../../../hooks/assessments/useDrafts';
+import { useAnyDraft } from '../../../hooks/assessments/useDrafts';
 import { useGo } from '../../../navigation/useGo';
 import { Bullets } from '../../kit/Bullets';
 import { Button } from '../../kit/Button';
@@ -54,7 +54,7 @@ export function WorkIntro({ context }: { context: AssessmentContext }) {
   const go = useGo();
   const source = useBrief(context);
   const brief = source.data;
-  const begun = useHasDraft(ids, assessment);
+  const begun = !!useAnyDraft(ids, assessment);
   const triedBefore = !!useAttempts(ids).data?.length;
   return (
     <IntroScreen

@@ -67,7 +67,7 @@ export function QuizOverview({ questions, onOpen, locked }: QuizOverviewProps) {
       {blank > 0 && (
         <Notice
           kind="warning"
-          message={`${countOf(blank, 'question has', 'questions have')} no full answer, and will earn no mark.`}
+          message={`${countOf(blank, 'question has', 'questions have')} no full answer. A blank earns no mark.`}
         />
       )}
     </>

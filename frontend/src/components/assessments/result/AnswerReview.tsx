@@ -1,4 +1,3 @@
-import type { QuizMark } from '@stepwell/domain/assessments/attempt';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import type { Question, Response } from '@stepwell/domain/questions/question';
 import { spokenFeedback } from '@stepwell/domain/questions/spoken';
@@ -15,16 +14,18 @@ import { ReadAloud } from '../../voice/ReadAloud';
 const OUTCOMES = {
   right: { icon: 'checkmark-circle', tone: 'good', word: 'Right' },
   wrong: { icon: 'arrow-up-circle', tone: 'amber', word: 'Missed' },
+  partly: { icon: 'contrast', tone: 'amber', word: 'Partly right' },
   leftOut: { icon: 'remove-circle', tone: 'quiet', word: 'Left out' },
 } as const;
 
 interface AnswerReviewProps {
   number: number;
-  outcome: NonNullable<QuizMark['questions']>[string];
+  outcome: keyof typeof OUTCOMES;
   /** Undefined if it has been withdrawn since. */
   question: Question | undefined;
   topic: string | undefined;
   response: Response;
+  working?: string;
   seed: string;
   courseId: string;
 }
@@ -36,6 +37,7 @@ export function AnswerReview({
   question,
   topic,
   response,
+  working,
   seed,
   courseId,
 }: AnswerReviewProps) {
@@ -55,6 +57,7 @@ export function AnswerReview({
           {question ? (
             <>
               <QuestionView {...{ question, seed, response }} onChange={() => {}} revealed />
+              {!!working && <Text tone="quiet">Your working: {working}</Text>}
               <Row justify="space-between" wrap>
                 <ReportMistake
                   courseId={courseId}

@@ -1,11 +1,12 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf } from '@stepwell/domain/core/wording';
-import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { isUnderWay, type LivePathway } from '@stepwell/domain/pathways/livePathway';
 import type { DatedSession } from '@stepwell/domain/pathways/timetable';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useToday } from '../../../hooks/app/useToday';
 import { useNextAction } from '../../../hooks/pathways/useNextAction';
+import { useSessionAction } from '../../../hooks/pathways/useSessionAction';
 import { useMyRoute } from '../../../hooks/routes/useMyRoute';
 import { useShowRoute } from '../../../hooks/routes/useStartRoute';
 import { useGo } from '../../../navigation/useGo';
@@ -16,7 +17,6 @@ import { HeroCard } from '../../kit/Card';
 import { Row, Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
 import { Touchable } from '../../kit/Touchable';
-import { ASSESSMENT_LOOKS } from '../assessmentLooks';
 import { describeDeadline, describeStanding } from '../pathwayWords';
 import { describeSession } from '../sessionLooks';
 import { RouteLine } from '../../routes/RouteLine';
@@ -42,10 +42,10 @@ export function describeToday(
 ): typeof NO_GOAL {
   if (!livePathway)
     return job ? { ...NO_GOAL, headline: `Your route to ${job}`, detail: 'See what to do next.' } : NO_GOAL;
-  const { pathway, status, progress } = livePathway;
+  const { pathway, progress } = livePathway;
   const deadline = describeDeadline(livePathway, today);
   const next = nextUp(livePathway);
-  if (status !== 'active' || !next)
+  if (!isUnderWay(livePathway) || !next)
     return { lead: describeStanding(livePathway, today), headline: pathway.title, detail: deadline ?? '' };
 
   const { title, detail } = describeSession(next);
@@ -89,7 +89,8 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
   const action = useNextAction(livePathway);
   const { id, characterId } = livePathway.pathway;
   const tutor = TUTORS[characterId].name;
-  const next = livePathway.status === 'active' ? nextUp(livePathway) : undefined;
+  const actionFor = useSessionAction(id);
+  const next = isUnderWay(livePathway) ? nextUp(livePathway) : undefined;
   return (
     <HeroCard>
       <Row align="flex-start">
@@ -107,16 +108,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
           </Touchable>
         )}
       </Row>
-      {next?.kind === 'assessment' ? (
-        <Button
-          kind="onHero"
-          icon="ribbon"
-          label={`Open the ${ASSESSMENT_LOOKS[next.assessment.type].name.toLowerCase()}`}
-          onPress={() => go.to('Assessment', { pathwayId: id, assessmentId: next.assessment.id })}
-        />
-      ) : (
-        <Button kind="onHero" {...action} />
-      )}
+      <Button kind="onHero" {...(next && next.kind !== 'lessons' ? actionFor(next) : action)} />
     </HeroCard>
   );
 }

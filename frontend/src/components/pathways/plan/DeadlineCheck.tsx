@@ -4,8 +4,12 @@ import { countOf, listOf } from '@stepwell/domain/core/wording';
 import { smallestChangeToFit } from '@stepwell/domain/pathways/fitDeadline';
 import type { Plan } from '@stepwell/domain/pathways/pathway';
 import type { Rhythm } from '@stepwell/domain/pathways/schedule';
-import { lastDayOf, timetableOf, type Workload } from '@stepwell/domain/pathways/timetable';
+import { lastDayOf, timetableOf } from '@stepwell/domain/pathways/timetable';
+import type { PlanPreview } from '../../../hooks/pathways/usePlanForm';
+import { describeLeftOut, describeRunUp } from '../../exams/runUpWords';
 import { Notice } from '../../kit/Notice';
+
+const SKILLS_NAMED = 12;
 
 function describeChange(from: Rhythm, to: Rhythm): string {
   const newDays = WEEKDAY_NAMES.filter(
@@ -21,14 +25,15 @@ function describeChange(from: Rhythm, to: Rhythm): string {
 
 interface DeadlineCheckProps {
   deadline: LocalDate;
-  rhythm: Rhythm;
-  workload: Workload;
+  rhythm: Plan;
+  preview: PlanPreview;
   lengths: Plan['sessionMinutes'][];
   onChange: (rhythm: Rhythm) => void;
 }
 
 /** Says whether the plan finishes in time, and offers the smallest change that would. */
-export function DeadlineCheck({ deadline, rhythm, workload, lengths, onChange }: DeadlineCheckProps) {
+export function DeadlineCheck({ deadline, rhythm, preview, lengths, onChange }: DeadlineCheckProps) {
+  const { workload, timetable } = preview;
   const { today } = workload;
   const lastDay = (plan: Rhythm) => lastDayOf(timetableOf(workload, plan), today);
   if (rhythm.weekdays.length === 0) return null;
@@ -42,26 +47,27 @@ export function DeadlineCheck({ deadline, rhythm, workload, lengths, onChange }:
       <Notice
         kind="good"
         title="Your plan fits"
-        message={`You would finish ${when}, assessments included.`}
+        message={`You would finish ${when}, assessments included.${describeRunUp(timetable)}`}
       />
     );
   }
 
   const title = `This plan ends ${countOf(-spare, 'day')} too late`;
+  const leftOut = describeLeftOut(workload.outline, timetable, rhythm.examDate, SKILLS_NAMED);
   const fitting = smallestChangeToFit(rhythm, { ...workload, deadline }, lengths);
   if (!fitting)
     return (
       <Notice
         kind="warning"
         title={title}
-        message="No plan finishes by then. Put the modules that you need most at the top."
+        message={`No plan finishes by then. Put the modules that you need most at the top.${leftOut}`}
       />
     );
   return (
     <Notice
       kind="warning"
       title={title}
-      message={`To finish on ${dayInWords(lastDay(fitting), today)}, ${describeChange(rhythm, fitting)}.`}
+      message={`To finish on ${dayInWords(lastDay(fitting), today)}, ${describeChange(rhythm, fitting)}.${leftOut}`}
       action={{ label: 'Make this change', onPress: () => onChange(fitting) }}
     />
   );
