@@ -1,7 +1,14 @@
 import { addDays, atLocalTime, DAY_MS } from '@stepwell/domain/core/dates';
 import { conceptsOf, lessonsIn } from '@stepwell/domain/courses/outline';
 import { drawPaper, marksIn, marksOwed } from '@stepwell/domain/exams/drawPaper';
-import { afterHandingIn, openSectionOf, running, sectionLogOf, startMock, stopped } from '@stepwell/domain/exams/mockDraft';
+import {
+  afterHandingIn,
+  openSectionOf,
+  running,
+  sectionLogOf,
+  startMock,
+  stopped,
+} from '@stepwell/domain/exams/mockDraft';
 import { examReadinessOf } from '@stepwell/domain/exams/readiness';
 import { scoreOf } from '@stepwell/domain/exams/results';
 import { leftOutOf } from '@stepwell/domain/exams/runUp';
@@ -42,7 +49,10 @@ const liveOn = (today, progress, changes = {}) =>
 
 function answered(id, questions, knows, choices = WHOLE) {
   const given = questions.map((one) => [one.id, (knows(one) ? rightResponse : wrongResponse)(one)]);
-  return { ...startMock({ id, part, questions, askedIds: [], now: NOON }, choices), given: Object.fromEntries(given) };
+  return {
+    ...startMock({ id, part, questions, askedIds: [], now: NOON }, choices),
+    given: Object.fromEntries(given),
+  };
 }
 const sit = (progress, id, questions, knows = () => true) =>
   counted(progress, sectionLogOf(answered(id, questions, knows), pathway, new Date(NOON)), questions);
@@ -52,17 +62,22 @@ const taught = lessonsIn(outline).reduce(
 );
 
 describe('drawing a mock', () => {
-  test.each(['ann', 'bo', 'cy', 'di'])('gives %s three papers in shape, and repeats only in the fourth', (who) => {
-    const asked = [];
-    for (const number of [1, 2, 3]) {
-      const paper = draw(`${who}${number}`, asked);
-      expect(marksOwed(exam.topics, part, paper).every(({ owed }) => Math.abs(owed) < 0.01)).toBe(true);
-      asked.push(...idsOf(paper));
-    }
-    expect(new Set(asked).size).toBe(90);
-    expect(idsOf(banks.flatMap(({ questions }) => questions)).filter((id) => asked.includes(id))).toEqual([]);
-    expect(new Set(idsOf(draw(`${who}4`, asked))).size).toBe(30);
-  });
+  test.each(['ann', 'bo', 'cy', 'di'])(
+    'gives %s three papers in shape, and repeats only in the fourth',
+    (who) => {
+      const asked = [];
+      for (const number of [1, 2, 3]) {
+        const paper = draw(`${who}${number}`, asked);
+        expect(marksOwed(exam.topics, part, paper).every(({ owed }) => Math.abs(owed) < 0.01)).toBe(true);
+        asked.push(...idsOf(paper));
+      }
+      expect(new Set(asked).size).toBe(90);
+      expect(idsOf(banks.flatMap(({ questions }) => questions)).filter((id) => asked.includes(id))).toEqual(
+        [],
+      );
+      expect(new Set(idsOf(draw(`${who}4`, asked))).size).toBe(30);
+    },
+  );
 
   test('keeps to the calculator rule, with fresh numbers from templates', () => {
     const topics = [{ id: 'ratio', title: 'Ratio', weight: 100, conceptIds: ['functional-maths-ratio'] }];
@@ -89,7 +104,9 @@ describe('drawing a mock', () => {
       tryMocks(
         { ...exam, parts: [{ ...part, mockMarks: 0 }] },
         banks.map((bank) =>
-          bank.mock[0].conceptId === 'food-safety-storage' ? { questions: [], mock: bank.mock.slice(0, count) } : bank,
+          bank.mock[0].conceptId === 'food-safety-storage'
+            ? { questions: [], mock: bank.mock.slice(0, count) }
+            : bank,
         ),
       );
     expect(keeping(0).needs).toContain('Multiple choice: storage needs 9 more marks.');
@@ -101,24 +118,38 @@ describe('sitting a mock', () => {
   test('ten-minute sections add up to one result, in any order and however often they are sent', () => {
     const questions = draw('sections');
     const logs = [];
-    let draft = answered('paper', questions, ({ difficulty }) => difficulty < 3, { ...WHOLE, inSections: true });
-    for (; openSectionOf(draft); draft = afterHandingIn(draft)) logs.push(sectionLogOf(draft, pathway, new Date(NOON)));
+    let draft = answered('paper', questions, ({ difficulty }) => difficulty < 3, {
+      ...WHOLE,
+      inSections: true,
+    });
+    for (; openSectionOf(draft); draft = afterHandingIn(draft))
+      logs.push(sectionLogOf(draft, pathway, new Date(NOON)));
     expect(draft.sections.map(({ minutes }) => minutes)).toEqual([9, 9, 9, 9, 9]);
-    const progress = [...logs.toReversed(), ...logs].reduce((soFar, log) => counted(soFar, log, questions), NO_PROGRESS);
+    const progress = [...logs.toReversed(), ...logs].reduce(
+      (soFar, log) => counted(soFar, log, questions),
+      NO_PROGRESS,
+    );
     expect(progress.pathways.p.mocks).toMatchObject([{ minutesLeft: 0 }]);
     const marks = questions.filter(({ difficulty }) => difficulty < 3).length;
     expect(scoreOf(progress.pathways.p.mocks[0])).toEqual({ marks, outOf: 30 });
   });
 
   test('the timer allows extra time, and a break costs none', () => {
-    const { timer } = answered('paper', draw('timed'), () => true, { ...WHOLE, timed: true, extraPercent: 25 });
+    const { timer } = answered('paper', draw('timed'), () => true, {
+      ...WHOLE,
+      timed: true,
+      extraPercent: 25,
+    });
     expect(timer).toEqual({ endsAt: NOON + 57 * 60_000 });
-    expect(running(stopped(timer, NOON + 1000), NOON + 1000 + DAY_MS)).toEqual({ endsAt: timer.endsAt + DAY_MS });
+    expect(running(stopped(timer, NOON + 1000), NOON + 1000 + DAY_MS)).toEqual({
+      endsAt: timer.endsAt + DAY_MS,
+    });
   });
 });
 
 describe('readiness', () => {
-  const readiness = (progress, days = 0) => examReadinessOf(exam, liveOn(MONDAY, progress), NOON + days * DAY_MS);
+  const readiness = (progress, days = 0) =>
+    examReadinessOf(exam, liveOn(MONDAY, progress), NOON + days * DAY_MS);
   const paper = draw('first');
 
   test('finishing every lesson is no evidence', () => {
@@ -134,26 +165,44 @@ describe('readiness', () => {
   test('questions that were met before, and answers with hints, earn nothing', () => {
     const failed = sit(taught, 'a', paper, () => false);
     expect(readiness(sit(sit(failed, 'b', paper), 'c', paper)).level).toBe('notYet');
-    const log = sectionLogOf(answered('d', paper, () => true), pathway, new Date(NOON));
+    const log = sectionLogOf(
+      answered('d', paper, () => true),
+      pathway,
+      new Date(NOON),
+    );
     const hinted = { ...log, answers: log.answers.map((answer) => ({ ...answer, hints: 1 })) };
     expect(readiness(counted(taught, hinted, paper)).level).toBe('notYet');
   });
 
   test('full marks on one topic say little about those not tried', () => {
     const [topic] = exam.topics;
-    const own = banks.flatMap(({ questions }) => questions).filter(({ conceptId }) => topic.conceptIds.includes(conceptId));
-    const { answers } = sectionLogOf(answered('a', own, () => true), pathway, new Date(NOON));
-    const lessons = conceptsOf(outline).flatMap((one) => (topic.conceptIds.includes(one.id) ? one.lessons : []));
-    const { level, topics } = readiness(counted(NO_PROGRESS, aLog('a', MONDAY, idsOf(lessons), { answers }), own));
+    const own = banks
+      .flatMap(({ questions }) => questions)
+      .filter(({ conceptId }) => topic.conceptIds.includes(conceptId));
+    const { answers } = sectionLogOf(
+      answered('a', own, () => true),
+      pathway,
+      new Date(NOON),
+    );
+    const lessons = conceptsOf(outline).flatMap((one) =>
+      topic.conceptIds.includes(one.id) ? one.lessons : [],
+    );
+    const { level, topics } = readiness(
+      counted(NO_PROGRESS, aLog('a', MONDAY, idsOf(lessons), { answers }), own),
+    );
     expect(level).not.toBe('ready');
     expect(topics.toSorted((a, b) => b.share - a.share)[0].topic).toBe(topic);
   });
 
-  test.each(Object.entries(SHAPES))('in simulation, its range and its verdict hold: %s', (_, shape) => {
-    const { held, readyPassed } = measureReadiness(shape, 400, 'tuning');
-    expect(Math.abs(held - 0.8)).toBeLessThanOrEqual(0.05);
-    expect(readyPassed).toBeGreaterThanOrEqual(0.9);
-  }, 60_000);
+  test.each(Object.entries(SHAPES))(
+    'in simulation, its range and its verdict hold: %s',
+    (_, shape) => {
+      const { held, readyPassed } = measureReadiness(shape, 400, 'tuning');
+      expect(Math.abs(held - 0.8)).toBeLessThanOrEqual(0.05);
+      expect(readyPassed).toBeGreaterThanOrEqual(0.9);
+    },
+    60_000,
+  );
 });
 
 describe('aiming at the day', () => {
@@ -182,7 +231,9 @@ describe('aiming at the day', () => {
 
   test('a round that is done leaves the day clear', () => {
     const log = aLog('r', MONDAY, [], { kind: 'revision', revisitedConceptIds: ['food-safety-law'] });
-    expect([taught, counted(taught, log)].map((progress) => liveOn(MONDAY, progress, aimed).dueToday)).toEqual([1, 0]);
+    expect(
+      [taught, counted(taught, log)].map((progress) => liveOn(MONDAY, progress, aimed).dueToday),
+    ).toEqual([1, 0]);
   });
 
   test('with too little time, the lessons worth most come first and the rest are named', () => {

@@ -6,11 +6,16 @@ import { expectAccessible } from './support/accessibility';
 import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { answerSection } from './support/mocks';
 
-test('Promise: a mock paper is sat offline, marked by the server, and says whether I would pass', async ({ page, context }) => {
+test('Promise: a mock paper is sat offline, marked by the server, and says whether I would pass', async ({
+  page,
+  context,
+}) => {
   const sam = await createLearner(ports);
   const { pathway } = await startPathway(ports, sam, 'food-safety', { examDate: daysFromToday(60) });
   const stored = async () =>
-    (await progressRefs(ports.db, sam.uid).pathways.doc(pathway.id).get()).get('mocks')?.map((mock) => scoreOf(mock));
+    (await progressRefs(ports.db, sam.uid).pathways.doc(pathway.id).get())
+      .get('mocks')
+      ?.map((mock) => scoreOf(mock));
   await signIn(page, sam, '/assessments');
   await expect(shown(page, 'Too early to say')).toBeVisible();
   await press(page, 'Open the mock paper');
@@ -39,7 +44,10 @@ test('Promise: a mock paper is sat offline, marked by the server, and says wheth
   expect(new Set(asked).size).toBe(30);
   await expect(page.getByRole('img', { name: /^90%, 27 of 30 marks/ })).toBeVisible();
   await expect(shown(page, /^0 of 3$/)).toBeVisible();
-  await page.getByRole('button', { name: /Missed. Deliveries and storage/ }).first().click();
+  await page
+    .getByRole('button', { name: /Missed. Deliveries and storage/ })
+    .first()
+    .click();
   const missed = asked.find(({ conceptId }) => conceptId === 'food-safety-storage');
   await expect(shown(page, missed.explanation)).toBeVisible();
   await expectAccessible(page);

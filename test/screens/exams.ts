@@ -19,7 +19,8 @@ export const examsTour: Tour = async ({ page, learner, capture }) => {
   await captureAt(/mixed practice and mock papers/, 'plan');
 
   await study(ports, sam, food, [-6, -5, -4, -3, -2].map(daysFromToday));
-  for (const quizId of food.pathway.requiredAssessmentIds) await submitAttempt(ports, sam, food, quizId, { shareRight: 1 });
+  for (const quizId of food.pathway.requiredAssessmentIds)
+    await submitAttempt(ports, sam, food, quizId, { shareRight: 1 });
   await page.goto('/assessments');
   await captureAt('Where you can gain most', 'readiness');
   await press(page, 'Open the mock paper');
@@ -38,6 +39,9 @@ export const examsTour: Tour = async ({ page, learner, capture }) => {
   await capture('review');
   await press(page, 'Hand in');
   await captureAt('Where your marks went', 'result');
+  await press(page, 'Start practice');
+  await expect(page.getByRole('button', { name: /^Chat with/ })).toBeVisible();
+  await capture('practice');
 
   await page.goto(`/exam/${food.pathway.id}`);
   await captureAt('Share this summary', 'real-exam');

@@ -34,7 +34,9 @@ const KINDS: { names: [one: string, many: string]; begun: z.ZodType }[] = [
   {
     names: ['mock paper', 'mock papers'],
     begun: mockDraftSchema.refine((draft) =>
-      openSectionOf(draft)?.questions.some(({ id }) => anyOf(draft.given[id] ?? [], [draft.working[id] ?? ''])),
+      openSectionOf(draft)?.questions.some(({ id }) =>
+        anyOf(draft.given[id] ?? [], [draft.working[id] ?? '']),
+      ),
     ),
   },
   { names: ['scenario', 'scenarios'], begun: stagedDraftSchema.refine(({ answers }) => anyOf(answers)) },

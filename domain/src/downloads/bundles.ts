@@ -97,5 +97,11 @@ export function nextSessionsBundle(livePathway: LivePathway, dueConceptIds: stri
   const finished = studiedBy(livePathway, coming).filter(({ lessons }) =>
     lessons.every((lesson) => lesson.state !== 'toLearn' || coming.includes(lesson)),
   );
-  return bundleOf(livePathway, coming, stillToPass(livePathway, finished), dueConceptIds);
+  const practiceIds = livePathway.timetable
+    .slice(0, SEGMENTS_AHEAD)
+    .flatMap((session) => (session.kind === 'practice' ? session.concepts.map(({ id }) => id) : []));
+  return bundleOf(livePathway, coming, stillToPass(livePathway, finished), [
+    ...dueConceptIds,
+    ...practiceIds,
+  ]);
 }

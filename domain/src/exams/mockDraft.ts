@@ -83,7 +83,10 @@ export function startMock({ id, part, questions, askedIds, now }: Start, choices
   const draft: MockDraft = {
     id,
     partId: part.id,
-    sections: split(questions, count).map((own) => ({ questions: own, minutes: mockMinutesOf(part, marksIn(own)) })),
+    sections: split(questions, count).map((own) => ({
+      questions: own,
+      minutes: mockMinutesOf(part, marksIn(own)),
+    })),
     handedIn: 0,
     repeats: questions.filter((question) => askedIds.includes(question.id)).length,
     given: {},

@@ -25,5 +25,7 @@ export function nextStepOf(livePathway: LivePathway): Step | null {
   const [mock] = mocksInTurn(outline.exam, progress.mocks ?? []);
   const isTooSoon = last?.minutesLeft === 0 && daysBetween(last.date, date) < DAYS_BETWEEN_MOCKS.fewest;
   if (mock && !isTooSoon) return { date, kind: 'mock', ...mock };
-  return (courseMap.lessonsLeft > 0 && assess) || { date, kind: 'practice', concepts: practiceToday(livePathway) };
+  return (
+    (courseMap.lessonsLeft > 0 && assess) || { date, kind: 'practice', concepts: practiceToday(livePathway) }
+  );
 }

@@ -53,9 +53,7 @@ export function examReadinessOf(exam: Exam, candidate: Candidate, now: number): 
   const high = clamp(Math.floor(middle + reach), Math.ceil(middle), outOf);
 
   const topics = exam.topics.map((topic) => {
-    const own = expected
-      .filter(({ topicId }) => topicId === topic.id)
-      .sort((a, b) => a.marks - b.marks);
+    const own = expected.filter(({ topicId }) => topicId === topic.id).sort((a, b) => a.marks - b.marks);
     const [marks, worth] = [totalOf(own, 'marks'), totalOf(own, 'outOf')];
     return { topic, share: marks / worth, toGain: worth - marks, conceptIds: own.map(({ id }) => id) };
   });

@@ -56,7 +56,8 @@ export function fitRegression(priors: Prior[], observations: Observation[]) {
     });
     function curvature(vector: number[]): number[] {
       const product = priors.map(({ spread }, place) => (vector[place] ?? 0) / spread ** 2);
-      for (const { terms, information } of rows) addTerms(product, terms, information * weighed(terms, vector));
+      for (const { terms, information } of rows)
+        addTerms(product, terms, information * weighed(terms, vector));
       return product;
     }
     return { slope, curvature };

@@ -48,7 +48,10 @@ function mocksAfter(mocks: MockResult[], { mock, answers, localDate }: SessionEv
 }
 
 /** Only the fields that the event changes. */
-export function preparationAfter({ mocks = [], lastPractised }: Preparation, event: SessionEvent): Preparation {
+export function preparationAfter(
+  { mocks = [], lastPractised }: Preparation,
+  event: SessionEvent,
+): Preparation {
   const { localDate: date, mock } = event;
   if (!event.completed || event.earlier || (!mock && event.kind !== 'revision')) return {};
   const before = lastPractised?.date === date ? lastPractised.rounds : 0;

@@ -46,7 +46,8 @@ function freeRounds(workload: ExamWorkload, rhythm: Rhythm, course: DatedSession
 /** Deals out concepts by the marks that they would lose on the day. With no exam described, by what is not mastered. */
 function practiceDealer(workload: ExamWorkload, examDate: LocalDate) {
   const { outline, concepts, today } = workload;
-  const expected = outline.exam && forecastOf(outline.exam, workload, atLocalTime(examDate).getTime()).expected;
+  const expected =
+    outline.exam && forecastOf(outline.exam, workload, atLocalTime(examDate).getTime()).expected;
   const pile = outline.modules.flatMap((module) =>
     module.concepts.map(({ id, label }) => {
       const own = expected?.find((each) => each.id === id);
@@ -77,11 +78,14 @@ function practiceDealer(workload: ExamWorkload, examDate: LocalDate) {
 }
 
 /** The concepts most worth a round of practice today. */
-export const practiceToday = (workload: ExamWorkload) => practiceDealer(workload, workload.today)(workload.today);
+export const practiceToday = (workload: ExamWorkload) =>
+  practiceDealer(workload, workload.today)(workload.today);
 
 function fillRounds(workload: ExamWorkload, rounds: LocalDate[], examDate: LocalDate): DatedSession[] {
   const deal = practiceDealer(workload, examDate);
-  const sat: { partId: string; minutesLeft: number; date: LocalDate }[] = [...(workload.progress.mocks ?? [])];
+  const sat: { partId: string; minutesLeft: number; date: LocalDate }[] = [
+    ...(workload.progress.mocks ?? []),
+  ];
   const sessions: DatedSession[] = [];
   for (const [place, date] of rounds.entries()) {
     const last = sat.at(-1);
@@ -126,7 +130,9 @@ export function runUpOf(workload: ExamWorkload, plan: ExamPlan): DatedSession[] 
 
 /** The concepts whose lessons end after the exam, and about how many of its marks they carry. */
 export function leftOutOf({ modules, exam }: CourseOutline, timetable: DatedSession[], examDate: LocalDate) {
-  const late = new Set(lessonsOf(timetable.filter(({ date }) => date > examDate)).map(({ conceptId }) => conceptId));
+  const late = new Set(
+    lessonsOf(timetable.filter(({ date }) => date > examDate)).map(({ conceptId }) => conceptId),
+  );
   const isLate = ({ id }: { id: string }) => late.has(id);
   return {
     labels: modules.flatMap(({ concepts }) => concepts.filter(isLate).map(({ label }) => label)),

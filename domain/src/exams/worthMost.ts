@@ -10,19 +10,21 @@ export function worthMost(exam: Exam, { modules }: CourseMap, room: number): Set
     const locks = modules.filter(({ title }) => module.waitsFor.includes(title));
     return module.concepts.map(({ id, requires = [] }) => ({
       id,
-      lessons: module.lessons.filter(({ conceptId, state }) => conceptId === id && state === 'toLearn').length,
+      lessons: module.lessons.filter(({ conceptId, state }) => conceptId === id && state === 'toLearn')
+        .length,
       needs: [...requires, ...locks.flatMap((lock) => lock.concepts)].map((needed) => needed.id),
     }));
   });
   const left = new Map(concepts.filter(({ lessons }) => lessons > 0).map((concept) => [concept.id, concept]));
   const bundles = [...left.values()].map((concept) => {
     const bundle = new Set([concept]);
-    for (const { needs } of bundle) needs.flatMap((id) => left.get(id) ?? []).forEach((one) => bundle.add(one));
+    for (const { needs } of bundle)
+      needs.flatMap((id) => left.get(id) ?? []).forEach((one) => bundle.add(one));
     return [...bundle];
   });
 
   const chosen = new Set<string>();
-  for (let free = room; ; ) {
+  for (let free = room; ;) {
     const [best] = bundles
       .map((bundle) => bundle.filter(({ id }) => !chosen.has(id)))
       .map((added) => ({

@@ -30,7 +30,12 @@ export const lessonsPerSession = (minutes: number) => Math.max(1, Math.floor(min
  * Groups the lessons that are left. Progress is kept by lesson, so a new length regroups them and loses nothing.
  * `begun` is how many lessons of the first session are done already. The concepts in `firstIds` come before the rest.
  */
-export function segmentsLeft(courseMap: CourseMap, minutes: number, begun = 0, firstIds?: ReadonlySet<string>): Segment[] {
+export function segmentsLeft(
+  courseMap: CourseMap,
+  minutes: number,
+  begun = 0,
+  firstIds?: ReadonlySet<string>,
+): Segment[] {
   const size = lessonsPerSession(minutes);
   const left = courseMap.modules.flatMap(({ lessons }) => lessons).filter(({ state }) => state === 'toLearn');
   if (firstIds) left.sort((a, b) => Number(firstIds.has(b.conceptId)) - Number(firstIds.has(a.conceptId)));

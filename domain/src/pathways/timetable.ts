@@ -12,8 +12,14 @@ const DAYS_IN_PATTERN = { light: 14, steady: 7, intensive: 14 };
 
 /** One piece of work on one day of a plan. A new kind of session is a new member here. */
 export type DatedSession = { date: LocalDate } & (
-  { kind: 'lessons'; segment: Segment } | { kind: 'assessment'; assessment: AssessmentOutline } | { kind: 'practice'; concepts: { id: string; label: string }[] } | { kind: 'mock'; part: ExamPart; minutes: number }
+  | { kind: 'lessons'; segment: Segment }
+  | { kind: 'assessment'; assessment: AssessmentOutline }
+  | { kind: 'practice'; concepts: { id: string; label: string }[] }
+  | { kind: 'mock'; part: ExamPart; minutes: number }
 );
+
+/** Work towards an exam, which a pathway does not need in order to be complete. */
+export const isRunUp = ({ kind }: DatedSession) => kind === 'practice' || kind === 'mock';
 
 /** What a pathway has left to do, seen from today. */
 export interface Workload {
@@ -57,7 +63,11 @@ function assessmentsLeft({ courseMap, pathway, progress }: Workload, segments: S
  * All the work that is left, by date. Lessons fill every planned session, as the finish date's formula assumes.
  * An assessment joins the day on which its lessons end, one to a session, and the last day takes any still waiting.
  */
-export function timetableOf(workload: Workload, rhythm: Rhythm, firstIds?: ReadonlySet<string>): DatedSession[] {
+export function timetableOf(
+  workload: Workload,
+  rhythm: Rhythm,
+  firstIds?: ReadonlySet<string>,
+): DatedSession[] {
   if (rhythm.weekdays.length === 0) return [];
   const calendar = calendarOf(workload, rhythm);
   const { left, begun } = todaysSessions(workload, rhythm);
@@ -88,7 +98,7 @@ export function timetableOf(workload: Workload, rhythm: Rhythm, firstIds?: Reado
 
 /** The day on which the pathway would be complete. This, and not the formula, decides whether a deadline is met. */
 export function lastDayOf(timetable: DatedSession[], today: LocalDate): LocalDate {
-  return timetable.filter(({ kind }) => kind !== 'practice' && kind !== 'mock').at(-1)?.date ?? today;
+  return timetable.filter((session) => !isRunUp(session)).at(-1)?.date ?? today;
 }
 
 /**

@@ -18,7 +18,13 @@ type ConceptRef = z.infer<typeof conceptRefSchema>;
 
 const markedAnswerSchema = loggedAnswerSchema
   .omit({ response: true })
-  .extend({ right: z.boolean(), marks: countSchema.optional(), outOf: countSchema.optional(), misconception: idSchema.optional(), ...answerTraitsSchema.shape });
+  .extend({
+    right: z.boolean(),
+    marks: countSchema.optional(),
+    outOf: countSchema.optional(),
+    misconception: idSchema.optional(),
+    ...answerTraitsSchema.shape,
+  });
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
 
 const eventBase = z.object({
@@ -34,8 +40,14 @@ const eventBase = z.object({
 
 const sessionEventSchema = eventBase.extend({
   type: z.literal('session'),
-  ...sessionLogSchema.pick({ kind: true, characterId: true, localHour: true, minutes: true, completed: true, mock: true })
-    .shape,
+  ...sessionLogSchema.pick({
+    kind: true,
+    characterId: true,
+    localHour: true,
+    minutes: true,
+    completed: true,
+    mock: true,
+  }).shape,
   lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
   retaken: z.boolean().optional(),
   revisitedIds: z.array(idSchema),

@@ -45,7 +45,11 @@ export function applyEvent(
     revision,
     lessonsDone: before?.lessonsDone ?? [],
   });
-  const { learner, concepts } = learnFrom(event, summary.learner, withUnseenAnswers(changed, progress.concepts, event));
+  const { learner, concepts } = learnFrom(
+    event,
+    summary.learner,
+    withUnseenAnswers(changed, progress.concepts, event),
+  );
   const known = pickKnown(progress.concepts, Object.keys(concepts));
 
   const studied = event.type === 'session' && event.completed && event.kind !== 'placement';

@@ -5,7 +5,9 @@ import { loadCourse } from '../../../scripts/content/loadCourse';
 import { expect, press, shown } from './fixtures';
 import { respond } from './session';
 
-const STOCK = loadCourse('food-safety').parts.flatMap(({ part }) => (part.kind === 'bank' && part.mock) || []);
+const STOCK = loadCourse('food-safety').parts.flatMap(
+  ({ part }) => (part.kind === 'bank' && part.mock) || [],
+);
 
 /** Answers six questions of a food safety mock, missing those on storage, and stops at the review page. */
 export async function answerSection(page: Page): Promise<Question[]> {

@@ -27,7 +27,9 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
   const all = assessmentsOf(outline);
   const needed = all.filter(isNeeded).length;
   const standing =
-    needed > 0 ? `You need ${countOf(needed, 'more pass', 'more passes')} to finish.` : 'You have every pass that you need.';
+    needed > 0
+      ? `You need ${countOf(needed, 'more pass', 'more passes')} to finish.`
+      : 'You have every pass that you need.';
   const hasOptional = all.some((one) => !isPassed(one) && !isNeeded(one));
 
   return (
@@ -37,13 +39,17 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
         {courseMap.modules
           .filter(({ assessments }) => assessments.length > 0)
           .map(({ id, title, assessments }) => {
-            const [passed, toPass] = [assessments.filter(isPassed).length, assessments.filter(isNeeded).length];
+            const [passed, toPass] = [
+              assessments.filter(isPassed).length,
+              assessments.filter(isNeeded).length,
+            ];
             return (
               <ListCard key={id}>
                 <FoldingRow
                   title={title}
                   detail={
-                    factLine(passed > 0 && `${passed} passed`, toPass > 0 && `${toPass} needed to finish`) || 'Optional'
+                    factLine(passed > 0 && `${passed} passed`, toPass > 0 && `${toPass} needed to finish`) ||
+                    'Optional'
                   }
                   icon={toPass === 0 && passed > 0 ? 'checkmark-circle' : 'ribbon'}
                   hue={hueOfModule(livePathway, id)}

@@ -26,7 +26,10 @@ function HalfDoneMock({ title, ...key }: MockKey & { title: string }) {
   const questions = draft.sections.flatMap((section) => section.questions);
   const answered = questions.filter(({ id }) => draft.given[id]?.some(Boolean)).length;
   return (
-    <Unfinished detail={`${title} · ${answered} of ${questions.length} answered`} onPress={() => go.to('Mock', key)} />
+    <Unfinished
+      detail={`${title} · ${answered} of ${questions.length} answered`}
+      onPress={() => go.to('Mock', key)}
+    />
   );
 }
 

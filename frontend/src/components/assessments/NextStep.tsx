@@ -31,7 +31,11 @@ export function NextStep({ livePathway }: { livePathway: LivePathway }) {
           {title}
         </Text>
       </Stack>
-      <Button kind="onHero" {...actionFor(step)} {...(step.kind === 'assessment' && { label: 'Open next assessment' })} />
+      <Button
+        kind="onHero"
+        {...actionFor(step)}
+        {...(step.kind === 'assessment' && { label: 'Open next assessment' })}
+      />
     </HeroCard>
   );
 }

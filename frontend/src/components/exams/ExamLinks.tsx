@@ -34,7 +34,10 @@ export function ExamLinks({ livePathway, exam }: { livePathway: LivePathway; exa
     <Section title="Your exam" detail={parts.length === 0 ? 'This course has no mock paper yet.' : undefined}>
       <ListCard>
         {parts.map((part) => {
-          const last = finished.filter(({ partId }) => partId === part.id).map((one) => scoreOf(one)).at(-1);
+          const last = finished
+            .filter(({ partId }) => partId === part.id)
+            .map((one) => scoreOf(one))
+            .at(-1);
           return (
             <ListRow
               key={part.id}

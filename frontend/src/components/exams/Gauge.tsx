@@ -42,7 +42,10 @@ interface GaugeProps {
 export function Gauge({ low, high = low, passMark, figure, caption }: GaugeProps) {
   const { colours, textScale, readableText } = useTheme();
   const fits = textScale <= 1 && !readableText;
-  const [inner, outer] = [pointAt(passMark / 100, DIAL.radius - 16), pointAt(passMark / 100, DIAL.radius + 16)];
+  const [inner, outer] = [
+    pointAt(passMark / 100, DIAL.radius - 16),
+    pointAt(passMark / 100, DIAL.radius + 16),
+  ];
   const ink = colours.hues.accent.ink;
   const words = (
     <>

@@ -74,7 +74,13 @@ export function MockIntro(context: MockContext) {
   const [changes, setChanges] = useState<Partial<MockChoices>>({});
   const change = (more: Partial<MockChoices>) => setChanges({ ...changes, ...more });
   const minutes = mockMinutesOf(part);
-  const choices = { inSections: sessionMinutes < minutes, timed: false, extraPercent: 0, ...usual.draft, ...changes };
+  const choices = {
+    inSections: sessionMinutes < minutes,
+    timed: false,
+    extraPercent: 0,
+    ...usual.draft,
+    ...changes,
+  };
   const facts = factLine(countOf(part.mockMarks, 'mark'), countOf(minutes, 'minute'), calculatorRule(part));
 
   const starting = useMutation({

@@ -50,7 +50,12 @@ export function MockRunner({ livePathway, part, opened }: MockContext & { opened
           <ErrorNotice error={run.error} />
           <Row gap="sm">
             {place > 0 && (
-              <IconButton label="Previous question" icon="arrow-back" hue="accent" onPress={() => goTo(place - 1)} />
+              <IconButton
+                label="Previous question"
+                icon="arrow-back"
+                hue="accent"
+                onPress={() => goTo(place - 1)}
+              />
             )}
             <Button style={{ flex: 1 }} {...main} />
           </Row>
@@ -60,7 +65,10 @@ export function MockRunner({ livePathway, part, opened }: MockContext & { opened
       <QuizBar
         heading={
           current
-            ? factLine(`Question ${place + 1} of ${questions.length}`, part.calculator === false && 'no calculator')
+            ? factLine(
+                `Question ${place + 1} of ${questions.length}`,
+                part.calculator === false && 'no calculator',
+              )
             : 'Check before you hand in'
         }
         answeredShare={questions.filter(({ answered }) => answered).length / Math.max(1, questions.length)}

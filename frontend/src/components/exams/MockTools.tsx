@@ -13,7 +13,9 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
   const working = draft.working[questionId];
   const [isReading, setIsReading] = useState(false);
   const texts = new Set(
-    draft.sections.flatMap(({ questions }) => questions).flatMap((one) => (one.type === 'parts' && one.text) || []),
+    draft.sections
+      .flatMap(({ questions }) => questions)
+      .flatMap((one) => (one.type === 'parts' && one.text) || []),
   );
   return (
     <>
@@ -31,7 +33,9 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
         {working === undefined && (
           <Chip icon="pencil-outline" label="Add working" onPress={() => run.write(questionId, '')} />
         )}
-        {texts.size > 0 && <Chip icon="book-outline" label="All the texts" onPress={() => setIsReading(true)} />}
+        {texts.size > 0 && (
+          <Chip icon="book-outline" label="All the texts" onPress={() => setIsReading(true)} />
+        )}
         {draft.timer ? (
           <Chip icon="cafe-outline" label="Take a break" onPress={run.takeBreak} />
         ) : (

@@ -38,7 +38,11 @@ export function ReadinessCards({ livePathway: { pathway, today }, exam, readines
             {title}
           </Text>
           {days >= 0 && (
-            <Tag hue="accent" icon="calendar" label={days === 0 ? 'Exam today' : `Exam in ${countOf(days, 'day')}`} />
+            <Tag
+              hue="accent"
+              icon="calendar"
+              label={days === 0 ? 'Exam today' : `Exam in ${countOf(days, 'day')}`}
+            />
           )}
         </Row>
         {readiness.level === 'unknown' ? (

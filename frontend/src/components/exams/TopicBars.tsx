@@ -5,7 +5,13 @@ import { ProgressBar } from '../kit/ProgressBar';
 import { Text } from '../kit/Text';
 import { hueOfTopic } from './examWords';
 
-export function TopicBars({ exam, rows }: { exam: Exam; rows: { topic: ExamTopic; share: number; note: string }[] }) {
+export function TopicBars({
+  exam,
+  rows,
+}: {
+  exam: Exam;
+  rows: { topic: ExamTopic; share: number; note: string }[];
+}) {
   return (
     <Card>
       {rows.map(({ topic, share, note }) => (

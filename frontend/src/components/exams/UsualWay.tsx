@@ -13,7 +13,8 @@ import { ErrorNotice } from '../kit/Notice';
 import { Section } from '../kit/Section';
 
 const TITLE = 'How I usually work';
-const FOOTNOTE = 'These are my own settings in the Stepwell learning app. They are not an assessment or a diagnosis.';
+const FOOTNOTE =
+  'These are my own settings in the Stepwell learning app. They are not an assessment or a diagnosis.';
 
 /** A summary for an exam centre. The learner chooses each line, and who gets it. */
 export function UsualWay({ examTitle }: { examTitle: string }) {

@@ -4,7 +4,12 @@ import { asksQuestions, type Exam, type ExamPart, type ExamTopic } from '@stepwe
 import { gradeFor, type ExamReadiness, type Prediction } from '@stepwell/domain/exams/readiness';
 import { seriesHue } from '../../theme/colours';
 
-const LEVELS = { unknown: 'Too early to say', notYet: 'Not ready yet', nearly: 'Nearly ready', ready: 'Likely to pass' };
+const LEVELS = {
+  unknown: 'Too early to say',
+  notYet: 'Not ready yet',
+  nearly: 'Nearly ready',
+  ready: 'Likely to pass',
+};
 
 export const calculatorRule = ({ calculator }: ExamPart) =>
   calculator !== undefined && (calculator ? 'calculator allowed' : 'no calculator');
@@ -36,7 +41,8 @@ export function describeReadiness(exam: Exam, readiness: ExamReadiness): { title
   const leftOut = exam.parts.filter((part) => !asksQuestions(part)).map(({ title }) => title);
   const scope = leftOut.length > 0 ? `This leaves out ${listOf(leftOut)}.` : describeGrades(exam, readiness);
   return {
-    title: readiness.level === 'ready' && leftOut.length > 0 ? 'Ready for part of it' : LEVELS[readiness.level],
+    title:
+      readiness.level === 'ready' && leftOut.length > 0 ? 'Ready for part of it' : LEVELS[readiness.level],
     detail: [scope, 'Not yet checked against real results.'].filter(Boolean).join(' '),
   };
 }

@@ -23,7 +23,10 @@ export function describeSession(session: DatedSession): { title: string; detail:
     case 'practice':
       return { title: 'Mixed practice', detail: countOf(session.concepts.length, 'skill') };
     case 'mock':
-      return { title: 'Mock paper', detail: factLine(session.part.title, countOf(session.minutes, 'minute')) };
+      return {
+        title: 'Mock paper',
+        detail: factLine(session.part.title, countOf(session.minutes, 'minute')),
+      };
     case 'assessment':
       return { title: session.assessment.title, detail: ASSESSMENT_LOOKS[session.assessment.type].name };
   }

@@ -2,6 +2,7 @@ import { isDue, isWeak } from '@stepwell/domain/adaptation/revision';
 import { addDays, atLocalTime, HOUR_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { nextSessionsBundle } from '@stepwell/domain/downloads/bundles';
+import { isUnderWay } from '@stepwell/domain/pathways/livePathway';
 import { useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { downloadBundle, fileNameOf } from '../../services/downloads/bundles';
@@ -24,7 +25,7 @@ function useNextSessions() {
       .filter((concept) => isDue(concept, soon) || isWeak(concept.memory.practice))
       .map(({ id }) => id);
     return (livePathways ?? [])
-      .filter(({ status }) => status === 'active')
+      .filter(isUnderWay)
       .map((livePathway) => ({ livePathway, bundle: nextSessionsBundle(livePathway, dueIds) }));
   }, [livePathways, concepts, today]);
 }

@@ -43,11 +43,18 @@ export function useMockRun({ pathway, outline }: LivePathway, opened: MockDraft)
       const { id } = question;
       const shown = showQuestion(question, draft.id);
       const response = draft.given[id] ?? [];
-      return { id, shown, response, answered: isComplete(shown, response), flagged: draft.flagged.includes(id) };
+      return {
+        id,
+        shown,
+        response,
+        answered: isComplete(shown, response),
+        flagged: draft.flagged.includes(id),
+      };
     }),
     secondsLeft: useSecondsLeft(draft.timer && 'endsAt' in draft.timer ? draft.timer.endsAt : null),
     goTo: (place: number) => change(() => ({ place })),
-    answer: (id: string, response: Response) => change(({ given }) => ({ given: { ...given, [id]: response } })),
+    answer: (id: string, response: Response) =>
+      change(({ given }) => ({ given: { ...given, [id]: response } })),
     write: (id: string, text: string) => change(({ working }) => ({ working: { ...working, [id]: text } })),
     toggleFlag: (id: string) => change(({ flagged }) => ({ flagged: toggled(flagged, id) })),
     takeBreak: () => change(({ timer }) => ({ timer: stopped(timer, Date.now()) })),

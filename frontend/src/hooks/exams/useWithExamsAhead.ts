@@ -10,7 +10,10 @@ import { useToday } from '../app/useToday';
 const RECENT = { count: 4, days: 366 };
 
 /** The open pathways, and any that is completed while its exam is still to come. */
-export function useWithExamsAhead(open: Loading<Pathway[]>, progress: Progress | undefined): Loading<Pathway[]> {
+export function useWithExamsAhead(
+  open: Loading<Pathway[]>,
+  progress: Progress | undefined,
+): Loading<Pathway[]> {
   const today = useToday();
   const ids = Object.values(progress?.pathways ?? {})
     .filter(({ completedOn }) => completedOn && completedOn > addDays(today, -RECENT.days))

@@ -91,7 +91,10 @@ export function useLivePathways(): Loading<LivePathway[]> {
 export function useEarlyPathways() {
   const open = useOpenPathways();
   const progress = useEarlyProgress(open.data);
-  return { livePathways: useLivePathwaysOf(useWithExamsAhead(open, progress.data), progress), progress: progress.data };
+  return {
+    livePathways: useLivePathwaysOf(useWithExamsAhead(open, progress.data), progress),
+    progress: progress.data,
+  };
 }
 
 function lastCompletedId({ pathways }: Progress): string | undefined {

@@ -20,7 +20,8 @@ export function useSessionAction(pathwayId: string) {
         return {
           label: 'Start practice',
           icon: 'play',
-          onPress: () => go.to('Revise', { pathwayId, conceptIds: session.concepts.map(({ id }) => id).join() }),
+          onPress: () =>
+            go.to('Revise', { pathwayId, conceptIds: session.concepts.map(({ id }) => id).join() }),
         };
       case 'mock':
         return {

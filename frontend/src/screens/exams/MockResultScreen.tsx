@@ -36,7 +36,7 @@ function WorkOnNext({ livePathway: { pathway, outline, timetable, today }, resul
   return (
     <Section
       title="Work on these next"
-      detail={timetable.length > 0 ? 'Your plan now counts the marks that you missed when it chooses what to revise.' : undefined}
+      detail={timetable.length > 0 ? 'Your plan uses these marks to choose your revision.' : undefined}
     >
       <Card>
         <Bullets icon="trending-up" items={concepts.map(({ label }) => label)} />
@@ -56,7 +56,8 @@ function Result(props: ResultProps) {
 
   const { marks, outOf } = scoreOf(result);
   const score = percentOf(marks, outOf);
-  const verdict = score >= exam.passMark ? 'You reached the usual pass mark' : 'Not at the usual pass mark yet';
+  const verdict =
+    score >= exam.passMark ? 'You reached the usual pass mark' : 'Not at the usual pass mark yet';
   const title = result.minutesLeft > 0 ? 'Your marks so far' : verdict;
   const caption = `${marks} of ${countOf(outOf, 'mark')}`;
   const rows = exam.topics
@@ -98,7 +99,7 @@ function Result(props: ResultProps) {
         {(result.minutesLeft > 0 || exam.parts.length > 1) && (
           <Text variant="small" tone="quiet" centred>
             {result.minutesLeft > 0
-              ? `About ${countOf(result.minutesLeft, 'minute')} to go. You can stop here for today.`
+              ? `About ${countOf(result.minutesLeft, 'minute')} to go. You can stop here.`
               : `This is for ${part.title} only.`}
           </Text>
         )}
@@ -126,7 +127,12 @@ export function MockResultScreen({ route: { params } }: PropsOf<'MockResult'>) {
       {(context) => {
         const result = context.livePathway.progress.mocks?.find(({ paperId }) => paperId === params.paperId);
         if (result) return <Result {...context} result={result} />;
-        return <NoMock title="That result is not here" message="Stepwell shows your latest mocks, once they have synced." />;
+        return (
+          <NoMock
+            title="That result is not here"
+            message="Stepwell shows your latest mocks, once they have synced."
+          />
+        );
       }}
     </WithExam>
   );

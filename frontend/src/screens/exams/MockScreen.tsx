@@ -15,7 +15,12 @@ export function MockScreen({ route: { params } }: PropsOf<'Mock'>) {
       {(context) => {
         if (draft && openSectionOf(draft)) return <MockRunner key={draft.id} {...context} opened={draft} />;
         if (context.part.mockMarks > 0) return <MockIntro {...context} />;
-        return <NoMock title="No mock of this part yet" message="The course does not have the questions for one." />;
+        return (
+          <NoMock
+            title="No mock of this part yet"
+            message="The course does not have the questions for one."
+          />
+        );
       }}
     </WithExam>
   );

@@ -22,7 +22,11 @@ const ADVICE = [
 
 function describePart(part: ExamPart): string {
   const { minutes, marks, readAloud, note } = part;
-  const facts = factLine(durationOf(minutes), marks !== undefined && countOf(marks, 'mark'), calculatorRule(part));
+  const facts = factLine(
+    durationOf(minutes),
+    marks !== undefined && countOf(marks, 'mark'),
+    calculatorRule(part),
+  );
   return [facts, !readAloud && 'No person can read this part to you.', note].filter(Boolean).join('\n');
 }
 
@@ -37,7 +41,12 @@ function RealExam({ livePathway, exam }: MockContext) {
     ...ADVICE.flatMap(({ field, title }) => [title, ...exam[field]]),
   ];
   return (
-    <Screen title="The real exam" instruction="Read about your exam, then go back." speech={spoken.join('\n')} back>
+    <Screen
+      title="The real exam"
+      instruction="Read about your exam, then go back."
+      speech={spoken.join('\n')}
+      back
+    >
       <HeroCard>
         <Stack gap="xs">
           <Text variant="title" tone="onFill" level={2}>
@@ -48,7 +57,13 @@ function RealExam({ livePathway, exam }: MockContext) {
       </HeroCard>
       <Card>
         {exam.parts.map((part, place) => (
-          <RowBody key={part.id} icon="document-text" hue={seriesHue(place)} title={part.title} detail={describePart(part)} />
+          <RowBody
+            key={part.id}
+            icon="document-text"
+            hue={seriesHue(place)}
+            title={part.title}
+            detail={describePart(part)}
+          />
         ))}
         <Text variant="small" tone="quiet">
           {exam.varies}
@@ -63,8 +78,8 @@ function RealExam({ livePathway, exam }: MockContext) {
       ))}
       <UsualWay examTitle={exam.title} />
       <Text variant="small" tone="quiet">
-        Stepwell does not run this exam. This page is AI-written, so check the details with your centre. Sources, as of{' '}
-        {dayInWords(exam.checkedOn, livePathway.today)}: {sources}.
+        Stepwell does not run this exam. This page is AI-written, so check the details with your centre.
+        Sources, as of {dayInWords(exam.checkedOn, livePathway.today)}: {sources}.
       </Text>
     </Screen>
   );

@@ -53,13 +53,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
   const deadline = pathway.assignment?.dueDate ?? plan.examDate;
   const finish = selfStudy ? describeStudyPlan(livePathway, plan) : describeFinish(preview, plan);
   const deadlineCheck = deadline && !selfStudy && (
-    <DeadlineCheck
-      deadline={deadline}
-      rhythm={plan}
-      preview={preview}
-      lengths={lengths}
-      onChange={change}
-    />
+    <DeadlineCheck deadline={deadline} rhythm={plan} preview={preview} lengths={lengths} onChange={change} />
   );
 
   return (

@@ -48,7 +48,8 @@ function Revision({ conceptIds, outline, livePathway }: RevisionProps) {
 
 function ExamPractice({ pathwayId, conceptIds }: { pathwayId: string; conceptIds: string[] }) {
   const source = useLivePathway(pathwayId);
-  if (source.data) return <Revision conceptIds={conceptIds} outline={source.data.outline} livePathway={source.data} />;
+  if (source.data)
+    return <Revision conceptIds={conceptIds} outline={source.data.outline} livePathway={source.data} />;
   return (
     <SessionFrame>
       <Waiting source={source} />

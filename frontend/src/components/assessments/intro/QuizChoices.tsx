@@ -1,4 +1,8 @@
-import { MINUTES_PER_QUESTION, withExtraTime, type QuizOptions } from '@stepwell/domain/assessments/quizDraft';
+import {
+  MINUTES_PER_QUESTION,
+  withExtraTime,
+  type QuizOptions,
+} from '@stepwell/domain/assessments/quizDraft';
 import { countOf } from '@stepwell/domain/core/wording';
 import { space } from '../../../theme/metrics';
 import { ListCard } from '../../kit/Card';
@@ -32,32 +36,36 @@ export function VisualSwitch(props: { value: boolean; onChange: (visual: boolean
 
 type Timing = Pick<QuizOptions, 'timed' | 'extraPercent'>;
 
-export function TimerChoices(props: { minutes: number; options: Timing; onChange: (change: Partial<Timing>) => void }) {
+export function TimerChoices(props: {
+  minutes: number;
+  options: Timing;
+  onChange: (change: Partial<Timing>) => void;
+}) {
   const { options, onChange } = props;
   const minutes = countOf(withExtraTime(props.minutes, options.extraPercent), 'minute');
   return (
     <>
-        <SwitchRow
-          icon="timer"
-          hue="amber"
-          title="Use a timer"
-          detail={
-            options.timed ? `You will have ${minutes}.` : 'For exam practice. It does not change your mark.'
-          }
-          value={options.timed}
-          onChange={(timed) => onChange({ timed })}
-        />
-        {options.timed && (
-          <Stack gap="sm" style={{ padding: space.lg }}>
-            <Text variant="label">Extra time</Text>
-            <Segmented
-              label="Extra time"
-              options={EXTRA_TIME}
-              value={options.extraPercent}
-              onChange={(extraPercent) => onChange({ extraPercent })}
-            />
-          </Stack>
-        )}
+      <SwitchRow
+        icon="timer"
+        hue="amber"
+        title="Use a timer"
+        detail={
+          options.timed ? `You will have ${minutes}.` : 'For exam practice. It does not change your mark.'
+        }
+        value={options.timed}
+        onChange={(timed) => onChange({ timed })}
+      />
+      {options.timed && (
+        <Stack gap="sm" style={{ padding: space.lg }}>
+          <Text variant="label">Extra time</Text>
+          <Segmented
+            label="Extra time"
+            options={EXTRA_TIME}
+            value={options.extraPercent}
+            onChange={(extraPercent) => onChange({ extraPercent })}
+          />
+        </Stack>
+      )}
     </>
   );
 }

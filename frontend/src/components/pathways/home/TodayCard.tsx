@@ -50,7 +50,8 @@ export function describeToday(
 
   const { title, detail } = describeSession(next);
   const size = next.kind === 'lessons' ? countOf(next.segment.estMinutes, 'minute') : detail;
-  const rest = progress.lastStudied?.date === today ? 'Done for today' : 'Rest day';
+  const hasWorked = [progress.lastStudied, progress.lastPractised].some((last) => last?.date === today);
+  const rest = hasWorked ? 'Done for today' : 'Rest day';
   return {
     lead: next.date === today ? `Today · ${size}` : `${rest} · next ${whenInWords(next.date, today)}`,
     headline: title,

@@ -3,7 +3,7 @@ import { dayInWords, whenInWords } from '@stepwell/domain/core/dateWords';
 import { countOf, durationOf } from '@stepwell/domain/core/wording';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Rhythm } from '@stepwell/domain/pathways/schedule';
-import { lastDayOf } from '@stepwell/domain/pathways/timetable';
+import { isRunUp, lastDayOf } from '@stepwell/domain/pathways/timetable';
 import type { PlanPreview } from '../../../hooks/pathways/usePlanForm';
 import { Announced } from '../../kit/Announced';
 import { HeroCard } from '../../kit/Card';
@@ -30,7 +30,7 @@ export function describeFinish({ workload, timetable, end }: PlanPreview, rhythm
   return {
     lead: 'You would finish by',
     headline: dayInWords(end, today),
-    detail: `${countOf(weeks, 'week')} · ${lessons}\nYour last session is ${whenInWords(lastDayOf(timetable, today), today)}.`,
+    detail: `${countOf(weeks, 'week')} · ${lessons}\n${timetable.some(isRunUp) ? 'The course ends' : 'Your last session is'} ${whenInWords(lastDayOf(timetable, today), today)}.`,
   };
 }
 
