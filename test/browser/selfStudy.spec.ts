@@ -1,8 +1,9 @@
 import { ownRef, userRef } from '@stepwell/backend/core/documents';
 import { outlineRef } from '@stepwell/backend/courses/store';
-import { DAY_MS } from '@stepwell/domain/core/dates';
+import { DAY_MS, HOUR_MS } from '@stepwell/domain/core/dates';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
+import { deviceFiles } from './support/device';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { BIOLOGY, writeCard } from './support/selfStudy';
 
@@ -50,7 +51,7 @@ test('self-study works offline, is counted on reconnecting, and brings a forgott
   await expect(shown(page, '1 card to revise')).toBeVisible();
 });
 
-test('a stored study guide opens as self-study, and offers lessons now that its goal has a course', async ({
+test('a stored study guide opens as self-study, sends its open session, and offers its goal’s new course', async ({
   page,
 }) => {
   const sam = await createLearner(ports);
@@ -61,12 +62,18 @@ test('a stored study guide opens as self-study, and offers lessons now that its 
     builtIn: false,
     author: { id: 'study-guide', notice: 'No AI model.' },
   };
+  await signIn(page, sam);
+  await press(page, 'Start session');
+  await expect.poll(async () => (await deviceFiles(page)).join()).toContain(`session-${pathway.id}`);
   await outlineRef(ports.db, guide.id).set(guide);
   await ownRef(ports.db, sam.uid, `pathways/${pathway.id}`).update({ courseId: guide.id });
 
-  await signIn(page, sam, '/pathway');
+  await page.clock.setFixedTime(Date.now() + HOUR_MS);
+  await page.goto('/pathway');
   await expect(shown(page, 'Self-study · no lessons')).toBeVisible();
   await expect(shown(page, /Finishes|\d+ lessons/)).toHaveCount(0);
+  const logs = userRef(ports.db, sam.uid).collection('sessionLogs').where('pendingSync', '==', false);
+  await expect.poll(async () => (await logs.get()).size).toBe(1);
   await press(page, 'Take the lessons');
   await expect(shown(page, 'You would finish by')).toBeVisible();
   await press(page, 'Start my pathway');

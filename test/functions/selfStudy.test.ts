@@ -1,7 +1,7 @@
 import { ownRef } from '@stepwell/backend/core/documents';
 import { ensureParts } from '@stepwell/backend/courses/ensureParts';
 import { makePrepareCourse } from '@stepwell/backend/courses/prepareCourse';
-import { outlineRef, readOutline } from '@stepwell/backend/courses/store';
+import { outlineRef } from '@stepwell/backend/courses/store';
 import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
 import { makeRemovePathway } from '@stepwell/backend/pathways/removePathway';
 import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';

@@ -13,6 +13,7 @@ import { loadingFrom, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useOwnCollection, useOwnDocument } from '../app/useOwnData';
+import { useSendGuideSessions } from './useSendGuideSessions';
 
 /** A self-study pathway, with all that its learner has put into it. */
 export interface Notebook {
@@ -23,6 +24,7 @@ export interface Notebook {
 }
 
 export function useNotebook(livePathway: LivePathway): Loading<Notebook> {
+  useSendGuideSessions(livePathway);
   const { id } = livePathway.pathway;
   const { concepts } = useObservable(useLearner().progress);
   const rated = useOwnDocument(ratingsPath(id), topicRatingsSchema);
