@@ -5,6 +5,8 @@ import { numeral } from './numerals';
 import { isFormula, setNumber, workOut, type Scope, type Style } from './scope';
 import { TemplateFault, type Source } from './template';
 
+/** In markdown. A sum is hard to read when it starts at the end of a line and wraps. */
+const LINE_BREAK = '  \n';
 const LONGEST_LABEL = 58;
 const SIGNS: Record<string, string> = { '*': ' × ', '/': ' ÷ ', '-': ' − ', '+': ' + ' };
 
@@ -54,8 +56,8 @@ export function sumOf({ shows, value }: Step, scope: Scope, hidden: Step[] = [])
     });
 }
 
-const sentence = (says: string, maths = '') =>
-  (maths ? `${says.replace(/\.$/, '')}${says.endsWith('?') ? '' : ':'} ${maths}` : says).replace(
+const sentence = (says: string, maths = '', gap = ' ') =>
+  (maths ? `${says.replace(/\.$/, '')}${says.endsWith('?') ? '' : ':'}${gap}${maths}` : says).replace(
     /(?<![.?!…])$/,
     '.',
   );
@@ -76,7 +78,7 @@ export function helpFrom(
     return {
       says: sentence(says),
       open: sentence(says, maths.includes(' = ') ? `${maths.split(' = ')[0]} = ?` : ''),
-      worked: sentence(says, maths),
+      worked: sentence(says, maths, LINE_BREAK),
       result: maths && sentence(says, maths),
       label: shortened(sumOf(step, scope, steps.slice(0, place)) || says, LONGEST_LABEL),
     };
