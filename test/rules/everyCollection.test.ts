@@ -20,7 +20,7 @@ const READERS = {
       .split(' ')
       .map((name) => `${name}/x`),
     ...within('catalogueEditions/x', 'buckets searchWords searchTabs searchTabs/x/searchPages'),
-    ...within('courses/x', 'parts lessonPlans quizBanks published'),
+    ...within('courses/x', 'parts lessonPlans quizBanks retiredTemplates published'),
     ...within('aiUsage/x', 'shards'),
     ...within(
       'teams/x',

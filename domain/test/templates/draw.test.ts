@@ -16,7 +16,8 @@ const withoutPeople = ({ prompt }: Question) => prompt.replace(/^\w+| s?he /g, '
 
 it('gives a seed the question that it has always given, or stored answers would be marked wrongly', () => {
   const { id, prompt, hints, explanation, scaffold } = seeded(mix());
-  expect({ id, prompt, hints, explanation: explanation.replaceAll('  \n', ' '), scaffold }).toMatchInlineSnapshot(`
+  expect({ id, prompt, hints, explanation: explanation.replaceAll('  \n', ' '), scaffold })
+    .toMatchInlineSnapshot(`
     {
       "explanation": "1. Add the parts: 1 + 5 = 6.
     2. Find one part: 72 ÷ 6 = 12.
