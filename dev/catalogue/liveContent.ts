@@ -1,3 +1,4 @@
+import { relative } from 'node:path';
 import { setImmediate as otherWork } from 'node:timers/promises';
 import { countOf } from '@stepwell/domain/core/wording';
 import { watch } from 'chokidar';
@@ -5,18 +6,22 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { checkContent } from '../../scripts/content/checkContent';
 import { CONTENT_FOLDER, describeFaults } from '../../scripts/content/contentFolder';
 import { openLibrary } from '../../scripts/content/library';
+import { ownerOf } from '../../scripts/content/readConcept';
 import { prepareStarter, refreshCatalogue } from './seed';
 
 /** An editor, or a change of branch, writes several files at once. */
 const SETTLING_MS = 300;
 
-/** A course with a fault is reported and left as it was last published. The others go ahead. */
-async function prepareContent() {
+/**
+ * A course with a fault is reported and left as it was last published. The others go ahead.
+ * Trying every template takes minutes, so only the `edited` courses are held to the quality rules.
+ */
+async function prepareContent(edited: Set<string>) {
   const library = openLibrary();
   const courses = [];
   for (const slug of library.courseSlugs()) {
     await otherWork();
-    const { courses: sound, faults } = checkContent([slug], library);
+    const { courses: sound, faults } = checkContent([slug], library, edited.has(slug) ? undefined : []);
     if (faults.length > 0) console.error(`${describeFaults(faults)}\n${slug} was not published.`);
     courses.push(...sound);
   }
@@ -28,8 +33,12 @@ async function prepareContent() {
  * starts, so that their size adds little to the wait.
  */
 export function serveContent(database: Promise<Firestore>): Promise<unknown> {
+  const edited = new Set<string>();
   async function publish(after?: Promise<void>) {
-    const [db, content] = await Promise.all([database, Promise.resolve(after).then(prepareContent)]);
+    const [db, content] = await Promise.all([
+      database,
+      Promise.resolve(after).then(() => prepareContent(edited)),
+    ]);
     return refreshCatalogue(db, content);
   }
   const publishEdit = () =>
@@ -48,7 +57,8 @@ export function serveContent(database: Promise<Firestore>): Promise<unknown> {
     .on('error', (error) =>
       console.error(`Edits are not being watched, so use npm run content:publish. ${error}`),
     )
-    .on('all', () => {
+    .on('all', (_, path) => {
+      edited.add(ownerOf(relative(CONTENT_FOLDER, path)));
       clearTimeout(timer);
       timer = setTimeout(() => (last = last.then(publishEdit)), SETTLING_MS);
     });

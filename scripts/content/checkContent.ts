@@ -39,11 +39,11 @@ export interface CheckedContent {
   needs: Fault[];
 }
 
-/** Holds the named courses, or all of them, to every rule. */
-export function checkContent(slugs?: string[], library = openLibrary()): CheckedContent {
+/** Holds the named courses, or all of them, to every rule. With no rules, it still finds what cannot be read. */
+export function checkContent(slugs?: string[], library = openLibrary(), rules = RULES): CheckedContent {
   const checked = (slugs ?? library.courseSlugs()).map((slug) => {
     const written = readCourse(library, slug);
-    for (const rule of RULES) rule(library, written);
+    for (const rule of rules) rule(library, written);
     return { written, built: buildCourse(library, written) };
   });
 
