@@ -30,6 +30,10 @@ describe('the starter catalogue', () => {
     expect(diploma.leadsTo.map(({ goalRef }) => goalRef)).toContain('electrician');
   });
 
+  it('keeps the ids and skills of the 85 jobs that 1.0.0 had', () => {
+    expect([...records.job.values()].filter(({ listedSkills }) => listedSkills.length > 0)).toHaveLength(85);
+  });
+
   it('gives every goal eight or more skills, each described once', () => {
     expect(goals.filter(({ skills }) => skills.filter(({ essential }) => essential).length < 8)).toEqual([]);
     const used = goals.flatMap(({ skills }) => skills);

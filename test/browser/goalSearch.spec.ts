@@ -86,7 +86,7 @@ test('an empty box suggests goals and sectors, and a search survives Back and a 
   await expect(
     shown(page, /^Search [\d,]+ qualifications, [\d,]+ job titles and [\d,]+ skills/),
   ).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Retail assistant\. Job/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Sales assistant\. Job/ })).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Where this information comes from');
   await expect(page.getByRole('dialog')).toContainText(/last updated on \d+ \w+ \d{4}/);

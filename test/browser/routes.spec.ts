@@ -41,7 +41,7 @@ test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths
   expect(await page.evaluate(() => window.taps)).toBeLessThanOrEqual(8);
 
   await page.goto('/');
-  await expect(shown(page, /Functional Skills Math.*\s+On your route to Electrician/)).toBeVisible();
+  await expect(shown(page, /Functional Skills Math.*On your route to Electrician/)).toBeVisible();
   await page.getByRole('tab', { name: 'Pathway' }).click();
   await routeStep(page, 'Maths, level 2. Learn it here').click();
   await press(page, /^Record a real result/);

@@ -61,7 +61,7 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
     .getByRole('button', { name: /to learn/ })
     .first()
     .click();
-  await see('job', 'No lessons yet');
+  await see('job', 'Ways in, from where you are');
   await press(page, 'Back');
   await press(page, 'Back');
 
