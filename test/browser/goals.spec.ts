@@ -83,7 +83,9 @@ test('a career changer confirms a past job’s skills, which count towards the j
   await expect(closeJobs.filter({ hasText: 'Sales assistant' })).toHaveCount(0);
   await expectAccessible(page);
   const stored = ownRef(ports.db, learner.uid, DECLARED_SKILLS_PATH);
-  await expect.poll(async () => (await stored.get()).get('pastJobs')).toEqual([expect.stringMatching(/^retail-assistant/)]);
+  await expect
+    .poll(async () => (await stored.get()).get('pastJobs'))
+    .toEqual([expect.stringMatching(/^retail-assistant/)]);
 
   await press(page, 'Remove Retail assistant');
   await closeJobs.filter({ hasText: closest }).first().click();

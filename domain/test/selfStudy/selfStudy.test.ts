@@ -60,7 +60,7 @@ describe('logged study', () => {
     expect(monday(studied(NO_PROGRESS, MONDAY, ['cells'], 'cards'))).toMatchObject({
       due: 1,
       at: at(MONDAY, '19:00'),
-      body: 'Baker: about 10 minutes.',
+      body: 'Baker (preparation): about 10 minutes.',
     });
     expect(monday(after)).toMatchObject({ due: 0, at: at('2027-01-13', '19:00') });
   });

@@ -55,7 +55,7 @@ interface TrailStepProps {
   children?: ReactNode;
 }
 
-/** One milestone, and the stretch of trail from it to the next. */
+/** One milestone, and the stretch of trail from it to the next. Large text takes the trail's room. */
 export function TrailStep({ step, place, detail, current, onPress, children }: TrailStepProps) {
   const { colours, cramped } = useTheme();
   const [height, setHeight] = useState(HALO + space.lg);
@@ -68,7 +68,7 @@ export function TrailStep({ step, place, detail, current, onPress, children }: T
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={{ paddingBottom: isLast ? 0 : space.lg }}
     >
-      {!isLast && (
+      {!isLast && !cramped && (
         <View aria-hidden style={{ position: 'absolute', top: HALO / 2, pointerEvents: 'none' }}>
           <Svg width={HALO + space.sm} height={height}>
             <Path
@@ -87,9 +87,9 @@ export function TrailStep({ step, place, detail, current, onPress, children }: T
         onPress={onPress}
         style={{ paddingLeft: swayAt(place), borderRadius: radius.lg }}
       >
-        <Row gap="sm" align="flex-start">
+        <Row stacks gap="sm" align="flex-start">
           <Marker step={step} current={current} />
-          <Row grow gap="xs" style={{ minHeight: HALO }}>
+          <Row grow={!cramped} gap="xs" style={{ minHeight: HALO }}>
             <Stack grow gap="none">
               <Text variant="strong">{step.title}</Text>
               <Text variant="small" tone="quiet">
