@@ -92,6 +92,21 @@ describe('drawing a mock', () => {
     }
   });
 
+  test('questions of mixed sizes fill two parts exactly, with the share of problems', () => {
+    const parts = [15, 45].map((marks) => ({ ...part, id: `p${marks}`, marks, mockMarks: 0 }));
+    const mixed = banks.map(({ mock: [first] }) => ({
+      questions: [],
+      mock: [1, 1, 1, 1, 1, 1, 2, 2, 3, 3, 3, 4, 4, 5].map((marks, place) => ({
+        ...first,
+        id: `${first.id}-${place}`,
+        marks,
+        difficulty: marks > 2 ? 3 : 1,
+      })),
+    }));
+    const tried = tryMocks({ ...exam, parts, problemSolving: 75 }, mixed);
+    expect(tried).toMatchObject({ needs: [], exam: { parts: [{ mockMarks: 15 }, { mockMarks: 45 }] } });
+  });
+
   test('asks a reading set whole and in order, then the one met longest ago', () => {
     const sets = banks.slice(0, 2).map(({ mock }) => ({ questionIds: idsOf(mock).reverse() }));
     const [first, second] = sets.map(({ questionIds }) => questionIds);

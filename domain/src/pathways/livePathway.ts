@@ -10,7 +10,7 @@ import { isPathwayComplete, courseMapOf, type CourseMap } from './courseMap';
 import { sessionsOn } from './schedule';
 import { allowedMinutes, type Segment } from './segments';
 import { lessonsDoneElsewhere } from './sharedLessons';
-import { lastDayOf, todaysSessions, type DatedSession } from './timetable';
+import { isRunUp, lastDayOf, todaysSessions, type DatedSession } from './timetable';
 
 interface PathwayFacts {
   pathway: Pathway;
@@ -130,7 +130,7 @@ export function byNearestDeadline(a: LivePathway, b: LivePathway): number {
 
 /** Active, or finished with practice still to do before its exam. */
 export const isUnderWay = ({ status, timetable }: LivePathway) =>
-  status === 'active' || (status === 'completed' && timetable.length > 0);
+  status === 'active' || (status === 'completed' && timetable.some(isRunUp));
 
 /** Home's order: pathways with work due today, then those studied today, then the rest as they were. */
 export function todayFirst(livePathways: readonly LivePathway[]): LivePathway[] {

@@ -2,6 +2,7 @@ import { atLocalTime, localDateOf } from '../core/dates';
 import { countOf } from '../core/wording';
 import type { LivePathway } from './livePathway';
 import { sessionDates, sessionsOn } from './schedule';
+import { isRunUp } from './timetable';
 
 /** iOS keeps only the 64 soonest. The app tops the list up whenever it is opened. */
 export const MAX_PENDING_REMINDERS = 64;
@@ -40,8 +41,8 @@ function remindersFor(
   const today = localDateOf(now);
   // Twice the limit, because an intensive plan puts two sessions on some dates.
   const planned = sessionDates(today, 2 * MAX_PENDING_REMINDERS, pathway);
-  const isRunUp = status === 'completed';
-  const dates = new Set(isRunUp ? timetable.map(({ date }) => date) : planned);
+  const isFinished = status === 'completed';
+  const dates = new Set(isFinished ? timetable.filter(isRunUp).map(({ date }) => date) : planned);
   const { lastStudied } = progress;
   if (lastStudied?.date === today && lastStudied.sessions >= sessionsOn(today, pathway)) dates.delete(today);
   const work =
@@ -53,6 +54,6 @@ function remindersFor(
       at,
       pathwayId: pathway.id,
       title: 'Your next step is ready',
-      body: `${pathway.title}: ${isRunUp ? 'practice for your exam' : work}.`,
+      body: `${pathway.title}: ${isFinished ? 'practice for your exam' : work}.`,
     }));
 }
