@@ -1,9 +1,16 @@
-import { groupBy } from '@stepwell/domain/core/lists';
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { Questions } from '@stepwell/domain/courses/pools';
-import { drawPaper, isProblem, marksIn, marksOwed, worthOf } from '@stepwell/domain/exams/drawPaper';
+import {
+  drawPaper,
+  isProblem,
+  marksIn,
+  marksOwed,
+  ROUNDING,
+  worthOf,
+} from '@stepwell/domain/exams/drawPaper';
 import { asksQuestions, type Exam, type ExamPart } from '@stepwell/domain/exams/exam';
+import { MAX_LOGGED_ANSWERS } from '@stepwell/domain/progress/sessionLog';
 import type { Question } from '@stepwell/domain/questions/question';
 import { luckOf } from '@stepwell/domain/questions/score';
 
@@ -21,32 +28,35 @@ type Described = Omit<Exam, 'typical'>;
 interface Trial {
   part: ExamPart;
   papers: Question[][];
+  /** The marks that a topic still has after those papers. */
+  spareIn: (topicId: string) => number;
 }
 
 function tryPart(exam: Described, part: ExamPart, banks: Questions[], earlier: Trial[]): Trial {
   const papers: Question[][] = [];
-  while (papers.length < FRESH_MOCKS) {
+  function drawNext(shape: ExamPart): Question[] {
     const askedIds = [...earlier.flatMap((trial) => trial.papers), ...papers].flat().map(({ id }) => id);
     const key = `${part.id}/${papers.length}`;
-    papers.push(drawPaper({ exam, part, banks, askedIds, key, sector: null, mayRepeat: false }));
+    return drawPaper({ exam, part: shape, banks, askedIds, key, sector: null, mayRepeat: false });
   }
-  return { part, papers };
+  while (papers.length < FRESH_MOCKS) papers.push(drawNext(part));
+  return { part, papers, spareIn: (topicId) => marksIn(drawNext({ ...part, topicIds: [topicId] })) };
 }
 
-function marksNeeded({ topics }: Described, { part, papers }: Trial): string[] {
+function marksNeeded({ topics }: Described, { part, papers, spareIn }: Trial): string[] {
   const short = papers.filter((paper) => marksIn(paper) < part.mockMarks).length;
   if (part.sets.length > 0) return short > 0 ? [`${part.title} needs ${countOf(short, 'more set')}.`] : [];
-  const own = topics.filter(({ id }) => part.topicIds.includes(id));
-  const perWeight = (FRESH_MOCKS * part.mockMarks) / sumBy(own, ({ weight }) => weight);
   const kind = part.calculator === undefined ? '' : ` ${part.calculator ? 'without' : 'with'} noCalculator`;
-  const all = papers.flatMap((paper) => marksOwed(topics, part, paper));
-  return [...groupBy(all, ({ topic }) => topic)].flatMap(([{ id, weight }, rows]) => {
-    const owed = sumBy(rows, (row) => row.owed);
-    const leeway = short > 0 ? 0.01 : Math.max(2, weight * perWeight * (1 - TOPIC_FLOOR));
-    return owed > leeway
-      ? `${part.title}: ${id} needs ${countOf(Math.ceil(owed - 0.01), 'more mark')}${kind}.`
-      : [];
+  const drawn = papers.flatMap((paper) => marksOwed(topics, part, paper));
+  const needs = marksOwed(topics, part, []).flatMap(({ topic, owed: share }) => {
+    const owed = sumBy(drawn, (row) => (row.topic === topic ? row.owed : 0));
+    const leeway = short > 0 ? ROUNDING : Math.max(2, FRESH_MOCKS * share * (1 - TOPIC_FLOOR));
+    const lacking = owed > leeway ? Math.ceil(owed - spareIn(topic.id) - ROUNDING) : 0;
+    return lacking > 0 ? `${part.title}: ${topic.id} needs ${countOf(lacking, 'more mark')}${kind}.` : [];
   });
+  if (needs.length > 0 || short === 0) return needs;
+  const size = papers.some(({ length }) => length === MAX_LOGGED_ANSWERS) ? 'larger' : 'more one-mark';
+  return [`${part.title} needs ${size} questions${kind}, to reach its total exactly.`];
 }
 
 function problemsNeeded({ problemSolving = 0 }: Described, asked: Question[]): string[] {

@@ -42,7 +42,7 @@ export function makeHistoryReader(
     const logged = docs.flatMap((doc) => {
       const log = logSchema.safeParse(doc.data()).data;
       const arrivedAt = doc.createTime.toMillis();
-      if (!log || log.kind === 'placement' || arrivedAt > to) return [];
+      if (!log || log.kind === 'placement' || log.kind === 'mock' || arrivedAt > to) return [];
       return log.answers.map((answer) => ({ ...log, answer, wasCounted: arrivedAt <= from }));
     });
 

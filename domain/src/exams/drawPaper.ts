@@ -15,7 +15,10 @@ const MAKEWEIGHT = 0.15;
 /** Working a template takes time, so only this many are compared for each place. */
 const SHORTLIST = 4;
 
-export interface PaperOrder extends Omit<Occasion, 'pool'> {
+/** Less than this of a mark is only the error in a sum. */
+export const ROUNDING = 0.01;
+
+interface PaperOrder extends Omit<Occasion, 'pool'> {
   exam: Pick<Exam, 'parts' | 'topics' | 'problemSolving'>;
   part: ExamPart;
   banks: readonly Questions[];
@@ -135,8 +138,12 @@ export function drawPaper(order: PaperOrder): Question[] {
 
     function next(): Chosen | undefined {
       const isNearlyFull = room() <= Math.max(1, part.mockMarks * MAKEWEIGHT);
-      for (const { topic, owed } of owedTo(topics, part, chosen).sort((a, b) => b.owed - a.owed)) {
-        const best = (owed > 0 || isNearlyFull) && bestFor(topic, owed);
+      // Turns go by lot, weighted by what is owed. Taking the largest first would crowd a small topic out of every paper.
+      const queue = owedTo(topics, part, chosen)
+        .map((row) => ({ ...row, lot: row.owed > ROUNDING ? 1 + random() ** (1 / row.owed) : row.owed }))
+        .sort((a, b) => b.lot - a.lot);
+      for (const { topic, owed } of queue) {
+        const best = (owed > ROUNDING || isNearlyFull) && bestFor(topic, owed);
         if (best) return best;
       }
       return undefined;

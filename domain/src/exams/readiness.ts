@@ -12,7 +12,7 @@ const TOGETHER = 0.5;
 /** No one concept can be more than a third of the evidence that is needed. */
 export const EVIDENCE = { answers: 15, fromOneConcept: 5 };
 
-export interface TopicStanding {
+interface TopicStanding {
   topic: ExamTopic;
   /** Of its marks, from 0 to 1. */
   share: number;

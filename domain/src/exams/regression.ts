@@ -7,7 +7,7 @@ const MOST_SOLVING_STEPS = 25;
 /** The features that are not zero, each with the place of its weight. */
 export type Terms = [place: number, value: number][];
 
-export interface Observation {
+interface Observation {
   terms: Terms;
   luck: number;
   share: number;

@@ -25,7 +25,7 @@ export const preparationSchema = z.object({
   /** The last date with a revision or a mock. */
   lastPractised: z.object({ date: localDateSchema, rounds: countSchema }).optional(),
 });
-export type Preparation = z.infer<typeof preparationSchema>;
+type Preparation = z.infer<typeof preparationSchema>;
 
 /** Over the whole paper, or over some of its concepts. */
 export function scoreOf({ concepts }: MockResult, conceptIds = Object.keys(concepts)) {

@@ -21,7 +21,7 @@ const SAME_TOPIC = 0.5;
 export const DAYS_BETWEEN_MOCKS = { fewest: 5, most: 28 };
 const FURTHEST_DAYS = 366;
 
-export type ExamWorkload = Workload & Candidate & { outline: CourseOutline; progress: PathwayProgress };
+type ExamWorkload = Workload & Candidate & { outline: CourseOutline; progress: PathwayProgress };
 type ExamPlan = Rhythm & Pick<Plan, 'examDate'>;
 
 const lessonsOf = (sessions: DatedSession[]) =>

@@ -17,12 +17,13 @@ export function MockAnswers({ livePathway, exam, draft }: MockContext & { draft:
     .map((question, place) => {
       const response = draft.given[question.id] ?? [];
       const { right, marks, outOf } = markOf(question, response);
+      const miss = marks > 0 ? 'partly' : 'wrong';
       const row = (
         <AnswerReview
           key={question.id}
           {...{ question, response }}
           number={place + 1}
-          outcome={right ? 'right' : marks > 0 ? 'partly' : 'wrong'}
+          outcome={right ? 'right' : miss}
           topic={factLine(
             exam.topics.find(({ conceptIds }) => conceptIds.includes(question.conceptId))?.title,
             response.some(Boolean) ? outOf > 1 && `${marks} of ${outOf} marks` : 'left blank',

@@ -18,6 +18,7 @@ export const useStagedDraft = (ids: AssessmentKey) => useDraft(nameOf(ids), stag
 export const useWritingPlan = (ids: AssessmentKey) => useDraft(nameOf(ids, 'writingPlan'), writingPlanSchema);
 
 export function useAnyDraft(ids: AssessmentKey, { type, form }: AssessmentOutline, subscribed = true) {
-  const schema = type === 'quiz' ? quizDraftSchema : form === 'staged' ? stagedDraftSchema : openedWork;
+  const ofWork = form === 'staged' ? stagedDraftSchema : openedWork;
+  const schema = type === 'quiz' ? quizDraftSchema : ofWork;
   return useDraft<unknown>(nameOf(ids), schema, { subscribed }).draft;
 }
