@@ -1,4 +1,8 @@
-import { expect, press, shown, signIn } from '../browser/support/fixtures';
+import { courseGoal } from '@stepwell/domain/courses/courseGoal';
+import { passRequired } from '../../dev/seed/attempts';
+import { startPathway } from '../../dev/seed/pathways';
+import { takeLessons } from '../../dev/seed/teamCalls';
+import { expect, ports, press, shown, signIn } from '../browser/support/fixtures';
 import { results, searchFor } from '../browser/support/goals';
 import { answerQuestions, routeStep, STARTS } from '../browser/support/routes';
 import type { Tour } from './tour';
@@ -9,7 +13,8 @@ export const routesTour: Tour = async ({ page, learner, capture }) => {
     await capture(name);
   }
 
-  await signIn(page, await learner(), '/goals/job/electrician');
+  const sam = await learner();
+  await signIn(page, sam, '/goals/job/electrician');
   await answerQuestions(page, STARTS.grade3.slice(0, 2));
   await see('questions', 'What is your best result in maths?');
   await answerQuestions(page, STARTS.grade3.slice(2));
@@ -39,4 +44,12 @@ export const routesTour: Tour = async ({ page, learner, capture }) => {
   await press(page, 'Close');
   await page.goto('/record');
   await see('record', 'Results from outside Stepwell');
+
+  const maths = await startPathway(ports, sam, courseGoal('functional-maths'));
+  await takeLessons(ports, sam, maths);
+  await passRequired(ports, sam, maths);
+  await page.goto(`/finished/${maths.pathway.id}`);
+  await see('finished', 'Next on your route to Electrician');
+  await press(page, /^Start this step/);
+  await see('next-plan', 'Start my pathway');
 };

@@ -108,7 +108,7 @@ export function nearestGuides(
       return { guide, likeness: Number(sameGroup) + roots.filter((root) => named.has(root)).length };
     })
     .filter(({ likeness }) => likeness > 0)
-    .sort((a, b) => b.likeness - a.likeness)
+    .sort((a, b) => b.likeness - a.likeness || a.guide.title.length - b.guide.title.length)
     .slice(0, NEAREST_SHOWN)
     .map(({ guide }) => guideLink(guide));
 }

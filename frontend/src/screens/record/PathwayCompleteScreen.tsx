@@ -44,7 +44,7 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
       instruction={`You have finished. Read what you can do next. Then press ${onward.label}.`}
       speech={`Well done. You finished ${pathway.title}. Stepwell prepares you, and does not award qualifications. Your next steps are on this screen.`}
       back
-      footer={<Button {...onward} />}
+      footer={<Button kind={step ? 'secondary' : 'main'} {...onward} />}
     >
       <Appear rise={24}>
         <HeroCard>

@@ -12,7 +12,8 @@ import { Text } from '../../kit/Text';
 import { claimOf, CourseTag } from '../CourseTag';
 import { kindOf, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
-import { measuresFor, NOT_STATED, type Measure, type Pair } from './measures';
+import type { Measure, Pair } from './measure';
+import { measuresFor, NOT_STATED } from './measures';
 
 const LONGEST_IN_LARGE_TYPE = 14;
 

@@ -1,20 +1,9 @@
 import { LEVEL_IN_PLAIN_WORDS, levelName } from '@stepwell/domain/catalogue/levels';
 import { countOf, durationOf } from '@stepwell/domain/core/wording';
 import { placeOfSmaller } from '@stepwell/domain/goals/comparison';
-import type { ComparedGoal } from '../../../hooks/goals/useComparedGoal';
-import type { IconName } from '../../kit/Icon';
 import { spokenLine } from '../goalWords';
+import type { Measure, Pair } from './measure';
 import { describeJobOutcome, REAL_MEASURES } from './realMeasures';
-
-export type Pair = readonly [ComparedGoal, ComparedGoal];
-
-export interface Measure {
-  name: string;
-  icon: IconName;
-  read: (side: ComparedGoal) => { figure: string; note?: string } | null | undefined;
-  /** Marks the goal with the smaller amount. */
-  smaller?: { label: string; amount: (side: ComparedGoal) => number | undefined };
-}
 
 export const NOT_STATED = { figure: 'Not stated', note: '' };
 

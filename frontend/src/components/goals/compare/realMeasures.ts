@@ -1,7 +1,7 @@
 import { placeOfSmaller } from '@stepwell/domain/goals/comparison';
 import { entryInWords, payInWords, roughPounds } from '@stepwell/domain/routes/words';
 import { routeLength } from '../../routes/routeLooks';
-import type { Measure, Pair } from './measures';
+import type { Measure, Pair } from './measure';
 
 /** What a goal takes and gives outside Stepwell. A job is measured by the way in that fits the learner best. */
 export const REAL_MEASURES: Measure[] = [
