@@ -10,4 +10,3 @@ export interface Measure {
   /** Marks the goal with the smaller amount. */
   smaller?: { label: string; amount: (side: ComparedGoal) => number | undefined };
 }
-
