@@ -158,6 +158,17 @@ service cloud.firestore {
         allow create, update: if mayWrite() && isRoute(request.resource.data);
       }
 
+      match /profile/likes {
+        function isAnswers(answers, allowed, longest) {
+          return answers is map && isIdList(answers.keys(), longest) && answers.values().hasOnly(allowed);
+        }
+
+        allow create, update: if mayWrite() && request.resource.data.keys().hasOnly(['v', 'activities', 'jobs'])
+          && request.resource.data.v == 1
+          && isAnswers(request.resource.data.get('activities', {}), ['no', 'maybe', 'yes'], 100)
+          && isAnswers(request.resource.data.get('jobs', {}), ['saved', 'notForMe', null], 1000);
+      }
+
       match /pathways/{pathwayId} {
         function isExamReport(report) {
           return hasExactly(report, ['examDate', 'outcome', 'saidOn'])

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { describeBasis } from '../src/catalogue/basis';
-import { closestJobs } from '../src/catalogue/closeJobs';
 import { fundingMayApply } from '../src/catalogue/funding';
 import {
   jobTitleRef,
@@ -39,37 +38,6 @@ describe('a goalRef', () => {
         fc.string({ unit: 'grapheme' }),
         (title) => occupationIdOf(idSchema.parse(jobTitleRef('soc-1', title))) === 'soc-1',
       ),
-    );
-  });
-});
-
-describe('jobs close to you', () => {
-  const needing = (title: string, skills: string) => ({
-    job: {
-      goalType: 'job' as const,
-      goalRef: title,
-      title,
-      kind: 'Job',
-      level: null,
-      sector: 1,
-      courseReady: false,
-    },
-    skillIds: [...skills],
-  });
-  const jobs = [needing('short', 'az'), needing('near', 'abcdxy'), needing('unrelated', 'q')];
-
-  it('come smallest share missing first, and share at least one skill', () => {
-    expect(closestJobs(jobs, [...'abcd'])).toMatchObject([
-      { title: 'near', held: 4, needed: 6 },
-      { title: 'short', held: 1, needed: 2 },
-    ]);
-  });
-
-  it('do not depend on the order or repeats of the skills held', () => {
-    fc.assert(
-      fc.property(fc.shuffledSubarray([...'abcdqxyz']), (held) => {
-        expect(closestJobs(jobs, [...held, ...held])).toEqual(closestJobs(jobs, [...held].sort()));
-      }),
     );
   });
 });

@@ -12,7 +12,7 @@ import type { Sources } from './model';
 import { isOpen } from './qualifications/families';
 import type { LinkedFamily } from './qualifications/linkSkills';
 import { makeNeighbourFinder } from './qualifications/neighbours';
-import { jobNeeds, jobRecords } from './records/jobRecords';
+import { jobRecords } from './records/jobRecords';
 import { familyRecords, qualificationRecords } from './records/qualificationRecords';
 import { skillRecords } from './records/skillRecords';
 import { searchEntries } from './searchEntries';
@@ -52,7 +52,6 @@ export function buildCatalogue(
     qualification: qualificationRecords(families, sources.curricula),
     family: familyRecords(families, jobs, neighbours),
     job: jobRecords(goals, families, neighbours),
-    jobNeeds: jobNeeds(jobs),
     skill: skillRecords(withMatchedUses(goals.skills, families, sources.curricula)),
   };
   const entries = searchEntries(goals);

@@ -35,7 +35,7 @@ async function writeRecords(
 ) {
   const fresh = groupBy(records, ([id]) => bucketOf(kind, id));
   for (const buckets of chunked(bucketNumbers(kind), BUCKETS_AT_ONCE)) {
-    const earlier = from && kind !== 'jobNeeds' ? await from.readBuckets(kind, buckets) : [];
+    const earlier = from ? await from.readBuckets(kind, buckets) : [];
     const merged = groupBy([...earlier, ...buckets.flatMap((bucket) => fresh.get(bucket) ?? [])], ([id]) =>
       bucketOf(kind, id),
     );

@@ -77,21 +77,23 @@ test('a career changer confirms a past job’s skills, which count towards the j
   await press(page, 'See jobs close to me');
 
   await expect(shown(page, '11 of 12 skills confirmed')).toBeVisible();
-  const closeJobs = page.getByRole('button', { name: /You have \d+ of/ });
-  const [gap] = (await closeJobs.first().innerText()).match(/\d+ of \d+ skills/);
-  const [closest] = (await closeJobs.first().getAttribute('aria-label')).split('.');
-  await expect(closeJobs.filter({ hasText: 'Sales assistant' })).toHaveCount(0);
+  await expect(shown(page, 'What you already bring')).toBeVisible();
+  for (const kind of ['Steps up', 'Sideways moves', 'Fresh starts'])
+    await expect(page.getByRole('heading', { name: kind })).toBeVisible();
+  const moves = page.getByRole('button', { name: /£.*away\. You can already/ });
+  await expect(moves.filter({ hasText: 'Customer service adviser' })).toBeVisible();
+  await expect(moves.filter({ hasText: /Sales assistant|Butcher/ })).toHaveCount(0);
+  const brought = await shown(page, /^You bring \d+ of/).first().innerText();
   await expectAccessible(page);
   const stored = ownRef(ports.db, learner.uid, DECLARED_SKILLS_PATH);
-  await expect
-    .poll(async () => (await stored.get()).get('pastJobs'))
-    .toEqual([expect.stringMatching(/^retail-assistant/)]);
+  await expect.poll(async () => (await stored.get()).get('pastJobs')).toEqual([expect.stringMatching(/^retail-assistant/)]);
 
-  await press(page, 'Remove Retail assistant');
-  await closeJobs.filter({ hasText: closest }).first().click();
-  await expect(shown(page, `You already have ${gap}`)).toBeVisible();
+  await moves.first().click();
+  await expect(page.getByRole('button', { name: 'Make this my goal' })).toBeVisible();
+  await expect(shown(page, brought)).toBeVisible();
 
   await press(page, 'Back');
+  await press(page, 'Remove Retail assistant');
   await press(page, /^Adult care worker\. Job/);
   await expect(shown(page, 'A first course for this job')).toBeVisible();
 });

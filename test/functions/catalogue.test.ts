@@ -2,7 +2,7 @@ import { editionsRef } from '@stepwell/backend/catalogue/edition';
 import { makeReadCatalogue } from '@stepwell/backend/catalogue/readCatalogue';
 import { readGoal, readSkillNotes, saveDraftedSkills } from '@stepwell/backend/catalogue/reader';
 import { jobTitleRef } from '@stepwell/domain/catalogue/goalRef';
-import { MAX_HELD_SKILLS, readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
+import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { publishCatalogue } from '../../scripts/catalogue/publish';
 import { buildFiles, filesOf } from '../../scripts/test/catalogue/sampleSources';
@@ -83,23 +83,12 @@ describe('readCatalogue', () => {
     });
   });
 
-  it('lists the jobs with the smallest gaps', async () => {
-    expect(
-      await read({ view: 'closeJobs', heldSkillIds: [skillId('Extract honey'), 'unknown'] }),
-    ).toMatchObject({
-      jobs: [
-        { title: 'Honey packer', held: 1, needed: 2 },
-        { title: 'Beekeeper', held: 1, needed: 4 },
-      ],
-    });
-  });
-
   it.each([
     ['notFound', { view: 'goal', ...qualification('12345678') }],
     ['notFound', { view: 'goal', ...qualification('90000011-higher') }],
     ['notFound', { view: 'skill', skillId: 'draft-nothing-1' }],
     ['invalid', { view: 'goal', ...qualification('900/0001/1') }],
-    ['invalid', { view: 'closeJobs', heldSkillIds: Array<string>(MAX_HELD_SKILLS + 1).fill('a') }],
+    ['invalid', { view: 'namedJobs', careerGoal: 'a'.repeat(201) }],
   ])('refuses a request as %s (%#)', async (kind, input) => {
     await expect(read(input)).rejects.toMatchObject({ kind });
   });
@@ -153,9 +142,6 @@ describe('an import', async () => {
     await publish(smaller);
     await expectQualifications(1);
     expect(await editionsRef(db).listDocuments()).toHaveLength(2);
-    expect(await read({ view: 'closeJobs', heldSkillIds: [skillId('Rear queens')] })).toMatchObject({
-      jobs: [],
-    });
     expect(await readGoal(db, { goalType: 'job', goalRef: beekeeperId })).toMatchObject({
       title: 'Beekeeper',
     });

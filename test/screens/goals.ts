@@ -56,9 +56,9 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
     .click();
   await see('past-job', 'Untick all');
   await press(page, 'See jobs close to me');
-  await see('close-jobs', /^\d+ to learn$/);
+  await see('career-moves', 'Fresh starts');
   await page
-    .getByRole('button', { name: /to learn/ })
+    .getByRole('button', { name: /You can already/ })
     .first()
     .click();
   await see('job', 'Ways in, from where you are');

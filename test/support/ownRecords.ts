@@ -9,6 +9,7 @@ import { savedRouteSchema } from '@stepwell/domain/routes/savedRoute';
 import { choiceTimesSchema } from '@stepwell/domain/sync/choices';
 import { memoryAfterRecall, studyCardSchema } from '@stepwell/domain/selfStudy/cards';
 import { topicRatingsSchema } from '@stepwell/domain/selfStudy/ratings';
+import { likesSchema } from '@stepwell/domain/suggestions/likes';
 import { aLog, aPathwayCourse } from './livePathways';
 import { aStudyCard } from './studyCards';
 
@@ -54,6 +55,7 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       schema: savedRouteSchema,
       sound: savedRouteSchema.parse({ v: 1, start: { statedOn: '2027-01-11' } }),
     },
+    { path: '/profile/likes', schema: likesSchema, sound: { v: 1, activities: { tools: 'yes' }, jobs: { chef: 'saved' } } },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
     {
       path: '/choiceTimes/account',

@@ -15,7 +15,6 @@ const BUCKET_COUNTS: Record<RecordKind, number> = {
   family: 256,
   job: 256,
   skill: 256,
-  jobNeeds: 8,
 };
 
 const entriesSchema = z.array(z.tuple([z.string(), z.unknown()]));
@@ -57,11 +56,6 @@ export function editionStore(db: Firestore, editionId: string) {
     async read<Kind extends RecordKind>(kind: Kind, ids: string[]): Promise<(RecordOf<Kind> | null)[]> {
       const records = await readBuckets(kind, [...new Set(ids.map((id) => bucketOf(kind, id)))]);
       return ids.map((id) => (records.has(id) ? check(kind, records.get(id)) : null));
-    },
-
-    async readEvery<Kind extends RecordKind>(kind: Kind): Promise<RecordOf<Kind>[]> {
-      const records = await readBuckets(kind, bucketNumbers(kind));
-      return [...records.values()].map((record) => check(kind, record));
     },
   };
 }

@@ -57,8 +57,6 @@ export const RECORD_SCHEMAS = {
       guideId: idSchema.optional(),
     }),
   skill: skillDetailSchema.extend(skillNotesSchema.shape),
-  /** Each job's essential skills and nothing more, so that all of them fit in a few documents. */
-  jobNeeds: z.object({ job: goalLinkSchema, skillIds: z.array(z.string()) }),
 };
 
 export type RecordKind = keyof typeof RECORD_SCHEMAS;

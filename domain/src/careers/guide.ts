@@ -81,6 +81,12 @@ export const guideSchema = z.strictObject({
 });
 export type Guide = z.infer<typeof guideSchema>;
 
+/** A range is given by its middle. */
+export function typicalPay({ pay }: Pick<Guide, 'pay'>): number {
+  if (typeof pay === 'number') return pay;
+  return 'group' in pay ? pay.group : (pay.from + pay.to) / 2;
+}
+
 /** The guides of the jobs that come before this one on any of its ways in. Its routes need them. */
 export function guidesBefore(guide: Guide, guides: readonly Guide[]): Guide[] {
   const found = new Set<Guide>();

@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { defineCallable } from '../core/callable';
+import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
-import { closeJobSchema } from './closeJobs';
-import { goalDetailSchema, skillDetailSchema } from './detail';
+import { MAX_PAST_JOBS } from '../profile/declaredSkills';
+import { MAX_CAREER_GOAL_LENGTH } from '../profile/profile';
+import { savedRouteSchema } from '../routes/savedRoute';
+import { jobListSchema } from '../suggestions/jobList';
+import { goalDetailSchema, goalLinkSchema, skillDetailSchema } from './detail';
 import { goalKeySchema } from './goal';
 import { catalogueOverviewSchema } from './overview';
-
-export const MAX_HELD_SKILLS = 1000;
 
 /** Every catalogue read except search. The reply's `view` is the request's. */
 export const readCatalogue = defineCallable({
@@ -15,12 +17,20 @@ export const readCatalogue = defineCallable({
     z.strictObject({ view: z.literal('goal'), ...goalKeySchema.shape }),
     z.strictObject({ view: z.literal('skill'), skillId: idSchema }),
     z.strictObject({ view: z.literal('overview') }),
-    z.strictObject({ view: z.literal('closeJobs'), heldSkillIds: z.array(idSchema).max(MAX_HELD_SKILLS) }),
+    // The device sends its own answers, because its outbox may not have delivered them yet.
+    z.strictObject({
+      view: z.literal('jobList'),
+      ...savedRouteSchema.pick({ start: true, marks: true }).shape,
+      pastJobs: z.array(idSchema).max(MAX_PAST_JOBS),
+      today: localDateSchema,
+    }),
+    z.strictObject({ view: z.literal('namedJobs'), careerGoal: z.string().max(MAX_CAREER_GOAL_LENGTH) }),
   ]),
   output: z.discriminatedUnion('view', [
     z.object({ view: z.literal('goal'), goal: goalDetailSchema }),
     z.object({ view: z.literal('skill'), skill: skillDetailSchema }),
     z.object({ view: z.literal('overview'), overview: catalogueOverviewSchema }),
-    z.object({ view: z.literal('closeJobs'), jobs: z.array(closeJobSchema) }),
+    z.object({ view: z.literal('jobList'), list: jobListSchema }),
+    z.object({ view: z.literal('namedJobs'), jobs: z.array(goalLinkSchema), unknown: z.array(z.string()) }),
   ]),
 });

@@ -5,6 +5,7 @@ import type { LocalDate } from '../core/dates';
 import { formatVersion, idSchema } from '../core/fields';
 import { marksSchema } from './marks';
 import { planRoutes } from './planRoutes';
+import type { RouteContext } from './route';
 import { startingPointSchema } from './startingPoint';
 
 export const ROUTE_PATH = 'profile/route';
@@ -23,12 +24,12 @@ export type SavedRoute = z.infer<typeof savedRouteSchema>;
 export const NO_ROUTE: SavedRoute = { v: 1, start: null, jobId: null, wayId: null, marks: {} };
 
 /** `pastJobs` are goalRefs. */
-export function routesFor(
-  { guide, guides, framework, courses }: Career,
+export function routeContextOf(
+  { guides, framework, courses }: Omit<Career, 'guide'>,
   { start, marks }: Pick<SavedRoute, 'start' | 'marks'>,
   { today, pastJobs = [] }: { today: LocalDate; pastJobs?: readonly string[] },
-) {
-  return planRoutes(guide, {
+): RouteContext {
+  return {
     framework,
     guides,
     courses: new Set(courses),
@@ -36,5 +37,9 @@ export function routesFor(
     marks,
     pastJobs: pastJobs.map(occupationIdOf),
     today,
-  });
+  };
+}
+
+export function routesFor(career: Career, saved: Pick<SavedRoute, 'start' | 'marks'>, learner: Parameters<typeof routeContextOf>[2]) {
+  return planRoutes(career.guide, routeContextOf(career, saved, learner));
 }

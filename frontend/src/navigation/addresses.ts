@@ -24,6 +24,9 @@ export const ADDRESSES: Record<ScreenName, Address> = {
   GoalDetail: { path: 'goals/:goalType/:goalRef', title: 'Goal' },
   SkillDetail: { path: 'skills/:skillId', title: 'Skill' },
   CompareGoals: { path: 'compare/:goalType/:goalRef', title: 'Compare goals' },
+  Activities: { path: 'jobs/cards', title: 'What you enjoy' },
+  JobsForYou: { path: 'jobs', title: 'Jobs for you' },
+  SavedJobs: { path: 'jobs/saved', title: 'Saved jobs' },
   CareerChange: { path: 'career', title: 'Change career' },
   PastJob: { path: 'career/:goalRef', title: 'Past job' },
 

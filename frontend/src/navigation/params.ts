@@ -35,6 +35,9 @@ export type LearnerParams = {
   GoalDetail: GoalKey;
   SkillDetail: { skillId: string };
   CompareGoals: GoalKey & { secondType?: GoalKey['goalType']; secondRef?: string };
+  Activities: undefined;
+  JobsForYou: undefined;
+  SavedJobs: undefined;
   CareerChange: undefined;
   PastJob: { goalRef: string };
 

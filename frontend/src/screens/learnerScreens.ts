@@ -42,6 +42,9 @@ import { ExportScreen } from './settings/ExportScreen';
 import { HelpScreen } from './settings/HelpScreen';
 import { PrivacyScreen } from './settings/PrivacyScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
+import { ActivitiesScreen } from './suggestions/ActivitiesScreen';
+import { JobsForYouScreen } from './suggestions/JobsForYouScreen';
+import { SavedJobsScreen } from './suggestions/SavedJobsScreen';
 import { AssignTrainingScreen } from './teams/AssignTrainingScreen';
 import { ChooseTrainingScreen } from './teams/ChooseTrainingScreen';
 import { JoinTeamScreen } from './teams/JoinTeamScreen';
@@ -71,6 +74,9 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   GoalDetail: GoalDetailScreen,
   SkillDetail: SkillDetailScreen,
   CompareGoals: CompareGoalsScreen,
+  Activities: ActivitiesScreen,
+  JobsForYou: JobsForYouScreen,
+  SavedJobs: SavedJobsScreen,
   CareerChange: CareerChangeScreen,
   PastJob: PastJobScreen,
 

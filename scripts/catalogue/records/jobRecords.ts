@@ -76,14 +76,3 @@ export function jobRecords(
     }),
   );
 }
-
-/** A job that borrows its skills is left out, since it would only repeat its lender's gap. */
-export function jobNeeds(jobs: Job[]): CatalogueRecords['jobNeeds'] {
-  const withOwnSkills = jobs.filter(({ source }) => source !== 'ons');
-  return new Map(
-    (withOwnSkills.length > 0 ? withOwnSkills : jobs).map((job) => [
-      job.id,
-      { job: linkToJob(job), skillIds: job.skills.filter(({ essential }) => essential).map(({ id }) => id) },
-    ]),
-  );
-}

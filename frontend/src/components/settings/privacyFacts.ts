@@ -8,6 +8,7 @@ export const PRIVACY_FACTS: Facts[] = [
     points: [
       'Your name, your email and your answers in Discover.',
       'The age group, grades, dates and results that you give for your route.',
+      'The activities that you like, and the jobs that you save or hide.',
       'Your plans, sessions, tutor chats, answers, marks, topic ratings, revision cards and evidence.',
       'What it works out about how you learn. You can see and reset this in “How I learn”.',
       'It uses these to teach you, and keeps them until you delete your account.',

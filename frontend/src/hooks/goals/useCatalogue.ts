@@ -1,9 +1,7 @@
-import type { CloseJob } from '@stepwell/domain/catalogue/closeJobs';
 import type { GoalDetail, SkillDetail } from '@stepwell/domain/catalogue/detail';
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { CatalogueOverview } from '@stepwell/domain/catalogue/overview';
-import { MAX_HELD_SKILLS, readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
-import type { Holdings } from '@stepwell/domain/goals/holdings';
+import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import type { Loading } from '../../utils/loading';
 import { useCallQuery } from '../app/useCall';
 
@@ -32,14 +30,4 @@ export function useGoal(key: GoalKey | null): Loading<GoalDetail> {
 export function useSkill(skillId: string): Loading<SkillDetail> {
   const { data, ...state } = useCallQuery(readCatalogue, { view: 'skill', skillId }, CATALOGUE_TIMING);
   return { ...state, data: data?.view === 'skill' ? data.skill : undefined };
-}
-
-/** Null holdings wait. */
-export function useCloseJobs(holdings: Holdings | null): Loading<CloseJob[]> {
-  const { data, ...state } = useCallQuery(
-    readCatalogue,
-    holdings && { view: 'closeJobs', heldSkillIds: [...holdings.keys()].sort().slice(0, MAX_HELD_SKILLS) },
-    CATALOGUE_TIMING,
-  );
-  return { ...state, data: data?.view === 'closeJobs' ? data.jobs : undefined };
 }

@@ -1,4 +1,5 @@
 import { essentialSkills } from '@stepwell/domain/goals/gap';
+import { SkillsThatCarry } from '../../components/goals/career/SkillsThatCarry';
 import { spokenLine } from '../../components/goals/goalWords';
 import { Headline } from '../../components/goals/Headline';
 import { SkillChecklist } from '../../components/goals/skills/SkillChecklist';
@@ -42,6 +43,7 @@ export function PastJobScreen({ route }: PropsOf<'PastJob'>) {
               <Headline>{goal.title}</Headline>
               <Text tone="quiet">{ASK}</Text>
             </Stack>
+            {goal.goalType === 'job' && !goal.career && <SkillsThatCarry job={goal} holdings={holdings} />}
             <TickAll
               kind="secondary"
               about="essential skills"

@@ -8,7 +8,7 @@ import { Row, Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
 
 /** Three steps with a flag on the last, and someone already on the second. */
-function HeadStart({ ink }: { ink: string }) {
+export function HeadStart({ ink }: { ink: string }) {
   return (
     <Svg aria-hidden width={84} height={84} viewBox="0 0 84 84">
       <Rect x={0} y={66} width={26} height={18} rx={6} fill={ink} opacity={0.3} />

@@ -22,7 +22,7 @@ export function CareerSteps() {
           icon="trending-up"
           hue="good"
           title="3. See jobs close to you"
-          detail="You learn only what is missing."
+          detail="Steps up, sideways moves and fresh starts."
         />
       </ListCard>
     </Section>

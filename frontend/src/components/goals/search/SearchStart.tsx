@@ -12,6 +12,7 @@ import { Section } from '../../kit/Section';
 import { Sheet } from '../../kit/Sheet';
 import { Skeleton } from '../../kit/Skeleton';
 import { Text } from '../../kit/Text';
+import { NotSureCard } from '../../suggestions/NotSureCard';
 import { CareerChangeCard } from '../career/CareerChangeCard';
 import { CourseReadyGoals } from '../CourseReadyGoals';
 import { GoalSection } from '../GoalList';
@@ -61,6 +62,7 @@ function Suggestions() {
         detail={`From your career goal: ${careerGoal}`}
         goals={suggested ?? []}
       />
+      <NotSureCard />
       <CourseReadyGoals except={suggested} />
     </>
   );

@@ -2,9 +2,11 @@ import type { Guide } from '@stepwell/domain/careers/guide';
 import { FIELDS } from '@stepwell/domain/careers/vocabulary';
 import type { Sector } from '@stepwell/domain/catalogue/sectors';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from '../../kit/Icon';
-import { DRAWINGS, INK, WHITE } from './drawings';
+import { DRAWINGS } from './drawings';
+import { Drawn } from './Drawn';
+import { INK, WHITE } from './shapes';
 
 type Field = Guide['field'];
 
@@ -28,22 +30,8 @@ export function WorkPicture({ field, icon, width = 140 }: WorkPictureProps) {
       <Svg viewBox="0 0 140 120" width={width} height={120 * scale}>
         <Circle cx={81} cy={61} r={58} fill={WHITE} opacity={0.08} />
         <Circle cx={81} cy={61} r={44} fill={WHITE} opacity={0.08} />
-        {DRAWINGS[field].map(([colour, path, line], place) =>
-          line ? (
-            <Path
-              key={place}
-              d={path}
-              fill="none"
-              stroke={colour}
-              strokeWidth={line}
-              strokeLinecap="round"
-              strokeLinejoin="round"
-            />
-          ) : (
-            <Path key={place} d={path} fill={colour} />
-          ),
-        )}
-      </Svg>
+        <Drawn shapes={DRAWINGS[field]} />
+</Svg>
       {icon && (
         <View
           style={[

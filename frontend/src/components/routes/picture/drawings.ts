@@ -1,40 +1,5 @@
 import type { Guide } from '@stepwell/domain/careers/guide';
-
-/** A path and its colour. With a width it is a line, and with none it is filled. */
-type Shape = [colour: string, path: string, width?: number];
-
-export const INK = '#312E81';
-export const WHITE = '#FFFFFF';
-const PALE = '#C7D2FE';
-const GOLD = '#FCD34D';
-const AMBER = '#F59E0B';
-const TEAL = '#5EEAD4';
-const PINK = '#F9A8D4';
-const ROSE = '#FB7185';
-const GREEN = '#34D399';
-
-const dot = (x: number, y: number, r: number) =>
-  `M${x - r} ${y}a${r} ${r} 0 1 1 ${2 * r} 0a${r} ${r} 0 1 1 ${-2 * r} 0z`;
-
-function box(x: number, y: number, width: number, height: number, r = 2): string {
-  const corner = (dx: number, dy: number) => `a${r} ${r} 0 0 1 ${dx * r} ${dy * r}`;
-  const [across, down] = [width - 2 * r, height - 2 * r];
-  return `M${x + r} ${y}h${across}${corner(1, 1)}v${down}${corner(-1, 1)}h${-across}${corner(-1, -1)}v${-down}${corner(1, -1)}z`;
-}
-
-const sparkle = (x: number, y: number, r: number) =>
-  `M${x} ${y - r}Q${x} ${y} ${x + r} ${y}Q${x} ${y} ${x} ${y + r}Q${x} ${y} ${x - r} ${y}Q${x} ${y} ${x} ${y - r}z`;
-
-function gear(colour: string, x: number, y: number, r: number): Shape[] {
-  const corners = Array.from({ length: 32 }, (_, place) => {
-    const [reach, angle] = [place % 4 < 2 ? r : r * 0.76, (place * Math.PI) / 16];
-    return `${(x + reach * Math.cos(angle)).toFixed(1)} ${(y + reach * Math.sin(angle)).toFixed(1)}`;
-  });
-  return [
-    [colour, `M${corners.join('L')}z`],
-    [INK, dot(x, y, r * 0.3)],
-  ];
-}
+import { AMBER, box, dot, gear, GOLD, GREEN, INK, PALE, PINK, ROSE, sparkle, TEAL, WHITE, type Shape } from './shapes';
 
 /** One drawing for each kind of work, on a canvas of 140 by 120. The top left corner is kept for a badge. */
 export const DRAWINGS: Record<Guide['field'], Shape[]> = {

@@ -1,0 +1,12 @@
+import type { Page } from '@playwright/test';
+import { ACTIVITIES, ACTIVITY_IDS } from '@stepwell/domain/suggestions/activities';
+import { expect, press } from './fixtures';
+
+export const jobCards = (page: Page) => page.getByRole('button', { name: /£.*away/ });
+
+export async function answerCards(page: Page, liked: string[], cards = ACTIVITY_IDS) {
+  for (const id of cards) {
+    await expect(page.getByRole('heading', { name: ACTIVITIES[id].words })).toBeVisible();
+    await press(page, liked.includes(id) ? 'Yes' : 'No');
+  }
+}
