@@ -90,7 +90,7 @@ test('a career changer confirms a past job’s skills, which count towards the j
 
   await moves.first().click();
   await expect(page.getByRole('button', { name: 'Make this my goal' })).toBeVisible();
-  await expect(shown(page, brought)).toBeVisible();
+  await expect(shown(page, brought.replace('bring', 'already have'))).toBeVisible();
 
   await press(page, 'Back');
   await press(page, 'Remove Retail assistant');

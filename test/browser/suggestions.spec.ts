@@ -1,10 +1,14 @@
+import { ownRef } from '@stepwell/backend/core/documents';
 import { ACTIVITY_IDS } from '@stepwell/domain/suggestions/activities';
-IMPORTS
+import { LIKES_PATH } from '@stepwell/domain/suggestions/likes';
+import { createLearner } from '../../dev/seed/learners';
+import { expectAccessible } from './support/accessibility';
+import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { answerCards, jobCards } from './support/suggestions';
 
 test('someone with no idea answers picture cards, then saves, hides and filters jobs', async ({ page }) => {
   const learner = await createLearner(ports);
-  await signIn(page, learner, 'EDITPATH');
+  await signIn(page, learner, '/profile/career');
   const goal = page.getByRole('textbox', { name: 'Career goal' });
   await goal.fill('become a nurse or move into IT support');
   for (const name of ['Nurse', 'IT support technician'])

@@ -18,7 +18,7 @@ export interface Move extends Suggestion {
   held: number;
 }
 
-const WEIGHTS = { coverage: 1, leadsTo: 0.35, field: 0.1, classification: 0.12, interests: 0.1, remoteness: 0.25, stepBack: 0.15, payCut: 0.8, payRise: 0.15 };
+const WEIGHTS = { coverage: 1, leadsTo: 0.35, field: 0.1, classification: 0.12, interests: 0.1, remoteness: 0.25, stepBack: 0.15, newCraft: 0.15, payCut: 0.8, payRise: 0.15 };
 /** A step up pays at least this many times as much. */
 const RISE = 1.15;
 /** Work in another field is still related when the learner covers this much of it, with a skill of its own. */
@@ -73,6 +73,9 @@ export function careerMoves(
     const related = relations.some((each) => each.related || sameCraft);
     if (!ledFrom && shared.length < FEWEST_SHARED) return [];
 
+    // A butcher also takes payments, but the job is cutting meat.
+    const [main = ''] = job.skills;
+    const newCraft = !ledFrom && !held.has(main) && !skillsById.get(main)?.transferable;
     const rise = bestPay > 0 ? typicalPay(job) / bestPay : 1;
     const step: MoveKind = rise >= RISE || relations.some(({ promotion }) => promotion) ? 'up' : 'sideways';
     return {
@@ -84,6 +87,7 @@ export function careerMoves(
       score:
         WEIGHTS.coverage * coverage +
         Math.max(0, ...relations.map(({ closeness }) => closeness)) -
+        WEIGHTS.newCraft * Number(newCraft) -
         WEIGHTS.remoteness * remoteness(job.distance) -
         WEIGHTS.payCut * Math.max(0, 1 - rise) +
         // Starting again is more worth it for better pay.

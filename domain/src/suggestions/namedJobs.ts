@@ -1,8 +1,10 @@
 import { typicalPay, type Guide } from '../careers/guide';
+import { titleKey } from '../careers/guideJob';
 import { FIELDS } from '../careers/vocabulary';
 import { groupBy } from '../core/lists';
 import { rootOf, singularOf } from '../core/stems';
 import { namesSomething } from '../search/query/sentences';
+import { editCost } from '../search/text/editCost';
 import { fold, splitWords, wordSet } from '../search/text/words';
 
 const DOUBT = /\b(?:(?:do ?nt|do not) (?:really |yet )?know|not (?:\w+ )?(?:sure|certain|decided)|no (?:idea|clue)|unsure|undecided|dunno|idk)\b/g;
@@ -15,6 +17,12 @@ const FRAMING = wordSet('move moving switch change yet either whether possibly p
 
 const wordsOf = (text: string) => splitWords(fold(text)).map(singularOf);
 const isNaming = (word?: string) => !!word && namesSomething(word) && !FRAMING.has(word);
+
+/** A long phrase may have one slip in its spelling. */
+export function isTitle(phrase: string, title: string): boolean {
+  const [typed, meant] = [titleKey(phrase), titleKey(title)];
+  return typed === meant || (typed.length >= 8 && editCost(typed, meant, 1) <= 1);
+}
 
 export const namesQualification = (goal: string) =>
   /\b(?:gcse|[at][ -]level|functional skill|nvq|btec|diploma|certificate|level [1-8])s?\b/.test(fold(goal));

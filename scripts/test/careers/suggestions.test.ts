@@ -4,7 +4,7 @@ import { careerMoves, whatYouBring } from '@stepwell/domain/suggestions/careerMo
 import { listJobs } from '@stepwell/domain/suggestions/jobList';
 import { inReadingOrder, jobsForYou, NO_FILTERS } from '@stepwell/domain/suggestions/jobsForYou';
 import { NO_LIKES, strongestInterests } from '@stepwell/domain/suggestions/likes';
-import { careerGoalReader, isUndecided } from '@stepwell/domain/suggestions/namedJobs';
+import { careerGoalReader, isTitle, isUndecided } from '@stepwell/domain/suggestions/namedJobs';
 import { pastWorkOf, skillsToOffer, ticksToCarry } from '@stepwell/domain/suggestions/pastWork';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -53,10 +53,11 @@ describe('jobs for you', () => {
 
   it('counts time by the best route, or by a paid one for someone who wants to earn', () => {
     const monthsTo = (id, filters) => jobsForYou(jobs, NO_LIKES, filters).find(({ job }) => job.id === id)?.distance.months;
-    const { routes } = plan('graphic-designer', {});
+    const { id } = jobs.find(({ distance, earningDistance }) => earningDistance?.months > distance.months);
+    const { routes } = plan(id, {});
     const earning = { ...NO_FILTERS, earning: true };
-    expect(monthsTo('graphic-designer', NO_FILTERS)).toBe(routes[0].months);
-    expect(monthsTo('graphic-designer', earning)).toBe(routes.find((route) => route.earning === 'paid').months);
+    expect(monthsTo(id, NO_FILTERS)).toBe(routes[0].months);
+    expect(monthsTo(id, earning)).toBe(routes.find((route) => route.earning === 'paid').months);
     expect(monthsTo('vet', earning)).toBeUndefined();
   });
 
@@ -141,6 +142,8 @@ describe('a career goal', () => {
 
   it('leaves a job with no guide to the search', () => {
     expect(read('dolphin trainer or beekeeper')).toEqual({ guides: [], unknown: ['dolphin trainer', 'beekeeper'] });
+    expect([isTitle('bee keeper', 'Beekeeper'), isTitle('electrican', 'Electrician')]).toEqual([true, true]);
+    expect([isTitle('move', 'Mover'), isTitle('university', 'University lecturer')]).toEqual([false, false]);
   });
 
   it.each(["I don't know yet", 'No idea', 'not really sure'])('"%s" is undecided', (goal) => expect(isUndecided(goal)).toBe(true));

@@ -1,17 +1,15 @@
-import { titleKey } from '@stepwell/domain/careers/guideJob';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { distinctGoals, goalOfResult, type ListedGoal } from '@stepwell/domain/goals/suggestions';
 import { canSearch, searchCatalogue } from '@stepwell/domain/search/contract';
+import { isTitle } from '@stepwell/domain/suggestions/namedJobs';
 import { loadingFrom, type Loading } from '../../utils/loading';
 import { useCallQuery } from '../app/useCall';
 import { CATALOGUE_TIMING } from '../goals/useCatalogue';
 
-/** The job with exactly this title, once its spelling is mended. */
 function useJobTitled(query = ''): Loading<ListedGoal[]> {
   const asks = canSearch(query, null);
   const reply = useCallQuery(searchCatalogue, asks ? { query, tab: 'jobs', limit: 1 } : null, CATALOGUE_TIMING);
-  const meant = titleKey(reply.data?.correctedQuery ?? query);
-  const titled = reply.data?.results.filter(({ title }) => titleKey(title) === meant);
+  const titled = reply.data?.results.filter(({ title }) => isTitle(query, title));
   return { ...reply, data: asks ? titled?.map((result) => goalOfResult(result, 'jobs')) : [] };
 }
 
