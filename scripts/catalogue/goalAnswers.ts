@@ -34,8 +34,14 @@ function jobsNear(job: Parameters<typeof pastWorkOf>[0], careers: Careers, conte
   const jobs = fromNothing.map((each) => nearer.find(({ id }) => id === each.id) ?? each);
   const list = { jobs, skills: [...careers.skills.values()] };
   const past = pastWorkOf(job, jobs);
-  const moves = careerMoves(list, [past], new Set(past.guide?.skills ?? skillsToOffer(past, list).map(({ id }) => id)));
-  return MOVE_KINDS.flatMap(({ kind, first }) => moves[kind].slice(0, first)).slice(0, 5).map((move) => move.job.title);
+  const moves = careerMoves(
+    list,
+    [past],
+    new Set(past.guide?.skills ?? skillsToOffer(past, list).map(({ id }) => id)),
+  );
+  return MOVE_KINDS.flatMap(({ kind, first }) => moves[kind].slice(0, first))
+    .slice(0, 5)
+    .map((move) => move.job.title);
 }
 
 function fromGuide(guide: Guide, context: RouteContext) {
@@ -43,7 +49,9 @@ function fromGuide(guide: Guide, context: RouteContext) {
   return {
     soc: guide.soc,
     pay: typicalPay(guide),
-    needs: needsOf(guide, context.framework).map(({ title, detail }) => (detail ? `${title}. ${detail}` : title)),
+    needs: needsOf(guide, context.framework).map(({ title, detail }) =>
+      detail ? `${title}. ${detail}` : title,
+    ),
     routes: routes.map(({ name, months, milestones }) => ({
       name,
       months,
@@ -64,7 +72,8 @@ export function goalAnswer(
   const guide = careers?.guides.find((each) => each.id === job.id);
   const context = careers && contextFor(careers, courseSlugs);
   const { soc, pay } = goals.labourMarketOf(job);
-  const near = careers && context ? jobsNear({ title, soc, pay, career: guide && { guide } }, careers, context) : [];
+  const near =
+    careers && context ? jobsNear({ title, soc, pay, career: guide && { guide } }, careers, context) : [];
   if (context && guide) return { title, taught, ...fromGuide(guide, context), near };
   return { title, taught, soc: soc ?? null, pay: pay?.median ?? null, needs: [], routes: [], near };
 }

@@ -83,10 +83,14 @@ test('a career changer confirms a past job’s skills, which count towards the j
   const moves = page.getByRole('button', { name: /£.*away\. You can already/ });
   await expect(moves.filter({ hasText: 'Customer service adviser' })).toBeVisible();
   await expect(moves.filter({ hasText: /Sales assistant|Butcher/ })).toHaveCount(0);
-  const brought = await shown(page, /^You bring \d+ of/).first().innerText();
+  const brought = await shown(page, /^You bring \d+ of/)
+    .first()
+    .innerText();
   await expectAccessible(page);
   const stored = ownRef(ports.db, learner.uid, DECLARED_SKILLS_PATH);
-  await expect.poll(async () => (await stored.get()).get('pastJobs')).toEqual([expect.stringMatching(/^retail-assistant/)]);
+  await expect
+    .poll(async () => (await stored.get()).get('pastJobs'))
+    .toEqual([expect.stringMatching(/^retail-assistant/)]);
 
   await moves.first().click();
   await expect(page.getByRole('button', { name: 'Make this my goal' })).toBeVisible();

@@ -29,11 +29,19 @@ test('someone with no idea answers picture cards, then saves, hides and filters 
   await expectAccessible(page);
 
   const first = await jobCards(page).first().getAttribute('aria-label');
-  await page.getByRole('checkbox', { name: /^Save:/ }).first().click();
-  await page.getByRole('button', { name: /^Not for me/ }).nth(1).click();
+  await page
+    .getByRole('checkbox', { name: /^Save:/ })
+    .first()
+    .click();
+  await page
+    .getByRole('button', { name: /^Not for me/ })
+    .nth(1)
+    .click();
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   const stored = ownRef(ports.db, learner.uid, LIKES_PATH);
-  await expect.poll(async () => Object.values((await stored.get()).get('jobs') ?? {}).sort()).toEqual(['notForMe', 'saved']);
+  await expect
+    .poll(async () => Object.values((await stored.get()).get('jobs') ?? {}).sort())
+    .toEqual(['notForMe', 'saved']);
 
   await press(page, 'Time to qualify');
   await page.getByRole('radio', { name: 'Within 6 months' }).click();

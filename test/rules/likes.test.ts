@@ -6,7 +6,10 @@ import { freshRules } from '../support/rules';
 const PATH = `users/sam/${LIKES_PATH}`;
 
 const { as, seed } = await freshRules();
-const save = (uid, change) => as(uid).doc(PATH).set({ v: 1, ...change }, { merge: true });
+const save = (uid, change) =>
+  as(uid)
+    .doc(PATH)
+    .set({ v: 1, ...change }, { merge: true });
 
 beforeEach(() => seed({ 'users/sam': { v: 1 }, 'users/kim': { v: 1, role: 'manager' } }));
 

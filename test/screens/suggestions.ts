@@ -13,10 +13,17 @@ export const suggestionsTour: Tour = async ({ page, learner, capture }) => {
   await answerCards(page, ['tools', 'faults', 'animals'], ACTIVITY_IDS.slice(0, 12));
   await press(page, 'See my jobs now');
   await page.getByRole('checkbox', { name: 'Earn as I learn' }).click();
-  await page.getByRole('checkbox', { name: /^Save:/ }).first().click();
-  await page.getByRole('button', { name: /^Not for me/ }).nth(3).click();
+  await page
+    .getByRole('checkbox', { name: /^Save:/ })
+    .first()
+    .click();
+  await page
+    .getByRole('button', { name: /^Not for me/ })
+    .nth(3)
+    .click();
   await capture('jobs');
-  for (const name of ['Outdoors', 'Set routine', 'From home']) await page.getByRole('checkbox', { name }).click();
+  for (const name of ['Outdoors', 'Set routine', 'From home'])
+    await page.getByRole('checkbox', { name }).click();
   await expect(shown(page, 'No job fits all of these')).toBeVisible();
   await capture('filtered-out');
   await press(page, 'Saved jobs');

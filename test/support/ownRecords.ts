@@ -55,7 +55,11 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       schema: savedRouteSchema,
       sound: savedRouteSchema.parse({ v: 1, start: { statedOn: '2027-01-11' } }),
     },
-    { path: '/profile/likes', schema: likesSchema, sound: { v: 1, activities: { tools: 'yes' }, jobs: { chef: 'saved' } } },
+    {
+      path: '/profile/likes',
+      schema: likesSchema,
+      sound: { v: 1, activities: { tools: 'yes' }, jobs: { chef: 'saved' } },
+    },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
     {
       path: '/choiceTimes/account',

@@ -15,7 +15,8 @@ type Standpoint = Pick<SavedRoute, 'start' | 'marks'> & { today: LocalDate; past
 export async function readJobList(db: Firestore, learner: Standpoint): Promise<JobList> {
   const edition = await readCurrentEdition(db);
   const careers = await findCareers(db, edition);
-  if (!careers) throw new Failure('unavailable', 'Job suggestions are not ready yet. You can still search for a job.');
+  if (!careers)
+    throw new Failure('unavailable', 'Job suggestions are not ready yet. You can still search for a job.');
   const { guides, framework, builds, skills } = careers;
   const courses = edition.listings.map(({ slug }) => slug);
   return {

@@ -13,6 +13,10 @@ export const clamp = (value: number, least: number, most: number) => Math.min(mo
 /** Pearson's, from -1 to 1, of two lists of one length. It is 0 when either list is flat. */
 export function correlation(these: readonly number[], those: readonly number[]): number {
   const [thisMean, thatMean] = [mean(these), mean(those)];
-  const spread = Math.sqrt(sumBy(these, (x) => (x - thisMean) ** 2) * sumBy(those, (y) => (y - thatMean) ** 2));
-  return spread && sumBy(these, (x, place) => (x - thisMean) * ((those[place] ?? thatMean) - thatMean)) / spread;
+  const spread = Math.sqrt(
+    sumBy(these, (x) => (x - thisMean) ** 2) * sumBy(those, (y) => (y - thatMean) ** 2),
+  );
+  return (
+    spread && sumBy(these, (x, place) => (x - thisMean) * ((those[place] ?? thatMean) - thatMean)) / spread
+  );
 }

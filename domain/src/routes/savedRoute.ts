@@ -40,6 +40,10 @@ export function routeContextOf(
   };
 }
 
-export function routesFor(career: Career, saved: Pick<SavedRoute, 'start' | 'marks'>, learner: Parameters<typeof routeContextOf>[2]) {
+export function routesFor(
+  career: Career,
+  saved: Pick<SavedRoute, 'start' | 'marks'>,
+  learner: Parameters<typeof routeContextOf>[2],
+) {
   return planRoutes(career.guide, routeContextOf(career, saved, learner));
 }

@@ -18,7 +18,18 @@ export interface Move extends Suggestion {
   held: number;
 }
 
-const WEIGHTS = { coverage: 1, leadsTo: 0.35, field: 0.1, classification: 0.12, interests: 0.1, remoteness: 0.25, stepBack: 0.15, newCraft: 0.15, payCut: 0.8, payRise: 0.15 };
+const WEIGHTS = {
+  coverage: 1,
+  leadsTo: 0.35,
+  field: 0.1,
+  classification: 0.12,
+  interests: 0.1,
+  remoteness: 0.25,
+  stepBack: 0.25,
+  newCraft: 0.15,
+  payCut: 0.8,
+  payRise: 0.15,
+};
 /** A step up pays at least this many times as much. */
 const RISE = 1.15;
 /** Work in another field is still related when the learner covers this much of it, with a skill of its own. */
@@ -40,8 +51,10 @@ function relationTo(past: PastWork, job: ListedJob) {
     WEIGHTS.interests * sameInterests -
     WEIGHTS.stepBack * Number(stepBack);
   // One median covers a whole occupation, so pay alone cannot tell a head chef from a chef.
-  const promotion = !!past.guide && job.promotedFrom.includes(past.guide.id) &&
- (job.interests.leading > past.guide.interests.leading || typicalPay(job) > typicalPay(past.guide));
+  const promotion =
+    !!past.guide &&
+    job.promotedFrom.includes(past.guide.id) &&
+    job.interests.leading > past.guide.interests.leading;
   return { past, leadsTo, promotion, related: leadsTo || promotion || sameField || sameGroup, closeness };
 }
 
@@ -83,7 +96,10 @@ export function careerMoves(
       kind: related ? step : 'fresh',
       distance: job.distance,
       held: shared.length,
-      reason: reasonFor(shared.flatMap((id) => skillsById.get(id)?.name ?? []), ledFrom),
+      reason: reasonFor(
+        shared.flatMap((id) => skillsById.get(id)?.name ?? []),
+        ledFrom,
+      ),
       score:
         WEIGHTS.coverage * coverage +
         Math.max(0, ...relations.map(({ closeness }) => closeness)) -
@@ -95,7 +111,10 @@ export function careerMoves(
     };
   });
   const best = (kind: MoveKind, variety = 0) =>
-    variedOrder(moves.filter((move) => move.kind === kind), variety).slice(0, MOST_OF_A_KIND);
+    variedOrder(
+      moves.filter((move) => move.kind === kind),
+      variety,
+    ).slice(0, MOST_OF_A_KIND);
   return { up: best('up'), sideways: best('sideways'), fresh: best('fresh', 0.06) };
 }
 

@@ -18,8 +18,18 @@ export type Distance = z.infer<typeof distanceSchema>;
 
 const listedJobSchema = z.object({
   ...guideSchema.pick({
-    id: true, title: true, about: true, field: true, icon: true, soc: true, pay: true, inDemand: true,
-    conditions: true, interests: true, skills: true, leadsTo: true,
+    id: true,
+    title: true,
+    about: true,
+    field: true,
+    icon: true,
+    soc: true,
+    pay: true,
+    inDemand: true,
+    conditions: true,
+    interests: true,
+    skills: true,
+    leadsTo: true,
   }).shape,
   /** The jobs from which people work their way up to it. */
   promotedFrom: z.array(z.string()),

@@ -23,7 +23,15 @@ export interface JobFilters {
 
 export const NO_FILTERS: JobFilters = { earning: false, withinMonths: null, conditions: [] };
 
-const WEIGHTS = { interests: 0.6, liked: 1, disliked: 0.6, saved: 0.9, notForMe: 1.1, remoteness: 0.35, inDemand: 0.05 };
+const WEIGHTS = {
+  interests: 0.6,
+  liked: 1,
+  disliked: 0.6,
+  saved: 0.9,
+  notForMe: 1.1,
+  remoteness: 0.35,
+  inDemand: 0.05,
+};
 const SAME_FIELD_STEP = 0.12;
 /** The least likeness at which a reason calls two jobs similar. */
 const SIMILAR = 0.4;
@@ -31,7 +39,10 @@ const SIMILAR = 0.4;
 /** From 0 to 1. A guide lists its most important skills first. */
 function involvement(job: ListedJob, id: ActivityId): number {
   const { skills } = ACTIVITIES[id];
-  return Math.min(1, sumBy(job.skills, (skill, place) => (skills.includes(skill) ? 2 / (place + 4) : 0)));
+  return Math.min(
+    1,
+    sumBy(job.skills, (skill, place) => (skills.includes(skill) ? 2 / (place + 4) : 0)),
+  );
 }
 
 function reasonFor(job: ListedJob, liked: ActivityId[], similar: ListedJob | undefined, interests: number[]) {
@@ -48,12 +59,17 @@ export function jobsForYou(jobs: readonly ListedJob[], likes: Likes, filters = N
   const usualDislike = Math.min(0, mean(ACTIVITY_IDS.map((id) => likingFor(id, likes))));
   const coverage = coverageAmong(jobs);
   const judged = (opinion: Opinion) =>
-    jobs.filter(({ id }) => likes.jobs[id] === opinion).map((other) => ({ other, skills: new Set(other.skills) }));
+    jobs
+      .filter(({ id }) => likes.jobs[id] === opinion)
+      .map((other) => ({ other, skills: new Set(other.skills) }));
   const [saved, refused] = [judged('saved'), judged('notForMe')];
   const closest = (job: ListedJob, others: typeof saved) =>
     others
       .filter(({ other }) => other !== job)
-      .map(({ other, skills }) => ({ other, likeness: Math.min(1, coverage(job, skills) + (other.field === job.field ? 0.3 : 0)) }))
+      .map(({ other, skills }) => ({
+        other,
+        likeness: Math.min(1, coverage(job, skills) + (other.field === job.field ? 0.3 : 0)),
+      }))
       .sort((a, b) => b.likeness - a.likeness)[0] ?? { other: undefined, likeness: 0 };
 
   const scored = jobs.flatMap((job) => {
@@ -76,13 +92,27 @@ export function jobsForYou(jobs: readonly ListedJob[], likes: Likes, filters = N
       WEIGHTS.remoteness * remoteness(distance) +
       WEIGHTS.inDemand * Number(job.inDemand);
     const similar = likeSaved.likeness >= SIMILAR ? likeSaved.other : undefined;
-    return { job, distance, score, reason: reasonFor(job, liked.map(({ id }) => id), similar, interests) };
+    return {
+      job,
+      distance,
+      score,
+      reason: reasonFor(
+        job,
+        liked.map(({ id }) => id),
+        similar,
+        interests,
+      ),
+    };
   });
   return variedOrder(scored, SAME_FIELD_STEP);
 }
 
 /** Leaves out what is not for the learner. Jobs that they have already read keep their places, so that nothing jumps. */
-export function inReadingOrder(ranked: readonly Suggestion[], { jobs }: Likes, read: readonly string[]): Suggestion[] {
+export function inReadingOrder(
+  ranked: readonly Suggestion[],
+  { jobs }: Likes,
+  read: readonly string[],
+): Suggestion[] {
   return [
     ...read.flatMap((id) => ranked.find(({ job }) => job.id === id) ?? []),
     ...ranked.filter(({ job }) => !read.includes(job.id) && jobs[job.id] !== 'notForMe'),

@@ -7,13 +7,21 @@ import { namesSomething } from '../search/query/sentences';
 import { editCost } from '../search/text/editCost';
 import { fold, splitWords, wordSet } from '../search/text/words';
 
-const DOUBT = /\b(?:(?:do ?nt|do not) (?:really |yet )?know|not (?:\w+ )?(?:sure|certain|decided)|no (?:idea|clue)|unsure|undecided|dunno|idk)\b/g;
-const SENTENCE_BREAK = /[.;:?!,()]|(?<!anything|everything) but |\b(?:because|although|so|maybe|perhaps|then|(?:and|now)(?= (?:i|id|now|want|would)\b))\b/;
-const WISH = /\b(?:want|wanna|like|love|hop(?:e|ing)|becom(?:e|ing)|interested|thinking|looking|aiming|going|training|studying|considering|keen)\b/;
-const ABOUT_TODAY = /^\s*(?:(?:im|i am) (?:an?|currently|working)|i was|i work(?:ed)?|ive|i have|i used to|currently|my \w+ (?:is|was|works))\b/;
-const REFUSED = /\b(?:not|do ?nt|never|no|hate|except|(?:anything|everything) but|instead of|(?:rather|other) than)\b.*/;
-const LEFT_BEHIND = /\b(?:leave|leaving|quit|stop|(?:out|tired|sick|bored) of|from|ex|former)\b.*?(?=\b(?:to|into|and|for)\b|$)/g;
-const FRAMING = wordSet('move moving switch change yet either whether possibly proper fully professional successful industry sector');
+const DOUBT =
+  /\b(?:(?:do ?nt|do not) (?:really |yet )?know|not (?:\w+ )?(?:sure|certain|decided)|no (?:idea|clue)|unsure|undecided|dunno|idk)\b/g;
+const SENTENCE_BREAK =
+  /[.;:?!,()]|(?<!anything|everything) but |\b(?:because|although|so|maybe|perhaps|then|(?:and|now)(?= (?:i|id|now|want|would)\b))\b/;
+const WISH =
+  /\b(?:want|wanna|like|love|hop(?:e|ing)|becom(?:e|ing)|interested|thinking|looking|aiming|going|training|studying|considering|keen)\b/;
+const ABOUT_TODAY =
+  /^\s*(?:(?:im|i am) (?:an?|currently|working)|i was|i work(?:ed)?|ive|i have|i used to|currently|my \w+ (?:is|was|works))\b/;
+const REFUSED =
+  /\b(?:not|do ?nt|never|no|hate|except|(?:anything|everything) but|instead of|(?:rather|other) than)\b.*/;
+const LEFT_BEHIND =
+  /\b(?:leave|leaving|quit|stop|(?:out|tired|sick|bored) of|from|ex|former)\b.*?(?=\b(?:to|into|and|for)\b|$)/g;
+const FRAMING = wordSet(
+  'move moving switch change yet either whether possibly proper fully professional successful industry sector',
+);
 
 const wordsOf = (text: string) => splitWords(fold(text)).map(singularOf);
 const isNaming = (word?: string) => !!word && namesSomething(word) && !FRAMING.has(word);
@@ -34,24 +42,36 @@ function wishesIn(goal: string): string[][] {
     .replaceAll('/', ' or ')
     .replace(/(^|\bin |\binto |\bor )it(?=$|[.,]| or | and )/g, '$1computing')
     .split(SENTENCE_BREAK)
-    .filter((clause) => WISH.test(clause) || /\b(?:goal|aim|dream|plan)\b/.test(clause) || !ABOUT_TODAY.test(clause))
+    .filter(
+      (clause) =>
+        WISH.test(clause) || /\b(?:goal|aim|dream|plan)\b/.test(clause) || !ABOUT_TODAY.test(clause),
+    )
     .map((clause) => splitWords(clause.replace(REFUSED, '').replace(LEFT_BEHIND, '')));
 }
 
 /** It says "I don't know", and nothing more. */
-export const isUndecided = (goal: string) => fold(goal).search(DOUBT) >= 0 && !wishesIn(goal).flat().some(isNaming);
+export const isUndecided = (goal: string) =>
+  fold(goal).search(DOUBT) >= 0 && !wishesIn(goal).flat().some(isNaming);
 
 /** Reads career goals. A word that merely resembles a job, as "move" does "Mover", names none. */
 export function careerGoalReader(guides: readonly Guide[]) {
-  const names = guides.flatMap((guide) => [guide.title, ...guide.names].map((name) => ({ guide, words: wordsOf(name) })));
-  const longestFirst = groupBy([...names].sort((a, b) => b.words.length - a.words.length), ({ words }) => words[0]);
+  const names = guides.flatMap((guide) =>
+    [guide.title, ...guide.names].map((name) => ({ guide, words: wordsOf(name) })),
+  );
+  const longestFirst = groupBy(
+    [...names].sort((a, b) => b.words.length - a.words.length),
+    ({ words }) => words[0],
+  );
   const byLastWord = groupBy(names, ({ words }) => words.at(-1));
   /** Such as "trainer", which means a different job after each word. */
-  const isRole = (word = '') => new Set(byLastWord.get(singularOf(word))?.map(({ guide }) => guide.field)).size > 1;
+  const isRole = (word = '') =>
+    new Set(byLastWord.get(singularOf(word))?.map(({ guide }) => guide.field)).size > 1;
 
   function nameAt(words: string[], at: number) {
     const singular = words.slice(at).map(singularOf);
-    const name = longestFirst.get(singular[0])?.find((each) => each.words.every((word, place) => word === singular[place]));
+    const name = longestFirst
+      .get(singular[0])
+      ?.find((each) => each.words.every((word, place) => word === singular[place]));
     if (!name) return null;
     const next = singular[name.words.length];
     const endsLonger = name.words.length === 1 && isRole(words[at]) && isNaming(words[at - 1]);
@@ -71,7 +91,9 @@ export function careerGoalReader(guides: readonly Guide[]) {
     const begun = names
       .filter(({ words }) => topic.every((each, place) => each === words[place]))
       .map(({ guide }) => guide);
-    const within = [begun.filter(inField), topic.length > 1 ? begun : guides.filter(inField)].find(({ length }) => length > 0);
+    const within = [begun.filter(inField), topic.length > 1 ? begun : guides.filter(inField)].find(
+      ({ length }) => length > 0,
+    );
     return worker?.guide ?? within?.sort((a, b) => typicalPay(a) - typicalPay(b))[0];
   }
 
@@ -80,7 +102,7 @@ export function careerGoalReader(guides: readonly Guide[]) {
     const found = new Set<Guide>();
     const unknown: string[] = [];
     for (const words of wishesIn(goal)) {
-      for (let at = 0; at < words.length; ) {
+      for (let at = 0; at < words.length;) {
         const name = nameAt(words, at);
         let end = at + (name?.words.length ?? 1);
         if (name) found.add(name.guide);
@@ -88,7 +110,8 @@ export function careerGoalReader(guides: readonly Guide[]) {
           while (isNaming(words[end]) && !nameAt(words, end)) end += 1;
           // In "building my confidence" and "I want to travel", the word is a verb and no kind of work.
           const standsAlone =
-            /^(?:or|and|job|work|career|industry|sector|)$/.test(words[end] ?? '') && !/^(?:to|my|better|good)$/.test(words[at - 1] ?? '');
+            /^(?:or|and|job|work|career|industry|sector|)$/.test(words[end] ?? '') &&
+            !/^(?:to|my|better|good)$/.test(words[at - 1] ?? '');
           const guide = standsAlone && guideToTopic(words.slice(at, end));
           if (guide) found.add(guide);
           else unknown.push(words.slice(at, end).join(' '));

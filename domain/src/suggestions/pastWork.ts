@@ -20,7 +20,12 @@ export interface PastWork {
 }
 
 export function pastWorkOf(
-  { title, career, soc = '', pay }: Pick<JobDetail, 'title' | 'soc' | 'pay'> & { career?: { guide: { id: string } } },
+  {
+    title,
+    career,
+    soc = '',
+    pay,
+  }: Pick<JobDetail, 'title' | 'soc' | 'pay'> & { career?: { guide: { id: string } } },
   jobs: readonly ListedJob[],
 ): PastWork {
   const guide = jobs.find(({ id }) => id === career?.guide.id);
@@ -28,13 +33,25 @@ export function pastWorkOf(
   const groups = [4, 3, 2].map((digits) =>
     jobs.filter((job) => soc.length >= digits && job.soc.startsWith(soc.slice(0, digits))),
   );
-  return { title, soc, pay: pay?.median ?? null, guide: null, kin: groups.find(({ length }) => length > 0) ?? [] };
+  return {
+    title,
+    soc,
+    pay: pay?.median ?? null,
+    guide: null,
+    kin: groups.find(({ length }) => length > 0) ?? [],
+  };
 }
 
 /** A job with no guide lists no shared skills, so it offers those that its kin most often use. */
-export function skillsToOffer({ guide, kin }: PastWork, { jobs, skills }: Pick<JobList, 'jobs' | 'skills'>): GoalSkill[] {
+export function skillsToOffer(
+  { guide, kin }: PastWork,
+  { jobs, skills }: Pick<JobList, 'jobs' | 'skills'>,
+): GoalSkill[] {
   if (guide) return [];
-  const uses = groupBy((kin.length > 0 ? kin : jobs).flatMap((job) => job.skills), (id) => id);
+  const uses = groupBy(
+    (kin.length > 0 ? kin : jobs).flatMap((job) => job.skills),
+    (id) => id,
+  );
   const count = (id: string) => uses.get(id)?.length ?? 0;
   return skills
     .filter(({ id, transferable }) => transferable && count(id) > 0)

@@ -11,7 +11,14 @@ import { describe, expect, it } from 'vitest';
 import { careers, guideTo, plan, today } from './learners';
 
 const start = startingPointSchema.parse({ statedOn: today });
-const jobs = listJobs(careers.guides, { ...careers, courses: new Set(), start, marks: {}, pastJobs: [], today });
+const jobs = listJobs(careers.guides, {
+  ...careers,
+  courses: new Set(),
+  start,
+  marks: {},
+  pastJobs: [],
+  today,
+});
 const list = { jobs, skills: [...careers.skills.values()] };
 const ids = (suggestions) => suggestions.map(({ job }) => job.id);
 const liking = (...liked) => ({
@@ -28,7 +35,8 @@ describe('jobs for you', () => {
 
   it('names no favourite when every answer is the same', () => {
     expect(strongestInterests(liking('tools', 'drive', 'cook'))).toEqual(['making']);
-    for (const likes of [NO_LIKES, liking(), liking(...ACTIVITY_IDS)]) expect(strongestInterests(likes)).toEqual([]);
+    for (const likes of [NO_LIKES, liking(), liking(...ACTIVITY_IDS)])
+      expect(strongestInterests(likes)).toEqual([]);
   });
 
   it('gives only true reasons, and keeps to the filters', () => {
@@ -40,7 +48,10 @@ describe('jobs for you', () => {
     });
     fc.assert(
       fc.property(answers, filtering, (activities, filters) => {
-        for (const { job, distance, reason } of jobsForYou(jobs, { ...NO_LIKES, activities }, filters).slice(0, 20)) {
+        for (const { job, distance, reason } of jobsForYou(jobs, { ...NO_LIKES, activities }, filters).slice(
+          0,
+          20,
+        )) {
           expect(job.conditions).toEqual(expect.arrayContaining(filters.conditions));
           expect(distance.months).toBeLessThanOrEqual(filters.withinMonths ?? Infinity);
           const cited = ACTIVITY_IDS.filter((id) => reason.startsWith(`You liked ${ACTIVITIES[id].liked}`));
@@ -52,7 +63,8 @@ describe('jobs for you', () => {
   });
 
   it('counts time by the best route, or by a paid one for someone who wants to earn', () => {
-    const monthsTo = (id, filters) => jobsForYou(jobs, NO_LIKES, filters).find(({ job }) => job.id === id)?.distance.months;
+    const monthsTo = (id, filters) =>
+      jobsForYou(jobs, NO_LIKES, filters).find(({ job }) => job.id === id)?.distance.months;
     const { id } = jobs.find(({ distance, earningDistance }) => earningDistance?.months > distance.months);
     const { routes } = plan(id, {});
     const earning = { ...NO_FILTERS, earning: true };
@@ -62,7 +74,10 @@ describe('jobs for you', () => {
   });
 
   it('moves similar jobs up after a save, and down after "not for me"', () => {
-    const place = (opinions) => ids(jobsForYou(jobs, { ...liking('tools', 'faults', 'drive'), jobs: opinions })).indexOf('gas-engineer');
+    const place = (opinions) =>
+      ids(jobsForYou(jobs, { ...liking('tools', 'faults', 'drive'), jobs: opinions })).indexOf(
+        'gas-engineer',
+      );
     expect(place({ plumber: 'saved' })).toBeLessThan(place({}));
     expect(place({ plumber: 'notForMe' })).toBeGreaterThan(place({}));
     expect(place({ plumber: null, 'no-such-job': 'saved' })).toBe(place({}));
@@ -85,7 +100,9 @@ describe('career moves', () => {
     expect(ids(up).slice(0, 2)).toContain('retail-supervisor');
     expect(sideways[0].job.id).toBe('customer-service-adviser');
     expect(new Set(fresh.map(({ job }) => job.field)).size).toBeGreaterThan(3);
-    expect(ids([...up, ...sideways, ...fresh]).filter((id) => ['butcher', 'retail-assistant'].includes(id))).toEqual([]);
+    expect(
+      ids([...up, ...sideways, ...fresh]).filter((id) => ['butcher', 'retail-assistant'].includes(id)),
+    ).toEqual([]);
     const held = new Set(guideTo('retail-assistant').skills);
     expect(whatYouBring(list, pastWork('retail-assistant'), held).jobCount).toBeGreaterThan(30);
   });
@@ -136,15 +153,27 @@ describe('a career goal', () => {
   });
 
   it.each([
-    'I don’t know yet', 'earn more money', 'support my family', 'work from home', 'anything but retail',
-    'I want to travel', 'building my confidence', 'I don’t want to be a nurse or doctor', '',
+    'I don’t know yet',
+    'earn more money',
+    'support my family',
+    'work from home',
+    'anything but retail',
+    'I want to travel',
+    'building my confidence',
+    'I don’t want to be a nurse or doctor',
+    '',
   ])('"%s" names no job', (goal) => expect(read(goal).guides).toEqual([]));
 
   it('leaves a job with no guide to the search', () => {
-    expect(read('dolphin trainer or beekeeper')).toEqual({ guides: [], unknown: ['dolphin trainer', 'beekeeper'] });
+    expect(read('dolphin trainer or beekeeper')).toEqual({
+      guides: [],
+      unknown: ['dolphin trainer', 'beekeeper'],
+    });
     expect([isTitle('bee keeper', 'Beekeeper'), isTitle('electrican', 'Electrician')]).toEqual([true, true]);
     expect([isTitle('move', 'Mover'), isTitle('university', 'University lecturer')]).toEqual([false, false]);
   });
 
-  it.each(["I don't know yet", 'No idea', 'not really sure'])('"%s" is undecided', (goal) => expect(isUndecided(goal)).toBe(true));
+  it.each(["I don't know yet", 'No idea', 'not really sure'])('"%s" is undecided', (goal) =>
+    expect(isUndecided(goal)).toBe(true),
+  );
 });

@@ -81,13 +81,16 @@ function CareerForm({ flow, start, saveDraft }: CareerFormProps) {
       )}
       {suggestions.searching && <Spinner label="Finding jobs that match" />}
       {jobs.length > 0 && (
-        <Section title="Jobs that match" detail={`Pick one, or press ${flow.submitLabel} to keep your own words.`}>
+        <Section
+          title="Jobs that match"
+          detail={`Pick one, or press ${flow.submitLabel} to keep your own words.`}
+        >
           <ListCard>
             {jobs.map(({ goalRef, title, sector }) => (
               <ListRow
                 key={goalRef}
                 title={title}
- {...sectorLook(sector)}
+                {...sectorLook(sector)}
                 onPress={() => change(title.slice(0, MAX_CAREER_GOAL_LENGTH), goalRef)}
               />
             ))}

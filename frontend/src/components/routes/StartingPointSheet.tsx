@@ -13,7 +13,13 @@ import { Text } from '../kit/Text';
 import { QUESTIONS, type StartingQuestion } from './StartingQuestions';
 
 /** Changes any answer. Each change is saved at once. */
-export function StartingPointSheet({ framework, onClose }: { framework: Pick<Framework, 'nations'>; onClose: () => void }) {
+export function StartingPointSheet({
+  framework,
+  onClose,
+}: {
+  framework: Pick<Framework, 'nations'>;
+  onClose: () => void;
+}) {
   const start = useSavedRoute().data?.start;
   const { setStart } = useSaveRoute();
   const [open, setOpen] = useState<string | null>(null);

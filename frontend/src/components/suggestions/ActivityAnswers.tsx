@@ -40,7 +40,9 @@ export function ActivityAnswers({ given, onAnswer }: ActivityAnswersProps) {
           }}
         >
           {!cramped && <Icon name={icon} size={26} tone={hue} />}
-          <Text variant={cramped ? 'label' : 'strong'} tone={hue} centred>{label}</Text>
+          <Text variant={cramped ? 'label' : 'strong'} tone={hue} centred>
+            {label}
+          </Text>
         </Touchable>
       ))}
     </Row>

@@ -28,7 +28,8 @@ export function CountedFrom({ list }: { list: JobList }) {
 export function FiguresNote() {
   return (
     <Text variant="small" tone="quiet">
-      Pay is for a year of full-time work, once qualified. It comes from the Office for National Statistics or the National Careers Service. The other facts come from our AI-written guides, and are for England.
+      Pay is for a year of full-time work, once qualified. It comes from the Office for National Statistics or
+      the National Careers Service. The other facts come from our AI-written guides, and are for England.
     </Text>
   );
 }

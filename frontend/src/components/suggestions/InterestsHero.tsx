@@ -32,14 +32,35 @@ function InterestShape({ shares, width }: { shares: number[]; width: number }) {
     <View accessible role="img" aria-label={`Your interests: ${spoken}`} style={{ alignSelf: 'center' }}>
       <Svg viewBox={`0 0 ${WIDTH} ${HEIGHT}`} width={width} height={(width * HEIGHT) / WIDTH}>
         {[1, 0.5].map((ring) => (
-          <Polygon key={ring} points={outline(shares.map(() => ring))} fill="none" stroke={ink} opacity={0.35} />
+          <Polygon
+            key={ring}
+            points={outline(shares.map(() => ring))}
+            fill="none"
+            stroke={ink}
+            opacity={0.35}
+          />
         ))}
-        <Polygon points={outline(shares.map((share) => LEAST + share * (1 - LEAST)))} fill={ink} fillOpacity={0.4} stroke={ink} strokeWidth={2} strokeLinejoin="round" />
+        <Polygon
+          points={outline(shares.map((share) => LEAST + share * (1 - LEAST)))}
+          fill={ink}
+          fillOpacity={0.4}
+          stroke={ink}
+          strokeWidth={2}
+          strokeLinejoin="round"
+        />
         {INTERESTS.map((interest, place) => {
           const upright = place % 3 === 0;
           const { x, y } = corner(place, REACH + (upright ? 11 : 5));
           return (
-            <SvgText key={interest} x={x} y={y + 4} fill={ink} fontSize={12} fontFamily={type('small').fontFamily} textAnchor={upright ? 'middle' : place < 3 ? 'start' : 'end'}>
+            <SvgText
+              key={interest}
+              x={x}
+              y={y + 4}
+              fill={ink}
+              fontSize={12}
+              fontFamily={type('small').fontFamily}
+              textAnchor={upright ? 'middle' : place < 3 ? 'start' : 'end'}
+            >
               {interest.charAt(0).toUpperCase() + interest.slice(1)}
             </SvgText>
           );
@@ -52,7 +73,11 @@ function InterestShape({ shares, width }: { shares: number[]; width: number }) {
 export function interestsInWords(likes: Likes) {
   const [first, second] = strongestInterests(likes);
   if (!first) return { lead: 'From your answers', title: 'No clear favourite yet' };
-  return { lead: 'You most enjoy', title: INTEREST_WORDS[first], also: second && `and ${INTEREST_WORDS[second].toLowerCase()}` };
+  return {
+    lead: 'You most enjoy',
+    title: INTEREST_WORDS[first],
+    also: second && `and ${INTEREST_WORDS[second].toLowerCase()}`,
+  };
 }
 
 export function InterestsHero({ likes }: { likes: Likes }) {
@@ -61,11 +86,29 @@ export function InterestsHero({ likes }: { likes: Likes }) {
   const sideBySide = width / textScale >= SIDE_BY_SIDE_FROM;
   const { lead, title, also } = interestsInWords(likes);
   return (
-    <HeroCard style={sideBySide && { flexDirection: 'row', alignItems: 'center', gap: 0, paddingVertical: space.md, paddingRight: space.sm }}>
+    <HeroCard
+      style={
+        sideBySide && {
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 0,
+          paddingVertical: space.md,
+          paddingRight: space.sm,
+        }
+      }
+    >
       <Stack grow={sideBySide} gap="none">
-        <Text variant="small" tone="onFill">{lead}</Text>
-        <Text variant="heading" tone="onFill" level={2}>{title}</Text>
-        {also && <Text variant="small" tone="onFill">{also}</Text>}
+        <Text variant="small" tone="onFill">
+          {lead}
+        </Text>
+        <Text variant="heading" tone="onFill" level={2}>
+          {title}
+        </Text>
+        {also && (
+          <Text variant="small" tone="onFill">
+            {also}
+          </Text>
+        )}
       </Stack>
       <InterestShape shares={interestsOf(likes)} width={Math.min(WIDTH * textScale, width - 4 * space.lg)} />
     </HeroCard>

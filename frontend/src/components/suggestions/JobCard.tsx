@@ -39,7 +39,9 @@ function factsOf({ job, distance }: Suggestion): Fact[] {
   const caution = CAUTIONS.find((condition) => job.conditions.includes(condition));
   const facts: (Fact | false | undefined)[] = [
     job.inDemand && { label: 'In demand', hue: 'good', icon: 'trending-up' },
-    distance.paidTraining ? { label: 'Paid training', hue: 'teal' } : distance.noGrades && { label: 'No grades needed', hue: 'accent' },
+    distance.paidTraining
+      ? { label: 'Paid training', hue: 'teal' }
+      : distance.noGrades && { label: 'No grades needed', hue: 'accent' },
     distance.uncommon && { label: 'Few get in this way', hue: 'amber' },
     caution && { label: CONDITIONS[caution], hue: 'amber' },
   ];
@@ -73,7 +75,13 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
   }
 
   if (opinion === 'notForMe')
-    return <Notice icon="eye-off" message={`Not for you: ${title}.`} action={{ label: 'Undo', onPress: () => say(null) }} />;
+    return (
+      <Notice
+        icon="eye-off"
+        message={`Not for you: ${title}.`}
+        action={{ label: 'Undo', onPress: () => say(null) }}
+      />
+    );
 
   const heart = (
     <Touchable
@@ -81,14 +89,23 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
       aria-checked={saved}
       label={`Save: ${title}`}
       onPress={() => say(saved ? null : 'saved')}
-      style={[{ alignItems: 'center', borderRadius: radius.round }, !cramped && { position: 'absolute', top: space.xs, right: space.xs }]}
+      style={[
+        { alignItems: 'center', borderRadius: radius.round },
+        !cramped && { position: 'absolute', top: space.xs, right: space.xs },
+      ]}
     >
       <Icon name={saved ? 'heart' : 'heart-outline'} size={24} tone={saved ? 'pink' : 'quiet'} />
     </Touchable>
   );
   const refuse = (
-    <Touchable label={`Not for me: ${title}`} onPress={() => say('notForMe')} style={{ paddingHorizontal: edge, borderRadius: radius.lg, flexShrink: 1 }}>
-      <Text variant="label" tone="quiet">Not for me</Text>
+    <Touchable
+      label={`Not for me: ${title}`}
+      onPress={() => say('notForMe')}
+      style={{ paddingHorizontal: edge, borderRadius: radius.lg, flexShrink: 1 }}
+    >
+      <Text variant="label" tone="quiet">
+        Not for me
+      </Text>
     </Touchable>
   );
   return (
@@ -99,7 +116,13 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
         style={{ padding: edge, paddingBottom: 0, borderRadius: radius.lg }}
       >
         <Stack>
-          <RowBody hue={sectorLook(FIELDS[field].sector).hue} icon={icon} title={title} detail={payAndTime(suggestion)} trailing={!cramped && <View style={{ width: TARGET / 3 }} />} />
+          <RowBody
+            hue={sectorLook(FIELDS[field].sector).hue}
+            icon={icon}
+            title={title}
+            detail={payAndTime(suggestion)}
+            trailing={!cramped && <View style={{ width: TARGET / 3 }} />}
+          />
           <Text variant="small">{suggestion.reason}</Text>
         </Stack>
       </Touchable>
@@ -109,7 +132,14 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
             <Tag key={fact.label} {...fact} />
           ))}
         </Row>
-        {cramped ? <Row gap="none" justify="space-between">{refuse}{heart}</Row> : refuse}
+        {cramped ? (
+          <Row gap="none" justify="space-between">
+            {refuse}
+            {heart}
+          </Row>
+        ) : (
+          refuse
+        )}
       </Row>
       {!cramped && heart}
     </Card>

@@ -20,9 +20,18 @@ const CONDITION_CHIPS = [
 
 const TIME = 'Time to qualify';
 const within = (months: number) => `Within ${lengthInWords(months)}`;
-const TIMES = [{ value: null, title: 'Any length of time' }, ...[6, 12, 24, 48].map((value) => ({ value, title: within(value) }))];
+const TIMES = [
+  { value: null, title: 'Any length of time' },
+  ...[6, 12, 24, 48].map((value) => ({ value, title: within(value) })),
+];
 
-export function JobFilterChips({ filters, onChange }: { filters: JobFilters; onChange: (filters: JobFilters) => void }) {
+export function JobFilterChips({
+  filters,
+  onChange,
+}: {
+  filters: JobFilters;
+  onChange: (filters: JobFilters) => void;
+}) {
   const [choosingTime, setChoosingTime] = useState(false);
   const { cramped } = useTheme();
   const { width } = useWindowDimensions();
@@ -31,24 +40,51 @@ export function JobFilterChips({ filters, onChange }: { filters: JobFilters; onC
   const { earning, withinMonths, conditions } = filters;
   const chips = (
     <Row wrap={!slides} gap="sm" role="group" aria-label="Filters">
-      <Chip role="checkbox" label="Earn as I learn" selected={earning} onPress={() => onChange({ ...filters, earning: !earning })} />
-      <Chip icon="time-outline" label={withinMonths ? within(withinMonths) : TIME} selected={!!withinMonths} onPress={() => setChoosingTime(true)} />
+      <Chip
+        role="checkbox"
+        label="Earn as I learn"
+        selected={earning}
+        onPress={() => onChange({ ...filters, earning: !earning })}
+      />
+      <Chip
+        icon="time-outline"
+        label={withinMonths ? within(withinMonths) : TIME}
+        selected={!!withinMonths}
+        onPress={() => setChoosingTime(true)}
+      />
       {CONDITION_CHIPS.map(([condition, label]) => (
-        <Chip key={condition} role="checkbox" label={label} selected={conditions.includes(condition)} onPress={() => onChange({ ...filters, conditions: toggled(conditions, condition) })} />
+        <Chip
+          key={condition}
+          role="checkbox"
+          label={label}
+          selected={conditions.includes(condition)}
+          onPress={() => onChange({ ...filters, conditions: toggled(conditions, condition) })}
+        />
       ))}
     </Row>
   );
   return (
     <>
       {slides ? (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={{ flexGrow: 0, marginHorizontal: -space.lg }} contentContainerStyle={{ paddingHorizontal: space.lg }}>
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={{ flexGrow: 0, marginHorizontal: -space.lg }}
+          contentContainerStyle={{ paddingHorizontal: space.lg }}
+        >
           {chips}
         </ScrollView>
       ) : (
         chips
       )}
       {choosingTime && (
-        <ChoiceSheet title={TIME} options={TIMES} value={withinMonths} onChange={(months) => onChange({ ...filters, withinMonths: months })} onClose={() => setChoosingTime(false)} />
+        <ChoiceSheet
+          title={TIME}
+          options={TIMES}
+          value={withinMonths}
+          onChange={(months) => onChange({ ...filters, withinMonths: months })}
+          onClose={() => setChoosingTime(false)}
+        />
       )}
     </>
   );

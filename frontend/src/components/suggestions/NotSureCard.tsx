@@ -7,7 +7,10 @@ import { Card, HeroCard } from '../kit/Card';
 import { Chevron, RowBody, spokenRow } from '../kit/ListRow';
 import { ActivityPicture } from './pictures/ActivityPicture';
 
-const INVITATION = { title: 'I’m not sure yet', detail: 'Find jobs that you would enjoy, in about 2 minutes.' };
+const INVITATION = {
+  title: 'I’m not sure yet',
+  detail: 'Find jobs that you would enjoy, in about 2 minutes.',
+};
 const RESULT = { title: 'Jobs for you', detail: 'Jobs that fit what you enjoy, and those that you saved.' };
 
 /** The way to the picture cards, and to their result once they are answered. */
@@ -15,7 +18,8 @@ export function NotSureCard({ onPress }: { onPress?: () => void }) {
   const go = useGo();
   const { cramped } = useTheme();
   const likes = useLikes().data;
-  const answered = !onPress && !!likes && (nextActivity(likes) < 0 || Object.values(likes.jobs).includes('saved'));
+  const answered =
+    !onPress && !!likes && (nextActivity(likes) < 0 || Object.values(likes.jobs).includes('saved'));
   const words = answered ? RESULT : INVITATION;
   const picture = (
     <HeroCard style={{ width: 84, padding: 4, borderRadius: radius.md }}>
@@ -23,7 +27,10 @@ export function NotSureCard({ onPress }: { onPress?: () => void }) {
     </HeroCard>
   );
   return (
-    <Card label={spokenRow(words)} onPress={onPress ?? (() => (answered ? go.to('JobsForYou') : go.to('Activities')))}>
+    <Card
+      label={spokenRow(words)}
+      onPress={onPress ?? (() => (answered ? go.to('JobsForYou') : go.to('Activities')))}
+    >
       <RowBody {...words} leading={cramped ? undefined : picture} trailing={<Chevron />} />
     </Card>
   );

@@ -15,7 +15,11 @@ export const callKey = (callable: Callable) => ['call', callable.name] as const;
 export function useCallQuery<C extends Callable>(
   callable: C,
   input: InputOf<C> | null,
-  { keep = false, showLast = false, ...timing }: { keep?: boolean; showLast?: boolean; staleTime?: number; refetchInterval?: number } = {},
+  {
+    keep = false,
+    showLast = false,
+    ...timing
+  }: { keep?: boolean; showLast?: boolean; staleTime?: number; refetchInterval?: number } = {},
 ): Loading<OutputOf<C>> {
   const { server } = useLearner();
   const query = useQuery({

@@ -1,4 +1,10 @@
-import { courseReadyFirst, distinctGoals, goalOfResult, relatedGoals, type ListedGoal } from '@stepwell/domain/goals/suggestions';
+import {
+  courseReadyFirst,
+  distinctGoals,
+  goalOfResult,
+  relatedGoals,
+  type ListedGoal,
+} from '@stepwell/domain/goals/suggestions';
 import { searchCatalogue } from '@stepwell/domain/search/contract';
 import { namesQualification } from '@stepwell/domain/suggestions/namedJobs';
 import { claimOf } from '../../components/goals/CourseTag';

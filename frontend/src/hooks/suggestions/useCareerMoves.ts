@@ -26,7 +26,11 @@ export function useCareerMoves(pastJobs: readonly GoalKey[], holdings: Holdings 
     const ids = new Set(holdings.keys());
     const held = new Set([...ids, ...skillsShown(Object.values(list.builds), ids)]);
     const pastWork = details.data.map((job) => pastWorkOf(job, list.jobs));
-    return { list, brought: whatYouBring(list, pastWork, held), moves: careerMoves(list, pastWork, held, opinions) };
+    return {
+      list,
+      brought: whatYouBring(list, pastWork, held),
+      moves: careerMoves(list, pastWork, held, opinions),
+    };
   }
   return { wanted, ...loadingFrom([jobList, details, likes], workOut()) };
 }

@@ -15,7 +15,13 @@ export function useJobList(wanted = true): Loading<JobList> {
   const reply = useCallQuery(
     readCatalogue,
     wanted && route.data && declared.data
-      ? { view: 'jobList', start: route.data.start, marks: route.data.marks, pastJobs: declared.data.pastJobs ?? [], today }
+      ? {
+          view: 'jobList',
+          start: route.data.start,
+          marks: route.data.marks,
+          pastJobs: declared.data.pastJobs ?? [],
+          today,
+        }
       : null,
     { ...CATALOGUE_TIMING, showLast: true },
   );

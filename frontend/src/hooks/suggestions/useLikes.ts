@@ -1,5 +1,12 @@
 import type { ActivityId } from '@stepwell/domain/suggestions/activities';
-import { LIKES_PATH, likesSchema, NO_LIKES, type ActivityAnswer, type Likes, type Opinion } from '@stepwell/domain/suggestions/likes';
+import {
+  LIKES_PATH,
+  likesSchema,
+  NO_LIKES,
+  type ActivityAnswer,
+  type Likes,
+  type Opinion,
+} from '@stepwell/domain/suggestions/likes';
 import type { Loading } from '../../utils/loading';
 import { useOwnDocument } from '../app/useOwnData';
 import { useSave } from '../app/useSave';

@@ -20,12 +20,18 @@ export function usePastWork(jobs: readonly GoalKey[]): Loading<JobDetail[]> {
   const replies = useQueries({
     queries: jobs.map((job) => {
       const input = { view: 'goal', ...job } as const;
-      return { queryKey: [...callKey(readCatalogue), input], queryFn: () => server.call(readCatalogue, input), ...CATALOGUE_TIMING };
+      return {
+        queryKey: [...callKey(readCatalogue), input],
+        queryFn: () => server.call(readCatalogue, input),
+        ...CATALOGUE_TIMING,
+      };
     }),
   })
     .map((query) => loadingOf(query, query.data))
     .filter(({ error }) => !isFailure(error, 'notFound'));
-  const details = replies.flatMap(({ data }) => (data?.view === 'goal' && data.goal.goalType === 'job' ? data.goal : []));
+  const details = replies.flatMap(({ data }) =>
+    data?.view === 'goal' && data.goal.goalType === 'job' ? data.goal : [],
+  );
 
   const carried = ticks ? details.flatMap((job) => ticksToCarry(job, ticks)).join(' ') : '';
   const carry = useEffectEvent((ids: string[]) => tick(ids, true));

@@ -22,7 +22,10 @@ export function CareerChangeScreen() {
   const held = useHoldings();
   const next = useCareerMoves(pastJobs.data ?? [], held.data);
   const brought = next.data?.brought;
-  const career = loadingFrom([pastJobs, held], pastJobs.data && held.data && { jobs: pastJobs.data, holdings: held.data });
+  const career = loadingFrom(
+    [pastJobs, held],
+    pastJobs.data && held.data && { jobs: pastJobs.data, holdings: held.data },
+  );
   return (
     <Screen
       title="Change career"

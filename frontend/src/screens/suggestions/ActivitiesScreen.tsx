@@ -17,7 +17,10 @@ import { useLikes, useSaveLikes } from '../../hooks/suggestions/useLikes';
 import { useGo } from '../../navigation/useGo';
 import { useTheme } from '../../theme/useTheme';
 
-const FRAME = { title: 'What you enjoy', instruction: 'Look at the picture. Then press No, Not sure or Yes.' };
+const FRAME = {
+  title: 'What you enjoy',
+  instruction: 'Look at the picture. Then press No, Not sure or Yes.',
+};
 const ASK = 'Would you like to';
 /** Two cards for each interest. */
 const ENOUGH_TO_SUGGEST = 12;
@@ -52,17 +55,26 @@ function Cards({ likes }: { likes: Likes }) {
       <StepBar count={`${place + 1} of ${ACTIVITY_IDS.length}`} share={(place + 1) / ACTIVITY_IDS.length} />
       <Appear key={id}>
         <HeroCard>
-          <ActivityPicture activity={id} height={clamp((height - ROUND_THE_PICTURE) * 0.62, 140, 300) / textScale} />
+          <ActivityPicture
+            activity={id}
+            height={clamp((height - ROUND_THE_PICTURE) * 0.62, 140, 300) / textScale}
+          />
           <View ref={start} tabIndex={-1} collapsable={false} style={{ minHeight: 88 }}>
-            <Text tone="onFill" centred>{ASK}</Text>
-            <Text variant={textScale > 1.3 ? 'strong' : 'title'} tone="onFill" level={2} centred>{question}</Text>
+            <Text tone="onFill" centred>
+              {ASK}
+            </Text>
+            <Text variant={textScale > 1.3 ? 'strong' : 'title'} tone="onFill" level={2} centred>
+              {question}
+            </Text>
           </View>
         </HeroCard>
       </Appear>
       <Text variant="small" tone="quiet" centred>
         You do not need to be good at it yet. There are no wrong answers.
       </Text>
-      {Object.keys(likes.activities).length >= ENOUGH_TO_SUGGEST && <Button kind="quiet" label="See my jobs now" onPress={finish} />}
+      {Object.keys(likes.activities).length >= ENOUGH_TO_SUGGEST && (
+        <Button kind="quiet" label="See my jobs now" onPress={finish} />
+      )}
     </Screen>
   );
 }

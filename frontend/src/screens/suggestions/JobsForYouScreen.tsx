@@ -30,7 +30,10 @@ export function JobsForYouScreen() {
   const [list, likes] = [jobList.data, said.data];
   const [view, setView] = useState(FROM_THE_TOP);
   const { filters } = view;
-  const ranked = useMemo(() => list && likes && jobsForYou(list.jobs, likes, filters), [list, likes, filters]);
+  const ranked = useMemo(
+    () => list && likes && jobsForYou(list.jobs, likes, filters),
+    [list, likes, filters],
+  );
   const jobs = ranked && likes ? inReadingOrder(ranked, likes, view.read) : [];
   const shown = jobs.slice(0, view.length);
   const idsUpTo = (count: number) => shown.slice(0, count).map(({ job }) => job.id);
@@ -51,29 +54,59 @@ export function JobsForYouScreen() {
       back
       action={<IconButton label="Saved jobs" icon="bookmarks-outline" onPress={() => go.to('SavedJobs')} />}
     >
-      <Loadable source={loadingFrom([jobList, said], list && likes && { list, likes })} skeleton={[156, 48, 140, 140, 140]}>
+      <Loadable
+        source={loadingFrom([jobList, said], list && likes && { list, likes })}
+        skeleton={[156, 48, 140, 140, 140]}
+      >
         {(data) => (
           <Stack>
             {answered ? <InterestsHero likes={data.likes} /> : <NotSureCard onPress={openCards} />}
             <Stack gap="none">
-              <JobFilterChips filters={filters} onChange={(next) => setView({ ...FROM_THE_TOP, filters: next })} />
+              <JobFilterChips
+                filters={filters}
+                onChange={(next) => setView({ ...FROM_THE_TOP, filters: next })}
+              />
               <CountedFrom list={data.list} />
               <Stack>
                 {shown.map((suggestion, place) => (
-                  <JobCard key={suggestion.job.id} suggestion={suggestion} onJudge={() => setView({ ...view, read: idsUpTo(place + 1) })} />
+                  <JobCard
+                    key={suggestion.job.id}
+                    suggestion={suggestion}
+                    onJudge={() => setView({ ...view, read: idsUpTo(place + 1) })}
+                  />
                 ))}
               </Stack>
             </Stack>
             {jobs.length === 0 && (
-              <EmptyState icon="funnel" title="No job fits all of these" message="Remove a filter to see more jobs." action={{ label: 'Remove filters', onPress: () => setView(FROM_THE_TOP) }} />
+              <EmptyState
+                icon="funnel"
+                title="No job fits all of these"
+                message="Remove a filter to see more jobs."
+                action={{ label: 'Remove filters', onPress: () => setView(FROM_THE_TOP) }}
+              />
             )}
             {jobs.length > shown.length && (
-              <Button kind="secondary" label="Show more jobs" onPress={() => setView({ ...view, length: view.length + PAGE })} />
+              <Button
+                kind="secondary"
+                label="Show more jobs"
+                onPress={() => setView({ ...view, length: view.length + PAGE })}
+              />
             )}
             <ListCard>
-              <ListRow icon="heart" hue="pink" title="Saved and hidden jobs" detail={`${countOf(savedCount, 'job')} saved`} onPress={() => go.to('SavedJobs')} />
+              <ListRow
+                icon="heart"
+                hue="pink"
+                title="Saved and hidden jobs"
+                detail={`${countOf(savedCount, 'job')} saved`}
+                onPress={() => go.to('SavedJobs')}
+              />
               {answered && (
-                <ListRow icon="images" hue="purple" title={nextActivity(data.likes) < 0 ? 'Answer the cards again' : 'Finish the cards'} onPress={openCards} />
+                <ListRow
+                  icon="images"
+                  hue="purple"
+                  title={nextActivity(data.likes) < 0 ? 'Answer the cards again' : 'Finish the cards'}
+                  onPress={openCards}
+                />
               )}
             </ListCard>
             <FiguresNote />

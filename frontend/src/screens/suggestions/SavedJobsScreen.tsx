@@ -17,8 +17,10 @@ export function SavedJobsScreen() {
   const list = useJobList();
   const likes = useLikes();
   const ranked = list.data && likes.data && jobsForYou(list.data.jobs, likes.data);
-  const judged = (opinion: Opinion) => ranked?.filter(({ job }) => likes.data?.jobs[job.id] === opinion) ?? [];
-  const cards = (opinion: Opinion) => judged(opinion).map((each) => <JobCard key={each.job.id} suggestion={each} />);
+  const judged = (opinion: Opinion) =>
+    ranked?.filter(({ job }) => likes.data?.jobs[job.id] === opinion) ?? [];
+  const cards = (opinion: Opinion) =>
+    judged(opinion).map((each) => <JobCard key={each.job.id} suggestion={each} />);
   return (
     <Screen
       title="Saved jobs"
@@ -35,7 +37,13 @@ export function SavedJobsScreen() {
                 <FiguresNote />
               </Stack>
             ) : (
-              <EmptyState icon="heart" hue="pink" title="No saved jobs yet" message="Press the heart on a job to keep it here." action={{ label: 'See jobs for you', onPress: () => go.backTo('JobsForYou') }} />
+              <EmptyState
+                icon="heart"
+                hue="pink"
+                title="No saved jobs yet"
+                message="Press the heart on a job to keep it here."
+                action={{ label: 'See jobs for you', onPress: () => go.backTo('JobsForYou') }}
+              />
             )}
             {judged('notForMe').length > 0 && (
               <Section title="Hidden jobs" detail="You see fewer jobs like these.">

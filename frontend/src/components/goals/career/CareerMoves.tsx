@@ -13,7 +13,9 @@ const WORDS: Record<MoveKind, { title: string; detail: string }> = {
 };
 
 export const spokenMoves = (moves: Moves) =>
-  MOVE_KINDS.flatMap(({ kind, first }) => (moves[kind].length > 0 ? [WORDS[kind].title, ...moves[kind].slice(0, first).map(spokenJob)] : [])).join('\n\n');
+  MOVE_KINDS.flatMap(({ kind, first }) =>
+    moves[kind].length > 0 ? [WORDS[kind].title, ...moves[kind].slice(0, first).map(spokenJob)] : [],
+  ).join('\n\n');
 
 function MoveSection({ kind, first, moves }: { kind: MoveKind; first: number; moves: Move[] }) {
   const [shown, more] = useFirstFew(moves, first, WORDS[kind].title);
@@ -21,7 +23,15 @@ function MoveSection({ kind, first, moves }: { kind: MoveKind; first: number; mo
   return (
     <Section {...WORDS[kind]}>
       {shown.map((move) => (
-        <JobCard key={move.job.id} suggestion={move} lead={move.held > 0 ? { label: `You bring ${move.held} of ${move.job.skills.length} skills`, hue: 'purple' } : undefined} />
+        <JobCard
+          key={move.job.id}
+          suggestion={move}
+          lead={
+            move.held > 0
+              ? { label: `You bring ${move.held} of ${move.job.skills.length} skills`, hue: 'purple' }
+              : undefined
+          }
+        />
       ))}
       {more && <Button kind="quiet" {...more} />}
     </Section>
@@ -29,5 +39,7 @@ function MoveSection({ kind, first, moves }: { kind: MoveKind; first: number; mo
 }
 
 export function CareerMoves({ moves }: { moves: Moves }) {
-  return MOVE_KINDS.map((section) => <MoveSection key={section.kind} {...section} moves={moves[section.kind]} />);
+  return MOVE_KINDS.map((section) => (
+    <MoveSection key={section.kind} {...section} moves={moves[section.kind]} />
+  ));
 }

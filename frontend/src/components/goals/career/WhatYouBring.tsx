@@ -15,9 +15,15 @@ export function WhatYouBring({ skills, jobCount }: ReturnType<typeof whatYouBrin
     <HeroCard>
       <Row>
         <Stack grow gap="none">
-          <Text variant="small" tone="onFill" level={2}>What you already bring</Text>
-          <Text variant={cramped ? 'heading' : 'display'} tone="onFill">{countOf(skills.length, 'skill')}</Text>
-          {jobCount > 0 && <Text tone="onFill">{`A start on ${countOf(jobCount, 'other job')}`}</Text>}
+          <Text variant="small" tone="onFill" level={2}>
+            What you already bring
+          </Text>
+          <Text variant={cramped ? 'heading' : 'display'} tone="onFill">
+            {countOf(skills.length, 'skill')}
+          </Text>
+          {jobCount > 1 && (
+            <Text variant="small" tone="onFill">{`${jobCount} other jobs use two or more.`}</Text>
+          )}
         </Stack>
         {!cramped && <HeadStart ink={colours.onFill} />}
       </Row>
@@ -26,9 +32,13 @@ export function WhatYouBring({ skills, jobCount }: ReturnType<typeof whatYouBrin
           <Row key={id} stacks gap={cramped ? 'none' : 'sm'}>
             {!cramped && <Icon name="checkmark-circle" size={18} tone="onFill" />}
             <Stack grow={!cramped}>
-              <Text variant="label" tone="onFill">{name}</Text>
+              <Text variant="label" tone="onFill">
+                {name}
+              </Text>
             </Stack>
-            <Text variant="small" tone="onFill">{countOf(uses, 'job')}</Text>
+            <Text variant="small" tone="onFill">
+              {countOf(uses, 'job')}
+            </Text>
           </Row>
         ))}
       </Stack>

@@ -31,7 +31,7 @@ export function WorkPicture({ field, icon, width = 140 }: WorkPictureProps) {
         <Circle cx={81} cy={61} r={58} fill={WHITE} opacity={0.08} />
         <Circle cx={81} cy={61} r={44} fill={WHITE} opacity={0.08} />
         <Drawn shapes={DRAWINGS[field]} />
-</Svg>
+      </Svg>
       {icon && (
         <View
           style={[

@@ -1,5 +1,20 @@
 import type { Guide } from '@stepwell/domain/careers/guide';
-import { AMBER, box, dot, gear, GOLD, GREEN, INK, PALE, PINK, ROSE, sparkle, TEAL, WHITE, type Shape } from './shapes';
+import {
+  AMBER,
+  box,
+  dot,
+  gear,
+  GOLD,
+  GREEN,
+  INK,
+  PALE,
+  PINK,
+  ROSE,
+  sparkle,
+  TEAL,
+  WHITE,
+  type Shape,
+} from './shapes';
 
 /** One drawing for each kind of work, on a canvas of 140 by 120. The top left corner is kept for a badge. */
 export const DRAWINGS: Record<Guide['field'], Shape[]> = {

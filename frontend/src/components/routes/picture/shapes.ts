@@ -33,4 +33,3 @@ export function gear(colour: string, x: number, y: number, r: number): Shape[] {
     [INK, dot(x, y, r * 0.3)],
   ];
 }
-

@@ -1,5 +1,20 @@
 import type { ActivityId } from '@stepwell/domain/suggestions/activities';
-import { AMBER, box, dot, gear, GOLD, GREEN, INK, PALE, PINK, ROSE, sparkle, TEAL, WHITE, type Shape } from '../../routes/picture/shapes';
+import {
+  AMBER,
+  box,
+  dot,
+  gear,
+  GOLD,
+  GREEN,
+  INK,
+  PALE,
+  PINK,
+  ROSE,
+  sparkle,
+  TEAL,
+  WHITE,
+  type Shape,
+} from '../../routes/picture/shapes';
 import { BARK, FLOOR, heart, leaf, LEAF, NIGHT, person, SKIN, SKY, tick, WOOD } from './figures';
 
 const parcel = (x: number, y: number, width: number, height: number): Shape[] => [
