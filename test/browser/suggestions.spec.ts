@@ -4,7 +4,7 @@ import { LIKES_PATH } from '@stepwell/domain/suggestions/likes';
 import { createLearner } from '../../dev/seed/learners';
 import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
-import { answerCards, jobCards } from './support/suggestions';
+import { answerCards, jobCards, saveOneAndHideAnother } from './support/suggestions';
 
 test('someone with no idea answers picture cards, then saves, hides and filters jobs', async ({ page }) => {
   const learner = await createLearner(ports);
@@ -29,14 +29,7 @@ test('someone with no idea answers picture cards, then saves, hides and filters 
   await expectAccessible(page);
 
   const first = await jobCards(page).first().getAttribute('aria-label');
-  await page
-    .getByRole('checkbox', { name: /^Save:/ })
-    .first()
-    .click();
-  await page
-    .getByRole('button', { name: /^Not for me/ })
-    .nth(1)
-    .click();
+  await saveOneAndHideAnother(page);
   await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   const stored = ownRef(ports.db, learner.uid, LIKES_PATH);
   await expect

@@ -1,6 +1,6 @@
 import { ACTIVITY_IDS } from '@stepwell/domain/suggestions/activities';
 import { expect, press, shown, signIn } from '../browser/support/fixtures';
-import { answerCards, jobCards } from '../browser/support/suggestions';
+import { answerCards, jobCards, saveOneAndHideAnother } from '../browser/support/suggestions';
 import type { Tour } from './tour';
 
 export const suggestionsTour: Tour = async ({ page, learner, capture }) => {
@@ -13,14 +13,7 @@ export const suggestionsTour: Tour = async ({ page, learner, capture }) => {
   await answerCards(page, ['tools', 'faults', 'animals'], ACTIVITY_IDS.slice(0, 12));
   await press(page, 'See my jobs now');
   await page.getByRole('checkbox', { name: 'Earn as I learn' }).click();
-  await page
-    .getByRole('checkbox', { name: /^Save:/ })
-    .first()
-    .click();
-  await page
-    .getByRole('button', { name: /^Not for me/ })
-    .nth(3)
-    .click();
+  await saveOneAndHideAnother(page);
   await capture('jobs');
   for (const name of ['Outdoors', 'Set routine', 'From home'])
     await page.getByRole('checkbox', { name }).click();

@@ -1,5 +1,4 @@
 import {
-  goalLinkSchema,
   jobDetailSchema,
   qualificationDetailSchema,
   qualificationVersionSchema,

@@ -25,22 +25,26 @@ const WEIGHTS = {
   classification: 0.12,
   interests: 0.1,
   remoteness: 0.25,
-  stepBack: 0.25,
+  stepBack: 0.12,
   newCraft: 0.15,
   payCut: 0.8,
   payRise: 0.15,
 };
 /** A step up pays at least this many times as much. */
 const RISE = 1.15;
-/** Work in another field is still related when the learner covers this much of it, with a skill of its own. */
+/** Work in another field is still related when the learner covers this much of it, including its main skill. */
 const RELATED_COVERAGE = 0.3;
 const FEWEST_SHARED = 2;
 const MOST_OF_A_KIND = 8;
 
+/** The usual skill level of each SOC major group, from 1 to 4. */
+const skillLevel = (soc: string) => [4, 4, 3, 2, 3, 2, 2, 2, 1][Number(soc[0]) - 1] ?? 0;
+
 /** How a job stands to one past job. */
 function relationTo(past: PastWork, job: ListedJob) {
   const leadsTo = !!past.guide?.leadsTo.includes(job.id);
-  const stepBack = !leadsTo && !!past.guide && job.leadsTo.includes(past.guide.id);
+  const feedsIt = !!past.guide && job.leadsTo.includes(past.guide.id);
+  const stepsBack = leadsTo ? 0 : Number(feedsIt) + Number(skillLevel(job.soc) < skillLevel(past.soc));
   const sameField = past.kin.filter(({ field }) => field === job.field).length * 2 > past.kin.length;
   const sameGroup = past.soc.length >= 3 && job.soc.startsWith(past.soc.slice(0, 3));
   const sameInterests = mean(past.kin.map((kin) => correlation(interestsIn(kin), interestsIn(job)))) || 0;
@@ -48,14 +52,20 @@ function relationTo(past: PastWork, job: ListedJob) {
     WEIGHTS.leadsTo * Number(leadsTo) +
     WEIGHTS.field * Number(sameField) +
     WEIGHTS.classification * Number(sameGroup) +
-    WEIGHTS.interests * sameInterests -
-    WEIGHTS.stepBack * Number(stepBack);
+    WEIGHTS.interests * sameInterests;
   // One median covers a whole occupation, so pay alone cannot tell a head chef from a chef.
   const promotion =
     !!past.guide &&
     job.promotedFrom.includes(past.guide.id) &&
     job.interests.leading > past.guide.interests.leading;
-  return { past, leadsTo, promotion, related: leadsTo || promotion || sameField || sameGroup, closeness };
+  return {
+    past,
+    leadsTo,
+    stepsBack,
+    promotion,
+    related: leadsTo || promotion || sameField || sameGroup,
+    closeness,
+  };
 }
 
 const inSentence = (name: string) => name.charAt(0).toLowerCase() + name.slice(1);
@@ -82,12 +92,12 @@ export function careerMoves(
     const ledFrom = relations.find(({ leadsTo }) => leadsTo)?.past.title;
     const shared = job.skills.filter((id) => held.has(id));
     const coverage = coverageOf(job, held);
-    const sameCraft = coverage >= RELATED_COVERAGE && shared.some((id) => !skillsById.get(id)?.transferable);
+    const [main = ''] = job.skills;
+    const sameCraft = coverage >= RELATED_COVERAGE && held.has(main);
     const related = relations.some((each) => each.related || sameCraft);
     if (!ledFrom && shared.length < FEWEST_SHARED) return [];
 
     // A butcher also takes payments, but the job is cutting meat.
-    const [main = ''] = job.skills;
     const newCraft = !ledFrom && !held.has(main) && !skillsById.get(main)?.transferable;
     const rise = bestPay > 0 ? typicalPay(job) / bestPay : 1;
     const step: MoveKind = rise >= RISE || relations.some(({ promotion }) => promotion) ? 'up' : 'sideways';
@@ -103,6 +113,7 @@ export function careerMoves(
       score:
         WEIGHTS.coverage * coverage +
         Math.max(0, ...relations.map(({ closeness }) => closeness)) -
+        WEIGHTS.stepBack * Math.max(0, ...relations.map(({ stepsBack }) => stepsBack)) -
         WEIGHTS.newCraft * Number(newCraft) -
         WEIGHTS.remoteness * remoteness(job.distance) -
         WEIGHTS.payCut * Math.max(0, 1 - rise) +

@@ -6,7 +6,7 @@ import type { ReplacedJob } from '../jobs/joinGuides';
 import type { Job } from '../jobs/mergeJobs';
 import { makeUsualRouteFinder } from '../jobs/usualRoutes';
 import type { LinkedGoals } from '../linkGoals';
-import { linkToFamily, linkToJob } from '../links';
+import { linkToFamily } from '../links';
 import { bestFirst, type Scored } from '../matching/termIndex';
 import { isOpen } from '../qualifications/families';
 import type { LinkedFamily } from '../qualifications/linkSkills';

@@ -10,3 +10,14 @@ export async function answerCards(page: Page, liked: string[], cards = ACTIVITY_
     await press(page, liked.includes(id) ? 'Yes' : 'No');
   }
 }
+
+export async function saveOneAndHideAnother(page: Page) {
+  await page
+    .getByRole('checkbox', { name: /^Save:/ })
+    .first()
+    .click();
+  await page
+    .getByRole('button', { name: /^Not for me/ })
+    .nth(3)
+    .click();
+}

@@ -22,7 +22,7 @@ function corner(place: number, reach: number) {
 const outline = (shares: number[]) =>
   shares.map((share, place) => Object.values(corner(place, share * REACH)).join(',')).join(' ');
 
-const strength = (share: number) => (share > 0.6 ? 'high' : share < 0.4 ? 'low' : 'medium');
+const strength = (share: number) => ['low', 'medium', 'high'][Math.round(share * 2)];
 
 function InterestShape({ shares, width }: { shares: number[]; width: number }) {
   const { colours, type } = useTheme();
@@ -50,6 +50,7 @@ function InterestShape({ shares, width }: { shares: number[]; width: number }) {
         />
         {INTERESTS.map((interest, place) => {
           const upright = place % 3 === 0;
+          const outwards = place < 3 ? 'start' : 'end';
           const { x, y } = corner(place, REACH + (upright ? 11 : 5));
           return (
             <SvgText
@@ -59,7 +60,7 @@ function InterestShape({ shares, width }: { shares: number[]; width: number }) {
               fill={ink}
               fontSize={12}
               fontFamily={type('small').fontFamily}
-              textAnchor={upright ? 'middle' : place < 3 ? 'start' : 'end'}
+              textAnchor={upright ? 'middle' : outwards}
             >
               {interest.charAt(0).toUpperCase() + interest.slice(1)}
             </SvgText>
