@@ -13,7 +13,7 @@ import { ownerOf, type WrittenConcept } from './readConcept';
 import { writtenAssessments, writtenConcepts, type WrittenCourse, type WrittenModule } from './readCourse';
 
 const SIGNED = { v: 1, author: { id: 'built-in', notice: null } } as const;
-const PLACEMENT_QUESTIONS_PER_CONCEPT = 4;
+const PLACEMENT_QUESTIONS_PER_CONCEPT = 6;
 
 export interface BuiltInCourse extends WholeCourse {
   /** The folder's name, which is the course's identity in every version. */

@@ -5,6 +5,7 @@ import { OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@stepwell/domain/pathway
 import { believedTime } from '@stepwell/domain/progress/believedTime';
 import { questionPartsFor, sessionEventOf } from '@stepwell/domain/progress/sessionEvent';
 import { sessionLogSchema, type SessionLog } from '@stepwell/domain/progress/sessionLog';
+import { summarySchema } from '@stepwell/domain/progress/state';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { ifReadable, inAccountTransaction, opened, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
@@ -13,6 +14,7 @@ import { outlineRef, readOutline } from '../courses/store';
 import { findWorkedPathway } from '../pathways/removed';
 import { completeOthers } from './completeOthers';
 import { earn } from './earn';
+import { progressRefs } from './records';
 
 async function readCourse(db: Firestore, log: SessionLog) {
   const [outline, sources] = await Promise.all([
@@ -47,7 +49,9 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
     );
     const open = docs.flatMap((each) => ifReadable(pathwaySchema, each) ?? []);
     const activePathways = open.filter(({ status }) => status === 'active');
-    const claimed = sessionEventOf(log, { ...course, outline, pathway, activePathways });
+    const summary = log.kind === 'placement' ? await transaction.get(progressRefs(db, uid).summary) : undefined;
+    const checks = parsed(summarySchema, summary)?.checks;
+    const claimed = sessionEventOf(log, { ...course, outline, pathway, activePathways, checks });
     const event = { ...claimed, ...believedTime(claimed, now()) };
     await earn(ports, transaction, {
       uid,

@@ -30,3 +30,6 @@ function strengthOf(question: Question): Strength {
   const { strength } = rulesFor(question);
   return strength === 'words' && question.diagram ? 'patterns' : strength;
 }
+
+/** An answer that needed a hint is not yet one that the learner can give alone. */
+export const isUnaided = ({ right, hints }: { right: boolean; hints: number }) => right && hints === 0;

@@ -3,7 +3,8 @@ import { instantSchema } from '../core/fields';
 import type { MarkedAnswer, ProgressEvent, SessionEvent } from '../progress/event';
 import { isOwnStudy } from '../progress/sessionLog';
 import { sourceIdOf } from '../templates/drawnId';
-import { strengthSchema, USUAL_ACCURACY } from './answerTraits';
+import { isUnaided, strengthSchema, USUAL_ACCURACY } from './answerTraits';
+import { mixUpsAfter, mixUpSchema } from './mixUps';
 import { NO_PATTERNS, patternsAfter, patternsSchema } from './patterns';
 import {
   NO_PRACTICE,
@@ -15,6 +16,7 @@ import {
 } from './practiceRecord';
 import { overallAfterAll } from './replay';
 import { cardAfter, cardSchema, settledCard } from './revisionCard';
+import { helpRecordAfter, helpRecordSchema, NO_STRUGGLE, struggleAfter, struggleSchema } from './struggle';
 
 /** What Stepwell has inferred about a learner. It uses no fitted weights, so phone and server always agree. */
 export const learnerModelSchema = z.object({
@@ -24,6 +26,7 @@ export const learnerModelSchema = z.object({
   patterns: patternsSchema,
   /** Real answers by the strength that they drew on. `surplus` is right answers beyond the usual for their difficulty. */
   strengths: z.partialRecord(strengthSchema, z.object({ tried: z.number().int(), surplus: z.number() })),
+  help: helpRecordSchema.optional(),
 });
 export type LearnerModel = z.infer<typeof learnerModelSchema>;
 
@@ -34,7 +37,7 @@ export const EMPTY_LEARNER_MODEL: LearnerModel = {
   strengths: {},
 };
 
-export const conceptMemorySchema = z.object({ practice: skillPracticeSchema, card: cardSchema.nullable() });
+export const conceptMemorySchema = z.object({ practice: skillPracticeSchema, card: cardSchema.nullable(), struggle: struggleSchema.optional(), mixUps: z.array(mixUpSchema).optional() });
 export type ConceptMemory = z.infer<typeof conceptMemorySchema>;
 
 export const EMPTY_CONCEPT_MEMORY: ConceptMemory = { practice: NO_SKILL_PRACTICE, card: null };
@@ -66,9 +69,6 @@ export function afterReset(learner: LearnerModel, resetAt: number): LearnerModel
   return resetAt > learner.resetAt ? { ...EMPTY_LEARNER_MODEL, resetAt } : learner;
 }
 
-/** An answer that needed a hint is not yet one that the learner can give alone. */
-export const isUnaided = ({ right, hints }: Pick<MarkedAnswer, 'right' | 'hints'>) => right && hints === 0;
-
 export function outcomeOf(answer: MarkedAnswer, at: number) {
   const { conceptId, difficulty } = answer;
   return { questionId: sourceIdOf(answer.questionId), conceptId, difficulty, right: isUnaided(answer), at };
@@ -97,21 +97,32 @@ function learnerAfter(learner: LearnerModel, session: SessionEvent, concepts: Me
       surplus: surplus + Number(answer.right) - USUAL_ACCURACY[answer.difficulty],
     };
   }
-  return { ...learner, practice, strengths, patterns: patternsAfter(learner.patterns, session) };
+  const help = helpRecordAfter(learner.help ?? {}, session.answers, (id) => concepts[id]?.memory.struggle?.latest);
+  return { ...learner, practice, strengths, help, patterns: patternsAfter(learner.patterns, session) };
+}
+
+/** What has been going wrong with a concept, once its own latest answers are added. */
+export function troubleAfter({ struggle = NO_STRUGGLE, mixUps = [] }: ConceptMemory, answers: readonly MarkedAnswer[], at: number) {
+  return {
+    struggle: answers.reduce((before, answer) => struggleAfter(before, answer, at), struggle),
+    mixUps: answers.reduce((before, answer) => mixUpsAfter(before, answer, at), mixUps),
+  };
 }
 
 function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEvent): ConceptMemory {
-  const outcomes = (event.type === 'session' ? event.answers : [])
-    .filter((answer) => answer.conceptId === conceptId)
-    .map((answer) => outcomeOf(answer, event.at));
+  const answers = (event.type === 'session' ? event.answers : []).filter((answer) => answer.conceptId === conceptId);
+  const outcomes = answers.map((answer) => outcomeOf(answer, event.at));
   const score = event.type === 'attempt' ? (event.conceptScores[conceptId] ?? null) : shareRight(outcomes);
   if (score === null && (event.type === 'attempt' || event.earlier?.coveredIds.includes(conceptId)))
     return memory;
 
   const card = memory.card ?? (event.shownIds.includes(conceptId) ? settledCard(event.at) : null);
+  const trouble = troubleAfter(memory, answers, event.at);
+  const next = cardAfter(card, score, event.at);
   return {
+    ...trouble,
     practice: outcomes.reduce(skillPracticeAfter, memory.practice),
-    card: cardAfter(card, score, event.at),
+    card: { ...next, dueAt: Math.max(next.dueAt, trouble.struggle.restUntil) },
   };
 }
 

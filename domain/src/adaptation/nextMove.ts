@@ -1,49 +1,49 @@
-import type { ConceptOutline, CourseOutline } from '../courses/outline';
-import type { MarkedAnswer } from '../progress/event';
-import { isUnaided } from './learnerModel';
-import { isSecure, practiceOn, type PracticeContext } from './practice';
+import type { CourseOutline } from '../courses/outline';
+import { isUnaided } from './answerTraits';
+import type { HelpKind } from './helpKind';
+import { mixUpToRepair } from './mixUps';
+import { isSecure, practiceOn, troubleOn, type PracticeContext } from './practice';
+import { prerequisitesOf } from './prerequisites';
 import { isWeak } from './revision';
+import { ladderFor } from './struggle';
 
 const MISSES_BEFORE_HELP = 2;
 const RUN_BEFORE_SKIP = { usual: 3, early: 2 };
 
 type Outline = Pick<CourseOutline, 'modules'>;
 
-export type NextMove =
+type NextMove =
   | { kind: 'carryOn' }
-  /** Show the explanation's `anotherWay`. */
-  | { kind: 'anotherWay' }
-  /** Go back over an earlier concept that this one builds on. */
-  | { kind: 'prerequisite'; concept: ConceptOutline }
+  /** The kinds that have not been tried, best first. The session gives the first that it has content for. */
+  | { kind: 'help'; kinds: HelpKind[] }
   | { kind: 'offerSkip' };
+
+/** The learner has never got it right, or has just missed it. A skill that a check showed has right answers. */
+export function isShaky(conceptId: string, context: PracticeContext): boolean {
+  const practice = practiceOn(conceptId, context);
+  return practice.right === 0 || isWeak(practice);
+}
 
 /** What should follow the session's latest answer. */
 export function nextMove(context: PracticeContext, outline: Outline): NextMove {
   const conceptId = context.answers.at(-1)?.conceptId;
   if (!conceptId) return { kind: 'carryOn' };
-  const own = context.answers.filter((answer) => answer.conceptId === conceptId);
-  const runOf = (matches: (answer: MarkedAnswer) => boolean) =>
-    own.reduce((run, answer) => (matches(answer) ? run + 1 : 0), 0);
 
+  const { struggle, mixUps } = troubleOn(conceptId, context);
+  const kinds: HelpKind[] = mixUpToRepair(mixUps) ? ['repair'] : [];
+  if (struggle.misses >= MISSES_BEFORE_HELP) {
+    // Having no record of another course's concept says nothing about it, so that one waits its turn.
+    const hasGap = prerequisitesOf(conceptId, outline).some(
+      ({ id, elsewhere }) => (!elsewhere || id in context.concepts) && isShaky(id, context),
+    );
+    const ladder = new Set<HelpKind>([...(hasGap ? ['prerequisite' as const] : []), ...ladderFor(context.learner.help)]);
+    kinds.push(...[...ladder].filter((kind) => !struggle.tried.includes(kind)));
+  }
+  if (kinds.length > 0) return { kind: 'help', kinds };
+
+  const run = context.answers
+    .filter((answer) => answer.conceptId === conceptId)
+    .reduce((length, answer) => (isUnaided(answer) ? length + 1 : 0), 0);
   const isEarly = !context.plan.fixedStructure && isSecure(conceptId, context);
-  if (runOf(isUnaided) >= RUN_BEFORE_SKIP[isEarly ? 'early' : 'usual']) return { kind: 'offerSkip' };
-  const misses = runOf(({ right }) => !right);
-  if (misses === 0 || misses % MISSES_BEFORE_HELP !== 0) return { kind: 'carryOn' };
-
-  const missing = prerequisitesOf(conceptId, outline).find(({ id }) => {
-    const practice = practiceOn(id, context);
-    return practice.right === 0 || isWeak(practice);
-  });
-  const isFirstHelp = misses === MISSES_BEFORE_HELP;
-  return missing && isFirstHelp ? { kind: 'prerequisite', concept: missing } : { kind: 'anotherWay' };
-}
-
-/** The related concepts that the course puts first, closest first. */
-function prerequisitesOf(conceptId: string, { modules }: Outline): ConceptOutline[] {
-  return modules.flatMap(({ concepts, requires }) => {
-    const place = concepts.findIndex(({ id }) => id === conceptId);
-    const required = modules.filter(({ id }) => requires.includes(id)).flatMap((module) => module.concepts);
-    const earlier = [...concepts.slice(0, place), ...required];
-    return concepts[place]?.related.flatMap((id) => earlier.find((concept) => concept.id === id) ?? []) ?? [];
-  });
+  return { kind: run >= RUN_BEFORE_SKIP[isEarly ? 'early' : 'usual'] ? 'offerSkip' : 'carryOn' };
 }

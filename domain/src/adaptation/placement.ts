@@ -1,78 +1,115 @@
+import { groupBy } from '../core/lists';
+import { mean, sumBy } from '../core/numbers';
 import type { CourseOutline } from '../courses/outline';
+import type { CourseMap, MappedLesson, MappedModule } from '../pathways/courseMap';
 import type { MarkedAnswer } from '../progress/event';
 import type { Question } from '../questions/question';
-import { traitsOf, type AnswerTraits } from './answerTraits';
-import { isUnaided } from './learnerModel';
+import { traitsOf } from './answerTraits';
+import { checkOf, checksAfter, flukeChance, unaskedIn, type CheckedSkill, type Checks } from './checkRecord';
 
 export const MAX_PLACEMENT_QUESTIONS = 12;
+/** A built-in course has at least this many for each skill. */
+export const FEWEST_PLACEMENT_QUESTIONS = 3;
 
-/** Common sense does better than a blind guess, so no question counts as harder to guess than this. */
-const LEAST_LUCK = 0.1;
-/** A skill is shown once its answers are this unlikely to be a fluke, which always takes two or more. */
-const MOST_FLUKE = 0.05;
-/** The check ends early once the odds that the learner has any skill left are below this. */
-const ODDS_WORTH_ASKING = 0.18;
-/** An answer in the same module says this many times more about a skill than one from elsewhere. */
-const SAME_MODULE_WEIGHT = 3;
+/** The odds that the learner has a skill. It is asked about from the first, and shown from the second. */
+const ODDS = { worthAsking: 0.13, shown: 30 };
+/**
+ * Nothing is shown until all the answers together are this many times likelier from someone who knows part of the
+ * course than from a blind guesser. By Ville's inequality, under 1 guesser in this many ever gets there.
+ */
+const NOT_GUESSING = 60;
+const SHARES_KNOWN = [0.1, 0.3, 0.5, 0.7, 0.9];
+/** How much one skill says about another. */
+const BEARING = { usual: 1, sameModule: 2, prerequisite: 6 };
+/** The best odds that other skills can give one. They are better where a shown skill builds on it. */
+const HEAD_START = { usual: 1.5, vouchedFor: 4 };
+/** A retake asks this many, however the earlier checks went. */
+const RETAKE_QUESTIONS = 4;
 
 type Outline = Pick<CourseOutline, 'modules'>;
 
-/** A skill that the learner may have: none of its questions has been missed. */
-interface Prospect {
-  id: string;
-  odds: number;
-  shown: boolean;
+function isNotGuessing(asked: CheckedSkill[]): boolean {
+  const ratioAt = (share: number) => asked.reduce((all, { ratio }) => all * (share * ratio + 1 - share), 1);
+  return asked.some(({ wasShown }) => wasShown) || mean(SHARES_KNOWN.map(ratioAt)) >= NOT_GUESSING;
 }
 
-/** The skills that a placement check has shown. Each needs right answers of its own, and no miss. */
-export function conceptsShownBy(answers: readonly MarkedAnswer[], outline: Outline): string[] {
-  return prospectsOf(answers.slice(0, MAX_PLACEMENT_QUESTIONS), outline)
+/** Each skill of the course, with the odds that the learner has it. */
+function prospectsOf(checks: Checks, { modules }: Outline) {
+  const skills = modules.flatMap((module) =>
+    module.concepts.map(({ id, requires = [] }) => {
+      const own = checkOf(id, checks);
+      // Squared, so that a run of misses ends the check and does not level off just above the odds worth asking.
+      const known = own.wasShown ? 1 : own.ratio ** 2 / (1 + own.ratio ** 2);
+      return { ...own, module, requires, known };
+    }),
+  );
+  type Skill = (typeof skills)[number];
+  const needs = (later: Skill, earlier: Skill) => later.requires.some(({ id }) => id === earlier.id);
+  const asked = skills.filter((skill) => skill.wasShown || skill.asked.length > 0);
+  const isTrusted = isNotGuessing(asked);
+
+  return skills.map((skill) => {
+    const others = asked.filter((other) => other !== skill);
+    const bearing = (other: Skill, follows: boolean) =>
+      BEARING[follows ? 'prerequisite' : other.module === skill.module ? 'sameModule' : 'usual'];
+    // Having a skill speaks for what it builds on. Lacking one speaks against what builds on it.
+    const forIt = 1 + sumBy(others, (other) => other.known * bearing(other, needs(other, skill)));
+    const against = 1 + sumBy(others, (other) => (1 - other.known) * bearing(other, needs(skill, other)));
+    const isVouchedFor = others.some((other) => needs(other, skill) && (other.wasShown || other.ratio >= ODDS.shown));
+    const odds = skill.ratio * Math.min(forIt / against, HEAD_START[isVouchedFor ? 'vouchedFor' : 'usual']);
+    return { ...skill, odds, shown: isTrusted && odds >= ODDS.shown && skill.right >= (isVouchedFor ? 1 : 2) };
+  });
+}
+
+/** The skills that a check has shown, with the earlier checks behind it. Each needs a right answer of its own. */
+export function conceptsShownBy(answers: readonly MarkedAnswer[], outline: Outline, earlier: Checks = []): string[] {
+  return prospectsOf(checksAfter(earlier, answers.slice(0, MAX_PLACEMENT_QUESTIONS)), outline)
     .filter(({ shown }) => shown)
     .map(({ id }) => id);
 }
 
-/** Asks about the skill that is nearest to being shown. Null ends the check. */
+/** The hardest question to guess, on the skill that is nearest to being shown. No check repeats one. Null ends the check. */
 export function nextPlacementQuestion(
   questions: readonly Question[],
   answers: readonly MarkedAnswer[],
   outline: Outline,
+  earlier: Checks = [],
 ): Question | null {
   if (answers.length >= MAX_PLACEMENT_QUESTIONS) return null;
-  const unasked = questions
-    .filter(({ id }) => !answers.some(({ questionId }) => questionId === id))
-    .sort(
-      (a, b) => flukeChance(traitsOf(a)) - flukeChance(traitsOf(b)) || traitsOf(a).luck - traitsOf(b).luck,
-    );
-  const [next] = prospectsOf(answers, outline)
-    .filter(({ shown, odds }) => !shown && odds >= ODDS_WORTH_ASKING)
-    .sort((a, b) => b.odds - a.odds)
-    .flatMap(({ id }) => unasked.find(({ conceptId }) => conceptId === id) ?? []);
+  const bySkill = groupBy(questions, ({ conceptId }) => conceptId);
+  function bestAfter(checks: Checks) {
+    // Between likely equals, the skill that can vouch for most others comes first.
+    const likeliestFirst = prospectsOf(checks, outline)
+      .filter(({ shown }) => !shown)
+      .sort((a, b) => b.odds - a.odds || (a.odds > 1 ? b.requires.length - a.requires.length : 0));
+    const ownOf = (id = '') => unaskedIn(bySkill.get(id) ?? [], checks);
+    const best = likeliestFirst.find(({ id }) => ownOf(id).length > 0);
+    return { own: ownOf(best?.id), isWorthAsking: !!best && best.odds >= ODDS.worthAsking };
+  }
+
+  const { own, isWorthAsking } = bestAfter(checksAfter(earlier, answers));
+  if (!isWorthAsking && (answers.length >= RETAKE_QUESTIONS || bestAfter(earlier).isWorthAsking)) return null;
+  const [next] = own.sort(
+    (a, b) => flukeChance(traitsOf(a)) - flukeChance(traitsOf(b)) || traitsOf(a).luck - traitsOf(b).luck,
+  );
   return next ?? null;
 }
 
-/** The chance of a right answer without the skill. A plain fact is twice as easy to have picked up. */
-function flukeChance({ luck, difficulty }: AnswerTraits): number {
-  return Math.min(1, Math.max(luck, LEAST_LUCK) * (difficulty === 1 ? 2 : 1));
-}
-
-function prospectsOf(answers: readonly MarkedAnswer[], { modules }: Outline): Prospect[] {
-  const skills = modules.flatMap((module) =>
-    module.concepts.map(({ id }) => {
-      const own = answers.filter(({ conceptId }) => conceptId === id);
-      return { id, module, own, missed: !own.every(isUnaided) };
-    }),
+/** A module that these lessons begin, if earlier checks suggest that the learner has some of its skills. */
+export function moduleToCheck(
+  next: readonly MappedLesson[],
+  { outline, courseMap }: { outline: CourseOutline; courseMap: CourseMap },
+  checks: Checks = [],
+): MappedModule | undefined {
+  const prospects = prospectsOf(checks, outline);
+  if (!outline.builtIn || !prospects.some(({ wasShown, right }) => wasShown || right > 0)) return undefined;
+  const openIds = prospects
+    .filter(({ odds, asked }) => odds >= ODDS.worthAsking && asked.length < FEWEST_PLACEMENT_QUESTIONS)
+    .map(({ id }) => id);
+  return courseMap.modules.find(
+    ({ lessons }) =>
+      lessons.some(({ id }) => next.some((lesson) => lesson.id === id)) &&
+      lessons.every(({ state }) => state !== 'done') &&
+      lessons.some(({ conceptId, state }) => state === 'toLearn' && openIds.includes(conceptId)),
   );
-  const asked = skills.filter(({ own }) => own.length > 0);
-
-  return skills
-    .filter(({ missed }) => !missed)
-    .map(({ id, module, own }) => {
-      const weightOfOthers = (missed: boolean) =>
-        asked
-          .filter((other) => other.id !== id && other.missed === missed)
-          .reduce((sum, other) => sum + (other.module === module ? SAME_MODULE_WEIGHT : 1), 1);
-      const fluke = own.reduce((chance, answer) => chance * flukeChance(answer), 1);
-      const odds = weightOfOthers(false) / weightOfOthers(true) / fluke;
-      return { id, odds, shown: fluke <= MOST_FLUKE };
-    });
 }

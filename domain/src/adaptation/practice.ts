@@ -6,6 +6,7 @@ import {
   EMPTY_CONCEPT_MEMORY,
   outcomeOf,
   overallWith,
+  troubleAfter,
   type LearnerModel,
   type Memories,
 } from './learnerModel';
@@ -26,6 +27,8 @@ export type Aim = keyof typeof TARGET_SUCCESS;
 const SEEN_COST = 0.2;
 /** A template gives a new question each time, so having met it matters less. */
 const SEEN_TEMPLATE_COST = 0.06;
+/** Missing the same question day after day teaches only its answer, so the latest misses wait for any other. */
+const JUST_MISSED = { cost: 1, among: 6 };
 const SAME_TYPE_COST = 0.04;
 
 /** A learner partway through a session. */
@@ -41,16 +44,20 @@ export interface PracticeContext {
   now: number;
 }
 
+function recordOf(conceptId: string, { concepts, answers, counted }: PracticeContext) {
+  const uncounted = answers.slice(counted).filter((answer) => answer.conceptId === conceptId);
+  return { memory: concepts[conceptId]?.memory ?? EMPTY_CONCEPT_MEMORY, uncounted };
+}
+
 /** A concept's record, including this session's answers. */
-export function practiceOn(
-  conceptId: string,
-  { concepts, answers, counted, now }: PracticeContext,
-): SkillPractice {
-  return answers
-    .slice(counted)
-    .filter((answer) => answer.conceptId === conceptId)
-    .map((answer) => outcomeOf(answer, now))
-    .reduce(skillPracticeAfter, (concepts[conceptId]?.memory ?? EMPTY_CONCEPT_MEMORY).practice);
+export function practiceOn(conceptId: string, context: PracticeContext): SkillPractice {
+  const { memory, uncounted } = recordOf(conceptId, context);
+  return uncounted.map((answer) => outcomeOf(answer, context.now)).reduce(skillPracticeAfter, memory.practice);
+}
+
+export function troubleOn(conceptId: string, context: PracticeContext) {
+  const { memory, uncounted } = recordOf(conceptId, context);
+  return troubleAfter(memory, uncounted, context.now);
 }
 
 const overallIn = ({ answers, counted, now, learner, concepts }: PracticeContext) =>
@@ -86,9 +93,13 @@ export function choosePracticeQuestion<Candidate extends Askable>(
   const barredType = context.plan.variedTasks && recentTypes.at(-2) === lastType ? lastType : undefined;
   function stalenessOf(candidate: Candidate) {
     const { id, conceptId } = candidate;
-    if (questionTrace(practiceOn(conceptId, context), id) === undefined) return 0;
+    const practice = practiceOn(conceptId, context);
+    const trace = questionTrace(practice, id);
+    if (trace === undefined) return 0;
     const timesToday = context.answers.filter(({ questionId }) => sourceIdOf(questionId) === id).length;
-    return isTemplate(candidate) ? SEEN_TEMPLATE_COST * (1 + timesToday) : SEEN_COST;
+    if (isTemplate(candidate)) return SEEN_TEMPLATE_COST * (1 + timesToday);
+    const askedSince = [...practice.questions].reverse().findIndex((question) => question.id === id);
+    return SEEN_COST + (trace < 0 ? JUST_MISSED.cost * Math.max(0, 1 - askedSince / JUST_MISSED.among) : 0);
   }
   const overall = overallIn(context);
   const costOf = (question: Candidate) =>

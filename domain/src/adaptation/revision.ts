@@ -1,4 +1,5 @@
 import type { ConceptMemory } from './learnerModel';
+import { wantsAnotherLook } from './mixUps';
 import type { Practice } from './practiceRecord';
 import { recallChance } from './revisionCard';
 
@@ -21,7 +22,14 @@ export function isWeak({ quickTrace }: Practice): boolean {
   return quickTrace <= WEAK_TRACE;
 }
 
-/** Up to three due or weak concepts to open a session with, the most in need first. */
+export const isResting = ({ memory }: Remembered, now: number) => now < (memory.struggle?.restUntil ?? 0);
+
+function needsRevision(concept: Remembered, now: number): boolean {
+  const { practice, mixUps = [] } = concept.memory;
+  return isDue(concept, now) || isWeak(practice) || mixUps.some((mixUp) => wantsAnotherLook(mixUp, practice.lastAt, now));
+}
+
+/** Up to three concepts to open a session with, the most in need first: due, weak or with a mix-up to check. */
 export function conceptsToRevise<Concept extends Remembered>(
   concepts: readonly Concept[],
   now: number,
@@ -29,7 +37,7 @@ export function conceptsToRevise<Concept extends Remembered>(
   const hold = ({ memory: { card, practice } }: Concept) =>
     (card ? recallChance(card, now) : 1) - (isWeak(practice) ? WEAKNESS : 0);
   return concepts
-    .filter((concept) => isDue(concept, now) || isWeak(concept.memory.practice))
+    .filter((concept) => needsRevision(concept, now) && !isResting(concept, now))
     .sort((a, b) => hold(a) - hold(b))
     .slice(0, MAX_WARM_UP_CONCEPTS);
 }

@@ -23,6 +23,10 @@ const markedAnswerSchema = loggedAnswerSchema
     marks: countSchema.optional(),
     outOf: countSchema.optional(),
     misconception: idSchema.optional(),
+    /** The misconceptions that the question could have shown. */
+    traps: z.array(idSchema).optional(),
+    /** The learner gave no answer. */
+    blank: z.boolean().optional(),
     ...answerTraitsSchema.shape,
   });
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;

@@ -1,4 +1,5 @@
 import { withNewBadges } from '../achievements/badges';
+import { checksAfter } from '../adaptation/checkRecord';
 import { learnFrom } from '../adaptation/learnerModel';
 import type { LocalDate } from '../core/dates';
 import type { CourseOutline } from '../courses/outline';
@@ -67,6 +68,7 @@ export function applyEvent(
     streak: studied ? withSession(summary.streak, event) : summary.streak,
     totals,
     learner,
+    ...(event.type === 'session' && event.kind === 'placement' && { checks: checksAfter(summary.checks ?? [], event.answers, event.shownIds) }),
     recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
   };
   return {

@@ -1,9 +1,11 @@
 import { traitsOf } from '../adaptation/answerTraits';
+import type { Checks } from '../adaptation/checkRecord';
 import { conceptsShownBy } from '../adaptation/placement';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { PartKey } from '../courses/part';
 import type { Pathway } from '../pathways/pathway';
 import { weeklyTarget } from '../pathways/schedule';
+import { misconceptionsNamedBy } from '../questions/misconception';
 import type { Question } from '../questions/question';
 import { markOf } from '../questions/score';
 import { conceptRefs, type MarkedAnswer, type SessionEvent } from './event';
@@ -16,6 +18,8 @@ export interface LogContext {
   activePathways?: readonly Pathway[];
   /** Any list that includes the questions which the log answers. */
   questions: readonly Question[];
+  /** What earlier skills checks found. Only a skills check needs it. */
+  checks?: Checks;
 }
 
 export const banksFor = (answers: readonly { conceptId: string }[]): PartKey<'bank'>[] =>
@@ -30,6 +34,7 @@ export function questionPartsFor(log: SessionLog): PartKey<'bank' | 'placement'>
 
 export function markAnswer({ response, ...answer }: LoggedAnswer, question: Question): MarkedAnswer {
   const { right, marks, outOf, misconception } = markOf(question, response);
+  const traps = [...new Set(misconceptionsNamedBy(question))];
   return {
     ...answer,
     conceptId: question.conceptId,
@@ -38,6 +43,8 @@ export function markAnswer({ response, ...answer }: LoggedAnswer, question: Ques
     marks,
     outOf,
     ...(misconception && { misconception }),
+    ...(traps.length > 0 && { traps }),
+    ...(response.length === 0 && { blank: true }),
   };
 }
 
@@ -65,7 +72,7 @@ export function sessionEventOf(log: SessionLog, context: LogContext): SessionEve
       ({ id }) => log.kind === 'lesson' && log.completed && pathway !== null && log.lessonIds.includes(id),
     );
   const revisitedIds = conceptRefs(outline, isPlacement ? [] : log.revisitedConceptIds).map(({ id }) => id);
-  const shownIds = isPlacement ? conceptsShownBy(answers, outline) : [];
+  const shownIds = isPlacement ? conceptsShownBy(answers, outline, context.checks) : [];
   // A concept that a placement check found to be new has not been met yet.
   const touched = isPlacement ? shownIds : [...lessons, ...answers].map(({ conceptId }) => conceptId);
   const earlier = log.earlier && earlierConcepts(log.earlier, outline);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { helpKindSchema } from '../adaptation/helpKind';
 import { localDateSchema } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
 import { responseSchema } from '../questions/question';
@@ -30,6 +31,8 @@ export const loggedAnswerSchema = z.object({
   afterExample: z.boolean(),
   /** How far into the session the answer came. */
   atMinute: z.number().nonnegative(),
+  /** The help that followed this answer. */
+  helpGiven: helpKindSchema.optional(),
 });
 export type LoggedAnswer = z.infer<typeof loggedAnswerSchema>;
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { checksSchema } from '../adaptation/checkRecord';
 import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '../adaptation/learnerModel';
 import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
@@ -32,6 +33,8 @@ export const summarySchema = versioned(
     /** When each badge was earned, by its code. */
     achievements: z.record(z.string(), instantSchema),
     learner: learnerModelSchema,
+    /** Kept apart from `learner`, so that a reset gives a guesser no fresh start. */
+    checks: checksSchema.optional(),
     /** Lets a phone tell which of its waiting events are already counted. */
     recentEventIds: z.array(z.string()),
   }),

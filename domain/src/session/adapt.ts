@@ -1,14 +1,9 @@
-import { nextMove, type NextMove } from '../adaptation/nextMove';
-import { blocksOf } from '../courses/lesson';
+import { helpKindSchema } from '../adaptation/helpKind';
+import { nextMove } from '../adaptation/nextMove';
 import { lessonsAfter } from './parts';
-import {
-  currentLesson,
-  lessonBehind,
-  practiceContextOf,
-  taughtLessons,
-  type SessionContext,
-} from './context';
-import { asks, reminderOf, teachingSteps } from './stageSteps';
+import { currentLesson, lessonBehind, practiceContextOf, type SessionContext } from './context';
+import { HELP, type Help } from './help';
+import { asks, teachingSteps } from './stageSteps';
 import { lessonStage } from './start';
 import {
   isFlawless,
@@ -28,7 +23,7 @@ const first = (session: Session, steps: Planned[]) => ({ ...session, queue: [...
 
 /** Changes what is queued, in the light of the question that was just marked. */
 export function adapted(session: Session, step: StepOf<'question'>, context: SessionContext): Session {
-  if (!isPractice(step)) return session;
+  if (!isPractice(step) && step.purpose !== 'warmUp') return session;
   const stage = stageOf(session);
   const lesson = currentLesson(session, context);
   if (lesson && stage?.kind === 'lesson' && stage.questionsFirst && !isFlawless(step)) {
@@ -48,22 +43,43 @@ export function adapted(session: Session, step: StepOf<'question'>, context: Ses
   const { fixedStructure } = context.plan;
 
   if (move.kind === 'offerSkip') {
-    return next && isLast
+    return next && isLast && isPractice(step)
       ? { ...session, queue: [...session.queue, { kind: 'offerSkip', why: 'run', lesson: next }] }
       : session;
   }
-  if (move.kind === 'carryOn') {
-    // One more question shows whether a miss was a slip, or whether a good start is a run.
-    return !fixedStructure && (step.missed || (practised.every(isFlawless) && next))
-      ? first(session, oneMore)
-      : session;
+
+  const { question, purpose } = step;
+  const kinds = move.kind === 'help' ? move.kinds : [];
+  for (const kind of kinds) {
+    const steps = HELP[kind]({ question, lesson: lessonBehind(question, session, context), session, context });
+    if (steps.length === 0) continue;
+    // Outside a lesson there is room for one more try, to show whether the help has worked.
+    const wasHelped = session.asked.some(({ answer }) => answer.conceptId === question.conceptId && answer.helpGiven);
+    const getsTry = purpose !== 'practice' && !wasHelped && !session.queue.some(asksAbout(question.conceptId));
+    const help = [...steps, ...(getsTry && kind !== 'rest' ? asks(purpose, question.conceptId) : oneMore)];
+    if (!fixedStructure) return withHelp(session, help);
+    const wasOffered = session.past.some((seen) => seen.kind === 'offerHelp');
+    return wasOffered ? session : first(session, [{ kind: 'offerHelp', help }]);
   }
-  const help = helpFor(move, step, session, context);
-  if (!help) return session;
-  return first(
-    session,
-    fixedStructure ? [{ kind: 'offerHelp', help: [help, ...oneMore] }] : [help, ...oneMore],
-  );
+  // One more question shows whether a miss was a slip, or whether a good start is a run.
+  return !fixedStructure && (step.missed || (practised.every(isFlawless) && next)) ? first(session, oneMore) : session;
+}
+
+const asksAbout = (conceptId: string) => (step: Planned): step is StepOf<'ask'> => step.kind === 'ask' && step.conceptId === conceptId;
+
+/** Puts help next, and notes its kind on the answer that led to it, so that the log carries it to later days. */
+export function withHelp(session: Session, help: Help): Session {
+  const last = session.asked.at(-1);
+  const helpGiven = helpKindSchema.safeParse(help[0]?.kind === 'aside' && help[0].why).data;
+  if (!last || !helpGiven) return first(session, help);
+
+  const isOwnAsk = asksAbout(last.answer.conceptId);
+  const planned = [...help, ...session.queue];
+  const nextAsk = planned.find(isOwnAsk);
+  const queue = planned
+    .filter((step) => helpGiven !== 'rest' || !isOwnAsk(step))
+    .map((step) => (helpGiven === 'smallSteps' && step === nextAsk ? { ...nextAsk, guided: true } : step));
+  return { ...session, queue, asked: [...session.asked.slice(0, -1), { ...last, answer: { ...last.answer, helpGiven } }] };
 }
 
 /** The session's next lesson. A session of one lesson has room for the pathway's next. */
@@ -72,27 +88,4 @@ function lessonToSkipInto(session: Session, context: SessionContext): LessonStag
   if (next?.kind === 'lesson') return next;
   const [beyond] = lessonStagesOf(session).length === 1 ? lessonsAfter(session, context) : [];
   return beyond && lessonStage(beyond);
-}
-
-/** The prerequisite's key points if they are on the device, or else an explanation that has not been tried yet. */
-function helpFor(
-  move: NextMove,
-  { question }: StepOf<'question'>,
-  session: Session,
-  context: SessionContext,
-) {
-  const lesson = lessonBehind(question, session, context);
-  const groundwork =
-    move.kind === 'prerequisite'
-      ? reminderOf('prerequisite', move.concept.label, taughtLessons(move.concept.id, session, context))
-      : [];
-  const otherWays = blocksOf(lesson, 'explanation').map(({ heading, anotherWay }): StepOf<'aside'> => ({
-    kind: 'aside',
-    why: 'anotherWay',
-    heading,
-    text: anotherWay,
-  }));
-  return [...groundwork, ...otherWays].find(
-    ({ text }) => !session.past.some((seen) => seen.kind === 'aside' && seen.text === text),
-  );
 }

@@ -1,7 +1,9 @@
 import { workedStepsToShow } from '../adaptation/lessonShape';
-import { choosePracticeQuestion, practiceOn, type Aim } from '../adaptation/practice';
+import { isReadyToCheck } from '../adaptation/mixUps';
+import { choosePracticeQuestion, practiceOn, troubleOn, type Aim } from '../adaptation/practice';
 import { isWeak } from '../adaptation/revision';
 import { blocksOf } from '../courses/lesson';
+import { misconceptionsNamedBy } from '../questions/misconception';
 import type { Question } from '../questions/question';
 import { questionFrom } from '../templates/draw';
 import {
@@ -9,6 +11,7 @@ import {
   currentLesson,
   keyPointsOf,
   lessonBehind,
+  occasionIn,
   questionsOf,
   practiceContextOf,
   taughtLessons,
@@ -80,8 +83,10 @@ function stepFrom(planned: Planned, session: Session, context: SessionContext): 
 
   const stage = stageOf(session);
   if (planned.kind === 'aside' && planned.why === 'keyPoints' && stage?.kind === 'revise') {
-    // A question's own feedback is enough for a lone miss.
-    const isNeeded = isWeak(practiceOn(stage.id, practiceContextOf(session, context)));
+    // A question's own feedback is enough for a lone miss, and other help takes over once they have not worked.
+    const practice = practiceContextOf(session, context);
+    const { tried, latest } = troubleOn(stage.id, practice).struggle;
+    const isNeeded = isWeak(practiceOn(stage.id, practice)) && tried.length === 0 && !latest;
     return context.plan.fixedStructure || isNeeded ? planned : null;
   }
 
@@ -118,17 +123,18 @@ function nextQuestion(
   candidates = candidatesFor(ask, session, context),
 ): Question | null {
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
-  const chosen = choosePracticeQuestion(
-    candidates,
-    practiceContextOf(session, context),
-    run.map((asked) => asked.question.type),
-    aimOf(ask, session),
-  );
+  const practice = practiceContextOf(session, context);
+  const types = run.map((asked) => asked.question.type);
+  const chooseFrom = (some: typeof candidates) => choosePracticeQuestion(some, practice, types, aimOf(ask, session));
+  // A concept's first question of the day checks a repair, by giving the same mix-up the chance to happen.
+  const isFirst = session.asked.every(({ answer }) => answer.conceptId !== ask.conceptId);
+  const toCheck = troubleOn(ask.conceptId, practice).mixUps.filter((mixUp) => isFirst && isReadyToCheck(mixUp, practice.now));
+  const traps = candidates.filter((each) => toCheck.some(({ id }) => misconceptionsNamedBy(each).includes(id)));
+  const chosen = (traps.length > 0 ? chooseFrom(traps) : null) ?? chooseFrom(candidates);
   if (!chosen) return null;
   const askedIds = session.asked.map(({ question }) => question.id);
-  const key = `${session.id}/${askedIds.length}`;
   return (
-    questionFrom(chosen, { pool: 'practice', key, sector: context.sector ?? null }, askedIds) ??
+    questionFrom(chosen, occasionIn(session, context), askedIds) ??
     nextQuestion(
       ask,
       session,
@@ -161,6 +167,7 @@ function questionStep(ask: StepOf<'ask'>, session: Session, context: SessionCont
     purpose,
     question,
     example,
+    ...(ask.guided && { guided: true }),
     response: [],
     hints: 0,
     seconds: 0,

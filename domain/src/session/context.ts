@@ -1,3 +1,4 @@
+import type { Checks } from '../adaptation/checkRecord';
 import type { PracticeContext } from '../adaptation/practice';
 import type { Sector } from '../catalogue/sectors';
 import { blocksOf, type Lesson } from '../courses/lesson';
@@ -8,6 +9,7 @@ import type { MappedLesson } from '../pathways/courseMap';
 import { markAnswer } from '../progress/sessionEvent';
 import type { Progress } from '../progress/state';
 import type { Question } from '../questions/question';
+import type { Occasion } from '../templates/draw';
 import { sourceIdOf } from '../templates/drawnId';
 import type { Askable } from '../templates/template';
 import { stageOf, type Session } from './state';
@@ -29,6 +31,9 @@ export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | '
   concepts: Progress['concepts'];
   /** The lessons and banks that have arrived so far. */
   parts: CoursePart[];
+  /** Lessons from other courses, on what a troublesome concept builds on. */
+  groundwork?: Lesson[];
+  checks?: Checks;
   /** The parts for going over earlier concepts are worth waiting for. */
   awaitsRevision: boolean;
 }
@@ -88,9 +93,18 @@ export function taughtLessons(conceptId: string, session: Session, context: Sess
     .flatMap(({ id }) => lessonIn(context, id) ?? []);
 }
 
-function bankOf(conceptId: string, { parts }: SessionContext): Askable[] {
-  const banks = parts.flatMap((part) => (part.kind === 'bank' ? [practiceIn(part)] : []));
-  return banks.find(([first]) => first?.conceptId === conceptId) ?? [];
+export function bankPartOf(conceptId: string, { parts }: SessionContext) {
+  return parts.filter((part) => part.kind === 'bank').find(({ questions, templates }) => (questions[0] ?? templates?.[0])?.conceptId === conceptId);
+}
+
+function bankOf(conceptId: string, context: SessionContext): Askable[] {
+  const part = bankPartOf(conceptId, context);
+  return part ? practiceIn(part) : [];
+}
+
+/** What a template is drawn with at this point of the session. */
+export function occasionIn({ id, asked }: Session, { sector }: Course, use = ''): Occasion {
+  return { pool: 'practice', key: `${id}/${asked.length}${use}`, sector: sector ?? null };
 }
 
 export function questionsOf(lesson: Lesson, context: SessionContext): Askable[] {

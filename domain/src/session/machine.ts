@@ -1,7 +1,7 @@
 import { clamp } from '../core/numbers';
 import type { Response } from '../questions/question';
 import type { TutorId } from '../tutors/tutorId';
-import { adapted } from './adapt';
+import { adapted, withHelp } from './adapt';
 import { advance } from './advance';
 import { check, giveUp, hint } from './answering';
 import { piecesOf } from './pieces';
@@ -57,7 +57,7 @@ function withTimePassed(session: Session, now: number): Session {
 }
 
 function next(session: Session, context: SessionContext): Session {
-  const { step, queue } = session;
+  const { step } = session;
   switch (step.kind) {
     case 'waiting':
     case 'end':
@@ -76,7 +76,7 @@ function next(session: Session, context: SessionContext): Session {
         ? advance(adapted(session, step, context), context)
         : check(session, step, context.plan);
     case 'offerHelp':
-      return advance({ ...session, queue: [...step.help, ...queue] }, context);
+      return advance(withHelp(session, step.help), context);
     case 'offerCheck':
       return advance({ ...session, queue: step.asks }, context);
     case 'offerSkip':

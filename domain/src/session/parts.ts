@@ -1,3 +1,4 @@
+import { prerequisitesOf } from '../adaptation/prerequisites';
 import type { PartKey } from '../courses/part';
 import type { MappedLesson } from '../pathways/courseMap';
 import { neighboursOf } from './revisit';
@@ -25,6 +26,15 @@ export function lessonRequests(session: Stages, course: Course): Keys[] {
   );
 }
 
+/** The concepts that a session teaches or revises. */
+export function conceptIdsOf({ stages }: Stages): string[] {
+  return stages.flatMap((stage) => {
+    if (stage.kind === 'warmUp') return stage.conceptIds;
+    if (stage.kind === 'revise') return stage.id;
+    return stage.kind === 'lesson' ? stage.conceptId : [];
+  });
+}
+
 /** The parts for going over earlier concepts. None is written just for a warm-up or a revisit. */
 export function revisionKeys({ stages }: Stages, course: Course): Keys {
   const asked = stages.flatMap((stage) => (stage.kind === 'revise' ? stage.id : []));
@@ -34,6 +44,8 @@ export function revisionKeys({ stages }: Stages, course: Course): Keys {
       ? [stage.conceptId, ...(conceptIn(course, stage.conceptId)?.related ?? [])]
       : [];
   });
+  const groundwork = conceptIdsOf({ stages }).flatMap((id) => prerequisitesOf(id, course.outline));
+  optional.push(...groundwork.map(({ id }) => id));
   const neighbours = lessonStagesOf({ stages }).flatMap(({ conceptId }) => neighboursOf(conceptId, course));
   const isWritten = ({ state }: MappedLesson) =>
     state === 'done' || (state === 'held' && course.outline.builtIn);

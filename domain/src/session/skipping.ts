@@ -1,3 +1,4 @@
+import { checkOf } from '../adaptation/checkRecord';
 import type { Block } from '../courses/lesson';
 import { conceptsOf } from '../courses/outline';
 import type { SessionContext } from './context';
@@ -15,6 +16,8 @@ const isSkippable = (step: Planned) =>
 export function openingOffer(lesson: LessonStage, session: Session, context: SessionContext): Planned[] {
   const { outline, concepts, plan } = context;
   if (plan.fixedStructure || session.finishedLessonIds.length > 0 || lesson.conceptId in concepts) return [];
+  // A check has already found this one missing.
+  if (checkOf(lesson.conceptId, context.checks ?? []).ratio < 1) return [];
   const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
   return shown.length >= SHOWN_BEFORE_OFFER ? [{ kind: 'offerSkip', why: 'skillsShown', lesson }] : [];
 }

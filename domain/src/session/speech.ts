@@ -47,7 +47,7 @@ export function speechOf(session: Session, context: SessionContext) {
   const { step, place, past } = session;
   const isOpen = step.kind === 'question' && !step.marked;
   const question =
-    isOpen && spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers);
+    isOpen && spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers || step.guided);
   const news = joined(linesOf(session, context));
   const choice = isOffer(step) && `Say “yes” to choose: ${offerWords(step).accept}. Otherwise say “no”.`;
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);
@@ -75,7 +75,7 @@ function linesOf(session: Session, context: SessionContext): Line[] {
     case 'recall':
       return step.revealed ? step.points : [step.heading, PROMPTS.recall];
     case 'aside':
-      return [step.heading, step.text];
+      return [step.heading, step.diagram && describeDiagram(step.diagram), step.text];
     case 'milestone':
       return [milestoneWords(session)];
     default: {

@@ -42,7 +42,7 @@ export function reminderOf(
   return text ? [{ kind: 'aside', why, heading, text }] : [];
 }
 
-export function teachingSteps(lesson: Lesson, session: Session, { plan }: SessionContext): Planned[] {
+export function teachingSteps(lesson: Lesson, session: Session, { plan }: SessionContext): StepOf<'block'>[] {
   return cardsOf(lesson, session.characterId, plan, true)
     .filter(({ block }) => teaches(block))
     .map(stepOf);

@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { helpKindSchema } from '../adaptation/helpKind';
 import { countSchema, idSchema, instantSchema } from '../core/fields';
 import { blockSchema } from '../courses/lesson';
+import { diagramSchema } from '../diagrams/diagram';
 import { loggedAnswerSchema, sessionLogSchema } from '../progress/sessionLog';
 import { questionSchema, responseSchema } from '../questions/question';
 import { sessionSummarySchema } from './summary';
@@ -35,20 +37,19 @@ const askSchema = z.object({
   conceptId: idSchema,
   /** The only questions that will do. */
   questionIds: z.array(idSchema).optional(),
+  /** It comes with its picture and steps, if it has them. */
+  guided: z.boolean().optional(),
 });
 
 const asideSchema = z.object({
   kind: z.literal('aside'),
-  why: z.enum(['lastLesson', 'anotherWay', 'prerequisite', 'keyPoints']),
+  why: z.enum(['lastLesson', 'keyPoints', ...helpKindSchema.options]),
   heading: z.string(),
   text: z.string(),
+  diagram: diagramSchema.optional(),
 });
 
-const stepSchema = z.discriminatedUnion('kind', [
-  /** The stage's content is not on the device yet. */
-  z.object({ kind: z.literal('waiting') }),
-  z.object({ kind: z.literal('agenda') }),
-  z.object({
+const blockStepSchema = z.object({
     kind: z.literal('block'),
     block: blockSchema,
     /** A diagram that shares the step. */
@@ -58,12 +59,19 @@ const stepSchema = z.discriminatedUnion('kind', [
     /** In a faded example, how many steps are given before the learner works out the rest. */
     given: z.number().nullable(),
     notes: z.string(),
-  }),
+  });
+
+const stepSchema = z.discriminatedUnion('kind', [
+  /** The stage's content is not on the device yet. */
+  z.object({ kind: z.literal('waiting') }),
+  z.object({ kind: z.literal('agenda') }),
+  blockStepSchema,
   z.object({
     kind: z.literal('question'),
     purpose: purposeSchema,
     question: questionSchema,
     example: blockSchema.nullable(),
+    guided: z.boolean().optional(),
     response: responseSchema,
     hints: z.number(),
     seconds: z.number(),
@@ -82,7 +90,7 @@ const stepSchema = z.discriminatedUnion('kind', [
     revealed: z.boolean(),
   }),
   asideSchema,
-  z.object({ kind: z.literal('offerHelp'), help: z.array(z.union([asideSchema, askSchema])) }),
+  z.object({ kind: z.literal('offerHelp'), help: z.array(z.union([asideSchema, askSchema, blockStepSchema])) }),
   z.object({ kind: z.literal('offerSkip'), why: z.enum(['run', 'skillsShown']), lesson: lessonStageSchema }),
   z.object({ kind: z.literal('offerCheck'), asks: z.array(askSchema) }),
   /** Counts the stage as finished. It shows only as a small reward. */

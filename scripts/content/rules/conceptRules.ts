@@ -1,3 +1,4 @@
+import { FEWEST_PLACEMENT_QUESTIONS } from '@stepwell/domain/adaptation/placement';
 import { markupFaults } from '@stepwell/backend/courses/modelAuthor/replies';
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { lessonFaults, questionFaults } from '@stepwell/domain/courses/faults';
@@ -14,7 +15,7 @@ import type { Library } from '../library';
 import { askablesOf, conceptFile, type WrittenConcept } from '../readConcept';
 import { checkTemplate } from './templateRules';
 
-const FEWEST = { open: 8, quiz: 6, sealed: 4, placement: 3 };
+const FEWEST = { open: 8, quiz: 6, sealed: 4, placement: FEWEST_PLACEMENT_QUESTIONS };
 
 /** A template counts as two questions. */
 const sizeOf = (pool: Askable[]) => sumBy(pool, (askable) => (isTemplate(askable) ? 2 : 1));

@@ -1,5 +1,4 @@
 import { MAX_PLACEMENT_QUESTIONS } from '@stepwell/domain/adaptation/placement';
-import type { CourseOutline } from '@stepwell/domain/courses/outline';
 import { Button } from '../kit/Button';
 import { HeroCard, ListCard } from '../kit/Card';
 import { Stack } from '../kit/Layout';
@@ -31,7 +30,7 @@ const FACTS: RowWords[] = [
   },
 ];
 
-export function PlacementIntro({ outline, onStart }: { outline: CourseOutline; onStart: () => void }) {
+export function PlacementIntro({ subject, onStart }: { subject: string; onStart: () => void }) {
   return (
     <Screen
       back
@@ -44,7 +43,7 @@ export function PlacementIntro({ outline, onStart }: { outline: CourseOutline; o
       <HeroCard>
         <Stack gap="xs">
           <Text variant="small" tone="onFill">
-            {outline.title}
+            {subject}
           </Text>
           <Text variant="title" tone="onFill" level={2}>
             {HEADING}
@@ -57,7 +56,7 @@ export function PlacementIntro({ outline, onStart }: { outline: CourseOutline; o
         ))}
       </ListCard>
       <Text variant="small" tone="quiet">
-        The questions are AI-written.
+        The questions are AI-written. No check asks you the same one twice.
       </Text>
     </Screen>
   );

@@ -1,7 +1,6 @@
 import { countOf, durationOf, listOf } from '@stepwell/domain/core/wording';
 import { conceptsOf, LESSON_MINUTES, type CourseOutline } from '@stepwell/domain/courses/outline';
 import type { SessionEvent } from '@stepwell/domain/progress/event';
-import { useGo } from '../../navigation/useGo';
 import { Button } from '../kit/Button';
 import { Card, ListCard } from '../kit/Card';
 import { EmptyState } from '../kit/EmptyState';
@@ -24,6 +23,7 @@ const NONE_SHOWN = {
 interface PlacementResultProps {
   outline: CourseOutline;
   check: SessionEvent;
+  done: { label: string; onPress: () => void };
   /** Given when some skills were not asked about. */
   onCheckMore?: () => void;
 }
@@ -31,9 +31,9 @@ interface PlacementResultProps {
 export function PlacementResult({
   outline,
   check: { shownIds, answers },
+  done,
   onCheckMore,
 }: PlacementResultProps) {
-  const go = useGo();
   const concepts = conceptsOf(outline);
   const shown = concepts.filter(({ id }) => shownIds.includes(id));
   const lessons = shown.flatMap((concept) => concept.lessons).length;
@@ -50,10 +50,10 @@ export function PlacementResult({
   return (
     <Screen
       title={PLACEMENT_TITLE}
-      instruction="Read your result. Then press Done."
+      instruction={`Read your result. Then press ${done.label}.`}
       speech={[title, message, listOf(shown.map(({ label }) => label))].join('\n\n')}
       autoplay
-      footer={<Button label="Done" onPress={go.back} />}
+      footer={<Button {...done} />}
     >
       {shown.length === 0 ? (
         <EmptyState icon="footsteps" {...NONE_SHOWN} />

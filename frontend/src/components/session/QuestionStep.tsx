@@ -128,7 +128,7 @@ export function QuestionStep(props: QuestionStepProps) {
         seed={session.id}
         response={response}
         revealed={marked}
-        scaffold={plan.visualNumbers}
+        scaffold={plan.visualNumbers || step.guided}
         calculator={plan.calculator}
         onChange={(changed) => dispatch({ type: 'respond', response: changed })}
         onSubmit={() => dispatch({ type: 'next' })}

@@ -7,6 +7,8 @@ import type { Step, StepOf } from '@stepwell/domain/session/state';
 import { milestoneWords, offerWords, PROMPTS } from '@stepwell/domain/session/wording';
 import { memo } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
+import { HELP_LOOKS } from '../adaptation/helpWords';
+import { DiagramView } from '../diagrams/DiagramView';
 import { IconTile } from '../kit/IconTile';
 import { Stack } from '../kit/Layout';
 import { Markdown } from '../markdown/Markdown';
@@ -21,8 +23,7 @@ import { Callout, Point, StepCard, type StepLook } from './StepCard';
 
 const ASIDE_LOOKS: Record<StepOf<'aside'>['why'], StepLook> = {
   lastLesson: { label: 'Last lesson', icon: 'arrow-undo', hue: 'pink' },
-  anotherWay: { label: 'Another way to see it', icon: 'swap-horizontal', hue: 'amber' },
-  prerequisite: { label: 'This builds on', icon: 'layers', hue: 'amber' },
+  ...HELP_LOOKS,
   keyPoints: { label: 'Key points', icon: 'bookmark', hue: 'good' },
 };
 
@@ -59,6 +60,7 @@ export const StillStep = memo(function StillStep({ step, plan }: { step: Step; p
     case 'aside':
       return (
         <StepCard look={ASIDE_LOOKS[step.why]} heading={step.heading}>
+          {step.diagram && <DiagramView diagram={step.diagram} />}
           <Markdown text={step.text} />
         </StepCard>
       );

@@ -2,6 +2,7 @@ import { checkDraftSchema } from '@stepwell/domain/account/draftSchemas';
 import { nextPlacementQuestion } from '@stepwell/domain/adaptation/placement';
 import { localDateOf } from '@stepwell/domain/core/dates';
 import { sumBy } from '@stepwell/domain/core/numbers';
+import { hashText } from '@stepwell/domain/core/random';
 import { markAnswer, type LogContext } from '@stepwell/domain/progress/sessionEvent';
 import { MAX_SESSION_MINUTES, type LoggedAnswer } from '@stepwell/domain/progress/sessionLog';
 import type { Question, Response } from '@stepwell/domain/questions/question';
@@ -19,18 +20,18 @@ type Check = z.infer<typeof checkDraftSchema>;
 const minutesOf = (answers: LoggedAnswer[]) => sumBy(answers, ({ seconds }) => seconds / 60);
 
 /** Runs one check. Each answer is kept on the device, so the check resumes where it was left. */
-export function usePlacement(context: LogContext) {
-  const { outline, pathway, questions } = context;
+export function usePlacement(context: LogContext, moduleId?: string) {
+  const { outline, pathway, questions, checks } = context;
   const { uid } = useLearner();
   const { newId } = useServices();
   const recordSession = useRecordSession();
-  const { draft: check, save } = useDraft(`placement-${outline.id}`, checkDraftSchema);
+  const { draft: check, save } = useDraft(['placement', outline.id, moduleId && hashText(moduleId)].filter(Boolean).join('-'), checkDraftSchema);
 
   function questionAfter(answers: LoggedAnswer[]): Question | null {
     const marked = answers.flatMap((answer) =>
       questions.filter(({ id }) => id === answer.questionId).map((asked) => markAnswer(answer, asked)),
     );
-    return nextPlacementQuestion(questions, marked, outline);
+    return nextPlacementQuestion(questions, marked, outline, checks);
   }
 
   const question = check ? questionAfter(check.answers) : null;

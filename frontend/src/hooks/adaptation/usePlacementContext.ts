@@ -23,8 +23,8 @@ function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress:
     lessons.some((lesson) => lesson.conceptId === conceptId && lesson.state === 'toLearn');
 }
 
-/** Only skills that are still to learn are asked about, so a second check goes on to the rest. */
-export function usePlacementContext(courseId: string, pathwayId?: string): Loading<LogContext> {
+/** Only skills that are still to learn are asked about: the whole course's, or one module's. */
+export function usePlacementContext(courseId: string, pathwayId?: string, moduleId?: string): Loading<LogContext> {
   const outline = useOutline(courseId);
   const parts = useCourseParts(courseId, [{ kind: 'placement', id: courseId }]);
   const pathways = useOpenPathways();
@@ -35,8 +35,9 @@ export function usePlacementContext(courseId: string, pathwayId?: string): Loadi
 
   const pathway = pathways.data.find((open) => open.id === pathwayId && open.courseId === courseId) ?? null;
   const isToLearn = stillToLearn(outline.data, pathway, progress.data);
+  const module = outline.data.modules.find(({ id }) => id === moduleId);
   const questions = parts.data
     .flatMap((part) => part.questions)
-    .filter(({ conceptId }) => isToLearn(conceptId));
-  return loadingFrom(sources, { outline: outline.data, pathway, questions });
+    .filter(({ conceptId }) => isToLearn(conceptId) && (module?.concepts.some(({ id }) => id === conceptId) ?? true));
+  return loadingFrom(sources, { outline: outline.data, pathway, questions, checks: progress.data.summary.checks });
 }

@@ -27,6 +27,7 @@ export function useRecordSession() {
       const log = { ...finished, ...(retaken && { retaken }) };
       const event = sessionEventOf(log, {
         ...context,
+        checks: before.summary.checks,
         activePathways: open?.filter(({ status }) => status === 'active'),
       });
       await outbox.add({

@@ -7,6 +7,7 @@ import { usePredictorWeights } from '../adaptation/usePredictorWeights';
 import { useLearnerModel, useTeachingPlan } from '../adaptation/useTeachingPlan';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
+import { useGroundwork } from './useGroundwork';
 import { useSessionParts } from './useSessionParts';
 
 /** A session in progress, as every part of its screen sees it. */
@@ -19,12 +20,15 @@ export interface LiveSession {
 export function useSession(opened: Session, course: Course) {
   const [session, setSession] = useState(opened);
   const { awaited, ...content } = useSessionParts(session, course);
+  const { concepts, summary } = useObservable(useLearner().progress);
   const context: SessionContext = {
     ...course,
     ...content,
     plan: useTeachingPlan(),
     learner: useLearnerModel(),
-    concepts: useObservable(useLearner().progress).concepts,
+    concepts,
+    checks: summary.checks,
+    groundwork: useGroundwork(session, course),
     weights: usePredictorWeights(session.courseId),
   };
 

@@ -1,3 +1,4 @@
+import { unaskedIn } from '@stepwell/domain/adaptation/checkRecord';
 import type { LogContext } from '@stepwell/domain/progress/sessionEvent';
 import type { ReactNode } from 'react';
 import { PLACEMENT_TITLE, PlacementIntro } from '../../components/adaptation/PlacementIntro';
@@ -10,12 +11,12 @@ import { ErrorNotice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { usePlacement } from '../../hooks/adaptation/usePlacement';
 import { usePlacementContext } from '../../hooks/adaptation/usePlacementContext';
-import type { PropsOf } from '../../navigation/params';
+import type { Params, PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
 export function PlacementScreen({ route: { params } }: PropsOf<'Placement'>) {
-  const context = usePlacementContext(params.courseId, params.pathwayId);
-  if (context.data) return <Placement context={context.data} />;
+  const context = usePlacementContext(params.courseId, params.pathwayId, params.moduleId);
+  if (context.data) return <Placement context={context.data} {...params} />;
   return (
     <Between instruction="Wait while the questions load.">
       <Waiting source={context} />
@@ -23,10 +24,12 @@ export function PlacementScreen({ route: { params } }: PropsOf<'Placement'>) {
   );
 }
 
-function Placement({ context }: { context: LogContext }) {
-  const { outline, questions } = context;
-  const { check, question, start, answer, finish } = usePlacement(context);
+function Placement({ context, moduleId, next }: { context: LogContext } & Params['Placement']) {
+  const { outline, pathway, checks } = context;
+  const questions = unaskedIn(context.questions, checks);
+  const { check, question, start, answer, finish } = usePlacement(context, moduleId);
   const go = useGo();
+  const onward = next === 'session' && pathway ? { label: 'Start my session', onPress: () => go.instead('Session', { pathwayId: pathway.id }) } : undefined;
 
   if (finish.data) {
     const askedIds = finish.data.answers.map(({ conceptId }) => conceptId);
@@ -35,6 +38,7 @@ function Placement({ context }: { context: LogContext }) {
       <PlacementResult
         outline={outline}
         check={finish.data}
+        done={onward ?? { label: 'Done', onPress: go.back }}
         onCheckMore={hasMore ? finish.reset : undefined}
       />
     );
@@ -70,13 +74,14 @@ function Placement({ context }: { context: LogContext }) {
       </Between>
     );
   }
-  if (questions.length > 0) return <PlacementIntro outline={outline} onStart={start} />;
+  const { title } = outline.modules.find(({ id }) => id === moduleId) ?? outline;
+  if (questions.length > 0) return <PlacementIntro subject={title} onStart={start} />;
   return (
     <Between instruction="Press Go back.">
       <EmptyState
         icon="checkmark-done"
         title="Nothing to check"
-        message="This course has no questions about skills that you still need to learn."
+        message="There are no new questions about skills that you still need to learn."
         action={{ label: 'Go back', onPress: go.back }}
       />
     </Between>
