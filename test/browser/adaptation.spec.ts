@@ -4,6 +4,7 @@ import { builtInGoal, startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { takeSkillsCheck } from './support/placement';
+import { thisStep } from './support/session';
 import { expectStoredProfile, pick, studyBestWithExamples } from './support/profile';
 
 test('How I learn gives evidence and a switch for each change, and the server honours a reset', async ({
@@ -78,4 +79,23 @@ test('the skills check resumes after a reload, marks skills as shown and shorten
   await expect(shown(page, /2 of 14 skills/)).toBeVisible();
   const { pathway } = await startPathway(ports, learner, 'food-safety');
   expect(pathway.heldConceptIds).toEqual(knownIds);
+});
+
+test('a module opens with its own check for someone who did well in the first', async ({ page }) => {
+  const learner = await createLearner(ports);
+  const { pathway, outline } = await startPathway(ports, learner, 'food-safety');
+  const [first, second] = outline.modules.map(({ id, concepts }) => ({ id, ids: concepts.map((concept) => concept.id) }));
+  await signIn(page, learner, `/skills-check/${outline.id}?pathwayId=${pathway.id}&moduleId=${second.id}`);
+  const earlier = await takeSkillsCheck(page, 'food-safety', second.ids, undefined, { onlyIds: second.ids });
+  await expect(shown(page, /You showed/)).toBeVisible();
+
+  await page.goto(`/session/${pathway.id}`);
+  await expect(shown(page, 'Do you know some of this already?')).toBeVisible();
+  await expectAccessible(page);
+  await page.screenshot({ path: '.stepwell/z-module.png' });
+  await press(page, 'Check what I know');
+  await takeSkillsCheck(page, 'food-safety', first.ids.slice(0, 1), undefined, { earlier, onlyIds: first.ids });
+  await press(page, 'Start my session');
+  await expect(thisStep(page)).toBeVisible();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(outline.modules[0].concepts[1].lessons[0].title);
 });

@@ -3,6 +3,8 @@ import { loadCourse } from '../../scripts/content/loadCourse';
 import { expect, press, shown, signIn } from '../browser/support/fixtures';
 import { takeSkillsCheck } from '../browser/support/placement';
 import { pick, studyBestWithExamples } from '../browser/support/profile';
+import { player, questionsIn } from '../browser/support/session';
+import { getStuckOnRatio, RATIO } from '../browser/support/stuck';
 import type { Tour } from './tour';
 
 export const adaptationTour: Tour = async ({ page, learner, capture }) => {
@@ -19,6 +21,7 @@ export const adaptationTour: Tour = async ({ page, learner, capture }) => {
     },
   });
   await studyBestWithExamples(caller);
+  await getStuckOnRatio(caller, ['anotherWay', 'prerequisite']);
   await signIn(page, caller, '/how-i-learn');
   await see('Worked examples first', 'how-i-learn');
   await press(page, 'More adjustments');
@@ -52,4 +55,9 @@ export const adaptationTour: Tour = async ({ page, learner, capture }) => {
     },
   );
   await see('You showed', 'check-result');
+
+  await page.goto(`/revise/${RATIO}`);
+  const { miss } = player(page, questionsIn('functional-maths'));
+  await miss();
+  await see('Mend a mix-up', 'repair');
 };

@@ -102,7 +102,7 @@ export function moduleToCheck(
   checks: Checks = [],
 ): MappedModule | undefined {
   const prospects = prospectsOf(checks, outline);
-  if (!outline.builtIn || !prospects.some(({ wasShown, right }) => wasShown || right > 0)) return undefined;
+  if (!outline.builtIn || !prospects.some(({ wasShown, right }) => wasShown || right > 1)) return undefined;
   const openIds = prospects
     .filter(({ odds, asked }) => odds >= ODDS.worthAsking && asked.length < FEWEST_PLACEMENT_QUESTIONS)
     .map(({ id }) => id);

@@ -49,7 +49,9 @@ export function adapted(session: Session, step: StepOf<'question'>, context: Ses
   }
 
   const { question, purpose } = step;
-  const kinds = move.kind === 'help' ? move.kinds : [];
+  // A lesson is new teaching, so misses from before it bring no help in it.
+  const isStuck = purpose !== 'practice' || practised.filter((asked) => !isFlawless(asked)).length > 1;
+  const kinds = move.kind === 'help' ? move.kinds.filter((kind) => isStuck || kind === 'repair') : [];
   for (const kind of kinds) {
     const steps = HELP[kind]({ question, lesson: lessonBehind(question, session, context), session, context });
     if (steps.length === 0) continue;

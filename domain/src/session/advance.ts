@@ -110,7 +110,8 @@ function candidatesFor(
 ) {
   const lesson = purpose === 'practice' || purpose === 'tryIt' ? currentLesson(session, context) : undefined;
   if (!lesson) return taughtQuestions(conceptId, session, context);
-  const guidedIds = blocksOf(lesson, 'question').flatMap((block) => (block.tryIt ? block.questionIds : []));
+  const listedFor = (tryIt: boolean) => blocksOf(lesson, 'question').flatMap((block) => (!!block.tryIt === tryIt ? block.questionIds : []));
+  const guidedIds = listedFor(true).filter((id) => !listedFor(false).includes(id));
   return questionsOf(lesson, context).filter(({ id }) =>
     questionIds?.length ? questionIds.includes(id) : !guidedIds.includes(id),
   );

@@ -27,10 +27,10 @@ interface Miss {
 
 const aside = (why: HelpKind, content: Omit<StepOf<'aside'>, 'kind' | 'why'>): StepOf<'aside'> => ({ kind: 'aside', why, ...content });
 
-/** The lesson's blocks of one type that are not among the cards just read. */
+/** The lesson's blocks of one type that are not among this stage's own cards. */
 function unseenBlocks<Type extends Block['type']>({ lesson, session }: Miss, type: Type) {
   // A saved session holds copies of its blocks.
-  const seen = session.past
+  const seen = [...session.past, ...session.queue]
     .flatMap((step) => (step.kind === 'block' ? [step.block, step.picture?.block] : []))
     .map((block) => JSON.stringify(block));
   return blocksOf(lesson, type).filter((block) => !seen.includes(JSON.stringify(block)));
@@ -51,13 +51,14 @@ function twinOf({ question, session, context }: Miss): StepOf<'aside'>[] {
   );
 }
 
-/** A concept of this course gets a question too, which shows whether it is the cause. Another course's gets an example. */
-function groundworkOn({ id, label, elsewhere }: Prerequisite, { session, context }: Miss): Help {
+/** Outside a lesson, a question on it shows whether it is the cause. Another course's concept gets an example instead. */
+function groundworkOn({ id, label, elsewhere }: Prerequisite, miss: Miss): Help {
+  const { session, context } = miss;
   const lessons = elsewhere
     ? (context.groundwork ?? []).filter(({ conceptId }) => conceptId === id)
     : taughtLessons(id, session, context);
   const examples = lessons.flatMap((lesson) => blocksOf(lesson, 'example')).map((block) => stepOf({ block }));
-  return reminderOf('prerequisite', label, lessons).flatMap((points) => [points, ...(elsewhere ? examples.slice(0, 1) : asks('revisit', id))]);
+  return reminderOf('prerequisite', label, lessons).flatMap((points) => [points, ...(elsewhere ? examples.slice(0, 1) : asks('revisit', id, Number(!isInLesson(miss))))]);
 }
 
 /** In a lesson, its teaching has only just been read, and the learner has had no time to need a rest. */

@@ -77,7 +77,13 @@ describe('a lesson', () => {
   it('revises a concept with questions, and shows its key points only if it is weak', () => {
     const { context } = sit(afterHazards);
     const scene = { ...afterHazards, stages: revisionStages([HAZARDS, 'unknown'], context, context.plan) };
-    expect(sit(scene).playUntil('end', 'wrong').at(-1)).toBe('keyPoints');
+    const shaky = sit(scene);
+    for (const how of ['wrong', 'right', 'wrong']) {
+      shaky.answer(how);
+      shaky.do('giveUp');
+      shaky.do('next');
+    }
+    expect(shaky.at()).toBe('keyPoints');
     const learner = sit(scene);
     expect(learner.playUntil('end').join(' ')).toBe('revise revise revise');
     expect(learner.session.revisitedIds).toEqual([HAZARDS]);

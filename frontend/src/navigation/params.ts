@@ -44,7 +44,7 @@ export type LearnerParams = {
   HowILearn: undefined;
   EditProfile: { part: ProfilePart };
   Puzzles: { strength: Strength };
-  Placement: { courseId: string; pathwayId?: string };
+  Placement: { courseId: string; pathwayId?: string; moduleId?: string; next?: 'session' };
 
   /** With no lesson named, the pathway's next segment. */
   Session: { pathwayId: string; lessonId?: string };

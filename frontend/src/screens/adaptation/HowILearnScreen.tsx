@@ -1,9 +1,11 @@
 import { Adaptations } from '../../components/adaptation/Adaptations';
 import { CHOICE_WORDS } from '../../components/adaptation/choiceWords';
+import { MixUps } from '../../components/adaptation/MixUps';
 import { MorePuzzles } from '../../components/adaptation/MorePuzzles';
 import { ProfileAnswers } from '../../components/adaptation/ProfileAnswers';
 import { ResetProfile } from '../../components/adaptation/ResetProfile';
 import { Strengths } from '../../components/adaptation/Strengths';
+import { WhatHelps } from '../../components/adaptation/WhatHelps';
 import { DISCOVER_CARDS } from '../../components/discover/discoverCards';
 import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
@@ -36,6 +38,8 @@ export function HowILearnScreen() {
         />
       )}
       <Adaptations />
+      <WhatHelps />
+      <MixUps />
       <Strengths>
         <MorePuzzles />
       </Strengths>

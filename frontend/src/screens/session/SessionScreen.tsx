@@ -1,6 +1,7 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { courseOf, lessonStages } from '@stepwell/domain/session/start';
 import { useState } from 'react';
+import { ModuleCheckOffer } from '../../components/adaptation/ModuleCheckOffer';
 import { EmptyState } from '../../components/kit/EmptyState';
 import { Waiting } from '../../components/kit/Loadable';
 import { SessionFrame } from '../../components/session/SessionFrame';
@@ -65,6 +66,12 @@ export function SessionScreen({ route: { params } }: PropsOf<'Session'>) {
   const livePathway = useLivePathway(params.pathwayId);
   // A reminder opens this screen, whatever kind of pathway it is for.
   if (livePathway.data?.selfStudy) return <TopicScreen route={{ params }} />;
+  if (livePathway.data && !params.lessonId)
+    return (
+      <ModuleCheckOffer key={params.pathwayId} livePathway={livePathway.data}>
+        <LessonSession livePathway={livePathway.data} />
+      </ModuleCheckOffer>
+    );
   if (livePathway.data)
     return (
       <LessonSession
