@@ -92,7 +92,6 @@ test('a module opens with its own check for someone who did well in the first', 
   await page.goto(`/session/${pathway.id}`);
   await expect(shown(page, 'Do you know some of this already?')).toBeVisible();
   await expectAccessible(page);
-  await page.screenshot({ path: '.stepwell/z-module.png' });
   await press(page, 'Check what I know');
   await takeSkillsCheck(page, 'food-safety', first.ids.slice(0, 1), undefined, { earlier, onlyIds: first.ids });
   await press(page, 'Start my session');

@@ -1,6 +1,6 @@
 import { groupBy } from '../core/lists';
 import { mean, sumBy } from '../core/numbers';
-import type { CourseOutline } from '../courses/outline';
+import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { CourseMap, MappedLesson, MappedModule } from '../pathways/courseMap';
 import type { MarkedAnswer } from '../progress/event';
 import type { Question } from '../questions/question';
@@ -63,9 +63,12 @@ function prospectsOf(checks: Checks, { modules }: Outline) {
 
 /** The skills that a check has shown, with the earlier checks behind it. Each needs a right answer of its own. */
 export function conceptsShownBy(answers: readonly MarkedAnswer[], outline: Outline, earlier: Checks = []): string[] {
-  return prospectsOf(checksAfter(earlier, answers.slice(0, MAX_PLACEMENT_QUESTIONS)), outline)
-    .filter(({ shown }) => shown)
-    .map(({ id }) => id);
+  // The check moves on once a skill is shown, so later misses on other skills do not take it back.
+  const shownIds = answers
+    .slice(0, MAX_PLACEMENT_QUESTIONS)
+    .flatMap(({ right }, place) => (right ? prospectsOf(checksAfter(earlier, answers.slice(0, place + 1)), outline) : []))
+    .flatMap(({ id, shown }) => (shown ? id : []));
+  return conceptsOf(outline).flatMap(({ id }) => (shownIds.includes(id) ? id : []));
 }
 
 /** The hardest question to guess, on the skill that is nearest to being shown. No check repeats one. Null ends the check. */
@@ -77,10 +80,11 @@ export function nextPlacementQuestion(
 ): Question | null {
   if (answers.length >= MAX_PLACEMENT_QUESTIONS) return null;
   const bySkill = groupBy(questions, ({ conceptId }) => conceptId);
+  const shownIds = conceptsShownBy(answers, outline, earlier);
   function bestAfter(checks: Checks) {
     // Between likely equals, the skill that can vouch for most others comes first.
     const likeliestFirst = prospectsOf(checks, outline)
-      .filter(({ shown }) => !shown)
+      .filter(({ id }) => !shownIds.includes(id))
       .sort((a, b) => b.odds - a.odds || (a.odds > 1 ? b.requires.length - a.requires.length : 0));
     const ownOf = (id = '') => unaskedIn(bySkill.get(id) ?? [], checks);
     const best = likeliestFirst.find(({ id }) => ownOf(id).length > 0);

@@ -24,7 +24,7 @@ const TARGET_SUCCESS = {
 export type Aim = keyof typeof TARGET_SUCCESS;
 
 /** A question that was met before is asked only if it is this much nearer the target than any new one. */
-const SEEN_COST = 0.2;
+const SEEN_COST: Record<Aim, number> = { practice: 0.2, skipping: 0.2, revision: 0.06 };
 /** A template gives a new question each time, so having met it matters less. */
 const SEEN_TEMPLATE_COST = 0.06;
 /** Missing the same question day after day teaches only its answer, so the latest misses wait for any other. */
@@ -99,7 +99,7 @@ export function choosePracticeQuestion<Candidate extends Askable>(
     const timesToday = context.answers.filter(({ questionId }) => sourceIdOf(questionId) === id).length;
     if (isTemplate(candidate)) return SEEN_TEMPLATE_COST * (1 + timesToday);
     const askedSince = [...practice.questions].reverse().findIndex((question) => question.id === id);
-    return SEEN_COST + (trace < 0 ? JUST_MISSED.cost * Math.max(0, 1 - askedSince / JUST_MISSED.among) : 0);
+    return SEEN_COST[aim] + (trace < 0 ? JUST_MISSED.cost * Math.max(0, 1 - askedSince / JUST_MISSED.among) : 0);
   }
   const overall = overallIn(context);
   const costOf = (question: Candidate) =>

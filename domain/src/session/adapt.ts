@@ -63,8 +63,8 @@ export function adapted(session: Session, step: StepOf<'question'>, context: Ses
     const wasOffered = session.past.some((seen) => seen.kind === 'offerHelp');
     return wasOffered ? session : first(session, [{ kind: 'offerHelp', help }]);
   }
-  // One more question shows whether a miss was a slip, or whether a good start is a run.
-  return !fixedStructure && (step.missed || (practised.every(isFlawless) && next)) ? first(session, oneMore) : session;
+  // One more question shows whether a good start is a run. A lone miss comes back in the next warm-up.
+  return !fixedStructure && practised.every(isFlawless) && next ? first(session, oneMore) : session;
 }
 
 const asksAbout = (conceptId: string) => (step: Planned): step is StepOf<'ask'> => step.kind === 'ask' && step.conceptId === conceptId;

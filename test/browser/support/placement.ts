@@ -22,7 +22,7 @@ export async function takeSkillsCheck(
   await press(page, 'Start the check');
   for (let question; (question = nextPlacementQuestion(questions, answers, outline, earlier));) {
     const knows = knownIds.includes(question.conceptId);
-    answers.push(answerTo(question, knows));
+    answers.push({ ...answerTo(question, knows), blank: !knows });
     await expect(page.getByRole('progressbar', { name: `Question ${answers.length} of` })).toBeVisible();
     await onQuestion?.(answers.length);
     if (knows) await respond(page, question, rightResponse(question));
