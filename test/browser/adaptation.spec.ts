@@ -84,7 +84,10 @@ test('the skills check resumes after a reload, marks skills as shown and shorten
 test('a module opens with its own check for someone who did well in the first', async ({ page }) => {
   const learner = await createLearner(ports);
   const { pathway, outline } = await startPathway(ports, learner, 'food-safety');
-  const [first, second] = outline.modules.map(({ id, concepts }) => ({ id, ids: concepts.map((concept) => concept.id) }));
+  const [first, second] = outline.modules.map(({ id, concepts }) => ({
+    id,
+    ids: concepts.map((concept) => concept.id),
+  }));
   await signIn(page, learner, `/skills-check/${outline.id}?pathwayId=${pathway.id}&moduleId=${second.id}`);
   const earlier = await takeSkillsCheck(page, 'food-safety', second.ids, undefined, { onlyIds: second.ids });
   await expect(shown(page, /You showed/)).toBeVisible();
@@ -93,8 +96,13 @@ test('a module opens with its own check for someone who did well in the first', 
   await expect(shown(page, 'Do you know some of this already?')).toBeVisible();
   await expectAccessible(page);
   await press(page, 'Check what I know');
-  await takeSkillsCheck(page, 'food-safety', first.ids.slice(0, 1), undefined, { earlier, onlyIds: first.ids });
+  await takeSkillsCheck(page, 'food-safety', first.ids.slice(0, 1), undefined, {
+    earlier,
+    onlyIds: first.ids,
+  });
   await press(page, 'Start my session');
   await expect(thisStep(page)).toBeVisible();
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText(outline.modules[0].concepts[1].lessons[0].title);
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText(
+    outline.modules[0].concepts[1].lessons[0].title,
+  );
 });

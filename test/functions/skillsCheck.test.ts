@@ -25,8 +25,19 @@ async function skippedAfter(...responders) {
   const log = await nextSegmentLog(ports, begun, '2027-01-04');
   for (const [place, respond] of responders.entries()) {
     const id = `check${place}`;
-    const answers = questions.map((question) => ({ ...log.answers[0], questionId: question.id, conceptId: HAZARDS, response: respond(question) }));
-    await ownRef(db, sam.uid, sessionLogPath(id)).create({ ...log, id, kind: 'placement', lessonIds: [], answers });
+    const answers = questions.map((question) => ({
+      ...log.answers[0],
+      questionId: question.id,
+      conceptId: HAZARDS,
+      response: respond(question),
+    }));
+    await ownRef(db, sam.uid, sessionLogPath(id)).create({
+      ...log,
+      id,
+      kind: 'placement',
+      lessonIds: [],
+      answers,
+    });
     await makeSyncProgress(ports).run(sam, { sinceRevision: 0 });
   }
   return (await progressRefs(db, sam.uid).pathways.doc(begun.pathway.id).get()).get('testedOut');

@@ -49,7 +49,8 @@ export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocu
     );
     const open = docs.flatMap((each) => ifReadable(pathwaySchema, each) ?? []);
     const activePathways = open.filter(({ status }) => status === 'active');
-    const summary = log.kind === 'placement' ? await transaction.get(progressRefs(db, uid).summary) : undefined;
+    const summary =
+      log.kind === 'placement' ? await transaction.get(progressRefs(db, uid).summary) : undefined;
     const checks = parsed(summarySchema, summary)?.checks;
     const claimed = sessionEventOf(log, { ...course, outline, pathway, activePathways, checks });
     const event = { ...claimed, ...believedTime(claimed, now()) };

@@ -52,14 +52,23 @@ const replacing = (checks: Checks, skill: CheckedSkill) =>
   [...checks.filter(({ id }) => id !== skill.id), skill].slice(-SKILLS_KEPT);
 
 /** A question counts only the first time that it is answered. */
-export function checksAfter(earlier: Checks, answers: readonly MarkedAnswer[], shownIds: string[] = []): CheckedSkill[] {
+export function checksAfter(
+  earlier: Checks,
+  answers: readonly MarkedAnswer[],
+  shownIds: string[] = [],
+): CheckedSkill[] {
   let checks = [...earlier];
   for (const answer of answers) {
     const skill = checkOf(answer.conceptId, checks);
     const hash = hashText(answer.questionId);
     if (skill.asked.includes(hash)) continue;
     const right = skill.right + Number(isUnaided(answer));
-    checks = replacing(checks, { ...skill, ratio: skill.ratio * ratioOf(answer), right, asked: [...skill.asked, hash] });
+    checks = replacing(checks, {
+      ...skill,
+      ratio: skill.ratio * ratioOf(answer),
+      right,
+      asked: [...skill.asked, hash],
+    });
   }
   return shownIds.reduce((all, id) => replacing(all, { ...checkOf(id, []), wasShown: true }), checks);
 }

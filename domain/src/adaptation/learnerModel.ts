@@ -37,7 +37,12 @@ export const EMPTY_LEARNER_MODEL: LearnerModel = {
   strengths: {},
 };
 
-export const conceptMemorySchema = z.object({ practice: skillPracticeSchema, card: cardSchema.nullable(), struggle: struggleSchema.optional(), mixUps: z.array(mixUpSchema).optional() });
+export const conceptMemorySchema = z.object({
+  practice: skillPracticeSchema,
+  card: cardSchema.nullable(),
+  struggle: struggleSchema.optional(),
+  mixUps: z.array(mixUpSchema).optional(),
+});
 export type ConceptMemory = z.infer<typeof conceptMemorySchema>;
 
 export const EMPTY_CONCEPT_MEMORY: ConceptMemory = { practice: NO_SKILL_PRACTICE, card: null };
@@ -97,12 +102,20 @@ function learnerAfter(learner: LearnerModel, session: SessionEvent, concepts: Me
       surplus: surplus + Number(answer.right) - USUAL_ACCURACY[answer.difficulty],
     };
   }
-  const help = helpRecordAfter(learner.help ?? {}, session.answers, (id) => concepts[id]?.memory.struggle?.latest);
+  const help = helpRecordAfter(
+    learner.help ?? {},
+    session.answers,
+    (id) => concepts[id]?.memory.struggle?.latest,
+  );
   return { ...learner, practice, strengths, help, patterns: patternsAfter(learner.patterns, session) };
 }
 
 /** What has been going wrong with a concept, once its own latest answers are added. */
-export function troubleAfter({ struggle = NO_STRUGGLE, mixUps = [] }: ConceptMemory, answers: readonly MarkedAnswer[], at: number) {
+export function troubleAfter(
+  { struggle = NO_STRUGGLE, mixUps = [] }: ConceptMemory,
+  answers: readonly MarkedAnswer[],
+  at: number,
+) {
   return {
     struggle: answers.reduce((before, answer) => struggleAfter(before, answer, at), struggle),
     mixUps: answers.reduce((before, answer) => mixUpsAfter(before, answer, at), mixUps),
@@ -110,7 +123,9 @@ export function troubleAfter({ struggle = NO_STRUGGLE, mixUps = [] }: ConceptMem
 }
 
 function memoryAfter(memory: ConceptMemory, conceptId: string, event: ProgressEvent): ConceptMemory {
-  const answers = (event.type === 'session' ? event.answers : []).filter((answer) => answer.conceptId === conceptId);
+  const answers = (event.type === 'session' ? event.answers : []).filter(
+    (answer) => answer.conceptId === conceptId,
+  );
   const outcomes = answers.map((answer) => outcomeOf(answer, event.at));
   const score = event.type === 'attempt' ? (event.conceptScores[conceptId] ?? null) : shareRight(outcomes);
   if (score === null && (event.type === 'attempt' || event.earlier?.coveredIds.includes(conceptId)))

@@ -30,7 +30,8 @@ export const hasRepeated = ({ times }: MixUp) => times > 1;
 export const mixUpToRepair = (mixUps: readonly MixUp[]) =>
   mixUps.filter((mixUp) => mixUp.stage === 'noticed' && hasRepeated(mixUp)).at(-1);
 
-export const isReadyToCheck = ({ stage, at }: MixUp, now: number) => stage === 'repaired' && now - at >= CHECK_AFTER_MS;
+export const isReadyToCheck = ({ stage, at }: MixUp, now: number) =>
+  stage === 'repaired' && now - at >= CHECK_AFTER_MS;
 
 export function wantsAnotherLook(mixUp: MixUp, lastPractisedAt: number, now: number): boolean {
   const isOpen = hasRepeated(mixUp) && mixUp.stage !== 'mended';
@@ -53,5 +54,7 @@ export function mixUpsAfter(before: readonly MixUp[], answer: MarkedAnswer, at: 
     mixUps.push({ id, times: (was?.times ?? 0) + 1, stage, at, fluke: 1 });
   }
   const repaired = helpGiven === 'repair' && mixUpToRepair(mixUps);
-  return mixUps.map((mixUp): MixUp => (mixUp === repaired ? { ...mixUp, stage: 'repaired', at } : mixUp)).slice(-KEPT);
+  return mixUps
+    .map((mixUp): MixUp => (mixUp === repaired ? { ...mixUp, stage: 'repaired', at } : mixUp))
+    .slice(-KEPT);
 }

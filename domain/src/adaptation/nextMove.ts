@@ -36,7 +36,10 @@ export function nextMove(context: PracticeContext, outline: Outline): NextMove {
     const hasGap = prerequisitesOf(conceptId, outline).some(
       ({ id, elsewhere }) => (!elsewhere || id in context.concepts) && isShaky(id, context),
     );
-    const ladder = new Set<HelpKind>([...(hasGap ? ['prerequisite' as const] : []), ...ladderFor(context.learner.help)]);
+    const ladder = new Set<HelpKind>([
+      ...(hasGap ? ['prerequisite' as const] : []),
+      ...ladderFor(context.learner.help),
+    ]);
     kinds.push(...[...ladder].filter((kind) => !struggle.tried.includes(kind)));
   }
   if (kinds.length > 0) return { kind: 'help', kinds };

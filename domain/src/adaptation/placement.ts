@@ -55,18 +55,30 @@ function prospectsOf(checks: Checks, { modules }: Outline) {
     // Having a skill speaks for what it builds on. Lacking one speaks against what builds on it.
     const forIt = 1 + sumBy(others, (other) => other.known * bearing(other, needs(other, skill)));
     const against = 1 + sumBy(others, (other) => (1 - other.known) * bearing(other, needs(skill, other)));
-    const isVouchedFor = others.some((other) => needs(other, skill) && (other.wasShown || other.ratio >= ODDS.shown));
+    const isVouchedFor = others.some(
+      (other) => needs(other, skill) && (other.wasShown || other.ratio >= ODDS.shown),
+    );
     const odds = skill.ratio * Math.min(forIt / against, HEAD_START[isVouchedFor ? 'vouchedFor' : 'usual']);
-    return { ...skill, odds, shown: isTrusted && odds >= ODDS.shown && skill.right >= (isVouchedFor ? 1 : 2) };
+    return {
+      ...skill,
+      odds,
+      shown: isTrusted && odds >= ODDS.shown && skill.right >= (isVouchedFor ? 1 : 2),
+    };
   });
 }
 
 /** The skills that a check has shown, with the earlier checks behind it. Each needs a right answer of its own. */
-export function conceptsShownBy(answers: readonly MarkedAnswer[], outline: Outline, earlier: Checks = []): string[] {
+export function conceptsShownBy(
+  answers: readonly MarkedAnswer[],
+  outline: Outline,
+  earlier: Checks = [],
+): string[] {
   // The check moves on once a skill is shown, so later misses on other skills do not take it back.
   const shownIds = answers
     .slice(0, MAX_PLACEMENT_QUESTIONS)
-    .flatMap(({ right }, place) => (right ? prospectsOf(checksAfter(earlier, answers.slice(0, place + 1)), outline) : []))
+    .flatMap(({ right }, place) =>
+      right ? prospectsOf(checksAfter(earlier, answers.slice(0, place + 1)), outline) : [],
+    )
     .flatMap(({ id, shown }) => (shown ? id : []));
   return conceptsOf(outline).flatMap(({ id }) => (shownIds.includes(id) ? id : []));
 }

@@ -52,7 +52,9 @@ function recordOf(conceptId: string, { concepts, answers, counted }: PracticeCon
 /** A concept's record, including this session's answers. */
 export function practiceOn(conceptId: string, context: PracticeContext): SkillPractice {
   const { memory, uncounted } = recordOf(conceptId, context);
-  return uncounted.map((answer) => outcomeOf(answer, context.now)).reduce(skillPracticeAfter, memory.practice);
+  return uncounted
+    .map((answer) => outcomeOf(answer, context.now))
+    .reduce(skillPracticeAfter, memory.practice);
 }
 
 export function troubleOn(conceptId: string, context: PracticeContext) {
@@ -99,7 +101,9 @@ export function choosePracticeQuestion<Candidate extends Askable>(
     const timesToday = context.answers.filter(({ questionId }) => sourceIdOf(questionId) === id).length;
     if (isTemplate(candidate)) return SEEN_TEMPLATE_COST * (1 + timesToday);
     const askedSince = [...practice.questions].reverse().findIndex((question) => question.id === id);
-    return SEEN_COST[aim] + (trace < 0 ? JUST_MISSED.cost * Math.max(0, 1 - askedSince / JUST_MISSED.among) : 0);
+    return (
+      SEEN_COST[aim] + (trace < 0 ? JUST_MISSED.cost * Math.max(0, 1 - askedSince / JUST_MISSED.among) : 0)
+    );
   }
   const overall = overallIn(context);
   const costOf = (question: Candidate) =>

@@ -8,8 +8,12 @@ export interface Prerequisite {
 }
 
 /** What a concept says that it requires. If it says nothing, the related concepts that the course puts first. */
-export function prerequisitesOf(conceptId: string, { modules }: Pick<CourseOutline, 'modules'>): Prerequisite[] {
-  const moduleOf = (wanted: string) => modules.find(({ concepts }) => concepts.some(({ id }) => id === wanted));
+export function prerequisitesOf(
+  conceptId: string,
+  { modules }: Pick<CourseOutline, 'modules'>,
+): Prerequisite[] {
+  const moduleOf = (wanted: string) =>
+    modules.find(({ concepts }) => concepts.some(({ id }) => id === wanted));
   const { concepts = [], requires = [] } = moduleOf(conceptId) ?? {};
   const place = concepts.findIndex(({ id }) => id === conceptId);
   const named = concepts[place]?.requires ?? [];

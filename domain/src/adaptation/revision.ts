@@ -26,7 +26,11 @@ export const isResting = ({ memory }: Remembered, now: number) => now < (memory.
 
 function needsRevision(concept: Remembered, now: number): boolean {
   const { practice, mixUps = [] } = concept.memory;
-  return isDue(concept, now) || isWeak(practice) || mixUps.some((mixUp) => wantsAnotherLook(mixUp, practice.lastAt, now));
+  return (
+    isDue(concept, now) ||
+    isWeak(practice) ||
+    mixUps.some((mixUp) => wantsAnotherLook(mixUp, practice.lastAt, now))
+  );
 }
 
 /** Up to three concepts to open a session with, the most in need first: due, weak or with a mix-up to check. */

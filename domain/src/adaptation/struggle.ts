@@ -41,7 +41,10 @@ export function struggleAfter(before: Struggle, answer: MarkedAnswer, at: number
 }
 
 /** For each kind of help, how often the next answer on that concept was right with no hint. */
-export const helpRecordSchema = z.partialRecord(helpKindSchema, z.object({ tried: countSchema, worked: countSchema }));
+export const helpRecordSchema = z.partialRecord(
+  helpKindSchema,
+  z.object({ tried: countSchema, worked: countSchema }),
+);
 type HelpRecord = z.infer<typeof helpRecordSchema>;
 
 export function helpRecordAfter(
@@ -69,7 +72,9 @@ export function helpRanking(record: HelpRecord = {}) {
     .flatMap((kind) => {
       const { tried = 0, worked = 0 } = record[kind] ?? {};
       const canMove = kind !== 'repair' && !LAST_RESORTS.includes(kind);
-      return tried > 0 ? { kind, tried, worked, comesFirst: canMove && tried >= TRIES_TO_JUDGE && worked > tried / 2 } : [];
+      return tried > 0
+        ? { kind, tried, worked, comesFirst: canMove && tried >= TRIES_TO_JUDGE && worked > tried / 2 }
+        : [];
     })
     .sort((a, b) => scoreOf(b) - scoreOf(a));
 }

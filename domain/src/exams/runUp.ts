@@ -14,7 +14,8 @@ const CONCEPTS_A_ROUND = 3;
 /** A concept is fully worth another look after this many days. */
 const SPACING_DAYS = 7;
 /** It goes on growing after that, or a long course would practise its first few concepts for ever. */
-const worthAfter = (days: number) => clamp(days / SPACING_DAYS, 0.01, Math.sqrt(Math.max(1, days / SPACING_DAYS)));
+const worthAfter = (days: number) =>
+  clamp(days / SPACING_DAYS, 0.01, Math.sqrt(Math.max(1, days / SPACING_DAYS)));
 /** The share of a concept's missing marks that is assumed to be left after a round on it. */
 const LEFT_AFTER_A_ROUND = 0.75;
 /** A second concept from the same topic counts for this much, so that a round is mixed. */
@@ -67,9 +68,7 @@ function practiceDealer(workload: ExamWorkload, examDate: LocalDate) {
     const day = daysBetween(today, date);
     const hand: typeof pile = [];
     const need = ({ gain, lastDay, topicId }: (typeof pile)[number]) =>
-      gain *
-      worthAfter(day - lastDay) *
-      (hand.some((held) => held.topicId === topicId) ? SAME_TOPIC : 1);
+      gain * worthAfter(day - lastDay) * (hand.some((held) => held.topicId === topicId) ? SAME_TOPIC : 1);
     while (hand.length < Math.min(CONCEPTS_A_ROUND, pile.length)) {
       const rest = pile.filter((concept) => !hand.includes(concept));
       hand.push(rest.reduce((best, concept) => (need(concept) > need(best) ? concept : best)));

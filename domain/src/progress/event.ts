@@ -16,19 +16,17 @@ export const conceptRefSchema = z.object({
 });
 type ConceptRef = z.infer<typeof conceptRefSchema>;
 
-const markedAnswerSchema = loggedAnswerSchema
-  .omit({ response: true })
-  .extend({
-    right: z.boolean(),
-    marks: countSchema.optional(),
-    outOf: countSchema.optional(),
-    misconception: idSchema.optional(),
-    /** The misconceptions that the question could have shown. */
-    traps: z.array(idSchema).optional(),
-    /** The learner gave no answer. */
-    blank: z.boolean().optional(),
-    ...answerTraitsSchema.shape,
-  });
+const markedAnswerSchema = loggedAnswerSchema.omit({ response: true }).extend({
+  right: z.boolean(),
+  marks: countSchema.optional(),
+  outOf: countSchema.optional(),
+  misconception: idSchema.optional(),
+  /** The misconceptions that the question could have shown. */
+  traps: z.array(idSchema).optional(),
+  /** The learner gave no answer. */
+  blank: z.boolean().optional(),
+  ...answerTraitsSchema.shape,
+});
 export type MarkedAnswer = z.infer<typeof markedAnswerSchema>;
 
 const eventBase = z.object({

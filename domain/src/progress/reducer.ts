@@ -68,7 +68,10 @@ export function applyEvent(
     streak: studied ? withSession(summary.streak, event) : summary.streak,
     totals,
     learner,
-    ...(event.type === 'session' && event.kind === 'placement' && { checks: checksAfter(summary.checks ?? [], event.answers, event.shownIds) }),
+    ...(event.type === 'session' &&
+      event.kind === 'placement' && {
+        checks: checksAfter(summary.checks ?? [], event.answers, event.shownIds),
+      }),
     recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
   };
   return {

@@ -53,11 +53,19 @@ export function adapted(session: Session, step: StepOf<'question'>, context: Ses
   const isStuck = purpose !== 'practice' || practised.filter((asked) => !isFlawless(asked)).length > 1;
   const kinds = move.kind === 'help' ? move.kinds.filter((kind) => isStuck || kind === 'repair') : [];
   for (const kind of kinds) {
-    const steps = HELP[kind]({ question, lesson: lessonBehind(question, session, context), session, context });
+    const steps = HELP[kind]({
+      question,
+      lesson: lessonBehind(question, session, context),
+      session,
+      context,
+    });
     if (steps.length === 0) continue;
     // Outside a lesson there is room for one more try, to show whether the help has worked.
-    const wasHelped = session.asked.some(({ answer }) => answer.conceptId === question.conceptId && answer.helpGiven);
-    const getsTry = purpose !== 'practice' && !wasHelped && !session.queue.some(asksAbout(question.conceptId));
+    const wasHelped = session.asked.some(
+      ({ answer }) => answer.conceptId === question.conceptId && answer.helpGiven,
+    );
+    const getsTry =
+      purpose !== 'practice' && !wasHelped && !session.queue.some(asksAbout(question.conceptId));
     const help = [...steps, ...(getsTry && kind !== 'rest' ? asks(purpose, question.conceptId) : oneMore)];
     if (!fixedStructure) return withHelp(session, help);
     const wasOffered = session.past.some((seen) => seen.kind === 'offerHelp');
@@ -67,7 +75,10 @@ export function adapted(session: Session, step: StepOf<'question'>, context: Ses
   return !fixedStructure && practised.every(isFlawless) && next ? first(session, oneMore) : session;
 }
 
-const asksAbout = (conceptId: string) => (step: Planned): step is StepOf<'ask'> => step.kind === 'ask' && step.conceptId === conceptId;
+const asksAbout =
+  (conceptId: string) =>
+  (step: Planned): step is StepOf<'ask'> =>
+    step.kind === 'ask' && step.conceptId === conceptId;
 
 /** Puts help next, and notes its kind on the answer that led to it, so that the log carries it to later days. */
 export function withHelp(session: Session, help: Help): Session {
@@ -81,7 +92,11 @@ export function withHelp(session: Session, help: Help): Session {
   const queue = planned
     .filter((step) => helpGiven !== 'rest' || !isOwnAsk(step))
     .map((step) => (helpGiven === 'smallSteps' && step === nextAsk ? { ...nextAsk, guided: true } : step));
-  return { ...session, queue, asked: [...session.asked.slice(0, -1), { ...last, answer: { ...last.answer, helpGiven } }] };
+  return {
+    ...session,
+    queue,
+    asked: [...session.asked.slice(0, -1), { ...last, answer: { ...last.answer, helpGiven } }],
+  };
 }
 
 /** The session's next lesson. A session of one lesson has room for the pathway's next. */

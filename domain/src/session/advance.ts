@@ -110,7 +110,8 @@ function candidatesFor(
 ) {
   const lesson = purpose === 'practice' || purpose === 'tryIt' ? currentLesson(session, context) : undefined;
   if (!lesson) return taughtQuestions(conceptId, session, context);
-  const listedFor = (tryIt: boolean) => blocksOf(lesson, 'question').flatMap((block) => (!!block.tryIt === tryIt ? block.questionIds : []));
+  const listedFor = (tryIt: boolean) =>
+    blocksOf(lesson, 'question').flatMap((block) => (!!block.tryIt === tryIt ? block.questionIds : []));
   const guidedIds = listedFor(true).filter((id) => !listedFor(false).includes(id));
   return questionsOf(lesson, context).filter(({ id }) =>
     questionIds?.length ? questionIds.includes(id) : !guidedIds.includes(id),
@@ -126,11 +127,16 @@ function nextQuestion(
   const run = session.asked.slice(Math.max(0, session.asked.length - session.questionRun));
   const practice = practiceContextOf(session, context);
   const types = run.map((asked) => asked.question.type);
-  const chooseFrom = (some: typeof candidates) => choosePracticeQuestion(some, practice, types, aimOf(ask, session));
+  const chooseFrom = (some: typeof candidates) =>
+    choosePracticeQuestion(some, practice, types, aimOf(ask, session));
   // A concept's first question of the day checks a repair, by giving the same mix-up the chance to happen.
   const isFirst = session.asked.every(({ answer }) => answer.conceptId !== ask.conceptId);
-  const toCheck = troubleOn(ask.conceptId, practice).mixUps.filter((mixUp) => isFirst && isReadyToCheck(mixUp, practice.now));
-  const traps = candidates.filter((each) => toCheck.some(({ id }) => misconceptionsNamedBy(each).includes(id)));
+  const toCheck = troubleOn(ask.conceptId, practice).mixUps.filter(
+    (mixUp) => isFirst && isReadyToCheck(mixUp, practice.now),
+  );
+  const traps = candidates.filter((each) =>
+    toCheck.some(({ id }) => misconceptionsNamedBy(each).includes(id)),
+  );
   const chosen = (traps.length > 0 ? chooseFrom(traps) : null) ?? chooseFrom(candidates);
   if (!chosen) return null;
   const askedIds = session.asked.map(({ question }) => question.id);

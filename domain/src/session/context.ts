@@ -94,7 +94,9 @@ export function taughtLessons(conceptId: string, session: Session, context: Sess
 }
 
 export function bankPartOf(conceptId: string, { parts }: SessionContext) {
-  return parts.filter((part) => part.kind === 'bank').find(({ questions, templates }) => (questions[0] ?? templates?.[0])?.conceptId === conceptId);
+  return parts
+    .filter((part) => part.kind === 'bank')
+    .find(({ questions, templates }) => (questions[0] ?? templates?.[0])?.conceptId === conceptId);
 }
 
 function bankOf(conceptId: string, context: SessionContext): Askable[] {

@@ -25,7 +25,11 @@ interface Miss {
   context: SessionContext;
 }
 
-const aside = (why: HelpKind, content: Omit<StepOf<'aside'>, 'kind' | 'why'>): StepOf<'aside'> => ({ kind: 'aside', why, ...content });
+const aside = (why: HelpKind, content: Omit<StepOf<'aside'>, 'kind' | 'why'>): StepOf<'aside'> => ({
+  kind: 'aside',
+  why,
+  ...content,
+});
 
 /** The lesson's blocks of one type that are not among this stage's own cards. */
 function unseenBlocks<Type extends Block['type']>({ lesson, session }: Miss, type: Type) {
@@ -38,7 +42,9 @@ function unseenBlocks<Type extends Block['type']>({ lesson, session }: Miss, typ
 
 /** The missed question with other numbers, worked out. */
 function twinOf({ question, session, context }: Miss): StepOf<'aside'>[] {
-  const template = bankPartOf(question.conceptId, context)?.templates?.find(({ id }) => id === sourceIdOf(question.id));
+  const template = bankPartOf(question.conceptId, context)?.templates?.find(
+    ({ id }) => id === sourceIdOf(question.id),
+  );
   // Only a question about numbers has a scaffold, and a prompt that stands without its options or its text.
   if (!template || !question.scaffold) return [];
   const askedIds = session.asked.map((asked) => asked.question.id);
@@ -58,7 +64,10 @@ function groundworkOn({ id, label, elsewhere }: Prerequisite, miss: Miss): Help 
     ? (context.groundwork ?? []).filter(({ conceptId }) => conceptId === id)
     : taughtLessons(id, session, context);
   const examples = lessons.flatMap((lesson) => blocksOf(lesson, 'example')).map((block) => stepOf({ block }));
-  return reminderOf('prerequisite', label, lessons).flatMap((points) => [points, ...(elsewhere ? examples.slice(0, 1) : asks('revisit', id, Number(!isInLesson(miss))))]);
+  return reminderOf('prerequisite', label, lessons).flatMap((points) => [
+    points,
+    ...(elsewhere ? examples.slice(0, 1) : asks('revisit', id, Number(!isInLesson(miss)))),
+  ]);
 }
 
 /** In a lesson, its teaching has only just been read, and the learner has had no time to need a rest. */
@@ -79,9 +88,12 @@ export const HELP: Record<HelpKind, (miss: Miss) => Help> = {
       .slice(0, 1),
   picture(miss) {
     const { scaffold, prompt } = miss.question;
-    const own = scaffold && !miss.context.plan.visualNumbers ? [{ diagram: scaffold.diagram, caption: prompt }] : [];
+    const own =
+      scaffold && !miss.context.plan.visualNumbers ? [{ diagram: scaffold.diagram, caption: prompt }] : [];
     return [...own, ...unseenBlocks(miss, 'diagram')]
-      .map(({ diagram, caption }) => aside('picture', { heading: 'See it as a picture', text: caption, diagram }))
+      .map(({ diagram, caption }) =>
+        aside('picture', { heading: 'See it as a picture', text: caption, diagram }),
+      )
       .slice(0, 1);
   },
   workedExample(miss) {
@@ -110,6 +122,8 @@ export const HELP: Record<HelpKind, (miss: Miss) => Help> = {
   },
   rest(miss) {
     const text = `You have worked hard at this. It stays out of your warm-ups for ${REST_DAYS} days. Then you can start it fresh.\n\nYou could also talk it through with your tutor, or with someone you know.`;
-    return isInLesson(miss) || !miss.lesson ? [] : [aside('rest', { heading: 'Leave this one for now', text })];
+    return isInLesson(miss) || !miss.lesson
+      ? []
+      : [aside('rest', { heading: 'Leave this one for now', text })];
   },
 };

@@ -24,7 +24,8 @@ export function conceptToRevisit(
     .filter((lesson) => lesson.conceptId !== stage.conceptId && isBehind(lesson, session))
     .filter(({ id, conceptId }) => conceptId in context.concepts || session.finishedLessonIds.includes(id))
     .map(({ conceptId }) => conceptId);
-  const rests = (id: string) => !!context.concepts[id] && isResting(context.concepts[id], session.lastActiveAt);
+  const rests = (id: string) =>
+    !!context.concepts[id] && isResting(context.concepts[id], session.lastActiveAt);
   const isWaiting = (id: string) => met.includes(id) && !rests(id) && !session.revisitedIds.includes(id);
   const lastMet = (id: string) => context.concepts[id]?.lastReviewed ?? session.startedAt;
   const turn = concept?.lessons.findIndex(({ id }) => id === stage.id) ?? 0;

@@ -47,7 +47,8 @@ export function speechOf(session: Session, context: SessionContext) {
   const { step, place, past } = session;
   const isOpen = step.kind === 'question' && !step.marked;
   const question =
-    isOpen && spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers || step.guided);
+    isOpen &&
+    spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers || step.guided);
   const news = joined(linesOf(session, context));
   const choice = isOffer(step) && `Say “yes” to choose: ${offerWords(step).accept}. Otherwise say “no”.`;
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);

@@ -50,16 +50,16 @@ const asideSchema = z.object({
 });
 
 const blockStepSchema = z.object({
-    kind: z.literal('block'),
-    block: blockSchema,
-    /** A diagram that shares the step. */
-    picture: z.object({ block: blockSchema, isFirst: z.boolean() }).optional(),
-    /** How many of its pieces the learner has asked to see. */
-    revealed: z.number(),
-    /** In a faded example, how many steps are given before the learner works out the rest. */
-    given: z.number().nullable(),
-    notes: z.string(),
-  });
+  kind: z.literal('block'),
+  block: blockSchema,
+  /** A diagram that shares the step. */
+  picture: z.object({ block: blockSchema, isFirst: z.boolean() }).optional(),
+  /** How many of its pieces the learner has asked to see. */
+  revealed: z.number(),
+  /** In a faded example, how many steps are given before the learner works out the rest. */
+  given: z.number().nullable(),
+  notes: z.string(),
+});
 
 const stepSchema = z.discriminatedUnion('kind', [
   /** The stage's content is not on the device yet. */
@@ -90,7 +90,10 @@ const stepSchema = z.discriminatedUnion('kind', [
     revealed: z.boolean(),
   }),
   asideSchema,
-  z.object({ kind: z.literal('offerHelp'), help: z.array(z.union([asideSchema, askSchema, blockStepSchema])) }),
+  z.object({
+    kind: z.literal('offerHelp'),
+    help: z.array(z.union([asideSchema, askSchema, blockStepSchema])),
+  }),
   z.object({ kind: z.literal('offerSkip'), why: z.enum(['run', 'skillsShown']), lesson: lessonStageSchema }),
   z.object({ kind: z.literal('offerCheck'), asks: z.array(askSchema) }),
   /** Counts the stage as finished. It shows only as a small reward. */

@@ -14,7 +14,9 @@ const CONCEPT_IDS = conceptsOf(OUTLINE).map(({ id }) => id);
 
 function check(knownIds: string[], earlier = [], answers: MarkedAnswer[] = []): MarkedAnswer[] {
   const next = nextPlacementQuestion(QUESTIONS, answers, OUTLINE, earlier);
-  return next ? check(knownIds, earlier, [...answers, answerTo(next, knownIds.includes(next.conceptId))]) : answers;
+  return next
+    ? check(knownIds, earlier, [...answers, answerTo(next, knownIds.includes(next.conceptId))])
+    : answers;
 }
 
 it('asks at most 12 different questions, and shows only skills that were answered rightly', () => {
@@ -42,8 +44,16 @@ const shownBy = (answers: MarkedAnswer[], earlier = []) => conceptsShownBy(answe
 const TYPED = { luck: 0 };
 
 it('shows a first skill on four choices or two typed answers, and never on hints', () => {
-  expect([answersLike('RRRR'), answersLike('RR', TYPED)].map((answers) => shownBy(answers))).toEqual([['m0c0'], ['m0c0']]);
-  const tooLittle = [answersLike('RRR'), answersLike('R', TYPED), answersLike('RRRR', { hints: 1 }), answersLike('WRRRR')];
+  expect([answersLike('RRRR'), answersLike('RR', TYPED)].map((answers) => shownBy(answers))).toEqual([
+    ['m0c0'],
+    ['m0c0'],
+  ]);
+  const tooLittle = [
+    answersLike('RRR'),
+    answersLike('R', TYPED),
+    answersLike('RRRR', { hints: 1 }),
+    answersLike('WRRRR'),
+  ];
   expect(tooLittle.flatMap((answers) => shownBy(answers))).toEqual([]);
 });
 
@@ -55,7 +65,7 @@ it('forgives a slip, and keeps a well-answered skill when the rest of the check 
 
 it('asks new questions in every retake, until there are none', () => {
   const asked = [];
-  for (let answers; (answers = check([], checksAfter([], asked))).length > 0; ) asked.push(...answers);
+  for (let answers; (answers = check([], checksAfter([], asked))).length > 0;) asked.push(...answers);
   expect(asked.map(({ questionId }) => questionId).sort()).toEqual(QUESTIONS.map(({ id }) => id).sort());
 });
 

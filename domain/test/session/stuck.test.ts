@@ -32,7 +32,9 @@ function courseWith({ outline = OUTLINE, isTrap = (_question) => false } = {}) {
   const parts = conceptsOf(outline).flatMap(({ id, lessons }) => [
     {
       kind: 'bank',
-      questions: bankOf(id).map((question) => (isTrap(question) ? { ...question, misconception: MIX_UP.id } : question)),
+      questions: bankOf(id).map((question) =>
+        isTrap(question) ? { ...question, misconception: MIX_UP.id } : question,
+      ),
       misconceptions: [MIX_UP],
     },
     ...lessons.map((lesson) => ({ kind: 'lesson', lesson: lessonOn(id, lesson.id) })),
@@ -46,7 +48,14 @@ function days(hows, { content = courseWith(), context = {}, plan = {} } = {}) {
   return hows.map((how, day) => {
     const now = NOON + day * DAY_MS;
     const stages = [{ kind: 'warmUp', conceptIds: [STUCK_ON] }];
-    const learner = sit({ content, progress, now, stages, plan, context: { ...courseForRevision(content.outline, []), ...context } });
+    const learner = sit({
+      content,
+      progress,
+      now,
+      stages,
+      plan,
+      context: { ...courseForRevision(content.outline, []), ...context },
+    });
     const asides = [];
     while (learner.at() !== 'end') {
       const { step } = sessionSchema.parse(learner.session);
@@ -56,8 +65,17 @@ function days(hows, { content = courseWith(), context = {}, plan = {} } = {}) {
       learner.do('next');
     }
     progress = progressSchema.parse(learner.count().after);
-    const askedIds = learner.session.asked.flatMap(({ question }) => (question.conceptId === STUCK_ON ? question.id : []));
-    return { now, progress, asides, askedIds, session: learner.session, concept: progress.concepts[STUCK_ON] };
+    const askedIds = learner.session.asked.flatMap(({ question }) =>
+      question.conceptId === STUCK_ON ? question.id : [],
+    );
+    return {
+      now,
+      progress,
+      asides,
+      askedIds,
+      session: learner.session,
+      concept: progress.concepts[STUCK_ON],
+    };
   });
 }
 
@@ -77,21 +95,30 @@ describe('a learner who misses one concept day after day', () => {
   });
 
   it("is never asked yesterday's questions", () => {
-    const repeats = played.flatMap(({ askedIds }, day) => askedIds.filter((id) => played[day - 1]?.askedIds.includes(id)));
+    const repeats = played.flatMap(({ askedIds }, day) =>
+      askedIds.filter((id) => played[day - 1]?.askedIds.includes(id)),
+    );
     expect(repeats).toEqual([]);
   });
 
   it('has no warm-up on it for three days', () => {
     const { concept, now } = played.at(-1);
-    expect([1, 2, 4].map((later) => conceptsToRevise([concept], now + later * DAY_MS).length)).toEqual([0, 0, 1]);
+    expect([1, 2, 4].map((later) => conceptsToRevise([concept], now + later * DAY_MS).length)).toEqual([
+      0, 0, 1,
+    ]);
   });
 
   it('is shown a prerequisite from a lower course, once that has arrived', () => {
     const outline = structuredClone(OUTLINE);
     outline.modules[0].concepts[1].requires = [{ id: 'halves', label: 'Find a half', course: 'lower' }];
     const content = courseWith({ outline });
-    const asides = days(wrongFor(8), { content, context: { groundwork: [lessonOn('halves', 'halves1')] } }).flatMap((day) => day.asides);
-    expect(asides).toContainEqual(expect.objectContaining({ heading: 'Find a half', text: '- The point of halves' }));
+    const asides = days(wrongFor(8), {
+      content,
+      context: { groundwork: [lessonOn('halves', 'halves1')] },
+    }).flatMap((day) => day.asides);
+    expect(asides).toContainEqual(
+      expect.objectContaining({ heading: 'Find a half', text: '- The point of halves' }),
+    );
     expect(helpIn(days(wrongFor(7), { content }))).toEqual(LADDER.filter((kind) => kind !== 'prerequisite'));
   });
 });
@@ -100,7 +127,10 @@ it('judges help by the next answer, and tries sooner what has mostly worked', ()
   const { help } = days([...wrongFor(8), 'right']).at(-1).progress.summary.learner;
   expect(help).toMatchObject({ picture: { tried: 1, worked: 0 }, rest: { tried: 1, worked: 1 } });
   const good = { tried: 4, worked: 3 };
-  expect(ladderFor({ smallSteps: good, rest: good, picture: { tried: 1, worked: 1 } }).slice(0, 2)).toEqual(['smallSteps', 'anotherWay']);
+  expect(ladderFor({ smallSteps: good, rest: good, picture: { tried: 1, worked: 1 } }).slice(0, 2)).toEqual([
+    'smallSteps',
+    'anotherWay',
+  ]);
 });
 
 describe('a misconception', () => {
@@ -109,7 +139,12 @@ describe('a misconception', () => {
 
   it('is named when it repeats, checked on later days, and then mended', () => {
     const played = days(['wrong', 'wrong', 'right', 'right'], { content });
-    expect(played.map(({ asides }) => asides.map(({ heading }) => heading))).toEqual([[], [MIX_UP.name], [], []]);
+    expect(played.map(({ asides }) => asides.map(({ heading }) => heading))).toEqual([
+      [],
+      [MIX_UP.name],
+      [],
+      [],
+    ]);
     expect(misconceptionsNamedBy(played[2].session.asked[0].question)).toContain(MIX_UP.id);
     expect(stagesOf(played)).toEqual(['noticed', 'repaired', expect.any(String), 'mended']);
   });

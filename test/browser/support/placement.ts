@@ -17,7 +17,9 @@ export async function takeSkillsCheck(
   { earlier = [], onlyIds }: { earlier?: Checks; onlyIds?: string[] } = {},
 ) {
   const { outline, parts } = loadCourse(slug);
-  const questions = parts.flatMap(({ part }) => (part.kind === 'placement' ? part.questions : [])).filter(({ conceptId }) => onlyIds?.includes(conceptId) ?? true);
+  const questions = parts
+    .flatMap(({ part }) => (part.kind === 'placement' ? part.questions : []))
+    .filter(({ conceptId }) => onlyIds?.includes(conceptId) ?? true);
   const answers: MarkedAnswer[] = [];
   await press(page, 'Start the check');
   for (let question; (question = nextPlacementQuestion(questions, answers, outline, earlier));) {

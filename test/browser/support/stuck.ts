@@ -16,16 +16,18 @@ export async function getStuckOnRatio(caller: Caller, kinds: HelpKind[]) {
   const begun = await startPathway(ports, caller, 'functional-maths');
   const log = await nextSegmentLog(ports, begun, daysFromToday(-1));
   const template = questionsIn('functional-maths').find(({ id }) => id === `${RATIO}-mix`);
-  const answers = drawQuestions(template, { pool: 'practice', key: 'stuck', sector: null }, kinds.length).map((question, place) => ({
-    questionId: question.id,
-    conceptId: RATIO,
-    response: [String(question.mistakes.find(({ misconception }) => misconception).value)],
-    helpGiven: kinds[place],
-    seconds: 20,
-    hints: 0,
-    afterExample: false,
-    atMinute: place,
-  }));
+  const answers = drawQuestions(template, { pool: 'practice', key: 'stuck', sector: null }, kinds.length).map(
+    (question, place) => ({
+      questionId: question.id,
+      conceptId: RATIO,
+      response: [String(question.mistakes.find(({ misconception }) => misconception).value)],
+      helpGiven: kinds[place],
+      seconds: 20,
+      hints: 0,
+      afterExample: false,
+      atMinute: place,
+    }),
+  );
   await ownRef(ports.db, caller.uid, sessionLogPath(log.id)).create({ ...log, answers });
   await makeSyncProgress(ports).run(caller, { sinceRevision: 0 });
   return begun;

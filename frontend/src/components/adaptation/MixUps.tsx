@@ -22,7 +22,11 @@ function MixUpRow({ concept, mixUp: { id, stage, at } }: { concept: Concept; mix
   return (
     <ListRow title={title} detail={concept.label}>
       {stage === 'mended' ? (
-        <Tag icon="checkmark-circle" hue="good" label={`Mended on ${dateInWords(localDateOf(new Date(at)), 'short')}`} />
+        <Tag
+          icon="checkmark-circle"
+          hue="good"
+          label={`Mended on ${dateInWords(localDateOf(new Date(at)), 'short')}`}
+        />
       ) : (
         <Tag icon="construct" hue="amber" label="You are working on it" />
       )}
@@ -46,7 +50,9 @@ export function MixUps() {
           <MixUpRow key={`${row.concept.id}/${row.mixUp.id}`} {...row} />
         ))}
       </ListCard>
-      {rows.length > count && <Button kind="quiet" label="Show more mix-ups" onPress={() => setCount(count + AT_A_TIME)} />}
+      {rows.length > count && (
+        <Button kind="quiet" label="Show more mix-ups" onPress={() => setCount(count + AT_A_TIME)} />
+      )}
     </Section>
   );
 }

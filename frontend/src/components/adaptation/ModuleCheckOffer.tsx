@@ -21,21 +21,37 @@ const HEADING = 'Do you know some of this already?';
 const OFFER = `A check of up to ${MAX_PLACEMENT_QUESTIONS} questions leaves out each skill that you show.`;
 
 /** Comes before a session that begins a module, for someone who has done well in a check. `children` is the session. */
-export function ModuleCheckOffer({ livePathway, children }: { livePathway: LivePathway; children: ReactNode }) {
+export function ModuleCheckOffer({
+  livePathway,
+  children,
+}: {
+  livePathway: LivePathway;
+  children: ReactNode;
+}) {
   const { pathway, segments } = livePathway;
   const go = useGo();
   const { progress } = useLearner();
   // Decided once, because each finished lesson changes which lessons come next.
-  const [module, setModule] = useState(() => moduleToCheck(segments[0]?.lessons ?? [], livePathway, progress.get().summary.checks));
+  const [module, setModule] = useState(() =>
+    moduleToCheck(segments[0]?.lessons ?? [], livePathway, progress.get().summary.checks),
+  );
   const saved = useDraft(nextSessionName(pathway.id), sessionSchema, { subscribed: !!module }).draft;
   if (!module) return children;
   if (saved && isPartwayTo(segments[0]?.id ?? '', saved)) setModule(undefined);
   if (saved === undefined) return null;
 
   const skills = module.concepts
-    .filter(({ id }) => module.lessons.some(({ conceptId, state }) => conceptId === id && state === 'toLearn'))
+    .filter(({ id }) =>
+      module.lessons.some(({ conceptId, state }) => conceptId === id && state === 'toLearn'),
+    )
     .map(({ label }) => label);
-  const check = () => go.instead('Placement', { courseId: pathway.courseId, pathwayId: pathway.id, moduleId: module.id, next: 'session' });
+  const check = () =>
+    go.instead('Placement', {
+      courseId: pathway.courseId,
+      pathwayId: pathway.id,
+      moduleId: module.id,
+      next: 'session',
+    });
   return (
     <Screen
       back

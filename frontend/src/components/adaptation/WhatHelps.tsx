@@ -11,12 +11,20 @@ export function WhatHelps() {
   const ranking = helpRanking(useLearnerModel().help);
   if (ranking.length === 0) return null;
   return (
-    <Section title="When you were stuck" detail="How your next answer went after each kind of help. A few tries are only a guide.">
+    <Section
+      title="When you were stuck"
+      detail="How your next answer went after each kind of help. A few tries are only a guide."
+    >
       <ListCard>
         {ranking.map(({ kind, tried, worked, comesFirst }) => {
           const { label, ...look } = HELP_LOOKS[kind];
           return (
-            <ListRow key={kind} {...look} title={label} detail={`Right ${worked} of ${countOf(tried, 'time')}, with no hint`}>
+            <ListRow
+              key={kind}
+              {...look}
+              title={label}
+              detail={`Right ${worked} of ${countOf(tried, 'time')}, with no hint`}
+            >
               {comesFirst && <Tag icon="checkmark-circle" hue="good" label="Now tried sooner" />}
             </ListRow>
           );

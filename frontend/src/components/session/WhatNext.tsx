@@ -53,12 +53,24 @@ function ModuleDone({
   );
 }
 
-function NextModule({ livePathway: { pathway }, module }: { livePathway: LivePathway; module: MappedModule }) {
+function NextModule({
+  livePathway: { pathway },
+  module,
+}: {
+  livePathway: LivePathway;
+  module: MappedModule;
+}) {
   const go = useGo();
-  const check = () => go.to('Placement', { courseId: pathway.courseId, pathwayId: pathway.id, moduleId: module.id });
+  const check = () =>
+    go.to('Placement', { courseId: pathway.courseId, pathwayId: pathway.id, moduleId: module.id });
   return (
     <Card>
-      <RowBody icon="speedometer" hue="blue" title="Do you know some of the next module?" detail={module.title} />
+      <RowBody
+        icon="speedometer"
+        hue="blue"
+        title="Do you know some of the next module?"
+        detail={module.title}
+      />
       <Button kind="secondary" label="Check what I know" onPress={check} />
     </Card>
   );
@@ -72,12 +84,16 @@ export function WhatNext({ livePathway, summary }: { livePathway: LivePathway; s
   const finished = livePathway.courseMap.modules.find(
     ({ status, lessons }) => status === 'done' && lessons.some(({ id }) => summary.newLessonIds.includes(id)),
   );
-  const coming = livePathway.courseMap.modules.find(({ lessons }) => lessons.some(({ id }) => id === next?.id));
+  const coming = livePathway.courseMap.modules.find(({ lessons }) =>
+    lessons.some(({ id }) => id === next?.id),
+  );
   if (!next) return finished && <LessonsDone livePathway={livePathway} />;
   return (
     <>
       {finished && <ModuleDone livePathway={livePathway} module={finished} />}
-      {finished && coming && livePathway.outline.builtIn && <NextModule livePathway={livePathway} module={coming} />}
+      {finished && coming && livePathway.outline.builtIn && (
+        <NextModule livePathway={livePathway} module={coming} />
+      )}
       {smallRewards && (
         <Card>
           <RowBody icon="flash" hue="pink" title="One more?" detail={next.title} />

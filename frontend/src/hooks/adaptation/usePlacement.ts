@@ -25,7 +25,10 @@ export function usePlacement(context: LogContext, moduleId?: string) {
   const { uid } = useLearner();
   const { newId } = useServices();
   const recordSession = useRecordSession();
-  const { draft: check, save } = useDraft(['placement', outline.id, moduleId && hashText(moduleId)].filter(Boolean).join('-'), checkDraftSchema);
+  const { draft: check, save } = useDraft(
+    ['placement', outline.id, moduleId && hashText(moduleId)].filter(Boolean).join('-'),
+    checkDraftSchema,
+  );
 
   function questionAfter(answers: LoggedAnswer[]): Question | null {
     const marked = answers.flatMap((answer) =>

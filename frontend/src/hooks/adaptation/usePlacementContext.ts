@@ -24,7 +24,11 @@ function stillToLearn(outline: CourseOutline, pathway: Pathway | null, progress:
 }
 
 /** Only skills that are still to learn are asked about: the whole course's, or one module's. */
-export function usePlacementContext(courseId: string, pathwayId?: string, moduleId?: string): Loading<LogContext> {
+export function usePlacementContext(
+  courseId: string,
+  pathwayId?: string,
+  moduleId?: string,
+): Loading<LogContext> {
   const outline = useOutline(courseId);
   const parts = useCourseParts(courseId, [{ kind: 'placement', id: courseId }]);
   const pathways = useOpenPathways();
@@ -38,6 +42,14 @@ export function usePlacementContext(courseId: string, pathwayId?: string, module
   const module = outline.data.modules.find(({ id }) => id === moduleId);
   const questions = parts.data
     .flatMap((part) => part.questions)
-    .filter(({ conceptId }) => isToLearn(conceptId) && (module?.concepts.some(({ id }) => id === conceptId) ?? true));
-  return loadingFrom(sources, { outline: outline.data, pathway, questions, checks: progress.data.summary.checks });
+    .filter(
+      ({ conceptId }) =>
+        isToLearn(conceptId) && (module?.concepts.some(({ id }) => id === conceptId) ?? true),
+    );
+  return loadingFrom(sources, {
+    outline: outline.data,
+    pathway,
+    questions,
+    checks: progress.data.summary.checks,
+  });
 }

@@ -21,7 +21,10 @@ export function useGroundwork(session: Session, { outline }: Course): Lesson[] {
   async function lessonsOn(conceptId: string, slug: string): Promise<Lesson[]> {
     const { outline: lower } = await server.call(prepareCourse, { ...courseGoal(slug), draftSkills: false });
     if (!lower) return [];
-    const keys = (conceptIn({ outline: lower }, conceptId)?.lessons ?? []).map(({ id }) => ({ kind: 'lesson' as const, id }));
+    const keys = (conceptIn({ outline: lower }, conceptId)?.lessons ?? []).map(({ id }) => ({
+      kind: 'lesson' as const,
+      id,
+    }));
     return (await downloads.parts(lower.id, keys)).map(({ lesson }) => lesson);
   }
 

@@ -29,7 +29,10 @@ function Placement({ context, moduleId, next }: { context: LogContext } & Params
   const questions = unaskedIn(context.questions, checks);
   const { check, question, start, answer, finish } = usePlacement(context, moduleId);
   const go = useGo();
-  const onward = next === 'session' && pathway ? { label: 'Start my session', onPress: () => go.instead('Session', { pathwayId: pathway.id }) } : undefined;
+  const onward =
+    next === 'session' && pathway
+      ? { label: 'Start my session', onPress: () => go.instead('Session', { pathwayId: pathway.id }) }
+      : undefined;
 
   if (finish.data) {
     const askedIds = finish.data.answers.map(({ conceptId }) => conceptId);
