@@ -8,6 +8,10 @@ serves:
       - Functional Skills Math(s|ematics)
     kinds: [Functional Skills]
     covers: all
+sources:
+  - { title: 'Subject content, Functional Skills: mathematics', publisher: Department for Education }
+  - { title: Functional Skills Mathematics Conditions and Requirements, publisher: Ofqual }
+checkedOn: 2027-01-09
 modules:
   - id: number
     title: Everyday numbers
@@ -20,12 +24,14 @@ modules:
     assessments:
       - check-an-invoice
       - estimate-a-shop
+      - month-end
 
   - id: parts
     title: Fractions, percentages and ratio
     requires:
       - number
     concepts:
+      - functional-maths-1/fractions-of-amounts
       - fractions
       - percentages
       - percentage-change
@@ -33,6 +39,7 @@ modules:
     assessments:
       - plan-a-lunch
       - scale-a-drink
+      - sale-weekend
 
   - id: money-measures
     title: Money and measures
@@ -40,11 +47,15 @@ modules:
       - parts
     concepts:
       - money
+      - best-buys
+      - functional-maths-1/metric-units
       - units
+      - functional-maths-1/time
       - measures
     assessments:
       - price-a-delivery
       - make-a-budget
+      - trip-to-france
 
   - id: shape
     title: Shape and space
@@ -54,10 +65,12 @@ modules:
       - area
       - volume
       - scale
+      - plans-elevations
       - coordinates-angles
     assessments:
       - order-for-a-garden
       - draw-a-room
+      - garden-pond
 
   - id: data
     title: Data and chance
@@ -65,8 +78,20 @@ modules:
       - parts
     concepts:
       - averages
+      - comparing-data
       - probability
       - charts
     assessments:
       - compare-suppliers
       - investigate-data
+      - test-the-claims
+
+  - id: problems
+    title: Putting it together
+    requires:
+      - money-measures
+      - shape
+    concepts:
+      - problem-solving
+    assessments:
+      - quote-for-a-job

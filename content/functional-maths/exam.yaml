@@ -1,6 +1,5 @@
 title: Functional Skills Maths, Level 2
 varies: Each awarding body sets its own paper, so the time and marks differ a little. The pass mark changes with each paper. The marks for each topic are our estimate.
-shortOfQuestions: true
 parts:
   - { id: a, title: Part A, minutes: 25, marks: 15, calculator: false }
   - { id: b, title: Part B, minutes: 80, marks: 45, calculator: true }
@@ -8,11 +7,11 @@ problemSolving: 75
 passMark: 57
 topics:
   - { id: number, title: Numbers and formulae, weight: 18, concepts: [negative-numbers, estimating, decimals, formulae] }
-  - { id: parts, title: Fractions and percentages, weight: 18, concepts: [fractions, percentages, percentage-change] }
-  - { id: ratio, title: Ratio and scale, weight: 12, concepts: [ratio, scale] }
-  - { id: measures, title: Money and measures, weight: 17, concepts: [money, units, measures] }
-  - { id: shape, title: 'Area, volume and angles', weight: 17, concepts: [area, volume, coordinates-angles] }
-  - { id: data, title: Data and chance, weight: 18, concepts: [averages, probability, charts] }
+  - { id: parts, title: Fractions and percentages, weight: 18, concepts: [functional-maths-1/fractions-of-amounts, fractions, percentages, percentage-change] }
+  - { id: ratio, title: Ratio and scale, weight: 12, concepts: [ratio, best-buys, scale] }
+  - { id: measures, title: Money and measures, weight: 17, concepts: [money, functional-maths-1/metric-units, units, functional-maths-1/time, measures, problem-solving] }
+  - { id: shape, title: 'Area, volume and angles', weight: 17, concepts: [area, volume, plans-elevations, coordinates-angles] }
+  - { id: data, title: Data and chance, weight: 18, concepts: [averages, comparing-data, probability, charts] }
 booking:
   - Ask a college, an adult learning service or your training provider. They book the exam for you.
   - In England, a course with the exam is usually free if you do not have GCSE maths at grade 4 or above.

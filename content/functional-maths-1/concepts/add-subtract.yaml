@@ -113,7 +113,7 @@ lessons:
         tryIt: true
         questionIds: [change]
       - type: question
-        questionIds: [change, left-over]
+        questionIds: [change, count-back, left-over]
       - type: recap
         points:
           - Start at the smaller number and count up.
@@ -246,6 +246,23 @@ templates:
       bars:
         - { label: Paid, parts: [{ size: $paid, label: £$paid }] }
         - { label: 'Spent, and the change', parts: [{ size: $cost, label: £$cost }, { size: $(paid - cost), label: '?', tone: cool }] }
+
+  - id: count-back
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    let: ten = 50..80 by 10; o = 1..4; rest = 3..6; all = ten + o; gone = 10 + o + rest
+    if: o + rest < 10
+    prompt: $name has $all stamps and uses $gone. Show how many are left.
+    from: $(ten - 20)
+    to: $(ten + 10)
+    labels: 10
+    answer: all - gone
+    hints:
+      - You can count back on the line.
+      - Jump back one whole ten first.
+      - Then jump back the ones. Stop at the next label on the way.
+    explanation: From $all, one ten back is $(all - 10). Going back $o more reaches $(ten - 10). The last $rest take you to $answer.
 
   - id: left-over
     difficulty: 2

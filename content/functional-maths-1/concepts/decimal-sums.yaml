@@ -64,7 +64,7 @@ lessons:
         tryIt: true
         questionIds: [add-two]
       - type: question
-        questionIds: [add-two, change]
+        questionIds: [add-two, add-on-scale, change]
       - type: recap
         points:
           - Line up the points, and fill gaps with zeros.
@@ -197,6 +197,27 @@ templates:
       - w + v + p / 10 + q: not-lined-up
       - a / 10 + b: not-lined-up
     picture: { kind: placeValue, title: Points in a line, numbers: ['$dp(a, 2)', $b] }
+
+  - id: add-on-scale
+    type: scale
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      thing
+      potatoes
+      apples
+      onions
+    let: a = 0.6..1.9 by 0.1; b = 0.5..0.9 by 0.1
+    if: a % 1 + b > 1
+    prompt: $name has $a kg of $thing on a scale, and adds $b kg more. Show the new weight.
+    look: dial
+    to: 3
+    step: 0.1
+    labels: 1
+    unit: kg
+    working:
+      - Count both weights in tenths, and add: tenths = a * 10 + b * 10
+      - Ten tenths make one kilogram: tenths / 10
 
   - id: change
     difficulty: 2

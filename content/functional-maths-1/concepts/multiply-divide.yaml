@@ -64,7 +64,7 @@ lessons:
         tryIt: true
         questionIds: [build-fact]
       - type: question
-        questionIds: [build-fact, ways, nine-groups]
+        questionIds: [build-fact, ways, equal-jumps, nine-groups]
       - type: recap
         points:
           - Start from 2, 5 or 10 groups.
@@ -203,6 +203,25 @@ templates:
             - { size: 1, label: $k }
             - { size: 1, label: $k }
             - { repeat: extra, size: 1, label: $k, tone: cool }
+
+  - id: equal-jumps
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      things
+      yoghurts
+      batteries
+      light bulbs
+    let: k = [3, 4, 6]; n = 3..6
+    prompt: $name buys $n packs of $things. Each pack holds $k. Count in jumps of $k, and show the total.
+    to: 40
+    labels: 10
+    working:
+      - Find the size of one jump: k
+      - Make one jump for each pack: n * k
+    mistakes:
+      - n + k: added-instead
 
   - id: nine-groups
     difficulty: 2

@@ -147,7 +147,7 @@ lessons:
         tryIt: true
         questionIds: [view-sizes]
       - type: question
-        questionIds: [view-sizes, plan-squares]
+        questionIds: [view-sizes, front-view, plan-squares]
       - type: recap
         points:
           - A plan looks down from above.
@@ -297,6 +297,21 @@ templates:
       - From above, you cannot see the height.
       - From the end, you cannot see the length.
     explanation: The plan shows length and width. The front shows length and height. The side shows width and height.
+
+  - id: front-view
+    type: barChart
+    difficulty: 1
+    let: b = 3 different 1..4
+    prompt: $name looks at these boxes from the front. Set the height of each column to show the front elevation.
+    diagram: { kind: cubes, title: The boxes, stacks: [$b1 $b2 $b3, $b1 $b2 $b3] }
+    bars: [Left, Middle, Right]
+    answer: [$b1, $b2, $b3]
+    to: 5
+    hints:
+      - Look only at the faces that point towards you.
+      - Count up each stack.
+      - The boxes behind do not add any height.
+    explanation: From left to right, the stacks are $b1, $b2 and $b3 boxes high. The back row is hidden.
 
   - id: plan-squares
     difficulty: 2

@@ -4,6 +4,29 @@ related:
   - volume
   - formulae
   - scale
+requires: [functional-maths-1/perimeter-area, formulae]
+builds: [measure, estimate-quantities]
+
+glossary:
+  - { word: radius, meaning: The distance from the centre of a circle to its edge. }
+  - { word: diameter, meaning: 'The distance across a circle, through its centre.' }
+  - { word: circumference, meaning: The distance round a circle. }
+  - { word: composite shape, meaning: A shape that is made from simpler shapes. }
+  - { word: trapezium, meaning: A four-sided shape with one pair of parallel sides. }
+
+misconceptions:
+  - id: not-halved
+    name: Forgetting to halve
+    repair: A triangle is half of a rectangle, and a semicircle is half of a circle. The trapezium formula halves too.
+  - id: diameter-radius
+    name: Mixing up the diameter and the radius
+    repair: The area uses the radius, which is half of the diameter. The circumference uses the diameter.
+  - id: swapped
+    name: Mixing up area and perimeter
+    repair: Perimeter is the distance round the edge. Area is the surface inside.
+  - id: slant-height
+    name: Using the sloping side as the height
+    repair: The height goes straight up from the base, at a right angle to it.
 
 lessons:
   - id: straight
@@ -59,11 +82,54 @@ lessons:
           - q3
           - q4
           - q7
+          - triangle
+          - end-wall
       - type: recap
         points:
           - Perimeter goes around. Area covers.
           - A triangle is half of base × height.
           - Split a composite shape into simple pieces.
+
+  - id: sloping
+    title: Shapes with sloping sides
+    blocks:
+      - type: explanation
+        heading: Use the height that goes straight up
+        text: |-
+          A **parallelogram** is a rectangle that leans. Cut a triangle from one end and move it to the other, and you have the rectangle again. So its area is **base × height**.
+
+          A **trapezium** has two parallel sides of different lengths. Use the length halfway between them. Add the two sides and halve the result. Then multiply by the height.
+
+          The exam gives this as **A = (a + b) ÷ 2 × h**.
+
+          The height is always at a right angle to the base. A sloping side counts for the perimeter, but not for the area.
+        plain:
+          - The height goes straight up from the base.
+          - For a parallelogram, multiply the base by the height.
+          - For a trapezium, add the two parallel sides.
+          - Halve the result. Then multiply by the height.
+        anotherWay: Push a neat pile of paper so that it leans. The side of the pile changes shape. But it has the same sheets and the same height, so its area has not changed.
+      - type: diagram
+        diagram: { kind: shape, title: A parallelogram, shape: parallelogram, width: 8, height: 4, slant: 5, unit: m }
+        caption: The area is 8 × 4, which is 32 m². The sloping 5 m is not used.
+      - type: example
+        heading: Turf a lawn
+        situation: Hugh's lawn is a trapezium. Its parallel sides are 6 m and 10 m. They are 4 m apart. What is its area?
+        diagram: { kind: shape, title: The lawn, shape: trapezium, width: 10, top: 6, height: 4, unit: m }
+        steps:
+          - 'Add the parallel sides: 6 + 10 = 16.'
+          - 'Halve the result: 16 ÷ 2 = 8.'
+          - 'Multiply by the height: 8 × 4 = 32.'
+        result: The area is 32 m².
+      - type: question
+        tryIt: true
+        questionIds: [parallelogram]
+      - type: question
+        questionIds: [parallelogram, trapezium, draw-triangle]
+      - type: recap
+        points:
+          - The height is at a right angle to the base.
+          - For a trapezium, add the parallel sides, halve, and multiply by the height.
 
   - id: circles
     title: Circles
@@ -117,11 +183,53 @@ lessons:
           - q6
           - q8
           - q9
+          - circumference
+          - circle-area
       - type: recap
         points:
           - The radius is half the diameter.
           - Circumference = π × diameter.
           - Area = π × radius × radius.
+
+  - id: curved
+    title: Shapes with curved parts
+    blocks:
+      - type: explanation
+        heading: Split it into shapes that you know
+        text: |-
+          Many exam shapes are a rectangle with a **semicircle**, which is half a circle. The side where they join is the circle's diameter.
+
+          For the **area**, find the whole circle and halve it. Then add the rectangle. If a circle is cut out, subtract it instead.
+
+          For the **perimeter**, trace the outside with your finger. Add the straight edges and half of the circumference. Leave out the join, because it is inside the shape.
+
+          Write a label beside each result, such as "rectangle" or "half circle".
+        plain:
+          - Split the shape into a rectangle and a half circle.
+          - The side where they join is the diameter.
+          - For the area, add the pieces. Subtract any hole.
+          - For the perimeter, add only the outside edges.
+        anotherWay: Think of a dining table with a rounded flap at one end. Lift the flap, and the top gains half a circle. The hinge is now in the middle, so it is no longer an edge.
+      - type: example
+        heading: Lay a patio
+        situation: Tess lays this patio. What is its area? Use π = 3.14.
+        diagram: { kind: compound, title: The patio, unit: m, edges: [right 6, up =4 round, left =6, down 4] }
+        steps:
+          - 'Find the rectangle: 6 × 4 = 24.'
+          - The diameter is 4 m, so the radius is 2 m.
+          - 'Find the whole circle: 3.14 × 2 × 2 = 12.56.'
+          - 'Halve it: 12.56 ÷ 2 = 6.28.'
+          - 'Add the pieces: 24 + 6.28 = 30.28.'
+        result: The area is 30.28 m².
+      - type: question
+        tryIt: true
+        questionIds: [round-end-edge]
+      - type: question
+        questionIds: [round-end-edge, lawn-seed]
+      - type: recap
+        points:
+          - Find each piece, and label it.
+          - A perimeter uses only the outside edges.
 
 questions:
   - id: q1
@@ -477,6 +585,173 @@ questions:
         - Double the radius to get the diameter.
         - Find the distance around the lawn.
         - Multiply by the price of one metre.
+
+templates:
+  - id: triangle
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | thing
+      construction | gable wall
+      land | flower bed
+      sport | sail
+      arts | stage cloth
+    let: b = 4..12 by 2; k = 3..9
+    prompt: $name measures this triangular $thing. What is its area?
+    diagram: { kind: shape, title: The $thing, shape: triangle, width: $b, height: $k, unit: m }
+    unit: m²
+    working:
+      - Multiply the base by the height: box = b * k
+      - Halve it: box / 2
+    mistakes:
+      - b * k: not-halved
+
+  - id: end-wall
+    difficulty: 2
+    let: w = 4..10 by 2; k = 2.2..3.4 by 0.2; t = 1.5..3 by 0.5
+    prompt: This wall is a rectangle with a triangle on top. The triangle is $t m high. $name will paint all of it. What is its area?
+    diagram:
+      kind: compound
+      title: The wall
+      unit: m
+      edges: [right $w, up $k, left =$(w / 2) up $t, left =$(w / 2) down $t, down =$k]
+    unit: m²
+    working:
+      - Find the rectangle: low = w * k
+      - Find the triangle: top = w * t / 2
+      - Add them: low + top
+    mistakes:
+      - w * k + w * t: not-halved
+
+  - id: parallelogram
+    difficulty: 1
+    noCalculator: true
+    let: b = 6..15; k = 3..7; s = k + 1
+    prompt: $name marks out a parking area in the shape of a parallelogram. What is its area?
+    diagram: { kind: shape, title: The parking area, shape: parallelogram, width: $b, height: $k, slant: $s, unit: m }
+    unit: m²
+    working:
+      - Find the height that goes straight up: k
+      - Multiply the base by it: b * k
+    mistakes:
+      - b * s: slant-height
+      - 2 * (b + s): swapped
+
+  - id: trapezium
+    difficulty: 2
+    rows: |
+      work | thing
+      construction | roof
+      land | field
+      care teaching | garden
+      retail food | yard
+    let: a = 5..14; b = a + 3..a + 9; k = 4..9
+    prompt: $name measures this $thing. The area of a trapezium is (a + b) ÷ 2 × h, where a and b are the parallel sides. Find the area.
+    diagram: { kind: shape, title: The $thing, shape: trapezium, width: $b, top: $a, height: $k, unit: m }
+    unit: m²
+    working:
+      - Add the parallel sides, and halve: mid = (a + b) / 2
+      - Multiply by the height: mid * k
+    mistakes:
+      - (a + b) * k: not-halved
+
+  - id: draw-triangle
+    type: plot
+    difficulty: 3
+    noCalculator: true
+    marks: 2
+    let: b = [4, 6, 8]; k = 3..8; x = 0..2; area = b * k / 2
+    prompt: $name plans a triangular bed with an area of $area m². Each square is 1 m wide. The ends of the base are marked. Mark the third corner, straight above the left end.
+    x: [0, 10]
+    given: ($x, 1) ($(x + b), 1)
+    answer: ($x, $(k + 1))
+    hints:
+      - Count the length of the base.
+      - A rectangle round the triangle has double the area.
+      - Divide that doubled area by the base.
+    explanation: The base is $b m. Double the area is $(area * 2). Divide by the base to get a height of $k m.
+
+  - id: circumference
+    difficulty: 1
+    rows: |
+      work | thing
+      land | pond
+      construction | patio
+      sport teaching | trampoline
+      arts | stage
+    let: d = 2.5..9.5 by 0.5
+    prompt: $name puts edging round a circular $thing. How long is the edging? Use π = 3.14.
+    diagram: { kind: circle, title: The $thing, diameter: $d, unit: m }
+    unit: m
+    tolerance: 0.006
+    working:
+      - Find the diameter: d
+      - Multiply by π: 3.14 * d
+    mistakes:
+      - 3.14 * d / 2: diameter-radius
+      - 3.14 * d * d / 4: swapped
+
+  - id: circle-area
+    difficulty: 2
+    rows: |
+      work | thing
+      food | pizza
+      engineering construction | metal plate
+      arts retail | mirror
+      care | tray
+    let: r = 11..25; d = r * 2
+    prompt: $name measures a round $thing. What is its area? Use π = 3.14.
+    diagram: { kind: circle, title: The $thing, diameter: $d, unit: cm }
+    unit: cm²
+    working:
+      - Halve the diameter: r = d / 2
+      - Multiply π by the radius, and by the radius again: 3.14 * r * r
+    mistakes:
+      - 3.14 * d * d: diameter-radius
+      - 3.14 * d: swapped
+
+  - id: round-end-edge
+    difficulty: 2
+    let: w = 7..16; d = 3..6
+    prompt: This play area is a rectangle with a semicircle at one end. $name puts a fence all round it. How long is the fence? Use π = 3.14.
+    diagram: { kind: compound, title: The play area, unit: m, edges: [right $w, up =$d round, left =$w, down $d] }
+    unit: m
+    working:
+      - Find half of the circumference: curve = 3.14 * d / 2
+      - Add the three straight edges: flat = w + w + d
+      - Add both results: curve + flat
+    mistakes:
+      - flat + 2 * curve: not-halved
+      - flat + curve + d: The join is inside the shape, so it needs no fence.
+
+  - id: lawn-seed
+    type: parts
+    difficulty: 3
+    let: a = 10..18; b = 7..9; r = [1, 2, 3]; cover = [15, 20, 25]; price = £6.5..9.5 by 0.5
+    prompt: A garden is $a m by $b m. It has a round pond with a diameter of $(2 * r) m. $name sows grass on the rest. A box of seed covers $cover m² and costs $price. Use π = 3.14.
+    working:
+      - Find the area of the pond: pond = 3.14 * r * r
+      - Take it from the garden: grass = a * b - pond
+      - Divide by what a box covers, and round up: boxes = ceil(grass / cover)
+      - Multiply by the price: cost = £boxes * price
+    parts:
+      - prompt: What is the area of the pond?
+        answer: pond
+        unit: m²
+        method: true
+        mistakes:
+          - 4 * pond: diameter-radius
+      - prompt: What area needs seed?
+        answer: grass
+        unit: m²
+        carry: $a * $b - a
+      - prompt: What does the seed cost, in whole boxes?
+        answer: cost
+        unit: £
+        carry: ceil(b / $cover) * $price
+        marks: 2
+        mistakes:
+          - cost - price: That is one box short. Round the boxes up.
 
 sealedQuestions:
   - id: s1

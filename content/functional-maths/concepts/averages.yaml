@@ -4,6 +4,25 @@ related:
   - charts
   - probability
   - decimals
+requires: [functional-maths-1/mean-range]
+builds: [analyse-data]
+
+glossary:
+  - { word: median, meaning: The middle value when the values are in order. }
+  - { word: mode, meaning: The most common value. }
+  - { word: frequency, meaning: How many times a value happens. }
+  - { word: midpoint, meaning: The number halfway between the ends of a group. }
+
+misconceptions:
+  - id: unordered
+    name: Taking the middle of an unsorted list
+    repair: Put the values in order before you find the middle.
+  - id: frequency-as-mode
+    name: Giving the frequency as the mode
+    repair: The mode is the value that happens most, not the number of times that it happens.
+  - id: divide-by-rows
+    name: Dividing by the number of rows
+    repair: Divide by the total frequency. That is how many values there are.
 
 lessons:
   - id: three
@@ -67,11 +86,58 @@ lessons:
           - q5
           - q7
           - q8
+          - median-odd
+          - mode
+          - median-even
+          - needed-score
       - type: recap
         points:
           - The mean shares equally. The median is the middle. The mode is the most common.
           - Put values in order before you find the median.
           - A smaller range means more consistent results.
+
+  - id: tables
+    title: Averages from a frequency table
+    blocks:
+      - type: explanation
+        heading: A table is a short way to write a list
+        text: |-
+          A **frequency table** says how many times each value happens. If the value 2 has a frequency of 3, the list holds 2, 2, 2.
+
+          The **mode** is the value with the highest frequency.
+
+          For the **mean**, you need the total of the whole list.
+
+          - Multiply each value by its frequency.
+          - Add those results.
+          - Divide by the total frequency.
+
+          For the **median**, count down the frequencies until you reach the middle of the list.
+        plain:
+          - The frequency says how many times a value happens.
+          - The mode is the value with the highest frequency.
+          - For the mean, multiply each value by its frequency.
+          - Add the results. Divide by the total frequency.
+          - For the median, count through to the middle value.
+        anotherWay: Count a jar of coins. You do not add them one by one. You sort them into piles, and multiply each coin's value by the number in its pile.
+      - type: example
+        heading: People in each car
+        situation: Lou counts the people in 10 cars. What is the mean number in a car?
+        diagram: { kind: table, title: Ten cars, rows: [People | Cars | People × cars, 1 | 5 | 5, 2 | 3 | 6, 3 | 2 | 6] }
+        steps:
+          - Multiply along each row. The results are 5, 6 and 6.
+          - 'Add them to count the people: 5 + 6 + 6 = 17.'
+          - 'Divide by the number of cars: 17 ÷ 10 = 1.7.'
+        result: The mean is 1.7 people. The mode is 1.
+      - type: question
+        tryIt: true
+        questionIds: [table-mode]
+      - type: question
+        questionIds: [table-mode, table-mean]
+      - type: recap
+        points:
+          - Multiply each value by its frequency.
+          - Divide by the total frequency, not by the number of rows.
 
   - id: grouped
     title: Estimate a mean from groups
@@ -155,6 +221,8 @@ lessons:
           - q3
           - q6
           - q9
+          - midpoint
+          - grouped-mean
       - type: recap
         points:
           - The midpoint stands for every value in its group.
@@ -584,6 +652,158 @@ questions:
         - Each block shows its midpoint.
         - Add all the blocks.
         - Divide by the number of blocks.
+
+templates:
+  - id: median-odd
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | things
+      care | visits
+      engineering | repairs
+      digital business | calls
+      food retail | deliveries
+    let: v = 5 different 12..58
+    if: v3 != median(v)
+    prompt: $name times five $things. They take $v minutes. What is the median?
+    unit: minutes
+    hints:
+      - The median is the middle value.
+      - Put the times in order first.
+      - Cross off one from each end until one is left.
+    working:
+      - Put them in order: $sorted(v)
+      - Take the middle one: median(v)
+    mistakes:
+      - v3: unordered
+
+  - id: mode
+    difficulty: 1
+    noCalculator: true
+    let: v = 4 different 4..12
+    prompt: $name sells boots in sizes $v2, $v1, $v3, $v1, $v4, $v2 and $v1. What is the mode?
+    hints:
+      - The mode is the most common value.
+      - Make a tally for each size.
+      - Give the size, not how often it appears.
+    working:
+      - Count how often each size appears
+      - Choose the most common size: v1
+    mistakes:
+      - '3': frequency-as-mode
+
+  - id: median-even
+    type: numberLine
+    difficulty: 2
+    noCalculator: true
+    let: v = 6 different 1..19
+    prompt: Six staff travel $v miles to work. Show the median distance on the line.
+    to: 20
+    step: 0.5
+    labels: 5
+    hints:
+      - Put the distances in order.
+      - Two values share the middle.
+      - Go halfway between them.
+    working:
+      - Put them in order: $sorted(v)
+      - Go halfway between the middle two: median(v)
+
+  - id: needed-score
+    difficulty: 3
+    marks: 2
+    let: v = 4 different 52..78; goal = 64..70; need = goal * 5 - sum(v)
+    if: need < 98; need > 45
+    prompt: $name scores $v in four tests. $He wants a mean of $goal over five tests. What must $he score in the fifth?
+    working:
+      - Find the total that five tests need: all = goal * 5
+      - Add the scores so far: got = v1 + v2 + v3 + v4
+      - Find the gap: all - got
+    picture:
+      kind: barModel
+      title: The total for five tests
+      bars:
+        - label: Needed
+          parts:
+            - { size: $goal, label: $goal }
+            - { size: $goal, label: $goal }
+            - { size: $goal, label: $goal }
+            - { size: $goal, label: $goal }
+            - { size: $goal, label: $goal }
+        - label: Scores
+          parts:
+            - { size: $v1, label: $v1 }
+            - { size: $v2, label: $v2 }
+            - { size: $v3, label: $v3 }
+            - { size: $v4, label: $v4 }
+            - { size: $need, label: '?', tone: cool }
+
+  - id: table-mode
+    difficulty: 1
+    noCalculator: true
+    let: 'f = 4 different 6..28; top = max(f); k = f1 = top ? 2 : (f2 = top ? 3 : (f3 = top ? 4 : 5))'
+    prompt: $name records how many nights each guest stays. What is the mode?
+    diagram: { kind: table, title: Hotel stays, rows: [Nights | Guests, 2 | $f1, 3 | $f2, 4 | $f3, 5 | $f4] }
+    unit: nights
+    working:
+      - Find the highest frequency: top
+      - Read the value on that row: k
+    mistakes:
+      - top: frequency-as-mode
+
+  - id: table-mean
+    difficulty: 2
+    let: all = [20, 25, 40, 50]; a = 1..5; b = 3..8; c = 4..11; d = all - a - b - c
+    if: d > 0
+    prompt: Customers give $name these ratings. What is the mean rating?
+    diagram: { kind: table, title: Ratings, rows: [Stars | Customers, 2 | $a, 3 | $b, 4 | $c, 5 | $d] }
+    working:
+      - Multiply along each row, and add: stars = 2 * a + 3 * b + 4 * c + 5 * d
+      - Add the frequencies: all = a + b + c + d
+      - Divide: stars / all
+    mistakes:
+      - stars / 4: divide-by-rows
+
+  - id: midpoint
+    difficulty: 1
+    noCalculator: true
+    let: s = [5, 10, 20]; k = 1..9; low = s * k + 1; high = s * k + s
+    prompt: One group in $name's table is "$low to $high orders". What is its midpoint?
+    working:
+      - Add the two ends: ends = low + high
+      - Halve the result: ends / 2
+    mistakes:
+      - (high - low) / 2: That is half of the gap. Add the ends, then halve.
+
+  - id: grouped-mean
+    type: parts
+    difficulty: 3
+    rows: |
+      work | things
+      care | Call-outs
+      retail food | Orders
+      digital | Faults
+      engineering construction | Deliveries
+      business | Enquiries
+    let: all = [20, 25, 40, 50]; a = 2..9; b = 5..16; d = 1..6; c = all - a - b - d
+    if: c > 1; c < 22
+    prompt: $name keeps this record. $He wants an estimate of the mean number for a day.
+    diagram: { kind: table, title: $things each day, rows: [$things | Days, 1 to 5 | $a, 6 to 10 | $b, 11 to 15 | $c, 16 to 20 | $d] }
+    working:
+      - Find the midpoint of each group
+      - Multiply each by its frequency, and add: total = 3 * a + 8 * b + 13 * c + 18 * d
+      - Add the frequencies: all = a + b + c + d
+      - Divide: m = total / all
+    parts:
+      - prompt: Multiply each midpoint by its frequency. What is the total?
+        answer: total
+        marks: 2
+        method: true
+      - prompt: What is the estimated mean?
+        answer: m
+        carry: a / $all
+        mistakes:
+          - total / 4: divide-by-rows
 
 sealedQuestions:
   - id: s1

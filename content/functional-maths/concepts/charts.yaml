@@ -4,6 +4,24 @@ related:
   - averages
   - coordinates-angles
   - percentages
+requires: [functional-maths-1/tables-bar-charts, functional-maths-1/line-pie-charts]
+builds: [present-data, analyse-data]
+
+glossary:
+  - { word: correlation, meaning: A pattern that links two measurements. }
+  - { word: line of best fit, meaning: A straight line through the middle of the points. }
+  - { word: outlier, meaning: A point that is far from the pattern. }
+
+misconceptions:
+  - id: angle-as-count
+    name: Mixing up the angle and the amount
+    repair: The angle is a share of 360°. Use that share of the total.
+  - id: cause
+    name: Thinking that correlation proves a cause
+    repair: Two things can move together because something else affects them both.
+  - id: wrong-axis
+    name: Starting on the wrong axis
+    repair: Read the label on each axis. Start on the one with the value that you know.
 
 lessons:
   - id: read
@@ -72,6 +90,8 @@ lessons:
           - q4
           - q5
           - q7
+          - pie-amount
+          - dual-bars
       - type: recap
         points:
           - Check the title, units and scale first.
@@ -170,11 +190,57 @@ lessons:
           - q6
           - q8
           - q9
+          - name-pattern
       - type: recap
         points:
           - Dots that rise show positive correlation. Dots that fall show negative correlation.
           - Use a line of best fit only within your data.
           - Correlation does not prove a cause.
+
+  - id: draw
+    title: Draw and use a scatter diagram
+    blocks:
+      - type: explanation
+        heading: Plot, rule a line, then read from it
+        text: |-
+          Each pair of numbers makes **one point**. Check what a square is worth on each axis, because the two scales often differ. Go across, then up. Do not join the points.
+
+          For the **line of best fit**, lay a ruler along the pattern. Aim for about as many points above it as below. Ignore any outlier. The line need not start at zero.
+
+          To **estimate**, start at the value that you know. Go straight to your line. Then turn, and go straight to the other axis.
+        plain:
+          - Check the scale on each axis.
+          - Plot each pair. Go across, then up.
+          - Do not join the points.
+          - Rule one straight line through the middle of them.
+          - To estimate, go to the line and then to the other axis.
+        anotherWay: Think of the points as houses along a straight road that has not been built yet. Put the road where it passes close to most of them. It need not touch any.
+      - type: example
+        heading: Estimate a delivery time
+        situation: Bo plots six deliveries and draws a line of best fit. About how long will a 5 mile delivery take?
+        diagram:
+          kind: plot
+          title: Deliveries
+          xLabel: Miles
+          yLabel: Minutes
+          x: [0, 8]
+          y: [0, 50]
+          points: (1,14) (2,22) (3,24) (4,32) (6,38) (7,46) A(5,35)
+          line: (0,10) (8,50)
+        steps:
+          - Find 5 on the miles axis.
+          - Go straight up to the line, at point A.
+          - Go straight across to the minutes axis.
+        result: It will take about 35 minutes.
+      - type: question
+        tryIt: true
+        questionIds: [add-points]
+      - type: question
+        questionIds: [add-points, use-line, best-fit, sun-cream]
+      - type: recap
+        points:
+          - Plot the points, but do not join them.
+          - Read estimates from the line of best fit.
 
 questions:
   - id: q1
@@ -546,6 +612,159 @@ questions:
       - Imagine a straight line through the middle of the dots.
       - Does that line slope up or down?
       - More practice goes with fewer mistakes.
+
+  - id: sun-cream
+    type: chooseOne
+    difficulty: 2
+    prompt: A shop sells more ice cream on days when it sells more sun cream. What can you say?
+    options:
+      - Buying sun cream makes people want ice cream.: cause
+      - The two sales tend to rise together.
+      - The two sales have no link.: They rise together, so there is a positive correlation.
+    hints:
+      - Think about what the data shows.
+      - Could something else affect both?
+      - Think about the weather.
+    explanation: The sales have a positive correlation. That does not show a cause. Sunny weather probably raises both.
+
+templates:
+  - id: pie-amount
+    difficulty: 2
+    let: a = 50..150 by 10; b = 60..110 by 10; one = 15..60 by 5; all = £360 * one
+    prompt: The chart shows how $name's team spends $all. The slice for equipment is $a°. How much goes on equipment?
+    diagram:
+      kind: chart
+      title: Spending, as angles
+      style: pie
+      unit: °
+      points: [{ label: Equipment, value: $a }, { label: Travel, value: $b }, { label: Other, value: $(360 - a - b) }]
+    unit: £
+    working:
+      - Find what one degree stands for: one = £all / 360
+      - Multiply by the angle: one * a
+    mistakes:
+      - a: angle-as-count
+      - all * a / 100: angle-as-count
+
+  - id: dual-bars
+    type: parts
+    difficulty: 3
+    let: x = 20..60 by 10; y = 20..60 by 10; a = 5..20 by 5; b = 5..15 by 5; old = x + y; p = (a + b) / old * 100
+    if: p * 2 % 1 = 0; old != 100
+    prompt: $name compares the sales at two shops.
+    diagram:
+      kind: chart
+      title: Sales
+      style: bar
+      series: [Leeds, York]
+      points: [{ label: May, value: $x, second: $y }, { label: June, value: $(x + a), second: $(y + b) }]
+    working:
+      - Add both bars for May: old = x + y
+      - Add both bars for June: now = old + a + b
+      - Divide the rise by the May total, and multiply by 100: p = (now - old) / old * 100
+    explanation: In May, the shops sold $x + $y = $old. In June, they sold $(x + a) + $(y + b) = $now. The rise is $(a + b). Divide that by $old and multiply by 100 to get $p%.
+    picture:
+      kind: steps
+      title: Three steps
+      steps: [{ label: Add the May bars }, { label: Add the June bars }, { label: Compare the rise with May }]
+    parts:
+      - prompt: What were the total sales in May?
+        answer: old
+        method: true
+      - prompt: What were the total sales in June?
+        answer: now
+        method: true
+      - prompt: What was the percentage increase?
+        answer: p
+        unit: '%'
+        carry: (b - a) / a * 100
+
+  - id: name-pattern
+    type: chooseOne
+    difficulty: 1
+    rows: |
+      across | up | way
+      Hours of practice | Test score | 1
+      Age of machine | Value | -1
+      Adverts shown | Orders | 1
+      Staff on duty | Minutes of waiting | -1
+    let: 'e = 6 of -4..4; s = way * 7; c = way > 0 ? 10 : 60'
+    prompt: $name draws this scatter diagram. What correlation does it show?
+    diagram:
+      kind: plot
+      title: Six results
+      xLabel: $across
+      yLabel: $up
+      points: (1,$(c + s + e1)) (2,$(c + 2 * s + e2)) (3,$(c + 3 * s + e3)) (4,$(c + 4 * s + e4)) (5,$(c + 5 * s + e5)) (6,$(c + 6 * s + e6))
+    options:
+      - $if(way > 0, Positive, Negative)
+      - $if(way > 0, Negative, Positive): Read from left to right. Rising points are positive, and falling points are negative.
+      - None: The points lie close to a sloping line, so there is a pattern.
+    hints:
+      - Read the points from left to right.
+      - Do they lie near a straight line?
+      - Does that line rise or fall?
+    explanation: The points $if(way > 0, rise, fall) from left to right. That is $if(way > 0, positive, negative) correlation.
+
+  - id: add-points
+    type: plot
+    difficulty: 1
+    rows: |
+      work | across | up
+      retail food | Miles | Minutes
+      construction | Rooms | Hours
+      teaching sport | Lessons | Score
+      digital business | Adverts | Orders
+    let: a = 2..4; b = 6..7; e = 2 of [-5, 0, 5]; x = 5 * a + 5 + e1; y = 5 * b + 5 + e2
+    prompt: $name has plotted three results. Add the two in the table.
+    diagram: { kind: table, title: Two more results, rows: [$across | $up, $a | $x, $b | $y] }
+    x: [0, 8]
+    y: [0, 50, 5]
+    axes: [$across, $up]
+    given: (1, 10) (5, 30) (8, 45)
+    answer: ($a, $x) ($b, $y)
+    hints:
+      - Each row makes one point.
+      - Go across for the first number.
+      - Each step up is worth 5.
+    explanation: Go across to $a and up to $x. Then go across to $b and up to $y.
+
+  - id: use-line
+    difficulty: 2
+    let: c = [10, 20]; s = [5, 10]; x = [2, 4, 6]; e = 4 of [-3, -2, 2, 3]; y = c + s * x
+    prompt: Use $name's line of best fit. Estimate the cost of a taxi trip of $x miles.
+    diagram:
+      kind: plot
+      title: Taxi trips
+      xLabel: Miles
+      yLabel: Cost in pounds
+      x: [0, 8]
+      points: (1,$((c + s + e1) / 2)) (3,$((c + 3 * s + e2) / 2)) (5,$((c + 5 * s + e3) / 2)) (7,$((c + 7 * s + e4) / 2))
+      line: (0,$(c / 2)) (8,$((c + 8 * s) / 2))
+    if: abs(sum(e)) < 3
+    unit: £
+    tolerance: 2
+    working:
+      - Find the miles on the bottom axis
+      - Go straight up to the line
+      - Go across, and read the cost: about £$answer
+    answer: y / 2
+
+  - id: best-fit
+    type: plot
+    difficulty: 3
+    marks: 2
+    let: 'c = 1..4; down = 0..1; m = down = 1 ? -1 : 1; k = down = 1 ? 13 - c : c; a = 1..2; b = 4..5; d = 7..8'
+    prompt: $name has plotted six results. Draw the line of best fit. It should pass halfway between the two points in each pair.
+    x: [0, 9]
+    y: [0, 14]
+    given: ($a, $(m * a + k + 1)) ($a, $(m * a + k - 1)) ($b, $(m * b + k + 1)) ($b, $(m * b + k - 1)) ($d, $(m * d + k + 1)) ($d, $(m * d + k - 1))
+    answer: y = $terms(m:x, k)
+    hints:
+      - The line goes through the middle of the pattern.
+      - Mark the spot between the first pair.
+      - Then mark the spot between the last pair.
+    explanation: The line passes through ($a, $(m * a + k)) and ($d, $(m * d + k)). Three points are above it and three are below.
 
 sealedQuestions:
   - id: s1

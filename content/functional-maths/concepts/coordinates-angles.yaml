@@ -5,6 +5,25 @@ related:
   - scale
   - area
   - charts
+requires: [functional-maths-1/shapes-angles, negative-numbers]
+builds: [measure]
+
+glossary:
+  - { word: origin, meaning: 'The point (0, 0), where the axes cross.' }
+  - { word: isosceles, meaning: Having two equal sides and two equal angles. }
+  - { word: equilateral, meaning: Having three equal sides. Each angle is 60°. }
+  - { word: regular, meaning: Having equal sides and equal angles. }
+
+misconceptions:
+  - id: swapped-axes
+    name: Swapping x and y
+    repair: The first number goes across. The second goes up or down.
+  - id: wrong-total
+    name: Using the wrong total
+    repair: A straight line and a triangle make 180°. A full turn and a four-sided shape make 360°.
+  - id: not-shared
+    name: Forgetting that two angles are equal
+    repair: That is both of the equal angles together. Halve it.
 
 lessons:
   - id: coordinates
@@ -83,6 +102,9 @@ lessons:
           - q4
           - q6
           - q7
+          - plot-point
+          - last-corner
+          - fence-grid
       - type: recap
         points:
           - Start at (0, 0).
@@ -131,26 +153,7 @@ lessons:
       - type: example
         heading: Cut a shelf bracket
         situation: Musa is a welder in Sunderland. A triangular bracket has one right angle and one angle of 35°. What is the third angle?
-        diagram:
-          kind: barModel
-          title: The three angles
-          bars:
-            - label: Total
-              parts:
-                - size: 180
-                  label: 180°
-                  tone: cool
-            - label: Angles
-              parts:
-                - size: 90
-                  label: 90°
-                  tone: cool
-                - size: 35
-                  label: 35°
-                  tone: cool
-                - size: 55
-                  label: '?'
-                  tone: caution
+        diagram: { kind: polygon, title: The bracket, angles: [35, 90, x=55] }
         steps:
           - The angles in a triangle total 180°.
           - 'Add the angles he knows: 90 + 35 = 125.'
@@ -163,11 +166,51 @@ lessons:
           - q5
           - q8
           - q9
+          - on-a-line
+          - third-angle
       - type: recap
         points:
           - A straight line and a triangle each total 180°.
           - A full turn and a four-sided shape each total 360°.
           - Subtract the angles that you know.
+
+  - id: shapes
+    title: Use equal angles in shapes
+    blocks:
+      - type: explanation
+        heading: Look for angles that must match
+        text: |-
+          Sometimes you are given only one angle. The shape tells you the rest.
+
+          - An **isosceles** triangle has two equal sides, shown by small dashes. The angles at the foot of those sides are equal.
+          - An **equilateral** triangle has three angles of 60°.
+          - In a **parallelogram**, opposite angles are equal.
+          - In any shape with a line of symmetry, matching angles are equal.
+
+          Write each angle on the drawing as you find it. Then use the total: 180° for a triangle, or 360° for four sides.
+        plain:
+          - Dashes on two sides mean that they are equal.
+          - The two angles at the foot of those sides are equal too.
+          - Take the angles that you know from the total.
+          - If two equal angles are left, halve the result.
+        anotherWay: Open a stepladder. Its two legs are the same length, so they meet the floor at the same angle. Open it wider, and both of those angles shrink together.
+      - type: example
+        heading: Find the slope of a roof
+        situation: The end of a roof is an isosceles triangle. The angle at the top is 110°. What is angle x?
+        diagram: { kind: polygon, title: The roof, angles: [x=35, =35, 110], equal: [2, 3] }
+        steps:
+          - 'Take the top angle from the total: 180 − 110 = 70.'
+          - 'The two equal angles share this: 70 ÷ 2 = 35.'
+        result: Angle x is 35°.
+      - type: question
+        tryIt: true
+        questionIds: [roof]
+      - type: question
+        questionIds: [roof, four-sides, outside]
+      - type: recap
+        points:
+          - Equal sides give equal angles.
+          - Subtract from the total, then share what is left.
 
 questions:
   - id: q1
@@ -556,6 +599,141 @@ questions:
       - The missing corner is at the bottom left.
       - It is straight below A, and level with C.
       - Take its first number from A and its second from C.
+
+templates:
+  - id: plot-point
+    type: plot
+    difficulty: 1
+    rows: |
+      work | thing
+      construction | drain
+      land | tree
+      digital | router
+      engineering | drill hole
+      arts | spotlight
+    let: x = -5..5; y = -5..5
+    if: x != y; x * y != 0; x < 0 || y < 0
+    prompt: On $name's plan, a $thing is at ($x, $y). Mark it.
+    x: [-5, 5]
+    answer: ($x, $y)
+    hints:
+      - Start where the axes cross.
+      - The first number goes across. Negative is left.
+      - The second number goes up or down. Negative is down.
+    explanation: Go $abs(x) $if(x < 0, left, right), then $abs(y) $if(y < 0, down, up).
+
+  - id: last-corner
+    type: plot
+    difficulty: 2
+    let: a = -5..-1; b = 1..5; c = -5..-1; d = 1..5
+    prompt: $name marks out a rectangle. Three corners are at ($a, $d), ($b, $d) and ($b, $c). Mark the fourth corner.
+    x: [-5, 5]
+    given: ($a, $d) ($b, $d) ($b, $c)
+    answer: ($a, $c)
+    hints:
+      - The sides follow the grid lines.
+      - The missing corner is under the top left one.
+      - It is level with the bottom right one.
+    explanation: It shares its x number with the top left corner, and its y number with the bottom right. So it is at ($a, $c).
+
+  - id: fence-grid
+    type: parts
+    difficulty: 3
+    noCalculator: true
+    let: a = -5..-1; b = 2..5; c = -4..-1; d = 1..4; s = [2, 5, 10]
+    prompt: A plot of land has corners at ($a, $c), ($b, $c), ($b, $d) and ($a, $d). One unit on the grid is $s m. $name fences all four sides.
+    diagram: { kind: plot, title: The land, x: [-6, 6], y: [-5, 5], shapes: [{ corners: '($a,$c) ($b,$c) ($b,$d) ($a,$d)' }] }
+    working:
+      - Count across through zero, and use the scale: w = (b - a) * s
+      - Count up through zero, and use the scale: k = (d - c) * s
+      - Add all four sides: all = 2 * (w + k)
+    parts:
+      - prompt: How many metres is it from left to right?
+        answer: w
+        unit: m
+      - prompt: How long is the fence?
+        answer: all
+        unit: m
+        carry: 2 * (a + $k)
+        marks: 2
+
+  - id: on-a-line
+    difficulty: 1
+    noCalculator: true
+    let: a = 25..155
+    if: abs(a - 90) > 5
+    prompt: A ramp meets level ground. $name measures one angle. What is angle x?
+    diagram: { kind: angles, title: Angles on a straight line, angles: [$a, x=$(180 - a)] }
+    unit: °
+    working:
+      - Recall the total on a straight line: '180'
+      - Take away the angle that you know: 180 - a
+    mistakes:
+      - 360 - a: wrong-total
+
+  - id: third-angle
+    type: protractor
+    difficulty: 2
+    noCalculator: true
+    let: a = 30..80 by 5; b = 35..85 by 5
+    prompt: $name cuts a triangular panel. Two of its angles are $a° and $b°. Show the third angle.
+    working:
+      - Add the angles that you know: known = a + b
+      - Take that from the total for a triangle: 180 - known
+
+  - id: roof
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | thing
+      construction | roof
+      sport land | tent
+      engineering | bracket
+      arts retail | sign
+    let: x = 25..72; top = 180 - 2 * x
+    if: x != 60
+    prompt: The end of a $thing is an isosceles triangle. $name knows the top angle. What is angle x?
+    diagram: { kind: polygon, title: The $thing, angles: [x=$x, =$x, $top°=$top], equal: [2, 3] }
+    unit: °
+    working:
+      - Take the top angle from the total: rest = 180 - top
+      - Share it between the equal angles: rest / 2
+    mistakes:
+      - 2 * x: not-shared
+      - (360 - top) / 2: wrong-total
+
+  - id: four-sides
+    difficulty: 2
+    let: a = 70..88; b = 72..98; c = 95..118; x = 360 - a - b - c
+    prompt: $name cuts a worktop with four sides. What is angle x?
+    diagram: { kind: polygon, title: The worktop, angles: [$a°=$a, $b°=$b, $c°=$c, x=$x] }
+    unit: °
+    working:
+      - Add the angles that you know: known = a + b + c
+      - Take that from the total for four sides: 360 - known
+
+  - id: outside
+    type: parts
+    difficulty: 3
+    noCalculator: true
+    let: x = 52..78; top = 180 - 2 * x
+    if: x != 60
+    prompt: A stepladder makes an isosceles triangle with level ground. $name knows the angle at the top.
+    diagram: { kind: polygon, title: The stepladder, angles: [x=$x, =$x, $top°=$top], equal: [2, 3], exterior: y }
+    working:
+      - Take the top angle from the total, and halve: x = (180 - top) / 2
+      - Use the straight line along the ground: y = 180 - x
+    parts:
+      - prompt: What is angle x?
+        answer: x
+        unit: °
+        marks: 2
+        mistakes:
+          - 2 * x: not-shared
+      - prompt: What is angle y?
+        answer: y
+        unit: °
+        carry: 180 - a
 
 sealedQuestions:
   - id: s1

@@ -4,6 +4,27 @@ related:
   - estimating
   - percentages
   - measures
+requires: [functional-maths-1/decimals, functional-maths-1/decimal-sums]
+builds: [everyday-maths]
+
+glossary:
+  - { word: decimal place, meaning: A position after the decimal point. }
+  - { word: thousandth, meaning: 'One of 1,000 equal parts. It is the third decimal place.' }
+  - { word: tolerance, meaning: How far a measurement may be from its target. }
+
+misconceptions:
+  - id: longer-is-larger
+    name: Thinking that a longer decimal is larger
+    repair: Add zeros at the end until the decimals are the same length. Then compare them.
+  - id: not-lined-up
+    name: Lining up the last digits
+    repair: Line up the decimal points, and fill any gaps with zeros.
+  - id: point-misplaced
+    name: Putting the point in the wrong place
+    repair: The digits are right, but the size is not. Estimate with easy numbers to see where the point goes.
+  - id: wrong-way
+    name: Rounding the wrong way
+    repair: Look only at the next digit. If it is 5 or more, round up. If not, keep your digits as they are.
 
 lessons:
   - id: compare
@@ -66,6 +87,9 @@ lessons:
           - q2
           - q4
           - q7
+          - order-sizes
+          - place-thousandths
+          - round-it
       - type: recap
         points:
           - Add zeros at the end before you compare.
@@ -134,11 +158,65 @@ lessons:
           - q6
           - q8
           - q9
+          - take-away
+          - parcel-limit
       - type: recap
         points:
           - To add or subtract, line up the points.
           - To multiply, count the decimal places.
           - To divide, change both numbers in the same way.
+
+  - id: size
+    title: When multiplying makes a number smaller
+    blocks:
+      - type: explanation
+        heading: Know the size before you start
+        text: |-
+          You may have learned that multiplying makes a number bigger. That is not true when you multiply by a decimal **less than 1**.
+
+          8 × 0.5 means half of 8. The answer is 4.
+
+          Dividing changes too. 8 ÷ 0.5 asks how many halves fit into 8. The answer is 16.
+
+          So first decide whether your answer should be larger or smaller. Then work with whole numbers.
+
+          - To multiply, count the decimal places in both numbers. Put that many back.
+          - To divide, multiply **both** numbers by 10 or 100 first. Put nothing back.
+        plain:
+          - Multiplying by 0.5 gives half. The answer is smaller.
+          - Dividing by 0.5 counts the halves. The answer is larger.
+          - To multiply, use whole numbers. Then put back all the decimal places.
+          - To divide, make both numbers 10 or 100 times larger first.
+        anotherWay: Cheese costs £8 a kilogram. You buy only 0.5 kg, so you pay less than £8. Now change £8 into 50p coins. The coins are small, so you get more than 8 of them.
+      - type: example
+        heading: Fill the bottles
+        situation: Greg has 1.5 litres of sauce. Each bottle holds 0.25 litres. How many bottles can he fill?
+        diagram:
+          kind: barModel
+          title: How many fit?
+          bars:
+            - label: 1.5 litres
+              parts:
+                - { size: 1, label: '0.25', tone: cool }
+                - { size: 1, label: '0.25', tone: cool }
+                - { size: 1, label: '0.25', tone: cool }
+                - { size: 1, label: '0.25', tone: cool }
+                - { size: 1, label: '0.25', tone: cool }
+                - { size: 1, label: '0.25', tone: cool }
+        steps:
+          - A bottle holds less than a litre, so the answer is more than 1.5.
+          - Multiply both numbers by 100. They become 150 and 25.
+          - 'Divide: 150 ÷ 25 = 6.'
+        result: He can fill 6 bottles.
+      - type: question
+        tryIt: true
+        questionIds: [times]
+      - type: question
+        questionIds: [times, how-many-fit, more-or-less]
+      - type: recap
+        points:
+          - Multiplying by a decimal under 1 gives less.
+          - Dividing by a decimal under 1 gives more.
 
 questions:
   - id: q1
@@ -476,6 +554,159 @@ questions:
       steps:
         - Write one number under the other, with the points in line.
         - Add each column, starting on the right.
+
+templates:
+  - id: order-sizes
+    type: order
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | things | unit
+      engineering construction | metal pins | cm
+      care science | samples | g
+      food retail | packs of fish | kg
+      sport | lap times | minutes
+    let: w = 1..6; t = 2..8; k = 1..9; a = w + t / 100 + k / 1000; b = w + t / 10; c = b + k / 1000; d = b + k / 100
+    prompt: $name compares four $things. Put them in order, with the smallest first.
+    items: [$a $unit, $b $unit, $c $unit, $d $unit]
+    misconception: longer-is-larger
+    hints:
+      - Line up the points.
+      - Give each number three decimal places.
+      - Compare from the left.
+    explanation: With three places, they are $dp(a, 3), $dp(b, 3), $dp(c, 3) and $dp(d, 3).
+
+  - id: place-thousandths
+    type: numberLine
+    difficulty: 2
+    noCalculator: true
+    let: low = 0.11..2.88 by 0.01; k = 1..19; n = low + k / 1000
+    if: k != 10
+    prompt: A gauge shows $n mm. Show this on the line.
+    from: $low
+    to: $(low + 0.02)
+    step: 0.001
+    labels: 0.01
+    answer: n
+    hints:
+      - Give each label three decimal places.
+      - Each small step is a thousandth.
+      - Find the hundredths first, then count on.
+    explanation: Go to $dp(floor(n * 100) / 100, 3). Then take $count(k % 10, step) of one thousandth.
+
+  - id: round-it
+    difficulty: 1
+    noCalculator: true
+    let: n = 1.105..48.989 by 0.001; p = 1..2
+    if: n * 1000 % 10 != 0
+    prompt: A calculator shows $n. Round this to $count(p, decimal place).
+    working:
+      - Keep $count(p, digit) after the point
+      - Look at the next digit
+      - Round up if it is 5 or more: round(n, p)
+    mistakes:
+      - (floor(n * 10 ^ p) + ceil(n * 10 ^ p)) / 10 ^ p - round(n, p): wrong-way
+
+  - id: take-away
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | stuff | unit
+      food | flour | kg
+      construction | pipe | m
+      care science | liquid | litres
+      arts | fabric | m
+      engineering | oil | litres
+    let: a = 4.1..9.9 by 0.2; b = 1.125..2.875 by 0.01; next = ceil(b)
+    prompt: $name has $a $unit of $stuff and uses $b $unit. How much is left?
+    unit: $unit
+    working:
+      - Count up to the next whole number: small = next - b
+      - Count on to the starting amount: big = a - next
+      - Add the jumps: small + big
+    mistakes:
+      - a - b + 1: After the first jump, count on from $next.
+    picture: { kind: placeValue, title: Points in a line, numbers: ['$dp(a, 3)', $b] }
+
+  - id: parcel-limit
+    type: parts
+    difficulty: 3
+    noCalculator: true
+    let: n = 3..6; each = 0.215..0.485 by 0.01; box = 0.2..0.6 by 0.1; all = n * each + box
+    if: all != 2
+    prompt: $name packs $n jars in a box. Each jar weighs $each kg. The empty box weighs $box kg. The limit for a small parcel is 2 kg.
+    working:
+      - Multiply for the jars: jars = n * each
+      - Add the box, with the points in a line: all = jars + box
+      - Compare with the limit: it is $if(all < 2, under, over)
+    parts:
+      - prompt: What do the jars weigh?
+        answer: jars
+        unit: kg
+        method: true
+      - prompt: What does the whole parcel weigh?
+        answer: all
+        unit: kg
+        carry: a + $box
+        mistakes:
+          - jars + box / 100: not-lined-up
+      - type: chooseOne
+        prompt: Is it within the limit?
+        options:
+          - $if(all < 2, Yes, No)
+          - $if(all < 2, No, Yes): Compare the total with 2.000 kg.
+
+  - id: times
+    difficulty: 2
+    noCalculator: true
+    let: a = 12..48; b = 2..9; x = a / 100; y = b / 10
+    if: a % 10 != 0
+    prompt: A shelf is $y m long and $x m wide. $name multiplies these to find its area. Work out $y × $x.
+    working:
+      - Multiply without the points: whole = b * a
+      - Put back three decimal places: whole / 1000
+    mistakes:
+      - a * b / 100: point-misplaced
+      - a * b / 10: point-misplaced
+
+  - id: how-many-fit
+    difficulty: 3
+    noCalculator: true
+    marks: 2
+    rows: |
+      work | stuff | unit | pieces
+      food | soup | litres | portions
+      construction engineering | pipe | m | pieces
+      care | juice | litres | drinks
+      land retail | seed | kg | packets
+    let: each = [0.15, 0.25, 0.35, 0.12]; n = 12..36 by 2; all = each * n
+    prompt: $name has $all $unit of $stuff. How many $pieces of $each $unit can $he get from it?
+    working:
+      - Multiply the total by 100: top = all * 100
+      - Multiply the size of one by 100: low = each * 100
+      - Divide the whole numbers: top / low
+    mistakes:
+      - n / 100: point-misplaced
+      - n / 10: point-misplaced
+
+  - id: more-or-less
+    type: sort
+    difficulty: 1
+    noCalculator: true
+    let: n = 12..96; a = 0.2..0.9 by 0.1; b = 1.2..2.8 by 0.2
+    prompt: Do not work these out. Is each answer more or less than $n?
+    groups:
+      More:
+        - $n × $b
+        - $n ÷ $a
+      Less:
+        - $n × $a
+        - $n ÷ $b
+    hints:
+      - Look at the second number in each sum.
+      - Is it under one whole?
+      - Think of taking part of an amount, or of counting small pieces.
+    explanation: $a is under 1. Multiplying by it gives less, and dividing by it gives more. $b is over 1, so it does the opposite.
 
 sealedQuestions:
   - id: s1

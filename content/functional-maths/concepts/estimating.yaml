@@ -4,6 +4,24 @@ related:
   - decimals
   - negative-numbers
   - money
+requires: [functional-maths-1/multiply-divide, functional-maths-1/rounding]
+builds: [everyday-maths, estimate-quantities]
+
+glossary:
+  - { word: estimate, meaning: A rough answer from easier numbers. }
+  - { word: inverse, meaning: The opposite operation. Multiplying is the inverse of dividing. }
+  - { word: remainder, meaning: What is left over after dividing. }
+
+misconceptions:
+  - id: missed-part
+    name: Missing part of a multiplication
+    repair: Every part of one number must be multiplied by every part of the other. Use a grid to check.
+  - id: lost-zero
+    name: Losing a zero
+    repair: The digits are right, but the size is not. Count the zeros in the numbers that you multiplied.
+  - id: exact
+    name: Working out the exact answer
+    repair: That is the exact answer. For an estimate, round first and then do the sum.
 
 lessons:
   - id: split
@@ -63,11 +81,61 @@ lessons:
           - q3
           - q4
           - q7
+          - mileage
+          - check-back
       - type: recap
         points:
           - Split large numbers into easy parts.
           - Write every part down.
           - Check with the opposite operation.
+
+  - id: long
+    title: Multiply and divide by two-digit numbers
+    blocks:
+      - type: explanation
+        heading: Let the paper do the remembering
+        text: |-
+          A quarter of the exam's marks come with no calculator. Any written method is allowed.
+
+          To **multiply**, split both numbers and use a grid. Fill each box. Then add all the boxes.
+
+          To **divide** by a number such as 15, first write a few easy facts. Ten lots is 150. Twenty lots is 300. Five lots is 75. Two lots is 30.
+
+          Take away the largest chunk that fits. Repeat with what is left. For 345 ÷ 15, twenty lots leaves 45. That is 3 more lots, so the answer is 23.
+        plain:
+          - To multiply, split both numbers. Use a grid.
+          - Add all the boxes.
+          - To divide, write some easy multiples first.
+          - Take away large chunks, one at a time.
+          - Count how many lots you took away.
+        anotherWay: You have £345 and must pay people £15 each. Do not pay them one by one. Pay ten people, then ten more. Look at what is left, and pay the last few.
+      - type: diagram
+        diagram:
+          kind: barModel
+          title: 345 ÷ 15 in chunks
+          bars:
+            - { label: '345', parts: [{ size: 150, label: '150' }, { size: 150, label: '150' }, { size: 45, label: '45', tone: cool }] }
+            - { label: Lots of 15, parts: [{ size: 150, label: '10' }, { size: 150, label: '10' }, { size: 45, label: '3', tone: cool }] }
+        caption: Ten lots, ten lots and three lots make 23 lots of 15.
+      - type: example
+        heading: Price an order
+        situation: Noor orders 24 desks at £135 each. What is the total?
+        diagram: { kind: table, title: A grid for 135 × 24, rows: [× | 100 | 30 | 5, '20 | 2,000 | 600 | 100', 4 | 400 | 120 | 20] }
+        steps:
+          - Split 135 into 100, 30 and 5. Split 24 into 20 and 4.
+          - 'Add the top row: 2,000 + 600 + 100 = 2,700.'
+          - 'Add the bottom row: 400 + 120 + 20 = 540.'
+          - 'Add both rows: 2,700 + 540 = 3,240.'
+        result: The desks cost £3,240.
+      - type: question
+        tryIt: true
+        questionIds: [grid]
+      - type: question
+        questionIds: [grid, chunks]
+      - type: recap
+        points:
+          - Use a grid to multiply.
+          - Take away easy chunks to divide.
 
   - id: estimate
     title: Round first to check an answer
@@ -132,6 +200,9 @@ lessons:
           - q6
           - q8
           - q9
+          - round-line
+          - rough
+          - event-profit
       - type: recap
         points:
           - A next digit of 5 or more rounds up.
@@ -531,6 +602,139 @@ questions:
         - Share £150 between the three people.
         - Share the other £6.
         - Add the two shares.
+
+templates:
+  - id: mileage
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | vehicle
+      care | pool car
+      construction | van
+      retail food | delivery lorry
+      land | pickup
+    let: k = 21000..88000 by 1000; a = 120..880 by 10; b = 2110..9890 by 10; start = k - a; end = k + b
+    prompt: $name drives a $vehicle. Its mileage goes from $start to $end. How many miles has it been driven?
+    unit: miles
+    working:
+      - Count up to the next thousand: a = k - start
+      - Count on to the last reading: b = end - k
+      - Add the jumps: a + b
+    mistakes:
+      - a + b + 1000: That is 1,000 too many. After the first jump, count on from $k.
+    picture:
+      kind: barModel
+      title: Two jumps
+      bars: [{ label: From $start to $end, parts: [{ size: 1, label: Up to $k }, { size: 2, label: The rest, tone: cool }] }]
+
+  - id: check-back
+    type: chooseOne
+    difficulty: 2
+    noCalculator: true
+    let: n = 6..24; each = 115..485 by 5; all = n * each
+    prompt: $name works out $all ÷ $n and gets $each. Which sum checks this with the inverse?
+    options:
+      - $each × $n
+      - $each ÷ $n: That divides again. The inverse undoes the dividing.
+      - $all × $n: Start from the answer, and work back to the first number.
+    hints:
+      - An inverse undoes a sum.
+      - Start from the result.
+      - The check should give the first number again.
+    explanation: Multiplying undoes dividing. $each × $n = $all, so the answer is right.
+
+  - id: grid
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | things
+      care | mattresses
+      construction | fire doors
+      digital | tablets
+      food | dining tables
+      sport | exercise bikes
+    let: h = 100..300 by 100; t = 20..70 by 10; o = 2..8; a = 20..40 by 10; b = 2..7; price = £h + t + o; n = a + b
+    prompt: $name orders $n $things at $price each. What is the total cost?
+    unit: £
+    working:
+      - Multiply by the tens: big = £price * a
+      - Multiply by the ones: small = £price * b
+      - Add the results: big + small
+    mistakes:
+      - price * (a / 10 + b): lost-zero
+      - price * a: missed-part
+    picture: { kind: table, title: A grid, rows: [× | $h | $t | $o, $a | ? | ? | ?, $b | ? | ? | ?] }
+
+  - id: chunks
+    difficulty: 2
+    noCalculator: true
+    let: n = [12, 15, 18, 24]; t = 20..60 by 10; o = 2..8; all = £n * (t + o)
+    prompt: $name repays $all in $n equal payments. How much is each payment?
+    unit: £
+    working:
+      - Take out a large chunk, such as £$t for each payment: rest = £all - n * t
+      - Share what is left: o = rest / n
+      - Add the two shares: t + o
+
+  - id: round-line
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    let: low = 120000..880000 by 10000; n = £low + 1050..low + 8950 by 50
+    prompt: A house sells for $n. Round this to the nearest £10,000, and show your answer on the line.
+    from: $(low - 10000)
+    to: $(low + 20000)
+    step: 5000
+    labels: 10000
+    answer: round(n, -4)
+    hints:
+      - Find the round numbers on each side.
+      - Look at the thousands digit.
+      - Five or more rounds up.
+    explanation: Halfway is $(low + 5000). So the price rounds $if(n - low < 5000, down, up) to £$answer.
+
+  - id: rough
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | things
+      arts sport | tickets
+      retail | jackets
+      digital | licences
+      business teaching | course places
+    let: h = 200..900 by 100; e = [-13, -8, -4, 6, 12]; t = 20..70 by 10; f = [-2, -1, 1, 2]; n = h + e; p = £t + f
+    prompt: $name sells $n $things at $p each. Estimate the total. Round the first number to the nearest hundred, and the price to the nearest ten.
+    unit: £
+    working:
+      - Round the number sold: h
+      - Round the price: t
+      - Multiply: h * t
+    mistakes:
+      - n * p: exact
+      - h * t / 10: lost-zero
+
+  - id: event-profit
+    type: parts
+    difficulty: 3
+    let: n = 2150..8950 by 5; p = £24..68; hire = £18500..36500 by 250; staff = £4250..9850 by 50
+    prompt: $name runs a festival. $He sells $n tickets at $p each. The site costs $hire and the staff cost $staff.
+    working:
+      - Find the income: income = £n * p
+      - Add the costs: costs = £hire + staff
+      - Take the costs from the income: left = £income - costs
+    parts:
+      - prompt: What is the income from tickets?
+        answer: income
+        unit: £
+        method: true
+      - prompt: What are the total costs?
+        answer: costs
+        unit: £
+        method: true
+      - prompt: How much is left after the costs?
+        answer: left
+        unit: £
+        carry: a - b
 
 sealedQuestions:
   - id: s1

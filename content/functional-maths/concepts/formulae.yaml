@@ -4,6 +4,28 @@ related:
   - negative-numbers
   - area
   - measures
+requires: [functional-maths-1/order-of-operations]
+builds: [everyday-maths]
+
+glossary:
+  - { word: substitute, meaning: Replace a letter with its number. }
+  - { word: index, meaning: A small raised number that shows a power. The plural is indices. }
+  - { word: cubed, meaning: 'Multiplied by itself, and by itself again. 2³ is 2 × 2 × 2.' }
+  - { word: expression, meaning: 'A sum that may have letters in it, such as 3h + 5.' }
+
+misconceptions:
+  - id: left-to-right
+    name: Always working from left to right
+    repair: Multiply and divide before you add and subtract, unless there are brackets.
+  - id: power-as-times
+    name: Multiplying by the small raised number
+    repair: The raised number counts how many times to write the number. 4³ is 4 × 4 × 4.
+  - id: joined-digits
+    name: Missing the hidden times sign
+    repair: A number next to a letter means multiply. If h is 5, then 3h is 3 × 5.
+  - id: square-all
+    name: Squaring too much
+    repair: A power belongs only to the letter or bracket just before it. Square that first, then multiply.
 
 lessons:
   - id: order
@@ -69,6 +91,8 @@ lessons:
           - q2
           - q4
           - q7
+          - powers
+          - full-order
       - type: recap
         points:
           - Do brackets, then powers.
@@ -138,11 +162,55 @@ lessons:
           - q6
           - q8
           - q9
+          - bill
+          - oven
       - type: recap
         points:
           - A number next to a letter means multiply.
           - Replace each letter with its number.
           - Then follow BIDMAS.
+
+  - id: harder
+    title: Formulae with powers and fraction lines
+    blocks:
+      - type: explanation
+        heading: Top, bottom, then divide
+        text: |-
+          An exam may give you a formula that you have never seen. You do not need to know where it comes from. You only need to follow it.
+
+          A **fraction line** means divide. It also acts like brackets. Work out all of the top. Work out all of the bottom. Divide last.
+
+          A **power** belongs only to the letter just before it. In 3d², square d first. Then multiply by 3.
+
+          Check the **units**. If the formula needs metres and you have centimetres, change them before you start.
+        plain:
+          - Write down the number for each letter.
+          - Check that the units are the ones that the formula needs.
+          - In 3d², square d first. Then multiply by 3.
+          - A fraction line means divide.
+          - Work out the top and the bottom before you divide.
+        anotherWay: Treat the formula as a recipe with two bowls. Mix everything above the line in one bowl. Mix everything below it in the other. Bring them together only at the end.
+      - type: example
+        heading: Find a braking distance
+        situation: A formula for braking distance in metres is d = v² ÷ (2a). Find d when v is 20 and a is 5.
+        diagram:
+          kind: table
+          title: One piece at a time
+          rows: [Piece | Sum | Result, v² | 20 × 20 | 400, 2a | 2 × 5 | 10, d | 400 ÷ 10 | 40]
+        steps:
+          - 'Work out the top: 20 × 20 = 400.'
+          - 'Work out the bottom: 2 × 5 = 10.'
+          - 'Divide: 400 ÷ 10 = 40.'
+        result: The braking distance is 40 m.
+      - type: question
+        tryIt: true
+        questionIds: [square-first]
+      - type: question
+        questionIds: [square-first, body-mass, shared-cost]
+      - type: recap
+        points:
+          - Work out the top and the bottom separately.
+          - Square before you multiply.
 
 questions:
   - id: q1
@@ -516,6 +584,118 @@ questions:
       steps:
         - Find the cost of the 6 miles.
         - Add the £3 that every ride costs.
+
+templates:
+  - id: powers
+    difficulty: 1
+    noCalculator: true
+    let: a = 2..5; b = 3..12
+    prompt: Work out $a³ + $b².
+    working:
+      - Work out the cube: c = a * a * a
+      - Work out the square: s = b * b
+      - Add them: c + s
+    mistakes:
+      - a * 3 + b * 2: power-as-times
+
+  - id: full-order
+    difficulty: 2
+    noCalculator: true
+    let: a = 5..30; k = 2..5; c = 2..6; b = c + 3..c + 6
+    prompt: Work out $a + $k × ($b − $c)².
+    working:
+      - Work out the brackets: n = b - c
+      - Square the result: s = n * n
+      - Multiply: m = k * s
+      - Add last: a + m
+    mistakes:
+      - (a + k) * s: left-to-right
+      - a + (k * n) ^ 2: square-all
+      - a + k * n * 2: power-as-times
+
+  - id: bill
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | worker
+      construction | A plumber
+      digital | A computer repairer
+      land | A tree surgeon
+      engineering | A mobile mechanic
+      arts | A photographer
+    let: r = 25..45 by 5; f = 30..60 by 10; n = 2..8
+    prompt: $worker uses the formula C = $(r)h + $f. C is the cost in pounds, and h is the hours worked. Find C when h = $n.
+    unit: £
+    working:
+      - Multiply the number by the hours: m = r * n
+      - Add the fixed amount: m + f
+    mistakes:
+      - r * 10 + n + f: joined-digits
+      - r * (n + f): left-to-right
+
+  - id: oven
+    type: scale
+    difficulty: 2
+    let: c = 120..240 by 10; f = c * 9 / 5 + 32
+    prompt: $name needs an oven at $f°F. The formula C = (F − 32) ÷ 1.8 changes this to °C. Set the dial.
+    look: dial
+    to: 250
+    step: 10
+    labels: 50
+    unit: °C
+    working:
+      - Work out the brackets: n = f - 32
+      - Divide: n / 1.8
+
+  - id: square-first
+    difficulty: 2
+    noCalculator: true
+    let: k = 2..6; d = 3..9; c = 5..30 by 5
+    prompt: A sign maker uses P = $(k)w² + $c. P is the price in pounds, and w is the width in feet. Find P when w = $d.
+    unit: £
+    working:
+      - Square the width: s = d * d
+      - Multiply: m = k * s
+      - Add: m + c
+    mistakes:
+      - (k * d) ^ 2 + c: square-all
+      - k * d * 2 + c: power-as-times
+
+  - id: body-mass
+    type: parts
+    difficulty: 3
+    let: cm = 155..190 by 5; kg = 55..98
+    prompt: Body mass index is m ÷ h². The mass m is in kilograms, and the height h is in metres. A client is $cm cm tall and weighs $kg kg.
+    working:
+      - Change the height to metres: tall = cm / 100
+      - Square it: s = tall * tall
+      - Divide the mass by that: exact = kg / s
+      - Round: index = round(exact, 1)
+    parts:
+      - prompt: What is h?
+        answer: tall
+        unit: m
+        method: true
+      - prompt: Find the body mass index, to one decimal place.
+        answer: index
+        carry: round($kg / (a * a), 1)
+        marks: 2
+        mistakes:
+          - round(kg / (tall * 2), 1): power-as-times
+
+  - id: shared-cost
+    difficulty: 3
+    marks: 2
+    let: f = 150..450 by 25; r = [1.5, 2.5, 1.8]; m = 60..240 by 10; n = [20, 25, 40, 50]
+    prompt: The price of a coach ticket in pounds is ($f + $(r)m)/n. The trip is m miles long, and n people go. Find the price when $n people travel $m miles.
+    unit: £
+    working:
+      - Multiply on the top line: miles = r * m
+      - Finish the top line: top = f + miles
+      - Divide last: top / n
+    mistakes:
+      - f + r * m / n: The line divides all of the top. Add before you divide.
+      - (f + r) * m / n: left-to-right
 
 sealedQuestions:
   - id: s1

@@ -5,6 +5,28 @@ related:
   - decimals
   - ratio
   - probability
+requires: [functional-maths-1/fractions, functional-maths-1/fractions-of-amounts]
+builds: [everyday-maths]
+
+glossary:
+  - { word: denominator, meaning: The bottom number of a fraction. }
+  - { word: common denominator, meaning: A bottom number that two fractions can share. }
+  - { word: improper fraction, meaning: 'A fraction whose top is larger than its bottom, such as 7/4.' }
+  - { word: simplest form, meaning: A fraction whose top and bottom cannot both be divided any further. }
+
+misconceptions:
+  - id: add-bottoms
+    name: Adding the bottom numbers
+    repair: The bottom number is the size of the parts. Make the bottoms match, then add only the tops.
+  - id: bigger-bottom
+    name: Judging a fraction by one of its numbers
+    repair: Give the fractions the same bottom number. Then compare the tops.
+  - id: mixed-units
+    name: Using two different units
+    repair: Change both amounts to the same unit before you write the fraction.
+  - id: part-to-part
+    name: Comparing one part with the other part
+    repair: The bottom number is the whole amount, which includes the part on top.
 
 lessons:
   - id: compare
@@ -79,11 +101,57 @@ lessons:
           - q2
           - q4
           - q7
+          - shade-equal
+          - order-four
       - type: recap
         points:
           - The part goes on top and the whole goes on the bottom.
           - To simplify, divide both numbers by the same amount.
           - To compare, make the bottom numbers the same.
+
+  - id: one-of-another
+    title: One amount as a fraction of another
+    blocks:
+      - type: explanation
+        heading: The part goes over the whole
+        text: |-
+          To write one amount as a fraction of another, put the **part on top** and the **whole on the bottom**. Then simplify.
+
+          Check two things first.
+
+          - **Do you have the whole?** If 12 people pass and 8 do not, the whole is 20.
+          - **Are the units the same?** For 40 minutes out of 2 hours, use 40 and 120.
+
+          You can simplify in small steps. Try dividing both numbers by 10, then 5, then 2, then 3. Stop when no number divides both.
+        plain:
+          - Put both amounts in the same unit.
+          - Write the part on top.
+          - Write the whole on the bottom.
+          - Divide the top and bottom by the same number.
+          - Repeat until you cannot go further.
+        anotherWay: Say it as a sentence with "out of". "I spent 40 minutes out of 120." The words "out of" become the fraction line.
+      - type: example
+        heading: Time spent driving
+        situation: A carer's round takes 2 hours. She drives for 40 minutes of it. What fraction of the time is that?
+        diagram:
+          kind: barModel
+          title: 120 minutes
+          bars: [{ label: The round, parts: [{ size: 40, label: '40', tone: cool }, { size: 40, label: '40' }, { size: 40, label: '40' }] }]
+        steps:
+          - Change 2 hours to 120 minutes.
+          - Write the part over the whole. That is 40/120.
+          - Divide both by 10 to get 4/12.
+          - Divide both by 4 to get 1/3.
+        result: She drives for 1/3 of the time.
+      - type: question
+        tryIt: true
+        questionIds: [of-total]
+      - type: question
+        questionIds: [of-total, of-units]
+      - type: recap
+        points:
+          - Use the same unit for both amounts.
+          - Put the part over the whole, then simplify.
 
   - id: add
     title: Add and subtract fractions
@@ -145,11 +213,58 @@ lessons:
           - q6
           - q8
           - q9
+          - add-unlike
+          - whats-left
       - type: recap
         points:
           - Make the bottom numbers the same first.
           - Add or subtract only the top numbers.
           - 1 3/4 and 7/4 are the same amount.
+
+  - id: mixed
+    title: Add and subtract mixed numbers
+    blocks:
+      - type: explanation
+        heading: Turn the wholes into parts
+        text: |-
+          One method works for every sum with mixed numbers.
+
+          - Change each one to an **improper fraction**. Multiply the wholes by the bottom number, then add the top. So 3 1/4 is 13/4.
+          - Give both the same bottom number. This is a **common denominator**.
+          - Add or subtract the tops.
+          - Change back. Divide the top by the bottom to find the wholes.
+
+          Estimate first. 3 1/4 − 1 1/2 is about 3 take away 1 1/2. So expect an answer near 1 1/2.
+        plain:
+          - Change each mixed number to an improper fraction.
+          - Make the bottom numbers the same.
+          - Add or subtract the top numbers.
+          - Change the answer back to a mixed number.
+        anotherWay: You have 3 pizzas and a quarter. Someone wants one and a half. Cut everything into quarters. You have 13 slices and give away 6. The 7 slices left make 1 pizza and 3 quarters.
+      - type: example
+        heading: Cut some fabric
+        situation: Ines has 2 1/4 m of fabric. She uses 1 1/2 m. How much is left?
+        diagram:
+          kind: fraction
+          title: 2 1/4 is 9 quarters
+          bars:
+            - { parts: 4, shaded: 4, label: First metre }
+            - { parts: 4, shaded: 4, label: Second metre }
+            - { parts: 4, shaded: 1, label: The extra quarter }
+        steps:
+          - 2 1/4 is 9/4.
+          - 1 1/2 is 3/2. In quarters, that is 6/4.
+          - 'Subtract the tops: 9 − 6 = 3.'
+        result: She has 3/4 m left.
+      - type: question
+        tryIt: true
+        questionIds: [to-improper]
+      - type: question
+        questionIds: [to-improper, add-mixed, take-mixed]
+      - type: recap
+        points:
+          - Change mixed numbers to improper fractions.
+          - Make the bottoms match, then use the tops.
 
 questions:
   - id: q1
@@ -514,6 +629,187 @@ questions:
         - Find what one part is worth.
         - Count all the shaded parts.
         - Multiply.
+
+templates:
+  - id: shade-equal
+    type: shade
+    difficulty: 1
+    noCalculator: true
+    let: d = [3, 4, 5, 6, 8]; n = 2..d - 1; k = 2..5; all = d * k
+    if: gcd(n, d) = 1
+    prompt: A wall has $all panels. $name has painted $n/$d of them. Shade the painted panels.
+    parts: $all
+    working:
+      - Find what the bottom number is multiplied by: k = all / d
+      - Do the same to the top: $n × $k = $(n * k) panels
+    answer: n / d
+    mistakes:
+      - n / all: That is $n of the $all panels. Multiply the top number too.
+
+  - id: order-four
+    type: order
+    difficulty: 2
+    noCalculator: true
+    let: d = [12, 16, 20, 24]; a = 2..d - 4; b = a + 1..min(a + 3, d - 2); c = b + 1..d - 1; e = d + 1..d + 6
+    if: gcd(a, d) > 1; gcd(a, d) != gcd(b, d); gcd(e, d) > 1
+    prompt: $name measures four gaps in inches. Put them in order, with the smallest first.
+    items: [$frac(a / d), $frac(b / d), $frac(c / d), $frac(e / d)]
+    misconception: bigger-bottom
+    hints:
+      - Give them all the same bottom number.
+      - Every bottom number goes into $d.
+      - Change each fraction, then compare the tops.
+    explanation: With a bottom number of $d, they are $a/$d, $b/$d, $c/$d and $e/$d.
+
+  - id: of-total
+    type: fraction
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | things | good | bad
+      care | visits | on time | late
+      engineering construction | parts | sound | faulty
+      food | meals | eaten in | taken away
+      business retail | invoices | paid | unpaid
+      digital | tests | passed | failed
+    let: d = [4, 5, 8, 10]; n = 1..d / 2 - 0.5; k = [3, 4, 5, 6, 10, 20]; x = n * k; y = (d - n) * k
+    if: gcd(n, d) = 1
+    prompt: $name finds that $y $things were $good and $x were $bad. What fraction were $bad? Give it in its simplest form.
+    form: simplest
+    working:
+      - Find the whole: all = y + x
+      - Find the largest number that divides the part and the whole: k
+      - Divide both by it: $answer
+    answer: n / d
+    mistakes:
+      - x / y: part-to-part
+
+  - id: of-units
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      small | big | k | part
+      minutes | hours | 60 | 10..50 by 5
+      cm | metres | 100 | 20..80 by 5
+      g | kg | 1000 | 200..800 by 50
+      ml | litres | 1000 | 200..800 by 50
+    let: n = 2..4
+    prompt: Write $part $small as a fraction of $n $big. Give it in its simplest form.
+    form: simplest
+    working:
+      - Change the whole to the smaller unit: all = n * k
+      - Find the largest number that divides the part and the whole: gcd(part, all)
+      - Divide both by it: $answer
+    answer: part / all
+    mistakes:
+      - part / n: mixed-units
+      - n / part: mixed-units
+
+  - id: add-unlike
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | job
+      construction | a wall
+      business digital | a report
+      land | a field
+      retail | a stock count
+      care | the care plans
+    let: b = [2, 3, 4, 5]; d = [3, 4, 5, 8, 10]; a = 1..b - 1; c = 1..d - 1; m = lcm(b, d)
+    if: b != d; gcd(a, b) = 1; gcd(c, d) = 1; a / b + c / d < 1
+    prompt: $name finishes $a/$b of $job on Monday and another $c/$d on Tuesday. What fraction is finished?
+    working:
+      - Find a bottom number that suits both: m
+      - Change both fractions: $(a * m / b)/$m and $(c * m / d)/$m
+      - Add the tops, and simplify if you can: $answer
+    answer: a / b + c / d
+    mistakes:
+      - (a + c) / (b + d): add-bottoms
+    picture:
+      kind: fraction
+      title: The parts are different sizes
+      bars: [{ parts: $b, shaded: $a, label: Monday }, { parts: $d, shaded: $c, label: Tuesday }]
+
+  - id: whats-left
+    type: parts
+    difficulty: 3
+    let: 'b = [3, 4]; d = [5, 8]; c = d = 5 ? 2 : 3; m = lcm(b, d); pay = £1320..2400 by 120; used = 1 / b + c / d; rest = 1 - used'
+    prompt: $name takes home $pay a month. $He spends $c/$d of it on rent and 1/$b of it on bills.
+    working:
+      - Find a bottom number that suits both: m
+      - Add the fractions: $(c * m / d)/$m + $(m / b)/$m = $frac(used)
+      - Take that from one whole: $frac(rest)
+      - Find that fraction of the pay: £$(pay * rest)
+    parts:
+      - type: fraction
+        prompt: What fraction of the pay is left?
+        answer: rest
+        marks: 2
+        mistakes:
+          - used: That is the fraction that is spent. Take it from one whole.
+      - prompt: How much money is left?
+        answer: pay * rest
+        unit: £
+        carry: a * $pay
+
+  - id: to-improper
+    type: fraction
+    difficulty: 1
+    noCalculator: true
+    let: w = 2..7; d = [3, 4, 5, 8]; n = 1..d - 1
+    if: gcd(n, d) = 1
+    prompt: Write $mixed(w + n / d) as an improper fraction.
+    form: improper
+    working:
+      - Count the parts in the wholes: parts = w * d
+      - Add the extra parts: top = parts + n
+      - Keep the same bottom number: $answer
+    answer: top / d
+    mistakes:
+      - (w + n) / d: Each whole has $d parts. Multiply the wholes by $d first.
+
+  - id: add-mixed
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    let: w = 1..4; v = 1..3; b = [2, 3]; a = b - 1; d = [4, 5]; c = [1, 3]; m = lcm(b, d); x = w + a / b; y = v + c / d
+    prompt: $name walks $mixed(x) miles, and then $mixed(y) miles more. How far is that? Give a mixed number.
+    form: mixed
+    unit: miles
+    working:
+      - Write both as improper fractions: $frac(x) and $frac(y)
+      - Make the bottoms match: $(x * m)/$m and $(y * m)/$m
+      - Add the tops, and change back: $mixed(x + y)
+    answer: x + y
+    mistakes:
+      - w + v + (a + c) / (b + d): add-bottoms
+
+  - id: take-mixed
+    type: fraction
+    difficulty: 3
+    noCalculator: true
+    marks: 2
+    rows: |
+      work | stuff | unit
+      food | flour | kg
+      construction | paint | litres
+      arts | fabric | m
+      land | feed | kg
+      care | juice | litres
+    let: w = 3..6; v = 1..w - 2; b = [3, 4, 8]; d = [2, 4]; c = d - 1; m = lcm(b, d); x = w + 1 / b; y = v + c / d
+    if: b != d
+    prompt: $name has $mixed(x) $unit of $stuff and uses $mixed(y) $unit. How much is left? Give a mixed number.
+    form: mixed
+    unit: $unit
+    working:
+      - Write both as improper fractions: $frac(x) and $frac(y)
+      - Make the bottoms match: $(x * m)/$m and $(y * m)/$m
+      - Subtract the tops, and change back: $mixed(x - y)
+    answer: x - y
+    mistakes:
+      - w - v + c / d - 1 / b: You cannot swap the two fractions round. Change to improper fractions first.
 
 sealedQuestions:
   - id: s1

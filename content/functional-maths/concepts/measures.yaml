@@ -5,6 +5,25 @@ related:
   - ratio
   - formulae
   - money
+requires: [functional-maths-1/time, decimals]
+builds: [measure, everyday-maths]
+
+glossary:
+  - { word: per, meaning: For each. }
+  - { word: average speed, meaning: The whole distance divided by the whole time. }
+  - { word: density, meaning: The mass of one unit of volume. }
+  - { word: time and a half, meaning: Pay at 1.5 times the usual rate. }
+
+misconceptions:
+  - id: minutes-as-decimal
+    name: Writing minutes after the decimal point
+    repair: An hour has 60 minutes. Divide minutes by 60 to get hours, and multiply by 60 to go back.
+  - id: wrong-operation
+    name: Multiplying when you need to divide
+    repair: Read the unit. Miles per hour is miles ÷ hours. Grams per cm³ is grams ÷ cm³.
+  - id: flat-overtime
+    name: Paying overtime at the usual rate
+    repair: Work out the overtime rate first. Use it only for the extra hours.
 
 lessons:
   - id: speed
@@ -83,11 +102,55 @@ lessons:
           - q4
           - q7
           - q8
+          - distance
+          - speedometer
       - type: recap
         points:
           - Speed in mph is the miles travelled in one hour.
           - Speed = distance ÷ time.
           - Divide minutes by 60 to get hours.
+
+  - id: journeys
+    title: Plan a journey
+    blocks:
+      - type: explanation
+        heading: Turn the decimal into minutes
+        text: |-
+          To find how long a journey takes, divide the **distance by the speed**. The answer is in hours, and it often has a decimal.
+
+          The digits after the point are **not minutes**. Multiply that part by 60. So 2.4 hours is 2 hours and 0.4 × 60 minutes. That is 2 hours 24 minutes.
+
+          Add any breaks. Then count on from the start time to find when you arrive. Or count back from the arrival time to find when to leave.
+        plain:
+          - Divide the distance by the speed. This gives hours.
+          - Keep the whole hours.
+          - Multiply the decimal part by 60. This gives minutes.
+          - Add any breaks.
+          - Count on, or count back, on the clock.
+        anotherWay: Cut an hour into ten equal slices. Each slice is 6 minutes. So 0.1 hours is 6 minutes, and 0.4 hours is four slices, or 24 minutes.
+      - type: example
+        heading: When will she arrive?
+        situation: Cara leaves at 09:00. She drives 120 miles at an average of 50 mph. When does she arrive?
+        diagram:
+          kind: barModel
+          title: 120 miles
+          bars:
+            - { label: Miles, parts: [{ size: 50, label: '50' }, { size: 50, label: '50' }, { size: 20, label: '20', tone: cool }] }
+            - { label: Time, parts: [{ size: 50, label: 1 hour }, { size: 50, label: 1 hour }, { size: 20, label: 24 min, tone: cool }] }
+        steps:
+          - 'Find the time in hours: 120 ÷ 50 = 2.4.'
+          - 'Change the decimal part: 0.4 × 60 = 24.'
+          - Count on 2 hours 24 minutes from 09:00.
+        result: She arrives at 11:24.
+      - type: question
+        tryIt: true
+        questionIds: [how-long]
+      - type: question
+        questionIds: [how-long, leave-by]
+      - type: recap
+        points:
+          - Time is distance divided by speed.
+          - Multiply the decimal part by 60 to get minutes.
 
   - id: rates
     title: Rates of pay and density
@@ -168,6 +231,9 @@ lessons:
           - q5
           - q6
           - q9
+          - density
+          - overtime
+          - load-limit
       - type: recap
         points:
           - Pay = rate × hours.
@@ -630,6 +696,146 @@ questions:
         - Find the pay for 10 normal hours.
         - Find the pay for 2 hours of overtime.
         - Add them.
+
+templates:
+  - id: distance
+    difficulty: 1
+    noCalculator: true
+    let: v = 24..64 by 4; hr = 1..3; m = [15, 30, 45]; t = hr + m / 60
+    prompt: $name drives for $duration(hr * 60 + m) at an average speed of $v mph. How far does $he go?
+    unit: miles
+    working:
+      - Write the time in hours: t
+      - Multiply the speed by the time: v * t
+    mistakes:
+      - v * (hr + m / 100): minutes-as-decimal
+    picture:
+      kind: barModel
+      title: Miles in each hour
+      bars: [{ label: The journey, parts: [{ repeat: hr, size: 60, label: $v, tone: cool }, { size: $m, label: '?' }] }]
+
+  - id: speedometer
+    type: scale
+    difficulty: 2
+    noCalculator: true
+    let: v = 20..70 by 5; m = [12, 15, 20, 30, 90]; d = v * m / 60
+    if: d % 1 = 0
+    prompt: $name drives $d miles in $m minutes. Show the average speed on the dial.
+    look: dial
+    to: 80
+    step: 5
+    labels: 10
+    unit: mph
+    working:
+      - Write the time as a fraction of an hour: $frac(m / 60)
+      - Scale the distance to one whole hour: $d ÷ $m × 60 = $answer mph
+    answer: v
+
+  - id: how-long
+    type: time
+    difficulty: 2
+    let: v = [30, 40, 50]; hr = 1..3; k = 1..9; t = hr + k / 10; d = v * t
+    prompt: $name travels $d miles at an average speed of $v mph. How long does it take? Give hours and minutes.
+    answer: $duration(t * 60)
+    form: mixed
+    working:
+      - Divide the distance by the speed: t = d / v
+      - Change the decimal part to minutes: $(k / 10) × 60 = $(k * 6)
+      - Write the hours and minutes: $answer
+    mistakes:
+      - $duration(hr * 60 + k * 10): minutes-as-decimal
+      - $duration(hr * 60 + k): minutes-as-decimal
+
+  - id: leave-by
+    type: parts
+    difficulty: 3
+    rows: |
+      work | place
+      construction | a site
+      care | a training day
+      retail food | a warehouse
+      business digital | a meeting
+      arts sport | an event
+    let: v = [40, 48, 56]; t = 1.25..3.25 by 0.5; d = v * t; rest = [20, 25, 35]; due = 10:00..14:30 by 30; mins = t * 60
+    prompt: $name must reach $place by $due. It is $d miles away. $He will average $v mph, and also stop for $rest minutes.
+    working:
+      - Divide the distance by the speed: t = d / v
+      - Change to minutes: mins = t * 60
+      - Add the stop: all = mins + rest
+      - Count back from the arrival time: $time(due - all)
+    parts:
+      - prompt: How many minutes will $he be driving?
+        answer: mins
+        unit: minutes
+        marks: 2
+        mistakes:
+          - floor(t) * 60 + t % 1 * 100: minutes-as-decimal
+      - type: time
+        prompt: What is the latest time that $he can leave?
+        answer: $time(due - all)
+
+  - id: density
+    difficulty: 2
+    rows: |
+      work | thing | d
+      engineering | steel block | 7.8
+      construction | piece of concrete | 2.4
+      arts | block of oak | 0.7
+      science | piece of aluminium | 2.7
+      food | block of butter | 0.9
+    let: v = 120..480 by 20; m = d * v
+    prompt: A $thing has a mass of $m g and a volume of $v cm³. What is its density?
+    unit: g/cm³
+    working:
+      - Density is the mass of each cubic centimetre
+      - Divide the mass by the volume: m / v
+    mistakes:
+      - m * v: wrong-operation
+      - v / m: That is upside down. Divide the mass by the volume.
+
+  - id: overtime
+    difficulty: 3
+    marks: 2
+    let: rate = £13.2..18.8 by 0.2; base = [35, 36, 37, 38]; extra = 3..9; all = base + extra
+    prompt: $name is paid $rate an hour for the first $base hours of a week. Extra hours are paid at time and a half. What does $he earn for $all hours?
+    unit: £
+    working:
+      - Find the basic pay: basic = £base * rate
+      - Find the overtime rate: high = £rate * 1.5
+      - Find the pay for the extra hours: more = £(all - base) * high
+      - Add them: basic + more
+    mistakes:
+      - all * rate: flat-overtime
+      - all * high: flat-overtime
+    picture:
+      kind: barModel
+      title: The week
+      bars: [{ label: $all hours, parts: [{ size: $base, label: Usual rate }, { size: $extra, label: × 1.5, tone: cool }] }]
+
+  - id: load-limit
+    type: parts
+    difficulty: 3
+    rows: |
+      stuff | d
+      sand | 1600
+      gravel | 1700
+      soil | 1300
+    let: v = 0.4..0.95 by 0.05; limit = 800..1200 by 100
+    if: v * d != limit
+    prompt: $name wants to collect $v m³ of $stuff. Its density is $d kg per m³. The van can carry $limit kg.
+    working:
+      - Multiply the density by the volume: m = d * v
+      - Compare with the limit: it is $if(m < limit, under, over)
+    parts:
+      - prompt: What is the mass of the $stuff?
+        answer: m
+        unit: kg
+        marks: 2
+      - type: chooseOne
+        prompt: Can the van carry it in one trip?
+        options:
+          - $if(m < limit, Yes, No)
+          - $if(m < limit, No, Yes): Compare the mass with what the van can carry.
 
 sealedQuestions:
   - id: s1

@@ -5,6 +5,29 @@ related:
   - percentages
   - negative-numbers
   - decimals
+requires: [percentage-change, functional-maths-1/decimal-sums]
+builds: [everyday-maths]
+
+glossary:
+  - { word: gross pay, meaning: Pay before anything is taken off. }
+  - { word: net pay, meaning: Pay after tax and other deductions. It is also called take-home pay. }
+  - { word: allowance, meaning: The part of an income that is not taxed. }
+  - { word: standing charge, meaning: 'A fixed cost for each day, however little you use.' }
+  - { word: compound interest, meaning: Interest that is also paid on earlier interest. }
+
+misconceptions:
+  - id: mixed-periods
+    name: Mixing weeks, months and years
+    repair: Change every amount to the same period before you add or subtract.
+  - id: tax-on-all
+    name: Taxing the whole income
+    repair: Take off the tax-free allowance first. Tax is paid only on the rest.
+  - id: simple-interest
+    name: Adding the same interest each year
+    repair: With compound interest, each year starts from the new, larger balance.
+  - id: pence-pounds
+    name: Mixing pence and pounds
+    repair: The rates are in pence. Divide by 100 to change the cost to pounds.
 
 lessons:
   - id: budget
@@ -85,11 +108,102 @@ lessons:
           - q4
           - q7
           - q8
+          - left-each-month
+          - budget-bars
+          - trade-price
       - type: recap
         points:
           - Income minus spending is what is left.
           - Take off a discount. Add on VAT.
           - Take off the allowance before you work out income tax.
+
+  - id: payslip
+    title: From gross pay to take-home pay
+    blocks:
+      - type: explanation
+        heading: Tax is paid on only part of your pay
+        text: |-
+          **Gross pay** is what you earn. **Net pay** is what reaches your bank. The amounts that are taken off are **deductions**, such as income tax, National Insurance and a pension.
+
+          The first part of your income is not taxed. This is your **allowance**.
+
+          - Take the allowance from the gross pay.
+          - Find the tax on what is left.
+          - Take the tax from the **gross** pay.
+
+          Rates change, so a question will always give them. Check whether it wants a year or a month.
+        plain:
+          - Gross pay is pay before anything is taken off.
+          - The allowance is not taxed.
+          - Subtract the allowance. Find the tax on the rest.
+          - Take all the deductions from the gross pay.
+          - What is left is net pay.
+        anotherWay: Pour your pay into two jars. The first jar holds the allowance, and you keep all of it. The rest overflows into the second jar. Tax comes only from that jar.
+      - type: example
+        heading: Work out the tax
+        situation: Asha earns £26,570 a year. The first £12,570 is tax-free. She pays 20% on the rest. How much income tax does she pay?
+        diagram:
+          kind: barModel
+          title: Asha's pay
+          bars:
+            - { label: '£26,570', parts: [{ size: 12570, label: 'Tax-free £12,570', tone: good }, { size: 14000, label: 'Taxed £14,000', tone: caution }] }
+        steps:
+          - 'Find the taxed part: 26,570 − 12,570 = 14,000.'
+          - 'Find 20% of it: 14,000 ÷ 100 × 20 = 2,800.'
+        result: She pays £2,800 of income tax a year.
+      - type: question
+        tryIt: true
+        questionIds: [year-tax]
+      - type: question
+        questionIds: [year-tax, take-home]
+      - type: recap
+        points:
+          - Take off the allowance before you find the tax.
+          - Net pay is gross pay less all the deductions.
+
+  - id: bills
+    title: Check an energy bill
+    blocks:
+      - type: explanation
+        heading: A cost for use, and a cost for days
+        text: |-
+          An energy bill has two parts.
+
+          - The **units** that you used. Take the old meter reading from the new one. Multiply by the price of a unit. One unit is a kilowatt hour (kWh).
+          - The **standing charge**. You pay this for every day, even if you use nothing.
+
+          Both prices are usually in **pence**. Add the two parts in pence. Then divide by 100 to get pounds.
+
+          If the question gives a rate of VAT, add that last.
+        plain:
+          - Subtract the meter readings to find the units used.
+          - Multiply by the price of one unit.
+          - Multiply the days by the standing charge.
+          - Add the two costs.
+          - Divide by 100 to change pence to pounds.
+        anotherWay: It is like a hire car. You pay for each day that you have it. You also pay for each mile that you drive. The bill adds the two.
+      - type: example
+        heading: Check one month
+        situation: Rob's meter goes from 4,150 to 4,350 in 30 days. A unit costs 25p. The standing charge is 60p a day. What is the cost?
+        diagram:
+          kind: barModel
+          title: The two parts of the bill
+          bars: [{ label: £68, parts: [{ size: 50, label: Units £50, tone: cool }, { size: 18, label: Days £18 }] }]
+        steps:
+          - 'Find the units: 4,350 − 4,150 = 200.'
+          - 'Price them in pence: 200 × 25 = 5,000.'
+          - 'Price the days in pence: 30 × 60 = 1,800.'
+          - Together they make 6,800p.
+        result: The cost is £68.
+      - type: question
+        tryIt: true
+        questionIds: [units-cost]
+      - type: question
+        questionIds: [units-cost, two-tariffs]
+      - type: recap
+        points:
+          - Add the cost of the units and the standing charge.
+          - Change pence to pounds.
 
   - id: interest
     title: Compound interest
@@ -158,6 +272,8 @@ lessons:
           - q5
           - q6
           - q9
+          - two-years
+          - two-accounts
       - type: recap
         points:
           - Compound interest uses the new balance each year.
@@ -526,6 +642,179 @@ questions:
         - Add 10% to £100.
         - Find 10% of the new balance.
         - Add that too.
+
+templates:
+  - id: left-each-month
+    difficulty: 1
+    noCalculator: true
+    let: pay = £1500..2100 by 50; rent = £600..850 by 25; other = £400..580 by 10; m = 25..65 by 5; year = £m * 12
+    prompt: $name takes home $pay a month. Each month, rent is $rent and other costs are $other. Insurance is $year a year. How much is left each month?
+    unit: £
+    working:
+      - Make the insurance monthly: m = £year / 12
+      - Add the monthly costs: costs = £rent + other + m
+      - Take them from the pay: pay - costs
+    mistakes:
+      - pay - rent - other - year: mixed-periods
+
+  - id: budget-bars
+    type: barChart
+    difficulty: 2
+    let: pay = £[1000, 2000]; a = 30..50 by 10; b = 10..30 by 10; c = 100 - a - b
+    prompt: $name plans how to use $pay. Rent takes $a% and food takes $b%. The rest is for other things. Show the three amounts.
+    bars: [Rent, Food, Other]
+    answer: [$(pay * a / 100), $(pay * b / 100), $(pay * c / 100)]
+    step: 100
+    to: 1200
+    unit: £
+    hints:
+      - Find 10% first.
+      - Build the rent and the food from that.
+      - Take both from the total for the last bar.
+    explanation: 10% is £$(pay / 10). Rent is £$(pay * a / 100) and food is £$(pay * b / 100). That leaves £$(pay * c / 100).
+
+  - id: trade-price
+    difficulty: 2
+    rows: |
+      work | things
+      construction | timber
+      care | bedding
+      food | kitchen equipment
+      digital business | office chairs
+      land | fencing
+    let: list = £220..980 by 10; p = [5, 10, 15, 25]
+    prompt: $name orders $things with a list price of $list. $He gets a $p% discount. Then VAT is added at 20%. What does $he pay?
+    unit: £
+    working:
+      - Take off the discount: net = £list * (100 - p) / 100
+      - Find the VAT on that: tax = £net / 100 * 20
+      - Add it on: net + tax
+    mistakes:
+      - net: Remember to add the VAT.
+      - list * (120 - p) / 100: Work out the VAT on the price after the discount.
+
+  - id: year-tax
+    difficulty: 2
+    let: pay = £24500..42000 by 250; free = £12570
+    prompt: $name earns $pay a year. The first $free is tax-free. $He pays 20% tax on the rest. How much tax does $he pay in a year?
+    unit: £
+    working:
+      - Find the part that is taxed: taxed = £pay - free
+      - Find 20% of it: taxed / 100 * 20
+    mistakes:
+      - pay * 0.2: tax-on-all
+    picture:
+      kind: barModel
+      title: The pay
+      bars: [{ label: $pay, parts: [{ size: $free, label: Tax-free, tone: good }, { size: $taxed, label: Taxed, tone: caution }] }]
+
+  - id: take-home
+    type: parts
+    difficulty: 3
+    let: pay = £2000..3200 by 25; free = £1048; fare = £60..110 by 5
+    prompt: $name earns $pay a month. On the part over $free, $he pays 20% tax and 8% National Insurance. $He also pays $fare for a travel pass.
+    working:
+      - Find the part over the limit: over = £pay - free
+      - Find both percentages of it: off = £over / 100 * (20 + 8)
+      - Take everything from the gross pay: net = £pay - off - fare
+    parts:
+      - prompt: How much of the pay is over the limit?
+        answer: over
+        unit: £
+        method: true
+      - prompt: What are the tax and National Insurance together?
+        answer: off
+        unit: £
+        carry: a * 0.28
+        mistakes:
+          - pay * 0.28: tax-on-all
+      - prompt: How much of the pay is left?
+        answer: net
+        unit: £
+        carry: $pay - b - $fare
+
+  - id: units-cost
+    difficulty: 1
+    let: old = 12040..48960 by 10; n = 145..385; now = old + n; p = 23..29
+    prompt: $name reads an electricity meter. It was $old and is now $now. Each unit costs $(p)p. What do the units cost, in pounds?
+    unit: £
+    working:
+      - Find the units used: n = now - old
+      - Find the cost in pence: pence = n * p
+      - Change to pounds: pence / 100
+    mistakes:
+      - n * p: pence-pounds
+      - now * p / 100: Pay only for the units used. Subtract the readings first.
+
+  - id: two-tariffs
+    type: parts
+    difficulty: 3
+    let: n = 160..340 by 10; p = 26..29; r = p - 3..p - 2; s = 40..48; t = s + 15..s + 25
+    if: n * p + 30 * s != n * r + 30 * t
+    prompt: $name uses $n units of electricity in 30 days. $He compares two deals.
+    diagram: { kind: table, title: Prices, rows: [Deal | Each unit | Each day, A | $(p)p | $(s)p, B | $(r)p | $(t)p] }
+    working:
+      - Price Deal A, and change to pounds: one = £(n * p + 30 * s) / 100
+      - Price Deal B in the same way: two = £(n * r + 30 * t) / 100
+      - Compare them: Deal $if(two < one, B, A) is cheaper
+    parts:
+      - prompt: What does Deal A cost, in pounds?
+        answer: one
+        unit: £
+        marks: 2
+        mistakes:
+          - one * 100: pence-pounds
+      - prompt: What does Deal B cost, in pounds?
+        answer: two
+        unit: £
+      - type: chooseOne
+        prompt: Is Deal B cheaper?
+        options:
+          - $if(two < one, Yes, No)
+          - $if(two < one, No, Yes): Compare the totals, which include the daily charge.
+
+  - id: two-years
+    difficulty: 2
+    noCalculator: true
+    let: start = £400..6000 by 200
+    prompt: $name borrows $start at 10% compound interest a year. $He repays nothing for 2 years. How much does $he owe then?
+    unit: £
+    working:
+      - Add the first year's interest: one = £start + start / 10
+      - Add 10% of the new balance: one + one / 10
+    mistakes:
+      - start * 1.2: simple-interest
+
+  - id: two-accounts
+    type: parts
+    difficulty: 3
+    let: start = £1500..8500 by 250; p = 3..5; e = [0.1, 0.3, 0.5]; r = p + e; m = 1 + p / 100
+    prompt: |-
+      $name will save $start for 3 years.
+
+      Account A pays $p% compound interest a year.
+
+      Account B pays $r% simple interest a year.
+    working:
+      - Multiply three times for Account A, and round: $start × $m × $m × $m gives £$round(start * m ^ 3, 2)
+      - Find one year's interest in Account B: year = £start / 100 * r
+      - Add three of those to the savings: two = £start + 3 * year
+    parts:
+      - prompt: How much would be in Account A, to the nearest penny?
+        answer: round(start * m ^ 3, 2)
+        unit: £
+        marks: 2
+        tolerance: 0.011
+        mistakes:
+          - start * (1 + 3 * p / 100): simple-interest
+      - prompt: How much would be in Account B?
+        answer: two
+        unit: £
+      - type: chooseOne
+        prompt: Is Account A better?
+        options:
+          - $if(start * m ^ 3 > two, Yes, No)
+          - $if(start * m ^ 3 > two, No, Yes): Compare the two final amounts.
 
 sealedQuestions:
   - id: s1

@@ -4,6 +4,28 @@ related:
   - coordinates-angles
   - money
   - estimating
+requires: [functional-maths-1/below-zero, functional-maths-1/large-numbers]
+builds: [everyday-maths]
+
+glossary:
+  - { word: negative number, meaning: 'A number below zero, such as −5.' }
+  - { word: loss, meaning: Money lost when costs are more than income. It is a negative profit. }
+  - { word: million, meaning: 'A thousand thousands. It is written 1,000,000.' }
+  - { word: billion, meaning: 'A thousand millions. It is written 1,000,000,000.' }
+
+misconceptions:
+  - id: bigger-digit
+    name: Thinking that −8 is higher than −3
+    repair: Below zero, a larger digit means further down. So −8 is lower than −3.
+  - id: ignored-sign
+    name: Ignoring the minus sign
+    repair: The minus sign puts a number below zero. Count to zero first, and then count the rest.
+  - id: subtract-negative
+    name: Moving left to subtract a negative
+    repair: Taking away a negative number is like cancelling a debt. The result goes up.
+  - id: wrong-zeros
+    name: Writing the wrong number of zeros
+    repair: A number in the millions has six digits after its first group. Any digits after the point fill the first of those places.
 
 lessons:
   - id: order
@@ -74,6 +96,8 @@ lessons:
           - q2
           - q4
           - q7
+          - order-profits
+          - place-balance
       - type: recap
         points:
           - Negative numbers are less than zero.
@@ -155,11 +179,53 @@ lessons:
           - q6
           - q8
           - q9
+          - fall
+          - two-signs
+          - statement
       - type: recap
         points:
           - Cross zero in two jumps.
           - A difference is the distance between two numbers.
           - Subtracting a negative number is the same as adding.
+
+  - id: millions
+    title: Millions and billions
+    blocks:
+      - type: explanation
+        heading: Each comma has a name
+        text: |-
+          Large numbers come in groups of three digits. From the right, the commas are called **thousand**, **million** and **billion**.
+
+          So 4,070,500 is "four million, seventy thousand, five hundred". Every group after the first has three digits, so fill any gaps with zeros.
+
+          Reports often use a short form, such as **£2.4 million**. To write it in full, multiply by 1,000,000. That gives £2,400,000.
+
+          Half a million is 0.5 million, or 500,000. Before you compare two amounts, write both in full.
+        plain:
+          - From the right, the commas mean thousand, million and billion.
+          - Each group after a comma has three digits.
+          - 2.4 million is 2,400,000.
+          - Half a million is 500,000.
+          - Write both numbers in full before you compare them.
+        anotherWay: Draw three boxes, labelled millions, thousands and ones. Put each part that you hear in its box. The last two boxes must each hold three digits, even if they are 000.
+      - type: example
+        heading: Compare two budgets
+        situation: One school has a budget of £1.2 million. Another has £985,000. What is the difference?
+        diagram: { kind: placeValue, title: Both budgets in full, numbers: [1200000, 985000] }
+        steps:
+          - Write £1.2 million in full. It is £1,200,000.
+          - It has seven digits, so it is the larger budget.
+          - 'Subtract: 1,200,000 − 985,000 = 215,000.'
+        result: The difference is £215,000.
+      - type: question
+        tryIt: true
+        questionIds: [in-full]
+      - type: question
+        questionIds: [in-full, from-words, turnaround]
+      - type: recap
+        points:
+          - A million has six zeros. A billion has nine.
+          - Write short forms in full before you calculate.
 
 questions:
   - id: q1
@@ -547,6 +613,145 @@ questions:
       steps:
         - Count the degrees in the first jump.
         - Carry on until you have moved 8 in all.
+
+templates:
+  - id: order-profits
+    type: order
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      work | firms
+      retail | shops
+      food | cafés
+      construction | building firms
+      land | farms
+      digital business | offices
+    let: a = £-190000..-101000 by 500; b = £-99000..-21000 by 250; c = £-9900..-1100 by 100; d = £1000..20000 by 500
+    prompt: $name lists the yearly profit of four $firms. A minus sign shows a loss. Put them in order, with the lowest first.
+    items: [$a, $b, $c, $d]
+    misconception: bigger-digit
+    hints:
+      - Picture a line with zero on it.
+      - Every loss is on the left of zero.
+      - The biggest loss is the lowest number.
+    explanation: The biggest loss, $a, is furthest below zero. Next come $b and $c. Only $d is above zero.
+
+  - id: place-balance
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    let: n = £10..140 by 10
+    prompt: $name owes the bank $n. Show $his balance on the line.
+    from: -150
+    to: 150
+    step: 10
+    labels: 50
+    answer: 0 - n
+    mistakes:
+      - n: ignored-sign
+    hints:
+      - Find zero first.
+      - Owing money is below zero.
+      - Each step is £10.
+    explanation: A debt is below zero. Go $count(n / 10, step) to the left, to $answer.
+
+  - id: fall
+    difficulty: 1
+    noCalculator: true
+    let: start = -9..-2; fall = 3..12
+    prompt: At sunset in $town, it is $start°C. By midnight, it is $fall degrees colder. What is the temperature at midnight?
+    unit: °C
+    working:
+      - Start below zero: start
+      - Colder means move further left: start - fall
+    mistakes:
+      - start + fall: Colder means move to the left.
+      - fall - start: ignored-sign
+
+  - id: two-signs
+    difficulty: 2
+    noCalculator: true
+    let: a = -15..20; b = -18..-3
+    if: a != 0
+    prompt: Work out $a − ($b).
+    working:
+      - Subtracting a negative moves you right. Find how far: abs(b)
+      - Make the move: a - b
+    mistakes:
+      - a + b: subtract-negative
+
+  - id: statement
+    type: parts
+    difficulty: 3
+    noCalculator: true
+    let: owes = £40..180 by 5; pay = £300..480 by 10; short = 25..120 by 5; rent = £pay - owes + short; limit = £[50, 75, 100]
+    if: short != limit
+    prompt: $name has a bank balance of −$owes. Wages of $pay go in. Then rent of $rent goes out. The bank lets $him owe up to $limit.
+    working:
+      - The wages clear the debt first: mid = £pay - owes
+      - Take away the rent: last = £mid - rent
+      - Compare the debt with the limit: £$short is $if(short < limit, less, more) than $limit
+    parts:
+      - prompt: What is the balance after the wages?
+        answer: mid
+        unit: £
+        mistakes:
+          - pay + owes: ignored-sign
+      - prompt: What is the balance after the rent?
+        answer: last
+        unit: £
+        carry: a - $rent
+      - type: chooseOne
+        prompt: Does $he stay within the limit?
+        options:
+          - $if(short < limit, Yes, No)
+          - $if(short < limit, No, Yes): Compare the amount that $he owes with the limit.
+
+  - id: in-full
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | thing
+      care | A new hospital ward
+      construction | A new bridge
+      digital | A new computer system
+      sport | A new leisure centre
+      teaching | A new school
+    let: m = 2.05..19.95 by 0.05
+    if: m % 1 != 0
+    prompt: $thing in $town costs $m million pounds. Write this in full.
+    unit: £
+    working:
+      - Write one million in figures: one = 1000000
+      - Multiply: m * one
+    mistakes:
+      - m * 100000: wrong-zeros
+      - m * 10000000: wrong-zeros
+
+  - id: from-words
+    difficulty: 2
+    noCalculator: true
+    let: m = 2..48; k = 3..95; r = 100..900 by 100; n = m * 1000000 + k * 1000 + r
+    prompt: A video has $words(n) views. Write this in figures.
+    working:
+      - Write the millions group: m
+      - Write the thousands group with three digits, using zeros at the front
+      - Add the last group: $answer
+    answer: n
+    mistakes:
+      - m * 100000 + k * 1000 + r: wrong-zeros
+
+  - id: turnaround
+    difficulty: 3
+    marks: 2
+    let: m = 1.05..3.95 by 0.05; million = 1000000; loss = £125000..875000 by 5000
+    prompt: A firm in $town made a loss of $loss last year. This year it made a profit of $m million pounds. By how much did its result improve?
+    unit: £
+    working:
+      - Write the profit in full: profit = £m * million
+      - Add the climb from the loss up to zero: profit + loss
+    mistakes:
+      - profit - loss: ignored-sign
 
 sealedQuestions:
   - id: s1

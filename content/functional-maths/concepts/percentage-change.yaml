@@ -4,6 +4,27 @@ related:
   - percentages
   - money
   - ratio
+requires: [percentages]
+builds: [everyday-maths]
+
+glossary:
+  - { word: original, meaning: The amount before a change. It is always 100%. }
+  - { word: multiplier, meaning: 'A decimal that makes a percentage change in one step, such as 1.2 for a 20% rise.' }
+  - { word: depreciation, meaning: A fall in value over time. }
+
+misconceptions:
+  - id: change-only
+    name: Giving the change, not the new amount
+    repair: That is the size of the change. Now add it on or take it off.
+  - id: new-as-base
+    name: Dividing by the new amount
+    repair: A change is measured against the original. Divide by the amount that you started with.
+  - id: undo-same
+    name: Undoing a change with the same percentage
+    repair: The percentage was of the original, not of the new amount. Ask what percentage you have now.
+  - id: added-percents
+    name: Adding two percentage changes
+    repair: The second change acts on a different amount. Make one change, then the other.
 
 lessons:
   - id: change
@@ -109,11 +130,57 @@ lessons:
           - q4
           - q7
           - q8
+          - new-price
+          - find-change
       - type: recap
         points:
           - The original amount is 100%.
           - Add for an increase. Subtract for a decrease.
           - Percentage change is change ÷ original × 100.
+
+  - id: multipliers
+    title: Change an amount in one step
+    blocks:
+      - type: explanation
+        heading: Multiply by what you end up with
+        text: |-
+          After a 12% rise, you have 100% and 12% more. That is 112%, or 1.12 as a decimal. So you can multiply by **1.12** to get the new amount. This number is the **multiplier**.
+
+          After a 12% fall, you have 88% left. The multiplier is **0.88**.
+
+          Take care with small percentages. A 4% rise is 1.04, not 1.4.
+
+          For two changes, use one multiplier and then the next. Do not add the percentages, because the second change acts on a new amount.
+        plain:
+          - For a rise, add the percentage to 100.
+          - For a fall, take it from 100.
+          - Divide by 100. That is the multiplier.
+          - Multiply the amount by it.
+          - For two changes, multiply twice.
+        anotherWay: A sign says "30% off". You can think about what you save, or about what you pay. You pay 70p for every pound on the label. So multiply the price by 0.70.
+      - type: example
+        heading: A van loses value
+        situation: A van is worth £10,000. Its value falls by 20% in one year, then by 10% in the next. What is it worth then?
+        diagram:
+          kind: barModel
+          title: The value each year
+          bars:
+            - { label: New, parts: [{ size: 100, label: '£10,000' }] }
+            - { label: After one year, parts: [{ size: 80, label: '£8,000', tone: cool }] }
+            - { label: After two years, parts: [{ size: 72, label: '£7,200', tone: good }] }
+        steps:
+          - 'After the first fall, 80% is left: 10,000 × 0.8 = 8,000.'
+          - 'After the second, 90% of that is left: 8,000 × 0.9 = 7,200.'
+        result: The van is worth £7,200. That is a fall of 28%, not 30%.
+      - type: question
+        tryIt: true
+        questionIds: [pick-multiplier]
+      - type: question
+        questionIds: [pick-multiplier, pay-rise, two-cuts]
+      - type: recap
+        points:
+          - A rise has a multiplier over 1. A fall has one under 1.
+          - Make two changes one after the other.
 
   - id: reverse
     title: Find the original amount
@@ -218,6 +285,8 @@ lessons:
           - q5
           - q6
           - q9
+          - before-sale
+          - before-vat
       - type: recap
         points:
           - First find what percentage you have now.
@@ -600,6 +669,164 @@ questions:
       steps:
         - Share £27 between the shaded boxes.
         - Find what all 10 boxes are worth.
+
+templates:
+  - id: new-price
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | thing
+      construction | a ladder
+      care | a walking frame
+      food | a mixer
+      digital business | a printer
+      sport | a bench
+    let: old = £60..280 by 20; p = [5, 15, 20, 30]
+    if: old != 100
+    prompt: $name paid $old for $thing last year. The price has gone up by $p%. What is it now?
+    unit: £
+    working:
+      - Find the increase: up = £old / 100 * p
+      - Add it on: old + up
+    mistakes:
+      - up: change-only
+    picture:
+      kind: barModel
+      title: Add the increase
+      bars: [{ label: The new price, parts: [{ size: 100, label: $old }, { size: $p, label: $p%, tone: cool }] }]
+
+  - id: find-change
+    difficulty: 2
+    rows: |
+      work | things
+      care | missed visits
+      construction engineering | faults
+      food | wasted meals
+      digital business | complaints
+      retail | returns
+    let: old = [120, 150, 160, 200, 240, 250, 350]; p = 4..48 by 2; now = old * (100 - p) / 100
+    if: now % 1 = 0
+    prompt: $name cuts the number of $things from $old a year to $now. What is the percentage decrease?
+    unit: '%'
+    working:
+      - Find the change: gap = old - now
+      - Divide by the original, and multiply by 100: gap / old * 100
+    mistakes:
+      - gap / now * 100: new-as-base
+      - 100 - p: That is the percentage that is left. The question asks for the fall.
+    picture:
+      kind: barModel
+      title: Compare the fall with the original
+      bars:
+        - { label: Before, parts: [{ size: $old, label: $old }] }
+        - { label: After, parts: [{ size: $now, label: $now }, { size: $gap, label: '?', tone: cool }] }
+
+  - id: pick-multiplier
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      thing
+      price
+      wage bill
+      rent
+      fare
+    let: p = 5..45 by 5; way = [-1, 1]
+    prompt: A $thing goes $if(way > 0, up, down) by $p%. Show the multiplier that $name should use.
+    from: 0.5
+    to: 1.5
+    step: 0.05
+    labels: 0.25
+    working:
+      - Find the new percentage: 100 $signed(way * p) = $(100 + way * p)
+      - Divide by 100: $answer
+    answer: 1 + way * p / 100
+    mistakes:
+      - 1 - way * p / 100: A rise needs a multiplier over 1. A fall needs one under 1.
+
+  - id: pay-rise
+    difficulty: 2
+    let: old = £25200..38400 by 100; p = 2.5..6.5 by 0.5
+    prompt: $name earns $old a year. $He gets a $p% pay rise. What is $his new pay?
+    unit: £
+    working:
+      - Find the multiplier: m = (100 + p) / 100
+      - Multiply: old * m
+    mistakes:
+      - old * p / 100: change-only
+      - old * (1 + p / 10): A $p% rise has a multiplier of $m.
+
+  - id: two-cuts
+    type: parts
+    difficulty: 3
+    let: old = £240..880 by 20; p = [20, 25, 30, 40]; r = [5, 10, 15]
+    prompt: A sofa costs $old. A sale takes $p% off. $name then gets a staff discount of $r% off the sale price.
+    working:
+      - Use the first multiplier: mid = £old * (100 - p) / 100
+      - Use the second on the sale price: last = £mid * (100 - r) / 100
+      - Compare the saving with the original: all = (old - last) / old * 100
+    parts:
+      - prompt: What is the sale price?
+        answer: mid
+        unit: £
+        method: true
+      - prompt: What does $he pay?
+        answer: last
+        unit: £
+        carry: a * (100 - $r) / 100
+        mistakes:
+          - old * (100 - p - r) / 100: added-percents
+      - prompt: What percentage of the original price does $he save?
+        answer: all
+        unit: '%'
+        carry: ($old - b) / $old * 100
+        mistakes:
+          - p + r: added-percents
+
+  - id: before-sale
+    difficulty: 3
+    noCalculator: true
+    marks: 2
+    rows: |
+      thing
+      coat
+      phone
+      bike
+      tent
+    let: old = 40..240 by 10; p = [20, 30, 40]; now = £old * (100 - p) / 100; k = (100 - p) / 10
+    prompt: $name pays $now for a $thing in a sale. That is after $p% off. What was the original price?
+    unit: £
+    working:
+      - Find how many lots of 10% are left: k = (100 - p) / 10
+      - Find 10% of the original: ten = £now / k
+      - Find 100%: ten * 10
+    mistakes:
+      - now * (100 + p) / 100: undo-same
+    picture: { kind: fraction, title: The shaded part is $now, bars: [{ parts: 10, shaded: $k, label: The original price }] }
+
+  - id: before-vat
+    difficulty: 3
+    marks: 2
+    rows: |
+      work | thing
+      construction | scaffolding
+      care | new furniture
+      food | an oven repair
+      digital business | software
+      engineering | tools
+    let: old = 215..985 by 5; now = £old * 1.2
+    prompt: $name pays $now for $thing. This includes VAT at 20%. What was the price before VAT?
+    unit: £
+    working:
+      - Find the percentage that was paid: paid = 100 + 20
+      - Find 1%: one = £now / paid
+      - Find 100%: one * 100
+    mistakes:
+      - now * 0.8: undo-same
+    picture:
+      kind: barModel
+      title: The whole bar is $now
+      bars: [{ label: Price and VAT, parts: [{ size: 100, label: '?', tone: cool }, { size: 20, label: 20% }] }]
 
 sealedQuestions:
   - id: s1

@@ -5,6 +5,27 @@ related:
   - percentage-change
   - decimals
   - money
+requires: [functional-maths-1/percentages, functional-maths-1/percentages-of-amounts]
+builds: [everyday-maths]
+
+glossary:
+  - { word: per cent, meaning: Out of 100. }
+  - { word: equivalent, meaning: 'Equal in value, such as 3/8, 0.375 and 37.5%.' }
+  - { word: commission, meaning: Pay that is a percentage of what you sell. }
+
+misconceptions:
+  - id: upside-down
+    name: Dividing the whole by the part
+    repair: Divide the part by the whole. Then multiply by 100.
+  - id: left-as-decimal
+    name: Stopping at the decimal
+    repair: That is the decimal. Multiply it by 100 to get the percentage.
+  - id: wrong-whole
+    name: Using the wrong whole
+    repair: Divide by the whole amount, which includes the part. You may need to add first.
+  - id: divide-by-percent
+    name: Dividing by the percentage
+    repair: Divide by 100 to find 1%. Then multiply by the percentage.
 
 lessons:
   - id: equivalents
@@ -73,6 +94,8 @@ lessons:
           - q4
           - q7
           - q8
+          - three-ways
+          - mixed-order
       - type: recap
         points:
           - Per cent means out of 100.
@@ -154,11 +177,55 @@ lessons:
           - q5
           - q6
           - q9
+          - by-hand
+          - commission
       - type: recap
         points:
           - Divide by 10 to find 10%.
           - Add easy pieces to build other percentages.
           - With a calculator, use amount ÷ 100 × percentage.
+
+  - id: compare
+    title: Compare with percentages
+    blocks:
+      - type: explanation
+        heading: Make different totals comparable
+        text: |-
+          One team fixes 18 faults out of 24. Another fixes 28 out of 40. The second team fixed more, but it also had more to do. **Percentages** make the comparison fair.
+
+          - Write the part over the whole.
+          - Divide the **part by the whole**.
+          - Multiply by 100.
+
+          Make sure that you have the whole. If a table shows "passed" and "failed", add them first.
+
+          Without a calculator, simplify the fraction. 18/24 is 3/4, which is 75%.
+        plain:
+          - Find the part and the whole.
+          - Divide the part by the whole.
+          - Multiply by 100.
+          - Do this for each group. Then compare the percentages.
+        anotherWay: Imagine that each team had been given exactly 100 jobs, and had worked just as well. The percentage is how many it would have finished.
+      - type: example
+        heading: Which team did better?
+        situation: Team A fixes 18 of its 24 faults. Team B fixes 28 of its 40. Which fixes the higher percentage?
+        diagram:
+          kind: fraction
+          title: Each part is 5%
+          bars: [{ parts: 20, shaded: 15, label: Team A }, { parts: 20, shaded: 14, label: Team B }]
+        steps:
+          - 'Team A: 18 ÷ 24 × 100 = 75.'
+          - 'Team B: 28 ÷ 40 × 100 = 70.'
+        result: Team A fixes 75% and Team B fixes 70%. Team A did better.
+      - type: question
+        tryIt: true
+        questionIds: [as-percent]
+      - type: question
+        questionIds: [as-percent, progress, pass-rates]
+      - type: recap
+        points:
+          - Divide the part by the whole, then multiply by 100.
+          - Compare percentages when the totals differ.
 
 questions:
   - id: q1
@@ -551,6 +618,137 @@ questions:
         - Divide £40 by 10 to find 10%.
         - Halve that to find 5%.
         - Add the two pieces.
+
+templates:
+  - id: three-ways
+    type: match
+    difficulty: 1
+    noCalculator: true
+    let: a = [2, 3, 4, 6, 8]; b = [1, 3, 5, 7]; c = [3, 7, 9, 11, 13, 17]
+    prompt: Match each amount to its percentage.
+    pairs:
+      - $(a / 10): $(a * 10)%
+      - $(a / 100): $a%
+      - $b/8: $(b * 12.5)%
+      - $c/20: $(c * 5)%
+    hints:
+      - Multiply a decimal by 100.
+      - For a fraction, first find what one part is worth.
+      - An eighth is half of a quarter.
+    explanation: $(a / 10) is $(a * 10) hundredths, and $(a / 100) is $a hundredths. Each eighth is 12.5%. Each twentieth is 5%.
+
+  - id: mixed-order
+    type: order
+    difficulty: 2
+    let: d = [8, 16, 40]; n = 3..d - 2; p = n / d * 100; low = floor(p) - 1; k = 1..4; high = (ceil(p) + k) / 100
+    if: gcd(n, d) = 1
+    prompt: Three branches report the share of their target that they have met. Put them in order, with the lowest first.
+    items: [$low%, $n/$d, $high]
+    hints:
+      - Change them all to percentages.
+      - For the fraction, divide the top by the bottom.
+      - Multiply each decimal by 100.
+    explanation: As percentages, they are $low%, $p% and $(high * 100)%.
+
+  - id: by-hand
+    difficulty: 1
+    noCalculator: true
+    let: all = £200..900 by 100; t = 1..4; o = 1..3; p = t * 10 + o
+    prompt: $name earns $all and saves $p% of it. How much does $he save?
+    unit: £
+    working:
+      - Find 10%: ten = £all / 10
+      - Find 1%: one = £all / 100
+      - Add the pieces that you need: t * ten + o * one
+    mistakes:
+      - all / p: divide-by-percent
+    picture:
+      kind: barModel
+      title: Build $p%
+      bars:
+        - { label: The pieces, parts: [{ repeat: t, size: 3, label: 10%, tone: cool }, { repeat: o, size: 1, label: 1%, tone: good }] }
+
+  - id: commission
+    difficulty: 2
+    rows: |
+      work | thing | fee
+      retail | sells a kitchen for | commission
+      construction | manages a job that costs | fee
+      arts | sells a painting for | commission
+      business digital | wins an order worth | bonus
+    let: all = £2400..18600 by 20; p = [1.5, 2.5, 3.5, 7.5, 12.5]
+    prompt: $name $thing $all. $His $fee is $p% of that. How much is it?
+    unit: £
+    working:
+      - Find 1%: one = £all / 100
+      - Multiply by the percentage: one * p
+    mistakes:
+      - all / p: divide-by-percent
+      - all * p / 10: That is ten times too much. Divide by 100 to find 1%.
+
+  - id: as-percent
+    difficulty: 2
+    rows: |
+      work | things | state
+      care | beds | are in use
+      construction | homes | are finished
+      food | tables | are booked
+      digital | laptops | are updated
+      teaching sport | places | are filled
+    let: all = [40, 60, 80, 120, 160, 250]; p = 32.5..92.5 by 2.5; n = all * p / 100
+    if: n % 1 = 0; p != 50
+    prompt: $name reports that $n out of $all $things $state. What percentage is that?
+    unit: '%'
+    working:
+      - Divide the part by the whole: d = n / all
+      - Multiply by 100: d * 100
+    mistakes:
+      - n / all: left-as-decimal
+      - all / n * 100: upside-down
+    picture:
+      kind: barModel
+      title: The part and the whole
+      bars: [{ label: $all is 100%, parts: [{ size: $n, label: $n, tone: cool }, { size: $(all - n), label: '' }] }]
+
+  - id: progress
+    type: numberLine
+    difficulty: 2
+    noCalculator: true
+    let: all = £[200, 300, 400, 600, 800, 1200]; p = 15..90 by 5; got = £all * p / 100
+    prompt: $name has saved $got towards a target of $all. Show the percentage that $he has saved.
+    to: 100
+    step: 5
+    labels: 25
+    unit: '%'
+    working:
+      - Find 1% of the target: one = £all / 100
+      - Find how many of those $he has saved: got / one
+
+  - id: pass-rates
+    type: parts
+    difficulty: 3
+    let: x = [40, 80, 120]; y = [50, 150, 250]; p = 55..90 by 2.5; r = 56..90 by 2; a = x * p / 100; b = y * r / 100
+    if: p != r; abs(p - r) < 12
+    prompt: $name compares two driving schools.
+    diagram: { kind: table, title: Test results, rows: [School | Passed | Failed, A | $a | $(x - a), B | $b | $(y - b)] }
+    working:
+      - Add each row to find its total: $x and $y
+      - Find the percentage for School A: p = a / x * 100
+      - Find the percentage for School B: r = b / y * 100
+    parts:
+      - prompt: What percentage passed at School A?
+        answer: p
+        unit: '%'
+        mistakes:
+          - a / (x - a) * 100: wrong-whole
+      - prompt: What percentage passed at School B?
+        answer: r
+        unit: '%'
+      - type: chooseOne
+        prompt: Does School B have the better pass rate?
+        options:
+          - $if(r > p, Yes, No)
+          - $if(r > p, No, Yes): Compare the percentages, not the numbers who passed.
 
 sealedQuestions:
   - id: s1

@@ -4,6 +4,28 @@ related:
   - fractions
   - percentages
   - averages
+requires: [functional-maths-1/probability, fractions]
+builds: [analyse-data]
+
+glossary:
+  - { word: outcome, meaning: One possible result. }
+  - { word: independent, meaning: Not changing the chance of each other. }
+  - { word: two-way table, meaning: A table that sorts the same people or things in two ways. }
+  - { word: tree diagram, meaning: A drawing with a branch for each thing that can happen. }
+
+misconceptions:
+  - id: wrong-total
+    name: Using the wrong total
+    repair: Check who the choice is made from. The size of that group is the bottom number.
+  - id: added
+    name: Adding when both things must happen
+    repair: Both happening is less likely than one alone. Multiply the probabilities.
+  - id: one-route
+    name: Counting only one route
+    repair: There are two ways for this to happen. Find both, then add them.
+  - id: opposite
+    name: Finding the chance of the opposite
+    repair: That is the chance of the other result. Take it from 1.
 
 lessons:
   - id: single
@@ -62,6 +84,9 @@ lessons:
           - q2
           - q4
           - q7
+          - not-happen
+          - as-percent
+          - expect
       - type: recap
         points:
           - Probability goes from 0 to 1.
@@ -89,18 +114,7 @@ lessons:
           - The bottom number is the total of the group you choose from.
         anotherWay: Imagine 100 working days. Your bus is late on half of them, which is 50 days. It rains on a fifth of those, which is 10 days. So both happen on 10 days out of 100. Multiplying finds a part of a part.
       - type: diagram
-        diagram:
-          kind: comparison
-          title: A two-way table of 10 orders
-          columns:
-            - heading: Eat in
-              points:
-                - 3 teas
-                - 2 coffees
-            - heading: Take away
-              points:
-                - 1 tea
-                - 4 coffees
+        diagram: { kind: table, title: A two-way table of 10 orders, rows: [Drink | Eat in | Take away, Tea | 3 | 1, Coffee | 2 | 4] }
         caption: Choose from all 10 orders, and the probability of an eat-in tea is 3/10. Choose from only the 4 teas, and it is 3/4.
       - type: example
         heading: Two late deliveries
@@ -131,11 +145,93 @@ lessons:
           - q6
           - q8
           - q9
+          - two-dice
       - type: recap
         points:
           - A table helps you find every outcome.
           - For two independent events, multiply to find the probability of both.
           - Check which group you are choosing from.
+
+  - id: two-way
+    title: Two-way tables
+    blocks:
+      - type: explanation
+        heading: Who is the choice made from?
+        text: |-
+          A **two-way table** sorts the same people in two ways. Each person is in exactly one of the inner boxes.
+
+          Every row and every column adds up to its total. To fill a gap, find a line with **only one** number missing.
+
+          For a probability, read the question twice.
+
+          - "A **person** is picked" means that the bottom number is everyone.
+          - "A **night worker** is picked" means that the bottom number is only the night workers.
+        plain:
+          - Each row and column adds up to its total.
+          - Start with a line that has only one gap.
+          - Find who the choice is made from. That is the bottom number.
+          - Count those in that group who fit. That is the top number.
+        anotherWay: Picture a room with four corners. Day staff stand at the front and night staff at the back. Drivers move to the left. The table counts the people in each corner.
+      - type: example
+        heading: Pick a night worker
+        situation: One of the night staff is picked at random. What is the probability that they drive?
+        diagram: { kind: table, title: How 50 staff travel, rows: [Shift | Drive | Bus | Total, Day | 18 | 12 | 30, Night | 15 | 5 | 20] }
+        steps:
+          - The choice is from the night staff only. There are 20.
+          - 15 of them drive.
+        result: The probability is 15/20. That is 3/4, or 0.75, or 75%.
+      - type: question
+        tryIt: true
+        questionIds: [from-everyone]
+      - type: question
+        questionIds: [from-everyone, fill-table]
+      - type: recap
+        points:
+          - Use the totals to fill any gaps.
+          - The bottom number is the group that you pick from.
+
+  - id: trees
+    title: Tree diagrams
+    blocks:
+      - type: explanation
+        heading: Multiply along, then add the routes
+        text: |-
+          A **tree diagram** shows two events, one after the other. Each fork shows what can happen. The probabilities at a fork **add up to 1**.
+
+          Follow one route from the start to the end. **Multiply** along it. This works because you are finding a part of a part.
+
+          To multiply fractions, multiply the tops and then the bottoms. So 1/2 × 1/4 is 1/8.
+
+          If more than one route gives your result, **add** the routes. "Exactly one bus is late" has two routes.
+        plain:
+          - The probabilities at each fork add up to 1.
+          - Multiply along a route.
+          - To multiply fractions, multiply the tops and multiply the bottoms.
+          - If several routes fit, add their results.
+        anotherWay: Think of 100 days. The first bus is late on 20 of them. The second is late on a tenth of those 20, which is 2 days. So both are late on 2 days in 100.
+      - type: example
+        heading: Exactly one late bus
+        situation: Zak takes two buses. One being late does not affect the other. What is the probability that exactly one is late?
+        diagram:
+          kind: tree
+          title: Two buses
+          branches:
+            - { label: Late, chance: 0.2, next: [{ label: Late, chance: 0.1 }, { label: On time, chance: 0.9 }] }
+            - { label: On time, chance: 0.8, next: [{ label: Late, chance: 0.1 }, { label: On time, chance: 0.9 }] }
+        steps:
+          - 'Late, then on time: 0.2 × 0.9 = 0.18.'
+          - 'On time, then late: 0.8 × 0.1 = 0.08.'
+          - 'Add the two routes: 0.18 + 0.08 = 0.26.'
+        result: The probability is 0.26.
+      - type: question
+        tryIt: true
+        questionIds: [both]
+      - type: question
+        questionIds: [both, exactly-one]
+      - type: recap
+        points:
+          - Multiply along a route.
+          - Add the routes that fit.
 
 questions:
   - id: q1
@@ -566,6 +662,150 @@ questions:
       - List the pairs with soup, then the pairs with salad.
       - Count all the pairs. That number goes on the bottom.
       - Each of the 2 foods has 3 pairs. You want only one pair.
+
+templates:
+  - id: not-happen
+    type: numberLine
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | event
+      retail food | a delivery is late
+      care | a patient cancels
+      digital | an update fails
+      land construction | a day is wet
+    let: p = 0.05..0.45 by 0.05
+    prompt: $name finds that the probability that $event is $p. Show the probability that this does not happen.
+    to: 1
+    step: 0.05
+    labels: 0.25
+    working:
+      - The two probabilities make one whole
+      - Subtract: 1 - p
+    mistakes:
+      - p: opposite
+
+  - id: as-percent
+    difficulty: 2
+    let: all = [40, 80, 120, 200]; p = 5..45 by 2.5; n = all * p / 100
+    prompt: A batch has $n faulty parts and $(all - n) good ones. $name picks one at random. What is the probability that it is faulty, as a percentage?
+    unit: '%'
+    working:
+      - Count all the parts: all
+      - Divide the faulty ones by the total, and multiply by 100: n / all * 100
+    mistakes:
+      - n / (all - n) * 100: wrong-total
+      - 100 - p: opposite
+
+  - id: expect
+    difficulty: 2
+    rows: |
+      work | event | things
+      care | a patient misses an appointment | appointments
+      food | a booking is cancelled | bookings
+      retail | an order is returned | orders
+      land | a seed fails | seeds
+    let: p = 0.04..0.18 by 0.02; n = 150..850 by 50
+    prompt: The probability that $event is $p. $name has $n $things. How many times should $he expect this to happen?
+    working:
+      - Find the number of tries: n
+      - Multiply by the probability: n * p
+    mistakes:
+      - n * (1 - p): opposite
+
+  - id: two-dice
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    let: a = [4, 5, 6]; b = [4, 5, 6]; t = 4..a + b - 1; n = min(t - 1, a, b, a + b + 1 - t)
+    prompt: $name spins two fair spinners. One is numbered 1 to $a, and the other 1 to $b. What is the probability that the scores add up to $t? Give a fraction.
+    working:
+      - Count all the pairs of scores: all = a * b
+      - List and count the pairs with that total: n
+      - Write the fraction, and simplify if you can: $answer
+    answer: n / all
+    mistakes:
+      - n / (a + b): wrong-total
+
+  - id: from-everyone
+    type: fraction
+    difficulty: 1
+    noCalculator: true
+    let: v = 4 different 4..19; all = sum(v)
+    prompt: $name picks one of these staff at random. What is the probability that it is a part-time worker on nights? Give a fraction.
+    diagram: { kind: table, title: Staff, rows: [Shift | Full-time | Part-time, Day | $v1 | $v2, Night | $v3 | $v4] }
+    working:
+      - Count everyone: all = v1 + v2 + v3 + v4
+      - Find the box that fits both facts: v4
+      - Write the fraction, and simplify if you can: $answer
+    answer: v4 / all
+    mistakes:
+      - v4 / (v3 + v4): wrong-total
+      - v4 / (v2 + v4): wrong-total
+
+  - id: fill-table
+    type: parts
+    difficulty: 3
+    let: v = 4 different 11..48; all = sum(v); row = v3 + v4
+    prompt: $name records $all orders, but two numbers are missing. $He picks one of the online orders at random.
+    diagram: { kind: table, title: Orders, rows: [Made | On time | Late | Total, In store | $v1 | $v2 | $(v1 + v2), Online | $v3 | ? | ?] }
+    working:
+      - Take the in-store orders from all the orders: row = all - (v1 + v2)
+      - Take away those that were on time: v4 = row - v3
+      - Write the late ones over the online total: $v4/$row
+    parts:
+      - prompt: How many orders were made online?
+        answer: row
+      - prompt: How many online orders were late?
+        answer: v4
+        carry: a - $v3
+      - type: fraction
+        prompt: What is the probability that the order picked was late? Give a fraction.
+        answer: v4 / row
+        carry: b / a
+        mistakes:
+          - v4 / all: wrong-total
+
+  - id: both
+    type: fraction
+    difficulty: 2
+    noCalculator: true
+    let: b = 3..5; a = 1..b - 1; d = [3, 4, 5, 10]; c = 1..d - 1
+    if: gcd(a, b) = 1; gcd(c, d) = 1
+    prompt: $name drives through two sets of lights. They are independent. What is the probability that $he has to stop at both? Give a fraction.
+    diagram:
+      kind: tree
+      title: Two sets of lights
+      branches:
+        - { label: Stop, chance: $a/$b, next: [{ label: Stop, chance: $c/$d }, { label: Go, chance: $(d - c)/$d }] }
+        - { label: Go, chance: $(b - a)/$b, next: [{ label: Stop, chance: $c/$d }, { label: Go, chance: $(d - c)/$d }] }
+    working:
+      - Multiply the tops along the route: top = a * c
+      - Multiply the bottoms: low = b * d
+      - Write the fraction, and simplify if you can: $answer
+    answer: top / low
+    mistakes:
+      - a / b + c / d: added
+
+  - id: exactly-one
+    difficulty: 3
+    marks: 2
+    let: p = 0.6..0.9 by 0.05; r = 0.6..0.9 by 0.1; x = 1 - p; y = 1 - r
+    prompt: $name takes two tests. The results are independent. What is the probability that $he passes exactly one? Give a decimal.
+    diagram:
+      kind: tree
+      title: Two tests
+      branches:
+        - { label: Pass, chance: $p, next: [{ label: Pass, chance: $r }, { label: Fail, chance: '?' }] }
+        - { label: Fail, chance: '?', next: [{ label: Pass, chance: $r }, { label: Fail, chance: '?' }] }
+    working:
+      - Fill the gaps so that each fork makes 1: $x for the first test and $y for the second
+      - Multiply for pass, then fail: one = p * y
+      - Multiply for fail, then pass: two = x * r
+      - Add the routes: one + two
+    mistakes:
+      - one: one-route
+      - p * r: That is the chance of passing both.
 
 sealedQuestions:
   - id: s1

@@ -4,6 +4,13 @@ related:
   - fractions
   - scale
   - measures
+requires: [functional-maths-1/ratio]
+builds: [everyday-maths, estimate-quantities]
+
+glossary:
+  - { word: ratio, meaning: 'A way to compare amounts in equal parts, such as 2:3.' }
+  - { word: direct proportion, meaning: 'When one amount doubles, the other doubles.' }
+  - { word: inverse proportion, meaning: 'When one amount doubles, the other halves.' }
 
 misconceptions:
   - id: wrong-share
@@ -103,6 +110,52 @@ lessons:
           - A ratio counts equal parts.
           - Find the size of one part first.
           - Check that the shares add up to the total.
+
+  - id: three-parts
+    title: Ratios with three parts
+    blocks:
+      - type: explanation
+        heading: Match your amount to its parts
+        text: |-
+          A ratio can have three numbers. Concrete that is cement, sand and gravel in the ratio **1:2:4** has 7 parts in all.
+
+          The method is still to **find one part**. First ask what your amount stands for.
+
+          - If it is the **total**, divide by all the parts.
+          - If it is **one ingredient**, divide by that ingredient's parts.
+          - If it is a **difference**, divide by the difference in parts.
+
+          Then multiply by the number of parts that the question asks about.
+        plain:
+          - Draw a row of boxes for each number in the ratio.
+          - Find which boxes your amount fills.
+          - Divide by that number of boxes. That is one part.
+          - Multiply by the parts that you need.
+        anotherWay: Set out 1 bucket for cement, 2 for sand and 4 for gravel. All the buckets are the same size. Once you know what is in one bucket, you know what is in them all.
+      - type: example
+        heading: Use up the sand
+        situation: Dylan mixes cement, sand and gravel in the ratio 1:2:4. He has 30 kg of sand. How much dry mix can he make?
+        diagram:
+          kind: barModel
+          title: The sand is 30 kg
+          bars:
+            - { label: Cement, parts: [{ size: 1, label: '15' }] }
+            - { label: Sand, parts: [{ size: 1, label: '15', tone: cool }, { size: 1, label: '15', tone: cool }] }
+            - { label: Gravel, parts: [{ size: 1, label: '15' }, { size: 1, label: '15' }, { size: 1, label: '15' }, { size: 1, label: '15' }] }
+        steps:
+          - The 30 kg is only the sand, which is 2 parts.
+          - 'Find one part: 30 ÷ 2 = 15.'
+          - 'The whole mix is 7 parts: 7 × 15 = 105.'
+        result: He can make 105 kg of dry mix.
+      - type: question
+        tryIt: true
+        questionIds: [three-way]
+      - type: question
+        questionIds: [three-way, from-one-share]
+      - type: recap
+        points:
+          - Ask how many parts your amount stands for.
+          - Find one part, then multiply.
 
   - id: proportion
     title: Direct and inverse proportion
@@ -917,6 +970,55 @@ templates:
       bars:
         - { label: $n $workers, parts: [{ repeat: n, size: $before, label: $before }] }
         - { label: $m $workers, parts: [{ repeat: m, size: $after, label: '?', tone: cool }] }
+
+  - id: three-way
+    difficulty: 2
+    noCalculator: true
+    let: a = 1..2; b = 3..4; c = 5..7; one = £20..90 by 10; all = £one * (a + b + c)
+    if: gcd(a, b, c) = 1
+    prompt: $name, $name2 and $name3 share $all in the ratio $a:$b:$c. How much does $name2 get?
+    unit: £
+    working:
+      - Add the parts: parts = a + b + c
+      - Find one part: one = all / parts
+      - Multiply by the parts for $name2: one * b
+    mistakes:
+      - one * c: wrong-share
+      - one: stopped-at-one
+    picture:
+      kind: barModel
+      title: $all in all
+      bars:
+        - { label: $name, parts: [{ repeat: a, size: 1, label: '' }] }
+        - { label: $name2, parts: [{ repeat: b, size: 1, label: '?', tone: cool }] }
+        - { label: $name3, parts: [{ repeat: c, size: 1, label: '' }] }
+
+  - id: from-one-share
+    difficulty: 3
+    marks: 2
+    rows: |
+      work | mix | first | second | third | unit | one
+      construction | concrete mix | cement | sand | gravel | kg | 12..45
+      food | crumble | sugar | butter | flour | g | 45..120 by 5
+      land | potting mix | grit | bark | compost | litres | 6..28
+      care | fruit punch | lime juice | apple juice | water | ml | 120..280 by 10
+    let: b = 2..3; c = 4..5; has = one * b
+    prompt: $name makes $mix from $first, $second and $third in the ratio 1:$b:$c. $He uses $has $unit of $second. How much $mix does $he make?
+    unit: $unit
+    working:
+      - Divide by the parts of $second: one = has / b
+      - Add all the parts: parts = 1 + b + c
+      - Multiply: one * parts
+    mistakes:
+      - has * parts: The $has $unit is $b parts, not one.
+      - one * c: That is only the $third.
+    picture:
+      kind: barModel
+      title: The marked blocks make $has $unit
+      bars:
+        - { label: $First, parts: [{ size: 1, label: '' }] }
+        - { label: $Second, parts: [{ repeat: b, size: 1, label: '?', tone: cool }] }
+        - { label: $Third, parts: [{ repeat: c, size: 1, label: '' }] }
 
 sealedQuestions:
   - id: s1

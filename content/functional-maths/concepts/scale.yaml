@@ -5,6 +5,25 @@ related:
   - units
   - volume
   - coordinates-angles
+requires: [functional-maths-1/maps, functional-maths-1/metric-units, ratio]
+builds: [measure]
+
+glossary:
+  - { word: scale, meaning: The link between a length on a drawing and the real length. }
+  - { word: plan, meaning: The view from above. }
+  - { word: elevation, meaning: The view from the front or the side. }
+  - { word: net, meaning: A solid opened out flat. }
+
+misconceptions:
+  - id: wrong-way
+    name: Using the scale the wrong way round
+    repair: From the drawing to real life, multiply. From real life to the drawing, divide.
+  - id: units-skipped
+    name: Forgetting to change the units
+    repair: A ratio scale keeps the same unit. Change between centimetres, metres and kilometres as a separate step.
+  - id: wrong-view
+    name: Looking from the wrong side
+    repair: A plan shows length and width. A front elevation shows length and height. A side elevation shows width and height.
 
 lessons:
   - id: scale
@@ -92,11 +111,53 @@ lessons:
           - q5
           - q7
           - q8
+          - real-length
+          - map-walk
       - type: recap
         points:
           - '1:50 means 1 cm stands for 50 cm.'
           - Multiply to find a real length.
           - Divide to find a length on the drawing.
+
+  - id: draw
+    title: Make a scale drawing
+    blocks:
+      - type: explanation
+        heading: Shrink every length in the same way
+        text: |-
+          To draw to scale, work out each length **before** you draw anything.
+
+          - Change the real length to centimetres.
+          - Divide by the scale. At 1:50, divide by 50.
+
+          On a grid, find what one square stands for. Then see how many squares each length needs.
+
+          Exam questions often add rules, such as "at least 1 m from the fence". Change those distances into squares too. Tick off each rule when your drawing meets it, and label what you drew.
+        plain:
+          - Change each real length to centimetres.
+          - Divide by the scale.
+          - On a grid, divide by what one square stands for.
+          - Change any gaps into squares too.
+          - Draw the shape and label it.
+        anotherWay: Imagine laying paving slabs that are 50 cm wide over the real ground. Each slab is one square on your paper. Count the slabs along each side.
+      - type: example
+        heading: Place a shed
+        situation: A shed is 3 m by 2 m. It must be 1 m from the left fence and the bottom fence. One square stands for 50 cm.
+        diagram: { kind: map, title: The garden, across: 10, up: 8, scale: 50 cm, areas: [{ label: Shed, x: 2, y: 2, width: 6, height: 4 }] }
+        steps:
+          - 'Find the length in squares: 300 ÷ 50 = 6.'
+          - 'Find the width in squares: 200 ÷ 50 = 4.'
+          - 'Find the gap in squares: 100 ÷ 50 = 2.'
+        result: Draw it 6 squares by 4, and 2 squares from each fence.
+      - type: question
+        tryIt: true
+        questionIds: [on-paper]
+      - type: question
+        questionIds: [on-paper, place-it, plan-cost]
+      - type: recap
+        points:
+          - Use the same unit, then divide by the scale.
+          - Check every rule in the question.
 
   - id: views
     title: Plans, elevations and nets
@@ -150,6 +211,7 @@ lessons:
           - q3
           - q6
           - q9
+          - view-area
       - type: recap
         points:
           - A plan looks straight down.
@@ -538,6 +600,123 @@ questions:
       steps:
         - Count how many short bars fit along the bed.
         - Each one is 1 cm on the plan.
+
+templates:
+  - id: real-length
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | thing
+      construction | wall
+      care | corridor
+      food | dining room
+      land | greenhouse
+      business digital | office
+    let: s = [50, 200, 250]; cm = 4..14
+    prompt: $name has a drawing with a scale of 1:$s. The $thing is $cm cm long on it. What is the real length in metres?
+    unit: m
+    working:
+      - Multiply by the scale: real = cm * s
+      - Change centimetres to metres: real / 100
+    mistakes:
+      - real: units-skipped
+
+  - id: map-walk
+    difficulty: 3
+    marks: 2
+    let: s = [25000, 50000]; cm = 6.4..24.8 by 0.4
+    prompt: $name plans a walk on a map with a scale of 1:$s. The route is $cm cm long on the map. How many kilometres is it?
+    unit: km
+    working:
+      - Multiply by the scale: real = cm * s
+      - Change to metres: m = real / 100
+      - Change to kilometres: m / 1000
+    mistakes:
+      - m: units-skipped
+      - real / 1000: units-skipped
+
+  - id: on-paper
+    type: scale
+    difficulty: 2
+    noCalculator: true
+    let: s = [20, 50, 200]; cm = 2.5..9.5 by 0.5; m = s * cm / 100
+    prompt: $name draws a plan at a scale of 1:$s. A wall is $m m long. Show its length on the plan.
+    look: ruler
+    to: 10
+    step: 0.5
+    labels: 1
+    unit: cm
+    working:
+      - Change to centimetres: real = m * 100
+      - Divide by the scale: real / s
+
+  - id: place-it
+    type: plot
+    difficulty: 3
+    marks: 2
+    rows: |
+      work | thing
+      construction | site cabin
+      land | hen run
+      retail | display stand
+      arts | stage
+      care teaching | play mat
+    let: s = [25, 50]; w = 5..9; k = 3..w - 1
+    prompt: $name draws a $thing on a grid. It is a rectangle, $(w * s / 100) m across and $(k * s / 100) m up the page. One square stands for $s cm. The bottom left corner is marked. Mark the other three.
+    x: [0, 10]
+    given: (1, 1)
+    answer: ($(w + 1), 1) ($(w + 1), $(k + 1)) (1, $(k + 1))
+    hints:
+      - Change each length to centimetres.
+      - Divide by what one square stands for.
+      - Count the squares from the marked corner.
+    explanation: Across, it needs $(w * s) ÷ $s = $w squares. Up the page, it needs $(k * s) ÷ $s = $k squares.
+
+  - id: plan-cost
+    type: parts
+    difficulty: 3
+    let: w = 6..10 by 2; k = 4..7; price = £14..32
+    prompt: $name will carpet this room. Carpet costs $price a square metre.
+    diagram: { kind: map, title: The plan, across: 12, up: 9, scale: 50 cm, areas: [{ label: Room, x: 1, y: 1, width: $w, height: $k }] }
+    working:
+      - Find the real distance across: x = w * 50 / 100
+      - Find the other real side: y = k * 50 / 100
+      - Multiply for the area: area = x * y
+      - Multiply by the price: cost = £area * price
+    parts:
+      - prompt: How many metres is the room from left to right?
+        answer: x
+        unit: m
+        method: true
+      - prompt: What is its real area?
+        answer: area
+        unit: m²
+        carry: a * $y
+        mistakes:
+          - w * k / 2: Change both sides to metres before you multiply.
+      - prompt: What does the carpet cost?
+        answer: cost
+        unit: £
+        carry: b * $price
+
+  - id: view-area
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      view | k
+      plan | 1
+      front elevation | 2
+      side elevation | 3
+    let: 'a = 7..12; b = 4..6; c = 2..3; x = k = 3 ? b : a; y = k = 1 ? b : c'
+    prompt: $name draws the $view of this cabin. Its longest side is the front. What real area does that view show?
+    diagram: { kind: shape, title: The cabin, shape: cuboid, width: $a, depth: $b, height: $c, unit: m }
+    unit: m²
+    working:
+      - Choose the two lengths that this view shows: $x m and $y m
+      - Multiply them: x * y
+    mistakes:
+      - '(k = 1 ? a * c : a * b)': wrong-view
+      - a * b * c: That is the volume. A view is flat, so it uses two lengths.
 
 sealedQuestions:
   - id: s1

@@ -5,6 +5,25 @@ related:
   - measures
   - decimals
   - scale
+requires: [functional-maths-1/metric-units]
+builds: [measure, everyday-maths]
+
+glossary:
+  - { word: imperial, meaning: 'Older units, such as miles, feet, pounds and pints.' }
+  - { word: metric, meaning: 'Units that go up in tens, such as metres, grams and litres.' }
+  - { word: conversion factor, meaning: The number that links two units. }
+  - { word: lb, meaning: The short way to write pounds of weight. }
+
+misconceptions:
+  - id: wrong-way
+    name: Using the factor the wrong way
+    repair: Ask which unit is smaller. The smaller unit needs the larger number.
+  - id: as-decimal
+    name: Reading feet and inches as a decimal
+    repair: A foot has 12 inches, and a stone has 14 pounds. Change everything to the smaller unit first.
+  - id: wrong-axis
+    name: Starting on the wrong axis
+    repair: Read the label on each axis. Start on the one that has the unit that you know.
 
 lessons:
   - id: factors
@@ -87,11 +106,65 @@ lessons:
           - q4
           - q6
           - q7
+          - to-metric
+          - to-kilos
       - type: recap
         points:
           - A conversion factor links two units.
           - Multiply to change to a smaller unit.
           - Divide to change to a larger unit.
+
+  - id: two-steps
+    title: Feet and inches, stones and pounds
+    blocks:
+      - type: explanation
+        heading: Change to one unit first
+        text: |-
+          Some imperial amounts use two units together, such as 5 feet 6 inches. This is **not** 5.6 feet, because a foot does not have 10 inches.
+
+          - 1 foot = 12 inches
+          - 1 stone = 14 pounds (lb)
+          - 1 gallon = 8 pints
+
+          First change the whole amount to the **smaller unit**. Then use the conversion factor.
+
+          The exam gives you the factors. Write the unit beside each result, so that you always know where you are.
+        plain:
+          - 5 feet 6 inches is not 5.6 feet.
+          - Change the feet to inches. Add the extra inches.
+          - Then change the inches to centimetres.
+          - Do the same with stones and pounds.
+          - Write the unit after each step.
+        anotherWay: It is like a journey with one change of train. There is no direct line from feet to centimetres in the question. So go from feet to inches, and change there.
+      - type: example
+        heading: Record a height
+        situation: A patient is 5 feet 6 inches tall. The form asks for centimetres. Use 1 inch = 2.5 cm.
+        diagram:
+          kind: barModel
+          title: The height in inches
+          bars:
+            - label: 5 feet 6 inches
+              parts:
+                - { size: 12, label: '12', tone: cool }
+                - { size: 12, label: '12', tone: cool }
+                - { size: 12, label: '12', tone: cool }
+                - { size: 12, label: '12', tone: cool }
+                - { size: 12, label: '12', tone: cool }
+                - { size: 6, label: '6' }
+        steps:
+          - 'Change the feet: 5 × 12 = 60.'
+          - 'Add the extra inches: 60 + 6 = 66.'
+          - 'Change to centimetres: 66 × 2.5 = 165.'
+        result: The patient is about 165 cm tall.
+      - type: question
+        tryIt: true
+        questionIds: [height]
+      - type: question
+        questionIds: [height, weight-limit, fuel-cost]
+      - type: recap
+        points:
+          - Change everything to the smaller imperial unit.
+          - Then use the conversion factor.
 
   - id: graphs
     title: Read a conversion graph
@@ -145,6 +218,8 @@ lessons:
           - q5
           - q8
           - q9
+          - mark-graph
+          - beyond-graph
       - type: recap
         points:
           - Start on the axis for the unit that you know.
@@ -630,6 +705,144 @@ questions:
       steps:
         - Both bars show 10 kg.
         - Find half of the pounds.
+
+templates:
+  - id: to-metric
+    difficulty: 1
+    rows: |
+      work | thing | old | one | unit | k | n
+      construction engineering | A pipe measures | inches | inch | cm | 2.54 | 6..48
+      retail business | A delivery route is | miles | mile | km | 1.6 | 12..95
+      food care | An urn holds | pints | pint | litres | 0.57 | 8..36
+      land | A water tank holds | gallons | gallon | litres | 4.5 | 12..80
+    prompt: $thing $n $old. $name uses 1 $one = $k $unit. What is the amount in $unit?
+    unit: $unit
+    working:
+      - Find what each $one is worth: k
+      - Multiply by the number of $old: n * k
+    mistakes:
+      - n / k: wrong-way
+
+  - id: to-kilos
+    difficulty: 2
+    rows: |
+      thing
+      suitcase
+      dog
+      sack of flour
+      toolbox
+    let: kg = 8..32 by 0.5; lb = kg * 2.2
+    prompt: An old scale shows that a $thing weighs $lb lb. $name uses 1 kg = 2.2 lb. What is the weight in kilograms?
+    unit: kg
+    working:
+      - A kilogram is heavier than a pound, so expect a smaller number
+      - Divide by the factor: lb / 2.2
+    mistakes:
+      - lb * 2.2: wrong-way
+
+  - id: height
+    difficulty: 2
+    rows: |
+      work | thing | ft
+      care | A patient | 5..5
+      construction | A doorway | 6..7
+      land | A hedge | 3..8
+      retail | A shelf unit | 3..6
+      sport | A player | 5..6
+    let: inch = 1..11
+    prompt: $thing is $ft feet $count(inch, inch) tall. There are 12 inches in a foot. $name uses 1 inch = 2.54 cm. What is the height in centimetres?
+    unit: cm
+    working:
+      - Change it all to inches: all = ft * 12 + inch
+      - Change to centimetres: all * 2.54
+    mistakes:
+      - (ft + inch / 10) * 12 * 2.54: as-decimal
+    picture:
+      kind: barModel
+      title: The height in inches
+      bars: [{ label: 'Feet, then inches', parts: [{ repeat: ft, size: 12, label: '12', tone: cool }, { size: $inch, label: $inch }] }]
+
+  - id: weight-limit
+    type: parts
+    difficulty: 3
+    let: st = 13..18; lb = 1..13; all = st * 14 + lb; kg = round(all / 2.2, 1); e = [-5, 5]; limit = round(kg / 5) * 5 + e
+    prompt: A zip wire has a weight limit of $limit kg. A customer weighs $st stone $lb lb. Use 1 stone = 14 lb and 1 kg = 2.2 lb.
+    working:
+      - Change it all to pounds: all = st * 14 + lb
+      - Divide to get kilograms: all / 2.2
+      - Compare with the limit: $kg kg is $if(kg < limit, under, over) it
+    parts:
+      - prompt: What is the weight in pounds?
+        answer: all
+        unit: lb
+        method: true
+      - prompt: What is it in kilograms, to one decimal place?
+        answer: kg
+        unit: kg
+        carry: round(a / 2.2, 1)
+        mistakes:
+          - all * 2.2: wrong-way
+      - type: chooseOne
+        prompt: Is the customer within the limit?
+        options:
+          - $if(kg < limit, Yes, No)
+          - $if(kg < limit, No, Yes): Compare the two weights in kilograms.
+
+  - id: fuel-cost
+    difficulty: 3
+    marks: 2
+    let: mpg = [30, 35, 40, 45]; g = 4..12 by 2; miles = mpg * g; p = £1.36..1.58 by 0.02
+    prompt: $name will drive $miles miles. The van does $mpg miles on a gallon. Fuel costs $p a litre. Use 1 gallon = 4.5 litres. What will the fuel cost?
+    unit: £
+    working:
+      - Find the gallons: g = miles / mpg
+      - Change to litres: l = g * 4.5
+      - Multiply by the price: l * p
+    mistakes:
+      - g * p: The price is for a litre. Change the gallons to litres first.
+
+  - id: mark-graph
+    type: plot
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      trip
+      A cycle route
+      A bus route
+      A delivery
+      A river trip
+      A coast path
+    let: m = 10..45 by 5; km = m * 1.6
+    prompt: $trip is $m miles long. Every 5 miles is about 8 km. Mark the point for this distance on $name's conversion graph.
+    x: [0, 50, 5]
+    y: [0, 80, 8]
+    axes: [Miles, Kilometres]
+    given: (0, 0) (5, 8)
+    answer: ($m, $km)
+    hints:
+      - Find the miles along the bottom.
+      - Count how many lots of 5 miles that is.
+      - Go up 8 km for each of them.
+    explanation: $m miles is $(m / 5) lots of 5 miles. So go up $(m / 5) lots of 8 km, to $km km.
+
+  - id: beyond-graph
+    difficulty: 2
+    noCalculator: true
+    rows: |
+      old | unit | x | y
+      gallons | litres | 10 | 45
+      inches | centimetres | 10 | 25
+      miles | kilometres | 25 | 40
+    let: k = 3..12; n = y * k
+    prompt: $name needs to change $n $unit to $old. Use the marked point on the graph. What is the answer?
+    diagram: { kind: plot, title: A conversion graph, xLabel: $Old, yLabel: $Unit, points: 'A($x,$y)', line: '(0,0) ($x,$y)' }
+    unit: $old
+    working:
+      - Read the marked point: $y $unit is $x $old
+      - Find how many of those you have: k = n / y
+      - Multiply: k * x
+    mistakes:
+      - n / x * y: wrong-axis
 
 sealedQuestions:
   - id: s1

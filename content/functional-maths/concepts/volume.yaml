@@ -5,6 +5,28 @@ related:
   - formulae
   - scale
   - units
+requires: [functional-maths-1/solids, area]
+builds: [measure, estimate-quantities]
+
+glossary:
+  - { word: volume, meaning: 'The space inside a solid, counted in cubes.' }
+  - { word: surface area, meaning: The total area of all the faces. }
+  - { word: prism, meaning: A solid with the same shape all the way along. }
+  - { word: cross-section, meaning: The shape that you see when you slice straight across a prism. }
+
+misconceptions:
+  - id: swapped
+    name: Mixing up volume and surface area
+    repair: Volume fills the inside. Surface area covers the outside, so add the areas of the faces.
+  - id: diameter-radius
+    name: Using the diameter as the radius
+    repair: Halve the diameter first. The formula uses the radius.
+  - id: hidden-faces
+    name: Counting only the faces that you can see
+    repair: A closed box has six faces. Each one that you see has a matching hidden one.
+  - id: not-halved
+    name: Treating a triangular end as a rectangle
+    repair: The end is a triangle, so halve base × height.
 
 lessons:
   - id: volume
@@ -66,11 +88,49 @@ lessons:
           - q4
           - q7
           - q8
+          - tank-litres
+          - cylinder
+          - pour-mould
       - type: recap
         points:
           - For a cuboid or cylinder, volume is base area × height.
           - Use the same unit for every length.
           - 1,000 cm³ is 1 litre.
+
+  - id: prisms
+    title: Prisms and other solids
+    blocks:
+      - type: explanation
+        heading: The area of the end, times the length
+        text: |-
+          A **prism** has the same shape all the way along, like a loaf of sliced bread. The shape of one slice is the **cross-section**.
+
+          **Volume = area of the cross-section × length.** A cuboid and a cylinder follow this rule too.
+
+          A cone, a pyramid and a sphere do not, because their slices change size. For these, the exam **gives you a formula**. Write down what each letter is worth. Then substitute. Check whether you have the radius or the diameter.
+        plain:
+          - A prism is the same shape all the way along.
+          - Find the area of its end.
+          - Multiply by its length.
+          - For a cone, a pyramid or a sphere, use the formula in the question.
+        anotherWay: Slice the solid into pieces that are 1 m thick. The area of the end tells you how many cubic metres are in one slice. The length tells you how many slices there are.
+      - type: example
+        heading: Find the space in a tent
+        situation: The end of a tent is a triangle, 3 m wide and 2 m high. The tent is 4 m long. What is its volume?
+        diagram: { kind: shape, title: The tent, shape: prism, width: 3, height: 2, depth: 4, unit: m }
+        steps:
+          - 'Find the area of the end: 3 × 2 ÷ 2 = 3.'
+          - 'Multiply by the length: 3 × 4 = 12.'
+        result: The volume is 12 m³.
+      - type: question
+        tryIt: true
+        questionIds: [loft]
+      - type: question
+        questionIds: [loft, cone, water-butt]
+      - type: recap
+        points:
+          - For a prism, multiply the area of the end by the length.
+          - For other solids, follow the formula that is given.
 
   - id: surface
     title: How much covers the outside?
@@ -122,6 +182,9 @@ lessons:
           - q5
           - q6
           - q9
+          - cube-surface
+          - box-surface
+          - tin-surface
       - type: recap
         points:
           - Surface area is the total of all the outside areas.
@@ -423,6 +486,172 @@ questions:
         - Find the area of this base.
         - Multiply it by the height.
         - Divide by 3.
+
+templates:
+  - id: tank-litres
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      work | thing
+      construction engineering | water tank
+      food | sink
+      land | trough
+      care retail | fish tank
+    let: a = 40..90 by 10; b = 20..40 by 10; c = 20..50 by 10
+    prompt: $name fills this $thing. 1,000 cm³ is 1 litre. How many litres does it hold?
+    diagram: { kind: shape, title: The $thing, shape: cuboid, width: $a, depth: $b, height: $c, unit: cm }
+    unit: litres
+    working:
+      - Find the volume: v = a * b * c
+      - Change to litres: v / 1000
+    mistakes:
+      - v: That is in cubic centimetres. Divide by 1,000.
+
+  - id: cylinder
+    difficulty: 2
+    rows: |
+      work | thing
+      food | cake tin
+      construction | paint tin
+      arts | candle mould
+      science care | beaker
+      engineering | oil can
+    let: r = 4..10; k = 8..20; d = 2 * r
+    prompt: $name measures this $thing. What is its volume? Use π = 3.14.
+    diagram: { kind: shape, title: The $thing, shape: cylinder, width: $d, height: $k, unit: cm }
+    unit: cm³
+    working:
+      - Halve the diameter: r = d / 2
+      - Find the area of the circle: base = 3.14 * r * r
+      - Multiply by the height: base * k
+    mistakes:
+      - 4 * base * k: diameter-radius
+
+  - id: pour-mould
+    type: scale
+    difficulty: 2
+    noCalculator: true
+    let: a = [10, 15, 20]; b = [5, 8, 10]; c = 2..6
+    if: a * b * c % 50 = 0; a * b * c < 1000
+    prompt: $name has a mould that is $a cm by $b cm by $c cm. 1 cm³ holds 1 ml. Fill the jug with just enough to fill the mould.
+    look: jug
+    to: 1000
+    step: 50
+    unit: ml
+    working:
+      - Find the area of the base: base = a * b
+      - Multiply by the height: base * c
+
+  - id: loft
+    difficulty: 2
+    let: b = 5..9; k = 2..3.5 by 0.5; long = 8..14
+    prompt: A loft is a triangular prism. $name needs its volume to choose a heater. What is the volume?
+    diagram: { kind: shape, title: The loft, shape: prism, width: $b, height: $k, depth: $long, unit: m }
+    unit: m³
+    working:
+      - Find the area of the triangular end: end = b * k / 2
+      - Multiply by the length: end * long
+    mistakes:
+      - b * k * long: not-halved
+
+  - id: cone
+    difficulty: 3
+    marks: 2
+    rows: |
+      work | thing
+      food | piping cone
+      arts | candle
+      engineering science | funnel
+      retail | sweet cone
+    let: r = 3..7; k = 9..21 by 3; d = 2 * r
+    prompt: The volume of a cone is πr²h ÷ 3, where r is the radius and h is the height. Find the volume of this $thing for $name. Use π = 3.14.
+    diagram: { kind: shape, title: The $thing, shape: cone, width: $d, height: $k, unit: cm }
+    unit: cm³
+    working:
+      - Halve the diameter: r = d / 2
+      - Work out the top of the formula: top = 3.14 * r * r * k
+      - Divide by 3: top / 3
+    mistakes:
+      - top * 4 / 3: diameter-radius
+      - top: That is a cylinder. Divide by 3 for a cone.
+
+  - id: water-butt
+    type: parts
+    difficulty: 3
+    let: r = [20, 25, 30]; k = 80..120 by 10; can = [7, 8, 9, 12]
+    prompt: This water butt is full. $name uses it to fill a $can litre can. Use π = 3.14 and 1,000 cm³ = 1 litre.
+    diagram: { kind: shape, title: The water butt, shape: cylinder, width: $(2 * r), height: $k, unit: cm }
+    working:
+      - Use the radius to find the volume: v = 3.14 * r * r * k
+      - Change to litres: l = v / 1000
+      - Divide by the can, and round down: n = floor(l / can)
+    parts:
+      - prompt: What is the volume?
+        answer: v
+        unit: cm³
+        marks: 2
+        method: true
+        mistakes:
+          - 4 * v: diameter-radius
+      - prompt: How many litres is that?
+        answer: l
+        unit: litres
+        carry: a / 1000
+      - prompt: How many times can $he fill the can completely?
+        answer: n
+        carry: floor(b / $can)
+
+  - id: cube-surface
+    difficulty: 1
+    noCalculator: true
+    rows: |
+      thing
+      gift box
+      photo cube
+      wooden block
+    let: a = 3..12
+    if: a != 6
+    prompt: $name covers every face of a $thing. It is a cube with edges of $a cm. What is its surface area?
+    unit: cm²
+    working:
+      - Find the area of one face: face = a * a
+      - Multiply by the number of faces: face * 6
+    mistakes:
+      - a * a * a: swapped
+      - 3 * a * a: hidden-faces
+    picture: { kind: shape, title: The six faces, shape: cuboid, width: $a, height: $a, depth: $a, unit: cm, net: true }
+
+  - id: box-surface
+    difficulty: 2
+    let: a = 20..45 by 5; b = 12..18; c = 6..11
+    prompt: $name designs this closed box. What is its surface area?
+    diagram: { kind: shape, title: The box, shape: cuboid, width: $a, depth: $b, height: $c, unit: cm }
+    unit: cm²
+    working:
+      - Find the top: top = a * b
+      - Find the front: front = a * c
+      - Find one end: end = b * c
+      - Add them, and double: (top + front + end) * 2
+    mistakes:
+      - a * b * c: swapped
+      - top + front + end: hidden-faces
+    picture: { kind: shape, title: The six faces, shape: cuboid, width: $a, depth: $b, height: $c, unit: cm, net: true }
+
+  - id: tin-surface
+    difficulty: 3
+    marks: 2
+    let: r = 3..8; k = 9..16; d = 2 * r
+    prompt: $name needs the area of metal in this closed tin. What is its surface area? Use π = 3.14.
+    diagram: { kind: shape, title: The tin, shape: cylinder, width: $d, height: $k, unit: cm }
+    unit: cm²
+    working:
+      - Find the two circles: ends = 2 * 3.14 * r * r
+      - Find the curved side: side = 3.14 * d * k
+      - Add them: ends + side
+    mistakes:
+      - side + ends / 2: A closed tin has two circles.
+      - 3.14 * r * r * k: swapped
+    picture: { kind: shape, title: The net, shape: cylinder, width: $d, height: $k, unit: cm, net: true }
 
 sealedQuestions:
   - id: s1
