@@ -1,8 +1,8 @@
 title: Functional Skills Maths, Level 1
 varies: Each awarding body sets its own paper, so the time and marks differ a little. The pass mark changes with each paper. The marks for each topic are our estimate.
 parts:
-  - { id: a, title: Part A, minutes: 30, marks: 15, calculator: false }
-  - { id: b, title: Part B, minutes: 90, marks: 45, calculator: true }
+  - { id: a, title: Part A, minutes: 25, marks: 15, calculator: false }
+  - { id: b, title: Part B, minutes: 80, marks: 45, calculator: true }
 problemSolving: 75
 passMark: 60
 topics:
@@ -29,7 +29,5 @@ access:
   - The centre looks at how you usually work, and may assess your needs. You do not always need a diagnosis.
   - Nobody can use a calculator in the part that tests working without one.
 sources:
-  - { title: 'Subject content, Functional Skills: mathematics', publisher: Department for Education }
   - { title: Level 1 Functional Skills Mathematics sample papers, publisher: City & Guilds }
-  - { title: Access arrangements and reasonable adjustments, publisher: Joint Council for Qualifications }
 checkedOn: 2027-01-09

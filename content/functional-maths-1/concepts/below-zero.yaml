@@ -61,7 +61,7 @@ lessons:
         tryIt: true
         questionIds: [set-thermometer]
       - type: question
-        questionIds: [set-thermometer, coldest-first, cold-enough]
+        questionIds: [set-thermometer, in-words, coldest-first, cold-enough]
       - type: recap
         points:
           - A minus sign means below zero.
@@ -110,6 +110,23 @@ lessons:
         points:
           - Jump to zero first.
           - Then jump the rest of the way.
+
+questions:
+  - id: in-words
+    type: match
+    difficulty: 1
+    noCalculator: true
+    prompt: Match each description to its number.
+    pairs:
+      - Four degrees below zero: −4
+      - Four floors above the ground: '4'
+      - Owing the bank forty pounds: −40
+      - Having forty pounds in the bank: '40'
+    hints:
+      - Decide where zero is each time.
+      - Is the amount above it or below it?
+      - Money that you owe counts as less than nothing.
+    explanation: Below zero and owing money both take a minus sign. Above the ground and having money are positive.
 
 templates:
   - id: set-thermometer

@@ -97,11 +97,25 @@ lessons:
         tryIt: true
         questionIds: [order-four]
       - type: question
-        questionIds: [order-four, place-large, three-years]
+        questionIds: [order-four, more-or-less, place-large, three-years]
       - type: recap
         points:
           - More digits means a larger whole number.
           - With the same number of digits, compare from the left.
+
+questions:
+  - id: more-or-less
+    type: gaps
+    difficulty: 1
+    noCalculator: true
+    prompt: Complete each sentence.
+    text: 98,000 is [less|more] than 101,000. 450,200 is [more|less] than 450,020. One million is [more|less] than 999,999.
+    misconception: first-digit
+    hints:
+      - Count the digits first.
+      - If the counts match, start from the left.
+      - Stop at the first column that differs.
+    explanation: 98,000 has only five digits. 450,200 has 2 hundreds, and 450,020 has none. One million has seven digits.
 
 templates:
   - id: in-figures

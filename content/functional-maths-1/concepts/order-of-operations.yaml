@@ -158,7 +158,7 @@ lessons:
         tryIt: true
         questionIds: [hire]
       - type: question
-        questionIds: [hire, flow, two-quotes]
+        questionIds: [hire, set-timer, flow, two-quotes]
       - type: recap
         points:
           - Turn the words into steps.
@@ -273,6 +273,21 @@ templates:
       title: The bill
       bars:
         - { label: 'Days, then delivery', parts: [{ repeat: days, size: $rate, label: £$rate, tone: cool }, { size: $fee, label: £$fee }] }
+
+  - id: set-timer
+    type: scale
+    difficulty: 2
+    noCalculator: true
+    let: n = 2..4; each = [15, 20, 25]; extra = 5..15 by 5
+    prompt: $name bakes one tray of rolls at a time. The rule is $each minutes for each tray, plus $extra minutes to heat the oven. Show the time for $n trays.
+    look: dial
+    to: 120
+    step: 5
+    labels: 20
+    unit: minutes
+    working:
+      - Multiply by the number of trays: main = n * each
+      - Add the heating time once: main + extra
 
   - id: flow
     difficulty: 1

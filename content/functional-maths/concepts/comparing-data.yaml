@@ -105,7 +105,7 @@ lessons:
         tryIt: true
         questionIds: [read-summary]
       - type: question
-        questionIds: [read-summary, steadier, test-claim]
+        questionIds: [read-summary, median-gap, steadier, test-claim]
       - type: recap
         points:
           - An average compares size.
@@ -178,6 +178,18 @@ templates:
       - Use the ranges for the second gap.
       - Consistent times have a small range.
     explanation: The day team has the $if(m1 < m2, lower, higher) mean, so it is $if(m1 < m2, quicker, slower). It has the $if(r1 < r2, smaller, larger) range, so it is $if(r1 < r2, more, less) consistent.
+
+  - id: median-gap
+    difficulty: 2
+    noCalculator: true
+    let: a = 5 different 18..34; b = 4 different 30..52
+    if: median(b) - median(a) > 3
+    prompt: $name times two routes to work. Route A takes $a minutes. Route B takes $b minutes. How much lower is the median for Route A?
+    unit: minutes
+    working:
+      - Put Route A in order, and take the middle value: x = median(a)
+      - Put Route B in order, and go halfway between the middle two: y = median(b)
+      - Subtract: y - x
 
   - id: steadier
     type: parts
