@@ -114,9 +114,9 @@ test('two goals are compared at the pace of the learner’s own plan', async ({ 
   await expect(figure('Level: Food Safety in Catering. Level 2')).toBeVisible();
   await expect(figure('Guided hours: Functional Skills Mathematics')).toContainText('typical');
   await expect(figure('Your gap: Food Safety in Catering. 14 to learn')).toContainText('Smaller gap');
-  // 28 and 36 lessons of 5 minutes, at 20 minutes a week.
+  // 28 and 75 lessons of 5 minutes, at 20 minutes a week.
   await expect(figure('At your pace: Food Safety in Catering. 7 weeks')).toContainText('Sooner');
-  await expect(figure('At your pace: Functional Skills Mathematics. 9 weeks')).toBeVisible();
+  await expect(figure('At your pace: Functional Skills Mathematics. 19 weeks')).toBeVisible();
   await expectAccessible(page);
 });
 
