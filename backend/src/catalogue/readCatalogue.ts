@@ -14,8 +14,10 @@ export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
         return { view: input.view, skill: await readSkillDetail(db, input.skillId) };
       case 'overview':
         return { view: input.view, overview: overviewOf(await readCurrentEdition(db)) };
-      case 'jobList':
-        return { view: input.view, list: await readJobList(db, input) };
+      case 'jobList': {
+        const marks = Object.fromEntries(input.marks.map(({ id, mark }) => [id, mark]));
+        return { view: input.view, list: await readJobList(db, { ...input, marks }) };
+      }
       case 'namedJobs':
         return { view: input.view, ...(await readNamedJobs(db, input.careerGoal)) };
     }

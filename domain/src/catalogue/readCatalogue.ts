@@ -4,6 +4,7 @@ import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { MAX_PAST_JOBS } from '../profile/declaredSkills';
 import { MAX_CAREER_GOAL_LENGTH } from '../profile/profile';
+import { markListSchema } from '../routes/marks';
 import { savedRouteSchema } from '../routes/savedRoute';
 import { jobListSchema } from '../suggestions/jobList';
 import { goalDetailSchema, goalLinkSchema, skillDetailSchema } from './detail';
@@ -20,7 +21,8 @@ export const readCatalogue = defineCallable({
     // The device sends its own answers, because its outbox may not have delivered them yet.
     z.strictObject({
       view: z.literal('jobList'),
-      ...savedRouteSchema.pick({ start: true, marks: true }).shape,
+      start: savedRouteSchema.shape.start,
+      marks: markListSchema.default([]),
       pastJobs: z.array(idSchema).max(MAX_PAST_JOBS),
       today: localDateSchema,
     }),

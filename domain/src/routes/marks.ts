@@ -29,6 +29,8 @@ export type Mark = z.infer<typeof markSchema>;
 export const marksSchema = z
   .record(idSchema, markSchema.catch({ title: '', level: 0, ticked: false, result: null, due: null }))
   .refine((marks) => Object.keys(marks).length <= MAX_MARKS, `You can keep up to ${MAX_MARKS} steps.`);
+/** The same, as a request carries them. */
+export const markListSchema = z.array(z.strictObject({ id: idSchema, mark: markSchema })).max(MAX_MARKS);
 export type Marks = z.infer<typeof marksSchema>;
 
 export type MarkChange = Partial<Pick<Mark, 'ticked' | 'result' | 'due'>>;

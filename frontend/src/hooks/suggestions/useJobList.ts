@@ -18,7 +18,7 @@ export function useJobList(wanted = true): Loading<JobList> {
       ? {
           view: 'jobList',
           start: route.data.start,
-          marks: route.data.marks,
+          marks: Object.entries(route.data.marks).map(([id, mark]) => ({ id, mark })),
           pastJobs: declared.data.pastJobs ?? [],
           today,
         }
