@@ -1,3 +1,4 @@
+import { storedRowsSchema } from '@stepwell/backend/catalogue/search/storedRows';
 import { cursorSchema } from '@stepwell/backend/adaptation/refitPredictor';
 import { issuedBankSchema } from '@stepwell/backend/assessments/quizBanks';
 import { rememberedMarkSchema } from '@stepwell/backend/assessments/rememberedMark';
@@ -29,7 +30,7 @@ import { profileSchema } from '@stepwell/domain/profile/profile';
 import { progressEventSchema } from '@stepwell/domain/progress/event';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import { conceptSchema, pathwayProgressSchema, summarySchema } from '@stepwell/domain/progress/state';
-import { rowSchema, vocabularySchema } from '@stepwell/domain/search/index/shapes';
+import { vocabularySchema } from '@stepwell/domain/search/index/shapes';
 import { sessionSchema } from '@stepwell/domain/session/state';
 import { sessionSummarySchema } from '@stepwell/domain/session/summary';
 import { assignmentSchema } from '@stepwell/domain/teams/assignment';
@@ -114,7 +115,7 @@ export const CATALOGUE = {
       ? z.unknown()
       : z.array(z.tuple([z.string(), RECORD_SCHEMAS[id.split('-')[0]]])),
   searchWords: () => vocabularySchema,
-  searchPages: () => z.array(rowSchema),
+  searchPages: () => storedRowsSchema,
 };
 
 /** By the start of a draft's name. The first match counts. */

@@ -9,6 +9,17 @@ export interface SearchEntries {
   skills: SkillEntry[];
 }
 
+/** Sentences by which a result is found when a learner describes it. An entry with none is found only by name. */
+export interface About {
+  /** What it is, in plain words. */
+  gist?: string[];
+  detail?: string[];
+  /** Long lists, where one mention says little. */
+  background?: string[];
+  /** For a job's other titles that mean something narrower, such as "Marine biologist". */
+  byTitle?: Map<string, About>;
+}
+
 /** Qualifications with the same subject, level and size. */
 export interface FamilyEntry {
   /** The short title, such as "Food Safety in Catering". */
@@ -18,6 +29,7 @@ export interface FamilyEntry {
   level: Level;
   sector: Sector;
   courseReady: boolean;
+  about?: About;
   members: {
     /** The qualification number without slashes, which is also its goalRef. */
     id: string;
@@ -39,7 +51,11 @@ export interface OccupationEntry {
   /** `own` is a career guide. */
   source: 'standard' | 'esco' | 'ons' | 'own';
   courseReady: boolean;
+  about?: About;
 }
+
+/** A title with several meanings has its setting in brackets, as in "Nursery worker (childcare)". */
+export const withoutSetting = (title: string) => (title.endsWith(')') ? title.replace(/ \(.*/, '') : title);
 
 /** Starts the name of a skill that is only a topic. Search looks for the topic. */
 export const KNOWLEDGE_OF = 'Knowledge of ';
@@ -53,4 +69,5 @@ export interface SkillEntry {
   source: 'standard' | 'esco' | 'curriculum' | 'own';
   /** How many occupations and qualification families use it. */
   usedBy: number;
+  about?: About;
 }

@@ -4,6 +4,7 @@ import { packPages } from './index/packPages';
 import { qualificationRows } from './index/qualificationRows';
 import { byTab, type Row, type SearchIndex, type WordIds } from './index/shapes';
 import { skillRows } from './index/skillRows';
+import { describedRows } from './meaning/describedRows';
 import { UNDERSTOOD_WORDS } from './query/understoodWords';
 
 /** Turns the catalogue into a vocabulary and the pages that a search reads. */
@@ -23,6 +24,7 @@ export function buildSearchIndex(entries: SearchEntries): SearchIndex {
   const places = new Uint32Array(words.length);
   idsOf(words).forEach((id, place) => (places[id] = place));
 
+  const spacedIn = makeSpacedFinder(words);
   const built = byTab((tab) => {
     const rows = drafts[tab];
     for (const row of rows) {
@@ -30,10 +32,11 @@ export function buildSearchIndex(entries: SearchEntries): SearchIndex {
       renumber(row.context, places);
       row.family?.members.forEach((member) => renumber(member.words, places));
     }
-    const { pages, shelves } = packPages(rows, words);
+    const described = describedRows(entries[tab], rows);
+    const { pages, ...filing } = packPages(rows, described, words);
     return {
       pages,
-      summary: { resultCount: entries[tab].length, counts: countResults(rows, words), shelves },
+      summary: { resultCount: entries[tab].length, counts: countResults(rows, words), ...filing, hasMeanings: described.length > 0, spaced: spacedIn(rows) },
     };
   });
   return {
@@ -46,12 +49,35 @@ function renumber(ids: number[], places: Uint32Array): void {
   ids.forEach((id, at) => (ids[at] = places[id] ?? id));
 }
 
+/** Finds the neighbours in titles that spell another word of the vocabulary. */
+function makeSpacedFinder(words: string[]): (rows: Row[]) => string[] {
+  const ids = new Map(words.map((word, id) => [word, id]));
+  const keyOf = (first = NaN, second = NaN) => first * words.length + second;
+  const splits = new Map<number, string>();
+  for (const word of words.filter((each) => /^[a-z]{4,}$/.test(each))) {
+    for (let at = 1; at < word.length - 1; at += 1) {
+      const [first, second] = [word.slice(0, at), word.slice(at)];
+      if (ids.has(first) && ids.has(second)) splits.set(keyOf(ids.get(first), ids.get(second)), `${first} ${second}`);
+    }
+  }
+  return (rows) => {
+    const found = new Set<string>();
+    for (const { words: title } of rows) {
+      for (let at = 1; at < title.length; at += 1) {
+        const pair = splits.get(keyOf(title[at - 1], title[at]));
+        if (pair) found.add(pair);
+      }
+    }
+    return [...found];
+  };
+}
+
 /** A result's rows are next to each other, so remembering the last result counts each one once. */
 function countResults(rows: Row[], words: string[]): number[] {
   const counts = words.map(() => 0);
   const lastResult = words.map(() => -1);
   for (const row of rows) {
-    for (const id of [...row.words, ...row.context]) {
+    for (const id of row.words.concat(row.context)) {
       if (lastResult[id] !== row.result) counts[id] = (counts[id] ?? 0) + 1;
       lastResult[id] = row.result;
     }

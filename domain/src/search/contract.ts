@@ -74,6 +74,8 @@ const searchReplySchema = z.object({
    * `hidden`: only withdrawn qualifications or end-point assessments match.
    */
   emptyBecause: z.enum(['noMatch', 'filters', 'hidden']).nullable(),
+  /** Another tab's best result, when it answers the query clearly better. Only on the first page. */
+  elsewhere: z.object({ tab: searchTabSchema, result: searchResultSchema }).nullable().default(null),
 });
 export type SearchReply = z.infer<typeof searchReplySchema>;
 

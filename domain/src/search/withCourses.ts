@@ -1,7 +1,7 @@
 import type { GoalLink } from '../catalogue/detail';
 import { courseClaim, isCourseGoal, leadGoal } from '../courses/courseGoal';
 import type { CourseListing } from '../courses/listing';
-import type { SearchReply, SearchRequest, SearchResult } from './contract';
+import type { SearchReply, SearchRequest, SearchResult, SearchTab } from './contract';
 import type { Search } from './engine';
 import { suitsLevel, takeLevel } from './text/levelPhrases';
 import { fold, keyWords, wordSet } from './text/words';
@@ -65,6 +65,7 @@ function pageLedBy(goals: GoalLink[], found: SearchReply, { offset, limit }: Sea
     nextOffset: end < total ? end : null,
     partial: false,
     emptyBecause: null,
+    elsewhere: null,
   };
 }
 
@@ -73,16 +74,21 @@ function pageLedBy(goals: GoalLink[], found: SearchReply, { offset, limit }: Sea
  * which have a course today, and a course comes first under its everyday names.
  */
 export function withCourses(search: Search, listings: CourseListing[], offered: GoalLink[]): Search {
-  const claimed: Search = async (request) => {
-    const reply = await search(request);
-    if (request.tab === 'skills') return reply;
-    const goalOf = (result: SearchResult) =>
-      request.tab === 'jobs'
+  function withClaim(result: SearchResult, tab: SearchTab): SearchResult {
+    if (tab === 'skills') return result;
+    const goal =
+      tab === 'jobs'
         ? { ...result, goalType: 'job' as const, goalRef: result.id, title: result.officialTitle }
         : { ...result, goalType: 'qualification' as const, goalRef: result.id };
+    return { ...result, ...courseClaim(listings, goal) };
+  }
+
+  const claimed: Search = async (request) => {
+    const { results, elsewhere, ...reply } = await search(request);
     return {
       ...reply,
-      results: reply.results.map((result) => ({ ...result, ...courseClaim(listings, goalOf(result)) })),
+      results: results.map((result) => withClaim(result, request.tab)),
+      elsewhere: elsewhere && { ...elsewhere, result: withClaim(elsewhere.result, elsewhere.tab) },
     };
   };
 

@@ -1,6 +1,8 @@
 import type { Guide } from '@stepwell/domain/careers/guide';
 import { guideAsJob, guidesByName, titleKey } from '@stepwell/domain/careers/guideJob';
 import type { SharedSkill } from '@stepwell/domain/careers/skills';
+import { FIELDS } from '@stepwell/domain/careers/vocabulary';
+import { sectorName } from '@stepwell/domain/catalogue/sectors';
 import { append, groupBy } from '@stepwell/domain/core/lists';
 import { essentialSkills } from '@stepwell/domain/goals/gap';
 import { ownStepsOf } from '../../careers/readGuide';
@@ -56,6 +58,10 @@ function makeGuideFinder(guides: Guide[], socOf: (job: Occupation) => string | u
   };
 }
 
+/** The ONS files the title far from the guide that has it as a name, so it has a second meaning. */
+const isOtherWork = ({ source, soc, sector }: Job, guide: Guide) =>
+  source === 'ons' && soc?.[0] !== guide.soc[0] && sector !== FIELDS[guide.field].sector;
+
 /** A guide becomes the job for its names, and for the published titles of the same occupation. */
 export function joinGuides(
   published: Job[],
@@ -69,10 +75,11 @@ export function joinGuides(
 
   const others = published.flatMap((job): Job[] => {
     const { whole, guideOf } = find(job);
-    const left = [job.title, ...job.otherTitles].filter((title) => {
+    const left = [job.title, ...job.otherTitles].flatMap((title) => {
       const guide = guideOf(title);
-      if (guide) append(titles, guide, title);
-      return !guide;
+      if (!guide) return title;
+      append(titles, guide, title);
+      return isOtherWork(job, guide) ? `${title} (${sectorName(job.sector).toLowerCase()})` : [];
     });
     if (left[0] === job.title) return [{ ...job, otherTitles: left.slice(1) }];
     replaced.push({ ...job, guideId: whole?.id });

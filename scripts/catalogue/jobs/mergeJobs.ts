@@ -1,3 +1,4 @@
+import { withoutSetting } from '@stepwell/domain/catalogue/searchEntry';
 import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
 import { commonest, highest, memoized, uniqueBy } from '../collections';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
@@ -17,8 +18,10 @@ export interface Job extends Occupation {
   listedSkills?: Occupation['skills'];
 }
 
-/** UK sources know best what a title means in the UK. */
-const CLAIM_TO_A_TITLE = { own: 0.3, standard: 0.3, ons: 0.2, esco: 0 };
+/** UK sources know best what a title means in the UK, so no likeness of titles lets ESCO take one from them. */
+const CLAIM_TO_A_TITLE = { own: 2.3, standard: 2.3, ons: 2.2, esco: 0 };
+/** Such as "Coding", left over from a list of duties. */
+const ACTIVITY = /^\w+ing$/;
 
 function mergeNamesakes([first, ...rest]: NonEmpty<Occupation>): Job {
   const all = [first, ...rest];
@@ -57,8 +60,15 @@ function withDistinctTitles(occupations: Occupation[]): Occupation[] {
 function withOwnTitles(jobs: Job[]): Job[] {
   const singularKey = ({ title }: { title: string }) => textKey(title).replace(/s$/, '');
   const mainTitles = new Set(jobs.map(singularKey));
+  const indexed = new Set(
+    jobs.filter(({ source }) => source === 'ons').flatMap(({ title, otherTitles }) => [title, ...otherTitles])
+      .map((title) => withoutSetting(title).toLowerCase()),
+  );
+  // The ONS gives each meaning of "Gas engineer" with its setting, which leaves no other for the bare title.
+  const mayClaim = ({ source }: Job, title: string) =>
+    !ACTIVITY.test(title) && (source !== 'esco' || !indexed.has(title.toLowerCase()));
   const claims = groupBy(
-    jobs.flatMap((job) => job.otherTitles.map((title) => ({ job, title }))),
+    jobs.flatMap((job) => job.otherTitles.filter((title) => mayClaim(job, title)).map((title) => ({ job, title }))),
     singularKey,
   );
   const strength = ({ job, title }: { job: Job; title: string }) =>

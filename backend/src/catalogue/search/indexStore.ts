@@ -1,7 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { SEARCH_TABS, type SearchTab } from '@stepwell/domain/search/contract';
 import {
-  rowSchema,
   vocabularySchema,
   type Row,
   type SearchIndex,
@@ -9,11 +8,9 @@ import {
 } from '@stepwell/domain/search/index/shapes';
 import type { ReadPages } from '@stepwell/domain/search/index/shelves';
 import type { Firestore } from 'firebase-admin/firestore';
-import { z } from 'zod';
 import { packed, packedJson, unpacked } from '../../core/packed';
 import { editionsRef, readCurrentEdition, type Edition } from '../edition';
-
-const rowsSchema = z.array(rowSchema);
+import { storedRow, storedRowsSchema } from './storedRows';
 
 const vocabularyRef = (db: Firestore, editionId: string) =>
   editionsRef(db).doc(editionId).collection('searchWords').doc('all');
@@ -29,7 +26,7 @@ function makePageEncoder(): (rows: Row[]) => Buffer {
   const encoded = new Map<Row, Buffer>();
   function afterComma(row: Row): Buffer {
     let bytes = encoded.get(row);
-    if (!bytes) encoded.set(row, (bytes = Buffer.from(`,${JSON.stringify(row)}`)));
+    if (!bytes) encoded.set(row, (bytes = Buffer.from(`,${JSON.stringify(storedRow(row))}`)));
     return bytes;
   }
   return (rows) => {
@@ -71,7 +68,7 @@ export function storedIndex(db: Firestore): StoredIndex {
       const query = pagesRef(db, editionId, tab).where('prefixTokens', 'array-contains', token);
       const { docs } = await query.limit(count).get();
       if (docs.length < count) throw editionGone();
-      return docs.flatMap((page) => rowsSchema.parse(unpacked(page)));
+      return docs.flatMap((page) => storedRowsSchema.parse(unpacked(page)));
     },
   };
 }

@@ -1,5 +1,6 @@
-import type { OccupationEntry } from '../../catalogue/searchEntry';
+import { withoutSetting, type OccupationEntry } from '../../catalogue/searchEntry';
 import { editCost } from '../text/editCost';
+import { isEnglish } from '../text/english';
 import { rootOf } from '../../core/stems';
 import { keyWords } from '../text/words';
 import type { Row, WordIds } from './shapes';
@@ -10,6 +11,8 @@ const PROMINENCE = {
   guide: 0.08,
   apprenticeship: 0.03,
   inverted: -0.1,
+  /** The ONS index keeps every title that a census has ever met, such as "Toother". */
+  obscure: -0.3,
   widelyUsed: 0.12,
   typical: 0.04,
 };
@@ -29,6 +32,13 @@ const QUALIFIER_LAST = /^(?:(.+?) (?:\(|of |in |for )|(?:in|at|on|to) )(.+)/i;
 function nameOf(title: string): Name {
   const plain = title.replace(QUALIFIER_LAST, '$2 $1');
   return { title, words: keyWords(plain), isInverted: plain !== title };
+}
+
+/** A guide's job is the likeliest meaning of a title that has several, so it needs no setting to be found. */
+function namesOf({ title, otherTitles, source }: OccupationEntry, guideTitles: Set<string>): Name[] {
+  const withSettings = source === 'own' ? otherTitles.filter((each) => !guideTitles.has(withoutSetting(each))) : [];
+  const bare = withSettings.map((each) => ({ ...nameOf(withoutSetting(each)), title: each }));
+  return [...[title, ...otherTitles].map(nameOf), ...bare.filter(({ words }) => words.length > 1)];
 }
 
 /** Titles by their last word, then the one before, and so on. */
@@ -65,9 +75,12 @@ function wellSpelt(names: Name[], titlesWith: Map<string, number>): Name[] {
 
 /** One row for each title of each occupation. */
 export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
+  const guideTitles = new Set(
+    occupations.flatMap(({ source, title, otherTitles }) => (source === 'own' ? [title, ...otherTitles] : [])),
+  );
   const published = occupations.map((occupation) => ({
     occupation,
-    names: [occupation.title, ...occupation.otherTitles].map(nameOf),
+    names: namesOf(occupation, guideTitles),
   }));
   const allTitlesWith = tally(published.flatMap(({ names }) => names.map(({ words }) => words)));
   const endings: Ending = { uses: 1, longer: null };
@@ -91,11 +104,13 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
       // A title is typical of its occupation when the other titles use its words too.
       const typical =
         Math.min(names.length, ...words.map((word) => titlesWith.get(word) ?? 0)) / (names.length + 2);
+      const isObscure = source === 'ons' && !isMain && words.length === 1 && (counted[place]?.uses ?? 1) < COMMON_WORD && !words.some(isEnglish);
       const standing = prominenceOf(
         courseReady,
         isMain ? PROMINENCE.mainTitle : 0,
         source === 'own' ? PROMINENCE.guide : 0,
         source === 'standard' ? PROMINENCE.apprenticeship : 0,
+        isObscure ? PROMINENCE.obscure : 0,
         isInverted ? PROMINENCE.inverted : 0,
         PROMINENCE.widelyUsed * share((counted[place]?.uses ?? 1) - 1, 40),
         PROMINENCE.typical * typical,

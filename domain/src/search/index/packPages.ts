@@ -1,26 +1,28 @@
 import { LEVELS } from '../../catalogue/levels';
 import { suitsLevel } from '../text/levelPhrases';
+import { thinCrowds } from './crowding';
 import {
   levelToken,
+  MEANING_TOKEN,
   numberToken,
   sectorToken,
   wordToken,
   type IndexPage,
   type Row,
-  type Shelf,
 } from './shapes';
 
 /** Of JSON. Neighbouring tokens share a page up to this size, which is quick to read. */
 const PAGE_CHARACTERS = 1_500_000;
-/** For one common token. It gzips to under a third of this, inside Firestore's 1 MiB for a document. */
-const LARGEST_PAGE = 3_000_000;
+/** For one common token. It gzips to about a third of this, inside Firestore's 1 MiB for a document. */
+const LARGEST_PAGE = 2_400_000;
 
-/** The field names and punctuation of a row or a member, and one word's id with its comma. */
-const CHARACTERS = { row: 145, member: 60, word: 6 };
+/** The small values and punctuation of a row or a member, and one word's id with its comma. */
+const CHARACTERS = { row: 48, member: 14, word: 6 };
 
 /** Near enough its length as JSON, at a small part of the cost of writing it out. */
-function sizeOf({ id, title, mainTitle = '', kind, words, context, family }: Row): number {
+function sizeOf({ id, title, mainTitle = '', kind, words, context, family, about }: Row): number {
   let size = CHARACTERS.row + id.length + title.length + mainTitle.length + kind.length;
+  if (about) size += about.join('","').length;
   for (const member of family?.members ?? []) {
     size +=
       CHARACTERS.member +
@@ -58,7 +60,8 @@ interface Token {
 }
 
 /** Returns every token, and a way to visit each row with each of its tokens. */
-function filingOf(rows: Row[], words: string[]) {
+function filingOf(rows: Row[], described: Row[], words: string[]) {
+  const { crowded, visitWords } = thinCrowds(rows, words.length);
   const tokens = new Map<string, Token>();
   function tokenFor(text: string): Token {
     const token = tokens.get(text) ?? { text, size: 0, lastRow: null, run: null };
@@ -67,16 +70,16 @@ function filingOf(rows: Row[], words: string[]) {
   }
   const byWord = words.map((word) => tokenFor(wordToken(word)));
   const tokenOf = (id: number) => byWord[id] ?? tokenFor('');
+  const listings = rows.map((row, place) => listingTokens(row, rows[place - 1]?.result !== row.result).map(tokenFor));
 
   function visitAll(visit: (token: Token, row: Row) => void): void {
     rows.forEach((row, place) => {
-      for (const id of row.words) visit(tokenOf(id), row);
-      for (const id of row.context) visit(tokenOf(id), row);
-      for (const text of listingTokens(row, rows[place - 1]?.result !== row.result))
-        visit(tokenFor(text), row);
+      visitWords(row, place, (id) => visit(tokenOf(id), row));
+      for (const token of listings[place] ?? []) visit(token, row);
     });
+    for (const row of described) visit(tokenFor(MEANING_TOKEN), row);
   }
-  return { tokens, visitAll };
+  return { tokens, visitAll, crowded };
 }
 
 function shareOutRuns(tokens: Token[]): Run[] {
@@ -108,10 +111,12 @@ function pagesOf({ prefixTokens, size, rows }: Run): IndexPage[] {
 }
 
 /** Files each row under the start of each of its words, and fills pages with neighbouring tokens. */
-export function packPages(rows: Row[], words: string[]): { pages: IndexPage[]; shelves: Shelf[] } {
-  const { tokens, visitAll } = filingOf(rows, words);
+export function packPages(rows: Row[], described: Row[], words: string[]) {
+  const { tokens, visitAll, crowded } = filingOf(rows, described, words);
+  let sized = { row: null as Row | null, size: 0 };
   visitAll((token, row) => {
-    if (token.lastRow !== row) token.size += sizeOf(row);
+    if (sized.row !== row) sized = { row, size: sizeOf(row) };
+    if (token.lastRow !== row) token.size += sized.size;
     token.lastRow = row;
   });
   const runs = shareOutRuns([...tokens.values()].filter(({ size }) => size > 0));
@@ -120,6 +125,7 @@ export function packPages(rows: Row[], words: string[]): { pages: IndexPage[]; s
   });
   const shelved = runs.map((run) => ({ firstToken: run.prefixTokens[0], pages: pagesOf(run) }));
   return {
+    crowded,
     pages: shelved.flatMap(({ pages }) => pages),
     shelves: shelved.map(({ firstToken, pages }) => ({ firstToken, pageCount: pages.length })),
   };

@@ -1,6 +1,7 @@
 import { availabilitySchema } from '../../catalogue/availability';
 import type { Level } from '../../catalogue/levels';
 import type { FamilyEntry } from '../../catalogue/searchEntry';
+import { remembering } from '../remembering';
 import { takeLevel } from '../text/levelPhrases';
 import { fold, keyWords, wordSet } from '../text/words';
 import type { Row, WordIds } from './shapes';
@@ -24,8 +25,10 @@ const wordsOf = (text: string) => keyWords(takeLevel(fold(text)).rest);
 
 /** One row for each family, and one more for its members that are hidden unless asked for. */
 export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
+  const sharedWordsOf = remembering(wordsOf);
+  const bodyWordsOf = remembering((body: string) => keyWords(body).filter((word) => !COMPANY_WORDS.has(word)));
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
-    const kindWords = wordsOf(kind);
+    const kindWords = sharedWordsOf(kind);
 
     return availabilitySchema.options.flatMap((availability): Row[] => {
       const offered = all.filter((member) => member.availability === availability);
@@ -33,8 +36,7 @@ export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[
       if (!first) return [];
       const words = idsOf(wordsOf(title));
       const members = offered.map(({ id, officialTitle, guidedHours, awardingBody }) => {
-        const body = keyWords(awardingBody).filter((word) => !COMPANY_WORDS.has(word));
-        const own = new Set([...wordsOf(officialTitle), ...kindWords, ...body]);
+        const own = new Set([...wordsOf(officialTitle), ...kindWords, ...bodyWordsOf(awardingBody)]);
         return { id, officialTitle, guidedHours, words: idsOf([...own]) };
       });
       const context = [...new Set(members.flatMap((member) => member.words))].filter(

@@ -8,7 +8,7 @@ import { searchTabSchema, type SearchTab } from '../contract';
 /** Places in the vocabulary's sorted list of words. */
 const wordIdsSchema = z.array(z.number());
 
-const memberSchema = z.object({
+export const memberSchema = z.object({
   id: z.string(),
   officialTitle: z.string(),
   guidedHours: z.number().nullable(),
@@ -36,6 +36,8 @@ export const rowSchema = z.object({
   family: z
     .object({ availability: availabilitySchema, bodies: z.number(), members: z.array(memberSchema) })
     .optional(),
+  /** Only on the rows that are found by meaning: lists of the roots that describe it, strongest first. */
+  about: z.array(z.string()).optional(),
 });
 export type Row = z.infer<typeof rowSchema>;
 
@@ -53,6 +55,11 @@ export const vocabularySchema = z.object({
       /** For each word, how many of the tab's results have it. */
       counts: z.array(z.number()),
       shelves: z.array(shelfSchema),
+      /** The words that are too common to have all of their rows filed under them. */
+      crowded: wordIdsSchema.default([]),
+      hasMeanings: z.boolean().default(false),
+      /** Neighbours in some title that are also written as one word, such as "e commerce". */
+      spaced: z.array(z.string()).default([]),
     }),
   ),
 });
@@ -79,6 +86,7 @@ export const wordToken = (word: string) => word.slice(0, PREFIX_LENGTH);
 // No word starts with #, so these never meet a word's token.
 export const numberToken = (number: string) => `#number:${wordToken(number)}`;
 export const sectorToken = (sector: Sector) => `#sector:${sector}`;
+export const MEANING_TOKEN = '#meaning';
 export const levelToken = (level: Level) => `#level:${level}`;
 
 export function byTab<T>(make: (tab: SearchTab) => T): Record<SearchTab, T> {

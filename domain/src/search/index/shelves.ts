@@ -1,4 +1,6 @@
+import { sumBy } from '../../core/numbers';
 import type { SearchTab } from '../contract';
+import { topicsOf, type Topics } from '../meaning/topics';
 import type { Lexicon } from './lexicon';
 import { MAX_PAGES_A_SEARCH, type Row, type Shelf } from './shapes';
 
@@ -7,27 +9,49 @@ export type ReadPages = (tab: SearchTab, token: string, count: number) => Promis
 
 interface OpenShelf {
   rows: Row[];
-  /** By word id, for the words that are filed on this shelf. */
-  rowsWith: Map<number, Row[]>;
+  /** The rows filed under a word whose words' `marks`, between them, have every `needed` bit. */
+  rowsWith(id: number, marks: Uint32Array, needed: number): Row[];
+  topics: Topics;
 }
 
 /** Null when the index has no such token, or the search has used all the pages that it may. */
 export type FetchShelf = (token: string) => Promise<OpenShelf> | null;
 
+/** Begins one search, whose allowance of pages is shared by all the tabs that it looks in. */
+export type BeginReading = () => (lexicon: Lexicon) => FetchShelf;
+
 const pagesIn = ({ pageCount }: Shelf) => Math.min(pageCount, MAX_PAGES_A_SEARCH);
 
 function openShelf(rows: Row[], shelf: Shelf, lexicon: Lexicon): OpenShelf {
   const [first, end] = lexicon.wordIdsOn(shelf);
-  const lists = Array.from({ length: end - first }, (): Row[] => []);
-  for (const row of rows) {
-    for (const id of row.words) if (id >= first && id < end) lists[id - first]?.push(row);
-    for (const id of row.context) if (id >= first && id < end) lists[id - first]?.push(row);
+  const placesWith = Array.from({ length: end - first }, (): number[] => []);
+  // Every row's words in one flat list, so that most rows are ruled out without being touched.
+  const starts = new Uint32Array(rows.length + 1);
+  const ids = new Uint32Array(sumBy(rows, ({ words, context }) => words.length + context.length));
+  let filled = 0;
+  rows.forEach(({ words, context }, place) => {
+    for (const id of context.length > 0 ? words.concat(context) : words) {
+      ids[filled++] = id;
+      if (id >= first && id < end) placesWith[id - first]?.push(place);
+    }
+    starts[place + 1] = filled;
+  });
+
+  function rowsWith(id: number, marks: Uint32Array, needed: number): Row[] {
+    const found: Row[] = [];
+    for (const place of placesWith[id - first] ?? []) {
+      let marked = 0;
+      for (let at = starts[place] ?? 0; at < (starts[place + 1] ?? 0); at += 1) marked |= marks[ids[at] ?? 0] ?? 0;
+      const row = (marked & needed) === needed && rows[place];
+      if (row) found.push(row);
+    }
+    return found;
   }
-  return { rows, rowsWith: new Map(lists.map((list, place) => [first + place, list])) };
+  return { rows, rowsWith, topics: topicsOf(rows) };
 }
 
-/** Keeps the `capacity` most recently used pages. Returns a way to begin one search's reading. */
-export function makeShelfCache(readPages: ReadPages, capacity: number): (lexicon: Lexicon) => FetchShelf {
+/** Keeps the `capacity` most recently used pages. */
+export function makeShelfCache(readPages: ReadPages, capacity: number): BeginReading {
   const cache = new Map<Shelf, Promise<OpenShelf>>();
 
   function read(shelf: Shelf, lexicon: Lexicon): Promise<OpenShelf> {
@@ -45,11 +69,11 @@ export function makeShelfCache(readPages: ReadPages, capacity: number): (lexicon
     return opening;
   }
 
-  return (lexicon) => {
+  return () => {
     // Cached pages count too, so that the results never depend on what happens to be cached.
     const used = new Map<Shelf, Promise<OpenShelf>>();
     let pagesLeft = MAX_PAGES_A_SEARCH;
-    return (token) => {
+    return (lexicon) => (token) => {
       const shelf = lexicon.shelfOf(token);
       if (!shelf) return null;
       if (!used.has(shelf) && pagesIn(shelf) <= pagesLeft) {

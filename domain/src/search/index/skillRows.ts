@@ -1,4 +1,6 @@
 import { KNOWLEDGE_OF, type SkillEntry } from '../../catalogue/searchEntry';
+import { rootOf } from '../../core/stems';
+import { remembering } from '../remembering';
 import { keyWords } from '../text/words';
 import { wordToken, type Row, type WordIds } from './shapes';
 import { share, prominenceOf } from './prominence';
@@ -11,15 +13,18 @@ const SOURCE_STANDING = { own: 0.07, curriculum: 0.06, esco: 0.04, standard: 0 }
 /** Such as the end of "Python (computer programming)". */
 const CLOSING_NOTE = /(?<=.) \([^()]*\)$/;
 
-function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds): Row[] {
+function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds, root: typeof rootOf): Row[] {
   const { id, name: title, otherNames, category: kind, sector, source, usedBy } = skill;
   const mainStarts = otherNames.length > 0 ? keyWords(title).map(wordToken) : [];
   // These two sources file a skill under its subject. The others' categories are too long or too vague.
   const subject = source === 'own' || source === 'curriculum' ? kind : '';
+  const said = new Set<string>();
 
-  return [...new Set([title.replace(KNOWLEDGE_OF, ''), ...otherNames])].map((name, place) => {
+  return [title.replace(KNOWLEDGE_OF, ''), ...otherNames].flatMap((name, place) => {
     const note = name.endsWith(')') ? (CLOSING_NOTE.exec(name)?.[0] ?? '') : '';
     const words = keyWords(name.slice(0, name.length - note.length));
+    // "Managing budgets" and "budget management" find nothing that "Manage budgets" does not.
+    if (otherNames.length > 0 && said.size === said.add(words.map(root).sort().join()).size) return [];
     const context = note || subject ? keyWords(`${note} ${subject}`) : [];
     const likeness =
       words.filter((word) => mainStarts.includes(wordToken(word))).length / (words.length || 1);
@@ -46,5 +51,6 @@ function rowsOf(skill: SkillEntry, result: number, idsOf: WordIds): Row[] {
 
 /** One row for each name of each skill. */
 export function skillRows(skills: SkillEntry[], idsOf: WordIds): Row[] {
-  return skills.flatMap((skill, result) => rowsOf(skill, result, idsOf));
+  const root = remembering(rootOf);
+  return skills.flatMap((skill, result) => rowsOf(skill, result, idsOf, root));
 }

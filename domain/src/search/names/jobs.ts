@@ -1,4 +1,4 @@
-/** Slang, initials and plain descriptions of jobs. everydayNames.ts gives the format. */
+/** Slang, initials and everyday names for jobs. everydayNames.ts gives the format. */
 export const JOB_NAMES = `
 gp, family doctor > general practitioner
 doc, medic, physician > doctor, medical practitioner
@@ -16,18 +16,13 @@ skin doctor > dermatologist
 heart doctor > cardiologist
 child doctor, kids doctor, baby doctor > paediatrician
 animal doctor, vet > veterinarian, veterinary surgeon
-delivering babies > midwife
-taking blood > phlebotomist
 carer, caregiver, care giver > care worker, care assistant
 old people, elderly, elderly people, older people > care assistant, care worker, elderly care
-helping people, care people > support worker, care worker, social worker
 people > support worker, customer service assistant, social worker
 hands, practical, trade, tradesman > carpenter, plumber, bricklayer
 cars > car mechanic, motor vehicle technician
-sick people, ill people, patients > nurse, healthcare assistant
 children, kids, babies > childcare worker, nursery assistant, early years practitioner, childminder
-care children, care kids, care babies > childcare worker, childminder, nanny
-animals, pets, care animals > animal care worker, animal carer, veterinary nurse, zookeeper
+animals, pets > animal care worker, animal carer, veterinary nurse, zookeeper
 ta, lsa, classroom helper, teachers aide > teaching assistant, learning support assistant
 hlta > higher level teaching assistant
 senco, sendco > special educational needs coordinator
@@ -40,18 +35,14 @@ lollipop lady, lollipop man > school crossing patrol
 janitor > caretaker
 sparky, sparkie, spark, electrics > electrician
 chippy, chippie, wood, woodwork > carpenter, joiner
-brickie, bricky, laying bricks > bricklayer
-designing houses, designing buildings > architect
-saving lives > paramedic, firefighter, doctor
-building houses > builder, bricklayer
-gas man, boiler man, boiler engineer, fixing boilers > gas engineer, heating engineer
-fixing pipes > plumber
+brickie, bricky > bricklayer
+gas man, boiler man, boiler engineer > gas engineer, heating engineer
 qs > quantity surveyor
-digger driver, jcb driver, driving diggers > excavator driver, excavator operator
+digger driver, jcb driver > excavator driver, excavator operator
 odd job man, diy > handyman
-bin man, binman, dustman, bin collector, garbage man, bin lorry driver > refuse collector
-postie, postman, postwoman, post lady, mailman, delivering post, delivering letters > postman, postal worker
-delivering parcels, amazon driver > delivery driver, courier
+bin man, binman, dustman, bin collector, garbage man > refuse collector
+postie, postman, postwoman, post lady, mailman > postman, postal worker
+amazon driver > delivery driver, courier
 trucker > lorry driver, truck driver
 cabbie, cabby, uber driver, cab driver > taxi driver
 tube driver > train driver
@@ -59,13 +50,12 @@ fixing, mending, repairing > repairer, mechanic, technician
 grease monkey > mechanic
 making > maker
 selling > sales
-flying, flying planes > pilot, airline pilot
+flying > pilot, airline pilot
 air hostess, air steward, stewardess, trolley dolly > cabin crew, flight attendant
 cop, copper, bobby, policeman, policewoman, police man, police woman, police > police officer, police constable
 pcso > police community support officer
 csi, soco > crime scene investigator, scenes of crime officer, forensic
-solving crimes > detective
-fireman, fire man, firewoman, fire brigade, fire service, fighting fires, putting out fires > firefighter
+fireman, fire man, firewoman, fire brigade, fire service > firefighter
 prison guard, prison warden, jailer > prison officer
 bouncer, doorman > door supervisor
 army, military, squaddie, armed forces > soldier, army officer
@@ -90,14 +80,12 @@ dba > database administrator
 sysadmin, sys admin > system administrator
 sre > site reliability engineer, devops
 rep > representative
-realtor, selling houses, real estate > estate agent
+realtor, real estate > estate agent
 numbers > accountant, statistician, data analyst
 office, office work, desk job > office administrator, office assistant, office clerk
 coder, coding, programming > programmer, software developer
-making games, making video games, game dev > games developer, games designer
-making websites, building websites > web developer, web designer
-making apps, building apps > app developer, application developer
-it guy, tech support, fixing computers > it support technician, computer repair technician
+game dev > games developer, games designer
+it guy, tech support > it support technician, computer repair technician
 computers > it technician, computer programmer
 hacker, pen tester, pentester > ethical hacker, penetration tester
 youtuber, influencer, streamer, tiktoker > vlogger, content creator
@@ -105,7 +93,7 @@ dj > disc jockey
 mua > make up artist
 pt > personal trainer
 gym > gym instructor, fitness instructor
-hair, cutting hair, hairstylist > hairdresser, barber
+hair, hairstylist > hairdresser, barber
 nails, nail tech > nail technician, manicurist
 beauty > beautician, beauty therapist
 tattoos > tattooist, tattoo artist
@@ -117,25 +105,22 @@ amazon > warehouse
 royal mail > postal worker
 deliveroo, just eat, evri > courier, delivery driver
 weather man, weatherman, weather girl, weather woman > weather forecaster
-testing eyes, eye tests > optometrist
-shelf stacker, stacking shelves > shelf filler
+shelf stacker > shelf filler
 till, till operator, checkout > checkout operator, cashier
 barman, barmaid, bar staff, bar work > bartender
-pub landlord, pub landlady, running a pub > publican
-server, waiting staff, waiting tables > waiter, waitress
+pub landlord, pub landlady > publican
+server, waiting staff > waiter, waitress
 pot wash, pot washer, washing up, kp > kitchen porter, kitchen assistant
 cooking, food > cook, chef
-coffee, making coffee > barista
-cakes, making cakes, baking cakes > baker, cake decorator, pastry chef
+coffee > barista
+cakes > baker, cake decorator, pastry chef
 undertaker, mortician > funeral director
 vicar, priest, pastor, imam, rabbi > minister of religion
 outdoors, outside, open air > countryside ranger, gardener, outdoor activities instructor
 trees > tree surgeon, arborist, forestry worker
 farmhand, farm hand > farm worker
 books > librarian, bookseller
-writing books > author, writer
 drawing > illustrator, artist
-taking photos, taking pictures > photographer
 languages > translator, interpreter
 news > journalist, reporter
 `;

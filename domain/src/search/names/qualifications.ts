@@ -12,12 +12,12 @@ paramedic, ambulance, emt > paramedic, ambulance, emergency care, first response
 dentist, dental assistant > dental nursing, dental
 chemist, pharmacist, dispenser > pharmacy
 optician > optical
-taking blood, blood taking, bloods > phlebotomy, healthcare support
+bloods > phlebotomy, healthcare support
 therapist, talking therapy, psychotherapy, cbt > counselling
 mhfa > mental health first aid
 efaw > emergency first aid at work
 faw, first aider > first aid at work
-pfa, child first aid, baby first aid, first aid for children, first aid for babies, kids first aid > paediatric first aid
+pfa, child first aid, baby first aid, kids first aid > paediatric first aid
 cpr, defib, defibrillator, aed, bls > basic life support, resuscitation, defibrillation
 palliative care, hospice > end of life care
 child protection > safeguarding
@@ -32,7 +32,7 @@ hlta > higher level teaching assistant, specialist support for teaching and lear
 ptlls, aet, petals, train the trainer > award in education and training, education and training
 ctlls, cet > certificate in education and training
 dtlls, det, pgce, cert ed, qts > diploma in education and training, diploma in teaching
-teacher, teacher training, lecturer, tutor, teaching adults > education and training, teaching
+teacher, teacher training, lecturer, tutor > education and training, teaching
 assessor, cava, taqa, a1 > assessing vocational achievement, assessing competence
 iqa, internal verifier, iv > internal quality assurance
 eqa, external verifier > external quality assurance
@@ -41,19 +41,19 @@ electrician, sparky, sparkie, electrics, wiring > electrical installation, elect
 18th edition, eighteenth edition, wiring regs, wiring regulations, bs7671 > requirements for electrical installations
 pat, pat testing, portable appliance testing > inspection and testing of electrical equipment
 gas engineer, gas safe, gas fitter, boiler, boiler engineer, heating engineer > gas engineering, gas, plumbing and heating
-brickie, bricky, brickwork, bricks, laying bricks > bricklaying, trowel occupations
+brickie, bricky, brickwork, bricks > bricklaying, trowel occupations
 chippy, chippie, woodwork, woodworking, wood > carpentry, joinery, wood occupations
 builder, building, building site, trades > construction
-cscs, cscs card, green card, cscs green card, labourer, labourers card, site card, site safety > health and safety in a construction environment
+cscs, cscs card, green card, labourer, labourers card, site card, site safety > health and safety in a construction environment
 smsts, site manager > construction site management
 sssts, foreman, site supervisor > construction site supervision, occupational work supervision
 digger, digger driver, excavator, dumper, cpcs, npors, jcb, telehandler > plant operations
 roadworks, road works, nrswa, streetworks > highways maintenance, street works
 quantity surveyor, qs > surveying, built environment
 architect > architecture, built environment
-mechanic, car mechanic, motor mechanic, auto mechanic, vehicle mechanic, car repair, fixing cars, repairing cars, car maintenance, garage > light vehicle maintenance, vehicle maintenance, motor vehicle
+mechanic, car mechanic, motor mechanic, auto mechanic, vehicle mechanic, car repair, car maintenance, garage > light vehicle maintenance, vehicle maintenance, motor vehicle
 motorbike mechanic, motorcycle mechanic > motorcycle maintenance
-bike mechanic, bike repair, fixing bikes, bicycle > cycle maintenance, cycle
+bike mechanic, bike repair, bicycle > cycle maintenance, cycle
 panel beater, bodywork, car body repair, body shop, car spraying > accident repair, vehicle body
 mot, mot tester > mot testing
 metalwork, mig, tig, mig welding, tig welding > welding, fabrication
@@ -71,9 +71,9 @@ logistics, supply chain
 food hygiene, food handling, food handler, kitchen hygiene > food safety
 chef, cooking, culinary > professional cookery, cookery, culinary, food preparation
 cakes, cake making, cake decorating, pastry, pastry chef > patisserie, bakery
-waiter, waitress, waiting tables, restaurant, front of house > food and beverage service
+waiter, waitress, restaurant, front of house > food and beverage service
 coffee, coffee making > barista
-personal licence, alcohol licence, aplh, pub landlord, pub licence, sell alcohol, serve alcohol, licensee > personal licence holders
+personal licence, alcohol licence, aplh, pub landlord, pub licence, licensee > personal licence holders
 bartender, barman, bar work, bar staff, cocktails > licensed hospitality, beverage service
 hotel > hospitality
 butcher > butchery, meat and poultry
@@ -97,7 +97,7 @@ gym, gym instructor, fitness instructor > gym instructing, fitness instructing
 lifeguard, nplq, life guard > pool lifeguard, lifeguarding
 swimming teacher, swimming instructor, swim coach > teaching swimming
 yoga teacher, yoga instructor > teaching yoga, yoga
-hair, hair stylist, hairstylist, cutting hair, hair cutting > hairdressing, barbering
+hair, hair stylist, hairstylist, hair cutting > hairdressing, barbering
 beautician, beauty salon > beauty therapy
 nails, nail tech, nail technician, acrylics, acrylic nails, gel nails > nail technology, nail services, nail
 lashes, lash tech, lash extensions > eyelash, lash
@@ -115,18 +115,17 @@ office, office work, secretary, pa, personal assistant, clerical, receptionist, 
 manager, boss > management, leadership and management
 supervisor, team leader > team leading
 prince2, pmp, apm > project management
-run a business, run own business, start own business > enterprise, business start up
-own business, self employed, entrepreneur, start up, startup, starting a business, setting up a business > enterprise, business start up, entrepreneurship
+own business, self employed, entrepreneur, start up, startup, starting a business > enterprise, business start up, entrepreneurship
 call centre, call center > contact centre, customer service
 shop assistant, sales assistant, shop work, cashier > retail
 estate agent, letting agent > residential property, property
 lawyer, solicitor, barrister, paralegal, cilex, conveyancing > law, legal services
 coding, programmer, programming, software engineer, software developer, python, java > software development, programming, coding, computing
 hacking, ethical hacking, hacker > cyber security
-ecdl, icdl, microsoft office, computer skills, computer basics, using a computer, computer literacy > it user skills, essential digital skills
+ecdl, icdl, microsoft office, computer skills, computer basics, computer literacy > it user skills, essential digital skills
 excel > spreadsheet, it user skills
 it support, helpdesk, help desk, it technician > digital support, ict systems support
-web developer, web designer, making websites, building websites > web design, web development
+web developer, web designer > web design, web development
 actor, actress, acting, theatre > acting, drama, performing arts
 singing, singer > vocals, music performance
 guitar, piano, drums, violin, keyboard > music performance
@@ -145,6 +144,6 @@ gamekeeper > game, wildlife management
 spraying, pa1, pa6 > pesticides
 cv, cv writing, interview skills, getting a job, job hunting, job skills > employability
 budgeting, managing money > personal finance, money management
-forklift licence, forklift ticket, forklift driver, driving a forklift > forklift, lift truck
-hgv licence, lorry licence, lgv licence, driving a lorry > goods vehicle
+forklift licence, forklift ticket, forklift driver > forklift, lift truck
+hgv licence, lorry licence, lgv licence > goods vehicle
 `;

@@ -49,7 +49,6 @@ cash handling, handling money, counting money > handle cash, count money, handle
 vat > vat, value added tax, tax
 essays > essays, academic writing
 power bi, tableau, dashboards > business intelligence, data visualisation
-radiators, boilers > radiators, boilers, heating
 wages > payroll
 bills, billing > invoices
 bookkeeping, doing the books > bookkeeping, accounting
@@ -66,7 +65,6 @@ injections, jabs > injections, vaccination
 lifting, heavy lifting, moving and handling > manual handling, lift heavy weights
 child protection > safeguarding
 care children, care kids, childcare, babysitting > supervise children, child care, baby care
-nappies, nappy, changing nappies, nappy changing > childrens care routines, childrens basic physical needs
 food hygiene > food safety
 cooking > cooking techniques, cook
 knife skills, chopping > food cutting

@@ -39,7 +39,6 @@ sci > science
 double science, dual science, trilogy science, double award science, general science > combined science
 gcse science, science gcse > gcse combined science
 triple science, separate science > biology, chemistry, physics
-tlevel nursing, nursing tlevel, tlevel care > tlevel health
 foundation maths, higher maths > gcse mathematics
 core maths > mathematical studies, mathematics in context
 business studies > business
@@ -59,6 +58,6 @@ crime, criminal justice > criminology
 csi, forensics, crime scene > forensic
 space, stars > astronomy
 esl, eal, efl, ielts, english as a second language, english as a foreign language, english as an additional language > esol
-speak english, english for foreigners, english for speakers of other languages, english for non native speakers > esol
+speak english, english for speakers of other languages > esol
 tefl, tesol, celta, teach english abroad, teach english as a foreign language > teaching english as a foreign language, tesol, teaching english
 `;

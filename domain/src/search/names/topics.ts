@@ -29,8 +29,8 @@ restraint, pmva, mapa > physical intervention, aggression
 bailiff, enforcement agent > taking control of goods
 detective, private detective, private eye > investigation
 after school club, play leader > playwork
-painting houses, house painter, wallpapering > painting and decorating
-floor, flooring, floor layer, floor fitter, carpet fitter, laying floors, laying carpets > floorcovering, floorlayer
+house painter, wallpapering > painting and decorating
+floor, flooring, floor layer, floor fitter, carpet fitter > floorcovering, floorlayer
 window fitter, window installer, double glazing, windows > fenestration, glazing
 kitchen fitter, bathroom fitter > fitted interiors
 crane driver, crane operator > cranes, lifting operations
@@ -72,7 +72,7 @@ aws, azure > cloud
 data science, data scientist, sql, power bi > data analytics, data analysis
 online safety, e safety > internet safety
 photoshop > digital graphics, graphic design
-game dev, making games, game developer > games development, games
+game dev, game developer > games development, games
 knitting, crochet > textiles, craft
 tap, hip hop, ballroom > dance
 confidence, self esteem > personal development

@@ -1,8 +1,8 @@
 import { namesStartingWith } from '../names/everydayNames';
 import { rootOf } from '../../core/stems';
-import { wordsThatMatter, type QueryWord } from './sentences';
+import { wordsThatMatter } from './sentences';
 import { splitJoined } from './spacing';
-import { joinedTerm, plainTerm, typedTerm, type Guess, type Reader, type Term } from './terms';
+import { joinedTerm, plainTerm, type Guess, type Reader, type Term } from './terms';
 
 export type Correction = [typed: string, meant: string];
 
@@ -36,13 +36,16 @@ const MOST_READINGS = 12;
 /** A guess this far behind the best is too unlikely to look up another name for. */
 const LIKELY_GAP = 0.06;
 
-function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
+function* splittings(term: Term, reader: Reader): Generator<Rewording> {
   const { lexicon } = reader;
-  const [term, next] = [terms[at], terms[at + 1]];
-  if (!term) return;
-  const trusted = lexicon.isTrusted(term.text);
+  const halves = lexicon.spacedForm(term.text);
+  if (halves) {
+    const terms = halves.map((text, at) => ({ ...plainTerm(text, reader), standsFor: 0.5, follows: at > 0 }));
+    yield { length: 1, terms, penalty: PENALTY.respaced, corrections: [] };
+  }
 
-  const parts = term.optional ? null : splitJoined(term.text, lexicon);
+  const trusted = lexicon.isTrusted(term.text);
+  const parts = splitJoined(term.text, lexicon);
   const kept = wordsThatMatter(parts ?? []);
   // A real word splits only into words that matter: "childcare" does, and "network" does not.
   if (parts && (!trusted || kept.filter(({ optional }) => !optional).length > 1)) {
@@ -53,14 +56,22 @@ function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewor
       corrections: trusted ? [] : [[term.text, parts.join(' ')]],
     };
   }
+}
 
+function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
+  const { lexicon } = reader;
+  const [term, next] = [terms[at], terms[at + 1]];
+  if (!term) return;
+  if (!term.optional) yield* splittings(term, reader);
+
+  const trusted = lexicon.isTrusted(term.text);
   for (const length of [2, 3]) {
     const pieces = terms.slice(at, at + length).map(({ text }) => text);
     if (!next || pieces.length < length) return;
     const text = pieces.join('');
     if (lexicon.isTrusted(text) || lexicon.relativesOf(text).length > 0) {
       yield { length, terms: [plainTerm(text, reader)], penalty: PENALTY.respaced, corrections: [] };
-    } else if (terms.length <= 3 && length === 2 && !(trusted && lexicon.isTrusted(next.text))) {
+    } else if (terms.length <= 3 && length === 2 && (reader.leeway === 'doubting' || !(trusted && lexicon.isTrusted(next.text)))) {
       yield {
         length,
         terms: [joinedTerm(pieces, reader)],
@@ -77,7 +88,7 @@ function likelyGuesses({ text, guesses }: Term, { lexicon, leeway }: Reader): Gu
   return guesses.filter(({ quality }) => quality >= best - LIKELY_GAP);
 }
 
-function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
+export function* otherNames(terms: Term[], at: number, reader: Reader): Generator<Rewording> {
   const first = terms[at];
   const roots = new Set(first && likelyGuesses(first, reader).map(({ text }) => rootOf(text)));
   for (const { said, meanings } of [...roots].flatMap((root) =>
@@ -148,8 +159,7 @@ function withoutRepeats(reading: Reading): Reading {
 }
 
 /** The ways to understand some words: as typed, spaced another way, and by other names for the same thing. */
-export function readingsOf(words: QueryWord[], reader: Reader): Reading[] {
-  const terms = words.map((word, at) => typedTerm(word, at === words.length - 1, reader));
+export function readingsOf(terms: Term[], reader: Reader): Reading[] {
   const typed: Reading = { terms, penalty: 0, corrections: [] };
   if (reader.leeway === 'exact') return [withoutRepeats(typed)];
   const spaced = reworded(typed, respacings, reader);

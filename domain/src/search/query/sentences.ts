@@ -25,7 +25,7 @@ export const CHATTER = wordSet(`
 /** Chatter made of words that, on their own, could be what is wanted. */
 const CHATTY_PHRASES = [
   /\b(?:re)?train(?= (?:as|to|in|for)\b)/g,
-  /\b(?:join(?:ing)? the|teach (?:me|myself)|brush up|passionate about)\b/g,
+  /\b(?:join(?:ing)? the|teach (?:me|myself)|brush up|passionate about|(?:mov|break|switch)(?:e|ing)? into)\b/g,
   /\bwork(?:ing)? out(?= \w)/g,
   /\b(?:person|people|man|woman) (?:who|that)\b/g,
   /\b(?:your|peoples|someones)(?= \w)/g,
@@ -51,7 +51,7 @@ const SPELT_OUT = /(?<![\w&])(?:[b-hj-z](?: [a-z]\b){1,4}(?<! [ai])(?![+#])|i (?
 const ASKS =
   /\b(?:wan[tn]\w*|need|(?:like|love|hope|hoping) to|would like|id like|looking for|how (?:do|can|to)|become|interested)\b/;
 const CLAUSE_BREAK =
-  /[.;?!] |, (?=(?:i|im|id|ive|my|what|how|can|is|do|want|need)\b)| (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in) my\b/;
+  /[.;?!] |, (?=(?:i|im|id|ive|my|what|how|can|is|do|want|need)\b)| (?:because|cos|coz|but|although|so|since)\b| (?:and|as|now|when|if)(?= (?:now )?(?:i|im|id|ive|my|want|need|would)\b)| (?:for|at|in|like) my\b/;
 
 /** As in "I failed maths and need it for college". */
 const REFERS_BACK = /\b(?:need|want|do|get|pass|resit|retake) (?:it|them)(?= (?:for|to|again)\b|$)/;

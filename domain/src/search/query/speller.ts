@@ -93,6 +93,17 @@ export function makeSpeller({ words, tab }: Lexicon): Speller {
 
   const letters = Int32Array.from(known, ({ shape }) => shape.letters);
   const starts = Int32Array.from(known, ({ shape }) => shape.starts);
+  const sounds = Int32Array.from(known, ({ shape }) => shape.sounds);
+  const lengths = Uint8Array.from(known, ({ shape }) => shape.text.length);
+
+  /** Flat arrays rule out most of the vocabulary without touching it. */
+  function mayFit(at: number, typed: Shape, limit: number): boolean {
+    const sameStart = ((starts[at] ?? 0) & typed.starts) !== 0;
+    const sound = sounds[at] ?? 0;
+    if (sameStart && (differBy(sound, typed.sounds, 2) || (sound & typed.sounds) === typed.sounds)) return true;
+    const lengthGap = Math.abs((lengths[at] ?? 0) - typed.text.length);
+    return lengthGap <= limit + 1 && differBy(letters[at] ?? 0, typed.letters, sameStart ? 3 : 2);
+  }
 
   return (text) => {
     // "aslevel" and its kin are one letter apart, and were already read with care.
@@ -101,9 +112,7 @@ export function makeSpeller({ words, tab }: Lexicon): Speller {
     const limit = allowance(text.length);
     const suggestions: Suggestion[] = [];
     for (let at = 0; at < known.length; at += 1) {
-      // Flat arrays rule out most of the vocabulary without touching it.
-      const mayFit = ((starts[at] ?? 0) & typed.starts) !== 0 || differBy(letters[at] ?? 0, typed.letters, 2);
-      const candidate = mayFit && known[at];
+      const candidate = mayFit(at, typed, limit) && known[at];
       if (!candidate) continue;
       const { word, shape, credit } = candidate;
       const cost = costOf(typed, shape, limit);

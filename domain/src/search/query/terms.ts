@@ -1,5 +1,6 @@
 import type { Lexicon, Word } from '../index/lexicon';
 import { singularOf, stemOf } from '../../core/stems';
+import { remembering } from '../remembering';
 import type { QueryWord } from './sentences';
 import type { Speller } from './speller';
 
@@ -25,6 +26,8 @@ export interface Term extends QueryWord {
   matches: Match[];
   /** How many typed words it stands for: a half each, when "nursery" is read as "early years". */
   standsFor: number;
+  /** The second half of a joined word. It counts only straight after the first. */
+  follows?: boolean;
 }
 
 /** `usual` corrects only words that look wrong. `doubting` also tries "customer" for "costumer". */
@@ -56,22 +59,30 @@ const FAR_COMMONER = 4;
 /** The most doubt with which a real word is taken for another. */
 export const ONE_SLIP = 0.9;
 
-function formQuality(meant: string, found: string): number {
-  if (meant === found) return 1;
-  if (singularOf(meant) === singularOf(found)) return QUALITY.plural;
-  return stemOf(meant) === stemOf(found) ? QUALITY.sameStem : QUALITY.sameRoot;
+const formsOf = (text: string) => ({ text, singular: singularOf(text), stem: stemOf(text) });
+/** Only for the catalogue's words, so that what learners type cannot fill the memory. */
+const knownFormsOf = remembering(formsOf);
+type Forms = ReturnType<typeof formsOf>;
+
+function formQuality(meant: Forms, found: Forms): number {
+  if (meant.text === found.text) return 1;
+  if (meant.singular === found.singular) return QUALITY.plural;
+  return meant.stem === found.stem ? QUALITY.sameStem : QUALITY.sameRoot;
 }
 
 function termFrom(word: QueryWord, guesses: Guess[], { lexicon, leeway }: Reader): Term {
   const least = leeway === 'exact' ? QUALITY.plural : 0;
-  const all = guesses.flatMap((guess) =>
-    lexicon.relativesOf(guess.text).flatMap((relative) => {
-      const form = formQuality(guess.text, relative.text);
-      return form < least ? [] : [{ word: relative, quality: guess.quality * form, guess }];
-    }),
-  );
+  const all: Match[] = [];
+  for (const guess of guesses) {
+    const meant = formsOf(guess.text);
+    for (const relative of lexicon.relativesOf(guess.text)) {
+      const form = formQuality(meant, knownFormsOf(relative.text));
+      if (form >= least) all.push({ word: relative, quality: guess.quality * form, guess });
+    }
+  }
   all.sort((a, b) => b.quality - a.quality);
-  const matches = all.filter((match, at) => all.findIndex((other) => other.word === match.word) === at);
+  const seen = new Set<Word>();
+  const matches = all.filter((match) => seen.size < seen.add(match.word).size);
   return { ...word, guesses, matches, standsFor: 1 };
 }
 
@@ -110,7 +121,7 @@ function corrections(text: string, { lexicon, suggest, leeway }: Reader): Guess[
 }
 
 /** A word as the learner typed it, which may be unfinished or misspelt. */
-export function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Term {
+function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Term {
   const { text, optional } = word;
   const { lexicon, leeway } = reader;
   if (optional) return termFrom(word, [asTyped(text)], reader);
@@ -124,6 +135,9 @@ export function typedTerm(word: QueryWord, isLast: boolean, reader: Reader): Ter
   ];
   return termFrom(word, guesses, reader);
 }
+
+export const typedTerms = (words: QueryWord[], reader: Reader) =>
+  words.map((word, at) => typedTerm(word, at === words.length - 1, reader));
 
 /** Pieces of one misspelt word, such as "hair dresing". */
 export function joinedTerm(pieces: string[], reader: Reader): Term {

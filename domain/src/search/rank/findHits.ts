@@ -1,7 +1,9 @@
+import { groupBy } from '../../core/lists';
 import type { Lexicon } from '../index/lexicon';
 import { numberToken, wordToken, type Row } from '../index/shapes';
 import type { FetchShelf } from '../index/shelves';
 import { isFindable, type Reading } from '../query/readings';
+import type { Term } from '../query/terms';
 import { firstShelf, lookupsForEveryWord, lookupsForSomeWords, type Lookup, type Shelves } from './lookups';
 import { makeScorer } from './scoreRows';
 import type { Shortlist } from './shortlist';
@@ -10,6 +12,8 @@ import type { Shortlist } from './shortlist';
 export interface Finder {
   lexicon: Lexicon;
   weights: Float32Array;
+  /** Room for a number for each word. Searches share it, so it holds nothing across an await. */
+  marks: Uint32Array;
   fetchShelf: FetchShelf;
   inHand: Shelves;
   shortlist: Shortlist;
@@ -22,28 +26,36 @@ export const CONVINCING_SCORE = 1.15;
 /** Beside a convincing result, another page is not worth reading for rows that fit this much worse. */
 const UNPROMISING_GAP = 0.16;
 
+/** Gives each needed term a bit, and marks the words that answer it. Returns all of the bits. */
+function markTerms(terms: Term[], marks: Uint32Array): number {
+  marks.fill(0);
+  return terms.reduce((needed, { optional, matches }, place) => {
+    for (const { word } of matches) marks[word.id] = (marks[word.id] ?? 0) | (1 << place);
+    return optional ? needed : needed | (1 << place);
+  }, 0);
+}
+
 async function scoreUnder(
   finder: Finder,
   lookups: Lookup[],
   partial: boolean,
   leastScore: number,
 ): Promise<void> {
-  const { lexicon, weights, fetchShelf, inHand, shortlist } = finder;
-  const readings = [...new Set(lookups.map(({ reading }) => reading))];
-  const scorers = new Map(
-    readings.map((reading) => [reading, makeScorer(reading, lexicon, weights, partial)]),
-  );
+  const { lexicon, weights, marks, fetchShelf, inHand, shortlist } = finder;
   // A search may use only so many pages, so the likeliest words ask first.
   lookups.sort((a, b) => b.promise - a.promise);
   const shelves = await Promise.all(lookups.map(({ word }) => fetchShelf(wordToken(word.text))));
-  lookups.forEach(({ word, reading, shelf }, at) => {
-    if (shelves[at]) inHand.add(shelf);
-    const score = scorers.get(reading);
-    for (const row of shelves[at]?.rowsWith.get(word.id) ?? []) {
-      const hit = score?.(row);
-      if (hit && hit.score >= leastScore) shortlist.add(hit);
+  for (const [reading, own] of groupBy(lookups.entries(), ([, lookup]) => lookup.reading)) {
+    const score = makeScorer(reading, lexicon, weights, partial);
+    const needed = markTerms(partial ? [] : reading.terms, marks);
+    for (const [at, { word }] of own) {
+      if (shelves[at]) inHand.add(word.shelf);
+      for (const row of shelves[at]?.rowsWith(word.id, marks, needed) ?? []) {
+        const hit = score(row);
+        if (hit && hit.score >= leastScore) shortlist.add(hit);
+      }
     }
-  });
+  }
 }
 
 /** Rows with every word of some reading. One page is read first, and others only if they could match it. */
@@ -52,14 +64,14 @@ export async function findWithEveryWord(
   readings: Reading[],
   leastScore: number,
 ): Promise<void> {
-  const { lexicon, inHand, shortlist } = finder;
+  const { inHand, shortlist } = finder;
   const findable = readings.filter(({ terms }) => terms.every(isFindable));
-  if (inHand.size === 0 && findable.length > 0) inHand.add(firstShelf(findable, lexicon));
-  const lookups = findable.flatMap((reading) => lookupsForEveryWord(reading, inHand, lexicon));
-  const further = lookups.filter(({ shelf }) => !inHand.has(shelf));
+  if (inHand.size === 0 && findable.length > 0) inHand.add(firstShelf(findable));
+  const lookups = findable.flatMap((reading) => lookupsForEveryWord(reading, inHand));
+  const further = lookups.filter(({ word }) => !inHand.has(word.shelf));
   await scoreUnder(
     finder,
-    lookups.filter(({ shelf }) => inHand.has(shelf)),
+    lookups.filter(({ word }) => inHand.has(word.shelf)),
     false,
     leastScore,
   );
@@ -78,7 +90,7 @@ export async function findWithEveryWord(
 export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<void> {
   const lookups = readings
     .slice(0, PARTIAL.readings)
-    .flatMap((reading) => lookupsForSomeWords(reading, finder.lexicon));
+    .flatMap(lookupsForSomeWords);
   return scoreUnder(finder, lookups, true, PARTIAL.leastScore);
 }
 
@@ -86,7 +98,7 @@ export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<
 export async function findByNumber({ fetchShelf, shortlist }: Finder, number: string): Promise<void> {
   for (const row of (await fetchShelf(numberToken(number)))?.rows ?? []) {
     const members = row.family?.members.filter(({ id }) => id.toLowerCase().startsWith(number)) ?? [];
-    if (!row.family || members.length === 0) continue;
+    if (!row.family || row.about || members.length === 0) continue;
     shortlist.add({
       row: {
         ...row,
@@ -95,6 +107,7 @@ export async function findByNumber({ fetchShelf, shortlist }: Finder, number: st
       score: row.standing,
       fit: 1,
       reading: null,
+      partial: false,
     });
   }
 }
@@ -106,8 +119,8 @@ export async function findListed(
   belongs: (row: Row) => boolean,
 ): Promise<void> {
   for (const row of (await finder.fetchShelf(token))?.rows ?? []) {
-    if (belongs(row) && row.mainTitle === undefined) {
-      finder.shortlist.add({ row, score: row.standing, fit: 1, reading: null });
+    if (belongs(row) && row.mainTitle === undefined && !row.about) {
+      finder.shortlist.add({ row, score: row.standing, fit: 1, reading: null, partial: false });
     }
   }
 }

@@ -11,31 +11,31 @@ export interface Hit {
   fit: number;
   /** Null for a row that was listed or found by its number. */
   reading: Reading | null;
+  /** It lacks some of the words. */
+  partial: boolean;
+  /** Equal for the rows that answer a description in the same way. */
+  likeness?: number;
 }
 
 const WEIGHT = { closeness: 0.55, wordOrder: 0.1, optionalWord: 0.14 };
 
-/** Which term a word answers, and how well. Thousands of rows are scored, so the lookup is a flat array. */
-function makeMatcher(terms: Term[], wordCount: number) {
+/** Which term a word answers, and how well. */
+function makeMatcher(terms: Term[]) {
   const matches = terms
-    .flatMap(({ matches: own, optional }, place) =>
-      own.map(({ word, quality }) => ({ id: word.id, place, quality, optional })),
+    .flatMap(({ matches: own, optional, follows = false }, place) =>
+      own.map(({ word, quality }) => ({ id: word.id, place, quality, optional, follows })),
     )
     .sort((a, b) => Number(a.optional) - Number(b.optional) || b.quality - a.quality);
-  const numbers = new Uint16Array(wordCount);
-  matches.forEach(({ id }, at) => (numbers[id] ||= at + 1));
-  return (id: number) => {
-    const number = numbers[id];
-    return number ? matches[number - 1] : undefined;
-  };
+  const byId = new Map(matches.reverse().map((match) => [match.id, match]));
+  return (id: number) => byId.get(id);
 }
 
 /** Scores rows against one reading. A row that lacks a needed word scores only if `partial`. */
 export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32Array, partial: boolean) {
   const { terms, penalty } = reading;
   const ranking = RANKING[lexicon.tab];
-  const matchOf = makeMatcher(terms, weights.length);
-  const importance = Float64Array.from(terms, (term) => importanceOf(term, lexicon));
+  const matchOf = makeMatcher(terms);
+  const importance = terms.map((term) => importanceOf(term, lexicon));
   const worths = importance.map((each, place) => each * (terms[place]?.standsFor ?? 1));
   const totalWorth = worths.reduce((total, each) => total + each, 0);
   /** For the row in hand, its best answer to each term. */
@@ -55,7 +55,8 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
     let inOrder = 1;
     let previous = NaN;
     for (const id of words) {
-      const match = matchOf(id);
+      const found = matchOf(id);
+      const match = found?.follows && found.place !== previous + 1 ? undefined : found;
       length += match ? 1 : (weights[id] ?? 1);
       if (match)
         covered += answer(match.place, match.quality) * (partial ? (importance[match.place] ?? 0) : 1);
@@ -84,12 +85,12 @@ export function makeScorer(reading: Reading, lexicon: Lexicon, weights: Float32A
     const closeness = readTitle(row.words);
     for (const id of row.context) {
       const match = matchOf(id);
-      if (match) answer(match.place, match.quality * ranking.context);
+      if (match && !match.follows) answer(match.place, match.quality * ranking.context);
     }
     const fit = fitOf();
     // A popular title is no reason to show a poor match.
     return fit === null
       ? null
-      : { row, score: fit + closeness + row.standing * (partial ? fit : 1), fit, reading };
+      : { row, score: fit + closeness + row.standing * (partial ? fit : 1), fit, reading, partial };
   };
 }

@@ -1,4 +1,5 @@
 import type { Level } from '../../catalogue/levels';
+import { withoutSetting } from '../../catalogue/searchEntry';
 import type { SearchReply, SearchRequest } from '../contract';
 import type { Row } from '../index/shapes';
 import { suitsLevel } from '../text/levelPhrases';
@@ -27,9 +28,14 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     endPoint: includeEndPoint,
   };
   const isWholeTitle = wholeTitleTest(request.query);
+  const hasMeanings = tab === 'jobs' && request.query.trim().includes(' ');
   const kept = new Map<number, Hit>();
   let best: Hit | null = null;
+  let bestOnOffer = 0;
   let emptyBecause: SearchReply['emptyBecause'] = 'noMatch';
+
+  /** Every meaning of "nursery worker" is offered. A single word such as "driver" has too many. */
+  const isOneMeaning = ({ title }: Row) => hasMeanings && isWholeTitle(withoutSetting(title));
 
   const passesFilters = (row: Row) =>
     (sector === null || row.sector === sector) &&
@@ -41,18 +47,26 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     return row.level === namedLevel ? BONUS.namedLevel : BONUS.eitherLevel;
   }
 
+  /** A result that is found both ways takes the better score, and is shown under the name that matched. */
+  function keep(hit: Hit): void {
+    const before = kept.get(hit.row.result);
+    if (before && before.score >= hit.score) return;
+    kept.set(hit.row.result, before && hit.row.about && !before.row.about ? { ...before, score: hit.score } : hit);
+  }
+
   function add(hit: Hit): void {
     const { row } = hit;
     if (!best || hit.score > best.score) best = hit;
     if (row.family && !shown[row.family.availability]) {
       if (emptyBecause === 'noMatch') emptyBecause = 'hidden';
-    } else if (passesFilters(row)) {
+      return;
+    }
+    bestOnOffer = Math.max(bestOnOffer, hit.score);
+    if (passesFilters(row)) {
       const whole =
-        row.family?.members.some((member) => isWholeTitle(member.officialTitle)) ?? isWholeTitle(row.title);
-      const score = hit.score + levelBonus(row) + (whole ? BONUS.wholeTitle : 0);
-      if (score > (kept.get(row.result)?.score ?? -Infinity)) {
-        kept.set(row.result, { row, score, fit: hit.fit, reading: hit.reading });
-      }
+        row.family?.members.some((member) => isWholeTitle(member.officialTitle)) ?? (isWholeTitle(row.title) || isOneMeaning(row));
+      const bonus = levelBonus(row) + (whole ? BONUS.wholeTitle : 0);
+      keep(bonus > 0 ? { ...hit, score: hit.score + bonus } : hit);
     } else emptyBecause = 'filters';
   }
 
@@ -69,15 +83,17 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     ranked,
     /** Whatever the filters: they choose among results, and never change how the query is understood. */
     best: () => best,
+    /** The best score but for the hidden kinds, so that a withdrawn title does not end the search. */
+    bestOnOffer: () => bestOnOffer,
     emptyBecause: () => (kept.size > 0 ? null : emptyBecause),
   };
 }
 export type Shortlist = ReturnType<typeof makeShortlist>;
 
 function withRepeatsLowered(hits: Hit[]): Hit[] {
-  const seen = new Map<string, number>();
+  const seen = new Map<string | number, number>();
   return hits.map((hit) => {
-    const title = `${hit.row.level} ${hit.row.words.join()}`;
+    const title = hit.likeness ?? `${hit.row.level} ${hit.row.words.join()}`;
     const repeats = seen.get(title) ?? 0;
     seen.set(title, repeats + 1);
     return repeats === 0 ? hit : { ...hit, score: hit.score - REPEATED_TITLE * Math.sqrt(repeats) };

@@ -50,7 +50,7 @@ export function titleWeights({ words, tab }: Lexicon): Float32Array {
 export const resultsWith = ({ matches }: Term) => sumBy(matches, ({ word }) => word.count);
 
 /** In "prison officer", the subject matters more than the rank. */
-const GENERAL_WORDS = wordSet(`
+export const GENERAL_WORDS = wordSet(`
   assistant officer instructor worker manager technician operator operative supervisor specialist
   driver fitter installer maker keeper coach teacher adviser engineer
   professional expert consultant coordinator practitioner staff person people man woman lady guy adult

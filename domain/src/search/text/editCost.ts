@@ -21,9 +21,12 @@ setCost(KEYBOARD.flatMap(neighboursIn), COST.nextKey);
 setCost(CONFUSED, COST.confused);
 setCost(everyPairOf(VOWELS), COST.vowel);
 
+const isVowel = Array.from({ length: CODES }, (_, code) => VOWELS.includes(String.fromCharCode(code)));
+
 function gapCost(word: string, at: number, consonantCost: number): number {
-  if (word[at] === word[at - 1]) return COST.doubled;
-  return VOWELS.includes(word.charAt(at)) ? COST.vowel : consonantCost;
+  const letter = word.charCodeAt(at);
+  if (at > 0 && letter === word.charCodeAt(at - 1)) return COST.doubled;
+  return isVowel[letter] ? COST.vowel : consonantCost;
 }
 
 // One table serves every call: this is the hottest loop in correcting a word.

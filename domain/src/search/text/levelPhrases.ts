@@ -19,6 +19,10 @@ const SPOKEN_LEVELS = SPOKEN_NUMBERS.map((words) => {
   );
 });
 
+/** These two spare most of the catalogue's titles the slower patterns. */
+const SPOKEN_NUMBER = new RegExp(`(?:${LEVEL}|entry|nvq|grade) (?:${SPOKEN_NUMBERS.join('|')})`);
+const MAY_HAVE_LEVEL = new RegExp(`\\d|${LEVEL}|entry|nvq|grade|\\bas\\b`);
+
 const ENTRY_STEP = new RegExp(`\\b(?:entry ?(?:${LEVEL} ?)?|el?)([123])\\b`, 'g');
 const ENTRY = new RegExp(`\\bentry[ -]?${LEVEL}\\b`, 'g');
 const BOTH_LEVELS = new RegExp(`\\b(?:${LEVEL}|l) ?1 ?/ ?(?:${LEVEL} ?|l)?2\\b`, 'g');
@@ -36,7 +40,8 @@ export function takeLevel(folded: string): { level: Level | null; rest: string }
     level ??= levelSchema.parse(named);
     return left;
   };
-  const rest = SPOKEN_LEVELS.reduce((text, spoken, index) => text.replace(spoken, `${index + 1}`), folded)
+  if (!MAY_HAVE_LEVEL.test(folded)) return { level, rest: folded };
+  const rest = (SPOKEN_NUMBER.test(folded) ? SPOKEN_LEVELS : []).reduce((text, spoken, index) => text.replace(spoken, `${index + 1}`), folded)
     .replace(ENTRY_STEP, (_, step: string) => found('entry', ` entry${step} `))
     .replace(ENTRY, () => found('entry'))
     .replace(BOTH_LEVELS, () => found('1/2'))

@@ -1,0 +1,122 @@
+import type { SearchRequest } from './contract';
+import { levelToken, sectorToken } from './index/shapes';
+import type { FetchShelf } from './index/shelves';
+import { findByMeaning } from './meaning/findByMeaning';
+import { parseQuery, type ParsedQuery } from './query/parseQuery';
+import { readingsOf } from './query/readings';
+import type { QueryWord } from './query/sentences';
+import type { Speller } from './query/speller';
+import { typedTerms, type Reader } from './query/terms';
+import {
+  CONVINCING_SCORE,
+  findByNumber,
+  findListed,
+  findWithEveryWord,
+  findWithSomeWords,
+  type Finder,
+} from './rank/findHits';
+import { correctionsFor } from './rank/present';
+import { makeShortlist } from './rank/shortlist';
+import { remembering } from './remembering';
+import { isEnglish } from './text/english';
+import { suitsLevel } from './text/levelPhrases';
+
+/** One tab's tables. */
+export type OpenTab = Pick<Finder, 'lexicon' | 'weights' | 'marks'> & { speller: Speller };
+
+/** A real word is changed only for a title that then fits closely. */
+const OVERRULING_SCORE = 1.05;
+/** More words than this that mean something together are a description, so none of them is doubted. */
+const LONGEST_NAME = 2;
+/** Under this, a result has only a few of the words, so titles with some of them are added. */
+const ACCIDENTAL_SCORE = 0.9;
+/** Plain English words may describe a goal, unless a title fits them as well as this. */
+const NAMED_SCORE = { qualifications: 1.4, jobs: 1.55, skills: 1.15 };
+
+/** Few skills are described, so a loose fit among them is worse than a name with some of the words. */
+const LEAST_MEANT = { qualifications: 0.6, jobs: 0.6, skills: 1.1 };
+
+const SAME_FORMS = 0.95;
+const WELL_KNOWN = 0.15;
+
+const WHOLE_NUMBER_LENGTH = 8;
+/** A whole number names one qualification, so nothing hides it. */
+const UNFILTERED = { level: null, sector: null, includeWithdrawn: true, includeEndPoint: true };
+
+const enoughFor = (words: QueryWord[]) => (words.length > 1 ? CONVINCING_SCORE : 0);
+
+/** Whether the words could be a description, given the titles that they have matched. */
+function mayDescribe(words: QueryWord[], { shortlist, lexicon }: Finder): boolean {
+  const [best, score] = [shortlist.best(), shortlist.bestOnOffer()];
+  if (!words.every(({ text }) => isEnglish(text))) return score <= enoughFor(words);
+  // "Test eyes" matches "Eye tester" only through other forms of its words.
+  const isByOtherForms = best?.reading?.penalty === 0 && best.fit < SAME_FORMS;
+  return score <= NAMED_SCORE[lexicon.tab] || (lexicon.tab === 'jobs' && isByOtherForms && best.row.standing < WELL_KNOWN);
+}
+
+/** Loosens step by step until something convinces: by name, by meaning, with a real word doubted, by some words. */
+async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isThorough: boolean) {
+  const { best } = finder.shortlist;
+  const { tab } = reader.lexicon;
+  const bestScore = () => best()?.score ?? 0;
+  const terms = typedTerms(words, reader);
+  const readings = readingsOf(terms, reader);
+  await findWithEveryWord(finder, readings, 0);
+  if (reader.leeway === 'exact') return;
+
+  const isNamed = bestScore() > enoughFor(words);
+  const isShort = words.length <= LONGEST_NAME;
+  // Where the words name a withdrawn qualification, saying so is better than a loose fit.
+  const leastMeant = isShort && bestScore() > NAMED_SCORE[tab] ? CONVINCING_SCORE : LEAST_MEANT[tab];
+  if (mayDescribe(words, finder)) await findByMeaning(finder, terms, reader, leastMeant);
+  if (isNamed || !isThorough) return;
+
+  if (isShort || bestScore() <= OVERRULING_SCORE) {
+    const doubting: Reader = { ...reader, leeway: 'doubting' };
+    await findWithEveryWord(finder, readingsOf(typedTerms(words, doubting), doubting), OVERRULING_SCORE);
+  }
+  if (bestScore() <= ACCIDENTAL_SCORE) await findWithSomeWords(finder, readings);
+}
+
+async function findWithoutWords(finder: Finder, { query, tab, sector }: SearchRequest, { level }: ParsedQuery) {
+  if (level !== null && tab === 'qualifications') {
+    await findListed(finder, levelToken(level), (row) => suitsLevel(row.level, level));
+  } else if (sector !== null && query.trim() === '') {
+    await findListed(finder, sectorToken(sector), (row) => row.sector === sector);
+  }
+}
+
+/** Every hit on one tab, best first. Unless it `isThorough`, it stops before the long shots. */
+export async function searchTab(
+  request: SearchRequest,
+  { lexicon, speller, ...tables }: OpenTab,
+  fetchShelf: FetchShelf,
+  isThorough: boolean,
+) {
+  const leeway = request.exactWords ? 'exact' : 'usual';
+  const reader: Reader = { lexicon, suggest: remembering(speller), leeway };
+  const parsed = parseQuery(request.query, reader);
+  const { words, level } = parsed;
+  const number = request.tab === 'qualifications' ? parsed.number : null;
+  const byWholeNumber = number?.length === WHOLE_NUMBER_LENGTH;
+  const shortlist = makeShortlist(byWholeNumber ? { ...request, ...UNFILTERED } : request, level);
+  const finder: Finder = { lexicon, ...tables, shortlist, inHand: new Set(), fetchShelf };
+
+  if (number !== null) await findByNumber(finder, number);
+  else if (words.length > 0) await findWords(finder, words, reader, isThorough);
+  else await findWithoutWords(finder, request, parsed);
+
+  const hits = shortlist.ranked();
+  return {
+    hits,
+    words: number === null ? words : [],
+    byWholeNumber,
+    bestScore: shortlist.bestOnOffer(),
+    corrections: hits[0] ? [...parsed.corrections, ...correctionsFor(hits[0])] : [],
+    emptyBecause: shortlist.emptyBecause(),
+  };
+}
+export type TabFindings = Awaited<ReturnType<typeof searchTab>>;
+
+/** Searches again with some of the request changed, from the same allowance of pages. */
+export type LookAgain = (changes: Partial<SearchRequest>) => Promise<TabFindings>;
