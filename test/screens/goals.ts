@@ -19,6 +19,11 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
   await searchFor(page, 'driving theory test');
   await see('outside-register', 'Book on GOV.UK');
 
+  await searchFor(page, 'help people who stutter');
+  await see('other-tab', 'Best match, from Jobs');
+  await searchFor(page, 'I don’t know yet');
+  await see('undecided', /not sure yet/);
+
   await searchFor(page, 'food safty');
   await see('results', 'Showing results for');
   await press(page, 'Level');

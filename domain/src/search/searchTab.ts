@@ -6,7 +6,7 @@ import { parseQuery, type ParsedQuery } from './query/parseQuery';
 import { readingsOf } from './query/readings';
 import type { QueryWord } from './query/sentences';
 import type { Speller } from './query/speller';
-import { typedTerms, type Reader } from './query/terms';
+import { typedTerms, type Reader, type Term } from './query/terms';
 import {
   CONVINCING_SCORE,
   findByNumber,
@@ -16,6 +16,7 @@ import {
   type Finder,
 } from './rank/findHits';
 import { correctionsFor } from './rank/present';
+import { isChanceTitle } from './rank/scoreRows';
 import { makeShortlist } from './rank/shortlist';
 import { remembering } from './remembering';
 import { isEnglish } from './text/english';
@@ -24,20 +25,20 @@ import { suitsLevel } from './text/levelPhrases';
 /** One tab's tables. */
 export type OpenTab = Pick<Finder, 'lexicon' | 'weights' | 'marks'> & { speller: Speller };
 
-/** A real word is changed only for a title that then fits closely. */
-const OVERRULING_SCORE = 1.05;
+/** A real word is changed only for a title that then fits closely, and more so if no other word confirms it. */
+const OVERRULING_SCORE = { amongOthers: 1.05, alone: 1.25 };
 /** More words than this that mean something together are a description, so none of them is doubted. */
 const LONGEST_NAME = 2;
 /** Under this, a result has only a few of the words, so titles with some of them are added. */
 const ACCIDENTAL_SCORE = 0.9;
 /** Plain English words may describe a goal, unless a title fits them as well as this. */
-const NAMED_SCORE = { qualifications: 1.4, jobs: 1.55, skills: 1.15 };
+const NAMED_SCORE = { qualifications: 1.3, jobs: 1.55, skills: 1.15 };
 
 /** Few skills are described, so a loose fit among them is worse than a name with some of the words. */
 const LEAST_MEANT = { qualifications: 0.6, jobs: 0.6, skills: 1.1 };
 
-const SAME_FORMS = 0.95;
-const WELL_KNOWN = 0.15;
+const OVER_CHANCE = 0.3;
+
 
 const WHOLE_NUMBER_LENGTH = 8;
 /** A whole number names one qualification, so nothing hides it. */
@@ -45,19 +46,22 @@ const UNFILTERED = { level: null, sector: null, includeWithdrawn: true, includeE
 
 const enoughFor = (words: QueryWord[]) => (words.length > 1 ? CONVINCING_SCORE : 0);
 
-/** Whether the words could be a description, given the titles that they have matched. */
-function mayDescribe(words: QueryWord[], { shortlist, lexicon }: Finder): boolean {
-  const [best, score] = [shortlist.best(), shortlist.bestOnOffer()];
-  if (!words.every(({ text }) => isEnglish(text))) return score <= enoughFor(words);
-  // "Test eyes" matches "Eye tester" only through other forms of its words.
-  const isByOtherForms = best?.reading?.penalty === 0 && best.fit < SAME_FORMS;
-  return score <= NAMED_SCORE[lexicon.tab] || (lexicon.tab === 'jobs' && isByOtherForms && best.row.standing < WELL_KNOWN);
+/** Looks by meaning, unless the titles that the words have matched show that they are a name. */
+async function findIfDescribed(finder: Finder, terms: Term[], reader: Reader): Promise<void> {
+  const { tab } = finder.lexicon;
+  const best = finder.shortlist.best();
+  const isPlainEnglish = terms.every(({ text }) => isEnglish(text));
+  const isChance = isPlainEnglish && best !== null && isChanceTitle(best);
+  if (!isChance && finder.shortlist.bestOnOffer() > (isPlainEnglish ? NAMED_SCORE[tab] : enoughFor(terms))) return;
+  // Where the words name a withdrawn qualification, saying so is better than a loose fit.
+  const isName = terms.length <= LONGEST_NAME && (best?.score ?? 0) > NAMED_SCORE[tab];
+  const leastScore = isName ? CONVINCING_SCORE : LEAST_MEANT[tab];
+  await findByMeaning(finder, terms, reader, { leastScore, lift: isChance ? OVER_CHANCE : 0 });
 }
 
 /** Loosens step by step until something convinces: by name, by meaning, with a real word doubted, by some words. */
 async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isThorough: boolean) {
-  const { best } = finder.shortlist;
-  const { tab } = reader.lexicon;
+  const { best, bestOnOffer } = finder.shortlist;
   const bestScore = () => best()?.score ?? 0;
   const terms = typedTerms(words, reader);
   const readings = readingsOf(terms, reader);
@@ -65,17 +69,18 @@ async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isT
   if (reader.leeway === 'exact') return;
 
   const isNamed = bestScore() > enoughFor(words);
-  const isShort = words.length <= LONGEST_NAME;
-  // Where the words name a withdrawn qualification, saying so is better than a loose fit.
-  const leastMeant = isShort && bestScore() > NAMED_SCORE[tab] ? CONVINCING_SCORE : LEAST_MEANT[tab];
-  if (mayDescribe(words, finder)) await findByMeaning(finder, terms, reader, leastMeant);
+  await findIfDescribed(finder, terms, reader);
   if (isNamed || !isThorough) return;
 
-  if (isShort || bestScore() <= OVERRULING_SCORE) {
+  if (words.length <= LONGEST_NAME || bestScore() <= OVERRULING_SCORE.amongOthers) {
+    const isAlone = words.filter(({ optional }) => !optional).length === 1;
+    const leastScore = isAlone ? OVERRULING_SCORE.alone : OVERRULING_SCORE.amongOthers;
     const doubting: Reader = { ...reader, leeway: 'doubting' };
-    await findWithEveryWord(finder, readingsOf(typedTerms(words, doubting), doubting), OVERRULING_SCORE);
+    await findWithEveryWord(finder, readingsOf(typedTerms(words, doubting), doubting), leastScore);
   }
-  if (bestScore() <= ACCIDENTAL_SCORE) await findWithSomeWords(finder, readings);
+  // Descriptions have no names of awarding bodies or products, so titles are the better guide to those.
+  const hasProperName = words.some(({ text }) => !isEnglish(text) && reader.lexicon.find(text)?.count);
+  if (bestOnOffer() <= (hasProperName ? CONVINCING_SCORE : ACCIDENTAL_SCORE)) await findWithSomeWords(finder, readings);
 }
 
 async function findWithoutWords(finder: Finder, { query, tab, sector }: SearchRequest, { level }: ParsedQuery) {

@@ -13,9 +13,9 @@ const LIKELIEST_TABS: SearchTab[] = ['jobs', 'qualifications', 'skills'];
 
 const isNamed = ({ hits: [first], bestScore }: TabFindings) => bestScore > CONVINCING_SCORE && !first?.row.about;
 
-/** "Nurse or IT support" asks for two goals, so their results take turns. A title with "or" in it stays whole. */
+/** "Nurse or IT support" and "maths and English" ask for two goals, which take turns. A title stays whole. */
 export async function withEachGoal(whole: TabFindings, query: string, look: LookAgain): Promise<TabFindings> {
-  const parts = query.split(/ or /i);
+  const parts = query.split(whole.words.length === 2 ? / (?:or|and) /i : / or /i);
   if (parts.length < 2 || parts.length > MOST_GOALS || isNamed(whole)) return whole;
   const goals: TabFindings[] = [];
   for (const part of parts) goals.push(await look({ query: part }));

@@ -7,7 +7,7 @@ import { storedIndex, type StoredIndex } from './indexStore';
 
 /** How long a running function may go on serving an edition after an import replaces it. */
 const RECHECK_MS = 3000;
-const CACHED_PAGES = 120;
+export const CACHED_PAGES = 70;
 
 /** A search that follows the current edition, and keeps its vocabulary and recent pages in memory. */
 export function searchCurrentEdition(index: StoredIndex, now: () => number): Search {

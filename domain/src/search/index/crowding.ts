@@ -5,10 +5,9 @@ export const ROWS_UNDER_A_WORD = 300;
 
 /** Near enough the score that a row gets when the word is the whole query. */
 function meritOf({ standing, words, family }: Row, inTitle: boolean): number {
-  // Filters must be able to reach every open qualification from any word of its title.
-  if (family?.availability === 'open' && inTitle) return Number.MAX_VALUE;
-  const isHidden = family !== undefined && family.availability !== 'open';
-  return standing + (inTitle ? 1 / words.length : 0) - Number(isHidden && !inTitle);
+  // Filters must be able to reach every open qualification from any of its words.
+  if (family?.availability === 'open') return Number.MAX_VALUE;
+  return standing + (inTitle ? 1 / words.length : 0);
 }
 
 /** Chooses the words that each row is filed under, and lists those that lost some of their rows. */

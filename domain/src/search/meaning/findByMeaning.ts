@@ -68,8 +68,8 @@ function tallyRows(ideas: Idea[], topics: Topics, rowCount: number) {
   return { answered, covered, paired, needs };
 }
 
-/** Adds the results whose descriptions, tasks and skills answer the words. */
-export async function findByMeaning(finder: Finder, terms: Term[], reader: Reader, leastScore: number) {
+/** Adds the results whose descriptions, tasks and skills answer the words. `lift` is added to their scores. */
+export async function findByMeaning(finder: Finder, terms: Term[], reader: Reader, { leastScore, lift }: { leastScore: number; lift: number }) {
   const shelf = finder.lexicon.hasMeanings && (await finder.fetchShelf(MEANING_TOKEN));
   if (!shelf) return;
   const { rows, topics } = shelf;
@@ -84,6 +84,7 @@ export async function findByMeaning(finder: Finder, terms: Term[], reader: Reade
     if (!row) continue;
     const score =
       WEIGHT.base +
+      lift +
       WEIGHT.answered * (answered[place] ?? 0) +
       WEIGHT.pairs * (paired[place] ?? 0) +
       fit * (WEIGHT.covered + WEIGHT.standing * row.standing);

@@ -17,6 +17,12 @@ export interface Hit {
   likeness?: number;
 }
 
+const CHANCE = { mostFit: 0.95, mostStanding: 0.15 };
+
+/** "Planes" matches "Stone planer": a little-known job, through another form of the word. */
+export const isChanceTitle = ({ reading, fit, row }: Hit) =>
+  row.kind === 'Job' && reading?.penalty === 0 && fit < CHANCE.mostFit && row.standing < CHANCE.mostStanding;
+
 const WEIGHT = { closeness: 0.55, wordOrder: 0.1, optionalWord: 0.14 };
 
 /** Which term a word answers, and how well. */

@@ -3,11 +3,13 @@ import { withoutSetting } from '../../catalogue/searchEntry';
 import type { SearchReply, SearchRequest } from '../contract';
 import type { Row } from '../index/shapes';
 import { suitsLevel } from '../text/levelPhrases';
-import type { Hit } from './scoreRows';
+import { isChanceTitle, type Hit } from './scoreRows';
 
 const BONUS = { namedLevel: 0.5, eitherLevel: 0.45, namedJobLevel: 0.1, wholeTitle: 0.5 };
 /** The same words again at the same level tell the learner little, so other titles come between. */
 const REPEATED_TITLE = 0.14;
+/** A main title that scores this, apart from its standing, says all that the query does and no more. */
+const NICKNAME_SCORE = 1.48;
 const VARIED_RESULTS = 100;
 /** Results that fit this much worse than the first are left out. */
 const WIDEST_FIT_GAP = 0.42;
@@ -16,6 +18,11 @@ const WIDEST_FIT_GAP = 0.42;
 export function wholeTitleTest(query: string): (title: string) => boolean {
   const typed = query.trim().replace(/\s+/g, ' ').toLowerCase();
   return (title) => title.length === typed.length && title.toLowerCase() === typed;
+}
+
+function restatesMainTitle({ row, score, reading }: Hit): boolean {
+  if (row.kind !== 'Job' || row.mainTitle || row.about || score - row.standing <= NICKNAME_SCORE) return false;
+  return (reading?.terms.filter(({ optional }) => !optional).length ?? 0) <= row.words.length;
 }
 
 /** Gathers hits, keeping the best row of each result that the filters allow. */
@@ -30,6 +37,7 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
   const isWholeTitle = wholeTitleTest(request.query);
   const hasMeanings = tab === 'jobs' && request.query.trim().includes(' ');
   const kept = new Map<number, Hit>();
+  const byMainTitle = new Map<number, Hit>();
   let best: Hit | null = null;
   let bestOnOffer = 0;
   let emptyBecause: SearchReply['emptyBecause'] = 'noMatch';
@@ -49,9 +57,11 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
 
   /** A result that is found both ways takes the better score, and is shown under the name that matched. */
   function keep(hit: Hit): void {
+    if (restatesMainTitle(hit)) byMainTitle.set(hit.row.result, hit);
     const before = kept.get(hit.row.result);
     if (before && before.score >= hit.score) return;
-    kept.set(hit.row.result, before && hit.row.about && !before.row.about ? { ...before, score: hit.score } : hit);
+    const keepsName = before && hit.row.about && !before.row.about && !isChanceTitle(before);
+    kept.set(hit.row.result, keepsName ? { ...before, score: hit.score } : hit);
   }
 
   function add(hit: Hit): void {
@@ -70,12 +80,18 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     } else emptyBecause = 'filters';
   }
 
+  /** "Sparky" and "Dentistry" are only other ways to say the main title, so that is shown. */
+  function withProperTitle(hit: Hit): Hit {
+    const main = byMainTitle.get(hit.row.result);
+    return main && main.fit < hit.fit ? { ...hit, row: main.row } : hit;
+  }
+
   function ranked(): Hit[] {
     const byScore = (a: Hit, b: Hit) => b.score - a.score || a.row.result - b.row.result;
     const sorted = [...kept.values()].sort(byScore);
     const leastFit = (sorted[0]?.fit ?? 0) - WIDEST_FIT_GAP;
     const hits = sorted.filter(({ fit }) => fit >= leastFit);
-    return withRepeatsLowered(hits.slice(0, VARIED_RESULTS)).sort(byScore).concat(hits.slice(VARIED_RESULTS));
+    return withRepeatsLowered(hits.slice(0, VARIED_RESULTS).map(withProperTitle)).sort(byScore).concat(hits.slice(VARIED_RESULTS));
   }
 
   return {

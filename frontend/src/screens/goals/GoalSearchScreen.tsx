@@ -4,6 +4,7 @@ import { SEARCH_TABS, type SearchResult } from '@stepwell/domain/search/contract
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, type NativeScrollEvent, type ScrollView } from 'react-native';
 import { spokenLine } from '../../components/goals/goalWords';
+import { bestMatchIn } from '../../components/goals/search/FoundElsewhere';
 import { SearchControls } from '../../components/goals/search/SearchControls';
 import { SearchFilters } from '../../components/goals/search/SearchFilters';
 import { SearchResults } from '../../components/goals/search/SearchResults';
@@ -22,7 +23,7 @@ function spokenResults({ active, found: { data } }: Search): string | undefined 
   if (!active || !data) return undefined;
   const first = data.results.slice(0, RESULTS_READ_ALOUD);
   return (
-    spokenLine(...first.map(({ title, kind }, place) => `Result ${place + 1}: ${title}, ${kind}`)) ||
+    spokenLine(data.elsewhere && `${bestMatchIn(data.elsewhere.tab)}: ${data.elsewhere.result.title}`, ...first.map(({ title, kind }, place) => `Result ${place + 1}: ${title}, ${kind}`)) ||
     MESSAGES.noMatches
   );
 }
@@ -57,7 +58,7 @@ export function GoalSearchScreen({ route }: PropsOf<'GoalSearch'>) {
   return (
     <Screen
       title="Find a goal"
-      instruction="Type or say a subject, a job or a skill. Choose Qualifications, Jobs or Skills. Then press a result."
+      instruction="Type or say a subject, a job or a skill, or describe what you want to do. Choose Qualifications, Jobs or Skills. Then press a result."
       speech={spokenResults(search)}
       onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && !search.found.error && search.loadMore()}
       scrollRef={page}

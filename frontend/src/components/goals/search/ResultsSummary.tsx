@@ -7,13 +7,14 @@ import { Spinner } from '../../kit/Spinner';
 import { Text } from '../../kit/Text';
 import { spokenLine } from '../goalWords';
 import { TextLink } from '../../kit/TextLink';
+import { bestMatchIn } from './FoundElsewhere';
 import { TAB_WORDS } from './tabWords';
 
 const CORRECTED = 'Showing results for';
 
 /** How many results there are, and for which words. */
 export function ResultsSummary({ found, search: { updating, change } }: { found: Found; search: Search }) {
-  const { total, correctedQuery, partial, terms } = found;
+  const { total, correctedQuery, partial, terms, elsewhere } = found;
   const count = `${countOf(total, TAB_WORDS[terms.tab].one)}${partial ? ' with some of your words' : ''}`;
   return (
     <Stack gap="none">
@@ -21,7 +22,8 @@ export function ResultsSummary({ found, search: { updating, change } }: { found:
         <Announced
           message={spokenLine(
             correctedQuery && `${CORRECTED} ${correctedQuery}`,
-            total > 0 ? count : MESSAGES.noMatches,
+            total > 0 || elsewhere ? count : MESSAGES.noMatches,
+            elsewhere && `${bestMatchIn(elsewhere.tab)}: ${elsewhere.result.title}`,
           )}
           style={{ flexGrow: 1, flexShrink: 1 }}
         >

@@ -5,6 +5,7 @@ import { Button } from '../../kit/Button';
 import { Stack } from '../../kit/Layout';
 import { Waiting } from '../../kit/Loadable';
 import { ErrorNotice } from '../../kit/Notice';
+import { FoundElsewhere } from './FoundElsewhere';
 import { NoResults } from './NoResults';
 import { OtherTabs } from './OtherTabs';
 import { ResultCard, type ResultCardProps } from './ResultCard';
@@ -17,13 +18,16 @@ interface SearchResultsProps extends Pick<ResultCardProps, 'onOpen'> {
 }
 
 export function SearchResults({ search, tabs, onOpen }: SearchResultsProps) {
-  const { data: found, error } = search.found;
-  if (!found) return <Waiting source={search.found} skeleton={[40, 114, 114, 114]} />;
+  const { data, error } = search.found;
+  if (!data) return <Waiting source={search.found} skeleton={[40, 114, 114, 114]} />;
+  const found = data.elsewhere && !tabs.includes(data.elsewhere.tab) ? { ...data, elsewhere: null } : data;
+  const isAnsweredElsewhere = found.elsewhere && found.emptyBecause === 'noMatch';
   return (
     <Stack gap="xs">
       <ResultsSummary found={found} search={search} />
       <SearchAdvice found={found} />
-      {found.total === 0 && <NoResults found={found} change={search.change} />}
+      <FoundElsewhere found={found} onOpen={onOpen} />
+      {found.total === 0 && !isAnsweredElsewhere && <NoResults found={found} change={search.change} />}
       <Stack role="group" aria-label="Results" style={found.total > 0 && { paddingBottom: space.md }}>
         {found.results.map((result) => (
           <ResultCard key={result.id} result={result} terms={found.terms} onOpen={onOpen} />
