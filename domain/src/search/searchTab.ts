@@ -55,8 +55,9 @@ async function findIfDescribed(finder: Finder, terms: Term[], reader: Reader): P
   if (!isChance && finder.shortlist.bestOnOffer() > (isPlainEnglish ? NAMED_SCORE[tab] : enoughFor(terms))) return;
   // Where the words name a withdrawn qualification, saying so is better than a loose fit.
   const isName = terms.length <= LONGEST_NAME && (best?.score ?? 0) > NAMED_SCORE[tab];
+  const isSentence = isPlainEnglish && best !== null && tab !== 'skills' && terms.some(({ optional }) => optional);
   const leastScore = isName ? CONVINCING_SCORE : LEAST_MEANT[tab];
-  await findByMeaning(finder, terms, reader, { leastScore, lift: isChance ? OVER_CHANCE : 0 });
+  await findByMeaning(finder, terms, reader, { leastScore, lift: isChance || isSentence ? OVER_CHANCE : 0 });
 }
 
 /** Loosens step by step until something convinces: by name, by meaning, with a real word doubted, by some words. */

@@ -1,4 +1,5 @@
 import { LEVELS } from '../../catalogue/levels';
+import { remembering } from '../remembering';
 import { suitsLevel } from '../text/levelPhrases';
 import { thinCrowds } from './crowding';
 import {
@@ -59,27 +60,37 @@ interface Token {
   run: Run | null;
 }
 
-/** Returns every token, and a way to visit each row with each of its tokens. */
+function makeTokens(words: string[]) {
+  const tokens: Token[] = [];
+  const tokenFor = remembering((text: string): Token => {
+    const token = { text, size: 0, lastRow: null, run: null };
+    tokens.push(token);
+    return token;
+  });
+  return { tokens, tokenFor, byWord: words.map((word) => tokenFor(wordToken(word))) };
+}
+
+/** Returns every token, and two lists in step: the rows, and the tokens that they are filed under. */
 function filingOf(rows: Row[], described: Row[], words: string[]) {
   const { crowded, visitWords } = thinCrowds(rows, words.length);
-  const tokens = new Map<string, Token>();
-  function tokenFor(text: string): Token {
-    const token = tokens.get(text) ?? { text, size: 0, lastRow: null, run: null };
-    tokens.set(text, token);
-    return token;
+  const { tokens, tokenFor, byWord } = makeTokens(words);
+  const filed: Row[] = [];
+  const under: Token[] = [];
+  function file(row: Row, size: number, token: Token | undefined): void {
+    if (!token || token.lastRow === row) return;
+    token.size += size;
+    token.lastRow = row;
+    filed.push(row);
+    under.push(token);
   }
-  const byWord = words.map((word) => tokenFor(wordToken(word)));
-  const tokenOf = (id: number) => byWord[id] ?? tokenFor('');
-  const listings = rows.map((row, place) => listingTokens(row, rows[place - 1]?.result !== row.result).map(tokenFor));
 
-  function visitAll(visit: (token: Token, row: Row) => void): void {
-    rows.forEach((row, place) => {
-      visitWords(row, place, (id) => visit(tokenOf(id), row));
-      for (const token of listings[place] ?? []) visit(token, row);
-    });
-    for (const row of described) visit(tokenFor(MEANING_TOKEN), row);
-  }
-  return { tokens, visitAll, crowded };
+  rows.forEach((row, place) => {
+    const size = sizeOf(row);
+    visitWords(row, place, (id) => file(row, size, byWord[id]));
+    for (const text of listingTokens(row, rows[place - 1]?.result !== row.result)) file(row, size, tokenFor(text));
+  });
+  for (const row of described) file(row, sizeOf(row), tokenFor(MEANING_TOKEN));
+  return { tokens, filed, under, crowded };
 }
 
 function shareOutRuns(tokens: Token[]): Run[] {
@@ -112,15 +123,10 @@ function pagesOf({ prefixTokens, size, rows }: Run): IndexPage[] {
 
 /** Files each row under the start of each of its words, and fills pages with neighbouring tokens. */
 export function packPages(rows: Row[], described: Row[], words: string[]) {
-  const { tokens, visitAll, crowded } = filingOf(rows, described, words);
-  let sized = { row: null as Row | null, size: 0 };
-  visitAll((token, row) => {
-    if (sized.row !== row) sized = { row, size: sizeOf(row) };
-    if (token.lastRow !== row) token.size += sized.size;
-    token.lastRow = row;
-  });
-  const runs = shareOutRuns([...tokens.values()].filter(({ size }) => size > 0));
-  visitAll(({ run }, row) => {
+  const { tokens, filed, under, crowded } = filingOf(rows, described, words);
+  const runs = shareOutRuns(tokens.filter(({ size }) => size > 0));
+  filed.forEach((row, at) => {
+    const run = under[at]?.run;
     if (run?.rows.at(-1) !== row) run?.rows.push(row);
   });
   const shelved = runs.map((run) => ({ firstToken: run.prefixTokens[0], pages: pagesOf(run) }));

@@ -23,10 +23,14 @@ const COMPANY_WORDS = wordSet('ltd limited education training learning skills tr
 
 const wordsOf = (text: string) => keyWords(takeLevel(fold(text)).rest);
 
+function addNew(ids: number[], more: number[]): void {
+  for (const id of more) if (!ids.includes(id)) ids.push(id);
+}
+
 /** One row for each family, and one more for its members that are hidden unless asked for. */
 export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
-  const sharedWordsOf = remembering(wordsOf);
-  const bodyWordsOf = remembering((body: string) => keyWords(body).filter((word) => !COMPANY_WORDS.has(word)));
+  const sharedWordsOf = remembering((text: string) => idsOf(wordsOf(text)));
+  const bodyWordsOf = remembering((body: string) => idsOf(keyWords(body).filter((word) => !COMPANY_WORDS.has(word))));
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
     const kindWords = sharedWordsOf(kind);
 
@@ -34,14 +38,16 @@ export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[
       const offered = all.filter((member) => member.availability === availability);
       const [first] = offered;
       if (!first) return [];
-      const words = idsOf(wordsOf(title));
+      const words = [...sharedWordsOf(title)];
+      const everyWord = [...words];
       const members = offered.map(({ id, officialTitle, guidedHours, awardingBody }) => {
-        const own = new Set([...wordsOf(officialTitle), ...kindWords, ...bodyWordsOf(awardingBody)]);
-        return { id, officialTitle, guidedHours, words: idsOf([...own]) };
+        const own = idsOf(wordsOf(officialTitle));
+        addNew(own, kindWords);
+        addNew(own, bodyWordsOf(awardingBody));
+        addNew(everyWord, own);
+        return { id, officialTitle, guidedHours, words: own };
       });
-      const context = [...new Set(members.flatMap((member) => member.words))].filter(
-        (id) => !words.includes(id),
-      );
+      const context = everyWord.slice(words.length);
       const bodies = new Set(offered.map((member) => member.awardingBody)).size;
       const standing = prominenceOf(
         courseReady,

@@ -12,7 +12,8 @@ const VAGUE_WORTH = 0.4;
 const UNKNOWN_RARITY = 3;
 /** Beyond this, a word is rare by chance, and must not outweigh all the others. */
 const MOST_RARITY = 7;
-const LEAST_COVERED = 0.34;
+const COVERING_STRENGTH = 0.33;
+const LEAST_COVERED = 0.3;
 /** Rows that score this far under the best are left out. */
 const WIDEST_GAP = 0.45;
 
@@ -38,6 +39,9 @@ function worthOf({ wordings, isVague }: Idea, topics: Topics, rowCount: number):
   return Math.min(MOST_RARITY, rarity) * (isVague ? VAGUE_WORTH : 1);
 }
 
+/** A passing mention covers only part of a word. */
+const coverOf = (strength: number) => Math.min(1, strength / COVERING_STRENGTH);
+
 /** For each row, the shares of the description that it answers well, touches at all, and has side by side. */
 function tallyRows(ideas: Idea[], topics: Topics, rowCount: number) {
   const perRow = () => new Float32Array(rowCount);
@@ -56,9 +60,8 @@ function tallyRows(ideas: Idea[], topics: Topics, rowCount: number) {
         const strength = Math.max(before, strengthIn(mention) * wording.quality);
         best[place] = strength;
         answered[place] = (answered[place] ?? 0) + share * (strength - before);
-        if (before > 0) continue;
-        covered[place] = (covered[place] ?? 0) + share;
-        needs[place] = (needs[place] ?? 0) + Number(!optional);
+        covered[place] = (covered[place] ?? 0) + share * (coverOf(strength) - coverOf(before));
+        if (before === 0 && !optional) needs[place] = (needs[place] ?? 0) + 1;
       }
     }
   });

@@ -11,7 +11,7 @@ const REPEATED_TITLE = 0.14;
 /** A main title that scores this, apart from its standing, says all that the query does and no more. */
 const NICKNAME_SCORE = 1.48;
 const VARIED_RESULTS = 100;
-/** Results that fit this much worse than the first are left out. */
+/** Titles that fit this much worse than the first are left out. */
 const WIDEST_FIT_GAP = 0.42;
 
 /** Whether a title is the query, letter for letter. */
@@ -90,7 +90,7 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     const byScore = (a: Hit, b: Hit) => b.score - a.score || a.row.result - b.row.result;
     const sorted = [...kept.values()].sort(byScore);
     const leastFit = (sorted[0]?.fit ?? 0) - WIDEST_FIT_GAP;
-    const hits = sorted.filter(({ fit }) => fit >= leastFit);
+    const hits = sorted.filter(({ fit, row }) => row.about || fit >= leastFit);
     return withRepeatsLowered(hits.slice(0, VARIED_RESULTS).map(withProperTitle)).sort(byScore).concat(hits.slice(VARIED_RESULTS));
   }
 

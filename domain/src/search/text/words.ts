@@ -32,9 +32,13 @@ export function splitWords(folded: string): string[] {
   return unspaced.match(/\b[a-z](?:\+\+|#|&[a-z]\b)|[a-z0-9]+|(?<!\w)\.net\b/g) ?? [];
 }
 
+/** An import reads half a million texts. Few have a z, a symbol or a full stop before their end. */
+const NEEDS_CARE = /[^a-yA-Y0-9 ,()/:;.-]|\.\S/;
+
 /** The words by which a title is found, once each and in order. */
 export function keyWords(text: string): string[] {
-  return splitWords(fold(text)).filter(
-    (word, at, all) => !JOINING_WORDS.has(word) && all.indexOf(word) === at,
-  );
+  const words = NEEDS_CARE.test(text) ? splitWords(fold(text)) : text.toLowerCase().match(/[a-z0-9]+/g);
+  const kept: string[] = [];
+  for (const word of words ?? []) if (!JOINING_WORDS.has(word) && !kept.includes(word)) kept.push(word);
+  return kept;
 }

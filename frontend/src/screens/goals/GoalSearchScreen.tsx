@@ -1,6 +1,7 @@
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { goalOfResult } from '@stepwell/domain/goals/suggestions';
 import { SEARCH_TABS, type SearchResult } from '@stepwell/domain/search/contract';
+import { isUndecided } from '@stepwell/domain/suggestions/namedJobs';
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, type NativeScrollEvent, type ScrollView } from 'react-native';
 import { spokenLine } from '../../components/goals/goalWords';
@@ -43,6 +44,7 @@ export function GoalSearchScreen({ route }: PropsOf<'GoalSearch'>) {
     page.current?.scrollTo({ y: 0, animated: false });
   }, [search.terms.sector, search.terms.tab]);
 
+  const undecided = isUndecided(search.terms.query);
   const corrected = search.found.data?.correctedQuery;
   const open = useCallback(
     (result: SearchResult, terms: SearchTerms) => {
@@ -59,18 +61,16 @@ export function GoalSearchScreen({ route }: PropsOf<'GoalSearch'>) {
     <Screen
       title="Find a goal"
       instruction="Type or say a subject, a job or a skill, or describe what you want to do. Choose Qualifications, Jobs or Skills. Then press a result."
-      speech={spokenResults(search)}
+      speech={undecided ? undefined : spokenResults(search)}
       onScroll={({ nativeEvent }) => isNearEnd(nativeEvent) && !search.found.error && search.loadMore()}
       scrollRef={page}
     >
       <Stack>
         <SearchControls search={search} tabs={SEARCH_TABS} />
         <SearchFilters search={search} />
-        {search.active ? (
-          <SearchResults search={search} tabs={SEARCH_TABS} onOpen={open} />
-        ) : (
-          <SearchStart change={search.change} />
-        )}
+        {undecided && <NotSureCard />}
+        {search.active && !undecided && <SearchResults search={search} tabs={SEARCH_TABS} onOpen={open} />}
+        {!search.active && <SearchStart change={search.change} />}
       </Stack>
     </Screen>
   );

@@ -1,0 +1,26 @@
+import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
+import { searchCatalogue } from '@stepwell/domain/search/contract';
+import { searchInMemory } from '@stepwell/domain/search/engine';
+import { expect, it } from 'vitest';
+import { readPlainWords } from '../../scripts/catalogue/searchAbout/about';
+import { buildStarter } from '../catalogue/starter';
+
+const { entries, careers } = buildStarter([]);
+const search = searchInMemory(buildSearchIndex(entries));
+
+it.each([
+  ['jobs', 'help people who stutter', /^Speech and language therapist/],
+  ['jobs', 'listen to a baby’s heart', /^Midwife/],
+  ['jobs', 'gas engineer', /^Gas engineer/],
+  ['jobs', 'bouncer', /^Door supervisor/],
+  ['jobs', 'coding', /^Software developer/],
+  ['qualifications', 'learn to wire a house', /Electr/],
+])('on the starter’s %s tab, “%s” finds %s first', async (tab, query, title) => {
+  const { results } = await (await search)(searchCatalogue.input.parse({ query, tab }));
+  expect(results[0].officialTitle).toMatch(title);
+});
+
+it('has plain words only for guides that exist', () => {
+  const guides = careers.guides.map(({ id }) => id);
+  expect(Object.keys(readPlainWords('jobs')).filter((id) => !guides.includes(id))).toEqual([]);
+});
