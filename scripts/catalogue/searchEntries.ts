@@ -26,7 +26,16 @@ function skillEntry(uses: SkillUses): SkillEntry {
   const { id, name, otherNames, groups, source } = uses.skill;
   const goals = [...uses.jobs.slice(0, GOALS_SHOWN), ...uses.families.slice(0, GOALS_SHOWN)];
   const sector = commonest(goals.map((goal) => goal.sector)) ?? null;
-  return { id, name, otherNames, category: groups[0], sector, source, usedBy: countUses(uses), about: aboutSkill(uses.skill) };
+  return {
+    id,
+    name,
+    otherNames,
+    category: groups[0],
+    sector,
+    source,
+    usedBy: countUses(uses),
+    about: aboutSkill(uses.skill),
+  };
 }
 
 /** Where several skills share a name, search gets the one that most goals use. */

@@ -36,7 +36,13 @@ export function buildSearchIndex(entries: SearchEntries): SearchIndex {
     const { pages, ...filing } = packPages(rows, described, words);
     return {
       pages,
-      summary: { resultCount: entries[tab].length, counts: countResults(rows, words), ...filing, hasMeanings: described.length > 0, spaced: spacedIn(rows) },
+      summary: {
+        resultCount: entries[tab].length,
+        counts: countResults(rows, words),
+        ...filing,
+        hasMeanings: described.length > 0,
+        spaced: spacedIn(rows),
+      },
     };
   });
   return {
@@ -57,7 +63,8 @@ function makeSpacedFinder(words: string[]): (rows: Row[]) => string[] {
   for (const word of words.filter((each) => /^[a-z]{4,}$/.test(each))) {
     for (let at = 1; at < word.length - 1; at += 1) {
       const [first, second] = [word.slice(0, at), word.slice(at)];
-      if (ids.has(first) && ids.has(second)) splits.set(keyOf(ids.get(first), ids.get(second)), `${first} ${second}`);
+      if (ids.has(first) && ids.has(second))
+        splits.set(keyOf(ids.get(first), ids.get(second)), `${first} ${second}`);
     }
   }
   return (rows) => {

@@ -18,7 +18,12 @@ export type Search = (request: SearchRequest) => Promise<SearchReply>;
 function tabOpener(vocabulary: Vocabulary) {
   return remembering((tab: SearchTab): OpenTab => {
     const lexicon = openLexicon(vocabulary, tab);
-    return { lexicon, speller: makeSpeller(lexicon), weights: titleWeights(lexicon), marks: new Uint32Array(lexicon.words.length) };
+    return {
+      lexicon,
+      speller: makeSpeller(lexicon),
+      weights: titleWeights(lexicon),
+      marks: new Uint32Array(lexicon.words.length),
+    };
   });
 }
 

@@ -39,7 +39,6 @@ const LEAST_MEANT = { qualifications: 0.6, jobs: 0.6, skills: 1.1 };
 
 const OVER_CHANCE = 0.3;
 
-
 const WHOLE_NUMBER_LENGTH = 8;
 /** A whole number names one qualification, so nothing hides it. */
 const UNFILTERED = { level: null, sector: null, includeWithdrawn: true, includeEndPoint: true };
@@ -52,10 +51,12 @@ async function findIfDescribed(finder: Finder, terms: Term[], reader: Reader): P
   const best = finder.shortlist.best();
   const isPlainEnglish = terms.every(({ text }) => isEnglish(text));
   const isChance = isPlainEnglish && best !== null && isChanceTitle(best);
-  if (!isChance && finder.shortlist.bestOnOffer() > (isPlainEnglish ? NAMED_SCORE[tab] : enoughFor(terms))) return;
+  if (!isChance && finder.shortlist.bestOnOffer() > (isPlainEnglish ? NAMED_SCORE[tab] : enoughFor(terms)))
+    return;
   // Where the words name a withdrawn qualification, saying so is better than a loose fit.
   const isName = terms.length <= LONGEST_NAME && (best?.score ?? 0) > NAMED_SCORE[tab];
-  const isSentence = isPlainEnglish && best !== null && tab !== 'skills' && terms.some(({ optional }) => optional);
+  const isSentence =
+    isPlainEnglish && best !== null && tab !== 'skills' && terms.some(({ optional }) => optional);
   const leastScore = isName ? CONVINCING_SCORE : LEAST_MEANT[tab];
   await findByMeaning(finder, terms, reader, { leastScore, lift: isChance || isSentence ? OVER_CHANCE : 0 });
 }
@@ -81,10 +82,15 @@ async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isT
   }
   // Descriptions have no names of awarding bodies or products, so titles are the better guide to those.
   const hasProperName = words.some(({ text }) => !isEnglish(text) && reader.lexicon.find(text)?.count);
-  if (bestOnOffer() <= (hasProperName ? CONVINCING_SCORE : ACCIDENTAL_SCORE)) await findWithSomeWords(finder, readings);
+  if (bestOnOffer() <= (hasProperName ? CONVINCING_SCORE : ACCIDENTAL_SCORE))
+    await findWithSomeWords(finder, readings);
 }
 
-async function findWithoutWords(finder: Finder, { query, tab, sector }: SearchRequest, { level }: ParsedQuery) {
+async function findWithoutWords(
+  finder: Finder,
+  { query, tab, sector }: SearchRequest,
+  { level }: ParsedQuery,
+) {
   if (level !== null && tab === 'qualifications') {
     await findListed(finder, levelToken(level), (row) => suitsLevel(row.level, level));
   } else if (sector !== null && query.trim() === '') {

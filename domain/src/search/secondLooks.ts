@@ -11,7 +11,8 @@ const MOST_GOALS = 3;
 const ELSEWHERE = { leastScore: 1.35, leastLead: 0.25 };
 const LIKELIEST_TABS: SearchTab[] = ['jobs', 'qualifications', 'skills'];
 
-const isNamed = ({ hits: [first], bestScore }: TabFindings) => bestScore > CONVINCING_SCORE && !first?.row.about;
+const isNamed = ({ hits: [first], bestScore }: TabFindings) =>
+  bestScore > CONVINCING_SCORE && !first?.row.about;
 
 /** "Nurse or IT support" and "maths and English" ask for two goals, which take turns. A title stays whole. */
 export async function withEachGoal(whole: TabFindings, query: string, look: LookAgain): Promise<TabFindings> {

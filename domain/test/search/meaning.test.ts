@@ -19,7 +19,10 @@ const { ask, titles } = searchOf(
     described('Midwife', 'Support a woman through labour and deliver her baby.'),
     described('Speech therapist', 'Help people who stutter.'),
     described('Mechanic', 'Repair vehicles.'),
-    { ...job('Biologist', 2, 'Marine biologist'), about: { byTitle: new Map([['Marine biologist', { gist: ['whales'] }]]) } },
+    {
+      ...job('Biologist', 2, 'Marine biologist'),
+      about: { byTitle: new Map([['Marine biologist', { gist: ['whales'] }]]) },
+    },
     job('Nursery practitioner', 13, 'Nursery worker (childcare)'),
     job('Dental nurse', 1),
     published('Golf starter'),
@@ -52,7 +55,10 @@ it('does not correct an English word that no title has', async () => {
 
 it('filters what a description finds, and says when only some of it was found', async () => {
   expect(await ask('deliver babies', { sector: 5 })).toMatchObject({ total: 0, emptyBecause: 'filters' });
-  expect(await ask('deliver babies during labour')).toMatchObject({ results: [{ title: 'Midwife' }], partial: true });
+  expect(await ask('deliver babies during labour')).toMatchObject({
+    results: [{ title: 'Midwife' }],
+    partial: true,
+  });
 });
 
 it('shows the best answer from another tab, only when this tab has none as good', async () => {

@@ -61,14 +61,18 @@ function withOwnTitles(jobs: Job[]): Job[] {
   const singularKey = ({ title }: { title: string }) => textKey(title).replace(/s$/, '');
   const mainTitles = new Set(jobs.map(singularKey));
   const indexed = new Set(
-    jobs.filter(({ source }) => source === 'ons').flatMap(({ title, otherTitles }) => [title, ...otherTitles])
+    jobs
+      .filter(({ source }) => source === 'ons')
+      .flatMap(({ title, otherTitles }) => [title, ...otherTitles])
       .map((title) => withoutSetting(title).toLowerCase()),
   );
   // The ONS gives each meaning of "Gas engineer" with its setting, which leaves no other for the bare title.
   const mayClaim = ({ source }: Job, title: string) =>
     !ACTIVITY.test(title) && (source !== 'esco' || !indexed.has(title.toLowerCase()));
   const claims = groupBy(
-    jobs.flatMap((job) => job.otherTitles.filter((title) => mayClaim(job, title)).map((title) => ({ job, title }))),
+    jobs.flatMap((job) =>
+      job.otherTitles.filter((title) => mayClaim(job, title)).map((title) => ({ job, title })),
+    ),
     singularKey,
   );
   const strength = ({ job, title }: { job: Job; title: string }) =>

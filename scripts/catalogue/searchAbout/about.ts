@@ -23,7 +23,8 @@ const plainWordsSchema = z.record(
   z.string(),
   z.string().transform((phrases) => phrases.split(', ')),
 );
-export const readPlainWords = (file: 'jobs' | 'otherJobs' | 'subjects') => readYaml(join(__dirname, `${file}.yaml`), plainWordsSchema);
+export const readPlainWords = (file: 'jobs' | 'otherJobs' | 'subjects') =>
+  readYaml(join(__dirname, `${file}.yaml`), plainWordsSchema);
 
 const skillNames = ({ skills }: Pick<Job, 'skills'>) =>
   skills.filter(({ essential }) => essential).map(({ name }) => name);
@@ -33,7 +34,10 @@ function aboutPublishedJob(job: Job): About {
   // The ONS describes a whole group of jobs at once, and such a job's skills are borrowed.
   return source === 'ons'
     ? { detail: keywords, background: otherTitles }
-    : { detail: [description, ...keywords], background: [...otherTitles, ...skillNames(job).slice(0, MOST_SKILLS)] };
+    : {
+        detail: [description, ...keywords],
+        background: [...otherTitles, ...skillNames(job).slice(0, MOST_SKILLS)],
+      };
 }
 
 /** Gives each skill's name, and its description where we wrote that in plain words. */
@@ -55,7 +59,9 @@ export function makeJobDescriber(goals: LinkedGoals): (job: Job) => About | unde
     const guide = guides.get(job.id);
     const gist = otherJobs.get(job.title) ?? [];
     const byTitle = new Map(
-      job.otherTitles.filter((title) => otherJobs.has(title)).map((title) => [title, { gist: otherJobs.get(title) }]),
+      job.otherTitles
+        .filter((title) => otherJobs.has(title))
+        .map((title) => [title, { gist: otherJobs.get(title) }]),
     );
     if (isMixedGroup(job) && gist.length + byTitle.size === 0) return undefined;
     if (!guide) return { gist, byTitle, ...aboutPublishedJob(job) };
@@ -79,29 +85,43 @@ export function describeFamilies(goals: LinkedGoals): Map<LinkedFamily, About> {
     pattern: new RegExp(`\\b(?:${pattern})`, 'i'),
     phrases,
   }));
-  const plainWordsFor = memoized((subject: string) => subjects.find(({ pattern }) => pattern.test(subject))?.phrases ?? []);
+  const plainWordsFor = memoized(
+    (subject: string) => subjects.find(({ pattern }) => pattern.test(subject))?.phrases ?? [],
+  );
   const readSkills = makeSkillReader(goals);
   const reach = ({ members, title, basis, builtInCourse }: LinkedFamily) =>
     members.filter(({ availability }) => availability === 'open').length +
     (builtInCourse || basis === 'syllabus' || basis === 'curriculum' ? 3 : 0) -
     title.length / 30;
 
-  const namesakes = groupBy(goals.families.filter(isOpen), ({ level, title }) => `${level} ${title.toLowerCase()}`);
-  const widestFirst = [...namesakes.values()].map((same) => highest(same, reach)).sort((a, b) => reach(b) - reach(a));
+  const namesakes = groupBy(
+    goals.families.filter(isOpen),
+    ({ level, title }) => `${level} ${title.toLowerCase()}`,
+  );
+  const widestFirst = [...namesakes.values()]
+    .map((same) => highest(same, reach))
+    .sort((a, b) => reach(b) - reach(a));
   const firstFew = (most: number, keyOf: (family: LinkedFamily) => unknown) =>
     new Set([...groupBy(widestFirst, keyOf).values()].flatMap((alike) => alike.slice(0, most)));
   const withPlainWords = firstFew(MOST_ALIKE.plainWords, ({ subject }) => plainWordsFor(subject));
-  const firstOfSubject = new Set(uniqueBy(widestFirst, ({ subject }) => subject.replace(/ ?[(:].*| - .*/, '').toLowerCase()));
+  const firstOfSubject = new Set(
+    uniqueBy(widestFirst, ({ subject }) => subject.replace(/ ?[(:].*| - .*/, '').toLowerCase()),
+  );
   const withSkills = firstFew(MOST_ALIKE.skills, (family) => skillNames(family).join());
 
   const isWorthDescribing = (family: LinkedFamily) =>
-    withPlainWords.has(family) || withSkills.has(family) || (firstOfSubject.has(family) && (family.subject.length <= LONGEST_SUBJECT || reach(family) > 0));
+    withPlainWords.has(family) ||
+    withSkills.has(family) ||
+    (firstOfSubject.has(family) && (family.subject.length <= LONGEST_SUBJECT || reach(family) > 0));
 
   return new Map(
     widestFirst.filter(isWorthDescribing).map((family) => {
       const gist = withPlainWords.has(family) ? plainWordsFor(family.subject) : [];
       const taught = gist.length > 0 || withSkills.has(family) ? family.skills : [];
-      const detail = [family.description, ...uniqueBy(taught, ({ group }) => group).map(({ group }) => group)];
+      const detail = [
+        family.description,
+        ...uniqueBy(taught, ({ group }) => group).map(({ group }) => group),
+      ];
       return [family, { gist, detail, background: readSkills(taught) }];
     }),
   );

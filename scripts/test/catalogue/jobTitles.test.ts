@@ -15,7 +15,10 @@ function otherTitlesAfterMerging(...occupations) {
 
 it('gives a title to the UK index, however like it ESCO’s own title is', () => {
   expect(
-    otherTitlesAfterMerging(occupation('esco', 'Hotel doorman', 'Doorman'), occupation('ons', 'Guard', 'Doorman')),
+    otherTitlesAfterMerging(
+      occupation('esco', 'Hotel doorman', 'Doorman'),
+      occupation('ons', 'Guard', 'Doorman'),
+    ),
   ).toEqual([[], ['Doorman']]);
 });
 
@@ -28,7 +31,7 @@ it('lets ESCO add no meaning to a title whose settings the UK index lists', () =
 });
 
 it('does not take an activity for a job title', () => {
-  expect(otherTitlesAfterMerging(occupation('standard', 'Dispense technician', 'Coding', 'Installer'))).toEqual([
-    ['Installer'],
-  ]);
+  expect(
+    otherTitlesAfterMerging(occupation('standard', 'Dispense technician', 'Coding', 'Installer')),
+  ).toEqual([['Installer']]);
 });

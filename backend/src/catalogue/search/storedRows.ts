@@ -22,7 +22,21 @@ const listedRow = z
   .tuple([...shown, ...ranked, rest])
   .transform(([result, id, title, kind, level, sector, courseReady, standing, words, context, more]): Row => {
     const { m: mainTitle, f: family, a: about } = more;
-    return { result, id, title, mainTitle, kind, level, sector, courseReady, standing, words, context, family, about };
+    return {
+      result,
+      id,
+      title,
+      mainTitle,
+      kind,
+      level,
+      sector,
+      courseReady,
+      standing,
+      words,
+      context,
+      family,
+      about,
+    };
   });
 
 /** Catalogues that were imported by 1.0.0 name every field. */

@@ -22,12 +22,17 @@ export function thinCrowds(rows: Row[], wordCount: number) {
   const crowdOf = (id: number) => merits[id]?.length ?? 0;
   const crowded = [...merits.keys()].filter((id) => crowdOf(id) > ROWS_UNDER_A_WORD);
   const least = new Float64Array(wordCount).fill(-Infinity);
-  for (const id of crowded) least[id] = Float64Array.from(merits[id] ?? []).sort().at(-ROWS_UNDER_A_WORD) ?? 0;
+  for (const id of crowded)
+    least[id] =
+      Float64Array.from(merits[id] ?? [])
+        .sort()
+        .at(-ROWS_UNDER_A_WORD) ?? 0;
 
   function visitWords(row: Row, place: number, visit: (id: number) => void): void {
     let rarest = Infinity;
     for (const id of row.words) rarest = Math.min(rarest, crowdOf(id));
-    for (const id of row.words) if (crowdOf(id) === rarest || merit(row, place, true) >= (least[id] ?? 0)) visit(id);
+    for (const id of row.words)
+      if (crowdOf(id) === rarest || merit(row, place, true) >= (least[id] ?? 0)) visit(id);
     for (const id of row.context) if (merit(row, place, false) >= (least[id] ?? 0)) visit(id);
   }
   return { crowded, visitWords };

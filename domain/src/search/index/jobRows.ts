@@ -36,7 +36,8 @@ function nameOf(title: string): Name {
 
 /** A guide's job is the likeliest meaning of a title that has several, so it needs no setting to be found. */
 function namesOf({ title, otherTitles, source }: OccupationEntry, guideTitles: Set<string>): Name[] {
-  const withSettings = source === 'own' ? otherTitles.filter((each) => !guideTitles.has(withoutSetting(each))) : [];
+  const withSettings =
+    source === 'own' ? otherTitles.filter((each) => !guideTitles.has(withoutSetting(each))) : [];
   const bare = withSettings.map((each) => ({ ...nameOf(withoutSetting(each)), title: each }));
   return [...[title, ...otherTitles].map(nameOf), ...bare.filter(({ words }) => words.length > 1)];
 }
@@ -76,7 +77,9 @@ function wellSpelt(names: Name[], titlesWith: Map<string, number>): Name[] {
 /** One row for each title of each occupation. */
 export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
   const guideTitles = new Set(
-    occupations.flatMap(({ source, title, otherTitles }) => (source === 'own' ? [title, ...otherTitles] : [])),
+    occupations.flatMap(({ source, title, otherTitles }) =>
+      source === 'own' ? [title, ...otherTitles] : [],
+    ),
   );
   const published = occupations.map((occupation) => ({
     occupation,
@@ -104,7 +107,12 @@ export function jobRows(occupations: OccupationEntry[], idsOf: WordIds): Row[] {
       // A title is typical of its occupation when the other titles use its words too.
       const typical =
         Math.min(names.length, ...words.map((word) => titlesWith.get(word) ?? 0)) / (names.length + 2);
-      const isObscure = source === 'ons' && !isMain && words.length === 1 && (counted[place]?.uses ?? 1) < COMMON_WORD && !words.some(isEnglish);
+      const isObscure =
+        source === 'ons' &&
+        !isMain &&
+        words.length === 1 &&
+        (counted[place]?.uses ?? 1) < COMMON_WORD &&
+        !words.some(isEnglish);
       const standing = prominenceOf(
         courseReady,
         isMain ? PROMINENCE.mainTitle : 0,

@@ -55,9 +55,16 @@ function firstPassing<T>(items: T[], passes: (item: T) => boolean): number {
 
 export function openLexicon(vocabulary: Vocabulary, tab: SearchTab): Lexicon {
   const { resultCount, counts, shelves, hasMeanings, spaced } = vocabulary.tabs[tab];
-  const shelfOf = (token: string) => shelves[firstPassing(shelves, ({ firstToken }) => firstToken > token) - 1];
+  const shelfOf = (token: string) =>
+    shelves[firstPassing(shelves, ({ firstToken }) => firstToken > token) - 1];
   const crowded = new Set(vocabulary.tabs[tab].crowded);
-  const words = vocabulary.words.map((text, id) => ({ id, text, count: counts[id] ?? 0, isCrowded: crowded.has(id), shelf: shelfOf(wordToken(text)) }));
+  const words = vocabulary.words.map((text, id) => ({
+    id,
+    text,
+    count: counts[id] ?? 0,
+    isCrowded: crowded.has(id),
+    shelf: shelfOf(wordToken(text)),
+  }));
   const placeOf = (text: string) => firstPassing(words, (word) => word.text >= text);
   const countOnAllTabs = ({ id }: Word) =>
     sumBy(SEARCH_TABS, (each) => vocabulary.tabs[each].counts[id] ?? 0);

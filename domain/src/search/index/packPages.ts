@@ -87,7 +87,8 @@ function filingOf(rows: Row[], described: Row[], words: string[]) {
   rows.forEach((row, place) => {
     const size = sizeOf(row);
     visitWords(row, place, (id) => file(row, size, byWord[id]));
-    for (const text of listingTokens(row, rows[place - 1]?.result !== row.result)) file(row, size, tokenFor(text));
+    for (const text of listingTokens(row, rows[place - 1]?.result !== row.result))
+      file(row, size, tokenFor(text));
   });
   for (const row of described) file(row, sizeOf(row), tokenFor(MEANING_TOKEN));
   return { tokens, filed, under, crowded };

@@ -30,7 +30,9 @@ function addNew(ids: number[], more: number[]): void {
 /** One row for each family, and one more for its members that are hidden unless asked for. */
 export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[] {
   const sharedWordsOf = remembering((text: string) => idsOf(wordsOf(text)));
-  const bodyWordsOf = remembering((body: string) => idsOf(keyWords(body).filter((word) => !COMPANY_WORDS.has(word))));
+  const bodyWordsOf = remembering((body: string) =>
+    idsOf(keyWords(body).filter((word) => !COMPANY_WORDS.has(word))),
+  );
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
     const kindWords = sharedWordsOf(kind);
 

@@ -41,7 +41,8 @@ function openShelf(rows: Row[], shelf: Shelf, lexicon: Lexicon): OpenShelf {
     const found: Row[] = [];
     for (const place of placesWith[id - first] ?? []) {
       let marked = 0;
-      for (let at = starts[place] ?? 0; at < (starts[place + 1] ?? 0); at += 1) marked |= marks[ids[at] ?? 0] ?? 0;
+      for (let at = starts[place] ?? 0; at < (starts[place + 1] ?? 0); at += 1)
+        marked |= marks[ids[at] ?? 0] ?? 0;
       const row = (marked & needed) === needed && rows[place];
       if (row) found.push(row);
     }

@@ -35,7 +35,9 @@ function makeDescriber() {
     add(rootsIn(title), EVIDENCE.title / Math.max(1, rootsIn(title).length / 2.5));
 
     const lists = LEAST_EVIDENCE.map((): string[] => []);
-    evidence.forEach((amount, term) => lists[LEAST_EVIDENCE.findIndex((least) => amount >= least)]?.push(term));
+    evidence.forEach((amount, term) =>
+      lists[LEAST_EVIDENCE.findIndex((least) => amount >= least)]?.push(term),
+    );
     lists.at(-1)?.splice(gist.length > 0 ? Infinity : MOST_WEAK_ROOTS);
     return lists.map((terms) => terms.join(' '));
   };
@@ -53,6 +55,13 @@ export function describedRows(entries: { about?: About }[], rows: Row[]): Row[] 
       members: row.family.members.slice(0, 1).map((member) => ({ ...member, words: [] })),
     };
     // The members' titles are most of a family's size, so one stands for them all.
-    return { ...row, words: [], context: [], family, standing: prominenceOf(false, row.standing, about.gist?.length ? WELL_KNOWN : 0), about: describe(row.title, about) };
+    return {
+      ...row,
+      words: [],
+      context: [],
+      family,
+      standing: prominenceOf(false, row.standing, about.gist?.length ? WELL_KNOWN : 0),
+      about: describe(row.title, about),
+    };
   });
 }

@@ -72,7 +72,12 @@ function tallyRows(ideas: Idea[], topics: Topics, rowCount: number) {
 }
 
 /** Adds the results whose descriptions, tasks and skills answer the words. `lift` is added to their scores. */
-export async function findByMeaning(finder: Finder, terms: Term[], reader: Reader, { leastScore, lift }: { leastScore: number; lift: number }) {
+export async function findByMeaning(
+  finder: Finder,
+  terms: Term[],
+  reader: Reader,
+  { leastScore, lift }: { leastScore: number; lift: number },
+) {
   const shelf = finder.lexicon.hasMeanings && (await finder.fetchShelf(MEANING_TOKEN));
   if (!shelf) return;
   const { rows, topics } = shelf;

@@ -44,7 +44,12 @@ export function ideasIn(terms: Term[], reader: Reader, topics: Topics) {
     const root = rootOf(text);
     const alike = alikeRoots(root).map((other) => ({ roots: [other], quality: QUALITY.alike }));
     const optional = !!terms[at]?.optional;
-    return { root, optional, isVague: optional || GENERAL_WORDS.has(text) || SMALL_WORDS.has(text), wordings: [{ roots: [root], quality: 1 }, ...alike] };
+    return {
+      root,
+      optional,
+      isVague: optional || GENERAL_WORDS.has(text) || SMALL_WORDS.has(text),
+      wordings: [{ roots: [root], quality: 1 }, ...alike],
+    };
   });
   terms.forEach((_, at) => {
     for (const { length, terms: named } of otherNames(terms, at, reader)) {
@@ -53,6 +58,8 @@ export function ideasIn(terms: Term[], reader: Reader, topics: Topics) {
       for (const idea of ideas.slice(at, at + length)) idea.wordings.push({ roots, quality });
     }
   });
-  const corrections = meant.filter(({ corrected }) => corrected).map(({ typed, text }): Correction => [typed, text]);
+  const corrections = meant
+    .filter(({ corrected }) => corrected)
+    .map(({ typed, text }): Correction => [typed, text]);
   return { ideas, corrections };
 }

@@ -15,7 +15,8 @@ export function topicsOf(rows: Row[]): Topics {
   const topics: Topics = new Map();
   rows.forEach(({ about }, place) => {
     about?.forEach((terms, list) => {
-      for (const term of terms ? terms.split(' ') : []) append(topics, term, place + (STRENGTHS[list] ?? 0) / 2);
+      for (const term of terms ? terms.split(' ') : [])
+        append(topics, term, place + (STRENGTHS[list] ?? 0) / 2);
     });
   });
   return topics;

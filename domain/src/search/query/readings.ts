@@ -71,7 +71,11 @@ function* respacings(terms: Term[], at: number, reader: Reader): Generator<Rewor
     const text = pieces.join('');
     if (lexicon.isTrusted(text) || lexicon.relativesOf(text).length > 0) {
       yield { length, terms: [plainTerm(text, reader)], penalty: PENALTY.respaced, corrections: [] };
-    } else if (terms.length <= 3 && length === 2 && (reader.leeway === 'doubting' || !(trusted && lexicon.isTrusted(next.text)))) {
+    } else if (
+      terms.length <= 3 &&
+      length === 2 &&
+      (reader.leeway === 'doubting' || !(trusted && lexicon.isTrusted(next.text)))
+    ) {
       yield {
         length,
         terms: [joinedTerm(pieces, reader)],

@@ -100,7 +100,8 @@ export function makeSpeller({ words, tab }: Lexicon): Speller {
   function mayFit(at: number, typed: Shape, limit: number): boolean {
     const sameStart = ((starts[at] ?? 0) & typed.starts) !== 0;
     const sound = sounds[at] ?? 0;
-    if (sameStart && (differBy(sound, typed.sounds, 2) || (sound & typed.sounds) === typed.sounds)) return true;
+    if (sameStart && (differBy(sound, typed.sounds, 2) || (sound & typed.sounds) === typed.sounds))
+      return true;
     const lengthGap = Math.abs((lengths[at] ?? 0) - typed.text.length);
     return lengthGap <= limit + 1 && differBy(letters[at] ?? 0, typed.letters, sameStart ? 3 : 2);
   }

@@ -88,9 +88,7 @@ export async function findWithEveryWord(
 }
 
 export function findWithSomeWords(finder: Finder, readings: Reading[]): Promise<void> {
-  const lookups = readings
-    .slice(0, PARTIAL.readings)
-    .flatMap(lookupsForSomeWords);
+  const lookups = readings.slice(0, PARTIAL.readings).flatMap(lookupsForSomeWords);
   return scoreUnder(finder, lookups, true, PARTIAL.leastScore);
 }
 

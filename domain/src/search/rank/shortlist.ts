@@ -21,7 +21,8 @@ export function wholeTitleTest(query: string): (title: string) => boolean {
 }
 
 function restatesMainTitle({ row, score, reading }: Hit): boolean {
-  if (row.kind !== 'Job' || row.mainTitle || row.about || score - row.standing <= NICKNAME_SCORE) return false;
+  if (row.kind !== 'Job' || row.mainTitle || row.about || score - row.standing <= NICKNAME_SCORE)
+    return false;
   return (reading?.terms.filter(({ optional }) => !optional).length ?? 0) <= row.words.length;
 }
 
@@ -74,7 +75,8 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     bestOnOffer = Math.max(bestOnOffer, hit.score);
     if (passesFilters(row)) {
       const whole =
-        row.family?.members.some((member) => isWholeTitle(member.officialTitle)) ?? (isWholeTitle(row.title) || isOneMeaning(row));
+        row.family?.members.some((member) => isWholeTitle(member.officialTitle)) ??
+        (isWholeTitle(row.title) || isOneMeaning(row));
       const bonus = levelBonus(row) + (whole ? BONUS.wholeTitle : 0);
       keep(bonus > 0 ? { ...hit, score: hit.score + bonus } : hit);
     } else emptyBecause = 'filters';
@@ -91,7 +93,9 @@ export function makeShortlist(request: SearchRequest, namedLevel: Level | null) 
     const sorted = [...kept.values()].sort(byScore);
     const leastFit = (sorted[0]?.fit ?? 0) - WIDEST_FIT_GAP;
     const hits = sorted.filter(({ fit, row }) => row.about || fit >= leastFit);
-    return withRepeatsLowered(hits.slice(0, VARIED_RESULTS).map(withProperTitle)).sort(byScore).concat(hits.slice(VARIED_RESULTS));
+    return withRepeatsLowered(hits.slice(0, VARIED_RESULTS).map(withProperTitle))
+      .sort(byScore)
+      .concat(hits.slice(VARIED_RESULTS));
   }
 
   return {

@@ -41,7 +41,8 @@ export function takeLevel(folded: string): { level: Level | null; rest: string }
     return left;
   };
   if (!MAY_HAVE_LEVEL.test(folded)) return { level, rest: folded };
-  const rest = (SPOKEN_NUMBER.test(folded) ? SPOKEN_LEVELS : []).reduce((text, spoken, index) => text.replace(spoken, `${index + 1}`), folded)
+  const rest = (SPOKEN_NUMBER.test(folded) ? SPOKEN_LEVELS : [])
+    .reduce((text, spoken, index) => text.replace(spoken, `${index + 1}`), folded)
     .replace(ENTRY_STEP, (_, step: string) => found('entry', ` entry${step} `))
     .replace(ENTRY, () => found('entry'))
     .replace(BOTH_LEVELS, () => found('1/2'))

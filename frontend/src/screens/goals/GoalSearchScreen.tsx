@@ -12,6 +12,7 @@ import { SearchResults } from '../../components/goals/search/SearchResults';
 import { SearchStart } from '../../components/goals/search/SearchStart';
 import { Stack } from '../../components/kit/Layout';
 import { Screen } from '../../components/shell/Screen';
+import { NotSureCard } from '../../components/suggestions/NotSureCard';
 import { useRecentSearches } from '../../hooks/goals/useRecentSearches';
 import type { Search, SearchTerms } from '../../hooks/goals/useSearch';
 import { useSearchInAddress } from '../../hooks/goals/useSearchInAddress';
@@ -24,8 +25,10 @@ function spokenResults({ active, found: { data } }: Search): string | undefined 
   if (!active || !data) return undefined;
   const first = data.results.slice(0, RESULTS_READ_ALOUD);
   return (
-    spokenLine(data.elsewhere && `${bestMatchIn(data.elsewhere.tab)}: ${data.elsewhere.result.title}`, ...first.map(({ title, kind }, place) => `Result ${place + 1}: ${title}, ${kind}`)) ||
-    MESSAGES.noMatches
+    spokenLine(
+      data.elsewhere && `${bestMatchIn(data.elsewhere.tab)}: ${data.elsewhere.result.title}`,
+      ...first.map(({ title, kind }, place) => `Result ${place + 1}: ${title}, ${kind}`),
+    ) || MESSAGES.noMatches
   );
 }
 
