@@ -118,7 +118,7 @@ test('each answer in Discover agrees with its effect, and the example card shows
   await expect(shown(page, 'I will choose the length')).toBeHidden();
   await pick(page, 'radio', 'No, leave them out');
   await expect(shown(page, 'You earned a star')).toBeHidden();
-  await expectStoredProfile(learner, { adjustments: { visualNumbers: null, smallRewards: false } });
+  await expectStoredProfile(learner, { adjustments: { visualNumbers: null, stepByStep: null, calculator: null, noTimePressure: null, smallRewards: false } });
 });
 
 test('someone who came for a team at work goes straight to Teams, which ends Discover', async ({ page }) => {
