@@ -3,6 +3,7 @@ import { createLearner, randomEmail, SAMPLE_PASSWORD } from '../../dev/seed/lear
 import { expectAccessible } from './support/accessibility';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { expectStoredProfile, pick } from './support/profile';
+import { answerQuestions, STARTS } from './support/routes';
 
 const CARDS = 14;
 
@@ -53,6 +54,7 @@ test('Acceptance 1: onboarding with ADHD saves the profile, and Plan offers no s
     .getByRole('button', { name: /^Adult care worker/i })
     .first()
     .click();
+  await answerQuestions(page, STARTS.graduate);
   await press(page, 'Make this my goal');
   await expect(page.getByRole('radiogroup', { name: 'Session length' }).getByRole('radio')).toHaveText([
     '5 min',
@@ -118,7 +120,15 @@ test('each answer in Discover agrees with its effect, and the example card shows
   await expect(shown(page, 'I will choose the length')).toBeHidden();
   await pick(page, 'radio', 'No, leave them out');
   await expect(shown(page, 'You earned a star')).toBeHidden();
-  await expectStoredProfile(learner, { adjustments: { visualNumbers: null, stepByStep: null, calculator: null, noTimePressure: null, smallRewards: false } });
+  await expectStoredProfile(learner, {
+    adjustments: {
+      visualNumbers: null,
+      stepByStep: null,
+      calculator: null,
+      noTimePressure: null,
+      smallRewards: false,
+    },
+  });
 });
 
 test('someone who came for a team at work goes straight to Teams, which ends Discover', async ({ page }) => {

@@ -23,6 +23,8 @@ export const adaptationTour: Tour = async ({ page, learner, capture }) => {
   await studyBestWithExamples(caller);
   await getStuckOnRatio(caller, ['anotherWay', 'prerequisite']);
   await signIn(page, caller, '/how-i-learn');
+  await expect(shown(page, 'You are working on it')).toBeVisible();
+  await expect(shown(page, /^A mix-up$/)).toBeHidden();
   await see('Worked examples first', 'how-i-learn');
   await press(page, 'More adjustments');
   await see('Anyone can use these', 'more-adjustments');

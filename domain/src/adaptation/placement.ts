@@ -51,7 +51,7 @@ function prospectsOf(checks: Checks, { modules }: Outline) {
   return skills.map((skill) => {
     const others = asked.filter((other) => other !== skill);
     const bearing = (other: Skill, follows: boolean) =>
-      BEARING[follows ? 'prerequisite' : other.module === skill.module ? 'sameModule' : 'usual'];
+      follows ? BEARING.prerequisite : BEARING[other.module === skill.module ? 'sameModule' : 'usual'];
     // Having a skill speaks for what it builds on. Lacking one speaks against what builds on it.
     const forIt = 1 + sumBy(others, (other) => other.known * bearing(other, needs(other, skill)));
     const against = 1 + sumBy(others, (other) => (1 - other.known) * bearing(other, needs(skill, other)));

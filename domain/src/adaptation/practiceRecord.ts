@@ -12,7 +12,7 @@ const KEPT = {
 };
 
 /** A trace is a fading average of answers, from -1 (all wrong) to 1 (all right). */
-export const practiceSchema = z.object({
+const practiceSchema = z.object({
   right: countSchema,
   wrong: countSchema,
   quickTrace: z.number(),

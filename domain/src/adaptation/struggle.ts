@@ -22,7 +22,7 @@ export const struggleSchema = z.object({
   latest: helpKindSchema.nullable(),
   restUntil: instantSchema,
 });
-export type Struggle = z.infer<typeof struggleSchema>;
+type Struggle = z.infer<typeof struggleSchema>;
 
 export const NO_STRUGGLE: Struggle = { misses: 0, rights: 0, tried: [], latest: null, restUntil: 0 };
 

@@ -5,9 +5,12 @@ import { DAY_MS } from '@stepwell/domain/core/dates';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { NO_PROGRESS, progressSchema } from '@stepwell/domain/progress/state';
 import { misconceptionsNamedBy } from '@stepwell/domain/questions/misconception';
+import { HELP } from '@stepwell/domain/session/help';
 import { courseForRevision } from '@stepwell/domain/session/start';
 import { sessionSchema } from '@stepwell/domain/session/state';
+import { questionFrom } from '@stepwell/domain/templates/draw';
 import { describe, expect, it } from 'vitest';
+import { loadCourse } from '../../../scripts/content/loadCourse';
 import { bankOf, OUTLINE } from '../adaptation/builders';
 import { NOON, sit } from './player';
 
@@ -154,4 +157,16 @@ describe('a misconception', () => {
     expect(helpIn(played)).toEqual(['repair', 'prerequisite', 'anotherWay', 'picture']);
     expect(stagesOf(played).at(-1)).toBe('repaired');
   });
+});
+
+it("works a missed template with other numbers, and knows which misconceptions the template's questions can show", () => {
+  const { session, context } = sit({ content: loadCourse('functional-maths') });
+  const template = context.parts
+    .flatMap((part) => part.templates ?? [])
+    .find(({ id }) => id === 'functional-maths-ratio-mix');
+  const question = questionFrom(template, { pool: 'practice', key: 'missed', sector: null });
+  const [{ text }] = HELP.workedExample({ question, lesson: null, session, context });
+  expect(text).toContain('**Answer:**');
+  expect(text).not.toContain(question.prompt);
+  expect(misconceptionsNamedBy(template)).toContain(misconceptionsNamedBy(question)[0]);
 });

@@ -1,5 +1,4 @@
 import { helpRanking } from '@stepwell/domain/adaptation/struggle';
-import { countOf } from '@stepwell/domain/core/wording';
 import { useLearnerModel } from '../../hooks/adaptation/useTeachingPlan';
 import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
@@ -19,12 +18,7 @@ export function WhatHelps() {
         {ranking.map(({ kind, tried, worked, comesFirst }) => {
           const { label, ...look } = HELP_LOOKS[kind];
           return (
-            <ListRow
-              key={kind}
-              {...look}
-              title={label}
-              detail={`Right ${worked} of ${countOf(tried, 'time')}, with no hint`}
-            >
+            <ListRow key={kind} {...look} title={label} detail={`${worked} of ${tried} right with no hint`}>
               {comesFirst && <Tag icon="checkmark-circle" hue="good" label="Now tried sooner" />}
             </ListRow>
           );
