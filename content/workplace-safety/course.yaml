@@ -1,0 +1,42 @@
+title: Health and Safety in the Workplace
+description: Learn your rights and duties, how to spot and control everyday hazards, and what to do when something goes wrong. It suits any kind of workplace.
+level: 2
+sector: 4
+names: [health and safety, health and safety at work, workplace safety, coshh, risk assessment]
+serves:
+  - qualifications: ['Health (and|&) Safety (in|within) the Workplace']
+    kinds: [Award]
+    covers: all
+sources:
+  - { title: Health and Safety at Work etc. Act 1974, publisher: legislation.gov.uk }
+  - { title: Managing risks and risk assessment at work, publisher: Health and Safety Executive }
+  - { title: Personal protective equipment at work (L25), publisher: Health and Safety Executive }
+  - { title: Safety signs and signals (L64), publisher: Health and Safety Executive }
+  - { title: Preventing slips and trips at work (INDG225), publisher: Health and Safety Executive }
+  - { title: Safe use of work equipment (L22), publisher: Health and Safety Executive }
+  - { title: Electrical safety and you (INDG231), publisher: Health and Safety Executive }
+  - { title: Working with substances hazardous to health (INDG136), publisher: Health and Safety Executive }
+  - { title: Working with display screen equipment (INDG36), publisher: Health and Safety Executive }
+  - { title: 'RIDDOR: types of reportable incidents', publisher: Health and Safety Executive }
+  - { title: Eye injuries, publisher: NHS }
+checkedOn: 2027-01-09
+modules:
+  - id: basics
+    title: Duties, risks and signs
+    concepts: [duties, risk-assessment, ppe]
+    assessments: [first-week, one-room, sign-hunt]
+  - id: safety
+    title: Everyday dangers
+    requires: [basics]
+    concepts: [slips-and-falls, equipment, manual-handling/injuries, manual-handling/lifting]
+    assessments: [hotel-morning]
+  - id: staying-well
+    title: Staying healthy
+    requires: [basics]
+    concepts: [substances, health]
+    assessments: [leisure-centre, desk-check]
+  - id: emergencies
+    title: Fire, first aid and reporting
+    requires: [basics]
+    concepts: [fire-safety/prevention, fire-safety/evacuation, first-aid/primary-survey, reporting]
+    assessments: [stockroom-fall, near-miss-report]
