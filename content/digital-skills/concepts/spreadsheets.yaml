@@ -249,7 +249,7 @@ questions:
   - id: q7
     type: chooseOne
     difficulty: 3
-    prompt: D2 holds `=B2*C2`. You copy it down to D5. What does D5 hold?
+    prompt: D2 holds =B2*C2. You copy it down to D5. What does D5 hold?
     options:
       - =B2*C2: The row numbers change when you copy down.
       - =B2*C5: Both row numbers change.
@@ -327,7 +327,7 @@ questions:
     pool: quiz
     type: number
     difficulty: 2
-    prompt: B2 holds 6 and C2 holds 7. What does `=B2*C2` show?
+    prompt: B2 holds 6 and C2 holds 7. What does =B2*C2 show?
     answer: 42
     sum: 6 * 7
     mistakes:
