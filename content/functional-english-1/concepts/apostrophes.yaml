@@ -241,8 +241,8 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Complete the sentence.
-    text: Both of my [sisters|sister's|sisters'] live in my [mother's|mothers|mothers'] old house.
-    explanation: '"Sisters" is a plain plural. The house belonged to one mother.'
+    text: Both of my [sisters|sister's|sisters'] live in [Mum's|Mums|Mums'] old house.
+    explanation: '"Sisters" is a plain plural. The owner of the house is Mum.'
     hints:
       - Ask whether anything belongs to anyone.
       - Is there one owner, or more than one?

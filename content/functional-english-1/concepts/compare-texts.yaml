@@ -273,7 +273,7 @@ questions:
     difficulty: 2
     prompt: Which is the best comparing answer?
     options:
-      - A calls the park "peaceful" and says that it is "very clean".: one-text
+      - A calls the park "peaceful" and "very clean".: one-text
       - Both texts are about a park.: same-topic
       - A calls the park "peaceful", but B calls it "noisy".
     explanation: It gives a quotation from each text, on the same point.
@@ -478,7 +478,7 @@ sealedQuestions:
     options:
       - Parking costs nothing: one-text
       - You need to book
-      - It shuts at five: one-text
+      - It shuts at five o'clock: one-text
     explanation: '"Book ahead" and "reserve your place" agree.'
     hints:
       - Pick one point.
@@ -519,7 +519,7 @@ sealedQuestions:
     options:
       - Home is a quiet place: Text B says that it is noisy.
       - They lack company
-      - It saves money: Neither text says this.
+      - It saves them a lot of money: Neither text says this.
     explanation: '"Lonely" and "miss my workmates" make the same point.'
     hints:
       - Find the judging words.

@@ -142,7 +142,7 @@ questions:
     difficulty: 3
     prompt: Which sentence is a fact?
     options:
-      - Without any doubt, this is the finest park in town.: sure-is-fact
+      - This is clearly the finest park in town.: sure-is-fact
       - Every town should have a park.: agree-is-fact
       - The survey found that 60 people liked the park.
       - At £2, parking is too dear.: The price is a fact, but "too dear" is a judgement.
@@ -209,7 +209,7 @@ questions:
     difficulty: 1
     prompt: '"The queue for the new bakery went round the corner." What does this suggest?'
     options:
-      - The bread is very expensive: beyond-text
+      - The bread is dear: beyond-text
       - The bakery is shut: People would not queue at a shut shop.
       - The bakery is popular
     explanation: A long queue usually means that many people want to buy.
@@ -281,7 +281,7 @@ questions:
         prompt: What does the story of the fridge suggest?
         options:
           - Things often break at the park: beyond-text
-          - The tea was too hot: beyond-text
+          - The tea was too hot to drink: beyond-text
           - The staff act quickly
     explanation: Numbers can be checked, but "lovely" and "beautiful" are opinions. The joke about standing means that there is little room. The fridge came in the time that it takes to drink tea.
     hints:
@@ -321,7 +321,7 @@ questions:
     options:
       - The plumber was the cheapest in town: beyond-text
       - The plumber did a good job
-      - The friends have leaks: beyond-text
+      - The friends all have leaking pipes: beyond-text
     explanation: People pass on a number when they are pleased with the work.
     hints:
       - Find the words that give a clue.
@@ -362,7 +362,7 @@ questions:
         options:
           - Marcus was lonely
           - Marcus wanted to deliver post: beyond-text
-          - Marcus was busy: beyond-text
+          - Marcus was very busy: beyond-text
       - type: chooseOne
         prompt: What does the last paragraph suggest?
         options:
@@ -405,7 +405,7 @@ questions:
         prompt: The firefighter looked at the walls, and then at the children. What does this suggest?
         options:
           - She thought that they started the fire: beyond-text
-          - She knew them: beyond-text
+          - She had met the children before: beyond-text
           - They could have been hurt
       - type: chooseOne
         prompt: What does "I only tested it to keep him quiet" suggest?
@@ -449,12 +449,12 @@ questions:
         options:
           - Tariq helped Dave to paint it: beyond-text
           - Dave kept him waiting
-          - Dave lives nearby: beyond-text
+          - Dave lives very close to him: beyond-text
       - type: chooseOne
         prompt: What does "going round and round the car park" suggest?
         options:
           - Tariq was still learning to drive: beyond-text
-          - Tariq was early: beyond-text
+          - Tariq got to work far too early: beyond-text
           - It was hard to find a space
     explanation: Miles and people can be counted. "Awful" and "best" are judgements. Tariq looked at the door while he waited. He drove round because the car park was full.
 templates:

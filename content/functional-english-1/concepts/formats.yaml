@@ -262,7 +262,7 @@ questions:
     prompt: Which sentence is best in a complaint?
     options:
       - The kettle leaks, so I would like a refund.
-      - Only a fool would sell a kettle as bad as this.: angry-is-strong
+      - Only a fool would sell this kettle.: angry-is-strong
       - The kettle is a bit rubbish.: too-chatty
     explanation: It gives the fault and the request, without insults.
     hints:
@@ -422,7 +422,7 @@ questions:
     difficulty: 3
     prompt: Which is the best ending for a review of a café?
     options:
-      - I look forward to your reply. Yours faithfully.: That ends a letter.
+      - I look forward to your reply.: That ends a letter.
       - I went there on Tuesday.: That belongs at the start.
       - It is slow, but I recommend it for the cakes.
     explanation: A review ends with your overall advice.
@@ -492,7 +492,7 @@ sealedQuestions:
     options:
       - Do you sing in the shower?
       - Dear Sir or Madam, I am writing to you.: That opens a letter.
-      - Findings: That is a subheading in a report.
+      - Findings of the survey on singing: That is a subheading in a report.
     explanation: A question to the reader catches interest.
     hints:
       - Think about who will read it.

@@ -135,7 +135,7 @@ questions:
       things: [worker]
     options:
       - You need safety clothing
-      - You need a smart suit and tie: The person wears a hard hat and a bright vest.
+      - You need a smart suit: The person wears a hard hat and a bright vest.
       - The job is well paid: beyond-image
     explanation: The hard hat and vest show what kind of clothing is meant.
     hints:
@@ -152,7 +152,7 @@ questions:
       backdrop: home
       things: [carer, older-person]
     options:
-      - Patients staying on a hospital ward: The room is in a home.
+      - Patients who are in a hospital: The room is in a home.
       - Older people living at home
       - Parents with babies: beyond-image
     explanation: It shows a carer with an older person in a home. The words do not say who is helped.
@@ -202,7 +202,7 @@ questions:
       title: Think before you plug in
       things: [socket-overloaded]
     options:
-      - The rising price of electricity: beyond-image
+      - The price of electricity: beyond-image
       - Wet hands: beyond-image
       - Too many plugs in one socket
     explanation: The socket has five plugs in it.
@@ -294,7 +294,7 @@ questions:
       things: [sign-ears]
     options:
       - It can be very loud inside
-      - You may listen to music in there: The sign shows ear defenders. Blue means that you must wear them.
+      - You may listen to music: The sign shows ear defenders. Blue means that you must wear them.
       - It is a workshop: words-not-image
     explanation: People must protect their ears, so the room must be noisy at times.
     hints:
@@ -408,7 +408,7 @@ questions:
       things: [cook, sink, food-covered]
     options:
       - The club serves a hot meal each week: words-not-image
-      - The kitchen is crowded: beyond-image
+      - The kitchen is always crowded: beyond-image
       - Guests bring their own food: beyond-image
       - The kitchen is kept clean
     explanation: The clean apron, the basin and the covered food suggest a clean kitchen. The words do not describe it.
@@ -424,7 +424,7 @@ questions:
       things: [heater-covered, smoke-alarm]
     options:
       - Drying things on a heater is risky
-      - A smoke alarm gives you time to escape: words-not-image
+      - An alarm gives you time to escape: words-not-image
       - Heaters are costly to run: beyond-image
       - Most fires start at night: beyond-image
     explanation: The picture shows a towel over a heater. The words do not say how fires start.
@@ -463,7 +463,7 @@ sealedQuestions:
     options:
       - A rude customer: beyond-image
       - A wet floor
-      - A fire: beyond-image
+      - A fire in a bin: beyond-image
     explanation: It shows a puddle beside a bucket.
     hints:
       - Name each thing that you can see.
@@ -480,7 +480,7 @@ sealedQuestions:
       things: [cook, sink, food-covered]
     options:
       - You are invited to eat there: words-not-image
-      - Meals are large: beyond-image
+      - The meals are very large: beyond-image
       - The kitchen is clean
     explanation: The clean apron, the basin and the covered food all suggest good hygiene.
     hints:
@@ -496,7 +496,7 @@ sealedQuestions:
       title: Above the machine
       things: [sign-eyes]
     options:
-      - You must have your eyesight tested: The sign shows goggles.
+      - You need an eye test: The sign shows goggles.
       - Something could get in your eyes
       - The machine is broken: beyond-image
     explanation: You must wear goggles, so there is a risk to your eyes.

@@ -255,7 +255,7 @@ questions:
     difficulty: 2
     prompt: 'A leaflet says: "Speeding drivers put our precious children in danger." Which best explains the effect?'
     options:
-      - It makes the text more interesting: vague-effect
+      - It adds interest: vague-effect
       - It makes you read on: vague-effect
       - It makes parents feel worried
     explanation: '"Precious" and "danger" make parents fear for their children.'
@@ -300,7 +300,7 @@ questions:
         prompt: Why does the writer repeat "our" in paragraph 5?
         options:
           - To make readers feel that the pool is theirs
-          - To show that the writer owns the whole building: '"Our" means everyone in the town.'
+          - To show that the writer owns it: '"Our" means everyone in the town.'
           - To make it stand out: vague-effect
     explanation: The heading repeats the p sound. The bus does not really take for ever. Repeating "our" makes readers feel that they share the pool, and the job of saving it.
     hints:
@@ -338,7 +338,7 @@ questions:
     pool: quiz
     prompt: 'An advert says: "Sink into our soft, snug sofas." What is the effect?'
     options:
-      - You want to read the rest of the text: vague-effect
+      - You want to read on: vague-effect
       - You imagine feeling comfortable
       - You worry about sinking: Here, "sink" means settle in.
     explanation: '"Sink", "soft" and "snug" all suggest comfort.'

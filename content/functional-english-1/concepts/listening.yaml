@@ -229,7 +229,7 @@ questions:
     difficulty: 2
     prompt: Which request is clearest and most polite?
     options:
-      - Could you possibly sort that thing out at some point?: It does not say what or when.
+      - Could you sort that thing out?: It does not say what or when.
       - Could you email me the rota by Friday, please?
       - Send me the rota.: It sounds like an order, and gives no time.
     explanation: It says what you need, how and by when.
@@ -242,8 +242,8 @@ questions:
     difficulty: 2
     prompt: Your manager gives three instructions. You miss the last one. What do you say?
     options:
-      - Yes, that's all fine, no problem.: hide-confusion
-      - What?: It does not say which part you missed.
+      - Yes, that's all fine.: hide-confusion
+      - What was all that?: It does not say which part you missed.
       - Could you repeat the last one?
     explanation: It names the part that you need.
     hints:
@@ -256,7 +256,7 @@ questions:
     prompt: 'You are asked: "What did you enjoy on the course, and what was hard?" Which answer is best?'
     options:
       - I enjoyed the cooking. The tests were hard, as I read slowly.
-      - I enjoyed the cooking, because I like to try out new recipes.: It answers only the first part.
+      - I enjoyed the cooking, as I like new recipes.: It answers only the first part.
       - It was fine.: bare-answer
     explanation: It answers both parts, and adds a reason.
     hints:
@@ -297,7 +297,7 @@ questions:
     pool: quiz
     prompt: After your talk, someone asks a question that you cannot answer. What is best?
     options:
-      - Give a likely answer and sound certain.: hide-confusion
+      - Guess, and sound certain.: hide-confusion
       - No idea.: bare-answer
       - I'm not sure, but I can find out.
     explanation: It is honest, and it offers help.

@@ -154,7 +154,7 @@ questions:
       text: We need to move your appointment. Dr Shah is on a course on Friday. Please ring us to choose a new time. Our lines open at 8 am.
     options:
       - Your appointment must change
-      - Dr Shah is away on a training course: detail-as-main
+      - Dr Shah is away on a course this Friday: detail-as-main
       - The lines open at 8 am: detail-as-main
     explanation: 'The course is the reason, and the phone call is the next step. Both support one point: the appointment must change.'
     hints:
@@ -212,7 +212,7 @@ questions:
     options:
       - The library offers more than books
       - The library has a choir: detail-as-main
-      - The library can help you to use your phone: detail-as-main
+      - The library helps with phones: detail-as-main
       - The library is free to join: own-knowledge
     explanation: The printing, job club, phone help and choir are all examples of one idea.
     hints:
@@ -373,7 +373,7 @@ questions:
       style: notice
       text: Visitors must pay at the desk. Members can just turn up, apart from at weekends, when they need to phone first.
     options:
-      - Pay at the desk: That rule is for visitors.
+      - Pay at the front desk: That rule is for visitors.
       - Ring before he goes
       - Turn up without booking: first-match
     explanation: Saturday is at the weekend, when members need to phone first.
@@ -417,7 +417,7 @@ questions:
         prompt: What is the main point of Text A?
         options:
           - The club meets every Wednesday: detail-as-main
-          - The club has a minibus: detail-as-main
+          - The club has a minibus for guests: detail-as-main
           - The club needs more helpers
       - type: gaps
         prompt: When does a shift start?
@@ -478,7 +478,7 @@ questions:
         options:
           - Looking after your alarms
           - Getting help if you have hearing loss: detail-as-main
-          - Putting out a fire: own-knowledge
+          - Putting out a fire at home: own-knowledge
       - type: gaps
         prompt: How soon will a broken alarm be replaced?
         text: It will be replaced within [24 or twenty-four] hours.
@@ -537,7 +537,7 @@ questions:
       - type: chooseOne
         prompt: Why is the company starting the scheme?
         options:
-          - The price of fuel has gone up this year: own-knowledge
+          - Fuel prices have gone up: own-knowledge
           - Staff are often late: own-knowledge
           - It will have fewer parking spaces
       - type: gaps
@@ -557,7 +557,7 @@ questions:
         options:
           - If your driver goes home ill
           - If you are late and miss your lift: first-match
-          - If you work at night: own-knowledge
+          - If you work on the night shift: own-knowledge
     explanation: The car park is shrinking. The closing date is 20 September. Everyone gives a postcode and a shift pattern. A taxi is paid for if your driver is ill.
 sealedQuestions:
   - id: s1

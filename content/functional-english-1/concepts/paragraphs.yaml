@@ -310,8 +310,8 @@ templates:
       Ring me [if|although|until] you need any help. | Needing help is the condition.
       Stir the sauce [until|although|unless] it is thick, and then serve it. | "Until" shows when to stop.
       We stopped work [because|although|unless] it was too dark to see. | The dark is the reason.
-      The room was cold [although|because|until] the heating was on. | A cold room with heating is a surprise.
-      Lock the door [when|although|until] you leave. | It gives the time.
+      The room was cold [although|because] the heating was on. | A cold room with heating is a surprise.
+      Lock the door [when|although|so] you leave. | It gives the time.
     prompt: Choose the joining word.
     text: $line
     misconception: wrong-link
@@ -365,7 +365,7 @@ sealedQuestions:
     options:
       - After every five lines of writing: by-length
       - When the topic changes
-      - After each sentence: A paragraph groups sentences together.
+      - After each sentence ends: A paragraph groups sentences together.
     explanation: A paragraph holds one topic.
     hints:
       - Say what each sentence is about, in a word or two.

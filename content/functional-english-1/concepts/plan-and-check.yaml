@@ -162,7 +162,7 @@ questions:
     options:
       - Something is wrong with it again.: reader-knows
       - The hot tap in Flat 2 has dripped since Monday.
-      - The tap, which my aunt noticed when she came for tea, drips.: more-is-better
+      - My aunt came for tea and saw the tap drip.: more-is-better
     explanation: It says what, where and since when, and nothing more.
     hints:
       - Think about who will read it.
@@ -214,7 +214,7 @@ questions:
     prompt: 'A task says: "Say what happened, how you felt and what you want." Kit writes only about what happened and what he wants. What should he add?'
     options:
       - A paragraph on how he felt
-      - Much more about what happened: more-is-better
+      - More about what happened: more-is-better
       - A longer greeting: That would not cover the missing point.
     explanation: Every point in the task needs to be covered.
     hints:
@@ -288,7 +288,7 @@ templates:
     marks: 2
     rows: |
       work | line | why
-      care | Mrs Bell [have>has] had her lunch. | One person takes "has".
+      care | Mrs Bell [have>has|had] a visitor. | One person takes "has".
       construction | The bricks [was>were] left outside. | "Bricks" means more than one.
       food | The fridge is [to>too] warm. | "Too" means more than it should be.
       retail | Two [customer's>customers] are waiting. | A plain plural has no apostrophe.
@@ -349,7 +349,7 @@ sealedQuestions:
     difficulty: 2
     prompt: Which sentence would help a lost property office most?
     options:
-      - I left my things on there a little while ago.: reader-knows
+      - I left my things on there earlier.: reader-knows
       - I left a red bag on the 9:10 bus today.
       - I lose things a lot.: more-is-better
     explanation: It gives the item, the place and the time.
@@ -362,7 +362,7 @@ sealedQuestions:
     difficulty: 2
     marks: 2
     prompt: Correct two mistakes in this message.
-    text: We [has>have] run out of [boxs>boxes].
+    text: We [has>have|had] run out of [boxs>boxes].
     explanation: '"We" takes "have". "Box" adds es.'
     hints:
       - Point at each word as you say it.

@@ -234,7 +234,7 @@ questions:
     options:
       - To persuade you to give
       - To inform you about dog numbers: topic-as-purpose
-      - To describe the dogs: We are not told what they are like.
+      - To describe the rescued dogs: We are not told what they are like.
     explanation: The facts lead up to asking for a gift.
     hints:
       - Look for clue words.
@@ -337,7 +337,7 @@ questions:
     prompt: '"Please keep your seat belt on until we have landed." Who is this for?'
     options:
       - People learning to drive: Cars do not land.
-      - Bus drivers: Buses do not land.
+      - People who drive buses: Buses do not land.
       - Plane passengers
     explanation: '"Landed" shows that the readers are on a plane.'
     hints:
@@ -384,7 +384,7 @@ questions:
         prompt: What is the main purpose of Text B?
         options:
           - To instruct you how to use a till: It gives no steps.
-          - To sell clothes: Nothing is offered for sale.
+          - To sell second-hand clothes: Nothing is offered for sale.
           - To describe an experience
       - type: chooseSeveral
         prompt: Which two of these from Text B are informal?
@@ -406,7 +406,7 @@ questions:
         prompt: What is the main purpose of Text B?
         options:
           - To persuade you to test your alarm
-          - To explain why phone chargers catch fire: It gives no reasons for that.
+          - To explain why chargers catch fire: It gives no reasons for that.
           - To describe a fire engine: It does not say what the engine was like.
       - type: sort
         prompt: Is each word from the texts formal or informal?
@@ -487,7 +487,7 @@ sealedQuestions:
     prompt: Which sentence is the most formal?
     options:
       - We are unable to offer a refund.
-      - So sorry, we can't give your cash back!: polite-is-formal
+      - So sorry, no cash back!: polite-is-formal
       - Thanks loads, but it's a no.: polite-is-formal
     explanation: It has full forms and exact words.
     hints:

@@ -145,7 +145,7 @@ questions:
     difficulty: 2
     prompt: '"Bring these items: a pen, your ID and a photo." What does the colon do?'
     options:
-      - It ends the idea: A full stop ends an idea.
+      - It ends the whole idea: A full stop ends an idea.
       - It shows that someone is speaking: Quotation marks do that.
       - It brings in a list
     explanation: The colon tells you that the items are coming next.
@@ -160,7 +160,7 @@ questions:
     options:
       - The writer's supervisor
       - A friend of the supervisor: marks-ignored
-      - The writer: The writer is "I".
+      - The person who is writing: The writer is "I".
     explanation: 'The pair of commas holds extra information about Rosa. There are two people: Rosa and the writer.'
     hints:
       - Find each punctuation mark.
@@ -285,7 +285,7 @@ questions:
         options:
           - It is something that Len said: Nobody is speaking here.
           - It is the name of a class
-          - It is a warning: It follows the word "called".
+          - It is a warning to the reader: It follows the word "called".
       - type: chooseOne
         prompt: What does the exclamation mark in Len's words show?
         options:
@@ -308,7 +308,7 @@ questions:
     options:
       - The coat has an owner: '"You''ll" is short for "you will".'
       - Letters are missing
-      - It is a title: A title has a pair of marks.
+      - It is the title of something: A title has a pair of marks.
     explanation: '"You''ll" means "you will".'
     hints:
       - Find the small marks above the line.
@@ -361,7 +361,7 @@ questions:
         options:
           - It brings in a list
           - It shows that someone is speaking: Quotation marks do that.
-          - It shows surprise: An exclamation mark does that.
+          - It shows great surprise: An exclamation mark does that.
       - type: chooseOne
         prompt: Who said "You're the reason I come in"?
         options:
@@ -379,7 +379,7 @@ questions:
         prompt: Why does Text A use brackets?
         options:
           - To show someone's exact words: Quotation marks do that.
-          - To start a list: A colon does that.
+          - To start a list of items: A colon does that.
           - To explain a term
       - type: chooseOne
         prompt: In Text B, who is "a retired firefighter"?
@@ -399,7 +399,7 @@ questions:
         options:
           - To show the title of the new scheme: The words follow "have asked".
           - To show what staff have said
-          - To give a warning: They hold a question.
+          - To give the reader a clear warning: They hold a question.
       - type: chooseOne
         prompt: What does the exclamation mark in "No chance!" show?
         options:

@@ -154,7 +154,7 @@ questions:
     options:
       - A few key words
       - Every sentence of the talk: read-script
-      - Only the title: That will not remind you of your points.
+      - Only the title of the talk: That will not remind you of your points.
     explanation: Key words remind you what to say, and leave you free to talk.
     hints:
       - Imagine that you are one of the listeners.
@@ -181,7 +181,7 @@ questions:
     difficulty: 3
     prompt: You are telling office staff about your job in a kitchen. Which sentence suits them best?
     options:
-      - We do 80 covers from the pass on a split.: These listeners will not know the kitchen words.
+      - We do 80 covers on a split.: These listeners will not know the kitchen words.
       - We do 80 covers, which means 80 meals.
       - We do loads of stuff.: It gives no real information.
     explanation: It gives an exact fact, and explains the specialist word.
@@ -252,7 +252,7 @@ questions:
     prompt: Which opinion is supported by evidence?
     options:
       - We need a crossing. Two people were hurt there in May.
-      - We really, really need a crossing, and everyone knows it.: just-opinion
+      - We really, really need a crossing.: just-opinion
       - A crossing would be good.: just-opinion
     explanation: It adds a fact that could be checked.
     hints:
@@ -274,7 +274,7 @@ questions:
     difficulty: 3
     prompt: Ray says, "Training is a waste of time." You disagree. What is best?
     options:
-      - You only say that because you are too lazy to go to it.: attack-person
+      - You only say that because you are lazy.: attack-person
       - It does take time, but it stopped me making errors.
       - No, it isn't.: just-opinion
     explanation: It shows that you listened, and gives evidence for your view.
@@ -319,7 +319,7 @@ questions:
     pool: quiz
     prompt: You have spoken three times. Mina has not spoken yet. What is best?
     options:
-      - Mina, why do you never say anything at all?: attack-person
+      - Mina, why do you never speak?: attack-person
       - I have another point.: Mina would still have no turn.
       - Mina, would you like to add anything?
     explanation: It offers her a turn, without pressure.

@@ -4,7 +4,7 @@ related: [homophones, word-meanings]
 builds: [write-clearly, check-details]
 glossary:
   - word: syllable
-    meaning: One beat in a word. "Wed-nes-day" is written with three.
+    meaning: One beat in a word. "Hospital" has three.
   - word: vowel
     meaning: One of the letters a, e, i, o and u.
   - word: consonant

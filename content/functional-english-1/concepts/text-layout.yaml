@@ -164,7 +164,7 @@ questions:
     difficulty: 2
     prompt: A guide gives five steps for setting an alarm. They must be done in order. Which feature helps most?
     options:
-      - Bullet points: list-kinds
+      - A list of bullet points: list-kinds
       - A caption in bold print: A caption explains a picture. It does not show order.
       - A numbered list
     explanation: Numbers tell the reader what to do first, second and third.
@@ -251,7 +251,7 @@ questions:
         options:
           - So that you do not miss it
           - To show that a new section starts: A subheading does that.
-          - To show a choice: Bringing proof is a rule.
+          - To show that you have a choice: Bringing proof is a rule.
     explanation: '"Need a hand?" is about lifting. The table shows 2 pm for Sunday. Bullet points list the banned items. Bold makes an important rule stand out.'
     hints:
       - Think about how the page looks.
@@ -265,7 +265,7 @@ questions:
     options:
       - A table
       - A caption: A caption explains a picture.
-      - Bold: Bold would not line the times up.
+      - Bold print: Bold would not line the times up.
     explanation: Rows and columns let you find one stop and one time.
     hints:
       - Think about how the page looks.
@@ -376,7 +376,7 @@ questions:
     pool: quiz
     prompt: You want to see what chapters a book has. Where do you look?
     options:
-      - The index: contents-index
+      - The index at the back: contents-index
       - The picture captions: Captions explain pictures.
       - The contents page
     explanation: The contents page lists the chapters in order.

@@ -348,7 +348,7 @@ questions:
     options:
       - The goods for sale
       - A liquid for making soup: usual-meaning
-      - The staff on duty: Stock is things, not people.
+      - The staff who are on duty: Stock is things, not people.
     explanation: In a shop, stock is the goods for sale.
     hints:
       - Ask what subject the text is about.
