@@ -116,8 +116,8 @@ questions:
     difficulty: 2
     prompt: Which list is correct?
     options:
-      - I am, honest, calm and reliable.: No comma goes before the first item.
-      - I am honest calm and, reliable.: breath-comma
+      - She is, kind, quick and very careful.: No comma goes before the first item.
+      - He is fit strong and, keen.: breath-comma
       - I am honest, calm and reliable.
     explanation: One comma separates "honest" from "calm". "And" does the rest.
     hints:
@@ -212,7 +212,7 @@ questions:
     options:
       - The bus was late, so I walked.
       - The bus was late, I had to walk.: comma-join
-      - The bus, was late so I walked.: breath-comma
+      - The train, was full so I stood.: breath-comma
     explanation: The joining word "so" links the two ideas. The comma comes before it.
     hints:
       - Find the part that makes sense alone.
@@ -248,7 +248,7 @@ questions:
     options:
       - I like Jo, but she is loud.: '"But" joins the two ideas.'
       - It was cold, we went in.
-      - As it was cold, we went in.: '"As it was cold" cannot stand alone, so the comma is right.'
+      - As it was dark, we stopped.: '"As it was dark" cannot stand alone, so the comma is right.'
       - I like Jo, she is kind.
     explanation: In each splice, both parts are whole sentences with no joining word.
     hints:
@@ -336,7 +336,7 @@ sealedQuestions:
     options:
       - It has stopped, open the door.: comma-join
       - When it stops, open the door.
-      - When, it stops open the door.: breath-comma
+      - When, it beeps take out the card.: breath-comma
     explanation: '"When it stops" is an opener, so a comma follows it.'
     hints:
       - Find the part that makes sense alone.

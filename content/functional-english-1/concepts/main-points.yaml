@@ -86,7 +86,7 @@ lessons:
         text: |-
           To find one detail, **scan**. This means searching for a word or a number, as you would search a shelf for one tin.
 
-          First, pick the key word in the question. Next, think what the answer will look like. A price has a £ sign. A name has a capital letter.
+          First, pick the key word in the question. Next, think what the answer will look like. A price has a pound sign. A name has a capital letter.
 
           When you find it, slow down and read the **whole sentence**. Small words such as **not**, **only** and **except** can change the answer.
 
@@ -107,7 +107,7 @@ lessons:
             - When? | A day, date or time
             - Who? | A name or job title
             - Where? | A place
-            - How much? | A £ sign, or "free"
+            - How much? | A pound sign, or "free"
             - Why? | "because" or "so that"
         caption: The question word tells you what to search for.
       - type: example

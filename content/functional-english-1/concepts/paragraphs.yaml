@@ -202,7 +202,7 @@ questions:
     difficulty: 3
     pool: quiz
     prompt: Complete the email.
-    text: '[Although|Because|Unless] I paid on time, you sent a reminder. I will not pay again [unless|because|although] you can show that I owe it.'
+    text: '[Although|Because|Unless] the bill was paid on time, you sent a reminder. There is no need to reply [unless|because|although] you cannot find the payment.'
     explanation: A reminder after paying is a surprise. "Unless" means "except if".
     hints:
       - Find the two ideas.

@@ -150,10 +150,10 @@ questions:
     difficulty: 2
     prompt: Which is punctuated correctly?
     options:
-      - I rang twice, nobody answered.: comma-join
-      - I rang twice nobody answered.: There are two whole ideas, so they need to be kept apart.
+      - I knocked, nobody came.: comma-join
+      - I sent two emails nobody replied to them.: There are two whole ideas, so they need to be kept apart.
       - I rang twice. Nobody answered.
-      - I rang twice? Nobody answered.: The first sentence does not ask anything.
+      - I left a note? Nobody read it.: The first sentence does not ask anything.
     explanation: Each idea makes sense alone, so each is a sentence.
     hints:
       - Find who or what each idea is about.

@@ -184,8 +184,8 @@ questions:
     difficulty: 2
     prompt: Which uses brackets correctly?
     options:
-      - The course (ten weeks is) free.: Without the brackets' words, the sentence has no verb.
-      - The course (ten weeks is free.: half-pair
+      - The test (one hour is) easy.: Without the brackets' words, the sentence has no verb.
+      - The trip (two days is cheap.: half-pair
       - The course (ten weeks long) is free.
     explanation: '"The course is free" still makes sense.'
     hints:
@@ -198,8 +198,8 @@ questions:
     prompt: Only some visitors have a cough. Which notice tells just those people to stay away?
     options:
       - Visitors who have a cough must stay away.
-      - Visitors, who have a cough, must stay away.: The commas make it mean that all visitors have a cough.
-      - Visitors, who have a cough must stay away.: half-pair
+      - Visitors, who have a cough, must not come in.: The commas make it mean that all visitors have a cough.
+      - Visitors, who have a cough must go home.: half-pair
     explanation: The words say which visitors, so they take no commas.
     hints:
       - Try lifting out the words about the cough.
@@ -258,7 +258,7 @@ questions:
     options:
       - It was late. However, we went on.
       - Because it was late; we stopped.: The first part is not a whole sentence.
-      - It was late, however, we went on.: comma-join
+      - It was wet, however, we played.: comma-join
       - It was late; we stopped.
     explanation: Two whole sentences need a semicolon or a full stop between them.
     hints:
@@ -310,9 +310,9 @@ questions:
     prompt: Which is punctuated correctly?
     options:
       - She asked, "Are you free?"
-      - '"She asked, are you free?"': '"She asked" is not part of what she said.'
+      - '"He asked, is it far?"': '"He asked" is not part of what he said.'
       - She asked "if I was free.": quote-reported
-      - She asked, "Are you free"?: The question mark belongs to her words, so it goes inside.
+      - Jo asked, "Can we go"?: The question mark belongs to her words, so it goes inside.
     explanation: A comma comes first, and the whole question sits inside the marks.
     hints:
       - Find the exact words that were said.
@@ -359,8 +359,8 @@ questions:
     options:
       - He said that it was fine.
       - He said, "It is fine."
-      - He said "that it was fine.": quote-reported
-      - He said, "It is fine.: half-pair
+      - She said "that she was busy.": quote-reported
+      - Al said, "We are ready.: half-pair
     explanation: Exact words take a pair of marks. Reported speech takes none.
     hints:
       - Find the exact words that were said.
@@ -447,7 +447,7 @@ sealedQuestions:
     prompt: Which quotes an advert correctly?
     options:
       - You "promised a sea view from the room.: half-pair
-      - '"You promised" a sea view.': The advert's words were "sea view".
+      - '"You advertised" a large pool.': '"You advertised" are the writer''s words, and not the advert''s.'
       - You promised a "sea view".
     explanation: Only the advert's own words go inside the marks.
     hints:
