@@ -1,5 +1,5 @@
 title: Starting in Adult Care
-description: Learn what a new care worker needs to know, following the themes of the Care Certificate in England. It prepares you for Level 2 study, but does not replace supervised training or assessment at work.
+description: Learn what a new care worker needs to know, following the 16 standards of the Care Certificate in England. It prepares you for Level 2 study. Only an employer can award the certificate, after watching you work.
 level: 2
 sector: 1
 names: [care certificate]
@@ -21,11 +21,21 @@ serves:
     covers: part
     lacks: The course teaches what a new care worker needs to know. Your employer trains you and checks your work.
     needs: [workplace, practicalTraining]
+sources:
+  - { title: The Care Certificate standards (2025), publisher: 'Skills for Care, Skills for Health and NHS England' }
+  - { title: Care and support statutory guidance, publisher: Department of Health and Social Care }
+  - { title: Mental Capacity Act 2005 Code of Practice, publisher: Office of the Public Guardian }
+  - { title: 'Infection prevention and control: resource for adult social care', publisher: Department of Health and Social Care }
+  - { title: Managing medicines for adults receiving social care in the community (NG67), publisher: NICE }
+  - { title: 'Regulation 20: duty of candour', publisher: Care Quality Commission }
+  - { title: Health and safety in care homes (HSG220), publisher: Health and Safety Executive }
+  - { title: Adult basic life support guidelines 2025, publisher: Resuscitation Council UK }
+checkedOn: 2027-01-09
 modules:
   - id: your-role
     title: Your role in care
     requires: []
-    concepts: [role, duty-of-care, records]
+    concepts: [role, duty-of-care, records, growing]
     assessments: [morning-visit, practice-notes]
   - id: the-person
     title: Putting the person first
@@ -40,10 +50,27 @@ modules:
   - id: safe-and-well
     title: Keeping people safe and well
     requires: []
-    concepts: [infection, moving-safely, emergencies, food-fluids]
+    concepts: [infection, moving-safely, emergencies, food-fluids, medicines]
     assessments: [short-staffed-lunch, tea-time-visit, wash-your-hands, home-safety-walk]
   - id: different-needs
     title: Understanding different needs
     requires: [the-person]
     concepts: [dementia, learning-disability-autism, mental-health]
     assessments: [three-tenants, easy-read-guide]
+  - id: life-support
+    title: Basic life support and sudden illness
+    requires: [safe-and-well]
+    concepts:
+      - first-aid/primary-survey
+      - first-aid/recovery-position
+      - first-aid/cpr
+      - first-aid/choking
+      - first-aid/seizures
+      - first-aid/sudden-illness
+      - first-aid/anaphylaxis
+    assessments: [dining-room]
+  - id: children
+    title: Safeguarding children too
+    requires: [rights]
+    concepts: [safeguarding/duty, safeguarding/child-abuse, safeguarding/exploitation, safeguarding/disclosure, safeguarding/reporting]
+    assessments: [child-in-the-house]

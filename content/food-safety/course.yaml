@@ -12,6 +12,14 @@ serves:
       - (Principles of )?Food (Safety|Hygiene)( (and|&) (Hygiene|Safety))?( (in|for) Catering.*)?
     covers: part
     lacks: It follows the short Level 2 Award. This qualification may have more topics.
+sources:
+  - { title: 'Safer food, better business for caterers', publisher: Food Standards Agency }
+  - { title: Allergen guidance for food businesses, publisher: Food Standards Agency }
+  - { title: 'Food handlers: fitness to work', publisher: Food Standards Agency }
+  - { title: E. coli cross-contamination guidance, publisher: Food Standards Agency }
+  - { title: The Food Safety and Hygiene (England) Regulations 2013, publisher: legislation.gov.uk }
+  - { title: 'MSN 1846 (M) Annex 1: learning outcomes for food safety in catering', publisher: Maritime and Coastguard Agency }
+checkedOn: 2027-01-09
 modules:
   - id: foundations
     title: Hazards and the law
@@ -22,12 +30,12 @@ modules:
     title: Hygiene and cleaning
     requires: [foundations]
     concepts: [hygiene, cross-contamination, cleaning, pests]
-    assessments: [short-staffed, clean-start]
+    assessments: [short-staffed, clean-start, opening-up]
   - id: hot-and-cold
     title: Temperature and storage
     requires: [foundations]
     concepts: [temperature, cooking, cooling, storage]
-    assessments: [evening-shift, fridge-check]
+    assessments: [evening-shift, fridge-check, chicken-day]
   - id: safe-systems
     title: Allergens and HACCP
     requires: [foundations]

@@ -1,7 +1,21 @@
 label: Communicate clearly
-builds: [adapt-communication]
 summary: Listen well, check understanding and adapt to each person's hearing, sight, speech and language.
 related: [person-centred, learning-disability-autism, records, dignity]
+builds: [adapt-communication, listen, calm-conflict]
+glossary:
+  - word: Open question
+    meaning: A question that invites a full answer.
+  - word: Closed question
+    meaning: A question that needs only yes or no.
+  - word: Aphasia
+    meaning: Difficulty with language, often after a stroke.
+misconceptions:
+  - id: shout
+    name: Shouting helps a deaf person
+    repair: Shouting distorts speech. Face the person in good light, and reduce the noise.
+  - id: nod
+    name: A nod means that they understand
+    repair: People nod to be polite. Ask them to tell you in their own words.
 lessons:
   - id: listening
     title: Listening and checking
@@ -275,6 +289,91 @@ questions:
       - What information is he missing?
       - Put into words what a sighted person would see.
       - He needs to know when a conversation has ended.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each question open or closed?
+    groups:
+      Open:
+        - How did you sleep?
+        - What would you like to do?
+      Closed:
+        - Are you cold?
+        - Do you want tea?
+        - Is it sore?
+    explanation: A closed question needs only yes or no.
+    hints:
+      - Try answering yes.
+      - Does it make sense?
+      - Three are closed.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A man with hearing loss cannot follow you. What do you try first?
+    options:
+      - Shout the same words close to his ear: shout
+      - Talk to his wife instead: Speak to him.
+      - Stand with the bright window behind you: That hides your mouth.
+      - Turn off the television and face him
+    explanation: Less noise and a clear view of your face help most.
+    hints:
+      - What competes with your voice?
+      - He may read lips.
+      - Do not get louder.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake with a blind resident?
+    text: Jo says her name as she comes in. She explains what she is doing. [She leaves quietly while he is still talking.] Later she brings his tea.
+    explanation: Say when you are leaving.
+    hints:
+      - What can he not see?
+      - Think about the end.
+      - He is talking to nobody.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentence.
+    text: Aphasia affects [language|hearing|sight]. It does not reduce [intelligence|speech|reading].
+    explanation: The person knows what they mean, but words are hard.
+    hints:
+      - It often follows a stroke.
+      - Words are the problem.
+      - Thinking is not.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: You explain a new routine. The woman nods. How do you check that she understood?
+    options:
+      - Ask her to say it her own way
+      - Take her nod as a clear enough yes: nod
+      - Ask, “All right?”: nod
+      - Repeat it louder: shout
+    explanation: Her own words show what she understood.
+    hints:
+      - What does a nod prove?
+      - Avoid yes or no.
+      - Let her explain.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A man is angry. What helps?
+    options:
+      - Giving him space
+      - A lower voice
+      - Standing over him: That feels threatening.
+      - Keeping your exit clear
+    explanation: Stay calm and stay safe.
+    hints:
+      - Reduce the threat.
+      - Think of your safety.
+      - Three help.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -348,3 +447,50 @@ sealedQuestions:
       - Compare the two rooms.
       - Look for a barrier that depends on the place.
       - One room has much more background sound.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: A woman has aphasia. Sort these actions.
+    groups:
+      Helps: [Allowing time, Offering pictures, Asking one thing at a time]
+      Does not help: [Finishing her sentences unasked, Using baby talk, Shouting]
+    explanation: Give time and other ways to answer.
+    hints:
+      - She is an adult.
+      - She can hear.
+      - Three help.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A Deaf man uses British Sign Language. He must decide about an operation. What is right?
+    options:
+      - Rely on his teenage son: Relatives may change or omit things.
+      - Record his communication needs
+      - Speak very loudly: shout
+      - Check his understanding
+      - Book a professional interpreter
+    explanation: Important decisions need accurate communication.
+    hints:
+      - It is a separate language.
+      - Accuracy matters.
+      - Three are right.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Flo says that she is fine, but she is crying. [Ken writes that she is fine.] Later he sits down with her. [He asks three questions without a pause.] Then he sums up what she said.
+    explanation: Ask when words and body language disagree. Ask one question, and wait.
+    hints:
+      - Look at her face.
+      - Look at his pace.
+      - Summing up is good.
+  - id: s8
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice.
+    text: For a breathless person, use [closed|open|long] questions. Have the light on [your face|your back|the floor]. If you feel unsafe, [leave|argue|move closer] and get help.
+    explanation: Fit your approach to the person, and stay safe.
+    hints:
+      - Short answers are easier.
+      - Lips must be seen.
+      - Keep your exit clear.

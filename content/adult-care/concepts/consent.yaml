@@ -2,6 +2,20 @@ label: Seek valid consent
 builds: [consent]
 summary: Ask for consent before care, respond properly to refusal and follow the principles of the Mental Capacity Act.
 related: [duty-of-care, communication, safeguarding, dementia]
+glossary:
+  - word: Consent
+    meaning: A person's informed and free agreement to care.
+  - word: Mental capacity
+    meaning: Being able to understand, retain and weigh information, and communicate a decision.
+  - word: Best interests
+    meaning: What is best for a person who lacks capacity, given their own wishes and values.
+misconceptions:
+  - id: diagnosis-decides
+    name: A diagnosis means no capacity
+    repair: Capacity is about one decision at one time. Start by assuming that the person has it.
+  - id: kin-decides
+    name: The next of kin can consent
+    repair: A relative needs legal authority, such as a lasting power of attorney for health and welfare.
 lessons:
   - id: asking
     title: Asking every time
@@ -282,6 +296,86 @@ questions:
       - How urgent is the decision?
       - Apply the second principle before the fourth.
       - Her difficulty will pass.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each consent?
+    groups:
+      Consent: [Saying yes after you explain, Holding out an arm after you explain]
+      Not consent: [Staying silent, Saying yes after a threat, Having agreed yesterday]
+    explanation: Consent is informed, free and given now.
+    hints:
+      - Is it free?
+      - Is it for today?
+      - Two count.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the test of capacity.
+    text: A person must understand, [retain|repeat|write] and [weigh|like|obey] the information, and then communicate a decision.
+    explanation: All four abilities are needed.
+    hints:
+      - One is about memory.
+      - One is about comparing.
+      - Neither means agreeing.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A woman has dementia. Who chooses her clothes?
+    options:
+      - The staff, because of her dementia: diagnosis-decides
+      - Her next of kin: kin-decides
+      - Her GP: Assume that she can choose.
+      - She does, with help if needed
+    explanation: Assume capacity, and help her to decide.
+    hints:
+      - Recall the first principle.
+      - Then the second.
+      - A diagnosis is not the test.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Tim explains the shave, and Abe agrees. Halfway through, Abe says stop. [Tim carries on, as Abe agreed at first.] Tim records the shave.
+    explanation: Consent can be withdrawn at any moment.
+    hints:
+      - What changed?
+      - Can he change his mind?
+      - Tim should stop.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A son says, “Shower Mum even if she says no.” She has capacity. What do you do?
+    options:
+      - Follow her decision
+      - Follow his, as he is next of kin: kin-decides
+      - Ask him to put it in writing: kin-decides
+      - Trick her into it: A trick is not consent.
+    explanation: Nobody can overrule an adult who has capacity.
+    hints:
+      - Who is being washed?
+      - Can she decide?
+      - Then it is her choice.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A man refuses a wash. What do you do?
+    options:
+      - Ask why
+      - Offer another time
+      - Say that he will miss lunch: That is a threat.
+      - Record and report it
+    explanation: Explore it, accept it and pass it on.
+    hints:
+      - Use no pressure.
+      - Offer options.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -355,3 +449,52 @@ sealedQuestions:
       - Whose interests are they?
       - Recall what the fourth principle tells you to consider.
       - Her past choices still matter.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which are principles of the Mental Capacity Act?
+    options:
+      - Assume capacity
+      - Look for the less restrictive option
+      - Help the person to decide
+      - Unwise choices prove incapacity: They do not.
+      - The family always decides: kin-decides
+    explanation: The Act protects a person's right to decide.
+    hints:
+      - It favours choice.
+      - Be careful with “always”.
+      - Three are right.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: True or false?
+    groups:
+      'True':
+        - Capacity can change from day to day
+        - A person can have capacity for one choice and not another
+      'False': [Dementia proves a lack of capacity, Silence is consent, Consent lasts all week]
+    explanation: Capacity and consent belong to one decision at one time.
+    hints:
+      - Think one decision.
+      - Think one time.
+      - Two are true.
+  - id: s7
+    type: gaps
+    difficulty: 2
+    prompt: Complete the rule.
+    text: Valid consent is [informed|written|witnessed] and [freely|quickly|loudly] given. If a person lacks capacity, act in their best [interests].
+    explanation: The person must know the facts, and be under no pressure.
+    hints:
+      - They need the facts.
+      - There must be no threat.
+      - Recall the fourth principle.
+  - id: s8
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences are real reasons to doubt capacity for this decision?
+    text: Roy is 94. [After help, he cannot say what the choice is about.] His daughter dislikes his choice. [He forgets the options before he can compare them.] He has a stammer.
+    explanation: He cannot understand or retain the information. Age and disagreement prove nothing.
+    hints:
+      - Recall the four abilities.
+      - Ignore age.
+      - Look for understanding and memory.

@@ -2,6 +2,20 @@ label: Understand dementia
 builds: [dementia-care]
 summary: Know how dementia affects people, tell it apart from sudden confusion and look for the need behind distress.
 related: [communication, consent, person-centred, mental-health]
+glossary:
+  - word: Dementia
+    meaning: A group of symptoms caused by diseases of the brain.
+  - word: Delirium
+    meaning: Confusion that starts or worsens over hours or days. It is an emergency.
+  - word: Unmet need
+    meaning: Something that a person needs, but may be unable to ask for.
+misconceptions:
+  - id: just-dementia
+    name: Sudden confusion is just the dementia
+    repair: Dementia changes over months. A change over hours or days may be delirium, which is an emergency.
+  - id: put-right
+    name: I should correct what they believe
+    repair: Arguing causes distress. Respond to the feeling behind the words.
 lessons:
   - id: what-it-is
     title: What dementia is, and is not
@@ -261,6 +275,86 @@ questions:
       - Look at how Stan is afterwards.
       - Separate memory for facts from emotion.
       - Something stays with him for hours.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Dementia or delirium?
+    groups:
+      Dementia: [Worsens over years, Is long-term]
+      Delirium: [Starts in hours, Is often treatable, Can come from an infection]
+    explanation: The speed of change is the main clue.
+    hints:
+      - Think about time.
+      - Which can be cured?
+      - Three are delirium.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A woman of 88 asks anxiously for her mother. What do you say?
+    options:
+      - Your mother died thirty years ago, remember?: put-right
+      - You miss her. Tell me about her
+      - She is on the next bus: Avoid inventing a story.
+      - How old are you now?: Do not test her memory.
+    explanation: Respond to the feeling.
+    hints:
+      - What does she feel?
+      - Neither argue nor invent.
+      - Offer comfort.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Al comes from the front. He says his name. [He asks if she can remember what day it is.] He shows her two cardigans.
+    explanation: Testing memory causes distress.
+    hints:
+      - Look for a test.
+      - How would she feel?
+      - Two options are good.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice.
+    text: When a person is distressed, check for [pain|boredom|noise] first. Give [one step|three steps|all the steps] at a time.
+    explanation: Pain is common, and easy to miss.
+    hints:
+      - It is physical.
+      - They may not be able to say.
+      - Keep it simple.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A man with dementia was chatting yesterday. Today he is drowsy and far more muddled. What do you do?
+    options:
+      - Note that his dementia is worse: just-dementia
+      - Raise it at next month's review: just-dementia
+      - Get emergency help
+      - Let him rest: just-dementia
+    explanation: A sudden change may be delirium. Call 999.
+    hints:
+      - How fast was the change?
+      - Is that usual in dementia?
+      - It may be treatable.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What helps a person with dementia to see clearly?
+    options:
+      - A black mat at the door: It may look like a hole.
+      - Plain floors
+      - Good light
+      - A plate that contrasts with the food
+    explanation: Light and contrast make things easier to understand.
+    hints:
+      - Think contrast.
+      - Dark patches confuse.
+      - Three help.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -334,3 +428,52 @@ sealedQuestions:
       - Behaviour is a message.
       - Ask how the team could find what differs between days.
       - They need to see a pattern.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: True or false?
+    groups:
+      'True':
+        - Younger adults can have dementia
+        - It can affect how things look
+        - Feelings can outlast memories
+      'False': [It is normal ageing, It affects only memory]
+    explanation: Dementia is caused by disease, and affects many abilities.
+    hints:
+      - Be careful with “only”.
+      - It is an illness.
+      - Three are true.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A man paces and shouts each afternoon. What do you do?
+    options:
+      - Tell him that he is wrong to shout: put-right
+      - Think about hunger and the toilet
+      - Check for pain
+      - Record when it happens
+    explanation: Look for the need, and for a pattern.
+    hints:
+      - It is a message.
+      - Look for causes.
+      - Three are right.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences suggest delirium?
+    text: Eva has forgotten names for two years. [Since last night, she has not known her own room.] She often repeats a story. [This morning she is suddenly unable to follow a sentence.]
+    explanation: Both changes came within hours.
+    hints:
+      - Look at the time words.
+      - Slow change is dementia.
+      - Find the sudden ones.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the facts.
+    text: The most common cause of dementia is [Alzheimer's disease|delirium|old age]. Vascular dementia comes from reduced [blood flow|sleep|hearing]. Respond to the person's [feeling|mistake|age].
+    explanation: Different diseases cause dementia. Feelings always matter.
+    hints:
+      - It is a named disease.
+      - Vascular means vessels.
+      - Do not argue.

@@ -1,7 +1,23 @@
 label: Uphold dignity and equality
-builds: [person-centred]
 summary: Protect privacy during care, recognise discrimination and adjust support so that everyone is included.
 related: [person-centred, communication, safeguarding]
+builds: [person-centred, personal-care, treat-fairly]
+glossary:
+  - word: Dignity
+    meaning: Being treated as an adult who has worth.
+  - word: Protected characteristic
+    meaning: One of nine things, such as race or age, for which the law forbids unfair treatment.
+  - word: Reasonable adjustment
+    meaning: A change that removes a barrier for a disabled person.
+  - word: Bias
+    meaning: A leaning for or against a group, which you may not notice.
+misconceptions:
+  - id: same-fair
+    name: Treating everyone the same is fair
+    repair: One rule for all can leave some people out. Ask what each person needs.
+  - id: not-notice
+    name: It does not matter if they do not notice
+    repair: Privacy and dignity stay the same when a person cannot speak or does not seem to notice.
 lessons:
   - id: privacy
     title: Privacy and dignity in daily care
@@ -113,6 +129,58 @@ lessons:
           - One rule for everyone can still discriminate.
           - Ask each person. Do not assume from their group.
           - Challenge discrimination calmly, then report it.
+  - id: human-rights
+    title: Human rights and inclusion
+    blocks:
+      - type: explanation
+        heading: Rights do not stop at the door
+        text: |-
+          People keep their **human rights** when they need care. The **Human Rights Act 1998** protects them.
+
+          They include the rights to **life**, to **liberty**, and to **private and family life**. They also include freedom of **belief**, and freedom from **degrading treatment**.
+
+          Five values help you to respect them: **fairness, respect, equality, dignity and autonomy**. Autonomy means making your own choices.
+
+          **Diversity** means that people differ. **Equality** means having the same chances. **Inclusion** means being able to take part.
+
+          Everyone has **biases**: quick assumptions about a group. Notice yours, and ask the person instead.
+
+          Ask how their **culture** affects food, washing, hair, dress and prayer. Two people of one faith may want different things.
+        plain:
+          - People keep their human rights when they need care. The Human Rights Act 1998 protects them.
+          - They include the rights to life, to liberty, and to private and family life. They also include freedom of belief, and freedom from degrading treatment.
+          - 'Five values help you to respect them: fairness, respect, equality, dignity and autonomy. Autonomy means making your own choices.'
+          - Diversity means that people differ. Equality means having the same chances. Inclusion means being able to take part.
+          - 'Everyone has biases: quick assumptions about a group. Notice yours, and ask the person instead.'
+          - Ask how their culture affects food, washing, hair, dress and prayer. Two people of one faith may want different things.
+        anotherWay: Imagine that you moved into a care home tomorrow. You would still expect to see your partner, go outside, follow your beliefs and be clean. Those ordinary expectations are human rights.
+      - type: diagram
+        diagram:
+          kind: table
+          title: Rights in daily care
+          rows:
+            - Right | At risk when
+            - No degrading treatment | Left in wet sheets
+            - Liberty | Locked in without authority
+            - Private and family life | Visits are stopped
+            - Belief | Prayer is prevented
+        caption: If you see one of these, challenge it and report it.
+      - type: example
+        heading: His friend Peter
+        situation: Mr Ward moves in. A form asks for his wife's name. Staff call Peter, who visits daily, his friend.
+        steps:
+          - Asha notices that everyone has assumed.
+          - In private, she asks, “Who is important to you?”
+          - He says that Peter has been his partner for 40 years.
+          - She asks what he would like recorded, and who may know.
+        result: Peter is now included in reviews, and they have private time together.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - People keep their human rights in care.
+          - Notice your assumptions, and ask.
+          - Inclusion means being able to take part.
 questions:
   - id: q1
     type: chooseOne
@@ -273,6 +341,138 @@ questions:
       - Look at the effect on the resident.
       - Name the behaviour, then recall your two duties.
       - Something must be said now, and someone must be told.
+  - id: q10
+    type: match
+    difficulty: 1
+    prompt: Match each word to its meaning.
+    pairs:
+      - Diversity: People differ
+      - Equality: People have the same chances
+      - Inclusion: People can take part
+      - Autonomy: People make their own choices
+    explanation: These ideas guide fair care.
+    hints:
+      - One is about difference.
+      - One is about choice.
+      - One is about joining in.
+  - id: q11
+    type: match
+    difficulty: 2
+    prompt: Match each event to the right at risk.
+    pairs:
+      - A man is left in soiled clothes: Freedom from degrading treatment
+      - A woman's letters are opened: Private life
+      - A man is stopped from praying: Freedom of belief
+    explanation: Human rights apply to everyday care.
+    hints:
+      - One is about faith.
+      - One is about post.
+      - One is humiliating.
+  - id: q12
+    type: chooseOne
+    difficulty: 2
+    prompt: A new resident is Hindu. How do you plan her meals?
+    options:
+      - Order vegetarian meals for her: That is an assumption.
+      - Ask her what she eats
+      - Serve the same as everyone else: same-fair
+      - Copy another resident: People of one faith differ.
+    explanation: Only she can tell you what she wants.
+    hints:
+      - Do you know her wishes?
+      - People differ.
+      - Do not assume.
+  - id: q13
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows bias?
+    text: Kay brings a tablet computer to the lounge. [She skips Bill, because people of 90 cannot learn that.] She enlarges the text for Sue. She asks Raj what he wants to watch.
+    explanation: She assumed something from his age.
+    hints:
+      - Look for an assumption.
+      - It is about a group.
+      - Who was not asked?
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Does each protect dignity?
+    groups:
+      Protects it: [Knocking and waiting, Using her chosen name, Covering her with a towel]
+      Harms it: [Asking loudly about the toilet, Talking across her]
+    explanation: Treat the person as an adult who is in control.
+    hints:
+      - Imagine it was you.
+      - Think who can hear.
+      - Three protect it.
+  - id: z2
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which are protected characteristics?
+    options:
+      - Job title: It is not one of the nine.
+      - Income: It is not one of the nine.
+      - Religion or belief
+      - Age
+      - Sexual orientation
+    explanation: The Equality Act names nine.
+    hints:
+      - Recall the list.
+      - Money is not on it.
+      - Three are here.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A colleague leaves the door open during a wash. She says, “He has no idea.” What is true?
+    options:
+      - It matters only if his family can see it: not-notice
+      - It is fine if it is quick: not-notice
+      - He has the same right to privacy
+      - It is her choice: It is his right.
+    explanation: Rights do not depend on noticing.
+    hints:
+      - Does dementia remove rights?
+      - Imagine it was you.
+      - Close the door.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A home serves meals only at fixed times. A resident who is fasting for his faith misses them all. What is this likely to be?
+    options:
+      - Fair, as the rule is for everyone: same-fair
+      - Harassment: Nobody is humiliating him.
+      - A reasonable adjustment: Nothing has been adjusted.
+      - Indirect discrimination
+    explanation: One rule disadvantages a protected group, with no good reason.
+    hints:
+      - Does the rule name a group?
+      - Does it harm one?
+      - It does so indirectly.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Dee knocks and waits. She closes the curtains. [She opens the resident's letter to save him time.] She asks which shirt he wants.
+    explanation: Ask before touching someone's post.
+    hints:
+      - Think about belongings.
+      - Did she ask?
+      - Privacy includes information.
+  - id: z6
+    pool: quiz
+    type: gaps
+    difficulty: 2
+    prompt: Complete the advice.
+    text: If you see discrimination, [challenge|ignore|copy] it calmly. Then [report|forget|post] it.
+    explanation: Speak up, and pass it on.
+    hints:
+      - Silence allows it.
+      - Stay calm.
+      - Your manager should know.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -346,3 +546,54 @@ sealedQuestions:
       - Look at the timing.
       - Ask who decides whether Kim enters.
       - The rule is knock and wait.
+  - id: s5
+    type: sort
+    difficulty: 3
+    prompt: Sort these events.
+    groups:
+      Direct discrimination:
+        - Refusing a man a room because he is gay
+        - Barring a woman from trips because of her race
+      Reasonable adjustment: [A large-print menu, A ramp to the garden]
+      Harassment:
+        - Daily jokes about a man's religion
+    explanation: Worse treatment and humiliation are unlawful. Adjustments remove barriers.
+    hints:
+      - Two are helpful.
+      - One humiliates.
+      - Two refuse something.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What protects privacy during a wash?
+    options:
+      - Closing the curtains
+      - Walking in as you knock: Wait for an answer.
+      - Uncovering one part at a time
+      - Closing the door
+      - Chatting to a colleague across the person: Speak to the person.
+    explanation: Keep the person covered and unseen by others.
+    hints:
+      - Who could see?
+      - Think about towels.
+      - Three are right.
+  - id: s7
+    type: tap
+    difficulty: 2
+    prompt: Which two sentences show poor practice?
+    text: '[Sam calls every resident “sweetie”.] He asks quietly about the toilet. [He assumes that a widow will not want a new relationship.] He knocks and waits.'
+    explanation: Use chosen names, and never assume.
+    hints:
+      - Think about names.
+      - Look for an assumption.
+      - Two are respectful.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the two laws.
+    text: The [Equality|Care|Data Protection] Act names [nine|five|twelve] protected characteristics. The [Human Rights|Food Safety|Health and Safety] Act protects private and family life.
+    explanation: Both laws apply to care.
+    hints:
+      - One is about fairness.
+      - The number is under ten.
+      - One is about rights.

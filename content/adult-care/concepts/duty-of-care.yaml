@@ -1,6 +1,23 @@
 label: Apply duty of care
 summary: Take reasonable steps to prevent harm, respect informed choices and be open about mistakes and complaints.
 related: [role, consent, safeguarding]
+builds: [professional-ethics, handle-complaints, incident-reports]
+glossary:
+  - word: Duty of care
+    meaning: The legal duty to take reasonable steps to prevent harm.
+  - word: Dilemma
+    meaning: A conflict between a person's safety and their choice.
+  - word: Near miss
+    meaning: An event that could have caused harm, but did not.
+  - word: Duty of candour
+    meaning: A provider's duty to tell the person, explain and apologise when care goes wrong.
+misconceptions:
+  - id: no-risk
+    name: My duty is to stop every risk
+    repair: An adult with capacity may choose a risk. Explain it, offer options, respect the choice and record it.
+  - id: no-harm
+    name: If nobody was hurt, there is nothing to report
+    repair: A near miss is a warning. Reporting it can prevent harm next time.
 lessons:
   - id: risk
     title: Safety and the right to choose
@@ -264,6 +281,87 @@ questions:
       - The question asks what comes first.
       - Ask whether harm could still happen.
       - Only one action removes the danger.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the meaning of duty of care.
+    text: You must take [reasonable|all possible|no] steps to prevent [harm|choice|complaints].
+    explanation: The duty is to act reasonably, and not to remove every risk.
+    hints:
+      - Some risk is part of life.
+      - Think what is sensible.
+      - It protects people.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A man with capacity and diabetes chooses cake. He knows the risk. What do you do?
+    options:
+      - Take it away for his own good: no-risk
+      - Say that there is none left: That is dishonest.
+      - Ask his son to decide: It is his own decision.
+      - Respect it, and record it
+    explanation: He may choose a risk for himself.
+    hints:
+      - Who is at risk?
+      - Can he decide?
+      - Keep a note.
+  - id: z3
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Someone complains to you. Sort these actions.
+    groups:
+      Do: [Listen, Explain the procedure, Pass it on that day]
+      Do not: [Promise a result, Investigate it yourself]
+    explanation: Your part is to listen and pass it on.
+    hints:
+      - What can you control?
+      - Others investigate.
+      - Three are right.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows a mistake?
+    text: Jo nearly gives a resident the wrong meal. She notices in time. She fetches the right one. [She tells nobody, as no harm was done.]
+    misconception: no-harm
+    explanation: A near miss must be reported.
+    hints:
+      - What could have happened?
+      - Could it happen again?
+      - Who needs to know?
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What does the duty of candour require?
+    options:
+      - Explaining what happened
+      - Telling the person
+      - Apologising
+      - Naming someone to blame: Candour is about openness.
+    explanation: Be open, explain and say sorry.
+    hints:
+      - Candour means honesty.
+      - Think what you would want.
+      - Three are right.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A resident with capacity wants to smoke beside his neighbour's oxygen. How does this differ from other risky choices?
+    options:
+      - It endangers other people
+      - Smoking shows that he lacks capacity: An unwise choice does not prove that.
+      - Every risk must be stopped: no-risk
+      - It does not differ: He cannot choose a risk for others.
+    explanation: His right to choose does not cover harm to others.
+    hints:
+      - Who could be hurt?
+      - Did they choose it?
+      - Choice has one limit.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -337,3 +435,49 @@ sealedQuestions:
       - Recall the four steps in a dilemma.
       - Tick off the steps that the worker took.
       - Was Len's choice an informed one?
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: A woman with capacity wants to walk to the shop alone. Sort these responses.
+    groups:
+      Good care: [Explain the risk, Suggest taking a phone, Record her decision]
+      Poor care: [Hide her shoes, Lock the door, Say nothing about the ice]
+    explanation: Neither control her nor ignore the risk.
+    hints:
+      - It is her choice.
+      - She needs the facts.
+      - Three are good.
+  - id: s6
+    type: order
+    difficulty: 1
+    prompt: You make a mistake. Put the steps in order.
+    items: [Make the person safe, Tell your senior, Record the facts, Learn as a team]
+    explanation: The person comes before the paperwork.
+    hints:
+      - Start with safety.
+      - Then tell someone.
+      - Learning is last.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: A daughter complains. Which two replies are wrong?
+    text: Thank you for telling me. [It only counts if you write it down.] I will pass it on today. [I promise that the worker will be dismissed.] This will not affect your mum's care.
+    explanation: Spoken complaints count, and you must not promise a result.
+    hints:
+      - How can people complain?
+      - What can you promise?
+      - Three replies are good.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which must you report?
+    options:
+      - Only events that cause injury: no-harm
+      - Your own mistake
+      - A danger that someone else caused
+      - A near miss
+    explanation: Your duty covers any danger that you know about.
+    hints:
+      - Does the cause matter?
+      - Does harm have to happen?
+      - Three are right.

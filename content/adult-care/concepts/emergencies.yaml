@@ -1,7 +1,23 @@
 label: Respond to emergencies
-builds: [emergencies]
 summary: Recognise an emergency, get the right help quickly and act within your training after a fall or in a fire.
-related: [moving-safely, duty-of-care, food-fluids, records]
+related: [first-aid/primary-survey, first-aid/sudden-illness, moving-safely, duty-of-care, food-fluids, records]
+builds: [emergencies, fire-safety]
+glossary:
+  - word: FAST
+    meaning: Face, Arms, Speech, Time. A quick check for a stroke.
+  - word: Anaphylaxis
+    meaning: A severe allergic reaction.
+  - word: Sepsis
+    meaning: A life-threatening reaction to an infection.
+  - word: PEEP
+    meaning: Personal emergency evacuation plan. The help that one person needs to get out.
+misconceptions:
+  - id: ask-first
+    name: I need permission to call 999
+    repair: Call first, and tell your manager afterwards. Minutes matter.
+  - id: help-up
+    name: Help a fallen person straight up
+    repair: Injuries can be hidden, and moving can make them worse. Keep the person still and warm, and get help.
 lessons:
   - id: recognising
     title: Knowing when to call 999
@@ -15,6 +31,9 @@ lessons:
           - severe difficulty breathing, or choking that does not clear
           - chest pain that is tight, heavy or spreading
           - heavy bleeding or sudden confusion
+          - **anaphylaxis**: a swollen tongue or throat, wheezing or faintness after a food, sting or medicine
+          - a **seizure** that is their first, lasts over 5 minutes or repeats
+          - **sepsis**: an infection with confusion, fast breathing or blotchy skin
           - any sign of a stroke, even if it passes.
 
           For a stroke, think **FAST**: a drooping **face**, a weak **arm**, changed **speech**, **time** to call.
@@ -26,9 +45,9 @@ lessons:
           - Check for danger to yourself first. Call 999 if life may be at risk. You do not need permission.
           - Call if a person does not respond, is not breathing or is only gasping.
           - Call for severe breathing difficulty, choking that does not clear, heavy bleeding or sudden confusion. Call for tight, heavy or spreading chest pain.
+          - Call for a severe allergic reaction, such as a swollen throat. Call for a first seizure, a repeat, or one over 5 minutes. Call for an infection with confusion, fast breathing or blotchy skin. This may be sepsis.
           - Call for a drooping face, a weak arm or changed speech, even if it passes. These are stroke signs.
-          - Use speakerphone. Do what the call handler says.
-          - CPR and first aid need supervised training. The handler will guide you even if you have none.
+          - Use speakerphone. Do what the call handler says. CPR and first aid need supervised training. The handler will guide you even if you have none.
           - When life is not at risk, call 111 for urgent advice. In Northern Ireland, call the GP or the GP out-of-hours service.
         anotherWay: The brain needs a steady supply of blood and oxygen. Each of these signs means that the supply may be failing. Damage can start within minutes, so time spent looking for a manager is time that the person may not have.
       - type: diagram
@@ -67,7 +86,7 @@ lessons:
         points:
           - You never need permission to call 999.
           - One stroke sign is enough, even if it passes.
-          - Gasping is not normal breathing. Call 999, and start CPR when the call handler tells you to.
+          - Gasping is not normal breathing. Call 999 and start CPR. The call handler will guide you.
   - id: falls-and-fire
     title: Falls and fire
     blocks:
@@ -100,6 +119,21 @@ lessons:
               tone: danger
               points: [Pull them up, Straighten a limb, Skip the report]
         caption: A person can have a serious injury and still say that they are fine.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: Ready for a fire
+          backdrop: home
+          things:
+            - thing: call-point
+              note: Raise the alarm here.
+            - thing: fire-door
+              note: A shut door holds back smoke.
+            - thing: exit
+              note: Keep it clear.
+            - smoke-alarm
+            - wheelchair
+        caption: Find these on your first day, and read each person’s evacuation plan.
       - type: example
         heading: On the bedroom floor
         situation: In a Salford care home, Kwame finds Mrs Platt on the floor. She says that her hip hurts, and asks him to pull her up.
@@ -276,6 +310,87 @@ questions:
       - Would her plan work tonight?
       - Look for an answer that works on every shift.
       - The written plan must change without delay.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Which number do you call?
+    groups:
+      '999': [A swollen tongue after a new tablet, A first seizure, Heavy chest pain]
+      '111': [A painful ear at the weekend, A mild rash in a person who is well]
+    explanation: Call 999 when life may be at risk.
+    hints:
+      - Could it kill quickly?
+      - Think airway, brain and heart.
+      - Three are emergencies.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A resident's face droops. Your manager is in a meeting. What do you do?
+    options:
+      - Wait outside for the manager: ask-first
+      - Phone the family for their view: ask-first
+      - Call 111: A stroke needs 999.
+      - Call 999 now
+    explanation: You never need permission.
+    hints:
+      - Think FAST.
+      - What does T mean?
+      - Tell the manager afterwards.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Joy finds a man on the floor. She checks his response and breathing. [She pulls him up into a chair.] She records the fall.
+    misconception: help-up
+    explanation: Do not lift a fallen person.
+    hints:
+      - Injuries can be hidden.
+      - Look for movement.
+      - He needed checking first.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the fire rules.
+    text: First raise the [alarm]. [Close|Open|Wedge] the doors.
+    explanation: The alarm brings help, and doors hold back smoke.
+    hints:
+      - Everyone must know.
+      - Smoke spreads.
+      - Doors can stop it.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A woman with a chest infection is now confused, with blotchy skin. What do you do?
+    options:
+      - Call 999, as it may be sepsis
+      - Ask the manager in the morning: ask-first
+      - Let her sleep: She could die without treatment.
+      - Book a GP visit for later this week: This cannot wait.
+    explanation: An infection with these signs is an emergency.
+    hints:
+      - What has changed?
+      - Link it to the infection.
+      - Minutes matter.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What do you do while you wait for help after a fall?
+    options:
+      - Stay with the person
+      - Keep them warm
+      - Watch their breathing
+      - Straighten a twisted leg: help-up
+    explanation: Keep them still, warm and watched.
+    hints:
+      - Do not move them.
+      - Floors are cold.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -349,3 +464,53 @@ sealedQuestions:
       - Is this normal breathing?
       - Think about who can guide an untrained person immediately.
       - Use your phone on speaker.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which need 999?
+    options:
+      - Wheezing and a swollen throat after food
+      - A cold, in an alert person: That is not an emergency.
+      - Slurred speech that has now passed
+      - A seizure that lasts 6 minutes
+      - A small graze: That needs only first aid.
+    explanation: These are a long seizure, anaphylaxis and a possible stroke.
+    hints:
+      - Recall the list.
+      - A sign that passes still counts.
+      - Three do.
+  - id: s6
+    type: sort
+    difficulty: 1
+    prompt: You find a fire. Sort these actions.
+    groups:
+      Do:
+        - Raise the alarm
+        - Close doors
+        - Follow each person's PEEP
+      Do not: [Use the ordinary lift, Go back for a bag]
+    explanation: Warn people, contain the fire and follow the plan.
+    hints:
+      - Lifts can fail.
+      - Things can be replaced.
+      - Three are right.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two facts about this fall mean that you call 999?
+    text: Ted fell at 3 pm. [He hit his head on the sink.] He is embarrassed. [His hip is very painful.] His slippers are worn.
+    explanation: A possible head or hip injury needs an ambulance.
+    hints:
+      - Look for injuries.
+      - Recall four body parts.
+      - Feelings are not the test.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the stroke check.
+    text: Look at the [face] and the arms. Listen to the [speech]. Call 999 for [any one sign|two signs|all three signs].
+    explanation: One sign is enough.
+    hints:
+      - Use FAST.
+      - One can droop.
+      - Do not wait for more.

@@ -1,7 +1,21 @@
 label: Support eating and drinking
-builds: [support-eating]
 summary: Help people to eat and drink enough, keep accurate charts and follow swallowing and allergy plans.
-related: [person-centred, records, emergencies, infection]
+builds: [support-eating, notice-changes]
+related: [first-aid/choking, emergencies, person-centred, records, infection]
+glossary:
+  - word: Dehydration
+    meaning: The body lacking water.
+  - word: Malnutrition
+    meaning: Not getting the nourishment that the body needs.
+  - word: Dysphagia
+    meaning: Difficulty swallowing.
+misconceptions:
+  - id: will-ask
+    name: They will ask if they are thirsty
+    repair: Older people may not feel thirst. Offer drinks often, and keep them within reach.
+  - id: own-texture
+    name: I can change the texture to help
+    repair: The wrong texture can send food or drink into the lungs. A speech and language therapist decides.
 lessons:
   - id: drinking
     title: Enough to drink
@@ -96,7 +110,23 @@ lessons:
             - heading: Unsafe swallow
               tone: danger
               points: [Coughing at meals, A wet voice, Stop and report now]
-        caption: If a person cannot breathe, speak or cough, they are choking. Shout for someone to call 999. Lean the person forward and hit them firmly between the shoulder blades, up to five times. If that fails, they need abdominal thrusts (sharp pulls in and up, just above the navel). If you are alone, call 999 on speakerphone. The call handler will guide you.
+        caption: A person who can cough loudly should keep coughing. A person who cannot breathe, speak or cough needs help at once.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: If an adult is choking and cannot cough
+          steps:
+            - label: Shout for help
+              detail: Lean the person forward.
+            - label: Up to 5 back blows
+              detail: Hit between the shoulder blades. Check after each.
+            - label: Up to 5 abdominal thrusts
+              detail: Pull in and up, above the navel. If they are pregnant, use chest thrusts.
+            - label: Call 999 and repeat
+              detail: Keep giving 5 blows and 5 thrusts.
+            - label: Unresponsive?
+              detail: Lower them to the floor and start CPR.
+        caption: Anyone who has had thrusts needs a medical check straight away. The module on basic life support teaches each step.
       - type: example
         heading: Birthday biscuits
         situation: Mrs Costa lives in a Bedford care home. Her plan says puréed food only. A visitor asks Niall to give her a biscuit softened in tea.
@@ -318,6 +348,87 @@ questions:
         - Take what he left away from what you served.
         - Add the result to 900.
         - Take that total away from 1,600.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: What does each sign suggest?
+    groups:
+      Dehydration: [Dark urine, A dry mouth]
+      Malnutrition: [Loose rings, Loose clothes]
+      Swallowing difficulty: [Coughing at meals, A wet-sounding voice]
+    explanation: Each needs reporting.
+    hints:
+      - Two are about water.
+      - Two are about weight.
+      - Two happen at meals.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A man never asks for a drink. What do you do?
+    options:
+      - Offer his favourites often
+      - Wait until he says that he is thirsty: will-ask
+      - Make him drink: He must agree.
+      - Leave a jug across the room: It must be within reach.
+    explanation: He may not feel thirst.
+    hints:
+      - Is thirst reliable?
+      - Make it easy.
+      - Make it pleasant.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A woman coughs on her tea. Another resident has some thickener. What do you do?
+    options:
+      - Add a little thickener to her tea: own-texture
+      - Stop, and tell your senior
+      - Give her a straw to use instead: own-texture
+      - Carry on slowly: Drink may be entering her lungs.
+    explanation: She needs her swallowing assessed.
+    hints:
+      - What might the cough show?
+      - Who sets textures?
+      - Do not experiment.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice.
+    text: Most adults need [6 to 8|2 to 3|14 to 16] drinks a day. On a chart, record what was [drunk|served|ordered].
+    explanation: The chart must show what went in.
+    hints:
+      - It is one every couple of hours.
+      - Cups get left.
+      - Record the real amount.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Gil washes his hands. He checks the plan for allergies. [He feeds Ida while she lies flat.] He lets her set the pace.
+    explanation: A person should sit upright to eat.
+    hints:
+      - Think about swallowing.
+      - Look at her position.
+      - Gravity helps.
+  - id: z6
+    pool: quiz
+    type: order
+    difficulty: 2
+    prompt: A resident is choking and cannot cough. Nothing clears it. Put the steps in order.
+    items:
+      - Up to 5 back blows
+      - Up to 5 abdominal thrusts
+      - Repeat both, with 999 on speaker
+      - CPR if they become unresponsive
+    explanation: Use 5 and 5, get help, and keep going.
+    hints:
+      - Start with the back.
+      - Then the front.
+      - CPR is last.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -391,3 +502,52 @@ sealedQuestions:
       - One instruction is general, and one is personal.
       - Ask who can change a medical limit.
       - Follow the plan while someone checks it.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What do you check in the plan before a meal?
+    options:
+      - Allergies
+      - What is quickest to serve: The meal must suit the person.
+      - Food texture
+      - Beliefs about food
+    explanation: Each keeps the meal safe and acceptable.
+    hints:
+      - Think of safety.
+      - Think of faith.
+      - Three are right.
+  - id: s6
+    type: tap
+    difficulty: 2
+    prompt: Which two sentences suggest an unsafe swallow?
+    text: Pat chose the fish. [Her voice sounded wet after each sip.] She asked for salt. [She kept food in her cheek.] She left her peas.
+    explanation: Stop the meal, and tell your senior.
+    hints:
+      - Listen to her.
+      - Look at her mouth.
+      - Dislikes are ordinary.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: True or false?
+    groups:
+      'True':
+        - Tea counts as a drink
+        - A large person can be malnourished
+        - Some people have a fluid limit
+      'False': [Older people always feel thirst, Any worker may thicken drinks]
+    explanation: Follow the plan, and do not rely on thirst or size.
+    hints:
+      - Be careful with “always”.
+      - Who sets textures?
+      - Three are true.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the help for severe choking.
+    text: Give up to [5] back blows. For a pregnant person, follow with [chest|abdominal] thrusts. If they become unresponsive, start [CPR|a drink|more blows].
+    explanation: Keep to five at a time, and protect a pregnant abdomen.
+    hints:
+      - Count on one hand.
+      - Avoid the baby.
+      - Collapse needs compressions.

@@ -2,6 +2,20 @@ label: Prevent infection
 builds: [infection-control]
 summary: Stop germs from spreading through hand hygiene, protective equipment and safe handling of laundry and waste.
 related: [food-fluids, moving-safely, duty-of-care]
+glossary:
+  - word: Chain of infection
+    meaning: The steps by which germs pass from a source to another person.
+  - word: PPE
+    meaning: Personal protective equipment, such as gloves and aprons.
+  - word: Sharps
+    meaning: Needles and other things that can pierce the skin.
+misconceptions:
+  - id: gel-always
+    name: Gel is as good as washing
+    repair: Gel does not work on dirty hands or on some stomach bugs. Use soap and water for those.
+  - id: gloves-clean
+    name: Gloves keep everything clean
+    repair: Gloves carry germs as hands do. Use one pair for one task, and clean your hands before and after.
 lessons:
   - id: hands
     title: Clean hands at the right moment
@@ -69,7 +83,7 @@ lessons:
         text: |-
           Your employer must provide **personal protective equipment (PPE)** free, and show you how to use it. Wear gloves and an apron when you may touch blood, body fluids or broken skin. You do not need them for ordinary social contact.
 
-          Gloves carry germs just as hands do. Use one pair for **one task with one person**. Never wash or gel them. Clean your hands before and after wearing them.
+          Gloves carry germs just as hands do. Use one pair for **one task with one person**, and change your apron with them. Never wash or gel gloves. Clean your hands before and after wearing them.
 
           Bag used laundry beside the bed. Never shake it or put it on the floor. Follow your workplace's rules for waste.
 
@@ -77,7 +91,7 @@ lessons:
         plain:
           - Your employer must give you protective equipment free and show you how to use it.
           - Wear gloves and an apron for blood, body fluids or broken skin. Social contact does not need them.
-          - Use one pair of gloves for one task with one person. Never wash or gel them.
+          - Use one pair of gloves for one task with one person. Never wash or gel them. Change your apron at the same time.
           - Clean your hands before and after wearing gloves.
           - Bag laundry beside the bed. Do not shake it or put it on the floor. Follow local rules for waste.
           - After vomiting or diarrhoea, stay off work until 48 hours after it stops.
@@ -110,12 +124,63 @@ lessons:
           - She puts on a new apron and new gloves.
         result: Germs from the toilet do not reach his mouth.
       - type: question
-        questionIds: [q5, q6, q7, q8, q9]
+        questionIds: [q5, q6, q7, q8, q9b]
       - type: recap
         points:
           - Change gloves between tasks and between people.
           - Gloves never replace clean hands.
           - Stay off work for 48 hours after vomiting or diarrhoea stops.
+  - id: spills-and-sharps
+    title: Taking off PPE, spills and sharps
+    blocks:
+      - type: explanation
+        heading: Keep the germs on the outside
+        text: |-
+          Clean your hands. Put on your **apron**, then a mask and eye protection if splashes are likely. **Gloves go on last.**
+
+          **Gloves come off first**, because they are dirtiest. Clean your hands. Then remove the apron, eye protection and mask. Clean your hands again.
+
+          Change your **apron as well as your gloves** between tasks and between people.
+
+          For a **spill** of blood or body fluid, keep people away. Wear PPE, and use the spill kit as you were trained.
+
+          A used needle goes straight into a **sharps bin**. Never put its cap back on.
+
+          If a needle pricks you, let it **bleed gently**, **wash** it with soap and running water, and **cover** it. Do not suck or scrub it. Report it, and get medical advice **at once**.
+
+          Keeping your vaccinations up to date also protects the people you support.
+        plain:
+          - Clean your hands. Put on your apron, then a mask and eye protection if splashes are likely. Gloves go on last.
+          - Gloves come off first, because they are dirtiest. Clean your hands. Then remove the apron, eye protection and mask. Clean your hands again.
+          - Change your apron as well as your gloves between tasks and between people.
+          - For a spill of blood or body fluid, keep people away. Wear PPE, and use the spill kit as you were trained.
+          - A used needle goes straight into a sharps bin. Never put its cap back on.
+          - If a needle pricks you, let it bleed gently, wash it with soap and running water, and cover it. Do not suck or scrub it. Report it, and get medical advice at once.
+          - Keeping your vaccinations up to date also protects the people you support.
+        anotherWay: Imagine that your gloves and apron are covered in wet paint. You would take off the messiest thing first, touch only the clean insides, and wash afterwards. Germs are paint that you cannot see.
+      - type: diagram
+        diagram:
+          kind: pictures
+          title: Three things to know
+          things: [carer, needle, sharps-bin]
+          labels: [Apron and gloves, Never recap a needle, Sharps bin]
+        caption: Never fill a sharps bin above its line, or reach inside it.
+      - type: example
+        heading: A needle in the sheets
+        situation: Paul is stripping a bed. An insulin needle pricks his finger through his glove.
+        steps:
+          - He lets it bleed under running water, and washes it with soap.
+          - He dries it and puts on a waterproof plaster.
+          - He tells his senior, who deals with the needle.
+          - He calls 111 straight away.
+        result: Treatment to prevent infection works best when it starts quickly.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - Gloves go on last and come off first.
+          - Change your apron and gloves between tasks.
+          - 'After a needle injury: bleed, wash, cover, report and get advice.'
 questions:
   - id: q1
     type: order
@@ -275,24 +340,157 @@ questions:
         - Find when the symptoms stopped.
         - Move forward one full day.
         - Move forward one more full day.
-  - id: q9
+  - id: q9b
     type: chooseOne
     difficulty: 3
-    prompt: Rob has changed Mrs Lee's continence pad. He will now help with her dentures. His gloves look clean. What should he do first?
+    prompt: Rob has changed Mrs Lee's continence pad. He will now help with her dentures. His gloves and apron look clean. What should he do first?
     options:
-      - text: Rub alcohol gel all over the same gloves
-        feedback: Gloves must never be cleaned and reused.
-      - text: Take them off, clean his hands and put on a new pair
-        right: true
-      - text: Keep them on, as he is helping the same person
-        feedback: Germs from one part of the body can infect another.
-      - text: Pull a fresh pair on over the top of the first pair
-        feedback: The dirty pair would put germs on the new one.
-    explanation: Gloves are for one task with one person. Clean your hands between pairs.
+      - Rub alcohol gel all over the same gloves: gloves-clean
+      - Remove both, wash his hands and put on new ones
+      - Keep both on, as he is helping the same person: Germs from one part of the body can infect another.
+      - Wash his hands and change his gloves, but keep the apron: The apron carries germs from the first task too.
+    explanation: Gloves and aprons are for one task with one person. Take off both, and clean your hands before you put on new ones.
     hints:
       - Count the tasks.
-      - Think about where the germs would go next.
-      - He needs to do something between one pair and the next.
+      - Think about everything that was near the pad.
+      - His hands need attention too.
+  - id: q10
+    type: order
+    difficulty: 1
+    prompt: You have finished personal care. Put the steps in order.
+    items:
+      - Take off your gloves
+      - Clean your hands before touching the apron ties
+      - Take off your apron
+      - Clean your hands to finish
+    explanation: The dirtiest item comes off first.
+    hints:
+      - Which is dirtiest?
+      - Hands are cleaned twice.
+      - End with clean hands.
+  - id: q11
+    type: sort
+    difficulty: 2
+    prompt: A used needle pricks you. Sort these actions.
+    groups:
+      Do: [Let it bleed gently, Wash it with soap, Get advice at once]
+      Do not: [Suck it, Scrub it]
+    explanation: Wash germs out, and get help quickly.
+    hints:
+      - Be gentle.
+      - Keep it from your mouth.
+      - Three are right.
+  - id: q12
+    type: chooseOne
+    difficulty: 2
+    prompt: Where does a used needle go?
+    options:
+      - Straight into a sharps bin
+      - Back in its cap, then in a bag: Recapping causes injuries.
+      - In the kitchen bin: It could injure someone.
+      - In your pocket until later on: It could injure you.
+    explanation: A sharps bin cannot be pierced.
+    hints:
+      - Handle it once.
+      - Bags can be pierced.
+      - It has its own container.
+  - id: q13
+    type: chooseSeveral
+    difficulty: 3
+    prompt: There is vomit on the lounge floor. What do you do?
+    options:
+      - Use the spill kit
+      - Use only gel afterwards: gel-always
+      - Wear gloves and an apron
+      - Keep people away
+    explanation: Protect others and yourself. Then wash with soap and water.
+    hints:
+      - Stop it spreading.
+      - Protect yourself.
+      - Three are right.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is gel enough?
+    groups:
+      Gel is enough:
+        - Clean-looking hands, after a handshake
+        - Clean-looking hands, after moving a chair
+      Soap and water: [Visibly dirty hands, After helping someone with diarrhoea, After clearing up vomit]
+    misconception: gel-always
+    explanation: Gel does not work on dirt or some stomach bugs.
+    hints:
+      - Look for dirt.
+      - Look for stomach illness.
+      - Three need soap.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the two times.
+    text: Rub with soap for at least [20] seconds. Stay off work for [48] hours after diarrhoea stops.
+    explanation: Both times stop germs spreading.
+    hints:
+      - The first is under half a minute.
+      - The second is two days.
+      - Change days to hours.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Ann puts on an apron and gloves. She strips the wet bed. [She puts the sheets on the floor while she finds a bag.] She washes her hands.
+    explanation: Bag used laundry beside the bed.
+    hints:
+      - Follow the sheets.
+      - Where do germs go?
+      - She needed the bag first.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You finish helping one resident, and go to the next. What about your gloves?
+    options:
+      - Keep them on if they still look clean: gloves-clean
+      - Bin them and clean your hands
+      - Rub gel on them: gloves-clean
+      - Put a second pair over the top: gloves-clean
+    explanation: One pair is for one task with one person. Change your apron too.
+    hints:
+      - Gloves carry germs.
+      - They cannot be cleaned.
+      - Hands need cleaning too.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: When do you need gloves and an apron?
+    options:
+      - Walking beside someone: Social contact needs no PPE.
+      - Holding a hand during a chat: Social contact needs no PPE.
+      - Cleaning up blood
+      - Changing a continence pad
+    explanation: Wear them for blood, body fluids or broken skin.
+    hints:
+      - Look for body fluids.
+      - Ordinary touch is safe.
+      - Two need them.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 1
+    prompt: Who pays for your PPE?
+    options:
+      - You do: It must be free to you.
+      - The person you support: It is the employer's duty.
+      - Your employer
+      - Their family: It is the employer's duty.
+    explanation: Your employer must provide it free.
+    hints:
+      - It is needed for work.
+      - The law decides.
+      - It costs you nothing.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -366,3 +564,50 @@ sealedQuestions:
       - Think about the outside of the gloves.
       - Follow what they touch during the morning.
       - They act like hands that are never washed.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: When do you clean your hands?
+    options:
+      - After touching their bed rail
+      - Only when they look dirty: Germs cannot be seen.
+      - Before touching a person
+      - Only if the person is ill: Well people carry germs too.
+      - After taking off gloves
+    explanation: Clean them before and after contact, with everyone.
+    hints:
+      - Germs are invisible.
+      - Surroundings count.
+      - Three are right.
+  - id: s6
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Bo helps a man who has diarrhoea. He bins his gloves. [He cleans his hands with gel only.] [He serves lunch in the same apron.] He reports the illness.
+    explanation: He needed soap and water, and a clean apron.
+    hints:
+      - Think about this germ.
+      - What else was he wearing?
+      - Reporting is right.
+  - id: s7
+    type: order
+    difficulty: 2
+    prompt: A used needle pricks you. Put the first aid in order.
+    items: [Let it bleed gently, Wash with soap and water, Dry it, Cover it with a plaster]
+    explanation: Then report it and get medical advice at once.
+    hints:
+      - Let germs out first.
+      - Then wash.
+      - A plaster needs dry skin.
+  - id: s8
+    type: hazards
+    difficulty: 2
+    prompt: Find the infection risks in this home.
+    backdrop: home
+    hazards: [needle, bin-overflowing, food-with-flies]
+    safe: [sink, carer, clock, smoke-alarm]
+    explanation: A bare needle, open waste and flies can all spread germs.
+    hints:
+      - What could pierce skin?
+      - Look at the waste.
+      - Look at the food.

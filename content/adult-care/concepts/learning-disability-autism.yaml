@@ -1,7 +1,23 @@
 label: Support neurodivergent adults
-builds: [disability-support]
 summary: Understand learning disability and autism, make reasonable adjustments and take changes in health seriously.
 related: [communication, dignity, consent, dementia]
+builds: [disability-support, adapt-communication]
+glossary:
+  - word: Learning disability
+    meaning: A lifelong difficulty with understanding complex information and learning everyday skills.
+  - word: Diagnostic overshadowing
+    meaning: Blaming a new symptom on a person's disability.
+  - word: Stimming
+    meaning: Repeated movement that can be calming.
+  - word: Easy read
+    meaning: Short sentences with pictures.
+misconceptions:
+  - id: overshadow
+    name: It is just part of their disability
+    repair: A change may be pain or illness. Report it, and ask for a health check.
+  - id: on-purpose
+    name: A meltdown is bad behaviour
+    repair: A meltdown or shutdown comes from overload, and is not a choice. Reduce noise, say less and allow time.
 lessons:
   - id: learning-disability
     title: Learning disability and fair health care
@@ -281,6 +297,89 @@ questions:
       - The change cannot be avoided.
       - Think about what makes a change predictable.
       - She needs time to prepare, and a chance to give her view.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: True or false?
+    groups:
+      'True': [Autism is lifelong, A person can be autistic and have a learning disability]
+      'False':
+        - Autism is an illness
+        - Dyslexia is a learning disability
+        - A learning disability is a mental illness
+    explanation: These are different things, although they can occur together.
+    hints:
+      - None is an illness.
+      - Dyslexia does not affect general intelligence.
+      - Two are true.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A man with a learning disability starts to hit his jaw and refuse food. What do you do?
+    options:
+      - Accept it as a part of his learning disability: overshadow
+      - Remove his pudding: That punishes possible pain.
+      - Wait a month: overshadow
+      - Report it, and ask for a health check
+    explanation: He may have toothache.
+    hints:
+      - Is it new?
+      - What might hurt?
+      - Check health first.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence may be hard for a person who prefers exact words?
+    text: Lunch is at 12:30. The taxi will come at 2. [I will be back in a tick.] Please put on your coat.
+    explanation: It gives no real time.
+    hints:
+      - Take each literally.
+      - Look for an idiom.
+      - Which is vague?
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the adjustments.
+    text: Short sentences with pictures are called [easy read|small print|shorthand]. A health [passport|ticket|licence] tells hospital staff how to help.
+    explanation: Both make health care easier to use.
+    hints:
+      - It is simple to read.
+      - One travels with the person.
+      - You also take one abroad.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: In a noisy shop, an autistic woman screams and drops to the floor. What helps?
+    options:
+      - Less noise, few words and time
+      - A firm warning about her behaviour: on-purpose
+      - Asking her to look at you: That adds a demand.
+      - Many questions: That adds to the overload.
+    explanation: She is overloaded. Keep her safe, and reduce the load.
+    hints:
+      - Is it a choice?
+      - What caused it?
+      - Take things away.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What helps at a GP appointment?
+    options:
+      - Preparing with easy read
+      - Answering everything for them: It is their appointment.
+      - Extra time
+      - Letting the person speak first
+    explanation: Support the person to take part.
+    hints:
+      - Whose appointment is it?
+      - Think of adjustments.
+      - Three help.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -354,3 +453,49 @@ sealedQuestions:
       - What do you know that the nurse does not?
       - Think about diagnostic overshadowing.
       - The nurse needs to hear that Gail has changed.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: You support an autistic man. Sort these actions.
+    groups:
+      Do: [Give notice of changes, Ask what helps, Use exact words]
+      Do not: [Demand eye contact, Stop harmless rocking, Talk more during a shutdown]
+    explanation: Respect his ways, and reduce demands.
+    hints:
+      - Does it add a demand?
+      - Is it harmless?
+      - Three are right.
+  - id: s6
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show poor practice?
+    text: Jan has lost weight. [A worker says that it is just her disability.] Another books a long appointment. [The nurse speaks only to the worker.] Jan brings her health passport.
+    explanation: Do not blame the disability, and speak to the person.
+    hints:
+      - Look for overshadowing.
+      - Who is ignored?
+      - Adjustments are good.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the terms.
+    text: Withdrawing because of overload is a [shutdown|meltdown|tantrum]. Calming, repeated movement is [stimming|masking|overshadowing]. A learning disability starts in [childhood|middle age|old age].
+    explanation: Knowing the terms helps you to respond well.
+    hints:
+      - The person goes quiet.
+      - It begins with st.
+      - It is lifelong.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which are reasonable adjustments?
+    options:
+      - A quiet place to wait
+      - The same letter for everyone: That removes no barrier.
+      - A longer appointment
+      - An easy read letter
+    explanation: An adjustment removes a barrier.
+    hints:
+      - Something must change.
+      - Think time, noise and words.
+      - There are three.

@@ -1,6 +1,23 @@
 label: Support mental health
 summary: Recognise common mental health conditions, act on talk of suicide and look after your own wellbeing at work.
 related: [person-centred, communication, dementia, role]
+builds: [mental-health-support, crisis-support]
+glossary:
+  - word: Depression
+    meaning: Low mood or loss of interest that lasts for weeks.
+  - word: Anxiety
+    meaning: Worry or fear that is hard to control.
+  - word: Psychosis
+    meaning: Hearing, seeing or believing things that others do not.
+  - word: Trigger
+    meaning: Something that causes stress or distress.
+misconceptions:
+  - id: plant-idea
+    name: Asking about suicide gives them the idea
+    repair: Asking directly does not increase the risk. It lets the person talk, and get help.
+  - id: cope-alone
+    name: Stress is mine to cope with
+    repair: Stress makes mistakes more likely. Your employer must assess it, so tell your manager.
 lessons:
   - id: noticing
     title: Noticing and responding
@@ -271,6 +288,87 @@ questions:
       - Look at what nearly happened.
       - Ask who else could be affected.
       - A wrong meal could harm a resident.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: How urgent is each?
+    groups:
+      Report today: [Low mood for three weeks, Growing worry]
+      Stay, and report now: [Talk of suicide]
+      Call 999: [An overdose, Immediate danger]
+    explanation: The risk to life decides the speed.
+    hints:
+      - Is life at risk now?
+      - Talk of suicide cannot wait.
+      - Two need an ambulance.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A man says, “Everyone would be better off without me.” What do you do?
+    options:
+      - Avoid the word, in case it gives him ideas: plant-idea
+      - Ask if he is thinking of suicide
+      - Tell him to cheer up: That dismisses him.
+      - Leave him to rest until tomorrow: Stay, and get help now.
+    explanation: Ask directly, stay with him and tell your senior at once.
+    hints:
+      - What might he mean?
+      - Is asking harmful?
+      - Be direct.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: A woman hears frightening voices. Which reply is best?
+    text: There is nobody there, so stop it. I can hear them too. [That sounds frightening, and I am here with you.]
+    explanation: Acknowledge the feeling, without agreeing or arguing.
+    hints:
+      - Do not argue.
+      - Do not pretend.
+      - Name the feeling.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: Low mood that lasts for weeks may be [depression|psychosis|ageing]. Your job is to [report|diagnose|treat] it.
+    explanation: Notice it, and pass it on.
+    hints:
+      - It is common and treatable.
+      - You are not a doctor.
+      - Tell someone.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Your rota has left you exhausted for weeks. What do you do?
+    options:
+      - Keep quiet and try even harder: cope-alone
+      - Skip your breaks to catch up: That makes it worse.
+      - Raise it with your manager
+      - Shorten visits: That harms people's care.
+    explanation: A lasting cause needs a change at work.
+    hints:
+      - What is the trigger?
+      - Who can change it?
+      - It is a safety matter.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Where can you get support with stress?
+    options:
+      - Staff support
+      - Posting residents' details online: Keep people's details private.
+      - Supervision
+      - Your GP
+    explanation: Use support that keeps confidences.
+    hints:
+      - Think at work.
+      - Think of health.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -344,3 +442,57 @@ sealedQuestions:
       - He has already acted.
       - Decide which level of urgency this is.
       - His life may be in immediate danger.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A woman talks about ending her life. What do you do?
+    options:
+      - Take it seriously
+      - Change the subject: plant-idea
+      - Stay with her
+      - Tell your senior at once
+      - Only write it in the notes: Someone must act now.
+    explanation: Stay, and get help straight away.
+    hints:
+      - It cannot wait.
+      - Do not leave her.
+      - Three are right.
+  - id: s6
+    type: sort
+    difficulty: 1
+    prompt: True or false?
+    groups:
+      'True':
+        - Mental health conditions can be treated
+        - Stress makes mistakes more likely
+        - Grief after a death is normal
+      'False': [Depression is part of ageing, Asking about suicide raises the risk]
+    explanation: These conditions are common, and help works.
+    hints:
+      - Age is not a cause to accept.
+      - Asking is safe.
+      - Three are true.
+  - id: s7
+    type: order
+    difficulty: 2
+    prompt: You feel too angry to stay calm during care. Put the steps in order.
+    items:
+      - Make sure that the person is safe
+      - Ask a colleague to take over
+      - Take time to calm down
+      - Discuss the trigger in supervision
+    explanation: Safety comes first. Then deal with the cause.
+    hints:
+      - Start with the person.
+      - Hand over before leaving.
+      - Reflect last.
+  - id: s8
+    type: tap
+    difficulty: 3
+    prompt: Which two replies are unhelpful?
+    text: Shall we try a short walk? [Cheer up, as others have it worse.] I will explain what happens next. [You are imagining it, so do not be silly.]
+    explanation: Both dismiss the person's feelings.
+    hints:
+      - Imagine hearing each.
+      - Look for dismissal.
+      - Small steps help.

@@ -1,6 +1,21 @@
 label: Work and move safely
 summary: Spot hazards, follow risk assessments and know why moving a person needs a plan and supervised training.
 related: [emergencies, role, duty-of-care, infection]
+builds: [work-safely, assess-risk, move-people]
+glossary:
+  - word: Hazard
+    meaning: Something that could cause harm.
+  - word: Risk
+    meaning: How likely harm is, and how serious it would be.
+  - word: TILE
+    meaning: Task, individual, load and environment. Four things to check before a move.
+misconceptions:
+  - id: just-once
+    name: One worker can manage just this once
+    repair: The plan names the workers and equipment that are safe. Using fewer can injure you both.
+  - id: sign-enough
+    name: A warning deals with a hazard
+    repair: People miss or forget warnings. Remove the hazard if you can.
 lessons:
   - id: hazards
     title: Hazards and risks
@@ -93,6 +108,21 @@ lessons:
             - heading: Environment
               points: [Is there clear space?]
         caption: These checks tell you when to stop. They do not replace training.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: Hazards in a client's home
+          backdrop: home
+          things:
+            - older-person
+            - thing: rug-curled
+              note: A frame can catch on this.
+            - thing: heater-covered
+              note: This could start a fire.
+            - thing: chemicals
+              note: Close these and put them away.
+            - smoke-alarm
+        caption: Check the room before a move. In someone’s own home, explain the risk and ask before you change anything.
       - type: example
         heading: The second worker is late
         situation: Mrs Holt lives in Preston. Her plan says two workers and a hoist. Jamal's colleague is delayed. Mrs Holt says, “Just do it yourself. I am very light.”
@@ -266,6 +296,84 @@ questions:
       - The plan covers more than staff numbers.
       - Check each option against her plan.
       - A short wait is safer than any substitute.
+  - id: z1
+    pool: quiz
+    type: hazards
+    difficulty: 1
+    prompt: Find the hazards in this client's home.
+    backdrop: home
+    hazards: [rug-curled, cable-trailing, heater-covered]
+    safe: [smoke-alarm, plant, clock, older-person]
+    explanation: Two could cause a fall, and one a fire.
+    hints:
+      - Check the floor.
+      - Think of a walking frame.
+      - Look for heat.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete TILE.
+    text: Task, [individual|injury|instruction], load and [environment|effort|emergency].
+    explanation: Check all four before each move.
+    hints:
+      - One is you.
+      - One is the space.
+      - Neither is an accident.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: The plan says two workers for the hoist. Your colleague is late. What do you do?
+    options:
+      - Do it alone, very carefully: just-once
+      - Lift her under the arms instead: That can cause serious injury.
+      - Explain, and call for help
+      - Ask a visitor: A visitor is not trained.
+    explanation: Keep her comfortable until a trained second worker comes.
+    hints:
+      - What does the plan say?
+      - Can you change it?
+      - Wait safely.
+  - id: z4
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Whose duty is each?
+    groups:
+      Employer: [Assess the risks, Provide safe equipment, Provide training]
+      You: [Follow your training, Report faults that you find]
+    explanation: Both sides have legal duties.
+    hints:
+      - Who provides?
+      - Who uses?
+      - Three are the employer's.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows a mistake?
+    text: Lil sees that a sling is frayed. She stops using it. [She hangs it back with the others.] She tells her senior.
+    explanation: It must be labelled, so that nobody else uses it.
+    hints:
+      - Recall three steps.
+      - What about the next worker?
+      - Stop, label and report.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the best control for a spill?
+    options:
+      - Leave a sign there all day: sign-enough
+      - Tell people to take more care: sign-enough
+      - Note it down: That does not remove it.
+      - Clean and dry the floor
+    explanation: Removing a hazard works better than a warning.
+    hints:
+      - Which ends the risk?
+      - Warnings get missed.
+      - Remove it.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -339,3 +447,51 @@ sealedQuestions:
       - The hazard is the same each time.
       - Judge how likely and how serious the harm would be.
       - Where would a fall be worst?
+  - id: s5
+    type: hazards
+    difficulty: 2
+    prompt: Find the hazards in this care home.
+    backdrop: home
+    hazards: [fire-door-wedged, chemicals, spill]
+    safe: [call-point, smoke-alarm, wheelchair, carer]
+    explanation: A wedged door lets fire spread. Open bleach and a wet floor can injure people.
+    hints:
+      - Think about fire.
+      - Think about poison.
+      - Check the floor.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Sort these ways of working.
+    groups:
+      Safe: [Asking before a move, Using the sling in the plan, Stopping if the person is weaker]
+      Unsafe: [Letting them pull on your neck, Mixing two cleaners, Lifting under the arms]
+    explanation: Follow the plan, and stop when something changes.
+    hints:
+      - Think of injury.
+      - Think of fumes.
+      - Three are safe.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rule for faulty equipment.
+    text: '[Stop|Keep|Try] using it, [label|mend|hide] it and [report|sell|forget] it.'
+    explanation: This protects the next person too.
+    hints:
+      - Do not use it.
+      - Warn others.
+      - Get it dealt with.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 3
+    prompt: When do you stop a planned move and ask your senior?
+    options:
+      - The person agrees and nothing has changed: Then follow the plan.
+      - The named sling is missing
+      - The person is much weaker today
+      - You are not signed off
+    explanation: Stop if any part of TILE has changed.
+    hints:
+      - Think of the person.
+      - Think of the kit, and of you.
+      - Three are reasons.

@@ -1,7 +1,26 @@
 label: Give person-centred care
-builds: [person-centred]
 summary: Build support around each person's history, wishes and abilities, and notice when their needs change.
 related: [dignity, communication, mental-health, role]
+builds: [person-centred, support-independence, plan-care]
+glossary:
+  - word: Person-centred care
+    meaning: Support that fits the person, and not the routine.
+  - word: Active participation
+    meaning: The person being a partner in their own care.
+  - word: Advance statement
+    meaning: A record of a person's wishes for their future care.
+  - word: Advance decision
+    meaning: A legally binding refusal of a named treatment in the future.
+misconceptions:
+  - id: quicker-kinder
+    name: Doing it for them is kinder
+    repair: Skills that are not used get weaker. Give the least help that works.
+  - id: just-age
+    name: It is just old age
+    repair: Pain, low mood and constant worry are not just part of ageing. Ask, record and report.
+  - id: no-treatment
+    name: DNACPR means no treatment
+    repair: A DNACPR decision is only about CPR. The person still gets all other care, including help for choking.
 lessons:
   - id: what-matters
     title: Start with the person
@@ -69,6 +88,8 @@ lessons:
           Give the least help that works. Allow time first. Next, prompt with words. Then help with the hard part only. Do the whole task only when it is needed. Simple aids, such as a long shoehorn, also keep people independent.
 
           Notice changes in **wellbeing**. Wincing or guarding part of the body may show pain. Losing interest for weeks may show depression. Constant worry may show anxiety. None is just part of ageing. Ask, record and report. Do not diagnose.
+
+          **Hopeless words cannot wait.** If someone says that life is not worth it, ask directly about suicide. Stay with them, and tell your senior at once.
         plain:
           - Active participation means the person takes part in their own care. Unused skills get weaker.
           - First allow time. Next prompt with words. Then help with the hard part.
@@ -76,7 +97,7 @@ lessons:
           - Wincing or guarding part of the body may show pain.
           - Losing interest for weeks may show depression. Constant worry may show anxiety.
           - These are not just part of getting older.
-          - Ask, record and report. Do not diagnose.
+          - Ask, record and report. Do not diagnose. If someone sounds hopeless, ask directly about suicide. Stay with them, and tell your senior at once.
         anotherWay: If you always follow a satnav, you may forget a route that you once knew. Help can remove a skill in the same way. Each button that a person fastens today is practice for tomorrow.
       - type: diagram
         diagram:
@@ -98,12 +119,63 @@ lessons:
           - He records what she managed herself.
         result: It takes eight minutes. Mrs Novak keeps a skill that matters to her.
       - type: question
-        questionIds: [q5, q6, q7, q8, q9]
+        questionIds: [q5, q6, q7, q8, q9b]
       - type: recap
         points:
           - Give the least help that works.
           - Skills that are not used get weaker.
           - Report signs of pain, low mood or worry.
+  - id: planning-ahead
+    title: Planning for the future
+    blocks:
+      - type: explanation
+        heading: Wishes for later
+        text: |-
+          People can plan for a time when they cannot speak for themselves, including the end of life. This is **advance care planning**. It is always their choice.
+
+          An **advance statement** records wishes, such as where to be cared for, or which faith customs matter. It guides later decisions.
+
+          An **advance decision** refuses a named treatment. If it is valid and fits the situation, it is legally binding.
+
+          A **DNACPR** decision means “do not attempt CPR”. A clinician records it, often on a **ReSPECT** form. Know who has one, and where it is kept.
+
+          It is **only about CPR**. The person still gets food, comfort, treatment and help if they choke.
+
+          If someone starts to talk about dying, **listen**. Do not change the subject. Ask if they would like their wishes recorded, and tell your senior.
+        plain:
+          - People can plan for a time when they cannot speak for themselves, including the end of life. This is advance care planning. It is always their choice.
+          - An advance statement records wishes, such as where to be cared for, or which faith customs matter. It guides later decisions.
+          - An advance decision refuses a named treatment. If it is valid and fits the situation, it is legally binding.
+          - A DNACPR decision means “do not attempt CPR”. A clinician records it, often on a ReSPECT form. Know who has one, and where it is kept.
+          - It is only about CPR. The person still gets food, comfort, treatment and help if they choke.
+          - If someone starts to talk about dying, listen. Do not change the subject. Ask if they would like their wishes recorded, and tell your senior.
+        anotherWay: Before a long trip, you might leave a note for whoever looks after your home. It says what matters to you, so that they do not have to guess. An advance care plan is that note, about your own care.
+      - type: diagram
+        diagram:
+          kind: table
+          title: Three kinds of plan
+          rows:
+            - Plan | Example
+            - Advance statement | I want to stay at home
+            - Advance decision | I refuse a feeding tube
+            - DNACPR | Do not try to restart my heart
+        caption: A person with capacity can change their mind at any time.
+      - type: example
+        heading: While making the bed
+        situation: Mrs Adler says, “When my time comes, I want to be here, with my rabbi.”
+        steps:
+          - Tom stops and sits down.
+          - He does not say, “Do not talk like that.” He says, “Tell me what matters to you.”
+          - He asks if she would like it written in her plan.
+          - He records her words and tells his senior.
+        result: Her wishes are known before anyone has to guess.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - Planning ahead is the person's choice.
+          - A DNACPR decision is only about CPR.
+          - Listen, record and pass on their wishes.
 questions:
   - id: q1
     type: chooseOne
@@ -243,24 +315,153 @@ questions:
       - Why might a skill fade when health is the same?
       - Look at who has been doing the task.
       - Rosa needed to take part.
-  - id: q9
+  - id: q9b
     type: chooseOne
     difficulty: 3
     prompt: Edna, who is 91, used to love the choir and her crossword. For three weeks she has refused both. She says, “Nothing is worth it.” You listen to her. What else should you do?
     options:
-      - text: Accept it as a normal change at her age
-        feedback: A lasting loss of interest is not just part of ageing.
-      - text: Write in her notes that she has depression
-        feedback: You record signs. You do not diagnose.
-      - text: Record and report it today
-        right: true
-      - text: Take her to the choir to cheer her up
-        feedback: This ignores her refusal and leaves the cause unchecked.
-    explanation: A lasting loss of interest may show depression, which can be treated. Report the signs so that she can be assessed.
+      - Accept it as a normal change at her age: just-age
+      - Write it in her notes, for the next review of her care plan: Her words may mean thoughts of suicide. This cannot wait.
+      - Ask about suicide, stay, and tell your senior now
+      - Take her to the choir to cheer her up: This ignores her refusal and leaves the risk unchecked.
+    explanation: Hopeless words may mean thoughts of suicide. Asking directly does not raise the risk. Stay with her, and tell your senior at once. Call 999 if she is in immediate danger.
     hints:
-      - Notice how long the change has lasted.
-      - Separate your job from a doctor's job.
-      - Pass on the facts without naming an illness.
+      - Think about what her words could mean.
+      - Decide whether this can wait.
+      - It is safe to ask her directly.
+  - id: q10
+    type: match
+    difficulty: 1
+    prompt: Match each plan to what it does.
+    pairs:
+      - Advance statement: Records wishes
+      - Advance decision: Refuses a named treatment
+      - DNACPR: A clinician's record not to attempt CPR
+    explanation: Each has a different purpose.
+    hints:
+      - One is general.
+      - One is legally binding.
+      - One names CPR.
+  - id: q11
+    type: chooseOne
+    difficulty: 3
+    prompt: A man with a DNACPR form chokes on his lunch. What do you do?
+    options:
+      - Treat the choking at once
+      - Only keep him comfortable: no-treatment
+      - Phone his family to ask them first: He needs help in seconds.
+      - Find the form: no-treatment
+    explanation: The form does not stop first aid for choking.
+    hints:
+      - What does the form cover?
+      - Is this CPR?
+      - Choking can be put right.
+  - id: q12
+    type: chooseOne
+    difficulty: 2
+    prompt: A woman says, “I have been thinking about where I want to die.” What do you say?
+    options:
+      - You have years left in you yet: That closes the subject.
+      - Would you like to tell me?
+      - Let us talk about something nicer: That closes the subject.
+      - Ask your son: These are her wishes.
+    explanation: She has chosen to talk. Listen.
+    hints:
+      - She raised it.
+      - Do not shut it down.
+      - Invite more.
+  - id: q13
+    type: sort
+    difficulty: 2
+    prompt: True or false?
+    groups:
+      'True': [A person can change their plan, Wishes can include faith customs]
+      'False': [Everyone must make a plan, DNACPR means no pain relief]
+    explanation: Plans are voluntary and can change. Other care always continues.
+    hints:
+      - Whose choice is it?
+      - What does DNACPR cover?
+      - Two are true.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each important to the person, or important for them?
+    groups:
+      Important to: [Seeing her dog, Friday prayers, Wearing lipstick]
+      Important for: [Taking her tablets, Drinking enough]
+    explanation: “To” is what she values. “For” is health and safety.
+    hints:
+      - What makes life good?
+      - What keeps her well?
+      - Two are about health.
+  - id: z2
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Len can button his shirt, but slowly. What do you do?
+    options:
+      - Do it for him, to be kind: quicker-kinder
+      - Buy him jumpers instead: That removes his choice.
+      - Give him time
+      - Hurry him: That takes away his confidence.
+    explanation: Time is the least help that works.
+    hints:
+      - Can he do it?
+      - What keeps a skill?
+      - Start with the least help.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence is not person-centred?
+    text: Amy asks Joe what he wants to wear. [She wakes him at six because it suits the rota.] She puts on his favourite station. She lets him shave himself.
+    explanation: The routine has come before the person.
+    hints:
+      - Whose needs come first?
+      - Look for the reason.
+      - One suits the staff.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rule.
+    text: Give the [least|most|fastest] help that works. Write the care plan [with|for|without] the person.
+    explanation: Both keep the person in control.
+    hints:
+      - Skills need use.
+      - They are a partner.
+      - Think together.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A woman of 90 has started to wince when she stands. What do you do?
+    options:
+      - Accept it as part of her age: just-age
+      - Write that she has arthritis: You do not diagnose.
+      - Keep her seated: That leaves the cause unchecked.
+      - Ask, record and report it
+    explanation: Wincing may show pain, which can be treated.
+    hints:
+      - What might it show?
+      - Is it new?
+      - Pass on the facts.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A man's plan says porridge. He now asks for eggs each day. What do you do?
+    options:
+      - Ask for a review of the plan
+      - Keep serving porridge: Wishes change.
+      - Record the change
+      - Offer eggs, if they are safe for him
+    explanation: The plan follows the person.
+    hints:
+      - Whose breakfast is it?
+      - Others need to know.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -334,3 +535,49 @@ sealedQuestions:
       - A popular rule can still be one rule for all.
       - Ask whether each change is about a group or one person.
       - Different people should be able to have different times.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Does each support independence?
+    groups:
+      'Yes': [Offering a long shoehorn, Prompting the next step, Helping only with the zip]
+      'No': [Feeding someone to save time, Choosing their clothes for them]
+    explanation: Let people do all that they can.
+    hints:
+      - Who does the task?
+      - Aids help.
+      - Three do.
+  - id: s6
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences should you report?
+    text: Vi chose her blue dress. [She holds her side when she moves.] She had her usual nap. [She has lost interest in everything for three weeks.]
+    explanation: These may show pain and depression.
+    hints:
+      - Look for changes.
+      - One is physical.
+      - One is about mood.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A woman has a DNACPR decision. What does she still get?
+    options:
+      - Pain relief
+      - Treatment for an infection
+      - No medical care: no-treatment
+      - Help if she chokes
+    explanation: It covers only CPR.
+    hints:
+      - Spell out the letters.
+      - It names one treatment.
+      - Three continue.
+  - id: s8
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: To learn what matters, first ask the [person|family|manager]. Being a partner in your own care is [active participation|supervision|candour]. An advance [decision|statement|review] refuses a treatment.
+    explanation: The person leads their own care, now and later.
+    hints:
+      - Whose life is it?
+      - They take part.
+      - One plan is binding.

@@ -2,6 +2,20 @@ label: Handle information safely
 builds: [keep-records, confidentiality]
 summary: Write accurate care records, keep them secure and share them only with people who need to know.
 related: [duty-of-care, safeguarding, communication]
+glossary:
+  - word: Need to know
+    meaning: Reading or sharing information only when a person's care requires it.
+  - word: Data breach
+    meaning: Information being lost, or reaching the wrong person.
+  - word: Late entry
+    meaning: A note written later, which gives both times.
+misconceptions:
+  - id: family-right
+    name: Relatives have a right to know
+    repair: Relatives have no automatic right. Check who is asking, and that the person agrees.
+  - id: vague-ok
+    name: “Fine” is enough for a note
+    repair: Vague words hide changes. Write what you saw, heard, measured and did.
 lessons:
   - id: writing
     title: Writing notes that others can trust
@@ -94,6 +108,20 @@ lessons:
             - label: Where?
               detail: Choose a private place or a work system.
         caption: If you are unsure, take their details and ask your senior.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: The care office
+          backdrop: office
+          things:
+            - thing: screen-unlocked
+              note: Lock it when you leave.
+            - thing: papers-private
+              note: Put files away.
+            - thing: cabinet
+              note: Locked storage is right.
+            - visitor
+        caption: Anyone who walks past could read what is left open.
       - type: example
         heading: A phone call
         situation: A man phones a Bristol care home. He says he is Mrs Kaur's nephew and asks for her test results. Lewis answers.
@@ -272,6 +300,86 @@ questions:
       - Does deleting the email change what happened?
       - Name this kind of event, then recall its rule.
       - A data breach cannot wait.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Fact or opinion?
+    groups:
+      Fact:
+        - Ate two slices of toast
+        - Said “My hip hurts”
+        - Walked to the lounge
+      Opinion: [Was difficult, Seemed fine]
+    misconception: vague-ok
+    explanation: A fact is seen, heard or measured.
+    hints:
+      - Think of a camera.
+      - Could two people disagree?
+      - Three are facts.
+  - id: z2
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence does not belong in this care note?
+    text: At 08:15, Ron washed his own face. He drank 200 ml of tea. [He was being awkward as usual.] He said that he did not want a shave.
+    explanation: That is an opinion, and Ron may read it.
+    hints:
+      - Look for a judgement.
+      - Imagine Ron reading it.
+      - Three are facts.
+  - id: z3
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the way to correct a paper record.
+    text: Draw [one line|a scribble|a box] through the error. Add your [initials|opinion|address] and the date.
+    explanation: The first words must stay readable.
+    hints:
+      - Hide nothing.
+      - Keep it simple.
+      - Show who changed it.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A caller says that she is a resident's niece. She asks about his test results. What do you do?
+    options:
+      - Tell her, as she is his family: family-right
+      - Check who she is, and ask him
+      - Give her only the main result: family-right
+      - Hang up: Be polite, and take her details.
+    explanation: He decides who is told.
+    hints:
+      - Do you know who she is?
+      - Whose information is it?
+      - Two checks are needed.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: Which are data breaches?
+    options:
+      - A care plan emailed to the wrong person
+      - A handover sheet left on a bus
+      - Telling the next shift about a fall: They need to know.
+      - Showing a man his own notes: He has a right to ask.
+    explanation: A breach is information lost or wrongly shared.
+    hints:
+      - Who ended up with it?
+      - Did they need it?
+      - Two are breaches.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows a mistake?
+    text: Ola uses her own login. [At 9:00, she records the lunch that she will serve at noon.] She locks the screen. She puts the folder away.
+    explanation: Never record care before it happens.
+    hints:
+      - Security is fine.
+      - Look at the times.
+      - Has it happened yet?
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -345,3 +453,57 @@ sealedQuestions:
       - Good intentions do not decide this.
       - Recall the rule for reading records.
       - Did Ben need the information to do his job?
+  - id: s5
+    type: hazards
+    difficulty: 2
+    prompt: Find the risks to private information in this care office.
+    backdrop: office
+    hazards: [screen-unlocked, password-note, papers-private]
+    safe: [cabinet, clock, plant, first-aid-kit]
+    explanation: Lock screens, hide passwords and put files away.
+    hints:
+      - What could a visitor read?
+      - Check each computer.
+      - Check the papers.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What does every care note need?
+    options:
+      - Facts
+      - The date and time
+      - Your opinion of the person: Keep to facts.
+      - Your name
+      - A colleague's signature for your work: Sign only for your own work.
+    explanation: A note shows what happened, when, and who wrote it.
+    hints:
+      - Think what, when and who.
+      - Leave out views.
+      - Three are needed.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: May you share this?
+    groups:
+      'Yes':
+        - A fall, with the next shift
+        - A risk of serious harm, with your manager
+      'No':
+        - A diagnosis, with a neighbour
+        - A story online, with no name
+        - Notes, with a son the person has said no to
+    explanation: Share for care or safety, or with the person's agreement.
+    hints:
+      - Is there a need to know?
+      - People can be recognised without names.
+      - Two are allowed.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: You forgot to record a 10:00 visit. It is now 14:00.
+    text: Label the note as a [late entry|correction|breach]. Give [both times|only 10:00|only 14:00].
+    explanation: The record must show when it happened and when it was written.
+    hints:
+      - Be honest about the delay.
+      - Nothing is being corrected.
+      - Two times matter.

@@ -1,6 +1,23 @@
 label: Know your role
 summary: Work to the care plan and within your training, keep professional boundaries and learn from your work.
 related: [duty-of-care, person-centred, records]
+builds: [professional-ethics, follow-procedures]
+glossary:
+  - word: Agreed ways of working
+    meaning: Your employer's policies and procedures.
+  - word: Care plan
+    meaning: The support that has been agreed with one person.
+  - word: Competent
+    meaning: Trained, observed and signed off as safe.
+  - word: Supervision
+    meaning: A regular meeting with your manager about your work.
+misconceptions:
+  - id: watched-once
+    name: Watching a task means I can do it
+    repair: You are competent only when you have been trained, observed and signed off.
+  - id: like-a-friend
+    name: A good carer acts like a friend
+    repair: Be warm, but keep boundaries. The person depends on you, and may find it hard to say no.
 lessons:
   - id: limits
     title: What is your job, and what is not?
@@ -266,6 +283,90 @@ questions:
       - A boundary can be crossed without any harm yet.
       - Two things need attention. One is the link, and one is openness.
       - The link must end, and someone at work must know.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the checks before a task.
+    text: It must be in the [care plan|rota|menu]. You must be [signed off|confident|quick].
+    explanation: The task must be agreed, and you must be competent.
+    hints:
+      - One document is about the person.
+      - Feeling sure is not enough.
+      - Someone must assess you.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Is each within professional boundaries?
+    groups:
+      Within: [Chatting about her garden, Reporting the offer of a gift]
+      Outside:
+        - Borrowing £5
+        - Witnessing her will
+        - Selling her make-up
+    explanation: Keep money and legal matters out of the relationship.
+    hints:
+      - Look for money.
+      - Warmth is fine.
+      - Three cross the line.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You have watched a hoist being used three times. A colleague asks you to use it. What do you do?
+    options:
+      - Use it, as you know the steps by now: watched-once
+      - Use it slowly: watched-once
+      - Ask the senior for trained help
+      - Lift the person by hand: That could injure you both.
+    explanation: You have not been trained and signed off.
+    hints:
+      - What does competent mean?
+      - Has anyone assessed you?
+      - The person still needs help.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows a crossed boundary?
+    text: Nia reads the care plan. She listens to Bob's worries. [She gives him her own number for the evenings.] She tells her senior that he is lonely.
+    misconception: like-a-friend
+    explanation: Her own number stays private. Reporting his loneliness gets him lasting help.
+    hints:
+      - Listening is part of the job.
+      - Look outside work hours.
+      - What should stay private?
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What happens in supervision?
+    options:
+      - You get a medical check: It is about your work.
+      - You agree learning goals
+      - You rewrite the policies: Your employer sets those.
+      - You reflect on your work
+    explanation: Supervision helps you to learn and improve.
+    hints:
+      - It is with your manager.
+      - It looks back and ahead.
+      - Two are right.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: You politely refuse £20 from a client. What else do you do?
+    options:
+      - Nothing, as you refused it: Report every offer.
+      - Suggest a present instead: like-a-friend
+      - Tell her family: Tell your manager.
+      - Report the offer
+    explanation: A record protects you both.
+    hints:
+      - Think about openness.
+      - Does refusing end it?
+      - Your manager should know.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -339,3 +440,51 @@ sealedQuestions:
       - All three checks must pass.
       - Find the check that fails.
       - The cream has not been agreed, and Ife cannot agree it alone.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What must be true before you do a care task?
+    options:
+      - You are competent
+      - A relative has asked for it: A request does not make it agreed or safe.
+      - Your employer allows it
+      - It is in the care plan
+      - You have seen it done: watched-once
+    explanation: Check the plan, the policy and your own training.
+    hints:
+      - There are three checks.
+      - One is about you.
+      - Two are written down.
+  - id: s6
+    type: tap
+    difficulty: 2
+    prompt: Which two sentences show crossed boundaries?
+    text: Ed helps Mary to write her shopping list. [He lends her £10.] He reports that she offered him a watch. [He adds her on his social media.] He records the visit.
+    explanation: Lending and personal contact both cross boundaries.
+    hints:
+      - Look for money.
+      - Look for private contact.
+      - Reporting is right.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Where would you find each fact?
+    groups:
+      Care plan: [How Ali likes to wash, What support Jean needs at meals]
+      Policies: [The rule on gifts, How all staff report sickness]
+      Development plan: [Your next learning goal]
+    explanation: Each document has its own purpose.
+    hints:
+      - Is it about one person?
+      - Is it for all staff?
+      - Is it about you?
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the meaning of competent.
+    text: You have been [trained|asked|employed], then [observed|thanked|paid], and then [signed off|left alone|promoted].
+    explanation: All three steps are needed.
+    hints:
+      - First you learn.
+      - Then someone watches.
+      - Then it is recorded.

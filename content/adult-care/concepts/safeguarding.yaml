@@ -2,6 +2,22 @@ label: Safeguard adults
 builds: [safeguarding]
 summary: Recognise the signs of abuse and neglect, and respond correctly when someone tells you about harm.
 related: [speaking-up, records, consent, duty-of-care]
+glossary:
+  - word: Neglect
+    meaning: Failing to give the care that a person needs.
+  - word: Self-neglect
+    meaning: Seriously failing to care for your own health, hygiene or home.
+  - word: Organisational abuse
+    meaning: Harm that comes from how a service is run.
+  - word: Coercive control
+    meaning: A pattern of threats, rules and isolation that controls a partner or relative.
+misconceptions:
+  - id: must-intend
+    name: It is abuse only if it is meant
+    repair: Harm can be unintended, and can come from someone loving. It still needs reporting.
+  - id: need-proof
+    name: I must be sure before I report
+    repair: A sign is enough. Finding out what is true is someone else's job.
 lessons:
   - id: signs
     title: Recognising abuse and neglect
@@ -118,6 +134,59 @@ lessons:
           - Immediate danger means 999.
           - Do not promise secrecy, lead or investigate.
           - Report at once and record exact words.
+  - id: hidden-harm
+    title: Harm that is easy to miss
+    blocks:
+      - type: explanation
+        heading: No bruise to see
+        text: |-
+          **Psychological abuse** includes threats, insults and cutting someone off from others.
+
+          **Financial abuse** includes theft, scams and pressure about a will.
+
+          **Domestic abuse** is by a partner, former partner or relative, at any adult age. It includes **coercive control**: ruling what a person does, spends and who they see.
+
+          **Discriminatory abuse** targets who a person is, such as their race or disability.
+
+          **Self-neglect** can include dangerous hoarding, or going without food or treatment.
+
+          Abuse is **less likely** when people have choices, friends and visitors, know their rights, and find it easy to complain. Help people to use phones and the internet safely. Do not take these away.
+        plain:
+          - Psychological abuse includes threats, insults and cutting someone off from others.
+          - Financial abuse includes theft, scams and pressure about a will.
+          - 'Domestic abuse is by a partner, former partner or relative, at any adult age. It includes coercive control: ruling what a person does, spends and who they see.'
+          - Discriminatory abuse targets who a person is, such as their race or disability.
+          - Self-neglect can include dangerous hoarding, or going without food or treatment.
+          - Abuse is less likely when people have choices, friends and visitors, know their rights, and find it easy to complain. Help people to use phones and the internet safely. Do not take these away.
+        anotherWay: Abuse grows where one person has all the power and nobody is looking. Each visitor, each real choice and each easy way to complain is like another window in the room.
+      - type: diagram
+        diagram:
+          kind: table
+          title: What you might notice
+          rows:
+            - Harm | A possible sign
+            - Psychological | Goes silent near one person
+            - Financial | No money for food
+            - Domestic | Never allowed to talk alone
+            - Discriminatory | Mocked for a disability
+            - Self-neglect | Rubbish blocks the way out
+        caption: Report a sign on the day that you notice it.
+      - type: example
+        heading: A devoted husband
+        situation: Mrs Reid's husband answers every question for her. He keeps her phone, and has stopped her sister's visits.
+        steps:
+          - Her support worker, Lyn, sees no injuries.
+          - She notices a pattern of control and isolation.
+          - She does not challenge him.
+          - She reports it that day, with examples.
+        result: A social worker arranges to see Mrs Reid alone.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - Much abuse leaves no mark.
+          - Control and isolation are warning signs.
+          - Choice, company and easy complaints make abuse less likely.
 questions:
   - id: q1
     type: chooseOne
@@ -277,6 +346,143 @@ questions:
       - Is the harm in the past or happening now?
       - Recall the first step in responding.
       - She needs the police.
+  - id: q10
+    type: match
+    difficulty: 1
+    prompt: Match each case to its kind of harm.
+    pairs:
+      - A caller tricks a man out of his savings: Financial
+      - A worker threatens to leave a woman alone: Psychological
+      - Neighbours mock a man's disability: Discriminatory
+      - A man lives among rotting food: Self-neglect
+    explanation: None of these leaves a bruise.
+    hints:
+      - One is about money.
+      - One targets who he is.
+      - One has no abuser.
+  - id: q11
+    type: chooseOne
+    difficulty: 2
+    prompt: A woman of 80 may not go out, spend money or use the phone unless her husband agrees. What may this be?
+    options:
+      - Coercive control
+      - An ordinary marriage at that age: Control is abuse at any age.
+      - Nothing, unless he means harm: must-intend
+      - Self-neglect: Someone else is doing it.
+    explanation: A pattern of control is domestic abuse.
+    hints:
+      - Who has the power?
+      - Is there a pattern?
+      - Violence is not needed.
+  - id: q12
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What makes abuse less likely?
+    options:
+      - Regular visitors
+      - An easy way to complain
+      - Depending on one person for everything: Isolation raises the risk.
+      - Knowing your rights
+    explanation: Contact and a voice protect people.
+    hints:
+      - Think of windows.
+      - Isolation is a risk.
+      - Three help.
+  - id: q13
+    type: chooseOne
+    difficulty: 3
+    prompt: A man has sent money to an online friend whom he has never met. What do you do?
+    options:
+      - Take his phone away to protect him: That isolates him and removes his rights.
+      - Talk with him, and report it
+      - Wait for proof of a scam: need-proof
+      - Message the friend: Do not investigate.
+    explanation: It may be a scam. He needs support to stay online safely.
+    hints:
+      - What might this be?
+      - Do not punish him.
+      - Pass it on.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort these signs.
+    groups:
+      Body: [Finger-shaped bruises, Weight loss]
+      Behaviour: [Fear of one person, Becoming withdrawn]
+      Money: [Missing cash, New unpaid bills]
+    explanation: Signs of abuse show in different ways.
+    hints:
+      - Which can you see on a person?
+      - Which are about acting?
+      - Which are about cash?
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentence.
+    text: In England, adult safeguarding is led by the [council|police|GP] under the [Care|Equality|Children] Act 2014.
+    explanation: The council leads, and works with other services.
+    hints:
+      - It is local government.
+      - It runs social care.
+      - The Act has a short name.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: An exhausted daughter often forgets her father's meals. She loves him. What do you do?
+    options:
+      - Nothing, as she means no harm: must-intend
+      - Wait until you are certain: need-proof
+      - Report it today
+      - Tell her off: That helps neither of them.
+    explanation: He is being harmed. A report can bring help for both.
+    hints:
+      - Is he getting food?
+      - Does intent matter?
+      - Both need support.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: A man says that a worker hurt him. Which reply is wrong?
+    text: Tell me what happened. I am taking this seriously. [I will not tell anyone.] What would you like to happen?
+    explanation: Never promise secrecy.
+    hints:
+      - Could you keep each promise?
+      - Who must know?
+      - Look for a secret.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Every resident is put to bed at 6 pm, to suit the rota. What kind of harm is this?
+    options:
+      - Self-neglect: The service is doing it.
+      - None, as nobody means any harm: must-intend
+      - Financial abuse: No money is involved.
+      - Organisational abuse
+    explanation: It comes from how the service is run.
+    hints:
+      - Is it one worker?
+      - Who does it suit?
+      - Think of the whole service.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: A woman says that she was assaulted this morning. She is safe now. What do you do?
+    options:
+      - Question the person she named: Do not confront or investigate.
+      - Record her exact words
+      - Leave her clothes unwashed
+      - Tell your manager at once
+    explanation: Report it, record it and protect evidence.
+    hints:
+      - Think about evidence.
+      - Do not investigate.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -350,3 +556,52 @@ sealedQuestions:
       - Look at the effect on her.
       - Ask whether neglect needs a bad intention.
       - Missing food and drink is harm, whatever the reason.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these by their kind of harm.
+    groups:
+      Neglect: [A call bell is ignored for hours, Medicine is not given]
+      Financial:
+        - Pressure to change a will
+        - Using a client's bank card
+      Psychological: [Daily insults, Threats to stop visits]
+    explanation: Ask what is done, or left undone.
+    hints:
+      - Two leave care undone.
+      - Two are about money.
+      - Two use words.
+  - id: s6
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: A woman tells Ian that she was hit. He listens calmly. [He asks if it was the tall night worker.] [He tidies her room before anyone sees it.] He tells his manager.
+    explanation: Do not lead, and do not disturb evidence.
+    hints:
+      - Look at his question.
+      - Think about evidence.
+      - Reporting is right.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Who could abuse an adult?
+    options:
+      - A popular worker
+      - Another resident
+      - Only someone who means harm: must-intend
+      - A loving relative
+    explanation: Anyone can cause harm.
+    hints:
+      - Does being liked matter?
+      - Does intent matter?
+      - Three are right.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the response to abuse.
+    text: If there is immediate danger, call [999]. Record their [exact|tidied|likely] words. Asking what they want is called [empowerment|prevention|accountability].
+    explanation: Safety comes first, and the person's voice stays central.
+    hints:
+      - It is the emergency number.
+      - Change nothing.
+      - It gives them power.

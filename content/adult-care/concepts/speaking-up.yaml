@@ -1,6 +1,23 @@
 label: Challenge unsafe care
 summary: Recognise restrictive practice, take an ignored concern further and act when a child may be at risk.
 related: [safeguarding, consent, duty-of-care]
+builds: [advocate, safeguarding, professional-ethics]
+glossary:
+  - word: Restrictive practice
+    meaning: Stopping a person doing what they want, or making them do something.
+  - word: Proportionate
+    meaning: No greater than the risk requires.
+  - word: Whistleblowing
+    meaning: Reporting wrongdoing at work that affects other people.
+  - word: Grievance
+    meaning: A complaint about your own job.
+misconceptions:
+  - id: only-holding
+    name: Restraint means holding someone
+    repair: Locking a door, removing an aid or using medicine to keep someone quiet are restrictions too.
+  - id: told-once
+    name: I reported it, so my duty is over
+    repair: If the harm continues, go higher, or to the council or the regulator.
 lessons:
   - id: restriction
     title: Noticing restrictive practice
@@ -262,6 +279,87 @@ questions:
       - Think about what she knew at the time.
       - Recall the condition for legal protection.
       - She had good grounds, although she was wrong.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each a restrictive practice?
+    groups:
+      Restrictive: [Moving a frame out of reach, Locking a bedroom door, Sedating someone for quiet]
+      Not restrictive: [Offering an arm, Suggesting a rest]
+    misconception: only-holding
+    explanation: A restriction takes away the person's choice.
+    hints:
+      - Can they still choose?
+      - Touch is not needed.
+      - Three restrict.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rule.
+    text: Use the [least|firmest|quickest] restriction, for the [shortest|longest|usual] time.
+    explanation: A restriction must be no more than is needed.
+    hints:
+      - Think proportionate.
+      - Less is better.
+      - That applies to time too.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You reported rough handling twice. It continues. What next?
+    options:
+      - Nothing, as you have done your part: told-once
+      - Post about it online: Use official routes.
+      - Go higher, or to the council
+      - Raise a grievance: That is for your own job.
+    explanation: Your duty lasts while the harm does.
+    hints:
+      - Is anyone safer?
+      - Who else can act?
+      - You need no permission.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which reason for a restriction is never valid?
+    text: It prevents serious harm. Nothing less would work. [It makes the shift easier.] It is in her best interests.
+    explanation: Staff convenience is never a reason.
+    hints:
+      - Who benefits?
+      - Three are about her.
+      - One is about staff.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: In an emergency, you held a man back from a busy road. What follows?
+    options:
+      - Check that he is all right
+      - Report it
+      - Record it
+      - Lock his door from now on: That needs assessment and legal authority.
+    explanation: Every unplanned restriction is reported.
+    hints:
+      - It was still a restriction.
+      - Be open.
+      - Three are right.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A table is pushed against a woman's chair so that she cannot get up. What is this?
+    options:
+      - Not restraint, as nobody holds her: only-holding
+      - A reasonable adjustment: It adds a barrier.
+      - Good falls care: It traps her.
+      - A restrictive practice
+    explanation: It stops her doing what she wants.
+    hints:
+      - Can she leave?
+      - Is touch needed?
+      - Furniture can restrain.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -335,3 +433,50 @@ sealedQuestions:
       - Was the hold a restriction?
       - Recall the rule for restrictions that were not planned.
       - The team needs to know, even though it was an emergency.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Whistleblowing or grievance?
+    groups:
+      Whistleblowing: [Records are being faked, Residents are left unwashed, Unsafe hoists are in use]
+      Grievance: [Your holiday was refused, Your own pay is wrong]
+    explanation: Whistleblowing is about harm to others.
+    hints:
+      - Who is affected?
+      - Is it only you?
+      - Three affect others.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A person lacks capacity. What must a restriction be?
+    options:
+      - Convenient for staff: That is never a reason.
+      - A lesson to them: Punishment is never a reason.
+      - Necessary to prevent harm
+      - Proportionate
+      - In their best interests
+    explanation: All three tests must be met.
+    hints:
+      - It is for the person.
+      - It is no more than needed.
+      - There are three.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: Care in England is regulated by the [CQC|DBS|GP]. To be protected, you need [a reasonable belief|proof|permission]. Use [official routes|social media|gossip].
+    explanation: Honest reports through proper routes are protected.
+    hints:
+      - It checks care quality.
+      - You may be mistaken.
+      - Protect privacy.
+  - id: s8
+    type: tap
+    difficulty: 3
+    prompt: Which two statements are false?
+    text: You can contact the council at any time. [You need your manager's permission to call the regulator.] Planned restrictions must be reviewed. [Concerns about children are not your business.]
+    explanation: You need no permission, and you report concerns about anyone.
+    hints:
+      - Think about permission.
+      - Think about visitors.
+      - Two are true.

@@ -1,7 +1,21 @@
 label: Recognise allergen risks
 builds: [allergens]
 summary: Name the 14 allergens, find them in everyday ingredients and act fast in an allergic emergency.
-related: [allergy-orders, hazards, cross-contamination]
+related: [allergy-orders, first-aid/anaphylaxis, hazards, cross-contamination]
+glossary:
+  - word: Allergen
+    meaning: An ingredient that causes an allergic reaction in some people.
+  - word: Anaphylaxis
+    meaning: A severe allergic reaction that can kill quickly.
+  - word: Coeliac disease
+    meaning: A condition in which gluten damages the gut.
+misconceptions:
+  - id: cook-out
+    name: Cooking destroys allergens
+    repair: Heat kills bacteria. It does not make an allergen safe.
+  - id: little-ok
+    name: A tiny amount is safe
+    repair: Even a trace can cause a severe reaction.
 lessons:
   - id: fourteen
     title: The 14 allergens
@@ -332,6 +346,86 @@ questions:
       - Only an amount you can taste: Far less can do it.
     explanation: Even a trace can kill.
 
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each one of the 14 allergens?
+    groups:
+      One of the 14: [Sesame, Soya, Sulphites]
+      Not on the list: [Onion, Rice]
+    explanation: Other foods can still cause allergies.
+    hints:
+      - Recall the four groups.
+      - One preserves wine.
+      - Three are listed.
+  - id: z2
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Tap the two ingredients that are among the 14 allergens.
+    text: Potato, leek, [celery], carrot, water, [milk], salt and pepper.
+    explanation: Celery and milk must be declared.
+    hints:
+      - Check each in turn.
+      - One is a vegetable.
+      - One is from an animal.
+  - id: z3
+    pool: quiz
+    type: gaps
+    difficulty: 2
+    prompt: Complete the hidden allergens.
+    text: Tofu is made from [soya|milk|egg]. Marzipan contains [tree nuts|peanuts|sesame]. Prawns are [crustaceans|molluscs|fish].
+    explanation: A name often hides the allergen.
+    hints:
+      - One is a bean.
+      - Think of almonds.
+      - Mussels are the other kind of shellfish.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A cook says, “The egg in this cake is baked, so I need not mention it.” What is true?
+    options:
+      - Baking has destroyed the allergen: cook-out
+      - It must still be declared
+      - One egg in a cake is too little to matter: little-ok
+      - Only raw egg counts: cook-out
+    explanation: Cooking does not make an allergen safe.
+    hints:
+      - Is it an ingredient?
+      - What does heat change?
+      - The customer must know.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A diner with a nut allergy is wheezing. She wants to go outside. What do you do?
+    options:
+      - Walk her outside slowly, and then call 999: Walking can cause collapse.
+      - Wait, as she ate only a very small amount: little-ok
+      - Keep her down, use adrenaline, call 999
+      - Give her water: She needs adrenaline.
+    explanation: Wheezing is a sign of anaphylaxis.
+    hints:
+      - Is it severe?
+      - Should she stand?
+      - Act at once.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which cereals contain gluten?
+    options:
+      - Rye
+      - Rice: Rice has no gluten.
+      - Wheat
+      - Barley
+    explanation: Oats are on the legal list too.
+    hints:
+      - Think of bread and beer.
+      - One grain is safe.
+      - There are three.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -405,3 +499,52 @@ sealedQuestions:
       - Look at his signs, not his history.
       - Ask how he can get adrenaline soonest.
       - An ambulance crew carries adrenaline.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Which allergen does each contain?
+    groups:
+      Milk: [Ghee, Cheese]
+      Sesame: [Tahini]
+      Gluten: [Pearl barley, Rye bread]
+      Molluscs: [Mussels]
+    explanation: Always read the label as well.
+    hints:
+      - Ghee is butter.
+      - One is a seed paste.
+      - Two are cereals.
+  - id: s6
+    type: gaps
+    difficulty: 1
+    prompt: Complete the facts.
+    text: UK law names [14] allergens. An auto-injector goes into the outer [thigh]. Use a second after [5] minutes if needed.
+    explanation: Know the list, and know the emergency steps.
+    hints:
+      - Add 5, 4, 3 and 2.
+      - It is in the leg.
+      - The wait is short.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which are signs of anaphylaxis?
+    options:
+      - A swollen tongue
+      - Feeling faint
+      - Difficult breathing
+      - Heartburn: That is not an allergic emergency.
+      - Bloating: That suggests an intolerance.
+    explanation: Any one needs adrenaline and 999.
+    hints:
+      - Think what could kill.
+      - Include the blood flow.
+      - There are three.
+  - id: s8
+    type: tap
+    difficulty: 3
+    prompt: Which two statements are false?
+    text: Any food can cause an allergy. [Vegan food has no allergens.] Peanuts and tree nuts are listed separately. [Frying makes an allergen safe.]
+    explanation: Many allergens are plants, and heat does not make them safe.
+    hints:
+      - Think of soya and nuts.
+      - Think about heat.
+      - Two are true.

@@ -2,6 +2,20 @@ label: Handle allergy orders
 builds: [allergens]
 summary: Give customers accurate allergen information and prepare their meals without cross-contact.
 related: [allergens, cross-contamination, law, cleaning]
+glossary:
+  - word: Cross-contact
+    meaning: An allergen getting into a dish by accident.
+  - word: PPDS
+    meaning: Prepacked for direct sale. Food that is packed on site before it is ordered.
+  - word: Allergen record
+    meaning: The written list of the allergens in each dish.
+misconceptions:
+  - id: from-memory
+    name: I know the menu, so I need not check
+    repair: Ingredients change. Answer from the written record every time.
+  - id: pick-off
+    name: Take the allergen off the plate
+    repair: Traces stay behind. Make the dish again.
 lessons:
   - id: information
     title: Telling customers what is in their food
@@ -339,6 +353,86 @@ questions:
       - Grill it on a clean tray
     explanation: Shared equipment carries crumbs, so use a clean, separate surface.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rule for food packed on site in advance.
+    text: Its label needs its name and [all its ingredients|only its price|only its date]. Allergens must be [emphasised|left out|listed last].
+    explanation: This is Natasha's Law.
+    hints:
+      - The customer may not ask.
+      - They need the whole list.
+      - Think of bold type.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Does each need a full ingredients label?
+    groups:
+      Needs one: [A sandwich wrapped before opening, A salad boxed for the chiller]
+      Does not: [A plated meal, A roll made to order]
+    explanation: The rule is for food packed before it is ordered. Other food still needs allergen information.
+    hints:
+      - When was it packed?
+      - Was it ordered first?
+      - Two need labels.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A customer asks if the soup has celery. You made it last week. What do you do?
+    options:
+      - Check the allergen record
+      - Answer from what you remember: from-memory
+      - Say that it probably has none: Never guess.
+      - Taste it: Taste cannot show a trace.
+    explanation: The recipe or the stock may have changed.
+    hints:
+      - Could it have changed?
+      - Is memory enough?
+      - Look it up.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: An order must have no gluten. Which sentence shows a mistake?
+    text: Li washes her hands and the board. She checks the bread's label. [She uses the same toaster as for other bread.] She marks the plate.
+    explanation: Crumbs in the toaster cause cross-contact.
+    hints:
+      - Follow the bread.
+      - What else has been there?
+      - Look for shared equipment.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Walnuts are sprinkled on a nut-free order by mistake. What do you do?
+    options:
+      - Pick off every piece: pick-off
+      - Make it again
+      - Scrape off the top layer: pick-off
+      - Heat it: Heat does not make it safe.
+    explanation: Traces remain on the food and the plate.
+    hints:
+      - What is left behind?
+      - How much is too much?
+      - Start afresh.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What can carry an allergen into a dish?
+    options:
+      - A sealed, clean tub: That protects food.
+      - Frying oil
+      - Flour dust
+      - A shared knife
+    explanation: Anything shared can carry a trace.
+    hints:
+      - Think shared.
+      - Think of the air.
+      - There are three.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -412,3 +506,50 @@ sealedQuestions:
       - Think about why the maker printed the warning.
       - Ask which answer gives the customer all the facts.
       - A warning on an ingredient applies to the whole dish.
+  - id: s5
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Max writes down the sesame allergy. [He only sprays the used board with disinfectant.] He makes the dish separately. [He adds a garnish without reading its label.] He confirms it at the table.
+    explanation: Allergens must be washed away, and every label checked.
+    hints:
+      - What removes allergens?
+      - Small extras count.
+      - Three steps are right.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: When must allergen information be given for an online order?
+    options:
+      - On delivery
+      - Only for large orders: It applies to every order.
+      - Only after a complaint: That is too late.
+      - Before the purchase
+      - Only if it contains nuts: It applies to all 14.
+    explanation: The customer needs it to choose, and again to eat.
+    hints:
+      - Think of choosing.
+      - Think of eating.
+      - There are two times.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these replies to a customer with an allergy.
+    groups:
+      Safe: [I will check the record, The label says it may contain nuts, I cannot be sure]
+      Unsafe: [It should be fine, We can pick the nuts off]
+    explanation: Be accurate, and say when you do not know.
+    hints:
+      - Look for guesses.
+      - Honest doubt is safe.
+      - Three are safe.
+  - id: s8
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rules.
+    text: Remove allergens with hot water and [detergent|disinfectant|a dry cloth]. Update the record when an [ingredient|opening time|apron] changes. If an allergen touches a dish, [start again|pick it off|reheat it].
+    explanation: Wash, keep records current and never rescue a dish.
+    hints:
+      - It must be washed away.
+      - Recipes change.
+      - Traces stay.

@@ -2,6 +2,22 @@ label: Prevent food poisoning
 builds: [food-hygiene]
 summary: Understand how bacteria multiply, where harmful germs come from and who is most at risk.
 related: [temperature, hazards, cross-contamination, cooking]
+glossary:
+  - word: Pathogenic
+    meaning: Causing illness.
+  - word: High-risk food
+    meaning: Moist, ready-to-eat food in which bacteria grow easily.
+  - word: Spore
+    meaning: A tough resting form of some bacteria, which can survive cooking.
+  - word: Toxin
+    meaning: A poison made by bacteria.
+misconceptions:
+  - id: smell-test
+    name: Unsafe food smells bad
+    repair: Bacteria that cause illness do not usually change how food looks, smells or tastes.
+  - id: cold-kills
+    name: Cold kills bacteria
+    repair: A fridge only slows bacteria, and a freezer only pauses them. They grow again when warm.
 lessons:
   - id: growth
     title: How bacteria multiply
@@ -381,6 +397,87 @@ questions:
       - Soil can carry harmful bacteria
     explanation: Soil is a source of harmful bacteria.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete what bacteria need to multiply.
+    text: Food, [moisture|light|salt], [warmth|cold|darkness] and time.
+    explanation: Take away any one, and growth slows or stops.
+    hints:
+      - Think why dry food keeps.
+      - Think why we use fridges.
+      - They like it damp and mild.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Is each a high-risk food?
+    groups:
+      High-risk: [Cooked rice, Sliced ham, Fresh cream]
+      Not high-risk: [Dry pasta, Biscuits]
+    explanation: High-risk foods are moist and ready to eat.
+    hints:
+      - Is it moist?
+      - Will it be cooked again?
+      - Three are high-risk.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Ham was left out all night. It smells fine. What does the smell tell you?
+    options:
+      - That it is still safe to eat: smell-test
+      - That it has few bacteria on it: smell-test
+      - Nothing about its safety
+      - That it has no toxins: smell-test
+    explanation: Harmful bacteria give no sign.
+    hints:
+      - Which bacteria cause smells?
+      - Are those the harmful ones?
+      - Your nose cannot tell.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which statement is false?
+    text: A fridge slows bacteria. [A freezer kills all bacteria.] Some toxins survive reheating. Spores can survive cooking.
+    misconception: cold-kills
+    explanation: Freezing stops growth, but many bacteria survive.
+    hints:
+      - Be careful with “all”.
+      - What happens after thawing?
+      - Cold is a pause.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Rice was cooled slowly overnight, and then reheated well. People were still ill. Why?
+    options:
+      - Reheating creates new bacteria: Heat does not create them.
+      - The rice was not frozen first: cold-kills
+      - Rice is an allergen: That would not explain this.
+      - A toxin survived the heat
+    explanation: Spores grew as it cooled, and the bacteria made a toxin.
+    hints:
+      - What happened overnight?
+      - What can bacteria leave behind?
+      - Heat does not destroy it.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Who is most at risk from food poisoning?
+    options:
+      - A toddler
+      - A healthy man of 30: He can be ill, but is at less risk.
+      - A woman of 90
+      - A pregnant woman
+    explanation: Their bodies are less able to fight it.
+    hints:
+      - Think of age.
+      - Think of pregnancy.
+      - Three are at higher risk.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -454,3 +551,52 @@ sealedQuestions:
       - Nothing got into the pan after cooking.
       - Ask what could still be alive after boiling.
       - Some bacteria have a tough resting form.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: True or false?
+    groups:
+      'True':
+        - Bacteria multiply by splitting
+        - Listeria can grow in a fridge
+        - Illness can start days later
+      'False': [Harmful bacteria make food smell, Viruses multiply in food]
+    explanation: Harmful germs are hidden, and behave in different ways.
+    hints:
+      - Recall the unusual one.
+      - Viruses are only carried.
+      - Three are true.
+  - id: s6
+    type: gaps
+    difficulty: 1
+    prompt: Complete the facts.
+    text: Bacteria grow fastest near [37] degrees. A poison that they make is a [toxin|spore|virus]. Their tough resting form is a [spore|toxin|mould].
+    explanation: They like body temperature. Spores and toxins can survive cooking.
+    hints:
+      - Think of your own body.
+      - Toxic means poisonous.
+      - The last is like a seed.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two foods are high-risk?
+    text: There is a bag of flour. [There is a bowl of egg mayonnaise.] There is a jar of dry lentils. [There is a plate of cooked chicken.] There is a box of crackers.
+    explanation: Both are moist, rich in protein and ready to eat.
+    hints:
+      - Look for moisture.
+      - Look for protein.
+      - Dry foods keep.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 2
+    prompt: How do germs reach a kitchen?
+    options:
+      - On pests
+      - On people
+      - On raw food
+      - They appear from heat alone: They must be brought in.
+    explanation: Raw food, people, pests and soil are the main sources.
+    hints:
+      - Think what comes in.
+      - Include yourself.
+      - Three are right.

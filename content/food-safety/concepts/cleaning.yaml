@@ -1,7 +1,23 @@
 label: Clean and disinfect
-builds: [keep-clean]
 summary: Use the right products in the right order, and follow a cleaning schedule.
 related: [cross-contamination, pests, hazards]
+builds: [keep-clean, use-chemicals]
+glossary:
+  - word: Detergent
+    meaning: A product that removes grease and dirt.
+  - word: Disinfectant
+    meaning: A product that reduces bacteria to a safe level.
+  - word: Sanitiser
+    meaning: A product that both cleans and disinfects.
+  - word: Contact time
+    meaning: How long a product must stay on to work.
+misconceptions:
+  - id: shiny-safe
+    name: A shiny surface is safe
+    repair: Detergent removes dirt, but does not kill bacteria. You must disinfect as well.
+  - id: instant
+    name: Disinfectant works at once
+    repair: It needs a clean surface, and the full contact time on its label.
 lessons:
   - id: two-stages
     title: Cleaning in two stages
@@ -100,6 +116,20 @@ lessons:
               tone: cool
               points: [Floors, Walls, Ceilings, Windows]
         caption: Disinfect whatever food or hands touch.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: Clean as you go
+          backdrop: kitchen
+          things:
+            - thing: spill
+              note: Clear it now.
+            - thing: chemicals
+              note: Close these and store them away from food.
+            - thing: sink
+              note: Disinfect the tap.
+            - cook
+        caption: Small jobs done at once stop dirt and bacteria spreading.
       - type: example
         heading: Following the schedule
         situation: Ellie works in a care home kitchen in Norwich. The schedule says that the late assistant must do the fridge handles every evening, with sanitiser, in two stages.
@@ -375,6 +405,87 @@ questions:
       - Wipe them with a dishcloth: Cloths can spread bacteria.
     explanation: Air drying adds no bacteria.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the two stages.
+    text: First use [detergent|disinfectant|polish] to remove grease. Then use [disinfectant|detergent|polish] to reduce bacteria.
+    explanation: Disinfectant works only on a clean surface.
+    hints:
+      - Dirt goes first.
+      - Germs go second.
+      - Washing-up liquid is a detergent.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: What does each need?
+    groups:
+      Clean and disinfect: [A chopping board, A fridge handle, A tap]
+      Usually clean only: [A wall, A window]
+    explanation: Disinfect whatever food or hands touch.
+    hints:
+      - Does food touch it?
+      - Do hands?
+      - Three need both.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A label gives a contact time of one minute. What does this mean?
+    options:
+      - Wipe it off within a minute: instant
+      - Shake the bottle for a minute: It is the time on the surface.
+      - It lasts a minute: It is the time that it needs.
+      - Leave it on for a minute
+    explanation: It needs that long to work.
+    hints:
+      - Contact with what?
+      - Killing takes time.
+      - Do not wipe early.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Di scrapes off the crumbs. She washes and rinses the bench. [She sprays disinfectant and wipes it straight off.] She dries it with a paper towel.
+    misconception: instant
+    explanation: She did not allow the contact time.
+    hints:
+      - The order is right.
+      - Think about time.
+      - Read the label.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A cook sprays sanitiser once on a greasy bench, and wipes it until it shines. What is still needed?
+    options:
+      - A second use, to disinfect
+      - Nothing, as it now looks clean: shiny-safe
+      - A polish with a dry tea towel: That can add bacteria.
+      - A cold rinse: That does not disinfect.
+    explanation: The first use only cleaned it.
+    hints:
+      - There are two stages.
+      - How many were done?
+      - Sanitiser is used twice.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What does a cleaning schedule say?
+    options:
+      - When and how
+      - Who is to blame: It is a plan of work.
+      - What to clean
+      - Who does it
+    explanation: It makes sure that nothing is missed.
+    hints:
+      - Think of question words.
+      - It is a plan.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -448,3 +559,53 @@ sealedQuestions:
       - Think about why the label gives a dilution.
       - Ask what extra water does to the product's strength.
       - A weak mixture cannot do its job.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: True or false?
+    groups:
+      'True':
+        - Disinfectant needs a clean surface
+        - A dishwasher disinfects with heat
+        - Dirty cloths spread bacteria
+      'False': [Detergent kills bacteria, A shiny bench must be safe]
+    explanation: Cleaning and disinfecting are different jobs.
+    hints:
+      - Recall each product's job.
+      - You cannot see bacteria.
+      - Three are true.
+  - id: s6
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Ned clears a spill at once. [He stops the dishwasher early to save time.] He lets the plates dry in the air. [He signs the schedule for a job that he will do later.]
+    explanation: The cycle must finish, and records must be true.
+    hints:
+      - Think about heat.
+      - Think about honesty.
+      - Air drying is good.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the terms.
+    text: How much water to add is the [dilution|contact time|rotation]. A product that does both stages is a [sanitiser|detergent|soap]. The safest cloths are [single-use|damp|shared].
+    explanation: Follow the label, and keep cloths clean.
+    hints:
+      - It makes it weaker.
+      - It cleans and disinfects.
+      - Used cloths carry germs.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which must be disinfected as well as cleaned?
+    options:
+      - A knife
+      - A high window: Food and hands do not touch it.
+      - A door handle
+      - A ceiling: Food and hands do not touch it.
+      - A worktop
+    explanation: Disinfect food-contact and hand-contact surfaces.
+    hints:
+      - Think food.
+      - Think hands.
+      - There are three.

@@ -2,6 +2,20 @@ label: Cook food thoroughly
 builds: [food-hygiene]
 summary: Defrost food safely, cook it to the centre and check that it is done.
 related: [temperature, cooling, bacteria, cross-contamination]
+glossary:
+  - word: Core temperature
+    meaning: The temperature at the centre of the thickest part.
+  - word: Sear
+    meaning: To brown the whole outside on a high heat.
+  - word: Defrost
+    meaning: To thaw frozen food.
+misconceptions:
+  - id: brown-done
+    name: Brown outside means cooked
+    repair: Food heats from the outside. Only the centre tells you that it is cooked.
+  - id: burger-steak
+    name: A burger can be rare, like a steak
+    repair: Mincing moves bacteria into the middle. Cook burgers right through.
 lessons:
   - id: core
     title: Cooking to the centre
@@ -353,6 +367,87 @@ questions:
       - The thickest
     explanation: The thickest piece is the slowest to cook.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete two safe core temperatures.
+    text: Cook to [70] degrees for 2 minutes, or [75] degrees for 30 seconds.
+    explanation: Hotter food needs less time.
+    hints:
+      - Both are in the seventies.
+      - The shorter time is hotter.
+      - They are five apart.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Can each be served rare, if it is seared?
+    groups:
+      Can be rare: [Beef steak, Lamb chop]
+      Cook right through: [Beef burger, Chicken breast, Rolled beef joint]
+    misconception: burger-steak
+    explanation: Ask whether bacteria could be inside.
+    hints:
+      - Is it a whole cut?
+      - Poultry is never rare.
+      - Two can be rare.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A chicken leg is golden brown. Its core is 58°C. What do you do?
+    options:
+      - Serve it, as the skin is well browned: brown-done
+      - Keep cooking, and probe again
+      - Move it to the hot display to finish: A display does not cook food.
+      - Probe the skin: brown-done
+    explanation: The centre is not yet safe.
+    hints:
+      - Which part matters?
+      - Is it hot enough?
+      - It needs more time.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Ian thaws the turkey in the fridge. He checks that no ice remains. [He probes the thinnest part.] He disinfects the probe.
+    explanation: The thickest part cooks last.
+    hints:
+      - Thawing is right.
+      - Where is it coolest?
+      - Look at the probe's place.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Why is a rare steak safer than a rare burger?
+    options:
+      - It never has any bacteria on it at all: It has them on the surface.
+      - It is always cooked for much longer: The difference is where the bacteria are.
+      - Its bacteria are on the outside
+      - It is not safer: burger-steak
+    explanation: Searing kills bacteria on the surface. Mincing spreads them inside.
+    hints:
+      - Where do bacteria start?
+      - What does mincing do?
+      - What does searing reach?
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which suggest that chicken is cooked?
+    options:
+      - Steam from the centre
+      - Clear juices
+      - Brown skin alone: brown-done
+      - No pink meat
+    explanation: Check the inside, and use a probe too.
+    hints:
+      - Look inside.
+      - The outside proves nothing.
+      - Three are signs.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -426,3 +521,50 @@ sealedQuestions:
       - Recall where the bacteria are on a whole cut.
       - Ask whether strong heat has reached all of those places.
       - The edges are part of the outside.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which must be cooked right through?
+    options:
+      - Pork chops
+      - A seared beef steak: Its bacteria are on the surface.
+      - Sausages
+      - A seared lamb chop: Its bacteria are on the surface.
+      - Chicken livers
+    explanation: Germs can be inside these meats.
+    hints:
+      - Think minced.
+      - Think poultry, pork and liver.
+      - There are three.
+  - id: s6
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rules for thawing raw meat.
+    text: Thaw it at the [bottom|top|door] of the fridge. Keep it [covered|uncovered|warm]. Then cook it within [24] hours.
+    explanation: This stops drips and growth.
+    hints:
+      - Drips fall.
+      - Protect other food.
+      - It is one day.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two readings show safe cooking?
+    text: '[The pie was at 76°C for 30 seconds.] The burger was at 60°C for 30 seconds. [The chicken was at 71°C for 2 minutes.] The sausage was at 70°C for 5 seconds.'
+    explanation: Both the temperature and the time must be met.
+    hints:
+      - Recall the two pairs.
+      - Check the heat.
+      - Then check the time.
+  - id: s8
+    type: sort
+    difficulty: 2
+    prompt: Sort these ways to probe.
+    groups:
+      Right: [Choose the largest piece, Aim for the centre, Disinfect between checks]
+      Wrong: [Touch the bone, Touch the pan]
+    explanation: Measure the part that heats last.
+    hints:
+      - Which part is coolest?
+      - Bone and metal mislead.
+      - Three are right.

@@ -2,6 +2,20 @@ label: Cool and reheat safely
 builds: [store-food]
 summary: Move cooked food through the danger zone quickly, and reheat it thoroughly only once.
 related: [temperature, cooking, bacteria, haccp]
+glossary:
+  - word: Blast chiller
+    meaning: A machine that cools food quickly with very cold air.
+  - word: Bain-marie
+    meaning: A hot water bath that keeps food hot.
+  - word: Cold spot
+    meaning: A part of microwaved food that has not heated.
+misconceptions:
+  - id: reheat-rescues
+    name: Reheating makes any food safe
+    repair: Some toxins survive heat. Food that cooled badly must be thrown away.
+  - id: hot-in-fridge
+    name: Put the hot pan straight in the fridge
+    repair: A large, hot pan cools slowly and warms other food. Divide it and cool it first.
 lessons:
   - id: cool
     title: Cooling food quickly
@@ -373,6 +387,86 @@ questions:
       - Taste a little first: Unsafe food can taste normal.
     explanation: Toxins may have formed, and reheating may not destroy them.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rules.
+    text: Aim to have cooked food in the fridge within [90] minutes. Reheat it only [once|twice|three times].
+    explanation: Both limit time in the danger zone.
+    hints:
+      - It is an hour and a half.
+      - Change that to minutes.
+      - Each reheat adds risk.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Does each cool food quickly?
+    groups:
+      Quick: [Shallow trays, Iced water, Stirring]
+      Slow: [One deep pan, A whole joint]
+    explanation: Heat escapes faster from small, shallow portions.
+    hints:
+      - Think about depth.
+      - Think about size.
+      - Three are quick.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You have a large pan of hot stew for tomorrow. What do you do?
+    options:
+      - Put the whole pan in the fridge now: hot-in-fridge
+      - Leave it on the hob until the morning: Bacteria would multiply all night.
+      - Divide it into shallow trays
+      - Wrap it in towels: That keeps the heat in.
+    explanation: Cool it quickly, and then chill it.
+    hints:
+      - The centre holds heat.
+      - Protect the fridge.
+      - Spread it out.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Curry was left out all night. A cook says, “I will boil it hard.” What is true?
+    options:
+      - Boiling will make it safe again: reheat-rescues
+      - It is safe if it still smells good: Toxins have no smell.
+      - Freeze it first: Freezing does not remove toxins.
+      - It must be thrown away
+    explanation: Toxins may have formed, and can survive boiling.
+    hints:
+      - What grew overnight?
+      - What did it leave?
+      - Heat may not help.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Jo takes out one portion of soup. [She warms it from cold in the bain-marie.] She stirs it. She checks it with a probe.
+    explanation: A holding unit heats too slowly.
+    hints:
+      - Think about speed.
+      - What is that unit for?
+      - Use a hob instead.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: How do you reheat safely in a microwave?
+    options:
+      - Get it steaming all through
+      - Stop when the edge is warm: The middle may be cold.
+      - Stir the food
+      - Check several places
+    explanation: Microwaves leave cold spots.
+    hints:
+      - It heats unevenly.
+      - Warm is not enough.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -446,3 +540,45 @@ sealedQuestions:
       - Think about the portions that are not sold.
       - For each plan, ask where the food waits.
       - Take from the fridge only what you need.
+  - id: s5
+    type: order
+    difficulty: 1
+    prompt: Put the life of a batch of soup in order.
+    items: [Cook it, Cool it quickly, Chill it, Reheat it once, Throw away what is left]
+    explanation: The steps run one way.
+    hints:
+      - Cool before the fridge.
+      - Reheat after storing.
+      - Nothing goes back.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the rules for rice.
+    text: Aim to cool it within [one hour|four hours|a night]. Use it within [a day|a week|a month]. Reheat it until it is [steaming hot|warm|soft].
+    explanation: Rice can hold spores, so its limits are tight.
+    hints:
+      - It is quicker than other food.
+      - It does not keep long.
+      - Reheating is cooking again.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Pip slices the joint to cool it. She labels and chills it. [Next day she reheats it to 50°C.] [She chills the leftovers to reheat again.]
+    explanation: Reheat thoroughly, and only once.
+    hints:
+      - Check the temperature.
+      - Count the reheats.
+      - The cooling was good.
+  - id: s8
+    type: sort
+    difficulty: 2
+    prompt: Can you reheat food in each?
+    groups:
+      'Yes': [An oven, A pan on the hob, A microwave]
+      'No': [A bain-marie, A hot display cabinet]
+    explanation: Holding units only keep hot food hot.
+    hints:
+      - Which heat quickly?
+      - Which only hold?
+      - Three can reheat.

@@ -2,6 +2,22 @@ label: Stop cross-contamination
 builds: [food-hygiene]
 summary: Keep bacteria on raw food away from food that is ready to eat.
 related: [hygiene, cleaning, bacteria, storage]
+glossary:
+  - word: Cross-contamination
+    meaning: Harmful bacteria moving onto food from something else.
+  - word: Ready-to-eat food
+    meaning: Food that will not be cooked again.
+  - word: Vehicle
+    meaning: Something that carries bacteria, such as a hand, cloth or knife.
+  - word: Work flow
+    meaning: The path that food takes through a kitchen.
+misconceptions:
+  - id: wash-chicken
+    name: Washing raw chicken makes it safer
+    repair: Splashes spread bacteria round the sink. Thorough cooking is what kills them.
+  - id: wipe-enough
+    name: A quick wipe is enough
+    repair: Wiping spreads bacteria. Use separate tools, and clean and disinfect them.
 lessons:
   - id: routes
     title: How bacteria travel
@@ -96,6 +112,20 @@ lessons:
               tone: good
               points: ['Yellow: cooked meat', 'Green: washed salad, fruit', 'White: bread, dairy']
         caption: Many UK kitchens use these colours. Every board still needs cleaning and disinfecting after use.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: Three boards
+          backdrop: kitchen
+          things:
+            - thing: raw-meat
+              note: Raw meat has its own board.
+            - thing: salad
+              note: So does salad.
+            - thing: raw-meat-with-salad
+              note: This salad must be thrown away.
+            - sign-wash-hands
+        caption: The salad will not be cooked, so nothing will kill bacteria that reach it.
       - type: example
         heading: A café with one worktop
         situation: Yasmin's café in Bradford has one worktop. This morning she must make a salad and dice raw lamb.
@@ -113,6 +143,56 @@ lessons:
           - Keep separate areas and tools for raw and ready-to-eat food.
           - With one worktop, separate the jobs by time, and clean and disinfect between them.
           - Raw meat goes on the bottom shelf.
+  - id: work-flow
+    title: A kitchen that helps you
+    blocks:
+      - type: explanation
+        heading: One direction, and smooth surfaces
+        text: |-
+          **Work flow** is the path that food takes. It should run in **one direction**: delivery, storage, preparation, cooking and service.
+
+          Then raw food and dirty dishes never cross the path of food that is ready to eat.
+
+          Worktops and equipment should be **smooth, waterproof and easy to clean**. Stainless steel is a good example.
+
+          Cracks, chips and deep cuts **hide bacteria** from cleaning. Pieces can also break off into food.
+
+          Stop using a damaged board or tool, and **report** it. Report broken tiles and seals too.
+        plain:
+          - 'Work flow is the path that food takes. It should run in one direction: delivery, storage, preparation, cooking and service.'
+          - Then raw food and dirty dishes never cross the path of food that is ready to eat.
+          - Worktops and equipment should be smooth, waterproof and easy to clean. Stainless steel is a good example.
+          - Cracks, chips and deep cuts hide bacteria from cleaning. Pieces can also break off into food.
+          - Stop using a damaged board or tool, and report it. Report broken tiles and seals too.
+        anotherWay: Think of a one-way street. Traffic flows easily and nothing meets head on. In a one-way kitchen, raw chicken never meets a finished salad.
+      - type: diagram
+        diagram:
+          kind: steps
+          title: One direction
+          steps:
+            - label: Delivery
+            - label: Storage
+            - label: Preparation
+              detail: Keep raw food apart.
+            - label: Cooking
+            - label: Service
+        caption: Waste and dirty dishes need their own route, or their own time.
+      - type: example
+        heading: Crossed paths
+        situation: In a café, raw meat is carried past the sandwich counter to reach the grill.
+        steps:
+          - Ama sees a drip land beside the bread.
+          - She throws that bread away, and cleans and disinfects the counter.
+          - She tells her manager.
+          - They move the sandwich counter to the serving end.
+        result: The two paths no longer cross, so the mistake cannot happen again.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - Food should move in one direction.
+          - Surfaces must be smooth and easy to clean.
+          - Report damaged equipment.
 questions:
   - id: q1
     type: chooseOne
@@ -350,6 +430,145 @@ questions:
       - It is always served warm: Much of it is served cold.
     explanation: No later step will kill the bacteria.
 
+  - id: q10
+    type: order
+    difficulty: 1
+    prompt: Put a good work flow in order.
+    items: [Delivery, Storage, Preparation, Cooking, Service]
+    explanation: Food moves from raw to ready, and never goes back.
+    hints:
+      - Start at the back door.
+      - Prepare before you cook.
+      - End with the customer.
+  - id: q11
+    type: sort
+    difficulty: 2
+    prompt: Is each surface fit for food?
+    groups:
+      Fit: [Smooth stainless steel, An undamaged plastic board]
+      Not fit: [A cracked tile, A deeply scored board, Flaking paint]
+    explanation: Damage hides bacteria, and can fall into food.
+    hints:
+      - Can it be cleaned fully?
+      - Look for damage.
+      - Two are fit.
+  - id: q12
+    type: chooseOne
+    difficulty: 2
+    prompt: Why must a deeply cut board be replaced?
+    options:
+      - Bacteria hide in the cuts
+      - It looks untidy to the customers: The reason is safety.
+      - It makes the knives go blunt: The reason is bacteria.
+      - It is too light: The reason is bacteria.
+    explanation: Cleaning cannot reach inside the cuts.
+    hints:
+      - Think about cleaning.
+      - Can a cloth get in?
+      - Something stays behind.
+  - id: q13
+    type: tap
+    difficulty: 3
+    prompt: Which sentence shows poor work flow?
+    text: Deliveries go straight to the store. Raw meat has its own bench. [Dirty plates are stacked where desserts are finished.] Cooked food goes straight to the counter.
+    explanation: Dirty things cross the path of ready-to-eat food.
+    hints:
+      - Look for two paths meeting.
+      - One is dirty.
+      - One is ready to eat.
+  - id: z1
+    pool: quiz
+    type: hazards
+    difficulty: 1
+    prompt: Find the risks of contamination.
+    backdrop: kitchen
+    hazards: [raw-meat-with-salad, cook-untidy]
+    safe: [food-covered, sink, bin, fire-blanket]
+    explanation: Raw meat is touching salad, and a dirty apron carries bacteria.
+    hints:
+      - Look at the board.
+      - Look at the person.
+      - Lids protect food.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Is the contamination direct or indirect?
+    groups:
+      Direct: [Raw beef drips onto a cake, Raw chicken touches ham]
+      Indirect:
+        - One knife cuts raw pork, then bread
+        - A cloth wipes two benches
+        - Unwashed hands touch salad
+    explanation: Indirect contamination needs a vehicle.
+    hints:
+      - Is anything carrying it?
+      - Hands are vehicles.
+      - Two need no carrier.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A new cook starts to rinse raw chicken. What do you tell him?
+    options:
+      - Use hotter water, to kill the bacteria: wash-chicken
+      - Stop, as it splashes bacteria
+      - Add a little soap to the water first: wash-chicken
+      - Rinse it twice: wash-chicken
+    explanation: Cooking kills the bacteria. Rinsing spreads them.
+    hints:
+      - Where does the water go?
+      - What does it carry?
+      - Only cooking works.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the usual colour code.
+    text: Raw meat goes on a [red] board. Washed salad goes on a [green] board.
+    explanation: Separate boards keep raw and ready-to-eat food apart.
+    hints:
+      - Think of each food's colour.
+      - Meat is like blood.
+      - Salad is like leaves.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A slicer was used for raw bacon. You need to slice cooked ham. What do you do?
+    options:
+      - Wipe the blade, and then use it: wipe-enough
+      - Throw away the first slice of ham: Bacteria stay in the machine.
+      - Use a separate slicer
+      - Work quickly: Speed changes nothing.
+    explanation: Bacteria hide inside such machines.
+    hints:
+      - Can you clean every part?
+      - Ham is ready to eat.
+      - It must not be shared.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Lu cuts raw lamb on a red board. [She wipes the knife on a cloth and slices tomatoes.] She washes her hands. She changes her apron.
+    misconception: wipe-enough
+    explanation: The knife still carries bacteria.
+    hints:
+      - Follow the knife.
+      - Was it disinfected?
+      - Tomatoes are eaten raw.
+  - id: m7
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: What is the main benefit of a one-way work flow?
+    options:
+      - Fewer staff are needed in the kitchen: The reason is safety.
+      - Food cooks more quickly: Cooking time is the same.
+      - There is no need to disinfect surfaces: You must still disinfect.
+      - Raw and cooked food stay apart
+    explanation: Their paths never cross.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -423,3 +642,50 @@ sealedQuestions:
       - Meat is not the only source of E. coli.
       - Look for something that is not yet ready to eat.
       - Think about what vegetables grow in.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Is each food ready to eat?
+    groups:
+      Ready to eat: [Bread, Cooked ham, Washed lettuce]
+      Raw: [Minced beef, Leeks with soil on them]
+    explanation: Keep the two groups apart.
+    hints:
+      - Will it be cooked or washed?
+      - Soil carries bacteria.
+      - Three are ready.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which can carry bacteria from raw meat to other food?
+    options:
+      - Cloths
+      - Steam from a pan: Steam does not carry them.
+      - An apron
+      - Hands
+      - Light: Light does not carry them.
+    explanation: Anything that touches both can be a vehicle.
+    hints:
+      - What touches the meat?
+      - What touches other food?
+      - There are three.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: '[Raw chicken is stored above a trifle.] Salad has its own knife. [A cracked board is still in use.] Food moves one way through the kitchen.'
+    explanation: Raw meat can drip, and cracks hide bacteria.
+    hints:
+      - Think about drips.
+      - Think about damage.
+      - Two are good practice.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the rules.
+    text: Keep raw meat on the [bottom|top|middle] shelf. Work should flow in [one direction|circles|any order]. Surfaces should be [smooth|rough|absorbent].
+    explanation: Good storage and layout prevent contamination.
+    hints:
+      - Drips fall.
+      - Paths must not cross.
+      - Think of cleaning.

@@ -1,6 +1,23 @@
 label: Follow HACCP procedures
 summary: Play your part in a food safety management system by checking, correcting and recording.
 related: [law, temperature, hazards, cooking]
+builds: [food-hygiene, follow-procedures, keep-records]
+glossary:
+  - word: HACCP
+    meaning: Hazard Analysis and Critical Control Point. A system for finding and controlling food hazards.
+  - word: Critical control point
+    meaning: A step where control is essential, because no later step removes the hazard.
+  - word: Critical limit
+    meaning: The line between safe and unsafe.
+  - word: Corrective action
+    meaning: What you do when a limit is not met.
+misconceptions:
+  - id: fill-gap
+    name: A full sheet matters more than a true one
+    repair: An invented reading hides faults and destroys trust. Say that the check was missed, and do it now.
+  - id: record-only
+    name: Writing down a bad reading is enough
+    repair: A reading outside the limit needs action. Put it right, report it and record what you did.
 lessons:
   - id: plan
     title: How a HACCP plan works
@@ -105,6 +122,15 @@ lessons:
             - label: Fri
               value: 7
         caption: True readings show the fault before the food passes 8°C.
+      - type: diagram
+        diagram:
+          kind: pictures
+          title: Two fridge checks
+          things: [fridge, fridge-open]
+          labels:
+            - Record it
+            - Act, report and record
+        caption: A reading outside the limit needs action as well as a note.
       - type: example
         heading: A failed check, well recorded
         situation: Ben opens a nursery kitchen in Ipswich at 7 am. The dairy fridge shows 12°C. Its door has been slightly open all night.
@@ -392,6 +418,90 @@ questions:
       - How often to check: Monitoring comes later.
     explanation: You must know the hazards before you can control them.
 
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Sort these parts of a HACCP plan.
+    groups:
+      Critical limit:
+        - 75°C for 30 seconds
+        - No warmer than 8°C
+      Monitoring: [Probing a pie, Reading a fridge thermometer]
+      Corrective action: [Cooking for longer, Rejecting a delivery]
+    explanation: Set a limit, check it and act if it is missed.
+    hints:
+      - Which are figures?
+      - Which are checks?
+      - Which put things right?
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the name.
+    text: '[Hazard|Hygiene|Health] Analysis and Critical [Control|Cooking|Cleaning] Point.'
+    explanation: It finds hazards, and the points where they must be controlled.
+    hints:
+      - What could harm someone?
+      - What do you do about it?
+      - You keep it in check.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You forgot the morning fridge check. What do you do?
+    options:
+      - Say so, and check it now
+      - Copy in yesterday's reading: fill-gap
+      - Write a likely figure for it: fill-gap
+      - Hide the sheet: That hides a possible fault.
+    explanation: An honest gap is better than a false number.
+    hints:
+      - Records must be true.
+      - Is the food safe now?
+      - Find out.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Zak probes the chicken. It reads 61°C. He writes that down. [He sends it out to the customer.]
+    misconception: record-only
+    explanation: It missed the limit, so it needed more cooking.
+    hints:
+      - Is that hot enough?
+      - What should follow?
+      - A record is not an action.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A fridge has read 3°C, 5°C and then 7°C on three days. What do you do?
+    options:
+      - Wait until it passes 8°C: By then the food is at risk.
+      - Report the rise today
+      - Only keep writing it down: record-only
+      - Write 5°C: fill-gap
+    explanation: A trend warns you before the limit is passed.
+    hints:
+      - Look at the pattern.
+      - What comes next?
+      - Act early.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What does a good record show?
+    options:
+      - Your initials
+      - The date and time
+      - Tomorrow's reading: fill-gap
+      - The true reading
+    explanation: It also shows any action taken.
+    hints:
+      - Think when.
+      - Think what and who.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -465,3 +575,50 @@ sealedQuestions:
       - List the steps that are new to this kitchen.
       - Ask whether a plan for cakes would cover them.
       - HACCP works in advance.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Whose job is each?
+    groups:
+      The manager: [Design the plan, Set the limits, Review it for a new menu]
+      The food handler: [Probe each batch, Write down the reading]
+    explanation: Managers plan. Handlers check, correct and record.
+    hints:
+      - Which are daily tasks?
+      - Which are decisions?
+      - Three are the manager's.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: When is a HACCP plan reviewed?
+    options:
+      - There is new equipment
+      - The menu changes
+      - A method changes
+      - Never, once it is written: It must fit how you work now.
+      - Only after someone is ill: It is meant to prevent illness.
+    explanation: Any change can bring a new hazard.
+    hints:
+      - Look for change.
+      - It prevents harm.
+      - Three are right.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show bad record keeping?
+    text: '[On Monday, Viv fills in the whole week.] She adds her initials. [When a reading is high, she writes a lower one.] She notes that she moved some food.'
+    explanation: Records must be true, and made at the time.
+    hints:
+      - Think about timing.
+      - Think about honesty.
+      - Two are good habits.
+  - id: s8
+    type: gaps
+    difficulty: 1
+    prompt: Complete the terms.
+    text: The line between safe and unsafe is a critical [limit|point|record]. Checking it is [monitoring|rotating|diluting]. Putting it right is [corrective|critical|legal] action.
+    explanation: These three steps keep each hazard under control.
+    hints:
+      - It must not be passed.
+      - You keep watching.
+      - You correct it.

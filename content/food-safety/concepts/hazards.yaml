@@ -2,6 +2,20 @@ label: Spot food hazards
 builds: [food-hygiene]
 summary: Recognise microbial, chemical, physical and allergenic hazards, and keep them out of food.
 related: [bacteria, allergens, cross-contamination, law]
+glossary:
+  - word: Hazard
+    meaning: Anything in food that could harm the person who eats it.
+  - word: Contamination
+    meaning: A hazard getting into food.
+  - word: Microbial
+    meaning: To do with tiny living things, such as bacteria, viruses and moulds.
+misconceptions:
+  - id: looks-fine
+    name: Food that looks fine is safe
+    repair: Contaminated food often looks, smells and tastes normal. You must keep hazards out.
+  - id: heat-fixes
+    name: Cooking makes anything safe
+    repair: Heat does not remove glass or chemicals. Throw the food away.
 lessons:
   - id: four-types
     title: The four types of hazard
@@ -347,6 +361,87 @@ questions:
       - Put a cloth over the flour: A leak would soak through.
     explanation: Chemicals are kept in their own labelled containers, away from food.
 
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort these hazards.
+    groups:
+      Microbial: [A virus, Mould]
+      Chemical: [Bleach, Pesticide]
+      Physical: [A screw, A piece of bone]
+    explanation: Hazards are grouped by what they are.
+    hints:
+      - Which are germs?
+      - Which are objects?
+      - The rest are substances.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: A hazard getting into food is called [contamination|rotation|dilution]. Sesame is an [allergenic|electrical|invisible] hazard.
+    explanation: Allergens are one of the four types of hazard.
+    hints:
+      - The food is no longer clean.
+      - Sesame affects only some people.
+      - They have a reaction.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Cleaning spray drifts onto some raw pastry. What do you do?
+    options:
+      - Bake it at a higher heat: heat-fixes
+      - Use it if it smells normal: looks-fine
+      - Wipe it: The chemical has soaked in.
+      - Throw the pastry away
+    explanation: A chemical cannot be cooked or wiped out.
+    hints:
+      - What type of hazard is it?
+      - Does heat remove it?
+      - It cannot be made safe.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Jo covers the food before she sprays. She follows the label. [She keeps the spare cleaner in a milk jug.] She stores it away from food.
+    explanation: Someone could mistake it for food. Keep chemicals in their own containers.
+    hints:
+      - Follow the chemical.
+      - What might a colleague think?
+      - Look at the container.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: After mixing dough, you see that a bolt is missing from the mixer. What do you do?
+    options:
+      - Report it
+      - Hold back the dough
+      - Bake the dough if it looks clear: looks-fine
+      - Stop using the mixer
+    explanation: The bolt may be inside the dough.
+    hints:
+      - Where might it be?
+      - Could you see it?
+      - Three are right.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A glass breaks near an open bowl of salad. You can see no glass in it. What do you do?
+    options:
+      - Throw the salad away
+      - Serve it, as it looks clear: looks-fine
+      - Rinse it well and serve it: Splinters can stay in it.
+      - Cook it: heat-fixes
+    explanation: Splinters can be too small to see.
+    hints:
+      - How far can glass fly?
+      - Can you see every piece?
+      - It was uncovered.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -420,3 +515,54 @@ sealedQuestions:
       - Think about what paper does with liquid.
       - Ask whether heat, drying or your senses can deal with this hazard.
       - The chemical may still be in the rice.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these hazards.
+    groups:
+      Allergenic: [Peanut in a nut-free cake, Milk in a dairy-free soup]
+      Chemical: [Machine oil on dough]
+      Physical: [An earring in a pie, A staple in rice]
+      Microbial: [Bacteria on ham]
+    explanation: These are the four types.
+    hints:
+      - Find the objects.
+      - Find the ingredients.
+      - One is alive.
+  - id: s6
+    type: hazards
+    difficulty: 2
+    prompt: Find the things that could contaminate food.
+    backdrop: kitchen
+    hazards: [chemicals, food-with-flies, rat]
+    safe: [food-covered, fire-blanket, clock, cook]
+    explanation: Open chemicals and pests can all put hazards into food.
+    hints:
+      - Look for a chemical.
+      - Look for living things.
+      - Check the floor.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: A jar smashes. Which two sentences show mistakes?
+    text: Al stops work and reports it. [He picks the glass out of the coleslaw.] [He gathers the pieces with bare hands.] A supervisor checks the area.
+    explanation: Throw open food away, and use a dustpan and brush.
+    hints:
+      - Think about the food.
+      - Think about his hands.
+      - Reporting is right.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 1
+    prompt: How do you keep chemicals safe in a kitchen?
+    options:
+      - Store them away from food
+      - Mix two for extra strength: Never mix products.
+      - Keep them in food tubs: They could be mistaken for food.
+      - Keep them in labelled containers
+      - Dilute them as the label says
+    explanation: Keep them apart, labelled and used as directed.
+    hints:
+      - Think where.
+      - Think in what.
+      - Three are right.

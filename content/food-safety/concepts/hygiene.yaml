@@ -2,6 +2,20 @@ label: Maintain personal hygiene
 builds: [food-hygiene]
 summary: Wash your hands properly, dress for food work and know when you are not fit to work.
 related: [cross-contamination, bacteria, law]
+glossary:
+  - word: Hand basin
+    meaning: A sink that is only for washing hands.
+  - word: Fit for work
+    meaning: Free from any illness or infection that could spread through food.
+  - word: Symptom
+    meaning: A sign of illness, such as vomiting.
+misconceptions:
+  - id: gloves-replace
+    name: Gloves or gel replace washing
+    repair: Neither replaces soap and water. Wash before each new pair of gloves.
+  - id: feel-better
+    name: I can work as soon as I feel better
+    repair: You can still spread germs. Stay away until you have had no symptoms for 48 hours.
 lessons:
   - id: hands
     title: Washing your hands
@@ -400,6 +414,86 @@ questions:
       - Use a clean spoon each time
     explanation: Anything that has touched your mouth must not go back into food.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the two times.
+    text: Rub your hands with soap for [20] seconds. Stay away for [48] hours after vomiting stops.
+    explanation: Both stop germs reaching food.
+    hints:
+      - The first is under half a minute.
+      - The second is two days.
+      - Change days to hours.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each allowed while you handle food?
+    groups:
+      Allowed: [A plain wedding ring, A blue plaster, Covered hair]
+      Not allowed: [A watch, Nail varnish]
+    explanation: Nothing should trap germs or fall into food unseen.
+    hints:
+      - Could it flake or trap dirt?
+      - One ring is allowed.
+      - Three are fine.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You have emptied a bin, and will now make sandwiches. What comes first?
+    options:
+      - Putting on a pair of gloves: gloves-replace
+      - Using plenty of hand gel: gloves-replace
+      - Wiping your hands: That spreads germs.
+      - Washing your hands
+    explanation: Only soap and water removes the germs.
+    hints:
+      - What is on your hands?
+      - What removes it?
+      - Go to the basin.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Kit uses the hand basin. He rubs with soap for twenty seconds. [He dries his hands on his apron.] He starts work.
+    explanation: Use a paper towel. An apron puts germs back.
+    hints:
+      - The washing is right.
+      - What touches his clean hands?
+      - Look at drying.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A cook last vomited at 6 pm on Friday. She feels well on Saturday. When can she return?
+    options:
+      - Sunday at 6 pm
+      - Saturday at 6 pm: That is only 24 hours.
+      - Saturday morning: feel-better
+      - Now, in gloves: gloves-replace
+    explanation: That is 48 hours after her last symptom.
+    hints:
+      - Count from Friday evening.
+      - She needs two days.
+      - Feeling well is not the test.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: When must you wash your hands?
+    options:
+      - After a break
+      - Only when they look dirty: Germs cannot be seen.
+      - After touching your phone
+      - After cracking eggs
+    explanation: Wash after anything that could put germs on them.
+    hints:
+      - Germs are invisible.
+      - Phones carry them.
+      - Three are right.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -473,3 +567,55 @@ sealedQuestions:
       - Recall the exact rule about 48 hours.
       - Ask which symptom you count from.
       - Her last symptom has only just happened.
+  - id: s5
+    type: tap
+    difficulty: 2
+    prompt: Which two sentences show mistakes?
+    text: '[Bea travels to work in her chef''s whites.] She ties back her hair. She takes off her watch. [She washes her hands in the food sink.] She covers a cut with a blue plaster.'
+    explanation: Change at work, and use the hand basin.
+    hints:
+      - Think about the journey.
+      - Think about the sink.
+      - Three are good habits.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What must you report before you start work?
+    options:
+      - Vomiting
+      - Tiredness: That does not contaminate food.
+      - An infected cut
+      - Diarrhoea
+      - A bruised knee: That cannot affect food.
+    explanation: Each could put germs into food.
+    hints:
+      - Think of germs.
+      - Two are stomach symptoms.
+      - One is on the skin.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rules.
+    text: A plaster must be waterproof and [brightly coloured|skin-coloured|clear]. Dry hands with a [paper towel|tea towel|dishcloth]. Keep nails [short|varnished|long].
+    explanation: Each keeps germs and objects out of food.
+    hints:
+      - It must be easy to see.
+      - Use it once.
+      - Dirt hides under nails.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: May each person handle food today?
+    groups:
+      'Yes':
+        - Last had diarrhoea three days ago
+        - Has a clean, covered cut
+      'No':
+        - Vomited yesterday, but feels well
+        - Has diarrhoea, but wears gloves
+        - Last vomited 30 hours ago
+    explanation: A person needs 48 hours with no symptoms.
+    hints:
+      - Count the hours.
+      - Gloves change nothing.
+      - Two may work.

@@ -1,6 +1,21 @@
 label: Follow food law
 summary: Know what the law expects of you and your employer, and how councils enforce it.
 related: [haccp, hygiene, hazards]
+builds: [apply-regulations, food-hygiene]
+glossary:
+  - word: Food handler
+    meaning: Anyone who touches food, or the surfaces that food touches.
+  - word: Due diligence
+    meaning: The defence that a business took all reasonable care.
+  - word: Environmental health officer
+    meaning: A council officer who inspects food businesses.
+misconceptions:
+  - id: only-boss
+    name: Only the owner can be punished
+    repair: Food handlers have legal duties too. A court can punish an individual worker.
+  - id: warning-first
+    name: Inspectors must give a warning
+    repair: An officer can enter at any reasonable time, and can stop dangerous work at once.
 lessons:
   - id: duties
     title: What the law expects of you
@@ -390,6 +405,87 @@ questions:
       - Nothing, if they are staff: Staff can be prosecuted too.
     explanation: Serious offences can lead to a fine, prison or both.
 
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Whose duty is each?
+    groups:
+      The business: [Provide hand basins, Train staff, Repair faults]
+      The food handler: [Wash your hands, Report your illness]
+    explanation: The business provides. You use and report.
+    hints:
+      - Who pays for things?
+      - Which are personal?
+      - Three are the business's.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the facts for England.
+    text: The best hygiene rating is [5]. Inspectors work for the [council|police|NHS].
+    explanation: Ratings run from 0 to 5, and councils give them.
+    hints:
+      - Picture the green sticker.
+      - Higher is better.
+      - They are local.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: An officer arrives unannounced during lunch. What must happen?
+    options:
+      - She must be let in
+      - She must book for another day: warning-first
+      - She must wait for the owner: warning-first
+      - She needs the police: warning-first
+    explanation: Any time that the business is working is reasonable.
+    hints:
+      - Does she need to warn you?
+      - Is it a reasonable time?
+      - She has a right of entry.
+  - id: z4
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which statement is false?
+    text: A kitchen porter is a food handler. [Only managers can be taken to court.] Officers can take samples. Officers can read records.
+    misconception: only-boss
+    explanation: Workers have legal duties too.
+    hints:
+      - Be careful with “only”.
+      - Who has duties?
+      - Think of your own.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: An officer finds sewage flooding a kitchen. What is she likely to use?
+    options:
+      - An improvement notice with a deadline: That allows work to continue.
+      - An emergency prohibition notice
+      - Advice, as that must always come first: warning-first
+      - A lower rating only: That does not stop the danger.
+    explanation: Health is in danger now, so work must stop.
+    hints:
+      - How serious is it?
+      - Can it wait?
+      - Work must stop at once.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What helps to prove due diligence?
+    options:
+      - True temperature records
+      - Training records
+      - Sheets filled in after the event: False records prove nothing.
+      - Cleaning records
+    explanation: Honest records show that care was taken.
+    hints:
+      - Think evidence.
+      - It must be honest.
+      - Three help.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -463,3 +559,53 @@ sealedQuestions:
       - Food law covers more than illness.
       - Compare what customers were told with what they got.
       - The name on the menu must be true.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What can an environmental health officer do?
+    options:
+      - Seize unsafe food
+      - Enter without warning
+      - Take samples
+      - Send someone to prison: Only a court can.
+      - Dismiss a cook: Only the employer can.
+    explanation: Officers inspect and act. Courts punish.
+    hints:
+      - Think of evidence.
+      - Who passes sentence?
+      - Three are right.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the terms.
+    text: Taking all reasonable care is due [diligence|process|notice]. A deadline to fix a fault is an [improvement|emergency|allergen] notice. Fines are set by a [court|customer|supplier].
+    explanation: These are the main terms in enforcement.
+    hints:
+      - It means careful effort.
+      - Things must get better.
+      - Think of a judge.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show a food handler breaking their duties?
+    text: Mo wears a clean apron. [He hides that he was sick last night.] He follows the cleaning schedule. [He sees that the fridge is broken and says nothing.]
+    explanation: You must report illness and faults.
+    hints:
+      - Look for silence.
+      - One is about health.
+      - One is about equipment.
+  - id: s8
+    type: sort
+    difficulty: 2
+    prompt: Is each person a food handler?
+    groups:
+      'Yes':
+        - A waiter who carries plates
+        - A porter who washes pans
+        - A volunteer who makes sandwiches
+      'No': [An accountant in another building, A customer]
+    explanation: A handler's work involves food, or surfaces that it touches.
+    hints:
+      - Pay does not matter.
+      - Surfaces count.
+      - Three are handlers.

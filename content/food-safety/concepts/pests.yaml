@@ -1,6 +1,21 @@
 label: Control pests and waste
 summary: Notice the signs of pests, report them, and manage waste and premises so that pests stay out.
 related: [cleaning, storage, hazards]
+builds: [keep-clean, food-hygiene]
+glossary:
+  - word: Pest
+    meaning: An animal or insect that can contaminate food.
+  - word: Pest controller
+    meaning: A person trained to remove pests safely.
+  - word: Droppings
+    meaning: The waste that pests leave.
+misconceptions:
+  - id: see-it
+    name: There is no problem until I see a pest
+    repair: Many pests come out only at night. One sign is enough to report.
+  - id: own-poison
+    name: I can deal with pests myself
+    repair: Poison and sprays can get into food. Tell your manager, who calls a pest controller.
 lessons:
   - id: signs
     title: Finding the signs of pests
@@ -101,6 +116,21 @@ lessons:
             - label: Wash your hands
               detail: Do this before you touch food or equipment.
         caption: No food waste should stay in the kitchen overnight.
+      - type: diagram
+        diagram:
+          kind: scene
+          title: What brings pests in
+          backdrop: kitchen
+          things:
+            - thing: bin-overflowing
+              note: Food for pests.
+            - thing: food-with-flies
+              note: Throw this away.
+            - thing: rat
+              note: Report it at once.
+            - thing: food-covered
+              note: A tight lid protects food.
+        caption: Take away their food, and pests have less reason to stay.
       - type: example
         heading: Flies in July
         situation: Flies keep coming into Morag's fish and chip shop in Oban. She walks round the building to find out why.
@@ -352,6 +382,85 @@ questions:
       - To make pests easier to spot
     explanation: The gap lets you clean, and see signs of pests.
 
+  - id: z1
+    pool: quiz
+    type: hazards
+    difficulty: 1
+    prompt: Find the pest problems.
+    backdrop: kitchen
+    hazards: [rat, food-with-flies, bin-overflowing]
+    safe: [food-covered, sink, fridge, clock]
+    explanation: Pests, open food and open waste all need action.
+    hints:
+      - Look for animals.
+      - Look for insects.
+      - What feeds them?
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Which pest does each sign suggest?
+    groups:
+      Rats or mice: [Gnawed packets, Greasy marks on a wall]
+      Cockroaches: [Egg cases, An oily smell]
+      Flies: [Maggots]
+    explanation: Each pest leaves its own signs.
+    hints:
+      - Which has teeth?
+      - Which starts as a maggot?
+      - The rest are cockroaches.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: You find droppings, but have seen no mouse. What do you do?
+    options:
+      - Tell your manager at once
+      - Wait until you see a live mouse: see-it
+      - Put down some poison by the shelves: own-poison
+      - Just sweep up: The mice are still there.
+    explanation: One sign is enough.
+    hints:
+      - When do mice come out?
+      - Is a sign enough?
+      - Someone must act.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the storage rule.
+    text: Keep food [off|on|near] the floor, in containers with [tight lids|air holes|no lids].
+    explanation: This denies pests food and shelter.
+    hints:
+      - Pests run along floors.
+      - They can smell food.
+      - Seal it.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Ty ties the rubbish bag. [He leaves it on the ground beside the outside bin.] He shuts the back door. He washes his hands.
+    explanation: Pests can tear bags open. Shut them in the bin.
+    hints:
+      - Follow the bag.
+      - Could a rat reach it?
+      - Look outside.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: The kitchen is hot. A cook props the back door open, and flies come in. What is best?
+    options:
+      - Spray fly killer over the benches: own-poison
+      - Shut it, and ask for a screen
+      - Leave it, as flies are harmless: Flies carry bacteria.
+      - Swat them: More will come in.
+    explanation: Keep pests out in the first place.
+    hints:
+      - How do they get in?
+      - Sprays can reach food.
+      - Block the way.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -425,3 +534,50 @@ sealedQuestions:
       - Think about when the staff are in the kitchen.
       - Ask why we look for signs and not only for pests.
       - Many pests are active only in the dark.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What do pests need?
+    options:
+      - Bright light: Many prefer the dark.
+      - Food and water
+      - Shelter
+      - A way in
+      - Clean floors: Cleaning removes their food.
+    explanation: Take these away, and pests do not stay.
+    hints:
+      - Think like a mouse.
+      - They hide.
+      - Three are right.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Does each attract pests or keep them away?
+    groups:
+      Attracts: [Waste left in overnight, A gap under the door, Spilt flour]
+      Keeps away: [Fly screens, Lidded bins]
+    explanation: Block the way in, and remove food.
+    hints:
+      - Is it food?
+      - Is it a way in?
+      - Two protect.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: A rice sack has been gnawed. Which two sentences show mistakes?
+    text: Su tells her manager. [She keeps the rice from the other end of the sack.] She cleans and disinfects the shelf. [She puts poison behind the flour.]
+    explanation: Throw the whole sack away, and leave poison to a pest controller.
+    hints:
+      - What may pests have touched?
+      - What could get into food?
+      - Reporting is right.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the rules for waste.
+    text: A kitchen bin needs a lid and a [foot pedal|handle|window]. Empty it at least every [day|week|month]. Then wash your [hands].
+    explanation: Waste must not feed pests or dirty your hands.
+    hints:
+      - Avoid touching it.
+      - None stays overnight.
+      - Finish with hygiene.

@@ -1,7 +1,23 @@
 label: Store food safely
-builds: [store-food]
 summary: Check deliveries, put food in the right place, and use date marks to rotate stock.
 related: [temperature, cross-contamination, pests, haccp]
+builds: [store-food, control-stock]
+glossary:
+  - word: Use-by date
+    meaning: The last day on which a food is safe to use.
+  - word: Best-before date
+    meaning: The date until which a food is at its best quality.
+  - word: Stock rotation
+    meaning: Using food with the earliest date first.
+  - word: Spoilage
+    meaning: Food going bad.
+misconceptions:
+  - id: sniff-date
+    name: Food past its use-by date is fine if it smells fine
+    repair: You cannot smell harmful bacteria. It is illegal to serve food after its use-by date.
+  - id: cut-mould
+    name: Just cut the mould off
+    repair: Mould spreads further than you can see. In a food business, throw the whole item away.
 lessons:
   - id: deliveries
     title: From the van to the shelf
@@ -128,6 +144,54 @@ lessons:
           - Use by is about safety. Best before is about quality.
           - Label food that you open, prepare or freeze.
           - Use the earliest date first.
+  - id: spoilage
+    title: Spoiled food, and food on the move
+    blocks:
+      - type: explanation
+        heading: Notice it, separate it, report it
+        text: |-
+          **Spoilage** is food going bad. Look for **mould, slime, a sour smell, a changed colour** or a swollen pack. Never taste food to check it.
+
+          Warmth, damp and damaged packets make food spoil faster, even before its date.
+
+          **Separate** it from other food, and mark it “Do not use”. **Tell your supervisor.** It is then thrown away or returned, and recorded.
+
+          Do not cut off the bad part. Check nearby food, and clean the shelf.
+
+          When you **transport** food, the kitchen's rules go with it. Use clean, covered containers and a clean vehicle. Keep raw food apart.
+
+          Use **insulated boxes**, so that chilled food stays at 8°C or colder and hot food at 63°C or hotter. Check it when it arrives.
+        plain:
+          - Spoilage is food going bad. Look for mould, slime, a sour smell, a changed colour or a swollen pack. Never taste food to check it.
+          - Warmth, damp and damaged packets make food spoil faster, even before its date.
+          - Separate it from other food, and mark it “Do not use”. Tell your supervisor. It is then thrown away or returned, and recorded.
+          - Do not cut off the bad part. Check nearby food, and clean the shelf.
+          - When you transport food, the kitchen's rules go with it. Use clean, covered containers and a clean vehicle. Keep raw food apart.
+          - Use insulated boxes, so that chilled food stays at 8°C or colder and hot food at 63°C or hotter. Check it when it arrives.
+        anotherWay: Spoiled food is like a warning light. It tells you about that one item, and also that something may be wrong with the fridge, the rotation or the supplier. That is why you report it and do not just bin it.
+      - type: diagram
+        diagram:
+          kind: pictures
+          title: Protected, and not protected
+          things: [food-covered, fridge-open]
+          labels: [Covered and dated, Too warm]
+        caption: If food spoils early, check how it was stored.
+      - type: example
+        heading: In date, but sour
+        situation: Ben opens some cream. It has two days left, but it smells sour.
+        steps:
+          - He does not taste it.
+          - He marks it “Do not use”, and moves it away from other food.
+          - He tells his supervisor.
+          - She checks the fridge, and finds that its door seal is split.
+        result: One report found a fault that put all the food at risk.
+      - type: question
+        questionIds: [q10, q11, q12, q13]
+      - type: recap
+        points:
+          - Mould, slime, smells and swollen packs show spoilage.
+          - Separate it, mark it and report it.
+          - Keep food covered, and hot or cold, on a journey.
 questions:
   - id: q1
     type: chooseOne
@@ -414,6 +478,150 @@ questions:
       - The shelf it belongs on: That does not show its age.
     explanation: A date tells everyone when it must be used or thrown away.
 
+  - id: q10
+    type: chooseSeveral
+    difficulty: 1
+    prompt: Which are signs of spoilage?
+    options:
+      - A swollen yoghurt pot
+      - Furry spots on bread
+      - A cold, sealed pack: That is normal.
+      - Slimy ham
+    explanation: Slime, gas and mould show that food is going bad.
+    hints:
+      - Look for change.
+      - Gas swells packs.
+      - There are three.
+  - id: q11
+    type: chooseOne
+    difficulty: 2
+    prompt: One corner of a loaf is mouldy. What do you do?
+    options:
+      - Cut off the corner and use the rest: cut-mould
+      - Toast it well to kill all the mould: Heat may not remove its toxins.
+      - Taste a slice: Never taste to check.
+      - Report it and use none of it
+    explanation: Mould spreads unseen.
+    hints:
+      - Can you see all of it?
+      - Is the rest safe?
+      - Someone should know.
+  - id: q12
+    type: order
+    difficulty: 2
+    prompt: You find spoiled fish. Put the steps in order.
+    items: [Separate it and mark it, Show your supervisor, Throw it away and record it]
+    explanation: Stop anyone using it, and then report it.
+    hints:
+      - Protect others first.
+      - Someone must see it.
+      - Disposal is last.
+  - id: q13
+    type: tap
+    difficulty: 3
+    prompt: Kay delivers a buffet. Which sentence shows a mistake?
+    text: She covers each tray. [She packs hot pies and cream cakes in one box.] She uses a clean van. She probes the food when she arrives.
+    explanation: The pies cool and the cakes warm. Both enter the danger zone.
+    hints:
+      - Think about temperature.
+      - What does each food need?
+      - Look at the packing.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the two dates.
+    text: A use-by date is about [safety|quality|price]. A best-before date is about [quality|safety|price].
+    explanation: Only the use-by date is a safety limit.
+    hints:
+      - One is a legal limit.
+      - One is about freshness.
+      - Stale is not unsafe.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Do you accept each delivery?
+    groups:
+      Accept:
+        - Milk at 4°C
+        - Hard frozen peas
+      Reject:
+        - Ham at 13°C
+        - A swollen tin
+        - A gnawed sack
+    explanation: Check temperature and packaging.
+    hints:
+      - Recall the chilled limit.
+      - Look for damage.
+      - Two pass.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Some pâté was use-by yesterday. It smells fine. What do you do?
+    options:
+      - Throw it away
+      - Serve it today only: sniff-date
+      - Taste a little first: sniff-date
+      - Freeze it: It is too late to freeze it.
+    explanation: It is illegal to serve it.
+    hints:
+      - Which kind of date is it?
+      - Can you smell the risk?
+      - The date decides.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Ham has a use-by date of 10 May. It says, “Use within 2 days of opening.” You open it on 3 May. What is its last day?
+    options:
+      - The tenth of May: Opening shortens its life.
+      - The fifth of May
+      - The twelfth of May: Opening never extends a date.
+      - The third: You have two days.
+    explanation: The earlier date applies.
+    hints:
+      - Work out both dates.
+      - Add two days.
+      - Take the earlier.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Raj checks the delivery before he signs. He puts the chilled food away first. [He puts the new milk in front of the old.] He keeps the delivery note.
+    explanation: The earliest date goes at the front.
+    hints:
+      - Think about rotation.
+      - Which gets used first?
+      - Look at the milk.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: How do you store dry goods?
+    options:
+      - Beside the bleach: Keep chemicals away from food.
+      - Off the floor
+      - In a cool place
+      - Sealed
+    explanation: This keeps out damp and pests.
+    hints:
+      - Think of pests.
+      - Think of heat.
+      - Three are right.
+  - id: m10
+    pool: mock
+    type: chooseOne
+    difficulty: 2
+    prompt: You find spoiled food in the store. What should you do?
+    options:
+      - Cut off the part that has gone bad: cut-mould
+      - Taste it: Never taste food to check it.
+      - Separate it and report it
+      - Move it to the front, to be used first: It must not be used.
+    explanation: Nobody must use it, and the cause needs finding.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -487,3 +695,50 @@ sealedQuestions:
       - Compare the reading with the limit for chilled deliveries.
       - Ask what you do not know about these desserts.
       - Nothing that you do now can make them safe.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: May each be served?
+    groups:
+      'Yes': [Good biscuits just past their best-before, Chilled ham on its use-by date]
+      'No':
+        - Fish one day past its use-by
+        - Cooked rice with no label
+        - In-date chicken that is slimy
+    explanation: Never serve food that is past its use-by date, of unknown age or spoiled.
+    hints:
+      - Check the kind of date.
+      - Check its condition.
+      - Two may be served.
+  - id: s6
+    type: hazards
+    difficulty: 1
+    prompt: Find the storage faults.
+    backdrop: kitchen
+    hazards: [fridge-open, food-with-flies]
+    safe: [food-covered, sink, bin, clock]
+    explanation: Food must be kept cold and covered.
+    hints:
+      - Read the temperature.
+      - Look for a missing cover.
+      - There are two.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two sentences show mistakes?
+    text: Em finds mould on some soft cheese. [She scrapes it off and uses the rest.] She checks the food nearby. [She sends out chilled desserts in an open crate in a warm van.]
+    explanation: Throw spoiled food away. Transport food covered and cold.
+    hints:
+      - Mould spreads unseen.
+      - Think about the journey.
+      - Checking is good.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the delivery checks.
+    text: Reject chilled food above [8] degrees. Put [chilled and frozen|dry|tinned] food away first. Put the [earliest|latest] date at the front.
+    explanation: Keep food cold, and use the oldest first.
+    hints:
+      - It is the legal limit.
+      - What warms up fastest?
+      - Use it before it runs out.

@@ -2,6 +2,20 @@ label: Control temperature
 builds: [store-food]
 summary: Keep food out of the danger zone, measure it with a probe and hold it safely during service.
 related: [bacteria, cooking, cooling, storage]
+glossary:
+  - word: Danger zone
+    meaning: 5°C to 63°C, where bacteria can multiply. Some guides start it at 8°C.
+  - word: Probe thermometer
+    meaning: A thermometer with a tip that goes into the food.
+  - word: Hot holding
+    meaning: Keeping cooked food at 63°C or hotter.
+misconceptions:
+  - id: five-or-eight
+    name: The aim and the legal limit are the same
+    repair: Aim for 5°C or colder. The legal limit is 8°C. The gap gives you time to act.
+  - id: trust-dial
+    name: The dial tells me the food's temperature
+    repair: A dial shows only the setting. Measure the food with a probe.
 lessons:
   - id: danger-zone
     title: The danger zone
@@ -9,7 +23,9 @@ lessons:
       - type: explanation
         heading: Keep it cold or keep it hot
         text: |-
-          Bacteria can multiply quickly between **8°C and 63°C**. This is the **danger zone**. Many courses start it at 5°C, to be extra safe.
+          Bacteria can multiply between **5°C and 63°C**. This is the **danger zone**.
+
+          You will also see **8°C to 63°C**, because 8°C is the legal limit for chilled food. Some bacteria still grow slowly from 5°C to 8°C, so 5°C is the safer aim. Exams often use 5°C for the danger zone, and 8°C for the law.
 
           - **Chilled food:** aim for **5°C or colder**. The legal limit is **8°C** in England, Wales and Northern Ireland. Scottish law requires cold storage but gives no number.
           - **Frozen food:** keep it at **−18°C or colder**.
@@ -17,8 +33,8 @@ lessons:
 
           Measure food with a **probe thermometer**. Clean and disinfect it before and after use. Test it regularly. It should read within one degree of 0°C in iced water, and of 100°C in boiling water.
         plain:
-          - Bacteria can multiply quickly between 8°C and 63°C. This is the danger zone. Many courses start it at 5°C.
-          - Aim to keep chilled food at 5°C or colder.
+          - Bacteria can multiply between 5°C and 63°C. This is the danger zone. Some guides start it at 8°C, which is the legal limit. Exams often use 5°C.
+          - Aim to keep chilled food at 5°C or colder. Some bacteria still grow slowly from 5°C to 8°C.
           - The legal limit is 8°C in England, Wales and Northern Ireland. In Scotland, food must be cold, but the law gives no number.
           - Keep frozen food at −18°C or colder.
           - Hold hot food at 63°C or hotter.
@@ -34,10 +50,10 @@ lessons:
           unit: °C
           zones:
             - from: -18
-              to: 8
+              to: 5
               label: Cold
               tone: cool
-            - from: 8
+            - from: 5
               to: 63
               label: Danger zone
               tone: danger
@@ -61,12 +77,12 @@ lessons:
       - type: question
         tryIt: true
         questionIds:
-          - try1
+          - try2
       - type: question
         questionIds: [q1, q2, q3, q4]
       - type: recap
         points:
-          - The danger zone runs from 8°C to 63°C.
+          - The danger zone runs from 5°C to 63°C. Some guides start it at the legal limit of 8°C.
           - Aim for 5°C or colder in a fridge, and −18°C in a freezer.
           - Measure the centre of the food with a clean, tested probe.
   - id: holding
@@ -187,7 +203,7 @@ questions:
         feedback: That happens in a freezer.
       - text: They make the food smell bad
         feedback: Harmful bacteria do not usually change the smell.
-    explanation: Between 8°C and 63°C, bacteria can multiply to numbers that cause illness.
+    explanation: Between 5°C and 63°C, bacteria can multiply to numbers that cause illness.
     hints:
       - Think about who is in danger.
       - Recall the four things that bacteria need.
@@ -308,7 +324,7 @@ questions:
       - Work out how long the chilli has had no heat.
       - Compare that time with the limit for hot food.
       - After the limit has passed, nothing can make the food safe.
-  - id: try1
+  - id: try2
     type: match
     difficulty: 1
     prompt: Label a thermometer from memory. Match each place to its temperature.
@@ -318,10 +334,10 @@ questions:
       - left: A fridge
         right: 5°C or colder
       - left: The danger zone
-        right: 8°C to 63°C
+        right: 5°C to 63°C
       - left: Hot holding
         right: 63°C or hotter
-    explanation: A freezer runs at −18°C, and a fridge at 5°C or colder. The danger zone runs from 8°C to 63°C, and hot holding starts at 63°C.
+    explanation: A freezer runs at −18°C, and a fridge at 5°C or colder. The danger zone runs from 5°C to 63°C, and hot holding starts at 63°C.
     hints:
       - Start with the coldest place.
       - Only the freezer is below zero.
@@ -333,11 +349,11 @@ questions:
     difficulty: 1
     prompt: Which range is called the danger zone?
     options:
-      - From 8°C to 63°C
+      - From 5°C to 63°C
       - From 0°C to 5°C: That is a good fridge.
       - From 63°C to 75°C: That is safe hot holding.
       - From 75°C to 100°C: That heat kills most bacteria.
-    explanation: Bacteria multiply most readily between 8°C and 63°C.
+    explanation: Bacteria can multiply between 5°C and 63°C. Some guides start the range at 8°C, the legal limit for chilled food.
 
   - id: m2
     pool: mock
@@ -399,6 +415,99 @@ questions:
       - It reads 0°C: Food would begin to thaw.
     explanation: A freezer should run at −18°C or colder.
 
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the two figures for chilled food in England.
+    text: Aim for [5] degrees or colder. The legal limit is [8] degrees.
+    misconception: five-or-eight
+    explanation: The aim is lower than the limit, to leave a margin.
+    hints:
+      - Both are under ten.
+      - The aim is colder.
+      - They are three apart.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Is each food in the danger zone?
+    groups:
+      In the danger zone:
+        - Soup at 50°C
+        - Ham at 15°C
+        - Rice at 37°C
+      Outside it:
+        - Milk at 3°C
+        - Curry at 70°C
+    explanation: The zone runs from 5°C to 63°C.
+    hints:
+      - Recall both ends.
+      - Warm is not hot.
+      - Three are inside.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Food in a fridge in Leeds is at 7°C. Which is true?
+    options:
+      - It is above the legal limit for England: five-or-eight
+      - It is exactly what you should aim for: five-or-eight
+      - It is legal, but above the aim
+      - It is too cold: The aim is 5°C or colder.
+    explanation: Turn the fridge down, and check again.
+    hints:
+      - There are two figures.
+      - Compare it with each.
+      - It lies between them.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A hot cabinet's dial says 70°C. How do you know that the pies are safe?
+    options:
+      - Read the dial again a little later: trust-dial
+      - Touch the outside of the cabinet: That does not measure the food.
+      - Look for steam: That gives no figure.
+      - Probe the centre of a pie
+    explanation: Measure the food itself.
+    hints:
+      - What does a dial show?
+      - You need a real reading.
+      - Use a tool.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence shows a mistake?
+    text: Flo notes when the sandwiches go out. [She tops up the old tray with fresh ones.] She disinfects her probe. She clears the buffet after three hours.
+    explanation: Mixed batches hide how long food has been out.
+    hints:
+      - Think about time.
+      - Can she tell old from new?
+      - Look at the tray.
+  - id: z6
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the figures.
+    text: Hold hot food at [63] degrees or hotter. Keep a freezer at minus [18] degrees or colder.
+    explanation: These keep food out of the danger zone.
+    hints:
+      - The first is the top of the zone.
+      - It is in the sixties.
+      - The second is just under twenty.
+  - id: m7
+    pool: mock
+    type: chooseOne
+    difficulty: 3
+    prompt: Why do kitchens aim for 5°C, when the legal limit is 8°C?
+    options:
+      - It leaves a safety margin
+      - Bacteria all die at that temperature: Cold only slows them.
+      - Food freezes at that temperature: Food freezes at 0°C or below.
+      - It saves power: A colder fridge uses more.
+    explanation: Growth is slower, and there is time to act before the limit is passed.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -413,7 +522,7 @@ sealedQuestions:
         feedback: This is hot enough for holding.
       - text: Prawns at −18°C
         feedback: Bacteria cannot multiply in frozen food.
-    explanation: The danger zone runs from 8°C to 63°C. Gravy at 48°C feels hot, but bacteria can multiply in it.
+    explanation: The danger zone runs from 5°C to 63°C. Gravy at 48°C feels hot, but bacteria can multiply in it.
     hints:
       - Recall both ends of the danger zone.
       - Check whether each number lies between them.
@@ -472,3 +581,57 @@ sealedQuestions:
       - Chilled food has both a target and a legal limit.
       - Compare 7°C with each of them.
       - The reading lies between the two.
+  - id: s5
+    type: gaps
+    difficulty: 1
+    prompt: Complete the danger zone.
+    text: It starts at 5°C, or in some guides at the legal limit of [8] degrees. It ends at [63] degrees.
+    explanation: Both versions end at the hot holding limit.
+    hints:
+      - The legal limit is under ten.
+      - The top is for hot holding.
+      - It is in the sixties.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: Sort these chilled food readings in England.
+    groups:
+      Meets the aim:
+        - 2°C
+        - 4°C
+      Legal, but above the aim:
+        - 6°C
+        - 7°C
+      Over the legal limit:
+        - 9°C
+        - 12°C
+    explanation: The aim is 5°C or colder, and the limit is 8°C.
+    hints:
+      - Recall two figures.
+      - They make three bands.
+      - Place each reading.
+  - id: s7
+    type: gaps
+    difficulty: 2
+    prompt: Complete the display limits for England.
+    text: Hot food can be under 63°C for up to [2] hours. Chilled food can be over 8°C for up to [4] hours. This is allowed [once|twice|daily] for each batch.
+    explanation: Each batch gets one short period.
+    hints:
+      - Hot food has less time.
+      - Cold food has double.
+      - The time cannot be split.
+  - id: s8
+    type: chooseSeveral
+    difficulty: 2
+    prompt: How do you use a probe well?
+    options:
+      - Use the dial instead: trust-dial
+      - Test it in iced water
+      - Disinfect it before and after
+      - Rest it on the side of the pan: That measures the pan.
+      - Put the tip in the centre
+    explanation: A clean, tested probe in the centre gives a true reading.
+    hints:
+      - Think clean.
+      - Think accurate.
+      - Three are right.
