@@ -5,7 +5,7 @@ parts:
   - id: practical
     title: Practical skills
     minutes: 60
-    note: A trainer watches you at points through the course day. You show CPR and an AED on a manikin, the recovery position, and help for choking and bleeding. Stepwell cannot assess these.
+    note: A trainer watches you at points through the course day. You show CPR and an AED on a manikin, the recovery position, and help for choking and bleeding. The time is our estimate. Stepwell cannot assess these skills.
 passMark: 70
 topics:
   - { id: role, title: Your role and the first checks, weight: 20, concepts: [first-aider, primary-survey] }

@@ -255,7 +255,10 @@ describe('aiming at the day', () => {
     const soon = addDays(MONDAY, 14);
     const [short, plain] = [{ examDate: soon }, {}].map((changes) => liveOn(MONDAY, NO_PROGRESS, changes));
     const [left, leftInOrder] = [short, plain].map(({ timetable }) => leftOutOf(outline, timetable, soon));
-    expect(left.labels).toHaveLength(leftInOrder.labels.length);
+    const lessonsLate = ({ timetable }) =>
+      timetable.flatMap(({ date, segment }) => (date > soon && segment?.lessons) || []);
+    expect(lessonsLate(short)).toHaveLength(lessonsLate(plain).length);
+    expect(left.labels).toHaveLength(new Set(lessonsLate(short).map(({ conceptId }) => conceptId)).size);
     expect(left.marks).toBeLessThan(leftInOrder.marks);
     expect([short.segments[0], short.finishDate]).toEqual([plain.segments[0], plain.finishDate]);
   });

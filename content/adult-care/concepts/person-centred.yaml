@@ -89,7 +89,7 @@ lessons:
 
           Notice changes in **wellbeing**. Wincing or guarding part of the body may show pain. Losing interest for weeks may show depression. Constant worry may show anxiety. None is just part of ageing. Ask, record and report. Do not diagnose.
 
-          **Hopeless words cannot wait.** If someone says that life is not worth it, ask directly about suicide. Stay with them, and tell your senior at once.
+          **Hopeless words cannot wait.** If someone sounds hopeless, ask directly about suicide. Stay with them, and tell your senior at once.
         plain:
           - Active participation means the person takes part in their own care. Unused skills get weaker.
           - First allow time. Next prompt with words. Then help with the hard part.

@@ -16,7 +16,7 @@ stages:
         follows: Yvonne already has a note about him. She talks with his mother, and arranges early help.
         next: phone
       - wrong: Bring him a sandwich each day, and say nothing.
-        follows: He eats at the club. Nobody learns that there is no food or heating at home.
+        follows: He eats at the club. Nobody learns that the family needs help with meals and heating.
         next: worse
       - wrong: Leave it to the club staff.
         follows: They assume that someone else has reported it.

@@ -5,7 +5,7 @@ minutes: 10
 situation: |-
   You repair boilers for a housing association. Mrs Novak is 82 and cannot walk far. Her flat is cold, and there is little food.
 
-  She says quietly, “My son takes my pension. He shouts if I ask for it. Please do not tell anyone.”
+  She whispers, “My son takes my pension. He shouts if I ask for it. Please do not tell anyone.”
 
   Her son is out. She is not injured or ill. Your workmate says, “We are only here for the boiler. Anyway, data protection means that we cannot say anything.”
 question: What do you say and do? Give your reasons.

@@ -10,7 +10,7 @@ glossary:
   - word: Sexual abuse
     meaning: Forcing or persuading a child to take part in sexual activity, with or without touch.
   - word: Domestic abuse
-    meaning: Violence, threats or control between partners, former partners or relatives aged 16 or over.
+    meaning: Violent, threatening or controlling behaviour within a family or a past or present relationship. Both people are 16 or over.
   - word: Early help
     meaning: Support for a family before problems become serious. Some councils call it family help.
 misconceptions:
