@@ -1,11 +1,87 @@
 label: Apply equality law
-builds: [treat-fairly]
 summary: Recognise discrimination and harassment, and make reasonable adjustments for disabled workers.
 related:
   - conflict
   - self-awareness
   - delegation
+builds: [treat-fairly, employment-law]
+glossary:
+  - word: Protected characteristic
+    meaning: One of nine things about a person, such as age or race, that the Equality Act covers.
+  - word: Direct discrimination
+    meaning: Worse treatment because of a protected characteristic.
+  - word: Indirect discrimination
+    meaning: A rule for everyone that is harder for a protected group, and cannot be justified.
+  - word: Victimisation
+    meaning: Bad treatment for making or supporting a discrimination complaint.
+  - word: Reasonable adjustment
+    meaning: A change that removes a barrier for a disabled person.
+  - word: Impairment
+    meaning: A condition that affects how the body or mind works.
+misconceptions:
+  - id: same-rule
+    name: A rule is fair if it applies to everyone
+    repair: One rule can be much harder for a protected group. It then needs a real reason, with no fairer way to meet it.
+  - id: needs-diagnosis
+    name: Adjustments need a diagnosis
+    repair: The law looks at the effect of a condition. A person does not need a diagnosis to be disabled.
+  - id: only-minorities
+    name: The law protects only some people
+    repair: Everyone has an age, a race and a sex. The law protects everyone, from the job advert onwards.
 lessons:
+  - id: characteristics
+    title: Who the law protects
+    blocks:
+      - type: explanation
+        heading: Nine protected characteristics
+        text: |-
+          The **Equality Act 2010** makes it unlawful to treat someone worse because of a **protected characteristic**. There are nine. Everyone has several, so the law protects everyone.
+
+          - Three are **age**, **disability** and **race**. Race includes colour, nationality and ethnic origin.
+          - Three are **sex**, **sexual orientation** and **gender reassignment**. The last protects trans people, with or without medical treatment.
+          - Three are **religion or belief** (including having none), **marriage and civil partnership**, and **pregnancy and maternity**.
+
+          The law covers job applicants, apprentices, agency workers and staff from their first day.
+
+          You are usually protected if someone only **thinks** that you have a characteristic. The same is true if you are treated worse because of **someone close to you**, such as a disabled child.
+        plain:
+          - The Equality Act 2010 makes it unlawful to treat someone worse because of a protected characteristic. There are nine. Everyone has several, so the law protects everyone.
+          - Three are age, disability and race. Race includes colour, nationality and ethnic origin.
+          - Three are sex, sexual orientation and gender reassignment. The last protects trans people, with or without medical treatment.
+          - Three are religion or belief (including having none), marriage and civil partnership, and pregnancy and maternity.
+          - The law covers job applicants, apprentices, agency workers and staff from their first day.
+          - You are usually protected if someone only thinks that you have a characteristic. The same is true if you are treated worse because of someone close to you, such as a disabled child.
+        anotherWay: Try changing one fact. Would this person have got the job if they were younger, or white, or not pregnant, and everything else was the same? If so, that fact was the reason. The law lists nine facts that should not be the reason.
+      - type: diagram
+        diagram:
+          kind: comparison
+          title: The nine, in three threes
+          columns:
+            - heading: First three
+              tone: cool
+              points: [Age, Disability, Race]
+            - heading: Second three
+              tone: good
+              points: [Sex, Sexual orientation, Gender reassignment]
+            - heading: Third three
+              tone: caution
+              points: [Religion or belief, Marriage and civil partnership, Pregnancy and maternity]
+        caption: Learn one group at a time. None matters more than another.
+      - type: example
+        heading: A carer's interview
+        situation: Dawn is the best applicant for a job in Derby. She mentions her disabled son. The manager has hired other parents, but rejects her because of his disability.
+        steps:
+          - Dawn is only an applicant, but applicants are covered.
+          - She is not disabled herself.
+          - Disability was still the reason for the decision.
+        result: This is unlawful. It is called discrimination by association.
+      - type: question
+        questionIds: [q11, q12, q13, q14]
+      - type: recap
+        points:
+          - Nine characteristics are protected, and everyone has some.
+          - Protection begins with the job advert.
+          - A wrong guess about you, or a link to someone else, can count.
   - id: discrimination
     title: Recognise discrimination
     blocks:
@@ -19,7 +95,7 @@ lessons:
           - **Harassment:** unwanted conduct, sexual or linked to a characteristic, that humiliates or intimidates, even unintentionally.
           - **Victimisation:** bad treatment for making or supporting a discrimination complaint.
 
-          Protection starts at recruitment. Employers must also act to prevent sexual harassment.
+          Protection starts at recruitment. Employers must also take all reasonable steps to prevent sexual harassment.
         plain:
           - The Equality Act 2010 covers England, Scotland and Wales. Northern Ireland's own laws also cover political opinion.
           - It protects age, disability, gender reassignment, marriage and civil partnership, pregnancy and maternity, race, religion or belief, sex, and sexual orientation.
@@ -27,7 +103,7 @@ lessons:
           - Indirect discrimination is a rule for everyone that harms a protected group and cannot be justified.
           - Harassment is unwanted conduct that humiliates or intimidates. It is sexual or linked to a characteristic. It need not be deliberate.
           - Victimisation is bad treatment for making or supporting a discrimination complaint.
-          - Protection starts at recruitment. Employers must act to prevent sexual harassment.
+          - Protection starts at recruitment. Employers must take all reasonable steps to prevent sexual harassment.
         anotherWay: Listen for the reason. "Not you, because of who you are" is direct. "The same rule for all" can be indirect, if the rule is not needed. "It was only a joke" may be harassment. "Not you, because you complained" is victimisation.
       - type: diagram
         diagram:
@@ -291,6 +367,139 @@ questions:
       - List what the leader already knows.
       - Compare those facts with the meaning of disability.
       - The duty depends on knowledge, not on a request.
+  - id: q11
+    type: sort
+    difficulty: 1
+    prompt: Which of these are protected characteristics?
+    groups:
+      Protected: [Age, Religion or belief, Sexual orientation]
+      Not on the list: [Football team, Job title, Taste in music]
+    explanation: Unfair treatment can be wrong for other reasons, but the Act names only nine.
+    hints:
+      - Recall the nine characteristics.
+      - Go through the three groups of three.
+      - Hobbies and jobs are not on the list.
+  - id: q12
+    type: match
+    difficulty: 2
+    prompt: Match each remark to the characteristic involved.
+    pairs:
+      - '"We do not hire Romanians."': Race
+      - '"We want someone under 30."': Age
+      - '"Atheists would not fit in."': Religion or belief
+      - '"This is a job for a man."': Sex
+    explanation: Race includes nationality. Belief includes having no religion.
+    hints:
+      - Recall the nine characteristics.
+      - Match the clearest ones first.
+      - Nationality is part of a wider characteristic.
+  - id: q13
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Who is protected by the Equality Act? Choose all that apply.
+    options:
+      - Only staff with six months' service: only-minorities
+      - A white man
+      - An agency worker on her first day
+      - Someone applying for a job
+    explanation: Everyone is protected, with no waiting time.
+    hints:
+      - Recall the nine characteristics.
+      - Think of Dawn's interview.
+      - Does anyone have no age, race or sex?
+  - id: q14
+    type: chooseOne
+    difficulty: 3
+    prompt: A manager refuses Arun a job because he thinks that Arun is Muslim. Arun is Hindu. Is this unlawful?
+    options:
+      - No, because the manager's guess was wrong: A wrong guess still counts.
+      - No, because Arun is not yet an employee: only-minorities
+      - Yes, because religion was the reason
+      - Only if it was put in writing: Spoken and unspoken reasons count too.
+    explanation: Worse treatment because of what someone thinks you are is discrimination.
+    hints:
+      - Recall the nine characteristics.
+      - Why was he refused?
+      - The law looks at the reason, even a mistaken one.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: Worse treatment because of a characteristic is [direct] discrimination. An unjustified rule that is harder for one group is [indirect] discrimination.
+    bank: [positive, reasonable]
+    explanation: Direct picks out the person. Indirect comes from a rule for everyone.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Which kind of discrimination could each one be?
+    groups:
+      Direct: [Not hiring a woman because she is pregnant, Refusing to promote a gay worker]
+      Indirect: [Banning all head coverings with no good reason, A height rule that the job does not need]
+    misconception: same-rule
+    explanation: A rule for everyone can still shut out a group.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which line of this advert for a packer is most likely to be unlawful?
+    text: You will pack online orders. Training is given. [You must be young and lively.] Tell us if you need adjustments.
+    explanation: It puts people off because of age, which the job does not depend on.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: z4
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which could be reasonable adjustments? Choose all that apply.
+    options:
+      - Written instructions for a worker with ADHD
+      - A quiet desk for an autistic worker
+      - A later start for someone whose medicine makes them drowsy
+      - A special chair, paid for from the worker's wages: The worker must not be charged.
+      - Help that is refused until there is a diagnosis: needs-diagnosis
+    explanation: Adjustments remove a barrier, at the employer's cost.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: A shop makes everyone work Saturdays, though it has plenty of volunteers. A Jewish worker cannot, because of her faith. Which is true?
+    options:
+      - The rule is fair, because it covers everyone: same-rule
+      - The rule is victimisation of the worker: She is not being punished for a complaint.
+      - Weekend rules are always unlawful: A rule can be justified by a real need.
+      - The rule may be indirect discrimination
+    explanation: Volunteers could meet the need, so the rule is hard to justify.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: z6
+    pool: quiz
+    type: order
+    difficulty: 1
+    prompt: Put the steps for agreeing an adjustment in order.
+    items: [Ask what makes the work harder, Agree a change, Try it, Review whether it helps]
+    explanation: Start by asking, because people with one condition need different things.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -364,3 +573,43 @@ sealedQuestions:
       - Recall the meaning of harassment.
       - Ask whether it must be deliberate.
       - Look at what the jokes do to him.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each case to its legal name.
+    pairs:
+      - A man is refused a job because he is 58: Direct discrimination
+      - A needless rule shuts out most women: Indirect discrimination
+      - Staff mock a colleague's faith: Harassment
+      - A witness in a race complaint loses shifts: Victimisation
+    explanation: 'Look for the reason: who they are, a rule, hostile behaviour or a complaint.'
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Is each statement true or false?
+    groups:
+      'True':
+        - Cancer always counts as a disability
+        - Job applicants are protected
+        - Having no religion is protected
+      'False': [Every disability can be seen, Adjustments must wait for a diagnosis]
+    misconception: needs-diagnosis
+    explanation: Protection is wide, and depends on effects more than labels.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
+  - id: s7
+    type: gaps
+    difficulty: 3
+    prompt: Complete the legal meaning of disability.
+    text: It is a physical or [mental|visible|inherited] impairment with a substantial, [long-term|painful|permanent] effect on daily activities. That usually means at least [12|3|6|24] months.
+    explanation: It need not be visible or permanent.
+    hints:
+      - Recall the nine characteristics.
+      - Look for the real reason for the treatment.
+      - Ask who is put at a disadvantage, and what would remove it.
