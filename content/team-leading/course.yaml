@@ -15,6 +15,17 @@ serves:
     covers: part
     lacks: You learn the rest by leading a real team, with your manager's support.
     needs: [workplace]
+sources:
+  - { title: 'Team leader apprenticeship standard (ST0384), version 1.4', publisher: Skills England }
+  - { title: Code of Practice on disciplinary and grievance procedures, publisher: Acas }
+  - { title: Equality Act 2010, publisher: legislation.gov.uk }
+  - { title: Worker Protection (Amendment of Equality Act 2010) Act 2023, publisher: legislation.gov.uk }
+  - { title: Employment Rights Act 2025, publisher: legislation.gov.uk }
+  - { title: 'Plan to Make Work Pay and Employment Rights Act: timeline update', publisher: GOV.UK }
+  - { title: Working Time Regulations 1998, publisher: legislation.gov.uk }
+  - { title: 'Sexual harassment and harassment at work: technical guidance', publisher: Equality and Human Rights Commission }
+  - { title: Guidance on applying the waste hierarchy, publisher: Defra }
+checkedOn: 2027-01-09
 modules:
   - id: leading-people
     title: Leading people
@@ -49,15 +60,22 @@ modules:
     assessments:
       - slipping-standards
       - delegation-plan
+      - probation
   - id: fairness
     title: Fair treatment and the law
     requires: []
     concepts:
+      - equality/inclusion
       - equality
       - fair-procedures
     assessments:
       - fair-hearing
       - barrier-check
+  - id: respect
+    title: Preventing harassment
+    requires: [fairness]
+    concepts: [equality/harassment, equality/prevention]
+    assessments: [first-report]
   - id: results
     title: Plans, results and change
     requires: []
@@ -69,3 +87,12 @@ modules:
     assessments:
       - late-deliveries
       - small-improvement
+  - id: organisation
+    title: Your organisation and the wider world
+    concepts: [role-strategy, policies, data-protection/personal-data, outside-factors]
+    assessments: [busy-season]
+  - id: beyond-the-team
+    title: Projects, data and other teams
+    requires: [conversations, results]
+    concepts: [stakeholders, influencing, projects, data-and-tools]
+    assessments: [new-bookings]

@@ -5,6 +5,25 @@ related:
   - coaching
   - delegation
   - leading-change
+builds: [explain-clearly, listen]
+glossary:
+  - word: Briefing
+    meaning: A short talk that tells people what to do and why.
+  - word: Open question
+    meaning: A question that invites a full answer.
+  - word: Closed question
+    meaning: A question that confirms one fact.
+  - word: Leading question
+    meaning: A question that suggests the answer you want.
+  - word: Channel
+    meaning: The way a message is sent, such as a call or an email.
+misconceptions:
+  - id: nod-means-clear
+    name: A nod shows understanding
+    repair: People nod when they are unsure too. Ask them to say the plan back in their own words.
+  - id: eye-contact
+    name: Eye contact shows attention and honesty
+    repair: Eye contact varies between people and cultures. Many people listen better when they look away.
 lessons:
   - id: briefing
     title: Give a clear briefing
@@ -162,12 +181,14 @@ questions:
     options:
       - text: '"Are you happy with the new way?"'
         feedback: This checks feelings, not understanding.
+        misconception: nod-means-clear
       - text: '"Would you like me to say it again?"'
         feedback: This is polite, but it shows nothing about what was understood.
       - text: '"What steps will you take tonight?"'
         right: true
       - text: '"Does all of that make sense to you?"'
         feedback: People often say yes even when they have misunderstood.
+        misconception: nod-means-clear
     explanation: Hearing the plan in the other person's words shows what they really understood.
     hints:
       - Imagine each reply.
@@ -252,8 +273,10 @@ questions:
     options:
       - text: He needs gentle coaching in making eye contact
         feedback: Eye contact is not needed, and forcing it may make listening harder.
+        misconception: eye-contact
       - text: He is hiding a disagreement with the plan
         feedback: Eye contact is not a test of honesty.
+        misconception: eye-contact
       - text: He is anxious and should be excused briefings
         feedback: This guesses at a cause and would leave him without information.
       - text: He understands, so nothing needs to change
@@ -281,6 +304,89 @@ questions:
       - What is still unknown?
       - Recall the step after an open question.
       - Ask for detail without suggesting it.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort these questions.
+    groups:
+      Open:
+        - '"How did the shift go?"'
+        - '"What would help?"'
+      Closed:
+        - '"Is the van back?"'
+        - '"Was it on Monday?"'
+      Leading:
+        - '"You are fine with that, aren''t you?"'
+    explanation: Open questions invite detail. Leading questions push an answer.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice on briefings.
+    text: Begin with the [main point|background|questions]. End by asking someone to [say the plan back|nod|sign a form].
+    misconception: nod-means-clear
+    explanation: Hearing the plan back shows whether it was understood.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence should have opened this briefing?
+    text: The supplier rang yesterday. Their lorry has broken down. [Today's delivery will come at 3 pm, not 9 am.] They were very sorry.
+    explanation: The main point goes first.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: z4
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which are part of active listening? Choose all that apply.
+    options:
+      - Summarising in your own words
+      - Allowing silence
+      - Insisting on eye contact: eye-contact
+      - Giving advice as early as you can: Understand first.
+    explanation: Work to understand before you respond.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Which is the best check that a new closing routine is understood?
+    options:
+      - '"Talk me through what you will do."'
+      - '"Is that all clear to everyone here?"': nod-means-clear
+      - '"You have got that, haven''t you?"': That leads them to say yes.
+      - '"Any questions?"': Silence proves nothing.
+    explanation: Their own words show what they understood.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Jan says that late stock makes her miss her bus. Which reply is a summary?
+    text: You should get a bike. Everyone has that problem. [So when stock is late, you cannot leave on time.] Why did you not say so before?
+    explanation: A summary adds no advice or blame.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -354,3 +460,43 @@ sealedQuestions:
       - Recall where the figure came from.
       - Compare that setting with a safety briefing.
       - Those experiments did not test instructions.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each question to its kind.
+    pairs:
+      - '"What happened?"': Open
+      - '"Which part of that took longest?"': Probing
+      - '"Did you lock it?"': Closed
+      - '"Surely you agree?"': Leading
+    explanation: Each kind does a different job.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Choose the best channel for each message.
+    groups:
+      Speak now: [A blocked fire exit, A van that is about to leave with the wrong load]
+      Talk in private:
+        - A concern about someone's health
+      Write it down:
+        - Twelve product codes
+        - Next month's dates
+    explanation: Match the channel to urgency, privacy and detail.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two conclusions are unsafe to draw?
+    text: Two people were absent, so I must reach them. [Everyone nodded, so they all understood.] Kim said the plan back, so she knows it. [Leo looked away, so he was not listening.]
+    explanation: Nods and eye contact tell you little.
+    hints:
+      - Think about what the listener needs.
+      - Ask how you would know that the message arrived.
+      - Recall the order of a briefing, and the kinds of question.

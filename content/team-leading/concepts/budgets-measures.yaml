@@ -4,6 +4,25 @@ related:
   - objectives
   - planning
   - problem-solving
+builds: [manage-budget, set-targets]
+glossary:
+  - word: Budget
+    meaning: A plan for money over a period.
+  - word: Variance
+    meaning: The difference between the budget and the actual figure.
+  - word: Adverse
+    meaning: Costs are higher, or income is lower, than planned.
+  - word: Favourable
+    meaning: Costs are lower, or income is higher, than planned.
+  - word: KPI
+    meaning: Key performance indicator. A measure of progress towards a goal.
+misconceptions:
+  - id: under-is-good
+    name: Spending less than the budget is always good
+    repair: A saving can come from skipped work that costs more later. Find the reason.
+  - id: compare-totals
+    name: Totals can compare teams of different sizes
+    repair: A bigger team does more work, so it has more errors. Compare rates.
 lessons:
   - id: budgets
     title: Read a simple budget
@@ -309,6 +328,7 @@ questions:
         feedback: A rate makes the comparison possible.
       - text: Team B has the lower error rate
         feedback: Team B has fewer errors, but its rate is 2% against 1%.
+        misconception: compare-totals
       - text: The two error rates are the same
         feedback: The rates are 1% and 2%.
     scaffold:
@@ -353,6 +373,85 @@ questions:
       - Compare the KPI with what tenants say.
       - Ask how the number could rise without better work.
       - Closed does not always mean finished.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort a café's costs.
+    groups:
+      Fixed: [Rent, Insurance]
+      Variable: [Coffee beans, Takeaway cups, Milk]
+    explanation: Variable costs rise with sales.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Sort these variances.
+    groups:
+      Adverse: [Wages above budget, Sales below budget]
+      Favourable: [Fuel below budget, Sales above budget]
+    explanation: Ask whether it leaves less money or more.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: z3
+    pool: quiz
+    type: gaps
+    difficulty: 2
+    prompt: The budget for cleaning is £500. The actual cost is £560.
+    text: The variance is £[60]. It is [adverse|favourable], and is [12] per cent of the budget.
+    explanation: 560 − 500 = 60, and 60 ÷ 500 × 100 = 12.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: z4
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What belongs in a KPI report? Choose all that apply.
+    options:
+      - The reason for any gap
+      - The result and the target
+      - Who is to blame: Give the cause and the action.
+      - Your next action
+    explanation: A manager needs the gap, the reason and the plan.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Team A makes 20 errors in 1,000 orders. Team B makes 10 in 200. Which is more accurate?
+    options:
+      - Team A, with the lower rate
+      - Team B, with fewer errors in total: compare-totals
+      - They are the same: The rates are 2% and 5%.
+      - The figures cannot be compared: Rates let you compare them.
+    explanation: Team A's rate is 2%. Team B's is 5%.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which saving should worry you most?
+    text: Paper cost less because forms went online. Fuel cost less because routes were shortened. [Servicing cost less because two checks were skipped.]
+    misconception: under-is-good
+    explanation: Skipped maintenance only looks like a saving.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -444,3 +543,42 @@ sealedQuestions:
       - Why was less spent?
       - Think about what happens to the vans.
       - The work has only been delayed.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: Sales were budgeted at £4,000. Actual sales were £3,800.
+    text: The variance is £[200]. It is [adverse|favourable], and is [5] per cent of the budget.
+    explanation: Income is £200 lower than planned, and 200 ÷ 4,000 × 100 = 5.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: North has 9 complaints from 300 orders. South has 16 from 800.
+    text: North's rate is [3] per cent and South's is [2] per cent, so [South|North] does better.
+    misconception: compare-totals
+    explanation: Divide complaints by orders, and multiply by 100.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.
+  - id: s7
+    type: sort
+    difficulty: 3
+    prompt: Is each statement true or false?
+    groups:
+      'True':
+        - Extra sales can cause an adverse cost variance
+        - One week's change can be chance
+      'False':
+        - An underspend is always good
+        - A better KPI always means better service
+        - Rent rises with each sale
+    misconception: under-is-good
+    explanation: Find the reason behind a figure.
+    hints:
+      - Compare the actual figure with the plan.
+      - Ask what lies behind the number.
+      - For a percentage, divide by the budget or the total, and multiply by 100.

@@ -1,10 +1,30 @@
 label: Coach team members
-builds: [coach]
 summary: Choose between training, coaching and mentoring, and use questions to help someone make their own plan.
 related:
   - briefing-listening
   - feedback
   - delegation
+builds: [coach, training-needs]
+glossary:
+  - word: Coaching
+    meaning: Asking questions that help someone to find their own answer.
+  - word: Mentoring
+    meaning: Sharing experience over months.
+  - word: GROW
+    meaning: Goal, reality, options and will.
+  - word: Learning need
+    meaning: A gap between what a job needs and what a person can do.
+  - word: Skills matrix
+    meaning: A table of who can do each task.
+  - word: Shadowing
+    meaning: Learning by watching a skilled colleague at work.
+misconceptions:
+  - id: coach-everything
+    name: Coaching suits every need
+    repair: Questions cannot draw out knowledge that a person does not have. Train first, and coach later.
+  - id: course-fixes-all
+    name: A course is the answer to every gap
+    repair: First find the cause. Then choose a method, and check that the work changes.
 lessons:
   - id: when-to-coach
     title: Train, coach or mentor?
@@ -137,6 +157,56 @@ lessons:
           - Goal, reality, options, will.
           - Their ideas come before yours.
           - End with an action and a time.
+  - id: learning-needs
+    title: Find what people need to learn
+    blocks:
+      - type: explanation
+        heading: Compare the job with the person
+        text: |-
+          A **learning need** is a gap between what the job needs and what a person can do now.
+
+          Find gaps by watching the work, reading error records and **asking the person**. Think about future changes and their own aims too.
+
+          A **skills matrix** lists people against tasks. It shows where the team depends on one person.
+
+          Check that the gap really is skill. Training will not mend a broken printer.
+
+          Then choose a method. Shadowing and guided practice suit hands-on tasks. A course suits new knowledge or a required certificate.
+
+          Write a **development plan** with the skill, the method and a date. Afterwards, check the work itself.
+        plain:
+          - A learning need is a gap between what the job needs and what a person can do now.
+          - Find gaps by watching the work, reading error records and asking the person. Think about future changes and their own aims too.
+          - A skills matrix lists people against tasks. It shows where the team depends on one person.
+          - Check that the gap really is skill. Training will not mend a broken printer.
+          - Then choose a method. Shadowing and guided practice suit hands-on tasks. A course suits new knowledge or a required certificate.
+          - Write a development plan with the skill, the method and a date. Afterwards, check the work itself.
+        anotherWay: A football coach lists the positions, and who can play in each. If only one person can play in goal, one injury loses the match. So she trains a second keeper before it happens. A skills matrix is that list for your team.
+      - type: diagram
+        diagram:
+          kind: table
+          title: A skills matrix
+          rows:
+            - Person | Till | Refunds | Ordering
+            - Amy | Yes | Yes | Yes
+            - Ben | Yes | Learning | No
+            - Cal | Yes | Yes | No
+        caption: Read down each column. Only Amy can do the ordering.
+      - type: example
+        heading: Cover for Amy
+        situation: Nadia's matrix shows that only Amy can order stock. Amy has leave in eight weeks.
+        steps:
+          - Nadia asks who would like to learn. Cal would.
+          - Cal shadows Amy twice, and then orders while Amy watches.
+          - In week six, Nadia checks two orders that he made alone.
+        result: Both are right. She updates the matrix, and the team has cover.
+      - type: question
+        questionIds: [q11, q12, q13, q14]
+      - type: recap
+        points:
+          - A learning need is a gap between the job and the person's skill.
+          - A skills matrix shows where cover is thin.
+          - Judge learning by the work, not by attendance.
 questions:
   - id: q1
     type: match
@@ -179,6 +249,7 @@ questions:
     options:
       - text: Questions that draw out her own method
         feedback: Coaching cannot draw out a procedure that she has never learned.
+        misconception: coach-everything
       - text: A demonstration, then checked practice
         right: true
       - text: Freedom to learn from her own mistakes
@@ -294,6 +365,143 @@ questions:
       - How strict is the structure?
       - Ask what the options are meant to achieve.
       - The first stage needs another visit.
+  - id: q11
+    type: order
+    difficulty: 1
+    prompt: Put the steps for meeting a learning need in order.
+    items:
+      - List what the job needs
+      - Compare it with what the person can do
+      - Agree a method and a date
+      - Check the work afterwards
+    explanation: You need the standard before you can see a gap.
+    hints: [Ask what this person is missing., A gap lies between two things., Checking comes last.]
+  - id: q12
+    type: chooseOne
+    difficulty: 2
+    prompt: Which task most needs a second person trained?
+    options:
+      - Payroll
+      - Bookings: Two people can do this.
+      - Phones: All three can do this.
+      - Banking: Two people can do this.
+    explanation: Only Eve can run the payroll.
+    hints: [Ask what this person is missing., Read down each column., Count how many say Yes.]
+    diagram:
+      kind: table
+      title: Office skills
+      rows:
+        - Person | Phones | Bookings | Payroll | Banking
+        - Dan | Yes | Yes | No | No
+        - Eve | Yes | No | Yes | Yes
+        - Flo | Yes | Yes | No | Yes
+  - id: q13
+    type: match
+    difficulty: 2
+    prompt: Match each need to a suitable method.
+    pairs:
+      - A required first aid certificate: A formal course
+      - Using the label machine: Guided practice
+      - Planning a career: Mentoring
+    explanation: Fit the method to what is missing.
+    hints:
+      - Ask what this person is missing.
+      - Which one is a hands-on task?
+      - Which one takes months?
+  - id: q14
+    type: sort
+    difficulty: 3
+    prompt: Is each one a learning need?
+    groups:
+      A learning need: [Nobody has shown Jo the new till, Sam wants to learn to lead briefings]
+      Another cause: [The scanner keeps freezing, The price list is out of date]
+    misconception: course-fixes-all
+    explanation: Training helps only when knowledge or skill is missing.
+    hints:
+      - Ask what this person is missing.
+      - Would a fully trained person have the same trouble?
+      - If so, the cause is not skill.
+  - id: z1
+    pool: quiz
+    type: match
+    difficulty: 1
+    prompt: Match each question to its GROW stage.
+    pairs:
+      - '"What do you want to achieve?"': Goal
+      - '"What have you tried?"': Reality
+      - '"What else could you do?"': Options
+      - '"When will you start?"': Will
+    explanation: GROW moves from the aim to a commitment.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Does each case need training or coaching?
+    groups:
+      Training: [A first day on the till, A new fixed safety procedure]
+      Coaching: [A skilled worker wants to plan her week better, An able deputy is weighing two approaches]
+    misconception: coach-everything
+    explanation: Coach people who already have the basics.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which question is really advice?
+    text: What is getting in the way? [Have you tried coming in earlier?] What could you do about it? Which idea do you prefer?
+    explanation: It puts the leader's answer into a question.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: A table of who can do each task is a [skills matrix|risk log|rota]. A gap in someone's skill is a [learning need|grievance|variance].
+    explanation: The matrix shows the needs of the whole team.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Where can you find evidence of learning needs? Choose all that apply.
+    options:
+      - Asking the person
+      - A quiz on learning styles: Matching teaching to a style is not shown to help.
+      - Watching the work
+      - Error records
+    explanation: Use the work itself, and the person's own view.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Six staff went on a refunds course. What best shows that it worked?
+    options:
+      - All six attended the whole day: course-fixes-all
+      - Refund errors have fallen
+      - They said that they enjoyed it: Enjoyment does not show skill.
+      - It was cheap: Cost does not show learning.
+    explanation: Judge learning by the work.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -367,3 +575,46 @@ sealedQuestions:
       - What does the clerk know?
       - Recall whom coaching suits.
       - A fixed procedure has to be shown.
+  - id: s5
+    type: order
+    difficulty: 2
+    prompt: Put this coaching talk in GROW order.
+    items:
+      - '"I want to finish reports on time."'
+      - '"At present I start them on the last day."'
+      - '"I could block out time, or use a template."'
+      - '"I will block out Tuesday mornings."'
+    explanation: Goal, reality, options and will.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What belongs in a development plan? Choose all that apply.
+    options:
+      - The skill to learn
+      - A personality type: That does not show a need.
+      - A ranking against colleagues: The plan is about this person's gap.
+      - A date
+      - The method
+    explanation: A plan says what, how and by when.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.
+  - id: s7
+    type: match
+    difficulty: 3
+    prompt: Match each situation to the best response.
+    pairs:
+      - A new starter cannot use the alarm: Train
+      - An able worker is stuck on a choice: Coach
+      - A worker wants career guidance over a year: Mentor
+      - A worker says that she feels depressed: Listen, and point to health support
+    explanation: Choose by what is missing.
+    hints:
+      - Ask what this person is missing.
+      - Decide whether they need knowledge, practice or time to think.
+      - Fit the method to the gap, and let them do the thinking where they can.

@@ -6,6 +6,24 @@ related:
   - briefing-listening
   - team-development
   - equality
+glossary:
+  - word: Position
+    meaning: What someone demands.
+  - word: Interest
+    meaning: The need behind a demand.
+  - word: Compromise
+    meaning: Each side gives up something.
+  - word: Collaborate
+    meaning: Find an answer that meets both needs.
+  - word: Mediation
+    meaning: Voluntary, confidential help from someone who takes no side.
+misconceptions:
+  - id: split-it
+    name: Meeting halfway is always best
+    repair: A compromise can leave both needs unmet, and is wrong for safety or the law. Ask what each person needs.
+  - id: sort-it-yourselves
+    name: People should settle every dispute themselves
+    repair: Serious allegations, such as harassment or violence, need the formal procedure.
 lessons:
   - id: approaches
     title: Choose your approach
@@ -199,6 +217,7 @@ questions:
         feedback: Strength of feeling does not outweigh safety.
       - text: Accept his offer as a fair compromise
         feedback: A required safety check cannot be halved.
+        misconception: split-it
     explanation: Safety and legal duties call for competing, even when a compromise sounds reasonable.
     hints:
       - What is at stake?
@@ -285,11 +304,100 @@ questions:
         feedback: This disadvantages Tia and leaves the allegation unexamined.
       - text: Bring them together so that he can apologise
         feedback: An alleged threat is too serious to settle like this.
+        misconception: sort-it-yourselves
     explanation: A threat of violence is a serious allegation. It needs a proper investigation.
     hints:
       - How serious is the allegation?
       - Recall the limit of informal resolution.
       - The facts need to be investigated.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each one a position or an interest?
+    groups:
+      Position:
+        - '"I must have the early shift."'
+        - '"The window stays shut."'
+      Interest:
+        - '"I need to collect my son."'
+        - '"Traffic noise stops me hearing calls."'
+    explanation: An interest is the reason behind a demand.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the description of mediation.
+    text: It is [voluntary|compulsory] and confidential. The agreement is made by [the two sides|the mediator|HR].
+    explanation: A mediator helps, and does not judge.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: z3
+    pool: quiz
+    type: match
+    difficulty: 2
+    prompt: Match each case to the best response.
+    pairs:
+      - A worker refuses to use a machine guard: Competing
+      - You find that you were wrong: Accommodating
+      - A trivial remark, soon forgotten: Avoiding
+      - An important issue, with time to talk: Collaborating
+    explanation: Choose by what is at stake.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A worker says that a colleague threatened to hit him. What do you do?
+    options:
+      - Ask them to talk it over at lunch: sort-it-yourselves
+      - Ask each to give a little: split-it
+      - Use the formal procedure
+      - Wait a week: A threat needs action now.
+    explanation: Violence is too serious for an informal talk.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Two shifts keep arguing. Which causes in the work itself should you check? Choose all that apply.
+    options:
+      - Who complained first: That does not show the cause.
+      - Targets that clash
+      - Which shift has nicer people: That is a judgement of people.
+      - Unclear roles
+    explanation: The way that work is set up often causes conflict.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Two people both demand the van on Friday. One needs to move a heavy load. The other only needs to reach a meeting. What is best?
+    options:
+      - Half a day with the van for each of the two people: split-it
+      - The van for whoever has worked here the longest: That ignores both needs.
+      - Neither gets it: Both needs go unmet.
+      - The van for the load, and a car for the meeting
+    explanation: Their positions clash, but their interests do not.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -363,3 +471,40 @@ sealedQuestions:
       - Recall the features of mediation.
       - Ask who makes the agreement.
       - It is voluntary for both people.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each remark to its response to conflict.
+    pairs:
+      - '"This rule is not open to debate."': Competing
+      - '"Let us each give up one day."': Compromising
+      - '"Have it your way."': Accommodating
+      - '"How can we meet both needs?"': Collaborating
+    explanation: Each response has its uses.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: s6
+    type: tap
+    difficulty: 2
+    prompt: Which sentence gives Bea's interest?
+    text: I want that desk. I asked for it first. [Glare from the window gives me headaches.] I will not change my mind.
+    explanation: It is the need behind her demand.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.
+  - id: s7
+    type: sort
+    difficulty: 3
+    prompt: How should each case begin?
+    groups:
+      An informal talk: [A dispute about the radio, Two views on a method, A muddle over who locks up]
+      The formal procedure: [An allegation of sexual touching, A punch in the car park]
+    misconception: sort-it-yourselves
+    explanation: Serious allegations need a formal process.
+    hints:
+      - Ask how much it matters, and how much time there is.
+      - Look for the need behind each demand.
+      - No one response is always best. Safety and serious allegations are different.

@@ -6,6 +6,24 @@ related:
   - planning
   - coaching
   - objectives
+glossary:
+  - word: Delegate
+    meaning: Hand part of your work to someone else.
+  - word: Responsibility
+    meaning: The duty to do a task.
+  - word: Authority
+    meaning: The power to make decisions.
+  - word: Accountability
+    meaning: Having to answer for the result.
+  - word: Micromanaging
+    meaning: Controlling every detail of someone's work.
+misconceptions:
+  - id: blame-moves
+    name: Delegating a task passes on the accountability
+    repair: You give responsibility and authority. You still answer for the result.
+  - id: my-way-only
+    name: It must be done my way
+    repair: Accept any method that is safe, follows the rules and meets the standard.
 lessons:
   - id: what-and-who
     title: Choose the task and the person
@@ -166,10 +184,12 @@ questions:
     options:
       - text: '"That is Dina''s task now, so she is the best person to ask."'
         feedback: Accountability stays with Carl.
+        misconception: blame-moves
       - text: '"Dina did her best, so nobody needs to answer for it."'
         feedback: This sounds kind, but someone must answer for the result.
       - text: '"I answer for my own tasks, and she answers for this one."'
         feedback: Carl still answers for work that he delegates.
+        misconception: blame-moves
       - text: '"I answer for that, and I will find the cause with Dina."'
         right: true
     explanation: Carl handed over the task, but he still answers to his manager for it.
@@ -258,10 +278,12 @@ questions:
         feedback: This wastes time and removes her responsibility.
       - text: Add daily checks until she changes it
         feedback: More checks are for risk or low skill, not for preference.
+        misconception: my-way-only
       - text: Let her carry on with her own method
         right: true
       - text: Gently teach her the usual method
         feedback: Her method works, so this is micromanaging.
+        misconception: my-way-only
     explanation: Delegation sets the result. A different method that meets it should be accepted.
     hints:
       - Is anything really wrong?
@@ -285,6 +307,88 @@ questions:
       - Why was Jack refused?
       - Ask who was left out of the handover.
       - The storekeeper has not been told.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: The power to decide is [authority]. Answering for the result is [accountability].
+    bank: [capacity, seniority]
+    explanation: You give the first and keep the second.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort these tasks.
+    groups:
+      Can be delegated: [The weekly stock count, Booking a meeting room, Drafting a display]
+      Keep: [A disciplinary talk, A performance review]
+    explanation: Keep confidential matters and judgements about people.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: z3
+    pool: quiz
+    type: match
+    difficulty: 2
+    prompt: Match each line of a handover to its part.
+    pairs:
+      - '"Every shelf needs a correct label."': Result
+      - '"Finish by Friday."': Deadline
+      - '"You can spend up to £40."': Authority
+      - '"Show me on Wednesday."': Checkpoint
+    explanation: A handover needs all four.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Ivy does a delegated task in a different order from you. It is safe, within the rules and correct. What do you do?
+    options:
+      - Let her carry on
+      - Ask her to follow your order: my-way-only
+      - Take the task back: She would learn nothing.
+      - Check it hourly: That is micromanaging.
+    explanation: The result and the rules matter. The order does not.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: When should checkpoints be closer together? Choose all that apply.
+    options:
+      - You would have used another method: my-way-only
+      - The person is a beginner
+      - The person has done it well many times: They need fewer checks.
+      - A mistake would be costly
+    explanation: Set checks by skill and risk.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: A delegated order went wrong. Which sentence should the leader not say to her manager?
+    text: The order was two days late. [I gave it to Max, so it is not my problem.] I set no checkpoint. I have now added one.
+    misconception: blame-moves
+    explanation: She is still accountable.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -358,3 +462,39 @@ sealedQuestions:
       - Recall the four parts of a handover.
       - Find the one that was left out.
       - The error was found too late.
+  - id: s5
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A leader says only, "Please make a new price list by Friday." What is missing from this handover? Choose all that apply.
+    options:
+      - The limits of authority
+      - A checkpoint
+      - Every keystroke to use: That would be micromanaging.
+      - A deadline: Friday is the deadline.
+    explanation: A handover covers the result, deadline, limits and checkpoints.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Who should get each task?
+    groups:
+      Someone with proven skill: [An urgent quote for your biggest client, A costly order that is due today]
+      A learner: [A notice that is due next month, A practice count that will be checked]
+    explanation: Use low-risk work with time to spare to develop people.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two actions weaken this delegation?
+    text: Lou tells the team that Zak can now sign for deliveries. [She rewrites each of his emails in her own style.] She meets him on the agreed day. [When he meets a problem, she takes the job back.]
+    explanation: Both stop him from learning, and save her no time.
+    hints:
+      - Think about what is handed over, and what is kept.
+      - Weigh the risk, the time and the person's skill.
+      - Be clear about the result and the limits, and then let them work.

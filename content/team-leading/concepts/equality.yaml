@@ -338,6 +338,7 @@ questions:
     options:
       - text: Reassure her and wait for the diagnosis
         feedback: The duty depends on the effect. No diagnosis is required.
+        misconception: needs-diagnosis
       - text: Move her to the desk now and set a review date
         right: true
       - text: Reduce her targets to ease the pressure

@@ -4,6 +4,27 @@ related:
   - equality
   - objectives
   - conflict
+builds: [staff-cases, employment-law]
+glossary:
+  - word: Acas Code
+    meaning: The official guide to fair discipline and grievances.
+  - word: Grievance
+    meaning: A concern that an employee raises with their employer.
+  - word: Gross misconduct
+    meaning: Behaviour so serious that it can justify dismissal the first time.
+  - word: Dismissal
+    meaning: When an employer ends someone's job.
+  - word: Redundancy
+    meaning: Dismissal because the work is no longer needed.
+  - word: Probation
+    meaning: A trial period at the start of a job.
+misconceptions:
+  - id: obvious-needs-no-process
+    name: An obvious case needs no process
+    repair: However clear it seems, investigate and hear the person before anyone decides.
+  - id: two-years
+    name: Staff cannot claim unfair dismissal for two years
+    repair: From 1 January 2027, the usual qualifying time is six months. Some reasons are unfair from the first day.
 lessons:
   - id: discipline
     title: Fair discipline
@@ -124,6 +145,61 @@ lessons:
           - Deal with a grievance promptly, and never judge one about yourself.
           - A companion is a colleague or a union representative.
           - Ignoring the Acas Code can change compensation by up to 25%.
+  - id: dismissal
+    title: Dismissal and the law in 2027
+    blocks:
+      - type: explanation
+        heading: A fair reason and a fair process
+        text: |-
+          A fair dismissal needs a **fair reason** and a **fair process**. A team leader rarely decides it, but your records will be evidence.
+
+          There are five fair reasons: conduct, capability, redundancy, a legal ban on doing the job, or some other substantial reason.
+
+          The **Employment Rights Act 2025** changed the law in England, Scotland and Wales on 1 January 2027. Employees can now claim unfair dismissal after **six months**. It used to be two years.
+
+          The Act also removed the upper limit on compensation for lost earnings.
+
+          Some reasons are **automatically unfair from the first day**. They include pregnancy, whistleblowing and asking for a legal right, such as the minimum wage. Discrimination is also unlawful from the start.
+
+          **Probation** does not remove these rights. Raise concerns early, give support and keep notes.
+
+          Never threaten dismissal to force a change in pay or hours. Ask HR first.
+        plain:
+          - A fair dismissal needs a fair reason and a fair process. A team leader rarely decides it, but your records will be evidence.
+          - 'There are five fair reasons: conduct, capability, redundancy, a legal ban on doing the job, or some other substantial reason.'
+          - The Employment Rights Act 2025 changed the law in England, Scotland and Wales on 1 January 2027. Employees can now claim unfair dismissal after six months. It used to be two years.
+          - The Act also removed the upper limit on compensation for lost earnings.
+          - Some reasons are automatically unfair from the first day. They include pregnancy, whistleblowing and asking for a legal right, such as the minimum wage. Discrimination is also unlawful from the start.
+          - Probation does not remove these rights. Raise concerns early, give support and keep notes.
+          - Never threaten dismissal to force a change in pay or hours. Ask HR first.
+        anotherWay: Think of two locks on one door. One is the reason, and the other is the process. The employer needs both keys. A good reason with no hearing does not open it. Nor does a perfect hearing with a bad reason.
+      - type: diagram
+        diagram:
+          kind: comparison
+          title: When protection begins
+          columns:
+            - heading: From the first day
+              tone: cool
+              points: [Discrimination, Dismissal for pregnancy, Dismissal for whistleblowing]
+            - heading: After six months
+              tone: good
+              points: [Ordinary unfair dismissal]
+        caption: A longer probation in the contract does not change these times.
+      - type: example
+        heading: A slow start
+        situation: Owen's new clerk makes many errors in her first month. Her probation lasts five months.
+        steps:
+          - Owen shows her the errors in week four, and asks about causes, including health.
+          - They agree training and a target, and he writes it down.
+          - They review it every two weeks, and he keeps HR informed.
+        result: She reaches the standard in month three. If she had not, the employer would have had fair evidence.
+      - type: question
+        questionIds: [q11, q12, q13, q14]
+      - type: recap
+        points:
+          - Dismissal needs a fair reason and a fair process.
+          - From January 2027, the usual qualifying time is six months.
+          - Some reasons are unfair from the first day.
 questions:
   - id: q1
     type: order
@@ -183,12 +259,14 @@ questions:
     options:
       - text: Dismiss today, but offer him an appeal
         feedback: An appeal does not replace the earlier steps.
+        misconception: obvious-needs-no-process
       - text: Give a warning, as it is his first offence
         feedback: This also decides without hearing him, and theft can justify dismissal.
       - text: Investigate and hear him before deciding
         right: true
       - text: Dismiss today, as theft is gross misconduct
         feedback: Gross misconduct still needs a fair process.
+        misconception: obvious-needs-no-process
     explanation: Even strong evidence of gross misconduct must go through a fair process.
     hints:
       - Does the seriousness change the steps?
@@ -305,6 +383,134 @@ questions:
       - Recall the limit on the change.
       - Find the increase, then add it.
       - 25% is one quarter. Add a quarter of £8,000.
+  - id: q11
+    type: gaps
+    difficulty: 1
+    prompt: Complete the law from 1 January 2027.
+    text: An employee can usually claim unfair dismissal after [six months|two years|one year]. The employer needs a fair reason and a fair [process|profit|reference].
+    misconception: two-years
+    explanation: The qualifying time fell from two years to six months.
+    hints:
+      - Think about both the reason and the process.
+      - The time became much shorter.
+      - Think of the two locks.
+  - id: q12
+    type: sort
+    difficulty: 2
+    prompt: Sort these reasons for dismissal.
+    groups:
+      Can be fair: [Theft, Still unable to do the job after support, The work has ended]
+      Automatically unfair: [Being pregnant, Whistleblowing, Asking for the minimum wage]
+    explanation: The fair ones are conduct, capability and redundancy.
+    hints:
+      - Think about both the reason and the process.
+      - Recall the five fair reasons.
+      - Nobody may be dismissed for using a legal right.
+  - id: q13
+    type: chooseOne
+    difficulty: 2
+    prompt: It is March 2027. Kai has worked for eight months of a twelve-month probation. Can he claim unfair dismissal?
+    options:
+      - No, he is still in his probation period: Probation does not remove legal rights.
+      - No, he needs two years' service: two-years
+      - Only if he is in a union: Membership makes no difference.
+      - Yes, he has over six months' service
+    explanation: The law counts service, whatever the contract calls it.
+    hints:
+      - Think about both the reason and the process.
+      - Compare his service with the qualifying time.
+      - Can a contract change that time?
+  - id: q14
+    type: tap
+    difficulty: 3
+    prompt: Which two things that this manager says are wrong?
+    text: We should keep notes of each review. [She has been here a week, so we can dismiss her for being pregnant.] We should ask HR first. [He admitted it, so we need no meeting.]
+    misconception: obvious-needs-no-process
+    explanation: Pregnancy is protected from the first day, and a fair process is still needed.
+    hints:
+      - Think about both the reason and the process.
+      - Some rights need no service.
+      - A clear case still needs a process.
+  - id: z1
+    pool: quiz
+    type: order
+    difficulty: 1
+    prompt: Put the usual outcomes for repeated misconduct in order.
+    items: [An informal talk, A written warning, A final written warning, Dismissal]
+    explanation: Each step gives a chance to improve.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: z2
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: What has a companion a right to do at a hearing?
+    groups:
+      Has a right to:
+        - Put the worker's case
+        - Sum up
+        - Talk privately with the worker
+      Has no right to: [Answer questions for the worker, Decide the outcome]
+    explanation: The companion supports. The worker answers.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: z3
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: A concern raised by an employee is a [grievance]. Asking for a decision to be looked at again is an [appeal].
+    bank: [warning, allegation]
+    explanation: Both are part of the Acas Code.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: z4
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: Which claims need no minimum service? Choose all that apply.
+    options:
+      - Dismissal for pregnancy
+      - Dismissal for whistleblowing
+      - Race discrimination
+      - Ordinary unfair dismissal: That needs six months.
+    explanation: These protections begin on the first day.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which step made this process unfair?
+    text: Pat gathered statements from both sides. She sent Lee the evidence. [She signed his dismissal letter before the meeting.] Lee brought a colleague.
+    explanation: The decision must come after the hearing.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: In 2027, a worker with 14 months' service is dismissed for lateness, with no warning or meeting. Which is true?
+    options:
+      - He can claim, and the process looks unfair
+      - He cannot claim until he has served two years: two-years
+      - It is fair, because the clock records are clear: obvious-needs-no-process
+      - It is a redundancy: The work is still needed.
+    explanation: Conduct can be a fair reason, but a fair process is needed too.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -378,3 +584,43 @@ sealedQuestions:
       - Compare the two cases.
       - Look for a good reason for the difference.
       - Popularity is not a good reason.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each case to its reason for dismissal.
+    pairs:
+      - A worker falsifies expenses: Conduct
+      - A worker cannot reach the standard after training: Capability
+      - A branch closes: Redundancy
+      - A driver loses his licence: A legal ban
+    explanation: Each can be fair, after a fair process.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the law in England in 2027.
+    text: Ordinary unfair dismissal needs [6|12|24|3] months' service. Ignoring the Acas Code can change compensation by up to [25|10|50|75] per cent.
+    explanation: The first figure changed on 1 January 2027.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 3
+    prompt: A worker is accused of gross misconduct. What must still happen? Choose all that apply.
+    options:
+      - A vote by the team: The matter is confidential.
+      - A meeting, with a right to a companion
+      - An investigation
+      - A chance to appeal
+      - The case is given in writing
+    misconception: obvious-needs-no-process
+    explanation: Serious cases need every step.
+    hints:
+      - Think about both the reason and the process.
+      - Ask whether the person knew the case and was heard.
+      - Fairness means facts first, a hearing, and someone impartial.

@@ -6,6 +6,22 @@ related:
   - coaching
   - objectives
   - self-awareness
+glossary:
+  - word: SBI
+    meaning: Situation, behaviour and impact. A way to give feedback.
+  - word: Behaviour
+    meaning: Something that a camera could record.
+  - word: Impact
+    meaning: The effect that a behaviour had.
+  - word: Judgement
+    meaning: An opinion about a person, such as "lazy".
+misconceptions:
+  - id: label-is-feedback
+    name: Describing someone's character is feedback
+    repair: A label such as "careless" gives nothing to act on. Say what you saw, and its effect.
+  - id: save-it-up
+    name: Concerns can wait for the yearly review
+    repair: Raise a concern soon, while both of you remember it and it can still be changed.
 lessons:
   - id: describe
     title: Describe what you saw
@@ -173,10 +189,12 @@ questions:
         right: true
       - text: '"You were unprofessional today"'
         feedback: This is a judgement. It does not say what happened.
+        misconception: label-is-feedback
       - text: '"You arrived at 9.20 on Monday"'
         right: true
       - text: '"You do not care about the job"'
         feedback: This guesses at a motive.
+        misconception: label-is-feedback
     explanation: A behaviour is something that a camera could record.
     hints:
       - Imagine watching a film of the day.
@@ -225,6 +243,7 @@ questions:
         feedback: Erin may not realise that it is about her.
       - text: At her review in three months
         feedback: By then the details are forgotten and the error may have been repeated.
+        misconception: save-it-up
       - text: At once, in front of the queue
         feedback: Public correction is for danger only.
     explanation: Feedback works best when it is prompt and private.
@@ -275,6 +294,7 @@ questions:
     options:
       - text: Make a note for Bilal's yearly review
         feedback: This records an unchecked claim and delays any reply.
+        misconception: save-it-up
       - text: Find out what was really said to the driver
         right: true
       - text: Tell Bilal kindly to be more polite
@@ -286,6 +306,89 @@ questions:
       - How good is the evidence?
       - Could the leader describe the behaviour yet?
       - The facts are still missing.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Is each one a behaviour or a judgement?
+    groups:
+      Behaviour:
+        - You arrived at 9:20
+        - You checked each label
+        - You spoke while Jo was speaking
+      Judgement: [You are rude, You are a star, You do not care]
+    misconception: label-is-feedback
+    explanation: A camera can record a behaviour.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: z2
+    pool: quiz
+    type: order
+    difficulty: 1
+    prompt: Put this feedback in SBI order.
+    items:
+      - At this morning's handover
+      - you left out the oven fault
+      - so the day shift lost a batch
+    explanation: Situation, then behaviour, then impact.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: z3
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which sentence gives the impact?
+    text: I want to talk about Friday's delivery. You rang the customer about the delay. [She changed her plans and kept her order.] Have you a minute now?
+    explanation: The impact is what happened because of the behaviour.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A worker left a customer waiting today. His yearly review is in four months. When do you raise it?
+    options:
+      - At the review, with other examples: save-it-up
+      - Today, in private
+      - At the next team meeting: A concern is raised in private.
+      - Only if he asks: He may not know that there is a problem.
+    explanation: Soon and in private works best.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What weakens feedback? Choose all that apply.
+    options:
+      - Guessing at motives
+      - Asking for their view: That can reveal something that you did not know.
+      - Hiding it between compliments
+      - Saying "always"
+    explanation: Keep it factual and clear.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: z6
+    pool: quiz
+    type: gaps
+    difficulty: 3
+    prompt: You see someone reach into a running machine. Separately, you hear a rumour that he left early.
+    text: Deal with the machine [at once|later in private|at his review]. For the rumour, first [check the facts|give a warning|tell the team].
+    explanation: Danger cannot wait. A rumour is not yet something that you know.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -359,3 +462,41 @@ sealedQuestions:
       - List the four steps.
       - Ask why the remedy was wrong.
       - Kim knew something that the leader did not.
+  - id: s5
+    type: tap
+    difficulty: 2
+    prompt: Which two sentences should be cut from this feedback?
+    text: On Monday you sent the order without the address. It came back, and we paid twice. [You are always careless.] [You clearly wanted to get home.] What happened, from your side?
+    explanation: One is a label, and one guesses at a motive.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: s6
+    type: match
+    difficulty: 1
+    prompt: Match each part of this praise to its name.
+    pairs:
+      - '"During the lunch rush"': Situation
+      - '"you opened a second till"': Behaviour
+      - '"and the queue halved"': Impact
+    explanation: Specific praise tells people what to repeat.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 3
+    prompt: You have described a concern and its impact. What else belongs in the conversation? Choose all that apply.
+    options:
+      - Asking for their view
+      - Setting a date to follow up
+      - Listing every fault from the past year: save-it-up
+      - Agreeing one next step
+      - Comparing them with a colleague: That is about the person, not the task.
+    explanation: Listen, agree and follow up.
+    hints:
+      - Ask what a camera would have recorded.
+      - Keep to the task, and away from character.
+      - Good feedback is soon, specific and ends in a next step.

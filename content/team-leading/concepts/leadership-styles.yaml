@@ -5,6 +5,22 @@ related:
   - self-awareness
   - delegation
   - team-development
+glossary:
+  - word: Autocratic
+    meaning: The leader decides alone.
+  - word: Democratic
+    meaning: The leader involves the team in the decision.
+  - word: Laissez-faire
+    meaning: The leader leaves the decision to the team.
+  - word: Situational leadership
+    meaning: Changing how much you direct and support, to suit the person and the task.
+misconceptions:
+  - id: one-best-style
+    name: One style is always best
+    repair: Each style suits some situations. Look at the time, the risk and the person's skill at this task.
+  - id: expert-at-all
+    name: An expert needs no direction on any task
+    repair: Skill belongs to a task. An expert at one job can be a beginner at another.
 lessons:
   - id: who-decides
     title: Who should decide?
@@ -277,10 +293,12 @@ questions:
     options:
       - text: Laissez-faire, to respect her service
         feedback: Long service does not teach a new task.
+        misconception: expert-at-all
       - text: Directing, with clear steps
         right: true
       - text: Delegating, to show trust
         feedback: Her skill is in baking. She has none yet in ordering.
+        misconception: expert-at-all
       - text: Supporting, by listening only
         feedback: She is already keen. What she lacks is knowledge.
     explanation: Mei is a keen beginner at this task, so she needs direction first.
@@ -288,6 +306,89 @@ questions:
       - Which task is the question about?
       - Rate her skill at that task alone.
       - She is new and keen.
+  - id: z1
+    pool: quiz
+    type: match
+    difficulty: 1
+    prompt: Match each remark to its style.
+    pairs:
+      - '"Stop the line now."': Autocratic
+      - '"Let us hear all views before we choose."': Democratic
+      - '"You know the goal. I leave it to you."': Laissez-faire
+    explanation: The styles differ in who decides.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: Saying how to do a task is [direction]. Listening and encouraging is [support].
+    bank: [delegation, discipline]
+    explanation: Situational leadership mixes these two.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: z3
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Which style suits each case?
+    groups:
+      Autocratic: [A gas leak, A fixed legal rule]
+      Democratic:
+        - Planning next season's layout
+        - Improving a handover that all use
+    misconception: one-best-style
+    explanation: Decide alone when there is no time or no choice.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Your best baker starts doing the accounts. She is keen, but has never done them. What does she need first?
+    options:
+      - Freedom, as she is your best worker: expert-at-all
+      - Praise, with no instructions: She is keen already. She lacks the skill.
+      - Clear steps to follow
+      - A team vote: A vote will not teach her.
+    explanation: She is a beginner at this task.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What does a laissez-faire style need in order to work? Choose all that apply.
+    options:
+      - A clear goal
+      - A leader who no longer answers for the result: You stay answerable in every style.
+      - Skilled people
+      - An emergency: An emergency needs one quick decision.
+    explanation: People need to know what to achieve, and how.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which action does not fit the person?
+    text: Ann is new and keen, so Raj shows her each step. Bo is skilled but nervous, so Raj encourages him. [Cy is skilled and confident, so Raj checks his work hourly.] Di is learning and discouraged, so Raj coaches her.
+    explanation: Raj should delegate to Cy, and agree when to review.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -361,3 +462,43 @@ sealedQuestions:
       - What differs between the two groups?
       - Recall the conditions for this style.
       - Trainees do not yet know how to do the work.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each worker to the best first approach.
+    pairs:
+      - First day, and eager: Direct
+      - Still making errors, and losing heart: Coach
+      - Does it well, but doubts herself: Support
+      - Does it well, and knows it: Delegate
+    explanation: Match direction to skill, and support to confidence.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Is each statement true or false?
+    groups:
+      'True': [One person can need two approaches in a day, You answer for work that you leave to the team]
+      'False':
+        - A good leader keeps to one style
+        - Long service means skill at every task
+        - Involving the team is the fastest way
+    misconception: one-best-style
+    explanation: Choose for the task and the moment.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.
+  - id: s7
+    type: gaps
+    difficulty: 3
+    prompt: A freezer fails, and stock must be moved within minutes. Next week, the team will plan for future failures.
+    text: Today, be [autocratic|democratic|laissez-faire], because [time|skill|trust] is short. Next week, be [democratic|autocratic], to use what the team knows.
+    explanation: The same leader changes style when the situation changes.
+    hints:
+      - Look at the time and the risk.
+      - Ask how skilled and confident the person is at this task.
+      - Low skill needs direction. Low confidence needs support.

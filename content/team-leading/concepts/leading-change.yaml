@@ -6,6 +6,22 @@ related:
   - motivation
   - problem-solving
   - team-development
+glossary:
+  - word: Driving force
+    meaning: Something that pushes for a change.
+  - word: Restraining force
+    meaning: Something that holds a change back.
+  - word: Unfreeze
+    meaning: Show why a change is needed.
+  - word: Refreeze
+    meaning: Make the new way normal.
+misconceptions:
+  - id: just-a-phase
+    name: Objections are only a stage that will pass
+    repair: An objection may show a real flaw. Ask for the reason, and check it.
+  - id: announced-is-done
+    name: A change is done once people are trained
+    repair: Old habits return unless instructions, tools and targets support the new way. Measure real use.
 lessons:
   - id: reactions
     title: Help people through change
@@ -200,6 +216,7 @@ questions:
         right: true
       - text: Give him time to reach acceptance
         feedback: Time will not create more oven space.
+        misconception: just-a-phase
       - text: Explain the benefits of the menu again
         feedback: Benefits do not answer his point.
     explanation: An objection may reveal a real flaw. The curve should never be used to dismiss it.
@@ -251,6 +268,7 @@ questions:
         feedback: Two methods make it easy to return to the old one.
       - text: Ending all checks once everyone is trained
         feedback: Training does not show that it is being used.
+        misconception: announced-is-done
     explanation: A change lasts when it is built into routines and the old method is withdrawn.
     hints:
       - Think about six months from now.
@@ -292,6 +310,86 @@ questions:
       - Is this slowdown a surprise?
       - Look at the direction of the figures.
       - People need a little time, and the leader still needs evidence.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: A team is moving to tablets. Sort the forces.
+    groups:
+      Driving: [Paper forms get lost, Customers want faster replies]
+      Restraining: [The signal is weak, Staff fear making errors]
+    explanation: Driving forces push for the change.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: z2
+    pool: quiz
+    type: match
+    difficulty: 1
+    prompt: Match each of Lewin's steps to an action.
+    pairs:
+      - Unfreeze: Show the cost of the old way
+      - Change: Train and support people
+      - Refreeze: Put the new way into induction
+    explanation: Show the need, make the move and make it normal.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: z3
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What belongs in the announcement of a change? Choose all that apply.
+    options:
+      - Why it is needed
+      - When you will update them
+      - What people can still influence
+      - A promise that no job will ever change: Never promise what you cannot control.
+    explanation: Be clear and honest.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A driver says that the new route crosses a bridge too low for the lorry. What do you do?
+    options:
+      - Give him time to move along the change curve: just-a-phase
+      - Explain the benefits of the change again: He has found a possible flaw.
+      - Send another driver: The bridge is the same height.
+      - Check the bridge before the route is used
+    explanation: Resistance can be useful information.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: z5
+    pool: quiz
+    type: gaps
+    difficulty: 2
+    prompt: Complete the advice.
+    text: While people learn, expect work to [slow down|speed up|stay level]. It often helps most to [remove a barrier|push harder|raise targets].
+    explanation: Allow for learning time.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which fact shows that this change has not lasted?
+    text: Everyone attended the training. The posters are still up. [Most orders are still written on the old pads.] The manager likes the new system.
+    misconception: announced-is-done
+    explanation: Real use is the test.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -365,3 +463,42 @@ sealedQuestions:
       - They are willing and able.
       - Look for the restraining force.
       - Think about what they are paid for.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each reason for resisting to a response.
+    pairs:
+      - '"I do not see why."': Show the evidence
+      - '"I will never learn it."': Give practice and support
+      - '"It cannot handle refunds."': Test it and fix the flaw
+      - '"I will lose my regular customers."': Talk about the loss
+    explanation: Match the response to the reason.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What helps a change to last? Choose all that apply.
+    options:
+      - Updating the instructions
+      - Removing the old method when it is safe
+      - Counting who came to training: announced-is-done
+      - Making targets reward the new way
+      - Ignoring objections: just-a-phase
+    explanation: Make the new way the normal way.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: The directors have not yet decided about jobs. Which sentence should the leader leave out?
+    text: The two sites will merge in June. I do not know yet what it means for roles. [I promise that nobody will lose their job.] I will update you on Friday.
+    explanation: She cannot control that decision.
+    hints:
+      - Ask why this person is holding back.
+      - Think about what makes the new way easy or hard.
+      - Be honest, remove barriers and check real use.

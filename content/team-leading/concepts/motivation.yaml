@@ -5,6 +5,24 @@ related:
   - delegation
   - feedback
   - leading-change
+glossary:
+  - word: Hygiene factor
+    meaning: Something around the work, such as pay or conditions, that upsets people when it is poor.
+  - word: Motivator
+    meaning: Something in the work, such as achievement, that makes people want to do it.
+  - word: Autonomy
+    meaning: Having some choice.
+  - word: Competence
+    meaning: Feeling able to do the work.
+  - word: Relatedness
+    meaning: Feeling that you belong.
+misconceptions:
+  - id: praise-fixes-all
+    name: Praise makes up for bad conditions
+    repair: Praise does not mend broken tools or late pay. Fix the conditions first.
+  - id: all-alike
+    name: Everyone is motivated by the same things
+    repair: People differ, and their needs follow no fixed order. Ask each person.
 lessons:
   - id: classic-models
     title: What the classic models tell you
@@ -183,6 +201,7 @@ questions:
         feedback: A motivator does not fix a poor hygiene factor.
       - text: Thanking each person for their effort
         feedback: Thanks is welcome, but it does not correct anyone's pay.
+        misconception: praise-fixes-all
       - text: Getting the payroll errors fixed
         right: true
       - text: Holding a social evening for them
@@ -298,6 +317,86 @@ questions:
       - Autonomy has two parts.
       - Look for a reason, and for a choice that is really available.
       - The method is fixed, but the person is not.
+  - id: z1
+    pool: quiz
+    type: sort
+    difficulty: 1
+    prompt: Sort these as Herzberg did.
+    groups:
+      Hygiene factor: [Pay, Heating, Company rules]
+      Motivator: [Achievement, Responsibility, Growth]
+    explanation: Hygiene factors surround the work. Motivators come from it.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: z2
+    pool: quiz
+    type: match
+    difficulty: 2
+    prompt: Match each action to the need that it meets.
+    pairs:
+      - Letting someone choose the order of jobs: Autonomy
+      - Showing someone how far they have improved: Competence
+      - Bringing a lone worker into team lunches: Relatedness
+    explanation: The three needs are choice, skill and belonging.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: z3
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Wages have been paid late twice, and morale is low. What should come first?
+    options:
+      - Start an award for worker of the month: praise-fixes-all
+      - Give people more responsibility: That will not pay their bills.
+      - Get the pay problem fixed
+      - Hold a team lunch: The cause would still be there.
+    explanation: Deal with the poor hygiene factor first.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice on Maslow's needs.
+    text: Use them as a [checklist|fixed ladder|pay scale]. To learn what matters to someone, [ask them|go by their age|copy a colleague].
+    misconception: all-alike
+    explanation: Research does not show a fixed order.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which comment shows a lack of autonomy?
+    text: I get on well with everyone. I know that I am good at this. [I have no say in how I do anything.] The pay is fair.
+    explanation: Autonomy means having some choice.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: Mo always gets the worst job, because he never complains. His effort is falling. What should you do? Choose all that apply.
+    options:
+      - Share that job by an open rule
+      - Warn him in front of the team: That adds to the unfairness.
+      - Praise him more, and change nothing: praise-fixes-all
+      - Ask him in private how things are
+    explanation: People reduce effort when the balance seems unfair.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -371,3 +470,46 @@ sealedQuestions:
       - Recall the limit of the model.
       - Look at the word "yet".
       - Needs do not wait in a queue.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Which need is unmet in each comment?
+    groups:
+      Autonomy:
+        - '"Every minute is decided for me."'
+        - '"Nobody says why the rule exists."'
+      Competence:
+        - '"I keep getting it wrong."'
+        - '"I cannot see any progress."'
+      Relatedness:
+        - '"Nobody knows my name."'
+    explanation: Find the unmet need before you act.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: s6
+    type: gaps
+    difficulty: 1
+    prompt: Complete Herzberg's idea.
+    text: Fixing poor conditions reduces [complaints|skill|responsibility]. Enthusiasm comes more from [achievement|parking|company rules] and [recognition|lighting|lockers].
+    explanation: The two groups do different jobs, though they overlap.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 3
+    prompt: A keen worker suddenly becomes quiet and slow. What is sensible? Choose all that apply.
+    options:
+      - Check whether work is being shared fairly
+      - Offer the reward that worked for her colleague: all-alike
+      - Assume that she has become lazy: That is a guess.
+      - Ask in private what has changed
+      - Consider health or home life
+    explanation: Find the cause before choosing a response.
+    hints:
+      - Ask which need is not being met.
+      - Separate the conditions from the work itself.
+      - Think about choice, skill and belonging.

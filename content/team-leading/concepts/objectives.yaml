@@ -1,11 +1,29 @@
 label: Manage performance
-builds: [set-targets]
 summary: Agree measurable objectives, review them regularly, and find the cause when work falls short.
 related:
   - feedback
   - fair-procedures
   - budgets-measures
   - delegation
+builds: [set-targets, manage-performance]
+glossary:
+  - word: Objective
+    meaning: A result that someone agrees to achieve.
+  - word: SMART
+    meaning: Specific, measurable, achievable, relevant and time-bound.
+  - word: Performance gap
+    meaning: The difference between the standard and the actual work.
+  - word: Capability
+    meaning: Whether a person can do the work.
+  - word: Conduct
+    meaning: How a person chooses to behave.
+misconceptions:
+  - id: gap-is-laziness
+    name: Poor results mean poor effort
+    repair: Check the standard, the tools, the time and the person's skill before you blame effort.
+  - id: speed-only
+    name: A target for speed is enough
+    repair: A speed target alone can damage quality. Pair it with a quality standard.
 lessons:
   - id: set-objectives
     title: Agree clear objectives
@@ -199,10 +217,12 @@ questions:
     options:
       - text: Cut it to three minutes to clear the extra calls
         feedback: Shorter calls would leave even more problems unsolved.
+        misconception: speed-only
       - text: Add a measure of problems solved first time
         right: true
       - text: Offer a bonus for meeting the four minutes
         feedback: This increases the pressure that causes the problem.
+        misconception: speed-only
       - text: Replace the target with "do your best"
         feedback: A vague goal gives no clear standard.
     explanation: A speed target alone can damage quality. Pair it with a quality measure.
@@ -287,6 +307,7 @@ questions:
     options:
       - text: Remind them of the consequences of missing it
         feedback: Nothing suggests that they are choosing to be slow.
+        misconception: gap-is-laziness
       - text: Examine how the update has changed their work
         right: true
       - text: Lower the target to protect their morale
@@ -298,6 +319,88 @@ questions:
       - Count how many are affected.
       - Ask what happened at the same time.
       - They all use the same tool.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentences.
+    text: If someone cannot yet do the work, it is a matter of [capability]. If they choose not to, it is [conduct].
+    bank: [capacity, conflict]
+    explanation: The two need different responses.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: z2
+    pool: quiz
+    type: tap
+    difficulty: 1
+    prompt: Which objective is SMART?
+    text: Try harder with customers. Be the best team ever. [Cut wrong orders from 10 a week to 5 by 31 March.] Reduce errors soon.
+    explanation: It has one result, a measure and a date.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: z3
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Sort these causes of a gap.
+    groups:
+      Capability: [Has not mastered the software, Needs more practice]
+      Conduct: [Skips a check that he can do, Ignores an agreed rule]
+      The leader's part: [The standard was never stated, The tools are broken]
+    explanation: Check your own part first.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: All eight packers miss a new target. What do you examine first?
+    options:
+      - Each packer's attitude to work: gap-is-laziness
+      - Who should get a warning: You do not know the cause yet.
+      - The target and the process
+      - Who is the slowest of them all: All eight have the same gap.
+    explanation: A gap that everyone shares points to the process.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: z5
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: '"Answer more emails." What does this objective lack? Choose all that apply.'
+    options:
+      - A quality standard
+      - A penalty: An objective does not need a threat.
+      - A number to reach
+      - A date
+    explanation: It cannot be checked, and it could reward poor replies.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Calls have got shorter since a new target began, but more customers ring back. What is the best change?
+    options:
+      - Make the target for call length tighter: speed-only
+      - Warn the staff with most repeat calls: The target is causing this.
+      - Stop measuring: You still need to know how it is going.
+      - Add a measure of problems solved
+    explanation: Pair speed with quality.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -371,3 +474,41 @@ sealedQuestions:
       - Check the leader's own part.
       - Ask what Nell knew.
       - The standard must come first.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each faulty objective to what it lacks.
+    pairs:
+      - '"Sell 20 plans."': A date
+      - '"Be friendlier by June."': A measure
+      - '"Stop all rain delays by May."': Control over the result
+    explanation: An objective must be timed, measurable and achievable.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: A worker misses a standard. What do you check before you treat it as conduct? Choose all that apply.
+    options:
+      - Whether they were trained
+      - Whether they had the tools and time
+      - Whether the standard was clear
+      - Whether colleagues like them: That is not evidence.
+      - Whether health plays a part
+    explanation: Rule out other causes first.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.
+  - id: s7
+    type: gaps
+    difficulty: 3
+    prompt: Ria is starting complex work that is new to her. Tom can do his checks, but skips them.
+    text: Give Ria [a learning goal|an output target|a warning] first. Tom's gap is one of [conduct|capability|process], so [state the standard|retrain him|lower the target].
+    explanation: Fit the response to the cause.
+    hints:
+      - Ask how you would check the result.
+      - Look for the cause before the cure.
+      - Separate "cannot yet" from "chooses not to", and check your own part.

@@ -1,10 +1,26 @@
 label: Prioritise and plan
-builds: [prioritise]
 summary: Sort work by urgency and importance, and build a plan that fits the hours and the order of tasks.
 related:
   - delegation
   - budgets-measures
   - problem-solving
+builds: [prioritise, manage-time]
+glossary:
+  - word: Urgent
+    meaning: Needing attention soon.
+  - word: Important
+    meaning: Affecting safety, legal duties or the team's goals.
+  - word: Capacity
+    meaning: The hours that are really available for work.
+  - word: Critical path
+    meaning: The longest chain of tasks that depend on each other.
+misconceptions:
+  - id: urgent-is-important
+    name: Whatever is urgent is important
+    repair: Urgent is about time. Important is about results. Test each one separately.
+  - id: speed-any-task
+    name: Speeding up any task finishes the job sooner
+    repair: Only the critical path sets the finish. Other tasks have time to spare.
 lessons:
   - id: priorities
     title: Decide what comes first
@@ -344,6 +360,7 @@ questions:
         feedback: Popularity has no effect on the finish date.
       - text: On any task, as all count equally
         feedback: Only tasks on the critical path set the finish.
+        misconception: speed-any-task
       - text: On building the stand
         right: true
     explanation: Only shortening the critical path makes the job finish sooner.
@@ -351,6 +368,86 @@ questions:
       - What sets the finish date?
       - Find the longest chain.
       - Choose a task in the nine-day chain.
+  - id: z1
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice.
+    text: If a task is important but not urgent, [schedule] it. If it is urgent but less important, [delegate] it.
+    bank: [drop, hide]
+    explanation: Planned work prevents later emergencies.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: z2
+    pool: quiz
+    type: order
+    difficulty: 1
+    prompt: Put the steps of planning in order.
+    items: [State the result, List the tasks, Estimate their times, Give each an owner and a date]
+    explanation: Begin with what must be achieved.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: z3
+    pool: quiz
+    type: match
+    difficulty: 2
+    prompt: Match each task to the action.
+    pairs:
+      - A leak beside a socket: Do it now
+      - Training that is due in two months: Schedule it
+      - A routine parcel to sign for now: Delegate it
+      - A report that nobody reads: Drop it
+    misconception: urgent-is-important
+    explanation: Test urgency and importance separately.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: z4
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What do you take off paid hours to find capacity? Choose all that apply.
+    options:
+      - Time spent on the task itself: That is the capacity.
+      - Breaks
+      - Meetings
+      - Leave
+    explanation: Plan with the hours that are really free.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: z5
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: Painting takes 3 days, and then flooring takes 2. A sign takes 1 day, alongside them. What finishes the job sooner?
+    options:
+      - Making the sign faster: speed-any-task
+      - Starting the sign earlier: speed-any-task
+      - Nothing can: Shortening the longest chain can.
+      - Faster painting
+    explanation: Painting is on the critical path.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: z6
+    pool: quiz
+    type: gaps
+    difficulty: 3
+    prompt: Ordering takes 4 days. Fitting then takes 3 days. Training takes 5 days, alongside both. Type the numbers.
+    text: The job takes [7] days. Training could run [2] days late without delaying it.
+    explanation: The critical path is 4 + 3 = 7 days. Training has 7 − 5 = 2 days to spare.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -424,3 +521,41 @@ sealedQuestions:
       - Why are breakdowns increasing?
       - Place servicing in the matrix.
       - It needs protected time.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Is each task important?
+    groups:
+      Important: [A legal safety check, Planning cover for the busy season]
+      Less important: [A sales caller who wants an answer now, Changing the colour of a folder]
+    misconception: urgent-is-important
+    explanation: Being urgent does not make a task important.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Four people are each at work for 7 hours. Each has 1 hour of breaks and meetings. A job needs 30 hours. Type the numbers.
+    text: Capacity is [24] hours, so the team is [6] hours short.
+    explanation: 4 × 6 = 24, and 30 − 24 = 6.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.
+  - id: s7
+    type: chooseSeveral
+    difficulty: 3
+    prompt: Two important jobs cannot both be finished today. What should you do? Choose all that apply.
+    options:
+      - Promise both: That hides the problem until it is too late.
+      - Tell your manager early
+      - Compare what happens if each waits
+      - Do the one that was asked for most loudly: urgent-is-important
+      - Put any safety matter first
+    explanation: Judge by consequences, and warn people in time.
+    hints:
+      - Ask what happens if this waits.
+      - Look for tasks that depend on others.
+      - Safety comes first, and the longest chain sets the finish.

@@ -1,11 +1,29 @@
 label: Solve problems
-builds: [solve-problems]
 summary: Define a problem with facts, find its root cause, and test a solution before relying on it.
 related:
   - budgets-measures
   - planning
   - leading-change
   - objectives
+builds: [solve-problems, make-decisions, improve-processes]
+glossary:
+  - word: Root cause
+    meaning: The thing that you can change to stop a problem returning.
+  - word: Pareto principle
+    meaning: A few kinds of fault often make up most of the total.
+  - word: Baseline
+    meaning: A measure taken before a change.
+  - word: Criteria
+    meaning: The tests that you use to compare options.
+  - word: Continuous improvement
+    meaning: Making small, tested changes again and again.
+misconceptions:
+  - id: human-error
+    name: '"Human error" is a root cause'
+    repair: Ask why the error was easy to make. Look for something in the process that you can change.
+  - id: after-means-because
+    name: If it improved afterwards, my change worked
+    repair: Something else may have changed too. Test one change at a time against a baseline.
 lessons:
   - id: root-cause
     title: Find the root cause
@@ -188,6 +206,7 @@ questions:
         right: true
       - text: Remind all cashiers to take greater care
         feedback: A reminder leaves the cause in place.
+        misconception: human-error
       - text: Move the three cashiers on to other duties
         feedback: The next cashiers are likely to make the same error.
       - text: Reassure them that everyone makes mistakes
@@ -287,6 +306,7 @@ questions:
         right: true
       - text: It works and should now be adopted
         feedback: Fewer customers could explain the shorter queues.
+        misconception: after-means-because
     explanation: Two things changed at once, so the cause of the result is unknown.
     hints:
       - What else was different that week?
@@ -310,6 +330,88 @@ questions:
       - Where did the numbers come from?
       - Ask whether one changed estimate would reverse the order.
       - A gap of one point means very little.
+  - id: z1
+    pool: quiz
+    type: match
+    difficulty: 1
+    prompt: Match each step to its action.
+    pairs:
+      - Plan: Choose a change and measure the baseline
+      - Do: Try it on a small scale
+      - Check: Compare with the baseline
+      - Act: Adopt, adjust or drop it
+    explanation: Repeating this cycle is continuous improvement.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: z2
+    pool: quiz
+    type: tap
+    difficulty: 1
+    prompt: Which sentence is a good problem statement?
+    text: The night shift is careless. We need a new printer. [Since May, 15 labels a week have been wrong on line 2.] Things are getting worse.
+    explanation: It says what, where, when and how much.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: z3
+    pool: quiz
+    type: order
+    difficulty: 2
+    prompt: Put this chain of whys in order, from the problem to the root cause.
+    items:
+      - Parcels went to wrong addresses
+      - The labels showed old addresses
+      - The address list was out of date
+      - Nobody has the job of updating it
+    explanation: Each line explains the one before.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A worker picked the wrong bottle from two that look alike. Which cause is most useful?
+    options:
+      - The bottles are easy to confuse
+      - The worker made a human error on the day: human-error
+      - The worker should take more care: human-error
+      - It was bad luck: That gives nothing to change.
+    explanation: You can change the labels or the shelf.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: z5
+    pool: quiz
+    type: gaps
+    difficulty: 2
+    prompt: Quality has a weight of 3, and cost a weight of 2. An option scores 4 for quality and 5 for cost. Type the numbers.
+    text: Quality gives [12] points and cost gives [10], so the total is [22].
+    explanation: Multiply each score by its weight, and then add.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: z6
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 3
+    prompt: Errors fell in the week that you added a checklist. That week was also very quiet. What is sensible? Choose all that apply.
+    options:
+      - Compare error rates, not just totals
+      - Keep testing in a normal week
+      - Add three more changes at once: You could not tell which one helped.
+      - Announce that the checklist worked: after-means-because
+    explanation: Two things changed, so you need more evidence.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -383,3 +485,40 @@ sealedQuestions:
       - Recall the limit of the method.
       - Ask what he has really observed.
       - So far he has only a guess.
+  - id: s5
+    type: order
+    difficulty: 2
+    prompt: Put the steps for choosing a solution in order.
+    items:
+      - Agree the criteria
+      - Remove options that fail an essential
+      - Score the rest
+      - Test the best on a small scale
+    explanation: Criteria come before scores.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Sort these findings.
+    groups:
+      A cause that you can fix: [Two forms have the same name, The checklist omits a step, Nobody owns the task]
+      Only blame: [Jo was careless, People do not think]
+    misconception: human-error
+    explanation: A root cause points to a change.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.
+  - id: s7
+    type: gaps
+    difficulty: 3
+    prompt: A month's faults were 40 late orders, 8 wrong sizes and 2 electric shocks from a machine.
+    text: Start with the [shocks|late orders|wrong sizes], because of [danger|their number|their cost]. Then tackle the [late orders|wrong sizes].
+    explanation: Start with the largest group, unless another is dangerous.
+    hints:
+      - Separate the facts from blame and guesses.
+      - Ask what evidence you would need.
+      - Find the cause first, and then test one small change against a baseline.

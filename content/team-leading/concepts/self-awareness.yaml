@@ -4,6 +4,25 @@ related:
   - leadership-styles
   - feedback
   - equality
+builds: [keep-learning, stay-calm]
+glossary:
+  - word: Bias
+    meaning: A habit of unfair judgement.
+  - word: Halo effect
+    meaning: Assuming that one strength means other strengths.
+  - word: Affinity bias
+    meaning: Favouring people who are like you.
+  - word: Recency bias
+    meaning: Letting the latest event hide the longer record.
+  - word: Reflect
+    meaning: Think about what happened, and why.
+misconceptions:
+  - id: knowing-cures
+    name: Knowing about bias removes it
+    repair: Bias works even when you know about it. Set your criteria first, and compare written evidence.
+  - id: intent-shows
+    name: People can see what I meant
+    repair: Other people see only what you did. Ask them what effect it had.
 lessons:
   - id: reactions
     title: Notice your reactions
@@ -185,6 +204,7 @@ questions:
         right: true
       - text: Remind herself firmly to stay neutral
         feedback: Knowing about a bias does not remove it.
+        misconception: knowing-cures
     explanation: Criteria set in advance make her judge all three people on the same evidence.
     hints:
       - Good intentions are not enough.
@@ -276,6 +296,83 @@ questions:
       - A complete goal has three parts.
       - Test each for a behaviour, a date and a check.
       - Look for goals that involve someone else in checking.
+  - id: z1
+    pool: quiz
+    type: order
+    difficulty: 1
+    prompt: An email makes you angry. Put the steps in order.
+    items: [Name the feeling, Pause, Check the facts, Choose a response]
+    explanation: The pause makes room for the facts.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: z2
+    pool: quiz
+    type: match
+    difficulty: 2
+    prompt: Match each thought to its bias.
+    pairs:
+      - '"He went to my school, so he will fit in."': Affinity bias
+      - '"She is so tidy that she must be accurate."': Halo effect
+      - '"He was late today, so it was a poor year."': Recency bias
+    explanation: Each one uses something other than the whole record.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: z3
+    pool: quiz
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What reduces bias when you choose someone for a role? Choose all that apply.
+    options:
+      - Comparing written evidence
+      - Setting criteria first
+      - Using a personality quiz: People often get a different type on a second try.
+      - Trusting yourself, as you have had bias training: knowing-cures
+    explanation: A fair method does more than good intentions.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: z4
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice on receiving feedback.
+    text: First [thank|correct|warn] the person. Then ask for [an example|an apology|a witness].
+    explanation: Defending yourself stops people from telling you more.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: z5
+    pool: quiz
+    type: tap
+    difficulty: 2
+    prompt: Which question will bring the most useful feedback?
+    text: Am I a good leader? Is everything all right? [What one thing would make my rotas clearer?] You like my meetings, don't you?
+    explanation: A specific question is easier to answer honestly.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: z6
+    pool: quiz
+    type: chooseOne
+    difficulty: 3
+    prompt: Three people say separately that your emails sound angry. You never feel angry when you write them. What do you do?
+    options:
+      - Ask for examples, and try a change
+      - Explain that they have misread your meaning: intent-shows
+      - Wait until the whole team says it: Three separate reports are already a pattern.
+      - Stop sending emails: That avoids the lesson, and loses a useful channel.
+    explanation: A pattern tells you about your effect, whatever you meant.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -349,3 +446,42 @@ sealedQuestions:
       - Who can best judge her effect?
       - Compare how many sources support each view.
       - Several people said the same thing separately.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each note to its stage in Kolb's cycle.
+    pairs:
+      - '"My meeting ran late."': Experience
+      - '"I thought about where the time went."': Reflect
+      - '"I need a time for each item."': Conclude
+      - '"On Friday I tried a timed agenda."': Test
+    explanation: The cycle ends in a change that you try.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 1
+    prompt: What does a development goal need? Choose all that apply.
+    options:
+      - A list of all your faults: One change is easier to make.
+      - A date
+      - One behaviour
+      - A way to check it
+      - Your personality type: A type is not something that you do.
+    explanation: Name what you will do, by when, and how you will know.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.
+  - id: s7
+    type: tap
+    difficulty: 3
+    prompt: Which two lines of this yearly review show bias?
+    text: Ola met 11 of her 12 monthly targets. [She had a bad day last week, so I rate her year as poor.] Tim met 7 of his 12 targets. [He shares my hobbies, so I see him as a future leader.]
+    explanation: The first is recency bias, and the second is affinity bias.
+    hints:
+      - Separate the facts from the feeling.
+      - Ask what the judgement is really based on.
+      - Written evidence and specific feedback are safer than impressions.

@@ -5,6 +5,24 @@ related:
   - conflict
   - leadership-styles
   - motivation
+glossary:
+  - word: Forming
+    meaning: The polite, unsure start of a team.
+  - word: Storming
+    meaning: A time of disputes about roles and methods.
+  - word: Norming
+    meaning: A time when shared habits appear.
+  - word: Performing
+    meaning: A time when the team solves problems together.
+  - word: Psychological safety
+    meaning: A shared belief that you can speak up without being humiliated.
+misconceptions:
+  - id: fixed-stages
+    name: Teams only move forward through the stages
+    repair: Teams can skip stages or go back. Respond to the behaviour that you see.
+  - id: silence-is-good
+    name: Few reports means few mistakes
+    repair: People may be hiding mistakes. Check the reports against other evidence.
 lessons:
   - id: stages
     title: How teams grow
@@ -195,6 +213,7 @@ questions:
         right: true
       - text: The team is too old to be storming
         feedback: Teams can go back at any age, especially when members change.
+        misconception: fixed-stages
     explanation: Teams can go back a stage when members change. Respond to the behaviour that you see.
     hints:
       - What has changed?
@@ -225,6 +244,7 @@ questions:
     options:
       - text: Rewarding a month with no error reports
         feedback: This gives people a reason to hide errors.
+        misconception: silence-is-good
       - text: Admitting a mistake of your own
         right: true
       - text: Asking people to bring only solutions
@@ -261,6 +281,7 @@ questions:
         right: true
       - text: The second kitchen has the more careful workers
         feedback: Its complaints show that it makes errors too.
+        misconception: silence-is-good
       - text: The first kitchen has lower standards
         feedback: It has no more complaints than the other kitchen.
       - text: The first kitchen is inventing errors
@@ -288,6 +309,85 @@ questions:
       - Both needs must be met.
       - Rule out anything that shames her or ignores the cause.
       - The client needs help, and the error needs explaining.
+  - id: z1
+    pool: quiz
+    type: match
+    difficulty: 1
+    prompt: Match each stage to what you might hear.
+    pairs:
+      - Forming: '"What are we here to do?"'
+      - Storming: '"That is my job, not yours."'
+      - Norming: '"We have agreed a way to do this."'
+      - Performing: '"We found a fault and fixed it."'
+    explanation: Behaviour shows the stage.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: z2
+    pool: quiz
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentence.
+    text: Teams learn best with [high|low] psychological safety and [high|low|no] standards.
+    explanation: Safety to speak does not mean that anything is accepted.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: z3
+    pool: quiz
+    type: order
+    difficulty: 2
+    prompt: A worker reports her own mistake. Put your steps in order.
+    items: [Thank her, Limit the harm, Find the cause, Share the lesson]
+    explanation: Thanks come first, so that people keep reporting.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: z4
+    pool: quiz
+    type: chooseOne
+    difficulty: 2
+    prompt: A settled team gains three members, and arguments about roles begin. What should the leader do?
+    options:
+      - Ignore it, as this team has finished storming: fixed-stages
+      - Remove the three new members: Disputes are common when members change.
+      - Give them more freedom: They need clear roles first.
+      - Discuss the differences and agree rules
+    explanation: The team has gone back to storming.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: z5
+    pool: quiz
+    type: sort
+    difficulty: 2
+    prompt: Sort these habits of a leader.
+    groups:
+      Builds safety: [Admitting your own errors, Asking for views before giving yours]
+      Harms safety:
+        - Sighing at questions
+        - Asking "Whose fault is it?" first
+    explanation: People watch what happens to those who speak.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: z6
+    pool: quiz
+    type: tap
+    difficulty: 3
+    prompt: Which two facts together suggest that errors are being hidden?
+    text: The team has nine members. [It has reported no errors since May.] It moved offices in June. [Customer complaints have doubled.]
+    misconception: silence-is-good
+    explanation: The reports do not agree with the other evidence.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
 sealedQuestions:
   - id: s1
     type: chooseOne
@@ -361,3 +461,48 @@ sealedQuestions:
       - Look at both sets of figures.
       - Ask what a report really measures.
       - Reporting has become safer to do.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each stage to what the leader should do.
+    pairs:
+      - Forming: Explain the goal and roles
+      - Storming: Talk through the differences
+      - Norming: Reinforce the good habits
+      - Performing: Give freedom and remove obstacles
+    explanation: Each stage needs something different.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: s6
+    type: chooseSeveral
+    difficulty: 2
+    prompt: What would you see in a psychologically safe team? Choose all that apply.
+    options:
+      - Near misses are discussed
+      - Deliberate rule-breaking is ignored: It still has consequences.
+      - People disagree with the leader
+      - People ask basic questions
+      - No mistakes are ever reported: silence-is-good
+    explanation: Safety shows in what people are willing to say.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
+  - id: s7
+    type: sort
+    difficulty: 3
+    prompt: Is each statement true or false?
+    groups:
+      'True': [A team can go back a stage, More reports can be a good sign]
+      'False':
+        - A team's age tells you its stage
+        - A leader should start conflict to speed things up
+        - Safety means low standards
+    misconception: fixed-stages
+    explanation: Use the stages as a guide, and judge by evidence.
+    hints:
+      - Look at how people are behaving now.
+      - Ask whether they feel able to speak up.
+      - Good teams have both high safety and high standards.
