@@ -169,6 +169,19 @@ service cloud.firestore {
           && isAnswers(request.resource.data.get('jobs', {}), ['saved', 'notForMe', null], 1000);
       }
 
+      // Rules cannot look inside each entry. Only its owner's devices use them, and they ignore a bad one.
+      match /profile/cv {
+        function isCv(cv) {
+          return cv.keys().hasOnly(['v', 'name', 'email', 'phone', 'town', 'profile', 'entries', 'hidden']) && cv.v == 1
+            && isText(cv.get('name', ''), 60) && isText(cv.get('email', ''), 254) && isText(cv.get('phone', ''), 30)
+            && isText(cv.get('town', ''), 60) && isText(cv.get('profile', ''), 600)
+            && isIdList(cv.get('entries', {}).keys(), 1000) && isIdList(cv.get('hidden', {}).keys(), 1000)
+            && cv.get('hidden', {}).values().hasOnly([true, false]);
+        }
+
+        allow create, update: if mayWrite() && isCv(request.resource.data);
+      }
+
       match /pathways/{pathwayId} {
         function isExamReport(report) {
           return hasExactly(report, ['examDate', 'outcome', 'saidOn'])

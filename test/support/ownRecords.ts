@@ -1,6 +1,7 @@
 import { accountSchema } from '@stepwell/domain/account/account';
 import { attemptSchema, newSubmission } from '@stepwell/domain/assessments/attempt';
 import { evidenceEntrySchema } from '@stepwell/domain/assessments/evidenceEntry';
+import { NO_CV, savedCvSchema } from '@stepwell/domain/cv/savedCv';
 import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { declaredSkillsSchema } from '@stepwell/domain/profile/declaredSkills';
 import { newProfile, profileSchema } from '@stepwell/domain/profile/profile';
@@ -60,6 +61,7 @@ export function ownRecords(uid: string, pathway = aPathwayCourse({ userId: uid }
       schema: likesSchema,
       sound: { v: 1, activities: { tools: 'yes' }, jobs: { chef: 'saved' } },
     },
+    { path: '/profile/cv', schema: savedCvSchema, sound: NO_CV },
     { path: '/profile/skills', schema: declaredSkillsSchema, sound: { v: 1, held: {} } },
     {
       path: '/choiceTimes/account',

@@ -2,10 +2,11 @@ type: portfolio
 title: Finish your CV
 concepts: [cv, strengths, applications]
 minutes: 40
+uses: cv
 task: |-
   Make the CV that you will really send.
 
-  Open **My record**, then **My CV**. It draws a CV from your record. Read it, and add what Stepwell cannot know, such as your jobs, caring or volunteering.
+  Open **My CV**, below. It draws a CV from your record. Read it, and add what Stepwell cannot know, such as your jobs, caring or volunteering.
 
   Choose one real advert. Fit your profile and your first points to it. Keep to one or two pages, and name each course exactly.
 

@@ -77,7 +77,12 @@ export const writtenBriefSchema = z.discriminatedUnion('type', [
     materials,
     question: line,
   }),
-  evidenceBrief.extend({ type: z.literal('portfolio'), evidenceIdeas: z.array(line).min(1).max(5) }),
+  evidenceBrief.extend({
+    type: z.literal('portfolio'),
+    evidenceIdeas: z.array(line).min(1).max(5),
+    /** A part of the app that the task uses, and links to. */
+    uses: z.enum(['cv']).optional(),
+  }),
   evidenceBrief.extend({
     type: z.literal('practical'),
     steps: z

@@ -3,6 +3,7 @@ import { dateInWords } from '../core/dateWords';
 import { factLine } from '../core/wording';
 import { assessmentsOf, type AssessmentOutline } from '../courses/outline';
 import type { PathwayProgress, Progress } from '../progress/state';
+import { isSelfStudy } from '../selfStudy/outline';
 import type { Attempt } from './attempt';
 import { BASIS_RANKS, basisOf, type Basis } from './basis';
 import { skillsCovered, type Covered, type Studied } from './coverage';
@@ -30,6 +31,8 @@ export interface Pass {
 export interface GoalRecord {
   pathwayId: string;
   title: string;
+  course: { id: string; title: string; selfStudy: boolean };
+  finishedOn: LocalDate | null;
   /** Whether the pathway is finished, and who assigned it, in words. */
   standing: string;
   skills: Covered[];
@@ -101,6 +104,8 @@ function goalRecordOf(
   return {
     pathwayId: pathway.id,
     title: pathway.title,
+    course: { id: outline.id, title: outline.title, selfStudy: isSelfStudy(outline) },
+    finishedOn: progress.completedOn,
     standing: pathway.assignment ? `${stage} · Assigned by ${pathway.assignment.teamName}` : stage,
     skills: skillsCovered(studied, concepts, entries),
     passes,

@@ -51,6 +51,9 @@ export const ADDRESSES: Record<ScreenName, Address> = {
   Record: { path: 'record', title: 'My record' },
   Coverage: { path: 'record/covered/:pathwayId', title: 'What is covered' },
   AddEvidence: { path: 'record/add', title: 'Add evidence' },
+  Cv: { path: 'cv', title: 'My CV' },
+  CvAbout: { path: 'cv/about', title: 'About you' },
+  CvEntry: { path: 'cv/entry/:kind', title: 'Add to my CV' },
   PathwayComplete: { path: 'finished/:pathwayId', title: 'Pathway finished' },
 
   MindPalace: { path: 'mind-palace', title: 'Mind Palace' },

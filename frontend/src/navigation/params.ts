@@ -64,6 +64,9 @@ export type LearnerParams = {
   Record: undefined;
   Coverage: { pathwayId: string };
   AddEvidence: undefined;
+  Cv: undefined;
+  CvAbout: undefined;
+  CvEntry: { kind: string; entryId?: string };
   PathwayComplete: { pathwayId: string };
 
   MindPalace: undefined;

@@ -23,6 +23,9 @@ import { HomeScreen } from './pathways/HomeScreen';
 import { PathwayScreen } from './pathways/PathwayScreen';
 import { PlanScreen } from './pathways/PlanScreen';
 import { PathwayCompleteScreen } from './record/PathwayCompleteScreen';
+import { CvAboutScreen } from './cv/CvAboutScreen';
+import { CvEntryScreen } from './cv/CvEntryScreen';
+import { CvScreen } from './cv/CvScreen';
 import { AddEvidenceScreen } from './record/AddEvidenceScreen';
 import { CoverageScreen } from './record/CoverageScreen';
 import { RecordScreen } from './record/RecordScreen';
@@ -101,6 +104,9 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   Record: RecordScreen,
   Coverage: CoverageScreen,
   AddEvidence: AddEvidenceScreen,
+  Cv: CvScreen,
+  CvAbout: CvAboutScreen,
+  CvEntry: CvEntryScreen,
   PathwayComplete: PathwayCompleteScreen,
 
   MindPalace: MindPalaceScreen,

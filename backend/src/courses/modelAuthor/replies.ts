@@ -57,7 +57,7 @@ export function lessonPlanReply(lessons: number) {
 const [scenario, portfolio, practical] = writtenBriefSchema.options;
 const BRIEFS = {
   scenario: scenario.omit({ id: true, materials: true }),
-  portfolio: portfolio.omit({ id: true }),
+  portfolio: portfolio.omit({ id: true, uses: true }),
   practical: practical.omit({ id: true }),
 };
 

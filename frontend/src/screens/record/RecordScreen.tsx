@@ -3,6 +3,7 @@ import { NOT_A_CERTIFICATE, UNCHECKED_MEANS } from '@stepwell/domain/assessments
 import { countOf } from '@stepwell/domain/core/wording';
 import { realResults } from '@stepwell/domain/routes/marks';
 import { useState } from 'react';
+import { CvLink } from '../../components/cv/CvLink';
 import { Button } from '../../components/kit/Button';
 import { HeroCard } from '../../components/kit/Card';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -54,14 +55,17 @@ export function RecordScreen() {
       <Loadable source={record} skeleton={[140, 96, 220]}>
         {({ name }) =>
           isEmpty ? (
-            <EmptyState
-              icon="document-text"
-              title="Your record starts with one pass"
-              message="Skills that you show, assessments that you pass and your evidence are all kept here."
-              action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
-            >
-              {addEvidence}
-            </EmptyState>
+            <>
+              <EmptyState
+                icon="document-text"
+                title="Your record starts with one pass"
+                message="Skills that you show, assessments that you pass and your evidence are all kept here."
+                action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
+              >
+                {addEvidence}
+              </EmptyState>
+              <CvLink />
+            </>
           ) : (
             <>
               <HeroCard>
@@ -97,6 +101,7 @@ export function RecordScreen() {
                   { icon: 'person', hue: 'teal', figure: String(ownWord), label: 'Self-assessed' },
                 ]}
               />
+              <CvLink />
               {addEvidence}
               <RealResults results={results} />
               {goals.map((goal) => (

@@ -1,20 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { cardSidesSchema, type CardSides, type StudyCard } from '@stepwell/domain/selfStudy/cards';
 import type { Topic } from '@stepwell/domain/selfStudy/topics';
-import { useEffect, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
 import { Button } from '../../components/kit/Button';
 import { ConfirmSheet } from '../../components/kit/ConfirmSheet';
 import { LeaveGuard } from '../../components/kit/LeaveGuard';
-import { useToast } from '../../components/kit/Toast';
 import { TopicHeading } from '../../components/selfStudy/TopicHeading';
 import { MissingScreen, WithNotebook } from '../../components/selfStudy/WithNotebook';
 import { Screen } from '../../components/shell/Screen';
-import { DictationField } from '../../components/voice/DictationField';
+import { FormDictationField } from '../../components/voice/FormDictationField';
+import { useCloseAfter } from '../../hooks/app/useCloseAfter';
 import type { Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useNotebookChanges } from '../../hooks/selfStudy/useNotebookChanges';
 import type { PropsOf } from '../../navigation/params';
-import { useGo } from '../../navigation/useGo';
 
 const TITLE = 'Your card';
 const SIDES = [
@@ -23,24 +22,13 @@ const SIDES = [
 ] as const;
 
 function CardForm({ notebook, topic, card }: { notebook: Notebook; topic: Topic; card?: StudyCard }) {
-  const go = useGo();
-  const toast = useToast();
+  const { done, closeAfter } = useCloseAfter();
   const { addCard, editCard, removeCard } = useNotebookChanges(notebook);
-  const [stage, setStage] = useState<'editing' | 'removing' | 'done'>('editing');
+  const [removing, setRemoving] = useState(false);
   const { control, handleSubmit, formState } = useForm<CardSides>({
     resolver: zodResolver(cardSidesSchema),
     defaultValues: { front: card?.front ?? '', back: card?.back ?? '' },
   });
-  // The guard has to be lifted before the screen can close.
-  useEffect(() => {
-    if (stage === 'done') go.back();
-  }, [stage, go]);
-
-  async function closeAfter(change: Promise<boolean>, message: string) {
-    if (!(await change)) return;
-    setStage('done');
-    toast.show(message);
-  }
   const save = handleSubmit((sides) =>
     closeAfter(card ? editCard(card, sides) : addCard(topic.id, sides), 'Card saved.'),
   );
@@ -50,42 +38,24 @@ function CardForm({ notebook, topic, card }: { notebook: Notebook; topic: Topic;
       title={TITLE}
       instruction="Write a question and its answer. Then press Save card."
       back
-      footer={
-        <Button
-          label="Save card"
-          busy={formState.isSubmitting || stage === 'done'}
-          onPress={() => void save()}
-        />
-      }
+      footer={<Button label="Save card" busy={formState.isSubmitting || done} onPress={() => void save()} />}
     >
       <TopicHeading topic={topic} />
-      {SIDES.map(({ name, ...words }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          render={({ field, fieldState }) => (
-            <DictationField
-              {...words}
-              value={field.value}
-              onChangeText={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+      {SIDES.map((side) => (
+        <FormDictationField key={side.name} control={control} {...side} />
       ))}
-      {card && <Button kind="quiet" icon="trash" label="Remove card" onPress={() => setStage('removing')} />}
-      {card && stage === 'removing' && (
+      {card && <Button kind="quiet" icon="trash" label="Remove card" onPress={() => setRemoving(true)} />}
+      {card && removing && !done && (
         <ConfirmSheet
           title="Remove this card?"
           message="You cannot undo this."
           confirmLabel="Remove it"
           danger
           onConfirm={() => void closeAfter(removeCard(card), 'Card removed.')}
-          onClose={() => setStage('editing')}
+          onClose={() => setRemoving(false)}
         />
       )}
-      <LeaveGuard when={formState.isDirty && stage !== 'done'} message="This card is not saved." />
+      <LeaveGuard when={formState.isDirty && !done} message="This card is not saved." />
     </Screen>
   );
 }

@@ -16,6 +16,7 @@ const KEPT: [QueryKey, z.ZodType][] = [
   [['predictorWeights'], raw],
   [['progress'], z.boolean()],
   [['career'], careerSchema.nullable()],
+  [['jobTitle'], z.array(z.object({ goalRef: z.string(), title: z.string() }))],
   [['outline'], courseOutlineSchema],
   [['call', readCatalogue.name], readCatalogue.output],
   [['call', myTeamsView.name, { view: 'myTeams' }], myTeamsView.output],

@@ -13,17 +13,12 @@ import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { factLine } from '@stepwell/domain/core/wording';
 import type { RealResult } from '@stepwell/domain/routes/marks';
 import { gradeInWords, REAL_RESULTS } from '@stepwell/domain/routes/words';
+import { each, printedPage, text } from './html';
 
 const STYLE = `
-  @page { size: A4; margin: 16mm }
-  body { font: 11pt/1.5 system-ui, sans-serif; color: #111827; margin: 0; overflow-wrap: anywhere }
-  header { border-bottom: 3px solid #4F46E5; padding-bottom: 8pt }
   .brand { color: #4F46E5; font-weight: 700 }
-  h1 { font-size: 24pt; margin: 0 }
   h2 { font-size: 16pt; margin: 22pt 0 0; break-after: avoid }
   h3 { font-size: 11pt; margin: 14pt 0 4pt; break-after: avoid }
-  p { margin: 2pt 0 }
-  .quiet, small { color: #4B5563 }
   small { display: block; font-size: 9pt }
   img { max-width: 70mm; max-height: 70mm; margin: 4pt 4pt 0 0; border: 1px solid #E5E7EB }
   table { width: 100%; border-collapse: collapse }
@@ -33,9 +28,6 @@ const STYLE = `
   th + th, td + td { white-space: nowrap }
   .kind { text-transform: capitalize }
   footer { margin-top: 22pt }`;
-
-const text = (value: string) => value.replace(/[&<>"']/g, (mark) => `&#${mark.charCodeAt(0)};`);
-const each = <T>(items: readonly T[], draw: (item: T) => string) => items.map(draw).join('');
 
 /** By file id, the address of each photo to print. */
 type Pictures = ReadonlyMap<string, string>;
@@ -101,11 +93,12 @@ export function recordHtml(
   pictures: Pictures,
   results: readonly RealResult[] = [],
 ): string {
-  return `<!doctype html><html lang="en-GB"><head><meta charset="utf-8">
-    <title>Stepwell record of ${text(name)}</title><style>${STYLE}</style></head><body>
-    <header><p class="brand">Stepwell learning record</p><h1>${text(name)}</h1>
+  return printedPage(
+    `Stepwell record of ${name}`,
+    STYLE,
+    `<header><p class="brand">Stepwell learning record</p><h1>${text(name)}</h1>
     <p class="quiet">Made on ${dateInWords(today, 'withYear')}</p><p>${NOT_A_CERTIFICATE}</p></header>
     ${resultsSection(results)}${each(goals, (goal) => goalSection(goal, pictures))}
-    <footer><small>${UNCHECKED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>
-    </body></html>`;
+    <footer><small>${UNCHECKED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>`,
+  );
 }

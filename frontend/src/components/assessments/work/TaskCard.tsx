@@ -1,6 +1,7 @@
 import { asksForEvidence, type WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { materialsOf, taskOf } from '@stepwell/domain/assessments/completeness';
 import { STAY_SAFE } from '@stepwell/domain/assessments/safeTask';
+import { CvLink } from '../../cv/CvLink';
 import { DiagramView } from '../../diagrams/DiagramView';
 import { Card } from '../../kit/Card';
 import { Notice } from '../../kit/Notice';
@@ -17,6 +18,7 @@ export function TaskCard({ title, brief }: { title: string; brief: WrittenBrief 
         <Markdown text={taskOf(brief)} variant="lesson" />
         {asksForEvidence(brief) && <Notice icon="hand-left" title="Stay safe" message={STAY_SAFE} />}
       </Card>
+      {brief.type === 'portfolio' && brief.uses === 'cv' && <CvLink />}
       {materialsOf(brief).map((diagram, place) => (
         <DiagramView key={place} diagram={diagram} />
       ))}
