@@ -4,7 +4,7 @@ import { qualNumberSchema, type Framework } from '@stepwell/domain/careers/frame
 import type { Guide } from '@stepwell/domain/careers/guide';
 import { levelSchema } from '@stepwell/domain/catalogue/levels';
 import { sectorSchema } from '@stepwell/domain/catalogue/sectors';
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 import { z } from 'zod';
 import type { Qualification } from '../catalogue/model';
 import { CONTENT_FOLDER, type ContentFolder } from '../content/contentFolder';
@@ -34,7 +34,7 @@ export function writeNamedQualification(from: Qualification): void {
   mkdirSync(join(CONTENT_FOLDER, FOLDER), { recursive: true });
   writeFileSync(
     join(CONTENT_FOLDER, FOLDER, `${from.goalRef}.yaml`),
-    stringify({ number, title, body, level, sector }, { lineWidth: 0 }),
+    dump({ number, title, body, level, sector }, { lineWidth: -1 }),
   );
 }
 

@@ -1,8 +1,15 @@
-import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fingerprint } from '@stepwell/backend/core/fingerprint';
+import { memoized } from '../catalogue/collections';
 
 const CACHE = join(__dirname, '../../node_modules/.cache/stepwell-content');
+
+/** The source of one of the domain's features, for the input of a result that its rules decide. */
+export const codeOf = memoized((feature: string) => {
+  const folder = join(__dirname, '../../domain/src', feature);
+  return readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8'));
+});
 
 /** The cache only saves time, so one that is damaged or cannot be written is no fault. */
 function ifPossible<Result>(work: () => Result): Result | undefined {

@@ -1,7 +1,7 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { load } from 'js-yaml';
 import { z } from 'zod';
-import { parseYamlFile } from './parseYaml';
 
 export const CONTENT_FOLDER = join(__dirname, '../../content');
 
@@ -71,7 +71,7 @@ export function openContentFolder(root = CONTENT_FOLDER) {
       /** Null if it cannot be read. */
       read(): Record<string, unknown> | null {
         try {
-          const data = parseYamlFile(root, file);
+          const data = load(readFileSync(join(root, file), 'utf8'));
           if (isObject(data) && !Array.isArray(data)) return data;
           fault('', 'The file has no fields.');
         } catch (error) {

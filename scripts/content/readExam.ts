@@ -1,6 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { examPartSchema, examSchema, examTopicSchema, type Exam } from '@stepwell/domain/exams/exam';
 import { QUESTION_TYPES } from '@stepwell/domain/questions/kinds';
 import { z } from 'zod';
+import { cached, codeOf } from './cache';
 import type { Library } from './library';
 import { tryMocks } from './tryMocks';
 import { conceptRef, type WrittenConcept } from './readConcept';
@@ -55,5 +58,13 @@ export function readExam(library: Library, slug: string, concepts: WrittenConcep
       mockMarks: 0,
     })),
   };
-  return { file: file.path, shortOfQuestions, ...tryMocks(described, concepts) };
+  const input = [
+    described,
+    concepts,
+    codeOf('exams'),
+    codeOf('templates'),
+    readFileSync(join(__dirname, 'tryMocks.ts'), 'utf8'),
+  ];
+  const tried = cached(file.path, input, () => tryMocks(described, concepts));
+  return { file: file.path, shortOfQuestions, ...tried };
 }

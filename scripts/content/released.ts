@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { z } from 'zod';
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 import { idsOf } from './buildCourse';
 import type { Library } from './library';
 import { readCourse, writtenConcepts, type WrittenCourse } from './readCourse';
@@ -48,5 +48,5 @@ export function checkReleased(library: Library, course: WrittenCourse): void {
 
 /** Call it only for a course that has passed the check, whose ids therefore include all earlier ones. */
 export function recordRelease(library: Library, slug: string): void {
-  writeFileSync(join(library.root, fileOf(slug)), HEADING + stringify(idsIn(readCourse(library, slug))));
+  writeFileSync(join(library.root, fileOf(slug)), HEADING + dump(idsIn(readCourse(library, slug))));
 }

@@ -9,7 +9,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { mistakeReportSchema } from '@stepwell/domain/courses/callables';
 import { sourcesIn } from '@stepwell/domain/courses/pools';
 import type { Firestore } from 'firebase-admin/firestore';
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 
 export const USAGE = `Usage: npm run reports -- --project ID [COMMAND]
   list           Open reports, with the most reported item first (the default)
@@ -75,7 +75,7 @@ async function show(db: Firestore, { courseId, part: key, questionId }: CourseIt
   const [item] =
     questionId === null ? [part] : await questionsAnswered(db, courseId, sources, [{ questionId }]);
   if (!item) throw new Failure('notFound', 'That item is not stored. It may be withdrawn already.');
-  return stringify(item);
+  return dump(item);
 }
 
 /** Closing a whole part also closes the reports on its questions. */

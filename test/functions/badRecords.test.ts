@@ -16,7 +16,7 @@ import { ownRecords } from '../support/ownRecords';
 
 const { db, auth, now } = freshBackend();
 const ports = { ...devPorts(auth.app, {}), now };
-await seedCatalogue(db);
+await seedCatalogue(db, ['food-safety', 'team-leading']);
 
 const CASES = [
   ['pathways/other', { examDate: '2027-02-30', status: 'active' }],

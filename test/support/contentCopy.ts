@@ -2,7 +2,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } 
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { parse, stringify } from 'yaml';
+import { dump, load } from 'js-yaml';
 import { checkContent } from '../../scripts/content/checkContent';
 import { CONTENT_FOLDER, describeFaults } from '../../scripts/content/contentFolder';
 import { openLibrary } from '../../scripts/content/library';
@@ -16,10 +16,10 @@ export function contentCopy() {
   const write = (file: string, text: string) => writeFileSync(join(root, file), text);
   return {
     write,
-    edit(file: string, change: (data: ReturnType<typeof parse>) => unknown) {
-      const data = existsSync(join(root, file)) ? parse(readFileSync(join(root, file), 'utf8')) : {};
+    edit(file: string, change: (data) => unknown) {
+      const data = existsSync(join(root, file)) ? load(readFileSync(join(root, file), 'utf8')) : {};
       change(data);
-      write(file, stringify(data));
+      write(file, dump(data));
     },
     load: (slug: string) => loadCourse(slug, openLibrary(root)),
     faults: (...slugs: string[]) => describeFaults(checkContent(slugs, openLibrary(root)).faults),

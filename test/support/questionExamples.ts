@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { questionSchema } from '@stepwell/domain/questions/question';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 
 /** A whole question, from the fields that matter to a test. */
 export const ask = (fields: object) =>
@@ -19,5 +19,5 @@ const page = readFileSync(join(__dirname, '../../docs/questions.md'), 'utf8');
 
 /** The manual's example of each type. */
 export const EXAMPLES = [...page.matchAll(/```yaml\n([^`]+)```/g)]
-  .flatMap(([, yaml]) => parse(yaml ?? ''))
+  .flatMap(([, yaml]) => load(yaml ?? ''))
   .map((fields) => ask({ id: fields.type, ...fields }));

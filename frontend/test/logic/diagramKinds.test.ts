@@ -15,7 +15,7 @@ import { thingSchema } from '@stepwell/domain/diagrams/scene/things';
 import fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, it } from 'vitest';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import { FIGURES, laidOut, type FigureDiagram } from '../../src/components/diagrams/figures/figures';
 import { MARGIN, touches } from '../../src/components/diagrams/figures/layOut';
 
@@ -23,7 +23,7 @@ import { MARGIN, touches } from '../../src/components/diagrams/figures/layOut';
 const WIDTH = 254;
 const manual = readFileSync('docs/diagrams.md', 'utf8');
 const examples = [...manual.matchAll(/```yaml\n(.*?)```/gs)].flatMap(([, yaml = '']) =>
-  diagramSchema.array().parse(parse(yaml)),
+  diagramSchema.array().parse(load(yaml)),
 );
 const diagram = <Kind extends Diagram['kind']>(kind: Kind, fields: string) =>
   diagramSchema.parse({ kind, title: 'Look', ...parse(`{ ${fields} }`) }) as DiagramOf<Kind>;

@@ -1,11 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import { z } from 'zod';
 import { fileProblem, parseFile } from './files';
 
 export function readYaml<Schema extends z.ZodType>(file: string, schema: Schema): z.output<Schema> {
-  const result = schema.safeParse(parseFile(file, 'YAML', (text) => parse(text)));
+  const result = schema.safeParse(parseFile(file, 'YAML', (text) => load(text)));
   if (!result.success) throw fileProblem(file, z.prettifyError(result.error));
   return result.data;
 }

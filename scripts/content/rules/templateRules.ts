@@ -1,19 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { markupFaults } from '@stepwell/backend/courses/modelAuthor/replies';
 import { drawQuestions } from '@stepwell/domain/templates/draw';
 import { readDrawnId } from '@stepwell/domain/templates/drawnId';
 import { render } from '@stepwell/domain/templates/render';
 import type { Template } from '@stepwell/domain/templates/template';
 import { templateFaults } from '@stepwell/domain/templates/templateFaults';
-import { memoized } from '../../catalogue/collections';
-import { cached } from '../cache';
+import { cached, codeOf } from '../cache';
 import { unknownFields } from '../contentFolder';
-
-const RULES_FOLDER = join(__dirname, '../../../domain/src/templates');
-const codeIn = memoized((folder: string) =>
-  readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8')),
-);
 
 function faultsOf(template: Template): string[] {
   const faults = templateFaults(template);
@@ -26,4 +18,4 @@ function faultsOf(template: Template): string[] {
 
 /** A template is tried again only when it, or the code that works it, has changed. */
 export const checkTemplate = (template: Template) =>
-  cached(`template/${template.id}`, [template, codeIn(RULES_FOLDER)], () => faultsOf(template));
+  cached(`template/${template.id}`, [template, codeOf('templates')], () => faultsOf(template));

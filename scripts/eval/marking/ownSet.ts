@@ -4,7 +4,7 @@ import { answerToMark, type AnswerToMark, type Marker } from '@stepwell/backend/
 import { barOn, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { promptsOf, taskOf } from '@stepwell/domain/assessments/completeness';
 import { DEFAULT_PASS_MARK } from '@stepwell/domain/courses/outline';
-import { parse } from 'yaml';
+import { load } from 'js-yaml';
 import { z } from 'zod';
 import { loadBuiltInCourses } from '../../content/loadCourse';
 import { markAll } from './evaluate';
@@ -37,7 +37,7 @@ export function loadOwnAnswers(): OwnAnswer[] {
   const briefs = loadBuiltInCourses().flatMap(({ parts }) =>
     parts.flatMap(({ part }) => (part.kind === 'brief' && part.brief.type === 'scenario' ? part.brief : [])),
   );
-  const file = fileSchema.parse(parse(readFileSync(join(__dirname, 'ownAnswers.yaml'), 'utf8')));
+  const file = fileSchema.parse(load(readFileSync(join(__dirname, 'ownAnswers.yaml'), 'utf8')));
   return Object.entries(file).flatMap(([assessmentId, written]) => {
     const brief = briefs.find(({ id }) => id === assessmentId);
     if (!brief) throw new Error(`${assessmentId} is not a built-in scenario.`);

@@ -2,7 +2,7 @@ import { rmSync } from 'node:fs';
 import { skillData } from '@stepwell/prompts/courseStyle';
 import Papa from 'papaparse';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { stringify } from 'yaml';
+import { dump } from 'js-yaml';
 import { readSyllabuses } from '../../catalogue/syllabuses/readSyllabuses';
 import { buildFiles, registerRow, writeFolder } from './sampleSources';
 
@@ -15,7 +15,7 @@ const syllabus = (title, modules, rest = {}) => ({
 });
 
 function listFor(title, written) {
-  const folder = writeFolder({ 'crafts.yaml': stringify(written) });
+  const folder = writeFolder({ 'crafts.yaml': dump(written) });
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return readSyllabuses(folder).forFamily({ title, level: '2', kind: 'Diploma', members: [{}] });
 }
