@@ -61,6 +61,7 @@ const QUERIES = {
     { from: 'attempts', equal: ['pathwayId'], order: 'submittedAt', descending: true },
     { from: 'attempts', equal: ['pathwayId', 'assessmentId'], order: 'submittedAt', descending: true },
   ],
+  'frontend/src/hooks/exams/useWithExamsAhead.ts': [{ from: 'pathways', equal: ['id'] }],
   'frontend/src/hooks/pathways/usePathways.ts': [
     { from: 'pathways', equal: ['id'] },
     { from: 'pathways', equal: ['status'] },

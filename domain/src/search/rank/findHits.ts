@@ -98,10 +98,7 @@ export async function findByNumber({ fetchShelf, shortlist }: Finder, number: st
     const members = row.family?.members.filter(({ id }) => id.toLowerCase().startsWith(number)) ?? [];
     if (!row.family || row.about || members.length === 0) continue;
     shortlist.add({
-      row: {
-        ...row,
-        family: { ...row.family, members, bodies: Math.min(row.family.bodies, members.length) },
-      },
+      row: { ...row, family: { ...row.family, members } },
       score: row.standing,
       fit: 1,
       reading: null,
