@@ -7,7 +7,7 @@ import type { Askable } from '@stepwell/domain/templates/template';
 import { loadCourse } from '../../../scripts/content/loadCourse';
 import { gesturesFor } from '../../support/gestures';
 import { MAIN_BUTTON, OPEN_QUESTION, questionShownIn } from '../../support/sessionScreen';
-import { expect, press } from './fixtures';
+import { expect } from './fixtures';
 
 export const thisStep = (page: Page) => page.getByRole('region', { name: 'This step' });
 const mainButton = (page: Page) => page.getByRole('button', { name: MAIN_BUTTON });
@@ -30,10 +30,17 @@ export function player(page: Page, questions: Askable[]) {
   const question = async () =>
     questionShownIn(await thisStep(page).getByTestId(OPEN_QUESTION).getAttribute('data-testid'), questions);
 
+  let taps = 0;
+  /** The app ignores a quick second tap on one spot. Tapping two spots in turn saves waiting that out. */
+  async function tap(name: string) {
+    const button = page.getByRole('button', { name, exact: true });
+    await button.click((taps += 1) % 2 ? { position: { x: 14, y: 24 } } : {});
+  }
+
   async function answer(how: 'right' | 'wrong') {
     const asked = await question();
     await respond(page, asked, how === 'right' ? rightResponse(asked) : wrongResponse(asked));
-    await press(page, 'Check');
+    await tap('Check');
     await expect(
       thisStep(page)
         .getByText(how === 'right' ? 'That is right' : /Not quite|\d of \d+ marks/)
@@ -49,7 +56,8 @@ export function player(page: Page, questions: Askable[]) {
       if (button === 'Done' && !words) return;
       if (button === 'Done') throw new Error(`The session ended without showing ${words}.`);
       if (words && (await thisStep(page).getByText(words, { exact: true }).count()) > 0) return;
-      await (button === 'Check' ? answer('right') : mainButton(page).click());
+      await (button === 'Check' ? answer('right') : tap(button));
+      if (button === 'Finish') await expect(page.getByRole('button', { name: button, exact: true })).toBeHidden();
     }
   }
 
@@ -58,7 +66,7 @@ export function player(page: Page, questions: Askable[]) {
     await answer('wrong');
     const showAnswer = page.getByRole('button', { name: 'Show the answer' });
     if (await showAnswer.isVisible()) await showAnswer.click();
-    await press(page, 'Continue');
+    await tap('Continue');
   }
 
   return { question, answer, miss, playUntil };
