@@ -1,11 +1,16 @@
 import { ownRef, userRef } from '@stepwell/backend/core/documents';
+import { conceptsOf, lessonsIn } from '@stepwell/domain/courses/outline';
 import { DECLARED_SKILLS_PATH } from '@stepwell/domain/profile/declaredSkills';
 import { submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
+import { loadCourse } from '../../scripts/content/loadCourse';
 import { expectAccessible } from './support/accessibility';
 import { expect, openFromMenu, ports, press, setSettings, shown, signIn, test } from './support/fixtures';
 import { gate, results, searchFor, watchCalls } from './support/goals';
+import { BIOLOGY } from './support/selfStudy';
+
+const GOAL_WITH_NO_COURSE = `/goals/qualification/${BIOLOGY.goalRef}`;
 
 test('Acceptance 2: searching for a qualification finds it, and opening it shows its skills and a gap analysis', async ({
   page,
@@ -19,6 +24,7 @@ test('Acceptance 2: searching for a qualification finds it, and opening it shows
   if (!passed || !ticked || !quizId) throw new Error('The course needs two modules and a quiz.');
   await submitAttempt(ports, learner, pathwayCourse, quizId);
   const shownCount = passed.concepts.length;
+  const skillCount = conceptsOf(pathwayCourse.outline).length;
 
   await signIn(page, learner);
   await openFromMenu(page, 'Find a goal');
@@ -27,12 +33,12 @@ test('Acceptance 2: searching for a qualification finds it, and opening it shows
 
   await expect(shown(page, 'Level 2 · like GCSE grades 4 to 9')).toBeVisible();
   await expect(shown(page, 'It does not award it.')).toBeVisible();
-  await expect(shown(page, `You already have ${shownCount} of 16 skills`)).toBeVisible();
+  await expect(shown(page, `You already have ${shownCount} of ${skillCount} skills`)).toBeVisible();
   await expect(shown(page, /^Shown$/)).toHaveCount(shownCount);
   await page.getByRole('button', { name: next.title }).click();
   await page.getByRole('checkbox', { name: `${ticked.label}. To learn` }).click();
   await expect(page.getByRole('checkbox', { name: `${ticked.label}. You said` })).toBeChecked();
-  await expect(shown(page, `You already have ${shownCount + 1} of 16 skills`)).toBeVisible();
+  await expect(shown(page, `You already have ${shownCount + 1} of ${skillCount} skills`)).toBeVisible();
   const stored = ownRef(ports.db, learner.uid, DECLARED_SKILLS_PATH);
   await expect.poll(async () => (await stored.get()).get('held')).toEqual({ [ticked.id]: true });
   await expectAccessible(page);
@@ -108,15 +114,19 @@ test('two goals are compared at the pace of the learner’s own plan', async ({ 
   await signIn(page, learner, '/goals/qualification/50051866');
   await press(page, 'Compare');
   await searchFor(page, 'functional skills maths level 2');
-  await results(page, /^Functional Skills Mathematics.*Course ready/).click();
+  await results(page, /^Functional Skills Mathematics.*Level 2.*Course ready/).click();
 
   const figure = (name: string) => page.getByRole('group', { name });
   await expect(figure('Level: Food Safety in Catering. Level 2')).toBeVisible();
   await expect(figure('Guided hours: Functional Skills Mathematics')).toContainText('typical');
-  await expect(figure('Your gap: Food Safety in Catering. 14 to learn')).toContainText('Smaller gap');
-  // 28 and 75 lessons of 5 minutes, at 20 minutes a week.
-  await expect(figure('At your pace: Food Safety in Catering. 7 weeks')).toContainText('Sooner');
-  await expect(figure('At your pace: Functional Skills Mathematics. 19 weeks')).toBeVisible();
+  const [food, maths] = ['food-safety', 'functional-maths'].map((slug) => loadCourse(slug).outline);
+  await expect(
+    figure(`Your gap: Food Safety in Catering. ${conceptsOf(food).length} to learn`),
+  ).toContainText('Smaller gap');
+  // Lessons of 5 minutes, at 20 minutes a week.
+  const weeks = (outline) => Math.ceil(lessonsIn(outline).length / 4);
+  await expect(figure(`At your pace: Food Safety in Catering. ${weeks(food)} weeks`)).toContainText('Sooner');
+  await expect(figure(`At your pace: Functional Skills Mathematics. ${weeks(maths)} weeks`)).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -154,7 +164,7 @@ test('"Make this my goal" wraps and grows at 320 px with 200% text in the readab
   await page.setViewportSize({ width: 320, height: 640 });
   await setSettings(page, { textScale: 2, theme: 'light' });
   const learner = await createLearner(ports, { profile: { adjustments: { readableText: true } } });
-  await signIn(page, learner, '/goals/qualification/60146084');
+  await signIn(page, learner, GOAL_WITH_NO_COURSE);
   await expect(shown(page, 'typical guided hours')).toBeVisible();
   await expect(shown(page, 'No lessons yet')).toBeVisible();
 
@@ -166,6 +176,7 @@ test('"Make this my goal" wraps and grows at 320 px with 200% text in the readab
   expect((await button.boundingBox())?.height).toBeGreaterThan(100);
   await expectAccessible(page);
 
+  await page.goto('/goals/qualification/60146084');
   await press(page, /^Choose from \d+ versions/);
   await page.getByRole('radio', { name: /Pearson/ }).click();
   await expect(page).not.toHaveURL(/60146084/);

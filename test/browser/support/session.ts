@@ -57,7 +57,8 @@ export function player(page: Page, questions: Askable[]) {
       if (button === 'Done') throw new Error(`The session ended without showing ${words}.`);
       if (words && (await thisStep(page).getByText(words, { exact: true }).count()) > 0) return;
       await (button === 'Check' ? answer('right') : tap(button));
-      if (button === 'Finish') await expect(page.getByRole('button', { name: button, exact: true })).toBeHidden();
+      if (button === 'Finish')
+        await expect(page.getByRole('button', { name: button, exact: true })).toBeHidden();
     }
   }
 
