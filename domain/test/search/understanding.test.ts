@@ -81,7 +81,7 @@ it.each(['601/4608/4', '60146084', 'qan 601 4608 4', '601/46'])(
   'finds a qualification by "%s"',
   async (query) => {
     expect((await ask(query)).results).toMatchObject([
-      { id: '60146084', guidedHours: 130, awardingBodyCount: 1 },
+      { id: '60146084', guidedHours: 130, awardingBodyCount: 2 },
     ]);
   },
 );
