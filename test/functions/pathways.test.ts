@@ -74,7 +74,8 @@ describe('createPathway', () => {
 
   it('does not move a draft that has work on it to a newer course', async () => {
     const sam = await backend.signUp();
-    const { id } = await create(sam);
+    const { id, courseId } = await create(sam);
+    await db.doc('courses/older').set({ ...(await db.doc(`courses/${courseId}`).get()).data(), id: 'older' });
     await own(sam, `pathways/${id}`).update({ courseId: 'older' });
     await own(sam, 'attempts/a').set({ pathwayId: id, status: 'marking' });
     expect(await create(sam)).toMatchObject({ id, courseId: 'older' });

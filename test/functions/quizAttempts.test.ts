@@ -95,7 +95,12 @@ it('counts a pass from an offline device after a fail on another, and lets it st
     score: 100,
     answers: onTablet.answers,
   });
-  expect(await quiz.result()).toEqual({ attempts: 2, bestScore: 100, passedOn: '2027-01-11' });
+  expect(await quiz.result()).toEqual({
+    attempts: 2,
+    bestScore: 100,
+    passedOn: '2027-01-11',
+    bestPass: { on: '2027-01-11', score: 100 },
+  });
 });
 
 it('marks the downloaded questions after the bank has changed, leaving out a miss on a withdrawn one', async () => {

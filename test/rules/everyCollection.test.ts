@@ -22,6 +22,7 @@ const READERS = {
     ...within('catalogueEditions/x', 'buckets searchWords searchTabs searchTabs/x/searchPages'),
     ...within('courses/x', 'parts lessonPlans quizBanks retiredTemplates published'),
     ...within('aiUsage/x', 'shards'),
+    ...within('jobs/x', 'ledgers'),
     ...within(
       'teams/x',
       'members completions reviews tallies assignments assignments/x/standings assignments/x/tallies',
