@@ -110,7 +110,7 @@ templates:
     let: a = 12..68; b = 11..989; n = a * 1000 + b
     prompt: A match has a crowd of $n. Round this to 2 significant figures.
     working:
-      - Find the two thousands that it lies between, and the halfway point: halfway is $(a * 1000 + 500)
+      - The second figure is the thousands digit. Find the thousand on each side: halfway between them is $(a * 1000 + 500)
       - Choose the nearer thousand: round(n / 1000, 0) * 1000
     mistakes:
       - round(n / 1000, 0): lost-size

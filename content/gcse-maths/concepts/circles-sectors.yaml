@@ -195,7 +195,7 @@ templates:
     difficulty: 2
     marks: 3
     let: r = 4..12; t = 40..160 by 10; k = round(t / 360 * pi * r * r, 1)
-    prompt: Find the area of this sector. Use the π key, and round to 1 decimal place.
+    prompt: Find the area of this sector. Use 3.142 or the π key, and round to 1 decimal place.
     diagram: { kind: circle, title: A sector, radius: $r, angle: $t, unit: cm }
     tolerance: 0.1
     unit: cm²
@@ -211,7 +211,7 @@ templates:
     type: parts
     difficulty: 3
     let: r = 3..9; t = 50..150 by 10; k = round(t / 180 * pi * r, 1)
-    prompt: A flower bed is a sector. $name puts edging all the way round it. Use the π key, and round to 1 decimal place.
+    prompt: A flower bed is a sector. $name puts edging all the way round it. Use 3.142 or the π key, and round to 1 decimal place.
     diagram: { kind: circle, title: The flower bed, radius: $r, angle: $t, unit: m }
     working:
       - Take the fraction of the circumference: $t ÷ 360 × π × $(2 * r) = $dp(k, 1)
@@ -221,13 +221,13 @@ templates:
         answer: k
         unit: m
         marks: 2
-        tolerance: 0.05
+        tolerance: 0.1
         mistakes:
           - round(2 * pi * r, 1): whole-circle
       - prompt: Find the total length of edging.
         answer: k + 2 * r
         unit: m
-        tolerance: 0.05
+        tolerance: 0.1
         carry: a + 2 * $r
 
   - id: find-angle
@@ -247,7 +247,7 @@ templates:
     pool: sealed
     marks: 3
     let: r = 4..12; t = 45..155 by 10; k = round(t / 360 * pi * r * r, 1)
-    prompt: Find the area of this sector. Use the π key, and round to 1 decimal place.
+    prompt: Find the area of this sector. Use 3.142 or the π key, and round to 1 decimal place.
     diagram: { kind: circle, title: A sector, radius: $r, angle: $t, unit: cm }
     tolerance: 0.1
     unit: cm²
@@ -264,7 +264,7 @@ templates:
     difficulty: 3
     pool: sealed
     let: r = 3..9; t = 55..145 by 10; k = round(t / 180 * pi * r, 1)
-    prompt: A flower bed is a sector. $name puts edging all the way round it. Use the π key, and round to 1 decimal place.
+    prompt: A flower bed is a sector. $name puts edging all the way round it. Use 3.142 or the π key, and round to 1 decimal place.
     diagram: { kind: circle, title: The flower bed, radius: $r, angle: $t, unit: m }
     working:
       - Take the fraction of the circumference: $t ÷ 360 × π × $(2 * r) = $dp(k, 1)
@@ -274,11 +274,11 @@ templates:
         answer: k
         unit: m
         marks: 2
-        tolerance: 0.05
+        tolerance: 0.1
         mistakes:
           - round(2 * pi * r, 1): whole-circle
       - prompt: Find the total length of edging.
         answer: k + 2 * r
         unit: m
-        tolerance: 0.05
+        tolerance: 0.1
         carry: a + 2 * $r

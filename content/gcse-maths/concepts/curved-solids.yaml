@@ -123,11 +123,11 @@ templates:
     marks: 2
     let: r = 2..9 by 0.5; k = round(4 / 3 * pi * r ^ 3, 0)
     prompt: |-
-      Find the volume of this ball, to the nearest whole number. Use the π key.
+      Find the volume of this ball, to the nearest whole number. Use 3.142 or the π key.
 
       Volume of a sphere = 4/3 × πr^3
     diagram: { kind: shape, title: A ball, shape: sphere, width: $(2 * r), unit: cm }
-    tolerance: 0.5
+    tolerance: 1
     unit: cm³
     answer: k
     working:
@@ -142,7 +142,7 @@ templates:
     difficulty: 3
     let: r = 2..6; h = 8..15; c = round(pi * r * r * h / 3, 1); s = round(2 / 3 * pi * r ^ 3, 1)
     prompt: |-
-      A wooden toy is a cone joined to half of a sphere. Both have a radius of $r cm. The cone is $h cm high. Use the π key, and round to 1 decimal place.
+      A wooden toy is a cone joined to half of a sphere. Both have a radius of $r cm. The cone is $h cm high. Use 3.142 or the π key, and round to 1 decimal place.
 
       Cone = πr^2 × height ÷ 3
 
@@ -166,7 +166,7 @@ templates:
       - prompt: Find the total volume.
         answer: c + s
         unit: cm³
-        tolerance: 0.15
+        tolerance: 0.2
         carry: a + b
 
   - id: sphere-surface
@@ -206,7 +206,7 @@ templates:
     marks: 3
     let: r = 3..8; s = r + 3..16; k = round(pi * r * (r + s), 0)
     prompt: |-
-      Find the total surface area of this solid cone, to the nearest whole number. Use the π key.
+      Find the total surface area of this solid cone, to the nearest whole number. Use 3.142 or the π key.
 
       Curved surface = π × radius × slant height
     diagram:
@@ -217,7 +217,7 @@ templates:
       height: =$round(sqrt(s * s - r * r), 2)
       slant: $s
       unit: cm
-    tolerance: 0.5
+    tolerance: 1
     unit: cm²
     answer: k
     working:
@@ -252,7 +252,7 @@ templates:
     marks: 3
     let: r = 3..8; s = 17..22; k = round(pi * r * (r + s), 0)
     prompt: |-
-      Find the total surface area of this solid cone, to the nearest whole number. Use the π key.
+      Find the total surface area of this solid cone, to the nearest whole number. Use 3.142 or the π key.
 
       Curved surface = π × radius × slant height
     diagram:
@@ -263,7 +263,7 @@ templates:
       height: =$round(sqrt(s * s - r * r), 2)
       slant: $s
       unit: cm
-    tolerance: 0.5
+    tolerance: 1
     unit: cm²
     answer: k
     working:

@@ -141,7 +141,7 @@ templates:
     working:
       - Expand each left side: $a(x + $b) = $(a)x + $(a * b)
       - Write any squared bracket out twice: (x + $b)^2 = x^2 + $(2 * b)x + $(b * b)
-      - Test any that you are unsure of, with x = 1: 1^2 is not 2 × 1
+      - Test any that you are unsure of, with x = 1
     hints:
       - Expand each left side.
       - Write any squared bracket out twice.

@@ -32,7 +32,7 @@ lessons:
 
           An index of 2 is read as **squared**, because it counts the tiles in a square. An index of 3 is read as **cubed**, because it counts the blocks in a cube.
 
-          Multiply one step at a time, and write each result down. On a calculator, use the power key.
+          Multiply one step at a time, and write each result down. A scientific calculator has keys for powers and roots. You will need one from here on. Most phone calculators have a scientific mode.
         plain:
           - The small raised number is the index.
           - It says how many of the number to multiply together.
@@ -199,7 +199,7 @@ templates:
     difficulty: 3
     marks: 2
     let: a = 2.1..6.9 by 0.2; b = 11..40; c = [1.5, 2.5, 4]; k = round(sqrt(a ^ 2 + b) / c, 2)
-    prompt: Use a calculator to work out √($a^2 + $b) ÷ $c. Round to 2 decimal places.
+    prompt: Use a scientific calculator to work out √($a^2 + $b) ÷ $c. Round to 2 decimal places.
     tolerance: 0.005
     answer: k
     working:
@@ -227,7 +227,7 @@ templates:
     pool: sealed
     marks: 2
     let: a = 2.1..6.9 by 0.2; b = 41..70; c = [1.5, 2.5, 4]; k = round(sqrt(a ^ 2 + b) / c, 2)
-    prompt: Use a calculator to work out √($a^2 + $b) ÷ $c. Round to 2 decimal places.
+    prompt: Use a scientific calculator to work out √($a^2 + $b) ÷ $c. Round to 2 decimal places.
     tolerance: 0.005
     answer: k
     working:

@@ -83,7 +83,7 @@ lessons:
           - Adjacent = hypotenuse × cos of the angle.
           - Opposite = adjacent × tan of the angle.
 
-          Your calculator must be set to **degrees**. To test it, check that sin 30 gives 0.5. Round only at the end.
+          Use a scientific calculator, set to **degrees**. To test it, check that sin 30 gives 0.5. Round only at the end.
         plain:
           - Label the sides. Choose the ratio.
           - If the missing side is the top of the ratio, multiply.
