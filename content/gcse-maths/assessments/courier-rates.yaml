@@ -12,7 +12,7 @@ stages:
       kind: plot
       title: Courier prices
       xLabel: Miles
-      yLabel: Cost (£)
+      yLabel: Cost in pounds
       x: [ 0, 10 ]
       y: [ 0, 30 ]
       curves: [ { terms: [ 1, 10 ], label: Swift }, { terms: [ 3, 0 ], label: Dash } ]
@@ -47,7 +47,7 @@ stages:
       kind: plot
       title: Courier prices
       xLabel: Miles
-      yLabel: Cost (£)
+      yLabel: Cost in pounds
       x: [ 0, 10 ]
       y: [ 0, 30 ]
       curves: [ { terms: [ 1, 10 ], label: Swift }, { terms: [ 3, 0 ], label: Dash } ]

@@ -107,11 +107,11 @@ templates:
     difficulty: 1
     let: n = 3..7; b = 2..9; x = 6..15; t = n * x + b
     if: n != b
-    prompt: $name buys $n tickets at £x each. There is one booking fee of £$b. The total is £$t. Which equation shows this?
+    prompt: $name buys $n tickets at x pounds each. There is one booking fee of £$b. The total is £$t. Which equation shows this?
     options:
       - $(n)x + $b = $t
       - $(b)x + $n = $t: The number of tickets multiplies the price.
-      - $n(x + $b) = $t: That adds a fee to every ticket.
+      - $(n)x + $(n * b) = $t: That adds a fee to every ticket.
       - $(n)x − $b = $t: The fee is added to the cost.
     working:
       - Write the cost of the tickets alone: $(n)x

@@ -38,7 +38,7 @@ lessons:
         anotherWay: 3(x + 2) = 18 says that three equal bags hold 18. So one bag holds 6. That means x + 2 = 6. Dividing first gives the same answer as expanding.
       - type: example
         heading: Three tickets with fees
-        situation: Each ticket costs £x plus a £2 fee. Three cost £18. Solve 3(x + 2) = 18.
+        situation: Each ticket costs x pounds plus a £2 fee. Three cost £18. Solve 3(x + 2) = 18.
         diagram:
           kind: barModel
           title: Three lots of x + 2

@@ -43,7 +43,7 @@ lessons:
           kind: plot
           title: y = 3x
           xLabel: Metres
-          yLabel: Cost (£)
+          yLabel: Cost in pounds
           x: [ 0, 8 ]
           y: [ 0, 24 ]
           points: (4,12) (7,21)

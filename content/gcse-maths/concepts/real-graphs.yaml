@@ -90,7 +90,7 @@ lessons:
           kind: plot
           title: The cost of hire
           xLabel: Days
-          yLabel: Cost (£)
+          yLabel: Cost in pounds
           x: [ 0, 4 ]
           y: [ 0, 80 ]
           points: (0,20) (4,80)
@@ -178,7 +178,7 @@ templates:
     rows: |
       up | along | rate | start | end
       Water (litres) | Minutes | Litres added each minute | Litres at the start | Minutes taken to fill
-      Cost (£) | Miles | The cost of each mile | The fixed charge | The length of the trip
+      Cost in pounds | Miles | The cost of each mile | The fixed charge | The length of the trip
       Speed (m/s) | Seconds | The acceleration | The starting speed | The distance travelled
     let: c = 5..15 by 5; m = 1..3
     prompt: What does the gradient of this graph show?
@@ -231,7 +231,7 @@ templates:
       kind: plot
       title: The cost of hire
       xLabel: Days
-      yLabel: Cost (£)
+      yLabel: Cost in pounds
       x: [ 0, 4 ]
       y: [ 0, $top ]
       points: (0,$c) (4,$top)
@@ -270,7 +270,7 @@ templates:
       kind: plot
       title: The cost of hire
       xLabel: Days
-      yLabel: Cost (£)
+      yLabel: Cost in pounds
       x: [ 0, 4 ]
       y: [ 0, $top ]
       points: (0,$c) (4,$top)

@@ -98,7 +98,7 @@ lessons:
           kind: plot
           title: Sales over two years
           xLabel: Quarter
-          yLabel: Sales (£ thousands)
+          yLabel: Sales in thousands of pounds
           points: (1,4) (2,8) (3,12) (4,6) (5,6) (6,10) (7,14) (8,8)
           joined: true
         steps:
