@@ -4,10 +4,10 @@ builds: [bookkeeping, reconcile, check-details]
 requires: [posting]
 related: [double-entry]
 glossary:
-  - word: Balance c/d
-    meaning: Balance carried down. The amount that makes both sides equal at the end of a period.
-  - word: Balance b/d
-    meaning: Balance brought down. The amount that starts the next period.
+  - word: Balance carried down
+    meaning: The amount that makes both sides equal at the end of a period.
+  - word: Balance brought down
+    meaning: The amount that starts the next period.
   - word: Debit balance
     meaning: The debits are larger than the credits.
   - word: Trial balance
@@ -15,7 +15,7 @@ glossary:
 misconceptions:
   - id: cd-side
     name: Naming a balance from where it is carried down
-    repair: The balance c/d only fills the gap on the smaller side. The real balance is brought down on the larger side.
+    repair: The balance carried down only fills the gap on the smaller side. The real balance is brought down on the larger side.
   - id: agrees-means-right
     name: If the trial balance agrees, there are no errors
     repair: It shows only that debits equal credits. A missing entry or a wrong account does not upset it.
@@ -29,31 +29,31 @@ lessons:
           At the end of a period, you find what is left in each account.
 
           - Add up each side. Write the **larger** total at the foot of **both** sides.
-          - Find the difference. Write it on the **smaller** side as **balance c/d**, which means carried down.
-          - Write the same amount on the **other** side, below the totals, as **balance b/d**. That means brought down.
+          - Find the difference. Write it on the **smaller** side as the **balance carried down**. Books shorten this to `c/d`.
+          - Write the same amount on the **other** side, below the totals, as the **balance brought down**, or `b/d`.
 
-          The balance c/d has the last date of the period. The balance b/d has the first date of the next.
+          The balance carried down has the last date of the period. The balance brought down has the first date of the next.
 
-          The **b/d** side names the balance. If the debits were larger, it is a debit balance.
+          The side where it is **brought down** names the balance. If the debits were larger, it is a debit balance.
         plain:
           - At the end of a period, you find what is left in each account.
           - Add up each side. Write the larger total at the foot of both sides.
-          - Find the difference. Write it on the smaller side as balance c/d, which means carried down.
-          - Write the same amount on the other side, below the totals, as balance b/d. That means brought down.
-          - The balance c/d has the last date of the period. The balance b/d has the first date of the next.
-          - The b/d side names the balance. If the debits were larger, it is a debit balance.
+          - Find the difference. Write it on the smaller side as the balance carried down. Books shorten this to c/d.
+          - Write the same amount on the other side, below the totals, as the balance brought down, or b/d.
+          - The balance carried down has the last date of the period. The balance brought down has the first date of the next.
+          - The side where it is brought down names the balance. If the debits were larger, it is a debit balance.
         anotherWay: Picture scales with £900 on the left and £600 on the right. You add a £300 weight on the right to level them. That weight only measures the gap. It tells you that the left was heavier by £300.
       - type: diagram
         diagram:
           kind: table
           title: Bank account
           rows:
-            - Debit | £ | Credit | £
-            - Capital | 700 | Rent | 400
-            - Sales | 200 | Wages | 200
-            - '- | - | Balance c/d | 300'
-            - Total | 900 | Total | 900
-            - Balance b/d | 300 | - | -
+            - Debit | Amount | Credit | Amount
+            - Capital | £700 | Rent | £400
+            - Sales | £200 | Wages | £200
+            - '- | - | Balance carried down | £300'
+            - Total | £900 | Total | £900
+            - Balance brought down | £300 | - | -
         caption: The balance is brought down on the debit side. There is £300 in the bank.
       - type: example
         heading: A supplier's account
@@ -68,8 +68,8 @@ lessons:
       - type: recap
         points:
           - Both sides show the larger total.
-          - The balance c/d goes on the smaller side.
-          - The balance b/d is the real balance.
+          - The balance carried down goes on the smaller side.
+          - The balance brought down is the real balance.
   - id: trial-balance
     title: The trial balance
     blocks:
@@ -99,12 +99,12 @@ lessons:
           kind: table
           title: Trial balance
           rows:
-            - Account | Debit £ | Credit £
-            - Bank | 900 | -
-            - Purchases | 600 | -
-            - Sales | - | 1,000
-            - Capital | - | 500
-            - Totals | 1,500 | 1,500
+            - Account | Debit | Credit
+            - Bank | £900 | -
+            - Purchases | £600 | -
+            - Sales | - | £1,000
+            - Capital | - | £500
+            - Totals | £1,500 | £1,500
         caption: The two columns agree.
       - type: example
         heading: Out by £160
@@ -126,13 +126,17 @@ questions:
     type: order
     difficulty: 1
     prompt: Put the steps for balancing an account in order.
-    items: [Add up each side, Find the difference, Enter the balance c/d, Enter the balance b/d]
+    items:
+      - Add up each side
+      - Find the difference
+      - Enter the balance carried down
+      - Enter the balance brought down
     explanation: Carry it down, and then bring it down.
     hints: [Add each side first., You need totals to find a gap., The next period comes last.]
   - id: q2
     type: gaps
     difficulty: 2
-    prompt: An account's balance c/d is on the credit side.
+    prompt: An account's balance carried down is on the credit side.
     text: The [debits|credits] were larger, so it has a [debit|credit] balance.
     misconception: cd-side
     explanation: It is brought down on the larger side.
@@ -174,9 +178,9 @@ templates:
       kind: table
       title: Bank account
       rows:
-        - Debit | £ | Credit | £
-        - Capital | $x | Rent | $z
-        - Sales | $y | - | -
+        - Debit | Amount | Credit | Amount
+        - Capital | £$x | Rent | £$z
+        - Sales | £$y | - | -
     unit: £
     marks: 2
     working:
@@ -194,9 +198,9 @@ templates:
       kind: table
       title: Reed Ltd
       rows:
-        - Debit | £ | Credit | £
-        - Bank | $p | Balance b/d | $x
-        - Returns | $cn | Invoice | $y
+        - Debit | Amount | Credit | Amount
+        - Bank | £$p | Balance brought down | £$x
+        - Returns | £$cn | Invoice | £$y
     working:
       - Add the right side: cr = £x + y
       - Add the left side: dr = £p + cn
@@ -206,7 +210,7 @@ templates:
         answer: cr
         unit: £
       - type: gaps
-        prompt: Where does the balance c/d go?
+        prompt: Where does the balance carried down go?
         text: On the [debit|credit] side.
       - prompt: How much is the balance?
         answer: bal
@@ -218,7 +222,7 @@ templates:
     pool: sealed
     let: x = 300..600 by 50; y = 120..360 by 40; p = 110..290 by 20
     prompt: A customer's account has debits of £$x and £$y, and a credit of £$p.
-    text: The balance is £[$(x + y - p)]. It is brought down on the [debit|credit] side.
+    text: The balance is [$(x + y - p)] pounds. It is brought down on the [debit|credit] side.
     hints:
       - Add each side first.
       - Find which side is larger.
@@ -233,12 +237,12 @@ templates:
       kind: table
       title: Balances
       rows:
-        - Account | £
-        - Money in the bank | $bank
-        - Sales | $sales
-        - Purchases | $buy
-        - Payables control | $pay
-        - Drawings | $draw
+        - Account | Amount
+        - Money in the bank | £$bank
+        - Sales | £$sales
+        - Purchases | £$buy
+        - Payables control | £$pay
+        - Drawings | £$draw
     working:
       - Add the debits: dr = £bank + buy + draw
       - Add the credits that you know: cr = £sales + pay
@@ -271,7 +275,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: A loan account has a credit of £5,000 and debits of £400 and £400. It is balanced on 31 May.
-    text: The balance b/d is £[4200], on the [credit|debit] side. It is dated [1 June|31 May|1 May].
+    text: The balance brought down is [4200] pounds, on the [credit|debit] side. It is dated [1 June|31 May|1 May].
     misconception: cd-side
     explanation: It starts the next period.
     hints:
@@ -309,7 +313,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: The only balances are £700 in the bank, Rent £300, Sales £600 and Capital. Type the numbers.
-    text: Each column totals £[1000]. Capital is £[400].
+    text: Each column totals [1000] pounds. Capital is [400] pounds.
     explanation: The debits are 700 + 300. Capital fills the gap.
     hints:
       - Decide what kind of account each one is.

@@ -54,12 +54,12 @@ lessons:
       - type: diagram
         diagram:
           kind: table
-          title: Cash book receipts (£)
+          title: Cash book receipts
           rows:
             - From | Bank | VAT | Sales | Receivables
-            - Cash sale | 120 | 20 | 100 | -
-            - Ash Ltd | 360 | - | - | 360
-            - Totals | 480 | 20 | 100 | 360
+            - Cash sale | £120 | £20 | £100 | -
+            - Ash Ltd | £360 | - | - | £360
+            - Totals | £480 | £20 | £100 | £360
         caption: The analysis columns add up to the Bank column.
       - type: example
         heading: Two payments
@@ -189,9 +189,9 @@ templates:
       kind: table
       title: Receipts
       rows:
-        - From | £
-        - Cash sales | $sale
-        - A credit customer | $debt
+        - From | Amount
+        - Cash sales | £$sale
+        - A credit customer | £$debt
     working:
       - Add both receipts: bank = £sale + debt
       - Find the VAT in the cash sales only: v = sale / 6
@@ -217,7 +217,7 @@ templates:
       small tools
     let: v = 6..30 by 2
     prompt: A business pays £$(v * 6) by card for $thing, including VAT at 20%. There was no earlier invoice.
-    text: It goes on the [credit|debit] side. The VAT column shows £[$v], and the expense column shows £[$(v * 5)].
+    text: It goes on the [credit|debit] side. The VAT column shows [$v] pounds, and the expense column shows [$(v * 5)] pounds.
     hints:
       - Ask whether money comes in or goes out.
       - Ask whether an invoice was recorded earlier.
@@ -246,7 +246,7 @@ templates:
       insurance | May | 5 | September | October | August
     let: each = 60..180 by 15
     prompt: A bill of £$(each * n) for $cost is paid in $n equal monthly payments, starting in $first. There is no VAT. Set up the recurring entry.
-    text: The amount is £[$each]. The last payment is in [$last|$x|$y]. Each one is a [credit|debit] to Bank.
+    text: The amount is [$each] pounds. The last payment is in [$last|$x|$y]. Each one is a [credit|debit] to Bank.
     hints:
       - The entry holds one payment.
       - Share the bill equally between the payments.
@@ -259,7 +259,7 @@ templates:
     pool: sealed
     let: open = 100..400 by 50; got = 500..900 by 100; gap = 35..185 by 10
     prompt: The bank has £$open in it. Receipts are £$got, and payments are £$(open + got + gap).
-    text: The closing balance is a [credit|debit] of £[$gap].
+    text: The closing balance is a [credit|debit] of [$gap] pounds.
     hints:
       - Think about who owes whom.
       - Recall who controls each kind of payment.
@@ -283,7 +283,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: You pay a credit supplier £480, and buy ink by card for £54. Both include VAT at 20%. Type the column totals.
-    text: Bank is £[534], VAT is £[9] and Payables is £[480].
+    text: Bank is [534] pounds, VAT is [9] pounds and Payables is [480] pounds.
     explanation: Only the ink has VAT to record.
     hints:
       - Ask whether money comes in or goes out.
@@ -308,7 +308,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Rent of £450 a month was set up as £540. It has run for 4 months. Type the number.
-    text: Rent is overstated by £[360].
+    text: Rent is overstated by [360] pounds.
     explanation: The £90 error has repeated four times.
     hints:
       - Think about who owes whom.

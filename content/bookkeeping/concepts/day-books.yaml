@@ -103,10 +103,10 @@ lessons:
           kind: table
           title: Sales day book
           rows:
-            - Invoice | Total £ | VAT £ | Net £
-            - 101 Ash | 120 | 20 | 100
-            - 102 Birch | 300 | 50 | 250
-            - Totals | 420 | 70 | 350
+            - Invoice | Total | VAT | Net
+            - 101 Ash | £120 | £20 | £100
+            - 102 Birch | £300 | £50 | £250
+            - Totals | £420 | £70 | £350
         caption: 'Cross-cast the bottom row: £350 + £70 = £420.'
       - type: example
         heading: Nine pounds out
@@ -168,16 +168,16 @@ questions:
       kind: table
       title: Purchases day book
       rows:
-        - Supplier | Total £ | VAT £ | Net £
-        - Abbot | 240 | 40 | 200
-        - Bird | 180 | 30 | 150
-        - Cole | 69 | 16 | 80
-        - Day | 60 | 10 | 50
+        - Supplier | Total | VAT | Net
+        - Abbot | £240 | £40 | £200
+        - Bird | £180 | £30 | £150
+        - Cole | £69 | £16 | £80
+        - Day | £60 | £10 | £50
   - id: q4
     type: gaps
     difficulty: 2
     prompt: An invoice for tiles is £500 plus £100 VAT. Type the numbers.
-    text: The total column shows £[600]. The Tiles analysis column shows £[500].
+    text: The total column shows [600] pounds. The Tiles analysis column shows [500] pounds.
     misconception: analyse-gross
     explanation: The analysis column takes the net.
     hints:
@@ -196,7 +196,7 @@ templates:
       receive a credit note for damaged goods | purchases returns | sales | purchases | sales returns
     let: net = 40..320 by 20
     prompt: You $event. It is for £$net plus VAT at 20%.
-    text: It goes in the [$book|$x|$y|$z] day book. The total column shows £[$(net * 1.2)].
+    text: It goes in the [$book|$x|$y|$z] day book. The total column shows [$(net * 1.2)] pounds.
     hints:
       - Ask whether a customer or a supplier is involved.
       - Then ask whether it is an invoice or a credit note.
@@ -212,10 +212,10 @@ templates:
       kind: table
       title: Sales day book
       rows:
-        - Invoice | Total £ | VAT £ | Net £
-        - 311 | $(x * 1.2) | $(x / 5) | $x
-        - 312 | $(y * 1.2) | $(y / 5) | $y
-        - 313 | $(z * 1.2) | $(z / 5) | $z
+        - Invoice | Total | VAT | Net
+        - 311 | £$(x * 1.2) | £$(x / 5) | £$x
+        - 312 | £$(y * 1.2) | £$(y / 5) | £$y
+        - 313 | £$(z * 1.2) | £$(z / 5) | £$z
     working:
       - Add the net column: net = £x + y + z
       - Add the VAT column, which is a fifth of the net: vat = £net / 5
@@ -241,9 +241,9 @@ templates:
       kind: table
       title: Purchases day book
       rows:
-        - Supplier | Total £ | VAT £ | Net £
-        - Khan | ? | ? | $x
-        - Lowe | $(y * 1.2) | ? | ?
+        - Supplier | Total | VAT | Net
+        - Khan | ? | ? | £$x
+        - Lowe | £$(y * 1.2) | ? | ?
     working:
       - Add VAT to Khan's net: one = £x + x / 5
       - Find the VAT in Lowe's total: two = £gross / 6
@@ -287,7 +287,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: A customer returns goods worth £70 plus VAT at 20%.
-    text: Use the [sales returns|purchases returns|sales|purchases] day book. The VAT is £[14] and the total is £[84].
+    text: Use the [sales returns|purchases returns|sales|purchases] day book. The VAT is [14] pounds and the total is [84] pounds.
     explanation: You send the credit note.
     hints:
       - Ask whether a customer or a supplier is involved.
@@ -311,7 +311,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: Two invoices are for £200 and £350, each plus VAT at 20%. Type the day book's totals.
-    text: Net is £[550], VAT is £[110] and the total is £[660].
+    text: Net is [550] pounds, VAT is [110] pounds and the total is [660] pounds.
     explanation: The bottom row cross-casts.
     hints:
       - Work across one line at a time.

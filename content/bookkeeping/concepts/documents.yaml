@@ -287,7 +287,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: A statement lists invoices for £400 and £250, a credit note for £50 and a payment of £400. Type the number.
-    text: The customer owes £[200].
+    text: The customer owes [200] pounds.
     explanation: 400 + 250 − 50 − 400 = 200.
     hints:
       - Follow the sale from the order to the payment.

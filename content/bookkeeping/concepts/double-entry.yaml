@@ -73,9 +73,9 @@ lessons:
           kind: table
           title: The entry
           rows:
-            - Account | Debit £ | Credit £
-            - Rent | 400 | -
-            - Bank | - | 400
+            - Account | Debit | Credit
+            - Rent | £400 | -
+            - Bank | - | £400
       - type: question
         questionIds: [q1, q2, paid, funded]
       - type: recap

@@ -225,12 +225,12 @@ templates:
       kind: table
       title: Balances
       rows:
-        - Item | £
-        - Van | $van
-        - Payables | $pay
-        - Money in the bank | $bank
-        - Loan | $loan
-        - Receivables | $rec
+        - Item | Amount
+        - Van | £$van
+        - Payables | £$pay
+        - Money in the bank | £$bank
+        - Loan | £$loan
+        - Receivables | £$rec
     working:
       - Add the assets: own = £van + bank + rec
       - Add the liabilities: owe = £pay + loan
@@ -323,7 +323,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: Income is £9,000, expenses are £4,000 and drawings are £1,500. Type the numbers.
-    text: Profit is £[5000]. Capital rises by £[3500].
+    text: Profit is [5000] pounds. Capital rises by [3500] pounds.
     misconception: drawings-expense
     explanation: Drawings reduce capital, but not profit.
     hints:

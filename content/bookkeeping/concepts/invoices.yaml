@@ -52,10 +52,10 @@ lessons:
           kind: table
           title: Invoice 2041
           rows:
-            - Line | £
-            - 20 shelves at £15 | 300.00
-            - VAT at 20% | 60.00
-            - Total | 360.00
+            - Line | Amount
+            - 20 shelves at £15 | £300.00
+            - VAT at 20% | £60.00
+            - Total | £360.00
         caption: 'Work down the page: net, VAT and total.'
       - type: example
         heading: Two shelves come back
@@ -275,7 +275,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: An invoice is for 12 stools at £25 each, plus VAT at 20%. Type the numbers.
-    text: The net is £[300], the VAT is £[60] and the total is £[360].
+    text: The net is [300] pounds, the VAT is [60] pounds and the total is [360] pounds.
     explanation: Multiply, divide by 5 and add.
     hints:
       - Think what the customer needs to know.
@@ -298,7 +298,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: The list price is £2,000. Trade discount is 10%, and bulk discount is 5%. Type the numbers.
-    text: The trade discount is £[200]. The bulk discount is £[90].
+    text: The trade discount is [200] pounds. The bulk discount is [90] pounds.
     misconception: add-discounts
     explanation: The bulk discount is 5% of £1,800.
     hints:
@@ -309,7 +309,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: A customer returns goods with a list price of £100. She had 25% trade discount. VAT is 20%. Type the number.
-    text: The credit note's total is £[90].
+    text: The credit note's total is [90] pounds.
     explanation: The net is £75, and the VAT is £15.
     hints:
       - Think about why each discount is given.

@@ -48,12 +48,12 @@ lessons:
       - type: diagram
         diagram:
           kind: table
-          title: Petty cash payments (£)
+          title: Petty cash payments
           rows:
             - Item | Total | VAT | Travel | Office
-            - Pens | 7.20 | 1.20 | - | 6.00
-            - Bus fare | 3.00 | - | 3.00 | -
-            - Totals | 10.20 | 1.20 | 3.00 | 6.00
+            - Pens | £7.20 | £1.20 | - | £6.00
+            - Bus fare | £3.00 | - | £3.00 | -
+            - Totals | £10.20 | £1.20 | £3.00 | £6.00
         caption: The pens have VAT. The bus fare has none.
       - type: example
         heading: Envelopes
@@ -286,7 +286,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Vouchers are £14.40 for pens, including VAT at 20%, and £6 for a bus fare. Type the numbers.
-    text: The VAT column totals £[2.40]. The Office column shows £[12].
+    text: The VAT column totals [2.40] pounds. The Office column shows [12] pounds.
     misconception: vat-on-all
     explanation: Only the pens have VAT.
     hints:
@@ -307,7 +307,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: An imprest float is £150. Vouchers total £112. Type the numbers.
-    text: The top-up is £[112]. After it, the box holds £[150].
+    text: The top-up is [112] pounds. After it, the box holds [150] pounds.
     misconception: top-up-left
     explanation: The top-up replaces what was spent.
     hints:
@@ -318,7 +318,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: A box starts with £60. £45 is spent. The firm always adds £50.
-    text: The box now holds £[65]. This is [a non-imprest|an imprest] system.
+    text: The box now holds [65] pounds. This is [a non-imprest|an imprest] system.
     explanation: A fixed top-up gives a varying float.
     hints:
       - Think of filling the tank.

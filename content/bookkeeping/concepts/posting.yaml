@@ -54,10 +54,10 @@ lessons:
           kind: table
           title: Posting a sales day book
           rows:
-            - Account | Debit £ | Credit £
-            - Receivables control | 600 | -
-            - Sales | - | 500
-            - VAT | - | 100
+            - Account | Debit | Credit
+            - Receivables control | £600 | -
+            - Sales | - | £500
+            - VAT | - | £100
         caption: One debit equals the two credits.
       - type: example
         heading: The month's purchases
@@ -106,11 +106,11 @@ lessons:
           kind: table
           title: Posting receipts of £480
           rows:
-            - Account | Debit £ | Credit £
-            - Cash book (done) | 480 | -
-            - Sales | - | 100
-            - VAT | - | 20
-            - Receivables control | - | 360
+            - Account | Debit | Credit
+            - Cash book (done) | £480 | -
+            - Sales | - | £100
+            - VAT | - | £20
+            - Receivables control | - | £360
         caption: The three credits add up to the debit that is already there.
       - type: example
         heading: Posting the payments
@@ -191,7 +191,7 @@ templates:
       purchases | Payables | credit | debit
     let: net = 400..2400 by 100
     prompt: The $book day book shows net £$net, VAT £$(net / 5) and total £$(net * 1.2). Post it.
-    text: $control control takes a [$side|$other]. $Book takes a [$other|$side] of £[$plain(net)]. VAT takes a [$other|$side].
+    text: $control control takes a [$side|$other]. $Book takes a [$other|$side] of [$plain(net)] pounds. VAT takes a [$other|$side].
     hints:
       - Start with the control account.
       - Ask whether the debt grows or shrinks.
@@ -209,7 +209,7 @@ templates:
       discounts received | Payables | Receivables | debit | credit
     let: net = 30..190 by 20
     prompt: The $book day book shows net £$net and VAT £$(net / 5). Post it.
-    text: The [$control|$wrong] control account takes a [$side|$other] of £[$(net * 1.2)]. The $book account takes a [$other|$side].
+    text: The [$control|$wrong] control account takes a [$side|$other] of [$(net * 1.2)] pounds. The $book account takes a [$other|$side].
     hints:
       - Start with the control account.
       - Ask whether the debt grows or shrinks.
@@ -243,11 +243,11 @@ templates:
       kind: table
       title: This month
       rows:
-        - Item | £
-        - Owed at the start | $open
-        - Sales day book | $sold
-        - Sales returns day book | $back
-        - Received from customers | $got
+        - Item | Amount
+        - Owed at the start | £$open
+        - Sales day book | £$sold
+        - Sales returns day book | £$back
+        - Received from customers | £$got
     unit: £
     marks: 3
     working:
@@ -273,7 +273,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Credit sales are £700 plus VAT at 20%. Type the numbers.
-    text: Debit Receivables control with £[840]. Credit Sales with £[700].
+    text: Debit Receivables control with [840] pounds. Credit Sales with [700] pounds.
     misconception: gross-to-sales
     explanation: The other £140 is credited to VAT.
     hints:
@@ -296,7 +296,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: The cash book shows a cash sale of £240, including VAT at 20%.
-    text: Post a [credit|debit] of £[200] to Sales, and £[40] to VAT.
+    text: Post a [credit|debit] of [200] pounds to Sales, and [40] pounds to VAT.
     explanation: The debit is already in the cash book.
     hints:
       - Find which side of the cash book it is on.
@@ -320,7 +320,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: The petty cash book is part of the double entry. It shows £18 paid for pens, including VAT at 20%.
-    text: Post a [debit|credit] of £[15] to Stationery, and a [debit|credit] to VAT.
+    text: Post a [debit|credit] of [15] pounds to Stationery, and a [debit|credit] to VAT.
     explanation: The credit is already in the petty cash book.
     hints:
       - Find which side of the cash book it is on.

@@ -52,11 +52,11 @@ lessons:
           kind: table
           title: Fern Café's account
           rows:
-            - Document | £
-            - Invoice 51 | 240
-            - Invoice 58 | 180
-            - Credit note 7 | −36
-            - Due | 384
+            - Document | Amount
+            - Invoice 51 | £240
+            - Invoice 58 | £180
+            - Credit note 7 | −£36
+            - Due | £384
         caption: Add the invoices, and take off the credit note.
       - type: example
         heading: Thirty-six pounds too much
@@ -189,10 +189,10 @@ templates:
       kind: table
       title: The customer's account
       rows:
-        - Document | £
-        - Invoice 71 | $x
-        - Credit note 9 | $cn
-        - Invoice 76 | $y
+        - Document | Amount
+        - Invoice 71 | £$x
+        - Credit note 9 | £$cn
+        - Invoice 76 | £$y
     unit: £
     marks: 2
     working:
@@ -206,23 +206,27 @@ templates:
     difficulty: 3
     rows: |
       slip | k | p | q
-      Missed invoice 82 | 1 | Took the credit note twice | Missed invoice 85
-      Missed invoice 85 | 2 | Took the credit note twice | Missed invoice 82
-      Took the credit note twice | 3 | Missed invoice 82 | Missed invoice 85
-    let: 'x = 204..396 by 24; y = 420..720 by 60; cn = 24..84 by 12; gap = k = 1 ? x : (k = 2 ? y : cn); paid = x + y - cn - gap'
+      first invoice | 1 | credit note | second invoice
+      second invoice | 2 | credit note | first invoice
+      credit note | 3 | first invoice | second invoice
+    let: 'x = 204..396 by 24; y = 420..720 by 60; cn = 24..84 by 12; gap = k = 1 ? x : (k = 2 ? y : cn); owed = x + y - cn; paid = owed - gap'
     prompt: A customer sends £$paid to clear this account.
     diagram:
       kind: table
       title: The customer's account
       rows:
-        - Document | £
-        - Invoice 82 | $x
-        - Invoice 85 | $y
-        - Credit note 4 | $cn
+        - Document | Amount
+        - Invoice 82 | £$x
+        - Invoice 85 | £$y
+        - Credit note 4 | £$cn
     working:
-      - Work out what was due: owed = £x + y - cn
-      - Take off the payment: gap = owed - paid
+      - Work out what was due: £$x + £$y − £$cn = £$owed
+      - Take off the payment: £$owed − £$paid = £$gap
       - Look for a document with that value
+    hints:
+      - Start with what should have been paid.
+      - Compare that with what was sent.
+      - Look in the table for an amount that equals the difference.
     parts:
       - prompt: How much was due?
         answer: owed
@@ -232,8 +236,8 @@ templates:
         unit: £
         carry: a - $paid
       - type: gaps
-        prompt: What did the customer probably do?
-        text: '[$slip|$p|$q].'
+        prompt: Which item has the customer got wrong?
+        text: It is the [$slip|$p|$q].
         marks: 2
   - id: pay
     difficulty: 2
@@ -282,7 +286,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: A customer has invoices for £310 and £150, and a credit note for £40. She pays £460.
-    text: She has [overpaid|underpaid] by £[40].
+    text: She has [overpaid|underpaid] by [40] pounds.
     explanation: She missed the credit note.
     hints:
       - Work out what should have been paid.
@@ -319,7 +323,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: An invoice for £900 offers 4% off for payment within 14 days. Type the numbers.
-    text: On day 10, the customer should pay £[864]. On day 25, the customer should pay £[900].
+    text: On day 10, the customer should pay [864] pounds. On day 25, the customer should pay [900] pounds.
     misconception: discount-always
     explanation: The £36 discount applies only in time.
     hints:

@@ -101,11 +101,11 @@ lessons:
           kind: table
           title: Two records
           rows:
-            - Item | Statement £ | Our books £
-            - Invoice 11 | 500 | 500
-            - Invoice 14 | 300 | 300
-            - Payment | Not shown | −500
-            - Balance | 800 | 300
+            - Item | Statement | Our books
+            - Invoice 11 | £500 | £500
+            - Invoice 14 | £300 | £300
+            - Payment | Not shown | −£500
+            - Balance | £800 | £300
         caption: One item is in only one record. It explains the whole difference.
       - type: example
         heading: Do we owe £800?
@@ -256,7 +256,7 @@ templates:
       November | December
     let: d = 22..29; days = [10, 14]; total = 200..900 by 100; rate = [2, 3, 5]
     prompt: An invoice for £$total is dated $d $month. It offers $rate% off for payment within $days days. $month has 30 days. Type the numbers.
-    text: To get the discount, pay £[$(total - total * rate / 100)] by [$(d + days - 30)] $after.
+    text: To get the discount, pay [$(total - total * rate / 100)] pounds by [$(d + days - 30)] $after.
     hints:
       - Do the money and the date separately.
       - Find the discount, and take it off.
@@ -272,11 +272,11 @@ templates:
       kind: table
       title: The supplier's account
       rows:
-        - Date | Item | £
-        - 6 May | Invoice | $x
-        - 19 May | Credit note | $cn
-        - 27 May | Invoice | $y
-        - 3 June | Invoice | $z
+        - Date | Item | Amount
+        - 6 May | Invoice | £$x
+        - 19 May | Credit note | £$cn
+        - 27 May | Invoice | £$y
+        - 3 June | Invoice | £$z
     unit: £
     working:
       - Add May's invoices: inv = £x + y
@@ -301,7 +301,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: An order agreed a list price of £400, less 10% trade discount. The invoice shows £400 plus £80 VAT. Type the numbers.
-    text: The total should be £[432]. The overcharge is £[48].
+    text: The total should be [432] pounds. The overcharge is [48] pounds.
     explanation: The net should be £360, with £72 VAT.
     hints:
       - Compare the documents one detail at a time.
@@ -311,7 +311,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: A statement shows £950. It leaves out your payment of £400 and an agreed credit note for £50. Type the number.
-    text: You owe £[500].
+    text: You owe [500] pounds.
     explanation: Both reduce the debt.
     hints:
       - Look for what is in only one record.

@@ -297,7 +297,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Output tax is £900 and input tax is £350.
-    text: The business [owes|is owed] £[550].
+    text: The business [owes|is owed] [550] pounds.
     explanation: It pays HMRC the difference.
     hints:
       - Separate the price from the tax.
@@ -307,7 +307,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: One bill is £300 plus VAT. Another is £300 including VAT. The rate is 20%. Type the numbers.
-    text: The VAT on the first is £[60]. The VAT in the second is £[50].
+    text: The VAT on the first is [60] pounds. The VAT in the second is [50] pounds.
     explanation: Divide a net by 5, and a gross by 6.
     hints:
       - Decide whether the amount already has VAT in it.

@@ -299,7 +299,7 @@ questions:
     type: gaps
     difficulty: 2
     prompt: A ticket is £30. Everyone must also pay a £3 booking fee. Parking is an optional £5. Type the number.
-    text: The first price shown must be £[33].
+    text: The first price shown must be [33] pounds.
     explanation: Include fees that everyone pays. Optional extras can be separate.
     hints:
       - Ask where and how it was sold.

@@ -404,7 +404,7 @@ questions:
     type: gaps
     difficulty: 2
     prompt: The budget for cleaning is £500. The actual cost is £560.
-    text: The variance is £[60]. It is [adverse|favourable], and is [12] per cent of the budget.
+    text: The variance is [60] pounds. It is [adverse|favourable], and is [12] per cent of the budget.
     explanation: 560 − 500 = 60, and 60 ÷ 500 × 100 = 12.
     hints:
       - Compare the actual figure with the plan.
@@ -547,7 +547,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Sales were budgeted at £4,000. Actual sales were £3,800.
-    text: The variance is £[200]. It is [adverse|favourable], and is [5] per cent of the budget.
+    text: The variance is [200] pounds. It is [adverse|favourable], and is [5] per cent of the budget.
     explanation: Income is £200 lower than planned, and 200 ÷ 4,000 × 100 = 5.
     hints:
       - Compare the actual figure with the plan.

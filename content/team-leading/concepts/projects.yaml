@@ -312,7 +312,7 @@ questions:
     type: gaps
     difficulty: 3
     prompt: Your budget is £1,000. You have paid £550, and ordered another £300 of goods. Type the number.
-    text: You have £[150] left to spend.
+    text: You have [150] pounds left to spend.
     explanation: 'Orders count too: 1,000 − 550 − 300 = 150.'
     hints:
       - Compare what is needed with what is there.
