@@ -2,8 +2,8 @@
 checked: 2027-01
 
 pay:
-  median: { label: Typical pay for this kind of job, source: 'Full time, UK · Office for National Statistics, 2025' }
-  group: { label: Typical pay across related jobs, source: 'Full time, UK · Office for National Statistics, 2025' }
+  median: { label: Typical pay for this kind of job, source: 'Full-time employees, UK · Office for National Statistics, 2025' }
+  group: { label: Typical pay across related jobs, source: 'Full-time employees, UK · Office for National Statistics, 2025' }
   range: { label: 'Pay, from starter to experienced', source: 'National Careers Service, 2026' }
 
 costs:
@@ -31,8 +31,14 @@ costs:
     text: It is often free if you are out of work or on a low wage. Otherwise the college charges a fee.
     link: https://www.gov.uk/further-education-courses/financial-help
     unless:
-      - &under19 { upToAge: 18, band: free, label: Free under 19, text: It is free if you are under 19 on 31 August before it starts. }
+      - &under19 { upToAge: 18, band: free, label: Free under 19, text: It is free if you are under 19 on 31 August before it starts. You also study English and maths if you do not have grade 4. }
       - { upToAge: 23, belowLevel: 2, band: mayBeFree, label: Usually free, text: A first full level 2 is free from 19 to 23. Ask the college whether this course counts. }
+  one-subject:
+    band: mayBeFree
+    label: May be free
+    text: It is often free if you are out of work or on a low wage. Otherwise the college charges a fee.
+    link: https://www.gov.uk/further-education-courses/financial-help
+    unless: [*under19]
   college-3:
     band: fee
     label: Fees or a learner loan
@@ -55,14 +61,14 @@ costs:
   degree:
     band: loan
     label: Student loan
-    text: Fees are up to £9,790 a year in 2026 to 2027. A student loan can cover them. You repay only when you earn enough.
+    text: Fees are up to £9,790 a year, and £10,050 from August 2027. A student loan can cover them. You repay only when you earn enough.
     link: https://www.gov.uk/student-finance
     unless:
-      - { fromLevel: 6, band: loan, label: University fees, text: 'Fees are up to £9,790 a year in 2026 to 2027. Loans for a second degree are limited. Check before you apply.' }
+      - { fromLevel: 6, band: loan, label: University fees, text: 'Fees are up to £9,790 a year, and £10,050 from August 2027. Loans for a second degree are limited. Check before you apply.' }
   health-degree:
     band: loan
     label: Student loan
-    text: A student loan can cover the fees, even for a second degree. You can also apply for an NHS grant of £5,000 a year.
+    text: A student loan can cover the fees, usually even for a second degree. You can also apply for an NHS grant of £5,000 a year.
     link: https://www.nhsbsa.nhs.uk/nhs-learning-support-fund-lsf
   teacher-training:
     band: loan
@@ -81,7 +87,7 @@ unfunded:
   - from: 2026-01-01
     level: 7
     fromAge: 22
-    text: Since January 2026, the government does not fund level 7 apprenticeships for most people over 21. An employer would have to pay.
+    text: Since January 2026, the government does not fund level 7 apprenticeships for most people over 21. The limit is 24 for care leavers and people with an EHC plan. Otherwise an employer would have to pay.
   - from: 2026-09-01
     standards: [ST0007, ST0170, ST0192, ST0272, ST0330, ST0384, ST0385, ST0386, ST0556, ST0708, ST0809, ST0843, ST0945, ST1016, ST1379, ST1380]
     text: The government began to withdraw funding for this apprenticeship in September 2026. An employer may have to pay.

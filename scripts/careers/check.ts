@@ -68,9 +68,5 @@ runCommand(async () => {
 
   const guides = careers.guides.filter(({ id }) => isChosen(guideFile(id)));
   if (chosen.length > 0) for (const guide of guides) console.log(describeLengths(guide, careers));
-  const unlinked = new Set(guides.flatMap(({ leadsTo }) => leadsTo));
-  for (const { id } of careers.guides) unlinked.delete(id);
-  if (unlinked.size > 0)
-    console.log(`Left out of leadsTo, as they have no guide: ${[...unlinked].join(', ')}.`);
   console.log(`No faults in ${countOf(guides.length, 'guide')}.`);
 });

@@ -20,7 +20,7 @@ const MUST_STATE: Partial<Record<OwnStep['type'], (keyof OwnStep)[]>> = {
 const repeated = (ids: string[]) =>
   [...groupBy(ids, (id) => id).values()].flatMap(([, again]) => again ?? []);
 
-function checkLists({ fault }: ContentFile, guide: Guide, { skills, framework }: Careers): void {
+function checkLists({ fault }: ContentFile, guide: Guide, { skills, framework, guides }: Careers): void {
   for (const field of ['skills', 'conditions', 'leadsTo'] as const) {
     for (const id of repeated(guide[field])) fault(field, `"${id}" is there twice.`);
   }
@@ -34,6 +34,16 @@ function checkLists({ fault }: ContentFile, guide: Guide, { skills, framework }:
       fault('conditions', `Choose ${pair.join(' or ')}.`);
   }
   if (guide.leadsTo.includes(guide.id)) fault('leadsTo', 'It names itself.');
+  for (const id of guide.leadsTo) {
+    if (!guides.some((other) => other.id === id)) fault('leadsTo', `There is no guide "${id}".`);
+  }
+}
+
+/** A SOC code that ends in 9 gathers the jobs that fit nowhere else. */
+function checkPay({ fault }: ContentFile, { id, soc, pay }: Guide, { guides }: Careers): void {
+  const coversOthers = soc.endsWith('9') || guides.some((other) => other.soc === soc && other.id !== id);
+  if (coversOthers && typeof pay === 'number')
+    fault('pay', `${soc} covers other jobs too. Write { group: ${pay} }.`);
 }
 
 function checkSteps({ fault }: ContentFile, guide: Guide, { framework }: Careers): void {
@@ -82,7 +92,7 @@ function checkNames(folder: ContentFolder, guides: Guide[]): void {
 
 export function checkGuides(folder: ContentFolder, careers: Careers): void {
   for (const guide of careers.guides) {
-    for (const rule of [checkLists, checkSteps, checkWays])
+    for (const rule of [checkLists, checkPay, checkSteps, checkWays])
       rule(folder.open(guideFile(guide.id)), guide, careers);
   }
   checkNames(folder, careers.guides);

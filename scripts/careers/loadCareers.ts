@@ -36,13 +36,9 @@ export function readCareers(root?: string): { careers: Careers; faults: Fault[] 
   return { careers, faults: folder.faults };
 }
 
-/** Refuses content with a fault. A link to a job that has no guide is left out. */
+/** Refuses content with a fault. */
 export function loadCareers(): Careers {
   const { careers, faults } = readCareers();
   if (faults.length > 0) throw new Error(describeFaults(faults));
-  const ids = new Set(careers.guides.map(({ id }) => id));
-  return {
-    ...careers,
-    guides: careers.guides.map((guide) => ({ ...guide, leadsTo: guide.leadsTo.filter((id) => ids.has(id)) })),
-  };
+  return careers;
 }

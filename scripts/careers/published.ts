@@ -49,9 +49,10 @@ function labourMarket({ soc, pay, inDemand }: Guide, published: Published): Diff
   const [nearest] = (published.pay ?? [])
     .filter((row) => soc.startsWith(row.soc))
     .sort((a, b) => b.soc.length - a.soc.length);
-  // The careers service's ranges are not in the published files.
+  // Ranges are not in the published files. A code's own median can be a group's, as a code can cover several jobs.
   const stated = typeof pay === 'number' ? `${pay}` : 'group' in pay && `{ group: ${pay.group} }`;
-  const actual = nearest && (nearest.soc === soc ? `${nearest.median}` : `{ group: ${nearest.median} }`);
+  const isOwn = nearest?.soc === soc && typeof pay === 'number';
+  const actual = nearest && (isOwn ? `${nearest.median}` : `{ group: ${nearest.median} }`);
   if (published.pay && stated && stated !== actual)
     differences.push(['pay', `The published figure is ${actual ?? 'missing'}.`]);
 

@@ -24,6 +24,7 @@ ways:
       - { apprenticeship: Assistant accountant, standard: ST0002, level: 3, months: 15 }
       - { apprenticeship: Professional accounting technician, standard: ST0003, level: 4, months: 18 }
   - kind: college
+    entry: { english: 2, maths: 2 }
     note: Full AAT membership also needs work experience.
     steps:
       - { course: AAT Level 2 Certificate in Accounting, level: 2, months: 9, partTime: true }

@@ -4,6 +4,7 @@ field: creative
 icon: film
 soc: 3413
 pay: { group: 39135 }
+payNote: This covers many jobs in the arts and media. Most actors earn far less, and have other jobs.
 checked: 2027-01
 about: You play characters on stage, on screen or in recordings.
 day:
@@ -19,7 +20,7 @@ leadsTo: [writer, content-creator, tv-and-film-producer, secondary-school-teache
 ways:
   - kind: university
     name: Drama school
-    note: You get in by audition, and many people try more than once. Most actors earn far less than the typical figure, and have other jobs.
+    note: You get in by audition, and many people try more than once.
     entry: { maths: 0 }
     steps:
       - { volunteering: Act with a youth theatre or local group, months: 6 }

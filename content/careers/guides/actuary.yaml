@@ -3,7 +3,7 @@ names: [Actuarial analyst, Actuarial consultant, Pensions actuary, Insurance act
 field: finance
 icon: analytics
 soc: 2433
-pay: 53342
+pay: { group: 53342 }
 checked: 2027-01
 about: You use maths to put a price on future risks, for insurers and pension schemes.
 day:

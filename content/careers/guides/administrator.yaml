@@ -3,7 +3,7 @@ names: [Admin, Admin assistant, Administrative assistant, Office administrator, 
 field: business
 icon: document-text
 soc: 4159
-pay: 28294
+pay: { group: 28294 }
 checked: 2027-01
 about: You handle the emails, forms and records that keep an office running.
 day:

@@ -3,7 +3,7 @@ names: [Care worker, Care assistant, Carer, Home carer, Home care worker, Care h
 field: care
 icon: heart
 soc: 6135
-pay: 27468
+pay: { group: 27468 }
 inDemand: true
 checked: 2027-01
 about: You help adults with daily life, in their own homes or in a care home.

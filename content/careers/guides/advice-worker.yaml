@@ -3,7 +3,7 @@ names: [Welfare rights officer, Benefits adviser, Citizens Advice adviser, Debt 
 field: care
 icon: chatbubbles
 soc: 3229
-pay: 30087
+pay: { group: 30087 }
 checked: 2027-01
 about: You give free advice on benefits, debt, housing and people’s rights.
 day:

@@ -3,7 +3,7 @@ names: [ATC, Air traffic control officer, ATCO, Air traffic control, Flight cont
 field: transport
 icon: airplane
 soc: 3511
-pay: 82746
+pay: { group: 82746 }
 inDemand: true
 checked: 2027-01
 about: You guide aircraft by radio so that they stay a safe distance apart.

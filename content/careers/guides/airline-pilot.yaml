@@ -3,7 +3,7 @@ names: [Pilot, Commercial pilot, First officer, Aeroplane pilot, Airline captain
 field: transport
 icon: airplane
 soc: 3511
-pay: 82746
+pay: { group: 82746 }
 inDemand: true
 checked: 2027-01
 about: You fly passengers or cargo, as one of two pilots.
@@ -26,11 +26,11 @@ law:
 ways:
   - kind: college
     name: Full-time flight school
-    entry: { english: gcse, maths: gcse, science: true }
+    entry: { english: gcse, maths: gcse, science: true, level: 2 }
     note: Student loans do not cover this, and no job is promised. Pay in stages, because schools have closed while holding students’ money.
     steps:
       - class-1
-      - { course: Integrated airline pilot course, level: 6, months: 20, fee: 110000, age: 18, detail: 'Thirteen theory exams, flying lessons and training to work in a crew, at a school that the CAA approves.', action: Compare approved flight schools, link: https://www.caa.co.uk }
+      - { training: Integrated airline pilot course, unpaid: true, months: 20, fee: 110000, age: 18, detail: 'Thirteen theory exams, flying lessons and training to work in a crew, at a school that the CAA approves.', action: Compare approved flight schools, link: https://www.caa.co.uk }
       - cpl
       - { application: Apply to airlines, months: 6 }
       - crew-check
@@ -52,11 +52,12 @@ ways:
   - kind: direct
     name: Airline-funded cadet scheme
     uncommon: true
-    entry: { english: gcse, maths: gcse, science: true }
+    entry: { english: gcse, maths: gcse, science: true, level: 2 }
     note: A few airlines pay for the training. Many thousands of people apply for each small intake.
     steps:
       - { application: Win a place on a cadet scheme, months: 9 }
       - class-1
-      - { course: Pilot course paid for by the airline, level: 6, months: 20, cost: employer, age: 18, detail: 'Theory exams and flying at the airline’s chosen school. Ask about living costs, and what you owe if you leave.', action: Read the scheme’s terms, link: https://www.caa.co.uk }
+      - { training: Pilot course paid for by the airline, unpaid: true, months: 20, cost: employer, age: 18, detail: 'Theory exams and flying at the airline’s chosen school. Ask about living costs, and what you owe if you leave.', action: Read the scheme’s terms, link: https://www.caa.co.uk }
       - cpl
+      - { application: Take up your place with the airline, months: 1, detail: The job depends on passing the course and on the airline’s needs., action: Ask the airline for a start date, link: https://www.caa.co.uk }
       - { paidTraining: Learn the airline’s aircraft and fly with a training captain, months: 6, includes: [type-rating] }

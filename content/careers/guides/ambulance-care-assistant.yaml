@@ -28,6 +28,10 @@ ways:
     steps:
       - driving-licence
       - &drive { work: Work with the public while you gain a year of driving, months: 12 }
+      - { application: Apply to an ambulance service, months: 2, link: https://www.jobs.nhs.uk }
+      - dbs-enhanced
+      - medical
+      - fitness-test
       - { paidTraining: Patient transport and driver training, months: 1 }
   - kind: apprenticeship
     note: This also trains you to help on emergency ambulances.

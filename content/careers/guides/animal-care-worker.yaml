@@ -3,7 +3,7 @@ names: [Animal care assistant, Kennel assistant, Kennel worker, Cattery assistan
 field: land
 icon: paw
 soc: 6129
-pay: 25067
+pay: { group: 25067 }
 checked: 2027-01
 about: You feed, clean and exercise animals in kennels, catteries or rescue centres.
 day:

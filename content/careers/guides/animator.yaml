@@ -3,7 +3,7 @@ names: [3D animator, 2D animator, Cartoon animator, Motion graphics designer, VF
 field: creative
 icon: film
 soc: 2142
-pay: 32510
+pay: { group: 32510 }
 checked: 2027-01
 about: You make drawings, models or computer characters move, for films, games and adverts.
 day:

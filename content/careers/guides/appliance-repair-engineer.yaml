@@ -3,7 +3,8 @@ names: [Domestic appliance engineer, White goods engineer, Washing machine repai
 field: engineering
 icon: build
 soc: 5246
-pay: 41662
+pay: { group: 41662 }
+payNote: This includes people who repair industrial equipment. Repairing home appliances usually pays less.
 inDemand: true
 checked: 2027-01
 about: You mend washing machines, ovens, fridges and dishwashers in people’s homes.

@@ -20,7 +20,7 @@ prepare: [digital-skills]
 law: [arb]
 ways:
   - kind: university
-    note: The ARB is replacing Parts 1, 2 and 3 with a master’s-level qualification and a practice one. Ask each university how its course fits.
+    note: The ARB is replacing Parts 1, 2 and 3 with a master’s-level qualification and a practice one. Ask each university how its course fits, and whether a degree that you hold counts.
     steps:
       - { portfolio: Make a portfolio of drawings and models, months: 3 }
       - { degree: Architecture degree }

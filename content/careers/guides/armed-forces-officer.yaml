@@ -4,6 +4,7 @@ field: protection
 icon: shield-checkmark
 soc: 1161
 pay: { group: 66432 }
+payNote: The survey leaves out the armed forces, so this is from senior police and fire officers. A new officer earns much less.
 checked: 2027-01
 about: You lead people in the Army, Royal Navy or RAF, in training and on operations.
 day:
@@ -25,7 +26,6 @@ ways:
     note: The ages here are the Army’s. The Navy and RAF take older people in many roles. Nationality rules apply. You must serve for several years, and can be sent to war.
     entry: { english: gcse, maths: gcse, level: 3 }
     steps:
-      - find-work
       - &apply { application: Pass officer selection, months: 8, detail: 'There are tests, interviews and leadership tasks. The Army also asks for a GCSE in a science or language.', action: 'Read the age, health and nationality rules', link: https://jobs.army.mod.uk }
       - &train { paidTraining: 'Officer training at Sandhurst, Dartmouth or Cranwell', months: 11, detail: The Army’s course is 44 weeks. The Navy’s and the RAF’s are shorter. You then train for your own role. }
   - kind: university
@@ -33,7 +33,6 @@ ways:
     entry: { english: gcse, maths: gcse }
     steps:
       - { degree: Degree in any subject }
-      - find-work
       - *apply
       - medical
       - fitness-test

@@ -4,6 +4,7 @@ field: creative
 icon: brush
 soc: 3411
 pay: 47763
+payNote: This is for the few with a full-time salary. Most artists earn far less, and have another job.
 checked: 2027-01
 about: You make original pictures or objects, to sell, to exhibit or for a client.
 day:
@@ -19,21 +20,20 @@ leadsTo: [graphic-designer, animator, tattoo-artist, secondary-school-teacher, m
 prepare: [digital-skills]
 ways:
   - kind: university
-    note: Most artists earn far less than the typical figure, and have another job. Some courses ask for an art foundation year first.
+    note: Some courses ask for an art foundation year first.
     entry: { maths: 0 }
     steps:
       - { degree: Degree in fine art or illustration, detail: You need a portfolio to get a place. }
       - &show { portfolio: Exhibit and sell your first work, months: 12 }
       - self-employment
   - kind: college
-    note: Most artists earn far less than the typical figure, and have another job.
     steps:
       - { course: 'Extended Diploma in Art, Design and Communication', number: 603/5303/X, level: 3, months: 22 }
       - *show
       - self-employment
   - kind: direct
     name: Teach yourself and sell your work
-    note: You need no qualification. Most artists earn far less than the typical figure, and have another job.
+    note: You need no qualification.
     steps:
       - { portfolio: Practise and build a body of work, months: 36 }
       - *show

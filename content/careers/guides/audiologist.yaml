@@ -3,7 +3,7 @@ names: [Hearing specialist, Hearing aid audiologist, Hearing aid dispenser, Clin
 field: health
 icon: ear
 soc: 2259
-pay: 42079
+pay: { group: 42079 }
 checked: 2027-01
 about: You test hearing and balance, and fit hearing aids.
 day:

@@ -3,7 +3,7 @@ names: [Men’s hairdresser, Gents’ hairdresser, Barber stylist, Mobile barber
 field: beauty
 icon: cut
 soc: 6221
-pay: 24279
+pay: { group: 24279 }
 checked: 2027-01
 about: You cut short hair, and shape or shave beards.
 day:

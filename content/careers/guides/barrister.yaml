@@ -3,7 +3,8 @@ names: [Court lawyer, Trial lawyer, Criminal barrister, Defence barrister, Kingâ
 field: law
 icon: scale
 soc: 2411
-pay: 50915
+pay: { group: 50915 }
+payNote: This is for employed barristers and judges. Most barristers are self-employed, and their income varies very widely.
 checked: 2027-01
 about: You argue cases in court and give expert opinions on the law.
 day:
@@ -27,7 +28,6 @@ ways:
       - { degree: Law degree, detail: It must cover the seven foundation subjects of law. You need at least a 2:2. }
       - &bar { postgraduate: Bar training course, months: 12, fee: 16000, detail: You learn to argue in court and pass national exams. A loan is available only if it is part of a masterâ€™s degree., link: https://www.barstandardsboard.org.uk }
       - call
-      - find-work
       - &apply { application: Apply for pupillage, months: 12, detail: Most places are advertised in January and start a year or more later. Many people apply for several years., link: https://www.pupillagegateway.com }
       - &pupil { paidTraining: Pupillage, months: 12, detail: 'You follow a barrister for six months, then take your own cases under supervision.' }
   - kind: graduate
@@ -36,6 +36,5 @@ ways:
       - { postgraduate: Law conversion course, months: 9 }
       - *bar
       - call
-      - find-work
       - *apply
       - *pupil

@@ -3,7 +3,7 @@ names: [Beautician, Spa therapist, Facialist, Lash technician, Brow technician, 
 field: beauty
 icon: sparkles
 soc: 6222
-pay: 24124
+pay: { group: 24124 }
 checked: 2027-01
 about: You give treatments for the face and body, such as facials, waxing and lash care.
 day:

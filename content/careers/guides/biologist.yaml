@@ -3,7 +3,7 @@ names: [Biological scientist, Marine biologist, Microbiologist, Zoologist, Botan
 field: science
 icon: leaf
 soc: 2112
-pay: 45382
+pay: { group: 45382 }
 inDemand: true
 checked: 2027-01
 about: You study living things, from cells and bacteria to plants and animals.
@@ -26,7 +26,8 @@ ways:
       - { degree: Degree in biology or a branch of it }
       - { postgraduate: Master’s degree in your branch of biology, detail: Many employers ask for this. Some laboratory jobs accept a first degree. }
   - kind: apprenticeship
-    note: Most places are with medicine and biotechnology companies.
+    uncommon: true
+    note: There are few places. Most are with medicine and biotechnology companies.
     entry: { maths: gcse, science: true }
     steps:
       - { apprenticeship: Scientist degree (biology), standard: ST0626, level: 6, months: 60 }

@@ -3,7 +3,7 @@ names: [BMS, Medical laboratory scientist, Hospital lab scientist, Biomed, Biome
 field: science
 icon: flask
 soc: 2113
-pay: 47892
+pay: { group: 47892 }
 checked: 2027-01
 about: You test blood and tissue in a hospital laboratory, so that doctors know what is wrong.
 day:
@@ -25,6 +25,7 @@ ways:
     entry: { maths: gcse, science: true }
     steps:
       - { degree: Biomedical science degree accredited by the IBMS, detail: 'The IBMS is the Institute of Biomedical Science. Other degrees must be assessed, and usually need extra modules.', link: https://www.ibms.org }
+      - medical
       - { work: Laboratory training for the IBMS Certificate of Competence, months: 12, detail: 'You complete a portfolio in an approved laboratory. A trainee post is paid, but a placement during your degree may not be.', link: https://www.ibms.org }
   - kind: apprenticeship
     note: Most places go to people who already work in the laboratory.

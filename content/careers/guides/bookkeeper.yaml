@@ -3,7 +3,7 @@ names: [Book-keeper, Book keeper, Bookkeeping clerk, Certified bookkeeper]
 field: finance
 icon: calculator
 soc: 4122
-pay: 31560
+pay: { group: 31560 }
 inDemand: true
 checked: 2027-01
 about: You record all the money that goes in and out of a business.

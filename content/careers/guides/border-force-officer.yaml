@@ -3,7 +3,8 @@ names: [Border officer, Customs officer, Immigration officer, Border control off
 field: protection
 icon: airplane
 soc: 3319
-pay: 44007
+pay: { group: 44007 }
+payNote: This includes security managers and investigators. A new officer earns less, with extra pay for shifts.
 checked: 2027-01
 about: You check the people and goods that enter the UK at ports and airports.
 day:
@@ -25,13 +26,11 @@ ways:
     entry: { english: 2, maths: 2 }
     steps:
       - driving-licence
-      - find-work
       - &apply { application: Apply through Civil Service Jobs, link: https://www.civilservicejobs.service.gov.uk }
       - { paidTraining: Border Force training, months: 3, detail: 'You learn immigration and customs law, and personal safety. Part of it may be away from home.' }
   - kind: apprenticeship
     note: You must be a UK national, and usually have lived here for five years.
     steps:
       - driving-licence
-      - find-apprenticeship
       - *apply
       - { apprenticeship: Public service operational delivery officer, standard: ST0314, level: 3, months: 12 }

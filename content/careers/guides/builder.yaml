@@ -3,7 +3,7 @@ names: [General builder, Building contractor, House builder, Multi-trader, Multi
 field: construction
 icon: hammer
 soc: 5319
-pay: 34822
+pay: { group: 34822 }
 checked: 2027-01
 about: You build extensions and alter homes, using the skills of several trades.
 day:

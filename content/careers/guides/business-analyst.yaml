@@ -3,7 +3,7 @@ names: [Business systems analyst, Systems analyst, Process analyst, IT business 
 field: business
 icon: analytics
 soc: 2431
-pay: 53295
+pay: { group: 53295 }
 inDemand: true
 checked: 2027-01
 about: You find out what an organisation needs to change, and describe it so that it can be built.

@@ -3,7 +3,7 @@ names: [Bank manager, Banker, Relationship manager, Commercial banker, Business 
 field: finance
 icon: business
 soc: 3534
-pay: 48980
+pay: { group: 48980 }
 inDemand: true
 checked: 2027-01
 about: You look after a bank’s business customers and arrange their loans.
@@ -24,9 +24,6 @@ ways:
     from: { job: bank-customer-adviser, months: 24 }
     steps:
       - { paidTraining: Train in lending as an assistant relationship manager, months: 24 }
-  - kind: apprenticeship
-    steps:
-      - { apprenticeship: Financial services professional, standard: ST0472, level: 6, months: 42 }
   - kind: graduate
     note: Most banks accept any subject.
     steps:

@@ -3,7 +3,7 @@ names: [Cameraman, Camerawoman, Videographer, Cinematographer, TV camera operato
 field: creative
 icon: videocam
 soc: 3417
-pay: 32643
+pay: { group: 32643 }
 inDemand: true
 checked: 2027-01
 about: You film the pictures for television, films, adverts and live events.

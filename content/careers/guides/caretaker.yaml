@@ -24,6 +24,8 @@ ways:
     note: In a school, the enhanced DBS check is the law. Other buildings may only need a basic check.
     steps:
       - { work: 'Do cleaning, repair or building work', months: 6 }
+      - apply-for-jobs
+      - dbs-enhanced
   - kind: apprenticeship
     steps:
       - { apprenticeship: Facilities services operative, standard: ST0617, level: 2, months: 12 }

@@ -3,7 +3,7 @@ names: [CCTV controller, Security control room operator, Surveillance operator, 
 field: protection
 icon: videocam
 soc: 9231
-pay: 33832
+pay: { group: 33832 }
 inDemand: true
 checked: 2027-01
 about: You watch security cameras and send help when you see trouble.

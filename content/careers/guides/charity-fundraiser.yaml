@@ -3,7 +3,7 @@ names: [Fundraiser, Fundraising officer, Community fundraiser, Fundraising manag
 field: marketing
 icon: heart
 soc: 3554
-pay: 33412
+pay: { group: 33412 }
 checked: 2027-01
 about: You ask people, companies and trusts to give money to a charity.
 day:

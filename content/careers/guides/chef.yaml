@@ -3,7 +3,7 @@ names: [Commis chef, Chef de partie, Restaurant chef, Line cook]
 field: hospitality
 icon: restaurant
 soc: 5434
-pay: 30010
+pay: { group: 30010 }
 inDemand: true
 checked: 2027-01
 about: You prepare and cook meals in a restaurant, hotel or pub.

@@ -3,7 +3,7 @@ names: [Residential support worker, Residential childcare worker, Children’s r
 field: care
 icon: home
 soc: 6134
-pay: 31871
+pay: { group: 31871 }
 inDemand: true
 checked: 2027-01
 about: You look after children and teenagers who cannot live with their families.
@@ -27,6 +27,7 @@ ways:
     note: Many homes ask you to be 21 or 22, and to drive. Some take people from 18.
     entry: { english: 1 }
     steps:
+      - dbs-enhanced
       - { volunteering: Help at a youth club or children’s charity }
       - { paidTraining: Work in a home and gain the residential childcare diploma, level: 3, months: 18, includes: [diploma], detail: You are paid from the start. By law you must gain the diploma within two years. }
   - kind: apprenticeship

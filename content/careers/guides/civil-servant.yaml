@@ -33,6 +33,5 @@ ways:
     note: This trains future leaders. You need at least a 2:2, and very few who apply get a place.
     uncommon: true
     steps:
-      - find-work
       - { application: Apply for the Fast Stream, months: 9, detail: 'Applications open in autumn, to start the next autumn.', link: https://www.civil-service-careers.gov.uk/fast-stream }
       - { paidTraining: Civil Service Fast Stream, months: 36 }

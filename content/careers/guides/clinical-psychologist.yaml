@@ -35,6 +35,8 @@ ways:
     note: You do not need the conversion course if you already have an accredited psychology degree.
     steps:
       - { postgraduate: Psychology conversion course, detail: Choose one that the British Psychological Society accredits. }
+      - dbs-enhanced
+      - medical
       - *assist
       - *apply
       - *doctorate

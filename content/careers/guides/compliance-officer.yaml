@@ -3,7 +3,7 @@ names: [Compliance analyst, Compliance manager, Risk and compliance officer, Reg
 field: business
 icon: shield-checkmark
 soc: 2482
-pay: 50083
+pay: { group: 50083 }
 checked: 2027-01
 about: You make sure that a business keeps to the laws and rules of its industry.
 day:

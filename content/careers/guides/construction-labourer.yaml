@@ -3,7 +3,7 @@ names: [Labourer, Site labourer, Building labourer, Construction worker, Constru
 field: construction
 icon: construct
 soc: 9129
-pay: 28591
+pay: { group: 28591 }
 checked: 2027-01
 about: You carry, dig, mix and clear up, so that the trades on a building site can keep working.
 day:

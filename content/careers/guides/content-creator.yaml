@@ -3,7 +3,8 @@ names: [YouTuber, Influencer, Social media influencer, Vlogger, Blogger, Streame
 field: creative
 icon: videocam
 soc: 3554
-pay: 33412
+pay: { group: 33412 }
+payNote: This is for people employed in marketing. Most people with their own channel earn little or nothing.
 checked: 2027-01
 about: You make videos, posts and podcasts, for an employer or for your own audience.
 day:

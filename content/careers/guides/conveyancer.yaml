@@ -3,7 +3,7 @@ names: [Licensed conveyancer, Property lawyer, Conveyancing executive, Conveyanc
 field: law
 icon: home
 soc: 2419
-pay: 35507
+pay: { group: 35507 }
 checked: 2027-01
 about: You do the legal work when people buy or sell a home.
 day:

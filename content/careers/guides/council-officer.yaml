@@ -25,6 +25,7 @@ ways:
     entry: { english: 2, maths: 2 }
     steps:
       - { work: Work in an office or in customer service, months: 6 }
+      - apply-for-jobs
       - background-check
   - kind: apprenticeship
     steps:

@@ -29,6 +29,7 @@ ways:
     steps:
       - { course: Certificate in Counselling Skills, number: 600/0728/X, level: 2, months: 6, partTime: true }
       - { course: Diploma in Counselling Skills, number: 600/0727/8, level: 3, months: 10, partTime: true, age: 19 }
+      - dbs-enhanced
       - { course: Diploma in Therapeutic Counselling, number: 603/5029/5, level: 4, months: 24, partTime: true, age: 19, detail: This is the course that qualifies you. It includes at least 100 supervised hours with clients. }
   - kind: university
     note: Some courses take only people aged 21 or over. A psychology degree does not qualify you.

@@ -3,7 +3,7 @@ names: [Park ranger, Ranger, Countryside warden, Nature reserve warden, Forest r
 field: land
 icon: earth
 soc: 5119
-pay: 30062
+pay: { group: 30062 }
 checked: 2027-01
 about: You care for parks and wild places, and help people to enjoy them.
 day:
@@ -30,6 +30,7 @@ ways:
       - { degree: Countryside management or conservation degree }
       - { volunteering: Volunteer on a nature reserve, months: 6 }
   - kind: apprenticeship
+    uncommon: true
     note: National parks and conservation charities offer a few places each year.
     steps:
       - { apprenticeship: Countryside worker, standard: ST0408, level: 2, months: 12 }

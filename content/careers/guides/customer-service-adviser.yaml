@@ -3,7 +3,7 @@ names: [Customer service, Customer service advisor, Customer service assistant, 
 field: retail
 icon: chatbubbles
 soc: 7219
-pay: 27848
+pay: { group: 27848 }
 checked: 2027-01
 about: You answer customers’ questions and put their problems right.
 day:

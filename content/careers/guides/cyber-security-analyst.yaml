@@ -36,3 +36,7 @@ ways:
     steps:
       - { tLevel: Digital Support and Security, number: 610/5799/X }
       - { apprenticeship: Cyber security technologist (2021), standard: ST1021, level: 4, months: 24 }
+  - kind: graduate
+    note: Many courses ask for a computing degree. Some take any subject.
+    steps:
+      - { postgraduate: Master’s in cyber security }

@@ -3,7 +3,7 @@ names: [Bike mechanic, Bicycle mechanic, Bicycle technician, Cycle technician, B
 field: engineering
 icon: bicycle
 soc: 5223
-pay: { from: 23000, to: 30000 }
+pay: { from: 23000, to: 30000, source: 'National Careers Service, year not known' }
 inDemand: true
 checked: 2027-01
 about: You build, service and repair bicycles and electric bikes.

@@ -4,6 +4,7 @@ field: creative
 icon: musical-notes
 soc: 3414
 pay: { group: 39135 }
+payNote: This covers many jobs in the arts and media. Most dancers earn far less, and have other jobs.
 inDemand: true
 checked: 2027-01
 about: You perform dance in theatres, videos, shows and on cruise ships.
@@ -20,7 +21,7 @@ leadsTo: [actor, gym-instructor, personal-trainer, further-education-teacher]
 ways:
   - kind: university
     name: Dance school or conservatoire
-    note: Most dancers have trained since childhood, and ballet schools start full time at 16. Contracts are short, and most dancers earn far less than the typical figure.
+    note: Most dancers have trained since childhood, and ballet schools start full time at 16. Contracts are short.
     entry: { maths: 0 }
     steps:
       - &classes { training: Take dance classes several times a week, months: 36, detail: You need a high standard to pass the audition. Tick this now if you have already trained for years. }

@@ -37,3 +37,8 @@ ways:
     steps:
       - { training: 'Data course in SQL, spreadsheets and dashboards', months: 4, cost: bootcamp, age: 19 }
       - { portfolio: Analyse real data to show employers, months: 4 }
+  - kind: graduate
+    note: Employers look for a degree that used data, or projects that show the same skills.
+    steps:
+      - { portfolio: Learn SQL and analyse real data, months: 4 }
+      - { paidTraining: Work as a graduate data analyst, months: 12 }

@@ -3,7 +3,7 @@ names: [Big data engineer, ETL developer, Analytics engineer, Data warehouse dev
 field: digital
 icon: server
 soc: 2133
-pay: 60288
+pay: { group: 60288 }
 inDemand: true
 checked: 2027-01
 about: You build the systems that collect, clean and store data for others to use.

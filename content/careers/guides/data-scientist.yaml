@@ -3,7 +3,7 @@ names: [Machine learning engineer, AI engineer, ML engineer, Artificial intellig
 field: digital
 icon: analytics
 soc: 2433
-pay: 53342
+pay: { group: 53342 }
 checked: 2027-01
 about: You use statistics and code to build models that predict things from data.
 day:

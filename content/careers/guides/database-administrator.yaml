@@ -3,7 +3,7 @@ names: [DBA, Database manager, SQL DBA, Database engineer, Oracle DBA]
 field: digital
 icon: server
 soc: 3133
-pay: 37995
+pay: { from: 28000, to: 62000 }
 inDemand: true
 checked: 2027-01
 about: You keep an organisation’s databases fast, safe and available.

@@ -3,7 +3,8 @@ names: [Hygienist, Oral hygienist, Dental hygiene therapist, Dental therapist]
 field: health
 icon: sparkles
 soc: 3213
-pay: 29931
+pay: { group: 29931 }
+payNote: This includes medical and dental technicians. Hygienists usually earn more.
 inDemand: true
 checked: 2027-01
 about: You treat gum disease and teach people how to keep their mouths healthy.

@@ -3,7 +3,7 @@ names: [Dental technologist, Dental lab technician, Denture maker, Orthodontic t
 field: health
 icon: construct
 soc: 3213
-pay: 29931
+pay: { group: 29931 }
 inDemand: true
 checked: 2027-01
 about: You make crowns, false teeth and braces in a laboratory.

@@ -4,6 +4,7 @@ field: health
 icon: happy
 soc: 2253
 pay: { group: 47939 }
+payNote: No figure is published for dentists alone. Most are self-employed, and earn more than this wider group.
 inDemand: true
 checked: 2027-01
 about: You find, treat and prevent problems with teeth and gums.
@@ -28,6 +29,7 @@ ways:
       - &watch { volunteering: Get work experience in a dental practice, months: 1 }
       - &test { exam: UCAT admissions test, fee: 70, detail: You sit it in the summer before you apply. Applications for dentistry close in October., link: https://www.ucat.ac.uk }
       - { degree: Dentistry degree (BDS), months: 60, detail: A degree that the GDC approves. An NHS bursary helps with fees from the fifth year. }
+      - &place { application: Apply for dental foundation training, months: 0.25, detail: You apply in your last year at dental school., link: https://www.copdend.org }
       - gdc
       - &foundation { paidTraining: Dental foundation training, months: 12, detail: 'A paid year in a practice. For NHS work you need this, and a place on the NHS performers list.', link: https://www.copdend.org }
   - kind: graduate
@@ -38,5 +40,6 @@ ways:
       - *watch
       - *test
       - { degree: Graduate entry dentistry degree, months: 48, detail: You pay part of the first year’s fees yourself. A loan and an NHS bursary help with the rest. }
+      - *place
       - gdc
       - *foundation

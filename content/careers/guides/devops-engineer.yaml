@@ -3,7 +3,7 @@ names: [Platform engineer, Cloud engineer, Site reliability engineer, SRE, Relea
 field: digital
 icon: server
 soc: 2139
-pay: 54107
+pay: { group: 54107 }
 checked: 2027-01
 about: You build the automatic systems that release software and keep it running.
 day:

@@ -3,7 +3,7 @@ names: [Dietician, Registered dietitian, Clinical dietitian, Sports dietitian]
 field: health
 icon: nutrition
 soc: 2259
-pay: 42079
+pay: { group: 42079 }
 checked: 2027-01
 about: You use the science of food to treat illness and keep people well.
 day:
@@ -17,8 +17,8 @@ interests: { making: 2, solving: 6, creating: 2, helping: 7, leading: 3, sorting
 skills: [nutrition, assess-patients, plan-treatment, change-behaviour, promote-health, biology, allergens, consent, weigh-evidence, explain-clearly, motivate, everyday-maths, keep-records]
 leadsTo: [health-service-manager, university-lecturer, food-technologist, research-scientist]
 prepare: [food-safety, safeguarding]
-law: [hcpc, dbs-enhanced]
-usual: [medical]
+law: [hcpc]
+usual: [dbs-enhanced, medical]
 ways:
   - kind: university
     note: You usually need biology at level 3, and often chemistry. A degree in nutrition alone does not make you a dietitian.

@@ -3,7 +3,7 @@ names: [Community nurse, District nursing sister, Home visiting nurse]
 field: health
 icon: home
 soc: 2232
-pay: 40897
+pay: { group: 40897 }
 checked: 2027-01
 about: You nurse people in their own homes, and lead the team that visits them.
 day:

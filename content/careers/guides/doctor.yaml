@@ -3,7 +3,7 @@ names: [Hospital doctor, Medical doctor, Physician, Medic, Junior doctor, Reside
 field: health
 icon: medkit
 soc: 2211
-pay: 55494
+pay: { group: 55494 }
 inDemand: true
 checked: 2027-01
 about: You find out why people are ill and decide how to treat them.
@@ -28,6 +28,7 @@ ways:
       - &care { volunteering: 'Help in a hospital, hospice or care home' }
       - { exam: UCAT admissions test, fee: 70, detail: You sit it in the summer before you apply. Applications for medicine close in October., link: https://www.ucat.ac.uk }
       - { degree: Medical degree, months: 60, detail: A degree in medicine that the GMC approves. An NHS bursary helps with fees from the fifth year. }
+      - &place { application: Apply for the Foundation Programme, months: 0.25, detail: You apply in your last year at medical school., link: https://foundationprogramme.nhs.uk }
       - gmc
       - &foundation { paidTraining: Foundation Programme, months: 24, detail: 'Two paid years as a doctor, with full registration after the first. Becoming a consultant takes about six to eight years more.', link: https://foundationprogramme.nhs.uk }
   - kind: graduate
@@ -37,5 +38,6 @@ ways:
       - *care
       - { exam: UCAT or GAMSAT admissions test, detail: Each medical school says which test it uses. Applications close in October., link: https://www.medschools.ac.uk }
       - { degree: Graduate entry medical degree, months: 48, detail: You pay part of the first year’s fees yourself. A loan and an NHS bursary help with the rest. }
+      - *place
       - gmc
       - *foundation

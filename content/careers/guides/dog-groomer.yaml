@@ -3,7 +3,7 @@ names: [Pet groomer, Dog stylist, Animal groomer, Dog hairdresser, Cat groomer]
 field: land
 icon: paw
 soc: 6129
-pay: 25067
+pay: { group: 25067 }
 checked: 2027-01
 about: You wash, clip and style dogs’ coats to keep them clean and comfortable.
 day:

@@ -3,7 +3,7 @@ names: [Bouncer, Doorman, Doorwoman, Door staff, Nightclub security, Event secur
 field: protection
 icon: shield-checkmark
 soc: 9231
-pay: 33832
+pay: { group: 33832 }
 inDemand: true
 checked: 2027-01
 about: You decide who comes into a pub, club or event, and keep the people inside safe.

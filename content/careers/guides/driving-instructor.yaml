@@ -4,6 +4,7 @@ field: transport
 icon: car
 soc: 8215
 pay: { group: 35733 }
+payNote: This figure is mostly from lorry, bus and van drivers. Most instructors are self-employed, and pay for a car and fuel.
 inDemand: true
 checked: 2027-01
 about: You teach people to drive safely and pass their test.
@@ -30,7 +31,7 @@ ways:
     note: Many people who start do not pass all three tests. Read the weekly fees in a driving school’s contract before you sign.
     steps:
       - driving-licence
-      - { training: Hold your full driving licence for three years, months: 36, cost: free, detail: The law requires this before you can qualify. Penalty points or a ban can stop you., action: Drive often and keep your licence clean, link: https://www.gov.uk/become-car-driving-instructor }
+      - { training: Hold your full driving licence for three years, months: 36, cost: free, detail: The law requires this before you can qualify. Penalty points or a ban can stop you. Tick this now if you have held yours for long enough., action: Drive often and keep your licence clean, link: https://www.gov.uk/become-car-driving-instructor }
       - adi-dbs
       - { training: Driving instructor training, months: 6, fee: 2500, link: https://www.gov.uk/find-driving-instructor-training }
       - adi-tests

@@ -3,7 +3,7 @@ names: [Economic adviser, Economic analyst, Government economist, Economic consu
 field: science
 icon: trending-up
 soc: 2433
-pay: 53342
+pay: { group: 53342 }
 checked: 2027-01
 about: You study how money and resources are used, and advise on what a decision would change.
 day:

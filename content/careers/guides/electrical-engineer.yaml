@@ -3,7 +3,7 @@ names: [Power engineer, Electrical design engineer, Power systems engineer, Char
 field: engineering
 icon: flash
 soc: 2123
-pay: 60303
+pay: { from: 27000, to: 58000 }
 inDemand: true
 checked: 2027-01
 about: You design the systems that make electricity and carry it to buildings, railways and factories.

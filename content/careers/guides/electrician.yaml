@@ -3,7 +3,7 @@ names: [Electrical fitter, Installation electrician, Domestic electrician, Spark
 field: construction
 icon: flash
 soc: 5241
-pay: 39647
+pay: { group: 39647 }
 inDemand: true
 checked: 2027-01
 about: You fit, test and repair the wiring in buildings.
@@ -28,7 +28,7 @@ ways:
     note: A college course alone does not qualify you. You also need assessed work on site.
     steps:
       - { course: Diploma in Electrical Installations, number: 610/3899/4, level: 3, months: 22 }
-      - &on-site { paidTraining: Work as a trainee and gain the level 3 NVQ, months: 30 }
+      - &on-site { paidTraining: Work as a trainee and gain the level 3 NVQ, months: 30, detail: You are paid and assessed on real jobs. You also pass an exam on the wiring regulations. }
       - &am2 { exam: AM2 practical test, fee: 900, link: https://www.netservices.org.uk }
   - kind: tLevel
     steps:

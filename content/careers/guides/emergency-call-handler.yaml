@@ -3,7 +3,7 @@ names: [999 call handler, 999 operator, Emergency dispatcher, Ambulance dispatch
 field: protection
 icon: headset
 soc: 7213
-pay: 36415
+pay: { group: 36415 }
 inDemand: true
 checked: 2027-01
 about: You answer 999 calls, find out what has happened and get help on its way.

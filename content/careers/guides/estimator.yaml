@@ -3,7 +3,7 @@ names: [Construction estimator, Cost estimator, Cost engineer, Cost planner, Bui
 field: construction
 icon: calculator
 soc: 3541
-pay: 39634
+pay: { group: 39634 }
 inDemand: true
 checked: 2027-01
 about: You work out the price that a firm should ask for a job before it bids.

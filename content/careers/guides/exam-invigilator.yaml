@@ -4,6 +4,7 @@ field: education
 icon: clipboard
 soc: 9233
 pay: { group: 33693 }
+payNote: This figure is mostly from security jobs. Invigilators earn near the minimum wage, for a few weeks a year.
 inDemand: true
 checked: 2027-01
 about: You watch over exams to make sure that they are fair.
@@ -22,7 +23,7 @@ age: { usual: 18 }
 usual: [dbs-enhanced]
 ways:
   - kind: direct
-    note: This is casual work, mostly in May and June. It pays by the hour, near the minimum wage, so you earn far less than the yearly figure.
+    note: This is casual work, mostly in May and June.
     entry: { english: 1 }
     steps:
       - { paidTraining: Training in the exam rules, months: 0.25, link: https://www.jcq.org.uk }

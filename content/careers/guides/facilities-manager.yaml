@@ -3,7 +3,7 @@ names: [Building manager, Premises manager, Estates manager, FM, Workplace manag
 field: facilities
 icon: business
 soc: 1251
-pay: 43365
+pay: { group: 43365 }
 inDemand: true
 checked: 2027-01
 about: You make sure that a large building is safe, clean and working for the people in it.
@@ -29,7 +29,7 @@ ways:
       - { paidTraining: Gain the Diploma in Facilities Management at work, number: 500/8381/8, level: 4, months: 18 }
   - kind: apprenticeship
     note: Schools and hospitals will ask for a DBS check.
-    entry: { english: 2, maths: 2 }
+    entry: { english: 2, maths: 2, level: 0 }
     steps:
       - { work: Work as a facilities assistant or co-ordinator, months: 24 }
       - { apprenticeship: Facilities manager, standard: ST0484, level: 4, months: 24 }

@@ -3,7 +3,7 @@ names: [Family worker, Early help worker, Family link worker, Parenting support 
 field: care
 icon: people
 soc: 3229
-pay: 30087
+pay: { group: 30087 }
 checked: 2027-01
 about: You help parents who are struggling, so that their children are safe and well.
 day:
@@ -17,7 +17,7 @@ interests: { making: 1, solving: 3, creating: 2, helping: 7, leading: 3, sorting
 skills: [work-with-families, assess-needs, safeguarding, child-development, change-behaviour, manage-cases, benefits-housing, manage-behaviour, work-with-agencies, build-trust, listen, keep-records]
 leadsTo: [social-worker, youth-worker, learning-mentor, counsellor, advice-worker]
 prepare: [working-with-children, safeguarding]
-law: [dbs-enhanced]
+usual: [dbs-enhanced]
 ways:
   - kind: college
     note: Employers ask for a level 3 qualification and experience with children. Many jobs need a driver.

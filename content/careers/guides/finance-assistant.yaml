@@ -3,7 +3,7 @@ names: [Accounts assistant, Accounts clerk, Purchase ledger clerk, Accounts paya
 field: finance
 icon: calculator
 soc: 4129
-pay: 28996
+pay: { group: 28996 }
 checked: 2027-01
 about: You deal with a business’s invoices, payments and expenses.
 day:

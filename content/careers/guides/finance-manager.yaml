@@ -3,7 +3,8 @@ names: [Financial controller, Finance director, Head of finance, Chief financial
 field: finance
 icon: trending-up
 soc: 1131
-pay: 76447
+pay: { group: 76447 }
+payNote: This includes finance directors. A first job as a finance manager pays much less.
 checked: 2027-01
 about: You lead a finance team and help a business to plan how it uses its money.
 day:
@@ -21,8 +22,9 @@ ways:
   - kind: workingUp
     name: Qualify as an accountant first
     from: { job: accountant, months: 24 }
-    note: The pay shown includes finance directors. A first job as a manager pays less.
   - kind: apprenticeship
+    note: Few employers offer this.
+    uncommon: true
     entry: { maths: gcse }
     steps:
       - { apprenticeship: Accounting finance manager, standard: ST1303, level: 6, months: 36 }

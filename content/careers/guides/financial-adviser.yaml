@@ -3,7 +3,7 @@ names: [Financial advisor, Independent financial adviser, IFA, Financial planner
 field: finance
 icon: trending-up
 soc: 2422
-pay: 50330
+pay: { group: 50330 }
 inDemand: true
 checked: 2027-01
 about: You advise people on their pensions, savings and investments.

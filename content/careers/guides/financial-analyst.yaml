@@ -3,7 +3,7 @@ names: [Investment analyst, Finance analyst, Equity analyst, Investment banker, 
 field: finance
 icon: trending-up
 soc: 2422
-pay: 50330
+pay: { group: 50330 }
 inDemand: true
 checked: 2027-01
 about: You study figures about companies and markets to show where money should go.
@@ -26,11 +26,6 @@ ways:
     steps:
       - { degree: 'Economics, finance or maths degree' }
       - { paidTraining: 'Work as a graduate analyst and start CFA, IMC or CIMA exams', months: 18 }
-  - kind: apprenticeship
-    entry: { maths: gcse }
-    note: There is strong competition. Firms usually ask for high A level grades.
-    steps:
-      - { apprenticeship: Financial services professional, standard: ST0472, level: 6, months: 42 }
   - kind: graduate
     note: Many firms accept a 2:1 in any subject, if you pass their number tests.
     steps:

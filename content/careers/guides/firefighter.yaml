@@ -3,7 +3,7 @@ names: [Fireman, Firewoman, Fire fighter, Fire officer, Retained firefighter, On
 field: protection
 icon: flame
 soc: 3313
-pay: 44033
+pay: { from: 28000, to: 42000 }
 checked: 2027-01
 about: You put out fires, rescue people and teach the public how to stay safe.
 day:
@@ -25,13 +25,11 @@ ways:
     entry: { english: 2, maths: 2 }
     steps:
       - driving-licence
-      - find-work
       - &apply { application: Pass a fire service’s selection, months: 6, detail: 'There are online tests, practical tests with ladders and small spaces, and an interview.', action: Ask your local fire service when it next recruits, link: https://nfcc.org.uk }
       - { paidTraining: Firefighter training course, months: 4, detail: 'You then join a station, and keep training for about two years.' }
   - kind: apprenticeship
     note: Many services train all their new firefighters in this way.
     steps:
       - driving-licence
-      - find-apprenticeship
       - *apply
       - { apprenticeship: Operational firefighter, standard: ST0486, level: 3, months: 24 }

@@ -3,7 +3,8 @@ names: [Food scientist, Food tech, Food product developer, NPD technologist, Foo
 field: science
 icon: nutrition
 soc: 2129
-pay: 48776
+pay: { group: 48776 }
+payNote: This figure is mostly from engineers. Food technologists usually earn less.
 checked: 2027-01
 about: You develop foods and drinks, and make sure that a factory can make them safely.
 day:

@@ -3,7 +3,8 @@ names: [Forensics, Forensic analyst, Forensic examiner, DNA analyst, Forensic to
 field: science
 icon: search
 soc: 2112
-pay: 45382
+pay: { group: 45382 }
+payNote: This covers all biological scientists. Forensic work usually pays less.
 inDemand: true
 checked: 2027-01
 about: You test evidence from crimes in a laboratory, and report what it shows to the courts.

@@ -3,7 +3,7 @@ names: [Undertaker, Mortician, Funeral arranger, Funeral conductor]
 field: care
 icon: flower
 soc: 6138
-pay: 30894
+pay: { group: 30894 }
 checked: 2027-01
 about: You arrange funerals and take care of people who have died.
 day:

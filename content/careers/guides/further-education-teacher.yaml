@@ -24,7 +24,7 @@ ways:
     note: The law does not require a teaching qualification, but most colleges do. It does require a DBS check if you teach people under 18.
     entry: { english: 2, maths: 2 }
     steps:
-      - { course: Level 3 qualification in your trade, level: 3, months: 22, detail: An apprenticeship counts too. }
+      - &trade { course: Level 3 qualification in your trade, level: 3, months: 22, detail: An apprenticeship counts too. }
       - { work: Work in your trade, months: 36 }
       - dbs-enhanced
       - { application: Apply to a college as a trainee teacher, link: https://www.teach-in-further-education.campaign.gov.uk }
@@ -35,8 +35,9 @@ ways:
       - { postgraduate: PGCE in further education and skills, months: 10, cost: teacher-training, link: https://www.teach-in-further-education.campaign.gov.uk }
   - kind: apprenticeship
     note: You need a qualification and recent work in the subject that you will teach.
-    entry: { english: 2, maths: 2, level: 3 }
+    entry: { english: 2, maths: 2 }
     steps:
+      - *trade
       - { work: Work in your trade, months: 36 }
       - dbs-enhanced
       - { apprenticeship: Learning and skills teacher, standard: ST0149, level: 5, months: 18 }

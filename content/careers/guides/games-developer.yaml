@@ -3,7 +3,8 @@ names: [Game developer, Game dev, Games programmer, Video game developer, Game d
 field: digital
 icon: game-controller
 soc: 2134
-pay: 56914
+pay: { group: 56914 }
+payNote: This covers all programmers. Games studios usually pay less.
 inDemand: true
 checked: 2027-01
 about: You build video games by turning ideas, art and sound into working code.
@@ -21,7 +22,7 @@ prepare: [digital-skills]
 ways:
   - kind: university
     entry: { maths: gcse }
-    note: Studios judge you by games that you have finished. Jobs are scarce, and usually pay less than other programming.
+    note: Studios judge you by games that you have finished. Jobs are scarce.
     steps:
       - { degree: Games programming or computer science degree }
       - { portfolio: Finish small games that people can play }

@@ -3,7 +3,7 @@ names: [Gas fitter, Boiler engineer, Heating engineer, Gas Safe engineer, Gas se
 field: construction
 icon: flame
 soc: 5315
-pay: 37881
+pay: { group: 37881 }
 checked: 2027-01
 about: You fit, service and repair gas boilers, cookers and fires, and make sure that they are safe.
 day:
@@ -28,10 +28,10 @@ ways:
       - { apprenticeship: Gas engineering operative, standard: ST0155, level: 3, months: 18, includes: [acs] }
   - kind: shortCourse
     name: Managed learning programme
-    note: Check that the course is approved by IGEM or Energy and Utility Skills, and who finds your work placement. Without one, you cannot qualify.
+    note: Check that the course is approved by IGEM or Energy and Utility Skills, and who finds your work placement. Without one, you cannot qualify. Many employers also want more experience.
     steps:
-      - { course: Gas managed learning programme, level: 3, months: 4, fee: 6000, detail: Classroom and workshop training for people who are new to gas work. }
-      - { portfolio: Record supervised jobs with a Gas Safe engineer, months: 6, detail: A registered engineer watches your work and signs each record. This placement is often unpaid., action: Ask the training centre to confirm your placement in writing }
+      - { course: Gas managed learning programme, level: 3, months: 4, fee: 6000, age: 18, detail: Classroom and workshop training for people who are new to gas work. }
+      - { portfolio: Record supervised jobs with a Gas Safe engineer, months: 6, unpaid: true, detail: A registered engineer watches your work and signs each record. This placement is often unpaid., action: Ask the training centre to confirm your placement in writing }
   - kind: workingUp
     name: Add gas to plumbing
     from: { job: plumber, months: 12 }

@@ -35,3 +35,5 @@ ways:
     from: { job: team-leader, months: 24 }
     steps:
       - { work: 'Manage an office, branch or service', months: 24 }
+      - apply-for-jobs
+      - dbs-standard

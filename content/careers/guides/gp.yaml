@@ -3,7 +3,7 @@ names: [General practitioner, Family doctor, GP doctor, Locum GP]
 field: health
 icon: medkit
 soc: 2211
-pay: 55494
+pay: { from: 68974, to: 104086, source: 'Full-time salaried GPs, England · British Medical Association, 2023 to 2024' }
 inDemand: true
 checked: 2027-01
 about: You are the first doctor that people see, for any health problem at any age.
@@ -31,6 +31,7 @@ ways:
       - &care { volunteering: 'Help in a hospital, hospice or care home' }
       - { exam: UCAT admissions test, fee: 70, detail: You sit it in the summer before you apply. Applications for medicine close in October., link: https://www.ucat.ac.uk }
       - { degree: Medical degree, months: 60, detail: A degree in medicine that the GMC approves. An NHS bursary helps with fees from the fifth year. }
+      - &place { application: Apply for the Foundation Programme, months: 0.25, detail: You apply in your last year at medical school., link: https://foundationprogramme.nhs.uk }
       - gmc
       - &foundation { work: Foundation Programme, months: 24, detail: 'Two paid years as a doctor, in several departments.', link: https://foundationprogramme.nhs.uk }
       - &specialty { paidTraining: GP specialty training and the MRCGP exams, months: 36, detail: 'You compete for a place, then work in surgeries and hospitals. Ask who pays the exam fees.', link: https://www.rcgp.org.uk }
@@ -41,6 +42,7 @@ ways:
       - *care
       - { exam: UCAT or GAMSAT admissions test, detail: Each medical school says which test it uses. Applications close in October., link: https://www.medschools.ac.uk }
       - { degree: Graduate entry medical degree, months: 48, detail: You pay part of the first year’s fees yourself. A loan and an NHS bursary help with the rest. }
+      - *place
       - gmc
       - *foundation
       - *specialty

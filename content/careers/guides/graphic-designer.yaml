@@ -3,7 +3,7 @@ names: [Graphic artist, Logo designer, Brand designer, Visual designer, Digital 
 field: creative
 icon: color-palette
 soc: 2142
-pay: 32510
+pay: { group: 32510 }
 checked: 2027-01
 about: You design logos, packaging, adverts and pages that get a message across.
 day:

@@ -3,7 +3,7 @@ names: [Fitness instructor, Exercise instructor, Group exercise instructor, Gym 
 field: leisure
 icon: barbell
 soc: 3433
-pay: 27273
+pay: { group: 27273 }
 inDemand: true
 checked: 2027-01
 about: You show people how to exercise safely in a gym, and lead classes.

@@ -3,7 +3,7 @@ names: [Hair stylist, Hairstylist, Hair colourist, Salon stylist, Mobile hairdre
 field: beauty
 icon: cut
 soc: 6221
-pay: 24279
+pay: { group: 24279 }
 checked: 2027-01
 about: You cut, colour and style people’s hair.
 day:

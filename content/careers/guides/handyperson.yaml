@@ -3,7 +3,7 @@ names: [Handyman, Handywoman, Odd job man, Property maintenance operative, Maint
 field: construction
 icon: build
 soc: 8159
-pay: 32446
+pay: { group: 32446 }
 checked: 2027-01
 about: You do small repairs and odd jobs in homes and workplaces.
 day:

@@ -3,7 +3,8 @@ names: [Executive chef, Kitchen manager, Chef de cuisine, Chef manager, Chef pat
 field: hospitality
 icon: restaurant
 soc: 5434
-pay: 30010
+pay: { group: 30010 }
+payNote: This covers chefs of every rank. Head chefs usually earn more.
 inDemand: true
 checked: 2027-01
 about: You run a kitchen, from its menu and costs to every plate that goes out.

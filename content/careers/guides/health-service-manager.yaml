@@ -3,7 +3,7 @@ names: [Hospital manager, NHS manager, Healthcare manager, Clinical services man
 field: health
 icon: business
 soc: 1171
-pay: 61573
+pay: { from: 32000, to: 77000 }
 inDemand: true
 checked: 2027-01
 about: You run the staff, money and plans of a hospital department or other health service.

@@ -3,7 +3,7 @@ names: [Specialist community public health nurse, Public health nurse, SCPHN]
 field: health
 icon: happy
 soc: 2232
-pay: 40897
+pay: { group: 40897 }
 checked: 2027-01
 about: You help families to keep their babies and young children healthy and safe.
 day:

@@ -3,7 +3,7 @@ names: [Heat pump engineer, Heat pump technician, Low carbon heating technician,
 field: construction
 icon: leaf
 soc: 5315
-pay: 37881
+pay: { group: 37881 }
 checked: 2027-01
 about: You fit heating systems that take their warmth from the air or the ground.
 day:

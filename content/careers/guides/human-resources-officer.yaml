@@ -3,7 +3,7 @@ names: [HR officer, HR adviser, HR advisor, HR, Personnel officer, People advise
 field: business
 icon: people
 soc: 3571
-pay: 35194
+pay: { group: 35194 }
 inDemand: true
 checked: 2027-01
 about: You advise managers and staff on hiring, fair treatment and problems at work.

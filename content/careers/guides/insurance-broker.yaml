@@ -3,7 +3,8 @@ names: [Insurance agent, Insurance adviser, Insurance account handler, Commercia
 field: finance
 icon: shield-checkmark
 soc: 3531
-pay: 56689
+pay: { group: 56689 }
+payNote: This includes brokers of shares and shipping. Most insurance brokers earn less.
 inDemand: true
 checked: 2027-01
 about: You find the right insurance for people and businesses, at a fair price.
@@ -21,7 +22,6 @@ prepare: [customer-service, data-protection]
 usual: [background-check]
 ways:
   - kind: apprenticeship
-    note: The pay shown includes City brokers of all kinds. You start on much less.
     steps:
       - { apprenticeship: Insurance practitioner, standard: ST0240, level: 3, months: 12 }
       - { paidTraining: Look after clients as a junior broker, months: 12 }

@@ -3,7 +3,8 @@ names: [Translator, Language interpreter, Court interpreter, Community interpret
 field: creative
 icon: language
 soc: 3412
-pay: 39459
+pay: { group: 39459 }
+payNote: This is for writers and translators with a full-time salary. Most interpreters are freelance, and many earn less.
 inDemand: true
 checked: 2027-01
 about: You put one language into another, so that people can understand each other.

@@ -3,7 +3,7 @@ names: [Support worker, Disability support worker, Autism support worker, Suppor
 field: care
 icon: people
 soc: 6135
-pay: 27468
+pay: { group: 27468 }
 inDemand: true
 checked: 2027-01
 about: You support adults with a learning disability, or autistic adults, to live as they choose.

@@ -3,7 +3,7 @@ names: [Chartered legal executive, CILEX lawyer, CILEX Fellow, Legal exec]
 field: law
 icon: scale
 soc: 3520
-pay: 34662
+pay: { group: 34662 }
 checked: 2027-01
 about: You are a lawyer who qualifies at work and specialises in one area of law.
 day:

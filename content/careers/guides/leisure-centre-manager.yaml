@@ -33,4 +33,5 @@ ways:
   - kind: university
     steps:
       - { degree: Sport or leisure management degree }
+      - dbs-enhanced
       - { work: Work as an assistant centre manager, months: 24 }

@@ -3,7 +3,7 @@ names: [Pool lifeguard, Beach lifeguard, Pool attendant, Leisure assistant, Recr
 field: leisure
 icon: water
 soc: 6211
-pay: 26934
+pay: { group: 26934 }
 inDemand: true
 checked: 2027-01
 about: You watch over swimmers, prevent accidents and rescue anyone in trouble.

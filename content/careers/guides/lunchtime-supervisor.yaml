@@ -4,6 +4,7 @@ field: education
 icon: restaurant
 soc: 9232
 pay: 21678
+payNote: Most posts are one or two hours a day in term time, so you earn a small part of this.
 checked: 2027-01
 about: You look after school pupils while they eat and play at lunchtime.
 day:
@@ -21,4 +22,4 @@ age: { usual: 18 }
 law: [dbs-enhanced]
 ways:
   - kind: direct
-    note: Most posts are one or two hours a day in term time, so you earn a small part of the full-time pay.
+    note: Most posts are one or two hours a day, in term time only.

@@ -3,7 +3,7 @@ names: [Maintenance fitter, Maintenance technician, Mechanical fitter, Multi-ski
 field: engineering
 icon: build
 soc: 5223
-pay: 40760
+pay: { group: 40760 }
 inDemand: true
 checked: 2027-01
 about: You keep a factory’s machines running, and mend them quickly when they stop.

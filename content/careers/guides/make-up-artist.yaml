@@ -3,7 +3,7 @@ names: [MUA, Makeup artist, Bridal make-up artist, Hair and make-up artist, Spec
 field: beauty
 icon: brush
 soc: 6222
-pay: 24124
+pay: { group: 24124 }
 checked: 2027-01
 about: You do people’s make-up for weddings, photographs, the stage or the screen.
 day:

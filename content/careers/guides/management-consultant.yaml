@@ -3,7 +3,7 @@ names: [Business consultant, Strategy consultant, Business adviser, Management a
 field: business
 icon: briefcase
 soc: 2431
-pay: 53295
+pay: { group: 53295 }
 inDemand: true
 checked: 2027-01
 about: You are hired by organisations to study a problem and advise on how to solve it.

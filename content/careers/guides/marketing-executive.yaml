@@ -3,7 +3,7 @@ names: [Marketing assistant, Digital marketer, Marketing officer, Marketer, Soci
 field: marketing
 icon: megaphone
 soc: 3554
-pay: 33412
+pay: { group: 33412 }
 checked: 2027-01
 about: You run the adverts, emails and posts that bring customers to a business.
 day:

@@ -3,7 +3,7 @@ names: [Masseur, Masseuse, Sports massage therapist, Holistic therapist, Massage
 field: beauty
 icon: body
 soc: 3214
-pay: 27888
+pay: { group: 27888 }
 checked: 2027-01
 about: You use your hands to ease tight muscles and help people to relax.
 day:

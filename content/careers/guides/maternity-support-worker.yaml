@@ -3,7 +3,7 @@ names: [Maternity care assistant, Midwifery assistant, Maternity assistant, Midw
 field: health
 icon: heart
 soc: 6131
-pay: 29084
+pay: { group: 29084 }
 checked: 2027-01
 about: You help midwives to care for mothers and newborn babies.
 day:

@@ -3,7 +3,7 @@ names: [Mental health worker, Recovery worker, Mental health care assistant, Psy
 field: care
 icon: chatbubbles
 soc: 6135
-pay: 27468
+pay: { group: 27468 }
 inDemand: true
 checked: 2027-01
 about: You give daily support to people with mental health problems, on a ward or where they live.

@@ -3,7 +3,7 @@ names: [Gallery assistant, Museum attendant, Museum guide, Visitor experience as
 field: creative
 icon: library
 soc: 6211
-pay: 26934
+pay: { group: 26934 }
 inDemand: true
 checked: 2027-01
 about: You welcome visitors to a museum or gallery, and keep its objects safe.

@@ -4,6 +4,7 @@ field: creative
 icon: musical-notes
 soc: 3415
 pay: 46591
+payNote: This is for the few with a full-time salary. Most musicians earn far less, and also teach or have another job.
 checked: 2027-01
 about: You play, sing or write music for audiences and recordings.
 day:
@@ -20,7 +21,7 @@ prepare: [digital-skills]
 ways:
   - kind: direct
     name: Play, record and build an audience
-    note: You need no qualification, but you need years of practice. Most musicians earn far less than the typical figure, and also teach or have another job.
+    note: You need no qualification, but you need years of practice.
     steps:
       - &lessons { training: Take lessons and practise every day, months: 36, detail: Tick this now if you have already played or sung for years. }
       - &gigs { portfolio: Play live and release recordings, months: 12 }

@@ -3,7 +3,7 @@ names: [Nail tech, Nail artist, Manicurist, Nail stylist, Pedicurist]
 field: beauty
 icon: sparkles
 soc: 6222
-pay: 24124
+pay: { group: 24124 }
 checked: 2027-01
 about: You shape, strengthen and decorate people’s nails.
 day:

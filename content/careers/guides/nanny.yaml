@@ -4,6 +4,7 @@ field: education
 icon: happy
 soc: 6116
 pay: 38447
+payNote: Pay is highest in London. Many nannies earn less than this.
 checked: 2027-01
 about: You look after one family’s children in their own home.
 day:
@@ -25,7 +26,7 @@ ways:
     steps:
       - { course: Early Years Educator diploma, number: 610/3956/1, level: 3, months: 18, detail: It includes placements with young children. }
   - kind: workingUp
-    note: Agencies usually ask for about two years of childcare work, with references. Pay is highest in London.
+    note: Agencies usually ask for about two years of childcare work, with references.
     from: { job: nursery-practitioner, months: 24 }
   - kind: tLevel
     steps:

@@ -3,7 +3,7 @@ names: [Nurse associate, Registered nursing associate, Trainee nursing associate
 field: health
 icon: bandage
 soc: 6131
-pay: 29084
+pay: { from: 26000, to: 31000 }
 checked: 2027-01
 about: You give nursing care that a registered nurse has planned, and report how patients respond.
 day:

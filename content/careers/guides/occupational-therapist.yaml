@@ -18,8 +18,8 @@ interests: { making: 4, solving: 5, creating: 4, helping: 7, leading: 3, sorting
 skills: [support-independence, rehabilitation, assess-needs, plan-treatment, fit-aids, disability-support, mental-health-support, move-people, assess-risk, consent, solve-problems, motivate, work-with-agencies, write-reports]
 leadsTo: [health-service-manager, psychotherapist, university-lecturer, care-home-manager]
 prepare: [adult-care, safeguarding]
-law: [hcpc, dbs-enhanced]
-usual: [medical]
+law: [hcpc]
+usual: [dbs-enhanced, medical]
 ways:
   - kind: university
     steps:

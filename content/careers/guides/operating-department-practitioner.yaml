@@ -3,7 +3,7 @@ names: [ODP, Theatre practitioner, Operating theatre technician, Anaesthetic pra
 field: health
 icon: pulse
 soc: 2259
-pay: 42079
+pay: { group: 42079 }
 checked: 2027-01
 about: You care for patients before, during and after an operation.
 day:

@@ -3,7 +3,7 @@ names: [Optician’s assistant, Optical adviser, Optical consultant, Optical rec
 field: health
 icon: eye
 soc: 7114
-pay: 23783
+pay: { group: 23783 }
 checked: 2027-01
 about: You welcome customers at an optician’s and help them to choose glasses.
 day:

@@ -27,7 +27,7 @@ ways:
     note: Most courses ask for about AAB at A level, with two sciences. You join the GOC’s student register when you start.
     entry: { english: gcse, maths: gcse, science: true }
     steps:
-      - { degree: Master of Optometry (MOptom) degree, level: 7, months: 48, detail: A first degree that the GOC approves. It includes about a year of paid practice. Some courses take longer. }
+      - { degree: Master of Optometry (MOptom) degree, level: 7, months: 48, detail: A first degree that the GOC approves. It includes about a year of paid practice. Ask whether you can register as soon as you finish. }
   - kind: workingUp
     name: Start as a dispensing optician
     note: Only a few universities shorten the degree for dispensing opticians.

@@ -3,7 +3,7 @@ names: [Registered osteopath, Osteopathic practitioner, Osteo]
 field: health
 icon: body
 soc: 2229
-pay: 37599
+pay: { group: 37599 }
 checked: 2027-01
 about: You use your hands to treat pain in muscles and joints, usually in a private clinic.
 day:

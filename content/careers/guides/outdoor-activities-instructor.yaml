@@ -3,7 +3,7 @@ names: [Outdoor instructor, Activity instructor, Adventure instructor, Climbing 
 field: leisure
 icon: boat
 soc: 3432
-pay: 30108
+pay: { group: 30108 }
 checked: 2027-01
 about: You lead people safely through activities such as climbing, canoeing and hill walking.
 day:

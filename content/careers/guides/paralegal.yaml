@@ -3,7 +3,8 @@ names: [Legal assistant, Litigation assistant, Legal caseworker, Law clerk]
 field: law
 icon: document-text
 soc: 2419
-pay: 35507
+pay: { group: 35507 }
+payNote: This includes qualified legal staff. Most paralegals earn less.
 checked: 2027-01
 about: You do research and prepare papers for lawyers and their clients.
 day:
@@ -27,11 +28,9 @@ ways:
     note: The law requires no qualification, but many paralegals have a law degree.
     steps:
       - { degree: Law degree }
-      - background-check
   - kind: tLevel
     steps:
       - { tLevel: Legal Services, number: 610/2226/3 }
-      - background-check
   - kind: workingUp
     from: { job: legal-secretary, months: 18 }
     steps:

@@ -3,7 +3,7 @@ names: [Payroll clerk, Payroll officer, Wages clerk, Payroll assistant, Payroll 
 field: finance
 icon: cash
 soc: 4122
-pay: 31560
+pay: { group: 31560 }
 inDemand: true
 checked: 2027-01
 about: You make sure that every worker is paid the right amount on the right day.

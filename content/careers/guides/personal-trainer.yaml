@@ -3,7 +3,7 @@ names: [PT, Fitness coach, Fitness trainer, Personal fitness trainer, Online fit
 field: leisure
 icon: barbell
 soc: 3433
-pay: 27273
+pay: { group: 27273 }
 inDemand: true
 checked: 2027-01
 about: You plan exercise for one person at a time, and coach them through it.

@@ -26,5 +26,6 @@ ways:
     entry: { english: gcse, maths: gcse, science: true }
     steps:
       - { degree: Master of Pharmacy (MPharm) degree, level: 7, months: 48, detail: A four-year first degree that the GPhC accredits. It now includes learning to prescribe. }
-      - { work: Foundation training year, months: 12, detail: A paid year of supervised work in pharmacy. You apply during your degree., link: https://www.pharmacyregulation.org }
+      - { application: Apply for a foundation training place, months: 0.25, detail: You apply through a national scheme during your degree., link: https://www.pharmacyregulation.org }
+      - { work: Foundation training year, months: 12, detail: A paid year of supervised work in pharmacy., link: https://www.pharmacyregulation.org }
       - { exam: GPhC registration assessment, detail: 'Two papers, on calculations and on safe practice. You can try up to three times.', link: https://www.pharmacyregulation.org }

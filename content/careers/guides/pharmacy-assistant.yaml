@@ -3,7 +3,7 @@ names: [Dispensing assistant, Pharmacy dispenser, Dispenser, Medicines counter a
 field: health
 icon: storefront
 soc: 7114
-pay: 23783
+pay: { group: 23783 }
 checked: 2027-01
 about: You serve customers and put prescriptions together, supervised by a pharmacist.
 day:

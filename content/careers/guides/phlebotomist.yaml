@@ -3,7 +3,8 @@ names: [Blood taker, Phlebotomy assistant, Phlebotomy technician, Phlebotomy]
 field: health
 icon: water
 soc: 6131
-pay: 29084
+pay: { group: 29084 }
+payNote: This includes staff who get extra pay for nights. Phlebotomists usually earn less.
 checked: 2027-01
 about: You take blood samples from patients and send them for testing.
 day:

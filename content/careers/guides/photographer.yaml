@@ -3,7 +3,7 @@ names: [Wedding photographer, Portrait photographer, Fashion photographer, Press
 field: creative
 icon: camera
 soc: 3417
-pay: 32643
+pay: { group: 32643 }
 inDemand: true
 checked: 2027-01
 about: You take and edit pictures of people, products or events for paying clients.

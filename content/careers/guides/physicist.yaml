@@ -3,7 +3,7 @@ names: [Astrophysicist, Astronomer, Nuclear physicist, Particle physicist, Space
 field: science
 icon: flash
 soc: 2114
-pay: 55518
+pay: { group: 55518 }
 checked: 2027-01
 about: You use experiments and maths to find out how matter, energy and the universe work.
 day:

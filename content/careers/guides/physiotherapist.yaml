@@ -17,8 +17,8 @@ interests: { making: 5, solving: 5, creating: 2, helping: 7, leading: 3, sorting
 skills: [rehabilitation, assess-patients, hands-on-therapy, anatomy, plan-treatment, teach-exercise, move-people, fit-aids, promote-health, consent, motivate, explain-clearly, keep-records]
 leadsTo: [health-service-manager, university-lecturer, osteopath, occupational-therapist]
 prepare: [manual-handling, safeguarding]
-law: [hcpc, dbs-enhanced]
-usual: [medical]
+law: [hcpc]
+usual: [dbs-enhanced, medical]
 ways:
   - kind: university
     note: There is strong competition. Most courses ask for high grades, with biology or PE.

@@ -3,7 +3,7 @@ names: [Digger driver, Excavator operator, 360 driver, JCB driver, Dumper driver
 field: construction
 icon: construct
 soc: 8229
-pay: 37864
+pay: { group: 37864 }
 checked: 2027-01
 about: You drive diggers, dumpers and other heavy machines on building sites.
 day:

@@ -17,8 +17,7 @@ interests: { making: 3, solving: 1, creating: 5, helping: 7, leading: 2, sorting
 skills: [lead-play, supervise-children, lead-activities, manage-behaviour, child-development, safeguarding, assess-risk, first-aid, food-hygiene, calm-conflict, treat-fairly, teamwork]
 leadsTo: [teaching-assistant, nursery-practitioner, youth-worker, sports-coach, outdoor-activities-instructor]
 prepare: [working-with-children, safeguarding, first-aid]
-law: [dbs-enhanced]
-usual: [paediatric-first-aid]
+usual: [dbs-enhanced, paediatric-first-aid]
 ways:
   - kind: direct
     note: Most jobs are part time. Any experience with children helps.

@@ -3,7 +3,7 @@ names: [Plumbing engineer, Plumbing and heating engineer, Domestic plumber, Plum
 field: construction
 icon: water
 soc: 5315
-pay: 37881
+pay: { group: 37881 }
 checked: 2027-01
 about: You fit and repair the pipes, taps, toilets and radiators in buildings.
 day:
@@ -24,11 +24,11 @@ ways:
     steps:
       - { apprenticeship: Plumbing and domestic heating technician, standard: ST0303, level: 3, months: 48, includes: [cscs-card] }
   - kind: college
-    note: The diploma is only a start. Employers want an NVQ, which is assessed on real jobs. Gas work also needs Gas Safe registration, by law.
+    note: The diploma is only a start. Most employers want a level 3 NVQ, which is assessed on real jobs. Gas work also needs Gas Safe registration, by law.
     steps:
       - { course: Diploma in Plumbing Studies, number: 600/5500/5, level: 2, months: 10 }
       - cscs-card
-      - { paidTraining: Work as a trainee plumber and gain an NVQ, months: 30 }
+      - { paidTraining: Work as a trainee plumber and gain an NVQ, months: 36 }
   - kind: tLevel
     note: Choose the plumbing and heating option.
     steps:

@@ -26,7 +26,8 @@ ways:
     steps:
       - { degree: Podiatry degree, cost: health-degree, detail: 'A degree approved by the HCPC, with about 1,000 hours in clinics.' }
   - kind: apprenticeship
-    note: Many places go to people who already work as podiatry assistants.
+    uncommon: true
+    note: There are few places. Most go to people who already work as podiatry assistants.
     entry: { science: true }
     steps:
       - { apprenticeship: Podiatrist degree, standard: ST0493, level: 6, months: 48, age: 18 }

@@ -24,13 +24,11 @@ ways:
     note: Each force sets its own rules. Many want a driving licence, and three years of living in the UK.
     entry: { english: 2 }
     steps:
-      - find-work
       - &apply { application: Pass a police force’s selection, link: https://www.joiningthepolice.co.uk }
       - { paidTraining: PCSO training and patrols with a tutor, months: 3 }
   - kind: apprenticeship
     note: Only some forces offer it.
     entry: { english: 2, maths: 2, level: 0 }
     steps:
-      - find-apprenticeship
       - *apply
       - { apprenticeship: Police community support officer, standard: ST0509, level: 4, months: 12 }

@@ -26,16 +26,14 @@ ways:
     note: You can apply at 17. Some forces accept work experience in place of level 3, and many want a driving licence. You must have the right to live and work here.
     entry: { english: 2, maths: 2, level: 3 }
     steps:
-      - find-work
       - &apply { application: Pass a police force’s selection, months: 5, detail: 'There are online tests, written exercises and an interview.', link: https://www.joiningthepolice.co.uk }
       - fitness-test
       - medical
       - security-vetting
-      - { paidTraining: Police Constable Entry Programme, months: 24, detail: 'You are a paid officer from the first day. You train in class, then on patrol with a tutor.', link: https://www.joiningthepolice.co.uk }
+      - &programme { paidTraining: Police Constable Entry Programme, months: 24, detail: 'You are a paid officer from the first day. You train in class, then on patrol with a tutor.', link: https://www.joiningthepolice.co.uk }
   - kind: apprenticeship
     note: You earn a constable’s pay and gain a degree.
     steps:
-      - find-apprenticeship
       - *apply
       - fitness-test
       - medical
@@ -44,7 +42,6 @@ ways:
   - kind: graduate
     note: Your degree can be in any subject. Some forces let you train as a detective from the start.
     steps:
-      - find-work
       - *apply
       - fitness-test
       - medical
@@ -54,9 +51,16 @@ ways:
     note: The degree does not promise you a job. You must apply to a force within five years.
     steps:
       - { degree: Professional policing degree }
-      - find-work
       - *apply
       - fitness-test
       - medical
       - security-vetting
       - { paidTraining: Probation as a constable, months: 24 }
+  - kind: workingUp
+    name: Start as a community support officer
+    note: Some forces accept this experience in place of level 3. Time in the armed forces or the prison service can also count.
+    from: { job: police-community-support-officer, months: 18 }
+    entry: { english: 2, maths: 2 }
+    steps:
+      - *apply
+      - *programme

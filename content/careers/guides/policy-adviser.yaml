@@ -3,7 +3,8 @@ names: [Policy advisor, Policy officer, Policy analyst, Government adviser, Thin
 field: law
 icon: document-text
 soc: 2439
-pay: 58341
+pay: { group: 58341 }
+payNote: This includes senior civil servants. Most policy advisers earn less.
 checked: 2027-01
 about: You study a public problem and advise a government, council or charity on what to do.
 day:
@@ -19,7 +20,7 @@ leadsTo: [management-consultant, social-researcher, public-relations-officer, pr
 prepare: [digital-skills, equality]
 ways:
   - kind: university
-    note: Starting pay is well below the typical figure. Government posts have nationality rules and security checks.
+    note: Government posts have nationality rules and security checks.
     steps:
       - { degree: 'Degree in politics, economics or another subject' }
       - &assist { work: Work as a policy or research assistant, months: 12 }

@@ -23,8 +23,6 @@ usual: [security-vetting, medical, fitness-test]
 ways:
   - kind: direct
     note: You need no qualifications, but there are tests of English and number skills. Your sight and hearing are checked. High security prisons ask for three years in the UK.
-    entry: { english: 1, maths: 1 }
     steps:
-      - find-work
       - { application: Pass the online tests and assessment, months: 2, link: https://prisonandprobationjobs.gov.uk }
       - { paidTraining: Prison officer foundation training, months: 3, detail: You learn at a training centre and in your prison. You may stay away from home., link: https://prisonandprobationjobs.gov.uk }

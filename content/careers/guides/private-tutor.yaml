@@ -3,7 +3,8 @@ names: [Tutor, Online tutor, Home tutor, Maths tutor, English tutor, Private tea
 field: education
 icon: book
 soc: 2319
-pay: 34396
+pay: { group: 34396 }
+payNote: Most tutors are self-employed and work a few hours a week, so they earn far less than this.
 checked: 2027-01
 about: You teach one learner at a time, in their home or online.
 day:

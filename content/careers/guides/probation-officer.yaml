@@ -21,33 +21,33 @@ age: { usual: 18 }
 usual: [security-vetting]
 ways:
   - kind: graduate
-    note: Your degree can be in any subject. Civil Service nationality rules apply.
+    note: Your degree can be in any subject. Civil Service nationality rules apply, and you need three years of living in the UK.
     steps:
-      - find-work
-      - &apply { application: Apply to be a trainee probation officer, months: 5, link: https://prisonandprobationjobs.gov.uk }
+      - &help { volunteering: Help a charity that works with offenders or homeless people, months: 6, detail: 'You must have worked with people in crisis, paid or unpaid.' }
+      - &apply { application: Apply to be a trainee probation officer, months: 6, link: https://prisonandprobationjobs.gov.uk }
       - security-vetting
       - &pqip { paidTraining: Professional Qualification in Probation (PQiP), level: 6, months: 21, detail: 'Paid work with university study. It takes 15 to 21 months, depending on the programme.', link: https://prisonandprobationjobs.gov.uk }
   - kind: workingUp
     note: You need experience with people whose behaviour is difficult. Civil Service nationality rules apply.
     entry: { english: 2, maths: 2 }
     steps:
-      - { volunteering: Help a charity that works with offenders or homeless people, months: 6 }
+      - *help
       - { work: Work as a probation services officer and gain the level 3 diploma, number: 603/1234/8, level: 3, months: 18, age: 18 }
       - *apply
       - *pqip
   - kind: university
     steps:
       - { degree: Degree in criminology or another subject }
-      - find-work
+      - *help
       - *apply
       - security-vetting
       - *pqip
   - kind: direct
     name: Train without a degree
-    note: This longer programme is not offered in every area or every year.
+    note: A level 3 in any subject lets you apply. Check the length of this programme, and whether your area offers it this year.
     uncommon: true
     entry: { english: 2, maths: 2, level: 3 }
     steps:
-      - find-work
+      - *help
       - *apply
       - { paidTraining: Professional Qualification in Probation (PQiP) for non-graduates, level: 6, months: 27, link: https://prisonandprobationjobs.gov.uk }

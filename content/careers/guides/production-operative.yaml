@@ -3,7 +3,7 @@ names: [Factory worker, Production worker, Assembler, Machine operator, Assembly
 field: manufacturing
 icon: cog
 soc: 8149
-pay: 27962
+pay: { group: 27962 }
 checked: 2027-01
 about: You make or put together products on a factory line.
 day:

@@ -4,6 +4,7 @@ field: leisure
 icon: football
 soc: 3431
 pay: { group: 30948 }
+payNote: This figure is mostly from coaches and instructors. A few players earn far more, and many earn very little.
 checked: 2027-01
 about: You are paid to train for a sport and compete in it.
 day:

@@ -3,7 +3,7 @@ names: [Lettings manager, Block manager, Estate manager, Estates officer, Reside
 field: marketing
 icon: key
 soc: 1251
-pay: 43365
+pay: { group: 43365 }
 inDemand: true
 checked: 2027-01
 about: You look after rented homes or blocks of flats for their owners.

@@ -3,7 +3,7 @@ names: [Consultant psychiatrist, Mental health doctor, Child psychiatrist, Foren
 field: health
 icon: chatbubbles
 soc: 2212
-pay: 92847
+pay: { group: 92847 }
 inDemand: true
 checked: 2027-01
 about: You are a doctor who diagnoses and treats mental illness.
@@ -30,6 +30,7 @@ ways:
       - &care { volunteering: 'Help in a hospital, care home or mental health charity' }
       - { exam: UCAT admissions test, fee: 70, detail: You sit it in the summer before you apply. Applications for medicine close in October., link: https://www.ucat.ac.uk }
       - { degree: Medical degree, months: 60, detail: A degree in medicine that the GMC approves. An NHS bursary helps with fees from the fifth year. }
+      - &place { application: Apply for the Foundation Programme, months: 0.25, detail: You apply in your last year at medical school., link: https://foundationprogramme.nhs.uk }
       - gmc
       - &foundation { work: Foundation Programme, months: 24, detail: 'Two paid years as a doctor, in several departments.', link: https://foundationprogramme.nhs.uk }
       - &core { paidTraining: Core psychiatry training and the MRCPsych exams, months: 36, detail: 'You compete for a place, then work in several mental health services. Ask who pays the exam fees.', link: https://www.rcpsych.ac.uk }
@@ -41,6 +42,7 @@ ways:
       - *care
       - { exam: UCAT or GAMSAT admissions test, detail: Each medical school says which test it uses. Applications close in October., link: https://www.medschools.ac.uk }
       - { degree: Graduate entry medical degree, months: 48, detail: You pay part of the first year’s fees yourself. A loan and an NHS bursary help with the rest. }
+      - *place
       - gmc
       - *foundation
       - *core

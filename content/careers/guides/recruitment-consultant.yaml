@@ -3,7 +3,7 @@ names: [Recruiter, Headhunter, Recruitment agent, Talent acquisition specialist,
 field: business
 icon: people
 soc: 3571
-pay: 35194
+pay: { group: 35194 }
 inDemand: true
 checked: 2027-01
 about: You find people for employers’ jobs, and win new employers as clients.

@@ -34,5 +34,6 @@ ways:
     steps:
       - { degree: Degree in theology or the study of your faith }
       - *selection
+      - dbs-enhanced
       - { course: Further training at a religious college, level: 6, months: 24, detail: Its length depends on the faith. Some faiths pay your fees., action: Ask which colleges your faith accepts }
       - *assistant

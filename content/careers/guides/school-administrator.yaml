@@ -25,6 +25,7 @@ ways:
     entry: { english: 2, maths: 2 }
     steps:
       - { work: Work in an office or on a reception desk, months: 12 }
+      - apply-for-jobs
       - dbs-enhanced
   - kind: apprenticeship
     note: Look for a place with a school or academy trust.

@@ -3,7 +3,7 @@ names: [Security officer, Security operative, Store detective, Night guard]
 field: protection
 icon: shield-checkmark
 soc: 9231
-pay: 33832
+pay: { group: 33832 }
 inDemand: true
 checked: 2027-01
 about: You keep buildings, goods and people safe.

@@ -3,7 +3,7 @@ names: [Programmer, Software engineer, Coder, Computer programmer, App developer
 field: digital
 icon: code-slash
 soc: 2134
-pay: 56914
+pay: { group: 56914 }
 inDemand: true
 checked: 2027-01
 about: You write and test the code that makes apps and computer systems work.
@@ -36,3 +36,7 @@ ways:
     steps:
       - { training: Coding bootcamp, months: 4, cost: bootcamp, age: 19 }
       - { portfolio: Build projects to show employers, months: 6 }
+  - kind: graduate
+    note: Your first degree can be in most subjects. Junior jobs get many applicants, so build projects to show.
+    steps:
+      - { postgraduate: Conversion master’s in computer science }

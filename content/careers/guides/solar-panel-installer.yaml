@@ -3,7 +3,7 @@ names: [Solar installer, Solar PV installer, Solar panel fitter, Solar electrici
 field: construction
 icon: sunny
 soc: 5241
-pay: 39647
+pay: { group: 39647 }
 inDemand: true
 checked: 2027-01
 about: You fix solar panels to roofs and connect them to a building’s power.

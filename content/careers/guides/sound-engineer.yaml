@@ -3,7 +3,7 @@ names: [Audio engineer, Sound technician, Music producer, Recording engineer, Li
 field: creative
 icon: mic
 soc: 3417
-pay: 32643
+pay: { group: 32643 }
 inDemand: true
 checked: 2027-01
 about: You record, mix and control the sound for music, shows and broadcasts.

@@ -18,8 +18,8 @@ interests: { making: 2, solving: 5, creating: 4, helping: 7, leading: 2, sorting
 skills: [speech-therapy, assess-patients, plan-treatment, adapt-communication, rehabilitation, child-development, support-eating, anatomy, work-with-families, safeguarding, listen, patience, write-reports]
 leadsTo: [health-service-manager, university-lecturer, special-needs-teacher, audiologist]
 prepare: [working-with-children, safeguarding]
-law: [hcpc, dbs-enhanced]
-usual: [medical]
+law: [hcpc]
+usual: [dbs-enhanced, medical]
 ways:
   - kind: university
     entry: { science: true }

@@ -3,7 +3,7 @@ names: [Football coach, Coach, Community sports coach, Tennis coach, Swimming co
 field: leisure
 icon: football
 soc: 3432
-pay: 30108
+pay: { group: 30108 }
 checked: 2027-01
 about: You teach people the skills of a sport and help them to improve.
 day:

@@ -3,7 +3,7 @@ names: [Medical statistician, Biostatistician, Government statistician, Statisti
 field: science
 icon: analytics
 soc: 2433
-pay: 53342
+pay: { group: 53342 }
 checked: 2027-01
 about: You plan how to collect numbers, and work out what they really show.
 day:

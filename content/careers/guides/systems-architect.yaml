@@ -3,7 +3,7 @@ names: [Solutions architect, Technical architect, Software architect, IT archite
 field: digital
 icon: server
 soc: 2133
-pay: 60288
+pay: { group: 60288 }
 inDemand: true
 checked: 2027-01
 about: You decide how the parts of a large computer system should fit together.

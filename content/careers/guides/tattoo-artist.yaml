@@ -3,7 +3,8 @@ names: [Tattooist, Tattooer, Body artist, Tattoo designer]
 field: beauty
 icon: color-palette
 soc: 6222
-pay: 24124
+pay: { group: 24124 }
+payNote: This is for people employed in beauty jobs. Most tattoo artists are self-employed, and their income varies widely.
 checked: 2027-01
 about: You design tattoos and put them into people’s skin with ink and needles.
 day:
@@ -29,7 +30,7 @@ ways:
     steps:
       - { portfolio: Build a portfolio of drawings, months: 9 }
       - hygiene
-      - { training: 'Learn from a registered artist, on practice skin', months: 12, age: 18, detail: 'You watch, draw, clean and practise. Some studios charge, so agree the terms in writing.', action: Take your portfolio to registered studios, link: https://www.gov.uk/find-local-council }
+      - { training: 'Learn from a registered artist, on practice skin', months: 12, unpaid: true, age: 18, detail: 'You watch, draw, clean and practise. Some studios charge, so agree the terms in writing.', action: Take your portfolio to registered studios, link: https://www.gov.uk/find-local-council }
       - council
       - { training: Tattoo simple designs under supervision, months: 12, detail: Your teacher checks each piece. You earn little until you have your own clients., action: Photograph each tattoo once it has healed, link: https://nationalcareers.service.gov.uk/careers-advice }
       - self-employment

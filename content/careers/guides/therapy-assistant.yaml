@@ -3,7 +3,7 @@ names: [Physiotherapy assistant, Physio assistant, Occupational therapy assistan
 field: health
 icon: body
 soc: 6131
-pay: 29084
+pay: { from: 25000, to: 31000 }
 checked: 2027-01
 about: You help patients to practise the exercises and daily tasks that a therapist has set.
 day:

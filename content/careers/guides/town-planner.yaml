@@ -3,7 +3,7 @@ names: [Planning officer, Urban planner, Planning consultant, Spatial planner, C
 field: construction
 icon: map
 soc: 2452
-pay: 36457
+pay: { group: 36457 }
 inDemand: true
 checked: 2027-01
 about: You help to decide what may be built, and where.
@@ -28,6 +28,9 @@ ways:
     steps:
       - { postgraduate: RTPI-accredited master’s in planning }
   - kind: apprenticeship
+    note: Few places are open to people without a degree.
+    uncommon: true
+    entry: { level: 3 }
     steps:
       - { apprenticeship: Chartered town planner degree, standard: ST0536, level: 7, months: 60 }
   - kind: workingUp

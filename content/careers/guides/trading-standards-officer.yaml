@@ -3,7 +3,7 @@ names: [Trading standards inspector, Consumer protection officer, Weights and me
 field: law
 icon: scale
 soc: 3581
-pay: 38963
+pay: { group: 38963 }
 inDemand: true
 checked: 2027-01
 about: You protect shoppers from scams, unsafe goods and dishonest traders.

@@ -3,7 +3,7 @@ names: [Train guard, Conductor, Ticket inspector, Train manager, On-board superv
 field: transport
 icon: train
 soc: 6214
-pay: 46062
+pay: { group: 46062 }
 inDemand: true
 checked: 2027-01
 about: You look after the safety, tickets and questions of passengers on a train.
@@ -26,7 +26,12 @@ ways:
     note: Many people apply. You take aptitude tests and a drug and alcohol test, and must live near the depot.
     steps:
       - { work: 'Work with customers, at a station or elsewhere', months: 12 }
+      - { application: Pass a train company’s selection, age: 18 }
+      - medical
+      - background-check
       - { paidTraining: Learn the rules and routes as a trainee conductor, months: 4 }
   - kind: apprenticeship
+    note: Many places are for station staff. Check that this one trains you as a conductor.
+    uncommon: true
     steps:
       - { apprenticeship: Passenger transport operative, standard: ST0339, level: 2, months: 12 }

@@ -3,7 +3,7 @@ names: [Trainer, Learning and development officer, L&D adviser, Corporate traine
 field: education
 icon: people
 soc: 3574
-pay: 36357
+pay: { group: 36357 }
 inDemand: true
 checked: 2027-01
 about: You plan and run training for the staff of an organisation.

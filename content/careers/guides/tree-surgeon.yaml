@@ -3,7 +3,7 @@ names: [Arborist, Tree climber, Climbing arborist, Tree cutter, Tree feller, Tre
 field: land
 icon: leaf
 soc: 5119
-pay: 30062
+pay: { group: 30062 }
 checked: 2027-01
 about: You climb, prune and fell trees to keep them healthy and people safe.
 day:

@@ -23,6 +23,7 @@ ways:
       - { degree: 'Design, computing or psychology degree' }
       - { portfolio: Make a portfolio of tested designs, months: 3 }
   - kind: apprenticeship
+    uncommon: true
     note: Only a few large employers offer this.
     steps:
       - { apprenticeship: Digital user experience (UX) professional degree, standard: ST0470, level: 6, months: 48 }

@@ -3,7 +3,7 @@ names: [Wind turbine engineer, Wind farm technician, Offshore wind technician, R
 field: engineering
 icon: flash
 soc: 3113
-pay: 44843
+pay: { group: 44843 }
 inDemand: true
 checked: 2027-01
 about: You service and repair wind turbines, on land or at sea.
@@ -33,5 +33,6 @@ ways:
   - kind: tLevel
     steps:
       - { tLevel: 'Maintenance, Installation and Repair for Engineering and Manufacturing', number: 610/0692/0 }
+      - medical
       - gwo
       - { paidTraining: Work as a trainee turbine technician, months: 18, age: 18 }

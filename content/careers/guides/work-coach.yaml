@@ -3,7 +3,7 @@ names: [Jobcentre work coach, Job centre adviser, DWP work coach, Employment adv
 field: law
 icon: briefcase
 soc: 3560
-pay: 39537
+pay: { group: 39537 }
 checked: 2027-01
 about: You help people who claim benefits to find work and keep it.
 day:

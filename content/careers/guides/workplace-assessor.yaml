@@ -3,7 +3,7 @@ names: [NVQ assessor, Assessor, Apprenticeship assessor, Vocational assessor, Sk
 field: education
 icon: clipboard
 soc: 3574
-pay: 36357
+pay: { from: 22000, to: 35000 }
 inDemand: true
 checked: 2027-01
 about: You judge whether apprentices and other learners can do their jobs to the national standard.

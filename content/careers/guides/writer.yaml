@@ -3,7 +3,8 @@ names: [Author, Novelist, Screenwriter, Scriptwriter, Poet, Playwright, Creative
 field: creative
 icon: pencil
 soc: 3412
-pay: 39459
+pay: { group: 39459 }
+payNote: This is for writers and translators with a full-time salary. Most authors earn far less, and have another job.
 inDemand: true
 checked: 2027-01
 about: You write books, scripts, poems or articles for people to read or perform.
@@ -21,7 +22,7 @@ prepare: [digital-skills]
 ways:
   - kind: direct
     name: Write and send out your work
-    note: You need no qualification. Most authors earn far less than the typical figure, and have another job. A real agent or publisher does not charge you.
+    note: You need no qualification. A real agent or publisher does not charge you.
     steps:
       - { portfolio: 'Finish a book, a script or a set of short pieces', months: 24 }
       - &submit { application: 'Send your work to agents, publishers and competitions', months: 12, detail: Most work is turned down many times. You can also publish it yourself., action: Choose five places and read their rules for sending work, link: https://societyofauthors.org }

@@ -19,10 +19,11 @@ skills: [engage-young-people, lead-activities, community-work, safeguarding, man
 leadsTo: [social-worker, family-support-worker, learning-mentor, careers-adviser, probation-officer]
 prepare: [working-with-children, safeguarding, first-aid]
 age: { usual: 18 }
-law: [dbs-enhanced]
+usual: [dbs-enhanced]
 ways:
   - kind: university
     steps:
+      - dbs-enhanced
       - &help { volunteering: Help at a youth club }
       - { degree: Youth and community work degree, detail: Choose one that the National Youth Agency recognises. It gives you professional (JNC) status. }
   - kind: workingUp
@@ -30,16 +31,19 @@ ways:
     note: This qualifies you as a youth support worker. Professional youth worker posts need a recognised degree as well.
     entry: { english: 1 }
     steps:
+      - dbs-enhanced
       - *help
       - { paidTraining: Gain the Diploma in Youth Work Practice at work, number: 603/6750/7, level: 3, months: 12 }
   - kind: apprenticeship
     note: There are few places. There is also a level 3 apprenticeship for youth support workers.
     uncommon: true
     steps:
+      - dbs-enhanced
       - *help
       - { apprenticeship: Youth worker degree, standard: ST0522, level: 6, months: 36 }
   - kind: graduate
     note: Your degree can be in any subject, but you need experience with young people.
     steps:
+      - dbs-enhanced
       - *help
       - { postgraduate: Postgraduate diploma or master’s degree in youth work, detail: Choose one that the National Youth Agency recognises. Many take two years part time. }

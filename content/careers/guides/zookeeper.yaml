@@ -3,7 +3,7 @@ names: [Zoo keeper, Animal keeper, Aquarist, Safari park keeper, Zoo worker]
 field: land
 icon: paw
 soc: 6129
-pay: 25067
+pay: { group: 25067 }
 checked: 2027-01
 about: You care for wild animals in a zoo, safari park or aquarium.
 day:

@@ -17,7 +17,7 @@ ucas:
   cost: own
   fee: 35
   alongside: true
-  detail: Apply by January to start in September. Medicine, dentistry and veterinary courses close in October.
+  detail: Apply by mid-January to start in September, though many courses take later applications. Medicine, dentistry, veterinary medicine, Oxford and Cambridge close in October.
   action: Choose up to five courses and check their entry grades
   link: https://www.ucas.com
 
@@ -58,4 +58,4 @@ self-employment:
   cost: free
   detail: You find your own customers, keep records and pay your own tax. You may need insurance.
   action: Read how to register as a sole trader
-  link: https://www.gov.uk/set-up-sole-trader
+  link: https://www.gov.uk/become-sole-trader

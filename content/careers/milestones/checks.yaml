@@ -1,4 +1,4 @@
-# Checks on a person. A route puts them before the first work or placement.
+# Checks on a person. A route puts them before the first paid work, or before a course if they are `forPlacements`.
 
 dbs-basic:
   title: Basic DBS check
@@ -24,6 +24,7 @@ dbs-enhanced:
   kind: check
   months: 1
   cost: employer
+  forPlacements: true
   detail: A criminal record check for work with children or adults at risk. Your employer or course arranges it, and may charge you. A record does not always stop you.
   action: Get your proof of identity and address ready
   link: https://www.gov.uk/dbs-check-applicant-criminal-record
@@ -51,6 +52,7 @@ medical:
   kind: check
   months: 0.25
   cost: employer
+  forPlacements: true
   detail: A check that you can do the work safely. It can include sight, hearing, drug and alcohol tests.
   action: Read the health rules, and ask about any adjustments that you need
   link: https://www.gov.uk/employers-checks-job-applicants
@@ -60,6 +62,7 @@ fitness-test:
   kind: check
   months: 0.25
   cost: employer
+  forPlacements: true
   detail: A test of strength and stamina. The employer publishes what you must reach.
   action: Find the standard and start training for it
   link: https://www.nhs.uk/live-well/exercise

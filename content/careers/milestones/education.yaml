@@ -32,7 +32,7 @@ gcse-english:
   alongside: true
   number: 601/4292/3
   taughtBy: [gcse-english]
-  detail: Grade 4 or above. Functional Skills is often not accepted for this way in. Exams are in summer and November.
+  detail: Grade 4 or above. Functional Skills is often not accepted for this way in, but some places accept their own test. Exams are in summer and November.
   action: Ask a college about a free English exam
   link: https://www.gov.uk/improve-english-maths-it-skills
 
@@ -68,7 +68,7 @@ gcse-maths:
   alongside: true
   number: 601/4608/4
   taughtBy: [gcse-maths]
-  detail: Grade 4 or above. Functional Skills is often not accepted for this way in. Exams are in summer and November.
+  detail: Grade 4 or above. Functional Skills is often not accepted for this way in, but some places accept their own test. Exams are in summer and November.
   action: Ask a college about a free maths exam
   link: https://www.gov.uk/improve-english-maths-it-skills
 
@@ -76,7 +76,7 @@ gcse-science:
   title: GCSE Science
   kind: qualification
   months: 9
-  cost: college-2
+  cost: one-subject
   alongside: true
   number: 601/8758/X
   detail: Grade 4 or above in one science or in combined science. Some places accept their own test instead.
@@ -113,7 +113,7 @@ access-course:
   cost: access
   level: 3
   time: unpaid
-  detail: One year at level 3 for adults without A levels. Check that your next step accepts the subject.
+  detail: One year at level 3 for adults without A levels. Another level 3 course can do instead. Check that your next step accepts the one that you choose.
   action: Find an Access course near you
   link: https://www.accesstohe.ac.uk
 

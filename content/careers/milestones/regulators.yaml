@@ -99,7 +99,7 @@ qts:
   kind: licence
   months: 0.5
   cost: free
-  detail: You need this to be a qualified teacher in a state school. You gain it through teacher training.
+  detail: You need this to be a qualified teacher in a state school. You gain it through teacher training. Private schools set their own rules.
   action: Check that your course leads to QTS
   link: https://getintoteaching.education.gov.uk
 
@@ -112,16 +112,6 @@ sra:
   detail: You need a degree or its equal, both parts of the SQE, two years of legal work and a character check.
   action: Apply to join the roll of solicitors
   link: https://www.sra.org.uk/become-solicitor
-
-ofsted:
-  title: Register with Ofsted
-  kind: licence
-  months: 3
-  cost: own
-  age: 18
-  detail: Ofsted checks you and the place where you will care for children.
-  action: Read the rules and apply
-  link: https://www.gov.uk/government/organisations/ofsted
 
 cqc-manager:
   title: Register with the Care Quality Commission (CQC)

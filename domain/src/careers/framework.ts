@@ -66,6 +66,8 @@ const sharedMilestoneSchema = stepFactsSchema.extend({
   time: z.enum(['paid', 'unpaid', 'spare']).default('spare'),
   /** It can be done during the milestones before it, once those in `after` are finished. */
   alongside: z.boolean().default(false),
+  /** A check that a course makes before placements. Any other check waits for an employer. */
+  forPlacements: z.boolean().optional(),
   after: z.array(slugSchema).default([]),
   /** Built-in courses, by folder. The first that exists teaches it. */
   taughtBy: z.array(slugSchema).default([]),

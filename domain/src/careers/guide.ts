@@ -21,6 +21,8 @@ export const ownStepSchema = stepFactsSchema.partial().extend({
   id: slugSchema.optional(),
   standard: standardCodeSchema.optional(),
   partTime: z.boolean().optional(),
+  /** Full time with no pay, where its type would fit around a job. */
+  unpaid: z.boolean().optional(),
   /** Licences and checks that are gained during this step, with no more time or cost. */
   includes: z.array(slugSchema).optional(),
   taughtBy: z.array(slugSchema).optional(),
@@ -57,8 +59,14 @@ export const guideSchema = z.strictObject({
   field: keyOf(FIELDS),
   icon: z.enum(JOB_ICONS),
   soc: z.coerce.string().regex(/^[1-9]\d{3}$/, 'Write the four digits of a SOC 2020 code.'),
-  /** The occupation's median, its wider group's, or the careers service's range. */
-  pay: z.union([pounds, z.strictObject({ group: pounds }), z.strictObject({ from: pounds, to: pounds })]),
+  /** The job's own median, its wider group's, or a range. A range with no source is the careers service's. */
+  pay: z.union([
+    pounds,
+    z.strictObject({ group: pounds }),
+    z.strictObject({ from: pounds, to: pounds, source: sentenceSchema.optional() }),
+  ]),
+  /** Why the best published figure would mislead if it stood alone. */
+  payNote: sentenceSchema.optional(),
   inDemand: z.boolean().default(false),
   checked: checkedSchema,
   about: z.string().min(1).max(130),

@@ -29,9 +29,12 @@ export function whyUnfunded(
   return rule?.text ?? null;
 }
 
+export const feesLeft = (milestones: Milestone[]) =>
+  sumBy(milestones, ({ fee = 0, doneBy }) => (doneBy ? 0 : fee));
+
 /** The dearest cost that has no figure, and the sum of those that have one. */
 export function costInWords(remaining: Milestone[]): string {
-  const fees = sumBy(remaining, ({ fee }) => fee ?? 0);
+  const fees = feesLeft(remaining);
   const [dearest] = [...remaining]
     .sort((a, b) => b.months - a.months)
     // That a course is free is worth saying. That an application is free is not.

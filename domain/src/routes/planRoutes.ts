@@ -60,9 +60,17 @@ function milestonesOf(goal: Leg, context: RouteContext): Milestone[] {
   });
 }
 
+/** Study or practice for the job, done in the learner's own time. English and maths are not counted. */
+const isInOwnTime = ({ time, kind, alongside }: Milestone) =>
+  time === 'spare' && (kind === 'training' || kind === 'work' || (kind === 'qualification' && !alongside));
+
 function earningOf({ way }: Leg, remaining: Milestone[]): Route['earning'] {
   const has = (time: Milestone['time']) => remaining.some((milestone) => milestone.time === time);
   if (has('unpaid')) return has('paid') ? 'partly' : 'unpaid';
+  const paidMonths = sumBy(remaining, ({ time, months }) => (time === 'paid' ? months : 0));
+  const ownMonths = sumBy(remaining.filter(isInOwnTime), ({ months }) => months);
+  // A wage at the very end does not make years of flying lessons a paid way in.
+  if (ownMonths > Math.max(1, paidMonths)) return 'spare';
   return has('paid') || way.kind === 'direct' ? 'paid' : 'spare';
 }
 
@@ -100,5 +108,5 @@ export function planRoutes(guide: Guide, context: RouteContext): { routes: NonEm
   const routes = openLegs(guide, context).map((leg) => routeBy(leg, context));
   const [best, ...others] = bestFirst(routes, context);
   if (!best) throw new Error(`The guide to ${guide.title} has no way in for adults.`);
-  return { routes: [best, ...others], reason: reasonFor(best, others, context) };
+  return { routes: [best, ...others], reason: reasonFor(best, routes, context) };
 }

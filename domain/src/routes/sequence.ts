@@ -33,6 +33,14 @@ function experience({ way: { from } }: Leg, context: RouteContext): Step[] {
   return [{ ...step, after: [], age: youngestFor(earlier) }];
 }
 
+/** Applying for an earlier job names it, so that it is not taken for applying for the goal. */
+function stepsOfLeg({ way, guide }: Leg, goal: Leg, { framework }: RouteContext): Step[] {
+  const applying = guide === goal.guide ? null : resolveStep(framework.everyRoute.apply, guide, framework);
+  return stepsOfWay(way, guide, framework).map((step) =>
+    step.id === applying?.id ? { ...step, title: `${step.title}: ${guide.title}` } : step,
+  );
+}
+
 /** Nobody holds a lorry licence without a car licence, so what a finished step needed is finished too. */
 function withImplied(steps: LearnerStep[]): LearnerStep[] {
   const implied = new Set<string>();
@@ -57,7 +65,7 @@ export function sequence(earlier: Leg[], goal: Leg, context: RouteContext): Lear
       ...own(place === 0 ? preparation(goal, context) : []),
       ...own(experience(leg, context)),
       ...ladder.filter((step) => !isBasic(step)),
-      ...own(stepsOfWay(leg.way, leg.guide, framework)),
+      ...own(stepsOfLeg(leg, goal, context)),
     );
   }
 

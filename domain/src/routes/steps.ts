@@ -27,7 +27,7 @@ export function landmark(facts: Pick<Step, 'id' | 'kind' | 'title' | 'detail' | 
 export const youngestFor = ({ age }: Guide) => age.usual ?? age.law;
 
 function ownStep(own: OwnStep, guide: Guide, framework: Framework): Step {
-  const { type, id, title, partTime, includes = [], ...stated } = own;
+  const { type, id, title, partTime, unpaid, includes = [], ...stated } = own;
   const defaults = framework.stepTypes[type];
   const name = id ?? title.toLowerCase().replace(/[^a-z0-9]+/g, '-');
   const courseCost = type === 'course' ? framework.funding.courseCosts[own.level ?? 0] : undefined;
@@ -39,6 +39,7 @@ function ownStep(own: OwnStep, guide: Guide, framework: Framework): Step {
     title: defaults.title.replace('{title}', title),
     detail: own.detail ?? defaults.detail.replace('{level}', String(own.level)),
     time: partTime ? 'spare' : defaults.time,
+    ...(unpaid && { time: 'unpaid' }),
     includes: includes.map((ref) => resolveStep(ref, guide, framework)),
   };
 }
@@ -75,18 +76,22 @@ const isInTheJob = ({ kind, time }: Step) => kind === 'training' && time === 'pa
 
 function statedSteps(way: Way, guide: Guide, framework: Framework): Step[] {
   let employed = way.from !== undefined;
-  return way.steps.map((ref) => {
+  let applied = false;
+  return way.steps.map((ref, place) => {
     const step = resolveStep(ref, guide, framework);
-    // Someone in work has no first job to find. An apprenticeship still has to be found.
-    const after = employed && step.time === 'paid' && !step.standard ? [] : step.after;
+    // Someone in work has no first job to find, though an apprenticeship still has to be applied for.
+    const hasAPlace = step.time === 'paid' && (applied || (employed && !step.standard));
     if (step.time !== 'spare') employed = step.time === 'paid';
-    return { ...step, after, age: step.age ?? (isInTheJob(step) ? youngestFor(guide) : undefined) };
+    applied = step.kind === 'application' || (applied && step.time === 'spare');
+    const startsTheJob = isInTheJob(step) || (step.kind === 'application' && place === way.steps.length - 1);
+    const age = step.age ?? (startsTheJob ? youngestFor(guide) : undefined);
+    return { ...step, after: hasAPlace ? [] : step.after, age };
   });
 }
 
 /**
- * A way's steps, with the job's needs that it does not place itself. Checks come before the first work or
- * placement, and licences after the training.
+ * A way's steps, with the job's needs that it does not place itself. A check comes before the first work or
+ * placement that asks for it, and licences come after the training.
  */
 export function stepsOfWay(way: Way, guide: Guide, framework: Framework): Step[] {
   const resolve = (ref: StepRef) => resolveStep(ref, guide, framework);
@@ -102,8 +107,9 @@ export function stepsOfWay(way: Way, guide: Guide, framework: Framework): Step[]
   const applying = hasTheJob ? [] : [{ ...resolve(framework.everyRoute.apply), age: youngestFor(guide) }];
   const steps = [...stated, ...needs.filter(({ kind }) => kind !== 'check'), ...applying].flatMap(expand);
 
-  const firstFullTime = steps.findIndex(({ time }) => time !== 'spare');
-  const checks = needs.filter(({ kind }) => kind === 'check').flatMap(expand);
-  steps.splice(firstFullTime < 0 ? steps.length : firstFullTime, 0, ...checks);
+  for (const check of needs.filter(({ kind }) => kind === 'check')) {
+    const asked = steps.findIndex(({ time }) => (check.forPlacements ? time !== 'spare' : time === 'paid'));
+    steps.splice(asked < 0 ? steps.length : asked, 0, ...expand(check));
+  }
   return steps.filter(({ id }) => !included.has(id));
 }

@@ -30,7 +30,8 @@ export const REAL_RESULTS = 'Results from outside Stepwell';
 export function payInWords({ pay }: Guide, { funding }: Framework) {
   if (typeof pay === 'number') return { amount: roughPounds(pay), ...funding.pay.median };
   if ('group' in pay) return { amount: roughPounds(pay.group), ...funding.pay.group };
-  return { amount: `${roughPounds(pay.from)} to ${roughPounds(pay.to)}`, ...funding.pay.range };
+  const { from, to, source = funding.pay.range.source } = pay;
+  return { amount: `${roughPounds(from)} to ${roughPounds(to)}`, label: funding.pay.range.label, source };
 }
 
 const LEVEL_NEEDS = { 2: 'Four or five GCSEs, or level 2', 3: 'A levels, or another level 3', 6: 'A degree' };

@@ -25,6 +25,7 @@ const listedJobSchema = z.object({
     icon: true,
     soc: true,
     pay: true,
+    payNote: true,
     inDemand: true,
     conditions: true,
     interests: true,

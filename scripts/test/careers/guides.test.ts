@@ -29,6 +29,8 @@ test.each([
   ['standard: ST0152, ', '', 'ways[1].steps[1]: State its standard.'],
   ['months: 54', 'months: long', 'ways[1].steps[1].months: '],
   ['610/3899/4', '999/9999/9', 'ways[2].steps[1].number: 999/9999/9 has no file'],
+  ['solar-panel-installer', 'wizard', 'leadsTo: There is no guide "wizard".'],
+  ['{ group: 39647 }', '39647', 'pay: 5241 covers other jobs too. Write { group: 39647 }.'],
   ['Sparky', 'Nurse', 'names: "Nurse" is also a name in nurse.yaml.'],
   ['kind: tLevel', 'kind: college', 'ways: Two ways are "college".'],
   [
@@ -53,7 +55,7 @@ test('what the publishers have changed or withdrawn is reported', () => {
   const same = {
     socCodes: new Set([guide.soc]),
     qualifications: register(null),
-    pay: [{ soc: guide.soc, median: guide.pay }],
+    pay: [{ soc: guide.soc, median: guide.pay.group }],
     demand: [{ soc: guide.soc, level: 'elevated' }],
     standards: [{ referenceNumber: 'ST0152', level: '3', typicalDuration: 54 }],
   };

@@ -128,6 +128,38 @@ test('a licence gained in an apprenticeship is not paid for again, but what it n
   ]);
 });
 
+test('an employer’s check waits for an employer, and is not put before a degree', () => {
+  expect(toDo(way('university', 'cyber-security-analyst', aLevels)).slice(-4, -1)).toEqual([
+    'Cyber security or computer science degree',
+    'Apply for jobs',
+    'Background checks',
+  ]);
+});
+
+test('a way’s own selection replaces looking for work, and an earlier job’s application names it', () => {
+  for (const wayId of ['direct', 'apprenticeship'])
+    expect(toDo(way(wayId, 'police-officer', aLevels)).filter((title) => title.startsWith('Find'))).toEqual(
+      [],
+    );
+  expect(toDo(way('workingUp', 'retail-manager', nothing))[0]).toBe('Apply for jobs: Sales assistant');
+});
+
+test.each([
+  ['shortCourse', 'airline-pilot', 'spare'],
+  ['direct', 'writer', 'spare'],
+  ['workingUp', 'tattoo-artist', 'unpaid'],
+  ['direct', 'construction-labourer', 'paid'],
+])('a way is paid only if the learner earns while learning: %s to %s is %s', (wayId, job, earning) => {
+  expect(way(wayId, job, aLevels).earning).toBe(earning);
+});
+
+test('high fees count against a quick way, and a graduate is offered the way for graduates', () => {
+  const [best, ...others] = plan('gas-engineer', nothing).routes;
+  expect(best.wayId).toBe('apprenticeship');
+  expect(others.some(({ months }) => months < best.months / 2)).toBe(true);
+  expect(plan('data-analyst', graduate).routes[0].wayId).toBe('graduate');
+});
+
 test('facts are put in plain words', () => {
   expect([0.5, 9, 12, 18, 22, 66].map(lengthInWords)).toEqual([
     '2 weeks',
@@ -141,6 +173,7 @@ test('facts are put in plain words', () => {
     amount: '£40,000',
     source: expect.stringContaining('Office for National Statistics'),
   });
+  expect(payInWords(guideTo('gp'), careers.framework).source).toContain('British Medical Association');
   expect(entryInWords(way('university', 'nurse', nothing).entry)).toEqual([
     'English, level 2',
     'Maths, level 2',

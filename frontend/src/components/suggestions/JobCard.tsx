@@ -26,11 +26,18 @@ type Fact = ComponentProps<typeof Tag>;
 /** What someone would most want to be told beforehand, in that order. */
 const CAUTIONS = ['emotional', 'heights', 'noisy', 'nights'] as const;
 
-function payAndTime({ job, distance: { months } }: Suggestion): string {
-  const { pay } = job;
+/** A card has no room for a caution, so it leaves out a figure that needs one. */
+function payInBrief({ pay, payNote }: Suggestion['job']): string {
+  if (payNote) return 'Pay varies';
   const isRange = typeof pay === 'object' && 'from' in pay;
+  return isRange
+    ? `${roughPounds(pay.from)} to ${roughPounds(pay.to)}`
+    : `About ${roughPounds(typicalPay({ pay }))}`;
+}
+
+function payAndTime({ job, distance: { months } }: Suggestion): string {
   return factLine(
-    isRange ? `${roughPounds(pay.from)} to ${roughPounds(pay.to)}` : `About ${roughPounds(typicalPay(job))}`,
+    payInBrief(job),
     (months > 0 ? `${lengthInWords(months)} away` : 'ready now').replaceAll(' ', '\u00A0'),
   );
 }

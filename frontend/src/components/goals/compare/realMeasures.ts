@@ -12,7 +12,8 @@ export const REAL_MEASURES: Measure[] = [
       if (goal.goalType !== 'job') return null;
       if (goal.career) {
         const { amount, label, source } = payInWords(goal.career.guide, goal.career.framework);
-        return { figure: amount, note: `${label}. ${source}` };
+        const { payNote = `${label}.` } = goal.career.guide;
+        return { figure: amount, note: `${payNote} ${source}` };
       }
       const { pay } = goal;
       return (

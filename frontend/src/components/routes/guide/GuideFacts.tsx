@@ -31,6 +31,7 @@ export function PayCard({ guide, framework }: Career) {
             </Stack>
           )}
         </Row>
+        {guide.payNote && <Text variant="small">{guide.payNote}</Text>}
         <Text variant="small" tone="quiet">
           {source}
         </Text>

@@ -40,6 +40,7 @@ export function GuidePage({ goal, career, saved, ...frame }: GuidePageProps) {
         goal.title,
         guide.about,
         `${pay.label}: ${pay.amount}`,
+        guide.payNote,
         'These are the ways in',
         ...ways.routes.map((route) => `${route.name}: ${routeLength(route)}`),
         'These are its skills',
