@@ -1,5 +1,5 @@
 title: Level 3 Award in Emergency First Aid at Work
-varies: Each awarding body sets its own paper. Its length and pass mark differ, and some use spoken or written answers. The marks for each topic are our estimate.
+varies: Each awarding body sets its own paper. Some use spoken or written answers. The length, pass mark and topic marks here are our estimate, so ask your centre.
 parts:
   - { id: paper, title: Multiple choice, minutes: 25, marks: 15, types: [chooseOne] }
   - id: practical

@@ -1,4 +1,4 @@
-title: Emergency first aid in the workplace, learning outcomes. Awarding bodies number them slightly differently.
+title: Emergency first aid in the workplace, learning outcomes. The numbering is ours.
 statements:
   - number: '1.1'
     says: Know what a first aider does.

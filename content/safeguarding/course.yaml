@@ -17,6 +17,7 @@ sources:
   - { title: Multi-agency statutory guidance on female genital mutilation, publisher: HM Government }
   - { title: 'Early years foundation stage statutory framework, Annex C: criteria for effective safeguarding training', publisher: Department for Education }
   - { title: 'The Care Certificate standards (2025), standards 10 and 11', publisher: 'Skills for Care, Skills for Health and NHS England' }
+  - { title: Mandatory reporting of child sexual abuse in England, publisher: NSPCC Learning }
 checkedOn: 2027-01-09
 modules:
   - id: recognise

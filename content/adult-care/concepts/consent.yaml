@@ -482,7 +482,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Complete the rule.
-    text: Valid consent is [informed|written|witnessed] and [freely|quickly|loudly] given. If a person lacks capacity, act in their best [interests].
+    text: Valid consent is [informed|written|witnessed] and [freely|quickly|loudly] given. If a person lacks capacity, act in their best [interests or interest].
     explanation: The person must know the facts, and be under no pressure.
     hints:
       - They need the facts.
@@ -492,7 +492,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences are real reasons to doubt capacity for this decision?
-    text: Roy is 94. [After help, he cannot say what the choice is about.] His daughter dislikes his choice. [He forgets the options before he can compare them.] He has a stammer.
+    text: Roy is 94. His daughter dislikes his choice. [After help, he cannot say what the choice is about.] He has a stammer. [He forgets the options before he can compare them.]
     explanation: He cannot understand or retain the information. Age and disagreement prove nothing.
     hints:
       - Recall the four abilities.

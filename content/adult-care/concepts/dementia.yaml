@@ -308,7 +308,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Al comes from the front. He says his name. [He asks if she can remember what day it is.] He shows her two cardigans.
+    text: Al comes from the front. He says his name. He shows her two cardigans. [He asks if she can remember what day it is.]
     explanation: Testing memory causes distress.
     hints:
       - Look for a test.
@@ -461,7 +461,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences suggest delirium?
-    text: Eva has forgotten names for two years. [Since last night, she has not known her own room.] She often repeats a story. [This morning she is suddenly unable to follow a sentence.]
+    text: Eva has forgotten names for two years. [Since last night, she has not known her own room.] [This morning she is suddenly unable to follow a sentence.] She often repeats a story.
     explanation: Both changes came within hours.
     hints:
       - Look at the time words.

@@ -456,7 +456,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Dee knocks and waits. She closes the curtains. [She opens the resident's letter to save him time.] She asks which shirt he wants.
+    text: Dee knocks and waits. She closes the curtains. She asks which shirt he wants. [She opens the resident's letter to save him time.]
     explanation: Ask before touching someone's post.
     hints:
       - Think about belongings.

@@ -461,7 +461,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A daughter complains. Which two replies are wrong?
-    text: Thank you for telling me. [It only counts if you write it down.] I will pass it on today. [I promise that the worker will be dismissed.] This will not affect your mum's care.
+    text: "[It only counts if you write it down.] Thank you for telling me. I will pass it on today. This will not affect your mum's care. [I promise that the worker will be dismissed.]"
     explanation: Spoken complaints count, and you must not promise a result.
     hints:
       - How can people complain?

@@ -498,7 +498,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two facts about this fall mean that you call 999?
-    text: Ted fell at 3 pm. [He hit his head on the sink.] He is embarrassed. [His hip is very painful.] His slippers are worn.
+    text: Ted fell at 3 pm. His slippers are worn. [He hit his head on the sink.] He is embarrassed. [His hip is very painful.]
     explanation: A possible head or hip injury needs an ambulance.
     hints:
       - Look for injuries.
@@ -508,7 +508,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Complete the stroke check.
-    text: Look at the [face] and the arms. Listen to the [speech]. Call 999 for [any one sign|two signs|all three signs].
+    text: Look at the [face] and the arms. Listen to the [speech or voice or words]. Call 999 for [any one sign|two signs|all three signs].
     explanation: One sign is enough.
     hints:
       - Use FAST.

@@ -520,7 +520,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest an unsafe swallow?
-    text: Pat chose the fish. [Her voice sounded wet after each sip.] She asked for salt. [She kept food in her cheek.] She left her peas.
+    text: Pat chose the fish. She asked for salt. She left her peas. [Her voice sounded wet after each sip.] [She kept food in her cheek.]
     explanation: Stop the meal, and tell your senior.
     hints:
       - Listen to her.

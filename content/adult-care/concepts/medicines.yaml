@@ -323,7 +323,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: Complete the six rights.
-    text: The right person, medicine, route, [dose] and [time], and the right to [decline|double|share].
+    text: Check the right person, medicine and route. Give the right [dose or dosage or amount] at the right [time]. Respect the right to [decline|double|share].
     explanation: Trained staff check all six for every dose.
     hints:
       - The first gap is how much.

@@ -322,7 +322,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A woman hears frightening voices. Which reply is best?
-    text: There is nobody there, so stop it. I can hear them too. [That sounds frightening, and I am here with you.]
+    text: "[That sounds frightening, and I am here with you.] There is nobody there, so stop it. I can hear them too."
     explanation: Acknowledge the feeling, without agreeing or arguing.
     hints:
       - Do not argue.
@@ -490,7 +490,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two replies are unhelpful?
-    text: Shall we try a short walk? [Cheer up, as others have it worse.] I will explain what happens next. [You are imagining it, so do not be silly.]
+    text: "[Cheer up, as others have it worse.] [You are imagining it, so do not be silly.] Shall we try a short walk? I will explain what happens next."
     explanation: Both dismiss the person's feelings.
     hints:
       - Imagine hearing each.

@@ -551,7 +551,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences should you report?
-    text: Vi chose her blue dress. [She holds her side when she moves.] She had her usual nap. [She has lost interest in everything for three weeks.]
+    text: "[Vi holds her side when she moves.] [She has lost interest in everything for three weeks.] She chose her blue dress. She had her usual nap."
     explanation: These may show pain and depression.
     hints:
       - Look for changes.

@@ -322,7 +322,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence does not belong in this care note?
-    text: At 08:15, Ron washed his own face. He drank 200 ml of tea. [He was being awkward as usual.] He said that he did not want a shave.
+    text: At 08:15, Ron washed his own face. He drank 200 ml of tea. He said that he did not want a shave. [He was being awkward as usual.]
     explanation: That is an opinion, and Ron may read it.
     hints:
       - Look for a judgement.

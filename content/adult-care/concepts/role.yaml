@@ -330,7 +330,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a crossed boundary?
-    text: Nia reads the care plan. She listens to Bob's worries. [She gives him her own number for the evenings.] She tells her senior that he is lonely.
+    text: Nia reads the care plan. She listens to Bob's worries. She tells her senior that he is lonely. [She gives him her own number for the evenings.]
     misconception: like-a-friend
     explanation: Her own number stays private. Reporting his loneliness gets him lasting help.
     hints:
@@ -459,7 +459,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences show crossed boundaries?
-    text: Ed helps Mary to write her shopping list. [He lends her £10.] He reports that she offered him a watch. [He adds her on his social media.] He records the visit.
+    text: Ed helps Mary to write her shopping list. He reports that she offered him a watch. [He lends her £10.] He records the visit. [He adds her on his social media.]
     explanation: Lending and personal contact both cross boundaries.
     hints:
       - Look for money.

@@ -447,7 +447,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A man says that a worker hurt him. Which reply is wrong?
-    text: Tell me what happened. I am taking this seriously. [I will not tell anyone.] What would you like to happen?
+    text: "[I will not tell anyone.] Tell me what happened. I am taking this seriously. What would you like to happen?"
     explanation: Never promise secrecy.
     hints:
       - Could you keep each promise?

@@ -324,7 +324,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which reason for a restriction is never valid?
-    text: It prevents serious harm. Nothing less would work. [It makes the shift easier.] It is in her best interests.
+    text: "[It makes the shift easier.] It prevents serious harm. Nothing less would work. It is in her best interests."
     explanation: Staff convenience is never a reason.
     hints:
       - Who benefits?
@@ -474,7 +474,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two statements are false?
-    text: You can contact the council at any time. [You need your manager's permission to call the regulator.] Planned restrictions must be reviewed. [Concerns about children are not your business.]
+    text: "[You need your manager's permission to call the regulator.] [Concerns about children are not your business.] You can contact the council at any time. Planned restrictions must be reviewed."
     explanation: You need no permission, and you report concerns about anyone.
     hints:
       - Think about permission.

@@ -81,7 +81,7 @@ lessons:
       - type: explanation
         heading: If in doubt, use adrenaline
         text: |-
-          1. Help them to use their **auto-injector** at once. Follow its label. Take off the safety cap, and press it into the **outer thigh**. It works through clothes.
+          1. Help them to use their **auto-injector** at once. Follow its label. Take off the safety cap, and press it into the **outer thigh**. It works through clothes. Hold it there for as long as the label says.
           2. **Call 999** and say “anaphylaxis”. If there is no injector, call first. Note the time of each dose.
           3. **Lay them down**, with legs raised. If breathing is hard, they can sit up slowly on the floor. A pregnant person lies on their left side.
           4. If they are no better after **5 minutes**, use a **second** injector.
@@ -92,7 +92,7 @@ lessons:
 
           If they become unresponsive and stop breathing normally, start CPR.
         plain:
-          - Help them to use their auto-injector at once. Follow its label. Take off the safety cap, and press it into the outer thigh. It works through clothes.
+          - Help them to use their auto-injector at once. Follow its label. Take off the safety cap, and press it into the outer thigh. It works through clothes. Hold it there for as long as the label says.
           - Call 999 and say “anaphylaxis”. If there is no injector, call first. Note the time of each dose.
           - Lay them down, with legs raised. If breathing is hard, they can sit up slowly on the floor. A pregnant person lies on their left side.
           - If they are no better after 5 minutes, use a second injector.

@@ -236,7 +236,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Jo fell from a platform. She has no wound. Which two sentences suggest shock?
-    text: Her elbow is sore. [Her lips are grey and her skin is clammy.] She remembers the fall. [Her breathing is fast and shallow.] Her sleeve is torn.
+    text: "[Her lips are grey and her skin is clammy.] Her elbow is sore. She remembers the fall. [Her breathing is fast and shallow.] Her sleeve is torn."
     explanation: These signs suggest bleeding inside her body. Call 999.
     hints:
       - Bleeding can be hidden.

@@ -81,18 +81,18 @@ lessons:
 
           - **Size.** It is larger than the person's hand.
           - **Depth.** The skin is white, leathery or charred. A deep burn may not hurt.
-          - **Place.** It is on the face, neck or genitals, or it blisters on a hand, a foot or a joint.
+          - **Place.** It is on the face, neck, genitals or bottom, or it blisters on a hand, a foot or a joint.
           - **Cause.** It came from a chemical or electricity.
 
-          Always call 999 if they have breathed in smoke, or show signs of shock. Call 111 about any burn on a child under 5, or if you are unsure.
+          Always call 999 if they have breathed in smoke, or show signs of shock. Call 111 about any other burn that blisters, or if you are unsure. Call about any burn on a child under 5 or a pregnant person.
 
           For a **chemical**, wear gloves. Brush off powder and remove soaked clothes. Rinse with plenty of water for about an hour, or until help takes over. For **electricity**, switch off the power first.
         plain:
           - Start cooling first. Then call 999 or go to A&E if any of these is true. Size. It is larger than the person's hand.
           - Depth. The skin is white, leathery or charred. A deep burn may not hurt.
-          - Place. It is on the face, neck or genitals, or it blisters on a hand, a foot or a joint.
+          - Place. It is on the face, neck, genitals or bottom, or it blisters on a hand, a foot or a joint.
           - Cause. It came from a chemical or electricity.
-          - Always call 999 if they have breathed in smoke, or show signs of shock. Call 111 about any burn on a child under 5, or if you are unsure.
+          - Always call 999 if they have breathed in smoke, or show signs of shock. Call 111 about any other burn that blisters, or if you are unsure. Call about any burn on a child under 5 or a pregnant person.
           - For a chemical, wear gloves. Brush off powder and remove soaked clothes. Rinse with plenty of water for about an hour, or until help takes over. For electricity, switch off the power first.
         anotherWay: Ask four short questions. How big? How deep? Where? What from? A small, shallow heat burn on an arm can be treated at work. A worrying answer to any question means hospital.
       - type: diagram
@@ -233,7 +233,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the rule.
-    text: A burn needs hospital if it is larger than the person's [hand|thumbnail|fingertip]. Before you touch an electrical casualty, switch off the [power].
+    text: A burn needs hospital if it is larger than the person's [hand|thumbnail|fingertip]. Before you touch an electrical casualty, switch off the [power or electricity or mains or current or supply].
     explanation: Their own hand is the measure. Electricity can pass into you.
     hints:
       - The measure includes the fingers.

@@ -102,7 +102,7 @@ lessons:
 
           **Never give a baby abdominal thrusts.** Lay the baby face down along your thigh, with the head low and supported. Give up to 5 back blows.
 
-          Then turn the baby face up. Give up to 5 sharp **chest thrusts** on the breastbone. Call 999, and repeat.
+          Then turn the baby face up. Give up to 5 sharp **chest thrusts** on the breastbone. Use two thumbs, as in CPR. Older advice uses two fingers. Call 999, and repeat.
 
           If someone is clearly **pregnant**, or you cannot reach round them, give back blows and then chest thrusts. Your fist goes on the middle of the breastbone.
 
@@ -112,7 +112,7 @@ lessons:
         plain:
           - For a child over 1, use back blows and abdominal thrusts, with less force than for an adult.
           - Never give a baby abdominal thrusts. Lay the baby face down along your thigh, with the head low and supported. Give up to 5 back blows.
-          - Then turn the baby face up. Give up to 5 sharp chest thrusts on the breastbone. Call 999, and repeat.
+          - Then turn the baby face up. Give up to 5 sharp chest thrusts on the breastbone. Use two thumbs, as in CPR. Older advice uses two fingers. Call 999, and repeat.
           - If someone is clearly pregnant, or you cannot reach round them, give back blows and then chest thrusts. Your fist goes on the middle of the breastbone.
           - If someone is in a wheelchair, put on the brakes and lean them forward. Treat them where they sit.
           - Thrusts can cause hidden injuries. Anyone who has had them needs a medical check straight away. So does anyone who still coughs or finds it hard to swallow.

@@ -215,7 +215,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences do not belong in the accident book?
-    text: Jo cut her left thumb at 10:15. [She is always careless.] I rinsed the cut and put on a plaster. [I expect she was out late last night.] She went back to work at 10:30.
+    text: Jo cut her left thumb at 10:15. I rinsed the cut and put on a plaster. [She is always careless.] She went back to work at 10:30. [I expect she was out late last night.]
     explanation: A record holds facts. Opinions and guesses can mislead, and are unfair.
     hints:
       - Ask what the writer saw or did.

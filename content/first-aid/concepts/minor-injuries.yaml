@@ -171,7 +171,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Three days after a cut, which two sentences suggest infection?
-    text: A scab has formed at one end. [The skin round it is hot and swollen.] It itches a little. [Thick yellow fluid is coming out.]
+    text: "[The skin round it is hot and swollen.] A scab has formed at one end. It itches a little. [Thick yellow fluid is coming out.]"
     explanation: Heat, swelling and pus need medical advice that day.
     hints:
       - Some changes are normal healing.

@@ -265,7 +265,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Ian notes the time. He moves a trolley away. [He holds the woman's shoulders to the floor.] He checks her breathing when she is still.
+    text: "[Ian holds the woman's shoulders to the floor.] He notes the time. He moves a trolley away. He checks her breathing when she is still."
     misconception: hold-down
     explanation: Holding someone can injure muscles and bones.
     hints:

@@ -224,7 +224,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Mo has an infected cut. Which two sentences suggest sepsis?
-    text: The cut is sore. [He does not know what day it is.] He ate some toast. [He is breathing very fast.] His plaster is loose.
+    text: The cut is sore. He ate some toast. His plaster is loose. [He does not know what day it is.] [He is breathing very fast.]
     explanation: New confusion and fast breathing show that the whole body is affected.
     hints:
       - Look beyond the cut.
@@ -366,7 +366,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Val's face has drooped. Which two sentences show mistakes?
-    text: Tim notes the time. [He waits to see if her speech changes.] Then he calls 999. [He gives her an aspirin.] He stays with her.
+    text: "[Tim waits to see if her speech changes.] Then he calls 999. He notes the time. [He gives her an aspirin.] He stays with her."
     explanation: One sign is enough to call. Aspirin can make a bleed in the brain worse.
     hints:
       - Look for delay.

@@ -21,7 +21,7 @@ stages:
       backdrop: kitchen
       things: [cook, food-covered, sink, clock]
     choices:
-      - best: Turn it down, report it and check again soon.
+      - best: Set it colder, report it and check again soon.
         follows: It was legal, but above the aim of 5°C. An hour later, it is 4°C.
       - fair: Record it, and do nothing, as it is under 8°C.
         follows: It is legal now, but there is almost no margin.

@@ -72,7 +72,7 @@ rubric:
       - Check how long the food has been warm, and move it or throw it away.
     nextStep: Say who you would tell, what you would write and how you would decide about the food.
 goodAnswer: |-
-  My fridge read 7°C, so I turned it down. It should be at 5°C or colder, because cold slows the growth of bacteria.
+  My fridge read 7°C, so I set it colder. It should be at 5°C or colder, because cold slows the growth of bacteria.
 
   Raw meat goes at the bottom, so that it cannot drip on other food. Ready-to-eat food is covered and kept on the higher shelves.
 

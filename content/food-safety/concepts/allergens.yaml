@@ -113,7 +113,7 @@ lessons:
               detail: Raise their legs. Stay with them.
             - label: Check after 5 minutes
               detail: If they are no better, use a second injector.
-        caption: If another person is there, ask them to call 999 while you help. If the ill person stops responding or stops breathing normally, tell the call handler at once. They will tell you what to do.
+        caption: If another person is there, ask them to call 999 while you help. If the ill person stops responding or stops breathing normally, tell the call handler at once. They will guide you through CPR if it is needed.
       - type: example
         heading: An emergency at table six
         situation: Grace is serving in a restaurant in Nottingham. A customer starts to wheeze. He says that his throat feels tight, and he wants to go outside for air.
@@ -542,7 +542,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two statements are false?
-    text: Any food can cause an allergy. [Vegan food has no allergens.] Peanuts and tree nuts are listed separately. [Frying makes an allergen safe.]
+    text: Any food can cause an allergy. [Vegan food has no allergens.] [Frying makes an allergen safe.] Peanuts and tree nuts are listed separately.
     explanation: Many allergens are plants, and heat does not make them safe.
     hints:
       - Think of soya and nuts.

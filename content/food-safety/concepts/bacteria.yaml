@@ -580,7 +580,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two foods are high-risk?
-    text: There is a bag of flour. [There is a bowl of egg mayonnaise.] There is a jar of dry lentils. [There is a plate of cooked chicken.] There is a box of crackers.
+    text: "[There is a bowl of egg mayonnaise.] There is a bag of flour. There is a jar of dry lentils. There is a box of crackers. [There is a plate of cooked chicken.]"
     explanation: Both are moist, rich in protein and ready to eat.
     hints:
       - Look for moisture.

@@ -578,7 +578,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Ned clears a spill at once. [He stops the dishwasher early to save time.] He lets the plates dry in the air. [He signs the schedule for a job that he will do later.]
+    text: "[Ned stops the dishwasher early to save time.] He lets the plates dry in the air. He clears a spill at once. [He signs the schedule for a job that he will do later.]"
     explanation: The cycle must finish, and records must be true.
     hints:
       - Think about heat.

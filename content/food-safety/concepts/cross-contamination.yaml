@@ -470,7 +470,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows poor work flow?
-    text: Deliveries go straight to the store. Raw meat has its own bench. [Dirty plates are stacked where desserts are finished.] Cooked food goes straight to the counter.
+    text: "[Dirty plates are stacked where desserts are finished.] Deliveries go straight to the store. Raw meat has its own bench. Cooked food goes straight to the counter."
     explanation: Dirty things cross the path of ready-to-eat food.
     hints:
       - Look for two paths meeting.

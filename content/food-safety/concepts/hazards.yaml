@@ -380,7 +380,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the sentences.
-    text: A hazard getting into food is called [contamination|rotation|dilution]. Sesame is an [allergenic|electrical|invisible] hazard.
+    text: A hazard getting into food is called [contamination|rotation|dilution]. The hazard from sesame is [allergenic|chemical|microbial].
     explanation: Allergens are one of the four types of hazard.
     hints:
       - The food is no longer clean.
@@ -406,7 +406,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Jo covers the food before she sprays. She follows the label. [She keeps the spare cleaner in a milk jug.] She stores it away from food.
+    text: "[Jo keeps the spare cleaner in a milk jug.] She stores it away from food. She covers the food before she sprays. She follows the label."
     explanation: Someone could mistake it for food. Keep chemicals in their own containers.
     hints:
       - Follow the chemical.

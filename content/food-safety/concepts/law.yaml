@@ -588,7 +588,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show a food handler breaking their duties?
-    text: Mo wears a clean apron. [He hides that he was sick last night.] He follows the cleaning schedule. [He sees that the fridge is broken and says nothing.]
+    text: "[Mo hides that he was sick last night.] [He sees that the fridge is broken and says nothing.] He wears a clean apron. He follows the cleaning schedule."
     explanation: You must report illness and faults.
     hints:
       - Look for silence.

@@ -590,7 +590,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Raj checks the delivery before he signs. He puts the chilled food away first. [He puts the new milk in front of the old.] He keeps the delivery note.
+    text: Raj checks the delivery before he signs. He keeps the delivery note. He puts the chilled food away first. [He puts the new milk in front of the old.]
     explanation: The earliest date goes at the front.
     hints:
       - Think about rotation.

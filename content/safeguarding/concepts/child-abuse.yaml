@@ -186,7 +186,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest neglect?
-    text: Lily has mud on her knees after play. [She has had untreated toothache for two months.] She forgot her hat once. [Most days she has had no food since yesterday's lunch.]
+    text: Lily has mud on her knees after play. [She has had untreated toothache for two months.] [Most days she has had no food since yesterday's lunch.] She forgot her hat once.
     explanation: Neglect is a pattern of unmet needs. Mud and one forgotten hat are ordinary.
     hints:
       - Look for a pattern.
@@ -257,7 +257,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the four kinds of child abuse.
-    text: They are physical, [emotional], sexual and [neglect].
+    text: They are physical abuse, [emotional or psychological] abuse, sexual abuse and [neglect].
     explanation: These are the four main kinds.
     hints:
       - One harms feelings.
@@ -284,7 +284,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence is the greatest concern?
-    text: Ava, aged 4, has a bruised shin. Ben, aged 2, cried when his dad left. [Cal, aged 10 weeks, has a bruised ear.] Dia, aged 7, has a grazed elbow.
+    text: "[Cal, aged 10 weeks, has a bruised ear.] Ava, aged 4, has a bruised shin. Ben, aged 2, cried when his dad left. Dia, aged 7, has a grazed elbow."
     explanation: A baby of that age cannot bruise himself in play.
     hints:
       - Look at the ages.
@@ -383,7 +383,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences should you pass to the safeguarding lead?
-    text: Theo, aged 8, dislikes peas. [He flinches when an adult lifts a hand.] He grazed his knee in football. [He has begun to beg not to go home on Fridays.] He argued with a friend.
+    text: Theo, aged 8, dislikes peas. He grazed his knee in football. He argued with a friend. [He flinches when an adult lifts a hand.] [He has begun to beg not to go home on Fridays.]
     explanation: Flinching and a new fear of home are signs of harm.
     hints:
       - Leave out ordinary childhood.

@@ -285,7 +285,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences should not be in this record?
-    text: At 2 pm, Ann was crying in the hall. [She is always dramatic.] She said that Rob locks her in. [Rob seems the type.] I told the lead at 2:10.
+    text: At 2 pm, Ann was crying in the hall. She said that Rob locks her in. [She is always dramatic.] [Rob seems the type.] I told the lead at 2:10.
     explanation: Both are opinions.
     hints:
       - Think of a camera.
@@ -367,7 +367,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Pam listens calmly to the boy. [She lifts his shirt to look for marks.] She tells him what she will do next. [She photographs his arm with her phone.] She goes to the safeguarding lead.
+    text: Pam listens calmly to the boy. [She lifts his shirt to look for marks.] [She photographs his arm with her phone.] She tells him what she will do next. She goes to the safeguarding lead.
     explanation: Do not remove clothes or take photographs. Describe what you saw.
     hints:
       - She is not an investigator.

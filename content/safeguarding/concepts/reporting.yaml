@@ -41,6 +41,8 @@ lessons:
 
           **Anyone can make a referral** to the council. You need no permission. Never assume that someone else has done it.
 
+          The Crime and Policing Act 2026 creates a duty for most adults who work with children. If they see **child sexual abuse**, or a child tells them of it, they must tell the police or the council. Ask your lead whether the duty has started. Report such abuse in any case.
+
           For a crime that is not an emergency, call the police on **101**. For advice about a child, call the **NSPCC** on 0808 800 5000.
         plain:
           - If someone is in immediate danger or badly hurt, call 999 first.
@@ -48,6 +50,7 @@ lessons:
           - Speak to the lead. A note or an email may not be read in time.
           - If the lead is away, tell the deputy or a manager. If you can reach nobody, call the council's children's or adult social care team. It has a number for nights and weekends.
           - Anyone can make a referral to the council. You need no permission. Never assume that someone else has done it.
+          - The Crime and Policing Act 2026 creates a duty for most adults who work with children. If they see child sexual abuse, or a child tells them of it, they must tell the police or the council. Ask your lead whether the duty has started. Report such abuse in any case.
           - For a crime that is not an emergency, call the police on 101. For advice about a child, call the NSPCC on 0808 800 5000.
         anotherWay: Treat a concern like a parcel that needs a signature. You cannot leave it on a desk and hope. You must put it into someone's hands today. If the first person is out, you try the next.
       - type: diagram
@@ -378,7 +381,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Gus sees new bruises on a client. [He reported bruises last month, so he says nothing.] He writes down what he saw. [That night he tells his neighbour about her.] He keeps no notes at home.
+    text: Gus sees new bruises on a client. [He reported bruises last month, so he says nothing.] He writes down what he saw. He keeps no notes at home. [That night he tells his neighbour about her.]
     explanation: Report each new sign, and tell only those who need to know.
     hints:
       - One shares too little.

@@ -96,14 +96,14 @@ lessons:
 
           If your workplace will not act, tell the regulator: **Ofsted** for childcare, or the **Care Quality Commission** for care. The NSPCC whistleblowing line is 0800 028 0285.
 
-          This is **whistleblowing**. The law protects workers who reasonably believe what they report, even if they are mistaken.
+          This is **whistleblowing**. The law protects workers who reasonably believe what they report, even if they are mistaken. That law does not cover most volunteers, but they can use the same routes.
         plain:
           - If a worker or volunteer may have harmed someone, tell the manager in charge at once. Do not warn the person or investigate.
           - Report small things too, such as favourites or private messages. These low-level concerns can show a pattern.
           - If the concern is about the manager, go above them, to the owner or the chair, or go straight to the council.
           - For people who work with children, the council's LADO oversees allegations. The employer must tell the LADO within one working day. For adults, contact adult social care.
           - 'If your workplace will not act, tell the regulator: Ofsted for childcare, or the Care Quality Commission for care. The NSPCC whistleblowing line is 0800 028 0285.'
-          - This is whistleblowing. The law protects workers who reasonably believe what they report, even if they are mistaken.
+          - This is whistleblowing. The law protects workers who reasonably believe what they report, even if they are mistaken. That law does not cover most volunteers, but they can use the same routes.
         anotherWay: You are not a judge, and a report is not a verdict. It is more like reporting a smell of gas. Someone qualified checks. If all is well, little is lost. If it is not, you may have saved someone.
       - type: diagram
         diagram:
@@ -263,7 +263,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is a low-level concern?
-    text: Jon greets each child by name. He helps with reading in the main room. [He gives sweets to one girl when nobody is looking.] He uses the work tablet for photos.
+    text: "[Jon gives sweets to one girl when nobody is looking.] He greets each child by name. He helps with reading in the main room. He uses the work tablet for photos."
     explanation: A secret gift to a favourite breaks the code.
     hints:
       - Look for a favourite.

@@ -237,7 +237,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should the worker not say?
-    text: I will not let you hit. Hitting hurts. [You are a nasty boy.] You can ask for a turn.
+    text: "[You are a nasty boy.] I will not let you hit. Hitting hurts. You can ask for a turn."
     misconception: punish
     explanation: Talk about the action, never the child's worth.
     hints:
@@ -357,7 +357,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: Complete the rule.
-    text: If you hold a child back to prevent injury, you must [record|hide|repeat] it. Tell the [parents] the same [day|week|term].
+    text: If you hold a child back to prevent injury, you must [record|hide|repeat] it. Tell the [parents or parent or family or carers] the same [day|week|term].
     explanation: Physical intervention is always recorded and shared.
     hints:
       - Be open.

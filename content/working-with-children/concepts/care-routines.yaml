@@ -91,7 +91,7 @@ lessons:
 
           Everyone washes with **soap and water** after the toilet and before food. After **sickness or diarrhoea**, children and staff stay away until **48 hours** after it stops.
 
-          If a child has a fever, call the parents. A baby under 3 months with **38°C** or more needs urgent medical advice.
+          If a child has a fever, call the parents. A baby under 3 months with **38°C** or more needs urgent medical advice. So does a baby of 3 to 6 months with 39°C or more.
 
           Call **999** if a child is floppy, hard to wake or struggling to breathe, or has a rash that does not fade under a glass.
 
@@ -101,7 +101,7 @@ lessons:
           - Never leave a child on a changing table. Give privacy, but let a colleague know where you are. Afterwards, clean the mat and wash your hands and theirs.
           - Start toilet training when the child is ready, with the parents. Never shame an accident.
           - Everyone washes with soap and water after the toilet and before food. After sickness or diarrhoea, children and staff stay away until 48 hours after it stops.
-          - If a child has a fever, call the parents. A baby under 3 months with 38°C or more needs urgent medical advice.
+          - If a child has a fever, call the parents. A baby under 3 months with 38°C or more needs urgent medical advice. So does a baby of 3 to 6 months with 39°C or more.
           - Call 999 if a child is floppy, hard to wake or struggling to breathe, or has a rash that does not fade under a glass.
           - Give medicine only with the parent's written permission for that medicine. Check the name, dose, date and last dose. Record it, and tell the parent that day.
         anotherWay: Care routines take up much of a baby's day. They are not a pause in the real work. A nappy change is a few minutes with one adult's full attention. Do it with the child, and not to the child.
@@ -250,7 +250,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Jo lays the baby on his back. His feet are at the foot of the cot. [She leaves his woolly hat on.] She tucks a light blanket below his shoulders.
+    text: Jo lays the baby on his back. His feet are at the foot of the cot. She tucks a light blanket below his shoulders. [She leaves his woolly hat on.]
     explanation: Babies lose heat through the head. A hat indoors can make them too hot.
     hints:
       - Think about heat.

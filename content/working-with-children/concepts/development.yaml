@@ -224,7 +224,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should not be in this note?
-    text: Eli did not turn when I called him twice. He lined up cars for ten minutes. [He is obviously autistic.] He smiled when I joined in.
+    text: "[Eli is obviously autistic.] He did not turn when I called him twice. He lined up cars for ten minutes. He smiled when I joined in."
     misconception: label-it
     explanation: Record what you see. Specialists diagnose.
     hints:
@@ -346,7 +346,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two children should you raise with your senior?
-    text: Abe is 11 months old and does not walk. [Bea is 2 and has stopped saying her words.] Cy is 2 and plays beside others. [Dot is 21 months old and does not walk.] Ed is 3 and cannot read.
+    text: "[Bea is 2 and has stopped saying her words.] Abe is 11 months old and does not walk. Cy is 2 and plays beside others. Ed is 3 and cannot read. [Dot is 21 months old and does not walk.]"
     explanation: Bea has lost a skill, and Dot is past 18 months.
     hints:
       - Check each age.

@@ -38,7 +38,7 @@ lessons:
 
           Your setting's **policies** say how things are done there. Read them, and ask when you are unsure. Keep what you learn about families private.
 
-          You need references and an **enhanced DBS** criminal record check. You must not be alone with children until your checks are complete.
+          You need references and an **enhanced DBS** criminal record check. Expect to wait for both before you start. Regular volunteers need a check too, even if they are supervised. Nobody unchecked may be alone with children.
 
           In **supervision**, you meet your manager to talk about your work. Think about what went well and what to change. Then agree your next training.
         plain:
@@ -46,7 +46,7 @@ lessons:
           - 'It covers three things: learning, assessment, and keeping children safe and well.'
           - As a practitioner, you play and talk with children, give care, keep them safe and notice their progress.
           - Your setting's policies say how things are done there. Read them, and ask when you are unsure. Keep what you learn about families private.
-          - You need references and an enhanced DBS criminal record check. You must not be alone with children until your checks are complete.
+          - You need references and an enhanced DBS criminal record check. Expect to wait for both before you start. Regular volunteers need a check too, even if they are supervised. Nobody unchecked may be alone with children.
           - In supervision, you meet your manager to talk about your work. Think about what went well and what to change. Then agree your next training.
         anotherWay: Think of driving. The EYFS is like the law of the road, and is the same everywhere. Your setting's policies are like the controls of one car. You need to know both, and you learn beside someone experienced.
       - type: diagram
@@ -62,13 +62,13 @@ lessons:
         caption: These four ideas guide everything in the framework.
       - type: example
         heading: The first week
-        situation: Amy is a new apprentice. Her DBS check has not come back. A busy colleague asks her to take two children to the toilet.
+        situation: Amy is a new apprentice. The room is busy. A visitor offers to take two children to the toilet.
         steps:
-          - Amy knows that she would be alone with them.
-          - She says, “My check is not back. Can I set out lunch while you take them?”
-          - She raises it in supervision.
-          - Her manager reminds the team what new staff may do.
-        result: Amy kept the rule and still helped.
+          - Amy knows that the nursery has not checked the visitor.
+          - She says, “Thank you, but one of the staff must take them.”
+          - She tells her manager that day.
+          - Her manager reminds the team what visitors may do.
+        result: Amy kept the rule, and she was polite.
       - type: question
         questionIds: [q1, q2, q3, q4]
       - type: recap
@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake by a new worker?
-    text: Kai reads the nappy policy. He asks about a part that is unclear. [On the bus, he tells a friend about a child's family.] He takes a question to supervision.
+    text: Kai reads the nappy policy. He asks about a part that is unclear. He takes a question to supervision. [On the bus, he tells a friend about a child's family.]
     explanation: Information about families is private.
     hints:
       - Asking is good.
@@ -364,15 +364,15 @@ sealedQuestions:
   - id: s3
     type: sort
     difficulty: 2
-    prompt: Your DBS check is not back. Sort these tasks.
+    prompt: An author visits for one morning. She has no DBS check. Sort these tasks.
     groups:
-      You may: [Read a story beside a checked colleague, Set out the paints]
-      You may not: [Change a nappy alone, Watch the sleep room alone, Take a child outside alone]
-    explanation: You must not be alone with children until your checks are complete.
+      She may: [Read a story with staff beside her, Set out her books]
+      She may not: [Change a nappy alone, Watch the sleep room alone, Take a child outside alone]
+    explanation: A person who has not been checked must never be alone with children.
     hints:
       - Look for one word.
       - Is a checked adult there?
-      - Three leave you alone with a child.
+      - Three leave her alone with a child.
   - id: s4
     type: gaps
     difficulty: 1

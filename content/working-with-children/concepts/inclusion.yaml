@@ -371,7 +371,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences use stereotypes?
-    text: Anyone can use the workbench. [Big boys do not cry.] Tell me about your weekend. [The girls will want the pink ones.]
+    text: "[Big boys do not cry.] [The girls will want the pink ones.] Anyone can use the workbench. Tell me about your weekend."
     explanation: Both assume something from a child's sex.
     hints:
       - Look for a group.

@@ -298,7 +298,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should the worker not say at handover?
-    text: Leo ate most of his lunch. He slept until two. [He played with Mia, whose parents are splitting up.] He built a very long track.
+    text: "[Leo played with Mia, whose parents are splitting up.] He ate most of his lunch. He slept until two. He built a very long track."
     explanation: That is another family's private information.
     hints:
       - Whose child is Leo?

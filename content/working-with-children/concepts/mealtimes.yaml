@@ -249,7 +249,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: The children wash their hands. A first aider is in the room. [Sam walks about while he eats his apple.] Staff sit facing the table.
+    text: The children wash their hands. A first aider is in the room. Staff sit facing the table. [Sam walks about while he eats his apple.]
     explanation: Children must sit to eat. Moving raises the risk of choking.
     hints:
       - Think about choking.
@@ -331,7 +331,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two snacks are unsafe for children aged 3?
-    text: Monday is thin slices of melon. [Tuesday is whole grapes.] Wednesday is strips of toast. [Thursday is marshmallows.] Friday is plain yoghurt.
+    text: '[Monday is whole grapes.] Tuesday is thin slices of melon. Wednesday is strips of toast. Thursday is plain yoghurt. [Friday is marshmallows.]'
     explanation: Both can plug a child's airway.
     hints:
       - Think round.

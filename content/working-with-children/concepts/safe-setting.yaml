@@ -183,7 +183,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the rules for supervision.
-    text: Children must usually be within sight and [hearing]. Whenever the group moves, [count|hurry|quieten] them.
+    text: Children must usually be within sight and [hearing or earshot or sound]. Whenever the group moves, [count|hurry|quieten] them.
     explanation: Watching, listening and counting stop children being lost.
     hints:
       - Use two senses.
@@ -325,7 +325,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the facts.
-    text: A child can drown in [5|30|60] cm of water. Drowning is often [silent|noisy|slow].
+    text: A child can drown in as little as [5|30|60] cm of water. Drowning is often [silent|noisy|slow].
     explanation: That is why you must watch, and not only listen.
     hints:
       - It is very shallow.
