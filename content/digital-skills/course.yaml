@@ -1,5 +1,5 @@
 title: Essential Digital Skills
-description: Use a phone or computer with confidence, for life and work. Find information, make documents and spreadsheets, use online services and stay safe. It follows the national standards at level 1.
+description: Use a phone or computer with confidence, for life and work. Find information, make documents and spreadsheets, use online services and stay safe. It teaches the five national skill areas.
 level: 1
 sector: 6
 names: [digital skills, computer skills, basic computer skills, computer basics, using a computer, computer literacy]

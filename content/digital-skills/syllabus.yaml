@@ -1,4 +1,4 @@
-title: National standards for essential digital skills, level 1 (numbered by us within its five areas)
+title: Our own statements, within the five areas of the national standards for essential digital skills at level 1
 statements:
   - number: '1.1'
     says: Keep a device's system and apps up to date.

@@ -6,7 +6,8 @@ names: [fire safety, fire awareness, fire safety awareness, fire training, fire 
 serves:
   - qualifications: ['((the )?Principles of )?Fire (Safety )?Awareness( at Work)?']
     kinds: [Award]
-    covers: all
+    covers: part
+    lacks: The course teaches the usual topics of this award. Awarding bodies set their own lists, and we have not matched every one. Check yours with your centre.
   - qualifications: ['((the )?Principles of )?Fire Safety( Principles| for Fire Marshals)?']
     level: 2
     kinds: [Award]
@@ -18,6 +19,7 @@ sources:
   - { title: 'Fire safety risk assessment: offices and shops', publisher: GOV.UK }
   - { title: 'Fire safety risk assessment: means of escape for disabled people', publisher: GOV.UK }
   - { title: Check your fire safety responsibilities under Section 156 of the Building Safety Act 2022, publisher: GOV.UK }
+  - { title: Class L introduced for lithium-ion battery fires, publisher: Fire Protection Association }
 checkedOn: 2027-01-09
 modules:
   - id: prevent

@@ -1,4 +1,4 @@
-title: Level 1 fire safety awareness, three learning outcomes (the letters are ours)
+title: Our own outcomes, based on the usual topics of Level 1 fire safety awareness
 statements:
   - number: '1a'
     says: Say what a fire needs, and how it spreads.

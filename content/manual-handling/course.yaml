@@ -7,7 +7,8 @@ needs: [practicalTraining]
 serves:
   - qualifications: ['(the )?Principles of (Safe )?Manual Handling( at Work)?']
     kinds: [Award]
-    covers: all
+    covers: part
+    lacks: The course teaches the usual three knowledge outcomes. We have not matched every awarding body's detailed list. Check yours with your centre.
   - qualifications:
       - (Safe )?Moving and Handling
       - (Safe |Workplace )?Manual Handling( - Principles and Practice| Loads at Work)?

@@ -1,4 +1,4 @@
-title: Level 2 manual handling safety at work, the knowledge outcomes
+title: Our own statements, within the three knowledge outcomes of Level 2 manual handling safety at work
 statements:
   - number: '1.1'
     says: Describe the injuries and ill health that poor handling can cause.

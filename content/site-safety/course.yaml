@@ -6,7 +6,8 @@ names: [cscs, cscs card, cscs green card, green card, labourer card, site safety
 serves:
   - qualifications: ['Health (and|&) Safety (in|within) (a )?Construction Environment']
     kinds: [Award]
-    covers: all
+    covers: part
+    lacks: The course teaches the award's five main areas. We have not matched every awarding body's latest list of topics. Check yours with your centre.
   - jobs: [Construction labourer]
     covers: part
     lacks: The course teaches site safety. You learn the practical work on site. A CSCS Labourer card needs the Level 1 Award from an approved centre and the separate CITB test.

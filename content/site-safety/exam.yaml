@@ -37,5 +37,5 @@ access:
 sources:
   - { title: Health and Safety in a Construction Environment (unit K/505/1933), publisher: Gateway Qualifications }
   - { title: 'Update: L1 Health & Safety in a Construction Environment', publisher: capitaltutorials.co.uk }
-  - { title: CITB Health and Safety Test, publisher: bamct.co.uk }
+  - { title: Operatives test, publisher: CITB }
 checkedOn: 2027-01-09

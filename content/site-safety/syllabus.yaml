@@ -1,4 +1,4 @@
-title: Level 1 health and safety in a construction environment, assessment criteria
+title: Our own statements, within the five outcomes of Level 1 health and safety in a construction environment
 statements:
   - number: '1.1'
     says: Say what risk assessments and method statements are for.

@@ -230,7 +230,7 @@ questions:
     prompt: Which are personal data breaches? Choose all that apply.
     options:
       - A lost box of leaflets: They hold no personal data.
-      - A worker reading a friend's record
+      - A record read out of curiosity
       - A stolen diary of client visits
       - A customer reading her own record: She has that right.
     explanation: Theft and looking without a reason are both breaches.

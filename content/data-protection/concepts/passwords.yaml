@@ -287,7 +287,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which habit is unsafe?
-    text: I lock my phone with a PIN. [I use my email password for shopping sites too.] I get apps from the official store. I keep my backup codes safe.
+    text: I lock my phone with a PIN. I get apps from the official store. I keep my backup codes safe. [I use my email password for shopping sites too.]
     misconception: one-strong
     explanation: A hacked shop would then give away your email.
     hints:
@@ -384,7 +384,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions put Sam's account at risk?
-    text: Sam made a password from random words. He turned on two-step verification. [He read a sign-in code to a caller.] He installed an update. [He let a colleague use his login.] He saved his backup codes.
+    text: Sam made a password from random words. He turned on two-step verification. [He read a sign-in code to a caller.] He installed an update. He saved his backup codes. [He let a colleague use his login.]
     explanation: Codes and logins are for one person only.
     hints:
       - Think how a criminal would try to get in.

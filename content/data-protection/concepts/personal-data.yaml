@@ -184,7 +184,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence holds special category data?
-    text: Mr Ross lives at 4 Mill Lane. He pays by card. [He is having treatment for cancer.] He prefers morning deliveries.
+    text: Mr Ross lives at 4 Mill Lane. He pays by card. He prefers morning deliveries. [He is having treatment for cancer.]
     explanation: All four are personal data. Only the one about health is special category.
     hints:
       - All four are about Mr Ross.
@@ -318,7 +318,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which action has no work reason?
-    text: Ali opens an order to answer its customer. He updates an address that she gives him. [He reads the account of a famous singer out of interest.] He logs the call.
+    text: Ali opens an order to answer its customer. He updates an address that she gives him. He logs the call. [He reads the account of a famous singer out of interest.]
     misconception: only-looking
     explanation: Curiosity is never a reason to open a record.
     hints:
@@ -361,7 +361,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences hold special category data?
-    text: Ana is 34. [She belongs to a trade union.] She earns £28,000. She lives in Bath. [She has epilepsy.] She drives a red car.
+    text: Ana is 34. She earns £28,000. She lives in Bath. [She belongs to a trade union.] She drives a red car. [She has epilepsy.]
     explanation: Union membership and health are on the special list.
     hints:
       - Ask who the information is about.

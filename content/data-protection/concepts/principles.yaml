@@ -152,7 +152,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A café's form is only for sending an email newsletter. Which request is not needed?
-    text: Give your email address. [Give your passport number.] Tick here if you want our newsletter.
+    text: '[Give your passport number.] Give your email address. Tick here if you want our newsletter.'
     misconception: just-in-case
     explanation: A newsletter needs only an address and agreement.
     hints:
@@ -312,7 +312,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence breaks a principle?
-    text: We tell clients why we need their details. We correct mistakes quickly. [We ask for extra details in case they are useful one day.] We lock our files away.
+    text: We tell clients why we need their details. [We ask for extra details in case they are useful one day.] We correct mistakes quickly. We lock our files away.
     misconception: just-in-case
     explanation: Collect only what you need for your purpose.
     hints:
@@ -364,7 +364,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two habits break the principles?
-    text: Our clinic has a privacy notice. [We give patients' numbers to a friend who sells insurance.] We check addresses at each visit. We train our staff. [We never delete anything.] We lock our screens.
+    text: '[We give patients'' numbers to a friend who sells insurance.] Our clinic has a privacy notice. We check addresses at each visit. We train our staff. We lock our screens. [We never delete anything.]'
     misconception: any-use
     explanation: One is a new, unexpected purpose. The other keeps data too long.
     hints:

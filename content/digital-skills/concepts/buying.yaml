@@ -269,7 +269,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is a warning sign?
-    text: This bike is two years old. It has a small scratch. [You must send the money before you can see it.] The price is similar to others.
+    text: This bike is two years old. It has a small scratch. The price is similar to others. [You must send the money before you can see it.]
     explanation: Pressure to pay first is a common scam.
     hints: [Work out the whole cost., Check what the buyer needs., Ask how you would get your money back.]
   - id: z5
@@ -278,7 +278,7 @@ questions:
     difficulty: 1
     prompt: What should you keep after you buy online?
     options:
-      - The advert's music: That proves nothing.
+      - The advert that you saw: It does not show that you paid.
       - The order email
       - The page left open: It may close.
       - Nothing: You may need proof.
@@ -371,7 +371,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences should stop you from buying?
-    text: The sofa is blue. [Please pay me directly, outside this site.] It seats three people. [I only accept gift cards.] It comes from a home with no pets.
+    text: The sofa is blue. [Please pay me directly, outside this site.] [I only accept gift cards.] It seats three people. It comes from a home with no pets.
     explanation: Both ways of paying remove your protection.
     hints: [Work out the whole cost., Check what the buyer needs., Ask how you would get your money back.]
   - id: s5

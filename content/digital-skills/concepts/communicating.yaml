@@ -421,7 +421,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were mistakes?
-    text: Max tested his camera. [He shared his screen with his bank page open.] He muted while others spoke. He asked a question in the chat. [He used Reply all to tell his manager about his illness.]
+    text: Max tested his camera. He muted while others spoke. He asked a question in the chat. [He shared his screen with his bank page open.] [He used Reply all to tell his manager about his illness.]
     explanation: Both showed private things to the whole group.
     hints:
       - Think who needs the message.

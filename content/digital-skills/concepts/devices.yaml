@@ -280,7 +280,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is false?
-    text: Apps need updates. Updates can be automatic. [A restart erases your saved files.] Text can be made larger.
+    text: '[A restart erases your saved files.] Apps need updates. Updates can be automatic. Text can be made larger.'
     explanation: A restart keeps saved files. A factory reset erases them.
     hints:
       - Think which part of the device is involved.

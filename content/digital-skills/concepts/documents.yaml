@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which choice makes this poster harder to read?
-    text: The heading is large. The date is bold. [The words are yellow on a white background.] There is one picture.
+    text: '[The words are yellow on a white background.] The heading is large. The date is bold. There is one picture.'
     explanation: Text needs to be much darker or lighter than its background.
     hints:
       - Think who will read it, and why.

@@ -404,7 +404,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which habit puts Jon's files at risk?
-    text: Jon names files by subject and date. He uses subfolders. [He keeps his only backup in his laptop bag.] He tags urgent files.
+    text: Jon names files by subject and date. [He keeps his only backup in his laptop bag.] He uses subfolders. He tags urgent files.
     explanation: If the bag is stolen, he loses both copies.
     hints:
       - Think where the file really is.

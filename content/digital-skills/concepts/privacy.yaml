@@ -145,7 +145,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is risky in a public post?
-    text: I love the seaside. [Our house at 9 Park Road is empty until Sunday.] The chips here are great. It is very sunny.
+    text: '[Our house at 9 Park Road is empty until Sunday.] I love the seaside. The chips here are great. It is very sunny.'
     explanation: It tells a thief where to go, and when.
     hints: [Imagine a stranger reading it., Think what a thief wants to know., Look for a place and a time.]
   - id: q3
@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is false?
-    text: Essential cookies make a site work. Friends can copy your posts. [Private browsing hides you from websites.] You can close old accounts.
+    text: '[Private browsing hides you from websites.] Essential cookies make a site work. Friends can copy your posts. You can close old accounts.'
     explanation: Websites can still see your visit.
     hints:
       - Think who could see it, now or later.

@@ -388,7 +388,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two facts make this page less trustworthy?
-    text: The page is about back pain. [It names no author.] It has a blue heading. [Its owner sells the cure that it describes.] It has three pictures. It loads quickly.
+    text: The page is about back pain. [It names no author.] It has a blue heading. It has three pictures. It loads quickly. [Its owner sells the cure that it describes.]
     explanation: You cannot tell who wrote it, and its owner gains if you believe it.
     hints:
       - Think exactly what you need to find.

@@ -427,7 +427,7 @@ questions:
     options:
       - A line chart
       - A pie chart: That shows shares of a whole.
-      - A chart with one bar: One bar cannot show change.
+      - A bar chart: That is better for comparing separate amounts.
     explanation: A line shows change over time.
   - id: m3
     pool: mock

@@ -35,6 +35,7 @@ lessons:
           - **C:** gases.
           - **D:** metals. These need a special powder.
           - **F:** cooking oil and fat. Think "F for fryer".
+          - **L:** lithium-ion batteries, added in 2026.
 
           Electricity has no class, because it is not a fuel. But it can give you a shock through water or foam.
 
@@ -42,7 +43,7 @@ lessons:
 
           The wrong one can kill. **Never put water on burning oil.** It turns to steam and throws out a ball of fire. Powder is not usually for indoors, because it makes it hard to see and breathe.
         plain:
-          - Class A is solids. B is liquids. C is gases. D is metals. F is cooking oil.
+          - Class A is solids. B is liquids. C is gases. D is metals. F is cooking oil. L is lithium-ion batteries.
           - Water is red. Use it on wood, paper and cloth.
           - Foam is cream. Use it on solids, and liquids such as petrol.
           - CO2 is black. Use it on electrical equipment.

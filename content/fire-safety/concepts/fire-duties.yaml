@@ -170,7 +170,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A café owner has two staff. Tap the two things that she has got wrong.
-    text: I am the responsible person. [We are too small to need a recorded assessment.] New staff need fire training. [Our new fryer is no reason to review anything.] The fire authority can inspect us.
+    text: '[We are too small to need a recorded assessment.] [Our new fryer is no reason to review anything.] I am the responsible person. New staff need fire training. The fire authority can inspect us.'
     explanation: Every workplace must record its assessment, and review it after a change.
     hints:
       - Ask who controls the workplace.
@@ -495,7 +495,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two log book entries that show a problem.
-    text: The alarm was tested this week. [The last drill was three years ago.] The emergency lights were tested this month. [The hall extinguisher has no pin or seal.] The exits were checked today.
+    text: '[The last drill was three years ago.] The alarm was tested this week. The emergency lights were tested this month. The exits were checked today. [The hall extinguisher has no pin or seal.]'
     explanation: Drills are held at least yearly. A missing pin may mean that the extinguisher has been used.
     hints:
       - A warden helps people leave, and stays safe too.

@@ -280,7 +280,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Mia is closing the café. Tap the two actions that risk a fire.
-    text: She turns off the grill. [She stacks cardboard against the back wall outside.] She locks the bins. [She leaves a vape charging on a cushion.] She shuts the inside doors.
+    text: '[She stacks cardboard against the back wall outside.] [She leaves a vape charging on a cushion.] She turns off the grill. She locks the bins. She shuts the inside doors.'
     explanation: Rubbish by a wall invites arson. A battery on a cushion can overheat.
     hints:
       - Look for heat that is close to something that burns.
@@ -489,7 +489,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two notes that need action today.
-    text: The stairs are clear. [The rear exit is padlocked during opening hours.] The emergency lights work. [The seal is hanging off the kitchen fire door.] The hall door shuts when the alarm sounds.
+    text: '[The rear exit is padlocked during opening hours.] The stairs are clear. The emergency lights work. [The seal is hanging off the kitchen fire door.] The hall door shuts when the alarm sounds.'
     explanation: An exit must open without a key. A damaged seal lets smoke through.
     hints:
       - Imagine leaving the building in thick smoke.

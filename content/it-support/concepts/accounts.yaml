@@ -298,7 +298,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should a technician never say?
-    text: I will ring you back on your work number. [Please tell me your current password.] You will need to choose a new one. I have updated the ticket.
+    text: '[Please tell me your current password.] I will ring you back on your work number. You will need to choose a new one. I have updated the ticket.'
     explanation: A technician never needs a user's password.
     hints:
       - Ask who this really is, and what their job needs.

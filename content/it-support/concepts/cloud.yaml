@@ -317,7 +317,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences are false?
-    text: One host can run several virtual machines. [A VPN works with no internet connection.] MDM can require a PIN. [The provider decides which of your staff have access.] A VLAN keeps traffic apart.
+    text: One host can run several virtual machines. MDM can require a PIN. A VLAN keeps traffic apart. [A VPN works with no internet connection.] [The provider decides which of your staff have access.]
     explanation: A VPN needs the internet, and access is always your job.
     hints: [Ask where the thing really runs., Think what it depends on., Ask who manages that part.]
   - id: s5

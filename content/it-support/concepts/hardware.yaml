@@ -285,7 +285,7 @@ questions:
       - It is replaced as a whole unit
       - It is unplugged and then opened: unplugged-safe
       - It is opened by someone in a wrist strap: A strap protects parts. It does not protect you.
-      - It is shaken: That could make it more dangerous.
+      - Its plug is given a bigger fuse: That could start a fire.
     explanation: A power supply is never opened.
     hints: [Think what can stay inside it., Unplugging does not remove that., It should stay closed.]
   - id: q11

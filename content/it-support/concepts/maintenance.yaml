@@ -37,13 +37,13 @@ lessons:
         text: |-
           **Preventive maintenance** stops faults before they happen. It includes clearing vents, checking free space and installing **patches**, which are small repairs to software. **Corrective maintenance** mends what has already failed.
 
-          Install important security patches quickly. The UK's Cyber Essentials scheme says within **14 days**. After **end of support**, a product gets no more patches, so it needs an **upgrade**.
+          Install critical and high-risk patches quickly. The UK's Cyber Essentials scheme says within **14 days**. After **end of support**, a product gets no more patches, so it needs an **upgrade**.
 
           Any change can break something. Get approval, and try it on a small **pilot group** first. Use a **test plan**, which lists each check and its **expected result**. Know how to **roll back**, or undo, the change.
         plain:
           - Preventive maintenance stops faults. Corrective maintenance mends them.
           - A patch is a small repair to software.
-          - Install important security patches within 14 days.
+          - Install critical and high-risk patches within 14 days.
           - After end of support, there are no more patches.
           - Try a change on a few computers first.
           - A test plan lists checks and expected results.
@@ -115,7 +115,7 @@ lessons:
         steps:
           - Ola refuses. Her employer is responsible for both the data and the waste.
           - She has the drives securely wiped.
-          - She books an authorised carrier, and keeps the transfer note.
+          - She books an authorised carrier, and keeps the hazardous waste paperwork.
         result: She marks each laptop as disposed of in the register, with the date.
       - type: question
         questionIds: [q5, q6, q7, q8]
@@ -316,7 +316,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Type the missing number.
-    text: Cyber Essentials says to install important security patches within [14 or fourteen] days.
+    text: Cyber Essentials says to install critical and high-risk patches within [14 or fourteen] days.
     explanation: Criminals use known faults quickly.
     hints:
       - Think what could go wrong later.

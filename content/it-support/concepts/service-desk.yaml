@@ -248,7 +248,7 @@ questions:
     pool: quiz
     type: chooseOne
     difficulty: 3
-    prompt: Each of these affects one person. Which is the most urgent?
+    prompt: One person reports each of these. Which is the most urgent?
     options:
       - A director is angry about his wallpaper: loudest-first
       - Payroll will not run, and wages are due at noon

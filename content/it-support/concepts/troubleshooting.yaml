@@ -362,7 +362,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were poor troubleshooting?
-    text: Jo asked what had changed. [She wiped the laptop before trying anything simple.] She read the error. [She changed four settings at once.] She wrote up the ticket.
+    text: Jo asked what had changed. She read the error. [She wiped the laptop before trying anything simple.] [She changed four settings at once.] She wrote up the ticket.
     explanation: Start simple, protect data and change one thing at a time.
     hints:
       - Ask what still works.

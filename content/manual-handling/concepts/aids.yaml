@@ -503,7 +503,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two unsafe things about this stack.
-    text: It stands on a level floor. [The heaviest cartons are at the top.] Its sides are straight. [It sticks out into the walkway.] The pallet is not damaged.
+    text: '[The heaviest cartons are at the top.] [It sticks out into the walkway.] It stands on a level floor. Its sides are straight. The pallet is not damaged.'
     explanation: A top-heavy stack can fall, and people walk right beside it.
     hints:
       - A load on wheels can still tip or run away.

@@ -120,7 +120,7 @@ lessons:
             - About waist | 16 kg | 25 kg
             - About knee | 13 kg | 20 kg
             - Near the floor | 7 kg | 10 kg
-        caption: At arm's length, each figure falls to about half.
+        caption: At arm's length, each figure falls to about half. There is no figure for lifting above your head.
       - type: example
         heading: From floor to bench
         situation: Imran wants to lift an 18 kg box from the floor to a bench. He will grip it underneath.
@@ -513,7 +513,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements about guide weights that are wrong.
-    text: They assume a good grip. [Going over one is always a crime.] They are lower above the shoulders. [Staying under one means that nobody can be hurt.] They show which lifts need a closer look.
+    text: '[Going over one is always a crime.] They assume a good grip. They are lower above the shoulders. They show which lifts need a closer look. [Staying under one means that nobody can be hurt.]'
     explanation: They are neither legal limits nor promises of safety.
     hints:
       - Ask where the hands are during the lift.

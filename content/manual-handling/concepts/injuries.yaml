@@ -80,14 +80,15 @@ lessons:
 
           Early signs are **aching, stiffness, tingling, numbness** and a **weak grip**. Tell your manager early, and get medical advice if they last. Most back pain gets better, and gentle movement helps more than staying in bed.
 
-          Call 999 or go to A&E if back pain comes with numbness in both legs or between your legs, or with loss of bladder or bowel control.
+          Call 999 or go to A&E if back pain comes with pain, tingling, weakness or numbness in both legs. Do the same for numbness between your legs, new bladder or bowel problems, or chest pain.
         plain:
           - Some injuries happen at once. Others build up slowly.
           - Light loads can harm you if you move them many times.
           - An MSD is harm to the back, joints or muscles.
           - Early signs are aching, stiffness, tingling, numbness and a weak grip. Report them.
           - Gentle movement helps most back pain.
-          - Back pain is an emergency if both legs go numb, you are numb between your legs, or you cannot control your bladder or bowels.
+          - Back pain is an emergency if both legs hurt, tingle, or go weak or numb.
+          - So is back pain with numbness between your legs, new bladder or bowel problems, or chest pain.
         anotherWay: You can break a paper clip with one hard pull. You can also break it by bending it gently, again and again. No single bend seems to matter. Your body can heal between bends, but only if it gets rest.
       - type: diagram
         diagram:
@@ -475,7 +476,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two things that Joe should report.
-    text: He is thirsty after unloading. [His fingers go numb most afternoons.] He feels warm when he works. [His back is stiffer each week.] He sleeps well.
+    text: '[His fingers go numb most afternoons.] He is thirsty after unloading. [His back is stiffer each week.] He feels warm when he works. He sleeps well.'
     explanation: Numbness and growing stiffness are early signs of an MSD.
     hints:
       - Harm can be sudden, or it can build up.

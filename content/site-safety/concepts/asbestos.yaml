@@ -167,7 +167,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Drilling releases fibres. [White asbestos is safe.] The illness can take decades to show. [If I do not cough, I have not breathed any in.] Smoking adds to the risk.
+    text: Drilling releases fibres. [White asbestos is safe.] [If I do not cough, I have not breathed any in.] The illness can take decades to show. Smoking adds to the risk.
     explanation: All types can kill, and you feel nothing at the time.
     hints:
       - Think about the age of the building.

@@ -310,7 +310,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Cement can burn without pain. [Barrier cream is as good as gloves.] Dusty clothes can harm my family. [A tan means that I can work with no top on.] Germs can enter through cuts.
+    text: '[Barrier cream is as good as gloves.] Cement can burn without pain. Dusty clothes can harm my family. [A tan means that I can work with no top on.] Germs can enter through cuts.'
     explanation: Cream does not replace gloves, and a tan does not prevent skin cancer.
     hints:
       - Think what is on your skin, and where it goes next.
@@ -355,7 +355,7 @@ questions:
     difficulty: 1
     prompt: What can wet cement do to your skin?
     options:
-      - Tan it: It causes chemical burns.
+      - Only dry it: It causes chemical burns.
       - Nothing at all: no-pain
       - Burn it
       - Protect it: It damages skin.
@@ -411,7 +411,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Dust can harm people nearby. [A fit test covers every make of mask.] Lung scarring is permanent. [An FFP3 mask stops exhaust gas.] Water keeps dust down.
+    text: '[A fit test covers every make of mask.] Dust can harm people nearby. Lung scarring is permanent. Water keeps dust down. [An FFP3 mask stops exhaust gas.]'
     explanation: A fit test is for one model. Dust masks do not stop gases.
     hints:
       - Stop dust where it is made.

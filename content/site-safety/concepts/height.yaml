@@ -220,7 +220,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two dangerous actions.
-    text: Bo ties his hammer to his belt. [He shouts a warning and throws a brick into the skip below.] He keeps the platform tidy. [He carries a metal pole upright under a power line.]
+    text: Bo ties his hammer to his belt. [He shouts a warning and throws a brick into the skip below.] [He carries a metal pole upright under a power line.] He keeps the platform tidy.
     explanation: A shout does not make throwing safe. Electricity can jump to a pole.
     hints:
       - You can fall off something, or through it.
@@ -309,7 +309,7 @@ questions:
     difficulty: 3
     prompt: Why must a ladder be kept well away from a power line, and not just clear of it?
     options:
-      - Birds could be disturbed: The danger is a fatal shock.
+      - The line gives off heat: The danger is a fatal shock.
       - The line blocks your view: The danger is a fatal shock.
       - Electricity can jump a gap
       - The line could scratch the ladder: The danger is a fatal shock.
@@ -471,7 +471,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Low falls can kill. [Work at ground level is never work at height.] Ice can stop work on a scaffold. [Anyone can use a harness without training.] A rail is collective protection.
+    text: '[Work at ground level is never work at height.] Low falls can kill. [Anyone can use a harness without training.] Ice can stop work on a scaffold. A rail is collective protection.'
     explanation: You can fall into a hole from ground level, and a harness needs training.
     hints:
       - Ask whether someone could fall and be hurt.
@@ -513,7 +513,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two beliefs that could kill.
-    text: Paint can hide a roof light. [A roof is safe if someone walked on it yesterday.] A small bolt can kill if it falls. [A power line is harmless unless you touch it.] Waste goes down a chute.
+    text: '[A roof is safe if someone walked on it yesterday.] [A power line is harmless unless you touch it.] Paint can hide a roof light. A small bolt can kill if it falls. Waste goes down a chute.'
     explanation: Fragile roofs fail without warning, and electricity jumps gaps.
     hints:
       - You can fall off something, or through it.

@@ -187,7 +187,7 @@ questions:
     groups:
       Level 1 Award:
         - Booked with a college or centre
-        - Followed by this course's mock
+        - Has a mock in this course
       CITB test:
         - Has a pass mark of 90%
         - Always has 50 questions
@@ -256,7 +256,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Most large sites ask for a card. [The green card lets me drive a dumper.] Apprentices use a different card. [One fee to CITB covers the award, the test and the card.]
+    text: '[The green card lets me drive a dumper.] Most large sites ask for a card. [One fee to CITB covers the award, the test and the card.] Apprentices use a different card.'
     explanation: Plant needs its own training, and each step has its own fee.
     hints:
       - There are two passes and one application.

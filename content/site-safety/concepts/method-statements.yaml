@@ -319,7 +319,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: You are carrying boards. Tap the two changes that mean stop and check.
-    text: The boards are the size that was planned. [A strong wind gets up.] It is nearly time for lunch. [A digger starts work across your route.] Your gloves are dusty.
+    text: The boards are the size that was planned. It is nearly time for lunch. Your gloves are dusty. [A strong wind gets up.] [A digger starts work across your route.]
     explanation: Wind and plant are new hazards that the plan did not cover.
     hints:
       - Ask what each document is for.
@@ -482,7 +482,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: The law requires risk assessments. [Only supervisors need to know the method.] A permit runs out. [An experienced worker may skip steps.] I should keep checking for new risks.
+    text: '[Only supervisors need to know the method.] The law requires risk assessments. A permit runs out. I should keep checking for new risks. [An experienced worker may skip steps.]'
     explanation: Everyone on the job must know the method and follow it.
     hints:
       - Ask what each document is for.

@@ -452,7 +452,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap Olly's two mistakes.
-    text: Olly puts on his hi-vis. [The walkway is muddy, so he uses the vehicle route.] He waits at the crossing. He reports an oil leak. [He takes a lift on the side of a dumper.]
+    text: Olly puts on his hi-vis. He waits at the crossing. He reports an oil leak. [The walkway is muddy, so he uses the vehicle route.] [He takes a lift on the side of a dumper.]
     explanation: Keep to the walkway, and never ride without a proper seat.
     hints:
       - Think what the operator can see.

@@ -191,7 +191,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Trips cause many injuries. [Accidents kill more builders than disease does.] A site changes from day to day. [New starters are the safest people on site.] An injury affects a whole family.
+    text: '[Accidents kill more builders than disease does.] Trips cause many injuries. A site changes from day to day. [New starters are the safest people on site.] An injury affects a whole family.'
     explanation: Disease kills far more. New starters are at extra risk.
     hints:
       - Some things kill, some injure and some cause slow illness.

@@ -174,7 +174,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Tinnitus can be permanent. [Lost hearing comes back after a holiday.] HAVS affects grip. [It is fine to lift my ear defenders for a chat in the noise.] Health checks find damage early.
+    text: Tinnitus can be permanent. [Lost hearing comes back after a holiday.] [It is fine to lift my ear defenders for a chat in the noise.] HAVS affects grip. Health checks find damage early.
     explanation: The damage does not heal, and even short gaps remove much of the protection.
     hints:
       - This damage builds up slowly, and does not heal.
@@ -329,7 +329,7 @@ questions:
       - Lung disease: Dust causes that.
       - Dermatitis on the hands: That is a skin condition.
       - Permanent hearing loss
-      - Stronger ears: get-used
+      - Hearing loss that soon heals: get-used
     explanation: The damage cannot be repaired.
   - id: m2
     pool: mock
@@ -426,7 +426,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap Gary's two mistakes.
-    text: Gary picks the low-vibration drill. [He grips it as hard as he can.] He keeps his hands warm. He wears ear defenders. [He keeps quiet about his numb fingers.]
+    text: Gary picks the low-vibration drill. He keeps his hands warm. He wears ear defenders. [He grips it as hard as he can.] [He keeps quiet about his numb fingers.]
     explanation: A hard grip passes on more vibration. Numbness must be reported.
     hints:
       - This damage builds up slowly, and does not heal.
@@ -468,7 +468,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Sites may test for drugs. [A cold shower sobers you up.] Stress can affect safety. [Asking about suicide makes it more likely.] Samaritans answer at any hour.
+    text: '[A cold shower sobers you up.] [Asking about suicide makes it more likely.] Sites may test for drugs. Stress can affect safety. Samaritans answer at any hour.'
     explanation: Only time clears alcohol. Asking about suicide can save a life.
     hints:
       - You need to be alert to be safe on site.

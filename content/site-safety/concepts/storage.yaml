@@ -229,7 +229,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two actions that harm the environment.
-    text: Kim saves long offcuts for later. [She rinses a mortar tub over a road drain.] She puts metal in the metal skip. [She burns the empty bags.] She reports a bird's nest.
+    text: Kim saves long offcuts for later. She puts metal in the metal skip. [She rinses a mortar tub over a road drain.] [She burns the empty bags.] She reports a bird's nest.
     explanation: Cement water pollutes rivers, and site waste must not be burnt.
     hints:
       - Ask where it will end up.

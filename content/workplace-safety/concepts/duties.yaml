@@ -514,7 +514,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: I must think of other people's safety. [Agency workers are not protected.] I can move away from serious danger. [I need report only the dangers that I caused.] My employer must protect visitors.
+    text: '[Agency workers are not protected.] I must think of other people''s safety. I can move away from serious danger. [I need report only the dangers that I caused.] My employer must protect visitors.'
     explanation: The law protects all workers, and you must report any danger that you find.
     hints:
       - Both employers and workers have duties.

@@ -42,13 +42,13 @@ lessons:
 
           A **fuse** protects the equipment and its cable from overheating. It will not save you from a shock. An **RCD** cuts the power fast enough that it may.
 
-          If someone is getting a shock, **do not touch them**. Turn off the power. Then call 999 and get a first aider.
+          If someone is getting a shock, **do not touch them**. Turn off the power. If you cannot, keep well back. Call 999 and get a first aider.
         plain:
           - Electricity can kill, burn and start fires. Keep it away from water.
           - Check the plug, cable and case each time, even if there is a test label.
           - If it is damaged, switch off, unplug, label it and report it.
           - A fuse protects equipment. An RCD helps to protect people.
-          - If someone is getting a shock, do not touch them. Turn off the power, then call 999.
+          - If someone is getting a shock, do not touch them. Turn off the power, or keep well back. Call 999.
         anotherWay: Think of a cable as a hose, with electricity always trying to leak out. The plastic keeps it in. Through any split, it will take a path to the ground, and that path can be you.
       - type: diagram
         diagram:
@@ -442,7 +442,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: I should look at a cable before use. [A fuse will save me from a shock.] Water makes a shock more likely. [A new test label means that I need not check.] Repairs need a competent person.
+    text: '[A fuse will save me from a shock.] I should look at a cable before use. [A new test label means that I need not check.] Water makes a shock more likely. Repairs need a competent person.'
     explanation: A fuse protects equipment, and damage can happen after any test.
     hints:
       - You cannot see electricity, so look for damage.

@@ -225,7 +225,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Bullying can cause stress. [Shouted threats do not count as violence.] Tiredness slows reactions. [Stress is a private matter that employers can ignore.] A GP can help with stress.
+    text: '[Shouted threats do not count as violence.] [Stress is a private matter that employers can ignore.] Bullying can cause stress. Tiredness slows reactions. A GP can help with stress.'
     misconception: put-up
     explanation: Threats are violence, and employers must assess stress.
     hints:
@@ -264,7 +264,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two things that Zoe should change.
-    text: Her feet are flat on the floor. [Her laptop lies flat on the desk all day.] Her chair supports her back. [She works for four hours without getting up.] Her mouse is close to her.
+    text: '[Her laptop lies flat on the desk all day.] Her feet are flat on the floor. [She works for four hours without getting up.] Her chair supports her back. Her mouse is close to her.'
     explanation: She should raise the laptop and take short breaks.
     hints:
       - Fit the desk to the person.

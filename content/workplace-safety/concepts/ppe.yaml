@@ -284,7 +284,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Kai's two mistakes.
-    text: Kai checks his boots. [He drills air holes in his hard hat.] He asks for smaller gloves. [He uses his reading glasses as eye protection.] He hangs his hi-vis up to dry.
+    text: Kai checks his boots. He asks for smaller gloves. He hangs his hi-vis up to dry. [He drills air holes in his hard hat.] [He uses his reading glasses as eye protection.]
     explanation: Never alter PPE. Ordinary glasses can shatter, and leave gaps.
     hints:
       - PPE must suit both the hazard and the person.
@@ -529,7 +529,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements about signs that are wrong.
-    text: A red square shows fire equipment. [A blue circle is only advice.] A triangle names a hazard. [Visitors need not obey signs.] A hidden sign should be reported.
+    text: '[A blue circle is only advice.] [Visitors need not obey signs.] A red square shows fire equipment. A triangle names a hazard. A hidden sign should be reported.'
     explanation: Blue circles are orders, and signs apply to everyone.
     hints:
       - Look at the shape and colour before the picture.

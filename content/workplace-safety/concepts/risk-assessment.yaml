@@ -527,7 +527,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Tap the two engineering controls.
-    text: Staff wear gloves. [A guard covers the blade.] A sign warns of dust. [A fan draws dust away.] New staff are trained.
+    text: '[A guard covers the blade.] Staff wear gloves. A sign warns of dust. [A fan draws dust away.] New staff are trained.'
     explanation: Guards and fans keep people and hazards apart.
     hints:
       - Ask whether the control works when someone forgets.

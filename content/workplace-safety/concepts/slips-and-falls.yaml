@@ -264,7 +264,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two actions that make a fall more likely.
-    text: Jon shuts the drawer. [He reads a message on the stairs.] He reports a broken light. [He steps over a spill because it is not his.] He wears shoes with a good grip.
+    text: Jon shuts the drawer. [He reads a message on the stairs.] [He steps over a spill because it is not his.] He reports a broken light. He wears shoes with a good grip.
     explanation: Watch the stairs, and never leave a spill for the next person.
     hints:
       - Ask what your foot would meet.

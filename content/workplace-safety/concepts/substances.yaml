@@ -288,7 +288,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two ways that Max could swallow a chemical.
-    text: Max sprays weedkiller. [He eats a sandwich without washing.] Some spray lands on his arm. [He bites his nails.] He breathes in the mist.
+    text: Max sprays weedkiller. [He eats a sandwich without washing.] [He bites his nails.] Some spray lands on his arm. He breathes in the mist.
     explanation: Dirty hands carry chemicals to the mouth. The arm is absorption, and the mist is inhalation.
     hints:
       - Ask how the substance could get into the body.
@@ -415,7 +415,7 @@ questions:
     difficulty: 2
     prompt: Why should you wash your hands before you eat at work?
     options:
-      - To warm your fingers: The main reason is what is on them.
+      - To avoid breathing in fumes: Washing does not protect your lungs.
       - To keep the canteen tables looking clean: The main reason is your health.
       - To make your gloves last: The main reason is your health.
       - To avoid swallowing harmful substances
@@ -460,7 +460,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Germs can be hazardous substances. [Anything with no label is safe.] Some chemicals pass through skin. [A harmful gas always has a smell.] Wet work can damage hands.
+    text: '[Anything with no label is safe.] Germs can be hazardous substances. Some chemicals pass through skin. Wet work can damage hands. [A harmful gas always has a smell.]'
     explanation: Many hazards have no label and no smell.
     hints:
       - Ask how the substance could get into the body.
