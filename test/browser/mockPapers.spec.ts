@@ -22,15 +22,15 @@ test('Promise: a mock paper is sat offline, marked by the server, and says wheth
   await page.getByRole('switch', { name: /^Use a timer/ }).click();
   await press(page, 'Start mock paper');
   await page.getByRole('checkbox', { name: 'Flag', exact: true }).click();
-  await press(page, 'Add working');
-  await page.getByRole('textbox', { name: 'Your working' }).fill('Not the first one');
+  await press(page, 'Add rough working');
+  await page.getByRole('textbox', { name: 'Rough working' }).fill('Not the first one');
   await press(page, 'Take a break');
   await expect(shown(page, /You have 9 minutes left/)).toBeVisible();
 
   await page.goto('/assessments');
   await press(page, /^Carry on where you stopped/);
   await press(page, 'Carry on');
-  await expect(page.getByRole('textbox', { name: 'Your working' })).toHaveValue('Not the first one');
+  await expect(page.getByRole('textbox', { name: 'Rough working' })).toHaveValue('Not the first one');
 
   await context.setOffline(true);
   const asked = await answerSection(page);

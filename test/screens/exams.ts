@@ -27,7 +27,7 @@ export const examsTour: Tour = async ({ page, learner, capture }) => {
   await page.getByRole('switch', { name: /^Use a timer/ }).click();
   await captureAt('Extra time', 'intro');
   await press(page, 'Start mock paper');
-  await press(page, 'Add working');
+  await press(page, 'Add rough working');
   await capture('question');
   await press(page, 'Take a break');
   await capture('break');

@@ -51,3 +51,11 @@ export const isFirstPass = (event: AttemptEvent, before?: Result) =>
   event.assessmentType === 'scenario'
     ? isCheckedPass(event) && !hasCheckedPass(before)
     : event.passed && !before?.passedOn;
+
+/** The learner's own marking is counted apart from a pass. */
+export function countPasses(results: readonly (Result | undefined)[]) {
+  return {
+    passed: results.filter(hasCheckedPass).length,
+    selfMarked: results.filter((result) => result?.selfMarked).length,
+  };
+}

@@ -91,7 +91,7 @@ export const parts = questionKind(schema, shownSchema, {
     parts: question.parts.map((part) => ({ ...showBy(rulesFor(part), part, mix), method: !!part.method })),
   }),
   direction: (shown) =>
-    shown.parts.some(({ method }) => method) ? 'Your working can earn marks too.' : 'Answer each part.',
+    shown.parts.some(({ method }) => method) ? 'Parts labelled Working earn marks too.' : 'Answer each part.',
   missing(shown, response) {
     const problems = problemWith(shown, response).map((problem, place) => {
       const isSkipped = shown.parts[place]?.method && partOf(response, place).length === 0;

@@ -2,6 +2,7 @@ import { ATTEMPTS } from '@stepwell/domain/assessments/attempt';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { countPasses } from '@stepwell/domain/progress/proof';
 import { useState } from 'react';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useAttempts } from '../../hooks/assessments/useAttempts';
@@ -39,16 +40,14 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
         {courseMap.modules
           .filter(({ assessments }) => assessments.length > 0)
           .map(({ id, title, assessments }) => {
-            const [passed, toPass] = [
-              assessments.filter(isPassed).length,
-              assessments.filter(isNeeded).length,
-            ];
+const { passed, selfMarked } = countPasses(assessments.map((one) => progress.assessments[one.id]));
+const toPass = assessments.filter(isNeeded).length;
             return (
               <ListCard key={id}>
                 <FoldingRow
                   title={title}
                   detail={
-                    factLine(passed > 0 && `${passed} passed`, toPass > 0 && `${toPass} needed to finish`) ||
+                    factLine(passed > 0 && `${passed} passed`, selfMarked > 0 && `${selfMarked} self-marked`, toPass > 0 && `${toPass} needed to finish`) ||
                     'Optional'
                   }
                   icon={toPass === 0 && passed > 0 ? 'checkmark-circle' : 'ribbon'}

@@ -136,7 +136,7 @@ export function MockIntro(context: MockContext) {
             <SwitchRow
               icon="layers"
               hue="teal"
-              title="Ten minutes at a time"
+              title="About ten minutes at a time"
               detail="Hand in one short section, and do the next when you like."
               value={choices.inSections}
               onChange={(inSections) => change({ inSections })}

@@ -21,8 +21,8 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
     <>
       {working !== undefined && (
         <DictationField
-          label="Your working"
-          hint="This is rough paper. It is not marked."
+          label="Rough working"
+          hint="This box earns no marks. Put each answer in the question above."
           lines={3}
           maxLength={MAX_WORKING_LENGTH}
           value={working}
@@ -31,7 +31,7 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
       )}
       <Row wrap gap="sm">
         {working === undefined && (
-          <Chip icon="pencil-outline" label="Add working" onPress={() => run.write(questionId, '')} />
+          <Chip icon="pencil-outline" label="Add rough working" onPress={() => run.write(questionId, '')} />
         )}
         {texts.size > 0 && (
           <Chip icon="book-outline" label="All the texts" onPress={() => setIsReading(true)} />

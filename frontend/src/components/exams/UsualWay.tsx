@@ -35,7 +35,7 @@ export function UsualWay({ examTitle }: { examTitle: string }) {
       detail={
         lines.length > 0
           ? 'Tick what you want your centre to know. Nobody sees it unless you share it.'
-          : 'If you use adjustments or extra time in Stepwell, a summary for your centre will be here.'
+          : 'If you use adjustments, or sit a mock with extra time on this device, a summary for your centre will be here.'
       }
     >
       {lines.map((line) => (

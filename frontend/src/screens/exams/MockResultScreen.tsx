@@ -3,6 +3,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { openSectionOf, running } from '@stepwell/domain/exams/mockDraft';
 import { scoreOf, type MockResult } from '@stepwell/domain/exams/results';
+import { describeMockScope } from '../../components/exams/examWords';
 import { Gauge } from '../../components/exams/Gauge';
 import { MockAnswers } from '../../components/exams/MockAnswers';
 import { NoMock } from '../../components/exams/NoMock';
@@ -60,6 +61,7 @@ function Result(props: ResultProps) {
     score >= exam.passMark ? 'You reached the usual pass mark' : 'Not at the usual pass mark yet';
   const title = result.minutesLeft > 0 ? 'Your marks so far' : verdict;
   const caption = `${marks} of ${countOf(outOf, 'mark')}`;
+  const scope = describeMockScope(exam, part, { marks, outOf, minutesLeft: result.minutesLeft });
   const rows = exam.topics
     .map((topic) => ({ topic, ...scoreOf(result, topic.conceptIds) }))
     .filter((row) => row.outOf > 0)
@@ -87,7 +89,7 @@ function Result(props: ResultProps) {
     <Screen
       title="Mock result"
       instruction={`See where your marks went. Then press ${main.label}, or go back.`}
-      speech={[title, caption, ...rows.map(({ topic, note }) => `${topic.title}: ${note}`)].join('\n')}
+      speech={[title, caption, scope, ...rows.map(({ topic, note }) => `${topic.title}: ${note}`)].join('\n')}
       back
       footer={<Button {...main} />}
     >
@@ -96,11 +98,9 @@ function Result(props: ResultProps) {
           {title}
         </Text>
         <Gauge low={score / 100} passMark={exam.passMark} figure={`${score}%`} caption={caption} />
-        {(result.minutesLeft > 0 || exam.parts.length > 1) && (
+        {!!scope && (
           <Text variant="small" tone="quiet" centred>
-            {result.minutesLeft > 0
-              ? `About ${countOf(result.minutesLeft, 'minute')} to go. You can stop here.`
-              : `This is for ${part.title} only.`}
+{scope}
           </Text>
         )}
       </Card>

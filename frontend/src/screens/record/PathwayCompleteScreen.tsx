@@ -1,4 +1,5 @@
 import { dateInWords } from '@stepwell/domain/core/dateWords';
+import { countPasses } from '@stepwell/domain/progress/proof';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { WaitingScreen } from '../../components/assessments/WaitingScreen';
@@ -36,7 +37,7 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
   const onward = step
     ? { icon: 'footsteps' as const, label: 'See my route', onPress: showRoute }
     : { icon: 'search' as const, label: 'Find my next goal', onPress: () => go.to('GoalSearch') };
-  const passes = Object.values(progress.assessments).filter(({ passedOn }) => passedOn);
+  const { passed } = countPasses(Object.values(progress.assessments));
   const shown = conceptsOf(outline).filter(({ id }) => concepts[id]?.shownOn);
   return (
     <Screen
@@ -67,7 +68,7 @@ function Celebration({ livePathway }: { livePathway: LivePathway }) {
         <StatTiles
           stats={[
             { icon: 'book', hue: 'blue', figure: String(courseMap.lessonsDone), label: 'Lessons' },
-            { icon: 'ribbon', hue: 'good', figure: String(passes.length), label: 'Passes' },
+            { icon: 'ribbon', hue: 'good', figure: String(passed), label: 'Passes' },
             { icon: 'sparkles', hue: 'amber', figure: String(shown.length), label: 'Skills shown' },
           ]}
         />

@@ -57,7 +57,7 @@ export function AnswerReview({
           {question ? (
             <>
               <QuestionView {...{ question, seed, response }} onChange={() => {}} revealed />
-              {!!working && <Text tone="quiet">Your working: {working}</Text>}
+              {!!working && <Text tone="quiet">Rough working: {working}</Text>}
               <Row justify="space-between" wrap>
                 <ReportMistake
                   courseId={courseId}

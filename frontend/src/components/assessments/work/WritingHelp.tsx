@@ -79,7 +79,7 @@ export function SentenceStarters({ starters, text, onChange }: StartersProps) {
           <Chip
             key={starter}
             icon="add"
-            label={`${starter}…`}
+            label={`${starter.replace(/[,.]$/, '')}…`}
             disabled={withStarter(starter).length > MAX_TEXT_LENGTH}
             onPress={() => onChange(withStarter(starter))}
           />
