@@ -179,6 +179,8 @@ test('a practical done offline is sent later, survives a failed upload and joins
   await markMyself(page);
 
   await press(page, 'Done');
+  await expect(shown(page, /^1 self-marked/)).toBeVisible();
+  await expect(shown(page, /\d passed/)).toHaveCount(0);
   await press(page, /^My record/);
   await expect(page.getByRole('button', { name: /^Get ready to handle food.*Self-marked$/ })).toBeVisible();
   await expect(shown(page, 'Self-marked: 3')).toBeVisible();

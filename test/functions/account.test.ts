@@ -51,6 +51,7 @@ async function exported(caller: Caller) {
 it('Acceptance 12: everything held is in the export, and none of it is left after deletion', async () => {
   const { learner, boss, colleague, bossTeamId, signedOff } = await busyLearner(ports);
   await ownRef(db, learner.uid, 'futureFeature/one').set({ v: 1, note: 'From a later release' });
+  await ownRef(db, learner.uid, 'profile/cv').set({ v: 1, phone: '07700 900123' });
   const traces = await tracesOf(ports, learner);
   for (const place of [
     'file:',
@@ -75,7 +76,7 @@ it('Acceptance 12: everything held is in the export, and none of it is left afte
       completions: [{}],
     },
     records: {
-      profile: { main: { supportNeeds: ['dyscalculia'] } },
+      profile: { main: { supportNeeds: ['dyscalculia'] }, cv: { phone: '07700 900123' } },
       usage: { ai: {} },
       mistakeReports: { report: {} },
     },

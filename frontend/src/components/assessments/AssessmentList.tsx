@@ -40,15 +40,20 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
         {courseMap.modules
           .filter(({ assessments }) => assessments.length > 0)
           .map(({ id, title, assessments }) => {
-const { passed, selfMarked } = countPasses(assessments.map((one) => progress.assessments[one.id]));
-const toPass = assessments.filter(isNeeded).length;
+            const { passed, selfMarked } = countPasses(
+              assessments.map((one) => progress.assessments[one.id]),
+            );
+            const toPass = assessments.filter(isNeeded).length;
             return (
               <ListCard key={id}>
                 <FoldingRow
                   title={title}
                   detail={
-                    factLine(passed > 0 && `${passed} passed`, selfMarked > 0 && `${selfMarked} self-marked`, toPass > 0 && `${toPass} needed to finish`) ||
-                    'Optional'
+                    factLine(
+                      passed > 0 && `${passed} passed`,
+                      selfMarked > 0 && `${selfMarked} self-marked`,
+                      toPass > 0 && `${toPass} needed to finish`,
+                    ) || 'Optional'
                   }
                   icon={toPass === 0 && passed > 0 ? 'checkmark-circle' : 'ribbon'}
                   hue={hueOfModule(livePathway, id)}

@@ -50,12 +50,15 @@ export function describeReadiness(exam: Exam, readiness: ExamReadiness): { title
 /** What a mock's score does and does not stand for. */
 export function describeMockScope(
   exam: Exam,
-  part: Exam['parts'][number],
+  part: ExamPart,
   { marks, outOf, minutesLeft }: { marks: number; outOf: number; minutesLeft: number },
 ): string {
   if (minutesLeft > 0) return `About ${countOf(minutesLeft, 'minute')} to go. You can stop here.`;
   const grade = gradeFor(exam, marks, outOf);
-  return [grade && `That is about grade ${grade}.`, exam.parts.length > 1 && `This is for ${part.title} only.`]
+  return [
+    grade && `That is about grade ${grade}.`,
+    exam.parts.length > 1 && `This is for ${part.title} only.`,
+  ]
     .filter(Boolean)
     .join(' ');
 }

@@ -100,7 +100,7 @@ function Result(props: ResultProps) {
         <Gauge low={score / 100} passMark={exam.passMark} figure={`${score}%`} caption={caption} />
         {!!scope && (
           <Text variant="small" tone="quiet" centred>
-{scope}
+            {scope}
           </Text>
         )}
       </Card>

@@ -43,11 +43,12 @@ const INSTRUCTIONS = {
 function adviceFrom({ mark = null, decision, problem }: Partial<Attempt> = {}): string {
   const advice = (writtenMarkOf({ mark })?.criteria ?? [])
     .filter(({ marks, outOf, missedEssentials }) => marks < outOf || missedEssentials.length > 0)
-    .flatMap(({ comments, nextStep }) => [
-      nextStep,
-      ...comments.map(({ quote, comment }) => `“${quote}”: ${comment}`),
-    ]);
-  return [problem, decision?.comment, ...advice].filter(Boolean).join('\n');
+    .map(({ title, comments, nextStep }) =>
+      [`${title}:`, ...comments.map(({ quote, comment }) => `“${quote}”\n${comment}`), nextStep]
+        .filter(Boolean)
+        .join('\n'),
+    );
+  return [problem, decision?.comment, ...advice].filter(Boolean).join('\n\n');
 }
 
 interface WorkRunnerProps {
