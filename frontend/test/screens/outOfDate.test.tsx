@@ -16,7 +16,7 @@ test('a draft leaves out the skills that were ticked after it was made', async (
   await launch(learner, `plan/${pathwayId}`);
   await see('Ready to prove it');
   await press('Start my pathway');
-  await screen.findByLabelText('Open next assessment');
+  await screen.findByLabelText('Open the quiz');
   await waitFor(async () =>
     expect(await ask('read', `users/${learner.uid}/pathways/${pathwayId}`)).toMatchObject({
       status: 'active',

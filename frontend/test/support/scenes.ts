@@ -1,7 +1,12 @@
+import { randomUUID } from 'node:crypto';
+import { ownRef } from '@stepwell/backend/core/documents';
+import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';
 import { teamRefs } from '@stepwell/backend/teams/store';
 import { addDays } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
+import { sectionLogOf, startMock } from '@stepwell/domain/exams/mockDraft';
+import { sessionLogPath } from '@stepwell/domain/progress/sessionLog';
 import { emulatorAdmin } from '../../../dev/emulators/admin';
 import { devPorts } from '../../../dev/functions/ports';
 import { disputeAttempt, submitAttempt } from '../../../dev/seed/attempts';
@@ -10,6 +15,7 @@ import { builtInGoal, startPathway } from '../../../dev/seed/pathways';
 import { assignedPathwayCourse, assignGoal, createTeam, takeLessons } from '../../../dev/seed/teamCalls';
 import { SANDWICH_SHOP } from '../../../dev/seed/teamWork';
 import { loadCourse } from '../../../scripts/content/loadCourse';
+import { BIOLOGY } from '../../../test/browser/support/selfStudy';
 
 export const ports = devPorts(emulatorAdmin().app, {});
 
@@ -21,12 +27,24 @@ export async function learnerWithPathway(plan = {}) {
   return { learner, pathwayCourse, pathwayId: pathwayCourse.pathway.id };
 }
 
-/** Has studied, taken a quiz and joined a team, and runs another team with work to review. */
+async function handInBlankMock(learner, { pathway, outline }) {
+  const [part] = outline.exam.parts;
+  const questions = partsOf('food-safety').flatMap(({ mock = [] }) => mock.slice(0, 1));
+  const draft = startMock({ id: randomUUID(), part, questions, askedIds: [], now: Date.now() }, { inSections: false, timed: false, extraPercent: 0 });
+  const log = sectionLogOf(draft, pathway, new Date());
+  await ownRef(ports.db, learner.uid, sessionLogPath(log.id)).create(log);
+  await makeSyncProgress(ports).run(learner, { sinceRevision: Number.MAX_SAFE_INTEGER });
+  return { partId: part.id, paperId: draft.id };
+}
+
+/** Has studied, begun self-study, taken a quiz and a mock and joined a team, and runs another team with work to review. */
 export async function learnerWithEverything() {
   const { learner, pathwayCourse, pathwayId } = await learnerWithPathway();
   const [assessmentId] = pathwayCourse.pathway.requiredAssessmentIds;
   await takeLessons(ports, learner, pathwayCourse, 2);
   const attempt = await submitAttempt(ports, learner, pathwayCourse, assessmentId, { shareRight: 0.5 });
+  const mock = await handInBlankMock(learner, pathwayCourse);
+  const biology = await startPathway(ports, learner, BIOLOGY);
 
   const colleague = await createLearner(ports);
   const goal = await builtInGoal(ports, 'food-safety');
@@ -43,8 +61,10 @@ export async function learnerWithEverything() {
   return {
     learner,
     joinedTeamId: (await createTeam(ports, colleague, 'Front of House', [learner])).teamId,
+    selfStudy: { pathwayId: biology.pathway.id, topicId: conceptsOf(biology.outline)[0].id },
     params: {
       ...goal,
+      ...mock,
       pathwayId,
       assessmentId,
       attemptId: attempt.id,
