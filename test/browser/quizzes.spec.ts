@@ -5,11 +5,12 @@ import { createLearner } from '../../dev/seed/learners';
 import { builtInGoal, startPathway } from '../../dev/seed/pathways';
 import { assignedPathwayCourse, assignGoal, createTeam } from '../../dev/seed/teamCalls';
 import { loadCourse } from '../../scripts/content/loadCourse';
+import { ask } from '../support/questionExamples';
 import { expectAccessible } from './support/accessibility';
 import { answerQuiz, assessmentUrl, nextPaper, storedAttempts } from './support/assessments';
 import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
 
-/** No built-in quiz can score exactly 65, so this makes one of twenty questions. */
+/** No built-in quiz can score exactly 65, so this makes one of twenty questions, each worth one mark. */
 async function publishLongQuiz(): Promise<string> {
   const { outline, parts } = loadCourse('food-safety');
   const conceptIds = conceptsOf(outline)
@@ -22,8 +23,17 @@ async function publishLongQuiz(): Promise<string> {
     conceptIds,
     passMark: 70,
   });
-  for (const { id, part } of parts)
-    if (part.kind === 'bank' && id === conceptIds[0]) part.questions.length = 2;
+  const options = [
+    { text: 'This one', right: true },
+    { text: 'That one', feedback: 'No.' },
+  ];
+  for (const { id: conceptId, part } of parts.filter(({ part }) => part.kind === 'bank')) {
+    const questions = (conceptId === conceptIds[0] ? [1, 2] : [1, 2, 3]).map((difficulty) => {
+      const id = `${conceptId}-${difficulty}`;
+      return ask({ id, conceptId, difficulty, type: 'chooseOne', prompt: `Which is ${id}?`, options });
+    });
+    Object.assign(part, { questions, quiz: [], templates: [] });
+  }
   const id = `${outline.id}-long-quiz`;
   await publishCourse(ports.db, { outline: { ...outline, id }, parts });
   return id;

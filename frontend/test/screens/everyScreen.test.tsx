@@ -22,7 +22,11 @@ beforeAll(async () => {
     EditProfile: { part: 'support' },
     Puzzles: { strength: 'patterns' },
   };
-  paramsFor = (name) => ({ ...scene.params, ...(ADDRESSES[name].path.startsWith('study/') && scene.selfStudy), ...own[name] });
+  paramsFor = (name) => ({
+    ...scene.params,
+    ...(ADDRESSES[name].path.startsWith('study/') && scene.selfStudy),
+    ...own[name],
+  });
 });
 
 async function expectToOpen(name, component, learner, params = {}) {
@@ -32,7 +36,9 @@ async function expectToOpen(name, component, learner, params = {}) {
   );
   await settle();
   expect(screen.UNSAFE_queryAllByType(component)).toHaveLength(1);
-  expect(screen.queryAllByText(/^(Something went wrong|That did not load|That result is not here)$/)).toHaveLength(0);
+  expect(
+    screen.queryAllByText(/^(Something went wrong|That did not load|That result is not here)$/),
+  ).toHaveLength(0);
 }
 
 test.each(Object.keys(WELCOME_SCREENS))('%s opens', (name) =>

@@ -30,7 +30,10 @@ export async function learnerWithPathway(plan = {}) {
 async function handInBlankMock(learner, { pathway, outline }) {
   const [part] = outline.exam.parts;
   const questions = partsOf('food-safety').flatMap(({ mock = [] }) => mock.slice(0, 1));
-  const draft = startMock({ id: randomUUID(), part, questions, askedIds: [], now: Date.now() }, { inSections: false, timed: false, extraPercent: 0 });
+  const draft = startMock(
+    { id: randomUUID(), part, questions, askedIds: [], now: Date.now() },
+    { inSections: false, timed: false, extraPercent: 0 },
+  );
   const log = sectionLogOf(draft, pathway, new Date());
   await ownRef(ports.db, learner.uid, sessionLogPath(log.id)).create(log);
   await makeSyncProgress(ports).run(learner, { sinceRevision: Number.MAX_SAFE_INTEGER });
