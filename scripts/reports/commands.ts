@@ -1,3 +1,4 @@
+import { readSkillNotes } from '@stepwell/backend/catalogue/reader';
 import { questionsAnswered } from '@stepwell/backend/courses/answeredQuestions';
 import { readOpenReports } from '@stepwell/backend/courses/reports';
 import { readParts } from '@stepwell/backend/courses/store';
@@ -17,14 +18,16 @@ export const USAGE = `Usage: npm run reports -- --project ID [COMMAND]
   withdraw ITEM  Take it out so that it is written again, and close its reports
   dismiss ITEM   Close its reports and keep it
 ITEM is COURSE/KIND/ID or COURSE/KIND/ID/QUESTION, as the list prints it.
-A career guide is guide/ID: correct its file, publish it, then dismiss it.`;
+A career guide is guide/ID: correct its file, publish it, then dismiss it.
+A self-study topic is topic/ID: show it, correct its syllabus, import again, then dismiss it.`;
 
 const itemSchema = mistakeReportSchema.pick({ courseId: true, part: true, questionId: true });
 
-type Reported = CourseItem | { guideId: string };
+type Reported = CourseItem | { guideId: string } | { topicId: string };
 
 function pathOf(item: Reported): string {
   if ('guideId' in item) return `guide/${item.guideId}`;
+  if ('topicId' in item) return `topic/${item.topicId}`;
   const { courseId, part, questionId } = item;
   return [courseId, part.kind, part.id, ...(questionId ? [questionId] : [])].join('/');
 }
@@ -35,6 +38,9 @@ export async function runReportsCommand(db: Firestore, [command = 'list', path, 
   if (path === undefined || extra.length > 0) throw new Failure('invalid', USAGE);
   const guideId = /^guide\/([^/]+)$/.exec(path)?.[1];
   if (guideId && command === 'dismiss') return close(db, { guideId });
+  const topicId = /^topic\/([^/]+)$/.exec(path)?.[1];
+  if (topicId && command === 'dismiss') return close(db, { topicId });
+  if (topicId && command === 'show') return stringify(await readSkillNotes(db, [topicId]));
   const item = parseItem(path);
   switch (command) {
     case 'show':

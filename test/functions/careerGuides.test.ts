@@ -1,5 +1,6 @@
 import { currentEditionRef } from '@stepwell/backend/catalogue/edition';
 import { readGoalDetail, readSkillDetail } from '@stepwell/backend/catalogue/reader';
+import { readJobList } from '@stepwell/backend/catalogue/suggestions';
 import { makeReportMistake } from '@stepwell/backend/courses/reports';
 import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
 import { jobTitleRef } from '@stepwell/domain/catalogue/goalRef';
@@ -69,6 +70,27 @@ it('takes a report on a guide, for the operator to list and close', async () => 
   await report('chef');
   expect(await runReportsCommand(db, [])).toMatch(/^guide\/chef {2}\(1 report\)\n.*The pay is old/);
   expect(await runReportsCommand(db, ['dismiss', 'guide/chef'])).toBe('Closed 1 report.');
+});
+
+it('takes a report on a topic’s key points, for the operator to read and close', async () => {
+  const learner = await ports.signUp();
+  const [{ id, name }] = (await readGoalDetail(db, { goalType: 'qualification', goalRef: '60146254' })).skills;
+  const report = (topicId) => makeReportMistake(ports).run(learner, { id: 'r1', topicId, note: 'Not so.' });
+  await expect(report('no-such-topic')).rejects.toMatchObject({ kind: 'notFound' });
+  await report(id);
+  expect(await runReportsCommand(db, [])).toContain(`topic/${id}  (1 report)`);
+  expect(await runReportsCommand(db, ['show', `topic/${id}`])).toContain(name);
+  expect(await runReportsCommand(db, ['dismiss', `topic/${id}`])).toBe('Closed 1 report.');
+});
+
+it('sends the guides in brief only to a device that lacks them, and each learner their own distances', async () => {
+  const newcomer = { start: null, marks: {}, pastJobs: [], today: '2027-01-09' };
+  const { briefs, distances } = await readJobList(db, newcomer, null);
+  expect(await readJobList(db, newcomer, briefs.stamp)).toEqual({ briefs: null, distances });
+  const carer = await readJobList(db, { ...newcomer, pastJobs: ['adult-care-worker'] }, 'an old stamp');
+  expect(carer.briefs).toEqual(briefs);
+  const senior = briefs.jobs.findIndex(({ id }) => id === 'senior-care-worker');
+  expect(carer.distances[senior].distance.months).toBeLessThan(distances[senior].distance.months);
 });
 
 it('tells two versions of one qualification apart by name', async () => {

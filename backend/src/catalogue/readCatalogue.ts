@@ -16,7 +16,8 @@ export function makeReadCatalogue({ db }: Pick<CorePorts, 'db'>) {
         return { view: input.view, overview: overviewOf(await readCurrentEdition(db)) };
       case 'jobList': {
         const marks = Object.fromEntries(input.marks.map(({ id, mark }) => [id, mark]));
-        return { view: input.view, list: await readJobList(db, { ...input, marks }) };
+        const { view, stamp, ...learner } = input;
+        return { view, ...(await readJobList(db, { ...learner, marks }, stamp)) };
       }
       case 'namedJobs':
         return { view: input.view, ...(await readNamedJobs(db, input.careerGoal)) };

@@ -1,10 +1,11 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
-import { guideReportSchema, mistakeReportSchema, reportMistake } from '@stepwell/domain/courses/callables';
+import { guideReportSchema, mistakeReportSchema, reportMistake, topicReportSchema } from '@stepwell/domain/courses/callables';
 import type { Firestore } from 'firebase-admin/firestore';
 import { findCareers } from '../catalogue/careers';
 import { readCurrentEdition } from '../catalogue/edition';
+import { readSkillNotes } from '../catalogue/reader';
 import { inAccountTransaction, userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { recipeFor } from './partRecipe';
@@ -16,7 +17,7 @@ export const MOST_REPORTS_A_DAY = 30;
 const REPORTS = 'mistakeReports';
 
 const stored = { v: formatVersion(1), createdAt: instantSchema };
-export const storedReportSchema = mistakeReportSchema.extend(stored).or(guideReportSchema.extend(stored));
+export const storedReportSchema = mistakeReportSchema.extend(stored).or(guideReportSchema.extend(stored)).or(topicReportSchema.extend(stored));
 
 export const makeReportMistake = ({ db, now }: CorePorts) =>
   endpoint(reportMistake, async ({ uid }, report) => {
@@ -24,6 +25,9 @@ export const makeReportMistake = ({ db, now }: CorePorts) =>
       const careers = await findCareers(db, await readCurrentEdition(db));
       if (!careers?.guides.some(({ id }) => id === report.guideId))
         throw new Failure('notFound', 'There is no guide to that job, so it cannot be reported.');
+    } else if ('topicId' in report) {
+      if ((await readSkillNotes(db, [report.topicId])).length === 0)
+        throw new Failure('notFound', 'That topic is not in the catalogue, so it cannot be reported.');
     } else if (!recipeFor(await readOutline(db, report.courseId), report.part)) {
       throw new Failure('notFound', 'That is not part of this course, so it cannot be reported.');
     }

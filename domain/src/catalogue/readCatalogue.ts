@@ -6,7 +6,7 @@ import { MAX_PAST_JOBS } from '../profile/declaredSkills';
 import { MAX_CAREER_GOAL_LENGTH } from '../profile/profile';
 import { markListSchema } from '../routes/marks';
 import { savedRouteSchema } from '../routes/savedRoute';
-import { jobListSchema } from '../suggestions/jobList';
+import { distancesSchema, jobBriefsSchema } from '../suggestions/jobList';
 import { goalDetailSchema, goalLinkSchema, skillDetailSchema } from './detail';
 import { goalKeySchema } from './goal';
 import { catalogueOverviewSchema } from './overview';
@@ -25,6 +25,8 @@ export const readCatalogue = defineCallable({
       marks: markListSchema.default([]),
       pastJobs: z.array(idSchema).max(MAX_PAST_JOBS),
       today: localDateSchema,
+      /** Of the briefs that the device has kept. While they are current, the reply leaves them out. */
+      stamp: z.string().max(100).nullable().default(null),
     }),
     z.strictObject({ view: z.literal('namedJobs'), careerGoal: z.string().max(MAX_CAREER_GOAL_LENGTH) }),
   ]),
@@ -32,7 +34,7 @@ export const readCatalogue = defineCallable({
     z.object({ view: z.literal('goal'), goal: goalDetailSchema }),
     z.object({ view: z.literal('skill'), skill: skillDetailSchema }),
     z.object({ view: z.literal('overview'), overview: catalogueOverviewSchema }),
-    z.object({ view: z.literal('jobList'), list: jobListSchema }),
+    z.object({ view: z.literal('jobList'), briefs: jobBriefsSchema.nullable(), distances: z.array(distancesSchema) }),
     z.object({ view: z.literal('namedJobs'), jobs: z.array(goalLinkSchema), unknown: z.array(z.string()) }),
   ]),
 });

@@ -54,12 +54,13 @@ export const mistakeReportSchema = z.strictObject({
 });
 export type MistakeReport = z.infer<typeof mistakeReportSchema>;
 
-export const guideReportSchema = mistakeReportSchema
-  .pick({ id: true, note: true })
-  .extend({ guideId: idSchema });
+const noted = mistakeReportSchema.pick({ id: true, note: true });
+export const guideReportSchema = noted.extend({ guideId: idSchema });
+/** On the key points of a self-study topic. */
+export const topicReportSchema = noted.extend({ topicId: idSchema });
 
 export const reportMistake = defineCallable({
   name: 'reportMistake',
-  input: z.union([mistakeReportSchema, guideReportSchema]),
+  input: z.union([mistakeReportSchema, guideReportSchema, topicReportSchema]),
   output: z.object({}),
 });

@@ -100,10 +100,11 @@ function splitLarge({ groups, skills }: Bundle, cumulative: boolean) {
   const subjects = groups.filter((group) => !Object.values(CATCH_ALL_GROUPS).includes(group));
   return Array.from({ length: count }, (_, part) => {
     const members = skills.slice(startOf(part), startOf(part + 1));
-    const numbering = count === 1 ? '' : `, part ${part + 1}`;
+    const subject = subjects.length > 0 ? [titleOf(subjects)] : [];
+    const contents = count > 1 || subjects.length === 0 ? [titleFromSkills(members)] : [];
     return {
       id: idOf(part),
-      title: subjects.length > 0 ? titleOf(subjects) + numbering : titleFromSkills(members),
+      title: [...subject, ...contents].join(' – '),
       requires: cumulative && part > 0 ? [idOf(part - 1)] : [],
       skills: members,
     };

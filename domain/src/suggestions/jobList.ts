@@ -16,7 +16,7 @@ const distanceSchema = z.object({
 });
 export type Distance = z.infer<typeof distanceSchema>;
 
-const listedJobSchema = z.object({
+const briefSchema = z.object({
   ...guideSchema.pick({
     id: true,
     title: true,
@@ -34,20 +34,27 @@ const listedJobSchema = z.object({
   }).shape,
   /** The jobs from which people work their way up to it. */
   promotedFrom: z.array(z.string()),
+});
+
+export const distancesSchema = z.object({
   /** By the way in that fits this learner best. */
   distance: distanceSchema,
   /** By the best way on which they would earn throughout, if there is one. */
   earningDistance: distanceSchema.nullable(),
 });
-export type ListedJob = z.infer<typeof listedJobSchema>;
+export type Distances = z.infer<typeof distancesSchema>;
+export type ListedJob = z.infer<typeof briefSchema> & Distances;
 
-/** Every guide in brief, so that a device can rank and filter them as the learner answers. */
-export const jobListSchema = publishedCareersSchema.pick({ builds: true }).extend({
-  jobs: z.array(listedJobSchema),
+/** Every guide in brief, so that a device can rank and filter them as the learner answers. It is the same for everyone. */
+export const jobBriefsSchema = publishedCareersSchema.pick({ builds: true }).extend({
+  /** Changes whenever the guides do. */
+  stamp: z.string(),
+  jobs: z.array(briefSchema),
   skills: z.array(z.object(sharedSkillSchema.pick({ id: true, name: true, transferable: true }).shape)),
   nations: publishedCareersSchema.shape.framework.shape.nations,
 });
-export type JobList = z.infer<typeof jobListSchema>;
+export type JobBriefs = z.infer<typeof jobBriefsSchema>;
+export type JobList = Omit<JobBriefs, 'jobs'> & { jobs: ListedJob[] };
 
 export interface Suggestion {
   job: ListedJob;
@@ -65,17 +72,22 @@ function distanceBy({ months, earning, entry, uncommon, milestones }: Route): Di
   };
 }
 
-export function listJobs(guides: readonly Guide[], context: RouteContext): ListedJob[] {
-  return guides.map((guide) => {
-    const { routes } = planRoutes(guide, context);
-    const earning = routes.find(
-      (route) => route.earning === 'paid' && !route.milestones.some((step) => step.unfunded && !step.doneBy),
-    );
-    return listedJobSchema.parse({
-      ...guide,
-      promotedFrom: guide.ways.flatMap(({ from }) => from?.job ?? []),
-      distance: distanceBy(routes[0]),
-      earningDistance: earning ? distanceBy(earning) : null,
-    });
-  });
+export const briefOf = (guide: Guide) =>
+  briefSchema.parse({ ...guide, promotedFrom: guide.ways.flatMap(({ from }) => from?.job ?? []) });
+
+export function distancesTo(guide: Guide, context: RouteContext): Distances {
+  const { routes } = planRoutes(guide, context);
+  const earning = routes.find(
+    (route) => route.earning === 'paid' && !route.milestones.some((step) => step.unfunded && !step.doneBy),
+  );
+  return { distance: distanceBy(routes[0]), earningDistance: earning ? distanceBy(earning) : null };
 }
+
+/** `distances` are in the order of the briefs. */
+export const withDistances = (briefs: JobBriefs, distances: readonly Distances[]): JobList => ({
+  ...briefs,
+  jobs: briefs.jobs.flatMap((job, place) => (distances[place] ? { ...job, ...distances[place] } : [])),
+});
+
+export const listJobs = (guides: readonly Guide[], context: RouteContext): ListedJob[] =>
+  guides.map((guide) => ({ ...briefOf(guide), ...distancesTo(guide, context) }));

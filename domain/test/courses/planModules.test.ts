@@ -14,14 +14,14 @@ const skillsIn = (groups: string[]): SkillToTeach[] =>
   groups.map((group, place) => ({ id: `s${place}`, name: `S${place}`, group, lessonTitles: ['One', 'Two'] }));
 const times = (length: number, group: string) => Array.from({ length }, () => group);
 
-it('splits a long group evenly, and chains its parts only in a curriculum', () => {
+it('splits a long group evenly, names each part by what it holds, and chains them only in a curriculum', () => {
   const skills = skillsIn(times(13, 'Algebra'));
   expect(
     plan(skills, true).map(({ title, concepts, requires }) => [title, concepts.length, requires]),
   ).toEqual([
-    ['Algebra, part 1', 5, []],
-    ['Algebra, part 2', 4, ['m-s0']],
-    ['Algebra, part 3', 4, ['m-s5']],
+    ['Algebra – S0, and more', 5, []],
+    ['Algebra – S5, and more', 4, ['m-s0']],
+    ['Algebra – S9, and more', 4, ['m-s5']],
   ]);
   expect(plan(skills).flatMap(({ requires }) => requires)).toEqual([]);
 });

@@ -17,11 +17,11 @@ import { DictationField } from '../voice/DictationField';
 const noteSchema = mistakeReportSchema.pick({ note: true });
 
 type ReportMistakeProps =
-  (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null }) | { guideId: string };
+  (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null }) | Exclude<Reported, { courseId: string }>;
 
 /** A quiet link that opens the form. What was typed is kept if the sheet is closed. */
 export function ReportMistake(about: ReportMistakeProps) {
-  const reported: Reported = 'guideId' in about ? about : { ...about, questionId: about.questionId ?? null };
+  const reported: Reported = 'courseId' in about ? { ...about, questionId: about.questionId ?? null } : about;
   const [open, setOpen] = useState(false);
   const toast = useToast();
   const report = useReportMistake();
@@ -64,7 +64,7 @@ export function ReportMistake(about: ReportMistakeProps) {
           footer={<Button label="Send report" busy={report.isPending} onPress={() => void send()} />}
         >
           <Text tone="quiet">
-            {'guideId' in about ? 'Guides' : 'Lessons and questions'} can have mistakes. Your report helps us
+            {'courseId' in about ? 'Lessons and questions' : 'This page'} can have mistakes. Your report helps us
             to correct them for everyone.
           </Text>
           <DictationField

@@ -1,7 +1,9 @@
 import type { JobList } from '@stepwell/domain/suggestions/jobList';
 import { useState } from 'react';
 import { useSavedRoute } from '../../hooks/routes/useSavedRoute';
+import type { Loading } from '../../utils/loading';
 import { Row, Stack } from '../kit/Layout';
+import { Notice } from '../kit/Notice';
 import { Text } from '../kit/Text';
 import { TextLink } from '../kit/TextLink';
 import { StartingPointSheet } from '../routes/StartingPointSheet';
@@ -22,6 +24,17 @@ export function CountedFrom({ list }: { list: JobList }) {
       <TextLink label={stated ? 'Change grades' : 'Add my grades'} onPress={() => setOpen(true)} />
       {open && <StartingPointSheet framework={list} onClose={() => setOpen(false)} />}
     </Row>
+  );
+}
+
+/** Above a list that could not be worked out afresh. */
+export function LastListNotice({ source: { error, refetch } }: { source: Loading<unknown> }) {
+  if (!error) return null;
+  return (
+    <Notice
+      message="These times are from your last visit. They update when Stepwell can connect."
+      action={{ label: 'Try again', onPress: refetch }}
+    />
   );
 }
 

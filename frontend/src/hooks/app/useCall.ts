@@ -1,5 +1,5 @@
 import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
-import { keepPreviousData, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery } from '@tanstack/react-query';
 import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from './useLearner';
 
@@ -8,18 +8,11 @@ const UNUSED_REPLY_MS = 10 * 60_000;
 /** Matches every cached reply of one callable. */
 export const callKey = (callable: Callable) => ['call', callable.name] as const;
 
-/**
- * Reads through a callable. A null input waits. With `keep`, the reply is saved for offline use.
- * With `showLast`, the last input's reply stays while the next is fetched.
- */
+/** Reads through a callable. A null input waits. With `keep`, the reply is saved for offline use. */
 export function useCallQuery<C extends Callable>(
   callable: C,
   input: InputOf<C> | null,
-  {
-    keep = false,
-    showLast = false,
-    ...timing
-  }: { keep?: boolean; showLast?: boolean; staleTime?: number; refetchInterval?: number } = {},
+  { keep = false, ...timing }: { keep?: boolean; staleTime?: number; refetchInterval?: number } = {},
 ): Loading<OutputOf<C>> {
   const { server } = useLearner();
   const query = useQuery({
@@ -27,10 +20,9 @@ export function useCallQuery<C extends Callable>(
     queryFn: input === null ? skipToken : () => server.call(callable, input),
     gcTime: keep ? Infinity : UNUSED_REPLY_MS,
     meta: { keep },
-    placeholderData: showLast ? keepPreviousData : undefined,
     ...timing,
   });
-  return loadingOf(query, query.isPlaceholderData && query.isPaused ? undefined : query.data);
+  return loadingOf(query, query.data);
 }
 
 /** An action that needs a connection, and fails at once without one. It stays pending until `onSuccess` ends. */

@@ -4,7 +4,7 @@ import { callStep } from '../../services/outbox/item';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 
-export type Reported = Omit<MistakeReport, 'id' | 'note'> | { guideId: string };
+export type Reported = Omit<MistakeReport, 'id' | 'note'> | { guideId: string } | { topicId: string };
 
 /** Queues a report, so that it can be made offline. */
 export function useReportMistake() {

@@ -9,6 +9,7 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Section } from '../../components/kit/Section';
 import { Segmented } from '../../components/kit/Segmented';
 import { Text } from '../../components/kit/Text';
+import { ReportMistake } from '../../components/questions/ReportMistake';
 import { KeyPoints } from '../../components/selfStudy/KeyPoints';
 import { describeStudied, RATING_LOOKS } from '../../components/selfStudy/studyWords';
 import { TopicHeading } from '../../components/selfStudy/TopicHeading';
@@ -46,6 +47,7 @@ function TopicPage({ notebook, topic }: { notebook: Notebook; topic: Topic }) {
           This list may be AI-written, so check it against your course. Do practical work only with a teacher
           or supervisor.
         </Text>
+        <ReportMistake topicId={topic.id} />
       </Section>
       <Section title="How well do you know it?">
         <Segmented<Rating | ''>

@@ -10,7 +10,7 @@ import { Stack } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
 import { Screen } from '../../components/shell/Screen';
-import { CountedFrom, FiguresNote } from '../../components/suggestions/FiguresNote';
+import { CountedFrom, FiguresNote, LastListNotice } from '../../components/suggestions/FiguresNote';
 import { InterestsHero, interestsInWords } from '../../components/suggestions/InterestsHero';
 import { JobCard, spokenJob } from '../../components/suggestions/JobCard';
 import { JobFilterChips } from '../../components/suggestions/JobFilterChips';
@@ -68,6 +68,7 @@ export function JobsForYouScreen() {
               />
               <CountedFrom list={data.list} />
               <Stack>
+                <LastListNotice source={jobList} />
                 {shown.map((suggestion, place) => (
                   <JobCard
                     key={suggestion.job.id}

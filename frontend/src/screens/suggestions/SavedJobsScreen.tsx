@@ -5,7 +5,7 @@ import { Stack } from '../../components/kit/Layout';
 import { Loadable } from '../../components/kit/Loadable';
 import { Section } from '../../components/kit/Section';
 import { Screen } from '../../components/shell/Screen';
-import { FiguresNote } from '../../components/suggestions/FiguresNote';
+import { FiguresNote, LastListNotice } from '../../components/suggestions/FiguresNote';
 import { JobCard, spokenJob } from '../../components/suggestions/JobCard';
 import { useJobList } from '../../hooks/suggestions/useJobList';
 import { useLikes } from '../../hooks/suggestions/useLikes';
@@ -33,6 +33,7 @@ export function SavedJobsScreen() {
           <Stack gap="xl">
             {judged('saved').length > 0 ? (
               <Stack>
+                <LastListNotice source={list} />
                 {cards('saved')}
                 <FiguresNote />
               </Stack>
