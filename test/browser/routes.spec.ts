@@ -3,20 +3,11 @@ import { DECLARED_SKILLS_PATH } from '@stepwell/domain/profile/declaredSkills';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
+import { reloadOffline } from './support/device';
 import { expect, openFromMenu, ports, press, shown, signIn, test } from './support/fixtures';
 import { results, searchFor } from './support/goals';
 import { answerQuestions, routeStep, STARTS } from './support/routes';
 import { thisStep } from './support/session';
-
-/** The app starts again with no server to reach. */
-async function reloadOffline(page) {
-  const { origin } = new URL(page.url());
-  await page.route(
-    (url) => url.origin !== origin,
-    (route) => route.abort('internetdisconnected'),
-  );
-  await page.reload();
-}
 
 test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths lesson in eight taps', async ({
   page,
@@ -69,10 +60,22 @@ test('a graduate’s route to Nurse is shorter than one from no GCSEs, and both 
     await reloadOffline(page);
     await expect(routeStep(page)).toHaveCount(steps);
     const year = Number((await shown(page, /^by about \d{4}$/).innerText()).slice(-4));
+    await press(page, /^This job and its ways in/);
+    await expect(page.getByRole('radio', { name: /^University/ })).toBeVisible();
     await page.close();
     return year;
   }
   expect(await yearOfArrival(STARTS.graduate)).toBeLessThan(await yearOfArrival(STARTS.noGcses));
+});
+
+test('someone in Scotland answers with their own qualifications, and is sent to their own service', async ({ page }) => {
+  await signIn(page, await createLearner(ports), '/goals');
+  await searchFor(page, 'nurse');
+  await press(page, /^Nurse\. Job/);
+  await page.getByText('Not in England?').click();
+  await answerQuestions(page, ['Scotland', '18', 'National 5 at A to C, or GCSE 4 to 9', 'National 4, or GCSE 1 to 3', 'Highers, Advanced Highers or A levels']);
+  await expect(shown(page, 'Check with My World of Work')).toBeVisible();
+  await expect(shown(page, 'Start today with: Maths, level 2')).toBeVisible();
 });
 
 test('unticking a skill brings its lessons back, and switching awarding body puts the old pathway away', async ({

@@ -3,6 +3,7 @@ import { ACTIVITY_IDS } from '@stepwell/domain/suggestions/activities';
 import { LIKES_PATH } from '@stepwell/domain/suggestions/likes';
 import { createLearner } from '../../dev/seed/learners';
 import { expectAccessible } from './support/accessibility';
+import { reloadOffline } from './support/device';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { answerCards, jobCards, saveOneAndHideAnother } from './support/suggestions';
 
@@ -44,4 +45,10 @@ test('someone with no idea answers picture cards, then saves, hides and filters 
   await expect(jobCards(page)).toHaveCount(1);
   await press(page, first);
   await expect(page.getByRole('button', { name: 'Make this my goal' })).toBeVisible();
+
+  await press(page, 'Back');
+  await expect(page).toHaveURL(/saved/);
+  await reloadOffline(page);
+  await expect(jobCards(page)).toHaveCount(1);
+  await expect(shown(page, /^These times are from your last visit/)).toBeVisible();
 });

@@ -7,6 +7,7 @@ import { jobTitleRef } from '@stepwell/domain/catalogue/goalRef';
 import { holdingsFor } from '@stepwell/domain/goals/heldThrough';
 import { expect, it } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
+import { countReads } from '../../dev/bench/countReads';
 import { loadCareers } from '../../scripts/careers/loadCareers';
 import { publishCareers } from '../../scripts/careers/publishCareers';
 import { runReportsCommand } from '../../scripts/reports/commands';
@@ -27,6 +28,11 @@ it('serves a guide under any of its names, with the guides that its routes pass 
     ['food-safety'],
   ]);
   expect(career.guides.map(({ id }) => id)).toContain('adult-care-worker');
+});
+
+it('reads only the pointer and the job for a job’s page and routes, once it has the guides', async () => {
+  await job('nurse');
+  expect(await countReads(db, () => job('electrician'))).toBe(2);
 });
 
 it('counts a shared skill once every concept that builds it is held', async () => {

@@ -5,10 +5,12 @@ import { namesStartingWith } from './names/everydayNames';
 import { CONVINCING_SCORE } from './rank/findHits';
 import { resultOf } from './rank/present';
 import type { LookAgain, TabFindings } from './searchTab';
+import { fold } from './text/words';
 
 const MOST_GOALS = 3;
 /** Another tab's result is shown only if it is good in itself, and clearly better than this tab's. */
 const ELSEWHERE = { leastScore: 1.35, leastLead: 0.25 };
+const LONGEST_JOB_TITLE = 3;
 const LIKELIEST_TABS: SearchTab[] = ['jobs', 'qualifications', 'skills'];
 
 const isNamed = ({ hits: [first], bestScore }: TabFindings) =>
@@ -31,14 +33,30 @@ export async function withEachGoal(whole: TabFindings, query: string, look: Look
   return { ...whole, hits, corrections, bestScore, emptyBecause: null };
 }
 
-/** When nothing on this tab convinces, the best result of the likeliest other tab that knows every word. */
+/** Told from the vocabulary, which costs no read: a title ends in a word that jobs use more than qualifications do. */
+function mayBeJobTitle(words: TabFindings['words'], lexiconOf: (tab: SearchTab) => Lexicon) {
+  const last = words.at(-1);
+  if (!last || words.length > LONGEST_JOB_TITLE) return false;
+  const share = (on: SearchTab, text: string) => (lexiconOf(on).find(text)?.count ?? 0) / lexiconOf(on).resultCount;
+  return share('jobs', last.text) > share('qualifications', last.text) && words.every(({ text }) => share('jobs', text) > 0);
+}
+
+/**
+ * When nothing on this tab convinces, the best result of the likeliest other tab that knows every word.
+ * A job whose very title was typed is shown in any case.
+ */
 export async function findElsewhere(
   { words, bestScore }: TabFindings,
   request: SearchRequest,
   lexiconOf: (tab: SearchTab) => Lexicon,
   look: LookAgain,
 ): Promise<SearchReply['elsewhere']> {
-  if (words.length === 0 || request.offset > 0 || bestScore > CONVINCING_SCORE) return null;
+  if (words.length === 0 || request.offset > 0) return null;
+  if (request.tab === 'qualifications' && mayBeJobTitle(words, lexiconOf)) {
+    const [job] = (await look({ tab: 'jobs', exactWords: true })).hits;
+    if (job && fold(job.row.title) === fold(request.query).trim()) return { tab: 'jobs', result: resultOf(job, request.query) };
+  }
+  if (bestScore > CONVINCING_SCORE) return null;
   const knowsEveryWord = (tab: SearchTab) =>
     words.every(
       ({ text, optional }) =>

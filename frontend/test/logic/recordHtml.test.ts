@@ -36,3 +36,10 @@ it('prints a learner’s words as text, and says that the record is not a certif
   expect(html).toContain('<td>Self-recorded</td>');
   expect(html).toContain('not a regulated certificate');
 });
+
+it('prints a real result as text, and says that nobody has checked it', () => {
+  const result = { id: 'maths-2', title: '<b>Maths, level 2', grade: '5', on: '2027-03-02' } as const;
+  const html = recordHtml('Sam', [], '2027-03-04', new Map(), [result]);
+  expect(html).toMatch(/has not checked them.*Maths, level 2.*Grade 5/s);
+  expect(html).not.toContain('<b>');
+});

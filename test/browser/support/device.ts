@@ -16,3 +16,14 @@ export function deviceFiles(page: Page): Promise<string[]> {
     return files;
   });
 }
+
+/** The app starts again with no server to reach. */
+export async function reloadOffline(page: Page) {
+  const { origin } = new URL(page.url());
+  await page.route(
+    (url) => url.origin !== origin,
+    (route) => route.abort('internetdisconnected'),
+  );
+  await page.reload();
+}
+

@@ -10,7 +10,7 @@ import { Row, Stack } from '../kit/Layout';
 import { Sheet } from '../kit/Sheet';
 import { SwitchRow } from '../kit/SwitchRow';
 import { Text } from '../kit/Text';
-import { QUESTIONS, type StartingQuestion } from './StartingQuestions';
+import { labelIn, nationQuestion, QUESTIONS, type StartingQuestion } from './StartingQuestions';
 
 /** Changes any answer. Each change is saved at once. */
 export function StartingPointSheet({
@@ -23,22 +23,15 @@ export function StartingPointSheet({
   const start = useSavedRoute().data?.start;
   const { setStart } = useSaveRoute();
   const [open, setOpen] = useState<string | null>(null);
-  const nations = Object.entries(framework.nations).map(([id, { name }]) => [id, { label: name }]);
-  const nation: StartingQuestion = {
-    field: 'nation',
-    name: 'Where you live',
-    ask: 'Where do you live?',
-    answers: Object.fromEntries(nations),
-  };
 
   return (
     <Sheet title="Your starting point" onClose={onClose} footer={<Button label="Done" onPress={onClose} />}>
       <ListCard>
-        {[...QUESTIONS, nation].map(({ field, name, ask, answers }) => (
+        {[...QUESTIONS, nationQuestion(framework.nations)].map(({ field, name, ask, answers }) => (
           <Stack key={field} gap="none">
             <FoldingRow
               title={name}
-              detail={answers[start?.[field] ?? '']?.label ?? 'Not answered'}
+              detail={labelIn(start?.nation, answers[start?.[field] ?? ''] ?? { label: 'Not answered' })}
               open={open === field}
               onChange={(opened) => setOpen(opened ? field : null)}
             />
@@ -50,11 +43,11 @@ export function StartingPointSheet({
                 aria-label={ask}
                 style={{ padding: space.lg, paddingTop: 0 }}
               >
-                {Object.entries(answers).map(([value, { label }]) => (
+                {Object.entries(answers).map(([value, answer]) => (
                   <Chip
                     key={value}
                     role="radio"
-                    label={label}
+                    label={labelIn(start?.nation, answer)}
                     selected={value === start?.[field]}
                     onPress={() => void setStart({ [field]: value })}
                   />

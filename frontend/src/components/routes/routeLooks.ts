@@ -38,10 +38,30 @@ const STEP_LOOKS: Record<Milestone['kind'], Look> = {
 
 const SUBJECT_ICONS = { maths: 'calculator', english: 'chatbubbles', science: 'flask' } as const;
 
+/** By milestone. Any other preparation has its kind's book. */
+const PREPARATION_ICONS: Record<string, IconName> = {
+  'getting-the-job': 'document-text',
+  'digital-skills': 'laptop',
+  'site-safety': 'construct',
+  'it-support': 'headset',
+  'working-with-children': 'happy',
+  'first-aid': 'medkit',
+  'fire-safety': 'flame',
+  'manual-handling': 'cube',
+  'workplace-safety': 'warning',
+  'data-protection': 'lock-closed',
+  safeguarding: 'umbrella',
+  equality: 'people',
+  'adult-care': 'heart',
+  'team-leading': 'megaphone',
+  'food-safety': 'restaurant',
+};
+
 export function stepLook({ id, kind, alongside }: Milestone): Look {
   const subject = Object.entries(SUBJECT_ICONS).find(([name]) => id.split('-').includes(name));
   return {
     ...STEP_LOOKS[kind],
+    ...(PREPARATION_ICONS[id] && { icon: PREPARATION_ICONS[id] }),
     ...(kind === 'qualification' && alongside && subject && { icon: subject[1] }),
   };
 }
@@ -85,7 +105,7 @@ export function describeStep(step: Milestone, today: LocalDate, mark?: Mark, pat
   const lessons = map && `${map.lessonsDone} of ${map.lessonsDone + map.lessonsLeft} lessons`;
   return factLine(
     step.status === 'here' ? 'Learn it here' : 'Self-study here',
-    step.course && lessons,
+    (step.course && lessons) || (step.kind === 'preparation' && 'optional'),
     due,
     result,
   );

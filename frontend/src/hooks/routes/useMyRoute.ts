@@ -1,4 +1,5 @@
 import type { Career } from '@stepwell/domain/careers/published';
+import type { JobDetail } from '@stepwell/domain/catalogue/detail';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import type { OutputOf } from '@stepwell/domain/core/callable';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
@@ -11,7 +12,7 @@ import { loadingFrom, loadingOf, type Loading } from '../../utils/loading';
 import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 import { useToday } from '../app/useToday';
-import { CATALOGUE_TIMING } from '../goals/useCatalogue';
+import { CATALOGUE_TIMING, ownJobKey } from '../goals/useCatalogue';
 import { useDeclaredSkills } from '../goals/useHoldings';
 import { useSavedRoute } from './useSavedRoute';
 
@@ -20,17 +21,17 @@ export interface MyRoute {
   route: Route;
 }
 
-const careerIn = (reply?: OutputOf<typeof readCatalogue>) =>
-  reply?.view === 'goal' && reply.goal.goalType === 'job' ? reply.goal.career : undefined;
+const jobIn = (reply?: OutputOf<typeof readCatalogue>) =>
+  reply?.view === 'goal' && reply.goal.goalType === 'job' ? reply.goal : undefined;
 
 /** Of all the guides that a learner opens, only their own job's is kept for offline use. */
-function useKeptCareer(jobId?: string | null): Loading<Career | null> {
+function useKeptJob(jobId?: string | null): Loading<JobDetail | null> {
   const { server, queryClient } = useLearner();
   const input = jobId ? ({ view: 'goal', goalType: 'job', goalRef: jobId } as const) : null;
-  const query = useQuery<Career | null>({
-    queryKey: ['career', input?.goalRef],
-    queryFn: input ? async () => careerIn(await server.call(readCatalogue, input)) ?? null : skipToken,
-    initialData: () => careerIn(queryClient.getQueryData([...callKey(readCatalogue), input])),
+  const query = useQuery<JobDetail | null>({
+    queryKey: ownJobKey(input?.goalRef),
+    queryFn: input ? async () => jobIn(await server.call(readCatalogue, input)) ?? null : skipToken,
+    initialData: () => jobIn(queryClient.getQueryData([...callKey(readCatalogue), input])),
     meta: { keep: true },
     ...CATALOGUE_TIMING,
     gcTime: CATALOGUE_TIMING.staleTime,
@@ -42,8 +43,8 @@ function useKeptCareer(jobId?: string | null): Loading<Career | null> {
 export function useMyRoute(): Loading<MyRoute | null> {
   const stored = useSavedRoute();
   const saved = stored.data;
-  const kept = useKeptCareer(saved?.jobId);
-  const career = kept.data;
+  const kept = useKeptJob(saved?.jobId);
+  const career = kept.data && (kept.data.career ?? null);
   const pastJobs = useDeclaredSkills(!!saved?.jobId).data?.pastJobs;
   const today = useToday();
   const mine = useMemo(() => {

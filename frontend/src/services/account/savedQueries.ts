@@ -1,4 +1,4 @@
-import { careerSchema } from '@stepwell/domain/careers/published';
+import { jobDetailSchema } from '@stepwell/domain/catalogue/detail';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
 import { membershipView, myTeamsView } from '@stepwell/domain/teams/views';
@@ -15,7 +15,7 @@ const KEPT: [QueryKey, z.ZodType][] = [
   [['collection'], raw],
   [['predictorWeights'], raw],
   [['progress'], z.boolean()],
-  [['career'], careerSchema.nullable()],
+  [['ownJob'], jobDetailSchema.nullable()],
   [['jobTitle'], z.array(z.object({ goalRef: z.string(), title: z.string() }))],
   [['outline'], courseOutlineSchema],
   [['call', readCatalogue.name], readCatalogue.output],

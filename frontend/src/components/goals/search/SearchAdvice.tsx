@@ -7,13 +7,14 @@ import { Stack } from '../../kit/Layout';
 import { ListRow } from '../../kit/ListRow';
 import { Notice } from '../../kit/Notice';
 import { OutsideLink } from '../../kit/OutsideLink';
+import { Text } from '../../kit/Text';
 
 /** Says where to turn when what the learner named is closed, or is not a qualification on the register. */
-export function SearchAdvice({ found: { terms, results } }: { found: Found }) {
+export function SearchAdvice({ found: { terms, results, elsewhere } }: { found: Found }) {
   const outside = findOutsideRegister(terms.query);
   if (outside) {
     return (
-      <ListCard style={{ marginBottom: space.md }}>
+<Stack gap="lg" style={{ marginBottom: space.sm }}><ListCard>
         <ListRow
           icon="compass"
           hue="amber"
@@ -22,6 +23,7 @@ export function SearchAdvice({ found: { terms, results } }: { found: Found }) {
         />
         <OutsideLink {...outside.link} />
       </ListCard>
+{results.length > 0 && !elsewhere && <Text variant="label">Nearest in Stepwell</Text>}</Stack>
     );
   }
   const [first, second] = results;

@@ -11,7 +11,7 @@ import { StartingQuestions } from '../StartingQuestions';
 
 export function StartRoute({ goal, ways }: { goal: GoalKey; ways: WaysInState }) {
   const {
-    career: { guide },
+    career: { guide, framework },
     saved,
     chosen,
     isMine,
@@ -45,7 +45,7 @@ export function StartRoute({ goal, ways }: { goal: GoalKey; ways: WaysInState })
       )}
       {sheet === 'questions' && (
         <Sheet title="Where are you starting from?" onClose={close}>
-          <StartingQuestions
+          <StartingQuestions nations={framework.nations}
             answers={ways.answers}
             onChange={ways.setAnswers}
             onSaved={(answers) => begin(ways.planWith(answers).chosen)}
