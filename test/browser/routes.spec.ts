@@ -5,7 +5,7 @@ import { startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
 import { reloadOffline } from './support/device';
 import { expect, openFromMenu, ports, press, shown, signIn, test } from './support/fixtures';
-import { results, searchFor } from './support/goals';
+import { searchFor } from './support/goals';
 import { answerQuestions, routeStep, STARTS } from './support/routes';
 import { thisStep } from './support/session';
 
@@ -18,8 +18,7 @@ test('someone of 17 with grade 3 in maths chooses Electrician, and is in a maths
     window.taps = 0;
     addEventListener('pointerdown', () => (window.taps += 1), true);
   });
-  await page.getByRole('tab', { name: 'Jobs' }).click();
-  await results(page, /^Electrician\. Job/).click();
+  await press(page, /^Electrician\. Job/);
   await answerQuestions(page, STARTS.grade3);
   await expect(
     page.getByRole('radio', { name: /^Apprenticeship\. About 5.? years.*Best fit/ }),
@@ -68,12 +67,20 @@ test('a graduate’s route to Nurse is shorter than one from no GCSEs, and both 
   expect(await yearOfArrival(STARTS.graduate)).toBeLessThan(await yearOfArrival(STARTS.noGcses));
 });
 
-test('someone in Scotland answers with their own qualifications, and is sent to their own service', async ({ page }) => {
+test('someone in Scotland answers with their own qualifications, and is sent to their own service', async ({
+  page,
+}) => {
   await signIn(page, await createLearner(ports), '/goals');
   await searchFor(page, 'nurse');
   await press(page, /^Nurse\. Job/);
   await page.getByText('Not in England?').click();
-  await answerQuestions(page, ['Scotland', '18', 'National 5 at A to C, or GCSE 4 to 9', 'National 4, or GCSE 1 to 3', 'Highers, Advanced Highers or A levels']);
+  await answerQuestions(page, [
+    'Scotland',
+    '18',
+    'National 5 at A to C, or GCSE 4 to 9',
+    'National 4, or GCSE 1 to 3',
+    'Highers, Advanced Highers or A levels',
+  ]);
   await expect(shown(page, 'Check with My World of Work')).toBeVisible();
   await expect(shown(page, 'Start today with: Maths, level 2')).toBeVisible();
 });

@@ -80,7 +80,8 @@ it('takes a report on a guide, for the operator to list and close', async () => 
 
 it('takes a report on a topic’s key points, for the operator to read and close', async () => {
   const learner = await ports.signUp();
-  const [{ id, name }] = (await readGoalDetail(db, { goalType: 'qualification', goalRef: '60146254' })).skills;
+  const [{ id, name }] = (await readGoalDetail(db, { goalType: 'qualification', goalRef: '60146254' }))
+    .skills;
   const report = (topicId) => makeReportMistake(ports).run(learner, { id: 'r1', topicId, note: 'Not so.' });
   await expect(report('no-such-topic')).rejects.toMatchObject({ kind: 'notFound' });
   await report(id);

@@ -1,7 +1,12 @@
 import { DAY_MS } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
-import { guideReportSchema, mistakeReportSchema, reportMistake, topicReportSchema } from '@stepwell/domain/courses/callables';
+import {
+  guideReportSchema,
+  mistakeReportSchema,
+  reportMistake,
+  topicReportSchema,
+} from '@stepwell/domain/courses/callables';
 import type { Firestore } from 'firebase-admin/firestore';
 import { findCareers } from '../catalogue/careers';
 import { readCurrentEdition } from '../catalogue/edition';
@@ -17,7 +22,10 @@ export const MOST_REPORTS_A_DAY = 30;
 const REPORTS = 'mistakeReports';
 
 const stored = { v: formatVersion(1), createdAt: instantSchema };
-export const storedReportSchema = mistakeReportSchema.extend(stored).or(guideReportSchema.extend(stored)).or(topicReportSchema.extend(stored));
+export const storedReportSchema = mistakeReportSchema
+  .extend(stored)
+  .or(guideReportSchema.extend(stored))
+  .or(topicReportSchema.extend(stored));
 
 export const makeReportMistake = ({ db, now }: CorePorts) =>
   endpoint(reportMistake, async ({ uid }, report) => {

@@ -34,7 +34,11 @@ export const readCatalogue = defineCallable({
     z.object({ view: z.literal('goal'), goal: goalDetailSchema }),
     z.object({ view: z.literal('skill'), skill: skillDetailSchema }),
     z.object({ view: z.literal('overview'), overview: catalogueOverviewSchema }),
-    z.object({ view: z.literal('jobList'), briefs: jobBriefsSchema.nullable(), distances: z.array(distancesSchema) }),
+    z.object({
+      view: z.literal('jobList'),
+      briefs: jobBriefsSchema.nullable(),
+      distances: z.array(distancesSchema),
+    }),
     z.object({ view: z.literal('namedJobs'), jobs: z.array(goalLinkSchema), unknown: z.array(z.string()) }),
   ]),
 });

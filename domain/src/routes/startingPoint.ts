@@ -24,7 +24,11 @@ export interface Answer {
 }
 
 export const SUBJECT_ANSWERS = {
-  gcsePass: { label: 'GCSE grade 4 to 9, or A* to C', inScotland: 'National 5 at A to C, or GCSE 4 to 9', rank: 3 },
+  gcsePass: {
+    label: 'GCSE grade 4 to 9, or A* to C',
+    inScotland: 'National 5 at A to C, or GCSE 4 to 9',
+    rank: 3,
+  },
   gcseLow: { label: 'GCSE grade 1 to 3, or D to G', inScotland: 'National 4, or GCSE 1 to 3', rank: 1 },
   functional2: { label: 'Functional Skills level 2', rank: 2 },
   functional1: { label: 'Functional Skills level 1', rank: 1 },
@@ -35,9 +39,21 @@ export const SUBJECT_ANSWERS = {
 
 export const HIGHEST_ANSWERS = {
   none: { label: 'No qualifications yet', rank: 0 },
-  level1: { label: 'A few GCSEs, or level 1', inScotland: 'National 4s, or a few National 5s or GCSEs', rank: 1 },
-  level2: { label: 'Five GCSEs at grade 4 or C and above, or level 2', inScotland: 'Five National 5s or GCSEs at C and above', rank: 2 },
-  level3: { label: 'A levels, a T Level or level 3', inScotland: 'Highers, Advanced Highers or A levels', rank: 3 },
+  level1: {
+    label: 'A few GCSEs, or level 1',
+    inScotland: 'National 4s, or a few National 5s or GCSEs',
+    rank: 1,
+  },
+  level2: {
+    label: 'Five GCSEs at grade 4 or C and above, or level 2',
+    inScotland: 'Five National 5s or GCSEs at C and above',
+    rank: 2,
+  },
+  level3: {
+    label: 'A levels, a T Level or level 3',
+    inScotland: 'Highers, Advanced Highers or A levels',
+    rank: 3,
+  },
   level4: { label: 'An HNC, HND or foundation degree', rank: 4 },
   degree: { label: 'A degree or higher', rank: 6 },
   overseasSchool: { label: 'I finished school in another country', rank: 2, doubt: 'overseas' },

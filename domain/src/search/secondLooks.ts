@@ -10,7 +10,7 @@ import { fold } from './text/words';
 const MOST_GOALS = 3;
 /** Another tab's result is shown only if it is good in itself, and clearly better than this tab's. */
 const ELSEWHERE = { leastScore: 1.35, leastLead: 0.25 };
-const LONGEST_JOB_TITLE = 3;
+const LONGEST_JOB_TITLE = 4;
 const LIKELIEST_TABS: SearchTab[] = ['jobs', 'qualifications', 'skills'];
 
 const isNamed = ({ hits: [first], bestScore }: TabFindings) =>
@@ -37,8 +37,12 @@ export async function withEachGoal(whole: TabFindings, query: string, look: Look
 function mayBeJobTitle(words: TabFindings['words'], lexiconOf: (tab: SearchTab) => Lexicon) {
   const last = words.at(-1);
   if (!last || words.length > LONGEST_JOB_TITLE) return false;
-  const share = (on: SearchTab, text: string) => (lexiconOf(on).find(text)?.count ?? 0) / lexiconOf(on).resultCount;
-  return share('jobs', last.text) > share('qualifications', last.text) && words.every(({ text }) => share('jobs', text) > 0);
+  const share = (on: SearchTab, text: string) =>
+    (lexiconOf(on).find(text)?.count ?? 0) / lexiconOf(on).resultCount;
+  return (
+    share('jobs', last.text) > share('qualifications', last.text) &&
+    words.every(({ text }) => share('jobs', text) > 0)
+  );
 }
 
 /**
@@ -54,7 +58,8 @@ export async function findElsewhere(
   if (words.length === 0 || request.offset > 0) return null;
   if (request.tab === 'qualifications' && mayBeJobTitle(words, lexiconOf)) {
     const [job] = (await look({ tab: 'jobs', exactWords: true })).hits;
-    if (job && fold(job.row.title) === fold(request.query).trim()) return { tab: 'jobs', result: resultOf(job, request.query) };
+    if (job && fold(job.row.title) === fold(request.query).trim())
+      return { tab: 'jobs', result: resultOf(job, request.query) };
   }
   if (bestScore > CONVINCING_SCORE) return null;
   const knowsEveryWord = (tab: SearchTab) =>

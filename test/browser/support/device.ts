@@ -26,4 +26,3 @@ export async function reloadOffline(page: Page) {
   );
   await page.reload();
 }
-

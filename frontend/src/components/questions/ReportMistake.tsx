@@ -17,7 +17,8 @@ import { DictationField } from '../voice/DictationField';
 const noteSchema = mistakeReportSchema.pick({ note: true });
 
 type ReportMistakeProps =
-  (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null }) | Exclude<Reported, { courseId: string }>;
+  | (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null })
+  | Exclude<Reported, { courseId: string }>;
 
 /** A quiet link that opens the form. What was typed is kept if the sheet is closed. */
 export function ReportMistake(about: ReportMistakeProps) {
@@ -64,8 +65,8 @@ export function ReportMistake(about: ReportMistakeProps) {
           footer={<Button label="Send report" busy={report.isPending} onPress={() => void send()} />}
         >
           <Text tone="quiet">
-            {'courseId' in about ? 'Lessons and questions' : 'This page'} can have mistakes. Your report helps us
-            to correct them for everyone.
+            {'courseId' in about ? 'Lessons and questions' : 'This page'} can have mistakes. Your report helps
+            us to correct them for everyone.
           </Text>
           <DictationField
             label="What is wrong?"

@@ -10,7 +10,7 @@ import { Row, Stack } from '../kit/Layout';
 import { Sheet } from '../kit/Sheet';
 import { SwitchRow } from '../kit/SwitchRow';
 import { Text } from '../kit/Text';
-import { labelIn, nationQuestion, QUESTIONS, type StartingQuestion } from './StartingQuestions';
+import { labelIn, nationQuestion, QUESTIONS } from './StartingQuestions';
 
 /** Changes any answer. Each change is saved at once. */
 export function StartingPointSheet({

@@ -3,7 +3,8 @@ import {
   AGE_BANDS,
   HIGHEST_ANSWERS,
   SUBJECT_ANSWERS,
-  type Answer, type StartingPoint,
+  type Answer,
+  type StartingPoint,
 } from '@stepwell/domain/routes/startingPoint';
 import { useState } from 'react';
 import { useSaveRoute } from '../../hooks/routes/useSavedRoute';
@@ -23,8 +24,10 @@ export interface StartingQuestion {
 
 type Wording = Pick<Answer, 'label' | 'inScotland'>;
 
-export const labelIn = (nation: StartingPoint['nation'] | undefined, { label, inScotland = label }: Wording) =>
-  nation === 'scotland' ? inScotland : label;
+export const labelIn = (
+  nation: StartingPoint['nation'] | undefined,
+  { label, inScotland = label }: Wording,
+) => (nation === 'scotland' ? inScotland : label);
 
 export const QUESTIONS: StartingQuestion[] = [
   { field: 'age', name: 'Age', ask: 'How old are you?', answers: AGE_BANDS },
@@ -87,13 +90,18 @@ export function StartingQuestions({ nations, answers, onChange, onSaved }: Start
         {Object.entries(question.answers).map(([value, answer], at) => (
           // By place, so that the keyboard's focus stays among the answers.
           <Stack key={at} style={{ flexGrow: 1, maxWidth: '100%' }}>
-            <Chip label={labelIn(answers.nation, answer)} onPress={() => void give({ ...answers, [question.field]: value })} />
+            <Chip
+              label={labelIn(answers.nation, answer)}
+              onPress={() => void give({ ...answers, [question.field]: value })}
+            />
           </Stack>
         ))}
       </Row>
       <Row wrap justify="space-between">
         <TextLink label="Skip these questions" onPress={() => void finish(answers)} />
-        {question === QUESTIONS[0] && !before && <TextLink label="Not in England?" onPress={() => setAsksNation(true)} />}
+        {question === QUESTIONS[0] && !before && (
+          <TextLink label="Not in England?" onPress={() => setAsksNation(true)} />
+        )}
         {before && <TextLink label="Previous question" onPress={() => takeBack(before.field)} />}
       </Row>
     </Stack>

@@ -98,7 +98,14 @@ function ComingUp({ notebook: { livePathway, topics } }: { notebook: Notebook })
   const go = useGo();
   const { pathway, today } = livePathway;
   return (
-    <Section title="Coming up" detail={topics.some(({ rating }) => rating) ? 'Suggested from your ratings.' : 'Rate your topics to put the hardest first.'}>
+    <Section
+      title="Coming up"
+      detail={
+        topics.some(({ rating }) => rating)
+          ? 'Suggested from your ratings.'
+          : 'Rate your topics to put the hardest first.'
+      }
+    >
       <ListCard>
         {comingUp(livePathway, topics, SESSIONS_AHEAD).map(({ date, topic }, place) => (
           <ListRow

@@ -14,16 +14,18 @@ export function SearchAdvice({ found: { terms, results, elsewhere } }: { found: 
   const outside = findOutsideRegister(terms.query);
   if (outside) {
     return (
-<Stack gap="lg" style={{ marginBottom: space.sm }}><ListCard>
-        <ListRow
-          icon="compass"
-          hue="amber"
-          title={`${outside.name} is outside Ofqual’s register`}
-          detail={outside.advice}
-        />
-        <OutsideLink {...outside.link} />
-      </ListCard>
-{results.length > 0 && !elsewhere && <Text variant="label">Nearest in Stepwell</Text>}</Stack>
+      <Stack gap="lg" style={{ marginBottom: space.sm }}>
+        <ListCard>
+          <ListRow
+            icon="compass"
+            hue="amber"
+            title={`${outside.name} is outside Ofqual’s register`}
+            detail={outside.advice}
+          />
+          <OutsideLink {...outside.link} />
+        </ListCard>
+        {results.length > 0 && !elsewhere && <Text variant="label">Nearest in Stepwell</Text>}
+      </Stack>
     );
   }
   const [first, second] = results;

@@ -45,7 +45,8 @@ export function StartRoute({ goal, ways }: { goal: GoalKey; ways: WaysInState })
       )}
       {sheet === 'questions' && (
         <Sheet title="Where are you starting from?" onClose={close}>
-          <StartingQuestions nations={framework.nations}
+          <StartingQuestions
+            nations={framework.nations}
             answers={ways.answers}
             onChange={ways.setAnswers}
             onSaved={(answers) => begin(ways.planWith(answers).chosen)}

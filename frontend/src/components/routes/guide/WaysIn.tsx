@@ -99,7 +99,9 @@ export function WaysIn({ ways }: { ways: WaysInState }) {
   return (
     <Section
       title="Ways in, from where you are"
-      detail={start ? 'These times and costs are for England.' : 'Four taps show how long each way would take you.'}
+      detail={
+        start ? 'These times and costs are for England.' : 'Four taps show how long each way would take you.'
+      }
     >
       {start ? (
         <Row wrap gap="sm">
@@ -114,7 +116,11 @@ export function WaysIn({ ways }: { ways: WaysInState }) {
         </Row>
       ) : (
         <Card>
-          <StartingQuestions nations={career.framework.nations} answers={ways.answers} onChange={ways.setAnswers} />
+          <StartingQuestions
+            nations={career.framework.nations}
+            answers={ways.answers}
+            onChange={ways.setAnswers}
+          />
         </Card>
       )}
       <NationNotice framework={career.framework} />
