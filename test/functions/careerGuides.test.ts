@@ -35,6 +35,16 @@ it('reads only the pointer and the job for a job’s page and routes, once it ha
   expect(await countReads(db, () => job('electrician'))).toBe(2);
 });
 
+it('sends the guides in brief only to a device that lacks them, and each learner their own distances', async () => {
+  const newcomer = { start: null, marks: {}, pastJobs: [], today: '2027-01-09' };
+  const { briefs, distances } = await readJobList(db, newcomer, null);
+  expect(await readJobList(db, newcomer, briefs.stamp)).toEqual({ briefs: null, distances });
+  const carer = await readJobList(db, { ...newcomer, pastJobs: ['adult-care-worker'] }, 'an old stamp');
+  expect(carer.briefs).toEqual(briefs);
+  const senior = briefs.jobs.findIndex(({ id }) => id === 'senior-care-worker');
+  expect(carer.distances[senior].distance.months).toBeLessThan(distances[senior].distance.months);
+});
+
 it('counts a shared skill once every concept that builds it is held', async () => {
   const { skills } = await job('chef');
   const holding = (held) => holdingsFor(skills, new Map(Object.entries(held))).get('allergens');
@@ -88,16 +98,6 @@ it('takes a report on a topic’s key points, for the operator to read and close
   expect(await runReportsCommand(db, [])).toContain(`topic/${id}  (1 report)`);
   expect(await runReportsCommand(db, ['show', `topic/${id}`])).toContain(name);
   expect(await runReportsCommand(db, ['dismiss', `topic/${id}`])).toBe('Closed 1 report.');
-});
-
-it('sends the guides in brief only to a device that lacks them, and each learner their own distances', async () => {
-  const newcomer = { start: null, marks: {}, pastJobs: [], today: '2027-01-09' };
-  const { briefs, distances } = await readJobList(db, newcomer, null);
-  expect(await readJobList(db, newcomer, briefs.stamp)).toEqual({ briefs: null, distances });
-  const carer = await readJobList(db, { ...newcomer, pastJobs: ['adult-care-worker'] }, 'an old stamp');
-  expect(carer.briefs).toEqual(briefs);
-  const senior = briefs.jobs.findIndex(({ id }) => id === 'senior-care-worker');
-  expect(carer.distances[senior].distance.months).toBeLessThan(distances[senior].distance.months);
 });
 
 it('tells two versions of one qualification apart by name', async () => {

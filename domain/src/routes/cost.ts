@@ -41,5 +41,5 @@ export function costInWords(remaining: Milestone[]): string {
     .flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
     .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
   if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';
-  return fees > 0 ? `${dearest.label}, plus about ${roughPounds(fees)}` : dearest.label;
+  return fees > 0 ? `${dearest.label}, plus about ${roughPounds(fees)} in other costs` : dearest.label;
 }

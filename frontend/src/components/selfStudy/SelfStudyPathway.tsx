@@ -103,7 +103,7 @@ function ComingUp({ notebook: { livePathway, topics } }: { notebook: Notebook })
       detail={
         topics.some(({ rating }) => rating)
           ? 'Suggested from your ratings.'
-          : 'Rate your topics to put the hardest first.'
+          : 'Rate your topics to put the least known first.'
       }
     >
       <ListCard>

@@ -9,7 +9,7 @@ import { OutsideLink } from '../../kit/OutsideLink';
 import { Section } from '../../kit/Section';
 import { FUNDING_MAY_APPLY } from '../goalWords';
 import { ShortList } from '../ShortList';
-import { describeMethod, whatItOpens } from './qualificationWords';
+import { describeMethod, USUAL_ASSESSMENT, whatItOpens } from './qualificationWords';
 
 interface FactsProps {
   goal: QualificationDetail;
@@ -29,12 +29,12 @@ export function EntryNeeds({ goal: { terms } }: FactsProps) {
   );
 }
 
-export function HowAssessed({ goal: { assessmentMethods, specificationUrl } }: FactsProps) {
+export function HowAssessed({ goal: { kind, assessmentMethods, specificationUrl } }: FactsProps) {
   const methods = (assessmentMethods ?? []).map(describeMethod);
   const detail =
     methods.length > 0
       ? 'Ofqual’s register lists these. Your course may not use them all.'
-      : 'Stepwell has no details. The awarding body’s specification has them.';
+      : (USUAL_ASSESSMENT[kind] ?? 'Stepwell has no details. The awarding body’s specification has them.');
   return (
     <Section title="How it is assessed" detail={detail}>
       <ListCard>

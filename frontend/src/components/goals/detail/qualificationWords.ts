@@ -47,3 +47,15 @@ export function whatItOpens({ title, kind, level }: QualificationDetail): string
   if (kind === 'T Level') return ['Skilled work or a higher apprenticeship', 'Many university courses'];
   return kind === 'Access to HE' ? ['A degree in a related subject. Check with the university first.'] : [];
 }
+
+const BY_EXAMS = 'Most subjects have exams at the end. Some have coursework or practical work.';
+
+/** By kind, for a qualification whose own methods are not known. */
+export const USUAL_ASSESSMENT: Record<string, string | undefined> = {
+  GCSE: BY_EXAMS,
+  'AS level': BY_EXAMS,
+  'A level': BY_EXAMS,
+  'Functional Skills': 'You take tests on paper or on a computer. English also has a spoken part.',
+  'T Level': 'You take exams, and do a project and practical assignments. You also need a work placement.',
+  'Access to HE': 'Your college marks assignments through the course. Some may be exams.',
+};
