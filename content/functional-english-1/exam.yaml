@@ -1,5 +1,5 @@
 title: Functional Skills English, Level 1
-varies: Each awarding body sets its own papers, so times, marks and pass marks differ. The marks for each topic are our estimate. The real reading paper also asks for short written answers.
+varies: Each awarding body sets its own papers, so times, marks and pass marks differ. The pass mark and the marks for each topic are our estimates. The real reading paper also asks for short written answers, so aim well above the pass mark here.
 parts:
   - id: reading
     title: Reading
@@ -45,7 +45,7 @@ onTheDay:
   - The result is a pass or a fail. Ask your centre when it will come.
 access:
   - Tell your centre what you need before you book. Some arrangements take weeks to approve.
-  - You can ask for extra time, rest breaks, coloured paper, larger print or a smaller room.
+  - You can ask for extra time, rest breaks, coloured paper, larger print or a smaller room. Extra time is usually 25%, and your centre needs evidence that you use it.
   - No person may read the texts or questions of the reading paper aloud to you. A computer reader may be allowed, if your centre arranges it.
   - In the writing paper, you can ask for the tasks to be read to you, or to type with the spellchecker off.
   - The writing paper tests your own spelling and punctuation, so rules on scribes and dictation are strict. Ask your centre early.

@@ -1,12 +1,12 @@
 title: Functional Skills English, Level 2
-varies: Each awarding body sets its own papers, so times, marks and pass marks differ. The marks for each topic are our estimate. The real reading paper also asks for short written answers.
+varies: Each awarding body sets its own papers, so times, marks and pass marks differ. The pass mark and the marks for each topic are our estimates. The real reading paper also asks for short written answers, so aim well above the pass mark here.
 parts:
   - id: reading
     title: Reading
     minutes: 60
     marks: 30
     readAloud: false
-    note: You answer questions on three texts about one subject. You can usually use a dictionary. If you normally listen to text, ask your centre about a computer reader.
+    note: You answer questions on three texts about one subject. Some papers last 75 minutes. You can usually use a dictionary. If you normally listen to text, ask your centre about a computer reader.
     sets:
       - [gist-detail.ma1, reference-sources.ma2, text-devices.ma3, formality-bias.ma4, arguments.ma5, inference.ma6, style-voice.ma7, compare-views.ma8]
       - [gist-detail.mb1, reference-sources.mb2, text-devices.mb3, formality-bias.mb4, inference.mb5, arguments.mb6, style-voice.mb7, compare-views.mb8]
@@ -22,7 +22,7 @@ parts:
     title: Speaking, listening and communicating
     minutes: 30
     note: You usually give a presentation, answer questions and join a discussion in a small group. An assessor at your centre watches. You can rehearse here, but the real one needs other people.
-passMark: 62
+passMark: 66
 passEachPart: true
 topics:
   - { id: finding, title: Finding information, weight: 23, concepts: [gist-detail, reference-sources] }
@@ -44,7 +44,7 @@ onTheDay:
   - The result is a pass or a fail. Ask your centre when it will come.
 access:
   - Tell your centre what you need before you book. Some arrangements take weeks to approve.
-  - You can ask for extra time, rest breaks, coloured paper, larger print or a smaller room.
+  - You can ask for extra time, rest breaks, coloured paper, larger print or a smaller room. Extra time is usually 25%, and your centre needs evidence that you use it.
   - No person may read the texts or questions of the reading paper aloud to you. A computer reader may be allowed, if your centre arranges it.
   - In the writing paper, you can ask for the tasks to be read to you, or to type with the spellchecker off.
   - The writing paper tests your own spelling and punctuation, so rules on scribes and dictation are strict. Ask your centre early.

@@ -53,10 +53,10 @@ topics:
 booking:
   - Ask a college or an adult learning service. Most courses start in September, and they enter you for the exam.
   - In England, a course with the exam is usually free if you do not have GCSE English at grade 4 or above.
-  - The main exams are in May and June. There is a resit in November, if you were at least 16 on 31 August.
+  - The main exams are in May and June. There is a resit in November, if you were at least 16 on 31 August of that year.
   - You can also pay a centre to enter you as a private candidate. Ask months ahead, and check that it can assess your talk.
   - Ask which exam board you will have, and try one of its past papers. Some boards use nineteenth-century fiction, or set two shorter writing tasks.
-  - If you resit, you take both papers again. Ask whether your speaking result can be carried forward.
+  - If you resit, you take both papers again. You can usually keep your speaking result. Ask your centre to carry it forward.
 onTheDay:
   - Bring two black pens, and photo ID if your centre asks for it. Your phone and watch must be put away.
   - The two papers are on different days. You cannot use a dictionary.
@@ -66,7 +66,7 @@ onTheDay:
   - Grades run from 9 to 1, and grade 4 is a standard pass. Summer results come in August, and November results in January.
 access:
   - Tell your centre what you need when you enrol. It looks at how you normally work, and you do not always need a diagnosis.
-  - You can ask about extra time, rest breaks, coloured paper, larger print or a smaller room.
+  - You can ask about extra time, rest breaks, coloured paper, larger print or a smaller room. Extra time is usually 25%, and your centre needs evidence that you use it.
   - No person may read the texts or the questions in the reading sections aloud to you. A computer reader or an exam reading pen can be allowed, if your centre arranges it.
   - If you are approved for a reader, that person can read you the writing task. Ask about extra time for the reading sections.
   - You can ask to read aloud to yourself, in a separate room.

@@ -147,7 +147,7 @@ questions:
     difficulty: 3
     marks: 2
     prompt: Correct the two mistakes.
-    text: You should [of>have] told me that it [was'nt>wasn't|was not] ready.
+    text: You [should of>should have|should've] told me that it [was'nt>wasn't|was not] ready.
     explanation: Write "should have". In "wasn't", the apostrophe replaces the o of "not".
     hints:
       - Say the short form as two full words.

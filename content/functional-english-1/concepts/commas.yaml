@@ -128,7 +128,7 @@ questions:
     type: correct
     difficulty: 2
     prompt: Add the missing comma.
-    text: You can pay by [cash>cash,] card or cheque.
+    text: You can pay by [cash card>cash, card|cash, card,] or cheque.
     explanation: The three items are cash, card and cheque.
     hints:
       - Find where the list starts.
@@ -139,7 +139,7 @@ questions:
     difficulty: 3
     marks: 2
     prompt: Add the two missing commas.
-    text: The job involves answering the [phone>phone,] taking [bookings>bookings,] greeting guests and sorting post.
+    text: The job involves answering the [phone>phone,] taking [bookings greeting guests>bookings, greeting guests|bookings, greeting guests,] and sorting post.
     explanation: Each item is an action of two or three words. A comma goes after each of the first two.
     hints:
       - Find where the list starts.
@@ -161,7 +161,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Add one comma to this list.
-    text: The room has a double [bed>bed,] a desk and a shower.
+    text: The room has a double [bed a desk>bed, a desk|bed, a desk,] and a shower.
     explanation: '"A double bed" is the first item.'
     hints:
       - Find where the list starts.
@@ -313,7 +313,7 @@ sealedQuestions:
     type: correct
     difficulty: 2
     prompt: Put the missing comma into this list.
-    text: Bring a warm [coat>coat,] strong boots and a drink.
+    text: Bring a warm [coat strong boots>coat, strong boots|coat, strong boots,] and a drink.
     explanation: '"A warm coat" is the first item.'
     hints:
       - Find where the list starts.

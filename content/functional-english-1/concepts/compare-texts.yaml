@@ -262,7 +262,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: 'Text A says: "The staff were so helpful." Which sentence from Text B disagrees?'
-    text: The shop was easy to find. Prices were far too high. [Nobody would show me where anything was.] I left at noon.
+    text: '[Nobody would show me where anything was.] Prices were far higher than in other shops. The car park was full. I left at noon.'
     explanation: It is about the same point, the staff, and gives the opposite view.
     hints:
       - Find the judging words.
@@ -367,7 +367,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: 'Text A says: "Night shifts ruin my sleep." Which sentence from Text B agrees?'
-    text: The pay is better at night. The roads are empty. [I lie awake for hours afterwards.] My team is great.
+    text: The pay is better at night. The roads are empty when I drive to work. My team is great. [I lie awake for hours afterwards.]
     explanation: Lying awake is the same point as ruined sleep.
     hints:
       - Find the judging words.

@@ -183,7 +183,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence about the bridge is a fact?
-    text: The new bridge is an eyesore. It clearly cost too much. [It opened in March.] The old one was nicer.
+    text: '[The new bridge opened in March.] It is an eyesore. It clearly cost too much. The old one was much nicer to look at.'
     explanation: Only the opening date can be checked.
     hints:
       - Ask how you could check it.
@@ -221,7 +221,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence suggests that Mo was nervous?
-    text: Mo arrived for his interview at ten. He gave his name at the desk. [His hand shook as he signed in.] He sat by the window.
+    text: Mo arrived for his interview at ten. [His hand shook as he signed in.] He took a badge from the desk. He sat by the window.
     explanation: A shaking hand is a common sign of nerves.
     hints:
       - Find the words that give a clue.
@@ -274,7 +274,7 @@ questions:
       - type: chooseOne
         prompt: What does "sleep standing up" suggest?
         options:
-          - The beds are too hard to lie down on: beyond-text
+          - The beds are too hard: beyond-text
           - The caravan is too small for six
           - The park is noisy: beyond-text
       - type: chooseOne
@@ -307,7 +307,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence suggests that the shop has been shut for a long time?
-    text: The shop is on the corner. It has a blue door. [A heap of dusty letters lies on the mat.] A bus stops outside.
+    text: The shop is on the corner, opposite the post office. It has a blue door. A bus stops outside. [A heap of dusty letters lies on the mat.]
     explanation: Letters take a long time to pile up and gather dust.
     hints:
       - Find the words that give a clue.
@@ -366,7 +366,7 @@ questions:
       - type: chooseOne
         prompt: What does the last paragraph suggest?
         options:
-          - He dislikes his new employer: beyond-text
+          - He dislikes his new job: beyond-text
           - He will keep volunteering
           - The shop is closing: beyond-text
     explanation: Days and numbers can be checked. "Too" and "should" show opinions. He spoke to almost nobody, so he was lonely. He wants Fridays off so that he can still help in the shop.
@@ -411,7 +411,7 @@ questions:
         prompt: What does "I only tested it to keep him quiet" suggest?
         options:
           - She did not think that it mattered
-          - Her dad had a very loud speaking voice: beyond-text
+          - Her dad had a loud voice: beyond-text
           - The alarm was broken: beyond-text
     explanation: '"Brilliant" and "annoying" are judgements. The firefighter sees what could have happened. Joanne used to test the alarm only to please her dad.'
   - id: mc5
@@ -500,7 +500,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence about the course is an opinion?
-    text: The course runs for ten weeks. It is held on Mondays. [It is certainly the best way to learn.] There are twelve places.
+    text: '[This course is certainly the best way to learn.] It runs for ten weeks. It is held in the town library on Monday evenings. There are twelve places.'
     explanation: '"Best" is a judgement, however certain it sounds.'
     hints:
       - Ask how you could check it.
@@ -525,7 +525,7 @@ sealedQuestions:
     prompt: '"Bring a good book if you plan to ring their helpline." What does this suggest?'
     options:
       - The staff like to talk about books: beyond-text
-      - The call is free: beyond-text
+      - The call will cost you nothing: beyond-text
       - You will wait a long time
     explanation: You would need a book only if there were a long wait.
     hints:

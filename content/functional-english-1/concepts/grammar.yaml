@@ -418,7 +418,7 @@ sealedQuestions:
     type: correct
     difficulty: 2
     prompt: Change one verb to Standard English.
-    text: My friends [was>were] waiting outside.
+    text: My friends [was>were|are] waiting outside.
     explanation: '"Friends" means more than one.'
     hints:
       - Find who or what the sentence is about.

@@ -152,9 +152,9 @@ questions:
       backdrop: home
       things: [carer, older-person]
     options:
-      - Patients who are in a hospital: The room is in a home.
+      - Patients staying in a hospital: The room is in a home.
       - Older people living at home
-      - Parents with babies: beyond-image
+      - Parents looking after new babies: beyond-image
     explanation: It shows a carer with an older person in a home. The words do not say who is helped.
     hints:
       - Name each thing that you can see.
@@ -336,7 +336,7 @@ questions:
       title: On a kitchen door
       things: [sign-wash-hands]
     options:
-      - Do not use this tap: That would have a red ring and a line.
+      - You must not use this tap: That would have a red ring and a line.
       - Be careful of very hot water: A warning would be a yellow triangle.
       - You must wash your hands
     explanation: A blue circle means that you must.
@@ -389,7 +389,7 @@ questions:
           value: 14
     options:
       - More shops are standing empty
-      - Rents have become much too high: beyond-image
+      - Rents are too high: beyond-image
       - The street is changing: words-not-image
     explanation: The bars for empty shops get taller. The chart does not say why.
     hints:

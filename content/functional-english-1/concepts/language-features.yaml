@@ -150,7 +150,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence is a command?
-    text: Our sale starts on Friday. Everything is half price. [Come early.] Who could say no?
+    text: '[Come early.] Our sale starts on Friday. Everything is half price. Who could say no?'
     explanation: '"Come early" starts with an action word, and tells you what to do.'
     hints:
       - Say the words in your head.
@@ -188,7 +188,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence uses the rule of three?
-    text: Hungry? [Our pies are hot, fresh and filling.] Try one today.
+    text: Hungry? Try a pie today. We bake them all in our own kitchen. [They are hot, fresh and filling.]
     explanation: Hot, fresh and filling are three things in a row.
     hints:
       - Say the words in your head.
@@ -417,7 +417,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence uses alliteration?
-    text: We open at nine. [Try our crisp, crunchy crackers.] They cost very little.
+    text: '[Try our crisp, crunchy crackers.] They cost very little. You can find a box in every good shop. Pick some up today.'
     explanation: Crisp, crunchy and crackers start with the same sound.
     hints:
       - Find the strongest words.

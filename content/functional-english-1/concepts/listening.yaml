@@ -320,7 +320,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives the speaker's reason?
-    text: I think we need a second till. [That's because the queue reaches the door.] Anyway, who wants tea?
+    text: I think we need a second till. [That's because the queue reaches the door.] I'll mention it to the manager on Friday morning. Anyway, who wants tea?
     explanation: '"That''s because" signals a reason.'
     hints:
       - Have the words read aloud if you can.

@@ -154,7 +154,7 @@ questions:
       text: We need to move your appointment. Dr Shah is on a course on Friday. Please ring us to choose a new time. Our lines open at 8 am.
     options:
       - Your appointment must change
-      - Dr Shah is away on a course this Friday: detail-as-main
+      - Dr Shah is on a course on Friday: detail-as-main
       - The lines open at 8 am: detail-as-main
     explanation: 'The course is the reason, and the phone call is the next step. Both support one point: the appointment must change.'
     hints:
@@ -250,7 +250,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence tells you the cost of a lost pass?
-    text: Your first pass is free. Wear it at all times. [There is a £5 fee to replace one that goes missing.] A holder costs £1.
+    text: Your first pass is free. [There is a £5 fee to replace one that goes missing.] Wear your pass at all times while you are in the building. A holder costs £1.
     explanation: '"Fee" means cost, and "goes missing" means lost.'
     hints:
       - Pick the key word in the question.
@@ -302,11 +302,11 @@ questions:
         prompt: What is the main point of the letter?
         options:
           - Every flat is getting a new boiler
-          - The water will be off for about three hours: detail-as-main
+          - The water will be turned off: detail-as-main
           - Fitters carry photo cards: detail-as-main
       - type: gaps
         prompt: When does work start on the first floor?
-        text: It starts on [19 or 19th] April.
+        text: It starts on [19 or 19th or nineteenth or the 19th] April.
       - type: chooseSeveral
         prompt: Which two things must tenants do?
         marks: 2
@@ -421,7 +421,7 @@ questions:
           - The club needs more helpers
       - type: gaps
         prompt: When does a shift start?
-        text: It starts at [11 or eleven] am.
+        text: It starts at [11 or eleven or 11:00 or 11 am or 11am] am.
       - type: chooseSeveral
         prompt: Which two things can volunteers get?
         marks: 2
@@ -481,7 +481,7 @@ questions:
           - Putting out a fire at home: own-knowledge
       - type: gaps
         prompt: How soon will a broken alarm be replaced?
-        text: It will be replaced within [24 or twenty-four] hours.
+        text: It will be replaced within [24 or twenty-four or twenty four or 24 hours] hours.
       - type: chooseSeveral
         prompt: Which two things can a tenant with hearing loss get?
         marks: 2
@@ -542,7 +542,7 @@ questions:
           - It will have fewer parking spaces
       - type: gaps
         prompt: What is the last day to register?
-        text: You must register by [20 or 20th] September.
+        text: You must register by [20 or 20th or twentieth or the 20th] September.
       - type: chooseSeveral
         prompt: Which two things must everyone give to register?
         marks: 2
@@ -574,7 +574,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which sentence sums up this paragraph?
-    text: Ana is never late. She checks every order twice. [She is a worker that we can rely on.] Last week, she covered two extra shifts.
+    text: Ana is never late. She checks every order twice. Last week, she covered two extra shifts. [She is a worker that we can rely on.]
     explanation: The other sentences are examples of being reliable.
     hints:
       - Read one sentence at a time.

@@ -191,7 +191,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which one is only half of a sentence?
-    text: I am writing about my order. [Because it has not come.] Please look into it.
+    text: I am writing about my order. I paid for it last week. Please look into it. [Because it has not come.]
     explanation: '"Because it has not come" needs to be joined to a main part.'
     hints:
       - Find the two ideas.
@@ -212,7 +212,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence does not belong in this paragraph?
-    text: Our park is great for children. It has new swings and a sandpit. [My car needs a new tyre.] There is also a paddling pool.
+    text: Our park is great for children. [My car needs a new tyre.] The park has new swings and a sandpit. There is also a paddling pool.
     explanation: The others are all about the park.
     hints:
       - Say what each sentence is about, in a word or two.
@@ -291,7 +291,7 @@ questions:
     difficulty: 3
     pool: quiz
     prompt: Where should the second paragraph begin?
-    text: My first day was hard. I got lost twice. I forgot every name. [A year later, things are very different.] I now train new staff.
+    text: My first day was hard. I got lost twice, and I forgot every name. [A year later, things are very different.] I know every corridor. I now train new staff.
     explanation: The time changes, so a new paragraph starts.
     hints:
       - Say what each sentence is about, in a word or two.

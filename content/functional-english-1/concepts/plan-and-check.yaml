@@ -289,7 +289,7 @@ templates:
     rows: |
       work | line | why
       care | Mrs Bell [have>has|had] a visitor. | One person takes "has".
-      construction | The bricks [was>were] left outside. | "Bricks" means more than one.
+      construction | The [bricks was>bricks were|brick was] left outside. | "Bricks" means more than one.
       food | The fridge is [to>too] warm. | "Too" means more than it should be.
       retail | Two [customer's>customers] are waiting. | A plain plural has no apostrophe.
       business | The meeting is on [thursday>Thursday]. | A day takes a capital.
@@ -314,7 +314,7 @@ templates:
     marks: 2
     rows: |
       line | why
-      The lifts [is>are] out of order. | "Lifts" means more than one.
+      The [lifts is>lifts are|lift is] out of order. | "Lifts" means more than one.
       We are [moveing>moving] next week. | Drop the e before ing.
       [Their>There] is a new rota. | Write "there is".
     rows2: |
@@ -373,7 +373,7 @@ sealedQuestions:
     difficulty: 3
     marks: 2
     prompt: Proofread this sentence.
-    text: I [seen>saw|have seen] your advert and would like [too>to] apply.
+    text: "[I seen>I saw|I have seen|I've seen] your advert and would like [too>to] apply."
     explanation: Write "I saw" and "to apply".
     hints:
       - Point at each word as you say it.

@@ -303,7 +303,7 @@ questions:
         prompt: Who is the text mainly for?
         options:
           - Adults who are nervous of cycling
-          - Children who are learning to ride a bike: It speaks to "grown-ups".
+          - Children learning to ride: It speaks to "grown-ups".
           - People who like racing: It says that nobody races.
       - type: chooseOne
         prompt: What is its main purpose?
@@ -428,7 +428,7 @@ questions:
       - type: chooseOne
         prompt: Who is Text B written for?
         options:
-          - People who want to buy a car: It is in the staff magazine.
+          - Car buyers: It is in the staff magazine.
           - Tariq's workmates
           - Customers: Customers would not know Alan.
       - type: chooseSeveral
@@ -446,7 +446,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence is written to persuade?
-    text: The gym is in Bank Street. It opens at six. [You will love our fantastic classes!] Lockers take a £1 coin.
+    text: The gym is in Bank Street, next to the station. It opens at six. Lockers take a £1 coin. [You will love our fantastic classes!]
     explanation: '"Love" and "fantastic" are there to make you want to go.'
     hints:
       - Look for clue words.

@@ -194,7 +194,7 @@ questions:
     type: tap
     difficulty: 2
     pool: quiz
-    prompt: Which three words could be left out, so that the sentence still makes sense?
+    prompt: Which three words does the punctuation mark as extra information?
     text: Our driver, [a former nurse], knew what to do.
     explanation: The pair of commas holds the extra information.
     hints:

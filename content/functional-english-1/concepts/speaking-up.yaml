@@ -358,7 +358,7 @@ sealedQuestions:
     prompt: You and Al start to speak at the same moment. What do you say?
     options:
       - Sorry, you go first.
-      - Stop interrupting me all the time.: attack-person
+      - Stop interrupting.: attack-person
       - Listen to me.: That takes the turn from him.
     explanation: You can make your point straight after his.
     hints:

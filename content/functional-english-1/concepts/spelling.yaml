@@ -85,7 +85,7 @@ lessons:
 
           **Double.** A one-beat word that ends in one vowel and one consonant doubles that consonant: stop, sto**pp**ing. Never double w, x or y.
 
-          **Drop.** A silent e goes before ing or ed: make, making.
+          **Drop.** Take off a silent e before ing or ed: make, making.
 
           **Change.** After a consonant, y becomes i before ed: try, tr**i**ed. Keep the y before ing: trying.
         plain:

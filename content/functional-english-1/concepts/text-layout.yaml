@@ -239,7 +239,7 @@ questions:
           - What we cannot take: That section lists banned items.
       - type: gaps
         prompt: When does the centre close on Sunday?
-        text: It closes at [2 or two] pm.
+        text: It closes at [2 or two or 2:00 or 2 pm or 2pm] pm.
       - type: chooseOne
         prompt: Which feature shows the banned items?
         options:

@@ -187,7 +187,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence gives the other side's view?
-    text: We need more cycle lanes. [Some drivers say that they slow traffic.] However, each bike takes a car off the road.
+    text: '[Some drivers say that cycle lanes slow traffic.] However, each bike takes a car off the road. Our own street has been much clearer since its lane opened. We need more of them.'
     explanation: '"Some drivers say" brings in a counter-argument.'
     hints:
       - Look for signal words at the start of each sentence.
@@ -241,7 +241,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is an opinion dressed as a fact?
-    text: The centre opened in 2019. It has two pools. [It is undeniably the finest building in town.] Entry costs £5.
+    text: '[The centre is undeniably the finest building in town.] It opened in 2019. It has two pools, a sports hall and a café with forty seats. Entry costs £5.'
     misconception: dressed-opinion
     explanation: '"Undeniably" sounds certain, but "finest" is a judgement.'
     hints:
@@ -422,7 +422,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Which sentence gives evidence?
-    text: We should keep the night bus. Workers depend on it. [A count in May found 300 passengers a night.]
+    text: We should keep the night bus. Cleaners, nurses and bar staff all depend on it to get home. [A count in May found 300 passengers a night.]
     explanation: The count is a fact that supports the reason.
     hints:
       - Look for signal words at the start of each sentence.

@@ -157,7 +157,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence starts with the wrong marker?
-    text: The hall is ideal. Firstly, it is close to the station. [However, it is easy to reach by bus too.] Finally, it is cheap.
+    text: The hall is ideal. Firstly, it is only a short walk from the railway station. [However, it is easy to reach by bus too.] Finally, it is cheap.
     misconception: any-marker
     explanation: The bus is another good point, so it needs "In addition".
     hints:
@@ -303,11 +303,11 @@ templates:
       care | Two carers are ill. [Therefore|However|For instance], visits may be late. | Late visits are the result.
       construction | The walls are finished. [However|Therefore|For instance], the roof is not. | The two ideas contrast.
       food | Some dishes sell badly. [For instance|However|Nevertheless], we sold only one trifle. | The trifle is an example.
-      business | The new office is cheaper. [Furthermore|However|For instance], it is bigger and brighter. | It adds another good point.
+      business | The new office is cheaper. [Furthermore|As a result|For instance], it is bigger and brighter. | It adds another good point.
       digital | The network failed. [As a result|Nevertheless|In contrast], nobody could log in. | This is what the failure caused.
       sport | It rained hard. [Nevertheless|Therefore|For instance], the match went ahead. | It happened in spite of the rain.
       retail | Sales rose in the shop. [In contrast|For instance|Similarly], they fell online. | A rise and a fall are opposites.
-      any | The bus is slow. [In addition|However|For instance], it is expensive. | It adds another bad point.
+      any | The bus is slow. [In addition|As a result|For instance], it is expensive. | It adds another bad point.
     prompt: Choose the marker that fits.
     text: $line
     explanation: $why

@@ -179,7 +179,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence suggests a next step?
-    text: That was useful. We all like the idea. [Shall I get two prices by Monday?]
+    text: That was useful. We all seem to like the idea of a new sign. [Shall I get two prices by Monday?]
     explanation: It turns agreement into action.
     hints:
       - Think about what the group has to decide.

@@ -149,7 +149,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence could you leave out of your notes?
-    text: There are two ways to pay. You can pay in full by June. [Incidentally, June is when I got married.] Or you can pay monthly.
+    text: There are two ways to pay. You can pay in full by June. [Incidentally, June is when I got married.] Or you can spread the cost over ten monthly payments.
     misconception: every-word
     explanation: '"Incidentally" signals a side track.'
     hints:

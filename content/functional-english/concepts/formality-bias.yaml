@@ -328,7 +328,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence makes a sweeping claim?
-    text: The cycle lane opened in May. It cost £80,000. [Nobody ever uses it.] A review is due next year.
+    text: '[Nobody ever uses the cycle lane.] It opened in May. It cost £80,000. The council will review it next year.'
     explanation: '"Nobody ever" claims far more than the writer could know.'
     hints:
       - Ask who is speaking, and what they gain.
@@ -432,7 +432,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Which sentence is the most formal?
-    text: Thanks for getting in touch. [Your request will be considered in due course.] We'll let you know!
+    text: Thanks for getting in touch. We've got your form, so there's no need to send it again. We'll let you know! [Your request will be considered in due course.]
     explanation: It is impersonal, with no contractions.
     hints:
       - Look for slang and short forms.

@@ -207,7 +207,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence gives the gist of this paragraph?
-    text: Some staff now start at seven. Others work four long days. [Flexible hours have become normal here.] A few share one job.
+    text: '[Flexible hours have become normal here.] Some staff now start at seven and leave at three. Others work four long days. A few share one job.'
     explanation: The others are examples of flexible hours.
     hints:
       - Think about why the person is reading.
@@ -259,7 +259,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives something that you have no choice about?
-    text: You may bring a friend. We suggest arriving early. [Bags must be left at the desk.] Drinks are available.
+    text: You may bring a friend. [Bags must be left at the desk.] We suggest arriving ten minutes early. Drinks are available.
     explanation: '"Must" shows a rule. The other sentences offer or advise.'
     hints:
       - Look at the verb in each sentence.

@@ -317,7 +317,7 @@ questions:
     type: correct
     difficulty: 2
     prompt: Correct one word.
-    text: You could [of>have] warned us about the cost of parking.
+    text: You [could of>could have|could've] warned us about the cost of parking.
     misconception: could-of
     explanation: Write "could have".
     hints:
@@ -451,7 +451,7 @@ sealedQuestions:
     type: correct
     difficulty: 2
     prompt: Correct the mistake after the modal verb.
-    text: The parcel must [of>have] gone to the wrong house.
+    text: The parcel [must of>must have|must've] gone to the wrong house.
     explanation: Write "must have".
     hints:
       - Ask whether it is about chance or about duty.

@@ -187,7 +187,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence implies that the writer does not trust the builder?
-    text: He arrived on Monday. He had a new van. [I counted the bags of cement after he left.] The wall is half built.
+    text: He arrived on Monday with a new van and a young helper. They worked until four. The wall is half built. [I counted the bags of cement after he left.]
     explanation: People check up on someone that they do not trust.
     hints:
       - Find the details that the writer chose to give.
@@ -243,7 +243,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is ironic?
-    text: The tent leaked all night. Our clothes were soaked. [It was the perfect start to a holiday.] We drove home at dawn.
+    text: '[It was the perfect start to a holiday.] The tent leaked all night. Our clothes and sleeping bags were soaked. We drove home at dawn.'
     misconception: literal
     explanation: '"Perfect" does not fit the facts, so the writer means the opposite.'
     hints:
@@ -506,7 +506,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which sentence means the opposite of what it says?
-    text: I rang at nine. I was on hold for an hour. [Clearly, my call was very important to them.] Then the line went dead.
+    text: I rang at nine. I was on hold for an hour, listening to the same song. Then the line went dead. [Clearly, my call was very important to them.]
     explanation: The long wait shows that the call was not treated as important.
     hints:
       - Work out the plain facts first.

@@ -186,7 +186,7 @@ questions:
     type: gaps
     difficulty: 2
     pool: quiz
-    prompt: Complete this email to a customer.
+    prompt: Complete this formal email to a customer.
     text: We [apologise|are dead sorry] for the delay. Your order will [arrive|turn up|rock up] on Monday.
     explanation: Both choices keep a polite, formal register.
     hints:
@@ -350,7 +350,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives supporting evidence?
-    text: Our town needs a youth club. Who could disagree? [In our survey, 140 teenagers said that they had nowhere to go.] Please act now.
+    text: Our town needs a youth club. [In our survey, 140 teenagers said that they had nowhere to go.] Who could refuse them? Please act now.
     explanation: The survey is a fact that backs up the view.
     hints:
       - Ask what this reader cares about.

@@ -187,7 +187,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence is a signpost?
-    text: The old vans break down weekly. [Let me turn now to cost.] Repairs came to £9,000 last year.
+    text: '[Let me turn now to cost.] The old vans break down weekly. Repairs came to £9,000 last year. New vans would be cheaper to run.'
     explanation: It tells listeners that a new point is starting.
     hints:
       - Imagine hearing it only once.

@@ -59,7 +59,7 @@ lessons:
         steps:
           - Why? "The last bus leaves at six."
           - For example? "My shift ends at seven, so I pay £12 for a taxi."
-          - So what? "That is an hour's pay, and some of my colleagues have left because of it."
+          - So what? "That is nearly an hour's pay, and some of my colleagues have left because of it."
         result: He has a full paragraph, and every sentence adds something.
       - type: question
         questionIds: [q1, q2, q3, q4]
@@ -175,7 +175,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which word can be cut with no loss of meaning?
-    text: Please return the form [back] by Friday.
+    text: Return the form [back] by Friday.
     explanation: '"Return" already means send back.'
     hints:
       - Ask what the reader needs.
@@ -263,7 +263,7 @@ questions:
     pool: quiz
     marks: 3
     prompt: Find and correct three mistakes in this report.
-    text: There [was>were] two accidents last month. Both could [of>have] been avoided with better [maintainance>maintenance].
+    text: There [was>were] two accidents last month. Both [could of>could have|could've] been avoided with better [maintainance>maintenance].
     explanation: Two accidents take "were". Write "could have". "Maintenance" has "ten" in it.
     hints:
       - Check the punctuation first.
@@ -282,12 +282,12 @@ templates:
       food | The chef [has wrote>has written|wrote] a new menu. | Write "has written".
       business | The [commitee>committee] will meet at ten. | "Committee" has a double m, t and e.
       retail | The shop has changed [it's>its] hours. | "Its" shows belonging.
-      digital | We should [of>have] saved the file. | Write "should have".
-      any | Ms Lee, our [trainer>trainer,] is away today. | Extra information needs a comma at each end.
+      digital | We [should of>should have|should've] saved the file. | Write "should have".
+      any | Ms Lee, who trains [us>us,] is away today. | Extra information needs a comma at each end.
     rows2: |
       line2 | why2
       Please tell your [collegues>colleagues]. | "Colleague" ends in "league".
-      There [is>are] more details below. | "Details" means more than one.
+      There [is more details>are more details|is more detail] below. | "Details" means more than one.
       Ask me if you need [advise>advice]. | The noun has a c.
       I will reply [immediatly>immediately]. | It is immediate + ly.
     prompt: Proofread this. Each sentence has one mistake.
@@ -304,7 +304,7 @@ templates:
     marks: 2
     rows: |
       line | why
-      The cost of repairs [have>has] doubled. | The subject is "the cost".
+      The [cost of repairs have>cost of repairs has|costs of repairs have] doubled. | The subject is "the cost".
       We were [dissapointed>disappointed] by the delay. | It is dis + appointed.
       The [childrens>children's] room is closed. | The owners are the children.
     rows2: |
@@ -337,7 +337,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence adds nothing new?
-    text: The app is hard to use. Booking takes nine steps. [Using it is not easy.] Many customers give up halfway.
+    text: The app is hard to use. [Using it is not easy.] Booking takes nine steps. Many customers give up halfway.
     explanation: It repeats the first sentence.
     hints:
       - Ask what the reader needs.

@@ -395,7 +395,7 @@ templates:
     pool: practice
     rows: |
       line | why
-      The kit has three items[:|;|,] gloves, wipes and tape. | A whole sentence points forward to a list.
+      The kit has three items[:|;|.] gloves, wipes and tape. | A whole sentence points forward to a list.
       The day shift was busy[;|,] the night shift was quiet. | A whole sentence stands on each side.
       Although the day shift was busy[,|;|:] we finished on time. | The first part is an opener, and cannot stand alone.
       You need two skills[:|;] patience and tact. | A whole sentence points forward to a list.
@@ -425,7 +425,7 @@ sealedQuestions:
     type: gaps
     difficulty: 3
     prompt: Choose both marks.
-    text: We visited three cities[:|;|,] Leeds, York and Hull. Leeds was busy[;|,] York was calm.
+    text: We visited three cities[:|;|.] Leeds, York and Hull. Leeds was busy[;|,] York was calm.
     explanation: A colon brings in the list. A semicolon joins two sentences.
     hints:
       - Check whether the first part makes sense alone.

@@ -154,7 +154,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives advice, and not an order?
-    text: Switch off the power. Remove the cover. [You may want to take a photo first.] Lift out the filter.
+    text: '[You may want to take a photo first.] Switch off the power at the wall socket. Remove the cover. Lift out the filter.'
     explanation: '"You may want to" leaves the choice with the reader.'
     hints:
       - Look for I, we or you.
@@ -178,7 +178,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence is in the first person?
-    text: The shop opens at nine. [We have run it for ten years.] You can park outside.
+    text: The shop opens at nine. [We have run it for ten years.] You can park outside. Customers often come a long way.
     explanation: '"We" is the first person.'
     hints:
       - Look for I, we or you.
@@ -400,7 +400,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence has a humorous tone?
-    text: I took up baking in May. I use a gas oven. [My first loaf is now holding up the shed.] I bake on Sundays.
+    text: I took up baking in May. [My first loaf is now holding up the shed.] I use a gas oven. I usually bake on Sundays, when the house is quiet.
     explanation: The writer exaggerates to make a joke.
     hints:
       - Pick out the words that show feeling.

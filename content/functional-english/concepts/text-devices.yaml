@@ -176,7 +176,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence has a simile?
-    text: I like my new job. [The kitchen is as hot as a furnace.] We serve two hundred meals.
+    text: I like my new job. I work as a cook in a large hotel by the sea. [The kitchen is as hot as a furnace.] We serve two hundred meals.
     explanation: '"As hot as a furnace" compares. "I like" does not.'
     hints:
       - Ask whether it paints a picture or offers proof.
@@ -491,7 +491,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Which sentence has a metaphor?
-    text: I started the course in May. [It was the key that unlocked my future.] I passed in July.
+    text: I started the course in May, after ten years in the same job. [The course was the key that unlocked my future.] I passed in July.
     explanation: The course is called a key, because it opened up chances.
     hints:
       - Ask whether it paints a picture or offers proof.

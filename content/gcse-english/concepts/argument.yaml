@@ -160,7 +160,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: The line is that everyone should learn to cook. Tap the point that does not serve it.
-    text: Cooking saves money. Home-made meals can be healthier. [My favourite restaurant has just been painted.] A shared meal brings a family together.
+    text: '[My favourite restaurant has just been painted.] Cooking saves money. Home-made meals can be healthier. Making and sharing a meal brings a family together.'
     explanation: It is about food, but it gives no reason to learn to cook.
     hints:
       - An argument has one main view.
@@ -212,7 +212,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence that only repeats the point.
-    text: Parks are good for our health. They give people without gardens a place to move. [In other words, parks are healthy for us.] My father walked in ours every day after his operation.
+    text: Parks are good for our health. They give people without gardens a place to move. My father walked in ours every day after his operation. [In other words, parks are healthy for us.]
     misconception: circling
     explanation: It adds no reason, example or result.
     hints:
@@ -252,7 +252,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: The writer wants longer library hours. Tap the counter-argument.
-    text: The library should open until nine. Many people work all day. [Some will say that evenings would be too quiet.] Yet the trial week was packed.
+    text: '[Some will say that evenings would be too quiet.] Yet the trial week was packed. Many people work all day, and cannot come before six. The library should open until nine.'
     explanation: It gives the other side's point, which the next sentence answers.
     hints:
       - Find the writer's main view.
@@ -335,7 +335,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: The line is that cycling should be safer. Tap the point that does not serve it.
-    text: Safe lanes would cut injuries. More children could ride to school. [My first bicycle was red.] Fewer cars would mean cleaner air.
+    text: Safe lanes would cut injuries. [My first bicycle was red.] More children could ride to school. Fewer cars would mean cleaner air.
     explanation: It gives no reason for the view.
     hints:
       - Find the writer's main view.

@@ -146,7 +146,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Nadia says that she is calm. Tap the sentence that suggests she is not.
-    text: The interview was at ten. "I'm perfectly calm," Nadia told her brother. She was wearing her grey jacket. [She had poured orange juice into her tea.] The bus stop was just outside.
+    text: The interview was at ten. [Nadia poured orange juice into her tea.] She was wearing her grey jacket. "I'm perfectly calm," she told her brother. The bus stop was just outside.
     misconception: face-value
     explanation: Her mistake shows that her mind is elsewhere. The action gives her away.
     hints:
@@ -251,9 +251,9 @@ questions:
       style: article
       text: I never think about Daniel now. I did not think about him on Monday, when I passed his street, or on Tuesday, when I happened to pass it twice.
     options:
-      - The narrator is often lost.: '"Happened to" is an excuse. The visits are no accident.'
+      - The narrator often gets lost in town.: '"Happened to" is an excuse. The visits are no accident.'
       - The narrator still misses Daniel.
-      - The narrator has got over Daniel.: face-value
+      - The narrator has now got over Daniel.: face-value
       - The writer once knew a man called Daniel.: narrator-writer
     explanation: The narrator denies it, but keeps going back to his street. The details undo the claim.
     hints:
@@ -309,7 +309,7 @@ questions:
     options:
       - He is going hungry for the boy's sake.
       - He disapproves of the boy's table manners.: He watches the food, and has just given it away.
-      - He has already had a large meal at work.: face-value
+      - He has already eaten at work.: face-value
     explanation: He says that he has eaten, but his eyes follow the food.
     hints:
       - Look at what the person does, as well as what they say.
@@ -369,8 +369,8 @@ sealedQuestions:
   - id: s2
     type: tap
     difficulty: 2
-    prompt: Tap the sentence that suggests that Lou is hurt.
-    text: The team list went up at noon. Lou's name was not on it. "Good, I need a rest," he said. [He read it four more times.] The canteen was serving fish.
+    prompt: Lou says that he does not mind. Tap the action that suggests he is hurt.
+    text: The canteen was serving fish. The team list went up at noon. Lou's name was not on it. "Good, I need a rest," he said. [He read it four more times.]
     explanation: Rereading the list shows that he cares, whatever he says.
     hints:
       - Look at what the person does, as well as what they say.

@@ -175,7 +175,7 @@ questions:
       - Both of the writers make use of the first person.: method-first
       - A feels guilty, whereas B feels simple delight.
       - A's elephant sways, whereas B's elephant eats a bun.: things
-      - Both writers pity the animal.: B shows no pity, only pleasure.
+      - Both writers pity the animal, and want it set free.: B shows no pity, only pleasure.
     explanation: A cannot "meet her eye", which suggests shame. B calls the visit "delightful".
     hints:
       - This question is about what the writers think and feel.
@@ -251,7 +251,7 @@ questions:
       style: article
       text: Both writers dislike their jobs. Writer A calls the office "a slow puncture". Similarly, Writer B says that he is "chained to the desk".
     options:
-      - A point about both writers: The first sentence does that.
+      - An opening point about both writers: The first sentence does that.
       - A word that links the two sources: It has "Similarly".
       - A quotation from each of the sources: It has one from each.
       - Comments on how the images work
@@ -285,7 +285,7 @@ questions:
     prompt: What does the comparison question mainly ask about?
     options:
       - The writers' views and methods
-      - Which of the two texts was written first: The date may explain a view, but it is not the question.
+      - Which text was written first: The date may explain a view, but it is not the question.
       - The objects that each text describes: things
     explanation: Compare what they think, and how they convey it.
     hints:
@@ -551,7 +551,7 @@ sealedQuestions:
     prompt: Which is the best first sentence for a comparison paragraph?
     options:
       - Writer A travels by air, whereas Writer B goes by ship.: things
-      - Both writers use similes at some point in their texts.: method-first
+      - Both writers use similes.: method-first
       - Both writers enjoy travel, but B fears its effects.
     explanation: It compares what they feel.
     hints:

@@ -208,7 +208,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: This description should feel gloomy. Tap the sentence that breaks the mood.
-    text: The pier stood on rusting legs. Half of its bulbs were dead. [Cheerful waves danced and sparkled below.] A torn poster flapped against the locked arcade.
+    text: '[Cheerful waves danced and sparkled.] The pier stood on rusting legs. Half of its bulbs were dead. A torn poster flapped against the locked arcade.'
     misconception: mood-clash
     explanation: The waves could stay if they "dragged" or "sulked". As written, they belong to a happy scene.
     hints:
@@ -263,7 +263,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Tap the cliché.
-    text: Frost furred the railings. [Her face was as white as a sheet.] The gate squeaked twice.
+    text: Frost furred the railings. The gate squeaked twice. A lamp buzzed above the empty yard. [Her face was as white as a sheet.]
     explanation: It has been used so often that it makes no picture.
     hints:
       - Decide on the mood.
@@ -357,7 +357,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: This description should feel cosy. Tap the sentence that breaks the mood.
-    text: The fire purred. Socks steamed on the rail. [The lamp glared like a prison searchlight.] The cat poured itself into a chair.
+    text: The fire purred. Socks steamed on the rail. The cat poured itself into the softest chair. [The lamp glared like a prison searchlight.]
     explanation: A searchlight suggests fear.
     hints:
       - Decide on the mood.

@@ -360,7 +360,7 @@ questions:
     difficulty: 2
     prompt: This story is set in 1890. A maid is wrongly blamed by her employer, and says only, "Yes, madam." Which comment uses the context?
     options:
-      - Stories about servants are dull.: review
+      - Stories about servants are usually dull to read.: review
       - She should report her employer to a manager at once.: real-people
       - She must be guilty, or she would have spoken.: We are told that she is wrongly blamed.
       - She cannot risk her job and home by arguing.
@@ -434,7 +434,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Tap the sentence that treats the character as a real person.
-    text: I agree that Bron is selfish. The writer repeats "my" in all her speeches. [She needs to think about her sister more.] The repetition suggests that she sees nobody else.
+    text: I agree that Bron is selfish. The writer repeats "my" in all her speeches. The repetition suggests that she sees nobody else. [She needs to think about her sister more.]
     explanation: Advice to a character says nothing about the writing.
     hints:
       - Split the statement into its parts.

@@ -162,7 +162,7 @@ questions:
     options:
       - A good Paper 2 can make up for it.
       - You have failed, as you must pass both.: The marks are added together.
-      - Only the better paper is counted.: Both papers count.
+      - Only the better of your papers counts.: Both papers count.
       - Your talk can make up the lost marks.: The talk is reported separately.
     explanation: Your grade comes from the total, so Paper 2 is always worth your best effort.
     hints:
@@ -173,7 +173,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: This is an answer to the structure question. Tap the sentence that uses the wrong skill.
-    text: The text opens on an empty road, so we feel how alone she is. The focus then narrows to a light. [The adjective "sickly" has connotations of disease.] By the end we are back on the road, with no help in sight.
+    text: The text opens on an empty road, so we feel how alone she is. [The adjective "sickly" has connotations of disease.] The focus then narrows to a light. By the end we are back on the road, with no help in sight.
     misconception: wrong-skill
     explanation: That sentence analyses a word. It belongs in the language question.
     hints:

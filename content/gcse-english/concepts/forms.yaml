@@ -283,7 +283,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: This is a leaflet for young children. Tap the sentence where the register slips.
-    text: Your teeth work hard all day. Give them a brush before bed. [Inadequate oral hygiene precipitates decay.] Ask a grown-up to help.
+    text: '[Inadequate oral hygiene precipitates decay.] Your teeth work hard all day. Give them all a good brush before you go to bed. Ask a grown-up to help.'
     explanation: It is far too formal for a child.
     hints:
       - Find the form, the audience and the purpose.
@@ -297,7 +297,7 @@ questions:
     options:
       - Passengers must find an extra £2.20 a trip.: distort
       - Each trip will cost 20p more.
-      - Fares are about to double for everyone.: distort
+      - Fares are about to double.: distort
     explanation: The wording is new, and the fact is the same.
     hints:
       - Find the form, the audience and the purpose.

@@ -162,7 +162,7 @@ questions:
       - He cannot afford to mend his shoes.: literal
       - The writer has used a metaphor for debt.: label-only
       - It nags at him wherever he goes.
-      - It is solid and dependable.: wrong-link
+      - It is something solid and dependable.: wrong-link
     explanation: A stone in your shoe is hidden from others, but you feel it at every step.
     hints:
       - An image joins two different things. Find both.
@@ -273,7 +273,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Tap the sentence that has a simile.
-    text: I did not like the new flat. It was on the tenth floor. [The lift smelled like an old flannel.] My room was a shoebox.
+    text: '[The lift smelled like an old flannel.] I did not like the new flat. It was on the tenth floor, at the end of a corridor. My room was a shoebox.'
     explanation: It compares two things with "like". The last sentence is a metaphor.
     hints:
       - Find the two things that are compared, or say the words in your head.
@@ -352,7 +352,7 @@ questions:
       - type: chooseOne
         prompt: The wind "was waiting for her". What does this suggest?
         options:
-          - It is like a patient friend.: wrong-link
+          - It is like a patient and loyal friend.: wrong-link
           - It seems to have planned an attack.
           - It has dropped, so that she can pass.: The next sentence shows it at full force.
           - The writer is using personification.: label-only
@@ -454,7 +454,7 @@ sealedQuestions:
     difficulty: 2
     prompt: 'Read: "The classroom was a pan about to boil over." What does this suggest?'
     options:
-      - The writer is making use of a metaphor.: label-only
+      - The writer uses a metaphor.: label-only
       - Trouble is about to break out.
       - The class is learning how to cook.: literal
     explanation: Pressure is building, and will soon be out of control.

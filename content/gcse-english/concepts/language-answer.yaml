@@ -333,7 +333,7 @@ questions:
         marks: 3
       - type: gaps
         prompt: Complete the paragraph.
-        text: The writer presents the stall as a [rescue|danger|business]. The [simile|metaphor|command] "like a lighthouse" suggests that it [guides people to safety|is very tall|warns people away]. Calling the customers "wrecks" adds that they are [damaged by their lives|retired sailors|to be feared].
+        text: The writer presents the stall as a [rescue|danger|business]. The [simile|metaphor|command] "like a lighthouse" suggests that it [guides people to safety|is very tall|stands by the sea]. Calling the customers "wrecks" adds that they are [damaged by their lives|retired sailors|to be feared].
         marks: 4
       - type: chooseOne
         prompt: Which is the best comment on "Its coals winked; its kettle sang"?

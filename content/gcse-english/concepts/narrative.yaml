@@ -217,7 +217,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the line that makes this plan too big.
-    text: Asha finds a purse on the night bus. She is behind with her rent. Inside is a child's drawing. [Over the next twenty years, she travels the world to find the owner.] She hands it to the driver.
+    text: Asha finds a purse on the night bus. She is behind with her rent. Inside is a child's drawing. She hands the purse to the driver. [Over the next twenty years, she travels the world to find the child.]
     misconception: too-big
     explanation: Without that line, the whole story happens on one bus.
     hints:
@@ -259,7 +259,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence where this story should begin.
-    text: It was a normal Tuesday. I had a shower and found my uniform. The traffic was not too bad. [Someone had emptied my locker.] I went to find the supervisor.
+    text: It was a normal Tuesday. I had a shower and drove to work. [Someone had emptied my locker.] I went to find the supervisor. She was on the phone.
     explanation: This is the first thing that is out of the ordinary.
     hints:
       - A good opening raises a question.
@@ -383,7 +383,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: This story is about Meg, in the third person. Correct the one word that slips.
-    text: Meg ran to the edge. She looked down, and [my>her] knees went weak.
+    text: Meg ran to the edge. She looked down, and [my>her|Meg's] knees went weak.
     explanation: The viewpoint must stay with "she" and "her".
     hints:
       - A short story needs one person, one problem and one change.

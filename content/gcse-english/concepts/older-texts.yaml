@@ -343,10 +343,10 @@ questions:
       style: article
       text: A little music and French may be allowed to a girl; but mathematics can only injure her health, and unfit her for the duties of the home.
     options:
-      - Girls should have the same lessons as boys do.: own-view
+      - Girls should learn what boys learn.: own-view
       - Girls should be taught nothing.: The writer allows "a little music and French".
       - Girls should have only a limited education.
-      - Girls need mathematics in order to run a home.: '"Unfit her" means make her less suitable.'
+      - Girls need mathematics to run a home.: '"Unfit her" means make her less suitable.'
     explanation: The view is wrong, and it was common. Your job is to report it accurately.
     hints:
       - Find the words that praise or blame.

@@ -216,7 +216,7 @@ questions:
     prompt: A man "read the price tag and gently put the toy back". Which is the best inference?
     options:
       - He lost his job at the factory last week.: That invents an event. Nothing here mentions a job.
-      - He thinks that the toy is ugly.: '"Gently" suggests that he values it. It is the price that stops him.'
+      - He thinks that the toy is ugly and badly made.: '"Gently" suggests that he values it. It is the price that stops him.'
       - He wants to buy it, but cannot afford to.
       - He looks at the price, and returns the toy.: repeat
     explanation: The price stops him, and "gently" hints that he is sorry.
@@ -312,7 +312,7 @@ questions:
     options:
       - She keeps on typing and deleting a message.: repeat
       - She is afraid of how it will be received.
-      - She has made up her mind to leave her husband.: That invents a story. We do not know who it is for.
+      - She is leaving her husband.: That invents a story. We do not know who it is for.
     explanation: Her repeated tries suggest that the message matters, and that she fears the reply.
     hints:
       - Be clear about the point that needs proof.

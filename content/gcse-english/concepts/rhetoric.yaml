@@ -213,7 +213,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence that breaks the extended metaphor.
-    text: A town is a garden. Its small shops are seedlings. Without care, they wither. [We must put them back in the driving seat.] Water them now, and we shall all share the harvest.
+    text: A town is a garden. Its small shops are seedlings. [We must put them back in the driving seat.] Without care, they wither. Water them now, and we shall all share the harvest.
     misconception: mixed
     explanation: A driving seat belongs to a car. Every other sentence stays in the garden.
     hints:
@@ -236,7 +236,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Tap the sentence that uses antithesis.
-    text: The factory shut in May. Who was asked? [They lost a little money, and we lost a whole town.] The gates (newly painted) are locked.
+    text: '[They lost a little money, and we lost a whole town.] The factory shut in May, after ninety years on the same site. Who was asked? The gates (newly painted) are locked.'
     explanation: It balances "they" against "we", and "little" against "whole".
     hints:
       - Say it aloud in your head.
@@ -322,7 +322,7 @@ templates:
       line | pair
       A lie is quick to tell and [slow|easy|wrong] to undo. | "Quick" and "slow"
       We have more ways to talk and [less|plenty|things] to say. | "More" and "less"
-      They promised us the best and gave us the [worst|rest|bill]. | "Best" and "worst"
+      They promised us the best and gave us the [worst|news|keys]. | "Best" and "worst"
       It is cheap to buy and [costly|simple|pleasant] to run. | "Cheap" and "costly"
       The few decide, and the [many|managers|rules] pay. | "Few" and "many"
       They remember our mistakes and [forget|check|know] our names. | "Remember" and "forget"
@@ -353,7 +353,7 @@ sealedQuestions:
     type: gaps
     difficulty: 2
     prompt: Complete the antithesis.
-    text: We arrive in the dark so that they can work in the [light|office|morning].
+    text: We arrive in the dark so that they can work in the [light|office|building].
     explanation: '"Dark" and "light" are opposites.'
     hints:
       - Say it aloud in your head.
@@ -376,7 +376,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the sentence that breaks the extended metaphor.
-    text: Reading is a key. It opens door after door. [It is the icing on the cake.] Nobody should be locked out.
+    text: Reading is a key. It opens door after door. Nobody should ever be locked out. [It is the icing on the cake.]
     explanation: The others all belong to keys and doors.
     hints:
       - Say it aloud in your head.

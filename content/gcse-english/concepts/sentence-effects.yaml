@@ -201,7 +201,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Tap the imperative.
-    text: The yard was flooded. Could anyone find a brush? [Move those boxes now.] Nobody had expected so much rain.
+    text: The yard is flooded. Nobody expected so much rain. Has anyone seen a brush? [Move those boxes now.]
     explanation: It begins with a verb and gives an order.
     hints:
       - Ask who is speaking, and what they want.
@@ -233,8 +233,8 @@ questions:
       style: article
       text: We start at six, and we eat in the yard. They come in at nine. They have a carpet.
     options:
-      - The whole firm feels like one team.: '"We" covers only the early workers. The others are "they".'
-      - The speaker works alone.: '"We" shows that the speaker is one of a group.'
+      - The whole firm feels like one big team.: '"We" covers only the early workers. The others are "they".'
+      - The speaker works alone for most of the day.: '"We" shows that the speaker is one of a group.'
       - The staff are split into two sides.
       - They help the sentences to flow well.: vague
     explanation: '"We" against "they" sets the yard against the office, and hints at resentment.'

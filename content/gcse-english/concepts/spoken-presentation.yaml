@@ -372,7 +372,7 @@ questions:
     type: correct
     difficulty: 2
     pool: quiz
-    prompt: Change one word, to put this into Standard English.
+    prompt: Change one word, to say the same thing in Standard English.
     text: We [was>were] proud of the result.
     explanation: '"We" takes "were".'
     hints:
@@ -384,7 +384,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Tap the signpost.
-    text: Bees visit many flowers in a day. [Now I will turn to what we can do.] A window box is a start.
+    text: Bees visit many flowers in a day. They have lost a great many of the meadows where they fed. That should worry us all. [Now I will turn to what we can do.]
     explanation: It tells listeners that a new part is beginning.
     hints:
       - Think about the people who are listening.
@@ -435,7 +435,7 @@ templates:
       I still remember [them>those|these|the] days. | "Those" points to things.
       Last week I [seen>saw] it for myself. | The past tense of "see" is "saw".
       Yesterday I [done>did] it alone. | The past tense of "do" is "did".
-    prompt: Change two words, to put this into Standard English.
+    prompt: Change two words, to say the same thing in Standard English.
     text: $first $second
     explanation: $why $why2
     hints:
@@ -456,7 +456,7 @@ sealedQuestions:
   - id: s2
     type: correct
     difficulty: 2
-    prompt: Change one word, to put this into Standard English.
+    prompt: Change one word, to say the same thing in Standard English.
     text: Last year I [done>did] a course in welding.
     explanation: The past tense of "do" is "did".
     hints:

@@ -212,8 +212,8 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence where the focus shifts from the scene to a person's thoughts.
-    text: The hall was filling up. Chairs scraped, and someone tested the microphone. A banner sagged above the stage. [Why had she ever agreed to this?] She would forget every word, she knew it.
-    explanation: The first three sentences could be filmed. The question takes us inside her head.
+    text: The hall was filling up. Chairs scraped, and someone tested the microphone. [Why had she ever agreed to this?] She would forget every word, she knew it. They would all laugh.
+    explanation: The first two sentences could be filmed. The question takes us inside her head.
     hints:
       - Imagine that it is a film.
       - Structure is about what comes first, and what comes next.
@@ -285,7 +285,7 @@ questions:
       style: article
       text: Imran opened the envelope and read the single line. He read it again. Then he folded it very small, and went to find his wife.
     options:
-      - By having Imran read a letter and fold it: retell
+      - By having Imran read a letter: retell
       - By using the adjective "small": language
       - By holding back what the letter says
       - By jumping back to Imran's childhood: The events all run forwards. There is no flashback.
@@ -454,7 +454,7 @@ questions:
       title: A story in outline
       style: article
       text: At the start, a father runs behind his daughter's bicycle, holding the saddle. At the end, forty years later, she walks behind his wheelchair.
-    text: The ending [mirrors|explains|interrupts] the opening, but their [roles|names|homes] are reversed. This suggests that [care is passed back in time|she prefers walking|he was a poor teacher].
+    text: The ending [mirrors|explains|interrupts] the opening, but their [roles|names|homes] are reversed. This suggests that [care is returned in the end|she prefers walking|he was a poor teacher].
     explanation: The repeated picture shows what has changed and what has lasted.
     hints:
       - Structure is about order.
@@ -538,7 +538,7 @@ questions:
         options:
           - We know her limit, so each bid worries us.
           - It shows that she has money and then sits down.: retell
-          - The noun "envelope" suggests secrecy.: language
+          - The noun "envelope" suggests that she has a secret.: language
           - It makes the reader want to read the rest of it.: vague
         marks: 2
       - type: chooseSeveral
@@ -580,7 +580,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence where the focus first moves indoors.
-    text: Rain swept the moor. The road shone black. A sign swung over the inn door. [By the fire, two men were counting money.] Neither of them spoke.
+    text: Rain swept the moor and the road to the inn. [By the fire, two men were counting money.] Neither of them spoke. The landlord dried the same glass again and again.
     explanation: The fire is the first thing that we see inside.
     hints:
       - Structure is about order.

@@ -152,7 +152,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Source A says that a modern sailor "video-calls home every night". Tap its partner in our old-style Source B.
-    text: We have been eleven weeks at sea. The biscuit is full of worms. [I have had no word of my wife since March.] The captain is a just man.
+    text: '[I have had no word of my wife since March.] We have been eleven weeks at sea. The biscuit is full of worms, and the water is green. The captain is a just man.'
     explanation: Both details are about contact with home.
     hints:
       - Ask what each detail is about.

@@ -174,7 +174,7 @@ questions:
       style: article
       text: We painted the staff room yellow in April. By July, colds had halved. Yellow paint keeps people healthy.
     options:
-      - It does not name the paint.: The brand would not show that paint was the cause.
+      - It does not give the name of the paint.: The brand would not show that paint was the cause.
       - Colds usually fall in summer anyway.
       - Nothing, as "halved" is an exact figure.: number-proof
       - Nothing, as the colds fell after the painting.: after-because
@@ -187,7 +187,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the sentence that claims more than the evidence shows.
-    text: Twelve adults tried our reading app for a month. Eight said that they enjoyed it. Three stopped using it. [The app is proven to raise exam grades.] A larger trial begins in May.
+    text: '[Our reading app is proven to raise exam grades.] Twelve adults tried it on their phones for a month. Eight said that they enjoyed it. Three stopped using it. A larger trial begins in May.'
     misconception: number-proof
     explanation: The trial asked about enjoyment. Nobody measured grades.
     hints:
@@ -299,7 +299,7 @@ questions:
       text: I wore green socks, and we won. The socks made the difference.
     options:
       - Nothing, as the win came after the socks.: after-because
-      - It does not tell us the score of the match.: The score would not show a cause.
+      - It does not give the score.: The score would not show a cause.
       - It treats a coincidence as a cause.
     explanation: Coming first does not make something the cause.
     hints:

@@ -341,7 +341,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Tap the sentence where the mood first changes.
-    text: Nobody had come to the stall all morning. The bread was going hard. Yusuf began to pack up. [At that moment a coach pulled in, and fifty hungry walkers climbed out.] He was still smiling at teatime.
+    text: Nobody had come to the stall all morning. Yusuf began to pack up. [At that moment a coach pulled in, and fifty hungry walkers climbed out.] He sold every loaf. He was still smiling at teatime.
     explanation: The coach turns a gloomy morning into a good one.
     hints:
       - Find the words that the question is about.

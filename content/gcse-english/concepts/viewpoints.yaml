@@ -184,9 +184,9 @@ questions:
       style: article
       text: Self-service tills are quick, and I use them daily. But my mother used to talk to Sue on till four, and some days Sue was the only person she spoke to. I wonder what we have saved.
     options:
-      - The text is about the different tills in supermarkets.: topic
+      - The text is about supermarket tills.: topic
       - They should be banned at once.: That is too strong. The writer uses them, and only wonders.
-      - They are a quick and welcome way to do the shopping.: first-line
+      - They are a quick and welcome way to shop.: first-line
       - They are handy, but may cost us human contact.
     explanation: The writer admits the benefit, and then uses one person's story to raise a doubt.
     hints:
@@ -229,7 +229,7 @@ questions:
       - It is useless and badly planned.
       - It is a great success for the town.: literal
       - It gives a pleasant view of trees.: The tree blocks the lane.
-      - It is a lane for bicycles.: topic
+      - It is a lane that is meant for bicycles.: topic
     explanation: The facts in the second sentence show that "triumph" is ironic.
     hints:
       - Work out the plain facts first.
@@ -283,7 +283,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Tap the sentence where the writer's view begins to shift.
-    text: Working from home seemed like heaven. I had no train to catch. I wore slippers to meetings. [By March, however, I was talking to the kettle.] I now go in three days a week.
+    text: Working from home seemed like heaven, with no train to catch. [By March, however, I was talking to the kettle.] I even missed the meetings. I now go in three days a week.
     explanation: '"However" turns from pleasure to loneliness.'
     hints:
       - Ask what the writer feels about the subject.
