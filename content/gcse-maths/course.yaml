@@ -16,7 +16,7 @@ serves:
 sources:
   - { title: 'Mathematics: GCSE subject content and assessment objectives', publisher: Department for Education }
   - { title: GCSE Subject Level Conditions and Requirements for Mathematics, publisher: Ofqual }
-checkedOn: 2027-01-11
+checkedOn: 2027-01-09
 
 modules:
   - id: whole-numbers

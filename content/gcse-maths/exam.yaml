@@ -1,5 +1,5 @@
 title: GCSE Maths, Foundation
-varies: AQA and Pearson Edexcel set three papers like these. OCR and Eduqas arrange their papers and marks differently. Grade boundaries change with each board and each sitting, so ours are estimates. So are the marks for each topic.
+varies: AQA and Pearson Edexcel set three papers like these. OCR and Eduqas arrange their papers and marks differently. Grade boundaries change with each board and each sitting, so ours are estimates. So are the marks for each topic. Grade 4 has recently needed about 56% to 67%.
 parts:
   - id: one
     title: Paper 1
@@ -83,7 +83,7 @@ onTheDay:
   - Each paper is on a different day. Any topic can come up on any paper.
   - Bring black pens, a pencil, a rubber, a ruler, a protractor and compasses. Ask your centre what ID you need.
   - Bring a scientific calculator for the calculator papers. Check that it is set to degrees.
-  - You can ask for tracing paper. Ask your centre which formulae you will be given.
+  - In 2027, a formulae sheet comes with each paper. Your exam board publishes it, so you can practise with it. You can ask for tracing paper.
   - Write down your working. It can earn marks when your answer is wrong.
   - Your marks from all the papers are added together. Summer results come in August, and November results in January.
 access:
@@ -94,5 +94,6 @@ access:
 sources:
   - { title: GCSE Mathematics (8300) specification, publisher: AQA }
   - { title: GCSE (9-1) Mathematics (1MA1) specification, publisher: Pearson Edexcel }
+  - { title: 'Proposed changes to the assessment of mathematics, physics and combined science GCSEs in 2025, 2026 and 2027', publisher: Ofqual }
   - { title: Access Arrangements and Reasonable Adjustments, publisher: Joint Council for Qualifications }
-checkedOn: 2027-01-11
+checkedOn: 2027-01-09

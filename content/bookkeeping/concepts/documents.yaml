@@ -230,7 +230,7 @@ templates:
       Green Cabs | GRE
       Patel Foods | PAT
       Wilson Tiles | WIL
-    let: n = 2..7
+    let: n = 3..8
     prompt: Codes have the first three letters of the name, and then the next free number. $(pre)01 to $(pre)0$n are in use. Make a code for $firm.
     text: The code is [$(pre)0$(n + 1)|$(pre)0$n|$(pre)01|0$(n + 1)$pre]. It is [alphanumerical|numerical|alphabetical].
     hints:

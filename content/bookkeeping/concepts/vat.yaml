@@ -33,7 +33,7 @@ lessons:
 
           The **net** amount is the price before VAT. The **gross** amount is the total with VAT.
 
-          The standard rate is **20%**. That is one fifth, so **divide the net by 5**. This course always uses that rate.
+          The standard rate is **20%**. That is one fifth, so **divide the net by 5**. Some things have 5% VAT, or none. This course uses 20%.
 
           Then **net + VAT = gross**.
 
@@ -43,7 +43,7 @@ lessons:
         plain:
           - VAT is a tax on most sales. A business that is registered for VAT adds it to its prices.
           - The net amount is the price before VAT. The gross amount is the total with VAT.
-          - The standard rate is 20%. That is one fifth, so divide the net by 5. This course always uses that rate.
+          - The standard rate is 20%. That is one fifth, so divide the net by 5. Some things have 5% VAT, or none. This course uses 20%.
           - Then net + VAT = gross.
           - VAT on sales is output tax. It belongs to HMRC, the tax office. VAT on purchases is input tax, which can usually be claimed back.
           - The business pays HMRC its output tax less its input tax.

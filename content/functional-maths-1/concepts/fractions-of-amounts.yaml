@@ -144,7 +144,7 @@ templates:
       digital | laptops | need an update
       retail business | orders | are late
     let: d = [3, 4, 5, 10]; one = 4..12; all = d * one
-    prompt: $name has a list of $all $things. 1/$d of them $state. How many is that?
+    prompt: $name counts $all $things. 1/$d of them $state. How many is that?
     working:
       - Find the number of equal parts: d
       - Divide to find one part: all / d

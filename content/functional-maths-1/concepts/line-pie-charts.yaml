@@ -294,6 +294,7 @@ templates:
     difficulty: 2
     pool: sealed
     let: d = [3, 4, 6, 8]; one = 40..150 by 10; all = £d * one
+    if: all != 360
     prompt: A pie chart shows how $all is spent. The slice for travel is $(360 / d)°. How much is spent on travel?
     unit: £
     working:

@@ -399,6 +399,7 @@ templates:
     pool: sealed
     noCalculator: true
     let: all = £30..190 by 10; k = [2, 3, 4]
+    if: all != 100
     prompt: Work out $(k * 10)% of $all.
     unit: £
     working:

@@ -364,8 +364,8 @@ templates:
     difficulty: 3
     pool: sealed
     marks: 2
-    let: cash = £480..720 by 20; each = £52..64; p = [20, 25]
-    if: 12 * each + cash * p / 100 > cash
+    let: cash = £480..720 by 20; each = £35..58; p = [20, 25]
+    if: 12 * each + cash * p / 100 > cash; 12 * each < cash
     prompt: A bed costs $cash in cash. On credit, there is a $p% deposit and 12 payments of $each. How much more does credit cost?
     unit: £
     working:

@@ -684,8 +684,8 @@ templates:
     type: parts
     difficulty: 3
     noCalculator: true
-    let: owes = £40..180 by 5; pay = £300..480 by 10; short = 25..120 by 5; rent = £pay - owes + short; limit = £[50, 75, 100]
-    if: short != limit
+    let: owes = £20..95 by 5; pay = £300..480 by 10; short = 25..120 by 5; rent = £pay - owes + short; limit = £[50, 75, 100]
+    if: short != limit; owes < limit
     prompt: $name has a bank balance of −$owes. Wages of $pay go in. Then rent of $rent goes out. The bank lets $him owe up to $limit.
     working:
       - The wages clear the debt first: mid = £pay - owes

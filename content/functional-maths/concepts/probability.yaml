@@ -700,13 +700,13 @@ templates:
   - id: expect
     difficulty: 2
     rows: |
-      work | event | things
-      care | a patient misses an appointment | appointments
-      food | a booking is cancelled | bookings
-      retail | an order is returned | orders
-      land | a seed fails | seeds
+      work | event | things | happen
+      care | a patient misses an appointment | appointments | be missed
+      food | a booking is cancelled | bookings | be cancelled
+      retail | an order is returned | orders | be returned
+      land | a seed fails | seeds | fail
     let: p = 0.04..0.18 by 0.02; n = 150..850 by 50
-    prompt: The probability that $event is $p. $name has $n $things. How many times should $he expect this to happen?
+    prompt: The probability that $event is $p. Out of $n $things, how many should $name expect to $happen?
     working:
       - Find the number of tries: n
       - Multiply by the probability: n * p

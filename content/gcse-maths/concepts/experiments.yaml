@@ -138,6 +138,7 @@ templates:
     type: parts
     difficulty: 3
     let: a = 3..9; k = 0.25..0.45 by 0.05; b = 200 * k - a; n = 500..900 by 100
+    if: a != 20 * k
     prompt: Two people spin the same spinner, and count how often it lands on red.
     diagram: { kind: table, title: The results, rows: [ Person | Spins | Reds, $name | 20 | $a, $name2 | 180 | $b ] }
     working:
