@@ -1,11 +1,11 @@
 import { courseServing } from '@stepwell/domain/courses/serving';
-import type { BuiltInCourse } from '../content/loadCourse';
+import type { ListedCourse } from '../content/loadCourse';
 import type { Job } from './jobs/mergeJobs';
 import { linkToFamily, linkToJob } from './links';
 import type { Skill } from './model';
 import type { LinkedFamily } from './qualifications/linkSkills';
 
-function conceptSkills({ about }: BuiltInCourse): Skill[] {
+function conceptSkills({ about }: ListedCourse): Skill[] {
   return about.skills.map(({ id, name, group, summary }) => ({
     id,
     name,
@@ -22,7 +22,7 @@ function conceptSkills({ about }: BuiltInCourse): Skill[] {
  * Marks the goals that have a built-in course, so that they rank and link well. Each keeps its own skills:
  * what a course claims of a goal is decided when the goal is read.
  */
-export function serveCourses(courses: BuiltInCourse[]) {
+export function serveCourses(courses: ListedCourse[]) {
   const listings = courses.map(({ listing }) => listing);
   return {
     skills: courses.flatMap(conceptSkills),

@@ -1,6 +1,6 @@
 import type { JobDetail } from '@stepwell/domain/catalogue/detail';
 import type { Careers } from '../careers/careers';
-import type { BuiltInCourse } from '../content/loadCourse';
+import type { ListedCourse } from '../content/loadCourse';
 import { serveCourses } from './builtInCourses';
 import { readEverydaySubjects } from './everyday/everydaySubjects';
 import { joinGuides, makeGuideLinker, sharedSkill, type ReplacedJob } from './jobs/joinGuides';
@@ -28,7 +28,7 @@ export interface LinkedGoals {
 }
 
 /** Merges the sources, as far as search needs. */
-export function linkGoals(sources: Sources, builtInCourses: BuiltInCourse[], careers?: Careers): LinkedGoals {
+export function linkGoals(sources: Sources, builtInCourses: ListedCourse[], careers?: Careers): LinkedGoals {
   const { occupations, curricula } = sources;
   const courses = serveCourses(builtInCourses);
   const everyday = readEverydaySubjects();

@@ -1,7 +1,7 @@
 import { createInterface } from 'node:readline';
 import { parseArgs } from 'node:util';
 import { loadCareers } from '../careers/loadCareers';
-import { loadBuiltInCourses } from '../content/loadCourse';
+import { listBuiltInCourses } from '../content/loadCourse';
 import { runCommand } from '../runCommand';
 import { linkGoals } from './linkGoals';
 import { makeAnswerer } from './searchAnswers';
@@ -13,7 +13,7 @@ async function main(): Promise<void> {
   const { from } = parseArgs({ options: { from: { type: 'string' } } }).values;
   if (!from) throw new Error(USAGE);
   const answer = await makeAnswerer(
-    linkGoals((await readSources(from)).sources, loadBuiltInCourses(), loadCareers()),
+    linkGoals((await readSources(from)).sources, listBuiltInCourses(), loadCareers()),
   );
   for await (const line of createInterface({ input: process.stdin })) {
     if (line.trim()) console.log(JSON.stringify(await answer(line.trim())));

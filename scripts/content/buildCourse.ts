@@ -10,16 +10,26 @@ import { drawQuestions } from '@stepwell/domain/templates/draw';
 import type { Askable } from '@stepwell/domain/templates/template';
 import type { Library } from './library';
 import { ownerOf, type WrittenConcept } from './readConcept';
-import { writtenAssessments, writtenConcepts, type WrittenCourse, type WrittenModule } from './readCourse';
+import {
+  writtenAssessments,
+  writtenConcepts,
+  type WrittenCourse,
+  type WrittenModule,
+  type WrittenTeaching,
+} from './readCourse';
 
 const SIGNED = { v: 1, author: { id: 'built-in', notice: null } } as const;
 const PLACEMENT_QUESTIONS_PER_CONCEPT = 6;
 
-export interface BuiltInCourse extends WholeCourse {
+/** What the catalogue says of a course. */
+export interface ListedCourse {
   /** The folder's name, which is the course's identity in every version. */
   slug: string;
   listing: CourseListing;
   about: CourseAbout;
+}
+
+export interface BuiltInCourse extends ListedCourse, WholeCourse {
   /** The shared skills that each concept builds, by concept id. */
   builds: Record<string, string[]>;
 }
@@ -107,7 +117,7 @@ function versionOf(modules: ModuleOutline[]): string {
   return fingerprint(layout, VERSION_LENGTH);
 }
 
-function contentsOf({ modules, syllabus }: WrittenCourse): Pick<CourseAbout, 'skills' | 'syllabus'> {
+function contentsOf({ modules, syllabus }: WrittenTeaching): Pick<CourseAbout, 'skills' | 'syllabus'> {
   return {
     skills: modules.flatMap(({ title, concepts }) =>
       concepts.map(({ id, label, summary, lessons }) => ({
@@ -130,14 +140,11 @@ function contentsOf({ modules, syllabus }: WrittenCourse): Pick<CourseAbout, 'sk
   };
 }
 
-/** A course as it is published. Null if its own file could not be read. */
-export function buildCourse(library: Library, course: WrittenCourse): BuiltInCourse | null {
+/** Null if its own file could not be read. */
+export function listCourse(course: WrittenTeaching): ListedCourse | null {
   const { slug, head } = course;
   if (!head || course.modules.length === 0) return null;
   const { sources, checkedOn, serves, ...listed } = head;
-  const concepts = writtenConcepts(course);
-  const modules = course.modules.map((module) => moduleOutline(library, course, module));
-  const id = `${slug}-${versionOf(modules)}`;
   return {
     slug,
     listing: {
@@ -146,12 +153,25 @@ export function buildCourse(library: Library, course: WrittenCourse): BuiltInCou
       serves: serves.map((rule) => ({ ...rule, level: rule.level ?? head.level })),
     },
     about: { ...contentsOf(course), sources, checkedOn },
+  };
+}
+
+/** A course as it is published. */
+export function buildCourse(library: Library, course: WrittenCourse): BuiltInCourse | null {
+  const listed = listCourse(course);
+  if (!listed) return null;
+  const { slug, title, level } = listed.listing;
+  const concepts = writtenConcepts(course);
+  const modules = course.modules.map((module) => moduleOutline(library, course, module));
+  const id = `${slug}-${versionOf(modules)}`;
+  return {
+    ...listed,
     builds: Object.fromEntries(concepts.map((concept) => [concept.id, concept.builds])),
     outline: {
       ...SIGNED,
       id,
-      title: head.title,
-      level: head.level,
+      title,
+      level,
       builtIn: true,
       modules,
       ...(course.exam && { exam: course.exam.exam }),

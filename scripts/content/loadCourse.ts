@@ -1,15 +1,24 @@
-import { buildCourse, type BuiltInCourse } from './buildCourse';
+import { buildCourse, listCourse, type BuiltInCourse, type ListedCourse } from './buildCourse';
 import { describeFaults } from './contentFolder';
-import { openLibrary } from './library';
-import { readCourse } from './readCourse';
+import { openLibrary, type Library } from './library';
+import { readCourse, readTeaching } from './readCourse';
 
-export type { BuiltInCourse };
+export type { BuiltInCourse, ListedCourse };
+
+function faultless<Course>(library: Library, course: Course | null): Course {
+  if (!course || library.faults.length > 0) throw new Error(describeFaults(library.faults));
+  return course;
+}
 
 /** Reads only this course's files and the concepts that it names. The quality rules are left to `checkContent`. */
 export function loadCourse(slug: string, library = openLibrary()): BuiltInCourse {
-  const course = buildCourse(library, readCourse(library, slug));
-  if (!course || library.faults.length > 0) throw new Error(describeFaults(library.faults));
-  return course;
+  return faultless(library, buildCourse(library, readCourse(library, slug)));
+}
+
+/** Much quicker than loading them, as no question or mock paper is drawn. */
+export function listBuiltInCourses(): ListedCourse[] {
+  const library = openLibrary();
+  return library.courseSlugs().map((slug) => faultless(library, listCourse(readTeaching(library, slug))));
 }
 
 /** The named courses, or all of them. */

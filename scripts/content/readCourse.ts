@@ -35,6 +35,8 @@ export interface WrittenCourse {
   exam: WrittenExam | null;
 }
 
+export type WrittenTeaching = Omit<WrittenCourse, 'exam'>;
+
 export const writtenConcepts = ({ modules }: Pick<WrittenCourse, 'modules'>) =>
   modules.flatMap(({ concepts }) => concepts);
 export const writtenAssessments = ({ modules }: WrittenCourse) =>
@@ -98,11 +100,11 @@ function readSyllabus(library: Library, slug: string) {
   );
 }
 
-export function readCourse(library: Library, slug: string): WrittenCourse {
+export function readTeaching(library: Library, slug: string): WrittenTeaching {
   const file = library.open(`${slug}/course.yaml`);
   const data = file.read();
   const { modules, ...head } = data ?? {};
-  const course: Omit<WrittenCourse, 'exam'> = {
+  return {
     slug,
     file: file.path,
     head: data && file.check(courseHeadSchema, head),
@@ -114,5 +116,9 @@ export function readCourse(library: Library, slug: string): WrittenCourse {
     })),
     syllabus: readSyllabus(library, slug),
   };
+}
+
+export function readCourse(library: Library, slug: string): WrittenCourse {
+  const course = readTeaching(library, slug);
   return { ...course, exam: readExam(library, slug, writtenConcepts(course)) };
 }
