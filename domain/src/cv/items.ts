@@ -12,7 +12,7 @@ import type { CvEntryKind, CvEntryWords, SavedCv } from './savedCv';
 export const CV_SKILLS_ID = 'skills';
 const MOST_SKILLS_A_COURSE = 6;
 
-export interface CvFacts extends Pick<SavedRoute, 'start' | 'marks'> {
+interface CvFacts extends Pick<SavedRoute, 'start' | 'marks'> {
   goals: readonly GoalRecord[];
   pastJobs: readonly { goalRef: string; title: string }[];
 }
