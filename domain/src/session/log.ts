@@ -1,6 +1,11 @@
 import { localDateOf } from '../core/dates';
 import { clamp } from '../core/numbers';
-import { MAX_LOGGED_ANSWERS, MAX_SESSION_MINUTES, type SessionLog } from '../progress/sessionLog';
+import {
+  MAX_LOGGED_ANSWERS,
+  MAX_LOGGED_IDS,
+  MAX_SESSION_MINUTES,
+  type SessionLog,
+} from '../progress/sessionLog';
 import { lessonStagesOf, type Checkpoint, type Session } from './state';
 
 /** A lesson is finished or, in a revision session, a concept is. */
@@ -60,7 +65,8 @@ function logUpTo(end: Checkpoint, place: number, session: Session, userId: strin
     ...(start && {
       earlier: {
         lessonIds: finishedLessonIds.slice(0, start.lessons),
-        revisitedConceptIds: revisitedIds.slice(0, start.revisits),
+        // A long session can go over more concepts than a log may name. Their own logs have counted them.
+        revisitedConceptIds: revisitedIds.slice(0, start.revisits).slice(-MAX_LOGGED_IDS),
       },
     }),
     answers: session.asked

@@ -39,6 +39,19 @@ describe('a lesson', () => {
     expect(logsOf(learner.session, 'sam')[0]).toEqual(sent);
   });
 
+  it('can be logged after more concepts were gone over than one log may name', () => {
+    const learner = sit({ minutes: 30 });
+    learner.playUntil('end');
+    // A warm-up on three, and then two in each of six lessons.
+    const revisitedIds = Array.from({ length: 15 }, (_, place) => `concept-${place}`);
+    const checkpoints = learner.session.checkpoints.map((each, place) => ({
+      ...each,
+      revisits: 5 + 2 * place,
+    }));
+    const logs = logsOf({ ...learner.session, revisitedIds, checkpoints }, 'sam');
+    expect(logs.flatMap((log) => sessionLogSchema.parse(log).revisitedConceptIds)).toEqual(revisitedIds);
+  });
+
   it('counts for its own day, either side of midnight', () => {
     const learner = sit({ now: new Date(2027, 1, 1, 23, 54).getTime() });
     learner.playUntil('recap');
