@@ -2,6 +2,7 @@ import { describeDiagram } from '../diagrams/diagram';
 import { spokenBy } from './applyRules';
 import type { Feedback } from './feedback';
 import { rulesFor, type ShownAsk } from './kinds';
+import { spokenScaffold } from './scaffold';
 import type { ShownQuestion } from './shown';
 
 export const directionOf = (question: ShownAsk) => rulesFor(question).direction(question);
@@ -23,7 +24,7 @@ export function spokenQuestion(question: ShownQuestion, withScaffold = false): s
   return [
     prompt,
     ...(diagram ? [describeDiagram(diagram)] : []),
-    ...(withScaffold && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : []),
+    ...(withScaffold && scaffold ? spokenScaffold(scaffold) : []),
     ...(direction ? [direction] : []),
     ...spokenBy(rulesFor(question), question),
   ].join('\n');

@@ -66,7 +66,9 @@ function inOrder(lesson: Lesson, tutorId: TutorId, plan: TeachingPlan): Block[] 
 }
 
 /** A picture shares a step with the teaching next to it, and with the explanation if it can. */
-function withPicturesJoined(blocks: Block[]): Card[] {
+function withPicturesJoined(blocks: Block[], { visualNumbers, stepByStep }: TeachingPlan): Card[] {
+  // Someone who needs numbers as pictures should not tap through every sentence before seeing one.
+  const leadsExplanation = visualNumbers && stepByStep;
   const cards: Card[] = blocks.map((block) => ({ block }));
   return cards.filter(({ block }, place) => {
     if (block.type !== 'diagram') return true;
@@ -74,7 +76,11 @@ function withPicturesJoined(blocks: Block[]): Card[] {
     const host = ['explanation', 'example', 'task']
       .flatMap((type) => [before, after].filter((card) => card?.block.type === type))
       .find((card) => !card?.picture);
-    if (host) host.picture = { block, isFirst: host === after };
+    if (host)
+      host.picture = {
+        block,
+        isFirst: host === after || (leadsExplanation && host.block.type === 'explanation'),
+      };
     return !host;
   });
 }
@@ -86,7 +92,7 @@ export function cardsOf(lesson: Lesson, tutorId: TutorId, plan: TeachingPlan, ha
         block.type === 'task' && isSum(block) ? { type: 'question', questionIds: [], tryIt: true } : block,
       )
     : lesson.blocks.filter(({ type }) => type !== 'question');
-  const cards = withPicturesJoined(inOrder({ ...lesson, blocks }, tutorId, plan));
+  const cards = withPicturesJoined(inOrder({ ...lesson, blocks }, tutorId, plan), plan);
   // The third step is a question, so the explanation comes no later than second.
   const explained = cards.findIndex(({ block }) => isExplanation(block));
   if (hasQuestions && explained > 1) cards.splice(1, 0, ...cards.splice(explained, 1));

@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 import { numbered, shortened } from '../core/wording';
+import { WORKING_CHART } from '../questions/scaffold';
 import { fillBlanks } from './blanks';
 import { numeral } from './numerals';
 import { isFormula, setNumber, workOut, type Scope, type Style } from './scope';
@@ -43,7 +44,7 @@ export function workSteps({ working = [] }: Source, scope: Scope, lastStyle?: St
 export function sumOf({ shows, value }: Step, scope: Scope, hidden: Step[] = []): string {
   if (!value || !/[-+*/^(×÷−]/.test(shows) || /(?<!sqrt)(?<=\w)\(|[?%<>=]/.test(shows)) return '';
   return shows
-    .replace(/(?<=[\w)]) *([-+*/]) */g, (_, sign: string) => SIGNS[sign] ?? sign)
+    .replace(/(?<=[\w)]) *([-+*/^]) */g, (_, sign: string) => SIGNS[sign] ?? sign)
     .replaceAll('-', '−')
     .replace(/[a-z]\w*/gi, (name, place: number, whole: string) => {
       const step = hidden.findIndex((earlier) => earlier.name === name);
@@ -53,7 +54,8 @@ export function sumOf({ shows, value }: Step, scope: Scope, hidden: Step[] = [])
       const text = numeral(known, scope.styles.get(name));
       const isRaised = /^ *\^/.test(whole.slice(place + name.length));
       return (known.lt(0) && place > 0) || (isRaised && /[−/]/.test(text)) ? `(${text})` : text;
-    });
+    })
+    .replaceAll('^(step', ' to the power of (step');
 }
 
 const sentence = (says: string, maths = '', gap = ' ') =>
@@ -98,7 +100,7 @@ export function helpFrom(
     instructions,
     chart: {
       kind: 'steps' as const,
-      title: 'One step at a time',
+      title: WORKING_CHART,
       steps: lines.map(({ label }) => ({ label })),
       cycle: false,
     },

@@ -63,11 +63,35 @@ it.each([
   ['2+2=7', '7'],
   ['19<+.5', '1.5'],
   ['1÷0=', ''],
+  ['1÷3=×3', '1'],
+  ['2π3²', '56.548668'],
+  ['2−5=²', '9'],
+  ['2000×1.03^4', '2,251.01762'],
+  ['2^100', '1.26765×10^30'],
+  [[...'3.2', '×10^', ...'−8'], '3.2×10^−8'],
+  [['4', '×10^', ...'−8=²'], '1.6×10^−15'],
+  [['√(', ...'5²+12²'], '13'],
+  [['∛(', ...'−27'], '−3'],
+  [['√(', ...'−4'], ''],
+  [['8', 'sin(', ...'30'], '4'],
+  [['tan⁻¹(', ...'3÷4'], '36.869898'],
+  [['tan(', ...'90'], ''],
+  [['cos⁻¹(', '<', '7'], '7'],
 ])('the calculator turns the keys %s into "%s"', (keys, result) => {
   expect(resultOf([...keys].reduce(afterKey, ''))).toBe(result);
 });
 
 describe('a shown question', () => {
+  it.each([
+    [{ explanation: '12 × sin 37° = 7.2 cm.' }, true],
+    [{ explanation: '2,500 × 1.05^5 = £3,190.70.' }, true],
+    [{ explanation: '√81 = 9.' }, undefined],
+    [{ explanation: 'sin 30° = 0.5.', noCalculator: true }, undefined],
+    [{ prompt: 'Use a calculator to find the interest.' }, true],
+  ])('with %o needs a calculator: %s', (fields, needs) => {
+    expect(showQuestion({ ...ALL[0], ...fields }, 'seed').needsCalculator).toBe(needs);
+  });
+
   it('holds no key, hint or feedback', () => {
     expect(JSON.stringify(ALL.map((question) => showQuestion(question, 'seed')))).not.toMatch(
       /Secret|right|4\.5/,

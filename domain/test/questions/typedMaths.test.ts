@@ -81,6 +81,8 @@ it.each([
   ['expression', 'y = 2x + 1', undefined, ['1+2x', 'y=2x+1'], [], ['x=2x+1']],
   ['expression', '-1 < x <= 3', undefined, ['3 ≥ x > −1'], [], ['-1<x<3', 'x≤3', 'x']],
   ['expression', '3.2 × 10^-4', 'standard', ['3.2×10⁻⁴'], ['0.00032', '32×10^-5'], ['3.2×10^4']],
+  ['expression', '√(y − 17)', undefined, ['√(y-17)', '√(-17+y)'], [], ['√(y-16)', '√y-17', '√(17-y)']],
+  ['expression', '√(1 − x²)', undefined, ['√((1-x)(1+x))'], [], ['1-x']],
   ['expression', '2√3', undefined, ['√12'], [], ['3.46']],
   ['expression', '2√3', 'simplest', ['√3×2'], ['√12'], []],
 ])('%s %s is marked by value, and by the form %s', (type, answer, form, both, one, none) => {

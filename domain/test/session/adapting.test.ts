@@ -109,6 +109,7 @@ describe('a learner who showed skills in a check', () => {
 describe('the teaching plan', () => {
   it('can open a lesson with its picture or with a task', () => {
     expect(sit({ plan: { lead: 'diagram' } }).session.step).toMatchObject({ picture: { isFirst: true } });
+    expect(sit({ plan: { visualNumbers: true, stepByStep: true } }).session.step.picture.isFirst).toBe(true);
     expect(sit({ plan: { lead: 'task' } }).at()).toBe('task');
   });
 

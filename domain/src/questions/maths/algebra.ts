@@ -4,6 +4,8 @@ import { evaluate } from './evaluate';
 import { namesIn, nodesOf, operandsOf, type Expression } from './parse';
 
 const TRIALS = 12;
+/** Trials run from 1 to 9, times the first of these at which both sides have a value. √(y − 17) has none at 1. */
+const SCALES = ['1', '10', '0.1', '100', '0.01', '1000', '1000000'];
 /** Roots are rounded, so 2√2 and √8 agree only this closely. */
 const ROUNDING = new Fraction('1e-12');
 const INEQUALITIES = ['<', '<=', '>', '>='];
@@ -27,13 +29,17 @@ export function isEquivalent(one: Expression, other: Expression): boolean {
   }
   const names = [...new Set([...namesIn(one), ...namesIn(other)])].sort();
   const random = seededRandom('trials');
-  const trials = Array.from({ length: TRIALS }, (_, trial) => {
-    const pick = () => new Fraction(100 + Math.floor(random() * 800), trial % 2 && random() < 0.6 ? -97 : 97);
-    const scope = Object.fromEntries(names.map((name) => [name, pick()]));
-    const [a, b] = [evaluate(one, scope), evaluate(other, scope)];
-    return a && b && a.sub(b).abs().lte(a.abs().mul(ROUNDING));
-  });
-  return trials.includes(true) && !trials.includes(false);
+  for (const scale of SCALES) {
+    const trials = Array.from({ length: TRIALS }, (_, trial) => {
+      const pick = () =>
+        new Fraction(100 + Math.floor(random() * 800), trial % 2 && random() < 0.6 ? -97 : 97);
+      const scope = Object.fromEntries(names.map((name) => [name, pick().mul(scale)]));
+      const [a, b] = [evaluate(one, scope), evaluate(other, scope)];
+      return a && b && a.sub(b).abs().lte(a.abs().mul(ROUNDING));
+    }).filter((agrees) => agrees !== null);
+    if (trials.length > 0) return trials.every(Boolean);
+  }
+  return false;
 }
 
 const isSum = (node: Expression) => operandsOf(node, '+', '-') !== null;

@@ -58,6 +58,7 @@ const OPERATIONS = new Map(
     floor: (a) => a.floor(),
     ceil: (a) => a.ceil(),
     sqrt: (a) => power(a, new Fraction(1, 2)),
+    cbrt: (a) => power(a.abs(), new Fraction(1, 3)).mul(a.s),
     sin: ofAngle(Math.sin),
     cos: ofAngle(Math.cos),
     tan: (a) => ofAngle(Math.sin)(a).div(ofAngle(Math.cos)(a)),

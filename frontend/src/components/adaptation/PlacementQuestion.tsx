@@ -1,5 +1,6 @@
 import { MAX_PLACEMENT_QUESTIONS } from '@stepwell/domain/adaptation/placement';
 import { whatIsMissing } from '@stepwell/domain/questions/complete';
+import { needsCalculator } from '@stepwell/domain/questions/calculator';
 import type { Question, Response } from '@stepwell/domain/questions/question';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
@@ -57,7 +58,7 @@ export function PlacementQuestion({ courseId, question, number, seed, onAnswer }
           response={response}
           onChange={setResponse}
           scaffold={visualNumbers}
-          calculator={calculator}
+          calculator={calculator || needsCalculator(question)}
         />
       </View>
       <ReportMistake

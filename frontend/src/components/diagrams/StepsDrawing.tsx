@@ -8,9 +8,13 @@ import { Tag } from '../kit/Tag';
 import { MathsText } from '../markdown/MathsText';
 import { Label, useLabelSize, type DrawingProps } from './drawing';
 
+/** Beside its step's number, "+ 5" would read as "2 + 5". */
+const STARTS_WITH_A_SIGN = /^[+−×÷] /;
+
 export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'>) {
   const { colours } = useTheme();
   const middle = useLabelSize().size + 2;
+  const isNumbered = cycle || !steps.some(({ label }) => STARTS_WITH_A_SIGN.test(label));
   return (
     <View>
       {steps.map(({ label, detail }, place) => {
@@ -19,8 +23,8 @@ export function StepsDrawing({ diagram: { steps, cycle } }: DrawingProps<'steps'
           <View key={place}>
             <Row stacks style={{ padding: space.md, borderRadius: radius.md, backgroundColor: tint }}>
               <Svg width={2 * middle} height={2 * middle} style={{ flexShrink: 0 }}>
-                <Circle cx={middle} cy={middle} r={middle} fill={ink} />
-                <Label x={middle} y={middle} text={String(place + 1)} tone="page" />
+                <Circle cx={middle} cy={middle} r={isNumbered ? middle : middle / 3} fill={ink} />
+                {isNumbered && <Label x={middle} y={middle} text={String(place + 1)} tone="page" />}
               </Svg>
               <Stack gap="none" style={{ flexShrink: 1 }}>
                 <MathsText variant="strong" text={label} />

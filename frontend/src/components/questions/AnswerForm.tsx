@@ -43,7 +43,11 @@ export function AnswerForm({ scaffold, calculator, ...answer }: AnswerFormProps)
         {!!direction && <Markdown text={direction} variant="small" tone="quiet" />}
         <Input {...answer} />
         {calculator && !marking && !question.noCalculator && isAboutNumbers(question) && (
-          <Calculator prompt={prompt} onUse={takesResult ? (result) => onChange([result]) : undefined} />
+          <Calculator
+            prompt={prompt}
+            scientific={question.needsCalculator}
+            onUse={takesResult ? (result) => onChange([result]) : undefined}
+          />
         )}
       </Stack>
     </Stack>

@@ -33,7 +33,7 @@ export function PadKey({ face, hue = 'neutral', ...control }: PadKeyProps) {
         <Text
           variant="heading"
           tone={hue}
-          style={[/^[a-z]{2}/.test(face) && WORD, /^[a-z]$/.test(face) && { fontStyle: 'italic' }]}
+          style={[/^(?:[a-z]{2}|.{4})/.test(face) && WORD, /^[a-z]$/.test(face) && { fontStyle: 'italic' }]}
         >
           {face}
         </Text>

@@ -7,6 +7,9 @@ import { Touchable } from '../kit/Touchable';
 import { MathsText } from '../markdown/MathsText';
 import { labelWith, useInk, VerdictIcon, type Verdict } from './verdicts';
 
+/** At the size of a word, a colon is hard to tell from a semicolon. */
+const LONE_MARK = /^[.,:;!?'’"]$/;
+
 interface TileProps {
   text: string;
   /** For a screen reader, in place of the text. */
@@ -58,7 +61,7 @@ export function Tile({
         style,
       ]}
     >
-      <MathsText text={text} variant="lesson" />
+      <MathsText text={text} variant={LONE_MARK.test(text) ? 'title' : 'lesson'} />
       <VerdictIcon verdict={verdict} size={20} />
     </Touchable>
   );

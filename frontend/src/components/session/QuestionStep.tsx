@@ -1,3 +1,4 @@
+import { needsCalculator } from '@stepwell/domain/questions/calculator';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import { canGiveUp } from '@stepwell/domain/session/answering';
 import { conceptIn } from '@stepwell/domain/session/context';
@@ -129,7 +130,7 @@ export function QuestionStep(props: QuestionStepProps) {
         response={response}
         revealed={marked}
         scaffold={plan.visualNumbers || step.guided}
-        calculator={plan.calculator}
+        calculator={plan.calculator || needsCalculator(question)}
         onChange={(changed) => dispatch({ type: 'respond', response: changed })}
         onSubmit={() => dispatch({ type: 'next' })}
         FeedbackFrame={InView}

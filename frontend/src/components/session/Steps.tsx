@@ -1,4 +1,5 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
+import { currentLesson } from '@stepwell/domain/session/context';
 import { isTeaching } from '@stepwell/domain/session/position';
 import { tutorsOpening } from '@stepwell/domain/session/speech';
 import { useEffect, type ReactNode } from 'react';
@@ -13,6 +14,7 @@ import { Notice } from '../kit/Notice';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { ReadingFrame, SentenceBeingRead } from '../markdown/Markdown';
 import { InView, Screenful, Settled } from './Feed';
+import { KeyWords } from './KeyWords';
 import { StepHeading } from './SessionProgress';
 import { StepView, StillStep } from './StepView';
 import { TutorCorner } from './TutorCorner';
@@ -75,6 +77,7 @@ export function Steps({ beingRead, children, ...live }: StepsProps) {
                   )}
                 </ReadingFrame>
               </SentenceBeingRead>
+              {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}
             </Appear>
           </View>
           {children}

@@ -1,6 +1,6 @@
 import type { QuizDraft } from '@stepwell/domain/assessments/quizDraft';
-import { describeDiagram } from '@stepwell/domain/diagrams/diagram';
 import { countOf } from '@stepwell/domain/core/wording';
+import { spokenScaffold } from '@stepwell/domain/questions/scaffold';
 import type { ShownQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { useEffect, useRef, useState } from 'react';
@@ -29,7 +29,7 @@ const TIME_UP = {
 
 function speechFor(question: ShownQuestion, visual: boolean): string {
   const { scaffold } = question;
-  const help = visual && scaffold ? [describeDiagram(scaffold.diagram), ...scaffold.steps] : [];
+  const help = visual && scaffold ? spokenScaffold(scaffold) : [];
   return [spokenQuestion(question), ...help].join('\n');
 }
 
@@ -127,7 +127,7 @@ export function QuizRunner({ context, draft }: { context: AssessmentContext; dra
             onChange={(response) => quiz.answer(current.id, response)}
             onSubmit={quiz.next}
             scaffold={quiz.visual}
-            calculator={quiz.visual || calculator}
+            calculator={quiz.visual || calculator || current.shown.needsCalculator}
           />
           <ReportMistake
             key={current.id}

@@ -76,13 +76,15 @@ export function polygonFigure(diagram: DiagramOf<'polygon'>): Mark[] {
   ];
 }
 
+const OUTSIDE_ARC = 26;
+
 export function bearingsFigure({ from, unit, legs }: DiagramOf<'bearings'>): Mark[] {
   const longest = Math.max(...legs.map(({ distance }) => sizeOf(distance) || 1));
   const marks: Mark[] = [];
   let [start, name] = [ORIGIN, from];
-  const stop = (away: number[]): Mark[] => [{ dot: start }, { text: name, at: start, away, gap: 8 }];
+  const stop = (away: number[], gap = 8): Mark[] => [{ dot: start }, { text: name, at: start, away, gap }];
   for (const { to, bearing, distance } of legs) {
-    const heading = 90 - sizeOf(bearing);
+    const [heading, free] = [90 - sizeOf(bearing), 360 - sizeOf(bearing)];
     // A very short leg would have no room for its labels.
     const end = towards(start, heading, Math.max(sizeOf(distance) || 1, longest * 0.6));
     marks.push(
@@ -90,8 +92,10 @@ export function bearingsFigure({ from, unit, legs }: DiagramOf<'bearings'>): Mar
       ...northFrom(start, longest * 0.6),
       { path: [start, end] },
       beside(start, end, textOf(distance, unit)),
-      // The name keeps to the part of the turn that the bearing leaves free.
-      ...stop([0.5, 0.25, 0.75].map((share) => 90 + share * (360 - sizeOf(bearing)))),
+      // The name keeps to the part of the turn that the bearing leaves free, or stands outside the arc if that is narrow.
+      ...(free < 90
+        ? stop([0, 180], OUTSIDE_ARC)
+        : stop([0.5, 0.25, 0.75].map((share) => 90 + share * free))),
     );
     [start, name] = [end, to];
   }

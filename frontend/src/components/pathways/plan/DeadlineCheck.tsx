@@ -55,14 +55,10 @@ export function DeadlineCheck({ deadline, rhythm, preview, lengths, onChange }: 
   const title = `This plan ends ${countOf(-spare, 'day')} too late`;
   const leftOut = describeLeftOut(workload.outline, timetable, rhythm.examDate, SKILLS_NAMED);
   const fitting = smallestChangeToFit(rhythm, { ...workload, deadline }, lengths);
+  // Where the exam's marks are known, the lessons are put in order already.
+  const advice = leftOut && workload.outline.exam ? '' : ' Put the modules that you need most at the top.';
   if (!fitting)
-    return (
-      <Notice
-        kind="warning"
-        title={title}
-        message={`No plan finishes by then. Put the modules that you need most at the top.${leftOut}`}
-      />
-    );
+    return <Notice kind="warning" title={title} message={`No plan finishes by then.${advice}${leftOut}`} />;
   return (
     <Notice
       kind="warning"

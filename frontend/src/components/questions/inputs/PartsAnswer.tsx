@@ -52,7 +52,9 @@ export function PartsAnswer({
             style={{ paddingTop: space.md, borderTopWidth: 1, borderColor: colours.divider }}
           >
             <Row gap="sm" wrap>
-              <Tag label={name} hue={hueOf(verdictIf(marked?.right))} />
+              <Stack>
+                <Tag label={name} hue={hueOf(verdictIf(marked?.right))} />
+              </Stack>
               <Text variant="small" tone="quiet" style={{ flexGrow: 1 }}>
                 {factLine(part.method && 'Working', marked ? `${marked.marks} of ${worth}` : worth)}
               </Text>

@@ -1,7 +1,5 @@
 import type { ShownOf } from '@stepwell/domain/questions/shown';
 import { withPick } from '@stepwell/domain/questions/types/finding';
-import { space } from '../../../theme/metrics';
-import { Card } from '../../kit/Card';
 import { Row, Stack } from '../../kit/Layout';
 import type { AnswerProps } from '../answerProps';
 import { Tile } from '../Tile';
@@ -9,7 +7,7 @@ import { verdictOn } from '../verdicts';
 
 const SENTENCE = { justifyContent: 'space-between', paddingVertical: 6 } as const;
 
-/** Words are tiles. Sentences stay one passage, in which the chosen ones light up. */
+/** Each word or sentence is a tile, in the order of the text. */
 export function TapAnswer({
   question: { pieces, by, count },
   response,
@@ -28,11 +26,7 @@ export function TapAnswer({
         verdict={verdict}
         locked={!!marking}
         onPress={() => onChange(withPick(response, pick, count))}
-        style={
-          by === 'word'
-            ? undefined
-            : { ...SENTENCE, ...(!chosen && !verdict && { borderColor: 'transparent' }) }
-        }
+        style={by === 'word' ? undefined : SENTENCE}
       />
     );
   });
@@ -45,10 +39,8 @@ export function TapAnswer({
     );
   }
   return (
-    <Card style={{ padding: space.xs }}>
-      <Stack gap="none" {...group}>
-        {tiles}
-      </Stack>
-    </Card>
+    <Stack gap="xs" {...group}>
+      {tiles}
+    </Stack>
   );
 }
