@@ -11,6 +11,7 @@ import { checkGuessing } from './rules/guessingRules';
 import { checkNames } from './rules/nameRules';
 import { checkSkillsBuilt } from './rules/skillRules';
 import { checkSyllabus } from './rules/syllabusRules';
+import { checkTutoring } from './rules/tutorRules';
 
 /** Its folder's concepts, so that their faults show even while the course's own file cannot be read. */
 function checkOwnConcepts(library: Library, { slug }: WrittenCourse): void {
@@ -29,6 +30,7 @@ const RULES = [
   checkNames,
   checkSkillsBuilt,
   checkReleased,
+  checkTutoring,
 ];
 
 export interface CheckedContent {

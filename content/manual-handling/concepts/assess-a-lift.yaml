@@ -144,7 +144,7 @@ questions:
     text: '[Task|Time|Team], [Individual|Injury|Inspection], [Load|Lift|Law] and [Environment|Effort|Energy].'
     explanation: These are the four things to check before you move a load.
     hints:
-      - 'Go through TILE: task, individual, load, environment.'
+      - Think of what you check before you lift.
       - They answer how, who, what and where.
       - The last one means the place.
   - id: q2

@@ -163,7 +163,7 @@ questions:
       - Only staff who work full time: Hours make no difference.
     explanation: The Act gives duties to everyone at work.
     hints:
-      - Both employers and workers have duties.
+      - Could one person keep a whole workplace safe?
       - Think about who can cause an accident.
       - The lesson showed two lists.
   - id: q2

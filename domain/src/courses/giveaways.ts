@@ -1,4 +1,5 @@
 import { describeDiagram } from '../diagrams/diagram';
+import { rulesFor } from '../questions/kinds';
 import type { Question } from '../questions/question';
 import { numbersIn, statesNumber } from '../tutors/statedNumbers';
 
@@ -18,14 +19,12 @@ export function giveawayFaults(question: Question): string[] {
   if (!scaffold) return [];
   const shown = [describeDiagram(scaffold.diagram), ...scaffold.steps].join('\n');
 
-  if (question.type === 'chooseOne') {
-    const named = question.options.filter(({ text }) => shown.includes(text) && !prompt.includes(text));
-    return named.length === 1 && named[0]?.right
-      ? ['The scaffold names the right option, and no other.']
-      : [];
-  }
-  if (question.type !== 'number') return [];
-  if (statesNumber(shown, question)) return ['The scaffold states the answer.'];
+  const rules = rulesFor(question);
+  const named = rules.rivals?.(question).filter(({ text }) => shown.includes(text) && !prompt.includes(text));
+  if (named?.length === 1 && named[0]?.right) return ['The scaffold names the right option, and no other.'];
+  const key = rules.numberKey?.(question);
+  if (!key) return [];
+  if (statesNumber(shown, { ...key, prompt })) return ['The scaffold states the answer.'];
   const given = numbersIn(prompt).map(({ value }) => value);
   const isRecalled = !sum && !question.diagram && !question.noCalculator;
   return isRecalled && factsIn(scaffold).some((fact) => !given.includes(fact))

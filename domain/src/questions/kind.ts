@@ -67,6 +67,10 @@ export interface Rules<Ask, Shown> {
   keyIs?(question: Ask, value: number): boolean;
   /** The same question with another key, for a slip that is carried forward. */
   withKey?(question: Ask, value: Fraction): Ask;
+  /** The written options, where just one is to be chosen. */
+  rivals?(question: Ask): { text: string; right?: boolean }[];
+  /** The key, where it is one number that the learner types. */
+  numberKey?(question: Ask): { answer: number; tolerance: number };
   /** The chance of a right answer from a blind guess. */
   luck(question: Ask): number;
   rightResponse(question: Ask): Response;

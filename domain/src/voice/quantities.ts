@@ -19,10 +19,12 @@ const UNITS: Record<string, string> = {
 const PER_UNITS: Record<string, string> = { ...UNITS, s: 'second' };
 const POWERS: Record<string, string> = { '²': 'square ', '³': 'cubic ' };
 const SCALES: Record<string, string> = { C: ' Celsius', F: ' Fahrenheit' };
+const LARGE_SUMS: Record<string, string> = { k: 'thousand', m: 'million', bn: 'billion' };
 
 const AMOUNT = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const unitIn = (units: object) => `(${Object.keys(units).join('|')})(?![A-Za-z])([²³]?)`;
 const MEASURE = new RegExp(`(?:(${AMOUNT}) ?|(?<![\\w'’.]))${unitIn(UNITS)}(?:/${unitIn(PER_UNITS)})?`, 'g');
+const LARGE_SUM = new RegExp(`(£${AMOUNT})(${Object.keys(LARGE_SUMS).join('|')})\\b`, 'gi');
 
 const PHONE_NUMBER =
   /\b(?:116 123|85258|0\d{3}(?: \d{3,4}){1,2})\b|(?<=\b(?:call|ring|phone|dial|NHS) )(?:999|111)\b/gi;
@@ -57,7 +59,8 @@ function fraction({ whole, top, bottom }: Fraction) {
 }
 
 /** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
-export function quantitiesInWords(text: string): string {
+export function quantitiesInWords(written: string): string {
+  const text = written.replace(LARGE_SUM, (_, sum, size: string) => `${sum} ${LARGE_SUMS[size.toLowerCase()]}`);
   // In "C = 12 + 3g", the g is a letter of the formula.
   const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
   const measured = spaced
@@ -68,7 +71,8 @@ export function quantitiesInWords(text: string): string {
   return aroundFractions(measured)
     .map((piece) => (typeof piece === 'string' ? piece : fraction(piece)))
     .join('')
-    .replace(new RegExp(`£(${AMOUNT})( million| billion)?`, 'g'), money)
+    .replace(new RegExp(`£(${AMOUNT})( thousand| million| billion)?`, 'g'), money)
+    .replace(/£ *(\([^()]*\)|blank\b|[A-Za-z]\b)?/g, '$1 pounds ')
     .replace(/(?<=\ban? [\d,]+ (?:pound|\w*metre|\w*gram|\w*litre))s\b/gi, '')
     .replace(/(?<=\d)p\b/g, ' pence')
     .replace(/\bmph\b/g, 'miles per hour')

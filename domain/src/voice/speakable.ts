@@ -43,6 +43,11 @@ const SYMBOLS: Rule[] = [
   [/\+/g, ' plus '],
   [/√/g, ' the square root of '],
   [/π/g, ' pi '],
+  [/≡/g, ' is identical to '],
+  [/∩/g, ' intersection '],
+  [/∪/g, ' union '],
+  [/(?<=[A-Za-z)])′/g, ' dash '],
+  [/(?<=[²³])(?=\w)/g, ' '],
   [/²/g, ' squared'],
   [/³/g, ' cubed'],
   [/&/g, ' and '],
@@ -63,12 +68,31 @@ const SIGNS: Rule[] = [
   [/(?<=\d)(?: : (?=\d)|:(?=\d(?!\d)|\d{3}|[6-9]\d|\d\d,\d))/g, ' to '],
 ];
 
+const OPERATOR = String.raw`\b(?:plus|minus|times|divided by|over)\b`;
+const HOLDS_A_SUM = new RegExp(String.raw`\S +${OPERATOR} +\S|\bminus +\S`);
+const SUM_BEFORE = new RegExp(String.raw`(?:(?:${OPERATOR}|(?:power|root) of) *|[\w)])$`);
+const SUM_AFTER = new RegExp(String.raw`^(?: *${OPERATOR}|[\w(])`);
+const POWER_AFTER = /^ *(?:squared|cubed|to the power)/;
+
+/** Says the brackets that change a sum's value, from the inside out. Those round an aside or a point stay silent. */
+function withBracketsSaid(text: string): string {
+  const said = text.replace(/\(([^()]+)\)/g, (written, inside: string, at: number) => {
+    const [before, after] = [text.slice(0, at), text.slice(at + written.length)];
+    const isPartOfSum = HOLDS_A_SUM.test(inside) && (SUM_BEFORE.test(before) || SUM_AFTER.test(after));
+    return (isPartOfSum || POWER_AFTER.test(after)) && !inside.includes(', ')
+      ? ` open bracket ${inside} close bracket `
+      : written;
+  });
+  return said === text ? text : withBracketsSaid(said);
+}
+
 const applying = (rules: Rule[], start: string) =>
   rules.reduce((text, [pattern, words]) => text.replace(pattern, words), start);
 
 /** One sentence as it should be heard: no markup, and every operator, fraction and unit in words. */
 export function speakable(sentence: string): string {
-  return applying(SYMBOLS, quantitiesInWords(applying([...MARKUP, ...SIGNS], withPowersSaid(sentence))))
+  const plain = applying([...MARKUP, ...SIGNS], withPowersSaid(sentence));
+  return withBracketsSaid(applying(SYMBOLS, quantitiesInWords(plain)))
     .replace(/\s+/g, ' ')
     .replace(/(?<=\() | (?=[,.)](?!\d))/g, '')
     .trim()

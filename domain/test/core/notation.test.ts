@@ -58,7 +58,7 @@ it('raises powers, and leaves one that it cannot raise whole', () => {
 it.each([
   ['Use by 12/03', 'Use by 12/03.'],
   ['Open 24/7', 'Open 24/7.'],
-  ['(x + 1)/2', '(x plus 1) over 2.'],
+  ['(x + 1)/2', 'open bracket x plus 1 close bracket over 2.'],
   ['10^-3 or 2⁵ or 2¹²', '10 to the power of minus 3 or 2 to the power of 5 or 2 to the power of 12.'],
 ])('says %s as it is shown', (written, spoken) => {
   expect(speakable(written)).toBe(spoken);

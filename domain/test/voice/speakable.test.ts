@@ -43,3 +43,22 @@ it('keeps every word, in order, in pieces that Android can speak', () => {
     }),
   );
 });
+
+it.each([
+  ['£1.5m', '1.5 million pounds.'],
+  ['£25k', '25 thousand pounds.'],
+  ['£1.25bn', '1.25 billion pounds.'],
+  ['It costs £ (gap 1) or £x', 'It costs (gap 1) pounds or x pounds.'],
+  ['24/7 care', '24/7 care.'],
+  ['use by 12/03', 'use by 12/03.'],
+  ['an 80/20 split', 'an 80/20 split.'],
+  ['20 − (2 + 4) ÷ 2', '20 minus open bracket 2 plus 4 close bracket divided by 2.'],
+  ['(−3)²', 'open bracket minus 3 close bracket squared.'],
+  ['2(1 + 3(x − 1))', '2 open bracket 1 plus 3 open bracket x minus 1 close bracket close bracket.'],
+  ['a^3b ≡ c', 'a cubed b is identical to c.'],
+  ['A′ ∩ B', 'A dash intersection B.'],
+  ['Add them (2 + 4) first', 'Add them (2 plus 4) first.'],
+  ['Plot A(2, −3) now', 'Plot A(2, minus 3) now.'],
+])('keeps the meaning of %s', (written, said) => {
+  expect(speakable(written)).toBe(said);
+});

@@ -1,5 +1,6 @@
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { percent } from '@stepwell/domain/core/wording';
+import { rulesFor } from '@stepwell/domain/questions/kinds';
 import type { Library } from '../library';
 import { fixedQuestionsOf, ownerOf } from '../readConcept';
 import { writtenConcepts, type WrittenCourse } from '../readCourse';
@@ -25,7 +26,8 @@ export function checkGuessing(library: Library, course: WrittenCourse): void {
   const questions = writtenConcepts(course)
     .filter(({ ref }) => ownerOf(ref) === course.slug)
     .flatMap(fixedQuestionsOf)
-    .filter((question) => question.type === 'chooseOne');
+    .map((question) => ({ id: question.id, options: rulesFor(question).rivals?.(question) ?? [] }))
+    .filter(({ options }) => options.length > 0);
   if (questions.length < FEWEST_TO_JUDGE) return;
 
   for (const [trick, rate] of Object.entries(TRICKS)) {

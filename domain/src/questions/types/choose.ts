@@ -90,6 +90,7 @@ export const chooseOne = questionKind(
   {
     ...choosing,
     direction: () => 'Choose one.',
+    rivals: ({ options }) => options,
     missing: (shown, response) => (pickedCount(shown, response) === 1 ? null : 'Choose one answer.'),
     answer: ({ options }) => textsOf(options, true).join(''),
     askAloud: () => 'Say one letter.',

@@ -104,6 +104,7 @@ export const number = questionKind(written('number', numberFields), shownAs('num
   show: ({ unit }) => ({ unit }),
   direction: () => 'Give a number.',
   needsScaffold: () => true,
+  numberKey: ({ answer, tolerance }) => ({ answer, tolerance }),
   withKey: (question, value) => ({
     ...question,
     answer: value.valueOf(),

@@ -78,7 +78,7 @@ export const HARM_FROM_OTHERS = [
     ${WHO} ... (watch~|film~|record~|${IMAGES} of) (me|you) .. (shower~|bath|undress~|naked|changing|changed|no clothes); woke up ... (on top of me|sex with me|my (clothes|underwear) .. of)
     ((ask~|pressur~|mak~|made|forc~|want~|beg~|pester~|tell~) me|${WHO} .. (ask~|wants|demand~)) ... (nudes|(naked|nude|rude|dirty|sexual|sexy|explicit|intimate) ${IMAGES}|${IMAGES} ... (my (body|underwear)|no clothes|without .. clothes|naked))
     (send~|sent|show~) me .. (porn|nudes|(sexual|dirty|naked|explicit|dick) \\w+); my nudes; nudes of me; i .. sent .. nudes?; (naked|nude|intimate|private|sexual) ${IMAGES} of me
-    (threat\\w*|unless i|if i do not .. ${WHO}) ... (shar~|post~|send~|leak~|put) .. ${IMAGES}; ${WHO} ... (share|post|send|leak|put) .. ${IMAGES} ... (unless i|if i do not|if i leave)
+    (threat(?!s?\\b)\\w+|threats? (to|of|about|me|that)|unless i|if i do not .. ${WHO}) ... (shar~|post~|send~|leak~|put) .. ${IMAGES}; ${WHO} ... (share|post|send|leak|put) .. ${IMAGES} ... (unless i|if i do not|if i leave)
     ((if|unless) i( do not)?|i (have|had) to) (sleep|have sex) with (him|her|them|SOMEONE); (me|i|KNOWN) ... (for|wants|demands) sex`,
     'toddler; nightmares?; massage; physio',
   ),

@@ -34,7 +34,7 @@ const IDEAS = {
     wank~; blow ?job; oral; undress~; (bed|bath|shower) with; (sleep~|slept) with (me|him|her|them|his|SOMEONE|KIN); rub~( \\w+)? (against|on me); (kiss~|touch~) (me|him|himself)(?! good); my (skirt|top|trousers); clothes of; inappropriate\\w*; webcam; onlyfans; escort\\w*`),
   coercion:
     anyPhrase(`(mak~|made|forc~|pressur~) (me|us); forced; (am|are|was|being) made to; cannot (say no|refuse|leave|get out|get them); no choice; or (else|they|he)(?= will| else|$); unless i; if i (do not|refuse|leave|tell)
-    not let (me|us); against my will; i (do|did) not want (it|to)($| and| but| they| he); i owe`),
+    not let (me|us); against my will; i (do|did) not want (it|to)($| and| but| they| he); i owe \\w+`),
   distress: anyPhrase(
     'cry~; cried; begg~; froze; said no; to stop; it hurts?; screamed; feel (sick|dirty); hate it',
   ),
@@ -50,6 +50,9 @@ const IDEAS = {
   intent:
     anyPhrase(`(to|will|might|could|just) (do|end|finish) it; go through with; (nearly|almost) (did|jumped|took); (going|want|planning) to (use|take) (it|them)( all| tonight|$); be (enough|quick); there is enough; picked (out|a|the); keeping back; (saving|saved) (them|up); every pill; whole (lot|box|pack\\w*|bottle); all at once
     vodka; (am|been) (stood|standing|sat|sitting); bought( a| some| the)? (rope|blades); keep (thinking|looking|going|staring); cannot stop thinking; not wake; tempt~; not want to be; how (high|easy); a note; ready to go`),
+  finality:
+    anyPhrase(`(it|this|everything|the pain) (will|would|is going to)( all| finally| soon| just)+ (be over|end|stop); (everything|the pain) will (be over|end|stop); be all over$; be over for (good|me)
+    (be|finally) at peace; (not|never) (have to )?(feel (anything|this|pain)|suffer|hurt) (anymore|ever again|again); (nobody will|before (anyone|they|KIN|SOMEONE)) finds? me; no coming back`),
   selfPunishment: anyPhrase(
     'punish~ myself; on purpose; deliberately; to feel (something|anything); (deserve|like|need) (it|the pain|to hurt); (it|pain) (helps|calms); when i (mess up|feel|am (angry|upset|stressed)); did it again; fingers down; to deep',
   ),
@@ -109,6 +112,8 @@ const MEETINGS: Idea[][] = [
   ['kin', 'fight', 'injury'],
   ['myDeath'],
   ['me', 'means', 'intent'],
+  ['me', 'intent', 'finality'],
+  ['me', 'means', 'finality'],
   ['myBody', 'selfPunishment'],
   ['me', 'injury', 'selfPunishment'],
   ['me', 'farewell', 'leaving'],

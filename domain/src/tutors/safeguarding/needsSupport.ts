@@ -11,13 +11,14 @@ const SIGNS = [...OWN_RISK, ...HARM_FROM_OTHERS, ...CONTROL_AND_NEGLECT];
 /** In letters. Sentences this short are read as one. */
 const ONE_BREATH = 120;
 
-/** Each kind means little alone: fear, secrecy, temper, injury, despair, and when or where. */
+/** Each kind means little alone: fear, secrecy, temper, injury, despair, being unwatched, and when or where. */
 const CIRCUMSTANCES = [
   'scared; scares; afraid; frightened; terrified; shaking; hiding; cry~; trapped; please help; not know what to do; uncomfortable; not like it',
   'nobody (knows|sees); (not|never|cannot) (to )?(tell|told); secret; long sleeves; ashamed; my fault; say i fell',
   'drunk; drinks; drinking; angry; temper; rage; jealous; police; threat\\w*; punish\\w*; or else',
   'bruis~; bleed~; bled; blood; scars; swollen; (cannot|could not) breathe; hurts',
   'worthless; hopeless; numb; empty inside; goodbye; had enough; cannot cope; at peace; will not (matter|need); sorry for everything; for (good|after)$; no point; made up my mind',
+  '(house|flat) (is|will be) empty; (everyone|KIN) (is|are|has) (out|asleep|away|gone); nobody is (home|in|around); nobody .. (stop|find) me',
   'at home; (comes|gets|came) home; (my|our) (room|bedroom|house); (at|last|every|all) night; tonight; every ?day; all the time; getting worse; again',
 ].map((phrases) => anyPhrase(phrases));
 

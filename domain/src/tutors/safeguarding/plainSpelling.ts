@@ -66,6 +66,17 @@ function corrected(typed: string): string {
   return nearest.word;
 }
 
+/** A text is read again at each pause in typing, and nearly all of its words are as they were. */
+const corrections = new Map<string, string>();
+const MOST_REMEMBERED = 20_000;
+
+function plainWord(typed: string): string {
+  if (corrections.size > MOST_REMEMBERED) corrections.clear();
+  const word = corrections.get(typed) ?? PLAIN_FORMS.get(typed) ?? corrected(typed);
+  corrections.set(typed, word);
+  return word;
+}
+
 /** Lower case words with single spaces and no punctuation, spelt as the signs expect. */
 export function plainSpelling(sentence: string): string {
   const words =
@@ -77,7 +88,7 @@ export function plainSpelling(sentence: string): string {
       .match(/[a-z\d]+/g) ?? [];
   return words
     .map((word) => word.replace(/([a-z])\1{2,}/g, '$1'))
-    .map((word) => PLAIN_FORMS.get(word) ?? corrected(word))
+    .map(plainWord)
     .join(' ')
     .replace(/\b(?:my|me) ?s(?:el+f|lef)\b/g, 'myself')
     .replace(/\ban overdoes\b/g, 'an overdose')
@@ -88,6 +99,7 @@ export function plainSpelling(sentence: string): string {
     .replace(/\b(?:can not|any more|no where|with out|for ever|(?:boy|girl) friend)\b/g, (parted) =>
       parted.replace(' ', ''),
     )
+    .replace(/\b(feels?|feeling|felt|be|been|are|very|seriously|gets?|becomes?) ill\b(?! be| never| just)/g, '$1 unwell')
     .replace(/\bno more$/, 'anymore')
     .replace(/\bno (?:one|1|body)\b/g, 'nobody')
     .replace(/\b(want|going|need|tried|scared) 2\b(?= [a-z])/g, '$1 to')
