@@ -8,6 +8,7 @@ import { sourceFiles } from '../../test/support/sourceFiles';
 const QUERIES = {
   'backend/src/account/deleteAccount.ts': [{ from: 'deletions', order: 'begunAt' }],
   'backend/src/adaptation/histories.ts': [{ from: 'sessionLogs', order: 'endedAt' }],
+  'backend/src/assessments/deleteEvidence.ts': [{ from: 'attempts', equal: ['pathwayId', 'assessmentId'] }],
   'backend/src/assessments/markQuiz.ts': [
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'status'] },
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'drawnAs'] },

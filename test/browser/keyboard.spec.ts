@@ -1,6 +1,7 @@
 import type { Locator, Page } from '@playwright/test';
 import { createLearner } from '../../dev/seed/learners';
 import { expect, ports, signIn, test } from './support/fixtures';
+import { reachByKey } from './support/keys';
 
 const MOST_STOPS = 30;
 
@@ -10,6 +11,7 @@ async function tabTo(page: Page, control: Locator) {
   for (let stop = 0; stop < MOST_STOPS && (await focused.count()) === 0; stop += 1)
     await page.keyboard.press('Tab');
   await expect(control).toBeFocused();
+  await reachByKey(control);
 }
 
 async function enter(page: Page, role: 'button' | 'link', name: string) {

@@ -15,6 +15,7 @@ import {
   signIn,
   test,
 } from './support/fixtures';
+import { pressByKey } from './support/keys';
 import { addMadeUpConcepts, centreOn, countDrawnLinks, drawn, tapOn, theMap } from './support/palace';
 import { player, questionsIn, thisStep } from './support/session';
 
@@ -96,7 +97,7 @@ test('a concept is found, heard and revised with the keyboard, without the graph
   await rows.press('Enter');
   const sheet = page.getByRole('dialog', { name: 'Spot food hazards' });
   await expect(sheet.getByRole('status')).toHaveText('Mastery 5%');
-  await sheet.getByRole('button', { name: 'Revise now' }).press('Enter');
+  await pressByKey(sheet.getByRole('button', { name: 'Revise now' }), 'Enter');
   await expect(thisStep(page)).toBeVisible();
   await player(page, questionsIn('food-safety')).playUntil();
   await openFromMenu(page, 'Mind Palace');

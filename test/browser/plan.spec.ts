@@ -5,6 +5,7 @@ import { startPathway } from '../../dev/seed/pathways';
 import { aPathwayCourse, anOutline } from '../support/livePathways';
 import { expectAccessible } from './support/accessibility';
 import { daysFromToday, expect, ports, press, setSettings, shown, signIn, test } from './support/fixtures';
+import { pressByKey } from './support/keys';
 
 const stored = async ({ userId, id }) => (await ports.db.doc(`users/${userId}/pathways/${id}`).get()).data();
 const inWords = (days) => dayInWords(daysFromToday(days), daysFromToday(0));
@@ -57,7 +58,7 @@ test('modules move by keyboard or by dragging, and an exam date offers a plan th
   await expect(shown(page, 'Your plan fits')).toBeVisible();
 
   for (const place of [2, 1]) {
-    await page.getByRole('button', { name: 'Move Module m2 up' }).press('Enter');
+    await pressByKey(page.getByRole('button', { name: 'Move Module m2 up' }), 'Enter');
     await expect(page.getByRole('alert')).toHaveText(`Module m2 is now number ${place}.`);
   }
   const handles = page.getByTestId('drag-handle');

@@ -5,6 +5,7 @@ import { gesturesFor } from '../support/gestures';
 import { EXAMPLES } from '../support/questionExamples';
 import { playEvery } from './support/everyQuestion';
 import { expect, ports, press, setSettings, test } from './support/fixtures';
+import { pressByKey } from './support/keys';
 import { thisStep } from './support/session';
 
 test('every type of question can be answered by keyboard, at 320 px and 200% text', async ({ page }) => {
@@ -20,7 +21,7 @@ test('every type of question can be answered by keyboard, at 320 px and 200% tex
         name,
         exact: true,
       });
-      await (text === undefined ? control.press('Space') : control.fill(text));
+      await (text === undefined ? pressByKey(control, 'Space') : control.fill(text));
     }
     expect(await thisStep(page).evaluate((step) => step.scrollWidth - step.clientWidth)).toBeLessThanOrEqual(
       1,

@@ -17,6 +17,7 @@ import { PATHWAY_TITLE, tutorScene } from '../support/tutorScene';
 const { db, now, signUp } = freshBackend();
 const server = await startModelServer();
 const { lesson, question, sealed, asked, request, enrol } = await tutorScene(db);
+await seedCatalogue(db, ['food-safety']);
 const GUIDING = 'What do you notice first?';
 
 afterAll(server.close);
@@ -54,7 +55,6 @@ it.each(supportNeedSchema.options)('sends the teaching plan of a learner with %s
 });
 
 it('sends no condition, name or email, even when the learner types them', async () => {
-  await seedCatalogue(db, ['food-safety']);
   const { ask, caller } = await learner({
     supportNeeds: supportNeedSchema.options,
     careerGoal: 'Imogen’s ADHD cafe',

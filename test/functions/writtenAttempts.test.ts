@@ -1,5 +1,6 @@
 import { attemptRef, readAttempt } from '@stepwell/backend/assessments/attempts';
 import { makeClearUploads } from '@stepwell/backend/assessments/clearUploads';
+import { makeDeleteEvidence } from '@stepwell/backend/assessments/deleteEvidence';
 import { modelMarker } from '@stepwell/backend/assessments/marker';
 import { makeFileEvidence } from '@stepwell/backend/assessments/fileEvidence';
 import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
@@ -195,6 +196,27 @@ describe('evidence', () => {
     expect(await files.list(filesFolder(caller.uid))).toEqual([kept.path]);
     expect(await submit({ evidence: [held] })).toMatchObject({ status: 'passed' });
     full.mockRestore();
+  });
+
+  it('can be deleted by its owner from every attempt that holds it, once none is waiting', async () => {
+    const { caller, submit, prepare } = await taking('portfolio');
+    const old = await upload(caller.uid, PDF);
+    const first = await submit({ evidence: [old] });
+    const added = await upload(caller.uid, PDF, 'added');
+    const second = await prepare({ evidence: [old, added] });
+    await attemptRef(db, second).create(second);
+    const deleteAs = (who) => makeDeleteEvidence(ports).run(who, { attemptId: first.id });
+
+    await expect(deleteAs(caller)).rejects.toThrow('waiting to be checked');
+    await markAttempt(ports, caller, second);
+    await expect(deleteAs((await taking('portfolio')).caller)).rejects.toThrow('not here');
+    await deleteAs(caller);
+    await deleteAs(caller);
+    expect(await files.list(filesFolder(caller.uid))).toEqual([evidencePath(caller.uid, added.id)]);
+    expect(await readAttempt(db, caller.uid, second.id)).toMatchObject({
+      status: 'passed',
+      evidence: [{ text: `Deleted file: ${old.name}` }, added],
+    });
   });
 
   it('is cleared after a week if no attempt came for it', async () => {

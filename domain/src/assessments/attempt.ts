@@ -185,3 +185,7 @@ export function barOn({ mark }: Pick<Verdict, 'mark'>) {
 
 /** The server has checked this attempt's files and keeps them, so a later attempt need not send them again. */
 export const hasAcceptedFiles = (attempt: Attempt) => !isWaiting(attempt) && attempt.status !== 'notCounted';
+
+/** The server or a manager has still to look at them. */
+export const needsItsFiles = (attempt: Attempt, assigned: boolean) =>
+  isWaiting(attempt) || (assigned && attempt.status === 'needsReview');

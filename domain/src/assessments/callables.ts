@@ -43,4 +43,7 @@ export const markScenario = defineCallable({
   timeoutSeconds: 90,
 });
 
+/** Deletes the files of an attempt that has been checked. */
+export const deleteEvidence = defineCallable({ name: 'deleteEvidence', input: attemptKey, output: z.object({}) });
+
 export const markingCallFor = (type: AssessmentType) => (type === 'quiz' ? markQuiz : markScenario);

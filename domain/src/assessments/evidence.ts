@@ -48,6 +48,15 @@ export function withNote(evidence: readonly Evidence[], note: Note): Evidence[] 
     : [...evidence, ...written];
 }
 
+/** A note takes the place of each deleted file, so that the record still says what was handed in. */
+export function withoutFiles(evidence: readonly Evidence[], fileIds: readonly string[]): Evidence[] {
+  return evidence.map((item) =>
+    item.kind === 'file' && fileIds.includes(item.id)
+      ? { kind: 'note', id: item.id, stepId: item.stepId, text: `Deleted file: ${item.name}` }
+      : item,
+  );
+}
+
 export const filesFolder = (uid: string) => `users/${uid}`;
 /** Where the owner sends a file. */
 export const uploadPath = (uid: string, fileId: string) => `${filesFolder(uid)}/uploads/${fileId}`;
@@ -105,7 +114,7 @@ export function roomProblem(
   const added = files.filter(({ id }) => !kept.some(({ path }) => path === evidencePath(uid, id)));
   const bytes = [...kept, ...added].reduce((sum, { sizeBytes }) => sum + sizeBytes, 0);
   return added.length > 0 && bytes > MAX_ACCOUNT_BYTES
-    ? `Your account can keep ${MAX_ACCOUNT_MEGABYTES} MB of evidence, and these files do not fit. Use smaller files, or write a note instead.`
+    ? `Your account can keep ${MAX_ACCOUNT_MEGABYTES} MB of evidence, and these files do not fit. To make room, open an older result and delete its files, or remove evidence from My record.`
     : null;
 }
 

@@ -17,6 +17,8 @@ export const UNCHECKED_MEANS =
   'Self-marked work was marked by the learner. Nobody has checked self-recorded evidence, or evidence that the learner added.';
 const DETAILS_MISSING =
   'Some details are missing: who checked this work, and its evidence. Open My record when you are online to load them.';
+export const ENTRIES_MISSING =
+  'Any evidence that you added yourself may be missing. Open My record when you are online to load it.';
 
 /** One attempt that passed. */
 export interface Pass {
@@ -125,9 +127,11 @@ export function recordOf(
   concepts: Progress['concepts'],
   attempts: readonly Attempt[],
   entries: readonly EvidenceEntry[] = [],
+  entriesMissing = false,
 ): GoalRecord[] {
   return livePathways
     .map((livePathway) => goalRecordOf(livePathway, concepts, attempts, entries))
+    .map((goal) => (entriesMissing ? { ...goal, notices: [...goal.notices, ENTRIES_MISSING] } : goal))
     .filter(
       (goal) => goal.skills.some(({ standing }) => standing) || goal.passes.length + goal.entries.length > 0,
     );

@@ -27,7 +27,7 @@ export interface PathwayCourse {
 
 /**
  * The one rule by which anything is earned. The server runs it in a transaction, and the phone runs
- * it over its unsent events. `enrolment` is needed only to notice that the pathway is now complete.
+ * it over its unsent events. `pathwayCourse` is needed only to notice that the pathway is now complete.
  */
 export function applyEvent(
   progress: Progress,

@@ -1,7 +1,7 @@
 import type { TutorId } from './tutorId';
 
 /** The stored name for a tutor, as in `characterId`. */
-interface Character {
+interface TutorStyle {
   name: string;
   styleSummary: string;
   /** The teaching method, as an instruction to the model. */
@@ -13,7 +13,7 @@ interface Character {
   sample: string;
 }
 
-export const TUTORS: Record<TutorId, Character> = {
+export const TUTORS: Record<TutorId, TutorStyle> = {
   navigator: {
     name: 'Navigator',
     styleSummary: 'Shows the route, then each step',

@@ -90,6 +90,8 @@ it('says that details are missing when a pass has arrived and its attempt has no
   expect(recordOf([{ pathway, outline, progress }], {}, [])).toMatchObject([
     { passes: [{ basis: 'unknown' }], notices: [expect.stringContaining('details are missing')] },
   ]);
+  const [{ notices }] = recordOf([{ pathway, outline, progress }], {}, [], [], true);
+  expect(notices.at(-1)).toContain('added yourself may be missing');
 });
 
 it('shows no skill whose own questions were mostly missed', () => {

@@ -32,14 +32,14 @@ function wordingFaults(content: unknown): string[] {
   ];
 }
 
-function askingFaults(question: Question): string[] {
+const hintFaults = (question: Question) =>
+  givesAnswerAway(question.hints[0], question) ? `${question.id}: Its first hint gives the answer away.` : [];
+
+function optionFaults(question: Question): string[] {
   const options = (rulesFor(question).rivals?.(question) ?? []).map(({ text }) => text);
-  return [
-    ...(givesAnswerAway(question.hints[0], question) ? ['Its first hint gives the answer away.'] : []),
-    ...options
-      .filter((text) => spokenChoices(speakable(text), options).join() !== text)
-      .map((text) => `“${text}” cannot be chosen by saying it.`),
-  ].map((message) => `${question.id}: ${message}`);
+  return options
+    .filter((text) => spokenChoices(speakable(text), options).join() !== text)
+    .map((text) => `${question.id}: “${text}” cannot be chosen by saying it.`);
 }
 
 function replyFaults(lesson: Lesson): string[] {
@@ -53,15 +53,15 @@ function replyFaults(lesson: Lesson): string[] {
 /** Each template gives way to one of its questions. */
 function conceptFaults(concept: WrittenConcept): string[] {
   const { lessons, templates, misconceptions } = concept;
-  const questions = [
-    ...fixedQuestionsOf(concept),
-    ...templates.flatMap(
-      (template) => questionFrom(template, { pool: template.pool ?? 'practice', key: '', sector: null }) ?? [],
-    ),
-  ];
+  const drawn = templates.flatMap(
+    (template) => questionFrom(template, { pool: template.pool ?? 'practice', key: '', sector: null }) ?? [],
+  );
+  const questions = [...fixedQuestionsOf(concept), ...drawn];
   return [
     ...wordingFaults([lessons, questions, misconceptions]),
-    ...questions.flatMap(askingFaults),
+    // A quiz or a mock paper shows no hints.
+    ...[...concept.questions, ...drawn].flatMap(hintFaults),
+    ...questions.flatMap(optionFaults),
     ...lessons.flatMap(replyFaults),
   ];
 }

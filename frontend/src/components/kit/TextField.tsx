@@ -5,6 +5,7 @@ import { radius, space, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Field, type FieldWords } from './Field';
 import { Icon, type IconName } from './Icon';
+import { expectSecondKey } from './secondTap';
 import { useClearOfKeyboard } from './useClearOfKeyboard';
 
 /** What fits above a small phone's keyboard. Longer text scrolls inside the box, which follows the caret. */
@@ -54,6 +55,13 @@ export function TextField({ label, hideLabel, hint, error, icon, action, lines, 
             },
           ]}
           {...input}
+          onSubmitEditing={
+            input.onSubmitEditing &&
+            ((event) => {
+              expectSecondKey();
+              input.onSubmitEditing?.(event);
+            })
+          }
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);

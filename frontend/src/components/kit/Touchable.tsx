@@ -38,11 +38,12 @@ export function Touchable({
   ...state
 }: TouchableProps) {
   const { reducedMotion } = useTheme();
+  const press = onePress(onPress, repeats);
   // A browser presses only real buttons with the space bar.
   const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
     if (event.key !== ' ' || disabled || role === 'button' || role === 'link') return;
     event.preventDefault();
-    onPress();
+    press();
   };
   const forPlatform =
     Platform.OS === 'web'
@@ -55,7 +56,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={onePress(onPress, repeats)}
+      onPress={press}
       style={({ pressed }) => [
         { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
         style,

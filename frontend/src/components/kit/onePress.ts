@@ -1,8 +1,8 @@
 import type { Tap } from './doubleTap';
-import { expectSecondTap, isSecondTap } from './secondTap';
+import { expectSecondKey, expectSecondTap, isSecondTap } from './secondTap';
 
 /**
- * Makes two quick taps on one spot a single press, whatever has taken the control's place by the second.
+ * Makes two quick taps on one spot or key a single press, whatever has taken the control's place by the second.
  * A control that `repeats`, such as a keypad's key, counts every tap.
  */
 export function onePress(act: () => void, repeats = false) {
@@ -11,7 +11,7 @@ export function onePress(act: () => void, repeats = false) {
     if (tap?.pageX || tap?.pageY) {
       if (isSecondTap(tap)) return;
       if (!repeats) expectSecondTap(tap);
-    }
+    } else if (!repeats) expectSecondKey();
     act();
   };
 }

@@ -14,3 +14,6 @@ export function isSecondTap({ pageX, pageY, timestamp }: Tap): boolean {
     Math.hypot(pageX - first.pageX, pageY - first.pageY) < DOUBLE_TAP.withinPx
   );
 }
+
+/** A phone does not tell the app of keys, so it cannot tell one from a screen reader's press. */
+export function expectSecondKey() {}

@@ -23,3 +23,15 @@ export function expectSecondTap({ pageX, pageY }: Tap) {
 
 /** The cover takes a second tap before any control hears of it. */
 export const isSecondTap = () => false;
+
+/** Drops Enter or Space if it comes again at once, or is held down. Any other key ends the press, so Tab is never slowed. */
+export function expectSecondKey() {
+  const pressedAt = performance.now();
+  function drop(event: KeyboardEvent) {
+    const isAgain = event.repeat || event.timeStamp - pressedAt < DOUBLE_TAP.withinMs;
+    if (!isAgain || !['Enter', ' '].includes(event.key)) return window.removeEventListener('keydown', drop, true);
+    event.preventDefault();
+    event.stopPropagation();
+  }
+  window.addEventListener('keydown', drop, true);
+}

@@ -86,9 +86,7 @@ export function GoalRecordCard({ goal }: { goal: GoalRecord }) {
       {entries.map((entry) => (
         <EntryCard key={entry.id} entry={entry} skills={skills} />
       ))}
-      {notices.map((notice) => (
-        <Notice key={notice} title="About your written work" message={notice} />
-      ))}
+      {notices.length > 0 && <Notice title="About this record" message={notices.join('\n\n')} />}
     </Section>
   );
 }

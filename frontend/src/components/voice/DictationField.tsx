@@ -69,7 +69,7 @@ export function DictationField({
         {beside && <View style={{ marginBottom: 2 }}>{beside}</View>}
       </Row>
       <MicrophoneNotice state={state} />
-      {field.lines !== undefined && !answered && <SupportWhileWriting text={field.value} />}
+      {!answered && <SupportWhileWriting text={field.value} />}
     </Stack>
   );
 }

@@ -1,8 +1,11 @@
-import { hasAcceptedFiles, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { attemptPath, ATTEMPTS, hasAcceptedFiles, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { deleteEvidence } from '@stepwell/domain/assessments/callables';
 import { evidencePath, filesIn, type EvidenceFile } from '@stepwell/domain/assessments/evidence';
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
+import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { collectionKey, documentKey } from '../../services/account/queryCache';
 import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
 import { shareFileAt } from '../../services/device/share';
 import { useLearner } from '../app/useLearner';
@@ -35,4 +38,18 @@ export function useFreeSentFiles(attempt: Attempt): void {
       if (mime === 'application/pdf') void store.remove(EVIDENCE_FOLDER, id);
     }
   }, [attempt, store]);
+}
+
+export function useDeleteFiles({ id, evidence }: Attempt) {
+  const { server, store, queryClient } = useLearner();
+  return useMutation({
+    async mutationFn() {
+      await server.call(deleteEvidence, { attemptId: id });
+      await Promise.all([
+        ...filesIn(evidence).map((file) => store.remove(EVIDENCE_FOLDER, file.id)),
+        queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
+        queryClient.invalidateQueries({ queryKey: documentKey(attemptPath(id)) }),
+      ]);
+    },
+  });
 }

@@ -20,7 +20,7 @@ export function eachOnce(...lists: (LivePathway[] | undefined)[]): LivePathway[]
   return [...new Map(livePathways.map((livePathway) => [livePathway.pathway.id, livePathway])).values()];
 }
 
-/** The pathway that the tabs show, or null if there is none. `journeys` has the open ones and the latest completed. */
+/** The pathway that the tabs show, or null if there is none. `livePathways` has the open ones and the latest completed. */
 export function useChosenPathway(): Loading<{
   livePathway: LivePathway | null;
   livePathways: LivePathway[];

@@ -35,6 +35,12 @@ export function useEvidenceEntries(): EvidenceEntry[] | undefined {
   return data || error ? [...(data ?? unsent)].sort((a, b) => b.addedAt - a.addedAt) : undefined;
 }
 
+/** The server's entries have never reached this device, and cannot now. */
+export function useEntriesMissing(): boolean {
+  const { data, error } = useOwnCollection(EVIDENCE_ENTRIES, ENTRIES, evidenceEntrySchema);
+  return !data && !!error;
+}
+
 export function useAddEntry(pathwayId: string) {
   const { uid, outbox } = useLearner();
   const count = useEvidenceEntries()?.length ?? 0;

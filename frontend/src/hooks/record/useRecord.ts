@@ -16,7 +16,7 @@ import { eachOnce } from '../pathways/useChosenPathway';
 import { useCompletedPathways, useLivePathways } from '../pathways/usePathways';
 import { useAccount } from '../profile/useAccount';
 import { useProgress } from '../progress/useProgress';
-import { useEvidenceEntries } from './useEvidenceEntries';
+import { useEntriesMissing, useEvidenceEntries } from './useEvidenceEntries';
 
 /** Progress holds the passes. Attempts add their evidence and who marked them; a disputed pass is `needsReview`. */
 const WRITTEN_PASSES: ListQuery = {
@@ -32,6 +32,7 @@ interface LearnerRecord {
   goals: GoalRecord[];
   /** Finished goals that are not among `goals`. */
   earlierGoals: number;
+  entriesMissing: boolean;
 }
 
 /** On these pathways or, with null, on every one. */
@@ -61,6 +62,7 @@ export function useRecord(whole: boolean): Loading<LearnerRecord> {
   );
   const written = attempts.data ?? (attempts.error && []);
   const entries = useEvidenceEntries();
+  const entriesMissing = useEntriesMissing();
   const record = account.data &&
     open.data &&
     (completed.data || (completed.error && !whole)) &&
@@ -68,8 +70,9 @@ export function useRecord(whole: boolean): Loading<LearnerRecord> {
     entries &&
     written && {
       name: account.data.displayName,
-      goals: recordOf(livePathways, progress.data.concepts, written, entries),
+      goals: recordOf(livePathways, progress.data.concepts, written, entries, entriesMissing),
       earlierGoals,
+      entriesMissing,
     };
   return loadingFrom([account, open, completed, progress], record || undefined);
 }

@@ -1,5 +1,5 @@
 import { isShown } from '@stepwell/domain/assessments/coverage';
-import { NOT_A_CERTIFICATE, UNCHECKED_MEANS } from '@stepwell/domain/assessments/record';
+import { ENTRIES_MISSING, NOT_A_CERTIFICATE, UNCHECKED_MEANS } from '@stepwell/domain/assessments/record';
 import { countOf } from '@stepwell/domain/core/wording';
 import { realResults } from '@stepwell/domain/routes/marks';
 import { useState } from 'react';
@@ -53,7 +53,7 @@ export function RecordScreen() {
       }
     >
       <Loadable source={record} skeleton={[140, 96, 220]}>
-        {({ name }) =>
+        {({ name, entriesMissing }) =>
           isEmpty ? (
             <>
               <EmptyState
@@ -63,6 +63,7 @@ export function RecordScreen() {
                 action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
               >
                 {addEvidence}
+{entriesMissing && <Text variant="small" tone="quiet" centred>{ENTRIES_MISSING}</Text>}
               </EmptyState>
               <CvLink />
             </>

@@ -20,6 +20,7 @@ import { assessmentLookOf } from '../../pathways/assessmentLooks';
 import { SUPPORT_WORDS, SupportNotice } from '../../tutors/SupportNotice';
 import { improveLabel } from '../attemptWords';
 import { Corrections, Criteria, spokenCorrections, spokenCriteria } from './Criteria';
+import { DeleteFiles } from './DeleteFiles';
 import { Dispute } from './Dispute';
 import { GoodAnswer, spokenGoodAnswer } from './GoodAnswer';
 import { HandedInWork } from './HandedInWork';
@@ -104,6 +105,7 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
       )}
       <Section title="What you submitted">
         <HandedInWork work={attempt} brief={brief.data} files={files} />
+        <DeleteFiles attempt={attempt} assigned={assigned} />
       </Section>
       <Dispute context={context} attempt={attempt} open={doing === 'dispute'} onClose={close} />
     </Screen>
