@@ -8,7 +8,9 @@ const CACHE = join(__dirname, '../../node_modules/.cache/stepwell-content');
 /** The source of one of the domain's features, for the input of a result that its rules decide. */
 export const codeOf = memoized((feature: string) => {
   const folder = join(__dirname, '../../domain/src', feature);
-  return readdirSync(folder).map((file) => readFileSync(join(folder, file), 'utf8'));
+  return readdirSync(folder, { recursive: true, encoding: 'utf8' })
+    .filter((file) => file.endsWith('.ts'))
+    .map((file) => readFileSync(join(folder, file), 'utf8'));
 });
 
 /** The cache only saves time, so one that is damaged or cannot be written is no fault. */

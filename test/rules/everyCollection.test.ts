@@ -60,22 +60,25 @@ describe.each([
   );
 });
 
-it.each(['kim', null])('shows %s that an account has gone, and nothing else about any account', async (uid) => {
-  const db = as(uid);
-  await seed({ 'users/gone/profile/main': { v: 1 } });
-  expect((await assertSucceeds(db.doc('users/gone').get())).exists).toBe(false);
-  const reads = [
-    db.doc('users/sam'),
-    db.doc('users/sam/attempts/none'),
-    db.doc('users/gone/profile/main'),
-    db.doc('users/gone/attempts/none'),
-    db.doc('deletions/gone'),
-    db.collection('users/gone/profile'),
-    db.collection('users').where('email', '==', 'nobody@example.test'),
-    db.collectionGroup('profile'),
-  ];
-  await Promise.all(reads.map((read) => assertFails(read.get())));
-});
+it.each(['kim', null])(
+  'shows %s that an account has gone, and nothing else about any account',
+  async (uid) => {
+    const db = as(uid);
+    await seed({ 'users/gone/profile/main': { v: 1 } });
+    expect((await assertSucceeds(db.doc('users/gone').get())).exists).toBe(false);
+    const reads = [
+      db.doc('users/sam'),
+      db.doc('users/sam/attempts/none'),
+      db.doc('users/gone/profile/main'),
+      db.doc('users/gone/attempts/none'),
+      db.doc('deletions/gone'),
+      db.collection('users/gone/profile'),
+      db.collection('users').where('email', '==', 'nobody@example.test'),
+      db.collectionGroup('profile'),
+    ];
+    await Promise.all(reads.map((read) => assertFails(read.get())));
+  },
+);
 
 it('covers every collection that the source names', () => {
   const covered = documents.flatMap(([path]) => path.split('/'));

@@ -8,7 +8,8 @@ import { endpoint } from '../core/endpoint';
 import { attemptRef, readAttempt, readAttemptContext } from './attempts';
 import type { AssessmentPorts } from './ports';
 
-const STILL_NEEDED = 'These files are part of work that is waiting to be checked. You can delete them after that.';
+const STILL_NEEDED =
+  'These files are part of work that is waiting to be checked. You can delete them after that.';
 
 /** A resubmission shares files with the attempts before it, so they go from all of those. Every mark stands. */
 export const makeDeleteEvidence = ({ db, files }: AssessmentPorts) =>

@@ -7,5 +7,11 @@ import { makeMarkScenario } from './markScenario';
 import type { AssessmentPorts } from './ports';
 
 export function assessmentEndpoints(ports: AssessmentPorts): Endpoint[] {
-  return [makeGetQuiz(ports), makeMarkQuiz(ports), makeMarkScenario(ports), makeFileEvidence(ports), makeDeleteEvidence(ports)];
+  return [
+    makeGetQuiz(ports),
+    makeMarkQuiz(ports),
+    makeMarkScenario(ports),
+    makeFileEvidence(ports),
+    makeDeleteEvidence(ports),
+  ];
 }

@@ -44,6 +44,10 @@ export const markScenario = defineCallable({
 });
 
 /** Deletes the files of an attempt that has been checked. */
-export const deleteEvidence = defineCallable({ name: 'deleteEvidence', input: attemptKey, output: z.object({}) });
+export const deleteEvidence = defineCallable({
+  name: 'deleteEvidence',
+  input: attemptKey,
+  output: z.object({}),
+});
 
 export const markingCallFor = (type: AssessmentType) => (type === 'quiz' ? markQuiz : markScenario);

@@ -100,6 +100,10 @@ function goalRecordOf(
     attempt: bestPassing(assessment, own),
   }));
   const passes = best.flatMap(({ assessment, attempt }) => passOf(assessment, progress, attempt));
+  const unloaded = best.flatMap(({ assessment, attempt }) => (attempt ? [] : assessment));
+  const lacksDetails = passes.some(
+    ({ assessment, basis }) => basis !== 'key' && unloaded.includes(assessment),
+  );
   const stage = progress.completedOn
     ? `Finished on ${dateInWords(progress.completedOn, 'withYear')}`
     : 'In progress';
@@ -113,7 +117,7 @@ function goalRecordOf(
     passes,
     entries: entries.filter(isOwn),
     notices: [
-      ...(passes.some(({ basis }) => basis === 'unknown') ? [DETAILS_MISSING] : []),
+      ...(lacksDetails ? [DETAILS_MISSING] : []),
       ...new Set(
         best.flatMap(({ attempt }) => (attempt?.mark?.kind === 'rubric' && attempt.mark.marker.notice) || []),
       ),

@@ -60,7 +60,10 @@ function fraction({ whole, top, bottom }: Fraction) {
 
 /** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
 export function quantitiesInWords(written: string): string {
-  const text = written.replace(LARGE_SUM, (_, sum, size: string) => `${sum} ${LARGE_SUMS[size.toLowerCase()]}`);
+  const text = written.replace(
+    LARGE_SUM,
+    (_, sum, size: string) => `${sum} ${LARGE_SUMS[size.toLowerCase()]}`,
+  );
   // In "C = 12 + 3g", the g is a letter of the formula.
   const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
   const measured = spaced

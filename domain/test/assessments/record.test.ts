@@ -92,6 +92,12 @@ it('says that details are missing when a pass has arrived and its attempt has no
   ]);
   const [{ notices }] = recordOf([{ pathway, outline, progress }], {}, [], [], true);
   expect(notices.at(-1)).toContain('added yourself may be missing');
+  const assessments = Object.fromEntries(
+    Object.entries(progress.assessments).map(([id, result]) => [id, { ...result, selfMarked: true }]),
+  );
+  expect(recordOf([{ pathway, outline, progress: { ...progress, assessments } }], {}, [])).toMatchObject([
+    { passes: [{ basis: 'selfMarked' }], notices: [expect.stringContaining('details are missing')] },
+  ]);
 });
 
 it('shows no skill whose own questions were mostly missed', () => {

@@ -1,3 +1,4 @@
+import { fingerprint } from '@stepwell/backend/core/fingerprint';
 import { stringsIn } from '@stepwell/backend/model/readJson';
 import type { Lesson } from '@stepwell/domain/courses/lesson';
 import { rulesFor } from '@stepwell/domain/questions/kinds';
@@ -9,12 +10,11 @@ import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport'
 import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
 import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
 import { spokenChoices } from '@stepwell/domain/voice/spokenAnswer';
-import { cached, stampOfCode } from '../cache';
+import { cached, codeOf } from '../cache';
 import type { Library } from '../library';
 import { fixedQuestionsOf, type WrittenConcept } from '../readConcept';
 import { writtenAssessments, writtenConcepts, type WrittenCourse } from '../readCourse';
 
-const CODE_FOLDERS = ['scripts/content/rules', 'domain/src/tutors', 'domain/src/voice', 'domain/src/questions'];
 const UNSPOKEN_SIGN = /[*#_=+×÷−£%°²³<>|]/;
 /** A course may quote a real disclosure, and that is rightly noticed. */
 const QUOTED = /“[^”]*”|"[^"]*"|^>.*/gm;
@@ -68,7 +68,10 @@ function conceptFaults(concept: WrittenConcept): string[] {
 
 /** What the tutors and the voice need of a course. */
 export function checkTutoring(library: Library, course: WrittenCourse): void {
-  const code = stampOfCode(...CODE_FOLDERS);
+  const code = fingerprint(
+    ['tutors', 'voice', 'questions'].map((feature) => codeOf(feature)),
+    20,
+  );
   function check<Content>(file: string, content: Content, faultsOf: (content: Content) => string[]) {
     if (library.faults.some((fault) => fault.file === file)) return;
     for (const message of cached(`tutoring/${file}`, [content, code], () => faultsOf(content)))

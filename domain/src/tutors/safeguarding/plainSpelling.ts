@@ -99,7 +99,10 @@ export function plainSpelling(sentence: string): string {
     .replace(/\b(?:can not|any more|no where|with out|for ever|(?:boy|girl) friend)\b/g, (parted) =>
       parted.replace(' ', ''),
     )
-    .replace(/\b(feels?|feeling|felt|be|been|are|very|seriously|gets?|becomes?) ill\b(?! be| never| just)/g, '$1 unwell')
+    .replace(
+      /\b(feels?|feeling|felt|be|been|are|very|seriously|gets?|becomes?) ill\b(?! be| never| just)/g,
+      '$1 unwell',
+    )
     .replace(/\bno more$/, 'anymore')
     .replace(/\bno (?:one|1|body)\b/g, 'nobody')
     .replace(/\b(want|going|need|tried|scared) 2\b(?= [a-z])/g, '$1 to')

@@ -29,7 +29,8 @@ export function expectSecondKey() {
   const pressedAt = performance.now();
   function drop(event: KeyboardEvent) {
     const isAgain = event.repeat || event.timeStamp - pressedAt < DOUBLE_TAP.withinMs;
-    if (!isAgain || !['Enter', ' '].includes(event.key)) return window.removeEventListener('keydown', drop, true);
+    if (!isAgain || !['Enter', ' '].includes(event.key))
+      return window.removeEventListener('keydown', drop, true);
     event.preventDefault();
     event.stopPropagation();
   }

@@ -63,7 +63,11 @@ export function RecordScreen() {
                 action={{ label: 'See my assessments', onPress: () => go.to('Assessments') }}
               >
                 {addEvidence}
-{entriesMissing && <Text variant="small" tone="quiet" centred>{ENTRIES_MISSING}</Text>}
+                {entriesMissing && (
+                  <Text variant="small" tone="quiet" centred>
+                    {ENTRIES_MISSING}
+                  </Text>
+                )}
               </EmptyState>
               <CvLink />
             </>

@@ -15,7 +15,12 @@ export function DeleteFiles({ attempt, assigned }: { attempt: Attempt; assigned:
   if (bytes === 0 || !hasAcceptedFiles(attempt) || needsItsFiles(attempt, assigned)) return null;
   return (
     <>
-      <Button kind="quiet" icon="trash" label="Delete the files in this work" onPress={() => setAsking(true)} />
+      <Button
+        kind="quiet"
+        icon="trash"
+        label="Delete the files in this work"
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmSheet
           title="Delete these files?"
