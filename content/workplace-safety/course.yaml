@@ -6,7 +6,8 @@ names: [health and safety, health and safety at work, workplace safety, coshh, r
 serves:
   - qualifications: ['Health (and|&) Safety (in|within) the Workplace']
     kinds: [Award]
-    covers: all
+    covers: part
+    lacks: It teaches the main topics. Each awarding body sets its own syllabus, and yours may add others, such as noise and vibration.
 sources:
   - { title: Health and Safety at Work etc. Act 1974, publisher: legislation.gov.uk }
   - { title: Managing risks and risk assessment at work, publisher: Health and Safety Executive }
