@@ -38,13 +38,13 @@ lessons:
 
           Welcome **assistance dogs**, and do not distract them. Never touch a wheelchair without asking.
         plain:
-          - The Equality Act 2010 protects customers as well as staff. Nobody may get worse service because of things such as race, religion or disability.
-          - Services must plan ahead and make reasonable adjustments for disabled people. The customer must not be charged for them.
-          - Many disabilities cannot be seen. Ask, "What would help?" Speak to the customer, and not only to a companion.
-          - For hearing loss, face the person and speak normally. Offer a hearing loop or writing.
-          - For sight loss, say who you are. Offer to read things out, or to give large print.
-          - An autistic customer may want a quiet place, exact words or more time.
-          - Welcome assistance dogs, and do not distract them. Never touch a wheelchair without asking.
+          - The Equality Act 2010 protects customers. You must not serve someone worse because of things such as race, religion or disability.
+          - A reasonable adjustment is a change that helps a disabled person. Services must plan these in advance. The customer does not pay.
+          - You cannot see every disability. Ask the customer what would help. Do not speak only to the person with them.
+          - If someone cannot hear well, face them and speak normally. Offer writing, or a hearing loop. A loop sends sound to a hearing aid.
+          - If someone cannot see well, say who you are. Offer to read aloud or to give large print.
+          - An autistic customer may want quiet, exact words or more time.
+          - Let assistance dogs in, and leave them alone. Ask before you touch a wheelchair.
         anotherWay: A shop with a locked door would not blame people for staying outside. A step, tiny print or loud music can be a locked door for someone. Your job is to find out which door is locked, and open it.
       - type: diagram
         diagram:
@@ -94,12 +94,13 @@ lessons:
 
           Ask before you record a personal need. Tell your supervisor if you fear that someone is being harmed. Call 999 if the danger is immediate.
         plain:
-          - Anyone can be vulnerable for a time. Illness, grief, money trouble or difficulty with reading can make decisions harder.
-          - Notice the signs. Someone may seem confused, repeat questions or agree to everything.
-          - Slow down. Give one point at a time, and ask them to tell you what they have understood.
-          - Do not sell to someone who does not understand. Offer time, written details or a talk with someone they trust.
-          - If a person is learning English, use short, literal sentences. Offer pictures or an interpreter.
-          - Ask before you record a personal need. Tell your supervisor if you fear that someone is being harmed. Call 999 if the danger is immediate.
+          - A vulnerable customer is more easily harmed. The cause may be illness, a death, debt or trouble with reading. It can happen to anyone.
+          - They may seem confused, repeat questions or say yes to everything.
+          - Say one thing at a time. Then ask them to tell you what they understood.
+          - If they do not understand, do not sell. Offer more time, the details in writing or a talk with someone they trust.
+          - If someone is learning English, use short sentences with exact words. Offer pictures or an interpreter.
+          - Ask before you put a personal need on their record.
+          - If you think that someone is being harmed, tell your supervisor. Call 999 if they are in danger now.
         anotherWay: A good driver slows down in fog. The road and the rules are the same, but it is harder to see. Grief or worry can be fog for a customer. You go to the same place, more slowly.
       - type: diagram
         diagram:
@@ -172,7 +173,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two of this café's rules are likely to break the law?
-    text: Please order at the counter, or ask us to come to you. [No dogs of any kind, including assistance dogs.] Card or cash is welcome. [Large-print menus cost £1.]
+    text: '[No dogs of any kind, including assistance dogs.] Please order at the counter, or ask us to come to you. Card or cash is welcome. [Large-print menus cost £1.]'
     explanation: Assistance dogs should be admitted, and adjustments must be free.
     hints:
       - Look for the barrier.
@@ -210,7 +211,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A customer is learning English. Which sentence is easiest to understand?
-    text: Pop back in a bit. We are snowed under just now. [Please come back at two o'clock.] Give us a shout later on.
+    text: '[Please come back at two o''clock.] Pop back in a bit. We are snowed under just now, so hang fire. Give us a shout later on.'
     explanation: It is short and literal.
     hints:
       - Ask whether the person really understands.
@@ -285,7 +286,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question best checks understanding?
-    text: Is that all right? You follow me, don't you? [Can you tell me what you will pay each month?] Shall I go ahead?
+    text: Have you understood everything that I have told you? [Can you tell me what you will pay each month?] You follow me, don't you? Shall I go ahead?
     explanation: The others can all be answered with yes.
     hints:
       - Ask whether the person really understands.
@@ -338,7 +339,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: An autistic customer asks how long he must wait. Which reply is clearest?
-    text: We will be with you in two ticks. Just bear with us. [It will be about ten minutes, and I will call your name.] It should not be too long.
+    text: We will be with you in two ticks. Just bear with us. It should not be too long now, as we are getting through them quite fast. [It will be about ten minutes, and I will call your name.]
     explanation: Exact words tell him what to expect.
     hints:
       - Look for the barrier.
@@ -379,7 +380,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two signs should you report to your supervisor?
-    text: Mrs Day comes in each Friday. [Today a stranger tells her how much cash to take out.] She has a new coat. [She looks frightened of him.]
+    text: Mrs Day comes in each Friday. She has a new coat. [Today a stranger tells her how much cash to take out.] [She looks frightened of him.]
     explanation: Together they suggest that she is being pressured.
     hints:
       - Ask whether the person really understands.

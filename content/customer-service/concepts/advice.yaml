@@ -36,11 +36,12 @@ lessons:
 
           Nobody knows everything. Say, **"I will check."** Never guess, above all about safety, allergies or price.
         plain:
-          - Learn what each product or service does, what it costs and what it cannot do.
-          - A feature is a fact about it. A benefit is what that fact does for this customer. Link them with "which means".
-          - Mention only the benefits that fit the need. Suggest an extra only if it would really help.
-          - Products and prices change. Keep up to date from briefings, your employer's system and the maker's guides.
-          - Nobody knows everything. Say, "I will check." Never guess, above all about safety, allergies or price.
+          - Learn each product's price. Learn what it can and cannot do.
+          - A feature is a fact about a product. An example is "It weighs 2 kg."
+          - A benefit is how that fact helps the customer. An example is "It is easy to carry."
+          - Talk only about benefits and extras that this customer needs.
+          - Products and prices change. Check team briefings, your employer's system and the maker's guide.
+          - If you do not know, say, "I will check." Never guess about safety, allergies or price.
         anotherWay: Nobody wants an umbrella because it has eight steel ribs. They want to arrive dry on a windy day. The ribs are the feature. Arriving dry is the benefit.
       - type: diagram
         diagram:
@@ -85,12 +86,12 @@ lessons:
 
           If you make a mistake, say so and put it right.
         plain:
-          - Customers cannot check everything that you say. They need to trust you. People who trust you come back, and forgive a rare mistake.
-          - Make promises specific and realistic. "I will ring by three" is better than "soon".
-          - Promise only what you control. Write it down, and do it.
-          - If something changes, tell them first. Do not wait for them to chase you.
-          - When you must say no, give the reason and offer an alternative.
-          - If you make a mistake, say so and put it right.
+          - Customers who trust you come back.
+          - Give an exact time that you can meet. Say "by three", not "soon".
+          - Promise only things that you can do yourself. Write them down. Do them.
+          - If the plan changes, tell the customer before they ask.
+          - When you say no, say why. Then offer something else.
+          - If you make a mistake, tell the customer and correct it.
         anotherWay: Trust is like a jar of coins. Each small promise that you keep adds one. A broken promise takes out a handful. Many small, safe promises fill the jar faster than one big, risky one.
       - type: diagram
         diagram:
@@ -175,7 +176,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which promise is specific?
-    text: Someone will be in touch. We will look at it soon. [I will email you by four today.] Leave it with us.
+    text: '[I will email you by four today.] Someone will be in touch as soon as possible. We will look at it soon. Leave it with us.'
     explanation: It says who, what and when.
     hints:
       - Think about what the customer will plan around.
@@ -253,7 +254,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A customer works nights and asks about a gym. Which fact should you mention first?
-    text: We have a new logo. There are classes at 7 pm. [We are open all day and all night.] We have a children's pool.
+    text: We have a new logo. There are fitness classes at 7 pm on weekdays. We have a children's pool. [We are open all day and all night.]
     explanation: It is the one that fits her life.
     hints:
       - Start from what this customer needs.
@@ -333,7 +334,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A customer wants a simple phone for calls only. Which two actions are poor advice?
-    text: Ed asks about her budget. [He lists every feature of the dearest phone.] He shows one with large buttons. [He guesses that it works with her hearing aid.]
+    text: Ed asks about her budget. He shows one with large buttons. [He lists every feature of the dearest phone.] [He guesses that it works with her hearing aid.]
     explanation: Match the need, and check facts.
     hints:
       - Start from what this customer needs.

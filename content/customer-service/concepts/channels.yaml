@@ -40,13 +40,13 @@ lessons:
 
           **End** by saying what will happen next.
         plain:
-          - A caller has only your voice. Speak clearly, and say what you are doing during any silence.
-          - Answer with a greeting, the organisation's name and your own.
-          - Follow your employer's identity checks before you discuss an account.
-          - Ask before you put someone on hold. Say how long, and come back when you said.
-          - Before you transfer a call, tell your colleague who it is and what they need.
-          - For a message, note the name, number, reason, date and time. Read the number back.
-          - End by saying what will happen next.
+          - Start with a greeting, your organisation's name and your name.
+          - Speak clearly. If you need to stop talking, say what you are doing.
+          - Check who the caller is before you talk about an account. Use your employer's checks.
+          - Ask before you make the caller wait on hold. Say how long it will be. Come back on time.
+          - Before you pass a call to a colleague, say who is calling and why.
+          - For a message, write the name, number, reason, date and time. Repeat the number to the caller.
+          - At the end, say what will happen next.
         anotherWay: Imagine guiding a friend who has their eyes shut. If you go quiet, they do not know whether you are still there. So you say each thing that you are doing. A caller needs the same.
       - type: diagram
         diagram:
@@ -95,12 +95,13 @@ lessons:
 
           Follow your employer's digital media policy. Never post about customers on your own account.
         plain:
-          - Use writing for details that someone will need again. Ring when it is urgent or upsetting, if the customer can use a phone.
-          - Put the answer first. Answer every question, and end with the next step.
-          - Use short sentences. Words in capitals can look like shouting.
-          - A template saves time, but change it to fit. Check the name, the facts and the address before you send.
-          - On social media, everyone can read your reply. Be brief and polite. Move to a private message for personal details.
-          - Follow your employer's digital media policy. Never post about customers on your own account.
+          - Write when the customer will need the details again. Phone for urgent or upsetting news, if they can use a phone.
+          - Start with the answer. Answer every question. End with what happens next.
+          - Use short sentences. Do not write whole words in capitals.
+          - A template is a ready-made message. Change it for each customer.
+          - Check the name, facts and address before you send.
+          - Anyone can read a reply on social media. Keep it short and polite. Use a private message for personal details.
+          - Follow your employer's rules for social media. Never write about customers on your own account.
         anotherWay: An email is a letter that can be copied for ever. A social media reply is a notice in the shop window. Before you send either, ask whether you would be happy for anyone to read it.
       - type: diagram
         diagram:
@@ -179,7 +180,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two steps in this call were wrong?
-    text: Lee gave his name and the firm's name. [He read out the account balance before any checks.] He asked about the problem. [He transferred the call without a word.]
+    text: Lee gave his name and the firm's name. He asked about the problem. [He read out the account balance before any checks.] [He transferred the call without a word.]
     explanation: Check identity first, and explain a transfer.
     hints:
       - Remember that the caller cannot see you.
@@ -237,7 +238,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which is the best way to answer a work phone?
-    text: Hello, who is that? Yes, what is it? [Good morning, Hill Dental, Asha speaking.] Please hold.
+    text: Hello, who is that? [Good morning, Hill Dental, Asha speaking.] Yes, what is it? Good morning, please hold the line until I am free.
     explanation: The caller knows where they are, and who is helping.
     hints:
       - Remember that the caller cannot see you.
@@ -303,7 +304,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A customer asks, "Can I change my booking?" Which sentence should come first?
-    text: We value all our guests. Our terms were updated in May. [Yes, you can change it free of charge.] Our hotel has forty rooms.
+    text: We value all our guests. Our booking terms were last updated in May. [Yes, you can change it free of charge.] Our hotel has forty rooms.
     explanation: Put the answer first.
     hints:
       - Think about who can read it.

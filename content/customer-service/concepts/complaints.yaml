@@ -36,13 +36,13 @@ lessons:
 
           If they are still unhappy, explain the next stage. Some industries, such as banking and energy, have an **ombudsman**.
         plain:
-          - A complaint gives you a chance to keep a customer. It need not be in writing. Follow your employer's procedure, which will be much like this.
-          - Listen to the whole story, and check the facts.
-          - Apologise, and show that you see the effect. You speak for the organisation, even if it was not your fault.
-          - Agree a solution. Ask what they would like, and offer what you may.
-          - Act, or escalate. Always escalate an injury, a safety risk or a legal threat.
-          - Follow up, and record it so that the cause can be fixed.
-          - If they are still unhappy, explain the next stage. Some industries, such as banking and energy, have an ombudsman.
+          - A complaint can be spoken or written. Follow your employer's steps. There are usually five.
+          - First, listen to everything. Check the facts.
+          - Second, say sorry for what happened to them. Do this even if someone else made the mistake.
+          - Third, ask what they want. Agree something that you are allowed to offer.
+          - Fourth, do it, or pass it to a manager. Always tell a manager about an injury, a danger or a threat of legal action.
+          - Fifth, check later that the problem is solved. Write it down, so that the cause can be fixed.
+          - If they are still unhappy, say who they can go to next. Banks and energy firms have an ombudsman. This is an independent service that decides complaints.
         anotherWay: If a friend says that you forgot their birthday, you do not begin with your busy week. You listen, say sorry and make it up to them. Reasons can wait until they feel heard.
       - type: diagram
         diagram:
@@ -91,13 +91,13 @@ lessons:
 
           Report every incident, and take a break. Your employer has a duty to protect you.
         plain:
-          - Most angry customers are angry about the problem. Take a breath. Speak slowly and quietly, and let them finish.
-          - 'Show empathy: "You have waited all day. I can see why you are upset." Then say what you can do.'
-          - Do not argue, and do not say "Calm down."
-          - Abuse is different. It includes personal insults and racist or sexual remarks. You never have to accept it.
-          - 'If it is safe, set a limit once: "I want to help. If you insult me again, I will end the call." Then get a supervisor.'
-          - If there is a threat of violence, move away and call for help. Ring 999 if anyone is in danger. Never block the person's way out.
-          - Report every incident, and take a break. Your employer has a duty to protect you.
+          - An angry customer is usually angry about the problem. Let them finish. Speak slowly and quietly.
+          - Empathy is showing that you understand their feelings. Show it, and then say what you can do.
+          - Do not argue. Do not say "Calm down."
+          - Abuse includes insults about you, and racist or sexual remarks. You do not have to accept it.
+          - If it is safe, give one warning that you will end the conversation. Then get a supervisor.
+          - If someone threatens to hurt you, move away and call for help. Let them leave. Call 999 if anyone is in danger.
+          - Report what happened, and take a break. Your employer must protect you.
         anotherWay: Think of traffic lights. Anger about the problem is green, so keep helping. Insults are amber, so warn and get ready to stop. A threat is red. Stop, and get safe.
       - type: diagram
         diagram:
@@ -144,7 +144,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which is a real apology?
-    text: I am sorry if you feel that way. It was the driver's fault. [I am sorry that we kept you waiting all morning.] These things happen.
+    text: '[I am sorry that we kept you waiting all morning.] I am sorry if you feel that our service was not good enough. It was the driver''s fault. These things happen.'
     explanation: It owns the problem and names the effect.
     hints:
       - Think about what the customer needs first.
@@ -207,7 +207,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which reply shows empathy?
-    text: That is our policy. There is no need to shout. [You have rung three times, so I can see why you are fed up.] Other people are waiting too.
+    text: I am afraid that this is our policy, and it is the same for every customer. There is no need to shout. Other people are waiting too. [You have rung three times, so I can see why you are fed up.]
     explanation: It names what happened and how it feels.
     hints:
       - Ask whether it is aimed at the problem or at you.
@@ -328,7 +328,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences should be cut from this reply?
-    text: I am sorry that your order was wrong. [It was not me who packed it.] I can send the right one today. [Nobody else has complained.] I will ring on Friday to check.
+    text: '[It was not me who packed it.] I am sorry that your order was wrong. [Nobody else has complained.] I can send the right one today. I will ring on Friday to check.'
     misconception: defend-first
     explanation: Both defend, and neither helps.
     hints:

@@ -39,13 +39,13 @@ lessons:
 
           A **service** must be done with reasonable care and skill. If not, it must be redone or the price reduced.
         plain:
-          - Goods must be of satisfactory quality, fit for purpose and as described. If they are not, the seller must put it right.
-          - Within 30 days, the customer can return them for a full refund.
-          - After 30 days, the seller gets one chance to repair or replace. If that fails, the customer can have money back.
-          - After six months, the customer must show that the fault was there from the start.
-          - These rights cover sale items too. They do not cover wear, misuse or a fault that was pointed out before the sale.
-          - You can ask for proof of purchase. A bank record will do.
-          - A service must be done with reasonable care and skill. If not, it must be redone or the price reduced.
+          - 'Goods must be of satisfactory quality: good enough. They must be fit for purpose: able to do their job. They must be as described.'
+          - If goods are faulty, the seller must deal with it. The customer can return them in the first 30 days and get all their money back.
+          - After 30 days, the seller can try one repair or replacement. If that fails, the customer can have money back.
+          - After six months, the customer must show that the goods had the fault when they got them.
+          - Sale items have the same rights. There is no right for normal wear, wrong use or a fault that the customer was told about first.
+          - You can ask for proof that they bought it from you. A bank record is enough.
+          - A service must be done with reasonable care and skill. If it is not, the seller must do it again or lower the price.
         anotherWay: A sale is a swap. The customer gives real money, and the seller gives something that works. If it does not work, the seller has not finished the swap. That is why it is the seller's problem, and not the maker's.
       - type: diagram
         diagram:
@@ -90,12 +90,13 @@ lessons:
 
           Pressure selling, false deadlines and fake reviews are unlawful. **Trading Standards** can take action.
         plain:
-          - In a shop, there is no legal right to return something just because you change your mind. Many shops allow it by policy.
-          - Online or by phone, a customer can usually cancel within 14 days of delivery, with no reason. They then have 14 more days to send it back.
-          - This does not cover personalised goods, fresh food, or hygiene goods that have been unsealed.
-          - The law also bans misleading people. Do not say false things, or leave out important facts.
-          - The price that you first show must include any fees that everyone must pay.
-          - Pressure selling, false deadlines and fake reviews are unlawful. Trading Standards can take action.
+          - A customer buys something in a shop, and then does not want it. The law gives no refund. The shop's own rules may give one.
+          - A customer who buys online or by phone can usually cancel. They have 14 days from delivery. They need no reason.
+          - After they cancel, they have 14 more days to send it back.
+          - They cannot cancel personalised goods, fresh food or hygiene goods with a broken seal.
+          - It is against the law to tell customers false things, or to hide important facts.
+          - The first price that you show must include every fee that all customers pay.
+          - Do not pressure people to buy. Do not invent deadlines or reviews. Trading Standards enforces these laws.
         anotherWay: In a shop, you can hold a jumper before you pay. Online, you see it only when it arrives. The 14 days give you the look that you would have had in the shop.
       - type: diagram
         diagram:
@@ -216,7 +217,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: The offer runs all year, and everyone pays a £20 joining fee. Which two sentences mislead?
-    text: The gym opens at six. [This offer ends tonight.] There is a pool. [You pay £25 a month and nothing else.]
+    text: '[This offer ends tonight.] [You pay £25 a month and nothing else.] The gym opens at six. There is a pool.'
     explanation: One is a false deadline. The other hides a fee.
     hints: [Ask where and how it was sold., Check each against the two facts., Look at time and price.]
   - id: z1
@@ -310,8 +311,8 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: Complete the law on faulty goods.
-    text: A full refund is due within [30|7|14|90] days. The [seller|maker|courier] is responsible. A service needs reasonable care and [skill|speed|charm].
-    explanation: These are the main rights.
+    text: For a full refund straight away, a customer has [30|7|14|90] days to return the goods. The [seller|maker|courier] is responsible. A service needs reasonable care and [skill|speed|charm].
+    explanation: The customer has 30 days to reject faulty goods. The claim is against the seller.
     hints:
       - First ask whether something is really wrong with it.
       - Then ask how long ago it was bought.
@@ -320,7 +321,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two things that this assistant says about a faulty lamp are wrong?
-    text: I am sorry that it has failed. [You must take it up with the maker.] Do you have any proof of purchase? [Sale items cannot be refunded.]
+    text: I am sorry that it has failed. [You must take it up with the maker.] [Sale items cannot be refunded.] Do you have any proof of purchase?
     misconception: policy-beats-law
     explanation: The seller is responsible, including for sale goods.
     hints:

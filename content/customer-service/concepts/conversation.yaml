@@ -40,12 +40,13 @@ lessons:
 
           Say what you **can** do. "I can get it by Friday" helps more than "We have none."
         plain:
-          - People mind a wait less when they know that you have seen them. If you are busy, say, "I will be with you in a moment."
-          - Then stop other tasks, turn towards them, greet them and offer help.
-          - Your tone and body language should match your words. Keep yourself and your work area clean and tidy.
-          - You do not have to force eye contact or a big smile. Clear words and real attention work too.
-          - Use everyday words, and avoid jargon.
-          - Say what you can do. "I can get it by Friday" helps more than "We have none."
+          - If you are busy when a customer arrives, tell them that you will help them soon.
+          - When you are free, stop other work. Turn to them, say hello and offer help.
+          - Tone is how your voice sounds. Body language is how you stand and move. Make both as polite as your words.
+          - Keep yourself and your work area clean and tidy.
+          - You do not have to look at their eyes or smile widely. Speak clearly and listen.
+          - Jargon is words that only people in your job know. Use everyday words instead.
+          - Say what you can do, such as "I can get it by Friday."
         anotherWay: Think of ringing a doorbell. If someone calls "Coming!", you wait happily. If you hear nothing, ten seconds feels long. A greeting tells the customer that the bell has worked.
       - type: diagram
         diagram:
@@ -89,12 +90,12 @@ lessons:
 
           Then **summarise** in your own words, and ask whether you have it right.
         plain:
-          - The first thing that a customer asks for may not be what they need. Find the facts before you suggest anything.
-          - 'Start with an open question: "What do you need it for?"'
-          - 'Use a probing question for detail: "What happens just before it stops?"'
-          - 'Use a closed question to confirm: "Is that the blue one?"'
-          - Listen without interrupting. Note names, dates and numbers.
-          - Then summarise in your own words, and ask whether you have it right.
+          - A customer may ask for one thing but need another. Ask questions before you suggest anything.
+          - 'First, ask an open question. It needs a long answer: "What do you need it for?"'
+          - 'Next, ask a probing question. It gets more detail: "What happens just before it stops?"'
+          - 'Then ask a closed question. It checks one fact: "Is that the blue one?"'
+          - Let them finish speaking. Write down names, dates and numbers.
+          - Last, give a summary. Say the main points, and ask if you are right.
         anotherWay: A good doctor does not hand over tablets as you walk in. She asks what is wrong, asks where it hurts and checks that she has understood. The questions take a minute, and they prevent the wrong treatment.
       - type: diagram
         diagram:
@@ -153,7 +154,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence uses jargon?
-    text: I am sorry, that size has sold out. [The SKU is on back order at the DC.] More will come on Friday. Shall I keep one for you?
+    text: '[The SKU is on back order at the DC.] I am sorry, that size has sold out. More will come on Friday. Shall I keep one for you?'
     explanation: Customers do not know your trade's short forms.
     hints:
       - Imagine that you are the customer.
@@ -220,7 +221,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A guest wants a quiet ground-floor room for two nights from Friday. Which part of this summary is wrong?
-    text: You are arriving on Friday. [You are leaving on Saturday.] You would like the ground floor. You want a quiet room.
+    text: You would like the ground floor. You want a quiet room. You are arriving on Friday. [You are leaving on Saturday.]
     explanation: Two nights from Friday ends on Sunday. A summary lets the guest catch such errors.
     hints: [Think about what you still need to know., Check each fact in turn., Count the nights.]
   - id: z1
@@ -254,7 +255,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which reply says what you can do?
-    text: There are no slots today. That is not possible. [I can book you in at nine tomorrow.] You should have rung earlier.
+    text: '[I can book you in at nine tomorrow.] I am afraid that there are no slots left today. That is not possible. You should have rung earlier.'
     explanation: It offers a way forward.
     hints:
       - Imagine that you are the customer.
@@ -345,8 +346,7 @@ sealedQuestions:
     type: gaps
     difficulty: 1
     prompt: Complete the advice.
-    text: Begin with [open] questions. Confirm details with [closed] questions. Check it all with a [summary].
-    bank: [discount, rude]
+    text: Begin with [open|closed|probing] questions. Confirm one fact at a time with [closed|open|probing] questions. Check it all with a [summary|solution|greeting].
     explanation: Go from wide to narrow.
     hints:
       - Think about what you still need to know.
@@ -356,7 +356,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two questions are open?
-    text: Is it for you? [How will you use it?] Do you want a bag? [What did you dislike about the last one?] Is that everything?
+    text: '[How will you use it?] Is it for you? Do you want a bag? Is that everything? [What did you dislike about the last one?]'
     explanation: They invite a full answer.
     hints:
       - Think about what you still need to know.

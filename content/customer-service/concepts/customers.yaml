@@ -38,12 +38,12 @@ lessons:
 
           Work passes along a chain. If you let a colleague down, the external customer usually feels it.
         plain:
-          - Customer service is the help that you give before, during and after someone uses a product or service.
-          - A customer is anyone who relies on your work. They do not have to pay.
-          - External customers are outside your organisation. They include shoppers, patients, tenants and other businesses.
-          - Internal customers are colleagues who need your work in order to do theirs.
-          - Someone who only asks a question is a potential customer. They may buy later.
-          - Work passes along a chain. If you let a colleague down, the external customer usually feels it.
+          - Customer service is helping people before, during and after a sale or service.
+          - A customer is anyone who needs your work. Some customers do not pay.
+          - An external customer is outside your organisation. Examples are a shopper, a patient, a tenant or another business.
+          - An internal customer is a colleague who needs your work.
+          - A potential customer has not bought yet, but may buy later.
+          - If your work for a colleague is late or wrong, an external customer usually gets worse service.
         anotherWay: Think of people passing buckets of water to a fire. Only the last person can see the flames. But if anyone in the line is slow, less water arrives. The next person in your line is your customer.
       - type: diagram
         diagram:
@@ -96,12 +96,12 @@ lessons:
 
           Many unhappy customers never complain. They just leave.
         plain:
-          - A need is what the customer must have, such as a working boiler. An expectation is what they believe will happen, such as a visit by noon.
-          - Expectations come from adverts, price, reviews, past visits and what you say.
-          - Customers compare what happens with what they expected. If it is worse, they are unhappy, even when the need is met.
-          - People have different priorities. One wants speed, one wants a low price, and one wants careful advice.
-          - Satisfied customers come back and tell others. This is loyalty.
-          - Many unhappy customers never complain. They just leave.
+          - A need is what a customer must have. An expectation is what they think will happen.
+          - Adverts, prices, reviews, past visits and your words all change what they expect.
+          - If the service is worse than they expected, they are unhappy.
+          - A priority is what matters most to one customer. It may be speed, price or advice.
+          - Happy customers come back and tell other people. This is called loyalty.
+          - Many unhappy customers stop coming, and do not say why.
         anotherWay: A bus takes twenty minutes. If the timetable said thirty, you are pleased. If it said ten, you are cross. The journey is the same. Only what you expected has changed.
       - type: diagram
         diagram:
@@ -270,7 +270,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Ria works in a firm's IT team. Which sentence is about her internal customer?
-    text: A shopper uses the firm's website. [The firm's payroll clerk needs her to fix a laptop.] A courier leaves a parcel. A rival firm cuts its prices.
+    text: A shopper uses the firm's website to order a new kettle. A courier leaves a parcel. [The firm's payroll clerk needs her to fix a laptop.] A rival firm cuts its prices.
     explanation: The clerk is a colleague who relies on her.
     hints:
       - Ask who relies on the work.
@@ -352,7 +352,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two statements are wrong?
-    text: A tenant is a customer of a housing office. [Staff in a back room have no customers.] Another business can be a customer. [Service ends when the customer has paid.]
+    text: '[Staff in a back room have no customers.] [Service ends when the customer has paid.] A tenant is a customer of a housing office. Another business can be a customer.'
     explanation: Everyone serves someone, and service continues after a sale.
     hints:
       - Ask who relies on the work.

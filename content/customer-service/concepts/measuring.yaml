@@ -40,13 +40,13 @@ lessons:
 
           Help people with self-service machines and apps, and offer another way if they need one.
         plain:
-          - Tills, booking systems and stock systems help you to give quick, correct answers.
-          - A CRM system keeps each customer's history, so that they need not repeat it.
-          - Check that you have the right record. Two people can share a name.
-          - Write your note at once. Say what happened, what you did and what comes next, with a name and a date.
-          - Keep to facts. Customers have a right to ask for what is held about them.
-          - If a system fails, say so, report it and use your employer's backup method. Never write down card details.
-          - Help people with self-service machines and apps, and offer another way if they need one.
+          - Tills, booking systems and stock systems give you correct answers quickly.
+          - A CRM system stores what has happened with each customer.
+          - Check that you have opened the right person's record. Two people can have the same name.
+          - Write your note straight away. Say what happened, what you did, and who will do what next. Add the date.
+          - Write only facts. A customer can ask to read your note.
+          - If a system stops working, tell the customer and report it. Use your employer's backup method. Never write down card details.
+          - Help people to use machines and apps. Offer another way if they need it.
         anotherWay: A nurse going home leaves a chart at the end of the bed. The next nurse reads it, and carries on without waking the patient to ask. Your note is that chart.
       - type: diagram
         diagram:
@@ -99,13 +99,13 @@ lessons:
 
           Look for a pattern, change one thing and measure again.
         plain:
-          - Organisations use several measures, because each shows only a part.
-          - Surveys and reviews show how customers feel. Complaints show what goes wrong.
-          - A mystery shopper checks whether standards are followed.
-          - Waiting time shows speed. First contact resolution shows how many problems are solved first time.
-          - A satisfaction score is the satisfied customers divided by all who answered, times 100. So 40 out of 50 is 80%.
-          - Know your own targets. Do not meet a speed target by leaving problems unsolved.
-          - Look for a pattern, change one thing and measure again.
+          - One measure cannot show everything, so organisations use several.
+          - Surveys and reviews show how customers feel. Complaints show what went wrong.
+          - A mystery shopper pretends to be a customer, and checks what staff do.
+          - Waiting time measures speed. First contact resolution counts the problems that are solved the first time.
+          - For a satisfaction score, divide the satisfied customers by all who answered. Then multiply by 100. So 40 out of 50 is 80%.
+          - Know your targets. Solve the problem, even if that takes longer.
+          - Find a problem that happens often. Change one thing. Then measure again.
         anotherWay: A car has a speedometer and a fuel gauge. If you watched only your speed, you would make good time until you stopped. Service needs more than one dial too.
       - type: diagram
         diagram:

@@ -40,12 +40,12 @@ lessons:
 
           A customer may meet only you. What you do is their evidence of whether the promise is true.
         plain:
-          - Every organisation has a purpose. A business aims to make a profit. A public service meets public needs. A charity serves a cause.
-          - Its brand promise is what customers can always expect, such as "Fixed first time."
-          - Its core values say how staff should behave, such as being honest.
-          - Service standards make the promise measurable, such as "We reply within one day."
-          - The service culture is what staff really do, even when nobody checks.
-          - A customer may meet only you. What you do is their evidence of whether the promise is true.
+          - A purpose is why an organisation exists. A business makes a profit. A public service meets public needs. A charity helps a cause.
+          - A brand promise tells customers what they will always get.
+          - Core values say how staff should behave. Honesty is an example.
+          - A service standard is a rule that you can measure. An example is "We reply within one day."
+          - Service culture is what staff really do each day.
+          - Customers decide if the promise is true by what you do.
         anotherWay: A menu shows a photo of a meal. That is the promise. The plate that arrives is the service. Nobody judges a café by the photo once they have seen the plate.
       - type: diagram
         diagram:
@@ -94,12 +94,13 @@ lessons:
 
           Your habits affect others. If you are late or leave no notes, colleagues and customers wait.
         plain:
-          - Your job description lists your duties. Your targets say how well and how fast to do them.
-          - Policies are your employer's rules, such as those on refunds, complaints and social media. Procedures give the steps.
-          - They help every customer to get the same fair treatment.
-          - 'Your authority is what you may decide alone. For anything more, escalate: pass it to someone who can decide.'
-          - Take ownership. Even if you cannot fix it, make sure that it reaches the right person.
-          - Your habits affect others. If you are late or leave no notes, colleagues and customers wait.
+          - Your job description lists your tasks. Your targets say how well and how fast to do them.
+          - A policy is a rule from your employer. A procedure is a list of steps.
+          - Follow them, so that all customers are treated fairly.
+          - Your authority is what you are allowed to decide alone.
+          - To escalate is to pass a decision to someone who is allowed to make it.
+          - Taking ownership means making sure that a problem gets to the right person.
+          - Be on time and leave notes. If you do not, other people have to wait.
         anotherWay: A lifeguard, a receptionist and a cleaner all work at one pool. Each has their own job. But if you ask any of them for help, a good one says, "I will take you to the right person." None says, "That is not my job."
       - type: diagram
         diagram:
@@ -176,7 +177,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A shop's value is "We make time for you". Which sentence shows that its culture is different?
-    text: The value is painted on the wall. New staff learn it on their first day. [Staff avoid customers in the last half hour.] It appears in the adverts.
+    text: The value is painted on the wall. New staff learn it on their first day, from a video. [Staff avoid customers in the last half hour.] It appears in the adverts.
     misconception: only-adverts
     explanation: Culture is what people really do.
     hints:
@@ -227,7 +228,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two of Jo's actions cause problems for other people?
-    text: Jo checks the day's offers. [She comes back from lunch 20 minutes late.] She follows the refund steps. [She promises a call back and tells nobody before her holiday.]
+    text: '[Jo comes back from lunch 20 minutes late.] She checks the day''s offers. She follows the refund steps. [She promises a call back and tells nobody before her holiday.]'
     explanation: A colleague loses a break, and a customer waits for nothing.
     hints:
       - Ask what you are allowed to decide.
@@ -252,7 +253,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is a service standard?
-    text: We care about people. We aim to be the best. [We answer emails within one working day.] We value respect.
+    text: '[We answer emails within one working day.] We care about people. We aim to give the best service in the whole country. We value respect.'
     explanation: It can be measured.
     hints:
       - Think about what the customer has been told to expect.
@@ -278,8 +279,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the sentences.
-    text: What you may decide alone is your [authority]. To pass a matter upwards is to [escalate] it.
-    bank: [culture, cancel]
+    text: What you may decide alone is your [authority|culture|target]. To pass a matter upwards is to [escalate|delegate|record] it.
     explanation: Escalating is part of the job.
     hints:
       - Ask what you are allowed to decide.

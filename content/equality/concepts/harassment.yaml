@@ -46,13 +46,13 @@ lessons:
 
           **Bullying** insults or humiliates too, but needs no link to a characteristic. Report both. Fair, private feedback on your work is neither.
         plain:
-          - In the Equality Act 2010, harassment has three parts.
-          - The behaviour is unwanted. The person does not have to say so first.
-          - It is linked to age, disability, gender reassignment, race, religion or belief, sex or sexual orientation.
-          - Its purpose or effect is to harm someone's dignity, or to make work frightening, hostile, humiliating or offensive.
-          - So "It was only a joke" is no defence. A tribunal asks how the person felt, what the situation was, and whether that effect was reasonable.
-          - One incident can be enough. It can also harass someone who only overhears it.
-          - Bullying insults or humiliates too, but needs no link to a characteristic. Report both. Fair, private feedback on your work is neither.
+          - Harassment has three parts. First, the person does not want the behaviour. They do not have to say so.
+          - Second, it is about age, disability, being trans, race, religion or belief, sex or sexual orientation.
+          - Third, it makes the person feel shamed, afraid or offended, or it is meant to.
+          - A joke can be harassment. So can one event, or words that you only overhear.
+          - A tribunal is a court for work problems. It asks how the person felt, and what the situation was. It asks if the feeling was reasonable.
+          - Bullying also insults or shames someone. It can be about anything. Report bullying and harassment.
+          - Fair, private comments on your work are not bullying or harassment.
         anotherWay: If you stand on someone's foot, it hurts whether you meant it or not. You do not tell them that it cannot hurt. You move your foot. Harassment law also looks at the harm, and not only at what you meant.
       - type: diagram
         diagram:
@@ -104,13 +104,13 @@ lessons:
 
           Sexual assault and stalking are crimes too. Call 999 if someone is in danger now.
         plain:
-          - This lesson describes sexual harassment. You can pause at any time. The Acas helpline gives free, private advice on 0300 123 1100.
-          - Sexual harassment is unwanted behaviour of a sexual kind. Its purpose or effect is to harm dignity, or to make work hostile or humiliating.
-          - It can be words, pictures, staring or touch. Anyone can do it, and it can happen to anyone.
-          - It counts at work parties, on work trips and online, as well as in the workplace.
-          - Silence does not mean yes. People may fear for their job. Behaviour that was once welcome can become unwanted.
-          - It is also unlawful to treat someone worse because they refused it, or because they put up with it.
-          - Sexual assault and stalking are crimes too. Call 999 if someone is in danger now.
+          - This lesson is about sexual harassment. You can pause at any time. For free, private advice, phone Acas on 0300 123 1100.
+          - Sexual harassment is sexual behaviour that a person does not want. It shames, frightens or offends them, or it is meant to.
+          - It can be words, pictures, staring or touch. Anyone can do it. It can happen to anyone.
+          - The law covers the workplace, work parties, work trips and online messages.
+          - A person who says nothing has not agreed. A person who agreed before can change their mind.
+          - Nobody may be treated worse for refusing the behaviour, or for not refusing it.
+          - Sexual assault and stalking are crimes. Call 999 if someone is in danger now.
         anotherWay: Before you speak or act, ask two questions. Do I know that this is welcome? Could this person easily tell me no? A new starter may not feel able to say no to the person who writes the rota. If you are unsure, do not do it.
       - type: diagram
         diagram:
@@ -270,7 +270,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence describes harassment?
-    text: The supervisor checked Femi's work. She asked him to repack two boxes. [She said that people from his country are always careless.] She set a new deadline.
+    text: '[The supervisor told Femi that people from his country are always careless.] She checked his work. She asked him to repack two boxes, because the tape had come loose underneath. She set a new deadline.'
     explanation: The remark is linked to race, which includes nationality. The rest is ordinary management.
     hints:
       - Recall the three parts of harassment.
@@ -395,7 +395,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two statements are wrong?
-    text: A man can be sexually harassed. [It never counts at a leaving party.] A message can be harassment. [Staying silent means that you agree.] Some harassment is also a crime.
+    text: '[It never counts at a leaving party.] A man can be sexually harassed. A message can be harassment. Some harassment is also a crime. [Staying silent means that you agree.]'
     explanation: Work events can count, and silence is not agreement.
     hints:
       - Ask whether the behaviour is sexual, and whether it is wanted.

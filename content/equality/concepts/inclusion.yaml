@@ -45,13 +45,13 @@ lessons:
 
           People who are left out often stop speaking, become unwell or leave.
         plain:
-          - You will meet four words in policies at work. Each means something different.
-          - Equality is the aim. Everyone has a fair chance.
-          - Equity is a way to get there. Each person gets the support that they need.
-          - Diversity is the mix of people, such as their ages, backgrounds and ways of thinking.
-          - Inclusion is how people are treated each day. Everyone can take part and is heard.
-          - People who feel included are more likely to stay, share ideas and report problems. A mixed team can also understand more of its customers.
-          - People who are left out often stop speaking, become unwell or leave.
+          - Equality means that everyone has a fair chance.
+          - Equity means that each person gets the help that they need.
+          - Diversity means that a group has many kinds of people.
+          - Inclusion means that everyone can join in, and others listen to them.
+          - Included people stay longer. They share more ideas and report more problems.
+          - A team with many kinds of people can understand more customers.
+          - People who are not included often stop speaking, get ill or leave.
         anotherWay: Think of a shared meal. Diversity is who is at the table. Equality means that everyone gets to eat. Equity is a different dish for the guest with an allergy. Inclusion is making sure that everyone can join the conversation.
       - type: diagram
         diagram:
@@ -98,13 +98,13 @@ lessons:
 
           If you get something wrong, say sorry once, put it right and do better next time.
         plain:
-          - Everyone makes quick guesses about people. We often do not notice that we are doing it.
-          - A stereotype is a fixed idea about a group, such as "Older people cannot use computers."
-          - Prejudice is a feeling against someone before you know them.
-          - Discrimination is an action. Someone is treated worse because of who they are.
-          - You can stop a guess from becoming an action. Ask yourself, "What do I know about this person?" Then ask them, and do not decide for them.
-          - Small habits help. Say names correctly. Offer chances to everyone. Plan events that all can join.
-          - If you get something wrong, say sorry once, put it right and do better next time.
+          - Everyone guesses things about other people, often without noticing.
+          - A stereotype is a belief that all the people in a group are the same.
+          - Prejudice is disliking a person before you know them.
+          - Discrimination is treating a person worse because of who they are.
+          - When you notice a guess, check what you really know. Then ask the person.
+          - Say names correctly. Offer chances and events to everyone.
+          - If you make a mistake, say sorry once. Then correct it.
         anotherWay: A stereotype is like guessing someone's shoe size from their postcode. You will often be wrong, and they are the one who has to wear the shoes. It takes five seconds to ask.
       - type: diagram
         diagram:
@@ -189,7 +189,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows that this diverse team is not inclusive?
-    text: The team's ages run from 18 to 67. Its members speak six languages. [The same three friends make every decision over lunch.] Half of the staff work part time.
+    text: The team's ages run from 18 to 67. Its members speak six languages. Half of the staff work part time, and two of them work from home. [The same three friends make every decision over lunch.]
     misconception: mix-is-enough
     explanation: Three sentences describe the mix. One shows that most people have no say.
     hints:
@@ -312,7 +312,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence in this note is an assumption?
-    text: Marek has worked here for three years. He trained two new starters. [He will not want the phone role, as he is from Poland.] He has asked about promotion.
+    text: Marek has worked here for three years. [He will not want the phone role, as he is from Poland.] He trained two new starters while the supervisor was away in May. He has asked about promotion.
     misconception: kind-guess
     explanation: Nobody has asked Marek. The writer guessed from where he was born.
     hints:
@@ -394,7 +394,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences rest on a stereotype?
-    text: Ken has not used the new app yet. [At 61, he will never learn it.] Mia asked to try the delivery round. [A woman would not like the van.] Both have clean driving licences.
+    text: Ken and Mia both have clean driving licences. Ken has not used the new app yet. [At 61, he will never learn it.] Mia asked to try the delivery round. [A woman would not like the van.]
     explanation: Both judge a person by their group, with no evidence.
     hints:
       - Separate what is known from what is guessed.

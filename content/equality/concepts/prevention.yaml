@@ -49,13 +49,13 @@ lessons:
 
           The Equality and Human Rights Commission (EHRC) can enforce the duty before anyone has been harassed.
         plain:
-          - The Worker Protection Act 2023 gave employers a duty to take reasonable steps to prevent sexual harassment. It began on 26 October 2024.
-          - The Employment Rights Act 2025 made the law stronger from 30 October 2026.
-          - Employers must now take all reasonable steps to prevent sexual harassment.
-          - They are also liable for harassment by third parties, such as customers or patients, unless they took all reasonable steps. This covers every kind of harassment.
-          - What is reasonable depends on the employer's size, its work and its risks. Risk is higher with lone work, nights, alcohol and big differences in power.
-          - If the duty is broken, a tribunal can add up to 25% to compensation for sexual harassment. The harasser can be made to pay compensation too.
-          - The Equality and Human Rights Commission (EHRC) can enforce the duty before anyone has been harassed.
+          - Employers must try to stop sexual harassment before it happens. The Worker Protection Act 2023 began this duty in October 2024.
+          - Since 30 October 2026, they must take all reasonable steps. The Employment Rights Act 2025 made this change.
+          - A third party is someone such as a customer or patient. Employers must take all reasonable steps to stop them harassing staff in any way. If not, the employer is legally responsible.
+          - The right steps depend on the employer's size, work and risks.
+          - The risk is higher when people work alone, at night or near alcohol. It is also higher when one person has much more power.
+          - Compensation is money for the person who was harmed. A tribunal can add up to 25% if the employer broke the duty on sexual harassment. The harasser may have to pay too.
+          - The Equality and Human Rights Commission (EHRC) can make an employer act, even if nobody has been harassed.
         anotherWay: An employer does not wait for a fire before fitting alarms. It looks for risks, trains people and tests the alarms. The law now treats harassment in the same way. A policy in a drawer is like an alarm with no battery.
       - type: diagram
         diagram:
@@ -105,13 +105,13 @@ lessons:
 
           If the person wants no action, record it and keep checking. If the risk to them or others is serious, the employer may have to act anyway, and should explain why.
         plain:
-          - This is what a manager should do, and what you can expect if you report.
-          - Listen in private. Take it seriously, and write down the person's own words.
-          - Explain who must be told. Keep it confidential, but never promise secrecy.
-          - Protect the person. Ask what they need. Do not move them or cut their hours against their wishes.
-          - Investigate promptly. Someone impartial hears both sides and any witnesses.
-          - Act on the findings. Harassment can lead to dismissal. Then check that it has stopped, and that nobody is being punished.
-          - If the person wants no action, record it and keep checking. If the risk to them or others is serious, the employer may have to act anyway, and should explain why.
+          - When someone reports harassment, the manager listens in private. The manager writes down the person's words.
+          - The manager says who must be told, and tells nobody else. The manager never promises to keep it secret.
+          - The manager asks what the person needs to be safe. Their job and hours change only if they agree.
+          - Someone who is not involved soon hears both people and any witnesses.
+          - The employer then acts. A harasser can lose their job.
+          - Later, the manager checks that it has stopped, and that nobody was punished for reporting.
+          - If the person wants no action, the manager records it and keeps checking. If the risk is serious, the employer may still have to act, and says why.
         anotherWay: Think of a report of a faulty machine. You would not send away the worker who noticed, and leave the machine running. You would make people safe, find out what happened, fix it and check again.
       - type: diagram
         diagram:
@@ -180,7 +180,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A director describes her firm. Which two sentences show that it may be breaking the duty?
-    text: We have a harassment policy. [Nobody has been trained on it for eight years.] Staff can report by phone or online. [We will look at the risks if somebody complains.]
+    text: '[We will look at the risks if somebody complains.] We have a harassment policy. [Nobody has been trained on it for eight years.] Staff can report by phone or online.'
     misconception: wait-for-complaint
     explanation: Training must be kept fresh, and risks must be assessed before any complaint.
     hints:
@@ -220,7 +220,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should this manager not say?
-    text: Thank you for telling me. I will take some notes. [I promise that nobody else will ever know.] What do you need today?
+    text: Thank you for telling me. I will take some notes, and I will need to share them with HR. What do you need today? [I promise that nobody else will ever know.]
     explanation: A manager may have to tell HR to keep people safe.
     hints:
       - Recall how Asha handled Kit's report.
@@ -393,7 +393,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two actions in this account were wrong?
-    text: Gill listened to the report in private. [She told the whole shift about it.] She passed her notes to HR. [She sent the reporter home without pay.] Another manager investigated.
+    text: Gill listened to the report in private. [She told the whole shift about it.] [She sent the reporter home without pay.] She passed her notes to HR. Another manager investigated.
     explanation: She broke confidence, and made the reporter lose out.
     hints:
       - Recall how Asha handled Kit's report.

@@ -43,13 +43,13 @@ lessons:
 
           If someone tells you about harassment, listen and do not blame them. Ask what they want, and offer to go with them. Do not gossip, and do not promise secrecy.
         plain:
-          - A bystander is someone who sees it happen. People often wait for someone else to act. You can help in five ways. Choose one that is safe.
-          - 'Say something short and calm: "That is not OK. Please stop."'
-          - 'Interrupt, so that the person can leave: "Mia, can you help me over here?"'
-          - Get help from a manager or security. Call 999 if anyone is in danger.
-          - Write it down, with the date, place and exact words.
-          - 'Check later, in private: "I saw that. Are you all right?"'
-          - If someone tells you about harassment, listen and do not blame them. Ask what they want, and offer to go with them. Do not gossip, and do not promise secrecy.
+          - A bystander is a person who sees harassment. There are five ways to help. Choose a safe one.
+          - You can speak calmly. Say, "Please stop."
+          - You can give the person a reason to leave. Ask them to help you somewhere else.
+          - You can get a manager or security. Call 999 if anyone is in danger.
+          - You can write down the date, the place and the exact words.
+          - You can ask the person later, in private, how they are.
+          - If someone tells you about harassment, listen and ask what they want. Offer to go with them. Do not blame them or gossip. Do not promise to keep it secret.
         anotherWay: If someone dropped their shopping, you could pick it up, hold the door or fetch a bag. Any of these helps. Harassment is the same. You do not need a brave speech. You need one small, safe action.
       - type: diagram
         diagram:
@@ -106,13 +106,13 @@ lessons:
 
           The usual time limit is **six months less one day**, for events from 1 October 2026. For earlier events, it is three months less one day. A grievance does not pause it.
         plain:
-          - Keep a record of dates, places, exact words and witnesses. Save any messages. You do not need proof to report.
-          - You can ask the person to stop, but you never have to. You can tell a manager, HR or a union representative. If it is your manager, tell a different one.
-          - A grievance is a formal complaint in writing. For something serious, you can start there.
-          - Bad treatment for complaining, or for being a witness, is victimisation. It is unlawful. An honest complaint is protected even if it is not proved. A deliberate lie is not.
-          - Since April 2026, whistleblowing law also names sexual harassment. It protects reports made in the public interest.
-          - You can claim at an employment tribunal from your first day. Contact Acas first. Its advice is free.
-          - The usual time limit is six months less one day, for events from 1 October 2026. For earlier events, it is three months less one day. A grievance does not pause it.
+          - Write down dates, places, exact words and who was there. Save messages. You can report without proof.
+          - Tell any manager, HR or your union. You do not have to speak to the harasser.
+          - A grievance is a formal, written complaint. You can start with one if the problem is serious.
+          - Victimisation is treating someone badly because they complained or were a witness. It is against the law. The law protects honest complaints, even unproved ones. It does not protect lies.
+          - Whistleblowing is reporting something wrong that affects other people too. Since April 2026, the law that protects this names sexual harassment.
+          - A tribunal is a court for work problems. You can claim from your first day. You must contact Acas first. Its advice is free.
+          - You usually have six months less one day to start. If it happened before 1 October 2026, you have three months less one day. A grievance does not give you more time.
         anotherWay: Think of a building with several exits. Your manager is one. Another manager, HR, a union and Acas are others. If one exit is blocked, use the next. The law forbids anyone to punish you for honestly using one.
       - type: diagram
         diagram:
@@ -282,7 +282,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence in this reply blames the person?
-    text: I am sorry that this happened. [You should not have gone to the stockroom with him.] Would you like to talk to HR? I can come with you.
+    text: '[You should not have gone to the stockroom with him.] I am sorry that this happened. Would you like to talk to HR? I can come with you.'
     explanation: The harasser is responsible for the harassment.
     hints:
       - Recall the five ways to help.
@@ -323,7 +323,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should be left out of this record?
-    text: It was 9 am on 14 January. We were in the staff room. Carl said that I was too old to be useful. [He is probably bitter about his divorce.] Priya was by the sink.
+    text: It was 9 am on 14 January. We were in the staff room. Carl said that I was too old to be useful. Priya was by the sink. [He is probably bitter about his divorce.]
     explanation: A guess about motives is not evidence.
     hints:
       - Recall what Hana did, and what protected Ben.
@@ -421,7 +421,7 @@ sealedQuestions:
   - id: s6
     type: gaps
     difficulty: 3
-    prompt: Zara was harassed five months ago, in November 2026. Her grievance is still going on. Complete the advice.
+    prompt: It is April 2027. Zara was harassed five months ago. Her grievance is still going on. Complete the advice.
     text: Her time limit is [still running|paused|already over]. She should contact [Acas|a tribunal judge|her GP] [now|after the grievance|next year].
     explanation: A grievance does not pause the limit of six months less one day.
     hints:

@@ -365,7 +365,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: These questions are on an application form. Which two should not be there?
-    text: When could you start? [What medicines do you take?] Do you need adjustments for the test? Who are your referees? [How often were you off sick last year?] Why do you want this job?
+    text: '[What medicines do you take?] When could you start? Do you need adjustments for the test? Who are your referees? Why do you want this job? [How often were you off sick last year?]'
     explanation: General health questions are not allowed before a job offer.
     hints:
       - Think about the barrier that the person meets.

@@ -225,7 +225,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is too informal for a cover email?
-    text: I am applying for the sales job. I have served customers for two years. [Give us a shout if you fancy a chat.] My CV is attached.
+    text: I am applying for the sales job. I have served customers for two years. My CV is attached. [Give us a shout if you fancy a chat.]
     explanation: A polite version is, "You can reach me on this number."
     hints:
       - Imagine saying each one to a manager you have never met.
@@ -291,7 +291,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows that the writer chose this employer?
-    text: I am applying for the care job. I have cared for my aunt for three years. [I like the garden club that you run at Elm House.] Thank you for your time.
+    text: I am applying for the care job. [I like the garden club that you run at Elm House.] I have cared for my aunt in her own home for three years. Thank you for your time.
     explanation: It gives a fact about this one employer.
     hints:
       - Think about how the employer will read it.
@@ -361,7 +361,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: The essential point is "solving problems". Which sentence would score best?
-    text: I love solving problems. Problems do not worry me. [When our van broke down, I borrowed a trolley and finished the round.] My friends call me clever. I have a clean driving licence. I would solve any problem for you.
+    text: I love solving problems. Problems do not worry me. My friends call me clever. I have a clean driving licence. [When our van broke down, I borrowed a trolley and finished the round.] I would work hard to solve any problem that came up, however difficult it was.
     explanation: It is the only real example of solving a problem.
     hints:
       - Think about how the employer will read it.

@@ -17,7 +17,7 @@ glossary:
 misconceptions:
   - id: only-young
     name: Apprenticeships are only for school leavers
-    repair: You can start from age 16, and there is no upper age limit.
+    repair: You can start from age 16, and most apprenticeships have no upper age limit.
   - id: pay-training
     name: Apprentices pay for their training
     repair: The government and the employer pay for the training. The apprentice earns a wage, even while training.
@@ -37,14 +37,14 @@ lessons:
 
           **You do not pay for the training.** The government and the employer do.
 
-          In England you must be **16 or over** and not in full-time education. There is **no upper age limit**. You can already have qualifications, even a degree, if the apprenticeship teaches you new skills.
+          In England you must be **16 or over** and not in full-time education. Most apprenticeships have **no upper age limit**. You can already have qualifications, even a degree, if the apprenticeship teaches you new skills.
         plain:
           - An apprenticeship is a paid job with training.
           - It lasts from 8 months to about 6 years.
           - A training provider teaches you during paid hours.
           - The government and the employer pay for the training.
           - You must be 16 or over, and not in full-time education.
-          - There is no upper age limit. You can have other qualifications, if the skills are new to you.
+          - Most apprenticeships have no upper age limit. You can have other qualifications, if the skills are new to you.
         anotherWay: Think of learning to drive. You need the theory, and you need hours on real roads. An apprenticeship gives you both for a job, and you are paid for all of those hours.
       - type: diagram
         diagram:
@@ -56,7 +56,7 @@ lessons:
             - Advanced | 3 | A levels
             - Higher | 4 and above | The first year of a degree, and above
             - Degree | 6 or 7 | A full degree
-        caption: Choose the level that fits the job. People who are new to a trade often start at level 2 or 3, at any age.
+        caption: Choose the level that fits the job. People who are new to a trade often start at level 2 or 3, at any age. The government usually funds level 7 only if you start before you are 22.
       - type: example
         heading: Marta changes career at 41
         situation: Marta has worked in shops for 20 years. She starts a level 3 apprenticeship in IT support.
@@ -72,7 +72,7 @@ lessons:
         points:
           - An apprenticeship is a paid job.
           - Training is free to you, and is in paid time.
-          - There is no upper age limit.
+          - Most apprenticeships have no upper age limit.
   - id: apply
     title: Apply for one
     blocks:
@@ -212,7 +212,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Lee has no maths GCSE. Which sentence shows that he can still apply?
-    text: Join us as an apprentice chef. You will work 35 hours a week. [You can study for maths with us if you need to.] College is on Mondays. Apply by 4 June.
+    text: Join us as an apprentice chef. You will work 35 hours a week in our busy hotel kitchen. College is on Mondays. Apply by 4 June. [You can study for maths with us if you need to.]
     explanation: This employer lets apprentices study maths as they go.
     hints:
       - Look for the entry requirements.
@@ -277,7 +277,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is false?
-    text: Adverts appear all year. You can apply for several at once. [You must be under 25.] You get paid holiday.
+    text: '[You must be under 25.] Adverts appear all year. You can apply for several at once. You get paid holiday.'
     misconception: only-young
     explanation: There is no upper age limit for apprenticeships in general.
     hints:
@@ -355,7 +355,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences should not be in a real apprenticeship advert?
-    text: This is a level 2 apprenticeship. It lasts for 15 months. [College days are unpaid.] You will have a mentor. [You pay £500 towards the training.] There is an interview.
+    text: This is a level 2 apprenticeship. It lasts for 15 months. You will have a mentor. [College days are unpaid.] [You pay £500 towards the training.] There is an interview.
     explanation: Training time must be paid, and the apprentice does not pay for the training.
     hints:
       - Remember that an apprentice is an employee.

@@ -248,7 +248,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence should be taken out of this CV?
-    text: I am a careful and friendly cleaner. I have two years of hotel experience. [I am 46 and divorced.] I can work at weekends.
+    text: '[I am 46 and divorced.] I am a careful and friendly cleaner. I have two years of hotel experience. I can work at weekends.'
     misconception: tell-all
     explanation: Age and marriage say nothing about what you can do.
     hints:
@@ -329,7 +329,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two points are the strongest?
-    text: Did shop things. [Trained four new staff.] Hard worker. Duties as required. [Cut food waste by a third.] Good with people.
+    text: '[Trained four new staff.] Did shop things. Hard worker. [Cut food waste by a third.] Duties as required. Good with people.'
     explanation: Each has an action word and a number or result.
     hints:
       - Picture a busy employer reading it.

@@ -243,7 +243,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which part of Jo's plan is the mistake?
-    text: I will reread my form tonight. I will put three examples on a card. [I will take the bus that arrives just as the interview starts.] I will silence my phone.
+    text: I will reread my form tonight. I will put three examples on a card, and ask whether I may look at it. [I will take the bus that arrives just as the interview starts.] I will silence my phone.
     misconception: just-on-time
     explanation: Any delay would make Jo late.
     hints:
@@ -336,7 +336,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two parts of this video interview plan should change?
-    text: I will test the link the day before. [I will sit with a bright window behind me.] I will charge my laptop. [I will leave the television on.] I will keep my notes nearby.
+    text: '[I will sit with a bright window behind me.] [I will leave the television on.] I will test the link the day before. I will charge my laptop. I will keep my notes nearby.'
     explanation: Light should be on your face, and the room should be quiet.
     hints:
       - Think about what can be done before the day.

@@ -351,7 +351,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence in this contract is against the law?
-    text: You will work three days a week. Lunch breaks are unpaid. Your holiday includes bank holidays. [You earn no paid holiday in your first six months.]
+    text: You will work three days a week. [You earn no paid holiday in your first six months.] Lunch breaks are unpaid. Your holiday includes bank holidays.
     misconception: wait-for-rights
     explanation: Holiday builds up from the first day. The other terms are allowed.
     hints:

@@ -233,7 +233,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows that this offer is not yet certain?
-    text: We are pleased to offer you the job. The pay is £13.20 an hour. [This depends on a satisfactory DBS check.] You will work 30 hours a week. We will provide a uniform.
+    text: We are pleased to offer you the job. [This depends on a satisfactory DBS check.] The pay is £13.20 an hour. You will work 30 hours a week. We will provide a uniform.
     misconception: offer-final
     explanation: An offer that depends on a check is conditional.
     hints: [Look for a condition., Something still has to happen., It is one of the checks.]

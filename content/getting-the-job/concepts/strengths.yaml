@@ -270,7 +270,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives evidence?
-    text: I am a great organiser. People say that I work hard. [I planned a coach trip for 30 people.] I would love this job.
+    text: '[I planned a coach trip for 30 people.] I am a great organiser. People say that I work hard and never give up. I would love this job.'
     misconception: claim-is-proof
     explanation: Only the coach trip is something that the writer did.
     hints:
@@ -354,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences give evidence?
-    text: I am a people person. [I welcomed 20 new members to our gym.] I always do my best. Teamwork is important. [I taught my neighbour to use email.] I am keen to learn.
+    text: I am a people person. I always do my best. [I welcomed 20 new members to our gym.] Teamwork is important. I am keen to learn. [I taught my neighbour to use email.]
     explanation: These two describe real actions. The rest are claims or opinions.
     hints:
       - Think about what the employer can be sure of.

@@ -271,14 +271,14 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence tells you that your pay could change each week?
-    text: We need a friendly kitchen assistant. Full training is given. [This is a zero-hours contract.] A uniform is provided. Wages are paid on Fridays.
+    text: We need a friendly kitchen assistant. Full training is given. A uniform is provided. Wages are paid on Fridays. [This is a zero-hours contract.]
     explanation: With zero hours, no work is promised. Fewer hours means less pay.
     hints: [Pay depends on how much you work., Look for the kind of contract., One kind promises no work.]
   - id: q8
     type: tap
     difficulty: 1
     prompt: Which two sentences are signs of a scam?
-    text: We need packers in Leeds. [No interview is needed.] Shifts are eight hours long. [Send £60 today to hold your place.] Safety boots are provided.
+    text: We need packers in Leeds. Shifts are eight hours long. Safety boots are provided. [No interview is needed.] [Send £60 today to hold your place.]
     explanation: Real employers want to meet you. They do not sell places.
     hints:
       - Think about how a real employer chooses people.
@@ -412,7 +412,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest a scam?
-    text: We are hiring office staff. The hours are 9 to 5. [Customers will pay into your own bank account.] You will have a manager. [Buy your £90 starter pack by tonight.] Holiday is paid.
+    text: We are hiring office staff. [Customers will pay into your own bank account.] The hours are 9 to 5. You will have a manager. Holiday is paid. [Buy your £90 starter pack by tonight.]
     explanation: Real employers do not use your account or rush you into paying.
     hints:
       - Read every word that you are given.

@@ -381,7 +381,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Jan says that late stock makes her miss her bus. Which reply is a summary?
-    text: You should get a bike. Everyone has that problem. [So when stock is late, you cannot leave on time.] Why did you not say so before?
+    text: '[So when stock is late, you cannot leave on time.] You should get a bike. Everyone has that problem when the stock comes in late. Why did you not say so before?'
     explanation: A summary adds no advice or blame.
     hints:
       - Think about what the listener needs.
@@ -494,7 +494,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two conclusions are unsafe to draw?
-    text: Two people were absent, so I must reach them. [Everyone nodded, so they all understood.] Kim said the plan back, so she knows it. [Leo looked away, so he was not listening.]
+    text: '[Everyone nodded, so they all understood.] Two people were absent, so I must reach them. [Leo looked away, so he was not listening.] Kim said the plan back, so she knows it.'
     explanation: Nods and eye contact tell you little.
     hints:
       - Think about what the listener needs.

@@ -445,7 +445,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which saving should worry you most?
-    text: Paper cost less because forms went online. Fuel cost less because routes were shortened. [Servicing cost less because two checks were skipped.]
+    text: Paper cost less because forms went online. [Servicing cost less because two checks were skipped.] Fuel cost less because routes were shortened.
     misconception: under-is-good
     explanation: Skipped maintenance only looks like a saving.
     hints:

@@ -175,12 +175,13 @@ lessons:
 
           Write a **development plan** with the skill, the method and a date. Afterwards, check the work itself.
         plain:
-          - A learning need is a gap between what the job needs and what a person can do now.
-          - Find gaps by watching the work, reading error records and asking the person. Think about future changes and their own aims too.
-          - A skills matrix lists people against tasks. It shows where the team depends on one person.
-          - Check that the gap really is skill. Training will not mend a broken printer.
-          - Then choose a method. Shadowing and guided practice suit hands-on tasks. A course suits new knowledge or a required certificate.
-          - Write a development plan with the skill, the method and a date. Afterwards, check the work itself.
+          - A learning need is something that the job needs and the person cannot do yet.
+          - To find one, watch the work, read error records and ask the person. Think about future changes and their aims.
+          - A skills matrix is a table of who can do each task. It shows tasks that only one person can do.
+          - Check the cause first. Training does not help if the equipment is broken.
+          - For a practical task, let the person watch someone. This is shadowing. Then let them practise with help.
+          - For new knowledge or a certificate, use a course.
+          - A development plan names the skill, the method and a date. Afterwards, check that the work has improved.
         anotherWay: A football coach lists the positions, and who can play in each. If only one person can play in goal, one injury loses the match. So she trains a second keeper before it happens. A skills matrix is that list for your team.
       - type: diagram
         diagram:
@@ -455,7 +456,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question is really advice?
-    text: What is getting in the way? [Have you tried coming in earlier?] What could you do about it? Which idea do you prefer?
+    text: What is getting in the way? What could you do about it? Which idea do you prefer? [Have you tried coming in earlier?]
     explanation: It puts the leader's answer into a question.
     hints:
       - Ask what this person is missing.

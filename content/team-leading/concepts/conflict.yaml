@@ -489,7 +489,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives Bea's interest?
-    text: I want that desk. I asked for it first. [Glare from the window gives me headaches.] I will not change my mind.
+    text: I want that desk. [Glare from the window gives me headaches.] I asked for it first, before anyone else had seen it. I will not change my mind.
     explanation: It is the need behind her demand.
     hints:
       - Ask how much it matters, and how much time there is.

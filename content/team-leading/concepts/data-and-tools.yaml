@@ -39,13 +39,13 @@ lessons:
 
           Check what software gives you. AI tools can state false things with confidence.
         plain:
-          - Most teams use a few kinds of software.
-          - A spreadsheet calculates and draws charts. A dashboard shows the latest key figures.
-          - A task board shows who is doing what. Chat, video and shared calendars keep people in touch.
-          - A CRM holds customer contacts. An HR system holds leave and absence. A finance system holds orders and bills.
-          - Keep one shared version of each record. Give access only to those who need it, and remove it when they leave.
-          - Use only tools that your employer approves. Never put personal or secret details into an unapproved app or AI tool.
-          - Check what software gives you. AI tools can state false things with confidence.
+          - A spreadsheet does sums and draws charts. A dashboard shows the newest important figures.
+          - A task board shows who is doing each job. Chat, video and shared calendars help people to work together.
+          - A CRM stores contacts with customers. An HR system stores leave and absence. A finance system stores orders and bills.
+          - Keep one copy of each record, and share that copy.
+          - Let people open only the records that they need. Stop their access when they leave.
+          - Use only tools that your employer allows. Never put personal or secret details into any other app or AI tool.
+          - Check the results that software gives. An AI tool can be wrong when it sounds sure.
         anotherWay: A kitchen has one order board. If each cook kept a private copy, a changed order would reach only one of them. Shared software is that board. It works only if everyone uses the same one.
       - type: diagram
         diagram:
@@ -92,12 +92,13 @@ lessons:
 
           Suit the **audience**. Senior managers need the headline and the decision. Your team needs what to do next. Specialists need the detail.
         plain:
-          - 'Start with a question, such as "Why are orders late?" Collate the data: bring it together, with the same units and dates.'
-          - Numbers show what is happening. Comments from people help to show why.
-          - Check for gaps, repeats and impossible values. A handful of replies may not speak for everyone.
-          - Compare with the target and with earlier periods. Two things that rise together may not cause each other.
-          - Use a line chart for change over time, a bar chart to compare groups and a pie chart for shares of a whole.
-          - Suit the audience. Senior managers need the headline and the decision. Your team needs what to do next. Specialists need the detail.
+          - First, choose a question. Then collate the data. This means putting it in one place, with the same units and dates.
+          - Numbers show what happened. People's comments help to show why.
+          - Look for figures that are missing, repeated or impossible. A few replies may not show what most people think.
+          - Compare the figures with the target and with earlier figures.
+          - Two things can rise at the same time without one causing the other.
+          - A line chart shows change over time. A bar chart compares groups. A pie chart shows parts of a total.
+          - Give senior managers the main finding and the decision needed. Tell your team what to do. Give specialists the detail.
         anotherWay: A weather service collects millions of readings. A pilot gets wind speeds. A farmer gets rainfall. You get "Take an umbrella." The data is the same, but each person gets what helps them to decide.
       - type: diagram
         diagram:
@@ -179,7 +180,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which action puts personal data at risk?
-    text: Mel tracks jobs on the team's board. She charts output in a spreadsheet. [She pastes absence records into a free AI website.] She books reviews in the shared calendar.
+    text: Mel tracks jobs on the team's board. She charts output in a spreadsheet. [She pastes absence records into a free AI website.] She books reviews in the shared calendar, with no private details.
     explanation: The site is not approved, and the records are private.
     hints:
       - Think about what each tool is made for.
@@ -367,7 +368,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two facts need action?
-    text: The rota is in one shared file. [A worker who left in May can still sign in.] Leave is booked in the HR system. [The spreadsheet says that Al worked 400 hours last week.]
+    text: '[A worker who left in May can still sign in.] The rota is in one shared file. Leave is booked in the HR system. [The spreadsheet says that Al worked 400 hours last week.]'
     explanation: One is a security gap. The other is an entry error.
     hints:
       - Think about what each tool is made for.

@@ -492,7 +492,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions weaken this delegation?
-    text: Lou tells the team that Zak can now sign for deliveries. [She rewrites each of his emails in her own style.] She meets him on the agreed day. [When he meets a problem, she takes the job back.]
+    text: Lou tells the team that Zak can now sign for deliveries. [She rewrites each of his emails in her own style.] [When he meets a problem, she takes the job back.] She meets him on the agreed day.
     explanation: Both stop him from learning, and save her no time.
     hints:
       - Think about what is handed over, and what is kept.

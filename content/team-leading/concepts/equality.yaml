@@ -45,12 +45,13 @@ lessons:
 
           You are usually protected if someone only **thinks** that you have a characteristic. The same is true if you are treated worse because of **someone close to you**, such as a disabled child.
         plain:
-          - The Equality Act 2010 makes it unlawful to treat someone worse because of a protected characteristic. There are nine. Everyone has several, so the law protects everyone.
-          - Three are age, disability and race. Race includes colour, nationality and ethnic origin.
-          - Three are sex, sexual orientation and gender reassignment. The last protects trans people, with or without medical treatment.
-          - Three are religion or belief (including having none), marriage and civil partnership, and pregnancy and maternity.
-          - The law covers job applicants, apprentices, agency workers and staff from their first day.
-          - You are usually protected if someone only thinks that you have a characteristic. The same is true if you are treated worse because of someone close to you, such as a disabled child.
+          - A protected characteristic is a fact about a person, such as their age. The Equality Act 2010 says that you must not treat someone worse because of one.
+          - There are nine. The first three are age, disability and race. Race includes colour, nationality and ethnic origin.
+          - The next three are sex, sexual orientation and gender reassignment. Trans people are protected with or without medical treatment.
+          - The last three are religion or belief, marriage and civil partnership, and pregnancy and maternity. Having no religion is protected too.
+          - The law protects everyone. It covers people who apply for a job. It covers staff, apprentices and agency workers from their first day.
+          - You are usually protected if someone wrongly thinks that you have a characteristic.
+          - You are also usually protected if the reason is someone close to you, such as your disabled child.
         anotherWay: Try changing one fact. Would this person have got the job if they were younger, or white, or not pregnant, and everything else was the same? If so, that fact was the reason. The law lists nine facts that should not be the reason.
       - type: diagram
         diagram:
@@ -453,7 +454,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which line of this advert for a packer is most likely to be unlawful?
-    text: You will pack online orders. Training is given. [You must be young and lively.] Tell us if you need adjustments.
+    text: '[You must be young and lively.] You will pack online orders. Training is given. Tell us if you need adjustments.'
     explanation: It puts people off because of age, which the job does not depend on.
     hints:
       - Recall the nine characteristics.

@@ -153,7 +153,7 @@ lessons:
         text: |-
           A fair dismissal needs a **fair reason** and a **fair process**. A team leader rarely decides it, but your records will be evidence.
 
-          There are five fair reasons: conduct, capability, redundancy, a legal ban on doing the job, or some other substantial reason.
+          Five reasons can be fair: conduct, capability, redundancy, a legal ban on doing the job, or some other substantial reason.
 
           The **Employment Rights Act 2025** changed the law in England, Scotland and Wales on 1 January 2027. Employees can now claim unfair dismissal after **six months**. It used to be two years.
 
@@ -165,13 +165,13 @@ lessons:
 
           Never threaten dismissal to force a change in pay or hours. Ask HR first.
         plain:
-          - A fair dismissal needs a fair reason and a fair process. A team leader rarely decides it, but your records will be evidence.
-          - 'There are five fair reasons: conduct, capability, redundancy, a legal ban on doing the job, or some other substantial reason.'
-          - The Employment Rights Act 2025 changed the law in England, Scotland and Wales on 1 January 2027. Employees can now claim unfair dismissal after six months. It used to be two years.
-          - The Act also removed the upper limit on compensation for lost earnings.
-          - Some reasons are automatically unfair from the first day. They include pregnancy, whistleblowing and asking for a legal right, such as the minimum wage. Discrimination is also unlawful from the start.
-          - Probation does not remove these rights. Raise concerns early, give support and keep notes.
-          - Never threaten dismissal to force a change in pay or hours. Ask HR first.
+          - To dismiss someone is to end their job. The employer needs a fair reason and fair steps. Your notes will be evidence.
+          - Five reasons can be fair. Conduct is behaviour. Capability is being able to do the job. Redundancy means that the job is no longer needed. The others are a legal ban, or another strong reason.
+          - Since 1 January 2027, an employee can claim unfair dismissal after six months in the job. Before, it was two years. This covers England, Scotland and Wales.
+          - The Employment Rights Act 2025 made that change. It also removed the limit on the money that can be awarded for lost pay.
+          - Some reasons are always unfair, from the first day. Examples are pregnancy, whistleblowing and asking for a legal right. Discrimination is against the law from the first day too.
+          - People on probation have these rights. Tell them about problems early. Help them, and keep notes.
+          - Never threaten to dismiss someone to make them accept different pay or hours. Ask HR first.
         anotherWay: Think of two locks on one door. One is the reason, and the other is the process. The employer needs both keys. A good reason with no hearing does not open it. Nor does a perfect hearing with a bad reason.
       - type: diagram
         diagram:
@@ -424,7 +424,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two things that this manager says are wrong?
-    text: We should keep notes of each review. [She has been here a week, so we can dismiss her for being pregnant.] We should ask HR first. [He admitted it, so we need no meeting.]
+    text: '[She has been here a week, so we can dismiss her for being pregnant.] [He admitted it, so we need no meeting.] We should keep notes of each review. We should ask HR first.'
     misconception: obvious-needs-no-process
     explanation: Pregnancy is protected from the first day, and a fair process is still needed.
     hints:
@@ -463,8 +463,8 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the sentences.
-    text: A concern raised by an employee is a [grievance]. Asking for a decision to be looked at again is an [appeal].
-    bank: [warning, allegation]
+    text: A concern raised by an employee is [a grievance]. Asking for a decision to be looked at again is [an appeal].
+    bank: [a warning, an investigation]
     explanation: Both are part of the Acas Code.
     hints:
       - Think about both the reason and the process.

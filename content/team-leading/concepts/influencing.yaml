@@ -40,12 +40,13 @@ lessons:
 
           Practise aloud with a timer. Nerves are normal, and notes are fine. If you cannot answer a question, say when you will find out.
         plain:
-          - Begin with the audience. What do they care about, and what do you want them to do?
-          - Write your message in one sentence. Say it first.
-          - Support it with about three points. Give a fact or an example for each.
-          - End with a clear request.
-          - Put one idea on each slide, in large text. Say aloud what a chart shows, and share the slides beforehand.
-          - Practise aloud with a timer. Nerves are normal, and notes are fine. If you cannot answer a question, say when you will find out.
+          - First, think about who will listen. Decide what matters to them, and what you want them to do.
+          - Start with your main message, in one sentence.
+          - Then give about three points. Add a fact or example to each.
+          - End by asking clearly for what you want.
+          - Put one idea on each slide, in large text. Describe each chart aloud. Send the slides before the talk.
+          - Practise aloud, and time yourself. It is normal to be nervous. You can use notes.
+          - If you do not know an answer, say when you will find it.
         anotherWay: Think of a news report. The headline comes first. A few facts follow. If you switch off early, you still know the story. Build your talk in the same way.
       - type: diagram
         diagram:
@@ -97,12 +98,13 @@ lessons:
 
           Stay within your authority, and confirm the agreement in writing.
         plain:
-          - You often need help from people whom you cannot instruct. To influence them, show evidence, link it to their needs, and suggest a small trial.
-          - Be honest. False deadlines and hidden facts destroy trust.
-          - To negotiate, prepare three things. Your ideal is what you hope for. Your limit is the least you can accept. Your fallback is what you will do with no deal.
-          - Ask what they need, and why, before you make an offer.
-          - 'Then trade: "If you do this, I can do that." Offer what is cheap for you and valuable to them.'
-          - Stay within your authority, and confirm the agreement in writing.
+          - To influence someone is to get their help without giving an order.
+          - Show your evidence. Say how the idea helps them. Suggest a small test.
+          - Tell the truth. Do not invent deadlines or hide facts.
+          - To negotiate is to talk until you agree. First decide your ideal. This is the result that you want most.
+          - Your limit is the least that you can accept. Your fallback is what you will do if you cannot agree.
+          - Ask what they need, and why. Then offer an exchange. Give something that costs you little and helps them a lot.
+          - Agree only what you are allowed to agree. Then put it in writing.
         anotherWay: Two cooks want the last orange, so they cut it in half. Later they learn that one wanted the juice and the other wanted the peel. One question would have given each of them all that they needed.
       - type: diagram
         diagram:
@@ -148,7 +150,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which is the best opening for a talk to a manager who cares about safety?
-    text: I have a lot of slides today. Sorry, I am not good at this. [A ramp would remove our main cause of injuries.] The depot was built in 1982.
+    text: '[A ramp would remove our main cause of injuries.] I have a lot of slides today. Sorry, I am not good at this. I will begin with the history of the depot, which opened in 1982.'
     explanation: It gives the message, in terms that matter to her.
     hints:
       - Think about what this audience needs.
@@ -196,7 +198,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence offers a trade?
-    text: You must deliver earlier. All right, have it your way. [If you deliver by eight, we can unload you first.] I will complain to your manager.
+    text: You must deliver earlier. All right, have it your way. If you are late again, I will complain to your manager. [If you deliver by eight, we can unload you first.]
     explanation: Each side gives something and gains something.
     hints:
       - Think about what the other side needs.
@@ -339,7 +341,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which sentence is a clear request?
-    text: That is about all from me. Something should be done. [Please approve two extra hours on Fridays, from 5 March.] I hope that was useful.
+    text: That is about all from me. [Please approve two extra hours on Fridays, from 5 March.] It would be good if something could be done about Fridays soon. I hope that was useful.
     explanation: It says exactly what the listener should do.
     hints:
       - Think about what this audience needs.

@@ -383,7 +383,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which action does not fit the person?
-    text: Ann is new and keen, so Raj shows her each step. Bo is skilled but nervous, so Raj encourages him. [Cy is skilled and confident, so Raj checks his work hourly.] Di is learning and discouraged, so Raj coaches her.
+    text: '[Cy is skilled and confident, so Raj checks his work hourly.] Ann is new and keen, so Raj shows her each step. Bo is skilled but nervous, so Raj encourages him. Di is learning and discouraged, so Raj coaches her.'
     explanation: Raj should delegate to Cy, and agree when to review.
     hints:
       - Look at the time and the risk.

@@ -383,7 +383,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which fact shows that this change has not lasted?
-    text: Everyone attended the training. The posters are still up. [Most orders are still written on the old pads.] The manager likes the new system.
+    text: Everyone attended the training. The posters are still up. [Most orders are still written on the old pads.] The manager says that she likes the new system very much.
     misconception: announced-is-done
     explanation: Real use is the test.
     hints:

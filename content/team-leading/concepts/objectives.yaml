@@ -336,7 +336,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which objective is SMART?
-    text: Try harder with customers. Be the best team ever. [Cut wrong orders from 10 a week to 5 by 31 March.] Reduce errors soon.
+    text: Try much harder to give every customer an excellent experience. Be the best team ever. Reduce errors soon. [Cut wrong orders from 10 a week to 5 by 31 March.]
     explanation: It has one result, a measure and a date.
     hints:
       - Ask how you would check the result.

@@ -37,12 +37,13 @@ lessons:
 
           For each factor, ask how likely it is, what it would do to your team, and what you can prepare.
         plain:
-          - Internal factors come from inside the organisation, such as staffing or old equipment. External factors come from outside. PESTLE lists six kinds.
-          - Political factors are government choices, such as funding. Economic ones include prices, interest rates and unemployment.
-          - Social factors are how people live, such as an ageing population. Technological ones are new tools.
-          - Legal factors are new laws. Environmental ones include heatwaves and floods.
-          - When prices rise, costs go up and customers have less to spend. Higher interest rates make loans dearer. Low unemployment makes hiring harder.
-          - For each factor, ask how likely it is, what it would do to your team, and what you can prepare.
+          - A factor is something that affects your work. Internal factors are inside the organisation. External factors are outside it.
+          - PESTLE names six external kinds. Political means government choices. Economic means prices, interest rates and jobs.
+          - Social means how people live. Technological means new tools.
+          - Legal means new laws. Environmental means things such as heat and floods.
+          - When prices rise, your costs rise and customers can buy less. When interest rates rise, loans cost more.
+          - When few people are out of work, it is harder to find staff.
+          - For each factor, ask three questions. How likely is it? What would it do to the team? How can we prepare?
         anotherWay: A gardener cannot control the weather, but still reads the forecast. If frost is coming, she covers the plants. PESTLE is a forecast with six headings, so that you do not watch only one part of the sky.
       - type: diagram
         diagram:
@@ -90,12 +91,13 @@ lessons:
 
           Never save energy at the cost of safety. Make no green claim that you cannot prove.
         plain:
-          - Sustainability means meeting today's needs without harming people in the future.
-          - Burning fuel releases greenhouse gases, which warm the climate. Net zero means adding no more of them than are taken out. The UK's legal target is 2050.
-          - Organisations act because of law, cost and customers. Large buyers often ask suppliers for a carbon plan.
-          - A team affects energy, travel, materials and waste. Measure first, and start with the biggest source.
-          - For waste, the order is prevent, reuse, recycle, recover energy, dispose.
-          - Never save energy at the cost of safety. Make no green claim that you cannot prove.
+          - Sustainability means getting what we need now without harming people in the future.
+          - Burning fuel makes greenhouse gases. These gases make the world warmer.
+          - Net zero means that we add no more of these gases than we remove. UK law says to reach this by 2050.
+          - Organisations act because of the law, to save money and because customers ask.
+          - Measure your team's energy, travel, materials and waste. Reduce the biggest source first.
+          - It is best to make no waste. Next best is to reuse it, then to recycle it, then to burn it for energy. Throwing it away is last.
+          - Never make work unsafe to save energy. Say that something helps the environment only if you can prove it.
         anotherWay: Picture a bath with the tap running and the plug out. The level stops rising when water comes in no faster than it drains. That is net zero. The drain is small, so most of the work is turning down the tap.
       - type: diagram
         diagram:

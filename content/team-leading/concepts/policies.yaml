@@ -38,12 +38,12 @@ lessons:
 
           **Culture** is how people really behave. It comes from what leaders do, praise and ignore.
         plain:
-          - A policy states a rule and its reason. A procedure gives the steps. Together they make work safe, fair and the same on every shift.
-          - Operational ones cover the work, such as ordering, quality checks and cash handling.
-          - People ones cover staff, such as absence, leave, flexible working and conduct.
-          - Use the current version. Explain the reason, check that it is followed, and ask HR when you are unsure.
-          - If a procedure does not work, ask its owner to change it. Do not let a secret shortcut grow.
-          - Culture is how people really behave. It comes from what leaders do, praise and ignore.
+          - A policy is a rule and its reason. A procedure is a list of steps. They keep work safe, fair and the same on each shift.
+          - Operational policies are about the work. Examples are ordering, quality checks and cash.
+          - People policies are about staff. Examples are sickness, leave, flexible working and behaviour.
+          - Use the newest version. Tell people the reason, and check that they follow it. Ask HR if you are unsure.
+          - If a procedure does not work, ask the person in charge of it to change it. Do not let people skip steps in secret.
+          - Culture is how people really behave. They notice what leaders do, praise and ignore.
         anotherWay: A road has a speed limit, which is the policy. Driving lessons teach the steps, which are the procedure. The speed that everyone really drives is the culture. A new driver soon copies the traffic, whatever the sign says.
       - type: diagram
         diagram:
@@ -84,7 +84,7 @@ lessons:
         text: |-
           **Compliance** means keeping to the law, with records that show it. Your industry may have extra rules.
 
-          - **Safety:** under the Health and Safety at Work Act 1974, employers assess risks and train people. Workers must take care too. Stop unsafe work.
+          - **Safety:** under the Health and Safety at Work Act 1974 and its regulations, employers assess risks and train people. Workers must take care too. Stop unsafe work.
           - **Breaks:** adults who work over 6 hours get a 20-minute break. They usually get 11 hours of rest between working days.
           - **Hours:** the limit is 48 a week on average, unless an adult freely opts out in writing. Under-18s have stricter limits.
           - **Holiday:** workers get 5.6 weeks of paid leave a year. Part-time staff do too.
@@ -92,13 +92,13 @@ lessons:
 
           **Whistleblowing** is reporting wrongdoing in the public interest. Nobody may be punished for it.
         plain:
-          - Compliance means keeping to the law, with records that show it. Your industry may have extra rules.
-          - 'Safety: under the Health and Safety at Work Act 1974, employers assess risks and train people. Workers must take care too. Stop unsafe work.'
-          - 'Breaks: adults who work over 6 hours get a 20-minute break. They usually get 11 hours of rest between working days.'
-          - 'Hours: the limit is 48 a week on average, unless an adult freely opts out in writing. Under-18s have stricter limits.'
-          - 'Holiday: workers get 5.6 weeks of paid leave a year. Part-time staff do too.'
-          - 'Pay: all working time counts towards the minimum wage, including required training and closing up.'
-          - Whistleblowing is reporting wrongdoing in the public interest. Nobody may be punished for it.
+          - Compliance means obeying the law, and keeping records that prove it. Your industry may have more rules.
+          - The Health and Safety at Work Act 1974 is the main safety law. Employers must check risks and train people. Workers must take care. Stop any unsafe work.
+          - An adult who works more than 6 hours gets a 20-minute break. They usually get 11 hours of rest between working days.
+          - The limit is 48 hours a week on average. An adult can choose in writing to work more. People under 18 have lower limits.
+          - Workers get 5.6 weeks of paid holiday a year. This includes part-time staff.
+          - Pay must be at least the minimum wage for all working time. Required training and closing up are working time.
+          - Whistleblowing is reporting something wrong that affects other people too. You must not punish anyone for it.
         anotherWay: Think of the lines round a pitch. Inside them you can choose any plan you like. The law on safety, rest and pay draws those lines. A rota that crosses one is not a clever plan, however busy the day is.
       - type: diagram
         diagram:
@@ -170,7 +170,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two actions teach the team that safety rules do not matter?
-    text: Val explains the rule on safety boots. [She crosses the yard in trainers.] She orders boots for a new starter. [She praises a driver who saved time by skipping his checks.]
+    text: '[Val crosses the yard in trainers.] She explains the rule on safety boots. [She praises a driver who saved time by skipping his checks.] She orders boots for a new starter.'
     misconception: paper-is-practice
     explanation: People learn from what a leader does and praises.
     hints:
@@ -288,7 +288,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: These staff are adults. Which line of the rota breaks the usual rules?
-    text: Ann works 5 hours with no break. [Bob works 8 hours with a 10-minute break.] Cat has 12 hours between shifts. Dee works 40 hours this week.
+    text: Ann works 5 hours with no break. Cat has 12 hours between shifts. Dee works 40 hours this week. [Bob works 8 hours with a 10-minute break.]
     explanation: Over 6 hours needs a break of 20 minutes.
     hints:
       - Recall the rules on safety, rest and pay.

@@ -350,7 +350,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence is a good problem statement?
-    text: The night shift is careless. We need a new printer. [Since May, 15 labels a week have been wrong on line 2.] Things are getting worse.
+    text: The night shift is careless. [Since May, 15 labels a week have been wrong on line 2.] We need a new printer on line 2, because the old one is no good. Things are getting worse.
     explanation: It says what, where, when and how much.
     hints:
       - Separate the facts from blame and guesses.

@@ -39,12 +39,13 @@ lessons:
 
           Scope, time and cost are linked. If someone asks for more, show the sponsor the effect before you agree.
         plain:
-          - A project is one-off work with an end. You define it, plan it, deliver it, and then close it with a review.
-          - 'A brief states the aim, budget, deadline and scope: what is in and what is out. The sponsor approves it.'
-          - A Gantt chart shows tasks along a calendar. Milestones mark the key points.
-          - A RACI chart shows who is responsible, accountable, consulted and informed. Each task has one accountable person.
-          - A risk log lists what might go wrong, with an action and an owner.
-          - Scope, time and cost are linked. If someone asks for more, show the sponsor the effect before you agree.
+          - A project is work that is done once and has an end. The stages are define, plan, deliver and close. You review it when you close it.
+          - A brief gives the aim, budget, deadline and scope. The scope says which work is included and which is not.
+          - The sponsor is the person who approves the brief and the money.
+          - A Gantt chart shows the dates of each task. A milestone is an important point in the plan.
+          - A RACI chart names four roles. Responsible people do the task. One accountable person is in charge of the result. Consulted people are asked. Informed people are told.
+          - A risk log lists what might go wrong, what to do and who will do it.
+          - More work needs more time or money. Tell the sponsor how much before you agree to it.
         anotherWay: You agree to paint one room in a weekend for £60. Then someone adds the hall, and then the stairs. You now need more days, more paint or a worse finish. Writing down "one room" at the start lets you have that talk.
       - type: diagram
         diagram:
@@ -91,11 +92,12 @@ lessons:
           Compare the **whole cost**, and not only the price. Track what you have ordered as well as what you have paid.
         plain:
           - Resources are people, time, equipment, materials and money.
-          - Work out what the plan needs. Compare that with what you have, and then close the gap.
-          - Use past records to put people where the demand is. Check their skills, and leave some time spare for surprises.
-          - Cut waste before you ask for more. Look for waiting, redoing work, needless walking and too much stock.
-          - For a short gap, you can move work, borrow, hire or offer overtime. For a lasting gap, train, recruit or buy.
-          - Compare the whole cost, and not only the price. Track what you have ordered as well as what you have paid.
+          - List what the plan needs. Compare it with what you have. Then get what is missing.
+          - Use past records to find the busy times. Put people with the right skills there. Keep some time spare.
+          - Reduce waste before you ask for more. Waste includes waiting, doing work twice, extra walking and too much stock.
+          - If the need is for a short time, move work, borrow, hire or offer overtime. If it will last, train, recruit or buy.
+          - Compare what each choice will cost over all the time that you use it.
+          - When you check your budget, count what you have ordered and what you have paid.
         anotherWay: If a bucket leaks, you can keep fetching more water, or you can mend the hole. Asking for more staff or money is fetching water. Look for the hole first.
       - type: diagram
         diagram:
@@ -352,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions put this project at risk?
-    text: Dan agreed a brief with the sponsor. [He made three people accountable for the same task.] He reviewed the risks weekly. [He added a second site without telling anyone.]
+    text: Dan agreed a brief with the sponsor. [He made three people accountable for the same task.] [He added a second site without telling anyone.] He reviewed the risks weekly.
     explanation: A task needs one owner, and the sponsor decides the scope.
     hints:
       - Recall the four stages and the four tools.

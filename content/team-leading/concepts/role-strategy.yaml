@@ -42,12 +42,13 @@ lessons:
 
           When you escalate, give the facts, what you have done and what you suggest.
         plain:
-          - A team leader is the first level of management. You get results through the team.
-          - You plan the day's work, support people, check standards and pass information up and down.
-          - You are accountable to your manager for the team's results. That includes work that you did not do yourself.
-          - Your authority has limits, such as how much you may spend. Find them in your job description, and agree them with your manager.
-          - Escalate a matter when it is beyond those limits, or is a serious risk to safety, the law or a key deadline.
-          - When you escalate, give the facts, what you have done and what you suggest.
+          - A team leader is the first level of manager. Your job is to help the team to do its work.
+          - You plan the day, support people and check the work. You pass news between the team and your manager.
+          - You are accountable. This means that you must explain the team's results, even for work that others did.
+          - Your authority is what you are allowed to decide. Check your job description, and agree it with your manager.
+          - To escalate is to pass a problem to your manager. Do this if you are not allowed to decide it.
+          - Also escalate a serious risk to safety, the law or an important deadline.
+          - Tell your manager the facts, what you have done and what you suggest.
         anotherWay: A conductor does not play every instrument. She sets the pace, listens and helps each player to come in on time. If she sat down to play the violin, nobody would be doing her job.
       - type: diagram
         diagram:
@@ -96,12 +97,12 @@ lessons:
 
           When the strategy changes, review your targets. Tell your manager if a target works against it.
         plain:
-          - An organisation's mission says why it exists. Its values say how people should behave.
-          - Its strategy is the long-term plan. Its objectives are the results that will show progress.
-          - An operational plan turns those into tasks, people and dates. This is where you work.
-          - For each objective, ask, "What does my team do that changes this?" Set a team target for that.
-          - Tell people how their task helps. They can then make good choices when you are not there.
-          - When the strategy changes, review your targets. Tell your manager if a target works against it.
+          - A mission says why an organisation exists. Values say how its people should behave.
+          - A strategy is its plan for the next few years. Objectives are the results that show if the plan is working.
+          - An operational plan says who does each task, and when. Team leaders use this plan.
+          - For each objective, find the work in your team that affects it. Set a target for that work.
+          - Tell people how their task helps. Then they can decide well without you.
+          - If the strategy changes, check your targets. Tell your manager if a target no longer helps.
         anotherWay: Think of a family that wants to visit relatives abroad. That is the mission. Saving for a year is the strategy. £2,400 by December is the objective. Packed lunches this week are the operational plan. Without the lunches, nobody flies.
       - type: diagram
         diagram:
@@ -254,8 +255,7 @@ questions:
     type: gaps
     difficulty: 1
     prompt: Complete the sentences.
-    text: A team leader is [accountable] for the team's results. A matter beyond your authority should be [escalated].
-    bank: [hidden, blameless]
+    text: A team leader answers for the team's results. This is called [accountability|authority|strategy]. A matter that you may not decide should be [escalated|delegated|postponed].
     explanation: You answer for results, within agreed limits.
     hints:
       - Think about what only the leader can do.
@@ -366,7 +366,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Ed may spend £150 and arrange cover. Which two actions were outside his authority?
-    text: He moved Sue to the front desk. [He ordered a £400 printer.] He bought £20 of paper. [He promised Al a pay rise.]
+    text: '[He ordered a £400 printer.] [He promised Al a pay rise.] He moved Sue to the front desk. He bought £20 of paper.'
     explanation: Both needed his manager's decision.
     hints:
       - Think about what only the leader can do.

@@ -301,7 +301,7 @@ questions:
     type: order
     difficulty: 1
     prompt: An email makes you angry. Put the steps in order.
-    items: [Name the feeling, Pause, Check the facts, Choose a response]
+    items: [Name the feeling and pause, Check the facts, Choose a response, Send your reply]
     explanation: The pause makes room for the facts.
     hints:
       - Separate the facts from the feeling.
@@ -352,7 +352,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question will bring the most useful feedback?
-    text: Am I a good leader? Is everything all right? [What one thing would make my rotas clearer?] You like my meetings, don't you?
+    text: '[What one thing would make my rotas clearer?] Am I a good leader? Is everything all right with the way that I run things? You like my meetings, don''t you?'
     explanation: A specific question is easier to answer honestly.
     hints:
       - Separate the facts from the feeling.

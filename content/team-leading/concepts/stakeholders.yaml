@@ -38,13 +38,13 @@ lessons:
 
           Ask what each one needs. Promise only what you can do, and give bad news early.
         plain:
-          - A stakeholder is anyone who affects your work or is affected by it. Some are internal, such as payroll. Some are external, such as suppliers.
-          - List them. Then judge each one's power over the work, and their interest in it.
-          - With high power and high interest, work closely with them.
-          - With high power and low interest, keep them satisfied with short updates.
-          - With low power and high interest, keep them informed, and ask their views.
-          - With low power and low interest, monitor them, because this can change.
-          - Ask what each one needs. Promise only what you can do, and give bad news early.
+          - A stakeholder is anyone who affects your work, or is affected by it. They can be inside your organisation (internal) or outside it (external).
+          - List them. Power is how much each one can change the work. Interest is how much they care about it.
+          - If power and interest are both high, work closely with them.
+          - If power is high and interest is low, keep them satisfied. Send short updates.
+          - If power is low and interest is high, keep them informed. Ask what they think.
+          - If both are low, monitor them. This means checking sometimes for a change.
+          - Ask what each one needs. Promise only what you can do. Tell them bad news early.
         anotherWay: Think of planning a wedding. You decide everything with your partner. The registrar can stop it, but wants only the forms. The guests care a lot and need the details. You would not send all of them the same messages.
       - type: diagram
         diagram:
@@ -88,12 +88,13 @@ lessons:
 
           When it goes wrong, visit the other team and ask what they need. If your targets clash, take it to your managers together.
         plain:
-          - Most work passes through several teams. Delays and errors gather at the handovers between them.
-          - A team in a silo thinks only of its own target. It can succeed while the organisation fails.
-          - Working across teams cuts repeated work, shares skills and solves problems sooner.
-          - Agree a shared goal that the customer would recognise.
-          - For each handover, agree what is passed on, when, and who owns it.
-          - When it goes wrong, visit the other team and ask what they need. If your targets clash, take it to your managers together.
+          - A handover is when work passes from one team to another. Many delays and errors happen then.
+          - A team that cares only about its own target is said to work in a silo. This can harm the organisation.
+          - Teams that work together repeat less work, share skills and solve problems sooner.
+          - Agree one goal for both teams. Choose a goal that matters to the customer.
+          - For each handover, agree what is passed on, when, and who is in charge of it.
+          - If it goes wrong, ask the other team what they need.
+          - If one team's target stops the other from meeting theirs, go to your managers together.
         anotherWay: In a relay, four fast runners can still lose by dropping the baton. Nobody wins a medal for their own part. So good teams practise the handover more than the running.
       - type: diagram
         diagram:
@@ -291,7 +292,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which goal could a kitchen and its waiting staff share?
-    text: Plate each dish in four minutes. Take each order in one minute. [Serve each table the right meal, hot, within 20 minutes.] Wash all pans by ten.
+    text: Plate each main dish within four minutes of its ticket arriving. Take each order in one minute. [Serve each table the right meal, hot, within 20 minutes.] Wash all pans by ten.
     explanation: It needs both teams, and the customer would recognise it.
     hints:
       - Follow the work from start to finish.
@@ -384,7 +385,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two facts together show a silo?
-    text: The ward has 20 beds. [It meets its target by sending all patients home at noon.] The pharmacy is downstairs. [The pharmacy gets no warning, so patients wait hours for medicine.]
+    text: The ward has 20 beds. The pharmacy is downstairs. [The ward meets its target by sending all patients home at noon.] [The pharmacy gets no warning, so patients wait hours for medicine.]
     misconception: own-target
     explanation: One team's target is met at the patient's expense.
     hints:

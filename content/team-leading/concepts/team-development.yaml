@@ -381,7 +381,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two facts together suggest that errors are being hidden?
-    text: The team has nine members. [It has reported no errors since May.] It moved offices in June. [Customer complaints have doubled.]
+    text: '[Customer complaints have doubled.] The team has nine members. It moved offices in June. [It has reported no errors since May.]'
     misconception: silence-is-good
     explanation: The reports do not agree with the other evidence.
     hints:
