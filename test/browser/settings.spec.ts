@@ -50,7 +50,9 @@ test('downloads: two sessions come unasked, and a module fails cleanly, download
   page,
 }) => {
   const sam = await createLearner(ports);
-  await startPathway(ports, sam, 'food-safety', { sessionMinutes: 5 });
+  const { outline } = await startPathway(ports, sam, 'food-safety', { sessionMinutes: 5 });
+  const { concepts, assessments } = outline.modules.find(({ title }) => title === 'Hygiene and cleaning');
+  const lessonCount = concepts.flatMap((concept) => concept.lessons).length;
   const lessons = async () =>
     (await deviceFiles(page)).flatMap((name) => name.split('.lesson.food-safety-')[1] ?? []);
   const nextTwo = ['hazards-four-types', 'hazards-keep-out'];
@@ -60,7 +62,9 @@ test('downloads: two sessions come unasked, and a module fails cleanly, download
   await openFromMenu(page, 'Settings');
   await press(page, /^Downloads/);
   const hygiene = page.getByRole('group', { name: 'Hygiene and cleaning' });
-  await expect(hygiene).toContainText(/8 lessons and 3 assessments.*About \d+ KB/);
+  await expect(hygiene).toContainText(
+    new RegExp(`${lessonCount} lessons and ${assessments.length} assessments.*About \\d+ KB`),
+  );
   const freeSpace = await page.evaluateHandle(() => {
     const { put } = IDBObjectStore.prototype;
     IDBObjectStore.prototype.put = () => {
@@ -74,7 +78,7 @@ test('downloads: two sessions come unasked, and a module fails cleanly, download
 
   await press(page, 'Download: Hygiene and cleaning');
   await expect(hygiene).toContainText(/Ready offline · \d+ KB/);
-  expect(await lessons()).toHaveLength(10);
+  expect(await lessons()).toHaveLength(nextTwo.length + lessonCount);
   await expectAccessible(page);
   await press(page, 'Remove: Hygiene and cleaning');
   await press(page, 'Remove');
