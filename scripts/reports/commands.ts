@@ -40,7 +40,7 @@ export async function runReportsCommand(db: Firestore, [command = 'list', path, 
   if (guideId && command === 'dismiss') return close(db, { guideId });
   const topicId = /^topic\/([^/]+)$/.exec(path)?.[1];
   if (topicId && command === 'dismiss') return close(db, { topicId });
-  if (topicId && command === 'show') return JSON.stringify(await readSkillNotes(db, [topicId]), null, 2);
+  if (topicId && command === 'show') return dump(await readSkillNotes(db, [topicId]));
   const item = parseItem(path);
   switch (command) {
     case 'show':

@@ -10,14 +10,16 @@ export function guideNamed(id: string, { guides }: RouteContext) {
   return guide;
 }
 
-function preparation({ guide }: Leg, { framework }: RouteContext): Step[] {
+function preparation({ guide }: Leg, { framework, courses }: RouteContext): Step[] {
   const resolve = (id: string) => resolveStep(id, guide, framework);
   const skills = {
     ...resolve(framework.everyRoute.skills),
     id: skillsStepId(guide.id),
     taughtBy: guide.taughtBy,
   };
-  return [skills, ...guide.prepare.map(resolve), resolve(framework.everyRoute.prepare)];
+  const others = [...guide.prepare, framework.everyRoute.prepare].map(resolve);
+  // Lessons are started before self-study, so they are drawn before it too.
+  return guide.taughtBy.some((course) => courses.has(course)) ? [skills, ...others] : [...others, skills];
 }
 
 function experience({ way: { from } }: Leg, context: RouteContext): Step[] {
