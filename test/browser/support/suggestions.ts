@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { ACTIVITIES, ACTIVITY_IDS } from '@stepwell/domain/suggestions/activities';
 import { expect, press } from './fixtures';
 
-export const jobCards = (page: Page) => page.getByRole('button', { name: /£.*away/ });
+export const jobCards = (page: Page) => page.getByRole('button', { name: /(£|Pay varies).*away/ });
 
 export async function answerCards(page: Page, liked: string[], cards = ACTIVITY_IDS) {
   for (const id of cards) {
