@@ -11,6 +11,8 @@ import { gate, results, searchFor, watchCalls } from './support/goals';
 import { BIOLOGY } from './support/selfStudy';
 
 const GOAL_WITH_NO_COURSE = `/goals/qualification/${BIOLOGY.goalRef}`;
+/** It has no course, and has a next level. */
+const GCSE_BIOLOGY = '/goals/qualification/60187529';
 
 test('Acceptance 2: searching for a qualification finds it, and opening it shows its skills and a gap analysis', async ({
   page,
@@ -146,7 +148,7 @@ test('a goal with no skills leads elsewhere, until its drafted list arrives', as
     if (!drafted && result.outline) result.outline = null;
     await route.fulfill({ response, json: { result } });
   });
-  await signIn(page, await createLearner(ports), '/goals/qualification/60146084');
+  await signIn(page, await createLearner(ports), GCSE_BIOLOGY);
 
   await expect(shown(page, 'AI is drafting a list of skills')).toBeVisible();
   await expect(shown(page, 'Nearest goals with skills')).toBeVisible();
