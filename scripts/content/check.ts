@@ -24,9 +24,13 @@ runCommand(() => {
     options: { release: { type: 'boolean' } },
   });
   const library = openLibrary();
-  const { courses, faults, needs } = checkContent(positionals.length > 0 ? positionals : undefined, library);
+  const { courses, faults, needs, warnings } = checkContent(
+    positionals.length > 0 ? positionals : undefined,
+    library,
+  );
   for (const course of courses) console.log(describeCourse(course));
-  if (needs.length > 0) console.log(describeFaults(needs));
+  const notes = [...needs, ...warnings];
+  if (notes.length > 0) console.log(describeFaults(notes));
   if (faults.length > 0) throw new Error(describeFaults(faults));
   if (values.release) courses.forEach(({ slug }) => recordRelease(library, slug));
   console.log(values.release ? 'No faults. These ids are now recorded as released.' : 'No faults.');

@@ -7,8 +7,9 @@ import { checkReleased } from './released';
 import { checkConcept } from './rules/conceptRules';
 import { checkCourse } from './rules/courseRules';
 import { checkExam } from './rules/examRules';
-import { checkGuessing } from './rules/guessingRules';
+import { checkGuessing, guessingWarnings } from './rules/guessingRules';
 import { checkNames } from './rules/nameRules';
+import { sizeFaults } from './rules/sizeRules';
 import { checkSkillsBuilt } from './rules/skillRules';
 import { checkSyllabus } from './rules/syllabusRules';
 import { checkTutoring } from './rules/tutorRules';
@@ -39,6 +40,7 @@ export interface CheckedContent {
   faults: Fault[];
   /** What the exams that are marked as short of questions still need. */
   needs: Fault[];
+  warnings: Fault[];
 }
 
 /** Holds the named courses, or all of them, to every rule. With no rules, it still finds what cannot be read. */
@@ -46,7 +48,9 @@ export function checkContent(slugs?: string[], library = openLibrary(), rules = 
   const checked = (slugs ?? library.courseSlugs()).map((slug) => {
     const written = readCourse(library, slug);
     for (const rule of rules) rule(library, written);
-    return { written, built: buildCourse(library, written) };
+    const built = buildCourse(library, written);
+    for (const message of sizeFaults(built?.parts ?? [])) library.open(written.file).fault('', message);
+    return { written, built };
   });
 
   function faultsOf(course: WrittenCourse): Fault[] {
@@ -61,6 +65,9 @@ export function checkContent(slugs?: string[], library = openLibrary(), rules = 
   return {
     courses: checked.flatMap(({ written, built }) => (built && faultsOf(written).length === 0 ? built : [])),
     faults: faults.sort((a, b) => a.file.localeCompare(b.file)),
+    warnings: rules.includes(checkGuessing)
+      ? checked.flatMap(({ written }) => guessingWarnings(written))
+      : [],
     needs: checked.flatMap(({ written: { exam } }) =>
       exam?.shortOfQuestions ? exam.needs.map((message) => ({ file: exam.file, field: '', message })) : [],
     ),

@@ -5,6 +5,7 @@ import { checkContent } from '../content/checkContent';
 import { describeFaults } from '../content/contentFolder';
 import { openLibrary } from '../content/library';
 import { loadCourse } from '../content/loadCourse';
+import { sizeFaults } from '../content/rules/sizeRules';
 
 const library = openLibrary();
 const COURSE = 'food-safety/course.yaml';
@@ -98,9 +99,31 @@ describe('the check', () => {
     }
     expect(content.faults('food-safety')).toContain('Always choosing the first option scores');
   });
+
+  it('warns of a favourite length of option, and a favourite place in a text', () => {
+    const content = contentCopy();
+    const text = 'We open at six. [The fridge is warm.] The floor is dry. The bins are shut. All is tidy.';
+    for (const name of library.namesIn('food-safety/concepts')) {
+      content.edit(`food-safety/concepts/${name}.yaml`, ({ questions }) => {
+        const choices = questions.filter(({ type }) => type === 'chooseOne');
+        const { prompt, difficulty, hints, explanation } = choices[0];
+        questions.push({ id: 'tapped', type: 'tap', text, prompt, difficulty, hints, explanation });
+        for (const choice of choices)
+          choice.options = ['The longest of all', 'The right one', 'Shorter', 'Least'].map(
+            (option, place) => ({ text: option, right: place === 1, feedback: 'Look again.' }),
+          );
+      });
+    }
+    expect(content.warnings('food-safety')).toMatch(/second longest option scores.*second sentence scores/s);
+  });
 });
 
 describe('a course', () => {
+  it('has no part that is too large to store', () => {
+    const checkOf = (bytes) => ({ id: 'maths', part: { kind: 'placement', questions: ['x'.repeat(bytes)] } });
+    expect(sizeFaults([checkOf(600_000), checkOf(1_000_000)])).toEqual([expect.stringContaining('977 KB')]);
+  });
+
   it('keeps its version through new wording, and gets another when it is rearranged', () => {
     const { id } = loadCourse('food-safety').outline;
     const content = contentCopy();

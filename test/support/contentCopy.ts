@@ -7,6 +7,7 @@ import { checkContent } from '../../scripts/content/checkContent';
 import { CONTENT_FOLDER, describeFaults } from '../../scripts/content/contentFolder';
 import { openLibrary } from '../../scripts/content/library';
 import { loadCourse } from '../../scripts/content/loadCourse';
+import { checkGuessing } from '../../scripts/content/rules/guessingRules';
 
 /** A copy of the content folder that one test may edit. */
 export function contentCopy() {
@@ -22,6 +23,8 @@ export function contentCopy() {
       write(file, dump(data));
     },
     load: (slug: string) => loadCourse(slug, openLibrary(root)),
+    warnings: (slug: string) =>
+      describeFaults(checkContent([slug], openLibrary(root), [checkGuessing]).warnings),
     faults: (...slugs: string[]) => describeFaults(checkContent(slugs, openLibrary(root)).faults),
   };
 }

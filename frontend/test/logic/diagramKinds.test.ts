@@ -26,7 +26,7 @@ const examples = [...manual.matchAll(/```yaml\n(.*?)```/gs)].flatMap(([, yaml = 
   diagramSchema.array().parse(load(yaml)),
 );
 const diagram = <Kind extends Diagram['kind']>(kind: Kind, fields: string) =>
-  diagramSchema.parse({ kind, title: 'Look', ...parse(`{ ${fields} }`) }) as DiagramOf<Kind>;
+  diagramSchema.parse({ kind, title: 'Look', ...load(`{ ${fields} }`) }) as DiagramOf<Kind>;
 
 /** At 100% and 200% text. */
 function expectReadable(figure: FigureDiagram) {

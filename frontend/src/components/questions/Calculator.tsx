@@ -41,6 +41,8 @@ const NAMES: Record<string, string> = {
   '×10^': 'Times ten to the power of',
 };
 
+const hueOf = (row: string[]) => (ROWS.includes(row) ? 'neutral' : 'purple');
+
 interface CalculatorProps {
   /** Stays in view, so that no number has to be remembered. */
   prompt: string;
@@ -89,7 +91,7 @@ export function Calculator({ prompt, scientific = false, onUse }: CalculatorProp
                         ? { icon: 'backspace-outline' }
                         : (FACES[key] ?? key.replace(/(?<=.)\($/, ''))
                     }
-                    hue={'÷×−+='.includes(key) ? 'accent' : ROWS.includes(row) ? 'neutral' : 'purple'}
+                    hue={'÷×−+='.includes(key) ? 'accent' : hueOf(row)}
                     onPress={() => setSum(afterKey(sum, key))}
                   />
                 ))}
