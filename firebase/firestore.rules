@@ -98,6 +98,12 @@ service cloud.firestore {
             && value.get('reducedMotion', null) in [true, false, null];
         }
 
+        function isMockChoices(value) {
+          return value is map && value.keys().hasOnly(['inSections', 'timed', 'extraPercent'])
+            && value.get('inSections', false) is bool && value.get('timed', false) is bool
+            && isWhole(value.get('extraPercent', 0), 0, 100);
+        }
+
         function isAdjustments(value) {
           return value is map && value.values().hasOnly([true, false, null]) && isIdList(value.keys(), 40);
         }
@@ -110,6 +116,7 @@ service cloud.firestore {
             && (profile.careerJobId == null || isId(profile.careerJobId))
             && isAdjustments(profile.get('adjustments', {}))
             && isDisplay(profile.get('display', {}))
+            && isMockChoices(profile.get('mockChoices', {}))
             && profile.puzzleAnswers is map && isIdList(profile.puzzleAnswers.keys(), 100)
             // An answer can be empty, and splitting drops an empty last item.
             && isListOf(profile.puzzleAnswers.values().concat(['0']), '[0-9]{0,8}', 101)
@@ -120,7 +127,8 @@ service cloud.firestore {
 
         allow update: if mayWrite() && isProfile(request.resource.data)
           && changesOnly(['preferences', 'supportNeeds', 'supportConsentAt', 'careerGoal', 'careerJobId',
-            'adjustments', 'display', 'puzzleAnswers', 'discoverCard', 'discoverFinished', 'resetAt', 'updatedAt']);
+            'adjustments', 'display', 'mockChoices', 'puzzleAnswers', 'discoverCard', 'discoverFinished',
+            'resetAt', 'updatedAt']);
       }
 
       match /profile/skills {

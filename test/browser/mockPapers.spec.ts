@@ -3,6 +3,8 @@ import { scoreOf } from '@stepwell/domain/exams/results';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
 import { expectAccessible } from './support/accessibility';
+import { markMyself, storedAttempts } from './support/assessments';
+import { PHONE } from './support/chromium';
 import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { answerSection } from './support/mocks';
 
@@ -58,4 +60,53 @@ test('Promise: a mock paper is sat offline, marked by the server, and says wheth
   await press(page, 'See my readiness');
   await expect(page.getByRole('img', { name: /^\d+ to \d+%, if you sat it today/ })).toBeVisible();
   await expect(shown(page, 'Not yet checked against real results.')).toBeVisible();
+});
+
+test('a writing paper has one timer and one result, and its extra time follows the account', async ({
+  page,
+  context,
+  browser,
+}) => {
+  const sam = await createLearner(ports);
+  const { pathway } = await startPathway(ports, sam, 'functional-english');
+  const answer = page.getByRole('textbox', { name: 'Your answer' });
+  const texts = ['Dear Manager, our room was cold. Please refund one night.', 'I learnt to swim at forty.'];
+  await signIn(page, sam, '/assessments');
+  await press(page, /^Mock paper, Writing/);
+  await page.getByRole('switch', { name: /^Use a timer/ }).click();
+  await page.getByRole('radio', { name: '+25%' }).click();
+  await press(page, 'Start mock paper');
+  await answer.fill(texts[0]);
+  await expect(answer).toHaveAttribute('spellcheck', 'false');
+  await expect(shown(page, /Make a plan first|sentence starter/)).toHaveCount(0);
+  await press(page, 'Next task');
+  await press(page, 'Take a break');
+  await expect(shown(page, /You have 75 minutes left/)).toBeVisible();
+
+  await page.goto('/assessments');
+  await press(page, /^Carry on where you stopped/);
+  await press(page, 'Carry on');
+  await context.setOffline(true);
+  await answer.fill(texts[1]);
+  await expectAccessible(page);
+  await press(page, 'Finish paper');
+  await press(page, 'Hand in');
+  await expect(shown(page, 'Waiting for marking')).toHaveCount(2);
+
+  await context.setOffline(false);
+  await expect(shown(page, 'Ready to mark')).toHaveCount(2);
+  for (const task of [1, 2]) {
+    await press(page, `Open task ${task}`);
+    await markMyself(page);
+    await expect(shown(page, /^Self-marked$/)).toBeVisible();
+    await page.goBack();
+  }
+  await expect(shown(page, /^100% · \d+ of \d+ marks$/)).toBeVisible();
+  await expect(shown(page, /marks · Self-marked$/)).toHaveCount(2);
+  expect((await storedAttempts(sam)).flatMap((attempt) => attempt.texts)).toEqual(texts);
+
+  const tablet = await (await browser.newContext(PHONE)).newPage();
+  await signIn(tablet, sam, `/exam/${pathway.id}`);
+  await expect(shown(tablet, 'I sit mock papers with 25% extra time.')).toBeVisible();
+  await tablet.context().close();
 });

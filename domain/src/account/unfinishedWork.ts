@@ -4,6 +4,7 @@ import { quizDraftSchema } from '../assessments/quizDraft';
 import { stagedDraftSchema } from '../assessments/scenarioDrafts';
 import { countOf } from '../core/wording';
 import { mockDraftSchema, openSectionOf } from '../exams/mockDraft';
+import { isWritten, writingPaperSchema } from '../exams/writingPaper';
 import { sessionLogSchema } from '../progress/sessionLog';
 import { sessionSchema } from '../session/state';
 
@@ -38,6 +39,10 @@ const KINDS: { names: [one: string, many: string]; begun: z.ZodType }[] = [
         anyOf(draft.given[id] ?? [], [draft.working[id] ?? '']),
       ),
     ),
+  },
+  {
+    names: ['writing paper', 'writing papers'],
+    begun: writingPaperSchema.refine(({ finished, tasks }) => !finished && tasks.some(isWritten)),
   },
   { names: ['scenario', 'scenarios'], begun: stagedDraftSchema.refine(({ answers }) => anyOf(answers)) },
   {

@@ -1,6 +1,6 @@
 import { addDays, type LocalDate } from '../core/dates';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
-import { mockBanksOf } from '../exams/exam';
+import { mockBanksOf, mockBriefsOf } from '../exams/exam';
 import type { LivePathway } from '../pathways/livePathway';
 import type { MappedLesson, MappedModule } from '../pathways/courseMap';
 import { revisionKeys } from '../session/parts';
@@ -19,7 +19,7 @@ export interface Download {
 export interface Bundle {
   /** Its lessons, their question banks and its assessments. */
   own: Download[];
-  /** Earlier lessons and banks that its sessions go back to, and the banks for mocks. They belong to their own modules. */
+  /** Earlier lessons and banks that its sessions go back to, and the banks and tasks for mocks. They belong to their own modules. */
   revision: Download[];
 }
 
@@ -45,10 +45,11 @@ function bundleOf(
   const forMocks = mockBanksOf(livePathway.outline.exam).filter(
     (bank) => !earlier.some(({ kind, id }) => kind === 'bank' && id === bank.id),
   );
-  const revision = [...earlier, ...forMocks].filter(
-    (key) => !taught.some(({ kind, id }) => kind === key.kind && id === key.id),
+  const own = [...taught, ...assessments];
+  const revision = [...earlier, ...forMocks, ...mockBriefsOf(livePathway.outline.exam)].filter(
+    (key) => !own.some(({ kind, id }) => kind === key.kind && id === key.id),
   );
-  return { own: [...taught, ...assessments], revision };
+  return { own, revision };
 }
 
 /** Any concept may fall due while the learner is offline. */

@@ -80,3 +80,9 @@ export const mockBanksOf = (exam: Exam | undefined) =>
   (exam && mockPartsOf(exam).length > 0 ? exam.topics : []).flatMap(({ conceptIds }) =>
     conceptIds.map((id) => ({ kind: 'bank' as const, id })),
   );
+
+/** The tasks from which its writing papers are drawn. */
+export const mockBriefsOf = (exam: Exam | undefined) =>
+  (exam?.parts ?? [])
+    .flatMap(({ tasks }) => tasks)
+    .flatMap(({ assessmentIds }) => assessmentIds.map((id) => ({ kind: 'brief' as const, id })));

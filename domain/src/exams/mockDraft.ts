@@ -4,6 +4,7 @@ import { localDateOf, MINUTE_MS } from '../core/dates';
 import { countSchema, idSchema, instantSchema } from '../core/fields';
 import { clamp, sumBy } from '../core/numbers';
 import type { Pathway } from '../pathways/pathway';
+import type { MockChoices } from '../profile/mockChoices';
 import { MAX_SESSION_MINUTES, type SessionLog } from '../progress/sessionLog';
 import { questionSchema, responseSchema, type Question } from '../questions/question';
 import { marksIn } from './drawPaper';
@@ -13,14 +14,6 @@ import { roundsIn } from './results';
 export const MAX_WORKING_LENGTH = 1000;
 /** A longer gap between two changes is time away, and not study. */
 const LONGEST_THOUGHT_MS = 5 * MINUTE_MS;
-
-/** How the learner likes to sit a mock. These choices never leave the device. */
-export const mockChoicesSchema = z.object({
-  inSections: z.boolean(),
-  timed: z.boolean(),
-  extraPercent: countSchema,
-});
-export type MockChoices = z.infer<typeof mockChoicesSchema>;
 
 /** A paper on the device. It stays after it is finished, so that its answers can be gone over. */
 export const mockDraftSchema = z.object({

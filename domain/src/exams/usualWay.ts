@@ -1,5 +1,5 @@
 import type { Adjustment, TeachingPlan } from '../adaptation/teachingPlan';
-import type { MockChoices } from './mockDraft';
+import type { MockChoices } from '../profile/mockChoices';
 
 const HABITS: [Adjustment, string][] = [
   ['audioFirst', 'I have text read aloud to me.'],
@@ -14,13 +14,13 @@ const HABITS: [Adjustment, string][] = [
 ];
 
 /** How the learner usually works, in their own voice. It comes from their settings, and names no condition. */
-export function usualWayOf(plan: TeachingPlan, textScale: number, mocks: MockChoices | null): string[] {
+export function usualWayOf(plan: TeachingPlan, textScale: number, mocks: Partial<MockChoices>): string[] {
   const lines = [
     ...HABITS.map(([adjustment, line]) => plan[adjustment] && line),
     textScale > 1 && `I enlarge text to ${Math.round(textScale * 100)}%.`,
-    mocks?.inSections && 'I sit mock papers in sections of about ten minutes.',
-    mocks?.timed === false && 'I sit mock papers with no time limit.',
-    mocks?.timed && mocks.extraPercent > 0 && `I sit mock papers with ${mocks.extraPercent}% extra time.`,
+    mocks.inSections && 'I sit mock papers in sections of about ten minutes.',
+    mocks.timed === false && 'I sit mock papers with no time limit.',
+    mocks.timed && !!mocks.extraPercent && `I sit mock papers with ${mocks.extraPercent}% extra time.`,
   ];
   return lines.filter((line) => typeof line === 'string');
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { countSchema, formatVersion, idSchema, instantSchema } from '../core/fields';
 import { renamed, versioned } from '../core/versioned';
 import { displaySchema } from './display';
+import { mockChoicesSchema } from './mockChoices';
 
 export const PROFILE_PATH = 'profile/main';
 
@@ -26,6 +27,7 @@ export const profileChoicesSchema = z.object({
   /** The learner's own choices, by teaching plan field. Null hands the choice back to Stepwell. */
   adjustments: z.record(z.string(), z.boolean().nullable()),
   display: displaySchema.default({}),
+  mockChoices: mockChoicesSchema.default({}),
   /** By puzzle id, the places of the options picked, as digits. Empty when cleared. Scores are never stored here. */
   puzzleAnswers: z.record(z.string(), z.string()),
   /** The Discover card to open next, from 0. */
@@ -60,6 +62,7 @@ export const NO_CHOICES: ProfileChoices = {
   careerJobId: null,
   adjustments: {},
   display: {},
+  mockChoices: {},
   puzzleAnswers: {},
   discoverCard: 0,
   discoverFinished: false,

@@ -3,7 +3,7 @@ import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/
 import { openSectionOf } from '@stepwell/domain/exams/mockDraft';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useAnyDraft } from '../../hooks/assessments/useDrafts';
-import { useMockDraft } from '../../hooks/exams/useMockDrafts';
+import { useMockDraft, useWritingPaperDraft } from '../../hooks/exams/useMockDrafts';
 import type { MockKey } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { mockTitle } from '../exams/examWords';
@@ -33,6 +33,13 @@ function HalfDoneMock({ title, ...key }: MockKey & { title: string }) {
   );
 }
 
+function HalfDoneWriting({ title, ...key }: MockKey & { title: string }) {
+  const go = useGo();
+  const { draft } = useWritingPaperDraft(key, useIsShowing());
+  if (!draft || draft.finished) return null;
+  return <Unfinished detail={title} onPress={() => go.to('Mock', key)} />;
+}
+
 function HalfDoneAssessment({ pathwayId, assessment }: { pathwayId: string; assessment: AssessmentOutline }) {
   const go = useGo();
   const ids = { pathwayId, assessmentId: assessment.id };
@@ -46,9 +53,10 @@ export function HalfDone({ livePathway: { pathway, outline } }: { livePathway: L
   const { exam } = outline;
   return (
     <>
-      {exam?.parts.map((part) => (
-        <HalfDoneMock key={part.id} pathwayId={pathway.id} partId={part.id} title={mockTitle(exam, part)} />
-      ))}
+      {exam?.parts.map((part) => {
+ const Paper = part.tasks.length > 0 ? HalfDoneWriting : HalfDoneMock;
+ return <Paper key={part.id} pathwayId={pathway.id} partId={part.id} title={mockTitle(exam, part)} />;
+})}
       {assessmentsOf(outline).map((assessment) => (
         <HalfDoneAssessment key={assessment.id} pathwayId={pathway.id} assessment={assessment} />
       ))}

@@ -1,6 +1,5 @@
 import { percentOf } from '@stepwell/domain/assessments/score';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
-import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import { mockMinutesOf, mockPartsOf, type Exam } from '@stepwell/domain/exams/exam';
 import { scoreOf } from '@stepwell/domain/exams/results';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
@@ -11,27 +10,14 @@ import { Section } from '../kit/Section';
 import { SESSION_LOOKS } from '../pathways/sessionLooks';
 import { mockTitle } from './examWords';
 
-/** For each task of a writing or speaking part, the one that has been tried least. */
-function nextTasks({ outline, progress }: LivePathway, exam: Exam) {
-  const tries = ({ id }: { id: string }) => progress.assessments[id]?.attempts ?? 0;
-  return exam.parts.flatMap((part) =>
-    part.tasks.flatMap(({ assessmentIds }, place) =>
-      assessmentsOf(outline)
-        .filter(({ id }) => assessmentIds.includes(id))
-        .sort((a, b) => tries(a) - tries(b))
-        .slice(0, 1)
-        .map((assessment) => ({ assessment, title: `${part.title}, task ${place + 1}` })),
-    ),
-  );
-}
-
 export function ExamLinks({ livePathway, exam }: { livePathway: LivePathway; exam: Exam }) {
   const go = useGo();
   const pathwayId = livePathway.pathway.id;
   const parts = mockPartsOf(exam);
+  const writingParts = exam.parts.filter(({ tasks }) => tasks.length > 0);
   const finished = (livePathway.progress.mocks ?? []).filter(({ minutesLeft }) => minutesLeft === 0);
   return (
-    <Section title="Your exam" detail={parts.length === 0 ? 'This course has no mock paper yet.' : undefined}>
+    <Section title="Your exam" detail={parts.length + writingParts.length === 0 ? 'This course has no mock paper yet.' : undefined}>
       <ListCard>
         {parts.map((part) => {
           const last = finished
@@ -52,14 +38,14 @@ export function ExamLinks({ livePathway, exam }: { livePathway: LivePathway; exa
             />
           );
         })}
-        {nextTasks(livePathway, exam).map(({ assessment, title }) => (
+        {writingParts.map((part) => (
           <ListRow
-            key={assessment.id}
+            key={part.id}
             icon="create"
             hue="pink"
-            title={title}
-            detail={`${assessment.title}. An AI or you will mark it, not an examiner.`}
-            onPress={() => go.to('Assessment', { pathwayId, assessmentId: assessment.id })}
+            title={mockTitle(exam, part)}
+            detail={factLine(countOf(part.minutes, 'minute'), countOf(part.tasks.length, 'task'))}
+            onPress={() => go.to('Mock', { pathwayId, partId: part.id })}
           />
         ))}
         <ListRow

@@ -4,26 +4,27 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { drawPaper } from '@stepwell/domain/exams/drawPaper';
 import { mockBanksOf, mockMinutesOf } from '@stepwell/domain/exams/exam';
-import { startMock, type MockChoices } from '@stepwell/domain/exams/mockDraft';
+import { startMock } from '@stepwell/domain/exams/mockDraft';
 import { roundsIn, scoreOf } from '@stepwell/domain/exams/results';
+import type { MockChoices } from '@stepwell/domain/profile/mockChoices';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../hooks/app/useServices';
 import { useCourseParts } from '../../hooks/courses/useCourseParts';
-import { useMockChoices, useMockDraft } from '../../hooks/exams/useMockDrafts';
+import { useMockDraft } from '../../hooks/exams/useMockDrafts';
+import { useProfile, useSaveProfile } from '../../hooks/profile/useProfile';
 import { useGo } from '../../navigation/useGo';
 import { TimerChoices } from '../assessments/intro/QuizChoices';
 import { Bullets } from '../kit/Bullets';
 import { Button } from '../kit/Button';
-import { HeroCard, ListCard } from '../kit/Card';
-import { Stack } from '../kit/Layout';
+import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { ErrorNotice, Notice } from '../kit/Notice';
 import { Section } from '../kit/Section';
 import { SwitchRow } from '../kit/SwitchRow';
-import { Text } from '../kit/Text';
 import { Screen } from '../shell/Screen';
 import { calculatorRule } from './examWords';
+import { PaperHeading } from './PaperHeading';
 import type { MockContext } from './WithExam';
 
 const NO_QUESTIONS = 'These questions need a newer version of Stepwell. Update the app, then try again.';
@@ -70,7 +71,8 @@ export function MockIntro(context: MockContext) {
   const keys = mockBanksOf(exam);
   const banks = useCourseParts(outline.id, keys);
   const paper = useMockDraft({ pathwayId: pathway.id, partId: part.id });
-  const usual = useMockChoices();
+  const { mockChoices } = useProfile();
+  const saveProfile = useSaveProfile();
   const [changes, setChanges] = useState<Partial<MockChoices>>({});
   const change = (more: Partial<MockChoices>) => setChanges({ ...changes, ...more });
   const minutes = mockMinutesOf(part);
@@ -78,7 +80,7 @@ export function MockIntro(context: MockContext) {
     inSections: sessionMinutes < minutes,
     timed: false,
     extraPercent: 0,
-    ...usual.draft,
+    ...mockChoices,
     ...changes,
   };
   const facts = factLine(countOf(part.mockMarks, 'mark'), countOf(minutes, 'minute'), calculatorRule(part));
@@ -90,7 +92,7 @@ export function MockIntro(context: MockContext) {
       const order = { exam, part, askedIds, key: id, sector: pathway.sector ?? null, mayRepeat: true };
       const questions = drawPaper({ ...order, banks: banks.data ?? [] });
       if (questions.length === 0) throw new Failure('invalid', NO_QUESTIONS);
-      await usual.save(choices);
+      await saveProfile({ mockChoices: choices });
       await paper.save(startMock({ id, part, questions, askedIds, now: Date.now() }, choices));
     },
   });
@@ -114,17 +116,7 @@ export function MockIntro(context: MockContext) {
         </>
       }
     >
-      <HeroCard>
-        <Stack gap="xs">
-          <Text variant="label" tone="onFill">
-            {exam.title}
-          </Text>
-          <Text variant="title" tone="onFill" level={2}>
-            {part.title}
-          </Text>
-          <Text tone="onFill">{facts}</Text>
-        </Stack>
-      </HeroCard>
+      <PaperHeading label={exam.title} title={part.title} facts={facts} />
       <ErrorNotice error={banks.error} onRetry={banks.refetch} />
       {part.mockMarks !== part.marks && (
         <Notice message={`This mock is shorter than the real paper, which has ${part.marks} marks.`} />

@@ -8,8 +8,10 @@ import { Screen } from '../shell/Screen';
 
 const MORE_MINUTES = 10;
 
+type TimedRun = Pick<MockRun, 'runTimer' | 'handIn' | 'busy' | 'error'>;
+
 /** In place of the questions, while the timer is stopped or has run out. */
-export function MockPause({ run, msLeft }: { run: MockRun; msLeft: number }) {
+export function MockPause({ run, msLeft }: { run: TimedRun; msLeft: number }) {
   const isOver = msLeft === 0;
   const title = isOver ? 'Your time is up' : 'The timer is stopped';
   const message = isOver

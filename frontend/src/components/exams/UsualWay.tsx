@@ -4,7 +4,7 @@ import { usualWayOf } from '@stepwell/domain/exams/usualWay';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
-import { useMockChoices } from '../../hooks/exams/useMockDrafts';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { shareFile } from '../../services/device/share';
 import { useTheme } from '../../theme/useTheme';
 import { Button } from '../kit/Button';
@@ -18,7 +18,7 @@ const FOOTNOTE =
 
 /** A summary for an exam centre. The learner chooses each line, and who gets it. */
 export function UsualWay({ examTitle }: { examTitle: string }) {
-  const lines = usualWayOf(useTeachingPlan(), useTheme().textScale, useMockChoices().draft ?? null);
+  const lines = usualWayOf(useTeachingPlan(), useTheme().textScale, useProfile().mockChoices);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const chosen = lines.filter((line) => !leftOut.includes(line));
   const sharing = useMutation({
@@ -35,7 +35,7 @@ export function UsualWay({ examTitle }: { examTitle: string }) {
       detail={
         lines.length > 0
           ? 'Tick what you want your centre to know. Nobody sees it unless you share it.'
-          : 'If you use adjustments, or sit a mock with extra time on this device, a summary for your centre will be here.'
+          : 'If you use adjustments, or sit a mock with extra time, a summary for your centre will be here.'
       }
     >
       {lines.map((line) => (

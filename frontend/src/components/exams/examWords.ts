@@ -1,3 +1,5 @@
+import { assessmentsOf } from '@stepwell/domain/courses/outline';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { percentOf } from '@stepwell/domain/assessments/score';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import { asksQuestions, type Exam, type ExamPart, type ExamTopic } from '@stepwell/domain/exams/exam';
@@ -16,6 +18,9 @@ export const calculatorRule = ({ calculator }: ExamPart) =>
 
 export const mockTitle = ({ parts }: Exam, part: ExamPart) =>
   parts.length > 1 ? `Mock paper, ${part.title}` : 'Mock paper';
+
+export const taskTitle = ({ outline }: LivePathway, assessmentId: string) =>
+  assessmentsOf(outline).find(({ id }) => id === assessmentId)?.title ?? 'Writing';
 
 /** The accent is kept for the gauge. */
 export const hueOfTopic = ({ topics }: Exam, topic: ExamTopic) => seriesHue(topics.indexOf(topic) + 1);

@@ -24,7 +24,7 @@ export function useAssessment({ pathwayId, assessmentId }: AssessmentKey): Loadi
   };
 }
 
-export function nextNumberOf({ livePathway, assessment }: AssessmentContext): number {
+export function nextNumberOf({ livePathway, assessment }: Omit<AssessmentContext, 'ids'>): number {
   return (livePathway.progress.assessments[assessment.id]?.attempts ?? 0) + 1;
 }
 

@@ -1,9 +1,10 @@
-import { mockChoicesSchema, mockDraftSchema } from '@stepwell/domain/exams/mockDraft';
+import { mockDraftSchema } from '@stepwell/domain/exams/mockDraft';
+import { writingPaperSchema } from '@stepwell/domain/exams/writingPaper';
 import type { MockKey } from '../../navigation/params';
 import { useDraft } from '../app/useDraft';
 
 export const useMockDraft = ({ pathwayId, partId }: MockKey, subscribed = true) =>
   useDraft(`mock-${pathwayId}-${partId}`, mockDraftSchema, { subscribed });
 
-/** As the learner last sat a mock on this device. */
-export const useMockChoices = () => useDraft('mockChoices', mockChoicesSchema);
+export const useWritingPaperDraft = ({ pathwayId, partId }: MockKey, subscribed = true) =>
+  useDraft(`writing-${pathwayId}-${partId}`, writingPaperSchema, { subscribed });

@@ -4,6 +4,7 @@ import { MockIntro } from '../../components/exams/MockIntro';
 import { MockRunner } from '../../components/exams/MockRunner';
 import { NoMock } from '../../components/exams/NoMock';
 import { WithExam } from '../../components/exams/WithExam';
+import { WritingMock } from '../../components/exams/writing/WritingMock';
 import { useMockDraft } from '../../hooks/exams/useMockDrafts';
 import type { PropsOf } from '../../navigation/params';
 
@@ -13,6 +14,7 @@ export function MockScreen({ route: { params } }: PropsOf<'Mock'>) {
   return (
     <WithExam title="Mock paper" {...params}>
       {(context) => {
+        if (context.part.tasks.length > 0) return <WritingMock {...context} />;
         if (draft && openSectionOf(draft)) return <MockRunner key={draft.id} {...context} opened={draft} />;
         if (context.part.mockMarks > 0) return <MockIntro {...context} />;
         return (

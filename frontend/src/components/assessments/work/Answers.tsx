@@ -17,11 +17,12 @@ function tallyOf(text: string): string {
 interface AnswersProps {
   prompts: string[];
   texts: string[];
+  noSpellchecker?: boolean;
   onChange: (texts: string[]) => void;
 }
 
 /** A box to type or speak into for each question. */
-export function Answers({ prompts, texts, onChange }: AnswersProps) {
+export function Answers({ prompts, texts, noSpellchecker, onChange }: AnswersProps) {
   const all = prompts.map((_, place) => texts[place] ?? '');
   return prompts.map((prompt, place) => (
     <Stack key={prompt} gap="sm">
@@ -29,6 +30,7 @@ export function Answers({ prompts, texts, onChange }: AnswersProps) {
       <DictationField
         label={prompt}
         hideLabel
+        {...(noSpellchecker && { spellCheck: false, autoCorrect: false, autoCapitalize: 'none' })}
         placeholder="Type, or press the microphone"
         lines={prompts.length === 1 ? 9 : 4}
         maxLength={MAX_TEXT_LENGTH}
