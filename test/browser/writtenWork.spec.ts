@@ -19,6 +19,7 @@ import {
   writeAnswers,
 } from './support/assessments';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
+import { withSpeech } from './support/speech';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -64,6 +65,22 @@ test('a scenario survives a reload, waits offline, and can be improved and self-
       { status: 'passed', score: 100 },
     ]);
   await expectAccessible(page);
+});
+
+test('dictated words survive a reload while the page is busy', async ({ page }) => {
+  const speech = await withSpeech(page);
+  await begin(page, 'birthday-table');
+  await press(page, 'Use the microphone');
+  await speech.untilListening();
+  const reloaded = page.waitForEvent('load');
+  await page.evaluate(`void setTimeout(async () => {
+    room.recogniser.hear('Call 999');
+    for (let turn = 0; turn < 50; turn++) await null;
+    location.reload();
+    for (const until = Date.now() + 800; Date.now() < until; );
+  })`);
+  await reloaded;
+  await expect(page.getByRole('textbox')).toHaveValue('Call 999');
 });
 
 test('Acceptance 10: a portfolio refuses a 25 MB file, and keeps and sends the rest', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { clear, createStore, del, get, getMany, keys, set } from 'idb-keyval';
+import { clear, createStore, del, get, getMany, keys, promisifyRequest } from 'idb-keyval';
 import type { DeviceStore } from '../services';
 import { couldNotSave } from './storeFailure';
 
@@ -29,7 +29,13 @@ export function openStore(uid: string): DeviceStore {
 
   const find = async <T>(key: string) => (erased ? undefined : get<T>(key, database));
   const put = async (key: string, content: string | Blob) => {
-    if (!erased) await set(key, content, database).catch(couldNotSave);
+    if (erased) return;
+    await database('readwrite', (files) => {
+      files.put(content, key);
+      // Left alone, a write commits only once the page is free, so reloading a busy page would lose it.
+      files.transaction.commit?.();
+      return promisifyRequest(files.transaction);
+    }).catch(couldNotSave);
   };
 
   return {
