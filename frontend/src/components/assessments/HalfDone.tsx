@@ -54,9 +54,9 @@ export function HalfDone({ livePathway: { pathway, outline } }: { livePathway: L
   return (
     <>
       {exam?.parts.map((part) => {
- const Paper = part.tasks.length > 0 ? HalfDoneWriting : HalfDoneMock;
- return <Paper key={part.id} pathwayId={pathway.id} partId={part.id} title={mockTitle(exam, part)} />;
-})}
+        const Paper = part.tasks.length > 0 ? HalfDoneWriting : HalfDoneMock;
+        return <Paper key={part.id} pathwayId={pathway.id} partId={part.id} title={mockTitle(exam, part)} />;
+      })}
       {assessmentsOf(outline).map((assessment) => (
         <HalfDoneAssessment key={assessment.id} pathwayId={pathway.id} assessment={assessment} />
       ))}

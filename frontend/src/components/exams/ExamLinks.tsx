@@ -17,7 +17,10 @@ export function ExamLinks({ livePathway, exam }: { livePathway: LivePathway; exa
   const writingParts = exam.parts.filter(({ tasks }) => tasks.length > 0);
   const finished = (livePathway.progress.mocks ?? []).filter(({ minutesLeft }) => minutesLeft === 0);
   return (
-    <Section title="Your exam" detail={parts.length + writingParts.length === 0 ? 'This course has no mock paper yet.' : undefined}>
+    <Section
+      title="Your exam"
+      detail={parts.length + writingParts.length === 0 ? 'This course has no mock paper yet.' : undefined}
+    >
       <ListCard>
         {parts.map((part) => {
           const last = finished

@@ -30,7 +30,9 @@ export async function downloadBundle(
     await downloads.parts(pathway.courseId, some);
   }
 
-  const assessed = [...own, ...revision].flatMap(({ kind, id }) => (kind === 'quiz' || kind === 'brief' ? id : []));
+  const assessed = [...own, ...revision].flatMap(({ kind, id }) =>
+    kind === 'quiz' || kind === 'brief' ? id : [],
+  );
   for (const assessment of assessmentsOf(outline).filter(({ id }) => assessed.includes(id))) {
     if (signal?.aborted) return;
     await downloadAssessments(device, pathway, { assessments: [assessment] });

@@ -47,7 +47,9 @@ export function WritingMarks(props: MockContext & { paper: WritingPaper; onAnoth
     <Screen
       title="Mock result"
       instruction="Press a task to see its feedback, or to mark it."
-      speech={[title, facts, ...tasks.map((task, at) => `Task ${at + 1}. ${markInWords(task)}`), LIMITS].join('\n')}
+      speech={[title, facts, ...tasks.map((task, at) => `Task ${at + 1}. ${markInWords(task)}`), LIMITS].join(
+        '\n',
+      )}
       autoplay
       back
       footer={
@@ -59,7 +61,9 @@ export function WritingMarks(props: MockContext & { paper: WritingPaper; onAnoth
       }
     >
       <PaperHeading label={part.title} {...{ title, facts }} />
-      {tasks.some(({ mark, attempt }) => !mark && !attempt) && <ErrorNotice error={error} onRetry={refetch} />}
+      {tasks.some(({ mark, attempt }) => !mark && !attempt) && (
+        <ErrorNotice error={error} onRetry={refetch} />
+      )}
       <Section title="How it was marked">
         <ListCard>
           {tasks.map((task, at) => (

@@ -17,7 +17,10 @@ function OpenPaper(props: MockContext & { opened: WritingPaper }) {
 
 /** A mock of a part that is made of writing tasks: its start, the paper or its result. */
 export function WritingMock(context: MockContext) {
-  const { draft } = useWritingPaperDraft({ pathwayId: context.livePathway.pathway.id, partId: context.part.id });
+  const { draft } = useWritingPaperDraft({
+    pathwayId: context.livePathway.pathway.id,
+    partId: context.part.id,
+  });
   const [closedId, setClosedId] = useState<string | null>(null);
   if (draft === undefined) return <WaitingScreen title="Mock paper" />;
   if (!draft || draft.id === closedId) return <WritingIntro {...context} last={draft} />;

@@ -52,7 +52,12 @@ export function WritingRunner({ livePathway, part, opened, briefs }: WritingRunn
       footer={
         <Row gap="sm">
           {place > 0 && (
-            <IconButton label="Previous task" icon="arrow-back" hue="accent" onPress={() => run.goTo(place - 1)} />
+            <IconButton
+              label="Previous task"
+              icon="arrow-back"
+              hue="accent"
+              onPress={() => run.goTo(place - 1)}
+            />
           )}
           <Button style={{ flex: 1 }} {...main} />
         </Row>
@@ -70,7 +75,10 @@ export function WritingRunner({ livePathway, part, opened, briefs }: WritingRunn
           <TaskCard title={taskTitle(livePathway, brief.id)} brief={brief} />
           <Text tone="quiet">{aimOf(brief)}</Text>
           {withHelp && (
-            <WritingPlan ids={{ pathwayId: livePathway.pathway.id, assessmentId: brief.id }} prompts={brief.plan} />
+            <WritingPlan
+              ids={{ pathwayId: livePathway.pathway.id, assessmentId: brief.id }}
+              prompts={brief.plan}
+            />
           )}
           <Answers
             prompts={['Your answer']}
@@ -79,7 +87,11 @@ export function WritingRunner({ livePathway, part, opened, briefs }: WritingRunn
             onChange={([text = '']) => run.write(brief.id, text)}
           />
           {withHelp && (
-            <SentenceStarters starters={brief.starters} text={task.text} onChange={(text) => run.write(brief.id, text)} />
+            <SentenceStarters
+              starters={brief.starters}
+              text={task.text}
+              onChange={(text) => run.write(brief.id, text)}
+            />
           )}
         </Fragment>
       )}
