@@ -39,7 +39,7 @@ describe('the check', () => {
       concept.lessons[0].blocks.pop();
     });
     const faults = content.faults('food-safety');
-    expect(faults).toMatch(/law\.yaml: .* line 1/);
+    expect(faults).toMatch(/law\.yaml: .* \(1:\d+\)/);
     expect(faults).toContain(`${COURSE}: serves[1].covers:`);
     expect(faults).toContain(`${PESTS}: summary:`);
     expect(faults).toContain(`${PESTS}: questions[q1].difficulty:`);
