@@ -37,7 +37,7 @@ export interface BuiltInCourse extends ListedCourse, WholeCourse {
 export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
 
 /** The practice questions that go beyond recall and are hardest to guess. */
-export function placementQuestions(concept: WrittenConcept) {
+function placementQuestions(concept: WrittenConcept) {
   const beyondRecall = ({ difficulty }: Askable) => difficulty > 1;
   const templates = templatesIn(concept, 'practice').filter(beyondRecall);
   const each = Math.ceil(PLACEMENT_QUESTIONS_PER_CONCEPT / templates.length);

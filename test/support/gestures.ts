@@ -12,7 +12,7 @@ import type { ShownScale } from '@stepwell/domain/questions/types/scales';
 import { cellsOf } from '@stepwell/domain/questions/types/shade';
 
 /** One use of a labelled control, as a keyboard or a screen reader makes it. */
-export interface Gesture {
+interface Gesture {
   role: 'button' | 'radio' | 'checkbox' | 'textbox';
   name: string | RegExp;
   text?: string;

@@ -41,7 +41,7 @@ export const DAY_ONE_BELIEF: Belief = {
   questions: {},
 };
 
-export interface TrainingAnswer extends PastAnswer {
+interface TrainingAnswer extends PastAnswer {
   /** How much the answer counts. 1 unless given. */
   weight?: number;
 }

@@ -57,7 +57,6 @@ const quizMarkSchema = z.object({
   /** Null for an assigned quiz, where it would give the keys away. */
   questions: z.record(z.string(), z.enum(['right', 'wrong', 'leftOut'])).nullable(),
 });
-export type QuizMark = z.infer<typeof quizMarkSchema>;
 
 const rubricMarkSchema = z.object({
   kind: z.literal('rubric'),
@@ -91,7 +90,6 @@ const stagedMarkSchema = z.object({
     }),
   ),
 });
-export type StagedMark = z.infer<typeof stagedMarkSchema>;
 
 const reviewReasonSchema = z.enum([
   'lowConfidence',

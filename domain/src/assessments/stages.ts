@@ -31,7 +31,7 @@ export const answerFor = (stage: Stage, choiceId: string): Answers[number] => ({
   response: [choiceId],
 });
 
-export interface Decision {
+interface Decision {
   stage: Stage;
   choice: StageChoice;
 }

@@ -17,7 +17,7 @@ export const studyTermsSchema = z.object({
   entry: z.array(z.string()),
   cost: costSchema.nullable(),
 });
-export type StudyTerms = z.infer<typeof studyTermsSchema>;
+type StudyTerms = z.infer<typeof studyTermsSchema>;
 
 /** The career guides' entry and funding facts, as an edition of the catalogue keeps them. */
 export const studyRulesSchema = z.object({

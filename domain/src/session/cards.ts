@@ -6,7 +6,7 @@ import { tutorsOrder } from '../tutors/method';
 import type { TutorId } from '../tutors/tutorId';
 import type { StepOf } from './state';
 
-export type Card = Pick<StepOf<'block'>, 'block' | 'picture'>;
+type Card = Pick<StepOf<'block'>, 'block' | 'picture'>;
 
 export const stepOf = (card: Card): StepOf<'block'> => ({
   kind: 'block',

@@ -16,7 +16,7 @@ const LAYOUT = { x: 0, y: 0, width: 360, height: 520 };
 const viewsIn = (root: ReactTestInstance) => root.findAll(({ type }) => typeof type === 'string');
 const isControl = ({ type, props }) => type === 'TextInput' || (props.accessible && !!props.onClick);
 
-export const textIn = (view: ReactTestInstance): string =>
+const textIn = (view: ReactTestInstance): string =>
   view.children.map((child) => (typeof child === 'string' ? child : textIn(child))).join('');
 
 // The library's own queries check every view for being hidden, which is too slow to poll a whole app with.

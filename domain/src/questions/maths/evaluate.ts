@@ -9,7 +9,7 @@ const MOST_DIGITS = 250;
 const MOST_PLACES = 15;
 
 /** A number as it is written, so 0.1 is exactly a tenth. */
-export const exactly = (value: number) => new Fraction(String(value));
+const exactly = (value: number) => new Fraction(String(value));
 /** For what no fraction can hold, such as √2. */
 const nearly = (value: number) => new Fraction(value.toPrecision(15));
 const truth = (holds: boolean) => new Fraction(holds ? 1 : 0);

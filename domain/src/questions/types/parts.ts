@@ -35,7 +35,7 @@ type Shown = z.infer<typeof shownSchema>;
 export const partName = (place: number) => letterOf(place).toLowerCase();
 
 /** The response is every part's own, with the part's letter before each entry. */
-export const joinParts = (responses: Response[]): Response =>
+const joinParts = (responses: Response[]): Response =>
   responses.flatMap((response, place) => response.map((entry) => `${partName(place)}:${entry}`));
 
 export const partOf = (response: Response, place: number): Response =>

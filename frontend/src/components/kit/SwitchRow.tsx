@@ -6,7 +6,7 @@ import { RowBody, rowStyles, spokenRow, type RowWords } from './ListRow';
 import { Touchable } from './Touchable';
 
 /** Only the picture of a switch. The control is the Touchable round it, so that the whole row is the target. */
-export function SwitchMark({ on }: { on: boolean }) {
+function SwitchMark({ on }: { on: boolean }) {
   const { colours } = useTheme();
   const track = {
     width: 50,

@@ -15,7 +15,7 @@ import { StepBar } from '../kit/StepBar';
 import { Text } from '../kit/Text';
 import { TextLink } from '../kit/TextLink';
 
-export interface StartingQuestion {
+interface StartingQuestion {
   field: 'age' | 'english' | 'maths' | 'highest' | 'nation';
   name: string;
   ask: string;
