@@ -6,6 +6,7 @@ import { VERSION_LENGTH } from '@stepwell/domain/courses/identity';
 import type { CourseAbout, CourseListing } from '@stepwell/domain/courses/listing';
 import { DEFAULT_PASS_MARK, type ConceptOutline, type ModuleOutline } from '@stepwell/domain/courses/outline';
 import { templatesIn } from '@stepwell/domain/courses/pools';
+import { hasParts } from '@stepwell/domain/questions/kinds';
 import { drawQuestions } from '@stepwell/domain/templates/draw';
 import type { Askable } from '@stepwell/domain/templates/template';
 import type { Library } from './library';
@@ -46,10 +47,7 @@ function placementQuestions(concept: WrittenConcept) {
     ...templates.flatMap((template) => drawQuestions(template, occasion, each)),
     ...concept.questions.filter(beyondRecall),
   ]
-    .sort(
-      (a, b) =>
-        traitsOf(a).luck - traitsOf(b).luck || Number(a.type === 'parts') - Number(b.type === 'parts'),
-    )
+    .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck || Number(hasParts(a)) - Number(hasParts(b)))
     .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
 }
 

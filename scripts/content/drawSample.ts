@@ -1,6 +1,7 @@
 import { seededRandom, shuffled } from '@stepwell/domain/core/random';
 import { practiceIn } from '@stepwell/domain/courses/pools';
 import { answerOf } from '@stepwell/domain/questions/feedback';
+import { hasParts } from '@stepwell/domain/questions/kinds';
 import type { Question } from '@stepwell/domain/questions/question';
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
@@ -29,12 +30,9 @@ function* practise(sources: Askable[], seed: string): Generator<Question | null,
 
 function lineFor(question: Question, seed: string) {
   const shown = showQuestion(question, seed);
-  const units =
-    shown.type === 'parts'
-      ? shown.parts.map(
-          ({ unit }, place) => unit && `Unit for part ${partName(place).toUpperCase()}: ${unit}`,
-        )
-      : [shown.unit && `Unit: ${shown.unit}`];
+  const units = hasParts(shown)
+    ? shown.parts.map(({ unit }, place) => unit && `Unit for part ${partName(place).toUpperCase()}: ${unit}`)
+    : [shown.unit && `Unit: ${shown.unit}`];
   const prompt = [spokenQuestion(shown), ...units].filter(Boolean).join('\n');
   return { concept: question.conceptId, type: question.type, prompt, answer: answerOf(question) };
 }

@@ -2,6 +2,7 @@ import { sumBy } from '../core/numbers';
 import { seededRandom, shuffled } from '../core/random';
 import { templatesIn, type Questions } from '../courses/pools';
 import { MAX_LOGGED_ANSWERS } from '../progress/sessionLog';
+import { hasParts } from '../questions/kinds';
 import type { Question } from '../questions/question';
 import { markOf } from '../questions/score';
 import { isAboutNumbers } from '../questions/shown';
@@ -30,7 +31,7 @@ interface PaperOrder extends Omit<Occasion, 'pool'> {
 
 export const worthOf = (question: Question) => markOf(question, []).outOf;
 export const marksIn = (questions: readonly Question[]) => sumBy(questions, worthOf);
-export const isProblem = ({ difficulty, type }: Askable) => difficulty === 3 || type === 'parts';
+export const isProblem = (asked: Askable) => asked.difficulty === 3 || hasParts(asked);
 
 const isIn = (topic: ExamTopic) => (asked: { conceptId: string }) =>
   topic.conceptIds.includes(asked.conceptId);

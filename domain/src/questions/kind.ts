@@ -71,6 +71,18 @@ export interface Rules<Ask, Shown> {
   rivals?(question: Ask): { text: string; right?: boolean }[];
   /** The key, where it is one number that the learner types. */
   numberKey?(question: Ask): { answer: number; tolerance: number };
+  /** For a type whose key is one number, which a template can then give as a bare formula. */
+  formulaKey?: {
+    stored(value: Fraction, isMistake: boolean): number | string;
+    /** How the working shows its numbers. */
+    style?: 'fraction';
+    /** The unit belongs to the whole amount, and not to the answer. */
+    unitIsOfWhole?: boolean;
+  };
+  /** Whether a key that a template worked out is too awkward to ask for. */
+  isUntidy?(question: Ask): boolean;
+  /** The words or sentences of a text that can be chosen. */
+  rivalsInText?(question: Ask): { by: string; options: { text: string; right: boolean }[] };
   /** The chance of a right answer from a blind guess. */
   luck(question: Ask): number;
   rightResponse(question: Ask): Response;

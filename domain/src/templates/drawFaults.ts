@@ -1,38 +1,29 @@
 import { hasRepeats } from '../core/lists';
 import { questionFaults } from '../courses/faults';
 import { describeDiagram } from '../diagrams/diagram';
-import { rulesFor, type Ask } from '../questions/kinds';
+import { asksIn, rulesFor } from '../questions/kinds';
 import { calculate } from '../questions/maths/evaluate';
 import { isNear } from '../questions/number';
 import type { Rendered } from './render';
 
-const MOST_PLACES = { money: 2, other: 4 };
-
-function isUntidy(ask: Ask): boolean {
-  if (ask.type === 'fraction') return /\/\d{4}/.test(ask.answer) && !ask.answer.endsWith('/1000');
-  if (ask.type !== 'number') return false;
-  const places = MOST_PLACES[ask.unit === '£' ? 'money' : 'other'];
-  const isShort = ask.unit !== '£' && Number(ask.answer.toPrecision(3)) === ask.answer;
-  return !isShort && Number(ask.answer.toFixed(places)) !== ask.answer;
-}
-
 /** Why one drawn question should not be asked. */
 export function drawFaults({ question, isCalculated }: Rendered): string[] {
   const { hints, scaffold, diagram } = question;
-  const asks: Ask[] = question.type === 'parts' ? [question, ...question.parts] : [question];
+  const asks = asksIn(question);
   const tells = (what: string, text: string) =>
     rulesFor(question).leaks(question, text) &&
     `${what} gives the answer away: "${text.replaceAll('\n', ' ')}"`;
   return [
     ...questionFaults(question),
-    asks.some(isUntidy) && 'The answer is not tidy. Round it, or build the other numbers from it.',
+    asks.some((ask) => rulesFor(ask).isUntidy?.(ask)) &&
+      'The answer is not tidy. Round it, or build the other numbers from it.',
     asks.some(({ prompt }) => /\d…/.test(prompt)) && 'The prompt has a decimal that never ends.',
     asks.some((ask) => 'mistakes' in ask && hasRepeats(ask.mistakes.map(({ value }) => value))) &&
       'Two mistakes have the same value.',
     tells('A hint', hints.join('\n')),
     scaffold && tells('The scaffold', [describeDiagram(scaffold.diagram), ...scaffold.steps].join('\n')),
     // Where nothing is calculated, the task is to read the answer from the diagram.
-    diagram && isCalculated && question.type === 'number' && tells('The diagram', describeDiagram(diagram)),
+    diagram && isCalculated && rulesFor(question).numberKey && tells('The diagram', describeDiagram(diagram)),
   ].filter((fault) => typeof fault === 'string');
 }
 

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { isMap, type Stored } from '../core/versioned';
-import { rulesFor } from '../questions/kinds';
+import { hasParts, rulesFor, rulesNamed } from '../questions/kinds';
 import type { Question } from '../questions/question';
 import { isAboutNumbers } from '../questions/shown';
 import { fillBlanks } from './blanks';
@@ -11,8 +11,6 @@ import { TemplateFault, type Template } from './template';
 import { chooseValues } from './values';
 import { helpFrom, sumOf, workSteps } from './working';
 
-/** The types whose answer is one number. There, an answer or a mistake can be a bare formula. */
-const ONE_NUMBER: unknown[] = ['number', 'fraction', 'numberLine', 'scale', 'protractor', 'shade'];
 const NOT_FIELDS = ['rows', 'rows2', 'rows3', 'let', 'if', 'working', 'picture'];
 
 /** The formula in "a * b", "$a" or "$(a * b)". */
@@ -25,18 +23,13 @@ function withKeysWorked(ask: Stored, scope: Scope): Stored {
   const { type = 'number', answer, mistakes, parts } = ask;
   if (Array.isArray(parts))
     return { ...ask, parts: parts.map((part) => (isMap(part) ? withKeysWorked(part, scope) : part)) };
-  if (!ONE_NUMBER.includes(type)) return ask;
+  const formulaKey = rulesNamed(type)?.formulaKey;
+  if (!formulaKey) return ask;
 
-  function valueOf(written: unknown, isMistake = false) {
+  const valueOf = (written: unknown, isMistake = false) => {
     const formula = formulaIn(written);
-    if (!formula) return written;
-    const value = workOut(formula, scope);
-    if (type === 'fraction') return value.toFraction();
-    // Somebody whose slip gives an endless decimal types it to two places.
-    return (
-      isMistake && type === 'number' && !value.round(6).equals(value) ? value.round(2) : value
-    ).valueOf();
-  }
+    return formula ? formulaKey.stored(workOut(formula, scope), isMistake) : written;
+  };
   const worked = (mistake: unknown) => {
     const [[key, said] = [], ...others] = isMap(mistake) ? Object.entries(mistake) : [];
     return key && others.length === 0 ? { [String(valueOf(key, true))]: said } : mistake;
@@ -64,12 +57,12 @@ export function render(template: Template, draw: Draw, { scope } = chooseValues(
     Object.entries(source).filter(([name]) => !NOT_FIELDS.includes(name)),
   );
   const unit = typeof source.unit === 'string' ? fillBlanks(source.unit, scope) : '';
-  const moneyStyle = unit === '£' ? 'money' : undefined;
-  const style = type === 'fraction' || type === 'shade' ? 'fraction' : moneyStyle;
+  const { formulaKey } = rulesFor(template);
+  const style = formulaKey?.style ?? (unit === '£' ? 'money' : undefined);
   const steps = workSteps(source, scope, style);
   const last = steps.at(-1);
 
-  const formula = ONE_NUMBER.includes(type) && formulaIn(source.answer ?? (last?.value && last.shows));
+  const formula = formulaKey && formulaIn(source.answer ?? (last?.value && last.shows));
   if (formula) {
     const answer = workOut(formula, scope);
     if (last?.value && !last.value.equals(answer))
@@ -79,7 +72,10 @@ export function render(template: Template, draw: Draw, { scope } = chooseValues(
   } else if (typeof source.answer === 'string' && !scope.words.has('answer'))
     scope.words.set('answer', source.answer);
 
-  const help = helpFrom(steps, scope, { unit: type === 'shade' ? '' : unit, hasParts: type === 'parts' });
+  const help = helpFrom(steps, scope, {
+    unit: formulaKey?.unitIsOfWhole ? '' : unit,
+    hasParts: hasParts(template),
+  });
   if (source.picture && !help) throw new TemplateFault('A picture needs a working.');
   if (source.picture) fields.scaffold = { diagram: source.picture, steps: help?.instructions };
   const finished = {
@@ -94,7 +90,7 @@ export function render(template: Template, draw: Draw, { scope } = chooseValues(
 
   const question: Question = parsed.data;
   const needsScaffold =
-    rulesFor(question).needsScaffold?.(question) ?? (type === 'parts' && isAboutNumbers(question));
+    rulesFor(question).needsScaffold?.(question) ?? (hasParts(question) && isAboutNumbers(question));
   if (help && needsScaffold) question.scaffold ??= { diagram: help.chart, steps: help.instructions };
   return { question, written, isCalculated: !!last && sumOf(last, scope) !== '' };
 }

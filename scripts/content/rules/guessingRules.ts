@@ -1,7 +1,6 @@
 import { mean } from '@stepwell/domain/core/numbers';
 import { percent } from '@stepwell/domain/core/wording';
-import { rulesFor } from '@stepwell/domain/questions/kinds';
-import { tapChoices } from '@stepwell/domain/questions/types/tap';
+import { asksIn, rulesFor } from '@stepwell/domain/questions/kinds';
 import type { Fault } from '../contentFolder';
 import type { Library } from '../library';
 import { fixedQuestionsOf, ownerOf } from '../readConcept';
@@ -79,9 +78,9 @@ export function checkGuessing(library: Library, course: WrittenCourse): void {
 /** Tricks that a learner is less likely to find. They are reported, and do not hold a course back. */
 export function guessingWarnings(course: WrittenCourse): Fault[] {
   const taps = ownQuestionsOf(course).flatMap((question) =>
-    (question.type === 'parts' ? question.parts : [question]).flatMap((ask) =>
-      ask.type === 'tap' ? { id: question.id, ...tapChoices(ask) } : [],
-    ),
+    asksIn(question)
+      .flatMap((ask) => rulesFor(ask).rivalsInText?.(ask) ?? [])
+      .map((rivals) => ({ id: question.id, ...rivals })),
   );
   const inTexts = ['word', 'sentence'].flatMap((noun) => {
     const choices = taps.filter(({ by }) => by === noun);

@@ -50,6 +50,8 @@ export const fraction = questionKind(schema, shownAs('fraction', {}), {
   answer: (question) => `${typed.answer(question).replace('-', '−')} ${question.unit}`.trim(),
   askAloud: () => 'Say the fraction, with "over" between its top and its bottom.',
   hear: oneNumber.hear,
+  formulaKey: { stored: (value) => value.toFraction(), style: 'fraction' },
+  isUntidy: ({ answer }) => /\/\d{4}/.test(answer) && !answer.endsWith('/1000'),
   leaks: (question, reply) =>
     typed.leaks(question, reply) ||
     statesNumber(reply, { ...question, answer: readAmount(question.answer)?.value ?? NaN, tolerance: 0 }),

@@ -1,3 +1,4 @@
+import type Fraction from 'fraction.js';
 import { z } from 'zod';
 import { keyWords, shareFound } from '../../tutors/keyWords';
 import { statesNumber } from '../../tutors/statedNumbers';
@@ -66,6 +67,7 @@ const asTyped = (value: number, prompt: string) =>
 /** For every type whose response is one number, however it is entered. */
 export const oneNumber = {
   strength: 'numbers' as const,
+  formulaKey: { stored: (value: Fraction) => value.valueOf() },
   missing(shown: ShownBase, response: Response) {
     const value = amountIn(shown, response);
     return typeof value === 'string' ? value : null;
@@ -99,11 +101,23 @@ export const oneNumber = {
   ],
 };
 
+const MOST_PLACES = { money: 2, other: 4 };
+
 export const number = questionKind(written('number', numberFields), shownAs('number', {}), {
   ...oneNumber,
   show: ({ unit }) => ({ unit }),
   direction: () => 'Give a number.',
   needsScaffold: () => true,
+  formulaKey: {
+    // Somebody whose slip gives an endless decimal types it to two places.
+    stored: (value, isMistake) =>
+      (isMistake && !value.round(6).equals(value) ? value.round(2) : value).valueOf(),
+  },
+  isUntidy({ answer, unit }) {
+    const places = MOST_PLACES[unit === '£' ? 'money' : 'other'];
+    const isShort = unit !== '£' && Number(answer.toPrecision(3)) === answer;
+    return !isShort && Number(answer.toFixed(places)) !== answer;
+  },
   numberKey: ({ answer, tolerance }) => ({ answer, tolerance }),
   withKey: (question, value) => ({
     ...question,

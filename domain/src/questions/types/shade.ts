@@ -37,6 +37,7 @@ const countFor = (question: Ask) => Math.round(Math.min(1, question.answer) * pa
 
 export const shade = questionKind(schema, shownAs('shade', own), {
   strength: 'numbers',
+  formulaKey: { stored: (value) => value.valueOf(), style: 'fraction', unitIsOfWhole: true },
   show: ({ parts, whole, unit }) => ({ unit, ...(parts && { parts }), ...(whole && { whole }) }),
   direction: ({ parts }) => (parts ? 'Tap to shade.' : 'Split the bar into equal parts. Then tap to shade.'),
   missing: (_, response) => (cellsOf(response).includes(true) ? null : 'Shade at least one part.'),

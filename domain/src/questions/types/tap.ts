@@ -47,12 +47,6 @@ function read({ text, pick }: Ask) {
   return { by, pieces, key, others: placesWhere(false), count: pick ?? key.length, textsAt };
 }
 
-/** Each word or sentence that can be tapped, and whether it is right. */
-export function tapChoices(question: Ask) {
-  const { by, pieces, key } = read(question);
-  return { by, options: pieces.map((text, place) => ({ text, right: key.includes(String(place)) })) };
-}
-
 /** A word that is there twice needs "first" or "second". One that no recogniser would write is named by its neighbour. */
 function wordSaid(said: string, pieces: string[]): number[] {
   const placesOf = (word: string) =>
@@ -70,6 +64,10 @@ function wordSaid(said: string, pieces: string[]): number[] {
 /** The response is the place of each word or sentence that was tapped. */
 export const tap = questionKind(schema, shownSchema, {
   strength: 'words',
+  rivalsInText(question) {
+    const { by, pieces, key } = read(question);
+    return { by, options: pieces.map((text, place) => ({ text, right: key.includes(String(place)) })) };
+  },
   show(question) {
     const { pieces, by, count } = read(question);
     return { pieces, by, count };

@@ -1,4 +1,5 @@
 import { freshTimer, MAX_WORKING_LENGTH } from '@stepwell/domain/exams/mockDraft';
+import { hasParts } from '@stepwell/domain/questions/kinds';
 import { useState } from 'react';
 import type { MockRun } from '../../hooks/exams/useMockRun';
 import { Chip } from '../kit/Chip';
@@ -13,9 +14,7 @@ export function MockTools({ run, questionId }: { run: MockRun; questionId: strin
   const working = draft.working[questionId];
   const [isReading, setIsReading] = useState(false);
   const texts = new Set(
-    draft.sections
-      .flatMap(({ questions }) => questions)
-      .flatMap((one) => (one.type === 'parts' && one.text) || []),
+    draft.sections.flatMap(({ questions }) => questions).flatMap((one) => (hasParts(one) && one.text) || []),
   );
   return (
     <>
