@@ -327,7 +327,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake with a blind resident?
-    text: Jo says her name as she comes in. She explains what she is doing. [She leaves quietly while he is still talking.] Later she brings his tea.
+    text: Jo says her name as she enters his room. She explains each thing that she is doing. [She slips out while he is talking.] Later she brings his tea.
     explanation: Say when you are leaving.
     hints:
       - What can he not see?

@@ -340,7 +340,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Tim explains the shave, and Abe agrees. Halfway through, Abe says stop. [Tim carries on, as Abe agreed at first.] Tim records the shave.
+    text: Tim explains the shave, and Abe agrees. Halfway through the shave, Abe asks him to stop. [Tim carries on, as Abe agreed at first.] Tim records the shave.
     explanation: Consent can be withdrawn at any moment.
     hints:
       - What changed?
@@ -492,7 +492,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences are real reasons to doubt capacity for this decision?
-    text: Roy is 94. His daughter dislikes his choice. [After help, he cannot say what the choice is about.] He has a stammer. [He forgets the options before he can compare them.]
+    text: Roy is 94. His daughter thinks that he is making an unwise choice. [After help, he cannot say what the choice is about.] He has a stammer, so he takes a long time to answer. [He forgets the options before he can compare them.]
     explanation: He cannot understand or retain the information. Age and disagreement prove nothing.
     hints:
       - Recall the four abilities.

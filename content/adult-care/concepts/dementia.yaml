@@ -461,7 +461,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences suggest delirium?
-    text: Eva has forgotten names for two years. [Since last night, she has not known her own room.] [This morning she is suddenly unable to follow a sentence.] She often repeats a story.
+    text: Eva has had trouble remembering people's names for two years. [Since last night, she has not known her own room.] [This morning she is suddenly unable to follow a sentence.] She has long had a habit of repeating her favourite stories.
     explanation: Both changes came within hours.
     hints:
       - Look at the time words.

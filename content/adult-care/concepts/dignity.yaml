@@ -581,7 +581,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences show poor practice?
-    text: '[Sam calls every resident “sweetie”.] He asks quietly about the toilet. [He assumes that a widow will not want a new relationship.] He knocks and waits.'
+    text: '[Sam calls every resident “sweetie”.] He asks quietly whether a resident would like to use the toilet. [He assumes that a widow will not want a new relationship.] He knocks and waits before he enters a room.'
     explanation: Use chosen names, and never assume.
     hints:
       - Think about names.

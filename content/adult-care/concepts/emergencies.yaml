@@ -343,7 +343,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Joy finds a man on the floor. She checks his response and breathing. [She pulls him up into a chair.] She records the fall.
+    text: Joy finds a man lying on the floor. She checks his response and breathing. [She pulls him up into a chair.] She records the fall.
     misconception: help-up
     explanation: Do not lift a fallen person.
     hints:
@@ -498,7 +498,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two facts about this fall mean that you call 999?
-    text: Ted fell at 3 pm. His slippers are worn. [He hit his head on the sink.] He is embarrassed. [His hip is very painful.]
+    text: Ted fell at 3 pm. The soles of his slippers are worn. [He hit his head on the sink.] He is embarrassed about the fuss. [His hip is very painful.]
     explanation: A possible head or hip injury needs an ambulance.
     hints:
       - Look for injuries.

@@ -408,7 +408,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Gil washes his hands. He checks the plan for allergies. [He feeds Ida while she lies flat.] He lets her set the pace.
+    text: Gil washes his hands. He checks the care plan for allergies. [He feeds Ida while she lies flat.] He lets her set the pace.
     explanation: A person should sit upright to eat.
     hints:
       - Think about swallowing.
@@ -520,7 +520,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest an unsafe swallow?
-    text: Pat chose the fish. She asked for salt. She left her peas. [Her voice sounded wet after each sip.] [She kept food in her cheek.]
+    text: Pat chose the fish pie from the lunch menu. She asked for salt. She left her peas, as she dislikes them. [Her voice sounded wet after each sip.] [She kept food in her cheek.]
     explanation: Stop the meal, and tell your senior.
     hints:
       - Listen to her.

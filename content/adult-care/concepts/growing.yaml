@@ -373,7 +373,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show poor practice?
-    text: Lou disagrees with a nurse's advice. [She criticises the nurse in front of the resident.] [She then ignores the advice and tells nobody.] Next week she raises it in supervision.
+    text: Lou disagrees with a nurse's advice about a resident. [She criticises the nurse in front of the resident.] [She then ignores the advice and tells nobody.] Next week she raises it in supervision.
     explanation: Disagree in private, and get help promptly.
     hints:
       - Think about the place.

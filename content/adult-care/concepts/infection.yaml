@@ -583,7 +583,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Bo helps a man who has diarrhoea. He bins his gloves. [He cleans his hands with gel only.] [He serves lunch in the same apron.] He reports the illness.
+    text: Bo helps a man who has diarrhoea. He puts his gloves in the clinical waste bin. [He cleans his hands with gel only.] [He serves lunch in the same apron.] He reports the illness to the senior carer.
     explanation: He needed soap and water, and a clean apron.
     hints:
       - Think about this germ.

@@ -333,7 +333,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence may be hard for a person who prefers exact words?
-    text: "[I will be back in a tick.] Lunch is at 12:30. The taxi will come at 2. Please put on your coat."
+    text: "[I will be back in a tick.] Lunch is at 12:30. The taxi will come at 2 o'clock. Please put on your coat."
     explanation: It gives no real time.
     hints:
       - Take each literally.

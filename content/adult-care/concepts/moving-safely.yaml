@@ -353,7 +353,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a mistake?
-    text: Lil sees that a sling is frayed. She stops using it. [She hangs it back with the others.] She tells her senior.
+    text: Lil sees that a hoist sling is frayed. She stops using it. [She hangs it back with the others.] She tells her senior.
     explanation: It must be labelled, so that nobody else uses it.
     hints:
       - Recall three steps.

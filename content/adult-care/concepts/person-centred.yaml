@@ -415,7 +415,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is not person-centred?
-    text: Amy asks Joe what he wants to wear. [She wakes him at six because it suits the rota.] She puts on his favourite station. She lets him shave himself.
+    text: Amy asks Joe which clothes he wants to wear today. [She wakes him at six because it suits the rota.] She puts on his favourite radio station while he washes. She lets him shave himself.
     explanation: The routine has come before the person.
     hints:
       - Whose needs come first?

@@ -330,7 +330,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a crossed boundary?
-    text: Nia reads the care plan. She listens to Bob's worries. She tells her senior that he is lonely. [She gives him her own number for the evenings.]
+    text: Nia reads the care plan. She listens to Bob's worries. She tells her senior that he has been feeling lonely. [She gives him her own number for the evenings.]
     misconception: like-a-friend
     explanation: Her own number stays private. Reporting his loneliness gets him lasting help.
     hints:

@@ -324,7 +324,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which reason for a restriction is never valid?
-    text: "[It makes the shift easier.] It prevents serious harm. Nothing less would work. It is in her best interests."
+    text: "[It makes the shift easier.] It prevents serious harm. Nothing less strict would work. It is in her best interests."
     explanation: Staff convenience is never a reason.
     hints:
       - Who benefits?

@@ -147,9 +147,9 @@ questions:
     prompt: A credit customer pays an invoice that included VAT. How is the receipt analysed?
     options:
       - Split between Sales and VAT: vat-twice
-      - All under Receivables
-      - Split between Receivables and VAT: vat-twice
-      - All under Sales: The sale was recorded from the invoice.
+      - All under the Receivables heading
+      - Split between the Receivables and VAT headings: vat-twice
+      - All under the Sales heading: The sale was recorded from the invoice.
     explanation: The payment only clears the debt.
     hints:
       - Ask whether money comes in or goes out.

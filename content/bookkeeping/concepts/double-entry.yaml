@@ -150,7 +150,7 @@ questions:
     difficulty: 2
     prompt: A shop pays £90 of takings into its bank. What is the entry in its Bank account?
     options:
-      - A debit, as an asset has grown
+      - A debit, because an asset has grown
       - A credit, as on a bank statement: bank-backwards
       - A credit, as it is good news for the shop: The sides do not mean good and bad.
       - No entry: The bank balance has changed.

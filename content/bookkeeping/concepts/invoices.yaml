@@ -149,7 +149,7 @@ questions:
       - Delete the invoice and start again: The record of the sale must stay.
       - Change the total on your own copy: The two copies would disagree.
       - Send a credit note
-      - Send a new order: Buyers send orders.
+      - Send a new purchase order: Buyers send orders.
     explanation: A credit note leaves a clear trail.
     hints:
       - Think what the customer needs to know.

@@ -164,7 +164,7 @@ questions:
     difficulty: 2
     prompt: The box is £5 short, even after a second count. What do you do?
     options:
-      - Report the difference
+      - Record and report the difference
       - Put in £5 of your own money: That hides the problem.
       - Write a voucher to cover it: That is a false record.
       - Ignore it: Small losses can repeat.

@@ -144,7 +144,7 @@ questions:
     prompt: An invoice is for £540. The customer sends £450. What do you record as received?
     options:
       - £540, so that the account is cleared: The books must match the bank.
-      - £450, and query the rest
+      - £450, and query the difference
       - Nothing, until it is all paid: The money has arrived.
       - £90 only: That is what is still owed.
     explanation: Record the real amount. £90 is outstanding.
@@ -174,7 +174,7 @@ questions:
       - The payment is right, as it was offered: discount-always
       - The customer has paid too much: They paid less than the invoice.
       - The customer has underpaid
-      - A credit note is due: The terms were not met.
+      - The customer is owed a credit note: The terms were not met.
     explanation: The offer ended on 10 May.
     hints:
       - Check when the payment was made.

@@ -142,7 +142,7 @@ questions:
     prompt: An email says that a supplier has changed its bank, and wants payment today. What do you do?
     options:
       - Change the details, as the logo looks right: trust-email
-      - Ring the number in your own records
+      - Ring the number that is already in your records
       - Ring the number that is given in the email: That may reach the criminal.
       - Reply to ask: The criminal would answer.
     explanation: Check by a route that you already trust.

@@ -200,7 +200,7 @@ questions:
     options:
       - Pause the sale, and offer written details
       - Carry on, because she has clearly said yes: A yes without understanding is not a real choice.
-      - Choose a contract for her yourself instead: help-without-asking
+      - Choose a contract for her: help-without-asking
       - Repeat it louder: Volume is not the problem.
     explanation: Do not sell to someone who does not understand.
     hints:
@@ -211,7 +211,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A customer is learning English. Which sentence is easiest to understand?
-    text: '[Please come back at two o''clock.] Pop back in a bit. We are snowed under just now, so hang fire. Give us a shout later on.'
+    text: '[Please come back at two o''clock.] Pop back in a bit. We are snowed under just now, so hang fire. Give us a shout later on this afternoon.'
     explanation: It is short and literal.
     hints:
       - Ask whether the person really understands.
@@ -248,7 +248,7 @@ questions:
     options:
       - Ask for proof of a disability: can-see-it
       - Say that seats are for older people: can-see-it
-      - Ignore it: He has told you what he needs.
+      - Ignore his request: He has told you what he needs.
       - Bring him a seat
     explanation: Many conditions cannot be seen.
     hints:
@@ -286,7 +286,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question best checks understanding?
-    text: Have you understood everything that I have told you? [Can you tell me what you will pay each month?] You follow me, don't you? Shall I go ahead?
+    text: Have you understood everything? [Can you tell me what you will pay each month?] You follow me, don't you? Shall I go ahead?
     explanation: The others can all be answered with yes.
     hints:
       - Ask whether the person really understands.

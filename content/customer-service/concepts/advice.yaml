@@ -152,7 +152,7 @@ questions:
       - '"Let me check the sizes."'
       - '"Yes, I am sure that it will be fine."': guess-it
       - '"They are all much the same size."': guess-it
-      - '"I have no idea."': You can find out.
+      - '"I am afraid I have no idea."': You can find out.
     explanation: A wrong fit could be unsafe, so check.
     hints:
       - Start from what this customer needs.
@@ -176,7 +176,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which promise is specific?
-    text: '[I will email you by four today.] Someone will be in touch as soon as possible. We will look at it soon. Leave it with us.'
+    text: '[I will email you by four today.] Someone will be in touch as soon as possible. We will look into it in the near future. Leave it with us.'
     explanation: It says who, what and when.
     hints:
       - Think about what the customer will plan around.
@@ -189,7 +189,7 @@ questions:
     options:
       - Wait until you have something useful to tell her: hide-delay
       - Ring, and say when you will next update her
-      - Ring, and say that it will probably be fine: guess-it
+      - Ring, and say that it should be fine: guess-it
       - Let her ring you: You made the promise.
     explanation: The call itself was the promise.
     hints:
@@ -254,7 +254,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A customer works nights and asks about a gym. Which fact should you mention first?
-    text: We have a new logo. There are fitness classes at 7 pm on weekdays. We have a children's pool. [We are open all day and all night.]
+    text: We have a new logo. There are fitness classes at 7 pm on weekdays. We have a children's pool with a slide. [We are open all day and all night.]
     explanation: It is the one that fits her life.
     hints:
       - Start from what this customer needs.
@@ -278,7 +278,7 @@ questions:
     prompt: Another team decides on refunds. Which promise can you safely make?
     options:
       - '"They will definitely give you a refund."': You do not control that.
-      - '"The money will be with you by tonight."': You do not control that.
+      - '"You will have the money tonight."': You do not control that.
       - '"I will send them your case today."'
       - '"It will be fine."': guess-it
     explanation: Promise your own action.
@@ -334,7 +334,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A customer wants a simple phone for calls only. Which two actions are poor advice?
-    text: Ed asks about her budget. He shows one with large buttons. [He lists every feature of the dearest phone.] [He guesses that it works with her hearing aid.]
+    text: Ed asks about her budget. He shows her a basic model that has large, clear buttons. [He lists every feature of the dearest phone.] [He guesses that it works with her hearing aid.]
     explanation: Match the need, and check facts.
     hints:
       - Start from what this customer needs.
@@ -371,7 +371,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions lost this customer's trust?
-    text: Raj took an order for a cake. [He learned of a delay and kept quiet.] The customer rang on the day. [Raj said that it was on its way, though he did not know.]
+    text: Raj took an order for a birthday cake, to be ready on Friday. [He learned of a delay and kept quiet.] The customer rang on the day to ask about it. [Raj said that it was on its way, though he did not know.]
     misconception: hide-delay
     explanation: He hid bad news, and then guessed.
     hints:

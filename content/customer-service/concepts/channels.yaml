@@ -168,7 +168,7 @@ questions:
     prompt: Your screen is slow, and the line has been silent for 20 seconds. What do you do?
     options:
       - Say that you are waiting for the record
-      - Stay quiet, so that you can concentrate on it: The caller may think that you have gone.
+      - Stay quiet, so you can concentrate: The caller may think that you have gone.
       - Put the caller on hold without saying so: Always ask first.
       - Chat to a colleague: The caller can hear you.
     explanation: Explain any silence.
@@ -180,7 +180,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which two steps in this call were wrong?
-    text: Lee gave his name and the firm's name. He asked about the problem. [He read out the account balance before any checks.] [He transferred the call without a word.]
+    text: Lee gave his own name and the name of the firm. He asked about the problem. [He read out the account balance before any checks.] [He transferred the call without a word.]
     explanation: Check identity first, and explain a transfer.
     hints:
       - Remember that the caller cannot see you.
@@ -218,7 +218,7 @@ questions:
     prompt: A customer posts a rude review about her late order. What do you do?
     options:
       - Post her order history, to show what happened: reply-in-public
-      - Answer her from your own personal account: Use the work account, and follow the policy.
+      - Answer from your personal account: Use the work account, and follow the policy.
       - Apologise, and invite a private message
       - Tell her that she is rude: Everyone will see an argument.
     explanation: Be brief in public, and solve it in private.
@@ -304,7 +304,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A customer asks, "Can I change my booking?" Which sentence should come first?
-    text: We value all our guests. Our booking terms were last updated in May. [Yes, you can change it free of charge.] Our hotel has forty rooms.
+    text: We value all our guests. Our booking terms changed in May. [Yes, you can change it free of charge.] Our hotel has forty rooms.
     explanation: Put the answer first.
     hints:
       - Think about who can read it.

@@ -158,7 +158,7 @@ questions:
       - Explain that you were not working that day: defend-first
       - Offer a voucher before she goes any further: You do not yet know what she needs.
       - Listen to what happened
-      - Ask her to write in: You can help now.
+      - Ask her to put it in writing: You can help now.
     explanation: You speak for the organisation.
     hints:
       - Think about what the customer needs first.
@@ -307,7 +307,7 @@ questions:
       - Stand in the doorway to stop him: Never block the way out.
       - Keep back and call 999
       - Follow him and ask him to calm down: That puts you in danger.
-      - Grab the goods: Stock is not worth an injury.
+      - Grab the goods from his hands: Stock is not worth an injury.
     explanation: Get safe, and get help.
     hints:
       - Ask whether it is aimed at the problem or at you.

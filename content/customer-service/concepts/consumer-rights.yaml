@@ -192,10 +192,10 @@ questions:
     difficulty: 2
     prompt: A man bought a shirt in your shop yesterday. It is perfect, but he has changed his mind. What decides whether he gets a refund?
     options:
-      - The shop's own policy
+      - The shop's own returns policy
       - His legal right to 14 days: That is for sales at a distance.
       - His legal right to 30 days: always-refund
-      - The maker: The maker has no part in it.
+      - The policy of the shirt's maker: The maker has no part in it.
     explanation: The law gives no right here.
     hints:
       - Ask where and how it was sold.
@@ -243,7 +243,7 @@ questions:
     options:
       - Refuse, as your policy asks for a receipt: policy-beats-law
       - Tell her to write to the maker about it: The seller is responsible.
-      - Offer half the price: Her rights are not halved.
+      - Offer to refund half of the price: Her rights are not halved.
       - Accept the statement as proof
     explanation: Any reasonable proof of purchase will do.
     hints:
@@ -288,7 +288,7 @@ questions:
     options:
       - Refuse, unless she can show you a fault in it: No fault is needed.
       - Accept it, and explain how to return it
-      - Refuse, as your policy is exchanges only: policy-beats-law
+      - Refuse, as you only do exchanges: policy-beats-law
       - Demand a reason: She does not need one.
     explanation: She is within 14 days.
     hints:

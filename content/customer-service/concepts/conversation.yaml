@@ -145,7 +145,7 @@ questions:
     prompt: You are serving someone when another customer arrives. What do you do?
     options:
       - Avoid looking at her until you are free: She may think that you have not seen her.
-      - Leave the first customer and serve her: That is unfair to the first.
+      - Break off and serve her first: That is unfair to the first.
       - Serve both at once: Neither gets your attention.
       - Say that you will be with her soon
     explanation: A few words make the wait easier.
@@ -154,7 +154,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence uses jargon?
-    text: '[The SKU is on back order at the DC.] I am sorry, that size has sold out. More will come on Friday. Shall I keep one for you?'
+    text: '[The SKU is on back order at the DC.] Sorry, that size has sold out. More will come on Friday. Shall I keep one for you?'
     explanation: Customers do not know your trade's short forms.
     hints:
       - Imagine that you are the customer.
@@ -221,7 +221,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A guest wants a quiet ground-floor room for two nights from Friday. Which part of this summary is wrong?
-    text: You would like the ground floor. You want a quiet room. You are arriving on Friday. [You are leaving on Saturday.]
+    text: You would like the ground floor. You want a room that is quiet. You are arriving on Friday. [You are leaving on Saturday.]
     explanation: Two nights from Friday ends on Sunday. A summary lets the guest catch such errors.
     hints: [Think about what you still need to know., Check each fact in turn., Count the nights.]
   - id: z1
@@ -244,7 +244,7 @@ questions:
       - That she is interrupting him
       - That he is keen, because his words were polite: words-enough
       - That he has understood what she needs: She has not said yet.
-      - That he is listening: His attention is on the screen.
+      - That he is listening carefully: His attention is on the screen.
     explanation: His actions do not match his words.
     hints:
       - Imagine that you are the customer.
@@ -255,7 +255,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which reply says what you can do?
-    text: '[I can book you in at nine tomorrow.] I am afraid that there are no slots left today. That is not possible. You should have rung earlier.'
+    text: '[I can book you in at nine tomorrow.] I am afraid that there are no slots left today. That is not possible. You should have rung earlier in the week.'
     explanation: It offers a way forward.
     hints:
       - Imagine that you are the customer.
@@ -296,9 +296,9 @@ questions:
     difficulty: 3
     prompt: A customer says, "I need a present, but I have no idea what." Which question is best first?
     options:
-      - '"Would you like this candle here?"': It is too soon to suggest one thing.
-      - '"Will you be paying by card today?"': That does not find the need.
-      - '"What does the person enjoy?"'
+      - '"Would you like this candle?"': It is too soon to suggest one thing.
+      - '"Will you be paying by card?"': That does not find the need.
+      - '"What does the person enjoy doing?"'
       - '"Red or blue?"': That is too narrow.
     explanation: An open question gives you most to work with.
     hints:
@@ -336,7 +336,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two things spoil this welcome?
-    text: Dee sees a man come in. [She finishes a story about her weekend.] She says good morning. [She asks whether he wants an FOC upgrade.] She thanks him.
+    text: Dee sees a man come in and wait at the counter. [She finishes a story about her weekend.] She turns to him, smiles and says good morning. [She asks whether he wants an FOC upgrade.] She thanks him.
     explanation: She kept him waiting, and then used jargon.
     hints:
       - Imagine that you are the customer.

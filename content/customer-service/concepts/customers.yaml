@@ -259,7 +259,7 @@ questions:
       - As a non-customer, until she pays: must-pay
       - As a potential customer
       - As an internal customer of the gym: She does not work there.
-      - As a supplier: She is not selling anything.
+      - As a supplier to the gym: She is not selling anything.
     explanation: Good help now may bring her back.
     hints:
       - Ask who relies on the work.
@@ -270,7 +270,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Ria works in a firm's IT team. Which sentence is about her internal customer?
-    text: A shopper uses the firm's website to order a new kettle. A courier leaves a parcel. [The firm's payroll clerk needs her to fix a laptop.] A rival firm cuts its prices.
+    text: A shopper orders a kettle from the firm. A courier leaves a parcel. [The firm's payroll clerk needs her to fix a laptop.] A rival firm cuts its prices.
     explanation: The clerk is a colleague who relies on her.
     hints:
       - Ask who relies on the work.

@@ -168,7 +168,7 @@ questions:
     difficulty: 2
     prompt: The card machine stops working. What do you do?
     options:
-      - Write down card numbers to enter later on: Never write down card details.
+      - Write down card numbers for later: Never write down card details.
       - Keep trying it without telling the queue: People need to know.
       - Close the shop: There may be another way to pay.
       - Explain, and offer the approved backup
@@ -210,9 +210,9 @@ questions:
     difficulty: 2
     prompt: Your calls are the quickest, but many customers ring back. What does this suggest?
     options:
-      - You give the best service in the team: fast-is-good
+      - You give the best service: fast-is-good
       - Problems are being left unsolved
-      - Your calls should be even shorter: fast-is-good
+      - Your calls are still too long: fast-is-good
       - Customers like you: They ring because they still need help.
     explanation: Speed alone can hide poor service.
     hints:
@@ -244,8 +244,8 @@ questions:
     prompt: Your search shows two customers called Sara Jones. What do you do?
     options:
       - Ask for another detail, such as her postcode
-      - Open the one that was used most recently of the two: It may be the wrong one.
-      - Read out both addresses and ask which is hers: That reveals someone else's address.
+      - Open the most recently used record: It may be the wrong one.
+      - Read out both addresses to her: That reveals someone else's address.
       - Update both: One record would be wrong.
     explanation: Confirm the record without revealing anything.
     hints:

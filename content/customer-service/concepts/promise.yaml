@@ -167,7 +167,7 @@ questions:
       - Printing the slogan on every staff badge: only-adverts
       - Reading out the legal terms very quickly: That is not plain.
       - Not mentioning fees: That hides something important.
-      - Explaining a fee in everyday words
+      - Explaining an overdraft fee in everyday words
     explanation: The customer must experience the promise.
     hints:
       - Think about what the customer has been told to expect.
@@ -216,8 +216,8 @@ questions:
     prompt: A regular customer asks for a discount that you may not give. What do you say?
     options:
       - '"I cannot approve that, but I will ask."'
-      - '"Of course, as long as you do not tell anyone."': always-yes
-      - '"That has nothing to do with me, I am afraid."': That leaves her with no help.
+      - '"Yes, but do not tell anyone."': always-yes
+      - '"That has nothing to do with me."': That leaves her with no help.
       - '"No."': You could ask someone who can decide.
     explanation: It is honest and helpful.
     hints:
@@ -309,7 +309,7 @@ questions:
       - Saying that it is not your department: He is no nearer an answer.
       - Contacting that team for him
       - Changing the bill yourself to please him: always-yes
-      - Guessing the answer: A guess may be wrong.
+      - Guessing what the answer might be: A guess may be wrong.
     explanation: Get the problem to the right person.
     hints:
       - Ask what you are allowed to decide.

@@ -172,7 +172,7 @@ questions:
     prompt: Kerry makes jokes about a colleague's stammer, which is a disability. He feels humiliated. She says that she was being friendly. Can it be harassment?
     options:
       - Yes, because of its effect on him
-      - No, because she meant no harm by it: only-a-joke
+      - No, because she meant no harm: only-a-joke
       - Only if he has asked her to stop: must-object
       - Only if a manager heard it: No witness is needed.
     explanation: It is unwanted, linked to disability and humiliating.
@@ -395,7 +395,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two statements are wrong?
-    text: '[It never counts at a leaving party.] A man can be sexually harassed. A message can be harassment. Some harassment is also a crime. [Staying silent means that you agree.]'
+    text: '[It never counts at a leaving party.] A man can be sexually harassed by a colleague. A message in a group chat can be harassment. Some harassment is also a crime. [Staying silent means that you agree.]'
     explanation: Work events can count, and silence is not agreement.
     hints:
       - Ask whether the behaviour is sexual, and whether it is wanted.

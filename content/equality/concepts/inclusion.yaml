@@ -229,7 +229,7 @@ questions:
     options:
       - Offer it to him, as you do to the others
       - Leave him out, to save him the worry: kind-guess
-      - Ask his friend whether he could manage it: Dev is the one who knows.
+      - Ask his friend if he could manage: Dev is the one who knows.
       - Give him an office task instead: kind-guess
     explanation: Dev can decide, and can say whether he needs anything.
     hints:
@@ -284,7 +284,7 @@ questions:
     difficulty: 3
     prompt: A firm hires many more women. Most leave within a year, and say that nobody listened to them. What should it work on first?
     options:
-      - Hiring even more women next year: mix-is-enough
+      - Hiring even more women: mix-is-enough
       - New photos for its job adverts: People already apply. The problem begins after they join.
       - Longer notice periods: That delays leaving. It does not remove the reason.
       - How ideas and chances are shared
@@ -312,7 +312,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence in this note is an assumption?
-    text: Marek has worked here for three years. [He will not want the phone role, as he is from Poland.] He trained two new starters while the supervisor was away in May. He has asked about promotion.
+    text: Marek has worked in our warehouse team for the last three years. [He will not want the phone role, as he is from Poland.] He trained two new starters while the supervisor was away in May. He has asked about promotion.
     misconception: kind-guess
     explanation: Nobody has asked Marek. The writer guessed from where he was born.
     hints:

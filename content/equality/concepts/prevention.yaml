@@ -168,7 +168,7 @@ questions:
     prompt: A regular customer often makes racist remarks to a cashier. The shop knows, and does nothing. Can the shop be liable?
     options:
       - Yes, as it did not take all reasonable steps
-      - No, as the customer does not work for the shop: customers-exempt
+      - No, as the customer is not an employee: customers-exempt
       - No, as the remarks are not sexual: The rule on third parties covers every kind of harassment.
       - Not if it has a written policy: policy-enough
     explanation: The shop could have warned or banned the customer.
@@ -220,7 +220,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should this manager not say?
-    text: Thank you for telling me. I will take some notes, and I will need to share them with HR. What do you need today? [I promise that nobody else will ever know.]
+    text: Thank you for telling me. I will take some notes, and I will need to share them with HR. Is there anything that you need from me today? [I promise that nobody else will ever know.]
     explanation: A manager may have to tell HR to keep people safe.
     hints:
       - Recall how Asha handled Kit's report.
@@ -393,7 +393,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two actions in this account were wrong?
-    text: Gill listened to the report in private. [She told the whole shift about it.] [She sent the reporter home without pay.] She passed her notes to HR. Another manager investigated.
+    text: Gill listened to the report in private. [She told the whole shift about it.] [She sent the reporter home without pay.] She passed her notes to HR. Another manager investigated the report.
     explanation: She broke confidence, and made the reporter lose out.
     hints:
       - Recall how Asha handled Kit's report.

@@ -272,7 +272,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a dangerous mistake?
-    text: Leo wheezes after eating a biscuit. [Fay walks him to the first aid room.] She helps with his injector. She calls 999.
+    text: Leo starts to wheeze after eating a biscuit. [Fay walks him to the first aid room.] She helps with his injector. She calls 999.
     misconception: fresh-air
     explanation: Treat him where he is. Walking can cause collapse.
     hints:
@@ -350,7 +350,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Nia's throat is swelling. Which two sentences show mistakes?
-    text: '[Rob gives her an allergy tablet and waits.] Later he helps with her injector. He calls 999. He notes the time. [When she improves, he helps her to stand.]'
+    text: '[Rob gives her an allergy tablet and waits.] Later he helps her to use her adrenaline injector. He calls 999 and says that it is anaphylaxis. He notes the time. [When she improves, he helps her to stand.]'
     explanation: Adrenaline comes first, and she must stay down.
     hints:
       - Look for delay.

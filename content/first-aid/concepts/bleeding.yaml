@@ -180,7 +180,7 @@ questions:
     difficulty: 3
     prompt: A tourniquet has stopped the bleeding. The woman begs you to loosen it. What do you do?
     options:
-      - Loosen it for a minute at a time: loosen
+      - Loosen it for a minute: loosen
       - Swap it for a bandage: loosen
       - Move it onto the knee: It cannot work on a joint, and moving it restarts the bleeding.
       - Keep it tight, and reassure her
@@ -236,7 +236,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Jo fell from a platform. She has no wound. Which two sentences suggest shock?
-    text: "[Her lips are grey and her skin is clammy.] Her elbow is sore. She remembers the fall. [Her breathing is fast and shallow.] Her sleeve is torn."
+    text: "[Her lips are grey and her skin is clammy.] Her elbow is sore. She remembers everything about the fall. [Her breathing is fast and shallow.] Her sleeve is torn."
     explanation: These signs suggest bleeding inside her body. Call 999.
     hints:
       - Bleeding can be hidden.
@@ -277,7 +277,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Una puts on gloves. She presses a pad on the wound. [She lifts it every few seconds to look.] She asks Joe to call 999.
+    text: Una puts on gloves. She presses a clean pad firmly on the wound. [She lifts it every few seconds to look.] She asks Joe to call 999 for an ambulance.
     misconception: peek
     explanation: A clot needs steady pressure.
     hints:
@@ -354,7 +354,7 @@ questions:
     difficulty: 3
     prompt: When is a tourniquet needed?
     options:
-      - Any cut on an arm or a leg needs a dressing: Most bleeding stops with pressure.
+      - Any cut on a limb needs a dressing: Most bleeding stops with pressure.
       - Pressure cannot stop a limb pouring blood
       - A neck wound is bleeding heavily: It is only for a limb.
       - A nosebleed will not stop: It is only for a limb.
@@ -365,7 +365,7 @@ questions:
     difficulty: 1
     prompt: Which suggests life-threatening bleeding?
     options:
-      - Blood oozes from a large graze: That is slow loss.
+      - Blood oozes from a graze: That is slow loss.
       - A bruise appears: A small bruise is minor.
       - Blood spurts from the wound
       - The cut stings: Pain does not show blood loss.
@@ -378,7 +378,7 @@ questions:
     options:
       - Hot and dry: Blood leaves the skin in shock.
       - Warm and itchy: Blood leaves the skin in shock.
-      - Rough and swollen: Those are not signs of blood loss.
+      - Rough and red: Those are not signs of blood loss.
       - Cold and clammy
     explanation: Blood is sent away from the skin.
   - id: m6
@@ -412,7 +412,7 @@ questions:
       - To hide the wound from them: The reason is warmth.
       - To help them sleep: You want them to stay awake.
       - To stop heat loss
-      - To soak up blood: Bleeding needs pressure.
+      - To soak up the blood: Bleeding needs pressure.
     explanation: A person in shock gets cold quickly, and cold blood clots badly.
   - id: m9
     pool: mock

@@ -270,7 +270,7 @@ questions:
     options:
       - Cover it, as it is too late to cool: Cooling helps for up to 3 hours.
       - Cool it under the tap
-      - Use ice to catch up: ice-butter
+      - Use ice to cool it faster: ice-butter
       - Rub in some burn cream: ice-butter
     explanation: Twenty minutes of water still helps within 3 hours.
     hints:
@@ -352,7 +352,7 @@ questions:
     options:
       - The water may damage it: The reason is blood flow.
       - The hand may swell
-      - It may get lost: The reason is blood flow.
+      - The ring may get lost: The reason is blood flow.
       - It may cause infection: The main risk is swelling.
     explanation: A ring can cut off blood to a swollen finger.
   - id: m4
@@ -362,7 +362,7 @@ questions:
     prompt: Which burn always needs hospital?
     options:
       - Mild sunburn on the arms: That can be treated at home.
-      - A small red scald: Cool it and cover it.
+      - A small red scald from tea: Cool it and cover it.
       - An electrical burn
       - Any burn that stings: Minor burns sting too.
     explanation: Electricity can cause damage inside the body.
@@ -373,7 +373,7 @@ questions:
     prompt: A scald has formed a blister. What do you do with the blister?
     options:
       - Burst it with a clean pin: That lets germs in.
-      - Rub cream on it: ice-butter
+      - Rub some cream into it: ice-butter
       - Leave it unbroken
       - Hold ice against it: ice-butter
     explanation: A blister keeps germs out while the skin heals.

@@ -343,10 +343,10 @@ questions:
     difficulty: 1
     prompt: Which sign shows that choking is severe?
     options:
-      - They cough loudly: Air is still moving.
+      - They are coughing loudly: Air is still moving.
       - They ask you for help: Speech needs air.
       - They cannot speak
-      - Their eyes water: That happens in mild choking too.
+      - Their eyes are watering: That happens in mild choking too.
     explanation: No voice means that no air is moving.
   - id: m2
     pool: mock
@@ -399,7 +399,7 @@ questions:
     prompt: A casualty is coughing loudly after food goes down the wrong way. What do you do?
     options:
       - Give abdominal thrusts: hit-cougher
-      - Give back blows: hit-cougher
+      - Give five back blows: hit-cougher
       - Encourage coughing
       - Offer a glass of water: water-helps
     explanation: A strong cough is the best way to clear mild choking.

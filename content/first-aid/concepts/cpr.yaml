@@ -254,7 +254,7 @@ questions:
     prompt: During CPR, you feel a rib crack. The person does not react. What do you do?
     options:
       - Check your hands and carry on
-      - Stop, and wait for the ambulance: fear-harm
+      - Stop, and wait for help: fear-harm
       - Press much more gently: fear-harm
       - Give only rescue breaths: Breaths do nothing unless blood moves.
     explanation: Ribs can break during good CPR. Stopping would be far worse.
@@ -310,7 +310,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Kofi switches on the AED. He dries the woman's chest. He sticks on the pads. [He holds her hand during the shock.] He restarts CPR.
+    text: Kofi opens the AED and switches it on. He dries the woman's chest. He sticks on the pads as the pictures show. [He holds her hand during the shock.] He restarts CPR.
     explanation: Nobody may touch the person while the AED checks or shocks.
     hints:
       - Go through the steps.
@@ -347,7 +347,7 @@ questions:
       - Give CPR without the AED: He may need a shock. Adult pads are better than none.
       - Cut the pads smaller: Cut pads will not work properly.
       - Use the adult pads
-      - Use only one pad: The shock must pass between two pads.
+      - Use only one of the pads: The shock must pass between two pads.
     explanation: Use what you have. On a small child, put one pad on the chest and one on the back.
     hints:
       - He may need a shock.
@@ -461,7 +461,7 @@ questions:
     difficulty: 1
     prompt: When do you start CPR on an unresponsive adult?
     options:
-      - When you cannot find any pulse: Do not search for a pulse.
+      - When you find no pulse: Do not search for a pulse.
       - When breathing is not normal
       - When the lips turn blue: Do not wait for that.
       - When the AED arrives: Start before it comes.
@@ -496,7 +496,7 @@ questions:
     options:
       - Keep everyone clear
       - Continue compressions: Movement spoils the check.
-      - Give two breaths: Nobody may touch the person.
+      - Give two rescue breaths: Nobody may touch the person.
       - Hold the pads in place: Nobody may touch the person.
     explanation: Nobody touches the casualty during the check or the shock.
   - id: m5

@@ -297,7 +297,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Mia treats two people. Which sentence shows her mistake?
-    text: She cleans her hands and puts on gloves. She dresses Ali's cut. [She dresses Ben's cut in the same gloves.] She bags the waste. She washes her hands.
+    text: She cleans her hands and puts on new gloves. She dresses Ali's cut. [She dresses Ben's cut in the same gloves.] She bags the waste. She washes her hands.
     explanation: Used gloves can carry one person's blood to the next.
     hints:
       - Follow the blood.
@@ -336,7 +336,7 @@ questions:
     options:
       - To find the cause: play-doctor
       - To preserve life
-      - To stop pain: Life comes before comfort.
+      - To relieve the pain: Life comes before comfort.
       - To complete a record: The record comes afterwards.
     explanation: Keeping the person alive comes before everything else.
   - id: m2
@@ -358,7 +358,7 @@ questions:
     options:
       - Only for a serious injury: Ask for small injuries too.
       - Only if they are a stranger to you: Ask people you know too.
-      - After the treatment: Consent comes first.
+      - Once the treatment is finished: Consent comes first.
       - Whenever they can answer
     explanation: Always ask first if the person can respond.
   - id: m4
@@ -434,7 +434,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show poor practice?
-    text: Dev asks Kim if he can help. [He leaves off his gloves because Kim is a friend.] He covers her cut. He writes down what happened. [He pins the record on the canteen wall.] He refills the kit.
+    text: Dev asks Kim if he can help. [He leaves off his gloves because Kim is a friend.] He rinses her cut and covers it with a sterile dressing. He writes down what happened and what he did. [He pins the record on the canteen wall.] He refills the kit.
     explanation: Anyone's blood can carry infection, and accident records are private.
     hints:
       - Think about infection.

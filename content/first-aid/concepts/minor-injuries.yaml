@@ -249,7 +249,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Dee sits the man down. [She tips his head back.] He pinches the soft part of his nose. She times ten minutes.
+    text: Dee sits the man on a chair. [She tips his head back.] He pinches the soft part of his nose. She times ten minutes on her watch.
     misconception: head-back
     explanation: He should lean forward.
     hints:

@@ -157,7 +157,7 @@ questions:
     options:
       - Pull her away from it: rush-in
       - Switch off the power
-      - Shake her shoulders: rush-in
+      - Shake her by the shoulders: rush-in
       - Check her breathing closely: rush-in
     explanation: The current could pass through her into you. Cut the power before you touch her.
     hints:
@@ -319,7 +319,7 @@ questions:
       - Hold your breath and go in: rush-in
       - Stay out and call 999
       - Go in with a colleague: Then there could be three casualties.
-      - Wait for it to clear: He needs rescuers now. Call 999.
+      - Wait for the smell to clear: He needs rescuers now. Call 999.
     explanation: You cannot make this safe. Rescuers have breathing equipment.
     hints:
       - Why did he collapse?
@@ -330,7 +330,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows Lee's mistake?
-    text: Lee checks for danger. He finds that the woman does not respond. He calls 999 on speaker. He opens her airway. [He checks her breathing for a full minute.]
+    text: Lee checks for danger. He finds that the woman does not respond to him. He calls 999 on speaker. He tilts her head and lifts her chin to open her airway. [He checks her breathing for a full minute.]
     explanation: Take no more than 10 seconds. If her heart has stopped, every second counts.
     hints:
       - Go through DR ABC.
@@ -377,7 +377,7 @@ questions:
     options:
       - To list every small injury: Those come later.
       - To find threats to life
-      - To learn their name: That can wait.
+      - To learn their name and address: That can wait.
       - To find who caused the accident: That is not first aid.
     explanation: It finds the problems that can kill first.
   - id: m5

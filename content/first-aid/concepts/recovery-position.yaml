@@ -211,7 +211,7 @@ questions:
     difficulty: 3
     prompt: A roofer has fallen 4 metres. She is unresponsive, with a clear airway and normal breathing. Help is coming. What do you do?
     options:
-      - Sit her up against the nearest wall: Moving her could damage her spine.
+      - Sit her up against a wall: Moving her could damage her spine.
       - Carry her indoors: Moving her could damage her spine.
       - Hold her head still where she lies
       - Put a folded coat under her head: That bends the neck and can close the airway.
@@ -286,7 +286,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Sam rolls the woman onto her side. He tilts her head back. He covers her with a coat. [He goes outside to wait for the ambulance.]
+    text: Sam rolls the woman onto her side. He tilts her head back to open her airway. He covers her with a coat. [He goes off to wait outside.]
     misconception: job-done
     explanation: Someone must watch her breathing all the time.
     hints:
@@ -331,7 +331,7 @@ questions:
     options:
       - To keep the casualty warm: A cover does that.
       - To keep the airway clear
-      - To restart the heart: side-for-all
+      - To get the heart beating again: side-for-all
       - To protect a broken arm or leg: It is for the airway.
     explanation: The tongue falls forward and fluid drains out.
   - id: m2

@@ -156,9 +156,9 @@ questions:
     prompt: A customer says, “Stop him swallowing his tongue!” What do you do?
     options:
       - Hold his tongue down: swallow-tongue
-      - Put a pen between his teeth: swallow-tongue
+      - Put a pen in his mouth: swallow-tongue
       - Hold his jaw shut: hold-down
-      - Leave his mouth alone
+      - Keep everything out of his mouth
     explanation: He cannot swallow his tongue. Anything in his mouth could choke him.
     hints:
       - Is the fear true?
@@ -322,7 +322,7 @@ questions:
       - Call 999 and stay
       - Leave once she is still: She needs her breathing checked, and someone with her.
       - Call a taxi for her: It may be her first seizure.
-      - Give her a drink: She cannot swallow safely yet.
+      - Give her a drink of water: She cannot swallow safely yet.
     explanation: You do not know if it is her first, so call.
     hints:
       - Time is not the only reason to call.
@@ -336,7 +336,7 @@ questions:
     options:
       - Hold the limbs still: hold-down
       - Protect the head
-      - Open the mouth: swallow-tongue
+      - Hold the mouth open: swallow-tongue
       - Give rescue breaths: Check breathing when it stops.
     explanation: Cushion the head and clear the space.
   - id: m2
@@ -346,7 +346,7 @@ questions:
     prompt: Which is a reason to call 999 for a seizure?
     options:
       - They are tired afterwards: That is usual.
-      - They wet themselves: That is common.
+      - They have wet themselves: That is common.
       - It is their first one
       - It lasts their usual minute: Follow their plan.
     explanation: A first seizure always needs an ambulance.

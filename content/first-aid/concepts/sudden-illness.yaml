@@ -213,7 +213,7 @@ questions:
     options:
       - Call only if her face droops too: all-signs
       - Give her an aspirin: aspirin-stroke
-      - Call 999 straight away
+      - Call 999 for an ambulance straight away
       - Send her home to rest: wait-see
     explanation: Signs that pass can warn of a larger stroke.
     hints:
@@ -366,7 +366,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Val's face has drooped. Which two sentences show mistakes?
-    text: "[Tim waits to see if her speech changes.] Then he calls 999. He notes the time. [He gives her an aspirin.] He stays with her."
+    text: "[Tim waits to see if her speech changes.] Then he calls 999 for an ambulance. He notes when the signs began. [He gives her an aspirin.] He stays with her."
     explanation: One sign is enough to call. Aspirin can make a bleed in the brain worse.
     hints:
       - Look for delay.

@@ -334,7 +334,7 @@ sealedQuestions:
     difficulty: 3
     prompt: Which sentence is correct?
     options:
-      - It has stopped, open the door.: comma-join
+      - It stopped, open the door.: comma-join
       - When it stops, open the door.
       - When, it beeps take out the card.: breath-comma
     explanation: '"When it stops" is an opener, so a comma follows it.'

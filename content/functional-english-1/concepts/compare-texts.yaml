@@ -262,7 +262,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: 'Text A says: "The staff were so helpful." Which sentence from Text B disagrees?'
-    text: '[Nobody would show me where anything was.] Prices were far higher than in other shops. The car park was full. I left at noon.'
+    text: '[Nobody would show me where anything was.] Prices were higher than elsewhere. The car park was full. I left at noon.'
     explanation: It is about the same point, the staff, and gives the opposite view.
     hints:
       - Find the judging words.

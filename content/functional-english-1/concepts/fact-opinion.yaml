@@ -221,7 +221,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence suggests that Mo was nervous?
-    text: Mo arrived for his interview at ten. [His hand shook as he signed in.] He took a badge from the desk. He sat by the window.
+    text: Mo arrived for his interview at ten. [His hand shook as he signed in.] He took a visitor's badge from the desk. He sat by the window.
     explanation: A shaking hand is a common sign of nerves.
     hints:
       - Find the words that give a clue.

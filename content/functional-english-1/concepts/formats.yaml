@@ -274,7 +274,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Which sentence does not suit an email to an employer?
-    text: I am writing to apply for the post. I have two years of experience in a busy shop. Thank you for your time. [Give us a bell if you fancy a chat.]
+    text: I am writing to apply for the post of cashier. I have two years of experience in a busy shop. Thank you for your time. [Give us a bell if you fancy a chat.]
     explanation: It is slang. "Please telephone me" would suit the reader.
     hints:
       - Think about who will read it.

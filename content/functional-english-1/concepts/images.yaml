@@ -408,7 +408,7 @@ questions:
       things: [cook, sink, food-covered]
     options:
       - The club serves a hot meal each week: words-not-image
-      - The kitchen is always crowded: beyond-image
+      - The kitchen is crowded: beyond-image
       - Guests bring their own food: beyond-image
       - The kitchen is kept clean
     explanation: The clean apron, the basin and the covered food suggest a clean kitchen. The words do not describe it.

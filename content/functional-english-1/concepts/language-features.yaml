@@ -417,7 +417,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence uses alliteration?
-    text: '[Try our crisp, crunchy crackers.] They cost very little. You can find a box in every good shop. Pick some up today.'
+    text: '[Try our crisp, crunchy crackers.] They are a good choice for a packed lunch. You can find a box in every good shop. Pick some up today.'
     explanation: Crisp, crunchy and crackers start with the same sound.
     hints:
       - Find the strongest words.

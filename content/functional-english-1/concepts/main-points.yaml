@@ -182,7 +182,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: The main point is not always first. Which sentence gives it here?
-    text: The roof leaks in two places. The heating failed twice last winter. Three windows will not close. [Our village hall badly needs repair.]
+    text: The roof leaks in two places. The heating failed last winter. Three windows will not close. [Our village hall badly needs repair.]
     explanation: The first three sentences are examples. The last one sums them up.
     hints:
       - Read one sentence at a time.
@@ -478,7 +478,7 @@ questions:
         options:
           - Looking after your alarms
           - Getting help if you have hearing loss: detail-as-main
-          - Putting out a fire at home: own-knowledge
+          - Putting out a house fire: own-knowledge
       - type: gaps
         prompt: How soon will a broken alarm be replaced?
         text: It will be replaced within [24 or twenty-four or twenty four or 24 hours] hours.
@@ -557,7 +557,7 @@ questions:
         options:
           - If your driver goes home ill
           - If you are late and miss your lift: first-match
-          - If you work on the night shift: own-knowledge
+          - If you work a night shift: own-knowledge
     explanation: The car park is shrinking. The closing date is 20 September. Everyone gives a postcode and a shift pattern. A taxi is paid for if your driver is ill.
 sealedQuestions:
   - id: s1
@@ -574,7 +574,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which sentence sums up this paragraph?
-    text: Ana is never late. She checks every order twice. Last week, she covered two extra shifts. [She is a worker that we can rely on.]
+    text: Ana is never late. She checks every order before it goes out. Last week, she covered two extra shifts. [She is a worker that we can rely on.]
     explanation: The other sentences are examples of being reliable.
     hints:
       - Read one sentence at a time.

@@ -235,7 +235,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should start a new paragraph?
-    text: The pay in this job is fair. It rises every April. Overtime is paid at a higher rate. [The journey is more of a problem.] It takes two buses.
+    text: The pay in this job is fair. It rises every April. Overtime is paid at double time. [The journey is more of a problem.] It takes two buses.
     misconception: by-length
     explanation: The topic changes from pay to travel.
     hints:
@@ -291,7 +291,7 @@ questions:
     difficulty: 3
     pool: quiz
     prompt: Where should the second paragraph begin?
-    text: My first day was hard. I got lost twice, and I forgot every name. [A year later, things are very different.] I know every corridor. I now train new staff.
+    text: My first day was hard. I got lost and forgot every name. [A year later, things are very different.] I know every corridor. I now train new staff.
     explanation: The time changes, so a new paragraph starts.
     hints:
       - Say what each sentence is about, in a word or two.
@@ -352,7 +352,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence is off the topic?
-    text: Swimming is good exercise. It works your whole body. [The library shuts at five.] It is also gentle on your joints.
+    text: Swimming is good exercise. It works every part of your body. [The library shuts at five.] It is also gentle on your joints.
     explanation: The others are about swimming.
     hints:
       - Say what each sentence is about, in a word or two.
@@ -365,7 +365,7 @@ sealedQuestions:
     options:
       - After every five lines of writing: by-length
       - When the topic changes
-      - After each sentence ends: A paragraph groups sentences together.
+      - After each sentence: A paragraph groups sentences together.
     explanation: A paragraph holds one topic.
     hints:
       - Say what each sentence is about, in a word or two.

@@ -384,7 +384,7 @@ questions:
         prompt: What is the main purpose of Text B?
         options:
           - To instruct you how to use a till: It gives no steps.
-          - To sell second-hand clothes: Nothing is offered for sale.
+          - To sell used clothes: Nothing is offered for sale.
           - To describe an experience
       - type: chooseSeveral
         prompt: Which two of these from Text B are informal?

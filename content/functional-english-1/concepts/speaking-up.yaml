@@ -263,7 +263,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: The group is discussing where to hold a staff party. Which comment is off the subject?
-    text: The hall is cheap to hire. The café is easier to get to. [I need new tyres on my car.] Could we use the canteen?
+    text: The village hall is cheap to hire. The café is easier to get to. [I need new tyres on my car.] Could we use the canteen?
     explanation: The others are all about places for the party.
     hints:
       - Imagine that it is said to you.
@@ -332,7 +332,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence is too informal for a talk to managers?
-    text: Thank you for coming. I will explain our new rota. [The old one was a right pain.] The new one is fairer.
+    text: Thank you for coming this morning. I will explain how our new rota works. [The old one was a right pain.] The new one is fairer to everyone.
     explanation: '"A right pain" is slang.'
     hints:
       - Imagine that you are one of the listeners.

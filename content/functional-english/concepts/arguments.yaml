@@ -187,7 +187,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence gives the other side's view?
-    text: '[Some drivers say that cycle lanes slow traffic.] However, each bike takes a car off the road. Our own street has been much clearer since its lane opened. We need more of them.'
+    text: '[Some drivers say that cycle lanes slow traffic.] However, each bike takes one more car off the road. Our own street has been much clearer since its lane opened. We need more of them.'
     explanation: '"Some drivers say" brings in a counter-argument.'
     hints:
       - Look for signal words at the start of each sentence.
@@ -422,7 +422,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Which sentence gives evidence?
-    text: We should keep the night bus. Cleaners, nurses and bar staff all depend on it to get home. [A count in May found 300 passengers a night.]
+    text: The council should keep the night bus running all year. Cleaners, nurses and bar staff all depend on it to get home. [A count in May found 300 passengers a night.]
     explanation: The count is a fact that supports the reason.
     hints:
       - Look for signal words at the start of each sentence.

@@ -174,7 +174,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: 'Text A says: "Online classes fit around family life." Which sentence in Text B makes a similar point?'
-    text: '[I could study once the baby was asleep.] Still, I missed having classmates to talk to. My connection often failed. The fee was fair.'
+    text: '[I could study once the baby was asleep.] Still, I missed having classmates to talk to. My connection often failed in the middle of a lesson. The fee was fair.'
     explanation: Both are about fitting study around a family.
     hints:
       - Sum up each view in a few words.

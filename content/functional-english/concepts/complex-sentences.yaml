@@ -205,7 +205,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which one is a fragment?
-    text: The trip was cancelled. [Which upset the children.] We have asked for a refund. Nobody has replied.
+    text: The trip was cancelled. [Which upset the children.] We want a refund. Nobody has replied.
     misconception: fragment
     explanation: It has no main clause. It should be joined to the first sentence with a comma.
     hints:
@@ -342,7 +342,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which of these has no main clause?
-    text: '[Although you replied quickly.] My question has not been answered. I have attached it. Please look at it again.'
+    text: '[Although you replied quickly.] My question has not been answered. I have attached it. Please look at it again this week.'
     explanation: The "although" clause cannot stand alone.
     hints:
       - Find the main clause.

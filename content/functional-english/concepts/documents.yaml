@@ -293,7 +293,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence does not belong under "Findings"?
-    text: Forty customers replied. Thirty had waited for more than ten minutes. Six had left without buying. [I think that we should hire someone.]
+    text: Forty customers replied. Thirty had waited for more than ten minutes. Six had left the shop without buying anything. [I think that we should hire someone.]
     misconception: opinion-in-findings
     explanation: It is a recommendation.
     hints:

@@ -259,7 +259,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives something that you have no choice about?
-    text: You may bring a friend. [Bags must be left at the desk.] We suggest arriving ten minutes early. Drinks are available.
+    text: You may bring a friend. [Bags must be left at the desk.] We suggest arriving ten minutes early. Drinks are available in the foyer.
     explanation: '"Must" shows a rule. The other sentences offer or advise.'
     hints:
       - Look at the verb in each sentence.
@@ -422,7 +422,7 @@ questions:
       - type: chooseOne
         prompt: Who could take part in the trial?
         options:
-          - A permanent worker of one year
+          - A permanent worker of twelve months
           - A permanent worker in her first month: missed-condition
           - A temporary worker of six months: missed-condition
       - type: chooseOne
@@ -578,7 +578,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence would you keep as a summary?
-    text: Bread is up by 20p. [The weekly shop is getting dearer.] Eggs cost more than last year. Even tea has risen.
+    text: A loaf of bread is up by 20p since May. [The weekly shop is getting dearer.] Eggs cost more than they did last year. Even tea has risen.
     explanation: It covers all three examples.
     hints:
       - Think about why the person is reading.

@@ -442,7 +442,7 @@ questions:
         options:
           - She has changed her mind
           - She is saving it for the next protest: too-far
-          - She cannot afford shelves: too-far
+          - She cannot buy shelves: too-far
       - type: chooseOne
         prompt: What does the blackbird suggest about the street in the past?
         options:

@@ -132,7 +132,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence slips out of the formal register?
-    text: I attended your centre on 3 May. The changing room had not been cleaned. [It was proper grim, to be honest.] I would like an explanation.
+    text: I attended your sports centre on 3 May. The changing room had not been cleaned. [It was proper grim, to be honest.] I would like an explanation.
     misconception: register-slip
     explanation: '"Proper grim" is slang.'
     hints:

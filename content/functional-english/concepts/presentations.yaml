@@ -354,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence develops the answer with evidence?
-    text: That's a good question. Yes, I think that people would come. [Forty turned up to our trial evening.] I hope that helps.
+    text: That's a good question. Yes, I think that people would come. [Forty people turned up to our trial evening.] I hope that helps.
     explanation: The trial supports the answer.
     hints:
       - Work out exactly what the person wants.

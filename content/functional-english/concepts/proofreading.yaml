@@ -134,7 +134,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is padding?
-    text: The waiting room is too cold. Yesterday it was 14 degrees. [It really is not warm enough at all.] Patients are keeping their coats on.
+    text: The waiting room is cold. Yesterday it was 14 degrees. [It is just not warm enough.] Patients are keeping their coats on.
     misconception: padding
     explanation: It repeats the first sentence.
     hints:

@@ -178,7 +178,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence is in the first person?
-    text: The shop opens at nine. [We have run it for ten years.] You can park outside. Customers often come a long way.
+    text: The shop opens at nine. [We have run it for ten years.] You can park outside. Most customers are local.
     explanation: '"We" is the first person.'
     hints:
       - Look for I, we or you.

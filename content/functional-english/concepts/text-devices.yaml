@@ -176,7 +176,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which sentence has a simile?
-    text: I like my new job. I work as a cook in a large hotel by the sea. [The kitchen is as hot as a furnace.] We serve two hundred meals.
+    text: I like my new job. I work as a cook in a large hotel by the sea. [The kitchen is as hot as a furnace.] We serve two hundred meals every evening.
     explanation: '"As hot as a furnace" compares. "I like" does not.'
     hints:
       - Ask whether it paints a picture or offers proof.

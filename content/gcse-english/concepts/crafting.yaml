@@ -318,7 +318,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the comma splice.
-    text: '[The path was steep, my legs ached.] After an hour, we reached the trees. The wind rose, but we kept going. At the top, we rested.'
+    text: '[The path was steep, my legs ached.] After an hour, we reached the trees. The wind grew stronger, but we kept going. At the top, we rested.'
     explanation: Each half is a full sentence.
     hints:
       - Say it in your head.

@@ -263,7 +263,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Tap the cliché.
-    text: Frost furred the railings. The gate squeaked twice. A lamp buzzed above the empty yard. [Her face was as white as a sheet.]
+    text: Frost furred the railings. The gate squeaked twice. A lamp buzzed above the yard. [Her face was as white as a sheet.]
     explanation: It has been used so often that it makes no picture.
     hints:
       - Decide on the mood.
@@ -357,7 +357,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: This description should feel cosy. Tap the sentence that breaks the mood.
-    text: The fire purred. Socks steamed on the rail. The cat poured itself into the softest chair. [The lamp glared like a prison searchlight.]
+    text: The fire purred. Socks steamed on the rail. The cat poured itself into a chair. [The lamp glared like a prison searchlight.]
     explanation: A searchlight suggests fear.
     hints:
       - Decide on the mood.

@@ -498,9 +498,9 @@ questions:
       - type: chooseOne
         prompt: Which judgement fits all the evidence?
         options:
-          - She is in full control from the moment that she leaves the barn.: all-or-nothing
+          - She is in full control from the moment she leaves the barn.: all-or-nothing
           - She should have rung for help.: real-people
-          - She is helpless throughout, and is only lucky.: all-or-nothing
+          - She is helpless from start to finish, and it is only luck that saves her.: all-or-nothing
           - She is in real danger, but the crisis brings back an older self.
         marks: 2
       - type: chooseSeveral

@@ -259,7 +259,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence where this story should begin.
-    text: It was a normal Tuesday. I had a shower and drove to work. [Someone had emptied my locker.] I went to find the supervisor. She was on the phone.
+    text: It was a normal Tuesday. I had a shower and drove to work. [Someone had emptied my locker.] I went straight to find the supervisor. She was on the phone.
     explanation: This is the first thing that is out of the ordinary.
     hints:
       - A good opening raises a question.

@@ -384,7 +384,7 @@ questions:
     difficulty: 2
     pool: quiz
     prompt: Tap the signpost.
-    text: Bees visit many flowers in a day. They have lost a great many of the meadows where they fed. That should worry us all. [Now I will turn to what we can do.]
+    text: Bees visit hundreds of flowers in a day. They have lost a great many of the meadows where they fed. That should worry us all. [Now I will turn to what we can do.]
     explanation: It tells listeners that a new part is beginning.
     hints:
       - Think about the people who are listening.

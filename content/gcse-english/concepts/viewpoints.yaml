@@ -154,7 +154,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the sentence where the writer's view begins to shift.
-    text: I have always thought that choirs were for show-offs. I went only because my sister needed a lift. I sat at the back with my arms folded. [Yet by the second song, my foot was tapping.] I have not missed a week since.
+    text: I have always thought that choirs were for show-offs. I went along only because my sister needed a lift. I sat at the back with my arms folded. [Yet by the second song, my foot was tapping.] I have not missed a week since.
     explanation: '"Yet" turns the text from scorn towards enjoyment.'
     hints:
       - Ask who is writing, and for whom.

@@ -234,7 +234,7 @@ questions:
     prompt: Noor has a condition that needs no adjustments and does not affect safety. Must she mention it when she applies?
     options:
       - Yes, on her CV: must-tell
-      - Yes, at the interview: must-tell
+      - Yes, on the form: must-tell
       - No, it is her choice
       - No, but then she can never ask for help: She can ask at any time, even after she starts.
     explanation: She can tell the employer later, or not at all.
@@ -365,7 +365,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: These questions are on an application form. Which two should not be there?
-    text: '[What medicines do you take?] When could you start? Do you need adjustments for the test? Who are your referees? Why do you want this job? [How often were you off sick last year?]'
+    text: '[What medicines do you take?] When could you start? Do you need adjustments for the test? Who are your referees? Why do you want to work for us? [How often were you off sick last year?]'
     explanation: General health questions are not allowed before a job offer.
     hints:
       - Think about the barrier that the person meets.

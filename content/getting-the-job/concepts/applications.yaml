@@ -169,7 +169,7 @@ questions:
     options:
       - An example for each essential point
       - '"Please see the CV that I have attached"': they-will-guess
-      - The story of your life, in date order: The employer would have to search for the points.
+      - Your life story, in date order: The employer would have to search for the points.
       - '"I meet all of the points"': they-will-guess
     explanation: Each essential point is scored, so each needs evidence.
     hints:
@@ -217,7 +217,7 @@ questions:
     options:
       - Please read this, it is urgent: It does not say what the email is about.
       - Hello from a hard worker: It does not name the job.
-      - Application for cleaner
+      - Application for cleaning job
       - Any jobs?: same-message
     explanation: The employer may have several vacancies. The job title tells them which one.
     hints: [The employer gets many emails., They sort them by the subject line., It should name the job.]
@@ -225,7 +225,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is too informal for a cover email?
-    text: I am applying for the sales job. I have served customers for two years. My CV is attached. [Give us a shout if you fancy a chat.]
+    text: I am applying for the post of sales assistant. I have served customers for two years. My CV is attached. [Give us a shout if you fancy a chat.]
     explanation: A polite version is, "You can reach me on this number."
     hints:
       - Imagine saying each one to a manager you have never met.
@@ -397,7 +397,7 @@ sealedQuestions:
     difficulty: 3
     prompt: Ola has never had a job. She needs a referee. Who is best?
     options:
-      - Her mother, who knows her best of all: family-referee
+      - Her mother, who knows her best: family-referee
       - A manager whom she has never met: A referee must know her.
       - The coach of a team that she helps
       - Her cousin, who runs a shop: family-referee

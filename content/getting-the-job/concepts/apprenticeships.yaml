@@ -308,7 +308,7 @@ questions:
       - Student Finance England: Apprentices do not need student loans.
       - Find an apprenticeship
       - Report Fraud: That is for reporting scams.
-      - A college's exam timetable: just-a-course
+      - An exam timetable: just-a-course
     explanation: Find an apprenticeship is a free service on GOV.UK.
     hints:
       - Remember that an apprentice is an employee.

@@ -275,7 +275,7 @@ questions:
     prompt: Zak is applying to a café and to a warehouse. What should he do with his CV?
     options:
       - Send exactly the same CV to them both: one-cv
-      - Add a café job that he never had: stretch-truth
+      - Add a job in a café that he never had: stretch-truth
       - Change the top points for each job
       - Add pages, so that everything is covered: tell-all
     explanation: Each employer should see its own needs met first.
@@ -329,7 +329,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two points are the strongest?
-    text: '[Trained four new staff.] Did shop things. Hard worker. [Cut food waste by a third.] Duties as required. Good with people.'
+    text: '[Trained four new staff.] Did all sorts of things in a shop. Hard worker. [Cut food waste by a third.] Duties as required. Good with people and keen to help.'
     explanation: Each has an action word and a number or result.
     hints:
       - Picture a busy employer reading it.

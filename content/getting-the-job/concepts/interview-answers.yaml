@@ -156,7 +156,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is the result?
-    text: Our club was losing members. I had to bring in new people. I made posters and put them in ten shops. [Twelve people joined that month.]
+    text: Our club was losing members. My task was to bring in new people. I made posters and put them in ten shops. [Twelve people joined that month.]
     explanation: The result is what happened because of the action.
     hints:
       - The result is not something that the speaker did.
@@ -182,7 +182,7 @@ questions:
     prompt: '"Tell me about a time when you calmed an upset person." Which is the best start?'
     options:
       - I always try to stay calm with upset people.: general-answer
-      - I would listen to them and then offer some help.: This says what you might do. The question asks what you did.
+      - I would listen and then offer help.: This says what you might do. The question asks what you did.
       - Last May, a neighbour came to me in tears.
       - People say that I am kind.: general-answer
     explanation: It begins one real event. The example does not have to be from a job.
@@ -209,7 +209,7 @@ questions:
     prompt: At an interview for a shop job, you hear, "Tell me about yourself." Which start is best?
     options:
       - I was born in Hull, and I have two brothers.: literal-question
-      - I like films, and I have a very friendly dog.: literal-question
+      - I like films, and I have a dog.: literal-question
       - It is all there in my CV.: They want to hear it from you.
       - I have served on a market stall for a year.
     explanation: It gives experience that fits a shop.

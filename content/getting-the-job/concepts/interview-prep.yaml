@@ -336,7 +336,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two parts of this video interview plan should change?
-    text: '[I will sit with a bright window behind me.] [I will leave the television on.] I will test the link the day before. I will charge my laptop. I will keep my notes nearby.'
+    text: '[I will sit with a bright window behind me.] [I will leave the television on.] I will test the link the day before. I will charge my laptop. I will keep my notes beside the laptop.'
     explanation: Light should be on your face, and the room should be quiet.
     hints:
       - Think about what can be done before the day.

@@ -252,7 +252,7 @@ questions:
     options:
       - No, it builds up as you work
       - Yes, it is for full-time staff: part-time-none
-      - Yes, if the contract says so: sign-away
+      - Yes, if your contract says so: sign-away
       - No, but it starts after a year: wait-for-rights
     explanation: Every worker builds up paid holiday from the first day.
     hints:

@@ -211,7 +211,7 @@ questions:
     prompt: Nat gets an offer "subject to references". When should he give notice at his present job?
     options:
       - When the offer is confirmed in writing
-      - Today, because he has been made an offer: offer-final
+      - Today, because he has an offer: offer-final
       - As soon as he has named his two referees: offer-final
       - After he starts the new job: He must give notice before he leaves.
     explanation: Until the checks are finished, the offer could be withdrawn.
@@ -438,7 +438,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two things did Kim get wrong?
-    text: Kim got a conditional offer. [She left her old job that day.] She showed her passport. She read her written statement. [She planned her rent from her gross pay.] She asked when payday was.
+    text: Kim got a conditional offer. [She left her old job that day.] She showed her passport to the employer. She read her written statement. [She planned her rent from her gross pay.] She asked when payday was.
     explanation: She should have waited for the offer to be confirmed, and planned from net pay.
     hints:
       - Think about what you and the employer each need to know.

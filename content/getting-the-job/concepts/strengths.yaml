@@ -193,7 +193,7 @@ questions:
     prompt: Which is the most useful next step?
     options:
       - Try much harder to find some work: vague-goal
-      - Be offered a job by next Friday: The employer controls the offer. Choose an action that you control.
+      - Get a job offer by Friday: The employer controls the offer. Choose an action that you control.
       - Look at some adverts soon: vague-goal
       - Send two applications by Friday
     explanation: It is an action that you control, with a number and a date.
@@ -270,7 +270,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives evidence?
-    text: '[I planned a coach trip for 30 people.] I am a great organiser. People say that I work hard and never give up. I would love this job.'
+    text: '[I planned a coach trip for 30 people.] I am a great organiser and a natural leader. People say that I work hard and never give up. I would love this job.'
     misconception: claim-is-proof
     explanation: Only the coach trip is something that the writer did.
     hints:
@@ -354,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences give evidence?
-    text: I am a people person. I always do my best. [I welcomed 20 new members to our gym.] Teamwork is important. I am keen to learn. [I taught my neighbour to use email.]
+    text: I am a people person. I always do my best, whatever the task is. [I welcomed 20 new members to our gym.] I think that teamwork matters in every job. I am keen to learn. [I taught my neighbour to use email.]
     explanation: These two describe real actions. The rest are claims or opinions.
     hints:
       - Think about what the employer can be sure of.

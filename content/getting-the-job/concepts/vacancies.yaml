@@ -271,7 +271,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence tells you that your pay could change each week?
-    text: We need a friendly kitchen assistant. Full training is given. A uniform is provided. Wages are paid on Fridays. [This is a zero-hours contract.]
+    text: We need a friendly kitchen assistant. Full training is given in your first week. A uniform is provided. Wages are paid on Fridays. [This is a zero-hours contract.]
     explanation: With zero hours, no work is promised. Fewer hours means less pay.
     hints: [Pay depends on how much you work., Look for the kind of contract., One kind promises no work.]
   - id: q8
@@ -412,7 +412,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest a scam?
-    text: We are hiring office staff. [Customers will pay into your own bank account.] The hours are 9 to 5. You will have a manager. Holiday is paid. [Buy your £90 starter pack by tonight.]
+    text: We are hiring office staff for our new branch in Leeds. [Customers will pay into your own bank account.] The hours are 9 to 5, from Monday to Friday. You will have a manager. Holiday is paid. [Buy your £90 starter pack by tonight.]
     explanation: Real employers do not use your account or rush you into paying.
     hints:
       - Read every word that you are given.

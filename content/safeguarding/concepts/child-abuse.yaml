@@ -159,7 +159,7 @@ questions:
     difficulty: 2
     prompt: A girl often hears her mother being attacked. Nobody touches the girl. Is she being harmed?
     options:
-      - Yes, she is a victim too
+      - Yes, she is a victim of it too
       - No, as she has no injuries: no-marks
       - Only if she sees it happen: Hearing it also harms her.
       - Only if she says so: Many children never tell.
@@ -186,7 +186,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest neglect?
-    text: Lily has mud on her knees after play. [She has had untreated toothache for two months.] [Most days she has had no food since yesterday's lunch.] She forgot her hat once.
+    text: Lily has mud on her knees after playing outside in the garden. [She has had untreated toothache for two months.] [Most days she has had no food since yesterday's lunch.] She came without her hat on one cold morning last week.
     explanation: Neglect is a pattern of unmet needs. Mud and one forgotten hat are ordinary.
     hints:
       - Look for a pattern.
@@ -243,7 +243,7 @@ questions:
     difficulty: 2
     prompt: A mother says that she is low and not coping. Her son seems well for now. What is best?
     options:
-      - Say nothing until the boy is harmed: Early help can prevent harm.
+      - Say nothing until he is harmed: Early help can prevent harm.
       - Call 999: Nobody is in danger now.
       - Warn her that she may lose him: That is untrue, and may stop her asking for help.
       - Tell the lead, so help is offered
@@ -284,7 +284,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence is the greatest concern?
-    text: "[Cal, aged 10 weeks, has a bruised ear.] Ava, aged 4, has a bruised shin. Ben, aged 2, cried when his dad left. Dia, aged 7, has a grazed elbow."
+    text: "[Cal, aged 10 weeks, has a bruised ear.] Ava, aged 4, has a bruised shin from football. Ben, aged 2, cried when his dad left for work. Dia, aged 7, has a grazed elbow."
     explanation: A baby of that age cannot bruise himself in play.
     hints:
       - Look at the ages.
@@ -383,7 +383,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences should you pass to the safeguarding lead?
-    text: Theo, aged 8, dislikes peas. He grazed his knee in football. He argued with a friend. [He flinches when an adult lifts a hand.] [He has begun to beg not to go home on Fridays.]
+    text: Theo, aged 8, dislikes peas. He grazed his knee in a football match at lunchtime. He argued with a friend about whose turn it was. [He flinches when an adult lifts a hand.] [He has begun to beg not to go home on Fridays.]
     explanation: Flinching and a new fear of home are signs of harm.
     hints:
       - Leave out ordinary childhood.

@@ -313,7 +313,7 @@ questions:
     difficulty: 3
     prompt: A girl tells you of abuse. Ten minutes later she says, “I made it up. Forget it.” What do you do?
     options:
-      - Forget it, as she has asked you to: People often take it back from fear.
+      - Forget it, as she asks: People often take it back from fear.
       - Report both things that she said
       - Report only the first part: The record must be complete.
       - Question her to find the truth: full-story
@@ -367,7 +367,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Pam listens calmly to the boy. [She lifts his shirt to look for marks.] [She photographs his arm with her phone.] She tells him what she will do next. She goes to the safeguarding lead.
+    text: Pam listens calmly to the boy. [She lifts his shirt to look for marks.] [She photographs his arm with her phone.] She tells him honestly what she will do next. She goes straight to the safeguarding lead.
     explanation: Do not remove clothes or take photographs. Describe what you saw.
     hints:
       - She is not an investigator.

@@ -263,7 +263,7 @@ questions:
       - The one for children
       - The one for adults at risk: sixteen
       - None, as she has a job: sixteen
-      - None, without proof: need-proof
+      - None, until there is proof: need-proof
     explanation: She is under 18.
     hints:
       - Look at her age.

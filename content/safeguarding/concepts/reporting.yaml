@@ -296,7 +296,7 @@ questions:
       - Give it, as social workers need to know: You do not yet know who he is.
       - Ring back on the mobile number he gives: That proves nothing.
       - Refuse ever to share it: gdpr-stops
-      - Ring back on the council's main number
+      - Ring back on the council's published number
     explanation: Check who he is, and involve your lead. An abuser may be looking for the child.
     hints:
       - Do you know who he is?

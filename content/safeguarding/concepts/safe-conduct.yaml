@@ -161,7 +161,7 @@ questions:
       - Use your phone, then delete it: meant-well
       - Use a colleague's own phone: That is still a personal device.
       - Wait until it is charged
-      - Ask a visitor to do it: A visitor must not take photos.
+      - Ask a visitor to take the photo: A visitor must not take photos.
     explanation: Use only work devices. No photo is urgent.
     hints:
       - Whose device is allowed?
@@ -172,7 +172,7 @@ questions:
     difficulty: 3
     prompt: In an emergency, you had to drive a young person home alone. What do you do next?
     options:
-      - Say nothing, as no harm was done: meant-well
+      - Say nothing, as all went well: meant-well
       - Ask her to keep it quiet: Never ask a child to keep a secret.
       - Offer a lift every week: That turns an emergency into a habit.
       - Tell your manager and record it
@@ -212,7 +212,7 @@ questions:
     options:
       - Tell the manager today
       - Have a quiet word with him: loyalty
-      - Trust his DBS check: dbs-safe
+      - Trust his clear DBS check: dbs-safe
       - Read her phone for proof: You do not investigate.
     explanation: It breaks a boundary, and may be part of a pattern.
     hints:
@@ -227,7 +227,7 @@ questions:
       - The manager herself: Never report to the person concerned.
       - The council's LADO
       - The parents' group chat: Use an official route.
-      - Nobody: There is always someone outside to tell.
+      - Nobody, as she is the owner: There is always someone outside to tell.
     explanation: Nobody is above her, so go straight to the council. You can tell Ofsted too.
     hints:
       - Is anyone senior to her?
@@ -278,7 +278,7 @@ questions:
       - You can be dismissed for the error: A reasonable belief is protected.
       - You must pay for the enquiry: You did your duty.
       - The law still protects you
-      - You may not report again: Report every concern.
+      - You may not report anyone again: Report every concern.
     explanation: You need a reasonable belief, not a proven case.
     hints:
       - Did you need proof?
@@ -290,7 +290,7 @@ questions:
     difficulty: 3
     prompt: A volunteer often takes one child out of sight. A colleague says, “He has a clear DBS.” What follows?
     options:
-      - He is known to be safe: dbs-safe
+      - He has been shown to be safe: dbs-safe
       - You should follow him to get proof: You do not investigate.
       - The rules do not cover volunteers: They cover everyone.
       - It still needs reporting

@@ -456,7 +456,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question is really advice?
-    text: What is getting in the way? What could you do about it? Which idea do you prefer? [Have you tried coming in earlier?]
+    text: What is getting in the way at the moment? What could you do about it? Which of those two ideas do you prefer? [Have you tried coming in earlier?]
     explanation: It puts the leader's answer into a question.
     hints:
       - Ask what this person is missing.

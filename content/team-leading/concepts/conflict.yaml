@@ -361,7 +361,7 @@ questions:
     options:
       - Ask them to talk it over at lunch: sort-it-yourselves
       - Ask each to give a little: split-it
-      - Use the formal procedure
+      - Follow the formal procedure
       - Wait a week: A threat needs action now.
     explanation: Violence is too serious for an informal talk.
     hints:
@@ -489,7 +489,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives Bea's interest?
-    text: I want that desk. [Glare from the window gives me headaches.] I asked for it first, before anyone else had seen it. I will not change my mind.
+    text: I want that desk. [Glare from the window gives me headaches.] I asked for it first, before anyone else had seen it. I will not change my mind, whatever anyone says.
     explanation: It is the need behind her demand.
     hints:
       - Ask how much it matters, and how much time there is.

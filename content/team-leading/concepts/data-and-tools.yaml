@@ -368,7 +368,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two facts need action?
-    text: '[A worker who left in May can still sign in.] The rota is in one shared file. Leave is booked in the HR system. [The spreadsheet says that Al worked 400 hours last week.]'
+    text: '[A worker who left in May can still sign in.] The rota is in one file that the whole team shares. Leave is booked and approved in the HR system. [The spreadsheet says that Al worked 400 hours last week.]'
     explanation: One is a security gap. The other is an entry error.
     hints:
       - Think about what each tool is made for.

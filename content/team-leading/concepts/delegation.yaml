@@ -356,7 +356,7 @@ questions:
       - Let her carry on
       - Ask her to follow your order: my-way-only
       - Take the task back: She would learn nothing.
-      - Check it hourly: That is micromanaging.
+      - Check it every hour: That is micromanaging.
     explanation: The result and the rules matter. The order does not.
     hints:
       - Think about what is handed over, and what is kept.
@@ -492,7 +492,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions weaken this delegation?
-    text: Lou tells the team that Zak can now sign for deliveries. [She rewrites each of his emails in her own style.] [When he meets a problem, she takes the job back.] She meets him on the agreed day.
+    text: Lou tells the team that Zak can now sign for deliveries. [She rewrites each of his emails in her own style.] [When he meets a problem, she takes the job back.] She meets him on the agreed day to review his progress.
     explanation: Both stop him from learning, and save her no time.
     hints:
       - Think about what is handed over, and what is kept.

@@ -454,7 +454,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which line of this advert for a packer is most likely to be unlawful?
-    text: '[You must be young and lively.] You will pack online orders. Training is given. Tell us if you need adjustments.'
+    text: '[You must be young and lively.] You will pick and pack online orders. Training is given. Tell us if you need adjustments.'
     explanation: It puts people off because of age, which the job does not depend on.
     hints:
       - Recall the nine characteristics.

@@ -342,7 +342,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence gives the impact?
-    text: I want to talk about Friday's delivery. You rang the customer about the delay. [She changed her plans and kept her order.] Have you a minute now?
+    text: I want to talk about last Friday's late delivery. You rang the customer to warn her of the delay. [She changed her plans and kept her order.] Have you a minute now?
     explanation: The impact is what happened because of the behaviour.
     hints:
       - Ask what a camera would have recorded.
@@ -357,7 +357,7 @@ questions:
       - At the review, with other examples: save-it-up
       - Today, in private
       - At the next team meeting: A concern is raised in private.
-      - Only if he asks: He may not know that there is a problem.
+      - Only if he asks about it: He may not know that there is a problem.
     explanation: Soon and in private works best.
     hints:
       - Ask what a camera would have recorded.

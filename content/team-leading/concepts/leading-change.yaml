@@ -496,7 +496,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: The directors have not yet decided about jobs. Which sentence should the leader leave out?
-    text: The two sites will merge in June. I do not know yet what it means for roles. [I promise that nobody will lose their job.] I will update you on Friday.
+    text: The two sites will merge in June. I do not know yet about roles. [I promise that nobody will lose their job.] I will update you on Friday.
     explanation: She cannot control that decision.
     hints:
       - Ask why this person is holding back.

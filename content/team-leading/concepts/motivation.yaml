@@ -376,7 +376,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which comment shows a lack of autonomy?
-    text: '[I have no say in how I do anything.] I get on well with everyone on my shift. I know that I am good at this. The pay is fair.'
+    text: '[I have no say in how I do anything.] I get on well with everyone on my shift. I know that I am good at this kind of work. The pay is fair.'
     explanation: Autonomy means having some choice.
     hints:
       - Ask which need is not being met.

@@ -363,7 +363,7 @@ questions:
     prompt: All eight packers miss a new target. What do you examine first?
     options:
       - Each packer's attitude to work: gap-is-laziness
-      - Who should get a warning: You do not know the cause yet.
+      - Who should be given a warning: You do not know the cause yet.
       - The target and the process
       - Who is the slowest of them all: All eight have the same gap.
     explanation: A gap that everyone shares points to the process.

@@ -304,8 +304,8 @@ questions:
     options:
       - Printing less: Paper is the smallest source.
       - New light bulbs: Lighting is a small share.
-      - Route planning
-      - A lower thermostat: That helps, but vans are far larger.
+      - Planning van routes
+      - Turning down the heating: That helps, but vans are far larger.
     explanation: Start with the biggest source.
     hints:
       - Think about what uses the most.

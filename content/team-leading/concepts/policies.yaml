@@ -265,7 +265,7 @@ questions:
       - Tell her what your last employer allowed: Policies differ.
       - Check the current policy, or ask HR
       - Refuse, to be safe: She may have a legal right.
-      - Agree in secret, as a personal favour: That is unfair to others, and leaves no record.
+      - Agree in secret, as a favour: That is unfair to others, and leaves no record.
     explanation: Use the policy, so that everyone is treated consistently.
     hints:
       - Separate the rule, the steps and the real habit.
@@ -288,7 +288,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: These staff are adults. Which line of the rota breaks the usual rules?
-    text: Ann works 5 hours with no break. Cat has 12 hours between shifts. Dee works 40 hours this week. [Bob works 8 hours with a 10-minute break.]
+    text: Ann works a 5-hour morning shift with no break. Cat has 12 hours of rest between two shifts. Dee works 40 hours this week. [Bob works 8 hours with a 10-minute break.]
     explanation: Over 6 hours needs a break of 20 minutes.
     hints:
       - Recall the rules on safety, rest and pay.

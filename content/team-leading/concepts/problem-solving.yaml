@@ -379,7 +379,7 @@ questions:
     options:
       - The bottles are easy to confuse
       - The worker made a human error on the day: human-error
-      - The worker should take more care: human-error
+      - The worker was careless: human-error
       - It was bad luck: That gives nothing to change.
     explanation: You can change the labels or the shelf.
     hints:

@@ -354,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions put this project at risk?
-    text: Dan agreed a brief with the sponsor. [He made three people accountable for the same task.] [He added a second site without telling anyone.] He reviewed the risks weekly.
+    text: Dan agreed a written brief with the sponsor before work began. [He made three people accountable for the same task.] [He added a second site without telling anyone.] He reviewed the risks with his team every Monday morning.
     explanation: A task needs one owner, and the sponsor decides the scope.
     hints:
       - Recall the four stages and the four tools.

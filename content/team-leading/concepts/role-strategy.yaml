@@ -188,7 +188,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence turns this report into a suggestion?
-    text: The van failed its check this morning. I have moved the urgent parcels to the car. Forty parcels are still waiting. [A hired van at £80 would clear them today.]
+    text: The van failed its safety check this morning. I have moved the urgent parcels to the car. Forty parcels are still waiting. [A hired van at £80 would clear them today.]
     explanation: It gives the manager something to approve.
     hints:
       - Think about what only the leader can do.
@@ -227,8 +227,8 @@ questions:
     difficulty: 2
     prompt: A shop's new strategy is to be known for expert advice. Which team target fits?
     options:
-      - All staff pass product training by May
-      - Each customer is served in under a minute: Rushing works against advice.
+      - All staff pass their product training by the end of May
+      - Each sale takes under a minute: Rushing works against advice.
       - Keep the old targets, as strategy is for directors: strategy-not-mine
       - Use less till roll: That does not affect advice.
     explanation: Staff need knowledge to give expert advice.
@@ -310,7 +310,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: A hotel's objective is more repeat guests. Which team target serves it best?
-    text: Use cheaper soap. [Fix room faults within an hour.] Hold more staff meetings. Repaint the staff room.
+    text: Use cheaper soap. [Fix room faults within an hour.] Hold a staff meeting every morning. Repaint the staff room by spring.
     explanation: Guests return when problems are put right.
     hints:
       - Follow the line from the purpose down to the task.
@@ -366,7 +366,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Ed may spend £150 and arrange cover. Which two actions were outside his authority?
-    text: '[He ordered a £400 printer.] [He promised Al a pay rise.] He moved Sue to the front desk. He bought £20 of paper.'
+    text: '[He ordered a £400 printer.] [He promised Al a pay rise.] He moved Sue to the front desk. He bought £20 of printer paper.'
     explanation: Both needed his manager's decision.
     hints:
       - Think about what only the leader can do.

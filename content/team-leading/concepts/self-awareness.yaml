@@ -352,7 +352,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which question will bring the most useful feedback?
-    text: '[What one thing would make my rotas clearer?] Am I a good leader? Is everything all right with the way that I run things? You like my meetings, don''t you?'
+    text: '[What one thing would make my rotas clearer?] Am I a good leader? Is everything all right with the way that I run things? You find my weekly meetings useful, don''t you?'
     explanation: A specific question is easier to answer honestly.
     hints:
       - Separate the facts from the feeling.
@@ -479,7 +479,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two lines of this yearly review show bias?
-    text: Ola met 11 of her 12 monthly targets. [She had a bad day last week, so I rate her year as poor.] Tim met 7 of his 12 targets. [He shares my hobbies, so I see him as a future leader.]
+    text: Ola met 11 of the 12 monthly targets that we agreed last April. [She had a bad day last week, so I rate her year as poor.] Tim met 7 of his 12 monthly targets over the same year. [He shares my hobbies, so I see him as a future leader.]
     explanation: The first is recency bias, and the second is affinity bias.
     hints:
       - Separate the facts from the feeling.

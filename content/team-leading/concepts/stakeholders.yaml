@@ -213,7 +213,7 @@ questions:
     options:
       - Well, because Sales is above its target: own-target
       - Well, if the workshop takes the blame: Blame does not deliver the order.
-      - It has no effect: Late orders lose customers.
+      - It makes no difference to the organisation: Late orders lose customers.
       - Badly, as customers are let down
     explanation: One team's success has harmed the whole.
     hints:
@@ -307,7 +307,7 @@ questions:
       - Take the clash to your managers together
       - Meet your own target, and let them manage theirs: own-target
       - Hide some spare parts from the stock count: That makes the records false.
-      - Complain about them: The targets are the cause.
+      - Complain to your own staff about the repair team: The targets are the cause.
     explanation: Clashing targets need a decision from above.
     hints:
       - Follow the work from start to finish.

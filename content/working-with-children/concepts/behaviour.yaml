@@ -291,7 +291,7 @@ questions:
     difficulty: 1
     prompt: One child bites another. You have stopped it. Who do you attend to first?
     options:
-      - The child who did the biting: Comfort and first aid come first.
+      - The child who bit: Comfort and first aid come first.
       - The parents: They are told later.
       - The children watching: The hurt child comes first.
       - The child who was bitten
@@ -305,7 +305,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a mistake?
-    text: Tia screams for a second biscuit. Rob says that he can see she is cross. He stays near her. [When she screams louder, he gives her the biscuit.]
+    text: At snack time, Tia screams for a second biscuit. Rob says calmly that he can see she is cross. He stays near her. [She screams louder, so he gives her one.]
     explanation: She learns that louder screaming works. Accept the feeling, and keep the limit.
     hints:
       - Look at what comes after.

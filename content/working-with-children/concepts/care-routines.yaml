@@ -179,7 +179,7 @@ questions:
     difficulty: 3
     prompt: A father asks you to put his baby of 4 months to sleep on her front. What do you do?
     options:
-      - Agree, if he signs a form to say so: A form does not make it safe.
+      - Agree, if he signs a form: A form does not make it safe.
       - Use her side instead: The side is not safe either.
       - Explain why you must use her back
       - Agree, as he knows her best: front-sleep
@@ -318,7 +318,7 @@ questions:
     difficulty: 2
     prompt: A child of 3 wets herself. What do you say?
     options:
-      - You are much too old to be doing that: Shame makes accidents more likely.
+      - You are too old to do that: Shame makes accidents more likely.
       - Look, everyone: Protect her dignity.
       - Never mind, let us get dry clothes
       - Stay wet, so that you learn: That is neglectful.
@@ -356,7 +356,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: A dad hands over some antibiotics. [Lee accepts his spoken permission, with no form.] Lee checks the name and the dose. He gives it at the right time. [He decides that there is no need to write it down.]
+    text: A dad hands over antibiotics that the GP prescribed for his son. [Lee accepts his spoken permission, with no form.] Lee checks the name and the dose on the pharmacy label. He gives it at the time that the pharmacy label states. [He decides that there is no need to write it down.]
     explanation: Medicine needs written permission, and a record of every dose.
     hints:
       - Both are about writing.

@@ -274,7 +274,7 @@ questions:
     difficulty: 3
     prompt: A girl talks very little, and often hits when she wants a toy. What is a likely link?
     options:
-      - She is simply a naughty child: Look for the need behind it.
+      - She is simply naughty: Look for the need behind it.
       - There is no link: The areas affect each other.
       - She has ADHD: label-it
       - She lacks the words to ask

@@ -182,7 +182,7 @@ questions:
     difficulty: 3
     prompt: Your story time went badly, and the children wandered off. What is the best next step?
     options:
-      - Ask to be taken off all story times: Avoiding it teaches you nothing.
+      - Ask to stop doing story time: Avoiding it teaches you nothing.
       - Do the same again: The result is likely to be the same.
       - Work out why, and try one change
       - Tell the children off: Look first at what you could change.
@@ -225,7 +225,7 @@ questions:
     difficulty: 2
     prompt: What should you focus on most with a child of 14 months?
     options:
-      - Naming letters and writing them down: reading-first
+      - Naming and writing letters: reading-first
       - Adding small numbers: reading-first
       - Sitting still for lessons: A toddler learns by moving.
       - Talking, moving and feeling secure
@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake by a new worker?
-    text: Kai reads the nappy policy. He asks about a part that is unclear. He takes a question to supervision. [On the bus, he tells a friend about a child's family.]
+    text: Kai reads the nappy policy. He asks his room leader about a part that is unclear. He takes a question to his next supervision meeting. [On the bus, he gossips about a child's family.]
     explanation: Information about families is private.
     hints:
       - Asking is good.

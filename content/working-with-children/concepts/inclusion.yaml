@@ -169,7 +169,7 @@ questions:
     difficulty: 3
     prompt: A boy tells a girl, “You cannot play. Your skin is brown.” What do you do?
     options:
-      - Ignore it, as he is too young to understand: Silence tells both children that it is acceptable.
+      - Ignore it, as he is so young: Silence tells both children that it is acceptable.
       - Say that we never mention skin: hush
       - Support her, and explain why it is unfair
       - Find her another game: That leaves her excluded.
@@ -274,7 +274,7 @@ questions:
     options:
       - Everyone must have one, or nobody: all-same
       - Fair means meeting each need
-      - Jo needs a diagnosis first: wait-diagnosis
+      - Jo needs a diagnosis to have one: wait-diagnosis
       - Jo should earn it: Support is not a reward.
     explanation: The cushion gives Jo the same chance to join in.
     hints:

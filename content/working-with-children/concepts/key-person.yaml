@@ -269,7 +269,7 @@ questions:
     difficulty: 2
     prompt: A colleague says, “Do not pick up that crying baby. You will spoil her.” What is true?
     options:
-      - Comfort will make her more clingy: spoils
+      - Comfort will make her clingy: spoils
       - Crying teaches independence: spoils
       - Comfort helps her to feel safe
       - Only parents should hold her: She needs comfort here too.
@@ -351,7 +351,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Sue is worried about Finn's speech. [She raises it in front of other parents.] She gives two examples. [She tells his mum that she does not talk to him enough.] She offers another meeting.
+    text: Sue has noticed that Finn's speech is often hard to understand. [She raises it in front of other parents.] She gives two examples from her observations. [She tells his mum that she does not talk to him enough.] She offers another meeting.
     explanation: Raise worries in private, and ask instead of blaming.
     hints:
       - Think about the place.

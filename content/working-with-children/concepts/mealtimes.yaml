@@ -249,7 +249,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: The children wash their hands. A first aider is in the room. Staff sit facing the table. [Sam walks about while he eats his apple.]
+    text: The children wash their hands before they eat. A first aider is in the room. Staff sit facing the table. [Sam walks about while he eats his apple.]
     explanation: Children must sit to eat. Moving raises the risk of choking.
     hints:
       - Think about choking.
@@ -262,7 +262,7 @@ questions:
     prompt: A baby with no known allergy tries egg. Her lips swell and she wheezes. What is this likely to be?
     options:
       - Not an allergy, as none is listed: A new allergy can appear at any time.
-      - Dislike of the taste: Dislike does not cause wheezing.
+      - A strong dislike of the taste: Dislike does not cause wheezing.
       - Teething: Teething does not cause wheezing.
       - A new, severe allergy
     explanation: Call 999 and the first aider at once.

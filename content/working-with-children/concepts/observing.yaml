@@ -173,7 +173,7 @@ questions:
       - Counting two dinosaurs: She can already do that.
       - Counting five dinosaurs
       - A page of written sums to twenty: That is far too big a step.
-      - Chanting to 100: That is too far, and is not counting things.
+      - Chanting the numbers to 100: That is too far, and is not counting things.
     explanation: It is one small step, and it uses her interest.
     hints:
       - Go a little further.
@@ -275,7 +275,7 @@ questions:
     prompt: A worker spends most of the morning photographing children for their records. What is the problem?
     options:
       - She is not talking with them
-      - She needs to take video as well: more-paper
+      - She needs video as well: more-paper
       - She should write more too: more-paper
       - There is none: more-paper
     explanation: Assessment must not take adults away from children.

@@ -298,7 +298,7 @@ questions:
     prompt: A steady walker of 3 wants to balance on a low, dry log on grass. What do you do?
     options:
       - Stay close and let her try
-      - Forbid it, as she might fall: She needs safe challenges.
+      - Forbid it as too risky: She needs safe challenges.
       - Carry her along it: take-over
       - Go indoors: She still needs supervising.
     explanation: The risk is small, and she gains balance and confidence.

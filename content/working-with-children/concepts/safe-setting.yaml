@@ -173,7 +173,7 @@ questions:
       - Watching for a day: A battery can burn through the food pipe in hours.
       - To be made sick: That can cause more harm.
       - A note for home: She needs hospital now.
-      - A&E straight away
+      - Care at A&E straight away
     explanation: There may be no signs at first. Get emergency help, and tell her parents.
     hints:
       - Where might it be?
@@ -314,7 +314,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a mistake on this outing?
-    text: Staff check the route first. A paediatric first aider goes too. They count the children as they set off. [They next count them when they are back at nursery.]
+    text: Staff check the route for hazards on the day before the trip. A paediatric first aider goes too. They count the children as they set off. [They next count them when they are back at nursery.]
     explanation: Count at every move, and above all before leaving a place.
     hints:
       - When could a child be lost?
@@ -337,7 +337,7 @@ questions:
     difficulty: 2
     prompt: A child has not arrived, and there is no message. What should the setting do?
     options:
-      - Wait until the end of the week: The child or parent could be in danger.
+      - Wait until Friday: The child or parent could be in danger.
       - Assume a holiday: Check. Do not assume.
       - Contact the family promptly
       - Ask other parents: Use the family's own contacts.

@@ -136,7 +136,7 @@ questions:
       - No. Say “went” for me: correct-them
       - Yes, you goed there: She needs to hear the right form.
       - That is wrong: correct-them
-      - You went to the park!
+      - Oh, you went to the park!
     explanation: A recast gives the right form and keeps the talk going.
     hints:
       - Keep her talking.
@@ -161,7 +161,7 @@ questions:
     prompt: A father asks if he should stop speaking Polish to his daughter. What do you advise?
     options:
       - Keep talking and reading in Polish
-      - Use only English until she starts school: english-only
+      - Use only English for now: english-only
       - Use Polish only at weekends: english-only
       - Use English television instead: A screen does not take turns.
     explanation: A rich first language supports the second.
@@ -202,7 +202,7 @@ questions:
     difficulty: 2
     prompt: A girl wants the same story for the fifth day. What do you do?
     options:
-      - Hide it, so that she has to choose another: Repeating a story builds language.
+      - Hide it, so she picks another: Repeating a story builds language.
       - Read it, and pause for her to join in
       - Read it fast: She needs time to take part.
       - Test her on each page: quiz-them
@@ -217,7 +217,7 @@ questions:
     prompt: A boy counts three cars correctly. You ask how many there are. He counts again, and never says “three”. What does he need to learn?
     options:
       - The order of the number words: He said them in order.
-      - Nothing, as he can say the numbers: chant-counts
+      - Nothing, as he can count: chant-counts
       - The last number gives the total
       - How to write 3: Writing comes later.
     explanation: 'Model it: “One, two, three. Three cars.”'
@@ -257,7 +257,7 @@ questions:
     prompt: A toddler points and says, “Duck.” Which reply expands it?
     options:
       - What colour is it, and how many are there?: quiz-them
-      - Say it more clearly: correct-them
+      - Try to say it more clearly: correct-them
       - 'Yes': That adds no new words.
       - The duck is swimming
     explanation: Repeat the word, and add a little.
@@ -300,7 +300,7 @@ questions:
     options:
       - An early step in writing
       - A waste of paper: She knows that marks carry meaning.
-      - A habit that should be corrected: It should be encouraged.
+      - A habit to correct: It should be encouraged.
       - A sign of delay: It is a usual stage.
     explanation: Mark making leads to writing.
     hints:
