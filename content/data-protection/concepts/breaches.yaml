@@ -336,7 +336,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Ian emailed a staff list to a stranger by mistake. Which two of his next actions were wrong?
-    text: He noted the time. [He deleted the sent email to hide it.] He asked the stranger not to share it. [He waited four days to tell his manager.] He answered her questions honestly.
+    text: He noted the time when the email was sent. [He deleted the sent email to hide it.] He asked the stranger not to share it with anyone. [He waited four days to tell his manager.] He answered her questions honestly.
     explanation: Keep the evidence, and report at once.
     hints:
       - Ask what has happened to the data.

@@ -209,7 +209,7 @@ questions:
       - The full booking record for each: That includes details that the cook does not need.
       - Names, tables and allergies
       - Nothing, as it is health data: The cook needs it to keep them safe.
-      - Names and home addresses: Addresses do not help the cook.
+      - Guests' names and home addresses: Addresses do not help the cook.
     explanation: Share what is needed for the job, and no more.
     hints:
       - The cook has a real need.
@@ -277,7 +277,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which action is unsafe?
-    text: Ben locks his screen at lunch. [He sends a client's notes to his own phone by chat app.] He shreds old forms. He takes a visitor to reception.
+    text: Ben locks his screen whenever he goes for lunch. [He sends a client's notes to his own phone.] He shreds old forms. He walks a lost visitor back to the reception desk.
     misconception: own-apps
     explanation: Work data belongs only in approved systems.
     hints:
@@ -356,7 +356,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were mistakes?
-    text: A supplier needed one delivery address. Kay confirmed who was asking. [She attached the whole customer list.] She used her work email. [She accepted the suggested address without reading it.] She locked her screen.
+    text: A supplier needed the delivery address for one customer. Kay confirmed who was asking before she replied. [She attached the whole customer list.] She used her work email. [She accepted the suggested address without reading it.] She locked her screen.
     explanation: Share the least that is needed, and check the address.
     hints:
       - Think who else could see or hear it.

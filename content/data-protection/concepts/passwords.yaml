@@ -147,7 +147,7 @@ questions:
     prompt: Why does your email need its own strong password?
     options:
       - It stops all junk mail arriving: A password does not filter mail.
-      - It makes your messages send faster: A password does not affect speed.
+      - It makes messages send faster: A password does not affect speed.
       - It can reset your other passwords
       - It does not need its own: one-strong
     explanation: '"Forgot password" links go to your email. Whoever controls it can take your other accounts.'
@@ -211,7 +211,7 @@ questions:
       - Hang up without giving it
       - Read it out, as he is from the bank: share-code
       - Give it if he knows your address: Criminals can find your address.
-      - Text it to him instead: share-code
+      - Send it to him by text instead: share-code
     explanation: He may already have your password. The code is all that he still needs.
     hints: [Think what the code is for., Ask why it has just been sent., Only you should ever use it.]
   - id: q8
@@ -287,7 +287,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which habit is unsafe?
-    text: I lock my phone with a PIN. I get apps from the official store. I keep my backup codes safe. [I use my email password for shopping sites too.]
+    text: I lock my phone with a PIN that only I know. I get all of my apps from the official store. I keep my backup codes in a safe place at home. [I reuse my email password for shopping.]
     misconception: one-strong
     explanation: A hacked shop would then give away your email.
     hints:
@@ -316,9 +316,9 @@ questions:
     prompt: What is the purpose of a password manager?
     options:
       - To remove viruses: That is antivirus software.
-      - To share passwords in public: Passwords should stay private.
+      - To share passwords openly: Passwords should stay private.
       - To speed up a device: It does not affect speed.
-      - To store passwords securely
+      - To store your passwords securely
     explanation: It lets you have a different password for each account.
   - id: m2
     pool: mock

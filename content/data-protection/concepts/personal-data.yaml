@@ -184,7 +184,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence holds special category data?
-    text: Mr Ross lives at 4 Mill Lane. He pays by card. He prefers morning deliveries. [He is having treatment for cancer.]
+    text: Mr Ross lives in a flat at 4 Mill Lane. He pays by card. He prefers his deliveries in the morning. [He is having treatment for cancer.]
     explanation: All four are personal data. Only the one about health is special category.
     hints:
       - All four are about Mr Ross.

@@ -124,7 +124,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which two sentences are signs of phishing?
-    text: Hello from your parcel company. Thank you for being a customer. [Act in the next 30 minutes.] [Enter your card number and PIN here.] Have a good day.
+    text: Hello from the team at your parcel company. Thank you for being a customer. [Act in the next 30 minutes.] [Enter your card number and PIN here.] We hope that you have a good day.
     explanation: One creates hurry. The other asks for secret details.
     hints: [Ignore the polite parts., Look for pressure., Look for what it wants you to give.]
   - id: q2
@@ -159,7 +159,7 @@ questions:
     options:
       - Ring her on her usual number
       - Buy them, as the address is real: A real account can be stolen.
-      - Reply to ask if she is sure: check-by-reply
+      - Reply to the email to ask if she is sure: check-by-reply
       - Buy them if the spelling is good: looks-real
     explanation: The request is unusual, urgent and secret. Check it another way.
     hints:
@@ -246,7 +246,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should make you stop and check?
-    text: Thank you for your order. The invoice total is unchanged. [Please use our new bank account from today.] Our office closes at five.
+    text: Thank you for the order that you placed last week. The invoice total is the same as on our quote. [Please use our new bank account from today.] Our office closes at five.
     explanation: A change of bank details is a common fraud.
     hints:
       - Ask what the message wants you to do.
@@ -321,10 +321,10 @@ questions:
     difficulty: 2
     prompt: An unexpected email from a stranger has an attachment. What is safest?
     options:
-      - Open it to see what it is: It may hold malware.
+      - Open it to find out what it is about: It may hold malware.
       - Reply to ask what is inside it: check-by-reply
       - Report it without opening it
-      - Send it to a friend: That passes on the danger.
+      - Send it on to a friend to look at: That passes on the danger.
     explanation: Attachments can install harmful software.
   - id: m4
     pool: mock
@@ -333,7 +333,7 @@ questions:
     prompt: You typed your email password into a false website. What should you do first?
     options:
       - Clear your browser history: The criminal still has the password.
-      - Restart the device: The criminal still has the password.
+      - Restart the device straight away: The criminal still has the password.
       - Wait and watch: keep-quiet
       - Change that password
     explanation: Changing it makes the stolen one useless.
@@ -342,7 +342,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Which two sentences are warning signs?
-    text: This is the IT team. We hope that you are well. [Your account will close in one hour.] We support all departments. [Reply with your password.] Thank you.
+    text: This is a message from the IT team. We hope that you are well. [Your account will close in one hour.] We support all departments in the company. [Reply with your password.] Thank you.
     explanation: A threat with a deadline, and a request for a password, are signs of phishing.
     hints:
       - Ask what the message wants you to do.

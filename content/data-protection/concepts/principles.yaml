@@ -208,7 +208,7 @@ questions:
     options:
       - A customer ticks an empty box
       - A customer leaves a ticked box alone: They have not made a clear choice.
-      - A customer does not reply: Silence is not consent.
+      - A customer does not reply to an email: Silence is not consent.
       - It is hidden in the small print: People must know what they agree to.
     explanation: Consent needs a clear action, freely chosen.
     hints:
@@ -364,7 +364,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two habits break the principles?
-    text: '[We give patients'' numbers to a friend who sells insurance.] Our clinic has a privacy notice. We check addresses at each visit. We train our staff. We lock our screens. [We never delete anything.]'
+    text: '[We give patients'' numbers to a friend who sells insurance.] Our clinic has a privacy notice. We check addresses at each visit. We train all of our new staff. We lock our screens at breaks. [We never delete anything.]'
     misconception: any-use
     explanation: One is a new, unexpected purpose. The other keeps data too long.
     hints:

@@ -170,8 +170,8 @@ questions:
     options:
       - He can delete it, as it is only an opinion: Opinions about a person are personal data.
       - Deleting it to hide it is a crime
-      - He can reword it politely first: tidy-first
-      - A manager can let him delete it: tidy-first
+      - He can reword it politely before it is sent: tidy-first
+      - He can delete it if a manager agrees: tidy-first
     explanation: Once a request is made, data must not be changed or destroyed to keep it from the person.
     hints:
       - Is the note her personal data?
@@ -246,7 +246,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is a subject access request?
-    text: My order was late again. I would like a refund. [Also, send me the recordings of my calls.] I may shop elsewhere.
+    text: My order arrived late again, for the third time. I would like a full refund of the delivery charge. [Also, send me the recordings of my calls.] I may do my shopping somewhere else in future.
     misconception: must-be-formal
     explanation: Recordings of her calls are her personal data.
     hints:
@@ -355,7 +355,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A request arrived on Monday. Which two actions were wrong?
-    text: Jan noted the date. [She left it in her tray for three weeks.] Her manager checked the customer's identity. [He deleted an awkward email so that it would not be seen.] He searched the main systems. He charged no fee.
+    text: Jan noted the date. [She left it in her tray for three weeks.] Her manager checked the customer's identity. [He deleted an awkward email to hide it.] He searched the main systems. He charged no fee.
     explanation: Requests must be passed on at once, and data must not be hidden.
     hints:
       - Ask what the person wants to happen to their data.

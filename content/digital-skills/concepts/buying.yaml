@@ -137,7 +137,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows that you will keep paying?
-    text: Try our coffee club today. Your first box is free. [It renews at £18 a month.] Delivery is included.
+    text: Try our coffee club today. Your first box is completely free. [It renews at £18 a month.] Delivery is included.
     explanation: '"Renews" means that it is a subscription.'
     hints:
       - Look past the free part.
@@ -200,7 +200,7 @@ questions:
       - The shop is known to be honest: padlock-honest
       - The goods are of high quality: padlock-honest
       - The connection is private
-      - The shop is in the UK: It says nothing about place.
+      - The shop is based in the UK: It says nothing about place.
     explanation: You still need to check the seller.
     hints:
       - Think of the sealed envelope.
@@ -219,7 +219,7 @@ questions:
     prompt: A seller on a selling site offers £10 off if you pay by bank transfer. What is best?
     options:
       - Transfer it, and keep a screenshot: A screenshot will not bring the money back.
-      - Transfer half now and half afterwards: You could lose that half.
+      - Transfer half now and half later: You could lose that half.
       - Pay with gift cards: Those are almost impossible to get back.
       - Pay through the site, or do not buy
     explanation: Paying outside the site loses its protection.
@@ -269,7 +269,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is a warning sign?
-    text: This bike is two years old. It has a small scratch. The price is similar to others. [You must send the money before you can see it.]
+    text: This bike is two years old. It has a small scratch. The price is similar to others of the same age. [You must pay before you can see it.]
     explanation: Pressure to pay first is a common scam.
     hints: [Work out the whole cost., Check what the buyer needs., Ask how you would get your money back.]
   - id: z5
@@ -324,7 +324,7 @@ questions:
     difficulty: 3
     prompt: You have not heard of an online shop. What is the best check?
     options:
-      - Read reviews on a separate site
+      - Read reviews of it on a separate site
       - Look for a padlock by its address: padlock-honest
       - Read the praise on its home page: The shop chose those words.
       - See if its logo looks smart: Anyone can make a logo.
@@ -371,7 +371,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences should stop you from buying?
-    text: The sofa is blue. [Please pay me directly, outside this site.] [I only accept gift cards.] It seats three people. It comes from a home with no pets.
+    text: The sofa is dark blue, with wooden legs. [Please pay me directly, outside this site.] [I only accept gift cards.] It seats three people in comfort. It comes from a home with no pets and no smokers.
     explanation: Both ways of paying remove your protection.
     hints: [Work out the whole cost., Check what the buyer needs., Ask how you would get your money back.]
   - id: s5

@@ -313,9 +313,9 @@ questions:
     prompt: Why would you use Bcc?
     options:
       - To send the email more quickly: It makes no difference to speed.
-      - To attach a larger file: It is an address box.
+      - To attach a much larger file: It is an address box.
       - To hide people's addresses
-      - To mark it as urgent: It does not do that.
+      - To mark the message as urgent: It does not do that.
     explanation: People cannot see who is in Bcc.
   - id: m3
     pool: mock
@@ -421,7 +421,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were mistakes?
-    text: Max tested his camera. He muted while others spoke. He asked a question in the chat. [He shared his screen with his bank page open.] [He used Reply all to tell his manager about his illness.]
+    text: Max tested his camera first. He muted his microphone while other people were speaking. He typed a question in the chat, so that he did not interrupt. [He shared his screen with his bank page open.] [He used Reply all to tell his manager about his illness.]
     explanation: Both showed private things to the whole group.
     hints:
       - Think who needs the message.

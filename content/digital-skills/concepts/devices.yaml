@@ -280,7 +280,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is false?
-    text: '[A restart erases your saved files.] Apps need updates. Updates can be automatic. Text can be made larger.'
+    text: '[A restart erases your saved files.] Apps need updates from time to time. Updates can be set to happen automatically. Text can be made larger in the settings.'
     explanation: A restart keeps saved files. A factory reset erases them.
     hints:
       - Think which part of the device is involved.
@@ -314,9 +314,9 @@ questions:
     difficulty: 2
     prompt: What is the easiest way to keep apps up to date?
     options:
-      - Open each app every day: That does not update it.
+      - Open each app at least once a day: That does not update it.
       - Keep the battery fully charged: Charging does not update apps.
-      - Accept web pop-ups: trust-popup
+      - Accept update pop-ups on websites: trust-popup
       - Turn on automatic updates
     explanation: The device then updates them for you.
   - id: m3
@@ -372,7 +372,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were unwise?
-    text: Pam's laptop was slow. She closed some apps. [She installed a cleaner from a pop-up.] She restarted the laptop. [She turned off updates for good.] She read the maker's help page.
+    text: Pam's laptop was slow. She closed the apps that she was not using. [She installed a cleaner from a pop-up.] She restarted the laptop. [She turned off updates for good.] She read the help page on the maker's website.
     explanation: Pop-ups can carry malware, and updates keep a device safe.
     hints:
       - Think which part of the device is involved.

@@ -234,7 +234,7 @@ questions:
       - A photo of your screen: It is hard to read, and its text cannot be searched.
       - The same file with extra spaces: spaces-layout
       - A PDF of the document
-      - A set of slides: A CV is not a talk.
+      - A set of presentation slides: A CV is not a talk.
     explanation: A PDF keeps its layout on any device.
     hints: [The layout needs to be fixed in place., The type of file matters., Recall how Hamid sent his rota.]
   - id: z1
@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which choice makes this poster harder to read?
-    text: '[The words are yellow on a white background.] The heading is large. The date is bold. There is one picture.'
+    text: '[The words are yellow on white.] The heading is in large letters across the top. The date and time are in bold type. There is one picture.'
     explanation: Text needs to be much darker or lighter than its background.
     hints:
       - Think who will read it, and why.

@@ -253,7 +253,7 @@ questions:
     options:
       - On the library's desktop: Your phone cannot reach it, and others could read it.
       - In the library's Downloads: It would stay on that computer.
-      - In the recycle bin: That is for deleted files.
+      - In the computer's recycle bin: That is for deleted files.
       - In your cloud storage
     explanation: Both devices can reach your cloud account. Sign out before you leave.
     hints:
@@ -404,7 +404,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which habit puts Jon's files at risk?
-    text: Jon names files by subject and date. [He keeps his only backup in his laptop bag.] He uses subfolders. He tags urgent files.
+    text: Jon names all of his files by their subject and date. [He keeps his only backup in his laptop bag.] He uses subfolders. He tags urgent files.
     explanation: If the bag is stolen, he loses both copies.
     hints:
       - Think where the file really is.

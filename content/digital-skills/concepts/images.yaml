@@ -209,7 +209,7 @@ questions:
       - It is free for anyone to use: online-free
       - It may still have copyright
       - You can use it if you name the maker: credit-enough
-      - The search engine owns it: A search engine only finds it.
+      - It belongs to the search engine: A search engine only finds it.
     explanation: Copyright is automatic.
     hints:
       - Recall how a maker gets copyright.
@@ -282,7 +282,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which action could break the law?
-    text: Al took a photo of his shop. He cropped it. [He added a cartoon copied from a film's website.] He printed 500 leaflets.
+    text: Al took a photo of his shop. He cropped it to cut out the cars in the street. [He copied in a cartoon from a film's site.] He printed 500 leaflets.
     misconception: online-free
     explanation: The cartoon belongs to someone else.
     hints:
@@ -417,7 +417,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were mistakes?
-    text: Su chose a photo that she had taken. [She saved her edits over the only copy.] She raised the brightness. [She dragged one side to make it fit.] She added a caption.
+    text: Su chose a photo that she had taken. [She saved her edits over the only copy.] She raised the brightness a little bit. [She dragged one side to make it fit.] She added a caption.
     explanation: She lost the original, and stretched the picture.
     hints:
       - Think what needs to change, or who made it.

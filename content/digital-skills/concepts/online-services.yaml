@@ -294,7 +294,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which action was unsafe?
-    text: Li used a computer at the library. She went to the council's site. [She let the browser save her password.] She noted her reference number.
+    text: Li used one of the computers at the library. She went to the council's site. [She let the browser save her password.] She wrote down her reference number on paper.
     explanation: The next user could sign in as her.
     hints:
       - Read what the screen is asking for.
@@ -426,7 +426,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two actions could cause Ed trouble?
-    text: Ed registered on the official site. He verified his email. [He moved house and left his old address in the account.] He turned off adverts. [He stayed signed in on a shared computer.]
+    text: Ed registered for an account on the official site. He verified his email with the link that it sent. [He moved house and left his old address in the account.] He turned off adverts. [He stayed signed in on a shared computer.]
     explanation: Keep details up to date, and sign out on shared devices.
     hints:
       - Read what the screen is asking for.

@@ -145,7 +145,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence is risky in a public post?
-    text: '[Our house at 9 Park Road is empty until Sunday.] I love the seaside. The chips here are great. It is very sunny.'
+    text: '[Our house at 9 Park Road is empty until Sunday.] I love the seaside. The chips from the shop by the pier are the best ever. It is very sunny.'
     explanation: It tells a thief where to go, and when.
     hints: [Imagine a stranger reading it., Think what a thief wants to know., Look for a place and a time.]
   - id: q3
@@ -360,7 +360,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences give away too much in public?
-    text: I passed my driving test today. [Here is a photo of my new licence.] My teacher was great. [I leave 3 Hill Street at eight each day.] I am so pleased.
+    text: I passed my driving test today at the first attempt. [Here is a photo of my new licence.] My teacher was great, and always very patient. [I leave 3 Hill Street at eight each day.] I am so pleased.
     explanation: These reveal your identity, address and routine.
     hints:
       - Think who could see it, now or later.

@@ -196,7 +196,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences should make you doubt this page?
-    text: Many people sleep badly. [Our drops cure every sleep problem overnight.] A regular bedtime may help. [Buy now, before doctors ban them.]
+    text: Many people sleep badly at some time in their lives. [Our drops cure every sleep problem overnight.] Going to bed at a regular time may help. [Buy now, before doctors ban them.]
     explanation: One is an amazing promise. The other is pressure to buy.
     hints: [Ask what the writer wants., Look for a promise that is too good., Look for selling.]
   - id: q8
@@ -207,7 +207,7 @@ questions:
       - Nothing, if it sounded certain: looks-true
       - Ask the same tool if it is sure: That is not a separate source.
       - Check the date on GOV.UK
-      - Check its spelling: Good spelling does not make it true.
+      - Check the answer's spelling: Good spelling does not make it true.
     explanation: Check important facts with the body that sets them.
     hints: [AI tools can be wrong., You need a separate source., Think who sets the deadline.]
   - id: z1
@@ -319,8 +319,8 @@ questions:
     options:
       - Count the pictures on the page: Pictures do not show its age.
       - See if it is the top result: top-is-best
-      - See how fast it loads: Speed does not show its age.
-      - Find when it was last updated
+      - See how quickly the page loads: Speed does not show its age.
+      - Find when it was updated
     explanation: Current means up to date.
   - id: m4
     pool: mock
@@ -388,7 +388,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two facts make this page less trustworthy?
-    text: The page is about back pain. [It names no author.] It has a blue heading. It has three pictures. It loads quickly. [Its owner sells the cure that it describes.]
+    text: The page is about back pain. [It names no author.] It has a blue heading. It has three pictures. It loads quickly on a phone. [Its owner sells the cure that it describes.]
     explanation: You cannot tell who wrote it, and its owner gains if you believe it.
     hints:
       - Think exactly what you need to find.

@@ -251,7 +251,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which habit is likely to cause aches?
-    text: Jo keeps her feet flat. Her back is supported. Her screen is an arm's length away. [She works for three hours without moving.]
+    text: Jo keeps both of her feet flat on the floor. Her lower back is supported by her chair. Her screen is an arm's length away. [She sits still for three hours.]
     explanation: Even a good position needs breaks.
     hints:
       - Think about the effect on a real person.
@@ -365,7 +365,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two things should Dan change?
-    text: '[His screen is far below his eyes.] His feet are flat. His back is supported. [His wrists are bent upwards.] He moves each hour.'
+    text: '[His screen is far below his eyes.] His feet are resting flat on the floor. His back is supported. [His wrists are bent upwards.] He moves each hour.'
     explanation: Raise the screen, and keep the wrists straight.
     hints:
       - Think about the effect on a real person.

@@ -273,7 +273,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: The alarm sounds. Tap Ben's two mistakes.
-    text: '[He finishes his phone call.] He takes the nearest stairs. He shuts the door behind him. [He goes straight to a café to wait.] He stays out of the building.'
+    text: '[He finishes his phone call.] He takes the nearest stairs to the exit. He shuts the door behind him. [He goes straight to a café to wait.] He stays out of the building.'
     explanation: He should leave at once and be counted. Otherwise firefighters may search for him.
     hints:
       - 'People come first: warn them, then leave.'
@@ -314,9 +314,9 @@ questions:
     difficulty: 3
     prompt: What is a refuge for?
     options:
-      - Sheltering until the fire has burnt out: It protects for only a short time.
+      - Sheltering until the fire is out: It protects for only a short time.
       - A short wait until staff help you out
-      - Storing wheelchairs and spare furniture: It must be kept clear.
+      - Storing spare wheelchairs: It must be kept clear.
       - Counting everyone who has left: That is the assembly point.
     explanation: A refuge is a pause on the way out. The employer plans the rest of the escape.
     hints:
@@ -363,7 +363,7 @@ questions:
     prompt: What does pressing a red call point do?
     options:
       - It sounds the fire alarm
-      - It locks the fire doors: Doors must still open for escape.
+      - It locks all of the fire doors: Doors must still open for escape.
       - It starts all the sprinklers: Sprinklers are set off by heat.
       - It always calls the fire service: Many alarms do not. Call 999.
     explanation: A call point warns everyone in the building.
@@ -418,7 +418,7 @@ questions:
     prompt: A colleague on the second floor will use crutches for a month. What should happen?
     options:
       - She is told to wait for the firefighters: The employer must plan her escape.
-      - A personal escape plan is agreed now
+      - A personal escape plan is agreed
       - Nothing, as it is only for a month: A fire could start in that month.
       - She is told to use the lift in a fire: lift-is-quicker
     explanation: Short-term needs call for a PEEP too.
@@ -452,7 +452,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two beliefs that could cost a life.
-    text: '[The alarm always calls the fire service.] Closed doors slow smoke down. The nearest exit may be one that I never use. Visitors may not know the way out. [I can go back in as soon as the bell stops.]'
+    text: '[The alarm always calls the fire service.] Closed doors slow smoke down. The nearest exit may be one that I never use. Visitors may not know the nearest way out. [I can go back in as soon as the bell stops.]'
     explanation: Someone must call 999. A silent alarm does not mean that the building is safe.
     hints:
       - 'People come first: warn them, then leave.'
@@ -494,7 +494,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements about PEEPs that are wrong.
-    text: '[A short-term injury does not count.] A PEEP is agreed with the person. [The plan can be to leave the person for firefighters.] Helpers need training. A PEEP should be practised.'
+    text: '[A short-term injury does not count.] A PEEP is agreed with the person that it is for. [The plan can be to leave the person for firefighters.] Helpers need training. A PEEP should be practised.'
     explanation: Short-term needs count, and the employer must plan the whole escape.
     hints:
       - Keep a shut door between people and the smoke.

@@ -335,7 +335,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Sam uses a CO2 extinguisher. Tap his two mistakes.
-    text: He raises the alarm. [He stands with the fire between him and the door.] He reads the label. He pulls the pin. [He grips the horn.]
+    text: He raises the alarm. [He stands with the fire between him and the door.] He reads the label on its side. He pulls out the safety pin. [He grips the horn.]
     explanation: The exit must be behind him. The horn can freeze his hand.
     hints:
       - Your life matters more than the building.
@@ -517,7 +517,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A small pan catches fire. Tap the two dangerous actions.
-    text: Noor shouts "Fire!" She turns off the hob. She lays a fire blanket over the pan. [She lifts it a moment later to look.] [She carries the pan to the back door.]
+    text: Noor shouts "Fire!" She turns off the heat under the pan at once. She lays a fire blanket gently over the pan. [She lifts it a moment later to look.] [She carries the pan to the back door.]
     explanation: Air can light the oil again, and a moved pan can spill.
     hints:
       - Your life matters more than the building.

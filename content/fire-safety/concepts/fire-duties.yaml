@@ -170,7 +170,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A café owner has two staff. Tap the two things that she has got wrong.
-    text: '[We are too small to need a recorded assessment.] [Our new fryer is no reason to review anything.] I am the responsible person. New staff need fire training. The fire authority can inspect us.'
+    text: '[We are too small to need a recorded assessment.] [Our new fryer is no reason to review anything.] I am the responsible person. My new staff need fire training when they first start. The fire authority can come and inspect my café.'
     explanation: Every workplace must record its assessment, and review it after a change.
     hints:
       - Ask who controls the workplace.
@@ -229,7 +229,7 @@ questions:
     prompt: Smoke stops a warden from checking one room. What should she report?
     options:
       - That her whole area is clear: Someone could be left inside.
-      - That she will try again shortly: warden-rescues
+      - That she will try again soon: warden-rescues
       - Nothing, unless she is asked: The firefighters need to know at once.
       - Which room she could not check
     explanation: An exact report tells firefighters where to search.
@@ -338,7 +338,7 @@ questions:
     prompt: What is the first step of a fire risk assessment?
     options:
       - Train all of the staff: Training comes after the risks are known.
-      - Find the fire hazards
+      - Identify the fire hazards
       - Buy more extinguishers: First find out what is needed.
       - Record the findings: There is nothing to record yet.
     explanation: Start with what could start a fire, and what could burn.
@@ -495,7 +495,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two log book entries that show a problem.
-    text: '[The last drill was three years ago.] The alarm was tested this week. The emergency lights were tested this month. The exits were checked today. [The hall extinguisher has no pin or seal.]'
+    text: '[The last drill was three years ago.] The fire alarm was tested this week. The emergency lights were tested this month. The exits were checked today. [The hall extinguisher has no pin or seal.]'
     explanation: Drills are held at least yearly. A missing pin may mean that the extinguisher has been used.
     hints:
       - A warden helps people leave, and stays safe too.

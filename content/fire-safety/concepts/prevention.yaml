@@ -177,7 +177,7 @@ questions:
       - Press the case flat again: Crushing a battery can set it alight.
       - Stop using it, and report it
       - Put it in the office bin: Batteries start fires in bins and bin lorries.
-      - Use it until it stops working: fits-so-safe
+      - Use it until it fails: fits-so-safe
     explanation: A swollen battery is damaged and can catch fire. Do not use it or charge it.
     hints:
       - Look for heat that is close to something that burns.
@@ -280,7 +280,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Mia is closing the café. Tap the two actions that risk a fire.
-    text: '[She stacks cardboard against the back wall outside.] [She leaves a vape charging on a cushion.] She turns off the grill. She locks the bins. She shuts the inside doors.'
+    text: '[She stacks cardboard against the back wall outside.] [She leaves a vape charging on a cushion.] She turns off the grill and checks that it has cooled. She locks the bins. She shuts all of the inside doors on her way out.'
     explanation: Rubbish by a wall invites arson. A battery on a cushion can overheat.
     hints:
       - Look for heat that is close to something that burns.
@@ -379,7 +379,7 @@ questions:
     prompt: What is a fire door for?
     options:
       - Letting in fresh air: It should stay shut.
-      - Keeping thieves out at night: That is a job for locks.
+      - Keeping thieves out: That is a job for locks.
       - Holding back fire and smoke
       - Showing firefighters the way in: Signs and plans do that.
     explanation: A shut fire door protects the escape route.
@@ -424,7 +424,7 @@ questions:
     options:
       - Leave them for the cleaner: only-a-minute
       - Move them and report it
-      - Put up a warning sign: The exit is still blocked.
+      - Put up a warning sign beside them: The exit is still blocked.
       - Plan to use another exit: The fire may block that one.
     explanation: Clear the exit now. Report it, so that it does not happen again.
 sealedQuestions:
@@ -489,7 +489,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two notes that need action today.
-    text: '[The rear exit is padlocked during opening hours.] The stairs are clear. The emergency lights work. [The seal is hanging off the kitchen fire door.] The hall door shuts when the alarm sounds.'
+    text: '[The rear exit is padlocked during opening hours.] The stairs are clear. The emergency lights all came on when they were tested. [The seal is hanging off the kitchen fire door.] The hall door shuts when the alarm sounds.'
     explanation: An exit must open without a key. A damaged seal lets smoke through.
     hints:
       - Imagine leaving the building in thick smoke.

@@ -390,7 +390,7 @@ questions:
       - Baking has destroyed the allergen: cook-out
       - It must still be declared
       - One egg in a cake is too little to matter: little-ok
-      - Only raw egg counts: cook-out
+      - Only raw egg counts as an allergen: cook-out
     explanation: Cooking does not make an allergen safe.
     hints:
       - Is it an ingredient?
@@ -402,10 +402,10 @@ questions:
     difficulty: 3
     prompt: A diner with a nut allergy is wheezing. She wants to go outside. What do you do?
     options:
-      - Walk her outside slowly, and then call 999: Walking can cause collapse.
-      - Wait, as she ate only a very small amount: little-ok
+      - Walk her outside, then call 999: Walking can cause collapse.
+      - Wait, as she ate only a little: little-ok
       - Keep her down, use adrenaline, call 999
-      - Give her water: She needs adrenaline.
+      - Give her a glass of water: She needs adrenaline.
     explanation: Wheezing is a sign of anaphylaxis.
     hints:
       - Is it severe?
@@ -542,7 +542,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two statements are false?
-    text: Any food can cause an allergy. [Vegan food has no allergens.] [Frying makes an allergen safe.] Peanuts and tree nuts are listed separately.
+    text: Any food can cause an allergy. [Vegan food never has allergens.] [Frying makes an allergen safe.] Peanuts and tree nuts are listed separately.
     explanation: Many allergens are plants, and heat does not make them safe.
     hints:
       - Think of soya and nuts.

@@ -350,7 +350,7 @@ questions:
       - Shake the toaster out first: Crumbs will remain.
       - Toast it for longer: Heat does not destroy gluten.
       - Scrape the toast afterwards: Traces will remain.
-      - Grill it on a clean tray
+      - Grill it separately on a clean tray
     explanation: Shared equipment carries crumbs, so use a clean, separate surface.
 
   - id: z1
@@ -383,10 +383,10 @@ questions:
     difficulty: 2
     prompt: A customer asks if the soup has celery. You made it last week. What do you do?
     options:
-      - Check the allergen record
+      - Check the allergen record for the soup
       - Answer from what you remember: from-memory
       - Say that it probably has none: Never guess.
-      - Taste it: Taste cannot show a trace.
+      - Taste it to find out: Taste cannot show a trace.
     explanation: The recipe or the stock may have changed.
     hints:
       - Could it have changed?
@@ -397,7 +397,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: An order must have no gluten. Which sentence shows a mistake?
-    text: Li washes her hands and the board. She checks the bread's label. [She uses the same toaster as for other bread.] She marks the plate.
+    text: Li washes her hands and the board before she starts. She checks the bread's label. [She uses the same toaster as for other bread.] She marks the plate.
     explanation: Crumbs in the toaster cause cross-contact.
     hints:
       - Follow the bread.
@@ -510,7 +510,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Max writes down the sesame allergy. [He only sprays the used board with disinfectant.] He makes the dish separately. [He adds a garnish without reading its label.] He confirms it at the table.
+    text: Max writes the sesame allergy clearly on the order. [He only sprays the used board with disinfectant.] He makes the dish separately. [He adds a garnish without reading its label.] He confirms the allergy with the guest at the table.
     explanation: Allergens must be washed away, and every label checked.
     hints:
       - What removes allergens?

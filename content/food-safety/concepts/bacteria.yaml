@@ -346,7 +346,7 @@ questions:
       - It has no germs on it at all: Dry food can carry germs.
       - It is too acidic: Pasta is not acidic.
       - Darkness stops bacteria growing: Bacteria grow in the dark.
-      - It has too little moisture
+      - It has too little moisture for bacteria
     explanation: Bacteria cannot multiply without moisture.
 
   - id: m3
@@ -369,8 +369,8 @@ questions:
     options:
       - A coat that protects bacteria from heat: That describes a spore.
       - A poison that some bacteria make
-      - A chemical that kills germs: That is a disinfectant.
-      - A harmless mould: A toxin is harmful.
+      - A chemical that kills germs on surfaces: That is a disinfectant.
+      - A harmless mould that grows on food: A toxin is harmful.
     explanation: Some bacteria make poisons in food, and cooking may not destroy them.
 
   - id: m5
@@ -391,9 +391,9 @@ questions:
     difficulty: 2
     prompt: Why must leeks be washed before they are prepared?
     options:
-      - Washing destroys toxins: Water does not destroy toxins.
+      - Washing destroys any toxins in them: Water does not destroy toxins.
       - Washing takes away their allergens: Allergens are part of a food.
-      - Wet leeks keep longer: Moisture helps bacteria grow.
+      - Wet leeks keep for longer in the fridge: Moisture helps bacteria grow.
       - Soil can carry harmful bacteria
     explanation: Soil is a source of harmful bacteria.
 
@@ -430,7 +430,7 @@ questions:
       - That it is still safe to eat: smell-test
       - That it has few bacteria on it: smell-test
       - Nothing about its safety
-      - That it has no toxins: smell-test
+      - That it has no toxins in it: smell-test
     explanation: Harmful bacteria give no sign.
     hints:
       - Which bacteria cause smells?
@@ -456,7 +456,7 @@ questions:
     options:
       - Reheating creates new bacteria: Heat does not create them.
       - The rice was not frozen first: cold-kills
-      - Rice is an allergen: That would not explain this.
+      - Rice is a very common allergen: That would not explain this.
       - A toxin survived the heat
     explanation: Spores grew as it cooled, and the bacteria made a toxin.
     hints:
@@ -580,7 +580,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two foods are high-risk?
-    text: "[There is a bowl of egg mayonnaise.] There is a bag of flour. There is a jar of dry lentils. There is a box of crackers. [There is a plate of cooked chicken.]"
+    text: "[There is a bowl of egg mayonnaise.] There is an unopened bag of plain flour. There is a jar of dry lentils. There is a box of dry cream crackers. [There is a plate of cooked chicken.]"
     explanation: Both are moist, rich in protein and ready to eat.
     hints:
       - Look for moisture.

@@ -352,7 +352,7 @@ questions:
     prompt: What is a disinfectant's contact time?
     options:
       - How long it keeps once opened: That is its shelf life.
-      - How long it must stay on
+      - How long it must stay on the surface
       - How long you scrub: Scrubbing is part of cleaning.
       - How often it must be used: The schedule says that.
     explanation: It needs that long on the surface to work.
@@ -436,7 +436,7 @@ questions:
     prompt: A label gives a contact time of one minute. What does this mean?
     options:
       - Wipe it off within a minute: instant
-      - Shake the bottle for a minute: It is the time on the surface.
+      - Shake it for a minute: It is the time on the surface.
       - It lasts a minute: It is the time that it needs.
       - Leave it on for a minute
     explanation: It needs that long to work.
@@ -449,7 +449,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Di scrapes off the crumbs. She washes and rinses the bench. [She sprays disinfectant and wipes it straight off.] She dries it with a paper towel.
+    text: Di scrapes off the crumbs. She washes the bench with detergent, and rinses it. [She wipes the disinfectant straight off.] She dries the bench with a clean paper towel.
     misconception: instant
     explanation: She did not allow the contact time.
     hints:
@@ -462,10 +462,10 @@ questions:
     difficulty: 3
     prompt: A cook sprays sanitiser once on a greasy bench, and wipes it until it shines. What is still needed?
     options:
-      - A second use, to disinfect
+      - A second use, to disinfect the bench
       - Nothing, as it now looks clean: shiny-safe
       - A polish with a dry tea towel: That can add bacteria.
-      - A cold rinse: That does not disinfect.
+      - A rinse with cold water: That does not disinfect.
     explanation: The first use only cleaned it.
     hints:
       - There are two stages.
@@ -578,7 +578,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: "[Ned stops the dishwasher early to save time.] He lets the plates dry in the air. He clears a spill at once. [He signs the schedule for a job that he will do later.]"
+    text: "[Ned stops the dishwasher early to save time.] He leaves the clean plates in the rack to dry in the air. He clears up a spill on the floor straight away. [He signs the schedule for a job that he will do later.]"
     explanation: The cycle must finish, and records must be true.
     hints:
       - Think about heat.

@@ -314,8 +314,8 @@ questions:
     prompt: Why must a frozen turkey be fully thawed before it is roasted?
     options:
       - Thawing kills the bacteria on the skin: Thawing kills nothing.
-      - The skin will not brown: The risk is inside.
-      - It will taste salty: Taste is not the risk.
+      - The skin will not turn brown in the oven: The risk is inside.
+      - The meat will taste much too salty: Taste is not the risk.
       - The centre may stay undercooked
     explanation: Ice in the centre stops it from getting hot enough.
 
@@ -327,8 +327,8 @@ questions:
     options:
       - Cook it longer and check again
       - Serve it if the pastry has browned: Colour does not show core heat.
-      - Probe the edge instead: The centre is what matters.
-      - Put it in the hot counter: That will not cook it.
+      - Probe the edge of the pie instead: The centre is what matters.
+      - Put it in the hot counter to finish: That will not cook it.
     explanation: Food that is not hot enough is cooked for longer, then checked again.
 
   - id: m4
@@ -338,7 +338,7 @@ questions:
     prompt: Which sign suggests that a chicken thigh is cooked through?
     options:
       - The skin is golden brown: The inside may be raw.
-      - The juices run clear
+      - The juices inside run clear
       - It smells cooked: Smell does not show core heat.
       - The outside is very hot: The centre heats last.
     explanation: Clear juices and no pink meat are good signs. A probe confirms it.
@@ -398,7 +398,7 @@ questions:
     difficulty: 2
     prompt: A chicken leg is golden brown. Its core is 58°C. What do you do?
     options:
-      - Serve it, as the skin is well browned: brown-done
+      - Serve it, as it is brown: brown-done
       - Keep cooking, and probe again
       - Move it to the hot display to finish: A display does not cook food.
       - Probe the skin: brown-done
@@ -425,7 +425,7 @@ questions:
     prompt: Why is a rare steak safer than a rare burger?
     options:
       - It never has any bacteria on it at all: It has them on the surface.
-      - It is always cooked for much longer: The difference is where the bacteria are.
+      - It is always cooked for longer: The difference is where the bacteria are.
       - Its bacteria are on the outside
       - It is not safer: burger-steak
     explanation: Searing kills bacteria on the surface. Mincing spreads them inside.

@@ -335,8 +335,8 @@ questions:
     options:
       - Leave it on the hob with its lid on: The lid keeps heat in.
       - Divide it into shallow trays
-      - Stand it outside: Pests could reach it.
-      - Put the pot in the fridge: It warms the other food.
+      - Stand it outside in the cold air: Pests could reach it.
+      - Put the whole pot in the fridge: It warms the other food.
     explanation: Shallow portions lose heat fastest.
 
   - id: m3
@@ -434,7 +434,7 @@ questions:
     options:
       - Boiling will make it safe again: reheat-rescues
       - It is safe if it still smells good: Toxins have no smell.
-      - Freeze it first: Freezing does not remove toxins.
+      - It needs to be frozen first: Freezing does not remove toxins.
       - It must be thrown away
     explanation: Toxins may have formed, and can survive boiling.
     hints:
@@ -446,7 +446,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Jo takes out one portion of soup. [She warms it from cold in the bain-marie.] She stirs it. She checks it with a probe.
+    text: Jo takes one portion of soup out of the fridge. [She warms it from cold in the bain-marie.] She stirs it so that the heat spreads evenly. She checks its temperature with a clean probe.
     explanation: A holding unit heats too slowly.
     hints:
       - Think about speed.
@@ -564,7 +564,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Pip slices the joint to cool it. She labels and chills it. [Next day she reheats it to 50°C.] [She chills the leftovers to reheat again.]
+    text: Pip slices the joint to cool it faster. She labels the slices and puts them in the fridge. [The next day, she reheats the slices to 50°C.] [She chills the leftovers to reheat again.]
     explanation: Reheat thoroughly, and only once.
     hints:
       - Check the temperature.

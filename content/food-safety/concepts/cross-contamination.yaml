@@ -403,7 +403,7 @@ questions:
       - Scrape off the top layer: Bacteria may have spread further.
       - Freeze it: Freezing does not kill bacteria.
       - Serve it within the hour: A few bacteria can cause illness.
-      - Throw all of it away
+      - Throw the whole trifle away
     explanation: It will not be cooked, so nothing can make it safe.
 
   - id: m5
@@ -413,9 +413,9 @@ questions:
     prompt: A food van has one worktop. Raw chicken was just prepared on it. What must happen before sandwiches are made there?
     options:
       - Clean it, then disinfect it
-      - Wipe it with a dry cloth: That spreads bacteria.
+      - Wipe it well with a clean, dry cloth: That spreads bacteria.
       - Leave it to dry for ten minutes: Bacteria survive drying.
-      - Rinse it with water: Water does not kill bacteria.
+      - Rinse it with plenty of water: Water does not kill bacteria.
     explanation: Separate the jobs by time, and clean and disinfect between them.
 
   - id: m6
@@ -424,10 +424,10 @@ questions:
     difficulty: 2
     prompt: Why is contamination most dangerous on ready-to-eat food?
     options:
-      - It costs more to replace: Cost is not a safety matter.
+      - It costs the business more to replace: Cost is not a safety matter.
       - It will not be cooked again
       - It always holds more allergens: Any food can hold allergens.
-      - It is always served warm: Much of it is served cold.
+      - It is always served while it is warm: Much of it is served cold.
     explanation: No later step will kill the bacteria.
 
   - id: q10
@@ -459,7 +459,7 @@ questions:
     options:
       - Bacteria hide in the cuts
       - It looks untidy to the customers: The reason is safety.
-      - It makes the knives go blunt: The reason is bacteria.
+      - It makes knives blunt: The reason is bacteria.
       - It is too light: The reason is bacteria.
     explanation: Cleaning cannot reach inside the cuts.
     hints:
@@ -470,7 +470,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows poor work flow?
-    text: "[Dirty plates are stacked where desserts are finished.] Deliveries go straight to the store. Raw meat has its own bench. Cooked food goes straight to the counter."
+    text: "[Dirty plates are stacked where desserts are finished.] Deliveries go straight from the back door to the store. Raw meat has its own bench. Cooked food goes straight to the counter."
     explanation: Dirty things cross the path of ready-to-eat food.
     hints:
       - Look for two paths meeting.
@@ -551,7 +551,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Lu cuts raw lamb on a red board. [She wipes the knife on a cloth and slices tomatoes.] She washes her hands. She changes her apron.
+    text: Lu cuts some raw lamb on a red chopping board. [She wipes the knife on a cloth and slices tomatoes.] She washes her hands with soap and warm water. She changes her dirty apron for a clean one.
     misconception: wipe-enough
     explanation: The knife still carries bacteria.
     hints:

@@ -329,9 +329,9 @@ questions:
     prompt: Which of these is a critical limit?
     options:
       - Keep soup nice and hot: That cannot be measured.
-      - Serve soup in a warmed bowl: That is about quality.
+      - Serve soup in a warm bowl: That is about quality.
       - Hold soup at 63°C or above
-      - Make fresh soup every morning: That sets no safety limit.
+      - Make fresh soup daily: That sets no safety limit.
     explanation: A critical limit is a measurable line between safe and unsafe.
 
   - id: m3
@@ -352,7 +352,7 @@ questions:
     difficulty: 1
     prompt: When is a corrective action needed?
     options:
-      - When a limit is not met
+      - Whenever a critical limit is not met
       - After every check: Most checks pass.
       - Only after a customer complains: That is too late.
       - Only during an inspection: It is needed whenever a check fails.
@@ -451,7 +451,7 @@ questions:
     difficulty: 2
     prompt: You forgot the morning fridge check. What do you do?
     options:
-      - Say so, and check it now
+      - Say so, and check the fridge now
       - Copy in yesterday's reading: fill-gap
       - Write a likely figure for it: fill-gap
       - Hide the sheet: That hides a possible fault.
@@ -465,7 +465,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Zak probes the chicken. It reads 61°C. He writes that down. [He sends it out to the customer.]
+    text: Zak probes the middle of the chicken. It reads 61°C. He writes that down on the record sheet. [He sends it out to the customer.]
     misconception: record-only
     explanation: It missed the limit, so it needed more cooking.
     hints:
@@ -479,9 +479,9 @@ questions:
     prompt: A fridge has read 3°C, 5°C and then 7°C on three days. What do you do?
     options:
       - Wait until it passes 8°C: By then the food is at risk.
-      - Report the rise today
+      - Report the rising readings today
       - Only keep writing it down: record-only
-      - Write 5°C: fill-gap
+      - Write 5°C instead: fill-gap
     explanation: A trend warns you before the limit is passed.
     hints:
       - Look at the pattern.
@@ -606,7 +606,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show bad record keeping?
-    text: '[On Monday, Viv fills in the whole week.] She adds her initials. [When a reading is high, she writes a lower one.] She notes that she moved some food.'
+    text: '[On Monday, Viv fills in the whole week.] She adds her initials. [When a reading is high, she writes a lower one.] She notes that she moved some food to another fridge.'
     explanation: Records must be true, and made at the time.
     hints:
       - Think about timing.

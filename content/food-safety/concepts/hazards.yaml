@@ -296,8 +296,8 @@ questions:
     prompt: Which of these is a physical hazard in food?
     options:
       - A staple from a box
-      - A trace of bleach: Bleach is a chemical hazard.
-      - Salmonella: Bacteria are a microbial hazard.
+      - A trace of bleach in a pan: Bleach is a chemical hazard.
+      - Salmonella in raw chicken: Bacteria are a microbial hazard.
       - Sesame that is not declared: Sesame is an allergenic hazard.
     explanation: A physical hazard is an object that can cut or choke someone.
 
@@ -321,7 +321,7 @@ questions:
     options:
       - Pick out the glass you can see: Tiny pieces will remain.
       - Use it only in cooked dishes: Heat does not remove glass.
-      - Throw it away and report it
+      - Throw it all away and report what happened
       - Sieve it twice: Splinters pass through a sieve.
     explanation: Glass can be too small to see, so none of the food is safe.
 
@@ -334,7 +334,7 @@ questions:
       - It has been overcooked: That harms only its quality.
       - It has been frozen for a month: Freezing adds nothing to food.
       - It has lost some of its colour: Looks do not show contamination.
-      - Something harmful is in it
+      - Something harmful has got into it
     explanation: Contaminated food holds something harmful or unwanted, even if it seems normal.
 
   - id: m5
@@ -356,7 +356,7 @@ questions:
     prompt: A porter wants to keep floor cleaner on the shelf above the flour. What is the best advice?
     options:
       - Tighten the lid first: The bottle could still leak.
-      - Use a separate cupboard
+      - Keep it in a separate cupboard
       - Move it to a smaller bottle: It would lose its label.
       - Put a cloth over the flour: A leak would soak through.
     explanation: Chemicals are kept in their own labelled containers, away from food.
@@ -392,9 +392,9 @@ questions:
     difficulty: 2
     prompt: Cleaning spray drifts onto some raw pastry. What do you do?
     options:
-      - Bake it at a higher heat: heat-fixes
+      - Bake it for longer: heat-fixes
       - Use it if it smells normal: looks-fine
-      - Wipe it: The chemical has soaked in.
+      - Wipe it clean: The chemical has soaked in.
       - Throw the pastry away
     explanation: A chemical cannot be cooked or wiped out.
     hints:
@@ -406,7 +406,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: "[Jo keeps the spare cleaner in a milk jug.] She stores it away from food. She covers the food before she sprays. She follows the label."
+    text: "[Jo keeps the spare cleaner in a milk jug.] She stores it in a cupboard, away from food. She covers all of the food before she sprays. She follows the instructions on the maker's label."
     explanation: Someone could mistake it for food. Keep chemicals in their own containers.
     hints:
       - Follow the chemical.
@@ -545,7 +545,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A jar smashes. Which two sentences show mistakes?
-    text: Al stops work and reports it. [He picks the glass out of the coleslaw.] [He gathers the pieces with bare hands.] A supervisor checks the area.
+    text: Al stops work and reports it straight away. [He picks the glass out of the coleslaw.] [He gathers the pieces with bare hands.] A supervisor checks the area for more glass.
     explanation: Throw open food away, and use a dustpan and brush.
     hints:
       - Think about the food.

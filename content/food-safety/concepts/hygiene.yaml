@@ -361,8 +361,8 @@ questions:
     prompt: You were sick during the night, and are due at work. What should you do?
     options:
       - Go in, and wear gloves for the whole shift: Gloves do not stop the spread.
-      - Go in if you feel better: You can still pass it on.
-      - Take medicine and go in: Medicine only hides symptoms.
+      - Go in, as long as you feel better now: You can still pass it on.
+      - Take some medicine and go in as usual: Medicine only hides symptoms.
       - Phone your manager and stay away
     explanation: Report it, and do not handle food until 48 hours after the last symptom.
 
@@ -384,10 +384,10 @@ questions:
     difficulty: 2
     prompt: Why should a wristwatch be taken off before preparing food?
     options:
-      - Steam could damage it: The rule protects the food.
+      - Steam and water could damage it: The rule protects the food.
       - It traps dirt and bacteria
       - It distracts you from your work: The risk is contamination.
-      - It affects probe readings: It has no effect on a probe.
+      - It affects the readings on a probe: It has no effect on a probe.
     explanation: Watches trap bacteria, and parts can fall into food.
 
   - id: m5
@@ -398,7 +398,7 @@ questions:
     options:
       - Put gloves on and carry on: Dirty hands contaminate gloves.
       - Use hand gel: Gel does not replace washing.
-      - Wash her hands with soap
+      - Wash her hands with soap and water
       - Wipe her hands on her apron: That spreads bacteria.
     explanation: Bacteria from the nose pass through a tissue onto hands.
 
@@ -446,7 +446,7 @@ questions:
     options:
       - Putting on a pair of gloves: gloves-replace
       - Using plenty of hand gel: gloves-replace
-      - Wiping your hands: That spreads germs.
+      - Wiping your hands on a cloth: That spreads germs.
       - Washing your hands
     explanation: Only soap and water removes the germs.
     hints:
@@ -571,7 +571,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two sentences show mistakes?
-    text: '[Bea travels to work in her chef''s whites.] She ties back her hair. She takes off her watch. [She washes her hands in the food sink.] She covers a cut with a blue plaster.'
+    text: '[Bea travels to work by bus in her chef''s whites.] She ties back her hair before she starts. She takes off her watch. [She washes her hands in the food sink.] She covers a small cut with a blue plaster.'
     explanation: Change at work, and use the hand basin.
     hints:
       - Think about the journey.

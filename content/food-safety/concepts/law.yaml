@@ -317,8 +317,8 @@ questions:
     options:
       - Paying every fine by its due date: It is a defence, not a payment.
       - Taking all reasonable care
-      - Serving food quickly: Speed is not part of it.
-      - Having insurance: Insurance does not show care.
+      - Serving food as quickly as possible: Speed is not part of it.
+      - Having the right insurance cover: Insurance does not show care.
     explanation: A business can defend itself by showing that it took all reasonable care.
 
   - id: m3
@@ -327,7 +327,7 @@ questions:
     difficulty: 2
     prompt: What must an employer provide for food handlers by law?
     options:
-      - A free meal on every working shift: The law does not ask for this.
+      - A free meal on every shift: The law does not ask for this.
       - A yearly blood test: The law does not ask for this.
       - Instruction that suits their job
       - Their own knives: The law does not ask for this.
@@ -400,9 +400,9 @@ questions:
     prompt: What can a court do to someone who commits a serious food safety offence?
     options:
       - Fine them or send them to prison
-      - Only give a warning: Courts can do much more.
+      - Only give them a warning in writing: Courts can do much more.
       - Only order them to take more training: Courts can do much more.
-      - Nothing, if they are staff: Staff can be prosecuted too.
+      - Nothing, if they are a member of staff: Staff can be prosecuted too.
     explanation: Serious offences can lead to a fine, prison or both.
 
   - id: z1
@@ -462,9 +462,9 @@ questions:
     difficulty: 3
     prompt: An officer finds sewage flooding a kitchen. What is she likely to use?
     options:
-      - An improvement notice with a deadline: That allows work to continue.
+      - An improvement notice: That allows work to continue.
       - An emergency prohibition notice
-      - Advice, as that must always come first: warning-first
+      - Advice, which must come first: warning-first
       - A lower rating only: That does not stop the danger.
     explanation: Health is in danger now, so work must stop.
     hints:

@@ -341,9 +341,9 @@ questions:
     prompt: Who should put down rat poison at a restaurant?
     options:
       - A pest controller
-      - The head chef: Cooks are not trained for it.
+      - The head chef on duty: Cooks are not trained for it.
       - Whoever sees the rat first: That person should report it.
-      - The cleaner: Cleaners are not trained for it.
+      - The evening cleaner: Cleaners are not trained for it.
     explanation: Poison is a chemical hazard, so it is left to a trained person.
 
   - id: m4
@@ -365,9 +365,9 @@ questions:
     prompt: A sack of rice has a chewed corner, with droppings beside it. You have reported it. What should happen to the rice?
     options:
       - Use the half that is furthest away: Any of it may be contaminated.
-      - Rinse it well: Rinsing does not make it safe.
+      - Rinse it well before cooking: Rinsing does not make it safe.
       - Throw the whole sack away
-      - Move it to a sealed tub: It is already contaminated.
+      - Move it to a clean, sealed tub: It is already contaminated.
     explanation: Pests contaminate more than you can see.
 
   - id: m6
@@ -377,7 +377,7 @@ questions:
     prompt: Why is dry food stored on shelves, clear of the floor and walls?
     options:
       - To keep the food warm: Dry stores should be cool.
-      - To extend its best-before date: The date does not change.
+      - To extend its shelf life: The date does not change.
       - To hide it from view: It should be easy to inspect.
       - To make pests easier to spot
     explanation: The gap lets you clean, and see signs of pests.
@@ -440,7 +440,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Ty ties the rubbish bag. [He leaves it on the ground beside the outside bin.] He shuts the back door. He washes his hands.
+    text: Ty ties the top of the rubbish bag. [He leaves it on the ground beside the outside bin.] He shuts the back door. He washes his hands afterwards.
     explanation: Pests can tear bags open. Shut them in the bin.
     hints:
       - Follow the bag.
@@ -452,10 +452,10 @@ questions:
     difficulty: 3
     prompt: The kitchen is hot. A cook props the back door open, and flies come in. What is best?
     options:
-      - Spray fly killer over the benches: own-poison
-      - Shut it, and ask for a screen
+      - Spray fly killer over all the benches: own-poison
+      - Shut it, and ask for a fly screen
       - Leave it, as flies are harmless: Flies carry bacteria.
-      - Swat them: More will come in.
+      - Swat them as they land: More will come in.
     explanation: Keep pests out in the first place.
     hints:
       - How do they get in?
@@ -565,7 +565,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: A rice sack has been gnawed. Which two sentences show mistakes?
-    text: Su tells her manager. [She keeps the rice from the other end of the sack.] She cleans and disinfects the shelf. [She puts poison behind the flour.]
+    text: Su tells her manager what she has found. [She keeps the rice from the other end of the sack.] She cleans and disinfects the shelf. [She puts poison behind the flour.]
     explanation: Throw the whole sack away, and leave poison to a pest controller.
     hints:
       - What may pests have touched?

@@ -426,7 +426,7 @@ questions:
     options:
       - Chilled, in the open tin: Metal can pass into the food.
       - In the dry store, under foil: Once open, it needs chilling.
-      - Chilled, in a labelled tub
+      - Chilled, in a tub with a label
       - Beside the hob: That is too warm.
     explanation: Move it to a covered, labelled container, and chill it.
 
@@ -450,8 +450,8 @@ questions:
     options:
       - It thawed and froze again
       - It was frozen very soon after packing: That keeps prawns separate.
-      - It is extra fresh: Ice does not show freshness.
-      - It is already cooked: Ice does not show that.
+      - It is fresher than loose prawns: Ice does not show freshness.
+      - It has already been cooked: Ice does not show that.
     explanation: Clumps and ice show that food may have thawed on the way.
 
   - id: m8
@@ -474,7 +474,7 @@ questions:
     options:
       - Its weight: That does not keep it safe.
       - The cost of the ingredients: That does not keep it safe.
-      - The date to use it by
+      - The date that it must be used by
       - The shelf it belongs on: That does not show its age.
     explanation: A date tells everyone when it must be used or thrown away.
 
@@ -497,8 +497,8 @@ questions:
     difficulty: 2
     prompt: One corner of a loaf is mouldy. What do you do?
     options:
-      - Cut off the corner and use the rest: cut-mould
-      - Toast it well to kill all the mould: Heat may not remove its toxins.
+      - Cut off the mouldy corner: cut-mould
+      - Toast it to kill the mould: Heat may not remove its toxins.
       - Taste a slice: Never taste to check.
       - Report it and use none of it
     explanation: Mould spreads unseen.
@@ -520,7 +520,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Kay delivers a buffet. Which sentence shows a mistake?
-    text: She covers each tray. [She packs hot pies and cream cakes in one box.] She uses a clean van. She probes the food when she arrives.
+    text: She covers each tray. [She packs hot pies and cream cakes in one box.] She uses a clean van. She probes the food as soon as she arrives at the hall.
     explanation: The pies cool and the cakes warm. Both enter the danger zone.
     hints:
       - Think about temperature.
@@ -590,7 +590,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Raj checks the delivery before he signs. He keeps the delivery note. He puts the chilled food away first. [He puts the new milk in front of the old.]
+    text: Raj checks the delivery before he signs. He keeps the delivery note. He puts the chilled food away before the rest. [He puts the new milk in front of the old.]
     explanation: The earliest date goes at the front.
     hints:
       - Think about rotation.
@@ -726,7 +726,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences show mistakes?
-    text: Em finds mould on some soft cheese. [She scrapes it off and uses the rest.] She checks the food nearby. [She sends out chilled desserts in an open crate in a warm van.]
+    text: Em finds some mould on a piece of soft cheese. [She scrapes it off and uses the rest.] She checks the food nearby. [She sends out chilled desserts in an open crate in a warm van.]
     explanation: Throw spoiled food away. Transport food covered and cold.
     hints:
       - Mould spreads unseen.

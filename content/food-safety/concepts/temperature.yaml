@@ -373,10 +373,10 @@ questions:
     difficulty: 2
     prompt: What does freezing do to most bacteria in food?
     options:
-      - Kills them all: Most survive.
+      - Kills every one of them: Most survive.
       - Makes them multiply slowly: They cannot multiply when frozen.
       - Stops them multiplying
-      - Destroys their toxins: Toxins survive freezing.
+      - Destroys the toxins in them: Toxins survive freezing.
     explanation: They survive, and multiply again when the food thaws.
 
   - id: m4
@@ -452,7 +452,7 @@ questions:
     prompt: Food in a fridge in Leeds is at 7°C. Which is true?
     options:
       - It is above the legal limit for England: five-or-eight
-      - It is exactly what you should aim for: five-or-eight
+      - It is the ideal temperature: five-or-eight
       - It is legal, but above the aim
       - It is too cold: The aim is 5°C or colder.
     explanation: Turn the fridge down, and check again.
@@ -480,7 +480,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: Flo notes when the sandwiches go out. [She tops up the old tray with fresh ones.] She disinfects her probe. She clears the buffet after three hours.
+    text: Flo notes the time when the sandwiches go out. [She tops up the old tray with fresh ones.] She disinfects her probe between one check and the next. She clears the buffet away after three hours.
     explanation: Mixed batches hide how long food has been out.
     hints:
       - Think about time.

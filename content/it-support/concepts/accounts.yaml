@@ -190,7 +190,7 @@ questions:
     difficulty: 2
     prompt: Which is the best check of a caller's identity?
     options:
-      - Ask for their name and date of birth: Criminals can find these out.
+      - Ask for name and date of birth: Criminals can find these out.
       - Ring a number that they give you: That only reaches the same caller.
       - Listen to their voice: Voices can be copied.
       - Ring the number in the staff record
@@ -270,10 +270,10 @@ questions:
     difficulty: 3
     prompt: A worker has had four jobs in the firm, and can still open the files for all of them. What was missed?
     options:
-      - Giving her administrator rights: admin-fix
+      - Giving her full administrator rights: admin-fix
       - Encrypting the drive in her laptop: That does not change permissions.
       - Removing old access at each move
-      - Resetting her password: That does not change permissions.
+      - Resetting her password at each move: That does not change permissions.
     explanation: Movers should lose the access that they no longer need.
     hints:
       - Ask who this really is, and what their job needs.
@@ -340,7 +340,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were wrong?
-    text: A caller asked for a reset. Lee opened a ticket. [He accepted her job title as proof.] [He sent the new password to a number that she gave him.] He noted the time.
+    text: A caller asked for her password to be reset. Lee opened a ticket. [He accepted her job title as proof.] [He sent the new password to a number that she gave him.] He noted the time of the call in the ticket.
     misconception: skip-check
     explanation: Both relied on what the caller said.
     hints:

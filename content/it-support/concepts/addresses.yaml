@@ -175,9 +175,9 @@ questions:
     difficulty: 1
     prompt: Which is a valid IPv4 address?
     options:
-      - Address 192.168.4.25
+      - Address 10.8.4.25
       - Address 192.168.300.2: No number can be above 255.
-      - Address 192.168.4: It needs four numbers.
+      - Address 192.168.140: It needs four numbers.
       - Address 10.1.2.3.4: It has five numbers.
     explanation: It has four numbers, each from 0 to 255.
     hints: [Count the numbers., There must be four., Then check that none is too large.]

@@ -302,7 +302,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a weakness?
-    text: We back up every night. [Our recovery plan is stored only on the main server.] One copy is offline. We test a restore each month.
+    text: We back up all of our files every night, after closing. [Our recovery plan is stored only on the main server.] One copy is offline. We test a restore from our backups at least once a month.
     explanation: The plan could not be read when the server was down.
     hints:
       - Imagine that the main copy has just gone.
@@ -352,7 +352,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two habits are unsafe?
-    text: We keep three copies. One copy is in another town. [We have never tried a restore.] We practise the plan each year. [We count the mirror as our backup for payroll.]
+    text: We keep three copies of our data. One copy is kept at our other office in another town. [We have never tried a restore.] We practise the plan each year. [We count the mirror as our backup for payroll.]
     explanation: Backups need testing, and a mirror is not a backup.
     hints:
       - Imagine that the main copy has just gone.

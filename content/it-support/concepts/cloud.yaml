@@ -211,8 +211,8 @@ questions:
     options:
       - Everything on the phone: The photos are hers.
       - Only the work data
-      - Nothing at all: Work data must not leave with her.
-      - Only the photos: Those are not the firm's.
+      - Nothing, as it is her phone: Work data must not leave with her.
+      - Only the family photos: Those are not the firm's.
     explanation: Protect the firm's data without harming hers.
     hints: [Think who owns the phone., Think who owns each kind of data., MDM can treat them separately.]
   - id: z1
@@ -317,7 +317,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences are false?
-    text: One host can run several virtual machines. MDM can require a PIN. A VLAN keeps traffic apart. [A VPN works with no internet connection.] [The provider decides which of your staff have access.]
+    text: One physical host can run several virtual machines at once. MDM can require a PIN. A VLAN keeps one kind of network traffic apart from another. [A VPN works with no internet connection.] [The provider decides which of your staff have access.]
     explanation: A VPN needs the internet, and access is always your job.
     hints: [Ask where the thing really runs., Think what it depends on., Ask who manages that part.]
   - id: s5

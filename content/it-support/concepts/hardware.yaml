@@ -376,7 +376,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which action is dangerous?
-    text: Al shut down the PC. He unplugged it. [He unscrewed the power supply's own cover.] He held the memory by its edges.
+    text: Al shut down the PC from the Start menu. He unplugged it from the socket on the wall. [He opened up the power supply.] He held the memory by its edges.
     explanation: A power supply can hold a charge when unplugged.
     hints:
       - Think what each part is for.

@@ -164,7 +164,7 @@ questions:
     difficulty: 3
     prompt: An upset user asks when a server will be fixed. Another team is working on it, and you do not know. What do you say?
     options:
-      - It will definitely be working in ten minutes.: You do not control that.
+      - It will definitely work in ten minutes.: You do not control that.
       - That is not my team's problem.: The user still needs your help.
       - Please calm down.: This often makes people more upset.
       - I do not know yet. I will update you by 11.
@@ -330,7 +330,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two things should the technician not have said?
-    text: Thank you for calling. [Even a child could do this.] What can you see now? Take your time. [I promise that it will never break again.] I will send you the steps.
+    text: Thank you for calling the service desk today. [Even a child could do this.] What can you see on the screen now? Take your time. [I promise that it will never break again.] I will send you the steps by email.
     explanation: One is insulting. The other is a promise that nobody can keep.
     hints:
       - Imagine being the user.

@@ -191,8 +191,8 @@ questions:
     options:
       - Yes, if the recycle bin was emptied: delete-wipes
       - No, the drive needs a secure wipe
-      - Yes, because it is a charity: Anyone might use it next.
-      - Yes, if it has a password: The drive can be read in another computer.
+      - Yes, because it is going to a charity: Anyone might use it next.
+      - Yes, if it has a password to sign in: The drive can be read in another computer.
     explanation: Deleted files can often be recovered.
     hints: [Think what deleting really does., The data can stay on the drive., Something stronger is needed.]
   - id: q7
@@ -268,7 +268,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which step was a mistake?
-    text: Dan got approval for the update. He wrote a test plan. [He installed it on all 300 PCs before testing.] He told the users.
+    text: Dan got approval from his manager for the update. He wrote a test plan. [He installed it on all 300 PCs before testing.] He told the users.
     misconception: all-at-once
     explanation: He should have used a pilot group.
     hints:
@@ -294,8 +294,8 @@ questions:
     options:
       - Into electrical recycling
       - Into the general waste bin: It is electrical waste.
-      - Into the paper recycling: It needs separate treatment.
-      - To anyone with a van: The carrier must be authorised.
+      - Into the paper recycling bin: It needs separate treatment.
+      - To anyone who calls with a van: The carrier must be authorised.
     explanation: Even small electrical items are WEEE.
     hints:
       - Think what could go wrong later.
@@ -340,7 +340,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were wrong?
-    text: Mo collected six old PCs. He checked their tags. [He only deleted the files before they left.] [He put the cables and mice in general waste.] He updated the register.
+    text: Mo collected six old PCs from the accounts office. He checked their asset tags. [He only deleted the files before they left.] [He put the cables and mice in general waste.] He updated the register to show that they had gone.
     explanation: Drives need a secure wipe, and all electrical waste is WEEE.
     hints:
       - Think what could go wrong later.

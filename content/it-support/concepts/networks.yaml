@@ -246,9 +246,9 @@ questions:
     prompt: A home worker's calls break up in the loft, but are fine beside the router. What is the likely cause?
     options:
       - A fault on the internet line: That would affect both places.
-      - A broken webcam: It works downstairs.
+      - A broken webcam on the laptop: It works downstairs.
       - A weak Wi-Fi signal
-      - A wrong password: She would not connect at all.
+      - A wrong account password: She would not connect at all.
     explanation: Distance and floors weaken the signal.
     hints:
       - Picture the path that the data takes.

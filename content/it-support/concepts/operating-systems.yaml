@@ -211,8 +211,8 @@ questions:
     prompt: A PC crashes when it starts normally. It works in safe mode. What is the likely cause?
     options:
       - The mains socket in the wall: That would affect safe mode too.
-      - The monitor's cable: That would affect safe mode too.
-      - A wrong password: That does not cause crashes.
+      - The cable to the monitor: That would affect safe mode too.
+      - A wrong password at sign-in: That does not cause crashes.
       - An added driver or app
     explanation: Safe mode leaves out the extras, so one of those is likely.
     hints: [Think what is different in safe mode., The hardware is the same., Less software is loaded.]
@@ -257,7 +257,7 @@ questions:
     difficulty: 2
     prompt: Why do workplaces set up computers from an image?
     options:
-      - It removes the need for any licences: Licences are still needed.
+      - It removes the need for licences: Licences are still needed.
       - Each one starts with the same setup
       - It adds more RAM: Software cannot add hardware.
       - It keeps the old files: It erases them.
@@ -308,7 +308,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which step was wrong?
-    text: Eve checked that the app was approved. She found a spare licence. [She downloaded it from an advert on a forum.] She tested it with the user.
+    text: Eve checked that the app was approved. She found a spare licence. [She downloaded it from an advert on a forum.] She tested it with the user before she left the desk.
     misconception: any-download
     explanation: Use only a trusted source.
     hints:

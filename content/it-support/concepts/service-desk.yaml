@@ -148,7 +148,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence must not be in a ticket?
-    text: Ben cannot sign in on LT-09. It began at 08:30. [His password is GreenFoxTable.] He has checked Caps Lock.
+    text: Ben cannot sign in on laptop LT-09. It began at about 08:30 this morning. [His password is GreenFoxTable.] He has checked that Caps Lock is off.
     explanation: Many people can read tickets. Never record a password.
     hints: [Many staff can read a ticket., Most of these facts help with the fault., One is a secret.]
   - id: q4
@@ -368,7 +368,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were wrong?
-    text: Kit logged the call. [He put it first because the caller shouted.] He searched the knowledge base. He noted what he tried. [He escalated it without telling the user.]
+    text: Kit logged the call. [He put it first because the caller shouted.] He searched the knowledge base for a known fix. He noted what he tried. [He escalated it without telling the user.]
     explanation: Priority is not about who shouts, and users need to know what is happening.
     hints:
       - Think what the next technician would need.

@@ -152,10 +152,10 @@ questions:
     difficulty: 2
     prompt: Sam changes a cable, a driver and three settings together. The fault goes. What is the problem?
     options:
-      - There is none, as it was quicker: many-changes
+      - There is none, as it was much quicker: many-changes
       - He cannot tell which change worked
       - He should have changed even more things: many-changes
-      - He should have replaced the PC: That is a far bigger step.
+      - He should have replaced the whole PC instead: That is a far bigger step.
     explanation: He has not learnt the cause, and the extra changes may cause new faults.
     hints:
       - Think what he will write in the ticket.
@@ -362,7 +362,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were poor troubleshooting?
-    text: Jo asked what had changed. She read the error. [She wiped the laptop before trying anything simple.] [She changed four settings at once.] She wrote up the ticket.
+    text: Jo asked the user what had changed recently. She read the error message on the screen. [She wiped the laptop before trying anything simple.] [She changed four settings at once.] She wrote up the ticket.
     explanation: Start simple, protect data and change one thing at a time.
     hints:
       - Ask what still works.

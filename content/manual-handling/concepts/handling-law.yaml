@@ -241,7 +241,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two actions that break Carl's duties.
-    text: Carl checks the weight on the label. [He borrows the forklift, though he is not trained.] [He leaves a leaning stack beside the walkway.] He reports a split pallet. He asks for help with a long box.
+    text: Carl checks the weight on the label before he lifts. [He borrows the forklift, though he is not trained.] [He leaves a leaning stack beside the walkway.] He reports a split pallet. He asks a workmate for help with a very long box.
     explanation: He must not use a machine without training, or put others at risk.
     hints:
       - Workers have legal duties too.
@@ -457,7 +457,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two things that this manager has got wrong.
-    text: '[Anything under 25 kg is safe by law.] I should ask if each lift is needed. I must review things when the job changes. [Once staff are trained, my duty is done.] I should tell staff what loads weigh.'
+    text: '[Anything under 25 kg is safe by law.] I should ask if a lift is needed. I must review things when the job changes. [Once staff are trained, my duty is done.] I should tell staff what loads weigh.'
     explanation: There is no legal safe weight, and training alone is not enough.
     hints:
       - The safest lift is the one that nobody has to do.

@@ -233,9 +233,9 @@ questions:
     difficulty: 3
     prompt: Your shoulder aches after every shift of stacking light boxes. What should you do?
     options:
-      - Ignore it, as the boxes are light: only-heavy
-      - Carry on until you cannot lift: work-through
-      - Tell your manager now
+      - Ignore it, as they are light: only-heavy
+      - Carry on while you still can: work-through
+      - Tell your manager about it now
       - Take painkillers before each shift: That hides the warning and leaves the cause.
     explanation: An early report lets the task be changed before the harm lasts.
     hints:
@@ -315,9 +315,9 @@ questions:
     prompt: Which person with back pain needs emergency help?
     options:
       - Ken, who is sore when he bends: He should report it, but it is not an emergency.
-      - Jan, who is numb in both legs
-      - Mo, who is stiff in the morning: He should report it, but it is not an emergency.
-      - Liz, who aches after a long shift: She should report it, but it is not an emergency.
+      - Jan, who has gone numb in both legs
+      - Mo, who wakes up stiff: He should report it, but it is not an emergency.
+      - Liz, who aches at the end of a long shift: She should report it, but it is not an emergency.
     explanation: Numbness in both legs can mean that nerves are being crushed.
     hints:
       - Harm can be sudden, or it can build up.
@@ -476,7 +476,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two things that Joe should report.
-    text: '[His fingers go numb most afternoons.] He is thirsty after unloading. [His back is stiffer each week.] He feels warm when he works. He sleeps well.'
+    text: '[His fingers go numb on most afternoons.] He is thirsty after unloading a van. [His back is stiffer each week.] He feels warm when he works. He sleeps well.'
     explanation: Numbness and growing stiffness are early signs of an MSD.
     hints:
       - Harm can be sudden, or it can build up.

@@ -171,8 +171,8 @@ questions:
     options:
       - Lean sideways from the hips: Leaning loads one side of your back.
       - Twist at the waist, slowly: twist
-      - Swing the box across with your arms: That takes it away from your body.
-      - Step round with your feet
+      - Swing it with your arms: That takes it away from your body.
+      - Step round by moving your feet
     explanation: Moving your feet keeps your shoulders and hips in line.
     hints:
       - Picture the lift from the feet upwards.
@@ -182,7 +182,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Rob's two mistakes.
-    text: Rob reads the weight on the label. He stands close, with his feet apart. [He keeps his legs straight and reaches down.] He grips with his whole hands. [He jerks the box up to get it moving.]
+    text: Rob reads the weight on the label of the box. He stands close to the box, with his feet apart. [He reaches down with straight legs.] He grips it underneath with his whole hands. [He jerks the box up to get it moving.]
     explanation: He should bend his knees and lift smoothly.
     hints:
       - Picture the lift from the feet upwards.
@@ -473,7 +473,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap Amy's two mistakes.
-    text: Amy clears her route. [She turns the heavy end of the box away from her.] She bends her knees. She rises smoothly. [She keeps her feet still and swings round to the shelf.]
+    text: Amy clears her route to the shelf before she starts to lift. [She turns the heavy end of the box away from her.] She bends her knees. She rises smoothly. [She keeps her feet still and swings round to the shelf.]
     explanation: The heavy side goes next to the body, and she should turn with her feet.
     hints:
       - Picture the lift from the feet upwards.
@@ -510,7 +510,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Two porters move a cabinet. Tap their two mistakes.
-    text: They walk the route first. [They decide that two can lift twice as much as one.] They agree who will lead. They put on gloves. [Each lowers his end when he feels ready.]
+    text: They walk the route first, to check for steps and doors. [They decide that two can lift twice as much as one.] They agree which of them will lead and give the signals. They put on gloves that give them a good grip. [Each lowers his end when he feels ready.]
     explanation: A team can lift less than double, and must lower on one signal.
     hints:
       - Think about the whole journey, until the load is down.

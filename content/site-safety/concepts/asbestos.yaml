@@ -167,7 +167,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Drilling releases fibres. [White asbestos is safe.] [If I do not cough, I have not breathed any in.] The illness can take decades to show. Smoking adds to the risk.
+    text: Drilling it releases fibres into the air. [White asbestos is safe.] [No cough means that I breathed none in.] The illness can take several decades to show. Smoking adds to the risk.
     explanation: All types can kill, and you feel nothing at the time.
     hints:
       - Think about the age of the building.
@@ -223,7 +223,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Mick drills into a board and suspects asbestos. Tap his two mistakes.
-    text: He stops drilling. [He sweeps up the dust.] He warns the others. He phones his supervisor. [He goes to the canteen in his dusty clothes.]
+    text: He stops drilling. [He sweeps up the dust.] He warns the others to keep out of the room. He phones his supervisor. [He goes to lunch in his dusty clothes.]
     misconception: tidy-it
     explanation: Both actions spread fibres to other people.
     hints:
@@ -373,7 +373,7 @@ questions:
       - Break off a sample for your supervisor: tidy-it
       - Stop, warn others and report it
       - Put it in a bag: tidy-it
-      - Damp it down and carry on: Work must stop.
+      - Damp it down with water and carry on: Work must stop.
     explanation: Leave it undisturbed.
   - id: m6
     pool: mock

@@ -168,8 +168,8 @@ questions:
     options:
       - No, its fumes could kill us
       - Yes, until we can smell fumes: Carbon monoxide has no smell.
-      - Yes, with the door ajar: The gas still builds up.
-      - Yes, if we wear FFP3 masks: A dust mask does not stop gas.
+      - Yes, if we leave the door ajar: The gas still builds up.
+      - Yes, if we both wear FFP3 masks: A dust mask does not stop gas.
     explanation: Carbon monoxide builds up fast in an enclosed space.
     hints:
       - Stop dust where it is made.
@@ -227,7 +227,7 @@ questions:
     options:
       - Take painkillers and keep working: It could become very serious.
       - Get medical advice today, and mention the rats
-      - Rest at home for a week or two and see how it goes: Weil's disease needs early treatment.
+      - Rest at home and see how it goes: Weil's disease needs early treatment.
       - Wash your work clothes again: That does not treat an infection.
     explanation: Weil's disease starts like flu. The doctor needs to know about your work.
     hints:
@@ -310,7 +310,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Barrier cream is as good as gloves.] Cement can burn without pain. Dusty clothes can harm my family. [A tan means that I can work with no top on.] Germs can enter through cuts.'
+    text: '[Barrier cream is as good as gloves.] Wet cement can burn without any pain at first. Dust carried home on my clothes can harm my family. [A tan means that I can work with no top on.] Germs can enter through cuts.'
     explanation: Cream does not replace gloves, and a tan does not prevent skin cancer.
     hints:
       - Think what is on your skin, and where it goes next.
@@ -334,9 +334,9 @@ questions:
     prompt: Why do you need a face fit test?
     options:
       - To check how strong your lungs are: That is a health check.
-      - To find your hard hat size: It is for masks.
+      - To find the right size of hard hat: It is for masks.
       - To take a photo for your card: It is for masks.
-      - To check that a mask seals on you
+      - To check that a mask seals
     explanation: A mask that leaks does not protect you.
   - id: m3
     pool: mock
@@ -377,9 +377,9 @@ questions:
     difficulty: 2
     prompt: Why should you not clean your hands with white spirit?
     options:
-      - It attracts rats: The reason is skin damage.
+      - Its smell can attract rats: The reason is skin damage.
       - It can cause dermatitis
-      - It makes gloves slip: The reason is skin damage.
+      - It can make your gloves slip off: The reason is skin damage.
       - It costs too much to waste: The reason is your health.
     explanation: Solvents strip the oils that protect your skin.
 sealedQuestions:
@@ -411,7 +411,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[A fit test covers every make of mask.] Dust can harm people nearby. Lung scarring is permanent. Water keeps dust down. [An FFP3 mask stops exhaust gas.]'
+    text: '[One fit test covers every mask.] Dust can harm other people who work nearby. Lung scarring from dust is permanent. Spraying water on a cut keeps the dust down. [An FFP3 mask stops exhaust gas.]'
     explanation: A fit test is for one model. Dust masks do not stop gases.
     hints:
       - Stop dust where it is made.

@@ -220,7 +220,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two dangerous actions.
-    text: Bo ties his hammer to his belt. [He shouts a warning and throws a brick into the skip below.] [He carries a metal pole upright under a power line.] He keeps the platform tidy.
+    text: Bo ties his hammer to his belt before he climbs up. [He shouts a warning and throws a brick into the skip below.] [He holds a metal pole upright under a power line.] He keeps the platform tidy.
     explanation: A shout does not make throwing safe. Electricity can jump to a pole.
     hints:
       - You can fall off something, or through it.
@@ -309,8 +309,8 @@ questions:
     difficulty: 3
     prompt: Why must a ladder be kept well away from a power line, and not just clear of it?
     options:
-      - The line gives off heat: The danger is a fatal shock.
-      - The line blocks your view: The danger is a fatal shock.
+      - The line gives off a lot of heat: The danger is a fatal shock.
+      - The line could block your view: The danger is a fatal shock.
       - Electricity can jump a gap
       - The line could scratch the ladder: The danger is a fatal shock.
     explanation: You do not have to touch a line to be killed.
@@ -379,9 +379,9 @@ questions:
     difficulty: 3
     prompt: Strong gusts start while you are handling sheets on a scaffold. What should you do?
     options:
-      - Hold the rail with one hand: You could not control the sheet.
+      - Carry on, with one hand holding the rail: You could not control the sheet.
       - Work faster to finish before it gets worse: Rushing adds risk.
-      - Carry two at once for extra weight: The wind can still catch them.
+      - Carry two at once, so that they weigh more: The wind can still catch them.
       - Stop, secure the sheets and report it
     explanation: Wind can pull a sheet, and you, off the platform.
   - id: m7
@@ -392,7 +392,7 @@ questions:
     options:
       - Scraping the mud off your safety boots: It is edge protection.
       - Stopping objects from falling off
-      - Giving you a step to stand on: Never stand on it.
+      - Giving you a step to help you reach higher: Never stand on it.
       - Resting a ladder on: It is edge protection.
     explanation: It runs along the edge of a platform.
   - id: m8
@@ -412,9 +412,9 @@ questions:
     difficulty: 2
     prompt: How should a hole in a floor be protected?
     options:
-      - With a plastic sheet: That hides it and holds nothing.
+      - With a plastic sheet laid over it: That hides it and holds nothing.
       - With a loose sheet of plywood: It could slide or be lifted.
-      - With a spoken warning: Not everyone will hear it.
+      - With a spoken warning to everyone: Not everyone will hear it.
       - With a fixed, marked cover
     explanation: Guard rails are the other good control.
   - id: m10
@@ -471,7 +471,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Work at ground level is never work at height.] Low falls can kill. [Anyone can use a harness without training.] Ice can stop work on a scaffold. A rail is collective protection.'
+    text: '[Work at ground level is never work at height.] A fall from a low height can still kill a person. [Anyone can use a harness without training.] Ice on the boards can stop work on a scaffold. A rail is collective protection.'
     explanation: You can fall into a hole from ground level, and a harness needs training.
     hints:
       - Ask whether someone could fall and be hurt.
@@ -513,7 +513,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two beliefs that could kill.
-    text: '[A roof is safe if someone walked on it yesterday.] [A power line is harmless unless you touch it.] Paint can hide a roof light. A small bolt can kill if it falls. Waste goes down a chute.'
+    text: '[A roof is safe if someone walked on it yesterday.] [A power line is harmless unless you touch it.] Old paint can hide a roof light from someone on a roof. A small bolt can kill if it falls from a height. Waste goes down a chute.'
     explanation: Fragile roofs fail without warning, and electricity jumps gaps.
     hints:
       - You can fall off something, or through it.

@@ -256,7 +256,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[The green card lets me drive a dumper.] Most large sites ask for a card. [One fee to CITB covers the award, the test and the card.] Apprentices use a different card.'
+    text: '[The green card lets me drive a dumper.] Most large building sites will ask to see my card. [One fee to CITB covers the award, the test and the card.] Apprentices use a different card.'
     explanation: Plant needs its own training, and each step has its own fee.
     hints:
       - There are two passes and one application.
@@ -294,10 +294,10 @@ questions:
     difficulty: 3
     prompt: Why should you use CITB's material as well as this course?
     options:
-      - It lets you skip the test: Everyone must sit the test.
+      - It lets you skip the test itself: Everyone must sit the test.
       - It replaces the Level 1 Award: one-test
       - Its test covers more topics
-      - It comes with a free card: The card has its own fee.
+      - It comes with a free green card: The card has its own fee.
     explanation: This course follows the award, and the CITB test is wider.
     hints:
       - The award and the CITB test are different.
@@ -375,7 +375,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two mistakes in Jo's plan.
-    text: I will take the mock here. [That means I can skip CITB's revision material.] I will ask for a voice-over when I book. [I will leave my ID at home to keep it safe.] I will answer every question.
+    text: I will take the mock test here to find my weak topics. [That means I can skip CITB's revision material.] I will ask for a voice-over when I book my test place. [I will leave my ID at home to keep it safe.] I will answer every question.
     explanation: The CITB test is wider than this course, and she needs her ID to sit it.
     hints:
       - The award and the CITB test are different.

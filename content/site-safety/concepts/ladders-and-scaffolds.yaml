@@ -182,7 +182,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Dean's two mistakes.
-    text: Dean checks the rungs. [He packs one foot with a brick to level it.] He ties both stiles. He faces the ladder as he climbs. [He leans out to reach one last screw.]
+    text: Dean checks the rungs for damage before he starts. [He packs one foot with a brick to level it.] He ties both stiles to a firm point at the top. He faces the ladder as he climbs. [He leans out to reach one last screw.]
     explanation: A brick can shift. Leaning can tip the ladder.
     hints:
       - A ladder can slide, tip or break.
@@ -256,7 +256,7 @@ questions:
     prompt: You find a cracked rung. What do you do?
     options:
       - Bind the rung with tape: Tape does not make it strong.
-      - Turn the ladder upside down and use it: It is still damaged.
+      - Use the ladder upside down: It is still damaged.
       - Report it, and do not use the ladder
       - Step over that rung as you climb: You could forget on the way down.
     explanation: A damaged ladder must be taken out of use.
@@ -353,7 +353,7 @@ questions:
     difficulty: 1
     prompt: Who should check a ladder before it is used?
     options:
-      - The person who will use it
+      - The person using it
       - The firm that made it: Damage happens later.
       - Only the site manager: The user checks it each time.
       - An inspector from the HSE or the council: They do not do daily checks.
@@ -398,8 +398,8 @@ questions:
     prompt: You cannot quite reach your work from a ladder. What should you do?
     options:
       - Lean out, holding on with one hand: just-reach
-      - Climb down and move the ladder
-      - Stand on the top rung: You would have no handhold.
+      - Climb down and move it
+      - Stand on the very top rung: You would have no handhold.
       - Put one foot on a windowsill: The ladder could slide away.
     explanation: Keep your body between the stiles.
   - id: m7
@@ -529,7 +529,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two dangerous actions with this tower.
-    text: A trained worker builds it. Ian locks the wheels. [He climbs up the outside.] He shuts the trapdoor. [Later, he stays on top while it is pushed along.]
+    text: A trained worker builds it. Ian locks all four of the wheels. [He climbs up the outside.] He shuts the trapdoor on the platform. [Later, he stays on top while it is pushed along.]
     explanation: Both actions can overturn a tower.
     hints:
       - Ask who is trained to do it.

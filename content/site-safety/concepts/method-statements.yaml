@@ -281,7 +281,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Rhys's two mistakes.
-    text: Rhys signs in. [He skips the induction, as he had one elsewhere last week.] He puts on his hard hat. [He leaves the gate open when he goes for lunch.] He signs out at five.
+    text: Rhys signs in at the site office when he arrives. [He skips the induction, as he had one elsewhere.] He puts on his hard hat before he enters the work area. [He leaves the gate open at lunch.] He signs out at five.
     explanation: Each site needs its own induction. An open gate lets children in.
     hints:
       - Every site is different.
@@ -333,7 +333,7 @@ questions:
     options:
       - A sales visit from a tool supplier: It is about safety.
       - A job interview: It is a safety briefing.
-      - A check of your hand tools: It is a briefing.
+      - A check of the hand tools that you own: It is a briefing.
       - A short talk on a safety topic
     explanation: It covers one topic that matters on that site.
   - id: m2
@@ -482,7 +482,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Only supervisors need to know the method.] The law requires risk assessments. A permit runs out. I should keep checking for new risks. [An experienced worker may skip steps.]'
+    text: '[Only supervisors need to know the method.] The law requires employers to assess risks. A permit runs out. I should keep checking for new hazards. [An experienced worker may skip steps.]'
     explanation: Everyone on the job must know the method and follow it.
     hints:
       - Ask what each document is for.

@@ -240,8 +240,8 @@ questions:
     prompt: You are not part of a lift. You see that a sling is starting to tear. What do you do?
     options:
       - Say nothing, as only the signaller may speak: Anyone can stop a lift.
-      - Run in and steady the load: It could fall on you.
-      - Report it at break time: It may fail in seconds.
+      - Run in and steady the load by hand: It could fall on you.
+      - Report it at your next break time: It may fail in seconds.
       - Keep clear and shout "Stop"
     explanation: Anyone who sees danger can stop the work.
     hints:
@@ -323,7 +323,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two unsafe actions during a lift.
-    text: The area is fenced off. [A labourer with no training hooks on the load.] One signaller guides the crane. [A joiner ducks under the barrier to save time.]
+    text: The area under the lift is fenced off with barriers. [An untrained labourer hooks on the load.] One signaller guides the crane. [A joiner ducks under the barrier.]
     explanation: Slinging needs training, and the zone applies to everyone.
     hints:
       - Ask where the machine or its load could move.
@@ -357,8 +357,8 @@ questions:
     difficulty: 2
     prompt: Why is a reversing vehicle so dangerous?
     options:
-      - Its brakes do not work: They work both ways.
-      - It makes more fumes: The danger is being hit.
+      - Its brakes do not work in reverse: They work both ways.
+      - Its engine gives off more fumes: The danger is being hit.
       - The driver's view is limited
       - It travels faster in reverse gear: It is usually slower.
     explanation: There are large blind spots behind plant.
@@ -390,10 +390,10 @@ questions:
     difficulty: 2
     prompt: What is the danger of standing between an excavator and a wall?
     options:
-      - Being splashed with mud: The main danger is crushing.
+      - Being splashed with mud from its tracks: The main danger is crushing.
       - Breathing in dust from the wall: The main danger is crushing.
       - Being crushed as it swings
-      - Blocking the light: The main danger is crushing.
+      - Blocking the light for the driver: The main danger is crushing.
     explanation: The back of the machine swings out as it slews.
   - id: m7
     pool: mock
@@ -452,7 +452,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap Olly's two mistakes.
-    text: Olly puts on his hi-vis. He waits at the crossing. He reports an oil leak. [The walkway is muddy, so he uses the vehicle route.] [He takes a lift on the side of a dumper.]
+    text: Olly puts on his hi-vis. He waits at the crossing until a lorry has passed. He reports an oil leak under one of the vans. [The walkway is muddy, so he uses the vehicle route.] [He takes a lift on the side of a dumper.]
     explanation: Keep to the walkway, and never ride without a proper seat.
     hints:
       - Think what the operator can see.

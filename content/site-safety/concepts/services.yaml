@@ -257,7 +257,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Pat's two mistakes.
-    text: Pat plugs into the transformer. She puts on goggles. She hangs the lead clear of the floor. [She leaves most of the cable wound on its reel.] [She changes the blade with the saw plugged in.]
+    text: Pat plugs her saw into the transformer for the site. She puts on goggles. She hangs the lead up, so that it is clear of the floor. [She leaves most of the cable wound on its reel.] [She changes the blade with the saw plugged in.]
     explanation: A wound reel can overheat, and a connected saw can start.
     hints:
       - Lower voltage means a smaller shock.
@@ -422,7 +422,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two dangers at this trench.
-    text: Its sides are supported. A ladder is tied in place. [A dumper is parked at the very edge.] [It was last inspected a week ago, before heavy rain.] It has barriers round it.
+    text: Its sides are supported along its whole length. A ladder is tied in place. [A dumper is parked at the very edge.] [It was last inspected a week ago, before heavy rain.] It has barriers round it.
     explanation: Weight and rain can both cause a collapse. It must be inspected each shift.
     hints:
       - 'The danger is often hidden: under the ground, or in the air.'

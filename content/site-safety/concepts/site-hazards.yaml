@@ -191,7 +191,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Accidents kill more builders than disease does.] Trips cause many injuries. A site changes from day to day. [New starters are the safest people on site.] An injury affects a whole family.'
+    text: '[Accidents kill more builders than disease does.] Slips and trips cause many of the injuries on sites. A site changes from day to day. [New starters are the safest people on site.] An injury affects a whole family.'
     explanation: Disease kills far more. New starters are at extra risk.
     hints:
       - Some things kill, some injure and some cause slow illness.
@@ -290,7 +290,7 @@ questions:
       - Safety law does not cover him yet: It covers him from the first minute.
       - He has forgotten his trade: His skill is the same. The site is new.
       - He may not wear a hard hat yet: He wears one from the start.
-      - He does not know its hazards yet
+      - He does not know the site's hazards yet
     explanation: Every site has its own layout, traffic and dangers.
     hints:
       - Some things kill, some injure and some cause slow illness.
@@ -328,7 +328,7 @@ questions:
     options:
       - Cover it with a sheet: That hides the nails.
       - Step over it carefully: The next person may not see it.
-      - Leave it for that firm to clear: not-mine
+      - Leave it for that firm: not-mine
       - Move it safely, and report it
     explanation: A hazard is everyone's concern, whoever left it.
     hints:

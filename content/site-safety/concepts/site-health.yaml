@@ -174,7 +174,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: Tinnitus can be permanent. [Lost hearing comes back after a holiday.] [It is fine to lift my ear defenders for a chat in the noise.] HAVS affects grip. Health checks find damage early.
+    text: Tinnitus caused by loud noise can be permanent. [Lost hearing comes back after a holiday.] [It is fine to lift my ear defenders for a chat in the noise.] HAVS affects grip. Regular health checks can find damage early.
     explanation: The damage does not heal, and even short gaps remove much of the protection.
     hints:
       - This damage builds up slowly, and does not heal.
@@ -229,7 +229,7 @@ questions:
     prompt: The dumper driver smells of alcohol at 8 am. He says that he has slept it off. What do you do?
     options:
       - Watch how he drives: His first mistake could kill.
-      - Buy him a coffee before he starts work: sleep-it-off
+      - Buy him a coffee before he starts: sleep-it-off
       - Keep out of his way: Others are still at risk.
       - Tell the supervisor before he drives
     explanation: He may still be unfit, and could kill someone.
@@ -350,8 +350,8 @@ questions:
     options:
       - Do the whole job without a break: Long spells do more harm.
       - Use it in short spells
-      - Grip it more tightly: That passes on more vibration.
-      - Keep your hands cold: Cold makes it worse.
+      - Grip it as tightly as you can: That passes on more vibration.
+      - Keep your hands cold as you work: Cold makes it worse.
     explanation: Less time on the tool means less harm.
   - id: m4
     pool: mock
@@ -381,7 +381,7 @@ questions:
     difficulty: 3
     prompt: A worker drank heavily until 1 am. What is true at 7 am?
     options:
-      - He may still be unfit for work
+      - He may still be unfit
       - He is fit if he feels fine: Alcohol harms judgement of that too.
       - He is fit once he has had some coffee: sleep-it-off
       - He is fit if he has slept: sleep-it-off
@@ -426,7 +426,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap Gary's two mistakes.
-    text: Gary picks the low-vibration drill. He keeps his hands warm. He wears ear defenders. [He grips it as hard as he can.] [He keeps quiet about his numb fingers.]
+    text: Gary picks the low-vibration drill from the store. He keeps his hands warm. He wears ear defenders. [He grips it as hard as he can.] [He keeps quiet about his numb fingers.]
     explanation: A hard grip passes on more vibration. Numbness must be reported.
     hints:
       - This damage builds up slowly, and does not heal.
@@ -468,7 +468,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[A cold shower sobers you up.] [Asking about suicide makes it more likely.] Sites may test for drugs. Stress can affect safety. Samaritans answer at any hour.'
+    text: '[A cold shower sobers you up.] [Asking about suicide makes it more likely.] Building sites may test their workers for drugs. Stress can affect how safely you work. Samaritans answer at any hour.'
     explanation: Only time clears alcohol. Asking about suicide can save a life.
     hints:
       - You need to be alert to be safe on site.

@@ -137,7 +137,7 @@ questions:
     difficulty: 1
     prompt: Where should propane cylinders be stored?
     options:
-      - In a locked cage outdoors
+      - In a locked cage in the open air
       - In a trench: Leaking gas would collect there.
       - In the drying room: lock-inside
       - In a locked steel container: lock-inside
@@ -174,7 +174,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two mistakes in this hot work.
-    text: The roofer gets a permit. [He leaves a pile of packaging beside the work.] He keeps an extinguisher near. He shuts the gas valve afterwards. [Everyone goes home as soon as he finishes.]
+    text: The roofer gets a hot work permit before he starts. [He leaves a pile of packaging beside the work.] He keeps an extinguisher within reach as he works. He shuts the gas valve afterwards. [Everyone goes home as soon as he finishes.]
     explanation: Fuel must be cleared first. A hidden fire can smoulder, so someone must keep watch.
     hints:
       - Ask where a leak would go.
@@ -229,7 +229,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two actions that harm the environment.
-    text: Kim saves long offcuts for later. She puts metal in the metal skip. [She rinses a mortar tub over a road drain.] [She burns the empty bags.] She reports a bird's nest.
+    text: Kim saves long offcuts for later. She puts scrap metal in the skip marked for it. [She rinses a mortar tub over a road drain.] [She burns the empty bags.] She reports a bird's nest.
     explanation: Cement water pollutes rivers, and site waste must not be burnt.
     hints:
       - Ask where it will end up.
@@ -327,10 +327,10 @@ questions:
     difficulty: 2
     prompt: Why is leaking LPG so dangerous near a trench?
     options:
-      - It rises and blows away: LPG is heavier than air.
+      - It rises quickly and blows away: LPG is heavier than air.
       - It sinks and collects there
       - It makes the sides of the trench soft: The danger is explosion.
-      - It freezes the soil: The danger is explosion.
+      - It freezes the soil at the bottom: The danger is explosion.
     explanation: One spark can then light it.
   - id: m2
     pool: mock
@@ -352,7 +352,7 @@ questions:
       - To make them easier to count: That is not the safety reason.
       - To cut down noise: They make no noise.
       - To reduce the risk of fire
-      - To stop them from fading: That is not the safety reason.
+      - To stop them from fading in the sun: That is not the safety reason.
     explanation: Combustible means able to burn.
   - id: m4
     pool: mock
@@ -361,8 +361,8 @@ questions:
     prompt: What must you do before you refuel a petrol tool?
     options:
       - Take it indoors, out of the wind: Vapour builds up indoors.
-      - Leave it running slowly: It could light the vapour.
-      - Stand it over a drain: A spill would pollute water.
+      - Leave the engine running slowly: It could light the vapour.
+      - Stand it over a drain to catch drips: A spill would pollute water.
       - Turn it off and let it cool
     explanation: A hot engine can light petrol vapour.
   - id: m5

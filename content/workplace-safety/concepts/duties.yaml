@@ -197,7 +197,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two things that break the law.
-    text: Dev reports a loose stair rail. [His employer takes £20 from his pay for safety training.] Dev leaves a room that smells strongly of gas. [A colleague sprays an extinguisher as a joke.]
+    text: Dev tells his supervisor about a loose stair rail. [His employer charges him £20 for safety training.] Dev leaves a room because it smells strongly of gas. [A colleague sprays an extinguisher as a joke.]
     explanation: Employers cannot charge for safety, and nobody may misuse safety equipment.
     hints:
       - Both employers and workers have duties.
@@ -249,7 +249,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[An inspector must book a visit first.] A council can enforce safety law. A worker can be fined. [There is no crime unless someone is hurt.] A court can send a manager to prison.'
+    text: '[An inspector must book a visit first.] A local council can enforce health and safety law. A worker can be fined for breaking the law. [There is no crime unless someone is hurt.] A court can send a guilty manager to prison.'
     explanation: Inspectors can arrive without warning, and creating a risk is enough to break the law.
     hints:
       - Think how people learn the rules, and who checks them.
@@ -364,7 +364,7 @@ questions:
     options:
       - Repair any faulty equipment: Repairs need a competent person.
       - Hold a first aid certificate: Only first aiders need one.
-      - Carry out the risk assessments for the whole firm: That is the employer's duty.
+      - Write the firm's risk assessments: That is the employer's duty.
       - Take reasonable care of themselves and others
     explanation: This duty is in the Health and Safety at Work Act.
   - id: m3
@@ -409,7 +409,7 @@ questions:
       - Stop, move to safety and report it
       - Ask a workmate to do it instead of you: That moves the danger to them.
       - Go home and say nothing: Others would still be at risk.
-      - Finish it, then make a complaint: You could be hurt first.
+      - Finish the task, and then make a complaint: You could be hurt first.
     explanation: You have the right to stop, and a duty to report.
   - id: m7
     pool: mock
@@ -418,7 +418,7 @@ questions:
     prompt: What does "competent" mean?
     options:
       - Being the quickest person at a task: Speed is not safety.
-      - Having worked for the same firm for over a year: Time alone is not enough.
+      - Having worked at a firm for a year: Time alone is not enough.
       - Being willing to try any job: Willingness is not skill.
       - Having the skills, knowledge and experience
     explanation: Competence comes from training, knowledge, skill and experience.
@@ -461,7 +461,7 @@ questions:
     difficulty: 2
     prompt: What is the health and safety law poster for?
     options:
-      - Proving that the workplace is safe: A poster proves nothing.
+      - Proving to visitors that the workplace is safe: A poster proves nothing.
       - Telling workers their rights and duties
       - Showing the fire exits: Green signs do that.
       - Listing all the accidents from the past year: The accident book does that.
@@ -514,7 +514,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Agency workers are not protected.] I must think of other people''s safety. I can move away from serious danger. [I need report only the dangers that I caused.] My employer must protect visitors.'
+    text: '[Agency workers are not protected.] I must think of other people''s safety. I can move away from serious danger. [I need report only the dangers that I caused.] My employer must also protect visitors.'
     explanation: The law protects all workers, and you must report any danger that you find.
     hints:
       - Both employers and workers have duties.

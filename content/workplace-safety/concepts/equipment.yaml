@@ -314,7 +314,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Fran's two mistakes.
-    text: Fran ties back her hair. [She leaves her lanyard on.] She checks the guard. When the rollers jam, she presses stop. [She reaches straight in to pull the paper out.]
+    text: Fran ties back her long hair. [She leaves her lanyard on.] She checks the guard. When the rollers jam, she presses the stop button. [She reaches straight in to pull the paper out.]
     explanation: A lanyard can be drawn in. She must isolate the machine before reaching in.
     hints:
       - A machine cannot tell you from its work.
@@ -326,7 +326,7 @@ questions:
     difficulty: 1
     prompt: You find a tool with a damaged cable. What should you do?
     options:
-      - Wrap the cable in insulating tape: own-repair
+      - Wrap the cable in tape: own-repair
       - Take it out of use and report it
       - Use it for short jobs: One touch can kill.
       - Use it with rubber gloves on: It is still dangerous.
@@ -370,7 +370,7 @@ questions:
     difficulty: 1
     prompt: What is a machine guard for?
     options:
-      - Keeping the machine clean and dry: Its job is to protect people.
+      - Keeping the machine clean: Its job is to protect people.
       - Making the work faster: Its job is to prevent injury.
       - Stopping theft: Its job is to prevent injury.
       - Keeping people from moving parts
@@ -442,7 +442,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[A fuse will save me from a shock.] I should look at a cable before use. [A new test label means that I need not check.] Water makes a shock more likely. Repairs need a competent person.'
+    text: '[A fuse will save me from a shock.] I should look at a cable for damage before I use it. [A new test label means that I need not check.] Water makes an electric shock more likely. Repairs must be done by a competent person.'
     explanation: A fuse protects equipment, and damage can happen after any test.
     hints:
       - You cannot see electricity, so look for damage.

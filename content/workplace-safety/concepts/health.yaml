@@ -225,7 +225,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Shouted threats do not count as violence.] [Stress is a private matter that employers can ignore.] Bullying can cause stress. Tiredness slows reactions. A GP can help with stress.'
+    text: '[Shouted threats do not count as violence.] [Stress is a private matter that employers can ignore.] Bullying at work can be a serious cause of stress. Tiredness slows reactions. A GP can help with stress.'
     misconception: put-up
     explanation: Threats are violence, and employers must assess stress.
     hints:
@@ -348,7 +348,7 @@ questions:
     prompt: What is ergonomics?
     options:
       - Fitting the work to the person
-      - Testing electrical items: That is PAT.
+      - Testing electrical items for faults: That is PAT.
       - Training people to work more quickly: It is about fit, not speed.
       - Cutting the cost of equipment: It is about fit, not cost.
     explanation: Good ergonomics reduces strain.
@@ -371,7 +371,7 @@ questions:
     options:
       - It is a hazard only for drivers: It affects every kind of work.
       - It slows reactions and harms judgement
-      - It makes protective equipment fit badly: It affects the brain.
+      - It makes PPE fit badly: It affects the brain.
       - It makes people work too carefully: It makes people less careful.
     explanation: A person who has been drinking puts others at risk too.
   - id: m6
@@ -382,7 +382,7 @@ questions:
     options:
       - Keeping their visits secret: Someone must know where they are.
       - Longer shifts: Tiredness adds risk.
-      - Turning their phone off: They need a way to call for help.
+      - Turning their phone off on visits: They need a way to call for help.
       - Agreed times to check in
     explanation: A missed check-in shows that help may be needed.
 sealedQuestions:
@@ -464,7 +464,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Dina visits clients alone. Tap her two unsafe choices.
-    text: She shares her diary with the office. [She adds a visit without telling anyone.] She keeps her phone charged. She leaves when a client threatens her. [She does not report it, as she was not hurt.]
+    text: She shares her diary of visits with the office. [She adds a visit without telling anyone.] She keeps her phone charged. She leaves when a client starts to threaten her. [She does not report it, as she was not hurt.]
     explanation: Someone must know where she is. A report protects the next visitor.
     hints:
       - Health includes the mind as well as the body.

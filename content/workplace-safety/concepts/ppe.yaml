@@ -177,9 +177,9 @@ questions:
     difficulty: 3
     prompt: Your chemical glove splits. You have five minutes of cleaning left. What do you do?
     options:
-      - Put some tape over the split and carry on: any-ppe
+      - Tape over the split and carry on: any-ppe
       - Change into gardening gloves: any-ppe
-      - Finish, as there is so little left to do: quick-job
+      - Finish, as there is so little left: quick-job
       - Stop, wash your hand and get a new pair
     explanation: A split glove can trap the chemical against your skin.
     hints:
@@ -284,7 +284,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap Kai's two mistakes.
-    text: Kai checks his boots. He asks for smaller gloves. He hangs his hi-vis up to dry. [He drills air holes in his hard hat.] [He uses his reading glasses as eye protection.]
+    text: Kai checks his boots for damage before his shift. He asks for smaller gloves. He hangs his hi-vis up to dry. [He drills air holes in his hard hat.] [He uses his reading glasses as eye protection.]
     explanation: Never alter PPE. Ordinary glasses can shatter, and leave gaps.
     hints:
       - PPE must suit both the hazard and the person.
@@ -372,7 +372,7 @@ questions:
     difficulty: 2
     prompt: What should you do with PPE before each use?
     options:
-      - Wash it in solvent: Solvent can weaken it.
+      - Wash it in a strong solvent: Solvent can weaken it.
       - Sign the accident book: That is for accidents.
       - Cut it to fit: Never alter PPE.
       - Check it for damage

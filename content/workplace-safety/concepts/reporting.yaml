@@ -207,7 +207,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the two sentences that do not belong in an accident record.
-    text: It happened at 2 pm in the kitchen. [Paul is always clumsy.] He slipped on oil by the fryer. He bruised his right knee. [I expect that the night staff spilt it.]
+    text: It happened at 2 pm in the kitchen. [Paul has always been clumsy.] He slipped on some oil on the floor by the fryer. He bruised his right knee. [I expect that the night staff spilt it.]
     explanation: A record gives facts. It leaves out opinions and guesses.
     hints:
       - 'There are two levels: your workplace''s record, and a report to the HSE.'
@@ -271,7 +271,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A worker falls from steps and hurts his back. Tap the two mistakes.
-    text: Sue checks that nothing else can fall. [She pulls him up onto a chair.] She calls 999 and the first aider. [She throws the broken steps in the skip.] She tells her manager.
+    text: Sue checks that nothing else can fall on them. [She pulls him up onto a chair.] She calls 999 and sends for the first aider. [She throws the broken steps in the skip.] She tells her manager what happened.
     explanation: Moving him could do more harm. The steps are evidence of the cause.
     hints:
       - Look after people first, and then find the cause.
@@ -330,7 +330,7 @@ questions:
     prompt: What is a near miss?
     options:
       - A day off sick: That is an absence.
-      - An accident that causes a small injury: That is still an accident.
+      - An accident with a small injury: That is still an accident.
       - A job that is finished late: It is about safety.
       - An event that could have caused harm
     explanation: Nobody was hurt, but they could have been.
@@ -375,7 +375,7 @@ questions:
     options:
       - A supply of painkillers: Tablets do not belong in the kit.
       - None, if there are under five staff: Every workplace needs some.
-      - A nurse and a treatment room: Few workplaces need these.
+      - A nurse and a separate treatment room: Few workplaces need these.
       - A kit and an appointed person
     explanation: Staff must also be told what the arrangements are.
   - id: m6

@@ -368,7 +368,7 @@ questions:
     difficulty: 1
     prompt: What does "risk" mean?
     options:
-      - An accident that has already happened: Risk is about what could happen.
+      - An accident that has happened: Risk is about what could happen.
       - A broken safety rule: That may raise a risk, but is not its meaning.
       - Any dangerous object: hazard-is-risk
       - How likely and how serious harm is
@@ -481,7 +481,7 @@ questions:
       - It works even if people do not notice it
       - It always costs less to put up: It often costs more.
       - It is quicker to move: That does not make it safer.
-      - It removes the need for any risk assessment: An assessment is still needed.
+      - It replaces the risk assessment: An assessment is still needed.
     explanation: A sign depends on people seeing it and obeying it.
 sealedQuestions:
   - id: s1
@@ -527,7 +527,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Tap the two engineering controls.
-    text: '[A guard covers the blade.] Staff wear gloves. A sign warns of dust. [A fan draws dust away.] New staff are trained.'
+    text: '[A guard covers the blade.] Staff wear gloves at the saw. A sign warns of dust. [A fan draws dust away.] New staff are trained.'
     explanation: Guards and fans keep people and hazards apart.
     hints:
       - Ask whether the control works when someone forgets.

@@ -264,7 +264,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Tap the two actions that make a fall more likely.
-    text: Jon shuts the drawer. [He reads a message on the stairs.] [He steps over a spill because it is not his.] He reports a broken light. He wears shoes with a good grip.
+    text: Jon shuts the drawer. [He reads a message on the stairs.] [He steps over a spill because it is not his.] He reports a broken light in the hall. He wears flat shoes with a good grip.
     explanation: Watch the stairs, and never leave a spill for the next person.
     hints:
       - Ask what your foot would meet.
@@ -451,7 +451,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Ruth is putting up a poster. Tap her two mistakes.
-    text: She checks the stepladder. [She sets one of its feet on a book to level it.] She locks it open. [She leans far out to reach the last corner.] She climbs down facing the steps.
+    text: She checks the stepladder for damage before use. [She sets one of its feet on a book to level it.] She locks it open. [She leans far out to reach the last corner.] She climbs down slowly, facing the stepladder.
     explanation: Steps need a firm, level floor. She should move them instead of leaning.
     hints:
       - 'Think about what could kill: a fall, or a vehicle.'

@@ -416,7 +416,7 @@ questions:
     prompt: Why should you wash your hands before you eat at work?
     options:
       - To avoid breathing in fumes: Washing does not protect your lungs.
-      - To keep the canteen tables looking clean: The main reason is your health.
+      - To keep the canteen tables clean: The main reason is your health.
       - To make your gloves last: The main reason is your health.
       - To avoid swallowing harmful substances
     explanation: Dirty hands carry substances to your mouth.
@@ -427,7 +427,7 @@ questions:
     prompt: Which PPE suits pouring a corrosive liquid?
     options:
       - Ear defenders and boots: Your hands and eyes are bare.
-      - Chemical gloves and goggles
+      - Chemical-resistant gloves and goggles
       - Cloth gloves and a dust mask: Cloth soaks up liquid, and your eyes are bare.
       - A hard hat and hi-vis: These do not stop a splash.
     explanation: Corrosives burn the skin and eyes.
@@ -460,7 +460,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements that are wrong.
-    text: '[Anything with no label is safe.] Germs can be hazardous substances. Some chemicals pass through skin. Wet work can damage hands. [A harmful gas always has a smell.]'
+    text: '[Anything that has no label is safe.] Germs can be hazardous substances. Some chemicals pass through skin. Wet work can damage hands. [A harmful gas always has a smell.]'
     explanation: Many hazards have no label and no smell.
     hints:
       - Ask how the substance could get into the body.
@@ -497,7 +497,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the cleaner's two mistakes.
-    text: She reads the label. She puts on gloves. [She pours some descaler into a mug to carry it upstairs.] She opens a window. [She eats a biscuit with her gloves still on.]
+    text: She reads the label on the bottle before she starts. She puts on gloves. [She pours descaler into a mug to carry it upstairs.] She opens a window. [She eats a biscuit with her gloves still on.]
     explanation: Someone could drink from the mug. Dirty gloves carry chemicals to her mouth.
     hints:
       - Follow the label and the COSHH assessment.
