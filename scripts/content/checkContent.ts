@@ -34,7 +34,7 @@ const RULES = [
   checkTutoring,
 ];
 
-export interface CheckedContent {
+interface CheckedContent {
   /** Those with no fault in their own files or in a concept that they use. */
   courses: BuiltInCourse[];
   faults: Fault[];
