@@ -7,7 +7,7 @@ serves:
   - qualifications: ['Health (and|&) Safety (in|within) the Workplace']
     kinds: [Award]
     covers: part
-    lacks: It teaches the main topics. Each awarding body sets its own syllabus, and yours may add others, such as noise and vibration.
+    lacks: It teaches the main topics. Each awarding body sets its own syllabus, and yours may add others.
 sources:
   - { title: Health and Safety at Work etc. Act 1974, publisher: legislation.gov.uk }
   - { title: Managing risks and risk assessment at work, publisher: Health and Safety Executive }
@@ -18,6 +18,9 @@ sources:
   - { title: Electrical safety and you (INDG231), publisher: Health and Safety Executive }
   - { title: Working with substances hazardous to health (INDG136), publisher: Health and Safety Executive }
   - { title: Working with display screen equipment (INDG36), publisher: Health and Safety Executive }
+  - { title: 'Noise at work: a brief guide to controlling the risks (INDG362)', publisher: Health and Safety Executive }
+  - { title: 'Hand-arm vibration at work: a brief guide (INDG175)', publisher: Health and Safety Executive }
+  - { title: Control back-pain risks from whole-body vibration (INDG242), publisher: Health and Safety Executive }
   - { title: 'RIDDOR: types of reportable incidents', publisher: Health and Safety Executive }
   - { title: Eye injuries, publisher: NHS }
 checkedOn: 2027-01-09
@@ -34,7 +37,7 @@ modules:
   - id: staying-well
     title: Staying healthy
     requires: [basics]
-    concepts: [substances, health]
+    concepts: [substances, health, noise-vibration]
     assessments: [leisure-centre, desk-check]
   - id: emergencies
     title: Fire, first aid and reporting

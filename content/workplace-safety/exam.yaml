@@ -6,11 +6,11 @@ passMark: 66
 topics:
   - { id: duties, title: Duties and the law, weight: 13, concepts: [duties] }
   - { id: risk, title: Risk assessment, weight: 13, concepts: [risk-assessment] }
-  - { id: safety, title: 'Falls, equipment, PPE and signs', weight: 23, concepts: [slips-and-falls, equipment, ppe] }
+  - { id: safety, title: 'Falls, equipment, PPE and signs', weight: 21, concepts: [slips-and-falls, equipment, ppe] }
   - { id: handling, title: Manual handling, weight: 10, concepts: [manual-handling/injuries, manual-handling/lifting] }
-  - { id: health, title: Substances and health, weight: 14, concepts: [substances, health] }
+  - { id: health, title: 'Substances, noise, vibration and health', weight: 17, concepts: [substances, health, noise-vibration] }
   - { id: fire, title: Fire, weight: 13, concepts: [fire-safety/prevention, fire-safety/evacuation] }
-  - { id: incidents, title: First aid and reporting, weight: 14, concepts: [first-aid/primary-survey, reporting] }
+  - { id: incidents, title: First aid and reporting, weight: 13, concepts: [first-aid/primary-survey, reporting] }
 booking:
   - Ask your employer first. Many book the exam and pay for it.
   - Colleges and training companies run it, often at the end of a one-day course.

@@ -30,20 +30,20 @@ statements:
     assessedBy: [risk-assessment.z3, risk-assessment.s3]
   - number: '3.1'
     says: Describe the hazards in different workplaces.
-    taughtIn: [slips-and-falls, equipment, substances, health, fire-safety/prevention, manual-handling/injuries]
-    assessedBy: [slips-and-falls.s1, equipment.s1, substances.s5, health.s4, fire-safety/prevention.s1, manual-handling/injuries.s1]
+    taughtIn: [slips-and-falls, equipment, substances, health, noise-vibration, fire-safety/prevention, manual-handling/injuries]
+    assessedBy: [slips-and-falls.s1, equipment.s1, substances.s5, health.s4, noise-vibration.q9, fire-safety/prevention.s1, manual-handling/injuries.s1]
   - number: '3.2'
     says: Describe the harm that hazards do to people, work and the environment.
-    taughtIn: [substances, equipment, health, manual-handling/injuries]
-    assessedBy: [substances.q2, substances.s2, equipment.q7, health.z2, manual-handling/injuries.s4]
+    taughtIn: [substances, equipment, health, noise-vibration, manual-handling/injuries]
+    assessedBy: [substances.q2, substances.s2, equipment.q7, health.z2, noise-vibration.s1, noise-vibration.s2, manual-handling/injuries.s4]
   - number: '3.3'
     says: Explain the hierarchy of control.
     taughtIn: [risk-assessment]
     assessedBy: [risk-assessment.q6, risk-assessment.s6]
   - number: '3.4'
     says: Give controls for common hazards.
-    taughtIn: [slips-and-falls, equipment, substances, health, ppe, manual-handling/lifting, fire-safety/prevention]
-    assessedBy: [slips-and-falls.s2, equipment.s6, substances.s4, health.s2, ppe.s1, manual-handling/lifting.s3, fire-safety/prevention.q2, hotel-morning, leisure-centre]
+    taughtIn: [slips-and-falls, equipment, substances, health, noise-vibration, ppe, manual-handling/lifting, fire-safety/prevention]
+    assessedBy: [slips-and-falls.s2, equipment.s6, substances.s4, health.s2, noise-vibration.s4, noise-vibration.s5, noise-vibration.s6, ppe.s1, manual-handling/lifting.s3, fire-safety/prevention.q2, hotel-morning, leisure-centre]
   - number: '4.1'
     says: Give the common causes of accidents and ill health.
     taughtIn: [reporting, slips-and-falls, health]
