@@ -262,10 +262,10 @@ questions:
             parts:
               - size: 1
                 label: '1'
-                tone: cool
+                tone: danger
               - size: 1
                 label: '1'
-                tone: cool
+                tone: danger
           - label: Blue
             parts:
               - size: 1

@@ -596,10 +596,10 @@ questions:
             parts:
               - size: 1
                 label: '?'
-                tone: caution
+                tone: cool
               - size: 1
                 label: '?'
-                tone: caution
+                tone: cool
           - label: Yellow, 15 litres
             parts:
               - size: 1

@@ -77,7 +77,7 @@ lessons:
           kind: barModel
           title: The whole bar is 1
           bars:
-            - { label: All the counters, parts: [ { size: 2, label: Red 0.4 }, { size: 1, label: Blue, tone: cool }, { size: 1, label: Blue, tone: cool }, { size: 1, label: Green, tone: cool } ] }
+            - { label: All the counters, parts: [ { size: 2, label: Red 0.4, tone: danger }, { size: 1, label: Blue, tone: cool }, { size: 1, label: Blue, tone: cool }, { size: 1, label: Green, tone: good } ] }
         steps:
           - Blue and green share 1 − 0.4 = 0.6.
           - Green is 1 part, and blue is 2 parts. That is 3 parts.
