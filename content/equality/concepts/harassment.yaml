@@ -395,7 +395,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two statements are wrong?
-    text: '[It never counts at a leaving party.] A man can be sexually harassed by a colleague. A message in a group chat can be harassment. Some harassment is also a crime. [Staying silent means that you agree.]'
+    text: 'A man can be sexually harassed by a colleague. [It never counts at a leaving party.] A message in a group chat can be harassment. [Staying silent means that you agree.] Some harassment is also a crime.'
     explanation: Work events can count, and silence is not agreement.
     hints:
       - Ask whether the behaviour is sexual, and whether it is wanted.

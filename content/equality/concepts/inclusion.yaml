@@ -189,7 +189,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows that this diverse team is not inclusive?
-    text: The team's ages run from 18 to 67. Its members speak six languages. Half of the staff work part time, and two of them work from home. [The same three friends make every decision over lunch.]
+    text: The team's ages run from 18 to 67. Its members speak six languages. [The same three friends make every decision over lunch.] Half of the staff work part time, and two of them work from home.
     misconception: mix-is-enough
     explanation: Three sentences describe the mix. One shows that most people have no say.
     hints:

@@ -323,7 +323,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence should be left out of this record?
-    text: It was 9 am on 14 January. We were in the staff room. Carl said that I was too old to be useful. Priya was by the sink. [He is probably still bitter about his divorce.]
+    text: It was 9 am on 14 January. We were in the staff room. Carl said that I was too old to be useful. [He is probably still bitter about his divorce.] Priya was by the sink.
     explanation: A guess about motives is not evidence.
     hints:
       - Recall what Hana did, and what protected Ben.

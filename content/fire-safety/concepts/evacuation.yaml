@@ -452,7 +452,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two beliefs that could cost a life.
-    text: '[The alarm always calls the fire service.] Closed doors slow smoke down. The nearest exit may be one that I never use. Visitors may not know the nearest way out. [I can go back in as soon as the bell stops.]'
+    text: 'Closed doors slow smoke down. The nearest exit may be one that I never use. [The alarm always calls the fire service.] Visitors may not know the nearest way out. [I can go back in as soon as the bell stops.]'
     explanation: Someone must call 999. A silent alarm does not mean that the building is safe.
     hints:
       - 'People come first: warn them, then leave.'
@@ -494,7 +494,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two statements about PEEPs that are wrong.
-    text: '[A short-term injury does not count.] A PEEP is agreed with the person that it is for. [The plan can be to leave the person for firefighters.] Helpers need training. A PEEP should be practised.'
+    text: 'A PEEP is agreed with the person that it is for. [A short-term injury does not count.] Helpers need training. [The plan can be to leave the person for firefighters.] A PEEP should be practised.'
     explanation: Short-term needs count, and the employer must plan the whole escape.
     hints:
       - Keep a shut door between people and the smoke.

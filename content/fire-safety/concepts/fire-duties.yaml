@@ -170,7 +170,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: A café owner has two staff. Tap the two things that she has got wrong.
-    text: '[We are too small to need a recorded assessment.] [Our new fryer is no reason to review anything.] I am the responsible person. My new staff need fire training when they first start. The fire authority can come and inspect my café.'
+    text: 'I am the responsible person. My new staff need fire training when they first start. [We are too small to need a recorded assessment.] [Our new fryer is no reason to review anything.] The fire authority can come and inspect my café.'
     explanation: Every workplace must record its assessment, and review it after a change.
     hints:
       - Ask who controls the workplace.

@@ -502,7 +502,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the two statements that are wrong.
-    text: '[Flames kill far more people than smoke does.] Smoke can climb stairs to other floors. [You can smell carbon monoxide.] A closed door slows the spread of smoke. Heat can travel along a metal pipe.'
+    text: 'Smoke can climb stairs to other floors. [Flames kill far more people than smoke does.] A closed door slows the spread of smoke. Heat can travel along a metal pipe. [You can smell carbon monoxide.]'
     explanation: Smoke is the main killer, and carbon monoxide has no smell.
     hints:
       - Think about where heat and smoke go.

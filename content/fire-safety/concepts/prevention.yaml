@@ -280,7 +280,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Mia is closing the café. Tap the two actions that risk a fire.
-    text: '[She stacks cardboard against the back wall outside.] [She leaves a vape charging on a cushion.] She turns off the grill and checks that it has cooled. She locks the bins. She shuts all of the inside doors on her way out.'
+    text: 'She turns off the grill and checks that it has cooled. [She leaves a vape charging on a cushion.] [She stacks cardboard against the back wall outside.] She locks the bins. She shuts all of the inside doors on her way out.'
     explanation: Rubbish by a wall invites arson. A battery on a cushion can overheat.
     hints:
       - Look for heat that is close to something that burns.

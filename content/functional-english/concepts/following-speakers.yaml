@@ -369,7 +369,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: You hear this. Which word most needs a follow-up question?
-    text: The office will close on 3 June for [several] days.
+    text: The warehouse will close on 3 June for [several] days.
     explanation: '"Several" does not tell you how many.'
     hints:
       - Work out what you still do not know.

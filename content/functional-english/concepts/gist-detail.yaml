@@ -605,7 +605,7 @@ sealedQuestions:
     options:
       - A phone that fell in the bath after a week: missed-condition
       - A dead battery after five months
-      - A dead screen after two years: missed-condition
+      - A screen that fails after two years: missed-condition
     explanation: It is within a year, and water did not cause it.
     hints:
       - Find the rule that applies.

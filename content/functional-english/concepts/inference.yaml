@@ -137,9 +137,9 @@ questions:
     prompt: '"This is my fourth letter to you on this subject." What does the writer imply?'
     options:
       - She enjoys writing letters to companies: too-far
-      - She is going to court: too-far
+      - She is about to take the company to court: too-far
       - The problem has not been dealt with
-      - The post is slow: too-far
+      - The post in her area has been very slow: too-far
     explanation: She would not need a fourth letter if the first three had worked.
     hints:
       - Find the details that the writer chose to give.
@@ -298,7 +298,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which word shows that the writer disapproves?
-    text: A group of teenagers was [loitering] near the shop at six.
+    text: A group of teenagers was [loitering] near the supermarket at six.
     explanation: '"Loitering" suggests that they were up to no good. "Waiting" would be plain.'
     hints:
       - Work out the plain facts first.

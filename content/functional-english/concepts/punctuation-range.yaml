@@ -270,7 +270,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Which word should have a colon after it?
-    text: The job has two [drawbacks] long hours and low pay.
+    text: The apprenticeship has two [drawbacks] long hours and low pay.
     explanation: The list of drawbacks follows a whole sentence.
     hints:
       - Check whether the first part makes sense alone.

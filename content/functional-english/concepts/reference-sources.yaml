@@ -374,9 +374,9 @@ questions:
     pool: quiz
     prompt: Where would you usually find an appendix?
     options:
-      - At the end
+      - At the end of a document
       - On the front cover: The cover has the title.
-      - In a key: A key explains symbols.
+      - In a map key: A key explains symbols.
     explanation: An appendix is extra material at the end.
     hints:
       - Decide what kind of information you need.
@@ -525,7 +525,7 @@ sealedQuestions:
 
         ¹ Norton Council traffic count, 2026.
     options:
-      - To explain the meaning of a difficult word: No word is explained.
+      - To explain a difficult word: No word is explained.
       - To give an opinion: It names a record.
       - To show where the fact came from
     explanation: It gives the source, so that readers can check.

@@ -165,7 +165,7 @@ questions:
     difficulty: 3
     prompt: 'A leaflet on giving up smoking begins: "I smoked for thirty years, so I know." Why use this voice?'
     options:
-      - To sound like an official medical report: A report would be impersonal.
+      - To sound like a medical report: A report would be impersonal.
       - To sound like someone who understands
       - To give clear steps: There are no steps here.
     explanation: Readers may trust a person who has been through the same thing.
@@ -231,7 +231,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which word makes the tone sceptical?
-    text: The new timetable will [supposedly] make every journey quicker.
+    text: The new timetable will [supposedly] make every journey more comfortable.
     explanation: '"Supposedly" shows that the writer doubts the claim.'
     hints:
       - Pick out the words that show feeling.

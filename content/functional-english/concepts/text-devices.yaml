@@ -155,7 +155,7 @@ questions:
     options:
       - It carries rescue equipment: literal
       - They depend on it
-      - It is slow: A lifeline has nothing to do with speed.
+      - It is a slow way to travel: A lifeline has nothing to do with speed.
     explanation: A lifeline is a rope that saves someone. They could not manage without the bus.
     hints:
       - Ask whether it paints a picture or offers proof.

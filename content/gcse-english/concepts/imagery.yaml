@@ -218,7 +218,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap the one word that makes the alarm clock seem like a person.
-    text: At five, in the cold and the dark, the alarm clock [nagged] until he got up.
+    text: At five, in the cold and the darkness, the alarm clock [nagged] until he got up.
     explanation: A clock can ring, but only a person can nag. It seems to be always finding fault with him.
     hints:
       - Say the words in your head, and picture them.
@@ -466,7 +466,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Tap the one word that makes the sea seem like a person.
-    text: Far below the path, the grey sea [muttered] among the rocks.
+    text: Far below the lighthouse, the grey sea [muttered] among the rocks.
     explanation: Muttering is human. It makes the sea seem bad-tempered.
     hints:
       - Find the two things that are compared, or say the words in your head.

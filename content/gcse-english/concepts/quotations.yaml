@@ -135,7 +135,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Tap the one word that best shows that Karl is angry.
-    text: Karl read the letter, put it in his pocket and [slammed] the door behind him.
+    text: Karl read the letter, put the envelope in his pocket and [slammed] the door behind him.
     explanation: He could read a letter or pocket it in any mood. Only "slammed" shows anger.
     hints:
       - A good quotation is short and exact, and proves the point.
@@ -354,7 +354,7 @@ sealedQuestions:
     type: tap
     difficulty: 1
     prompt: Tap the one word that best shows that Bill is very hungry.
-    text: Bill sat down, pulled the plate towards him and [devoured] the pie.
+    text: Bill sat down, pulled the plate towards him and [devoured] the sandwiches.
     explanation: '"Devoured" means ate fast and greedily.'
     hints:
       - Be clear about the point that needs proof.

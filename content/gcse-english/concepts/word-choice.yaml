@@ -250,7 +250,7 @@ questions:
     difficulty: 1
     pool: quiz
     prompt: Tap the verb.
-    text: The thin, grey smoke [coiled] above the silent town.
+    text: The thin, grey smoke [coiled] above the silent village.
     explanation: '"Coiled" is what the smoke did.'
     hints:
       - Swap the word for a plain one.

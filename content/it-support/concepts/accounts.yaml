@@ -340,7 +340,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two actions were wrong?
-    text: A caller asked for her password to be reset. Lee opened a ticket. [He accepted her job title as proof.] [He sent the new password to a number that she gave him.] He noted the time of the call in the ticket.
+    text: A caller asked for her password to be reset. [Lee accepted her job title as proof.] He opened a ticket. [He sent the new password to a number that she gave him.] He noted the time of the call in the ticket.
     misconception: skip-check
     explanation: Both relied on what the caller said.
     hints:

@@ -302,7 +302,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a weakness?
-    text: We back up all of our files every night, after closing. [Our recovery plan is stored only on the main server.] One copy is offline. We test a restore from our backups at least once a month.
+    text: '[Our recovery plan is stored only on the main server.] We back up all of our files every night, after closing. One copy is offline. We test a restore from our backups at least once a month.'
     explanation: The plan could not be read when the server was down.
     hints:
       - Imagine that the main copy has just gone.

@@ -317,7 +317,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two sentences are false?
-    text: One physical host can run several virtual machines at once. MDM can require a PIN. A VLAN keeps one kind of network traffic apart from another. [A VPN works with no internet connection.] [The provider decides which of your staff have access.]
+    text: '[A VPN works with no internet connection.] One physical host can run several virtual machines at once. MDM can require a PIN. A VLAN keeps one kind of network traffic apart from another. [The provider decides which of your staff have access.]'
     explanation: A VPN needs the internet, and access is always your job.
     hints: [Ask where the thing really runs., Think what it depends on., Ask who manages that part.]
   - id: s5

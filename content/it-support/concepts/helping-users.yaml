@@ -330,7 +330,7 @@ sealedQuestions:
     type: tap
     difficulty: 2
     prompt: Which two things should the technician not have said?
-    text: Thank you for calling the service desk today. [Even a child could do this.] What can you see on the screen now? Take your time. [I promise that it will never break again.] I will send you the steps by email.
+    text: Thank you for calling the service desk today. [Even a child could do this.] [I promise that it will never break again.] What can you see on the screen now? Take your time. I will send you the steps by email.
     explanation: One is insulting. The other is a promise that nobody can keep.
     hints:
       - Imagine being the user.

@@ -268,7 +268,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which step was a mistake?
-    text: Dan got approval from his manager for the update. He wrote a test plan. [He installed it on all 300 PCs before testing.] He told the users.
+    text: Dan got approval from his manager for the update. [He installed it on all 300 PCs before testing.] He told the users. He recorded the change.
     misconception: all-at-once
     explanation: He should have used a pilot group.
     hints:

@@ -148,7 +148,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence must not be in a ticket?
-    text: Ben cannot sign in on laptop LT-09. It began at about 08:30 this morning. [His password is GreenFoxTable.] He has checked that Caps Lock is off.
+    text: Ben cannot sign in on laptop LT-09. It began at about 08:30 this morning. He has checked that Caps Lock is off. [His password is GreenFoxTable.]
     explanation: Many people can read tickets. Never record a password.
     hints: [Many staff can read a ticket., Most of these facts help with the fault., One is a secret.]
   - id: q4

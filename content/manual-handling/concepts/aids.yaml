@@ -214,7 +214,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Tap Lee's two mistakes.
-    text: Lee checks that the wheels on the cage turn freely. [He loads the cage above his head.] He straps the load so that it cannot shift about. [He takes a second cage with his other hand.] He walks at a steady pace.
+    text: Lee checks that the wheels on the cage turn freely. He puts the heaviest boxes at the bottom. [He loads the cage above his head.] [He takes a second cage with his other hand.] He walks at a steady pace.
     explanation: He needs a clear view, and both hands on one cage.
     hints:
       - A load on wheels can still tip or run away.
@@ -503,7 +503,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Tap the two unsafe things about this stack.
-    text: '[The heaviest cartons are at the top.] [It sticks out into the walkway.] It stands on a floor that is firm and level. Its sides are straight. The pallet underneath it is not damaged.'
+    text: '[The heaviest cartons are at the top.] It stands on a floor that is firm and level. Its sides are straight. [It sticks out into the walkway.] The pallet underneath it is not damaged.'
     explanation: A top-heavy stack can fall, and people walk right beside it.
     hints:
       - A load on wheels can still tip or run away.

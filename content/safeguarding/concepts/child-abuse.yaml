@@ -186,7 +186,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which two sentences suggest neglect?
-    text: Lily has mud on her knees after playing outside in the garden. [She has had untreated toothache for two months.] [Most days she has had no food since yesterday's lunch.] She came without her hat on one cold morning last week.
+    text: '[Lily has had untreated toothache for two months.] She has mud on her knees after playing outside in the garden. She came without her hat on one cold morning last week. [Most days she has had no food since yesterday''s lunch.]'
     explanation: Neglect is a pattern of unmet needs. Mud and one forgotten hat are ordinary.
     hints:
       - Look for a pattern.

@@ -290,7 +290,7 @@ questions:
     type: tap
     difficulty: 3
     prompt: Which sentence shows a mistake?
-    text: Ola notices bruises on a client. She asks him what he would like to happen. [She decides to wait until she has proof.] She writes down what she saw.
+    text: Ola notices bruises on a client. She asks him what he would like to happen. She writes down what she saw. [She decides to wait until she has proof.]
     misconception: need-proof
     explanation: She should report the concern that day.
     hints:

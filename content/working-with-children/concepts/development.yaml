@@ -346,7 +346,7 @@ sealedQuestions:
     type: tap
     difficulty: 3
     prompt: Which two children should you raise with your senior?
-    text: "[Bea is 2 and has stopped saying her words.] Abe is 11 months old and does not walk. Cy is 2 and plays beside others. Ed is 3 and cannot read. [Dot is 21 months old and does not walk.]"
+    text: 'Abe is 11 months old and does not walk. [Bea is 2 and has stopped saying her words.] Cy is 2 and plays beside others. [Dot is 21 months old and does not walk.] Ed is 3 and cannot read.'
     explanation: Bea has lost a skill, and Dot is past 18 months.
     hints:
       - Check each age.

@@ -279,7 +279,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake by a new worker?
-    text: Kai reads the nappy policy. He asks his room leader about a part that is unclear. He takes a question to his next supervision meeting. [On the bus, he gossips about a child's family.]
+    text: '[On the bus to work, Kai gossips about a child''s family.] At nursery, he reads the nappy policy. He asks his room leader about a part of it that is unclear. He takes a question to his next supervision meeting.'
     explanation: Information about families is private.
     hints:
       - Asking is good.

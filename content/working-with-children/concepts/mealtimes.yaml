@@ -249,7 +249,7 @@ questions:
     type: tap
     difficulty: 2
     prompt: Which sentence shows a mistake?
-    text: The children wash their hands before they eat. A first aider is in the room. Staff sit facing the table. [Sam walks about while he eats his apple.]
+    text: The children wash their hands before they eat. [Sam walks about while he eats his apple.] A first aider is in the room. Staff sit facing the table.
     explanation: Children must sit to eat. Moving raises the risk of choking.
     hints:
       - Think about choking.

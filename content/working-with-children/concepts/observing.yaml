@@ -250,7 +250,7 @@ questions:
     type: tap
     difficulty: 1
     prompt: Which sentence is a guess?
-    text: Asha picked up the brush. She painted three circles. She said that it was her cat. [She was trying to show off.]
+    text: Asha picked up the brush. She painted three circles. [She was trying to show off.] She said that it was her cat.
     misconception: mind-read
     explanation: A motive cannot be seen.
     hints:
