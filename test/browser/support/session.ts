@@ -52,7 +52,7 @@ export function player(page: Page, questions: Askable[]) {
   /** Answers rightly and turns down every offer, until the step has these words or the summary opens. */
   async function playUntil(words?: string | RegExp) {
     for (;;) {
-      const button = await mainButton(page).getAttribute('aria-label');
+      const button = (await mainButton(page).getAttribute('aria-label')) ?? '';
       if (button === 'Done' && !words) return;
       if (button === 'Done') throw new Error(`The session ended without showing ${words}.`);
       if (words && (await thisStep(page).getByText(words, { exact: true }).count()) > 0) return;
