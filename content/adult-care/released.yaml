@@ -3,6 +3,7 @@ concepts:
   - adult-care-role
   - adult-care-duty-of-care
   - adult-care-records
+  - adult-care-growing
   - adult-care-person-centred
   - adult-care-dignity
   - adult-care-communication
@@ -13,9 +14,22 @@ concepts:
   - adult-care-moving-safely
   - adult-care-emergencies
   - adult-care-food-fluids
+  - adult-care-medicines
   - adult-care-dementia
   - adult-care-learning-disability-autism
   - adult-care-mental-health
+  - first-aid-primary-survey
+  - first-aid-recovery-position
+  - first-aid-cpr
+  - first-aid-choking
+  - first-aid-seizures
+  - first-aid-sudden-illness
+  - first-aid-anaphylaxis
+  - safeguarding-duty
+  - safeguarding-child-abuse
+  - safeguarding-exploitation
+  - safeguarding-disclosure
+  - safeguarding-reporting
 lessons:
   - adult-care-role-limits
   - adult-care-role-boundaries
@@ -23,32 +37,65 @@ lessons:
   - adult-care-duty-of-care-openness
   - adult-care-records-writing
   - adult-care-records-sharing
+  - adult-care-growing-plan
+  - adult-care-growing-team
   - adult-care-person-centred-what-matters
   - adult-care-person-centred-independence
+  - adult-care-person-centred-planning-ahead
   - adult-care-dignity-privacy
   - adult-care-dignity-equality
+  - adult-care-dignity-human-rights
   - adult-care-communication-listening
   - adult-care-communication-barriers
   - adult-care-consent-asking
   - adult-care-consent-capacity
   - adult-care-safeguarding-signs
   - adult-care-safeguarding-responding
+  - adult-care-safeguarding-hidden-harm
   - adult-care-speaking-up-restriction
   - adult-care-speaking-up-whistleblowing
   - adult-care-infection-hands
   - adult-care-infection-protection
+  - adult-care-infection-spills-and-sharps
   - adult-care-moving-safely-hazards
   - adult-care-moving-safely-moving
   - adult-care-emergencies-recognising
   - adult-care-emergencies-falls-and-fire
   - adult-care-food-fluids-drinking
   - adult-care-food-fluids-eating
+  - adult-care-medicines-before
+  - adult-care-medicines-problems
   - adult-care-dementia-what-it-is
   - adult-care-dementia-distress
   - adult-care-learning-disability-autism-learning-disability
   - adult-care-learning-disability-autism-autism
   - adult-care-mental-health-noticing
   - adult-care-mental-health-your-wellbeing
+  - first-aid-primary-survey-scene
+  - first-aid-primary-survey-survey
+  - first-aid-recovery-position-turning
+  - first-aid-recovery-position-watching
+  - first-aid-cpr-adult
+  - first-aid-cpr-aed
+  - first-aid-cpr-children
+  - first-aid-choking-adult
+  - first-aid-choking-others
+  - first-aid-seizures-during
+  - first-aid-seizures-after
+  - first-aid-sudden-illness-heart
+  - first-aid-sudden-illness-stroke-and-sepsis
+  - first-aid-anaphylaxis-signs
+  - first-aid-anaphylaxis-adrenaline
+  - safeguarding-duty-everyone
+  - safeguarding-duty-who
+  - safeguarding-child-abuse-kinds
+  - safeguarding-child-abuse-signs
+  - safeguarding-exploitation-grooming
+  - safeguarding-exploitation-hidden
+  - safeguarding-disclosure-listen
+  - safeguarding-disclosure-record
+  - safeguarding-reporting-who-to-tell
+  - safeguarding-reporting-sharing
 assessments:
   - adult-care-your-role-quiz
   - adult-care-morning-visit
@@ -60,8 +107,13 @@ assessments:
   - adult-care-quiet-word
   - adult-care-safe-and-well-quiz
   - adult-care-short-staffed-lunch
+  - adult-care-tea-time-visit
   - adult-care-wash-your-hands
   - adult-care-home-safety-walk
   - adult-care-different-needs-quiz
   - adult-care-three-tenants
   - adult-care-easy-read-guide
+  - adult-care-life-support-quiz
+  - adult-care-dining-room
+  - adult-care-children-quiz
+  - adult-care-child-in-the-house

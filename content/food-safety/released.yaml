@@ -25,6 +25,7 @@ lessons:
   - food-safety-hygiene-fit-for-work
   - food-safety-cross-contamination-routes
   - food-safety-cross-contamination-separate
+  - food-safety-cross-contamination-work-flow
   - food-safety-cleaning-two-stages
   - food-safety-cleaning-routine
   - food-safety-pests-signs
@@ -37,6 +38,7 @@ lessons:
   - food-safety-cooling-reheat
   - food-safety-storage-deliveries
   - food-safety-storage-dates
+  - food-safety-storage-spoilage
   - food-safety-allergens-fourteen
   - food-safety-allergens-reactions
   - food-safety-allergy-orders-information
@@ -50,9 +52,11 @@ assessments:
   - food-safety-clean-kitchen-quiz
   - food-safety-short-staffed
   - food-safety-clean-start
+  - food-safety-opening-up
   - food-safety-hot-and-cold-quiz
   - food-safety-evening-shift
   - food-safety-fridge-check
+  - food-safety-chicken-day
   - food-safety-safe-systems-quiz
   - food-safety-birthday-table
   - food-safety-allergen-chart

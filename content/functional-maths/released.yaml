@@ -4,70 +4,123 @@ concepts:
   - functional-maths-estimating
   - functional-maths-decimals
   - functional-maths-formulae
+  - functional-maths-1-fractions-of-amounts
   - functional-maths-fractions
   - functional-maths-percentages
   - functional-maths-percentage-change
   - functional-maths-ratio
   - functional-maths-money
+  - functional-maths-best-buys
+  - functional-maths-1-metric-units
   - functional-maths-units
+  - functional-maths-1-time
   - functional-maths-measures
   - functional-maths-area
   - functional-maths-volume
   - functional-maths-scale
+  - functional-maths-plans-elevations
   - functional-maths-coordinates-angles
   - functional-maths-averages
+  - functional-maths-comparing-data
   - functional-maths-probability
   - functional-maths-charts
+  - functional-maths-problem-solving
 lessons:
   - functional-maths-negative-numbers-order
   - functional-maths-negative-numbers-calculate
+  - functional-maths-negative-numbers-millions
   - functional-maths-estimating-split
+  - functional-maths-estimating-long
   - functional-maths-estimating-estimate
   - functional-maths-decimals-compare
   - functional-maths-decimals-calculate
+  - functional-maths-decimals-size
   - functional-maths-formulae-order
   - functional-maths-formulae-substitute
+  - functional-maths-formulae-harder
+  - functional-maths-1-fractions-of-amounts-one-part
+  - functional-maths-1-fractions-of-amounts-several-parts
   - functional-maths-fractions-compare
+  - functional-maths-fractions-one-of-another
   - functional-maths-fractions-add
+  - functional-maths-fractions-mixed
   - functional-maths-percentages-equivalents
   - functional-maths-percentages-of-amounts
+  - functional-maths-percentages-compare
   - functional-maths-percentage-change-change
+  - functional-maths-percentage-change-multipliers
   - functional-maths-percentage-change-reverse
   - functional-maths-ratio-share
+  - functional-maths-ratio-three-parts
   - functional-maths-ratio-proportion
   - functional-maths-money-budget
+  - functional-maths-money-payslip
+  - functional-maths-money-bills
   - functional-maths-money-interest
+  - functional-maths-best-buys-unit-price
+  - functional-maths-best-buys-offers
+  - functional-maths-best-buys-currency
+  - functional-maths-1-metric-units-length
+  - functional-maths-1-metric-units-weight
   - functional-maths-units-factors
+  - functional-maths-units-two-steps
   - functional-maths-units-graphs
+  - functional-maths-1-time-clocks
+  - functional-maths-1-time-units
+  - functional-maths-1-time-plan
   - functional-maths-measures-speed
+  - functional-maths-measures-journeys
   - functional-maths-measures-rates
   - functional-maths-area-straight
+  - functional-maths-area-sloping
   - functional-maths-area-circles
+  - functional-maths-area-curved
   - functional-maths-volume-volume
+  - functional-maths-volume-prisms
   - functional-maths-volume-surface
   - functional-maths-scale-scale
+  - functional-maths-scale-draw
   - functional-maths-scale-views
+  - functional-maths-plans-elevations-draw
+  - functional-maths-plans-elevations-pack
   - functional-maths-coordinates-angles-coordinates
   - functional-maths-coordinates-angles-angles
+  - functional-maths-coordinates-angles-shapes
   - functional-maths-averages-three
+  - functional-maths-averages-tables
   - functional-maths-averages-grouped
+  - functional-maths-comparing-data-choose
+  - functional-maths-comparing-data-compare
   - functional-maths-probability-single
   - functional-maths-probability-combined
+  - functional-maths-probability-two-way
+  - functional-maths-probability-trees
   - functional-maths-charts-read
   - functional-maths-charts-scatter
+  - functional-maths-charts-draw
+  - functional-maths-problem-solving-plan
+  - functional-maths-problem-solving-round
+  - functional-maths-problem-solving-decide
 assessments:
   - functional-maths-number-quiz
   - functional-maths-check-an-invoice
   - functional-maths-estimate-a-shop
+  - functional-maths-month-end
   - functional-maths-parts-quiz
   - functional-maths-plan-a-lunch
   - functional-maths-scale-a-drink
+  - functional-maths-sale-weekend
   - functional-maths-money-measures-quiz
   - functional-maths-price-a-delivery
   - functional-maths-make-a-budget
+  - functional-maths-trip-to-france
   - functional-maths-shape-quiz
   - functional-maths-order-for-a-garden
   - functional-maths-draw-a-room
+  - functional-maths-garden-pond
   - functional-maths-data-quiz
   - functional-maths-compare-suppliers
   - functional-maths-investigate-data
+  - functional-maths-test-the-claims
+  - functional-maths-problems-quiz
+  - functional-maths-quote-for-a-job

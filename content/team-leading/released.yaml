@@ -10,12 +10,23 @@ concepts:
   - team-leading-delegation
   - team-leading-objectives
   - team-leading-conflict
+  - equality-inclusion
   - team-leading-equality
   - team-leading-fair-procedures
+  - equality-harassment
+  - equality-prevention
   - team-leading-planning
   - team-leading-problem-solving
   - team-leading-budgets-measures
   - team-leading-leading-change
+  - team-leading-role-strategy
+  - team-leading-policies
+  - data-protection-personal-data
+  - team-leading-outside-factors
+  - team-leading-stakeholders
+  - team-leading-influencing
+  - team-leading-projects
+  - team-leading-data-and-tools
 lessons:
   - team-leading-leadership-styles-who-decides
   - team-leading-leadership-styles-fit-the-person
@@ -31,16 +42,25 @@ lessons:
   - team-leading-feedback-conversation
   - team-leading-coaching-when-to-coach
   - team-leading-coaching-grow
+  - team-leading-coaching-learning-needs
   - team-leading-delegation-what-and-who
   - team-leading-delegation-hand-over
   - team-leading-objectives-set-objectives
   - team-leading-objectives-performance-gaps
   - team-leading-conflict-approaches
   - team-leading-conflict-interests
+  - equality-inclusion-four-words
+  - equality-inclusion-assumptions
+  - team-leading-equality-characteristics
   - team-leading-equality-discrimination
   - team-leading-equality-adjustments
   - team-leading-fair-procedures-discipline
   - team-leading-fair-procedures-grievances
+  - team-leading-fair-procedures-dismissal
+  - equality-harassment-what-it-is
+  - equality-harassment-sexual
+  - equality-prevention-duty
+  - equality-prevention-respond
   - team-leading-planning-priorities
   - team-leading-planning-make-a-plan
   - team-leading-problem-solving-root-cause
@@ -49,19 +69,43 @@ lessons:
   - team-leading-budgets-measures-measures
   - team-leading-leading-change-reactions
   - team-leading-leading-change-make-it-last
+  - team-leading-role-strategy-your-role
+  - team-leading-role-strategy-strategy
+  - team-leading-policies-procedures
+  - team-leading-policies-law
+  - data-protection-personal-data-what
+  - data-protection-personal-data-who
+  - team-leading-outside-factors-pestle
+  - team-leading-outside-factors-sustainability
+  - team-leading-stakeholders-map
+  - team-leading-stakeholders-across-teams
+  - team-leading-influencing-presenting
+  - team-leading-influencing-negotiating
+  - team-leading-projects-tools
+  - team-leading-projects-resources
+  - team-leading-data-and-tools-software
+  - team-leading-data-and-tools-reporting
 assessments:
   - team-leading-leading-people-quiz
   - team-leading-new-leader
   - team-leading-leadership-reflection
   - team-leading-conversations-quiz
   - team-leading-missed-message
+  - team-leading-announce-a-change
   - team-leading-give-a-briefing
   - team-leading-performance-quiz
   - team-leading-slipping-standards
   - team-leading-delegation-plan
+  - team-leading-probation
   - team-leading-fairness-quiz
   - team-leading-fair-hearing
   - team-leading-barrier-check
+  - team-leading-respect-quiz
+  - team-leading-first-report
   - team-leading-results-quiz
   - team-leading-late-deliveries
   - team-leading-small-improvement
+  - team-leading-organisation-quiz
+  - team-leading-busy-season
+  - team-leading-beyond-the-team-quiz
+  - team-leading-new-bookings

@@ -1,0 +1,52 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - bookkeeping-documents
+  - bookkeeping-equation
+  - bookkeeping-double-entry
+  - bookkeeping-vat
+  - bookkeeping-invoices
+  - bookkeeping-day-books
+  - bookkeeping-receipts
+  - bookkeeping-suppliers
+  - bookkeeping-cash-book
+  - bookkeeping-petty-cash
+  - bookkeeping-posting
+  - bookkeeping-balancing
+lessons:
+  - bookkeeping-documents-paperwork
+  - bookkeeping-documents-codes
+  - bookkeeping-equation-own-and-owe
+  - bookkeeping-equation-profit
+  - bookkeeping-double-entry-debit-credit
+  - bookkeeping-double-entry-on-credit
+  - bookkeeping-vat-adding
+  - bookkeeping-vat-inside
+  - bookkeeping-invoices-invoice
+  - bookkeeping-invoices-discounts
+  - bookkeeping-day-books-which-book
+  - bookkeeping-day-books-totals
+  - bookkeeping-receipts-allocate
+  - bookkeeping-receipts-prompt
+  - bookkeeping-suppliers-match
+  - bookkeeping-suppliers-statement
+  - bookkeeping-cash-book-analyse
+  - bookkeeping-cash-book-balance
+  - bookkeeping-petty-cash-vouchers
+  - bookkeeping-petty-cash-imprest
+  - bookkeeping-posting-from-day-books
+  - bookkeeping-posting-from-cash-book
+  - bookkeeping-balancing-balance-off
+  - bookkeeping-balancing-trial-balance
+assessments:
+  - bookkeeping-foundations-quiz
+  - bookkeeping-first-week
+  - bookkeeping-invoicing-quiz
+  - bookkeeping-big-order
+  - bookkeeping-make-an-invoice
+  - bookkeeping-write-a-day-book
+  - bookkeeping-money-quiz
+  - bookkeeping-payment-day
+  - bookkeeping-run-a-float
+  - bookkeeping-ledgers-quiz
+  - bookkeeping-month-end
+  - bookkeeping-a-week-of-books

@@ -1,0 +1,50 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - customer-service-customers
+  - customer-service-promise
+  - customer-service-conversation
+  - customer-service-advice
+  - customer-service-channels
+  - customer-service-access
+  - customer-service-consumer-rights
+  - customer-service-complaints
+  - data-protection-personal-data
+  - data-protection-handling
+  - customer-service-measuring
+lessons:
+  - customer-service-customers-who
+  - customer-service-customers-expectations
+  - customer-service-promise-brand
+  - customer-service-promise-role
+  - customer-service-conversation-welcome
+  - customer-service-conversation-questions
+  - customer-service-advice-products
+  - customer-service-advice-trust
+  - customer-service-channels-phone
+  - customer-service-channels-writing
+  - customer-service-access-disabled
+  - customer-service-access-extra-care
+  - customer-service-consumer-rights-faulty
+  - customer-service-consumer-rights-selling
+  - customer-service-complaints-steps
+  - customer-service-complaints-anger
+  - data-protection-personal-data-what
+  - data-protection-personal-data-who
+  - data-protection-handling-workplace
+  - data-protection-handling-sharing
+  - customer-service-measuring-systems
+  - customer-service-measuring-measures
+assessments:
+  - customer-service-basics-quiz
+  - customer-service-first-saturday
+  - customer-service-helping-quiz
+  - customer-service-phone-shop
+  - customer-service-product-card
+  - customer-service-practise-a-call
+  - customer-service-problems-quiz
+  - customer-service-returns-desk
+  - customer-service-reply-to-a-complaint
+  - customer-service-records-quiz
+  - customer-service-help-desk
+  - customer-service-watch-a-service
+  - customer-service-try-a-survey

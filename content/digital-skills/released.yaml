@@ -1,0 +1,57 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - digital-skills-devices
+  - digital-skills-searching
+  - digital-skills-files
+  - digital-skills-documents
+  - digital-skills-images
+  - digital-skills-spreadsheets
+  - digital-skills-communicating
+  - digital-skills-online-services
+  - digital-skills-buying
+  - digital-skills-privacy
+  - data-protection-passwords
+  - data-protection-phishing
+  - digital-skills-wellbeing
+lessons:
+  - digital-skills-devices-updates
+  - digital-skills-devices-fixing
+  - digital-skills-searching-search
+  - digital-skills-searching-judge
+  - digital-skills-files-organise
+  - digital-skills-files-storage
+  - digital-skills-files-backup
+  - digital-skills-documents-text
+  - digital-skills-documents-layout
+  - digital-skills-images-edit
+  - digital-skills-images-copyright
+  - digital-skills-spreadsheets-cells
+  - digital-skills-spreadsheets-formulas
+  - digital-skills-spreadsheets-charts
+  - digital-skills-communicating-email
+  - digital-skills-communicating-choose
+  - digital-skills-online-services-forms
+  - digital-skills-online-services-accounts
+  - digital-skills-buying-compare
+  - digital-skills-buying-pay
+  - digital-skills-privacy-footprint
+  - digital-skills-privacy-control
+  - data-protection-passwords-strong
+  - data-protection-passwords-second-step
+  - data-protection-phishing-spot
+  - data-protection-phishing-act
+  - digital-skills-wellbeing-behave
+  - digital-skills-wellbeing-health
+assessments:
+  - digital-skills-information-quiz
+  - digital-skills-lost-form
+  - digital-skills-tidy-files
+  - digital-skills-creating-quiz
+  - digital-skills-cake-sale
+  - digital-skills-poster
+  - digital-skills-budget-sheet
+  - digital-skills-online-quiz
+  - digital-skills-new-flat
+  - digital-skills-send-and-share
+  - digital-skills-safety-quiz
+  - digital-skills-evening-online

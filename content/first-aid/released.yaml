@@ -1,0 +1,47 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - first-aid-first-aider
+  - first-aid-primary-survey
+  - first-aid-recovery-position
+  - first-aid-cpr
+  - first-aid-choking
+  - first-aid-seizures
+  - first-aid-sudden-illness
+  - first-aid-anaphylaxis
+  - first-aid-bleeding
+  - first-aid-burns
+  - first-aid-minor-injuries
+lessons:
+  - first-aid-first-aider-role
+  - first-aid-first-aider-consent-and-care
+  - first-aid-primary-survey-scene
+  - first-aid-primary-survey-survey
+  - first-aid-recovery-position-turning
+  - first-aid-recovery-position-watching
+  - first-aid-cpr-adult
+  - first-aid-cpr-aed
+  - first-aid-cpr-children
+  - first-aid-choking-adult
+  - first-aid-choking-others
+  - first-aid-seizures-during
+  - first-aid-seizures-after
+  - first-aid-sudden-illness-heart
+  - first-aid-sudden-illness-stroke-and-sepsis
+  - first-aid-anaphylaxis-signs
+  - first-aid-anaphylaxis-adrenaline
+  - first-aid-bleeding-pressure
+  - first-aid-bleeding-shock
+  - first-aid-burns-cool
+  - first-aid-burns-serious
+  - first-aid-minor-injuries-skin
+  - first-aid-minor-injuries-knocks
+assessments:
+  - first-aid-first-minutes-quiz
+  - first-aid-collapse-at-work
+  - first-aid-find-your-kit
+  - first-aid-illness-quiz
+  - first-aid-staff-lunch
+  - first-aid-shop-floor
+  - first-aid-injuries-quiz
+  - first-aid-kitchen-accident
+  - first-aid-emergency-card

@@ -1,0 +1,50 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - getting-the-job-strengths
+  - getting-the-job-vacancies
+  - getting-the-job-apprenticeships
+  - getting-the-job-cv
+  - getting-the-job-applications
+  - getting-the-job-adjustments
+  - getting-the-job-interview-prep
+  - getting-the-job-interview-answers
+  - getting-the-job-rights
+  - getting-the-job-starting-work
+lessons:
+  - getting-the-job-strengths-evidence
+  - getting-the-job-strengths-fit
+  - getting-the-job-vacancies-search
+  - getting-the-job-vacancies-adverts
+  - getting-the-job-vacancies-scams
+  - getting-the-job-apprenticeships-what
+  - getting-the-job-apprenticeships-apply
+  - getting-the-job-cv-layout
+  - getting-the-job-cv-tailor
+  - getting-the-job-applications-forms
+  - getting-the-job-applications-cover
+  - getting-the-job-adjustments-law
+  - getting-the-job-adjustments-ask
+  - getting-the-job-interview-prep-before
+  - getting-the-job-interview-prep-day
+  - getting-the-job-interview-answers-star
+  - getting-the-job-interview-answers-common
+  - getting-the-job-rights-pay
+  - getting-the-job-rights-time
+  - getting-the-job-rights-fair
+  - getting-the-job-starting-work-offer
+  - getting-the-job-starting-work-payslip
+  - getting-the-job-starting-work-first-weeks
+assessments:
+  - getting-the-job-finding-quiz
+  - getting-the-job-job-hunt
+  - getting-the-job-find-three
+  - getting-the-job-applying-quiz
+  - getting-the-job-cover-email
+  - getting-the-job-example-bank
+  - getting-the-job-interviews-quiz
+  - getting-the-job-interview-day
+  - getting-the-job-star-aloud
+  - getting-the-job-rehearse
+  - getting-the-job-starting-quiz
+  - getting-the-job-first-month
+  - getting-the-job-my-cv

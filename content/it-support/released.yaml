@@ -1,0 +1,57 @@
+# Learners' progress holds these ids. `npm run content:check -- --release` writes this file.
+concepts:
+  - it-support-service-desk
+  - it-support-helping-users
+  - it-support-troubleshooting
+  - it-support-hardware
+  - it-support-operating-systems
+  - it-support-maintenance
+  - it-support-networks
+  - it-support-addresses
+  - it-support-cloud
+  - data-protection-passwords
+  - data-protection-phishing
+  - it-support-accounts
+  - it-support-backups
+lessons:
+  - it-support-service-desk-tickets
+  - it-support-service-desk-priority
+  - it-support-helping-users-questions
+  - it-support-helping-users-explain
+  - it-support-troubleshooting-method
+  - it-support-troubleshooting-root-cause
+  - it-support-hardware-parts
+  - it-support-hardware-peripherals
+  - it-support-hardware-safety
+  - it-support-operating-systems-install
+  - it-support-operating-systems-tools
+  - it-support-maintenance-updates
+  - it-support-maintenance-assets
+  - it-support-networks-parts
+  - it-support-networks-links
+  - it-support-addresses-ip
+  - it-support-addresses-binary
+  - it-support-addresses-testing
+  - it-support-cloud-services
+  - it-support-cloud-remote
+  - data-protection-passwords-strong
+  - data-protection-passwords-second-step
+  - data-protection-phishing-spot
+  - data-protection-phishing-act
+  - it-support-accounts-access
+  - it-support-accounts-identity
+  - it-support-backups-plans
+  - it-support-backups-recovery
+assessments:
+  - it-support-desk-quiz
+  - it-support-monday-queue
+  - it-support-user-guide
+  - it-support-computers-quiz
+  - it-support-laptop-clinic
+  - it-support-inspect-device
+  - it-support-connections-quiz
+  - it-support-no-connection
+  - it-support-map-network
+  - it-support-security-quiz
+  - it-support-urgent-reset
+  - it-support-backup-plan
