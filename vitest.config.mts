@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     env: { TZ: 'Europe/London', METADATA_SERVER_DETECTION: 'none' },
-    setupFiles: ['test/support/seedProperties.ts'],
+    setupFiles: ['test/support/seedProperties.ts', 'test/support/answerRunner.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
     projects: [

@@ -63,6 +63,7 @@ const QUERIES = {
     { from: 'attempts', equal: ['pathwayId', 'assessmentId'], order: 'submittedAt', descending: true },
   ],
   'frontend/src/hooks/exams/useWithExamsAhead.ts': [{ from: 'pathways', equal: ['id'] }],
+  'frontend/src/hooks/exams/useWritingPaper.ts': [{ from: 'attempts', equal: ['id'] }],
   'frontend/src/hooks/pathways/usePathways.ts': [
     { from: 'pathways', equal: ['id'] },
     { from: 'pathways', equal: ['status'] },

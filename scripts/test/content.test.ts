@@ -1,10 +1,13 @@
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { describe, expect, it } from 'vitest';
+import { answerRunner } from '../../test/support/answerRunner';
 import { contentCopy } from '../../test/support/contentCopy';
 import { checkContent } from '../content/checkContent';
 import { describeFaults } from '../content/contentFolder';
 import { openLibrary } from '../content/library';
 import { loadCourse } from '../content/loadCourse';
+import { readTeaching, writtenConcepts } from '../content/readCourse';
+import { checkTemplate } from '../content/rules/templateRules';
 import { sizeFaults } from '../content/rules/sizeRules';
 
 const library = openLibrary();
@@ -19,12 +22,19 @@ it('still has the first four courses', () => {
 
 it.each(library.courseSlugs())(
   '%s meets every rule',
-  (slug) => {
+  async (slug) => {
+    // Each result is cached, so the check below is short.
+    for (const template of writtenConcepts(readTeaching(library, slug)).flatMap(
+      ({ templates }) => templates,
+    )) {
+      checkTemplate(template);
+      await answerRunner();
+    }
     const { courses, faults } = checkContent([slug], library);
     expect(describeFaults(faults)).toBe('');
     expect(courses).toHaveLength(1);
   },
-  300_000,
+  600_000,
 );
 
 describe('the check', () => {

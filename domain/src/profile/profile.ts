@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countSchema, formatVersion, idSchema, instantSchema } from '../core/fields';
-import { renamed, versioned } from '../core/versioned';
+import { renamed } from '../core/upgrades';
+import { versioned } from '../core/versioned';
 import { displaySchema } from './display';
 import { mockChoicesSchema } from './mockChoices';
 

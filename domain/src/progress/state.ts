@@ -4,7 +4,8 @@ import { conceptMemorySchema, EMPTY_LEARNER_MODEL, learnerModelSchema } from '..
 import { basisSchema } from '../assessments/basis';
 import { localDateSchema } from '../core/dates';
 import { countSchema, formatVersion, fractionSchema, idSchema, instantSchema } from '../core/fields';
-import { renamed, versioned, type Stored } from '../core/versioned';
+import { renamed, type Stored } from '../core/upgrades';
+import { versioned } from '../core/versioned';
 import { preparationSchema } from '../exams/results';
 import { unseenSchema } from '../exams/unseen';
 import { conceptRefSchema } from './event';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
-import { isMap } from '../core/versioned';
+import { isMap } from '../core/upgrades';
 import { diagramSchema } from '../diagrams/diagram';
 import { readAmount } from './number';
 

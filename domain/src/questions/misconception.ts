@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../core/fields';
-import { isMap } from '../core/versioned';
+import { isMap } from '../core/upgrades';
 import { phrase, sentence } from './fields';
 
 /** A usual wrong idea about a concept. A wrong answer names it by its id. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatVersion, instantSchema } from '../core/fields';
-import { isMap, type Stored } from '../core/versioned';
+import { isMap, type Stored } from '../core/upgrades';
 import { CLOSE_ENOUGH_MS } from './clock';
 
 /** Kept beside each document that its owner edits, so that document's own schema and rules need no part in it. */

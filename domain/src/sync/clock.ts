@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCallable } from '../core/callable';
 import { addDays, DAY_MS, daysBetween, localDateOf } from '../core/dates';
 import { instantSchema } from '../core/fields';
-import { isMap, type Stored } from '../core/versioned';
+import { isMap, type Stored } from '../core/upgrades';
 
 /** A clock this near to the server's is taken as right, since a slow reply can explain the difference. */
 export const CLOSE_ENOUGH_MS = 30_000;

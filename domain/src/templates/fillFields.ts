@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { isMap, type Stored } from '../core/versioned';
+import { isMap, type Stored } from '../core/upgrades';
 import { parseNumber } from '../questions/number';
 import { questionSchema } from '../questions/question';
 import { fillBlanks, type Reader } from './blanks';

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { isMap, type Stored } from '../core/versioned';
+import { isMap, type Stored } from '../core/upgrades';
 import { hasParts, rulesFor, rulesNamed } from '../questions/kinds';
 import type { Question } from '../questions/question';
 import { isAboutNumbers } from '../questions/shown';

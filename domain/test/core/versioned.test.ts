@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { formatVersion } from '../../src/core/fields';
 import { MESSAGES } from '../../src/core/messages';
-import { renamed, versioned } from '../../src/core/versioned';
+import { renamed } from '../../src/core/upgrades';
+import { versioned } from '../../src/core/versioned';
 
 const noteSchema = versioned(
   z.object({ v: formatVersion(3), words: z.array(z.string()), ticks: z.record(z.string(), z.boolean()) }),

@@ -1,8 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { displaySchema, type Display } from '@stepwell/domain/profile/display';
+import type { Display } from '@stepwell/domain/profile/display';
 import type { SignedInUser } from '../services/services';
 import type { ScreenAdjustments } from '../theme/useTheme';
-import { settingsChanged } from './settings';
+import { displayIn, settingsChanged } from './settings';
 
 /** All of this is forgotten at sign-out. */
 interface Session {
@@ -46,7 +46,7 @@ export const sessionSlice = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(settingsChanged, (state, { payload }) => {
-      Object.assign(state.displayChoices, displaySchema.parse(payload));
+      Object.assign(state.displayChoices, displayIn(payload));
     }),
 });
 

@@ -15,6 +15,16 @@ export const DEFAULT_SETTINGS: Settings = {
   reminders: true,
 };
 
+const IN_PROFILE: Record<keyof Display, true> = { theme: true, textScale: true, reducedMotion: true };
+
+/** The settings that follow the account, without any that are as they were `before`. */
+export const displayIn = (settings: Partial<Settings>, before: Display = {}): Display =>
+  Object.fromEntries(
+    Object.entries(settings).filter(
+      ([name, value]) => name in IN_PROFILE && value !== before[name as keyof Display],
+    ),
+  );
+
 export const settingsSlice = createSlice({
   name: 'settings',
   initialState: DEFAULT_SETTINGS,

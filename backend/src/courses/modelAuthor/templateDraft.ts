@@ -1,4 +1,4 @@
-import { isMap } from '@stepwell/domain/core/versioned';
+import { isMap } from '@stepwell/domain/core/upgrades';
 import type { Question } from '@stepwell/domain/questions/question';
 import { drawQuestions } from '@stepwell/domain/templates/draw';
 import {

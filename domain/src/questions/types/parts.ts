@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { sumBy } from '../../core/numbers';
-import { isMap } from '../../core/versioned';
+import { isMap } from '../../core/upgrades';
 import { describeDiagram, diagramFaults } from '../../diagrams/diagram';
 import { markBy, showBy, spokenBy } from '../applyRules';
 import { shownAs, written, type Response } from '../fields';

@@ -1,7 +1,8 @@
 import { attemptPath, submissionSchema } from '@stepwell/domain/assessments/attempt';
 import type { Callable, InputOf } from '@stepwell/domain/core/callable';
 import { formatVersion } from '@stepwell/domain/core/fields';
-import { renamed, versioned } from '@stepwell/domain/core/versioned';
+import { renamed } from '@stepwell/domain/core/upgrades';
+import { versioned } from '@stepwell/domain/core/versioned';
 import { PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { progressEventSchema } from '@stepwell/domain/progress/event';
 import { sessionLogPath, sessionLogSchema } from '@stepwell/domain/progress/sessionLog';

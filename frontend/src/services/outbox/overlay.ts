@@ -1,4 +1,4 @@
-import { isMap } from '@stepwell/domain/core/versioned';
+import { isMap } from '@stepwell/domain/core/upgrades';
 import type { DocumentData, ListQuery } from '../services';
 import type { Step } from './item';
 
