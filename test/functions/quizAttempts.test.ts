@@ -110,7 +110,7 @@ it('marks the downloaded questions after the bank has changed, leaving out a mis
   for (const id of quiz.assessment.conceptIds) {
     const [bank] = await readParts(db, outline.id, [{ kind: 'bank', id }]);
     const publish = (part) => publishCourse(db, { outline, parts: [{ id, part }] });
-    await publish({ ...bank, questions: bank.questions.filter((question) => question.id !== missedId) });
+    await publish({ ...bank, quiz: bank.quiz.filter((question) => question.id !== missedId) });
     onTestFinished(() => publish(bank));
   }
   expect((await quiz.prepare()).bankVersion).not.toBe(offline.bankVersion);
