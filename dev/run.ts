@@ -58,7 +58,7 @@ Stepwell is running at ${ADDRESS}
 ${SAMPLE_LOGINS.map(({ email, about }) => `    ${email}  ${about}`).join('\n')}
 
   Model      ${model?.id ?? 'none, so stand-ins tutor and mark. To add one, set AI_BASE_URL, AI_MODEL and AI_API_KEY'}
-  Catalogue  for the full one, run this in a second terminal: npm run catalogue:import -- --from FOLDER --download
+  Catalogue  for the whole register, run this in a second terminal: npm run catalogue:import
   Courses    an edit in content/ is checked and published when you save it
   Phone      ${phoneLine(lan)}
   Data       kept in .stepwell/, with the logs and any password reset link. Delete the folder to start afresh

@@ -6,7 +6,8 @@ import { connectTo, isEmulated, LOCAL_PROJECT } from '../catalogue/target';
 import { runCommand } from '../runCommand';
 import { checkContent } from './checkContent';
 import { describeFaults, type Fault } from './contentFolder';
-import { lostInProject, publishContent } from './publishContent';
+import { openLibrary } from './library';
+import { lostInProject, publishContent, unpublished } from './publishContent';
 
 function refuse(faults: Fault[]): void {
   if (faults.length > 0) throw new Error(`${describeFaults(faults)}\nNothing was published.`);
@@ -14,10 +15,13 @@ function refuse(faults: Fault[]): void {
 
 runCommand(async () => {
   const { project } = parseArgs({ options: { project: { type: 'string', default: LOCAL_PROJECT } } }).values;
-  const { courses, faults } = checkContent();
+  const library = openLibrary();
+  const { courses, faults } = checkContent(undefined, library, []);
   refuse(faults);
   const careers = loadCareers();
   const { db, name } = await connectTo(project);
+  // Trying every template takes minutes, so only what will be written is held to the quality rules.
+  refuse(checkContent(await unpublished(db, courses), library).faults);
   if (!isEmulated(project)) refuse(await lostInProject(db, courses));
   const written = await publishContent(db, courses);
   await publishCareers(db, careers, courses);

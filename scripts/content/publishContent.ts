@@ -43,19 +43,31 @@ export async function lostInProject(db: Firestore, courses: BuiltInCourse[]): Pr
   return (await Promise.all(lost)).flat();
 }
 
-/** Gives the number of parts written. No part is ever deleted, since an earlier version may use it. */
-async function writeChanges(
-  db: Firestore,
-  { slug, about, parts, ...course }: BuiltInCourse,
-): Promise<number> {
+const stampsOf = (parts: { name: string; stamp: string }[]) =>
+  Object.fromEntries(parts.map(({ name, stamp }) => [name, stamp]));
+
+function withStamps(db: Firestore, { slug, about, parts, ...course }: BuiltInCourse) {
   const stamped = parts.map((entry) => ({
     ...entry,
     name: partRef(db, slug, { kind: entry.part.kind, id: entry.id }).id,
     stamp: stampOf(entry.part),
   }));
-  const stampsOf = (some: typeof stamped) => Object.fromEntries(some.map(({ name, stamp }) => [name, stamp]));
   const outline = { ...course.outline, contentStamp: stampOf(stampsOf(stamped)) };
-  const stamp = stampOf([outline, about]);
+  return { stamped, outline, stamp: stampOf([outline, about]) };
+}
+
+/** The names of the courses that differ from what the project has. */
+export async function unpublished(db: Firestore, courses: BuiltInCourse[]): Promise<string[]> {
+  const manifests = await Promise.all(courses.map(({ slug }) => findManifest(db, slug)));
+  return courses
+    .filter((course, place) => manifests[place]?.stamp !== withStamps(db, course).stamp)
+    .map(({ slug }) => slug);
+}
+
+/** Gives the number of parts written. No part is ever deleted, since an earlier version may use it. */
+async function writeChanges(db: Firestore, course: BuiltInCourse): Promise<number> {
+  const { slug, about } = course;
+  const { stamped, outline, stamp } = withStamps(db, course);
   const before = await findManifest(db, slug);
   if (before?.stamp === stamp) return 0;
 
