@@ -48,8 +48,8 @@ const QUERIES = {
     { from: 'assignments', group: true, equal: ['delivered'] },
   ],
   'backend/src/teams/reviews.ts': [{ from: 'reviews', order: 'submittedAt' }],
+  'backend/src/teams/staff.ts': [{ from: 'teams', equal: ['managerId', 'otherManagerIds', 'assessorIds'] }],
   'backend/src/teams/store.ts': [
-    { from: 'teams', equal: ['managerId'] },
     { from: 'completions', group: true, equal: ['uid'] },
     { from: 'members', group: true, equal: ['uid'] },
     { from: 'assignments', order: 'createdAt', descending: true },

@@ -4,10 +4,11 @@ import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { managedTeam } from './access';
 import { addPeople, assign, finishDelivery, moveDueDate, withdraw } from './assignments';
-import { closeTeam, createTeam, eraseTeam, handOver, renameTeam, replaceCode, reviewRole } from './lifecycle';
+import { closeTeam, createTeam, eraseTeam, renameTeam, replaceCode } from './lifecycle';
 import { removeMember } from './members';
 import { refreshName } from './names';
 import { decide } from './reviews';
+import { handOver, setRole } from './staff';
 
 export function makeChangeTeam(ports: CoursePorts) {
   return endpoint(changeTeam, async ({ uid }, change) => {
@@ -27,6 +28,8 @@ async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promi
       return replaceCode(ports, uid, change);
     case 'handOver':
       return handOver(ports, uid, change);
+    case 'setRole':
+      return setRole(ports, uid, change);
     case 'close':
       await managedTeam(db, uid, change.teamId);
       return closeTeam(ports, change.teamId);
@@ -34,11 +37,13 @@ async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promi
       if (!(await managedTeam(db, uid, change.teamId)).closedOn) {
         throw new Failure('conflict', 'Close the team before you delete it.');
       }
-      await eraseTeam(ports, change.teamId);
-      return reviewRole(db, uid);
+      return eraseTeam(ports, change.teamId);
     case 'removeMember':
       await managedTeam(db, uid, change.teamId);
-      return removeMember(ports, change.teamId, change.memberId);
+      await removeMember(ports, change.teamId, change.memberId);
+      // Someone who is removed must not go on reading the team as its manager or assessor.
+      if (change.memberId !== uid) await setRole(ports, uid, { ...change, action: 'setRole', role: null });
+      return;
     case 'leave':
       return removeMember(ports, change.teamId, uid);
     case 'assign':

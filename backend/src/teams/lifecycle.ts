@@ -4,13 +4,15 @@ import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import type { Change } from '@stepwell/domain/teams/changes';
 import { newJoinCode } from '@stepwell/domain/teams/joinCode';
+import { managersOf } from '@stepwell/domain/teams/roles';
 import { MAX_TEAMS, teamSchema, type Team } from '@stepwell/domain/teams/team';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { inAccountTransaction, parsed, userRef } from '../core/documents';
+import { inAccountTransaction, parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { inManagerTransaction } from './access';
 import { deliver } from './deliver';
-import { assignmentsOf, codeRef, managedBy, teamRefs } from './store';
+import { reviewRole, staffedBy } from './staff';
+import { assignmentsOf, codeRef, findTeam, teamRefs } from './store';
 
 const secureRandom = () => randomInt(2 ** 32) / 2 ** 32;
 
@@ -27,7 +29,7 @@ export async function createTeam(
   uid: string,
   { teamId: id, name }: Change<'create'>,
 ) {
-  const { size: running } = await managedBy(db, uid).select().get();
+  const { size: running } = await staffedBy(db, uid).select().get();
   await inAccountTransaction(db, uid, async (transaction, account) => {
     const existing = await transaction.get(teamRefs(db, id).team);
     if (existing.get('managerId') === uid) return;
@@ -37,7 +39,17 @@ export async function createTeam(
       throw new Failure('limit', `You have ${MAX_TEAMS} teams. Hand one over, or delete a closed one.`);
     }
     const joinCode = await claimCode(db, transaction, id);
-    const team: Team = { v: 1, id, name, managerId: uid, joinCode, createdAt: now(), closedOn: null };
+    const team: Team = {
+      v: 2,
+      id,
+      name,
+      managerId: uid,
+      otherManagerIds: [],
+      assessorIds: [],
+      joinCode,
+      createdAt: now(),
+      closedOn: null,
+    };
     transaction.create(existing.ref, team);
     transaction.update(account.ref, { role: 'manager' });
   });
@@ -60,30 +72,6 @@ export async function renameTeam(ports: CorePorts, uid: string, { teamId, name }
   await deliverAll(ports, teamId);
 }
 
-export async function handOver({ db }: CorePorts, uid: string, { teamId, memberId }: Change<'handOver'>) {
-  const { team, members } = teamRefs(db, teamId);
-  await inManagerTransaction(db, uid, teamId, async (transaction) => {
-    const [member, account] = await transaction.getAll(members.doc(memberId), userRef(db, memberId));
-    if (memberId === uid || member?.get('leaving') !== false || !account?.exists) {
-      throw new Failure('invalid', 'Choose another member of this team.');
-    }
-    if ((await managedBy(db, memberId).select().get()).size >= MAX_TEAMS) {
-      throw new Failure('limit', 'They cannot take on another team. Choose someone else.');
-    }
-    transaction.update(team, { managerId: memberId });
-    transaction.update(account.ref, { role: 'manager' });
-  });
-  await reviewRole(db, uid);
-}
-
-/** Someone with no team left is a learner again. */
-export function reviewRole(db: Firestore, uid: string): Promise<void> {
-  return inAccountTransaction(db, uid, async (transaction, account) => {
-    // Gaining a team writes the account, so holding the account is enough to keep this answer true.
-    if ((await managedBy(db, uid).limit(1).get()).empty) transaction.update(account.ref, { role: 'learner' });
-  });
-}
-
 /** Ends the code and every assignment, and keeps the records. Running it again finishes what a failure left. */
 export async function closeTeam(ports: CorePorts, teamId: string): Promise<void> {
   const { db, now } = ports;
@@ -101,9 +89,11 @@ export async function closeTeam(ports: CorePorts, teamId: string): Promise<void>
 /** The team's own document goes last, so that a second run can find whatever a failure left. */
 export async function eraseTeam(ports: CorePorts, teamId: string): Promise<void> {
   await closeTeam(ports, teamId);
+  const closed = await findTeam(ports.db, teamId);
   const { team, ...collections } = teamRefs(ports.db, teamId);
   for (const collection of Object.values(collections)) await ports.db.recursiveDelete(collection);
   await team.delete();
+  for (const uid of closed ? managersOf(closed) : []) await reviewRole(ports.db, uid);
 }
 
 async function changeOpenAssignments(

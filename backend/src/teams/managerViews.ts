@@ -3,6 +3,7 @@ import { addDays, type LocalDate } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { completionsCsv, standingsCsv } from '@stepwell/domain/teams/csv';
 import type { Person } from '@stepwell/domain/teams/person';
+import { roleIn } from '@stepwell/domain/teams/roles';
 import { standingRow } from '@stepwell/domain/teams/rows';
 import {
   completionSchema,
@@ -33,20 +34,23 @@ import { startDueRenewals } from './renewals';
 import { assignmentRefs, assignmentsOf, foundAssignment, teamRefs } from './store';
 import { countMembers, readTally } from './tallies';
 
-export async function withCounts(db: Firestore, team: Team) {
+export async function withCounts(db: Firestore, team: Team, uid: string) {
   const [memberCount, reviews] = await Promise.all([
     countMembers(db, team.id),
     teamRefs(db, team.id).reviews.limit(MAX_REVIEW_COUNT).count().get(),
   ]);
-  return { ...team, memberCount, reviewCount: reviews.data().count };
+  const role = roleIn(team, uid) ?? 'assessor';
+  const joinCode = role === 'manager' ? team.joinCode : null;
+  return { ...team, role, joinCode, memberCount, reviewCount: reviews.data().count };
 }
 
-export async function readTeam(ports: CoursePorts, team: Team) {
+/** An assessor is given neither the code nor the assignments. */
+export async function readTeam(ports: CoursePorts, team: Team, _input: unknown, uid: string) {
   const { db, now } = ports;
   const [counted, assignments, own] = await Promise.all([
-    withCounts(db, team),
-    assignmentsOf(db, team.id),
-    teamRefs(db, team.id).members.doc(team.managerId).get(),
+    withCounts(db, team, uid),
+    roleIn(team, uid) === 'manager' ? assignmentsOf(db, team.id) : [],
+    teamRefs(db, team.id).members.doc(uid).get(),
   ]);
   await Promise.all(assignments.map((assignment) => startDueRenewals(ports, assignment)));
   return { ...counted, assignments, isMember: own.exists, today: ukDateOf(now()) };

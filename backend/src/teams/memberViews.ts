@@ -11,7 +11,8 @@ import { withCounts } from './managerViews';
 import { joinedTeams, passesIn } from './members';
 import { nameOf } from './names';
 import { renew } from './renewals';
-import { findTeam, managedBy, readEach, teamRefs, workOf } from './store';
+import { staffedBy } from './staff';
+import { findTeam, readEach, teamRefs, workOf } from './store';
 
 async function asMember(db: Firestore, { id, name, managerId }: Team, { joinedOn }: Member) {
   return { id, name, joinedOn, managerName: await nameOf(db, managerId) };
@@ -19,14 +20,14 @@ async function asMember(db: Firestore, { id, name, managerId }: Team, { joinedOn
 
 export async function readMyTeams({ db }: CorePorts, uid: string) {
   const [managed, joined] = await Promise.all([
-    readEach(teamSchema, managedBy(db, uid)),
+    readEach(teamSchema, staffedBy(db, uid)),
     joinedTeams(db, uid),
   ]);
   managed.sort(
     (a, b) => Number(a.closedOn !== null) - Number(b.closedOn !== null) || a.name.localeCompare(b.name),
   );
   return {
-    managed: await Promise.all(managed.map((team) => withCounts(db, team))),
+    managed: await Promise.all(managed.map((team) => withCounts(db, team, uid))),
     joined: await Promise.all(joined.map(({ team, member }) => asMember(db, team, member))),
   };
 }

@@ -15,7 +15,7 @@ import {
 import { z } from 'zod';
 import type { AssessmentPorts } from '../assessments/ports';
 import { endpoint, type Endpoint } from '../core/endpoint';
-import { managedTeam } from './access';
+import { managedTeam, staffedTeam } from './access';
 import { readDashboard, readExport, readMembers, readRecords, readStandings, readTeam } from './managerViews';
 import { readMembership, readMyTeams } from './memberViews';
 import { readEvidence, readQueue, readWork } from './reviews';
@@ -33,27 +33,33 @@ export function makeReadTeams(ports: AssessmentPorts) {
     );
   }
 
-  function forManager<Input extends z.ZodType<{ teamId: string }>, Output extends z.ZodType>(
-    view: Callable<Input, Output>,
-    read: (ports: AssessmentPorts, team: Team, input: z.output<Input>) => Promise<z.input<Output>>,
-  ): Endpoint {
-    return open(view, async (uid, input) =>
-      read(ports, await managedTeam(ports.db, uid, input.teamId), input),
-    );
-  }
+  const behind =
+    (allowed: typeof managedTeam) =>
+    <Input extends z.ZodType<{ teamId: string }>, Output extends z.ZodType>(
+      view: Callable<Input, Output>,
+      read: (
+        ports: AssessmentPorts,
+        team: Team,
+        input: z.output<Input>,
+        uid: string,
+      ) => Promise<z.input<Output>>,
+    ) =>
+      open(view, async (uid, input) => read(ports, await allowed(ports.db, uid, input.teamId), input, uid));
+  const forManager = behind(managedTeam);
+  const forStaff = behind(staffedTeam);
 
   const views: Record<string, Endpoint> = {
     myTeams: open(myTeamsView, (uid) => readMyTeams(ports, uid)),
     membership: open(membershipView, (uid, { teamId }) => readMembership(ports, uid, teamId)),
-    team: forManager(teamView, readTeam),
+    team: forStaff(teamView, readTeam),
     dashboard: forManager(dashboardView, readDashboard),
     standings: forManager(standingsView, readStandings),
-    members: forManager(membersView, readMembers),
+    members: forStaff(membersView, readMembers),
     records: forManager(recordsView, readRecords),
     export: forManager(exportView, readExport),
-    queue: forManager(queueView, readQueue),
-    work: forManager(workView, readWork),
-    evidence: forManager(evidenceView, readEvidence),
+    queue: forStaff(queueView, readQueue),
+    work: forStaff(workView, readWork),
+    evidence: forStaff(evidenceView, readEvidence),
   };
   const inputs = Object.values(views).map(({ callable }) => callable.input) as [ViewInput, ...ViewInput[]];
   const anyView = defineCallable({

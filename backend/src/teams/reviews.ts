@@ -7,7 +7,7 @@ import type { AssessmentPorts } from '../assessments/ports';
 import { decideAttempt, readEvidenceForReview, readWorkForReview } from '../assessments/review';
 import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { inManagerTransaction } from './access';
+import { inStaffTransaction } from './access';
 import { nameOf, namesOf } from './names';
 import { readPage } from './paging';
 import { teamRefs } from './store';
@@ -19,12 +19,12 @@ function inQueue(snapshot: DocumentSnapshot): Review {
   return review;
 }
 
-function queued({ managerId }: Team, review: Review, name = ''): QueuedWork {
-  return { ...review, name, own: review.uid === managerId };
+function queued(readerId: string, review: Review, name = ''): QueuedWork {
+  return { ...review, name, own: review.uid === readerId };
 }
 
 /** Longest wait first. */
-export async function readQueue({ db }: CorePorts, team: Team, { page }: { page: number }) {
+export async function readQueue({ db }: CorePorts, team: Team, { page }: { page: number }, readerId: string) {
   const { rows, more } = await readPage(
     reviewSchema,
     teamRefs(db, team.id).reviews.orderBy('submittedAt'),
@@ -34,14 +34,19 @@ export async function readQueue({ db }: CorePorts, team: Team, { page }: { page:
     db,
     rows.map(({ uid }) => uid),
   );
-  return { rows: rows.map((review) => queued(team, review, names.get(review.uid))), more };
+  return { rows: rows.map((review) => queued(readerId, review, names.get(review.uid))), more };
 }
 
-export async function readWork(ports: CorePorts, team: Team, { reviewId }: { reviewId: string }) {
+export async function readWork(
+  ports: CorePorts,
+  team: Team,
+  { reviewId }: { reviewId: string },
+  readerId: string,
+) {
   const review = inQueue(await teamRefs(ports.db, team.id).reviews.doc(reviewId).get());
   const { uid, attemptId } = review;
   const [name, work] = await Promise.all([nameOf(ports.db, uid), readWorkForReview(ports, uid, attemptId)]);
-  return { queued: queued(team, review, name), work };
+  return { queued: queued(readerId, review, name), work };
 }
 
 export async function readEvidence(
@@ -55,7 +60,7 @@ export async function readEvidence(
 
 export function decide(ports: CorePorts, reviewerId: string, change: Change<'decide'>): Promise<void> {
   const { teamId, reviewId, decision } = change;
-  return inManagerTransaction(ports.db, reviewerId, teamId, async (transaction) => {
+  return inStaffTransaction(ports.db, reviewerId, teamId, async (transaction) => {
     const { uid, attemptId } = inQueue(
       await transaction.get(teamRefs(ports.db, teamId).reviews.doc(reviewId)),
     );

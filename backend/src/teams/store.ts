@@ -31,8 +31,6 @@ export function assignmentRefs(db: Firestore, { teamId, id }: AssignmentKey) {
 
 export const codeRef = (db: Firestore, code: string) => db.collection('joinCodes').doc(code);
 
-export const managedBy = (db: Firestore, uid: string) => db.collection('teams').where('managerId', '==', uid);
-
 export const completionsOf = (db: Firestore, uid: string) =>
   db.collectionGroup('completions').where('uid', '==', uid);
 

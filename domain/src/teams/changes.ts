@@ -5,6 +5,7 @@ import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { chosenPeopleSchema, termsSchema } from './assignment';
 import { joinCodeSchema } from './joinCode';
+import { staffRoleSchema } from './roles';
 import { teamNameSchema } from './team';
 
 const MAX_COMMENT_LENGTH = 1000;
@@ -39,6 +40,7 @@ const changeSchema = z.discriminatedUnion('action', [
   change('rename', { name: teamNameSchema }),
   change('replaceCode', {}),
   change('handOver', { memberId: idSchema }),
+  change('setRole', { memberId: idSchema, role: staffRoleSchema.nullable() }),
   change('close', {}),
   change('erase', {}),
   change('removeMember', { memberId: idSchema }),

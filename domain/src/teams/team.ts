@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { localDateSchema } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { versioned } from '../core/versioned';
 import { assessmentTypeSchema } from '../courses/outline';
 import { listedPersonSchema } from './person';
 
@@ -15,16 +16,22 @@ export const teamNameSchema = z
   .max(60, 'Use 60 characters or fewer.');
 
 /** `teams/{id}`. Each member is a document under it, so people who join together never wait for each other. */
-export const teamSchema = z.object({
-  v: formatVersion(1),
-  id: idSchema,
-  name: z.string(),
-  managerId: z.string(),
-  /** Null once the team is closed. A closed team only keeps its records. */
-  joinCode: z.string().nullable(),
-  createdAt: instantSchema,
-  closedOn: localDateSchema.nullable(),
-});
+export const teamSchema = versioned(
+  z.object({
+    v: formatVersion(2),
+    id: idSchema,
+    name: z.string(),
+    /** The manager who has served longest. The others have the same powers: ask `roleIn`. */
+    managerId: z.string(),
+    otherManagerIds: z.array(z.string()),
+    assessorIds: z.array(z.string()),
+    /** Null once the team is closed. A closed team only keeps its records. */
+    joinCode: z.string().nullable(),
+    createdAt: instantSchema,
+    closedOn: localDateSchema.nullable(),
+  }),
+  (stored) => ({ otherManagerIds: [], assessorIds: [], ...stored }),
+);
 export type Team = z.infer<typeof teamSchema>;
 
 export const memberSchema = listedPersonSchema.extend({

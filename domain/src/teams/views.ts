@@ -3,6 +3,7 @@ import { defineCallable } from '../core/callable';
 import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { assignmentSchema } from './assignment';
+import { staffRoleSchema } from './roles';
 import { completionRowSchema, memberRowSchema, standingRowSchema } from './rows';
 import { statusSchema } from './standing';
 import { reviewSchema, teamSchema } from './team';
@@ -34,9 +35,9 @@ const page = z.number().int().min(0).max(1000);
 const paging = { search: z.string().max(MAX_SEARCH_LENGTH), page };
 const pageOf = <Row extends z.ZodType>(row: Row) => ({ rows: z.array(row), more: z.boolean() });
 
-const managedTeamSchema = teamSchema
+const managedTeamSchema = teamSchema.out
   .pick({ id: true, name: true, joinCode: true, closedOn: true })
-  .extend({ memberCount: count, reviewCount: count });
+  .extend({ role: staffRoleSchema, memberCount: count, reviewCount: count });
 
 const joinedTeamSchema = z.object({
   id: idSchema,
@@ -62,7 +63,7 @@ export const membershipView = defineView('membership', ofTeam, {
 
 export const teamView = defineView('team', ofTeam, {
   ...managedTeamSchema.shape,
-  /** Whether the manager takes the training too. */
+  /** Whether the reader takes the training too. */
   isMember: z.boolean(),
   /** In the UK, which is where due dates fall. */
   today: localDateSchema,
