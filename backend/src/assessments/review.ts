@@ -1,3 +1,4 @@
+import { accountSchema } from '@stepwell/domain/account/account';
 import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { afterDecision } from '@stepwell/domain/assessments/decision';
 import { evidencePath, filesIn } from '@stepwell/domain/assessments/evidence';
@@ -5,6 +6,7 @@ import { workForReviewSchema, type WorkForReview } from '@stepwell/domain/assess
 import { Failure } from '@stepwell/domain/core/failure';
 import { conceptRefs } from '@stepwell/domain/progress/event';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import { parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { readParts } from '../courses/store';
 import { dropFromReview } from '../teams/reviewQueue';
@@ -62,16 +64,18 @@ export async function decideAttempt(
   if (reviewerId === uid) throw new Failure('forbidden', 'You cannot sign off your own work.');
   const { attempt, context } = await readAwaitingReview(ports.db, uid, attemptId, transaction);
   const { pathway, assessment } = context;
+  const reviewer = await transaction.get(userRef(ports.db, reviewerId));
+  const reviewerName = parsed(accountSchema, reviewer)?.displayName ?? '';
   const decided = afterDecision(
     attempt,
-    { approved, comment, reviewerId, at: ports.now() },
+    { approved, comment, reviewerId, reviewerName, at: ports.now() },
     assessment.passMark,
   );
   await countAttempt(ports, transaction, decided, context);
   dropFromReview(ports.db, transaction, { pathway, assessmentId: assessment.id });
 }
 
-/** Removes a manager's words and id from the work that they reviewed. Their decisions stand. */
+/** Removes a manager's words, name and id from the work that they reviewed. Their decisions stand. */
 export async function forgetReviewer(db: Firestore, reviewerId: string): Promise<void> {
   const { docs } = await db
     .collectionGroup(ATTEMPTS)
@@ -80,7 +84,7 @@ export async function forgetReviewer(db: Firestore, reviewerId: string): Promise
     .get();
   const writer = db.bulkWriter();
   const updates = docs.map(({ ref }) =>
-    writer.update(ref, { 'decision.reviewerId': null, 'decision.comment': '' }),
+    writer.update(ref, { 'decision.reviewerId': null, 'decision.reviewerName': '', 'decision.comment': '' }),
   );
   await Promise.all([...updates, writer.close()]);
 }

@@ -27,6 +27,7 @@ export async function countAttempt(
     uid: attempt.userId,
     event: { ...event, ...believedTime(event, ports.now()) },
     pathwayCourse,
+    forTeam: { decision: attempt.decision },
     receivedAt: attempt.receivedAt ?? ports.now(),
   });
   transaction.set(attemptRef(ports.db, attempt), attempt);

@@ -14,6 +14,7 @@ import {
   summarySchema,
   type Progress,
 } from '@stepwell/domain/progress/state';
+import type { ForTeam } from '@stepwell/domain/teams/work';
 import type { Transaction } from 'firebase-admin/firestore';
 import { ownRef, parsed, parsedById } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
@@ -28,6 +29,7 @@ interface Earning {
   pathwayCourse?: PathwayCourse;
   /** When the server received the work, if that was before now. A slow marker then makes nobody late. */
   receivedAt?: number;
+  forTeam?: ForTeam;
 }
 
 /**
@@ -37,7 +39,7 @@ interface Earning {
 export async function earn(
   { db, now }: CorePorts,
   transaction: Transaction,
-  { uid, event, pathwayCourse, receivedAt = now() }: Earning,
+  { uid, event, pathwayCourse, forTeam, receivedAt = now() }: Earning,
 ): Promise<void> {
   const refs = progressRefs(db, uid);
   const [summary, ...records] = await transaction.getAll(
@@ -62,6 +64,7 @@ export async function earn(
     const wasRemoved = !before.pathways[id] && !(await transaction.get(ref)).exists;
     await reportWork(db, transaction, {
       ...pathwayCourse,
+      ...forTeam,
       earlier: progressOn(before, id),
       progress: progressOn(after, id),
       event,

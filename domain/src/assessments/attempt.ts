@@ -131,12 +131,14 @@ export const attemptSchema = submissionSchema.extend({
   lookedAgain: z.boolean().default(false),
   guide: guideSchema.nullable().default(null),
   selfMark: selfMarkSchema.nullable().default(null),
-  /** A manager's. The comment and the id go if their account is deleted. */
+  /** A manager's. The comment, the id and the name go if their account is deleted. */
   decision: z
     .object({
       approved: z.boolean(),
       comment: z.string(),
       reviewerId: z.string().nullable(),
+      /** Their name on the day. */
+      reviewerName: z.string().default(''),
       at: instantSchema,
     })
     .nullable()

@@ -24,9 +24,14 @@ export const BASIS_RANKS: Record<Basis, number> = {
   manager: 4,
 };
 
+/** A queried pass that the manager did not sign off. It stands on the marker's word alone. */
+export const isUnsignedPass = ({ status, decision }: Partial<Attempt>) =>
+  status === 'passed' && decision?.approved === false;
+
 /** Who vouches for a result. A marker reads only the reflection, so unchecked evidence stays self-recorded. */
-export function basisOf({ type, mark, decision }: Pick<Attempt, 'type'> & Partial<Attempt>): Basis {
-  if (decision) return 'manager';
+export function basisOf(attempt: Pick<Attempt, 'type'> & Partial<Attempt>): Basis {
+  const { type, mark, decision } = attempt;
+  if (decision && !isUnsignedPass(attempt)) return 'manager';
   if (mark?.kind === 'self') return 'selfMarked';
   if (type === 'quiz' || mark?.kind === 'staged') return 'key';
   if (type !== 'scenario') return 'self';

@@ -46,6 +46,12 @@ export const isCheckedPass = (event: AttemptEvent) => event.passed && event.proo
 
 export const hasCheckedPass = (result?: Result) => !!result?.passedOn && !result.selfMarked;
 
+/** The best mark, unless the work was passed in spite of it. An overruled mark is nobody's score. */
+export function scoreToShow(result: Result | undefined, passMark: number): number | null {
+  const score = result?.bestScore ?? null;
+  return result?.passedOn && score !== null && score < passMark ? null : score;
+}
+
 /** For the totals behind badges. A portfolio or a practical is the learner's own word anyway, and judgement is not. */
 export const isFirstPass = (event: AttemptEvent, before?: Result) =>
   event.assessmentType === 'scenario'

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { daysBetween, localDateSchema, type LocalDate } from '../core/dates';
-import { formatVersion, idSchema } from '../core/fields';
+import { formatVersion, idSchema, instantSchema } from '../core/fields';
 import { assessmentTypeSchema } from '../courses/outline';
 import { renewMonthsSchema } from './assignment';
 import { listedPersonSchema } from './person';
@@ -15,11 +15,17 @@ export type Status = z.infer<typeof statusSchema>;
 export const stageSchema = statusSchema.extract(['notStarted', 'inProgress', 'passed']);
 
 const resultSchema = z.object({
+  /** The assessment's. Results from 1.0.0 have none. */
+  id: idSchema.optional(),
   title: z.string(),
   type: assessmentTypeSchema,
   attempts: z.number().int(),
   score: z.number().int().nullable(),
   passed: z.boolean(),
+  /** Who signed it off, under the name that they had that day. */
+  signedOff: z.object({ uid: z.string(), name: z.string(), at: instantSchema }).optional(),
+  /** Papers from the same sealed questions that this person was given outside this round. */
+  otherPapers: z.number().int().optional(),
 });
 export type Result = z.infer<typeof resultSchema>;
 
@@ -58,6 +64,8 @@ export const standingSchema = roundSchema.extend({
   firstScores: z.record(z.string(), z.number().int()),
   /** The assessments that are in the review queue. */
   waitingIds: z.array(idSchema),
+  /** One of the results `isStuck`. It is stored so that a query can find it. */
+  needsHelp: z.boolean().optional(),
 });
 export type Standing = z.infer<typeof standingSchema>;
 

@@ -1,9 +1,11 @@
 import { addMonths } from 'date-fns/addMonths';
+import type { Attempt } from '../assessments/attempt';
 import { atLocalTime, localDateOf, type LocalDate } from '../core/dates';
 import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
 import { courseMapOf } from '../pathways/courseMap';
 import type { ProgressEvent } from '../progress/event';
+import { scoreToShow } from '../progress/proof';
 import type { PathwayCourse } from '../progress/reducer';
 import type { PathwayProgress } from '../progress/state';
 import { withPass } from './rounds';
@@ -12,7 +14,12 @@ import { completionSchema, type Completion, type Result, type Standing } from '.
 /** Progress moves in coarse steps, so that watching it does not show how long someone's sessions are. */
 const PROGRESS_STEP = 10;
 
-export interface Work extends PathwayCourse {
+/** What a team is told about an attempt, beyond what it earned. */
+export interface ForTeam {
+  decision?: Attempt['decision'];
+}
+
+export interface Work extends PathwayCourse, ForTeam {
   earlier: PathwayProgress;
   /** With the event already counted. */
   progress: PathwayProgress;
@@ -26,7 +33,7 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
   const { pathway, outline, progress, receivedOn } = work;
   if (before.progress === 100) return { standing: before };
 
-  const results = resultsOf(work);
+  const results = resultsOf(work, before.results).map((result) => withNews(result, work));
   const scores = results.flatMap(({ score }) => score ?? []);
   const workedOn = before.workedOn && before.workedOn > receivedOn ? before.workedOn : receivedOn;
   const standing: Standing = {
@@ -58,13 +65,26 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
 
 const passesIn = (results: Result[]) => results.filter(({ passed }) => passed).length;
 
-function resultsOf({ pathway, outline, progress }: Work): Result[] {
+/** Marks come from the learner's progress. What only the team holds is kept from `known`. */
+function resultsOf(
+  { pathway, outline, progress }: Pick<Work, 'pathway' | 'outline' | 'progress'>,
+  known: Result[],
+): Result[] {
   return assessmentsOf(outline)
     .filter(({ id }) => pathway.requiredAssessmentIds.includes(id))
-    .map(({ id, title, type }) => {
-      const { attempts = 0, bestScore = null, passedOn = null } = progress.assessments[id] ?? {};
-      return { title, type, attempts, score: bestScore, passed: passedOn !== null };
+    .map(({ id, title, type, passMark }) => {
+      const earned = progress.assessments[id];
+      const kept = known.find((result) => result.id === id);
+      const attempts = Math.max(earned?.attempts ?? 0, kept?.attempts ?? 0);
+      const score = scoreToShow(earned, passMark);
+      return { ...kept, id, title, type, attempts, score, passed: !!earned?.passedOn };
     });
+}
+
+function withNews(result: Result, { event, decision }: Work): Result {
+  if (event.type !== 'attempt' || event.assessmentId !== result.id) return result;
+  if (!decision?.approved || !decision.reviewerId) return result;
+  return { ...result, signedOff: { uid: decision.reviewerId, name: decision.reviewerName, at: decision.at } };
 }
 
 /** Revising, or taking a lesson again, while a sign-off is awaited must not make anyone late. */
