@@ -49,7 +49,9 @@ const QUERIES = {
   ],
   'backend/src/teams/reviews.ts': [{ from: 'reviews', order: 'submittedAt' }],
   'backend/src/teams/staff.ts': [{ from: 'teams', equal: ['managerId', 'otherManagerIds', 'assessorIds'] }],
+  'backend/src/teams/signers.ts': [{ from: 'signers', group: true, equal: ['signerId'] }],
   'backend/src/teams/store.ts': [
+    ...[false, true].map((group) => ({ from: 'observations', group, equal: ['uid'] })),
     { from: 'completions', group: true, equal: ['uid'] },
     { from: 'members', group: true, equal: ['uid'] },
     { from: 'assignments', order: 'createdAt', descending: true },

@@ -24,6 +24,7 @@ describe('joining', () => {
       outcome: 'preview',
       teamName: 'Harbour Kitchen',
       managerName: 'Priya Nair',
+      staff: [{ name: 'Priya Nair', role: 'manager' }],
     });
     expect((await team.overview()).memberCount).toBe(0);
   });
@@ -144,7 +145,7 @@ describe('a team’s life', () => {
 
     await userRef(db, ann.uid).update({ displayName: 'Ann New' });
     await change(ann, { action: 'refreshMyName' });
-    expect(await team.records('new')).toMatchObject([{ name: 'Ann New' }]);
+    expect(await team.records('new')).toMatchObject([{ name: 'Ann Old', renamed: { now: 'Ann New' } }]);
 
     // With no word from Bo's phone, the change is noticed when a list shows him.
     await userRef(db, bo.uid).update({ displayName: 'Bo New' });

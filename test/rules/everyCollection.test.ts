@@ -11,7 +11,7 @@ const READERS = {
     'users/sam',
     ...within(
       'users/sam',
-      'profile choiceTimes pathways sessionLogs topicRatings studyCards attempts evidenceEntries progress concepts pathwayProgress usage limits marks mistakeReports',
+      'profile choiceTimes pathways sessionLogs topicRatings studyCards attempts evidenceEntries progress concepts pathwayProgress signOffs signers usage limits marks mistakeReports',
     ),
   ],
   anyUser: ['courses/x', 'predictorWeights/x'],
@@ -25,7 +25,7 @@ const READERS = {
     ...within('jobs/x', 'ledgers'),
     ...within(
       'teams/x',
-      'members completions reviews tallies assignments assignments/x/standings assignments/x/tallies',
+      'members completions observations reviews tallies assignments assignments/x/standings assignments/x/tallies',
     ),
   ],
 };

@@ -7,6 +7,7 @@ import { addPeople, assign, finishDelivery, moveDueDate, withdraw } from './assi
 import { closeTeam, createTeam, eraseTeam, renameTeam, replaceCode } from './lifecycle';
 import { removeMember } from './members';
 import { refreshName } from './names';
+import { observe, strikeOut } from './observations';
 import { decide } from './reviews';
 import { handOver, setRole } from './staff';
 
@@ -58,7 +59,11 @@ async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promi
       return finishDelivery(ports, uid, change);
     case 'decide':
       return decide(ports, uid, change);
+    case 'observe':
+      return observe(ports, uid, change);
+    case 'strikeOut':
+      return strikeOut(ports, uid, change);
     case 'refreshMyName':
-      return refreshName(db, uid);
+      return refreshName(ports, uid);
   }
 }

@@ -5,13 +5,14 @@ import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { joinTeam } from '@stepwell/domain/teams/changes';
 import { listed } from '@stepwell/domain/teams/person';
+import { staffListSchema } from '@stepwell/domain/teams/roles';
 import { MAX_MEMBERS, MAX_TEAMS, type Member, type Team } from '@stepwell/domain/teams/team';
 import { z } from 'zod';
 import { inAccountTransaction, ownRef, parsed } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { settleAll } from './deliver';
 import { joinedTeams, passesIn } from './members';
-import { nameOf } from './names';
+import { namedStaff } from './names';
 import { assignmentsOf, codeRef, findTeam, teamRefs } from './store';
 import { addToTally, countMembers } from './tallies';
 
@@ -26,11 +27,11 @@ export function makeJoinTeam(ports: CorePorts) {
   const { db } = ports;
   return endpoint(joinTeam, async ({ uid }, { code, confirm }) => {
     const team = await teamWithCode(ports, uid, code);
-    const [member, managerName] = await Promise.all([
+    const [member, staff] = await Promise.all([
       teamRefs(db, team.id).members.doc(uid).get(),
-      nameOf(db, team.managerId),
+      namedStaff(db, team).then(staffListSchema.parse),
     ]);
-    const about = { teamId: team.id, teamName: team.name, managerName };
+    const about = { teamId: team.id, teamName: team.name, managerName: staff[0]?.name ?? '', staff };
     const isMember = member.get('leaving') === false;
     if (!isMember) await checkRoom(ports, uid, team);
     if (!isMember && !confirm) return { outcome: 'preview' as const, ...about };

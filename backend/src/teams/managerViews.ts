@@ -3,7 +3,7 @@ import { addDays, type LocalDate } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { completionsCsv, standingsCsv } from '@stepwell/domain/teams/csv';
 import type { Person } from '@stepwell/domain/teams/person';
-import { roleIn } from '@stepwell/domain/teams/roles';
+import { managersOf, roleIn } from '@stepwell/domain/teams/roles';
 import { standingRow } from '@stepwell/domain/teams/rows';
 import {
   completionSchema,
@@ -41,7 +41,14 @@ export async function withCounts(db: Firestore, team: Team, uid: string) {
   ]);
   const role = roleIn(team, uid) ?? 'assessor';
   const joinCode = role === 'manager' ? team.joinCode : null;
-  return { ...team, role, joinCode, memberCount, reviewCount: reviews.data().count };
+  return {
+    ...team,
+    role,
+    joinCode,
+    memberCount,
+    managerCount: managersOf(team).length,
+    reviewCount: reviews.data().count,
+  };
 }
 
 /** An assessor is given neither the code nor the assignments. */
@@ -64,8 +71,8 @@ async function openAssignment({ db, now }: CorePorts, team: Team, id: string) {
 }
 
 /** A closed team learns nothing new about the people who were in it. */
-async function named<Row extends Person>(db: Firestore, team: Team, rows: Row[]): Promise<Row[]> {
-  return team.closedOn ? rows : withCurrentNames(db, rows);
+async function named<Row extends Person>(ports: CorePorts, team: Team, rows: Row[]): Promise<Row[]> {
+  return team.closedOn ? rows : withCurrentNames(ports, rows);
 }
 
 export async function readDashboard(ports: CorePorts, team: Team, input: InputOf<typeof dashboardView>) {
@@ -92,15 +99,15 @@ export async function readStandings(ports: CorePorts, team: Team, input: InputOf
   const { standings, asOf } = await openAssignment(ports, team, input.assignmentId);
   const filter = input.status && withStatus(standings, input.status, asOf);
   const { rows, more } = await listPeople(standingSchema, standings, { ...input, filter });
-  return { rows: (await named(ports.db, team, rows)).map((row) => standingRow(row, asOf)), more };
+  return { rows: (await named(ports, team, rows)).map((row) => standingRow(row, asOf)), more };
 }
 
-export async function readMembers({ db }: CorePorts, team: Team, input: InputOf<typeof membersView>) {
-  const { rows, more } = await listPeople(memberSchema, teamRefs(db, team.id).members, {
+export async function readMembers(ports: CorePorts, team: Team, input: InputOf<typeof membersView>) {
+  const { rows, more } = await listPeople(memberSchema, teamRefs(ports.db, team.id).members, {
     ...input,
     sort: 'sortName',
   });
-  return { rows: await named(db, team, rows), more };
+  return { rows: await named(ports, team, rows), more };
 }
 
 export function readRecords({ db }: CorePorts, team: Team, input: InputOf<typeof recordsView>) {
@@ -121,6 +128,6 @@ export async function readExport(
   }
   const { assignment, standings, asOf } = await openAssignment(ports, team, assignmentId);
   const { rows, more } = await readPage(standingSchema, standings.orderBy('sortName'), page, EXPORT_ROWS);
-  const table = (await named(db, team, rows)).map((row) => standingRow(row, asOf));
+  const table = (await named(ports, team, rows)).map((row) => standingRow(row, asOf));
   return { csv: standingsCsv(assignment, table), rowCount: rows.length, more, asOf };
 }

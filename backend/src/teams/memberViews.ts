@@ -9,7 +9,7 @@ import type { CorePorts } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { withCounts } from './managerViews';
 import { joinedTeams, passesIn } from './members';
-import { nameOf } from './names';
+import { namedStaff, nameOf } from './names';
 import { renew } from './renewals';
 import { staffedBy } from './staff';
 import { findTeam, readEach, teamRefs, workOf } from './store';
@@ -45,15 +45,16 @@ export async function readMembership(ports: CoursePorts, uid: string, teamId: st
   for (const { assignment, standing } of await workOf(db, teamId, uid)) {
     if (standing && isDueToRenew(standing, today)) await renew(ports, assignment, [uid]);
   }
-  const [about, work, records] = await Promise.all([
+  const [about, work, records, staff] = await Promise.all([
     asMember(db, team, member),
     workOf(db, teamId, uid),
     passesIn(db, teamId, uid),
+    namedStaff(db, team),
   ]);
   const open = work.flatMap(({ assignment: { id, title, withdrawnOn }, standing }) =>
     standing && !withdrawnOn
       ? { id, title, pathwayId: standing.pathwayId, row: standingRow(standing, today) }
       : [],
   );
-  return { ...about, work: open, records };
+  return { ...about, work: open, records, staff };
 }

@@ -1,4 +1,5 @@
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { observationRowSchema } from '@stepwell/domain/teams/observation';
 import { roleIn, withRole } from '@stepwell/domain/teams/roles';
 import { completionRowSchema, standingRow } from '@stepwell/domain/teams/rows';
 import { teamSchema } from '@stepwell/domain/teams/team';
@@ -7,8 +8,9 @@ import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { eraseTeam } from './lifecycle';
 import { removeMember } from './members';
+import { forgetSigner } from './signers';
 import { staffedBy } from './staff';
-import { completionsOf, findTeam, membershipsOf, readEach, teamRefs, workOf } from './store';
+import { completionsOf, findTeam, membershipsOf, observationsOf, readEach, teamRefs, workOf } from './store';
 
 /**
  * Removes someone from every team, records included. A team with no other manager is erased, because its members
@@ -19,7 +21,9 @@ export async function forgetTeamsOf(ports: CorePorts, uid: string): Promise<void
   const { db } = ports;
   for (const { id } of (await staffedBy(db, uid).get()).docs) await leaveStaff(ports, id, uid);
   for (const { teamId } of await membershipsOf(db, uid)) await removeMember(ports, teamId, uid);
-  await Promise.all((await completionsOf(db, uid).get()).docs.map(({ ref }) => ref.delete()));
+  for (const records of [completionsOf(db, uid), observationsOf(db, uid)])
+    await Promise.all((await records.get()).docs.map(({ ref }) => ref.delete()));
+  await forgetSigner(db, uid);
   await forgetReviewer(db, uid);
 }
 
@@ -34,12 +38,13 @@ async function leaveStaff(ports: CorePorts, teamId: string, uid: string): Promis
   if (wasLastManager) await eraseTeam(ports, teamId);
 }
 
-/** What teams hold about one person, for their data export. It has nothing about anyone else. */
+/** What teams hold about one person, for their data export. Other people appear only as signers. */
 export async function teamDataOf({ db, now }: CorePorts, uid: string) {
-  const [staffed, members, completions] = await Promise.all([
+  const [staffed, members, completions, observations] = await Promise.all([
     readEach(teamSchema, staffedBy(db, uid)),
     membershipsOf(db, uid),
     readEach(completionRowSchema, completionsOf(db, uid)),
+    readEach(observationRowSchema, observationsOf(db, uid)),
   ]);
   const managed = staffed.map(({ name, createdAt, closedOn, ...staff }) => ({
     name,
@@ -63,5 +68,5 @@ export async function teamDataOf({ db, now }: CorePorts, uid: string) {
           : [],
     ),
   }));
-  return { managed, memberships: await Promise.all(memberships), completions };
+  return { managed, memberships: await Promise.all(memberships), completions, observations };
 }

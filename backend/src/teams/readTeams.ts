@@ -1,4 +1,5 @@
 import { defineCallable, type Callable } from '@stepwell/domain/core/callable';
+import { observationsView, staffView } from '@stepwell/domain/teams/recordViews';
 import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
 import type { Team } from '@stepwell/domain/teams/team';
 import {
@@ -18,6 +19,8 @@ import { endpoint, type Endpoint } from '../core/endpoint';
 import { managedTeam, staffedTeam } from './access';
 import { readDashboard, readExport, readMembers, readRecords, readStandings, readTeam } from './managerViews';
 import { readMembership, readMyTeams } from './memberViews';
+import { namedStaff } from './names';
+import { readObservations } from './observations';
 import { readEvidence, readQueue, readWork } from './reviews';
 
 type ViewInput = z.ZodObject<{ view: z.ZodLiteral<string> }>;
@@ -57,6 +60,8 @@ export function makeReadTeams(ports: AssessmentPorts) {
     members: forStaff(membersView, readMembers),
     records: forManager(recordsView, readRecords),
     export: forManager(exportView, readExport),
+    staff: forManager(staffView, async ({ db }, team) => ({ rows: await namedStaff(db, team) })),
+    observations: open(observationsView, (uid, input) => readObservations(ports, uid, input)),
     queue: forStaff(queueView, readQueue),
     work: forStaff(workView, readWork),
     evidence: forStaff(evidenceView, readEvidence),

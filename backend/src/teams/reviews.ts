@@ -10,6 +10,7 @@ import type { CorePorts } from '../core/endpoint';
 import { inStaffTransaction } from './access';
 import { nameOf, namesOf } from './names';
 import { readPage } from './paging';
+import { noteSigner } from './signers';
 import { teamRefs } from './store';
 
 /** The queue is a manager's only way to an attempt, so they can open nothing that was not sent to them. */
@@ -68,5 +69,6 @@ export function decide(ports: CorePorts, reviewerId: string, change: Change<'dec
       throw new Failure('conflict', 'They have handed in a newer version. Read it, then decide again.');
     }
     await decideAttempt(ports, transaction, { uid, attemptId, reviewerId, ...decision });
+    noteSigner(ports.db, transaction, { teamId, uid, signerId: reviewerId });
   });
 }

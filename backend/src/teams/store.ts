@@ -1,10 +1,11 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
+import { SIGN_OFFS } from '@stepwell/domain/teams/observation';
 import { standingSchema } from '@stepwell/domain/teams/standing';
 import { memberSchema, teamSchema, type Member, type Team } from '@stepwell/domain/teams/team';
 import type { DocumentSnapshot, Firestore, Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
-import { parsed, readAll } from '../core/documents';
+import { ownRef, parsed, readAll } from '../core/documents';
 
 export function teamRefs(db: Firestore, teamId: string) {
   const team = db.collection('teams').doc(teamId);
@@ -15,6 +16,7 @@ export function teamRefs(db: Firestore, teamId: string) {
     assignments: team.collection('assignments'),
     completions: team.collection('completions'),
     reviews: team.collection('reviews'),
+    observations: team.collection('observations'),
   };
 }
 
@@ -33,6 +35,27 @@ export const codeRef = (db: Firestore, code: string) => db.collection('joinCodes
 
 export const completionsOf = (db: Firestore, uid: string) =>
   db.collectionGroup('completions').where('uid', '==', uid);
+
+export const observationsOf = (db: Firestore, uid: string) =>
+  db.collectionGroup('observations').where('uid', '==', uid);
+
+export const observationsIn = (db: Firestore, teamId: string, uid: string) =>
+  teamRefs(db, teamId).observations.where('uid', '==', uid);
+
+export const signOffsRef = (db: Firestore, teamId: string, uid: string) =>
+  ownRef(db, uid, `${SIGN_OFFS}/${teamId}`);
+
+/** One person's completions and observations in a team, oldest first. */
+export async function datedRecordsOf(
+  db: Firestore,
+  teamId: string,
+  uid: string,
+): Promise<DocumentSnapshot[]> {
+  const queries = [teamRefs(db, teamId).completions.where('uid', '==', uid), observationsIn(db, teamId, uid)];
+  const dateOf = (record: DocumentSnapshot) => String(record.get('completedOn') ?? record.get('observedOn'));
+  const found = await Promise.all(queries.map((query) => query.get()));
+  return found.flatMap(({ docs }) => docs).sort((a, b) => dateOf(a).localeCompare(dateOf(b)));
+}
 
 export async function readEach<S extends z.ZodType>(schema: S, query: Query): Promise<z.output<S>[]> {
   return (await query.get()).docs.map((snapshot) => schema.parse(snapshot.data()));

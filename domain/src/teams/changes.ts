@@ -5,7 +5,8 @@ import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { chosenPeopleSchema, termsSchema } from './assignment';
 import { joinCodeSchema } from './joinCode';
-import { staffRoleSchema } from './roles';
+import { sightingSchema } from './observation';
+import { staffListSchema, staffRoleSchema } from './roles';
 import { teamNameSchema } from './team';
 
 const MAX_COMMENT_LENGTH = 1000;
@@ -19,6 +20,7 @@ export const joinTeam = defineCallable({
     teamId: idSchema,
     teamName: z.string(),
     managerName: z.string(),
+    staff: staffListSchema,
   }),
 });
 
@@ -51,6 +53,8 @@ const changeSchema = z.discriminatedUnion('action', [
   change('withdraw', { assignmentId: idSchema }),
   change('finishDelivery', { assignmentId: idSchema }),
   change('decide', { reviewId: idSchema, attemptId: idSchema, decision: decisionSchema }),
+  change('observe', { memberId: idSchema, observationId: idSchema, sighting: sightingSchema.strict() }),
+  change('strikeOut', { memberId: idSchema, observationId: idSchema }),
   z.strictObject({ action: z.literal('refreshMyName') }),
 ]);
 export type TeamChange = z.output<typeof changeSchema>;

@@ -1,9 +1,16 @@
 import { z } from 'zod';
+import { localDateSchema } from '../core/dates';
 
 const LONGEST_PREFIX = 8;
 
 /** All that a manager is told about who someone is. The email tells two people with one name apart. */
-export const personSchema = z.object({ uid: z.string(), name: z.string(), email: z.string() });
+export const personSchema = z.object({
+  uid: z.string(),
+  name: z.string(),
+  email: z.string(),
+  /** Only after a change of name: the first that the team knew, the latest, and when it learned of that. */
+  renamed: z.object({ first: z.string(), now: z.string(), on: localDateSchema }).optional(),
+});
 export type Person = z.infer<typeof personSchema>;
 
 /** With the fields by which the database sorts and finds them. */
@@ -28,9 +35,9 @@ const wordsOf = (text: string) =>
 const prefixesOf = (word: string) =>
   [...word].slice(0, LONGEST_PREFIX).map((_, index, letters) => letters.slice(0, index + 1).join(''));
 
-export function listed({ uid, name, email }: Person): ListedPerson {
+export function listed({ uid, name, email, renamed }: Person): ListedPerson {
   const prefixes = [...new Set(wordsOf(`${name} ${email}`).flatMap(prefixesOf))];
-  return { uid, name, email, sortName: folded(name), prefixes };
+  return { uid, name, email, ...(renamed && { renamed }), sortName: folded(name), prefixes };
 }
 
 /** The stored prefix that everyone who matches the search has. Undefined when the search has no words. */
@@ -39,7 +46,7 @@ export function prefixToFind(search: string): string | undefined {
 }
 
 /** Each word of the search starts a word of the name or email, whatever its case or accents. */
-export function matchesSearch({ name, email }: Person, search: string): boolean {
-  const own = wordsOf(`${name} ${email}`);
+export function matchesSearch({ name, email, renamed }: Person, search: string): boolean {
+  const own = wordsOf(`${name} ${renamed?.now ?? ''} ${email}`);
   return wordsOf(search).every((wanted) => own.some((word) => word.startsWith(wanted)));
 }

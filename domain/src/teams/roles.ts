@@ -8,6 +8,10 @@ export const MAX_STAFF = 50;
 export const staffRoleSchema = z.enum(['manager', 'assessor']);
 export type StaffRole = z.infer<typeof staffRoleSchema>;
 
+/** All that members are told about the people who can see their record. */
+export const staffListSchema = z.array(z.object({ name: z.string(), role: staffRoleSchema }));
+export type StaffList = z.infer<typeof staffListSchema>;
+
 export type Staff = Pick<Team, 'managerId' | 'otherManagerIds' | 'assessorIds'>;
 
 export const managersOf = ({ managerId, otherManagerIds }: Staff) => [managerId, ...otherManagerIds];

@@ -9,6 +9,7 @@ const SHOWN = {
   uid: true,
   name: true,
   email: true,
+  renamed: true,
   round: true,
   results: true,
   score: true,

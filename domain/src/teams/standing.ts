@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { daysBetween, localDateSchema, type LocalDate } from '../core/dates';
-import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { formatVersion, idSchema } from '../core/fields';
 import { assessmentTypeSchema } from '../courses/outline';
 import { renewMonthsSchema } from './assignment';
 import { listedPersonSchema } from './person';
+import { signatureSchema } from './signature';
 
 /** A pass counts as expiring, and its renewal starts, this long before it runs out. */
 export const RENEWAL_NOTICE_DAYS = 30;
@@ -22,8 +23,7 @@ const resultSchema = z.object({
   attempts: z.number().int(),
   score: z.number().int().nullable(),
   passed: z.boolean(),
-  /** Who signed it off, under the name that they had that day. */
-  signedOff: z.object({ uid: z.string(), name: z.string(), at: instantSchema }).optional(),
+  signedOff: signatureSchema.optional(),
   /** Papers from the same sealed questions that this person was given outside this round. */
   otherPapers: z.number().int().optional(),
 });
@@ -69,7 +69,7 @@ export const standingSchema = roundSchema.extend({
 });
 export type Standing = z.infer<typeof standingSchema>;
 
-/** The dated proof of one finished round. Only the name on it ever changes. */
+/** The dated proof of one finished round. It keeps the names of its day. */
 export const completionSchema = roundSchema.extend({
   id: idSchema,
   title: z.string(),

@@ -3,7 +3,7 @@ import { defineCallable } from '../core/callable';
 import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { assignmentSchema } from './assignment';
-import { staffRoleSchema } from './roles';
+import { staffListSchema, staffRoleSchema } from './roles';
 import { completionRowSchema, memberRowSchema, standingRowSchema } from './rows';
 import { statusSchema } from './standing';
 import { reviewSchema, teamSchema } from './team';
@@ -37,7 +37,13 @@ const pageOf = <Row extends z.ZodType>(row: Row) => ({ rows: z.array(row), more:
 
 const managedTeamSchema = teamSchema.out
   .pick({ id: true, name: true, joinCode: true, closedOn: true })
-  .extend({ role: staffRoleSchema, memberCount: count, reviewCount: count });
+  .extend({
+    memberCount: count,
+    reviewCount: count,
+    // A list that 1.0.0 saved on a device has neither.
+    role: staffRoleSchema.default('manager'),
+    managerCount: count.default(1),
+  });
 
 const joinedTeamSchema = z.object({
   id: idSchema,
@@ -55,6 +61,7 @@ export const myTeamsView = defineView(
 /** A member's own rows, exactly as their manager sees them. */
 export const membershipView = defineView('membership', ofTeam, {
   ...joinedTeamSchema.shape,
+  staff: staffListSchema.default([]),
   work: z.array(
     z.object({ id: idSchema, title: z.string(), pathwayId: idSchema.nullable(), row: standingRowSchema }),
   ),

@@ -1,0 +1,56 @@
+import { formatVersion, idSchema } from '@stepwell/domain/core/fields';
+import { withoutSigner } from '@stepwell/domain/teams/signature';
+import { isDeepStrictEqual } from 'node:util';
+import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
+import { z } from 'zod';
+import { chunked } from '@stepwell/domain/core/lists';
+import { opened, ownRef, readAll } from '../core/documents';
+import { assignmentRefs, assignmentsOf, datedRecordsOf, signOffsRef } from './store';
+
+/** `users/{uid}/signers/{id}`. No query can look inside a list of results, so this says where to find a signature. */
+export const signerSchema = z.object({
+  v: formatVersion(1),
+  teamId: idSchema,
+  uid: z.string(),
+  signerId: z.string(),
+});
+type Signer = Omit<z.infer<typeof signerSchema>, 'v'>;
+
+const PEOPLE_AT_ONCE = 25;
+
+/** Call it in every transaction that signs something of a member's. */
+export function noteSigner(db: Firestore, transaction: Transaction, signer: Signer): void {
+  transaction.set(ownRef(db, signer.uid, `signers/${signer.teamId}_${signer.signerId}`), { v: 1, ...signer });
+}
+
+/** What someone signed stands, with its date. Their name and id go. */
+export async function forgetSigner(db: Firestore, signerId: string): Promise<void> {
+  const { docs } = await db.collectionGroup('signers').where('signerId', '==', signerId).get();
+  for (const some of chunked(docs, PEOPLE_AT_ONCE)) {
+    await Promise.all(
+      some.map(async (note) => {
+        await unsign(db, opened(signerSchema, note));
+        await note.ref.delete();
+      }),
+    );
+  }
+}
+
+async function unsign(db: Firestore, { teamId, uid, signerId }: Signer): Promise<void> {
+  const [assignments, records] = await Promise.all([
+    assignmentsOf(db, teamId),
+    datedRecordsOf(db, teamId, uid),
+  ]);
+  const refs = [
+    signOffsRef(db, teamId, uid),
+    ...records.map(({ ref }) => ref),
+    ...assignments.map((key) => assignmentRefs(db, key).standings.doc(uid)),
+  ];
+  await db.runTransaction(async (transaction) => {
+    for (const snapshot of await readAll(transaction, refs)) {
+      const unsigned = withoutSigner(snapshot.data(), signerId);
+      if (!isDeepStrictEqual(unsigned, snapshot.data()))
+        transaction.set(snapshot.ref, unsigned as DocumentData);
+    }
+  });
+}
