@@ -3,7 +3,7 @@ import { CLAIM_MS } from '@stepwell/backend/core/claim';
 import { ensureParts } from '@stepwell/backend/courses/ensureParts';
 import { makeGetCourseParts } from '@stepwell/backend/courses/getCourseParts';
 import { readParts } from '@stepwell/backend/courses/store';
-import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
+import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
 import { getCourseParts, MAX_PARTS_PER_CALL } from '@stepwell/domain/courses/callables';
 import type { PartKey, PartKind } from '@stepwell/domain/courses/part';
 import { describe, expect, it, vi } from 'vitest';
@@ -63,7 +63,11 @@ describe('writing a lesson', () => {
 
   it('stores nothing after a failure, and can be tried again at once', async () => {
     const courseId = await newCourse();
-    server.willReply({ text: '{"blocks":[{"type":"expl', finish: 'length' }, { status: 500 });
+    server.willReply(
+      { text: '{"blocks":[{"type":"expl', finish: 'length' },
+      { status: 500 },
+      { status: 500 },
+    );
     await expect(get(courseId, [LESSON])).rejects.toMatchObject({ kind: 'unavailable' });
     expect(await readParts(db, courseId, [LESSON])).toEqual([null]);
     expect((await db.collection('claims').get()).size).toBe(0);

@@ -1,4 +1,4 @@
-import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
+import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
 import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
 import type { TutorPorts } from '@stepwell/backend/tutors/tutor';

@@ -4,7 +4,7 @@ import { makeDeleteEvidence } from '@stepwell/backend/assessments/deleteEvidence
 import { modelMarker } from '@stepwell/backend/assessments/marker';
 import { makeFileEvidence } from '@stepwell/backend/assessments/fileEvidence';
 import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
-import { DEFAULT_AI_LIMITS } from '@stepwell/backend/model/allowance';
+import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
 import {
   evidencePath,
   filesFolder,

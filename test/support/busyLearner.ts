@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { ownRef } from '@stepwell/backend/core/documents';
 import { makeReportMistake } from '@stepwell/backend/courses/reports';
-import { spendAllowance } from '@stepwell/backend/model/allowance';
+import { withAllowance } from '@stepwell/backend/model/allowance';
 import type { Ports } from '@stepwell/backend/ports';
 import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';
 import type { Caller } from '@stepwell/backend/core/endpoint';
@@ -78,7 +78,7 @@ export async function busyLearner(ports: Ports & { files: FolderFileStore }) {
   const messages = [{ role: 'learner', text: CHAT, at: log.endedAt }];
   await ownRef(db, learner.uid, sessionLogPath(log.id)).create({ ...log, messages });
   await makeSyncProgress(ports).run(learner, { sinceRevision: 0 });
-  await spendAllowance(ports, learner.uid, 'tutor');
+  await withAllowance(ports, learner.uid, 'tutor', async () => 'A reply.');
   await ownRef(db, learner.uid, DECLARED_SKILLS_PATH).update({ held: { 'food-safety-law': true } });
   await makeReportMistake(ports).run(learner, {
     id: 'report',

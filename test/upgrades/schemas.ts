@@ -8,7 +8,7 @@ import { RECORD_SCHEMAS } from '@stepwell/backend/catalogue/records';
 import { claimSchema } from '@stepwell/backend/core/claim';
 import { lessonPlanSchema } from '@stepwell/backend/courses/grounding';
 import { storedReportSchema } from '@stepwell/backend/courses/reports';
-import { usageSchema } from '@stepwell/backend/model/allowance';
+import { usageSchema } from '@stepwell/domain/ai/budget';
 import { wrongCodesSchema } from '@stepwell/backend/teams/joinTeam';
 import { shardSchema } from '@stepwell/backend/teams/tallies';
 import { accountSchema } from '@stepwell/domain/account/account';

@@ -14,7 +14,8 @@ import { fractionSchema } from '@stepwell/domain/core/fields';
 import type { Authorship } from '@stepwell/domain/courses/outline';
 import { markAnswerPrompt, type MarkingJob } from '@stepwell/prompts/markAnswer';
 import { z } from 'zod';
-import { askForJson, Refusal } from '../model/askForJson';
+import { askForJson } from '../model/askForJson';
+import { Refusal } from '../model/failures';
 import type { Model } from '../model/model';
 
 export interface Marker {

@@ -1,25 +1,15 @@
 import { formatVersion } from '@stepwell/domain/core/fields';
 import { verdictOf, verdictSchema, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { asWritten, withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
-import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import { inAccountTransaction, ownRef, parsed, userRef } from '../core/documents';
 import { onlyOnce } from '../core/claim';
 import { fingerprint } from '../core/fingerprint';
-import { spendAllowance } from '../model/allowance';
-import { attemptRef, readAttempt } from './attempts';
+import { withAllowance } from '../model/allowance';
 import { markAnswer, type AnswerToMark, type Marker } from './marker';
 import type { AssessmentPorts } from './ports';
 
 export const rememberedMarkSchema = verdictSchema.extend({ v: formatVersion(1) });
-
-/** An outage must not use up the learner's allowance, but an answer that always fails must not be free for ever. */
-const TRIES_PER_JOB = 10;
-
-async function payForTry(ports: AssessmentPorts, attempt: Attempt): Promise<void> {
-  const { tries } = await readAttempt(ports.db, attempt.userId, attempt.id);
-  if (tries % TRIES_PER_JOB === 0) await spendAllowance(ports, attempt.userId, 'marking');
-  await attemptRef(ports.db, attempt).update({ tries: FieldValue.increment(1) });
-}
 
 async function anonymous(
   db: Firestore,
@@ -72,8 +62,9 @@ export function rememberedMark(
       return kept && verdictOf(kept);
     },
     async make() {
-      if (marker.metered) await payForTry(ports, attempt);
-      const verdict = inOwnWords(await markAnswer(marker, await anonymous(db, userId, job)), job.answer);
+      const mark = async () => markAnswer(marker, await anonymous(db, userId, job));
+      const marked = await (marker.metered ? withAllowance(ports, userId, 'marking', mark) : mark());
+      const verdict = inOwnWords(marked, job.answer);
       await inAccountTransaction(db, userId, async (transaction) =>
         transaction.set(ref, { v: 1, ...verdict }),
       );

@@ -9,7 +9,7 @@ import {
 } from '@stepwell/domain/courses/part';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { parsed } from '../core/documents';
-import { spendAllowance } from '../model/allowance';
+import { withAllowance } from '../model/allowance';
 import type { CourseAuthor, CoursePorts } from './author';
 import { onlyOnce, wonRace } from '../core/claim';
 import { recipeFor, replacementRecipe, type Recipe } from './partRecipe';
@@ -61,16 +61,12 @@ function authorOrRefuse({ author }: CoursePorts, outline: CourseOutline): Course
 }
 
 function makePartWriter(ports: CoursePorts, uid: string, outline: CourseOutline) {
-  // One at a time, because transactions that overlap on the learner's allowance would abort each other.
-  let lastSpend = Promise.resolve();
-  const spend = () => (lastSpend = lastSpend.then(() => spendAllowance(ports, uid, 'writing')));
-
   async function writeAndStore(snapshot: DocumentSnapshot, recipe: Recipe) {
     const writing = { ...ports, outline, author: authorOrRefuse(ports, outline) };
-    await spend();
+    const follow = (chosen: Recipe) => withAllowance(ports, uid, 'writing', () => chosen(writing));
     const stored = parsed(coursePartSchema, snapshot);
-    if (!stored || !('questions' in stored)) return wonRace(snapshot.ref.create(await recipe(writing)));
-    const mended = await replacementRecipe(stored, withdrawnFrom(snapshot))(writing);
+    if (!stored || !('questions' in stored)) return wonRace(snapshot.ref.create(await follow(recipe)));
+    const mended = await follow(replacementRecipe(stored, withdrawnFrom(snapshot)));
     return wonRace(
       snapshot.ref.update({ ...mended, withdrawn: [] }, { lastUpdateTime: snapshot.updateTime }),
     );

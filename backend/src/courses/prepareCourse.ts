@@ -3,7 +3,7 @@ import { prepareCourse } from '@stepwell/domain/courses/callables';
 import { needsDraft } from '@stepwell/domain/goals/drafting';
 import { readFamilyId, readGoal, saveDraftedSkills } from '../catalogue/reader';
 import { endpoint } from '../core/endpoint';
-import { spendAllowance } from '../model/allowance';
+import { withAllowance } from '../model/allowance';
 import type { CoursePorts } from './author';
 import { onlyOnce } from '../core/claim';
 import { courseFor } from './ensureCourse';
@@ -34,8 +34,7 @@ async function withDraftedSkills(ports: CoursePorts, uid: string, goal: Goal): P
       return !needsDraft(current) || (await declined.get()).exists ? current : null;
     },
     async make() {
-      await spendAllowance(ports, uid, 'writing');
-      const skills = await draftSkills(goal);
+      const skills = await withAllowance(ports, uid, 'writing', () => draftSkills(goal));
       if (skills.length === 0) return declined.set({ v: 1, authorId: authorship.id });
       return saveDraftedSkills(db, goal.goalRef, { authorId: authorship.id, skills });
     },

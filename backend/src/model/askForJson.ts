@@ -1,26 +1,18 @@
-import { setTimeout as pause } from 'node:timers/promises';
-import { Failure, isFailure } from '@stepwell/domain/core/failure';
+import { Failure } from '@stepwell/domain/core/failure';
 import type { Prompt } from '@stepwell/prompts/prompt';
 import * as logger from 'firebase-functions/logger';
 import type { z } from 'zod';
+import { Refusal } from './failures';
 import type { Model } from './model';
 import { readJson, type Reading } from './readJson';
 
-const PAUSE_AFTER_OUTAGE_MS = 400;
 const LONGEST_PROBLEM = 1500;
 const JSON_ONLY = 'Reply with one JSON object and nothing else.';
 const UNUSABLE = 'The AI’s answer did not pass our checks, so we have not used it. Please try again.';
 
-/** The model declined. Asking again in the same words would not help. */
-export class Refusal extends Failure {
-  constructor() {
-    super('unavailable', 'The AI would not do that. Nothing is lost. Please try again later.');
-  }
-}
-
 /**
- * Asks for JSON that fits `schema`, with one retry after a bad reply or an outage, and none after a
- * timeout. The result is whole and valid, or this fails with a `timeout` or `unavailable` Failure.
+ * Asks for JSON that fits `schema`, and once more after a bad reply. The result is whole and valid,
+ * or this fails with an `Outage`, a `Refusal` or, after two bad replies, an `unavailable` Failure.
  */
 export async function askForJson<S extends z.ZodType>(
   model: Model,
@@ -34,16 +26,10 @@ export async function askForJson<S extends z.ZodType>(
     return ending === 'cutOff' ? { problem: 'It was too long, and was cut off.' } : readJson(text, schema);
   }
 
-  const first = await ask().catch(async (error: unknown) => {
-    if (error instanceof Refusal || !isFailure(error, 'unavailable')) throw error;
-    await pause(PAUSE_AFTER_OUTAGE_MS);
-    return null;
-  });
-  if (first && 'value' in first) return first.value;
+  const first = await ask();
+  if ('value' in first) return first.value;
 
-  const second = await (first
-    ? ask(`Your last reply could not be used. ${first.problem.slice(0, LONGEST_PROBLEM)}`)
-    : ask());
+  const second = await ask(`Your last reply could not be used. ${first.problem.slice(0, LONGEST_PROBLEM)}`);
   if ('value' in second) return second.value;
   logger.warn('The model gave no usable JSON in two tries', { prompt: prompt.name });
   throw new Failure('unavailable', UNUSABLE, { cause: second.problem });

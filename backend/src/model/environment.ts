@@ -1,5 +1,5 @@
+import { DEFAULT_AI_LIMITS, TOKENS_A_JOB, type AiLimits } from '@stepwell/domain/ai/budget';
 import { z } from 'zod';
-import { DEFAULT_AI_LIMITS, type AiLimits } from './allowance';
 import type { Model } from './model';
 import { openAiModel } from './openAiModel';
 
@@ -39,5 +39,5 @@ export function modelForCommand(env: Environment): Model | null {
 export function aiLimitsFromEnvironment({ AI_DAILY_CAP }: Environment): AiLimits {
   if (!AI_DAILY_CAP) return DEFAULT_AI_LIMITS;
   if (!/^\d+$/.test(AI_DAILY_CAP)) throw new Error('AI_DAILY_CAP must be a whole number, such as 20000.');
-  return { ...DEFAULT_AI_LIMITS, everyone: Number(AI_DAILY_CAP) };
+  return { ...DEFAULT_AI_LIMITS, everyone: Number(AI_DAILY_CAP) * TOKENS_A_JOB };
 }

@@ -2,7 +2,7 @@ import { isFailure } from '@stepwell/domain/core/failure';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { endpoint, type Endpoint } from '../core/endpoint';
-import { spendAllowance } from '../model/allowance';
+import { withAllowance } from '../model/allowance';
 import { gatherSlots } from './gatherSlots';
 import type { TutorPorts } from './tutor';
 
@@ -13,15 +13,15 @@ export const makeTutorReply = (ports: TutorPorts) =>
     tutorReply,
     async ({ uid }, input) => {
       if (needsSupport(input.messages.at(-1)?.text ?? '')) return { needsSupport: true as const };
-      if (!ports.tutor) return { useLesson: true as const, notice: NO_MODEL };
+      const { tutor } = ports;
+      if (!tutor) return { useLesson: true as const, notice: NO_MODEL };
       const slots = await gatherSlots(ports.db, uid, input);
       try {
-        await spendAllowance(ports, uid, 'tutor');
+        return await withAllowance(ports, uid, 'tutor', () => tutor(slots));
       } catch (error) {
         if (isFailure(error, 'limit')) return { useLesson: true as const, notice: error.message };
         throw error;
       }
-      return ports.tutor(slots);
     },
     { model: true },
   );
