@@ -29,19 +29,27 @@ const QUERIES = {
     { from: 'pathwayProgress', order: 'revision' },
   ],
   'backend/src/teams/lifecycle.ts': [{ from: 'assignments', equal: ['withdrawnOn'] }],
+  'backend/src/teams/listStandings.ts': [
+    { from: 'standings', equal: ['prefixes'], order: 'sortName' },
+    { from: 'standings', equal: ['prefixes', 'stage'], order: ['sortName', 'dueOn'] },
+    ...sortSchema.options.flatMap((order) =>
+      [false, true].flatMap((descending) => [
+        { from: 'standings', order, descending },
+        { from: 'standings', equal: ['stage'], order: [...new Set([order, 'dueOn'])], descending },
+      ]),
+    ),
+  ],
   'backend/src/teams/managerViews.ts': [
-    { from: 'standings', order: 'dueOn' },
-    { from: 'standings', equal: ['stage'] },
-    { from: 'standings', order: 'sortName' },
+    { from: 'members', order: 'sortName' },
+    { from: 'members', equal: ['prefixes'], order: 'sortName' },
     { from: 'completions', order: 'completedOn' },
+    { from: 'completions', equal: ['prefixes'], order: 'completedOn', descending: true },
   ],
   'backend/src/teams/members.ts': [{ from: 'completions', equal: ['uid'] }],
-  'backend/src/teams/paging.ts': ['members', 'standings'].flatMap((from) => [
-    { from, equal: ['prefixes'] },
-    ...sortSchema.options.flatMap((order) =>
-      [false, true].map((descending) => ({ from, order, descending })),
-    ),
-  ]),
+  'backend/src/teams/paging.ts': ['members', 'standings', 'completions'].map((from) => ({
+    from,
+    equal: ['prefixes'],
+  })),
   'backend/src/teams/renewals.ts': [
     { from: 'standings', order: 'renewOn' },
     { from: 'standings', group: true, order: 'renewOn' },
@@ -74,16 +82,23 @@ const QUERIES = {
   'frontend/src/hooks/record/useRecord.ts': [{ from: 'attempts', equal: ['type', 'status', 'pathwayId'] }],
 };
 
-const fieldsOf = ({ equal = [], order }) => (order ? [...equal, order] : equal);
+const fieldsOf = ({ equal = [], order = [] }) => equal.concat(order);
+const LISTS = ['prefixes'];
+const inComposite = (field) =>
+  LISTS.includes(field.fieldPath) ? { fieldPath: field.fieldPath, arrayConfig: 'CONTAINS' } : field;
 
 function isServed(query) {
   const queryScope = query.group ? 'COLLECTION_GROUP' : 'COLLECTION';
   const fields = fieldsOf(query).map((fieldPath) => ({
     fieldPath,
-    order: fieldPath === query.order && query.descending ? 'DESCENDING' : 'ASCENDING',
+    order: !query.equal?.includes(fieldPath) && query.descending ? 'DESCENDING' : 'ASCENDING',
   }));
   if (query.equal && query.order) {
-    const wanted = JSON.stringify({ collectionGroup: query.from, queryScope, fields });
+    const wanted = JSON.stringify({
+      collectionGroup: query.from,
+      queryScope,
+      fields: fields.map(inComposite),
+    });
     return indexes.some((index) => JSON.stringify(index) === wanted);
   }
   // Each field is indexed by itself within its collection, unless an override replaces that.

@@ -20,7 +20,7 @@ import type { TeamChange } from '@stepwell/domain/teams/changes';
 import { teamView } from '@stepwell/domain/teams/views';
 import { study } from './study';
 
-export const FIRST_PAGE = { search: '', page: 0, status: null, sort: 'sortName', descending: false } as const;
+export const FIRST_PAGE = { search: '', status: null, sort: 'sortName', descending: false } as const;
 
 /** The three team functions, called as the app calls them. */
 export function teamCalls(ports: AssessmentPorts) {

@@ -32,7 +32,7 @@ async function teamWithWorkWaiting() {
   const handIn = async (member: Caller, id = PORTFOLIO) =>
     submitAttempt(ports, member, await assigned.pathwayCourse(member), id);
   const attempt = await handIn(ann);
-  const queue = async () => (await read(manager, queueView, { view: 'queue', teamId, page: 0 })).rows;
+  const queue = async () => (await read(manager, queueView, { view: 'queue', teamId })).rows;
   const [waiting] = (await queue()) as [QueuedWork];
   const decide = ({ id: reviewId, attemptId }: QueuedWork, approved: boolean, comment = '') =>
     change(manager, { action: 'decide', teamId, reviewId, attemptId, decision: { approved, comment } });
@@ -64,15 +64,15 @@ describe('who may do what', () => {
     } = await teamWithWorkWaiting();
     await change(bo, { action: 'leave', teamId });
     const review = { teamId, reviewId: waiting.id };
-    const list = { teamId, search: '', page: 0 };
+    const list = { teamId, search: '' };
     const views = [
       { view: 'team', teamId },
       { view: 'dashboard', ...key },
       { view: 'standings', ...key, ...FIRST_PAGE },
       { view: 'members', ...list },
       { view: 'records', ...list },
-      { view: 'export', ...key, page: 0 },
-      { view: 'queue', teamId, page: 0 },
+      { view: 'export', ...key },
+      { view: 'queue', teamId },
       { view: 'work', ...review },
       { view: 'evidence', ...review, fileId: 'photo' },
     ];

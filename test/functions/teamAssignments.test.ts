@@ -157,16 +157,16 @@ describe('the dashboard', () => {
     expect(await names({ search: 'si', status: 'notStarted' })).toEqual(['Sid']);
     expect(await names({ status: 'passed', sort: 'score' })).toEqual(['Siân', 'Simon']);
     expect((await names({ sort: 'score', descending: true })).slice(0, 2)).toEqual(['Simon', 'Siân']);
-    expect((await assigned.table()).more).toBe(true);
-    expect(await assigned.table({ page: 1 })).toMatchObject({
-      more: false,
+    const { next: after } = await assigned.table();
+    expect(await assigned.table({ after })).toMatchObject({
+      next: null,
       rows: [{ name: 'Sid Cole' }, { name: 'Simon Best' }],
     });
   });
 
   it('exports formulas as text, and keeps a name with a comma in one cell', async () => {
     const { manager, assign } = await newTeam('=2+5', '@Dev', "O'Neill, Siân");
-    const { csv } = await read(manager, exportView, { view: 'export', ...(await assign()).key, page: 0 });
+    const { csv } = await read(manager, exportView, { view: 'export', ...(await assign()).key });
     const firstCells = csv.split('\n').map((line) => /^(".*?"|[^,]*)/.exec(line)?.[0]);
     expect(firstCells).toEqual(['Name', `"'=2+5"`, `"'@Dev"`, `"O'Neill, Siân"`]);
   });

@@ -68,9 +68,7 @@ export async function busyLearner(ports: Ports & { files: FolderFileStore }) {
   const { teamId, attempt } = await handInEvidence(colleague, learner, 'Pastry Corner');
   const { read, change } = teamCalls(ports);
   const decision = { approved: true, comment: 'Well done, from Ms Okafor.' };
-  for (const { id: reviewId, attemptId } of (
-    await read(learner, queueView, { view: 'queue', teamId, page: 0 })
-  ).rows)
+  for (const { id: reviewId, attemptId } of (await read(learner, queueView, { view: 'queue', teamId })).rows)
     await change(learner, { action: 'decide', teamId, reviewId, attemptId, decision });
 
   const own = await startPathway(ports, learner, 'team-leading');

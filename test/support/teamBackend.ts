@@ -91,7 +91,7 @@ export async function teamBackend() {
       assign,
       overview: () => calls.read(manager, teamView, { view: 'team', teamId }),
       records: async (search = '') =>
-        (await calls.read(manager, recordsView, { view: 'records', teamId, search, page: 0 })).rows,
+        (await calls.read(manager, recordsView, { view: 'records', teamId, search })).rows,
     };
   }
 

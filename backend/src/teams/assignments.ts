@@ -11,6 +11,7 @@ import {
   type Assignment,
 } from '@stepwell/domain/teams/assignment';
 import type { Change } from '@stepwell/domain/teams/changes';
+import { NAME_KEYS } from '@stepwell/domain/teams/person';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readAll } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
@@ -47,6 +48,7 @@ export async function assign(ports: CoursePorts, uid: string, change: Change<'as
       createdAt: now(),
       withdrawnOn: null,
       delivered: false,
+      nameKeys: NAME_KEYS,
     } satisfies Assignment);
   });
   await deliver(ports, { teamId, id });

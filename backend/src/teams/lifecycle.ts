@@ -4,6 +4,7 @@ import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import type { Change } from '@stepwell/domain/teams/changes';
 import { newJoinCode } from '@stepwell/domain/teams/joinCode';
+import { NAME_KEYS } from '@stepwell/domain/teams/person';
 import { managersOf } from '@stepwell/domain/teams/roles';
 import { MAX_TEAMS, teamSchema, type Team } from '@stepwell/domain/teams/team';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
@@ -49,6 +50,7 @@ export async function createTeam(
       joinCode,
       createdAt: now(),
       closedOn: null,
+      nameKeys: NAME_KEYS,
     };
     transaction.create(existing.ref, team);
     transaction.update(account.ref, { role: 'manager' });

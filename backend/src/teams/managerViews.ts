@@ -1,18 +1,10 @@
 import type { InputOf } from '@stepwell/domain/core/callable';
-import { addDays, type LocalDate } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { completionsCsv, standingsCsv } from '@stepwell/domain/teams/csv';
 import type { Person } from '@stepwell/domain/teams/person';
 import { managersOf, roleIn } from '@stepwell/domain/teams/roles';
 import { standingRow } from '@stepwell/domain/teams/rows';
-import {
-  completionSchema,
-  RENEWAL_NOTICE_DAYS,
-  standingSchema,
-  statusOf,
-  type Standing,
-  type Status,
-} from '@stepwell/domain/teams/standing';
+import { completionSchema, standingSchema } from '@stepwell/domain/teams/standing';
 import { hardestConcepts, totalsOf } from '@stepwell/domain/teams/tally';
 import { memberSchema, type Team } from '@stepwell/domain/teams/team';
 import {
@@ -24,10 +16,12 @@ import {
   type recordsView,
   type standingsView,
 } from '@stepwell/domain/teams/views';
-import type { CollectionReference, Firestore, Query } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 import type { CorePorts } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { readOutline } from '../courses/store';
+import { listStandings } from './listStandings';
+import { upgradeNameKeys } from './nameKeys';
 import { withCurrentNames } from './names';
 import { listPeople, readPage } from './paging';
 import { startDueRenewals } from './renewals';
@@ -54,10 +48,12 @@ export async function withCounts(db: Firestore, team: Team, uid: string) {
 /** An assessor is given neither the code nor the assignments. */
 export async function readTeam(ports: CoursePorts, team: Team, _input: unknown, uid: string) {
   const { db, now } = ports;
+  const refs = teamRefs(db, team.id);
   const [counted, assignments, own] = await Promise.all([
     withCounts(db, team, uid),
     roleIn(team, uid) === 'manager' ? assignmentsOf(db, team.id) : [],
-    teamRefs(db, team.id).members.doc(uid).get(),
+    refs.members.doc(uid).get(),
+    upgradeNameKeys(team, refs.team, [refs.members, refs.completions]),
   ]);
   await Promise.all(assignments.map((assignment) => startDueRenewals(ports, assignment)));
   return { ...counted, assignments, isMember: own.exists, today: ukDateOf(now()) };
@@ -67,6 +63,7 @@ export async function readTeam(ports: CoursePorts, team: Team, _input: unknown, 
 async function openAssignment({ db, now }: CorePorts, team: Team, id: string) {
   const refs = assignmentRefs(db, { teamId: team.id, id });
   const assignment = foundAssignment(await refs.assignment.get());
+  await upgradeNameKeys(assignment, refs.assignment, [refs.standings]);
   return { ...refs, assignment, asOf: assignment.withdrawnOn ?? ukDateOf(now()) };
 }
 
@@ -84,50 +81,37 @@ export async function readDashboard(ports: CorePorts, team: Team, input: InputOf
   return { totals: totalsOf(tally, asOf), hardest: hardestConcepts(tally, outline) };
 }
 
-function withStatus(standings: CollectionReference, status: Status, asOf: LocalDate) {
-  const byDate: Partial<Record<Status, Query>> = {
-    overdue: standings.where('dueOn', '<', asOf),
-    expiring: standings.where('dueOn', '>=', asOf).where('dueOn', '<=', addDays(asOf, RENEWAL_NOTICE_DAYS)),
-  };
-  return {
-    within: byDate[status] ?? standings.where('stage', '==', status),
-    keeps: (standing: Standing) => statusOf(standing, asOf) === status,
-  };
-}
-
 export async function readStandings(ports: CorePorts, team: Team, input: InputOf<typeof standingsView>) {
-  const { standings, asOf } = await openAssignment(ports, team, input.assignmentId);
-  const filter = input.status && withStatus(standings, input.status, asOf);
-  const { rows, more } = await listPeople(standingSchema, standings, { ...input, filter });
-  return { rows: (await named(ports, team, rows)).map((row) => standingRow(row, asOf)), more };
+  const opened = await openAssignment(ports, team, input.assignmentId);
+  const { rows, next } = await listStandings(ports.db, opened, input);
+  return { rows: (await named(ports, team, rows)).map((row) => standingRow(row, opened.asOf)), next };
 }
 
 export async function readMembers(ports: CorePorts, team: Team, input: InputOf<typeof membersView>) {
-  const { rows, more } = await listPeople(memberSchema, teamRefs(ports.db, team.id).members, {
-    ...input,
-    sort: 'sortName',
-  });
-  return { rows: await named(ports, team, rows), more };
+  const { members } = teamRefs(ports.db, team.id);
+  const { rows, next } = await listPeople(memberSchema, members, { ...input, order: ['sortName'] });
+  return { rows: await named(ports, team, rows), next };
 }
 
 export function readRecords({ db }: CorePorts, team: Team, input: InputOf<typeof recordsView>) {
   const { completions } = teamRefs(db, team.id);
-  return listPeople(completionSchema, completions, { ...input, sort: 'completedOn', descending: true });
+  return listPeople(completionSchema, completions, { ...input, order: ['completedOn'], descending: true });
 }
 
 export async function readExport(
   ports: CorePorts,
   team: Team,
-  { assignmentId, page }: InputOf<typeof exportView>,
+  { assignmentId, after }: InputOf<typeof exportView>,
 ) {
   const { db, now } = ports;
+  const part = { after, size: EXPORT_ROWS };
   if (assignmentId === null) {
-    const ordered = teamRefs(db, team.id).completions.orderBy('completedOn');
-    const { rows, more } = await readPage(completionSchema, ordered, page, EXPORT_ROWS);
-    return { csv: completionsCsv(rows), rowCount: rows.length, more, asOf: ukDateOf(now()) };
+    const { completions } = teamRefs(db, team.id);
+    const { rows, next } = await readPage(completionSchema, completions, { ...part, order: ['completedOn'] });
+    return { csv: completionsCsv(rows), rowCount: rows.length, next, asOf: ukDateOf(now()) };
   }
   const { assignment, standings, asOf } = await openAssignment(ports, team, assignmentId);
-  const { rows, more } = await readPage(standingSchema, standings.orderBy('sortName'), page, EXPORT_ROWS);
+  const { rows, next } = await readPage(standingSchema, standings, { ...part, order: ['sortName'] });
   const table = (await named(ports, team, rows)).map((row) => standingRow(row, asOf));
-  return { csv: standingsCsv(assignment, table), rowCount: rows.length, more, asOf };
+  return { csv: standingsCsv(assignment, table), rowCount: rows.length, next, asOf };
 }

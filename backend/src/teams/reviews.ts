@@ -1,7 +1,8 @@
+import type { InputOf } from '@stepwell/domain/core/callable';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Change } from '@stepwell/domain/teams/changes';
 import { reviewSchema, type Review, type Team } from '@stepwell/domain/teams/team';
-import type { QueuedWork } from '@stepwell/domain/teams/views';
+import type { QueuedWork, queueView } from '@stepwell/domain/teams/views';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AssessmentPorts } from '../assessments/ports';
 import { decideAttempt, readEvidenceForReview, readWorkForReview } from '../assessments/review';
@@ -25,17 +26,19 @@ function queued(readerId: string, review: Review, name = ''): QueuedWork {
 }
 
 /** Longest wait first. */
-export async function readQueue({ db }: CorePorts, team: Team, { page }: { page: number }, readerId: string) {
-  const { rows, more } = await readPage(
-    reviewSchema,
-    teamRefs(db, team.id).reviews.orderBy('submittedAt'),
-    page,
-  );
+export async function readQueue(
+  { db }: CorePorts,
+  team: Team,
+  { after }: InputOf<typeof queueView>,
+  readerId: string,
+) {
+  const { reviews } = teamRefs(db, team.id);
+  const { rows, next } = await readPage(reviewSchema, reviews, { order: ['submittedAt'], after });
   const names = await namesOf(
     db,
     rows.map(({ uid }) => uid),
   );
-  return { rows: rows.map((review) => queued(readerId, review, names.get(review.uid))), more };
+  return { rows: rows.map((review) => queued(readerId, review, names.get(review.uid))), next };
 }
 
 export async function readWork(

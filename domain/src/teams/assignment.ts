@@ -45,6 +45,8 @@ export const assignmentSchema = termsSchema.extend({
   withdrawnOn: localDateSchema.nullable(),
   /** False from the moment that it changes until the change has reached every member. */
   delivered: z.boolean(),
+  /** The `NAME_KEYS` of its standings. */
+  nameKeys: z.number().int().optional(),
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 

@@ -29,6 +29,8 @@ export const teamSchema = versioned(
     joinCode: z.string().nullable(),
     createdAt: instantSchema,
     closedOn: localDateSchema.nullable(),
+    /** The `NAME_KEYS` of its members and records. */
+    nameKeys: z.number().int().optional(),
   }),
   (stored) => ({ otherManagerIds: [], assessorIds: [], ...stored }),
 );

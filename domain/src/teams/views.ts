@@ -4,6 +4,7 @@ import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { assignmentSchema } from './assignment';
 import { staffListSchema, staffRoleSchema } from './roles';
+import { fromCursor, nextCursor, pageOf } from './cursor';
 import { completionRowSchema, memberRowSchema, standingRowSchema } from './rows';
 import { statusSchema } from './standing';
 import { reviewSchema, teamSchema } from './team';
@@ -31,9 +32,7 @@ export function defineView<View extends string, Input extends z.ZodRawShape, Out
 const count = z.number().int();
 const ofTeam = { teamId: idSchema };
 const ofAssignment = { ...ofTeam, assignmentId: idSchema };
-const page = z.number().int().min(0).max(1000);
-const paging = { search: z.string().max(MAX_SEARCH_LENGTH), page };
-const pageOf = <Row extends z.ZodType>(row: Row) => ({ rows: z.array(row), more: z.boolean() });
+const paging = { search: z.string().max(MAX_SEARCH_LENGTH), ...fromCursor };
 
 const managedTeamSchema = teamSchema.out
   .pick({ id: true, name: true, joinCode: true, closedOn: true })
@@ -101,11 +100,11 @@ export const recordsView = defineView('records', { ...ofTeam, ...paging }, pageO
 export const queuedWorkSchema = reviewSchema.extend({ name: z.string(), own: z.boolean() });
 export type QueuedWork = z.infer<typeof queuedWorkSchema>;
 
-export const queueView = defineView('queue', { ...ofTeam, page }, pageOf(queuedWorkSchema));
+export const queueView = defineView('queue', { ...ofTeam, ...fromCursor }, pageOf(queuedWorkSchema));
 
 /** One assignment's table or, with no assignment, the team's completion records. */
 export const exportView = defineView(
   'export',
-  { ...ofTeam, assignmentId: idSchema.nullable(), page },
-  { csv: z.string(), rowCount: count, more: z.boolean(), asOf: localDateSchema },
+  { ...ofTeam, assignmentId: idSchema.nullable(), ...fromCursor },
+  { csv: z.string(), rowCount: count, ...nextCursor, asOf: localDateSchema },
 );

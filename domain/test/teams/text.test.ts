@@ -4,7 +4,7 @@ import { expect, it } from 'vitest';
 import { seededRandom } from '../../src/core/random';
 import { standingsCsv } from '../../src/teams/csv';
 import { joinCodeSchema, newJoinCode } from '../../src/teams/joinCode';
-import { listed, matchesSearch, prefixToFind } from '../../src/teams/person';
+import { listed, matchesSearch, prefixesToFind } from '../../src/teams/person';
 import { standingRow } from '../../src/teams/rows';
 import { ASSIGNMENT, NEW_STANDING, TODAY } from './builders';
 
@@ -38,13 +38,13 @@ it('any name comes back from the CSV as one cell that is not a formula', () => {
 });
 
 it('finds anyone from any start of their name, through a prefix that is stored for them', () => {
-  const anyName = fc.string({ unit: fc.constantFrom(...'aÉłŞ李𠮷’-. '), minLength: 1, maxLength: 20 });
+  const anyName = fc.string({ unit: fc.constantFrom(...'aÉłŞßσ李𠮷’-. '), minLength: 1, maxLength: 20 });
   fc.assert(
     fc.property(anyName, fc.nat(20), (name, length) => {
       const person = listed({ uid: 'u', name, email: 'cook@example.test' });
       const typed = [...name].slice(0, length).join('');
       expect(matchesSearch(person, typed)).toBe(true);
-      expect([...person.prefixes, undefined]).toContain(prefixToFind(typed));
+      expect(person.prefixes).toEqual(expect.arrayContaining(prefixesToFind(typed)));
     }),
   );
 });

@@ -1,3 +1,4 @@
+import type { Page } from '@stepwell/domain/teams/cursor';
 import { MAX_SEARCH_LENGTH } from '@stepwell/domain/teams/views';
 import { useContext, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -8,13 +9,14 @@ import { useTheme } from '../../theme/useTheme';
 import { EmptyState } from '../kit/EmptyState';
 import { IconButton } from '../kit/IconButton';
 import { Loadable } from '../kit/Loadable';
+import { Notice } from '../kit/Notice';
 import { TextField } from '../kit/TextField';
 import { ScrollToView } from './ListScreen';
 import { Pager } from './Pager';
 
 interface PeopleListProps<Row> {
   listing: Listing;
-  source: Loading<{ rows: Row[]; more: boolean }>;
+  source: Loading<Page<Row>>;
   /** Between the search box and the rows. */
   controls?: ReactNode;
   /** Shown when there are no rows and no search. */
@@ -24,15 +26,10 @@ interface PeopleListProps<Row> {
 
 /** A search box over one page of people. */
 export function PeopleList<Row>({ listing, source, controls, empty, children }: PeopleListProps<Row>) {
-  const { typed, setTyped, asked, turnTo } = listing;
+  const { typed, setTyped, asked, pages } = listing;
   const { cramped } = useTheme();
   const top = useRef<View>(null);
   const scrollToView = useContext(ScrollToView);
-
-  function turn(page: number) {
-    turnTo(page);
-    scrollToView?.(top.current);
-  }
 
   const nobody = asked.search ? (
     <EmptyState
@@ -64,10 +61,19 @@ export function PeopleList<Row>({ listing, source, controls, empty, children }: 
       />
       {controls}
       <Loadable source={source} skeleton={[72, 72, 72]}>
-        {({ rows, more }) => (
+        {({ rows, next }) => (
           <>
-            {rows.length > 0 ? children(rows) : nobody}
-            <Pager page={asked.page} more={more} onTurn={turn} />
+            {rows.length > 0 && children(rows)}
+            {rows.length === 0 && next && (
+              <Notice message="Nobody matches in this part of the list. Try the next page." />
+            )}
+            {rows.length === 0 && !next && pages.page === 0 && nobody}
+            <Pager
+              pages={pages}
+              next={next}
+              rowCount={rows.length}
+              onTurn={() => scrollToView?.(top.current)}
+            />
           </>
         )}
       </Loadable>

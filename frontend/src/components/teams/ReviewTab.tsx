@@ -1,8 +1,8 @@
 import { localDateOf, type LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
 import { queueView, type QueuedWork, type TeamOverview } from '@stepwell/domain/teams/views';
-import { useState } from 'react';
 import { useToday } from '../../hooks/app/useToday';
+import { usePages } from '../../hooks/teams/usePages';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import { useGo } from '../../navigation/useGo';
 import { ListCard } from '../kit/Card';
@@ -40,10 +40,10 @@ export function QueuedRow({ work, onPress }: { work: QueuedWork; onPress?: () =>
 
 export function ReviewTab({ team: { id: teamId } }: { team: TeamOverview }) {
   const go = useGo();
-  const [page, setPage] = useState(0);
+  const pages = usePages();
   return (
-    <Loadable source={useTeamView(queueView, { view: 'queue', teamId, page })}>
-      {({ rows, more }) => (
+    <Loadable source={useTeamView(queueView, { view: 'queue', teamId, after: pages.after })}>
+      {({ rows, next }) => (
         <>
           {rows.length > 0 ? (
             <Section title="Waiting for you" detail="The work that has waited longest is first.">
@@ -65,7 +65,7 @@ export function ReviewTab({ team: { id: teamId } }: { team: TeamOverview }) {
               message="Portfolios and practicals come here for you to sign off. So do scenario answers that need a person to check them."
             />
           )}
-          <Pager page={page} more={more} onTurn={setPage} />
+          <Pager pages={pages} next={next} rowCount={rows.length} />
         </>
       )}
     </Loadable>

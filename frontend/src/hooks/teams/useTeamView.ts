@@ -1,14 +1,19 @@
 import type { Callable, InputOf, OutputOf } from '@stepwell/domain/core/callable';
 import { isFailure } from '@stepwell/domain/core/failure';
+import { isMap } from '@stepwell/domain/core/upgrades';
 import { myTeamsView } from '@stepwell/domain/teams/views';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useIsShowing } from '../../components/kit/useIsShowing';
 import { loadingOf, type Loading } from '../../utils/loading';
 import { callKey } from '../app/useCall';
 import { useLearner } from '../app/useLearner';
 
-// A table stays on screen while a new search or order loads.
-const LIVE = { refetchInterval: 60_000, gcTime: 10 * 60_000, placeholderData: keepPreviousData };
+/** A table stays on screen while a new search or page loads. An empty one does not, as it would say that nobody is there. */
+function unlessEmpty<Reply>(previous: Reply): Reply | undefined {
+  return isMap(previous) && Array.isArray(previous.rows) && previous.rows.length === 0 ? undefined : previous;
+}
+
+const LIVE = { refetchInterval: 60_000, gcTime: 10 * 60_000, placeholderData: unlessEmpty };
 
 const KINDS = {
   live: LIVE,

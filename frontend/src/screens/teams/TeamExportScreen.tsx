@@ -1,6 +1,5 @@
 import { countOf } from '@stepwell/domain/core/wording';
 import { exportView } from '@stepwell/domain/teams/views';
-import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { RowBody } from '../../components/kit/ListRow';
@@ -11,14 +10,19 @@ import { Text } from '../../components/kit/Text';
 import { Pager } from '../../components/teams/Pager';
 import { shortDate } from '../../components/teams/teamWords';
 import { useCopy } from '../../hooks/teams/useCopy';
+import { usePages } from '../../hooks/teams/usePages';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import type { PropsOf } from '../../navigation/params';
 
 export function TeamExportScreen({ route: { params } }: PropsOf<'TeamExport'>) {
   const { teamId, assignmentId = null } = params;
   const { copy } = useCopy();
-  const [page, setPage] = useState(0);
-  const source = useTeamView(exportView, { view: 'export', teamId, assignmentId, page }, 'still');
+  const pages = usePages();
+  const source = useTeamView(
+    exportView,
+    { view: 'export', teamId, assignmentId, after: pages.after },
+    'still',
+  );
   const csv = source.data?.csv;
   return (
     <Screen
@@ -33,7 +37,7 @@ export function TeamExportScreen({ route: { params } }: PropsOf<'TeamExport'>) {
       }
     >
       <Loadable source={source} skeleton={[56, 280]}>
-        {({ rowCount, asOf, more }) => (
+        {({ rowCount, asOf, next }) => (
           <>
             <RowBody
               icon="grid"
@@ -41,8 +45,8 @@ export function TeamExportScreen({ route: { params } }: PropsOf<'TeamExport'>) {
               title={assignmentId ? 'Progress by person' : 'Completion records'}
               detail={`${countOf(rowCount, 'row')} on ${shortDate(asOf)}, as comma-separated text (CSV). All dates are UK dates.`}
             />
-            {more && <Notice message="There are more rows. Copy this page, then go to the next one." />}
-            <Pager page={page} more={more} onTurn={setPage} />
+            {next && <Notice message="There are more rows. Copy this page, then go to the next one." />}
+            <Pager pages={pages} next={next} rowCount={rowCount} />
             <Card>
               <Text selectable variant="small">
                 {csv}

@@ -10,6 +10,7 @@ import { useTheme } from '../../../theme/useTheme';
 import { Chip } from '../../kit/Chip';
 import { EmptyState } from '../../kit/EmptyState';
 import { Row } from '../../kit/Layout';
+import { Notice } from '../../kit/Notice';
 import { Section } from '../../kit/Section';
 import { Initials } from '../Initials';
 import { MarksSheet } from '../MarksSheet';
@@ -30,12 +31,12 @@ export function Standings({ totals, ...key }: StandingsProps) {
   const go = useGo();
   const { textScale } = useTheme();
   const asTable = useWindowDimensions().width - layout.sidebar >= TABLE_WIDTH && textScale <= 1;
-  const listing = useListing();
   const [arrangement, setArrangement] = useState<Arrangement>({
     status: null,
     sort: 'sortName',
     descending: false,
   });
+  const listing = useListing(arrangement);
   const [opened, setOpened] = useState<StandingRow | null>(null);
   const standings = useTeamView(standingsView, {
     view: 'standings',
@@ -44,10 +45,9 @@ export function Standings({ totals, ...key }: StandingsProps) {
     ...arrangement,
   });
 
-  function onArrange(changes: Partial<Arrangement>) {
-    setArrangement({ ...arrangement, ...changes });
-    listing.turnTo(0);
-  }
+  const onArrange = (changes: Partial<Arrangement>) => setArrangement({ ...arrangement, ...changes });
+  const manyMatch = listing.asked.search !== '' && (listing.pages.page > 0 || !!standings.data?.next);
+  const inNameOrder = manyMatch && (arrangement.sort !== 'sortName' || arrangement.descending);
   const arranging = { arrangement, onArrange, totals };
   const advice = arrangement.status
     ? 'Nobody has this status now.'
@@ -59,10 +59,15 @@ export function Standings({ totals, ...key }: StandingsProps) {
         listing={listing}
         source={standings}
         controls={
-          <Row wrap gap="sm" justify={asTable ? 'space-between' : 'flex-start'}>
-            {asTable ? <StatusChips {...arranging} /> : <CardControls {...arranging} />}
-            <Chip icon="download-outline" label="Export" onPress={() => go.to('TeamExport', key)} />
-          </Row>
+          <>
+            <Row wrap gap="sm" justify={asTable ? 'space-between' : 'flex-start'}>
+              {asTable ? <StatusChips {...arranging} /> : <CardControls {...arranging} />}
+              <Chip icon="download-outline" label="Export" onPress={() => go.to('TeamExport', key)} />
+            </Row>
+            {inNameOrder && (
+              <Notice message="These matches are in name order. Type more of the name to sort them." />
+            )}
+          </>
         }
         empty={<EmptyState icon="people" hue="neutral" title="Nobody here" message={advice} />}
       >
