@@ -28,6 +28,10 @@ const QUERIES = {
     { from: 'concepts', order: 'revision' },
     { from: 'pathwayProgress', order: 'revision' },
   ],
+  'backend/src/teams/inspection.ts': [[], ['prefixes']].flatMap((equal) => [
+    { from: 'completions', equal, order: ['sortName', 'completedOn'] },
+    { from: 'observations', equal, order: ['sortName', 'observedOn'] },
+  ]),
   'backend/src/teams/lifecycle.ts': [{ from: 'assignments', equal: ['withdrawnOn'] }],
   'backend/src/teams/listStandings.ts': [
     { from: 'standings', equal: ['prefixes'], order: 'sortName' },
@@ -55,6 +59,7 @@ const QUERIES = {
     { from: 'standings', group: true, order: 'renewOn' },
     { from: 'assignments', group: true, equal: ['delivered'] },
   ],
+  'backend/src/teams/renewedPasses.ts': [{ from: 'completions', equal: ['uid'] }],
   'backend/src/teams/reviews.ts': [{ from: 'reviews', order: 'submittedAt' }],
   'backend/src/teams/staff.ts': [{ from: 'teams', equal: ['managerId', 'otherManagerIds', 'assessorIds'] }],
   'backend/src/teams/signers.ts': [{ from: 'signers', group: true, equal: ['signerId'] }],

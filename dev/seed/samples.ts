@@ -7,6 +7,7 @@ import { createLearner } from './learners';
 import { startPathway } from './pathways';
 import { study } from './study';
 import { MANAGER_EMAIL, seedSampleTeam } from './team';
+import { ASSESSOR_EMAIL, seedSampleAssessor } from './teamStaff';
 
 const LEARNER_EMAIL = 'learner@example.test';
 
@@ -52,6 +53,7 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
 export const SAMPLE_LOGINS = [
   { email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner },
   { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
+  { email: ASSESSOR_EMAIL, about: 'observes and signs off in that team', seed: seedSampleAssessor },
 ];
 
 /** Adds the sample accounts, and leaves whatever is there already. */

@@ -31,7 +31,7 @@ test('Acceptance 12: after an export and a deletion, sign-in fails and no record
   await signIn(page, learner);
   await openFromMenu(page, 'Settings');
   await press(page, /^Delete account/);
-  await expect(shown(page, 'Teams that you manage are deleted too')).toBeVisible();
+  await expect(shown(page, 'A team with no other manager is deleted too')).toBeVisible();
 
   await press(page, /^Export my data/);
   await press(page, 'Prepare my file');

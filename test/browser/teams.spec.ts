@@ -61,7 +61,7 @@ test('Acceptance 11: a learner joins by code, sees the assigned pathway on Home,
   await type(phone, 'Team code', `${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase());
   await press(phone, 'Find the team');
   await expect(shown(phone, 'Managed by Priya Nair')).toBeVisible();
-  await expect(shown(phone, 'Your manager never sees')).toBeVisible();
+  await expect(shown(phone, 'They never see')).toBeVisible();
   await press(phone, 'Join this team');
   await expect(shown(phone, /Nothing is assigned to you/)).toBeVisible();
 

@@ -8,10 +8,10 @@ import { filesFolder, uploadPath } from '@stepwell/domain/assessments/evidence';
 import type { TeamChange } from '@stepwell/domain/teams/changes';
 import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
 import { membershipView, queueView, type QueuedWork } from '@stepwell/domain/teams/views';
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { disputeAttempt, submitAttempt } from '../../dev/seed/attempts';
 import { FIRST_PAGE } from '../../dev/seed/teamCalls';
+import { everythingUnder } from '../support/everythingUnder';
 import { teamBackend } from '../support/teamBackend';
 
 const { db, ports, goal, signUp, join, change, read, newTeam, setTime, pathwaysOf } = await teamBackend();
@@ -37,14 +37,6 @@ async function teamWithWorkWaiting() {
   const decide = ({ id: reviewId, attemptId }: QueuedWork, approved: boolean, comment = '') =>
     change(manager, { action: 'decide', teamId, reviewId, attemptId, decision: { approved, comment } });
   return { ...team, ...assigned, ann, attempt, waiting, handIn, queue, decide };
-}
-
-async function everythingUnder(ref: DocumentReference): Promise<string> {
-  const children = await Promise.all(
-    (await ref.listCollections()).map((collection) => collection.listDocuments()),
-  );
-  const below = await Promise.all(children.flat().map(everythingUnder));
-  return [ref.path, JSON.stringify((await ref.get()).data()), ...below].join('\n');
 }
 
 async function deleteAccount({ uid }: Caller) {

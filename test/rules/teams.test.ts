@@ -6,17 +6,23 @@ const { as, seed } = await freshRules();
 
 const TEAM_DOCUMENTS = {
   'joinCodes/K7MP4X': { teamId: 'kitchen' },
-  'teams/kitchen': { managerId: 'manager', joinCode: 'K7MP4X' },
+  'teams/kitchen': {
+    managerId: 'manager',
+    otherManagerIds: ['secondManager'],
+    assessorIds: ['assessor'],
+    joinCode: 'K7MP4X',
+  },
   'teams/kitchen/tallies/0': { sums: { members: 1 } },
   'teams/kitchen/members/member': { uid: 'member' },
   'teams/kitchen/reviews/one': { uid: 'member' },
+  'teams/kitchen/observations/one': { uid: 'member' },
   'teams/kitchen/completions/one': { uid: 'formerMember' },
   'teams/kitchen/assignments/food': { dueDate: '2027-06-30' },
   'teams/kitchen/assignments/food/standings/member': { uid: 'member' },
   'teams/kitchen/assignments/food/tallies/0': { sums: {} },
 };
 
-const PEOPLE = ['manager', 'member', 'formerMember', 'otherManager', 'stranger'];
+const PEOPLE = ['manager', 'secondManager', 'assessor', 'member', 'formerMember', 'otherManager', 'stranger'];
 const PATHWAY = 'users/member/pathways/assigned';
 const WRONG_CODES = 'users/member/limits/joinCodes';
 
@@ -67,8 +73,17 @@ describe.each([...PEOPLE, null])('%s', (uid) => {
   });
 });
 
-it('keeps a member’s own records from their manager', async () => {
-  const db = as('manager');
+it.each(['member', 'manager', 'assessor'])('does not let the %s write a role or a sign-off', async (uid) => {
+  const db = as(uid);
+  await assertFails(db.doc('teams/kitchen').update({ otherManagerIds: [uid] }));
+  for (const path of ['users/member/signOffs/kitchen', 'users/member/signers/kitchen_assessor']) {
+    await assertFails(db.doc(path).set({ v: 1, teamId: 'kitchen' }));
+    await assertFails(db.doc(path).delete());
+  }
+});
+
+it.each(['manager', 'secondManager', 'assessor'])('keeps a member’s own records from the %s', async (uid) => {
+  const db = as(uid);
   const collections = ['profile', 'pathways', 'pathwayProgress', 'sessionLogs', 'attempts', 'progress'];
   await Promise.all(collections.map((name) => assertFails(db.collection(`users/member/${name}`).get())));
   await assertFails(db.doc('users/member').get());

@@ -76,7 +76,7 @@ export const teamsTour: Tour = async ({ page, learner, capture }) => {
   await see(/No team has that code/, 'join-wrong-code');
   await page.getByRole('textbox', { name: 'Team code' }).fill(code);
   await press(page, 'Find the team');
-  await see('Your manager never sees', 'join-preview');
+  await see('They never see', 'join-preview');
   await press(page, 'Join this team');
   await see('Not started', 'membership');
 };

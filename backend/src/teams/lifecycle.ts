@@ -74,7 +74,7 @@ export async function renameTeam(ports: CorePorts, uid: string, { teamId, name }
   await deliverAll(ports, teamId);
 }
 
-/** Ends the code and every assignment, and keeps the records. Running it again finishes what a failure left. */
+/** Ends the code, assignments and assessors, and keeps the records. Running it again finishes what a failure left. */
 export async function closeTeam(ports: CorePorts, teamId: string): Promise<void> {
   const { db, now } = ports;
   const ref = teamRefs(db, teamId).team;
@@ -83,7 +83,7 @@ export async function closeTeam(ports: CorePorts, teamId: string): Promise<void>
     if (!team?.joinCode) return;
     await changeOpenAssignments(db, transaction, teamId, { withdrawnOn: ukDateOf(now()) });
     transaction.delete(codeRef(db, team.joinCode));
-    transaction.update(ref, { joinCode: null, closedOn: ukDateOf(now()) });
+    transaction.update(ref, { joinCode: null, assessorIds: [], closedOn: ukDateOf(now()) });
   });
   await deliverAll(ports, teamId);
 }

@@ -25,6 +25,7 @@ import { upgradeNameKeys } from './nameKeys';
 import { withCurrentNames } from './names';
 import { listPeople, readPage } from './paging';
 import { startDueRenewals } from './renewals';
+import { renewedPasses } from './renewedPasses';
 import { assignmentRefs, assignmentsOf, foundAssignment, teamRefs } from './store';
 import { countMembers, readTally } from './tallies';
 
@@ -108,10 +109,13 @@ export async function readExport(
   if (assignmentId === null) {
     const { completions } = teamRefs(db, team.id);
     const { rows, next } = await readPage(completionSchema, completions, { ...part, order: ['completedOn'] });
-    return { csv: completionsCsv(rows), rowCount: rows.length, next, asOf: ukDateOf(now()) };
+    const asOf = ukDateOf(now());
+    return { csv: completionsCsv({ teamName: team.name, asOf }, rows), rowCount: rows.length, next, asOf };
   }
   const { assignment, standings, asOf } = await openAssignment(ports, team, assignmentId);
   const { rows, next } = await readPage(standingSchema, standings, { ...part, order: ['sortName'] });
   const table = (await named(ports, team, rows)).map((row) => standingRow(row, asOf));
-  return { csv: standingsCsv(assignment, table), rowCount: rows.length, next, asOf };
+  const heading = { teamName: team.name, title: assignment.title, asOf };
+  const csv = standingsCsv(heading, table, await renewedPasses(db, assignment, table));
+  return { csv, rowCount: rows.length, next, asOf };
 }

@@ -8,7 +8,7 @@ import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { eraseTeam } from './lifecycle';
 import { removeMember } from './members';
-import { forgetSigner } from './signers';
+import { forgetSigner, whereSigned } from './signers';
 import { staffedBy } from './staff';
 import { completionsOf, findTeam, membershipsOf, observationsOf, readEach, teamRefs, workOf } from './store';
 
@@ -68,5 +68,11 @@ export async function teamDataOf({ db, now }: CorePorts, uid: string) {
           : [],
     ),
   }));
-  return { managed, memberships: await Promise.all(memberships), completions, observations };
+  return {
+    managed,
+    memberships: await Promise.all(memberships),
+    completions,
+    observations,
+    signedIn: await whereSigned(db, uid),
+  };
 }

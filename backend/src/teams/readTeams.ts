@@ -1,5 +1,5 @@
 import { defineCallable, type Callable } from '@stepwell/domain/core/callable';
-import { observationsView, staffView } from '@stepwell/domain/teams/recordViews';
+import { inspectionView, observationsView, staffView } from '@stepwell/domain/teams/recordViews';
 import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
 import type { Team } from '@stepwell/domain/teams/team';
 import {
@@ -17,6 +17,7 @@ import { z } from 'zod';
 import type { AssessmentPorts } from '../assessments/ports';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { managedTeam, staffedTeam } from './access';
+import { readInspection } from './inspection';
 import { readDashboard, readExport, readMembers, readRecords, readStandings, readTeam } from './managerViews';
 import { readMembership, readMyTeams } from './memberViews';
 import { namedStaff } from './names';
@@ -60,6 +61,7 @@ export function makeReadTeams(ports: AssessmentPorts) {
     members: forStaff(membersView, readMembers),
     records: forManager(recordsView, readRecords),
     export: forManager(exportView, readExport),
+    inspection: forManager(inspectionView, readInspection),
     staff: forManager(staffView, async ({ db }, team) => ({ rows: await namedStaff(db, team) })),
     observations: open(observationsView, (uid, input) => readObservations(ports, uid, input)),
     queue: forStaff(queueView, readQueue),

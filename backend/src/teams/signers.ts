@@ -1,14 +1,14 @@
 import { formatVersion, idSchema } from '@stepwell/domain/core/fields';
+import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { withoutSigner } from '@stepwell/domain/teams/signature';
 import { isDeepStrictEqual } from 'node:util';
 import type { DocumentData, Firestore, Transaction } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { chunked } from '@stepwell/domain/core/lists';
 import { opened, ownRef, readAll } from '../core/documents';
-import { assignmentRefs, assignmentsOf, datedRecordsOf, signOffsRef } from './store';
+import { assignmentRefs, assignmentsOf, datedRecordsOf, findTeam, readEach, signOffsRef } from './store';
 
 /** `users/{uid}/signers/{id}`. No query can look inside a list of results, so this says where to find a signature. */
-export const signerSchema = z.object({
+const signerSchema = z.object({
   v: formatVersion(1),
   teamId: idSchema,
   uid: z.string(),
@@ -23,9 +23,23 @@ export function noteSigner(db: Firestore, transaction: Transaction, signer: Sign
   transaction.set(ownRef(db, signer.uid, `signers/${signer.teamId}_${signer.signerId}`), { v: 1, ...signer });
 }
 
+const signedBy = (db: Firestore, signerId: string) =>
+  db.collectionGroup('signers').where('signerId', '==', signerId);
+
+/** For a signer's data export. The records themselves are about other people. */
+export async function whereSigned(db: Firestore, signerId: string) {
+  const byTeam = groupBy(await readEach(signerSchema, signedBy(db, signerId)), ({ teamId }) => teamId);
+  return Promise.all(
+    [...byTeam].map(async ([teamId, { length }]) => ({
+      team: (await findTeam(db, teamId))?.name ?? null,
+      people: length,
+    })),
+  );
+}
+
 /** What someone signed stands, with its date. Their name and id go. */
 export async function forgetSigner(db: Firestore, signerId: string): Promise<void> {
-  const { docs } = await db.collectionGroup('signers').where('signerId', '==', signerId).get();
+  const { docs } = await signedBy(db, signerId).get();
   for (const some of chunked(docs, PEOPLE_AT_ONCE)) {
     await Promise.all(
       some.map(async (note) => {

@@ -24,6 +24,8 @@ export const standingRowSchema = standingSchema
   .extend({ status: statusSchema });
 export type StandingRow = z.infer<typeof standingRowSchema>;
 
+export const isRenewing = ({ round, progress }: StandingRow) => round > 1 && progress < 100;
+
 export const completionRowSchema = completionSchema.pick({
   ...SHOWN,
   id: true,

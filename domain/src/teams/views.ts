@@ -32,7 +32,7 @@ export function defineView<View extends string, Input extends z.ZodRawShape, Out
 const count = z.number().int();
 const ofTeam = { teamId: idSchema };
 const ofAssignment = { ...ofTeam, assignmentId: idSchema };
-const paging = { search: z.string().max(MAX_SEARCH_LENGTH), ...fromCursor };
+export const paging = { search: z.string().max(MAX_SEARCH_LENGTH), ...fromCursor };
 
 const managedTeamSchema = teamSchema.out
   .pick({ id: true, name: true, joinCode: true, closedOn: true })

@@ -6,7 +6,7 @@ import { standingsCsv } from '../../src/teams/csv';
 import { joinCodeSchema, newJoinCode } from '../../src/teams/joinCode';
 import { listed, matchesSearch, prefixesToFind } from '../../src/teams/person';
 import { standingRow } from '../../src/teams/rows';
-import { ASSIGNMENT, NEW_STANDING, TODAY } from './builders';
+import { NEW_STANDING, TODAY } from './builders';
 
 it('makes codes with no look-alike characters, which read back however they are typed', () => {
   fc.assert(
@@ -29,9 +29,14 @@ it('any name comes back from the CSV as one cell that is not a formula', () => {
   const anyName = fc.string({ unit: fc.constantFrom(...'=+-@\t\n",\'â aZ1'), minLength: 1 });
   fc.assert(
     fc.property(anyName, (name) => {
-      const csv = standingsCsv(ASSIGNMENT, [standingRow({ ...NEW_STANDING, name }, TODAY)]);
+      const csv = standingsCsv(
+        { title: name, teamName: name, asOf: TODAY },
+        [standingRow({ ...NEW_STANDING, name }, TODAY)],
+        new Map(),
+      );
+      const text = '=+-@\t'.includes(name.charAt(0)) ? `'${name}` : name;
       expect(Papa.parse(csv, { header: true, delimiter: ',' }).data).toMatchObject([
-        { Name: '=+-@\t'.includes(name.charAt(0)) ? `'${name}` : name, Status: 'Not started', 'Score %': '' },
+        { Name: text, Training: text, Team: text, Status: 'Not started', 'Score %': '' },
       ]);
     }),
   );

@@ -78,6 +78,11 @@ export type LearnerParams = {
   Membership: { teamId: string };
   Team: { teamId: string; tab?: string; assignmentId?: string };
   TeamSettings: { teamId: string };
+  TeamStaff: { teamId: string };
+  TeamInspection: { teamId: string };
+  ChooseObserved: { teamId: string };
+  Observations: { teamId: string; memberId: string };
+  RecordObservation: { teamId: string; memberId: string };
   ChooseTraining: { teamId: string };
   AssignTraining: { teamId: string } & GoalKey;
   ReviewWork: { teamId: string; reviewId: string };

@@ -53,6 +53,11 @@ import { ChooseTrainingScreen } from './teams/ChooseTrainingScreen';
 import { JoinTeamScreen } from './teams/JoinTeamScreen';
 import { MembershipScreen } from './teams/MembershipScreen';
 import { ReviewWorkScreen } from './teams/ReviewWorkScreen';
+import { TeamStaffScreen } from './teams/TeamStaffScreen';
+import { TeamInspectionScreen } from './teams/TeamInspectionScreen';
+import { ChooseObservedScreen } from './teams/ChooseObservedScreen';
+import { ObservationsScreen } from './teams/ObservationsScreen';
+import { RecordObservationScreen } from './teams/RecordObservationScreen';
 import { TeamExportScreen } from './teams/TeamExportScreen';
 import { TeamScreen } from './teams/TeamScreen';
 import { TeamSettingsScreen } from './teams/TeamSettingsScreen';
@@ -118,6 +123,11 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   Membership: MembershipScreen,
   Team: TeamScreen,
   TeamSettings: TeamSettingsScreen,
+  TeamStaff: TeamStaffScreen,
+  TeamInspection: TeamInspectionScreen,
+  ChooseObserved: ChooseObservedScreen,
+  Observations: ObservationsScreen,
+  RecordObservation: RecordObservationScreen,
   ChooseTraining: ChooseTrainingScreen,
   AssignTraining: AssignTrainingScreen,
   ReviewWork: ReviewWorkScreen,

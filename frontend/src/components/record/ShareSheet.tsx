@@ -11,6 +11,8 @@ import { toggled } from '@stepwell/domain/core/lists';
 import { factLine, shortened } from '@stepwell/domain/core/wording';
 import type { RealResult } from '@stepwell/domain/routes/marks';
 import { gradeInWords } from '@stepwell/domain/routes/words';
+import { OBSERVED_AT_WORK } from '@stepwell/domain/teams/inspection';
+import type { SignOffs } from '@stepwell/domain/teams/observation';
 import { useState } from 'react';
 import { useShareRecord } from '../../hooks/record/useRecord';
 import { Button } from '../kit/Button';
@@ -34,16 +36,20 @@ export function ShareSheet({
   name,
   goals,
   results,
+  signOffs,
   onClose,
 }: {
   name: string;
   goals: GoalRecord[];
   results: RealResult[];
+  signOffs: SignOffs[];
   onClose: () => void;
 }) {
   const [sharing, setSharing] = useState(USUAL_SHARING);
   const [hiddenResults, setHiddenResults] = useState<string[]>([]);
   const chosenResults = results.filter(({ id }) => !hiddenResults.includes(id));
+  const [hiddenTeams, setHiddenTeams] = useState<string[]>([]);
+  const chosenSignOffs = signOffs.filter(({ teamId }) => !hiddenTeams.includes(teamId));
   const share = useShareRecord();
   const change = (changed: Partial<Sharing>) => setSharing({ ...sharing, ...changed });
   const chosen = resultsToShare(goals, sharing);
@@ -64,10 +70,15 @@ export function ShareSheet({
           <Button
             icon="share-outline"
             label="Make the PDF"
-            disabled={chosen.length + chosenResults.length === 0}
+            disabled={chosen.length + chosenResults.length + chosenSignOffs.length === 0}
             busy={share.isPending}
             onPress={() =>
-              share.mutate({ name, goals: sharedRecord(goals, sharing), results: chosenResults })
+              share.mutate({
+                name,
+                goals: sharedRecord(goals, sharing),
+                results: chosenResults,
+                signOffs: chosenSignOffs,
+              })
             }
           />
         </>
@@ -90,6 +101,15 @@ export function ShareSheet({
             detail={gradeInWords(grade)}
             value={!hiddenResults.includes(id)}
             onChange={() => setHiddenResults(toggled(hiddenResults, id))}
+          />
+        ))}
+        {signOffs.map(({ teamId, teamName }) => (
+          <SwitchRow
+            key={teamId}
+            title={OBSERVED_AT_WORK}
+            detail={teamName}
+            value={!hiddenTeams.includes(teamId)}
+            onChange={() => setHiddenTeams(toggled(hiddenTeams, teamId))}
           />
         ))}
         <SwitchRow title="Scores" value={sharing.scores} onChange={(scores) => change({ scores })} />

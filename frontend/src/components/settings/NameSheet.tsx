@@ -18,7 +18,7 @@ export function NameSheet({ current, onClose }: { current: string; onClose: () =
   return (
     <ConfirmSheet
       title="Change your name"
-      message="It is on your record, and the manager of any team that you join sees it."
+      message="It is on your record, and any team that you join sees it. A team’s past records keep your old name, and show the change."
       confirmLabel="Save name"
       busy={isPending}
       error={error}

@@ -31,8 +31,9 @@ export const PRIVACY_FACTS: Facts[] = [
     hue: 'teal',
     points: [
       'Other learners cannot see your work.',
-      'If you join a team, its manager sees your name, your email and your work on the training that they assign.',
-      'A manager never sees your chats, your own goals or your support needs.',
+      'If you join a team, its managers see your name, your email and your work on the training that they assign.',
+      'Its assessors see your name, your email and work that waits for a review. Both can record and read observations of you at work.',
+      'They never see your chats, your own goals or your support needs.',
       'Your data is stored with Google Firebase. The people who run Stepwell can reach it, and they read the mistakes that you report.',
     ],
   },

@@ -4,6 +4,7 @@ import { useGo } from '../../navigation/useGo';
 import { ListCard } from '../kit/Card';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
+import { ROLE_LOOKS } from './staff/roleLooks';
 import { reviewFigure, shortDate } from './teamWords';
 
 export function ManagedTeams() {
@@ -11,18 +12,21 @@ export function ManagedTeams() {
   const managed = useMyTeams().data?.managed ?? [];
   if (managed.length === 0) return null;
   return (
-    <Section title="Teams you manage">
+    <Section
+      title={managed.every(({ role }) => role === 'manager') ? 'Teams you manage' : 'Teams you help to run'}
+    >
       <ListCard>
-        {managed.map(({ id, name, closedOn, memberCount, reviewCount }) => (
+        {managed.map(({ id, name, role, closedOn, memberCount, reviewCount }) => (
           <ListRow
             key={id}
-            icon={closedOn ? 'archive' : 'stats-chart'}
-            hue={closedOn ? 'neutral' : 'accent'}
+            icon={closedOn ? 'archive' : ROLE_LOOKS[role].icon}
+            hue={closedOn ? 'neutral' : ROLE_LOOKS[role].hue}
             title={name}
             detail={
               closedOn
                 ? `Closed ${shortDate(closedOn)} · records kept`
                 : factLine(
+                    role === 'assessor' && ROLE_LOOKS.assessor.title,
                     countOf(memberCount, 'member'),
                     reviewCount > 0 && `${reviewFigure(reviewCount)} to review`,
                   )

@@ -1,5 +1,5 @@
 import { countOf, factLine } from '@stepwell/domain/core/wording';
-import type { CompletionRow, StandingRow } from '@stepwell/domain/teams/rows';
+import { isRenewing, type CompletionRow, type StandingRow } from '@stepwell/domain/teams/rows';
 import type { Result } from '@stepwell/domain/teams/standing';
 import { STATUS_NAMES } from '@stepwell/domain/teams/words';
 import { Card, ListCard } from '../kit/Card';
@@ -9,7 +9,7 @@ import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 import { Initials } from './Initials';
-import { isRenewing, scoreInWords, shortDate } from './teamWords';
+import { scoreInWords, shortDate } from './teamWords';
 
 interface MarksSheetProps {
   title: string;

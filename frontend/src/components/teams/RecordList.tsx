@@ -1,4 +1,5 @@
 import { factLine } from '@stepwell/domain/core/wording';
+import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import type { CompletionRow } from '@stepwell/domain/teams/rows';
 import { useState } from 'react';
 import { ListCard } from '../kit/Card';
@@ -15,7 +16,9 @@ export function RecordList({ records, own }: { records: CompletionRow[]; own?: b
         {records.map((record) => {
           const { id, name, title, completedOn, score, late } = record;
           const facts = factLine(shortDate(completedOn), score !== null && `score ${score}%`, late && 'late');
-          const words = own ? { title, detail: facts } : { title: name, detail: `${title}\n${facts}` };
+          const words = own
+            ? { title, detail: facts }
+            : { title: name, detail: `${title}\n${facts}\n${nameChangeOf(record)}`.trim() };
           return <ListRow key={id} icon="ribbon" hue="good" {...words} onPress={() => setOpened(record)} />;
         })}
       </ListCard>

@@ -1,6 +1,7 @@
 import type { Person } from '@stepwell/domain/teams/person';
 import type { TeamOverview } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
+import { useLearner } from '../../hooks/app/useLearner';
 import { useJoinTeam } from '../../hooks/teams/useChangeTeam';
 import { useGo } from '../../navigation/useGo';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
@@ -59,11 +60,28 @@ function HandOver({ team, onClose }: SettingProps) {
   return (
     <ConfirmChange
       title={`Hand over to ${heir.name}?`}
-      message={`${heir.email} will see everyone’s marks and records, and you will not. Only they can hand the team back.`}
+      message={`${heir.email} will see everyone’s marks and records, and you will not. Only a manager can give you the role back.`}
       confirmLabel="Hand it over"
       danger
       change={{ action: 'handOver', teamId: team.id, memberId: heir.uid }}
       doneMessage={`${heir.name} now manages ${team.name}.`}
+      onDone={() => go.fromHome('Teams')}
+      onClose={onClose}
+    />
+  );
+}
+
+function StepDown({ team, onClose }: SettingProps) {
+  const go = useGo();
+  const { uid } = useLearner();
+  return (
+    <ConfirmChange
+      title="Give up your role?"
+      message="You will stop seeing other people’s work and records. What you signed stays, with your name. Only a manager can give you the role back."
+      confirmLabel="Give it up"
+      danger
+      change={{ action: 'setRole', teamId: team.id, memberId: uid, role: null }}
+      doneMessage={`You have no role in ${team.name} now.`}
       onDone={() => go.fromHome('Teams')}
       onClose={onClose}
     />
@@ -102,4 +120,4 @@ function Erase({ team, onClose }: SettingProps) {
   );
 }
 
-export const SETTING_SHEETS = { Rename, ReplaceCode, TakePart, HandOver, Close, Erase };
+export const SETTING_SHEETS = { Rename, ReplaceCode, TakePart, HandOver, StepDown, Close, Erase };

@@ -1,3 +1,5 @@
+import { listOf } from '@stepwell/domain/core/wording';
+import type { StaffList, StaffRole } from '@stepwell/domain/teams/roles';
 import { Card } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
@@ -6,17 +8,30 @@ import { Text } from '../kit/Text';
 
 const LISTS = [
   {
-    words: { title: 'Your manager sees', icon: 'eye', hue: 'blue' },
+    role: 'manager',
+    words: { title: 'Managers see', icon: 'eye', hue: 'blue' },
     mark: 'checkmark',
     items: [
-      'Your name, your email and the date you joined.',
+      'Your name, any change to it, your email and the date you joined.',
       'For training that they assign: your progress, scores, attempts and the date you finish.',
       'Assigned portfolios and practicals, and scenario answers that need a review.',
       'The team’s average mark on its hardest topics. Your marks are part of it.',
+      'Observations of you at work.',
     ],
   },
   {
-    words: { title: 'Your manager never sees', icon: 'lock-closed', hue: 'good' },
+    role: 'assessor',
+    words: { title: 'Assessors see', icon: 'shield-checkmark', hue: 'teal' },
+    mark: 'checkmark',
+    items: [
+      'Your name, any change to it, your email and the date you joined.',
+      'Assigned work and its mark, only while it waits for a review. They do not see your quiz scores or progress.',
+      'Observations of you at work.',
+    ],
+  },
+  {
+    role: null,
+    words: { title: 'They never see', icon: 'lock-closed', hue: 'good' },
     mark: 'close',
     items: [
       'Your chats with tutors.',
@@ -28,19 +43,26 @@ const LISTS = [
 ] as const;
 
 const AFTERWARDS =
-  'If the team gets a new manager, they see the same. You can leave at any time and keep all your work. The team keeps its record of what you completed.';
+  'A manager can add managers and assessors. Your team’s page always names them. You can leave at any time and keep all your work. The team keeps its record of what you completed, and its observations.';
 
 export const WHAT_IS_SHARED = [
   ...LISTS.flatMap(({ words, items }) => [words.title, ...items]),
   AFTERWARDS,
 ].join('\n');
 
-export function WhatIsShared() {
+function namesIn(staff: StaffList, role: StaffRole): string | undefined {
+  // A copy saved by an earlier release names nobody.
+  if (staff.length === 0) return undefined;
+  const names = staff.filter((person) => person.role === role).map(({ name }) => name);
+  return names.length > 0 ? listOf(names) : 'This team has none now.';
+}
+
+export function WhatIsShared({ staff }: { staff: StaffList }) {
   return (
     <>
-      {LISTS.map(({ words, mark, items }) => (
+      {LISTS.map(({ role, words, mark, items }) => (
         <Card key={words.title}>
-          <RowBody {...words} />
+          <RowBody {...words} detail={role ? namesIn(staff, role) : undefined} />
           {items.map((item) => (
             <Row key={item} gap="sm" align="flex-start">
               <Icon name={mark} size={20} tone={words.hue} />

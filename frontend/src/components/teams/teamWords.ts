@@ -2,7 +2,7 @@ import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
-import type { StandingRow } from '@stepwell/domain/teams/rows';
+import { isRenewing, type StandingRow } from '@stepwell/domain/teams/rows';
 import { MAX_REVIEW_COUNT } from '@stepwell/domain/teams/views';
 
 const NOTHING_YET = '–';
@@ -24,8 +24,6 @@ export function describeTerms({ dueDate, renewMonths, memberIds, withdrawnOn }: 
     withdrawnOn && `withdrawn ${shortDate(withdrawnOn)}`,
   );
 }
-
-export const isRenewing = ({ round, progress }: StandingRow) => round > 1 && progress < 100;
 
 /** The dates that matter most for someone now. */
 export function describeDates({ status, completedOn, dueOn, late }: StandingRow): string {

@@ -3,6 +3,7 @@ import { recordOf, type GoalRecord } from '@stepwell/domain/assessments/record';
 import { MOST_SHARED_PHOTOS, photosIn } from '@stepwell/domain/assessments/sharedRecord';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { RealResult } from '@stepwell/domain/routes/marks';
+import type { SignOffs } from '@stepwell/domain/teams/observation';
 import { useMutation } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { printablePicture, shareAsPdf } from '../../services/device/share';
@@ -85,7 +86,8 @@ export function useShareRecord() {
       name,
       goals,
       results,
-    }: Pick<LearnerRecord, 'name' | 'goals'> & { results: RealResult[] }) {
+      signOffs,
+    }: Pick<LearnerRecord, 'name' | 'goals'> & { results: RealResult[]; signOffs: SignOffs[] }) {
       const photos = photosIn(goals);
       if (photos.length > MOST_SHARED_PHOTOS)
         throw new Failure(
@@ -95,7 +97,10 @@ export function useShareRecord() {
       const pictures = new Map<string, string>();
       for (const photo of photos)
         pictures.set(photo.id, await printablePicture(await files.addressOf(photo), photo));
-      await shareAsPdf(recordHtml(name, goals, today, pictures, results), `Stepwell record ${today}.pdf`);
+      await shareAsPdf(
+        recordHtml(name, goals, today, pictures, results, signOffs),
+        `Stepwell record ${today}.pdf`,
+      );
     },
   });
 }

@@ -16,8 +16,10 @@ import { StatTiles } from '../../components/kit/StatTiles';
 import { Text } from '../../components/kit/Text';
 import { GoalRecordCard } from '../../components/record/GoalRecordCard';
 import { ShareSheet } from '../../components/record/ShareSheet';
+import { SignedOffAtWork } from '../../components/record/SignedOffAtWork';
 import { RealResults } from '../../components/routes/RealResults';
 import { useRecord } from '../../hooks/record/useRecord';
+import { useSignOffs } from '../../hooks/record/useSignOffs';
 import { useSavedRoute } from '../../hooks/routes/useSavedRoute';
 import { useGo } from '../../navigation/useGo';
 
@@ -30,7 +32,8 @@ export function RecordScreen() {
   const goals = data?.goals ?? [];
   const earlier = data?.earlierGoals ?? 0;
   const results = realResults(useSavedRoute().data?.marks ?? {});
-  const isEmpty = goals.length + earlier + results.length === 0;
+  const signOffs = useSignOffs().data?.filter(({ standards }) => standards.length > 0) ?? [];
+  const isEmpty = goals.length + earlier + results.length + signOffs.length === 0;
   const passes = goals.flatMap((goal) => goal.passes);
   const skills = new Set(goals.flatMap((goal) => goal.skills.filter(isShown).map(({ id }) => id)));
   const ownWord = passes.filter(({ basis }) => basis === 'self' || basis === 'selfMarked').length;
@@ -109,11 +112,20 @@ export function RecordScreen() {
               <CvLink />
               {addEvidence}
               <RealResults results={results} />
+              {signOffs.map((ofTeam) => (
+                <SignedOffAtWork key={ofTeam.teamId} signOffs={ofTeam} />
+              ))}
               {goals.map((goal) => (
                 <GoalRecordCard key={goal.pathwayId} goal={goal} />
               ))}
               {sharing && (
-                <ShareSheet name={name} goals={goals} results={results} onClose={() => setSharing(false)} />
+                <ShareSheet
+                  name={name}
+                  goals={goals}
+                  results={results}
+                  signOffs={signOffs}
+                  onClose={() => setSharing(false)}
+                />
               )}
               {(ownWord > 0 || goals.some(({ entries }) => entries.length > 0)) && (
                 <Text variant="small" tone="quiet">

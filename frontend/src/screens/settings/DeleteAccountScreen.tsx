@@ -4,9 +4,8 @@ import { Section } from '../../components/kit/Section';
 import { DeleteButton } from '../../components/settings/DeleteButton';
 import { FactCard, spokenFacts, type Facts } from '../../components/settings/FactCard';
 import { PageLinks } from '../../components/settings/PageLinks';
+import { TeamsAfterDeletion } from '../../components/teams/staff/TeamsAfterDeletion';
 import { useOnline } from '../../hooks/app/useLearner';
-import { useAccount } from '../../hooks/profile/useAccount';
-import { useGo } from '../../navigation/useGo';
 
 const REMOVED: Facts = {
   title: 'All of this is removed',
@@ -22,9 +21,7 @@ const REMOVED: Facts = {
 };
 
 export function DeleteAccountScreen() {
-  const go = useGo();
   const online = useOnline();
-  const isManager = useAccount().data?.role === 'manager';
   return (
     <Screen
       title="Delete account"
@@ -34,14 +31,7 @@ export function DeleteAccountScreen() {
       footer={<DeleteButton label="Delete my account" />}
     >
       {!online && <Notice kind="offline" message="You need the internet to delete your account." />}
-      {isManager && (
-        <Notice
-          kind="warning"
-          title="Teams that you manage are deleted too"
-          message="So are their training records. Members keep their own work. To keep a team, give it a new manager first."
-          action={{ label: 'Open my teams', onPress: () => go.to('Teams') }}
-        />
-      )}
+      <TeamsAfterDeletion />
       <FactCard {...REMOVED} mark="close" />
       <Section title="Do you want a copy first?" detail="Nobody can bring your work back afterwards.">
         <PageLinks to={['ExportData']} />

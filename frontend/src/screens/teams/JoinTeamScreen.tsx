@@ -21,7 +21,7 @@ interface PreviewProps {
   onBack: () => void;
 }
 
-function Preview({ code, team: { teamId, teamName, managerName }, onBack }: PreviewProps) {
+function Preview({ code, team: { teamId, teamName, managerName, staff }, onBack }: PreviewProps) {
   const go = useGo();
   const toast = useToast();
   const join = useJoinTeam();
@@ -49,7 +49,7 @@ function Preview({ code, team: { teamId, teamName, managerName }, onBack }: Prev
       }
     >
       <Banner lead={`Code ${code}`} detail={`Managed by ${managerName}`} title={teamName} />
-      <WhatIsShared />
+      <WhatIsShared staff={staff} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { Banner } from '../../components/teams/Banner';
 import { ConfirmChange } from '../../components/teams/ConfirmChange';
+import { OwnObservationsLink } from '../../components/teams/observations/OwnObservationsLink';
 import { RecordList } from '../../components/teams/RecordList';
 import { SkillsCheckOffer } from '../../components/teams/SkillsCheckOffer';
 import { StandingCard } from '../../components/teams/StandingCard';
@@ -32,7 +33,7 @@ export function MembershipScreen({
   return (
     <Screen title="Your team" instruction={INSTRUCTION} speech={`${INSTRUCTION}\n${WHAT_IS_SHARED}`} back>
       <Loadable source={membership}>
-        {({ name, managerName, joinedOn, work, records }) => (
+        {({ name, managerName, joinedOn, work, records, staff }) => (
           <>
             <Banner
               lead={`You joined on ${shortDate(joinedOn)}`}
@@ -50,13 +51,14 @@ export function MembershipScreen({
                 </Fragment>
               ))}
             </Section>
+            <OwnObservationsLink teamId={teamId} />
             {records.length > 0 && (
               <Section title="Your completion records">
                 <RecordList own records={records} />
               </Section>
             )}
             <Section title="Your privacy">
-              <WhatIsShared />
+              <WhatIsShared staff={staff} />
             </Section>
             <Button
               kind="danger"

@@ -1,5 +1,6 @@
 import { countOf } from '@stepwell/domain/core/wording';
 import { exportView } from '@stepwell/domain/teams/views';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { RowBody } from '../../components/kit/ListRow';
@@ -48,9 +49,11 @@ export function TeamExportScreen({ route: { params } }: PropsOf<'TeamExport'>) {
             {next && <Notice message="There are more rows. Copy this page, then go to the next one." />}
             <Pager pages={pages} next={next} rowCount={rowCount} />
             <Card>
-              <Text selectable variant="small">
-                {csv}
-              </Text>
+              <ScrollView horizontal tabIndex={0} role="region" aria-label="The text, one row to a line">
+                <Text selectable variant="small">
+                  {csv}
+                </Text>
+              </ScrollView>
             </Card>
           </>
         )}

@@ -8,6 +8,7 @@ import { Notice } from '../../components/kit/Notice';
 import { Segmented } from '../../components/kit/Segmented';
 import { Text } from '../../components/kit/Text';
 import { ListScreen } from '../../components/teams/ListScreen';
+import { ObserveTab } from '../../components/teams/observations/ObserveTab';
 import { PeopleTab } from '../../components/teams/PeopleTab';
 import { RecordsTab } from '../../components/teams/RecordsTab';
 import { ReviewTab } from '../../components/teams/ReviewTab';
@@ -20,7 +21,24 @@ import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { useTheme } from '../../theme/useTheme';
 
-const TABS = [
+const REVIEW = {
+  value: 'review',
+  label: 'Review',
+  Body: ReviewTab,
+  instruction: 'Press a piece of work to read it. Then sign it off or return it.',
+} as const;
+
+const ASSESSOR_TABS = [
+  REVIEW,
+  {
+    value: 'observe',
+    label: 'Observe',
+    Body: ObserveTab,
+    instruction: 'Press a person to read their observations, or to record one.',
+  },
+] as const;
+
+const MANAGER_TABS = [
   {
     value: 'training',
     label: 'Training',
@@ -28,12 +46,7 @@ const TABS = [
     instruction:
       'This shows who is up to date. Press a person to see their marks. Press Assign training to add more.',
   },
-  {
-    value: 'review',
-    label: 'Review',
-    Body: ReviewTab,
-    instruction: 'Press a piece of work to read it. Then sign it off or return it.',
-  },
+  REVIEW,
   {
     value: 'people',
     label: 'People',
@@ -61,10 +74,11 @@ export function TeamScreen({ route: { params } }: PropsOf<'Team'>) {
   const roomy = useWindowDimensions().width / textScale >= ROOMY_WIDTH;
   const source = useTeamView(teamView, { view: 'team', teamId });
   const team = source.data;
-  const { value: tab, Body, instruction } = TABS.find(({ value }) => value === params.tab) ?? TABS[0];
+  const tabs = team?.role === 'assessor' ? ASSESSOR_TABS : MANAGER_TABS;
+  const { value: tab, Body, instruction } = tabs.find(({ value }) => value === params.tab) ?? tabs[0];
   const nameFits = team && (wide || (roomy && team.name.length <= LONGEST_HEADER_NAME));
   const toReview = team && team.reviewCount > 0 && reviewFigure(team.reviewCount);
-  const assign = team && !team.closedOn && (
+  const assign = team?.role === 'manager' && !team.closedOn && (
     <Button icon="add" label="Assign training" onPress={() => go.to('ChooseTraining', { teamId })} />
   );
 
@@ -109,7 +123,7 @@ export function TeamScreen({ route: { params } }: PropsOf<'Team'>) {
               <Segmented
                 tabs
                 label="Team"
-                options={TABS.map(({ value, label }) => ({
+                options={tabs.map(({ value, label }) => ({
                   value,
                   label: value === 'review' && toReview && roomy ? `${label} (${toReview})` : label,
                 }))}

@@ -8,14 +8,25 @@ import { Section } from '../../components/kit/Section';
 import { SETTING_SHEETS } from '../../components/teams/SettingSheets';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import type { PropsOf } from '../../navigation/params';
+import { useGo } from '../../navigation/useGo';
 
 type SheetName = keyof typeof SETTING_SHEETS;
 type SettingRow = RowWords & { sheet: SheetName };
 
-function settingsOf({ closedOn, joinCode, isMember }: TeamOverview): SettingRow[] {
+const STEP_DOWN: SettingRow = {
+  sheet: 'StepDown',
+  icon: 'exit',
+  hue: 'amber',
+  title: 'Give up your role',
+  detail: 'The team and its records stay.',
+};
+
+function settingsOf({ closedOn, joinCode, isMember, role, managerCount }: TeamOverview): SettingRow[] {
+  const stepDown = role === 'assessor' || managerCount > 1 ? [STEP_DOWN] : [];
+  if (role === 'assessor') return stepDown;
   if (closedOn) {
     const detail = 'Remove it and all its records, permanently.';
-    return [{ sheet: 'Erase', icon: 'trash', hue: 'danger', title: 'Delete the team', detail }];
+    return [...stepDown, { sheet: 'Erase', icon: 'trash', hue: 'danger', title: 'Delete the team', detail }];
   }
   const settings: SettingRow[] = [
     { sheet: 'Rename', icon: 'create', title: 'Rename the team', detail: 'Members see the new name.' },
@@ -38,8 +49,9 @@ function settingsOf({ closedOn, joinCode, isMember }: TeamOverview): SettingRow[
       icon: 'swap-horizontal',
       hue: 'amber',
       title: 'Hand over the team',
-      detail: 'Make a member the manager.',
+      detail: 'Make a member a manager in your place.',
     },
+    ...stepDown,
     {
       sheet: 'Close',
       icon: 'archive',
@@ -56,6 +68,7 @@ export function TeamSettingsScreen({
     params: { teamId },
   },
 }: PropsOf<'TeamSettings'>) {
+  const go = useGo();
   const source = useTeamView(teamView, { view: 'team', teamId });
   const [opened, open] = useState<SheetName | null>(null);
   const SettingSheet = opened && SETTING_SHEETS[opened];
@@ -69,6 +82,15 @@ export function TeamSettingsScreen({
         {(team) => (
           <Section title={team.name}>
             <ListCard>
+              {team.role === 'manager' && !team.closedOn && (
+                <ListRow
+                  icon="shield-checkmark"
+                  hue="purple"
+                  title="Managers and assessors"
+                  detail="Choose who runs the team, and who signs off."
+                  onPress={() => go.to('TeamStaff', { teamId })}
+                />
+              )}
               {settingsOf(team).map(({ sheet, ...words }) => (
                 <ListRow key={sheet} {...words} onPress={() => open(sheet)} />
               ))}

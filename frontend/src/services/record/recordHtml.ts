@@ -13,6 +13,9 @@ import { dateInWords } from '@stepwell/domain/core/dateWords';
 import { factLine } from '@stepwell/domain/core/wording';
 import type { RealResult } from '@stepwell/domain/routes/marks';
 import { gradeInWords, REAL_RESULTS } from '@stepwell/domain/routes/words';
+import { standardName } from '@stepwell/domain/teams/careStandards';
+import { describeSignOff, describeSignOffs, OBSERVED_AT_WORK } from '@stepwell/domain/teams/inspection';
+import type { SignOffs } from '@stepwell/domain/teams/observation';
 import { each, printedPage, text } from './html';
 
 const STYLE = `
@@ -85,6 +88,15 @@ function resultsSection(results: readonly RealResult[]): string {
   );
 }
 
+function signOffsSection(ofTeam: SignOffs): string {
+  const rows = each(
+    ofTeam.standards,
+    (signOff) =>
+      `<tr><td>${standardName(signOff.standard)}<small>${text(describeSignOff(signOff))}</small></td></tr>`,
+  );
+  return `<h2>${OBSERVED_AT_WORK}</h2><p class="quiet">${text(describeSignOffs(ofTeam))}</p><table>${rows}</table>`;
+}
+
 /** The page from which the record's PDF is printed. */
 export function recordHtml(
   name: string,
@@ -92,13 +104,14 @@ export function recordHtml(
   today: LocalDate,
   pictures: Pictures,
   results: readonly RealResult[] = [],
+  signOffs: readonly SignOffs[] = [],
 ): string {
   return printedPage(
     `Stepwell record of ${name}`,
     STYLE,
     `<header><p class="brand">Stepwell learning record</p><h1>${text(name)}</h1>
     <p class="quiet">Made on ${dateInWords(today, 'withYear')}</p><p>${NOT_A_CERTIFICATE}</p></header>
-    ${resultsSection(results)}${each(goals, (goal) => goalSection(goal, pictures))}
-    <footer><small>${UNCHECKED_MEANS} No assessment was supervised. Lessons and questions are AI-written.</small></footer>`,
+    ${resultsSection(results)}${each(signOffs, signOffsSection)}${each(goals, (goal) => goalSection(goal, pictures))}
+    <footer><small>${UNCHECKED_MEANS} No assessment in Stepwell was supervised. Lessons and questions are AI-written.</small></footer>`,
   );
 }

@@ -1,4 +1,4 @@
-import type { StandingRow } from '@stepwell/domain/teams/rows';
+import { isRenewing, type StandingRow } from '@stepwell/domain/teams/rows';
 import type { Sort } from '@stepwell/domain/teams/views';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { Touchable } from '../../kit/Touchable';
 import { Initials } from '../Initials';
 import { WAITING } from '../StandingCard';
 import { STATUS_LOOKS, StatusTag } from '../StatusTag';
-import { isRenewing, scoreInWords, shortDate } from '../teamWords';
+import { scoreInWords, shortDate } from '../teamWords';
 import type { Arranging } from './StandingControls';
 
 interface Column {
