@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { onePress } from '../../src/components/kit/onePress';
 
 let now = 0;
@@ -25,4 +25,20 @@ it('counts every tap on a keypad, but not the second tap of the press that opene
   onePress(vi.fn())(tap(5000));
   for (const afterMs of [150, 400, 80, 80]) onePress(key, true)(tap(afterMs));
   expect(key).toHaveBeenCalledTimes(3);
+});
+
+it("makes two quick presses of a phone's hardware key one, except on a keypad", () => {
+  let clock = performance.now();
+  const spy = vi.spyOn(performance, 'now').mockImplementation(() => clock);
+  onTestFinished(() => spy.mockRestore());
+  function pressesCounted(repeats) {
+    const act = vi.fn();
+    for (const afterMs of [5000, 150, 320]) {
+      clock += afterMs;
+      onePress(act, repeats)({ nativeEvent: {} });
+    }
+    return act.mock.calls.length;
+  }
+  expect(pressesCounted(false)).toBe(2);
+  expect(pressesCounted(true)).toBe(3);
 });

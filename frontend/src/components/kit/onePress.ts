@@ -1,5 +1,5 @@
 import type { Tap } from './doubleTap';
-import { expectSecondKey, expectSecondTap, isSecondTap } from './secondTap';
+import { expectSecondKey, expectSecondTap, isSecondKey, isSecondTap } from './secondTap';
 
 /**
  * Makes two quick taps on one spot or key a single press, whatever has taken the control's place by the second.
@@ -11,7 +11,10 @@ export function onePress(act: () => void, repeats = false) {
     if (tap?.pageX || tap?.pageY) {
       if (isSecondTap(tap)) return;
       if (!repeats) expectSecondTap(tap);
-    } else if (!repeats) expectSecondKey();
+    } else {
+      if (tap && tap.pageX === undefined && isSecondKey()) return;
+      if (!repeats) expectSecondKey();
+    }
     act();
   };
 }

@@ -15,5 +15,11 @@ export function isSecondTap({ pageX, pageY, timestamp }: Tap): boolean {
   );
 }
 
-/** A phone does not tell the app of keys, so it cannot tell one from a screen reader's press. */
-export function expectSecondKey() {}
+let firstKeyAt = -Infinity;
+
+export function expectSecondKey() {
+  firstKeyAt = performance.now();
+}
+
+/** A phone reports a key and a screen reader's press alike, with no time of their own, so both go by the clock. */
+export const isSecondKey = () => performance.now() - firstKeyAt < DOUBLE_TAP.withinMs;

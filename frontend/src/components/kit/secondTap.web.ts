@@ -36,3 +36,6 @@ export function expectSecondKey() {
   }
   window.addEventListener('keydown', drop, true);
 }
+
+/** A second key is dropped before any control hears of it. */
+export const isSecondKey = () => false;
