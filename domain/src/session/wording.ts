@@ -65,7 +65,8 @@ export function directionsFor(
 ): { button: string; decline?: string; instruction: string } {
   const { step } = session;
   const then = (task: string, button: string) => ({ button, instruction: `${task} Then press ${button}.` });
-  const isLast = act(session, { type: 'next' }, context, session.lastActiveAt).step.kind === 'end';
+  // Trying the next move can mean choosing a question, which is slow, and a card that waits is always shown.
+  const isLast = session.queue.every(({ kind }) => kind !== 'block') && act(session, { type: 'next' }, context, session.lastActiveAt).step.kind === 'end';
   const onward = isLast ? 'Finish' : 'Continue';
 
   switch (step.kind) {

@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ICON_FONT } from '../components/kit/Icon';
 import { useSettings } from '../hooks/app/useSettings';
@@ -11,7 +11,7 @@ import { PALETTES } from './colours';
 import { layout } from './metrics';
 import { PageStyle } from './PageStyle';
 import { paperThemeOf } from './paperTheme';
-import { FONT_FILES, MAX_TEXT_SCALE, textStyle } from './typography';
+import { FONT_FILES, MAX_TEXT_SCALE, TEXT_VARIANTS, textStyle, type TextVariant } from './typography';
 import { ThemeContext, type Theme } from './useTheme';
 
 function useDeviceReducedMotion(): boolean {
@@ -37,6 +37,13 @@ function useLoadedFont(wanted: keyof typeof FONT_FILES) {
   return loaded;
 }
 
+/** From a style sheet, which a browser draws much faster than inline styles. */
+function typeAt(scale: number, readable: boolean): Theme['type'] {
+  const entries = TEXT_VARIANTS.map((variant) => [variant, textStyle(variant, scale, readable)]);
+  const sheet: Record<TextVariant, ReturnType<Theme['type']>> = StyleSheet.create(Object.fromEntries(entries));
+  return (variant) => sheet[variant];
+}
+
 export function ThemeProvider({ children }: { children: ReactNode }) {
   const [settings] = useSettings();
   const adjustments = useAppSelector(({ session }) => session.adjustments);
@@ -55,7 +62,7 @@ export function ThemeProvider({ children }: { children: ReactNode }) {
       ...adjustments,
       dark: palette === 'dark',
       colours: PALETTES[palette],
-      type: (variant) => textStyle(variant, textScale, font === 'readable'),
+      type: typeAt(textScale, font === 'readable'),
       textScale,
       reducedMotion,
       cramped,

@@ -32,6 +32,7 @@ const VARIANTS = {
   caption: { size: 12, line: 16, weight: 'strong' },
 } as const;
 export type TextVariant = keyof typeof VARIANTS;
+export const TEXT_VARIANTS = Object.keys(VARIANTS) as TextVariant[];
 
 export function textStyle(variant: TextVariant, scale: number, readable: boolean) {
   const { size, line, weight } = VARIANTS[variant];

@@ -2,7 +2,7 @@ import { withPowersRaised } from '@stepwell/domain/core/notation';
 import { textWidth } from '@stepwell/domain/core/wrapping';
 import type { Diagram, DiagramOf } from '@stepwell/domain/diagrams/diagram';
 import { letterOf } from '@stepwell/domain/questions/shown';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { View } from 'react-native';
 import { Line, Rect, Text as SvgText } from 'react-native-svg';
 import type { HueName } from '../../theme/colours';
@@ -41,7 +41,7 @@ interface LabelProps {
   anchor?: 'start' | 'middle' | 'end';
 }
 
-export function Label({ x, y, text, tone = 'text', size, anchor = 'middle' }: LabelProps) {
+export const Label = memo(function Label({ x, y, text, tone = 'text', size, anchor = 'middle' }: LabelProps) {
   const { colours, type } = useTheme();
   const usual = useLabelSize();
   const fontSize = size ?? usual.size;
@@ -57,7 +57,7 @@ export function Label({ x, y, text, tone = 'text', size, anchor = 'middle' }: La
       {withPowersRaised(text)}
     </SvgText>
   );
-}
+});
 
 interface Callout extends Wanted {
   hue: HueName;

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { useTheme } from '../../theme/useTheme';
 import { inkOf, type Tone } from './Text';
 
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
-export function Icon({ name, size = 22, tone = 'text', colour }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'text', colour }: IconProps) {
   const { colours } = useTheme();
   return <Ionicons aria-hidden name={name} size={size} color={colour ?? inkOf(colours, tone)} />;
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { HueName } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -5,8 +6,11 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
+interface TagProps {
+ label: string; hue?: HueName; icon?: IconName }
+
 /** A short fact. It cannot be pressed. */
-export function Tag({ label, hue = 'neutral', icon }: { label: string; hue?: HueName; icon?: IconName }) {
+export const Tag = memo(function Tag({ label, hue = 'neutral', icon }: TagProps) {
   const { colours, textScale } = useTheme();
   return (
     <Row
@@ -26,4 +30,4 @@ export function Tag({ label, hue = 'neutral', icon }: { label: string; hue?: Hue
       </Text>
     </Row>
   );
-}
+});

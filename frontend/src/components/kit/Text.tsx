@@ -1,9 +1,9 @@
-import type { ReactNode } from 'react';
-import type { TextProps as NativeTextProps } from 'react-native';
-import { Text as PaperText } from 'react-native-paper';
+import { memo, type ReactNode } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import type { Colours, HueName } from '../../theme/colours';
 import type { TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
+import { looksTheSame } from './looksTheSame';
 
 export type Tone = 'text' | 'quiet' | 'onFill' | 'page' | HueName;
 
@@ -22,20 +22,27 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone = 'text', centred, level, style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'body', tone = 'text', centred, level, style, ...props }: TextProps) {
   const { colours, type } = useTheme();
   return (
-    <PaperText
+    <NativeText
       // The theme has already applied the device's text size.
       allowFontScaling={false}
       {...(level && { role: 'heading', 'aria-level': level })}
       style={[
-        type(variant),
-        { color: inkOf(colours, tone), flexShrink: 1, maxWidth: '100%' },
-        centred && { textAlign: 'center' },
+        styles.text,
+ type(variant),
+ { color: inkOf(colours, tone) },
+ centred && styles.centred,
         style,
       ]}
       {...props}
     />
   );
-}
+}, looksTheSame);
+
+const styles = StyleSheet.create({
+  // Each weight is a font of its own.
+  text: { flexShrink: 1, maxWidth: '100%', fontWeight: '400', textAlign: 'left', writingDirection: 'ltr' },
+  centred: { textAlign: 'center' },
+});

@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { Platform, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, useCallback, useInsertionEffect, useRef, type ReactNode } from 'react';
+import { Platform, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { looksTheSame } from './looksTheSame';
 import { onePress } from './onePress';
 
 /** Paper's `borderless` clips to the corners, but would also make Android's ripple an unbounded circle. */
@@ -26,7 +27,19 @@ interface TouchableProps extends Pick<
 }
 
 /** Under every control: a label, a 48 px target, a pressed look and the keyboard. */
-export function Touchable({
+export function Touchable({ onPress, ...look }: TouchableProps) {
+  const latest = useRef(onPress);
+  useInsertionEffect(() => void (latest.current = onPress));
+  const pressLatest = useCallback(() => latest.current(), []);
+  return <SteadyControl {...look} onPress={pressLatest} />;
+}
+
+/** A control is slow to draw, so a new `onPress` alone does not draw it again. */
+const SteadyControl = memo(Control, (before, after) =>
+  looksTheSame({ ...before, onPress: null }, { ...after, onPress: null }),
+);
+
+function Control({
   label,
   role = 'button',
   current,
@@ -58,7 +71,7 @@ export function Touchable({
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+        styles.target,
         style,
         // Reduced motion turns the ripple off.
         pressed && reducedMotion && { opacity: 0.7 },
@@ -70,3 +83,7 @@ export function Touchable({
     </TouchableRipple>
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: TARGET, minWidth: TARGET, justifyContent: 'center' },
+});

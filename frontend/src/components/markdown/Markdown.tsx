@@ -1,6 +1,6 @@
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
 import { createContext, Fragment, memo, useContext, useMemo } from 'react';
-import MarkdownDisplay, { MarkdownIt } from 'react-native-markdown-display';
+import MarkdownDisplay, { AstRenderer, MarkdownIt, renderRules } from 'react-native-markdown-display';
 import type { TextVariant } from '../../theme/typography';
 import { useTheme } from '../../theme/useTheme';
 import type { Tone } from '../kit/Text';
@@ -43,10 +43,11 @@ export const Markdown = memo(function Markdown({
   const theme = useTheme();
   const beingRead = useContext(SentenceBeingRead);
   const frame = useContext(ReadingFrame);
-  const rules = useMemo(() => rulesFor(theme, variant, tone, frame), [theme, variant, tone, frame]);
+  // Given only rules, the library compiles its own style sheet for every text, and none of it is used.
+  const renderer = useMemo(() => new AstRenderer({ ...renderRules, ...rulesFor(theme, variant, tone, frame) }, {}), [theme, variant, tone, frame]);
   const sentence = marked === null ? beingRead : sentencesOf(text)[marked];
   return (
-    <MarkdownDisplay markdownit={parser} rules={rules}>
+    <MarkdownDisplay markdownit={parser} renderer={renderer}>
       {withMathsKept(withSentenceMarked(text, sentence))}
     </MarkdownDisplay>
   );

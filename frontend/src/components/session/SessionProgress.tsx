@@ -1,6 +1,7 @@
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { positionOf, starsOf, titleOf } from '@stepwell/domain/session/position';
 import { stageOf } from '@stepwell/domain/session/state';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { radius } from '../../theme/metrics';
@@ -10,10 +11,8 @@ import { progressRole } from '../kit/ProgressBar';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 
-/** One piece of bar for each step of the stage, so that the next stop is always near. */
-export function SessionProgress({ session }: Pick<LiveSession, 'session'>) {
+const Pieces = memo(function Pieces({ stepNumber, steps, share }: ReturnType<typeof positionOf>) {
   const { colours } = useTheme();
-  const { stepNumber, steps, share } = positionOf(session);
   return (
     <Row {...progressRole({ label: 'Progress in this part', share })} style={{ gap: 3, paddingRight: 6 }}>
       {Array.from({ length: Math.max(1, steps) }, (_, place) => (
@@ -29,6 +28,11 @@ export function SessionProgress({ session }: Pick<LiveSession, 'session'>) {
       ))}
     </Row>
   );
+});
+
+/** One piece of bar for each step of the stage, so that the next stop is always near. */
+export function SessionProgress({ session }: Pick<LiveSession, 'session'>) {
+  return <Pieces {...positionOf(session)} />;
 }
 
 /** Where the learner is, above the current step. */
