@@ -19,5 +19,5 @@ const page = readFileSync(join(__dirname, '../../docs/questions.md'), 'utf8');
 
 /** The manual's example of each type. */
 export const EXAMPLES = [...page.matchAll(/```yaml\n([^`]+)```/g)]
-  .flatMap(([, yaml]) => load(yaml ?? ''))
+  .flatMap(([, yaml]) => load(yaml ?? '') as { type: string }[])
   .map((fields) => ask({ id: fields.type, ...fields }));

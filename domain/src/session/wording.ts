@@ -66,7 +66,9 @@ export function directionsFor(
   const { step } = session;
   const then = (task: string, button: string) => ({ button, instruction: `${task} Then press ${button}.` });
   // Trying the next move can mean choosing a question, which is slow, and a card that waits is always shown.
-  const isLast = session.queue.every(({ kind }) => kind !== 'block') && act(session, { type: 'next' }, context, session.lastActiveAt).step.kind === 'end';
+  const isLast =
+    session.queue.every(({ kind }) => kind !== 'block') &&
+    act(session, { type: 'next' }, context, session.lastActiveAt).step.kind === 'end';
   const onward = isLast ? 'Finish' : 'Continue';
 
   switch (step.kind) {

@@ -40,7 +40,9 @@ function useLoadedFont(wanted: keyof typeof FONT_FILES) {
 /** From a style sheet, which a browser draws much faster than inline styles. */
 function typeAt(scale: number, readable: boolean): Theme['type'] {
   const entries = TEXT_VARIANTS.map((variant) => [variant, textStyle(variant, scale, readable)]);
-  const sheet: Record<TextVariant, ReturnType<Theme['type']>> = StyleSheet.create(Object.fromEntries(entries));
+  const sheet: Record<TextVariant, ReturnType<Theme['type']>> = StyleSheet.create(
+    Object.fromEntries(entries),
+  );
   return (variant) => sheet[variant];
 }
 

@@ -12,6 +12,8 @@ import { expect } from './fixtures';
 export const thisStep = (page: Page) => page.getByRole('region', { name: 'This step' });
 const mainButton = (page: Page) => page.getByRole('button', { name: MAIN_BUTTON });
 
+export const VERDICTS = { right: /That is right/, wrong: /Not quite|\d of \d+ marks/ };
+
 export function questionsIn(slug: string): Askable[] {
   return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? practiceIn(part) : []));
 }
@@ -41,11 +43,7 @@ export function player(page: Page, questions: Askable[]) {
     const asked = await question();
     await respond(page, asked, how === 'right' ? rightResponse(asked) : wrongResponse(asked));
     await tap('Check');
-    await expect(
-      thisStep(page)
-        .getByText(how === 'right' ? 'That is right' : /Not quite|\d of \d+ marks/)
-        .first(),
-    ).toBeVisible();
+    await expect(thisStep(page).getByText(VERDICTS[how]).first()).toBeVisible();
     return asked;
   }
 

@@ -7,7 +7,10 @@ import { Row } from './Layout';
 import { Text } from './Text';
 
 interface TagProps {
- label: string; hue?: HueName; icon?: IconName }
+  label: string;
+  hue?: HueName;
+  icon?: IconName;
+}
 
 /** A short fact. It cannot be pressed. */
 export const Tag = memo(function Tag({ label, hue = 'neutral', icon }: TagProps) {

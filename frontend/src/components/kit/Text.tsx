@@ -22,20 +22,21 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2 | 3;
 }
 
-export const Text = memo(function Text({ variant = 'body', tone = 'text', centred, level, style, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone = 'text',
+  centred,
+  level,
+  style,
+  ...props
+}: TextProps) {
   const { colours, type } = useTheme();
   return (
     <NativeText
       // The theme has already applied the device's text size.
       allowFontScaling={false}
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[
-        styles.text,
- type(variant),
- { color: inkOf(colours, tone) },
- centred && styles.centred,
-        style,
-      ]}
+      style={[styles.text, type(variant), { color: inkOf(colours, tone) }, centred && styles.centred, style]}
       {...props}
     />
   );

@@ -44,7 +44,10 @@ export const Markdown = memo(function Markdown({
   const beingRead = useContext(SentenceBeingRead);
   const frame = useContext(ReadingFrame);
   // Given only rules, the library compiles its own style sheet for every text, and none of it is used.
-  const renderer = useMemo(() => new AstRenderer({ ...renderRules, ...rulesFor(theme, variant, tone, frame) }, {}), [theme, variant, tone, frame]);
+  const renderer = useMemo(
+    () => new AstRenderer({ ...renderRules, ...rulesFor(theme, variant, tone, frame) }, {}),
+    [theme, variant, tone, frame],
+  );
   const sentence = marked === null ? beingRead : sentencesOf(text)[marked];
   return (
     <MarkdownDisplay markdownit={parser} renderer={renderer}>

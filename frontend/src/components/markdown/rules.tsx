@@ -48,7 +48,8 @@ export function rulesFor(
       </Stack>
     ),
     ...Object.fromEntries([1, 2, 3, 4, 5, 6].map((level) => [`heading${level}`, block])),
-    paragraph: (node, children, ...rest) => (children.length === 1 ? children[0] : block(node, children, ...rest)),
+    paragraph: (node, children, ...rest) =>
+      children.length === 1 ? children[0] : block(node, children, ...rest),
     hardbreak: () => null,
     bullet_list: list,
     ordered_list: list,
