@@ -21,7 +21,7 @@ export async function createLearner(
   ports: Ports,
   { name = 'Sam Taylor', email = randomEmail(), profile }: NewLearner = {},
 ): Promise<Caller> {
-  const { uid } = await ports.auth.createUser({ email, password: SAMPLE_PASSWORD });
+  const { uid } = await ports.auth.createUser({ email, password: SAMPLE_PASSWORD, emailVerified: true });
   const caller = { uid, email, signedInAt: ports.now() };
   await makeOpenAccount(ports).run(caller, { displayName: name, ageConfirmed17: true });
   const supportConsentAt = profile?.supportNeeds?.length ? ports.now() : null;

@@ -1,6 +1,6 @@
-import { LOOPBACK, PORTS, PROJECT_ID } from '../../dev/emulators/settings';
 import { createLearner, SAMPLE_PASSWORD } from '../../dev/seed/learners';
 import { expectAccessible } from './support/accessibility';
+import { linksSentTo } from './support/emails';
 import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 
 test('sign-up stops for someone under 17, and reading options apply before any form', async ({ page }) => {
@@ -45,10 +45,7 @@ test('a wrong password or no network keeps the form, and a reset link can be sen
   await emailBox.fill(email);
   await press(page, 'Send the link');
   await expect(shown(page, 'Check your email')).toBeVisible();
-  const sent = await fetch(`http://${LOOPBACK}:${PORTS.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
-  expect((await sent.json()).oobCodes).toContainEqual(
-    expect.objectContaining({ email, requestType: 'PASSWORD_RESET' }),
-  );
+  expect(await linksSentTo(email, 'PASSWORD_RESET')).toHaveLength(1);
 });
 
 test('a permission refusal asks the learner to sign in again', async ({ page }) => {

@@ -23,8 +23,10 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
   await createTeam(ports, sam, 'Harbour Kitchen');
   await folderFileStore().write(uploadPath(sam.uid, 'Rota'), Buffer.from('%PDF-'));
 
+  await ports.auth.updateUser(sam.uid, { emailVerified: false });
   await page.goto('/settings');
   await expect(shown(page, /KB ready/)).toBeVisible();
+  await expect(shown(page, /not verified yet/)).toBeVisible();
   await capture('all');
   await visit('Sign out', 'Sign out?', 'sign-out', 'Stay signed in');
 

@@ -15,10 +15,14 @@ export interface SignedInUser {
 /** Every method rejects with a Failure whose message can be shown. */
 export interface Auth {
   watch(listener: (user: SignedInUser | null) => void): Unsubscribe;
+  /** Also emails a link that verifies the address. */
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
   signInWithGoogle(idToken: string): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
+  sendVerification(): Promise<void>;
+  /** Asks the server, until the answer is yes. */
+  isEmailVerified(): Promise<boolean>;
   /** Renews the sign-in before a sensitive change. */
   confirmIdentity(proof: { password: string } | { googleIdToken: string }): Promise<void>;
   changePassword(password: string): Promise<void>;

@@ -55,6 +55,7 @@ function phoneServices(signedIn: Caller | null) {
         caller.set({ uid, email, signedInAt: Date.now() });
       },
       signOut: async () => caller.set(null),
+      isEmailVerified: async () => true,
       isBeingDeleted: async () => false,
     },
     server: {

@@ -9,17 +9,21 @@ import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
+import { Tag } from '../../components/kit/Tag';
 import { Text } from '../../components/kit/Text';
 import { NameSheet } from '../../components/settings/NameSheet';
 import { PageLinks } from '../../components/settings/PageLinks';
 import { PasswordSheet } from '../../components/settings/PasswordSheet';
+import { VerifyEmail } from '../../components/settings/VerifyEmail';
 import { useLearner } from '../../hooks/app/useLearner';
 import { useAccount } from '../../hooks/profile/useAccount';
 import { useSendReset } from '../../hooks/settings/useAccountChanges';
+import { useEmailVerified } from '../../hooks/settings/useEmailVerification';
 
 export function AccountScreen() {
   const { email, hasPassword } = useLearner();
   const account = useAccount();
+  const verified = useEmailVerified();
   const reset = useSendReset();
   const [editing, setEditing] = useState<'name' | 'password' | null>(null);
   const close = () => setEditing(null);
@@ -43,7 +47,9 @@ export function AccountScreen() {
             </HeroCard>
             <ListCard>
               <ListRow icon="person" title="Name" detail={displayName} onPress={() => setEditing('name')} />
-              <ListRow icon="mail" hue="teal" title="Email" detail={email} />
+              <ListRow icon="mail" hue="teal" title="Email" detail={email}>
+{verified !== undefined && <Tag label={verified ? 'Verified' : 'Not verified'} hue={verified ? 'good' : 'amber'} />}
+</ListRow>
               {hasPassword ? (
                 <ListRow
                   icon="key"
@@ -61,6 +67,7 @@ export function AccountScreen() {
                 />
               )}
             </ListCard>
+{verified === false && <VerifyEmail />}
             {editing === 'name' && <NameSheet current={displayName} onClose={close} />}
             {editing === 'password' && <PasswordSheet onClose={close} />}
           </>

@@ -11,11 +11,13 @@ import { StudySettings } from '../../components/settings/StudySettings';
 import { SignOut } from '../../components/shell/SignOut';
 import { useLearner } from '../../hooks/app/useLearner';
 import { useAccount } from '../../hooks/profile/useAccount';
+import { useEmailVerified } from '../../hooks/settings/useEmailVerification';
 import { useGo } from '../../navigation/useGo';
 
 export function SettingsScreen() {
   const { email } = useLearner();
   const name = useAccount().data?.displayName ?? email;
+  const unverified = useEmailVerified() === false;
   const go = useGo();
   return (
     <Screen
@@ -27,7 +29,7 @@ export function SettingsScreen() {
           <ListRow
             icon="person"
             title={name}
-            detail="Name, email and password"
+            detail={`Name, email and password${unverified ? '. Your email address is not verified yet.' : ''}`}
             onPress={() => go.to('Account')}
           />
         </ListCard>

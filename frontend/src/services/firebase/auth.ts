@@ -8,6 +8,7 @@ import {
   GoogleAuthProvider,
   onAuthStateChanged,
   reauthenticateWithCredential,
+  sendEmailVerification,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
@@ -65,12 +66,26 @@ export function firebaseAuth({ auth }: Firebase): Auth {
   };
   return {
     watch: (listener) => onAuthStateChanged(auth, (user) => listener(user && describe(user))),
-    signUp: (email, password) => attempt(() => createUserWithEmailAndPassword(auth, email, password)),
+    signUp: (email, password) => 
+      attempt(async () => {
+        const { user } = await createUserWithEmailAndPassword(auth, email, password);
+        // Nothing waits for the email, and Settings can send it again.
+        sendEmailVerification(user).catch(() => {});
+      }),
     signIn: (email, password) => attempt(() => signInWithEmailAndPassword(auth, email, password)),
     signInWithGoogle: (idToken) =>
       attempt(() => signInWithCredential(auth, GoogleAuthProvider.credential(idToken))),
     // The reply is the same for an unknown address, so the form tells nobody who has an account.
     sendPasswordReset: (email) => attempt(() => sendPasswordResetEmail(auth, email), 'auth/user-not-found'),
+    sendVerification: () => asUser(sendEmailVerification),
+    async isEmailVerified() {
+      await asUser(async (user) => {
+        if (!user.emailVerified) await user.reload();
+        if (user.emailVerified && !(await user.getIdTokenResult()).claims.email_verified)
+          await user.getIdToken(true);
+      });
+      return auth.currentUser?.emailVerified ?? false;
+    },
     confirmIdentity: (proof) =>
       asUser((user) =>
         reauthenticateWithCredential(

@@ -1,0 +1,34 @@
+import { createLearner, SAMPLE_PASSWORD } from '../../dev/seed/learners';
+import { linksSentTo } from './support/emails';
+import { expect, ports, press, shown, signIn, test } from './support/fixtures';
+
+test('signing up sends a verification link, and does not wait for it to be opened', async ({ page }) => {
+  const email = `new-${Date.now()}@example.test`;
+  await page.goto('/');
+  await press(page, 'Get started');
+  await press(page, 'Yes, I am 17 or over');
+  for (const [label, text] of Object.entries({ 'Your name': 'Ada', Email: email, Password: SAMPLE_PASSWORD }))
+    await page.getByLabel(label, { exact: true }).fill(text);
+  await press(page, 'Create account');
+  await expect(page.getByRole('checkbox', { name: 'Seeing it' })).toBeVisible();
+  await expect.poll(() => linksSentTo(email, 'VERIFY_EMAIL')).toHaveLength(1);
+});
+
+test('Settings sends the link, and the app and the server both see that it was opened', async ({ page }) => {
+  const learner = await createLearner(ports);
+  await ports.auth.updateUser(learner.uid, { emailVerified: false });
+  await signIn(page, learner, '/settings');
+  await press(page, /not verified yet/);
+  await press(page, 'Send me a link');
+  await expect(shown(page, /^We have emailed you a link/)).toBeVisible();
+  expect(await ports.hasVerifiedEmail?.(learner.uid)).toBe(false);
+
+  const [link = ''] = await linksSentTo(learner.email, 'VERIFY_EMAIL');
+  await fetch(link);
+  const newToken = page.waitForRequest(/securetoken/);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await newToken;
+  await expect(page.getByText('Verified', { exact: true })).toBeVisible();
+  await expect(shown(page, 'Verify your email address')).toHaveCount(0);
+  expect(await ports.hasVerifiedEmail?.(learner.uid)).toBe(true);
+});
