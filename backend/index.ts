@@ -1,12 +1,15 @@
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
+import { setGlobalOptions } from 'firebase-functions/options';
 import { makeFinishDeletions } from './src/account/deleteAccount';
 import { makeRefitPredictor } from './src/adaptation/refitPredictor';
 import { makeClearUploads } from './src/assessments/clearUploads';
-import { serve } from './src/core/serve';
+import { maxInstancesFrom, serve } from './src/core/serve';
 import { createPorts } from './src/createPorts';
 import { allEndpoints } from './src/endpoints';
 import { makeRenewTraining } from './src/teams/renewals';
+
+setGlobalOptions({ maxInstances: maxInstancesFrom(process.env.FUNCTIONS_MAX_INSTANCES) });
 
 const ports = createPorts(initializeApp(), process.env);
 const deployment = {

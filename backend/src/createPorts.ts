@@ -6,17 +6,19 @@ import { bucketFileStore } from './assessments/fileStore';
 import { modelMarker } from './assessments/marker';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
 import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
+import { withRests } from './model/withRests';
 import type { Ports } from './ports';
 import { modelTutor } from './tutors/modelTutor';
 
 /** The real ports. Those that need a language model are null when none is configured. */
 export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
-  const model = modelFromEnvironment(env);
+  const core = { db: getFirestore(app), now: Date.now };
+  const configured = modelFromEnvironment(env);
+  const model = configured && withRests(configured, core);
   const auth = getAuth(app);
   return {
-    db: getFirestore(app),
+    ...core,
     auth,
-    now: Date.now,
     aiLimits: aiLimitsFromEnvironment(env),
     // Asked of Auth, because a token can be an hour old and background work has none.
     hasVerifiedEmail: async (uid) => (await findAuthUser(auth, uid))?.emailVerified ?? false,

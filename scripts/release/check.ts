@@ -14,6 +14,12 @@ const BUILD = resolve('dist/check');
 const PROJECT_ID = 'demo-release';
 const FIRST_SCREEN_LIMIT_KB = 690;
 
+const LOAD_FUNCTIONS = `
+  const functions = require('.');
+  for (const [name, { __endpoint }] of Object.entries(functions))
+    require('node:assert').equal(typeof __endpoint.maxInstances, 'number', name + ' has no cap on its instances');
+  console.log('Loaded outside the checkout: ' + Object.keys(functions));`;
+
 const isTooling = (source: string) => !source.includes('node_modules') && /(^|\/)(dev|test)\//.test(source);
 
 function checkSources(bundle: string, sources: string[]): void {
@@ -53,10 +59,7 @@ async function checkFunctions(): Promise<void> {
     readFileSync(join(folder, 'index.js'), 'utf8').match(/(?<=^\/\/ )\S+$/gm) ?? [],
   );
   const env = { GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none' };
-  await run(['node', '-p', '`Loaded outside the checkout: ${Object.keys(require("."))}`'], {
-    cwd: folder,
-    env,
-  });
+  await run(['node', '-e', LOAD_FUNCTIONS], { cwd: folder, env });
   rmSync(folder, { recursive: true });
 }
 

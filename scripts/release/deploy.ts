@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { modelFromEnvironment } from '@stepwell/backend/model/environment';
+import { maxInstancesFrom } from '@stepwell/backend/core/serve';
+import { aiLimitsFromEnvironment, modelFromEnvironment } from '@stepwell/backend/model/environment';
 import { runCommand } from '../runCommand';
 import { exportApp } from './exportApp';
 import { firebaseCommand } from './firebaseCommand';
@@ -15,6 +16,8 @@ runCommand(async () => {
   const missing = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
   if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env, then try again.`);
   modelFromEnvironment(process.env);
+  aiLimitsFromEnvironment(process.env);
+  maxInstancesFrom(process.env.FUNCTIONS_MAX_INSTANCES);
 
   await packFunctions('dist/functions', process.env);
   await exportApp(resolve(WEB_FOLDER), ['--platform', 'web']);

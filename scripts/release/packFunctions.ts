@@ -11,6 +11,7 @@ export async function packFunctions(folder: string, env: NodeJS.ProcessEnv): Pro
   // Firebase lists the functions before it reads their .env, so what shapes that list is built in.
   const define = {
     'process.env.FUNCTIONS_REGION': JSON.stringify(env.EXPO_PUBLIC_FUNCTIONS_REGION ?? ''),
+    'process.env.FUNCTIONS_MAX_INSTANCES': JSON.stringify(env.FUNCTIONS_MAX_INSTANCES ?? ''),
     'process.env.AI_MODEL': JSON.stringify(env.AI_MODEL ?? ''),
   };
   await build({ ...FUNCTIONS_BUNDLE, define, entryPoints: ['backend/index.ts'], outdir: folder });
@@ -25,7 +26,7 @@ export async function packFunctions(folder: string, env: NodeJS.ProcessEnv): Pro
     engines: { node: '22' },
     dependencies: Object.fromEntries(dependencies),
   };
-  const settings = ['AI_BASE_URL', 'AI_MODEL', 'AI_DAILY_CAP']
+  const settings = ['AI_BASE_URL', 'AI_MODEL', 'AI_EXTRA_FIELDS', 'AI_DAILY_CAP']
     .filter((name) => env[name])
     .map((name) => `${name}=${JSON.stringify(env[name])}\n`);
   writeFileSync(join(folder, 'package.json'), JSON.stringify(manifest, null, 2));

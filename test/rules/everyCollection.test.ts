@@ -16,7 +16,7 @@ const READERS = {
   ],
   anyUser: ['courses/x', 'predictorWeights/x'],
   server: [
-    ...'catalogue catalogueEditions catalogueDrafts declinedDrafts claims deletions jobs aiUsage teams joinCodes'
+    ...'catalogue catalogueEditions catalogueDrafts declinedDrafts claims deletions jobs aiHealth aiUsage teams joinCodes'
       .split(' ')
       .map((name) => `${name}/x`),
     ...within('catalogueEditions/x', 'buckets searchWords searchTabs searchTabs/x/searchPages'),

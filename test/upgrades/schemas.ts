@@ -9,6 +9,7 @@ import { claimSchema } from '@stepwell/backend/core/claim';
 import { lessonPlanSchema } from '@stepwell/backend/courses/grounding';
 import { storedReportSchema } from '@stepwell/backend/courses/reports';
 import { usageSchema } from '@stepwell/domain/ai/budget';
+import { modelHealthSchema } from '@stepwell/domain/ai/health';
 import { wrongCodesSchema } from '@stepwell/backend/teams/joinTeam';
 import { shardSchema } from '@stepwell/backend/teams/tallies';
 import { accountSchema } from '@stepwell/domain/account/account';
@@ -93,6 +94,7 @@ export const DOCUMENTS = {
   predictorWeights: weightsSchema,
   catalogueDrafts: draftSchema,
   claims: claimSchema,
+  aiHealth: modelHealthSchema,
   jobs: cursorSchema,
   teams: teamSchema,
   members: memberSchema,

@@ -3,6 +3,7 @@ import { MESSAGES } from '@stepwell/domain/core/messages';
 import { HttpsError, onCall, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
 import type { Caller, Endpoint } from './endpoint';
+import { wholeNumberSetting } from './settings';
 
 export interface Deployment {
   region: string;
@@ -12,6 +13,12 @@ export interface Deployment {
 
 /** The server outlasts the app's wait, so work that has begun is finished and stored. */
 const GRACE_SECONDS = 60;
+
+const DEFAULT_MAX_INSTANCES = 20;
+
+/** For each function, so that a flood of requests has a bounded bill. */
+export const maxInstancesFrom = (setting: string | undefined) =>
+  wholeNumberSetting('FUNCTIONS_MAX_INSTANCES', setting, 1) ?? DEFAULT_MAX_INSTANCES;
 
 const STATUS: Record<FailureKind, FunctionsErrorCode> = {
   offline: 'unavailable',

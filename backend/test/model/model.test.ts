@@ -6,9 +6,12 @@ import {
   modelFromEnvironment,
 } from '@stepwell/backend/model/environment';
 import { asData, type Prompt } from '@stepwell/prompts/prompt';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import * as logger from 'firebase-functions/logger';
+import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { startModelServer, type ScriptedReply } from '../../../test/support/modelServer';
+
+vi.mock('firebase-functions/logger', () => ({ warn: vi.fn() }));
 
 const server = await startModelServer();
 afterAll(server.close);
@@ -28,7 +31,7 @@ const markSchema = z.object({ score: z.number().max(100), confidence: z.number()
 const askForMark = (prompt = PROMPT) => askForJson(server.model, prompt, markSchema);
 
 describe('the adapter', () => {
-  it('sends the prompt and its settings to the configured endpoint', async () => {
+  it('sends only the model’s name and the messages, to the configured endpoint', async () => {
     server.willReply('Hello.');
     expect(await modelFromEnvironment(server.env)?.reply(PROMPT)).toEqual({
       text: 'Hello.',
@@ -43,6 +46,63 @@ describe('the adapter', () => {
         body: { model: 'test-model' },
       },
     ]);
+    expect(Object.keys(server.requests[0].body)).toEqual(['model', 'messages']);
+  });
+
+  const withFields = (fields) =>
+    modelFromEnvironment({ ...server.env, AI_EXTRA_FIELDS: JSON.stringify(fields) });
+
+  it('adds the operator’s fields, with each job’s own figures, and a format only where JSON is wanted', async () => {
+    const format = { type: 'json_object' };
+    const model = withFields({
+      top_k: 5,
+      temperature: '<temperature>',
+      max_tokens: '<maxTokens>',
+      response_format: format,
+    });
+    server.respondWith(() => ({ json: MARK }));
+    await model.reply(PROMPT);
+    await model.reply(PROMPT, { json: true });
+    expect(server.requests[0].body).toMatchObject({ top_k: 5, temperature: 0.2, max_tokens: 100 });
+    expect(server.requests.map(({ body }) => body.response_format)).toEqual([undefined, format]);
+  });
+
+  it('logs a refused field by name, and none of the learner’s words', async () => {
+    server.behave({ provider: 'mistral' });
+    await expect(withFields({ top_p: 1, max_completion_tokens: 9 }).reply(PROMPT)).rejects.toThrow(
+      'will not help',
+    );
+    expect(logger.warn).toHaveBeenLastCalledWith('The model did not answer', {
+      prompt: 'mark',
+      reason: 'misconfigured',
+      status: 422,
+      refusedFields: ['max_completion_tokens'],
+    });
+    expect(server.requests).toHaveLength(1);
+  });
+
+  it.each(['openAiReasoning', 'gemini'])('counts the reasoning of %s as written', async (provider) => {
+    server.behave({ provider });
+    server.willReply('Hello.');
+    expect((await server.model.reply(PROMPT)).tokens.written).toBeGreaterThan(590);
+  });
+
+  it('sits through a short Retry-After', async () => {
+    server.willReply({ status: 429, headers: { 'retry-after': '1' } }, 'Hello.');
+    const started = performance.now();
+    expect(await server.model.reply(PROMPT)).toMatchObject({ text: 'Hello.' });
+    expect(performance.now() - started).toBeGreaterThan(990);
+  });
+
+  it.each([
+    [429, () => '30', 30],
+    [503, () => '3600', 3600],
+    [429, () => new Date(Date.now() + 600_000).toUTCString(), 600],
+  ])('passes on a longer one without asking again (%#)', async (status, wait, seconds) => {
+    server.respondWith(() => ({ status, headers: { 'retry-after': wait() } }));
+    const { details } = await askForMark().catch((outage) => outage);
+    expect(details.retryAfterMs / 1000).toBeCloseTo(seconds, -1);
+    expect(server.requests).toHaveLength(1);
   });
 
   describe('with an unusual reply', () => {
@@ -67,6 +127,9 @@ describe('asking for JSON', () => {
     `Here is the mark:\n\`\`\`json\n${JSON.stringify(MARK)}\n\`\`\``,
     `As {score, confidence}:\n\`\`\`\n${JSON.stringify(MARK)}\n\`\`\`\nAnything else?`,
     `<think>Perhaps {"score":10}.</think>${JSON.stringify(MARK)}`,
+    `${JSON.stringify(MARK)}\n{"note":"A brace } and a \\" quote."}`,
+    `{"plan":{"score":10,"confidence":1}} ${JSON.stringify(MARK)}`,
+    `It starts {"score": and so on.\n\`\`\`json\n${JSON.stringify(MARK)}\n\`\`\``,
   ])('reads %j', async (text) => {
     server.willReply(text);
     expect(await askForMark()).toEqual(MARK);
@@ -77,6 +140,7 @@ describe('asking for JSON', () => {
     [{ json: { grade: 80 } }],
     [{ json: { ...MARK, score: 140 } }],
     ['{"score":80,"confi'],
+    [`{"draft":${JSON.stringify(MARK)},"sco`],
     [{ text: JSON.stringify(MARK), finish: 'length' }],
     [{ status: 500 }],
   ])('tries once more after %j, and fails after two', async (bad) => {
@@ -116,6 +180,13 @@ describe('settings', () => {
     await expect(model?.reply(PROMPT)).rejects.toThrow('AI_API_KEY is not set');
     expect(server.requests).toEqual([]);
   });
+
+  it.each(['temperature=0', '[1]', 'null', '{"stream":true}'])(
+    'refuses %s as extra fields',
+    (AI_EXTRA_FIELDS) => {
+      expect(() => modelFromEnvironment({ ...server.env, AI_EXTRA_FIELDS })).toThrow('AI_EXTRA_FIELDS');
+    },
+  );
 
   it('refuses an address that is not whole, and a cap that is not a number', () => {
     expect(() => modelFromEnvironment({ ...server.env, AI_BASE_URL: '/v1' })).toThrow('AI_BASE_URL');

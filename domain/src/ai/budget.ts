@@ -12,15 +12,15 @@ export type TokensByUse = Partial<Record<AiUse, number>>;
 /** Tokens a UK day: for each use by one learner with a verified address, and for everyone together. */
 export type AiLimits = Record<AiUse | 'everyone', number>;
 
+/** A typical job. The operator's cap counts in these, and so does a job whose real cost is not known yet. */
+export const TOKENS_A_JOB = 4000;
+
 export const DEFAULT_AI_LIMITS: AiLimits = {
   tutor: 360_000,
   marking: 150_000,
   writing: 1_500_000,
-  everyone: 80_000_000,
+  everyone: 20_000 * TOKENS_A_JOB,
 };
-
-/** What a job is taken to cost while its real cost is not known. */
-export const TOKENS_A_JOB = 4000;
 
 /** Anyone can make accounts with unverified addresses, so each gets less, and all of them share a part of the pool. */
 const UNVERIFIED_SHARE = { own: 1 / 3, pool: 1 / 4 };

@@ -124,7 +124,7 @@ export const attemptSchema = submissionSchema.extend({
   receivedAt: instantSchema.nullable().default(null),
   /** The number that drew a quiz's questions, if another device had taken that number first. */
   drawnAs: z.number().int().optional(),
-  /** How often the marker has been tried. */
+  /** How often 1.0.0 tried the marker. Tries are no longer counted. */
   tries: countSchema.default(0),
   dispute: z.object({ note: z.string() }).nullable().default(null),
   /** Its dispute has had its one fresh marking. */

@@ -14,7 +14,9 @@ export function VerifyEmail() {
         title="Verify your email address"
         detail="Open the link that we email to you."
       />
-      <Text>You can learn without doing this. Where Stepwell uses AI, it gives you a larger daily allowance.</Text>
+      <Text>
+        You can learn without doing this. Where Stepwell uses AI, it gives you a larger daily allowance.
+      </Text>
       <Button
         kind="secondary"
         icon="send"

@@ -19,7 +19,8 @@ export function useSendVerification() {
   const toast = useToast();
   return useMutation({
     mutationFn: () => auth.sendVerification(),
-    onSuccess: () => toast.show('We have emailed you a link. If you cannot see it, look in your junk folder.'),
+    onSuccess: () =>
+      toast.show('We have emailed you a link. If you cannot see it, look in your junk folder.'),
     onError: toast.failure,
   });
 }

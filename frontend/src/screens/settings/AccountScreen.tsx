@@ -48,8 +48,10 @@ export function AccountScreen() {
             <ListCard>
               <ListRow icon="person" title="Name" detail={displayName} onPress={() => setEditing('name')} />
               <ListRow icon="mail" hue="teal" title="Email" detail={email}>
-{verified !== undefined && <Tag label={verified ? 'Verified' : 'Not verified'} hue={verified ? 'good' : 'amber'} />}
-</ListRow>
+                {verified !== undefined && (
+                  <Tag label={verified ? 'Verified' : 'Not verified'} hue={verified ? 'good' : 'amber'} />
+                )}
+              </ListRow>
               {hasPassword ? (
                 <ListRow
                   icon="key"
@@ -67,7 +69,7 @@ export function AccountScreen() {
                 />
               )}
             </ListCard>
-{verified === false && <VerifyEmail />}
+            {verified === false && <VerifyEmail />}
             {editing === 'name' && <NameSheet current={displayName} onClose={close} />}
             {editing === 'password' && <PasswordSheet onClose={close} />}
           </>

@@ -66,7 +66,7 @@ export function firebaseAuth({ auth }: Firebase): Auth {
   };
   return {
     watch: (listener) => onAuthStateChanged(auth, (user) => listener(user && describe(user))),
-    signUp: (email, password) => 
+    signUp: (email, password) =>
       attempt(async () => {
         const { user } = await createUserWithEmailAndPassword(auth, email, password);
         // Nothing waits for the email, and Settings can send it again.
