@@ -26,7 +26,8 @@ export function useObservationForm(about: Params['RecordObservation']) {
   const submit = handleSubmit(
     (sighting) => mutate({ action: 'observe', ...about, observationId, sighting }),
     // The field with the error may be out of sight.
-    (errors) => toast.show(Object.values(errors)[0]?.message ?? 'Check the form.'),
+    ({ standard, observedOn, note, met }) =>
+      toast.show((standard ?? observedOn ?? note ?? met)?.message ?? 'Check the form.'),
   );
   return {
     control,

@@ -83,7 +83,7 @@ export function TeamInspectionScreen({ route: { params } }: PropsOf<'TeamInspect
         }
       </PeopleList>
       <Text variant="small" tone="quiet">
-        {`${caveat} Names are those used on the day. Stepwell does not check who people are. All dates are UK dates.`}
+        {`${caveat} People type their own names, and Stepwell does not check them. All dates are UK dates.`}
       </Text>
     </ListScreen>
   );

@@ -10,7 +10,7 @@ import { ROLE_LOOKS } from './roleLooks';
 
 const NO_ROLE = {
   title: 'No role',
-  detail: 'Sees nobody else’s work. What they signed stays in the records.',
+  detail: 'They see nobody else’s work. What they signed stays in the records.',
 };
 const NOW = { manager: 'is now a manager', assessor: 'is now an assessor' };
 
@@ -32,7 +32,7 @@ export function RoleSheet({ teamId, person, current, onClose }: RoleSheetProps) 
       message={
         isOwn
           ? 'If you stop being a manager, only a manager can give the role back.'
-          : `Check that this is the right person: ${person.email}`
+          : `Check that this is the right person:\n${person.email}`
       }
       confirmLabel="Save role"
       change={{ action: 'setRole', teamId, memberId: person.uid, role }}

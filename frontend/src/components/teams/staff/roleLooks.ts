@@ -6,12 +6,14 @@ export const ROLE_LOOKS = {
     title: 'Manager',
     icon: 'stats-chart',
     hue: 'accent',
-    detail: 'Sees every score and record. Can change or delete the team, and change anyone’s role.',
+    detail:
+      'A manager sees every score and record. They can change or delete the team, and change anyone’s role.',
   },
   assessor: {
     title: 'Assessor',
     icon: 'shield-checkmark',
     hue: 'teal',
-    detail: 'Observes people, and signs off work that waits for review. Sees no dashboard or quiz scores.',
+    detail:
+      'An assessor observes people, and signs off work that waits for review. They see no dashboard or quiz scores.',
   },
 } satisfies Record<StaffRole, RowWords>;
