@@ -5,6 +5,7 @@ import { makeFinishDeletions } from './src/account/deleteAccount';
 import { makeRefitPredictor } from './src/adaptation/refitPredictor';
 import { makeClearUploads } from './src/assessments/clearUploads';
 import { maxInstancesFrom, serve } from './src/core/serve';
+import { makeResumeWriting, makeWriteCourses } from './src/courses/writing/functions';
 import { createPorts } from './src/createPorts';
 import { allEndpoints } from './src/endpoints';
 import { makeRenewTraining } from './src/teams/renewals';
@@ -24,4 +25,6 @@ module.exports = {
   finishDeletions: makeFinishDeletions(ports, deployment),
   refitPredictor: makeRefitPredictor(ports, deployment),
   renewTraining: makeRenewTraining(ports, deployment),
+  resumeWriting: makeResumeWriting(ports, deployment),
+  writeCourses: makeWriteCourses(ports, deployment),
 };

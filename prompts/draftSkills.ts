@@ -1,5 +1,6 @@
 import type { Goal } from '@stepwell/domain/catalogue/goal';
-import { COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
+import { shortened } from '@stepwell/domain/core/wording';
+import { asManyAsFit, asType, COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
 import { asData, type Prompt } from './prompt';
 
 interface Slots extends Pick<CourseSlots, 'shape'> {
@@ -9,7 +10,7 @@ interface Slots extends Pick<CourseSlots, 'shape'> {
 export const draftSkillsPrompt = ({ goal, shape }: Slots): Prompt => ({
   name: 'draftSkills',
   temperature: 0.2,
-  maxTokens: 3000,
+  maxTokens: 2000,
   timeoutSeconds: 50,
   system: `${COURSE_STYLE}
 
@@ -22,13 +23,16 @@ List the skills that a regulated UK qualification with this title and level usua
 - Where a skill is the same as a guess, copy that guess exactly into "guess". Learners may have ticked it already.
 - If the title does not tell you the subject, give an empty list. Unrelated skills are worse than none.
 
-Your reply must fit this JSON Schema: ${shape}`,
+Your reply must fit ${asType(shape)}`,
   messages: fromUser(
     courseData(goal),
-    asData('description', goal.description),
+    asData('description', shortened(goal.description, 1200)),
     asData(
       'guesses',
-      goal.skills.map(({ name }) => name),
+      asManyAsFit(
+        goal.skills.map(({ name }) => name),
+        1500,
+      ),
     ),
   ),
 });

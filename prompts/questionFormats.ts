@@ -22,7 +22,7 @@ export const TYPE_EXAMPLES = [
       { prompt: 'Find the cost.', answer: 180, unit: '£', carry: 'a * 15' },
     ],
   },
-];
+] as const;
 
 export const TEMPLATE_EXAMPLE = {
   type: 'number',
@@ -35,8 +35,9 @@ export const TEMPLATE_EXAMPLE = {
   mistakes: [{ 'cost * m': '$cost is the cost of $n, not of one.' }],
 };
 
-export const FURTHER_TYPES = `These types take the same prompt, explanation, hints and scaffold, with fields as in these examples. In gaps, the first choice is right.
-${TYPE_EXAMPLES.map((example) => JSON.stringify(example)).join('\n')}`;
+export const furtherTypes = (examples: readonly object[]) =>
+  `These types take the same prompt, explanation, hints and scaffold, with fields as in these examples. In gaps, the first choice is right.
+${examples.map((example) => JSON.stringify(example)).join('\n')}`;
 
 export const TEMPLATES = `Where the answer is calculated, write a template in place of the question, so that it can be asked with fresh numbers. One row is picked, then "let" is worked until "if" holds. Choose the answer first and build the other numbers from it, so that all are tidy and believable. The "working" has 2 to 5 steps and ends at the answer. It replaces the hints, explanation and scaffold.
 ${JSON.stringify(TEMPLATE_EXAMPLE)}`;

@@ -9,7 +9,7 @@ interface Slots extends Pick<CourseSlots, 'course'> {
 export const solveQuestionsPrompt = ({ course, paper }: Slots): Prompt => ({
   name: 'solveQuestions',
   temperature: 0,
-  maxTokens: 3000,
+  maxTokens: 1200,
   timeoutSeconds: 45,
   system: `You are a UK subject specialist checking a question paper. Solve each question yourself. Give brief working first, then the answer as a list of strings.
 

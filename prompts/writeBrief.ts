@@ -1,5 +1,6 @@
 import type { SkillNotes } from '@stepwell/domain/catalogue/goal';
-import { COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
+import { shortened } from '@stepwell/domain/core/wording';
+import { asManyAsFit, asType, COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
 import { asData, type Prompt } from './prompt';
 
 const EVIDENCE =
@@ -21,8 +22,8 @@ interface Slots extends CourseSlots {
 export const writeBriefPrompt = ({ course, type, skills, shape }: Slots): Prompt => ({
   name: 'writeBrief',
   temperature: 0.6,
-  maxTokens: 3000,
-  timeoutSeconds: 60,
+  maxTokens: 1800,
+  timeoutSeconds: 100,
   system: `${COURSE_STYLE}
 
 Write one assessment of the skills that you are given. It is ${KINDS[type]}
@@ -36,11 +37,18 @@ Write one assessment of the skills that you are given. It is ${KINDS[type]}
 - No criterion judges spelling, grammar or length.
 - Ids are short, lower case and hyphenated, and no two are the same.
 
-Your reply must fit this JSON Schema: ${shape}`,
+Your reply must fit ${asType(shape)}`,
   messages: fromUser(
     courseData(course),
     ...skills.map(({ name, description, curriculumLessons }) =>
-      asData('skill', { name, description, outcomes: curriculumLessons.map(({ outcome }) => outcome) }),
+      asData('skill', {
+        name,
+        description: shortened(description, 500),
+        outcomes: asManyAsFit(
+          curriculumLessons.map(({ outcome }) => outcome),
+          300,
+        ),
+      }),
     ),
   ),
 });

@@ -1,10 +1,11 @@
-import type { SkillNotes } from '@stepwell/domain/catalogue/goal';
-import { COURSE_STYLE, courseData, fromUser, skillData, type CourseSlots } from './courseStyle';
+import { shortened } from '@stepwell/domain/core/wording';
+import { asManyAsFit, asType, COURSE_STYLE, courseData, fromUser, type CourseSlots } from './courseStyle';
 import { asData, type Prompt } from './prompt';
-import { FURTHER_TYPES, TEMPLATES } from './questionFormats';
+import { furtherTypes, TEMPLATES } from './questionFormats';
+import type { formatsForQuestions } from './suitedFormats';
 
 const PURPOSES = {
-  bank: 'These are for practice. Make at most half chooseOne, and use the other types where they suit. Ask only what the slot’s lesson teaches.',
+  bank: 'These are for practice. Make at most half chooseOne, and use the other types where they suit. Ask only what the lesson teaches.',
   sealed:
     'These are for a quiz that an employer sets. Make them all chooseOne, spread over the lessons, each in a new situation.',
   placement:
@@ -13,15 +14,34 @@ const PURPOSES = {
 
 interface Slots extends CourseSlots {
   purpose: keyof typeof PURPOSES;
-  skills: SkillNotes[];
-  wanted: { slot: number; skill?: string; lesson?: string; difficulty: number; lastProblem?: string }[];
+  material: object[];
+  wanted: { slot: number; difficulty: number; lastProblem?: string }[];
   avoid: string[];
+  formats: ReturnType<typeof formatsForQuestions>;
 }
 
-export const writeQuestionsPrompt = ({ course, purpose, skills, wanted, avoid, shape }: Slots): Prompt => ({
+function furtherFormats(purpose: Slots['purpose'], { examples, calculates }: Slots['formats']): string {
+  return [
+    ...(purpose !== 'sealed' && examples.length > 0 ? [furtherTypes(examples)] : []),
+    ...(purpose === 'bank' && calculates ? [TEMPLATES] : []),
+  ].join('\n\n');
+}
+
+/** The latest are the likeliest to be repeated. Code checks against them all. */
+const latestOf = (asked: string[]) => asManyAsFit(asked.map((text) => shortened(text, 90)).reverse(), 600);
+
+export const writeQuestionsPrompt = ({
+  course,
+  purpose,
+  material,
+  wanted,
+  avoid,
+  formats,
+  shape,
+}: Slots): Prompt => ({
   name: 'writeQuestions',
   temperature: 0.5,
-  maxTokens: 8000,
+  maxTokens: 1400,
   timeoutSeconds: 100,
   system: `${COURSE_STYLE}
 
@@ -38,18 +58,16 @@ Write one question for each wanted slot. ${PURPOSES[purpose]}
 - A number, fraction, ratio or time question, or one whose options are all quantities, has a "scaffold": a diagram and small steps that do not state the answer.
 - A slot with a "lastProblem" was tried before. Write a new question without that problem.
 
-${[FURTHER_TYPES, ...(purpose === 'bank' ? [TEMPLATES] : [])].join('\n\n')}
+${furtherFormats(purpose, formats)}
 
-Reply as {"questions":[...]}. Each has its "slot" number. Unless it follows an example above, it fits this JSON Schema: ${shape}`,
+Reply as {"questions":[...]}. Each has its "slot" number. Unless it follows an example above, it fits ${asType(shape)}`,
   messages: fromUser(
     courseData(course),
-    ...skills.map((skill) =>
-      skillData(
-        skill,
-        wanted.flatMap(({ lesson }) => lesson ?? []),
-      ),
+    ...material.map((skill) => asData('skill', skill)),
+    asData('alreadyAsked', latestOf(avoid)),
+    asData(
+      'wanted',
+      wanted.map((slot) => ({ ...slot, lastProblem: slot.lastProblem && shortened(slot.lastProblem, 120) })),
     ),
-    asData('alreadyAsked', avoid),
-    asData('wanted', wanted),
   ),
 });

@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { findAuthUser } from './account/ports';
 import { bucketFileStore } from './assessments/fileStore';
 import { modelMarker } from './assessments/marker';
+import { wholeNumberSetting } from './core/settings';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
 import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
 import { withRests } from './model/withRests';
@@ -26,5 +27,6 @@ export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     marker: model && modelMarker(model),
     tutor: model && modelTutor(model),
     author: model && modelAuthor(model),
+    writingJobs: wholeNumberSetting('AI_WRITING_JOBS', env.AI_WRITING_JOBS, 1) ?? undefined,
   };
 }

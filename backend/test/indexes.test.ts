@@ -16,6 +16,9 @@ const QUERIES = {
   'backend/src/assessments/review.ts': [{ from: 'attempts', group: true, equal: ['decision.reviewerId'] }],
   'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],
   'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
+  'backend/src/courses/writing/functions.ts': [{ from: 'writingJobs', order: 'calledAt' }],
+  'backend/src/courses/writing/job.ts': [{ from: 'writingJobs', equal: ['payer'] }],
+  'backend/src/courses/writing/startTurn.ts': [{ from: 'writingJobs', equal: ['status'], order: 'rank' }],
   'backend/src/pathways/createPathway.ts': [{ from: 'pathways', equal: ['status'] }],
   'backend/src/pathways/hasWork.ts': [
     { from: 'attempts', equal: ['pathwayId'] },

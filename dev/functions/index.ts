@@ -1,4 +1,5 @@
 import { serve } from '@stepwell/backend/core/serve';
+import { makeWriteCourses } from '@stepwell/backend/courses/writing/functions';
 import { allEndpoints } from '@stepwell/backend/endpoints';
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
@@ -6,9 +7,11 @@ import { fileServer } from '../standIns/fileServer';
 import { devPorts } from './ports';
 
 const ports = devPorts(initializeApp(), process.env);
+// There is no Secret Manager here: the emulator passes the model's key on from the shell.
+const deployment = { region: DEFAULT_REGION, modelSecrets: [] };
 
 module.exports = {
-  // There is no Secret Manager here: the emulator passes the model's key on from the shell.
-  ...serve(allEndpoints(ports), { region: DEFAULT_REGION, modelSecrets: [] }),
+  ...serve(allEndpoints(ports), deployment),
   files: fileServer(ports),
+  writeCourses: makeWriteCourses(ports, deployment),
 };

@@ -12,7 +12,7 @@ import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
 import type { AssessmentPorts } from '@stepwell/backend/assessments/ports';
 import { readIssuedBank } from '@stepwell/backend/assessments/quizBanks';
 import type { Caller } from '@stepwell/backend/core/endpoint';
-import { ensureParts } from '@stepwell/backend/courses/ensureParts';
+import { readParts } from '@stepwell/backend/courses/store';
 import {
   newSubmission,
   type Attempt,
@@ -85,16 +85,17 @@ async function quizAnswers(
   shareRight: number,
 ) {
   const { pathway, assessment } = context;
-  const { version } = await makeGetQuiz(ports).run(caller, {
+  const quiz = await makeGetQuiz(ports).run(caller, {
     pathwayId: pathway.id,
     assessmentId: assessment.id,
   });
-  const bank = await readIssuedBank(ports.db, pathway.courseId, version);
+  if ('writing' in quiz) throw new Error(`${assessment.id} is not written yet.`);
+  const bank = await readIssuedBank(ports.db, pathway.courseId, quiz.version);
   const answers = drawQuiz(bank?.questions ?? [], caller.uid, number).map((question, index, asked) => ({
     questionId: question.id,
     response: index < Math.round(asked.length * shareRight) ? rightResponse(question) : [],
   }));
-  return { bankVersion: version, answers };
+  return { bankVersion: quiz.version, answers };
 }
 
 /** What a phone would hand in, for any kind of assessment. */
@@ -109,7 +110,7 @@ export async function prepareAttempt(
   const context = await readAttemptContext(ports.db, key);
   const number = chosenNumber ?? (await nextAttemptNumber(ports.db, key));
   const briefKeys = context.assessment.type === 'quiz' ? [] : [{ kind: 'brief' as const, id: assessmentId }];
-  const [part] = await ensureParts(ports, caller.uid, pathway.courseId, briefKeys);
+  const [part] = await readParts(ports.db, pathway.courseId, briefKeys);
   return newSubmission(pathway, context.assessment, {
     id: randomUUID(),
     number,

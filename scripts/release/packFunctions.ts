@@ -26,7 +26,7 @@ export async function packFunctions(folder: string, env: NodeJS.ProcessEnv): Pro
     engines: { node: '22' },
     dependencies: Object.fromEntries(dependencies),
   };
-  const settings = ['AI_BASE_URL', 'AI_MODEL', 'AI_EXTRA_FIELDS', 'AI_DAILY_CAP']
+  const settings = ['AI_BASE_URL', 'AI_MODEL', 'AI_EXTRA_FIELDS', 'AI_DAILY_CAP', 'AI_WRITING_JOBS']
     .filter((name) => env[name])
     .map((name) => `${name}=${JSON.stringify(env[name])}\n`);
   writeFileSync(join(folder, 'package.json'), JSON.stringify(manifest, null, 2));

@@ -1,4 +1,3 @@
-import { ensureParts } from '@stepwell/backend/courses/ensureParts';
 import { makeReportMistake, MOST_REPORTS_A_DAY } from '@stepwell/backend/courses/reports';
 import { outlineRef } from '@stepwell/backend/courses/store';
 import { DAY_MS } from '@stepwell/domain/core/dates';
@@ -7,7 +6,7 @@ import { describe, expect, it } from 'vitest';
 import { runReportsCommand } from '../../scripts/reports/commands';
 import { courseBackend } from '../support/courseBackend';
 
-const { db, clock, ports, signUp, newCourse, jobsAsked } = await courseBackend();
+const { db, clock, ports, signUp, newCourse, jobsAsked, written } = await courseBackend();
 const LESSON = { kind: 'lesson', id: 'percentages-l1' } as const;
 const BANK = { kind: 'bank', id: 'percentages' } as const;
 
@@ -61,19 +60,28 @@ describe('the operator', () => {
   it('reads and withdraws a lesson, which is then written again', async () => {
     const { courseId, uid, report } = await learnerOnNewCourse();
     const item = `${courseId}/lesson/${LESSON.id}`;
-    await ensureParts(ports, uid, courseId, [LESSON]);
+    await written(uid, courseId, [LESSON]);
     await report();
     expect(await operator('show', item)).toContain('The tip is £6.');
     expect(await operator('withdraw', item)).toContain('Closed 1 report.');
     await expect(operator('withdraw', item)).rejects.toMatchObject({ kind: 'notFound' });
-    await ensureParts(ports, uid, courseId, [LESSON]);
+    await written(uid, courseId, [LESSON]);
     expect(jobsAsked()).toEqual(['lesson', 'lesson']);
+  });
+
+  it('withdraws a lesson’s questions with it, and no others', async () => {
+    const { courseId, uid } = await learnerOnNewCourse();
+    const [, before] = await written(uid, courseId, [LESSON, BANK]);
+    await operator('withdraw', `${courseId}/lesson/${LESSON.id}`);
+    const [after] = await written(uid, courseId, [BANK]);
+    const kept = after.questions.filter(({ id }) => before.questions.some((old) => old.id === id));
+    expect(kept).toEqual(before.questions.filter(({ id }) => !id.startsWith(LESSON.id)));
+    expect(after.questions).toHaveLength(before.questions.length);
   });
 
   it('withdraws one question: the rest keep their ids, and its replacement has a new one', async () => {
     const { courseId, uid } = await learnerOnNewCourse();
-    const bank = async (using = ports) =>
-      (await ensureParts(using, uid, courseId, [BANK]))[0]?.questions ?? [];
+    const bank = async (using = ports) => (await written(uid, courseId, [BANK], using))[0]?.questions ?? [];
     const [faulty, ...others] = await bank();
     await operator('withdraw', `${courseId}/bank/percentages/${faulty?.id}`);
     expect(await bank({ ...ports, author: null })).toEqual(others);

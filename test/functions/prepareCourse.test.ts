@@ -1,6 +1,5 @@
 import type { CoursePorts } from '@stepwell/backend/courses/author';
 import { ensureCourse } from '@stepwell/backend/courses/ensureCourse';
-import { ensureParts } from '@stepwell/backend/courses/ensureParts';
 import { makePrepareCourse } from '@stepwell/backend/courses/prepareCourse';
 import { publishCourse, readOutline } from '@stepwell/backend/courses/store';
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
@@ -9,7 +8,9 @@ import type { CoursePart } from '@stepwell/domain/courses/part';
 import { describe, expect, it } from 'vitest';
 import { courseBackend } from '../support/courseBackend';
 
-const { db, ports, server, signUp, addGoal, jobsAsked } = await courseBackend({ retail: 'retail-1' });
+const { db, ports, server, signUp, addGoal, jobsAsked, written } = await courseBackend({
+  retail: 'retail-1',
+});
 const sam = await signUp();
 const noModel = { ...ports, author: null };
 
@@ -61,7 +62,7 @@ describe('with no model', () => {
 
     const { outline } = await ensureCourse(noModel, await addGoal({ builtInCourse: 'retail' }));
     expect(outline).toEqual(builtIn);
-    expect(await ensureParts(noModel, sam.uid, outline.id, [{ kind: 'bank', id: 'tills' }])).toEqual([part]);
+    expect(await written(sam.uid, outline.id, [{ kind: 'bank', id: 'tills' }], noModel)).toEqual([part]);
   });
 
   it('says clearly that any other goal has no course', async () => {

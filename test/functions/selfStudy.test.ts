@@ -1,5 +1,5 @@
 import { ownRef } from '@stepwell/backend/core/documents';
-import { ensureParts } from '@stepwell/backend/courses/ensureParts';
+import { requestParts } from '@stepwell/backend/courses/requestParts';
 import { makePrepareCourse } from '@stepwell/backend/courses/prepareCourse';
 import { outlineRef } from '@stepwell/backend/courses/store';
 import { makeCreatePathway } from '@stepwell/backend/pathways/createPathway';
@@ -81,7 +81,7 @@ it('keeps a study guide’s pathway, counts its unsent lesson, and lets no model
   expect((await makeCreatePathway(noModel).run(sam, goal)).id).toBe('p');
   expect((await makeCreatePathway(ports).run(sam, goal)).id).not.toBe('p');
   await expect(
-    ensureParts(ports, sam.uid, outline.id, [{ kind: 'lesson', id: 'm0c0l1' }]),
+    requestParts(ports, sam.uid, { courseId: outline.id, keys: [{ kind: 'lesson', id: 'm0c0l1' }] }),
   ).rejects.toMatchObject({ kind: 'conflict' });
 });
 

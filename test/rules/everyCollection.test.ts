@@ -19,6 +19,8 @@ const READERS = {
     ...'catalogue catalogueEditions catalogueDrafts declinedDrafts claims deletions jobs aiHealth aiUsage teams joinCodes'
       .split(' ')
       .map((name) => `${name}/x`),
+    'writingJobs/x',
+    'writingTurns/x',
     ...within('catalogueEditions/x', 'buckets searchWords searchTabs searchTabs/x/searchPages'),
     ...within('courses/x', 'parts lessonPlans quizBanks retiredTemplates published'),
     ...within('aiUsage/x', 'shards'),

@@ -13,7 +13,6 @@ export function dataIn({ text }: ModelRequest, name: string): unknown {
 /** Which of the course writer's jobs a request is. */
 export function jobOf(request: ModelRequest) {
   const signs = {
-    titles: 'plan',
     lesson: 'lesson',
     wanted: 'questions',
     paper: 'solve',
@@ -98,18 +97,6 @@ const BRIEF = {
 export function courseModel(): (request: ModelRequest) => ScriptedReply {
   let whole = 60;
   const replies = {
-    plan: (request: ModelRequest) => ({
-      lessons: z
-        .array(z.string())
-        .parse(dataIn(request, 'titles'))
-        .map((title, place) => ({
-          title,
-          outcome: 'I can find a percentage.',
-          keyPoints: [`Planned point ${place + 1}.`, 'Divide by 10 to find 10%.'],
-          keywords: [],
-          misconceptions: [],
-        })),
-    }),
     lesson: () => ({ blocks: LESSON_BLOCKS }),
     questions: (request: ModelRequest) => ({
       questions: wantedSchema
@@ -131,7 +118,7 @@ export function courseModel(): (request: ModelRequest) => ScriptedReply {
     }),
     brief: ({ text }: ModelRequest) => ({
       ...BRIEF,
-      type: /"const":"(scenario|portfolio|practical)"/.exec(text)?.[1],
+      type: /type:"(scenario|portfolio|practical)"/.exec(text)?.[1],
     }),
   };
   return (request) => ({ json: replies[jobOf(request)](request) });

@@ -10,6 +10,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { ownRef, userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
 import type { Deployment } from '../core/serve';
+import { forgetOrdersOf } from '../courses/writing/job';
 import { forgetTeamsOf } from '../teams/personalData';
 import { findAuthUser, type AccountPorts } from './ports';
 
@@ -31,6 +32,7 @@ async function erase(ports: AccountPorts, uid: string, { keepSignIn }: { keepSig
     .delete(ownRef(db, uid, PROFILE_PATH))
     .commit();
   await forgetTeamsOf(ports, uid);
+  await forgetOrdersOf(db, uid);
   await files.removeAll(filesFolder(uid));
   await db.recursiveDelete(userRef(db, uid));
 

@@ -5,6 +5,7 @@ import { MESSAGES } from '@stepwell/domain/core/messages';
 import { DocumentReference, FieldPath } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
+import { partsOrderedBy } from '../courses/writing/job';
 import { teamDataOf } from '../teams/personalData';
 import { findAuthUser, type AccountPorts } from './ports';
 
@@ -38,11 +39,12 @@ async function* recordsAfter(user: DocumentReference, after: Place | null) {
 }
 
 async function heldElsewhere(ports: AccountPorts, uid: string): Promise<ExportPage['rest']> {
-  const [snapshot, user, teams, files] = await Promise.all([
+  const [snapshot, user, teams, files, beingWritten] = await Promise.all([
     userRef(ports.db, uid).get(),
     findAuthUser(ports.auth, uid),
     teamDataOf(ports, uid),
     ports.files.list(filesFolder(uid)),
+    partsOrderedBy(ports.db, uid),
   ]);
   const account = snapshot.data();
   if (!account || !user) throw new Failure('signedOut', MESSAGES.signInAgain);
@@ -57,7 +59,7 @@ async function heldElsewhere(ports: AccountPorts, uid: string): Promise<ExportPa
     createdAt: Date.parse(creationTime),
     lastSignInAt: lastSignInTime ? Date.parse(lastSignInTime) : null,
   };
-  return { account, signIn, teams, files };
+  return { account, signIn, teams, files, beingWritten };
 }
 
 export const makeExportData = (ports: AccountPorts) =>

@@ -7,7 +7,7 @@ import { isEntryFile } from '@stepwell/domain/assessments/evidenceEntry';
 import { COPIED, copiesGoodAnswer, guideTo } from '@stepwell/domain/assessments/guide';
 import { markStages } from '@stepwell/domain/assessments/stages';
 import { Failure } from '@stepwell/domain/core/failure';
-import { ensureParts } from '../courses/ensureParts';
+import { readParts } from '../courses/store';
 import { acceptEvidence } from './acceptEvidence';
 import { readAttemptContext, type AttemptContext } from './attempts';
 import { answerToMark } from './marker';
@@ -18,7 +18,7 @@ const NOT_ITS_OWN = 'A file here belongs to your record. Remove it and add it ag
 
 type Judged = Verdict & Partial<Pick<Attempt, 'guide'>>;
 
-/** Null if the task has been corrected since the attempt's copy of it. */
+/** Null if the task has been corrected or withdrawn since the attempt's copy of it. */
 async function briefAnsweredBy(
   ports: AssessmentPorts,
   attempt: Attempt,
@@ -26,9 +26,8 @@ async function briefAnsweredBy(
 ): Promise<Brief | null> {
   if (assessment.type !== attempt.type)
     throw new Failure('invalid', `That assessment is not a ${attempt.type}.`);
-  const [part] = await ensureParts(ports, attempt.userId, outline.id, [{ kind: 'brief', id: assessment.id }]);
-  if (!part) throw new Error(`${assessment.id} has no brief.`);
-  return attempt.briefVersion === briefVersionOf(part.brief) ? part.brief : null;
+  const [part] = await readParts(ports.db, outline.id, [{ kind: 'brief', id: assessment.id }]);
+  return part && attempt.briefVersion === briefVersionOf(part.brief) ? part.brief : null;
 }
 
 /** The only way by which written work reaches a model. With no marker, the learner or their manager marks it. */

@@ -10,7 +10,8 @@ import type { CorePorts } from './endpoint';
 /** A live holder keeps renewing its claim, so after a crash the work is free again this soon. */
 export const CLAIM_MS = 30_000;
 const RENEW_EVERY_MS = CLAIM_MS / 3;
-const LONGEST_WAIT_MS = 200_000;
+/** A waiter may have to do the work after all, and must still end inside its function. */
+const LONGEST_WAIT_MS = 60_000;
 const POLL_MS = { first: 100, longest: 1500 };
 
 export const claimSchema = z.object({ v: formatVersion(1), expiresAt: z.number() });
@@ -39,7 +40,10 @@ export async function onlyOnce<T>(
     if (patience.aborted) throw new Failure('timeout', 'This is still being written. Try again in a minute.');
     if (await take(claim, ports.now())) {
       // The last holder may have finished between our look and our claim.
-      await holding(claim, ports.now, async () => (await find()) ?? make());
+      await whileRenewing(
+        () => claim.update({ expiresAt: ports.now() + CLAIM_MS }),
+        async () => (await find()) ?? make(),
+      ).finally(() => claim.delete());
     } else {
       await pause(wait);
     }
@@ -66,16 +70,13 @@ async function take(claim: DocumentReference, now: number): Promise<boolean> {
   return wonRace(held ? claim.update(mine, { lastUpdateTime: snapshot.updateTime }) : claim.create(mine));
 }
 
-async function holding(claim: DocumentReference, now: () => number, work: () => Promise<unknown>) {
+export async function whileRenewing<T>(renew: () => Promise<unknown>, work: () => Promise<T>): Promise<T> {
   const renewal = setInterval(() => {
-    claim
-      .update({ expiresAt: now() + CLAIM_MS })
-      .catch((error) => logger.warn('A claim was not renewed', error));
+    renew().catch((error) => logger.warn('A claim was not renewed', error));
   }, RENEW_EVERY_MS);
   try {
-    await work();
+    return await work();
   } finally {
     clearInterval(renewal);
-    await claim.delete();
   }
 }

@@ -1,21 +1,15 @@
 import { formatVersion } from '@stepwell/domain/core/fields';
 import { skillNotesSchema, type SkillNotes } from '@stepwell/domain/catalogue/goal';
-import { authorshipSchema, type ConceptOutline, type CourseOutline } from '@stepwell/domain/courses/outline';
+import { blocksOf, type Lesson } from '@stepwell/domain/courses/lesson';
+import { authorshipSchema, type ConceptOutline } from '@stepwell/domain/courses/outline';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readSkillNotes } from '../catalogue/reader';
 import { parsed } from '../core/documents';
-import type { CorePorts } from '../core/endpoint';
-import type { ConceptJob, CourseAuthor } from './author';
-import { onlyOnce, wonRace } from '../core/claim';
-import { outlineRef } from './store';
+import type { LessonNotes } from './author';
+import { outlineRef, readParts } from './store';
 
-/** What it takes to add to one course. */
-export interface Writing extends CorePorts {
-  author: CourseAuthor;
-  outline: CourseOutline;
-}
-
+/** 1.0.0 planned a concept before writing it. What it left unwritten still follows that plan. */
 export const lessonPlanSchema = z.object({
   v: formatVersion(1),
   author: authorshipSchema,
@@ -37,23 +31,31 @@ export async function notesOn(db: Firestore, concepts: ConceptOutline[]): Promis
   return (await withNotes(db, skills)).map(({ notes }) => notes);
 }
 
-/**
- * A concept's lessons and questions are written apart, and must agree. So where no curriculum says what
- * each lesson teaches, the author decides that first, once, and everything else is written from its plan.
- */
-export async function conceptJob(writing: Writing, concept: ConceptOutline): Promise<ConceptJob> {
-  const { db, outline, author } = writing;
-  const [skill] = await notesOn(db, [concept]);
-  if (!skill) throw new Error(`No notes were made for ${concept.id}.`);
-  const job = { course: outline, skill, lessonTitles: concept.lessons.map(({ title }) => title) };
-  const { planLessons } = author;
-  if (!planLessons || skill.curriculumLessons.length >= concept.lessons.length) return job;
+function notesFrom(title: string, lesson: Lesson | null): LessonNotes {
+  const keyPoints = [
+    ...blocksOf(lesson, 'recap').flatMap(({ points }) => points),
+    ...blocksOf(lesson, 'explanation').flatMap(({ plain }) => plain),
+  ];
+  return { title, outcome: '', keyPoints, keywords: [], misconceptions: [] };
+}
 
-  const ref = outlineRef(db, outline.id).collection('lessonPlans').doc(concept.id);
-  const { lessons } = await onlyOnce(writing, `${outline.id}_plan_${concept.id}`, {
-    find: async () => parsed(lessonPlanSchema, await ref.get()),
-    make: async () =>
-      wonRace(ref.create({ v: 1, author: author.authorship, lessons: await planLessons(job) })),
-  });
-  return { ...job, skill: { ...skill, curriculumLessons: lessons } };
+/**
+ * What each of a concept's lessons teaches. Where no curriculum says, only the lesson itself can, so it is
+ * `unknown` until it is written. Later lessons and the questions are then written from it, and so agree with it.
+ */
+export async function taughtIn(db: Firestore, courseId: string, concept: ConceptOutline) {
+  const [[skill], storedPlan] = await Promise.all([
+    notesOn(db, [concept]),
+    outlineRef(db, courseId).collection('lessonPlans').doc(concept.id).get(),
+  ]);
+  if (!skill) throw new Error(`No notes were made for ${concept.id}.`);
+  const planned = parsed(lessonPlanSchema, storedPlan)?.lessons ?? skill.curriculumLessons;
+  const unplanned = concept.lessons.slice(planned.length);
+  const keys = unplanned.map(({ id }) => ({ kind: 'lesson' as const, id }));
+  const written = await readParts(db, courseId, keys);
+  const rest = unplanned.map(({ title }, place) => notesFrom(title, written[place]?.lesson ?? null));
+  return {
+    skill: { ...skill, curriculumLessons: [...planned, ...rest] },
+    unknown: unplanned.filter((_, place) => !written[place]),
+  };
 }

@@ -1,5 +1,8 @@
+import { testsLesson } from '@stepwell/domain/courses/lesson';
 import { conceptsOf, type ConceptOutline, type CourseOutline } from '@stepwell/domain/courses/outline';
-import type { Difficulty, Question } from '@stepwell/domain/questions/question';
+import type { PartKey } from '@stepwell/domain/courses/part';
+import type { Difficulty } from '@stepwell/domain/questions/question';
+import type { Askable } from '@stepwell/domain/templates/template';
 import type { QuestionSlot } from './author';
 import { fingerprint } from '../core/fingerprint';
 
@@ -8,24 +11,25 @@ const EACH_DIFFICULTY: Difficulty[] = [1, 2, 3];
 const SEALED_DIFFICULTIES: Difficulty[] = [1, 2, 2, 3];
 const PLACEMENT_DIFFICULTIES: Difficulty[] = [2, 2, 3];
 const MOST_PLACEMENT_CONCEPTS = 12;
+const LEAST_SHARE_FILLED = 0.75;
 
 function slotsFor(conceptId: string, difficulties: Difficulty[], lesson: QuestionSlot['lesson'] = null) {
   return difficulties.map((difficulty): QuestionSlot => ({ conceptId, difficulty, lesson }));
 }
 
 /** Every lesson gets a question at each difficulty, and more where that would leave the bank small. */
-export function bankSlots({ id, lessons }: ConceptOutline): QuestionSlot[] {
+function bankSlots({ id, lessons }: ConceptOutline): QuestionSlot[] {
   const sets = Math.ceil(SMALLEST_BANK / (EACH_DIFFICULTY.length * lessons.length));
   const difficulties = Array.from({ length: sets }, () => EACH_DIFFICULTY).flat();
   return lessons.flatMap((lesson) => slotsFor(id, difficulties, lesson));
 }
 
-export function sealedSlots({ id }: ConceptOutline): QuestionSlot[] {
+function sealedSlots({ id }: ConceptOutline): QuestionSlot[] {
   return slotsFor(id, SEALED_DIFFICULTIES);
 }
 
 /** A long course is sampled evenly from start to end. */
-export function placementSlots(outline: CourseOutline): QuestionSlot[] {
+function placementSlots(outline: CourseOutline): QuestionSlot[] {
   const concepts = conceptsOf(outline);
   const stretchOf = (place: number) => Math.floor((place * MOST_PLACEMENT_CONCEPTS) / concepts.length);
   return concepts
@@ -33,18 +37,38 @@ export function placementSlots(outline: CourseOutline): QuestionSlot[] {
     .flatMap(({ id }) => slotsFor(id, PLACEMENT_DIFFICULTIES));
 }
 
+/** Empty for anything but one of the course's sets of questions. */
+export function slotsOf(outline: CourseOutline, { kind, id }: PartKey): QuestionSlot[] {
+  if (kind === 'placement') return id === outline.id ? placementSlots(outline) : [];
+  const concepts = conceptsOf(outline).filter((concept) => concept.id === id);
+  if (kind === 'bank') return concepts.flatMap(bankSlots);
+  return kind === 'sealed' ? concepts.flatMap(sealedSlots) : [];
+}
+
 /** Late logs are marked by question id, so an id follows from the content and never means two questions. */
 export function questionIdFor({ lesson, conceptId }: QuestionSlot, content: unknown): string {
   return `${lesson?.id ?? conceptId}-q${fingerprint(content, 12)}`;
 }
 
-export function testsLesson(question: Pick<Question, 'id'>, lessonId: string): boolean {
-  return question.id.startsWith(`${lessonId}-q`);
+/** Slots that ask for the same thing share a name. */
+export const slotName = ({ lesson, conceptId, difficulty }: QuestionSlot) =>
+  `${lesson?.id ?? conceptId}_${difficulty}`;
+
+export function emptySlots(slots: QuestionSlot[], questions: Askable[]): QuestionSlot[] {
+  return questions.reduce((empty, question) => {
+    const filled = empty.find(
+      ({ conceptId, difficulty, lesson }) =>
+        conceptId === question.conceptId &&
+        difficulty === question.difficulty &&
+        (!lesson || testsLesson(question, lesson.id)),
+    );
+    return empty.filter((slot) => slot !== filled);
+  }, slots);
 }
 
-/** The slot that a question filled. */
-export function slotOf(question: Question, outline: CourseOutline): QuestionSlot {
-  const lessons = conceptsOf(outline).flatMap((concept) => concept.lessons);
-  const lesson = lessons.find(({ id }) => testsLesson(question, id)) ?? null;
-  return { conceptId: question.conceptId, difficulty: question.difficulty, lesson };
+export function isEnough(questions: Askable[], slots: QuestionSlot[]): boolean {
+  const hasEachDifficulty = slots.every((slot) =>
+    questions.some(({ difficulty }) => difficulty === slot.difficulty),
+  );
+  return hasEachDifficulty && questions.length >= LEAST_SHARE_FILLED * slots.length;
 }

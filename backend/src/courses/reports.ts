@@ -13,7 +13,7 @@ import { readCurrentEdition } from '../catalogue/edition';
 import { readSkillNotes } from '../catalogue/reader';
 import { inAccountTransaction, userRef } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
-import { recipeFor } from './partRecipe';
+import { recipeFor } from './writing/writePart';
 import { readOutline } from './store';
 
 export const MOST_REPORTS_A_DAY = 30;

@@ -9,7 +9,7 @@ import {
   type PartKind,
   type PartOf,
 } from '@stepwell/domain/courses/part';
-import { practiceIn } from '@stepwell/domain/courses/pools';
+import { practiceIn, sourcesIn } from '@stepwell/domain/courses/pools';
 import type { Askable } from '@stepwell/domain/templates/template';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { parsed, readAll } from '../core/documents';
@@ -55,6 +55,17 @@ export function partIn(snapshot: DocumentSnapshot): CoursePart | null {
     ? coursePartSchema.parse(unpacked(snapshot))
     : parsed(coursePartSchema, snapshot);
 }
+
+export function questionsStoredIn(snapshot: DocumentSnapshot): Askable[] {
+  const part = partIn(snapshot);
+  return part && 'questions' in part ? sourcesIn(part) : [];
+}
+
+/** A set of questions is stored from its first batch on, so that answers to that batch can be marked. */
+export const isUsable = (snapshot: DocumentSnapshot) => snapshot.exists && !snapshot.get('unfinished');
+
+export const needsWriting = (snapshot: DocumentSnapshot) =>
+  !isUsable(snapshot) || snapshot.get('withdrawn')?.length > 0;
 
 export async function readOutline(db: Firestore, courseId: string): Promise<CourseOutline> {
   const outline = parsed(courseOutlineSchema, await outlineRef(db, courseId).get());

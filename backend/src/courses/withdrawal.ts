@@ -1,4 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
+import { testsLesson } from '@stepwell/domain/courses/lesson';
+import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { coursePartSchema, type PartKey } from '@stepwell/domain/courses/part';
 import { sourcesIn, type Questions } from '@stepwell/domain/courses/pools';
 import { questionSchema, type Question } from '@stepwell/domain/questions/question';
@@ -7,7 +9,7 @@ import { sourceIdOf } from '@stepwell/domain/templates/drawnId';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
-import { partRef, readOutline } from './store';
+import { partRef, readOutline, readParts } from './store';
 
 /** A whole part, or one question in it. */
 export interface CourseItem {
@@ -24,16 +26,27 @@ export function withdrawnFrom(snapshot: DocumentSnapshot | undefined): Question[
 }
 
 /** Takes an item out of its course at once. It is written again when a learner next needs it. */
-export async function withdraw(
-  db: Firestore,
-  { courseId, part: key, questionId }: CourseItem,
-): Promise<void> {
-  if ((await readOutline(db, courseId)).builtIn) {
+export async function withdraw(db: Firestore, item: CourseItem): Promise<void> {
+  const { courseId, part } = item;
+  const outline = await readOutline(db, courseId);
+  if (outline.builtIn) {
     throw new Failure(
       'conflict',
       'That course is built in. Correct its file in content/ and run content:publish.',
     );
   }
+  await takeOut(db, item);
+  const concept = conceptsOf(outline).find(({ lessons }) => lessons.some(({ id }) => id === part.id));
+  if (part.kind !== 'lesson' || !concept) return;
+
+  // Questions that were written from a lesson may repeat its mistake.
+  const bank = { kind: 'bank' as const, id: concept.id };
+  const [stored] = await readParts(db, courseId, [bank]);
+  for (const { id } of stored?.questions.filter((question) => testsLesson(question, part.id)) ?? [])
+    await takeOut(db, { courseId, part: bank, questionId: id });
+}
+
+async function takeOut(db: Firestore, { courseId, part: key, questionId }: CourseItem): Promise<void> {
   await db.runTransaction(async (transaction) => {
     const snapshot = await transaction.get(partRef(db, courseId, key));
     const part = parsed(coursePartSchema, snapshot);

@@ -7,20 +7,21 @@ import { MAX_OPEN_PATHWAYS, OPEN_STATUSES, PATHWAYS, pathwaySchema } from '@step
 import { ifReadable, inAccountTransaction, userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
+import { orderFirstLesson } from '../courses/requestParts';
 import { courseOrSelfStudy } from '../selfStudy/courseOrSelfStudy';
 import { pathwayToReuse } from '../selfStudy/pathwayToReuse';
 import { distinctTitles } from './distinctTitles';
 import { hasWork } from './hasWork';
 import { heldConcepts } from './heldConcepts';
 
-export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'author'>) {
+export function makeCreatePathway(ports: CoursePorts) {
   const { db, now } = ports;
   return endpoint(createPathway, async ({ uid }, { jobSector, ...goalKey }) => {
     const { goal, outline } = await courseOrSelfStudy(ports, goalKey);
     const heldConceptIds = await heldConcepts(db, uid, outline);
     const pathways = userRef(db, uid).collection(PATHWAYS);
 
-    return inAccountTransaction(db, uid, async (transaction) => {
+    const created = await inAccountTransaction(db, uid, async (transaction) => {
       const { docs } = await transaction.get(pathways.where('status', 'in', OPEN_STATUSES));
       const chosen = docs
         .flatMap((stored) => ifReadable(pathwaySchema, stored) ?? [])
@@ -55,5 +56,7 @@ export function makeCreatePathway(ports: Pick<CoursePorts, 'db' | 'now' | 'autho
       transaction.set(pathways.doc(id), pathway);
       return pathway;
     });
+    await orderFirstLesson(ports, outline, created);
+    return created;
   });
 }

@@ -20,7 +20,16 @@ export const exportData = defineCallable({
     /** Each as JSON text. A learner's own record can hold values and keys that a callable cannot carry. */
     records: z.array(placeSchema.extend({ json: z.string() })),
     /** What is held outside the learner's own collections. It comes with the last page, and only with that. */
-    rest: z.object({ account: fields, signIn: fields, teams: fields, files: z.array(z.string()) }).nullable(),
+    rest: z
+      .object({
+        account: fields,
+        signIn: fields,
+        teams: fields,
+        files: z.array(z.string()),
+        /** The course parts that are on order for them. */
+        beingWritten: z.array(fields),
+      })
+      .nullable(),
   }),
   timeoutSeconds: 60,
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineCallable } from '../core/callable';
 import { formatVersion, fractionSchema, idSchema } from '../core/fields';
 import type { AssessmentType } from '../courses/outline';
+import { writingProgressSchema } from '../courses/writing';
 import { difficultySchema, questionSchema } from '../questions/question';
 import { shownQuestionSchema } from '../questions/shown';
 import { verdictSchema } from './attempt';
@@ -23,10 +24,9 @@ export const getQuiz = defineCallable({
     assessmentId: idSchema,
     /** The question types that the app can ask. The server leaves the others out, so that both make one draw. */
     types: z.array(z.string().max(40)).max(100).optional(),
+    ahead: z.boolean().optional(),
   }),
-  output: quizBankSchema,
-  // The questions may have to be written first.
-  timeoutSeconds: 240,
+  output: z.union([quizBankSchema, z.object({ writing: writingProgressSchema })]),
 });
 
 const attemptKey = z.strictObject({ attemptId: idSchema });

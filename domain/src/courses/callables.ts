@@ -4,12 +4,10 @@ import { defineCallable } from '../core/callable';
 import { idSchema } from '../core/fields';
 import { courseOutlineSchema } from './outline';
 import { readablePartSchema } from './part';
+import { writingProgressSchema } from './writing';
 
 export const MAX_PARTS_PER_CALL = 24;
 export const MAX_REPORT_NOTE_LENGTH = 1000;
-
-/** Writing and checking a new bank of questions takes several model calls, one after another. */
-const WRITING_SECONDS = 240;
 
 export const partKeySchema = z.strictObject({
   kind: z.enum(['lesson', 'bank', 'sealed', 'brief', 'placement']),
@@ -28,15 +26,21 @@ export const prepareCourse = defineCallable({
   timeoutSeconds: 120,
 });
 
-/** Parts in the order of `keys`, written first if nobody has needed them before. */
+/** Parts in the order of `keys`. One that nobody has needed before is null until it is written, so ask again. */
 export const getCourseParts = defineCallable({
   name: 'getCourseParts',
   input: z.strictObject({
     courseId: idSchema,
     keys: z.array(partKeySchema).max(MAX_PARTS_PER_CALL),
+    /** They are for later, so the parts that learners are waiting for go first. */
+    ahead: z.boolean().optional(),
   }),
-  output: z.object({ parts: z.array(readablePartSchema) }),
-  timeoutSeconds: WRITING_SECONDS,
+  output: z.object({
+    parts: z.array(readablePartSchema.nullable()),
+    writing: writingProgressSchema.optional(),
+    /** Unfinished sets, with the questions that have passed. */
+    soFar: z.array(readablePartSchema).optional(),
+  }),
 });
 
 export const mistakeReportSchema = z.strictObject({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../core/fields';
 import { diagramSchema } from '../diagrams/diagram';
 
-export const MOST_LISTED_QUESTIONS = 24;
+const MOST_LISTED_QUESTIONS = 24;
 export const LONGEST_LESSON_TITLE = 200;
 
 const markdown = z.string().min(1).max(1200);
@@ -59,6 +59,10 @@ export const lessonSchema = z.object({
   glossary: glossarySchema.optional(),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
+
+/** A model's question carries the id of the lesson that it was written for. */
+export const testsLesson = (question: { id: string }, lessonId: string) =>
+  question.id.startsWith(`${lessonId}-q`);
 
 export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>;
 

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { addDays, type LocalDate } from '../core/dates';
 import { conceptsOf, type AssessmentOutline } from '../courses/outline';
 import { mockBanksOf, mockBriefsOf } from '../exams/exam';
@@ -10,18 +11,17 @@ const SEGMENTS_AHEAD = 2;
 const FORTNIGHT_DAYS = 14;
 
 /** One file on the device: a course part, or a quiz's questions. */
-export interface Download {
-  kind: 'lesson' | 'bank' | 'brief' | 'quiz';
-  id: string;
-}
+const downloadSchema = z.object({ kind: z.enum(['lesson', 'bank', 'brief', 'quiz']), id: z.string() });
+export type Download = z.infer<typeof downloadSchema>;
 
 /** What is downloaded together. */
-export interface Bundle {
+export const bundleSchema = z.object({
   /** Its lessons, their question banks and its assessments. */
-  own: Download[];
+  own: z.array(downloadSchema),
   /** Earlier lessons and banks that its sessions go back to, and the banks and tasks for mocks. They belong to their own modules. */
-  revision: Download[];
-}
+  revision: z.array(downloadSchema),
+});
+export type Bundle = z.infer<typeof bundleSchema>;
 
 function bundleOf(
   livePathway: LivePathway,
@@ -29,7 +29,7 @@ function bundleOf(
   assessed: AssessmentOutline[],
   conceptIds: string[],
 ): Bundle {
-  // A bank comes before its lessons, because a lesson's list of questions is drawn from it.
+  // A bank comes before its lessons, so that a download which stops leaves no lesson without its questions.
   const taught = [...new Set(lessons.map(({ conceptId }) => conceptId))].flatMap((concept): Download[] => [
     { kind: 'bank', id: concept },
     ...lessons.flatMap(({ id, conceptId }): Download[] =>

@@ -7,6 +7,7 @@ import { misconceptionsNamedBy } from '../questions/misconception';
 import type { Question } from '../questions/question';
 import { questionFrom } from '../templates/draw';
 import {
+  awaitsQuestions,
   conceptIn,
   currentLesson,
   keyPointsOf,
@@ -39,16 +40,26 @@ export function advance(session: Session, context: SessionContext): Session {
   return takeNext({ ...left, queue: pacedQueue(left, context) }, context);
 }
 
-/** Opens the stage that a session is waiting for. It returns the same object while there is nothing to do. */
+/** Opens the stage or question that a session is waiting for. It returns the same object while there is nothing to do. */
 export function whenReady(session: Session, context: SessionContext): Session {
-  if (session.step.kind !== 'waiting') return session;
+  if (session.step.kind !== 'waiting' || isHeldUp(session, context)) return session;
+  if (session.queue.length > 0) return takeNext(session, context);
   const stage = stageOf(session);
   if (!stage) return { ...session, step: { kind: 'end' } };
   const queue = stepsFor(stage, session, context);
   return queue ? takeNext({ ...session, queue }, context) : session;
 }
 
+/** The lesson has reached a question of its own, and none has arrived yet. */
+function isHeldUp(session: Session, context: SessionContext): boolean {
+  const [next] = session.queue;
+  return (
+    next?.kind === 'ask' && !looksBack(next) && awaitsQuestions(currentLesson(session, context), context)
+  );
+}
+
 function takeNext(before: Session, context: SessionContext): Session {
+  if (isHeldUp(before, context)) return { ...before, step: { kind: 'waiting' } };
   const [planned, ...queue] = before.queue;
   const moved = { ...before, queue, stepStartedAt: before.lastActiveAt };
   if (!planned)

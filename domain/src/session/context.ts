@@ -1,7 +1,7 @@
 import type { Checks } from '../adaptation/checkRecord';
 import type { PracticeContext } from '../adaptation/practice';
 import type { Sector } from '../catalogue/sectors';
-import { blocksOf, type Lesson } from '../courses/lesson';
+import { blocksOf, testsLesson, type Lesson } from '../courses/lesson';
 import { conceptsOf, type CourseOutline } from '../courses/outline';
 import type { CoursePart } from '../courses/part';
 import { practiceIn } from '../courses/pools';
@@ -36,6 +36,8 @@ export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | '
   checks?: Checks;
   /** The parts for going over earlier concepts are worth waiting for. */
   awaitsRevision: boolean;
+  /** The concepts whose banks are still on their way. Their lessons open first. */
+  banksToCome?: string[];
 }
 
 export function markedAnswersOf({ asked }: Session) {
@@ -111,8 +113,17 @@ export function occasionIn({ id, asked }: Session, { sector }: Course, use = '')
 
 export function questionsOf(lesson: Lesson, context: SessionContext): Askable[] {
   const lists = blocksOf(lesson, 'question').map(({ questionIds }) => questionIds);
-  return bankOf(lesson.conceptId, context).filter(({ id }) =>
-    lists.some((list) => list.length === 0 || list.includes(id)),
+  const lessons = conceptIn(context, lesson.conceptId)?.lessons ?? [];
+  const isForAnother = (question: Askable) =>
+    lessons.some(({ id }) => id !== lesson.id && testsLesson(question, id));
+  return bankOf(lesson.conceptId, context).filter((question) =>
+    lists.some((list) => (list.length === 0 ? !isForAnother(question) : list.includes(question.id))),
+  );
+}
+
+export function awaitsQuestions(lesson: Lesson | undefined, context: SessionContext): boolean {
+  return (
+    !!lesson && !!context.banksToCome?.includes(lesson.conceptId) && questionsOf(lesson, context).length === 0
   );
 }
 

@@ -19,6 +19,32 @@ describe('a lesson', () => {
     expect(seen.join(' ')).toBe('agenda explanation example practice task practice recap offerCheck');
   });
 
+  it.each([
+    ['has them once they come', { parts: ALL_PARTS }, 'practice task practice recap offerCheck'],
+    ['can go on without them', { banksToCome: [] }, 'task recap'],
+  ])('opens before its questions, waits at the first, and %s', (_, change, rest) => {
+    const parts = ALL_PARTS.filter(({ kind }) => kind !== 'bank');
+    const learner = sit({
+      minutes: 5,
+      plan: { fixedStructure: true },
+      context: { parts, banksToCome: [HAZARDS] },
+    });
+    expect(learner.playUntil('waiting').join(' ')).toBe('agenda explanation example');
+    expect(whenReady(learner.session, learner.context)).toBe(learner.session);
+    learner.session = whenReady(learner.session, Object.assign(learner.context, change));
+    expect(learner.playUntil('end').join(' ')).toBe(rest);
+  });
+
+  it('that lists no questions leaves out those written for its concept’s other lessons', () => {
+    const { context } = sit();
+    const bank = ALL_PARTS.find(
+      ({ kind, questions }) => kind === 'bank' && questions[0].conceptId === HAZARDS,
+    );
+    const questions = context.lessons.slice(0, 2).map(({ id }) => ({ ...bank.questions[0], id: `${id}-q1` }));
+    const lesson = { ...lessonIn(context, FIRST), blocks: [{ type: 'question', questionIds: [] }] };
+    expect(questionsOf(lesson, { ...context, parts: [{ kind: 'bank', questions }] })).toEqual([questions[0]]);
+  });
+
   it('asks nothing about a lesson that the learner has not had', () => {
     const learner = sit({ minutes: 5 });
     learner.playUntil('offerCheck');

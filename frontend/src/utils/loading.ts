@@ -1,5 +1,6 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
+import type { WritingProgress } from '@stepwell/domain/courses/writing';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 /** What a reading hook returns. Saved data stays when a refresh fails, so look at `data` first. */
@@ -7,6 +8,8 @@ export interface Loading<T> {
   data: T | undefined;
   error: Error | null;
   refetch: () => void;
+  /** Set while the server is writing what is awaited. */
+  writing?: WritingProgress;
 }
 
 const OFFLINE = new Failure('offline', MESSAGES.offline);
@@ -26,5 +29,6 @@ export function loadingFrom<T>(sources: Loading<unknown>[], data: T | undefined)
     data,
     error: sources.find((source) => source.data === undefined && source.error)?.error ?? null,
     refetch: () => sources.forEach((source) => source.refetch()),
+    writing: sources.find(({ writing }) => writing)?.writing,
   };
 }

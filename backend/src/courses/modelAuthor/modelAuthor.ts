@@ -3,14 +3,16 @@ import type { GoalSkill, SkillNotes } from '@stepwell/domain/catalogue/goal';
 import { shortened } from '@stepwell/domain/core/wording';
 import { assessmentTypeSchema, DEFAULT_LESSONS_PER_CONCEPT } from '@stepwell/domain/courses/outline';
 import { draftSkillsPrompt } from '@stepwell/prompts/draftSkills';
-import { planLessonsPrompt } from '@stepwell/prompts/planLessons';
+import { diagramsForLesson } from '@stepwell/prompts/suitedFormats';
 import { writeBriefPrompt } from '@stepwell/prompts/writeBrief';
 import { writeLessonPrompt } from '@stepwell/prompts/writeLesson';
 import { askForJson } from '../../model/askForJson';
 import type { Model } from '../../model/model';
+import { stringsIn } from '../../model/readJson';
 import type { CourseAuthor } from '../author';
 import { writeCheckedQuestions } from './checkedQuestions';
-import { briefReply, lessonPlanReply, lessonReply, shapeOf, skillsReply } from './replies';
+import { briefReply, lessonReply, skillsReply } from './replies';
+import { shapeOf } from './shapeOf';
 
 const ID_PREFIX = 'model:';
 const STAGES = ['the main ideas', 'in practice', 'harder cases'];
@@ -24,18 +26,11 @@ export function modelAuthor(model: Model): CourseAuthor {
     lessonTitles,
     writeQuestions: (job) => writeCheckedQuestions(model, job),
 
-    async planLessons(job) {
-      const reply = lessonPlanReply(job.lessonTitles.length);
-      const { lessons } = await askForJson(
-        model,
-        planLessonsPrompt({ ...job, shape: shapeOf(reply) }),
-        reply,
-      );
-      return lessons.map((lesson, place) => ({ ...lesson, title: job.lessonTitles[place] ?? lesson.title }));
-    },
-
     async writeLesson(job) {
-      const prompt = writeLessonPrompt({ ...job, shape: shapeOf(lessonReply) });
+      const { skill, lessonTitles, place } = job;
+      const subject = [skill.name, skill.description, lessonTitles[place], skill.curriculumLessons[place]];
+      const shape = shapeOf(lessonReply, diagramsForLesson(stringsIn(subject).join('\n')));
+      const prompt = writeLessonPrompt({ ...job, shape });
       const { blocks } = await askForJson(model, prompt, lessonReply);
       // The model has not seen the bank, so any id that it lists is made up.
       return blocks.map((block) => (block.type === 'question' ? { ...block, questionIds: [] } : block));

@@ -1,7 +1,5 @@
 import { writtenBriefSchema } from '@stepwell/domain/assessments/brief';
 import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
-import { skillNotesSchema } from '@stepwell/domain/catalogue/goal';
-import { diagramSchema, type Diagram } from '@stepwell/domain/diagrams/diagram';
 import { lessonFaults } from '@stepwell/domain/courses/faults';
 import { lessonSchema } from '@stepwell/domain/courses/lesson';
 import { z } from 'zod';
@@ -21,23 +19,6 @@ export function markupFaults(content: unknown): string[] {
   ];
 }
 
-/** A named shape is spelt out once, however many fields use it. */
-const namedShapes = z.registry<{ id: string }>().add(diagramSchema, { id: 'diagram' });
-
-/** The model is shown the very schema that its reply is parsed with. Naming `diagrams` leaves the other kinds out. */
-export function shapeOf(schema: z.ZodType, diagrams?: Diagram['kind'][]): string {
-  const isShown = diagramSchema.options.map(({ shape }) => diagrams?.includes(shape.kind.value) ?? true);
-  const shape = z.toJSONSchema(schema, {
-    io: 'input',
-    metadata: namedShapes,
-    override({ zodSchema, jsonSchema }) {
-      if (zodSchema === diagramSchema)
-        jsonSchema.oneOf = jsonSchema.oneOf?.filter((_, place) => isShown[place]);
-    },
-  });
-  return JSON.stringify(shape);
-}
-
 function faultless<S extends z.ZodType>(schema: S, faultsOf: (value: z.output<S>) => string[] = () => []): S {
   return schema.superRefine((value, context) => {
     for (const fault of [...faultsOf(value), ...markupFaults(value)]) context.addIssue(fault);
@@ -47,12 +28,6 @@ function faultless<S extends z.ZodType>(schema: S, faultsOf: (value: z.output<S>
 export const lessonReply = faultless(lessonSchema.pick({ blocks: true }), ({ blocks }) =>
   lessonFaults(blocks),
 );
-
-export function lessonPlanReply(lessons: number) {
-  const keyPoints = z.array(z.string().min(1).max(400)).min(2).max(6);
-  const lesson = skillNotesSchema.shape.curriculumLessons.element.extend({ keyPoints });
-  return faultless(z.object({ lessons: z.array(lesson).length(lessons) }));
-}
 
 const [scenario, portfolio, practical] = writtenBriefSchema.options;
 const BRIEFS = {

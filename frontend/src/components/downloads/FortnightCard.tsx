@@ -11,9 +11,9 @@ import { Button } from '../kit/Button';
 import { HeroCard } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
-import { ErrorNotice } from '../kit/Notice';
 import { progressRole } from '../kit/ProgressBar';
 import { Text } from '../kit/Text';
+import { DownloadNotice } from './DownloadNotice';
 import { describeContents, describeState } from './downloadWords';
 
 function BarOnHero({ share }: { share: number }) {
@@ -35,7 +35,7 @@ export function FortnightCard({ livePathway }: { livePathway: LivePathway }) {
     own: [...bundle.own, ...bundle.revision],
     revision: [],
   });
-  const { busy, share, error, start, stop } = state;
+  const { busy, share, start, stop } = state;
   const ready = share === 1 && !busy;
   if (bundle.own.length === 0) return null;
   return (
@@ -67,7 +67,7 @@ export function FortnightCard({ livePathway }: { livePathway: LivePathway }) {
           />
         )}
       </HeroCard>
-      {!ready && <ErrorNotice error={error} />}
+      {!ready && <DownloadNotice state={state} />}
     </>
   );
 }

@@ -6,17 +6,17 @@ import { useBundle } from '../../hooks/downloads/useBundle';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Layout';
 import { RowBody, rowStyles } from '../kit/ListRow';
-import { ErrorNotice } from '../kit/Notice';
 import { ProgressBar } from '../kit/ProgressBar';
 import { Tag } from '../kit/Tag';
 import { ConfirmRemoval } from './ConfirmRemoval';
+import { DownloadNotice } from './DownloadNotice';
 import { describeContents, describeState } from './downloadWords';
 
 export function ModuleDownload({ livePathway, module }: { livePathway: LivePathway; module: MappedModule }) {
   const { id, title } = module;
   const bundle = useMemo(() => moduleBundle(livePathway, module), [livePathway, module]);
   const state = useBundle(`module-${id}`, livePathway, bundle);
-  const { busy, share, error, start, stop, removal } = state;
+  const { busy, share, start, stop, removal } = state;
   const ready = share === 1 && !busy;
   return (
     <Stack gap="sm" role="group" aria-label={title} style={rowStyles.row}>
@@ -43,7 +43,7 @@ export function ModuleDownload({ livePathway, module }: { livePathway: LivePathw
         </Row>
       </Row>
       {busy && <ProgressBar label={`Downloading ${title}`} share={share} />}
-      {!ready && <ErrorNotice error={error} />}
+      {!ready && <DownloadNotice state={state} />}
     </Stack>
   );
 }

@@ -12,8 +12,9 @@ export function describeContents({ own }: Bundle): string {
   return listOf([...counted('lesson', 'lesson'), ...counted('assessment', 'quiz', 'brief')]);
 }
 
-export function describeState({ busy, share, bytesHere, bytesToFetch }: BundleState): string {
-  if (busy) return `Downloading: ${Math.floor(share * 100)}%`;
+export function describeState({ busy, writing, share, bytesHere, bytesToFetch }: BundleState): string {
+  const doing = writing ? (writing.problem ? 'Paused' : 'Being written') : 'Downloading';
+  if (busy) return `${doing}: ${Math.floor(share * 100)}%`;
   return share === 1
     ? `Ready offline · ${sizeInWords(bytesHere)}`
     : `About ${sizeInWords(bytesToFetch)} to download`;

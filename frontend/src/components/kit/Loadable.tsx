@@ -2,6 +2,7 @@ import { isFailure } from '@stepwell/domain/core/failure';
 import type { ReactNode } from 'react';
 import type { Loading } from '../../utils/loading';
 import { Announced } from './Announced';
+import { BeingWritten } from './BeingWritten';
 import { EmptyState } from './EmptyState';
 import { messageOf } from './Notice';
 import { Skeleton } from './Skeleton';
@@ -12,9 +13,9 @@ interface WaitingProps {
   skeleton?: number[];
 }
 
-/** What stands in for data that is not here: a skeleton, or why it could not be fetched. */
-export function Waiting({ source: { error, refetch }, skeleton }: WaitingProps) {
-  if (!error) return <Skeleton heights={skeleton} />;
+/** What stands in for data that is not here: a skeleton, how its writing is going, or why it could not be fetched. */
+export function Waiting({ source: { error, refetch, writing }, skeleton }: WaitingProps) {
+  if (!error) return writing ? <BeingWritten progress={writing} /> : <Skeleton heights={skeleton} />;
   const look = isFailure(error, 'offline')
     ? ({ icon: 'cloud-offline', hue: 'neutral', title: 'You are offline' } as const)
     : ({ icon: 'alert-circle', hue: 'amber', title: 'That did not load' } as const);

@@ -1,25 +1,37 @@
+import { hasEarned } from '@stepwell/domain/session/log';
 import { stageOf } from '@stepwell/domain/session/state';
-import type { Loading } from '../../utils/loading';
 import type { LiveSession } from '../../hooks/session/useSession';
-import { Appear } from '../kit/Appear';
+import type { AwaitedContent } from '../../hooks/session/useSessionParts';
+import { useGo } from '../../navigation/useGo';
+import { BeingWritten } from '../kit/BeingWritten';
+import { Button } from '../kit/Button';
 import { Waiting } from '../kit/Loadable';
-import { TutorSays } from '../tutors/TutorSays';
 
-const BEING_WRITTEN =
-  'I am getting this lesson ready. If nobody has taken it before, that can take a minute or two.';
-/** A lesson that is already written arrives before this. */
-const EXPLAIN_AFTER_MS = 800;
-
-export function Preparing({ session, context, source }: LiveSession & { source: Loading<unknown> }) {
-  const mayBeNew = !context.outline.builtIn && stageOf(session)?.kind === 'lesson';
+export function Preparing({ session, source }: LiveSession & { source: AwaitedContent }) {
+  const go = useGo();
+  const { writing, error, goWithout } = source;
+  const subject = stageOf(session)?.kind === 'lesson' ? 'lesson' : 'revision';
   return (
     <>
-      {mayBeNew && !source.error && (
-        <Appear delay={EXPLAIN_AFTER_MS}>
-          <TutorSays id={session.characterId} mood="thinking" text={BEING_WRITTEN} />
-        </Appear>
+      {writing && !error ? (
+        // A lesson waits for its own first questions only, so a count of its whole bank would mislead.
+        <BeingWritten
+          progress={{ ...writing, passed: 0, wanted: 0 }}
+          title={`Writing your ${goWithout ? 'questions' : subject}`}
+        />
+      ) : (
+        <Waiting source={source} skeleton={[56, 280]} />
       )}
-      <Waiting source={source} skeleton={[56, 280]} />
+      {goWithout && (writing || error) && (
+        <Button kind="secondary" label="Carry on without questions" onPress={goWithout} />
+      )}
+      {!goWithout && !!writing?.problem && !hasEarned(session) && (
+        <Button
+          kind="secondary"
+          label="Find a course that is ready"
+          onPress={() => go.fromHome('GoalSearch')}
+        />
+      )}
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useScreenAdjustments } from '../../hooks/app/useScreenAdjustments';
 import { useSharedDisplay } from '../../hooks/app/useSharedDisplay';
 import { useCorrections } from '../../hooks/downloads/useCorrections';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
+import { useResumeDownloads } from '../../hooks/downloads/useResumeDownloads';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
 import { useAccount } from '../../hooks/profile/useAccount';
 import { useIsDeleting } from '../../hooks/settings/useDeleteAccount';
@@ -22,6 +23,7 @@ function BackgroundWork() {
   useKeepReminders();
   useCorrections();
   useDownloadAhead();
+  useResumeDownloads();
   // Read now, so that the menu and Settings have it offline.
   useAccount();
   return null;

@@ -1,8 +1,9 @@
 import type { QuizBank } from '@stepwell/domain/assessments/callables';
-import { useQuery } from '@tanstack/react-query';
+import { hashKey, useQuery } from '@tanstack/react-query';
 import { downloadQuiz, savedQuiz } from '../../services/assessments/offline';
 import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
+import { useUnfinished } from '../courses/useUnfinished';
 import type { AssessmentContext } from './useAssessment';
 
 const FRESH_MS = 30 * 60_000;
@@ -17,12 +18,15 @@ export function useQuizBank({ livePathway: { pathway }, assessment }: Assessment
     networkMode: 'always',
     gcTime: 0,
   });
+  const queryKey = ['quiz', ...key];
+  const { writing } = useUnfinished()({ queryKey });
   const latest = useQuery({
-    queryKey: ['quiz', ...key],
-    queryFn: () => downloadQuiz(learner, pathway, assessment.id),
+    queryKey,
+    queryFn: ({ signal }) =>
+      downloadQuiz(learner, pathway, assessment.id, { name: hashKey(queryKey), signal }),
     enabled: saved.isFetched,
     staleTime: FRESH_MS,
     gcTime: FRESH_MS,
   });
-  return loadingOf(latest, latest.data ?? saved.data ?? undefined);
+  return { ...loadingOf(latest, latest.data ?? saved.data ?? undefined), writing };
 }

@@ -1,9 +1,10 @@
 import type { PartKey, PartOf } from '@stepwell/domain/courses/part';
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { hashKey, queryOptions, useQuery } from '@tanstack/react-query';
 import type { OpenKind } from '../../services/downloads/downloads';
 import type { Learner } from '../../services/account/openLearner';
 import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
+import { useUnfinished } from './useUnfinished';
 
 export function partsQuery<Kind extends OpenKind>(
   downloads: Learner['downloads'],
@@ -12,7 +13,7 @@ export function partsQuery<Kind extends OpenKind>(
 ) {
   return queryOptions({
     queryKey: ['parts', courseId, keys],
-    queryFn: () => downloads.parts(courseId, keys),
+    queryFn: ({ queryKey, signal }) => downloads.parts(courseId, keys, { name: hashKey(queryKey), signal }),
     networkMode: 'always',
     refetchOnReconnect: true,
     staleTime: Infinity,
@@ -26,6 +27,8 @@ export function useCourseParts<Kind extends OpenKind>(
   courseId: string,
   keys: PartKey<Kind>[],
 ): Loading<PartOf<Kind>[]> {
-  const query = useQuery(partsQuery(useLearner().downloads, courseId, keys));
-  return loadingOf(query, query.data);
+  const wanted = partsQuery(useLearner().downloads, courseId, keys);
+  const query = useQuery(wanted);
+  const { writing } = useUnfinished()(wanted);
+  return { ...loadingOf(query, query.data), writing };
 }

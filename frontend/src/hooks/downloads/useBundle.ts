@@ -2,7 +2,8 @@ import type { Bundle } from '@stepwell/domain/downloads/bundles';
 import { tallyOf } from '@stepwell/domain/downloads/tally';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useMutation, useMutationState } from '@tanstack/react-query';
-import { downloadBundle, fileNameOf } from '../../services/downloads/bundles';
+import { fileNameOf } from '../../services/downloads/bundles';
+import { chosenDownload } from '../../services/downloads/chosen';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 import { useRemoval } from './useRemoval';
@@ -14,21 +15,17 @@ export function useBundle(name: string, livePathway: LivePathway, bundle: Bundle
   const { pathway } = livePathway;
   const learner = useLearner();
   const sizes = useObservable(learner.downloads.sizes);
-  const mutationKey = ['download', pathway.id, name];
-  const { mutate } = useMutation({
-    mutationKey,
-    // Stopping shows at once, though the request in flight still finishes and is kept.
-    mutationFn: ({ signal }: AbortController) =>
-      Promise.race([
-        downloadBundle(learner, livePathway, bundle, signal),
-        new Promise((stopped) => signal.addEventListener('abort', stopped)),
-      ]),
-  });
-  const latest = useMutationState({ filters: { mutationKey } }).at(-1);
+  const id = `${pathway.id}.${name}`;
+  const download = chosenDownload(learner, livePathway, id, bundle);
+  const { mutate } = useMutation(download);
+  const latest = useMutationState({ filters: { mutationKey: download.mutationKey } }).at(-1);
+  const busy = latest?.status === 'pending';
+  const writing = useObservable(learner.downloads.unfinished)[id]?.writing;
   const names = new Set(bundle.own.map((file) => fileNameOf(pathway, file)));
   return {
     ...tallyOf(bundle.own, (file) => sizes.get(fileNameOf(pathway, file))),
-    busy: latest?.status === 'pending',
+    busy,
+    writing: busy ? writing : undefined,
     error: latest?.error,
     start: () => mutate(new AbortController()),
     stop: () => latest?.variables instanceof AbortController && latest.variables.abort(),

@@ -1,9 +1,8 @@
 import { isDue, isWeak } from '@stepwell/domain/adaptation/revision';
-import { addDays, atLocalTime, HOUR_MS } from '@stepwell/domain/core/dates';
-import { isFailure } from '@stepwell/domain/core/failure';
+import { addDays, atLocalTime, HOUR_MS, MINUTE_MS } from '@stepwell/domain/core/dates';
 import { nextSessionsBundle } from '@stepwell/domain/downloads/bundles';
 import { isUnderWay } from '@stepwell/domain/pathways/livePathway';
-import { useQueries } from '@tanstack/react-query';
+import { queryOptions, useQueries } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { downloadBundle, fileNameOf } from '../../services/downloads/bundles';
 import { useLearner } from '../app/useLearner';
@@ -12,6 +11,7 @@ import { useToday } from '../app/useToday';
 import { useLivePathways } from '../pathways/usePathways';
 
 const REST_MS = HOUR_MS;
+const RETRY_MS = 5 * MINUTE_MS;
 /** A concept that falls due within this many days may open one of the next sessions. */
 const DUE_WITHIN_DAYS = 7;
 
@@ -43,17 +43,15 @@ export function useKeptFiles(): ReadonlySet<string> {
 export function useDownloadAhead(): void {
   const learner = useLearner();
   useQueries({
-    queries: useNextSessions().map(({ livePathway, bundle }) => ({
-      queryKey: ['downloadAhead', livePathway.pathway.id, bundle],
-      // A failed try can spend the learner's allowance, so unless the connection was lost it rests like a good one.
-      queryFn: () =>
-        downloadBundle(learner, livePathway, bundle).then(
-          () => true,
-          (error: unknown) => (isFailure(error, 'offline') ? Promise.reject(error) : false),
-        ),
-      staleTime: REST_MS,
-      gcTime: REST_MS,
-      retry: false,
-    })),
+    queries: useNextSessions().map(({ livePathway, bundle }) =>
+      queryOptions({
+        queryKey: ['downloadAhead', livePathway.pathway.id, bundle],
+        queryFn: ({ signal }) => downloadBundle(learner, livePathway, bundle, { signal }).then(() => true),
+        refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
+        staleTime: REST_MS,
+        gcTime: REST_MS,
+        retry: false,
+      }),
+    ),
   });
 }

@@ -4,9 +4,16 @@ import { lessonStagesOf, stageOf, type Session } from '@stepwell/domain/session/
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { partFileName } from '../../services/downloads/downloads';
-import { loadingOf } from '../../utils/loading';
+import { loadingOf, type Loading } from '../../utils/loading';
 import { useLearner } from '../app/useLearner';
 import { partsQuery } from '../courses/useCourseParts';
+import { useUnfinished } from '../courses/useUnfinished';
+
+/** The request that a waiting step depends on. */
+export interface AwaitedContent extends Loading<unknown> {
+  /** Set when a lesson has reached a question that has not come. It lets the lesson go on with none. */
+  goWithout?: () => void;
+}
 
 /** A session's content as it arrives. Each lesson is its own request, made once the one before it has an answer. */
 export function useSessionParts(session: Session, course: Course) {
@@ -41,15 +48,33 @@ export function useSessionParts(session: Session, course: Course) {
 
   // A revision session with nothing on the device has nothing to show, so only then is a failure its own.
   const hasNothing = kind === 'revision' && !here.data?.length && !away.data;
-  const awaited = (stageOf(session)?.kind === 'lesson' && lessons[reached]) || away;
+  const stage = stageOf(session);
+  const lessonPlace = stage?.kind === 'lesson' ? reached : -1;
+  const request = lessons[lessonPlace] ?? away;
+  const isAtQuestion = session.step.kind === 'waiting' && session.queue.length > 0;
   // A request that was made ahead may have failed minutes ago, so it gets a new try on arrival.
-  const onArrival = useEffectEvent(() => awaited.isError && awaited.refetch());
-  useEffect(() => void onArrival(), [place]);
+  const onArrival = useEffectEvent(() => request.isError && request.refetch());
+  useEffect(() => void onArrival(), [place, isAtQuestion]);
+
+  const unfinished = useUnfinished();
+  const [placeWithoutQuestions, setPlaceWithoutQuestions] = useState(-1);
+  const lacksBank = stage?.kind === 'lesson' && !request.data && placeWithoutQuestions !== place;
+  const awaited: AwaitedContent = {
+    ...loadingOf(request, undefined),
+    writing: unfinished(wanted.lessons[lessonPlace] ?? wanted.away).writing,
+    goWithout: isAtQuestion ? () => setPlaceWithoutQuestions(place) : undefined,
+  };
+  // A warm-up is not worth waiting for the model.
+  const isAwaySoon = away.isPending && !wanted.isDownloaded && !unfinished(wanted.away).writing;
 
   return {
-    parts: [...lessons, here, away].flatMap(({ data }) => data ?? []),
-    awaitsRevision: here.isPending || hasNothing || (away.isPending && !wanted.isDownloaded),
-    /** The request that a waiting step depends on. */
-    awaited: loadingOf(awaited, undefined),
+    parts: [
+      ...[...lessons, here, away].flatMap(({ data }) => data ?? []),
+      // The first copy of a bank is the one that is used, and the latest request has the fullest.
+      ...wanted.lessons.flatMap((query) => unfinished(query).soFar ?? []).reverse(),
+    ],
+    banksToCome: lacksBank ? [stage.conceptId] : [],
+    awaitsRevision: here.isPending || hasNothing || isAwaySoon,
+    awaited,
   };
 }

@@ -16,10 +16,14 @@ import { useGo } from '../../navigation/useGo';
 
 export function PlacementScreen({ route: { params } }: PropsOf<'Placement'>) {
   const context = usePlacementContext(params.courseId, params.pathwayId, params.moduleId);
+  const go = useGo();
   if (context.data) return <Placement context={context.data} {...params} />;
+  const { next, pathwayId } = params;
+  const skip = next === 'session' && pathwayId ? () => go.instead('Session', { pathwayId }) : go.back;
   return (
     <Between instruction="Wait while the questions load.">
       <Waiting source={context} />
+      {context.writing && <Button kind="secondary" label="Skip the check for now" onPress={skip} />}
     </Between>
   );
 }

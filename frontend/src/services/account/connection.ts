@@ -42,7 +42,7 @@ export function openConnection(uid: string, direct: Server, network: Network) {
     await checking;
   }
 
-  // A lesson that is being written may take minutes, but nobody should wait that long on a dead connection.
+  // A mark or a drafted skill list may take minutes, but nobody should wait that long on a dead connection.
   function whileReachable<T>(reply: Promise<T>): Promise<T> {
     let watch: ReturnType<typeof setInterval>;
     const lost = new Promise<never>((_, reject) => {

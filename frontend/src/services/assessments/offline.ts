@@ -1,8 +1,9 @@
 import { getQuiz, quizBankSchema, type QuizBank } from '@stepwell/domain/assessments/callables';
-import type { ModuleOutline } from '@stepwell/domain/courses/outline';
+import type { OutputOf } from '@stepwell/domain/core/callable';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import { QUESTION_TYPES } from '@stepwell/domain/questions/kinds';
 import { DOWNLOADS_FOLDER } from '../downloads/downloads';
+import type { Wait } from '../downloads/writing';
 import type { Learner } from '../account/openLearner';
 import { readSaved } from '../readSaved';
 
@@ -25,21 +26,14 @@ export async function downloadQuiz(
   { store, server, downloads }: Device,
   pathway: Pathway,
   assessmentId: string,
+  wait: Wait = {},
 ): Promise<QuizBank> {
-  const bank = await server.call(getQuiz, { pathwayId: pathway.id, assessmentId, types: QUESTION_TYPES });
+  const wanted = { pathwayId: pathway.id, assessmentId, types: QUESTION_TYPES, ahead: wait.ahead };
+  const bank = await downloads.untilWritten<OutputOf<typeof getQuiz>>(
+    () => server.call(getQuiz, wanted),
+    wait,
+  );
   await store.write(DOWNLOADS_FOLDER, quizFileName(pathway, assessmentId), JSON.stringify(bank));
   await downloads.relist();
   return bank;
-}
-
-/** Fetches whatever a module's assessments still need to open with no network. */
-export async function downloadAssessments(
-  device: Device,
-  pathway: Pathway,
-  { assessments }: Pick<ModuleOutline, 'assessments'>,
-): Promise<void> {
-  for (const { id, type } of assessments) {
-    if (type !== 'quiz') await device.downloads.parts(pathway.courseId, [{ kind: 'brief', id }]);
-    else if (!(await savedQuiz(device, pathway, id))) await downloadQuiz(device, pathway, id);
-  }
 }

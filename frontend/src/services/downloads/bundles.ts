@@ -1,11 +1,11 @@
 import { chunked } from '@stepwell/domain/core/lists';
-import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import type { Bundle, Download } from '@stepwell/domain/downloads/bundles';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
-import { downloadAssessments, quizFileName } from '../assessments/offline';
+import { downloadQuiz, quizFileName, savedQuiz } from '../assessments/offline';
 import { partFileName } from './downloads';
 import type { Learner } from '../account/openLearner';
+import type { Wait } from './writing';
 
 /** Small, so that progress shows, stopping is prompt and a dropped connection loses little. */
 const PARTS_A_STEP = 8;
@@ -19,22 +19,16 @@ export async function downloadBundle(
   device: Pick<Learner, 'store' | 'server' | 'downloads'>,
   { pathway, outline }: Pick<LivePathway, 'pathway' | 'outline'>,
   { own, revision }: Bundle,
-  signal?: AbortSignal,
+  { name, signal }: Wait = {},
 ): Promise<void> {
-  const { downloads } = device;
-  const keys = [...own, ...revision].flatMap(({ kind, id }) =>
-    kind === 'lesson' || kind === 'bank' ? { kind, id } : [],
-  );
-  for (const some of chunked(keys, PARTS_A_STEP)) {
-    if (signal?.aborted) return;
-    await downloads.parts(pathway.courseId, some);
-  }
+  const wait = { name, signal, ahead: true };
+  const files = [...own, ...revision];
+  const keys = files.flatMap(({ kind, id }) => (kind === 'quiz' ? [] : { kind, id }));
+  // What has to be written is all ordered at once, so that the server carries on if the app is closed.
+  for (const some of outline.builtIn ? chunked(keys, PARTS_A_STEP) : [keys])
+    await device.downloads.parts(pathway.courseId, some, wait);
 
-  const assessed = [...own, ...revision].flatMap(({ kind, id }) =>
-    kind === 'quiz' || kind === 'brief' ? id : [],
-  );
-  for (const assessment of assessmentsOf(outline).filter(({ id }) => assessed.includes(id))) {
-    if (signal?.aborted) return;
-    await downloadAssessments(device, pathway, { assessments: [assessment] });
+  for (const { id } of files.filter(({ kind }) => kind === 'quiz')) {
+    if (!(await savedQuiz(device, pathway, id))) await downloadQuiz(device, pathway, id, wait);
   }
 }

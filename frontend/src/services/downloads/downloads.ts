@@ -14,6 +14,7 @@ import { z } from 'zod';
 import { observable } from '../observable';
 import { readSaved } from '../readSaved';
 import type { DeviceStore, Server } from '../services';
+import { followWriting, type Wait } from './writing';
 
 export const DOWNLOADS_FOLDER = 'courses';
 /** A copy older than this is fetched again in the background, so that corrections arrive. */
@@ -22,6 +23,12 @@ export const RECHECK_MS = DAY_MS / 4;
 const stampSchema = z.object({ savedAt: z.number() });
 
 export type OpenKind = Exclude<PartKind, 'sealed'>;
+
+interface Fetching extends Wait {
+  /** Whether to save a file, by the time that it comes. */
+  isWanted?: (name: string) => boolean;
+  alreadyHere?: CoursePart[];
+}
 
 /** All versions of a course share its parts, so a download outlives a move to a newer one. */
 export const partFileName = (courseId: string, key: PartKey) =>
@@ -58,6 +65,8 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
   if (await renameVersionFiles(store, sizes.get().keys()).catch(() => true)) await relist();
   /** When each file's last check began. One that the server refused is not tried again at every opening. */
   const checkedAt = new Map<string, number>();
+  const { unfinished, untilWritten } = followWriting();
+  const replacing: Fetching = { ahead: true, isWanted: (name) => sizes.get().has(name) };
 
   async function saved(courseId: string, key: PartKey<OpenKind>) {
     const name = partFileName(courseId, key);
@@ -67,30 +76,42 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
     return { key, name, part, isOld: Math.abs(Date.now() - since) > RECHECK_MS };
   }
 
+  /** Saves each part as it comes. The result is in the order of `keys`. */
   async function fetchAndSave(
     courseId: string,
     keys: PartKey<OpenKind>[],
-    isWanted: (name: string) => boolean = () => true,
-  ): Promise<CoursePart[]> {
-    const fetched: CoursePart[] = [];
-    for (const batch of chunked(keys, MAX_PARTS_PER_CALL)) {
-      const { parts } = await server.call(getCourseParts, { courseId, keys: batch });
-      const writes = batch.map(async (key, index) => {
-        const name = partFileName(courseId, key);
-        if (isWanted(name))
-          await store.write(DOWNLOADS_FOLDER, name, JSON.stringify({ ...parts[index], savedAt: Date.now() }));
+    { isWanted = () => true, alreadyHere, ...wait }: Fetching,
+  ) {
+    const fetched = new Map<PartKey, CoursePart>();
+    async function fetchBatch(batch: PartKey<OpenKind>[]) {
+      const reply = await server.call(getCourseParts, { courseId, keys: batch, ahead: wait.ahead });
+      const writes = batch.flatMap((key, index) => {
+        const [name, part] = [partFileName(courseId, key), reply.parts[index]];
+        if (part) fetched.set(key, part);
+        if (!part || !isWanted(name)) return [];
+        return store.write(DOWNLOADS_FOLDER, name, JSON.stringify({ ...part, savedAt: Date.now() }));
       });
-      await Promise.all(writes).finally(relist);
-      fetched.push(...parts);
+      if (writes.length > 0) await Promise.all(writes).finally(relist);
+      return reply;
     }
-    return fetched;
+    async function fetchTheRest() {
+      const replies = [];
+      const rest = keys.filter((key) => !fetched.has(key));
+      for (const batch of chunked(rest, MAX_PARTS_PER_CALL)) replies.push(await fetchBatch(batch));
+      return {
+        writing: replies.find(({ writing }) => writing)?.writing,
+        soFar: [...fetched.values(), ...replies.flatMap(({ soFar = [] }) => soFar)],
+      };
+    }
+    if (keys.length > 0) await untilWritten(fetchTheRest, wait, alreadyHere);
+    return keys.map((key) => fetched.get(key));
   }
 
   /** If this fails, the old copies stay and still open. */
   function recheck(courseId: string, old: Awaited<ReturnType<typeof saved>>[]): void {
     old.forEach(({ name }) => checkedAt.set(name, Date.now()));
     const keys = old.map(({ key }) => key);
-    fetchAndSave(courseId, keys, (name) => sizes.get().has(name)).catch((error) => {
+    fetchAndSave(courseId, keys, replacing).catch((error) => {
       if (isFailure(error, 'offline')) old.forEach(({ name }) => checkedAt.delete(name));
     });
   }
@@ -99,13 +120,20 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
     sizes,
     /** For after something else has written to the folder. */
     relist,
+    unfinished,
+    untilWritten,
     /** In the order of `keys`. It waits only for the parts that are not here yet. */
-    async parts<Kind extends OpenKind>(courseId: string, keys: PartKey<Kind>[]): Promise<PartOf<Kind>[]> {
+    async parts<Kind extends OpenKind>(
+      courseId: string,
+      keys: PartKey<Kind>[],
+      wait: Wait = {},
+    ): Promise<PartOf<Kind>[]> {
       const copies = await Promise.all(keys.map((key) => saved(courseId, key)));
       const old = copies.filter(({ part, isOld }) => part && isOld);
       const missing = copies.flatMap(({ part, key }) => (part ? [] : key));
       recheck(courseId, old);
-      const fetched = await fetchAndSave(courseId, missing);
+      const alreadyHere = copies.flatMap(({ part }) => part ?? []);
+      const fetched = await fetchAndSave(courseId, missing, { ...wait, alreadyHere });
       return copies.map(({ part }) => part ?? fetched.shift()) as PartOf<Kind>[];
     },
     /** Replaces every part of a course that is on the device. */
@@ -114,7 +142,7 @@ export async function openDownloads(store: DeviceStore, server: Pick<Server, 'ca
       await fetchAndSave(
         courseId,
         here.map(({ key }) => key),
-        (name) => sizes.get().has(name),
+        replacing,
       );
     },
     async remove(names: string[]): Promise<void> {

@@ -1,0 +1,46 @@
+import { DAY_MS } from '@stepwell/domain/core/dates';
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
+import { onDocumentWritten } from 'firebase-functions/firestore';
+import { onSchedule } from 'firebase-functions/scheduler';
+import type { Deployment } from '../../core/serve';
+import type { CoursePorts } from '../author';
+import { writingJobs } from './job';
+import { LONGEST_TURN_SECONDS, takeTurn } from './takeTurn';
+
+const TIMEOUT_SECONDS = 540;
+/** Leaves a whole turn, and a minute in which to store its outcome. */
+const LAST_START_MS = (TIMEOUT_SECONDS - LONGEST_TURN_SECONDS - 60) * 1000;
+const MOST_CLEARED = 400;
+
+const optionsFor = ({ region, modelSecrets }: Deployment) => ({
+  region,
+  secrets: modelSecrets,
+  timeoutSeconds: TIMEOUT_SECONDS,
+  memory: '512MiB' as const,
+});
+
+/** A running turn renews its hold and stores its batches. Neither lets another job start. */
+function isMidTurn(before?: DocumentSnapshot, after?: DocumentSnapshot): boolean {
+  const isSame = (field: string) => before?.get(field) === after?.get(field);
+  return !!after?.get('turnId') && isSame('turnId') && isSame('calledAt');
+}
+
+/**
+ * An event only says that the line has moved, so one that comes twice, late or out of order does no harm.
+ * Starting and ending a turn are writes too, and so each turn leads to the next.
+ */
+export function makeWriteCourses(ports: CoursePorts, deployment: Deployment) {
+  return onDocumentWritten({ ...optionsFor(deployment), document: 'writingJobs/{id}' }, async ({ data }) => {
+    if (!isMidTurn(data?.before, data?.after)) await takeTurn(ports);
+  });
+}
+
+/** Takes up jobs that died or lost their trigger while nobody was waiting, and clears those that nobody wants. */
+export function makeResumeWriting(ports: CoursePorts, deployment: Deployment) {
+  return onSchedule({ ...optionsFor(deployment), schedule: 'every 5 minutes' }, async () => {
+    const lastStart = AbortSignal.timeout(LAST_START_MS);
+    const forgotten = writingJobs(ports.db).where('calledAt', '<=', ports.now() - DAY_MS);
+    await Promise.all((await forgotten.limit(MOST_CLEARED).get()).docs.map(({ ref }) => ref.delete()));
+    while (!lastStart.aborted && (await takeTurn(ports)));
+  });
+}
