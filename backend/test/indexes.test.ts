@@ -8,7 +8,7 @@ import { sourceFiles } from '../../test/support/sourceFiles';
 const QUERIES = {
   'backend/src/account/deleteAccount.ts': [{ from: 'deletions', order: 'begunAt' }],
   'backend/src/adaptation/histories.ts': [{ from: 'sessionLogs', order: 'endedAt' }],
-  'backend/src/assessments/deleteEvidence.ts': [{ from: 'attempts', equal: ['pathwayId', 'assessmentId'] }],
+  'backend/src/assessments/deleteEvidence.ts': [{ from: 'attempts', equal: ['assessmentId'] }],
   'backend/src/assessments/markQuiz.ts': [
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'status'] },
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'drawnAs'] },
@@ -52,7 +52,17 @@ const QUERIES = {
     { from: 'completions', order: 'completedOn' },
     { from: 'completions', equal: ['prefixes'], order: 'completedOn', descending: true },
   ],
-  'backend/src/teams/members.ts': [{ from: 'completions', equal: ['uid'] }],
+  'backend/src/teams/members.ts': [{ from: 'leavers', group: true, equal: ['uid'] }],
+  'backend/src/teams/carryOver.ts': [
+    { from: 'pathways', equal: ['status'] },
+    { from: 'attempts', equal: ['pathwayId', 'assessmentId'] },
+  ],
+  'backend/src/teams/readPeople.ts': [{ from: 'completions', equal: ['uid'] }],
+  'backend/src/teams/trainingViews.ts': [{ from: 'leavers', equal: ['prefixes'], order: 'sortName' }],
+  'backend/src/teams/waitingWork.ts': [
+    { from: 'reviews', equal: ['uid'] },
+    { from: 'reviews', equal: ['assignmentId'] },
+  ],
   'backend/src/teams/paging.ts': ['members', 'standings', 'completions'].map((from) => ({
     from,
     equal: ['prefixes'],

@@ -16,7 +16,7 @@ import { segmentsLeft } from '@stepwell/domain/pathways/segments';
 import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { NO_PROGRESS, progressOn } from '@stepwell/domain/progress/state';
 import type { Terms } from '@stepwell/domain/teams/assignment';
-import type { TeamChange } from '@stepwell/domain/teams/changes';
+import type { AskedChange } from '@stepwell/domain/teams/changes';
 import { teamView } from '@stepwell/domain/teams/views';
 import { study } from './study';
 
@@ -28,7 +28,7 @@ export function teamCalls(ports: AssessmentPorts) {
   return {
     join: (caller: Caller, code: string, confirm = true) =>
       makeJoinTeam(ports).run(caller, { code, confirm }),
-    change: (caller: Caller, change: TeamChange) => makeChangeTeam(ports).run(caller, change),
+    change: (caller: Caller, change: AskedChange) => makeChangeTeam(ports).run(caller, change),
     read: async <View extends Callable>(caller: Caller, view: View, input: InputOf<View>) =>
       view.output.parse(await reader.run(caller, input)) as OutputOf<View>,
   };
@@ -51,7 +51,7 @@ export async function createTeam(
 export async function assignGoal(
   ports: AssessmentPorts,
   { teamId, manager }: { teamId: string; manager: Caller },
-  terms: GoalKey & Pick<Terms, 'dueDate'> & Partial<Terms>,
+  terms: GoalKey & Pick<Terms, 'dueDate'> & Partial<Terms> & { retakeId?: string },
   assignmentId: string = randomUUID(),
 ) {
   const defaults = { renewMonths: null, extraProof: [], memberIds: null };

@@ -75,7 +75,7 @@ describe('who may do what', () => {
       ...(['withdraw', 'finishDelivery'] as const).map((action) => ({ action, ...key })),
       { action: 'rename', teamId, name: 'Mine' },
       { action: 'assign', ...key, ...goal, dueDate, renewMonths: null, extraProof: [], memberIds: null },
-      { action: 'addPeople', ...key, memberIds: [ann.uid] },
+      { action: 'letBackIn', teamId, memberId: ann.uid },
       { action: 'moveDueDate', ...key, dueDate },
       {
         action: 'decide',
@@ -115,7 +115,7 @@ describe('who may do what', () => {
 
     const [own] = (await read(bo, membershipView, { view: 'membership', teamId })).work;
     const reply = await makeReadTeams(ports).run(manager, { view: 'standings', ...key, ...FIRST_PAGE });
-    expect(reply).toEqual({ rows: [own?.row], more: false });
+    expect(reply).toEqual({ rows: [own?.row], next: null });
     expect(own?.row).toMatchObject({ status: 'notStarted', attempts: 0 });
     expect((await overview()).reviewCount).toBe(0);
   });

@@ -63,7 +63,7 @@ describe('joining', () => {
 });
 
 describe('leaving', () => {
-  it('hands the pathway and its work to the learner, and keeps only completion records', async () => {
+  it('hands the pathway and its work to the learner, and shows only completion records', async () => {
     const {
       members: [done, begun],
       manager,

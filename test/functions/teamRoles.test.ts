@@ -29,6 +29,8 @@ describe('every view and change', () => {
         extraProof: [],
         observationId: 'one',
         sighting: SIGHTING,
+        withEvidence: false,
+        courses: [{ ...goal, assignmentId: 'induction' }],
       },
     };
     const calls = [makeReadTeams(ports), makeChangeTeam(ports)].flatMap(({ callable, run }) =>
@@ -53,7 +55,7 @@ describe('every view and change', () => {
   }
 
   const ANYONE = ['create', 'leave', 'myTeams', 'refreshMyName'];
-  const MEMBER = [...ANYONE, 'membership'];
+  const MEMBER = [...ANYONE, 'membership', 'carryOver'];
   const ASSESSOR = [
     ...MEMBER,
     ...'team members queue work evidence decide observations observe strikeOut'.split(' '),

@@ -27,7 +27,7 @@ const READERS = {
     ...within('jobs/x', 'ledgers'),
     ...within(
       'teams/x',
-      'members completions observations reviews tallies assignments assignments/x/standings assignments/x/tallies',
+      'members completions observations reviews tallies assignments leavers assignments/x/shelved assignments/x/standings assignments/x/tallies',
     ),
   ],
 };

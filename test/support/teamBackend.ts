@@ -9,7 +9,7 @@ import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import type { AttemptEvent } from '@stepwell/domain/progress/event';
 import type { Terms } from '@stepwell/domain/teams/assignment';
-import { dashboardView, recordsView, standingsView, teamView } from '@stepwell/domain/teams/views';
+import { dashboardView, queueView, recordsView, standingsView, teamView } from '@stepwell/domain/teams/views';
 import { randomUUID } from 'node:crypto';
 import { beforeEach } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
@@ -26,12 +26,14 @@ import { folderFileStore } from '../../dev/standIns/folderFileStore';
 import { keyPointMarker } from '../../dev/standIns/keyPointMarker';
 import { freshBackend } from './backend';
 
+export const PORTFOLIO_ID = 'food-safety-hazard-survey';
+
 /** A fresh backend whose food safety course is cut to its first module, so that it is quick to finish. */
-export async function teamBackend() {
+export async function teamBackend(otherCourses: string[] = []) {
   const backend = freshBackend();
   const { db, now, clock, signUp } = backend;
   const ports = { db, now, author: null, marker: keyPointMarker, files: folderFileStore() };
-  await seedCatalogue(db, ['food-safety']);
+  await seedCatalogue(db, ['food-safety', ...otherCourses]);
   const goal = await builtInGoal(ports, 'food-safety');
   const { outline } = await ensureCourse(ports, goal);
   await outlineRef(db, outline.id).update({ modules: outline.modules.slice(0, 1) });
@@ -49,15 +51,20 @@ export async function teamBackend() {
     const { teamId, manager } = team;
 
     async function assign(terms: Partial<Terms> = {}, assignmentId?: string) {
-      const key = await assignGoal(ports, team, { ...goal, dueDate: '2027-06-30', ...terms }, assignmentId);
+      const usual = { dueDate: '2027-06-30', renewMonths: null, extraProof: [], memberIds: null };
+      const key = await assignGoal(ports, team, { ...goal, ...usual, ...terms }, assignmentId);
+      const asked = { ...key, ...goal, ...usual, ...terms };
       const pathwayCourse = (member: Caller) => assignedPathwayCourse(ports, member, key);
       const dashboard = () => calls.read(manager, dashboardView, { view: 'dashboard', ...key });
       const table = (asked: Partial<InputOf<typeof standingsView>> = {}) =>
         calls.read(manager, standingsView, { view: 'standings', ...key, ...FIRST_PAGE, ...asked });
 
-      /** Takes every lesson, then earns an exact score in the quiz. */
-      async function finish(member: Caller, score = 100) {
+      async function finish(member: Caller, score?: number) {
         await takeLessons(ports, member, await pathwayCourse(member));
+        await scoreInQuiz(member, score);
+      }
+
+      async function scoreInQuiz(member: Caller, score = 100) {
         const enrolled = await pathwayCourse(member);
         const event: AttemptEvent = {
           type: 'attempt',
@@ -82,13 +89,32 @@ export async function teamBackend() {
       /** Only the statuses that someone has. */
       const totals = async () =>
         Object.fromEntries(Object.entries((await dashboard()).totals).filter(([, count]) => count !== 0));
-      return { key, pathwayCourse, dashboard, totals, table, rows: async () => (await table()).rows, finish };
+      return {
+        key,
+        asked,
+        scoreInQuiz,
+        pathwayCourse,
+        dashboard,
+        totals,
+        table,
+        rows: async () => (await table()).rows,
+        finish,
+      };
+    }
+
+    const queue = async () => (await calls.read(manager, queueView, { view: 'queue', teamId })).rows;
+    async function signOff() {
+      const decision = { approved: true, comment: '' };
+      for (const { id: reviewId, attemptId } of await queue())
+        await calls.change(manager, { action: 'decide', teamId, reviewId, attemptId, decision });
     }
 
     return {
       ...team,
       members,
       assign,
+      queue,
+      signOff,
       overview: () => calls.read(manager, teamView, { view: 'team', teamId }),
       records: async (search = '') =>
         (await calls.read(manager, recordsView, { view: 'records', teamId, search })).rows,

@@ -11,22 +11,22 @@ import type { AssessmentPorts } from './ports';
 const STILL_NEEDED =
   'These files are part of work that is waiting to be checked. You can delete them after that.';
 
-/** A resubmission shares files with the attempts before it, so they go from all of those. Every mark stands. */
+/** Work that is resubmitted or carried over shares its files, so they go from every attempt. Every mark stands. */
 export const makeDeleteEvidence = ({ db, files }: AssessmentPorts) =>
   endpoint(deleteEvidence, async ({ uid }, { attemptId }) => {
     const attempt = await readAttempt(db, uid, attemptId);
-    const { pathway } = await readAttemptContext(db, attempt);
     const fileIds = filesIn(attempt.evidence).flatMap((file) => (isEntryFile(file) ? [] : file.id));
     const { docs } = await userRef(db, uid)
       .collection(ATTEMPTS)
-      .where('pathwayId', '==', attempt.pathwayId)
       .where('assessmentId', '==', attempt.assessmentId)
       .get();
     const holders = docs
       .flatMap((doc) => ifReadable(attemptSchema, doc) ?? [])
       .filter(({ evidence }) => evidence.some(({ id }) => fileIds.includes(id)));
-    if (holders.some((holder) => needsItsFiles(holder, pathway.assignment !== null)))
-      throw new Failure('conflict', STILL_NEEDED);
+    for (const holder of holders) {
+      const { pathway } = await readAttemptContext(db, holder);
+      if (needsItsFiles(holder, pathway.assignment !== null)) throw new Failure('conflict', STILL_NEEDED);
+    }
 
     // The files go first, so that a second try can still find any that are left.
     await Promise.all(fileIds.map((id) => files.remove(evidencePath(uid, id))));

@@ -1,73 +1,117 @@
-import { isDeepStrictEqual } from 'node:util';
+import type { GoalKey } from '@stepwell/domain/catalogue/goal';
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
 import {
+  assignmentSchema,
   dueDateFrom,
   MAX_ASSIGNMENTS,
   MAX_CHOSEN_PEOPLE,
   MAX_OPEN_ASSIGNMENTS,
+  openAssignmentOf,
   type Assignment,
+  type Terms,
 } from '@stepwell/domain/teams/assignment';
 import type { Change } from '@stepwell/domain/teams/changes';
 import { NAME_KEYS } from '@stepwell/domain/teams/person';
 import type { Firestore } from 'firebase-admin/firestore';
-import { readAll } from '../core/documents';
+import { parsed, parsedById, readAll } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { ensureCourse } from '../courses/ensureCourse';
+import { readOutline } from '../courses/store';
 import { inManagerTransaction, managedTeam } from './access';
 import { deliver } from './deliver';
-import { assignmentsOf, foundAssignment, teamRefs } from './store';
+import { latestCourseId } from './renewals';
+import { foundAssignment, teamRefs } from './store';
 
-export async function assign(ports: CoursePorts, uid: string, change: Change<'assign'>): Promise<void> {
-  const { db, now } = ports;
-  const { teamId, assignmentId: id, goalType, goalRef, dueDate, renewMonths } = change;
-  await managedTeam(db, uid, teamId);
-  checkDueDate(ports, dueDate);
-  checkRoom((await assignmentsOf(db, teamId)).filter((other) => other.id !== id));
-  const memberIds = change.memberIds && (await inTeam(db, teamId, change.memberIds));
-  const { goal, outline } = await ensureCourse(ports, { goalType, goalRef });
-  const inCourse = new Set(assessmentsOf(outline).map(({ type }) => type));
-  const extraProof = [...new Set(change.extraProof)].filter((type) => inCourse.has(type));
-  const terms = { goalType, goalRef, dueDate, renewMonths, memberIds, extraProof };
+type Wanted = GoalKey & { assignmentId: string };
 
-  await inManagerTransaction(db, uid, teamId, async (transaction, team) => {
-    const ref = teamRefs(db, teamId).assignments.doc(id);
-    const stored = await transaction.get(ref);
-    if (stored.exists) return checkRepeat(foundAssignment(stored), terms);
-    transaction.create(ref, {
-      v: 1,
-      id,
-      teamId,
-      ...terms,
-      teamName: team.name,
-      title: goal.title,
-      courseId: outline.id,
-      createdAt: now(),
-      withdrawnOn: null,
-      delivered: false,
-      nameKeys: NAME_KEYS,
-    } satisfies Assignment);
-  });
-  await deliver(ports, { teamId, id });
+export function assign(ports: CoursePorts, uid: string, change: Change<'assign'>): Promise<void> {
+  const retake = change.retakeId && { retake: { id: change.retakeId, on: ukDateOf(ports.now()) } };
+  return assignCourses(ports, uid, { ...change, ...retake, courses: [change] }, (terms) => terms);
 }
 
-export async function addPeople(ports: CorePorts, uid: string, change: Change<'addPeople'>): Promise<void> {
-  await managedTeam(ports.db, uid, change.teamId);
-  const added = await inTeam(ports.db, change.teamId, change.memberIds);
-  await revise(ports, uid, change, (assignment) => {
-    const { memberIds: chosen } = stillOpen(assignment);
-    const memberIds = chosen && [...new Set([...chosen, ...added])];
-    if (memberIds && memberIds.length > MAX_CHOSEN_PEOPLE) {
-      throw new Failure(
-        'limit',
-        `One assignment can name ${MAX_CHOSEN_PEOPLE} people. Make another for the rest.`,
-      );
-    }
-    return { memberIds };
+/** An induction for a few new people must not move everyone else's dates, so a course keeps any terms that it has. */
+export function assignTogether(ports: CoursePorts, uid: string, change: Change<'assignTogether'>) {
+  return assignCourses(ports, uid, change, () => ({}));
+}
+
+/**
+ * A team has one open assignment for each course. An id that it has already names the one to edit. A new id for a
+ * course that is assigned adds the people to that assignment, with as much of the terms as `forExisting` gives.
+ */
+async function assignCourses(
+  ports: CoursePorts,
+  uid: string,
+  asked: Terms & Pick<Assignment, 'teamId' | 'retake'> & { courses: Wanted[] },
+  forExisting: (terms: Terms) => Partial<Terms>,
+): Promise<void> {
+  const { db, now } = ports;
+  const { teamId, dueDate, renewMonths, retake } = asked;
+  const { assignments } = teamRefs(db, teamId);
+  await managedTeam(db, uid, teamId);
+  const memberIds = asked.memberIds && (await inTeam(db, teamId, asked.memberIds));
+  const courses = await Promise.all(asked.courses.map((wanted) => courseOf(ports, teamId, wanted)));
+
+  const changedIds = await inManagerTransaction(db, uid, teamId, async (transaction, team) => {
+    const all = parsedById(assignmentSchema, (await transaction.get(assignments)).docs);
+    const changed = courses.map(({ outline, ...course }) => {
+      const inCourse = new Set(assessmentsOf(outline).map(({ type }) => type));
+      const extraProof = [...new Set(asked.extraProof)].filter((type) => inCourse.has(type));
+      const terms = { dueDate, renewMonths, memberIds, extraProof, ...(retake && { retake }) };
+      const existing = all[course.id] ?? openAssignmentOf(Object.values(all), outline.id);
+      const before = existing
+        ? stillOpen(existing)
+        : {
+            v: 1 as const,
+            ...course,
+            ...terms,
+            teamId,
+            createdAt: now(),
+            withdrawnOn: null,
+            nameKeys: NAME_KEYS,
+          };
+      const edits =
+        before.id === course.id
+          ? terms
+          : { ...forExisting(terms), memberIds: together(before.memberIds, memberIds) };
+      const after: Assignment = {
+        ...before,
+        ...edits,
+        teamName: team.name,
+        courseId: outline.id,
+        delivered: false,
+      };
+      if (after.dueDate !== existing?.dueDate || retake) checkDueDate(ports, after.dueDate);
+      all[after.id] = after;
+      return after;
+    });
+    checkRoom(Object.values(all));
+    for (const assignment of changed) transaction.set(assignments.doc(assignment.id), assignment);
+    return changed.map(({ id }) => id);
   });
+  for (const id of changedIds) await deliver(ports, { teamId, id });
+}
+
+/** An assignment keeps its goal, and can still be edited if that has left the catalogue. */
+async function courseOf(ports: CoursePorts, teamId: string, { assignmentId: id, goalType, goalRef }: Wanted) {
+  const stored = parsed(assignmentSchema, await teamRefs(ports.db, teamId).assignments.doc(id).get());
+  const { goal, outline } = stored
+    ? { goal: stored, outline: await readOutline(ports.db, await latestCourseId(ports, stored)) }
+    : await ensureCourse(ports, { goalType, goalRef });
+  return { id, goalType, goalRef, title: goal.title, outline };
+}
+
+function together(some: Terms['memberIds'], others: Terms['memberIds']): Terms['memberIds'] {
+  const all = some && others && [...new Set([...some, ...others])];
+  if (all && all.length > MAX_CHOSEN_PEOPLE)
+    throw new Failure(
+      'limit',
+      `Training can name ${MAX_CHOSEN_PEOPLE} people. For more, assign it to everyone.`,
+    );
+  return all;
 }
 
 export function moveDueDate(ports: CorePorts, uid: string, change: Change<'moveDueDate'>): Promise<void> {
@@ -102,16 +146,6 @@ async function revise(
   await deliver(ports, { teamId, id });
 }
 
-/** A second try with different terms must not look as if they were saved. */
-function checkRepeat(stored: Assignment, terms: Partial<Assignment>): void {
-  if (!isDeepStrictEqual(stored, { ...stored, ...terms })) {
-    throw new Failure(
-      'conflict',
-      'This was already assigned with your earlier choices. Go back to the team to edit it.',
-    );
-  }
-}
-
 function stillOpen(assignment: Assignment): Assignment {
   if (assignment.withdrawnOn)
     throw new Failure('conflict', 'That assignment was withdrawn. Assign the goal again.');
@@ -123,19 +157,17 @@ function checkDueDate({ now }: CorePorts, dueDate: LocalDate): void {
   if (problem) throw new Failure('invalid', problem.message);
 }
 
-function checkRoom(others: Assignment[]): void {
-  if (others.filter(({ withdrawnOn }) => !withdrawnOn).length >= MAX_OPEN_ASSIGNMENTS) {
+function checkRoom(all: Assignment[]): void {
+  if (all.filter(({ withdrawnOn }) => !withdrawnOn).length > MAX_OPEN_ASSIGNMENTS)
     throw new Failure(
       'limit',
       `A team can have ${MAX_OPEN_ASSIGNMENTS} open assignments. Withdraw one first.`,
     );
-  }
-  if (others.length >= MAX_ASSIGNMENTS) {
+  if (all.length > MAX_ASSIGNMENTS)
     throw new Failure(
       'limit',
-      `This team has had ${MAX_ASSIGNMENTS} assignments. Create a new team for more.`,
+      `A team can have ${MAX_ASSIGNMENTS} assignments in all. Create a new team for more.`,
     );
-  }
 }
 
 async function inTeam(db: Firestore, teamId: string, uids: string[]): Promise<string[]> {

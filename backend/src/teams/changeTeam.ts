@@ -3,16 +3,20 @@ import { changeTeam, type TeamChange } from '@stepwell/domain/teams/changes';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { managedTeam } from './access';
-import { addPeople, assign, finishDelivery, moveDueDate, withdraw } from './assignments';
+import { assign, assignTogether, finishDelivery, moveDueDate, withdraw } from './assignments';
+import { carryOver } from './carryOver';
 import { closeTeam, createTeam, eraseTeam, renameTeam, replaceCode } from './lifecycle';
-import { removeMember } from './members';
+import { letBackIn, removeMember } from './members';
 import { refreshName } from './names';
 import { observe, strikeOut } from './observations';
 import { decide } from './reviews';
 import { handOver, setRole } from './staff';
+import { waitingWorkEndedBy } from './waitingWork';
 
 export function makeChangeTeam(ports: CoursePorts) {
   return endpoint(changeTeam, async ({ uid }, change) => {
+    const waitingWork = await waitingWorkEndedBy(ports.db, uid, change);
+    if (waitingWork > 0) return { waitingWork };
     await apply(ports, uid, change);
     return {};
   });
@@ -41,16 +45,20 @@ async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promi
       return eraseTeam(ports, change.teamId);
     case 'removeMember':
       await managedTeam(db, uid, change.teamId);
-      await removeMember(ports, change.teamId, change.memberId);
+      await removeMember(ports, change.teamId, change.memberId, { removed: change.memberId !== uid });
       // Someone who is removed must not go on reading the team as its manager or assessor.
       if (change.memberId !== uid) await setRole(ports, uid, { ...change, action: 'setRole', role: null });
       return;
+    case 'letBackIn':
+      return letBackIn(ports, uid, change);
     case 'leave':
       return removeMember(ports, change.teamId, uid);
     case 'assign':
       return assign(ports, uid, change);
-    case 'addPeople':
-      return addPeople(ports, uid, change);
+    case 'assignTogether':
+      return assignTogether(ports, uid, change);
+    case 'carryOver':
+      return carryOver(ports, uid, change);
     case 'moveDueDate':
       return moveDueDate(ports, uid, change);
     case 'withdraw':

@@ -1,24 +1,22 @@
 import { chunked } from '@stepwell/domain/core/lists';
-import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
-import type { Completion } from '@stepwell/domain/teams/standing';
+import type { CourseOutline } from '@stepwell/domain/courses/outline';
+import { assignmentSchema } from '@stepwell/domain/teams/assignment';
 import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { readOutline } from '../courses/store';
+import { recount } from './recount';
 import { settle } from './settle';
 import { assignmentRefs, teamRefs, type AssignmentKey } from './store';
 
 const PEOPLE_PER_TRANSACTION = 100;
 
 /** Settles any number of people, a transaction at a time. */
-export async function settleAll(
-  ports: CorePorts,
-  assignment: Assignment,
-  uids: string[],
-  earlierPasses?: Completion[],
-): Promise<void> {
-  const outline = await readOutline(ports.db, assignment.courseId);
+export async function settleAll(ports: CorePorts, key: AssignmentKey, uids: string[]): Promise<void> {
+  const outlines: Record<string, Promise<CourseOutline>> = {};
+  const outlineOf = (courseId: string) => (outlines[courseId] ??= readOutline(ports.db, courseId));
   for (const some of chunked(uids, PEOPLE_PER_TRANSACTION)) {
-    await settle(ports, assignment, { uids: some, outline, earlierPasses });
+    const recounts = await settle(ports, key, some, outlineOf);
+    await Promise.all(recounts.map((person) => recount(ports.db, key, person)));
   }
 }
 
@@ -32,9 +30,11 @@ export async function deliver(ports: CorePorts, key: AssignmentKey): Promise<voi
   const assignment = parsed(assignmentSchema, stored);
   if (!assignment || assignment.delivered) return;
 
-  const everyone = async () =>
-    (await teamRefs(db, key.teamId).members.select().get()).docs.map(({ id }) => id);
-  await settleAll(ports, assignment, assignment.memberIds ?? (await everyone()));
+  const { memberIds } = assignment;
+  // Someone who has a standing may have been taken off the list.
+  const list = memberIds ? assignmentRefs(db, key).standings : teamRefs(db, key.teamId).members;
+  const { docs } = await list.select().get();
+  await settleAll(ports, assignment, [...new Set([...(memberIds ?? []), ...docs.map(({ id }) => id)])]);
 
   await db.runTransaction(async (transaction) => {
     const { updateTime } = await transaction.get(stored.ref);

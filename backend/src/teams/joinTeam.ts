@@ -4,15 +4,17 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { joinTeam } from '@stepwell/domain/teams/changes';
+import { leaverSchema, type Leaver } from '@stepwell/domain/teams/leaving';
 import { listed } from '@stepwell/domain/teams/person';
 import { staffListSchema } from '@stepwell/domain/teams/roles';
 import { MAX_MEMBERS, MAX_TEAMS, type Member, type Team } from '@stepwell/domain/teams/team';
+import { FieldValue, type DocumentSnapshot } from 'firebase-admin/firestore';
 import { z } from 'zod';
-import { inAccountTransaction, ownRef, parsed } from '../core/documents';
+import { inAccountTransaction, ownRef, parsed, readAll } from '../core/documents';
 import { endpoint, type CorePorts } from '../core/endpoint';
 import { settleAll } from './deliver';
-import { joinedTeams, passesIn } from './members';
-import { namedStaff } from './names';
+import { joinedTeams } from './members';
+import { namedStaff, refreshName } from './names';
 import { assignmentsOf, codeRef, findTeam, teamRefs } from './store';
 import { addToTally, countMembers } from './tallies';
 
@@ -33,12 +35,13 @@ export function makeJoinTeam(ports: CorePorts) {
     ]);
     const about = { teamId: team.id, teamName: team.name, managerName: staff[0]?.name ?? '', staff };
     const isMember = member.get('leaving') === false;
-    if (!isMember) await checkRoom(ports, uid, team);
+    if (!isMember) await checkMayJoin(ports, uid, team);
     if (!isMember && !confirm) return { outcome: 'preview' as const, ...about };
 
     const joined = !isMember && (await addMember(ports, uid, team));
     // For a member too, so that entering the code again finishes a join that was cut short.
     await receiveAssignments(ports, uid, team.id);
+    await refreshName(ports, uid);
     return { outcome: joined ? ('joined' as const) : ('alreadyMember' as const), ...about };
   });
 }
@@ -61,8 +64,12 @@ async function teamWithCode({ db, now }: CorePorts, uid: string, code: string): 
   return team;
 }
 
-async function checkRoom({ db }: CorePorts, uid: string, team: Team): Promise<void> {
-  const [members, teams] = await Promise.all([countMembers(db, team.id), joinedTeams(db, uid)]);
+async function checkMayJoin({ db }: CorePorts, uid: string, team: Team): Promise<void> {
+  const [members, teams] = await Promise.all([
+    countMembers(db, team.id),
+    joinedTeams(db, uid),
+    teamRefs(db, team.id).leavers.doc(uid).get().then(unlessRemoved),
+  ]);
   if (members >= MAX_MEMBERS) throw new Failure('limit', 'This team is full. Please tell your manager.');
   if (teams.length >= MAX_TEAMS)
     throw new Failure('limit', `You are in ${MAX_TEAMS} teams. Leave one first.`);
@@ -72,30 +79,51 @@ async function checkRoom({ db }: CorePorts, uid: string, team: Team): Promise<vo
 function addMember({ db, now }: CorePorts, uid: string, { id: teamId, joinCode }: Team): Promise<boolean> {
   const refs = teamRefs(db, teamId);
   return inAccountTransaction(db, uid, async (transaction, account) => {
-    const [team, existing] = await transaction.getAll(refs.team, refs.members.doc(uid));
+    const [team, existing, left] = await transaction.getAll(
+      refs.team,
+      refs.members.doc(uid),
+      refs.leavers.doc(uid),
+    );
     if (team?.get('joinCode') !== joinCode) throw new Failure('notFound', UNKNOWN_CODE);
     if (existing?.get('leaving') === false) return false;
 
+    const leaver = unlessRemoved(left);
     const { displayName: name, email } = accountSchema.parse(account.data());
+    // Someone who comes back starts under the name that they left with, so that a change of it is noted.
     const member: Member = {
       v: 1,
-      ...listed({ uid, name, email }),
+      ...listed({ uid, name, ...leaver, email }),
       teamId,
-      joinedOn: ukDateOf(now()),
+      joinedOn: leaver?.joinedOn ?? ukDateOf(now()),
       leaving: false,
     };
+    const chosenFor = await readAll(
+      transaction,
+      (leaver?.chosenFor ?? []).map((id) => refs.assignments.doc(id)),
+    );
+    for (const assignment of chosenFor.filter(
+      (stored) => stored.get('memberIds') && !stored.get('withdrawnOn'),
+    ))
+      transaction.update(assignment.ref, { memberIds: FieldValue.arrayUnion(uid) });
+    if (leaver) transaction.delete(refs.leavers.doc(uid));
     transaction.set(refs.members.doc(uid), member);
     if (!existing?.exists) addToTally(transaction, refs.tallies, uid, { members: 1 });
     return true;
   });
 }
 
+function unlessRemoved(stored: DocumentSnapshot | undefined): Leaver | null {
+  const leaver = parsed(leaverSchema, stored);
+  if (leaver?.removed)
+    throw new Failure(
+      'conflict',
+      'You were removed from this team. Ask a manager to let you back in, then try again.',
+    );
+  return leaver;
+}
+
 async function receiveAssignments(ports: CorePorts, uid: string, teamId: string): Promise<void> {
-  const [assignments, passes] = await Promise.all([
-    assignmentsOf(ports.db, teamId),
-    passesIn(ports.db, teamId, uid),
-  ]);
-  for (const assignment of assignments.filter(({ withdrawnOn }) => !withdrawnOn)) {
-    await settleAll(ports, assignment, [uid], passes);
-  }
+  const assignments = await assignmentsOf(ports.db, teamId);
+  for (const assignment of assignments.filter(({ withdrawnOn }) => !withdrawnOn))
+    await settleAll(ports, assignment, [uid]);
 }

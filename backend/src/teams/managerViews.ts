@@ -68,9 +68,13 @@ async function openAssignment({ db, now }: CorePorts, team: Team, id: string) {
   return { ...refs, assignment, asOf: assignment.withdrawnOn ?? ukDateOf(now()) };
 }
 
-/** A closed team learns nothing new about the people who were in it. */
-async function named<Row extends Person>(ports: CorePorts, team: Team, rows: Row[]): Promise<Row[]> {
-  return team.closedOn ? rows : withCurrentNames(ports, rows);
+/** A closed team, or a withdrawn assignment, learns nothing new about the people who were in it. */
+async function named<Row extends Person>(
+  ports: CorePorts,
+  endedOn: string | null,
+  rows: Row[],
+): Promise<Row[]> {
+  return endedOn ? rows : withCurrentNames(ports, rows);
 }
 
 export async function readDashboard(ports: CorePorts, team: Team, input: InputOf<typeof dashboardView>) {
@@ -85,13 +89,18 @@ export async function readDashboard(ports: CorePorts, team: Team, input: InputOf
 export async function readStandings(ports: CorePorts, team: Team, input: InputOf<typeof standingsView>) {
   const opened = await openAssignment(ports, team, input.assignmentId);
   const { rows, next } = await listStandings(ports.db, opened, input);
-  return { rows: (await named(ports, team, rows)).map((row) => standingRow(row, opened.asOf)), next };
+  return {
+    rows: (await named(ports, opened.assignment.withdrawnOn, rows)).map((row) =>
+      standingRow(row, opened.asOf),
+    ),
+    next,
+  };
 }
 
 export async function readMembers(ports: CorePorts, team: Team, input: InputOf<typeof membersView>) {
   const { members } = teamRefs(ports.db, team.id);
   const { rows, next } = await listPeople(memberSchema, members, { ...input, order: ['sortName'] });
-  return { rows: await named(ports, team, rows), next };
+  return { rows: await named(ports, team.closedOn, rows), next };
 }
 
 export function readRecords({ db }: CorePorts, team: Team, input: InputOf<typeof recordsView>) {
@@ -114,7 +123,7 @@ export async function readExport(
   }
   const { assignment, standings, asOf } = await openAssignment(ports, team, assignmentId);
   const { rows, next } = await readPage(standingSchema, standings, { ...part, order: ['sortName'] });
-  const table = (await named(ports, team, rows)).map((row) => standingRow(row, asOf));
+  const table = (await named(ports, assignment.withdrawnOn, rows)).map((row) => standingRow(row, asOf));
   const heading = { teamName: team.name, title: assignment.title, asOf };
   const csv = standingsCsv(heading, table, await renewedPasses(db, assignment, table));
   return { csv, rowCount: rows.length, next, asOf };

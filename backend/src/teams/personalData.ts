@@ -7,10 +7,10 @@ import { forgetReviewer } from '../assessments/review';
 import { parsed } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { eraseTeam } from './lifecycle';
-import { removeMember } from './members';
+import { everyStandingOf, forgetMember, teamsLeftBy } from './members';
 import { forgetSigner, whereSigned } from './signers';
 import { staffedBy } from './staff';
-import { completionsOf, findTeam, membershipsOf, observationsOf, readEach, teamRefs, workOf } from './store';
+import { completionsOf, findTeam, membershipsOf, observationsOf, readEach, teamRefs } from './store';
 
 /**
  * Removes someone from every team, records included. A team with no other manager is erased, because its members
@@ -20,7 +20,7 @@ import { completionsOf, findTeam, membershipsOf, observationsOf, readEach, teamR
 export async function forgetTeamsOf(ports: CorePorts, uid: string): Promise<void> {
   const { db } = ports;
   for (const { id } of (await staffedBy(db, uid).get()).docs) await leaveStaff(ports, id, uid);
-  for (const { teamId } of await membershipsOf(db, uid)) await removeMember(ports, teamId, uid);
+  await forgetMember(ports, uid);
   for (const records of [completionsOf(db, uid), observationsOf(db, uid)])
     await Promise.all((await records.get()).docs.map(({ ref }) => ref.delete()));
   await forgetSigner(db, uid);
@@ -40,9 +40,10 @@ async function leaveStaff(ports: CorePorts, teamId: string, uid: string): Promis
 
 /** What teams hold about one person, for their data export. Other people appear only as signers. */
 export async function teamDataOf({ db, now }: CorePorts, uid: string) {
-  const [staffed, members, completions, observations] = await Promise.all([
+  const [staffed, members, left, completions, observations] = await Promise.all([
     readEach(teamSchema, staffedBy(db, uid)),
     membershipsOf(db, uid),
+    teamsLeftBy(db, uid),
     readEach(completionRowSchema, completionsOf(db, uid)),
     readEach(observationRowSchema, observationsOf(db, uid)),
   ]);
@@ -52,20 +53,18 @@ export async function teamDataOf({ db, now }: CorePorts, uid: string) {
     closedOn,
     role: roleIn(staff, uid),
   }));
-  const memberships = members.map(async ({ teamId, name, email, joinedOn }) => ({
+  const memberships = [...members, ...left].map(async ({ teamId, name, email, joinedOn, ...rest }) => ({
     team: (await findTeam(db, teamId))?.name ?? null,
     name,
     email,
     joinedOn,
-    assignments: (await workOf(db, teamId, uid)).flatMap(
-      ({ assignment: { title, withdrawnOn }, standing }) =>
-        standing
-          ? {
-              title,
-              ...standingRow(standing, withdrawnOn ?? ukDateOf(now())),
-              firstScores: standing.firstScores,
-            }
-          : [],
+    ...('leftOn' in rest && { leftOn: rest.leftOn, removed: rest.removed }),
+    assignments: (await everyStandingOf(db, teamId, uid)).map(
+      ({ assignment: { title, withdrawnOn }, standing }) => ({
+        title,
+        ...standingRow(standing, withdrawnOn ?? ukDateOf(now())),
+        firstScores: standing.firstScores,
+      }),
     ),
   }));
   return {

@@ -2,6 +2,7 @@ import { defineCallable, type Callable } from '@stepwell/domain/core/callable';
 import { inspectionView, observationsView, staffView } from '@stepwell/domain/teams/recordViews';
 import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
 import type { Team } from '@stepwell/domain/teams/team';
+import { gridView, leaversView } from '@stepwell/domain/teams/trainingViews';
 import {
   dashboardView,
   exportView,
@@ -23,6 +24,7 @@ import { readMembership, readMyTeams } from './memberViews';
 import { namedStaff } from './names';
 import { readObservations } from './observations';
 import { readEvidence, readQueue, readWork } from './reviews';
+import { readGrid, readLeavers } from './trainingViews';
 
 type ViewInput = z.ZodObject<{ view: z.ZodLiteral<string> }>;
 
@@ -57,6 +59,8 @@ export function makeReadTeams(ports: AssessmentPorts) {
     membership: open(membershipView, (uid, { teamId }) => readMembership(ports, uid, teamId)),
     team: forStaff(teamView, readTeam),
     dashboard: forManager(dashboardView, readDashboard),
+    grid: forManager(gridView, readGrid),
+    leavers: forManager(leaversView, readLeavers),
     standings: forManager(standingsView, readStandings),
     members: forStaff(membersView, readMembers),
     records: forManager(recordsView, readRecords),

@@ -1,6 +1,9 @@
+import { MINUTE_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
+import { groupBy } from '@stepwell/domain/core/lists';
 import { UK_TIME_ZONE, ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
+import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { parsed } from '../core/documents';
@@ -11,30 +14,53 @@ import { deliver, settleAll } from './deliver';
 import { assignmentRefs } from './store';
 import { compactTally } from './tallies';
 
-/** Gives a fresh pathway to everyone whose pass is about to run out. */
+const RENEWALS_AT_ONCE = 100;
+const DELIVERIES_AT_ONCE = 20;
+/** The function has nine minutes. Nothing new is begun after these, and what is left waits a night. */
+const MINUTES_FOR = { renewals: 5, deliveries: 7 };
+
+/** Gives a fresh pathway to those whose pass is about to run out. Any more than one batch wait for the next call. */
 export async function startDueRenewals(ports: CoursePorts, assignment: Assignment): Promise<void> {
   if (!assignment.renewMonths || assignment.withdrawnOn) return;
-  const { standings } = assignmentRefs(ports.db, assignment);
-  const { docs } = await standings.where('renewOn', '<=', ukDateOf(ports.now())).select().get();
+  const { docs } = await dueToRenew(ports, assignmentRefs(ports.db, assignment).standings).get();
   const uids = docs.map(({ id }) => id);
   if (uids.length > 0) await renew(ports, assignment, uids);
 }
 
-export async function renew(ports: CoursePorts, assignment: Assignment, uids: string[]): Promise<void> {
-  await settleAll(ports, await onLatestCourse(ports, assignment), uids);
+/** The longest wait first. */
+function dueToRenew({ now }: CoursePorts, standings: Query): Query {
+  return standings
+    .where('renewOn', '<=', ukDateOf(now()))
+    .orderBy('renewOn')
+    .select('renewOn')
+    .limit(RENEWALS_AT_ONCE);
 }
 
-/** Guidance changes, so a renewal is on today's course. A goal that has left the catalogue keeps its last one. */
-async function onLatestCourse(ports: CoursePorts, assignment: Assignment): Promise<Assignment> {
-  const { goalType, goalRef } = assignment;
+/** Guidance changes, so a renewal is on today's course. */
+export async function renew(ports: CoursePorts, assignment: Assignment, uids: string[]): Promise<void> {
+  const courseId = await latestCourseId(ports, assignment);
+  if (courseId !== assignment.courseId)
+    await assignmentRefs(ports.db, assignment).assignment.update({ courseId });
+  await settleAll(ports, assignment, uids);
+}
+
+/** A goal that has left the catalogue keeps its last course. */
+export async function latestCourseId(ports: CoursePorts, { goalType, goalRef, courseId }: Assignment) {
   const latest = await ensureCourse(ports, { goalType, goalRef }).catch((error: unknown) => {
     if (isFailure(error, 'notFound', 'conflict')) return null;
     throw error;
   });
-  const courseId = latest?.outline.id ?? assignment.courseId;
-  if (courseId !== assignment.courseId)
-    await assignmentRefs(ports.db, assignment).assignment.update({ courseId });
-  return { ...assignment, courseId };
+  return latest?.outline.id ?? courseId;
+}
+
+/** By cursor, so that a document which keeps failing is passed over and not read for ever. */
+async function* batchesOf(limited: Query): AsyncGenerator<QueryDocumentSnapshot[]> {
+  for (
+    let { docs } = await limited.get();
+    docs.length > 0;
+    { docs } = await limited.startAfter(docs.at(-1)).get()
+  )
+    yield docs;
 }
 
 /**
@@ -43,26 +69,46 @@ async function onLatestCourse(ports: CoursePorts, assignment: Assignment): Promi
  */
 export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Deployment, 'region'>) {
   const { db, now } = ports;
+
+  async function tend(
+    found: Query,
+    pathOf: (stored: QueryDocumentSnapshot) => string,
+    until: number,
+    work: (assignment: Assignment, ids: string[]) => Promise<void>,
+  ) {
+    for await (const batch of batchesOf(found)) {
+      for (const [path, docs] of groupBy(batch, pathOf)) {
+        if (now() >= until) return logger.warn(`Out of time before ${path}`);
+        try {
+          const assignment = parsed(assignmentSchema, await db.doc(path).get());
+          if (!assignment) continue;
+          await work(
+            assignment,
+            docs.map(({ id }) => id),
+          );
+          await compactTally(db, assignmentRefs(db, assignment).tallies);
+        } catch (error) {
+          // One team's trouble must not hold up the others.
+          logger.error(`Could not renew ${path}`, error);
+        }
+      }
+    }
+  }
+
   const when = { schedule: 'every day 04:00', timeZone: UK_TIME_ZONE };
   return onSchedule({ ...when, region, memory: '512MiB', timeoutSeconds: 540 }, async () => {
-    const [renewing, undelivered] = await Promise.all([
-      db.collectionGroup('standings').where('renewOn', '<=', ukDateOf(now())).select().get(),
-      db.collectionGroup('assignments').where('delivered', '==', false).select().get(),
-    ]);
-    const paths = new Set([
-      ...renewing.docs.flatMap(({ ref }) => ref.parent.parent?.path ?? []),
-      ...undelivered.docs.map(({ ref }) => ref.path),
-    ]);
-    // One team's trouble must not hold up the others.
-    for (const path of paths)
-      await tend(ports, path).catch((error) => logger.error(`Could not renew ${path}`, error));
+    const start = now();
+    await tend(
+      dueToRenew(ports, db.collectionGroup('standings')),
+      ({ ref }) => ref.parent.parent?.path ?? '',
+      start + MINUTES_FOR.renewals * MINUTE_MS,
+      (assignment, uids) => renew(ports, assignment, uids),
+    );
+    await tend(
+      db.collectionGroup('assignments').where('delivered', '==', false).select().limit(DELIVERIES_AT_ONCE),
+      ({ ref }) => ref.path,
+      start + MINUTES_FOR.deliveries * MINUTE_MS,
+      (assignment) => deliver(ports, assignment),
+    );
   });
-}
-
-async function tend(ports: CoursePorts, path: string): Promise<void> {
-  const assignment = parsed(assignmentSchema, await ports.db.doc(path).get());
-  if (!assignment) return;
-  await startDueRenewals(ports, assignment);
-  await deliver(ports, assignment);
-  await compactTally(ports.db, assignmentRefs(ports.db, assignment).tallies);
 }

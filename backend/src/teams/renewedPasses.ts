@@ -1,12 +1,8 @@
-import { chunked } from '@stepwell/domain/core/lists';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
 import { isRenewing, type StandingRow } from '@stepwell/domain/teams/rows';
-import { completionSchema, type Completion } from '@stepwell/domain/teams/standing';
+import type { Completion } from '@stepwell/domain/teams/standing';
 import type { Firestore } from 'firebase-admin/firestore';
-import { readEach, teamRefs } from './store';
-
-/** Firestore's limit for one query. */
-const PEOPLE_A_QUERY = 30;
+import { passesIn } from './readPeople';
 
 /** By person, the pass that they are renewing. Their standing holds only the new round's marks. */
 export async function renewedPasses(
@@ -15,12 +11,8 @@ export async function renewedPasses(
   rows: StandingRow[],
 ): Promise<Map<string, Completion>> {
   const passedOn = new Map(rows.filter(isRenewing).map(({ uid, completedOn }) => [uid, completedOn]));
-  const found = await Promise.all(
-    chunked([...passedOn.keys()], PEOPLE_A_QUERY).map((uids) =>
-      readEach(completionSchema, teamRefs(db, teamId).completions.where('uid', 'in', uids)),
-    ),
-  );
-  const passes = found.flat().filter(({ uid, completedOn }) => completedOn === passedOn.get(uid));
+  const found = await passesIn(db, teamId, ...passedOn.keys());
+  const passes = found.filter(({ uid, completedOn }) => completedOn === passedOn.get(uid));
   // A pass from an earlier assignment of the course counts, unless this one has its own.
   const ofCourse = [
     ...passes.filter((pass) => pass.title === title),

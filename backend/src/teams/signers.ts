@@ -59,6 +59,7 @@ async function unsign(db: Firestore, { teamId, uid, signerId }: Signer): Promise
     signOffsRef(db, teamId, uid),
     ...records.map(({ ref }) => ref),
     ...assignments.map((key) => assignmentRefs(db, key).standings.doc(uid)),
+    ...assignments.map((key) => assignmentRefs(db, key).shelved.doc(uid)),
   ];
   await db.runTransaction(async (transaction) => {
     for (const snapshot of await readAll(transaction, refs)) {

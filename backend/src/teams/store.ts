@@ -13,6 +13,7 @@ export function teamRefs(db: Firestore, teamId: string) {
     team,
     tallies: team.collection('tallies'),
     members: team.collection('members'),
+    leavers: team.collection('leavers'),
     assignments: team.collection('assignments'),
     completions: team.collection('completions'),
     reviews: team.collection('reviews'),
@@ -27,6 +28,7 @@ export function assignmentRefs(db: Firestore, { teamId, id }: AssignmentKey) {
   return {
     assignment,
     standings: assignment.collection('standings'),
+    shelved: assignment.collection('shelved'),
     tallies: assignment.collection('tallies'),
   };
 }

@@ -40,6 +40,10 @@ const examReportSchema = z.object({
 });
 export type ExamOutcome = z.infer<typeof examReportSchema>['outcome'];
 
+/** Something that a team did to a pathway, which Home tells its learner. */
+const newsSchema = z.object({ kind: z.enum(['withdrawn', 'removed', 'refitted']), on: localDateSchema });
+export type PathwayNews = z.infer<typeof newsSchema>;
+
 export const pathwaySchema = z.object({
   v: formatVersion(1),
   id: idSchema,
@@ -54,10 +58,18 @@ export const pathwaySchema = z.object({
   /** The pathway is complete when its lessons are done and these are passed. */
   requiredAssessmentIds: z.array(idSchema),
   assignment: z
-    .object({ id: idSchema, teamId: idSchema, teamName: z.string(), dueDate: localDateSchema })
+    .object({
+      id: idSchema,
+      teamId: idSchema,
+      teamName: z.string(),
+      dueDate: localDateSchema,
+      /** The due date is then the last day of their pass. */
+      renewal: z.boolean().optional(),
+    })
     .nullable(),
   /** Set when an assigned pathway becomes the learner's own. It names no team, because a team can be erased. */
   wasAssigned: z.boolean().optional(),
+  news: newsSchema.optional(),
   createdAt: instantSchema,
   ...planSchema.shape,
   examReport: examReportSchema.optional(),

@@ -2,11 +2,13 @@ import { z } from 'zod';
 import { goalKeySchema } from '../catalogue/goal';
 import { localDateSchema, type LocalDate } from '../core/dates';
 import { formatVersion, idSchema, instantSchema } from '../core/fields';
+import { isSameCourse } from '../courses/identity';
 import { assessmentTypeSchema } from '../courses/outline';
 
 export const MAX_OPEN_ASSIGNMENTS = 20;
 /** Open and withdrawn together. */
 export const MAX_ASSIGNMENTS = 200;
+export const MAX_COURSES_TOGETHER = 10;
 export const MAX_CHOSEN_PEOPLE = 500;
 export const RENEWAL_MONTHS = [6, 12, 24, 36] as const;
 
@@ -43,6 +45,8 @@ export const assignmentSchema = termsSchema.extend({
   memberIds: z.array(z.string()).nullable(),
   createdAt: instantSchema,
   withdrawnOn: localDateSchema.nullable(),
+  /** The last time that a manager asked everyone to take it again. No pass from before then counts. */
+  retake: z.object({ id: idSchema, on: localDateSchema }).optional(),
   /** False from the moment that it changes until the change has reached every member. */
   delivered: z.boolean(),
   /** The `NAME_KEYS` of its standings. */
@@ -50,9 +54,14 @@ export const assignmentSchema = termsSchema.extend({
 });
 export type Assignment = z.infer<typeof assignmentSchema>;
 
-export function dueDateFrom(today: LocalDate) {
+export function openAssignmentOf(assignments: Assignment[], courseId: string): Assignment | undefined {
+  return assignments.find((other) => !other.withdrawnOn && isSameCourse(other.courseId, courseId));
+}
+
+/** An assignment that is being edited can keep a date that has passed. */
+export function dueDateFrom(today: LocalDate, kept?: LocalDate) {
   return localDateSchema.refine(
-    (date) => date >= today,
+    (date) => date >= today || date === kept,
     'That date has passed. Choose today or a later date.',
   );
 }

@@ -1,10 +1,12 @@
 import { addDays, type LocalDate } from '../core/dates';
+import { ukDateOf } from '../core/ukTime';
 import type { Assignment } from './assignment';
+import { onRenewalPeriod, passThatCounts, withPass } from './passes';
 import { listed } from './person';
-import { RENEWAL_NOTICE_DAYS, type Completion, type Standing } from './standing';
+import type { Completion, Standing } from './standing';
 import type { Member } from './team';
 
-/** What someone gets if they join after the due date, so that nobody starts overdue. */
+/** The least time that anyone has if they get an assignment after the day that it was made. */
 export const LATE_JOINER_DAYS = 28;
 
 const NO_WORK = {
@@ -22,66 +24,90 @@ interface Facts {
   assignment: Assignment;
   member: Member | null;
   standing: Standing | null;
-  /** Their latest completion of this assignment, which still counts if they left and came back. */
-  earlierPass?: Completion;
+  /** Where they stood when they left the team, or were taken off the assignment. */
+  shelved?: Standing;
+  /** Their completions in this team, newest first. They matter only to someone who has no standing. */
+  passes?: Completion[];
   today: LocalDate;
   /** Used if a round starts. */
   newPathwayId: string;
 }
 
+export function isFor({ memberIds }: Assignment, member: Member | null): member is Member {
+  return !!member && !member.leaving && memberIds?.includes(member.uid) !== false;
+}
+
 /**
  * The standing that someone should have today, or null if the assignment is not for them. Assigning,
- * joining, moving a date, renewing, withdrawing and leaving all come down to this, so each is safe to repeat.
+ * joining, editing, renewing, withdrawing and leaving all come down to this, so each is safe to repeat.
  */
 export function rightfulStanding(facts: Facts): Standing | null {
-  const { assignment, member, standing, earlierPass, today, newPathwayId: pathwayId } = facts;
-  if (!member || member.leaving || assignment.memberIds?.includes(member.uid) === false) return null;
+  const { assignment, member, standing, shelved, today } = facts;
+  const { dueDate, renewMonths } = assignment;
   if (assignment.withdrawnOn)
     return standing && { ...standing, pathwayId: null, renewOn: null, waitingIds: [] };
+  if (!isFor(assignment, member)) return null;
 
-  const first = firstRound(assignment, member, pathwayId);
-  const current = standing ?? (earlierPass ? withPass({ ...first, pathwayId: null }, earlierPass) : first);
-  if (current.stage !== 'passed') return { ...current, dueOn: first.dueOn };
-  return isDueToRenew(current, today)
-    ? { ...current, ...NO_WORK, round: current.round + 1, pathwayId }
-    : current;
+  const known = standing ?? (shelved && { ...shelved, ...listed(member) });
+  const current = known ? afterRetake(known, facts) : firstStanding(member, facts);
+  if (current.stage !== 'passed') {
+    const { earliestDue = earliestDueFrom(member.joinedOn, assignment) } = current;
+    return { ...current, renewMonths, dueOn: dueDate > earliestDue ? dueDate : earliestDue };
+  }
+  if (isUnfinished(current)) return { ...current, renewMonths };
+  const passed = current.renewMonths === renewMonths ? current : onRenewalPeriod(current, renewMonths, today);
+  return isDueToRenew(passed, today) ? nextRound(passed, facts) : passed;
 }
+
+/** True of a renewal that is under way, too. */
+export const isUnfinished = ({ progress }: Standing) => progress < 100;
 
 export function isDueToRenew({ renewOn }: Standing, today: LocalDate): boolean {
   return renewOn !== null && renewOn <= today;
 }
 
-function firstRound(assignment: Assignment, member: Member, pathwayId: string): Standing {
-  const { id: assignmentId, teamId, dueDate, renewMonths } = assignment;
-  return {
+function earliestDueFrom(start: LocalDate, { retake, createdAt }: Assignment): LocalDate {
+  return start > (retake?.on ?? ukDateOf(createdAt)) ? addDays(start, LATE_JOINER_DAYS) : start;
+}
+
+function firstStanding(member: Member, { assignment, passes = [], today, newPathwayId }: Facts): Standing {
+  const { id: assignmentId, teamId, dueDate, renewMonths, retake } = assignment;
+  const first: Standing = {
     v: 1,
     ...listed(member),
     ...NO_WORK,
+    ...(retake && { retakeId: retake.id }),
     teamId,
     assignmentId,
     round: 1,
-    pathwayId,
+    pathwayId: newPathwayId,
     stage: 'notStarted',
-    dueOn: member.joinedOn > dueDate ? addDays(member.joinedOn, LATE_JOINER_DAYS) : dueDate,
+    dueOn: dueDate,
+    earliestDue: earliestDueFrom(today, assignment),
     renewMonths,
     completedOn: null,
     late: false,
   };
+  const pass = passThatCounts(passes, assignment, today);
+  return pass ? onRenewalPeriod(withPass({ ...first, pathwayId: null }, pass), renewMonths, today) : first;
 }
 
-export function withPass(standing: Standing, completion: Completion): Standing {
-  const { round, results, score, attempts, completedOn, late, validUntil } = completion;
+function nextRound(standing: Standing, { newPathwayId }: Facts): Standing {
+  return { ...standing, ...NO_WORK, round: standing.round + 1, pathwayId: newPathwayId };
+}
+
+/** A retake ends each pass, once. Anyone who is part of the way through carries on. */
+function afterRetake(standing: Standing, facts: Facts): Standing {
+  const { assignment, today } = facts;
+  if (!assignment.retake || standing.retakeId === assignment.retake.id) return standing;
+  const asked = { ...standing, retakeId: assignment.retake.id };
+  if (asked.stage !== 'passed') return asked;
+  const round = isUnfinished(asked) ? asked : nextRound(asked, facts);
   return {
-    ...standing,
-    round,
-    results,
-    score,
-    attempts,
-    completedOn,
-    late,
-    stage: 'passed',
-    progress: 100,
-    dueOn: validUntil,
-    renewOn: validUntil && addDays(validUntil, -RENEWAL_NOTICE_DAYS),
+    ...round,
+    stage: round.results.length > 0 ? 'inProgress' : 'notStarted',
+    earliestDue: earliestDueFrom(today, assignment),
+    completedOn: null,
+    late: false,
   };
 }

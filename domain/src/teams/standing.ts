@@ -50,6 +50,10 @@ export const standingSchema = roundSchema.extend({
   stage: stageSchema,
   /** When the next pass is needed: the due date at first, and then the last day of each pass. */
   dueOn: localDateSchema.nullable(),
+  /** No change of due date can ask for this round sooner. Standings from 1.0.0 go by the joining date. */
+  earliestDue: localDateSchema.optional(),
+  /** The last retake that has reached them. */
+  retakeId: idSchema.optional(),
   renewMonths: renewMonthsSchema,
   /** When the next round starts. */
   renewOn: localDateSchema.nullable(),

@@ -42,6 +42,8 @@ export const memberSchema = listedPersonSchema.extend({
   joinedOn: localDateSchema,
   /** Set first and deleted last, so that leaving can be finished after a failure. */
   leaving: z.boolean(),
+  /** Set with `leaving`, when a manager is the cause. */
+  removed: z.boolean().optional(),
 });
 export type Member = z.infer<typeof memberSchema>;
 

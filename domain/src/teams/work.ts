@@ -1,6 +1,5 @@
-import { addMonths } from 'date-fns/addMonths';
 import type { Attempt } from '../assessments/attempt';
-import { atLocalTime, localDateOf, type LocalDate } from '../core/dates';
+import type { LocalDate } from '../core/dates';
 import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
 import { courseMapOf } from '../pathways/courseMap';
@@ -8,7 +7,7 @@ import type { ProgressEvent } from '../progress/event';
 import { scoreToShow } from '../progress/proof';
 import type { PathwayCourse } from '../progress/reducer';
 import type { PathwayProgress } from '../progress/state';
-import { withPass } from './rounds';
+import { passEnd, withPass } from './passes';
 import { completionSchema, type Completion, type Result, type Standing } from './standing';
 
 /** Progress moves in coarse steps, so that watching it does not show how long someone's sessions are. */
@@ -23,7 +22,8 @@ export interface Work extends PathwayCourse, ForTeam {
   earlier: PathwayProgress;
   /** With the event already counted. */
   progress: PathwayProgress;
-  event: ProgressEvent;
+  /** None when work that is already counted is measured against new terms. */
+  event?: ProgressEvent;
   /** The UK date on which the server received the work. */
   receivedOn: LocalDate;
 }
@@ -49,7 +49,6 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
   if (!progress.completedOn) return { standing };
 
   const dueOn = standing.dueOn ?? workedOn;
-  const { renewMonths } = standing;
   const completion = completionSchema.parse({
     ...standing,
     id: pathway.id,
@@ -58,7 +57,7 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
     completedOn: workedOn,
     dueOn,
     late: workedOn > dueOn,
-    validUntil: renewMonths && localDateOf(addMonths(atLocalTime(workedOn), renewMonths)),
+    validUntil: passEnd(workedOn, standing.renewMonths),
   } satisfies Completion);
   return { standing: withPass(standing, completion), completion };
 }
@@ -82,7 +81,7 @@ function resultsOf(
 }
 
 function withNews(result: Result, { event, decision }: Work): Result {
-  if (event.type !== 'attempt' || event.assessmentId !== result.id) return result;
+  if (event?.type !== 'attempt' || event.assessmentId !== result.id) return result;
   if (!decision?.approved || !decision.reviewerId) return result;
   return { ...result, signedOff: { uid: decision.reviewerId, name: decision.reviewerName, at: decision.at } };
 }
@@ -104,7 +103,7 @@ function percentDone({ pathway, outline, progress }: Work, results: Result[]): n
   return PROGRESS_STEP * Math.floor(((100 / PROGRESS_STEP) * done) / (lessons + results.length));
 }
 
-function conceptPercentages(event: ProgressEvent): Record<string, number> {
-  const shares = event.type === 'attempt' ? Object.entries(event.conceptScores) : [];
+function conceptPercentages(event?: ProgressEvent): Record<string, number> {
+  const shares = event?.type === 'attempt' ? Object.entries(event.conceptScores) : [];
   return Object.fromEntries(shares.map(([id, share]) => [id, Math.round(100 * share)]));
 }

@@ -1,6 +1,6 @@
 import { STANDARD_PLAN } from '../../src/adaptation/planTeaching';
 import type { CourseOutline } from '../../src/courses/outline';
-import { assignedPathway } from '../../src/teams/assignedPathway';
+import { assignedPathway, linkTo } from '../../src/teams/assignedPathway';
 import type { Assignment } from '../../src/teams/assignment';
 import { listed } from '../../src/teams/person';
 import { rightfulStanding } from '../../src/teams/rounds';
@@ -43,7 +43,7 @@ export const ASSIGNMENT: Assignment = {
   renewMonths: 6,
   extraProof: [],
   memberIds: null,
-  createdAt: 0,
+  createdAt: Date.parse(TODAY),
   withdrawnOn: null,
   delivered: true,
 };
@@ -66,14 +66,16 @@ export const FACTS = {
 
 export const NEW_STANDING = standingSchema.parse(rightfulStanding(FACTS));
 
-export function pathwayFor(changes: Partial<Parameters<typeof assignedPathway>[0]> = {}) {
+export const linkFor = (dueOn) => linkTo(ASSIGNMENT, { ...NEW_STANDING, dueOn });
+
+export function pathwayFor({ dueDate = ASSIGNMENT.dueDate, ...changes } = {}) {
   return assignedPathway({
     id: 'p1',
     userId: 'ann',
     createdAt: 0,
     assignment: ASSIGNMENT,
     outline: outlineWith(28),
-    dueDate: ASSIGNMENT.dueDate,
+    link: linkFor(dueDate),
     today: TODAY,
     teaching: STANDARD_PLAN,
     ...changes,

@@ -72,6 +72,8 @@ export const ADDRESSES: Record<ScreenName, Address> = {
   RecordObservation: { path: 'teams/observations/:teamId/:memberId/new', title: 'New observation' },
   ChooseTraining: { path: 'teams/manage/:teamId/assign', title: 'Choose training' },
   AssignTraining: { path: 'teams/manage/:teamId/assign/:goalType/:goalRef', title: 'Assign training' },
+  AssignInduction: { path: 'teams/manage/:teamId/induction', title: 'Induction' },
+  TeamGrid: { path: 'teams/manage/:teamId/grid', title: 'People by course' },
   ReviewWork: { path: 'teams/manage/:teamId/review/:reviewId', title: 'Review work' },
   TeamExport: { path: 'teams/manage/:teamId/export', title: 'Export' },
 

@@ -84,7 +84,9 @@ export type LearnerParams = {
   Observations: { teamId: string; memberId: string };
   RecordObservation: { teamId: string; memberId: string };
   ChooseTraining: { teamId: string };
-  AssignTraining: { teamId: string } & GoalKey;
+  AssignTraining: { teamId: string; assignmentId?: string } & GoalKey;
+  AssignInduction: { teamId: string };
+  TeamGrid: { teamId: string };
   ReviewWork: { teamId: string; reviewId: string };
   /** With no assignment, it exports the team's completion records. */
   TeamExport: { teamId: string; assignmentId?: string };

@@ -48,12 +48,14 @@ import { SettingsScreen } from './settings/SettingsScreen';
 import { ActivitiesScreen } from './suggestions/ActivitiesScreen';
 import { JobsForYouScreen } from './suggestions/JobsForYouScreen';
 import { SavedJobsScreen } from './suggestions/SavedJobsScreen';
+import { AssignInductionScreen } from './teams/AssignInductionScreen';
 import { AssignTrainingScreen } from './teams/AssignTrainingScreen';
 import { ChooseTrainingScreen } from './teams/ChooseTrainingScreen';
 import { JoinTeamScreen } from './teams/JoinTeamScreen';
 import { MembershipScreen } from './teams/MembershipScreen';
 import { ReviewWorkScreen } from './teams/ReviewWorkScreen';
 import { TeamStaffScreen } from './teams/TeamStaffScreen';
+import { TeamGridScreen } from './teams/TeamGridScreen';
 import { TeamInspectionScreen } from './teams/TeamInspectionScreen';
 import { ChooseObservedScreen } from './teams/ChooseObservedScreen';
 import { ObservationsScreen } from './teams/ObservationsScreen';
@@ -130,6 +132,8 @@ export const LEARNER_SCREENS: Screens<LearnerParams> = {
   RecordObservation: RecordObservationScreen,
   ChooseTraining: ChooseTrainingScreen,
   AssignTraining: AssignTrainingScreen,
+  AssignInduction: AssignInductionScreen,
+  TeamGrid: TeamGridScreen,
   ReviewWork: ReviewWorkScreen,
   TeamExport: TeamExportScreen,
 

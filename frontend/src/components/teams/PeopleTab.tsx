@@ -12,8 +12,9 @@ import { Section } from '../kit/Section';
 import { ConfirmChange } from './ConfirmChange';
 import { Initials } from './Initials';
 import { InviteCard } from './InviteCard';
+import { Leavers } from './Leavers';
 import { PeopleList } from './PeopleList';
-import { shortDate } from './teamWords';
+import { describePerson, shortDate } from './teamWords';
 
 export function PeopleTab({ team }: { team: TeamOverview }) {
   const listing = useListing();
@@ -41,7 +42,7 @@ export function PeopleTab({ team }: { team: TeamOverview }) {
                   key={member.uid}
                   leading={<Initials name={member.name} />}
                   title={member.name}
-                  detail={`${member.email}\nJoined ${shortDate(member.joinedOn)}`}
+                  detail={`${describePerson(member)}\nJoined ${shortDate(member.joinedOn)}`}
                   trailing={
                     !team.closedOn && (
                       <IconButton
@@ -58,10 +59,11 @@ export function PeopleTab({ team }: { team: TeamOverview }) {
           )}
         </PeopleList>
       </Section>
+      {!team.closedOn && <Leavers teamId={team.id} />}
       {removing && (
         <ConfirmChange
           title={`Remove ${removing.name}?`}
-          message="They keep their own work, and you keep the records of what they completed. To stop them joining again, replace the code in Team settings."
+          message="They keep their own work, and you keep the records of what they completed. They cannot join again until a manager lets them back in."
           confirmLabel="Remove from team"
           danger
           change={{ action: 'removeMember', teamId: team.id, memberId: removing.uid }}

@@ -13,15 +13,18 @@ export const WAITING = 'Waiting for review';
 
 interface StandingCardProps {
   title: string;
+  /** Under the title. */
+  note?: string;
   row: StandingRow;
   leading?: ReactNode;
   onPress: () => void;
 }
 
-export function StandingCard({ title, row, leading, onPress }: StandingCardProps) {
+export function StandingCard({ title, note, row, leading, onPress }: StandingCardProps) {
   const waiting = row.waitingIds.length > 0;
   const spoken = [
     title,
+    note,
     STATUS_NAMES[row.status],
     describeDates(row),
     describeMarks(row),
@@ -36,6 +39,11 @@ export function StandingCard({ title, row, leading, onPress }: StandingCardProps
             <Text variant="strong">{title}</Text>
             <StatusTag status={row.status} />
           </Row>
+          {!!note && (
+            <Text variant="small" tone="quiet">
+              {note}
+            </Text>
+          )}
           <ProgressBar label="Progress" share={row.progress / 100} hue={STATUS_LOOKS[row.status].hue} />
           <Stack gap="none">
             <Text variant="small">{describeMarks(row)}</Text>

@@ -43,7 +43,7 @@ const LISTS = [
 ] as const;
 
 const AFTERWARDS =
-  'A manager can add managers and assessors. Your team’s page always names them. You can leave at any time and keep all your work. The team keeps its record of what you completed, and its observations.';
+  'A manager can add managers and assessors. Your team’s page always names them. You can leave at any time and keep all your work. The team keeps its records of your training, its observations and the date that you left.';
 
 export const WHAT_IS_SHARED = [
   ...LISTS.flatMap(({ words, items }) => [words.title, ...items]),

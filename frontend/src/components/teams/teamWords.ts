@@ -1,9 +1,13 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { dateInWords } from '@stepwell/domain/core/dateWords';
-import { countOf, factLine } from '@stepwell/domain/core/wording';
+import { sum } from '@stepwell/domain/core/numbers';
+import { countOf, durationOf, factLine } from '@stepwell/domain/core/wording';
+import { LESSON_MINUTES, lessonsIn, type CourseOutline } from '@stepwell/domain/courses/outline';
 import type { Assignment } from '@stepwell/domain/teams/assignment';
+import type { Person } from '@stepwell/domain/teams/person';
+import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import { isRenewing, type StandingRow } from '@stepwell/domain/teams/rows';
-import { MAX_REVIEW_COUNT } from '@stepwell/domain/teams/views';
+import { MAX_REVIEW_COUNT, type Dashboard } from '@stepwell/domain/teams/views';
 
 const NOTHING_YET = '–';
 
@@ -14,6 +18,20 @@ export const reviewFigure = (count: number) =>
 
 export function renewalPeriod(months: number): string {
   return months % 12 === 0 ? countOf(months / 12, 'year') : countOf(months, 'month');
+}
+
+/** What goes under a name, to tell two people apart. */
+export const describePerson = (person: Person) =>
+  [person.email, nameChangeOf(person)].filter(Boolean).join('\n');
+
+export function describeSize(outlines: CourseOutline[]): string {
+  const lessons = outlines.flatMap((outline) => lessonsIn(outline)).length;
+  return `${countOf(lessons, 'AI-written lesson')} · about ${durationOf(lessons * LESSON_MINUTES)}`;
+}
+
+export function describeUpToDate(totals: Dashboard['totals']): string {
+  const everyone = countOf(sum(Object.values(totals)), 'person', 'people');
+  return `${(totals.passed + totals.expiring).toLocaleString('en-GB')} of ${everyone} up to date`;
 }
 
 export function describeTerms({ dueDate, renewMonths, memberIds, withdrawnOn }: Assignment): string {

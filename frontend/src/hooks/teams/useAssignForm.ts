@@ -1,46 +1,53 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { GoalKey } from '@stepwell/domain/catalogue/goal';
-import { addDays } from '@stepwell/domain/core/dates';
-import { dueDateFrom, termsSchema } from '@stepwell/domain/teams/assignment';
-import { useState } from 'react';
+import { addDays, type LocalDate } from '@stepwell/domain/core/dates';
+import { dueDateFrom, termsSchema, type Terms } from '@stepwell/domain/teams/assignment';
+import type { AskedChange } from '@stepwell/domain/teams/changes';
 import { useForm } from 'react-hook-form';
 import { useToast } from '../../components/kit/Toast';
-import { useGo } from '../../navigation/useGo';
-import { useServices } from '../app/useServices';
 import { useToday } from '../app/useToday';
 import { useChangeTeam } from './useChangeTeam';
 
 const SUGGESTED_DAYS = 28;
 
-export function useAssignForm(teamId: string, { goalType, goalRef }: GoalKey) {
-  const go = useGo();
+interface AssignForm {
+  /** The terms that are being edited. */
+  current?: Terms;
+  /** A due date that is allowed even if it has passed. */
+  keptDate?: LocalDate;
+  /** Whether anything has been chosen outside the terms. */
+  touched: boolean;
+  /** The change to send, or what stops it. */
+  changeFor: (terms: Terms) => AskedChange | string;
+  onDone: () => void;
+}
+
+export function useAssignForm({ current, keptDate, touched, changeFor, onDone }: AssignForm) {
   const toast = useToast();
   const today = useToday();
-  // One id for the whole form, so trying again after a failure finishes the same assignment.
-  const [assignmentId] = useState(useServices().newId);
+  const {
+    dueDate = addDays(today, SUGGESTED_DAYS),
+    renewMonths = null,
+    extraProof = [],
+    memberIds = null,
+  } = current ?? {};
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(termsSchema.extend({ dueDate: dueDateFrom(today) })),
-    defaultValues: {
-      dueDate: addDays(today, SUGGESTED_DAYS),
-      renewMonths: null,
-      extraProof: [],
-      memberIds: null,
-    },
+    resolver: zodResolver(termsSchema.extend({ dueDate: dueDateFrom(today, keptDate) })),
+    defaultValues: { dueDate, renewMonths, extraProof, memberIds },
   });
-  const assign = useChangeTeam(() => {
-    toast.show('Assigned. It is now on each person’s Home screen.');
-    go.backTo('Team', { teamId, assignmentId });
-  });
+  const sending = useChangeTeam(onDone);
   const submit = handleSubmit(
-    (terms) => assign.mutate({ action: 'assign', teamId, assignmentId, goalType, goalRef, ...terms }),
+    (terms) => {
+      const change = changeFor(terms);
+      return typeof change === 'string' ? toast.show(change) : sending.mutate(change);
+    },
     // The field with the error may be out of sight.
-    ({ dueDate, memberIds }) => toast.show(dueDate?.message ?? memberIds?.message ?? 'Check your choices.'),
+    (errors) => toast.show(errors.dueDate?.message ?? errors.memberIds?.message ?? 'Check your choices.'),
   );
+  const isSent = sending.isPending || (sending.isSuccess && !sending.waiting);
   return {
     control,
-    unsaved: formState.isDirty && !assign.isPending && !assign.isSuccess,
-    busy: assign.isPending,
-    error: assign.error,
+    sending,
+    unsaved: (formState.isDirty || touched) && !isSent,
     submit: () => void submit(),
   };
 }

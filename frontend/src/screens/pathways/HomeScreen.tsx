@@ -15,6 +15,7 @@ import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
 import { ModuleStrip } from '../../components/pathways/ModuleStrip';
 import { ManagedTeams } from '../../components/teams/ManagedTeams';
+import { TrainingNotices } from '../../components/teams/notices/TrainingNotices';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useRefreshOnReturn } from '../../hooks/app/useRefreshOnReturn';
 import { useNow, useToday } from '../../hooks/app/useToday';
@@ -50,6 +51,7 @@ export function HomeScreen() {
       {livePathways.data && progress ? (
         <>
           {livePathway ? <FirstCard livePathway={livePathway} /> : <FindGoalCard />}
+          <TrainingNotices livePathways={livePathways.data} />
           {livePathways.data.map((each) => (
             <LateNotice key={each.pathway.id} livePathway={each} />
           ))}

@@ -1,4 +1,6 @@
 import { GoalPicker } from '../../components/goals/GoalPicker';
+import { ListCard } from '../../components/kit/Card';
+import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/shell/Screen';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
@@ -15,6 +17,15 @@ export function ChooseTrainingScreen({
       instruction="Search for a qualification or a job. Press the one that your team should learn."
       back
     >
+      <ListCard>
+        <ListRow
+          icon="layers"
+          hue="teal"
+          title="Set up an induction"
+          detail="Assign several courses together, with one due date."
+          onPress={() => go.to('AssignInduction', { teamId })}
+        />
+      </ListCard>
       <GoalPicker
         onPick={({ goalType, goalRef }) => go.to('AssignTraining', { teamId, goalType, goalRef })}
       />

@@ -8,6 +8,7 @@ import { Section } from '../../components/kit/Section';
 import { Banner } from '../../components/teams/Banner';
 import { ConfirmChange } from '../../components/teams/ConfirmChange';
 import { OwnObservationsLink } from '../../components/teams/observations/OwnObservationsLink';
+import { CarryOverOffer } from '../../components/teams/notices/CarryOverOffer';
 import { RecordList } from '../../components/teams/RecordList';
 import { SkillsCheckOffer } from '../../components/teams/SkillsCheckOffer';
 import { StandingCard } from '../../components/teams/StandingCard';
@@ -47,6 +48,7 @@ export function MembershipScreen({
               {work.map(({ id, title, pathwayId, row }) => (
                 <Fragment key={id}>
                   <StandingCard title={title} row={row} onPress={() => openAssigned(pathwayId)} />
+                  {pathwayId && <CarryOverOffer pathwayId={pathwayId} />}
                   {pathwayId && <SkillsCheckOffer pathwayId={pathwayId} />}
                 </Fragment>
               ))}
@@ -69,7 +71,7 @@ export function MembershipScreen({
             {leaving && (
               <ConfirmChange
                 title={`Leave ${name}?`}
-                message="Your training becomes your own pathway, with all your work. The team keeps its record of what you completed. If you join again, unfinished training starts from the beginning."
+                message="Your training becomes your own pathway, with all your work. Nobody will review work that is waiting. The team keeps its records. If you join again, your due dates, progress and attempts return."
                 confirmLabel="Leave the team"
                 danger
                 change={{ action: 'leave', teamId }}

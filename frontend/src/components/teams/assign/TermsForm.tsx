@@ -21,23 +21,24 @@ const PROOF_DETAILS = {
 
 interface TermsFormProps {
   teamId: string;
-  outline: CourseOutline;
+  outlines: CourseOutline[];
   control: Control<Terms>;
 }
 
-export function TermsForm({ teamId, outline, control }: TermsFormProps) {
+export function TermsForm({ teamId, outlines, control }: TermsFormProps) {
   const dueDate = useController({ control, name: 'dueDate' });
   const people = useController({ control, name: 'memberIds' });
   const { field: renewal } = useController({ control, name: 'renewMonths' });
   const { field: proof } = useController({ control, name: 'extraProof' });
-  const howMany = (type: AssessmentType) => assessmentsOf(outline).filter((one) => one.type === type).length;
+  const howMany = (type: AssessmentType) =>
+    outlines.flatMap((outline) => assessmentsOf(outline)).filter((one) => one.type === type).length;
   const extras = extraProofSchema.options.filter(howMany);
   const always = howMany('quiz') > 0 ? countOf(howMany('quiz'), 'quiz', 'quizzes') : 'the last assessment';
   const forEveryone = people.field.value === null;
 
   return (
     <Stack gap="xl">
-      <DueDateField {...dueDate} />
+      <DueDateField outlines={outlines} {...dueDate} />
       <Section
         title="Renew after"
         detail={`People get the training again ${RENEWAL_NOTICE_DAYS} days before their pass expires.`}
@@ -80,7 +81,7 @@ export function TermsForm({ teamId, outline, control }: TermsFormProps) {
             icon="people"
             hue="blue"
             title="Everyone"
-            detail={`New members get it too. If they join after the due date, they have ${LATE_JOINER_DAYS} days.`}
+            detail={`People who join on a later day get it too, with at least ${LATE_JOINER_DAYS} days to finish.`}
             selected={forEveryone}
             onPress={() => people.field.onChange(null)}
           />

@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { LocalDate } from '@stepwell/domain/core/dates';
-import { chosenPeopleSchema, dueDateFrom, type Assignment } from '@stepwell/domain/teams/assignment';
+import { dueDateFrom, type Assignment } from '@stepwell/domain/teams/assignment';
+import { LATE_JOINER_DAYS } from '@stepwell/domain/teams/rounds';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
+import { useOutline } from '../../../hooks/courses/useOutline';
+import { useGo } from '../../../navigation/useGo';
 import { ListCard } from '../../kit/Card';
 import { ListRow } from '../../kit/ListRow';
 import { Sheet } from '../../kit/Sheet';
-import { DueDateField, PeopleField } from '../assign/TermFields';
+import { DueDateField } from '../assign/TermFields';
 import { ConfirmChange } from '../ConfirmChange';
-import { ScrollToView } from '../ListScreen';
 import { shortDate } from '../teamWords';
 
 interface OptionProps {
@@ -26,10 +28,11 @@ function MoveDueDate({ assignment, today, onClose }: OptionProps) {
     defaultValues: { dueDate: assignment.dueDate },
   });
   const dueDate = useController({ control, name: 'dueDate' });
+  const outline = useOutline(assignment.courseId).data;
   return (
     <ConfirmChange
       title="Change the due date"
-      message="The new date is for everyone who has not completed this yet. Records and renewal dates stay as they are."
+      message={`The new date is for everyone who has not completed this yet, and their plans are fitted to it. People who joined later keep their ${LATE_JOINER_DAYS} days. Renewal dates stay as they are.`}
       confirmLabel="Save due date"
       change={(send) =>
         handleSubmit((values) => send({ action: 'moveDueDate', ...keyOf(assignment), ...values }))()
@@ -37,32 +40,7 @@ function MoveDueDate({ assignment, today, onClose }: OptionProps) {
       doneMessage="The due date is changed."
       onClose={onClose}
     >
-      <DueDateField {...dueDate} />
-    </ConfirmChange>
-  );
-}
-
-function AddPeople({ assignment, onClose }: OptionProps) {
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ memberIds: chosenPeopleSchema })),
-    defaultValues: { memberIds: [] },
-  });
-  const people = useController({ control, name: 'memberIds' });
-  return (
-    <ConfirmChange
-      title="Add people"
-      message="Tick the people to add. Those who already have this training stay ticked."
-      confirmLabel="Add them"
-      change={(send) =>
-        handleSubmit((values) => send({ action: 'addPeople', ...keyOf(assignment), ...values }))()
-      }
-      doneMessage="They now have this training."
-      onClose={onClose}
-    >
-      {/* This list is in a sheet, so it must not scroll the screen behind. */}
-      <ScrollToView value={null}>
-        <PeopleField teamId={assignment.teamId} alreadyIds={assignment.memberIds ?? []} {...people} />
-      </ScrollToView>
+      <DueDateField outlines={outline ? [outline] : []} {...dueDate} />
     </ConfirmChange>
   );
 }
@@ -81,11 +59,18 @@ function Withdraw({ assignment, onClose }: OptionProps) {
   );
 }
 
-const OPTIONS = { MoveDueDate, AddPeople, Withdraw };
+const OPTIONS = { MoveDueDate, Withdraw };
 
 export function AssignmentOptions(props: OptionProps) {
-  const { title, dueDate, memberIds } = props.assignment;
+  const { title, dueDate, goalType, goalRef } = props.assignment;
+  const go = useGo();
   const [chosen, choose] = useState<keyof typeof OPTIONS | null>(null);
+
+  function edit() {
+    props.onClose();
+    go.to('AssignTraining', { ...keyOf(props.assignment), goalType, goalRef });
+  }
+
   if (chosen) {
     const Option = OPTIONS[chosen];
     return <Option {...props} />;
@@ -99,15 +84,13 @@ export function AssignmentOptions(props: OptionProps) {
           detail={`The due date is ${shortDate(dueDate)}.`}
           onPress={() => choose('MoveDueDate')}
         />
-        {memberIds && (
-          <ListRow
-            icon="person-add"
-            hue="teal"
-            title="Add people"
-            detail="Give this training to more members."
-            onPress={() => choose('AddPeople')}
-          />
-        )}
+        <ListRow
+          icon="people"
+          hue="teal"
+          title="Change the terms or people"
+          detail="Who it is for, what they must pass, and how long a pass lasts."
+          onPress={edit}
+        />
         <ListRow
           icon="archive"
           hue="danger"

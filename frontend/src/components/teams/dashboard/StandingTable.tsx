@@ -13,7 +13,7 @@ import { Touchable } from '../../kit/Touchable';
 import { Initials } from '../Initials';
 import { WAITING } from '../StandingCard';
 import { STATUS_LOOKS, StatusTag } from '../StatusTag';
-import { scoreInWords, shortDate } from '../teamWords';
+import { describePerson, scoreInWords, shortDate } from '../teamWords';
 import type { Arranging } from './StandingControls';
 
 interface Column {
@@ -36,10 +36,11 @@ function Figure({ text, note }: { text: string; note?: string | false }) {
   );
 }
 
-function Who({ row: { name, email }, onPress }: { row: StandingRow; onPress: () => void }) {
+function Who({ row, onPress }: { row: StandingRow; onPress: () => void }) {
+  const { name } = row;
   return (
     <Touchable
-      label={`${name} ${email}: see their marks`}
+      label={`${name} ${describePerson(row)}: see their marks`}
       onPress={onPress}
       style={{ borderRadius: radius.md }}
     >
@@ -48,7 +49,7 @@ function Who({ row: { name, email }, onPress }: { row: StandingRow; onPress: () 
         <Stack grow gap="none">
           <Text variant="label">{name}</Text>
           <Text variant="small" tone="quiet">
-            {email}
+            {describePerson(row)}
           </Text>
         </Stack>
       </Row>

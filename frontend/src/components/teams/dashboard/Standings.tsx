@@ -1,3 +1,4 @@
+import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import type { StandingRow } from '@stepwell/domain/teams/rows';
 import { standingsView, type Dashboard } from '@stepwell/domain/teams/views';
 import { useState } from 'react';
@@ -79,6 +80,7 @@ export function Standings({ totals, ...key }: StandingsProps) {
               <StandingCard
                 key={row.uid}
                 title={row.name}
+                note={nameChangeOf(row)}
                 row={row}
                 leading={<Initials name={row.name} />}
                 onPress={() => setOpened(row)}

@@ -1,6 +1,5 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { sumBy } from '@stepwell/domain/core/numbers';
-import { countOf } from '@stepwell/domain/core/wording';
 import { statusSchema, type Status } from '@stepwell/domain/teams/standing';
 import type { Dashboard } from '@stepwell/domain/teams/views';
 import { STATUS_NAMES } from '@stepwell/domain/teams/words';
@@ -12,7 +11,7 @@ import { Row, Stack } from '../../kit/Layout';
 import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
 import { STATUS_LOOKS } from '../StatusTag';
-import { shortDate } from '../teamWords';
+import { describeUpToDate, shortDate } from '../teamWords';
 
 const STATUSES = statusSchema.options;
 const BAND = { cx: 50, cy: 50, r: 43, fill: 'none', strokeWidth: 12 };
@@ -31,10 +30,7 @@ export function StatusChart({ totals, asOf }: Pick<Dashboard, 'totals'> & { asOf
   const side = (wide ? 176 : 132) * (1 + (textScale - 1) * 0.6);
 
   return (
-    <Section
-      title={`${upToDate.toLocaleString('en-GB')} of ${countOf(everyone, 'person', 'people')} up to date`}
-      detail={`On ${shortDate(asOf)}`}
-    >
+    <Section title={describeUpToDate(totals)} detail={`On ${shortDate(asOf)}`}>
       <Row wrap gap={wide ? 'xxl' : 'lg'} justify="center">
         <View
           accessible
