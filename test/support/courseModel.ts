@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import type { ModelRequest, ScriptedReply } from './modelServer';
 
-const wantedSchema = z.array(z.object({ slot: z.number() }));
-const paperSchema = z.array(z.object({ number: z.number(), prompt: z.string() }));
+export const wantedSchema = z.array(z.object({ slot: z.number() }));
+export const paperSchema = z.array(z.object({ number: z.number(), prompt: z.string() }));
 
 /** The JSON that a prompt quotes under a name, or undefined. */
 export function dataIn({ text }: ModelRequest, name: string): unknown {
@@ -20,6 +20,9 @@ export function jobOf(request: ModelRequest) {
   } as const;
   return Object.entries(signs).find(([name]) => dataIn(request, name) !== undefined)?.[1] ?? 'brief';
 }
+
+export const briefTypeOf = ({ text }: ModelRequest) =>
+  /type:"(scenario|portfolio|practical)"/.exec(text)?.[1];
 
 /** "What is 15% of 80?" and its like, as a model would write it. `whole` is a multiple of 20. */
 export function percentQuestion(slot: number, whole = 80) {
@@ -116,9 +119,9 @@ export function courseModel(): (request: ModelRequest) => ScriptedReply {
         description: `${verb} willow for a basket.`,
       })),
     }),
-    brief: ({ text }: ModelRequest) => ({
+    brief: (request: ModelRequest) => ({
       ...BRIEF,
-      type: /type:"(scenario|portfolio|practical)"/.exec(text)?.[1],
+      type: briefTypeOf(request),
     }),
   };
   return (request) => ({ json: replies[jobOf(request)](request) });

@@ -53,9 +53,7 @@ export function whenReady(session: Session, context: SessionContext): Session {
 /** The lesson has reached a question of its own, and none has arrived yet. */
 function isHeldUp(session: Session, context: SessionContext): boolean {
   const [next] = session.queue;
-  return (
-    next?.kind === 'ask' && !looksBack(next) && awaitsQuestions(currentLesson(session, context), context)
-  );
+  return next?.kind === 'ask' && !looksBack(next) && awaitsQuestions(stageOf(session), context);
 }
 
 function takeNext(before: Session, context: SessionContext): Session {

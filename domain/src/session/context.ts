@@ -12,7 +12,7 @@ import type { Question } from '../questions/question';
 import type { Occasion } from '../templates/draw';
 import { sourceIdOf } from '../templates/drawnId';
 import type { Askable } from '../templates/template';
-import { stageOf, type Session } from './state';
+import { stageOf, type Session, type Stage } from './state';
 
 const MOST_KEY_POINTS = 8;
 
@@ -121,10 +121,11 @@ export function questionsOf(lesson: Lesson, context: SessionContext): Askable[] 
   );
 }
 
-export function awaitsQuestions(lesson: Lesson | undefined, context: SessionContext): boolean {
-  return (
-    !!lesson && !!context.banksToCome?.includes(lesson.conceptId) && questionsOf(lesson, context).length === 0
-  );
+/** The lesson itself may be missing too, while a reopened session reads it from the device. */
+export function awaitsQuestions(stage: Stage | undefined, context: SessionContext): boolean {
+  if (stage?.kind !== 'lesson' || !context.banksToCome?.includes(stage.conceptId)) return false;
+  const lesson = lessonIn(context, stage.id);
+  return !lesson || questionsOf(lesson, context).length === 0;
 }
 
 /** A bank covers all of its concept's lessons, and nobody is asked about a lesson that they have not had. */

@@ -81,7 +81,7 @@ export function stepsFor(stage: Stage, session: Session, context: SessionContext
 function lessonSteps(stage: LessonStage, session: Session, context: SessionContext): Planned[] | null {
   const lesson = lessonIn(context, stage.id);
   if (!lesson) return null;
-  const hasQuestions = questionsOf(lesson, context).length > 0 || awaitsQuestions(lesson, context);
+  const hasQuestions = questionsOf(lesson, context).length > 0 || awaitsQuestions(stage, context);
   const isSkipping = hasQuestions && stage.questionsFirst;
   const { characterId, unmarkedRun, finishedLessonIds } = session;
 

@@ -30,7 +30,8 @@ describe('a lesson', () => {
       context: { parts, banksToCome: [HAZARDS] },
     });
     expect(learner.playUntil('waiting').join(' ')).toBe('agenda explanation example');
-    expect(whenReady(learner.session, learner.context)).toBe(learner.session);
+    for (const here of [parts, []])
+      expect(whenReady(learner.session, { ...learner.context, parts: here })).toBe(learner.session);
     learner.session = whenReady(learner.session, Object.assign(learner.context, change));
     expect(learner.playUntil('end').join(' ')).toBe(rest);
   });

@@ -44,7 +44,10 @@ it('keeps and offers each part as it comes, and waits out a stop without pesteri
   expect(server.call.mock.calls.map(([, { keys }]) => keys.length)).toEqual([2, 1]);
   course.written.push('two');
   await pass(1000);
-  expect([await parts, downloads.unfinished.get().screen]).toEqual([[LESSON, LESSON], undefined]);
+  expect([await parts, downloads.unfinished.get().screen]).toEqual([
+    [LESSON, LESSON],
+    { soFar: [LESSON, LESSON] },
+  ]);
 });
 
 it('asks no more once its screen has gone, and gives up at a stop if it has no screen', async () => {

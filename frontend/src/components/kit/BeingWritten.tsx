@@ -1,4 +1,5 @@
 import type { WritingProgress } from '@stepwell/domain/courses/writing';
+import { useTheme } from '../../theme/useTheme';
 import { Announced } from './Announced';
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -21,7 +22,7 @@ function Stages({ reached }: { reached: number }) {
       {place === reached && <Spinner label="In progress" />}
       {place > reached && <Icon name="ellipse-outline" size={20} tone="quiet" />}
       <Stack grow>
-        <Text variant={place === reached ? 'label' : 'body'} tone={place === reached ? undefined : 'quiet'}>
+        <Text variant="label" tone={place === reached ? undefined : 'quiet'}>
           {place < reached ? done : now}
         </Text>
       </Stack>
@@ -32,6 +33,7 @@ function Stages({ reached }: { reached: number }) {
 /** How far the server has got with something that nobody had needed before, or why it has stopped. */
 export function BeingWritten({ progress, title }: { progress: WritingProgress; title?: string }) {
   const { status, passed, wanted, problem } = progress;
+  const { cramped } = useTheme();
   const subject = title ?? (wanted > 0 ? 'Writing your questions' : 'Writing your task');
   const heading = problem ? 'Writing has stopped' : subject;
   const next =
@@ -43,7 +45,7 @@ export function BeingWritten({ progress, title }: { progress: WritingProgress; t
       <Announced message={problem ?? heading}>
         <Stack>
           <Row>
-            <IconTile icon={problem ? 'pause' : 'create'} hue={problem ? 'amber' : 'accent'} />
+            {!cramped && <IconTile icon={problem ? 'pause' : 'create'} hue={problem ? 'amber' : 'accent'} />}
             <Stack grow>
               <Text variant="heading" level={2}>
                 {heading}

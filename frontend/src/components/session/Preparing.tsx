@@ -6,6 +6,9 @@ import { useGo } from '../../navigation/useGo';
 import { BeingWritten } from '../kit/BeingWritten';
 import { Button } from '../kit/Button';
 import { Waiting } from '../kit/Loadable';
+import { TutorSays } from '../tutors/TutorSays';
+
+const MEANWHILE = 'While you wait, read the title. Think of one thing that you already know about it.';
 
 export function Preparing({ session, source }: LiveSession & { source: AwaitedContent }) {
   const go = useGo();
@@ -21,6 +24,9 @@ export function Preparing({ session, source }: LiveSession & { source: AwaitedCo
         />
       ) : (
         <Waiting source={source} skeleton={[56, 280]} />
+      )}
+      {!goWithout && !error && writing?.problem === null && (
+        <TutorSays id={session.characterId} mood="thinking" text={MEANWHILE} />
       )}
       {goWithout && (writing || error) && (
         <Button kind="secondary" label="Carry on without questions" onPress={goWithout} />

@@ -1,5 +1,6 @@
 import { isDue, isWeak } from '@stepwell/domain/adaptation/revision';
 import { addDays, atLocalTime, HOUR_MS, MINUTE_MS } from '@stepwell/domain/core/dates';
+import { isFailure } from '@stepwell/domain/core/failure';
 import { nextSessionsBundle } from '@stepwell/domain/downloads/bundles';
 import { isUnderWay } from '@stepwell/domain/pathways/livePathway';
 import { queryOptions, useQueries } from '@tanstack/react-query';
@@ -46,8 +47,13 @@ export function useDownloadAhead(): void {
     queries: useNextSessions().map(({ livePathway, bundle }) =>
       queryOptions({
         queryKey: ['downloadAhead', livePathway.pathway.id, bundle],
-        queryFn: ({ signal }) => downloadBundle(learner, livePathway, bundle, { signal }).then(() => true),
-        refetchInterval: ({ state }) => state.status === 'error' && RETRY_MS,
+        // A lost connection is tried again when it returns, and any other failure after a rest.
+        queryFn: ({ signal }) =>
+          downloadBundle(learner, livePathway, bundle, { signal }).then(
+            () => true,
+            (error: unknown) => (isFailure(error, 'offline') ? Promise.reject(error) : false),
+          ),
+        refetchInterval: ({ state }) => state.data === false && RETRY_MS,
         staleTime: REST_MS,
         gcTime: REST_MS,
         retry: false,

@@ -41,21 +41,18 @@ export function followWriting() {
       while (!wait.signal?.aborted) {
         const reply = await ask();
         const { writing } = reply;
-        if (!writing) {
-          report(wait, undefined);
-          return reply as Exclude<Reply, { writing: WritingProgress }>;
-        }
+        if (writing || soFar.length > 0) soFar = [...alreadyHere, ...(reply.soFar ?? [])];
+        if (!writing) return reply as Exclude<Reply, { writing: WritingProgress }>;
         const { status, problem, retryInMs } = writing;
         if (status === 'stopped' && problem && !wait.name) throw new Failure('unavailable', problem);
-        soFar = [...alreadyHere, ...(reply.soFar ?? [])];
         report(wait, { writing, soFar });
         const soonest = wait.ahead ? ASK_AGAIN_MS.ahead : ASK_AGAIN_MS.awaited;
         await new Promise((resume) => setTimeout(resume, clamp(retryInMs, soonest, ASK_AGAIN_MS.longest)));
       }
       throw new Error('The wait was given up.');
-    } catch (error) {
+    } finally {
+      // A screen may be using what was offered, so that stays.
       report(wait, soFar.length > 0 ? { soFar } : undefined);
-      throw error;
     }
   }
 
