@@ -7,7 +7,7 @@ import type { formatsForQuestions } from './suitedFormats';
 const PURPOSES = {
   bank: 'These are for practice. Make at most half chooseOne, and use the other types where they suit. Ask only what the lesson teaches.',
   sealed:
-    'These are for a quiz that an employer sets. Make them all chooseOne, spread over the lessons, each in a new situation.',
+    'These are for a quiz that an employer sets. Spread them over the lessons, each in a new situation. Make at most a third chooseOne, and prefer types that are hard to guess: number, order, match and chooseSeveral.',
   placement:
     'These find out whether a newcomer already has the skill, so common sense must not be enough. Prefer types that are hard to guess: number, order, match and chooseSeveral.',
 };

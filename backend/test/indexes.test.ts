@@ -8,12 +8,16 @@ import { sourceFiles } from '../../test/support/sourceFiles';
 const QUERIES = {
   'backend/src/account/deleteAccount.ts': [{ from: 'deletions', order: 'begunAt' }],
   'backend/src/adaptation/histories.ts': [{ from: 'sessionLogs', order: 'endedAt' }],
+  'backend/src/assessments/attempts.ts': [{ from: 'attempts', equal: ['pathwayId', 'assessmentId'] }],
   'backend/src/assessments/deleteEvidence.ts': [{ from: 'attempts', equal: ['assessmentId'] }],
+  'backend/src/assessments/judgeWork.ts': [{ from: 'attempts', equal: ['assessmentId', 'status'] }],
   'backend/src/assessments/markQuiz.ts': [
     { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'status'] },
-    { from: 'attempts', equal: ['pathwayId', 'assessmentId', 'drawnAs'] },
   ],
-  'backend/src/assessments/review.ts': [{ from: 'attempts', group: true, equal: ['decision.reviewerId'] }],
+  'backend/src/assessments/review.ts': [
+    { from: 'attempts', group: true, equal: ['decision.reviewerId'] },
+    { from: 'attempts', equal: ['pathwayId', 'assessmentId'], order: 'submittedAt', descending: true },
+  ],
   'backend/src/catalogue/search/indexStore.ts': [{ from: 'searchPages', equal: ['prefixTokens'] }],
   'backend/src/courses/reports.ts': [{ from: 'mistakeReports', order: 'createdAt' }],
   'backend/src/courses/writing/functions.ts': [{ from: 'writingJobs', order: 'calledAt' }],
@@ -25,8 +29,12 @@ const QUERIES = {
     { from: 'evidenceEntries', equal: ['pathwayId'] },
     { from: 'studyCards', equal: ['pathwayId', 'removed'] },
   ],
+  'backend/src/progress/answeredLessons.ts': [
+    { from: 'sessionLogs', equal: ['pathwayId'], order: 'endedAt', descending: true },
+  ],
   'backend/src/progress/catchUp.ts': [{ from: 'sessionLogs', equal: ['pendingSync'], order: 'endedAt' }],
   'backend/src/progress/countLog.ts': [{ from: 'pathways', equal: ['status'] }],
+  'backend/src/progress/sharedLessons.ts': [{ from: 'pathwayProgress', equal: ['lessonsDone'] }],
   'backend/src/progress/syncProgress.ts': [
     { from: 'concepts', order: 'revision' },
     { from: 'pathwayProgress', order: 'revision' },
@@ -73,6 +81,10 @@ const QUERIES = {
     { from: 'assignments', group: true, equal: ['delivered'] },
   ],
   'backend/src/teams/renewedPasses.ts': [{ from: 'completions', equal: ['uid'] }],
+  'backend/src/teams/needHelp.ts': [
+    { from: 'assignments', equal: ['withdrawnOn'] },
+    { from: 'standings', equal: ['needsHelp'] },
+  ],
   'backend/src/teams/reviews.ts': [{ from: 'reviews', order: 'submittedAt' }],
   'backend/src/teams/staff.ts': [{ from: 'teams', equal: ['managerId', 'otherManagerIds', 'assessorIds'] }],
   'backend/src/teams/signers.ts': [{ from: 'signers', group: true, equal: ['signerId'] }],
@@ -125,7 +137,7 @@ function isServed(query) {
       (each) => each.collectionGroup === query.from && [fieldPath, '*'].includes(each.fieldPath),
     );
     return override
-      ? override.indexes.some((index) => index.order === order && index.queryScope === queryScope)
+      ? override.indexes.some((index) => (index.order ?? order) === order && index.queryScope === queryScope)
       : !query.group;
   });
 }

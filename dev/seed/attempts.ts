@@ -11,6 +11,7 @@ import { makeMarkQuiz } from '@stepwell/backend/assessments/markQuiz';
 import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
 import type { AssessmentPorts } from '@stepwell/backend/assessments/ports';
 import { readIssuedBank } from '@stepwell/backend/assessments/quizBanks';
+import { findPaper, questionsOn } from '@stepwell/backend/assessments/sealedPapers';
 import type { Caller } from '@stepwell/backend/core/endpoint';
 import { readParts } from '@stepwell/backend/courses/store';
 import {
@@ -85,17 +86,23 @@ async function quizAnswers(
   shareRight: number,
 ) {
   const { pathway, assessment } = context;
-  const quiz = await makeGetQuiz(ports).run(caller, {
-    pathwayId: pathway.id,
-    assessmentId: assessment.id,
-  });
-  if ('writing' in quiz) throw new Error(`${assessment.id} is not written yet.`);
-  const bank = await readIssuedBank(ports.db, pathway.courseId, quiz.version);
-  const answers = drawQuiz(bank?.questions ?? [], caller.uid, number).map((question, index, asked) => ({
+  const given = await makeGetQuiz(ports).run(caller, { pathwayId: pathway.id, assessmentId: assessment.id });
+  if ('writing' in given) throw new Error(`${assessment.id} is not written yet.`);
+  const { version } = given;
+  if (given.sealed && given.hold) throw new Error('The next paper needs revision and a wait.');
+  const paper = given.sealed && (await findPaper(ports.db, context));
+  const asked = paper
+    ? await questionsOn(ports.db, paper)
+    : drawQuiz(
+        (await readIssuedBank(ports.db, pathway.courseId, version))?.questions ?? [],
+        caller.uid,
+        number,
+      );
+  const answers = asked.map((question, index) => ({
     questionId: question.id,
     response: index < Math.round(asked.length * shareRight) ? rightResponse(question) : [],
   }));
-  return { bankVersion: quiz.version, answers };
+  return { bankVersion: version, answers };
 }
 
 /** What a phone would hand in, for any kind of assessment. */

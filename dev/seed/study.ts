@@ -6,16 +6,65 @@ import { progressRefs } from '@stepwell/backend/progress/records';
 import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';
 import { atLocalTime, type LocalDate } from '@stepwell/domain/core/dates';
 import { seededRandom } from '@stepwell/domain/core/random';
-import { conceptsOf } from '@stepwell/domain/courses/outline';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import { assessmentsOf, conceptsOf } from '@stepwell/domain/courses/outline';
+import { questionsIn } from '@stepwell/domain/courses/pools';
 import { courseMapOf } from '@stepwell/domain/pathways/courseMap';
 import { segmentsLeft } from '@stepwell/domain/pathways/segments';
 import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { sessionLogPath, type SessionLog } from '@stepwell/domain/progress/sessionLog';
 import { pathwayProgressSchema, progressOn } from '@stepwell/domain/progress/state';
-import { rightResponse } from '@stepwell/domain/questions/score';
+import type { Question } from '@stepwell/domain/questions/question';
+import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
 
 const QUESTIONS_PER_CONCEPT = 4;
 const SHARE_RIGHT = 0.8;
+
+async function practiceOn(db: CorePorts['db'], courseId: string, conceptIds: string[]) {
+  const banks = await readParts(
+    db,
+    courseId,
+    conceptIds.map((id) => ({ kind: 'bank' as const, id })),
+  );
+  return banks.flatMap((bank) =>
+    bank
+      ? questionsIn(bank, { pool: 'practice', key: 'sample', sector: null }).slice(0, QUESTIONS_PER_CONCEPT)
+      : [],
+  );
+}
+
+function answersTo(questions: Question[], seed: string, minutes: number): SessionLog['answers'] {
+  const random = seededRandom(seed);
+  return questions.map((question, index) => ({
+    questionId: question.id,
+    conceptId: question.conceptId,
+    response: random() < SHARE_RIGHT ? rightResponse(question) : wrongResponse(question),
+    seconds: 20,
+    hints: 0,
+    afterExample: index % 2 === 0,
+    atMinute: (minutes * index) / questions.length,
+  }));
+}
+
+function morningLog({ pathway, outline }: PathwayCourse, localDate: LocalDate, minutes: number) {
+  const endedAt = atLocalTime(localDate, '08:30').getTime();
+  return {
+    v: 1 as const,
+    id: randomUUID(),
+    userId: pathway.userId,
+    pathwayId: pathway.id,
+    courseId: outline.id,
+    characterId: pathway.characterId,
+    startedAt: endedAt - minutes * 60_000,
+    endedAt,
+    localDate,
+    localHour: 8,
+    minutes,
+    completed: true,
+    messages: [],
+    pendingSync: true,
+  };
+}
 
 /** The log of someone taking their next segment one morning, and getting most questions right. */
 export async function nextSegmentLog(
@@ -38,45 +87,21 @@ export async function nextSegmentLog(
   const met = courseMap.modules
     .flatMap(({ lessons }) => lessons)
     .flatMap(({ state, conceptId }) => (state === 'done' ? conceptId : []));
-  const banks = await readParts(
+  const questions = await practiceOn(
     db,
     outline.id,
-    taught.map(({ id }) => ({ kind: 'bank' as const, id })),
+    taught.map(({ id }) => id),
   );
-  const questions = banks.flatMap((bank) => bank?.questions.slice(0, QUESTIONS_PER_CONCEPT) ?? []);
-  const random = seededRandom(segment.id);
-  const endedAt = atLocalTime(localDate, '08:30').getTime();
 
   return {
-    v: 1,
-    id: randomUUID(),
-    userId: pathway.userId,
+    ...morningLog({ pathway, outline }, localDate, segment.estMinutes),
     kind: 'lesson',
-    pathwayId: pathway.id,
-    courseId: outline.id,
     segmentId: segment.id,
-    characterId: pathway.characterId,
-    startedAt: endedAt - segment.estMinutes * 60_000,
-    endedAt,
-    localDate,
-    localHour: 8,
-    minutes: segment.estMinutes,
-    completed: true,
     lessonIds: segment.lessons.map(({ id }) => id),
     revisitedConceptIds: [
       ...new Set(taught.flatMap(({ related }) => related.filter((id) => met.includes(id)).slice(0, 2))),
     ],
-    answers: questions.map((question, index) => ({
-      questionId: question.id,
-      conceptId: question.conceptId,
-      response: random() < SHARE_RIGHT ? rightResponse(question) : [],
-      seconds: 20,
-      hints: 0,
-      afterExample: index % 2 === 0,
-      atMinute: (segment.estMinutes * index) / questions.length,
-    })),
-    messages: [],
-    pendingSync: true,
+    answers: answersTo(questions, segment.id, segment.estMinutes),
   };
 }
 
@@ -87,9 +112,29 @@ export async function study(
   pathwayCourse: PathwayCourse,
   dates: LocalDate[],
 ): Promise<void> {
-  for (const date of dates) {
-    const log = await nextSegmentLog(ports, pathwayCourse, date);
-    await ownRef(ports.db, caller.uid, sessionLogPath(log.id)).create(log);
-    await makeSyncProgress(ports).run(caller, { sinceRevision: Number.MAX_SAFE_INTEGER });
-  }
+  for (const date of dates) await sendLog(ports, caller, await nextSegmentLog(ports, pathwayCourse, date));
+}
+
+export async function sendLog(ports: CorePorts, caller: Caller, log: SessionLog): Promise<void> {
+  await ownRef(ports.db, caller.uid, sessionLogPath(log.id)).create(log);
+  await makeSyncProgress(ports).run(caller, { sinceRevision: Number.MAX_SAFE_INTEGER });
+}
+
+/** Revises every topic of a quiz, which with a wait earns the next paper of an assigned one. */
+export async function reviseFor(
+  ports: CorePorts,
+  caller: Caller,
+  { pathway, outline }: PathwayCourse,
+  quizId: string,
+) {
+  const conceptIds = assessmentsOf(outline).find(({ id }) => id === quizId)?.conceptIds ?? [];
+  const questions = await practiceOn(ports.db, outline.id, conceptIds);
+  await sendLog(ports, caller, {
+    ...morningLog({ pathway, outline }, ukDateOf(ports.now()), 5),
+    kind: 'revision',
+    segmentId: null,
+    lessonIds: [],
+    revisitedConceptIds: conceptIds,
+    answers: answersTo(questions, quizId, 5),
+  });
 }

@@ -1,10 +1,11 @@
 import type { Caller } from '@stepwell/backend/core/endpoint';
 import type { Ports } from '@stepwell/backend/ports';
-import { addDays, DAY_MS } from '@stepwell/domain/core/dates';
+import { addDays, DAY_MS, HOUR_MS } from '@stepwell/domain/core/dates';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { disputeAttempt, submitAttempt } from './attempts';
 import { createLearner } from './learners';
 import { builtInGoal } from './pathways';
+import { reviseFor } from './study';
 import { assignedPathwayCourse, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
 import { CLEAN_START, DISPUTE, HAZARD_SURVEY, SANDWICH_SHOP, type SampleWork } from './teamWork';
 
@@ -49,7 +50,7 @@ const KITCHEN: Story[] = [
     handsIn: HAZARD_SURVEY,
   },
   { name: 'Lucía Ortega', joined: 9, worked: 1, sessions: 1, handsIn: SANDWICH_SHOP },
-  { name: 'Ben Whitlock', joined: 34, worked: 22, sessions: 1, quizzes: [[0.6]] },
+  { name: 'Ben Whitlock', joined: 34, worked: 22, sessions: 1, quizzes: [[0.5, 0.6, 0.65]] },
   { name: 'Yusuf Demir', joined: 2 },
 ];
 
@@ -94,8 +95,10 @@ async function play(
   const pathwayCourse = await assignedPathwayCourse(ports, member, assigned);
   await takeLessons(ports, member, pathwayCourse, story.sessions);
   for (const [index, quizId] of pathwayCourse.pathway.requiredAssessmentIds.entries()) {
-    for (const shareRight of story.quizzes?.[index] ?? []) {
-      await submitAttempt(ports, member, pathwayCourse, quizId, { shareRight });
+    for (const [tries, shareRight] of (story.quizzes?.[index] ?? []).entries()) {
+      const later = { ...ports, now: () => ports.now() + tries * HOUR_MS };
+      if (tries > 0) await reviseFor(later, member, pathwayCourse, quizId);
+      await submitAttempt(later, member, pathwayCourse, quizId, { shareRight });
     }
   }
   if (!story.handsIn) return;

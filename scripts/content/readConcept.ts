@@ -41,13 +41,14 @@ export const askablesOf = (concept: WrittenConcept): Askable[] => [
   ...concept.templates,
 ];
 
-/** A mock paper gives no hints, so its writer need not. */
+/** Mock papers and assigned quizzes give no hints, so their writers need not. */
 const PLAIN_HINTS = ['Reread it slowly.', 'Recall its lesson.', 'Give your best attempt.'];
 
 const pooledSchema = z.preprocess(
   (item: { pool?: string }) => (item.pool === 'mock' ? { hints: PLAIN_HINTS, ...item } : item),
   questionSchema.and(z.object({ pool: poolSchema.exclude(['sealed']).default('practice') })),
 );
+const sealedSchema = z.preprocess((item: object) => ({ hints: PLAIN_HINTS, ...item }), questionSchema);
 const names = z.array(z.string()).default([]);
 const items = z.array(z.looseObject({ id: z.string() })).min(1);
 
@@ -118,7 +119,7 @@ export function readConcept(folder: ContentFolder, ref: string): WrittenConcept 
     quiz: inPool('quiz'),
     mock: inPool('mock'),
     templates: readList('templates', templates, writtenTemplateSchema).map(templateFrom),
-    sealedQuestions: readList('sealedQuestions', sealedQuestions, questionSchema),
+    sealedQuestions: readList('sealedQuestions', sealedQuestions, sealedSchema),
     isWhole: folder.faults.length === faultsBefore,
   };
 }

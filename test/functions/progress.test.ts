@@ -135,7 +135,9 @@ it('agrees with the phone on any run of sessions', async () => {
       let onPhone = NO_PROGRESS;
       let fromServer = NO_PROGRESS;
       for (const [index, [day, lessons, typed]] of sessions.entries()) {
-        const log = aLog(`log${index}`, addDays('2027-02-01', day), lessons, { answers: [answer(typed)] });
+        const log = aLog(`log${index}`, addDays('2027-02-01', day), lessons, {
+          answers: [answer(typed), { ...answer(typed), questionId: 'withdrawn' }],
+        });
         onPhone = applyEvent(onPhone, sessionEventOf(log, { ...aPathwayCourse(), questions: [question] }));
         await write(log);
         fromServer = withChanges(fromServer, await sync(fromServer.summary.revision));

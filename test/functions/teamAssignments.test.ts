@@ -6,6 +6,7 @@ import { newProfile, PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { exportView, membershipView } from '@stepwell/domain/teams/views';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { submitAttempt } from '../../dev/seed/attempts';
+import { reviseFor } from '../../dev/seed/study';
 import { assignGoal, takeLessons } from '../../dev/seed/teamCalls';
 import { teamBackend } from '../support/teamBackend';
 
@@ -121,6 +122,8 @@ describe('the dashboard', () => {
     const pathwayCourse = await assigned.pathwayCourse(ann);
     const [quizId = ''] = pathwayCourse.pathway.requiredAssessmentIds;
     await submitAttempt(ports, ann, pathwayCourse, quizId, { shareRight: 0 });
+    await reviseFor(ports, ann, pathwayCourse, quizId);
+    setTime('2027-01-11T12:10Z');
     await submitAttempt(ports, ann, pathwayCourse, quizId);
     expect(await assigned.rows()).toMatchObject([
       { status: 'inProgress', progress: 10, score: 100, attempts: 2 },

@@ -63,12 +63,26 @@ async function aDevice({ uid }, aheadBy = 0) {
     add,
     change: (path, data) => add([{ type: 'merge', path, data }], false),
     study(lessonId) {
+      const { id: conceptId } = conceptsOf(outline).find(({ lessons }) =>
+        lessons.some(({ id }) => id === lessonId),
+      );
       const data = aLog(randomUUID(), localDateOf(new Date(now())), [lessonId], {
         userId: uid,
         pathwayId: 'pathway',
         courseId: outline.id,
         startedAt: now() - MINUTE_MS,
         endedAt: now(),
+        answers: [
+          {
+            questionId: 'q',
+            conceptId,
+            response: ['a'],
+            seconds: 9,
+            hints: 0,
+            afterExample: false,
+            atMinute: 1,
+          },
+        ],
       });
       return add([{ type: 'create', path: `sessionLogs/${data.id}`, data }]);
     },

@@ -11,7 +11,7 @@ const READERS = {
     'users/sam',
     ...within(
       'users/sam',
-      'profile choiceTimes pathways sessionLogs topicRatings studyCards attempts evidenceEntries progress concepts pathwayProgress signOffs signers usage limits marks mistakeReports',
+      'profile choiceTimes pathways sessionLogs topicRatings studyCards attempts evidenceEntries progress concepts pathwayProgress sights sealedPapers signOffs signers usage limits marks mistakeReports',
     ),
   ],
   anyUser: ['courses/x', 'predictorWeights/x'],

@@ -1,10 +1,10 @@
-import { attemptPath, attemptSchema, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { attemptPath, ATTEMPTS, attemptSchema, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { PathwayCourse } from '@stepwell/domain/progress/reducer';
 import { pathwayProgressSchema } from '@stepwell/domain/progress/state';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { ownRef, parsed } from '../core/documents';
+import { ownRef, parsed, userRef } from '../core/documents';
 import { readOutline } from '../courses/store';
 import { findWorkedPathway } from '../pathways/removed';
 import { progressRefs } from '../progress/records';
@@ -18,6 +18,13 @@ export interface AttemptContext extends PathwayCourse {
 
 export const attemptRef = (db: Firestore, { userId, id }: Pick<Attempt, 'userId' | 'id'>) =>
   ownRef(db, userId, attemptPath(id));
+
+export function attemptsAt(db: Firestore, { userId, pathwayId, assessmentId }: AssessmentKey) {
+  return userRef(db, userId)
+    .collection(ATTEMPTS)
+    .where('pathwayId', '==', pathwayId)
+    .where('assessmentId', '==', assessmentId);
+}
 
 export async function readAttempt(
   db: Firestore,

@@ -8,10 +8,12 @@ import { requestParts } from '../courses/requestParts';
 import { fingerprint } from '../core/fingerprint';
 import { readAttemptContext } from './attempts';
 import { bankKeys, issueBank, questionsToIssue } from './quizBanks';
+import { givePaper, questionsOn } from './sealedPapers';
 
 export const makeGetQuiz = (ports: CoursePorts) =>
   endpoint(getQuiz, async ({ uid }, { types, ahead, ...key }): Promise<OutputOf<typeof getQuiz>> => {
-    const { pathway, outline, assessment } = await readAttemptContext(ports.db, { userId: uid, ...key });
+    const context = await readAttemptContext(ports.db, { userId: uid, ...key });
+    const { pathway, outline, assessment } = context;
     if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
     const sealed = pathway.assignment !== null;
     const keys = bankKeys(assessment, sealed);
@@ -29,14 +31,15 @@ export const makeGetQuiz = (ports: CoursePorts) =>
         'This quiz needs a newer version of Stepwell. Update the app, then try again.',
       );
     }
-    const version = await issueBank(ports.db, outline.id, {
-      assessmentId: assessment.id,
-      sealed,
-      questions,
-    });
+    const bank = { assessmentId: assessment.id, sealed, questions, ...(sealed && { byPaper: true }) };
+    const version = await issueBank(ports.db, outline.id, bank);
     if (!sealed) return { v: 1, version, sealed, questions };
 
+    const given = await givePaper(ports, context, { version, questions });
+    if ('hold' in given) return { v: 1, version: 'held', sealed, drawn: true, questions: [], ...given };
     // The secret comes from text that stays on the server, so a client cannot undo the shuffle to find a key.
-    const shown = questions.map((question) => sealQuestion(question, fingerprint([uid, question], 32)));
-    return { v: 1, version, sealed, questions: shown };
+    const shown = (await questionsOn(ports.db, given.paper)).map((question) =>
+      sealQuestion(question, fingerprint([uid, question], 32)),
+    );
+    return { v: 1, version: given.paper.id, sealed, drawn: true, questions: shown };
   });

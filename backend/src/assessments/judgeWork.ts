@@ -1,12 +1,15 @@
-import { verdictOf, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
+import { ATTEMPTS, verdictOf, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { asksForEvidence, type Brief, type WrittenBrief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf, TASK_CHANGED } from '@stepwell/domain/assessments/briefVersion';
 import { stillToDo } from '@stepwell/domain/assessments/completeness';
 import { filesIn } from '@stepwell/domain/assessments/evidence';
 import { isEntryFile } from '@stepwell/domain/assessments/evidenceEntry';
 import { COPIED, copiesGoodAnswer, guideTo } from '@stepwell/domain/assessments/guide';
+import { countsForTeam, heldForSignOff } from '@stepwell/domain/assessments/needsPerson';
 import { markStages } from '@stepwell/domain/assessments/stages';
 import { Failure } from '@stepwell/domain/core/failure';
+import type { Firestore } from 'firebase-admin/firestore';
+import { userRef } from '../core/documents';
 import { readParts } from '../courses/store';
 import { acceptEvidence } from './acceptEvidence';
 import { readAttemptContext, type AttemptContext } from './attempts';
@@ -49,12 +52,22 @@ async function markWords(
   };
 }
 
+/** The key points come back with every counted attempt, on any pathway. */
+async function hasSeenAnswers(db: Firestore, { userId, assessmentId }: Attempt): Promise<boolean> {
+  const earlier = userRef(db, userId)
+    .collection(ATTEMPTS)
+    .where('assessmentId', '==', assessmentId)
+    .where('status', 'in', ['passed', 'failed', 'needsReview']);
+  return !(await earlier.limit(1).select().get()).empty;
+}
+
 export async function firstVerdictOn(ports: AssessmentPorts, attempt: Attempt): Promise<Judged> {
   const context = await readAttemptContext(ports.db, attempt);
   const { passMark } = context.assessment;
   const brief = await briefAnsweredBy(ports, attempt, context);
   if (!brief) return verdictOf({ status: 'notCounted', problem: TASK_CHANGED });
-  if (brief.type === 'staged') return markStages(brief, attempt.answers, passMark);
+  const forTeam = countsForTeam(context.pathway, attempt.assessmentId);
+  if (brief.type === 'staged') return markStages(brief, attempt.answers, passMark, forTeam);
   if (filesIn(attempt.evidence).some(isEntryFile))
     return verdictOf({ status: 'notCounted', problem: NOT_ITS_OWN });
 
@@ -66,7 +79,10 @@ export async function firstVerdictOn(ports: AssessmentPorts, attempt: Attempt): 
   if (problems.length > 0) return verdictOf({ status: 'notCounted', problem: problems.join(' ') });
   if (context.pathway.assignment && asksForEvidence(brief))
     return { ...verdictOf({ status: 'needsReview', reviewReason: 'signOff' }), guide: guideTo(brief) };
-  return markWords(ports, attempt, brief, passMark);
+  const marked = await markWords(ports, attempt, brief, passMark);
+  return forTeam && (await hasSeenAnswers(ports.db, attempt))
+    ? heldForSignOff(marked, 'seenAnswers')
+    : marked;
 }
 
 /** A marking that knows the learner's reason for asking, and nothing of the first. */

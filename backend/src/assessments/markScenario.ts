@@ -36,7 +36,7 @@ async function mark(ports: AssessmentPorts, attempt: Attempt) {
   // Noted before marking, so that a slow marker never makes assigned work late.
   if (attempt.receivedAt === null) await attemptRef(ports.db, attempt).update({ receivedAt: ports.now() });
   const verdict = await firstVerdictOn(ports, attempt);
-  await settle(ports, attempt, () => verdict);
+  await settle(ports, attempt, () => ({ verdict }));
 }
 
 /** Stores a new result for the learner's own work, with what it earns. */

@@ -19,6 +19,8 @@ const EDITIONS = 16;
 export const issuedBankSchema = z.object({
   assessmentId: z.string(),
   sealed: z.boolean(),
+  /** It leaves the server one paper at a time, and never whole. */
+  byPaper: z.boolean().optional(),
   questions: z.array(questionSchema),
 });
 type IssuedBank = z.infer<typeof issuedBankSchema>;

@@ -1,18 +1,20 @@
 import { accountSchema } from '@stepwell/domain/account/account';
-import { ATTEMPTS, type Attempt } from '@stepwell/domain/assessments/attempt';
+import { ATTEMPTS, attemptSchema, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { afterDecision } from '@stepwell/domain/assessments/decision';
 import { evidencePath, filesIn } from '@stepwell/domain/assessments/evidence';
 import { workForReviewSchema, type WorkForReview } from '@stepwell/domain/assessments/review';
 import { Failure } from '@stepwell/domain/core/failure';
 import { conceptRefs } from '@stepwell/domain/progress/event';
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { parsed, userRef } from '../core/documents';
+import { ifReadable, parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { readParts } from '../courses/store';
 import { dropFromReview } from '../teams/reviewQueue';
-import { readAttempt, readAttemptContext } from './attempts';
+import { attemptsAt, readAttempt, readAttemptContext } from './attempts';
 import type { AssessmentPorts } from './ports';
 import { countAttempt } from './settle';
+
+const ATTEMPTS_LOOKED_BACK = 12;
 
 // Callers check that the reviewer manages the learner's team. This checks that the work is a manager's to see.
 async function readAwaitingReview(db: Firestore, uid: string, attemptId: string, transaction?: Transaction) {
@@ -22,6 +24,19 @@ async function readAwaitingReview(db: Firestore, uid: string, attemptId: string,
     throw new Failure('conflict', 'This work is no longer waiting for a review.');
   }
   return { attempt, context };
+}
+
+async function lastReturnBefore(db: Firestore, attempt: Attempt) {
+  if (attempt.number === 1) return null;
+  const { docs } = await attemptsAt(db, attempt)
+    .orderBy('submittedAt', 'desc')
+    .limit(ATTEMPTS_LOOKED_BACK)
+    .get();
+  const [last] = docs
+    .flatMap((stored) => ifReadable(attemptSchema, stored) ?? [])
+    .filter(({ number, decision }) => number < attempt.number && decision?.approved === false)
+    .sort((a, b) => b.number - a.number);
+  return last?.decision?.comment ? { ...last.decision, number: last.number } : null;
 }
 
 export async function readWorkForReview(
@@ -34,7 +49,8 @@ export async function readWorkForReview(
   const [part] = await readParts(db, context.outline.id, [{ kind: 'brief', id }]);
   if (!part) throw new Failure('unavailable', 'This task is being written again. Please try later.');
   const skills = conceptRefs(context.outline, attempt.skillIds).map(({ label }) => label);
-  return workForReviewSchema.parse({ ...attempt, title, passMark, skills, brief: part.brief });
+  const returned = await lastReturnBefore(db, attempt);
+  return workForReviewSchema.parse({ ...attempt, title, passMark, skills, returned, brief: part.brief });
 }
 
 export async function readEvidenceForReview(

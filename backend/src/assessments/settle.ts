@@ -1,6 +1,7 @@
 import { isWaiting, type Attempt, type Verdict } from '@stepwell/domain/assessments/attempt';
 import { attemptEventOf } from '@stepwell/domain/assessments/attemptEvent';
 import { believedTime } from '@stepwell/domain/progress/believedTime';
+import type { ForTeam } from '@stepwell/domain/teams/work';
 import type { Transaction } from 'firebase-admin/firestore';
 import { inAccountTransaction } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
@@ -21,16 +22,24 @@ export async function countAttempt(
   transaction: Transaction,
   attempt: Attempt,
   { assessment, ...pathwayCourse }: AttemptContext,
+  forTeam?: ForTeam,
 ): Promise<void> {
   const event = attemptEventOf(attempt, pathwayCourse.outline, assessment);
   await earn(ports, transaction, {
     uid: attempt.userId,
     event: { ...event, ...believedTime(event, ports.now()) },
     pathwayCourse,
-    forTeam: { decision: attempt.decision },
+    forTeam: { ...forTeam, decision: attempt.decision },
     receivedAt: attempt.receivedAt ?? ports.now(),
   });
   transaction.set(attemptRef(ports.db, attempt), attempt);
+}
+
+interface Settlement {
+  verdict: Verdict & Pick<Attempt, 'drawnAs'>;
+  forTeam?: ForTeam;
+  /** Whatever else must be stored with a counted attempt. A transaction's writes come after all of its reads. */
+  write?: () => void;
 }
 
 /**
@@ -40,7 +49,7 @@ export async function countAttempt(
 export async function settle(
   ports: CorePorts,
   { userId, id }: Attempt,
-  decide: (nextNumber: number) => Verdict & Pick<Attempt, 'drawnAs'>,
+  decide: (nextNumber: number, transaction: Transaction) => Settlement | Promise<Settlement>,
 ): Promise<Attempt> {
   const { db, now } = ports;
   // Mastery depends on the order of events, and an earlier session may be waiting because its sync failed.
@@ -52,13 +61,15 @@ export async function settle(
     const { pathway, assessment } = context;
     const number = await nextAttemptNumber(db, waiting, transaction);
 
-    const marked = { ...waiting, ...decide(number), receivedAt: waiting.receivedAt ?? now() };
+    const { verdict, forTeam, write } = await decide(number, transaction);
+    const marked = { ...waiting, ...verdict, receivedAt: waiting.receivedAt ?? now() };
     if (marked.status === 'notCounted') {
       transaction.set(attemptRef(db, marked), marked);
       return marked;
     }
     const attempt = { ...marked, number };
-    await countAttempt(ports, transaction, attempt, context);
+    await countAttempt(ports, transaction, attempt, context, forTeam);
+    write?.();
     if (attempt.status === 'needsReview') {
       queueForReview(db, transaction, {
         pathway,

@@ -1,6 +1,6 @@
 import { courseIdentity } from '@stepwell/domain/courses/identity';
 import type { PartKey } from '@stepwell/domain/courses/part';
-import { sourcesIn } from '@stepwell/domain/courses/pools';
+import { practiceIn, sourcesIn } from '@stepwell/domain/courses/pools';
 import type { Question } from '@stepwell/domain/questions/question';
 import { questionNamed } from '@stepwell/domain/templates/draw';
 import { readDrawnId } from '@stepwell/domain/templates/drawnId';
@@ -22,6 +22,16 @@ export async function readSources(
   keys: PartKey<'bank' | 'sealed' | 'placement'>[],
 ) {
   return (await readParts(db, courseId, keys)).flatMap((part) => (part ? sourcesIn(part) : []));
+}
+
+/** Those with nothing to answer, as a generated concept's questions may be unwritten or all withdrawn. */
+export async function conceptsWithoutPractice(db: Firestore, courseId: string, conceptIds: string[]) {
+  const banks = await readParts(
+    db,
+    courseId,
+    conceptIds.map((id) => ({ kind: 'bank' as const, id })),
+  );
+  return conceptIds.filter((_, place) => practiceIn(banks[place] ?? { questions: [] }).length === 0);
 }
 
 /** Keeps each stored template that these parts are about to replace, since a phone may go on asking from it. */

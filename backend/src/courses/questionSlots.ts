@@ -1,3 +1,4 @@
+import { sealedNeededOnEach } from '@stepwell/domain/assessments/sealedPaper';
 import { testsLesson } from '@stepwell/domain/courses/lesson';
 import { conceptsOf, type ConceptOutline, type CourseOutline } from '@stepwell/domain/courses/outline';
 import type { PartKey } from '@stepwell/domain/courses/part';
@@ -8,10 +9,11 @@ import { fingerprint } from '../core/fingerprint';
 
 const SMALLEST_BANK = 9;
 const EACH_DIFFICULTY: Difficulty[] = [1, 2, 3];
-const SEALED_DIFFICULTIES: Difficulty[] = [1, 2, 2, 3];
 const PLACEMENT_DIFFICULTIES: Difficulty[] = [2, 2, 3];
 const MOST_PLACEMENT_CONCEPTS = 12;
 const LEAST_SHARE_FILLED = 0.75;
+
+const setsOfEachDifficulty = (sets: number) => Array.from({ length: sets }, () => EACH_DIFFICULTY).flat();
 
 function slotsFor(conceptId: string, difficulties: Difficulty[], lesson: QuestionSlot['lesson'] = null) {
   return difficulties.map((difficulty): QuestionSlot => ({ conceptId, difficulty, lesson }));
@@ -20,12 +22,15 @@ function slotsFor(conceptId: string, difficulties: Difficulty[], lesson: Questio
 /** Every lesson gets a question at each difficulty, and more where that would leave the bank small. */
 function bankSlots({ id, lessons }: ConceptOutline): QuestionSlot[] {
   const sets = Math.ceil(SMALLEST_BANK / (EACH_DIFFICULTY.length * lessons.length));
-  const difficulties = Array.from({ length: sets }, () => EACH_DIFFICULTY).flat();
-  return lessons.flatMap((lesson) => slotsFor(id, difficulties, lesson));
+  return lessons.flatMap((lesson) => slotsFor(id, setsOfEachDifficulty(sets), lesson));
 }
 
-function sealedSlots({ id }: ConceptOutline): QuestionSlot[] {
-  return slotsFor(id, SEALED_DIFFICULTIES);
+/** Enough for its module's quiz to change from one paper to the next. */
+function sealedSlots({ id }: ConceptOutline, { modules }: CourseOutline): QuestionSlot[] {
+  const peers =
+    modules.find(({ concepts }) => concepts.some((concept) => concept.id === id))?.concepts.length ?? 1;
+  const sets = Math.ceil(sealedNeededOnEach(peers) / EACH_DIFFICULTY.length);
+  return slotsFor(id, setsOfEachDifficulty(sets));
 }
 
 /** A long course is sampled evenly from start to end. */
@@ -42,7 +47,7 @@ export function slotsOf(outline: CourseOutline, { kind, id }: PartKey): Question
   if (kind === 'placement') return id === outline.id ? placementSlots(outline) : [];
   const concepts = conceptsOf(outline).filter((concept) => concept.id === id);
   if (kind === 'bank') return concepts.flatMap(bankSlots);
-  return kind === 'sealed' ? concepts.flatMap(sealedSlots) : [];
+  return kind === 'sealed' ? concepts.flatMap((concept) => sealedSlots(concept, outline)) : [];
 }
 
 /** Late logs are marked by question id, so an id follows from the content and never means two questions. */

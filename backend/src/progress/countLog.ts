@@ -12,6 +12,7 @@ import type { CorePorts } from '../core/endpoint';
 import { questionsAnswered, readSources } from '../courses/answeredQuestions';
 import { outlineRef, readOutline } from '../courses/store';
 import { findWorkedPathway } from '../pathways/removed';
+import { withAnsweredLessons } from './answeredLessons';
 import { completeOthers } from './completeOthers';
 import { earn } from './earn';
 import { progressRefs } from './records';
@@ -30,8 +31,9 @@ async function readCourse(db: Firestore, log: SessionLog) {
 /** Counts a session log exactly once. */
 export async function countLog(ports: CorePorts, uid: string, waiting: QueryDocumentSnapshot): Promise<void> {
   const { db, now } = ports;
-  const log = opened(sessionLogSchema, waiting);
-  const course = await readCourse(db, log);
+  const sent = opened(sessionLogSchema, waiting);
+  const course = await readCourse(db, sent);
+  const log = await withAnsweredLessons(db, sent, course.outline);
 
   const counted = await inAccountTransaction(db, uid, async (transaction) => {
     const { pathwayId } = log;

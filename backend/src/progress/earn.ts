@@ -20,7 +20,7 @@ import { ownRef, parsed, parsedById } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { reportWork } from '../teams/reportWork';
 import { progressRefs } from './records';
-import { withSharedLessons } from './sharedLessons';
+import { whereDoneBefore, withSharedLessons } from './sharedLessons';
 
 interface Earning {
   uid: string;
@@ -47,10 +47,14 @@ export async function earn(
     ...event.concepts.map(({ id }) => refs.concepts.doc(id)),
     ...(event.pathwayId ? [refs.pathways.doc(event.pathwayId)] : []),
   );
+  const concepts = parsedById(conceptSchema, records.slice(0, event.concepts.length));
   const before: Progress = {
     summary: parsed(summarySchema, summary) ?? NO_PROGRESS.summary,
-    concepts: parsedById(conceptSchema, records.slice(0, event.concepts.length)),
-    pathways: parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
+    concepts,
+    pathways: {
+      ...(await whereDoneBefore(db, transaction, { uid, event, concepts })),
+      ...parsedById(pathwayProgressSchema, records.slice(event.concepts.length)),
+    },
   };
   const withShared = (own: PathwayCourse) =>
     withSharedLessons(db, transaction, own, pathwayAfter(progressOn(before, own.pathway.id), event));
@@ -76,7 +80,7 @@ export async function earn(
   transaction.set(refs.summary, after.summary);
   for (const concept of Object.values(after.concepts))
     transaction.set(refs.concepts.doc(concept.id), concept);
-  for (const progress of Object.values(after.pathways)) {
+  for (const progress of Object.values(after.pathways).filter(({ id }) => id === event.pathwayId)) {
     transaction.set(refs.pathways.doc(progress.id), progress);
     if (progress.completedOn && pathwayCourse && pathwayCourse.pathway.status !== 'completed') {
       transaction.update(ownRef(db, uid, pathwayPath(progress.id)), { status: 'completed' });

@@ -1,6 +1,6 @@
 import { defineCallable, type Callable } from '@stepwell/domain/core/callable';
 import { inspectionView, observationsView, staffView } from '@stepwell/domain/teams/recordViews';
-import { evidenceView, workView } from '@stepwell/domain/teams/reviewViews';
+import { evidenceView, needHelpView, workView } from '@stepwell/domain/teams/reviewViews';
 import type { Team } from '@stepwell/domain/teams/team';
 import { gridView, leaversView } from '@stepwell/domain/teams/trainingViews';
 import {
@@ -22,6 +22,7 @@ import { readInspection } from './inspection';
 import { readDashboard, readExport, readMembers, readRecords, readStandings, readTeam } from './managerViews';
 import { readMembership, readMyTeams } from './memberViews';
 import { namedStaff } from './names';
+import { readNeedHelp } from './needHelp';
 import { readObservations } from './observations';
 import { readEvidence, readQueue, readWork } from './reviews';
 import { readGrid, readLeavers } from './trainingViews';
@@ -68,6 +69,7 @@ export function makeReadTeams(ports: AssessmentPorts) {
     inspection: forManager(inspectionView, readInspection),
     staff: forManager(staffView, async ({ db }, team) => ({ rows: await namedStaff(db, team) })),
     observations: open(observationsView, (uid, input) => readObservations(ports, uid, input)),
+    needHelp: forManager(needHelpView, readNeedHelp),
     queue: forStaff(queueView, readQueue),
     work: forStaff(workView, readWork),
     evidence: forStaff(evidenceView, readEvidence),

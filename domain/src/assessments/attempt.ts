@@ -42,7 +42,7 @@ export const submissionSchema = writtenWorkSchema.extend({
   number: z.number().int().min(1),
   submittedAt: instantSchema,
   localDate: localDateSchema,
-  /** The version of the bank from which a quiz was drawn. */
+  /** The version of the bank from which a quiz was drawn, or the id of a sealed paper. */
   bankVersion: idSchema.nullable(),
   /** The version of the task that written work answers. */
   briefVersion: z.number().int().nullable().default(null),
@@ -53,6 +53,7 @@ export type Submission = z.infer<typeof submissionSchema>;
 
 const quizMarkSchema = z.object({
   kind: z.literal('quiz'),
+  /** Empty for an assigned quiz that was not passed. */
   concepts: z.array(z.object({ id: idSchema, right: countSchema, outOf: countSchema })),
   /** Null for an assigned quiz, where it would give the keys away. */
   questions: z.record(z.string(), z.enum(['right', 'wrong', 'leftOut'])).nullable(),
@@ -99,6 +100,7 @@ const reviewReasonSchema = z.enum([
   'disputed',
   'signOff',
   'noMarker',
+  'seenAnswers',
 ]);
 export type ReviewReason = z.infer<typeof reviewReasonSchema>;
 

@@ -11,17 +11,19 @@ const SHOWS_A_SKILL = 0.5;
 /** Quizzes and scenarios move mastery. Self-recorded work, a learner's own mark and a doubtful one do not. */
 function conceptScoresOf(attempt: Attempt, { conceptIds }: AssessmentOutline): Record<string, number> {
   const { mark, type, score, status, reviewReason } = attempt;
-  if (mark?.kind === 'quiz') {
+  if (mark?.kind === 'quiz' && mark.concepts.length > 0) {
     return Object.fromEntries(mark.concepts.map(({ id, right, outOf }) => [id, right / outOf]));
   }
   const movedBeforeDispute = reviewReason === 'disputed';
   const unchecked = status === 'needsReview' || mark?.kind === 'self';
-  if (type !== 'scenario' || score === null || unchecked || movedBeforeDispute) return {};
+  const isSelfRecorded = type === 'portfolio' || type === 'practical';
+  if (isSelfRecorded || score === null || unchecked || movedBeforeDispute) return {};
   return Object.fromEntries(conceptIds.map((id) => [id, score / 100]));
 }
 
-/** A scenario in stages gives its answers away as it is played, so only the first go can show a skill. */
-export const isReplay = ({ mark, number }: Attempt) => mark?.kind === 'staged' && number > 1;
+/** A scenario in stages gives its answers away as it is played, so only the first go, or a sign-off, can show a skill. */
+export const isReplay = ({ mark, number, decision }: Attempt) =>
+  mark?.kind === 'staged' && number > 1 && !decision;
 
 function skillsProvedBy(attempt: Attempt, { conceptIds }: AssessmentOutline, scores: Record<string, number>) {
   const { status, type, skillIds } = attempt;

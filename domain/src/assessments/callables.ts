@@ -6,6 +6,7 @@ import { writingProgressSchema } from '../courses/writing';
 import { difficultySchema, questionSchema } from '../questions/question';
 import { shownQuestionSchema } from '../questions/shown';
 import { verdictSchema } from './attempt';
+import { holdSchema } from './sights';
 
 const sealedQuestionSchema = shownQuestionSchema.and(z.object({ difficulty: difficultySchema }));
 const bankBase = z.object({ v: formatVersion(1), version: idSchema });
@@ -13,7 +14,14 @@ const bankBase = z.object({ v: formatVersion(1), version: idSchema });
 /** Everything from which one quiz is drawn. An assigned quiz's bank is sealed: it has no keys. */
 export const quizBankSchema = z.discriminatedUnion('sealed', [
   bankBase.extend({ sealed: z.literal(false), questions: z.array(questionSchema) }),
-  bankBase.extend({ sealed: z.literal(true), questions: z.array(sealedQuestionSchema) }),
+  bankBase.extend({
+    sealed: z.literal(true),
+    questions: z.array(sealedQuestionSchema),
+    /** The server drew these as one paper, and `version` is its id. A bank that 1.0.0 saved is whole. */
+    drawn: z.boolean().optional(),
+    /** Given with no questions. */
+    hold: holdSchema.optional(),
+  }),
 ]);
 export type QuizBank = z.infer<typeof quizBankSchema>;
 

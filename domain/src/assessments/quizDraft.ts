@@ -38,7 +38,8 @@ export function minutesAllowed(questions: number, extraPercent: number): number 
   return withExtraTime(questions * MINUTES_PER_QUESTION, extraPercent);
 }
 
-function paperFrom<Bank extends QuizBank>(bank: Bank, uid: string, number: number): Bank {
+export function paperFrom<Bank extends QuizBank>(bank: Bank, uid: string, number: number): Bank {
+  if (bank.sealed && bank.drawn) return bank;
   return { ...bank, questions: drawQuiz<Bank['questions'][number]>(bank.questions, uid, number) };
 }
 

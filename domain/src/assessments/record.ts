@@ -2,6 +2,7 @@ import type { LocalDate } from '../core/dates';
 import { dateInWords } from '../core/dateWords';
 import { factLine } from '../core/wording';
 import { assessmentsOf, type AssessmentOutline } from '../courses/outline';
+import { scoreToShow } from '../progress/proof';
 import type { PathwayProgress, Progress } from '../progress/state';
 import { isSelfStudy } from '../selfStudy/outline';
 import type { Attempt } from './attempt';
@@ -71,7 +72,7 @@ function passOf(
   // Version 1.0.0 did not keep the date of a best score, so it is known only for a single attempt.
   const { on, score } = result.bestPass ?? {
     on: result.passedOn,
-    score: result.attempts === 1 ? result.bestScore : null,
+    score: result.attempts === 1 ? scoreToShow(result, assessment.passMark) : null,
   };
   return assessment.type === 'quiz' || assessment.form === 'staged'
     ? [{ assessment, passedOn: on, score, basis: 'key', evidence: [] }]

@@ -3,6 +3,7 @@ import { seededRandom, shuffled } from '../core/random';
 import { verdictOf, type Submission, type Verdict } from './attempt';
 import type { Stage, StagedBrief } from './brief';
 import { choiceOf, type ChoiceKind } from './choice';
+import { heldForSignOff } from './needsPerson';
 import { percentOf, statusFor } from './score';
 
 const MARKS: Record<ChoiceKind, number> = { best: 2, fair: 1, wrong: 0, unsafe: 0 };
@@ -51,7 +52,7 @@ export function pathOf({ stages }: StagedBrief, answers: Answers): { made: Decis
 }
 
 /** The phone and the server both mark with this. An unsafe choice fails, whatever the score. */
-export function markStages(brief: StagedBrief, answers: Answers, passMark: number): Verdict {
+export function markStages(brief: StagedBrief, answers: Answers, passMark: number, forTeam = false): Verdict {
   const { made, ahead } = pathOf(brief, answers);
   if (ahead || made.length < answers.length) return verdictOf({ status: 'notCounted', problem: NOT_A_PATH });
   const score = percentOf(
@@ -66,5 +67,6 @@ export function markStages(brief: StagedBrief, answers: Answers, passMark: numbe
     best: choicesAt(stage).find((other) => other.kind === 'best')?.text ?? text,
   }));
   const status = decisions.some(({ kind }) => kind === 'unsafe') ? 'failed' : statusFor(score, passMark);
-  return verdictOf({ status, score, mark: { kind: 'staged', decisions } });
+  const verdict = verdictOf({ status, score, mark: { kind: 'staged', decisions } });
+  return forTeam ? heldForSignOff(verdict, 'signOff') : verdict;
 }

@@ -3,7 +3,7 @@ import { markCriterion, resultOf, scoreOf } from './criterionMark';
 import { mistakesOf, pointsOf, type Criterion } from './rubric';
 
 export type WayForward =
-  'marking' | 'markingAgain' | 'manager' | 'askAgain' | 'selfMark' | 'resubmit' | 'done';
+  'marking' | 'markingAgain' | 'manager' | 'askAgain' | 'selfMark' | 'resubmit' | 'playAgain' | 'done';
 
 /** What happens next to a piece of written work. No result is a dead end. */
 export function wayForward(attempt: Attempt, assigned: boolean): WayForward {
@@ -11,6 +11,7 @@ export function wayForward(attempt: Attempt, assigned: boolean): WayForward {
   if (isWaiting(attempt)) return 'marking';
   if (status !== 'needsReview') return status === 'passed' ? 'done' : 'resubmit';
   if (assigned) return 'manager';
+  if (attempt.mark?.kind === 'staged') return 'playAgain';
   if (reviewReason === 'noMarker' || lookedAgain) return guide ? 'selfMark' : 'resubmit';
   return dispute ? 'markingAgain' : 'askAgain';
 }
@@ -28,13 +29,17 @@ export function afterDispute(attempt: Attempt): Attempt {
 }
 
 /** The marker's own result, or null if it gave none. */
-export const resultByMarker = ({ mark }: Attempt, passMark: number) =>
+export const resultByMarker = ({ mark }: Pick<Attempt, 'mark'>, passMark: number) =>
   mark?.kind === 'rubric' ? resultOf(mark.criteria, passMark) : null;
+
+/** Querying a pass can never lose it. */
+export const isQueriedPass = (work: Pick<Attempt, 'mark' | 'reviewReason'>, passMark: number) =>
+  work.reviewReason === 'disputed' && resultByMarker(work, passMark) === 'passed';
 
 /** A fresh marking replaces the first, but never lowers a pass. `fresh` is null if the task has since changed. */
 export function afterSecondLook(stored: Attempt, fresh: Verdict | null, passMark: number): Attempt {
   const attempt = { ...afterDispute(stored), lookedAgain: true };
-  const hadPassed = attempt.reviewReason === 'disputed' && resultByMarker(attempt, passMark) === 'passed';
+  const hadPassed = isQueriedPass(attempt, passMark);
   const improved = fresh?.status === 'passed' && (fresh.score ?? 0) > (attempt.score ?? 0);
   return hadPassed && !improved
     ? { ...attempt, status: 'passed', reviewReason: null }

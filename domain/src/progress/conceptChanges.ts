@@ -1,4 +1,5 @@
 import { EMPTY_CONCEPT_MEMORY } from '../adaptation/learnerModel';
+import { isATry } from './answeredLessons';
 import type { ProgressEvent, SessionEvent } from './event';
 import { masteryAfterAssessment, masteryAfterSegment, strengthAfterSegment } from './mastery';
 import { withProof, withWorkKey } from './proof';
@@ -19,11 +20,18 @@ export function coveredIds(event: SessionEvent): string[] {
   ];
 }
 
-/** The event's own concepts as they stand after it. `lessonsDone` is what its pathway held before it. */
+interface Lessons {
+  /** What the event's pathway held before it. */
+  lessonsDone: readonly string[];
+  /** Those of the event's that the learner had finished nowhere. */
+  newLessonIds: readonly string[];
+}
+
+/** The event's own concepts as they stand after it. */
 export function conceptsAfter(
   concepts: Record<string, Concept>,
   event: ProgressEvent,
-  { revision, lessonsDone }: { revision: number; lessonsDone: readonly string[] },
+  { revision, ...lessons }: Lessons & { revision: number },
 ): Record<string, Concept> {
   const changed = event.concepts.map((ref) => {
     const before = concepts[ref.id];
@@ -41,7 +49,7 @@ export function conceptsAfter(
       shownOn: before?.shownOn ?? (event.shownIds.includes(ref.id) ? event.localDate : null),
     };
     const concept = withProof(met, before, event);
-    if (event.type === 'session') return afterSession(concept, event, lessonsDone);
+    if (event.type === 'session') return afterSession(withPractice(concept, event), event, lessons);
     const score = event.conceptScores[ref.id];
     return score === undefined
       ? concept
@@ -50,7 +58,17 @@ export function conceptsAfter(
   return Object.fromEntries(changed.map((concept) => [concept.id, concept]));
 }
 
-function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readonly string[]): Concept {
+function withPractice(concept: Concept, { kind, answers }: SessionEvent): Concept {
+  const isTaught = kind === 'lesson' || kind === 'revision';
+  const wasTried = answers.some((answer) => answer.conceptId === concept.id && isATry(answer));
+  return isTaught && wasTried ? { ...concept, practised: (concept.practised ?? 0) + 1 } : concept;
+}
+
+function afterSession(
+  concept: Concept,
+  event: SessionEvent,
+  { lessonsDone, newLessonIds }: Lessons,
+): Concept {
   const covered = coveredIds(event);
   if (!covered.includes(concept.id)) return concept;
 
@@ -70,7 +88,7 @@ function afterSession(concept: Concept, event: SessionEvent, lessonsDone: readon
   }
   const firstCompletion =
     !event.earlier?.taughtIds.includes(concept.id) &&
-    event.lessons.some(({ id, conceptId }) => conceptId === concept.id && !lessonsDone.includes(id));
+    event.lessons.some(({ id, conceptId }) => conceptId === concept.id && newLessonIds.includes(id));
   return {
     ...concept,
     links,

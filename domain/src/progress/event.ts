@@ -52,6 +52,8 @@ const sessionEventSchema = eventBase.extend({
   }).shape,
   lessons: z.array(z.object({ id: idSchema, conceptId: idSchema })),
   retaken: z.boolean().optional(),
+  /** Its lessons are the same lessons in every course that has them. */
+  sharedLessons: z.boolean().optional(),
   revisitedIds: z.array(idSchema),
   answers: z.array(markedAnswerSchema),
   /** Set when the event carries on a session: the concepts that it had taught, and all that it had covered. */
@@ -82,6 +84,9 @@ export type AttemptEvent = z.infer<typeof attemptEventSchema>;
 /** Something that happened, already checked against its course, so the reducer needs nothing else. */
 export const progressEventSchema = z.discriminatedUnion('type', [sessionEventSchema, attemptEventSchema]);
 export type ProgressEvent = z.infer<typeof progressEventSchema>;
+
+/** A learner chooses a log's id. No id can hold a colon, so a log can never pass for an attempt that is counted. */
+export const eventKeyOf = ({ type, id }: ProgressEvent) => (type === 'session' ? id : `${type}:${id}`);
 
 /** The named concepts that the course really has, in its order. */
 export function conceptRefs(outline: CourseOutline, conceptIds: Iterable<string>): ConceptRef[] {

@@ -7,7 +7,7 @@ import { withUnseenAnswers } from '../exams/unseen';
 import type { Pathway } from '../pathways/pathway';
 import { isPathwayComplete } from '../pathways/courseMap';
 import { conceptsAfter } from './conceptChanges';
-import type { ProgressEvent } from './event';
+import { eventKeyOf, type ProgressEvent } from './event';
 import { linksOf } from './links';
 import { pathwayAfter } from './pathwayChanges';
 import { isFirstPass, withoutRepeatedWork } from './proof';
@@ -36,16 +36,15 @@ export function applyEvent(
 ): Progress {
   const { summary } = progress;
   const event = withoutRepeatedWork(happened, progress.concepts);
-  if (summary.recentEventIds.includes(event.id)) return progress;
+  if (summary.recentEventIds.includes(eventKeyOf(event))) return progress;
   const revision = summary.revision + 1;
 
   const before = event.pathwayId === null ? null : progressOn(progress, event.pathwayId);
   const after = before && withCompletion({ ...pathwayAfter(before, event), revision }, event, pathwayCourse);
 
-  const changed = conceptsAfter(progress.concepts, event, {
-    revision,
-    lessonsDone: before?.lessonsDone ?? [],
-  });
+  const lessonsDone = before?.lessonsDone ?? [];
+  const newLessonIds = lessonsNewToLearner(progress, event, lessonsDone);
+  const changed = conceptsAfter(progress.concepts, event, { revision, lessonsDone, newLessonIds });
   const { learner, concepts } = learnFrom(
     event,
     summary.learner,
@@ -55,7 +54,7 @@ export function applyEvent(
 
   const studied = event.type === 'session' && event.completed && event.kind !== 'placement';
   const totals = totalsAfter(summary.totals, event, {
-    lessons: (after?.lessonsDone.length ?? 0) - (before?.lessonsDone.length ?? 0),
+    lessons: newLessonIds.length,
     concepts: Object.keys(concepts).length - Object.keys(known).length,
     links: linksOf(concepts).length - linksOf(known).length,
     pass: event.type === 'attempt' && isFirstPass(event, before?.assessments[event.assessmentId]),
@@ -72,13 +71,22 @@ export function applyEvent(
       event.kind === 'placement' && {
         checks: checksAfter(summary.checks ?? [], event.answers, event.shownIds),
       }),
-    recentEventIds: [...summary.recentEventIds, event.id].slice(-RECENT_EVENTS_KEPT),
+    recentEventIds: [...summary.recentEventIds, eventKeyOf(event)].slice(-RECENT_EVENTS_KEPT),
   };
   return {
     summary: withNewBadges(counted, event),
     concepts: { ...progress.concepts, ...concepts },
     pathways: after ? { ...progress.pathways, [after.id]: after } : progress.pathways,
   };
+}
+
+/** A lesson is finished for the first time only once, however many pathways teach it. */
+function lessonsNewToLearner({ pathways }: Progress, event: ProgressEvent, doneHere: string[]): string[] {
+  if (event.type !== 'session') return [];
+  const done = event.sharedLessons
+    ? Object.values(pathways).flatMap(({ lessonsDone }) => lessonsDone)
+    : doneHere;
+  return event.lessons.map(({ id }) => id).filter((id) => !done.includes(id));
 }
 
 function withCompletion(

@@ -97,6 +97,7 @@ export function sessionEventOf(log: SessionLog, context: LogContext): SessionEve
     ...(earlier && { earlier }),
     ...(mock && { mock }),
     ...(log.retaken && { retaken: true }),
+    ...(outline.builtIn && lessons.length > 0 && { sharedLessons: true }),
     weeklyTarget: weeklyTarget(log.localDate, activePathways),
   };
 }

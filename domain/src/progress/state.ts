@@ -57,6 +57,8 @@ export const conceptSchema = record.extend({
   proof: z.object({ basis: basisSchema, title: z.string(), on: localDateSchema }).optional(),
   /** The latest scenario answers that have moved its mastery. */
   workKeys: z.array(z.number()).optional(),
+  /** How many lessons and revision sessions have had an answer on it. */
+  practised: countSchema.optional(),
   /** By the other concept's id. Each link is kept once, on the concept whose id sorts first. */
   links: z.record(z.string(), z.object({ strength: fractionSchema, madeOn: localDateSchema })),
   memory: conceptMemorySchema,

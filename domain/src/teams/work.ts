@@ -1,4 +1,5 @@
 import type { Attempt } from '../assessments/attempt';
+import type { PapersGiven } from '../assessments/sights';
 import type { LocalDate } from '../core/dates';
 import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
@@ -7,6 +8,7 @@ import type { ProgressEvent } from '../progress/event';
 import { scoreToShow } from '../progress/proof';
 import type { PathwayCourse } from '../progress/reducer';
 import type { PathwayProgress } from '../progress/state';
+import { isStuck } from './needHelp';
 import { passEnd, withPass } from './passes';
 import { completionSchema, type Completion, type Result, type Standing } from './standing';
 
@@ -16,6 +18,9 @@ const PROGRESS_STEP = 10;
 /** What a team is told about an attempt, beyond what it earned. */
 export interface ForTeam {
   decision?: Attempt['decision'];
+  papers?: PapersGiven;
+  /** In place of the event's own, which say less about a sealed paper. */
+  topicScores?: Record<string, number>;
 }
 
 export interface Work extends PathwayCourse, ForTeam {
@@ -42,9 +47,10 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
     results,
     score: scores.length > 0 ? Math.floor(sum(scores) / scores.length) : null,
     attempts: sum(results.map(({ attempts }) => attempts)),
+    needsHelp: results.some(isStuck),
     progress: percentDone(work, results),
     workedOn: countsTowardsCompletion(before, results, work) ? workedOn : before.workedOn,
-    firstScores: { ...conceptPercentages(work.event), ...before.firstScores },
+    firstScores: { ...conceptPercentages(work), ...before.firstScores },
   };
   if (!progress.completedOn) return { standing };
 
@@ -80,8 +86,13 @@ function resultsOf(
     });
 }
 
-function withNews(result: Result, { event, decision }: Work): Result {
+function withNews(result: Result, { event, decision, papers }: Work): Result {
   if (event?.type !== 'attempt' || event.assessmentId !== result.id) return result;
+  if (papers) {
+    const attempts = Math.max(result.attempts, papers.lately);
+    const otherPapers = papers.ever - event.attemptNumber;
+    return { ...result, attempts, ...(otherPapers > 0 && { otherPapers }) };
+  }
   if (!decision?.approved || !decision.reviewerId) return result;
   return { ...result, signedOff: { uid: decision.reviewerId, name: decision.reviewerName, at: decision.at } };
 }
@@ -103,7 +114,7 @@ function percentDone({ pathway, outline, progress }: Work, results: Result[]): n
   return PROGRESS_STEP * Math.floor(((100 / PROGRESS_STEP) * done) / (lessons + results.length));
 }
 
-function conceptPercentages(event?: ProgressEvent): Record<string, number> {
-  const shares = event?.type === 'attempt' ? Object.entries(event.conceptScores) : [];
+function conceptPercentages({ event, topicScores }: Work): Record<string, number> {
+  const shares = event?.type === 'attempt' ? Object.entries(topicScores ?? event.conceptScores) : [];
   return Object.fromEntries(shares.map(([id, share]) => [id, Math.round(100 * share)]));
 }

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { nextAttemptNumber, readAttemptContext } from '@stepwell/backend/assessments/attempts';
 import { bankKeys, questionsToIssue } from '@stepwell/backend/assessments/quizBanks';
+import { findPaper, questionsOn } from '@stepwell/backend/assessments/sealedPapers';
 import { userRef } from '@stepwell/backend/core/documents';
 import { readParts } from '@stepwell/backend/courses/store';
 import { ATTEMPTS, attemptSchema } from '@stepwell/domain/assessments/attempt';
@@ -19,18 +20,16 @@ export async function storedAttempts({ uid }: { uid: string }) {
   return docs.map((snapshot) => attemptSchema.parse(snapshot.data()));
 }
 
-/** The questions of the learner's next attempt, with their keys. */
+/** The questions of the learner's next attempt, with their keys. An assigned quiz must have been opened. */
 export async function nextPaper(
   { id: pathwayId, userId }: Pathway,
   assessmentId: string,
 ): Promise<Question[]> {
   const key = { userId, pathwayId, assessmentId };
-  const { pathway, assessment } = await readAttemptContext(ports.db, key);
-  const parts = await readParts(
-    ports.db,
-    pathway.courseId,
-    bankKeys(assessment, pathway.assignment !== null),
-  );
+  const context = await readAttemptContext(ports.db, key);
+  const { pathway, assessment } = context;
+  if (pathway.assignment) return questionsOn(ports.db, await findPaper(ports.db, context));
+  const parts = await readParts(ports.db, pathway.courseId, bankKeys(assessment, false));
   return drawQuiz(
     questionsToIssue(
       parts.flatMap((part) => part ?? []),

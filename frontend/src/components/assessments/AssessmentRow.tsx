@@ -3,6 +3,8 @@ import { quizLength } from '@stepwell/domain/assessments/draw';
 import { MINUTES_PER_QUESTION } from '@stepwell/domain/assessments/quizDraft';
 import { readinessFor } from '@stepwell/domain/assessments/readiness';
 import { countOf } from '@stepwell/domain/core/wording';
+import { sealedPaperLength } from '@stepwell/domain/assessments/sealedPaper';
+import { scoreToShow } from '@stepwell/domain/progress/proof';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useProgress } from '../../hooks/progress/useProgress';
@@ -58,15 +60,16 @@ export function AssessmentRow(props: AssessmentRowProps) {
   const { name, icon, hue } = assessmentLookOf(assessment);
   const result = livePathway.progress.assessments[id];
 
+  const score = scoreToShow(result, passMark);
+  const lengthOf = livePathway.pathway.assignment ? sealedPaperLength : quizLength;
   const time =
     type === 'quiz'
-      ? `${quizLength(conceptIds.length) * MINUTES_PER_QUESTION} min`
+      ? `${lengthOf(conceptIds.length) * MINUTES_PER_QUESTION} min`
       : USUAL_TIME[assessment.form ?? type];
   const detail = `${name} · ${time}\nPass mark ${passMark}%`;
   const standing = outcomeOf(props) ?? READINESS_LOOKS[readinessFor(livePathway, assessment, concepts).level];
   const notes = [
-    result &&
-      countOf(result.attempts, 'attempt') + (result.bestScore === null ? '' : `, best ${result.bestScore}%`),
+    result && countOf(result.attempts, 'attempt') + (score === null ? '' : `, best ${score}%`),
     !result?.passedOn && livePathway.pathway.requiredAssessmentIds.includes(id) && 'Needed to finish',
   ].filter((note) => typeof note === 'string');
 

@@ -1,6 +1,6 @@
 import type { Attempt, AttemptStatus, ReviewReason } from '@stepwell/domain/assessments/attempt';
 import type { Readiness } from '@stepwell/domain/assessments/readiness';
-import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/basis';
+import { BASIS_NAMES, basisOf, isUnsignedPass } from '@stepwell/domain/assessments/basis';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { HueName } from '../../theme/colours';
 import type { IconName } from '../kit/Icon';
@@ -25,6 +25,7 @@ export const SELF_MARKED: TagLook = { label: BASIS_NAMES.selfMarked, hue: 'pink'
 export function lookOf(attempt: Pick<Attempt, 'type' | 'status'> & Partial<Attempt>): TagLook {
   const { status, decision, reviewReason } = attempt;
   const look = STATUS_LOOKS[status];
+  if (isUnsignedPass(attempt)) return look;
   if (decision) return { ...look, label: status === 'passed' ? 'Signed off' : 'Returned' };
   if (status === 'passed' && basisOf(attempt) === 'selfMarked') return SELF_MARKED;
   if (reviewReason === 'noMarker') return { ...look, label: 'Ready to mark', icon: 'create' };
@@ -70,5 +71,6 @@ export const REVIEW_REASONS: Record<ReviewReason, string> = {
   declined: 'The marker would not mark this answer.',
   disputed: 'This mark has been queried.',
   noMarker: 'No AI model has marked this answer.',
-  signOff: 'Assigned work is signed off by a manager.',
+  signOff: 'Assigned work is signed off by a person.',
+  seenAnswers: 'The key points were shown after an earlier try, so a person checks this one.',
 };

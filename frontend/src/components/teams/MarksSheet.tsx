@@ -1,5 +1,7 @@
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { isRenewing, type CompletionRow, type StandingRow } from '@stepwell/domain/teams/rows';
+import { nameChangeOf } from '@stepwell/domain/teams/renaming';
+import { signatureInWords } from '@stepwell/domain/teams/signature';
 import type { Result } from '@stepwell/domain/teams/standing';
 import { STATUS_NAMES } from '@stepwell/domain/teams/words';
 import { Card, ListCard } from '../kit/Card';
@@ -34,20 +36,30 @@ function factsOf(row: MarksSheetProps['row']): Record<string, string> {
   };
 }
 
-function describeResult({ passed, score, attempts }: Result): string {
+function describeResult({ passed, score, attempts, signedOff, otherPapers }: Result): string {
   if (attempts === 0) return 'Not tried yet';
-  return factLine(
-    passed ? 'Passed' : 'Not passed yet',
-    score !== null && `${score}%`,
-    countOf(attempts, 'attempt'),
-  );
+  return [
+    factLine(
+      passed ? 'Passed' : 'Not passed yet',
+      score !== null && `${score}%`,
+      countOf(attempts, 'attempt'),
+    ),
+    signedOff && `Signed off by ${signatureInWords(signedOff)}`,
+    otherPapers && `Given this quiz ${countOf(otherPapers, 'time')} in other training`,
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 /** One person's standing, or one completion record, with each required assessment. */
 export function MarksSheet({ title, row, onClose }: MarksSheetProps) {
   return (
     <Sheet title={title} onClose={onClose}>
-      <RowBody leading={<Initials name={row.name} />} title={row.name} detail={row.email} />
+      <RowBody
+        leading={<Initials name={row.name} />}
+        title={row.name}
+        detail={[row.email, nameChangeOf(row)].filter(Boolean).join('\n')}
+      />
       <Card>
         {Object.entries(factsOf(row)).map(([name, fact]) => (
           <Row key={name} wrap gap="xs" justify="space-between">

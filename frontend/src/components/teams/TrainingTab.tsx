@@ -2,6 +2,7 @@ import type { TeamOverview } from '@stepwell/domain/teams/views';
 import { EmptyState } from '../kit/EmptyState';
 import { Dashboard } from './dashboard/Dashboard';
 import { InviteCard } from './InviteCard';
+import { NeedHelp } from './NeedHelp';
 
 /** With no assignment chosen it shows the oldest open one, so the first screen stays the same from day to day. */
 export function TrainingTab({ team, assignmentId }: { team: TeamOverview; assignmentId?: string }) {
@@ -10,7 +11,13 @@ export function TrainingTab({ team, assignmentId }: { team: TeamOverview; assign
     assignments.find(({ id }) => id === assignmentId) ??
     assignments.filter(({ withdrawnOn }) => !withdrawnOn).at(-1) ??
     assignments[0];
-  if (assignment) return <Dashboard key={assignment.id} team={team} assignment={assignment} />;
+  if (assignment)
+    return (
+      <>
+        <NeedHelp teamId={team.id} />
+        <Dashboard key={assignment.id} team={team} assignment={assignment} />
+      </>
+    );
   return (
     <>
       <InviteCard name={team.name} joinCode={team.joinCode} />

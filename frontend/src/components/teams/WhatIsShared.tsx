@@ -14,6 +14,7 @@ const LISTS = [
     items: [
       'Your name, any change to it, your email and the date you joined.',
       'For training that they assign: your progress, scores, attempts and the date you finish.',
+      'How many times you have had an assigned quiz, in this team or any other.',
       'Assigned portfolios and practicals, and scenario answers that need a review.',
       'The team’s average mark on its hardest topics. Your marks are part of it.',
       'Observations of you at work.',

@@ -1,3 +1,4 @@
+import { countsForTeam } from '@stepwell/domain/assessments/needsPerson';
 import { Failure } from '@stepwell/domain/core/failure';
 import { assessmentsOf, type AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
@@ -29,3 +30,6 @@ export function nextNumberOf({ livePathway, assessment }: Omit<AssessmentContext
 }
 
 export const isAssigned = ({ livePathway }: AssessmentContext) => livePathway.pathway.assignment !== null;
+
+export const isForTeam = ({ livePathway, assessment }: AssessmentContext) =>
+  countsForTeam(livePathway.pathway, assessment.id);

@@ -3,7 +3,7 @@ import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import type { StagedDraft } from '@stepwell/domain/assessments/scenarioDrafts';
 import { answerFor, markStages, pathOf } from '@stepwell/domain/assessments/stages';
 import { useServices } from '../app/useServices';
-import { nextNumberOf, type AssessmentContext } from './useAssessment';
+import { isForTeam, nextNumberOf, type AssessmentContext } from './useAssessment';
 import { useAttempts } from './useAttempts';
 import { useStagedDraft } from './useDrafts';
 import { useEditable } from './useEditable';
@@ -36,7 +36,7 @@ export function useStagedRun(context: AssessmentContext, brief: StagedBrief) {
       edit({ answers: [...answers.slice(0, made.length), answerFor(ahead, choiceId)], read: made.length }),
     carryOn() {
       if (ahead) return edit({ read: made.length });
-      const verdict = markStages(brief, answers, context.assessment.passMark);
+      const verdict = markStages(brief, answers, context.assessment.passMark, isForTeam(context));
       handIn({ id, number: nextNumberOf(context), briefVersion, answers, verdict });
     },
   };

@@ -11,7 +11,7 @@ import { useLearner } from '../app/useLearner';
 import { useChangeTeam } from './useChangeTeam';
 
 /** A manager's comment and decision on one piece of work, and the way to its files. */
-export function useReview(teamId: string, reviewId: string) {
+export function useReview(teamId: string, reviewId: string, passStands: boolean) {
   const go = useGo();
   const toast = useToast();
   const { server, queryClient } = useLearner();
@@ -23,7 +23,8 @@ export function useReview(teamId: string, reviewId: string) {
   const { mutate, isPending, isSuccess, error } = useChangeTeam(() => {
     // Otherwise the queue would show this work again until it had been read afresh.
     void queryClient.resetQueries({ queryKey: [...callKey(queueView), { view: 'queue' }] });
-    toast.show(approving ? 'Signed off.' : 'Returned with your comment.');
+    const unsigned = passStands ? 'Reply sent. Their pass stands.' : 'Returned with your comment.';
+    toast.show(approving ? 'Signed off.' : unsigned);
     go.backTo('Team', { teamId, tab: 'review' });
   });
 

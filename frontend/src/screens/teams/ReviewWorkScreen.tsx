@@ -1,3 +1,4 @@
+import { isQueriedPass } from '@stepwell/domain/assessments/wayForward';
 import { workView } from '@stepwell/domain/teams/reviewViews';
 import { WorkReview } from '../../components/assessments/WorkReview';
 import { Button } from '../../components/kit/Button';
@@ -14,17 +15,21 @@ import { useReview } from '../../hooks/teams/useReview';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import type { PropsOf } from '../../navigation/params';
 
+const PASS_STANDS =
+  'Nobody loses a pass by querying its mark, so you cannot return this. You can sign it off in your name, or only reply. The mark stays either way.';
+
 export function ReviewWorkScreen({
   route: {
     params: { teamId, reviewId },
   },
 }: PropsOf<'ReviewWork'>) {
   const source = useTeamView(workView, { view: 'work', teamId, reviewId }, 'still');
-  const { control, decide, deciding, error, unsaved, loadFile } = useReview(teamId, reviewId);
+  const passStands = !!source.data && isQueriedPass(source.data.work, source.data.work.passMark);
+  const { control, decide, deciding, error, unsaved, loadFile } = useReview(teamId, reviewId, passStands);
   return (
     <Screen
       title="Review work"
-      instruction="Read the work. At the end, press Sign off to pass it. To ask for changes, write a comment and press Return."
+      instruction={`Read the work. At the end, press Sign off. If it is not good enough, write a comment and press ${passStands ? 'Reply only' : 'Return'}.`}
       back
     >
       <Loadable source={source}>
@@ -38,23 +43,24 @@ export function ReviewWorkScreen({
               {queued.own ? (
                 <Notice
                   icon="lock-closed"
-                  message="You cannot sign off your own work. It waits until someone else manages this team."
+                  message="You cannot sign off your own work. Another manager or an assessor can."
                 />
               ) : (
                 <>
+                  {passStands && <Notice title="They have passed already" message={PASS_STANDS} />}
                   <FormTextField
                     control={control}
                     name="comment"
                     label="Comment"
-                    hint="They will see this. If you return the work, say what to change."
+                    hint={`They will see this. ${passStands ? 'If you do not sign it off, say why.' : 'If you return the work, say what to change.'}`}
                     lines={3}
                   />
                   <ErrorNotice error={error} />
                   <Row stacks>
                     <Button
                       kind="secondary"
-                      icon="arrow-undo"
-                      label="Return"
+                      icon={passStands ? 'chatbubble' : 'arrow-undo'}
+                      label={passStands ? 'Reply only' : 'Return'}
                       style={{ flexGrow: 1 }}
                       busy={deciding === 'return'}
                       onPress={() => decide(queued, false)}

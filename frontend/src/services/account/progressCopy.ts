@@ -1,3 +1,4 @@
+import { eventKeyOf } from '@stepwell/domain/progress/event';
 import { applyEvent } from '@stepwell/domain/progress/reducer';
 import { sessionLogPath } from '@stepwell/domain/progress/sessionLog';
 import { NO_PROGRESS, progressSchema, type Progress } from '@stepwell/domain/progress/state';
@@ -29,7 +30,7 @@ export async function openProgressCopy(store: DeviceStore, server: Pick<Server, 
   /** Fetches what a sent item earned. It fails, with the server's reason, if a session could not be counted. */
   async function collect({ event, steps }: OutboxItem): Promise<void> {
     await sync();
-    if (event && confirmed.get().summary.recentEventIds.includes(event.id)) return;
+    if (event && confirmed.get().summary.recentEventIds.includes(eventKeyOf(event))) return;
     const logs = sessionLogPath('');
     for (const path of pathsOf({ steps })) if (path.startsWith(logs)) await sync(path.slice(logs.length));
   }

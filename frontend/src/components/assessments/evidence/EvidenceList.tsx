@@ -10,11 +10,11 @@ import { useTheme } from '../../../theme/useTheme';
 import { IconButton } from '../../kit/IconButton';
 import { IconTile } from '../../kit/IconTile';
 import { Row, Stack } from '../../kit/Layout';
-import { Sheet } from '../../kit/Sheet';
 import { Spinner } from '../../kit/Spinner';
 import { Text } from '../../kit/Text';
 import { useToast } from '../../kit/Toast';
 import { Touchable } from '../../kit/Touchable';
+import { PhotoViewer } from './PhotoViewer';
 
 const THUMBNAIL = 56;
 
@@ -22,7 +22,6 @@ function FileItem({ file, files }: { file: EvidenceFile; files: FileAccess }) {
   const toast = useToast();
   const [enlarged, setEnlarged] = useState(false);
   const isPhoto = file.mime.startsWith('image/');
-  const [aspectRatio, setAspectRatio] = useState(0.8);
   const { data: uri } = useQuery({
     queryKey: ['photo', file.id],
     queryFn: isPhoto ? () => files.addressOf(file) : skipToken,
@@ -65,18 +64,7 @@ function FileItem({ file, files }: { file: EvidenceFile; files: FileAccess }) {
           {opening.isPending && <Spinner label="Opening" />}
         </Row>
       </Touchable>
-      {enlarged && (
-        <Sheet title={file.name} onClose={() => setEnlarged(false)}>
-          <Image
-            source={{ uri }}
-            accessibilityLabel={file.name}
-            cachePolicy="memory"
-            contentFit="contain"
-            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={{ width: '100%', aspectRatio, backgroundColor: PAPER }}
-          />
-        </Sheet>
-      )}
+      {enlarged && uri && <PhotoViewer name={file.name} uri={uri} onClose={() => setEnlarged(false)} />}
     </>
   );
 }

@@ -27,12 +27,22 @@ interface IntroScreenProps {
   size?: { minutes: number; count: number; of: string };
   /** How it is marked, to be read aloud. */
   marking?: string[];
+  /** Anything to do before it can start. */
+  first?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
 }
 
 /** What every assessment says before it starts. */
-export function IntroScreen({ context, summary, size, marking = [], footer, children }: IntroScreenProps) {
+export function IntroScreen({
+  context,
+  summary,
+  size,
+  marking = [],
+  first,
+  footer,
+  children,
+}: IntroScreenProps) {
   const { livePathway, assessment } = context;
   const go = useGo();
   const { name, icon, hue } = assessmentLookOf(assessment);
@@ -73,6 +83,7 @@ export function IntroScreen({ context, summary, size, marking = [], footer, chil
       </Row>
       <Text tone="quiet">{summary}</Text>
       {stats && <StatTiles stats={stats} />}
+      {first}
       <PastAttempts context={context} />
       {children}
       <Section title="What it covers">

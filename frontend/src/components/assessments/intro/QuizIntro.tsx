@@ -1,28 +1,45 @@
-import { drawQuiz } from '@stepwell/domain/assessments/draw';
-import { MINUTES_PER_QUESTION, startQuiz, type QuizOptions } from '@stepwell/domain/assessments/quizDraft';
+import {
+  MINUTES_PER_QUESTION,
+  paperFrom,
+  startQuiz,
+  type QuizOptions,
+} from '@stepwell/domain/assessments/quizDraft';
 import type { QuizBank } from '@stepwell/domain/assessments/callables';
 import { isAboutNumbers } from '@stepwell/domain/questions/shown';
 import { useState } from 'react';
 import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
-import { useLearner } from '../../../hooks/app/useLearner';
+import { useLearner, useOnline } from '../../../hooks/app/useLearner';
 import { useServices } from '../../../hooks/app/useServices';
-import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
+import { isAssigned, nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useUnsentAttempts } from '../../../hooks/assessments/useAttempts';
 import { useQuizDraft } from '../../../hooks/assessments/useDrafts';
 import { useQuizBank } from '../../../hooks/assessments/useQuizBank';
+import { useWhyNoPaper } from '../../../hooks/assessments/useWhyNoPaper';
 import { useGo } from '../../../navigation/useGo';
+import { Bullets } from '../../kit/Bullets';
 import { Button } from '../../kit/Button';
+import { Card } from '../../kit/Card';
 import { Loadable } from '../../kit/Loadable';
-import { Notice } from '../../kit/Notice';
+import { ErrorNotice, Notice } from '../../kit/Notice';
+import { Section } from '../../kit/Section';
+import { NextTry, ReviseForNextTry, topicsToRevise } from '../quiz/NextTry';
 import { IntroScreen } from './IntroScreen';
 import { QuizChoices } from './QuizChoices';
 
 const SUMMARY = 'You can skip a question, flag it and change your answers before you submit.';
-const ASSIGNED = 'Your manager sees your score. You get results by topic, and the answers are not shown.';
+const ASSIGNED_RULES = [
+  'Your manager sees your score and your number of tries, including any in other teams.',
+  'If you stop, the same questions are here when you come back.',
+  'The answers are never shown.',
+  'If you do not pass, you revise and take a break: 10 minutes, then an hour, then 2 days, then a week.',
+  'After three tries your manager is told, so that they can help.',
+];
 const OVERTAKEN = 'You finished this attempt on another device, so the one begun here will not count.';
 
 export function QuizIntro({ context }: { context: AssessmentContext }) {
-  const { ids, livePathway } = context;
+  const { ids } = context;
+  const assigned = isAssigned(context);
+  const online = useOnline();
   const go = useGo();
   const { uid } = useLearner();
   const { newId } = useServices();
@@ -44,7 +61,13 @@ export function QuizIntro({ context }: { context: AssessmentContext }) {
     .map(({ attempt }) => attempt.number);
   const number = Math.max(nextNumberOf(context), ...usedNumbers.map((used) => used + 1));
   const questions: QuizBank['questions'][number][] = bank.data?.questions ?? [];
-  const count = drawQuiz(questions, uid, number).length;
+  const why = useWhyNoPaper(context, bank);
+  const count = bank.data && !why ? paperFrom(bank.data, uid, number).questions.length : 0;
+  const toRevise = topicsToRevise(why);
+  const isOvertaken =
+    draft?.paper.sealed && draft.paper.drawn
+      ? !!bank.data?.sealed && bank.data.version !== draft.paper.version
+      : !!draft && draft.number !== number;
 
   const open = () => go.to('Attempt', ids);
   function start() {
@@ -52,32 +75,42 @@ export function QuizIntro({ context }: { context: AssessmentContext }) {
     void save(startQuiz(bank.data, { id: newId(), uid, number, now: Date.now() }, options));
     open();
   }
-  const action = draft
-    ? { label: 'Carry on', onPress: open }
-    : {
-        label: number > 1 ? 'Start a new attempt' : 'Start quiz',
-        onPress: start,
-        disabled: count === 0 || draft === undefined,
-      };
+  const action =
+    draft && !why
+      ? { label: 'Carry on', onPress: open }
+      : {
+          label: number > 1 ? 'Start a new attempt' : 'Start quiz',
+          onPress: start,
+          disabled: count === 0 || draft === undefined,
+        };
 
   return (
     <IntroScreen
       context={context}
-      summary={livePathway.pathway.assignment ? `${SUMMARY} ${ASSIGNED}` : SUMMARY}
-      size={bank.data && { count, of: 'Questions', minutes: count * MINUTES_PER_QUESTION }}
-      footer={<Button icon="play" {...action} />}
+      summary={SUMMARY}
+      marking={assigned ? ASSIGNED_RULES : []}
+      first={why && <NextTry context={context} why={why} />}
+      size={count > 0 ? { count, of: 'Questions', minutes: count * MINUTES_PER_QUESTION } : undefined}
+      footer={
+        toRevise.length > 0 ? (
+          <ReviseForNextTry context={context} conceptIds={toRevise} />
+        ) : (
+          <Button icon="play" {...action} />
+        )
+      }
     >
-      {draft && draft.number !== number && (
+      {why === 'spent' && online && <ErrorNotice error={bank.error} onRetry={bank.refetch} />}
+      {isOvertaken && (
         <Notice
           kind="warning"
           message={OVERTAKEN}
-          action={{ label: 'Start a new attempt', onPress: start }}
+          action={why ? undefined : { label: 'Start a new attempt', onPress: start }}
         />
       )}
-      {draft?.number === number && (
+      {draft && !isOvertaken && (
         <Notice icon="save" message="You have begun this quiz. Your answers so far are saved." />
       )}
-      {!draft && (
+      {!draft && !why && (
         <Loadable source={bank} skeleton={[96, 140]}>
           {() => (
             <QuizChoices
@@ -88,6 +121,13 @@ export function QuizIntro({ context }: { context: AssessmentContext }) {
             />
           )}
         </Loadable>
+      )}
+      {assigned && (
+        <Section title="How an assigned quiz works">
+          <Card>
+            <Bullets items={ASSIGNED_RULES} icon="checkmark" tone="accent" />
+          </Card>
+        </Section>
       )}
     </IntroScreen>
   );

@@ -1,7 +1,7 @@
 import type { Brief } from '@stepwell/domain/assessments/brief';
 import { totalOf } from '@stepwell/domain/assessments/score';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
-import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
+import { isAssigned, isForTeam, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useAttempts } from '../../../hooks/assessments/useAttempts';
 import { useAnyDraft } from '../../../hooks/assessments/useDrafts';
@@ -15,8 +15,14 @@ import { improveLabel } from '../attemptWords';
 import { Rubric, spellingRule, spokenRubric } from '../Rubric';
 import { IntroScreen } from './IntroScreen';
 
-function summaryOf({ livePathway, assessment: { type, form } }: AssessmentContext): string {
-  if (form === 'staged') return 'Make one decision at a time. Each choice changes what happens next.';
+function summaryOf(context: AssessmentContext): string {
+  const { type, form } = context.assessment;
+  if (form === 'staged') {
+    const signOff = isForTeam(context)
+      ? ' Your manager or an assessor then sees your choices, and signs it off.'
+      : '';
+    return `Make one decision at a time. Each choice changes what happens next.${signOff}`;
+  }
   if (form === 'writing')
     return 'Plan a longer answer, then type it or say it. Afterwards you see a good example, and can redraft yours.';
   if (type === 'scenario')
@@ -25,8 +31,8 @@ function summaryOf({ livePathway, assessment: { type, form } }: AssessmentContex
     type === 'portfolio'
       ? 'Make or plan something that shows your skills. Add photos, a PDF or notes, then say how it went.'
       : 'Follow a checklist. Add evidence as you go, then say how it went.';
-  const outcome = livePathway.pathway.assignment
-    ? 'Your manager sees all of it, and signs it off.'
+  const outcome = isAssigned(context)
+    ? 'Your manager or an assessor sees all of it, and signs it off.'
     : 'Only your reflection is marked, so the result reads “self-recorded”.';
   return `${task} ${outcome}`;
 }

@@ -6,7 +6,7 @@ import { ConfirmSheet } from '../../kit/ConfirmSheet';
 import { DictationField } from '../../voice/DictationField';
 import type { ResultProps } from './Outcome';
 
-const WITH_MANAGER = 'Your manager will read your answer and decide.';
+const WITH_MANAGER = 'Your manager or an assessor will read your answer and decide.';
 const ALONE = 'The AI marker will mark it afresh, once. If it still does not pass, you can mark it yourself.';
 
 /** It stays mounted while closed, so that a reason is not lost by closing it. */

@@ -1,6 +1,7 @@
 import { barOn, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { isReplay } from '@stepwell/domain/assessments/attemptEvent';
-import { BASIS_NAMES, basisOf } from '@stepwell/domain/assessments/basis';
+import { BASIS_NAMES, basisOf, isUnsignedPass } from '@stepwell/domain/assessments/basis';
+import { LOWEST_SCORE_GIVEN } from '@stepwell/domain/assessments/sealedPaper';
 import { wayForward, type WayForward } from '@stepwell/domain/assessments/wayForward';
 import { hasCheckedPass } from '@stepwell/domain/progress/proof';
 import { isAssigned, nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
@@ -30,6 +31,12 @@ const BARS = {
   essential: 'You cannot pass without every essential point, whatever your score.',
 };
 
+const NO_SCORE = `You scored under ${LOWEST_SCORE_GIVEN}% this time. Nobody sees the exact score, because it could give answers away.`;
+const MARK_KEPT =
+  'Your query was read, and the work was not signed off. Your pass and your mark stay as they were.';
+
+const commentTitle = ({ reviewerName }: { reviewerName: string }) => `From ${reviewerName || 'your manager'}`;
+
 function detailOf({ context, attempt }: ResultProps): string {
   const basis = basisOf(attempt);
   if (attempt.score === null) return attempt.decision ? BASIS_NAMES[basis] : `Attempt ${attempt.number}`;
@@ -38,9 +45,10 @@ function detailOf({ context, attempt }: ResultProps): string {
 }
 
 const WAYS_ON: Partial<Record<WayForward, string>> = {
-  manager: 'It is with your manager now. You can keep learning while you wait.',
+  manager: 'It is with your manager or an assessor now. You can keep learning while you wait.',
   askAgain: 'It does not count as a fail. You can ask for it to be marked again.',
   selfMark: 'You can mark it yourself against the key points. The result will read “Self-marked”.',
+  playAgain: 'Play it again to get your result.',
   resubmit: 'The task has changed since, so it cannot be marked again. Read the new task, then submit again.',
 };
 
@@ -48,6 +56,8 @@ function adviceOn(props: ResultProps): string | null {
   const { context, attempt } = props;
   const { status, reviewReason } = attempt;
   const bar = barOn(attempt);
+  if (status === 'failed' && attempt.type === 'quiz' && attempt.score === null) return NO_SCORE;
+  if (isUnsignedPass(attempt)) return MARK_KEPT;
   if (status === 'failed') return bar && BARS[bar];
   if (status === 'passed' && isReplay(attempt))
     return 'You had seen this scenario before, so this pass shows no new skill.';
@@ -67,7 +77,7 @@ export function spokenOutcome(props: ResultProps): string {
     score !== null && `You scored ${score}%. The pass mark is ${props.context.assessment.passMark}%.`,
     problem,
     adviceOn(props),
-    decision?.comment && `From your manager: ${decision.comment}`,
+    decision?.comment && `${commentTitle(decision)}: ${decision.comment}`,
   ]
     .filter(Boolean)
     .join(' ');
@@ -113,9 +123,11 @@ export function Outcome(props: ResultProps) {
       </Announced>
       {(way === 'marking' || way === 'markingAgain') && <MarkingWait attempt={attempt} assigned={assigned} />}
       {problem && <Notice kind="warning" message={problem} />}
-      {advice && <Notice kind={status === 'failed' ? 'warning' : 'info'} message={advice} />}
+      {advice && (
+        <Notice kind={status === 'failed' && barOn(attempt) ? 'warning' : 'info'} message={advice} />
+      )}
       {!!decision?.comment && (
-        <Notice icon="chatbubble" title="From your manager" message={decision.comment} />
+        <Notice icon="chatbubble" title={commentTitle(decision)} message={decision.comment} />
       )}
       <NewBadges codes={badgeCodes} />
       {passStands && <Notice kind="good" message="You have passed this assessment, and that pass stands." />}

@@ -4,6 +4,7 @@ import { conceptRefs } from '@stepwell/domain/progress/event';
 import type { Question } from '@stepwell/domain/questions/question';
 import { useUnsentAttempts } from '../../../hooks/assessments/useAttempts';
 import { useQuizBank } from '../../../hooks/assessments/useQuizBank';
+import { useWhyNoPaper } from '../../../hooks/assessments/useWhyNoPaper';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
 import { Card, ListCard } from '../../kit/Card';
@@ -13,6 +14,7 @@ import { ProgressBar } from '../../kit/ProgressBar';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
+import { NextTry, ReviseForNextTry, topicsToRevise } from '../quiz/NextTry';
 import { AnswerReview } from './AnswerReview';
 import { Onward } from './Onward';
 import { Outcome, spokenOutcome, type ResultProps } from './Outcome';
@@ -45,27 +47,30 @@ export function QuizResult({ context, attempt: stored }: ResultProps) {
     .sort((a, b) => a.right - b.right)
     .map(({ id }) => id);
   const needsRetry = attempt.status === 'failed' || attempt.status === 'notCounted';
+  const why = useWhyNoPaper(context, bank);
+  const toRevise = topicsToRevise(why);
+  const retry =
+    toRevise.length > 0 ? (
+      <ReviseForNextTry context={context} conceptIds={toRevise} />
+    ) : (
+      <Button icon="refresh" label="Try again" onPress={() => go.backTo('Assessment', ids)} />
+    );
 
   return (
     <Screen
       title="Quiz result"
-      instruction="Read your result. Press a question to see its answer. Then use the button at the bottom."
+      instruction={`Read your result. ${outcomes ? 'Press a question to see its answer. ' : ''}Then use the button at the bottom.`}
       speech={[
         spokenOutcome({ context, attempt }),
         ...topics.map(({ label, right, outOf }) => `${label}: ${right} out of ${outOf}.`),
       ].join('\n')}
       autoplay
       back
-      footer={
-        needsRetry ? (
-          <Button icon="refresh" label="Try again" onPress={() => go.backTo('Assessment', ids)} />
-        ) : (
-          <Onward context={context} />
-        )
-      }
+      footer={needsRetry ? retry : <Onward context={context} />}
     >
       <Outcome context={context} attempt={attempt} />
-      {mark && (
+      {why && typeof why !== 'string' && needsRetry && <NextTry context={context} why={why} />}
+      {topics.length > 0 && (
         <Section
           title="By topic"
           detail={

@@ -2,24 +2,22 @@ import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import type { Brief } from '@stepwell/domain/assessments/brief';
 import { briefVersionOf } from '@stepwell/domain/assessments/briefVersion';
 import { markStages } from '@stepwell/domain/assessments/stages';
+import { isForTeam, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useUnsentAttempts } from '../../../hooks/assessments/useAttempts';
 import { useBrief } from '../../../hooks/assessments/useBrief';
 import { useGo } from '../../../navigation/useGo';
 import { Button } from '../../kit/Button';
-import { Card } from '../../kit/Card';
-import { Stack } from '../../kit/Layout';
 import { Section } from '../../kit/Section';
-import { Text } from '../../kit/Text';
-import { Markdown } from '../../markdown/Markdown';
 import { Screen } from '../../shell/Screen';
-import { Consequence, spokenConsequence } from '../Consequence';
+import { spokenConsequence } from '../Consequence';
 import { Onward, ReviseTopics } from '../result/Onward';
 import { Outcome, spokenOutcome, type ResultProps } from '../result/Outcome';
+import { Decisions, decisionsIn } from './Decisions';
 
 /** By the server's own rule, so the result needs no connection. */
-function markedHere(attempt: Attempt, brief: Brief | undefined, passMark: number): Attempt {
+function markedHere(attempt: Attempt, brief: Brief | undefined, context: AssessmentContext): Attempt {
   return isWaiting(attempt) && brief?.type === 'staged' && attempt.briefVersion === briefVersionOf(brief)
-    ? { ...attempt, ...markStages(brief, attempt.answers, passMark) }
+    ? { ...attempt, ...markStages(brief, attempt.answers, context.assessment.passMark, isForTeam(context)) }
     : attempt;
 }
 
@@ -27,8 +25,8 @@ export function StagedResult({ context, attempt: stored }: ResultProps) {
   const go = useGo();
   const brief = useBrief(context).data;
   const refused = useUnsentAttempts().some(({ item, attempt }) => attempt.id === stored.id && item.refusal);
-  const attempt = refused ? stored : markedHere(stored, brief, context.assessment.passMark);
-  const decisions = attempt.mark?.kind === 'staged' ? attempt.mark.decisions : [];
+  const attempt = refused ? stored : markedHere(stored, brief, context);
+  const decisions = decisionsIn(attempt);
   const needsRetry = attempt.status === 'failed' || attempt.status === 'notCounted';
   const again = {
     icon: 'refresh',
@@ -51,15 +49,7 @@ export function StagedResult({ context, attempt: stored }: ResultProps) {
       <Outcome context={context} attempt={attempt} />
       {decisions.length > 0 && (
         <Section title="Your decisions">
-          {decisions.map((decision, place) => (
-            <Card key={place}>
-              <Stack gap="xs">
-                <Text variant="strong" level={3}>{`Decision ${place + 1}`}</Text>
-                <Markdown text={decision.situation} variant="small" />
-              </Stack>
-              <Consequence {...decision} />
-            </Card>
-          ))}
+          <Decisions decisions={decisions} />
           {needsRetry ? (
             <ReviseTopics context={context} />
           ) : (

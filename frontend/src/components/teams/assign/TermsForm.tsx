@@ -14,7 +14,7 @@ import { renewalPeriod } from '../teamWords';
 import { DueDateField, PeopleField } from './TermFields';
 
 const PROOF_DETAILS = {
-  scenario: 'Written answers, marked by AI. You check any that are in doubt.',
+  scenario: 'AI marks a first written answer. You sign off the rest, and any in doubt.',
   portfolio: 'Evidence from their own work. You sign off each one.',
   practical: 'A task with a checklist. You sign off each one.',
 };
