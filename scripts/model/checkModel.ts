@@ -7,7 +7,7 @@ import { CONTEXT_NEEDED, fieldsWorthAdding, readLongPrompt } from './probes';
 import { SAMPLE_JOBS } from './sampleJobs';
 
 const CONTEXT = 'Context';
-const RAISE_CONTEXT = `Give the model a context of at least ${CONTEXT_NEEDED} tokens, and twice that if it reasons. For Ollama, start its server with OLLAMA_CONTEXT_LENGTH=16384.`;
+const RAISE_CONTEXT = `Give the model a context of at least ${CONTEXT_NEEDED} tokens, and more if it reasons. For Ollama, start its server with OLLAMA_CONTEXT_LENGTH=16384.`;
 const LIFT_LIMIT =
   'A reply was cut off. Reasoning counts against a token limit, so remove or raise any in AI_EXTRA_FIELDS. If there is none, set one above the provider’s default.';
 const OTHER_MODEL =
@@ -46,7 +46,8 @@ function lineFor({ name, seconds, replies, error }: Trial): string {
 
 function causeOf(error: Error): string {
   if (!(error instanceof Outage)) return String(error.cause ?? error.message);
-  const { reason, status } = error.details;
+  const { reason, status, promptCutTo } = error.details;
+  if (promptCutTo) return `The server read only ${promptCutTo} tokens of the prompt.`;
   return status ? `HTTP ${status}` : reason === 'slow' ? 'No whole reply came in time.' : 'No reply came.';
 }
 
@@ -56,7 +57,7 @@ function adviceFor({ name, replies, error }: Trial): string[] {
   return error ? [name === CONTEXT ? RAISE_CONTEXT : OTHER_MODEL] : [];
 }
 
-function adviceOnOutage(name: string, { reason, status, refusedFields = [] }: Outage['details']): string {
+function adviceOnOutage(name: string, { reason, status, refusedFields = [], promptCutTo }: Outage['details']): string {
   if (refusedFields.length > 0)
     return `Remove ${refusedFields.join(' and ')} from AI_EXTRA_FIELDS. The endpoint refuses it.`;
   if (status === 404) return 'Check AI_MODEL, and that AI_BASE_URL stops before /chat/completions.';
@@ -66,7 +67,7 @@ function adviceOnOutage(name: string, { reason, status, refusedFields = [] }: Ou
   if (reason === 'slow')
     return 'Choose a faster model, or ask for less reasoning, as in AI_EXTRA_FIELDS=\'{"reasoning_effort":"low"}\'.';
   if (reason !== 'rejected') return 'Check AI_BASE_URL, and that the server is running.';
-  return name === CONTEXT
+  return name === CONTEXT || promptCutTo
     ? RAISE_CONTEXT
     : 'Check AI_MODEL, AI_API_KEY and AI_EXTRA_FIELDS against the provider’s docs.';
 }
@@ -85,7 +86,7 @@ export async function checkModel(settings: ModelSettings, print: (line: string) 
     return false;
   }
 
-  print('\nNothing has to change.');
+  print('\nNothing has to change. Now trying optional fields, where a refusal does no harm.');
   const more = await fieldsWorthAdding(settings);
   if (Object.keys(more).length > 0) {
     const setting = `AI_EXTRA_FIELDS='${JSON.stringify({ ...settings.extraFields, ...more })}'`;

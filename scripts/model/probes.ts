@@ -5,7 +5,7 @@ import { openAiModel } from '@stepwell/backend/model/openAiModel';
 import type { Prompt } from '@stepwell/prompts/prompt';
 
 /** Room for the longest prompt with its reply. */
-export const CONTEXT_NEEDED = 8000;
+export const CONTEXT_NEEDED = 12_000;
 
 const FILLER = 'This line only fills the space, and can be ignored.\n';
 const CODE_WORDS = ['marmalade', 'lighthouse'];

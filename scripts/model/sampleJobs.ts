@@ -51,5 +51,17 @@ async function mark(model: Model) {
 const writeLesson = (model: Model) =>
   modelAuthor(model).writeLesson({ course: COURSE, skill: SKILL, lessonTitles: ['Ten per cent'], place: 0 });
 
+async function writeQuestion(model: Model) {
+  const [reading] = await modelAuthor(model).writeQuestions({
+    course: COURSE,
+    purpose: 'bank',
+    skills: [SKILL],
+    slots: [{ conceptId: SKILL.id, difficulty: 1, lesson: null }],
+    avoid: [],
+  });
+  if (!reading || 'problem' in reading) throw new Error(reading?.problem);
+  return reading.value;
+}
+
 /** One small job of each kind, through the code that serves learners. Each fails unless its result is usable. */
-export const SAMPLE_JOBS = { Tutor: tutor, Marking: mark, Lesson: writeLesson };
+export const SAMPLE_JOBS = { Tutor: tutor, Marking: mark, Lesson: writeLesson, Question: writeQuestion };

@@ -1,5 +1,5 @@
 import { settingsForCommand } from '@stepwell/backend/model/environment';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { ableModel, TUTOR_REPLY } from '../../test/support/ableModel';
 import { LESSON_BLOCKS } from '../../test/support/courseModel';
 import { startModelServer } from '../../test/support/modelServer';
@@ -16,6 +16,10 @@ beforeEach(() => {
 
 describe.each(Object.keys(PROVIDERS))('with no extra fields, on a server that behaves as %s', (provider) => {
   beforeEach(() => server.behave({ provider }));
+  afterEach(() => {
+    const cut = server.requests.filter(({ text, body }) => !text.startsWith(body.messages[0].content));
+    expect(cut.length, 'prompts that did not fit the context').toBe(0);
+  });
 
   it('the tutor gives the answer alone', async () => {
     expect(await SAMPLE_JOBS.Tutor(server.model)).toBe(TUTOR_REPLY);
@@ -29,6 +33,11 @@ describe.each(Object.keys(PROVIDERS))('with no extra fields, on a server that be
   it('the writer writes a lesson at the first request', async () => {
     expect(await SAMPLE_JOBS.Lesson(server.model)).toMatchObject(LESSON_BLOCKS);
     expect(server.requests).toHaveLength(1);
+  });
+
+  it('the writer writes a question and solves it again', async () => {
+    expect(await SAMPLE_JOBS.Question(server.model)).toMatchObject({ prompt: 'What is 15% of 80?' });
+    expect(server.requests).toHaveLength(2);
   });
 });
 

@@ -44,6 +44,7 @@ export async function chatCompletion(
     });
     const reply = replyFrom(result, prompt);
     countTokens(reply.tokens);
+    if (wasCut(prompt, reply.tokens.read)) throw new Outage({ reason: 'rejected', promptCutTo: reply.tokens.read });
     return reply;
   } catch (error) {
     const outage = abortSignal.aborted
@@ -95,6 +96,15 @@ function waitAskedFor(headers: Record<string, string | undefined>): number | und
   ];
   const wait = waits.find(Number.isFinite);
   return wait === undefined ? undefined : Math.max(0, Math.ceil(wait));
+}
+
+/**
+ * Ollama drops the start of a prompt that passes its context, which is where the rules are, and reports no error.
+ * It shows in the count: far fewer tokens than were sent, and almost exactly a power of two.
+ */
+function wasCut(prompt: Prompt, read: number): boolean {
+  const context = 2 ** Math.round(Math.log2(read));
+  return context >= 2048 && Math.abs(read - context) <= 8 && roughTokens(textOf(prompt)) > 1.25 * read;
 }
 
 function replyFrom(result: Awaited<ReturnType<typeof generateText>>, prompt: Prompt): ModelReply {

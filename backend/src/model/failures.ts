@@ -13,6 +13,8 @@ interface OutageDetails {
   status?: number;
   /** The fields of the request that the provider's error names. */
   refusedFields?: string[];
+  /** The server read only this many tokens of a longer prompt. */
+  promptCutTo?: number;
 }
 
 function wordsFor({ reason, retryAfterMs = 0 }: OutageDetails): string {

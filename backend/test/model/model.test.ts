@@ -11,7 +11,8 @@ import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { z } from 'zod';
 import { startModelServer, type ScriptedReply } from '../../../test/support/modelServer';
 
-vi.mock('firebase-functions/logger', () => ({ warn: vi.fn() }));
+vi.hoisted(() => vi.resetModules());
+vi.mock('firebase-functions/logger', { spy: true });
 
 const server = await startModelServer();
 afterAll(server.close);
@@ -85,6 +86,14 @@ describe('the adapter', () => {
     server.behave({ provider });
     server.willReply('Hello.');
     expect((await server.model.reply(PROMPT)).tokens.written).toBeGreaterThan(590);
+  });
+
+  it('uses no reply to a prompt whose start the server has dropped', async () => {
+    const withWords = (count) => server.model.reply({ ...PROMPT, system: 'one '.repeat(count) });
+    server.behave({ provider: 'ollama' });
+    server.respondWith(() => 'Hello.');
+    expect(await withWords(4090)).toMatchObject({ text: 'Hello.' });
+    await expect(withWords(6000)).rejects.toMatchObject({ details: { reason: 'rejected', promptCutTo: 4096 } });
   });
 
   it('sits through a short Retry-After', async () => {

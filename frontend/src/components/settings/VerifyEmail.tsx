@@ -15,7 +15,7 @@ export function VerifyEmail() {
         detail="Open the link that we email to you."
       />
       <Text>
-        You can learn without doing this. Where Stepwell uses AI, it gives you a larger daily allowance.
+        You can learn without doing this. A verified address gets a larger daily allowance, wherever Stepwell uses AI.
       </Text>
       <Button
         kind="secondary"
