@@ -48,7 +48,8 @@ function causeOf(error: Error): string {
   if (!(error instanceof Outage)) return String(error.cause ?? error.message);
   const { reason, status, promptCutTo } = error.details;
   if (promptCutTo) return `The server read only ${promptCutTo} tokens of the prompt.`;
-  return status ? `HTTP ${status}` : reason === 'slow' ? 'No whole reply came in time.' : 'No reply came.';
+  if (status) return `HTTP ${status}`;
+  return reason === 'slow' ? 'No whole reply came in time.' : 'No reply came.';
 }
 
 function adviceFor({ name, replies, error }: Trial): string[] {
@@ -57,7 +58,10 @@ function adviceFor({ name, replies, error }: Trial): string[] {
   return error ? [name === CONTEXT ? RAISE_CONTEXT : OTHER_MODEL] : [];
 }
 
-function adviceOnOutage(name: string, { reason, status, refusedFields = [], promptCutTo }: Outage['details']): string {
+function adviceOnOutage(
+  name: string,
+  { reason, status, refusedFields = [], promptCutTo }: Outage['details'],
+): string {
   if (refusedFields.length > 0)
     return `Remove ${refusedFields.join(' and ')} from AI_EXTRA_FIELDS. The endpoint refuses it.`;
   if (status === 404) return 'Check AI_MODEL, and that AI_BASE_URL stops before /chat/completions.';

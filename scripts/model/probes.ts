@@ -4,8 +4,8 @@ import { roughTokens, type Model } from '@stepwell/backend/model/model';
 import { openAiModel } from '@stepwell/backend/model/openAiModel';
 import type { Prompt } from '@stepwell/prompts/prompt';
 
-/** Room for the longest prompt with its reply. */
-export const CONTEXT_NEEDED = 12_000;
+/** The sample jobs need less, but a long chat or a long written answer does not. */
+export const CONTEXT_NEEDED = 8000;
 
 const FILLER = 'This line only fills the space, and can be ignored.\n';
 const CODE_WORDS = ['marmalade', 'lighthouse'];

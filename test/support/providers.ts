@@ -1,7 +1,20 @@
 import { roughTokens } from '@stepwell/backend/model/model';
 import { SIGNALS } from '@stepwell/prompts/tutorReply';
 
-type Body = Record<string, any>;
+interface Schema {
+  anyOf?: Schema[];
+  oneOf?: Schema[];
+  properties?: Record<string, Schema>;
+  required?: string[];
+}
+
+interface Body {
+  model: string;
+  temperature?: number;
+  max_tokens?: number;
+  max_completion_tokens?: number;
+  response_format?: { type: string; json_schema?: { strict?: boolean; schema: Schema } };
+}
 
 /** How one provider differs from the plain API, by its docs and public reports. None of the real ones was run. */
 export interface Provider {
@@ -24,7 +37,7 @@ const unsupported = (param: string, message = `Unsupported parameter: '${param}'
   { error: { message, type: 'invalid_request_error', param } },
 ];
 
-function breaksStrictMode(schema: Body, isRoot = true): boolean {
+function breaksStrictMode(schema: Schema, isRoot = true): boolean {
   if (typeof schema !== 'object' || schema === null) return false;
   if (isRoot && (schema.anyOf || schema.oneOf)) return true;
   const hasOptional = Object.keys(schema.properties ?? {}).some((name) => !schema.required?.includes(name));

@@ -44,7 +44,8 @@ export async function chatCompletion(
     });
     const reply = replyFrom(result, prompt);
     countTokens(reply.tokens);
-    if (wasCut(prompt, reply.tokens.read)) throw new Outage({ reason: 'rejected', promptCutTo: reply.tokens.read });
+    if (wasCut(prompt, reply.tokens.read))
+      throw new Outage({ reason: 'rejected', promptCutTo: reply.tokens.read });
     return reply;
   } catch (error) {
     const outage = abortSignal.aborted
@@ -107,16 +108,22 @@ function wasCut(prompt: Prompt, read: number): boolean {
   return context >= 2048 && Math.abs(read - context) <= 8 && roughTokens(textOf(prompt)) > 1.25 * read;
 }
 
-function replyFrom(result: Awaited<ReturnType<typeof generateText>>, prompt: Prompt): ModelReply {
-  const { text, reasoningText = '', usage, finishReason, rawFinishReason } = result;
+type Result = Awaited<ReturnType<typeof generateText>>;
+
+function endingOf({ finishReason, rawFinishReason = '' }: Result): ModelReply['ending'] {
+  if (finishReason === 'content-filter') return 'refused';
+  // Mistral has two more names for a reply that stopped early.
+  return ['length', 'model_length', 'error'].includes(rawFinishReason) ? 'cutOff' : 'finished';
+}
+
+function replyFrom(result: Result, prompt: Prompt): ModelReply {
+  const { text, reasoningText = '', usage } = result;
   const read = usage.inputTokens || roughTokens(textOf(prompt));
   // Gemini counts its thinking in the total alone.
   const counted = Math.max(usage.outputTokens ?? 0, Number(usage.raw?.total_tokens ?? 0) - read);
-  // Mistral has two more names for a reply that stopped early.
-  const isCutOff = finishReason === 'length' || ['model_length', 'error'].includes(rawFinishReason ?? '');
   return {
     text: withoutReasoning(text),
-    ending: finishReason === 'content-filter' ? 'refused' : isCutOff ? 'cutOff' : 'finished',
+    ending: endingOf(result),
     tokens: { read, written: counted || roughTokens(reasoningText + text) },
   };
 }

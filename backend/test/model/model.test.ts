@@ -93,7 +93,9 @@ describe('the adapter', () => {
     server.behave({ provider: 'ollama' });
     server.respondWith(() => 'Hello.');
     expect(await withWords(4090)).toMatchObject({ text: 'Hello.' });
-    await expect(withWords(6000)).rejects.toMatchObject({ details: { reason: 'rejected', promptCutTo: 4096 } });
+    await expect(withWords(6000)).rejects.toMatchObject({
+      details: { reason: 'rejected', promptCutTo: 4096 },
+    });
   });
 
   it('sits through a short Retry-After', async () => {

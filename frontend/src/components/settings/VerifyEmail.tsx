@@ -15,7 +15,8 @@ export function VerifyEmail() {
         detail="Open the link that we email to you."
       />
       <Text>
-        You can learn without doing this. A verified address gets a larger daily allowance, wherever Stepwell uses AI.
+        You can learn without doing this. A verified address gets a larger daily allowance, wherever Stepwell
+        uses AI.
       </Text>
       <Button
         kind="secondary"
