@@ -17,13 +17,13 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
   }
 
   const sam = await learner();
+  await ports.auth.updateUser(sam.uid, { emailVerified: false });
   await signIn(page, sam, '/settings');
   await visit(/^Downloads/, 'Nothing to download yet', 'downloads-empty');
   await study(ports, sam, await startPathway(ports, sam, 'food-safety'), [daysFromToday(-1)]);
   await createTeam(ports, sam, 'Harbour Kitchen');
   await folderFileStore().write(uploadPath(sam.uid, 'Rota'), Buffer.from('%PDF-'));
 
-  await ports.auth.updateUser(sam.uid, { emailVerified: false });
   await page.goto('/settings');
   await expect(shown(page, /KB ready/)).toBeVisible();
   await expect(shown(page, /not verified yet/)).toBeVisible();
