@@ -1,3 +1,6 @@
+import { userRef } from '@stepwell/backend/core/documents';
+import { refreshName } from '@stepwell/backend/teams/names';
+import { teamRefs } from '@stepwell/backend/teams/store';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { randomUUID } from 'node:crypto';
 import { seedKitchenTeam } from '../../dev/seed/team';
@@ -16,6 +19,11 @@ export const teamStaffTour: Tour = async ({ page, learner, capture }) => {
   await seedAssessor(ports, team, owen);
   const { teamId, code } = team;
   const { change, join } = teamCalls(ports);
+  const { docs } = await teamRefs(ports.db, teamId).members.where('name', '==', 'Callum Reid').get();
+  for (const { id } of docs) {
+    await userRef(ports.db, id).update({ displayName: 'Callum Hart' });
+    await refreshName(ports, id);
+  }
 
   await signIn(page, priya, `/teams/manage/${teamId}?tab=records`);
   await see('Aisha Rahman', 'records');
@@ -39,6 +47,9 @@ export const teamStaffTour: Tour = async ({ page, learner, capture }) => {
   await change(owen, { action: 'setRole', teamId, memberId: priya.uid, role: 'assessor' });
   await page.goto(`/teams/manage/${teamId}?tab=observe`);
   await see('Aisha Rahman', 'assessor');
+  await press(page, /^Ben Whitlock/);
+  await see('No observations yet', 'observations-none');
+  await press(page, 'Back');
   await press(page, /^Aisha Rahman/);
   await press(page, 'Record an observation');
   await press(page, 'Sign and save');
@@ -49,6 +60,10 @@ export const teamStaffTour: Tour = async ({ page, learner, capture }) => {
     .getByRole('textbox', { name: 'What you saw' })
     .fill('Read the menu aloud, and waited for each answer.');
   await page.getByRole('radio', { name: /^Sign it off/ }).click();
+  await page.context().setOffline(true);
+  await press(page, 'Sign and save');
+  await see(/offline|connection|internet/, 'observation-offline');
+  await page.context().setOffline(false);
   await page.getByRole('button', { name: 'Sign and save' }).dblclick();
   await see('2 of 16 standards signed off', 'observations');
   await expect(shown(page, '6. Communication')).toHaveCount(1);

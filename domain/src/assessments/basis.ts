@@ -10,7 +10,7 @@ export const BASIS_NAMES: Record<Basis | 'unknown', string> = {
   automatic: 'Marked automatically',
   model: 'Marked by AI',
   key: 'Marked by Stepwell',
-  manager: 'Checked by a manager',
+  manager: 'Checked by a manager or assessor',
   unknown: 'Details missing',
 };
 

@@ -43,3 +43,13 @@ it('prints a real result as text, and says that nobody has checked it', () => {
   expect(html).toMatch(/has not checked them.*Maths, level 2.*Grade 5/s);
   expect(html).not.toContain('<b>');
 });
+
+it('prints who signed off a standard, or that their account has gone', () => {
+  const at = Date.parse('2027-03-02T12:00Z');
+  const standards = ['<b>Asa', ''].map((name, place) => ({ standard: place + 6, signed: { name, at } }));
+  const html = recordHtml('Sam', [], '2027-03-04', new Map(), [], [{ teamName: '<b>Elm House', standards }]);
+  expect(html).toMatch(
+    /Elm House.*6\. Communication.*Asa on 2 Mar 2027.*7\. Privacy.*a former manager or assessor/s,
+  );
+  expect(html).not.toContain('<b>');
+});
