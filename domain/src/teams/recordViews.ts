@@ -13,7 +13,6 @@ const ofTeam = { teamId: idSchema };
 export const staffView = defineView('staff', ofTeam, {
   rows: z.array(personSchema.extend({ role: staffRoleSchema })),
 });
-export type StaffRow = z.output<typeof staffView.output>['rows'][number];
 
 /** A team's dated records of one kind, by person and then by date, with what heads the table. */
 export const inspectionView = defineView(

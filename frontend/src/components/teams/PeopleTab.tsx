@@ -63,7 +63,7 @@ export function PeopleTab({ team }: { team: TeamOverview }) {
       {removing && (
         <ConfirmChange
           title={`Remove ${removing.name}?`}
-          message="They keep their own work, and you keep the records of what they completed. They cannot join again until a manager lets them back in."
+          message="They keep their own work, and you keep the records of what they completed. They lose any role, and cannot join again until a manager lets them back in."
           confirmLabel="Remove from team"
           danger
           change={{ action: 'removeMember', teamId: team.id, memberId: removing.uid }}

@@ -15,7 +15,7 @@ import { StandingCard } from '../../components/teams/StandingCard';
 import { shortDate } from '../../components/teams/teamWords';
 import { WHAT_IS_SHARED, WhatIsShared } from '../../components/teams/WhatIsShared';
 import { useOpenAssigned } from '../../hooks/teams/useOpenAssigned';
-import { useTeamView } from '../../hooks/teams/useTeamView';
+import { useMyTeams, useTeamView } from '../../hooks/teams/useTeamView';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 
@@ -30,6 +30,7 @@ export function MembershipScreen({
   const go = useGo();
   const openAssigned = useOpenAssigned();
   const membership = useTeamView(membershipView, { view: 'membership', teamId }, 'kept');
+  const hasRole = useMyTeams().data?.managed.some(({ id }) => id === teamId);
   const [leaving, setLeaving] = useState(false);
   return (
     <Screen title="Your team" instruction={INSTRUCTION} speech={`${INSTRUCTION}\n${WHAT_IS_SHARED}`} back>
@@ -71,7 +72,7 @@ export function MembershipScreen({
             {leaving && (
               <ConfirmChange
                 title={`Leave ${name}?`}
-                message="Your training becomes your own pathway, with all your work. Nobody will review work that is waiting. The team keeps its records. If you join again, your due dates, progress and attempts return."
+                message={`Your training becomes your own pathway, with all your work. Nobody will review work that is waiting. The team keeps its records. If you join again, your due dates, progress and attempts return.${hasRole ? ' You keep your role until you give it up in Team settings.' : ''}`}
                 confirmLabel="Leave the team"
                 danger
                 change={{ action: 'leave', teamId }}

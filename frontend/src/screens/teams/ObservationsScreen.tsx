@@ -1,6 +1,5 @@
 import type { ObservationRow } from '@stepwell/domain/teams/observation';
 import { observationsView } from '@stepwell/domain/teams/recordViews';
-import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { EmptyState } from '../../components/kit/EmptyState';
@@ -11,6 +10,7 @@ import { Banner } from '../../components/teams/Banner';
 import { ConfirmChange } from '../../components/teams/ConfirmChange';
 import { ObservationCard } from '../../components/teams/observations/ObservationCard';
 import { StandardsCard } from '../../components/teams/observations/StandardsCard';
+import { describePerson } from '../../components/teams/teamWords';
 import { useLearner } from '../../hooks/app/useLearner';
 import { useTeamView } from '../../hooks/teams/useTeamView';
 import type { PropsOf } from '../../navigation/params';
@@ -43,11 +43,7 @@ export function ObservationsScreen({ route: { params } }: PropsOf<'Observations'
       <Loadable source={source} skeleton={[120, 80, 180]}>
         {({ person, rows }) => (
           <>
-            <Banner
-              lead="Care Certificate standards"
-              title={person.name}
-              detail={`${person.email}\n${nameChangeOf(person)}`.trim()}
-            />
+            <Banner lead="Care Certificate standards" title={person.name} detail={describePerson(person)} />
             <StandardsCard observations={rows} />
             {rows.length === 0 ? (
               <EmptyState

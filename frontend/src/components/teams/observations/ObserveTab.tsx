@@ -1,4 +1,3 @@
-import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import { membersView, type TeamOverview } from '@stepwell/domain/teams/views';
 import { useListing } from '../../../hooks/teams/useListing';
 import { useTeamView } from '../../../hooks/teams/useTeamView';
@@ -9,6 +8,7 @@ import { ListRow } from '../../kit/ListRow';
 import { Section } from '../../kit/Section';
 import { Initials } from '../Initials';
 import { PeopleList } from '../PeopleList';
+import { describePerson } from '../teamWords';
 
 export function ObserveTab({ team: { id: teamId } }: { team: Pick<TeamOverview, 'id'> }) {
   const go = useGo();
@@ -36,7 +36,7 @@ export function ObserveTab({ team: { id: teamId } }: { team: Pick<TeamOverview, 
               <ListRow
                 key={member.uid}
                 title={member.name}
-                detail={`${member.email}\n${nameChangeOf(member)}`.trim()}
+                detail={describePerson(member)}
                 leading={<Initials name={member.name} />}
                 onPress={() => go.to('Observations', { teamId, memberId: member.uid })}
               />
