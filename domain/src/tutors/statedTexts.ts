@@ -5,12 +5,12 @@ import { keyWords, shareFound, tellingWords } from './keyWords';
 /** A text is named when this much of what tells it from the other options is there. */
 const NAMED = 0.6;
 
-const wording = (text: string) =>
-  ` ${text
+const piecesOf = (text: string) =>
+  text
     .toLowerCase()
     .replaceAll('−', '-')
-    .match(/-?\d+(?:[.,/:]\d+)*|\p{L}+|[×÷+²³]/gu)
-    ?.join(' ')} `;
+    .match(/-?\d+(?:[.,/:]\d+)*|\p{L}+|[×÷+²³]/gu) ?? [];
+const wording = (text: string) => ` ${piecesOf(text).join(' ')} `;
 
 /** Which of the texts a passage names. The question's own words are no sign, as any hint may repeat them. */
 function namedIn(passage: string, texts: string[], prompt = ''): boolean[] {
@@ -36,13 +36,22 @@ export function singlesOut(reply: string, right: string[], wrong: string[], prom
   return new Set(singledOut).size > right.length / 2;
 }
 
+/** For each item, the clause by whose end it has been named, or Infinity. The reply is read once. */
+function placesOf(items: string[], clauses: string[]): number[] {
+  const firstSaid = new Map(clauses.flatMap((clause, place) => keyWords(clause).map((word) => [word, place] as const)).reverse());
+  const pieces = clauses.flatMap((clause, place) => piecesOf(clause).map((piece) => ({ piece, place })));
+  const whole = ` ${pieces.map(({ piece }) => piece).join(' ')} `;
+  return tellingWords(items).map((telling, item) => {
+    const said = telling.map((word) => firstSaid.get(word) ?? Infinity).sort((a, b) => a - b);
+    const quote = wording(items[item] ?? '');
+    const at = whole.indexOf(quote);
+    const quoted = at < 0 ? undefined : pieces[whole.slice(0, at + quote.length).trim().split(' ').length - 1];
+    return Math.min(said.find((_, count) => (count + 1) / said.length >= NAMED) ?? Infinity, quoted?.place ?? Infinity);
+  });
+}
+
 export function listsInOrder(reply: string, items: string[]): boolean {
-  // An item's place is the number of clauses after which it has been named.
-  const clauses = reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/);
-  const namedSoFar = clauses.map((_, last) => namedIn(clauses.slice(0, last + 1).join(' '), items));
-  const places = items
-    .map((_, item) => namedSoFar.findIndex((named) => named[item]))
-    .filter((place) => place >= 0);
+  const places = placesOf(items, reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/)).filter(Number.isFinite);
   // The last item follows from the others.
   const enough = Math.max(3, items.length - 1);
   return places.length >= enough && places.every((place, index) => place >= (places[index - 1] ?? 0));
