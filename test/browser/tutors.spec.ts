@@ -38,7 +38,33 @@ test('The Picker suggests three tutors, plays a sample, and the choice changes t
   const saved = ownRef(ports.db, caller.uid, pathwayPath(pathway.id));
   await expect.poll(async () => (await saved.get()).get('characterId')).toBe('builder');
   await page.goto(`/session/${pathway.id}`);
-  await expect(page.getByRole('group', { name: 'Builder says' })).toContainText('by doing it');
+  await expect(page.getByRole('group', { name: 'Builder says' }).first()).toContainText('by doing it');
+});
+
+test('A tutor chosen part-way through a session takes over, and Detective has a mistake to find', async ({
+  page,
+  context,
+}) => {
+  await openFirstLesson(page, await createLearner(ports));
+  const session = page.url();
+  await sendMessage(page, 'help me please');
+  await expect(thread(page)).toContainText('one small part');
+
+  await page.goto('/tutors');
+  await page
+    .getByRole('radiogroup', { name: 'All tutors' })
+    .getByRole('radio', { name: /^Detective/ })
+    .click();
+  await press(page, 'Learn with Detective');
+  await expect(shown(page, 'Detective is now your tutor')).toBeVisible();
+  await page.goto(session);
+  await expect(shown(page, 'One of them is a mistake')).toBeVisible();
+
+  await context.setOffline(true);
+  await press(page, 'Note 1');
+  await expect(thread(page)).toContainText(/You found it|agrees with the lesson/);
+  await sendMessage(page, 'wat are the signs of pests');
+  await expect(thread(page)).toContainText('droppings');
 });
 
 test('The chat survives a change of tutor and going offline, and gives helplines there too', async ({

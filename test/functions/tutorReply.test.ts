@@ -1,4 +1,7 @@
 import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
+import { ownRef } from '@stepwell/backend/core/documents';
+import { notesRef } from '@stepwell/backend/courses/published';
+import { makeGetCourseNotes } from '@stepwell/backend/tutors/getCourseNotes';
 import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
 import type { TutorPorts } from '@stepwell/backend/tutors/tutor';
@@ -7,9 +10,12 @@ import { EMPTY_LEARNER_MODEL } from '@stepwell/domain/adaptation/learnerModel';
 import { planTeaching } from '@stepwell/domain/adaptation/planTeaching';
 import { newProfile, supportNeedSchema, type Profile } from '@stepwell/domain/profile/profile';
 import { rightResponse } from '@stepwell/domain/questions/score';
+import { lessonsIn } from '@stepwell/domain/courses/outline';
+import { NO_ROUTE, ROUTE_PATH } from '@stepwell/domain/routes/savedRoute';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { seedCatalogue } from '../../dev/catalogue/seed';
+import { loadCourse } from '../../scripts/content/loadCourse';
 import { freshBackend } from '../support/backend';
 import { startModelServer } from '../support/modelServer';
 import { PATHWAY_TITLE, tutorScene } from '../support/tutorScene';
@@ -79,6 +85,45 @@ it('works out which answers were mistakes', async () => {
   expect(lastPrompt()).not.toContain('recentMistakes');
   await ask(answering(['A guess']));
   expect(lastPrompt()).toMatch(/recentMistakes.*A guess/);
+});
+
+it('sends the route, the readiness and the misconception that the answers show', async () => {
+  const { ask, caller } = await learner();
+  await ownRef(db, caller.uid, ROUTE_PATH).set({ ...NO_ROUTE, jobId: 'chef' });
+  const { outline, parts } = loadCourse('food-safety');
+  const [slip] = parts.flatMap(({ part }) =>
+    part.kind === 'bank'
+      ? part.questions.flatMap(({ id: questionId, conceptId, type, options }) =>
+          (type === 'chooseOne' ? options : []).flatMap(({ text, misconception }) => {
+            const listed = part.misconceptions?.find(({ id }) => id === misconception);
+            return listed ? { questionId, conceptId, text, listed } : [];
+          }),
+        )
+      : [],
+  );
+  const { questionId, conceptId, text, listed } = slip;
+  const [topic] = outline.exam.topics;
+  await ask({
+    asked: { ...asked, questionId, conceptId },
+    answers: [{ questionId, conceptId, response: [text] }],
+    readiness: { level: 'nearly', weakestTopicIds: [topic.id] },
+  });
+  expect(lastPrompt()).toMatch(/"job":"Chef","stepsLeft":\["/);
+  for (const fact of ['nearly ready', topic.title, listed.name]) expect(lastPrompt()).toContain(fact);
+});
+
+it('takes a course’s notes once, with every lesson and no question', async () => {
+  const { run } = makeGetCourseNotes({ db, now });
+  const { courseId } = request;
+  const notes = await run(await signUp(), { courseId });
+  const written = (await notesRef(db, courseId).get()).updateTime;
+  expect(notes.concepts.flatMap(({ lessons }) => lessons)).toHaveLength(
+    lessonsIn(loadCourse('food-safety').outline).length,
+  );
+  for (const { prompt, explanation } of [question, sealed])
+    for (const words of [prompt, explanation]) expect(JSON.stringify(notes)).not.toContain(words);
+  expect(await run(await signUp(), { courseId })).toEqual(notes);
+  expect((await notesRef(db, courseId).get()).updateTime).toEqual(written);
 });
 
 it('holds the answer back until the last hint has been shown', async () => {

@@ -33,7 +33,16 @@ export const tutorsTour: Tour = async ({ page, learner, capture }) => {
 
   await press(page, /^Change tutor/);
   await captureAt('Switch tutor', 'switch-tutor');
-  await page.getByRole('radio', { name: /^Storyteller/ }).click();
+  await page.getByRole('radio', { name: /^Detective/ }).click();
+  await shown(page, 'One of them is a mistake').scrollIntoViewIfNeeded();
+  await capture('method-case');
+  await press(page, 'Note 1');
+  await captureAt(/You found it|agrees with the lesson/, 'method-reply');
+  await page.route('**/tutorReply', (route) =>
+    route.fulfill({ status: 503, json: { error: { status: 'UNAVAILABLE' } } }),
+  );
+  await sendMessage(page, 'what is the pass mark');
+  await captureAt('Retry', 'chat-failed');
   await press(page, 'Continue');
 
   await speech.set({ slow: true });

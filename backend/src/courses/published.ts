@@ -9,6 +9,7 @@ const publishedRef = (db: Firestore, courseId: string, name: string) =>
   outlineRef(db, courseIdentity(courseId)).collection('published').doc(name);
 
 export const aboutRef = (db: Firestore, courseId: string) => publishedRef(db, courseId, 'about');
+export const notesRef = (db: Firestore, courseId: string) => publishedRef(db, courseId, 'notes');
 export const manifestRef = (db: Firestore, courseId: string) => publishedRef(db, courseId, 'manifest');
 
 /** What was last published of a built-in course, so that the next publishing writes only what differs. */

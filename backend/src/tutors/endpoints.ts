@@ -4,9 +4,10 @@ import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { withAllowance } from '../model/allowance';
 import { gatherSlots } from './gatherSlots';
+import { makeGetCourseNotes } from './getCourseNotes';
 import type { TutorPorts } from './tutor';
 
-const NO_MODEL = 'AI replies are not switched on, so this reply comes from the lesson.';
+const NO_MODEL = 'AI replies are not switched on, so this reply comes from your course.';
 
 export const makeTutorReply = (ports: TutorPorts) =>
   endpoint(
@@ -15,7 +16,7 @@ export const makeTutorReply = (ports: TutorPorts) =>
       if (needsSupport(input.messages.at(-1)?.text ?? '')) return { needsSupport: true as const };
       const { tutor } = ports;
       if (!tutor) return { useLesson: true as const, notice: NO_MODEL };
-      const slots = await gatherSlots(ports.db, uid, input);
+      const slots = await gatherSlots(ports.db, uid, input, ports.now());
       try {
         return await withAllowance(ports, uid, 'tutor', () => tutor(slots));
       } catch (error) {
@@ -26,4 +27,7 @@ export const makeTutorReply = (ports: TutorPorts) =>
     { model: true },
   );
 
-export const tutorEndpoints = (ports: TutorPorts): Endpoint[] => [makeTutorReply(ports)];
+export const tutorEndpoints = (ports: TutorPorts): Endpoint[] => [
+  makeTutorReply(ports),
+  makeGetCourseNotes(ports),
+];

@@ -2,7 +2,7 @@ import { accountSchema } from '@stepwell/domain/account/account';
 import { adjustmentsFor } from '@stepwell/domain/adaptation/adjustments';
 import { planTeaching, STANDARD_PLAN } from '@stepwell/domain/adaptation/planTeaching';
 import type { InputOf } from '@stepwell/domain/core/callable';
-import { Failure, isFailure } from '@stepwell/domain/core/failure';
+import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { pathwayPath, pathwaySchema } from '@stepwell/domain/pathways/pathway';
 import { PROFILE_PATH, profileSchema } from '@stepwell/domain/profile/profile';
@@ -13,21 +13,27 @@ import { withoutPersonalDetails } from '@stepwell/domain/tutors/privacy';
 import type { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import type { TutorSlots } from '@stepwell/prompts/tutorReply';
 import type { Firestore } from 'firebase-admin/firestore';
-import { readGoalDetail } from '../catalogue/reader';
 import { ifReadable, ownRef, parsed, userRef } from '../core/documents';
 import { questionsAnswered, readSources } from '../courses/answeredQuestions';
 import { readOutline, readParts } from '../courses/store';
 import { progressRefs } from '../progress/records';
+import { examSlot, findJob, readMisconception, readRoute } from './learnerSlots';
 
 type Input = InputOf<typeof tutorReply>;
 
 const RECENT_MISTAKES = 3;
 
 /** Looks up everything that the ids stand for. Nothing in the result says who the learner is. */
-export async function gatherSlots(db: Firestore, uid: string, input: Input): Promise<TutorSlots> {
-  const [{ displayName, adjustments }, topic, lesson, questions] = await Promise.all([
+export async function gatherSlots(
+  db: Firestore,
+  uid: string,
+  input: Input,
+  now: number,
+): Promise<TutorSlots> {
+  const [{ displayName, adjustments }, route, course, lesson, questions] = await Promise.all([
     readLearner(db, uid),
-    readTopic(db, uid, input),
+    readRoute(db, uid, now),
+    readCourse(db, uid, input),
     readLesson(db, input),
     readQuestionsById(db, input),
   ]);
@@ -44,7 +50,16 @@ export async function gatherSlots(db: Firestore, uid: string, input: Input): Pro
   });
   return {
     characterId: input.characterId,
-    topic,
+    ...course,
+    route,
+    misconception: await readMisconception(
+      db,
+      uid,
+      input,
+      question?.conceptId ?? lesson?.conceptId,
+      questions,
+    ),
+    underCard: input.underCard ? anonymous(input.underCard) : undefined,
     lesson,
     asked: input.asked && question ? { ...input.asked, question } : null,
     adjustments,
@@ -64,24 +79,19 @@ async function readLearner(db: Firestore, uid: string) {
   const profile = ifReadable(profileSchema, records[1]);
   const { learner } = parsed(summarySchema, records[2]) ?? NO_PROGRESS.summary;
   const plan = profile ? planTeaching(profile, learner).plan : STANDARD_PLAN;
-  const jobTitle = plan.careerJobId ? await findJobTitle(db, plan.careerJobId) : undefined;
+  const jobTitle = plan.careerJobId ? (await findJob(db, plan.careerJobId))?.title : undefined;
   return { displayName: account.displayName, adjustments: adjustmentsFor(plan, jobTitle) };
 }
 
-/** The tutor carries on without a job that has left the catalogue. */
-async function findJobTitle(db: Firestore, goalRef: string) {
-  try {
-    return (await readGoalDetail(db, { goalType: 'job', goalRef })).title;
-  } catch (error) {
-    if (isFailure(error)) return undefined;
-    throw error;
-  }
-}
-
-async function readTopic(db: Firestore, uid: string, { pathwayId, courseId }: Input) {
-  const pathway = pathwayId && parsed(pathwaySchema, await ownRef(db, uid, pathwayPath(pathwayId)).get());
+async function readCourse(db: Firestore, uid: string, { pathwayId, courseId, readiness }: Input) {
+  const [outline, stored] = await Promise.all([
+    readOutline(db, courseId),
+    pathwayId ? ownRef(db, uid, pathwayPath(pathwayId)).get() : null,
+  ]);
+  const pathway = stored && parsed(pathwaySchema, stored);
   // A concept can still be revised after its pathway has been removed.
-  return pathway && pathway.courseId === courseId ? pathway.title : (await readOutline(db, courseId)).title;
+  const topic = pathway?.courseId === courseId ? pathway.title : outline.title;
+  return { topic, exam: outline.exam && examSlot(outline.exam, readiness) };
 }
 
 async function readLesson(db: Firestore, { courseId, lessonId }: Input) {

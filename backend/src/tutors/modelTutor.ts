@@ -2,7 +2,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { MAX_MESSAGE_LENGTH } from '@stepwell/domain/progress/sessionLog';
 import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
 import { guardedQuestion } from '@stepwell/domain/tutors/moment';
-import { heldBackReply } from '@stepwell/domain/tutors/scriptedReply';
+import { heldBackReply } from '@stepwell/domain/tutors/replies/lessonHelp';
 import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { SIGNALS, tutorReplyPrompt } from '@stepwell/prompts/tutorReply';
 import type { Model, ModelReply } from '../model/model';
@@ -22,10 +22,9 @@ const LATEX: [RegExp, string][] = [
   [/\\[([] ?| ?\\[)\]]|\$\$|\\(?=%)/g, ''],
 ];
 
-/** Whole sentences that the app can show and log. Some models put their working, answer and all, in a think element. */
+/** Whole sentences that the app can show and log. */
 function presentable({ text, ending }: ModelReply): string {
-  const said = text.replace(/<think>.*?(?:<\/think>|$)/gs, '');
-  const plain = LATEX.reduce((rest, [pattern, words]) => rest.replace(pattern, words), said).trim();
+  const plain = LATEX.reduce((rest, [pattern, words]) => rest.replace(pattern, words), text).trim();
   const isWhole = ending === 'finished' && plain.length <= MAX_MESSAGE_LENGTH;
   const shown = isWhole ? plain : /^.*[.!?](?=\s)/s.exec(plain.slice(0, MAX_MESSAGE_LENGTH))?.[0];
   if (!shown) throw new Failure('unavailable', UNUSABLE);

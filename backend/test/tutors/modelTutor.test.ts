@@ -1,5 +1,5 @@
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
-import { heldBackReply } from '@stepwell/domain/tutors/scriptedReply';
+import { heldBackReply } from '@stepwell/domain/tutors/replies/lessonHelp';
 import { SIGNALS } from '@stepwell/prompts/tutorReply';
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { startModelServer, type ScriptedReply } from '../../../test/support/modelServer';

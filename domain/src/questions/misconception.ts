@@ -10,7 +10,7 @@ export const misconceptionSchema = z.object({
   name: phrase,
   repair: sentence,
 });
-type Misconception = z.infer<typeof misconceptionSchema>;
+export type Misconception = z.infer<typeof misconceptionSchema>;
 
 /** The id of every misconception that is named anywhere in a question. */
 export function misconceptionsNamedBy(question: unknown): string[] {

@@ -20,7 +20,11 @@ export type Action =
   | { type: 'hint' }
   | { type: 'giveUp' }
   | { type: 'note'; notes: string }
-  | { type: 'switchTutor'; characterId: TutorId };
+  /** `isUsual` says that it is now the pathway's tutor too. */
+  | { type: 'switchTutor'; characterId: TutorId; isUsual?: boolean };
+
+/** The pathway's tutor, as the session last knew it. */
+export const usualTutorOf = ({ usualTutorId, characterId }: Session) => usualTutorId ?? characterId;
 
 /** The one way in which a session changes, whether by touch or by voice. An action that does not apply does nothing. */
 export function act(before: Session, action: Action, context: SessionContext, now: number): Session {
@@ -40,8 +44,10 @@ export function act(before: Session, action: Action, context: SessionContext, no
       return open ? giveUp(session, open) : session;
     case 'note':
       return step.kind === 'block' ? { ...session, step: { ...step, notes: action.notes } } : session;
-    case 'switchTutor':
-      return { ...session, characterId: action.characterId };
+    case 'switchTutor': {
+      const { characterId, isUsual } = action;
+      return { ...session, characterId, usualTutorId: isUsual ? characterId : usualTutorOf(session) };
+    }
   }
 }
 

@@ -8,6 +8,7 @@ import { isLearnersTurn, pictureShown, piecesOf } from './pieces';
 import { currentLesson, lessonBehind, type SessionContext } from './context';
 import { titleOf } from './position';
 import { isOffer, stageOf, type Session, type StepOf } from './state';
+import { tutorsMove } from './tutoring';
 import { milestoneWords, nudgeWords, offerWords, PROMPTS } from './wording';
 
 type Line = string | false | null | undefined;
@@ -64,7 +65,11 @@ function linesOf(session: Session, context: SessionContext): Line[] {
     case 'agenda':
       return ['In this session:', ...stages.slice(1).map(titleOf)];
     case 'block':
-      return [step.revealed === 0 && tutorsOpening(session, context), ...cardLines(step, context.plan)];
+      return [
+        step.revealed === 0 && tutorsOpening(session, context),
+        ...cardLines(step, context.plan),
+        tutorsMove(session, context)?.says,
+      ];
     case 'question': {
       if (step.marked) return [spokenFeedback(feedbackFor(step.question, step.response))];
       const miss = afterMiss(step, session, context);

@@ -5,6 +5,7 @@ import { blockSchema } from '../courses/lesson';
 import { diagramSchema } from '../diagrams/diagram';
 import { loggedAnswerSchema, sessionLogSchema } from '../progress/sessionLog';
 import { questionSchema, responseSchema } from '../questions/question';
+import { tutorIdSchema } from '../tutors/tutorId';
 import { sessionSummarySchema } from './summary';
 
 const lessonStageSchema = z.object({
@@ -128,6 +129,8 @@ export const sessionSchema = sessionLogSchema
     messages: true,
   })
   .extend({
+    /** The pathway's own tutor, while another has been chosen for this session only. */
+    usualTutorId: tutorIdSchema.optional(),
     lastActiveAt: instantSchema,
     activeSeconds: z.number(),
     /** It holds only the rest of a lesson that an earlier session began. */

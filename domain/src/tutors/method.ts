@@ -3,7 +3,10 @@ import type { TeachingPlan } from '../adaptation/teachingPlan';
 import type { Block, Lesson } from '../courses/lesson';
 import { givesAnswerAway } from './answerGuard';
 import type { TutorId } from './tutorId';
-import { METHODS, type Miss } from './methods';
+import type { Miss, Next } from './methods/definition';
+import type { Material } from './methods/material';
+import { METHODS } from './methods/methods';
+import { saying, withButtons, type Move } from './move';
 
 /**
  * A lesson's blocks in the tutor's order. The learner's plan wins where it asks for a fixed structure,
@@ -23,6 +26,14 @@ export const recallsFirst = (id: TutorId, plan: TeachingPlan) =>
 export function openingLine(id: TutorId, lesson: Lesson): string {
   return METHODS[id].opening(lesson);
 }
+
+export function moveUnder(id: TutorId, material: Material, block: Block, next: Next): Move | undefined {
+  // The table pairs each kind of block with its own function, which the compiler cannot follow.
+  return METHODS[id].under[block.type]?.(material, block as never, next);
+}
+
+export const behindButton = (id: TutorId, move: Move) =>
+  withButtons(saying('I have something for you, when you are ready.'), { [METHODS[id].button]: () => move });
 
 /** The tutor's move, unless the lesson has nothing to make it from, or it would give the answer. */
 export function afterWrongAnswer(id: TutorId, miss: Miss): string {

@@ -1,111 +1,86 @@
-import { numbered, shortened } from '../core/wording';
-import { blocksOf } from '../courses/lesson';
+import { shortened } from '../core/wording';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
 import { confides } from './aboutLesson';
-import { givesAnswerAway } from './answerGuard';
-import { gapTests, replyToGapTest } from './gapTests';
-import { TALK_TO_SOMEONE } from './helplines';
-import { keyWords, shareFound } from './keyWords';
-import { METHODS } from './methods';
-import { guardedQuestion, type Moment } from './moment';
-import { requestIn, type Request } from './requests';
+import type { Situation } from './moment';
+import { paragraphs, saying, type Move } from './move';
+import type { CourseNotes } from './notes/courseNotes';
+import { notesOnLessons } from './notes/takeNotes';
+import { indexOf } from './notes/notesIndex';
+import { readMessage, type Reading } from './reading/readMessage';
+import { chooseReplies, whatICanDo } from './replies/chooseReplies';
+import { ENCOURAGEMENT, HEARD, WHERE_HELP_IS } from './replies/fixedWords';
+import { findingsOn, offeringNearest } from './replies/fromNotes';
+import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
+import { buttonsOf, isSafe } from './replies/offers';
 import { isPersonal } from './safeguarding/needsSupport';
 
-/** A line of the lesson is offered when it holds at least this share of the message's key words. */
-const RELEVANT = { question: 1 / 3, aboutSelf: 2 / 3 };
-const WHERE_HELP_IS = `If something is worrying you, press ${TALK_TO_SOMEONE}. A person will listen.`;
-const HEARD = `Thank you for telling me. I can only help with this lesson, but how you are matters too.\n\n${WHERE_HELP_IS}`;
-const CHOICES = 'You can ask for another way, an example or a test.';
+const CANNOT_HELP = 'I am sorry, I cannot find that in this course, and I do not want to guess.';
+/** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
+const OWN_WORDS = 3;
 
-/** What a tutor says in place of a reply that would give the answer. */
-export function heldBackReply({ characterId }: Pick<Moment, 'characterId'>): string {
-  return `I will leave this answer for you to find. Ask for a hint if you need one.\n\n${METHODS[characterId].nudge}`;
+/** The tutor's reply with no model: the course's own words, and never a fact from anywhere else. */
+export function scriptedReply(situation: Situation): Move {
+  const said = [situation.pending?.says, ...situation.messages.map(({ text }) => text)];
+  const safe = possibleReplies(situation).filter((move) => isSafe(move, situation));
+  const [leastRecent] = (safe.length > 0 ? safe : heldBack(situation))
+    .map((move) => ({ ...move, says: shortened(move.says, MAX_MESSAGE_LENGTH) }))
+    .sort((a, b) => said.lastIndexOf(a.says) - said.lastIndexOf(b.says));
+  return leastRecent ?? saying(heldBackReply(situation));
 }
 
-/** The tutor's reply with no model: the lesson's own words, and never a fact from anywhere else. */
-export function scriptedReply(moment: Moment): string {
-  const guarded = guardedQuestion(moment);
-  const replies = possibleReplies(moment)
-    .filter((reply) => !guarded || guarded.hints.includes(reply) || !givesAnswerAway(reply, guarded))
-    .map((reply) => shortened(reply, MAX_MESSAGE_LENGTH));
-  const said = moment.messages.map(({ text }) => text);
-  const [leastRecent] = replies.sort((a, b) => said.lastIndexOf(a) - said.lastIndexOf(b));
-  return leastRecent ?? heldBackReply(moment);
+/** Until the course's notes arrive, or if they were made before this lesson was written, the lesson serves alone. */
+function notesIn({ notes, lesson, material }: Situation): CourseNotes {
+  const hasLesson = notes?.concepts.some(({ lessons }) => lessons.some(({ id }) => id === lesson?.id));
+  if (notes && (hasLesson || !lesson)) return notes;
+  const own = notesOnLessons(lesson ? [lesson] : [], () => material?.mixUps);
+  return { ...own, concepts: [...own.concepts, ...(notes?.concepts ?? [])] };
 }
 
-function possibleReplies(moment: Moment): string[] {
-  const message = moment.messages.at(-1)?.text ?? '';
-  const request = requestIn(message);
-  if (confides(message) && isPersonal(message)) return [HEARD];
-  const test = gapTests(moment.lesson).find(({ ask }) => ask === moment.messages.at(-2)?.text);
-  if (test && (!request || request === 'answer')) return [replyToGapTest(test, message)];
-
-  const replies = request ? REPLIES[request](moment) : linesAbout(message, moment);
-  if (replies.length > 0) return replies;
-  if (confides(message)) return [HEARD];
-  return [`I am sorry, I can only answer from this lesson. ${CHOICES}\n\n${WHERE_HELP_IS}`];
+/** The reply of the exercise that is under way, if the message is an answer to it. */
+function answering({ hear, solution }: Move, message: string, reading: Reading): Move | null | undefined {
+  const { has, cues, subject, feeling, isQuestion } = reading;
+  if (solution && has('dontKnow', 'answer', 'hint', 'help') && subject.length === 0)
+    return saying(has('dontKnow') && ENCOURAGEMENT.dontKnow, solution);
+  const isGuess = has('check') || (cues.length === 0 && reading.text.split(' ').length < OWN_WORDS);
+  const isStatement = !isQuestion && (cues.length === 0 || (subject.length >= OWN_WORDS && !feeling));
+  return isGuess || isStatement ? hear?.(message) : null;
 }
 
-const handingOver = ({ characterId }: Moment, passages: string[]) =>
-  passages.map((passage) => `${passage}\n\n${METHODS[characterId].handOver}`);
+function possibleReplies(given: Situation): Move[] {
+  const message = given.messages.at(-1)?.text.trim() ?? '';
+  const { pending } = given;
+  const chosen = pending?.choices?.includes(message) && pending.hear?.(message);
+  const pressed = chosen ? [chosen] : buttonsOf(given).get(message)?.(given);
+  if (pressed?.length) return pressed;
 
-const REPLIES: Record<Request, (moment: Moment) => string[]> = {
-  hint(moment) {
-    const { asked, lesson } = moment;
-    if (asked?.open) return [asked.question.hints[asked.hintsShown] ?? asked.question.hints[2]];
-    return handingOver(
-      moment,
-      blocksOf(lesson, 'recap').flatMap(({ points }) => points),
-    );
-  },
-  anotherWay(moment) {
-    const steps = moment.asked?.question.scaffold?.steps;
-    return handingOver(moment, [
-      ...(steps ? [numbered(steps)] : []),
-      ...blocksOf(moment.lesson, 'explanation').flatMap(({ anotherWay, plain }) => [
-        anotherWay,
-        numbered(plain),
-      ]),
-    ]);
-  },
-  example: (moment) =>
-    handingOver(
-      moment,
-      blocksOf(moment.lesson, 'example').map(
-        ({ situation, steps, result }) => `${situation}\n\n${numbered(steps)}\n\n${result}`,
+  const situation = { ...given, notes: notesIn(given) };
+  const index = indexOf(situation.notes, situation.outline);
+  const reading = readMessage(message, index);
+  // Whatever a learner tells of their own life is never met with course facts alone.
+  const isPrivate = confides(message) && isPersonal(message);
+  const isAboutStudy =
+    reading.isQuestion ||
+    reading.has('exam', 'failing', 'tired', 'forgetting') ||
+    (reading.cues.length > 0 && reading.subject.length === 0);
+  if (isPrivate && !isAboutStudy) return [saying(HEARD, WHERE_HELP_IS)];
+
+  const heard = pending && !isPrivate && answering(pending, message, reading);
+  if (heard) return [heard];
+  const replies = chooseReplies(message, reading, index, situation);
+  if (replies.length === 0) {
+    if (given.asked?.open && !confides(message))
+      return smallerStep(situation).map(({ says }) =>
+        saying(CANNOT_HELP, `I can help with your question. ${says}`, WHERE_HELP_IS),
+      );
+    return [
+      offeringNearest(
+        saying(reading.isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation), WHERE_HELP_IS),
+        findingsOn(index, reading, situation),
+        situation,
       ),
-    ),
-  test({ asked, lesson }) {
-    if (asked?.open) return ['You have a question open now. Try that one first.'];
-    const recall =
-      'Look away from the lesson. Say its main point in your own words. Then look back to check.';
-    return [...gapTests(lesson).map(({ ask }) => ask), recall];
-  },
-  answer(moment) {
-    if (guardedQuestion(moment)) return [heldBackReply(moment)];
-    return [moment.asked?.question.explanation ?? `There is no question open now. ${CHOICES}`];
-  },
-  thanks: () => ['Good. Carry on when you are ready.'],
-  greeting: () => [`Hello. Ask me about this lesson. ${CHOICES}`],
-};
-
-/** The one or two lines of the lesson that share most with the message. */
-function linesAbout(message: string, moment: Moment): string[] {
-  const { asked, lesson } = moment;
-  const explanation = asked && !asked.open ? [asked.question.explanation] : [];
-  const wanted = keyWords(message);
-  const scored = [
-    ...explanation,
-    ...blocksOf(lesson, 'explanation').flatMap(({ plain }) => plain),
-    ...blocksOf(lesson, 'diagram').map(({ caption }) => caption),
-    ...blocksOf(lesson, 'recap').flatMap(({ points }) => points),
-  ].map((line) => ({ line, share: shareFound(wanted, keyWords(line)) }));
-
-  const best = Math.max(
-    RELEVANT[confides(message) ? 'aboutSelf' : 'question'],
-    ...scored.map(({ share }) => share),
-  );
-  const lines = new Set(scored.filter(({ share }) => share === best).map(({ line }) => line));
-  if (lines.size === 0) return /\bwhy\b/i.test(message) ? explanation : [];
-  return handingOver(moment, [`The lesson says this. ${[...lines].slice(0, 2).join(' ')}`]);
+    ];
+  }
+  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp')) return replies;
+  const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
+  return replies.map((reply) => ({ ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) }));
 }

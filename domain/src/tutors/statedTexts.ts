@@ -38,20 +38,35 @@ export function singlesOut(reply: string, right: string[], wrong: string[], prom
 
 /** For each item, the clause by whose end it has been named, or Infinity. The reply is read once. */
 function placesOf(items: string[], clauses: string[]): number[] {
-  const firstSaid = new Map(clauses.flatMap((clause, place) => keyWords(clause).map((word) => [word, place] as const)).reverse());
+  const firstSaid = new Map(
+    clauses.flatMap((clause, place) => keyWords(clause).map((word) => [word, place] as const)).reverse(),
+  );
   const pieces = clauses.flatMap((clause, place) => piecesOf(clause).map((piece) => ({ piece, place })));
   const whole = ` ${pieces.map(({ piece }) => piece).join(' ')} `;
   return tellingWords(items).map((telling, item) => {
     const said = telling.map((word) => firstSaid.get(word) ?? Infinity).sort((a, b) => a - b);
     const quote = wording(items[item] ?? '');
     const at = whole.indexOf(quote);
-    const quoted = at < 0 ? undefined : pieces[whole.slice(0, at + quote.length).trim().split(' ').length - 1];
-    return Math.min(said.find((_, count) => (count + 1) / said.length >= NAMED) ?? Infinity, quoted?.place ?? Infinity);
+    const quoted =
+      at < 0
+        ? undefined
+        : pieces[
+            whole
+              .slice(0, at + quote.length)
+              .trim()
+              .split(' ').length - 1
+          ];
+    return Math.min(
+      said.find((_, count) => (count + 1) / said.length >= NAMED) ?? Infinity,
+      quoted?.place ?? Infinity,
+    );
   });
 }
 
 export function listsInOrder(reply: string, items: string[]): boolean {
-  const places = placesOf(items, reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/)).filter(Number.isFinite);
+  const places = placesOf(items, reply.split(/[,.;:?\n]\s+|\b(?=then\b|and\b|before\b)/)).filter(
+    Number.isFinite,
+  );
   // The last item follows from the others.
   const enough = Math.max(3, items.length - 1);
   return places.length >= enough && places.every((place, index) => place >= (places[index - 1] ?? 0));

@@ -8,6 +8,7 @@ import { LADDER_STEPS } from './moment';
 /** Only the newest are sent, so a long chat costs no more for each turn. */
 export const MAX_SENT_MESSAGES = 11;
 export const MAX_SENT_ANSWERS = 8;
+export const MAX_SENT_TOPICS = 2;
 
 export const tutorReply = defineCallable({
   name: 'tutorReply',
@@ -30,6 +31,16 @@ export const tutorReply = defineCallable({
     answers: z
       .array(loggedAnswerSchema.pick({ questionId: true, conceptId: true, response: true }))
       .max(MAX_SENT_ANSWERS),
+    /** The phone works this out, since it takes every concept of the course and earns nothing. */
+    readiness: z
+      .strictObject({
+        level: z.enum(['notYet', 'nearly', 'ready']),
+        weakestTopicIds: z.array(idSchema).max(MAX_SENT_TOPICS),
+      })
+      .nullable()
+      .default(null),
+    /** What the tutor said under the card, which the learner may be answering. */
+    underCard: messageSchema.shape.text.nullable().default(null),
     messages: z
       .array(messageSchema.omit({ at: true }))
       .max(MAX_SENT_MESSAGES)

@@ -2,6 +2,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { sessionLogSchema } from '@stepwell/domain/progress/sessionLog';
 import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
+import { saying, withButtons } from '@stepwell/domain/tutors/move';
 import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { expect, it, vi } from 'vitest';
 import { LESSON } from '../../../test/support/tutorLesson';
@@ -33,6 +34,24 @@ it('keeps the text after a timeout, and ends with one question and one reply', a
   expect([typed.get(), state.get().problem?.unsent, thread()]).toEqual(['Why?', 'Why?', []]);
   await type('Why?');
   expect([typed.get(), state.get().problem, thread()]).toEqual(['', null, ['Why?', 'A reply.']]);
+});
+
+it('answers from the course beside Retry when the model fails, and keeps that reply if the learner goes on', async () => {
+  const { call, state, typed, type, thread } = chat();
+  call.mockRejectedValue(new Failure('unavailable', 'The AI is busy.'));
+  expect(await type('Test me')).toMatch(/The AI is busy.*gap/s);
+  expect([typed.get(), state.get().problem?.unsent, thread()]).toEqual(['Test me', 'Test me', []]);
+  expect(await type('the danger zone')).toContain('Yes, that is it.');
+  expect(thread()).toEqual(['Test me', expect.stringContaining('gap')]);
+});
+
+it('answers an exercise’s button on the phone, and tells a model what was asked under the card', async () => {
+  const { call, type } = chat();
+  const pending = withButtons(saying('Which note is wrong?'), { 'Note 1': () => saying('You found it.') });
+  expect(await type('Note 1', { ...CONTEXT, pending })).toBe('You found it.');
+  expect(call).not.toHaveBeenCalled();
+  await type('Why is it wrong?', { ...CONTEXT, pending });
+  expect(call.mock.lastCall?.[1].underCard).toBe('Which note is wrong?');
 });
 
 it('sends once on a double tap', async () => {

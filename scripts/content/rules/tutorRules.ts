@@ -5,9 +5,9 @@ import { rulesFor } from '@stepwell/domain/questions/kinds';
 import type { Question } from '@stepwell/domain/questions/question';
 import { questionFrom } from '@stepwell/domain/templates/draw';
 import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
+import { offersIn } from '@stepwell/domain/tutors/replies/offers';
 import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
-import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
 import { sentencesOf, speakable } from '@stepwell/domain/voice/speakable';
 import { spokenChoices } from '@stepwell/domain/voice/spokenAnswer';
 import { cached, codeOf } from '../cache';
@@ -43,10 +43,9 @@ function optionFaults(question: Question): string[] {
 }
 
 function replyFaults(lesson: Lesson): string[] {
-  const replyTo = (text: string) =>
-    scriptedReply({ characterId: 'coach', lesson, asked: null, messages: [{ role: 'learner', text }] });
-  return Object.values(QUICK_REPLIES)
-    .filter((text) => replyTo(text).includes('I can only'))
+  const offers = offersIn({ characterId: 'navigator', lesson, asked: null });
+  return [QUICK_REPLIES.anotherWay, QUICK_REPLIES.example]
+    .filter((text) => !offers.includes(text))
     .map((text) => `${lesson.id}: With no model, the tutor has no reply to “${text}”.`);
 }
 

@@ -42,7 +42,7 @@ function whatIsKept({ kind, finishedLessonIds, revisitedIds }: Session): string 
 export function SessionPlayer({ opened, saved, course, livePathway }: SessionPlayerProps) {
   const { live, awaited, onCounted } = useSession(opened, course);
   const { session, context } = live;
-  const { chat, handsFree, playing, beingRead } = useSessionTutor(live);
+  const { chat, handsFree, playing, beingRead } = useSessionTutor(live, livePathway);
   const { finish, error, isFinishing } = useSessionEnd(session, chat.messages, saved, onCounted);
   const [stopping, setStopping] = useState(false);
   const [lookingBack, setLookingBack] = useState<Step[]>();
@@ -106,7 +106,7 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
             <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
           </>
         ) : (
-          <Steps {...live} livePathway={livePathway} beingRead={beingRead}>
+          <Steps {...live} livePathway={livePathway} beingRead={beingRead} underCard={chat.underCard?.says}>
             {teaches && (
               <TutorThread
                 chat={chat}

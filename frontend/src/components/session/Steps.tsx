@@ -13,6 +13,7 @@ import { Appear } from '../kit/Appear';
 import { Notice } from '../kit/Notice';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 import { ReadingFrame, SentenceBeingRead } from '../markdown/Markdown';
+import { TutorSays } from '../tutors/TutorSays';
 import { InView, Screenful, Settled } from './Feed';
 import { KeyWords } from './KeyWords';
 import { StepHeading } from './SessionProgress';
@@ -29,10 +30,15 @@ function LessonDone({ count }: { count: number }) {
   );
 }
 
-type StepsProps = LiveSession & { livePathway?: LivePathway; beingRead?: string; children: ReactNode };
+type StepsProps = LiveSession & {
+  livePathway?: LivePathway;
+  beingRead?: string;
+  underCard?: string;
+  children: ReactNode;
+};
 
 /** The stage's finished steps, then the current one with `children` under it. */
-export function Steps({ beingRead, children, ...live }: StepsProps) {
+export function Steps({ beingRead, underCard, children, ...live }: StepsProps) {
   const { session, context } = live;
   const { step, past, place, stages } = session;
   const { explicitInstructions } = useTheme();
@@ -73,8 +79,9 @@ export function Steps({ beingRead, children, ...live }: StepsProps) {
                   {!!opening && <TutorCorner {...live} text={opening} />}
                   <StepView {...live} />
                   {!opening && isTeaching(step) && step.kind !== 'question' && (
-                    <TutorCorner {...live} text="Ask me if any part is not clear." />
+                    <TutorCorner {...live} text={underCard ?? 'Ask me if any part is not clear.'} />
                   )}
+                  {!!opening && !!underCard && <TutorSays id={session.characterId} text={underCard} />}
                 </ReadingFrame>
               </SentenceBeingRead>
               {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}

@@ -43,7 +43,7 @@ export const PRIVACY_FACTS: Facts[] = [
     hue: 'purple',
     points: [
       'Tutor replies and marks for written work come from an AI service.',
-      'It gets your goal, the lesson, your answers, what you write and how you like to be taught.',
+      'It gets your goal, your route, your exam readiness, the lesson, your answers, what you write and how you like to be taught.',
       'It is not given your account’s name, email or support needs, or your photos and PDFs.',
       'Do not type private details about yourself or other people.',
     ],

@@ -5,6 +5,7 @@ import { useSharedDisplay } from '../../hooks/app/useSharedDisplay';
 import { useCorrections } from '../../hooks/downloads/useCorrections';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useResumeDownloads } from '../../hooks/downloads/useResumeDownloads';
+import { useNotesAhead } from '../../hooks/tutors/useKeptNotes';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
 import { useAccount } from '../../hooks/profile/useAccount';
 import { useIsDeleting } from '../../hooks/settings/useDeleteAccount';
@@ -24,6 +25,7 @@ function BackgroundWork() {
   useCorrections();
   useDownloadAhead();
   useResumeDownloads();
+  useNotesAhead();
   // Read now, so that the menu and Settings have it offline.
   useAccount();
   return null;

@@ -1,4 +1,3 @@
-import { QUICK_REPLIES } from '@stepwell/domain/tutors/requests';
 import { Fragment } from 'react';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import { useTheme } from '../../theme/useTheme';
@@ -26,14 +25,12 @@ interface TutorThreadProps {
 export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }: TutorThreadProps) {
   const { colours } = useTheme();
   const { characterId, tutor, thinking, problem, notice, send } = chat;
-  const turns = chat.turns.filter(({ at }) => at >= from);
+  const turns = [...chat.turns, ...(problem?.meanwhile ?? [])].filter(({ at }) => at >= from);
   const latest = turns.at(-1);
   const unsent = problem?.unsent;
-  const offers = [
-    QUICK_REPLIES.anotherWay,
-    QUICK_REPLIES.example,
-    ...(chat.isAsking ? [] : [QUICK_REPLIES.test]),
-  ];
+  const choices = (latest?.by === characterId ? latest.move : chat.underCard)?.choices ?? [];
+  // An exercise's own buttons stand alone, so that there is one thing to choose.
+  const offers = choices.length > 0 || !suggests || latest?.sensitive ? choices : chat.offers();
   const quickReply = (label: string) => ({
     label,
     disabled: thinking !== null,
@@ -52,7 +49,7 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
                 <TutorReply
                   turn={turn}
                   id={turn.by ?? characterId}
-                  isLatest={turn === latest && !thinking && !problem}
+                  isLatest={turn === latest && !thinking && (!problem || !!problem.meanwhile)}
                   notice={notice}
                 />
               </ReplyFrame>
@@ -82,11 +79,11 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
                 message={problem.message}
                 action={unsent ? { label: 'Retry', onPress: () => void send(unsent) } : undefined}
               />
-              <HelpOffer />
+              {!(problem.meanwhile && latest?.offersHelp) && <HelpOffer />}
             </Stack>
           </ReplyFrame>
         )}
-        {suggests && !latest?.sensitive && (
+        {offers.length > 0 && (
           <Row wrap gap="sm">
             {offers.map((label) => (
               <Chip key={label} {...quickReply(label)} />

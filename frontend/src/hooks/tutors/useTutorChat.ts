@@ -1,9 +1,11 @@
 import type { Message } from '@stepwell/domain/progress/sessionLog';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { guardedQuestion } from '@stepwell/domain/tutors/moment';
+import { offersIn } from '@stepwell/domain/tutors/replies/offers';
 import { commandIn } from '@stepwell/domain/voice/commands';
 import { useMemo, useState } from 'react';
 import { keptMessages, openConversation, type ChatContext } from '../../services/tutors/conversation';
+import { notesReader } from '../../services/tutors/courseNotes';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
 
@@ -15,8 +17,10 @@ interface ChatOptions extends ChatContext {
 }
 
 export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOptions) {
-  const { server } = useLearner();
-  const [conversation] = useState(() => openConversation(server, savedMessages));
+  const { server, store } = useLearner();
+  const [conversation] = useState(() =>
+    openConversation(server, savedMessages, notesReader(store, context.courseId)),
+  );
   const state = useObservable(conversation.state);
   const messages = useMemo(() => keptMessages(state.turns), [state.turns]);
   const { characterId, asked } = context;
@@ -37,6 +41,9 @@ export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOpt
     messages,
     typed: conversation.typed,
     send,
+    /** What the tutor says under the card. */
+    underCard: context.pending,
+    offers: () => offersIn(context),
     isAsking: asked?.open === true,
     hasHint,
     hint: onHint,

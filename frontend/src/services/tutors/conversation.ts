@@ -1,5 +1,6 @@
 import { isFailure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
+import { shortened } from '@stepwell/domain/core/wording';
 import {
   MAX_LOGGED_MESSAGES,
   MAX_MESSAGE_LENGTH,
@@ -9,22 +10,32 @@ import {
 import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { helpFor } from '@stepwell/domain/tutors/helpFor';
 import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
-import type { Moment, Said } from '@stepwell/domain/tutors/moment';
+import type { Said, Situation } from '@stepwell/domain/tutors/moment';
+import type { Move } from '@stepwell/domain/tutors/move';
+import type { CourseNotes } from '@stepwell/domain/tutors/notes/courseNotes';
+import { buttonsOf } from '@stepwell/domain/tutors/replies/offers';
 import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
-import { MAX_SENT_ANSWERS, MAX_SENT_MESSAGES, tutorReply } from '@stepwell/domain/tutors/tutorReply';
+import {
+  MAX_SENT_ANSWERS,
+  MAX_SENT_MESSAGES,
+  MAX_SENT_TOPICS,
+  tutorReply,
+} from '@stepwell/domain/tutors/tutorReply';
 import { observable } from '../observable';
 import type { Server } from '../services';
 
 const TOO_SLOW = 'The tutor took too long to reply. Your message is kept.';
 const FROM_BEFORE = 'These earlier replies came from AI or from the lesson’s own text.';
-const FROM_LESSON = 'This reply comes from the lesson.';
+const FROM_LESSON = 'This reply comes from your course.';
 const FROM_AI = 'AI replies can have mistakes.';
 const TOO_LONG = `That message is too long. Use ${MAX_MESSAGE_LENGTH.toLocaleString('en-GB')} characters or fewer.`;
 
-export interface ChatContext extends Omit<Moment, 'messages'> {
+export interface ChatContext extends Omit<Situation, 'messages'> {
   courseId: string;
   pathwayId: string | null;
   answers: LoggedAnswer[];
+  /** When the step on screen began. What the tutor asked before then is no longer waiting for an answer. */
+  since?: number;
 }
 
 export interface Turn extends Message {
@@ -36,21 +47,22 @@ export interface Turn extends Message {
   offersHelp?: boolean;
   /** A new reply that hands-free mode is not already reading out. */
   autoplay?: boolean;
+  /** A reply with no model, with its buttons and its way to hear an answer. */
+  move?: Move;
 }
 
 interface ChatState {
   turns: Turn[];
   /** The learner's message, while its reply is awaited. */
   thinking: string | null;
-  /** `unsent` is there when the same words are worth sending again. */
-  problem: { message: string; unsent?: string } | null;
+  /** `unsent` is there when the same words are worth sending again. `meanwhile` is the course's own reply to them. */
+  problem: { message: string; unsent?: string; meanwhile?: Turn[] } | null;
   /** Where the latest reply came from. */
   notice: string | null;
 }
 
-type Outcome =
-  | { text: string; notice?: string | null; sensitive?: boolean; offersHelp?: boolean }
-  | NonNullable<ChatState['problem']>;
+type Reply = Pick<Turn, 'text' | 'sensitive' | 'offersHelp' | 'move'> & { notice?: string | null };
+type Outcome = Reply | { message: string; meanwhile?: Reply };
 
 const SUPPORT: Outcome = { text: SUPPORT_REPLY, sensitive: true };
 
@@ -59,7 +71,7 @@ export function keptMessages(turns: Turn[]): Message[] {
 }
 
 function requestFor(
-  { characterId, courseId, pathwayId, lesson, asked, answers }: ChatContext,
+  { characterId, courseId, pathwayId, lesson, asked, answers, readiness, pending }: ChatContext,
   messages: Said[],
 ) {
   return {
@@ -74,12 +86,24 @@ function requestFor(
       hintsShown: asked.hintsShown,
     },
     answers: answers.slice(-MAX_SENT_ANSWERS),
+    readiness:
+      readiness && readiness.level !== 'unknown'
+        ? {
+            level: readiness.level,
+            weakestTopicIds: readiness.topics.slice(0, MAX_SENT_TOPICS).map(({ topic }) => topic.id),
+          }
+        : null,
+    underCard: pending ? shortened(pending.says, MAX_MESSAGE_LENGTH) : null,
     messages: messages.slice(-MAX_SENT_MESSAGES),
   };
 }
 
 /** One session's chat. A message joins the thread only with its reply, so no retry can double a turn. */
-export function openConversation(server: Pick<Server, 'call'>, saved: Message[]) {
+export function openConversation(
+  server: Pick<Server, 'call'>,
+  saved: Message[],
+  savedNotes?: () => Promise<CourseNotes | undefined>,
+) {
   const state = observable<ChatState>({
     turns: saved,
     thinking: null,
@@ -91,60 +115,63 @@ export function openConversation(server: Pick<Server, 'call'>, saved: Message[])
   const change = (changes: Partial<ChatState>) => state.set({ ...state.get(), ...changes });
 
   async function outcomeOf(text: string, context: ChatContext): Promise<Outcome> {
-    const messages: Said[] = [...keptMessages(state.get().turns), { role: 'learner', text }];
-    const help = helpFor({ ...context, messages });
+    const { turns } = state.get();
+    const messages: Said[] = [...keptMessages(turns), { role: 'learner', text }];
+    const latest = turns.filter(({ at }) => at >= (context.since ?? 0)).at(-1);
+    const pressed = [latest?.move, context.pending].find((move) => move?.choices?.includes(text));
+    const pending = pressed ?? (latest?.by === context.characterId ? latest.move : context.pending);
+    const situation = { ...context, messages, pending, notes: await savedNotes?.() };
+    const help = helpFor(situation);
     if (help === 'urgent') return SUPPORT;
     if (text.length > MAX_MESSAGE_LENGTH) return { message: TOO_LONG };
-    const offersHelp = help === 'offered';
-    const fromLesson = (notice = FROM_LESSON) => ({
-      text: scriptedReply({ ...context, messages }),
-      notice,
-      offersHelp,
-    });
+    const offersHelp = help === 'offered' && !pressed && !buttonsOf(context).has(text);
+    function fromCourse(notice = FROM_LESSON): Reply {
+      const move = scriptedReply(situation);
+      return { text: move.says, move, notice, offersHelp };
+    }
+    // An exercise knows the reply to each of its own buttons.
+    if (pressed) return fromCourse();
     try {
       const reply = await server.call(tutorReply, requestFor(context, messages));
       if ('refused' in reply) return { message: MESSAGES.tutorRefused };
       if ('needsSupport' in reply) return SUPPORT;
       return 'useLesson' in reply
-        ? fromLesson(reply.notice)
+        ? fromCourse(reply.notice)
         : { ...reply, notice: reply.notice ?? FROM_AI, offersHelp };
     } catch (error) {
       // A downloaded question may have been withdrawn since. The phone still has its hints.
-      if (isFailure(error, 'offline', 'notFound')) return fromLesson();
-      if (isFailure(error, 'timeout')) return { message: TOO_SLOW, unsent: text };
-      return { message: isFailure(error) ? error.message : MESSAGES.ourFault, unsent: text };
+      if (isFailure(error, 'offline', 'notFound')) return fromCourse();
+      const reason = isFailure(error) ? error.message : MESSAGES.ourFault;
+      return { message: isFailure(error, 'timeout') ? TOO_SLOW : reason, meanwhile: fromCourse() };
     }
   }
 
   /** Resolves to what the learner is told: the reply, or what went wrong. */
   async function send(words: string, context: ChatContext, { spoken = false } = {}): Promise<string> {
     const text = words.trim();
-    if (!text || state.get().thinking) return '';
+    const { thinking, problem, turns: before } = state.get();
+    if (!text || thinking) return '';
     const sentAt = Date.now();
-    if (typed.get().trim() === text) typed.set('');
-    change({ thinking: text, problem: null });
+    // A learner who goes on from the course's reply has taken it as the answer. Retry replaces it.
+    const taken = (problem?.unsent !== text && problem?.meanwhile) || [];
+    if ([text, taken[0]?.text].includes(typed.get().trim())) typed.set('');
+    change({ thinking: text, problem: null, turns: [...before, ...taken].slice(-MAX_LOGGED_MESSAGES) });
 
+    const exchange = ({ notice: _notice, ...reply }: Reply): Turn[] => [
+      { role: 'learner', text, at: sentAt, sensitive: reply.sensitive },
+      { ...reply, role: 'tutor', at: Date.now(), by: context.characterId, autoplay: !spoken },
+    ];
     const outcome = await outcomeOf(text, context);
     if ('message' in outcome) {
+      const { message, meanwhile } = outcome;
       if (!typed.get()) typed.set(text);
-      change({ thinking: null, problem: outcome });
-      return outcome.message;
+      change({ thinking: null, problem: { message } });
+      if (!meanwhile) return message;
+      change({ problem: { message, unsent: text, meanwhile: exchange(meanwhile) }, notice: FROM_LESSON });
+      return `${message}\n\n${meanwhile.text}`;
     }
-    const { sensitive, offersHelp, notice = null } = outcome;
-    const turns: Turn[] = [
-      ...state.get().turns,
-      { role: 'learner', text, at: sentAt, sensitive },
-      {
-        role: 'tutor',
-        text: outcome.text,
-        at: Date.now(),
-        sensitive,
-        offersHelp,
-        by: context.characterId,
-        autoplay: !spoken,
-      },
-    ];
-    change({ turns: turns.slice(-MAX_LOGGED_MESSAGES), thinking: null, notice });
+    const turns = [...state.get().turns, ...exchange(outcome)].slice(-MAX_LOGGED_MESSAGES);
+    change({ turns, thinking: null, notice: outcome.notice ?? null });
     return outcome.text;
   }
 

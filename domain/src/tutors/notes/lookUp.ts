@@ -1,0 +1,203 @@
+import { groupBy } from '../../core/lists';
+import { sumBy } from '../../core/numbers';
+import { stemOf } from '../../core/stems';
+import type { Lesson } from '../../courses/lesson';
+import { sentencesOf } from '../../voice/speakable';
+import { shareFound } from '../keyWords';
+import type { Moment } from '../moment';
+import type { Reading } from '../reading/readMessage';
+import { isCommon } from '../reading/spelling';
+import { isSmall, termOf, termsIn, termsLike, wordsIn } from '../reading/terms';
+import { stressedIn, type NotesIndex, type Passage } from './notesIndex';
+
+export interface Found extends Passage {
+  /** How much of what was asked about is here, from 0 to 1. Rare words count for most. */
+  share: number;
+  /** A title or a stressed term names the subject, so it is taught here and not only mentioned. */
+  isTaught: boolean;
+  /** The whole lesson is on the subject. */
+  isTitled: boolean;
+  rank: number;
+}
+
+const WEIGHT = { light: 0.25, common: 0.6, otherWord: 0.75 };
+const KIND_WEIGHT: Record<Passage['kind'], number> = { paragraph: 1, list: 0.88, points: 0.85, example: 0.7 };
+/** How much each sign of a good passage counts. Each is from 0 to 1. */
+const WORTH = {
+  share: 1.2,
+  sentence: 0.8,
+  lesson: 0.7,
+  title: 0.55,
+  stressed: 0.35,
+  named: 0.5,
+  phrase: 0.6,
+  amount: 0.9,
+  score: 0.25,
+  near: 0.3,
+  early: 0.25,
+};
+const MOST_WEIGHED = 60;
+/** A word in fewer passages than this counts no more, since it may be only a passing one. */
+const RAREST = 5;
+/** Beside an open question, its own lesson counts this much more. */
+const WHILE_ASKED = 4;
+
+/** What a question asks for, and what its answer must then hold. */
+const AMOUNTS: [RegExp, RegExp][] = [
+  [/\b(?:temperatures?|how (?:hot|cold|warm)|degrees)\b/, /\d°/],
+  [/\bhow (?:long|often|soon)\b/, /\b(?:second|minute|hour|day|week|month|year)s?\b/],
+  [/\bhow (?:many|much|deep|far|heavy|old)\b/, /\d|\b(?:once|twice|two|three|four|five|six)\b/],
+];
+
+function matchesOf({ search, passages }: NotesIndex, word: string, isSubject: boolean) {
+  const term = termOf(word);
+  const hits = new Map<number, { score: number; credit: number; fields: string[] }>();
+  for (const other of [...termsLike(term), term]) {
+    const credit = other === term ? 1 : WEIGHT.otherWord;
+    for (const { id, score, match } of search.search(other)) {
+      const fields = [...Object.values(match).flat(), ...(hits.get(id)?.fields ?? [])];
+      hits.set(id, { score: score * credit, credit, fields });
+    }
+  }
+  const rarity = Math.log(1 + passages.length / Math.max(RAREST, hits.size));
+  // An everyday word that the course never uses is only a manner of speaking. A rare one is a subject that it lacks.
+  const everyday = hits.size === 0 ? WEIGHT.light : WEIGHT.common;
+  return {
+    term,
+    hits,
+    isSubject,
+    weight: rarity * (!isSubject ? WEIGHT.light : isCommon(word) ? everyday : 1),
+  };
+}
+
+const bareWordsIn = (text: string) => wordsIn(text).filter((word) => !/^(?:an?|the|my|your)$/.test(word));
+const stemsIn = (text: string) => bareWordsIn(text).map(stemOf);
+
+/** Neighbouring words, small ones too, since "most at risk" says more than "risk". */
+function pairsIn(text: string): string[] {
+  const words = bareWordsIn(text);
+  return words.slice(1).flatMap((word, place) => {
+    const pair = [words[place] ?? '', word];
+    return pair.every(isSmall) ? [] : pair.map(stemOf).join(' ');
+  });
+}
+
+/** The passages that a message may be asking about, the likeliest first. */
+export function lookUp(
+  index: NotesIndex,
+  { text, words, subject }: Reading,
+  { lesson: here, asked }: Moment,
+): Found[] {
+  const wanted = words
+    .map((word) => matchesOf(index, word, subject.includes(word)))
+    .filter(({ isSubject, hits }) => isSubject || hits.size > 0);
+  type Wanted = (typeof wanted)[number];
+  const shareBy = (credit: (word: Wanted) => number) =>
+    sumBy(wanted, (word) => word.weight * credit(word)) / sumBy(wanted, ({ weight }) => weight);
+  const inFields =
+    (id: number, ...names: string[]) =>
+    ({ hits }: Wanted) => {
+      const hit = hits.get(id);
+      return hit?.fields.some((field) => names.includes(field)) ? hit.credit : 0;
+    };
+  const subjects = wanted.filter(({ isSubject }) => isSubject || subject.length === 0);
+  const amount = AMOUNTS.find(([asks]) => asks.test(text))?.[1];
+  const terms = words.map(termOf);
+  const [said, pairs] = [stemsIn(text), pairsIn(text)];
+
+  const matched = index.passages.flatMap((passage, id) => {
+    if (!subjects.some(({ hits }) => hits.has(id))) return [];
+    const score = shareBy(({ hits }) => hits.get(id)?.score ?? 0);
+    return { ...passage, id, score, share: shareBy(inFields(id, 'text', 'title', 'label')) };
+  });
+  const byLesson = groupBy(matched, ({ lesson }) => lesson);
+  const topScore = Math.max(...matched.map(({ score }) => score));
+
+  function weighed(passage: (typeof matched)[number]) {
+    const { id, share, lesson, concept } = passage;
+    const shareIn = (some: string) => {
+      const held = termsIn(some);
+      return shareBy(({ term }) =>
+        held.includes(term)
+          ? 1
+          : termsLike(term).some((other) => held.includes(other))
+            ? WEIGHT.otherWord
+            : 0,
+      );
+    };
+    const sentences = sentencesOf(passage.text);
+    const signs: typeof WORTH = {
+      share,
+      sentence: Math.max(0, ...sentences.map(shareIn)),
+      lesson:
+        sumBy(byLesson.get(lesson) ?? [], (other) => shareBy(inFields(other.id, 'text'))) /
+        (lesson.paragraphs.length + lesson.lists.length + 2),
+      title: shareBy(inFields(id, 'title', 'label')),
+      stressed: Math.max(
+        0,
+        ...stressedIn(passage.text)
+          .filter((term) => shareFound(termsIn(term), terms) === 1)
+          .map(shareIn),
+      ),
+      named: shareFound(stemsIn(lesson.title), said) ** 2,
+      phrase: Math.sqrt(shareFound(pairs, pairsIn(`${lesson.title} ${passage.text}`))),
+      amount: Math.max(
+        0,
+        ...sentences
+          .filter((sentence) => amount?.test(sentence))
+          .map((sentence) => (1 + shareIn(sentence)) / 2),
+      ),
+      score: passage.score / topScore,
+      near:
+        ((asked ? WHILE_ASKED : 1) *
+          (Number(lesson.id === here?.id) + Number(concept.id === here?.conceptId))) /
+        2,
+      early: 1 - id / index.passages.length,
+    };
+    return {
+      ...passage,
+      isTaught: subjects.some(inFields(id, 'title', 'label', 'stressed')),
+      isTitled: subjects.every((word) => inFields(id, 'title', 'label')(word) === 1),
+      rank:
+        KIND_WEIGHT[passage.kind] *
+        sumBy(Object.entries(WORTH), ([sign, worth]) => worth * signs[sign as keyof typeof WORTH]),
+    };
+  }
+  return matched
+    .sort((a, b) => b.share - a.share || b.score - a.score)
+    .slice(0, MOST_WEIGHED)
+    .map(weighed)
+    .sort((a, b) => b.rank - a.rank);
+}
+
+/** The glossary's entries for the subject, where they cover all of it. */
+export function definitionsFor({ glossary }: NotesIndex, { words, subject }: Reading, here: Lesson | null) {
+  const said = words.map(termOf);
+  const left = new Set((subject.length > 0 ? subject : words).map(termOf));
+  const isHere = ({ concept }: (typeof glossary)[number]) => Number(concept.id === here?.conceptId);
+  const entries = glossary
+    .filter(({ terms }) => terms.length > 0 && ` ${said.join(' ')} `.includes(` ${terms.join(' ')} `))
+    .sort((a, b) => b.terms.length - a.terms.length || isHere(b) - isHere(a))
+    .filter(({ terms }) => terms.filter((term) => left.delete(term)).length > 0);
+  return left.size === 0 ? entries : [];
+}
+
+/** A lesson on small words themselves, such as "their" and "there", which a search leaves out. */
+export function lessonOnSmallWords({ passages }: NotesIndex, message: string): Passage | undefined {
+  const said = new Set(wordsIn(message).filter((word) => isSmall(word) || /re$/.test(word)));
+  const asksOfOne = /\b(?:use|write|spell|put|between|or|vs) \S/i.test(message);
+  const [best] = passages
+    .filter(({ kind }) => kind === 'paragraph')
+    .map((passage) => {
+      const stressed = new Set(
+        passage.lesson.paragraphs.flatMap(stressedIn).map((words) => words.toLowerCase()),
+      );
+      const named = [...stressed].filter(
+        (word) =>
+          !/^(?:and|or|not|the|a|i|when|what|how|is|do)$/.test(word) && said.has(word.replace(/['’]/, '')),
+      );
+      return { passage, count: named.length };
+    })
+    .sort((a, b) => b.count - a.count);
+  return best && best.count >= (asksOfOne ? 1 : 2) ? best.passage : undefined;
+}

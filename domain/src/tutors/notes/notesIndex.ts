@@ -1,0 +1,86 @@
+import MiniSearch from 'minisearch';
+import { bulleted } from '../../core/wording';
+import { conceptsOf, type CourseOutline } from '../../courses/outline';
+import { CUE_WORDS } from '../reading/cues';
+import { isCommon, spellerFor } from '../reading/spelling';
+import { termsIn, wordsIn } from '../reading/terms';
+import type { ConceptNotes, CourseNotes, LessonNotes } from './courseNotes';
+
+export interface Passage {
+  text: string;
+  kind: 'paragraph' | 'list' | 'points' | 'example';
+  lesson: LessonNotes;
+  concept: ConceptNotes;
+}
+
+export const stressedIn = (text: string) =>
+  [...text.matchAll(/\*\*(.+?)\*\*/g)].map(([, words = '']) => words);
+
+function passagesOf(concept: ConceptNotes): Passage[] {
+  return concept.lessons.flatMap((lesson) => {
+    const ofKind = (kind: Passage['kind'], texts: (string | null)[]) =>
+      texts.flatMap((text) => (text ? { text, kind, lesson, concept } : []));
+    return [
+      ...ofKind('paragraph', lesson.paragraphs),
+      ...ofKind('list', lesson.lists),
+      ...ofKind('points', [bulleted(lesson.points)]),
+      ...ofKind('example', [lesson.example]),
+    ];
+  });
+}
+
+function build(notes: CourseNotes, outline?: CourseOutline) {
+  const labels = new Map(outline && conceptsOf(outline).map(({ id, label }) => [id, label]));
+  const passages = notes.concepts.flatMap(passagesOf);
+  const documents = passages.map(({ text, lesson, concept }, id) => ({
+    id,
+    text,
+    stressed: stressedIn(text).join(' '),
+    title: `${lesson.title} ${lesson.heading}`,
+    label: labels.get(concept.id) ?? '',
+  }));
+  const search = new MiniSearch({
+    fields: ['text', 'stressed', 'title', 'label'],
+    tokenize: termsIn,
+    searchOptions: { tokenize: (term) => [term], boost: { stressed: 0.7, title: 0.9, label: 0.5 } },
+  });
+  search.addAll(documents);
+  const glossary = notes.concepts.flatMap((concept) =>
+    concept.glossary.map((entry) => ({ ...entry, concept, terms: termsIn(entry.word) })),
+  );
+  const texts = [
+    ...documents.flatMap(({ text, title, label }) => [text, title, label]),
+    ...glossary.map(({ word }) => word),
+    outline?.title ?? '',
+  ];
+  const vocabulary = new Set(texts.flatMap(wordsIn));
+  const mend = spellerFor([...CUE_WORDS, ...vocabulary]);
+  // A learner may use a term's initials, where the course writes it out.
+  const phrases = [
+    ...glossary.map(({ word }) => word),
+    ...passages.flatMap(({ text }) => stressedIn(text)),
+  ].map(wordsIn);
+  const byInitials = new Map(
+    phrases.map((words) => [words.map((word) => word[0]).join(''), words.join(' ')]),
+  );
+  const writtenOut = (word: string) =>
+    vocabulary.has(word) || isCommon(word) || mend(word) !== word ? word : (byInitials.get(word) ?? word);
+  const spell = (text: string) =>
+    mend(
+      text
+        .toLowerCase()
+        .replace(/\b[a-z]{3,5}\b/g, (word) => (byInitials.has(word) ? writtenOut(word) : word)),
+    );
+  return { passages, search, glossary, vocabulary, spell };
+}
+
+export type NotesIndex = ReturnType<typeof build>;
+
+const built = new WeakMap<CourseNotes, NotesIndex>();
+
+/** Built at a learner's first message, and kept for as long as the notes are. */
+export function indexOf(notes: CourseNotes, outline?: CourseOutline): NotesIndex {
+  const index = built.get(notes) ?? build(notes, outline);
+  built.set(notes, index);
+  return index;
+}

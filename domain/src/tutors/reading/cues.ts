@@ -1,0 +1,113 @@
+import { anyPhrase } from '../safeguarding/phrases';
+
+const NOT = '(not|cannot|never)';
+const SO = '((so|too|really|very|well|way|quite|dead|a bit|proper|just) )';
+
+/** How a learner feels. Each counts only where the feeling is their own. */
+const FEELINGS = {
+  failing: `(going to|will|would|probably|always|keep|might|bound to|of|about) .. fail~; failed; failure; ${NOT} (going to |will |ever )?pass
+    (second|third|fourth|2nd|3rd|4th) (time|go|try|attempt)`,
+  panic: `panic(s|king|ing|ked|ky)?; scare~; scary; nervous; nerves; anxious; anxiety; worr(y|ied|ying|ies); stress~; stressful; terrified
+    dread~; freak~; overwhelm~; frighten~; afraid; blank; freeze up; cry~; in tears; shaking; too much; a lot to (take|learn|remember); (makes me|i) feel sick about; (maths|english|this|it|exams?) makes? me; run out of time; i am not ready; pressure; ${NOT} cope; upset`,
+  doubt: `stupid; thick; dumb; idiot; hopeless; embarrass~; ashamed; (useless|rubbish|bad|terrible|awful|crap|shit|suck) (at|with); i am ${SO}*(useless|rubbish|slow|behind)
+    (no|not|never) .. (good|clever|smart|confident|confidence); too (old|slow|late); (cannot|never) .. do; (is|are|its|it|this) ${SO}*(hard|difficult|impossible); ${SO}(hard|difficult)
+    (keep|always) (get|getting|making|messing) .. (wrong|mistakes|up); (all|everything) wrong; wrong again; never .. (get|understand|learn); everyone else; struggl~; (since|left|at) school; my \\w+ (is|are) ${SO}*(rubbish|bad|terrible|awful|poor|crap)`,
+  givingUp: `(give|giving) up; quit~; had enough; no point; what is the point$; why (do i |even )?bother; hate~; fed up; sick of; done with; drop out; frustrat~; annoy~; head in`,
+  tired: `tired; knackered; exhausted; shattered; sleepy; headache; (head|brain) .. (hurts?|fried|full|mush); ${NOT} .. (concentrate|focus|think straight); distracted; (need|want|have|take) a (break|rest)`,
+  busy: `(do not have|no|not got|never have|not enough|find) (the |any |enough )?time; (too|so) busy; (missed|not done) .. (days|weeks?|lessons); (falling|so|far) behind`,
+  bored: `bored; boring; dull; ${NOT} be bothered; motivat(ed|ion)`,
+  forgetting: `(keep|always|will|just) forget~; ${NOT} remember (any|it|this|things|stuff)\\w*; forg[eo]t (everything|it all|things); my memory; too (many|much) .. to remember; (nothing|not) .. (sticks?|sticking|(going|goes|sinking) in)`,
+};
+
+/** What a learner wants done with the lesson or the question. */
+const REQUESTS = {
+  answer: `(what is|what was|tell me|give me|show me|say|want|need|just) .. answers?; just tell me; do it for me; which (one|option) is( it| right| correct|$); ^answer( please)?$`,
+  check: `^(so |ok )?(is|would) (it|the answer)( be)? \\w+( \\w+)?$; is the answer; (am i|is (that|this|it|my answer)) (right|correct); i think (it is|its|the answer)`,
+  whyWrong: `why .. (wrong|incorrect|not right); why ... (that|it|answer|mine|i) .. wrong; (what|where) (did|have|am) i .. wrong; (got|get) (it|that|this) wrong; ^(but )?why( not| is that| though)?$; how (did|do) you get; why is (that|it) the answer; how is that`,
+  question: `(what|explain|understand|get|reword|read) .. (the|this) question( \\w+ing| mean| want)?; what (is it|are they|are you) asking; what (do|am|should) i .. do( here| now| first)?$`,
+  hint: `hints?; clues?; stuck; (where|how) .. (start|begin)( this( one)?| it)?$; first step; nudge; how (do|would|can) (i|you) (do|work|solve|answer) (out )?(this|it|that)( one)?( out)?`,
+  help: `^help; help (me|please|with); (need|want|some|you|please) help; help$; a hand`,
+  dontKnow: `(do not|not really) (know|no); no (idea|clue); not sure; unsure; not .. a clue; ^pass$; none of (these|them|the answers); all look; i forgot$; cannot remember$`,
+  anotherWay: `(another|different|other|easier|simpler) way; differently; ${NOT} .. (understand~|get|getting|follow~); confus~; i .. (mix~|muddl~) (them )?up; (i am|so|totally|bit) lost; lost me; no sense; not .. sense; simpler; simply
+    (simple|easy|easier|plain|other|normal) (words|terms|english|language); (explain|say|go over|go through|repeat) (it|this|that)( again| more| better)?; (explain|say) .. again; break .. down; step by step; slow(er| down); too fast; make it (easy|easier|simple)
+    ^(huh|what|eh|explain|wait what)$; what do you mean$; what does (that|this|it) mean; like i am`,
+  example: `examples?; show me (how|one); demonstrat~; (do|work) one; similar one; walk me through; for instance`,
+  test: `(test|quiz|drill) me; ask me; (give|have|try|do|want) .. (quiz|a test|a question|questions|a drill); practi[cs]e questions?; (more|some|to|i) practi[cs]e; another (one|question); check (if|that|what) i`,
+  summary: `(summary|summarise|recap|sum up)( of)?( it| this| the lesson| please|$); sum (it|this) up; (key|main|important) (points?|things?|bits?|facts)( of this| in this| here| again| to remember|$); (need|have) to (know|remember)( here| from this|$)
+    what (is|was) (this|the|today) ?(lesson|topic|one|bit)? (all )?about; what (are we|am i) (learning|doing); tldr; too (long|many words|much (text|reading|to read))`,
+  mistakes: `(common|usual|biggest|typical) (mistakes?|errors?); (people|learners|students) .. (get wrong|go wrong|mix up); mistakes .. people .. make; (watch|look) out for$; catch\\w* (me|people) out`,
+  purpose: `why (do|should|would|must|are|am) (i|we) .. (learn~|know|need|do|doing|study~); point (of|in) (this|learning|doing|it); when (will|would|am) i .. (use|need); real (life|world); point of \\w+$; pointless; waste of time; why (is|does) (this|it) (important|matter|useful); (will|does) this help`,
+  studyTips: `revis(e|ing|ion); how .. (study|memorise|remember|prepare); (study|exam|any|some) (tips?|advice); way to (learn|study|remember); trick .. remember~`,
+};
+
+/** The exam, and each thing that can be asked about it. */
+const EXAM = {
+  exam: `exams?; (is (this|it)|i be|am i) (assessed|tested|graded); (the|my|real|final|actual|there a) (test|assessment|paper)s?; (speaking|reading|writing|maths|english) (test|assessment|paper); mocks?; (past|many) papers?; paper [123]
+    on the day$; (take|bring|allowed) a dictionary; multiple choice; (lose|get|many) marks; show my working`,
+  passMark: `pass ?(mark|rate|score|grade); (need|get|score|percent|percentage|marks?|right) ... (to|a|still) pass(?! on| it on); grade boundar(y|ies); (for|get) a (grade )?[1-9]$; what grade; grade [1-9]; how many .. i .. get (right|wrong)`,
+  resit: `re ?sits?; retakes?; if i (fail|do not pass); (take|sit) (it|the \\w+) again; how many (goes|tries|attempts)`,
+  access: `extra time; (get|have|allowed) more time; access arrangements?; (get|have) a (reader|scribe)`,
+  calculator: `(allowed|use|bring|take|have|get|need) .. calculator; calculators? allowed; non calculator`,
+  ready: `am i .. ready; (will|would|can|could) i pass; am i going to pass; (think|reckon) i .. pass; my chances; how (am i|i am) (doing|getting on); my (progress|weak\\w*|worst); (what|which) .. (should|need to|do) .. (revise|focus on|work on|practi[cs]e); i am ready`,
+};
+const EXAM_DETAILS = {
+  when: `when is; what (date|day); how (long|many days|many weeks) (until|till|to go|before); when (do|can|will|should) i`,
+  booking: `book~; cost~; pay; price; fees?; free; how much is; where; sign up; enter; online; at home`,
+  onTheDay: `bring; take (in|with); on the day; id; notes; dictionary; phone; results?; spell ?check\\w*; allowed; open book; toilet`,
+  marking: `(lose|get) marks; working; marked`,
+  weights: `most; main; focus; hardest`,
+  difficulty: `hard; difficult; easy`,
+  format: `how long; how many; time~; minutes; hours?; multiple choice; parts; papers; sections; format; (kind|type|sort)s? of questions?; like$; written`,
+};
+
+/** The course and what it leads to. */
+const FUTURE = {
+  course: `how (many|much) .. (lessons?|modules?|topics?); how (much|many) (more|longer|is left|have i got left)$; how (long|far) ... course; when .. i .. (finish~|done); (next|other) (lessons?|topics?|modules?); what (is|comes) next$; what next$; (what|which) .. (topics|course cover|in this course|course about); what (else )?will i learn; what (level|course) (is this|am i)`,
+  route: `my (route|goal|career|next step|dream job); after (this|the|i pass|i finish|passing)( course| exam|$); next steps?$; (to|i) (become|qualify); (to|i|until i am|till i am|i can|help me) (be|work as) an?; until i am an?; get (me )?(a|the|that) job; (what|which) jobs?; (for|with|in) (my|the|a) (job|career)$; apprenticeship; uni(versity)?; qualified`,
+  pay: `(will|would|could|can|do) i (earn|get paid|be paid); how much (do|does|will|would) .. (earn|get paid|make); (what is|what are) the (pay|salary|wages?)( like| for|$)`,
+  certificate: `certificates?; (real|proper|actual|a) qualification; (does|will) this count; recognised; accredited; (same as|equivalent to|equal to) .. gcse`,
+};
+
+/** The conversation and the app. */
+const CHAT = {
+  thanks: `thanks?; thank you; cheers; ^((ok|okay|oh|ah|yes|yeah|yep|right|cool|great|nice|fine|alright|good|sure) ?)+$; (?<!not )got it$; i see$; (?<!not )makes? (more )?sense; i (get|understand) (it )?now; that help(s|ed)`,
+  success: `i (got|did) .. right; i did it; i passed; yay; nailed it; (was|is|too|so) easy; getting (better|the hang)`,
+  greeting: `^(hi|hiya|hello|hey|yo|(good )?(morning|afternoon|evening)); how are you; are you there`,
+  goodbye: `bye; goodbye; see you; (have|got|need) to go$; good ?night; (can i|want to|i will|how do i) (stop|pause|finish|leave)( now| here| for| and| the lesson|$); (come back|carry on|do this) (later|tomorrow); done for (today|now); save my (place|progress)`,
+  whoAreYou: `are you .. (real|human|person|robot|bot|ai|teacher|chatgpt|computer); who are you; what are you$; your name; what (can|do) you (do|help)( with|$)`,
+  complaint: `you are .. (useless|rubbish|stupid|no help|not help\\w*|annoying|crap|shit); (not|no) (help|helping|helpful)$; not what i (asked|meant); (app|this) (is )?(rubbish|useless|crap|shit|sucks)`,
+  report: `(question|answer|lesson|app|marking) (is|has|looks) .. (wrong|mistake); (typo|mistake|error) in (the|this); i was right; my answer (was|is) (right|correct)`,
+  skip: `skip~; move on; next (one|question)( please)?$; ^next$; (already know|know all|i know) (this|it|all|that); too easy`,
+  markMine: `(check|mark|proofread|look at|correct|write) my (writing|essay|work|homework|assignment|coursework)`,
+  changeTutor: `(change|switch|different|another|swap|new) .. (tutor|teacher)`,
+  need: `(i am|i have|my|being) .. (dyslexi[ac]|dyscalculia|dyspraxia|adhd|autis(m|tic)); my (first|second) language; my english is`,
+  reading: `read .. (to me|out|aloud|for me); (text|font|writing|words|letters) .. (too small|move|moving|jump\\w*|blurry); (cannot|hard to|struggle to) (read|see)`,
+};
+
+/** Somebody other than the learner, as in a question about work. */
+export const SOMEBODY_ELSE = anyPhrase(
+  'residents?; clients?; patients?; customers?; colleagues?; child(ren)?; someone; somebody; service users?; casualty; person; he; she; lady; man',
+);
+
+const PHRASES = { ...FEELINGS, ...REQUESTS, ...EXAM, ...FUTURE, ...CHAT };
+export type Cue = keyof typeof PHRASES;
+export type Feeling = keyof typeof FEELINGS;
+
+const compiled = <Name extends string>(phrases: Record<Name, string>) =>
+  Object.entries<string>(phrases).map(([name, words]) => [name as Name, anyPhrase(words, 'g')] as const);
+
+export const CUES = compiled(PHRASES);
+/** These words are everyday ones, so they mean something only in a message about the exam. */
+export const EXAM_DETAIL_CUES = compiled(EXAM_DETAILS);
+export const isFeeling = (cue: Cue): cue is Feeling => cue in FEELINGS;
+
+/** For mending their spelling. A pattern's endings are spelt out where they change the word. */
+export const CUE_WORDS = [
+  ...(Object.values({ ...PHRASES, ...EXAM_DETAILS })
+    .join(' ')
+    .match(/(?<![\\\]\w])[a-z]{3,}(?![a-z([\\])/g) ?? []),
+  ...`panicking worried worrying confused confusing struggling stressed frustrated overwhelmed embarrassed revise revising
+  revision practice practise dyslexia dyslexic autism autistic motivation exam hint example certificate`.split(
+    /\s+/,
+  ),
+];

@@ -1,0 +1,89 @@
+import { CUES, isFeeling, SOMEBODY_ELSE, type Cue, type Feeling } from './cues';
+import { isLight, isSmall, termOf, wordsIn } from './terms';
+
+/** The features of a message. What to say is decided from these, and never from its exact words. */
+export interface Reading {
+  /** With its spelling mended, and its signs kept. */
+  mended: string;
+  /** The same, as words with single spaces. */
+  text: string;
+  has: (...cues: Cue[]) => boolean;
+  cues: Cue[];
+  /** The learner's own. */
+  feeling?: Feeling;
+  isQuestion: boolean;
+  /** It says something of the learner, and asks for nothing that is known. */
+  isTelling: boolean;
+  /** The words that could be looked up. */
+  words: string[];
+  /** Those of them that say what it is about: no part of a cue, and not words that suit any subject. */
+  subject: string[];
+}
+
+const QUESTION =
+  /^(?:(?:so|but|and|ok|okay|hi|sorry|please|wait) )*(?:what|why|how|when|where|which|who|is|are|am|do(?! not)|does|did|can|could|should|will|would|explain|tell me|define)\b|\b(?:(?:what|how|why|when|where) (?:do|does|should|is|are|can|long|many|much)|(?:can|should|do|must) (?:i|we)|can you|is (?:that|it|this) (?:ok|okay|safe|allowed|right))\b/;
+/** "Mean" is an average, except in a question about what something means. */
+const ASKS_MEANING =
+  /(?<=\b(?:does|do|did|what(?! is the| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
+const OF_ONESELF = /\b(?:i|me|my|myself|this)\b/;
+const LONGEST_READ = 400;
+const SHORTEST_COMPOUND = 6;
+
+interface Lexicon {
+  vocabulary: ReadonlySet<string>;
+  spell: (text: string) => string;
+}
+
+/** "Semi colon" is one word, where the course has it as one. */
+function withCompounds(words: string[], { vocabulary }: Lexicon): string[] {
+  const joins = (place: number) => {
+    const joined = `${words[place]}${words[place + 1]}`;
+    return (
+      joined.length >= SHORTEST_COMPOUND && vocabulary.has(joined) && !isLight(termOf(words[place] ?? ''))
+    );
+  };
+  return words.flatMap((word, place) =>
+    joins(place) ? word + words[place + 1] : joins(place - 1) ? [] : word,
+  );
+}
+
+export function readMessage(message: string, lexicon: Lexicon): Reading {
+  const mended = lexicon.spell(message.slice(-LONGEST_READ));
+  const text = wordsIn(mended).join(' ');
+  const isQuestion = message.includes('?') || QUESTION.test(text);
+  const isOwn = !SOMEBODY_ELSE.test(text) && (OF_ONESELF.test(text) || !isQuestion);
+  const found = CUES.filter(
+    ([cue, phrases]) =>
+      text.search(phrases) >= 0 &&
+      (isOwn || !(isFeeling(cue) || ['access', 'dontKnow', 'answer'].includes(cue))),
+  );
+  const cues = found.map(([cue]) => cue);
+  const inCues = found.flatMap(([, phrases]) => text.match(phrases) ?? []).flatMap(wordsIn);
+  const words = [
+    ...new Set(
+      withCompounds(
+        wordsIn(
+          text
+            .replace(ASKS_MEANING, '')
+            .replace(/\btak\w+ away\b/, 'subtract')
+            .replace(/(?<=\b(?:i|you|to) )times\b|\btimesing\b/, 'multiply'),
+        ),
+        lexicon,
+      ),
+    ),
+  ].filter((word) => !isSmall(word));
+  const isCueWord = (word: string) =>
+    inCues.includes(word) &&
+    found.some(([, { source }]) => source.replaceAll(' ?', '').includes(word.slice(0, 4)));
+  return {
+    mended,
+    text,
+    cues,
+    has: (...wanted) => wanted.some((cue) => cues.includes(cue)),
+    feeling: cues.find(isFeeling),
+    isQuestion,
+    isTelling: !isQuestion && cues.length === 0 && /\b(?:i|my|we|our)\b/.test(text),
+    words,
+    subject: words.filter((word) => !isCueWord(word) && !isLight(termOf(word)) && !/^\d/.test(word)),
+  };
+}

@@ -1,0 +1,206 @@
+import { bulleted } from '../../core/wording';
+import { TUTORS } from '../tutors';
+import type { Situation } from '../moment';
+import { after, paragraphs, saying, type Move } from '../move';
+import type { NotesIndex } from '../notes/notesIndex';
+import type { Cue } from '../reading/cues';
+import type { Reading } from '../reading/readMessage';
+import { termOf, termsIn, termsLike } from '../reading/terms';
+import { aboutExam, aboutReadiness } from './aboutExam';
+import { aboutCourse, aboutPay, aboutPurpose, aboutRoute, CERTIFICATE, namesGoal } from './aboutFuture';
+import { aboutSum } from './aboutSum';
+import { APP_HELP, ENCOURAGEMENT, STUDY_TIPS } from './fixedWords';
+import { findingsOn, fromNotes, isSure, mistakesIn, onSmallWords } from './fromNotes';
+import { LESSON_HELP, smallerStep } from './lessonHelp';
+import { offersIn } from './offers';
+
+/** Only what can be done in this situation. */
+export function whatICanDo(situation: Situation): string {
+  const { lesson, outline, myRoute } = situation;
+  const things = [
+    `Ask about a word or an idea${lesson ? `, such as **${lesson.title}**` : ''}.`,
+    'Type a sum, and I will work it step by step.',
+    outline?.exam && 'Ask about the exam.',
+    myRoute && 'Ask about your route.',
+    ...offersIn(situation)
+      .slice(0, 2)
+      .map((offer) => `Say “${offer}”.`),
+  ];
+  return paragraphs(
+    'Here is what you can do.',
+    bulleted(things.filter((thing) => typeof thing === 'string')),
+  );
+}
+
+const ASKS_ABOUT = /^(?:how (?:do|to)|what (?:is|are)|explain)\b/;
+const POINTS_AT_IT = /\b(?:(?:do|should) i|this|it|them|these)\b/;
+
+type Rule = [applies: unknown, reply: () => Move[] | string | undefined];
+
+/** The replies of the first rule that applies and has any. */
+function firstOf(rules: Rule[]): Move[] {
+  for (const [applies, reply] of rules) {
+    const made = applies ? reply() : undefined;
+    if (made?.length) return typeof made === 'string' ? [saying(made)] : made;
+  }
+  return [];
+}
+
+/** Every reply that would suit a message, the best first. None, when the tutor cannot help. */
+export function chooseReplies(
+  message: string,
+  read: Reading,
+  index: NotesIndex,
+  situation: Situation,
+): Move[] {
+  const { has, feeling, isQuestion } = read;
+  const { asked, lesson, outline, notes, characterId } = situation;
+  // In "I hate maths" and "help me with this maths", the course's own name is not a subject to look up.
+  const courseName = termsIn(`${outline?.title ?? ''} course`);
+  const isCourseName = (word: string) =>
+    [termOf(word), ...termsLike(termOf(word))].some((term) => courseName.includes(term));
+  const reading =
+    read.cues.some((cue) => cue !== 'certificate') && read.subject.every(isCourseName)
+      ? { ...read, subject: [] }
+      : read;
+
+  const hasSubject = reading.subject.length > 0;
+  const findings = findingsOn(index, reading, situation);
+  const found = hasSubject ? findings.found : undefined;
+  /** It asks about something that the course teaches, whatever else its words suggest. */
+  const isOnTopic =
+    found?.isTaught &&
+    (read.cues.length === 0 ||
+      found.isTitled ||
+      findings.asksMeaning ||
+      (isSure(found) && (!feeling || isQuestion)));
+  /** "Do I times them?" is about the open question, whichever lesson has those words. */
+  const isOfQuestion =
+    asked?.open &&
+    !findings.asksMeaning &&
+    POINTS_AT_IT.test(reading.text) &&
+    found?.concept.id !== asked.question.conceptId;
+  const asks = (...cues: Cue[]) => has(...cues) && !isOnTopic;
+  /** "I do not understand" is about the lesson. "I do not understand photosynthesis" is not. */
+  const asksOfLesson = (...cues: Cue[]) =>
+    asks(...cues) && (!hasSubject || !!feeling || /\b(?:this|it|that)\b/.test(reading.text));
+  const onTopic = () => fromNotes(findings, reading, situation);
+  const orSmaller = (moves: Move[]) => [...moves, ...smallerStep(situation)];
+  const isAsking = !feeling || isQuestion;
+
+  const replies = firstOf([
+    [/\d|\b(?:times|plus|minus|divided|of)\b/.test(reading.text), () => aboutSum(reading, situation)],
+    [asked && has('check') && (!isOnTopic || asked.open), () => LESSON_HELP.check(situation)],
+    [has('ready') && !found?.isTitled, () => aboutReadiness(situation) ?? aboutCourse(situation)],
+    [
+      has('exam') && !isAsking && !asked?.open,
+      () =>
+        smallerStep(situation).map((step) =>
+          after(
+            outline?.exam &&
+              `You do not need every mark. The pass mark is usually about ${outline.exam.passMark}%.`,
+            step,
+          ),
+        ),
+    ],
+    [asks('studyTips') && isAsking, () => STUDY_TIPS],
+    [has('reading') && !has('exam') && !isOnTopic, () => APP_HELP.reading],
+    [
+      (has('exam') && isAsking) ||
+        asks('passMark', 'resit', 'access') ||
+        (has('calculator') && !/\bhow\b/.test(reading.text)),
+      () => aboutExam(reading, situation, found),
+    ],
+    [has('pay') && (!isOnTopic || namesGoal(reading, situation)), () => aboutPay(situation)],
+    [
+      asks('certificate') && !(found && ASKS_ABOUT.test(reading.text)),
+      () =>
+        paragraphs(CERTIFICATE, outline?.exam && `This course prepares you for **${outline.exam.title}**.`),
+    ],
+    [
+      namesGoal(reading, situation)
+        ? has('route', 'purpose') || (!found && isAsking)
+        : asks('route') && !found && isAsking,
+      () => aboutRoute(situation),
+    ],
+    [has('course'), () => aboutCourse(situation)],
+    [
+      has('purpose') && (!isOnTopic || /\b(?:learn\w*|life|point\w*|ever)\b/.test(reading.text)),
+      () => aboutPurpose(situation),
+    ],
+    ...(['report', 'changeTutor', 'goodbye'] as const).map((cue): Rule => [asks(cue), () => APP_HELP[cue]]),
+    [has('skip') && !found?.isTitled, () => APP_HELP.skip],
+    [has('markMine') && !/\bhow\b/.test(reading.text), () => APP_HELP.markMine],
+    [
+      has('whoAreYou'),
+      () =>
+        paragraphs(
+          `I am ${TUTORS[characterId].name}, a computer tutor. I am not a person. Just now, I answer from your course’s own words.`,
+          whatICanDo(situation),
+        ),
+    ],
+    ...(['answer', 'whyWrong', 'question'] as const).map((cue): Rule => [
+      asked && asks(cue),
+      () => LESSON_HELP[cue](situation),
+    ]),
+    [
+      reading.subject.length < 2 &&
+        !isOnTopic &&
+        !feeling &&
+        /English/.test(outline?.title ?? '') &&
+        (!hasSubject || !found),
+      () => onSmallWords(index, message, situation),
+    ],
+    [isOfQuestion && reading.cues.length === 0 && isQuestion, () => smallerStep(situation)],
+    [isOnTopic, onTopic],
+    [asksOfLesson('mistakes'), () => mistakesIn(notes?.concepts.find(({ id }) => id === lesson?.conceptId))],
+    [asksOfLesson('example'), () => orSmaller(LESSON_HELP.example(situation))],
+    [
+      asksOfLesson('test'),
+      () => (asked?.open ? 'You have a question open now. Try that one first.' : LESSON_HELP.test(situation)),
+    ],
+    [asksOfLesson('summary', 'question'), () => orSmaller(LESSON_HELP.summary(situation))],
+    [asksOfLesson('anotherWay', 'whyWrong'), () => orSmaller(LESSON_HELP.anotherWay(situation))],
+    [has('need'), () => APP_HELP.need],
+    [hasSubject && isAsking && !has('thanks', 'success', 'complaint'), onTopic],
+    [
+      has('complaint'),
+      () =>
+        paragraphs(
+          'I am sorry that I did not help. A few words work best, such as the name of the idea.',
+          whatICanDo(situation),
+        ),
+    ],
+    [
+      feeling || asksOfLesson('hint', 'help', 'dontKnow') || (asked?.open && has('hint', 'dontKnow')),
+      () => smallerStep(situation),
+    ],
+    [
+      asksOfLesson('answer', 'check'),
+      () => paragraphs('There is no question open now.', whatICanDo(situation)),
+    ],
+    [has('success'), () => 'Well done. That came from your own work. Carry on when you are ready.'],
+    [has('thanks'), () => 'Good. Carry on when you are ready.'],
+    [has('greeting') && !hasSubject, () => paragraphs('Hello. I am ready to help.', whatICanDo(situation))],
+    [
+      !hasSubject &&
+        reading.cues.length === 0 &&
+        (findings.asksMeaning || (findings.found?.isTitled && ASKS_ABOUT.test(reading.text))),
+      onTopic,
+    ],
+    [
+      !hasSubject &&
+        (asked || reading.words.length === 0 || /\b(?:this|that|i)\b/.test(reading.text)) &&
+        (isQuestion || /^\W+$/.test(message)),
+      () => smallerStep(situation),
+    ],
+    [asked?.open && !hasSubject && /\d/.test(message), () => LESSON_HELP.check(situation)],
+  ]);
+
+  const mood =
+    has('complaint', 'purpose', 'route') && !feeling
+      ? undefined
+      : (feeling ?? (['dontKnow', 'help'] as const).find((cue) => has(cue)));
+  if (feeling && replies.length === 0) return [saying(ENCOURAGEMENT[feeling])];
+  return replies.map((reply) => after(mood && ENCOURAGEMENT[mood], reply));
+}

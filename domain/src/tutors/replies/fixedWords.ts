@@ -1,0 +1,48 @@
+import { TALK_TO_SOMEONE } from '../helplines';
+import type { Cue, Feeling } from '../reading/cues';
+
+export const WHERE_HELP_IS = `If something is worrying you, press ${TALK_TO_SOMEONE}. A person will listen.`;
+export const HEARD =
+  'Thank you for telling me. I can only help with your course, but how you are matters too.';
+
+/** Each is followed by one small thing to do. None promises a pass. */
+export const ENCOURAGEMENT: Record<Feeling | 'dontKnow' | 'help', string> = {
+  failing:
+    'It is hard to feel like that, and many learners do. Take one slow breath. One result does not decide the next. You are practising now, and practice is what changes marks.',
+  panic:
+    'That sounds hard, and many learners feel it. Stop for a moment, and breathe out slowly. You do not have to do it all now. One small step is enough.',
+  doubt:
+    'Finding this hard does not mean that you cannot learn it. Most people need several tries, at any age. Mistakes here are only practice. Let us make it smaller.',
+  givingUp:
+    'It is normal to feel like that when work is hard. You came here today, and that counts. You can rest if you need to. Or try one small step first.',
+  tired:
+    'It is hard to learn when your mind needs a rest. A short break is fine, and your place is saved. If you want to go on, do just one small thing.',
+  busy: 'Time is hard to find. A lesson takes about five minutes, and each one counts. If you miss a day, your plan moves, and there is no extra work.',
+  bored:
+    'Thank you for saying so. A change can help. Press my picture to try another tutor, or ask me to test you. Or do one small thing, and then take a break.',
+  forgetting:
+    'Forgetting is a normal part of learning. Recalling a little, often, works better than reading again. Stepwell brings each topic back in your warm-ups.',
+  dontKnow: 'That is fine. Not knowing yet is where everyone starts.',
+  help: 'Yes, I can help. We will take it one step at a time.',
+};
+
+export const STUDY_TIPS = `These ways work for most people.
+
+- Study for a short time, on most days.
+- Look away and recall it, instead of reading it again.
+- Answer questions, and read why any answer was wrong.
+- Before an exam, practise with the quizzes in Assessments.`;
+
+/** About the app itself. */
+export const APP_HELP = {
+  report:
+    'Lessons are AI-written, so they can have mistakes. If this looks wrong, press Report a mistake, under this step.',
+  skip: 'Press Continue to pass any card that you know. On a question, give your best try. If it is wrong, you can press Show the answer and move on.',
+  markMine:
+    'I cannot write or mark a piece of work in this chat. The tasks in Assessments give you feedback. Here, you can ask me about any rule that you want to check.',
+  changeTutor: 'Press my picture to choose another tutor. Your place and our conversation are kept.',
+  reading:
+    'Press the speaker at the top to hear this step. In Settings, you can change the size of the text, its font and the page colour.',
+  need: 'Thank you for telling me. Press the speaker at the top to hear any step, or turn on Step by step. How I learn, in the menu, has more changes. For an exam, you can ask your centre for support, such as extra time.',
+  goodbye: 'You can stop whenever you like. Your place is saved, and you can carry on from here next time.',
+} satisfies Partial<Record<Cue, string>>;
