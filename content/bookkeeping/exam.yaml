@@ -2,6 +2,7 @@ title: Introduction to Bookkeeping, Level 2
 varies: This follows the length and pass mark of AAT's assessment, which has 11 longer tasks. Our questions are shorter, and the marks for each topic are our estimate. Other awarding bodies differ.
 parts:
   - { id: paper, title: Computer assessment, minutes: 90, marks: 100, calculator: true }
+typical: { marks: 2.89, luck: 0.02, difficulty: 2.14 }
 passMark: 70
 topics:
   - { id: systems, title: Documents and double entry, weight: 20, concepts: [documents, equation, double-entry] }

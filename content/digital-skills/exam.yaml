@@ -6,6 +6,7 @@ parts:
     title: Practical tasks
     minutes: 90
     note: You work on a computer. You may search, organise files, edit a document and a picture, use a spreadsheet, send an email and fill in a form.
+typical: { marks: 1, luck: 0.25, difficulty: 1.98 }
 passMark: 66
 topics:
   - { id: information, title: Devices and information, weight: 27, concepts: [devices, searching, files] }

@@ -2,6 +2,7 @@ title: Level 1 Award in Fire Safety Awareness
 varies: Each awarding body sets its own paper, so its length and pass mark differ. The shape of this mock and the marks for each topic are our estimate.
 parts:
   - { id: paper, title: Multiple choice, minutes: 30, marks: 15, types: [chooseOne] }
+typical: { marks: 1, luck: 0.25, difficulty: 1.89 }
 passMark: 66
 topics:
   - { id: fire, title: How fire starts and spreads, weight: 20, concepts: [how-fire-works] }

@@ -6,6 +6,7 @@ parts:
     title: Practical skills
     minutes: 60
     note: A trainer watches you at points through the course day. You show CPR and an AED on a manikin, the recovery position, and help for choking and bleeding. The time is our estimate. Stepwell cannot assess these skills.
+typical: { marks: 1, luck: 0.25, difficulty: 1.73 }
 passMark: 70
 topics:
   - { id: role, title: Your role and the first checks, weight: 20, concepts: [first-aider, primary-survey] }

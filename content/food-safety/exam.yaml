@@ -2,6 +2,7 @@ title: Level 2 Award in Food Safety
 varies: Each awarding body sets its own paper. Some are shorter than this, and the pass mark differs. The marks for each topic are our estimate.
 parts:
   - { id: paper, title: Multiple choice, minutes: 45, marks: 30, types: [chooseOne] }
+typical: { marks: 1, luck: 0.25, difficulty: 1.94 }
 passMark: 66
 topics:
   - { id: hazards, title: Hazards and bacteria, weight: 20, concepts: [hazards, bacteria, cross-contamination] }

@@ -22,6 +22,7 @@ parts:
     title: Speaking, listening and communicating
     minutes: 25
     note: You usually give a short talk, answer questions and join a discussion in a small group. An assessor at your centre watches. You can rehearse here, but the real one needs other people.
+typical: { marks: 3.8, luck: 0.02, difficulty: 2.17 }
 passMark: 62
 passEachPart: true
 topics:

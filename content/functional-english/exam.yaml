@@ -22,6 +22,7 @@ parts:
     title: Speaking, listening and communicating
     minutes: 30
     note: You usually give a presentation, answer questions and join a discussion in a small group. An assessor at your centre watches. You can rehearse here, but the real one needs other people.
+typical: { marks: 3.87, luck: 0.02, difficulty: 2.53 }
 passMark: 66
 passEachPart: true
 topics:

@@ -4,6 +4,7 @@ parts:
   - { id: a, title: Part A, minutes: 25, marks: 15, calculator: false }
   - { id: b, title: Part B, minutes: 80, marks: 45, calculator: true }
 problemSolving: 75
+typical: { marks: 2.27, luck: 0.02, difficulty: 2.67 }
 passMark: 60
 topics:
   - { id: whole, title: Whole numbers and formulae, weight: 17, concepts: [add-subtract, multiply-divide, large-numbers, below-zero, order-of-operations] }

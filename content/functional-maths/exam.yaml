@@ -4,6 +4,7 @@ parts:
   - { id: a, title: Part A, minutes: 25, marks: 15, calculator: false }
   - { id: b, title: Part B, minutes: 80, marks: 45, calculator: true }
 problemSolving: 75
+typical: { marks: 2.37, luck: 0.01, difficulty: 2.65 }
 passMark: 57
 topics:
   - { id: number, title: Numbers and formulae, weight: 18, concepts: [negative-numbers, estimating, decimals, formulae] }

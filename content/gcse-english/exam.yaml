@@ -41,6 +41,7 @@ parts:
     title: Spoken language
     minutes: 10
     note: You give a prepared talk at your centre, and answer questions. It may be recorded. The result is Pass, Merit, Distinction or Not Classified, and it does not change your grade. You can rehearse here, but a teacher must assess the real one.
+typical: { marks: 8.7, luck: 0, difficulty: 2.35 }
 passMark: 46
 topics:
   - { id: finding, title: Finding information, weight: 10, concepts: [unseen-texts] }

@@ -17,6 +17,7 @@ parts:
     marks: 80
     calculator: true
 problemSolving: 50
+typical: { marks: 2.15, luck: 0.02, difficulty: 2.31 }
 passMark: 60
 grades:
   - { grade: 1, from: 13 }

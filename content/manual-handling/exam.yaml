@@ -2,6 +2,7 @@ title: Level 2 Award in Principles of Manual Handling
 varies: Each awarding body sets its own paper. Some are longer than this, or ask for written answers. The shape of this mock and its pass mark are our estimate.
 parts:
   - { id: paper, title: Multiple choice, minutes: 30, marks: 15, types: [chooseOne] }
+typical: { marks: 1, luck: 0.25, difficulty: 1.89 }
 passMark: 70
 topics:
   - { id: injuries, title: Injuries, weight: 20, concepts: [injuries] }

@@ -2,6 +2,7 @@ title: Level 1 Award in Health and Safety in a Construction Environment
 varies: This mock is for the Level 1 Award, not the separate CITB test. Each awarding body sets its own paper, and some need 80% in every section. The length and the marks for each topic are our estimate.
 parts:
   - { id: paper, title: Multiple choice, minutes: 60, marks: 45, types: [chooseOne] }
+typical: { marks: 1, luck: 0.25, difficulty: 1.94 }
 passMark: 80
 topics:
   - id: risk

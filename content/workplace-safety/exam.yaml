@@ -2,6 +2,7 @@ title: Level 2 Award in Health and Safety in the Workplace
 varies: Each awarding body sets its own paper. Some are shorter than this, and the pass mark differs. The marks for each topic are our estimate.
 parts:
   - { id: paper, title: Multiple choice, minutes: 60, marks: 30, types: [chooseOne] }
+typical: { marks: 1, luck: 0.25, difficulty: 1.81 }
 passMark: 66
 topics:
   - { id: duties, title: Duties and the law, weight: 13, concepts: [duties] }

@@ -15,7 +15,7 @@ export function loadCourse(slug: string, library = openLibrary()): BuiltInCourse
   return faultless(library, buildCourse(library, readCourse(library, slug)));
 }
 
-/** Much quicker than loading them, as no question or mock paper is drawn. */
+/** Quicker than loading them, as no question is drawn. */
 export function listBuiltInCourses(): ListedCourse[] {
   const library = openLibrary();
   return library.courseSlugs().map((slug) => faultless(library, listCourse(readTeaching(library, slug))));

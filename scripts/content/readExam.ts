@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { examPartSchema, examSchema, examTopicSchema, type Exam } from '@stepwell/domain/exams/exam';
+import { asksQuestions, examPartSchema, examSchema, examTopicSchema, type Exam } from '@stepwell/domain/exams/exam';
 import { QUESTION_TYPES } from '@stepwell/domain/questions/kinds';
 import { z } from 'zod';
 import { cached, codeOf } from './cache';
@@ -10,7 +10,7 @@ import { conceptRef, type WrittenConcept } from './readConcept';
 
 const names = z.array(z.string()).min(1);
 
-const writtenExamSchema = examSchema.omit({ typical: true }).extend({
+const writtenExamSchema = examSchema.partial({ typical: true }).extend({
   parts: z
     .array(
       examPartSchema.omit({ topicIds: true, mockMarks: true }).extend({
@@ -33,8 +33,8 @@ const writtenExamSchema = examSchema.omit({ typical: true }).extend({
 export interface WrittenExam {
   file: string;
   exam: Exam;
-  /** What three whole mocks still need. */
-  needs: string[];
+  /** Slow, so it is left to the check wherever the file states the result. */
+  drawMocks: () => ReturnType<typeof tryMocks>;
   shortOfQuestions: boolean;
 }
 
@@ -46,7 +46,7 @@ export function readExam(library: Library, slug: string, concepts: WrittenConcep
   if (!written) return null;
 
   const idOf = (name: string) => conceptRef(slug, name).replace(/[/.]/g, '-');
-  const { shortOfQuestions, ...rest } = written;
+  const { shortOfQuestions, typical, ...rest } = written;
   const described = {
     ...rest,
     topics: rest.topics.map(({ concepts: own, ...topic }) => ({ ...topic, conceptIds: own.map(idOf) })),
@@ -58,13 +58,13 @@ export function readExam(library: Library, slug: string, concepts: WrittenConcep
       mockMarks: 0,
     })),
   };
-  const input = [
-    described,
-    concepts,
-    codeOf('exams'),
-    codeOf('templates'),
-    readFileSync(join(__dirname, 'tryMocks.ts'), 'utf8'),
-  ];
-  const tried = cached(file.path, input, () => tryMocks(described, concepts));
-  return { file: file.path, shortOfQuestions, ...tried };
+  function drawMocks() {
+    const code = [codeOf('exams'), codeOf('templates'), readFileSync(join(__dirname, 'tryMocks.ts'), 'utf8')];
+    return cached(file.path, [described, concepts, ...code], () => tryMocks(described, concepts));
+  }
+  const parts = described.parts.map((part) =>
+    asksQuestions(part) ? { ...part, mockMarks: part.marks ?? 0 } : part,
+  );
+  const exam = typical && !shortOfQuestions ? { ...described, parts, typical } : drawMocks().exam;
+  return { file: file.path, exam, drawMocks, shortOfQuestions };
 }

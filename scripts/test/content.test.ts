@@ -58,6 +58,19 @@ describe('the check', () => {
     expect(content.faults('team-leading')).toBe('');
   });
 
+  it('draws the mocks that reading a course takes on trust', () => {
+    const content = contentCopy();
+    const file = 'food-safety/exam.yaml';
+    const stated = content.load('food-safety').outline.exam;
+    content.edit(file, (exam) => delete exam.typical);
+    expect(content.load('food-safety').outline.exam.parts).toEqual(stated.parts);
+
+    content.edit(file, (exam) => (exam.typical = { ...stated.typical, luck: 0 }));
+    expect(content.faults('food-safety')).toContain(`${file}: typical: The mocks differ. Write { marks: 1, luck: 0.25,`);
+    content.edit(file, (exam) => (exam.parts[0].marks = 100));
+    expect(content.faults('food-safety')).toMatch(/exam\.yaml: .* needs /);
+  }, 60_000);
+
   it('refuses to lose a released lesson, concept or assessment', () => {
     const content = contentCopy();
     content.edit(PESTS, (concept) => (concept.lessons[0].id = 'renamed'));

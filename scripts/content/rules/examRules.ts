@@ -8,6 +8,19 @@ import { writtenAssessments, writtenConcepts, type WrittenCourse } from '../read
 import { FRESH_MOCKS } from '../tryMocks';
 import { repeatsIn } from './conceptRules';
 
+/** How far the stated figures may be from one set of mocks, since each draw differs a little. */
+const TYPICAL_LEEWAY = { shareOfMarks: 0.15, luck: 0.03, difficulty: 0.15 };
+
+function checkTypical({ fault }: ContentFile, stated: Exam['typical'], drawn: Exam['typical']): void {
+  const { marks, luck, difficulty } = drawn;
+  const isNear =
+    Math.abs(stated.marks - marks) <= marks * TYPICAL_LEEWAY.shareOfMarks &&
+    Math.abs(stated.luck - luck) <= TYPICAL_LEEWAY.luck &&
+    Math.abs(stated.difficulty - difficulty) <= TYPICAL_LEEWAY.difficulty;
+  if (!isNear)
+    fault('typical', `The mocks differ. Write { marks: ${marks}, luck: ${luck}, difficulty: ${difficulty} }.`);
+}
+
 function checkTopics({ fault }: ContentFile, course: WrittenCourse, { topics, parts }: Exam): void {
   const weights = sumBy(topics, ({ weight }) => weight);
   if (weights !== 100) fault('topics', `The weights add up to ${weights}, and must add up to 100.`);
@@ -48,7 +61,7 @@ function checkPart({ fault }: ContentFile, course: WrittenCourse, exam: Exam, pa
 
 export function checkExam(library: Library, course: WrittenCourse): void {
   if (!course.exam) return;
-  const { exam, needs, shortOfQuestions } = course.exam;
+  const { exam, drawMocks, shortOfQuestions } = course.exam;
   const file = library.open(course.exam.file);
   checkTopics(file, course, exam);
   for (const part of exam.parts) checkPart(file, course, exam, part);
@@ -60,5 +73,8 @@ export function checkExam(library: Library, course: WrittenCourse): void {
     exam.parts.flatMap(({ tasks }) => tasks).flatMap(({ assessmentIds }) => assessmentIds),
   ];
   for (const id of lists.flatMap(repeatsIn)) file.fault('', `${id} is listed twice.`);
-  if (!shortOfQuestions) for (const need of needs) file.fault('', need);
+  if (shortOfQuestions) return;
+  const drawn = drawMocks();
+  for (const need of drawn.needs) file.fault('', need);
+  if (drawn.needs.length === 0) checkTypical(file, exam.typical, drawn.exam.typical);
 }
