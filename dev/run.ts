@@ -1,22 +1,21 @@
-import { networkInterfaces } from 'node:os';
+import { mkdirSync } from 'node:fs';
+import { availableParallelism, networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { modelForCommand } from '@stepwell/backend/model/environment';
-import { serveContent } from './catalogue/liveContent';
-import { emulatorAdmin } from './emulators/admin';
 import { ROOT, startProgram, supervise } from './emulators/processes';
 import { LOOPBACK, PORTS } from './emulators/settings';
 import { checkMachine, startEmulators } from './emulators/start';
-import { SAMPLE_PASSWORD } from './seed/learners';
-import { SAMPLE_LOGINS, seedWhatIsMissing } from './seed/samples';
 
 const FOLDER = join(ROOT, '.stepwell');
 const ADDRESS = `http://${LOOPBACK}:${PORTS.app}`;
+/** Left alone, Metro would use only one of two cores. */
+const WORKERS = Math.min(8, Math.max(2, availableParallelism() - 1));
 
 async function serveApp(lan: boolean): Promise<void> {
-  await startProgram({
+  const expo = startProgram({
     name: 'Expo',
-    command: ['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost', '--port', String(PORTS.app)],
+    command: [...['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost'], ...['--port', String(PORTS.app), '--max-workers', String(WORKERS)]],
     cwd: join(ROOT, 'dev'),
     // One bundle, so that every screen opens with the network off, as it does on a phone.
     env: {
@@ -26,11 +25,18 @@ async function serveApp(lan: boolean): Promise<void> {
       NODE_OPTIONS: '--dns-result-order=ipv4first',
     },
     logFile: join(FOLDER, 'app.log'),
-    readyWhen: /Waiting on/,
   });
+  await expo.prints(/Waiting on/);
   // The first bundle takes a while. Building it now means that the address works as soon as it is printed.
   const page = await (await fetch(ADDRESS)).text();
   await (await fetch(new URL(/<script src="([^"]+)"/.exec(page)?.[1] ?? '', ADDRESS))).arrayBuffer();
+}
+
+async function serveData(lan: boolean) {
+  const ready = await startEmulators({ folder: FOLDER, lasting: true, host: lan ? '0.0.0.0' : LOOPBACK });
+  // This is most of the server's code, which takes seconds to load. The other programs start meanwhile.
+  const { fillEmulators } = await import('./seed/fillEmulators');
+  return fillEmulators(ready);
 }
 
 function phoneLine(lan: boolean): string {
@@ -47,15 +53,14 @@ supervise(async () => {
   await checkMachine();
 
   console.log('Starting the emulators and building the app. The first run takes a minute or two…');
-  const emulators = startEmulators({ folder: FOLDER, lasting: true, host: lan ? '0.0.0.0' : LOOPBACK });
-  const content = serveContent(emulators.then(() => emulatorAdmin().db));
-  await Promise.all([content.then(seedWhatIsMissing), serveApp(lan)]);
+  mkdirSync(FOLDER, { recursive: true });
+  const [{ logins, password }] = await Promise.all([serveData(lan), serveApp(lan)]);
 
   console.log(`
 Stepwell is running at ${ADDRESS}
 
-  Sign up in the app, or use a sample login. The password is ${SAMPLE_PASSWORD}
-${SAMPLE_LOGINS.map(({ email, about }) => `    ${email}  ${about}`).join('\n')}
+  Sign up in the app, or use a sample login. The password is ${password}
+${logins.map(({ email, about }) => `    ${email}  ${about}`).join('\n')}
 
   Model      ${model?.id ?? 'none, so stand-ins tutor and mark. To add one, set AI_BASE_URL, AI_MODEL and AI_API_KEY'}
   Catalogue  for the whole register, run this in a second terminal: npm run catalogue:import

@@ -35,8 +35,8 @@ supervise(async () => {
   Object.assign(process.env, { STEPWELL_DATA: folder, TZ: 'Europe/London' });
 
   console.log('Starting the emulators and building the web app…');
-  const emulators = startEmulators({ folder, lasting: false });
-  await Promise.all([emulators.then(() => seedCatalogue(emulatorAdmin().db)), serveWebBuild()]);
+  const { all, firestore } = await startEmulators({ folder, lasting: false });
+  await Promise.all([all, firestore.then(() => seedCatalogue(emulatorAdmin().db)), serveWebBuild()]);
   // Playwright compiles its own tests. Under tsx, the functions that it sends to a page do not run there.
   const loader = process.argv[2]?.endsWith('.ts') ? ['--import', 'tsx'] : [];
   await stopAll((await succeeds(['node', ...loader, ...process.argv.slice(2)])) ? 0 : 1);

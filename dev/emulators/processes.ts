@@ -13,8 +13,6 @@ interface Program {
   cwd?: string;
   env?: Record<string, string>;
   logFile: string;
-  /** Output that shows it has started. */
-  readyWhen: RegExp;
 }
 
 const stoppers: (() => Promise<unknown>)[] = [];
@@ -42,15 +40,14 @@ export function supervise(main: () => Promise<void>): void {
   main().catch((error: Error) => stopAll(1, error.message));
 }
 
-/** Resolves when the program is ready. It gets its own process group, so it hears Ctrl-C once, from us. */
+/** Gives a way to wait for some output. The program gets its own process group, so it hears Ctrl-C once, from us. */
 export function startProgram({
   name,
   command: [file = '', ...args],
   cwd = ROOT,
   env,
   logFile,
-  readyWhen,
-}: Program): Promise<void> {
+}: Program) {
   const child = spawn(file, args, {
     cwd,
     env: { ...process.env, ...env },
@@ -68,12 +65,11 @@ export function startProgram({
   void ended.then(() => stopAll(1, `${name} stopped. The reason is at the end of ${logFile}.`));
 
   const log = createWriteStream(logFile);
-  return new Promise((resolve) => {
-    for (const output of [child.stdout, child.stderr]) {
-      output.on('data', (chunk) => {
-        log.write(chunk);
-        if (readyWhen.test(String(chunk))) resolve();
-      });
-    }
-  });
+  const onOutput = (listener: (chunk: Buffer) => unknown) =>
+    [child.stdout, child.stderr].forEach((output) => output.on('data', listener));
+  onOutput((chunk) => log.write(chunk));
+  return {
+    prints: (pattern: RegExp) =>
+      new Promise<void>((resolve) => onOutput((chunk) => pattern.test(String(chunk)) && resolve())),
+  };
 }

@@ -18,6 +18,9 @@ interface EmulatorOptions {
   host?: string;
 }
 
+/** One person's data needs no more, and Java then starts on about half the processor time. */
+const QUICK_JAVA = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 /** The template's settings, on this host and with each port moved by the offset. */
 function configure(host: string) {
   const ports = [PORTS.app];
@@ -35,8 +38,8 @@ export async function checkMachine(): Promise<void> {
   await requireFreePorts(configure(LOOPBACK).ports);
 }
 
-/** Builds the functions, then starts the Auth, Firestore and Functions emulators. */
-export async function startEmulators({ folder, lasting, host = LOOPBACK }: EmulatorOptions): Promise<void> {
+/** Builds the functions, then starts the Auth, Firestore and Functions emulators. Firestore is ready long before all are. */
+export async function startEmulators({ folder, lasting, host = LOOPBACK }: EmulatorOptions) {
   mkdirSync(folder, { recursive: true });
   const functions = join(ROOT, 'dev/functions');
   const bundle = await context({
@@ -58,7 +61,7 @@ export async function startEmulators({ folder, lasting, host = LOOPBACK }: Emula
   );
 
   const data = join(folder, 'data');
-  await startProgram({
+  const { prints } = startProgram({
     name: 'The emulators',
     command: [
       ...firebaseCommand(),
@@ -79,8 +82,10 @@ export async function startEmulators({ folder, lasting, host = LOOPBACK }: Emula
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       STEPWELL_DATA: folder,
       TMPDIR: temporary,
+      ...(lasting && { JAVA_TOOL_OPTIONS: process.env.JAVA_TOOL_OPTIONS ?? QUICK_JAVA }),
     },
     logFile: join(folder, 'emulators.log'),
-    readyWhen: /All emulators ready/,
   });
+  const all = prints(/All emulators ready/);
+  return { all, firestore: Promise.race([all, prints(/Firestore Emulator UI websocket is running/)]) };
 }

@@ -60,8 +60,10 @@ export const SAMPLE_LOGINS = [
 export async function seedWhatIsMissing(): Promise<void> {
   // No environment, so that making the samples never calls a paid model.
   const ports = devPorts(emulatorAdmin().app, {});
-  for (const { email, seed } of SAMPLE_LOGINS) {
-    const { users } = await ports.auth.getUsers([{ email }]);
-    if (users.length === 0) await seed(ports);
-  }
+  await Promise.all(
+    SAMPLE_LOGINS.map(async ({ email, seed }) => {
+      const { users } = await ports.auth.getUsers([{ email }]);
+      if (users.length === 0) await seed(ports);
+    }),
+  );
 }
