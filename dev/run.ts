@@ -15,7 +15,10 @@ const WORKERS = Math.min(8, Math.max(2, availableParallelism() - 1));
 async function serveApp(lan: boolean): Promise<void> {
   const expo = startProgram({
     name: 'Expo',
-    command: [...['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost'], ...['--port', String(PORTS.app), '--max-workers', String(WORKERS)]],
+    command: [
+      ...['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost'],
+      ...['--port', String(PORTS.app), '--max-workers', String(WORKERS)],
+    ],
     cwd: join(ROOT, 'dev'),
     // One bundle, so that every screen opens with the network off, as it does on a phone.
     env: {

@@ -41,13 +41,7 @@ export function supervise(main: () => Promise<void>): void {
 }
 
 /** Gives a way to wait for some output. The program gets its own process group, so it hears Ctrl-C once, from us. */
-export function startProgram({
-  name,
-  command: [file = '', ...args],
-  cwd = ROOT,
-  env,
-  logFile,
-}: Program) {
+export function startProgram({ name, command: [file = '', ...args], cwd = ROOT, env, logFile }: Program) {
   const child = spawn(file, args, {
     cwd,
     env: { ...process.env, ...env },

@@ -4,14 +4,14 @@ import { fingerprint } from '@stepwell/backend/core/fingerprint';
 import { packed, unpacked } from '@stepwell/backend/core/packed';
 import { publishedCareersSchema, type PublishedCareers } from '@stepwell/domain/careers/published';
 import type { Firestore } from 'firebase-admin/firestore';
-import type { BuiltInCourse } from '../content/loadCourse';
+import type { StoredCourse } from '../content/buildCourse';
 import type { Careers } from './careers';
 
 /** Gives the stamp by which an edition names them. What is known of any other course stays as it was. */
 export async function storeCareers(
   db: Firestore,
   { framework, guides, skills }: Careers,
-  courses: BuiltInCourse[],
+  courses: StoredCourse[],
 ) {
   const stored = await careersRef(db).get();
   const before = stored.exists ? publishedCareersSchema.pick({ builds: true }).parse(unpacked(stored)) : null;
@@ -28,7 +28,7 @@ export async function storeCareers(
 export async function publishCareers(
   db: Firestore,
   careers: Careers,
-  courses: BuiltInCourse[],
+  courses: StoredCourse[],
 ): Promise<void> {
   if (!(await findCurrentEdition(db))) return;
   await currentEditionRef(db).update({ careersStamp: await storeCareers(db, careers, courses) });

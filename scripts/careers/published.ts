@@ -4,21 +4,16 @@ import { uniqueBy } from '../catalogue/collections';
 import type { Sources } from '../catalogue/model';
 import { readTable } from '../catalogue/reading/table';
 import { readSource, type SourceName } from '../catalogue/sources/readSources';
-import { readStandardsFeed, STANDARDS_FILE, type Standard } from '../catalogue/sources/standardsFeed';
 import type { Fault } from '../content/contentFolder';
 import type { Careers } from './careers';
 import { numbersNamed } from './namedQualifications';
 import { guideFile, ownStepsOf } from './readGuide';
 
 /** Nothing is compared with a source that is left out. */
-interface Published extends Partial<Pick<Sources, 'qualifications' | 'pay' | 'demand'>> {
+interface Published extends Partial<Pick<Sources, 'qualifications' | 'pay' | 'demand' | 'standards'>> {
   socCodes?: Set<string>;
-  standards?: Pick<Standard, 'referenceNumber' | 'level' | 'typicalDuration'>[];
 }
 type Difference = [field: string, message: string];
-
-const standardsIn = (folder: string) =>
-  readStandardsFeed(join(folder, 'skills-england', STANDARDS_FILE), () => {});
 
 export async function readPublished(folder: string): Promise<Required<Published>> {
   const read = (name: SourceName) => readSource(name, join(folder, name));
@@ -28,18 +23,18 @@ export async function readPublished(folder: string): Promise<Required<Published>
     qualifications: (await read('ofqual')).qualifications ?? [],
     pay: (await read('ons-ashe')).pay ?? [],
     demand: (await read('occupations-in-demand')).demand ?? [],
-    standards: standardsIn(folder),
+    standards: (await read('skills-england')).standards ?? [],
   };
 }
 
 /** From the sources that an import has read. */
-export function publishedIn(folder: string, sources: Sources, absent: SourceName[]): Published {
+export function publishedIn(sources: Sources, absent: SourceName[]): Published {
   const has = (name: SourceName) => !absent.includes(name);
   return {
     ...(has('ofqual') && { qualifications: uniqueBy(sources.qualifications, ({ goalRef }) => goalRef) }),
     ...(has('ons-ashe') && { pay: sources.pay }),
     ...(has('occupations-in-demand') && { demand: sources.demand }),
-    ...(has('skills-england') && { standards: standardsIn(folder) }),
+    ...(has('skills-england') && { standards: sources.standards }),
   };
 }
 

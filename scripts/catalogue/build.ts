@@ -4,7 +4,7 @@ import type { SearchEntries } from '@stepwell/domain/catalogue/searchEntry';
 import { sumBy } from '@stepwell/domain/core/numbers';
 import { leadGoal } from '@stepwell/domain/courses/courseGoal';
 import type { Careers } from '../careers/careers';
-import type { BuiltInCourse } from '../content/loadCourse';
+import type { BuiltInCourse, ListedCourse } from '../content/loadCourse';
 import type { Job } from './jobs/mergeJobs';
 import { linkGoals } from './linkGoals';
 import { linkToFamily, linkToJob } from './links';
@@ -18,16 +18,16 @@ import { skillRecords } from './records/skillRecords';
 import { searchEntries } from './searchEntries';
 import { withMatchedUses } from './skills/uses';
 
-export interface Catalogue {
+export interface Catalogue<Course = BuiltInCourse> {
   records: CatalogueRecords;
   entries: SearchEntries;
   overview: Omit<CatalogueOverview, 'importedOn'>;
-  courses: BuiltInCourse[];
+  courses: Course[];
   careers?: Careers;
 }
 
 /** For each course, the wholly covered qualification that most awarding bodies offer, and its first job. */
-function courseReadyGoals(courses: BuiltInCourse[], families: LinkedFamily[], jobs: Job[]) {
+function courseReadyGoals(courses: ListedCourse[], families: LinkedFamily[], jobs: Job[]) {
   const popularFirst = families
     .filter((family) => family.builtInCourse && isOpen(family))
     .sort((a, b) => b.members.length - a.members.length)
@@ -39,11 +39,11 @@ function courseReadyGoals(courses: BuiltInCourse[], families: LinkedFamily[], jo
 }
 
 /** Merges and links the sources in memory. The same input always gives the same catalogue. */
-export function buildCatalogue(
+export function buildCatalogue<Course extends ListedCourse>(
   sources: Sources,
-  builtInCourses: BuiltInCourse[],
+  builtInCourses: Course[],
   careers?: Careers,
-): Catalogue {
+): Catalogue<Course> {
   const goals = linkGoals(sources, builtInCourses, careers);
   const { jobs } = goals;
   const families = goals.families.map(goals.withMatches);

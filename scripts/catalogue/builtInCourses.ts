@@ -1,5 +1,7 @@
+import type { Level } from '@stepwell/domain/catalogue/levels';
 import { courseServing } from '@stepwell/domain/courses/serving';
 import type { ListedCourse } from '../content/loadCourse';
+import { memoized } from './collections';
 import type { Job } from './jobs/mergeJobs';
 import { linkToFamily, linkToJob } from './links';
 import type { Skill } from './model';
@@ -24,11 +26,14 @@ function conceptSkills({ about }: ListedCourse): Skill[] {
  */
 export function serveCourses(courses: ListedCourse[]) {
   const listings = courses.map(({ listing }) => listing);
+  const listingsAt = memoized((level: Level) =>
+    listings.filter(({ serves }) => serves.some((rule) => rule.level === level)),
+  );
   return {
     skills: courses.flatMap(conceptSkills),
 
     markFamily(family: LinkedFamily): LinkedFamily {
-      const served = courseServing(listings, linkToFamily(family));
+      const served = courseServing(listingsAt(family.level), linkToFamily(family));
       if (!served) return family;
       // A course that tells the tiers apart needs the choice, even where no curriculum lists them.
       const higherTierSkills = family.higherTierSkills ?? (served.coverage.tier ? family.skills : null);

@@ -1,12 +1,14 @@
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { Failure } from '@stepwell/domain/core/failure';
+import type { Firestore } from 'firebase-admin/firestore';
 import { loadCareers } from '../careers/loadCareers';
 import { comparePublished, publishedIn } from '../careers/published';
 import { loadBuiltInCourses } from '../content/loadCourse';
+import { storeCourses } from '../content/publishContent';
 import { buildCatalogue } from './build';
 import { download, type Download } from './download';
-import { publishCatalogue } from './publish';
+import { beginEdition } from './publish';
 import { describeImport } from './report';
 import { readSources } from './sources/readSources';
 import { connectTo, LOCAL_PROJECT } from './target';
@@ -16,13 +18,30 @@ const DOWNLOAD_FOLDER = join(__dirname, '../../.stepwell/sources');
 
 const showStep = (step: string) => console.log(`${Math.round(process.uptime())} s`.padStart(6), step);
 
-/** Apart from the publishing, so that the sources' memory is free before that begins. */
-async function readAndLink(folder: string) {
+// Each step is a function that returns only what the next needs, so that the rest of its memory is freed.
+
+async function writeCourses(db: Firestore) {
+  showStep('Writing the built-in courses');
+  const courses = loadBuiltInCourses();
+  await storeCourses(db, courses);
+  return courses.map(({ parts: _parts, ...course }) => course);
+}
+
+async function readAndLink(db: Firestore, folder: string) {
   const careers = loadCareers();
   const { sources, ...leftOut } = await readSources(folder, (source) => showStep(`Reading ${source}`));
+  const outOfDate = comparePublished(careers, publishedIn(sources, leftOut.absent));
+  const courses = await writeCourses(db);
   showStep('Linking qualifications, jobs and skills');
-  const outOfDate = comparePublished(careers, publishedIn(folder, sources, leftOut.absent));
-  return { catalogue: buildCatalogue(sources, loadBuiltInCourses(), careers), leftOut, outOfDate };
+  const catalogue = buildCatalogue(sources, courses, careers);
+  return { ...catalogue, report: describeImport(catalogue, leftOut, outOfDate) };
+}
+
+async function writeRecords(db: Firestore, folder: string) {
+  const { records, ...rest } = await readAndLink(db, folder);
+  const edition = await beginEdition({ db, now: Date.now }, showStep);
+  await edition.writeRecords(records);
+  return { edition, ...rest };
 }
 
 /** With no `--from`, it downloads the sources that have a fixed address and loads those. */
@@ -44,7 +63,7 @@ export async function importCatalogue(args: string[], downloads: Download[], own
     showStep(`Downloading ${source.url}`);
     await download(source, folder);
   }
-  const { catalogue, leftOut, outOfDate } = await readAndLink(folder);
-  await publishCatalogue({ db, now: Date.now }, catalogue, showStep);
-  console.log(describeImport(catalogue, leftOut, outOfDate));
+  const { edition, report, ...catalogue } = await writeRecords(db, folder);
+  await edition.finish(catalogue);
+  console.log(report);
 }

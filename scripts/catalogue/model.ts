@@ -79,6 +79,8 @@ export interface Sources {
   curricula: Curriculum[];
   pay?: BySoc<OccupationPay>[];
   demand?: BySoc<OccupationDemand>[];
+  /** Every current apprenticeship standard, with its length in months. */
+  standards?: { referenceNumber: string; level: Level; typicalDuration?: number | null }[];
   credits: SourceCredit[];
 }
 

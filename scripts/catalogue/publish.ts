@@ -11,7 +11,7 @@ import {
   findCurrentEdition,
   type Edition,
 } from '@stepwell/backend/catalogue/edition';
-import { RECORD_KINDS, type RecordKind } from '@stepwell/backend/catalogue/records';
+import { RECORD_KINDS, type CatalogueRecords, type RecordKind } from '@stepwell/backend/catalogue/records';
 import { writeSearchIndex } from '@stepwell/backend/catalogue/search/indexStore';
 import type { CorePorts } from '@stepwell/backend/core/endpoint';
 import { Failure } from '@stepwell/domain/core/failure';
@@ -21,13 +21,14 @@ import { buildSearchIndex } from '@stepwell/domain/search/buildIndex';
 import type { Firestore } from 'firebase-admin/firestore';
 import { storeCareers } from '../careers/publishCareers';
 import { readStudyRules } from '../careers/readStudyRules';
+import type { StoredCourse } from '../content/buildCourse';
 import { offering, storeCourses } from '../content/publishContent';
 import type { Catalogue } from './build';
 
 const BUCKETS_AT_ONCE = 16;
 
 /** Records that the sources no longer list are carried over, unsearchable, for the pathways that still name them. */
-async function writeRecords(
+async function writeKind(
   kind: RecordKind,
   records: Map<string, unknown>,
   to: EditionStore,
@@ -60,36 +61,48 @@ async function removeEditionsBefore(db: Firestore, editionId: string, replacedId
   }
 }
 
-/** Writes a whole new edition and only then switches to it, so a failure leaves the old one serving. */
-export async function publishCatalogue(
-  { db, now }: CorePorts,
-  catalogue: Catalogue,
-  onStep?: (step: string) => void,
-) {
+/** A new edition, written in two steps. Only the end of the last switches to it, so a failure leaves the old one serving. */
+export async function beginEdition({ db, now }: CorePorts, onStep?: (step: string) => void) {
   const studyRules = readStudyRules();
   const before = await findCurrentEdition(db);
   const replacedId = before?.editionId;
   const editionId = `${now()}-${randomUUID().slice(0, 8)}`;
   const replaced = replacedId ? editionStore(db, replacedId) : null;
 
-  for (const [place, kind] of RECORD_KINDS.entries()) {
-    onStep?.(`Writing records, part ${place + 1} of ${RECORD_KINDS.length}`);
-    await writeRecords(kind, catalogue.records[kind], editionStore(db, editionId), replaced);
-  }
-  onStep?.('Writing the search index');
-  await writeSearchIndex(db, editionId, buildSearchIndex(catalogue.entries));
-  onStep?.('Writing the built-in courses');
-  await storeCourses(db, catalogue.courses);
-  const guides = catalogue.careers && {
-    careersStamp: await storeCareers(db, catalogue.careers, catalogue.courses),
-  };
+  return {
+    async writeRecords(records: CatalogueRecords) {
+      for (const [place, kind] of RECORD_KINDS.entries()) {
+        onStep?.(`Writing records, part ${place + 1} of ${RECORD_KINDS.length}`);
+        await writeKind(kind, records[kind], editionStore(db, editionId), replaced);
+      }
+    },
 
-  const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
-  await switchTo(
-    db,
-    { v: 1, editionId, overview, studyRules, ...guides, ...offering(catalogue.courses, before) },
-    replacedId,
-  );
-  onStep?.('The new catalogue is serving. Removing old editions');
-  await removeEditionsBefore(db, editionId, replacedId);
+    async finish({ entries, courses, careers, ...catalogue }: Omit<Catalogue<StoredCourse>, 'records'>) {
+      onStep?.('Writing the search index');
+      await writeSearchIndex(db, editionId, buildSearchIndex(entries));
+      onStep?.('Writing the career guides');
+      const guides = careers && { careersStamp: await storeCareers(db, careers, courses) };
+
+      const overview = { ...catalogue.overview, importedOn: ukDateOf(now()) };
+      await switchTo(
+        db,
+        { v: 1, editionId, overview, studyRules, ...guides, ...offering(courses, before) },
+        replacedId,
+      );
+      onStep?.('The new catalogue is serving. Removing old editions');
+      await removeEditionsBefore(db, editionId, replacedId);
+    },
+  };
+}
+
+/** All at once, for a catalogue that is small enough to hold whole. */
+export async function publishCatalogue(
+  ports: CorePorts,
+  catalogue: Catalogue,
+  onStep?: (step: string) => void,
+) {
+  await storeCourses(ports.db, catalogue.courses);
+  const edition = await beginEdition(ports, onStep);
+  await edition.writeRecords(catalogue.records);
+  await edition.finish(catalogue);
 }

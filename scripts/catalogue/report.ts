@@ -12,7 +12,7 @@ interface LeftOut {
 
 /** What an import loaded and what it left out, for the operator. */
 export function describeImport(
-  { overview: { counts }, records }: Catalogue,
+  { overview: { counts }, records }: Pick<Catalogue, 'overview' | 'records'>,
   { skipped, absent }: LeftOut,
   outOfDate: Fault[] = [],
 ): string {

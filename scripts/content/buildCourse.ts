@@ -7,8 +7,10 @@ import type { CourseAbout, CourseListing } from '@stepwell/domain/courses/listin
 import { DEFAULT_PASS_MARK, type ConceptOutline, type ModuleOutline } from '@stepwell/domain/courses/outline';
 import { templatesIn } from '@stepwell/domain/courses/pools';
 import { hasParts } from '@stepwell/domain/questions/kinds';
+import type { Question } from '@stepwell/domain/questions/question';
 import { drawQuestions } from '@stepwell/domain/templates/draw';
 import type { Askable } from '@stepwell/domain/templates/template';
+import { memoized } from '../catalogue/collections';
 import type { Library } from './library';
 import { ownerOf, type WrittenConcept } from './readConcept';
 import {
@@ -35,10 +37,13 @@ export interface BuiltInCourse extends ListedCourse, WholeCourse {
   builds: Record<string, string[]>;
 }
 
+/** What is still needed of a course once its lessons and questions are in the database. */
+export type StoredCourse = Omit<BuiltInCourse, 'parts'>;
+
 export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
 
-/** The practice questions that go beyond recall and are hardest to guess. */
-function placementQuestions(concept: WrittenConcept) {
+/** The practice questions that go beyond recall and are hardest to guess. Courses that share a concept draw them once. */
+const placementQuestions = memoized((concept: WrittenConcept) => {
   const beyondRecall = ({ difficulty }: Askable) => difficulty > 1;
   const templates = templatesIn(concept, 'practice').filter(beyondRecall);
   const each = Math.ceil(PLACEMENT_QUESTIONS_PER_CONCEPT / templates.length);
@@ -49,7 +54,7 @@ function placementQuestions(concept: WrittenConcept) {
   ]
     .sort((a, b) => traitsOf(a).luck - traitsOf(b).luck || Number(hasParts(a)) - Number(hasParts(b)))
     .slice(0, PLACEMENT_QUESTIONS_PER_CONCEPT);
-}
+}, new WeakMap<WrittenConcept, Question[]>());
 
 /** Without the lists that are empty. */
 const filledOnly = <Lists extends Record<string, unknown[]>>(lists: Lists) =>

@@ -69,7 +69,9 @@ export function checkContent(slugs?: string[], library = openLibrary(), rules = 
       ? checked.flatMap(({ written }) => guessingWarnings(written))
       : [],
     needs: checked.flatMap(({ written: { exam } }) =>
-      exam?.shortOfQuestions ? exam.drawMocks().needs.map((message) => ({ file: exam.file, field: '', message })) : [],
+      exam?.shortOfQuestions
+        ? exam.drawMocks().needs.map((message) => ({ file: exam.file, field: '', message }))
+        : [],
     ),
   };
 }

@@ -12,7 +12,7 @@ import { corrected, idsOnlyIn } from '@stepwell/domain/courses/versions';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
 import { readStudyRules } from '../careers/readStudyRules';
 import { uniqueBy } from '../catalogue/collections';
-import type { BuiltInCourse } from './buildCourse';
+import type { BuiltInCourse, StoredCourse } from './buildCourse';
 import type { Fault } from './contentFolder';
 
 const stampOf = (content: unknown) => fingerprint(content, 16);
@@ -100,7 +100,7 @@ export async function storeCourses(db: Firestore, courses: BuiltInCourse[]): Pro
 type Offered = Pick<Edition, 'builtInCourses' | 'listings'>;
 
 /** An edition's courses once these are stored. A course that is not among them stays as it was. */
-export function offering(courses: BuiltInCourse[], before: Offered | null): Offered {
+export function offering(courses: StoredCourse[], before: Offered | null): Offered {
   const listings = [...courses.map(({ listing }) => listing), ...(before?.listings ?? [])];
   return {
     builtInCourses: {

@@ -1,6 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { asksQuestions, examPartSchema, examSchema, examTopicSchema, type Exam } from '@stepwell/domain/exams/exam';
+import {
+  asksQuestions,
+  examPartSchema,
+  examSchema,
+  examTopicSchema,
+  type Exam,
+} from '@stepwell/domain/exams/exam';
 import { QUESTION_TYPES } from '@stepwell/domain/questions/kinds';
 import { z } from 'zod';
 import { cached, codeOf } from './cache';

@@ -66,7 +66,9 @@ describe('the check', () => {
     expect(content.load('food-safety').outline.exam.parts).toEqual(stated.parts);
 
     content.edit(file, (exam) => (exam.typical = { ...stated.typical, luck: 0 }));
-    expect(content.faults('food-safety')).toContain(`${file}: typical: The mocks differ. Write { marks: 1, luck: 0.25,`);
+    expect(content.faults('food-safety')).toContain(
+      `${file}: typical: The mocks differ. Write { marks: 1, luck: 0.25,`,
+    );
     content.edit(file, (exam) => (exam.parts[0].marks = 100));
     expect(content.faults('food-safety')).toMatch(/exam\.yaml: .* needs /);
   }, 60_000);

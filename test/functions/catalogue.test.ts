@@ -132,10 +132,10 @@ describe('an import', async () => {
     await expect(read({ view: 'overview' })).rejects.toMatchObject({ kind: 'unavailable' });
     await publish();
 
-    const failAtCourses = (step: string) => {
-      if (step.includes('courses')) throw new Error('Lost the connection');
+    const failAtLastStep = (step: string) => {
+      if (step.includes('guides')) throw new Error('Lost the connection');
     };
-    await expect(publish(smaller, failAtCourses)).rejects.toThrow('Lost the connection');
+    await expect(publish(smaller, failAtLastStep)).rejects.toThrow('Lost the connection');
     await expectQualifications(8);
 
     await publish(smaller);

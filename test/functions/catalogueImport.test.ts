@@ -1,5 +1,7 @@
+import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
+import { promisify } from 'node:util';
 import { readGoalDetail } from '@stepwell/backend/catalogue/reader';
 import { deleteApp, getApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
@@ -29,3 +31,11 @@ it('with no folder named, downloads the sources and loads the emulator at the po
   const withdrawn = await readGoalDetail(getFirestore(), { goalType: 'qualification', goalRef: '9000002X' });
   expect(withdrawn.openInstead).toMatchObject([{ goalRef: '90000011' }]);
 });
+
+it('runs as the documented command, which bundles it', async () => {
+  const folder = writeFolder(SAMPLE_FILES);
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  const options = ['--from', folder, '--project', `demo-${randomUUID().slice(0, 8)}`];
+  const { stdout } = await promisify(execFile)('npm', ['run', 'catalogue:import', '--', ...options]);
+  expect(stdout).toMatch(/^Loaded \d+ qualifications/m);
+}, 180_000);

@@ -2,7 +2,7 @@ import { hashText } from '@stepwell/domain/core/random';
 import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { readAll } from '../core/documents';
-import { packed, unpacked } from '../core/packed';
+import { makeListPacker, unpacked } from '../core/packed';
 import { editionsRef } from './edition';
 import { RECORD_SCHEMAS, type RecordKind, type RecordOf } from './records';
 
@@ -32,6 +32,8 @@ export function editionStore(db: Firestore, editionId: string) {
   const ref = (kind: RecordKind, bucket: number) =>
     editionsRef(db).doc(editionId).collection('buckets').doc(`${kind}-${bucket}`);
 
+  const pack = makeListPacker();
+
   async function readBuckets(kind: RecordKind, buckets: number[]): Promise<Map<string, unknown>> {
     const snapshots = await readAll(
       db,
@@ -49,7 +51,7 @@ export function editionStore(db: Firestore, editionId: string) {
     readBuckets,
 
     async writeBucket(kind: RecordKind, bucket: number, records: Map<string, unknown>): Promise<void> {
-      await ref(kind, bucket).set(await packed([...records]));
+      await ref(kind, bucket).set(pack(records, JSON.stringify));
     },
 
     /** In the order of `ids`, with null for one that is not there. */

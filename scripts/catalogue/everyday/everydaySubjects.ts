@@ -40,14 +40,16 @@ function readRules(files: string[], sets: SkillSets): (family: Family) => Subjec
       ...rule,
       modules: rule.skills.map((heading) => skillsOfSets(sets, [heading])),
     }));
-  return (family) => {
+  function find(family: Family) {
     const level = levelNumber(family.level);
     const rule = rules.find(
       ({ upToLevel, sectors, title }) =>
         level <= upToLevel && (sectors?.includes(family.sector) ?? true) && title.test(family.subject),
     );
     return rule && { skills: sizedFor(family, rule.modules), jobs: rule.jobs };
-  };
+  }
+  const found = new Map<string, SubjectRule | undefined>();
+  return (family) => (found.has(family.id) ? found : found.set(family.id, find(family))).get(family.id);
 }
 
 /**

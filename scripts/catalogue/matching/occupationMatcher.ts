@@ -15,6 +15,7 @@ const RANKS = new Set(
 const NOT_A_STANDARD = 0.92;
 
 const LEAST_COVERAGE = 0.45;
+const LEAST_SUITED = 0.42;
 
 /** Between two jobs that fit as well, the plain one is the likelier meaning. */
 const plainness = memoized(({ title }: Occupation) =>
@@ -64,7 +65,10 @@ export function makeOccupationMatcher(occupations: Occupation[]) {
         sectorFit(sector, occupation.sector) *
         levelFit(level, usualLevel(occupation)) *
         (occupation.source === 'standard' ? 1 : NOT_A_STANDARD);
-      return bestFirst(about(terms).map(({ item, score }) => ({ item, score: score * fit(item) })));
+      return bestFirst(
+        about(terms).map(({ item, score }) => ({ item, score: score * fit(item) })),
+        LEAST_SUITED,
+      );
     },
 
     typicalSkills: makeTypicalSkillFinder(occupations),

@@ -39,65 +39,85 @@ interface Match<Item> {
   precision: number;
 }
 
+interface Posting {
+  places: number[];
+  strengths: number[];
+  /** Whether the query in hand has this term. */
+  isAsked: boolean;
+  rarity: number;
+}
+
 /** Finds the items that cover most of a query, where a rare term counts for more than a common one. */
 export function termIndex<Item>(
   items: Item[],
   termsOfItem: (item: Item) => WeightedTerms,
   termsOfName: (item: Item) => string[],
 ) {
-  const postings = new Map<string, { places: number[]; strengths: number[] }>();
+  const rarityAmong = (count: number) => Math.log(1 + items.length / (count + 3));
+  const postings = new Map<string, Posting>();
+  const postingOf = memoized(
+    (): Posting => ({ places: [], strengths: [], isAsked: false, rarity: rarityAmong(0) }),
+    postings,
+  );
   items.forEach((item, place) => {
     termsOfItem(item).forEach((strength, term) => {
-      const posting = postings.get(term) ?? { places: [], strengths: [] };
-      if (posting.places.push(place) === 1) postings.set(term, posting);
-      posting.strengths.push(strength);
+      const { places, strengths } = postingOf(term);
+      places.push(place);
+      strengths.push(strength);
     });
   });
+  for (const posting of postings.values()) posting.rarity = rarityAmong(posting.places.length);
   // Shared between queries, each of which leaves it at zero. A full import makes about 100,000.
   const coverages = new Float32Array(items.length);
   const touched = new Int32Array(items.length);
 
-  const rarity = memoized((term: string) =>
-    Math.log(1 + items.length / ((postings.get(term)?.places.length ?? 0) + 3)),
-  );
+  const names = items.map((): Posting[] | null => null);
 
-  const names = items.map((): { term: string; weight: number }[] | null => null);
-
-  function precisionOf(item: Item, place: number, query: WeightedTerms): number {
-    const name = (names[place] ??= termsOfName(item).map((term) => ({ term, weight: rarity(term) })));
+  function precisionOf(item: Item, place: number): number {
     let asked = 0;
     let whole = 0;
-    for (const { term, weight } of name) {
-      whole += weight;
-      if (query.has(term)) asked += weight;
+    for (const { isAsked, rarity } of (names[place] ??= termsOfName(item).map(postingOf))) {
+      whole += rarity;
+      if (isAsked) asked += rarity;
     }
     return asked && asked / whole;
   }
 
+  /** Gives the new number of items that are touched. */
+  function cover({ places, strengths }: Posting, share: number, touchedBefore: number): number {
+    let touchedCount = touchedBefore;
+    for (let at = 0; at < places.length; at += 1) {
+      const place = places[at] ?? 0;
+      const before = coverages[place] ?? 0;
+      if (before === 0) touched[touchedCount++] = place;
+      coverages[place] = before + share * (strengths[at] ?? 0);
+    }
+    return touchedCount;
+  }
+
+  function collect(touchedCount: number, leastCoverage: number): Match<Item>[] {
+    const found = [];
+    for (let at = 0; at < touchedCount; at += 1) {
+      const place = touched[at] ?? 0;
+      const coverage = coverages[place] ?? 0;
+      const item = coverage >= leastCoverage && items[place];
+      if (item) found.push({ item, coverage, precision: precisionOf(item, place) });
+      coverages[place] = 0;
+    }
+    return found;
+  }
+
   return {
-    rarity,
-
     match(query: WeightedTerms, leastCoverage: number): Match<Item>[] {
-      const whole = [...query].reduce((sum, [term, weight]) => sum + weight * rarity(term), 0);
+      const asked = Array.from(query, ([term, weight]) => ({ posting: postingOf(term), weight }));
+      const whole = asked.reduce((sum, { posting, weight }) => sum + weight * posting.rarity, 0);
       let touchedCount = 0;
-      for (const [term, weight] of query) {
-        const share = (weight * rarity(term)) / whole;
-        const { places, strengths } = postings.get(term) ?? { places: [], strengths: [] };
-        for (let at = 0; at < places.length; at += 1) {
-          const place = places[at] ?? 0;
-          const before = coverages[place] ?? 0;
-          if (before === 0) touched[touchedCount++] = place;
-          coverages[place] = before + share * (strengths[at] ?? 0);
-        }
+      for (const { posting, weight } of asked) {
+        posting.isAsked = true;
+        touchedCount = cover(posting, (weight * posting.rarity) / whole, touchedCount);
       }
-
-      const found = [];
-      for (const place of touched.subarray(0, touchedCount)) {
-        const coverage = coverages[place] ?? 0;
-        const item = coverage >= leastCoverage && items[place];
-        if (item) found.push({ item, coverage, precision: precisionOf(item, place, query) });
-        coverages[place] = 0;
-      }
+      const found = collect(touchedCount, leastCoverage);
+      for (const { posting } of asked) posting.isAsked = false;
       return found;
     },
   };

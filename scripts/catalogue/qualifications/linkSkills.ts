@@ -4,7 +4,6 @@ import type { EverydaySubjects } from '../everyday/everydaySubjects';
 import { makeSkillMatcher, NO_SKILLS } from '../matching/matchSkills';
 import type { OccupationMatcher } from '../matching/occupationMatcher';
 import { subjectParts, subjectTerms } from '../matching/subject';
-import { bestFirst } from '../matching/termIndex';
 import type { Skill, SkillList, Sources } from '../model';
 import type { Syllabuses } from '../syllabuses/readSyllabuses';
 import { textKey } from '../text/tidy';
@@ -27,7 +26,6 @@ interface Evidence {
   syllabuses: Syllabuses;
 }
 
-const LEAST_JOB_SCORE = 0.42;
 const MOST_JOBS = 8;
 const SCHOOL_KINDS = /GCSE|^AS? level/;
 
@@ -79,7 +77,7 @@ export function makeSkillLinker({ sources, skills, matcher, everyday, syllabuses
       sector: family.sector,
     };
     const occupations = matcher.suiting(subject);
-    const suited = bestFirst(occupations, LEAST_JOB_SCORE).slice(0, MOST_JOBS);
+    const suited = occupations.slice(0, MOST_JOBS);
     const standard = assessedStandard(family);
     const list =
       knownList(family) ??

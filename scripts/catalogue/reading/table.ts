@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
+import { memoized } from '../collections';
 import { textKey } from '../text/tidy';
-import { fileProblem, readText } from './files';
+import { fileProblem, readUtf8 } from './files';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 /** A spreadsheet may put a title and notes above the header, within this many characters. */
@@ -8,12 +9,18 @@ const HEADER_SEARCH_LENGTH = 20_000;
 
 type Row<Field extends string> = Record<Field, string> & { rowNumber: number };
 
+/**
+ * A table is split as bytes, and each wanted cell is then decoded alone. A cell cut from the decoded text would keep
+ * the whole file in memory, at two bytes a character.
+ */
+const decoded = (cell: string) => cell && Buffer.from(cell, 'latin1').toString().trim();
+
 /** The row and delimiter that give most of the wanted headings. */
 function findHeader(text: string, headings: string[]) {
   const start = text.slice(0, HEADER_SEARCH_LENGTH);
   const candidates = DELIMITERS.flatMap((delimiter) =>
     Papa.parse<string[]>(start, { delimiter }).data.map((cells, index) => {
-      const keys = cells.map(textKey);
+      const keys = cells.map(decoded).map(textKey);
       return {
         delimiter,
         index,
@@ -31,7 +38,9 @@ export function readTable<Field extends string>(
   columns: Record<Field, string>,
   optional: NoInfer<Field>[] = [],
 ): Row<Field>[] {
-  const text = readText(file).replace(/\r+\n?/g, '\n');
+  const text = readUtf8(file)
+    .toString('latin1')
+    .replace(/\r+\n?/g, '\n');
   const header = findHeader(text, Object.values(columns));
   if (!header) throw fileProblem(file, 'this file is empty.');
   const lacking = header.missing.find((heading) => !optional.some((field) => columns[field] === heading));
@@ -47,22 +56,23 @@ export function readTable<Field extends string>(
     return { field, place };
   });
 
+  const textOf = memoized(decoded);
   const rows: Row<Field>[] = [];
   let rowNumber = 0;
   Papa.parse<string[]>(text, {
     delimiter: header.delimiter,
     step: ({ data: cells, errors: [error] }) => {
       rowNumber += 1;
-      if (rowNumber <= header.index + 1 || cells.every((cell) => !cell.trim())) return;
+      if (rowNumber <= header.index + 1 || !cells.some(textOf)) return;
       if (error) throw fileProblem(file, `row ${rowNumber} cannot be read. ${error.message}.`);
-      if (cells.slice(header.keys.length).some((cell) => cell.trim())) {
+      if (cells.slice(header.keys.length).some(textOf)) {
         throw fileProblem(
           file,
           `row ${rowNumber} has more cells than the header. Check its quotation marks.`,
         );
       }
       const row: Record<string, string | number> = { rowNumber };
-      for (const { field, place } of places) row[field] = cells[place]?.trim() ?? '';
+      for (const { field, place } of places) row[field] = textOf(cells[place] ?? '');
       rows.push(row as Row<Field>);
     },
   });

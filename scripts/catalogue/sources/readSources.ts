@@ -73,6 +73,7 @@ export async function readSources(folder: string, onSource?: (name: SourceName) 
     curricula: parts.flatMap((part) => part.curricula ?? []),
     pay: parts.flatMap((part) => part.pay ?? []),
     demand: parts.flatMap((part) => part.demand ?? []),
+    standards: parts.flatMap((part) => part.standards ?? []),
     credits: parts.flatMap((part) => part.credits ?? []),
   };
   const absent = SOURCE_NAMES.filter((name) => !present.includes(name));

@@ -101,6 +101,11 @@ export const readStandards: SourceReader = (folder, skip) => {
   return {
     occupations: read.map(({ occupation }) => occupation),
     skills: read.flatMap(({ skills }) => skills),
+    standards: standards.map(({ referenceNumber, level, typicalDuration }) => ({
+      referenceNumber,
+      level,
+      typicalDuration,
+    })),
     credits: [openGovernmentCredit('Apprenticeship standards', 'Skills England', dated)],
   };
 };

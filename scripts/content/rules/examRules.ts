@@ -18,7 +18,10 @@ function checkTypical({ fault }: ContentFile, stated: Exam['typical'], drawn: Ex
     Math.abs(stated.luck - luck) <= TYPICAL_LEEWAY.luck &&
     Math.abs(stated.difficulty - difficulty) <= TYPICAL_LEEWAY.difficulty;
   if (!isNear)
-    fault('typical', `The mocks differ. Write { marks: ${marks}, luck: ${luck}, difficulty: ${difficulty} }.`);
+    fault(
+      'typical',
+      `The mocks differ. Write { marks: ${marks}, luck: ${luck}, difficulty: ${difficulty} }.`,
+    );
 }
 
 function checkTopics({ fault }: ContentFile, course: WrittenCourse, { topics, parts }: Exam): void {

@@ -24,6 +24,14 @@ describe('a file re-saved by a spreadsheet', () => {
     expect(await readRegister(content)).toEqual(await readRegister(register));
   });
 
+  it('keeps letters of any alphabet, and trims a no-break space', async () => {
+    const [first] = REGISTER;
+    const { sources } = await readRegister(
+      Papa.unparse([{ ...first, 'Owner Organisation Name': '\u00A0Tŷ Ąžuolas 学 à' }]),
+    );
+    expect(sources.qualifications[0].awardingBody).toBe('Tŷ Ąžuolas 学 à');
+  });
+
   it.each([
     ['01/09/2022', '31/07/2027'],
     ['9/1/22', '7/31/27'],

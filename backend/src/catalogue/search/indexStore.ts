@@ -7,8 +7,9 @@ import {
   type Vocabulary,
 } from '@stepwell/domain/search/index/shapes';
 import type { ReadPages } from '@stepwell/domain/search/index/shelves';
+import { remembering } from '@stepwell/domain/search/remembering';
 import type { Firestore } from 'firebase-admin/firestore';
-import { packed, packedJson, unpacked } from '../../core/packed';
+import { makeListPacker, packed, unpacked } from '../../core/packed';
 import { editionsRef, readCurrentEdition, type Edition } from '../edition';
 import { storedRow, storedRowsSchema } from './storedRows';
 
@@ -21,27 +22,15 @@ const pagesRef = (db: Firestore, editionId: string, tab: SearchTab) =>
 /** An import has removed this edition since the pointer was read. */
 const editionGone = () => new Failure('unavailable', 'The catalogue is being updated. Please search again.');
 
-/** A row is on a page for each of its words, and is turned into JSON only once. */
-function makePageEncoder(): (rows: Row[]) => Buffer {
-  const encoded = new Map<Row, Buffer>();
-  function afterComma(row: Row): Buffer {
-    let bytes = encoded.get(row);
-    if (!bytes) encoded.set(row, (bytes = Buffer.from(`,${JSON.stringify(storedRow(row))}`)));
-    return bytes;
-  }
-  return (rows) => {
-    const items = rows.map((row, place) => (place === 0 ? afterComma(row).subarray(1) : afterComma(row)));
-    return Buffer.concat([Buffer.from('['), ...items, Buffer.from(']')]);
-  };
-}
-
 export async function writeSearchIndex(db: Firestore, editionId: string, index: SearchIndex): Promise<void> {
+  const pack = makeListPacker();
   for (const tab of SEARCH_TABS) {
-    const encode = makePageEncoder();
+    // A row is on a page for each of its words, and is turned into JSON only once.
+    const jsonOf = remembering((row: Row) => JSON.stringify(storedRow(row)));
     for (const [place, { prefixTokens, rows }] of index.pages[tab].entries()) {
       // A query returns documents in order of id, which keeps a token's best rows first.
       const page = pagesRef(db, editionId, tab).doc(String(place).padStart(5, '0'));
-      await page.set({ prefixTokens, ...(await packedJson(encode(rows))) });
+      await page.set({ prefixTokens, ...pack(rows, jsonOf) });
     }
   }
   await vocabularyRef(db, editionId).set(await packed(index.vocabulary));
