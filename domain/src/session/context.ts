@@ -40,8 +40,15 @@ export interface SessionContext extends Course, Pick<PracticeContext, 'plan' | '
   banksToCome?: string[];
 }
 
+/** Every tap reads the whole session's answers, and an answer never changes, so each is marked once. */
+const marks = new WeakMap<Session['asked'][number], ReturnType<typeof markAnswer>>();
+
 export function markedAnswersOf({ asked }: Session) {
-  return asked.map(({ answer, question }) => markAnswer(answer, question));
+  return asked.map((entry) => {
+    const marked = marks.get(entry) ?? markAnswer(entry.answer, entry.question);
+    marks.set(entry, marked);
+    return marked;
+  });
 }
 
 export function practiceContextOf(

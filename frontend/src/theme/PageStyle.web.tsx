@@ -1,6 +1,8 @@
 import { useTheme } from './useTheme';
 
-/** What only CSS can say: the keyboard's focus ring, and the colours of scrollbars and pickers. */
+const PRESSABLE = '[data-pressable]:not([aria-disabled=true])';
+
+/** What only CSS can say: the keyboard's focus ring, a control's pressed look, and the colours of scrollbars and pickers. */
 export function PageStyle() {
   const { colours, dark } = useTheme();
   return (
@@ -11,6 +13,8 @@ export function PageStyle() {
       [tabindex="0"] { scroll-margin: 8px; }
       /* Scrolling areas and the tab bar touch the window's edge, which would cut off a ring outside them. */
       div:not([role]):focus-visible, [aria-label="Home tabs"] :focus-visible { outline-offset: -3px; }
+      @media (hover: hover) { ${PRESSABLE}:hover { background-color: #8080801f; } }
+      ${PRESSABLE}:active { background-image: linear-gradient(#8080804d 0 0); opacity: 0.85; }
       textarea { field-sizing: content; max-height: 40vh; }
     `}</style>
   );

@@ -1,13 +1,9 @@
 import { memo, useCallback, useInsertionEffect, useRef, type ReactNode } from 'react';
 import { Platform, StyleSheet, type AccessibilityProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
 import { TARGET } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
 import { looksTheSame } from './looksTheSame';
 import { onePress } from './onePress';
-
-/** Paper's `borderless` clips to the corners, but would also make Android's ripple an unbounded circle. */
-const ANDROID_RIPPLE = { color: 'rgba(128, 128, 128, 0.3)', borderless: false, foreground: true };
+import { PressSurface } from './PressSurface';
 
 interface TouchableProps extends Pick<
   AccessibilityProps,
@@ -50,7 +46,6 @@ function Control({
   children,
   ...state
 }: TouchableProps) {
-  const { reducedMotion } = useTheme();
   const press = onePress(onPress, repeats);
   // A browser presses only real buttons with the space bar.
   const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
@@ -63,24 +58,17 @@ function Control({
       ? { onKeyDown, 'aria-current': current ? 'page' : undefined }
       : { 'aria-selected': current };
   return (
-    <TouchableRipple
-      borderless
-      background={ANDROID_RIPPLE}
+    <PressSurface
       role={role}
       aria-label={label}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        // Reduced motion turns the ripple off.
-        pressed && reducedMotion && { opacity: 0.7 },
-      ]}
+      style={[styles.target, style]}
       {...forPlatform}
       {...state}
     >
-      <>{children}</>
-    </TouchableRipple>
+      {children}
+    </PressSurface>
   );
 }
 

@@ -102,11 +102,15 @@ export function MathsRuns({ runs, ...look }: Look & { runs: Run[] }) {
   const isFlat = pieces.every(({ content }) => typeof content === 'string');
   const shown = isFlat ? (
     <Text {...look}>
-      {pieces.map(({ content, style, testID }, place) => (
-        <Span key={place} testID={testID} style={style}>
-          {typeof content === 'string' && content}
-        </Span>
-      ))}
+      {pieces.map(({ content, style, testID }, place) => {
+        const words = typeof content === 'string' && content;
+        if (Object.keys(style ?? {}).length === 0 && !testID) return words;
+        return (
+          <Span key={place} testID={testID} style={style}>
+            {words}
+          </Span>
+        );
+      })}
     </Text>
   ) : (
     linesOf(pieces).map((words, line) => (

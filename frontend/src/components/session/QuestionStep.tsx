@@ -57,9 +57,10 @@ function ExampleFirst({ step: { example, purpose }, session, context }: Question
   );
 }
 
+type Miss = ReturnType<typeof afterMiss>;
+
 /** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
-function Help({ step, session, context }: QuestionStepProps) {
-  const miss = afterMiss(step, session, context);
+function Help({ step, miss }: { step: StepOf<'question'>; miss: Miss }) {
   const nudge = nudgeWords(step);
   const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
     <InView key={hint}>
@@ -95,12 +96,12 @@ function Help({ step, session, context }: QuestionStepProps) {
 }
 
 function tutorsLine(
-  { step, session, context }: QuestionStepProps,
+  { step, session }: QuestionStepProps,
   isRight: boolean,
+  miss: Miss,
 ): { text: string; mood?: Mood } {
   if (isRight) return { text: afterRightAnswer(session.characterId), mood: 'pleased' };
   if (step.marked) return { text: 'Mistakes help you learn. Ask me about this one.' };
-  const miss = afterMiss(step, session, context);
   if (miss) return { text: miss.tutor, mood: 'thinking' };
   return { text: step.hints === 0 ? 'Press the light bulb for a hint.' : 'Ask me if you need more help.' };
 }
@@ -110,7 +111,9 @@ export function QuestionStep(props: QuestionStepProps) {
   const { question, purpose, response, marked, missed } = step;
   const { plan } = context;
   const isRight = marked && feedbackFor(question, response).right;
-  const run = rightInARow(session);
+  const miss = marked ? undefined : afterMiss(step, session, context);
+  const earnsStar = isRight && !missed && plan.smallRewards;
+  const run = earnsStar ? rightInARow(session) : 0;
   const isFromEarlier = purpose === 'warmUp' || purpose === 'revisit';
   useEffect(() => {
     if (isRight) haptics.succeed();
@@ -135,14 +138,14 @@ export function QuestionStep(props: QuestionStepProps) {
         onSubmit={() => dispatch({ type: 'next' })}
         FeedbackFrame={InView}
       />
-      {!marked && <Help {...props} />}
-      {isRight && !missed && plan.smallRewards && (
+      {!marked && <Help step={step} miss={miss} />}
+      {earnsStar && (
         <Row wrap gap="sm">
           <Tag icon="star" hue="amber" label="You earned a star" />
           {run > 1 && <Tag icon="flame" hue="pink" label={`${run} in a row`} />}
         </Row>
       )}
-      <TutorCorner {...props} {...tutorsLine(props, isRight)} />
+      <TutorCorner {...props} {...tutorsLine(props, isRight, miss)} />
       {canGiveUp(step) && (
         <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
       )}
