@@ -14,6 +14,7 @@ import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
 import { buttonsOf, isSafe } from './replies/offers';
 import { isPersonal } from './safeguarding/needsSupport';
 
+const WHEN_READY = 'If you want to go on with the lesson, say “help me”. We will take one small step.';
 const CANNOT_HELP = 'I am sorry, I cannot find that in this course, and I do not want to guess.';
 /** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
 const OWN_WORDS = 3;
@@ -62,7 +63,7 @@ function possibleReplies(given: Situation): Move[] {
     reading.isQuestion ||
     reading.has('exam', 'failing', 'tired', 'forgetting') ||
     (reading.cues.length > 0 && reading.subject.length === 0);
-  if (isPrivate && !isAboutStudy) return [saying(HEARD, WHERE_HELP_IS)];
+  if (isPrivate && !isAboutStudy) return [saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
 
   const heard = pending && !isPrivate && answering(pending, message, reading);
   if (heard) return [heard];

@@ -17,6 +17,8 @@ export interface Found extends Passage {
   isTaught: boolean;
   /** The whole lesson is on the subject. */
   isTitled: boolean;
+  /** How many of the subject's words it has. */
+  matches: number;
   rank: number;
 }
 
@@ -156,6 +158,7 @@ export function lookUp(
     };
     return {
       ...passage,
+      matches: subjects.filter(inFields(id, 'text')).length,
       isTaught: subjects.some(inFields(id, 'title', 'label', 'stressed')),
       isTitled: subjects.every((word) => inFields(id, 'title', 'label')(word) === 1),
       rank:

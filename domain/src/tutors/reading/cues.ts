@@ -11,9 +11,9 @@ const FEELINGS = {
     dread~; freak~; overwhelm~; frighten~; afraid; blank; freeze up; cry~; in tears; shaking; too much; a lot to (take|learn|remember); (makes me|i) feel sick about; (maths|english|this|it|exams?) makes? me; run out of time; i am not ready; pressure; ${NOT} cope; upset`,
   doubt: `stupid; thick; dumb; idiot; hopeless; embarrass~; ashamed; (useless|rubbish|bad|terrible|awful|crap|shit|suck) (at|with); i am ${SO}*(useless|rubbish|slow|behind)
     (no|not|never) .. (good|clever|smart|confident|confidence); too (old|slow|late); (cannot|never) .. do; (is|are|its|it|this) ${SO}*(hard|difficult|impossible); ${SO}(hard|difficult)
-    (keep|always) (get|getting|making|messing) .. (wrong|mistakes|up); (all|everything) wrong; wrong again; never .. (get|understand|learn); everyone else; struggl~; (since|left|at) school; my \\w+ (is|are) ${SO}*(rubbish|bad|terrible|awful|poor|crap)`,
+    (keep|always) (get|getting|making|mess|messing) .. (wrong|mistakes|up); (all|everything) wrong; wrong again; never .. (get|understand|learn); everyone else; struggl~; i (find|am finding) .. (hard|difficult); (since|left|at) school; my \\w+ (is|are) ${SO}*(rubbish|bad|terrible|awful|poor|crap)`,
   givingUp: `(give|giving) up; quit~; had enough; no point; what is the point$; why (do i |even )?bother; hate~; fed up; sick of; done with; drop out; frustrat~; annoy~; head in`,
-  tired: `tired; knackered; exhausted; shattered; sleepy; headache; (head|brain) .. (hurts?|fried|full|mush); ${NOT} .. (concentrate|focus|think straight); distracted; (need|want|have|take) a (break|rest)`,
+  tired: `tired; knackered; exhausted; shattered; sleepy; headache; (head|brain) .. (hurts?|fried|full|mush|not working); ${NOT} .. (concentrate|focus|think straight); distracted; (need|want|have|take) a (break|rest)`,
   busy: `(do not have|no|not got|never have|not enough|find) (the |any |enough )?time; (too|so) busy; (missed|not done) .. (days|weeks?|lessons); (falling|so|far) behind`,
   bored: `bored; boring; dull; ${NOT} be bothered; motivat(ed|ion)`,
   forgetting: `(keep|always|will|just) forget~; ${NOT} remember (any|it|this|things|stuff)\\w*; forg[eo]t (everything|it all|things); my memory; too (many|much) .. to remember; (nothing|not) .. (sticks?|sticking|(going|goes|sinking) in)`,
@@ -30,7 +30,7 @@ const REQUESTS = {
   dontKnow: `(do not|not really) (know|no); no (idea|clue); not sure; unsure; not .. a clue; ^pass$; none of (these|them|the answers); all look; i forgot$; cannot remember$`,
   anotherWay: `(another|different|other|easier|simpler) way; differently; ${NOT} .. (understand~|get|getting|follow~); confus~; i .. (mix~|muddl~) (them )?up; (i am|so|totally|bit) lost; lost me; no sense; not .. sense; simpler; simply
     (simple|easy|easier|plain|other|normal) (words|terms|english|language); (explain|say|go over|go through|repeat) (it|this|that)( again| more| better)?; (explain|say) .. again; break .. down; step by step; slow(er| down); too fast; make it (easy|easier|simple)
-    ^(huh|what|eh|explain|wait what)$; what do you mean$; what does (that|this|it) mean; like i am`,
+    ^(huh|what|eh|explain|wait what)$; what do you mean$; what does (that|this|it) mean; like i am; was not (listening|paying attention)`,
   example: `examples?; show me (how|one); demonstrat~; (do|work) one; similar one; walk me through; for instance`,
   test: `(test|quiz|drill) me; ask me; (give|have|try|do|want) .. (quiz|a test|a question|questions|a drill); practi[cs]e questions?; (more|some|to|i) practi[cs]e; another (one|question); check (if|that|what) i`,
   summary: `(summary|summarise|recap|sum up)( of)?( it| this| the lesson| please|$); sum (it|this) up; (key|main|important) (points?|things?|bits?|facts)( of this| in this| here| again| to remember|$); (need|have) to (know|remember)( here| from this|$)
@@ -42,7 +42,7 @@ const REQUESTS = {
 
 /** The exam, and each thing that can be asked about it. */
 const EXAM = {
-  exam: `exams?; (is (this|it)|i be|am i) (assessed|tested|graded); (the|my|real|final|actual|there a) (test|assessment|paper)s?; (speaking|reading|writing|maths|english) (test|assessment|paper); mocks?; (past|many) papers?; paper [123]
+  exam: `exams?; (is (this|it)|i be|am i) (assessed|tested|graded); (the|my|real|final|actual|there a) (test|assessment|paper)s?; (speaking|reading|writing|maths|english) (test|assessment|paper|bit|part); get (the|my) results?; mocks?; (past|many) papers?; paper [123]
     on the day$; (take|bring|allowed) a dictionary; multiple choice; (lose|get|many) marks; show my working`,
   passMark: `pass ?(mark|rate|score|grade); (need|get|score|percent|percentage|marks?|right) ... (to|a|still) pass(?! on| it on); grade boundar(y|ies); (for|get) a (grade )?[1-9]$; what grade; grade [1-9]; how many .. i .. get (right|wrong)`,
   resit: `re ?sits?; retakes?; if i (fail|do not pass); (take|sit) (it|the \\w+) again; how many (goes|tries|attempts)`,
@@ -63,7 +63,7 @@ const EXAM_DETAILS = {
 /** The course and what it leads to. */
 const FUTURE = {
   course: `how (many|much) .. (lessons?|modules?|topics?); how (much|many) (more|longer|is left|have i got left)$; how (long|far) ... course; when .. i .. (finish~|done); (next|other) (lessons?|topics?|modules?); what (is|comes) next$; what next$; (what|which) .. (topics|course cover|in this course|course about); what (else )?will i learn; what (level|course) (is this|am i)`,
-  route: `my (route|goal|career|next step|dream job); after (this|the|i pass|i finish|passing)( course| exam|$); next steps?$; (to|i) (become|qualify); (to|i|until i am|till i am|i can|help me) (be|work as) an?; until i am an?; get (me )?(a|the|that) job; (what|which) jobs?; (for|with|in) (my|the|a) (job|career)$; apprenticeship; uni(versity)?; qualified`,
+  route: `after being an?; my (route|goal|career|next step|dream job); after (this|the|i pass|i finish|passing)( course| exam|$); next steps?$; (to|i) (become|qualify); (to|i|until i am|till i am|i can|help me) (be|work as) an?; until i am an?; get (me )?(a|the|that) job; (what|which) jobs?; (for|with|in) (my|the|a) (job|career)$; apprenticeship; uni(versity)?; qualified`,
   pay: `(will|would|could|can|do) i (earn|get paid|be paid); how much (do|does|will|would) .. (earn|get paid|make); (what is|what are) the (pay|salary|wages?)( like| for|$)`,
   certificate: `certificates?; (real|proper|actual|a) qualification; (does|will) this count; recognised; accredited; (same as|equivalent to|equal to) .. gcse`,
 };

@@ -23,6 +23,7 @@ const COMMON = new Set<string>(commonest);
 export const isCommon = (word: string) => COMMON.has(word);
 
 const SHORTEST_MENDED = 4;
+const SHORTEST_PART = 5;
 /** In the costs of `editCost`, for each letter typed. */
 const SLIPS = { soundsRight: 0.32, other: 0.185, most: 2.6 };
 
@@ -44,7 +45,9 @@ export function spellerFor(vocabulary: Iterable<string>): (text: string) => stri
       const cost = soundsRight ? slips / 2 : slips;
       if (isNear && cost < nearest.cost) nearest = { word, cost };
     }
-    return nearest.word;
+    if (nearest.cost < Infinity || typed.length < SHORTEST_PART) return nearest.word;
+    // "Defib" is cut short, and "hydration" is only in the course as "dehydration".
+    return known.find((word) => word.startsWith(typed) || word.replace(/^(?:de|un|dis)/, '') === typed) ?? typed;
   }
 
   function plain(typed: string): string {

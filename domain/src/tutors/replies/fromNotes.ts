@@ -10,7 +10,7 @@ import { isCommon } from '../reading/spelling';
 import { termOf, termsIn, termsLike } from '../reading/terms';
 import { handingOver } from './lessonHelp';
 
-/** The share of what was asked that a passage must hold. Less will do where it teaches the subject. */
+/** The share of what was asked that a passage must hold. Less will do where it teaches the subject, or has several of its words. */
 const ENOUGH = { toBeSure: 0.66, mentioned: 0.6, taught: 0.36, toOffer: 0.2 };
 /** Another lesson is added, or offered, when it ranks this close to the best. */
 const CLOSE = { toAdd: 0.87, toOffer: 0.75 };
@@ -19,7 +19,7 @@ const ROOM = { forDetail: 480, forTopic: 700, inAll: 800 };
 const ASKS_HOW = /\b(?:how|when|why|who|where|should|can|goes|which|if)\b(?! you)/;
 
 export const isSure = ({ share }: Found) => share >= ENOUGH.toBeSure;
-const answers = ({ share, isTaught }: Found) => share >= ENOUGH[isTaught ? 'taught' : 'mentioned'];
+const answers = ({ share, isTaught, matches }: Found) => share >= ENOUGH[isTaught || matches > 1 ? 'taught' : 'mentioned'];
 
 /** What the course has on a message's subject. `found` is left out if the best match is a poor one. */
 export function findingsOn(index: NotesIndex, reading: Reading, situation: Situation) {
