@@ -41,8 +41,9 @@ const WORTH = {
 const MOST_WEIGHED = 60;
 /** A word in fewer passages than this counts no more, since it may be only a passing one. */
 const RAREST = 5;
-/** Beside an open question, its own lesson counts this much more. */
-const WHILE_ASKED = 4;
+/** The lesson on screen counts this much more beside its question, or for a message that points at it. */
+const WHILE_POINTING = 4;
+const POINTING = /\b(?:this|these|here)\b|^(?:so )?(?:why )?(?:do|did) (?:i|we|you) \w+(?: them\b| it\b|$)/;
 
 /** What a question asks for, and what its answer must then hold. */
 const AMOUNTS: [RegExp, RegExp][] = [
@@ -151,7 +152,7 @@ export function lookUp(
       ),
       score: passage.score / topScore,
       near:
-        ((asked ? WHILE_ASKED : 1) *
+        ((asked || POINTING.test(text) ? WHILE_POINTING : 1) *
           (Number(lesson.id === here?.id) + Number(concept.id === here?.conceptId))) /
         2,
       early: 1 - id / index.passages.length,

@@ -36,7 +36,7 @@ const REQUESTS = {
   summary: `(summary|summarise|recap|sum up)( of)?( it| this| the lesson| please|$); sum (it|this) up; (key|main|important) (points?|things?|bits?|facts)( of this| in this| here| again| to remember|$); (need|have) to (know|remember)( here| from this|$)
     what (is|was) (this|the|today) ?(lesson|topic|one|bit)? (all )?about; what (are we|am i) (learning|doing); tldr; too (long|many words|much (text|reading|to read))`,
   mistakes: `(common|usual|biggest|typical) (mistakes?|errors?); (people|learners|students) .. (get wrong|go wrong|mix up); mistakes .. people .. make; (watch|look) out for$; catch\\w* (me|people) out`,
-  purpose: `why (do|should|would|must|are|am) (i|we) .. (learn~|know|need|do|doing|study~); point (of|in) (this|learning|doing|it); when (will|would|am) i .. (use|need); real (life|world); point of \\w+$; pointless; waste of time; why (is|does) (this|it) (important|matter|useful); (will|does) this help`,
+  purpose: `why (do|should|would|must|are|am) (i|we) .. (learn~|know|need|do|doing|study~); point (of|in) (all |any of )?(this|learning|doing|it); when (will|would|am) i .. (use|need); real (life|world); point of \\w+$; pointless; waste of time; why (is|does) (this|it) (important|matter|useful); (will|does) this help`,
   studyTips: `revis(e|ing|ion); how .. (study|memorise|remember|prepare); (study|exam|any|some) (tips?|advice); way to (learn|study|remember); trick .. remember~`,
 };
 

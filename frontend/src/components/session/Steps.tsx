@@ -78,13 +78,13 @@ export function Steps({ beingRead, underCard, children, ...live }: StepsProps) {
                 <ReadingFrame value={InView}>
                   {!!opening && <TutorCorner {...live} text={opening} />}
                   <StepView {...live} />
+              {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}
                   {!opening && isTeaching(step) && step.kind !== 'question' && (
                     <TutorCorner {...live} text={underCard ?? 'Ask me if any part is not clear.'} />
                   )}
                   {!!opening && !!underCard && <TutorSays id={session.characterId} text={underCard} />}
                 </ReadingFrame>
               </SentenceBeingRead>
-              {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}
             </Appear>
           </View>
           {children}
