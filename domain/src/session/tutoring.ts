@@ -52,7 +52,8 @@ function nextAfter(session: Session, context: SessionContext): Next {
   const left = { ...session, past: [...session.past, session.step], unmarkedRun: unmarkedRunAfter(session) };
   const next = pacedQueue(left, context).find(isTeaching);
   if (!next) return null;
-  return next.kind === 'block' ? next.block.type : next.kind === 'aside' ? 'recap' : 'question';
+  if (next.kind === 'block') return next.block.type;
+  return next.kind === 'aside' ? 'recap' : 'question';
 }
 
 /** What the tutor does under the card on screen, once all of the card is showing. It is never stored, so a new tutor takes over at once. */

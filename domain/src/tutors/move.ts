@@ -30,5 +30,5 @@ export function withButtons(move: Move, replies: Record<string, () => Move>): Mo
   };
 }
 
-export const unstressed = (markdown: string) => markdown.replaceAll('**', '');
+const unstressed = (markdown: string) => markdown.replaceAll('**', '');
 export const quoted = (markdown: string) => `“${unstressed(markdown).replace(/["“]([^"”]*)["”]/g, '‘$1’')}”`;

@@ -65,12 +65,8 @@ function matchesOf({ search, passages }: NotesIndex, word: string, isSubject: bo
   const rarity = Math.log(1 + passages.length / Math.max(RAREST, hits.size));
   // An everyday word that the course never uses is only a manner of speaking. A rare one is a subject that it lacks.
   const everyday = hits.size === 0 ? WEIGHT.light : WEIGHT.common;
-  return {
-    term,
-    hits,
-    isSubject,
-    weight: rarity * (!isSubject ? WEIGHT.light : isCommon(word) ? everyday : 1),
-  };
+  const asSubject = isCommon(word) ? everyday : 1;
+  return { term, hits, isSubject, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
 }
 
 const bareWordsIn = (text: string) => wordsIn(text).filter((word) => !/^(?:an?|the|my|your)$/.test(word));
@@ -120,13 +116,8 @@ export function lookUp(
     const { id, share, lesson, concept } = passage;
     const shareIn = (some: string) => {
       const held = termsIn(some);
-      return shareBy(({ term }) =>
-        held.includes(term)
-          ? 1
-          : termsLike(term).some((other) => held.includes(other))
-            ? WEIGHT.otherWord
-            : 0,
-      );
+      const holdsLike = (term: string) => Number(termsLike(term).some((other) => held.includes(other)));
+      return shareBy(({ term }) => (held.includes(term) ? 1 : holdsLike(term) * WEIGHT.otherWord));
     };
     const sentences = sentencesOf(passage.text);
     const signs: typeof WORTH = {

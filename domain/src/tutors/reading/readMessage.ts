@@ -42,9 +42,10 @@ function withCompounds(words: string[], { vocabulary }: Lexicon): string[] {
       joined.length >= SHORTEST_COMPOUND && vocabulary.has(joined) && !isLight(termOf(words[place] ?? ''))
     );
   };
-  return words.flatMap((word, place) =>
-    joins(place) ? word + words[place + 1] : joins(place - 1) ? [] : word,
-  );
+  return words.flatMap((word, place) => {
+    if (joins(place)) return word + words[place + 1];
+    return joins(place - 1) ? [] : word;
+  });
 }
 
 export function readMessage(message: string, lexicon: Lexicon): Reading {

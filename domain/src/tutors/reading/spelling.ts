@@ -47,7 +47,9 @@ export function spellerFor(vocabulary: Iterable<string>): (text: string) => stri
     }
     if (nearest.cost < Infinity || typed.length < SHORTEST_PART) return nearest.word;
     // "Defib" is cut short, and "hydration" is only in the course as "dehydration".
-    return known.find((word) => word.startsWith(typed) || word.replace(/^(?:de|un|dis)/, '') === typed) ?? typed;
+    return (
+      known.find((word) => word.startsWith(typed) || word.replace(/^(?:de|un|dis)/, '') === typed) ?? typed
+    );
   }
 
   function plain(typed: string): string {

@@ -52,7 +52,7 @@ function withNoExam(outline: CourseOutline): string {
   );
 }
 
-export const examDetailsIn = ({ text }: Reading) =>
+const examDetailsIn = ({ text }: Reading) =>
   EXAM_DETAIL_CUES.flatMap(([name, phrases]) => (text.search(phrases) >= 0 ? name : []));
 
 /** `found` is what the course has on a subject that the message names. */

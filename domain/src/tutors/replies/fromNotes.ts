@@ -19,7 +19,8 @@ const ROOM = { forDetail: 480, forTopic: 700, inAll: 800 };
 const ASKS_HOW = /\b(?:how|when|why|who|where|should|can|goes|which|if)\b(?! you)/;
 
 export const isSure = ({ share }: Found) => share >= ENOUGH.toBeSure;
-const answers = ({ share, isTaught, matches }: Found) => share >= ENOUGH[isTaught || matches > 1 ? 'taught' : 'mentioned'];
+const answers = ({ share, isTaught, matches }: Found) =>
+  share >= ENOUGH[isTaught || matches > 1 ? 'taught' : 'mentioned'];
 
 /** What the course has on a message's subject. `found` is left out if the best match is a poor one. */
 export function findingsOn(index: NotesIndex, reading: Reading, situation: Situation) {
@@ -118,11 +119,9 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
       },
     ];
   }
-  const first = asksMeaning
-    ? defined
-    : !isSure(found) || (!found.isTaught && found.kind !== 'paragraph')
-      ? unsure(findings)
-      : undefined;
+  const isWeak = !isSure(found) || (!found.isTaught && found.kind !== 'paragraph');
+  const caution = isWeak ? unsure(findings) : undefined;
+  const first = asksMeaning ? defined : caution;
   const second = ranked.find(
     (other) => other.lesson !== lesson && answers(other) && other.rank >= CLOSE.toOffer * rank,
   );

@@ -15,7 +15,7 @@ import { exampleInWords } from '../notes/takeNotes';
 /** Every reply that would do, the best first. None, if the situation has nothing to make one from. */
 export type Help = (situation: Situation) => Move[];
 
-export const materialIn = ({ material, lesson }: Situation) =>
+const materialIn = ({ material, lesson }: Situation) =>
   material ?? (lesson ? lessonAlone(lesson) : undefined);
 
 /** What a tutor says in place of a reply that would give the answer. */

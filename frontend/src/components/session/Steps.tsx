@@ -78,7 +78,7 @@ export function Steps({ beingRead, underCard, children, ...live }: StepsProps) {
                 <ReadingFrame value={InView}>
                   {!!opening && <TutorCorner {...live} text={opening} />}
                   <StepView {...live} />
-              {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}
+                  {step.kind === 'block' && <KeyWords glossary={currentLesson(session, context)?.glossary} />}
                   {!opening && isTeaching(step) && step.kind !== 'question' && (
                     <TutorCorner {...live} text={underCard ?? 'Ask me if any part is not clear.'} />
                   )}
