@@ -7,6 +7,7 @@ import { createLearner } from './learners';
 import { builtInGoal } from './pathways';
 import { reviseFor } from './study';
 import { assignedPathwayCourse, assignGoal, createTeam, takeLessons, teamCalls } from './teamCalls';
+import { seedInduction } from './teamInduction';
 import { CLEAN_START, DISPUTE, HAZARD_SURVEY, SANDWICH_SHOP, type SampleWork } from './teamWork';
 
 export const MANAGER_EMAIL = 'manager@example.test';
@@ -69,8 +70,9 @@ export async function seedKitchenTeam(ports: Ports, manager: Caller, emailDomain
     renewMonths: 12,
   });
 
-  const leaders = await Promise.all(
-    KITCHEN.map(async (story) => {
+  const memberIds: string[] = [];
+  // One at a time, because on a busy machine their transactions time out on the emulator's locks.
+  for (const story of KITCHEN) {
       const { name, joined, worked, leads } = story;
       const email = `${name
         .normalize('NFD')
@@ -79,10 +81,9 @@ export async function seedKitchenTeam(ports: Ports, manager: Caller, emailDomain
       const member = await createLearner(daysAgo(joined), { name, email });
       await teamCalls(daysAgo(joined)).join(member, team.code);
       if (worked) await play(daysAgo(worked), member, assigned, story);
-      return leads ? [member.uid] : [];
-    }),
-  );
-  await assignGoal(ports, team, { ...teamLeading, dueDate: inDays(56), memberIds: leaders.flat() });
+      if (leads) memberIds.push(member.uid);
+  }
+  await assignGoal(ports, team, { ...teamLeading, dueDate: inDays(56), memberIds });
   return { ...team, ...assigned };
 }
 
@@ -108,5 +109,6 @@ async function play(
 }
 
 export async function seedSampleTeam(ports: Ports): Promise<void> {
-  await seedKitchenTeam(ports, await createLearner(ports, { name: 'Priya Nair', email: MANAGER_EMAIL }));
+  const manager = await createLearner(ports, { name: 'Priya Nair', email: MANAGER_EMAIL });
+  await seedInduction(ports, await seedKitchenTeam(ports, manager));
 }

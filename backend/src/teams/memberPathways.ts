@@ -74,7 +74,10 @@ export async function followTerms(turn: Turn, standing: Standing): Promise<boole
   transaction.update(pathwayRef, {
     assignment: link,
     ...(!progress && { requiredAssessmentIds }),
-    ...(link.dueDate !== pathway.assignment?.dueDate && refit(pathway, { ...turn, outline, link })),
+    ...(link.dueDate !== pathway.assignment?.dueDate && {
+      news: FieldValue.delete(),
+      ...refit(pathway, { ...turn, outline, link }),
+    }),
   });
   return !!progress && !isDeepStrictEqual(requiredAssessmentIds, pathway.requiredAssessmentIds);
 }
@@ -94,8 +97,7 @@ export async function resumeRound(turn: Turn, standing: Standing, shelved: Shelv
     !turn.progress?.completedOn &&
     isDeepStrictEqual(turn.progress?.assessments ?? {}, shelved.earned.assessments);
   if (pathwayRef && isAsItWas) {
-    const [wasAssigned, news] = [FieldValue.delete(), FieldValue.delete()];
-    transaction.update(pathwayRef, { status: 'active', putAway: false, wasAssigned, news });
+    transaction.update(pathwayRef, { status: 'active', putAway: false, wasAssigned: FieldValue.delete() });
     await followTerms(turn, standing);
     return resumed;
   }

@@ -7,6 +7,8 @@ const WEEK: Weekday[] = [1, 2, 3, 4, 5, 6, 7];
 
 type Deadline = Workload & { deadline: LocalDate };
 
+export const weeklyMinutes = (rhythm: Rhythm) => rhythm.sessionMinutes * sessionsPerWeek(rhythm);
+
 export function fitsDeadline(rhythm: Rhythm, { deadline, ...workload }: Deadline): boolean {
   return lastDayOf(timetableOf(workload, rhythm), workload.today) <= deadline;
 }
@@ -26,7 +28,6 @@ export function smallestChangeToFit(
     Number(other.weekdays.length !== rhythm.weekdays.length) +
     Number(other.sessionMinutes !== rhythm.sessionMinutes) +
     Number(other.pace !== rhythm.pace);
-  const weeklyMinutes = (other: Rhythm) => other.sessionMinutes * sessionsPerWeek(other);
 
   const nearestFirst = withMoreDays(rhythm.weekdays)
     .flatMap((weekdays) =>

@@ -2,7 +2,7 @@ import type { TeachingPlan } from '../adaptation/teachingPlan';
 import type { LocalDate } from '../core/dates';
 import { assessmentsOf, type CourseOutline } from '../courses/outline';
 import { courseMapOf } from '../pathways/courseMap';
-import { fitsDeadline, smallestChangeToFit } from '../pathways/fitDeadline';
+import { fitsDeadline, smallestChangeToFit, weeklyMinutes } from '../pathways/fitDeadline';
 import { newPathway, requiredAssessmentIdsOf } from '../pathways/newPathway';
 import type { Pathway } from '../pathways/pathway';
 import { TIMES_OF_DAY, type Rhythm } from '../pathways/schedule';
@@ -87,7 +87,10 @@ export function refit(pathway: Pathway, fitting: Fitting): Partial<Pathway> {
   const rhythm = rhythmOf(pathway, fitting);
   const deadline = { ...workloadOf(pathway, fitting), deadline: link.dueDate };
   if (link.dueDate < today || fitsDeadline(rhythm, deadline)) return {};
-  return { ...planToFit(pathway, fitting), news: { kind: 'refitted', on: today } };
+  const plan = planToFit(pathway, fitting);
+  return weeklyMinutes(plan) > weeklyMinutes(rhythm)
+    ? { ...plan, news: { kind: 'refitted', on: today } }
+    : {};
 }
 
 interface Start extends Fitting, Pick<Pathway, 'id' | 'userId' | 'createdAt'> {

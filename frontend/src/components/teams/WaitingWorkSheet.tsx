@@ -11,8 +11,8 @@ interface WaitingWorkSheetProps {
 export function WaitingWorkSheet({ waiting: { count, goAhead }, onClose }: WaitingWorkSheetProps) {
   return (
     <ConfirmSheet
-      title={`${countOf(count, 'piece of work is', 'pieces of work are')} waiting for review`}
-      message="Nothing has changed yet. You can sign the work off or return it first, in the Review tab. If you go ahead, it goes back to the learner with no decision, and they are told."
+      title="Work is waiting for review"
+      message={`Nothing has changed yet. You can deal with ${countOf(count, 'piece')} of work first, in the Review tab. If you go ahead, the work gets no decision. Its owner keeps it, and is told.`}
       confirmLabel="Go ahead without reviewing"
       cancelLabel="Not yet"
       danger

@@ -8,6 +8,7 @@ import { useServices } from '../../../hooks/app/useServices';
 import { GoalPicker } from '../../goals/GoalPicker';
 import { Button } from '../../kit/Button';
 import { ListCard } from '../../kit/Card';
+import { EmptyState } from '../../kit/EmptyState';
 import { IconButton } from '../../kit/IconButton';
 import { ListRow } from '../../kit/ListRow';
 import { ErrorNotice, Notice } from '../../kit/Notice';
@@ -49,7 +50,14 @@ export function CourseList({ courses, assignments, onChange }: CourseListProps) 
 
   return (
     <Section title="Courses" detail={`Choose up to ${MAX_COURSES_TOGETHER}.`}>
-      {courses.length > 0 && (
+      {courses.length === 0 ? (
+        <EmptyState
+          icon="school"
+          hue="teal"
+          title="No courses yet"
+          message="You could start with fire safety, manual handling and data protection."
+        />
+      ) : (
         <ListCard>
           {courses.map(({ outline }) => (
             <ListRow
