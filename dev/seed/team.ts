@@ -73,15 +73,15 @@ export async function seedKitchenTeam(ports: Ports, manager: Caller, emailDomain
   const memberIds: string[] = [];
   // One at a time, because on a busy machine their transactions time out on the emulator's locks.
   for (const story of KITCHEN) {
-      const { name, joined, worked, leads } = story;
-      const email = `${name
-        .normalize('NFD')
-        .replace(/ .*|[^A-Za-z]/g, '')
-        .toLowerCase()}@${emailDomain}`;
-      const member = await createLearner(daysAgo(joined), { name, email });
-      await teamCalls(daysAgo(joined)).join(member, team.code);
-      if (worked) await play(daysAgo(worked), member, assigned, story);
-      if (leads) memberIds.push(member.uid);
+    const { name, joined, worked, leads } = story;
+    const email = `${name
+      .normalize('NFD')
+      .replace(/ .*|[^A-Za-z]/g, '')
+      .toLowerCase()}@${emailDomain}`;
+    const member = await createLearner(daysAgo(joined), { name, email });
+    await teamCalls(daysAgo(joined)).join(member, team.code);
+    if (worked) await play(daysAgo(worked), member, assigned, story);
+    if (leads) memberIds.push(member.uid);
   }
   await assignGoal(ports, team, { ...teamLeading, dueDate: inDays(56), memberIds });
   return { ...team, ...assigned };
