@@ -128,9 +128,7 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
   const extract = extractOf(
     found,
     ranked,
-    isTitled || (found.isTaught && !asksMeaning && !isSure(found))
-      ? ROOM.forTopic - defined.length
-      : ROOM.forDetail,
+    !asksMeaning && (isTitled || (found.isTaught && !isSure(found))) ? ROOM.forTopic : ROOM.forDetail,
   );
   const isAdded =
     second?.kind === 'paragraph' &&
