@@ -1,7 +1,8 @@
 process.env.TZ = 'Europe/London';
 
 /** Packages that ship only as modules or as uncompiled source. */
-const UNCOMPILED = '@?react-native|@?expo|@react-navigation|standard-navigation|@reduxjs|react-redux|immer';
+const UNCOMPILED =
+  '@?react-native|@?expo|@react-navigation|standard-navigation|@iconify-icons|@reduxjs|react-redux|immer';
 /** Ready to run and free of worklets, so compiling them again would only cost time. */
 const COMPILED = 'react-native-(paper|screens|svg|safe-area-context)/lib/commonjs/.*\\.js$';
 

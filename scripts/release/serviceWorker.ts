@@ -28,7 +28,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
   const { warnings, count, size } = await generateSW({
     swDest: join(folder, 'sw.js'),
     globDirectory: folder,
-    globPatterns: ['index.html', '{_expo,assets}/**/*.{js,css,ttf,png}'],
+    globPatterns: ['index.html', '{_expo,assets}/**/*.{js,css,woff2,png}'],
     // The default leaves out any node_modules folder, which is where Expo puts the fonts.
     globIgnores: ['_expo/static/js/{ios,android}/**'],
     dontCacheBustURLsMatching: /^(_expo|assets)\//,

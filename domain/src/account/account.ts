@@ -1,22 +1,17 @@
 import { z } from 'zod';
 import { defineCallable } from '../core/callable';
 import { formatVersion, instantSchema } from '../core/fields';
+import { DISPLAY_NAME, MINIMUM_AGE, NEW_PASSWORD, type TextRule } from './signUpRules';
 
-export const MINIMUM_AGE = 17;
-export const MIN_PASSWORD_LENGTH = 8;
+function textSchema({ trimmed, min, max, pattern }: TextRule) {
+  let schema = trimmed ? z.string().trim() : z.string();
+  if (min) schema = schema.min(...min);
+  if (max) schema = schema.max(...max);
+  return pattern ? schema.regex(...pattern) : schema;
+}
 
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter the name that you would like us to use.')
-  .max(60, 'Use 60 characters or fewer.');
-
-export const emailSchema = z.string().trim().pipe(z.email('Enter an email address, like sam@example.com.'));
-
-export const newPasswordSchema = z
-  .string()
-  .min(MIN_PASSWORD_LENGTH, `Use at least ${MIN_PASSWORD_LENGTH} characters.`)
-  .max(200, 'Use 200 characters or fewer.');
+export const displayNameSchema = textSchema(DISPLAY_NAME);
+export const newPasswordSchema = textSchema(NEW_PASSWORD);
 
 /** `users/{uid}`. The server makes it, and its owner may change only the display name. */
 export const accountSchema = z.object({

@@ -1,10 +1,12 @@
-import { loadedLater } from '../navigation/loadedLater';
 import type { Screens, WelcomeParams } from '../navigation/params';
+import { ResetPasswordScreen } from './welcome/ResetPasswordScreen';
+import { SignInScreen } from './welcome/SignInScreen';
+import { SignUpScreen } from './welcome/SignUpScreen';
 import { WelcomeScreen } from './welcome/WelcomeScreen';
 
 export const WELCOME_SCREENS: Screens<WelcomeParams> = {
   Welcome: WelcomeScreen,
-  SignUp: loadedLater((later) => later.SignUpScreen),
-  SignIn: loadedLater((later) => later.SignInScreen),
-  ResetPassword: loadedLater((later) => later.ResetPasswordScreen),
+  SignUp: SignUpScreen,
+  SignIn: SignInScreen,
+  ResetPassword: ResetPasswordScreen,
 };

@@ -1,17 +1,16 @@
-import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
-import { ICON_FONT } from '../components/kit/Icon';
 import { useSettings } from '../hooks/app/useSettings';
 import { useAppSelector } from '../state/store';
 import { PALETTES } from './colours';
+import { loadFont } from './loadFont';
 import { layout } from './metrics';
 import { PageStyle } from './PageStyle';
 import { paperThemeOf } from './paperTheme';
-import { FONT_FILES, MAX_TEXT_SCALE, TEXT_VARIANTS, textStyle, type TextVariant } from './typography';
+import { MAX_TEXT_SCALE, TEXT_VARIANTS, textStyle, type Font, type TextVariant } from './typography';
 import { ThemeContext, type Theme } from './useTheme';
 
 function useDeviceReducedMotion(): boolean {
@@ -25,13 +24,13 @@ function useDeviceReducedMotion(): boolean {
 }
 
 /** Loads only the font in use, and keeps the old one on screen until the new one has arrived. */
-function useLoadedFont(wanted: keyof typeof FONT_FILES) {
-  const [loaded, setLoaded] = useState<typeof wanted | null>(null);
+function useLoadedFont(wanted: Font) {
+  const [loaded, setLoaded] = useState<Font | null>(null);
   useEffect(() => {
     let current = true;
     // If a font cannot be fetched, the system's own is better than no app.
     const show = () => current && setLoaded(wanted);
-    loadAsync({ ...FONT_FILES[wanted], ...ICON_FONT }).then(show, show);
+    loadFont(wanted).then(show, show);
     return () => void (current = false);
   }, [wanted]);
   return loaded;

@@ -1,18 +1,9 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import { Lexend_400Regular } from '@expo-google-fonts/lexend/400Regular';
-import { Lexend_600SemiBold } from '@expo-google-fonts/lexend/600SemiBold';
-
-export const FONT_FILES = {
-  standard: { Inter_400Regular, Inter_600SemiBold, Inter_700Bold },
-  readable: { Lexend_400Regular, Lexend_600SemiBold },
-};
-
-const FAMILIES = {
+/** A phone knows each weight as a family of its own. */
+export const FAMILIES = {
   standard: { regular: 'Inter_400Regular', strong: 'Inter_600SemiBold', bold: 'Inter_700Bold' },
   readable: { regular: 'Lexend_400Regular', strong: 'Lexend_600SemiBold', bold: 'Lexend_600SemiBold' },
 };
+export type Font = keyof typeof FAMILIES;
 
 export const TEXT_SCALES = [1, 1.25, 1.5, 2] as const;
 export const MAX_TEXT_SCALE = 2;

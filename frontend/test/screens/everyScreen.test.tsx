@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { CLEAN_START, HAZARD_SURVEY, SANDWICH_SHOP } from '../../../dev/seed/teamWork';
-import * as later from '../../src/later';
 import { ADDRESSES } from '../../src/navigation/addresses';
 import { LEARNER_SCREENS } from '../../src/screens/learnerScreens';
 import { WELCOME_SCREENS } from '../../src/screens/welcomeScreens';
-import { WelcomeScreen } from '../../src/screens/welcome/WelcomeScreen';
 import { settle } from '../support/fingers';
 import { ask, backend, launch } from '../support/phone';
 
@@ -42,7 +40,7 @@ async function expectToOpen(name, component, learner, params = {}) {
 }
 
 test.each(Object.keys(WELCOME_SCREENS))('%s opens', (name) =>
-  expectToOpen(name, later[`${name}Screen`] ?? WelcomeScreen, null),
+  expectToOpen(name, WELCOME_SCREENS[name], null),
 );
 
 test.each(Object.keys(LEARNER_SCREENS))('%s opens', (name) =>

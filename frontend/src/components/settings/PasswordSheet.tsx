@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MIN_PASSWORD_LENGTH, newPasswordSchema } from '@stepwell/domain/account/account';
+import { newPasswordSchema } from '@stepwell/domain/account/account';
+import { MIN_PASSWORD_LENGTH } from '@stepwell/domain/account/signUpRules';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useChangePassword } from '../../hooks/settings/useAccountChanges';

@@ -1,4 +1,4 @@
-import { MINIMUM_AGE } from '@stepwell/domain/account/account';
+import { MINIMUM_AGE } from '@stepwell/domain/account/signUpRules';
 import { useState } from 'react';
 import { Button } from '../kit/Button';
 import { EmptyState } from '../kit/EmptyState';

@@ -1,8 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema } from '@stepwell/domain/account/account';
+import { EMAIL } from '@stepwell/domain/account/signUpRules';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice, Notice } from '../../components/kit/Notice';
@@ -11,15 +8,13 @@ import { Text } from '../../components/kit/Text';
 import { EMAIL_FIELD } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
 import { useSignInStep } from '../../hooks/welcome/useSignInStep';
+import { useTextForm } from '../../hooks/welcome/useTextForm';
 
 export function ResetPasswordScreen() {
   const { auth } = useServices();
   const [sentTo, setSentTo] = useState<string | null>(null);
   const { busy, error, run } = useSignInStep();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ email: emailSchema })),
-    defaultValues: { email: '' },
-  });
+  const { control, handleSubmit } = useTextForm({ email: EMAIL });
 
   async function send(email: string) {
     setSentTo(null);

@@ -1,8 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema, MINIMUM_AGE } from '@stepwell/domain/account/account';
+import { EMAIL, MINIMUM_AGE, PASSWORD } from '@stepwell/domain/account/signUpRules';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice } from '../../components/kit/Notice';
@@ -13,19 +10,15 @@ import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
 import { useSignInStep } from '../../hooks/welcome/useSignInStep';
+import { useTextForm } from '../../hooks/welcome/useTextForm';
 import { useGo } from '../../navigation/useGo';
-
-const formSchema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
 
 export function SignInScreen() {
   const { auth, askGoogle } = useServices();
   const go = useGo();
   const [askingAge, setAskingAge] = useState(false);
   const { busy, error, run } = useSignInStep();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { email: '', password: '' },
-  });
+  const { control, handleSubmit, setFocus } = useTextForm({ email: EMAIL, password: PASSWORD });
   const submit = () => void handleSubmit(({ email, password }) => run(() => auth.signIn(email, password)))();
 
   return (

@@ -1,13 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  displayNameSchema,
-  emailSchema,
-  MIN_PASSWORD_LENGTH,
-  newPasswordSchema,
-} from '@stepwell/domain/account/account';
+import { DISPLAY_NAME, EMAIL, MIN_PASSWORD_LENGTH, NEW_PASSWORD } from '@stepwell/domain/account/signUpRules';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice } from '../../components/kit/Notice';
@@ -18,15 +10,10 @@ import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
 import { useServices } from '../../hooks/app/useServices';
 import { useSignInStep } from '../../hooks/welcome/useSignInStep';
+import { useTextForm } from '../../hooks/welcome/useTextForm';
 import { useGo } from '../../navigation/useGo';
 import { sessionChanged } from '../../state/session';
 import { useAppDispatch } from '../../state/store';
-
-const formSchema = z.object({
-  displayName: displayNameSchema,
-  email: emailSchema,
-  password: newPasswordSchema,
-});
 
 export function SignUpScreen() {
   const { auth } = useServices();
@@ -34,9 +21,10 @@ export function SignUpScreen() {
   const dispatch = useAppDispatch();
   const [ageConfirmed, setAgeConfirmed] = useState(false);
   const { busy, error, run } = useSignInStep();
-  const { control, handleSubmit, setFocus } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { displayName: '', email: '', password: '' },
+  const { control, handleSubmit, setFocus } = useTextForm({
+    displayName: DISPLAY_NAME,
+    email: EMAIL,
+    password: NEW_PASSWORD,
   });
   if (!ageConfirmed) return <AgeQuestion onConfirm={() => setAgeConfirmed(true)} onLeave={go.back} />;
 
