@@ -96,14 +96,27 @@ test('A lesson is finished by voice alone', async ({ page }) => {
   expect(await exchange('slower')).toEqual({ text, rate: 0.75 });
   expect((await exchange('what is a physical hazard')).text).toMatch(/The lesson says this/);
 
+  let hasGivenUp = false;
   while (!isOver()) {
     if (await page.getByRole('button', { name: /^Listening. Answer/ }).isVisible()) {
       const asked = await question();
       expect((await exchange('hint')).text).toContain(asSpoken(asked.hints[0]));
-      const reading = await exchange('repeat');
-      expect((await exchange(answerAloud(asked, reading.text))).text).toContain('That is right');
+      if (hasGivenUp) {
+        const reading = await exchange('repeat');
+        const heard = await exchange(answerAloud(asked, reading.text));
+        const waits = await shown(page, /^Heard: /).isVisible();
+        expect(waits).toBe(rightResponse(asked).length > 1);
+        expect((waits ? await exchange('done') : heard).text).toContain('That is right');
+      } else {
+        for (const hint of asked.hints.slice(1))
+          expect((await exchange('hint')).text).toContain(asSpoken(hint));
+        expect((await exchange('show the answer')).text).toContain('The answer is');
+        hasGivenUp = true;
+      }
     }
-    await exchange('next');
+    const canFinish = await page.getByRole('button', { name: 'Finish', exact: true }).isVisible();
+    await exchange(canFinish ? 'finish' : 'next');
+    if (canFinish) await expect(page).toHaveURL(/summary/);
   }
 
   expect(await speech.overheard()).toEqual([]);

@@ -35,7 +35,7 @@ function isFraction(top: string, bottom: string, before: string, after: string):
   )
     return true;
   const isAllWeek = pair === '24/7';
-  const isSplit = over >= under && over + under === 100;
+  const isSplit = (over >= under && over + under === 100) || /^ (?:split|mix)\b/.test(after);
   const isTwoYears = over > 1900 && (over + 1) % 100 === under % 100;
   const isDate = over <= 31 && under <= 12 && BEFORE_A_DATE.test(before);
   const isInitials = /^[a-z]\/[a-z]$/i.test(pair);

@@ -27,6 +27,8 @@ export interface Marking {
 export interface Heard {
   response: Response;
   done: boolean;
+  /** Only the learner knows whether there is more to come. */
+  takesMore?: boolean;
 }
 
 /** Shuffles a list. Each call gives a new order, and one seed always gives the same run of orders. */
@@ -55,8 +57,8 @@ export interface Rules<Ask, Shown> {
   spoken?(shown: Shown): string[];
   /** What to say next. `soFar` is the response from the phrases before. */
   askAloud(shown: Shown, soFar: Response): string;
-  /** Null when the phrase is not an answer. */
-  hear(shown: Shown, phrase: string, soFar: Response): Heard | null;
+  /** Null when the phrase is not an answer. `takesMore` is from the phrase before. */
+  hear(shown: Shown, phrase: string, soFar: Response, takesMore?: boolean): Heard | null;
   /** Whether a learner could copy the answer out of a tutor's reply or a hint. */
   leaks(question: Ask, reply: string): boolean;
   /** What a schema cannot see. A check that passes gives false. */

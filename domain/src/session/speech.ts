@@ -4,6 +4,7 @@ import { feedbackFor } from '../questions/feedback';
 import { showQuestion } from '../questions/shown';
 import { spokenFeedback, spokenQuestion } from '../questions/spoken';
 import { afterWrongAnswer, openingLine } from '../tutors/method';
+import { sayOneOf } from '../voice/commands';
 import { isLearnersTurn, pictureShown, piecesOf } from './pieces';
 import { currentLesson, lessonBehind, type SessionContext } from './context';
 import { titleOf } from './position';
@@ -50,8 +51,11 @@ export function speechOf(session: Session, context: SessionContext) {
   const question =
     isOpen &&
     spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers || step.guided);
-  const news = joined(linesOf(session, context));
-  const choice = isOffer(step) && `Say “yes” to choose: ${offerWords(step).accept}. Otherwise say “no”.`;
+  const move = step.kind === 'block' ? tutorsMove(session, context) : undefined;
+  const news = joined([...linesOf(session, context), move?.says]);
+  const choice = sayOneOf(
+    isOffer(step) ? [offerWords(step).accept, offerWords(step).decline] : move?.choices,
+  );
   const latest = (isOpen && nudgeWords(step)) || joined([news || question, choice]);
   return { key: `${place}/${past.length}/${latest}`, latest, whole: joined([news, question]) };
 }
@@ -65,11 +69,7 @@ function linesOf(session: Session, context: SessionContext): Line[] {
     case 'agenda':
       return ['In this session:', ...stages.slice(1).map(titleOf)];
     case 'block':
-      return [
-        step.revealed === 0 && tutorsOpening(session, context),
-        ...cardLines(step, context.plan),
-        tutorsMove(session, context)?.says,
-      ];
+      return [step.revealed === 0 && tutorsOpening(session, context), ...cardLines(step, context.plan)];
     case 'question': {
       if (step.marked) return [spokenFeedback(feedbackFor(step.question, step.response))];
       const miss = afterMiss(step, session, context);

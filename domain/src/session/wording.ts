@@ -14,6 +14,8 @@ export const PROMPTS = {
   tryAgain: 'Not quite. Try once more.',
 };
 
+export const SHOW_ANSWER = 'Show the answer';
+
 const SKIP_HEADINGS = {
   run: 'You are getting these right. Skip ahead?',
   skillsShown: 'Do you know this lesson already?',
@@ -48,7 +50,7 @@ export function offerWords(step: Offer) {
 export function nudgeWords({ nudge, question, response }: StepOf<'question'>): string | null {
   const words = {
     unfinished: whatIsMissing(question, response),
-    unchanged: 'That is the same answer. Change it, or choose Show the answer.',
+    unchanged: `That is the same answer. Change it, or choose ${SHOW_ANSWER}.`,
     sure: 'Sure? That was quick. Read it once more, then check.',
     tryFirst: 'Try it first. Trying helps you to remember. If you still want a hint, ask again.',
   };

@@ -8,7 +8,7 @@ export const QUICK_REPLIES = {
 export type Request = keyof typeof QUICK_REPLIES | 'answer' | 'thanks' | 'greeting';
 
 const PATTERNS: [Request, RegExp][] = [
-  ['answer', /\b(?:what(?:['’]?s| is)|tell me|give me|show me) the an?s\w+/],
+  ['answer', /\b(?:what(?:['’]?s| is)|tell me|give me|show(?: me)?) the an?s\w+/],
   ['hint', /\b(?:hints?|clue|stuck)\b|^help(?: me)?\W*$/],
   [
     'anotherWay',

@@ -24,7 +24,11 @@ const LARGE_SUMS: Record<string, string> = { k: 'thousand', m: 'million', bn: 'b
 const AMOUNT = String.raw`\d+(?:,\d{3})*(?:\.\d+)?`;
 const unitIn = (units: object) => `(${Object.keys(units).join('|')})(?![A-Za-z])([²³]?)`;
 const MEASURE = new RegExp(`(?:(${AMOUNT}) ?|(?<![\\w'’.]))${unitIn(UNITS)}(?:/${unitIn(PER_UNITS)})?`, 'g');
-const LARGE_SUM = new RegExp(`(£${AMOUNT})(${Object.keys(LARGE_SUMS).join('|')})\\b`, 'gi');
+const LARGE_SUM = new RegExp(`(£${AMOUNT}) ?(${Object.keys(LARGE_SUMS).join('|')})\\b`, 'gi');
+const LARGE_RANGE = new RegExp(
+  `(£${AMOUNT}) to £?(${AMOUNT})(${Object.keys(LARGE_SUMS).join('|')})\\b`,
+  'gi',
+);
 
 const PHONE_NUMBER =
   /\b(?:116 123|85258|0\d{3}(?: \d{3,4}){1,2})\b|(?<=\b(?:call|ring|phone|dial|NHS) )(?:999|111)\b/gi;
@@ -60,10 +64,9 @@ function fraction({ whole, top, bottom }: Fraction) {
 
 /** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
 export function quantitiesInWords(written: string): string {
-  const text = written.replace(
-    LARGE_SUM,
-    (_, sum, size: string) => `${sum} ${LARGE_SUMS[size.toLowerCase()]}`,
-  );
+  const text = written
+    .replace(LARGE_RANGE, '$1$3 to £$2$3')
+    .replace(LARGE_SUM, (_, sum, size: string) => `${sum} ${LARGE_SUMS[size.toLowerCase()]}`);
   // In "C = 12 + 3g", the g is a letter of the formula.
   const spaced = /\b[A-Za-z] [=+]/.test(text) ? text.replace(/(?<=\d)(?=[ghlm]\b(?![²³]))/g, ' × ') : text;
   const measured = spaced

@@ -1,16 +1,9 @@
-import { isNear, parseNumber } from '../questions/number';
+import { isNear } from '../questions/number';
 import { keyWords, shareFound, tellingWords } from '../tutors/keyWords';
+import { withoutLeadIn } from './leadIn';
 import { withDigits } from './numberWords';
 import { speakable } from './speakable';
-
-const LEAD_IN =
-  /^(?:(?:um|er|ok|okay|well|maybe|i think|i choose|i pick|i would say|(?:the|my) answer is|answer|it is|it['’]?s|that['’]?s)[, ]+)+/;
-export const withoutLeadIn = (phrase: string) =>
-  phrase
-    .toLowerCase()
-    .trim()
-    .replace(LEAD_IN, '')
-    .replace(/[.!?]$/, '');
+import { spokenValue } from './spokenNumber';
 
 /** What recognisers write for each place in a list. */
 const PLACES = [
@@ -30,31 +23,6 @@ const PLACES = [
 const JOINING_WORDS = new Set('the one ones option options letter choice number and then is also'.split(' '));
 
 const MOSTLY = 0.75;
-
-const AMOUNT = /^(?:about |around )?(-?£?-?[\d.,]+(?: \d+)?(?:\/\d+)?|\d* ?[¼-¾⅐-⅞])(\D*)$/;
-const UNIT_WORDS = `pounds pence p per cent percent degrees celsius c square squared cubic cubed metres meters m centimetres
-  centimeters cm millimetres mm kilometres km miles mph grams g kilograms kilos kg litres l millilitres ml minutes hours h days`;
-
-/** The number in a phrase that is nothing but a number and what it counts, as a learner would type it. */
-export function spokenNumber(phrase: string, unit = '', prompt = ''): string | null {
-  const text = withDigits(withoutLeadIn(phrase).replace(/^(half|quarter)$/, 'a $1'))
-    .replace(/^(?:to|too)$/, '2')
-    .replace(/^for$/, '4')
-    .replace(
-      /(\d+) pounds? (?:and )?(\d\d?)(?: pence|p)?$/,
-      (_, pounds, pence: string) => `${pounds}.${pence.padStart(2, '0')}`,
-    )
-    .replace(/^(\d+) ?(?:pence|p)$/, (said, pence) =>
-      unit === '£' ? (Number(pence) / 100).toFixed(2) : said,
-    );
-  const [, amount = '', rest = ''] = AMOUNT.exec(text) ?? [];
-  const expected = keyWords(`${UNIT_WORDS} ${unit} ${prompt}`);
-  const isAnswer = parseNumber(amount) !== null && keyWords(rest).every((word) => expected.includes(word));
-  return isAnswer ? amount.replace('£', '') : null;
-}
-
-export const spokenValue = (phrase: string, unit?: string, prompt?: string) =>
-  parseNumber(spokenNumber(phrase, unit, prompt) ?? '');
 
 function byValue(phrase: string, shown: string[]): number[] {
   const valueOf = (text: string) => spokenValue(text) ?? NaN;
@@ -95,10 +63,15 @@ function byWords(phrase: string, shown: string[]): number[] {
 const letters = (text: string) => withDigits(speakable(text)).replace(/[^a-z\d./-]|[./-](?!\d)/g, '');
 const ASKING = /^(?:what|why|how|when|where|who|which|is|are|does|do (?!not)|can|could|should|would)\b/;
 
+export function optionsSaidInFull(phrase: string, shown: string[]): string[] {
+  const said = [phrase, withoutLeadIn(phrase)].map(letters);
+  return shown.filter((text) => said.includes(letters(text)));
+}
+
 /** The options that a phrase names, in the order said: by their words, value, letter or place. */
 export function spokenChoices(phrase: string, shown: string[]): string[] {
   const bare = withoutLeadIn(phrase);
-  const exact = shown.filter((text) => [phrase, bare].some((said) => letters(said) === letters(text)));
+  const exact = optionsSaidInFull(phrase, shown);
   if (exact.length === 1) return exact;
   if (ASKING.test(bare)) return [];
   const places = [byValue, byPlace, byWords]

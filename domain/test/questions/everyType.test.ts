@@ -12,7 +12,8 @@ import { isRight, luckOf, markOf, rightResponse, wrongResponse } from '@stepwell
 import { showQuestion } from '@stepwell/domain/questions/shown';
 import { spokenQuestion } from '@stepwell/domain/questions/spoken';
 import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
-import { howToAnswer, understand } from '@stepwell/domain/voice/understand';
+import { NOTHING_HEARD, readBack, responseIn } from '@stepwell/domain/voice/hearing';
+import { understand } from '@stepwell/domain/voice/understand';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { ask, EXAMPLES } from '../../../test/support/questionExamples';
@@ -99,14 +100,18 @@ describe.each(EXAMPLES)('$type', (question) => {
 
   it('can be answered aloud', () => {
     const script = ALOUD[question.type];
-    const meaning = (Array.isArray(script) ? script : script(shown)).reduce(
-      ({ kind, picked }, phrase) => {
+    const said = (Array.isArray(script) ? script : script(shown)).reduce(
+      ({ kind, hearing }, phrase) => {
         expect(kind).toBe('partial');
-        expect(spokenQuestion(shown) + howToAnswer(shown, picked)).not.toMatch(/undefined|NaN/);
-        return understand(phrase, shown, picked);
+        expect(responseSchema.safeParse(responseIn(hearing)).success).toBe(true);
+        expect(spokenQuestion(shown) + readBack(shown, hearing)).not.toMatch(/undefined|NaN/);
+        return understand(phrase, shown, hearing);
       },
-      { kind: 'partial', picked: [] },
+      { kind: 'partial', hearing: NOTHING_HEARD },
     );
+    if (right.length > 1) expect(said.kind).toBe('partial');
+    const meaning = said.kind === 'partial' ? understand('done', shown, said.hearing) : said;
+    expect(understand('show the answer', shown).kind).toBe('message');
     expect(isRight(question, meaning.response)).toBe(true);
     expect(understand('why does this matter at work', shown).kind).toBe('message');
   });

@@ -1,16 +1,20 @@
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { spokenChoices, spokenNumber } from '@stepwell/domain/voice/spokenAnswer';
-import { howToAnswer, understand } from '@stepwell/domain/voice/understand';
+import { spokenChoices } from '@stepwell/domain/voice/spokenAnswer';
+import { spokenNumber } from '@stepwell/domain/voice/spokenNumber';
+import { heardInBrief, NOTHING_HEARD, readBack, responseIn } from '@stepwell/domain/voice/hearing';
+import { understand } from '@stepwell/domain/voice/understand';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { CHOOSE_ONE, CHOOSE_SEVERAL, MATCH, numberQuestion, ORDER } from '../../../test/support/tutorLesson';
 
 const opened = (question, choices) => ({ ...showQuestion(question, ''), choices });
 const SHELVES = opened(CHOOSE_ONE, ['Beside the salad', 'On the bottom shelf', 'On the top shelf']);
+const afterSaying = (open, ...phrases: string[]) =>
+  phrases.reduce(({ hearing }, phrase) => understand(phrase, open, hearing), { hearing: NOTHING_HEARD });
 
 it.each([
   ['Next.', 'next'],
-  ['OK, carry on please', 'next'],
+  ['OK, carry on please', 'done'],
   ['can you say that again', 'repeat'],
   ['slow down', 'slower'],
   ['I’m stuck', 'hint'],
@@ -46,7 +50,7 @@ it.each([
 });
 
 it.each(['A and B', 'F', 'banana'])('asks again after "%s"', (phrase) => {
-  expect(understand(phrase, SHELVES)).toEqual({ kind: 'partial', picked: [] });
+  expect(understand(phrase, SHELVES)).toEqual({ kind: 'partial', hearing: NOTHING_HEARD });
 });
 
 it.each([
@@ -66,6 +70,31 @@ it.each([
   ['25%', '%', '25'],
   ['twelve square centimetres', 'cm²', '12'],
   ['nine boxes', 'boxes', '9'],
+  ['2:50', 'ml', '250'],
+  ['two fifty', 'ml', '250'],
+  ['to fifty millilitres', 'ml', '250'],
+  ['one oh five', 'g', '105'],
+  ['one two five', '', '125'],
+  ['two point five thousand', '', '2500'],
+  ['2.5 thousand', '', '2500'],
+  ['two and a half thousand pounds', '£', '2500'],
+  ['half a million', '', '500000'],
+  ['two hundred thousand', '', '200000'],
+  ['25k', '£', '25000'],
+  ['1.5 million', 'million', '1.5'],
+  ['12 000', '', '12000'],
+  ['hundred and fifty pounds', '£', '150'],
+  ['thousand', '', '1000'],
+  ['ate', '', '8'],
+  ['ate hundred', '', '800'],
+  ['twenty for', '', '24'],
+  ['won point to metres', 'm', '1.2'],
+  ['three twenty fifths', '', '3/25'],
+  ['one pound fifty', 'p', '150'],
+  ['two litres', 'ml', '2 litres'],
+  ['two fifty', '£', null],
+  ['two to three', '', null],
+  ['for me', '', null],
   ['do I divide by four', '', null],
   ['one moment', '', null],
   ['ten is too many', '', null],
@@ -88,30 +117,70 @@ it('takes a number as an option’s value before its place', () => {
   expect(spokenChoices('minus ten', ['10°C', '−10°C'])).toEqual(['−10°C']);
 });
 
-it('takes several options at once, or across a pause', () => {
+it.each([
+  ['two fifty', '£', '250', '2.50'],
+  ['2:50', '', '250', '2.50'],
+  ['one eighty', 'm', '180', '1.80'],
+  ['twelve ninety nine', '£', '1299', '12.99'],
+  ['2:00', 'ml', '200', '2'],
+])('reads back "%s" (%s), which could be two numbers', (phrase, unit, first, second) => {
+  const open = { ...opened(numberQuestion(9, 'How much is it?'), []), unit };
+  expect(readBack(open, afterSaying(open, phrase).hearing)).toContain(`Do you mean ${first}?`);
+  expect(afterSaying(open, phrase, 'yes')).toEqual({ kind: 'answer', response: [first] });
+  expect(afterSaying(open, phrase, 'no', 'yes')).toEqual({ kind: 'answer', response: [second] });
+  expect(afterSaying(open, phrase, 'no', 'no')).toEqual({ kind: 'partial', hearing: NOTHING_HEARD });
+});
+
+it('waits for "done" before it marks several options, and lets any be taken back', () => {
   const open = opened(CHOOSE_SEVERAL, ['Warmth', 'Light', 'Moisture', 'Salt']);
-  const both = { kind: 'answer', response: ['Warmth', 'Moisture'] };
-  expect(understand('A and C', open)).toEqual(both);
-  expect(understand('warmth', open)).toEqual({ kind: 'partial', picked: ['Warmth'] });
-  expect(understand('see', open, ['Warmth'])).toEqual(both);
+  const shown = (...phrases: string[]) => heardInBrief(open, afterSaying(open, ...phrases).hearing);
+  expect(shown('A and C')).toBe('A, C');
+  expect(shown('warmth', 'see', 'salt')).toBe('A, C, D');
+  expect(shown('A and B and C', 'not B')).toBe('A, C');
+  expect(shown('A and B', 'remove warmth', 'done')).toBe('B');
+  expect(afterSaying(open, 'A and C', 'undo')).toEqual({ kind: 'command', command: 'undo' });
+  expect(afterSaying(open, 'A', 'C', 'D', 'I’m done')).toEqual({
+    kind: 'answer',
+    response: ['Warmth', 'Moisture', 'Salt'],
+  });
+});
+
+it('keeps a part with several right answers open until "done"', () => {
+  const parts = [opened(CHOOSE_SEVERAL, ['Warmth', 'Light', 'Moisture', 'Salt']), SHELVES];
+  const open = { ...SHELVES, type: 'parts', choices: [], parts };
+  expect(afterSaying(open, 'A and C', 'B', 'done', 'B', 'done').response).toEqual([
+    'a:Warmth',
+    'a:Moisture',
+    'a:Light',
+    'b:On the bottom shelf',
+  ]);
 });
 
 it('takes an order as one run of letters', () => {
   const shown = ['Add soap', 'Wet your hands', 'Dry with a towel', 'Rinse well'];
-  expect(understand('BADC', opened(ORDER, shown))).toEqual({
+  expect(afterSaying(opened(ORDER, shown), 'BADC', 'done')).toEqual({
     kind: 'answer',
     response: ['Wet your hands', 'Add soap', 'Rinse well', 'Dry with a towel'],
   });
 });
 
-it('asks for pairs one at a time, and fills in the last', () => {
+it('asks for pairs one at a time, fills in the last, and then takes no more', () => {
   const open = opened(MATCH, ['Salad', 'Raw meat', 'Raw fish']);
-  expect(understand('raw meat', open)).toEqual({ kind: 'partial', picked: ['Raw meat'] });
-  expect(howToAnswer(open, ['Raw meat'])).toContain('Blue');
-  expect(understand('C', open, ['Raw meat'])).toEqual({
-    kind: 'answer',
-    response: ['Raw meat', 'Raw fish', 'Salad'],
-  });
+  expect(readBack(open, afterSaying(open, 'raw meat').hearing)).toMatch(/Raw meat.*Blue/s);
+  expect(responseIn(afterSaying(open, 'raw meat', 'C', 'B').hearing)).toEqual([
+    'Raw meat',
+    'Raw fish',
+    'Salad',
+  ]);
+});
+
+it('takes an option before a button or command with the same name', () => {
+  const open = opened(CHOOSE_ONE, ['Undo', 'Check']);
+  for (const option of open.choices)
+    expect(understand(option, open, NOTHING_HEARD, ['Check'])).toEqual({
+      kind: 'answer',
+      response: [option],
+    });
 });
 
 it('only ever answers with options that are shown', () => {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
 import { bulleted, listOf } from '../../core/wording';
 import { statesNumber } from '../../tutors/statedNumbers';
-import { spokenValue } from '../../voice/spokenAnswer';
+import { spokenValue } from '../../voice/spokenNumber';
 import { shownAs, textOf, unitSchema, written } from '../fields';
 import { questionKind, tallied } from '../kind';
 import { graduate, graduationSchema, labelAt, placeOf } from '../maths/graduation';

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
 import { bulleted } from '../../core/wording';
 import { singlesOut } from '../../tutors/statedTexts';
-import { spokenChoices } from '../../voice/spokenAnswer';
+import { optionsSaidInFull, spokenChoices } from '../../voice/spokenAnswer';
 import {
   orOneLine,
   phrase,
@@ -104,6 +104,8 @@ export const chooseOne = questionKind(
   },
 );
 
+const TAKING_BACK = /^(?:not|remove|undo|untick|take (?:back|out|off|away)) (.+)/i;
+
 export const chooseSeveral = questionKind(
   written('chooseSeveral', {
     options: optionsSchema.refine(
@@ -119,12 +121,17 @@ export const chooseSeveral = questionKind(
     missing: (shown, response) => (pickedCount(shown, response) > 1 ? null : 'Choose two or more answers.'),
     answer: ({ options }) => bulleted(textsOf(options, true)),
     askAloud: (_, soFar) =>
-      soFar.length === 0 ? 'Say all the letters that you choose.' : 'Which others do you choose?',
+      soFar.length === 0
+        ? 'Say all the letters that you choose. Then say “done”.'
+        : 'Which others do you choose?',
     hear({ choices }, said, soFar) {
-      const named = spokenChoices(said, choices);
-      const response = [...new Set([...soFar, ...named])];
-      // At least two options are right, so one alone means that a pause cut the learner short.
-      return named.length === 0 ? null : { response, done: response.length > 1 };
+      const [, unwanted = ''] =
+        (optionsSaidInFull(said, choices).length === 0 && TAKING_BACK.exec(said)) || [];
+      const dropped = spokenChoices(unwanted, choices).filter((text) => soFar.includes(text));
+      const named = dropped.length > 0 ? [] : spokenChoices(said, choices);
+      if (dropped.length + named.length === 0) return null;
+      const response = [...new Set([...soFar, ...named])].filter((text) => !dropped.includes(text));
+      return { response, done: response.length > 1, takesMore: response.length > 1 };
     },
     // Any set of options but none, one or all.
     luck: ({ options }) => 1 / (2 ** options.length - options.length - 2),

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { countOf } from '../../core/wording';
-import { spokenValue, withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
+import { spokenValue } from '../../voice/spokenNumber';
 import { shownAs, written } from '../fields';
 import { questionKind } from '../kind';
 import { faceTime, HALF_DAY, readTime } from '../maths/times';

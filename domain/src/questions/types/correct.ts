@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countOf } from '../../core/wording';
 import { keyWords, shareFound } from '../../tutors/keyWords';
-import { withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
 import { shownAs, written } from '../fields';
 import { questionKind } from '../kind';
 import { asTyped, filledIn, markNamed, splitAtBrackets, withLettersJoined } from './bracketed';

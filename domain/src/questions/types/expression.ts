@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { listOf } from '../../core/wording';
 import { withDigits } from '../../voice/numberWords';
-import { withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
 import { shownAs, written } from '../fields';
 import { questionKind } from '../kind';
 import { HAS_FORM, isEquivalent, isInequality } from '../maths/algebra';

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
 import { singlesOut } from '../../tutors/statedTexts';
-import { spokenChoices, withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
+import { spokenChoices } from '../../voice/spokenAnswer';
 import { shownAs, textOf, written } from '../fields';
 import { questionKind, tallied } from '../kind';
 import { lettered } from '../letters';

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 import { z } from 'zod';
 import { keyWords, shareFound } from '../../tutors/keyWords';
 import { statesNumber } from '../../tutors/statedNumbers';
-import { spokenNumber } from '../../voice/spokenAnswer';
+import { spokenNumber } from '../../voice/spokenNumber';
 import { mistakesOf, shownAs, unitSchema, written, type Response, type ShownBase } from '../fields';
 import { questionKind, slipped } from '../kind';
 import { asFraction, isNear, readAmount, type Amount } from '../number';

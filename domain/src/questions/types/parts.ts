@@ -77,9 +77,9 @@ function markParts(parts: Part[], response: Response): Marking[] {
 const problemWith = ({ parts }: Shown, response: Response) =>
   parts.map((part, place) => rulesFor(part).missing(part, partOf(response, place)));
 
-/** The first part that is still to be answered aloud. */
-function openPart(shown: Shown, soFar: Response) {
-  const place = problemWith(shown, soFar).findIndex(Boolean);
+/** The first part that is still to be answered aloud, or the one before it while that takes more. */
+function openPart(shown: Shown, soFar: Response, takesMore = false) {
+  const place = [...problemWith(shown, soFar), true].findIndex(Boolean) - Number(takesMore);
   return { place, part: shown.parts[place], own: partOf(soFar, place) };
 }
 
@@ -137,11 +137,12 @@ export const parts = questionKind(schema, shownSchema, {
       own.length > 0 ? [] : [`Part ${letterOf(place)}:`, part.prompt, ...spokenBy(rulesFor(part), part)];
     return [...asked, rulesFor(part).askAloud(part, own)].join('\n');
   },
-  hear(shown, said, soFar) {
-    const { place, part, own } = openPart(shown, soFar);
+  hear(shown, said, soFar, takesMore) {
+    const { place, part, own } = openPart(shown, soFar, takesMore);
     const heard = part && rulesFor(part).hear(part, said, own);
     if (!heard) return null;
     return {
+      ...heard,
       response: withPart(shown, soFar, place, heard.response),
       done: heard.done && place === shown.parts.length - 1,
     };

@@ -3,7 +3,7 @@ import { hasRepeats } from '../../core/lists';
 import { countOf, listOf } from '../../core/wording';
 import { quotesMaths } from '../../tutors/statedTexts';
 import { withDigits } from '../../voice/numberWords';
-import { withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
 import { shownAs, textOf, written } from '../fields';
 import { questionKind, tallied } from '../kind';
 import { evaluate } from '../maths/evaluate';

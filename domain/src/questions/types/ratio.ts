@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 import { z } from 'zod';
 import { withDigits } from '../../voice/numberWords';
-import { withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
 import { shownAs, written } from '../fields';
 import { questionKind } from '../kind';
 import { asFraction, parseNumber, plainDigits } from '../number';

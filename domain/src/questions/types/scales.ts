@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { countOf, listOf } from '../../core/wording';
 import { quotesMaths } from '../../tutors/statedTexts';
 import { withDigits } from '../../voice/numberWords';
-import { spokenValue, withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
+import { spokenValue } from '../../voice/spokenNumber';
 import { amountSchema, mistakesOf, shownAs, written, type Response, type ShownBase } from '../fields';
 import { questionKind } from '../kind';
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { countOf } from '../../core/wording';
 import { statesNumber } from '../../tutors/statedNumbers';
-import { spokenValue } from '../../voice/spokenAnswer';
+import { spokenValue } from '../../voice/spokenNumber';
 import { amountSchema, mistakesOf, shownAs, unitSchema, written, type Response } from '../fields';
 import { questionKind, slipped } from '../kind';
 import { isWhole } from '../maths/graduation';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { durationOf } from '../../core/wording';
-import { withoutLeadIn } from '../../voice/spokenAnswer';
+import { withoutLeadIn } from '../../voice/leadIn';
 import { shownAs, written } from '../fields';
 import { questionKind } from '../kind';
 import { faceTime, HALF_DAY, readDuration, readTime, timeInWords, type Time } from '../maths/times';

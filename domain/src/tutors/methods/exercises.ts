@@ -1,6 +1,7 @@
 import { numbered } from '../../core/wording';
 import { answerOf, feedbackFor } from '../../questions/feedback';
-import { spokenChoices, spokenNumber } from '../../voice/spokenAnswer';
+import { spokenChoices } from '../../voice/spokenAnswer';
+import { spokenNumber } from '../../voice/spokenNumber';
 import { paragraphs, saying, withButtons, type Move } from '../move';
 import { wordsIn } from '../reading/terms';
 import { mixed, type Sum } from './material';

@@ -4,6 +4,7 @@ import { TARGET } from '../../theme/metrics';
 import { looksTheSame } from './looksTheSame';
 import { onePress } from './onePress';
 import { PressSurface } from './PressSurface';
+import { useSayable } from './sayable';
 
 interface TouchableProps extends Pick<
   AccessibilityProps,
@@ -26,7 +27,8 @@ interface TouchableProps extends Pick<
 export function Touchable({ onPress, ...look }: TouchableProps) {
   const latest = useRef(onPress);
   useInsertionEffect(() => void (latest.current = onPress));
-  const pressLatest = useCallback(() => latest.current(), []);
+  const pressLatest = useCallback(() => void latest.current(), []);
+  useSayable(look.disabled ? null : look.label, pressLatest);
   return <SteadyControl {...look} onPress={pressLatest} />;
 }
 

@@ -5,7 +5,7 @@ import { conceptIn } from '@stepwell/domain/session/context';
 import { afterMiss } from '@stepwell/domain/session/speech';
 import { rightInARow } from '@stepwell/domain/session/position';
 import type { Purpose, StepOf } from '@stepwell/domain/session/state';
-import { nudgeWords, PROMPTS } from '@stepwell/domain/session/wording';
+import { nudgeWords, PROMPTS, SHOW_ANSWER } from '@stepwell/domain/session/wording';
 import { afterRightAnswer } from '@stepwell/domain/tutors/method';
 import { useEffect, useState } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
@@ -14,6 +14,7 @@ import { Announced } from '../kit/Announced';
 import { Button } from '../kit/Button';
 import { Row, Stack } from '../kit/Layout';
 import { Notice } from '../kit/Notice';
+import { SayableButtons } from '../kit/sayable';
 import { Tag } from '../kit/Tag';
 import { QuestionView } from '../questions/QuestionView';
 import type { Mood } from '../tutors/portraits/face';
@@ -127,17 +128,20 @@ export function QuestionStep(props: QuestionStepProps) {
         {isFromEarlier && <Tag label={conceptIn(context, question.conceptId)?.label ?? ''} />}
         {plan.noTimePressure && <Tag icon="cafe" hue="good" label="Take your time" />}
       </Row>
-      <QuestionView
-        question={question}
-        seed={session.id}
-        response={response}
-        revealed={marked}
-        scaffold={plan.visualNumbers || step.guided}
-        calculator={plan.calculator || needsCalculator(question)}
-        onChange={(changed) => dispatch({ type: 'respond', response: changed })}
-        onSubmit={() => dispatch({ type: 'next' })}
-        FeedbackFrame={InView}
-      />
+      {/* Each type hears its own answers, so "seven" is not a press of the 7 key. */}
+      <SayableButtons value={null}>
+        <QuestionView
+          question={question}
+          seed={session.id}
+          response={response}
+          revealed={marked}
+          scaffold={plan.visualNumbers || step.guided}
+          calculator={plan.calculator || needsCalculator(question)}
+          onChange={(changed) => dispatch({ type: 'respond', response: changed })}
+          onSubmit={() => dispatch({ type: 'next' })}
+          FeedbackFrame={InView}
+        />
+      </SayableButtons>
       {!marked && <Help step={step} miss={miss} />}
       {earnsStar && (
         <Row wrap gap="sm">
@@ -147,7 +151,7 @@ export function QuestionStep(props: QuestionStepProps) {
       )}
       <TutorCorner {...props} {...tutorsLine(props, isRight, miss)} />
       {canGiveUp(step) && (
-        <Button kind="quiet" label="Show the answer" onPress={() => dispatch({ type: 'giveUp' })} />
+        <Button kind="quiet" label={SHOW_ANSWER} onPress={() => dispatch({ type: 'giveUp' })} />
       )}
     </Stack>
   );

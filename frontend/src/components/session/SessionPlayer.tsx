@@ -6,7 +6,7 @@ import type { Course } from '@stepwell/domain/session/context';
 import { isTeaching } from '@stepwell/domain/session/position';
 import { stageOf, type Session, type Step } from '@stepwell/domain/session/state';
 import { directionsFor } from '@stepwell/domain/session/wording';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { SavedSession } from '../../hooks/session/useSavedSession';
 import { useSession } from '../../hooks/session/useSession';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd';
@@ -15,6 +15,7 @@ import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { Row, Stack } from '../kit/Layout';
+import { SayableButtons } from '../kit/sayable';
 import { TutorOfflineBanner } from '../tutors/TutorOfflineBanner';
 import { TutorThread } from '../tutors/TutorThread';
 import { ReadAloud } from '../voice/ReadAloud';
@@ -67,6 +68,8 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
     handsFree.start();
   }
 
+  // Not the header, since "back" can be an answer and must not end the session.
+  const sayable = (part: ReactNode) => <SayableButtons value={handsFree.buttons}>{part}</SayableButtons>;
   const footer = isBetween ? (
     stage &&
     hasEarned(session) && <Button kind="secondary" label="Finish here" onPress={() => setStopping(true)} />
@@ -98,7 +101,7 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
         middle={<SessionProgress session={session} />}
         action={controls}
         pinned={<TutorOfflineBanner />}
-        footer={footer}
+        footer={footer && sayable(footer)}
       >
         {isBetween ? (
           <>
@@ -106,30 +109,33 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
             <Preparing {...live} source={stage ? awaited : { data: undefined, error, refetch: finish }} />
           </>
         ) : (
-          <Steps {...live} livePathway={livePathway} beingRead={beingRead} underCard={chat.underCard?.says}>
-            {teaches && (
-              <TutorThread
-                chat={chat}
-                from={session.stepStartedAt}
-                ReplyFrame={InView}
-                suggests={!!composing}
-              />
-            )}
-            <Stack gap="none" style={{ marginTop: 'auto' }}>
-              <Row wrap gap="sm">
-                {!handsFree.on && <Chip icon="headset" label="Hands-free" onPress={goHandsFree} />}
-                {lookBack && (chat.isAsking || !teaches) && (
-                  <Chip icon="arrow-undo-outline" label="Previous card" onPress={lookBack} />
-                )}
-              </Row>
-              {teaches && <Provenance {...live} />}
-            </Stack>
-          </Steps>
+          sayable(
+            <Steps {...live} livePathway={livePathway} beingRead={beingRead} underCard={chat.underCard?.says}>
+              {teaches && (
+                <TutorThread
+                  chat={chat}
+                  from={session.stepStartedAt}
+                  ReplyFrame={InView}
+                  suggests={!!composing}
+                />
+              )}
+              <Stack gap="none" style={{ marginTop: 'auto' }}>
+                <Row wrap gap="sm">
+                  {!handsFree.on && <Chip icon="headset" label="Hands-free" onPress={goHandsFree} />}
+                  {lookBack && (chat.isAsking || !teaches) && (
+                    <Chip icon="arrow-undo-outline" label="Previous card" onPress={lookBack} />
+                  )}
+                </Row>
+                {teaches && <Provenance {...live} />}
+              </Stack>
+            </Steps>,
+          )
         )}
       </Feed>
-      {lookingBack && (
-        <EarlierCards cards={lookingBack} plan={context.plan} onClose={() => setLookingBack(undefined)} />
-      )}
+      {lookingBack &&
+        sayable(
+          <EarlierCards cards={lookingBack} plan={context.plan} onClose={() => setLookingBack(undefined)} />,
+        )}
       {stopping && (
         <ConfirmSheet
           title="Stop here?"

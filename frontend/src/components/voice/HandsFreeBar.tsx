@@ -2,6 +2,7 @@ import type { HandsFree } from '../../hooks/voice/useHandsFree';
 import type { HueName } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
+import { Chip } from '../kit/Chip';
 import { Icon } from '../kit/Icon';
 import { IconButton } from '../kit/IconButton';
 import { Row, Stack } from '../kit/Layout';
@@ -20,17 +21,25 @@ function describe({
   speaking,
   heard,
   asksQuestion,
+  canCheck,
+  unsure,
 }: HandsFree['view']): [string, string, HueName] {
   if (mode === 'failed') return ['Stepwell could not hear', 'Tap to try again', 'amber'];
   if (mode !== 'running') return ['Paused', 'Tap to carry on', 'neutral'];
   if (speaking) return [`${chat.tutor.name} is speaking`, 'Tap to interrupt', 'accent'];
   if (chat.thinking) return ['One moment', 'The reply is on its way', 'accent'];
-  const words = asksQuestion ? 'Answer, or say hint' : 'Say next, repeat or help';
+  if (unsure) return [`Do you mean ${unsure}?`, 'Say yes or no', 'good'];
+  const toAnswer = canCheck ? 'Say done, or undo' : 'Answer, or say hint';
+  const words = asksQuestion ? toAnswer : 'Say next, repeat or help';
   return ['Listening', heard ? `“${heard}”` : words, 'good'];
 }
 
 /** Takes the place of the message box while a session runs by voice. */
-export function HandsFreeBar({ handsFree: { view, start, stop, interrupt } }: { handsFree: HandsFree }) {
+export function HandsFreeBar({
+  handsFree: { view, start, stop, interrupt, undo },
+}: {
+  handsFree: HandsFree;
+}) {
   const { colours, cramped } = useTheme();
   const { chat, mode } = view;
   const close = <IconButton label="Stop hands-free" icon="close" hue="neutral" onPress={stop} />;
@@ -55,6 +64,12 @@ export function HandsFreeBar({ handsFree: { view, start, stop, interrupt } }: { 
   return (
     <Stack gap="sm">
       {!view.hasVoice && <Notice kind="warning" icon="volume-mute" message={NO_VOICE} />}
+      {running && view.soFar !== '' && (
+        <Row gap="sm" justify="space-between">
+          <Text variant="label" aria-live="polite">{`Heard: ${view.soFar}`}</Text>
+          <Chip icon="arrow-undo-outline" label="Undo" onPress={undo} />
+        </Row>
+      )}
       <Row gap="sm">
         <Touchable
           label={`${title}. ${detail}`}

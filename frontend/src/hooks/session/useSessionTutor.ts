@@ -5,6 +5,7 @@ import { usualTutorOf } from '@stepwell/domain/session/machine';
 import { speechOf } from '@stepwell/domain/session/speech';
 import { isOffer } from '@stepwell/domain/session/state';
 import { situationIn } from '@stepwell/domain/session/tutoring';
+import { offerWords } from '@stepwell/domain/session/wording';
 import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { sentencesOf } from '@stepwell/domain/voice/speakable';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
@@ -47,14 +48,17 @@ export function useSessionTutor({ session, context, dispatch }: LiveSession, liv
   });
 
   const speech = speechOf(session, context);
-  const open = asking && !asking.marked ? asking.question : null;
+  const open = asking && !asking.marked ? asking : null;
   const handsFree = useHandsFree({
     chat,
     step: { key: speech.key, speech: speech.latest },
-    question: open && showQuestion(open, session.id),
-    onNext: () => dispatch({ type: 'next' }),
-    onDecline: isOffer(step) ? () => dispatch({ type: 'decline' }) : undefined,
-    onAnswer: (response) => dispatch({ type: 'respond', response }, { type: 'next' }),
+    open: open && {
+      key: `${session.place}/${session.past.length}/${open.missed !== null}`,
+      question: showQuestion(open.question, session.id),
+      response: open.response,
+    },
+    offer: isOffer(step) ? offerWords(step) : null,
+    dispatch,
   });
 
   const [played, onSentence] = useState<number | null>(null);
@@ -62,5 +66,5 @@ export function useSessionTutor({ session, context, dispatch }: LiveSession, liv
     ? sentencesOf(speech.latest)[handsFree.sentence ?? -1]
     : sentencesOf(speech.whole)[played ?? -1];
   const playing = { text: speech.whole, voice: chat.tutor.voice, autoplay: !handsFree.on, onSentence };
-  return { chat, handsFree, playing, beingRead };
+  return { chat: { ...chat, send: handsFree.send }, handsFree, playing, beingRead };
 }

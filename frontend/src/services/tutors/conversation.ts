@@ -11,7 +11,7 @@ import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { helpFor } from '@stepwell/domain/tutors/helpFor';
 import { SUPPORT_REPLY } from '@stepwell/domain/tutors/helplines';
 import type { Said, Situation } from '@stepwell/domain/tutors/moment';
-import type { Move } from '@stepwell/domain/tutors/move';
+import { paragraphs, type Move } from '@stepwell/domain/tutors/move';
 import type { CourseNotes } from '@stepwell/domain/tutors/notes/courseNotes';
 import { buttonsOf } from '@stepwell/domain/tutors/replies/offers';
 import { scriptedReply } from '@stepwell/domain/tutors/scriptedReply';
@@ -21,6 +21,7 @@ import {
   MAX_SENT_TOPICS,
   tutorReply,
 } from '@stepwell/domain/tutors/tutorReply';
+import { sayOneOf } from '@stepwell/domain/voice/commands';
 import { observable } from '../observable';
 import type { Server } from '../services';
 
@@ -172,7 +173,7 @@ export function openConversation(
     }
     const turns = [...state.get().turns, ...exchange(outcome)].slice(-MAX_LOGGED_MESSAGES);
     change({ turns, thinking: null, notice: outcome.notice ?? null });
-    return outcome.text;
+    return paragraphs(outcome.text, spoken && sayOneOf(outcome.move?.choices));
   }
 
   return { state, typed, send };
