@@ -22,6 +22,7 @@ export const goalLinkSchema = goalKeySchema.extend({
   courseReady: z.boolean(),
   /** Its course teaches only part of it. */
   coversPart: z.boolean().optional(),
+  courseSlug: idSchema.optional(),
 });
 export type GoalLink = z.infer<typeof goalLinkSchema>;
 

@@ -38,17 +38,22 @@ export function courseGoalDetail(listing: CourseListing): QualificationDetail {
 /** The goal that stands for a course: a qualification in `offered` that it wholly covers, or else the course itself. */
 export function leadGoal(listing: CourseListing, offered: readonly GoalLink[]): GoalLink {
   const covered = offered.find((goal) => courseServing([listing], goal)?.coverage.covers === 'all');
-  return covered ?? courseGoalLink(listing);
+  return { ...(covered ?? courseGoalLink(listing)), courseSlug: listing.slug };
 }
 
 /** What may be said of a goal's lessons today. Until courses are listed, what the import stored stands. */
 export function courseClaim(
   listings: readonly CourseListing[],
   goal: ServedGoal,
-): Partial<Pick<GoalLink, 'courseReady' | 'coversPart'>> {
+): Partial<Pick<GoalLink, 'courseReady' | 'coversPart' | 'courseSlug'>> {
   if (listings.length === 0) return {};
-  const covers = courseServing(listings, goal)?.coverage.covers;
-  return { courseReady: covers !== undefined, ...(covers === 'part' && { coversPart: true }) };
+  const served = courseServing(listings, goal);
+  if (!served) return { courseReady: false };
+  return {
+    courseReady: true,
+    courseSlug: served.listing.slug,
+    ...(served.coverage.covers === 'part' && { coversPart: true }),
+  };
 }
 
 /** An import by 1.0.0 put a course's concepts first, and kept only a job's own skills, as optional ones. */

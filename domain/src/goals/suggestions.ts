@@ -10,7 +10,7 @@ const RECENT_SEARCHES_KEPT = 5;
 export type ListedGoal = Omit<GoalLink, 'sector'> & { sector: Sector | null };
 
 export function goalOfResult(
-  { id, title, kind, level, sector, courseReady, coversPart }: SearchResult,
+  { id, title, kind, level, sector, courseReady, coversPart, courseSlug }: SearchResult,
   tab: SearchTab,
 ): ListedGoal {
   return {
@@ -22,6 +22,7 @@ export function goalOfResult(
     sector,
     courseReady,
     coversPart,
+    courseSlug,
   };
 }
 

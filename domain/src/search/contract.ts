@@ -56,6 +56,7 @@ const searchResultSchema = z.object({
   availability: availabilitySchema,
   courseReady: z.boolean(),
   coversPart: z.boolean().optional(),
+  courseSlug: idSchema.optional(),
 });
 export type SearchResult = z.infer<typeof searchResultSchema>;
 

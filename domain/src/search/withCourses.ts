@@ -34,7 +34,7 @@ export function namesCourse(
     );
 }
 
-function resultFor({ goalRef, title, kind, level, sector }: GoalLink): SearchResult {
+function resultFor({ goalRef, title, kind, level, sector, courseSlug }: GoalLink): SearchResult {
   const unknown = { guidedHours: null, awardingBodyCount: 0 };
   return {
     id: goalRef,
@@ -45,6 +45,7 @@ function resultFor({ goalRef, title, kind, level, sector }: GoalLink): SearchRes
     sector,
     availability: 'open',
     courseReady: true,
+    courseSlug,
     ...unknown,
   };
 }

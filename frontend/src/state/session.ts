@@ -25,7 +25,13 @@ interface Session {
 const initialState: Session = {
   user: null,
   newcomer: null,
-  adjustments: { readableText: false, creamPage: false, audioFirst: false, explicitInstructions: false },
+  adjustments: {
+    readableText: false,
+    creamPage: false,
+    audioFirst: false,
+    explicitInstructions: false,
+    oneThingOnScreen: false,
+  },
   welcomeChoices: {},
   displayChoices: {},
   chosenPathwayId: null,

@@ -8,6 +8,7 @@ export interface ScreenAdjustments {
   creamPage: boolean;
   audioFirst: boolean;
   explicitInstructions: boolean;
+  oneThingOnScreen: boolean;
 }
 
 export interface Theme extends ScreenAdjustments {

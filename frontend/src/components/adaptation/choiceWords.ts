@@ -20,7 +20,7 @@ export const CHOICE_WORDS: Record<ChoiceKey, Words> = {
     'phone-portrait',
     'blue',
     'One thing on screen',
-    'Each part goes away when you finish it.',
+    'Each part goes away when you finish it. Decoration is hidden.',
   ),
   variedTasks: words('shuffle', 'purple', 'Varied tasks', 'You never get three of one kind in a row.'),
   smallRewards: words('star', 'amber', 'Small rewards', 'You are rewarded during a session.'),

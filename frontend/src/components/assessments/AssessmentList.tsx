@@ -11,9 +11,11 @@ import { ListCard } from '../kit/Card';
 import { FoldingRow } from '../kit/FoldingRow';
 import { ListRow } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
+import { PieceBar } from '../kit/ProgressBar';
 import { Section } from '../kit/Section';
 import { hueOfModule } from '../pathways/moduleLooks';
 import { AssessmentRow } from './AssessmentRow';
+import { Rosette } from './Rosette';
 
 /** Every assessment, folded under its module. */
 export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
@@ -43,6 +45,7 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
             const { passed, selfMarked } = countPasses(
               assessments.map((one) => progress.assessments[one.id]),
             );
+            const hue = hueOfModule(livePathway, id);
             const toPass = assessments.filter(isNeeded).length;
             return (
               <ListCard key={id}>
@@ -55,11 +58,18 @@ export function AssessmentList({ livePathway }: { livePathway: LivePathway }) {
                       toPass > 0 && `${toPass} needed to finish`,
                     ) || 'Optional'
                   }
-                  icon={toPass === 0 && passed > 0 ? 'checkmark-circle' : 'ribbon'}
-                  hue={hueOfModule(livePathway, id)}
+                  leading={<Rosette hue={hue} won={toPass === 0 && passed > 0} />}
                   open={id === openId}
                   onChange={(open) => setOpenId(open ? id : null)}
-                />
+                >
+                  <PieceBar
+                    label={`Assessments passed in ${title}`}
+                    hue={hue}
+                    share={passed / assessments.length}
+                    done={passed}
+                    of={assessments.length}
+                  />
+                </FoldingRow>
                 {(id === openId ? assessments : []).map((assessment) => (
                   <AssessmentRow
                     key={assessment.id}

@@ -5,9 +5,12 @@ import { useSessionAction } from '../../hooks/pathways/useSessionAction';
 import { calculatorRule, mockTitle } from '../exams/examWords';
 import { Button } from '../kit/Button';
 import { HeroCard } from '../kit/Card';
-import { Stack } from '../kit/Layout';
+import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { describeSession } from '../pathways/sessionLooks';
+import { Thumbnail } from '../pictures/Picture';
+import { PictureCard } from '../pictures/PictureCard';
+import { pictureOfPathway } from '../pictures/pictureOf';
 
 export function NextStep({ livePathway }: { livePathway: LivePathway }) {
   const actionFor = useSessionAction(livePathway.pathway.id);
@@ -21,21 +24,33 @@ export function NextStep({ livePathway }: { livePathway: LivePathway }) {
           detail: factLine(countOf(step.minutes, 'minute'), calculatorRule(step.part)),
         }
       : describeSession(step);
-  return (
-    <HeroCard>
-      <Stack gap="xs">
-        <Text variant="small" tone="onFill">
-          Next · {detail}
-        </Text>
-        <Text variant="heading" tone="onFill" level={2}>
-          {title}
-        </Text>
-      </Stack>
+  const picture = pictureOfPathway(livePathway);
+  const body = (
+    <>
+      <Row>
+        <Stack grow gap="xs">
+          <Text variant="small" tone="onFill">
+            Next · {detail}
+          </Text>
+          <Text variant="heading" tone="onFill" level={2}>
+            {title}
+          </Text>
+        </Stack>
+        {exam && <Thumbnail name={picture} size={64} />}
+      </Row>
       <Button
         kind="onHero"
         {...actionFor(step)}
         {...(step.kind === 'assessment' && { label: 'Open next assessment' })}
       />
-    </HeroCard>
+    </>
+  );
+  // Under an exam's gauge, a banner would push the button off the screen.
+  return exam ? (
+    <HeroCard>{body}</HeroCard>
+  ) : (
+    <PictureCard hero name={picture}>
+      {body}
+    </PictureCard>
   );
 }

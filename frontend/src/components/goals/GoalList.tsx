@@ -4,6 +4,8 @@ import type { ListedGoal } from '@stepwell/domain/goals/suggestions';
 import { useGo } from '../../navigation/useGo';
 import { ListRow } from '../kit/ListRow';
 import { Section } from '../kit/Section';
+import { Thumbnail } from '../pictures/Picture';
+import { pictureOf } from '../pictures/pictureOf';
 import { claimInWords, CourseTag } from './CourseTag';
 import { spokenLine } from './goalWords';
 import { sectorLook } from './sectorLooks';
@@ -28,6 +30,9 @@ export function GoalList({ title, goals, first, onPick }: GoalListProps) {
           <ListRow
             key={`${goalType}/${goalRef}`}
             {...sectorLook(goal.sector)}
+            leading={
+              goal.courseSlug && <Thumbnail name={pictureOf(goal.sector, goal.courseSlug)} size={44} />
+            }
             title={goal.title}
             detail={detail}
             label={spokenLine(goal.title, detail, claimInWords(goal))}

@@ -1,5 +1,5 @@
 import { clamp } from '@stepwell/domain/core/numbers';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { HueName } from '../../theme/colours';
 import { radius } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -33,3 +33,28 @@ export function ProgressBar({ hue = 'accent', ...progress }: ProgressProps) {
     </View>
   );
 }
+
+const MOST_PIECES = 30;
+
+/** A bar with one piece for each thing that it counts. */
+export function PieceBar({
+  done,
+  of,
+  hue = 'accent',
+  ...progress
+}: ProgressProps & { done: number; of: number }) {
+  const { ink } = useTheme().colours.hues[hue];
+  if (of > MOST_PIECES) return <ProgressBar hue={hue} {...progress} />;
+  return (
+    <View {...progressRole(progress)} style={styles.pieces}>
+      {Array.from({ length: Math.max(1, of) }, (_, place) => (
+        <View key={place} style={[styles.piece, { backgroundColor: place < done ? ink : `${ink}38` }]} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pieces: { flexDirection: 'row', gap: 3 },
+  piece: { flex: 1, height: 8, borderRadius: radius.round },
+});

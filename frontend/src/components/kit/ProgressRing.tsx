@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { progressRole, type ProgressProps } from './ProgressBar';
 import { Text } from './Text';
@@ -7,13 +7,14 @@ import { Text } from './Text';
 const RING = { cx: 50, cy: 50, r: 44, fill: 'none', strokeWidth: 10 };
 const ROUND = 2 * Math.PI * RING.r;
 
-/** A ring with a short figure in the middle, such as "4/12". It grows with the text. */
+/** A ring with a short figure in the middle, such as "4/12". It grows with the text. `mark` is a share to reach. */
 export function ProgressRing({
   figure,
   size = 88,
+  mark,
   hue = 'good',
   ...progress
-}: ProgressProps & { figure: string; size?: number }) {
+}: ProgressProps & { figure: string; size?: number; mark?: number }) {
   const { colours, textScale } = useTheme();
   const side = size * (1 + (textScale - 1) * 0.8);
   return (
@@ -30,6 +31,14 @@ export function ProgressRing({
             strokeLinecap="round"
             strokeDasharray={`${ROUND * progress.share} ${ROUND}`}
             transform="rotate(-90 50 50)"
+          />
+        )}
+        {mark !== undefined && (
+          <Path
+            d="M50 0v13"
+            stroke={colours.text}
+            strokeWidth={3}
+            transform={`rotate(${360 * mark} 50 50)`}
           />
         )}
       </Svg>

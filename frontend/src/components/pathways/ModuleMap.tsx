@@ -3,17 +3,18 @@ import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { countIn, type MappedModule } from '@stepwell/domain/pathways/courseMap';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { space } from '../../theme/metrics';
+import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Card } from '../kit/Card';
 import { FoldingRow } from '../kit/FoldingRow';
-import { IconTile } from '../kit/IconTile';
-import { Row, Stack } from '../kit/Layout';
 import { RowBody } from '../kit/ListRow';
-import { ProgressBar } from '../kit/ProgressBar';
+import { PieceBar } from '../kit/ProgressBar';
+import { PictureCard } from '../pictures/PictureCard';
 import { hueOfModule, shareOfModule } from './moduleLooks';
 import { MARKER_SIZE, ModuleMarker } from './ModuleMarker';
 import { ModuleSteps } from './ModuleSteps';
+
+const LINE = 5;
 
 function describeModule(module: MappedModule): string {
   if (module.status === 'locked') return `Opens after ${listOf(module.waitsFor)}`;
@@ -28,28 +29,44 @@ function Stop({ livePathway, module }: { livePathway: LivePathway; module: Mappe
   const unfolded = chosen ?? module.lessons.some(({ id }) => id === livePathway.segments[0]?.id);
   const hue = hueOfModule(livePathway, module.id);
   const detail = describeModule(module);
+  const { ink, tint } = colours.hues[hue];
+  const lessons = module.lessons.length;
   return (
-    <Row align="stretch">
-      {!cramped && (
-        <Stack gap="xs" align="center" style={{ paddingBottom: space.xs }}>
-          <ModuleMarker status={module.status} hue={hue} />
-          <View
-            style={{
-              flex: 1,
-              width: 4,
-              borderRadius: 2,
-              backgroundColor: module.status === 'done' ? colours.hues[hue].ink : colours.raised,
-            }}
-          />
-        </Stack>
-      )}
-      <Card style={{ flex: 1, padding: 0, gap: 0, marginBottom: space.lg }}>
-        <FoldingRow title={module.title} detail={detail} open={unfolded} onChange={setChosen}>
-          <ProgressBar label={`${module.title} progress`} share={shareOfModule(module)} hue={hue} />
-        </FoldingRow>
+    <>
+      <Card style={{ padding: 0, gap: 0 }}>
+        <View
+          style={{
+            borderRadius: radius.lg - 1,
+            backgroundColor: module.status === 'locked' ? undefined : tint,
+          }}
+        >
+          <FoldingRow
+            leading={!cramped && <ModuleMarker status={module.status} hue={hue} />}
+            title={module.title}
+            detail={detail}
+            open={unfolded}
+            onChange={setChosen}
+          >
+            <PieceBar
+              label={`${module.title} progress`}
+              share={shareOfModule(module)}
+              done={lessons - countIn([module], 'toLearn')}
+              of={lessons}
+              hue={hue}
+            />
+          </FoldingRow>
+        </View>
         {unfolded && <ModuleSteps livePathway={livePathway} module={module} />}
       </Card>
-    </Row>
+      <View
+        style={{
+          width: LINE,
+          height: space.lg,
+          marginLeft: space.lg + (MARKER_SIZE - LINE) / 2,
+          backgroundColor: module.status === 'done' ? ink : colours.raised,
+        }}
+      />
+    </>
   );
 }
 
@@ -60,11 +77,9 @@ export function ModuleMap({ livePathway }: { livePathway: LivePathway }) {
       {livePathway.courseMap.modules.map((module) => (
         <Stop key={module.id} livePathway={livePathway} module={module} />
       ))}
-      <RowBody
-        leading={<IconTile icon="flag" hue="amber" size={MARKER_SIZE} />}
-        title="Your goal"
-        detail={livePathway.pathway.title}
-      />
+      <PictureCard name="summit" height={104}>
+        <RowBody title="Your goal" detail={livePathway.pathway.title} />
+      </PictureCard>
     </View>
   );
 }

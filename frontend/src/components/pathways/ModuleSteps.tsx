@@ -1,86 +1,126 @@
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import type { MappedModule } from '@stepwell/domain/pathways/courseMap';
 import { useGo } from '../../navigation/useGo';
+import { type HueName } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
-import { Icon, type IconName } from '../kit/Icon';
+import { useTheme } from '../../theme/useTheme';
+import { type IconName } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
-import { Text, type Tone } from '../kit/Text';
+import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { TrailMarker, TrailStop } from '../kit/Trail';
+import { TutorPortrait } from '../tutors/TutorPortrait';
 import { assessmentLookOf } from './assessmentLooks';
+import { hueOfModule } from './moduleLooks';
 
-interface StepLook {
+const ROOM = 56;
+/** How far each marker stands from the edge, so that the trail winds. */
+const SWAY = [0, 20, 34, 20];
+
+interface Step {
+  id: string;
+  title: string;
   icon: IconName;
-  tone: Tone;
+  hue: HueName;
   note?: string;
+  isDone?: boolean;
+  isNext?: boolean;
+  disabled: boolean;
+  onPress: () => void;
 }
 
-const LESSON_LOOKS = {
-  done: { icon: 'checkmark-circle', tone: 'good', note: 'Done' },
-  held: { icon: 'checkmark-circle-outline', tone: 'blue', note: 'You have this skill' },
-  toLearn: { icon: 'ellipse-outline', tone: 'quiet' },
-  next: { icon: 'play-circle', tone: 'accent', note: 'Next' },
-} satisfies Record<string, StepLook>;
+const lessonLooks = (hue: HueName) =>
+  ({
+    done: { icon: 'checkmark', hue, note: 'Done', isDone: true },
+    held: { icon: 'checkmark-done', hue: 'blue', note: 'You have this skill', isDone: true },
+    toLearn: { icon: 'book-outline', hue },
+    next: { icon: 'play', hue: 'accent', note: 'Next', isNext: true },
+  }) satisfies Record<string, Partial<Step>>;
 
-function Step({
-  title,
-  icon,
-  tone,
-  note,
-  ...control
-}: StepLook & { title: string; disabled?: boolean; onPress: () => void }) {
+interface StopProps {
+  step: Step;
+  place: number;
+  isLast: boolean;
+  tutorId: LivePathway['pathway']['characterId'];
+}
+
+function Stop({ step, place, isLast, tutorId }: StopProps) {
+  const { title, icon, hue, note, isDone, isNext, disabled, onPress } = step;
+  const { colours, cramped } = useTheme();
+  const { ink, tint } = disabled && !isDone ? { ink: colours.edge, tint: colours.raised } : colours.hues[hue];
+  const swayAt = (at: number) => (cramped ? 0 : (SWAY[at % SWAY.length] ?? 0));
+  const stretch = {
+    from: swayAt(place) + ROOM / 2,
+    to: swayAt(place + 1) + ROOM / 2,
+    top: ROOM / 2,
+    walked: isDone ? ink : undefined,
+  };
   return (
-    <Touchable
-      {...control}
-      label={note ? `${title}. ${note}` : title}
-      style={{ padding: space.sm, borderRadius: radius.md }}
-    >
-      <Row>
-        <Icon name={icon} tone={tone} />
-        <Stack grow gap="none">
-          <Text variant="small">{title}</Text>
-          {note && (
-            <Text variant="caption" tone={tone}>
-              {note}
-            </Text>
-          )}
-        </Stack>
-      </Row>
-    </Touchable>
+    <TrailStop stretch={isLast ? null : stretch} style={{ paddingBottom: space.sm }}>
+      <Touchable
+        {...{ disabled, onPress }}
+        label={note ? `${title}. ${note}` : title}
+        style={{ paddingLeft: swayAt(place), borderRadius: radius.md }}
+      >
+        <Row gap="sm" align="flex-start">
+          <TrailMarker
+            icon={icon}
+            colour={ink}
+            filled={isDone || isNext}
+            halo={isNext ? tint : undefined}
+            room={ROOM}
+          />
+          <Stack grow gap="none" style={{ minHeight: ROOM, justifyContent: 'center' }}>
+            <Text variant={isNext && !cramped ? 'strong' : 'small'}>{title}</Text>
+            {note && (
+              <Text variant="caption" tone={hue}>
+                {note}
+              </Text>
+            )}
+          </Stack>
+          {isNext && !cramped && <TutorPortrait id={tutorId} size={ROOM} />}
+        </Row>
+      </Touchable>
+    </TrailStop>
   );
 }
 
-/** A module's lessons and assessments. Any lesson of an open module can be started, or taken again. */
+/** A module's lessons and assessments, along a trail. Any lesson of an open module can be started, or taken again. */
 export function ModuleSteps({ livePathway, module }: { livePathway: LivePathway; module: MappedModule }) {
   const go = useGo();
-  const pathwayId = livePathway.pathway.id;
+  const { id: pathwayId, characterId } = livePathway.pathway;
   const isDraft = livePathway.status === 'draft';
+  const looks = lessonLooks(hueOfModule(livePathway, module.id));
+  const lessons = module.lessons.map(({ id, title, state }): Step => ({
+    id,
+    title,
+    ...looks[id === livePathway.segments[0]?.id ? 'next' : state],
+    disabled: isDraft || module.status === 'locked',
+    onPress: () => go.to('Session', { pathwayId, lessonId: id }),
+  }));
+  const assessments = module.assessments.map(({ id, title, ...kind }): Step => {
+    const { name, icon, hue } = assessmentLookOf(kind);
+    const { passedOn, selfMarked } = livePathway.progress.assessments[id] ?? {};
+    return {
+      id,
+      title,
+      ...(passedOn
+        ? {
+            icon: 'ribbon',
+            hue: 'good',
+            note: `${name} ${selfMarked ? 'self-marked' : 'passed'}`,
+            isDone: true,
+          }
+        : { icon, hue, note: name }),
+      disabled: isDraft,
+      onPress: () => go.to('Assessment', { pathwayId, assessmentId: id }),
+    };
+  });
   return (
-    <Stack gap="none" style={{ padding: space.sm, paddingTop: 0 }}>
-      {module.lessons.map(({ id, title, state }) => (
-        <Step
-          key={id}
-          title={title}
-          {...LESSON_LOOKS[id === livePathway.segments[0]?.id ? 'next' : state]}
-          disabled={isDraft || module.status === 'locked'}
-          onPress={() => go.to('Session', { pathwayId, lessonId: id })}
-        />
+    <Stack gap="none" style={{ paddingTop: space.md, paddingLeft: space.sm, paddingRight: space.md }}>
+      {[...lessons, ...assessments].map((step, place, { length }) => (
+        <Stop key={step.id} step={step} place={place} isLast={place === length - 1} tutorId={characterId} />
       ))}
-      {module.assessments.map(({ id, title, ...kind }) => {
-        const { name, icon, hue } = assessmentLookOf(kind);
-        const { passedOn, selfMarked } = livePathway.progress.assessments[id] ?? {};
-        const look: StepLook = passedOn
-          ? { icon: 'ribbon', tone: 'good', note: `${name} ${selfMarked ? 'self-marked' : 'passed'}` }
-          : { icon, tone: hue, note: name };
-        return (
-          <Step
-            key={id}
-            title={title}
-            {...look}
-            disabled={isDraft}
-            onPress={() => go.to('Assessment', { pathwayId, assessmentId: id })}
-          />
-        );
-      })}
     </Stack>
   );
 }

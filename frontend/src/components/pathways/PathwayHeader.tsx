@@ -2,11 +2,12 @@ import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useToday } from '../../hooks/app/useToday';
 import { useNextAction } from '../../hooks/pathways/useNextAction';
 import { Button } from '../kit/Button';
-import { Card } from '../kit/Card';
 import { Row, Stack } from '../kit/Layout';
 import { ProgressRing } from '../kit/ProgressRing';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
+import { PictureCard } from '../pictures/PictureCard';
+import { pictureOfPathway } from '../pictures/pictureOf';
 import { LateNotice } from './LateNotice';
 import { describeDeadline, describeStanding } from './pathwayWords';
 
@@ -16,7 +17,7 @@ export function PathwayHeader({ livePathway }: { livePathway: LivePathway }) {
   const { share, lessonsDone, lessonsLeft } = livePathway.courseMap;
   const deadline = describeDeadline(livePathway, today);
   return (
-    <Card>
+    <PictureCard name={pictureOfPathway(livePathway)}>
       <Row stacks gap="lg">
         <ProgressRing label="Lessons done" share={share} figure={`${Math.floor(100 * share)}%`} />
         <Stack gap="xs" style={{ flexShrink: 1 }}>
@@ -31,6 +32,6 @@ export function PathwayHeader({ livePathway }: { livePathway: LivePathway }) {
       {deadline && <Tag hue="amber" icon="calendar" label={deadline} />}
       <LateNotice livePathway={livePathway} />
       <Button {...action} />
-    </Card>
+    </PictureCard>
   );
 }

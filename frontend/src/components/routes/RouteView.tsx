@@ -14,6 +14,7 @@ import { Row, Stack } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { PictureCard } from '../pictures/PictureCard';
 import { NationNotice } from './NationNotice';
 import { describeStep } from './routeLooks';
 import { RouteTrail } from './RouteTrail';
@@ -80,19 +81,21 @@ export function RouteView(mine: MyRoute) {
   const next = arrived ? null : route.nextOutside;
   return (
     <>
-      <Stack gap="none">
-        <Text variant="small" tone="quiet">
-          Your route to
-        </Text>
-        <Row wrap align="baseline" gap="none" style={{ columnGap: 8 }}>
-          <Text variant="display" level={2}>
-            {career.guide.title}
+      <PictureCard name={career.guide.field} icon={career.guide.icon} height={104}>
+        <Stack gap="none">
+          <Text variant="small" tone="quiet">
+            Your route to
           </Text>
-          <Text tone={arrived ? 'good' : 'quiet'}>
-            {arrived ? 'You have this job. Well done.' : arrivalInWords(route.months, today)}
-          </Text>
-        </Row>
-      </Stack>
+          <Row wrap align="baseline" gap="none" style={{ columnGap: 8 }}>
+            <Text variant="display" level={2}>
+              {career.guide.title}
+            </Text>
+            <Text tone={arrived ? 'good' : 'quiet'}>
+              {arrived ? 'You have this job. Well done.' : arrivalInWords(route.months, today)}
+            </Text>
+          </Row>
+        </Stack>
+      </PictureCard>
       <NationNotice framework={career.framework} />
       <RouteTrail career={career} route={route} openId={openId} onOpen={setOpenId} />
       {next && (

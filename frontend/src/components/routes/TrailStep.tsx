@@ -1,48 +1,30 @@
 import type { Milestone } from '@stepwell/domain/routes/route';
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { type ReactNode } from 'react';
 import { ACTIVE_DAY } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
-import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { Chevron } from '../kit/ListRow';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { TrailMarker, TrailStop, type MarkerLook } from '../kit/Trail';
 import { stepLook } from './routeLooks';
 
 const HALO = 64;
 /** How far each marker stands from the edge, so that the trail winds. */
 const SWAY = [0, 26, 0, 30, 4, 24];
-const CENTRED = { alignItems: 'center', justifyContent: 'center', borderRadius: radius.round } as const;
 
 function Marker({ step, current }: { step: Milestone; current: boolean }) {
-  const { page, hues } = useTheme().colours;
+  const { hues } = useTheme().colours;
   const { kind, doneBy } = step;
   const { icon, hue } = stepLook(step);
-  const filled = (fill: string, ink = page) => ({ fill, edge: fill, ink });
-  const ringed = (ink: string) => ({ fill: page, edge: ink, ink });
-  function look() {
-    if (doneBy === 'assumed') return { ...ringed(hues.good.ink), name: 'help' as const };
-    if (doneBy) return { ...filled(hues.good.ink), name: 'checkmark' as const };
-    if (kind === 'job') return { ...filled(ACTIVE_DAY.fill, ACTIVE_DAY.ink), name: icon };
-    return { ...(current ? filled(hues.accent.ink) : ringed(hues[hue].ink)), name: icon };
+  function look(): MarkerLook {
+    if (doneBy === 'assumed') return { icon: 'help', colour: hues.good.ink };
+    if (doneBy) return { icon: 'checkmark', colour: hues.good.ink, filled: true };
+    if (kind === 'job') return { icon, colour: ACTIVE_DAY.fill, ink: ACTIVE_DAY.ink, filled: true };
+    return { icon, colour: hues[current ? 'accent' : hue].ink, filled: current };
   }
-  const { fill, edge, ink, name } = look();
-  const size = current ? 50 : 44;
-  return (
-    <View style={[CENTRED, { width: HALO, height: HALO }, current && { backgroundColor: hues.accent.tint }]}>
-      <View
-        style={[
-          CENTRED,
-          { width: size, height: size, borderWidth: 3, borderColor: edge, backgroundColor: fill },
-        ]}
-      >
-        <Icon name={name} size={current ? 24 : 20} colour={ink} />
-      </View>
-    </View>
-  );
+  return <TrailMarker {...look()} room={HALO} halo={current ? hues.accent.tint : undefined} />;
 }
 
 interface TrailStepProps {
@@ -58,30 +40,17 @@ interface TrailStepProps {
 /** One milestone, and the stretch of trail from it to the next. Large text takes the trail's room. */
 export function TrailStep({ step, place, detail, current, onPress, children }: TrailStepProps) {
   const { colours, cramped } = useTheme();
-  const [height, setHeight] = useState(HALO + space.lg);
+
   const swayAt = (at: number) => (cramped ? 0 : (SWAY[at % SWAY.length] ?? 0));
   const [from, to] = [swayAt(place) + HALO / 2, swayAt(place + 1) + HALO / 2];
+  const walked = step.doneBy ? colours.hues.good.ink : undefined;
   const isLast = step.kind === 'job';
   return (
-    <View
+    <TrailStop
       role="listitem"
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      stretch={isLast || cramped ? null : { from, to, top: HALO / 2, walked }}
       style={{ paddingBottom: isLast ? 0 : space.lg }}
     >
-      {!isLast && !cramped && (
-        <View aria-hidden style={{ position: 'absolute', top: HALO / 2, pointerEvents: 'none' }}>
-          <Svg width={HALO + space.sm} height={height}>
-            <Path
-              d={`M${from} 0C${from} ${height / 2} ${to} ${height / 2} ${to} ${height}`}
-              fill="none"
-              strokeWidth={5}
-              strokeLinecap="round"
-              stroke={step.doneBy ? colours.hues.good.ink : colours.edge}
-              strokeDasharray={step.doneBy ? undefined : '1 10'}
-            />
-          </Svg>
-        </View>
-      )}
       <Touchable
         label={`Step ${place + 1}: ${step.title}. ${detail}`}
         onPress={onPress}
@@ -105,6 +74,6 @@ export function TrailStep({ step, place, detail, current, onPress, children }: T
           {children}
         </Stack>
       )}
-    </View>
+    </TrailStop>
   );
 }

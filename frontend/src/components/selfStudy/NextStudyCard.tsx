@@ -5,11 +5,12 @@ import { comingUp } from '@stepwell/domain/selfStudy/topics';
 import { useNotebook, type Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../kit/Button';
-import { HeroCard } from '../kit/Card';
 import { Row } from '../kit/Layout';
 import { Waiting } from '../kit/Loadable';
 import { Words } from '../pathways/home/TodayCard';
 import { describeDeadline } from '../pathways/pathwayWords';
+import { PictureCard } from '../pictures/PictureCard';
+import { pictureOfPathway } from '../pictures/pictureOf';
 import { SELF_STUDY } from './studyWords';
 
 /** The one thing to do next: cards that are due, a first rating of the topics, or the plan's next topic. */
@@ -49,11 +50,11 @@ export function NextStudyCard({ livePathway }: { livePathway: LivePathway }) {
   const { action, ...words } = nextStudyStep(notebook.data, go);
   const lines = [livePathway.pathway.title, SELF_STUDY, describeDeadline(livePathway, livePathway.today)];
   return (
-    <HeroCard>
+    <PictureCard hero name={pictureOfPathway(livePathway)} height={104}>
       <Row>
         <Words {...words} pathway={livePathway.pathway} detail={lines.filter(Boolean).join('\n')} />
       </Row>
       <Button kind="onHero" {...action} />
-    </HeroCard>
+    </PictureCard>
   );
 }

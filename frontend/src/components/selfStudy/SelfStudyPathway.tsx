@@ -6,7 +6,7 @@ import { useNextAction } from '../../hooks/pathways/useNextAction';
 import { useNotebook, type Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useGo } from '../../navigation/useGo';
 import { Button } from '../kit/Button';
-import { Card, ListCard } from '../kit/Card';
+import { ListCard } from '../kit/Card';
 import { Row, Stack } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { Loadable } from '../kit/Loadable';
@@ -15,6 +15,8 @@ import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { describeDeadline, STATUS_NAMES } from '../pathways/pathwayWords';
+import { PictureCard } from '../pictures/PictureCard';
+import { pictureOfPathway } from '../pictures/pictureOf';
 import { AddEvidenceRow } from './AddEvidenceRow';
 import { LessonsOffer } from './LessonsOffer';
 import { nextStudyStep } from './NextStudyCard';
@@ -32,7 +34,7 @@ function Header({ notebook }: { notebook: Notebook }) {
   const confident = topics.filter(isConfident).length;
   const deadline = describeDeadline(livePathway, today);
   return (
-    <Card>
+    <PictureCard name={pictureOfPathway(livePathway)}>
       <Row stacks gap="lg">
         <ProgressRing
           label="Topics that you rated confident"
@@ -58,7 +60,7 @@ function Header({ notebook }: { notebook: Notebook }) {
         {deadline && <Tag hue="amber" icon="calendar" label={deadline} />}
       </Row>
       <Button {...(status === 'active' ? nextStudyStep(notebook, go).action : whenNotActive)} />
-    </Card>
+    </PictureCard>
   );
 }
 

@@ -8,7 +8,7 @@ const SIDE = 168;
 const SPECKS = 14;
 
 /** A ring of confetti round its child. */
-export function Burst({ colour, children }: { colour?: string; children: ReactNode }) {
+export function Burst({ children }: { children: ReactNode }) {
   const { hues } = useTheme().colours;
   return (
     <Appear
@@ -24,8 +24,8 @@ export function Burst({ colour, children }: { colour?: string; children: ReactNo
       <Svg aria-hidden width={SIDE} height={SIDE} viewBox="-84 -84 168 168" style={{ position: 'absolute' }}>
         {Array.from({ length: SPECKS }, (_, place) => {
           const speck = {
-            fill: colour ?? hues[seriesHue(place)].ink,
-            opacity: colour ? 0.55 : 1,
+            fill: hues[seriesHue(place)].ink,
+
             transform: `rotate(${(360 * place) / SPECKS})`,
           };
           return place % 2 === 0 ? (

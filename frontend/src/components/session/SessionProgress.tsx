@@ -4,29 +4,16 @@ import { stageOf } from '@stepwell/domain/session/state';
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { LiveSession } from '../../hooks/session/useSession';
-import { radius } from '../../theme/metrics';
-import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
-import { progressRole } from '../kit/ProgressBar';
+import { PieceBar } from '../kit/ProgressBar';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 
 const Pieces = memo(function Pieces({ stepNumber, steps, share }: ReturnType<typeof positionOf>) {
-  const { colours } = useTheme();
   return (
-    <Row {...progressRole({ label: 'Progress in this part', share })} style={{ gap: 3, paddingRight: 6 }}>
-      {Array.from({ length: Math.max(1, steps) }, (_, place) => (
-        <View
-          key={place}
-          style={{
-            flex: 1,
-            height: 8,
-            borderRadius: radius.round,
-            backgroundColor: place < stepNumber ? colours.hues.accent.ink : colours.raised,
-          }}
-        />
-      ))}
-    </Row>
+    <View style={{ paddingRight: 6 }}>
+      <PieceBar label="Progress in this part" share={share} done={stepNumber} of={steps} />
+    </View>
   );
 });
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { HueName } from '../../theme/colours';
 import { radius, space } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -17,7 +17,35 @@ export interface StepLook {
   hue: HueName;
 }
 
-/** Every step has the same frame: what kind of step it is, its heading, then its content. */
+function HeadingBand({ label, icon, hue, heading }: StepLook & { heading: string }) {
+  const { colours, cramped } = useTheme();
+  const { ink, tint } = colours.hues[hue];
+  const edge = cramped ? space.md : space.lg;
+  return (
+    <Row
+      style={[
+        styles.band,
+        { marginTop: -edge, marginHorizontal: -edge, paddingHorizontal: edge, backgroundColor: tint },
+      ]}
+    >
+      {!cramped && (
+        <View style={[styles.emblem, { backgroundColor: ink }]}>
+          <Icon name={icon} size={22} colour={colours.page} />
+        </View>
+      )}
+      <Stack grow gap="none">
+        <Text variant="caption" tone={hue}>
+          {label}
+        </Text>
+        <View accessible role="heading" aria-level={2}>
+          <MathsText variant="heading" text={heading} />
+        </View>
+      </Stack>
+    </Row>
+  );
+}
+
+/** Every step has the same frame: what kind of step it is, any heading on a band of colour, then its content. */
 export function StepCard({
   look,
   heading,
@@ -29,14 +57,7 @@ export function StepCard({
 }) {
   return (
     <Card style={{ gap: space.lg, borderRadius: radius.xl }}>
-      <Stack gap="sm">
-        <Tag {...look} />
-        {!!heading && (
-          <View accessible role="heading" aria-level={2} style={{ flexShrink: 1 }}>
-            <MathsText variant="heading" text={heading} />
-          </View>
-        )}
-      </Stack>
+      {heading ? <HeadingBand {...look} heading={heading} /> : <Tag {...look} />}
       {children}
     </Card>
   );
@@ -82,3 +103,18 @@ export function Callout({ label, icon, hue, text }: StepLook & { text: string })
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  band: {
+    paddingVertical: space.md,
+    borderTopLeftRadius: radius.xl - 1,
+    borderTopRightRadius: radius.xl - 1,
+  },
+  emblem: {
+    width: 40,
+    height: 40,
+    borderRadius: radius.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -16,6 +16,7 @@ import { ReadingFrame, SentenceBeingRead } from '../markdown/Markdown';
 import { TutorSays } from '../tutors/TutorSays';
 import { InView, Screenful, Settled } from './Feed';
 import { KeyWords } from './KeyWords';
+import { OpeningScene } from './OpeningScene';
 import { StepHeading } from './SessionProgress';
 import { StepView, StillStep } from './StepView';
 import { TutorCorner } from './TutorCorner';
@@ -48,6 +49,7 @@ export function Steps({ beingRead, underCard, children, ...live }: StepsProps) {
   const opening = tutorsOpening(session, context);
   // Where the instruction scrolls with the page, finished steps would push it out of sight.
   const showsPast = !context.plan.oneThingOnScreen && (isPinned || !explicitInstructions);
+  const opens = !!opening || step.kind === 'agenda';
   const followsLesson = past.length === 0 && stages[place - 1]?.kind === 'lesson';
 
   return (
@@ -74,6 +76,7 @@ export function Steps({ beingRead, underCard, children, ...live }: StepsProps) {
               {followsLesson && !context.plan.smallRewards && (
                 <LessonDone count={session.finishedLessonIds.length} />
               )}
+              {opens && live.livePathway && <OpeningScene livePathway={live.livePathway} />}
               <SentenceBeingRead value={beingRead}>
                 <ReadingFrame value={InView}>
                   {!!opening && <TutorCorner {...live} text={opening} />}

@@ -7,9 +7,10 @@ import { useLearner } from '../../hooks/app/useLearner';
 import { useObservable } from '../../hooks/app/useObservable';
 import { useGo } from '../../navigation/useGo';
 import { seriesHue } from '../../theme/colours';
+import { space } from '../../theme/metrics';
 import { WeekDots } from '../achievements/WeekDots';
 import { Button } from '../kit/Button';
-import { Card, HeroCard, ListCard } from '../kit/Card';
+import { Card, ListCard } from '../kit/Card';
 import { Stack } from '../kit/Layout';
 import { ListRow, RowBody } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
@@ -17,6 +18,7 @@ import { ProgressBar } from '../kit/ProgressBar';
 import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
+import { PictureCard } from '../pictures/PictureCard';
 import { TutorPortrait } from '../tutors/TutorPortrait';
 import { Burst } from './Burst';
 import { LinkDrawing } from './LinkDrawing';
@@ -35,19 +37,29 @@ export function SummaryHero({ summary }: Props) {
   const { wasHard, heading, score, advice, conceptIdsToRevise } = outcomeOf(summary);
   const tutor = <TutorPortrait id={characterId} size={100} mood={wasHard ? 'calm' : 'pleased'} />;
   return (
-    <HeroCard style={!wasHard && { gap: 0, paddingTop: 12 }}>
-      {wasHard ? (
-        <Stack style={{ alignSelf: 'center' }}>{tutor}</Stack>
-      ) : (
-        <Burst colour="#FFFFFF">{tutor}</Burst>
-      )}
-      <Text variant="title" tone="onFill" level={2} centred>
-        {heading}
-      </Text>
-      <Text tone="onFill" centred>
-        {factLine(...facts)}
-        {score && `\n${score}`}
-      </Text>
+    <PictureCard
+      hero
+      name={wasHard ? 'meadow' : 'fair'}
+      height={168}
+      figure={
+        wasHard ? (
+          <Stack align="center" style={{ padding: space.lg }}>
+            {tutor}
+          </Stack>
+        ) : (
+          <Burst>{tutor}</Burst>
+        )
+      }
+    >
+      <Stack gap="none">
+        <Text variant="title" tone="onFill" level={2} centred>
+          {heading}
+        </Text>
+        <Text tone="onFill" centred>
+          {factLine(...facts)}
+          {score && `\n${score}`}
+        </Text>
+      </Stack>
       {advice && (
         <>
           <Text tone="onFill" centred>
@@ -61,7 +73,7 @@ export function SummaryHero({ summary }: Props) {
           />
         </>
       )}
-    </HeroCard>
+    </PictureCard>
   );
 }
 

@@ -1,5 +1,5 @@
 import { typicalPay } from '@stepwell/domain/careers/guide';
-import { CONDITIONS, FIELDS } from '@stepwell/domain/careers/vocabulary';
+import { CONDITIONS } from '@stepwell/domain/careers/vocabulary';
 import { factLine } from '@stepwell/domain/core/wording';
 import { lengthInWords, roughPounds } from '@stepwell/domain/routes/words';
 import type { Suggestion } from '@stepwell/domain/suggestions/jobList';
@@ -11,15 +11,16 @@ import { useGo } from '../../navigation/useGo';
 import { radius, space, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { spokenLine } from '../goals/goalWords';
-import { sectorLook } from '../goals/sectorLooks';
 import { Card } from '../kit/Card';
 import { Icon } from '../kit/Icon';
 import { Row, Stack } from '../kit/Layout';
 import { RowBody } from '../kit/ListRow';
 import { Notice } from '../kit/Notice';
+import { PieceBar } from '../kit/ProgressBar';
 import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { Touchable } from '../kit/Touchable';
+import { Thumbnail } from '../pictures/Picture';
 
 type Fact = ComponentProps<typeof Tag>;
 
@@ -62,12 +63,14 @@ interface JobCardProps {
   suggestion: Suggestion;
   /** Comes before the job's own tags. */
   lead?: Fact;
+  /** How many of the job's skills the learner has. */
+  skillsHeld?: number;
   /** Called before an opinion is saved. */
   onJudge?: () => void;
 }
 
-export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
-  const { id, title, field, icon } = suggestion.job;
+export function JobCard({ suggestion, lead, skillsHeld = 0, onJudge }: JobCardProps) {
+  const { id, title, field, icon, skills } = suggestion.job;
   const go = useGo();
   const { cramped } = useTheme();
   const opinion = useLikes().data?.jobs[id];
@@ -124,8 +127,7 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
       >
         <Stack>
           <RowBody
-            hue={sectorLook(FIELDS[field].sector).hue}
-            icon={icon}
+            leading={<Thumbnail name={field} icon={icon} />}
             title={title}
             detail={payAndTime(suggestion)}
             trailing={!cramped && <View style={{ width: TARGET / 3 }} />}
@@ -133,6 +135,18 @@ export function JobCard({ suggestion, lead, onJudge }: JobCardProps) {
           <Text variant="small">{suggestion.reason}</Text>
         </Stack>
       </Touchable>
+      {skillsHeld > 0 && (
+        <Stack gap="xs" style={{ paddingHorizontal: edge, paddingTop: space.md }}>
+          <Text variant="caption" tone="purple">{`You bring ${skillsHeld} of ${skills.length} skills`}</Text>
+          <PieceBar
+            label="Skills that you bring"
+            hue="purple"
+            share={skillsHeld / skills.length}
+            done={skillsHeld}
+            of={skills.length}
+          />
+        </Stack>
+      )}
       <Row stacks gap="none" align="flex-end">
         <Row wrap grow={!cramped} gap="xs" style={{ paddingLeft: edge, paddingVertical: space.md }}>
           {facts.map((fact) => (

@@ -9,14 +9,18 @@ export function useScreenAdjustments(): void {
   const dispatch = useAppDispatch();
   const saveProfile = useSaveProfile();
   const welcomeChoices = useAppSelector(({ session }) => session.welcomeChoices);
-  const { readableText, creamPage, audioFirst, explicitInstructions } = {
+  const { readableText, creamPage, audioFirst, explicitInstructions, oneThingOnScreen } = {
     ...useTeachingPlan(),
     ...welcomeChoices,
   };
 
   useLayoutEffect(() => {
-    dispatch(sessionChanged({ adjustments: { readableText, creamPage, audioFirst, explicitInstructions } }));
-  }, [dispatch, readableText, creamPage, audioFirst, explicitInstructions]);
+    dispatch(
+      sessionChanged({
+        adjustments: { readableText, creamPage, audioFirst, explicitInstructions, oneThingOnScreen },
+      }),
+    );
+  }, [dispatch, readableText, creamPage, audioFirst, explicitInstructions, oneThingOnScreen]);
 
   useEffect(() => {
     if (Object.keys(welcomeChoices).length === 0) return;

@@ -4,11 +4,13 @@ import type { ReactNode } from 'react';
 import type { AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useProgress } from '../../../hooks/progress/useProgress';
 import { useGo } from '../../../navigation/useGo';
+import { useTheme } from '../../../theme/useTheme';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
-import { IconTile } from '../../kit/IconTile';
-import { Row } from '../../kit/Layout';
+import { Row, Stack } from '../../kit/Layout';
 import { ProgressBar } from '../../kit/ProgressBar';
+import { PictureCard } from '../../pictures/PictureCard';
+import { pictureOfPathway } from '../../pictures/pictureOf';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { StatTiles, type Stat } from '../../kit/StatTiles';
@@ -45,6 +47,7 @@ export function IntroScreen({
 }: IntroScreenProps) {
   const { livePathway, assessment } = context;
   const go = useGo();
+  const { cramped } = useTheme();
   const { name, icon, hue } = assessmentLookOf(assessment);
   const { level, covered, weakIds } = readinessFor(
     livePathway,
@@ -75,13 +78,14 @@ export function IntroScreen({
       back
       footer={footer}
     >
-      <Row stacks gap="lg">
-        <IconTile icon={icon} hue={hue} size={56} />
-        <Text variant="title" level={2}>
-          {assessment.title}
-        </Text>
-      </Row>
-      <Text tone="quiet">{summary}</Text>
+      <PictureCard name={pictureOfPathway(livePathway)} icon={icon} height={104}>
+        <Stack gap="xs">
+          <Text variant={cramped ? 'heading' : 'title'} level={2}>
+            {assessment.title}
+          </Text>
+          <Text tone="quiet">{summary}</Text>
+        </Stack>
+      </PictureCard>
       {stats && <StatTiles stats={stats} />}
       {first}
       <PastAttempts context={context} />

@@ -9,13 +9,13 @@ import { useProgress } from '../../../hooks/progress/useProgress';
 import { NewBadges } from '../../achievements/NewBadges';
 import { Announced } from '../../kit/Announced';
 import { Appear } from '../../kit/Appear';
-import { Card } from '../../kit/Card';
 import { IconTile } from '../../kit/IconTile';
 import { Row, Stack } from '../../kit/Layout';
 import { Notice } from '../../kit/Notice';
 import { ProgressRing } from '../../kit/ProgressRing';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
+import { PictureCard } from '../../pictures/PictureCard';
 import { lookOf, REVIEW_REASONS } from '../attemptWords';
 import { MarkingWait } from './MarkingWait';
 
@@ -101,12 +101,18 @@ export function Outcome(props: ResultProps) {
     <>
       <Announced message={spokenOutcome(props)}>
         <Appear key={status}>
-          <Card>
+          <PictureCard name={status === 'passed' ? 'summit' : 'signpost'}>
             <Row stacks gap="lg">
               {score === null ? (
                 <IconTile icon={look.icon} hue={look.hue} size={72} />
               ) : (
-                <ProgressRing label="Your score" share={score / 100} figure={`${score}%`} hue={look.hue} />
+                <ProgressRing
+                  label="Your score"
+                  share={score / 100}
+                  figure={`${score}%`}
+                  mark={assessment.passMark / 100}
+                  hue={look.hue}
+                />
               )}
               <Stack gap="xs" style={{ flexShrink: 1 }}>
                 <Tag {...look} />
@@ -118,7 +124,7 @@ export function Outcome(props: ResultProps) {
                 </Text>
               </Stack>
             </Row>
-          </Card>
+          </PictureCard>
         </Appear>
       </Announced>
       {(way === 'marking' || way === 'markingAgain') && <MarkingWait attempt={attempt} assigned={assigned} />}

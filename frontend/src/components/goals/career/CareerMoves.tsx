@@ -23,15 +23,7 @@ function MoveSection({ kind, first, moves }: { kind: MoveKind; first: number; mo
   return (
     <Section {...WORDS[kind]}>
       {shown.map((move) => (
-        <JobCard
-          key={move.job.id}
-          suggestion={move}
-          lead={
-            move.held > 0
-              ? { label: `You bring ${move.held} of ${move.job.skills.length} skills`, hue: 'purple' }
-              : undefined
-          }
-        />
+        <JobCard key={move.job.id} suggestion={move} skillsHeld={move.held} />
       ))}
       {more && <Button kind="quiet" {...more} />}
     </Section>

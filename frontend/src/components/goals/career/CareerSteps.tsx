@@ -1,30 +1,30 @@
-import { ListCard } from '../../kit/Card';
-import { ListRow } from '../../kit/ListRow';
+import { RowBody } from '../../kit/ListRow';
 import { Section } from '../../kit/Section';
+import { PictureCard } from '../../pictures/PictureCard';
 
 export function CareerSteps() {
   return (
     <Section title="How it works">
-      <ListCard>
-        <ListRow
+      <PictureCard name="bridge">
+        <RowBody
           icon="briefcase"
           hue="blue"
           title="1. Name a past job"
           detail="Stepwell lists the skills that it uses."
         />
-        <ListRow
+        <RowBody
           icon="checkbox"
           hue="purple"
           title="2. Tick what you can do"
           detail="Your ticks count towards every goal."
         />
-        <ListRow
+        <RowBody
           icon="trending-up"
           hue="good"
           title="3. See jobs close to you"
           detail="Steps up, sideways moves and fresh starts."
         />
-      </ListCard>
+      </PictureCard>
     </Section>
   );
 }

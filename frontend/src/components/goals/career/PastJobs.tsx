@@ -14,20 +14,22 @@ import { ListRow } from '../../kit/ListRow';
 import { messageOf, Notice } from '../../kit/Notice';
 import { Section } from '../../kit/Section';
 import { useToast } from '../../kit/Toast';
+import { Thumbnail } from '../../pictures/Picture';
+import { pictureOf } from '../../pictures/pictureOf';
 import { GoalPicker } from '../GoalPicker';
-import { sectorLook } from '../sectorLooks';
 
 function PastJobRow({ job, holdings, onRemove }: { job: GoalKey; holdings: Holdings; onRemove: () => void }) {
   const go = useGo();
   const { data: goal, error } = useGoal(job);
   const title = goal?.title ?? 'Past job';
   const held = goal?.skills.filter(({ id }) => holdings.has(id)).length;
+  const field = goal?.goalType === 'job' ? goal.career?.guide.field : undefined;
   const waiting = error ? messageOf(error) : 'Loading…';
   return (
     <Row gap="none">
       <Stack grow>
         <ListRow
-          {...sectorLook(goal?.sector ?? null)}
+          leading={<Thumbnail name={field ?? pictureOf(goal?.sector, goal?.builtInCourse)} />}
           title={title}
           detail={goal ? `${held} of ${countOf(goal.skills.length, 'skill')} confirmed` : waiting}
           trailing={null}

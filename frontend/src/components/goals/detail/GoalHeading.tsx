@@ -4,17 +4,14 @@ import { sectorName } from '@stepwell/domain/catalogue/sectors';
 import { factLine, shortened } from '@stepwell/domain/core/wording';
 import { useState } from 'react';
 import { useToday } from '../../../hooks/app/useToday';
-import { IconTile } from '../../kit/IconTile';
 import { Row, Stack } from '../../kit/Layout';
 import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
-import { PictureHero } from '../../routes/picture/PictureHero';
-import { fieldOfSector } from '../../routes/picture/WorkPicture';
+import { pictureOf } from '../../pictures/pictureOf';
 import { claimOf, CourseTag } from '../CourseTag';
 import { AVAILABILITY_NAMES, describeLevel, FUNDING_MAY_APPLY, kindOf } from '../goalWords';
-import { Headline } from '../Headline';
-import { sectorLook } from '../sectorLooks';
 import { TextLink } from '../../kit/TextLink';
+import { GoalHero } from './GoalHero';
 
 const DESCRIPTION_SHOWN_FIRST = 200;
 
@@ -36,28 +33,17 @@ export function GoalHeading({ goal }: { goal: GoalDetail }) {
   const lead = factLine(kindOf(goal), sectorName(goal.sector));
   const warning = qualification && AVAILABILITY_NAMES[qualification.availability];
   return (
-    <Stack gap="sm">
-      {qualification ? (
-        <>
-          <Row gap="sm">
-            <IconTile {...sectorLook(goal.sector)} size={32} />
-            <Text variant="label" tone="quiet">
-              {lead}
-            </Text>
-          </Row>
-          <Headline>{goal.title}</Headline>
-        </>
-      ) : (
-        <PictureHero lead={lead} title={goal.title} field={fieldOfSector(goal.sector)} />
-      )}
-      <Row wrap gap="sm">
-        {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
-        <CourseTag goal={claimOf(goal)} />
-        {!!warning && <Tag label={warning} hue="amber" />}
-        {fundingMayApply(qualification?.funding ?? [], today).length > 0 && (
-          <Tag label={FUNDING_MAY_APPLY} hue="teal" />
-        )}
-      </Row>
+    <Stack>
+      <GoalHero lead={lead} title={goal.title} name={pictureOf(goal.sector, goal.builtInCourse)}>
+        <Row wrap gap="sm">
+          {goal.level && <Tag label={describeLevel(goal.level)} hue="accent" />}
+          <CourseTag goal={claimOf(goal)} />
+          {!!warning && <Tag label={warning} hue="amber" />}
+          {fundingMayApply(qualification?.funding ?? [], today).length > 0 && (
+            <Tag label={FUNDING_MAY_APPLY} hue="teal" />
+          )}
+        </Row>
+      </GoalHero>
       {!!goal.description && <Description text={goal.description} />}
     </Stack>
   );

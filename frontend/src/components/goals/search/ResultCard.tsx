@@ -8,6 +8,8 @@ import { Card } from '../../kit/Card';
 import { Row } from '../../kit/Layout';
 import { Chevron, RowBody } from '../../kit/ListRow';
 import { Tag } from '../../kit/Tag';
+import { Thumbnail } from '../../pictures/Picture';
+import { pictureOf } from '../../pictures/pictureOf';
 import { claimInWords, CourseTag } from '../CourseTag';
 import { AVAILABILITY_NAMES, spokenLine } from '../goalWords';
 import { sectorLook } from '../sectorLooks';
@@ -43,7 +45,13 @@ export const ResultCard = memo(function ResultCard({ result, terms, onOpen }: Re
   const tags = spokenLine(level, hours, warning, claimInWords(result));
   return (
     <Card label={spokenLine(title, detail, tags)} onPress={() => onOpen(result, terms)}>
-      <RowBody {...sectorLook(result.sector)} title={title} detail={detail} trailing={<Chevron />} />
+      <RowBody
+        {...sectorLook(result.sector)}
+        leading={result.courseSlug && <Thumbnail name={pictureOf(result.sector, result.courseSlug)} />}
+        title={title}
+        detail={detail}
+        trailing={<Chevron />}
+      />
       {!!tags && (
         <Row wrap gap="sm">
           {!!level && <Tag label={level} hue="accent" />}

@@ -6,6 +6,8 @@ import { ListCard } from '../../kit/Card';
 import { ListRow } from '../../kit/ListRow';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Section } from '../../kit/Section';
+import { Thumbnail } from '../../pictures/Picture';
+import { pictureOfPathway } from '../../pictures/pictureOf';
 import { ConfidenceBar } from '../../selfStudy/ConfidenceBar';
 import { describeDeadline, describeStanding } from '../pathwayWords';
 
@@ -20,8 +22,12 @@ export function OtherPathways({ livePathways }: { livePathways: LivePathway[] })
         {livePathways.map((livePathway) => (
           <ListRow
             key={livePathway.pathway.id}
-            icon={livePathway.pathway.assignment ? 'people' : 'footsteps'}
-            hue="teal"
+            leading={
+              <Thumbnail
+                name={pictureOfPathway(livePathway)}
+                icon={livePathway.pathway.assignment ? 'people' : undefined}
+              />
+            }
             title={livePathway.pathway.title}
             detail={describeDeadline(livePathway, today) ?? describeStanding(livePathway, today)}
             onPress={() => {

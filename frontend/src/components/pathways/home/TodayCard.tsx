@@ -13,10 +13,11 @@ import { useGo } from '../../../navigation/useGo';
 import { radius, space } from '../../../theme/metrics';
 import { useTheme } from '../../../theme/useTheme';
 import { Button } from '../../kit/Button';
-import { HeroCard } from '../../kit/Card';
 import { Row, Stack } from '../../kit/Layout';
 import { Text } from '../../kit/Text';
 import { Touchable } from '../../kit/Touchable';
+import { PictureCard } from '../../pictures/PictureCard';
+import { pictureOfPathway } from '../../pictures/pictureOf';
 import { describeDeadline, describeStanding } from '../pathwayWords';
 import { describeSession } from '../sessionLooks';
 import { RouteLine } from '../../routes/RouteLine';
@@ -93,7 +94,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
   const actionFor = useSessionAction(id);
   const next = isUnderWay(livePathway) ? nextUp(livePathway) : undefined;
   return (
-    <HeroCard>
+    <PictureCard hero name={pictureOfPathway(livePathway)} height={104}>
       <Row align="flex-start">
         <Words {...describeToday(livePathway, today)} pathway={livePathway.pathway} />
         {!cramped && !livePathway.selfStudy && (
@@ -110,7 +111,7 @@ export function TodayCard({ livePathway }: { livePathway: LivePathway }) {
         )}
       </Row>
       <Button kind="onHero" {...(next && next.kind !== 'lessons' ? actionFor(next) : action)} />
-    </HeroCard>
+    </PictureCard>
   );
 }
 
@@ -118,9 +119,10 @@ export function FindGoalCard() {
   const go = useGo();
   const today = useToday();
   const showRoute = useShowRoute();
-  const job = useMyRoute().data?.career.guide.title;
+  const guide = useMyRoute().data?.career.guide;
+  const job = guide?.title;
   return (
-    <HeroCard>
+    <PictureCard hero name={guide?.field ?? 'signpost'}>
       <Row>
         <Words {...describeToday(undefined, today, job)} />
       </Row>
@@ -129,6 +131,6 @@ export function FindGoalCard() {
       ) : (
         <Button kind="onHero" icon="search" label="Find a goal" onPress={() => go.to('GoalSearch')} />
       )}
-    </HeroCard>
+    </PictureCard>
   );
 }

@@ -6,6 +6,7 @@ import type { SavedRoute } from '@stepwell/domain/routes/savedRoute';
 import { payInWords } from '@stepwell/domain/routes/words';
 import { useGoalCourse } from '../../../hooks/goals/useGoalCourse';
 import { useWaysIn } from '../../../hooks/routes/useWaysIn';
+import { GoalHero } from '../../goals/detail/GoalHero';
 import { GoalSkills } from '../../goals/detail/GoalSkills';
 import { OtherNames, QualificationsByLevel } from '../../goals/detail/JobView';
 import { GoalSection } from '../../goals/GoalList';
@@ -14,7 +15,6 @@ import { Stack } from '../../kit/Layout';
 import { Notice } from '../../kit/Notice';
 import { Text } from '../../kit/Text';
 import { Screen, type ScreenProps } from '../../shell/Screen';
-import { PictureHero } from '../picture/PictureHero';
 import { routeLength } from '../routeLooks';
 import { AboutGuide, Needs, PayCard, TheWork } from './GuideFacts';
 import { StartRoute } from './StartRoute';
@@ -50,13 +50,14 @@ export function GuidePage({ goal, career, saved, ...frame }: GuidePageProps) {
     >
       <Stack gap="xl">
         <Stack>
-          <PictureHero
+          <GoalHero
             lead={factLine('Job', FIELDS[guide.field].name)}
             title={goal.title}
-            field={guide.field}
+            name={guide.field}
             icon={guide.icon}
-          />
-          <Text>{guide.about}</Text>
+          >
+            <Text>{guide.about}</Text>
+          </GoalHero>
           {goal.title !== guide.title && (
             <Text variant="small" tone="quiet">
               Stepwell’s guide calls this job “{guide.title}”.

@@ -1,7 +1,7 @@
 import type { ActivityId } from '@stepwell/domain/suggestions/activities';
 import Svg, { Circle } from 'react-native-svg';
-import { Drawn } from '../../routes/picture/Drawn';
-import { WHITE } from '../../routes/picture/shapes';
+import { Drawn } from './Drawn';
+import { WHITE } from './shapes';
 import { ACTIVITY_DRAWINGS } from './activityDrawings';
 
 /** Drawn for the gradient card. */

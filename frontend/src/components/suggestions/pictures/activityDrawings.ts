@@ -14,7 +14,7 @@ import {
   TEAL,
   WHITE,
   type Shape,
-} from '../../routes/picture/shapes';
+} from './shapes';
 import { BARK, FLOOR, heart, leaf, LEAF, NIGHT, person, SKIN, SKY, tick, WOOD } from './figures';
 
 const parcel = (x: number, y: number, width: number, height: number): Shape[] => [

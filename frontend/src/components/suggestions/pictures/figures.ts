@@ -1,4 +1,4 @@
-import { box, dot, INK, PALE, type Shape } from '../../routes/picture/shapes';
+import { box, dot, INK, PALE, type Shape } from './shapes';
 
 export const WOOD = '#D9A066';
 export const BARK = '#A16A3A';
