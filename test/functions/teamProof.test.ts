@@ -47,6 +47,7 @@ async function annAtWork(terms = {}) {
     ...working(ann, await assigned.pathwayCourse(ann)),
     ann,
     records,
+    editTerms: (edited) => assign(edited, assigned.key.assignmentId),
     row: async () => (await assigned.rows())[0],
     needHelp: async () => (await read(manager, needHelpView, { view: 'needHelp', teamId })).rows,
     review: async () =>
@@ -126,8 +127,9 @@ describe('a sealed quiz', () => {
     const paper = await work.open();
     expect(await own.open()).toEqual(paper);
     const queuedOffline = [await own.prepare(0), await work.prepare(0), await work.prepare(0)];
-    const marked = await Promise.all(queuedOffline.map((each) => handIn(ports, work.ann, each)));
-    expect(marked.map(({ status }) => status).sort()).toEqual(['failed', 'notCounted', 'notCounted']);
+    const marked = [];
+for (const each of queuedOffline) marked.push(await handIn(ports, work.ann, each));
+    expect(marked.map(({ status }) => status)).toEqual(['failed', 'notCounted', 'notCounted']);
 
     await work.revise();
     clock.time += 10 * MINUTE_MS;
@@ -234,6 +236,13 @@ describe('a required scenario', () => {
     await decide(true);
     const signedOff = { name: 'Priya Nair', at: clock.time };
     expect((await row()).results[2]).toMatchObject({ passed: true, score: null, signedOff });
+  });
+
+  it('is not met by a practice pass from before it was required', async () => {
+    const { submit, editTerms, row } = await annAtWork();
+    expect(await submit(1, STAGED)).toMatchObject({ status: 'passed' });
+    await editTerms(SCENARIOS);
+    expect((await row()).results[2]).toMatchObject({ passed: false, score: null, attempts: 1 });
   });
 
   it('in words needs a person once its key points have been seen anywhere', async () => {

@@ -326,3 +326,23 @@ sealedQuestions:
       - Find which side of the cash book it is on.
       - The other account takes the opposite side.
       - Receipts are posted as credits, and payments as debits.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: A credit sale and a credit purchase are posted from the daybooks. Sort the entries by the side that they take.
+    groups:
+      Debit:
+        - Receivables ledger control, for the sale
+        - Purchases
+        - VAT on the purchase
+      Credit:
+        - Sales
+        - VAT on the sale
+        - Payables ledger control, for the purchase
+    explanation: VAT goes on the same side as the net. The control account takes the total, on the other side.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the posting of a credit note that was sent to a customer.
+    text: Sales returns takes the [net|total|VAT] as a [debit|credit]. The control account takes the [total|net|VAT] on the other side.
+    explanation: A credit note reverses a sale. The net and the VAT are debits, and the control account is credited with the total.

@@ -396,3 +396,27 @@ sealedQuestions:
       - Ask whether it is aimed at the problem or at you.
       - Think of the traffic lights.
       - Help with anger, set a limit on abuse and get away from threats.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: You work in a café. Sort these complaints.
+    groups:
+      Put it right yourself:
+        - The tea is cold
+        - The wrong cake was served
+        - The table is sticky
+      Escalate it:
+        - There was glass in a salad
+        - A child was scalded
+        - A solicitor will be writing
+    explanation: Injuries, safety risks and legal threats go to a manager.
+  - id: s8
+    type: match
+    difficulty: 3
+    prompt: Match each customer to your best response.
+    pairs:
+      - Is upset about a late order: Show that you understand, then act
+      - Keeps calling you names: Calmly set a limit
+      - Threatens to hit you: Get to safety
+      - Had a replacement last week: Ask if all is now well
+    explanation: Anger needs empathy and action. Abuse needs a limit. With a threat, your safety comes first.

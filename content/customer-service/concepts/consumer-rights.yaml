@@ -385,3 +385,19 @@ sealedQuestions:
       - Ask where and how it was sold.
       - Ask whether the customer had the full, true facts.
       - Buying at a distance gives extra rights, with some exceptions.
+  - id: s7
+    type: match
+    difficulty: 2
+    prompt: Match each problem to the rule that covers it.
+    pairs:
+      - A new kettle leaks: Satisfactory quality
+      - A "wool" coat is polyester: As described
+      - Paint recommended for metal suits only wood: Fit for purpose
+      - An online buyer no longer wants a lamp: The right to cancel
+    explanation: Goods must be satisfactory, fit for purpose and as described. Most online orders can also be cancelled.
+  - id: s8
+    type: gaps
+    difficulty: 1
+    prompt: Complete the advice to a customer.
+    text: You can reject faulty goods for a refund within [30|7|60|90] days. Your claim is against the [seller|maker|courier]. You can usually cancel an online order within [14|3|45] days.
+    explanation: The seller is responsible. The limits are 30 days for faulty goods, and 14 days to cancel online.

@@ -397,3 +397,26 @@ sealedQuestions:
       - Think about what this customer hoped for.
       - Listen for what matters most to them.
       - Satisfaction depends on the gap between what was expected and what happened.
+  - id: s7
+    type: sort
+    difficulty: 1
+    prompt: You work in a hotel laundry. Sort the people who rely on your work.
+    groups:
+      Internal customer:
+        - A housekeeper who needs sheets
+        - A chef who needs aprons
+        - A porter who needs a uniform
+      External customer:
+        - A guest who sends a shirt
+        - A gym that pays for clean towels
+    explanation: Internal customers are your colleagues. External customers come from outside the business.
+  - id: s8
+    type: match
+    difficulty: 2
+    prompt: A shop sells a bicycle. Match each event to what it shows.
+    pairs:
+      - Advice on the right frame size: Service before the sale
+      - A quick, correct card payment: Service during the sale
+      - A free check after six weeks: Service after the sale
+      - A buyer says nothing and never returns: Silence is not satisfaction
+    explanation: Service runs from the first question to long after the sale. Many unhappy customers never complain.

@@ -402,3 +402,26 @@ sealedQuestions:
       - Ask what you are allowed to decide.
       - Think about the effect on colleagues and customers.
       - You can take ownership without breaking a rule.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these lines from a garage's staff handbook.
+    groups:
+      Value:
+        - We are honest
+        - We treat people with respect
+      Standard:
+        - Answer the phone within four rings
+        - Send each quote on the same day
+        - Return every car by 5 pm
+    explanation: A value guides how you behave. A standard can be measured.
+  - id: s8
+    type: order
+    difficulty: 3
+    prompt: A customer wants a refund that is above your limit. Put your actions in order.
+    items:
+      - Listen to what the customer wants
+      - Explain that a supervisor must decide
+      - Give the supervisor the facts
+      - Check that the customer has had an answer
+    explanation: Escalate what you may not decide, and stay with the problem until the right person has it.

@@ -411,3 +411,22 @@ sealedQuestions:
       - Ask whether the behaviour is sexual, and whether it is wanted.
       - Think about how it is connected with work.
       - It needs no touch, no repeat and no spoken objection.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these events at work.
+    groups:
+      Could be harassment:
+        - One cruel joke about a colleague's religion
+        - Sexual pictures in the team's group chat
+        - Unwanted touching at the staff party
+      Is not harassment:
+        - Fair, private feedback on late work
+        - Asking everyone to follow the rota
+    explanation: One incident can be enough, and work events and messages count. Fair feedback is not harassment.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the description of harassment.
+    text: It is conduct that is [unwanted|repeated|planned]. It can be judged by its purpose or its [effect|length|cost]. The fewest incidents that can count is [one|two|three].
+    explanation: Harassment is unwanted. It need not be deliberate or repeated.

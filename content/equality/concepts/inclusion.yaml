@@ -414,3 +414,26 @@ sealedQuestions:
       - Separate what is known from what is guessed.
       - Ask whether it is about this person or about a whole group.
       - A fair choice uses evidence, and lets people answer for themselves.
+  - id: s7
+    type: match
+    difficulty: 2
+    prompt: Match each example to its name.
+    pairs:
+      - Thinking that all older people are slow with phones: Stereotype
+      - Disliking a newcomer for their accent: Prejudice
+      - Refusing someone training because of their age: Discrimination
+      - Giving one worker a screen reader: Equity
+    explanation: A stereotype is an idea, prejudice is a feeling and discrimination is an action. Equity is support that makes chances equal.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: You are planning a team day. Sort these choices.
+    groups:
+      Includes people:
+        - Asking everyone what they need
+        - Choosing a place with no steps
+        - Sending the plan in advance
+      Leaves people out:
+        - Deciding that a new parent will not want to come
+        - Booking one set meal without asking
+    explanation: Ask people what they need, and do not decide for them.

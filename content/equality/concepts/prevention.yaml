@@ -413,3 +413,26 @@ sealedQuestions:
       - Recall how Asha handled Kit's report.
       - A fair response protects one person and still hears the other.
       - Only those who need to know are told, and nobody loses out for reporting.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: A waiter reports that a customer keeps touching her. Sort the manager's responses.
+    groups:
+      Right:
+        - Listen, and write down what she says
+        - Explain what will happen next
+        - Check later that it has stopped
+      Wrong:
+        - Cut her shifts to keep them apart
+        - Say that customers are not the firm's concern
+    explanation: Employers must protect staff from customers too. The person who reports must not lose by it.
+  - id: s8
+    type: order
+    difficulty: 3
+    prompt: A worker reports harassment by a colleague. Put the manager's steps in order.
+    items:
+      - Listen to the report
+      - Hear the other side and any witnesses
+      - Decide, and act on the findings
+      - Check later that it has stopped
+    explanation: Hear both sides before deciding, and check afterwards.

@@ -523,3 +523,22 @@ sealedQuestions:
       - Think about where heat and smoke go.
       - Hot smoke rises. Heat also moves through metal and across gaps.
       - Smoke is poisonous, and some dangers stay after the flames are out.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort each action by what it takes away from a fire.
+    groups:
+      Heat:
+        - Spraying water on burning paper
+      Oxygen:
+        - Laying a fire blanket over a pan
+        - Rolling on burning clothes
+      Fuel:
+        - Turning off the gas supply
+    explanation: Cooling removes heat, smothering removes oxygen and starving removes fuel.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the account of a fire in a storeroom.
+    text: Hot smoke rose up the stairs by [convection|conduction|radiation]. Heat passed along a steel pipe by [conduction|convection|radiation]. The cleanest air was near the [floor|ceiling|lights].
+    explanation: Hot gases rise by convection, and solids carry heat by conduction. Smoke fills a room from the top.

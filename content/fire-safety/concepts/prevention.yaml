@@ -510,3 +510,27 @@ sealedQuestions:
       - Imagine leaving the building in thick smoke.
       - A fire door works only when it is shut.
       - Routes, exits and alarms must be ready all the time.
+  - id: s7
+    type: sort
+    difficulty: 1
+    prompt: You check the building before it closes. Sort what you see.
+    groups:
+      Safe:
+        - A fire door that is shut
+        - An exit with a push bar
+        - Bins that were emptied today
+      Needs action:
+        - A glove over a smoke detector
+        - A swollen battery on charge
+        - Boxes on the escape stairs
+    explanation: Keep detectors uncovered and routes clear. Stop using a swollen battery, and report it.
+  - id: s8
+    type: match
+    difficulty: 2
+    prompt: Match each hazard to the right action.
+    pairs:
+      - A plug feels hot: Stop using it, and report it
+      - A wedge holds a fire door: Take it out, and let it close
+      - Cardboard is piled by the back wall: Put it in the outside bin
+      - A coat hangs over a heater: Move it to a peg
+    explanation: Keep heat and fuel apart, clear rubbish each day and let fire doors close.

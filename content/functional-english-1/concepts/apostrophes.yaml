@@ -343,3 +343,23 @@ sealedQuestions:
       - Ask whether anything belongs to anyone.
       - Is there one owner, or more than one?
       - The mark goes straight after the owner.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: Complete the note. One manager has an office.
+    text: The [keys|key's|keys'] are in the [manager's|managers|managers'] office, but [it's|its|its'] locked.
+    explanation: A plain plural has no apostrophe. One owner takes 's. "It's" means "it is".
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: Sort these phrases by their apostrophes.
+    groups:
+      Right:
+        - the children's coats
+        - two nurses' badges
+        - we don't know
+      Wrong:
+        - fresh apple's for sale
+        - the dog hurt it's paw
+        - she is'nt here
+    explanation: Write the owner and then the apostrophe. In a short form, it goes where the letters are missing.

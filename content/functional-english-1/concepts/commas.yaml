@@ -342,3 +342,26 @@ sealedQuestions:
       - Find the part that makes sense alone.
       - Look at what comes before it.
       - A comma marks where the opener ends.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these sentences by how they use commas.
+    groups:
+      Right:
+        - After lunch, we cleaned the van.
+        - Bring a pen, a ruler and a pencil.
+        - Sadly, the shop was shut.
+      Wrong:
+        - The bus was late, I missed the start.
+        - We sell, tea coffee and milk.
+    explanation: Use a comma after an opener, and between the items of a list. A comma alone cannot join two sentences.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each sentence to what it needs.
+    pairs:
+      - Before you go lock the door.: A comma after the opener
+      - Pack soap towels and socks.: A comma in the list
+      - It was cold, we went in.: A full stop in place of the comma
+      - I like tea and toast.: No change
+    explanation: Commas follow openers and separate items. Two whole ideas need more than a comma.

@@ -525,3 +525,16 @@ sealedQuestions:
       - Find the judging words.
       - Decide whether each writer is for or against.
       - Check that you have used both texts.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: 'Review A says: "Tasty food, but slow service. Parking is free." Review B says: "The food was delicious, and it came quickly." Sort the ideas.'
+    groups:
+      Only Review A:
+        - The service is slow
+        - You do not pay to park
+      Only Review B:
+        - The service is fast
+      Both reviews:
+        - The food is good
+    explanation: '"Tasty" and "delicious" give the same idea. The reviews differ on the service.'

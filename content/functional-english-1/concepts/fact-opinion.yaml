@@ -532,3 +532,17 @@ sealedQuestions:
       - Find the words that give a clue.
       - Ask what those words usually mean in life.
       - Choose the simplest idea that fits.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these lines from a hotel review.
+    groups:
+      Fact:
+        - The hotel has 40 rooms
+        - Breakfast starts at seven
+        - It opened in 2019
+      Opinion:
+        - The beds are wonderful
+        - The lobby is ugly
+        - It is too dear
+    explanation: A fact can be checked. An opinion is what someone thinks.

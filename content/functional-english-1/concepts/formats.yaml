@@ -514,3 +514,44 @@ sealedQuestions:
       - Think about who will read it.
       - Ask what that reader wants from it.
       - Decide whether it should interest, judge or advise.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each kind of writing to its main job.
+    pairs:
+      - An article: To interest its readers
+      - A review: To judge something
+      - A report: To give findings and advice
+      - A complaint: To get something put right
+    explanation: Each format has its own purpose.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the advice on formal letters.
+    text: After "Dear Mrs Khan", end with [Yours sincerely|Yours faithfully|Cheers]. After "Dear Sir or Madam", end with [Yours faithfully|Yours sincerely|Love from]. At the top, give two addresses and the [date|price|time].
+    explanation: A name takes "Yours sincerely". Sir or Madam takes "Yours faithfully".
+  - id: s7
+    type: order
+    difficulty: 2
+    prompt: Put the parts of this email in order.
+    items:
+      - Dear Mr Cole,
+      - I am writing about a faulty lamp.
+      - It stopped working after two days.
+      - Please could you send a new one?
+      - Kind regards, Asha
+    explanation: Say why you are writing, give the details and then ask.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these subject lines for emails.
+    groups:
+      Clear:
+        - Order 418 arrived broken
+        - Holiday request for 3 to 7 May
+        - Shift swap this Friday
+      Unclear:
+        - Hello there
+        - A quick thing
+        - Please read
+    explanation: A clear subject line says what the email is about.

@@ -454,3 +454,15 @@ sealedQuestions:
       - Say the next word aloud.
       - Listen to its first sound.
       - Ask whether the reader already knows which one.
+  - id: s5
+    type: gaps
+    difficulty: 1
+    prompt: Complete the sentence.
+    text: Yesterday we [were|was|are] waiting for [an|a|these] hour before we [saw|seen|see] the nurse.
+    explanation: Write "we were" and "we saw". "Hour" starts with a vowel sound, so it takes "an".
+  - id: s6
+    type: correct
+    difficulty: 3
+    prompt: Correct the two verbs that are wrong.
+    text: Last night I [done>did] the stock check, and two boxes [was>were] missing.
+    explanation: Write "I did". Two boxes are more than one, so they take "were".

@@ -340,3 +340,15 @@ sealedQuestions:
       - Think about the meaning, not the sound.
       - Say what the word must mean in this sentence.
       - Look for a memory help inside the word.
+  - id: s5
+    type: gaps
+    difficulty: 1
+    prompt: Complete the note.
+    text: The painters left [their|there|they're] ladder over [there|their|they're]. I think [they're|their|there] coming back for it.
+    explanation: '"Their" shows belonging, "there" is a place and "they''re" means "they are".'
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the text message.
+    text: I have [two|too|to] parcels [to|too|two] post, but they are [too|to|two] heavy for my bike.
+    explanation: '"Two" is the number. "Too" means more than enough.'

@@ -525,3 +525,26 @@ sealedQuestions:
       - Look at the shape first.
       - Then look at the colour or the labels.
       - Say the message in your own words.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each kind of image to what it shows best.
+    pairs:
+      - A map: How to get somewhere
+      - A bar chart: Which amount is biggest
+      - A labelled diagram: The parts of a machine
+      - A photograph: What a person looks like
+    explanation: Ask what an image adds to the words.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: Sort each image by its main job.
+    groups:
+      To inform:
+        - A floor plan that marks the exits
+        - A drawing of where each screw goes
+        - A chart of opening times
+      To persuade:
+        - A smiling family in a holiday advert
+        - A sad puppy on a charity appeal
+    explanation: Some images give facts. Others are chosen to make you feel something.

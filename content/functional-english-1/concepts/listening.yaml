@@ -353,3 +353,50 @@ sealedQuestions:
       - Imagine saying it to a real person.
       - Think about what they would say or do next.
       - Choose what gives, or gets, the most useful information.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these questions.
+    groups:
+      Open:
+        - How does the alarm work?
+        - Why did the plan change?
+        - What happens next?
+      Closed:
+        - Is it on Monday?
+        - Did you lock up?
+        - Can I park here?
+    explanation: An open question asks for more than yes or no, so you learn more.
+  - id: s6
+    type: match
+    difficulty: 2
+    prompt: Match each signal phrase to what comes next.
+    pairs:
+      - The main thing is: The key point
+      - For instance: An example
+      - After that: The next step
+      - To sum up: A short reminder of it all
+    explanation: Signal phrases tell you what to listen for.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: 'A caller says: "Hello, lovely day! The boiler visit is now on Thursday at ten. Sorry, I have a cold. Please leave the gate open." Sort the details.'
+    groups:
+      Note it:
+        - Thursday
+        - Ten o'clock
+        - Leave the gate open
+      Leave it out:
+        - It is a lovely day
+        - The caller has a cold
+    explanation: Know what you are listening for, and note only the key words.
+  - id: s8
+    type: match
+    difficulty: 3
+    prompt: Match each moment to what you could say.
+    pairs:
+      - You did not hear a number: Could you repeat that, please?
+      - You want to check your note: So that is room 12 at two?
+      - You want to learn more: How did you do that?
+      - You are asked if you drive: Yes, and I have my own van.
+    explanation: Ask for a repeat, say key words back and use open questions. When you answer, add something.

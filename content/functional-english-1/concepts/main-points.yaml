@@ -609,3 +609,9 @@ sealedQuestions:
       - Pick the key word in the question.
       - Search for that word, or one that means the same.
       - Read the whole sentence around it.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: 'A notice says: "The pool will close on Monday for repairs. The gym stays open. The pool opens again on Thursday." Complete the summary.'
+    text: The main point is that the [pool|gym|car park] will close. The reason is [repairs|a race|a holiday]. You can swim again on [Thursday|Monday|Tuesday].
+    explanation: The first sentence gives the main point. The rest adds details.

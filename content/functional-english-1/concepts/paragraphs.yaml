@@ -371,3 +371,45 @@ sealedQuestions:
       - Say what each sentence is about, in a word or two.
       - Look for the sentence that makes a general point.
       - Check which sentences belong with it.
+  - id: s5
+    type: gaps
+    difficulty: 1
+    prompt: Choose the joining words.
+    text: I was late [because|but|or] the bus broke down. I ran, [but|because|or] I still missed the start. I felt bad, [so|or|because] I said sorry.
+    explanation: '"Because" gives a reason, "but" shows a contrast and "so" gives a result.'
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: You are writing two paragraphs about a café. Sort the sentences.
+    groups:
+      The food:
+        - The soup is made fresh each day
+        - The cakes are huge
+        - There are three vegan meals
+      The staff:
+        - Our waiter was friendly
+        - The owner knows everyone by name
+    explanation: Keep to one topic in each paragraph.
+  - id: s7
+    type: match
+    difficulty: 2
+    prompt: Match each joining word to its meaning.
+    pairs:
+      - because: Gives a reason
+      - although: Shows a contrast
+      - until: Tells you when
+      - or: Gives a choice
+    explanation: Choose a joining word by its meaning.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these sentences.
+    groups:
+      Complete:
+        - If it rains, we will stay in.
+        - We left when the bell rang.
+      Needs a main part:
+        - Although I was tired.
+        - Because the shop was shut.
+        - When you get to the station.
+    explanation: A part that starts with a joining word cannot stand alone.

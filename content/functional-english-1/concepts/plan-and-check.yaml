@@ -379,3 +379,112 @@ sealedQuestions:
       - Point at each word as you say it.
       - Check capitals and apostrophes first.
       - Then check the verbs, and last the spellings.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: 'The task says: "Write an email to your landlord. Ask her to mend the heating." Match each part of the plan.'
+    pairs:
+      - Format: An email
+      - Reader: Your landlord
+      - Purpose: To ask for a repair
+      - A useful detail: It broke on Monday
+    explanation: Find the format, the reader and the purpose before you write.
+  - id: s6
+    type: gaps
+    difficulty: 1
+    prompt: 'The task says: "Write a letter to the council to complain about missed bin collections." Complete the plan.'
+    text: The format is [a letter|an article|an advert]. The reader is [the council|a neighbour|a friend]. The purpose is to [complain|thank|invite].
+    explanation: The task itself tells you the format, the reader and the purpose.
+  - id: s7
+    type: order
+    difficulty: 1
+    prompt: Put the steps of a writing task in order.
+    items:
+      - Read the task
+      - List your points
+      - Write a paragraph for each point
+      - Check what you have written
+    explanation: Plan first, and leave five minutes to check.
+  - id: s8
+    type: correct
+    difficulty: 1
+    prompt: Check this sentence. Correct the two mistakes.
+    text: On [friday>Friday] my manager and [i>I] went to the bank.
+    explanation: Days and the word "I" take capital letters.
+  - id: s9
+    type: sort
+    difficulty: 2
+    prompt: Your point is "The park needs more bins". Sort the sentences.
+    groups:
+      Develops the point:
+        - There is only one, and it is always full
+        - Last week I saw cans in the pond
+        - More bins would keep rats away
+      Does not belong:
+        - My cousin has a new dog
+        - The library shuts at five
+    explanation: Develop a point with a reason, a detail or an example.
+  - id: s10
+    type: sort
+    difficulty: 2
+    prompt: You are planning an email to ask for a day off. Sort the notes.
+    groups:
+      Put it in:
+        - The date that I need
+        - Why I need it
+        - Who can cover my shift
+      Leave it out:
+        - What I had for lunch
+        - My view of the new uniform
+    explanation: Keep only the points that serve your purpose.
+  - id: s11
+    type: correct
+    difficulty: 2
+    prompt: Check this message. Correct the two mistakes.
+    text: I am sorry that I [mist>missed] your call. I will ring you [tomorow>tomorrow].
+    explanation: Point at each word as you check. "Missed" is miss + ed, and "tomorrow" has a double r.
+  - id: s12
+    type: match
+    difficulty: 2
+    prompt: Match each sentence to its mistake.
+    pairs:
+      - I went to to the shop.: A word is there twice
+      - Please send the me form.: Two words are in the wrong order
+      - I live in york.: A capital is missing
+      - Where is the key.: The end mark is wrong
+    explanation: Point at each word, and check for one kind of mistake at a time.
+  - id: s13
+    type: match
+    difficulty: 3
+    prompt: Your point is "The bus service is poor". Match each sentence to how it develops the point.
+    pairs:
+      - This is because so few buses run.: A reason
+      - For instance, I waited an hour on Monday.: An example
+      - The last one leaves at 6:10.: A detail
+      - The service is not good.: It only repeats the point
+    explanation: A reason, a detail or an example adds something new.
+  - id: s14
+    type: correct
+    difficulty: 3
+    prompt: Check this line from a letter. Correct the two mistakes.
+    text: The chairs [was>were] broken when they came, so I would like [too>to] return them.
+    explanation: '"Chairs" takes "were". "Too" means also, or more than enough.'
+  - id: s15
+    type: sort
+    difficulty: 3
+    prompt: You have five minutes left in a writing test. Sort the actions.
+    groups:
+      A good use of the time:
+        - Pointing at each word as you read
+        - Checking the full stops, then the capitals
+        - Making sure that each point is covered
+      A poor use of the time:
+        - Starting again with a new plan
+        - Copying it all out more neatly
+    explanation: Use the last five minutes to check, one kind of mistake at a time.
+  - id: s16
+    type: gaps
+    difficulty: 3
+    prompt: Choose the words that make this message correct.
+    text: Thank you for [your|you're|yore] letter. We [were|was|where] glad to [hear|here|heer] from you.
+    explanation: Check words that sound alike one at a time. "We" takes "were".

@@ -494,3 +494,13 @@ sealedQuestions:
       - Imagine someone saying the words.
       - Who would they be talking to?
       - Look for slang, short forms and the word "your".
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each line to its main purpose.
+    pairs:
+      - Turn the dial to 3, then press Start.: To instruct
+      - Treat yourself to our best sofa yet!: To persuade
+      - The surgery is closed on 4 May.: To inform
+      - The lane was narrow, damp and green.: To describe
+    explanation: Ask what the writer wants the reader to do, know or picture.

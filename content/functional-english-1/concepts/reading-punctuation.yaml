@@ -463,3 +463,13 @@ sealedQuestions:
       - Find the small marks above the line.
       - Look at what comes just before and after them.
       - Are they about speech, a title, missing letters or an owner?
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each line to what its punctuation shows.
+    pairs:
+      - The van is here?: Someone is asking
+      - The van is here!: Someone feels strongly
+      - '"The van is here," said Jo.': These are someone's exact words
+      - The van (a blue one) is here.: There is extra information
+    explanation: Punctuation changes what the same words mean.

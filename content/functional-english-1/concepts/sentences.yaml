@@ -363,3 +363,23 @@ sealedQuestions:
       - Check one word at a time.
       - Ask whether it names one particular thing.
       - Think about people, places, days, months and languages.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these groups of words.
+    groups:
+      A whole sentence:
+        - The van is late.
+        - She locked the door.
+        - We start at nine.
+      Not a whole sentence:
+        - Because of the rain.
+        - The man in the blue coat.
+        - Running for the bus.
+    explanation: A sentence has a subject and a verb, and makes sense alone.
+  - id: s6
+    type: correct
+    difficulty: 2
+    prompt: Correct the two words that need a capital letter.
+    text: My sister starts her [spanish>Spanish] class in [october>October].
+    explanation: Languages and months are names, so they take capitals.

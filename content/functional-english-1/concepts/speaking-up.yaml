@@ -379,3 +379,50 @@ sealedQuestions:
       - Imagine that it is said to you.
       - Ask whether it is polite and on the subject.
       - Look for what it adds to the discussion.
+  - id: s5
+    type: order
+    difficulty: 1
+    prompt: Put these lines from a short talk in order.
+    items:
+      - I am going to talk about my allotment.
+      - First, it saves me money.
+      - Second, it keeps me fit.
+      - Third, I have made friends there.
+      - That is why I love it. Thank you.
+    explanation: A talk has an opening, three points and an ending.
+  - id: s6
+    type: match
+    difficulty: 2
+    prompt: Match each remark to what it does.
+    pairs:
+      - I think that we should open earlier.: Gives a view
+      - That is because people shop before work.: Gives a reason
+      - Twelve people were waiting today.: Gives evidence
+      - What do you think, Sam?: Invites someone in
+    explanation: Give a view, a reason and evidence. Then let other people speak.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these habits in a group discussion.
+    groups:
+      Helpful:
+        - Waiting for a pause
+        - Asking, "Can I add something?"
+        - Asking a quiet person for their view
+      Unhelpful:
+        - Starting while someone is speaking
+        - Giving a view with no reason
+    explanation: Take turns, give reasons and invite other people in.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these lines by the listener that they suit.
+    groups:
+      An interview panel:
+        - Good morning, and thank you for seeing me
+        - I would be glad to explain
+      A close friend:
+        - Hiya, how's things?
+        - It was dead good
+        - Catch you later
+    explanation: Suit your words to your listeners.

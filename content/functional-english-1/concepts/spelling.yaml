@@ -463,3 +463,15 @@ sealedQuestions:
       - Say the plural aloud.
       - Look at the last two letters of the word.
       - Think of a word from the lesson that ends in the same way.
+  - id: s5
+    type: gaps
+    difficulty: 1
+    prompt: Choose the right spellings.
+    text: We are [planning|planing|plannning] two [parties|partys|partyes], and I am [making|makeing|makking] the food.
+    explanation: Double the n in "plan". A consonant and y becomes ies. Drop the e in "make".
+  - id: s6
+    type: correct
+    difficulty: 2
+    prompt: Correct the two plurals that are wrong.
+    text: Put the [brushs>brushes] and the [batterys>batteries] on the shelf.
+    explanation: Add es when you hear an extra beat. A consonant and y becomes ies.

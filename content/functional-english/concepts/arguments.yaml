@@ -470,3 +470,26 @@ sealedQuestions:
       - Ask how the writer knows.
       - Ask whether you could check it.
       - Ignore words that only sound confident.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: A writer says that a new bus lane works. Sort the support.
+    groups:
+      Strong:
+        - Council counts show 900 more riders a week
+        - A university timed 2,000 journeys
+      Weak:
+        - It is obviously a triumph
+        - My neighbour likes it
+        - People say that it is quicker
+    explanation: Strong support has a named source and many cases. Confident words are not proof.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each sentence from one article to its job.
+    pairs:
+      - The library should open on Sundays.: The writer's claim
+      - In a survey, 640 users asked for this.: Evidence
+      - Some councillors say that it costs too much.: Another side's view
+      - However, volunteers would staff it for free.: The writer's reply
+    explanation: Find the claim and its support. A word such as "however" often begins the writer's reply.

@@ -362,3 +362,19 @@ sealedQuestions:
       - Find the word that points back.
       - Ask what it points to.
       - Check that a stranger could tell.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each marker to the link that it makes.
+    pairs:
+      - Furthermore: Adds a point
+      - Nevertheless: Shows a contrast
+      - Consequently: Gives a result
+      - For instance: Gives an example
+    explanation: Work out the link first. Then choose a marker with that meaning.
+  - id: s6
+    type: gaps
+    difficulty: 3
+    prompt: Complete the report.
+    text: The freezer failed overnight. [As a result|However|For example], we threw the stock away. This [loss|success|visit] cost us £300. [However|Therefore|Similarly], our insurer has agreed to pay it all back.
+    explanation: The first link is a result, and the last is a contrast. A noun after "this" shows what you mean.

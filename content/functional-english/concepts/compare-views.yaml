@@ -520,3 +520,22 @@ sealedQuestions:
       - First decide what each writer thinks.
       - Then look at their evidence and tone.
       - Check that your answer covers both texts.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: 'Text A says: "Litter is ruining our park. Fines will certainly end it." Text B says: "The park has a litter problem. More bins might help." Sort the statements.'
+    groups:
+      Only Text A:
+        - Wants people to be fined
+        - Is sure of its answer
+      Only Text B:
+        - Is cautious about its answer
+      Both texts:
+        - Sees litter as a problem
+    explanation: The writers agree on the problem. They differ on the answer, and "certainly" is surer than "might".
+  - id: s6
+    type: gaps
+    difficulty: 3
+    prompt: 'Text A says: "Of 500 staff, 410 prefer home working." Text B says: "Who wants to be a prisoner in their own kitchen?" Complete the comparison.'
+    text: Text A uses [figures|humour|a story] to seem [reliable|angry|playful]. Text B uses a [rhetorical question|survey|quotation] to stir feelings.
+    explanation: Comparing how writers argue means naming each method, and saying what it does.

@@ -363,3 +363,26 @@ sealedQuestions:
       - Think how the other person would feel.
       - Look for a reason, given politely.
       - Check that it leads back to the subject.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each remark in a meeting to what it does.
+    pairs:
+      - Building on Jo's idea, we could text people too.: Links and adds
+      - I doubt that, as it is dear. Could we hire one?: Challenges
+      - So we agree on June. Shall I book it?: Sums up
+      - Good story, but can we return to the budget?: Brings back the subject
+    explanation: A good discussion builds on ideas, tests them and ends with a next step.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: You need to interject in a formal meeting. Sort the ways.
+    groups:
+      Suitable:
+        - Wait for the end of a sentence
+        - Say, "May I add a figure here?"
+        - Give your reason for coming in
+      Unsuitable:
+        - Talk more loudly than the speaker
+        - Say, "Hang on, mate"
+    explanation: Come in at the end of a sentence, with a reason and a phrase that suits the setting.

@@ -482,3 +482,26 @@ sealedQuestions:
       - Think where the reader will see it.
       - Ask what would make them stop and read.
       - Check that each part belongs to this format.
+  - id: s5
+    type: order
+    difficulty: 2
+    prompt: Put these sentences from a report in order.
+    items:
+      - This report looks at queues in the canteen.
+      - We found that the average wait was 14 minutes.
+      - We conclude that one till is not enough.
+      - We recommend buying a second till.
+    explanation: A report goes from its introduction to findings, a conclusion and recommendations.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: You are writing a report on a car park. Sort the sentences.
+    groups:
+      Findings:
+        - It was full by 8:30 on four days
+        - Six lights did not work
+        - Half of the staff drive to work
+      Recommendations:
+        - The lights should be mended by May
+        - We should add a cycle rack
+    explanation: Findings are facts, with no opinions. Recommendations say what should be done.

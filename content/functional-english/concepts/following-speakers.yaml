@@ -388,3 +388,26 @@ sealedQuestions:
       - Work out what you still do not know.
       - Imagine the answer that each question would get.
       - Choose what is exact and polite.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: A speaker has explained a new rota. Sort these questions.
+    groups:
+      Asks one exact thing:
+        - You mentioned Sundays. How many will we each work?
+        - You said it starts soon. On which date?
+      Too vague:
+        - What about all that other stuff?
+        - Can you say more?
+        - So how does it all work?
+    explanation: Point to what was said, and ask one exact thing.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: You are listening to a talk. Match each moment to what you do.
+    pairs:
+      - The speaker says, "I have three points": Set out three headings
+      - You miss a figure: Leave a gap, and ask later
+      - The speaker gives a long example: Note only its key words
+      - Your question gets a vague answer: Ask a follow-up
+    explanation: Listen for the shape of a talk, note key words and ask about what is missing.

@@ -475,3 +475,27 @@ sealedQuestions:
       - Ask who is speaking, and what they gain.
       - Look for words that praise or insult.
       - Check whether both sides are heard.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these phrases by their register.
+    groups:
+      Formal:
+        - We regret any inconvenience
+        - Please find the form enclosed
+        - Payment is now due
+      Informal:
+        - Sorry about the mix-up
+        - Give us a shout
+        - See you in a bit
+    explanation: Formal writing avoids chatty words. The writer chooses a register to suit the reader.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: A gym's leaflet shows bias in four ways. Match each example to its name.
+    pairs:
+      - '"Our rival''s grim little rooms"': Loaded words
+      - '"Everyone gets fit here"': A sweeping claim
+      - The joining fee is never given: Something left out
+      - The gym's owner wrote it: A writer who gains
+    explanation: To find bias, ask who gains, look at the words and notice what is missing.

@@ -611,3 +611,16 @@ sealedQuestions:
       - Find the rule that applies.
       - List each of its conditions.
       - Test the case against every one.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort each task by the kind of reading that it needs.
+    groups:
+      A quick read for the gist:
+        - Seeing what a newsletter is about
+        - Deciding if an article is worth reading
+      A close read for detail:
+        - Following the dose on a medicine
+        - Checking a contract before you sign
+        - Following steps to fit a smoke alarm
+    explanation: Read quickly for the general idea, and closely when every word matters.

@@ -457,3 +457,19 @@ sealedQuestions:
       - Ask whether it is about chance or about duty.
       - Decide how strong it needs to be.
       - Try each small verb in the sentence.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: Complete the message.
+    text: The box of spare keys [is|are|were] missing. Each of the drivers [has|have|having] been asked. Someone must [have|of|had] moved it.
+    explanation: '"Box" and "each" both count as one. Write "must have", never "must of".'
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each sentence to its meaning.
+    pairs:
+      - You must wear gloves.: It is required
+      - You should wear gloves.: It is advised
+      - You need not wear gloves.: It is your choice
+      - You must not wear gloves.: It is forbidden
+    explanation: A modal verb shows how necessary something is.

@@ -453,3 +453,15 @@ sealedQuestions:
       - Decide what the word must mean here.
       - Is it a thing, or an action?
       - Try putting "the" in front of it.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: Complete the email.
+    text: Thank you for your [advice|advise|advize]. I will [practise|practice|practize] every day. It should have a good [effect|affect|efect].
+    explanation: The noun has c and the verb has s. An effect is a result.
+  - id: s6
+    type: correct
+    difficulty: 3
+    prompt: Correct the two spelling mistakes.
+    text: It is [unecessary>unnecessary] to book, but it is [helpfull>helpful] if you ring first.
+    explanation: Un + necessary keeps both letters at the join. The ending "ful" has one l.

@@ -512,3 +512,16 @@ sealedQuestions:
       - Work out the plain facts first.
       - Decide whether the words sound good or bad.
       - Compare the words with the facts.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: 'A notice says: "Once again, please wash your own mug. The cleaner now comes only on Fridays." Sort the ideas.'
+    groups:
+      Stated:
+        - The cleaner comes on Fridays
+      Implied:
+        - People have been asked before
+        - The cleaner used to come more often
+      Not supported:
+        - The dishwasher is broken
+    explanation: '"Once again" and "now only" are clues. Nothing points to a dishwasher.'

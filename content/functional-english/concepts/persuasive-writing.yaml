@@ -369,3 +369,26 @@ sealedQuestions:
       - Ask what this reader cares about.
       - Look for a reason with evidence.
       - Check that it stays polite.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: You ask your manager for a second printer. Match each sentence to its job.
+    pairs:
+      - Staff queued for nine hours last month.: Gives evidence
+      - That is time taken from our customers.: Says why it matters
+      - It costs £200, but would soon pay for itself.: Answers an objection
+      - Please order one by Friday.: Calls for action
+    explanation: Give evidence and say why it matters. Then answer an objection, and ask for action.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: You want a shop owner to sponsor your team. Sort the sentences.
+    groups:
+      Starts from the reader's interests:
+        - Your name would be seen by 300 local families
+        - Our players would bring you new trade
+      Starts from the writer's interests:
+        - We really want new shirts
+        - Our funds are very low
+        - I would love to win the league
+    explanation: Readers are persuaded by what they will gain.

@@ -373,3 +373,43 @@ sealedQuestions:
       - Work out exactly what the person wants.
       - Look for a reply that shows listening.
       - Check that it is honest, and adds something.
+  - id: s5
+    type: order
+    difficulty: 1
+    prompt: Put these lines from a talk in order.
+    items:
+      - Today I will show why we should cycle to work.
+      - My first point is the cost.
+      - Next, let us look at health.
+      - My last point is time.
+      - So, to sum up, cycling pays.
+    explanation: Signposts tell listeners where they are. The ending repeats the message.
+  - id: s6
+    type: match
+    difficulty: 2
+    prompt: Match each setting to a way of adapting your talk.
+    pairs:
+      - A phone call with no pictures: Describe what the chart shows
+      - A group of new starters: Explain each specialist word
+      - A director with five minutes: Give the main message at once
+      - A large hall: Speak up, and use big slides
+    explanation: Adapt a talk to its listeners and its medium.
+  - id: s7
+    type: sort
+    difficulty: 3
+    prompt: A listener says that your plan costs too much. Sort the replies.
+    groups:
+      Helps your case:
+        - That is fair, but it saves £50 a week
+        - It is dear at first, so let me show the figures
+      Harms your case:
+        - You were clearly not listening
+        - I would rather move on
+        - Just trust me on this
+    explanation: Accept what is fair, and then give evidence.
+  - id: s8
+    type: gaps
+    difficulty: 2
+    prompt: Complete the advice on giving a talk.
+    text: Build it around [one message|many messages|your slides]. If a question is long, [split it into parts|answer only the end|ask for another]. After feedback, say what you will [change|ignore|deny].
+    explanation: One message is easy to remember. Take a long question in parts, and use feedback to improve.

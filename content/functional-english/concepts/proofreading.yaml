@@ -365,3 +365,101 @@ sealedQuestions:
       - Check the punctuation first.
       - Then check each verb.
       - Last, check the spellings, one word at a time.
+  - id: s5
+    type: correct
+    difficulty: 1
+    prompt: Proofread this sentence. Correct the two mistakes.
+    text: We [recieved>received] your order on [tuesday>Tuesday].
+    explanation: After c, write ei. A day takes a capital letter.
+  - id: s6
+    type: correct
+    difficulty: 1
+    prompt: Proofread this notice. Correct the two mistakes.
+    text: Staff must sign [there>their] names before they [leaves>leave] the site.
+    explanation: '"Their" shows belonging. "They" takes "leave".'
+  - id: s7
+    type: correct
+    difficulty: 2
+    prompt: Proofread this line from a complaint. Correct the two mistakes.
+    text: The engineer should [of>have] come last week, but we [was>were] left waiting.
+    explanation: Write "should have". "We" takes "were".
+  - id: s8
+    type: correct
+    difficulty: 2
+    prompt: Proofread this line from an application. Correct the two mistakes.
+    text: I have worked in [leeds>Leeds] since last [Febuary>February].
+    explanation: A place takes a capital letter. February has an r after the b.
+  - id: s9
+    type: correct
+    difficulty: 3
+    prompt: Proofread this line from a report. Correct the two mistakes.
+    text: The company has changed [it's>its] hours, and the [affect>effect] has been good.
+    explanation: '"Its" shows belonging. An effect is a result.'
+  - id: s10
+    type: correct
+    difficulty: 3
+    prompt: Proofread this line from an email. Correct the two mistakes.
+    text: Please keep the two forms [seperate>separate] until [your>you're] ready to post them.
+    explanation: '"Separate" has "a rat" in it. "You''re" means "you are".'
+  - id: s11
+    type: match
+    difficulty: 1
+    prompt: Match each slip to the kind of check that finds it.
+    pairs:
+      - We open on monday.: Capital letters
+      - The shelfs are full.: Spelling
+      - Yesterday I walk home.: Tense
+      - Can you help me.: End punctuation
+    explanation: Check for one kind of mistake at a time.
+  - id: s12
+    type: match
+    difficulty: 2
+    prompt: You are developing a paragraph. Match each sentence to its job.
+    pairs:
+      - We need a bus shelter.: The point
+      - This is because the stop is open to the wind.: Why
+      - Last Monday, ten people were soaked there.: An example
+      - So a shelter would keep more people using the bus.: So what
+    explanation: Develop a point with why, for example and so what.
+  - id: s13
+    type: sort
+    difficulty: 2
+    prompt: Your point is "The staff room is too small". Sort the sentences that could follow.
+    groups:
+      Develops the point:
+        - It has six chairs for twenty people
+        - Some staff have to eat in their cars
+        - As a result, few of us get a proper rest
+      Only repeats it:
+        - It is not big enough
+        - There is too little space in it
+    explanation: A reason, an example or a result adds something. Cut a sentence that says the same again.
+  - id: s14
+    type: sort
+    difficulty: 1
+    prompt: Sort these ways of proofreading.
+    groups:
+      Finds more mistakes:
+        - Looking for your own three usual slips
+        - Starting from the last sentence
+        - Checking one kind of mistake at a time
+      Finds fewer mistakes:
+        - Skimming it once at speed
+        - Checking only the first paragraph
+    explanation: Slow, separate checks help you to see what is really on the page.
+  - id: s15
+    type: order
+    difficulty: 3
+    prompt: You have to write a letter of about 250 words. Put the steps in order.
+    items:
+      - Read what the task asks for
+      - Plan paragraphs to fit the length
+      - Write and develop each point
+      - Check the finished letter for slips
+    explanation: Plan for the length first, and proofread last.
+  - id: s16
+    type: gaps
+    difficulty: 3
+    prompt: Choose the words that make this sentence correct.
+    text: The list of repairs [was|were|are] sent last week, but the [tenants'|tenant's|tenants] names, all twelve of them, were [accidentally|accidently|acidentally] left off.
+    explanation: '"List" counts as one. A plural owner takes the apostrophe after the s. The word is accidental + ly.'

@@ -559,3 +559,23 @@ sealedQuestions:
       - Decide what kind of information you need.
       - Think which part or tool holds it.
       - Follow any note that sends you elsewhere.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each need to the best place to look.
+    pairs:
+      - Another word for "good": A thesaurus
+      - How to spell a word: A dictionary
+      - Every page that mentions a topic: An index
+      - A manual's own list of its special terms: A glossary
+    explanation: Choose the source that fits what you need to know.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: A dictionary gives four meanings of "charge". Match each sentence to the one that fits.
+    pairs:
+      - There is no charge for delivery.: A price
+      - Jo is in charge today.: Control
+      - The drill has lost its charge.: Stored power
+      - He denied the charge in court.: An accusation
+    explanation: When a word has several meanings, try each one in the sentence.

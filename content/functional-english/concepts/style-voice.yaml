@@ -416,3 +416,13 @@ sealedQuestions:
       - Pick out the words that show feeling.
       - Decide whether they are positive or negative.
       - Then choose the most exact name for that feeling.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each line to the writer's tone.
+    pairs:
+      - We are so sorry that we let you down.: Apologetic
+      - Leave the building now.: Urgent
+      - Oh good, another delay. Just what I wanted.: Sarcastic
+      - The office opens at nine.: Neutral
+    explanation: A writer's choice of words shows their attitude.

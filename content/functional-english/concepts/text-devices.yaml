@@ -533,3 +533,13 @@ sealedQuestions:
       - Decide who the reader is.
       - Decide what the writer wants from them.
       - Link the words to that aim.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each line from an advert to its device.
+    pairs:
+      - Why pay more?: A rhetorical question
+      - Quick, clean and safe: A list of three
+      - As light as a feather: A simile
+      - Book today.: A command
+    explanation: Name the device, and then think about what it does to the reader.

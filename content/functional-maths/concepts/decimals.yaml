@@ -849,3 +849,24 @@ sealedQuestions:
       steps:
         - Find the cost of the cheese he buys.
         - Take that from £5.
+  - id: s5
+    type: order
+    difficulty: 2
+    prompt: Put these lengths in order, from shortest to longest.
+    items:
+      - 0.085 m
+      - 0.58 m
+      - 0.8 m
+      - 0.805 m
+      - 0.85 m
+    explanation: Compare the tenths first, then the hundredths and then the thousandths.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each sum to its answer.
+    pairs:
+      - 0.6 + 0.04: '0.64'
+      - 0.6 − 0.04: '0.56'
+      - 0.6 × 4: '2.4'
+      - 0.6 ÷ 4: '0.15'
+    explanation: Line up the decimal points to add or subtract. Estimate to check where the point goes.

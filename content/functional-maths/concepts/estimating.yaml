@@ -896,3 +896,27 @@ sealedQuestions:
       steps:
         - Find the cost of all the vans.
         - Take that from the budget.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these numbers by what they round to, to the nearest hundred.
+    groups:
+      '300':
+        - '251'
+        - '349'
+        - '304'
+      '400':
+        - '350'
+        - '449'
+        - '396'
+    explanation: Look at the tens digit. Round up if it is 5 or more.
+  - id: s6
+    type: match
+    difficulty: 2
+    prompt: Match each sum to its best estimate.
+    pairs:
+      - 19 × 31: '600'
+      - 41 × 49: 2,000
+      - 78 × 11: '800'
+      - 29 × 52: 1,500
+    explanation: Round each number to the nearest ten, and then multiply.

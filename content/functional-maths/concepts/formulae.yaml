@@ -840,3 +840,19 @@ sealedQuestions:
       steps:
         - Replace the letters and work out the brackets.
         - Do both multiplications, then add.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: In each expression, n is 4. Match it to its value.
+    pairs:
+      - 3n: '12'
+      - n + 3: '7'
+      - n²: '16'
+      - 2(n + 1): '10'
+    explanation: A number beside a letter or a bracket means multiply. Work out brackets first.
+  - id: s6
+    type: gaps
+    difficulty: 3
+    prompt: A plumber's bill in pounds is 40 + 25h, where h is the number of hours. Complete the working for 2 hours.
+    text: First work out [25 × 2|40 + 25|40 × 2]. Then add [40|25|2]. The bill is [£90|£130|£67].
+    explanation: 'Multiply before you add: 25 × 2 = 50, and 50 + 40 = 90.'

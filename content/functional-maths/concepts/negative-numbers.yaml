@@ -896,3 +896,24 @@ sealedQuestions:
       steps:
         - Find the balance after the money comes in.
         - Move left for the money spent.
+  - id: s5
+    type: order
+    difficulty: 1
+    prompt: Put these temperatures in order, from coldest to warmest.
+    items:
+      - −14 °C
+      - −9 °C
+      - −2 °C
+      - 0 °C
+      - 5 °C
+    explanation: The further a temperature is below zero, the colder it is.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each change to the temperature after it.
+    pairs:
+      - Starts at −6 °C, and rises by 4 °C: −2 °C
+      - Starts at −6 °C, and falls by 4 °C: −10 °C
+      - Starts at −4 °C, and rises by 6 °C: 2 °C
+      - Starts at 4 °C, and falls by 10 °C: −6 °C
+    explanation: A rise moves up the number line, and a fall moves down it.

@@ -576,3 +576,22 @@ sealedQuestions:
       - Work out what each writer feels.
       - Find how each one shows it.
       - Link the two by an idea.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these openings for a paragraph.
+    groups:
+      Compares the writers' feelings:
+        - Both writers admire the sea, but only one fears it
+        - While Lee is amused by the crowd, Shaw is disgusted
+      Does not compare feelings:
+        - Source A is about the sea
+        - Source B is longer than Source A
+        - Shaw uses a list
+    explanation: Open with both writers, and compare what they feel.
+  - id: s6
+    type: gaps
+    difficulty: 3
+    prompt: Lee calls the city "a playground". Shaw calls it "a cage". Complete the comparison.
+    text: Both writers use a [metaphor|simile|statistic]. Lee's suggests [delight|fear|boredom], whereas Shaw feels [trapped|proud|amused].
+    explanation: Give a quotation and a method for each writer, and compare their feelings.

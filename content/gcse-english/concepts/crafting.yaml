@@ -344,3 +344,26 @@ sealedQuestions:
       - Say it in your head.
       - Check where each sentence, or each speech, begins and ends.
       - Ask what effect the writer wants.
+  - id: s5
+    type: sort
+    difficulty: 2
+    prompt: Sort these sentences.
+    groups:
+      Correct:
+        - The door opened. Nobody came in.
+        - When the door opened, nobody came in.
+        - The lamp flickered, and then it died.
+      A comma splice:
+        - The door opened, nobody came in.
+        - She ran, the bus had gone.
+    explanation: A comma alone cannot join two sentences.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each aim to a way of writing.
+    pairs:
+      - To give a sudden shock: Use a very short sentence
+      - To stress one word: Put it last
+      - To show that someone else speaks: Start a new line
+      - To build a slow, crowded scene: Use a long sentence with a list
+    explanation: Vary your sentences for a reason.

@@ -376,3 +376,29 @@ sealedQuestions:
       - Decide on the mood.
       - Look for a detail that you could see, hear or touch.
       - Check that every choice suits the mood.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these sentences.
+    groups:
+      Shows with a detail:
+        - Frost furred the inside of the window
+        - He folded the ticket until it tore
+        - Her tea grew a skin
+      Only tells:
+        - It was very cold
+        - He was nervous
+    explanation: A detail lets the reader work out the feeling.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: You are describing a fairground. Sort the details by the mood that they build.
+    groups:
+      Joyful:
+        - Lights skip across the puddles
+        - A child waves from her father's shoulders
+      Uneasy:
+        - A painted horse stares with one chipped eye
+        - An empty swing twists on its chain
+        - The music slows and sours
+    explanation: Choose one mood, and keep the details that build it.

@@ -743,3 +743,49 @@ sealedQuestions:
       - Split the statement into its parts.
       - Test each part against the text.
       - Give a judgement, evidence and the writer's method.
+  - id: s5
+    type: order
+    difficulty: 1
+    prompt: You must say how far you agree with a statement. Put the steps in order.
+    items:
+      - Split the statement into claims
+      - Collect evidence on each claim
+      - Decide how far you agree
+      - Write your answer
+    explanation: Collect the evidence before you decide.
+  - id: s6
+    type: match
+    difficulty: 2
+    prompt: Match each part of an evaluation to its job.
+    pairs:
+      - The writer makes Ada's fear convincing.: Judges
+      - Her hands "would not be still".: Quotes
+      - The small action shows what she hides.: Explains the method
+      - So I agree that she is afraid.: Links back
+    explanation: Judge, quote, explain the method and link back to the statement.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these sentences from answers.
+    groups:
+      Evaluates:
+        - The short reply is chilling, because it shows no regret
+        - The storm works well, as it mirrors his anger
+      Does not evaluate:
+        - The writer uses a simile
+        - He leaves the house at night
+        - This part is on the second page
+    explanation: Evaluation judges a writer's choice, and gives a reason.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: 'A story says: "Tom laid two plates, then slowly put one back." Sort the readings.'
+    groups:
+      Fits the evidence:
+        - He is used to eating with someone
+        - He may be missing somebody
+      Has no support:
+        - He is a trained cook
+        - He is angry with his neighbour
+        - He is in a great hurry
+    explanation: A sound reading fits the details. The second plate suggests habit, and "slowly" suggests sadness.

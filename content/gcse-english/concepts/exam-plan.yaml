@@ -379,3 +379,42 @@ sealedQuestions:
       - Look at the marks, and at the key words of the question.
       - Writing is half of each paper.
       - Support must be arranged before the day.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match the key words of each question to the skill that it tests.
+    pairs:
+      - How does the writer use language?: Explaining words and images
+      - How is the text structured?: Explaining the order
+      - To what extent do you agree?: Evaluating
+      - Compare the writers' views: Linking two texts
+    explanation: The key words tell you which skill to use.
+  - id: s6
+    type: gaps
+    difficulty: 2
+    prompt: Complete the advice on timing.
+    text: Allow about [one minute|three minutes|five minutes] for each mark. So a 20-mark question needs about [20|5|60] minutes. Writing is worth [the same as|half as much as|twice as much as] reading.
+    explanation: Allow about a minute a mark. Reading and writing have equal marks.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these plans for the exam.
+    groups:
+      Wise:
+        - Attempt every question
+        - Move on when a question's time is up
+        - Keep plenty of time for the writing task
+      Unwise:
+        - Spend 20 minutes on a 4-mark question
+        - Leave out the last question
+    explanation: The last two questions carry the most marks, so protect their time.
+  - id: s8
+    type: order
+    difficulty: 3
+    prompt: You may need extra time in the exam. Put the steps in order.
+    items:
+      - Tell your centre early in the course
+      - Have the support agreed
+      - Practise papers with that support
+      - Use it in the real exam
+    explanation: Arrange support early, so that you can practise with it.

@@ -463,3 +463,16 @@ sealedQuestions:
       - Find the focus of the question.
       - Think of what, how and why.
       - A good comment fits only these words.
+  - id: s5
+    type: sort
+    difficulty: 3
+    prompt: A writer says that the wind "clawed at the door". Sort these comments.
+    groups:
+      Explains the effect:
+        - '"Clawed" makes the wind seem like a hungry animal'
+        - The verb suggests that the people inside are prey
+      Could be about any text:
+        - This makes the reader want to read on
+        - It creates a picture in your mind
+        - The writer uses good words
+    explanation: Say what these exact words suggest.

@@ -476,3 +476,27 @@ sealedQuestions:
       - A short story needs one person, one problem and one change.
       - Check who is telling it, and when.
       - Look for what makes a reader ask a question.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each part of a story plan to its name.
+    pairs:
+      - Mina longs to catch the last train: The want
+      - A lost child blocks her way: The obstacle
+      - She stops to help: The choice
+      - She no longer minds being late: The change
+    explanation: A short story needs a want, an obstacle, a choice and a change.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: Your story is told by Dan, as "I", in the past tense. Sort the sentences.
+    groups:
+      Fits:
+        - I gripped the rail
+        - Mum looked away and said nothing
+        - I wondered what she knew
+      Slips:
+        - Suddenly I am falling
+        - Dan felt sick
+        - Mum secretly thought of her own father
+    explanation: Keep one tense and one viewpoint. Dan can show other people only from the outside.

@@ -411,3 +411,13 @@ sealedQuestions:
       - Say the sentence in your head.
       - Ask what is happening at that moment.
       - Link the shape of the sentence to its meaning.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each sentence to its likely effect.
+    pairs:
+      - Then, silence.: A sudden stop
+      - Pans, plates, bills and boots covered the floor.: A sense of clutter
+      - Had she locked the door?: A feeling of doubt
+      - He dug, and he dug, and he dug.: Effort that does not end
+    explanation: The shape of a sentence can mirror what it describes.

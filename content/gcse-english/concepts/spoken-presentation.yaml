@@ -490,3 +490,46 @@ sealedQuestions:
       - Think about the people who are listening.
       - The setting is formal.
       - A good answer responds, and then adds something.
+  - id: s5
+    type: sort
+    difficulty: 1
+    prompt: Sort these lines from a talk.
+    groups:
+      Standard English:
+        - We were the first to arrive
+        - I did it myself
+        - Those results surprised me
+      Not Standard English:
+        - We was there all day
+        - I never saw nothing
+        - Them people were kind
+    explanation: Standard English is about grammar and words. You keep your accent.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Sort these titles for a talk.
+    groups:
+      A question to explore:
+        - Should buses be free?
+        - Is it ever right to keep animals in zoos?
+      Only a topic:
+        - Football
+        - My phone
+        - All about music
+    explanation: A question gives your talk a purpose and a shape.
+  - id: s7
+    type: order
+    difficulty: 2
+    prompt: A listener asks if the voting age should be 16. Put your response in order.
+    items:
+      - Listen to the whole question
+      - Answer, "Yes, I think so"
+      - Explain the reason for that answer
+      - Extend it with a further idea
+    explanation: Listen first. Then answer, explain and extend.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Complete the facts about the spoken presentation.
+    text: Its result is reported [apart from|as half of|in place of] your grade. Standard English does not depend on your [accent|grammar|vocabulary]. If a listener disagrees, [say more about your reasons|repeat your last line|end the talk].
+    explanation: The talk has its own result. Any accent is welcome, and disagreement is a chance to say more.

@@ -621,3 +621,42 @@ sealedQuestions:
       - Structure is about order.
       - Ask what the reader knows at this point.
       - Ask why the writer put it here.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each feature of structure to its meaning.
+    pairs:
+      - Flashback: A move to an earlier time
+      - Foreshadowing: A hint of what will come
+      - Turning point: The moment when things change
+      - Climax: The moment of greatest tension
+    explanation: Structure is the order in which a writer shows things.
+  - id: s6
+    type: sort
+    difficulty: 2
+    prompt: Sort these comments on a story.
+    groups:
+      Explains the order:
+        - The letter is held back until the end, so we share her doubt
+        - Opening on the empty chair makes us ask who has gone
+      Only retells:
+        - She gets a letter and reads it
+        - Then she goes to the station
+        - At the end she is at home
+    explanation: Say where something comes, what it is and why it comes there.
+  - id: s7
+    type: gaps
+    difficulty: 2
+    prompt: A story opens on a whole harbour, moves to one boat and ends on the harbour again. Complete the comment.
+    text: At first the focus [narrows|widens|stays still]. The ending [echoes|ignores|contradicts] the opening, so the structure is [circular|a flashback|a list].
+    explanation: Track the focus, and compare the ending with the opening.
+  - id: s8
+    type: match
+    difficulty: 3
+    prompt: Match each choice by a writer to its likely effect.
+    pairs:
+      - The caller's name is held back: We want to know who it is
+      - A childhood memory stops the chase: We wait, and learn why he runs
+      - A loose stair is mentioned early: We expect an accident
+      - The last line repeats the first: We notice what has changed since
+    explanation: Ask why each thing comes where it does.

@@ -525,3 +525,22 @@ sealedQuestions:
       - Find the focus of the question.
       - Pair details that are about the same thing.
       - Say what the pair suggests.
+  - id: s5
+    type: gaps
+    difficulty: 2
+    prompt: In Source A, a traveller sleeps on straw. In Source B, a traveller has a heated cabin. Complete the summary.
+    text: The first sleeps on straw, [whereas|similarly|because] the second has a heated cabin. This [suggests|denies|quotes] that the first journey is much [harder|shorter|dearer].
+    explanation: Pair details about the same thing, link them and then infer.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: You are summarising the differences between two schools. Sort the sentences.
+    groups:
+      Belongs:
+        - One has slates, whereas the other has laptops
+        - This suggests that the second has more money
+      Does not belong:
+        - The writer uses alliteration
+        - The metaphor is very powerful
+        - I liked my own school
+    explanation: A summary pairs details and infers from them. It leaves out language methods.

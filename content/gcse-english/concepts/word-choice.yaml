@@ -377,3 +377,13 @@ sealedQuestions:
       - Swap the word for a plain one.
       - Ask what has been lost.
       - Check that your idea fits this sentence.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: A man enters a room. Match each verb to what it suggests about him.
+    pairs:
+      - He crept in.: He hopes not to be noticed
+      - He strutted in.: He is proud
+      - He stormed in.: He is angry
+      - He trudged in.: He is weary
+    explanation: Each verb means that he walked, but carries a different feeling.

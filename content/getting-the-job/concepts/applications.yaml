@@ -406,3 +406,27 @@ sealedQuestions:
       - Think about how the employer will read it.
       - They can score only what is written.
       - Follow the instructions, and give true examples.
+  - id: s7
+    type: order
+    difficulty: 2
+    prompt: Put these lines from a covering email in order.
+    items:
+      - Dear Ms Patel,
+      - I am applying for the post of kitchen assistant.
+      - My year in a busy café has prepared me for it.
+      - Thank you for reading my application.
+      - Yours sincerely, Lee Grant
+    explanation: Name the job, show that you fit and say thank you.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these ways of filling in an application form.
+    groups:
+      Helps:
+        - Giving an example for each essential point
+        - Asking your referees first
+        - Keeping a copy
+      Harms:
+        - Writing "see CV" in each box
+        - Sending the same words to every employer
+    explanation: Follow every instruction, and write for one employer.

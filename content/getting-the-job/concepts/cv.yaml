@@ -389,3 +389,30 @@ sealedQuestions:
       - Picture a busy employer reading it.
       - Ask what helps them to choose.
       - A good CV is clear, true and fitted to the job.
+  - id: s7
+    type: sort
+    difficulty: 1
+    prompt: Sort these details for a CV.
+    groups:
+      Put it in:
+        - Your phone number
+        - Your latest job
+        - Your qualifications
+      Leave it out:
+        - Your date of birth
+        - A photo of you
+        - Your National Insurance number
+    explanation: Leave out your age, your photo and private numbers.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these lines from a CV.
+    groups:
+      An action and a result:
+        - Reorganised the stockroom, which halved picking time
+        - Trained four starters, who all passed their trial
+      Only a claim:
+        - Hard worker
+        - Good with people
+        - Was involved in various tasks
+    explanation: An action word and a result show what you can do.

@@ -467,3 +467,22 @@ sealedQuestions:
       - Check the person's age and hours.
       - Recall the legal minimum.
       - A contract can give more than the law, but never less.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete these rights of an adult worker.
+    text: You get a break of [20|10|45] minutes if you work more than [6|3|4] hours. Paid holiday is [5.6|2.8|8.2] weeks a year.
+    explanation: Adults get 20 minutes when they work more than 6 hours, and 5.6 weeks of paid holiday.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these statements about pay.
+    groups:
+      'True':
+        - The minimum wage depends on your age
+        - Required training counts as working time
+        - Acas gives advice for free
+      'False':
+        - You can agree in writing to less than the minimum wage
+        - The minimum wage starts after three months
+    explanation: All your working time counts from the first day, and you cannot sign the minimum wage away.

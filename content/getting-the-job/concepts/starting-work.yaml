@@ -469,3 +469,23 @@ sealedQuestions:
       - Think about what you and the employer each need to know.
       - Get important things in writing, and check them.
       - If you are unsure, ask early.
+  - id: s7
+    type: match
+    difficulty: 1
+    prompt: Match each term to its meaning.
+    pairs:
+      - Gross pay: Pay before anything is taken off
+      - Net pay: Pay that reaches your bank
+      - Deduction: An amount that is taken off
+      - Conditional offer: A job that depends on checks
+    explanation: Net pay is gross pay minus deductions.
+  - id: s8
+    type: order
+    difficulty: 2
+    prompt: You are changing jobs. Put the steps in the safest order.
+    items:
+      - Get a conditional offer
+      - Pass the employer's checks
+      - Have the offer confirmed
+      - Give notice in your old job
+    explanation: Give notice only after the new offer is confirmed.

@@ -509,3 +509,27 @@ sealedQuestions:
       - A load on wheels can still tip or run away.
       - Keep the weight low, and keep your view clear.
       - Push, with both hands, at walking pace.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort these ways of using a roll cage.
+    groups:
+      Safe:
+        - Pushing it at walking pace
+        - Loading tins below crisps
+        - Getting help on a ramp
+      Unsafe:
+        - Pulling it behind you
+        - Grabbing it as it tips
+        - Using it with a jammed wheel
+    explanation: Check it, load it low and push it slowly. Never try to catch a tipping cage.
+  - id: s8
+    type: match
+    difficulty: 3
+    prompt: Match each problem to the right action.
+    pairs:
+      - The load is over the trolley's limit: Split it into two trips
+      - A wheel is loose: Take it out of use, and report it
+      - The cage starts to tip: Stand clear
+      - The route has a slope: Ask someone to help
+    explanation: Keep within the safe working load, and never use a faulty aid.

@@ -516,3 +516,23 @@ sealedQuestions:
       - Think about the whole journey, until the load is down.
       - You must be able to see, grip and stop safely.
       - In a team, one person gives agreed signals.
+  - id: s7
+    type: sort
+    difficulty: 1
+    prompt: Sort these ways of moving a box.
+    groups:
+      Safer:
+        - Holding it close to your waist
+        - Turning by moving your feet
+        - Checking the route first
+      Riskier:
+        - Twisting to put it on a shelf
+        - Jerking it off the floor
+        - Stacking it above your eyes
+    explanation: Plan first, keep the load close and your view clear, and turn with your feet.
+  - id: s8
+    type: gaps
+    difficulty: 3
+    prompt: Three people will carry a table. Complete their plan.
+    text: The lift is led by [one person|two people|everyone]. "Stop" can be called by [anyone|the leader only|the strongest]. They adjust its position [after putting it down|while walking|as they lower it].
+    explanation: A team has one leader, but anyone can stop the lift. Put a load down before you adjust it.

@@ -519,3 +519,29 @@ sealedQuestions:
       - You can fall off something, or through it.
       - Think about the people below, and what is above.
       - Covers must be strong, fixed and marked.
+  - id: s7
+    type: sort
+    difficulty: 2
+    prompt: Sort each control by what it does about a fall.
+    groups:
+      Avoids the height:
+        - Cleaning a window with a long pole
+        - Building a frame on the ground
+      Prevents a fall:
+        - A platform with guard rails
+      Lessens the harm:
+        - A safety net
+    explanation: Avoid work at height first. Then prevent a fall, and last of all lessen its harm.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these statements about work at height.
+    groups:
+      'True':
+        - A fall from a low step counts
+        - Every roof is treated as fragile
+        - A cover over a hole must be fixed and marked
+      'False':
+        - The rules start at two metres
+        - Waste can be dropped if you shout first
+    explanation: There is no minimum height. Treat roofs as fragile, protect holes and drop nothing.

@@ -535,3 +535,22 @@ sealedQuestions:
       - Ask who is trained to do it.
       - A scaffold must be complete and inspected.
       - Never alter a scaffold, or ride on a tower.
+  - id: s7
+    type: gaps
+    difficulty: 1
+    prompt: Complete the rules.
+    text: Set a ladder 1 out for every [4|2|6] up. Keep [three|two|five] points of contact. A scaffold is inspected at least every [7|14|30] days.
+    explanation: The angle is 1 out for 4 up. Scaffolds are also inspected after bad weather.
+  - id: s8
+    type: sort
+    difficulty: 3
+    prompt: Sort these actions on a site.
+    groups:
+      Safe:
+        - Locking a tower's wheels before you climb
+        - Tying a ladder for a short, light job
+        - Asking a scaffolder to move a rail
+      Unsafe:
+        - Staying on a tower while it is pushed
+        - Taking out a scaffold tie yourself
+    explanation: Only scaffolders alter scaffolds. Lock a tower's wheels, and never ride on it.

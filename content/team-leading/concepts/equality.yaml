@@ -615,3 +615,16 @@ sealedQuestions:
       - Recall the nine characteristics.
       - Look for the real reason for the treatment.
       - Ask who is put at a disadvantage, and what would remove it.
+  - id: s8
+    type: sort
+    difficulty: 2
+    prompt: You lead a warehouse team. Sort these decisions.
+    groups:
+      Fair:
+        - Giving a dyslexic picker spoken instructions
+        - Reviewing an adjustment after a month
+        - Asking every applicant the same job questions
+      May be discrimination:
+        - Advertising for a young, lively worker
+        - Denying overtime to a man because his son is disabled
+    explanation: Fair treatment can mean different treatment. Protection starts with the advert, and covers a link to someone else.

@@ -1,6 +1,8 @@
 import { markupFaults } from '@stepwell/backend/courses/modelAuthor/replies';
 import { asksForEvidence } from '@stepwell/domain/assessments/brief';
 import { briefFaults } from '@stepwell/domain/assessments/briefFaults';
+import { sealedNeededOnEach } from '@stepwell/domain/assessments/sealedPaper';
+import { templatesIn } from '@stepwell/domain/courses/pools';
 import { idsOf } from '../buildCourse';
 import type { ContentFile } from '../contentFolder';
 import type { Library } from '../library';
@@ -31,6 +33,16 @@ function checkSize({ fault }: ContentFile, course: WrittenCourse): void {
     fault('modules', 'A course of this size has two portfolio tasks and two practicals.');
   else if (count('portfolio') + count('practical') === 0)
     fault('modules', 'A course has a portfolio task or a practical.');
+}
+
+function checkSealed({ fault }: ContentFile, { modules }: WrittenCourse): void {
+  for (const { id, concepts } of modules) {
+    const needed = sealedNeededOnEach(concepts.length);
+    // A template gives new numbers at every try.
+    const short = concepts.filter((each) => templatesIn(each, 'sealed').length === 0 && each.sealedQuestions.length < needed);
+    for (const { ref } of short)
+      fault(`modules[${id}].concepts`, `In a module of this size, ${ref} needs ${needed} sealed questions.`);
+  }
 }
 
 function checkOrder({ fault }: ContentFile, course: WrittenCourse): void {
@@ -101,6 +113,7 @@ export function checkCourse(library: Library, course: WrittenCourse): void {
       concepts.every((concept) => concept.isWhole) && assessments.length === written.length,
   );
   if (isWhole) checkSize(file, course);
+  if (isWhole) checkSealed(file, course);
   checkOrder(file, course);
   checkIds(file, course);
   checkAssessments(library, course);
