@@ -3,12 +3,12 @@ import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { createLearner } from '../../dev/seed/learners';
 import { builtInGoal, startPathway } from '../../dev/seed/pathways';
-import { assignedPathwayCourse, assignGoal, createTeam } from '../../dev/seed/teamCalls';
+import { reviseFor } from '../../dev/seed/study';
 import { loadCourse } from '../../scripts/content/loadCourse';
 import { ask } from '../support/questionExamples';
 import { expectAccessible } from './support/accessibility';
-import { answerQuiz, assessmentUrl, nextPaper, storedAttempts } from './support/assessments';
-import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
+import { answerQuiz, assessmentUrl, assignedTo, nextPaper, storedAttempts } from './support/assessments';
+import { expect, ports, press, shown, signIn, test } from './support/fixtures';
 
 /** No built-in quiz can score exactly 65, so this makes one of twenty questions, each worth one mark. */
 async function publishLongQuiz(): Promise<string> {
@@ -118,25 +118,30 @@ test('the visual version of a maths quiz keeps its timer, is marked offline and 
   await expect(shown(page, 'How to get the real award')).toBeVisible();
 });
 
-test('an assigned quiz is answered offline, marked on sync and shown by topic only', async ({
+test('an assigned quiz is answered offline, marked on sync, and held for revision and a wait', async ({
   page,
   context,
 }) => {
-  const [manager, sam] = await Promise.all([createLearner(ports), createLearner(ports)]);
-  const team = await createTeam(ports, manager, 'Kitchen', [sam]);
-  const terms = { ...(await builtInGoal(ports, 'food-safety')), dueDate: daysFromToday(30) };
-  const { pathway } = await assignedPathwayCourse(ports, sam, await assignGoal(ports, team, terms));
+  const sam = await createLearner(ports);
+  const { course } = await assignedTo(sam);
+  const { pathway } = course;
   const [quizId = ''] = pathway.requiredAssessmentIds;
   await signIn(page, sam, assessmentUrl(pathway, quizId));
   await press(page, 'Start quiz');
-  await expect(shown(page, 'Question 1 of 9')).toBeVisible();
+  await expect(shown(page, 'Question 1 of 12')).toBeVisible();
 
   await context.setOffline(true);
-  await answerQuiz(page, await nextPaper(pathway, quizId), { right: 7 });
+  await answerQuiz(page, await nextPaper(pathway, quizId), { right: 8 });
   await press(page, 'Submit');
   await expect(shown(page, /sent and marked when you connect/)).toBeVisible();
   await context.setOffline(false);
-  await expect(page.getByRole('progressbar', { name: 'Your score' })).toHaveText('77%');
-  await expect(page.getByRole('heading', { name: 'By topic' })).toBeVisible();
-  await expect(page.getByRole('button', { name: /^Question/ })).toHaveCount(0);
+  await expect(page.getByRole('progressbar', { name: 'Your score' })).toHaveText('66%');
+  await expect(page.getByRole('button', { name: 'Revise, then try again' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'By topic' })).toHaveCount(0);
+
+  await reviseFor(ports, sam, course, quizId);
+  await page.goto(assessmentUrl(pathway, quizId));
+  await expect(shown(page, 'Nothing more to revise')).toBeVisible();
+  await expect(shown(page, /^Your next try opens/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Start a new attempt' })).toBeDisabled();
 });

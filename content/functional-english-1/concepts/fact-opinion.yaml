@@ -546,3 +546,17 @@ sealedQuestions:
         - The lobby is ugly
         - It is too dear
     explanation: A fact can be checked. An opinion is what someone thinks.
+  - id: s6
+    type: sort
+    difficulty: 3
+    prompt: A phone advert mixes facts and opinions. Sort its claims.
+    groups:
+      Can be checked:
+        - It weighs 170 grams
+        - It comes with a two-year guarantee
+        - It is sold in four colours
+      Is only a view:
+        - It is clearly the most stylish phone
+        - You deserve it
+        - Life is dull without it
+    explanation: Confident words do not make a claim a fact. Ask whether it can be checked.

@@ -525,3 +525,13 @@ sealedQuestions:
       Not supported:
         - The dishwasher is broken
     explanation: '"Once again" and "now only" are clues. Nothing points to a dishwasher.'
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each line from a review to what it implies.
+    pairs:
+      - Bring a coat, even in the dining room.: It is cold
+      - We had finished our drinks long before the menu came.: The service is slow
+      - Book a month ahead.: It is popular
+      - We stopped for chips on the way home.: The meals are small
+    explanation: Put the clue together with what you already know.

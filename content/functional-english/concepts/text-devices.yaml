@@ -543,3 +543,9 @@ sealedQuestions:
       - As light as a feather: A simile
       - Book today.: A command
     explanation: Name the device, and then think about what it does to the reader.
+  - id: s6
+    type: gaps
+    difficulty: 3
+    prompt: 'A charity''s leaflet says: "Could you sleep in a doorway? It is cold, hard and lonely. The wind cuts like a knife." Complete the comment.'
+    text: It opens with a [rhetorical question|statistic|simile]. The second sentence uses a [list of three|simile|quotation]. The last uses a [simile|statistic|list of three].
+    explanation: The question involves the reader, the three words build up and the simile makes the cold easy to feel.

@@ -27,8 +27,6 @@ export const sealedPaperLength = (concepts: number) => concepts * askedOnEach(co
 /** How many sealed questions each concept needs, in a quiz on this many. */
 export const sealedNeededOnEach = (concepts: number) => Math.ceil(askedOnEach(concepts) * BANK_TO_PAPER);
 
-const isEasyToGuess = (question: Question) => luckOf(question) >= EASY_GUESS;
-
 /**
  * The same number on each concept, from the questions that this person has had least often. Every paper has about
  * the same mix of difficulties, and of questions that are easy to guess. The easiest come first.
@@ -44,11 +42,12 @@ export function drawSealedPaper(
       .filter((question) => question.conceptId === conceptId)
       .map((question) => {
         const hash = hashText(question.id);
+        const easy = luckOf(question) >= EASY_GUESS;
         return {
           question,
-          easy: isEasyToGuess(question),
+          easy,
           times: asked.filter((other) => other === hash).length,
-          alike: 0,
+          alike: Number(easy),
         };
       });
     return Array.from({ length: askedOnEach(sights.length) }).flatMap(() => {

@@ -9,11 +9,21 @@ import { drawQuiz } from '@stepwell/domain/assessments/draw';
 import type { Pathway } from '@stepwell/domain/pathways/pathway';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse, wrongResponse } from '@stepwell/domain/questions/score';
-import { expect, ports, press, shown } from './fixtures';
+import { createLearner } from '../../../dev/seed/learners';
+import { builtInGoal } from '../../../dev/seed/pathways';
+import { assignedPathwayCourse, assignGoal, createTeam } from '../../../dev/seed/teamCalls';
+import { daysFromToday, expect, ports, press, shown } from './fixtures';
 import { respond } from './session';
 
 export const assessmentUrl = (pathway: Pathway, assessmentId: string) =>
   `/assessment/${pathway.id}/${assessmentId}`;
+
+export async function assignedTo(member, manager?, terms = {}) {
+  const team = await createTeam(ports, manager ?? (await createLearner(ports, { name: 'Priya Nair' })), 'Harbour Kitchen', [member]);
+  const goal = await builtInGoal(ports, 'food-safety');
+  const key = await assignGoal(ports, team, { ...goal, dueDate: daysFromToday(30), ...terms });
+  return { ...team, course: await assignedPathwayCourse(ports, member, key) };
+}
 
 export async function storedAttempts({ uid }: { uid: string }) {
   const { docs } = await userRef(ports.db, uid).collection(ATTEMPTS).orderBy('submittedAt').get();

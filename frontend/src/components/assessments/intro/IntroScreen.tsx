@@ -73,7 +73,7 @@ export function IntroScreen({
         ...marking,
         'It covers:',
         ...topics,
-        advice,
+        ...(first ? [] : [advice]),
       ].join('\n')}
       back
       footer={footer}
@@ -102,7 +102,7 @@ export function IntroScreen({
             <Text variant="small" tone="quiet">{`${Math.floor(covered * 100)}% of its lessons`}</Text>
           </Row>
           <ProgressBar label="Lessons done for this assessment" share={covered} />
-          <Text variant="small">{advice}</Text>
+          {!first && <Text variant="small">{advice}</Text>}
           {weakIds.length > 0 && (
             <Button
               kind="secondary"

@@ -22,7 +22,7 @@ import { Card } from '../../kit/Card';
 import { Loadable } from '../../kit/Loadable';
 import { ErrorNotice, Notice } from '../../kit/Notice';
 import { Section } from '../../kit/Section';
-import { NextTry, ReviseForNextTry, topicsToRevise } from '../quiz/NextTry';
+import { NextTry, ReviseForNextTry, topicsToRevise, useSpokenNextTry } from '../quiz/NextTry';
 import { IntroScreen } from './IntroScreen';
 import { QuizChoices } from './QuizChoices';
 
@@ -63,6 +63,7 @@ export function QuizIntro({ context }: { context: AssessmentContext }) {
   const questions: QuizBank['questions'][number][] = bank.data?.questions ?? [];
   const why = useWhyNoPaper(context, bank);
   const count = bank.data && !why ? paperFrom(bank.data, uid, number).questions.length : 0;
+  const nextTry = useSpokenNextTry(context, why);
   const toRevise = topicsToRevise(why);
   const isOvertaken =
     draft?.paper.sealed && draft.paper.drawn
@@ -88,7 +89,7 @@ export function QuizIntro({ context }: { context: AssessmentContext }) {
     <IntroScreen
       context={context}
       summary={SUMMARY}
-      marking={assigned ? ASSIGNED_RULES : []}
+      marking={assigned ? [...nextTry, ...ASSIGNED_RULES] : []}
       first={why && <NextTry context={context} why={why} />}
       size={count > 0 ? { count, of: 'Questions', minutes: count * MINUTES_PER_QUESTION } : undefined}
       footer={

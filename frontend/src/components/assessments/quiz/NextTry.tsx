@@ -1,5 +1,5 @@
 import type { Hold } from '@stepwell/domain/assessments/sights';
-import { localDateOf, localTimeOf, MINUTE_MS } from '@stepwell/domain/core/dates';
+import { localDateOf, localTimeOf, MINUTE_MS, type LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
 import { conceptRefs } from '@stepwell/domain/progress/event';
 import { TRIES_BEFORE_HELP } from '@stepwell/domain/teams/needHelp';
@@ -26,17 +26,30 @@ const NOT_YET = {
 };
 const DONE = { icon: 'checkmark', hue: 'good' } as const;
 
-function Steps({ context, hold: { until, reviseIds } }: { context: AssessmentContext; hold: Hold }) {
-  const today = useToday();
-  const hasWaited = useSecondsLeft(until) === 0;
+function opensInWords(until: number, today: LocalDate): string {
   const opens = new Date(Math.ceil(until / MINUTE_MS) * MINUTE_MS);
-  const topics = conceptRefs(context.livePathway.outline, reviseIds).map(({ label }) => label);
+  return `Your next try opens ${whenInWords(localDateOf(opens), today)} at ${localTimeOf(opens)}.`;
+}
+
+const topicsIn = ({ livePathway }: AssessmentContext, { reviseIds }: Hold) =>
+  conceptRefs(livePathway.outline, reviseIds).map(({ label }) => label);
+
+export function useSpokenNextTry(context: AssessmentContext, why: NoPaper | null): string[] {
+  const today = useToday();
+  if (typeof why === 'string') return [NOT_YET[why]];
+  return why ? [WHY, ...topicsIn(context, why).map((topic) => `Revise: ${topic}.`), opensInWords(why.until, today)] : [];
+}
+
+function Steps({ context, hold }: { context: AssessmentContext; hold: Hold }) {
+  const today = useToday();
+  const hasWaited = useSecondsLeft(hold.until) === 0;
+  const topics = topicsIn(context, hold);
   return (
     <Section title="Before your next try" detail={WHY}>
       <Card>
         {topics.length > 0 ? (
           <>
-            <RowBody icon="book" hue="accent" title="Revise" detail="One short session, with hints, on:" />
+            <RowBody icon="book" hue="accent" title="Revise these topics" detail="One short session, with hints." />
             <Bullets items={topics} icon="bookmark" tone="accent" />
           </>
         ) : (
@@ -51,7 +64,7 @@ function Steps({ context, hold: { until, reviseIds } }: { context: AssessmentCon
             icon="time"
             hue="blue"
             title="Take a break"
-            detail={`Your next try opens ${whenInWords(localDateOf(opens), today)} at ${localTimeOf(opens)}. Your lessons stay open.`}
+            detail={`${opensInWords(hold.until, today)} Your lessons stay open.`}
           />
         )}
       </Card>

@@ -14,7 +14,7 @@ import { ProgressBar } from '../../kit/ProgressBar';
 import { Screen } from '../../shell/Screen';
 import { Section } from '../../kit/Section';
 import { Text } from '../../kit/Text';
-import { NextTry, ReviseForNextTry, topicsToRevise } from '../quiz/NextTry';
+import { NextTry, ReviseForNextTry, topicsToRevise, useSpokenNextTry } from '../quiz/NextTry';
 import { AnswerReview } from './AnswerReview';
 import { Onward } from './Onward';
 import { Outcome, spokenOutcome, type ResultProps } from './Outcome';
@@ -48,7 +48,9 @@ export function QuizResult({ context, attempt: stored }: ResultProps) {
     .map(({ id }) => id);
   const needsRetry = attempt.status === 'failed' || attempt.status === 'notCounted';
   const why = useWhyNoPaper(context, bank);
-  const toRevise = topicsToRevise(why);
+  const hold = needsRetry && typeof why !== 'string' ? why : null;
+  const nextTry = useSpokenNextTry(context, hold);
+  const toRevise = topicsToRevise(hold);
   const retry =
     toRevise.length > 0 ? (
       <ReviseForNextTry context={context} conceptIds={toRevise} />
@@ -62,6 +64,7 @@ export function QuizResult({ context, attempt: stored }: ResultProps) {
       instruction={`Read your result. ${outcomes ? 'Press a question to see its answer. ' : ''}Then use the button at the bottom.`}
       speech={[
         spokenOutcome({ context, attempt }),
+        ...nextTry,
         ...topics.map(({ label, right, outOf }) => `${label}: ${right} out of ${outOf}.`),
       ].join('\n')}
       autoplay
@@ -69,7 +72,7 @@ export function QuizResult({ context, attempt: stored }: ResultProps) {
       footer={needsRetry ? retry : <Onward context={context} />}
     >
       <Outcome context={context} attempt={attempt} />
-      {why && typeof why !== 'string' && needsRetry && <NextTry context={context} why={why} />}
+      {hold && <NextTry context={context} why={hold} />}
       {topics.length > 0 && (
         <Section
           title="By topic"
