@@ -5,18 +5,28 @@ import { groupBy } from '@stepwell/domain/core/lists';
 import { mean } from '@stepwell/domain/core/numbers';
 import { expect, it } from 'vitest';
 import { guesser } from '../bench/guessing/guesser';
-import { easiestFirst, fourOptionQuiz, honestLearner, passesAmong, sealedQuizzesOf } from '../bench/guessing/month';
+import {
+  easiestFirst,
+  fourOptionQuiz,
+  honestLearner,
+  passesAmong,
+  sealedQuizzesOf,
+} from '../bench/guessing/month';
 import { loadBuiltInCourses } from '../content/loadCourse';
 
 const SLOW = { timeout: 240_000 };
 const quizzes = easiestFirst(loadBuiltInCourses().flatMap(sealedQuizzesOf));
 
-it('Promise: a guesser who uses all the feedback passes the easiest quizzes under 1% of the time in 30 days', SLOW, () => {
-  for (const quiz of quizzes.slice(0, 2)) {
-    const passes = passesAmong(700, quiz, (random) => guesser(quiz, 'likeliest', random));
-    expect(passes.length / 700, quiz.id).toBeLessThan(0.01);
-  }
-});
+it(
+  'Promise: a guesser who uses all the feedback passes the easiest quizzes under 1% of the time in 30 days',
+  SLOW,
+  () => {
+    for (const quiz of quizzes.slice(0, 2)) {
+      const passes = passesAmong(700, quiz, (random) => guesser(quiz, 'likeliest', random));
+      expect(passes.length / 700, quiz.id).toBeLessThan(0.01);
+    }
+  },
+);
 
 it('has a guesser strong enough to pass if every try gave marks by topic', SLOW, () => {
   const quiz = fourOptionQuiz(3, 4);
@@ -30,7 +40,10 @@ it('has a guesser strong enough to pass if every try gave marks by topic', SLOW,
         return right;
       },
       hear(told) {
-        const topics = [...groupBy(marked, ({ id }) => id)].map(([id, own]) => [id, mean(own.map(({ mark }) => mark))]);
+        const topics = [...groupBy(marked, ({ id }) => id)].map(([id, own]) => [
+          id,
+          mean(own.map(({ mark }) => mark)),
+        ]);
         hear({ ...told, topicScores: Object.fromEntries(topics) });
       },
     };
@@ -39,7 +52,9 @@ it('has a guesser strong enough to pass if every try gave marks by topic', SLOW,
 });
 
 it('passes nearly everyone who knows 85% within three tries', SLOW, () => {
-  const passes = quizzes.flatMap((quiz) => passesAmong(8, quiz, (random) => honestLearner(quiz, 0.85, random)));
+  const passes = quizzes.flatMap((quiz) =>
+    passesAmong(8, quiz, (random) => honestLearner(quiz, 0.85, random)),
+  );
   expect(passes.filter((tries) => tries <= 3).length / (8 * quizzes.length)).toBeGreaterThan(0.95);
 });
 
@@ -49,7 +64,9 @@ it('gives every built-in quiz a full paper, a score at the first try, and a seco
     const asked = drawSealedPaper(bank, unseen, 'first');
     const second = drawSealedPaper(bank, afterGiving(unseen, asked, 0), 'second');
     expect(asked, id).toHaveLength(sealedPaperLength(conceptIds.length));
-    expect(second.filter((each) => !asked.includes(each)).length, id).toBeGreaterThanOrEqual(asked.length / 3);
+    expect(second.filter((each) => !asked.includes(each)).length, id).toBeGreaterThanOrEqual(
+      asked.length / 3,
+    );
     const blank = markPaper({ asked, answers: [], passMark, sealed: true });
     expect(disclosureOf(blank, asked, unseen).verdict.score, id).toBe(0);
   }

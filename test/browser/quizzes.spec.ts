@@ -2,7 +2,7 @@ import { publishCourse } from '@stepwell/backend/courses/store';
 import { conceptsOf } from '@stepwell/domain/courses/outline';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { createLearner } from '../../dev/seed/learners';
-import { builtInGoal, startPathway } from '../../dev/seed/pathways';
+import { startPathway } from '../../dev/seed/pathways';
 import { reviseFor } from '../../dev/seed/study';
 import { loadCourse } from '../../scripts/content/loadCourse';
 import { ask } from '../support/questionExamples';

@@ -33,6 +33,8 @@ const answer = (typed) => ({
   atMinute: 1,
 });
 
+const ANSWERED = { answers: [answer('4'), { ...answer('4'), questionId: 'withdrawn' }] };
+
 beforeAll(async () => {
   backend.clock.time = Date.parse('2027-02-05T12:00:00Z');
   const outline = anOutline();
@@ -57,10 +59,10 @@ async function enrol(changes = {}) {
 
 it('counts a log once when it is synced three times at once', async () => {
   const { own, write, sync } = await enrol();
-  await write(aLog('first', '2027-02-01', ['m0c0l0']));
+  await write(aLog('first', '2027-02-01', ['m0c0l0'], ANSWERED));
   await sync();
   await own('concepts/m0c0').update({ mastery: 0.5 });
-  await write(aLog('second', '2027-02-02', ['m0c0l1', 'm0c1l0']));
+  await write(aLog('second', '2027-02-02', ['m0c0l1', 'm0c1l0'], ANSWERED));
   await Promise.all([sync(), sync(), sync()]);
 
   expect((await sync()).concepts.m0c0).toMatchObject({ mastery: 0.55, links: { m0c1: { strength: 0.1 } } });
@@ -70,7 +72,7 @@ it('counts a log once when it is synced three times at once', async () => {
 it('counts logs from days offline oldest first, on the days that they were done', async () => {
   const { write, sync } = await enrol();
   const ids = ['g', 'f', 'e', 'd', 'c', 'b', 'a'];
-  await write(...ids.map((id, day) => aLog(id, addDays('2027-01-29', day), ['m0c0l0'])));
+  await write(...ids.map((id, day) => aLog(id, addDays('2027-01-29', day), ['m0c0l0'], ANSWERED)));
   expect((await sync()).summary).toMatchObject({
     recentEventIds: ids,
     streak: { current: 7, lastActiveDate: '2027-02-04' },
@@ -110,7 +112,7 @@ it('completes the pathway with its last lesson', async () => {
     requiredAssessmentIds: [],
     heldConceptIds: ['m0c1', 'm1c0', 'm1c1', 'm2c0', 'm2c1'],
   });
-  await write(aLog('a', '2027-02-01', ['m0c0l0', 'm0c0l1']));
+  await write(aLog('a', '2027-02-01', ['m0c0l0', 'm0c0l1'], ANSWERED));
   await sync();
   expect((await own('pathways/p').get()).get('status')).toBe('completed');
 });

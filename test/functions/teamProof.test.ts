@@ -128,7 +128,7 @@ describe('a sealed quiz', () => {
     expect(await own.open()).toEqual(paper);
     const queuedOffline = [await own.prepare(0), await work.prepare(0), await work.prepare(0)];
     const marked = [];
-for (const each of queuedOffline) marked.push(await handIn(ports, work.ann, each));
+    for (const each of queuedOffline) marked.push(await handIn(ports, work.ann, each));
     expect(marked.map(({ status }) => status)).toEqual(['failed', 'notCounted', 'notCounted']);
 
     await work.revise();

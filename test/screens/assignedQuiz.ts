@@ -43,4 +43,4 @@ export const assignedQuizTour: Tour = async ({ page, learner, capture }) => {
   await expect(start).toBeEnabled();
   const second = await nextPaper(pathway, quizId);
   expect(new Set([...first, ...second].map(({ id }) => id)).size).toBe(24);
-}
+};

@@ -23,10 +23,16 @@ export const teamReviewTour: Tour = async ({ page, learner, capture }) => {
   }
   const staged = assessmentsOf(course.outline).find(({ form }) => form === 'staged');
   await submitAttempt(ports, ann, course, staged.id);
-  const passed = await submitAttempt({ ...ports, marker: keyPointMarker }, ann, course, 'food-safety-sandwich-shop');
+  const passed = await submitAttempt(
+    { ...ports, marker: keyPointMarker },
+    ann,
+    course,
+    'food-safety-sandwich-shop',
+  );
   await disputeAttempt(ports, ann, passed, 'Could you look at this, please?');
   const handInSurvey = (work = {}) => submitAttempt(ports, ann, course, 'food-safety-hazard-survey', work);
-  const titleOf = ({ assessmentId }) => new RegExp(assessmentsOf(course.outline).find(({ id }) => id === assessmentId).title);
+  const titleOf = ({ assessmentId }) =>
+    new RegExp(assessmentsOf(course.outline).find(({ id }) => id === assessmentId).title);
   const survey = titleOf(await handInSurvey());
 
   await signIn(page, manager, `/teams/manage/${teamId}`);
@@ -48,7 +54,14 @@ export const teamReviewTour: Tour = async ({ page, learner, capture }) => {
   await press(page, 'Return');
   await expect(shown(page, 'Waiting for you')).toBeVisible();
   await ports.files.write(uploadPath(ann.uid, 'photo'), photo);
-  const file = { kind: 'file', id: 'photo', stepId: null, name: 'Fridge.png', mime: 'image/png', sizeBytes: photo.length };
+  const file = {
+    kind: 'file',
+    id: 'photo',
+    stepId: null,
+    name: 'Fridge.png',
+    mime: 'image/png',
+    sizeBytes: photo.length,
+  };
   await handInSurvey({ evidence: [file] });
   await page.reload();
   await press(page, survey);

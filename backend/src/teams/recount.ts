@@ -62,14 +62,20 @@ export function recount(
     const pathwayCourse = await assignedCourse(db, key, uid, transaction);
     if (!pathwayCourse) return;
     const { pathway, outline } = pathwayCourse;
-    const [storedSummary, stored, onOldTerms] = await transaction.getAll(refs.summary, refs.pathways.doc(pathway.id), ownRef(db, uid, pathwayPath(pathway.id)));
+    const [storedSummary, stored, onOldTerms] = await transaction.getAll(
+      refs.summary,
+      refs.pathways.doc(pathway.id),
+      ownRef(db, uid, pathwayPath(pathway.id)),
+    );
     if (!stored?.exists && lessonIds.length === 0) return;
 
     const summary = parsed(summarySchema, storedSummary) ?? NO_PROGRESS.summary;
     const earlier = parsed(pathwayProgressSchema, stored) ?? progressOn(NO_PROGRESS, pathway.id);
     const revision = summary.revision + 1;
     const wasRequired = parsed(pathwaySchema, onOldTerms)?.requiredAssessmentIds ?? [];
-    const newlyRequired = assessmentsOf(outline).filter(({ id }) => pathway.requiredAssessmentIds.includes(id) && !wasRequired.includes(id));
+    const newlyRequired = assessmentsOf(outline).filter(
+      ({ id }) => pathway.requiredAssessmentIds.includes(id) && !wasRequired.includes(id),
+    );
     const counted = {
       ...earlier,
       revision,

@@ -15,7 +15,10 @@ export function heldForSignOff<Judged extends Verdict>(verdict: Judged, reviewRe
 }
 
 /** A scenario that was passed as practice was never held for a sign-off, so it is done again once a team requires it. */
-export function withoutPracticePasses(results: PathwayProgress['assessments'], newlyRequired: AssessmentOutline[]) {
+export function withoutPracticePasses(
+  results: PathwayProgress['assessments'],
+  newlyRequired: AssessmentOutline[],
+) {
   const reopened = newlyRequired.flatMap(({ id, type }) => {
     const result = results[id];
     if (type !== 'scenario' || !result?.passedOn) return [];

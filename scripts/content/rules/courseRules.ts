@@ -39,7 +39,9 @@ function checkSealed({ fault }: ContentFile, { modules }: WrittenCourse): void {
   for (const { id, concepts } of modules) {
     const needed = sealedNeededOnEach(concepts.length);
     // A template gives new numbers at every try.
-    const short = concepts.filter((each) => templatesIn(each, 'sealed').length === 0 && each.sealedQuestions.length < needed);
+    const short = concepts.filter(
+      (each) => templatesIn(each, 'sealed').length === 0 && each.sealedQuestions.length < needed,
+    );
     for (const { ref } of short)
       fault(`modules[${id}].concepts`, `In a module of this size, ${ref} needs ${needed} sealed questions.`);
   }

@@ -19,7 +19,12 @@ export const assessmentUrl = (pathway: Pathway, assessmentId: string) =>
   `/assessment/${pathway.id}/${assessmentId}`;
 
 export async function assignedTo(member, manager?, terms = {}) {
-  const team = await createTeam(ports, manager ?? (await createLearner(ports, { name: 'Priya Nair' })), 'Harbour Kitchen', [member]);
+  const team = await createTeam(
+    ports,
+    manager ?? (await createLearner(ports, { name: 'Priya Nair' })),
+    'Harbour Kitchen',
+    [member],
+  );
   const goal = await builtInGoal(ports, 'food-safety');
   const key = await assignGoal(ports, team, { ...goal, dueDate: daysFromToday(30), ...terms });
   return { ...team, course: await assignedPathwayCourse(ports, member, key) };

@@ -37,7 +37,9 @@ const topicsIn = ({ livePathway }: AssessmentContext, { reviseIds }: Hold) =>
 export function useSpokenNextTry(context: AssessmentContext, why: NoPaper | null): string[] {
   const today = useToday();
   if (typeof why === 'string') return [NOT_YET[why]];
-  return why ? [WHY, ...topicsIn(context, why).map((topic) => `Revise: ${topic}.`), opensInWords(why.until, today)] : [];
+  return why
+    ? [WHY, ...topicsIn(context, why).map((topic) => `Revise: ${topic}.`), opensInWords(why.until, today)]
+    : [];
 }
 
 function Steps({ context, hold }: { context: AssessmentContext; hold: Hold }) {
@@ -49,7 +51,12 @@ function Steps({ context, hold }: { context: AssessmentContext; hold: Hold }) {
       <Card>
         {topics.length > 0 ? (
           <>
-            <RowBody icon="book" hue="accent" title="Revise these topics" detail="One short session, with hints." />
+            <RowBody
+              icon="book"
+              hue="accent"
+              title="Revise these topics"
+              detail="One short session, with hints."
+            />
             <Bullets items={topics} icon="bookmark" tone="accent" />
           </>
         ) : (
