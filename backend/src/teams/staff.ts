@@ -12,7 +12,7 @@ import { MAX_TEAMS, teamSchema, type Team } from '@stepwell/domain/teams/team';
 import { Filter, type Firestore, type Transaction } from 'firebase-admin/firestore';
 import { parsed, userRef } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
-import { asManager } from './access';
+import { asManager, managedTeam } from './access';
 import { teamRefs } from './store';
 
 const manages = (uid: string) =>
@@ -27,6 +27,7 @@ export function setRole({ db }: CorePorts, uid: string, { teamId, memberId, role
 }
 
 export async function handOver({ db }: CorePorts, uid: string, { teamId, memberId }: Change<'handOver'>) {
+  await managedTeam(db, uid, teamId);
   if (memberId === uid) throw new Failure('invalid', 'Choose another member of this team.');
   await changeRoles(db, uid, teamId, [
     [memberId, 'manager'],

@@ -15,7 +15,7 @@ export const RENEWAL_MONTHS = [6, 12, 24, 36] as const;
 export const renewMonthsSchema = z.literal(RENEWAL_MONTHS).nullable();
 export const extraProofSchema = assessmentTypeSchema.exclude(['quiz']);
 
-export const chosenPeopleSchema = z
+const chosenPeopleSchema = z
   .array(idSchema)
   .min(1, 'Choose at least one person.')
   .max(MAX_CHOSEN_PEOPLE, `Choose up to ${MAX_CHOSEN_PEOPLE} people, or assign it to everyone.`);
