@@ -112,6 +112,7 @@ service cloud.firestore {
           return isSubset(profile.preferences, ['audio', 'visual', 'reading', 'handsOn'])
             && isSubset(profile.supportNeeds, ['adhd', 'dyslexia', 'autism', 'dyscalculia'])
             && (profile.supportConsentAt == null ? profile.supportNeeds == [] : isInstant(profile.supportConsentAt))
+            && profile.get('aiConsent', null) in [true, false, null]
             && isText(profile.careerGoal, 200)
             && (profile.careerJobId == null || isId(profile.careerJobId))
             && isAdjustments(profile.get('adjustments', {}))
@@ -128,7 +129,7 @@ service cloud.firestore {
         allow update: if mayWrite() && isProfile(request.resource.data)
           && changesOnly(['preferences', 'supportNeeds', 'supportConsentAt', 'careerGoal', 'careerJobId',
             'adjustments', 'display', 'mockChoices', 'puzzleAnswers', 'discoverCard', 'discoverFinished',
-            'resetAt', 'updatedAt']);
+            'aiConsent', 'resetAt', 'updatedAt']);
       }
 
       match /profile/skills {

@@ -6,6 +6,7 @@ import { keyPointGuesser } from './keyPointGuesser';
 export const keyPointMarker: Marker = {
   authorship: { id: 'key-point-matcher', notice: 'This was marked by matching words, for a test.' },
   metered: false,
+  keepsWordsHere: true,
   async judge(job) {
     const guesses = keyPointGuesser(job);
     const criteria = job.rubric.map((criterion) => {

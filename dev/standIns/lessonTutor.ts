@@ -5,3 +5,4 @@ export const lessonTutor: Tutor = async () => ({
   useLesson: true,
   notice: 'No AI model is set up, so this reply comes from your course.',
 });
+lessonTutor.keepsWordsHere = true;

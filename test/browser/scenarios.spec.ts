@@ -11,7 +11,7 @@ test('Promise: a dangerous answer is quoted, called unsafe and corrected, and pa
   page,
 }) => {
   const assessmentId = 'food-safety-birthday-table';
-  const sam = await createLearner(ports);
+  const sam = await createLearner(ports, { profile: { aiConsent: true } });
   const food = await startPathway(ports, sam, 'food-safety');
   const quotes = {
     flatbread: 'Read the label',

@@ -1,7 +1,12 @@
 import { makeReportMistake, MOST_REPORTS_A_DAY } from '@stepwell/backend/courses/reports';
 import { outlineRef } from '@stepwell/backend/courses/store';
 import { DAY_MS } from '@stepwell/domain/core/dates';
-import { MAX_REPORT_NOTE_LENGTH, type MistakeReport } from '@stepwell/domain/courses/callables';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
+import {
+  MAX_QUOTE_LENGTH,
+  MAX_REPORT_NOTE_LENGTH,
+  type MistakeReport,
+} from '@stepwell/domain/courses/callables';
 import { describe, expect, it } from 'vitest';
 import { runReportsCommand } from '../../scripts/reports/commands';
 import { courseBackend } from '../support/courseBackend';
@@ -55,6 +60,36 @@ describe('reporting a mistake', () => {
     expect(await report({ id: 'extra' })).toEqual({});
   });
 });
+
+it.each(['reply', 'mark'])(
+  'keeps a reported %s under its author, for the operator to read and close',
+  async (about) => {
+    const [courseId, learner] = await Promise.all([newCourse(), signUp()]);
+    const sent = {
+      id: 'r1',
+      about,
+      courseId,
+      itemId: 'coach',
+      note: 'Rude.',
+      quote: 'No\u001b[2J.',
+      ownWords: 'Why?',
+    };
+    const report = (changes = {}) => makeReportMistake(ports).run(learner, { ...sent, ...changes });
+    await expect(report({ quote: 'x'.repeat(MAX_QUOTE_LENGTH + 1) })).rejects.toMatchObject({
+      kind: 'invalid',
+    });
+    await expect(report({ courseId: 'other' })).rejects.toMatchObject({ kind: 'notFound' });
+    await report();
+    expect((await db.doc(`users/${learner.uid}/mistakeReports/r1`).get()).data()).toMatchObject(sent);
+
+    const item = `${about}:${courseId}/coach`;
+    expect(await operator()).toContain(`${item}  (1 report)`);
+    expect(await operator('show', item)).toBe(
+      `${ukDateOf(clock.time)}  Rude.\n  Quoted by their device: No [2J.\n  Their own words: Why?`,
+    );
+    expect(await operator('dismiss', item)).toBe('Closed 1 report.');
+  },
+);
 
 describe('the operator', () => {
   it('reads and withdraws a lesson, which is then written again', async () => {

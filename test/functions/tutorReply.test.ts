@@ -161,6 +161,8 @@ it('reads no one else’s pathway, and refuses an account that is gone', async (
   await learner();
   const { run } = makeTutorReply({ db, now, tutor: modelTutor(server.model) });
   const stranger = await signUp();
+  await enrol(stranger);
+  await db.doc(`users/${stranger.uid}/pathways/${request.pathwayId}`).delete();
   await run(stranger, request);
   expect(lastPrompt()).not.toContain(PATHWAY_TITLE);
   await expect(run({ ...stranger, uid: 'gone' }, request)).rejects.toMatchObject({ kind: 'signedOut' });

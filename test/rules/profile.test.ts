@@ -38,11 +38,13 @@ describe('a profile', () => {
     ['support needs with consent', { supportNeeds: ['adhd'], supportConsentAt: 5 }],
     ['an answer to every puzzle', { puzzleAnswers: everyPuzzle, discoverCard: 14 }],
     ['switches', { adjustments: { calculator: true, smallRewards: false, stepByStep: null } }],
+    ['an answer about the AI', { aiConsent: false }],
     ['mock choices', { mockChoices: { inSections: true, timed: true, extraPercent: 25 } }],
     ['a reset', { ...newProfile('sam', 2), resetAt: 2 }],
   ])('takes %s from its owner', (_, fields) => assertSucceeds(change(fields)));
 
   it.each([
+    ['an answer about the AI that is not yes or no', { aiConsent: 'yes' }],
     ['too much extra time', { mockChoices: { extraPercent: 101 } }],
     ['an unknown mock choice', { mockChoices: { reason: 'dyslexia' } }],
     ['support needs without consent', { supportNeeds: ['adhd'] }],

@@ -7,6 +7,7 @@ import { progressRefs } from '@stepwell/backend/progress/records';
 import { assessmentsOf, type AssessmentType } from '@stepwell/domain/courses/outline';
 import { newPathway } from '@stepwell/domain/pathways/newPathway';
 import { pathwayPath, type Pathway } from '@stepwell/domain/pathways/pathway';
+import { newProfile, PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { conceptSchema, pathwayProgressSchema } from '@stepwell/domain/progress/state';
 import { afterAll } from 'vitest';
 import { prepareAttempt, submitAttempt, type Effort } from '../../dev/seed/attempts';
@@ -28,6 +29,7 @@ export async function withAssessments({ db, now, signUp }: ReturnType<typeof fre
     const assessment = assessmentsOf(outline).find((other) => other.type === type);
     if (!assessment) throw new Error(`The course has no ${type}.`);
     const caller = await signUp();
+    await ownRef(db, caller.uid, PROFILE_PATH).set({ ...newProfile(caller.uid, now()), aiConsent: true });
     const goal = { goalType: 'job', goalRef: 'cook', title: 'Cook' } as const;
     const beginning = {
       id: 'pathway',

@@ -45,7 +45,7 @@ export async function tutorScene(db: Firestore) {
       today: '2027-01-11',
     });
     await ownRef(db, uid, pathwayPath(pathway.id)).set(pathway);
-    await ownRef(db, uid, PROFILE_PATH).set({ ...newProfile(uid, 0), ...profile });
+    await ownRef(db, uid, PROFILE_PATH).set({ ...newProfile(uid, 0), aiConsent: true, ...profile });
   }
 
   return { lesson, question, sealed, asked, request, enrol };

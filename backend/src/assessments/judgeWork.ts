@@ -11,6 +11,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import type { Firestore } from 'firebase-admin/firestore';
 import { userRef } from '../core/documents';
 import { readParts } from '../courses/store';
+import { consentFor } from '../model/consent';
 import { acceptEvidence } from './acceptEvidence';
 import { readAttemptContext, type AttemptContext } from './attempts';
 import { answerToMark } from './marker';
@@ -33,7 +34,7 @@ async function briefAnsweredBy(
   return part && attempt.briefVersion === briefVersionOf(part.brief) ? part.brief : null;
 }
 
-/** The only way by which written work reaches a model. With no marker, the learner or their manager marks it. */
+/** The only way by which written work reaches a model. With no marker or no consent, a person marks it. */
 async function markWords(
   ports: AssessmentPorts,
   attempt: Attempt,
@@ -45,7 +46,8 @@ async function markWords(
     ...answerToMark(brief, attempt.texts, passMark),
     ...(attempt.dispute && { query: attempt.dispute.note }),
   };
-  if (marker) return { ...(await rememberedMark({ ...ports, marker }, attempt, job)), guide: guideTo(brief) };
+  if (marker && (await consentFor(marker, ports.db, attempt.userId)))
+    return { ...(await rememberedMark({ ...ports, marker }, attempt, job)), guide: guideTo(brief) };
   return {
     ...verdictOf({ status: 'needsReview', reviewReason: 'noMarker' }),
     guide: guideTo(brief, guesser?.(job)),

@@ -1,9 +1,11 @@
 import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { markScenario } from '@stepwell/domain/assessments/callables';
+import { countsForTeam } from '@stepwell/domain/assessments/needsPerson';
 import {
   afterDispute,
   afterSecondLook,
   afterSelfMark,
+  isUnmarked,
   wayForward,
 } from '@stepwell/domain/assessments/wayForward';
 import { Failure } from '@stepwell/domain/core/failure';
@@ -87,15 +89,28 @@ async function followUp(ports: AssessmentPorts, marked: Attempt): Promise<Attemp
     : latest;
 }
 
+/** Team work stays with the person who has it. */
+async function markLate(ports: AssessmentPorts, attempt: Attempt): Promise<Attempt> {
+  const context = await readAttemptContext(ports.db, attempt);
+  if (context.pathway.assignment || countsForTeam(context.pathway, attempt.assessmentId)) return attempt;
+  const verdict = await freshVerdictOn(ports, attempt, context);
+  if (!verdict)
+    throw new Failure(
+      'conflict',
+      'The task has changed since, so the AI cannot mark this. You can still mark it yourself.',
+    );
+  return revise(ports, attempt, (current) => (isUnmarked(current) ? { ...current, ...verdict } : current));
+}
+
 export const makeMarkScenario = (available: AssessmentPorts) =>
   endpoint(
     markScenario,
-    async ({ uid }, { attemptId, withoutModel }) => {
+    async ({ uid }, { attemptId, withoutModel, late }) => {
       const ports = withoutModel ? { ...available, marker: null } : available;
       const marked = await onceFor(ports, { userId: uid, id: attemptId }, isWaiting, (attempt) =>
         mark(ports, attempt),
       );
-      const attempt = await followUp(ports, marked);
+      const attempt = await (late && isUnmarked(marked) ? markLate : followUp)(ports, marked);
       const confidence = attempt.mark?.kind === 'rubric' ? attempt.mark.confidence : null;
       return { status: attempt.status, score: attempt.score, confidence };
     },

@@ -15,10 +15,11 @@ import type { Authorship } from '@stepwell/domain/courses/outline';
 import { markAnswerPrompt, type MarkingJob } from '@stepwell/prompts/markAnswer';
 import { z } from 'zod';
 import { askForJson } from '../model/askForJson';
+import type { ReaderOfWords } from '../model/consent';
 import { Refusal } from '../model/failures';
 import type { Model } from '../model/model';
 
-export interface Marker {
+export interface Marker extends ReaderOfWords {
   authorship: Authorship;
   /** Its work counts against the learner's allowance. */
   metered: boolean;

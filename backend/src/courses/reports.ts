@@ -4,6 +4,7 @@ import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
 import {
   guideReportSchema,
   mistakeReportSchema,
+  quoteReportSchema,
   reportMistake,
   topicReportSchema,
 } from '@stepwell/domain/courses/callables';
@@ -25,7 +26,8 @@ const stored = { v: formatVersion(1), createdAt: instantSchema };
 export const storedReportSchema = mistakeReportSchema
   .extend(stored)
   .or(guideReportSchema.extend(stored))
-  .or(topicReportSchema.extend(stored));
+  .or(topicReportSchema.extend(stored))
+  .or(quoteReportSchema.extend(stored));
 
 export const makeReportMistake = ({ db, now }: CorePorts) =>
   endpoint(reportMistake, async ({ uid }, report) => {
@@ -36,6 +38,8 @@ export const makeReportMistake = ({ db, now }: CorePorts) =>
     } else if ('topicId' in report) {
       if ((await readSkillNotes(db, [report.topicId])).length === 0)
         throw new Failure('notFound', 'That topic is not in the catalogue, so it cannot be reported.');
+    } else if ('about' in report) {
+      await readOutline(db, report.courseId);
     } else if (!recipeFor(await readOutline(db, report.courseId), report.part)) {
       throw new Failure('notFound', 'That is not part of this course, so it cannot be reported.');
     }

@@ -1,8 +1,10 @@
+import { AI_IS_OFF } from '@stepwell/domain/ai/consent';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
 import { endpoint, type Endpoint } from '../core/endpoint';
 import { withAllowance } from '../model/allowance';
+import { consentFor } from '../model/consent';
 import { gatherSlots } from './gatherSlots';
 import { makeGetCourseNotes } from './getCourseNotes';
 import type { TutorPorts } from './tutor';
@@ -17,6 +19,8 @@ export const makeTutorReply = (ports: TutorPorts) =>
       const { tutor } = ports;
       if (!tutor) return { useLesson: true as const, notice: NO_MODEL };
       const slots = await gatherSlots(ports.db, uid, input, ports.now());
+      const consent = await consentFor(tutor, ports.db, uid);
+      if (!consent) return { useLesson: true as const, notice: AI_IS_OFF, needsConsent: consent === null };
       try {
         return await withAllowance(ports, uid, 'tutor', () => tutor(slots));
       } catch (error) {

@@ -45,8 +45,12 @@ export const markQuiz = defineCallable({ name: 'markQuiz', input: attemptKey, ou
 /** Marks a scenario, checks and marks a portfolio or practical, and takes up a dispute or the owner's own marks. */
 export const markScenario = defineCallable({
   name: 'markScenario',
-  /** `withoutModel` leaves the marking to the learner or, for assigned work, to their manager. */
-  input: attemptKey.extend({ withoutModel: z.boolean().optional() }),
+  input: attemptKey.extend({
+    /** Leaves the marking to the learner or, for assigned work, to their manager. */
+    withoutModel: z.boolean().optional(),
+    /** Asks the model after all, for work that was left to the learner. */
+    late: z.boolean().optional(),
+  }),
   output: outcome.extend({ confidence: fractionSchema.nullable() }),
   timeoutSeconds: 90,
 });

@@ -41,10 +41,18 @@ export function afterSecondLook(stored: Attempt, fresh: Verdict | null, passMark
   const attempt = { ...afterDispute(stored), lookedAgain: true };
   const hadPassed = isQueriedPass(attempt, passMark);
   const improved = fresh?.status === 'passed' && (fresh.score ?? 0) > (attempt.score ?? 0);
-  return hadPassed && !improved
-    ? { ...attempt, status: 'passed', reviewReason: null }
-    : { ...attempt, ...fresh };
+  if (hadPassed && !improved) return { ...attempt, status: 'passed', reviewReason: null };
+  // With no marker to look again, the first one's feedback stays for the learner to mark by.
+  return {
+    ...attempt,
+    ...fresh,
+    ...(fresh?.reviewReason === 'noMarker' && attempt.mark && verdictOf(attempt)),
+  };
 }
+
+/** It was left to a person, and nobody has marked it. */
+export const isUnmarked = ({ status, reviewReason, selfMark }: Attempt) =>
+  status === 'needsReview' && reviewReason === 'noMarker' && !selfMark;
 
 export function isOpenToSelfMarking(attempt: Attempt, assigned: boolean): boolean {
   const { status, mark, guide, lookedAgain } = attempt;

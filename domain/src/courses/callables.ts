@@ -8,6 +8,7 @@ import { writingProgressSchema } from './writing';
 
 export const MAX_PARTS_PER_CALL = 24;
 export const MAX_REPORT_NOTE_LENGTH = 1000;
+export const MAX_QUOTE_LENGTH = 6000;
 
 export const partKeySchema = z.strictObject({
   kind: z.enum(['lesson', 'bank', 'sealed', 'brief', 'placement']),
@@ -62,9 +63,20 @@ const noted = mistakeReportSchema.pick({ id: true, note: true });
 export const guideReportSchema = noted.extend({ guideId: idSchema });
 /** On the key points of a self-study topic. */
 export const topicReportSchema = noted.extend({ topicId: idSchema });
+/** On a tutor's reply or a mark. It holds just what the learner was shown, and points to none of their records. */
+export const quoteReportSchema = noted.extend({
+  about: z.enum(['reply', 'mark']),
+  courseId: idSchema,
+  /** The tutor, or the assessment or exam paper. */
+  itemId: idSchema,
+  quote: z.string().min(1).max(MAX_QUOTE_LENGTH),
+  /** Their message or answer, if they chose to add it. */
+  ownWords: z.string().max(MAX_QUOTE_LENGTH),
+});
+export type QuoteReport = z.infer<typeof quoteReportSchema>;
 
 export const reportMistake = defineCallable({
   name: 'reportMistake',
-  input: z.union([mistakeReportSchema, guideReportSchema, topicReportSchema]),
+  input: z.union([mistakeReportSchema, guideReportSchema, topicReportSchema, quoteReportSchema]),
   output: z.object({}),
 });

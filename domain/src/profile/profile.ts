@@ -22,6 +22,8 @@ export const profileChoicesSchema = z.object({
   supportNeeds: z.array(supportNeedSchema),
   /** Support needs are health data, so the rules accept none without this. */
   supportConsentAt: instantSchema.nullable(),
+  /** Whether the learner's words may go to a model. Null until they have answered. */
+  aiConsent: z.boolean().nullable().default(null),
   careerGoal: z.string().max(MAX_CAREER_GOAL_LENGTH),
   /** Set when the career goal was picked from the catalogue's jobs. */
   careerJobId: idSchema.nullable(),
@@ -59,6 +61,7 @@ export const NO_CHOICES: ProfileChoices = {
   preferences: [],
   supportNeeds: [],
   supportConsentAt: null,
+  aiConsent: null,
   careerGoal: '',
   careerJobId: null,
   adjustments: {},

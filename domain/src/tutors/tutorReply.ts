@@ -52,7 +52,12 @@ export const tutorReply = defineCallable({
     z.object({ refused: z.literal(true) }),
     /** The app shows the fixed reply and the helplines. */
     z.object({ needsSupport: z.literal(true) }),
-    /** There is no model, or no allowance left. The app answers from the lesson, and shows the reason. */
-    z.object({ useLesson: z.literal(true), notice: z.string() }),
+    /** There is no model, consent or allowance. The app answers from the lesson, and shows the reason. */
+    z.object({
+      useLesson: z.literal(true),
+      notice: z.string(),
+      /** There is a model, and the learner has not been asked about it. */
+      needsConsent: z.boolean().optional(),
+    }),
   ]),
 });

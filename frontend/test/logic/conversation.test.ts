@@ -106,3 +106,14 @@ it('keeps a long chat within what the server and the log accept', async () => {
   expect(tutorReply.input.parse(call.mock.lastCall?.[1]).messages.at(-1)?.text).toBe('Message 49');
   expect(sessionLogSchema.shape.messages.parse(keptMessages(state.get().turns))).toHaveLength(60);
 });
+
+it('holds a message until the learner has answered about the AI, and sends nothing after a no', async () => {
+  const { call, state, typed, type, thread } = chat();
+  call.mockResolvedValue({ useLesson: true, notice: 'Off.', needsConsent: true });
+  expect(await type('Why?')).toMatch(/outside AI provider.*Allow the AI.*Keep the AI off/s);
+  expect([typed.get(), state.get().held?.text, thread()]).toEqual(['Why?', 'Why?', []]);
+
+  await type('Why?', { ...CONTEXT, aiConsent: false });
+  expect([typed.get(), state.get().held, thread().length]).toEqual(['', null, 2]);
+  expect(call).toHaveBeenCalledOnce();
+});

@@ -32,3 +32,9 @@ export async function holdTutorCalls(page: Page) {
     await waiting.shift()?.fulfill({ json: { result } });
   };
 }
+
+export const NOT_ASKED_YET = { useLesson: true, notice: '', needsConsent: true };
+
+/** The test stack has no model, so nobody would be asked about one. */
+export const claimModel = (page: Page) =>
+  page.route('**/readAiStatus', (route) => route.fulfill({ json: { result: { hasModel: true } } }));

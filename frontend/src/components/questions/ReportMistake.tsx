@@ -1,10 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { mistakeReportSchema, type MistakeReport } from '@stepwell/domain/courses/callables';
+import { shortened } from '@stepwell/domain/core/wording';
+import {
+  MAX_QUOTE_LENGTH,
+  mistakeReportSchema,
+  type MistakeReport,
+} from '@stepwell/domain/courses/callables';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useReportMistake, type Reported } from '../../hooks/session/useReportMistake';
 import { radius, space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
+import { Card } from '../kit/Card';
+import { Choice } from '../kit/Choice';
 import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
 import { ErrorNotice } from '../kit/Notice';
@@ -16,14 +23,47 @@ import { DictationField } from '../voice/DictationField';
 
 const noteSchema = mistakeReportSchema.pick({ note: true });
 
+const QUOTED = {
+  reply: {
+    own: 'message',
+    purpose: 'The people who run Stepwell can read this report. They cannot reply to it.',
+  },
+  mark: {
+    own: 'answer',
+    purpose: 'The people who run Stepwell can read this report. It does not change your mark.',
+  },
+};
+
 type ReportMistakeProps =
   | (Pick<MistakeReport, 'courseId' | 'part'> & { questionId?: string | null })
-  | Exclude<Reported, { courseId: string }>;
+  | Exclude<Reported, { part: unknown }>;
+
+function toSend(item: ReportMistakeProps, withOwnWords: boolean): Reported {
+  if ('part' in item) return { ...item, questionId: item.questionId ?? null };
+  if (!('about' in item)) return item;
+  return {
+    ...item,
+    quote: shortened(item.quote, MAX_QUOTE_LENGTH),
+    ownWords: withOwnWords ? shortened(item.ownWords, MAX_QUOTE_LENGTH) : '',
+  };
+}
+
+function Sent({ title, text }: { title: string; text: string }) {
+  return (
+    <Card>
+      <Text variant="label" tone="quiet">{`${title} is sent with your note`}</Text>
+      <Text variant="small">{text}</Text>
+    </Card>
+  );
+}
 
 /** A quiet link that opens the form. What was typed is kept if the sheet is closed. */
-export function ReportMistake(about: ReportMistakeProps) {
-  const reported: Reported = 'courseId' in about ? { ...about, questionId: about.questionId ?? null } : about;
+export function ReportMistake(item: ReportMistakeProps) {
   const [open, setOpen] = useState(false);
+  const [withOwnWords, setWithOwnWords] = useState(false);
+  const reported = toSend(item, withOwnWords);
+  const quoted = 'about' in reported ? { ...reported, ...QUOTED[reported.about] } : null;
+  const label = quoted ? `Report this ${quoted.about}` : 'Report a mistake';
   const toast = useToast();
   const report = useReportMistake();
   const { control, handleSubmit, reset } = useForm({
@@ -42,7 +82,7 @@ export function ReportMistake(about: ReportMistakeProps) {
   return (
     <>
       <Touchable
-        label="Report a mistake"
+        label={label}
         onPress={() => setOpen(true)}
         style={{
           alignSelf: 'flex-start',
@@ -54,19 +94,19 @@ export function ReportMistake(about: ReportMistakeProps) {
         <Row gap="xs">
           <Icon name="flag-outline" size={14} tone="quiet" />
           <Text variant="caption" tone="quiet">
-            Report a mistake
+            {label}
           </Text>
         </Row>
       </Touchable>
       {open && (
         <Sheet
-          title="Report a mistake"
+          title={label}
           onClose={() => setOpen(false)}
           footer={<Button label="Send report" busy={report.isPending} onPress={() => void send()} />}
         >
           <Text tone="quiet">
-            {'courseId' in about ? 'Lessons and questions' : 'This page'} can have mistakes. Your report helps
-            us to correct them for everyone.
+            {quoted?.purpose ??
+              `${'part' in item ? 'Lessons and questions' : 'This page'} can have mistakes. Your report helps us to correct them for everyone.`}
           </Text>
           <DictationField
             label="What is wrong?"
@@ -77,6 +117,16 @@ export function ReportMistake(about: ReportMistakeProps) {
             error={fieldState.error?.message}
           />
           <ErrorNotice error={report.error} />
+          {quoted && <Sent title={`This ${quoted.about}`} text={quoted.quote} />}
+          {'about' in item && item.ownWords !== '' && (
+            <Choice
+              role="checkbox"
+              title={`Send my ${QUOTED[item.about].own} too`}
+              selected={withOwnWords}
+              onPress={() => setWithOwnWords(!withOwnWords)}
+            />
+          )}
+          {!!quoted?.ownWords && <Sent title={`Your ${quoted.own}`} text={quoted.ownWords} />}
         </Sheet>
       )}
     </>

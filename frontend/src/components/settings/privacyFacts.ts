@@ -34,7 +34,7 @@ export const PRIVACY_FACTS: Facts[] = [
       'If you join a team, its managers see your name, your email and your work on the training that they assign.',
       'Its assessors see your name, your email and work that waits for a review. Both can record and read observations of you at work.',
       'They never see your chats, your own goals or your support needs.',
-      'Your data is stored with Google Firebase. The people who run Stepwell can reach it, and they read the mistakes that you report.',
+      'Your data is stored with Google Firebase. The people who run Stepwell can reach it, and they read the mistakes, replies and marks that you report.',
     ],
   },
   {
@@ -42,7 +42,8 @@ export const PRIVACY_FACTS: Facts[] = [
     icon: 'sparkles',
     hue: 'purple',
     points: [
-      'Tutor replies and marks for written work come from an AI service.',
+      'Tutor replies and marks for written work can come from an outside AI provider.',
+      'Stepwell asks before your words first go to it. You can change your answer in Settings.',
       'It gets your goal, your route, your exam readiness, the lesson, your answers, what you write and how you like to be taught.',
       'It is not given your account’s name, email or support needs, or your photos and PDFs.',
       'Do not type private details about yourself or other people.',

@@ -3,12 +3,13 @@ import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState } from 'react';
 import type { Turn } from '../../services/tutors/conversation';
-import { space, TARGET } from '../../theme/metrics';
+import { TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
-import { Row } from '../kit/Layout';
+import { Row, Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
 import { Markdown } from '../markdown/Markdown';
+import { ReportMistake } from '../questions/ReportMistake';
 import { ReadAloud } from '../voice/ReadAloud';
 import { HelplinesButton, HelpOffer } from './Helplines';
 import { TutorBubble } from './TutorSays';
@@ -19,13 +20,16 @@ interface TutorReplyProps {
   /** The latest reply can be heard, and says where it came from. */
   isLatest: boolean;
   notice: string | null;
+  courseId: string;
+  /** The message that it answers. */
+  asked?: string;
 }
 
-export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
+export function TutorReply({ id, turn, isLatest, notice, courseId, asked = '' }: TutorReplyProps) {
   const { cramped } = useTheme();
   const [sentence, setSentence] = useState<number | null>(null);
   return (
-    <Appear style={{ gap: isLatest ? 0 : space.md }}>
+    <Appear>
       <TutorBubble id={id} mood={turn.sensitive ? 'caring' : 'calm'}>
         <Markdown text={turn.text} variant="body" marked={isLatest ? sentence : null} />
       </TutorBubble>
@@ -45,6 +49,15 @@ export function TutorReply({ id, turn, isLatest, notice }: TutorReplyProps) {
           )}
         </Row>
       )}
+      <Stack style={{ alignSelf: 'flex-end', maxWidth: '100%' }}>
+        <ReportMistake
+          about="reply"
+          courseId={courseId}
+          itemId={id}
+          quote={turn.text}
+          ownWords={turn.sensitive ? '' : asked}
+        />
+      </Stack>
       {turn.sensitive || (isLatest && turn.text.includes(TALK_TO_SOMEONE)) ? (
         <HelplinesButton />
       ) : (

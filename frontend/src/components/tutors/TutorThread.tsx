@@ -1,6 +1,8 @@
+import { AI_QUESTION } from '@stepwell/domain/ai/consent';
 import { Fragment } from 'react';
 import type { TutorChat } from '../../hooks/tutors/useTutorChat';
 import { useTheme } from '../../theme/useTheme';
+import { AiQuestionCard } from '../ai/AiQuestion';
 import { Announced } from '../kit/Announced';
 import { Chip } from '../kit/Chip';
 import { Row, Stack } from '../kit/Layout';
@@ -27,6 +29,7 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
   const { characterId, tutor, thinking, problem, notice, send } = chat;
   const turns = [...chat.turns, ...(problem?.meanwhile ?? [])].filter(({ at }) => at >= from);
   const latest = turns.at(-1);
+  const held = chat.held && chat.held.at >= from ? chat.held.text : null;
   const unsent = problem?.unsent;
   const choices = (latest?.by === characterId ? latest.move : chat.underCard)?.choices ?? [];
   // An exercise's own buttons stand alone, so that there is one thing to choose.
@@ -41,7 +44,7 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
     <Stack gap={latest || thinking ? 'md' : 'none'}>
       <Announced role="log" aria-label="Conversation" message={latest?.text ?? ''}>
         <Stack>
-          {turns.map((turn) =>
+          {turns.map((turn, place) =>
             turn.role === 'learner' ? (
               <LearnerSays key={`learner${turn.at}`} text={turn.text} />
             ) : (
@@ -51,6 +54,8 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
                   id={turn.by ?? characterId}
                   isLatest={turn === latest && !thinking && (!problem || !!problem.meanwhile)}
                   notice={notice}
+                  courseId={chat.courseId}
+                  asked={turns[place - 1]?.text}
                 />
               </ReplyFrame>
             ),
@@ -83,7 +88,17 @@ export function TutorThread({ chat, from = 0, ReplyFrame = Fragment, suggests }:
             </Stack>
           </ReplyFrame>
         )}
-        {offers.length > 0 && (
+        {held !== null && (
+          <ReplyFrame>
+            <Announced message={AI_QUESTION.title}>
+              <Stack>
+                <AiQuestionCard onAnswered={(justAllowed) => void send(held, { justAllowed })} />
+                <HelpOffer />
+              </Stack>
+            </Announced>
+          </ReplyFrame>
+        )}
+        {offers.length > 0 && held === null && (
           <Row wrap gap="sm">
             {offers.map((label) => (
               <Chip key={label} {...quickReply(label)} />

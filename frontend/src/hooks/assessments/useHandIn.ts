@@ -12,6 +12,7 @@ import { useRef } from 'react';
 import { useGo } from '../../navigation/useGo';
 import { EVIDENCE_FOLDER, stepsToSend } from '../../services/assessments/sending';
 import { useLearner } from '../app/useLearner';
+import { useProfile } from '../profile/useProfile';
 import type { AssessmentContext } from './useAssessment';
 import { useAttempts } from './useAttempts';
 
@@ -24,6 +25,7 @@ export function useHandIn(
   clearDraft: () => Promise<void>,
 ) {
   const { outbox, store } = useLearner();
+  const { aiConsent } = useProfile();
   const go = useGo();
   const earlier = useAttempts(ids).data ?? [];
   // A second tap can land before the button has redrawn as busy.
@@ -46,6 +48,7 @@ export function useHandIn(
         steps: stepsToSend(
           submission,
           onDevice.filter((id) => !accepted.includes(id)),
+          aiConsent,
         ),
         event:
           verdict &&

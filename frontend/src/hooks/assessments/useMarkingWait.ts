@@ -9,9 +9,35 @@ import { useUnsentAttempts } from './useAttempts';
 /** The outbox asks first. After this long the screen asks too, to learn why it is taking a while. */
 const PATIENCE_MS = 8000;
 
+function useResultOfMarking() {
+  const { outbox, queryClient, refreshProgress } = useLearner();
+  return async (marking: Promise<unknown>) => {
+    const outcome = await marking;
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
+      refreshProgress(),
+    ]);
+    void outbox.flush();
+    return outcome;
+  };
+}
+
+export function useLateMarking(attemptId: string) {
+  const { server, outbox } = useLearner();
+  const showResultOf = useResultOfMarking();
+  return useMutation({
+    async mutationFn() {
+      // The consent may have been given a moment ago.
+      await outbox.flush();
+      return showResultOf(server.call(markScenario, { attemptId, late: true }));
+    },
+  });
+}
+
 /** Where a waiting attempt has got to. It also resumes marking that another device, or an old sign-in, began. */
 export function useMarkingWait({ id, type }: Attempt) {
-  const { server, outbox, queryClient, refreshProgress } = useLearner();
+  const { server, outbox } = useLearner();
+  const showResultOf = useResultOfMarking();
   const online = useOnline();
   const item = useUnsentAttempts().find(({ attempt }) => attempt.id === id)?.item;
   const stored = !item || item.stepsDone >= item.steps.length - 1;
@@ -22,17 +48,12 @@ export function useMarkingWait({ id, type }: Attempt) {
     return () => clearTimeout(timer);
   }, []);
 
-  async function ask(withoutModel: boolean) {
-    const outcome = await (withoutModel
-      ? server.call(markScenario, { attemptId: id, withoutModel })
-      : server.call(markingCallFor(type), { attemptId: id }));
-    await Promise.all([
-      queryClient.invalidateQueries({ queryKey: collectionKey(ATTEMPTS) }),
-      refreshProgress(),
-    ]);
-    void outbox.flush();
-    return outcome;
-  }
+  const ask = (withoutModel: boolean) =>
+    showResultOf(
+      withoutModel
+        ? server.call(markScenario, { attemptId: id, withoutModel })
+        : server.call(markingCallFor(type), { attemptId: id }),
+    );
   const leavingModel = useMutation({ mutationFn: () => ask(true) });
   const asking = useQuery({
     queryKey: ['marking', id],

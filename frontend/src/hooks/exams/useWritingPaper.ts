@@ -17,6 +17,7 @@ import { useUnsentAttempts } from '../assessments/useAttempts';
 import { useEditable } from '../assessments/useEditable';
 import { useSecondsLeft } from '../assessments/useSecondsLeft';
 import { useCourseParts } from '../courses/useCourseParts';
+import { useProfile } from '../profile/useProfile';
 import { useWritingPaperDraft } from './useMockDrafts';
 
 export function useWritingBriefs({ outline }: LivePathway, assessmentIds: string[]) {
@@ -36,6 +37,7 @@ export function useWritingRun(
 ) {
   const { pathway, outline } = livePathway;
   const { outbox } = useLearner();
+  const { aiConsent } = useProfile();
   const [paper, edit] = useEditable(() => opened, useWritingPaperDraft({ pathwayId: pathway.id, partId }));
   // A second tap can land before the button has redrawn as busy.
   const begun = useRef(false);
@@ -56,7 +58,11 @@ export function useWritingRun(
           submittedAt: now.getTime(),
           localDate: localDateOf(now),
         });
-        await outbox.add({ label: assessment.title, steps: stepsToSend(submission, []), earns: true });
+        await outbox.add({
+          label: assessment.title,
+          steps: stepsToSend(submission, [], aiConsent),
+          earns: true,
+        });
       }
       edit({ finished: true, timer: null });
     },

@@ -8,6 +8,7 @@ import { keptMessages, openConversation, type ChatContext } from '../../services
 import { notesReader } from '../../services/tutors/courseNotes';
 import { useLearner } from '../app/useLearner';
 import { useObservable } from '../app/useObservable';
+import { useProfile } from '../profile/useProfile';
 
 interface ChatOptions extends ChatContext {
   /** The conversation of a session that is being picked up again. It is read once. */
@@ -16,8 +17,9 @@ interface ChatOptions extends ChatContext {
   onHint: () => void;
 }
 
-export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOptions) {
-  const { server, store } = useLearner();
+export function useTutorChat({ savedMessages = [], onHint, ...situation }: ChatOptions) {
+  const { server, store, outbox } = useLearner();
+  const context = { ...situation, aiConsent: useProfile().aiConsent };
   const [conversation] = useState(() =>
     openConversation(server, savedMessages, notesReader(store, context.courseId)),
   );
@@ -26,9 +28,16 @@ export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOpt
   const { characterId, asked } = context;
   const hasHint = guardedQuestion(context) !== null;
 
-  async function send(text: string, how?: { spoken: boolean }) {
-    if (!hasHint || commandIn(text) !== 'hint') return conversation.send(text, context, how);
-    if (!how?.spoken) conversation.typed.set('');
+  /** `justAllowed` is an answer about the AI that was given a moment ago. */
+  async function send(text: string, how: { spoken?: boolean; justAllowed?: boolean } = {}) {
+    const aiConsent = how.justAllowed ?? context.aiConsent;
+    if (!hasHint || commandIn(text) !== 'hint')
+      return conversation.send(
+        text,
+        { ...context, aiConsent },
+        { ...how, after: how.justAllowed ? outbox.flush() : undefined },
+      );
+    if (!how.spoken) conversation.typed.set('');
     onHint();
     return '';
   }
@@ -36,6 +45,7 @@ export function useTutorChat({ savedMessages = [], onHint, ...context }: ChatOpt
   return {
     ...state,
     characterId,
+    courseId: context.courseId,
     tutor: TUTORS[characterId],
     /** For the session's draft and its log. */
     messages,

@@ -15,6 +15,7 @@ import { Card } from '../../components/kit/Card';
 import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
+import { ReportMistake } from '../../components/questions/ReportMistake';
 import { Screen } from '../../components/shell/Screen';
 import { useMockDraft } from '../../hooks/exams/useMockDrafts';
 import { useChoosePathway } from '../../hooks/pathways/useChosenPathway';
@@ -67,6 +68,9 @@ function Result(props: ResultProps) {
     .filter((row) => row.outOf > 0)
     .map((row) => ({ ...row, share: row.marks / row.outOf, note: `${row.marks} of ${row.outOf}` }))
     .sort((a, b) => a.share - b.share);
+  const inWords = [title, caption, scope, ...rows.map(({ topic, note }) => `${topic.title}: ${note}`)].join(
+    '\n',
+  );
 
   const main =
     draft && openSectionOf(draft)
@@ -89,7 +93,7 @@ function Result(props: ResultProps) {
     <Screen
       title="Mock result"
       instruction={`See where your marks went. Then press ${main.label}, or go back.`}
-      speech={[title, caption, scope, ...rows.map(({ topic, note }) => `${topic.title}: ${note}`)].join('\n')}
+      speech={inWords}
       back
       footer={<Button {...main} />}
     >
@@ -117,6 +121,13 @@ function Result(props: ResultProps) {
       {!draft && stored.draft !== undefined && (
         <Notice message="You can go over the answers to your latest paper, on the device where you sat it." />
       )}
+      <ReportMistake
+        about="mark"
+        courseId={livePathway.outline.id}
+        itemId={part.id}
+        quote={inWords}
+        ownWords=""
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { Stack } from '../../components/kit/Layout';
 import { ListRow } from '../../components/kit/ListRow';
 import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
+import { AiSetting } from '../../components/settings/AiSetting';
 import { PageLinks } from '../../components/settings/PageLinks';
 import { ReadingSettings } from '../../components/settings/ReadingSettings';
 import { SoundSettings } from '../../components/settings/SoundSettings';
@@ -37,6 +38,7 @@ export function SettingsScreen() {
         <SoundSettings />
         <StudySettings />
         <Section title="Your data">
+          <AiSetting />
           <PageLinks to={['Privacy', 'ExportData', 'DeleteAccount']} />
         </Section>
         <Section title="Stepwell">

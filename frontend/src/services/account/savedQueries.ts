@@ -1,3 +1,4 @@
+import { readAiStatus } from '@stepwell/domain/ai/consent';
 import { jobDetailSchema } from '@stepwell/domain/catalogue/detail';
 import { readCatalogue } from '@stepwell/domain/catalogue/readCatalogue';
 import { courseOutlineSchema } from '@stepwell/domain/courses/outline';
@@ -18,6 +19,7 @@ const KEPT: [QueryKey, z.ZodType][] = [
   [['ownJob'], jobDetailSchema.nullable()],
   [['jobTitle'], z.array(z.object({ goalRef: z.string(), title: z.string() }))],
   [['outline'], courseOutlineSchema],
+  [['call', readAiStatus.name], readAiStatus.output],
   [['call', readCatalogue.name], readCatalogue.output],
   [['call', myTeamsView.name, { view: 'myTeams' }], myTeamsView.output],
   [['call', membershipView.name, { view: 'membership' }], membershipView.output],

@@ -23,7 +23,11 @@ export function uploadSteps(uid: string, evidence: readonly Evidence[]): Step[] 
 }
 
 /** The files go first, so the server never sees an attempt whose evidence is still on its way. */
-export function stepsToSend(submission: Submission, fileIdsToUpload: readonly string[]): Step[] {
+export function stepsToSend(
+  submission: Submission,
+  fileIdsToUpload: readonly string[],
+  aiConsent: boolean | null = null,
+): Step[] {
   const { id, userId, type, evidence } = submission;
   const uploads = uploadSteps(
     userId,
@@ -32,7 +36,11 @@ export function stepsToSend(submission: Submission, fileIdsToUpload: readonly st
   return [
     ...uploads,
     { type: 'create', path: attemptPath(id), data: submission },
-    callStep(markingCallFor(type), { attemptId: id }),
+    // The server may not have heard of a new "no" yet.
+    callStep(markingCallFor(type), {
+      attemptId: id,
+      ...(type !== 'quiz' && aiConsent === false && { withoutModel: true }),
+    }),
   ];
 }
 

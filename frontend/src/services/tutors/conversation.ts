@@ -1,3 +1,4 @@
+import { AI_IS_OFF, AI_QUESTION, AI_QUESTION_IN_FULL } from '@stepwell/domain/ai/consent';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { shortened } from '@stepwell/domain/core/wording';
@@ -37,6 +38,8 @@ export interface ChatContext extends Omit<Situation, 'messages'> {
   answers: LoggedAnswer[];
   /** When the step on screen began. What the tutor asked before then is no longer waiting for an answer. */
   since?: number;
+  /** As this device knows it. The server goes by its own copy. */
+  aiConsent?: boolean | null;
 }
 
 export interface Turn extends Message {
@@ -58,12 +61,20 @@ interface ChatState {
   thinking: string | null;
   /** `unsent` is there when the same words are worth sending again. `meanwhile` is the course's own reply to them. */
   problem: { message: string; unsent?: string; meanwhile?: Turn[] } | null;
+  /** A message that waits for the learner to say whether an AI may read it. */
+  held: Pick<Message, 'text' | 'at'> | null;
   /** Where the latest reply came from. */
   notice: string | null;
 }
 
 type Reply = Pick<Turn, 'text' | 'sensitive' | 'offersHelp' | 'move'> & { notice?: string | null };
-type Outcome = Reply | { message: string; meanwhile?: Reply };
+type Outcome = Reply | { message: string; meanwhile?: Reply } | { needsConsent: true };
+
+interface Sending {
+  spoken?: boolean;
+  /** What must reach the server first. */
+  after?: Promise<void>;
+}
 
 const SUPPORT: Outcome = { text: SUPPORT_REPLY, sensitive: true };
 
@@ -109,6 +120,7 @@ export function openConversation(
     turns: saved,
     thinking: null,
     problem: null,
+    held: null,
     notice: saved.length > 0 ? FROM_BEFORE : null,
   });
   /** Apart from the rest, so that typing redraws only the box. */
@@ -132,10 +144,13 @@ export function openConversation(
     }
     // An exercise knows the reply to each of its own buttons.
     if (pressed) return fromCourse();
+    if (context.aiConsent === false) return fromCourse(AI_IS_OFF);
     try {
       const reply = await server.call(tutorReply, requestFor(context, messages));
       if ('refused' in reply) return { message: MESSAGES.tutorRefused };
       if ('needsSupport' in reply) return SUPPORT;
+      if ('useLesson' in reply && reply.needsConsent)
+        return context.aiConsent ? fromCourse() : { needsConsent: true };
       return 'useLesson' in reply
         ? fromCourse(reply.notice)
         : { ...reply, notice: reply.notice ?? FROM_AI, offersHelp };
@@ -148,7 +163,11 @@ export function openConversation(
   }
 
   /** Resolves to what the learner is told: the reply, or what went wrong. */
-  async function send(words: string, context: ChatContext, { spoken = false } = {}): Promise<string> {
+  async function send(
+    words: string,
+    context: ChatContext,
+    { spoken = false, after }: Sending = {},
+  ): Promise<string> {
     const text = words.trim();
     const { thinking, problem, turns: before } = state.get();
     if (!text || thinking) return '';
@@ -156,16 +175,26 @@ export function openConversation(
     // A learner who goes on from the course's reply has taken it as the answer. Retry replaces it.
     const taken = (problem?.unsent !== text && problem?.meanwhile) || [];
     if ([text, taken[0]?.text].includes(typed.get().trim())) typed.set('');
-    change({ thinking: text, problem: null, turns: [...before, ...taken].slice(-MAX_LOGGED_MESSAGES) });
+    change({
+      thinking: text,
+      problem: null,
+      held: null,
+      turns: [...before, ...taken].slice(-MAX_LOGGED_MESSAGES),
+    });
 
     const exchange = ({ notice: _notice, ...reply }: Reply): Turn[] => [
       { role: 'learner', text, at: sentAt, sensitive: reply.sensitive },
       { ...reply, role: 'tutor', at: Date.now(), by: context.characterId, autoplay: !spoken },
     ];
+    await after;
     const outcome = await outcomeOf(text, context);
+    if (!('text' in outcome) && !typed.get()) typed.set(text);
+    if ('needsConsent' in outcome) {
+      change({ thinking: null, held: { text, at: sentAt } });
+      return paragraphs(AI_QUESTION_IN_FULL, sayOneOf([AI_QUESTION.allow, AI_QUESTION.refuse]));
+    }
     if ('message' in outcome) {
       const { message, meanwhile } = outcome;
-      if (!typed.get()) typed.set(text);
       change({ thinking: null, problem: { message } });
       if (!meanwhile) return message;
       change({ problem: { message, unsent: text, meanwhile: exchange(meanwhile) }, notice: FROM_LESSON });

@@ -4,11 +4,12 @@ import {
   afterSelfMark,
   isOpenToDispute,
   isOpenToSelfMarking,
+  isUnmarked,
   wayForward,
 } from '@stepwell/domain/assessments/wayForward';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { useMemo, useState } from 'react';
-import { isAssigned } from '../../../hooks/assessments/useAssessment';
+import { isAssigned, isForTeam } from '../../../hooks/assessments/useAssessment';
 import { useWrittenBrief } from '../../../hooks/assessments/useBrief';
 import { useFreeSentFiles, useOwnFiles } from '../../../hooks/assessments/useOwnFiles';
 import { useGo } from '../../../navigation/useGo';
@@ -24,8 +25,10 @@ import { DeleteFiles } from './DeleteFiles';
 import { Dispute } from './Dispute';
 import { GoodAnswer, spokenGoodAnswer } from './GoodAnswer';
 import { HandedInWork } from './HandedInWork';
+import { LateMarking } from './LateMarking';
 import { Onward, ReviseTopics } from './Onward';
 import { isLatest, Outcome, spokenOutcome, type ResultProps } from './Outcome';
+import { ReportMark } from './ReportMark';
 import { SelfMarking } from './SelfMarking';
 
 export function WorkResult({ context, attempt: stored }: ResultProps) {
@@ -84,6 +87,9 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
     >
       {worrying && <SupportNotice />}
       <Outcome context={context} attempt={attempt} />
+      {way === 'selfMark' && isUnmarked(attempt) && !isForTeam(context) && (
+        <LateMarking attemptId={attempt.id} />
+      )}
       {mark && <Corrections mark={mark} />}
       <GoodAnswer passages={goodAnswer} />
       {mark && (
@@ -107,6 +113,7 @@ export function WorkResult({ context, attempt: stored }: ResultProps) {
         <HandedInWork work={attempt} brief={brief.data} files={files} />
         <DeleteFiles attempt={attempt} assigned={assigned} />
       </Section>
+      <ReportMark context={context} attempt={attempt} />
       <Dispute context={context} attempt={attempt} open={doing === 'dispute'} onClose={close} />
     </Screen>
   );

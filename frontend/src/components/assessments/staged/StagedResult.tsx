@@ -12,6 +12,7 @@ import { Screen } from '../../shell/Screen';
 import { spokenConsequence } from '../Consequence';
 import { Onward, ReviseTopics } from '../result/Onward';
 import { Outcome, spokenOutcome, type ResultProps } from '../result/Outcome';
+import { ReportMark } from '../result/ReportMark';
 import { Decisions, decisionsIn } from './Decisions';
 
 /** By the server's own rule, so the result needs no connection. */
@@ -57,6 +58,7 @@ export function StagedResult({ context, attempt: stored }: ResultProps) {
           )}
         </Section>
       )}
+      <ReportMark context={context} attempt={attempt} />
     </Screen>
   );
 }

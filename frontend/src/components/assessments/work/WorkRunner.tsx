@@ -8,11 +8,12 @@ import { toggled } from '@stepwell/domain/core/lists';
 import { conceptRefs } from '@stepwell/domain/progress/event';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/app/useServices';
-import { nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
+import { isAssigned, nextNumberOf, type AssessmentContext } from '../../../hooks/assessments/useAssessment';
 import { useWorkDraft } from '../../../hooks/assessments/useDrafts';
 import { useEditable } from '../../../hooks/assessments/useEditable';
 import { useEvidence } from '../../../hooks/assessments/useEvidence';
 import { useHandIn } from '../../../hooks/assessments/useHandIn';
+import { useAiQuestion } from '../../ai/AiQuestion';
 import { Button } from '../../kit/Button';
 import { Card } from '../../kit/Card';
 import { Chip } from '../../kit/Chip';
@@ -71,6 +72,7 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
   }, stored);
   const editor = useEvidence(draft, edit, attempts);
   const { handIn, busy, error } = useHandIn(context, () => stored.save(null));
+  const ai = useAiQuestion();
   const [sheet, setSheet] = useState<'rubric' | 'missing' | null>(null);
 
   const prompts = promptsOf(brief);
@@ -85,10 +87,13 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
   const steps = brief.type === 'practical' ? brief.steps : [];
   const writing = brief.type === 'writing' ? brief : null;
   const close = () => setSheet(null);
-  const submit = () =>
-    missing.length > 0
-      ? setSheet('missing')
-      : handIn({ ...draft, number: nextNumberOf(context), briefVersion: briefVersionOf(brief) });
+  function submit() {
+    if (missing.length > 0) return setSheet('missing');
+    const send = () =>
+      handIn({ ...draft, number: nextNumberOf(context), briefVersion: briefVersionOf(brief) });
+    // Assigned evidence goes only to a person.
+    return isAssigned(context) && asksForEvidence(brief) ? send() : ai.askIfNew(send);
+  }
 
   return (
     <Screen
@@ -162,6 +167,7 @@ export function WorkRunner({ context, brief, saved, attempts }: WorkRunnerProps)
       </Section>
       <ReportMistake courseId={context.livePathway.outline.id} part={{ kind: 'brief', id: brief.id }} />
 
+      {ai.sheet}
       {sheet === 'rubric' && (
         <Sheet title="How it is marked" onClose={close}>
           <Rubric rubric={brief.rubric} />

@@ -9,6 +9,7 @@ import { QuizBar } from '../../assessments/quiz/QuizBar';
 import { Answers } from '../../assessments/work/Answers';
 import { TaskCard } from '../../assessments/work/TaskCard';
 import { aimOf, SentenceStarters, WritingPlan } from '../../assessments/work/WritingHelp';
+import { useAiQuestion } from '../../ai/AiQuestion';
 import { Bullets } from '../../kit/Bullets';
 import { Button } from '../../kit/Button';
 import { Chip } from '../../kit/Chip';
@@ -29,6 +30,7 @@ interface WritingRunnerProps extends MockContext {
 export function WritingRunner({ livePathway, part, opened, briefs }: WritingRunnerProps) {
   const run = useWritingRun(livePathway, part.id, opened, briefs);
   const { tasks, place, timer, withHelp } = run.paper;
+  const ai = useAiQuestion();
   const [confirming, setConfirming] = useState(false);
   const scroll = useRef<ScrollView>(null);
   useEffect(() => void scroll.current?.scrollTo({ y: 0, animated: false }), [place]);
@@ -95,14 +97,15 @@ export function WritingRunner({ livePathway, part, opened, briefs }: WritingRunn
           )}
         </Fragment>
       )}
-      {confirming && (
+      {ai.sheet}
+      {confirming && !ai.sheet && (
         <ConfirmSheet
           title="Hand in this paper?"
           message="You cannot change the paper afterwards."
           confirmLabel="Hand in"
           busy={run.busy}
           error={run.error}
-          onConfirm={run.handIn}
+          onConfirm={() => ai.askIfNew(run.handIn)}
           onClose={() => setConfirming(false)}
         >
           <Bullets
