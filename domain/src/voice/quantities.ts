@@ -62,6 +62,12 @@ function fraction({ whole, top, bottom }: Fraction) {
   return `${whole ? `${whole} and ` : ''}${top} ${parts}`;
 }
 
+/** Left alone, a voice may read a date or a split as a fraction. Naming the month could give an answer away. */
+const withSlashesSaid = (text: string) =>
+  text
+    .replace(/(?<=\b24)\/(?=7(?![\d/]))|(?<=\d)\/(?=\d+ (?:split|mix|rule))/g, ' ')
+    .replace(/(?<=\d)\/(?=\d)/g, ' slash ');
+
 /** Money, measures and fractions in words, since device voices spell out "cm" and read "3/4" as a date. */
 export function quantitiesInWords(written: string): string {
   const text = written
@@ -75,7 +81,7 @@ export function quantitiesInWords(written: string): string {
     .replace(MEASURE, measure)
     .replace(/\bper +((?:square |cubic )?\w*(?:metre|gram|litre))s\b/g, 'per $1');
   return aroundFractions(measured)
-    .map((piece) => (typeof piece === 'string' ? piece : fraction(piece)))
+    .map((piece) => (typeof piece === 'string' ? withSlashesSaid(piece) : fraction(piece)))
     .join('')
     .replace(new RegExp(`£(${AMOUNT})( thousand| million| billion)?`, 'g'), money)
     .replace(/£ *(\([^()]*\)|blank\b|[A-Za-z]\b)?/g, '$1 pounds ')

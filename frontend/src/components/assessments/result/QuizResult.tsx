@@ -18,6 +18,7 @@ import { NextTry, ReviseForNextTry, topicsToRevise, useSpokenNextTry } from '../
 import { AnswerReview } from './AnswerReview';
 import { Onward } from './Onward';
 import { Outcome, spokenOutcome, type ResultProps } from './Outcome';
+import { ReportMark } from './ReportMark';
 
 /** A personal quiz is marked here by the server's own rule, so its result needs no connection. */
 function markedHere(attempt: Attempt, bank: Question[], passMark: number): Attempt {
@@ -127,6 +128,7 @@ export function QuizResult({ context, attempt: stored }: ResultProps) {
           </Loadable>
         </Section>
       )}
+      <ReportMark context={context} attempt={attempt} />
     </Screen>
   );
 }
