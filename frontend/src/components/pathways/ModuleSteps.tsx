@@ -78,7 +78,7 @@ function Stop({ step, place, isLast, tutorId }: StopProps) {
               </Text>
             )}
           </Stack>
-          {isNext && !cramped && <TutorPortrait id={tutorId} size={ROOM} />}
+          {isNext && !cramped && <TutorPortrait id={tutorId} size={40} />}
         </Row>
       </Touchable>
     </TrailStop>

@@ -10,6 +10,8 @@ import { P, REACH } from './stage';
 
 const BANNER_SHAPE = 120 / 320;
 const TALLEST_BANNER = 176;
+/** On a screen that is narrower than this for its text, a banner would push the main button out of sight. */
+const NARROWEST_SCREEN = 220;
 
 interface Named {
   name: PictureName;
@@ -17,7 +19,9 @@ interface Named {
 
 /** As wide as its parent. A narrower one shows less of the scene's sides. */
 const Picture = memo(function Picture({ name, height, whole }: Named & { height: number; whole: boolean }) {
-  const art = SCENES[name]().map((layer) => ('aside' in layer ? (whole ? layer.aside : []) : layer));
+  const art = SCENES[name]()
+    .filter((layer) => whole || !('aside' in layer))
+    .map((layer) => ('aside' in layer ? layer.aside : layer));
   return (
     <View aria-hidden style={styles.untouched}>
       <Svg
@@ -56,7 +60,8 @@ export interface BannerProps extends Named {
 /** A scene across the top of a card, which rounds its corners. */
 export function Banner({ name, height, plain, rounded, icon, figure }: BannerProps) {
   const { width } = useWindowDimensions();
-  if (useTheme().oneThingOnScreen) return figure;
+  const { oneThingOnScreen, textScale } = useTheme();
+  if (oneThingOnScreen || width / textScale < NARROWEST_SCREEN) return figure;
   const usual = Math.min(TALLEST_BANNER, Math.round((width - 2 * space.lg) * BANNER_SHAPE));
   return (
     <View style={rounded && styles.rounded}>
