@@ -1,5 +1,6 @@
 import { serve } from '@stepwell/backend/core/serve';
 import { makeWriteCourses } from '@stepwell/backend/courses/writing/functions';
+import { takeTurn } from '@stepwell/backend/courses/writing/takeTurn';
 import { allEndpoints } from '@stepwell/backend/endpoints';
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { initializeApp } from 'firebase-admin/app';
@@ -13,5 +14,6 @@ const deployment = { region: DEFAULT_REGION, modelSecrets: [] };
 module.exports = {
   ...serve(allEndpoints(ports), deployment),
   files: fileServer(ports),
-  writeCourses: makeWriteCourses(ports, deployment),
+  // The emulator holds back each event until the last has been answered, and keeps a process running after it answers.
+  writeCourses: makeWriteCourses(ports, deployment, () => void takeTurn(ports).catch(console.error)),
 };
