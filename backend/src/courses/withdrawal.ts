@@ -9,7 +9,8 @@ import { sourceIdOf } from '@stepwell/domain/templates/drawnId';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import { parsed } from '../core/documents';
-import { partRef, readOutline, readParts } from './store';
+import { samplesOf } from './modelAuthor/templateDraft';
+import { partRef, readOutline, readPracticeQuestions } from './store';
 
 /** A whole part, or one question in it. */
 export interface CourseItem {
@@ -41,8 +42,8 @@ export async function withdraw(db: Firestore, item: CourseItem): Promise<void> {
 
   // Questions that were written from a lesson may repeat its mistake.
   const bank = { kind: 'bank' as const, id: concept.id };
-  const [stored] = await readParts(db, courseId, [bank]);
-  for (const { id } of stored?.questions.filter((question) => testsLesson(question, part.id)) ?? [])
+  const own = (await readPracticeQuestions(db, courseId, [concept.id])).filter((each) => testsLesson(each, part.id));
+  for (const { id } of own.flatMap((each) => samplesOf(each).slice(0, 1)))
     await takeOut(db, { courseId, part: bank, questionId: id });
 }
 

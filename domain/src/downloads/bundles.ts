@@ -69,7 +69,7 @@ const stillToPass = ({ progress }: LivePathway, modules: MappedModule[]) =>
   modules.flatMap(({ assessments }) => assessments).filter(({ id }) => !progress.assessments[id]?.passedOn);
 
 export function moduleBundle(livePathway: LivePathway, module: MappedModule): Bundle {
-  // The model is never asked to write a lesson that the learner will skip.
+  // A lesson that the learner will skip is not worth ordering from the model.
   const lessons = module.lessons.filter(({ state }) => state !== 'held' || livePathway.outline.builtIn);
   return bundleOf(livePathway, lessons, module.assessments, everyConcept(livePathway));
 }

@@ -29,7 +29,11 @@ function isMidTurn(before?: DocumentSnapshot, after?: DocumentSnapshot): boolean
  * An event only says that the line has moved, so one that comes twice, late or out of order does no harm.
  * Starting and ending a turn are writes too, and so each turn leads to the next.
  */
-export function makeWriteCourses(ports: CoursePorts, deployment: Deployment, turn: (ports: CoursePorts) => unknown = takeTurn) {
+export function makeWriteCourses(
+  ports: CoursePorts,
+  deployment: Deployment,
+  turn: (ports: CoursePorts) => unknown = takeTurn,
+) {
   return onDocumentWritten({ ...optionsFor(deployment), document: 'writingJobs/{id}' }, async ({ data }) => {
     if (!isMidTurn(data?.before, data?.after)) await turn(ports);
   });

@@ -13,8 +13,9 @@ export function describeContents({ own }: Bundle): string {
 }
 
 export function describeState({ busy, writing, share, bytesHere, bytesToFetch }: BundleState): string {
-  const doing = writing ? (writing.problem ? 'Paused' : 'Being written') : 'Downloading';
-  if (busy) return `${doing}: ${Math.floor(share * 100)}%`;
+  const soFar = `${Math.floor(share * 100)}%`;
+  if (writing) return `${writing.problem ? 'Paused' : 'Being written'}: ${soFar}`;
+  if (busy) return `Downloading: ${soFar}`;
   return share === 1
     ? `Ready offline · ${sizeInWords(bytesHere)}`
     : `About ${sizeInWords(bytesToFetch)} to download`;
