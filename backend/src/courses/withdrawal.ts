@@ -42,7 +42,9 @@ export async function withdraw(db: Firestore, item: CourseItem): Promise<void> {
 
   // Questions that were written from a lesson may repeat its mistake.
   const bank = { kind: 'bank' as const, id: concept.id };
-  const own = (await readPracticeQuestions(db, courseId, [concept.id])).filter((each) => testsLesson(each, part.id));
+  const own = (await readPracticeQuestions(db, courseId, [concept.id])).filter((each) =>
+    testsLesson(each, part.id),
+  );
   for (const { id } of own.flatMap((each) => samplesOf(each).slice(0, 1)))
     await takeOut(db, { courseId, part: bank, questionId: id });
 }
