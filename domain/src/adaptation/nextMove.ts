@@ -2,13 +2,14 @@ import type { CourseOutline } from '../courses/outline';
 import { isUnaided } from './answerTraits';
 import type { HelpKind } from './helpKind';
 import { mixUpToRepair } from './mixUps';
-import { isSecure, practiceOn, troubleOn, type PracticeContext } from './practice';
+import { practiceOn, troubleOn, type PracticeContext } from './practice';
 import { prerequisitesOf } from './prerequisites';
 import { isWeak } from './revision';
 import { ladderFor } from './struggle';
 
 const MISSES_BEFORE_HELP = 2;
-const RUN_BEFORE_SKIP = { usual: 3, early: 2 };
+/** The next lesson's hardest questions are the real test, so a short run earns the offer. */
+const RUN_BEFORE_SKIP = { usual: 2, fixedStructure: 3 };
 
 type Outline = Pick<CourseOutline, 'modules'>;
 
@@ -47,6 +48,6 @@ export function nextMove(context: PracticeContext, outline: Outline): NextMove {
   const run = context.answers
     .filter((answer) => answer.conceptId === conceptId)
     .reduce((length, answer) => (isUnaided(answer) ? length + 1 : 0), 0);
-  const isEarly = !context.plan.fixedStructure && isSecure(conceptId, context);
-  return { kind: run >= RUN_BEFORE_SKIP[isEarly ? 'early' : 'usual'] ? 'offerSkip' : 'carryOn' };
+  const needed = RUN_BEFORE_SKIP[context.plan.fixedStructure ? 'fixedStructure' : 'usual'];
+  return { kind: run >= needed ? 'offerSkip' : 'carryOn' };
 }

@@ -75,11 +75,6 @@ export function chanceOn(
   return chanceOfRight({ overall, skill, conceptId, questionId: id, difficulty, at: now }, weights);
 }
 
-/** Even a new, hard question on the concept would be no stretch. */
-export function isSecure(conceptId: string, context: PracticeContext): boolean {
-  return chanceOn({ id: '', conceptId, difficulty: 3 }, context) >= TARGET_SUCCESS.practice;
-}
-
 /**
  * The question nearest to the target chance, favouring new questions and a change of type. Null when none
  * is left to ask, which is never so of a template.

@@ -7,9 +7,9 @@ import { instantSchema } from '../core/fields';
 const TARGET_RECALL = 0.85;
 /**
  * FSRS was fitted to flash cards, which cannot be guessed, so it trusts a right answer more than we can.
- * Past two weeks, a gap grows to at most this many times the one that the learner has just bridged.
+ * Past ten days, a gap grows to at most this many times the one that the learner has just bridged.
  */
-const LONG_GAP = { fromDays: 14, growth: 1.2 };
+const LONG_GAP = { fromDays: 10, growth: 1.2 };
 const SETTLED_DAYS = 60;
 
 const scheduler = fsrs({ request_retention: TARGET_RECALL, enable_fuzz: false });

@@ -88,7 +88,7 @@ describe('revision', () => {
 
   it('lets a long gap grow only in steps', () => {
     const history = [studied(0, 'RR'), studied(2, 'R'), studied(13, 'R')];
-    expect(dueDay(...history)).toBe(13 + 14);
+    expect(dueDay(...history)).toBe(13 + 13);
     expect(dueDay(...history, studied(43, 'R'))).toBe(43 + 36);
   });
 

@@ -128,12 +128,12 @@ describe('what follows an answer', () => {
     ['', 'carryOn'],
     ['WRW', 'carryOn'],
     ['RWW', 'help'],
-    ['RR', 'carryOn'],
-    ['WRRR', 'offerSkip'],
+    ['R', 'carryOn'],
+    ['WRR', 'offerSkip'],
   ])('after "%s" is %s', (marks, kind) => expect(moveAfter(answersLike(marks)).kind).toBe(kind));
 
-  it('is an offer to skip after two right answers for a learner who is doing well, unless the structure is fixed', () => {
-    const answers = [...answersLike('RRRR', { conceptId: 'm0c1' }), ...answersLike('RR')];
+  it('is an offer to skip after two right answers, unless the structure is fixed', () => {
+    const answers = answersLike('RR');
     expect(moveAfter(answers).kind).toBe('offerSkip');
     const plan = planWith({ fixedStructure: true });
     expect(nextMove(contextWith({ answers, plan }), OUTLINE).kind).toBe('carryOn');

@@ -155,6 +155,6 @@ describe('the teaching plan', () => {
   it('rewards each right answer and each lesson', () => {
     const learner = sit({ plan: { smallRewards: true } });
     learner.playUntil('milestone');
-    expect(starsOf(learner.session)).toBe(4);
+    expect(starsOf(learner.session)).toBe(3);
   });
 });

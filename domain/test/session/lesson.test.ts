@@ -50,7 +50,7 @@ describe('a lesson', () => {
     const learner = sit({ minutes: 5 });
     learner.playUntil('offerCheck');
     learner.do('next');
-    expect(learner.playUntil('end')).toEqual(['check']);
+    expect(learner.playUntil('end')).toEqual(['check', 'check']);
     const lesson = lessonIn(learner.context, FIRST);
     const taught = lesson ? questionsOf(lesson, learner.context) : [];
     expect(learner.session.asked.filter(({ question }) => !taught.includes(question))).toEqual([]);
