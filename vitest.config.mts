@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
     setupFiles: ['test/support/seedProperties.ts', 'test/support/answerRunner.ts'],
     testTimeout: 60_000,
     hookTimeout: 120_000,
+    // Left alone, Vitest would use only one of two cores.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       {
         extends: true,

@@ -4,13 +4,14 @@ import { succeeds } from '../scripts/runProgram';
 
 const reportFile = (suite: string) => join(process.env.STEPWELL_DATA ?? '.', `${suite}.json`);
 const jestCounts = (report) => ({ passed: report.numPassedTests, failed: report.numFailedTests });
-const vitest = (name: string) => ({
+const vitest = (name: string, ...options: string[]) => ({
   name,
   command: [
     'vitest',
     'run',
     '--project',
     name,
+    ...options,
     '--reporter=dot',
     '--reporter=json',
     `--outputFile=${reportFile(name)}`,
@@ -19,7 +20,8 @@ const vitest = (name: string) => ({
 });
 
 const SUITES = [
-  vitest('unit'),
+  // Sharing modules saves each file from loading the domain and the courses again.
+  vitest('unit', '--no-isolate'),
   vitest('emulator'),
   {
     name: 'phone',

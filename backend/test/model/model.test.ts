@@ -12,6 +12,8 @@ import { z } from 'zod';
 import { startModelServer, type ScriptedReply } from '../../../test/support/modelServer';
 
 vi.hoisted(() => vi.resetModules());
+// Unit tests share their modules, and an earlier file may have loaded the model with the plain logger.
+vi.hoisted(() => vi.resetModules());
 vi.mock('firebase-functions/logger', { spy: true });
 
 const server = await startModelServer();
