@@ -1,6 +1,10 @@
 import { lazy, type FunctionComponent } from 'react';
+import { loadIcons } from '../components/kit/iconShapes';
 
-const load = () => import('../later');
+async function load() {
+  const [later] = await Promise.all([import('../later'), loadIcons()]);
+  return later;
+}
 
 export function loadedLater<Props>(
   pick: (later: Awaited<ReturnType<typeof load>>) => FunctionComponent<Props>,

@@ -1,13 +1,10 @@
-import { memo } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { useTheme } from '../../theme/useTheme';
 import { IconDrawing } from './IconDrawing';
-import * as icons from './icons';
+import { loadIcons, shapesOf, type IconName } from './iconShapes';
 import { inkOf, type Tone } from './Text';
 
-/** If the compiler refuses an Ionicons name, add it to icons.ts. */
-export type IconName = keyof typeof icons;
-
-const ICONS: Record<IconName, { body: string }> = icons;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -16,8 +13,17 @@ interface IconProps {
   colour?: string;
 }
 
+/** Keeps its place until the rest of the icons have come. Only a screen in the first script can be that early. */
+function LateIcon({ name, ...look }: { name: IconName; size: number; colour: string }) {
+  const [shapes, setShapes] = useState<string>();
+  useEffect(() => void loadIcons().then(() => setShapes(shapesOf(name)), () => {}), [name]);
+  return <IconDrawing shapes={shapes ?? ''} {...look} />;
+}
+
 /** Always decoration: the words beside it, or its button's label, carry the meaning. */
 export const Icon = memo(function Icon({ name, size = 22, tone = 'text', colour }: IconProps) {
   const { colours } = useTheme();
-  return <IconDrawing shapes={ICONS[name].body} size={size} colour={colour ?? inkOf(colours, tone)} />;
+  const look = { size, colour: colour ?? inkOf(colours, tone) };
+  const shapes = shapesOf(name);
+  return shapes ? <IconDrawing shapes={shapes} {...look} /> : <LateIcon name={name} {...look} />;
 });

@@ -1,0 +1,24 @@
+// The Ionicons that are seen before signing in. Only these are in the first web script.
+export { default as 'accessibility' } from '@iconify-icons/ion/accessibility';
+export { default as 'alert-circle' } from '@iconify-icons/ion/alert-circle';
+export { default as 'checkmark' } from '@iconify-icons/ion/checkmark';
+export { default as 'checkmark-circle' } from '@iconify-icons/ion/checkmark-circle';
+export { default as 'chevron-back' } from '@iconify-icons/ion/chevron-back';
+export { default as 'close' } from '@iconify-icons/ion/close';
+export { default as 'cloud-offline' } from '@iconify-icons/ion/cloud-offline';
+export { default as 'compass' } from '@iconify-icons/ion/compass';
+export { default as 'construct' } from '@iconify-icons/ion/construct';
+export { default as 'eye-off-outline' } from '@iconify-icons/ion/eye-off-outline';
+export { default as 'eye-outline' } from '@iconify-icons/ion/eye-outline';
+export { default as 'hand-left' } from '@iconify-icons/ion/hand-left';
+export { default as 'happy' } from '@iconify-icons/ion/happy';
+export { default as 'headset' } from '@iconify-icons/ion/headset';
+export { default as 'hourglass' } from '@iconify-icons/ion/hourglass';
+export { default as 'hourglass-outline' } from '@iconify-icons/ion/hourglass-outline';
+export { default as 'information-circle' } from '@iconify-icons/ion/information-circle';
+export { default as 'logo-google' } from '@iconify-icons/ion/logo-google';
+export { default as 'ribbon' } from '@iconify-icons/ion/ribbon';
+export { default as 'stop-circle' } from '@iconify-icons/ion/stop-circle';
+export { default as 'text' } from '@iconify-icons/ion/text';
+export { default as 'volume-high' } from '@iconify-icons/ion/volume-high';
+export { default as 'warning' } from '@iconify-icons/ion/warning';
