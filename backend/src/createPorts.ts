@@ -3,15 +3,17 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { findAuthUser } from './account/ports';
 import { bucketFileStore } from './assessments/fileStore';
-import { modelMarker } from './assessments/marker';
+import { modelMarker } from './assessments/modelMarker';
 import { wholeNumberSetting } from './core/settings';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
 import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
 import { withRests } from './model/withRests';
 import type { Ports } from './ports';
-import { modelTutor } from './tutors/modelTutor';
 
-/** The real ports. Those that need a language model are null when none is configured. */
+/**
+ * The real ports. Those that need a language model are null when none is configured.
+ * Every function loads this file, so their prompts and checks are imported on first use.
+ */
 export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
   const core = { db: getFirestore(app), now: Date.now };
   const configured = modelFromEnvironment(env);
@@ -25,7 +27,7 @@ export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     hasVerifiedEmail: async (uid) => (await findAuthUser(auth, uid))?.emailVerified ?? false,
     files: bucketFileStore(app),
     marker: model && modelMarker(model),
-    tutor: model && modelTutor(model),
+    tutor: model && (async (slots) => (await import('./tutors/modelTutor')).modelTutor(model)(slots)),
     author: model && modelAuthor(model),
     writingJobs: wholeNumberSetting('AI_WRITING_JOBS', env.AI_WRITING_JOBS, 1) ?? undefined,
   };

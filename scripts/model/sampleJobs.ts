@@ -1,4 +1,5 @@
-import { markAnswer, modelMarker } from '@stepwell/backend/assessments/marker';
+import { markAnswer } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { modelAuthor } from '@stepwell/backend/courses/modelAuthor/modelAuthor';
 import type { Model } from '@stepwell/backend/model/model';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';

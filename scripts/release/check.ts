@@ -12,13 +12,20 @@ import { REQUIRED_SETTINGS } from './settings';
 
 const BUILD = resolve('dist/check');
 const PROJECT_ID = 'demo-release';
-const FIRST_SCREEN_LIMIT_KB = 690;
+const FIRST_SCREEN_LIMIT_KB = 450;
+/** Of our bundle. Most of it is zod, which every callable needs. */
+const FUNCTION_START_LIMIT_KB = 1250;
 
 const LOAD_FUNCTIONS = `
   const functions = require('.');
   for (const [name, { __endpoint }] of Object.entries(functions))
     require('node:assert').equal(typeof __endpoint.maxInstances, 'number', name + ' has no cap on its instances');
-  console.log('Loaded outside the checkout: ' + Object.keys(functions));`;
+  console.log('Loaded outside the checkout: ' + Object.keys(functions));
+  const ours = Object.keys(require.cache).filter((path) => !path.includes('node_modules'));
+  const size = Math.round(ours.reduce((sum, path) => sum + require('node:fs').statSync(path).size, 0) / 1000);
+  const summary = 'Every function starts with ' + size + ' KB of the bundle (limit ${FUNCTION_START_LIMIT_KB} KB)';
+  require('node:assert')(size <= ${FUNCTION_START_LIMIT_KB}, summary);
+  console.log(summary);`;
 
 const isTooling = (source: string) => !source.includes('node_modules') && /(^|\/)(dev|test)\//.test(source);
 
@@ -45,19 +52,15 @@ function checkFirstScreen(): void {
     (sum, [, path = '']) => sum + gzipSync(readFileSync(join(BUILD, path))).length,
     0,
   );
-  const summary = `The first web screen needs ${Math.round(bytes / 1000)} KB of gzipped script (limit ${FIRST_SCREEN_LIMIT_KB} KB)`;
+  const summary = `Welcome and signing in need ${Math.round(bytes / 1000)} KB of gzipped script (limit ${FIRST_SCREEN_LIMIT_KB} KB)`;
   if (bytes > FIRST_SCREEN_LIMIT_KB * 1000) throw new Error(summary);
   console.log(summary);
 }
 
 async function checkFunctions(): Promise<void> {
   const folder = mkdtempSync(join(tmpdir(), 'stepwell-functions-'));
-  await packFunctions(folder, {});
-  // esbuild heads each module with its path.
-  checkSources(
-    'The functions',
-    readFileSync(join(folder, 'index.js'), 'utf8').match(/(?<=^\/\/ )\S+$/gm) ?? [],
-  );
+  const { inputs } = await packFunctions(folder, {});
+  checkSources('The functions', Object.keys(inputs));
   const env = { GCLOUD_PROJECT: PROJECT_ID, METADATA_SERVER_DETECTION: 'none' };
   await run(['node', '-e', LOAD_FUNCTIONS], { cwd: folder, env });
   rmSync(folder, { recursive: true });

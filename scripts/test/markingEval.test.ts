@@ -1,4 +1,4 @@
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { afterAll, expect, it } from 'vitest';
 import { startModelServer } from '../../test/support/modelServer';
 import { weightedKappa } from '../eval/marking/agreement';

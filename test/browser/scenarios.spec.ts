@@ -1,4 +1,4 @@
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';

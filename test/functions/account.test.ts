@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
   makeDeleteAccount,
-  makeFinishDeletions,
+  finishDeletions,
   STALLED_DELETION_MS,
 } from '@stepwell/backend/account/deleteAccount';
 import { makeExportData, PAGE_BYTES } from '@stepwell/backend/account/exportData';
@@ -137,7 +137,7 @@ it('is finished by the server when it stops partway and the learner never return
   const outage = vi.spyOn(ports.files, 'removeAll').mockRejectedValueOnce(new Error('Outage'));
   await expect(remove(learner, true)).rejects.toThrow('Outage');
   outage.mockRestore();
-  const finishAfter = (ms) => makeFinishDeletions({ ...ports, now: () => now() + ms }, {}).run({});
+  const finishAfter = (ms) => finishDeletions({ ...ports, now: () => now() + ms });
 
   await finishAfter(0);
   expect(await findAuthUser(auth, learner.uid)).toBeDefined();

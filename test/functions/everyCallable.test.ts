@@ -1,5 +1,6 @@
 // The list comes from the functions that are served, so a new callable is tested as soon as it exists.
-import { allEndpoints } from '@stepwell/backend/endpoints';
+import { ENDPOINTS } from '@stepwell/backend/endpoints';
+import { DEFAULT_TIMEOUT_SECONDS } from '@stepwell/domain/core/callable';
 import { DEFAULT_REGION } from '@stepwell/domain/core/region';
 import { describe, expect, it } from 'vitest';
 import { z } from 'zod';
@@ -7,7 +8,10 @@ import { emulatorAdmin } from '../../dev/emulators/admin';
 import { LOOPBACK, PORTS, PROJECT_ID } from '../../dev/emulators/settings';
 import { devPorts } from '../../dev/functions/ports';
 
-const endpoints = allEndpoints(devPorts(emulatorAdmin().app, {}));
+const ports = devPorts(emulatorAdmin().app, {});
+const endpoints = await Promise.all(
+  Object.entries(ENDPOINTS).map(async ([name, { load }]) => [name, (await load())(ports)]),
+);
 const caller = { uid: 'nobody', email: '', signedInAt: Date.now() };
 
 /** The places in a JSON Schema that would take input of any size. */
@@ -34,43 +38,47 @@ it('would notice a field with no limit', () => {
   expect(unbounded(z.toJSONSchema(loose))).toEqual(['input.notes', 'input.notes', 'input.extra']);
 });
 
-describe.each(endpoints.map((endpoint) => [endpoint.callable.name, endpoint]))(
-  '%s',
-  (name, { callable, run }) => {
-    const contract = z.toJSONSchema(callable.input, { io: 'input' });
+describe.each(endpoints)('%s', (name, { callable, run }) => {
+  const contract = z.toJSONSchema(callable.input, { io: 'input' });
 
-    it('refuses a stranger', async () => {
-      const reply = await fetch(
-        `http://${LOOPBACK}:${PORTS.functions}/${PROJECT_ID}/${DEFAULT_REGION}/${name}`,
-        {
-          method: 'POST',
-          headers: { 'content-type': 'application/json' },
-          body: '{"data":{}}',
-        },
-      );
-      expect([reply.status, (await reply.json()).error.details.kind]).toEqual([401, 'signedOut']);
+  it('is listed with the name and the wait of its contract', () => {
+    expect(callable).toMatchObject({
+      name,
+      timeoutSeconds: ENDPOINTS[name].waitSeconds ?? DEFAULT_TIMEOUT_SECONDS,
     });
+  });
 
-    it('refuses malformed input', async () => {
-      for (const input of [null, 'text', [1], { unknownField: true }]) {
-        await expect(run(caller, input)).rejects.toMatchObject({
-          kind: 'invalid',
-          message: expect.stringContaining('not valid'),
-        });
-      }
-    });
+  it('refuses a stranger', async () => {
+    const reply = await fetch(
+      `http://${LOOPBACK}:${PORTS.functions}/${PROJECT_ID}/${DEFAULT_REGION}/${name}`,
+      {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: '{"data":{}}',
+      },
+    );
+    expect([reply.status, (await reply.json()).error.details.kind]).toEqual([401, 'signedOut']);
+  });
 
-    it('states a limit for every field, and refuses input past it', async () => {
-      expect(unbounded(contract)).toEqual([]);
-      for (const { properties } of contract.oneOf ?? contract.anyOf ?? [contract]) {
-        const huge = (field) =>
-          field.const ?? (field.type === 'array' ? Array(20_000).fill('a') : 'a'.repeat(1_000_000));
-        const fields = Object.entries(properties ?? {});
-        if (fields.every(([, field]) => 'const' in field)) continue;
-        await expect(
-          run(caller, Object.fromEntries(fields.map(([key, field]) => [key, huge(field)]))),
-        ).rejects.toMatchObject({ kind: 'invalid' });
-      }
-    });
-  },
-);
+  it('refuses malformed input', async () => {
+    for (const input of [null, 'text', [1], { unknownField: true }]) {
+      await expect(run(caller, input)).rejects.toMatchObject({
+        kind: 'invalid',
+        message: expect.stringContaining('not valid'),
+      });
+    }
+  });
+
+  it('states a limit for every field, and refuses input past it', async () => {
+    expect(unbounded(contract)).toEqual([]);
+    for (const { properties } of contract.oneOf ?? contract.anyOf ?? [contract]) {
+      const huge = (field) =>
+        field.const ?? (field.type === 'array' ? Array(20_000).fill('a') : 'a'.repeat(1_000_000));
+      const fields = Object.entries(properties ?? {});
+      if (fields.every(([, field]) => 'const' in field)) continue;
+      await expect(
+        run(caller, Object.fromEntries(fields.map(([key, field]) => [key, huge(field)]))),
+      ).rejects.toMatchObject({ kind: 'invalid' });
+    }
+  });
+});

@@ -1,7 +1,7 @@
 import { attemptRef } from '@stepwell/backend/assessments/attempts';
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { makeGetCourseParts } from '@stepwell/backend/courses/getCourseParts';
-import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
+import { makeTutorReply } from '@stepwell/backend/tutors/tutorReply';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
 import { MINUTE_MS } from '@stepwell/domain/core/dates';
 import { expect, it } from 'vitest';

@@ -1,7 +1,7 @@
 import { weightsPath, weightsSchema } from '@stepwell/domain/adaptation/predictor';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { expect, it } from 'vitest';
-import { makeRefitPredictor, refitOnNext } from '../../backend/src/adaptation/refitPredictor';
+import { refitPredictor, refitOnNext } from '../../backend/src/adaptation/refitPredictor';
 import { publishCourse } from '../../backend/src/courses/store';
 import { bankOf, OUTLINE } from '../../scripts/bench/adaptation/simulator/course';
 import { freshBackend } from '../support/backend';
@@ -10,7 +10,7 @@ const { db, signUp } = freshBackend();
 const BANK = bankOf('m0c0');
 const [MISSED_BY_ALL, GOT_BY_ALL] = ['m0c0q0', 'm0c0q2'];
 
-const refit = () => makeRefitPredictor({ db }, { region: 'europe-west2' }).run({ scheduleTime: '' });
+const refit = () => refitPredictor({ db });
 const published = async () => (await db.doc(weightsPath(OUTLINE.id)).get()).data();
 
 async function learnerWith(answers: unknown[]) {

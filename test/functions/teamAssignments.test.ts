@@ -1,7 +1,7 @@
 import { currentEditionRef } from '@stepwell/backend/catalogue/edition';
 import { outlineRef, readOutline } from '@stepwell/backend/courses/store';
 import { ownRef } from '@stepwell/backend/core/documents';
-import { makeRenewTraining } from '@stepwell/backend/teams/renewals';
+import { renewTraining } from '@stepwell/backend/teams/renewals';
 import { newProfile, PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import { exportView, membershipView } from '@stepwell/domain/teams/views';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -13,7 +13,7 @@ import { teamBackend } from '../support/teamBackend';
 const { db, now, ports, courseId, signUp, join, change, read, newTeam, setTime, pathwaysOf } =
   await teamBackend();
 
-const runNightlyJob = () => makeRenewTraining(ports, { region: 'europe-west2' }).run({ scheduleTime: '' });
+const runNightlyJob = () => renewTraining(ports);
 
 describe('assigning', () => {
   it('gives each member an active pathway in their own adjustments, and the manager identical rows', async () => {

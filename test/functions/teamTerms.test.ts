@@ -1,6 +1,6 @@
 import { makeDeleteEvidence } from '@stepwell/backend/assessments/deleteEvidence';
 import { attemptRef } from '@stepwell/backend/assessments/attempts';
-import { makeRenewTraining } from '@stepwell/backend/teams/renewals';
+import { renewTraining } from '@stepwell/backend/teams/renewals';
 import { gridView } from '@stepwell/domain/teams/trainingViews';
 import { describe, expect, it, vi } from 'vitest';
 import { passRequired, submitAttempt } from '../../dev/seed/attempts';
@@ -195,9 +195,7 @@ it('the nightly job stops when its time is up, and carries on the next night', a
   async function slowNight() {
     const before = db.runTransaction.mock.calls.length;
     const slowClock = () => now() + (db.runTransaction.mock.calls.length - before) * 600_000;
-    await makeRenewTraining({ ...ports, now: slowClock }, { region: 'europe-west2' }).run({
-      scheduleTime: '',
-    });
+    await renewTraining({ ...ports, now: slowClock });
   }
   vi.spyOn(db, 'runTransaction');
   await slowNight();

@@ -2,7 +2,7 @@ import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
 import { ownRef } from '@stepwell/backend/core/documents';
 import { notesRef } from '@stepwell/backend/courses/published';
 import { makeGetCourseNotes } from '@stepwell/backend/tutors/getCourseNotes';
-import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
+import { makeTutorReply } from '@stepwell/backend/tutors/tutorReply';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
 import type { TutorPorts } from '@stepwell/backend/tutors/tutor';
 import { adjustmentsFor } from '@stepwell/domain/adaptation/adjustments';

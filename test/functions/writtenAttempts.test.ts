@@ -1,7 +1,7 @@
 import { attemptRef, readAttempt } from '@stepwell/backend/assessments/attempts';
-import { makeClearUploads } from '@stepwell/backend/assessments/clearUploads';
+import { clearUploads } from '@stepwell/backend/assessments/clearUploads';
 import { makeDeleteEvidence } from '@stepwell/backend/assessments/deleteEvidence';
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { makeFileEvidence } from '@stepwell/backend/assessments/fileEvidence';
 import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
 import { DEFAULT_AI_LIMITS } from '@stepwell/domain/ai/budget';
@@ -224,10 +224,7 @@ describe('evidence', () => {
     await submit({ evidence: [await upload(caller.uid, PDF)] });
     await upload(caller.uid, PDF, 'abandoned');
     async function filesAfter(days: number) {
-      await makeClearUploads(
-        { files, now: () => Date.now() + days * DAY_MS },
-        { region: 'europe-west2' },
-      ).run({});
+      await clearUploads({ files, now: () => Date.now() + days * DAY_MS });
       return files.list(filesFolder(caller.uid));
     }
     expect(await filesAfter(6)).toHaveLength(2);

@@ -6,10 +6,8 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { PROFILE_PATH } from '@stepwell/domain/profile/profile';
 import type { Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { ownRef, userRef } from '../core/documents';
 import { endpoint } from '../core/endpoint';
-import type { Deployment } from '../core/serve';
 import { forgetOrdersOf } from '../courses/writing/job';
 import { forgetTeamsOf } from '../teams/personalData';
 import { findAuthUser, type AccountPorts } from './ports';
@@ -53,14 +51,12 @@ export function makeDeleteAccount(ports: AccountPorts) {
   });
 }
 
-/** Each hour, finishes the deletions that stopped partway. One that fails again holds up no other. */
-export function makeFinishDeletions(ports: AccountPorts, { region }: Pick<Deployment, 'region'>) {
-  return onSchedule({ schedule: 'every 60 minutes', region, timeoutSeconds: 540 }, async () => {
-    const stalled = deletions(ports.db).where('begunAt', '<=', ports.now() - STALLED_DELETION_MS);
-    for (const { id } of (await stalled.get()).docs) {
-      await erase(ports, id, { keepSignIn: false }).catch((error) =>
-        logger.error('A deletion could not be finished', error),
-      );
-    }
-  });
+/** Finishes the deletions that stopped partway. One that fails again holds up no other. */
+export async function finishDeletions(ports: AccountPorts): Promise<void> {
+  const stalled = deletions(ports.db).where('begunAt', '<=', ports.now() - STALLED_DELETION_MS);
+  for (const { id } of (await stalled.get()).docs) {
+    await erase(ports, id, { keepSignIn: false }).catch((error) =>
+      logger.error('A deletion could not be finished', error),
+    );
+  }
 }

@@ -4,4 +4,4 @@ import { sendsWordsOut } from '../model/consent';
 import type { Ports } from '../ports';
 
 export const makeReadAiStatus = ({ tutor, marker }: Pick<Ports, 'tutor' | 'marker'>) =>
-  endpoint(readAiStatus, async () => ({ hasModel: [tutor, marker].some(sendsWordsOut) }), { model: true });
+  endpoint(readAiStatus, async () => ({ hasModel: [tutor, marker].some(sendsWordsOut) }));

@@ -2,14 +2,11 @@ import { featureBeliefSchema } from '@stepwell/domain/adaptation/fit';
 import { weightsPath } from '@stepwell/domain/adaptation/predictor';
 import { ledgerSchema, publishable, refit } from '@stepwell/domain/adaptation/refit';
 import { formatVersion, instantSchema } from '@stepwell/domain/core/fields';
-import { UK_TIME_ZONE } from '@stepwell/domain/core/ukTime';
 import { FieldPath, type Firestore } from 'firebase-admin/firestore';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { z } from 'zod';
 import { parsed, readAll } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { packed, unpacked } from '../core/packed';
-import type { Deployment } from '../core/serve';
 import { makeHistoryReader } from './histories';
 
 const LEARNERS_A_RUN = 500;
@@ -29,12 +26,7 @@ export const cursorSchema = z.object({
 });
 
 /** The weekly job that adds real answers to the predictor, and to each question's difficulty. */
-export function makeRefitPredictor({ db }: Pick<CorePorts, 'db'>, { region }: Pick<Deployment, 'region'>) {
-  const when = { schedule: 'every sunday 03:00', timeZone: UK_TIME_ZONE };
-  return onSchedule({ ...when, region, memory: '1GiB', timeoutSeconds: 540 }, () =>
-    refitOnNext(db, LEARNERS_A_RUN),
-  );
-}
+export const refitPredictor = ({ db }: Pick<CorePorts, 'db'>) => refitOnNext(db, LEARNERS_A_RUN);
 
 export async function refitOnNext(db: Firestore, learnerCount: number): Promise<void> {
   const stored = await db.doc(CURSOR_PATH).get();

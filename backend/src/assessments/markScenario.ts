@@ -114,5 +114,4 @@ export const makeMarkScenario = (available: AssessmentPorts) =>
       const confidence = attempt.mark?.kind === 'rubric' ? attempt.mark.confidence : null;
       return { status: attempt.status, score: attempt.score, confidence };
     },
-    { model: true },
   );

@@ -59,13 +59,8 @@ function judgementSchemaFor(rubric: Criterion[]) {
   });
 }
 
-export function modelMarker(model: Model): Marker {
-  return {
-    authorship: { id: model.id, notice: null },
-    metered: true,
-    judge: (job) => askForJson(model, markAnswerPrompt(job), judgementSchemaFor(job.rubric)),
-  };
-}
+export const askToJudge = (model: Model, job: MarkingJob): Promise<Judgement> =>
+  askForJson(model, markAnswerPrompt(job), judgementSchemaFor(job.rubric));
 
 export type AnswerToMark = Omit<MarkingJob, 'second'> & { passMark: number };
 

@@ -18,7 +18,11 @@ export interface Caller {
   signedInAt: number;
 }
 
-export interface EndpointNeeds {
+/** What a deploy must know of a callable, without loading its code. */
+export interface Listing<Ports> {
+  load: () => Promise<(ports: Ports) => Endpoint>;
+  /** Its contract's `timeoutSeconds`, where that is not the default. */
+  waitSeconds?: number;
   /** The function is given the model's key. */
   model?: boolean;
   memory?: '512MiB' | '1GiB';
@@ -26,7 +30,6 @@ export interface EndpointNeeds {
 
 export interface Endpoint<C extends Callable = Callable> {
   callable: C;
-  needs: EndpointNeeds;
   run: (caller: Caller, input: unknown) => Promise<z.input<C['output']>>;
 }
 
@@ -34,14 +37,13 @@ export interface Endpoint<C extends Callable = Callable> {
 export function endpoint<C extends Callable>(
   callable: C,
   handle: (caller: Caller, input: z.output<C['input']>) => Promise<z.input<C['output']>>,
-  needs: EndpointNeeds = {},
 ): Endpoint<C> {
   const run = async (caller: Caller, input: unknown) => {
     const parsed = callable.input.safeParse(input);
     if (!parsed.success) throw new Failure('invalid', describeFirstIssue(parsed.error));
     return handle(caller, parsed.data as z.output<C['input']>);
   };
-  return { callable, needs, run };
+  return { callable, run };
 }
 
 function describeFirstIssue({ issues: [issue] }: z.ZodError): string {

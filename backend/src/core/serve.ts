@@ -1,8 +1,9 @@
+import { DEFAULT_TIMEOUT_SECONDS } from '@stepwell/domain/core/callable';
 import { Failure, isFailure, type FailureKind } from '@stepwell/domain/core/failure';
 import { MESSAGES } from '@stepwell/domain/core/messages';
 import { HttpsError, onCall, type CallableRequest, type FunctionsErrorCode } from 'firebase-functions/https';
 import * as logger from 'firebase-functions/logger';
-import type { Caller, Endpoint } from './endpoint';
+import type { Caller, Endpoint, Listing } from './endpoint';
 import { wholeNumberSetting } from './settings';
 
 export interface Deployment {
@@ -33,22 +34,30 @@ const STATUS: Record<FailureKind, FunctionsErrorCode> = {
 };
 
 /** Turns endpoints into Cloud Functions, keyed by name. Each refuses anyone who is not signed in. */
-export function serve(endpoints: Endpoint[], { region, modelSecrets }: Deployment) {
-  const entries = endpoints.map(({ callable, needs, run }) => {
+export function serve<Ports>(
+  listings: Record<string, Listing<Ports>>,
+  ports: Ports,
+  { region, modelSecrets }: Deployment,
+) {
+  const entries = Object.entries(listings).map(([name, listing]) => {
     const options = {
       region,
-      memory: needs.memory ?? '512MiB',
-      timeoutSeconds: callable.timeoutSeconds + GRACE_SECONDS,
-      secrets: needs.model ? modelSecrets : [],
+      memory: listing.memory ?? '512MiB',
+      timeoutSeconds: (listing.waitSeconds ?? DEFAULT_TIMEOUT_SECONDS) + GRACE_SECONDS,
+      secrets: listing.model ? modelSecrets : [],
     };
+    // Made once, because a handler may keep a cache.
+    let endpoint: Promise<Endpoint> | undefined;
     const cloudFunction = onCall(options, async (request) => {
       try {
-        return await run(callerOf(request), request.data);
+        const caller = callerOf(request);
+        endpoint ??= listing.load().then((make) => make(ports));
+        return await (await endpoint).run(caller, request.data);
       } catch (error) {
-        throw toHttpsError(error, callable.name);
+        throw toHttpsError(error, name);
       }
     });
-    return [callable.name, cloudFunction] as const;
+    return [name, cloudFunction] as const;
   });
   return Object.fromEntries(entries);
 }

@@ -10,15 +10,11 @@ import { courseFor } from './ensureCourse';
 import { fingerprint } from '../core/fingerprint';
 
 export const makePrepareCourse = (ports: CoursePorts) =>
-  endpoint(
-    prepareCourse,
-    async ({ uid }, { draftSkills, ...goalKey }) => {
-      const listed = await readGoal(ports.db, goalKey);
-      const goal = draftSkills ? await withDraftedSkills(ports, uid, listed) : listed;
-      return { outline: await courseFor(ports, goal), drafted: goal.basis !== listed.basis };
-    },
-    { model: true },
-  );
+  endpoint(prepareCourse, async ({ uid }, { draftSkills, ...goalKey }) => {
+    const listed = await readGoal(ports.db, goalKey);
+    const goal = draftSkills ? await withDraftedSkills(ports, uid, listed) : listed;
+    return { outline: await courseFor(ports, goal), drafted: goal.basis !== listed.basis };
+  });
 
 async function withDraftedSkills(ports: CoursePorts, uid: string, goal: Goal): Promise<Goal> {
   const { db, author } = ports;

@@ -81,7 +81,5 @@ export function makeReadTeams(ports: AssessmentPorts) {
     output: z.unknown(),
     timeoutSeconds: evidenceView.timeoutSeconds,
   });
-  return endpoint(anyView, async (caller, input) => views[input.view]?.run(caller, input), {
-    memory: '1GiB',
-  });
+  return endpoint(anyView, async (caller, input) => views[input.view]?.run(caller, input));
 }

@@ -1,13 +1,11 @@
 import { MINUTE_MS } from '@stepwell/domain/core/dates';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { groupBy } from '@stepwell/domain/core/lists';
-import { UK_TIME_ZONE, ukDateOf } from '@stepwell/domain/core/ukTime';
+import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assignmentSchema, type Assignment } from '@stepwell/domain/teams/assignment';
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { onSchedule } from 'firebase-functions/scheduler';
 import { parsed } from '../core/documents';
-import type { Deployment } from '../core/serve';
 import type { CoursePorts } from '../courses/author';
 import { ensureCourse } from '../courses/ensureCourse';
 import { deliver, settleAll } from './deliver';
@@ -67,7 +65,7 @@ async function* batchesOf(limited: Query): AsyncGenerator<QueryDocumentSnapshot[
  * Each night, starts the renewals that have fallen due and finishes any delivery that failed part-way.
  * Opening a team starts its renewals too, and no status depends on either.
  */
-export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Deployment, 'region'>) {
+export async function renewTraining(ports: CoursePorts): Promise<void> {
   const { db, now } = ports;
 
   async function tend(
@@ -95,20 +93,17 @@ export function makeRenewTraining(ports: CoursePorts, { region }: Pick<Deploymen
     }
   }
 
-  const when = { schedule: 'every day 04:00', timeZone: UK_TIME_ZONE };
-  return onSchedule({ ...when, region, memory: '512MiB', timeoutSeconds: 540 }, async () => {
-    const start = now();
-    await tend(
-      dueToRenew(ports, db.collectionGroup('standings')),
-      ({ ref }) => ref.parent.parent?.path ?? '',
-      start + MINUTES_FOR.renewals * MINUTE_MS,
-      (assignment, uids) => renew(ports, assignment, uids),
-    );
-    await tend(
-      db.collectionGroup('assignments').where('delivered', '==', false).select().limit(DELIVERIES_AT_ONCE),
-      ({ ref }) => ref.path,
-      start + MINUTES_FOR.deliveries * MINUTE_MS,
-      (assignment) => deliver(ports, assignment),
-    );
-  });
+  const start = now();
+  await tend(
+    dueToRenew(ports, db.collectionGroup('standings')),
+    ({ ref }) => ref.parent.parent?.path ?? '',
+    start + MINUTES_FOR.renewals * MINUTE_MS,
+    (assignment, uids) => renew(ports, assignment, uids),
+  );
+  await tend(
+    db.collectionGroup('assignments').where('delivered', '==', false).select().limit(DELIVERIES_AT_ONCE),
+    ({ ref }) => ref.path,
+    start + MINUTES_FOR.deliveries * MINUTE_MS,
+    (assignment) => deliver(ports, assignment),
+  );
 }

@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, expect, it } from 'vitest';
 import { startModelServer } from '../../../test/support/modelServer';
-import { markAnswer, modelMarker } from '../../src/assessments/marker';
+import { markAnswer } from '../../src/assessments/marker';
+import { modelMarker } from '../../src/assessments/modelMarker';
 
 const server = await startModelServer();
 afterAll(server.close);

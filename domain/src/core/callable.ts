@@ -12,7 +12,7 @@ export interface Callable<Input extends z.ZodType = z.ZodType, Output extends z.
 export type InputOf<C extends Callable> = z.input<C['input']>;
 export type OutputOf<C extends Callable> = z.output<C['output']>;
 
-const DEFAULT_TIMEOUT_SECONDS = 30;
+export const DEFAULT_TIMEOUT_SECONDS = 30;
 
 export function defineCallable<Input extends z.ZodType, Output extends z.ZodType>(contract: {
   name: string;

@@ -1,15 +1,17 @@
 // The real handlers over the emulated database. Only JSON passes between this file and the app.
-import { allEndpoints } from '@stepwell/backend/endpoints';
+import { ENDPOINTS } from '@stepwell/backend/endpoints';
 import type { Query } from 'firebase-admin/firestore';
 import type { ListQuery } from '../../src/services/services';
 import { ports } from './scenes';
 
 export * from './scenes';
 
-const endpoints = Object.fromEntries(allEndpoints(ports).map((one) => [one.callable.name, one]));
+const endpoints = Object.fromEntries(
+  Object.entries(ENDPOINTS).map(([name, { load }]) => [name, load().then((make) => make(ports))]),
+);
 
 const REQUESTS = {
-  call: (caller, name, input) => endpoints[name].run(caller, input),
+  call: async (caller, name, input) => (await endpoints[name]).run(caller, input),
   read: async (path) => (await ports.db.doc(path).get()).data() ?? null,
   write: async (path, data) => void (await ports.db.doc(path).set(data, { merge: true })),
   async list(path, { where = {}, newestBy, limit }: ListQuery) {

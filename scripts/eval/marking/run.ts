@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { modelForCommand } from '@stepwell/backend/model/environment';
 import { seededRandom, shuffled } from '@stepwell/domain/core/random';
 import { runCommand } from '../../runCommand';

@@ -44,5 +44,5 @@ export function searchCurrentEdition(index: StoredIndex, now: () => number): Sea
 
 export function makeSearchCatalogue({ db, now }: CorePorts) {
   const search = searchCurrentEdition(storedIndex(db), now);
-  return endpoint(searchCatalogue, (_caller, request) => search(request), { memory: '1GiB' });
+  return endpoint(searchCatalogue, (_caller, request) => search(request));
 }

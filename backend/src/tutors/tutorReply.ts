@@ -2,11 +2,10 @@ import { AI_IS_OFF } from '@stepwell/domain/ai/consent';
 import { isFailure } from '@stepwell/domain/core/failure';
 import { needsSupport } from '@stepwell/domain/tutors/safeguarding/needsSupport';
 import { tutorReply } from '@stepwell/domain/tutors/tutorReply';
-import { endpoint, type Endpoint } from '../core/endpoint';
+import { endpoint } from '../core/endpoint';
 import { withAllowance } from '../model/allowance';
 import { consentFor } from '../model/consent';
 import { gatherSlots } from './gatherSlots';
-import { makeGetCourseNotes } from './getCourseNotes';
 import type { TutorPorts } from './tutor';
 
 const NO_MODEL = 'AI replies are not switched on, so this reply comes from your course.';
@@ -28,10 +27,4 @@ export const makeTutorReply = (ports: TutorPorts) =>
         throw error;
       }
     },
-    { model: true },
   );
-
-export const tutorEndpoints = (ports: TutorPorts): Endpoint[] => [
-  makeTutorReply(ports),
-  makeGetCourseNotes(ports),
-];
