@@ -1,3 +1,4 @@
+import './src/theme/loadFont';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';

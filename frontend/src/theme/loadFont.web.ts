@@ -47,11 +47,14 @@ function declare(family: string, subsets: Subset[]): Promise<unknown> | undefine
   return faces.at(-1)?.load();
 }
 
-const loaded = new Set<Font>();
+const asked: Partial<Record<Font, Promise<unknown>>> = {};
 
-export async function loadFont(font: Font): Promise<void> {
-  if (loaded.has(font)) return;
-  const families = new Set(Object.values(FAMILIES[font]));
-  await Promise.all([...families].map((family) => declare(family, SUBSETS[font])));
-  loaded.add(font);
+export function loadFont(font: Font): Promise<unknown> {
+  const families = [...new Set(Object.values(FAMILIES[font]))];
+  const loading = (asked[font] ??= Promise.all(families.map((family) => declare(family, SUBSETS[font]))));
+  loading.catch(() => delete asked[font]);
+  return loading;
 }
+
+// The entry imports this file first, so the usual font arrives while the rest of the script runs.
+void loadFont('standard');
