@@ -4,13 +4,12 @@ import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 import type { Deployment } from '../../core/serve';
 import type { CoursePorts } from '../author';
-import { writingJobs } from './job';
-import { LONGEST_TURN_SECONDS, takeTurn } from './takeTurn';
 
 const TIMEOUT_SECONDS = 540;
-/** Leaves a whole turn, and a minute in which to store its outcome. */
-const LAST_START_MS = (TIMEOUT_SECONDS - LONGEST_TURN_SECONDS - 60) * 1000;
 const MOST_CLEARED = 400;
+
+/** Every function loads this file, so the writing itself is imported on first use. */
+const takeTurn = async (ports: CoursePorts) => (await import('./takeTurn')).takeTurn(ports);
 
 const optionsFor = ({ region, modelSecrets }: Deployment) => ({
   region,
@@ -42,7 +41,10 @@ export function makeWriteCourses(
 /** Takes up jobs that died or lost their trigger while nobody was waiting, and clears those that nobody wants. */
 export function makeResumeWriting(ports: CoursePorts, deployment: Deployment) {
   return onSchedule({ ...optionsFor(deployment), schedule: 'every 5 minutes' }, async () => {
-    const lastStart = AbortSignal.timeout(LAST_START_MS);
+    const { writingJobs } = await import('./job');
+    const { LONGEST_TURN_SECONDS } = await import('./takeTurn');
+    // Leaves a whole turn, and a minute in which to store its outcome.
+    const lastStart = AbortSignal.timeout((TIMEOUT_SECONDS - LONGEST_TURN_SECONDS - 60) * 1000);
     const forgotten = writingJobs(ports.db).where('calledAt', '<=', ports.now() - DAY_MS);
     await Promise.all((await forgotten.limit(MOST_CLEARED).get()).docs.map(({ ref }) => ref.delete()));
     while (!lastStart.aborted && (await takeTurn(ports)));
