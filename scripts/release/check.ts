@@ -14,7 +14,7 @@ const BUILD = resolve('dist/check');
 const PROJECT_ID = 'demo-release';
 const FIRST_SCREEN_LIMIT_KB = 450;
 /** Of our bundle. Most of it is zod, which every callable needs. */
-const FUNCTION_START_LIMIT_KB = 1250;
+const FUNCTION_START_LIMIT_KB = 1100;
 
 const LOAD_FUNCTIONS = `
   const functions = require('.');
