@@ -103,15 +103,12 @@ async function markLate(ports: AssessmentPorts, attempt: Attempt): Promise<Attem
 }
 
 export const makeMarkScenario = (available: AssessmentPorts) =>
-  endpoint(
-    markScenario,
-    async ({ uid }, { attemptId, withoutModel, late }) => {
-      const ports = withoutModel ? { ...available, marker: null } : available;
-      const marked = await onceFor(ports, { userId: uid, id: attemptId }, isWaiting, (attempt) =>
-        mark(ports, attempt),
-      );
-      const attempt = await (late && isUnmarked(marked) ? markLate : followUp)(ports, marked);
-      const confidence = attempt.mark?.kind === 'rubric' ? attempt.mark.confidence : null;
-      return { status: attempt.status, score: attempt.score, confidence };
-    },
-  );
+  endpoint(markScenario, async ({ uid }, { attemptId, withoutModel, late }) => {
+    const ports = withoutModel ? { ...available, marker: null } : available;
+    const marked = await onceFor(ports, { userId: uid, id: attemptId }, isWaiting, (attempt) =>
+      mark(ports, attempt),
+    );
+    const attempt = await (late && isUnmarked(marked) ? markLate : followUp)(ports, marked);
+    const confidence = attempt.mark?.kind === 'rubric' ? attempt.mark.confidence : null;
+    return { status: attempt.status, score: attempt.score, confidence };
+  });

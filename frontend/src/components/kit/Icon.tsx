@@ -16,7 +16,14 @@ interface IconProps {
 /** Keeps its place until the rest of the icons have come. Only a screen in the first script can be that early. */
 function LateIcon({ name, ...look }: { name: IconName; size: number; colour: string }) {
   const [shapes, setShapes] = useState<string>();
-  useEffect(() => void loadIcons().then(() => setShapes(shapesOf(name)), () => {}), [name]);
+  useEffect(
+    () =>
+      void loadIcons().then(
+        () => setShapes(shapesOf(name)),
+        () => {},
+      ),
+    [name],
+  );
   return <IconDrawing shapes={shapes ?? ''} {...look} />;
 }
 
