@@ -1,8 +1,8 @@
 import { makeReadAiStatus } from '@stepwell/backend/account/readAiStatus';
 import { attemptRef, readAttempt } from '@stepwell/backend/assessments/attempts';
-import { modelMarker } from '@stepwell/backend/assessments/marker';
+import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
 import { makeMarkScenario } from '@stepwell/backend/assessments/markScenario';
-import { makeTutorReply } from '@stepwell/backend/tutors/endpoints';
+import { makeTutorReply } from '@stepwell/backend/tutors/tutorReply';
 import { modelTutor } from '@stepwell/backend/tutors/modelTutor';
 import { pointsOf } from '@stepwell/domain/assessments/rubric';
 import { wayForward } from '@stepwell/domain/assessments/wayForward';
