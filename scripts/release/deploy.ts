@@ -1,23 +1,23 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
-import { maxInstancesFrom } from '@stepwell/backend/core/serve';
-import { aiLimitsFromEnvironment, modelFromEnvironment } from '@stepwell/backend/model/environment';
+import { applicationDefault } from 'firebase-admin/app';
 import { runCommand } from '../runCommand';
+import { checkBeforeDeploying } from './beforeDeploying';
 import { exportApp } from './exportApp';
 import { firebaseCommand } from './firebaseCommand';
 import { packFunctions } from './packFunctions';
-import { run } from '../runProgram';
-import { REQUIRED_SETTINGS } from './settings';
+import { run, succeeds } from '../runProgram';
 
 const WEB_FOLDER = 'dist/web';
 
+const resourceManager = {
+  address: 'https://cloudresourcemanager.googleapis.com',
+  accessToken: async () => (await applicationDefault().getAccessToken()).access_token,
+};
+
 runCommand(async () => {
   if (existsSync('.env')) process.loadEnvFile();
-  const missing = REQUIRED_SETTINGS.filter((name) => !process.env[name]);
-  if (missing.length > 0) throw new Error(`Set ${missing.join(', ')} in .env, then try again.`);
-  modelFromEnvironment(process.env);
-  aiLimitsFromEnvironment(process.env);
-  maxInstancesFrom(process.env.FUNCTIONS_MAX_INSTANCES);
+  await checkBeforeDeploying(process.env, { resourceManager, succeeds });
 
   await packFunctions('dist/functions', process.env);
   await exportApp(resolve(WEB_FOLDER), ['--platform', 'web']);

@@ -1,7 +1,7 @@
 import { run } from '../runProgram';
 import { addServiceWorker } from './serviceWorker';
 
-/** Expo keeps the settings inside its cached modules, so a build with other settings needs a cleared cache. */
+/** What is released is built from an empty cache. */
 export async function exportApp(folder: string, options: string[], env?: NodeJS.ProcessEnv): Promise<void> {
   await run(['npx', 'expo', 'export', '--clear', '--output-dir', folder, ...options], {
     cwd: 'frontend',
