@@ -1,5 +1,5 @@
 import { mkdirSync } from 'node:fs';
-import { availableParallelism, networkInterfaces } from 'node:os';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { modelForCommand } from '@stepwell/backend/model/environment';
@@ -16,7 +16,7 @@ async function serveApp(lan: boolean): Promise<void> {
   const expo = startProgram({
     name: 'Expo',
     command: [
-      ...['npx', 'expo', 'start', '--go', lan ? '--lan' : '--localhost'],
+      ...['npx', 'expo', 'start', lan ? '--lan' : '--localhost'],
       ...['--port', String(PORTS.app), '--max-workers', String(WORKERS)],
     ],
     cwd: join(ROOT, 'dev'),
@@ -42,13 +42,10 @@ async function serveData(lan: boolean) {
   return fillEmulators(ready);
 }
 
-function phoneLine(lan: boolean): string {
-  if (!lan) return 'npm run dev -- --lan opens it to Expo Go on your network';
-  const network = Object.values(networkInterfaces())
-    .flat()
-    .find((each) => each?.family === 'IPv4' && !each.internal);
-  return `open exp://${network?.address}:${PORTS.app} in Expo Go (anyone on this network can reach the data)`;
-}
+const phoneLine = (lan: boolean) =>
+  lan
+    ? 'open the development build, as docs/phones.md says. Anyone on this network can reach the data'
+    : 'npm run dev -- --lan opens it to your network. See docs/phones.md';
 
 supervise(async () => {
   const { lan } = parseArgs({ options: { lan: { type: 'boolean', default: false } } }).values;
