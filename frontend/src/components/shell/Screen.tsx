@@ -16,7 +16,7 @@ import { Stack } from '../kit/Layout';
 import { WhatToDo } from './WhatToDo';
 import { ScreenHeader, ScreenTitle } from './ScreenHeader';
 import { Scroller } from '../kit/Scroller';
-import { useAndroidBack } from '../kit/useAndroidBack';
+import { SystemBack } from '../kit/SystemBack';
 import { useFocusOnArrival } from '../kit/useFocusOnArrival';
 
 export interface ScreenProps {
@@ -66,7 +66,6 @@ export function Screen(props: ScreenProps) {
   const insets = useSafeAreaInsets();
   const go = useGo();
   const start = useFocusOnArrival();
-  useAndroidBack(typeof back === 'function' ? back : undefined);
 
   const column = frame === 'wide' ? { ...COLUMN, maxWidth: layout.wideColumn } : COLUMN;
   const bottom = aboveTabs ? 0 : insets.bottom;
@@ -92,6 +91,7 @@ export function Screen(props: ScreenProps) {
         backgroundColor: colours.page,
       }}
     >
+      {typeof back === 'function' && <SystemBack onBack={back} />}
       <View ref={start} tabIndex={-1} style={column}>
         <ScreenHeader
           title={title}

@@ -1,9 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { press, see } from '../support/fingers';
 import { backend, launch } from '../support/phone';
 
-const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+/** Does what the native stack does at the end of a swipe. */
+function swipe() {
+  const { props } = screen.UNSAFE_root.findAll(
+    (view) => typeof view.type === 'string' && view.props.onNativeDismissCancelled,
+  ).at(-1);
+  const report = props.preventNativeDismiss ? props.onNativeDismissCancelled : props.onDismissed;
+  report({ nativeEvent: { dismissCount: 1 } });
+}
+
+const pressBack = () =>
+  act(async () => (Platform.OS === 'ios' ? swipe() : DeviceEventEmitter.emit('hardwareBackPress')));
 
 test('Back returns to the previous question of Discover, and leaves only from the first', async () => {
   const { learner } = await backend.learnerWithPathway();
