@@ -9,6 +9,7 @@ export const ENDPOINTS: Record<string, Listing<Ports>> = {
     waitSeconds: 120,
     load: async () => (await import('./account/deleteAccount')).makeDeleteAccount,
   },
+  refreshEmail: { load: async () => (await import('./account/refreshEmail')).makeRefreshEmail },
   readClock: { load: async () => (await import('./account/readClock')).makeReadClock },
   readAiStatus: { model: true, load: async () => (await import('./account/readAiStatus')).makeReadAiStatus },
 

@@ -1,6 +1,6 @@
 import { PROFILE_PATH, profileSchema } from '@stepwell/domain/profile/profile';
 import { focusManager, QueryClientProvider } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -46,17 +46,20 @@ function WithProfile() {
 export function LearnerApp({ user }: { user: SignedInUser }) {
   const services = useServices();
   const { showBoundary } = useErrorBoundary();
-  const [learner, setLearner] = useState<Learner | null>(null);
+  // A new address or way to sign in changes what is shown, without opening the account again.
+  const [userAtFirst] = useState(user);
+  const [opened, setOpened] = useState<Learner | null>(null);
+  const learner = useMemo(() => opened && { ...opened, ...user }, [opened, user]);
 
   useEffect(() => {
-    const opening = openLearner(services, user);
-    opening.then(setLearner, showBoundary);
+    const opening = openLearner(services, userAtFirst);
+    opening.then(setOpened, showBoundary);
     return () =>
       void opening.then(
         ({ close }) => close(),
         () => {},
       );
-  }, [services, user, showBoundary]);
+  }, [services, userAtFirst, showBoundary]);
 
   if (!learner) return <ScreenSkeleton />;
   return (

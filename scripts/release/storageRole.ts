@@ -29,7 +29,9 @@ export async function checkStorageRole(projectId: string, api: ResourceManager):
       signal: AbortSignal.timeout(TIME_LIMIT_MS),
     });
     if (response.ok) return response.json();
-    throw new Error(`The roles of ${projectId} could not be read (${response.status}). ${await response.text()}`);
+    throw new Error(
+      `The roles of ${projectId} could not be read (${response.status}). ${await response.text()}`,
+    );
   }
 
   const { projectNumber } = projectSchema.parse(await ask('GET'));

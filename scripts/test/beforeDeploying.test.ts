@@ -54,7 +54,9 @@ it.each([
   [[{ role: `${ROLE}_withcond_2b17cc25`, members: [STORAGE] }]],
 ])('gives the command that grants the role, when the policy is %j', async (policy) => {
   bindings = policy;
-  await expect(check()).rejects.toThrow(`add-iam-policy-binding demo-college --member=${STORAGE} --role=${ROLE}`);
+  await expect(check()).rejects.toThrow(
+    `add-iam-policy-binding demo-college --member=${STORAGE} --role=${ROLE}`,
+  );
 });
 
 it('stops when the roles cannot be read', async () => {

@@ -32,3 +32,25 @@ test('Settings sends the link, and the app and the server both see that it was o
   await expect(shown(page, 'Verify your email address')).toHaveCount(0);
   expect(await ports.hasVerifiedEmail?.(learner.uid)).toBe(true);
 });
+
+test('a new email address takes over once its link is opened, and the account’s record follows', async ({
+  page,
+}) => {
+  const learner = await createLearner(ports);
+  const email = `moved-${Date.now()}@example.test`;
+  await signIn(page, learner, '/settings/account');
+  await press(page, /^Email/);
+  await page.getByLabel('New email').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill('not the password');
+  await press(page, 'Send the link');
+  await expect(shown(page, /^That is not your password/)).toBeVisible();
+  await page.getByLabel('Password', { exact: true }).fill(SAMPLE_PASSWORD);
+  await press(page, 'Send the link');
+  await expect(shown(page, 'Check your new email')).toBeVisible();
+
+  const [link = ''] = await linksSentTo(learner.email, 'VERIFY_AND_CHANGE_EMAIL');
+  await fetch(link);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
+  await expect(page.getByText(email, { exact: true })).toBeVisible();
+  await expect.poll(async () => (await ports.db.doc(`users/${learner.uid}`).get()).get('email')).toBe(email);
+});

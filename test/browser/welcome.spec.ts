@@ -60,3 +60,16 @@ test('a permission refusal asks the learner to sign in again', async ({ page }) 
   await press(page, 'Sign in again');
   await expect(page.getByRole('button', { name: 'I have an account' })).toBeVisible();
 });
+
+test('Privacy and Help open without signing in, and sign-up links to Privacy', async ({ page }) => {
+  for (const path of ['/privacy', '/help']) {
+    await page.goto(path);
+    await expect(shown(page, 'stepwell@example.test')).toBeVisible();
+  }
+  for (const name of ['Back', 'Get started', 'Yes, I am 17 or over']) await press(page, name);
+  await page.getByLabel('Your name').fill('Ada');
+  await press(page, 'Read about your privacy');
+  await expect(shown(page, 'Your learning is yours')).toBeVisible();
+  await press(page, 'Back');
+  await expect(page.getByLabel('Your name')).toHaveValue('Ada');
+});

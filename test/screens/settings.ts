@@ -46,6 +46,7 @@ export const settingsTour: Tour = async ({ page, learner, capture }) => {
 
   await visit(/Name, email and password/, /^Joined/, 'account');
   await visit(/^Name/, 'Change your name', 'name', 'Cancel');
+  await visit(/^Email/, 'Change your email', 'email', 'Cancel');
   await press(page, /^Password/);
   await visit('Save password', /^Enter the password/, 'password', 'Cancel', 'Back');
   await visit(/^Privacy/, 'Your learning is yours', 'privacy', 'Back');

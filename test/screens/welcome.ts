@@ -8,6 +8,12 @@ export const welcomeTour: Tour = async ({ page, capture }) => {
   await press(page, 'Font, text size and audio');
   await capture('reading-options');
   await press(page, 'Close');
+  for (const name of ['Privacy', 'Help']) {
+    await press(page, name);
+    await shown(page, 'Sample College').scrollIntoViewIfNeeded();
+    await capture(`public-${name.toLowerCase()}`);
+    await press(page, 'Back');
+  }
 
   await press(page, 'Get started');
   await expect(shown(page, 'Are you 17 or over?')).toBeVisible();

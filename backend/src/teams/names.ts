@@ -37,24 +37,29 @@ export async function namedStaff(db: Firestore, team: Staff) {
   });
 }
 
-/** Tells someone's open teams their new name. Their dated records keep the old one, and note the change. */
-export async function refreshName({ db, now }: CorePorts, uid: string): Promise<void> {
+/** Tells someone's open teams their new name or email. Dated records keep the old name, and note the change. */
+export async function refreshName({ db, now }: CorePorts, uid: string, newEmail?: string): Promise<void> {
   const [name, teams] = await Promise.all([nameOf(db, uid), joinedTeams(db, uid)]);
   for (const { team, member } of name ? teams : []) {
+    const email = newEmail ?? member.email;
     const records = (await datedRecordsOf(db, team.id, uid)).map((snapshot) => ({
       ...opened(personSchema, snapshot),
       ref: snapshot.ref,
     }));
     const renamed = renamingOf([...records, member], name, ukDateOf(now()));
-    if (!renamed) continue;
+    if (!renamed && email === member.email) continue;
 
     const standings = (await workOf(db, team.id, uid)).flatMap(({ assignment, standing }) =>
       standing && !assignment.withdrawnOn ? assignmentRefs(db, assignment).standings.doc(uid) : [],
     );
     const batch = db.batch();
     for (const copy of [teamRefs(db, team.id).members.doc(uid), ...standings])
-      batch.update(copy, listed({ ...member, name, renamed }));
-    for (const record of records) batch.update(record.ref, recordRenamed(record, renamed));
+      batch.update(copy, listed({ ...member, name, email, renamed }));
+    for (const record of records) {
+      const person = { ...record, email };
+      const keys = renamed ? recordRenamed(person, renamed) : { prefixes: listed(person).prefixes };
+      batch.update(record.ref, { email, ...keys });
+    }
     await batch.commit();
   }
 }

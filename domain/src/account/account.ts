@@ -33,3 +33,10 @@ export const openAccount = defineCallable({
   }),
   output: accountSchema,
 });
+
+/** Copies the sign-in's email address to the account's record, and to the learner's open teams. */
+export const refreshEmail = defineCallable({
+  name: 'refreshEmail',
+  input: z.strictObject({}),
+  output: z.object({ email: z.string() }),
+});

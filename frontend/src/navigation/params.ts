@@ -106,7 +106,7 @@ export type WelcomeParams = {
   SignUp: undefined;
   SignIn: undefined;
   ResetPassword: undefined;
-};
+} & Pick<LearnerParams, 'Privacy' | 'Help'>;
 
 export type Params = LearnerParams & WelcomeParams;
 export type ScreenName = keyof Params;

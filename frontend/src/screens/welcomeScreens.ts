@@ -1,3 +1,4 @@
+import { loadedLater } from '../navigation/loadedLater';
 import type { Screens, WelcomeParams } from '../navigation/params';
 import { ResetPasswordScreen } from './welcome/ResetPasswordScreen';
 import { SignInScreen } from './welcome/SignInScreen';
@@ -9,4 +10,6 @@ export const WELCOME_SCREENS: Screens<WelcomeParams> = {
   SignUp: SignUpScreen,
   SignIn: SignInScreen,
   ResetPassword: ResetPasswordScreen,
+  Privacy: loadedLater((later) => later.PrivacyScreen),
+  Help: loadedLater((later) => later.HelpScreen),
 };

@@ -4,12 +4,35 @@ import type { Narrator } from './narrator';
 
 type Unsubscribe = () => void;
 
+export type Provider = 'Apple' | 'Google';
+
+/** What a provider's sign-in page gives back. */
+export interface ProviderProof {
+  provider: Provider;
+  idToken: string;
+  rawNonce?: string;
+  /** Apple's token has no name. It gives one beside the token, the first time only. */
+  name?: string;
+  /** From Apple. For five minutes, it can end this app's link to the Apple Account. */
+  revocation?: { code: string; bundleId: string };
+}
+
+/** Opens a provider's sign-in page. Null if the person closes it. */
+export type AskProvider = () => Promise<ProviderProof | null>;
+
+/** Whoever runs this copy of Stepwell, and answers for its learners' data. */
+export interface Operator {
+  name: string;
+  email: string;
+}
+
 export interface SignedInUser {
   uid: string;
   email: string;
   /** The name that a federated provider gave, if any. */
   name: string;
   hasPassword: boolean;
+  providers: Provider[];
 }
 
 /** Every method rejects with a Failure whose message can be shown. */
@@ -18,21 +41,24 @@ export interface Auth {
   /** Also emails a link that verifies the address. */
   signUp(email: string, password: string): Promise<void>;
   signIn(email: string, password: string): Promise<void>;
-  signInWithGoogle(idToken: string): Promise<void>;
+  signInWithProvider(proof: ProviderProof): Promise<void>;
   sendPasswordReset(email: string): Promise<void>;
   sendVerification(): Promise<void>;
   /** Asks the server, until the answer is yes. */
   isEmailVerified(): Promise<boolean>;
   /** Renews the sign-in before a sensitive change. */
-  confirmIdentity(proof: { password: string } | { googleIdToken: string }): Promise<void>;
+  confirmIdentity(proof: { password: string } | ProviderProof): Promise<void>;
   changePassword(password: string): Promise<void>;
+  /** Emails a link to the new address. Nothing changes until that is opened. */
+  changeEmail(email: string): Promise<void>;
+  /** Tells `watch` of any change made elsewhere. After a new address or password, that is a sign-out. */
+  refresh(): Promise<void>;
+  /** Ends the provider's link to Stepwell, where the provider requires that of a deleted account. */
+  revoke(proof: ProviderProof): Promise<void>;
   /** Asks the server whether deleting this account has begun. */
   isBeingDeleted(): Promise<boolean>;
   signOut(): Promise<void>;
 }
-
-/** Opens Google's sign-in page, and resolves to an ID token, or to null if the person closes it. */
-export type AskGoogle = () => Promise<string | null>;
 
 export type DocumentData = Record<string, unknown>;
 
@@ -102,8 +128,9 @@ export interface Reminders {
 /** Everything that the entry point hands to the app. */
 export interface Services {
   auth: Auth;
-  /** Null where Google sign-in is not configured. */
-  askGoogle: AskGoogle | null;
+  /** Only those that work in this build, on this device. */
+  askProvider: Partial<Record<Provider, AskProvider>>;
+  operator: Operator;
   server: Server;
   files: FileStorage;
   openStore(uid: string): DeviceStore;

@@ -7,6 +7,8 @@ const UPGRADES: Upgrade[] = [
     ...state,
     session: {
       ...renamed('comforts', 'adjustments')(session),
+      // Version 1 had one provider.
+      user: session.user ? { ...session.user, providers: session.user.hasPassword ? [] : ['Google'] } : null,
       // Version 1 kept these on the device alone. They join the profile of whoever is signed in.
       displayChoices: session.user ? displayIn(state.settings ?? {}, DEFAULT_SETTINGS) : {},
     },

@@ -42,8 +42,9 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     userChanged(state, { payload: user }: PayloadAction<SignedInUser | null>) {
-      if (state.user?.uid === user?.uid) return state;
-      return { ...(state.user ? initialState : state), user };
+      if (JSON.stringify(state.user) === JSON.stringify(user)) return state;
+      const hasLeft = state.user && state.user.uid !== user?.uid;
+      return { ...(hasLeft ? initialState : state), user };
     },
     sessionChanged: (state, { payload }: PayloadAction<Partial<Omit<Session, 'user'>>>) => ({
       ...state,

@@ -1,6 +1,6 @@
 import { nativeConfig } from '../support/nativeConfig';
 
-const { infoPlist } = nativeConfig().ios;
+const { infoPlist, entitlements } = nativeConfig().ios;
 
 test('Info.plist asks for four permissions, each in Stepwell’s own words', () => {
   const reasons = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
@@ -16,4 +16,11 @@ test('it opens the app’s links and the return from Google sign-in', () => {
   expect(new Set(infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes)).toEqual(
     new Set(['stepwell', 'uk.stepwell.app']),
   );
+});
+
+test('it has the scene life cycle that iOS 27 requires, and may use Sign in with Apple', () => {
+  expect(infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+    UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+  });
+  expect(entitlements['com.apple.developer.applesignin']).toEqual(['Default']);
 });

@@ -40,7 +40,7 @@ async function expectToOpen(name, component, learner, params = {}) {
 }
 
 test.each(Object.keys(WELCOME_SCREENS))('%s opens', (name) =>
-  expectToOpen(name, WELCOME_SCREENS[name], null),
+  expectToOpen(name, LEARNER_SCREENS[name] ?? WELCOME_SCREENS[name], null),
 );
 
 test.each(Object.keys(LEARNER_SCREENS))('%s opens', (name) =>

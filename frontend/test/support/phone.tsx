@@ -41,12 +41,13 @@ export async function ask(...request: unknown[]) {
   return JSON.parse(response).reply;
 }
 
-function phoneServices(signedIn: Caller | null) {
+function phoneServices(signedIn: Caller | null, { auth = {}, askProvider = {} } = {}) {
   const caller = observable(signedIn);
   return {
     auth: {
       watch(listener) {
-        const report = () => listener(caller.get() && { ...caller.get(), name: '', hasPassword: true });
+        const report = () =>
+          listener(caller.get() && { name: '', hasPassword: true, providers: [], ...caller.get() });
         report();
         return caller.subscribe(report);
       },
@@ -57,6 +58,8 @@ function phoneServices(signedIn: Caller | null) {
       signOut: async () => caller.set(null),
       isEmailVerified: async () => true,
       isBeingDeleted: async () => false,
+      refresh: async () => {},
+      ...auth,
     },
     server: {
       call: async ({ name, output }, input) => output.parse(await ask('call', caller.get(), name, input)),
@@ -69,7 +72,8 @@ function phoneServices(signedIn: Caller | null) {
     },
     files: { upload: jest.fn(async () => {}), addressOf: async (path) => `file:///${path}` },
     network: { watch: () => () => {} },
-    askGoogle: null,
+    askProvider,
+    operator: { name: 'Sample College', email: 'stepwell@example.test' },
     openStore,
     storedAccounts,
     reminders,
@@ -79,9 +83,9 @@ function phoneServices(signedIn: Caller | null) {
 }
 
 /** Starts the real app, with its own device adapters over mocked native modules. A `path` opens as a link would. */
-export function launch(signedIn: Caller | null, path?: string) {
+export function launch(signedIn: Caller | null, path?: string, signIn?: object) {
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(path ? `stepwell://${path}` : null);
-  return renderAsync(<App services={phoneServices(signedIn)} />);
+  return renderAsync(<App services={phoneServices(signedIn, signIn)} />);
 }
 
 beforeEach(() => AsyncStorage.clear());

@@ -1,25 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
+import { PASSWORD } from '@stepwell/domain/account/signUpRules';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
-import { useLearner } from '../../hooks/app/useLearner';
-import { WRONG_PASSWORD } from '../../hooks/settings/useConfirmIdentity';
+import { useConfirmIdentity, WRONG_PASSWORD } from '../../hooks/settings/useConfirmIdentity';
 import { useDeleteAccount, useIsDeleting } from '../../hooks/settings/useDeleteAccount';
+import { useTextForm } from '../../hooks/welcome/useTextForm';
 import { Button } from '../kit/Button';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
 import { PasswordField } from '../welcome/PasswordField';
 
 /** The last question, with the check of who is asking. */
 function DeleteSheet({ onClose }: { onClose: () => void }) {
-  const { hasPassword } = useLearner();
+  const { needsPassword, request } = useConfirmIdentity();
   const { mutate, error } = useDeleteAccount();
   const busy = useIsDeleting();
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(
-      z.object({ password: z.string().min(hasPassword ? 1 : 0, 'Enter your password.') }),
-    ),
-    defaultValues: { password: '' },
-  });
+  const { control, handleSubmit, setError } = useTextForm({ password: needsPassword ? PASSWORD : {} });
   const onError = (failure: Error) =>
     failure === WRONG_PASSWORD && setError('password', { message: failure.message });
   const submit = () => !busy && void handleSubmit(({ password }) => mutate(password, { onError }))();
@@ -27,7 +20,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmSheet
       title="Delete for ever?"
-      message={`This cannot be undone. ${hasPassword ? 'Type your password' : 'Google will ask you'} to confirm that it is you.`}
+      message={`This cannot be undone. ${request}`}
       confirmLabel="Yes, delete everything"
       danger
       busy={busy}
@@ -35,7 +28,7 @@ function DeleteSheet({ onClose }: { onClose: () => void }) {
       onConfirm={submit}
       onClose={() => !busy && onClose()}
     >
-      {hasPassword && (
+      {needsPassword && (
         <PasswordField
           control={control}
           name="password"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSignedIn } from '../../hooks/app/useSignedIn';
 import { useGo } from '../../navigation/useGo';
 import { space } from '../../theme/metrics';
 import { FoldingRow } from '../kit/FoldingRow';
@@ -12,6 +13,7 @@ import type { HelpAnswer } from './helpAnswers';
 export function HelpRow({ question, answer, link }: HelpAnswer) {
   const [open, setOpen] = useState(false);
   const go = useGo();
+  const canFollow = useSignedIn() || link?.to === 'Privacy';
   return (
     <>
       <FoldingRow title={question} open={open} onChange={setOpen} />
@@ -19,7 +21,9 @@ export function HelpRow({ question, answer, link }: HelpAnswer) {
         <Appear rise={-4} style={{ paddingHorizontal: space.lg }}>
           <Text tone="quiet">{answer}</Text>
           <Row>
-            <Stack grow>{link && <TextLink label={link.label} onPress={() => go.to(link.to)} />}</Stack>
+            <Stack grow>
+              {link && canFollow && <TextLink label={link.label} onPress={() => go.to(link.to)} />}
+            </Stack>
             <ReadAloud label="Read this answer aloud" text={answer} autoplay />
           </Row>
         </Appear>

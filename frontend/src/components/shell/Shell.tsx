@@ -2,12 +2,13 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useScreenAdjustments } from '../../hooks/app/useScreenAdjustments';
 import { useSharedDisplay } from '../../hooks/app/useSharedDisplay';
+import { useReturnToLostPhotos } from '../../hooks/assessments/useLostPhotos';
 import { useCorrections } from '../../hooks/downloads/useCorrections';
 import { useDownloadAhead } from '../../hooks/downloads/useDownloadAhead';
 import { useResumeDownloads } from '../../hooks/downloads/useResumeDownloads';
 import { useNotesAhead } from '../../hooks/tutors/useKeptNotes';
 import { useKeepReminders } from '../../hooks/pathways/useReminders';
-import { useAccount } from '../../hooks/profile/useAccount';
+import { useFollowEmail } from '../../hooks/settings/useFollowEmail';
 import { useIsDeleting } from '../../hooks/settings/useDeleteAccount';
 import { layout } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -26,8 +27,9 @@ function BackgroundWork() {
   useDownloadAhead();
   useResumeDownloads();
   useNotesAhead();
-  // Read now, so that the menu and Settings have it offline.
-  useAccount();
+  useReturnToLostPhotos();
+  // This also reads the account, so that the menu and Settings have it offline.
+  useFollowEmail();
   return null;
 }
 

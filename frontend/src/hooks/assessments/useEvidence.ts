@@ -8,13 +8,10 @@ import { EVIDENCE_FOLDER } from '../../services/assessments/sending';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 import type { Edit } from './useEditable';
+import { useLostPhotos, type Picked } from './useLostPhotos';
 
 type EvidenceDraft = Pick<WorkDraft, 'id' | 'evidence'>;
 type StepId = Evidence['stepId'];
-interface Picked {
-  files: PickedFile[];
-  stepId: StepId;
-}
 
 export type EvidenceEditor = ReturnType<typeof useEvidence>;
 
@@ -45,8 +42,6 @@ export function useEvidence(
   // One refused file does not stop the others.
   const keeping = useMutation({
     mutationKey,
-    // Saved first, so that coming back opens this draft and not a new one.
-    onMutate: () => edit({}),
     async mutationFn({ files, stepId }: Picked) {
       const refusals: unknown[] = [];
       for (const [place, file] of files.entries()) {
@@ -56,9 +51,15 @@ export function useEvidence(
       return refusals;
     },
   });
+  const recoverably = useLostPhotos(draftId, keeping.mutate);
   const picking = useMutation({
-    mutationFn: ({ source }: { source: FileSource; stepId: StepId }) => pickFiles(source),
-    onMutate: () => keeping.reset(),
+    mutationFn: ({ source, stepId }: { source: FileSource; stepId: StepId }) =>
+      recoverably(stepId, () => pickFiles(source)),
+    onMutate() {
+      keeping.reset();
+      // Saved first, so that coming back opens this draft and not a new one.
+      edit({});
+    },
     onSuccess: (files, { stepId }) => keeping.mutate({ files, stepId }),
   });
 
@@ -68,14 +69,15 @@ export function useEvidence(
     busyOn: loading?.stepId,
     /** Why the last files chosen for this step were not added. */
     refusalsFor(stepId: StepId): unknown[] {
-      if (picking.variables?.stepId !== stepId) return [];
-      return picking.error ? [picking.error] : (keeping.data ?? []);
+      if (picking.error) return picking.variables.stepId === stepId ? [picking.error] : [];
+      return keeping.variables?.stepId === stepId ? (keeping.data ?? []) : [];
     },
     addFiles: (source: FileSource, stepId: StepId) => picking.mutate({ source, stepId }),
     newNote: (stepId: StepId): Note => ({ id: newId(), stepId, text: '' }),
     writeNote: (note: Note) => edit(({ evidence }) => ({ evidence: withNote(evidence, note) })),
     remove(id: string) {
       picking.reset();
+      keeping.reset();
       edit(({ evidence }) => ({ evidence: evidence.filter((item) => item.id !== id) }));
       const stillUsed = earlier.some(({ evidence }) => evidence.some((item) => item.id === id));
       if (!stillUsed) void store.remove(EVIDENCE_FOLDER, id);

@@ -5,7 +5,7 @@ import { callStep } from '../../services/outbox/item';
 import { useLearner } from '../app/useLearner';
 import { useServices } from '../app/useServices';
 import { ACCOUNT_PATH } from '../profile/useAccount';
-import { useConfirmIdentity } from './useConfirmIdentity';
+import { useConfirmIdentity, useConfirmPassword } from './useConfirmIdentity';
 
 /** Works offline. Teams keep their own copy of the name, so they are told too. */
 export function useRename() {
@@ -24,14 +24,26 @@ export function useRename() {
 
 export function useChangePassword() {
   const { auth } = useServices();
-  const confirmIdentity = useConfirmIdentity();
+  const confirmPassword = useConfirmPassword();
   const toast = useToast();
   return useMutation({
     gcTime: 0,
     async mutationFn({ current, next }: { current: string; next: string }) {
-      await confirmIdentity(current);
+      await confirmPassword(current);
       await auth.changePassword(next);
       toast.show('Your password is changed.');
+    },
+  });
+}
+
+export function useChangeEmail() {
+  const { auth } = useServices();
+  const { confirm } = useConfirmIdentity();
+  return useMutation({
+    gcTime: 0,
+    async mutationFn({ email, password }: { email: string; password: string }) {
+      await confirm(password);
+      await auth.changeEmail(email);
     },
   });
 }

@@ -4,6 +4,7 @@ import { Screen } from '../../components/shell/Screen';
 import { Section } from '../../components/kit/Section';
 import { HELP_ANSWERS } from '../../components/settings/helpAnswers';
 import { HelpRow } from '../../components/settings/HelpRow';
+import { OperatorContact } from '../../components/settings/OperatorContact';
 import { Helplines } from '../../components/tutors/Helplines';
 
 const TALK = `If you feel unsafe or very low, talk to a person. ${ABOUT_HELPLINES}`;
@@ -32,6 +33,7 @@ export function HelpScreen() {
           ))}
         </ListCard>
       </Section>
+      <OperatorContact detail="Email them if you cannot sign in, or your question is not here." />
     </Screen>
   );
 }

@@ -1,20 +1,25 @@
-import { EMAIL, MINIMUM_AGE, PASSWORD } from '@stepwell/domain/account/signUpRules';
+import { EMAIL, PASSWORD } from '@stepwell/domain/account/signUpRules';
+import { isFailure } from '@stepwell/domain/core/failure';
 import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { FormTextField } from '../../components/kit/FormTextField';
-import { ErrorNotice } from '../../components/kit/Notice';
+import { ErrorNotice, Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
-import { Sheet } from '../../components/kit/Sheet';
 import { Text } from '../../components/kit/Text';
-import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
+import { ProviderSheet } from '../../components/welcome/ProviderSheet';
 import { useServices } from '../../hooks/app/useServices';
 import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 import { useTextForm } from '../../hooks/welcome/useTextForm';
 import { useGo } from '../../navigation/useGo';
 
+// Firebase does this to a Gmail address that was never verified, and tells nobody.
+const REPLACED =
+  'Have you signed in with Google before? That can replace your password. Your work is safe. Use Google again, or press “I forgot my password”.';
+
 export function SignInScreen() {
-  const { auth, askGoogle } = useServices();
+  const { auth, askProvider } = useServices();
+  const providers = Object.keys(askProvider).sort().join(' or ');
   const go = useGo();
   const [askingAge, setAskingAge] = useState(false);
   const { busy, error, run } = useSignInStep();
@@ -47,21 +52,12 @@ export function SignInScreen() {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />
+      {askProvider.Google && isFailure(error, 'invalid') && <Notice icon="logo-google" message={REPLACED} />}
       <Button kind="quiet" label="I forgot my password" onPress={() => go.to('ResetPassword')} />
-      {askGoogle && (
-        <Button
-          kind="secondary"
-          icon="logo-google"
-          label="Continue with Google"
-          onPress={() => setAskingAge(true)}
-        />
+      {providers !== '' && (
+        <Button kind="secondary" label={`Use ${providers}`} onPress={() => setAskingAge(true)} />
       )}
-      {askingAge && (
-        <Sheet title={`Are you ${MINIMUM_AGE} or over?`} onClose={() => setAskingAge(false)}>
-          <Text>{`Signing in with Google makes an account if you have none. Stepwell is only for people aged ${MINIMUM_AGE} or over.`}</Text>
-          <GoogleButton label={`Yes, I am ${MINIMUM_AGE} or over`} />
-        </Sheet>
-      )}
+      {askingAge && <ProviderSheet names={providers} onClose={() => setAskingAge(false)} />}
     </Screen>
   );
 }

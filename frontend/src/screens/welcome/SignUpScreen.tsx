@@ -5,9 +5,10 @@ import { FormTextField } from '../../components/kit/FormTextField';
 import { ErrorNotice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
+import { TextLink } from '../../components/kit/TextLink';
 import { AgeQuestion } from '../../components/welcome/AgeQuestion';
-import { GoogleButton } from '../../components/welcome/GoogleButton';
 import { EMAIL_FIELD, PasswordField } from '../../components/welcome/PasswordField';
+import { ProviderButtons } from '../../components/welcome/ProviderButtons';
 import { useServices } from '../../hooks/app/useServices';
 import { useSignInStep } from '../../hooks/welcome/useSignInStep';
 import { useTextForm } from '../../hooks/welcome/useTextForm';
@@ -69,7 +70,8 @@ export function SignUpScreen() {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />
-      <GoogleButton />
+      <TextLink icon="shield-checkmark" label="Read about your privacy" onPress={() => go.to('Privacy')} />
+      <ProviderButtons />
     </Screen>
   );
 }

@@ -1,8 +1,9 @@
 import { Button } from '../../components/kit/Button';
-import { Stack } from '../../components/kit/Layout';
+import { Row, Stack } from '../../components/kit/Layout';
 import { RowBody, spokenRow, type RowWords } from '../../components/kit/ListRow';
 import { Screen } from '../../components/shell/Screen';
 import { Text } from '../../components/kit/Text';
+import { TextLink } from '../../components/kit/TextLink';
 import { ReadingOptions } from '../../components/welcome/ReadingOptions';
 import { WelcomeArt } from '../../components/welcome/WelcomeArt';
 import { useGo } from '../../navigation/useGo';
@@ -43,6 +44,10 @@ export function WelcomeScreen() {
       {OFFERS.map((offer) => (
         <RowBody key={offer.title} {...offer} />
       ))}
+      <Row wrap gap="xl">
+        <TextLink icon="shield-checkmark" label="Privacy" onPress={() => go.to('Privacy')} />
+        <TextLink icon="help-buoy" label="Help" onPress={() => go.to('Help')} />
+      </Row>
     </Screen>
   );
 }

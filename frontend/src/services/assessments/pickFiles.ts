@@ -1,6 +1,12 @@
 import { Failure } from '@stepwell/domain/core/failure';
 import { getDocumentAsync } from 'expo-document-picker';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+import { withSystemPage } from '../../utils/systemPage';
 
 export type FileSource = 'camera' | 'library' | 'files';
 
@@ -15,8 +21,7 @@ function unreadable(cause: unknown): never {
   throw new Failure('invalid', 'Stepwell could not open that. Choose a photo or a PDF.', { cause });
 }
 
-/** Empty if the learner closes the picker. */
-export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
+async function openPicker(source: FileSource): Promise<PickedFile[]> {
   if (source === 'files') {
     // Some apps hand over a PDF with no type, so its content decides.
     const type = ['application/pdf', 'application/octet-stream', 'image/*'];
@@ -32,4 +37,14 @@ export async function pickFiles(source: FileSource): Promise<PickedFile[]> {
     uri,
     name: (source === 'library' && fileName) || 'Photo',
   }));
+}
+
+/** Empty if the learner closes the picker. */
+export const pickFiles = (source: FileSource) => withSystemPage(() => openPicker(source));
+
+/** Photos that were taken or chosen after Android had ended the app. */
+export async function photosLeftWaiting(): Promise<PickedFile[]> {
+  const result = await getPendingResultAsync().catch(unreadable);
+  if (result && 'code' in result) unreadable(result);
+  return (result?.assets ?? []).map(({ uri }) => ({ uri, name: 'Photo' }));
 }

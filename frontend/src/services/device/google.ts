@@ -4,7 +4,8 @@ import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
-import type { AskGoogle } from '../services';
+import { withSystemPage } from '../../utils/systemPage';
+import type { AskProvider } from '../services';
 
 const GOOGLE = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -29,7 +30,7 @@ async function requestIdToken(clientId: string): Promise<string | null> {
     }),
   });
 
-  const result = await request.promptAsync(GOOGLE);
+  const result = await withSystemPage(() => request.promptAsync(GOOGLE));
   if (result.type === 'error') throw result.error;
   if (result.type !== 'success') return null;
   if (inBrowser) return result.params.id_token ?? null;
@@ -42,13 +43,13 @@ async function requestIdToken(clientId: string): Promise<string | null> {
   return tokens.idToken ?? null;
 }
 
-export function googleSignIn(clientIds: { web?: string; ios?: string; android?: string }): AskGoogle | null {
-  const clientId = Platform.select(clientIds);
-  if (!clientId) return null;
+export function googleSignIn(clientId: string): AskProvider {
   // In the browser, Google's pop-up returns to this app, which hands the result to the window that opened it.
   maybeCompleteAuthSession();
-  return () =>
-    requestIdToken(clientId).catch((cause) => {
+  return async () => {
+    const idToken = await requestIdToken(clientId).catch((cause) => {
       throw new Failure('unavailable', 'Google sign-in did not finish. Please try again.', { cause });
     });
+    return idToken ? { provider: 'Google', idToken } : null;
+  };
 }

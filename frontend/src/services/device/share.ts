@@ -1,6 +1,7 @@
 import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
+import { withSystemPage } from '../../utils/systemPage';
 import type { NamedFile } from './namedFile';
 import { SHARED_FOLDER } from './temporaryFiles';
 
@@ -19,7 +20,7 @@ export async function shareFile({
   const file = inCache(name);
   file.create({ overwrite: true, intermediates: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+  await withSystemPage(() => shareAsync(file.uri, { mimeType: mime, dialogTitle: name }));
 }
 
 async function bytesAt(address: string) {

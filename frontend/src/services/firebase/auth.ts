@@ -5,8 +5,8 @@ import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   EmailAuthProvider,
-  GoogleAuthProvider,
-  onAuthStateChanged,
+  OAuthProvider,
+  onIdTokenChanged,
   reauthenticateWithCredential,
   sendEmailVerification,
   sendPasswordResetEmail,
@@ -14,10 +14,15 @@ import {
   signInWithEmailAndPassword,
   signOut,
   updatePassword,
+  verifyBeforeUpdateEmail,
   type User,
 } from 'firebase/auth';
-import type { Auth, SignedInUser } from '../services';
+import type { Auth, Provider, ProviderProof, SignedInUser } from '../services';
 import type { Firebase } from './connect';
+import { revokeApple } from './revokeApple';
+
+const PROVIDER_IDS: Record<Provider, string> = { Apple: 'apple.com', Google: 'google.com' };
+const PROVIDERS = Object.keys(PROVIDER_IDS) as Provider[];
 
 type Refusal = [FailureKind, string];
 
@@ -31,7 +36,7 @@ const REFUSALS: Record<string, Refusal> = {
   'auth/email-already-in-use': ['conflict', 'That email already has an account. Sign in instead.'],
   'auth/account-exists-with-different-credential': [
     'conflict',
-    'That email has a password. Sign in with it.',
+    'That email already has an account. Sign in the way that you did before.',
   ],
   'auth/weak-password': ['invalid', 'That password is too easy to guess. Choose a longer one.'],
   'auth/user-mismatch': ['invalid', 'That is a different account. Choose the one that you use for Stepwell.'],
@@ -54,18 +59,27 @@ async function attempt(action: () => Promise<unknown>, harmlessCode?: string): P
 }
 
 function describe({ uid, email, displayName, providerData }: User): SignedInUser {
-  const hasPassword = providerData.some(({ providerId }) => providerId === EmailAuthProvider.PROVIDER_ID);
-  return { uid, email: email ?? '', name: displayName ?? '', hasPassword };
+  const has = (id: string) => providerData.some(({ providerId }) => providerId === id);
+  return {
+    uid,
+    email: email ?? '',
+    name: displayName ?? '',
+    hasPassword: has(EmailAuthProvider.PROVIDER_ID),
+    providers: PROVIDERS.filter((provider) => has(PROVIDER_IDS[provider])),
+  };
 }
 
+const credentialOf = ({ provider, idToken, rawNonce }: ProviderProof) =>
+  new OAuthProvider(PROVIDER_IDS[provider]).credential({ idToken, rawNonce });
+
 export function firebaseAuth({ auth }: Firebase): Auth {
-  const asUser = async (action: (user: User) => Promise<unknown>) => {
+  const asUser = async (action: (user: User) => Promise<unknown>, harmlessCode?: string) => {
     const user = auth.currentUser;
     if (!user) throw new Failure('signedOut', MESSAGES.signInAgain);
-    await attempt(() => action(user));
+    await attempt(() => action(user), harmlessCode);
   };
   return {
-    watch: (listener) => onAuthStateChanged(auth, (user) => listener(user && describe(user))),
+    watch: (listener) => onIdTokenChanged(auth, (user) => listener(user && describe(user))),
     signUp: (email, password) =>
       attempt(async () => {
         const { user } = await createUserWithEmailAndPassword(auth, email, password);
@@ -73,8 +87,7 @@ export function firebaseAuth({ auth }: Firebase): Auth {
         sendEmailVerification(user).catch(() => {});
       }),
     signIn: (email, password) => attempt(() => signInWithEmailAndPassword(auth, email, password)),
-    signInWithGoogle: (idToken) =>
-      attempt(() => signInWithCredential(auth, GoogleAuthProvider.credential(idToken))),
+    signInWithProvider: (proof) => attempt(() => signInWithCredential(auth, credentialOf(proof))),
     // The reply is the same for an unknown address, so the form tells nobody who has an account.
     sendPasswordReset: (email) => attempt(() => sendPasswordResetEmail(auth, email), 'auth/user-not-found'),
     sendVerification: () => asUser(sendEmailVerification),
@@ -92,10 +105,18 @@ export function firebaseAuth({ auth }: Firebase): Auth {
           user,
           'password' in proof
             ? EmailAuthProvider.credential(user.email ?? '', proof.password)
-            : GoogleAuthProvider.credential(proof.googleIdToken),
+            : credentialOf(proof),
         ),
       ),
     changePassword: (password) => asUser((user) => updatePassword(user, password)),
+    changeEmail: (email) =>
+      asUser((user) => verifyBeforeUpdateEmail(user, email), 'auth/email-already-in-use'),
+    async refresh() {
+      await auth.authStateReady();
+      await asUser((user) => user.reload());
+    },
+    revoke: ({ revocation }) =>
+      attempt(async () => revocation && revokeApple(auth, revocation.code, revocation.bundleId)),
     async isBeingDeleted() {
       await asUser((user) => user.getIdToken(true));
       return (await auth.currentUser?.getIdTokenResult())?.claims[DELETING_CLAIM] === true;

@@ -8,6 +8,8 @@ export function readSettings() {
     EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
     EXPO_PUBLIC_FIREBASE_APP_ID: process.env.EXPO_PUBLIC_FIREBASE_APP_ID,
     EXPO_PUBLIC_FIREBASE_STORAGE_BUCKET: process.env.EXPO_PUBLIC_FIREBASE_STORAGE_BUCKET,
+    EXPO_PUBLIC_OPERATOR_NAME: process.env.EXPO_PUBLIC_OPERATOR_NAME,
+    EXPO_PUBLIC_OPERATOR_EMAIL: process.env.EXPO_PUBLIC_OPERATOR_EMAIL,
   };
   return {
     missing: Object.entries(required).flatMap(([name, value]) => (value ? [] : [name])),
@@ -16,6 +18,10 @@ export function readSettings() {
       projectId: required.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
       appId: required.EXPO_PUBLIC_FIREBASE_APP_ID,
       storageBucket: required.EXPO_PUBLIC_FIREBASE_STORAGE_BUCKET,
+    },
+    operator: {
+      name: required.EXPO_PUBLIC_OPERATOR_NAME ?? '',
+      email: required.EXPO_PUBLIC_OPERATOR_EMAIL ?? '',
     },
     region: process.env.EXPO_PUBLIC_FUNCTIONS_REGION || DEFAULT_REGION,
     googleClientIds: {
