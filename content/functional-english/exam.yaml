@@ -39,6 +39,7 @@ booking:
 onTheDay:
   - Bring photo ID. For a paper exam, bring two black pens.
   - You work on paper or on a screen. An invigilator watches, and your phone is put away.
+  - The texts are unseen. There are no set books or poems, and no quotations to learn.
   - In reading, check which text each question is about, and how many answers it wants.
   - In writing, do both tasks. Leave five minutes to check each one.
   - For your presentation, you can use short notes. Your accent is not marked.

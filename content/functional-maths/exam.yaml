@@ -22,6 +22,7 @@ onTheDay:
   - Bring photo ID. For a paper exam, bring a pen, pencil, ruler, protractor and calculator.
   - You work on paper or on a screen. An invigilator watches, and your phone is put away.
   - You do one part with no calculator, and one part with it. The marks are added together.
+  - Do not expect a formula sheet. Learn the formulae for rectangles, triangles, circles, cuboids and cylinders. For other shapes, the question gives the formula.
   - Write down your working. It can earn marks when your answer is wrong.
   - The result is a pass or a fail. Ask your centre when it will come.
 access:

@@ -61,6 +61,7 @@ booking:
 onTheDay:
   - Bring two black pens, and photo ID if your centre asks for it. Your phone and watch must be put away.
   - The two papers are on different days. You cannot use a dictionary.
+  - Every text is unseen. There are no set books, poems or Shakespeare plays, and no quotations to learn. Those belong to English Literature.
   - The sources come in a separate booklet. You can underline them and make notes.
   - Check which lines and which source each question is about.
   - Allow about a minute for each mark, and keep 45 minutes for the writing task.

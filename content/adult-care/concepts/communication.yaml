@@ -9,6 +9,10 @@ glossary:
     meaning: A question that needs only yes or no.
   - word: Aphasia
     meaning: Difficulty with language, often after a stroke.
+  - word: Makaton
+    meaning: Signs and symbols that are used with speech, to help people to communicate.
+  - word: Empathy
+    meaning: Understanding how another person feels, from their point of view.
 misconceptions:
   - id: shout
     name: Shouting helps a deaf person

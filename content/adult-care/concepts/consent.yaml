@@ -9,6 +9,12 @@ glossary:
     meaning: Being able to understand, retain and weigh information, and communicate a decision.
   - word: Best interests
     meaning: What is best for a person who lacks capacity, given their own wishes and values.
+  - word: MCA
+    meaning: The Mental Capacity Act 2005. It protects people aged 16 or over who may be unable to make a decision.
+  - word: DoLS
+    meaning: Deprivation of Liberty Safeguards. Legal checks for when a care home or hospital must take away the freedom of someone who lacks capacity to agree.
+  - word: LPA, or lasting power of attorney
+    meaning: A legal document in which a person chooses someone to make certain decisions for them.
 misconceptions:
   - id: diagnosis-decides
     name: A diagnosis means no capacity

@@ -9,6 +9,8 @@ glossary:
     meaning: Confusion that starts or worsens over hours or days. It is an emergency.
   - word: Unmet need
     meaning: Something that a person needs, but may be unable to ask for.
+  - word: Sundowning
+    meaning: Distress or confusion that grows in the late afternoon or evening.
 misconceptions:
   - id: just-dementia
     name: Sudden confusion is just the dementia

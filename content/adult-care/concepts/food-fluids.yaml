@@ -9,6 +9,10 @@ glossary:
     meaning: Not getting the nourishment that the body needs.
   - word: Dysphagia
     meaning: Difficulty swallowing.
+  - word: UTI
+    meaning: A urinary tract infection. In an older person, sudden confusion can be a sign. Report it at once.
+  - word: IDDSI
+    meaning: A scale from 0 to 7 for the thickness of drinks and the texture of food. Follow the level in the care plan.
 misconceptions:
   - id: will-ask
     name: They will ask if they are thirsty

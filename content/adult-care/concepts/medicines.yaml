@@ -10,6 +10,10 @@ glossary:
     meaning: Medicine that is hidden in food or drink.
   - word: Side effect
     meaning: An unwanted effect of a medicine.
+  - word: PRN
+    meaning: A medicine that is taken only when needed, as the person's care plan describes.
+  - word: The 6 Rs
+    meaning: 'A way to remember medicine checks: right person, right medicine, right route, right dose, right time, and the right to decline.'
 misconceptions:
   - id: shop-safe
     name: Medicines from a shop do not count

@@ -9,6 +9,10 @@ glossary:
     meaning: How likely harm is, and how serious it would be.
   - word: TILE
     meaning: Task, individual, load and environment. Four things to check before a move.
+  - word: COSHH
+    meaning: Control of Substances Hazardous to Health. The law on using chemicals safely at work.
+  - word: RIDDOR
+    meaning: The law that makes employers report certain serious injuries, diseases and dangerous events at work.
 misconceptions:
   - id: just-once
     name: One worker can manage just this once

@@ -11,6 +11,12 @@ glossary:
     meaning: A record of a person's wishes for their future care.
   - word: Advance decision
     meaning: A legally binding refusal of a named treatment in the future.
+  - word: DNACPR, or DNR
+    meaning: A recorded decision not to attempt CPR. All other care and treatment continue.
+  - word: Holistic
+    meaning: 'Looking at the whole person: body, mind, relationships and beliefs.'
+  - word: Palliative care
+    meaning: Care that eases pain and distress, for a person with an illness that cannot be cured.
 misconceptions:
   - id: quicker-kinder
     name: Doing it for them is kinder

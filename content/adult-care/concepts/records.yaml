@@ -9,6 +9,12 @@ glossary:
     meaning: Information being lost, or reaching the wrong person.
   - word: Late entry
     meaning: A note written later, which gives both times.
+  - word: SBAR
+    meaning: 'A way to remember how to pass on a concern: Situation, Background, Assessment, Recommendation.'
+  - word: Confidentiality
+    meaning: Keeping personal information private, and sharing it only with those who need to know.
+  - word: Handover
+    meaning: Passing on what the next shift needs to know about each person.
 misconceptions:
   - id: family-right
     name: Relatives have a right to know

@@ -11,6 +11,12 @@ glossary:
     meaning: Trained, observed and signed off as safe.
   - word: Supervision
     meaning: A regular meeting with your manager about your work.
+  - word: The 6 Cs
+    meaning: 'A way to remember the values of care: Care, Compassion, Competence, Communication, Courage and Commitment.'
+  - word: CQC
+    meaning: The Care Quality Commission. It regulates and inspects health and adult social care in England.
+  - word: DBS check
+    meaning: A check of your criminal record, by the Disclosure and Barring Service.
 misconceptions:
   - id: watched-once
     name: Watching a task means I can do it

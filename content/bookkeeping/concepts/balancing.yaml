@@ -12,6 +12,8 @@ glossary:
     meaning: The debits are larger than the credits.
   - word: Trial balance
     meaning: A list of all the balances, in debit and credit columns.
+  - word: Suspense account
+    meaning: A temporary account that holds a difference until the error is found.
 misconceptions:
   - id: cd-side
     name: Naming a balance from where it is carried down

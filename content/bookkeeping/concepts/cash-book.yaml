@@ -18,6 +18,10 @@ glossary:
     meaning: A payment that the receiver collects, with permission.
   - word: Recurring entry
     meaning: An entry that software repeats for you.
+  - word: Bacs
+    meaning: A system for payments between UK banks. It takes three working days.
+  - word: Bank reconciliation
+    meaning: Checking the cash book against the bank statement, and explaining each difference.
 misconceptions:
   - id: vat-twice
     name: Recording VAT again when an invoice is paid

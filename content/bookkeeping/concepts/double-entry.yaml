@@ -14,6 +14,12 @@ glossary:
     meaning: An entry on the right of an account.
   - word: Purchases
     meaning: Goods that are bought to sell again.
+  - word: DEAD CLIC
+    meaning: 'A way to remember which side increases an account. Debit: Expenses, Assets, Drawings. Credit: Liabilities, Income, Capital.'
+  - word: PEARLS
+    meaning: A way to remember the sides. Purchases, Expenses and Assets are debits. Revenue, Liabilities and Sales are credits.
+  - word: Journal
+    meaning: The record of entries that have no other day book, such as corrections.
 misconceptions:
   - id: bank-backwards
     name: Money into the bank is a credit

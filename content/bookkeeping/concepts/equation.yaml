@@ -17,6 +17,18 @@ glossary:
     meaning: Goods that are held for sale.
   - word: Drawings
     meaning: Money that the owner takes for personal use.
+  - word: Debtor
+    meaning: A customer who owes the business money. Also called a receivable.
+  - word: Creditor
+    meaning: A supplier or lender to whom the business owes money. Also called a payable.
+  - word: Turnover
+    meaning: The total of sales in a period, before costs are taken off.
+  - word: Balance sheet
+    meaning: A statement of assets, liabilities and capital on one date.
+  - word: Depreciation
+    meaning: Spreading the cost of an asset, such as a van, over the years that it is used.
+  - word: Accrual
+    meaning: An expense that belongs to a period, but has not yet been billed or paid.
 misconceptions:
   - id: owed-mixed
     name: Mixing up receivables and payables

@@ -12,6 +12,10 @@ glossary:
     meaning: Another choice that could meet the need.
   - word: Follow up
     meaning: Contact someone again to check or to give news.
+  - word: Upselling
+    meaning: Offering a better or dearer product. Do it only if it suits the customer.
+  - word: USP
+    meaning: Unique selling point. What makes a product or business different from others.
 misconceptions:
   - id: guess-it
     name: A guess is better than admitting that I do not know

@@ -12,6 +12,8 @@ glossary:
     meaning: An independent body that settles complaints in some industries.
   - word: Abuse
     meaning: Insults, threats or harassment aimed at a person.
+  - word: Sympathy
+    meaning: Feeling sorry for someone. Empathy goes further, and sees it as they do.
 misconceptions:
   - id: defend-first
     name: I should first explain that it was not my fault

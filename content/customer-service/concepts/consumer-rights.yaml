@@ -13,6 +13,10 @@ glossary:
     meaning: A receipt, bank record or other evidence of a sale.
   - word: Cooling-off period
     meaning: A time in which a customer can cancel without a reason.
+  - word: Warranty, or guarantee
+    meaning: An extra promise to repair or replace. It does not take away the customer's legal rights.
+  - word: Consumer Rights Act
+    meaning: The 2015 law which says that goods must be of satisfactory quality, fit for purpose and as described.
 misconceptions:
   - id: policy-beats-law
     name: Shop policy can remove legal rights

@@ -14,6 +14,10 @@ glossary:
     meaning: A question that invites a full answer.
   - word: Closed question
     meaning: A question with a short answer, such as yes or no.
+  - word: Rapport
+    meaning: A friendly feeling of trust between two people.
+  - word: Active listening
+    meaning: Giving full attention, asking questions and checking that you have understood.
 misconceptions:
   - id: words-enough
     name: Polite words are enough

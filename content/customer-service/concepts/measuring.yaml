@@ -12,6 +12,12 @@ glossary:
     meaning: Solving a problem the first time that the customer gets in touch.
   - word: Mystery shopper
     meaning: Someone who acts as a customer in order to check the service.
+  - word: KPI
+    meaning: Key performance indicator. A number that shows how well the work is going.
+  - word: NPS
+    meaning: Net Promoter Score. It measures how likely customers are to recommend you.
+  - word: SLA
+    meaning: Service level agreement. An agreed standard, such as how soon you reply.
 misconceptions:
   - id: notes-private
     name: Customers will never see my notes

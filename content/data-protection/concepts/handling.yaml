@@ -14,6 +14,10 @@ glossary:
     meaning: Sharing information only with people who need it for their job.
   - word: Approved system
     meaning: An app or device that your employer has checked and allows.
+  - word: Shoulder surfing
+    meaning: Watching someone's screen or keyboard to get information.
+  - word: Tailgating
+    meaning: Following someone through a secure door without a pass.
 misconceptions:
   - id: only-a-minute
     name: A minute does not matter

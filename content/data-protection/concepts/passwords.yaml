@@ -13,6 +13,8 @@ glossary:
     meaning: Harmful software, such as a virus.
   - word: Update
     meaning: A new version of software that repairs faults.
+  - word: 2FA, or MFA
+    meaning: Two-factor or multi-factor authentication. You prove who you are in more than one way, such as a password and a code.
 misconceptions:
   - id: one-strong
     name: One strong password is enough for everything

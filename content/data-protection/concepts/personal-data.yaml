@@ -19,6 +19,12 @@ glossary:
     meaning: The UK's data protection regulator. The 2025 Act replaces it with the Information Commission, which has the same job.
   - word: UK GDPR
     meaning: The UK General Data Protection Regulation, the main data protection law.
+  - word: DPO
+    meaning: Data protection officer. The person who advises an organisation on data protection, and checks that it follows the law.
+  - word: Anonymised
+    meaning: Changed so that nobody can be identified from it.
+  - word: DPIA
+    meaning: Data protection impact assessment. A check of the risks, before a high-risk use of personal data.
 misconceptions:
   - id: needs-name
     name: It is personal only if it has a name

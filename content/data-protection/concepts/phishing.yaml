@@ -11,6 +11,14 @@ glossary:
     meaning: Harmful software that locks your files and demands money.
   - word: Report Fraud
     meaning: The police service for reporting fraud. It replaced Action Fraud.
+  - word: Smishing
+    meaning: Phishing by text message.
+  - word: Vishing
+    meaning: Phishing by phone call.
+  - word: Spear phishing
+    meaning: Phishing that uses details about you, to seem real.
+  - word: Spam
+    meaning: Unwanted messages that are sent to many people.
 misconceptions:
   - id: looks-real
     name: It looks professional, so it is real

@@ -14,6 +14,8 @@ glossary:
     meaning: To ask an organisation to stop using your data.
   - word: Acknowledge
     meaning: To tell someone that you have received their message.
+  - word: SAR, or DSAR
+    meaning: A subject access request. A person asks for a copy of their personal data.
 misconceptions:
   - id: must-be-formal
     name: A request must be formal

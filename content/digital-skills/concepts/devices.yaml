@@ -17,6 +17,18 @@ glossary:
     meaning: A lesson that shows a task step by step.
   - word: Forum
     meaning: A website where users ask and answer questions.
+  - word: Software
+    meaning: The programs and apps that run on a device.
+  - word: Wi-Fi
+    meaning: A way to join a network, and so the internet, without a cable.
+  - word: Bluetooth
+    meaning: A way to link nearby devices, such as a phone and earphones, without a cable.
+  - word: USB
+    meaning: A common kind of plug and socket, for charging and for linking devices.
+  - word: Icon
+    meaning: A small picture that you press to open an app or a file.
+  - word: Router
+    meaning: The box that links your devices to the internet.
 misconceptions:
   - id: updates-optional
     name: Updates only change how things look

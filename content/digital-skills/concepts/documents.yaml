@@ -16,6 +16,10 @@ glossary:
     meaning: A page that is wider than it is tall. Portrait is taller than it is wide.
   - word: Alt text
     meaning: A short description of a picture, for people who cannot see it.
+  - word: Cursor
+    meaning: The flashing line that shows where your typing will go.
+  - word: Font
+    meaning: The style of the letters.
 misconceptions:
   - id: more-is-better
     name: More formatting looks better

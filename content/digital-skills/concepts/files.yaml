@@ -17,6 +17,12 @@ glossary:
     meaning: To keep files the same on several devices.
   - word: Backup
     meaning: A spare copy, kept in a separate place.
+  - word: PDF
+    meaning: A kind of file that looks the same on any device.
+  - word: JPEG, or JPG
+    meaning: A common kind of file for photos.
+  - word: Zip file
+    meaning: One file that holds others, packed to take less space.
 misconceptions:
   - id: any-name
     name: Any file name will do

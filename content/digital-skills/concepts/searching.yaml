@@ -17,6 +17,14 @@ glossary:
     meaning: Able to be trusted.
   - word: Biased
     meaning: Favouring one side.
+  - word: URL
+    meaning: The address of a web page, such as www.gov.uk.
+  - word: Hyperlink
+    meaning: Words or a picture that you press to open another page. Also called a link.
+  - word: Tab
+    meaning: One of several pages that are open in the same browser window.
+  - word: Bookmark
+    meaning: A saved link to a page, so that you can find it again.
 misconceptions:
   - id: top-is-best
     name: The top result is the best

@@ -17,6 +17,18 @@ glossary:
     meaning: A feeling against someone, formed before you know them.
   - word: Discrimination
     meaning: Treating someone worse because of who they are.
+  - word: EDI
+    meaning: Equality, diversity and inclusion.
+  - word: Unconscious bias
+    meaning: A judgement about people that you make without noticing it.
+  - word: Microaggression
+    meaning: A small remark or act that puts someone down because of who they are, even if it is not meant to.
+  - word: Positive action
+    meaning: Lawful, proportionate steps to help a group that is at a disadvantage or under-represented.
+  - word: Positive discrimination
+    meaning: Choosing someone only because of a protected characteristic. It is usually unlawful.
+  - word: Neurodiversity
+    meaning: The natural differences in how brains work, such as autism, ADHD and dyslexia.
 misconceptions:
   - id: same-is-fair
     name: Fair always means treating everyone the same

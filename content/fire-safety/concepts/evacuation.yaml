@@ -13,6 +13,10 @@ glossary:
     meaning: Personal emergency evacuation plan. It says how one person will be warned and helped to leave.
   - word: Refuge
     meaning: A protected place where someone can wait briefly for help with the stairs.
+  - word: Muster point
+    meaning: Another name for the assembly point.
+  - word: Roll call
+    meaning: A check of who is at the assembly point.
 misconceptions:
   - id: probably-a-drill
     name: Wait to see if the alarm is real

@@ -14,6 +14,8 @@ glossary:
     meaning: An extinguisher that is made for burning cooking oil.
   - word: Sprinkler
     meaning: A fixed spray in the ceiling that is set off by heat.
+  - word: PASS method
+    meaning: 'A way to remember how to use most extinguishers: Pull the pin, Aim at the base, Squeeze, Sweep. Follow your training and the label.'
 misconceptions:
   - id: water-for-all
     name: Water puts out any fire

@@ -14,6 +14,8 @@ glossary:
     meaning: A worker who is trained to check fire precautions and help people leave. Also called a fire marshal.
   - word: Fire drill
     meaning: A practice of leaving the building.
+  - word: Fire marshal
+    meaning: Another name for a fire warden.
 misconceptions:
   - id: wardens-job
     name: Fire safety is the warden's job

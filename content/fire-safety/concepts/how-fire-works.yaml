@@ -17,6 +17,12 @@ glossary:
     meaning: Heat crossing a gap as rays.
   - word: Carbon monoxide
     meaning: A poisonous gas in smoke. It has no colour and no smell.
+  - word: Flashover
+    meaning: The moment when a room is so hot that everything in it catches fire.
+  - word: Backdraught
+    meaning: A sudden burst of flame when air reaches a fire that was short of oxygen.
+  - word: Combustible
+    meaning: Able to burn.
 misconceptions:
   - id: needs-flame
     name: Only a flame can start a fire

@@ -11,6 +11,8 @@ glossary:
     meaning: A pen that gives one dose of adrenaline, such as an EpiPen or a Jext.
   - word: Antihistamine
     meaning: A medicine for mild allergy, such as itching.
+  - word: EpiPen
+    meaning: One brand of adrenaline auto-injector.
 misconceptions:
   - id: needs-rash
     name: There is always a rash

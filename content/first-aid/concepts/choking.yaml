@@ -14,6 +14,8 @@ glossary:
     meaning: A sharp pull inwards and upwards, just above the belly button.
   - word: Chest thrust
     meaning: A sharp push on the breastbone.
+  - word: Heimlich manoeuvre
+    meaning: Another name for abdominal thrusts. Never give them to a baby.
 misconceptions:
   - id: water-helps
     name: A drink will wash it down

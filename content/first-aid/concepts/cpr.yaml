@@ -16,6 +16,8 @@ glossary:
     meaning: Automated external defibrillator. A machine that checks the heart, and gives a shock if one is needed.
   - word: Baby
     meaning: In first aid, a child under 1 year old.
+  - word: Defibrillator
+    meaning: A machine that checks the heart's rhythm, and gives a shock if one is needed. Also called an AED.
 misconceptions:
   - id: fear-harm
     name: I might make things worse

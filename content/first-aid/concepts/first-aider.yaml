@@ -13,6 +13,8 @@ glossary:
     meaning: A person's agreement to be helped.
   - word: Accident book
     meaning: The workplace's record of injuries and the help given.
+  - word: RIDDOR
+    meaning: The law that makes employers report certain serious injuries, diseases and dangerous events at work.
 misconceptions:
   - id: play-doctor
     name: A first aider diagnoses and gives tablets

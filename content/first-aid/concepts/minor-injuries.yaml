@@ -11,6 +11,12 @@ glossary:
     meaning: Free from germs, and sealed until it is used.
   - word: Tetanus
     meaning: A serious infection from germs in soil or dirt. A vaccine prevents it.
+  - word: RICE
+    meaning: 'A way to remember care for a sprain: Rest, Ice wrapped in a cloth, Comfortable support (or Compression), Elevation.'
+  - word: Concussion
+    meaning: A brain injury after a knock to the head. Call 111 for advice, or 999 if the person is drowsy, has a fit or will not wake.
+  - word: Fracture
+    meaning: A broken or cracked bone. Keep it still, and get medical help.
 misconceptions:
   - id: head-back
     name: Tip the head back for a nosebleed

@@ -15,6 +15,12 @@ glossary:
     meaning: Chest compressions and breaths for a person whose heart has stopped.
   - word: Call handler
     meaning: The person who takes your 999 call and tells you what to do.
+  - word: DRABC, or DRSABCD
+    meaning: 'A way to remember the primary survey: Danger, Response, Airway, Breathing, Circulation. A longer form has S for Shout for help, C for CPR and D for Defibrillator.'
+  - word: AVPU
+    meaning: 'A way to remember levels of response: Alert, responds to Voice, responds to Pain, Unresponsive.'
+  - word: Secondary survey
+    meaning: A head-to-toe check, with questions about what happened. It comes after any threat to life is dealt with.
 misconceptions:
   - id: rush-in
     name: Go straight to the casualty

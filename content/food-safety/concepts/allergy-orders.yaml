@@ -9,6 +9,8 @@ glossary:
     meaning: Prepacked for direct sale. Food that is packed on site before it is ordered.
   - word: Allergen record
     meaning: The written list of the allergens in each dish.
+  - word: Natasha's Law
+    meaning: Food that is prepacked for direct sale must show its name and all its ingredients, with allergens emphasised.
 misconceptions:
   - id: from-memory
     name: I know the menu, so I need not check

@@ -11,6 +11,12 @@ glossary:
     meaning: A tough resting form of some bacteria, which can survive cooking.
   - word: Toxin
     meaning: A poison made by bacteria.
+  - word: Binary fission
+    meaning: How bacteria multiply. Each one splits into two.
+  - word: Salmonella
+    meaning: Bacteria that cause food poisoning. They are linked with raw poultry, meat and eggs.
+  - word: Pasteurised
+    meaning: Heated enough to kill most harmful bacteria, as milk is.
 misconceptions:
   - id: smell-test
     name: Unsafe food smells bad

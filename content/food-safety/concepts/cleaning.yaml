@@ -11,6 +11,10 @@ glossary:
     meaning: A product that both cleans and disinfects.
   - word: Contact time
     meaning: How long a product must stay on to work.
+  - word: COSHH
+    meaning: Control of Substances Hazardous to Health. The law on using chemicals safely at work.
+  - word: Sterilise
+    meaning: To kill all germs and their spores.
 misconceptions:
   - id: shiny-safe
     name: A shiny surface is safe

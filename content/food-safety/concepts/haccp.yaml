@@ -11,6 +11,8 @@ glossary:
     meaning: The line between safe and unsafe.
   - word: Corrective action
     meaning: What you do when a limit is not met.
+  - word: SFBB
+    meaning: Safer food, better business. A Food Standards Agency pack that helps small businesses to manage food safety.
 misconceptions:
   - id: fill-gap
     name: A full sheet matters more than a true one

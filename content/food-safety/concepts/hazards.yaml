@@ -9,6 +9,8 @@ glossary:
     meaning: A hazard getting into food.
   - word: Microbial
     meaning: To do with tiny living things, such as bacteria, viruses and moulds.
+  - word: The 4 Cs
+    meaning: 'A way to remember good food hygiene: Cleaning, Cooking, Chilling and avoiding Cross-contamination.'
 misconceptions:
   - id: looks-fine
     name: Food that looks fine is safe

@@ -9,6 +9,8 @@ glossary:
     meaning: The defence that a business took all reasonable care.
   - word: Environmental health officer
     meaning: A council officer who inspects food businesses.
+  - word: FSA
+    meaning: The Food Standards Agency. It oversees food safety in England, Wales and Northern Ireland.
 misconceptions:
   - id: only-boss
     name: Only the owner can be punished

@@ -11,6 +11,10 @@ glossary:
     meaning: Using food with the earliest date first.
   - word: Spoilage
     meaning: Food going bad.
+  - word: FIFO
+    meaning: First In, First Out. Use older stock first, and always check the dates.
+  - word: Ambient
+    meaning: At room temperature.
 misconceptions:
   - id: sniff-date
     name: Food past its use-by date is fine if it smells fine

@@ -9,6 +9,8 @@ glossary:
     meaning: A thermometer with a tip that goes into the food.
   - word: Hot holding
     meaning: Keeping cooked food at 63°C or hotter.
+  - word: Calibrate
+    meaning: To check that a thermometer reads correctly, in iced water and in boiling water.
 misconceptions:
   - id: five-or-eight
     name: The aim and the legal limit are the same

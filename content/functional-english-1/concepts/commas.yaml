@@ -10,6 +10,10 @@ glossary:
     meaning: A word or phrase that comes before the main part of a sentence.
   - word: comma splice
     meaning: The mistake of joining two whole sentences with only a comma.
+  - word: fronted adverbial
+    meaning: A school name for an opener that says when, where or how, such as "After lunch".
+  - word: Oxford comma
+    meaning: A comma before the last "and" in a list. In British English, it is optional.
 misconceptions:
   - id: breath-comma
     name: Putting a comma wherever you breathe

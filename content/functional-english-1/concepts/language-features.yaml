@@ -16,6 +16,14 @@ glossary:
     meaning: Words chosen to stir your feelings.
   - word: exaggeration
     meaning: Making something sound bigger or better than it is.
+  - word: simile
+    meaning: A comparison that uses "like" or "as", such as "as cold as ice".
+  - word: metaphor
+    meaning: A comparison that says one thing is another, such as "the office was a zoo".
+  - word: hyperbole
+    meaning: Exaggeration that is not meant as fact, such as "I waited a million years".
+  - word: AFOREST
+    meaning: 'A way to remember persuasive features: Alliteration, Facts, Opinions, Rhetorical questions, Emotive language, Statistics, Threes.'
 misconceptions:
   - id: any-question
     name: Thinking that every question is rhetorical

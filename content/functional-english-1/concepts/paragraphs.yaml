@@ -12,6 +12,10 @@ glossary:
     meaning: A group of sentences about one topic.
   - word: topic sentence
     meaning: The sentence that says what a paragraph is about.
+  - word: TiPToP
+    meaning: 'A way to remember when to start a new paragraph: a new Time, Place, Topic or Person.'
+  - word: clause
+    meaning: A group of words with a subject and a verb.
 misconceptions:
   - id: fragment
     name: Leaving half of a sentence alone

@@ -13,6 +13,12 @@ glossary:
     meaning: Marks around the exact words that someone said.
   - word: apostrophe
     meaning: A small raised mark. It shows missing letters or belonging.
+  - word: semicolon
+    meaning: The mark ; that joins two full sentences which are closely linked.
+  - word: hyphen
+    meaning: A short line that joins words, as in "part-time".
+  - word: ellipsis
+    meaning: Three dots that show a pause or missing words.
 misconceptions:
   - id: marks-ignored
     name: Reading past the marks

@@ -11,6 +11,18 @@ glossary:
     meaning: A word for doing or being, such as drive or is.
   - word: proper noun
     meaning: The name of one person, place or organisation, or of a day or month.
+  - word: pronoun
+    meaning: A word that stands for a noun, such as "she", "it" or "they".
+  - word: preposition
+    meaning: A word that shows place or time, such as "on", "under" or "before".
+  - word: connective, or conjunction
+    meaning: A word that joins ideas, such as "and", "but" or "because".
+  - word: FANBOYS
+    meaning: 'A way to remember seven joining words: For, And, Nor, But, Or, Yet, So.'
+  - word: compound sentence
+    meaning: Two full ideas joined by a word such as "and", "but" or "so".
+  - word: SPaG
+    meaning: Spelling, punctuation and grammar.
 misconceptions:
   - id: comma-join
     name: Joining two sentences with a comma

@@ -17,6 +17,16 @@ glossary:
     meaning: A word that belongs to one job or subject.
   - word: glossary
     meaning: A list of the specialist words in a text, with their meanings.
+  - word: adverb
+    meaning: A word that says how, when or where, such as "quickly".
+  - word: synonym
+    meaning: A word with the same or nearly the same meaning as another, such as "big" and "large".
+  - word: antonym
+    meaning: A word with the opposite meaning to another, such as "hot" and "cold".
+  - word: idiom
+    meaning: A saying whose words do not give its meaning. "Over the moon" means very happy.
+  - word: slang, or colloquial language
+    meaning: Casual words that people use in everyday talk, such as "quid".
 misconceptions:
   - id: usual-meaning
     name: Choosing the meaning that you know best

@@ -12,6 +12,10 @@ glossary:
     meaning: A word that stands for a noun, such as she, it or they.
   - word: topic sentence
     meaning: The sentence that gives a paragraph's point.
+  - word: PEE, or PEEL
+    meaning: 'A way to remember the parts of a paragraph: Point, Evidence, Explain. The L is Link.'
+  - word: discourse marker
+    meaning: A word or phrase that guides the reader, such as "firstly" or "however".
 misconceptions:
   - id: any-marker
     name: Choosing a linking word for its sound

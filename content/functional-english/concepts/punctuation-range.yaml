@@ -14,6 +14,10 @@ glossary:
     meaning: Another name for quotation marks.
   - word: reported speech
     meaning: What someone said, given in your own words.
+  - word: hyphen
+    meaning: A short line that joins words, as in "part-time".
+  - word: ellipsis
+    meaning: Three dots that show a pause or missing words.
 misconceptions:
   - id: half-pair
     name: Opening a pair and not closing it

@@ -14,6 +14,20 @@ glossary:
     meaning: A short story about a real person, used to make a point.
   - word: statistic
     meaning: A fact given as a number.
+  - word: AFOREST, or DAFOREST
+    meaning: 'A way to remember persuasive devices: Alliteration, Facts, Opinions, Rhetorical questions, Emotive language, Statistics, Threes. The D is Direct address.'
+  - word: alliteration
+    meaning: Nearby words that start with the same sound, such as "big, bold and bright".
+  - word: rhetorical question
+    meaning: A question that makes a point, and needs no answer.
+  - word: rule of three
+    meaning: Three words or points in a row, such as "quick, cheap and easy".
+  - word: emotive language
+    meaning: Words that are chosen to stir feelings.
+  - word: hyperbole
+    meaning: Exaggeration that is not meant as fact, such as "I waited a million years".
+  - word: personification
+    meaning: Describing a thing as if it were a person, such as "the wind screamed".
 misconceptions:
   - id: name-only
     name: Naming a device without its effect

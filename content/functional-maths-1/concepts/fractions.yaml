@@ -10,6 +10,7 @@ glossary:
   - { word: equivalent, meaning: 'Equal in value, such as 1/2 and 2/4.' }
   - { word: simplify, meaning: Write an equal fraction with smaller numbers. }
   - { word: mixed number, meaning: 'A whole number with a fraction, such as 2 1/4.' }
+  - { word: improper fraction, meaning: 'A top-heavy fraction, such as 7/4.' }
 
 misconceptions:
   - id: part-to-part

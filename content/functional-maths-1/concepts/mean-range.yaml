@@ -8,6 +8,8 @@ glossary:
   - { word: mean, meaning: The total shared equally between all the values. It is a kind of average. }
   - { word: range, meaning: The highest value take away the lowest. }
   - { word: consistent, meaning: Staying much the same each time. }
+  - { word: median, meaning: 'The middle value, when the values are in order.' }
+  - { word: mode, meaning: The value that appears most often. }
 
 misconceptions:
   - id: total-only

@@ -8,6 +8,8 @@ glossary:
   - { word: ten frame, meaning: A grid with two rows of five spaces. A full frame holds 10. }
   - { word: place value, meaning: What a digit is worth because of its place in the number. }
   - { word: scale, meaning: 'A number line on a tool, such as a jug or a ruler.' }
+  - { word: even number, meaning: 'A whole number that ends in 0, 2, 4, 6 or 8.' }
+  - { word: odd number, meaning: 'A whole number that ends in 1, 3, 5, 7 or 9.' }
 
 misconceptions:
   - id: counted-start

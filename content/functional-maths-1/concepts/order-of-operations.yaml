@@ -10,6 +10,8 @@ glossary:
   - { word: BIDMAS, meaning: 'The order for a sum: brackets, indices, divide and multiply, add and subtract.' }
   - { word: indices, meaning: 'Small raised numbers, such as the 2 in 5².' }
   - { word: formula, meaning: A rule for working something out. The plural is formulae. }
+  - { word: BODMAS, meaning: 'Another name for BIDMAS. The O stands for Orders, which means indices.' }
+  - { word: square root, meaning: The number that gives another when it is multiplied by itself. The square root of 25 is 5. }
 
 misconceptions:
   - id: doubled

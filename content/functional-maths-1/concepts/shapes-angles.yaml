@@ -11,6 +11,10 @@ glossary:
   - { word: reflex, meaning: Between 180° and 360°. }
   - { word: parallel, meaning: 'Always the same distance apart, like railway lines.' }
   - { word: line of symmetry, meaning: A fold line that makes two halves match exactly. }
+  - { word: equilateral, meaning: A triangle with three equal sides. }
+  - { word: isosceles, meaning: A triangle with two equal sides. }
+  - { word: scalene, meaning: A triangle with no equal sides. }
+  - { word: quadrilateral, meaning: A flat shape with four straight sides. }
 
 misconceptions:
   - id: wrong-scale

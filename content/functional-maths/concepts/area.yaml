@@ -13,6 +13,9 @@ glossary:
   - { word: circumference, meaning: The distance round a circle. }
   - { word: composite shape, meaning: A shape that is made from simpler shapes. }
   - { word: trapezium, meaning: A four-sided shape with one pair of parallel sides. }
+  - { word: area, meaning: The amount of flat space inside a shape. It is measured in square units. }
+  - { word: perimeter, meaning: The distance all the way round a shape. }
+  - { word: pi, meaning: 'The number π, about 3.14. It is any circle''s circumference divided by its diameter.' }
 
 misconceptions:
   - id: not-halved

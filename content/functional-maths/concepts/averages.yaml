@@ -12,6 +12,8 @@ glossary:
   - { word: mode, meaning: The most common value. }
   - { word: frequency, meaning: How many times a value happens. }
   - { word: midpoint, meaning: The number halfway between the ends of a group. }
+  - { word: mean, meaning: 'The total of the values, divided by how many there are.' }
+  - { word: range, meaning: The highest value take away the lowest. }
 
 misconceptions:
   - id: unordered

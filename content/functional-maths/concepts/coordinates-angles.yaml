@@ -13,6 +13,12 @@ glossary:
   - { word: isosceles, meaning: Having two equal sides and two equal angles. }
   - { word: equilateral, meaning: Having three equal sides. Each angle is 60°. }
   - { word: regular, meaning: Having equal sides and equal angles. }
+  - { word: acute, meaning: An angle that is less than 90°. }
+  - { word: obtuse, meaning: An angle between 90° and 180°. }
+  - { word: parallel, meaning: 'Always the same distance apart, like railway lines.' }
+  - { word: perpendicular, meaning: Meeting at a right angle. }
+  - { word: quadrilateral, meaning: A flat shape with four straight sides. }
+  - { word: polygon, meaning: A flat shape whose sides are all straight. }
 
 misconceptions:
   - id: swapped-axes

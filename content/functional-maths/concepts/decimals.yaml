@@ -11,6 +11,7 @@ glossary:
   - { word: decimal place, meaning: A position after the decimal point. }
   - { word: thousandth, meaning: 'One of 1,000 equal parts. It is the third decimal place.' }
   - { word: tolerance, meaning: How far a measurement may be from its target. }
+  - { word: recurring decimal, meaning: A decimal whose digits repeat for ever. One third is 0.333 and so on. }
 
 misconceptions:
   - id: longer-is-larger

@@ -11,6 +11,12 @@ glossary:
   - { word: estimate, meaning: A rough answer from easier numbers. }
   - { word: inverse, meaning: The opposite operation. Multiplying is the inverse of dividing. }
   - { word: remainder, meaning: What is left over after dividing. }
+  - { word: prime number, meaning: 'A whole number with exactly two factors: 1 and itself. The first few are 2, 3, 5, 7 and 11.' }
+  - { word: factor, meaning: 'A whole number that divides into another exactly. The factors of 6 are 1, 2, 3 and 6.' }
+  - { word: multiple, meaning: 'A number in another number''s times table. The multiples of 4 include 4, 8 and 12.' }
+  - { word: product, meaning: The result of multiplying. }
+  - { word: 'short division, or bus stop method', meaning: 'Divide each digit from the left, and carry any remainder to the next digit.' }
+  - { word: long division, meaning: 'Division with each step written down: divide, multiply, subtract, then bring down the next digit.' }
 
 misconceptions:
   - id: missed-part

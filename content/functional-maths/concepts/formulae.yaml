@@ -12,6 +12,8 @@ glossary:
   - { word: index, meaning: A small raised number that shows a power. The plural is indices. }
   - { word: cubed, meaning: 'Multiplied by itself, and by itself again. 2³ is 2 × 2 × 2.' }
   - { word: expression, meaning: 'A sum that may have letters in it, such as 3h + 5.' }
+  - { word: 'BIDMAS, or BODMAS', meaning: 'A way to remember the order of a sum. Brackets come first, then Indices (or Orders). Next, Divide and Multiply from left to right. Last, Add and Subtract from left to right.' }
+  - { word: square root, meaning: The number that gives another when it is multiplied by itself. The square root of 25 is 5. }
 
 misconceptions:
   - id: left-to-right

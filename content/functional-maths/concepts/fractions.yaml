@@ -13,6 +13,8 @@ glossary:
   - { word: common denominator, meaning: A bottom number that two fractions can share. }
   - { word: improper fraction, meaning: 'A fraction whose top is larger than its bottom, such as 7/4.' }
   - { word: simplest form, meaning: A fraction whose top and bottom cannot both be divided any further. }
+  - { word: numerator, meaning: The top number of a fraction. It counts the parts. }
+  - { word: mixed number, meaning: 'A whole number with a fraction, such as two and a half.' }
 
 misconceptions:
   - id: add-bottoms

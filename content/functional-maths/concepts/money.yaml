@@ -14,6 +14,9 @@ glossary:
   - { word: allowance, meaning: The part of an income that is not taxed. }
   - { word: standing charge, meaning: 'A fixed cost for each day, however little you use.' }
   - { word: compound interest, meaning: Interest that is also paid on earlier interest. }
+  - { word: VAT, meaning: Value Added Tax. It is added to the price of most things. The standard rate is 20%. }
+  - { word: APR, meaning: 'Annual percentage rate. The cost of borrowing for a year, with interest and standard fees.' }
+  - { word: simple interest, meaning: 'Interest that is worked out on the starting amount only, so it is the same each year.' }
 
 misconceptions:
   - id: mixed-periods

@@ -12,6 +12,8 @@ glossary:
   - { word: loss, meaning: Money lost when costs are more than income. It is a negative profit. }
   - { word: million, meaning: 'A thousand thousands. It is written 1,000,000.' }
   - { word: billion, meaning: 'A thousand millions. It is written 1,000,000,000.' }
+  - { word: integer, meaning: 'A whole number. It can be positive, negative or zero.' }
+  - { word: place value, meaning: What a digit is worth because of its position. The 3 in 350 is worth 300. }
 
 misconceptions:
   - id: bigger-digit

@@ -14,6 +14,10 @@ glossary:
     meaning: Told by someone in the story, who says "I".
   - word: third person
     meaning: Told from outside, with "he", "she" or "they".
+  - word: protagonist
+    meaning: The main character.
+  - word: omniscient narrator
+    meaning: A narrator who knows what every character thinks.
 misconceptions:
   - id: face-value
     name: Believing everything a character says

@@ -16,6 +16,12 @@ glossary:
     meaning: The same sound at the start of nearby words.
   - word: onomatopoeia
     meaning: A word that sounds like its meaning, such as "hiss". Say on-oh-mat-oh-PEE-uh.
+  - word: pathetic fallacy
+    meaning: Weather or nature that is given human feelings, often to match a mood, such as "an angry sky".
+  - word: sibilance
+    meaning: A repeated "s" or "sh" sound, as in "the sea sighed softly".
+  - word: assonance
+    meaning: A repeated vowel sound, as in "slow road home".
 misconceptions:
   - id: literal
     name: Taking an image as a fact

@@ -12,6 +12,10 @@ glossary:
     meaning: The subject that a question tells you to write about.
   - word: analyse
     meaning: Look closely at a part, and explain how it works.
+  - word: PEE, or PEEL
+    meaning: 'A way to remember the parts of an answer: Point, Evidence, Explain. The L is Link.'
+  - word: PETAL
+    meaning: 'A way to remember the parts of an answer: Point, Evidence, Technique, Analysis, Link.'
 misconceptions:
   - id: spotting
     name: Listing methods

@@ -14,6 +14,14 @@ glossary:
     meaning: An aside between brackets, dashes or commas. Say puh-REN-thuh-sis.
   - word: extended metaphor
     meaning: One comparison that is carried on over several sentences.
+  - word: AFOREST, or DAFOREST
+    meaning: 'A way to remember persuasive devices: Alliteration, Facts, Opinions, Rhetorical questions, Emotive language, Statistics, Threes. The D is Direct address.'
+  - word: rule of three
+    meaning: Three words or points in a row, such as "quick, cheap and easy".
+  - word: emotive language
+    meaning: Words that are chosen to stir feelings.
+  - word: anaphora
+    meaning: Starting several sentences or clauses with the same words.
 misconceptions:
   - id: checklist
     name: Using every device at once

@@ -20,6 +20,12 @@ glossary:
     meaning: The most intense moment.
   - word: circular ending
     meaning: An ending that returns to something from the opening.
+  - word: cliffhanger
+    meaning: An ending that stops at a tense moment.
+  - word: in medias res
+    meaning: Starting a story in the middle of the action.
+  - word: chronological
+    meaning: In the order in which things happened.
 misconceptions:
   - id: retell
     name: Retelling the story

@@ -12,6 +12,10 @@ glossary:
     meaning: A big idea that a text explores, such as loss or courage.
   - word: symbol
     meaning: An object that stands for a bigger idea.
+  - word: motif
+    meaning: An image or idea that keeps coming back in a text.
+  - word: genre
+    meaning: A kind of writing, such as crime, horror or romance.
 misconceptions:
   - id: detail
     name: Taking a detail for the main point

@@ -20,6 +20,10 @@ glossary:
     meaning: A group of words from one subject, such as war or illness.
   - word: contrast
     meaning: A sharp difference between two things that are put together.
+  - word: juxtaposition
+    meaning: Putting two different things side by side, to show the contrast.
+  - word: oxymoron
+    meaning: Two words together that seem to be opposites, such as "deafening silence".
 misconceptions:
   - id: define
     name: Giving only the dictionary meaning

@@ -7,6 +7,7 @@ builds: [ advanced-maths ]
 glossary:
   - { word: quadratic expression, meaning: 'An expression whose highest power is a square, such as x² + 5x + 6.' }
   - { word: binomial, meaning: 'An expression with two terms, such as x + 3.' }
+  - { word: FOIL, meaning: 'A way to remember the four products. Multiply the First terms, the Outer terms, the Inner terms and the Last terms.' }
 
 misconceptions:
   - id: no-middle

@@ -9,6 +9,7 @@ glossary:
   - { word: denominator, meaning: The bottom number of a fraction. }
   - { word: reciprocal, meaning: '1 divided by a number. For a fraction, swap the top and the bottom.' }
   - { word: improper fraction, meaning: A fraction whose top is at least as large as its bottom. }
+  - { word: 'KFC, or keep flip change', meaning: 'A way to remember how to divide fractions. Keep the first, Flip the second, and Change ÷ to ×.' }
 
 misconceptions:
   - id: added

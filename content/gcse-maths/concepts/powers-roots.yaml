@@ -9,6 +9,7 @@ glossary:
   - { word: index, meaning: The small raised number in a power. The plural is indices. }
   - { word: square root, meaning: The number that multiplies by itself to give your number. }
   - { word: cube root, meaning: The number that gives your number when three of it are multiplied. }
+  - { word: square number, meaning: 'A whole number multiplied by itself, such as 1, 4, 9 or 16.' }
 
 misconceptions:
   - id: times-index

@@ -8,6 +8,7 @@ glossary:
   - { word: quadratic equation, meaning: An equation whose highest power is a square. }
   - { word: difference of two squares, meaning: 'One square minus another, such as x² − 9.' }
   - { word: root, meaning: A solution of an equation. }
+  - { word: quadratic formula, meaning: 'A formula that solves any quadratic equation. It is for the Higher tier. At Foundation, you factorise or use a graph.' }
 
 misconceptions:
   - id: sum-product

@@ -9,6 +9,7 @@ glossary:
   - { word: arithmetic sequence, meaning: A sequence that adds or subtracts the same amount each time. }
   - { word: geometric sequence, meaning: A sequence that multiplies by the same amount each time. }
   - { word: nth term, meaning: 'A rule that gives any term from its position, n.' }
+  - { word: triangular numbers, meaning: 'The sequence 1, 3, 6, 10, 15. Each gap is one more than the last.' }
 
 misconceptions:
   - id: n-plus

@@ -11,6 +11,9 @@ glossary:
   - { word: trend, meaning: The general direction over time. }
   - { word: extrapolate, meaning: Predict outside the range of the data. }
   - { word: interpolate, meaning: Predict inside the range of the data. }
+  - { word: stem and leaf, meaning: 'A table that splits each value in two. For 47, the stem is 4 and the leaf is 7.' }
+  - { word: histogram, meaning: 'A chart for grouped data, in which the area of each bar shows the frequency.' }
+  - { word: frequency polygon, meaning: 'A graph that plots each group''s frequency at its midpoint, and joins the points.' }
 
 misconceptions:
   - id: ignored-key

@@ -10,6 +10,8 @@ glossary:
   - { word: sine, meaning: Opposite divided by hypotenuse. Its short name is sin. }
   - { word: cosine, meaning: Adjacent divided by hypotenuse. Its short name is cos. }
   - { word: tangent, meaning: Opposite divided by adjacent. Its short name is tan. }
+  - { word: SOHCAHTOA, meaning: A way to remember the three ratios. Sin is Opposite ÷ Hypotenuse. Cos is Adjacent ÷ Hypotenuse. Tan is Opposite ÷ Adjacent. }
+  - { word: trigonometry, meaning: The maths that links the sides and angles of a triangle. }
 
 misconceptions:
   - id: wrong-ratio

@@ -14,6 +14,8 @@ glossary:
     meaning: Someone who can tell an employer about your work or character.
   - word: Action word
     meaning: A word for what you did, such as served, planned or repaired.
+  - word: ATS
+    meaning: Applicant tracking system. Software that sorts applications, often by key words.
 misconceptions:
   - id: tell-all
     name: A CV must tell everything about me

@@ -21,6 +21,12 @@ glossary:
     meaning: Your introduction to a new workplace.
   - word: Probation
     meaning: A trial period at the start of a job.
+  - word: P60
+    meaning: A form from your employer that shows your pay and tax for the tax year.
+  - word: PAYE
+    meaning: Pay As You Earn. Your employer takes tax and National Insurance from your pay.
+  - word: Notice period
+    meaning: How long you or your employer must wait, after giving notice, before the job ends.
 misconceptions:
   - id: offer-final
     name: Any offer means that the job is certain

@@ -13,6 +13,8 @@ glossary:
     meaning: A real example that shows that something is true.
   - word: Job goal
     meaning: The kind of work that you are aiming for.
+  - word: Soft skills
+    meaning: Skills in how you work with others and manage yourself, such as teamwork.
 misconceptions:
   - id: only-paid
     name: Only paid work counts

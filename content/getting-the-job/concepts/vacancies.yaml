@@ -19,6 +19,12 @@ glossary:
     meaning: A contract that does not promise any hours of work.
   - word: Scam
     meaning: A trick to steal money or personal details.
+  - word: OTE
+    meaning: On-target earnings. Pay that includes a bonus or commission, so it is not guaranteed.
+  - word: FTE
+    meaning: Full-time equivalent. A job of 0.5 FTE has half of the full-time hours.
+  - word: Per annum
+    meaning: For each year.
 misconceptions:
   - id: need-everything
     name: I must match the whole advert

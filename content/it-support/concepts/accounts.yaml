@@ -16,6 +16,8 @@ glossary:
     meaning: Tricking a person into giving access.
   - word: Encryption
     meaning: Scrambling data, so that it can be read only with a key.
+  - word: Active Directory
+    meaning: Microsoft's system for managing an organisation's users, computers and permissions.
 misconceptions:
   - id: admin-fix
     name: Admin rights are a quick fix

@@ -18,6 +18,12 @@ glossary:
     meaning: The service that turns names into IP addresses.
   - word: Ping
     meaning: A test that asks another device to reply.
+  - word: TCP
+    meaning: Transmission Control Protocol. It checks that data arrives whole and in order.
+  - word: NAT
+    meaning: Network address translation. It lets many devices share one public IP address.
+  - word: APIPA
+    meaning: An address starting 169.254, which a device gives itself when DHCP does not answer.
 misconceptions:
   - id: dns-dhcp
     name: Mixing up DNS and DHCP

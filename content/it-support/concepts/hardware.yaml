@@ -18,6 +18,16 @@ glossary:
     meaning: Software that lets the operating system use a device.
   - word: Static
     meaning: A small electric charge that can damage parts.
+  - word: BIOS, or UEFI
+    meaning: The firmware that starts a computer and loads its operating system.
+  - word: Firmware
+    meaning: Software that is built into a device, and controls its hardware.
+  - word: GPU
+    meaning: Graphics processing unit. It draws what is on the screen.
+  - word: HDD
+    meaning: Hard disk drive. It stores files on spinning discs, and is slower than an SSD.
+  - word: PSU
+    meaning: Power supply unit. It turns mains power into the low voltages that the parts use.
 misconceptions:
   - id: ram-storage
     name: Memory and storage are the same

@@ -20,6 +20,18 @@ glossary:
     meaning: A computer that provides something to other computers.
   - word: SSID
     meaning: The name of a Wi-Fi network.
+  - word: MAC address
+    meaning: The hardware address of a network adapter.
+  - word: Bandwidth
+    meaning: How much data a connection can carry each second.
+  - word: Latency
+    meaning: The delay before data arrives.
+  - word: Modem
+    meaning: The device that links a network to the provider's line.
+  - word: ISP
+    meaning: Internet service provider. The company that supplies the internet connection.
+  - word: OSI model
+    meaning: 'Seven layers that describe a network: physical, data link, network, transport, session, presentation and application.'
 misconceptions:
   - id: wifi-internet
     name: Wi-Fi and the internet are the same

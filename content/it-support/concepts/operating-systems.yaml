@@ -16,6 +16,10 @@ glossary:
     meaning: A list of events, each with its time.
   - word: Safe mode
     meaning: A way to start with only the basic drivers and services.
+  - word: BSOD, or blue screen
+    meaning: The Windows stop screen, after an error that the system cannot recover from. Note its stop code.
+  - word: Cache
+    meaning: A store of recently used data, kept so that it loads faster next time.
 misconceptions:
   - id: any-download
     name: Any download will do

@@ -17,6 +17,8 @@ glossary:
     meaning: Service level agreement. The agreed times for responding to and fixing problems.
   - word: Escalate
     meaning: To pass a ticket to someone with more skill or authority.
+  - word: ITIL
+    meaning: A widely used set of good practices for managing IT services.
 misconceptions:
   - id: no-ticket
     name: A quick fix needs no ticket

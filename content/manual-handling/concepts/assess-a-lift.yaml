@@ -14,6 +14,10 @@ glossary:
     meaning: The place where you work, including its floor, space, light and weather.
   - word: Guide weight
     meaning: A figure from the Health and Safety Executive. Above it, a lift needs a closer look.
+  - word: LITE, or TILEO
+    meaning: 'Other forms of TILE: Load, Individual, Task, Environment. The O is Other factors.'
+  - word: Centre of gravity
+    meaning: The point at which a load balances.
 misconceptions:
   - id: weight-only
     name: Weight is the only thing to check

@@ -15,6 +15,12 @@ glossary:
     meaning: Pain or damage in the muscles, joints or back. It is often shortened to MSD.
   - word: Cumulative
     meaning: Building up a little at a time.
+  - word: RSI
+    meaning: Repetitive strain injury. Pain that comes from repeating a movement.
+  - word: Hernia
+    meaning: A bulge where part of the inside of the body pushes through weak muscle.
+  - word: Sciatica
+    meaning: Pain down the leg, from a pressed nerve in the lower back.
 misconceptions:
   - id: only-lifting
     name: Manual handling means only lifting

@@ -9,6 +9,8 @@ glossary:
     meaning: Bend forwards from the back, with straight legs.
   - word: Team lift
     meaning: Two or more people moving one load together.
+  - word: Kinetic lifting
+    meaning: Lifting with a stable base, the load close and the power from your legs.
 misconceptions:
   - id: twist
     name: Turning at the waist is fine

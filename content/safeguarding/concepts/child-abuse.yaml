@@ -13,6 +13,8 @@ glossary:
     meaning: Violent, threatening or controlling behaviour within a family or a past or present relationship. Both people are 16 or over.
   - word: Early help
     meaning: Support for a family before problems become serious. Some councils call it family help.
+  - word: ACEs
+    meaning: Adverse childhood experiences. Harmful events in childhood, such as abuse, that can affect later life.
 misconceptions:
   - id: strangers
     name: Abusers are usually strangers

@@ -11,6 +11,8 @@ glossary:
     meaning: A question that suggests an answer, such as “Did Dad do it?”
   - word: Body map
     meaning: An outline of a body, on which you mark an injury that you have seen.
+  - word: TED
+    meaning: 'A way to remember open prompts: Tell me, Explain, Describe.'
 misconceptions:
   - id: promise
     name: Promise secrecy so that they will talk

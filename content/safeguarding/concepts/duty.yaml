@@ -13,6 +13,12 @@ glossary:
     meaning: The person at work who receives concerns. Schools and nurseries say designated safeguarding lead, or DSL.
   - word: Mental capacity
     meaning: Being able to make a particular decision when it needs to be made.
+  - word: DSL
+    meaning: Designated safeguarding lead. The person at work whom you tell about a concern.
+  - word: KCSIE
+    meaning: Keeping children safe in education. The statutory guidance for schools and colleges in England.
+  - word: Child protection
+    meaning: The part of safeguarding that protects a child who is suffering, or is likely to suffer, significant harm.
 misconceptions:
   - id: not-my-job
     name: Safeguarding is for social workers

@@ -11,6 +11,10 @@ glossary:
     meaning: Sharing information only with people who need it to keep someone safe.
   - word: Escalate
     meaning: To take a concern to someone more senior, or outside your workplace.
+  - word: MASH
+    meaning: Multi-agency safeguarding hub. A local team, including social care and the police, that receives concerns.
+  - word: The 5 Rs
+    meaning: 'A way to remember what to do: Recognise, Respond, Report, Record, Refer.'
 misconceptions:
   - id: wait-lead
     name: Wait until the lead is back

@@ -16,6 +16,8 @@ glossary:
     meaning: Insulation that is wrapped round pipes and boilers.
   - word: Friable
     meaning: Easy to crumble.
+  - word: ACM
+    meaning: Asbestos-containing material.
 misconceptions:
   - id: can-tell
     name: You can tell asbestos by looking

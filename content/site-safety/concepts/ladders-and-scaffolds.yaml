@@ -14,6 +14,10 @@ glossary:
     meaning: Mobile elevating work platform, such as a scissor lift or cherry picker.
   - word: Scaffold tag
     meaning: A label at the way onto a scaffold. It shows whether it has been inspected and may be used.
+  - word: PASMA
+    meaning: The trade body whose training covers mobile towers.
+  - word: IPAF
+    meaning: The trade body whose training covers powered platforms.
 misconceptions:
   - id: just-reach
     name: Leaning out saves moving the ladder

@@ -14,6 +14,8 @@ glossary:
     meaning: Swing round. The top of a digger or crane slews.
   - word: Exclusion zone
     meaning: An area that people must stay out of.
+  - word: Banksman
+    meaning: A trained person who guides vehicles or lifts with signals.
 misconceptions:
   - id: seen
     name: Hi-vis means that the operator has seen me

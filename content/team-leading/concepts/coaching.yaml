@@ -18,6 +18,10 @@ glossary:
     meaning: A table of who can do each task.
   - word: Shadowing
     meaning: Learning by watching a skilled colleague at work.
+  - word: CPD
+    meaning: Continuing professional development. The learning that you do throughout your working life.
+  - word: PDP
+    meaning: Personal development plan. What a person will learn, how and by when.
 misconceptions:
   - id: coach-everything
     name: Coaching suits every need

@@ -14,6 +14,8 @@ glossary:
     meaning: The leader leaves the decision to the team.
   - word: Situational leadership
     meaning: Changing how much you direct and support, to suit the person and the task.
+  - word: Transformational leadership
+    meaning: Leading by inspiring people with a shared aim, and helping them to grow.
 misconceptions:
   - id: one-best-style
     name: One style is always best

@@ -15,6 +15,8 @@ glossary:
     meaning: Show why a change is needed.
   - word: Refreeze
     meaning: Make the new way normal.
+  - word: Kotter
+    meaning: A model of eight steps for leading change. It starts with showing why the change is urgent.
 misconceptions:
   - id: just-a-phase
     name: Objections are only a stage that will pass

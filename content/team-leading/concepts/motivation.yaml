@@ -16,6 +16,8 @@ glossary:
     meaning: Feeling able to do the work.
   - word: Relatedness
     meaning: Feeling that you belong.
+  - word: McGregor, or Theory X and Theory Y
+    meaning: Two views that a manager may hold. X says that people avoid work. Y says that they want to do it well.
 misconceptions:
   - id: praise-fixes-all
     name: Praise makes up for bad conditions

@@ -17,6 +17,10 @@ glossary:
     meaning: Whether a person can do the work.
   - word: Conduct
     meaning: How a person chooses to behave.
+  - word: Appraisal
+    meaning: A planned review of a person's work and development.
+  - word: PIP
+    meaning: Performance improvement plan. It sets out what must improve, the support and the date.
 misconceptions:
   - id: gap-is-laziness
     name: Poor results mean poor effort

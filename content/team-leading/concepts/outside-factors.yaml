@@ -13,6 +13,8 @@ glossary:
     meaning: Adding no more greenhouse gas to the air than is taken out.
   - word: Emissions
     meaning: Gases released into the air.
+  - word: SWOT
+    meaning: 'A way to review a team or plan: Strengths, Weaknesses, Opportunities, Threats.'
 misconceptions:
   - id: cannot-plan
     name: If I cannot control it, I cannot plan for it

@@ -17,6 +17,10 @@ glossary:
     meaning: The tests that you use to compare options.
   - word: Continuous improvement
     meaning: Making small, tested changes again and again.
+  - word: PDCA
+    meaning: 'A cycle for improvement: Plan, Do, Check, Act.'
+  - word: Kaizen
+    meaning: Improving work through many small changes.
 misconceptions:
   - id: human-error
     name: '"Human error" is a root cause'

@@ -16,6 +16,12 @@ glossary:
     meaning: Letting the latest event hide the longer record.
   - word: Reflect
     meaning: Think about what happened, and why.
+  - word: Emotional intelligence
+    meaning: Noticing and managing your own feelings, and understanding other people's.
+  - word: Gibbs
+    meaning: 'A cycle for reflection: description, feelings, evaluation, analysis, conclusion and action plan.'
+  - word: Johari window
+    meaning: A grid of what you know about yourself, and what others know about you.
 misconceptions:
   - id: knowing-cures
     name: Knowing about bias removes it

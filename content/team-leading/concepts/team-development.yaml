@@ -16,6 +16,8 @@ glossary:
     meaning: A time when the team solves problems together.
   - word: Psychological safety
     meaning: A shared belief that you can speak up without being humiliated.
+  - word: Belbin
+    meaning: A model of nine roles that people tend to take in a team.
 misconceptions:
   - id: fixed-stages
     name: Teams only move forward through the stages

@@ -11,6 +11,14 @@ glossary:
     meaning: Small movements of the hands and fingers.
   - word: Health visitor
     meaning: A nurse who supports the health and development of children under 5.
+  - word: PIES
+    meaning: 'A way to remember areas of development: Physical, Intellectual, Emotional, Social.'
+  - word: Holistic development
+    meaning: The idea that every area of a child's development affects the others.
+  - word: Piaget
+    meaning: A psychologist who said that children's thinking grows in stages, as they explore.
+  - word: Object permanence
+    meaning: Knowing that a thing still exists when it is out of sight.
 misconceptions:
   - id: same-age
     name: All children reach a skill at the same age

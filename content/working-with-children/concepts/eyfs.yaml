@@ -13,6 +13,10 @@ glossary:
     meaning: The three areas of learning that all the others depend on.
   - word: Supervision
     meaning: A regular private meeting with your manager about your work and any concerns.
+  - word: Ofsted
+    meaning: The body that registers and inspects childcare in England.
+  - word: PSED
+    meaning: Personal, social and emotional development. It is one of the three prime areas.
 misconceptions:
   - id: just-advice
     name: The EYFS is only advice

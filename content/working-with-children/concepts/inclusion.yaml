@@ -16,6 +16,10 @@ glossary:
     meaning: A change that removes a barrier for a disabled person.
   - word: EHC plan
     meaning: Education, health and care plan. A legal plan for a child who needs more support than a setting can usually give.
+  - word: EAL
+    meaning: English as an additional language.
+  - word: British values
+    meaning: Democracy, the rule of law, individual liberty, and mutual respect and tolerance.
 misconceptions:
   - id: all-same
     name: Fair means treating everyone the same

@@ -11,6 +11,8 @@ glossary:
     meaning: A change, such as starting nursery, moving room or having a new baby at home.
   - word: Partnership
     meaning: Working with parents as equals.
+  - word: Bowlby
+    meaning: The psychiatrist who developed attachment theory.
 misconceptions:
   - id: spoils
     name: Comfort makes a child clingy

@@ -12,6 +12,14 @@ glossary:
     meaning: Able to be used in many ways, with no single right result.
   - word: Scaffolding
     meaning: Giving just enough help for a child to manage the next step.
+  - word: Schema
+    meaning: A pattern that a child repeats in play, such as carrying, wrapping or spinning things.
+  - word: Parallel play
+    meaning: Playing beside another child, but not with them.
+  - word: Heuristic play
+    meaning: Exploring everyday objects freely, to find out what they do.
+  - word: Vygotsky
+    meaning: A psychologist who said that children learn most with help from someone who knows a little more.
 misconceptions:
   - id: just-play
     name: Play is a break from learning

@@ -12,6 +12,8 @@ glossary:
     meaning: The language that a child's family speaks.
   - word: Mark making
     meaning: Scribbles, lines and shapes that lead to writing.
+  - word: Phonics
+    meaning: Learning to read by linking letters with sounds.
 misconceptions:
   - id: correct-them
     name: Make the child say it properly

@@ -19,6 +19,8 @@ glossary:
     meaning: An inspector's order to put something right by a set date.
   - word: Prohibition notice
     meaning: An inspector's order to stop a dangerous activity.
+  - word: HASAWA, or HSWA
+    meaning: Short names for the Health and Safety at Work Act 1974.
 misconceptions:
   - id: only-employer
     name: Safety is only the employer's job

@@ -17,6 +17,8 @@ glossary:
     meaning: Hair, clothes or jewellery being wound into a machine.
   - word: PUWER
     meaning: The Provision and Use of Work Equipment Regulations 1998.
+  - word: Lock out
+    meaning: To lock a machine's power off, so that nobody can start it during work on it.
 misconceptions:
   - id: label-safe
     name: A test label proves that it is safe

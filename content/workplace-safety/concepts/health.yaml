@@ -11,6 +11,8 @@ glossary:
     meaning: The harmful reaction that people have to too much pressure.
   - word: Lone worker
     meaning: Someone who works with no colleague or supervisor nearby.
+  - word: VDU
+    meaning: Visual display unit. An older name for a screen.
 misconceptions:
   - id: put-up
     name: Aches and stress are just part of the job

@@ -15,6 +15,10 @@ glossary:
     meaning: The order in which to try controls, from strongest to weakest.
   - word: PPE
     meaning: Personal protective equipment, such as gloves or a hard hat.
+  - word: ERIC, or ERICPD
+    meaning: 'A way to remember controls, strongest first: Eliminate, Reduce, Isolate, Control, PPE, Discipline.'
+  - word: ALARP
+    meaning: As low as reasonably practicable.
 misconceptions:
   - id: hazard-is-risk
     name: Hazard and risk mean the same
