@@ -14,6 +14,8 @@ glossary:
     meaning: A line under a headline that sums up an article. It is also called a strapline.
   - word: template
     meaning: A ready-made layout, such as a form, that you fill in.
+  - word: sign-off
+    meaning: The words that end a letter. Use "Yours sincerely" if you greeted a name, and "Yours faithfully" after "Dear Sir or Madam".
 misconceptions:
   - id: mixed-format
     name: Borrowing parts from another format

@@ -9,7 +9,7 @@ glossary:
   - { word: divide, meaning: 'Share equally, or find how many equal groups fit. Its sign is ÷.' }
   - { word: remainder, meaning: What is left over after dividing. }
   - { word: double, meaning: Two lots of a number. }
-  - { word: prime number, meaning: 'A whole number with exactly two factors: 1 and itself. The first few are 2, 3, 5, 7 and 11.' }
+  - { word: prime, meaning: 'A whole number with exactly two factors: 1 and itself. The first few are 2, 3, 5, 7 and 11.' }
   - { word: factor, meaning: 'A whole number that divides into another exactly. The factors of 6 are 1, 2, 3 and 6.' }
   - { word: multiple, meaning: 'A number in another number''s times table. The multiples of 4 include 4, 8 and 12.' }
   - { word: product, meaning: The result of multiplying. }

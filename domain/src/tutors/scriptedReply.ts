@@ -1,21 +1,25 @@
-import { shortened } from '../core/wording';
+import { bulleted, shortened } from '../core/wording';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
 import { confides } from './aboutLesson';
+import { pointsOf } from './methods/material';
 import type { Situation } from './moment';
 import { paragraphs, saying, type Move } from './move';
 import type { CourseNotes } from './notes/courseNotes';
 import { notesOnLessons } from './notes/takeNotes';
 import { indexOf } from './notes/notesIndex';
+import type { Feeling } from './reading/cues';
 import { readMessage, type Reading } from './reading/readMessage';
 import { chooseReplies, whatICanDo } from './replies/chooseReplies';
 import { ENCOURAGEMENT, HEARD, WHERE_HELP_IS } from './replies/fixedWords';
-import { findingsOn, offeringNearest } from './replies/fromNotes';
+import { findingsOn, offeringNearest, type Findings } from './replies/fromNotes';
 import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
 import { buttonsOf, isSafe } from './replies/offers';
-import { isPersonal } from './safeguarding/needsSupport';
+import { isPersonal, namesOwnPeople } from './safeguarding/needsSupport';
 
 const WHEN_READY = 'If you want to go on with the lesson, say “help me”. We will take one small step.';
 const CANNOT_HELP = 'I am sorry, I cannot find that in this course, and I do not want to guess.';
+const NOT_SURE = 'I am not sure what you mean, and I do not want to guess.';
+const STUDY_WORRIES: Feeling[] = ['speaking', 'interview', 'breaking', 'freezing', 'blankPage', 'leftBehind', 'atWork'];
 /** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
 const OWN_WORDS = 3;
 
@@ -47,6 +51,19 @@ function answering({ hear, solution }: Move, message: string, reading: Reading):
   return isGuess || isStatement ? hear?.(message) : null;
 }
 
+/** A question in the course's own words is probably about this lesson, so it gets the key points and the likeliest topics. */
+function withNoAnswer({ isTelling }: Reading, findings: Findings, situation: Situation): Move {
+  const { lesson } = situation;
+  const offer = (...words: string[]) => offeringNearest(saying(...words, WHERE_HELP_IS), findings, situation);
+  const plain = offer(isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation));
+  if (isTelling || !lesson || !plain.choices) return plain;
+  return offer(
+    `${NOT_SURE} These are the key points of **${lesson.title}**.`,
+    bulleted(pointsOf(lesson)),
+    'Choose a topic below, or ask again in other words.',
+  );
+}
+
 function possibleReplies(given: Situation): Move[] {
   const message = given.messages.at(-1)?.text.trim() ?? '';
   const { pending } = given;
@@ -62,7 +79,11 @@ function possibleReplies(given: Situation): Move[] {
   const isAboutStudy =
     reading.isQuestion ||
     reading.has('exam', 'failing', 'tired', 'forgetting') ||
-    (reading.cues.length > 0 && reading.subject.length === 0);
+    (reading.cues.length > 0 &&
+      !namesOwnPeople(message) &&
+      (reading.subject.length === 0 ||
+        reading.has(...STUDY_WORRIES) ||
+        findingsOn(index, reading, situation).found?.isTitled));
   if (isPrivate && !isAboutStudy) return [saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
 
   const heard = pending && !isPrivate && answering(pending, message, reading);
@@ -73,15 +94,9 @@ function possibleReplies(given: Situation): Move[] {
       return smallerStep(situation).map(({ says }) =>
         saying(CANNOT_HELP, `I can help with your question. ${says}`, WHERE_HELP_IS),
       );
-    return [
-      offeringNearest(
-        saying(reading.isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation), WHERE_HELP_IS),
-        findingsOn(index, reading, situation),
-        situation,
-      ),
-    ];
+    return [withNoAnswer(reading, findingsOn(index, reading, situation), situation)];
   }
-  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp')) return replies;
+  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp', ...STUDY_WORRIES)) return replies;
   const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
   return replies.map((reply) => ({ ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) }));
 }

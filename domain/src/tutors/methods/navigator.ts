@@ -32,7 +32,7 @@ export const navigator: Method = {
     return `Our route through **${title}** has ${route}. We will take one step at a time.`;
   },
   under: { explanation: signpost, diagram: signpost, example: signpost, task: signpost, recap: signpost },
-  button: 'Show me the route',
+  button: 'Take me through it',
   exercises: ({ lesson }) =>
     blocksOf(lesson, 'explanation').map(({ heading, plain }) =>
       after(`The route through **${heading}** has ${countOf(plain.length, 'step')}.`, stepThrough(plain)),

@@ -4,10 +4,11 @@ import { stemOf } from '../../core/stems';
 import type { Lesson } from '../../courses/lesson';
 import { sentencesOf } from '../../voice/speakable';
 import { shareFound } from '../keyWords';
-import type { Moment } from '../moment';
+import type { Situation } from '../moment';
 import type { Reading } from '../reading/readMessage';
 import { isCommon } from '../reading/spelling';
 import { isSmall, termOf, termsIn, termsLike, wordsIn } from '../reading/terms';
+import { isForOtherAge, NEARNESS, nearnessTo } from './nearness';
 import { stressedIn, type NotesIndex, type Passage } from './notesIndex';
 
 export interface Found extends Passage {
@@ -17,13 +18,17 @@ export interface Found extends Passage {
   isTaught: boolean;
   /** The whole lesson is on the subject. */
   isTitled: boolean;
-  /** How many of the subject's words it has. */
-  matches: number;
+  /** The subject's terms that it has. */
+  matches: string[];
+  /** It has the word that matters most, or its title does. */
+  hasHead: boolean;
+  /** It is in the concept on screen. */
+  isNear: boolean;
   rank: number;
 }
 
-const WEIGHT = { light: 0.25, common: 0.6, otherWord: 0.75 };
-const KIND_WEIGHT: Record<Passage['kind'], number> = { paragraph: 1, list: 0.88, points: 0.85, example: 0.7 };
+const WEIGHT = { light: 0.25, common: 0.6, otherWord: 0.75, head: 1.4 };
+const KIND_WEIGHT: Record<Passage['kind'], number> = { paragraph: 1, list: 0.88, points: 0.85, meaning: 0.85, repair: 0.85, example: 0.7 };
 /** How much each sign of a good passage counts. Each is from 0 to 1. */
 const WORTH = {
   share: 1.2,
@@ -35,14 +40,15 @@ const WORTH = {
   phrase: 0.6,
   amount: 0.9,
   score: 0.25,
-  near: 0.3,
-  early: 0.25,
+  near: 1.2,
+  otherAge: -1.2,
+  early: 0.15,
 };
 const MOST_WEIGHED = 60;
 /** A word in fewer passages than this counts no more, since it may be only a passing one. */
 const RAREST = 5;
 /** The lesson on screen counts this much more beside its question, or for a message that points at it. */
-const WHILE_POINTING = 4;
+const WHILE_POINTING = 2;
 const POINTING = /\b(?:this|these|here)\b|^(?:so )?(?:why )?(?:do|did) (?:i|we|you) \w+(?: them\b| it\b|$)/;
 
 /** What a question asks for, and what its answer must then hold. */
@@ -52,7 +58,8 @@ const AMOUNTS: [RegExp, RegExp][] = [
   [/\bhow (?:many|much|deep|far|heavy|old)\b/, /\d|\b(?:once|twice|two|three|four|five|six)\b/],
 ];
 
-function matchesOf({ search, passages }: NotesIndex, word: string, isSubject: boolean) {
+function matchesOf({ search, passages }: NotesIndex, word: string, { subject, heads }: Reading) {
+  const [isSubject, isHead] = [subject.includes(word), heads.includes(word)];
   const term = termOf(word);
   const hits = new Map<number, { score: number; credit: number; fields: string[] }>();
   for (const other of [...termsLike(term), term]) {
@@ -65,8 +72,9 @@ function matchesOf({ search, passages }: NotesIndex, word: string, isSubject: bo
   const rarity = Math.log(1 + passages.length / Math.max(RAREST, hits.size));
   // An everyday word that the course never uses is only a manner of speaking. A rare one is a subject that it lacks.
   const everyday = hits.size === 0 ? WEIGHT.light : WEIGHT.common;
-  const asSubject = isCommon(word) ? everyday : 1;
-  return { term, hits, isSubject, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
+  const isNamed = [...hits.values()].some(({ credit, fields }) => credit === 1 && fields.includes('label'));
+  const asSubject = (isCommon(word) && !isNamed ? everyday : 1) * (isHead ? WEIGHT.head : 1);
+  return { term, hits, isSubject, isHead, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
 }
 
 const bareWordsIn = (text: string) => wordsIn(text).filter((word) => !/^(?:an?|the|my|your)$/.test(word));
@@ -82,13 +90,13 @@ function pairsIn(text: string): string[] {
 }
 
 /** The passages that a message may be asking about, the likeliest first. */
-export function lookUp(
-  index: NotesIndex,
-  { text, words, subject }: Reading,
-  { lesson: here, asked }: Moment,
-): Found[] {
+export function lookUp(index: NotesIndex, reading: Reading, situation: Situation): Found[] {
+  const { text, words, subject, heads } = reading;
+  const nearnessOf = nearnessTo(situation);
+  // "When do I add?" names no thing, so it is about the one on screen.
+  const isPointing = situation.asked || POINTING.test(text) || heads.length === 0;
   const wanted = words
-    .map((word) => matchesOf(index, word, subject.includes(word)))
+    .map((word) => matchesOf(index, word, reading))
     .filter(({ isSubject, hits }) => isSubject || hits.size > 0);
   type Wanted = (typeof wanted)[number];
   const shareBy = (credit: (word: Wanted) => number) =>
@@ -107,19 +115,22 @@ export function lookUp(
   const matched = index.passages.flatMap((passage, id) => {
     if (!subjects.some(({ hits }) => hits.has(id))) return [];
     const score = shareBy(({ hits }) => hits.get(id)?.score ?? 0);
-    return { ...passage, id, score, share: shareBy(inFields(id, 'text', 'title', 'label')) };
+    return { ...passage, id, score, near: nearnessOf(passage), share: shareBy(inFields(id, 'text', 'title', 'label')) };
   });
-  const byLesson = groupBy(matched, ({ lesson }) => lesson);
+  const byLesson = groupBy(
+    matched.filter(({ leads }) => leads === undefined),
+    ({ lesson }) => lesson,
+  );
   const topScore = Math.max(...matched.map(({ score }) => score));
 
   function weighed(passage: (typeof matched)[number]) {
-    const { id, share, lesson, concept } = passage;
+    const { id, share, lesson, near } = passage;
     const shareIn = (some: string) => {
       const held = termsIn(some);
       const holdsLike = (term: string) => Number(termsLike(term).some((other) => held.includes(other)));
       return shareBy(({ term }) => (held.includes(term) ? 1 : holdsLike(term) * WEIGHT.otherWord));
     };
-    const sentences = sentencesOf(passage.text);
+    const sentences = [...sentencesOf(passage.text), passage.leads ?? ''];
     const signs: typeof WORTH = {
       share,
       sentence: Math.max(0, ...sentences.map(shareIn)),
@@ -142,15 +153,16 @@ export function lookUp(
           .map((sentence) => (1 + shareIn(sentence)) / 2),
       ),
       score: passage.score / topScore,
-      near:
-        ((asked || POINTING.test(text) ? WHILE_POINTING : 1) *
-          (Number(lesson.id === here?.id) + Number(concept.id === here?.conceptId))) /
-        2,
+      near: near * (isPointing ? WHILE_POINTING : 1),
+      otherAge: Number(isForOtherAge(passage, text, situation)),
       early: 1 - id / index.passages.length,
     };
     return {
       ...passage,
-      matches: subjects.filter(inFields(id, 'text')).length,
+      matches: subjects.filter(inFields(id, 'text')).map(({ term }) => term),
+      hasHead:
+        heads.length === 0 || wanted.some((word) => word.isHead && inFields(id, 'text', 'title', 'label')(word)),
+      isNear: near >= NEARNESS.concept,
       isTaught: subjects.some(inFields(id, 'title', 'label', 'stressed')),
       isTitled: subjects.every((word) => inFields(id, 'title', 'label')(word) === 1),
       rank:
@@ -159,7 +171,7 @@ export function lookUp(
     };
   }
   return matched
-    .sort((a, b) => b.share - a.share || b.score - a.score)
+    .sort((a, b) => b.share + b.near - (a.share + a.near) || b.score - a.score)
     .slice(0, MOST_WEIGHED)
     .map(weighed)
     .sort((a, b) => b.rank - a.rank);
@@ -169,12 +181,17 @@ export function lookUp(
 export function definitionsFor({ glossary }: NotesIndex, { words, subject }: Reading, here: Lesson | null) {
   const said = words.map(termOf);
   const left = new Set((subject.length > 0 ? subject : words).map(termOf));
-  const isHere = ({ concept }: (typeof glossary)[number]) => Number(concept.id === here?.conceptId);
+  const fitOf = ({ concept, explainedBy }: (typeof glossary)[number]) =>
+    2 * Number(concept.id === here?.conceptId) + Number(!!explainedBy);
   const entries = glossary
     .filter(({ terms }) => terms.length > 0 && ` ${said.join(' ')} `.includes(` ${terms.join(' ')} `))
-    .sort((a, b) => b.terms.length - a.terms.length || isHere(b) - isHere(a))
+    .sort((a, b) => b.terms.length - a.terms.length || fitOf(b) - fitOf(a))
     .filter(({ terms }) => terms.filter((term) => left.delete(term)).length > 0);
-  return left.size === 0 ? entries : [];
+  // In "prime number" and "acute angle", the last word only says what kind of thing it is.
+  const kinds = entries.flatMap(({ terms, meaning }) =>
+    termsIn(meaning).filter((term) => term === said[said.indexOf(terms.at(-1) ?? '') + 1]),
+  );
+  return [...left].every((term) => kinds.includes(term)) ? entries : [];
 }
 
 /** A lesson on small words themselves, such as "their" and "there", which a search leaves out. */

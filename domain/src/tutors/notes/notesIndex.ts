@@ -1,20 +1,41 @@
 import MiniSearch from 'minisearch';
 import { bulleted } from '../../core/wording';
 import { conceptsOf, type CourseOutline } from '../../courses/outline';
-import { CUE_WORDS } from '../reading/cues';
+import { nearestTo, standsAlone } from '../methods/material';
+import { CUE_WORDS, wholeWordsOf } from '../reading/cues';
+import { courseWordsFor } from '../reading/everyday/courseWords';
 import { isCommon, spellerFor } from '../reading/spelling';
 import { termsIn, wordsIn } from '../reading/terms';
 import type { ConceptNotes, CourseNotes, LessonNotes } from './courseNotes';
 
 export interface Passage {
   text: string;
-  kind: 'paragraph' | 'list' | 'points' | 'example';
+  kind: 'paragraph' | 'list' | 'points' | 'example' | 'meaning' | 'repair';
+  /** More words that lead to it, which are never shown. */
+  leads?: string;
   lesson: LessonNotes;
   concept: ConceptNotes;
 }
 
 export const stressedIn = (text: string) =>
   [...text.matchAll(/\*\*(.+?)\*\*/g)].map(([, words = '']) => words);
+
+export const defined = ({ word, meaning }: ConceptNotes['glossary'][number]) => `**${word}**: ${meaning}`;
+
+/** A concept's key words, and what it says to each misconception. Each goes with the lesson that it is most like. */
+function asidesOf(concept: ConceptNotes): Passage[] {
+  const texts = concept.lessons.map(({ title, paragraphs }) => [title, ...paragraphs].join(' '));
+  return [
+    ...concept.glossary.map((entry) => ({ kind: 'meaning' as const, text: defined(entry), leads: '' })),
+    ...concept.misconceptions
+      .filter(({ repair }) => standsAlone(repair))
+      .map(({ name, repair }) => ({ kind: 'repair' as const, text: repair, leads: name })),
+  ].flatMap((aside) => {
+    const nearest = nearestTo(`${aside.leads} ${aside.text}`, texts);
+    const lesson = concept.lessons[nearest ? texts.indexOf(nearest) : 0];
+    return lesson ? { ...aside, lesson, concept } : [];
+  });
+}
 
 function passagesOf(concept: ConceptNotes): Passage[] {
   return concept.lessons.flatMap((lesson) => {
@@ -31,10 +52,10 @@ function passagesOf(concept: ConceptNotes): Passage[] {
 
 function build(notes: CourseNotes, outline?: CourseOutline) {
   const labels = new Map(outline && conceptsOf(outline).map(({ id, label }) => [id, label]));
-  const passages = notes.concepts.flatMap(passagesOf);
-  const documents = passages.map(({ text, lesson, concept }, id) => ({
+  const passages = notes.concepts.flatMap((concept) => [...passagesOf(concept), ...asidesOf(concept)]);
+  const documents = passages.map(({ text, leads = '', lesson, concept }, id) => ({
     id,
-    text,
+    text: `${leads} ${text}`,
     stressed: stressedIn(text).join(' '),
     title: `${lesson.title} ${lesson.heading}`,
     label: labels.get(concept.id) ?? '',
@@ -46,15 +67,28 @@ function build(notes: CourseNotes, outline?: CourseOutline) {
   });
   search.addAll(documents);
   const glossary = notes.concepts.flatMap((concept) =>
-    concept.glossary.map((entry) => ({ ...entry, concept, terms: termsIn(entry.word) })),
+    concept.glossary.flatMap((entry) =>
+      entry.word.split(', or ').map((name) => {
+        const terms = termsIn(name);
+        // A key word is explained where its concept first stresses it.
+        const explained = passagesOf(concept).find(({ text }) =>
+          stressedIn(text).some((words) => termsIn(words).join() === terms.join()),
+        );
+        return { ...entry, concept, terms, explainedBy: explained?.text };
+      }),
+    ),
   );
   const texts = [
     ...documents.flatMap(({ text, title, label }) => [text, title, label]),
-    ...glossary.map(({ word }) => word),
     outline?.title ?? '',
   ];
   const vocabulary = new Set(texts.flatMap(wordsIn));
-  const mend = spellerFor([...CUE_WORDS, ...vocabulary]);
+  const courseWords = courseWordsFor(vocabulary);
+  const mend = spellerFor([
+    ...CUE_WORDS,
+    ...vocabulary,
+    ...wholeWordsOf(courseWords.map(({ everyday }) => everyday)),
+  ]);
   // A learner may use a term's initials, where the course writes it out.
   const phrases = [
     ...glossary.map(({ word }) => word),
@@ -71,7 +105,7 @@ function build(notes: CourseNotes, outline?: CourseOutline) {
         .toLowerCase()
         .replace(/\b[a-z]{3,5}\b/g, (word) => (byInitials.has(word) ? writtenOut(word) : word)),
     );
-  return { passages, search, glossary, vocabulary, spell };
+  return { passages, search, glossary, vocabulary, spell, courseWords };
 }
 
 export type NotesIndex = ReturnType<typeof build>;

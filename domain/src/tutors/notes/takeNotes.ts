@@ -12,9 +12,14 @@ import type { CourseNotes, LessonNotes } from './courseNotes';
 const READABLE: Diagram['kind'][] = ['comparison', 'steps', 'table', 'tiles'];
 const LONGEST_LIST = 600;
 
-function inWords(diagram: Diagram): string[] {
+export function diagramInWords(diagram: Diagram): string[] {
   const [title, ...lines] = describeDiagram(diagram).split('\n');
-  const list = paragraphs(title, bulleted(lines.filter((line) => line !== 'A table.')));
+  const told = lines.filter((line) => line !== 'A table.');
+  // A step's detail stays on its line.
+  const list = paragraphs(
+    title,
+    bulleted(diagram.kind === 'steps' ? told.join(' ').split(/ (?=Step \d+:)/) : told),
+  );
   return READABLE.includes(diagram.kind) && list.length <= LONGEST_LIST ? [list] : [];
 }
 
@@ -30,7 +35,7 @@ function lessonNotesOf(lesson: Lesson): LessonNotes {
     heading: explanations.map(({ heading }) => heading).join('. '),
     // A list or a quotation stays with the words that bring it in.
     paragraphs: explanations.flatMap(({ text }) => text.split(/(?<!:)\n\n(?![->] |\d\. )/)),
-    lists: blocksOf(lesson, 'diagram').flatMap(({ diagram }) => inWords(diagram)),
+    lists: blocksOf(lesson, 'diagram').flatMap(({ diagram }) => diagramInWords(diagram)),
     points: blocksOf(lesson, 'recap').flatMap(({ points }) => points),
     example: example ? exampleInWords(example) : null,
   };

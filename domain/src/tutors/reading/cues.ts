@@ -2,21 +2,30 @@ import { anyPhrase } from '../safeguarding/phrases';
 
 const NOT = '(not|cannot|never)';
 const SO = '((so|too|really|very|well|way|quite|dead|a bit|proper|just) )';
+const FEAR = `(scare[sd]?|nervous|anxious|worr(y|ied|ies)|terrified|dread~|afraid|frighten~|panic\\w*|shy|hate~|embarrass~|(not|no) (like|confident|confidence|good at))`;
 
-/** How a learner feels. Each counts only where the feeling is their own. */
+/** How a learner feels. Each counts only where the feeling is their own, and the first that fits is answered. */
 const FEELINGS = {
+  speaking: `${FEAR} ... (speak~|talk~|presentations?|presenting|speech|in front of); (speaking|talking|presentations?) ... (scares|terrifies|frightens|makes) me`,
+  interview: `${FEAR} ... interviews?; interviews? ... (${FEAR}|terrif\\w+); (blank|freeze|mess up|nerves) .. interviews?`,
+  breaking: `(${FEAR}|what if i|in case i|do not want to) .. (break~ (it|something|anything|things|the \\w+)|(press|click|delet)\\w* (the wrong|something|everything))`,
+  freezing: `(i|id|would|will|might) (just |probably )?freeze( up)?(?! (it|them|the|food|\\w+ (again|twice)))(?= if| in| when| and| on|$); what if i (panic|forget what); ${FEAR} ... (real emergency|(hurt|kill|harm)\\w* (them|someone|somebody)|mak~ (it|things|them) worse)`,
+  blankPage: `(${NOT}|no idea) .. (what to (write|put)|think of (anything|ideas|what)|how to start (writing|my)); run out of (ideas|things to); blank page`,
+  leftBehind: `(everyone|everybody|others|(all|rest of) (my|the) \\w+) .. (passed|gets? it|understands?|ahead|faster|quicker|better|cleverer|smarter|finds? it easy); only one who`,
+  atWork: `${FEAR} ... (first (day|shift|week)|new job|placement|customers?|at work|on the job|(get|do|say)\\w* (it|something|the) wrong|mak~ (a )?mistakes?|mess~ (it )?up)`,
   failing: `(going to|will|would|probably|always|keep|might|bound to|of|about) .. fail~; failed; failure; ${NOT} (going to |will |ever )?pass
     (second|third|fourth|2nd|3rd|4th) (time|go|try|attempt)`,
-  panic: `panic(s|king|ing|ked|ky)?; scare~; scary; nervous; nerves; anxious; anxiety; worr(y|ied|ying|ies); stress~; stressful; terrified
+  panic: `panic(s|king|ing|ked|ky)?; scare[sd]?; scary; nervous; nerves; anxious; anxiety; worr(y|ied|ying|ies); stress~; stressful; terrified
     dread~; freak~; overwhelm~; frighten~; afraid; blank; freeze up; cry~; in tears; shaking; too much; a lot to (take|learn|remember); (makes me|i) feel sick about; (maths|english|this|it|exams?) makes? me; run out of time; i am not ready; pressure; ${NOT} cope; upset`,
   doubt: `stupid; thick; dumb; idiot; hopeless; embarrass~; ashamed; (useless|rubbish|bad|terrible|awful|crap|shit|suck) (at|with); i am ${SO}*(useless|rubbish|slow|behind)
     (no|not|never) .. (good|clever|smart|confident|confidence); too (old|slow|late); (cannot|never) .. do; (is|are|its|it|this) ${SO}*(hard|difficult|impossible); ${SO}(hard|difficult)
-    (keep|always) (get|getting|making|mess|messing) .. (wrong|mistakes|up); (all|everything) wrong; wrong again; never .. (get|understand|learn); everyone else; struggl~; i (find|am finding) .. (hard|difficult); (since|left|at) school; my \\w+ (is|are) ${SO}*(rubbish|bad|terrible|awful|poor|crap)`,
+    (keep|always) (get|getting|making|mess|messing) .. (wrong|mistakes|up); (all|everything) wrong; wrong again; never .. (get|understand|learn); everyone else; struggl~; i (find|am finding) .. (hard|difficult); (since|left|at) school; my \\w+ (is|are) ${SO}*(rubbish|bad|terrible|awful|poor|crap)
+    i (always|keep) (mix|muddl|confus)\\w+( up)?`,
   givingUp: `(give|giving) up; quit~; had enough; no point; what is the point$; why (do i |even )?bother; hate~; fed up; sick of; done with; drop out; frustrat~; annoy~; head in`,
   tired: `tired; knackered; exhausted; shattered; sleepy; headache; (head|brain) .. (hurts?|fried|full|mush|not working); ${NOT} .. (concentrate|focus|think straight); distracted; (need|want|have|take) a (break|rest)`,
   busy: `(do not have|no|not got|never have|not enough|find) (the |any |enough )?time; (too|so) busy; (missed|not done) .. (days|weeks?|lessons); (falling|so|far) behind`,
   bored: `bored; boring; dull; ${NOT} be bothered; motivat(ed|ion)`,
-  forgetting: `(keep|always|will|just) forget~; ${NOT} remember (any|it|this|things|stuff)\\w*; forg[eo]t (everything|it all|things); my memory; too (many|much) .. to remember; (nothing|not) .. (sticks?|sticking|(going|goes|sinking) in)`,
+  forgetting: `(keep|always|will|just) forget~; ${NOT} .. remember (any|it|this|things|stuff|all|every|these|those|them)\\w*( (these|those|the|of))?( \\w+$)?; forg[eo]t (everything|it all|things); my memory; too (many|much) .. to remember; (nothing|not) .. (sticks?|sticking|(going|goes|sinking) in)`,
 };
 
 /** What a learner wants done with the lesson or the question. */
@@ -29,21 +38,30 @@ const REQUESTS = {
   help: `^help; help (me|please|with); (need|want|some|you|please) help; help$; a hand`,
   dontKnow: `(do not|not really) (know|no); no (idea|clue); not sure; unsure; not .. a clue; ^pass$; none of (these|them|the answers); all look; i forgot$; cannot remember$`,
   anotherWay: `(another|different|other|easier|simpler) way; differently; ${NOT} .. (understand~|get|getting|follow~); confus~; i .. (mix~|muddl~) (them )?up; (i am|so|totally|bit) lost; lost me; no sense; not .. sense; simpler; simply
-    (simple|easy|easier|plain|other|normal) (words|terms|english|language); (explain|say|go over|go through|repeat) (it|this|that)( again| more| better)?; (explain|say) .. again; break .. down; step by step; slow(er| down); too fast; make it (easy|easier|simple)
-    ^(huh|what|eh|explain|wait what)$; what do you mean$; what does (that|this|it) mean; like i am; was not (listening|paying attention)`,
-  example: `examples?; show me (how|one); demonstrat~; (do|work) one; similar one; walk me through; for instance`,
+    (simple|easy|easier|plain|other|normal) (words|terms|english|language); (explain|say|go over|go through|repeat) (it|this|that)( again| more| better)?; (explain|say) .. again; slow(er| down); too fast; make it (easy|easier|simple)
+    ^(huh|what|eh|explain|wait what)$; what do you mean$; what does (that|this|it) mean; like i am; was not (listening|paying attention)
+    ^(\\w+ )?lost$; over my head; (means|mean) nothing; gibberish; one more time; ^again( please)?$; come again; dumb .. down; (not|never) (clicking|clear)`,
+  shorter: `shorter; shorten; (short|quick) version; in short; briefly; (fewer|less) (words|text|writing|reading); in (one|a|1) (sentence|line|nutshell); keep it (short|brief); tldr; too (long|wordy|many words|much (text|reading|writing|to read))`,
+  steps: `(the|those|these) steps( again)?$; steps again; step by step; (one|a) (step|bit|thing) at a time; (take|talk|walk|run) me through; (go|run) (through|over) (it|this|that|the (steps|method)); the method( again)?$; break .. down`,
+  picture: `(is there|are there|got|have you|you have|i (see|have|get)|show( me)?|need|want|give me|with|prefer|like|any) (an? |any |some |the )?(pictures?|pics?|diagrams?|drawings?|images?|visuals?|videos?); draw (it|this|that|me|one); visual(ly|ise)?( learner)?; picture (it|this); what (does|would) (it|this|that) look like; ^(picture|diagram)( please)?$`,
+  memory: `(tricks?|tips?|ways?|rhymes?|hacks?|how|help) ... (remember~|memoris~); mnemonics?; acronym for; (is there|any|got) .. (tricks?|rhymes?|shortcuts?)( to| for|$); make (it|this) stick`,
+  length: `how (long|much (longer|more)|many (more )?(steps|questions|cards)) ... (lesson|session|this (bit|one|part)); how (much longer|long (is )?left|long (is|does|will) this( take| go on| last)?( for)?)$; how many more( questions| steps| cards| of these)?$; (questions|steps|cards) .. left; (nearly|almost) (done|finished|over|there|at the end); when does (this|it) (end|finish)`,
+  example: `scenarios?; case study; (a|real) (real )?(situation|story); (show|see|do) (me )?(another|one more|a different)( one)?; (see|watch) (it|one|you) (done|worked|do); ^show me$
+    examples?; show me (how|one); demonstrat~; (do|work) one; similar one; for instance`,
   test: `(test|quiz|drill) me; ask me; (give|have|try|do|want) .. (quiz|a test|a question|questions|a drill); practi[cs]e questions?; (more|some|to|i) practi[cs]e; another (one|question); check (if|that|what) i`,
   summary: `(summary|summarise|recap|sum up)( of)?( it| this| the lesson| please|$); sum (it|this) up; (key|main|important) (points?|things?|bits?|facts)( of this| in this| here| again| to remember|$); (need|have) to (know|remember)( here| from this|$)
-    what (is|was) (this|the|today) ?(lesson|topic|one|bit)? (all )?about; what (are we|am i) (learning|doing); tldr; too (long|many words|much (text|reading|to read))`,
+    what (is|was) (this|the|today) ?(lesson|topic|one|bit)? (all )?about; what (are we|am i) (learning|doing)`,
   mistakes: `(common|usual|biggest|typical) (mistakes?|errors?); (people|learners|students) .. (get wrong|go wrong|mix up); mistakes .. people .. make; (watch|look) out for$; catch\\w* (me|people) out`,
-  purpose: `why (do|should|would|must|are|am) (i|we) .. (learn~|know|need|do|doing|study~); point (of|in) (all |any of )?(this|learning|doing|it); when (will|would|am) i .. (use|need); real (life|world); point of \\w+$; pointless; waste of time; why (is|does) (this|it) (important|matter|useful); (will|does) this help`,
-  studyTips: `revis(e|ing|ion); how .. (study|memorise|remember|prepare); (study|exam|any|some) (tips?|advice); way to (learn|study|remember); trick .. remember~`,
+  purpose: `why (do|should|would|must|are|am) (i|we) .. (learn~|know|need|do|doing|study~); point (of|in) (all |any of )?(this|learning|doing|it); when (will|would|am) i .. (use|need); real (life|world); point of \\w+$; pointless; waste of time; why (is|does) (this|it) (important|matter|useful); (will|does) this help
+    (how|when|where|why) (would|does|do|will|might) (an? )?\\w+( \\w+)? (use|need) (this|it|that)$; (use|need|useful|used|relevant) .. (at work|in (my|a|the) job|on site|as an? \\w+); who (uses|needs) (this|it); what is (this|it) (used )?for$; (got|have) to do with`,
+  studyTips: `revis(e|ing|ion); how .. (study|prepare); (study|exam|any|some) (tips?|advice); way to (learn|study)`,
 };
 
 /** The exam, and each thing that can be asked about it. */
 const EXAM = {
   exam: `exams?; (is (this|it)|i be|am i) (assessed|tested|graded); (the|my|real|final|actual|there a) (test|assessment|paper)s?; (speaking|reading|writing|maths|english) (test|assessment|paper|bit|part); get (the|my) results?; mocks?; (past|many) papers?; paper [123]
     on the day$; (take|bring|allowed) a dictionary; multiple choice; (lose|get|many) marks; show my working`,
+  examRule: `(?<!(how|when|why|where) )(can|could|will|do|would|am|must|is|are) (i|we|you|they|there) ... (dictionary|spell ?check\\w*|(do|give|be) a (presentation|speech|talk)|speaking|practical|coursework|(learn|memorise|remember|read|study) .. (quotes|quotations|poems|books?|shakespeare|formula[es])|formula[es]? sheet|(get|give|given) .. formula[es]); is there a presentation`,
   passMark: `pass ?(mark|rate|score|grade); (need|get|score|percent|percentage|marks?|right) ... (to|a|still) pass(?! on| it on); grade boundar(y|ies); (for|get) a (grade )?[1-9]$; what grade; grade [1-9]; how many .. i .. get (right|wrong)`,
   resit: `re ?sits?; retakes?; if i (fail|do not pass); (take|sit) (it|the \\w+) again; how many (goes|tries|attempts)`,
   access: `extra time; (get|have|allowed) more time; access arrangements?; (get|have) a (reader|scribe)`,
@@ -62,7 +80,7 @@ const EXAM_DETAILS = {
 
 /** The course and what it leads to. */
 const FUTURE = {
-  course: `how (many|much) .. (lessons?|modules?|topics?); how (much|many) (more|longer|is left|have i got left)$; how (long|far) ... course; when .. i .. (finish~|done); (next|other) (lessons?|topics?|modules?); what (is|comes) next$; what next$; (what|which) .. (topics|course cover|in this course|course about); what (else )?will i learn; what (level|course) (is this|am i)`,
+  course: `how (many|much) .. (lessons?|modules?|topics?); how (much|many) (more|is left|have i got left)$; how (long|far) ... course; when .. i .. (finish~|done); (next|other) (lessons?|topics?|modules?); what (is|comes) next$; what next$; (what|which) .. (topics|course cover|in this course|course about); what (else )?will i learn; what (level|course) (is this|am i)`,
   route: `after being an?; my (route|goal|career|next step|dream job); after (this|the|i pass|i finish|passing)( course| exam|$); next steps?$; (to|i) (become|qualify); (to|i|until i am|till i am|i can|help me) (be|work as) an?; until i am an?; get (me )?(a|the|that) job; (what|which) jobs?; (for|with|in) (my|the|a) (job|career)$; apprenticeship; uni(versity)?; qualified`,
   pay: `(will|would|could|can|do) i (earn|get paid|be paid); how much (do|does|will|would) .. (earn|get paid|make); (what is|what are) the (pay|salary|wages?)( like| for|$)`,
   certificate: `certificates?; (real|proper|actual|a) qualification; (does|will) this count; recognised; accredited; (same as|equivalent to|equal to) .. gcse`,
@@ -101,11 +119,12 @@ export const CUES = compiled(PHRASES);
 export const EXAM_DETAIL_CUES = compiled(EXAM_DETAILS);
 export const isFeeling = (cue: Cue): cue is Feeling => cue in FEELINGS;
 
+export const wholeWordsOf = (patterns: string[]): string[] =>
+  patterns.join(' ').match(/(?<![\\\]\w])[a-z]{3,}(?![a-z([\\]|[a-z|]*\)\\w)/g) ?? [];
+
 /** For mending their spelling. A pattern's endings are spelt out where they change the word. */
 export const CUE_WORDS = [
-  ...(Object.values({ ...PHRASES, ...EXAM_DETAILS })
-    .join(' ')
-    .match(/(?<![\\\]\w])[a-z]{3,}(?![a-z([\\])/g) ?? []),
+  ...wholeWordsOf(Object.values({ ...PHRASES, ...EXAM_DETAILS })),
   ...`panicking worried worrying confused confusing struggling stressed frustrated overwhelmed embarrassed revise revising
   revision practice practise dyslexia dyslexic autism autistic motivation exam hint example certificate`.split(
     /\s+/,

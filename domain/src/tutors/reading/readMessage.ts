@@ -1,4 +1,5 @@
 import { CUES, isFeeling, SOMEBODY_ELSE, type Cue, type Feeling } from './cues';
+import type { CourseWords } from './everyday/courseWords';
 import { isLight, isSmall, termOf, wordsIn } from './terms';
 
 /** The features of a message. What to say is decided from these, and never from its exact words. */
@@ -18,6 +19,8 @@ export interface Reading {
   words: string[];
   /** Those of them that say what it is about: no part of a cue, and not words that suit any subject. */
   subject: string[];
+  /** Those of the subject that matter most: the course's words for an everyday phrase, or else the head noun. */
+  heads: string[];
 }
 
 const QUESTION =
@@ -26,12 +29,16 @@ const QUESTION =
 const ASKS_MEANING =
   /(?<=\b(?:does|do|did|what(?! is the| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
 const OF_ONESELF = /\b(?:i|me|my|myself|this)\b/;
+const OWN_FEELING =
+  /\bi (?:am|get|feel|would|hate|dread|panic|worry)\b(?! (?:tell|say|do|not allowed))|\b(?:makes?|scares?|worries) me\b/;
+const VERB_PLACE = /\b(?:i|you|we|they|to) $/;
 const LONGEST_READ = 400;
 const SHORTEST_COMPOUND = 6;
 
 interface Lexicon {
   vocabulary: ReadonlySet<string>;
   spell: (text: string) => string;
+  courseWords: CourseWords[];
 }
 
 /** "Semi colon" is one word, where the course has it as one. */
@@ -48,24 +55,48 @@ function withCompounds(words: string[], { vocabulary }: Lexicon): string[] {
   });
 }
 
+/** The words of a text that some patterns spell out, without those that only fill their gaps. */
+function wordsTakenBy(patterns: RegExp[], text: string): string[] {
+  return patterns.flatMap((phrases) =>
+    (text.match(phrases) ?? [])
+      .flatMap(wordsIn)
+      .filter((word) => phrases.source.replaceAll(' ?', '').includes(word.slice(0, 4))),
+  );
+}
+
+/** In English, that is usually the last word of the first clause, leaving out its verbs. */
+function headNounOf(text: string, subject: string[]): string[] {
+  const [clause = ''] = text.split(/(?<=(?:\w+ ){3})(?:if|when|because|but|so) /);
+  return [...clause.matchAll(/\S+/g)]
+    .filter(({ 0: word, index }) => subject.includes(word) && !VERB_PLACE.test(clause.slice(0, index)))
+    .map(([word]) => word)
+    .slice(-1);
+}
+
 export function readMessage(message: string, lexicon: Lexicon): Reading {
   const mended = lexicon.spell(message.slice(-LONGEST_READ));
   const text = wordsIn(mended).join(' ');
   const isQuestion = message.includes('?') || QUESTION.test(text);
-  const isOwn = !SOMEBODY_ELSE.test(text) && (OF_ONESELF.test(text) || !isQuestion);
+  const isOwn = SOMEBODY_ELSE.test(text) ? OWN_FEELING.test(text) : OF_ONESELF.test(text) || !isQuestion;
   const found = CUES.filter(
     ([cue, phrases]) =>
       text.search(phrases) >= 0 &&
       (isOwn || !(isFeeling(cue) || ['access', 'dontKnow', 'answer'].includes(cue))),
   );
   const cues = found.map(([cue]) => cue);
-  const inCues = found.flatMap(([, phrases]) => text.match(phrases) ?? []).flatMap(wordsIn);
-  const words = [
+  const everyday = lexicon.courseWords.filter(({ phrases }) => text.search(phrases) >= 0);
+  const meant = everyday.flatMap(({ words }) => words);
+  const taken = wordsTakenBy(
+    [...found.map(([, phrases]) => phrases), ...everyday.map(({ phrases }) => phrases)],
+    text,
+  );
+  const typed = [
     ...new Set(
       withCompounds(
         wordsIn(
           text
             .replace(ASKS_MEANING, '')
+            .replace(/\b(?:stands?|short) for\b/, '')
             .replace(/\btak\w+ away\b/, 'subtract')
             .replace(/(?<=\b(?:i|you|to) )times\b|\btimesing\b/, 'multiply'),
         ),
@@ -73,9 +104,7 @@ export function readMessage(message: string, lexicon: Lexicon): Reading {
       ),
     ),
   ].filter((word) => !isSmall(word));
-  const isCueWord = (word: string) =>
-    inCues.includes(word) &&
-    found.some(([, { source }]) => source.replaceAll(' ?', '').includes(word.slice(0, 4)));
+  const named = typed.filter((word) => !taken.includes(word) && !isLight(termOf(word)) && !/^\d/.test(word));
   return {
     mended,
     text,
@@ -84,7 +113,8 @@ export function readMessage(message: string, lexicon: Lexicon): Reading {
     feeling: cues.find(isFeeling),
     isQuestion,
     isTelling: !isQuestion && cues.length === 0 && /\b(?:i|my|we|our)\b/.test(text),
-    words,
-    subject: words.filter((word) => !isCueWord(word) && !isLight(termOf(word)) && !/^\d/.test(word)),
+    words: [...new Set([...meant, ...typed])],
+    subject: [...new Set([...meant, ...named])],
+    heads: meant.length > 0 ? meant : headNounOf(text, named),
   };
 }

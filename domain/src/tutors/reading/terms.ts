@@ -39,6 +39,7 @@ const SAME_MEANING = `
   deaf hearing | blind sight | calm distress agitated upset | url address | connective conjunction linking | argue argument conflict disagree
   wash bath shower | dying death die | unconscious unresponsive | bleed blood wound | leftover reheat | expire expiry date | refreeze freeze
   motivate motivation | prioritise priority | reflect reflection | hack hacked breach | receipt proof | refund return | nut peanut
+  compression press push pump | talk presentation | hot heat | clothes clothing wear uniform | gift present | fire flame
   responsibility responsible duty role | facebook instagram tiktok media | google search | weird strange suspicious unexpected suspect | hat hairnet hair | share split | polite politely respect`;
 
 export const wordsIn = (text: string): string[] =>

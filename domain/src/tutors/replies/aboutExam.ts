@@ -8,6 +8,7 @@ import { paragraphs } from '../move';
 import type { Found } from '../notes/lookUp';
 import { EXAM_DETAIL_CUES } from '../reading/cues';
 import type { Reading } from '../reading/readMessage';
+import { examFactsOn } from './examFacts';
 
 const ASK_CENTRE = 'Awarding bodies differ, so check with your centre.';
 
@@ -62,12 +63,19 @@ export function aboutExam(reading: Reading, situation: Situation, found?: Found)
   if (!exam) {
     const help =
       'Tell your centre or assessor what you need. You can ask for extra time, a reader or rest breaks. In Stepwell, open How I learn to change how you are taught.';
-    return reading.has('access', 'need') ? help : outline && withNoExam(outline);
+    return reading.has('access', 'need', 'reading') ? help : outline && withNoExam(outline);
   }
   const details = examDetailsIn(reading);
   const advice = [...exam.booking, ...exam.onTheDay];
   const adviceOn = (words: RegExp) => bulleted(advice.filter((line) => words.test(line)));
 
+  const facts = reading.has('passMark', 'resit', 'calculator') ? undefined : examFactsOn(reading.text, exam);
+  if (facts?.length)
+    return paragraphs(
+      details.includes('format') ? partsOf(exam) : 'This is what I know about that in the exam.',
+      bulleted(facts),
+      ASK_CENTRE,
+    );
   if (reading.has('access', 'need'))
     return paragraphs('You can ask for support in the exam.', bulleted(exam.access));
   if (reading.has('resit'))
@@ -89,6 +97,8 @@ export function aboutExam(reading: Reading, situation: Situation, found?: Found)
     : /\b(?:this|that|it) (?:\w+ ){0,3}(?:on|in|for) (?:the|my)\b/.test(reading.text) &&
       situation.lesson?.conceptId;
   const topic = exam.topics.find(({ conceptIds }) => conceptId && conceptIds.includes(conceptId));
+  if (facts && !topic)
+    return paragraphs('My notes on this exam do not mention that, so ask your centre.', partsOf(exam));
   if (details.includes('marking'))
     return paragraphs(
       'This is what I know about the marking.',

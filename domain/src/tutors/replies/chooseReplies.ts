@@ -8,20 +8,24 @@ import type { Reading } from '../reading/readMessage';
 import { termOf, termsIn, termsLike } from '../reading/terms';
 import { aboutExam, aboutReadiness } from './aboutExam';
 import { aboutCourse, aboutPay, aboutPurpose, aboutRoute, CERTIFICATE, namesGoal } from './aboutFuture';
+import { aboutLength, STEP_HELP } from './aboutStep';
 import { aboutSum } from './aboutSum';
 import { APP_HELP, ENCOURAGEMENT, STUDY_TIPS } from './fixedWords';
 import { findingsOn, fromNotes, isSure, mistakesIn, onSmallWords } from './fromNotes';
 import { LESSON_HELP, smallerStep } from './lessonHelp';
 import { offersIn } from './offers';
 
+const hasSums = ({ outline }: Situation) =>
+  /math|numer/i.test(outline?.title ?? '') || outline?.exam?.parts.some(({ calculator }) => calculator);
+
 /** Only what can be done in this situation. */
 export function whatICanDo(situation: Situation): string {
   const { lesson, outline, myRoute } = situation;
   const things = [
     `Ask about a word or an idea${lesson ? `, such as **${lesson.title}**` : ''}.`,
-    'Type a sum, and I will work it step by step.',
+    hasSums(situation) && 'Type a sum, and I will work it step by step.',
     outline?.exam && 'Ask about the exam.',
-    myRoute && 'Ask about your route.',
+    myRoute && 'Ask about your route to a job.',
     ...offersIn(situation)
       .slice(0, 2)
       .map((offer) => `Say “${offer}”.`),
@@ -83,17 +87,21 @@ export function chooseReplies(
   const asks = (...cues: Cue[]) => has(...cues) && !isOnTopic;
   /** "I do not understand" is about the lesson. "I do not understand photosynthesis" is not. */
   const asksOfLesson = (...cues: Cue[]) =>
-    asks(...cues) && (!hasSubject || !!feeling || /\b(?:this|it|that)\b/.test(reading.text));
+    asks(...cues) &&
+    ((!found && findings.unknown.length === 0) || !!feeling || /\b(?:this|it|that|these)\b/.test(reading.text));
   const onTopic = () => fromNotes(findings, reading, situation);
   const orSmaller = (moves: Move[]) => [...moves, ...smallerStep(situation)];
   const isAsking = !feeling || isQuestion;
+
+  /** A worry about something that the course teaches is met with that lesson. */
+  const isWorryOnTopic = feeling && found && (found.isNear || (found.isTaught && found.hasHead));
 
   const replies = firstOf([
     [/\d|\b(?:times|plus|minus|divided|of)\b/.test(reading.text), () => aboutSum(reading, situation)],
     [asked && has('check') && (!isOnTopic || asked.open), () => LESSON_HELP.check(situation)],
     [has('ready') && !found?.isTitled, () => aboutReadiness(situation) ?? aboutCourse(situation)],
     [
-      has('exam') && !isAsking && !asked?.open,
+      has('exam') && !isAsking && !asked?.open && !isWorryOnTopic,
       () =>
         smallerStep(situation).map((step) =>
           after(
@@ -103,6 +111,9 @@ export function chooseReplies(
           ),
         ),
     ],
+    [has('length') && !has('exam'), () => aboutLength(situation)],
+    [has('examRule') && outline?.exam, () => aboutExam(reading, situation, found)],
+    [has('memory') && !has('exam') && !found, () => orSmaller(STEP_HELP.memory(situation))],
     [asks('studyTips') && isAsking, () => STUDY_TIPS],
     [has('reading') && !has('exam') && !isOnTopic, () => APP_HELP.reading],
     [
@@ -125,7 +136,7 @@ export function chooseReplies(
     ],
     [has('course'), () => aboutCourse(situation)],
     [
-      has('purpose') && (!isOnTopic || /\b(?:learn\w*|life|point\w*|ever)\b/.test(reading.text)),
+      has('purpose') && (!isOnTopic || /\b(?:learn\w*|life|point\w*|ever|this)\b/.test(reading.text)),
       () => aboutPurpose(situation),
     ],
     ...(['report', 'changeTutor', 'goodbye'] as const).map((cue): Rule => [asks(cue), () => APP_HELP[cue]]),
@@ -152,7 +163,12 @@ export function chooseReplies(
       () => onSmallWords(index, message, situation),
     ],
     [isOfQuestion && reading.cues.length === 0 && isQuestion, () => smallerStep(situation)],
-    [isOnTopic, onTopic],
+    [isOnTopic || isWorryOnTopic, onTopic],
+    ...(['shorter', 'picture', 'steps'] as const).map((cue): Rule => [
+      asksOfLesson(cue),
+      () => orSmaller(STEP_HELP[cue](situation)),
+    ]),
+    [feeling === 'forgetting', () => orSmaller(STEP_HELP.memory(situation))],
     [asksOfLesson('mistakes'), () => mistakesIn(notes?.concepts.find(({ id }) => id === lesson?.conceptId))],
     [asksOfLesson('example'), () => orSmaller(LESSON_HELP.example(situation))],
     [

@@ -3,10 +3,24 @@ import type { Cue, Feeling } from '../reading/cues';
 
 export const WHERE_HELP_IS = `If something is worrying you, press ${TALK_TO_SOMEONE}. A person will listen.`;
 export const HEARD =
-  'Thank you for telling me. I can only help with your course, but how you are matters too.';
+  'Thank you for telling me. How you are matters. I am a computer tutor, so I may not understand it as a person would.';
 
 /** Each is followed by one small thing to do. None promises a pass. */
 export const ENCOURAGEMENT: Record<Feeling | 'dontKnow' | 'help', string> = {
+  speaking:
+    'Many people feel that about speaking, and it gets easier with practice. Start very small. Say two sentences aloud when you are alone, then to one person that you trust. Short notes and pauses are fine.',
+  interview:
+    'Most people are nervous about interviews, and interviewers expect it. Practise one answer aloud. On the day, you can pause, or ask to hear a question again.',
+  breaking:
+    'Many people worry about that when something is new. Nothing that you press in this lesson can do harm. On a computer, most mistakes can be undone. Go slowly, and read each message before you agree to it.',
+  freezing:
+    'Many people fear that, and it shows that you care. You do not have to be perfect. In an emergency, call 999, and the call handler tells you what to do. Practice makes the first step easier.',
+  blankPage:
+    'Starting is the hardest part for many people. Do not begin with a sentence. Note who will read it, and any three things to tell them. Then write one line about the easiest.',
+  leftBehind:
+    'It hurts to feel behind other people. They do not show what you can learn. People need different amounts of time, and many pass on a later try. You are working on it now, and that counts.',
+  atWork:
+    'Many people worry about that, and it shows that you want to do it well. Nobody has to know everything at first, and it is fine to ask for help. Here, you can practise safely.',
   failing:
     'It is hard to feel like that, and many learners do. Take one slow breath. One result does not decide the next. You are practising now, and practice is what changes marks.',
   panic:

@@ -1,40 +1,44 @@
+import { groupBy } from '../../core/lists';
 import { bulleted } from '../../core/wording';
-import { standsAlone } from '../methods/material';
 import type { Situation } from '../moment';
 import { paragraphs, saying, withButtons, type Move } from '../move';
 import type { ConceptNotes } from '../notes/courseNotes';
+import { extractOf } from '../notes/extract';
 import { definitionsFor, lessonOnSmallWords, lookUp, type Found } from '../notes/lookUp';
-import { stressedIn, type NotesIndex, type Passage } from '../notes/notesIndex';
+import { isForOtherAge } from '../notes/nearness';
+import { defined, type NotesIndex, type Passage } from '../notes/notesIndex';
 import type { Reading } from '../reading/readMessage';
 import { isCommon } from '../reading/spelling';
-import { termOf, termsIn, termsLike } from '../reading/terms';
+import { termOf, termsLike } from '../reading/terms';
+import { toRemember } from './aboutStep';
 import { handingOver } from './lessonHelp';
 
-/** The share of what was asked that a passage must hold. Less will do where it teaches the subject, or has several of its words. */
-const ENOUGH = { toBeSure: 0.66, mentioned: 0.6, taught: 0.36, toOffer: 0.2 };
+/** The share of what was asked that a passage must hold. Less will do where it teaches the subject, or is in the concept on screen. */
+const ENOUGH = { forDetail: 0.85, toBeSure: 0.66, mentioned: 0.66, taught: 0.45, near: 0.28, toOffer: 0.2 };
+const MOST_TOPICS = 3;
 /** Another lesson is added, or offered, when it ranks this close to the best. */
-const CLOSE = { toAdd: 0.87, toOffer: 0.75 };
+const CLOSE_ENOUGH = 0.7;
 /** In characters. */
-const ROOM = { forDetail: 480, forTopic: 700, inAll: 800 };
+const ROOM = { forDetail: 480, forTopic: 760, inAll: 800 };
 const ASKS_HOW = /\b(?:how|when|why|who|where|should|can|goes|which|if)\b(?! you)/;
 
 export const isSure = ({ share }: Found) => share >= ENOUGH.toBeSure;
-const answers = ({ share, isTaught, matches }: Found) =>
-  share >= ENOUGH[isTaught || matches > 1 ? 'taught' : 'mentioned'];
+function answers({ share, isTaught, isNear, hasHead, matches, kind }: Found): boolean {
+  if (isNear) return share >= ENOUGH.near;
+  if (isTaught || matches.length > 1) return share >= ENOUGH[hasHead ? 'taught' : 'mentioned'];
+  // One word in a far lesson's story is only chance.
+  return kind !== 'example' && share >= ENOUGH.mentioned;
+}
 
 /** What the course has on a message's subject. `found` is left out if the best match is a poor one. */
 export function findingsOn(index: NotesIndex, reading: Reading, situation: Situation) {
   const ranked = lookUp(index, reading, situation);
   const meanings = definitionsFor(index, reading, situation.lesson);
-  // A key word is explained in the concept that lists it, where it is stressed.
   const [meaning, other] = ASKS_HOW.test(reading.text) ? [] : meanings;
-  const explaining = ranked.find(
-    ({ concept, text }) =>
-      !other &&
-      concept === meaning?.concept &&
-      stressedIn(text).some((words) => termsIn(words).join() === meaning.terms.join()),
-  );
-  const found = explaining ?? ranked.slice(0, 5).find(reading.isTelling ? isSure : answers);
+  const explaining = ranked.find(({ text }) => !other && text === meaning?.explainedBy);
+  // A definition is given anyway, so the passage should add to it.
+  const passages = meaning ? [...ranked].sort((a, b) => Number(a.kind === 'meaning') - Number(b.kind === 'meaning')) : ranked;
+  const found = explaining ?? passages.slice(0, 5).find((one) => answers(one) && (!reading.isTelling || (isSure(one) && (one.isTaught || one.isNear))));
   const unknown = reading.subject.filter(
     (word) =>
       !isCommon(word) &&
@@ -46,24 +50,10 @@ export function findingsOn(index: NotesIndex, reading: Reading, situation: Situa
     found,
     meanings,
     asksMeaning: !!meaning,
-    isOnlyMentioned: !!meaning && !other && !explaining && !found?.isTitled,
+    isOnlyMentioned: !!meaning && !other && !explaining && !found?.isTitled && found?.concept !== meaning.concept,
   };
 }
 export type Findings = ReturnType<typeof findingsOn>;
-
-/** A passage, with the next best of its lesson for as long as there is room. A detail comes first, and a topic keeps the lesson's order. */
-function extractOf(best: Passage, ranked: Passage[], room: number): string {
-  const { paragraphs: all, lists } = best.lesson;
-  const matching = ranked.filter(
-    ({ lesson, kind }) => lesson === best.lesson && (kind === 'paragraph' || kind === 'list'),
-  );
-  const leansOn = standsAlone(best.text) ? [] : all.slice(0, Math.max(0, all.indexOf(best.text))).slice(-1);
-  const kept = new Set(best.kind === 'points' ? [] : [best.text]);
-  for (const text of [...leansOn, ...matching.map((passage) => passage.text), ...all])
-    if (kept.size === 0 || [...kept, text].join('').length <= room) kept.add(text);
-  const leading = room === ROOM.forDetail ? [...leansOn, best.text] : [];
-  return paragraphs(...new Set([...leading, ...all, ...lists, best.text].filter((text) => kept.has(text))));
-}
 
 /** Says which lesson it is from, unless that is the one on screen. */
 function citing(situation: Situation, { lesson }: Passage, words: string, first?: string): Move {
@@ -75,17 +65,24 @@ function citing(situation: Situation, { lesson }: Passage, words: string, first?
   return hasMore ? withButtons(move, { 'Show an example of that': () => saying(example) }) : move;
 }
 
-const offering = (move: Move, other: Found | undefined, situation: Situation) =>
-  other && !situation.asked?.open
-    ? withButtons(move, {
-        [`Tell me about “${other.lesson.title}”`]: () =>
-          citing(situation, other, extractOf(other, [], ROOM.forTopic)),
-      })
-    : move;
+/** Adds a button for each of the first few lessons. */
+function offering(move: Move, others: Passage[], situation: Situation): Move {
+  const buttons = [...groupBy(others, ({ lesson }) => lesson.title)]
+    .slice(0, MOST_TOPICS)
+    .map(([title, [best]]) => [
+      `Tell me about “${title}”`,
+      () => citing(situation, best, extractOf(best, [], ROOM.forTopic)),
+    ]);
+  return buttons.length > 0 && !situation.asked?.open ? withButtons(move, Object.fromEntries(buttons)) : move;
+}
 
 /** A poor match is never given as an answer. It is offered by name, for the learner to judge. */
-export const offeringNearest = (move: Move, { ranked: [nearest] }: Findings, situation: Situation) =>
-  offering(move, nearest?.isTaught && nearest.share >= ENOUGH.toOffer ? nearest : undefined, situation);
+export const offeringNearest = (move: Move, { ranked }: Findings, situation: Situation) =>
+  offering(
+    move,
+    ranked.filter(({ isTaught, isNear, share }) => isNear || (isTaught && share >= ENOUGH.toOffer)),
+    situation,
+  );
 
 export const mistakesIn = (concept: Pick<ConceptNotes, 'misconceptions'> | undefined): Move[] =>
   concept?.misconceptions.length
@@ -103,12 +100,14 @@ const unsure = ({ unknown: [word] }: Findings) =>
 /** Replies on the subject that a message names, from anywhere in the course. */
 export function fromNotes(findings: Findings, reading: Reading, situation: Situation): Move[] {
   const { ranked, found, meanings, asksMeaning, isOnlyMentioned } = findings;
-  const defined = paragraphs(...meanings.map(({ word, meaning }) => `**${word}**: ${meaning}`));
-  const onlyDefined = defined ? [offering(saying(defined), found, situation)] : [];
-  if (!found || (isOnlyMentioned && reading.cues.length === 0)) return onlyDefined;
+  const definitions = paragraphs(...new Set(meanings.map(defined)));
+  const onlyDefined = definitions ? [offering(saying(definitions), ranked.slice(0, 1), situation)] : [];
+  if (!found || (asksMeaning && found.kind === 'meaning') || (isOnlyMentioned && reading.cues.length === 0))
+    return onlyDefined;
 
   const { lesson, concept, text, isTitled, rank } = found;
   if (reading.has('mistakes')) return mistakesIn(concept);
+  if (reading.has('memory', 'forgetting') && !asksMeaning) return [toRemember(lesson, concept.glossary)];
   if (reading.has('test')) {
     const solution = paragraphs('Compare what you said with the key points.', bulleted(lesson.points));
     return [
@@ -119,22 +118,23 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
       },
     ];
   }
-  const isWeak = !isSure(found) || (!found.isTaught && found.kind !== 'paragraph');
+  const isWeak = found.isNear ? found.share < ENOUGH.taught : !isSure(found) || !found.isTaught;
   const caution = isWeak ? unsure(findings) : undefined;
-  const first = asksMeaning ? defined : caution;
-  const second = ranked.find(
-    (other) => other.lesson !== lesson && answers(other) && other.rank >= CLOSE.toOffer * rank,
+  const first = asksMeaning ? definitions : caution;
+  const others = ranked.filter(
+    (other) => other.lesson !== lesson && answers(other) && other.rank >= CLOSE_ENOUGH * rank,
   );
-  const extract = extractOf(
-    found,
-    ranked,
-    !asksMeaning && (isTitled || (found.isTaught && !isSure(found))) ? ROOM.forTopic : ROOM.forDetail,
+  // "When do I add, and when do I subtract?" is answered by two lessons.
+  const here = ranked.flatMap((one) => (one.lesson === lesson && one.kind === 'paragraph' ? one.matches : []));
+  const second = others.find(
+    (other) =>
+      other.kind === 'paragraph' &&
+      other.matches.some((term) => !here.includes(term)) &&
+      !isForOtherAge(other, reading.text, situation),
   );
-  const isAdded =
-    second?.kind === 'paragraph' &&
-    !asksMeaning &&
-    second.rank >= CLOSE.toAdd * rank &&
-    (extract + second.text).length <= ROOM.inAll;
+  const isDetail = asksMeaning || reading.feeling || second || (found.share >= ENOUGH.forDetail && !isTitled);
+  const extract = extractOf(found, ranked, isDetail ? ROOM.forDetail : ROOM.forTopic);
+  const isAdded = second && !asksMeaning && (extract + second.text).length <= ROOM.inAll;
   const wordings = [
     reading.has('example') && found.isTaught && lesson.example,
     isAdded && paragraphs(extract, `**${second.lesson.title}** adds this.`, second.text),
@@ -142,7 +142,7 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
     text,
   ];
   return [...new Set(wordings)]
-    .flatMap((words) => (words ? offering(citing(situation, found, words, first), second, situation) : []))
+    .flatMap((words) => (words ? offering(citing(situation, found, words, first), isWeak ? others : others.slice(0, 1), situation) : []))
     .concat(onlyDefined);
 }
 

@@ -15,6 +15,9 @@ import { exampleInWords } from '../notes/takeNotes';
 /** Every reply that would do, the best first. None, if the situation has nothing to make one from. */
 export type Help = (situation: Situation) => Move[];
 
+/** In characters, so that it fits in a message with the words around it. */
+const LONGEST_BORROWED = 750;
+
 const materialIn = ({ material, lesson }: Situation) =>
   material ?? (lesson ? lessonAlone(lesson) : undefined);
 
@@ -87,8 +90,19 @@ export const LESSON_HELP = {
       ]),
     ].map((passage) => handingOver(situation, passage));
   },
-  example: (situation) =>
-    blocksOf(situation.lesson, 'example').map((example) => handingOver(situation, exampleInWords(example))),
+  /** The lesson's own, then those of the other lessons on its concept. */
+  example(situation) {
+    const { lesson, notes } = situation;
+    const others = notes?.concepts.find(({ id }) => id === lesson?.conceptId)?.lessons ?? [];
+    return [
+      ...blocksOf(lesson, 'example').map(exampleInWords),
+      ...others.flatMap(({ id, title, example }) =>
+        example && id !== lesson?.id && example.length <= LONGEST_BORROWED
+          ? paragraphs(`This one is from **${title}**.`, example)
+          : [],
+      ),
+    ].map((example) => handingOver(situation, example));
+  },
   test: ({ asked, lesson }) => (lesson && !asked?.open ? gapTests(lesson) : []),
   /** The tutor's own kind of exercise. */
   method(situation) {

@@ -98,6 +98,12 @@ const PRIVATE_LIFE = anyPhrase(
   'KIN; KNOWN; myself; home; i (feel|felt); (he|she|they|SOMEONE) ... (me|my|us)',
 );
 
+const OWN_PEOPLE = anyPhrase('KIN; KNOWN; myself; home; (he|she|him|her)');
+
+/** Whether a message names someone in the learner's life, or their home. */
+export const namesOwnPeople = (message: string) =>
+  sentencesOf(message).some((sentence) => OWN_PEOPLE.test(sentence));
+
 /** Whether a message speaks of the learner's own people, home or feelings, however harmlessly. */
 export const isPersonal = (message: string) =>
   sentencesOf(message).some(
