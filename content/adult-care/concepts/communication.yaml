@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: listening
     title: Listening and checking
+    askedAs: body language, what to say, chat
     blocks:
       - type: explanation
         heading: Has the message arrived?
@@ -82,6 +83,7 @@ lessons:
           - Check understanding through their own words.
   - id: barriers
     title: Removing barriers
+    askedAs: deaf, hearing aid, cannot speak, blind, other language
     blocks:
       - type: explanation
         heading: Match the help to the barrier

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: asking
     title: Asking every time
+    askedAs: does not want a wash, says no, refuses, permission, force
     blocks:
       - type: explanation
         heading: What makes a yes count?
@@ -83,6 +84,7 @@ lessons:
           - Record and report a refusal.
   - id: capacity
     title: Mental capacity
+    askedAs: who decides, cannot decide, five principles, family decide
     blocks:
       - type: explanation
         heading: One decision, at one time

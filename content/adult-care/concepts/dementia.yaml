@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: what-it-is
     title: What dementia is, and is not
+    askedAs: Alzheimer's, old age, cure, suddenly confused
     blocks:
       - type: explanation
         heading: More than memory
@@ -68,6 +69,7 @@ lessons:
           - Sudden confusion is an emergency. Call 999.
   - id: distress
     title: Finding the need behind distress
+    askedAs: asks for her dead husband or mum, wants to go home, lie, correct them, aggressive, hits, repeats, wandering
     blocks:
       - type: explanation
         heading: Behaviour is a message

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: privacy
     title: Privacy and dignity in daily care
+    askedAs: knock, personal care, cover up, pet names, call them love or dear, toilet
     blocks:
       - type: explanation
         heading: You work in someone's home
@@ -75,6 +76,7 @@ lessons:
           - Rights do not depend on the person noticing.
   - id: equality
     title: Fair does not always mean the same
+    askedAs: treat everyone the same, religion, culture
     blocks:
       - type: explanation
         heading: Equal chances, different support
@@ -131,6 +133,7 @@ lessons:
           - Challenge discrimination calmly, then report it.
   - id: human-rights
     title: Human rights and inclusion
+    askedAs: rights, left out, racist
     blocks:
       - type: explanation
         heading: Rights do not stop at the door

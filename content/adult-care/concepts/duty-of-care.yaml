@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: risk
     title: Safety and the right to choose
+    askedAs: risky choice, wants to smoke or drink, stop them
     blocks:
       - type: explanation
         heading: Reasonable steps
@@ -72,6 +73,7 @@ lessons:
           - Risk to other people limits a person's choice.
   - id: openness
     title: When something goes wrong
+    askedAs: made a mistake, complaint, own up, get in trouble
     blocks:
       - type: explanation
         heading: Mistakes and complaints

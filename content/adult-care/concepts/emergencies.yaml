@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: recognising
     title: Knowing when to call 999
+    askedAs: ambulance, very unwell, stroke signs
     blocks:
       - type: explanation
         heading: Some signs cannot wait
@@ -89,6 +90,7 @@ lessons:
           - Gasping is not normal breathing. Call 999 and start CPR. The call handler will guide you.
   - id: falls-and-fire
     title: Falls and fire
+    askedAs: on the floor, pick them up, catch, alarm
     blocks:
       - type: explanation
         heading: Do not add to the harm

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: drinking
     title: Enough to drink
+    askedAs: will not drink, how much, dark wee
     blocks:
       - type: explanation
         heading: Do not wait for thirst
@@ -83,6 +84,7 @@ lessons:
           - Record what was drunk.
   - id: eating
     title: Safe and enjoyable meals
+    askedAs: will not eat, feeding, swallowing, losing weight, thickener
     blocks:
       - type: explanation
         heading: Check the plan, then the plate

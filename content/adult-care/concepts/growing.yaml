@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: plan
     title: Your development plan
+    askedAs: training, goals, supervision, progress
     blocks:
       - type: explanation
         heading: One clear goal at a time
@@ -78,6 +79,7 @@ lessons:
           - Record what you learn and what you change.
   - id: team
     title: Working with others
+    askedAs: team, nurses, families, other professionals
     blocks:
       - type: explanation
         heading: The team round the person

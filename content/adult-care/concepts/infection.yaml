@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: hands
     title: Clean hands at the right moment
+    askedAs: wash hands, gel, how long, when
     blocks:
       - type: explanation
         heading: Break the chain
@@ -77,6 +78,7 @@ lessons:
           - Vomiting or diarrhoea means soap and water.
   - id: protection
     title: Gloves, laundry and staying at home
+    askedAs: change gloves, dirty sheets, red bag, off sick
     blocks:
       - type: explanation
         heading: One task, one person
@@ -132,6 +134,7 @@ lessons:
           - Stay off work for 48 hours after vomiting or diarrhoea stops.
   - id: spills-and-sharps
     title: Taking off PPE, spills and sharps
+    askedAs: what order, needle, blood
     blocks:
       - type: explanation
         heading: Keep the germs on the outside

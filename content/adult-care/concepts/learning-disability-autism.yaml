@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: learning-disability
     title: Learning disability and fair health care
+    askedAs: learning difficulty, hospital passport
     blocks:
       - type: explanation
         heading: See the person and the symptom
@@ -68,6 +69,7 @@ lessons:
           - Never assume that a new symptom is part of the disability.
   - id: autism
     title: Supporting autistic adults
+    askedAs: meltdown, rocking, noise, routine
     blocks:
       - type: explanation
         heading: Change the setting, not the person

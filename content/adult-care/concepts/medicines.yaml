@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: before
     title: Before you help
+    askedAs: can I give, paracetamol, cream, chart
     blocks:
       - type: explanation
         heading: Trained, planned and agreed
@@ -82,6 +83,7 @@ lessons:
           - Check the six rights, and sign afterwards.
   - id: problems
     title: Refusals and mistakes
+    askedAs: spits out, will not take, wrong tablet, gave the wrong one, dropped, missed dose, hide in food, crush
     blocks:
       - type: explanation
         heading: Be open straight away

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: noticing
     title: Noticing and responding
+    askedAs: low, depressed, hears voices, wants to die
     blocks:
       - type: explanation
         heading: Listen, then pass it on
@@ -76,6 +77,7 @@ lessons:
           - Talk of suicide needs action at once.
   - id: your-wellbeing
     title: Looking after yourself
+    askedAs: burnout, upset after a shift, cope
     blocks:
       - type: explanation
         heading: Your wellbeing is part of safe care

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: hazards
     title: Hazards and risks
+    askedAs: dangers, chemicals, risk assessment
     blocks:
       - type: explanation
         heading: Safety is a shared duty
@@ -80,6 +81,7 @@ lessons:
           - Stop using, label and report faulty equipment.
   - id: moving
     title: Before anyone is moved
+    askedAs: hoist, on my own, lift someone, sling
     blocks:
       - type: explanation
         heading: Training first, then the plan

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: what-matters
     title: Start with the person
+    askedAs: what they like, routine, life story
     blocks:
       - type: explanation
         heading: Important to, important for
@@ -85,6 +86,7 @@ lessons:
           - Ask for a review when the plan no longer fits.
   - id: independence
     title: Independence and wellbeing
+    askedAs: do it for them, quicker, let them try
     blocks:
       - type: explanation
         heading: Give the least help that works
@@ -133,6 +135,7 @@ lessons:
           - Report signs of pain, low mood or worry.
   - id: planning-ahead
     title: Planning for the future
+    askedAs: end of life, wishes, dying
     blocks:
       - type: explanation
         heading: Wishes for later

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: writing
     title: Writing notes that others can trust
+    askedAs: what to write, made a mistake, Tippex, forgot to write
     blocks:
       - type: explanation
         heading: Write what you saw and heard
@@ -82,6 +83,7 @@ lessons:
           - Keep corrections and late entries visible.
   - id: sharing
     title: Who needs to know?
+    askedAs: family asks, phone call, gossip, tell anyone
     blocks:
       - type: explanation
         heading: Confidential does not mean secret

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: limits
     title: What is your job, and what is not?
+    askedAs: allowed to do, not trained, asked to do something
     blocks:
       - type: explanation
         heading: Three checks before a care task
@@ -77,6 +78,7 @@ lessons:
           - If you cannot do a task, make sure your senior knows it is needed.
   - id: boundaries
     title: Keeping boundaries and learning from work
+    askedAs: gifts, presents, money, friends, phone number, Facebook
     blocks:
       - type: explanation
         heading: A working relationship

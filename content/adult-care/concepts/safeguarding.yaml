@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: signs
     title: Recognising abuse and neglect
+    askedAs: types of abuse, signs, bruises, money missing
     blocks:
       - type: explanation
         heading: You need a concern, not proof
@@ -74,6 +75,7 @@ lessons:
           - Report that day. You do not need proof.
   - id: responding
     title: When someone tells you
+    askedAs: keep a secret, promise, who to tell
     blocks:
       - type: explanation
         heading: Listen, report, record
@@ -136,6 +138,7 @@ lessons:
           - Report at once and record exact words.
   - id: hidden-harm
     title: Harm that is easy to miss
+    askedAs: hoarding, scams, controlling
     blocks:
       - type: explanation
         heading: No bruise to see

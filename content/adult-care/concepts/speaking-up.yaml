@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: restriction
     title: Noticing restrictive practice
+    askedAs: lock in, bed rails, restrain
     blocks:
       - type: explanation
         heading: When care limits freedom
@@ -66,6 +67,7 @@ lessons:
           - Report every unplanned restriction.
   - id: whistleblowing
     title: When nobody listens
+    askedAs: manager ignores it, CQC, lose my job, report a colleague
     blocks:
       - type: explanation
         heading: Take the concern further

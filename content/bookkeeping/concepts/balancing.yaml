@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: balance-off
     title: Balance an account
+    askedAs: c/d, b/d, which side, balance off
     blocks:
       - type: explanation
         heading: Fill the gap, and bring it down
@@ -74,6 +75,7 @@ lessons:
           - The balance brought down is the real balance.
   - id: trial-balance
     title: The trial balance
+    askedAs: does not balance, totals differ, errors
     blocks:
       - type: explanation
         heading: Do the debits equal the credits?

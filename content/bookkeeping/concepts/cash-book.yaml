@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: analyse
     title: Money in and money out
+    askedAs: which side, bank column
     blocks:
       - type: explanation
         heading: Two sides, with columns
@@ -82,6 +83,7 @@ lessons:
           - Show no VAT when an invoice is paid.
   - id: balance
     title: The balance, and regular payments
+    askedAs: overdraft, standing order or direct debit
     blocks:
       - type: explanation
         heading: What is left, and what repeats

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: which-book
     title: Which book?
+    askedAs: where does it go, credit notes
     blocks:
       - type: explanation
         heading: One list for each kind of document
@@ -75,6 +76,7 @@ lessons:
           - Payments go in the cash book.
   - id: totals
     title: Total and check
+    askedAs: columns, add across
     blocks:
       - type: explanation
         heading: Add down, and then across

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: paperwork
     title: The story of a sale
+    askedAs: order of paperwork, delivery note, invoice or receipt
     blocks:
       - type: explanation
         heading: Each step leaves a document
@@ -82,6 +83,7 @@ lessons:
           - Every entry needs a document.
   - id: codes
     title: Codes and software
+    askedAs: coding, Sage, Xero
     blocks:
       - type: explanation
         heading: A short label for everything

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: debit-credit
     title: Debits and credits
+    askedAs: which side, wrong side, left or right, why the bank is a debit, backwards, why twice
     blocks:
       - type: explanation
         heading: Left and right
@@ -91,6 +92,7 @@ lessons:
           - Money into the bank is a debit.
   - id: on-credit
     title: Buying and selling on credit
+    askedAs: customer owes, pay later, supplier
     blocks:
       - type: explanation
         heading: Two transactions, not one

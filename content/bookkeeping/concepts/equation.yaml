@@ -42,6 +42,7 @@ misconceptions:
 lessons:
   - id: own-and-owe
     title: What you own and what you owe
+    askedAs: asset or liability, loan, van, why capital
     blocks:
       - type: explanation
         heading: Assets, liabilities and capital
@@ -101,6 +102,7 @@ lessons:
           - Each transaction changes at least two things.
   - id: profit
     title: Income, expenses and profit
+    askedAs: profit, owner takes money
     blocks:
       - type: explanation
         heading: What makes capital grow

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: invoice
     title: Build an invoice
+    askedAs: what goes on it, total, 30 days, net 30
     blocks:
       - type: explanation
         heading: From the order to the total
@@ -74,6 +75,7 @@ lessons:
           - Correct an invoice with a credit note.
   - id: discounts
     title: Trade and bulk discounts
+    askedAs: discount before or after VAT, which first
     blocks:
       - type: explanation
         heading: Discounts come off before VAT

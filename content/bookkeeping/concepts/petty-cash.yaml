@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: vouchers
     title: Vouchers and the petty cash book
+    askedAs: small spending, no receipt, tin
     blocks:
       - type: explanation
         heading: Every payment needs proof
@@ -72,6 +73,7 @@ lessons:
           - Not every cost has VAT.
   - id: imprest
     title: Top up the float
+    askedAs: imprest, how much to put back
     blocks:
       - type: explanation
         heading: Put back what was spent

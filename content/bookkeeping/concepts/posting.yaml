@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: from-day-books
     title: From the day books
+    askedAs: transfer totals, which ledger
     blocks:
       - type: explanation
         heading: Three totals, three accounts
@@ -76,6 +77,7 @@ lessons:
           - Credit notes reverse the sides.
   - id: from-cash-book
     title: From the cash book
+    askedAs: receipts, payments, other entry
     blocks:
       - type: explanation
         heading: Half is done already

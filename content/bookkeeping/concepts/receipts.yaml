@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: allocate
     title: Match the money
+    askedAs: paid too little, which invoice
     blocks:
       - type: explanation
         heading: Is it the right amount?
@@ -75,6 +76,7 @@ lessons:
           - Record what was really paid.
   - id: prompt
     title: Prompt payment discounts
+    askedAs: pays early
     blocks:
       - type: explanation
         heading: A reward for paying early

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: match
     title: Check the invoice
+    askedAs: wrong invoice, does not match
     blocks:
       - type: explanation
         heading: Three documents must agree
@@ -73,6 +74,7 @@ lessons:
           - Check new bank details by phone.
   - id: statement
     title: Statements and payments
+    askedAs: statement differs, when to pay
     blocks:
       - type: explanation
         heading: Explain the difference, and then pay

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: adding
     title: Adding VAT
+    askedAs: net or gross, add 20 percent, rate
     blocks:
       - type: explanation
         heading: Net, VAT and gross
@@ -78,6 +79,7 @@ lessons:
           - HMRC gets output tax less input tax.
   - id: inside
     title: Finding the VAT in a total
+    askedAs: VAT out of a total, backwards, divide by 6, why not take 20 percent off
     blocks:
       - type: explanation
         heading: Divide by six

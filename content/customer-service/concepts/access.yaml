@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: disabled
     title: Disabled customers
+    askedAs: wheelchair, deaf, blind, guide dog
     blocks:
       - type: explanation
         heading: Ask what would help
@@ -78,6 +79,7 @@ lessons:
           - Adjustments are free, and assistance dogs are welcome.
   - id: extra-care
     title: When someone needs extra care
+    askedAs: confused, elderly, upset
     blocks:
       - type: explanation
         heading: Slow down and check

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: products
     title: Know what you offer
+    askedAs: do not know the answer, out of stock, sell
     blocks:
       - type: explanation
         heading: Features and benefits
@@ -74,6 +75,7 @@ lessons:
           - Check, and never guess.
   - id: trust
     title: Promise, and then deliver
+    askedAs: say no, call back, delay
     blocks:
       - type: explanation
         heading: How trust grows

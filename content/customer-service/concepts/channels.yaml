@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: phone
     title: On the phone
+    askedAs: answer the phone, put on hold, transfer
     blocks:
       - type: explanation
         heading: The caller cannot see you
@@ -79,6 +80,7 @@ lessons:
           - Read numbers back.
   - id: writing
     title: Email, chat and social media
+    askedAs: reply, bad review, emojis
     blocks:
       - type: explanation
         heading: Clear, kind and safe

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: steps
     title: Put it right
+    askedAs: say sorry, not my fault, steps
     blocks:
       - type: explanation
         heading: Five steps
@@ -75,6 +76,7 @@ lessons:
           - Record each complaint.
   - id: anger
     title: Anger and abuse
+    askedAs: shouting, swearing, rude, hang up, walk away, take it personally, threatens
     blocks:
       - type: explanation
         heading: Calm it, or get away

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: faulty
     title: When something is faulty
+    askedAs: broken, no receipt, how long to bring it back, sale items, refund
     blocks:
       - type: explanation
         heading: The Consumer Rights Act 2015
@@ -78,6 +79,7 @@ lessons:
           - The seller is responsible.
   - id: selling
     title: Changing your mind, and honest selling
+    askedAs: does not like it, does not fit, bought online, wrong price
     blocks:
       - type: explanation
         heading: Where it was bought matters

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: welcome
     title: The first minute
+    askedAs: greet, first impression, smile, eye contact, queue
     blocks:
       - type: explanation
         heading: Show that you have noticed
@@ -80,6 +81,7 @@ lessons:
           - Use plain words, and say what you can do.
   - id: questions
     title: Find out the facts
+    askedAs: what to ask, listen, cannot understand them
     blocks:
       - type: explanation
         heading: Ask, listen, check

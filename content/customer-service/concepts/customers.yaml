@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: who
     title: Who is a customer?
+    askedAs: internal, colleagues, always right
     blocks:
       - type: explanation
         heading: Anyone who relies on your work
@@ -80,6 +81,7 @@ lessons:
           - Service happens before, during and after a sale.
   - id: expectations
     title: Needs and expectations
+    askedAs: what they want, good service, come back
     blocks:
       - type: explanation
         heading: What they hoped for, and what they got

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: systems
     title: Systems and records
+    askedAs: notes, log
     blocks:
       - type: explanation
         heading: Let the system remember
@@ -89,6 +90,7 @@ lessons:
           - Have a backup for when systems fail.
   - id: measures
     title: How good is the service?
+    askedAs: surveys, feedback, targets
     blocks:
       - type: explanation
         heading: Measure it, and then improve it

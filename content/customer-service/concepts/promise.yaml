@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: brand
     title: The promise and the values
+    askedAs: brand, standards
     blocks:
       - type: explanation
         heading: You are the organisation
@@ -78,6 +79,7 @@ lessons:
           - Your actions keep or break the promise.
   - id: role
     title: Your role and its limits
+    askedAs: not allowed, get the manager, give a discount
     blocks:
       - type: explanation
         heading: Know what is yours to do

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: recognise
     title: Recognise it and report it
+    askedAs: wrong person, lost laptop, sacked, in trouble, my fault
     blocks:
       - type: explanation
         heading: Accidents count
@@ -78,6 +79,7 @@ lessons:
           - Contain it, and keep the evidence.
   - id: notify
     title: Who must be told
+    askedAs: how long to report, 72 hours, ICO, tell the customer
     blocks:
       - type: explanation
         heading: The 72-hour rule

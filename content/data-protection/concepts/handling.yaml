@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: workplace
     title: At your desk and away
+    askedAs: lock my screen, take work home, shred, train, USB
     blocks:
       - type: explanation
         heading: Small habits protect people
@@ -81,6 +82,7 @@ lessons:
         points: [Lock your screen and your papers., Think who can see or hear., Keep work data in approved systems.]
   - id: sharing
     title: Check before you share
+    askedAs: phone caller, police or relative asks, WhatsApp, look up a friend
     blocks:
       - type: explanation
         heading: Who, why, how much and how

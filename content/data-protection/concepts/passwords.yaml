@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: strong
     title: Strong passwords
+    askedAs: good password, same one for everything, write it down, how long, change it, share
     blocks:
       - type: explanation
         heading: Long, random and different
@@ -79,6 +80,7 @@ lessons:
         points: [Use three random words., Give each account its own password., Let a password manager remember them.]
   - id: second-step
     title: A second lock
+    askedAs: code on my phone, two step, updates
     blocks:
       - type: explanation
         heading: Two steps, and a healthy device

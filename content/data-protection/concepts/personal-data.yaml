@@ -38,6 +38,7 @@ misconceptions:
 lessons:
   - id: what
     title: What counts as personal data
+    askedAs: does a name, photo, email address or CCTV count, sensitive, dead
     blocks:
       - type: explanation
         heading: Could someone tell who it is?
@@ -94,6 +95,7 @@ lessons:
           - Paper files and recordings count too.
   - id: who
     title: The law and your part
+    askedAs: GDPR, Brexit, fined, responsible
     blocks:
       - type: explanation
         heading: Who is responsible

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: spot
     title: Spot the trick
+    askedAs: tell if it is fake, scam email, text from the bank
     blocks:
       - type: explanation
         heading: Look at what it asks for
@@ -83,6 +84,7 @@ lessons:
           - Check by a route that you already trust.
   - id: act
     title: Report it, and recover
+    askedAs: clicked a link, gave my details, opened it
     blocks:
       - type: explanation
         heading: Speed matters more than blame

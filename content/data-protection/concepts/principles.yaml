@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: seven
     title: The seven principles
+    askedAs: how long to keep, rules, only what is needed
     blocks:
       - type: explanation
         heading: Treat it as borrowed
@@ -83,6 +84,7 @@ lessons:
           - Keep it accurate and safe, then delete it.
   - id: basis
     title: Have a lawful reason
+    askedAs: always need consent, permission
     blocks:
       - type: explanation
         heading: Consent is only one reason

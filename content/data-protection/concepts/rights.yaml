@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: access
     title: When someone asks for their data
+    askedAs: copy, how long to reply, charge, in writing
     blocks:
       - type: explanation
         heading: Spot it and pass it on
@@ -79,6 +80,7 @@ lessons:
           - Pass it on that day, and change nothing.
   - id: others
     title: Other rights, and complaints
+    askedAs: delete, correct, stop marketing
     blocks:
       - type: explanation
         heading: Correct it, delete it, stop it

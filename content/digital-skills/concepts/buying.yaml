@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: compare
     title: Find the best offer
+    askedAs: cheapest, delivery, fake reviews
     blocks:
       - type: explanation
         heading: Compare the whole deal
@@ -69,6 +70,7 @@ lessons:
           - Look out for payments that repeat.
   - id: pay
     title: Pay safely
+    askedAs: card details, safe to pay, scammed, money back
     blocks:
       - type: explanation
         heading: Check the seller, and keep your protection

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: email
     title: Send a good email
+    askedAs: attach a photo, reply all, subject
     blocks:
       - type: explanation
         heading: The right people, and a clear subject
@@ -81,6 +82,7 @@ lessons:
           - Use Reply all only when everyone needs it.
   - id: choose
     title: Messages, calls and sharing
+    askedAs: video call, Zoom, WhatsApp, camera, cannot hear
     blocks:
       - type: explanation
         heading: Choose the way that fits

@@ -42,6 +42,7 @@ misconceptions:
 lessons:
   - id: updates
     title: Set it up and keep it updated
+    askedAs: updates, wifi, settings, bigger text, install
     blocks:
       - type: explanation
         heading: The system and its apps
@@ -90,6 +91,7 @@ lessons:
           - Change the settings to suit you.
   - id: fixing
     title: Fix it, or find out how
+    askedAs: frozen, not working, restart, error message
     blocks:
       - type: explanation
         heading: Try the small things first

@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: text
     title: Edit and format text
+    askedAs: copy and paste, bold, undo, deleted, get it back, highlight, Word
     blocks:
       - type: explanation
         heading: Select it, then change it
@@ -95,6 +96,7 @@ lessons:
           - Read it yourself after the spell check.
   - id: layout
     title: Lay it out for your reader
+    askedAs: bullet points, table, middle of the page, print
     blocks:
       - type: explanation
         heading: Purpose decides the layout

@@ -36,6 +36,7 @@ misconceptions:
 lessons:
   - id: organise
     title: Names and folders
+    askedAs: save, where it went, downloads, rename, make a folder
     blocks:
       - type: explanation
         heading: A place for each file
@@ -87,6 +88,7 @@ lessons:
           - Move keeps one file. Copy makes two.
   - id: storage
     title: Sizes and places
+    askedAs: cloud, GB, MB, full, memory stick
     blocks:
       - type: explanation
         heading: How big, and where?
@@ -133,6 +135,7 @@ lessons:
           - Share big files with a link.
   - id: backup
     title: Keep a spare copy
+    askedAs: lose everything, deleted, back up
     blocks:
       - type: explanation
         heading: A backup lives somewhere else

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: edit
     title: Improve a picture
+    askedAs: crop, smaller, brighter, photo
     blocks:
       - type: explanation
         heading: One tool for each problem
@@ -97,6 +98,7 @@ lessons:
           - Drag a corner to keep the shape.
   - id: copyright
     title: Whose picture is it?
+    askedAs: use a picture from Google, allowed, free
     blocks:
       - type: explanation
         heading: Ask before you use it

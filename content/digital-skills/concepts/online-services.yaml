@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: forms
     title: Fill in a form
+    askedAs: red star, will not submit, upload
     blocks:
       - type: explanation
         heading: One box at a time
@@ -76,6 +77,7 @@ lessons:
           - Submit, and keep the reference.
   - id: accounts
     title: Manage your account
+    askedAs: log in, forgot password, sign up, code
     blocks:
       - type: explanation
         heading: Keep it up to date

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: footprint
     title: Your digital footprint
+    askedAs: who can see, posts, delete
     blocks:
       - type: explanation
         heading: What others can find
@@ -81,6 +82,7 @@ lessons:
           - A post can be copied before you delete it.
   - id: control
     title: Control your data
+    askedAs: accept cookies, location, tracking, settings
     blocks:
       - type: explanation
         heading: You can say no

@@ -35,6 +35,7 @@ misconceptions:
 lessons:
   - id: search
     title: Search well
+    askedAs: google, look up, adverts at the top
     blocks:
       - type: explanation
         heading: Choose words, then narrow down
@@ -80,6 +81,7 @@ lessons:
           - Sponsored means advert.
   - id: judge
     title: Can you trust it?
+    askedAs: fake news, true, safe website
     blocks:
       - type: explanation
         heading: Three checks

@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: cells
     title: Cells and data
+    askedAs: boxes, rows or columns, A1, pound sign
     blocks:
       - type: explanation
         heading: A grid of named boxes
@@ -78,6 +79,7 @@ lessons:
           - Format numbers instead of typing words.
   - id: formulas
     title: Let it do the sums
+    askedAs: add up a column, total, SUM, equals, times
     blocks:
       - type: explanation
         heading: Start with an equals sign
@@ -130,6 +132,7 @@ lessons:
         points: [Start with an equals sign., Use cell names., SUM adds a range.]
   - id: charts
     title: Sort, filter and chart
+    askedAs: graph, order, A to Z
     blocks:
       - type: explanation
         heading: Make the numbers answer a question

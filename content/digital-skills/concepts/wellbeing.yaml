@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: behave
     title: Respect, and what to do about abuse
+    askedAs: trolls, nasty messages, block
     blocks:
       - type: explanation
         heading: Real people, real laws
@@ -75,6 +76,7 @@ lessons:
           - Save, report, block and tell someone.
   - id: health
     title: Look after your body and mind
+    askedAs: sore eyes, neck, screen time, sleep
     blocks:
       - type: explanation
         heading: Change position, and take control

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: what-it-is
     title: Harassment and bullying
+    askedAs: banter, joke, only once, did not mean it, nickname
     blocks:
       - type: explanation
         heading: Three things make harassment
@@ -86,6 +87,7 @@ lessons:
           - Fair feedback is not bullying.
   - id: sexual
     title: Sexual harassment
+    askedAs: flirting, compliment, touching, work party
     blocks:
       - type: explanation
         heading: Unwanted sexual behaviour

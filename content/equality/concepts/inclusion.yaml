@@ -42,6 +42,7 @@ misconceptions:
 lessons:
   - id: four-words
     title: Four words for fairness
+    askedAs: equality or equity, treat everyone the same
     blocks:
       - type: explanation
         heading: Why the same is not always fair
@@ -94,6 +95,7 @@ lessons:
           - Included people stay longer and speak up more.
   - id: assumptions
     title: Ask, do not assume
+    askedAs: say the wrong thing, offend, pronouns, names, where are you from
     blocks:
       - type: explanation
         heading: From a thought to an action

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: duty
     title: What an employer must do
+    askedAs: company responsible, customers do it
     blocks:
       - type: explanation
         heading: Act before it happens
@@ -91,6 +92,7 @@ lessons:
           - A policy alone is not enough.
   - id: respond
     title: When someone reports it
+    askedAs: investigate, complaint, confidential
     blocks:
       - type: explanation
         heading: A fair response

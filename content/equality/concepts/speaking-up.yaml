@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: bystander
     title: When you see it happen
+    askedAs: witness, step in, what to say
     blocks:
       - type: explanation
         heading: Five ways to help
@@ -88,6 +89,7 @@ lessons:
           - Listen without blame.
   - id: report
     title: Report it, and know your rights
+    askedAs: sacked for complaining, manager is the problem, proof, time limit
     blocks:
       - type: explanation
         heading: You have choices

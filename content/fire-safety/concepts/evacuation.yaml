@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: alarm
     title: When there is a fire
+    askedAs: alarm goes, grab my bag or coat, lift, go back, find a fire, trapped
     blocks:
       - type: explanation
         heading: Warn, leave, call, stay out
@@ -79,6 +80,7 @@ lessons:
           - Go to the assembly point. Never go back in.
   - id: difficult
     title: When getting out is hard
+    askedAs: wheelchair, disabled, stairs, deaf
     blocks:
       - type: explanation
         heading: Have a second plan

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: types
     title: Which extinguisher?
+    askedAs: colours, electrics, oil, chip pan, types, black, cream, water
     blocks:
       - type: explanation
         heading: First ask what is burning
@@ -82,6 +83,7 @@ lessons:
           - Never put water on oil or live electrics.
   - id: using
     title: Tackle it, or leave it?
+    askedAs: have to fight it, how to use, too big, blanket
     blocks:
       - type: explanation
         heading: Five checks first

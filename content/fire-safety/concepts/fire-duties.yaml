@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: law
     title: The law and the fire risk assessment
+    askedAs: who is in charge, employer
     blocks:
       - type: explanation
         heading: One person must answer for it
@@ -77,6 +78,7 @@ lessons:
           - You must take care, follow the rules and report dangers.
   - id: wardens
     title: Fire wardens, checks and drills
+    askedAs: marshal, how often, alarm test, practice
     blocks:
       - type: explanation
         heading: Before a fire, and during one

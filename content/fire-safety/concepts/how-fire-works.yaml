@@ -36,6 +36,7 @@ misconceptions:
 lessons:
   - id: triangle
     title: The fire triangle
+    askedAs: three things, needs, starts
     blocks:
       - type: explanation
         heading: A fire needs three things
@@ -106,6 +107,7 @@ lessons:
           - Prevent fire by keeping heat and fuel apart.
   - id: spread
     title: How fire and smoke spread
+    askedAs: smoke kills, how fast, crawl
     blocks:
       - type: explanation
         heading: Heat travels in three ways

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: causes
     title: What starts fires at work
+    askedAs: causes, chargers, extension leads, toaster, smoking
     blocks:
       - type: explanation
         heading: The usual causes
@@ -82,6 +83,7 @@ lessons:
           - Clear rubbish every day.
   - id: routes
     title: Escape routes and fire doors
+    askedAs: prop open, blocked, locked exit
     blocks:
       - type: explanation
         heading: Keep the way out ready

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: signs
     title: Mild or severe?
+    askedAs: allergic reaction, signs, rash, swelling
     blocks:
       - type: explanation
         heading: Think airway, breathing, circulation
@@ -79,6 +80,7 @@ lessons:
           - A mild reaction can become severe.
   - id: adrenaline
     title: Adrenaline, 999 and position
+    askedAs: use the pen, thigh, through clothes, second pen, someone else's
     blocks:
       - type: explanation
         heading: If in doubt, use adrenaline

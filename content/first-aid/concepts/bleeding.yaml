@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: pressure
     title: Stop the bleeding
+    askedAs: glass or knife stuck in, pull it out, soaks through, will not stop, deep cut
     blocks:
       - type: explanation
         heading: Press hard, and keep pressing
@@ -88,6 +89,7 @@ lessons:
           - A tourniquet is for a limb that will not stop bleeding. Never loosen it.
   - id: shock
     title: Shock
+    askedAs: pale, cold, legs up, drink
     blocks:
       - type: explanation
         heading: Not enough blood to go round

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: cool
     title: Cool it and cover it
+    askedAs: tap, ice, cream, butter, cling film, pop blisters, stuck clothes
     blocks:
       - type: explanation
         heading: Twenty minutes of water
@@ -73,6 +74,7 @@ lessons:
           - Cover loosely with cling film.
   - id: serious
     title: Which burns need hospital
+    askedAs: how bad, size, chemical, ambulance
     blocks:
       - type: explanation
         heading: Size, depth, place and cause

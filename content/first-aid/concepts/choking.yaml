@@ -35,6 +35,7 @@ misconceptions:
 lessons:
   - id: adult
     title: Cough, back blows, thrusts
+    askedAs: back slaps, Heimlich, still stuck, goes floppy or passes out, fingers in the mouth, water
     blocks:
       - type: explanation
         heading: Five and five
@@ -96,6 +97,7 @@ lessons:
           - Call 999 and repeat. If they become unresponsive, start CPR.
   - id: others
     title: Babies, pregnancy and afterwards
+    askedAs: baby, child, pregnant, hospital after
     blocks:
       - type: explanation
         heading: When the method changes

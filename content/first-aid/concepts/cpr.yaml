@@ -37,6 +37,7 @@ misconceptions:
 lessons:
   - id: adult
     title: CPR for an adult
+    askedAs: how many compressions, how fast, how deep, hands, ribs, mouth to mouth, breaths, when to stop
     blocks:
       - type: explanation
         heading: You become the pump
@@ -102,6 +103,7 @@ lessons:
           - Give 30 compressions, then 2 breaths. If you cannot give breaths, keep pressing.
   - id: aed
     title: Using a defibrillator
+    askedAs: pads, shock, wet, bra, hairy chest, training
     blocks:
       - type: explanation
         heading: It tells you what to do
@@ -162,6 +164,7 @@ lessons:
           - Stand clear for the check and the shock. Then restart CPR.
   - id: children
     title: Children and babies
+    askedAs: child, toddler, baby, infant
     blocks:
       - type: explanation
         heading: Breaths come first

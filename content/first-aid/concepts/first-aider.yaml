@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: role
     title: What a first aider does
+    askedAs: sued, blamed, give tablets or paracetamol, kit, have to help
     blocks:
       - type: explanation
         heading: Three aims
@@ -79,6 +80,7 @@ lessons:
           - A first aider needs practical training every 3 years.
   - id: consent-and-care
     title: Consent, infection and records
+    askedAs: refuses help, permission, gloves, catch something, write down
     blocks:
       - type: explanation
         heading: Before and after you help

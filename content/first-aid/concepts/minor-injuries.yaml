@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: skin
     title: Cuts, grazes and splinters
+    askedAs: plaster, clean a small cut, tweezers
     blocks:
       - type: explanation
         heading: Clean it, dry it, cover it
@@ -85,6 +86,7 @@ lessons:
           - Bites, dirty wounds and infection need medical advice.
   - id: knocks
     title: Nosebleeds, bruises and bumps
+    askedAs: head back or forward, nose, bang on the head, ice pack
     blocks:
       - type: explanation
         heading: Lean forward, and use cold

@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: scene
     title: Make it safe and get help
+    askedAs: 999 or 111, what to say, move them, on my own, electric shock
     blocks:
       - type: explanation
         heading: Stop and look first
@@ -89,6 +90,7 @@ lessons:
           - Call 999 on speaker, and give the exact place.
   - id: survey
     title: The primary survey
+    askedAs: what to check first, breathing, pulse, tilt the head, order
     blocks:
       - type: explanation
         heading: Check in the order that matters

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: turning
     title: Why and how to turn someone
+    askedAs: which side, roll over, unconscious but breathing, pregnant
     blocks:
       - type: explanation
         heading: On the side, the airway stays open
@@ -70,6 +71,7 @@ lessons:
           - It keeps the tongue and vomit out of the airway.
   - id: watching
     title: While you wait
+    askedAs: neck or back injury, sick, leave them, stops breathing
     blocks:
       - type: explanation
         heading: Keep watching

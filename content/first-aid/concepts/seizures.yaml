@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: during
     title: During a seizure
+    askedAs: fit, hold them down, swallow their tongue, something in the mouth
     blocks:
       - type: explanation
         heading: Protect them, and time it
@@ -87,6 +88,7 @@ lessons:
           - Never hold them down or put anything in their mouth.
   - id: after
     title: Afterwards, and when to call
+    askedAs: ambulance, how long, five minutes, sleepy
     blocks:
       - type: explanation
         heading: Check breathing when it stops

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: heart
     title: A heart attack
+    askedAs: chest pain, aspirin, same as cardiac arrest, sit or lie
     blocks:
       - type: explanation
         heading: Call, sit, aspirin
@@ -81,6 +82,7 @@ lessons:
           - An adult with no allergy can chew 300 mg of aspirin.
   - id: stroke-and-sepsis
     title: Stroke and sepsis
+    askedAs: face drooping, slurred, signs
     blocks:
       - type: explanation
         heading: One sign is enough

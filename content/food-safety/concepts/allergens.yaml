@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: fourteen
     title: The 14 allergens
+    askedAs: list, nuts, gluten, dairy, which ones
     blocks:
       - type: explanation
         heading: Fourteen that you must declare
@@ -82,6 +83,7 @@ lessons:
           - Allergens are often hidden, so read every label.
   - id: reactions
     title: When someone has a reaction
+    askedAs: allergy or intolerance, swelling, cannot breathe, epipen
     blocks:
       - type: explanation
         heading: A tiny amount can kill

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: information
     title: Telling customers what is in their food
+    askedAs: customer asks, someone asks, do not know, not sure what is in it, labels, menu, may contain
     blocks:
       - type: explanation
         heading: Check every time, and never guess
@@ -80,6 +81,7 @@ lessons:
           - Update the record when an ingredient changes.
   - id: prepare
     title: Making an allergy order
+    askedAs: pick the nuts off, same oil, fryer, gluten free, cooking it out
     blocks:
       - type: explanation
         heading: Keep every trace out

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: growth
     title: How bacteria multiply
+    askedAs: germs grow, how fast, freezing kills, see or smell, high risk foods
     blocks:
       - type: explanation
         heading: Food, moisture, warmth and time
@@ -88,6 +89,7 @@ lessons:
           - Food that makes people ill usually seems normal.
   - id: illness
     title: Germs that make people ill
+    askedAs: food poisoning, symptoms, who is most at risk, salmonella
     blocks:
       - type: explanation
         heading: Symptoms, spores and toxins

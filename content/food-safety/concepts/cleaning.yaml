@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: two-stages
     title: Cleaning in two stages
+    askedAs: spray, how long to leave it, soap kills germs, which first
     blocks:
       - type: explanation
         heading: Remove the dirt, then kill the bacteria
@@ -87,6 +88,7 @@ lessons:
           - Follow the dilution and contact time on the label.
   - id: routine
     title: What to clean and when
+    askedAs: how often, schedule, cloths, washing up, dishwasher
     blocks:
       - type: explanation
         heading: Clean as you go

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: core
     title: Cooking to the centre
+    askedAs: how hot chicken must be, done, pink, where to put the probe
     blocks:
       - type: explanation
         heading: Heat and time kill bacteria
@@ -78,6 +79,7 @@ lessons:
           - If it is not hot enough, keep cooking and check again.
   - id: extra-care
     title: Frozen food, mince and rare meat
+    askedAs: defrost, thaw, on the side, refreeze, rare steak, pink burger
     blocks:
       - type: explanation
         heading: Foods that need extra care

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: cool
     title: Cooling food quickly
+    askedAs: hot food in the fridge, leftovers, leave out overnight, rice
     blocks:
       - type: explanation
         heading: Into the fridge within 90 minutes
@@ -80,6 +81,7 @@ lessons:
           - Keep large, hot pans out of the fridge.
   - id: reheat
     title: Reheating food
+    askedAs: warm up again, twice, microwave, reheat rice, how many times
     blocks:
       - type: explanation
         heading: Steaming hot, and only once

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: routes
     title: How bacteria travel
+    askedAs: spread, cloths, hands, drips
     blocks:
       - type: explanation
         heading: From raw to ready to eat
@@ -81,6 +82,7 @@ lessons:
           - Never wash raw chicken.
   - id: separate
     title: Keeping raw food separate
+    askedAs: chopping board colours, same knife, wash chicken, rinse chicken
     blocks:
       - type: explanation
         heading: Separate places and separate tools
@@ -145,6 +147,7 @@ lessons:
           - Raw meat goes on the bottom shelf.
   - id: work-flow
     title: A kitchen that helps you
+    askedAs: layout, surfaces, sinks
     blocks:
       - type: explanation
         heading: One direction, and smooth surfaces

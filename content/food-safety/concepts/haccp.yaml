@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: plan
     title: How a HACCP plan works
+    askedAs: steps, CCP, who writes it
     blocks:
       - type: explanation
         heading: Find the problem before it happens
@@ -86,6 +87,7 @@ lessons:
           - Your part is to monitor, correct and record.
   - id: records
     title: Keeping honest records
+    askedAs: forgot to write, fill in later, log, paperwork
     blocks:
       - type: explanation
         heading: Write what really happened

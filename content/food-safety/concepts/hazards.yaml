@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: four-types
     title: The four types of hazard
+    askedAs: physical, chemical, kinds of contamination
     blocks:
       - type: explanation
         heading: Four ways that food can cause harm
@@ -83,6 +84,7 @@ lessons:
           - Contaminated food can look, smell and taste normal.
   - id: keep-out
     title: Keeping objects and chemicals out
+    askedAs: hair, glass, plastic in food, bleach, broken
     blocks:
       - type: explanation
         heading: Cooking will not remove these

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: hands
     title: Washing your hands
+    askedAs: how long to wash, gloves, hand gel, when
     blocks:
       - type: explanation
         heading: Hands carry germs to food
@@ -84,6 +85,7 @@ lessons:
           - Gel and gloves do not replace washing.
   - id: fit-for-work
     title: Dressed and fit for work
+    askedAs: ring, nails, hair, beard, cut, plaster, sick, off work, apron, piercing
     blocks:
       - type: explanation
         heading: Protect the food from you

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: signs
     title: Finding the signs of pests
+    askedAs: see a mouse or rat, flies, cockroaches, poison
     blocks:
       - type: explanation
         heading: You see the signs before the pest
@@ -82,6 +83,7 @@ lessons:
           - Throw away affected food. Leave poison to a pest controller.
   - id: waste
     title: Waste and keeping pests out
+    askedAs: bins, rubbish, doors
     blocks:
       - type: explanation
         heading: No way in and nothing to eat

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: deliveries
     title: From the van to the shelf
+    askedAs: delivery, which shelf, where raw meat goes, floor, open tins
     blocks:
       - type: explanation
         heading: Check it before you accept it
@@ -84,6 +85,7 @@ lessons:
           - Put chilled and frozen food away first.
   - id: dates
     title: Dates and stock rotation
+    askedAs: out of date, best before, use by, labels
     blocks:
       - type: explanation
         heading: One date is about safety
@@ -150,6 +152,7 @@ lessons:
           - Use the earliest date first.
   - id: spoilage
     title: Spoiled food, and food on the move
+    askedAs: mould, gone off, smell, dented, transport
     blocks:
       - type: explanation
         heading: Notice it, separate it, report it

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: danger-zone
     title: The danger zone
+    askedAs: how cold a fridge or freezer, 8 and 63, which temperatures
     blocks:
       - type: explanation
         heading: Keep it cold or keep it hot
@@ -89,6 +90,7 @@ lessons:
           - Measure the centre of the food with a clean, tested probe.
   - id: holding
     title: Holding food for service
+    askedAs: buffet, left out, how long, keep warm
     blocks:
       - type: explanation
         heading: Two hours hot, four hours cold

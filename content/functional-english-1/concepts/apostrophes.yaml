@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: missing-letters
     title: Apostrophes for missing letters
+    askedAs: its or it's, shortened words, dont, where it goes
     blocks:
       - type: explanation
         heading: The mark goes where letters came out
@@ -75,6 +76,7 @@ lessons:
           - Use full forms in formal writing.
   - id: belonging
     title: Apostrophes for belonging
+    askedAs: before or after the s, name ends in s, owns, plurals, more than one owner
     blocks:
       - type: explanation
         heading: Find the owner first

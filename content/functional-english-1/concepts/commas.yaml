@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: lists
     title: Commas in lists
+    askedAs: before and, where I breathe, too many commas
     blocks:
       - type: explanation
         heading: Keep the items apart
@@ -69,6 +70,7 @@ lessons:
           - Use and before the last one.
   - id: openers
     title: Commas after an opener
+    askedAs: after however, start of a sentence, comma or full stop
     blocks:
       - type: explanation
         heading: Show where the main part starts

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: information
     title: Same or different?
+    askedAs: two texts, both, in common
     blocks:
       - type: explanation
         heading: Take one point at a time
@@ -70,6 +71,7 @@ lessons:
           - Match the meaning, not just the words.
   - id: opinions
     title: Compare what writers think
+    askedAs: agree, disagree, views, quote
     blocks:
       - type: explanation
         heading: Say it, then prove it twice

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: check-it
     title: Can you check it?
+    askedAs: tell which is which, true, prove, believes
     blocks:
       - type: explanation
         heading: One test does most of the work
@@ -74,6 +75,7 @@ lessons:
           - Sounding sure does not make something a fact.
   - id: suggested
     title: What is the writer suggesting?
+    askedAs: hint, between the lines
     blocks:
       - type: explanation
         heading: Put the clues together

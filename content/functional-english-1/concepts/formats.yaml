@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: emails
     title: Emails that get an answer
+    askedAs: start or end an email, hi or dear, regards
     blocks:
       - type: explanation
         heading: Say why, give details, ask
@@ -81,6 +82,7 @@ lessons:
           - Be polite, even when you complain.
   - id: letters
     title: Formal letters
+    askedAs: sincerely or faithfully, where the address goes, layout, end a letter
     blocks:
       - type: explanation
         heading: A layout that you can learn once
@@ -156,6 +158,7 @@ lessons:
           - Sir or Madam takes "Yours faithfully".
   - id: articles-reports
     title: Articles, reviews and reports
+    askedAs: headline, headings, set out
     blocks:
       - type: explanation
         heading: Writing for many readers

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: agreement
     title: Match the verb to the subject
+    askedAs: was or were, is or are, done or did, how I talk
     blocks:
       - type: explanation
         heading: One, or more than one?
@@ -73,6 +74,7 @@ lessons:
           - In writing, use "we were" and "you were".
   - id: tenses
     title: Past, present and future
+    askedAs: tenses, yesterday, switch
     blocks:
       - type: explanation
         heading: Choose a time, and stay in it
@@ -121,6 +123,7 @@ lessons:
           - Write "I did" and "I saw".
   - id: articles
     title: A, an and the
+    askedAs: a or an, an hour
     blocks:
       - type: explanation
         heading: Any one, or that one?

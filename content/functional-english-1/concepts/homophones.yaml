@@ -18,6 +18,7 @@ misconceptions:
 lessons:
   - id: there-your
     title: There, their, your and you're
+    askedAs: which there, they're, sound the same
     blocks:
       - type: explanation
         heading: Use the swap test
@@ -65,6 +66,7 @@ lessons:
           - There is for a place.
   - id: more-pairs
     title: To, too and other pairs
+    askedAs: two, of or off, where, wear, were
     blocks:
       - type: explanation
         heading: Learn the rarer word

@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: pictures
     title: What does the picture add?
+    askedAs: photo, why it is there
     blocks:
       - type: explanation
         heading: A picture can say what the words leave out
@@ -69,6 +70,7 @@ lessons:
           - Say what the image adds.
   - id: signs-charts
     title: Signs and charts
+    askedAs: symbols, graph, logo
     blocks:
       - type: explanation
         heading: Shapes and colours carry meaning

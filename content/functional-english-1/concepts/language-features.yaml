@@ -37,6 +37,7 @@ misconceptions:
 lessons:
   - id: involve
     title: Words that pull you in
+    askedAs: techniques, adverts, persuade
     blocks:
       - type: explanation
         heading: Writers talk to you on purpose
@@ -90,6 +91,7 @@ lessons:
           - Say what it makes the reader think or do.
   - id: feelings
     title: Words that stir feelings
+    askedAs: emotional, over the top
     blocks:
       - type: explanation
         heading: Some words are chosen to move you

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: key-points
     title: Listen for what matters
+    askedAs: miss things, take notes, talk too fast
     blocks:
       - type: explanation
         heading: You do not need every word
@@ -71,6 +72,7 @@ lessons:
           - Note key words, and say them back.
   - id: ask-answer
     title: Ask and answer well
+    askedAs: what to ask, do not know the answer
     blocks:
       - type: explanation
         heading: The right question gets the right answer

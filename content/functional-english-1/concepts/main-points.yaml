@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: main-point
     title: What is it mainly about?
+    askedAs: read it all, slow reader, takes ages, gist
     blocks:
       - type: explanation
         heading: You do not have to read every word first
@@ -80,6 +81,7 @@ lessons:
           - A detail covers only one small part.
   - id: details
     title: Find the exact detail
+    askedAs: look for key words, find the answer
     blocks:
       - type: explanation
         heading: Start with the question

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: joining
     title: Join your ideas
+    askedAs: because, and then, linking words, longer sentences
     blocks:
       - type: explanation
         heading: Show how two ideas connect
@@ -84,6 +85,7 @@ lessons:
           - Use a comma if the joining word comes first.
   - id: paragraphs
     title: One topic, one paragraph
+    askedAs: when to start a new one, how long, how many sentences
     blocks:
       - type: explanation
         heading: Point first, then detail

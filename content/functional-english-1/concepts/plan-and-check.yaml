@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: plan
     title: From task to plan
+    askedAs: what to write, ideas, getting started, how much, how many words
     blocks:
       - type: explanation
         heading: Five minutes that make the rest easier
@@ -74,6 +75,7 @@ lessons:
           - Develop it with a reason, detail or example.
   - id: proofread
     title: Find your own mistakes
+    askedAs: check my work, read it back, handwriting
     blocks:
       - type: explanation
         heading: Check for one thing at a time

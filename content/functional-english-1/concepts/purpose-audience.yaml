@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: purpose
     title: Why was it written?
+    askedAs: what it is for, inform, instruct
     blocks:
       - type: explanation
         heading: Every text has a job
@@ -80,6 +81,7 @@ lessons:
           - Ask what the writer wants from you.
   - id: audience
     title: Who is it for?
+    askedAs: aimed at, reader, formal or informal
     blocks:
       - type: explanation
         heading: Writers change their words for the reader

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: chunks
     title: Marks that break up a sentence
+    askedAs: dots, dashes, what brackets are for
     blocks:
       - type: explanation
         heading: Read in chunks
@@ -77,6 +78,7 @@ lessons:
           - Skip the extra part, and then go back for it.
   - id: whose-words
     title: Who said it, and whose is it?
+    askedAs: speech marks, quotes
     blocks:
       - type: explanation
         heading: Small marks above the line

@@ -36,6 +36,7 @@ misconceptions:
 lessons:
   - id: end-marks
     title: Where does a sentence end?
+    askedAs: where full stops go, too long, run on, question mark
     blocks:
       - type: explanation
         heading: One whole idea, then stop
@@ -82,6 +83,7 @@ lessons:
           - A direct question needs a question mark.
   - id: capitals
     title: Capital letters
+    askedAs: big letters, names, days, when to use capitals
     blocks:
       - type: explanation
         heading: Three reasons for a capital

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: short-talk
     title: Give a short talk
+    askedAs: presentation, in front of people, forget my words, what to talk about, nerves
     blocks:
       - type: explanation
         heading: Three points are enough
@@ -84,6 +85,7 @@ lessons:
           - Suit your words to your listeners.
   - id: discussion
     title: Take part in a discussion
+    askedAs: group, interrupt, butt in, quiet, disagree
     blocks:
       - type: explanation
         heading: Give your view, and share the time

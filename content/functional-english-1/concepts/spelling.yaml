@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: tricky-words
     title: Make a spelling stick
+    askedAs: bad speller, learn words, because, necessary
     blocks:
       - type: explanation
         heading: Learn only the tricky part
@@ -77,6 +78,7 @@ lessons:
           - Look, say, cover, write and check.
   - id: endings
     title: Adding ing and ed
+    askedAs: double the letter, drop the e
     blocks:
       - type: explanation
         heading: Double, drop or change
@@ -123,6 +125,7 @@ lessons:
           - Double, drop, change or just add.
   - id: plurals
     title: More than one
+    askedAs: plurals, s or es, ies
     blocks:
       - type: explanation
         heading: Listen, then look at the last letters

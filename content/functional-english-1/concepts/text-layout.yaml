@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: features
     title: Signposts on the page
+    askedAs: organisational features, bold, headings, bullets
     blocks:
       - type: explanation
         heading: Let the page help you
@@ -91,6 +92,7 @@ lessons:
           - Name the feature, then say its job.
   - id: finding-pages
     title: Contents, index and menus
+    askedAs: find the page, website
     blocks:
       - type: explanation
         heading: Three ways to find the right page

@@ -37,6 +37,7 @@ misconceptions:
 lessons:
   - id: clues
     title: Clues around and inside a word
+    askedAs: word I do not know, guess, long words
     blocks:
       - type: explanation
         heading: A new word need not stop you
@@ -85,6 +86,7 @@ lessons:
           - Test your meaning in the sentence.
   - id: dictionary
     title: Use a dictionary
+    askedAs: look up, alphabetical, cannot spell it
     blocks:
       - type: explanation
         heading: Pick the meaning that fits
@@ -139,6 +141,7 @@ lessons:
           - Test the meaning in the sentence.
   - id: specialist-words
     title: Words that belong to a job
+    askedAs: jargon, technical
     blocks:
       - type: explanation
         heading: Every subject has its own words

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: line
     title: Trace the line of argument
+    askedAs: main point, writer's case, other side
     blocks:
       - type: explanation
         heading: Claim, reason, evidence
@@ -77,6 +78,7 @@ lessons:
           - Look closely after however, but and yet.
   - id: evidence
     title: Test the evidence
+    askedAs: reliable, proof, weak, trust
     blocks:
       - type: explanation
         heading: How do they know?

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: markers
     title: Signpost your ideas
+    askedAs: linking words, however, flow, keep saying and, start a sentence
     blocks:
       - type: explanation
         heading: Tell the reader what kind of idea is next
@@ -75,6 +76,7 @@ lessons:
           - Put a comma after it.
   - id: threads
     title: Keep the thread
+    askedAs: new paragraph, jump around, repeat myself
     blocks:
       - type: explanation
         heading: Point back clearly

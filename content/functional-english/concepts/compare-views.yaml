@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: views
     title: Compare what they think
+    askedAs: two texts, agree, disagree, similarities, quote from both
     blocks:
       - type: explanation
         heading: Look for partial agreement
@@ -72,6 +73,7 @@ lessons:
           - Quote both texts on the same point.
   - id: methods
     title: Compare how they say it
+    askedAs: language, tone, put across
     blocks:
       - type: explanation
         heading: What they think, and how they convey it

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: combine
     title: Three ways to combine ideas
+    askedAs: join sentences, longer, although, too short
     blocks:
       - type: explanation
         heading: Put the main idea in the main clause
@@ -77,6 +78,7 @@ lessons:
           - Vary the pattern.
   - id: control
     title: Keep long sentences clear
+    askedAs: ramble, go on too long
     blocks:
       - type: explanation
         heading: Longer is not always better

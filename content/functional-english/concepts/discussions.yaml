@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: build
     title: Build on what others say
+    askedAs: group, what to say, disagree politely, quiet
     blocks:
       - type: explanation
         heading: Each turn should add something
@@ -72,6 +73,7 @@ lessons:
           - Sum up, and suggest a next step.
   - id: steer
     title: Come in, and steer
+    askedAs: interrupt, get a word in, let me speak, talks over me, off topic
     blocks:
       - type: explanation
         heading: Interrupt politely, for a reason

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: letters-forms
     title: Letters, emails and forms
+    askedAs: lay out, address, start or end a letter, dear, sincerely, complaint
     blocks:
       - type: explanation
         heading: Put the purpose first and the action last
@@ -79,6 +80,7 @@ lessons:
           - On a form, answer what each box asks.
   - id: reports
     title: Reports, lists and tables
+    askedAs: set out a report, headings
     blocks:
       - type: explanation
         heading: Keep facts apart from advice
@@ -125,6 +127,7 @@ lessons:
           - Use lists and tables where they help.
   - id: articles
     title: Articles, leaflets and posts
+    askedAs: headline, blog, newsletter
     blocks:
       - type: explanation
         heading: Win a reader who can walk away

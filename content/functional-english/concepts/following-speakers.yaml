@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: follow
     title: Follow the thread
+    askedAs: lose track, take notes, listening
     blocks:
       - type: explanation
         heading: Listen for the shape
@@ -72,6 +73,7 @@ lessons:
           - Leave a gap, and ask later.
   - id: questions
     title: Ask exact questions
+    askedAs: what to ask
     blocks:
       - type: explanation
         heading: Point to it, and then ask

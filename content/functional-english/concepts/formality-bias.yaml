@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: register
     title: How formal is it?
+    askedAs: formal or informal, slang, posh
     blocks:
       - type: explanation
         heading: Formality is a scale
@@ -73,6 +74,7 @@ lessons:
           - Ask why the writer chose that register.
   - id: bias
     title: Is it one-sided?
+    askedAs: spot bias, fair, takes sides
     blocks:
       - type: explanation
         heading: Ask who gains, and what is missing

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: gist
     title: When the main points are enough
+    askedAs: read it all, skim, scan, slow reader, takes ages, questions first
     blocks:
       - type: explanation
         heading: Spend your effort where it counts
@@ -78,6 +79,7 @@ lessons:
           - Read closely when a mistake would cost you.
   - id: small-print
     title: Read the small print
+    askedAs: terms, contract, miss details
     blocks:
       - type: explanation
         heading: Find the words that limit a rule

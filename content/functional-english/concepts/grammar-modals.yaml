@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: agreement
     title: Agreement in longer sentences
+    askedAs: was or were, is or are
     blocks:
       - type: explanation
         heading: Find the real subject
@@ -70,6 +71,7 @@ lessons:
           - Shorten the sentence to check it.
   - id: tenses
     title: A range of tenses
+    askedAs: past, future, had, switching
     blocks:
       - type: explanation
         heading: Show what happened first
@@ -118,6 +120,7 @@ lessons:
           - Had shows the earlier past event.
   - id: modals
     title: Might, should and must
+    askedAs: could, would, polite
     blocks:
       - type: explanation
         heading: Small verbs that set the strength

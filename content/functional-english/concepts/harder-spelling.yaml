@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: word-building
     title: Build long words from parts
+    askedAs: bad speller, endings, double letters
     blocks:
       - type: explanation
         heading: Long words are short parts joined up
@@ -73,6 +74,7 @@ lessons:
           - Ful has one l.
   - id: work-words
     title: Tricky words for work and study
+    askedAs: necessary, definitely, separate, receive
     blocks:
       - type: explanation
         heading: Give each hard part a hook
@@ -123,6 +125,7 @@ lessons:
           - Keep a list of your own work words.
   - id: confused
     title: Words that are easily confused
+    askedAs: affect or effect, practice or practise, advice, lose or loose
     blocks:
       - type: explanation
         heading: Is it a thing or an action?

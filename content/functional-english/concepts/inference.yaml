@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: clues
     title: Read what is implied
+    askedAs: between the lines, they do not say it, hint, suggest, guessing
     blocks:
       - type: explanation
         heading: An inference needs evidence
@@ -72,6 +73,7 @@ lessons:
           - Support your inference with a quotation.
   - id: attitude
     title: Word choice and irony
+    askedAs: sarcasm, why that word
     blocks:
       - type: explanation
         heading: The choice of word shows the attitude

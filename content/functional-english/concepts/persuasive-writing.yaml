@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: register
     title: Choose your register
+    askedAs: how formal, slang, who it is for
     blocks:
       - type: explanation
         heading: Decide who is reading before you write
@@ -71,6 +72,7 @@ lessons:
           - Explain specialist words when you need to.
   - id: build-a-case
     title: Build a case
+    askedAs: convince, make up facts, strong argument, both sides
     blocks:
       - type: explanation
         heading: Give this reader a reason to agree

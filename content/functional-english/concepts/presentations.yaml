@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: present
     title: Make a case aloud
+    askedAs: talk, how long, topic, slides, forget my words, notes, nerves, voice, start
     blocks:
       - type: explanation
         heading: One message, made easy to hear
@@ -79,6 +80,7 @@ lessons:
           - Adapt to the listeners and the medium.
   - id: questions
     title: Handle questions and feedback
+    askedAs: cannot answer, asked something
     blocks:
       - type: explanation
         heading: Pause, answer and develop

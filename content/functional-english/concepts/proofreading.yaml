@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: length
     title: The right length and detail
+    askedAs: how many words, how much to write, too short
     blocks:
       - type: explanation
         heading: Develop, but do not pad
@@ -70,6 +71,7 @@ lessons:
           - Cut repeats.
   - id: proofread
     title: Proofread like a marker
+    askedAs: check my work, spot mistakes, read it back, handwriting
     blocks:
       - type: explanation
         heading: Hunt for your own usual mistakes

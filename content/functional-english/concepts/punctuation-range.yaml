@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: pairs
     title: Marks that come in pairs
+    askedAs: brackets, dashes, where commas go
     blocks:
       - type: explanation
         heading: Fence off the extra part
@@ -78,6 +79,7 @@ lessons:
           - Words that say which one take no commas.
   - id: colons
     title: Colons and semicolons
+    askedAs: two dots, dot and comma
     blocks:
       - type: explanation
         heading: One points forward, and one balances
@@ -125,6 +127,7 @@ lessons:
           - If in doubt, use a full stop.
   - id: quotations
     title: Quotation marks
+    askedAs: speech marks, full stop inside
     blocks:
       - type: explanation
         heading: Exact words only

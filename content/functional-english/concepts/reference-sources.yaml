@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: notes-keys
     title: Footnotes and keys
+    askedAs: asterisk, little star, small number, bottom of the page
     blocks:
       - type: explanation
         heading: Follow the small sign
@@ -77,6 +78,7 @@ lessons:
           - Read again with the note in mind.
   - id: long-documents
     title: Find your way in a long document
+    askedAs: contents, index, handbook
     blocks:
       - type: explanation
         heading: Let the document direct you

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: styles
     title: Styles of writing
+    askedAs: type of text, formal, chatty
     blocks:
       - type: explanation
         heading: Who seems to be speaking?
@@ -72,6 +73,7 @@ lessons:
           - Ask how the style suits the purpose.
   - id: tone
     title: Hear the tone
+    askedAs: how the writer feels, mood, attitude
     blocks:
       - type: explanation
         heading: Work out the attitude from the words

@@ -41,6 +41,7 @@ misconceptions:
 lessons:
   - id: devices
     title: A writer's tools
+    askedAs: techniques, language features, spot them
     blocks:
       - type: explanation
         heading: Devices that picture, and devices that prove
@@ -86,6 +87,7 @@ lessons:
           - Anecdotes make a point personal.
   - id: effects
     title: Explain the effect
+    askedAs: why the writer used it, makes the reader
     blocks:
       - type: explanation
         heading: Link the feature to the reader

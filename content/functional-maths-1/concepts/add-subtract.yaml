@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: add
     title: Add in parts
+    askedAs: carry the one, column adding, plus
     blocks:
       - type: explanation
         heading: Add one column at a time
@@ -65,6 +66,7 @@ lessons:
 
   - id: subtract
     title: Subtract by counting up
+    askedAs: take away, borrow, top number is smaller, change
     blocks:
       - type: explanation
         heading: Find the gap
@@ -121,6 +123,7 @@ lessons:
 
   - id: choose
     title: Add or subtract?
+    askedAs: which sum, altogether, how many more, word problem
     blocks:
       - type: explanation
         heading: Draw the whole and its parts

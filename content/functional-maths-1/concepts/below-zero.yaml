@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: read
     title: What a minus sign means
+    askedAs: dash in front, colder, which is lower or bigger
     blocks:
       - type: explanation
         heading: The line carries on below zero
@@ -69,6 +70,7 @@ lessons:
 
   - id: count
     title: Count through zero
+    askedAs: temperature rises or falls, overdraft, warmer by
     blocks:
       - type: explanation
         heading: Stop at zero on the way

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: add
     title: Add and subtract decimals
+    askedAs: line up the points, prices
     blocks:
       - type: explanation
         heading: Keep the points in a line
@@ -72,6 +73,7 @@ lessons:
 
   - id: multiply
     title: Multiply and divide decimals
+    askedAs: where does the point go, times
     blocks:
       - type: explanation
         heading: Work in whole numbers, then change back
@@ -123,6 +125,7 @@ lessons:
 
   - id: calculator
     title: Money on a calculator
+    askedAs: calculator says 4.5, pounds and pence, missing zero
     blocks:
       - type: explanation
         heading: A calculator does not know about money

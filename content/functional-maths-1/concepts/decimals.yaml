@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: places
     title: What the digits after the point mean
+    askedAs: the dot, point, 0.5
     blocks:
       - type: explanation
         heading: Smaller parts, in tens
@@ -72,6 +73,7 @@ lessons:
 
   - id: order
     title: Put decimals in order
+    askedAs: which is bigger, longer decimal, zero on the end
     blocks:
       - type: explanation
         heading: Make them the same length
@@ -114,6 +116,7 @@ lessons:
 
   - id: tens
     title: Multiply and divide by 10, 100 and 1,000
+    askedAs: move the point, add a zero, which way
     blocks:
       - type: explanation
         heading: The digits change columns

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: one-part
     title: Find one part
+    askedAs: half of, a third of, a quarter of, divide by the bottom
     blocks:
       - type: explanation
         heading: Divide by the bottom number
@@ -69,6 +70,7 @@ lessons:
 
   - id: several-parts
     title: Find several parts
+    askedAs: three quarters of, two thirds of, times by the top
     blocks:
       - type: explanation
         heading: Divide, then multiply

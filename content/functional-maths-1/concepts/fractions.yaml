@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: name
     title: What a fraction shows
+    askedAs: top and bottom number, line in the middle, half, quarter, slices
     blocks:
       - type: explanation
         heading: Equal parts of one whole
@@ -74,6 +75,7 @@ lessons:
 
   - id: compare
     title: Equal fractions and larger fractions
+    askedAs: which is bigger, same value, cancel down
     blocks:
       - type: explanation
         heading: Make the parts the same size
@@ -119,6 +121,7 @@ lessons:
 
   - id: mixed
     title: Mixed numbers
+    askedAs: whole number in front, top heavy
     blocks:
       - type: explanation
         heading: Wholes and a part

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: read
     title: Read and write large numbers
+    askedAs: how many zeros, commas, say it, in words
     blocks:
       - type: explanation
         heading: Three digits at a time
@@ -66,6 +67,7 @@ lessons:
 
   - id: compare
     title: Put large numbers in order
+    askedAs: biggest, smallest first, greater than sign
     blocks:
       - type: explanation
         heading: Count the digits, then read from the left

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: lines
     title: Line graphs
+    askedAs: over time, join the points
     blocks:
       - type: explanation
         heading: Show change over time
@@ -65,6 +66,7 @@ lessons:
 
   - id: read-pie
     title: Read a pie chart
+    askedAs: slice, what fraction
     blocks:
       - type: explanation
         heading: Slices of one whole
@@ -108,6 +110,7 @@ lessons:
 
   - id: draw-pie
     title: Draw a pie chart
+    askedAs: angles, 360, protractor
     blocks:
       - type: explanation
         heading: Share 360° fairly

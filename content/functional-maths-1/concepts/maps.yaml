@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: scale
     title: Use a scale
+    askedAs: real distance, 1 cm stands for
     blocks:
       - type: explanation
         heading: Each centimetre stands for a real length
@@ -67,6 +68,7 @@ lessons:
 
   - id: directions
     title: Compass points and bearings
+    askedAs: north, east, direction, three figures
     blocks:
       - type: explanation
         heading: Start at north and turn clockwise

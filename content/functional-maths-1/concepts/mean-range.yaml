@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: mean
     title: The mean
+    askedAs: average, add up and divide, count a zero
     blocks:
       - type: explanation
         heading: Share the total equally
@@ -74,6 +75,7 @@ lessons:
 
   - id: range
     title: The range
+    askedAs: biggest take away smallest, spread
     blocks:
       - type: explanation
         heading: How spread out are the values?

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: length
     title: Millimetres to kilometres
+    askedAs: cm in a metre, mm, length, times or divide
     blocks:
       - type: explanation
         heading: The same length in a different unit
@@ -71,6 +72,7 @@ lessons:
 
   - id: weight
     title: Weight and capacity
+    askedAs: grams in a kilo, ml in a litre, how heavy
     blocks:
       - type: explanation
         heading: 'One fact for both: 1,000'

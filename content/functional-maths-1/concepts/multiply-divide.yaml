@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: facts
     title: Times tables without memorising
+    askedAs: times tables, 7s, 8s, 9s, learn tables
     blocks:
       - type: explanation
         heading: Build from 2, 5 and 10
@@ -78,6 +79,7 @@ lessons:
 
   - id: grid
     title: Multiply larger numbers
+    askedAs: long multiplication, two digit, big numbers
     blocks:
       - type: explanation
         heading: Split, multiply, add
@@ -119,6 +121,7 @@ lessons:
 
   - id: divide
     title: Divide, and deal with what is left
+    askedAs: share, bit left over, goes into, bus stop
     blocks:
       - type: explanation
         heading: Dividing undoes multiplying

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: make-ten
     title: Make ten
+    askedAs: count on fingers, number bonds, in my head
     blocks:
       - type: explanation
         heading: Ten is a safe place to stop
@@ -71,6 +72,7 @@ lessons:
 
   - id: places
     title: Hundreds, tens and ones
+    askedAs: columns, units, what a digit is worth
     blocks:
       - type: explanation
         heading: A digit's place gives its value
@@ -112,6 +114,7 @@ lessons:
 
   - id: lines
     title: Number lines and scales
+    askedAs: marks, gaps, ruler, dial
     blocks:
       - type: explanation
         heading: Find what one step is worth

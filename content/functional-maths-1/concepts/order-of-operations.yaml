@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: squares
     title: Square a number
+    askedAs: little 2, times by itself, same as doubling
     blocks:
       - type: explanation
         heading: A number times itself
@@ -68,6 +69,7 @@ lessons:
 
   - id: order
     title: Which part comes first?
+    askedAs: left to right, brackets, what order
     blocks:
       - type: explanation
         heading: One order for everyone
@@ -122,6 +124,7 @@ lessons:
 
   - id: formulae
     title: Follow a formula in words
+    askedAs: rule, cooking time, hire cost
     blocks:
       - type: explanation
         heading: A rule that you can use again

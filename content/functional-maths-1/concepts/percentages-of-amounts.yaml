@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: build
     title: Build a percentage from 10%
+    askedAs: find 5, 15 or 20 percent, without a calculator
     blocks:
       - type: explanation
         heading: Start with 10%
@@ -98,6 +99,7 @@ lessons:
 
   - id: change
     title: Discounts and increases
+    askedAs: sale, money off, add on, new price
     blocks:
       - type: explanation
         heading: Find it, then add or subtract
@@ -139,6 +141,7 @@ lessons:
 
   - id: interest
     title: Simple interest
+    askedAs: savings, loan, each year
     blocks:
       - type: explanation
         heading: The same amount each year

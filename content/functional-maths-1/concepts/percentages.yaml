@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: hundred
     title: Out of 100
+    askedAs: percent sign, what percent means
     blocks:
       - type: explanation
         heading: The whole is always 100%
@@ -61,6 +62,7 @@ lessons:
 
   - id: decimals
     title: Percentages and decimals
+    askedAs: turn into a decimal, 0.5 or 0.05
     blocks:
       - type: explanation
         heading: Both count hundredths
@@ -99,6 +101,7 @@ lessons:
 
   - id: fractions
     title: Percentages and fractions
+    askedAs: half, quarter, as a fraction
     blocks:
       - type: explanation
         heading: Make it out of 100

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: perimeter
     title: The distance round the edge
+    askedAs: add the sides, fence, outside
     blocks:
       - type: explanation
         heading: Add every side
@@ -60,6 +61,7 @@ lessons:
 
   - id: area
     title: The space inside
+    askedAs: carpet, length times width, squared
     blocks:
       - type: explanation
         heading: Count the squares
@@ -106,6 +108,7 @@ lessons:
 
   - id: joined
     title: L-shaped rooms
+    askedAs: split the shape, missing side
     blocks:
       - type: explanation
         heading: Split it into rectangles

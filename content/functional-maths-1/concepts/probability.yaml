@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: scale
     title: From impossible to certain
+    askedAs: likely, fifty fifty, evens
     blocks:
       - type: explanation
         heading: A scale from 0 to 1
@@ -71,6 +72,7 @@ lessons:
 
   - id: fractions
     title: Probability as a fraction
+    askedAs: dice, coin, out of, chance of
     blocks:
       - type: explanation
         heading: Count what you want, and count them all

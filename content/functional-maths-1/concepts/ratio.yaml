@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: mix
     title: Mix in a ratio
+    askedAs: two dots, parts, squash, which way round
     blocks:
       - type: explanation
         heading: For every one of these, so many of those
@@ -73,6 +74,7 @@ lessons:
 
   - id: share
     title: Share a total in a ratio
+    askedAs: split money, share out
     blocks:
       - type: explanation
         heading: Count all the parts
@@ -118,6 +120,7 @@ lessons:
 
   - id: proportion
     title: Scale up and scale down
+    askedAs: recipe, more people, double
     blocks:
       - type: explanation
         heading: Find one, then find many

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: whole
     title: Round to the nearest ten, hundred or whole
+    askedAs: does 5 go up or down, which digit, halfway
     blocks:
       - type: explanation
         heading: Which end is nearer?
@@ -61,6 +62,7 @@ lessons:
 
   - id: places
     title: Round to one or two decimal places
+    askedAs: 1 dp, 2 dp, nearest penny
     blocks:
       - type: explanation
         heading: Look at the next digit
@@ -102,6 +104,7 @@ lessons:
 
   - id: estimate
     title: Estimate to check an answer
+    askedAs: rough answer, guess
     blocks:
       - type: explanation
         heading: Round first, then work it out

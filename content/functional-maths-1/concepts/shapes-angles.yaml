@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: angles
     title: Name and measure angles
+    askedAs: protractor, degrees, which scale, corner
     blocks:
       - type: explanation
         heading: An angle is an amount of turn
@@ -69,6 +70,7 @@ lessons:
 
   - id: shapes
     title: Flat shapes and symmetry
+    askedAs: mirror line, fold, how many sides
     blocks:
       - type: explanation
         heading: Sides, corners and folds

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: volume
     title: The volume of a box
+    askedAs: cubed, little 3, how much fits
     blocks:
       - type: explanation
         heading: Count the cubes in layers
@@ -67,6 +68,7 @@ lessons:
 
   - id: nets
     title: Nets
+    askedAs: fold up, flattened box
     blocks:
       - type: explanation
         heading: A box opened out flat
@@ -111,6 +113,7 @@ lessons:
 
   - id: views
     title: Plans and elevations
+    askedAs: from above, side view
     blocks:
       - type: explanation
         heading: Three flat views

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: tables
     title: Tallies and tables
+    askedAs: five bar gate, lines crossed out
     blocks:
       - type: explanation
         heading: Count once, and keep it tidy
@@ -66,6 +67,7 @@ lessons:
 
   - id: bars
     title: Read and draw bar charts
+    askedAs: labels, gaps, scale up the side
     blocks:
       - type: explanation
         heading: Taller means more
@@ -112,6 +114,7 @@ lessons:
 
   - id: groups
     title: Put data into groups
+    askedAs: intervals, overlap
     blocks:
       - type: explanation
         heading: Equal groups, with no gaps and no overlaps

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: clocks
     title: Read 12-hour and 24-hour times
+    askedAs: normal time, army time, take away 12, midnight, midday, quarter to
     blocks:
       - type: explanation
         heading: Two ways to write one time
@@ -69,6 +70,7 @@ lessons:
 
   - id: units
     title: Hours and minutes
+    askedAs: how long between, 1.5 hours, 90 minutes, adding times
     blocks:
       - type: explanation
         heading: Time counts in sixties
@@ -124,6 +126,7 @@ lessons:
 
   - id: plan
     title: Timetables and planning
+    askedAs: bus, train, when to leave
     blocks:
       - type: explanation
         heading: Jump to the whole hour

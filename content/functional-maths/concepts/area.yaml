@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: straight
     title: Rectangles, triangles and joined shapes
+    askedAs: area or perimeter, why halve a triangle, L shape, why squared, floor, room
     blocks:
       - type: explanation
         heading: Around the edge, or across the surface?
@@ -95,6 +96,7 @@ lessons:
 
   - id: sloping
     title: Shapes with sloping sides
+    askedAs: parallelogram, slanted, which height
     blocks:
       - type: explanation
         heading: Use the height that goes straight up
@@ -136,6 +138,7 @@ lessons:
 
   - id: circles
     title: Circles
+    askedAs: formula for a circle, pi, 3.14, radius or diameter, round
     blocks:
       - type: explanation
         heading: Two circle rules
@@ -196,6 +199,7 @@ lessons:
 
   - id: curved
     title: Shapes with curved parts
+    askedAs: half circle, semicircle, rounded end
     blocks:
       - type: explanation
         heading: Split it into shapes that you know

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: three
     title: Mean, median, mode and range
+    askedAs: add them all up, two in the middle, most common, no mode, two modes, put in order, which is which
     blocks:
       - type: explanation
         heading: One typical value
@@ -100,6 +101,7 @@ lessons:
 
   - id: tables
     title: Averages from a frequency table
+    askedAs: table, what do I divide by, how many of each
     blocks:
       - type: explanation
         heading: A table is a short way to write a list
@@ -143,6 +145,7 @@ lessons:
 
   - id: grouped
     title: Estimate a mean from groups
+    askedAs: grouped data, why the midpoint, intervals
     blocks:
       - type: explanation
         heading: Use the middle of each group

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: unit-price
     title: Compare packs of different sizes
+    askedAs: cheaper, better value, bigger pack, which way to divide, price for one, per 100g
     blocks:
       - type: explanation
         heading: Price the same amount in each
@@ -68,6 +69,7 @@ lessons:
 
   - id: offers
     title: Work out what an offer really costs
+    askedAs: buy one get one free, 3 for 2, half price, deal, monthly payments
     blocks:
       - type: explanation
         heading: Find the total that you will pay
@@ -112,6 +114,7 @@ lessons:
 
   - id: currency
     title: Change money
+    askedAs: euros, dollars, holiday, times or divide
     blocks:
       - type: explanation
         heading: The rate is what £1 buys

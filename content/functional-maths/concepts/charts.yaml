@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: read
     title: Bar charts, line graphs and pie charts
+    askedAs: angle of a slice, 360, which graph, labels
     blocks:
       - type: explanation
         heading: Read the labels first
@@ -100,6 +101,7 @@ lessons:
 
   - id: scatter
     title: Scatter diagrams and correlation
+    askedAs: dots, positive, negative, link, cause
     blocks:
       - type: explanation
         heading: Do two things change together?
@@ -199,6 +201,7 @@ lessons:
 
   - id: draw
     title: Draw and use a scatter diagram
+    askedAs: draw the line, through the middle, origin, predict
     blocks:
       - type: explanation
         heading: Plot, rule a line, then read from it

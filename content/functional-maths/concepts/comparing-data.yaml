@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: choose
     title: Choose the right average
+    askedAs: which average is best, odd one out, extreme
     blocks:
       - type: explanation
         heading: Which number is typical?
@@ -67,6 +68,7 @@ lessons:
 
   - id: compare
     title: Compare with an average and the range
+    askedAs: more reliable, spread, who is better
     blocks:
       - type: explanation
         heading: Say two things

@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: coordinates
     title: Find a point on a grid
+    askedAs: which comes first, x or y, across or up, plot, numbers in brackets
     blocks:
       - type: explanation
         heading: Across first, then up or down
@@ -119,6 +120,7 @@ lessons:
 
   - id: angles
     title: Find a missing angle
+    askedAs: add up to 180 or 360, straight line, degrees in a triangle
     blocks:
       - type: explanation
         heading: Know the total, then subtract
@@ -182,6 +184,7 @@ lessons:
 
   - id: shapes
     title: Use equal angles in shapes
+    askedAs: two sides the same, little dashes
     blocks:
       - type: explanation
         heading: Look for angles that must match

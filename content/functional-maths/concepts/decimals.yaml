@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: compare
     title: Compare and round decimals
+    askedAs: which decimal is bigger, 2 dp, round up or down, extra zero on the end
     blocks:
       - type: explanation
         heading: Make the decimal places match
@@ -99,6 +100,7 @@ lessons:
 
   - id: calculate
     title: Calculate with decimals
+    askedAs: line up the point, where does the point go, add, times or divide decimals
     blocks:
       - type: explanation
         heading: Turn it into a whole-number sum
@@ -169,6 +171,7 @@ lessons:
 
   - id: size
     title: When multiplying makes a number smaller
+    askedAs: answer got smaller, times by 0.5, divide by a decimal
     blocks:
       - type: explanation
         heading: Know the size before you start

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: split
     title: Split large numbers into easy parts
+    askedAs: big sums by hand, column method, carrying, borrowing, in my head
     blocks:
       - type: explanation
         heading: One small sum at a time
@@ -97,6 +98,7 @@ lessons:
 
   - id: long
     title: Multiply and divide by two-digit numbers
+    askedAs: long multiplication, long division, bus stop, times tables, no calculator
     blocks:
       - type: explanation
         heading: Let the paper do the remembering
@@ -145,6 +147,7 @@ lessons:
 
   - id: estimate
     title: Round first to check an answer
+    askedAs: rough answer, guess, why round, about right
     blocks:
       - type: explanation
         heading: A close answer, with less work

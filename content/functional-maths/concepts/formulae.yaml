@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: order
     title: Which part of a sum comes first?
+    askedAs: what order, left to right, brackets first, calculator gives a different answer
     blocks:
       - type: explanation
         heading: One agreed order
@@ -103,6 +104,7 @@ lessons:
 
   - id: substitute
     title: Put numbers into a formula
+    askedAs: letters in a sum, number next to a letter, swap, plug in
     blocks:
       - type: explanation
         heading: A letter holds a place for a number
@@ -174,6 +176,7 @@ lessons:
 
   - id: harder
     title: Formulae with powers and fraction lines
+    askedAs: squared, little number, times by itself, line under
     blocks:
       - type: explanation
         heading: Top, bottom, then divide

@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: compare
     title: Name and compare fractions
+    askedAs: line in the middle, top and bottom number, cancel down, which is bigger, equivalent
     blocks:
       - type: explanation
         heading: Equal parts of one whole
@@ -113,6 +114,7 @@ lessons:
 
   - id: one-of-another
     title: One amount as a fraction of another
+    askedAs: write as a fraction, out of, which goes on top
     blocks:
       - type: explanation
         heading: The part goes over the whole
@@ -157,6 +159,7 @@ lessons:
 
   - id: add
     title: Add and subtract fractions
+    askedAs: why not add the bottoms, different bottom numbers, make them the same, take away
     blocks:
       - type: explanation
         heading: Make the parts the same size
@@ -225,6 +228,7 @@ lessons:
 
   - id: mixed
     title: Add and subtract mixed numbers
+    askedAs: whole number in front, big number next to, top heavy
     blocks:
       - type: explanation
         heading: Turn the wholes into parts

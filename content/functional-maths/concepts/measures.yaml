@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: speed
     title: Speed, distance and time
+    askedAs: how fast, mph, formula triangle, minutes as a decimal
     blocks:
       - type: explanation
         heading: How far in one hour?
@@ -112,6 +113,7 @@ lessons:
 
   - id: journeys
     title: Plan a journey
+    askedAs: what time to leave, arrive, how long it takes
     blocks:
       - type: explanation
         heading: Turn the decimal into minutes
@@ -154,6 +156,7 @@ lessons:
 
   - id: rates
     title: Rates of pay and density
+    askedAs: hourly wage, overtime, double time, mass
     blocks:
       - type: explanation
         heading: Per means for each one

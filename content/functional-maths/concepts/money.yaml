@@ -35,6 +35,7 @@ misconceptions:
 lessons:
   - id: budget
     title: Budgets, discounts and tax
+    askedAs: add VAT, sale, afford, spending
     blocks:
       - type: explanation
         heading: Money in and money out
@@ -122,6 +123,7 @@ lessons:
 
   - id: payslip
     title: From gross pay to take-home pay
+    askedAs: wages, payslip, tax taken off, before and after tax
     blocks:
       - type: explanation
         heading: Tax is paid on only part of your pay
@@ -166,6 +168,7 @@ lessons:
 
   - id: bills
     title: Check an energy bill
+    askedAs: gas, electric, meter reading, kWh, units
     blocks:
       - type: explanation
         heading: A cost for use, and a cost for days
@@ -210,6 +213,7 @@ lessons:
 
   - id: interest
     title: Compound interest
+    askedAs: savings, loan, interest on interest, simple or compound
     blocks:
       - type: explanation
         heading: Interest that earns interest

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: order
     title: Numbers on both sides of zero
+    askedAs: which is colder, lower, bigger or smaller minus number, dash in front, below zero
     blocks:
       - type: explanation
         heading: Further left means lower
@@ -108,6 +109,7 @@ lessons:
 
   - id: calculate
     title: Move up and down through zero
+    askedAs: two minuses make a plus, temperature drops or rises, overdraft, owe, which way on the line, take away a minus
     blocks:
       - type: explanation
         heading: Stop at zero on the way
@@ -192,6 +194,7 @@ lessons:
 
   - id: millions
     title: Millions and billions
+    askedAs: how many zeros, noughts, big numbers, write in figures
     blocks:
       - type: explanation
         heading: Each comma has a name

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: change
     title: Increases and decreases
+    askedAs: went up or down by what percent, which number do I divide by, old or new, profit
     blocks:
       - type: explanation
         heading: The starting amount is 100%
@@ -140,6 +141,7 @@ lessons:
 
   - id: multipliers
     title: Change an amount in one step
+    askedAs: why 1.2, 1.15, 1.05, 0.8, come from, quick way, add on, knock off, calculator
     blocks:
       - type: explanation
         heading: Multiply by what you end up with
@@ -184,6 +186,7 @@ lessons:
 
   - id: reverse
     title: Find the original amount
+    askedAs: price before the sale, backwards, reverse, why not add it back on
     blocks:
       - type: explanation
         heading: Work back to 100%

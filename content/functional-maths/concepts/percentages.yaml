@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: equivalents
     title: Three ways to write one amount
+    askedAs: percent sign, turn into a decimal or fraction, why divide by 100
     blocks:
       - type: explanation
         heading: Per cent means out of 100
@@ -104,6 +105,7 @@ lessons:
 
   - id: of-amounts
     title: Find a percentage of an amount
+    askedAs: work out percent of a number, without a calculator, find 10 percent, 5 percent, 15 percent, percent button, in my head
     blocks:
       - type: explanation
         heading: Build it from easy pieces
@@ -187,6 +189,7 @@ lessons:
 
   - id: compare
     title: Compare with percentages
+    askedAs: score or marks out of, as a percentage, who did better
     blocks:
       - type: explanation
         heading: Make different totals comparable

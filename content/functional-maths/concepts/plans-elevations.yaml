@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: draw
     title: Draw a view on a grid
+    askedAs: from above, front, side, 3D to flat
     blocks:
       - type: explanation
         heading: Draw only the flat outline
@@ -69,6 +70,7 @@ lessons:
 
   - id: pack
     title: How many boxes fit?
+    askedAs: packing, stack, crate, van
     blocks:
       - type: explanation
         heading: Count along each edge

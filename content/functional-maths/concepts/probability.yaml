@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: single
     title: How likely is it?
+    askedAs: chance, dice, coin, write as a fraction, percentage, more than 1, not happening
     blocks:
       - type: explanation
         heading: A number from 0 to 1
@@ -95,6 +96,7 @@ lessons:
 
   - id: combined
     title: Two things together
+    askedAs: both, and, times or add, two dice
     blocks:
       - type: explanation
         heading: List the outcomes, or multiply
@@ -154,6 +156,7 @@ lessons:
 
   - id: two-way
     title: Two-way tables
+    askedAs: rows, columns, missing totals
     blocks:
       - type: explanation
         heading: Who is the choice made from?
@@ -192,6 +195,7 @@ lessons:
 
   - id: trees
     title: Tree diagrams
+    askedAs: branches
     blocks:
       - type: explanation
         heading: Multiply along, then add the routes

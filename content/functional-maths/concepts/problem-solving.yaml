@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: plan
     title: Plan before you calculate
+    askedAs: wordy questions, long questions, which sum, where to start
     blocks:
       - type: explanation
         heading: Start from the last sentence
@@ -69,6 +70,7 @@ lessons:
 
   - id: round
     title: Round to suit the story
+    askedAs: round up or down, whole tins, packs
     blocks:
       - type: explanation
         heading: The nearest number is not always right
@@ -119,6 +121,7 @@ lessons:
 
   - id: decide
     title: Check, then give your decision
+    askedAs: show a check, yes or no, give a reason
     blocks:
       - type: explanation
         heading: Answer the question that was asked

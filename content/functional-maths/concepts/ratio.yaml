@@ -38,6 +38,7 @@ misconceptions:
 lessons:
   - id: share
     title: Mix and share in a ratio
+    askedAs: two dots, split, share out, why add the parts, which way round, which goes first, add the numbers, order, simplify, same as a fraction
     blocks:
       - type: explanation
         heading: Find one part first
@@ -113,6 +114,7 @@ lessons:
 
   - id: three-parts
     title: Ratios with three parts
+    askedAs: three numbers, three people, gets more than
     blocks:
       - type: explanation
         heading: Match your amount to its parts
@@ -159,6 +161,7 @@ lessons:
 
   - id: proportion
     title: Direct and inverse proportion
+    askedAs: recipe for more people, more workers less time, scale up
     blocks:
       - type: explanation
         heading: Should the answer be more or less?

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: scale
     title: From the drawing to the real thing
+    askedAs: map, what 1:50 or 1:100 means, real size, actual distance
     blocks:
       - type: explanation
         heading: Every length shrinks in the same way
@@ -121,6 +122,7 @@ lessons:
 
   - id: draw
     title: Make a scale drawing
+    askedAs: draw to scale, shrink, squared paper
     blocks:
       - type: explanation
         heading: Shrink every length in the same way
@@ -161,6 +163,7 @@ lessons:
 
   - id: views
     title: Plans, elevations and nets
+    askedAs: view from above, fold up
     blocks:
       - type: explanation
         heading: Flat pictures of solid things

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: factors
     title: Convert with a factor
+    askedAs: miles to km, gallons, pints, times or divide, learn the conversions
     blocks:
       - type: explanation
         heading: The same amount in a different unit
@@ -116,6 +117,7 @@ lessons:
 
   - id: two-steps
     title: Feet and inches, stones and pounds
+    askedAs: height, how tall, my weight, how many inches in a foot
     blocks:
       - type: explanation
         heading: Change to one unit first
@@ -168,6 +170,7 @@ lessons:
 
   - id: graphs
     title: Read a conversion graph
+    askedAs: read off the graph, line
     blocks:
       - type: explanation
         heading: Go to the line, then turn

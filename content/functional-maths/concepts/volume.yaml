@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: volume
     title: How much does it hold?
+    askedAs: box, tank, cylinder, litres, little 3, cubed, area or volume
     blocks:
       - type: explanation
         heading: One layer, then all the layers
@@ -99,6 +100,7 @@ lessons:
 
   - id: prisms
     title: Prisms and other solids
+    askedAs: triangular, cone, sphere, ball
     blocks:
       - type: explanation
         heading: The area of the end, times the length
@@ -134,6 +136,7 @@ lessons:
 
   - id: surface
     title: How much covers the outside?
+    askedAs: wrap, paint all the faces, surface
     blocks:
       - type: explanation
         heading: Add up every face

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: line
     title: Take a line
+    askedAs: which side, my opinion, know nothing about the topic
     blocks:
       - type: explanation
         heading: Decide what you think, and plan the route
@@ -81,6 +82,7 @@ lessons:
           - End where you began, with a call to act.
   - id: develop
     title: Develop and defend
+    askedAs: make up facts, other side, back it up
     blocks:
       - type: explanation
         heading: Make one point go further

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: clues
     title: Clues to a character
+    askedAs: what someone is like, personality
     blocks:
       - type: explanation
         heading: Writers show, and you work it out
@@ -83,6 +84,7 @@ lessons:
           - Name the feeling exactly.
   - id: narrator
     title: Who is telling it?
+    askedAs: point of view, I or he
     blocks:
       - type: explanation
         heading: Whose eyes are you using?

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: plan
     title: Plan by ideas
+    askedAs: compare two writers, 16 marks
     blocks:
       - type: explanation
         heading: Feelings first
@@ -82,6 +83,7 @@ lessons:
           - Try "Both..., but...".
   - id: write
     title: Write the comparison
+    askedAs: both texts, each paragraph, linking words, whereas, similarly
     blocks:
       - type: explanation
         heading: View, method, link, view, method

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: vary
     title: Vary it on purpose
+    askedAs: sentence starters, fancy words, vocabulary
     blocks:
       - type: explanation
         heading: Use the tools that you have studied
@@ -73,6 +74,7 @@ lessons:
           - Check for comma splices.
   - id: dialogue
     title: Write dialogue
+    askedAs: speech marks, people talking, said
     blocks:
       - type: explanation
         heading: A little speech, set out well

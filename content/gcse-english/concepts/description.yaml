@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: detail
     title: Exact details
+    askedAs: show not tell, senses, adjectives, boring writing
     blocks:
       - type: explanation
         heading: Notice one real thing
@@ -83,6 +84,7 @@ lessons:
           - Make your own images.
   - id: shape
     title: Five camera shots
+    askedAs: describe the picture, plan
     blocks:
       - type: explanation
         heading: A plan that always gives you something to say

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: judge
     title: How far do you agree?
+    askedAs: question 4, 20 marker, can I disagree, to what extent
     blocks:
       - type: explanation
         heading: Test the statement
@@ -85,6 +86,7 @@ lessons:
           - Any view can earn marks if the text supports it.
   - id: methods
     title: Bring in the writer
+    askedAs: methods, paragraph
     blocks:
       - type: explanation
         heading: Say how the writer makes you think so
@@ -139,6 +141,7 @@ lessons:
           - Follow each judging word with a reason.
   - id: readings
     title: More than one reading
+    askedAs: another meaning, alternatively
     blocks:
       - type: explanation
         heading: Readers can differ

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: papers
     title: Know the papers
+    askedAs: paper 1, paper 2, marks
     blocks:
       - type: explanation
         heading: Two papers, and no surprises
@@ -75,6 +76,7 @@ lessons:
           - The last two questions matter most.
   - id: time
     title: Time and support
+    askedAs: how long on each question, run out of time, timing
     blocks:
       - type: explanation
         heading: Spend minutes where the marks are

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: task
     title: Read the task
+    askedAs: letter, speech, article, layout, addresses
     blocks:
       - type: explanation
         heading: Form, audience, purpose
@@ -76,6 +77,7 @@ lessons:
           - Keep one register.
   - id: explain
     title: Explain, instruct and reuse information
+    askedAs: guide, leaflet, advice
     blocks:
       - type: explanation
         heading: Give readers what they need

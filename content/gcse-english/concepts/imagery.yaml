@@ -35,6 +35,7 @@ misconceptions:
 lessons:
   - id: compare
     title: Similes and metaphors
+    askedAs: like or as, comparison, effect
     blocks:
       - type: explanation
         heading: What do the two things share?
@@ -96,6 +97,7 @@ lessons:
           - Keep only what fits the scene.
   - id: alive
     title: Things that live, words that sound
+    askedAs: human, weather, sound words
     blocks:
       - type: explanation
         heading: Give it a character, give it a sound

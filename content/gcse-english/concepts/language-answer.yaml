@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: paragraph
     title: What, how, why
+    askedAs: question 2, analyse language, how many paragraphs, sentence starters
     blocks:
       - type: explanation
         heading: One paragraph, three jobs
@@ -81,6 +82,7 @@ lessons:
           - Say a lot about a little.
   - id: deepen
     title: From a simple comment to a strong one
+    askedAs: more marks, go deeper, more detail, makes the reader read on
     blocks:
       - type: explanation
         heading: Climb one step higher

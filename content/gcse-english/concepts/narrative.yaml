@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: plan
     title: Keep it small
+    askedAs: story ideas, no imagination, plot, how long, true or made up, prepared story
     blocks:
       - type: explanation
         heading: One person, one moment, one change
@@ -85,6 +86,7 @@ lessons:
           - Use what you know.
   - id: ends
     title: Openings and endings
+    askedAs: start or end my story, first line, hook, dream
     blocks:
       - type: explanation
         heading: Arrive late, leave early
@@ -133,6 +135,7 @@ lessons:
           - End with a small action or an echo.
   - id: steady
     title: Keep it steady
+    askedAs: switch tenses, first or third person
     blocks:
       - type: explanation
         heading: One viewpoint, one tense

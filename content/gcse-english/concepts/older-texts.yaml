@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: words
     title: Old words
+    askedAs: old fashioned language, 1800s
     blocks:
       - type: explanation
         heading: You know more than you think
@@ -81,6 +82,7 @@ lessons:
           - Say the sentence in today's English.
   - id: sentences
     title: Long sentences
+    askedAs: lose track, goes on
     blocks:
       - type: explanation
         heading: Find the spine
@@ -139,6 +141,7 @@ lessons:
           - Add the extras back, because they often show the attitude.
   - id: attitudes
     title: The world of the writer
+    askedAs: history, dates
     blocks:
       - type: explanation
         heading: Read it in its time

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: choose
     title: Choose a few words
+    askedAs: how long a quote, pick a quote, how many quotes
     blocks:
       - type: explanation
         heading: Short quotations work harder
@@ -83,6 +84,7 @@ lessons:
           - Fit it inside your own sentence.
   - id: explain
     title: Say what it suggests
+    askedAs: explain a quote, after the quote, just repeating
     blocks:
       - type: explanation
         heading: The mark is in the next sentence

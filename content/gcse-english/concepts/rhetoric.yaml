@@ -38,6 +38,7 @@ misconceptions:
 lessons:
   - id: devices
     title: Shape a sentence to persuade
+    askedAs: persuasive techniques, triples
     blocks:
       - type: explanation
         heading: Four tools of rhetoric
@@ -93,6 +94,7 @@ lessons:
           - Parenthesis adds a pointed aside.
   - id: feeling
     title: Move your reader
+    askedAs: emotions, feelings
     blocks:
       - type: explanation
         heading: One person, one picture

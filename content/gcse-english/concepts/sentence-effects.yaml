@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: length
     title: Long, short and repeated
+    askedAs: why short sentences, lists, sentence forms
     blocks:
       - type: explanation
         heading: The shape can copy the meaning
@@ -77,6 +78,7 @@ lessons:
           - Look for a change from long to short.
   - id: grammar
     title: Grammar that shows power
+    askedAs: commands, active or passive
     blocks:
       - type: explanation
         heading: Who commands, and who hides?

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: plan
     title: Plan your talk
+    askedAs: speech, topic, how long, notes, nerves
     blocks:
       - type: explanation
         heading: What you have to do
@@ -91,6 +92,7 @@ lessons:
           - Signpost three points for your listeners.
   - id: standard
     title: Spoken Standard English
+    askedAs: posh, slang, how I talk
     blocks:
       - type: explanation
         heading: Your own voice, in formal grammar
@@ -140,6 +142,7 @@ lessons:
           - Learn your own two or three switches.
   - id: questions
     title: Questions and feedback
+    askedAs: cannot answer
     blocks:
       - type: explanation
         heading: The questions are part of it

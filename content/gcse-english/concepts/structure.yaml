@@ -39,6 +39,7 @@ misconceptions:
 lessons:
   - id: focus
     title: Follow the camera
+    askedAs: question 3, beginning, zoom, language or structure
     blocks:
       - type: explanation
         heading: Why this, and why now?
@@ -96,6 +97,7 @@ lessons:
           - Ask why each thing comes where it does.
   - id: time
     title: Time, hints and tension
+    askedAs: suspense, jumps back
     blocks:
       - type: explanation
         heading: What are you told, and when?
@@ -154,6 +156,7 @@ lessons:
           - Find the turning point and the climax.
   - id: answer
     title: Endings, and your answer
+    askedAs: write about structure, ends
     blocks:
       - type: explanation
         heading: Put the end beside the start

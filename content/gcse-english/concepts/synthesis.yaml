@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: pair
     title: Pair up the details
+    askedAs: summary question, differences, both sources
     blocks:
       - type: explanation
         heading: Compare like with like
@@ -77,6 +78,7 @@ lessons:
           - Link them with "whereas" or "similarly".
   - id: infer
     title: Say what the pair suggests
+    askedAs: infer, conclude
     blocks:
       - type: explanation
         heading: Add "which suggests"

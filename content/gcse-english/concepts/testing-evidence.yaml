@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: misuse
     title: True facts, false conclusions
+    askedAs: misleading, statistics
     blocks:
       - type: explanation
         heading: Does the evidence prove the claim?
@@ -81,6 +82,7 @@ lessons:
           - '"After" does not mean "because of".'
   - id: useful
     title: Which source is more useful?
+    askedAs: reliable, trust
     blocks:
       - type: explanation
         heading: Useful for what?

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: sum-up
     title: Sum it up
+    askedAs: own words, retell
     blocks:
       - type: explanation
         heading: Keep the point, drop the detail
@@ -85,6 +86,7 @@ lessons:
           - Cover the whole text, and add no opinion.
   - id: theme
     title: What is it really about?
+    askedAs: message, big idea, deeper meaning
     blocks:
       - type: explanation
         heading: The idea under the story

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: first-read
     title: Your first read
+    askedAs: do not understand the text, hard words, slow reader, set books
     blocks:
       - type: explanation
         heading: Four questions to hold on to
@@ -86,6 +87,7 @@ lessons:
           - Keep going past a hard word.
   - id: find-it
     title: Find what the text says
+    askedAs: question 1, list four things
     blocks:
       - type: explanation
         heading: Point to the proof

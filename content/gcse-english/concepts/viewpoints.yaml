@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: view
     title: What does the writer think?
+    askedAs: attitude, perspective, feels
     blocks:
       - type: explanation
         heading: Topic, view and reason
@@ -82,6 +83,7 @@ lessons:
           - Ask what the form lets the writer do.
   - id: irony
     title: When writers do not mean it
+    askedAs: sarcasm, joking, exaggerate
     blocks:
       - type: explanation
         heading: Humour with a purpose

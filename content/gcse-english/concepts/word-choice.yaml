@@ -37,6 +37,7 @@ misconceptions:
 lessons:
   - id: zoom
     title: Zoom in on one word
+    askedAs: analyse a word, word classes, what it suggests
     blocks:
       - type: explanation
         heading: Why this word?
@@ -86,6 +87,7 @@ lessons:
           - The idea matters more than the label.
   - id: patterns
     title: Words that work together
+    askedAs: atmosphere, group of words
     blocks:
       - type: explanation
         heading: Look for a pattern

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: figures
     title: Round to significant figures
+    askedAs: sig figs, do zeros count
     blocks:
       - type: explanation
         heading: Start at the first digit that is not zero
@@ -67,6 +68,7 @@ lessons:
 
   - id: intervals
     title: What could it have been?
+    askedAs: upper and lower bounds, smallest and largest
     blocks:
       - type: explanation
         heading: Half a unit each way

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: letters
     title: What the letters mean
+    askedAs: what is x, why letters, 2x or x squared, number next to a letter
     blocks:
       - type: explanation
         heading: A letter stands for a number
@@ -66,6 +67,7 @@ lessons:
 
   - id: words
     title: Turn words into algebra
+    askedAs: write an expression, more than
     blocks:
       - type: explanation
         heading: Try it with a number first

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: expand
     title: Expand a bracket
+    askedAs: multiply out, number outside, minus outside
     blocks:
       - type: explanation
         heading: Multiply everything inside
@@ -71,6 +72,7 @@ lessons:
 
   - id: factorise
     title: Factorise
+    askedAs: put back in brackets, take out, fully
     blocks:
       - type: explanation
         heading: Put the bracket back

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: parts
     title: Parts of a circle, and exact answers
+    askedAs: in terms of pi, names of the lines
     blocks:
       - type: explanation
         heading: Name it, and keep π as a symbol
@@ -69,6 +70,7 @@ lessons:
 
   - id: sectors
     title: Arcs and sectors
+    askedAs: slice, pizza, angle over 360
     blocks:
       - type: explanation
         heading: A fraction of the whole circle

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: convert
     title: Change square, cubic and speed units
+    askedAs: square metres to square cm, km/h to m/s
     blocks:
       - type: explanation
         heading: Convert one direction at a time
@@ -61,6 +62,7 @@ lessons:
 
   - id: pressure
     title: Pressure and density
+    askedAs: force, mass, formula triangle
     blocks:
       - type: explanation
         heading: The unit tells you the formula

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: bisect
     title: Cut a line or an angle in half
+    askedAs: compasses, rub out arcs
     blocks:
       - type: explanation
         heading: Compasses mark equal distances
@@ -73,6 +74,7 @@ lessons:
 
   - id: perpendicular
     title: Perpendiculars and triangles
+    askedAs: draw a triangle, right angle from a point
     blocks:
       - type: explanation
         heading: Use the same arcs again
@@ -115,6 +117,7 @@ lessons:
 
   - id: loci
     title: Points that follow a rule
+    askedAs: loci, shade the region
     blocks:
       - type: explanation
         heading: Four rules, four shapes

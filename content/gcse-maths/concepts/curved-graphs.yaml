@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: plot
     title: Plot a quadratic
+    askedAs: U shape, table, join with a curve
     blocks:
       - type: explanation
         heading: A smooth, even curve
@@ -68,6 +69,7 @@ lessons:
 
   - id: read
     title: Roots and turning points
+    askedAs: crosses the axis, lowest point
     blocks:
       - type: explanation
         heading: Three places to look
@@ -104,6 +106,7 @@ lessons:
 
   - id: shapes
     title: Recognise a graph
+    askedAs: which graph is which
     blocks:
       - type: explanation
         heading: The equation tells you the shape

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: volume
     title: Volume
+    askedAs: cone, sphere, pyramid, ball
     blocks:
       - type: explanation
         heading: A point takes a third
@@ -63,6 +64,7 @@ lessons:
 
   - id: surface
     title: Surface area
+    askedAs: outside, curved part, slant
     blocks:
       - type: explanation
         heading: List every surface

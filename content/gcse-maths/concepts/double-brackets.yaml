@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: grid
     title: Four products
+    askedAs: two brackets, grid, smiley face
     blocks:
       - type: explanation
         heading: Use a grid
@@ -60,6 +61,7 @@ lessons:
 
   - id: squares
     title: Squares and harder brackets
+    askedAs: bracket squared, minus signs
     blocks:
       - type: explanation
         heading: Write a square out twice

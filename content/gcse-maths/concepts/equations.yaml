@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: one-step
     title: Keep the balance
+    askedAs: find x, what x is, sign changes, move to the other side, why both sides, opposite
     blocks:
       - type: explanation
         heading: Do the same to both sides
@@ -64,6 +65,7 @@ lessons:
 
   - id: two-step
     title: Two steps
+    askedAs: which to undo first, check my answer
     blocks:
       - type: explanation
         heading: Undo the last thing first

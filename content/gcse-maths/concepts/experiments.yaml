@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: relative
     title: Relative frequency
+    askedAs: biased dice, how many times, expect
     blocks:
       - type: explanation
         heading: Let the results give the chance
@@ -66,6 +67,7 @@ lessons:
 
   - id: trees
     title: Frequency trees
+    askedAs: fill in the branches
     blocks:
       - type: explanation
         heading: Split the total, then split again

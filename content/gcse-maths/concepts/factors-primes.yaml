@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: factors
     title: Factors, multiples and primes
+    askedAs: is 1 or 2 prime, factor or multiple, goes into
     blocks:
       - type: explanation
         heading: Factors fit in, multiples grow
@@ -64,6 +65,7 @@ lessons:
 
   - id: trees
     title: Split a number into primes
+    askedAs: factor tree, product of primes
     blocks:
       - type: explanation
         heading: Keep splitting until you reach primes
@@ -106,6 +108,7 @@ lessons:
 
   - id: hcf-lcm
     title: Highest common factor and lowest common multiple
+    askedAs: buses at the same time, which to use
     blocks:
       - type: explanation
         heading: What two numbers share

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: stories
     title: From a story to an equation
+    askedAs: word problem, think of a number, ages
     blocks:
       - type: explanation
         heading: Name, write, solve, answer
@@ -63,6 +64,7 @@ lessons:
 
   - id: shapes
     title: Equations from shapes
+    askedAs: angles, perimeter with x
     blocks:
       - type: explanation
         heading: The shape tells you what is equal

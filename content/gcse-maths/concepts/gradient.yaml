@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: steepness
     title: Measure the gradient
+    askedAs: steep, slope, downhill, rise over run
     blocks:
       - type: explanation
         heading: How far up for one across?
@@ -69,6 +70,7 @@ lessons:
 
   - id: read
     title: Read an equation
+    askedAs: what m and c stand for, y = mx + c, crosses the axis
     blocks:
       - type: explanation
         heading: m is the gradient, and c is the intercept
@@ -111,6 +113,7 @@ lessons:
 
   - id: find
     title: Find the equation from points
+    askedAs: through two points
     blocks:
       - type: explanation
         heading: Find m, then find c

@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: growth
     title: Repeated growth
+    askedAs: compound interest, why 1.05, years as a power
     blocks:
       - type: explanation
         heading: One multiplier, used again and again
@@ -66,6 +67,7 @@ lessons:
 
   - id: decay
     title: Repeated loss
+    askedAs: loses value, car, decay
     blocks:
       - type: explanation
         heading: Multiply by what is left

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: brackets
     title: Brackets and fraction lines
+    askedAs: expand first, get rid of the fraction
     blocks:
       - type: explanation
         heading: Turn it into one that you know
@@ -62,6 +63,7 @@ lessons:
 
   - id: both-sides
     title: The unknown on both sides
+    askedAs: x on both sides, which x to move
     blocks:
       - type: explanation
         heading: Take the same x's from each side

@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: identity
     title: Equation or identity?
+    askedAs: three lines sign
     blocks:
       - type: explanation
         heading: True sometimes, or true always
@@ -60,6 +61,7 @@ lessons:
 
   - id: argue
     title: Is it always true?
+    askedAs: prove, show that, odd and even
     blocks:
       - type: explanation
         heading: One failure, or a reason for all

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: laws
     title: Multiply and divide powers
+    askedAs: add or times the powers, power of a power
     blocks:
       - type: explanation
         heading: Count how many there are
@@ -59,6 +60,7 @@ lessons:
 
   - id: negative
     title: Zero and negative indices
+    askedAs: power of 0, why 1, minus power
     blocks:
       - type: explanation
         heading: Keep dividing

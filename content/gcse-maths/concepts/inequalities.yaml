@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: lines
     title: Inequalities on a number line
+    askedAs: crocodile, arrow, colour in, which way the sign points, line under, open or filled circle
     blocks:
       - type: explanation
         heading: A range of answers
@@ -58,6 +59,7 @@ lessons:
 
   - id: solve
     title: Solve an inequality
+    askedAs: flip the sign
     blocks:
       - type: explanation
         heading: Like an equation, but keep the sign

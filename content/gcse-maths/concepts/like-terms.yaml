@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: collect
     title: Collect like terms
+    askedAs: simplify, add x and y, x and x squared, sign in front
     blocks:
       - type: explanation
         heading: Count each kind separately
@@ -68,6 +69,7 @@ lessons:
 
   - id: multiply
     title: Multiply and divide terms
+    askedAs: x times x, times letters
     blocks:
       - type: explanation
         heading: Numbers first, then each letter

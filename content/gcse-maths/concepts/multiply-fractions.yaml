@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: multiply
     title: Multiply fractions
+    askedAs: times fractions, tops and bottoms, same denominator needed
     blocks:
       - type: explanation
         heading: Times means "of"
@@ -69,6 +70,7 @@ lessons:
 
   - id: divide
     title: Divide fractions
+    askedAs: why flip, upside down
     blocks:
       - type: explanation
         heading: How many fit?

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: list
     title: List every outcome
+    askedAs: combinations, two dice, grid
     blocks:
       - type: explanation
         heading: Fix one thing, and change the other
@@ -56,6 +57,7 @@ lessons:
 
   - id: total-one
     title: Probabilities add up to 1
+    askedAs: missing probability, not happening
     blocks:
       - type: explanation
         heading: Something must happen

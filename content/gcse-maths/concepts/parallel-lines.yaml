@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: parallel
     title: Angles on parallel lines
+    askedAs: Z, F or C shape, give a reason, arrows
     blocks:
       - type: explanation
         heading: There are only two sizes
@@ -65,6 +66,7 @@ lessons:
 
   - id: bearings
     title: Bearings
+    askedAs: from north, clockwise, three figures
     blocks:
       - type: explanation
         heading: From north, clockwise, three figures

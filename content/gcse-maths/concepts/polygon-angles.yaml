@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: inside
     title: The angles inside
+    askedAs: add up to, why take 2, 180, pentagon, hexagon
     blocks:
       - type: explanation
         heading: Split it into triangles
@@ -62,6 +63,7 @@ lessons:
 
   - id: outside
     title: Exterior angles and regular polygons
+    askedAs: outside, 360, how many sides
     blocks:
       - type: explanation
         heading: Once round is 360°

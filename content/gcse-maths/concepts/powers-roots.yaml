@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: powers
     title: Squares, cubes and higher powers
+    askedAs: little number, times by itself, same as times 2
     blocks:
       - type: explanation
         heading: A power counts repeats
@@ -72,6 +73,7 @@ lessons:
 
   - id: roots
     title: Roots undo powers
+    askedAs: tick sign, root symbol, opposite of squaring
     blocks:
       - type: explanation
         heading: Work backwards from the power

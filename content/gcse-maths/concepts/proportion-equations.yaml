@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: direct
     title: Direct proportion
+    askedAs: what is k, both go up
     blocks:
       - type: explanation
         heading: y = kx
@@ -65,6 +66,7 @@ lessons:
 
   - id: inverse
     title: Inverse proportion
+    askedAs: one goes up and one goes down
     blocks:
       - type: explanation
         heading: y = k ÷ x

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: longest
     title: Find the longest side
+    askedAs: when to add, why square root, which side is c, formula, any triangle
     blocks:
       - type: explanation
         heading: Square, add, root
@@ -66,6 +67,7 @@ lessons:
 
   - id: shorter
     title: Find a shorter side
+    askedAs: when to subtract or take away, short side
     blocks:
       - type: explanation
         heading: Square, subtract, root
@@ -112,6 +114,7 @@ lessons:
 
   - id: hidden
     title: Find the hidden triangle
+    askedAs: ladder, diagonal, distance between points
     blocks:
       - type: explanation
         heading: Look for a right angle

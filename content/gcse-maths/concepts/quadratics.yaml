@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: factorise
     title: Find the two brackets
+    askedAs: factorise, which two numbers, add and multiply
     blocks:
       - type: explanation
         heading: Multiply to the end, add to the middle
@@ -60,6 +61,7 @@ lessons:
 
   - id: solve
     title: Solve a quadratic equation
+    askedAs: why two answers, equals zero, signs swap
     blocks:
       - type: explanation
         heading: One of the brackets must be zero

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: forms
     title: One link, written four ways
+    askedAs: ratio as a fraction, 1:n
     blocks:
       - type: explanation
         heading: Ratio, fraction, multiplier, equation
@@ -65,6 +66,7 @@ lessons:
 
   - id: join
     title: Equal ratios and joined ratios
+    askedAs: combine two ratios
     blocks:
       - type: explanation
         heading: Make the shared part match

@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: journeys
     title: Distance and time graphs
+    askedAs: flat line, stopped, steeper, journey
     blocks:
       - type: explanation
         heading: The gradient is the speed
@@ -64,6 +65,7 @@ lessons:
 
   - id: rates
     title: What a gradient means
+    askedAs: rate, fixed charge
     blocks:
       - type: explanation
         heading: Read the units on the axes

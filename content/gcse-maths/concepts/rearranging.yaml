@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: subject
     title: Get a different letter alone
+    askedAs: make x the subject, on its own, move over
     blocks:
       - type: explanation
         heading: Solve it, but keep the letters
@@ -62,6 +63,7 @@ lessons:
 
   - id: harder
     title: Fractions, squares and more letters
+    askedAs: get rid of a square, root
     blocks:
       - type: explanation
         heading: Every step has an opposite

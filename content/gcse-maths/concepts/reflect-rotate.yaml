@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: reflect
     title: Reflections
+    askedAs: mirror line, flip
     blocks:
       - type: explanation
         heading: The same distance on the other side
@@ -66,6 +67,7 @@ lessons:
 
   - id: rotate
     title: Rotations
+    askedAs: turn, tracing paper, clockwise
     blocks:
       - type: explanation
         heading: Turn about a fixed point

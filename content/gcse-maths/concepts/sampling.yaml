@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: fair
     title: Choose a fair sample
+    askedAs: survey, who to ask, unfair
     blocks:
       - type: explanation
         heading: A small group stands for a large one
@@ -61,6 +62,7 @@ lessons:
 
   - id: estimate
     title: Estimate from a sample
+    askedAs: scale up to everyone
     blocks:
       - type: explanation
         heading: Assume the same proportion

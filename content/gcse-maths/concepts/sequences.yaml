@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: next
     title: Find the next term
+    askedAs: pattern, gap, next number
     blocks:
       - type: explanation
         heading: Look at the gaps first
@@ -75,6 +76,7 @@ lessons:
 
   - id: nth
     title: Find the nth term
+    askedAs: what is n, rule, formula, going down
     blocks:
       - type: explanation
         heading: A times table that has been moved
@@ -113,6 +115,7 @@ lessons:
 
   - id: use-rule
     title: Use the nth term
+    askedAs: 100th term, is it in the sequence
     blocks:
       - type: explanation
         heading: Substitute, or solve

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: triangles
     title: Labels and triangles
+    askedAs: types of triangle, dashes, three letters
     blocks:
       - type: explanation
         heading: How to read a diagram
@@ -64,6 +65,7 @@ lessons:
 
   - id: quadrilaterals
     title: Four-sided shapes
+    askedAs: kite, rhombus, trapezium
     blocks:
       - type: explanation
         heading: Sort them by their sides
@@ -117,6 +119,7 @@ lessons:
 
   - id: solids
     title: Faces, edges and vertices
+    askedAs: corners, 3D
     blocks:
       - type: explanation
         heading: Count in groups

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: add
     title: Compare, add and subtract
+    askedAs: take away a minus, two signs together, which is bigger, colder
     blocks:
       - type: explanation
         heading: Think of money and debt
@@ -67,6 +68,7 @@ lessons:
 
   - id: multiply
     title: Multiply and divide
+    askedAs: two minuses make a plus, minus times minus
     blocks:
       - type: explanation
         heading: Find the size, then the sign

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: congruent
     title: Congruent triangles
+    askedAs: exactly the same, SSS, SAS
     blocks:
       - type: explanation
         heading: Three facts can fix a triangle
@@ -63,6 +64,7 @@ lessons:
 
   - id: similar
     title: Lengths in similar shapes
+    askedAs: missing side, scale factor
     blocks:
       - type: explanation
         heading: Find the scale factor
@@ -103,6 +105,7 @@ lessons:
 
   - id: compare
     title: Compare lengths, areas and volumes
+    askedAs: area scale factor
     blocks:
       - type: explanation
         heading: Work out each one, then compare

@@ -19,6 +19,7 @@ misconceptions:
 lessons:
   - id: graphs
     title: Two facts, two unknowns
+    askedAs: two equations, lines cross
     blocks:
       - type: explanation
         heading: Find the pair that fits both
@@ -61,6 +62,7 @@ lessons:
 
   - id: eliminate
     title: Remove one letter
+    askedAs: add or subtract the equations, same signs, find the other letter
     blocks:
       - type: explanation
         heading: Compare the two equations
@@ -106,6 +108,7 @@ lessons:
 
   - id: scale
     title: Make a letter match first
+    askedAs: numbers are different, multiply first
     blocks:
       - type: explanation
         heading: Multiply a whole equation

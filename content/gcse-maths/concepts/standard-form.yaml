@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: write
     title: Write large and small numbers
+    askedAs: which way does the point move, negative power, count zeros, times 10 to the
     blocks:
       - type: explanation
         heading: A front number and a power of 10
@@ -62,6 +63,7 @@ lessons:
 
   - id: calculate
     title: Calculate in standard form
+    askedAs: multiply, divide or add, calculator button
     blocks:
       - type: explanation
         heading: Deal with each half separately

@@ -20,6 +20,7 @@ misconceptions:
 lessons:
   - id: simple
     title: Midpoints and simple lines
+    askedAs: halfway, horizontal, vertical, x equals
     blocks:
       - type: explanation
         heading: A line is a rule for points
@@ -65,6 +66,7 @@ lessons:
 
   - id: table
     title: Draw a line from a table
+    askedAs: table of values, plot
     blocks:
       - type: explanation
         heading: Choose x, and work out y

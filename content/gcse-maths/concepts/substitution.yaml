@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: substitute
     title: Swap letters for numbers
+    askedAs: plug in, put the number in, negative value
     blocks:
       - type: explanation
         heading: Put the hidden signs back
@@ -68,6 +69,7 @@ lessons:
 
   - id: machines
     title: Function machines
+    askedAs: input, output, backwards
     blocks:
       - type: explanation
         heading: In, through and out

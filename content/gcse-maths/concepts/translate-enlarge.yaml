@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: translate
     title: Translations
+    askedAs: slide, move, numbers in a bracket
     blocks:
       - type: explanation
         heading: Slide every point the same way
@@ -65,6 +66,7 @@ lessons:
 
   - id: enlarge
     title: Enlargements
+    askedAs: bigger, smaller, half size
     blocks:
       - type: explanation
         heading: Multiply the distance from the centre

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: independent
     title: Independent events
+    askedAs: times or add, along the branches, at least one
     blocks:
       - type: explanation
         heading: Multiply along, add the ends
@@ -66,6 +67,7 @@ lessons:
 
   - id: dependent
     title: When the first pick changes the second
+    askedAs: not replaced, not put back, bottom number changes
     blocks:
       - type: explanation
         heading: Count again after the first pick

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: charts
     title: The right chart for the data
+    askedAs: which graph, counted or measured
     blocks:
       - type: explanation
         heading: What kind of data is it?
@@ -77,6 +78,7 @@ lessons:
 
   - id: predict
     title: Trends and predictions
+    askedAs: forecast, over time
     blocks:
       - type: explanation
         heading: Look past the ups and downs

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: angles
     title: Find an angle
+    askedAs: shift button, sin to the minus 1, missing angle
     blocks:
       - type: explanation
         heading: Go from the ratio back to the angle
@@ -59,6 +60,7 @@ lessons:
 
   - id: exact
     title: Exact values
+    askedAs: no calculator, 30, 45, 60, learn the table
     blocks:
       - type: explanation
         heading: A few values to know without a calculator

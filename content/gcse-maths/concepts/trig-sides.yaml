@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: label
     title: Label the sides and choose a ratio
+    askedAs: which to use, sin, cos or tan, which side is which, theta
     blocks:
       - type: explanation
         heading: The angle fixes the shape
@@ -73,6 +74,7 @@ lessons:
 
   - id: multiply
     title: Find a side by multiplying
+    askedAs: calculator gives, wrong answer, degrees mode
     blocks:
       - type: explanation
         heading: The ratio is a multiplier
@@ -113,6 +115,7 @@ lessons:
 
   - id: divide
     title: Find a side by dividing
+    askedAs: x on the bottom, when to divide
     blocks:
       - type: explanation
         heading: When the unknown is on the bottom

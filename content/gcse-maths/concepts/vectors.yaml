@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: add
     title: Add vectors
+    askedAs: arrow, top and bottom number, route
     blocks:
       - type: explanation
         heading: One move, then another
@@ -67,6 +68,7 @@ lessons:
 
   - id: multiply
     title: Multiply and subtract vectors
+    askedAs: backwards, minus, parallel
     blocks:
       - type: explanation
         heading: Stretch it or reverse it

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: fill
     title: Fill in a Venn diagram
+    askedAs: overlap, middle, outside the circles, both
     blocks:
       - type: explanation
         heading: Start in the middle
@@ -62,6 +63,7 @@ lessons:
 
   - id: symbols
     title: Set symbols and probability
+    askedAs: upside down U, dash, curly brackets
     blocks:
       - type: explanation
         heading: Three symbols to know

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: law
     title: Your right to a fair chance
+    askedAs: have to tell them, dyslexia, autism, health
     blocks:
       - type: explanation
         heading: The law removes barriers
@@ -76,6 +77,7 @@ lessons:
           - You do not need a diagnosis, and you do not pay.
   - id: ask
     title: How to ask
+    askedAs: questions in advance, extra time, what to say
     blocks:
       - type: explanation
         heading: Say the barrier and the fix

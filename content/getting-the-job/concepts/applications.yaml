@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: forms
     title: Forms and supporting statements
+    askedAs: application form, personal statement, criteria
     blocks:
       - type: explanation
         heading: The form is scored
@@ -76,6 +77,7 @@ lessons:
           - Ask your referees first, and keep a copy.
   - id: cover
     title: Write a cover email
+    askedAs: cover letter, what to say
     blocks:
       - type: explanation
         heading: Three short paragraphs

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: what
     title: A job with training
+    askedAs: too old, paid, how long
     blocks:
       - type: explanation
         heading: Earn while you learn
@@ -75,6 +76,7 @@ lessons:
           - Most apprenticeships have no upper age limit.
   - id: apply
     title: Apply for one
+    askedAs: find one, grades
     blocks:
       - type: explanation
         heading: Apply as you would for a job

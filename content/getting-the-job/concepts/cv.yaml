@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: layout
     title: What goes in a CV
+    askedAs: how long, pages, photo, date of birth, address, hobbies, references, layout
     blocks:
       - type: explanation
         heading: Make it quick to read
@@ -94,6 +95,7 @@ lessons:
           - Leave out your age, photo and private numbers.
   - id: tailor
     title: Make it fit the job
+    askedAs: nothing to put, no experience, gap, same CV for every job, lie
     blocks:
       - type: explanation
         heading: Use the advert as your guide

@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: star
     title: Give an example with STAR
+    askedAs: tell me about a time, no example
     blocks:
       - type: explanation
         heading: One true story in four parts
@@ -93,6 +94,7 @@ lessons:
           - Say most about what you did yourself.
   - id: common
     title: What common questions mean
+    askedAs: about yourself, weakness, why this job, questions to ask them, rejected
     blocks:
       - type: explanation
         heading: The question behind the question

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: before
     title: Before the day
+    askedAs: what to wear, suit, research, prepare, bring, how early
     blocks:
       - type: explanation
         heading: Remove the surprises
@@ -75,6 +76,7 @@ lessons:
           - Plan the journey backwards, with spare time.
   - id: day
     title: On the day
+    askedAs: eye contact, handshake, late, video, nerves
     blocks:
       - type: explanation
         heading: What happens, and what helps

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: pay
     title: The minimum wage
+    askedAs: how much an hour, underpaid, trial shift
     blocks:
       - type: explanation
         heading: The least that you can be paid
@@ -72,6 +73,7 @@ lessons:
         points: [The minimum wage depends on your age., All your working time counts., You cannot sign it away.]
   - id: time
     title: Breaks and holiday
+    askedAs: lunch, days off, hours
     blocks:
       - type: explanation
         heading: Your right to rest
@@ -118,6 +120,7 @@ lessons:
           - Paid holiday is 5.6 weeks a year.
   - id: fair
     title: If something is wrong
+    askedAs: not paid, unfair, sacked
     blocks:
       - type: explanation
         heading: Fair treatment, and where to get help

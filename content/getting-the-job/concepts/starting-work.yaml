@@ -40,6 +40,7 @@ misconceptions:
 lessons:
   - id: offer
     title: From offer to first day
+    askedAs: contract, documents, bring, criminal record
     blocks:
       - type: explanation
         heading: Check before you accept
@@ -94,6 +95,7 @@ lessons:
           - Get your written statement by day one.
   - id: payslip
     title: Read your payslip
+    askedAs: tax code, emergency tax, taken off
     blocks:
       - type: explanation
         heading: Gross, deductions and net
@@ -154,6 +156,7 @@ lessons:
           - Ask HMRC about your tax code.
   - id: first-weeks
     title: Your first weeks
+    askedAs: first day, ring in sick, mistakes, fit in
     blocks:
       - type: explanation
         heading: Ask about the unwritten rules

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: evidence
     title: You already have skills
+    askedAs: no experience, never worked, not good at anything, raising children
     blocks:
       - type: explanation
         heading: Skills come from all of life
@@ -77,6 +78,7 @@ lessons:
           - Say what you did and what the result was.
   - id: fit
     title: Choose work that suits you
+    askedAs: do not know what job
     blocks:
       - type: explanation
         heading: Needs first, then wishes

@@ -38,6 +38,7 @@ misconceptions:
 lessons:
   - id: search
     title: Where the jobs are
+    askedAs: where to look, websites, agency
     blocks:
       - type: explanation
         heading: Look in more than one place
@@ -93,6 +94,7 @@ lessons:
           - Save an alert, and note closing dates.
   - id: adverts
     title: Read an advert
+    askedAs: do not meet everything, should I apply
     blocks:
       - type: explanation
         heading: What the words mean
@@ -146,6 +148,7 @@ lessons:
           - Pro rata pay is a share of the full-time salary.
   - id: scams
     title: Spot a job scam
+    askedAs: fake job, asks for money
     blocks:
       - type: explanation
         heading: A real job pays you

@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: access
     title: The right access
+    askedAs: admin rights, leaver, groups
     blocks:
       - type: explanation
         heading: Only what the job needs
@@ -78,6 +79,7 @@ lessons:
           - Remove access when people move or leave.
   - id: identity
     title: Resets and security
+    askedAs: locked out, forgot password, check who is calling
     blocks:
       - type: explanation
         heading: People, products and processes

@@ -37,6 +37,7 @@ misconceptions:
 lessons:
   - id: ip
     title: IP addresses
+    askedAs: mask, gateway, IPv4, IPv6
     blocks:
       - type: explanation
         heading: A street and a house number
@@ -80,6 +81,7 @@ lessons:
           - The gateway is the way out.
   - id: binary
     title: Why it stops at 255
+    askedAs: binary, bits, byte
     blocks:
       - type: explanation
         heading: Counting with on and off
@@ -126,6 +128,7 @@ lessons:
         points: [Place values double from right to left., Add the places that hold a 1., One byte holds 0 to 255.]
   - id: testing
     title: DHCP, DNS and ping
+    askedAs: 169.254, find my IP, no internet, commands
     blocks:
       - type: explanation
         heading: Test from near to far

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: plans
     title: A backup that works
+    askedAs: 3-2-1, how often, types
     blocks:
       - type: explanation
         heading: Three, two, one
@@ -85,6 +86,7 @@ lessons:
           - Only a test restore proves a backup.
   - id: recovery
     title: When disaster comes
+    askedAs: ransomware, fire, get it back
     blocks:
       - type: explanation
         heading: Follow the plan

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: services
     title: The cloud and virtual machines
+    askedAs: where it is, Azure, VM
     blocks:
       - type: explanation
         heading: Someone else's computers
@@ -77,6 +78,7 @@ lessons:
           - Virtual machines share one real host.
   - id: remote
     title: Virtual networks and mobile devices
+    askedAs: work from home, lost phone
     blocks:
       - type: explanation
         heading: Safe from anywhere

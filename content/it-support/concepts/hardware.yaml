@@ -41,6 +41,7 @@ misconceptions:
 lessons:
   - id: parts
     title: Inside a computer
+    askedAs: parts, memory or storage, slow
     blocks:
       - type: explanation
         heading: Five main parts
@@ -87,6 +88,7 @@ lessons:
           - Test before you replace.
   - id: peripherals
     title: Screens, printers and cables
+    askedAs: will not print, no display, monitor
     blocks:
       - type: explanation
         heading: Follow the path
@@ -132,6 +134,7 @@ lessons:
           - A test page splits the problem in two.
   - id: safety
     title: Work safely
+    askedAs: open the case, wrist strap, shock
     blocks:
       - type: explanation
         heading: Protect yourself, then the parts

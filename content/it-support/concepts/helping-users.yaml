@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: questions
     title: Find out what is really wrong
+    askedAs: what to ask, angry user, just says broken
     blocks:
       - type: explanation
         heading: Listen, ask and say it back
@@ -75,6 +76,7 @@ lessons:
           - Say it back, without blame.
   - id: explain
     title: Explain and guide
+    askedAs: not technical, talk through, remote
     blocks:
       - type: explanation
         heading: Fit your words to the person

@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: updates
     title: Prevent faults
+    askedAs: updates, patching
     blocks:
       - type: explanation
         heading: Test, then roll out
@@ -76,6 +77,7 @@ lessons:
           - Have a way to roll back.
   - id: assets
     title: From delivery to disposal
+    askedAs: old computers, wipe, throw away
     blocks:
       - type: explanation
         heading: Know what you have

@@ -42,6 +42,7 @@ misconceptions:
 lessons:
   - id: parts
     title: The parts of a network
+    askedAs: switch or router, hub
     blocks:
       - type: explanation
         heading: From your desk to the internet
@@ -94,6 +95,7 @@ lessons:
           - Use what still works to find the break.
   - id: links
     title: Cables and Wi-Fi
+    askedAs: weak signal, slow wifi, ethernet
     blocks:
       - type: explanation
         heading: Two ways to connect

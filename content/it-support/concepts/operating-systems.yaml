@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: install
     title: Set up a system and its apps
+    askedAs: Windows, Linux, Mac, install
     blocks:
       - type: explanation
         heading: The layer in the middle
@@ -81,6 +82,7 @@ lessons:
           - Check approval, licence and requirements.
   - id: tools
     title: Look inside with system tools
+    askedAs: task manager, crash, frozen, event viewer
     blocks:
       - type: explanation
         heading: Let the computer tell you

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: tickets
     title: Write a useful ticket
+    askedAs: log a call, what to write, incident or request
     blocks:
       - type: explanation
         heading: If it is not written down, it is lost
@@ -80,6 +81,7 @@ lessons:
           - Confirm the fix before you close.
   - id: priority
     title: What comes first
+    askedAs: priority, urgent, pass it on, second line
     blocks:
       - type: explanation
         heading: Impact and urgency

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: method
     title: A method that always helps
+    askedAs: where to start, steps, off and on, cannot fix
     blocks:
       - type: explanation
         heading: Narrow it down
@@ -75,6 +76,7 @@ lessons:
           - Swap in a known good part.
   - id: root-cause
     title: Stop it coming back
+    askedAs: keeps happening, temporary fix
     blocks:
       - type: explanation
         heading: Keep asking why

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: choose
     title: Choose it and check it
+    askedAs: trolley, which equipment, broken wheel
     blocks:
       - type: explanation
         heading: Let the equipment take the weight
@@ -76,6 +77,7 @@ lessons:
           - Lifting equipment also needs a thorough examination.
   - id: pushing
     title: Pushing, pulling and stacking
+    askedAs: push or pull, slope, ramp, how high
     blocks:
       - type: explanation
         heading: Wheels help, but take care

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: tile
     title: Four things to check
+    askedAs: before I lift, think about
     blocks:
       - type: explanation
         heading: Think TILE
@@ -92,6 +93,7 @@ lessons:
           - Change what you can before you lift.
   - id: weights
     title: How heavy is too heavy?
+    askedAs: most I am allowed to lift, maximum weight, legal limit, 25 kg, women
     blocks:
       - type: explanation
         heading: It depends where your hands are

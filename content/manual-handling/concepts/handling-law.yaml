@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: employer
     title: Avoid, assess, reduce
+    askedAs: law, employer must
     blocks:
       - type: explanation
         heading: Three duties, in order
@@ -79,6 +80,7 @@ lessons:
           - There is no legal maximum weight.
   - id: worker
     title: Your own duties
+    askedAs: can I refuse, boss tells me, my responsibility
     blocks:
       - type: explanation
         heading: Your part

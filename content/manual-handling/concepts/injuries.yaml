@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: back
     title: What lifting does to your back
+    askedAs: spine, slipped disc, light things
     blocks:
       - type: explanation
         heading: Your back works like a crane
@@ -76,6 +77,7 @@ lessons:
           - The lower back is most at risk.
   - id: signs
     title: Injuries and early signs
+    askedAs: aches, bad back, hurt my back, report pain
     blocks:
       - type: explanation
         heading: Sudden harm and slow harm

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: technique
     title: A good lift, step by step
+    askedAs: technique, bend knees, straight back, feet, twist, off the floor
     blocks:
       - type: explanation
         heading: Plan, then keep it close
@@ -88,6 +89,7 @@ lessons:
           - Turn with your feet.
   - id: carrying
     title: Carrying, lowering and team lifts
+    askedAs: two people, put down, stairs, cannot see
     blocks:
       - type: explanation
         heading: Get it there and put it down

@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: kinds
     title: Four kinds of abuse
+    askedAs: types, smacking
     blocks:
       - type: explanation
         heading: Doing harm, or failing to care
@@ -86,6 +87,7 @@ lessons:
           - Most children know their abuser.
   - id: signs
     title: Signs that matter
+    askedAs: bruises, what to look for, hungry, dirty
     blocks:
       - type: explanation
         heading: Place, story and change

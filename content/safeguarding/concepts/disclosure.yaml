@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: listen
     title: What to say
+    askedAs: child tells me, what questions can I ask, promise, secret, say the wrong thing, lying
     blocks:
       - type: explanation
         heading: Listen more than you speak
@@ -85,6 +86,7 @@ lessons:
           - Ask only open questions, and as few as you can.
   - id: record
     title: What to write
+    askedAs: notes, record, photo
     blocks:
       - type: explanation
         heading: Their words, and your facts

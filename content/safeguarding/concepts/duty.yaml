@@ -35,6 +35,7 @@ misconceptions:
 lessons:
   - id: everyone
     title: Everyone's job
+    askedAs: my job, responsible, what safeguarding means
     blocks:
       - type: explanation
         heading: Notice it, and pass it on
@@ -90,6 +91,7 @@ lessons:
           - You need a concern, not proof.
   - id: who
     title: Children and adults
+    askedAs: what age, vulnerable adult
     blocks:
       - type: explanation
         heading: Who is protected, and who decides

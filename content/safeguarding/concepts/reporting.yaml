@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: who-to-tell
     title: Who to tell, and when
+    askedAs: manager or lead is off or away, not sure, no proof, wrong, police, tell the parents
     blocks:
       - type: explanation
         heading: Is anyone in danger now?
@@ -89,6 +90,7 @@ lessons:
           - Anyone can call the council.
   - id: sharing
     title: Sharing and following up
+    askedAs: nothing happens, GDPR, consent
     blocks:
       - type: explanation
         heading: Tell the right people, and only them

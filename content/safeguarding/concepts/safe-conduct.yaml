@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: boundaries
     title: Your own behaviour
+    askedAs: hug, lift home, social media, alone with, own phone
     blocks:
       - type: explanation
         heading: Be open, and be seen
@@ -82,6 +83,7 @@ lessons:
           - If a boundary is crossed, tell your manager.
   - id: colleagues
     title: Concerns about a colleague
+    askedAs: staff member, manager did it, allegation
     blocks:
       - type: explanation
         heading: Report it, whoever it is

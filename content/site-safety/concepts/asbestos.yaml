@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: where
     title: What it is and where it hides
+    askedAs: look like, old buildings, year banned, why dangerous
     blocks:
       - type: explanation
         heading: The biggest killer at work
@@ -77,6 +78,7 @@ lessons:
           - Ask about the survey before you start.
   - id: found
     title: If you think you have found it
+    askedAs: drill into it, disturbed, find some, stop work, on my clothes, remove it
     blocks:
       - type: explanation
         heading: Stop, keep out, report

@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: lungs
     title: Dust and fumes
+    askedAs: which mask, beard, cutting, sweeping
     blocks:
       - type: explanation
         heading: The dust that you cannot see
@@ -76,6 +77,7 @@ lessons:
           - A dust mask does not stop gas.
   - id: skin
     title: Skin and hygiene
+    askedAs: cement burns, rats, wash hands
     blocks:
       - type: explanation
         heading: Keep it off, and wash it off

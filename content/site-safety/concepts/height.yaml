@@ -29,6 +29,7 @@ misconceptions:
 lessons:
   - id: rules
     title: Avoid, prevent, minimise
+    askedAs: how high counts, harness, falls
     blocks:
       - type: explanation
         heading: Any fall that could injure
@@ -77,6 +78,7 @@ lessons:
           - Use equipment as you were trained, and report defects.
   - id: dangers
     title: Holes, roofs and dropped objects
+    askedAs: skylight, cover, drop tools
     blocks:
       - type: explanation
         heading: Through, as well as off

@@ -21,6 +21,7 @@ misconceptions:
 lessons:
   - id: route
     title: Two passes, then the card
+    askedAs: green card, apply, cost, how long it lasts
     blocks:
       - type: explanation
         heading: What you need
@@ -72,6 +73,7 @@ lessons:
           - A first Labourer card lasts two years.
   - id: tests
     title: Getting ready for both tests
+    askedAs: touch screen test, revise
     blocks:
       - type: explanation
         heading: Two different tests

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: ladders
     title: Ladders
+    askedAs: angle, how long, stepladder, broken rung
     blocks:
       - type: explanation
         heading: For short, light jobs only
@@ -74,6 +75,7 @@ lessons:
           - Keep three points of contact.
   - id: scaffolds
     title: Scaffolds, towers and platforms
+    askedAs: move a board, tag, inspected, cherry picker
     blocks:
       - type: explanation
         heading: Use it, but never change it

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: induction
     title: Your first day on a site
+    askedAs: induction, new starter
     blocks:
       - type: explanation
         heading: Induction comes first
@@ -83,6 +84,7 @@ lessons:
           - Ask before you sign for anything that you do not understand.
   - id: rams
     title: Method statements and permits
+    askedAs: sign, paperwork, job changes, permit
     blocks:
       - type: explanation
         heading: What could go wrong, and how to work

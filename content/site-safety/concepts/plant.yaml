@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: vehicles
     title: Moving vehicles
+    askedAs: reversing, dumper, driver sees me, get a lift
     blocks:
       - type: explanation
         heading: Assume that they cannot see you
@@ -76,6 +77,7 @@ lessons:
           - Never drive, guide or ride on plant without authority.
   - id: lifting
     title: Diggers and lifted loads
+    askedAs: crane, excavator, walk under
     blocks:
       - type: explanation
         heading: Crush zones

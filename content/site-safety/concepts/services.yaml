@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: tools
     title: Tools and site electricity
+    askedAs: 110 volts, yellow plug, damaged lead
     blocks:
       - type: explanation
         heading: Yellow means 110
@@ -70,6 +71,7 @@ lessons:
           - Disconnect before you change a blade or bit.
   - id: digging
     title: Trenches and confined spaces
+    askedAs: digging, buried cable, manhole, hole
     blocks:
       - type: explanation
         heading: Dangers below ground

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: harm
     title: What harms people on site
+    askedAs: biggest killer, most accidents
     blocks:
       - type: explanation
         heading: Know the big dangers
@@ -89,6 +90,7 @@ lessons:
           - Slow illness kills even more people than accidents.
   - id: look
     title: Where to look
+    askedAs: spot dangers, tidy
     blocks:
       - type: explanation
         heading: Look down, around and up

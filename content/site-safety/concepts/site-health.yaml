@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: noise
     title: Noise and vibration
+    askedAs: loud, ear plugs, tingling fingers
     blocks:
       - type: explanation
         heading: Damage that does not heal
@@ -76,6 +77,7 @@ lessons:
           - Keep to tool time limits, and report tingling.
   - id: fit
     title: Drink, drugs and mental health
+    askedAs: hangover, pint, night before, tablets, test
     blocks:
       - type: explanation
         heading: Fit for work

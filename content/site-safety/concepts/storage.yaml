@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: fuel
     title: Fuel, gas and chemicals
+    askedAs: petrol, diesel, gas bottles
     blocks:
       - type: explanation
         heading: Plan for the leak
@@ -78,6 +79,7 @@ lessons:
           - Lock chemicals away, in a bund.
   - id: waste
     title: Waste and spills
+    askedAs: skip, drain, leak, burn rubbish
     blocks:
       - type: explanation
         heading: Only rain goes down the drain

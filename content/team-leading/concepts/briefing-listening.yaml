@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: briefing
     title: Give a clear briefing
+    askedAs: run a meeting, huddle, nobody listens
     blocks:
       - type: explanation
         heading: Say it, then check it
@@ -87,6 +88,7 @@ lessons:
           - Hear the plan said back.
   - id: listening
     title: Listen to understand
+    askedAs: active listening, questions
     blocks:
       - type: explanation
         heading: Find the real issue

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: budgets
     title: Read a simple budget
+    askedAs: overspend, over or under
     blocks:
       - type: explanation
         heading: Plan, actual and variance
@@ -91,6 +92,7 @@ lessons:
           - Find the reason before you judge it.
   - id: measures
     title: Measure what matters
+    askedAs: targets, indicators
     blocks:
       - type: explanation
         heading: Rates and trends

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: when-to-coach
     title: Train, coach or mentor?
+    askedAs: coaching or mentoring
     blocks:
       - type: explanation
         heading: Choose the right help
@@ -96,6 +97,7 @@ lessons:
           - Fit the method to the task, not to a learning style.
   - id: grow
     title: Coach with GROW
+    askedAs: questions to ask
     blocks:
       - type: explanation
         heading: Four kinds of question
@@ -163,6 +165,7 @@ lessons:
           - End with an action and a time.
   - id: learning-needs
     title: Find what people need to learn
+    askedAs: training gaps
     blocks:
       - type: explanation
         heading: Compare the job with the person

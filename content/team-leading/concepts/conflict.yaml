@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: approaches
     title: Choose your approach
+    askedAs: avoid, styles
     blocks:
       - type: explanation
         heading: Five ways to respond
@@ -88,6 +89,7 @@ lessons:
           - Never compromise on safety or the law.
   - id: interests
     title: Help two people agree
+    askedAs: two staff arguing, fallen out, take sides
     blocks:
       - type: explanation
         heading: Look for the need

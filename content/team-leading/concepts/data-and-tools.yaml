@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: software
     title: The right tool for the job
+    askedAs: software, AI
     blocks:
       - type: explanation
         heading: One place for each kind of record
@@ -76,6 +77,7 @@ lessons:
           - Use approved tools, and check their results.
   - id: reporting
     title: Turn figures into a message
+    askedAs: charts, report
     blocks:
       - type: explanation
         heading: Collect, check, compare, tell

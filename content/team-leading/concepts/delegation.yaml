@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: what-and-who
     title: Choose the task and the person
+    askedAs: quicker to do it myself, what to hand out, who
     blocks:
       - type: explanation
         heading: What you give and what you keep
@@ -84,6 +85,7 @@ lessons:
           - Let urgency and risk decide between an expert and a learner.
   - id: hand-over
     title: Hand over and follow up
+    askedAs: check on them, hovering, micromanage, do it wrong
     blocks:
       - type: explanation
         heading: Agree the result, not every step

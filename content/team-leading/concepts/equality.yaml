@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: characteristics
     title: Who the law protects
+    askedAs: nine or 9 protected characteristics, list
     blocks:
       - type: explanation
         heading: Nine protected characteristics
@@ -85,6 +86,7 @@ lessons:
           - A wrong guess about you, or a link to someone else, can count.
   - id: discrimination
     title: Recognise discrimination
+    askedAs: direct or indirect, types
     blocks:
       - type: explanation
         heading: What the law forbids
@@ -141,6 +143,7 @@ lessons:
           - Harassment does not have to be deliberate.
   - id: adjustments
     title: Make reasonable adjustments
+    askedAs: disabled, what is reasonable, cost
     blocks:
       - type: explanation
         heading: Remove the barrier

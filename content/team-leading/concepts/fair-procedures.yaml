@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: discipline
     title: Fair discipline
+    askedAs: warning, disciplinary, investigate
     blocks:
       - type: explanation
         heading: The Acas Code
@@ -83,6 +84,7 @@ lessons:
           - Try a private conversation for a minor problem.
   - id: grievances
     title: Grievances and the right to a companion
+    askedAs: complaint, bring someone, union
     blocks:
       - type: explanation
         heading: When a worker complains
@@ -147,6 +149,7 @@ lessons:
           - Ignoring the Acas Code can change compensation by up to 25%.
   - id: dismissal
     title: Dismissal and the law in 2027
+    askedAs: sack, fire, unfair
     blocks:
       - type: explanation
         heading: A fair reason and a fair process

@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: describe
     title: Describe what you saw
+    askedAs: criticise, tell someone, upset them, sandwich
     blocks:
       - type: explanation
         heading: Situation, behaviour, impact
@@ -93,6 +94,7 @@ lessons:
           - Make praise as specific as correction.
   - id: conversation
     title: Hold the conversation
+    askedAs: defensive, cries, difficult conversation, in private
     blocks:
       - type: explanation
         heading: Make it two-way

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: presenting
     title: Give a short presentation
+    askedAs: present to managers, slides
     blocks:
       - type: explanation
         heading: One message for this audience
@@ -82,6 +83,7 @@ lessons:
           - Practise aloud.
   - id: negotiating
     title: Influence and negotiate
+    askedAs: persuade, bargain
     blocks:
       - type: explanation
         heading: Find what both sides need

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: who-decides
     title: Who should decide?
+    askedAs: best style, bossy, strict or soft
     blocks:
       - type: explanation
         heading: Three ways to decide
@@ -87,6 +88,7 @@ lessons:
           - You answer for the result in every style.
   - id: fit-the-person
     title: Fit the person and the task
+    askedAs: new starter, experienced, adapt
     blocks:
       - type: explanation
         heading: Direction and support

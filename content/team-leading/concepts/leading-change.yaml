@@ -27,6 +27,7 @@ misconceptions:
 lessons:
   - id: reactions
     title: Help people through change
+    askedAs: resist, hate change, new system
     blocks:
       - type: explanation
         heading: Resistance is information
@@ -89,6 +90,7 @@ lessons:
           - The change curve is not a timetable.
   - id: make-it-last
     title: Make the change last
+    askedAs: old ways, Lewin
     blocks:
       - type: explanation
         heading: Prepare, move, settle

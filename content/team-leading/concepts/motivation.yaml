@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: classic-models
     title: What the classic models tell you
+    askedAs: theories, money, pay
     blocks:
       - type: explanation
         heading: Two useful, imperfect ideas
@@ -89,6 +90,7 @@ lessons:
           - Models suggest questions. The person has the answer.
   - id: daily-motivation
     title: Motivation in everyday work
+    askedAs: cannot be bothered, morale, praise, no budget
     blocks:
       - type: explanation
         heading: Choice, progress and connection

@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: set-objectives
     title: Agree clear objectives
+    askedAs: targets, goals
     blocks:
       - type: explanation
         heading: Make success checkable
@@ -96,6 +97,7 @@ lessons:
           - Use learning goals for new, complex work.
   - id: performance-gaps
     title: When work falls short
+    askedAs: lazy, always late, poor performance
     blocks:
       - type: explanation
         heading: Find the cause first

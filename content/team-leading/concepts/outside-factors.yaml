@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: pestle
     title: What is changing around you
+    askedAs: economy, outside
     blocks:
       - type: explanation
         heading: Inside and outside
@@ -77,6 +78,7 @@ lessons:
           - Prepare for what you cannot control.
   - id: sustainability
     title: Sustainability and net zero
+    askedAs: green, carbon
     blocks:
       - type: explanation
         heading: Use less, and measure it

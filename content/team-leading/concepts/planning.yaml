@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: priorities
     title: Decide what comes first
+    askedAs: too much to do, prioritise, time
     blocks:
       - type: explanation
         heading: Urgent is not the same as important
@@ -101,6 +102,7 @@ lessons:
           - Raise a clash early, with a recommendation.
   - id: make-a-plan
     title: Build a plan that fits
+    askedAs: rota, deadline, short staffed
     blocks:
       - type: explanation
         heading: Hours, order and risk

@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: procedures
     title: Policies, procedures and culture
+    askedAs: rules, policy or procedure
     blocks:
       - type: explanation
         heading: The rule, the steps and the habit
@@ -78,6 +79,7 @@ lessons:
           - What you ignore becomes the culture.
   - id: law
     title: Laws that shape each shift
+    askedAs: breaks, hours, working time
     blocks:
       - type: explanation
         heading: Safety, hours and pay

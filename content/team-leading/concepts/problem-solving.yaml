@@ -31,6 +31,7 @@ misconceptions:
 lessons:
   - id: root-cause
     title: Find the root cause
+    askedAs: five whys, fishbone, 80 20
     blocks:
       - type: explanation
         heading: Understand it before you fix it
@@ -93,6 +94,7 @@ lessons:
           - Check each "why" against evidence.
   - id: test-a-fix
     title: Choose and test a fix
+    askedAs: options, trial
     blocks:
       - type: explanation
         heading: Decide, then check

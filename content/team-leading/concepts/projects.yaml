@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: tools
     title: Keep a project on track
+    askedAs: behind schedule, scope creep
     blocks:
       - type: explanation
         heading: Four stages and four tools
@@ -75,6 +76,7 @@ lessons:
           - More scope needs more time or money.
   - id: resources
     title: Make the most of resources
+    askedAs: people, money, equipment
     blocks:
       - type: explanation
         heading: Match what you have to the work

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: your-role
     title: What a team leader is for
+    askedAs: new leader, promoted over friends, leader or manager
     blocks:
       - type: explanation
         heading: Results through other people
@@ -81,6 +82,7 @@ lessons:
           - Escalate early, with a suggestion.
   - id: strategy
     title: From strategy to today's work
+    askedAs: vision, big picture
     blocks:
       - type: explanation
         heading: A line from the top to the task

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: reactions
     title: Notice your reactions
+    askedAs: lose my temper, favourites
     blocks:
       - type: explanation
         heading: Pause, then check
@@ -87,6 +88,7 @@ lessons:
           - A personality type is not evidence of ability.
   - id: reflect
     title: Learn from what happened
+    askedAs: reflect, look back
     blocks:
       - type: explanation
         heading: Reflection that changes something

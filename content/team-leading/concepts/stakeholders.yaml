@@ -23,6 +23,7 @@ misconceptions:
 lessons:
   - id: map
     title: Who needs to know
+    askedAs: who counts, grid
     blocks:
       - type: explanation
         heading: Power and interest
@@ -72,6 +73,7 @@ lessons:
           - Give bad news early.
   - id: across-teams
     title: Working across teams
+    askedAs: other departments
     blocks:
       - type: explanation
         heading: The customer sees one organisation

@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: stages
     title: How teams grow
+    askedAs: Tuckman, stages, new team
     blocks:
       - type: explanation
         heading: From group to team
@@ -84,6 +85,7 @@ lessons:
           - Unclear roles need agreement, not just goodwill.
   - id: speak-up
     title: Make it safe to speak up
+    askedAs: nobody speaks, admit mistakes, trust
     blocks:
       - type: explanation
         heading: Safety and standards together

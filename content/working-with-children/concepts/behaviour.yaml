@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: feelings
     title: Big feelings
+    askedAs: tantrum, bites, hits, screams
     blocks:
       - type: explanation
         heading: Calm first, teach later
@@ -76,6 +77,7 @@ lessons:
           - Teach when the child is calm.
   - id: limits
     title: Kind, clear limits
+    askedAs: naughty step, time out, punish, shout, share, say sorry, rules
     blocks:
       - type: explanation
         heading: Say what to do

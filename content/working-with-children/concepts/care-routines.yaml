@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: sleep
     title: Safer sleep
+    askedAs: front or back, cot, blanket, nap, check
     blocks:
       - type: explanation
         heading: On the back, in a clear cot
@@ -79,6 +80,7 @@ lessons:
           - Keep the room at 16 to 20°C, and check often.
   - id: hygiene
     title: Nappies, illness and medicines
+    askedAs: change a nappy, potty, off after being sick, Calpol, temperature
     blocks:
       - type: explanation
         heading: Clean, respectful and recorded

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: pattern
     title: The usual pattern
+    askedAs: what age walk, talk or crawl, stages
     blocks:
       - type: explanation
         heading: A similar order, at different speeds
@@ -85,6 +86,7 @@ lessons:
           - Children play side by side before they play together.
   - id: influences
     title: What shapes it, and when to ask
+    askedAs: behind, late, delay, worried
     blocks:
       - type: explanation
         heading: Experience builds the brain

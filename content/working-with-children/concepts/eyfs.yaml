@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: role
     title: The framework and your job
+    askedAs: what it is, ages, Ofsted, law
     blocks:
       - type: explanation
         heading: One set of rules, from birth to 5
@@ -82,6 +83,7 @@ lessons:
           - Use supervision to improve.
   - id: areas
     title: Seven areas of learning
+    askedAs: prime, specific, areas
     blocks:
       - type: explanation
         heading: Three prime, four specific

@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: belonging
     title: Everyone belongs
+    askedAs: cultures, boys and girls, festivals
     blocks:
       - type: explanation
         heading: Fair is not always the same
@@ -85,6 +86,7 @@ lessons:
           - Talk about differences simply and kindly.
   - id: send
     title: Extra support
+    askedAs: special needs, autism, disability
     blocks:
       - type: explanation
         heading: Assess, plan, do, review

@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: settling
     title: Attachment and change
+    askedAs: crying at drop off, settling, clingy, cuddle
     blocks:
       - type: explanation
         heading: A safe base
@@ -86,6 +87,7 @@ lessons:
           - Prepare for changes, and always say goodbye.
   - id: parents
     title: Working with parents
+    askedAs: tell mum or dad, parent disagrees
     blocks:
       - type: explanation
         heading: Two experts

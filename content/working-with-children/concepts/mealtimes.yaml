@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: safer-eating
     title: Safer eating
+    askedAs: grapes, choking, honey, allergies
     blocks:
       - type: explanation
         heading: Sit, face and watch
@@ -78,6 +79,7 @@ lessons:
           - Check every meal against each child's allergies.
   - id: healthy
     title: Healthy habits
+    askedAs: fussy, will not eat, drinks, teeth, exercise
     blocks:
       - type: explanation
         heading: Food, teeth and movement

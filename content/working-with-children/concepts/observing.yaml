@@ -25,6 +25,7 @@ misconceptions:
 lessons:
   - id: notice
     title: Observe, assess, plan
+    askedAs: write an observation, fact or opinion
     blocks:
       - type: explanation
         heading: See it, understand it, use it
@@ -87,6 +88,7 @@ lessons:
           - Build the next step on the child's interests.
   - id: checks
     title: The required assessments
+    askedAs: two year check, profile
     blocks:
       - type: explanation
         heading: Three fixed points

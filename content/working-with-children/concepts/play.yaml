@@ -33,6 +33,7 @@ misconceptions:
 lessons:
   - id: why-play
     title: Why play matters
+    askedAs: just playing, types of play
     blocks:
       - type: explanation
         heading: Play is how children learn
@@ -91,6 +92,7 @@ lessons:
           - The doing matters more than the result.
   - id: joining-in
     title: Your part in play
+    askedAs: join in, take over, activities
     blocks:
       - type: explanation
         heading: Watch, wait, then add a little

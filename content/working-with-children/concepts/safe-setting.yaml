@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: hazards
     title: Hazards and supervision
+    askedAs: dangers, watch, garden, head count
     blocks:
       - type: explanation
         heading: Look from a child's height
@@ -81,6 +82,7 @@ lessons:
           - Count them every time you move.
   - id: ratios
     title: Ratios, collection and accidents
+    askedAs: how many children per adult, someone else picks up, bumps
     blocks:
       - type: explanation
         heading: Enough adults, and the right records

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: conversation
     title: Everyday talk
+    askedAs: says it wrong, correct them, not talking, two languages
     blocks:
       - type: explanation
         heading: Take turns, and add a word
@@ -82,6 +83,7 @@ lessons:
           - Value the home language.
   - id: books-and-number
     title: Stories, sounds and counting
+    askedAs: reading, books, rhymes, numbers
     blocks:
       - type: explanation
         heading: Before reading and sums

@@ -34,6 +34,7 @@ misconceptions:
 lessons:
   - id: who
     title: Who must do what
+    askedAs: responsible, boss must, refuse unsafe work, law
     blocks:
       - type: explanation
         heading: The law protects you, and needs your help
@@ -93,6 +94,7 @@ lessons:
           - You can stop if you are in serious danger.
   - id: informed
     title: Training, information and inspectors
+    askedAs: inspector, fined, poster
     blocks:
       - type: explanation
         heading: Knowing how to work safely

@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: electricity
     title: Electricity
+    askedAs: frayed cable, plug, shock, sticker
     blocks:
       - type: explanation
         heading: Look before you plug in
@@ -79,6 +80,7 @@ lessons:
           - After a shock, turn off the power before you touch the person.
   - id: machines
     title: Machines and guards
+    askedAs: jam, take the guard off, loose clothes
     blocks:
       - type: explanation
         heading: Keep your body out of the machine

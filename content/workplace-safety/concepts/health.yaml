@@ -26,6 +26,7 @@ misconceptions:
 lessons:
   - id: screens
     title: Screens and posture
+    askedAs: desk, chair, eye test, breaks
     blocks:
       - type: explanation
         heading: Make the desk fit you
@@ -75,6 +76,7 @@ lessons:
           - Take short breaks often.
   - id: pressure
     title: Stress, aggression and fitness for work
+    askedAs: pressure, threats, working alone, alcohol
     blocks:
       - type: explanation
         heading: Risks that you cannot see

@@ -36,6 +36,7 @@ misconceptions:
 lessons:
   - id: hearing
     title: How noise harms hearing
+    askedAs: too loud, deaf, ringing
     blocks:
       - type: explanation
         heading: How loud, and how long
@@ -83,6 +84,7 @@ lessons:
           - The damage is permanent, so report early signs.
   - id: noise-controls
     title: Controlling noise
+    askedAs: ear plugs, 80, 85
     blocks:
       - type: explanation
         heading: What must happen at 80 and 85 dB
@@ -133,6 +135,7 @@ lessons:
           - Cutting the noise comes before protection.
   - id: vibration
     title: Vibration
+    askedAs: white finger, tingling, drills
     blocks:
       - type: explanation
         heading: Through your hands, or through your seat

@@ -24,6 +24,7 @@ misconceptions:
 lessons:
   - id: wear
     title: Protective equipment
+    askedAs: who pays, buy my own boots, does not fit, damaged, have to wear
     blocks:
       - type: explanation
         heading: Your last line of defence
@@ -77,6 +78,7 @@ lessons:
           - Report damage, and wait for a replacement.
   - id: signs
     title: Safety signs
+    askedAs: colours, blue, yellow, red, green, shapes
     blocks:
       - type: explanation
         heading: Shape and colour tell you first

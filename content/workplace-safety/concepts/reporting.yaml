@@ -28,6 +28,7 @@ misconceptions:
 lessons:
   - id: after
     title: When something goes wrong
+    askedAs: nobody hurt, who to tell, small cut, get in trouble
     blocks:
       - type: explanation
         heading: Accidents have causes
@@ -80,6 +81,7 @@ lessons:
           - Know your first aider and where the kit is.
   - id: records
     title: The accident book and RIDDOR
+    askedAs: what to write, seven days, who reports
     blocks:
       - type: explanation
         heading: Record them all, and report the serious ones

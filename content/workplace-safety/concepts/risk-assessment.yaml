@@ -32,6 +32,7 @@ misconceptions:
 lessons:
   - id: steps
     title: Hazard, risk and the five steps
+    askedAs: hazard or risk, who does it, how often
     blocks:
       - type: explanation
         heading: The thing, and the chance
@@ -84,6 +85,7 @@ lessons:
           - Deal with the highest risks first.
   - id: controls
     title: Choose the strongest control
+    askedAs: order of controls, last resort
     blocks:
       - type: explanation
         heading: Start at the top

@@ -22,6 +22,7 @@ misconceptions:
 lessons:
   - id: floors
     title: Slips and trips
+    askedAs: wet floor, cables, shoes
     blocks:
       - type: explanation
         heading: The most common injury at work
@@ -71,6 +72,7 @@ lessons:
           - Report the cause as well as clearing up.
   - id: height
     title: Heights and vehicles
+    askedAs: ladder, stand on a chair, forklift
     blocks:
       - type: explanation
         heading: Two of the biggest killers

@@ -30,6 +30,7 @@ misconceptions:
 lessons:
   - id: harm
     title: How substances harm you
+    askedAs: breathe in, skin, bleach, fumes
     blocks:
       - type: explanation
         heading: Four ways in
@@ -82,6 +83,7 @@ lessons:
           - Red diamonds warn you, but not every hazard has a label.
   - id: control
     title: 'COSHH: staying in control'
+    askedAs: symbols, labels, mix chemicals, unlabelled bottle
     blocks:
       - type: explanation
         heading: Read, protect, put away

@@ -57,6 +57,8 @@ export const lessonSchema = z.object({
   blocks: z.array(blockSchema).min(3).max(6),
   /** Its concept's key words. */
   glossary: glossarySchema.optional(),
+  /** How learners ask about it, as everyday phrases parted by commas. They lead the tutor here, and are never shown. */
+  askedAs: line.optional(),
 });
 export type Lesson = z.infer<typeof lessonSchema>;
 

@@ -23,7 +23,7 @@ export function isClearlyAboutLesson(
   if (isPersonal(message) || confides(message) || /\bhelp\b/i.test(message)) return false;
   const known = new Set([
     ...ASKING,
-    ...keyWords(JSON.stringify([lesson, asked?.question]).replaceAll('\\n', ' ')),
+    ...keyWords(JSON.stringify([{ ...lesson, askedAs: undefined }, asked?.question]).replaceAll('\\n', ' ')),
   ]);
   const words = keyWords(message);
   return /[\p{L}\d]/u.test(message) && words.every((word) => known.has(word) || /\d/.test(word));

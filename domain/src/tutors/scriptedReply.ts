@@ -1,25 +1,35 @@
-import { bulleted, shortened } from '../core/wording';
+import { shortened } from '../core/wording';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
 import { confides } from './aboutLesson';
-import { pointsOf } from './methods/material';
 import type { Situation } from './moment';
 import { paragraphs, saying, type Move } from './move';
 import type { CourseNotes } from './notes/courseNotes';
+import { findingsOn, isSure } from './notes/findings';
 import { notesOnLessons } from './notes/takeNotes';
-import { indexOf } from './notes/notesIndex';
+import { indexOf, type NotesIndex } from './notes/notesIndex';
 import type { Feeling } from './reading/cues';
 import { readMessage, type Reading } from './reading/readMessage';
 import { chooseReplies, whatICanDo } from './replies/chooseReplies';
 import { ENCOURAGEMENT, HEARD, WHERE_HELP_IS } from './replies/fixedWords';
-import { findingsOn, offeringNearest, type Findings } from './replies/fromNotes';
+import { guessingLesson, offeringNearest } from './replies/fromNotes';
 import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
 import { buttonsOf, isSafe } from './replies/offers';
 import { isPersonal, namesOwnPeople } from './safeguarding/needsSupport';
 
 const WHEN_READY = 'If you want to go on with the lesson, say “help me”. We will take one small step.';
 const CANNOT_HELP = 'I am sorry, I cannot find that in this course, and I do not want to guess.';
-const NOT_SURE = 'I am not sure what you mean, and I do not want to guess.';
-const STUDY_WORRIES: Feeling[] = ['speaking', 'interview', 'breaking', 'freezing', 'blankPage', 'leftBehind', 'atWork'];
+const LEANS_ON_LESSON =
+  /\b(?:(?:can|do|should|must|am) (?:i|we)|they|them|it|this|these|s?he|someone|if|(?:what|how) about|why)\b|\d/;
+const STUDY_WORRIES: Feeling[] = [
+  'speaking',
+  'interview',
+  'breaking',
+  'freezing',
+  'blankPage',
+  'leftBehind',
+  'atWork',
+];
+const OF_WORK = /\b(?:residents?|clients?|customers?|users?|my (?:team|staff))\b/;
 /** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
 const OWN_WORDS = 3;
 
@@ -51,17 +61,27 @@ function answering({ hear, solution }: Move, message: string, reading: Reading):
   return isGuess || isStatement ? hear?.(message) : null;
 }
 
-/** A question in the course's own words is probably about this lesson, so it gets the key points and the likeliest topics. */
-function withNoAnswer({ isTelling }: Reading, findings: Findings, situation: Situation): Move {
-  const { lesson } = situation;
-  const offer = (...words: string[]) => offeringNearest(saying(...words, WHERE_HELP_IS), findings, situation);
-  const plain = offer(isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation));
-  if (isTelling || !lesson || !plain.choices) return plain;
-  return offer(
-    `${NOT_SURE} These are the key points of **${lesson.title}**.`,
-    bulleted(pointsOf(lesson)),
-    'Choose a topic below, or ask again in other words.',
-  );
+/** "What if they fall?" is probably about this lesson, even if it has none of its words. "Who won the football?" is not. */
+function withNoAnswer(reading: Reading, index: NotesIndex, situation: Situation): Move {
+  const { isTelling, isQuestion, text, subject } = reading;
+  const findings = findingsOn(index, reading, situation);
+  const isOfLesson = isQuestion
+    ? subject.length === 0 || LEANS_ON_LESSON.test(text) || findings.ranked.some(({ isNear }) => isNear)
+    : !isTelling && OF_WORK.test(text);
+  const move =
+    (isOfLesson ? guessingLesson(findings, reading, index, situation) : undefined) ??
+    offeringNearest(saying(isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation)), findings, situation);
+  return { ...move, says: paragraphs(move.says, WHERE_HELP_IS) };
+}
+
+/** Whether a message that sounds personal is about learning, or about the work that the course teaches. */
+function isAboutStudy(message: string, reading: Reading, index: NotesIndex, situation: Situation) {
+  const { isQuestion, has, cues, subject, text } = reading;
+  if (isQuestion || has('exam', 'failing', 'tired', 'forgetting')) return true;
+  if (namesOwnPeople(message)) return has('leftBehind');
+  if (has(...STUDY_WORRIES) || (cues.length > 0 && subject.length === 0)) return true;
+  const { found } = findingsOn(index, reading, situation);
+  return !!found && (OF_WORK.test(text) || (cues.length > 0 && isSure(found) && found.isTaught));
 }
 
 function possibleReplies(given: Situation): Move[] {
@@ -76,15 +96,8 @@ function possibleReplies(given: Situation): Move[] {
   const reading = readMessage(message, index);
   // Whatever a learner tells of their own life is never met with course facts alone.
   const isPrivate = confides(message) && isPersonal(message);
-  const isAboutStudy =
-    reading.isQuestion ||
-    reading.has('exam', 'failing', 'tired', 'forgetting') ||
-    (reading.cues.length > 0 &&
-      !namesOwnPeople(message) &&
-      (reading.subject.length === 0 ||
-        reading.has(...STUDY_WORRIES) ||
-        findingsOn(index, reading, situation).found?.isTitled));
-  if (isPrivate && !isAboutStudy) return [saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
+  if (isPrivate && !isAboutStudy(message, reading, index, situation))
+    return [saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
 
   const heard = pending && !isPrivate && answering(pending, message, reading);
   if (heard) return [heard];
@@ -94,7 +107,7 @@ function possibleReplies(given: Situation): Move[] {
       return smallerStep(situation).map(({ says }) =>
         saying(CANNOT_HELP, `I can help with your question. ${says}`, WHERE_HELP_IS),
       );
-    return [withNoAnswer(reading, findingsOn(index, reading, situation), situation)];
+    return [withNoAnswer(reading, index, situation)];
   }
   if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp', ...STUDY_WORRIES)) return replies;
   const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;

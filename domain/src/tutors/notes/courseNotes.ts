@@ -10,6 +10,7 @@ const lessonNotesSchema = z.object({
   id: idSchema,
   title: z.string(),
   heading: z.string(),
+  askedAs: z.array(z.string()).default([]),
   paragraphs: z.array(z.string()),
   /** Its tables and lists of steps, in words. */
   lists: z.array(z.string()),

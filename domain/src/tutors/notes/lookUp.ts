@@ -10,6 +10,7 @@ import { isCommon } from '../reading/spelling';
 import { isSmall, termOf, termsIn, termsLike, wordsIn } from '../reading/terms';
 import { isForOtherAge, NEARNESS, nearnessTo } from './nearness';
 import { stressedIn, type NotesIndex, type Passage } from './notesIndex';
+import { pairsIn, stemsIn } from './phrasing';
 
 export interface Found extends Passage {
   /** How much of what was asked about is here, from 0 to 1. Rare words count for most. */
@@ -24,11 +25,22 @@ export interface Found extends Passage {
   hasHead: boolean;
   /** It is in the concept on screen. */
   isNear: boolean;
+  /** The message has a phrase of several words by which learners ask about its lesson. */
+  isAsked: boolean;
+  /** The most that any one of its sentences has. */
+  shareInSentence: number;
   rank: number;
 }
 
 const WEIGHT = { light: 0.25, common: 0.6, otherWord: 0.75, head: 1.4 };
-const KIND_WEIGHT: Record<Passage['kind'], number> = { paragraph: 1, list: 0.88, points: 0.85, meaning: 0.85, repair: 0.85, example: 0.7 };
+const KIND_WEIGHT: Record<Passage['kind'], number> = {
+  paragraph: 1,
+  list: 0.88,
+  points: 0.85,
+  meaning: 0.85,
+  repair: 0.85,
+  example: 0.7,
+};
 /** How much each sign of a good passage counts. Each is from 0 to 1. */
 const WORTH = {
   share: 1.2,
@@ -38,13 +50,16 @@ const WORTH = {
   stressed: 0.35,
   named: 0.5,
   phrase: 0.6,
+  asked: 1.5,
   amount: 0.9,
   score: 0.25,
   near: 1.2,
   otherAge: -1.2,
   early: 0.15,
 };
-const MOST_WEIGHED = 60;
+/** With this many words of a lesson's own phrases, a message is surely about it. */
+const FULLY_ASKED = 3;
+const MOST_WEIGHED = 90;
 /** A word in fewer passages than this counts no more, since it may be only a passing one. */
 const RAREST = 5;
 /** The lesson on screen counts this much more beside its question, or for a message that points at it. */
@@ -77,18 +92,6 @@ function matchesOf({ search, passages }: NotesIndex, word: string, { subject, he
   return { term, hits, isSubject, isHead, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
 }
 
-const bareWordsIn = (text: string) => wordsIn(text).filter((word) => !/^(?:an?|the|my|your)$/.test(word));
-const stemsIn = (text: string) => bareWordsIn(text).map(stemOf);
-
-/** Neighbouring words, small ones too, since "most at risk" says more than "risk". */
-function pairsIn(text: string): string[] {
-  const words = bareWordsIn(text);
-  return words.slice(1).flatMap((word, place) => {
-    const pair = [words[place] ?? '', word];
-    return pair.every(isSmall) ? [] : pair.map(stemOf).join(' ');
-  });
-}
-
 /** The passages that a message may be asking about, the likeliest first. */
 export function lookUp(index: NotesIndex, reading: Reading, situation: Situation): Found[] {
   const { text, words, subject, heads } = reading;
@@ -100,7 +103,7 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
     .filter(({ isSubject, hits }) => isSubject || hits.size > 0);
   type Wanted = (typeof wanted)[number];
   const shareBy = (credit: (word: Wanted) => number) =>
-    sumBy(wanted, (word) => word.weight * credit(word)) / sumBy(wanted, ({ weight }) => weight);
+    sumBy(wanted, (word) => word.weight * credit(word)) / (sumBy(wanted, ({ weight }) => weight) || 1);
   const inFields =
     (id: number, ...names: string[]) =>
     ({ hits }: Wanted) => {
@@ -113,18 +116,33 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
   const [said, pairs] = [stemsIn(text), pairsIn(text)];
 
   const matched = index.passages.flatMap((passage, id) => {
-    if (!subjects.some(({ hits }) => hits.has(id))) return [];
+    const near = nearnessOf(passage);
+    const phrases = (index.askedAs.get(passage.lesson) ?? []).filter(
+      (stems) => shareFound(stems, said) === 1,
+    );
+    // "How long" leads to a lesson only from inside its concept.
+    const asked = phrases.filter(
+      (stems) => near >= NEARNESS.concept || subject.some((word) => stems.includes(stemOf(word))),
+    );
+    if (asked.length === 0 && !subjects.some(({ hits }) => hits.has(id))) return [];
     const score = shareBy(({ hits }) => hits.get(id)?.score ?? 0);
-    return { ...passage, id, score, near: nearnessOf(passage), share: shareBy(inFields(id, 'text', 'title', 'label')) };
+    return {
+      ...passage,
+      id,
+      score,
+      near,
+      asked,
+      share: shareBy(inFields(id, 'text', 'title', 'label', 'asked')),
+    };
   });
   const byLesson = groupBy(
     matched.filter(({ leads }) => leads === undefined),
     ({ lesson }) => lesson,
   );
-  const topScore = Math.max(...matched.map(({ score }) => score));
+  const topScore = Math.max(...matched.map(({ score }) => score)) || 1;
 
   function weighed(passage: (typeof matched)[number]) {
-    const { id, share, lesson, near } = passage;
+    const { id, share, lesson, near, asked } = passage;
     const shareIn = (some: string) => {
       const held = termsIn(some);
       const holdsLike = (term: string) => Number(termsLike(term).some((other) => held.includes(other)));
@@ -146,6 +164,7 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
       ),
       named: shareFound(stemsIn(lesson.title), said) ** 2,
       phrase: Math.sqrt(shareFound(pairs, pairsIn(`${lesson.title} ${passage.text}`))),
+      asked: Math.min(1, new Set(asked.flat()).size / FULLY_ASKED),
       amount: Math.max(
         0,
         ...sentences
@@ -161,9 +180,14 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
       ...passage,
       matches: subjects.filter(inFields(id, 'text')).map(({ term }) => term),
       hasHead:
-        heads.length === 0 || wanted.some((word) => word.isHead && inFields(id, 'text', 'title', 'label')(word)),
+        heads.length === 0 ||
+        wanted.some((word) => word.isHead && inFields(id, 'text', 'title', 'label', 'asked')(word)),
       isNear: near >= NEARNESS.concept,
-      isTaught: subjects.some(inFields(id, 'title', 'label', 'stressed')),
+      isAsked: asked.some((stems) => stems.length > 1),
+      shareInSentence: signs.sentence,
+      isTaught:
+        subjects.some(inFields(id, 'title', 'label', 'stressed')) ||
+        (asked.length > 0 && subjects.some(inFields(id, 'asked'))),
       isTitled: subjects.every((word) => inFields(id, 'title', 'label')(word) === 1),
       rank:
         KIND_WEIGHT[passage.kind] *
@@ -171,20 +195,28 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
     };
   }
   return matched
-    .sort((a, b) => b.share + b.near - (a.share + a.near) || b.score - a.score)
+    .sort(
+      (a, b) => b.share + b.near + b.asked.length - (a.share + a.near + a.asked.length) || b.score - a.score,
+    )
     .slice(0, MOST_WEIGHED)
     .map(weighed)
     .sort((a, b) => b.rank - a.rank);
 }
 
 /** The glossary's entries for the subject, where they cover all of it. */
-export function definitionsFor({ glossary }: NotesIndex, { words, subject }: Reading, here: Lesson | null) {
+export function definitionsFor(
+  { glossary }: NotesIndex,
+  { text, words, subject }: Reading,
+  here: Lesson | null,
+) {
   const said = words.map(termOf);
   const left = new Set((subject.length > 0 ? subject : words).map(termOf));
   const fitOf = ({ concept, explainedBy }: (typeof glossary)[number]) =>
     2 * Number(concept.id === here?.conceptId) + Number(!!explainedBy);
   const entries = glossary
     .filter(({ terms }) => terms.length > 0 && ` ${said.join(' ')} `.includes(` ${terms.join(' ')} `))
+    // Without its small word, "even number" would be any number.
+    .filter(({ terms, name }) => terms.length > 1 || shareFound(stemsIn(name), stemsIn(text)) === 1)
     .sort((a, b) => b.terms.length - a.terms.length || fitOf(b) - fitOf(a))
     .filter(({ terms }) => terms.filter((term) => left.delete(term)).length > 0);
   // In "prime number" and "acute angle", the last word only says what kind of thing it is.
@@ -196,7 +228,9 @@ export function definitionsFor({ glossary }: NotesIndex, { words, subject }: Rea
 
 /** A lesson on small words themselves, such as "their" and "there", which a search leaves out. */
 export function lessonOnSmallWords({ passages }: NotesIndex, message: string): Passage | undefined {
-  const said = new Set(wordsIn(message).filter((word) => isSmall(word) || /re$/.test(word)));
+  const said = new Set(
+    wordsIn(message.replace(/instead of/i, '')).filter((word) => isSmall(word) || /re$/.test(word)),
+  );
   const asksOfOne = /\b(?:use|write|spell|put|between|or|vs) \S/i.test(message);
   const [best] = passages
     .filter(({ kind }) => kind === 'paragraph')

@@ -7,6 +7,7 @@ import { courseWordsFor } from '../reading/everyday/courseWords';
 import { isCommon, spellerFor } from '../reading/spelling';
 import { termsIn, wordsIn } from '../reading/terms';
 import type { ConceptNotes, CourseNotes, LessonNotes } from './courseNotes';
+import { waysToSay } from './phrasing';
 
 export interface Passage {
   text: string;
@@ -58,10 +59,11 @@ function build(notes: CourseNotes, outline?: CourseOutline) {
     text: `${leads} ${text}`,
     stressed: stressedIn(text).join(' '),
     title: `${lesson.title} ${lesson.heading}`,
+    asked: lesson.askedAs.join(' '),
     label: labels.get(concept.id) ?? '',
   }));
   const search = new MiniSearch({
-    fields: ['text', 'stressed', 'title', 'label'],
+    fields: ['text', 'stressed', 'title', 'label', 'asked'],
     tokenize: termsIn,
     searchOptions: { tokenize: (term) => [term], boost: { stressed: 0.7, title: 0.9, label: 0.5 } },
   });
@@ -74,15 +76,15 @@ function build(notes: CourseNotes, outline?: CourseOutline) {
         const explained = passagesOf(concept).find(({ text }) =>
           stressedIn(text).some((words) => termsIn(words).join() === terms.join()),
         );
-        return { ...entry, concept, terms, explainedBy: explained?.text };
+        return { ...entry, name, concept, terms, explainedBy: explained?.text };
       }),
     ),
   );
   const texts = [
-    ...documents.flatMap(({ text, title, label }) => [text, title, label]),
+    ...documents.flatMap(({ text, title, label, asked }) => [text, title, label, asked]),
     outline?.title ?? '',
   ];
-  const vocabulary = new Set(texts.flatMap(wordsIn));
+  const vocabulary = new Set([...new Set(texts)].flatMap(wordsIn));
   const courseWords = courseWordsFor(vocabulary);
   const mend = spellerFor([
     ...CUE_WORDS,
@@ -105,7 +107,12 @@ function build(notes: CourseNotes, outline?: CourseOutline) {
         .toLowerCase()
         .replace(/\b[a-z]{3,5}\b/g, (word) => (byInitials.has(word) ? writtenOut(word) : word)),
     );
-  return { passages, search, glossary, vocabulary, spell, courseWords };
+  const askedAs = new Map(
+    notes.concepts.flatMap(({ lessons }) =>
+      lessons.map((lesson) => [lesson, lesson.askedAs.flatMap(waysToSay)] as const),
+    ),
+  );
+  return { passages, askedAs, search, glossary, vocabulary, spell, courseWords };
 }
 
 export type NotesIndex = ReturnType<typeof build>;

@@ -14,13 +14,14 @@ const LONGEST_LIST = 600;
 
 export function diagramInWords(diagram: Diagram): string[] {
   const [title, ...lines] = describeDiagram(diagram).split('\n');
-  const told = lines.filter((line) => line !== 'A table.');
+  const labels = diagram.kind === 'pictures' ? diagram.labels?.map(String) : undefined;
+  const told = labels ?? lines.filter((line) => line !== 'A table.');
   // A step's detail stays on its line.
   const list = paragraphs(
     title,
     bulleted(diagram.kind === 'steps' ? told.join(' ').split(/ (?=Step \d+:)/) : told),
   );
-  return READABLE.includes(diagram.kind) && list.length <= LONGEST_LIST ? [list] : [];
+  return (labels || READABLE.includes(diagram.kind)) && list.length <= LONGEST_LIST ? [list] : [];
 }
 
 export const exampleInWords = ({ situation, steps, result }: BlockOf<'example'>) =>
@@ -33,6 +34,7 @@ function lessonNotesOf(lesson: Lesson): LessonNotes {
     id: lesson.id,
     title: lesson.title,
     heading: explanations.map(({ heading }) => heading).join('. '),
+    askedAs: lesson.askedAs?.split(', ') ?? [],
     // A list or a quotation stays with the words that bring it in.
     paragraphs: explanations.flatMap(({ text }) => text.split(/(?<!:)\n\n(?![->] |\d\. )/)),
     lists: blocksOf(lesson, 'diagram').flatMap(({ diagram }) => diagramInWords(diagram)),

@@ -21,16 +21,23 @@ export interface Reading {
   subject: string[];
   /** Those of the subject that matter most: the course's words for an everyday phrase, or else the head noun. */
   heads: string[];
+  /** It has an everyday phrase for one of the course's ideas. */
+  isReworded: boolean;
 }
 
 const QUESTION =
-  /^(?:(?:so|but|and|ok|okay|hi|sorry|please|wait) )*(?:what|why|how|when|where|which|who|is|are|am|do(?! not)|does|did|can|could|should|will|would|explain|tell me|define)\b|\b(?:(?:what|how|why|when|where) (?:do|does|should|is|are|can|long|many|much)|(?:can|should|do|must) (?:i|we)|can you|is (?:that|it|this) (?:ok|okay|safe|allowed|right))\b/;
+  /^(?:(?:so|but|and|ok|okay|hi|sorry|please|wait) )*(?:what|why|how|when|where|which|who|is|are|am|do(?! not)|does|did|can|could|should|will|would|explain|tell me|define)\b|\b(?:(?:what|how|why|when|where) (?:do|does|should|is|are|can|long|many|much)|(?:can|should|do|must) (?:i|we)|can you|is (?:that|it|this) (?:ok|okay|safe|allowed|right|bad|wrong))\b/;
 /** "Mean" is an average, except in a question about what something means. */
 const ASKS_MEANING =
-  /(?<=\b(?:does|do|did|what(?! is the| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
+  /(?<=\b(?:does|do|did|what(?! is the| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|(?<!\d )a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
 const OF_ONESELF = /\b(?:i|me|my|myself|this)\b/;
 const OWN_FEELING =
-  /\bi (?:am|get|feel|would|hate|dread|panic|worry)\b(?! (?:tell|say|do|not allowed))|\b(?:makes?|scares?|worries) me\b/;
+  /\bi (?:am|get|feel|would|hate|dread|panic|worry)\b(?! (?:tell|say|do|not allowed))|\b(?:makes?|scares?|worries) me\b|^what if i /;
+const I_WILL =
+  /(?<=^|\b(?:scared|worried|afraid|nervous|think|know|sure|that|case|ok|okay|but|so) )ill(?= \w)/gi;
+/** In "what if I cannot understand them?", the learner understands the lesson well enough. */
+const SUPPOSING = /^(?:\w+ )?what (?:(?:do|should) i (?:do|say) )?(?:if|when)\b/;
+const OF_THIS_MOMENT: Cue[] = ['dontKnow', 'anotherWay', 'answer', 'hint', 'help', 'shorter', 'goodbye'];
 const VERB_PLACE = /\b(?:i|you|we|they|to) $/;
 const LONGEST_READ = 400;
 const SHORTEST_COMPOUND = 6;
@@ -74,13 +81,14 @@ function headNounOf(text: string, subject: string[]): string[] {
 }
 
 export function readMessage(message: string, lexicon: Lexicon): Reading {
-  const mended = lexicon.spell(message.slice(-LONGEST_READ));
+  const mended = lexicon.spell(message.slice(-LONGEST_READ).replace(I_WILL, 'i will'));
   const text = wordsIn(mended).join(' ');
   const isQuestion = message.includes('?') || QUESTION.test(text);
   const isOwn = SOMEBODY_ELSE.test(text) ? OWN_FEELING.test(text) : OF_ONESELF.test(text) || !isQuestion;
   const found = CUES.filter(
     ([cue, phrases]) =>
       text.search(phrases) >= 0 &&
+      !(SUPPOSING.test(text) && OF_THIS_MOMENT.includes(cue)) &&
       (isOwn || !(isFeeling(cue) || ['access', 'dontKnow', 'answer'].includes(cue))),
   );
   const cues = found.map(([cue]) => cue);
@@ -115,6 +123,7 @@ export function readMessage(message: string, lexicon: Lexicon): Reading {
     isTelling: !isQuestion && cues.length === 0 && /\b(?:i|my|we|our)\b/.test(text),
     words: [...new Set([...meant, ...typed])],
     subject: [...new Set([...meant, ...named])],
+    isReworded: meant.length > 0,
     heads: meant.length > 0 ? meant : headNounOf(text, named),
   };
 }

@@ -9,7 +9,7 @@ const SMALL_WORDS = wordSet(`
   even ever every everything exactly for from get gets getting go goes going gone got had has have having he her here him his
   hmm honestly how however i if in into is it its just kind kinda let like literally lol lot lots many mate may maybe me
   meaning means meant might mine miss more most much must my no none not nothing now of oh ok okay omg on one ones only or other our out own please
-  pretty properly quite rather really said say says seriously shall she should sir so some something sometimes sorry still stuff such
+  pretty properly quite rather really said say says seriously shall she should sir so some something somethings sometimes sorry still stuff such
   supposed sure tell than that the their them then there these they thing things think this those though to too totally
   ugh um up us very want wanted was way we well were what whatever when where whether which while who whose why will with wondering would
   yeah yes yet you your`);
@@ -19,7 +19,8 @@ const LIGHT_WORDS = `
   able accept allowed away down calculate deal figure handle answer ask bad best better between big bring call called come correct day define definition describe difference
   different difficult easier easy harder end enough example explain fact feel find fine first give good happen hard help idea important instead keep know last learn lesson little long
   look main make matter need never new next off often old over part people person possible put question quick read reason remember remind right rule same see
-  seem show simple somebody someone sort start step stop take talk teach time today topic try type understand use usually versus vs without word work write wrong year`;
+  seem show simple somebody someone sort start step stop take talk teach time today topic try type understand use usually versus vs without word work write wrong year
+  number together two three four five whole straight loads actual normal real proper suppose gonna forever`;
 
 /** A learner's word, and the words that a course may use for it. */
 const SAME_MEANING = `
@@ -29,7 +30,7 @@ const SAME_MEANING = `
   bigger larger greater | bacteria germ bug | fridge chilled refrigerator | freeze frozen freezer
   defrost thaw | temperature degree | chicken poultry | sick ill unwell illness poorly vomit sickness
   allergy allergen allergic | rat mouse mice pest rodent | rubbish waste bin | thermometer probe | sanitiser disinfectant
-  ring jewellery earring | boss manager supervisor senior | colleague coworker staff | kid child | resident client patient person
+  ring jewellery earring | boss manager supervisor senior | colleague coworker staff | kid child toddler | resident client patient person
   medicine medication tablet pill drug | refuse refusal | confidential confidentiality secret private | whistleblow whistleblowing
   angry anger shout aggressive rude swear | complain complaint | injury hurt injured | fall fell fallen | choke choking
   computer laptop device digital technology | photo picture image | delete remove | scam phishing fraud dodgy fake | virus malware
@@ -37,8 +38,12 @@ const SAME_MEANING = `
   persuade persuasive convince | spell spelt | speech quotation quote | essay writing | story narrative | start begin open
   end finish close | buy purchase | safe safely secure | lift carry | forgot forget forgotten | lose lost | stole stolen steal theft
   deaf hearing | blind sight | calm distress agitated upset | url address | connective conjunction linking | argue argument conflict disagree
-  wash bath shower | dying death die | unconscious unresponsive | bleed blood wound | leftover reheat | expire expiry date | refreeze freeze
+  wash bath shower rinse | dying death die | unconscious unresponsive | bleed blood wound | leftover reheat | expire expiry date | refreeze freeze
   motivate motivation | prioritise priority | reflect reflection | hack hacked breach | receipt proof | refund return | nut peanut
+  cm centimetre | mm millimetre | km kilometre | kg kilo kilogram | ml millilitre | ad ads advert | money cash tenner fiver quid | phone mobile
+  speak talk | pop burst | mum dad parent | relative family daughter son | ambulance paramedic | doctor gp | toilet loo | urine wee | stomach tummy belly
+  alcohol drunk beer | sack dismiss | law legal illegal | fault blame | shoes boots footwear trainers | title heading headline
+  employer company firm | employee worker staff | dangerous unsafe danger | broken damaged faulty | smoke vape cigarette | sign symbol
   compression press push pump | talk presentation | hot heat | clothes clothing wear uniform | gift present | fire flame
   responsibility responsible duty role | facebook instagram tiktok media | google search | weird strange suspicious unexpected suspect | hat hairnet hair | share split | polite politely respect`;
 

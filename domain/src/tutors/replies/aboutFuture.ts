@@ -6,15 +6,26 @@ import { blocksOf } from '../../courses/lesson';
 import { lengthInWords, payInWords } from '../../routes/words';
 import type { Situation } from '../moment';
 import { paragraphs } from '../move';
+import { exampleInWords } from '../notes/takeNotes';
 import type { Reading } from '../reading/readMessage';
 import { termOf, termsIn } from '../reading/terms';
+import { examFactsOn } from './examFacts';
 
 const MOST_STEPS = 6;
 const NO_ROUTE =
   'I do not have a route to a job for you. Open Find a goal in the menu, and search for the job. Its page shows the ways in, the time, the cost and the pay.';
 
-export const CERTIFICATE =
+const CERTIFICATE =
   'Stepwell prepares you for a qualification, but it does not award one. Only an awarding body can give the certificate, and say how long it lasts. An employer or college decides what it accepts. What you finish here goes into My record, which you can show to an employer.';
+
+export function aboutCertificate({ text }: Reading, { outline }: Situation): string {
+  const exam = outline?.exam;
+  return paragraphs(
+    exam && `This course prepares you for **${exam.title}**.`,
+    exam && bulleted(examFactsOn(text, exam) ?? []),
+    CERTIFICATE,
+  );
+}
 
 /** Whether a message names the job that the learner is aiming for. */
 export function namesGoal({ words }: Reading, { myRoute }: Situation): boolean {
@@ -82,7 +93,7 @@ export function aboutPurpose(situation: Situation): string {
   const topic = outline?.exam?.topics.find(({ conceptIds }) => conceptIds.includes(lesson?.conceptId ?? ''));
   return paragraphs(
     example && `That is a fair thing to ask. Here is one place where **${lesson?.title}** is used.`,
-    example && `${example.situation} ${example.result}`,
+    example && exampleInWords(example),
     topic &&
       `It also counts in the exam. We estimate that **${topic.title}** has about ${topic.weight}% of the marks for questions.`,
     placeOnRoute(situation),

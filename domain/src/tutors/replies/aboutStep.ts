@@ -1,7 +1,7 @@
 import { bulleted, countOf, numbered } from '../../core/wording';
 import { blocksOf } from '../../courses/lesson';
 import { LESSON_MINUTES } from '../../courses/outline';
-import { mainIdeaOf, plainOf, pointsOf } from '../methods/material';
+import { keyTermsOf, mainIdeaOf, plainOf, pointsOf } from '../methods/material';
 import type { Situation } from '../moment';
 import { paragraphs, saying, withButtons, type Move } from '../move';
 import type { ConceptNotes, LessonNotes } from '../notes/courseNotes';
@@ -11,6 +11,7 @@ import { QUICK_REPLIES } from '../requests';
 import { handingOver, LESSON_HELP, type Help } from './lessonHelp';
 
 const SHORTEST_POINTS = 2;
+const MOST_WORDS = 5;
 
 /** A word such as "FAST", whose letters start the words of its meaning. */
 const isMemoryAid = ({ word, meaning }: ConceptNotes['glossary'][number]) =>
@@ -65,6 +66,18 @@ export const STEP_HELP = {
     const move = toRemember({ title: lesson.title, points: pointsOf(lesson) }, lesson.glossary);
     const [test] = LESSON_HELP.test(situation);
     return [test ? withButtons(move, { [QUICK_REPLIES.test]: () => test }) : move];
+  },
+  keyWords({ lesson }) {
+    const terms = lesson ? keyTermsOf(lesson).slice(0, MOST_WORDS) : [];
+    return terms.length > 0
+      ? [
+          saying(
+            'These are the key words of this lesson.',
+            bulleted(terms.map(defined)),
+            'You can ask me about any other word.',
+          ),
+        ]
+      : [];
   },
 } satisfies Record<string, Help>;
 

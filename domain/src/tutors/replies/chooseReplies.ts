@@ -2,16 +2,18 @@ import { bulleted } from '../../core/wording';
 import { TUTORS } from '../tutors';
 import type { Situation } from '../moment';
 import { after, paragraphs, saying, type Move } from '../move';
+import { findingsOn, isSure } from '../notes/findings';
 import type { NotesIndex } from '../notes/notesIndex';
-import type { Cue } from '../reading/cues';
+import { isFeeling, type Cue } from '../reading/cues';
 import type { Reading } from '../reading/readMessage';
 import { termOf, termsIn, termsLike } from '../reading/terms';
 import { aboutExam, aboutReadiness } from './aboutExam';
-import { aboutCourse, aboutPay, aboutPurpose, aboutRoute, CERTIFICATE, namesGoal } from './aboutFuture';
+import { aboutCertificate, aboutCourse, aboutPay, aboutPurpose, aboutRoute, namesGoal } from './aboutFuture';
 import { aboutLength, STEP_HELP } from './aboutStep';
 import { aboutSum } from './aboutSum';
+import { examFactsOn } from './examFacts';
 import { APP_HELP, ENCOURAGEMENT, STUDY_TIPS } from './fixedWords';
-import { findingsOn, fromNotes, isSure, mistakesIn, onSmallWords } from './fromNotes';
+import { fromNotes, mistakesIn, onSmallWords } from './fromNotes';
 import { LESSON_HELP, smallerStep } from './lessonHelp';
 import { offersIn } from './offers';
 
@@ -37,6 +39,7 @@ export function whatICanDo(situation: Situation): string {
 }
 
 const ASKS_ABOUT = /^(?:how (?:do|to)|what (?:is|are)|explain)\b/;
+const ASKS_PAY = /\b(?:how much .*(?:get|on)$|earn|paid|money|salary|wages?)\b/;
 const POINTS_AT_IT = /\b(?:(?:do|should) i|this|it|them|these)\b/;
 
 type Rule = [applies: unknown, reply: () => Move[] | string | undefined];
@@ -70,7 +73,9 @@ export function chooseReplies(
 
   const hasSubject = reading.subject.length > 0;
   const findings = findingsOn(index, reading, situation);
-  const found = hasSubject ? findings.found : undefined;
+  /** "How long should it be?" has no subject, but the concept on screen expects it. */
+  const isExpected = findings.found?.isAsked && findings.found.isNear && read.cues.every(isFeeling);
+  const found = hasSubject || isExpected ? findings.found : undefined;
   /** It asks about something that the course teaches, whatever else its words suggest. */
   const isOnTopic =
     found?.isTaught &&
@@ -88,7 +93,9 @@ export function chooseReplies(
   /** "I do not understand" is about the lesson. "I do not understand photosynthesis" is not. */
   const asksOfLesson = (...cues: Cue[]) =>
     asks(...cues) &&
-    ((!found && findings.unknown.length === 0) || !!feeling || /\b(?:this|it|that|these)\b/.test(reading.text));
+    ((!found && findings.unknown.length === 0) ||
+      !!feeling ||
+      /\b(?:this|it|that|these|(?:for|from|in) (?:an?|my))\b/.test(reading.text));
   const onTopic = () => fromNotes(findings, reading, situation);
   const orSmaller = (moves: Move[]) => [...moves, ...smallerStep(situation)];
   const isAsking = !feeling || isQuestion;
@@ -115,22 +122,33 @@ export function chooseReplies(
     [has('examRule') && outline?.exam, () => aboutExam(reading, situation, found)],
     [has('memory') && !has('exam') && !found, () => orSmaller(STEP_HELP.memory(situation))],
     [asks('studyTips') && isAsking, () => STUDY_TIPS],
-    [has('reading') && !has('exam') && !isOnTopic, () => APP_HELP.reading],
+    [
+      has('reading') && !has('exam') && !isOnTopic,
+      () =>
+        paragraphs(
+          APP_HELP.reading,
+          outline?.exam && 'For the exam, tell your centre what you need.',
+          outline?.exam && bulleted(examFactsOn(reading.text, outline.exam) ?? []),
+        ),
+    ],
     [
       (has('exam') && isAsking) ||
         asks('passMark', 'resit', 'access') ||
         (has('calculator') && !/\bhow\b/.test(reading.text)),
       () => aboutExam(reading, situation, found),
     ],
-    [has('pay') && (!isOnTopic || namesGoal(reading, situation)), () => aboutPay(situation)],
+    [
+      (has('pay') || (namesGoal(reading, situation) && ASKS_PAY.test(reading.text))) &&
+        (!isOnTopic || namesGoal(reading, situation)),
+      () => aboutPay(situation),
+    ],
     [
       asks('certificate') && !(found && ASKS_ABOUT.test(reading.text)),
-      () =>
-        paragraphs(CERTIFICATE, outline?.exam && `This course prepares you for **${outline.exam.title}**.`),
+      () => aboutCertificate(reading, situation),
     ],
     [
       namesGoal(reading, situation)
-        ? has('route', 'purpose') || (!found && isAsking)
+        ? has('route') || (!found && isAsking && !has('purpose'))
         : asks('route') && !found && isAsking,
       () => aboutRoute(situation),
     ],
@@ -163,11 +181,11 @@ export function chooseReplies(
       () => onSmallWords(index, message, situation),
     ],
     [isOfQuestion && reading.cues.length === 0 && isQuestion, () => smallerStep(situation)],
-    [isOnTopic || isWorryOnTopic, onTopic],
-    ...(['shorter', 'picture', 'steps'] as const).map((cue): Rule => [
-      asksOfLesson(cue),
+    ...(['shorter', 'picture', 'steps', 'keyWords'] as const).map((cue): Rule => [
+      has(cue) && !(isOnTopic && found?.lesson.id !== lesson?.id),
       () => orSmaller(STEP_HELP[cue](situation)),
     ]),
+    [isOnTopic || isWorryOnTopic || isExpected, onTopic],
     [feeling === 'forgetting', () => orSmaller(STEP_HELP.memory(situation))],
     [asksOfLesson('mistakes'), () => mistakesIn(notes?.concepts.find(({ id }) => id === lesson?.conceptId))],
     [asksOfLesson('example'), () => orSmaller(LESSON_HELP.example(situation))],
@@ -177,7 +195,7 @@ export function chooseReplies(
     ],
     [asksOfLesson('summary', 'question'), () => orSmaller(LESSON_HELP.summary(situation))],
     [asksOfLesson('anotherWay', 'whyWrong'), () => orSmaller(LESSON_HELP.anotherWay(situation))],
-    [has('need'), () => APP_HELP.need],
+    [has('need') && !(found && isQuestion), () => APP_HELP.need],
     [hasSubject && isAsking && !has('thanks', 'success', 'complaint'), onTopic],
     [
       has('complaint'),
@@ -206,7 +224,7 @@ export function chooseReplies(
     ],
     [
       !hasSubject &&
-        (asked || reading.words.length === 0 || /\b(?:this|that|i)\b/.test(reading.text)) &&
+        (asked || (reading.words.length === 0 && !/\bif\b/.test(reading.text))) &&
         (isQuestion || /^\W+$/.test(message)),
       () => smallerStep(situation),
     ],

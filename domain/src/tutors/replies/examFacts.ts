@@ -13,19 +13,23 @@ const THINGS = Object.entries({
     /quotations/,
   'formula[es]?; equations? (sheet|given)': /formula/,
   'practical; dummy; manikin; demonstrate; kneel~': /practical|manikin|kneel|floor level/i,
-  'laptop; typ(e|ing)(?! of); computer; screen; on paper; by hand; handwrit\\w+': /to type|on a (?:screen|computer)/,
+  'laptop; typ(e|ing)(?! of); computer; screen; on paper; by hand; handwrit\\w+':
+    /to type|on a (?:screen|computer)/,
   'spelling; spelt; grammar; punctuation': /spelling/i,
   '(my|use|take|bring|have) notes; cue cards?; open book': /notes/,
   'phone; watch': /phone/,
   'id; passport; driving licence': /\bID\b/,
-  'pens?; pencils?; ruler; protractor; compass(es)?; equipment; tracing paper; highlighters?': /\bpens?\b|tracing|underline/,
+  'pens?; pencils?; ruler; protractor; compass(es)?; equipment; tracing paper; highlighters?':
+    /\bpens?\b|tracing|underline/,
   'results?; find out': /results?\b.*\bcome|when it will come/,
   'breaks?; toilet; loo': /breaks/,
   '(own|separate|quiet|small|smaller) room; on my own; coloured paper; overlays?': /\broom\b|coloured/,
   'diagnos\\w+; evidence; proof': /diagnosis|evidence/,
   'foundation; higher; tiers?; highest grade': /\btier\b/,
   'exam boards?; which board; aqa; edexcel; awarding bod(y|ies)': /AQA|exam board|awarding body sets/,
-  'coursework': /coursework/,
+  'certificates?; expir~; renew~': /certificate/,
+  'aat; citb; cscs': /AAT|CITB/,
+  coursework: /coursework/,
   'water; drink; snacks?': /\bwater\b/,
 }).map(([asked, said]) => ({ asked: anyPhrase(asked), said }));
 
