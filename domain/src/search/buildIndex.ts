@@ -10,7 +10,10 @@ import { UNDERSTOOD_WORDS } from './query/understoodWords';
 /** Turns the catalogue into a vocabulary and the pages that a search reads. */
 export function buildSearchIndex(entries: SearchEntries): SearchIndex {
   const met = new Map<string, number>();
-  const idsOf: WordIds = (words) => words.map((word) => met.get(word) ?? met.set(word, met.size).size - 1);
+  const idOf = (word: string) => met.get(word) ?? met.set(word, met.size).size - 1;
+  // Most rows have no context, and share one empty list.
+  const none: number[] = [];
+  const idsOf: WordIds = (words) => (words.length > 0 ? words.map(idOf) : none);
   // Everyday words can be misspelt too, so the vocabulary has them even where no title does.
   for (const understood of Object.values(UNDERSTOOD_WORDS)) idsOf([...understood]);
   const drafts = {
@@ -83,11 +86,15 @@ function makeSpacedFinder(words: string[]): (rows: Row[]) => string[] {
 function countResults(rows: Row[], words: string[]): number[] {
   const counts = words.map(() => 0);
   const lastResult = words.map(() => -1);
-  for (const row of rows) {
-    for (const id of row.words.concat(row.context)) {
-      if (lastResult[id] !== row.result) counts[id] = (counts[id] ?? 0) + 1;
-      lastResult[id] = row.result;
+  function count(ids: number[], result: number) {
+    for (const id of ids) {
+      if (lastResult[id] !== result) counts[id] = (counts[id] ?? 0) + 1;
+      lastResult[id] = result;
     }
+  }
+  for (const row of rows) {
+    count(row.words, row.result);
+    count(row.context, row.result);
   }
   return counts;
 }

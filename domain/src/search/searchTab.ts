@@ -1,6 +1,9 @@
+import { singularOf } from '../core/stems';
 import type { SearchRequest } from './contract';
 import { levelToken, sectorToken } from './index/shapes';
 import type { FetchShelf } from './index/shelves';
+import { doerReadings } from './meaning/doers';
+import { isDescription } from './meaning/isDescription';
 import { findByMeaning } from './meaning/findByMeaning';
 import { parseQuery, type ParsedQuery } from './query/parseQuery';
 import { readingsOf } from './query/readings';
@@ -38,6 +41,8 @@ const NAMED_SCORE = { qualifications: 1.3, jobs: 1.55, skills: 1.15 };
 const LEAST_MEANT = { qualifications: 0.6, jobs: 0.6, skills: 1.1 };
 
 const OVER_CHANCE = 0.3;
+/** A description that is answered this well is not worth another page of titles. */
+const UNDERSTOOD_SCORE = 1.8;
 
 const WHOLE_NUMBER_LENGTH = 8;
 /** A whole number names one qualification, so nothing hides it. */
@@ -46,11 +51,11 @@ const UNFILTERED = { level: null, sector: null, includeWithdrawn: true, includeE
 const enoughFor = (words: QueryWord[]) => (words.length > 1 ? CONVINCING_SCORE : 0);
 
 /** Looks by meaning, unless the titles that the words have matched show that they are a name. */
-async function findIfDescribed(finder: Finder, terms: Term[], reader: Reader): Promise<void> {
+async function findIfDescribed(finder: Finder, terms: Term[], said: string[], reader: Reader): Promise<void> {
   const { tab } = finder.lexicon;
   const best = finder.shortlist.best();
-  const isPlainEnglish = terms.every(({ text }) => isEnglish(text));
-  const isChance = isPlainEnglish && best !== null && isChanceTitle(best);
+  const isPlainEnglish = terms.every(({ text }) => isEnglish(text) || isEnglish(singularOf(text)));
+  const isChance = isPlainEnglish && best !== null && (isDescription(said, tab) || isChanceTitle(best));
   if (!isChance && finder.shortlist.bestOnOffer() > (isPlainEnglish ? NAMED_SCORE[tab] : enoughFor(terms)))
     return;
   // Where the words name a withdrawn qualification, saying so is better than a loose fit.
@@ -58,11 +63,16 @@ async function findIfDescribed(finder: Finder, terms: Term[], reader: Reader): P
   const isSentence =
     isPlainEnglish && best !== null && tab !== 'skills' && terms.some(({ optional }) => optional);
   const leastScore = isName ? CONVINCING_SCORE : LEAST_MEANT[tab];
-  await findByMeaning(finder, terms, reader, { leastScore, lift: isChance || isSentence ? OVER_CHANCE : 0 });
+  await findByMeaning(finder, { terms, said }, reader, {
+    leastScore,
+    lift: isChance || isSentence ? OVER_CHANCE : 0,
+  });
+  if (tab === 'jobs' && finder.shortlist.bestOnOffer() < UNDERSTOOD_SCORE)
+    await findWithEveryWord(finder, doerReadings(said, reader), NAMED_SCORE.jobs);
 }
 
 /** Loosens step by step until something convinces: by name, by meaning, with a real word doubted, by some words. */
-async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isThorough: boolean) {
+async function findWords(finder: Finder, { words, said }: ParsedQuery, reader: Reader, isThorough: boolean) {
   const { best, bestOnOffer } = finder.shortlist;
   const bestScore = () => best()?.score ?? 0;
   const terms = typedTerms(words, reader);
@@ -71,7 +81,7 @@ async function findWords(finder: Finder, words: QueryWord[], reader: Reader, isT
   if (reader.leeway === 'exact') return;
 
   const isNamed = bestScore() > enoughFor(words);
-  await findIfDescribed(finder, terms, reader);
+  await findIfDescribed(finder, terms, said, reader);
   if (isNamed || !isThorough) return;
 
   if (words.length <= LONGEST_NAME || bestScore() <= OVERRULING_SCORE.amongOthers) {
@@ -115,7 +125,7 @@ export async function searchTab(
   const finder: Finder = { lexicon, ...tables, shortlist, inHand: new Set(), fetchShelf };
 
   if (number !== null) await findByNumber(finder, number);
-  else if (words.length > 0) await findWords(finder, words, reader, isThorough);
+  else if (words.length > 0) await findWords(finder, parsed, reader, isThorough);
   else await findWithoutWords(finder, request, parsed);
 
   const hits = shortlist.ranked();

@@ -44,6 +44,42 @@ it.each([
   expect((await titles(query))[0]).toBe(title);
 });
 
+const senses = searchOf([
+  described('Actor', 'star in films', 'study lines'),
+  described('Astronomer', 'study stars and planets'),
+  described('Costumier', 'sew costumes'),
+  described('Singer', 'sing in musicals'),
+  described('Vet', 'help sick animals'),
+  described('Nurse', 'help sick people'),
+  described('Work coach', 'help people get a job'),
+  described('Joiner', 'shape wood'),
+  published('Movie star'),
+  published('Barometer repairer'),
+  published('Barometer maker'),
+  job('Software developer', 6),
+]);
+
+it.each([
+  ['takes a word in the sense that its neighbours give it', 'study the stars', 'Astronomer'],
+  ['still reads a name as a name', 'I want to work as a movie star', 'Movie star'],
+  ['counts the work above its setting', 'make costumes for musicals', 'Costumier'],
+  ['hears what the learner likes', 'I love animals and want to help the sick', 'Vet'],
+  ['hears the words that a name could do without', 'help people get a job', 'Work coach'],
+  ['knows what kind of thing a word is', 'something with oak', 'Joiner'],
+  ['turns a verb and its object into a title', 'mend barometers', 'Barometer repairer'],
+  ['tells one verb from another', 'I want to create barometers', 'Barometer maker'],
+  ['reads a programming language as software', '.net developer', 'Software developer'],
+])('%s', async (_, query, title) => {
+  expect((await senses.titles(query))[0]).toBe(title);
+});
+
+it('finds a T level by one of its specialisms', async () => {
+  const tLevel = { ...diploma('T Level Health', '3', 1), kind: 'T Level' };
+  const { ask: askOf } = searchOf([], [diploma('Dental Nursing', '3', 1), tLevel]);
+  const { results } = await askOf('t level nursing', { tab: 'qualifications' });
+  expect(results[0].title).toBe('T Level Health');
+});
+
 it('does not correct an English word that no title has', async () => {
   expect(await ask('help people who stutter')).toMatchObject({
     results: [{ title: 'Speech therapist' }],

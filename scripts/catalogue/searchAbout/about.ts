@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import type { Guide } from '@stepwell/domain/careers/guide';
 import { CONDITIONS, FIELDS } from '@stepwell/domain/careers/vocabulary';
 import type { About } from '@stepwell/domain/catalogue/searchEntry';
-import { groupBy } from '@stepwell/domain/core/lists';
+import { chunked, groupBy } from '@stepwell/domain/core/lists';
 import { z } from 'zod';
 import { highest, memoized, uniqueBy } from '../collections';
 import { isMixedGroup } from '../jobs/borrowSkills';
@@ -15,9 +15,10 @@ import { readYaml } from '../reading/yamlFile';
 
 const MOST_SKILLS = 20;
 /** Of the qualifications that would say the same, only the most widely offered do. The rest have their titles. */
-const MOST_ALIKE = { plainWords: 7, skills: 3 };
+const MOST_ALIKE = { plainWords: 5, skills: 3 };
 /** A longer subject is too narrow to be what a description means. It is still found by its words. */
 const LONGEST_SUBJECT = 40;
+const PATTERNS_A_BATCH = 16;
 
 const plainWordsSchema = z.record(
   z.string(),
@@ -79,20 +80,30 @@ export function makeJobDescriber(goals: LinkedGoals): (job: Job) => About | unde
   };
 }
 
+/** Most subjects fit no pattern, so patterns are first tried many at a time. */
+function makePlainWordsFinder(): (subject: string) => string[] {
+  const wordStart = (pattern: string) => new RegExp(`\\b(?:${pattern})`);
+  const batches = chunked(Object.entries(readPlainWords('subjects')), PATTERNS_A_BATCH).map((batch) => ({
+    any: wordStart(batch.map(([pattern]) => pattern).join('|')),
+    each: batch.map(([pattern, phrases]) => ({ pattern: wordStart(pattern), phrases })),
+  }));
+  return memoized((subject: string) => {
+    const text = subject.toLowerCase();
+    const batch = batches.find(({ any }) => any.test(text));
+    return batch?.each.find(({ pattern }) => pattern.test(text))?.phrases ?? [];
+  });
+}
+
 /** Describes the open families that are most widely offered, and at least one on each subject. */
 export function describeFamilies(goals: LinkedGoals): Map<LinkedFamily, About> {
-  const subjects = Object.entries(readPlainWords('subjects')).map(([pattern, phrases]) => ({
-    pattern: new RegExp(`\\b(?:${pattern})`, 'i'),
-    phrases,
-  }));
-  const plainWordsFor = memoized(
-    (subject: string) => subjects.find(({ pattern }) => pattern.test(subject))?.phrases ?? [],
-  );
+  const plainWordsFor = makePlainWordsFinder();
   const readSkills = makeSkillReader(goals);
-  const reach = ({ members, title, basis, builtInCourse }: LinkedFamily) =>
-    members.filter(({ availability }) => availability === 'open').length +
-    (builtInCourse || basis === 'syllabus' || basis === 'curriculum' ? 3 : 0) -
-    title.length / 30;
+  const reach = memoized(
+    ({ members, title, basis, builtInCourse }: LinkedFamily) =>
+      members.filter(({ availability }) => availability === 'open').length +
+      (builtInCourse || basis === 'syllabus' || basis === 'curriculum' ? 3 : 0) -
+      title.length / 30,
+  );
 
   const namesakes = groupBy(
     goals.families.filter(isOpen),

@@ -1,5 +1,5 @@
 import { rmSync } from 'node:fs';
-import { skillData } from '@stepwell/prompts/courseStyle';
+import { materialOf } from '@stepwell/prompts/courseStyle';
 import Papa from 'papaparse';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { dump } from 'js-yaml';
@@ -71,5 +71,5 @@ it('gives A level Biology its topics, shares them with the AS level, and hands t
   expect(whole.skills.length).toBeGreaterThanOrEqual(35);
   expect(half.skills.length).toBeLessThan(whole.skills.length);
   expect(whole.skills).toEqual(expect.arrayContaining(half.skills));
-  expect(skillData(records.skill.get(whole.skills[0].id))).toContain('glycosidic bonds');
+  expect(JSON.stringify(materialOf(records.skill.get(whole.skills[0].id), []))).toContain('glycosidic bonds');
 });

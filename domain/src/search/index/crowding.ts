@@ -12,15 +12,20 @@ function meritOf({ standing, words, family }: Row, inTitle: boolean): number {
 
 /** Chooses the words that each row is filed under, and lists those that lost some of their rows. */
 export function thinCrowds(rows: Row[], wordCount: number) {
-  const merits = Array.from({ length: wordCount }, (): number[] => []);
+  const crowds = new Uint32Array(wordCount);
+  const crowdOf = (id: number) => crowds[id] ?? 0;
+  for (const { words, context } of rows) {
+    for (const id of words) crowds[id] = crowdOf(id) + 1;
+    for (const id of context) crowds[id] = crowdOf(id) + 1;
+  }
+  const merits = Array.from(crowds, (crowd): number[] | null => (crowd > ROWS_UNDER_A_WORD ? [] : null));
   // The earlier row wins a tie.
   const merit = (row: Row, place: number, inTitle: boolean) => meritOf(row, inTitle) - place / 1e9;
   rows.forEach((row, place) => {
     for (const id of row.words) merits[id]?.push(merit(row, place, true));
     for (const id of row.context) merits[id]?.push(merit(row, place, false));
   });
-  const crowdOf = (id: number) => merits[id]?.length ?? 0;
-  const crowded = [...merits.keys()].filter((id) => crowdOf(id) > ROWS_UNDER_A_WORD);
+  const crowded = [...merits.keys()].filter((id) => merits[id]);
   const least = new Float64Array(wordCount).fill(-Infinity);
   for (const id of crowded)
     least[id] =

@@ -1,4 +1,5 @@
 import { LEVELS } from '../../catalogue/levels';
+import { sumBy } from '../../core/numbers';
 import { remembering } from '../remembering';
 import { suitsLevel } from '../text/levelPhrases';
 import { thinCrowds } from './crowding';
@@ -17,13 +18,13 @@ const PAGE_CHARACTERS = 1_500_000;
 /** For one common token. It gzips to about a third of this, inside Firestore's 1 MiB for a document. */
 const LARGEST_PAGE = 2_400_000;
 
-/** The small values and punctuation of a row or a member, and one word's id with its comma. */
-const CHARACTERS = { row: 48, member: 14, word: 6 };
+/** The small values and punctuation of a row or a member, a word's id with its comma, and a text's quotes. */
+const CHARACTERS = { row: 48, member: 14, word: 6, text: 3 };
 
 /** Near enough its length as JSON, at a small part of the cost of writing it out. */
 function sizeOf({ id, title, mainTitle = '', kind, words, context, family, about }: Row): number {
   let size = CHARACTERS.row + id.length + title.length + mainTitle.length + kind.length;
-  if (about) size += about.join('","').length;
+  if (about) size += sumBy(about, ({ length }) => length + CHARACTERS.text);
   for (const member of family?.members ?? []) {
     size +=
       CHARACTERS.member +

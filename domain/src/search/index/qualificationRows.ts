@@ -1,6 +1,7 @@
 import { availabilitySchema } from '../../catalogue/availability';
 import type { Level } from '../../catalogue/levels';
 import type { FamilyEntry } from '../../catalogue/searchEntry';
+import { specialismsOf } from '../names/specialisms';
 import { remembering } from '../remembering';
 import { takeLevel } from '../text/levelPhrases';
 import { fold, keyWords, wordSet } from '../text/words';
@@ -34,7 +35,7 @@ export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[
     idsOf(keyWords(body).filter((word) => !COMPANY_WORDS.has(word))),
   );
   return families.flatMap(({ title, kind, level, sector, courseReady, members: all }, result) => {
-    const kindWords = sharedWordsOf(kind);
+    const kindWords = sharedWordsOf(/^T level$/i.test(kind) ? `${kind} ${specialismsOf(title)}` : kind);
 
     return availabilitySchema.options.flatMap((availability): Row[] => {
       const offered = all.filter((member) => member.availability === availability);
@@ -43,11 +44,13 @@ export function qualificationRows(families: FamilyEntry[], idsOf: WordIds): Row[
       const words = [...sharedWordsOf(title)];
       const everyWord = [...words];
       const members = offered.map(({ id, officialTitle, guidedHours, awardingBody }) => {
-        const own = idsOf(wordsOf(officialTitle));
+        const own: number[] = [];
+        // Whole titles seldom repeat, but "Acme Level 2 Award" and "Food Safety" do.
+        for (const part of officialTitle.split(' in ')) addNew(own, sharedWordsOf(part));
         addNew(own, kindWords);
         addNew(own, bodyWordsOf(awardingBody));
         addNew(everyWord, own);
-        return { id, officialTitle, guidedHours, words: own };
+        return { id, officialTitle, guidedHours, words: own.slice() };
       });
       const context = everyWord.slice(words.length);
       const bodies = new Set(offered.map((member) => member.awardingBody)).size;

@@ -36,7 +36,7 @@ export const rowSchema = z.object({
   family: z
     .object({ availability: availabilitySchema, bodies: z.number(), members: z.array(memberSchema) })
     .optional(),
-  /** Only on the rows that are found by meaning: lists of the roots that describe it, strongest first. */
+  /** Only on the rows that are found by meaning: five lists of roots, strongest first, then its plain phrases. */
   about: z.array(z.string()).optional(),
 });
 export type Row = z.infer<typeof rowSchema>;

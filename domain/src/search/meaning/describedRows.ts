@@ -4,9 +4,12 @@ import { prominenceOf } from '../index/prominence';
 import type { Row } from '../index/shapes';
 import { remembering } from '../remembering';
 import { keyWords } from '../text/words';
+import { tellingWords } from './plainSpeech';
 
 /** What one use of a word adds to the evidence that a result is about it. */
-const EVIDENCE = { title: 5, gist: 2, detail: 1, background: 0.4 };
+const EVIDENCE = { title: 5, shortGist: 3.5, gist: 2, detail: 1, background: 0.4 };
+/** A gist of so few phrases has room only for what is central. */
+const SHORT_GIST = 8;
 /** The least evidence for each of a row's lists of roots, strongest first. */
 const LEAST_EVIDENCE = [5, 3.5, 2, 1, 0];
 /** However often a word comes up in passing, the result is not mainly about it. */
@@ -15,31 +18,44 @@ const MOST_WEAK_ROOTS = 20;
 /** Only the results that many people want have a gist. */
 const WELL_KNOWN = 0.08;
 
-/** Each two neighbours as one term, in either order: "deliver babies" and "baby delivery". */
-export function pairsOf(roots: string[]): string[] {
-  return roots.slice(1).map((root, at) => [roots[at], root].sort().join('_'));
+/** A root, and the evidence for it in the row in hand. */
+interface Root {
+  text: string;
+  evidence: number;
 }
 
+/** Gives a row's lists of roots, strongest first, and then each phrase of its gist. */
 function makeDescriber() {
-  const root = remembering(rootOf);
-  const rootsIn = remembering((text: string) => keyWords(text).map(root));
+  const shared = remembering((text: string): Root => ({ text, evidence: 0 }));
+  const rootFor = remembering((word: string) => shared(rootOf(word)));
+  const rootsIn = remembering((text: string) => keyWords(text).map(rootFor));
+  const phraseOf = remembering((text: string) => {
+    const words = tellingWords(text);
+    return { text: words.join(' '), roots: words.map(rootFor) };
+  });
 
   return (title: string, { gist = [], detail = [], background = [] }: About): string[] => {
-    const evidence = new Map<string, number>();
-    function add(terms: string[], amount: number, most = Infinity) {
-      for (const term of terms) evidence.set(term, Math.min(most, (evidence.get(term) ?? 0) + amount));
+    const met: Root[] = [];
+    function add(roots: Root[], amount: number, most = Infinity) {
+      for (const root of roots) {
+        if (root.evidence === 0) met.push(root);
+        root.evidence = Math.min(most, root.evidence + amount);
+      }
     }
+    const phrases = gist.map(phraseOf);
     for (const text of background) add(rootsIn(text), EVIDENCE.background, MOST_FROM_BACKGROUND);
     for (const text of detail) add(rootsIn(text), EVIDENCE.detail);
-    for (const text of gist) add([...rootsIn(text), ...pairsOf(rootsIn(text))], EVIDENCE.gist);
+    for (const { roots } of phrases)
+      add(roots, phrases.length > SHORT_GIST ? EVIDENCE.gist : EVIDENCE.shortGist);
     add(rootsIn(title), EVIDENCE.title / Math.max(1, rootsIn(title).length / 2.5));
 
     const lists = LEAST_EVIDENCE.map((): string[] => []);
-    evidence.forEach((amount, term) =>
-      lists[LEAST_EVIDENCE.findIndex((least) => amount >= least)]?.push(term),
-    );
+    for (const root of met) {
+      lists[LEAST_EVIDENCE.findIndex((least) => root.evidence >= least)]?.push(root.text);
+      root.evidence = 0;
+    }
     lists.at(-1)?.splice(gist.length > 0 ? Infinity : MOST_WEAK_ROOTS);
-    return lists.map((terms) => terms.join(' '));
+    return [...lists.map((terms) => terms.join(' ')), ...phrases.map(({ text }) => text)];
   };
 }
 

@@ -1,5 +1,6 @@
 import { append } from '../../core/lists';
 import { rootOf } from '../../core/stems';
+import { KINDS_OF_THING } from './kindsOfThing';
 
 /**
  * Words that can stand for one another in a description, though not in a name. In `a b > c d`, a and b
@@ -154,7 +155,7 @@ university degree
 `;
 
 const ALIKE_ROOTS = new Map<string, string[]>();
-for (const line of ALIKE_WORDS.trim().split('\n')) {
+for (const line of [ALIKE_WORDS, KINDS_OF_THING].flatMap((table) => table.trim().split('\n'))) {
   const [said = [], meant = said] = line.split(' > ').map((words) => words.split(' ').map(rootOf));
   for (const root of new Set(said)) {
     for (const other of new Set(meant)) if (other !== root) append(ALIKE_ROOTS, root, other);

@@ -84,6 +84,7 @@ realtor, real estate > estate agent
 numbers > accountant, statistician, data analyst
 office, office work, desk job > office administrator, office assistant, office clerk
 coder, coding, programming > programmer, software developer
+.net, c#, c++, java, javascript, typescript, python, php, ruby, golang, kotlin > software
 game dev > games developer, games designer
 it guy, tech support > it support technician, computer repair technician
 computers > it technician, computer programmer

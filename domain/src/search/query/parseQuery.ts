@@ -3,7 +3,7 @@ import { PREFIX_LENGTH } from '../index/shapes';
 import { takeLevel } from '../text/levelPhrases';
 import { fold } from '../text/words';
 import type { Correction } from './readings';
-import { namesSomething, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
+import { likedWords, namesSomething, spokenWords, wordsThatMatter, type QueryWord } from './sentences';
 import { rejoined } from './spacing';
 import { ONE_SLIP, type Reader } from './terms';
 
@@ -12,6 +12,8 @@ export interface ParsedQuery {
   number: string | null;
   level: Level | null;
   words: QueryWord[];
+  /** All the words of the request, for reading it as a description. */
+  said: string[];
   /** Chatter that was misspelt. */
   corrections: Correction[];
 }
@@ -50,7 +52,7 @@ export function parseQuery(query: string, reader: Reader): ParsedQuery {
   const said = corrections.length > 0 ? spokenWords(withCorrections(rest, corrections)) : typed;
   const onlyLevel = level !== null && !said.some((word) => word === 'it' || namesSomething(word));
   const words = onlyLevel ? [] : wordsThatMatter(rejoined(said, reader.lexicon)).slice(0, MOST_WORDS);
-  return { number: numberIn(folded), level, words, corrections };
+  return { number: numberIn(folded), level, words, said: [...said, ...likedWords(rest)], corrections };
 }
 
 /** Only letters and spaces are ever corrected, so the typed words are safe in a pattern. */

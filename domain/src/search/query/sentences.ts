@@ -38,6 +38,8 @@ const CHATTY_PHRASES = [
 /** Said in several words, but one thing to a search. */
 const PHRASES: [RegExp, string][] = [
   [/\b(?:look(?:s|ing)? after|tak(?:es?|ing) care of|car(?:es|ing) for)\b/g, 'care'],
+  [/\bmak(?:es?|ing) sure\b/g, 'check'],
+  [/\byear[ -]olds\b/g, 'children'],
   [/\bwell[ -]being\b/g, 'wellbeing'],
   [/\bc plus plus\b/g, 'c++'],
   [/\b([cf])[ -]?sharp\b/g, '$1#'],
@@ -66,10 +68,24 @@ function askingClause(text: string): string {
   return (asking && REFERS_BACK.test(asking) ? clauses[0] : asking) ?? text;
 }
 
+export const withPhrasesJoined = (text: string) =>
+  PHRASES.reduce((said, [phrase, word]) => said.replace(phrase, word), text);
+
+const LIKES = /\b(?:love|like|enjoy|good (?:at|with)|passionate about|interested in)\b/;
+const DENIES = /\b(?:not|no|never|dont|didnt|used to)\b/;
+
+/** In "I love animals and want to help sick ones", what is liked helps to describe what is asked for. */
+export function likedWords(folded: string): string[] {
+  return folded
+    .split(CLAUSE_BREAK)
+    .filter((clause) => !ASKS.test(clause) && !DENIES.test(clause))
+    .flatMap((clause) => spokenWords(clause.split(LIKES)[1] ?? ''));
+}
+
 /** The words of the part of a folded sentence that says what is wanted. */
 export function spokenWords(folded: string): string[] {
   const plain = CHATTY_PHRASES.reduce((said, phrase) => said.replace(phrase, ''), folded);
-  const text = PHRASES.reduce((said, [phrase, word]) => said.replace(phrase, word), plain.trim() || folded);
+  const text = withPhrasesJoined(plain.trim() || folded);
   return splitWords(askingClause(text.replace(SPELT_OUT, (letters) => letters.replaceAll(' ', ''))));
 }
 

@@ -14,7 +14,7 @@ export interface Hit {
   /** It lacks some of the words. */
   partial: boolean;
   /** Equal for the rows that answer a description in the same way. */
-  likeness?: number;
+  likeness?: string | number;
 }
 
 const CHANCE = { mostFit: 0.95, mostStanding: 0.15 };
