@@ -30,6 +30,8 @@ const project = (platform) => ({
     `node_modules/(?!${UNCOMPILED})`,
     'babel-preset|react-native-worklets/plugin',
     COMPILED,
+    // It runs outside the sandbox, and needs a real import().
+    'test/support/environment\\.js$',
   ],
 });
 

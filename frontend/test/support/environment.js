@@ -2,10 +2,10 @@ const { testEnvironment } = require('@react-native/jest-preset');
 
 let backend;
 
-function loadBackend() {
+function loadBackend(forImports) {
   // Both kinds, because each handler is reached through import().
   require('tsx/cjs/api').register();
-  require('tsx/esm/api').register();
+  forImports.register();
   return require('./backend.ts');
 }
 
@@ -13,6 +13,7 @@ function loadBackend() {
 module.exports = class PhoneEnvironment extends require(testEnvironment) {
   async setup() {
     await super.setup();
-    this.global.loadBackend = () => (backend ??= loadBackend());
+    const forImports = await import('tsx/esm/api');
+    this.global.loadBackend = () => (backend ??= loadBackend(forImports));
   }
 };
