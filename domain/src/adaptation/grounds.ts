@@ -72,7 +72,7 @@ export function statedGrounds({ supportNeeds, preferences, careerGoal, careerJob
     grounds.push({ reason: 'You said you like to listen.', adjustments: ['audioFirst'] });
   }
   if (careerGoal.trim() || careerJobId) {
-    grounds.push({ reason: 'You told us the work you are aiming for.', adjustments: ['workExamples'] });
+    grounds.push({ reason: 'You told us what you are aiming for.', adjustments: ['workExamples'] });
   }
   return grounds;
 }

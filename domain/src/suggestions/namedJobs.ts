@@ -19,6 +19,8 @@ const REFUSED =
   /\b(?:not|do ?nt|never|no|hate|except|(?:anything|everything) but|instead of|(?:rather|other) than)\b.*/;
 const LEFT_BEHIND =
   /\b(?:leave|leaving|quit|stop|(?:out|tired|sick|bored) of|from|ex|former)\b.*?(?=\b(?:to|into|and|for)\b|$)/g;
+const AWARD = /\b(?:gcse|[at][ -]level|functional skill|nvq|btec|diploma|certificate|level [1-8])s?\b/;
+const EXAM = /\b(?:exams?|re[ -]?(?:sit(?:s|ting)?|tak(?:es?|ing))|pass(?:ing)? (?:my )?(?:maths|english))\b/;
 const FRAMING = wordSet(
   'move moving switch change yet either whether possibly proper fully professional successful industry sector',
 );
@@ -32,8 +34,7 @@ export function isTitle(phrase: string, title: string): boolean {
   return typed === meant || (typed.length >= 8 && editCost(typed, meant, 1) <= 1);
 }
 
-export const namesQualification = (goal: string) =>
-  /\b(?:gcse|[at][ -]level|functional skill|nvq|btec|diploma|certificate|level [1-8])s?\b/.test(fold(goal));
+export const namesQualification = (goal: string) => [AWARD, EXAM].some((words) => words.test(fold(goal)));
 
 /** The parts of a career goal that say what is wanted, without what the learner does today or refuses. */
 function wishesIn(goal: string): string[][] {

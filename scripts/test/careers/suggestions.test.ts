@@ -4,7 +4,7 @@ import { careerMoves, whatYouBring } from '@stepwell/domain/suggestions/careerMo
 import { listJobs } from '@stepwell/domain/suggestions/jobList';
 import { inReadingOrder, jobsForYou, NO_FILTERS } from '@stepwell/domain/suggestions/jobsForYou';
 import { NO_LIKES, strongestInterests } from '@stepwell/domain/suggestions/likes';
-import { careerGoalReader, isTitle, isUndecided } from '@stepwell/domain/suggestions/namedJobs';
+import { careerGoalReader, isTitle, isUndecided, namesQualification } from '@stepwell/domain/suggestions/namedJobs';
 import { pastWorkOf, skillsToOffer, ticksToCarry } from '@stepwell/domain/suggestions/pastWork';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -175,5 +175,16 @@ describe('a career goal', () => {
 
   it.each(["I don't know yet", 'No idea', 'not really sure'])('"%s" is undecided', (goal) =>
     expect(isUndecided(goal)).toBe(true),
+  );
+
+  it.each([
+    ['get my GCSEs', true],
+    ['pass my maths resit', true],
+    ['Re-taking English', true],
+    ['I need to pass maths', true],
+    ['examiner', false],
+    ['passenger assistant', false],
+  ])('knows whether “%s” asks for a qualification', (goal, asks) =>
+    expect(namesQualification(goal)).toBe(asks),
   );
 });
