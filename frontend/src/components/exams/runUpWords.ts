@@ -1,6 +1,7 @@
 import type { LocalDate } from '@stepwell/domain/core/dates';
 import { countOf } from '@stepwell/domain/core/wording';
 import type { CourseOutline } from '@stepwell/domain/courses/outline';
+import { questionMarksOf } from '@stepwell/domain/exams/exam';
 import { leftOutOf } from '@stepwell/domain/exams/runUp';
 import type { DatedSession } from '@stepwell/domain/pathways/timetable';
 
@@ -22,8 +23,8 @@ export function describeLeftOut(
   const { labels = [], marks } = examDate ? leftOutOf(outline, timetable, examDate) : {};
   if (labels.length === 0) return '';
   const named = [...labels.slice(0, most), ...(labels.length > most ? [`${labels.length - most} more`] : [])];
-  const lead = marks
-    ? `The lessons worth most marks come first. These come after the exam, and carry about ${countOf(marks, 'mark')}:`
+  const lead = marks && outline.exam
+    ? `The lessons worth most marks come first. These come after the exam, and carry about ${marks} of ${questionMarksOf(outline.exam)} marks:`
     : 'These come after the exam:';
-  return `\n\n${[lead, ...named].join('\n• ')}`;
+  return [lead, ...named].join('\n• ');
 }

@@ -2,8 +2,14 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState } from 'react';
 import { ConfirmSheet } from './ConfirmSheet';
 
+interface LeaveGuardProps {
+  when: boolean;
+  message: string;
+  onLeave?: () => void;
+}
+
 /** Asks before a screen with unsaved changes closes. */
-export function LeaveGuard({ when, message }: { when: boolean; message: string }) {
+export function LeaveGuard({ when, message, onLeave }: LeaveGuardProps) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(when, ({ data }) => setLeaving(data.action));
@@ -15,7 +21,10 @@ export function LeaveGuard({ when, message }: { when: boolean; message: string }
       confirmLabel="Leave"
       cancelLabel="Stay here"
       danger
-      onConfirm={() => navigation.dispatch(leaving)}
+      onConfirm={() => {
+ onLeave?.();
+ navigation.dispatch(leaving);
+}}
       onClose={() => setLeaving(null)}
     />
   );

@@ -15,12 +15,13 @@ export function LateNotice({ livePathway }: { livePathway: LivePathway }) {
   const deadline = deadlineAtRisk(livePathway);
   if (!deadline) return null;
   const late = countOf(daysBetween(deadline, finishDate), 'day');
+  const leftOut = describeLeftOut(outline, timetable, pathway.examDate, SKILLS_NAMED);
   return (
     <Notice
       kind="warning"
       icon="calendar"
       title={`Your plan ends ${late} after ${pathway.assignment ? 'it is due' : 'your exam'}`}
-      message={`${pathway.title} finishes on ${dayInWords(finishDate, today)}.${describeLeftOut(outline, timetable, pathway.examDate, SKILLS_NAMED)}`}
+      message={`${pathway.title} finishes on ${dayInWords(finishDate, today)}.\n\n${leftOut}`.trim()}
       action={{ label: 'Change my plan', onPress: () => go.to('Plan', { pathwayId: pathway.id }) }}
     />
   );

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useToast } from '../../components/kit/Toast';
 import { useTeachingPlan } from '../adaptation/useTeachingPlan';
+import { useDraft } from '../app/useDraft';
 import { useSettings } from '../app/useSettings';
 import { useToday } from '../app/useToday';
 import { useStepTaughtBy } from '../routes/useMyRoute';
@@ -45,6 +46,9 @@ function previewOf({ pathway, outline, progress, concepts, today, sessionMinutes
 }
 export type PlanPreview = ReturnType<typeof previewOf>;
 
+/** The choices for a pathway that has not started, kept so that closing the app loses none. */
+export const useUnstartedPlan = (pathwayId: string) => useDraft(`plan-${pathwayId}`, planSchema);
+
 /** The plan as it is being edited. Saving starts a draft, and asks to show reminders. */
 export function usePlanForm(livePathway: LivePathway) {
   const { pathway, sessionMinutes } = livePathway;
@@ -58,13 +62,17 @@ export function usePlanForm(livePathway: LivePathway) {
   const isOnRoute = !!useStepTaughtBy(pathway);
   const isDraft = pathway.status === 'draft';
   const [opened] = useState(pathway);
+  const unstarted = useUnstartedPlan(pathway.id);
+  const [restored] = useState(isDraft && unstarted.draft);
+  const discard = () => void unstarted.save(null);
 
-  const { control, setValue, handleSubmit, formState } = useForm<Plan>({
+  const { control, setValue, getValues, handleSubmit, formState } = useForm<Plan>({
     resolver: zodResolver(planSchema),
     defaultValues: {
       ...planSchema.parse(pathway),
       sessionMinutes,
       ...(isDraft && bestTime && { timeSlots: [TIMES_OF_DAY[bestTime]] }),
+      ...restored,
     },
   });
   const plan = useWatch({ control, compute: (values: Plan) => values });
@@ -73,6 +81,8 @@ export function usePlanForm(livePathway: LivePathway) {
     for (const [field, value] of Object.entries(changes)) {
       setValue(field as keyof Plan, value, { shouldDirty: true, shouldValidate: true });
     }
+    const { data: valid } = planSchema.safeParse(getValues());
+    if (isDraft && valid) void unstarted.save(valid);
   }
 
   const submit = (onSaved: () => void) =>
@@ -86,6 +96,7 @@ export function usePlanForm(livePathway: LivePathway) {
             : changedFields<typeof edited>(opened, edited),
         );
         if (!saved) return;
+        discard();
         choosePathway(pathway.id, isDraft && isOnRoute ? 'route' : 'modules');
         onSaved();
         toast.show(SAVED[settings.reminders ? await reminders.ask() : 'unwanted']);
@@ -98,8 +109,9 @@ export function usePlanForm(livePathway: LivePathway) {
     preview: previewOf(livePathway, plan),
     change,
     save: (onSaved: () => void) => void submit(onSaved)(),
+    discard,
     errors: formState.errors,
-    changed: formState.isDirty,
+    changed: formState.isDirty || !!restored,
     saving: formState.isSubmitting,
   };
 }

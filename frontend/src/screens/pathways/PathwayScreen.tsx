@@ -83,7 +83,7 @@ export function PathwayScreen() {
                 ) : (
                   <>
                     <PathwayHeader livePathway={livePathway} />
-                    {livePathway.pathway.assignment && (
+                    {(livePathway.pathway.assignment || livePathway.progress.lessonsDone.length === 0) && (
                       <SkillsCheckOffer pathwayId={livePathway.pathway.id} />
                     )}
                     <WhatIsNewOffer livePathway={livePathway} />

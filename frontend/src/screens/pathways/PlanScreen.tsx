@@ -18,10 +18,11 @@ import { ModuleOrder } from '../../components/pathways/plan/ModuleOrder';
 import { PlanCalendar } from '../../components/pathways/plan/PlanCalendar';
 import { describePace } from '../../components/pathways/plan/planWords';
 import { TimePicker } from '../../components/pathways/plan/TimePicker';
+import { SkillsCheckOffer } from '../../components/teams/SkillsCheckOffer';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useToday } from '../../hooks/app/useToday';
 import { useLivePathway } from '../../hooks/pathways/usePathways';
-import { usePlanForm } from '../../hooks/pathways/usePlanForm';
+import { usePlanForm, useUnstartedPlan } from '../../hooks/pathways/usePlanForm';
 import { useStepTaughtBy } from '../../hooks/routes/useMyRoute';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
@@ -46,7 +47,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
   const { shortSessions, bestTime } = useTeachingPlan();
   const [dragging, setDragging] = useState(false);
   const [isNew] = useState(pathway.status === 'draft');
-  const { plan, preview, change, save, errors, changed, saving } = usePlanForm(livePathway);
+  const { plan, preview, change, save, discard, errors, changed, saving } = usePlanForm(livePathway);
   const isOnRoute = !!useStepTaughtBy(pathway);
 
   const lengths = offeredSessionLengths(shortSessions);
@@ -130,6 +131,7 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           {plan.examDate && (
             <Button kind="quiet" label="Remove the date" onPress={() => change({ examDate: null })} />
           )}
+          {plan.examDate && <SkillsCheckOffer pathwayId={pathway.id} />}
         </Section>
       )}
       {!selfStudy && preview.timetable.length > 0 && (
@@ -153,14 +155,15 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           onDragging={setDragging}
         />
       )}
-      <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." />
+      <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." onLeave={discard} />
     </Screen>
   );
 }
 
 export function PlanScreen({ route }: PropsOf<'Plan'>) {
   const livePathway = useLivePathway(route.params.pathwayId);
-  if (livePathway.data) return <PlanForm livePathway={livePathway.data} />;
+  const { draft } = useUnstartedPlan(route.params.pathwayId);
+  if (livePathway.data && draft !== undefined) return <PlanForm livePathway={livePathway.data} />;
   return (
     <Screen {...FRAME}>
       <Waiting source={livePathway} skeleton={[120, 72, 72, 120]} />

@@ -1,4 +1,4 @@
-import { daysBetween, type LocalDate } from '@stepwell/domain/core/dates';
+import { addDays, daysBetween, type LocalDate } from '@stepwell/domain/core/dates';
 import { dayInWords, WEEKDAY_NAMES } from '@stepwell/domain/core/dateWords';
 import { countOf, listOf } from '@stepwell/domain/core/wording';
 import { smallestChangeToFit } from '@stepwell/domain/pathways/fitDeadline';
@@ -40,31 +40,48 @@ export function DeadlineCheck({ deadline, rhythm, preview, lengths, onChange }: 
   if (deadline < today)
     return <Notice kind="warning" message="That date has passed. Your plan still works without it." />;
 
+  function changeToFinishBy(date: LocalDate, label: string) {
+    const fitting = smallestChangeToFit(rhythm, { ...workload, deadline: date }, lengths);
+    const change = fitting && describeChange(rhythm, fitting);
+    if (!fitting || !change) return null;
+    return {
+      message: `To finish on ${dayInWords(lastDay(fitting), today)}, ${change}.`,
+      action: { label, onPress: () => onChange(fitting) },
+    };
+  }
+
   const spare = daysBetween(lastDay(rhythm), deadline);
   if (spare >= 0) {
     const when = spare === 0 ? 'on the day' : `${countOf(spare, 'day')} before it`;
+    const runUp = describeRunUp(timetable);
+    const sooner =
+      workload.outline.exam &&
+      deadline === rhythm.examDate &&
+      !runUp &&
+      changeToFinishBy(addDays(deadline, -7), 'Leave a week to practise');
     return (
-      <Notice
-        kind="good"
-        title="Your plan fits"
-        message={`You would finish ${when}, assessments included.${describeRunUp(timetable)}`}
-      />
+      <>
+        <Notice
+          kind="good"
+          title="Your plan fits"
+          message={`You would finish ${when}, assessments included.${runUp}`}
+        />
+        {sooner && <Notice title="It leaves no time for a mock paper" {...sooner} />}
+      </>
     );
   }
 
-  const title = `This plan ends ${countOf(-spare, 'day')} too late`;
   const leftOut = describeLeftOut(workload.outline, timetable, rhythm.examDate, SKILLS_NAMED);
-  const fitting = smallestChangeToFit(rhythm, { ...workload, deadline }, lengths);
   // Where the exam's marks are known, the lessons are put in order already.
   const advice = leftOut && workload.outline.exam ? '' : ' Put the modules that you need most at the top.';
-  if (!fitting)
-    return <Notice kind="warning" title={title} message={`No plan finishes by then.${advice}${leftOut}`} />;
   return (
-    <Notice
-      kind="warning"
-      title={title}
-      message={`To finish on ${dayInWords(lastDay(fitting), today)}, ${describeChange(rhythm, fitting)}.${leftOut}`}
-      action={{ label: 'Make this change', onPress: () => onChange(fitting) }}
-    />
+    <>
+      <Notice
+        kind="warning"
+        title={`This plan ends ${countOf(-spare, 'day')} too late`}
+        {...(changeToFinishBy(deadline, 'Make this change') ?? { message: `No plan finishes by then.${advice}` })}
+      />
+      {leftOut && <Notice title="If you keep this plan" message={leftOut} />}
+    </>
   );
 }
