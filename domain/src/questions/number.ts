@@ -9,6 +9,8 @@ const AMOUNT = new RegExp(
   String.raw`^£? ?([-+]?) ?£? ?(?:(?:(\d+) )?(${DECIMAL}) ?/ ?(${DECIMAL})|(${DECIMAL})) ?([\p{L}%°][^\d]*[23]?)?$`,
   'u',
 );
+/** The keypad has no comma, so thousands may be set apart by spaces. "1 250/500" is still a mixed number. */
+const SPACED_THOUSANDS = /^[£\-+ ]*[1-9]\d{0,2}(?: \d{3})+(?![\d,]| ?\/)/;
 
 /** Where 0 is in the Arabic, Persian, Devanagari, Bengali, Gurmukhi, Gujarati and Tamil digits. */
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xa66, 0xae6, 0xbe6];
@@ -55,7 +57,7 @@ export interface Amount {
 
 /** Reads a number as people type it: 1,000 or .5 or 1 1/2 or ¾ or minus 3 or £4.50, with any unit after it. */
 export function readAmount(typed: string): Amount | null {
-  const text = withDigits(plainDigits(typed));
+  const text = withDigits(plainDigits(typed).replace(SPACED_THOUSANDS, (digits) => digits.replaceAll(' ', '')));
   const [found, sign, whole, top, bottom, plain, unit] = AMOUNT.exec(text) ?? [];
   if (!found) return null;
   const fraction = top ? { whole: valueOf(whole), top: valueOf(top), bottom: valueOf(bottom) } : undefined;

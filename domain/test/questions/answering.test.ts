@@ -32,6 +32,9 @@ const ALL = [ONE, SEVERAL, PRICE, ORDER, MATCH];
 describe('typed numbers', () => {
   it.each([
     ['1,000', 1000],
+    ['338 022', 338022],
+    ['−£1 250 000.5', -1250000.5],
+    ['1 250/500', 1.5],
     ['.5', 0.5],
     ['1/2', 0.5],
     ['£4.50', 4.5],
@@ -179,4 +182,15 @@ describe('a diagram in words', () => {
       'A cylinder, 20 cm across and 30 cm high.',
     );
   });
+});
+
+it('puts no second mark after a sentence in the answer to a match', () => {
+  const pairs = [
+    { left: 'Unplug the kettle.', right: 'Instruct' },
+    { left: 'Try our menu!', right: 'Persuade' },
+    { left: 'A timetable', right: 'Inform' },
+  ];
+  expect(feedbackFor(ask({ type: 'match', pairs }), []).answer).toBe(
+    '- Unplug the kettle. **Instruct**\n- Try our menu! **Persuade**\n- A timetable: **Inform**',
+  );
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
-import { bulleted, numbered } from '../../core/wording';
+import { bulleted, followedBy, numbered } from '../../core/wording';
 import { joinsPairs, listsInOrder } from '../../tutors/statedTexts';
 import { spokenChoices } from '../../voice/spokenAnswer';
 import { orOneLine, phrase, shownAs, written, type Response, type ShownBase } from '../fields';
@@ -66,7 +66,7 @@ export const match = questionKind(written('match', { pairs: pairsSchema }), show
   missing: (shown, response) =>
     pickedCount(shown, response) === shown.choices.length ? null : 'Choose a match for every item.',
   judge: ({ pairs }, response) => tallied(inPlace(sideOf(pairs, 'right'), response), 'pairs right'),
-  answer: ({ pairs }) => bulleted(pairs.map(({ left, right }) => `${left}: **${right}**`)),
+  answer: ({ pairs }) => bulleted(pairs.map(({ left, right }) => `${followedBy(left, ':')} **${right}**`)),
   spoken: ({ lefts }) => ['The items are:', ...lefts, 'The matches are:'],
   askAloud: ({ lefts }, soFar) => `Which letter goes with this?\n${lefts[soFar.length]}`,
   hear: hearInTurn,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hasRepeats } from '../../core/lists';
-import { bulleted } from '../../core/wording';
+import { bulleted, followedBy } from '../../core/wording';
 import { joinsPairs } from '../../tutors/statedTexts';
 import { spokenChoices } from '../../voice/spokenAnswer';
 import { shownAs, textOf, written, type Response } from '../fields';
@@ -46,7 +46,7 @@ export const sort = questionKind(schema, shownAs('sort', {}), {
   answer: ({ groups }) =>
     bulleted(
       Object.entries(groups)
-        .map(([name, items]) => `**${name}:** ${items.join('; ')}`)
+        .map(([name, items]) => `**${name}:** ${items.reduce((list, item) => `${followedBy(list, ';')} ${item}`)}`)
         .sort(),
     ),
   spoken: ({ lefts }) => ['The items are:', ...lefts, 'The groups are:'],

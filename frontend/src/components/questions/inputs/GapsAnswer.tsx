@@ -1,5 +1,5 @@
 import type { ShownOf } from '@stepwell/domain/questions/shown';
-import { sayable } from '@stepwell/domain/questions/types/bracketed';
+import { sayable, splitAtBrackets } from '@stepwell/domain/questions/types/bracketed';
 import { fits, LONGEST_GAP, withGapsNamed } from '@stepwell/domain/questions/types/gaps';
 import { Fragment, useState } from 'react';
 import { View } from 'react-native';
@@ -11,6 +11,12 @@ import { MathsText } from '../../markdown/MathsText';
 import type { AnswerProps } from '../answerProps';
 import { Tile } from '../Tile';
 import { verdictIf } from '../verdicts';
+
+/** The words, where `inside` has the place of each gap. What touches a gap, such as a full stop, stays on its line. */
+function wordsOf(pieces: readonly string[]) {
+  const text = pieces.map((piece, place) => (place > 0 ? `[${place - 1}]${piece}` : piece)).join('');
+  return (text.match(/\n|\S+/g) ?? []).map(splitAtBrackets);
+}
 
 /** One gap is open at a time, with its choices or its box under the text. */
 export function GapsAnswer({
@@ -43,6 +49,7 @@ export function GapsAnswer({
         locked={!!marking}
         onPress={() => setOpen(place)}
         style={{
+          flexShrink: 1,
           ...(!filling && { minWidth: 72, borderStyle: 'dashed' }),
           ...(!marking && !isOpen && { borderColor: colours.edge }),
         }}
@@ -61,16 +68,24 @@ export function GapsAnswer({
           style={{ position: 'absolute', inset: 0, pointerEvents: 'none' }}
         />
         <Row wrap style={{ columnGap: 5 * textScale, rowGap: 6 }}>
-          {pieces.map((piece, place) => (
-            <Fragment key={place}>
-              {piece.match(/\n|\S+/g)?.map((word, turn) => (
-                <View key={turn} aria-hidden style={word === '\n' ? { width: '100%' } : { maxWidth: '100%' }}>
-                  {word !== '\n' && <MathsText text={word} variant="lesson" />}
-                </View>
-              ))}
-              {place < gaps.length && gapAt(place)}
-            </Fragment>
-          ))}
+          {wordsOf(pieces).map(({ outside, inside }, turn) =>
+            outside[0] === '\n' ? (
+              <View key={turn} style={{ width: '100%' }} />
+            ) : (
+              <Row key={turn} style={{ gap: 2, maxWidth: '100%' }}>
+                {outside.map((letters, at) => (
+                  <Fragment key={at}>
+                    {!!letters && (
+                      <View aria-hidden style={{ maxWidth: '100%' }}>
+                        <MathsText text={letters} variant="lesson" />
+                      </View>
+                    )}
+                    {at < inside.length && gapAt(Number(inside[at]))}
+                  </Fragment>
+                ))}
+              </Row>
+            ),
+          )}
         </Row>
       </Card>
       {!marking && choices.length > 0 && (

@@ -11,6 +11,13 @@ import { VerdictIcon, verdictIf } from '../verdicts';
 
 const LONGEST = 60;
 
+/** The answer as it is printed, where that is easier to read: a fraction, a power, or a long number with its commas. */
+function printed(typed: string): string | null {
+  if (/[/^]\S/.test(typed)) return typed;
+  if (!/^[−-]?[1-9]\d{4,}(?:\.\d*)?$/.test(typed)) return null;
+  return typed.replace(/\d+/, (whole) => whole.replace(/\B(?=(?:\d{3})+$)/g, ','));
+}
+
 interface TypedAnswerProps extends AnswerProps<ShownBase> {
   signs: string[];
   /** Stands before the box. */
@@ -30,6 +37,7 @@ export function TypedAnswer({
   onFocus,
 }: TypedAnswerProps) {
   const typed = response[0] ?? '';
+  const echo = !marking && printed(typed);
   const change = (text: string) => onChange(text ? [text.slice(0, LONGEST)] : []);
   const [before, after] = unit === '£' ? [unit, ''] : [lead, unit];
   const beside = (text?: string) =>
@@ -77,12 +85,12 @@ export function TypedAnswer({
         />
       )}
       {/* Below the keypad, so that no key moves when it appears. */}
-      {!marking && /[/^]\S/.test(typed) && (
+      {!!echo && (
         <Row gap="sm" justify="center" wrap>
           <Text variant="small" tone="quiet">
             You wrote
           </Text>
-          <MathsText text={typed} variant="heading" />
+          <MathsText text={echo} variant="heading" />
         </Row>
       )}
     </Stack>
