@@ -68,6 +68,7 @@ test('modules move by keyboard or by dragging, and an exam date offers a plan th
 
   await press(page, 'Back');
   await press(page, 'Stay here');
+  await page.reload();
   await press(page, 'Start my pathway');
   await expect
     .poll(() => stored(pathway))

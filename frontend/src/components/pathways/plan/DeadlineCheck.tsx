@@ -53,18 +53,17 @@ export function DeadlineCheck({ deadline, rhythm, preview, lengths, onChange }: 
   const spare = daysBetween(lastDay(rhythm), deadline);
   if (spare >= 0) {
     const when = spare === 0 ? 'on the day' : `${countOf(spare, 'day')} before it`;
-    const runUp = describeRunUp(timetable);
     const sooner =
       workload.outline.exam &&
       deadline === rhythm.examDate &&
-      !runUp &&
+      timetable.every(({ kind }) => kind !== 'mock') &&
       changeToFinishBy(addDays(deadline, -7), 'Leave a week to practise');
     return (
       <>
         <Notice
           kind="good"
           title="Your plan fits"
-          message={`You would finish ${when}, assessments included.${runUp}`}
+          message={`You would finish ${when}, assessments included.${describeRunUp(timetable)}`}
         />
         {sooner && <Notice title="It leaves no time for a mock paper" {...sooner} />}
       </>
