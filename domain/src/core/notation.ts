@@ -81,3 +81,13 @@ export function withPowersSaid(text: string): string {
     )
     .replaceAll('^', ' to the power of ');
 }
+
+const SUM = /[^ \n]{1,40}(?: [+−×÷=] [^ \n]+)+|\(−?[\d.]+, −?[\d.]+\)/g;
+/** Fits on one line of a small phone. */
+const LONGEST_UNBROKEN = 16;
+
+/** A short sum or a pair of coordinates is hard to follow over two lines, so its spaces do not break. */
+export function withSumsUnbroken(text: string): string {
+  if (!/ [+−×÷=] |\d\)/.test(text)) return text;
+  return text.replace(SUM, (sum) => (sum.length > LONGEST_UNBROKEN ? sum : sum.replaceAll(' ', '\u00A0')));
+}

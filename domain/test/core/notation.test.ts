@@ -1,4 +1,4 @@
-import { aroundFractions, withPowersRaised } from '@stepwell/domain/core/notation';
+import { aroundFractions, withPowersRaised, withSumsUnbroken } from '@stepwell/domain/core/notation';
 import { speakable } from '@stepwell/domain/voice/speakable';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
@@ -56,10 +56,19 @@ it('raises powers, and leaves one that it cannot raise whole', () => {
 });
 
 it.each([
-  ['Use by 12/03', 'Use by 12/03.'],
-  ['Open 24/7', 'Open 24/7.'],
+  ['Use by 12/03', 'Use by 12 slash 03.'],
+  ['Open 24/7', 'Open 24 7.'],
   ['(x + 1)/2', 'open bracket x plus 1 close bracket over 2.'],
   ['10^-3 or 2⁵ or 2¹²', '10 to the power of minus 3 or 2 to the power of 5 or 2 to the power of 12.'],
 ])('says %s as it is shown', (written, spoken) => {
   expect(speakable(written)).toBe(spoken);
+});
+
+it.each([
+  'Mark (−3,~2).',
+  'Split 10 into 2~×~5.',
+  'So 83~−~47~=~36, and x~+~2~=~9.',
+  'A long one may wrap: 1,250 + 3,400 + 275 = 4,925.',
+])('keeps only a short sum on one line: %s', (text) => {
+  expect(withSumsUnbroken(text.replaceAll('~', ' '))).toBe(text.replaceAll('~', '\u00A0'));
 });

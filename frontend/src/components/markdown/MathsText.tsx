@@ -2,6 +2,7 @@ import {
   aroundFractions,
   withPowersRaised,
   withPowersSaid,
+  withSumsUnbroken,
   type Fraction,
 } from '@stepwell/domain/core/notation';
 import { speakable } from '@stepwell/domain/voice/speakable';
@@ -35,7 +36,7 @@ function piecesOf({ text, ...run }: Run): Piece[] {
   if (run.literal) return [{ ...run, content: text }];
   return aroundFractions(text).map((found) => ({
     ...run,
-    content: typeof found === 'string' ? withPowersRaised(found) : found,
+    content: typeof found === 'string' ? withSumsUnbroken(withPowersRaised(found)) : found,
   }));
 }
 
