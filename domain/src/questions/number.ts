@@ -57,7 +57,9 @@ export interface Amount {
 
 /** Reads a number as people type it: 1,000 or .5 or 1 1/2 or ¾ or minus 3 or £4.50, with any unit after it. */
 export function readAmount(typed: string): Amount | null {
-  const text = withDigits(plainDigits(typed).replace(SPACED_THOUSANDS, (digits) => digits.replaceAll(' ', '')));
+  const text = withDigits(
+    plainDigits(typed).replace(SPACED_THOUSANDS, (digits) => digits.replaceAll(' ', '')),
+  );
   const [found, sign, whole, top, bottom, plain, unit] = AMOUNT.exec(text) ?? [];
   if (!found) return null;
   const fraction = top ? { whole: valueOf(whole), top: valueOf(top), bottom: valueOf(bottom) } : undefined;

@@ -4,7 +4,12 @@ import { careerMoves, whatYouBring } from '@stepwell/domain/suggestions/careerMo
 import { listJobs } from '@stepwell/domain/suggestions/jobList';
 import { inReadingOrder, jobsForYou, NO_FILTERS } from '@stepwell/domain/suggestions/jobsForYou';
 import { NO_LIKES, strongestInterests } from '@stepwell/domain/suggestions/likes';
-import { careerGoalReader, isTitle, isUndecided, namesQualification } from '@stepwell/domain/suggestions/namedJobs';
+import {
+  careerGoalReader,
+  isTitle,
+  isUndecided,
+  namesQualification,
+} from '@stepwell/domain/suggestions/namedJobs';
 import { pastWorkOf, skillsToOffer, ticksToCarry } from '@stepwell/domain/suggestions/pastWork';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';

@@ -46,7 +46,10 @@ export const sort = questionKind(schema, shownAs('sort', {}), {
   answer: ({ groups }) =>
     bulleted(
       Object.entries(groups)
-        .map(([name, items]) => `**${name}:** ${items.reduce((list, item) => `${followedBy(list, ';')} ${item}`)}`)
+        .map(
+          ([name, items]) =>
+            `**${name}:** ${items.reduce((list, item) => `${followedBy(list, ';')} ${item}`)}`,
+        )
         .sort(),
     ),
   spoken: ({ lefts }) => ['The items are:', ...lefts, 'The groups are:'],

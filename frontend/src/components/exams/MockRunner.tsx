@@ -14,6 +14,7 @@ import { ErrorNotice } from '../kit/Notice';
 import { AnswerForm } from '../questions/AnswerForm';
 import { Screen } from '../shell/Screen';
 import { MockPause } from './MockPause';
+import { MockTexts } from './MockTexts';
 import { MockTools } from './MockTools';
 import type { MockContext } from './WithExam';
 
@@ -86,6 +87,7 @@ export function MockRunner({ livePathway, part, opened }: MockContext & { opened
       </QuizBar>
       {current ? (
         <>
+          <MockTexts sections={sections} />
           <AnswerForm
             question={current.shown}
             response={current.response}

@@ -40,7 +40,7 @@ export function describeReadiness(exam: Exam, readiness: ExamReadiness): { title
     const more = countOf(readiness.answersNeeded, 'more new question');
     return {
       title: LEVELS.unknown,
-      detail: `Answer ${more} on different skills, and you will see your likely marks here.`,
+      detail: `Answer ${more} on different skills, in lessons, practice or a mock. Then you will see your likely marks here.`,
     };
   }
   const leftOut = exam.parts.filter((part) => !asksQuestions(part)).map(({ title }) => title);

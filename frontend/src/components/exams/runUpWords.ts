@@ -23,8 +23,9 @@ export function describeLeftOut(
   const { labels = [], marks } = examDate ? leftOutOf(outline, timetable, examDate) : {};
   if (labels.length === 0) return '';
   const named = [...labels.slice(0, most), ...(labels.length > most ? [`${labels.length - most} more`] : [])];
-  const lead = marks && outline.exam
-    ? `The lessons worth most marks come first. These come after the exam, and carry about ${marks} of ${questionMarksOf(outline.exam)} marks:`
-    : 'These come after the exam:';
+  const lead =
+    marks && outline.exam
+      ? `The lessons worth most marks come first. These come after the exam, and carry about ${marks} of ${questionMarksOf(outline.exam)} marks:`
+      : 'These come after the exam:';
   return [lead, ...named].join('\n• ');
 }

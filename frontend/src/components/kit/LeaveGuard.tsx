@@ -22,9 +22,9 @@ export function LeaveGuard({ when, message, onLeave }: LeaveGuardProps) {
       cancelLabel="Stay here"
       danger
       onConfirm={() => {
- onLeave?.();
- navigation.dispatch(leaving);
-}}
+        onLeave?.();
+        navigation.dispatch(leaving);
+      }}
       onClose={() => setLeaving(null)}
     />
   );

@@ -155,7 +155,11 @@ function PlanForm({ livePathway }: { livePathway: LivePathway }) {
           onDragging={setDragging}
         />
       )}
-      <LeaveGuard when={changed && !saving} message="Your changes to this plan are not saved." onLeave={discard} />
+      <LeaveGuard
+        when={changed && !saving}
+        message="Your changes to this plan are not saved."
+        onLeave={discard}
+      />
     </Screen>
   );
 }

@@ -78,7 +78,9 @@ export function DeadlineCheck({ deadline, rhythm, preview, lengths, onChange }: 
       <Notice
         kind="warning"
         title={`This plan ends ${countOf(-spare, 'day')} too late`}
-        {...(changeToFinishBy(deadline, 'Make this change') ?? { message: `No plan finishes by then.${advice}` })}
+        {...(changeToFinishBy(deadline, 'Make this change') ?? {
+          message: `No plan finishes by then.${advice}`,
+        })}
       />
       {leftOut && <Notice title="If you keep this plan" message={leftOut} />}
     </>

@@ -31,6 +31,8 @@ function entriesOf({ timetable, deadline }: PlanCalendarProps): Entry[] {
     date: session.date,
     ...SESSION_LOOKS[session.kind],
     ...describeSession(session),
+    // A day can have several rounds, and only their skills tell them apart.
+    ...(session.kind === 'practice' && { detail: factLine(...session.concepts.map(({ label }) => label)) }),
   }));
   if (deadline) entries.push({ ...deadline, title: deadline.label, icon: 'flag', hue: 'amber' });
   return entries.sort((a, b) => a.date.localeCompare(b.date));
