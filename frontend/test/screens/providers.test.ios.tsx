@@ -44,22 +44,25 @@ async function start(provider?: string) {
 }
 
 test('our sheet is out of the way of Google’s page, comes back if that is closed, and then deletes', async () => {
-  const sheetsInFront = [];
-  const replies = [{ type: 'cancel' }, { type: 'success', params: { code: 'code' } }];
-  jest.spyOn(AuthRequest.prototype, 'promptAsync').mockImplementation(async () => {
+  const pages = [];
+  jest
+    .spyOn(AuthRequest.prototype, 'promptAsync')
+    .mockImplementation(() => new Promise((close) => pages.push(close)));
+  async function confirmAtGoogle(reply) {
+    await press(CONFIRM);
+    const close = await until('Google’s page', () => pages.pop());
     await until('the sheet to go', () => labelled(CONFIRM).length === 0);
-    sheetsInFront.push(screen.UNSAFE_queryAllByProps({ accessibilityContainerViewIsModal: true }).length);
-    return replies.shift();
-  });
+    expect(screen.UNSAFE_queryAllByProps({ accessibilityContainerViewIsModal: true })).toHaveLength(0);
+    close(reply);
+  }
   const { auth, account } = await start('Google');
   await press('Delete my account');
-  await press(CONFIRM);
+  await confirmAtGoogle({ type: 'cancel' });
   await see(/^Google did not confirm/);
   expect(await account()).not.toBeNull();
 
-  await press(CONFIRM);
+  await confirmAtGoogle({ type: 'success', params: { code: 'code' } });
   await see('Your account is deleted.');
-  expect(sheetsInFront).toEqual([0, 0]);
   expect(auth.confirmIdentity).toHaveBeenCalledWith({ provider: 'Google', idToken: 'from-google' });
   expect(await account()).toBeNull();
 });
