@@ -5,6 +5,7 @@ import { Failure } from '@stepwell/domain/core/failure';
 import { endpoint } from '../core/endpoint';
 import type { CoursePorts } from '../courses/author';
 import { requestParts } from '../courses/requestParts';
+import { requestSealedBanks } from '../courses/sealedBanks';
 import { fingerprint } from '../core/fingerprint';
 import { readAttemptContext } from './attempts';
 import { bankKeys, issueBank, questionsToIssue } from './quizBanks';
@@ -16,11 +17,12 @@ export const makeGetQuiz = (ports: CoursePorts) =>
     const { pathway, outline, assessment } = context;
     if (assessment.type !== 'quiz') throw new Failure('invalid', 'That assessment is not a quiz.');
     const sealed = pathway.assignment !== null;
-    const keys = bankKeys(assessment, sealed);
-    const { parts, writing } = await requestParts(ports, uid, { courseId: outline.id, keys, ahead });
+    const { parts, writing } = sealed
+      ? await requestSealedBanks(ports, uid, { outline, conceptIds: assessment.conceptIds, ahead })
+      : await requestParts(ports, uid, { courseId: outline.id, keys: bankKeys(assessment, false), ahead });
     if (writing) return { writing };
     const all = questionsToIssue(
-      parts.filter((part) => part !== null),
+      parts.flatMap((part) => part ?? []),
       pathway,
     );
     const questions = all.filter(({ type }) => types?.includes(type) ?? true);

@@ -26,10 +26,14 @@ function bankSlots({ id, lessons }: ConceptOutline): QuestionSlot[] {
 }
 
 /** Enough for its module's quiz to change from one paper to the next. */
-function sealedSlots({ id }: ConceptOutline, { modules }: CourseOutline): QuestionSlot[] {
-  const peers =
-    modules.find(({ concepts }) => concepts.some((concept) => concept.id === id))?.concepts.length ?? 1;
-  const sets = Math.ceil(sealedNeededOnEach(peers) / EACH_DIFFICULTY.length);
+export function fewestSealed({ modules }: CourseOutline, conceptId: string): number {
+  const module = modules.find(({ concepts }) => concepts.some(({ id }) => id === conceptId));
+  return sealedNeededOnEach(module?.concepts.length ?? 1);
+}
+
+/** With some to spare, so that any set which `isEnough` holds the fewest. */
+function sealedSlots({ id }: ConceptOutline, outline: CourseOutline): QuestionSlot[] {
+  const sets = Math.ceil(fewestSealed(outline, id) / LEAST_SHARE_FILLED / EACH_DIFFICULTY.length);
   return slotsFor(id, setsOfEachDifficulty(sets));
 }
 
