@@ -134,3 +134,10 @@ it('exports both the pass and its renewal in the pass’s last 30 days', async (
     ...{ Team: 'Harbour Kitchen', 'As of': '2028-01-01' },
   });
 });
+
+it('shows a reviewer that work is from someone who has taken a colleague’s name', async () => {
+  const { ann, workWaiting, rename, queue } = await staffedTeam(backend);
+  await workWaiting();
+  await rename(ann, 'Bo Brown');
+  expect(await queue()).toMatchObject([{ name: 'Bo Brown', renamed: { first: 'Ann Ashby' } }]);
+});

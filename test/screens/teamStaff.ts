@@ -59,6 +59,10 @@ export const teamStaffTour: Tour = async ({ page, learner, capture }) => {
   await page
     .getByRole('textbox', { name: 'What you saw' })
     .fill('Read the menu aloud, and waited for each answer.');
+  await capture('observation-draft');
+  page.once('dialog', (dialog) => dialog.accept());
+  await page.reload();
+  await expect(page.getByRole('textbox', { name: 'What you saw' })).toHaveValue(/^Read the menu/);
   await page.getByRole('radio', { name: /^Sign it off/ }).click();
   await page.context().setOffline(true);
   await press(page, 'Sign and save');

@@ -1,8 +1,9 @@
 import type { GoalKey } from '@stepwell/domain/catalogue/goal';
-import type { LocalDate } from '@stepwell/domain/core/dates';
+import { daysBetween, type LocalDate } from '@stepwell/domain/core/dates';
 import { Failure } from '@stepwell/domain/core/failure';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { assessmentsOf } from '@stepwell/domain/courses/outline';
+import { soonestFinishes } from '@stepwell/domain/teams/assignedPathway';
 import {
   assignmentSchema,
   dueDateFrom,
@@ -82,6 +83,7 @@ async function assignCourses(
         ...edits,
         teamName: team.name,
         courseId: outline.id,
+        leastDays: course.leastDays,
         delivered: false,
       };
       if (after.dueDate !== existing?.dueDate || retake) checkDueDate(ports, after.dueDate);
@@ -101,7 +103,9 @@ async function courseOf(ports: CoursePorts, teamId: string, { assignmentId: id, 
   const { goal, outline } = stored
     ? { goal: stored, outline: await readOutline(ports.db, await latestCourseId(ports, stored)) }
     : await ensureCourse(ports, { goalType, goalRef });
-  return { id, goalType, goalRef, title: goal.title, outline };
+  const today = ukDateOf(ports.now());
+  const leastDays = daysBetween(today, soonestFinishes(outline, today).forEveryone);
+  return { id, goalType, goalRef, title: goal.title, leastDays, outline };
 }
 
 function together(some: Terms['memberIds'], others: Terms['memberIds']): Terms['memberIds'] {

@@ -7,6 +7,7 @@ import { assign, assignTogether, finishDelivery, moveDueDate, withdraw } from '.
 import { carryOver } from './carryOver';
 import { closeTeam, createTeam, eraseTeam, renameTeam, replaceCode } from './lifecycle';
 import { letBackIn, removeMember } from './members';
+import { startOwnRenewals } from './memberViews';
 import { refreshName } from './names';
 import { observe, strikeOut } from './observations';
 import { decide } from './reviews';
@@ -15,6 +16,7 @@ import { waitingWorkEndedBy } from './waitingWork';
 
 export function makeChangeTeam(ports: CoursePorts) {
   return endpoint(changeTeam, async ({ uid }, change) => {
+    if (change.action === 'startMyRenewals') return { renewed: await startOwnRenewals(ports, uid) };
     const waitingWork = await waitingWorkEndedBy(ports.db, uid, change);
     if (waitingWork > 0) return { waitingWork };
     await apply(ports, uid, change);
@@ -22,7 +24,7 @@ export function makeChangeTeam(ports: CoursePorts) {
   });
 }
 
-async function apply(ports: CoursePorts, uid: string, change: TeamChange): Promise<void> {
+async function apply(ports: CoursePorts, uid: string, change: Exclude<TeamChange, { action: 'startMyRenewals' }>): Promise<void> {
   const { db } = ports;
   switch (change.action) {
     case 'create':

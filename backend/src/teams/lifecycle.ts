@@ -78,13 +78,15 @@ export async function renameTeam(ports: CorePorts, uid: string, { teamId, name }
 export async function closeTeam(ports: CorePorts, teamId: string): Promise<void> {
   const { db, now } = ports;
   const ref = teamRefs(db, teamId).team;
-  await db.runTransaction(async (transaction) => {
+  const assessorIds = await db.runTransaction(async (transaction) => {
     const team = parsed(teamSchema, await transaction.get(ref));
-    if (!team?.joinCode) return;
+    if (!team?.joinCode) return [];
     await changeOpenAssignments(db, transaction, teamId, { withdrawnOn: ukDateOf(now()) });
     transaction.delete(codeRef(db, team.joinCode));
     transaction.update(ref, { joinCode: null, assessorIds: [], closedOn: ukDateOf(now()) });
+    return team.assessorIds;
   });
+  for (const uid of assessorIds) await reviewRole(db, uid);
   await deliverAll(ports, teamId);
 }
 

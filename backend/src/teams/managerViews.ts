@@ -2,14 +2,13 @@ import type { InputOf } from '@stepwell/domain/core/callable';
 import { ukDateOf } from '@stepwell/domain/core/ukTime';
 import { completionsCsv, standingsCsv } from '@stepwell/domain/teams/csv';
 import type { Person } from '@stepwell/domain/teams/person';
-import { managersOf, roleIn } from '@stepwell/domain/teams/roles';
+import { managersOf, roleIn, staffOf } from '@stepwell/domain/teams/roles';
 import { standingRow } from '@stepwell/domain/teams/rows';
 import { completionSchema, standingSchema } from '@stepwell/domain/teams/standing';
 import { hardestConcepts, totalsOf } from '@stepwell/domain/teams/tally';
 import { memberSchema, type Team } from '@stepwell/domain/teams/team';
 import {
   EXPORT_ROWS,
-  MAX_REVIEW_COUNT,
   type dashboardView,
   type exportView,
   type membersView,
@@ -28,11 +27,12 @@ import { startDueRenewals } from './renewals';
 import { renewedPasses } from './renewedPasses';
 import { assignmentRefs, assignmentsOf, foundAssignment, teamRefs } from './store';
 import { countMembers, readTally } from './tallies';
+import { countReviews } from './waitingWork';
 
 export async function withCounts(db: Firestore, team: Team, uid: string) {
   const [memberCount, reviews] = await Promise.all([
     countMembers(db, team.id),
-    teamRefs(db, team.id).reviews.limit(MAX_REVIEW_COUNT).count().get(),
+    countReviews(db, team.id, uid),
   ]);
   const role = roleIn(team, uid) ?? 'assessor';
   const joinCode = role === 'manager' ? team.joinCode : null;
@@ -42,7 +42,8 @@ export async function withCounts(db: Firestore, team: Team, uid: string) {
     joinCode,
     memberCount,
     managerCount: managersOf(team).length,
-    reviewCount: reviews.data().count,
+    reviewCount: reviews.others,
+    needsSigner: reviews.own > 0 && staffOf(team).length === 1,
   };
 }
 

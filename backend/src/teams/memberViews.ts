@@ -33,6 +33,19 @@ export async function readMyTeams({ db }: CorePorts, uid: string) {
   };
 }
 
+async function renewIn(ports: CoursePorts, teamId: string, uid: string): Promise<boolean> {
+  const work = await workOf(ports.db, teamId, uid);
+  const due = work.filter(({ standing }) => standing && isDueToRenew(standing, ukDateOf(ports.now())));
+  for (const { assignment } of due) await renew(ports, assignment, [uid]);
+  return due.length > 0;
+}
+
+/** Starts one person's renewals that have fallen due, and says whether there were any. */
+export async function startOwnRenewals(ports: CoursePorts, uid: string): Promise<boolean> {
+  const teams = await joinedTeams(ports.db, uid);
+  return (await Promise.all(teams.map(({ team }) => renewIn(ports, team.id, uid)))).includes(true);
+}
+
 export async function readMembership(ports: CoursePorts, uid: string, teamId: string) {
   const { db, now } = ports;
   const [team, stored] = await Promise.all([
@@ -43,9 +56,7 @@ export async function readMembership(ports: CoursePorts, uid: string, teamId: st
   if (!team || team.closedOn || !member) throw new Failure('forbidden', 'You are not in this team.');
 
   const today = ukDateOf(now());
-  for (const { assignment, standing } of await workOf(db, teamId, uid)) {
-    if (standing && isDueToRenew(standing, today)) await renew(ports, assignment, [uid]);
-  }
+  await renewIn(ports, teamId, uid);
   const [about, work, records, staff] = await Promise.all([
     asMember(db, team, member),
     workOf(db, teamId, uid),

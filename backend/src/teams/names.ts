@@ -15,7 +15,7 @@ async function accountsOf(db: Firestore, uids: string[]) {
 }
 
 /** The names that these accounts have now. One that is being deleted has none. */
-export async function namesOf(db: Firestore, uids: string[]): Promise<Map<string, string>> {
+async function namesOf(db: Firestore, uids: string[]): Promise<Map<string, string>> {
   return new Map(
     Object.entries(await accountsOf(db, uids)).map(([uid, { displayName }]) => [uid, displayName]),
   );

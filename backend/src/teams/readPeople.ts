@@ -83,10 +83,11 @@ export async function readPeople(
     },
   );
 
-  const newcomers = people.filter(
-    ({ standing, shelved, member }) => !standing && !shelved && isFor(assignment, member),
+  const onNewTerms = people.filter(
+    ({ standing, shelved, member }) =>
+      (standing ?? shelved?.standing)?.renewMonths !== assignment.renewMonths && isFor(assignment, member),
   );
-  const passes = await passesIn(db, teamId, ...newcomers.map(({ uid }) => uid));
+  const passes = await passesIn(db, teamId, ...onNewTerms.map(({ uid }) => uid));
   return readFor(
     transaction,
     people,

@@ -1,15 +1,15 @@
 import type { InputOf } from '@stepwell/domain/core/callable';
 import { Failure } from '@stepwell/domain/core/failure';
 import type { Change } from '@stepwell/domain/teams/changes';
-import { reviewSchema, type Review, type Team } from '@stepwell/domain/teams/team';
+import { memberSchema, reviewSchema, type Review, type Team } from '@stepwell/domain/teams/team';
 import type { QueuedWork, queueView } from '@stepwell/domain/teams/views';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { AssessmentPorts } from '../assessments/ports';
 import { decideAttempt, readEvidenceForReview, readWorkForReview } from '../assessments/review';
-import { parsed } from '../core/documents';
+import { parsed, readAll } from '../core/documents';
 import type { CorePorts } from '../core/endpoint';
 import { inStaffTransaction } from './access';
-import { nameOf, namesOf } from './names';
+import { withCurrentNames } from './names';
 import { readPage } from './paging';
 import { noteSigner } from './signers';
 import { teamRefs } from './store';
@@ -21,24 +21,28 @@ function inQueue(snapshot: DocumentSnapshot): Review {
   return review;
 }
 
-function queued(readerId: string, review: Review, name = ''): QueuedWork {
-  return { ...review, name, own: review.uid === readerId };
+/** Any change of name is shown, so that nobody's work is signed off as a colleague's. */
+async function namerOf(ports: CorePorts, team: Team, reviews: Review[], readerId: string) {
+  const { members } = teamRefs(ports.db, team.id);
+  const refs = [...new Set(reviews.map(({ uid }) => uid))].map((uid) => members.doc(uid));
+  const stored = (await readAll(ports.db, refs)).flatMap((member) => parsed(memberSchema, member) ?? []);
+  const people = await withCurrentNames(ports, stored);
+  return (review: Review): QueuedWork => {
+    const { name = '', renamed } = people.find(({ uid }) => uid === review.uid) ?? {};
+    return { ...review, name, ...(renamed && { renamed }), own: review.uid === readerId };
+  };
 }
 
 /** Longest wait first. */
 export async function readQueue(
-  { db }: CorePorts,
+  ports: CorePorts,
   team: Team,
   { after }: InputOf<typeof queueView>,
   readerId: string,
 ) {
-  const { reviews } = teamRefs(db, team.id);
+  const { reviews } = teamRefs(ports.db, team.id);
   const { rows, next } = await readPage(reviewSchema, reviews, { order: ['submittedAt'], after });
-  const names = await namesOf(
-    db,
-    rows.map(({ uid }) => uid),
-  );
-  return { rows: rows.map((review) => queued(readerId, review, names.get(review.uid))), next };
+  return { rows: rows.map(await namerOf(ports, team, rows, readerId)), next };
 }
 
 export async function readWork(
@@ -49,8 +53,8 @@ export async function readWork(
 ) {
   const review = inQueue(await teamRefs(ports.db, team.id).reviews.doc(reviewId).get());
   const { uid, attemptId } = review;
-  const [name, work] = await Promise.all([nameOf(ports.db, uid), readWorkForReview(ports, uid, attemptId)]);
-  return { queued: queued(readerId, review, name), work };
+  const [named, work] = await Promise.all([namerOf(ports, team, [review], readerId), readWorkForReview(ports, uid, attemptId)]);
+  return { queued: named(review), work };
 }
 
 export async function readEvidence(

@@ -18,9 +18,11 @@ import { teamRefs } from './store';
 const manages = (uid: string) =>
   Filter.or(Filter.where('managerId', '==', uid), Filter.where('otherManagerIds', 'array-contains', uid));
 
+const assesses = (uid: string) => Filter.where('assessorIds', 'array-contains', uid);
+
 /** The teams in which someone is a manager or an assessor. */
 export const staffedBy = (db: Firestore, uid: string) =>
-  db.collection('teams').where(Filter.or(manages(uid), Filter.where('assessorIds', 'array-contains', uid)));
+  db.collection('teams').where(Filter.or(manages(uid), assesses(uid)));
 
 export function setRole({ db }: CorePorts, uid: string, { teamId, memberId, role }: Change<'setRole'>) {
   return changeRoles(db, uid, teamId, [[memberId, role]]);
@@ -55,9 +57,10 @@ async function changeRoles(db: Firestore, callerId: string, teamId: string, chan
       throw new Failure('limit', `A team can have ${MAX_STAFF} managers and assessors. Remove one first.`);
     }
     transaction.set(ref, { ...team, ...staff });
-    for (const [uid, role] of changes) if (role === 'manager') transaction.update(userRef(db, uid), { role });
+    for (const [uid, role] of changes)
+      if (role) transaction.update(userRef(db, uid), role === 'manager' ? { role } : { assesses: true });
   });
-  for (const [uid, role] of changes) if (role !== 'manager') await reviewRole(db, uid);
+  for (const [uid] of changes) await reviewRole(db, uid);
 }
 
 async function checkCanServe(db: Firestore, transaction: Transaction, team: Team, uid: string) {
@@ -76,13 +79,15 @@ async function checkCanServe(db: Firestore, transaction: Transaction, team: Team
   }
 }
 
-/** Someone who manages no team is a learner again. */
+/** Takes from an account any role that it no longer has in a team. */
 export function reviewRole(db: Firestore, uid: string): Promise<void> {
   return db.runTransaction(async (transaction) => {
     // Gaining a team writes the account, so holding the account is enough to keep this answer true.
     const account = await transaction.get(userRef(db, uid));
-    if (account.get('role') !== 'manager') return;
-    const { empty } = await db.collection('teams').where(manages(uid)).limit(1).get();
-    if (empty) transaction.update(account.ref, { role: 'learner' });
+    const inNoTeam = async (has: Filter) => (await db.collection('teams').where(has).limit(1).get()).empty;
+    if (account.get('role') === 'manager' && (await inNoTeam(manages(uid))))
+      transaction.update(account.ref, { role: 'learner' });
+    if (account.get('assesses') && (await inNoTeam(assesses(uid))))
+      transaction.update(account.ref, { assesses: false });
   });
 }

@@ -20,6 +20,8 @@ export const accountSchema = z.object({
   email: z.string(),
   displayName: z.string(),
   role: z.enum(['learner', 'manager']),
+  /** They are an assessor in a team. It only tells Home to list their teams, and opens nothing. */
+  assesses: z.boolean().optional(),
   createdAt: instantSchema,
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -66,8 +66,11 @@ export function holdOn(sights: readonly Sights[], practice: Practice, now: numbe
 export function afterGiving(sights: readonly Sights[], paper: readonly Question[], now: number): Sights[] {
   return sights.map((topic) => {
     const own = paper.filter(({ conceptId }) => conceptId === topic.conceptId);
+    const isFreshStart = topic.givenAt.every((at) => at <= now - RECENT_MS);
     return {
       ...topic,
+      // Misses from an earlier job, or from last year's round, do not lengthen today's waits.
+      ...(isFreshStart && CLEAR),
       givenAt: [...topic.givenAt, now].slice(-KEPT.papers),
       asked: [...topic.asked, ...own.map(({ id }) => hashText(id))].slice(-KEPT.questions),
     };

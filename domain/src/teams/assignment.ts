@@ -47,6 +47,8 @@ export const assignmentSchema = termsSchema.extend({
   withdrawnOn: localDateSchema.nullable(),
   /** The last time that a manager asked everyone to take it again. No pass from before then counts. */
   retake: z.object({ id: idSchema, on: localDateSchema }).optional(),
+  /** How long the course takes at best in short sessions. Nobody who is given it later has less. */
+  leastDays: z.number().int().optional(),
   /** False from the moment that it changes until the change has reached every member. */
   delivered: z.boolean(),
   /** The `NAME_KEYS` of its standings. */

@@ -66,6 +66,7 @@ const changeSchema = z.discriminatedUnion('action', [
   change('observe', { memberId: idSchema, observationId: idSchema, sighting: sightingSchema.strict() }),
   change('strikeOut', { memberId: idSchema, observationId: idSchema }),
   z.strictObject({ action: z.literal('refreshMyName') }),
+  z.strictObject({ action: z.literal('startMyRenewals') }),
 ]);
 export type TeamChange = z.output<typeof changeSchema>;
 export type AskedChange = z.input<typeof changeSchema>;
@@ -78,6 +79,8 @@ export const changeTeam = defineCallable({
   output: z.object({
     /** Set if nothing was changed, because so many pieces of work are waiting. */
     waitingWork: z.number().int().optional(),
+    /** Whether `startMyRenewals` found any. */
+    renewed: z.boolean().optional(),
   }),
   timeoutSeconds: 120,
 });

@@ -22,3 +22,13 @@ export function undecidedWorkOf({ pathway, outline, progress }: LivePathway) {
     ({ id, type }) => type !== 'quiz' && progress.assessments[id]?.passedOn === null,
   );
 }
+
+/** All that is left is written work that has been handed in. */
+export function hasHandedInAll(livePathway: LivePathway): boolean {
+  const { pathway, progress, courseMap } = livePathway;
+  const handedIn = undecidedWorkOf(livePathway).map(({ id }) => id);
+  return (
+    courseMap.lessonsLeft === 0 &&
+    pathway.requiredAssessmentIds.every((id) => progress.assessments[id]?.passedOn || handedIn.includes(id))
+  );
+}

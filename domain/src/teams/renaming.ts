@@ -22,7 +22,7 @@ export function recordRenamed(record: Person, renamed: Renamed): Pick<ListedPers
 }
 
 /** The other names that go with the one shown. Empty if there are none. */
-export function nameChangeOf({ name, renamed }: Person): string {
+export function nameChangeOf({ name, renamed }: Pick<Person, 'name' | 'renamed'>): string {
   if (!renamed) return '';
   const { first, now, on } = renamed;
   return factLine(

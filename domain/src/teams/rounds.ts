@@ -1,5 +1,6 @@
 import { addDays, type LocalDate } from '../core/dates';
 import { ukDateOf } from '../core/ukTime';
+import { isSameCourse } from '../courses/identity';
 import type { Assignment } from './assignment';
 import { onRenewalPeriod, passThatCounts, withPass } from './passes';
 import { listed } from './person';
@@ -26,7 +27,7 @@ interface Facts {
   standing: Standing | null;
   /** Where they stood when they left the team, or were taken off the assignment. */
   shelved?: Standing;
-  /** Their completions in this team, newest first. They matter only to someone who has no standing. */
+  /** Their completions in this team, newest first. They matter only to a newcomer, or on a new renewal period. */
   passes?: Completion[];
   today: LocalDate;
   /** Used if a round starts. */
@@ -54,7 +55,7 @@ export function rightfulStanding(facts: Facts): Standing | null {
     const { earliestDue = earliestDueFrom(member.joinedOn, assignment) } = current;
     return { ...current, renewMonths, dueOn: dueDate > earliestDue ? dueDate : earliestDue };
   }
-  if (isUnfinished(current)) return { ...current, renewMonths };
+  if (isUnfinished(current)) return current.renewMonths === renewMonths ? current : renewingOnNewPeriod(current, facts);
   const passed = current.renewMonths === renewMonths ? current : onRenewalPeriod(current, renewMonths, today);
   return isDueToRenew(passed, today) ? nextRound(passed, facts) : passed;
 }
@@ -66,8 +67,9 @@ export function isDueToRenew({ renewOn }: Standing, today: LocalDate): boolean {
   return renewOn !== null && renewOn <= today;
 }
 
-function earliestDueFrom(start: LocalDate, { retake, createdAt }: Assignment): LocalDate {
-  return start > (retake?.on ?? ukDateOf(createdAt)) ? addDays(start, LATE_JOINER_DAYS) : start;
+function earliestDueFrom(start: LocalDate, { retake, createdAt, leastDays = 0 }: Assignment): LocalDate {
+  const isLater = start > (retake?.on ?? ukDateOf(createdAt));
+  return isLater ? addDays(start, Math.max(LATE_JOINER_DAYS, leastDays)) : start;
 }
 
 function firstStanding(member: Member, { assignment, passes = [], today, newPathwayId }: Facts): Standing {
@@ -90,6 +92,18 @@ function firstStanding(member: Member, { assignment, passes = [], today, newPath
   };
   const pass = passThatCounts(passes, assignment, today);
   return pass ? onRenewalPeriod(withPass({ ...first, pathwayId: null }, pass), renewMonths, today) : first;
+}
+
+/** A renewal that is no longer due is called off, unless that would waste work which can still count. */
+function renewingOnNewPeriod(standing: Standing, { assignment, passes = [], today }: Facts): Standing {
+  const moved = onRenewalPeriod(standing, assignment.renewMonths, today);
+  const { dueOn, renewOn, results, waitingIds } = moved;
+  const goesOn = isDueToRenew(moved, today) || (dueOn ? results : waitingIds).length > 0;
+  const pass = passes.find(
+    ({ completedOn, courseId }) => completedOn === standing.completedOn && isSameCourse(courseId, assignment.courseId),
+  );
+  if (goesOn || !pass) return { ...moved, dueOn: dueOn ?? standing.dueOn, renewOn: null };
+  return { ...withPass(moved, pass), dueOn, renewOn, pathwayId: null, needsHelp: false };
 }
 
 function nextRound(standing: Standing, { newPathwayId }: Facts): Standing {

@@ -3,6 +3,7 @@ import { defineCallable } from '../core/callable';
 import { localDateSchema } from '../core/dates';
 import { idSchema } from '../core/fields';
 import { assignmentSchema } from './assignment';
+import { personSchema } from './person';
 import { staffListSchema, staffRoleSchema } from './roles';
 import { fromCursor, nextCursor, pageOf } from './cursor';
 import { completionRowSchema, memberRowSchema, standingRowSchema } from './rows';
@@ -39,9 +40,11 @@ const managedTeamSchema = teamSchema.out
   .extend({
     memberCount: count,
     reviewCount: count,
-    // A list that 1.0.0 saved on a device has neither.
+    // A list that 1.0.0 saved on a device has none of these.
     role: staffRoleSchema.default('manager'),
     managerCount: count.default(1),
+    /** The reader's own work is waiting, and the team has nobody else who could sign it off. */
+    needsSigner: z.boolean().default(false),
   });
 
 const joinedTeamSchema = z.object({
@@ -97,7 +100,7 @@ export const membersView = defineView('members', { ...ofTeam, ...paging }, pageO
 /** Every completion that the team has ever had, newest first. */
 export const recordsView = defineView('records', { ...ofTeam, ...paging }, pageOf(completionRowSchema));
 
-export const queuedWorkSchema = reviewSchema.extend({ name: z.string(), own: z.boolean() });
+export const queuedWorkSchema = reviewSchema.extend({ ...personSchema.pick({ name: true, renamed: true }).shape, own: z.boolean() });
 export type QueuedWork = z.infer<typeof queuedWorkSchema>;
 
 export const queueView = defineView('queue', { ...ofTeam, ...fromCursor }, pageOf(queuedWorkSchema));

@@ -1,3 +1,4 @@
+import { knownBestScore } from '../assessments/bestScore';
 import type { Attempt } from '../assessments/attempt';
 import type { PapersGiven } from '../assessments/sights';
 import type { LocalDate } from '../core/dates';
@@ -5,7 +6,6 @@ import { sum } from '../core/numbers';
 import { assessmentsOf } from '../courses/outline';
 import { courseMapOf } from '../pathways/courseMap';
 import type { ProgressEvent } from '../progress/event';
-import { scoreToShow } from '../progress/proof';
 import type { PathwayCourse } from '../progress/reducer';
 import type { PathwayProgress } from '../progress/state';
 import { isStuck } from './needHelp';
@@ -77,11 +77,12 @@ function resultsOf(
 ): Result[] {
   return assessmentsOf(outline)
     .filter(({ id }) => pathway.requiredAssessmentIds.includes(id))
-    .map(({ id, title, type, passMark }) => {
+    .map((assessment) => {
+      const { id, title, type } = assessment;
       const earned = progress.assessments[id];
       const kept = known.find((result) => result.id === id);
       const attempts = Math.max(earned?.attempts ?? 0, kept?.attempts ?? 0);
-      const score = scoreToShow(earned, passMark);
+      const score = knownBestScore({ pathway, progress }, assessment);
       return { ...kept, id, title, type, attempts, score, passed: !!earned?.passedOn };
     });
 }

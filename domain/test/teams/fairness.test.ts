@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { aLivePathway } from '../../../test/support/livePathways';
-import { addDays } from '../../src/core/dates';
+import { knownBestScore } from '../../src/assessments/bestScore';
+import { afterGiving, afterMarking, holdOn, noSights } from '../../src/assessments/sights';
+import { addDays, DAY_MS, MINUTE_MS } from '../../src/core/dates';
 import { NO_PROGRESS, progressOn } from '../../src/progress/state';
 import { refit, soonestFinishes } from '../../src/teams/assignedPathway';
 import { earlierWorkFor } from '../../src/teams/carryOver';
@@ -84,4 +86,29 @@ it.each([
 ])('training due on %s (renewal: %s) that is %s counts as %s', (dueDate, renewal, status, lateness) => {
   const pathway = { ...pathwayFor({ link: { ...linkFor(dueDate), renewal } }), status };
   expect(latenessOf(aLivePathway(TODAY, { pathway, outline: outlineWith(28) }))).toBe(lateness);
+});
+
+it('starts the waits again at ten minutes once someone’s misses are long past', () => {
+  const miss = (sights, now) =>
+    afterMarking(afterGiving(sights, [], now), { passed: false, reviseIds: [] }, {}, now);
+  const struggled = [0, 1, 2, 5].reduce((sights, day) => miss(sights, day * DAY_MS), [noSights('c')]);
+  const waitOn = (day) => holdOn(miss(struggled, day * DAY_MS), {}, day * DAY_MS).until - day * DAY_MS;
+  expect([waitOn(30), waitOn(200)]).toEqual([7 * DAY_MS, 10 * MINUTE_MS]);
+});
+
+it.each([
+  [true, 1, 25, 25],
+  [true, 2, 25, null],
+  [true, 2, 66, 66],
+  [false, 2, 25, 25],
+])('a quiz (assigned: %s) with %i tries and %i stored has a best of %s', (assigned, attempts, bestScore, best) => {
+  const pathway = { assignment: assigned ? linkFor(TODAY) : null };
+  const progress = { assessments: { quiz: { attempts, bestScore, passedOn: null } } };
+  expect(knownBestScore({ pathway, progress }, { id: 'quiz', type: 'quiz', passMark: 70 })).toBe(best);
+});
+
+it('gives a later joiner as long as a long course takes in short sessions', () => {
+  const today = addDays(TODAY, 100);
+  const assignment = { ...ASSIGNMENT, dueDate: today, leastDays: 78 };
+  expect(rightfulStanding({ ...FACTS, today, standing: null, assignment }).dueOn).toBe(addDays(today, 78));
 });

@@ -1,10 +1,10 @@
+import { knownBestScore } from '@stepwell/domain/assessments/bestScore';
 import { isWaiting, type Attempt } from '@stepwell/domain/assessments/attempt';
 import { quizLength } from '@stepwell/domain/assessments/draw';
 import { MINUTES_PER_QUESTION } from '@stepwell/domain/assessments/quizDraft';
 import { readinessFor } from '@stepwell/domain/assessments/readiness';
 import { countOf } from '@stepwell/domain/core/wording';
 import { sealedPaperLength } from '@stepwell/domain/assessments/sealedPaper';
-import { scoreToShow } from '@stepwell/domain/progress/proof';
 import type { AssessmentOutline } from '@stepwell/domain/courses/outline';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { useProgress } from '../../hooks/progress/useProgress';
@@ -60,7 +60,7 @@ export function AssessmentRow(props: AssessmentRowProps) {
   const { name, icon, hue } = assessmentLookOf(assessment);
   const result = livePathway.progress.assessments[id];
 
-  const score = scoreToShow(result, passMark);
+  const score = knownBestScore(livePathway, assessment);
   const lengthOf = livePathway.pathway.assignment ? sealedPaperLength : quizLength;
   const time =
     type === 'quiz'

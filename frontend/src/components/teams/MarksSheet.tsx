@@ -1,3 +1,4 @@
+import { LOWEST_SCORE_GIVEN } from '@stepwell/domain/assessments/sealedPaper';
 import { countOf, factLine } from '@stepwell/domain/core/wording';
 import { isRenewing, type CompletionRow, type StandingRow } from '@stepwell/domain/teams/rows';
 import { nameChangeOf } from '@stepwell/domain/teams/renaming';
@@ -36,12 +37,12 @@ function factsOf(row: MarksSheetProps['row']): Record<string, string> {
   };
 }
 
-function describeResult({ passed, score, attempts, signedOff, otherPapers }: Result): string {
+function describeResult({ type, passed, score, attempts, signedOff, otherPapers }: Result): string {
   if (attempts === 0) return 'Not tried yet';
   return [
     factLine(
       passed ? 'Passed' : 'Not passed yet',
-      score !== null && `${score}%`,
+      score === null ? type === 'quiz' && !passed && `under ${LOWEST_SCORE_GIVEN}%` : `${score}%`,
       countOf(attempts, 'attempt'),
     ),
     signedOff && `Signed off by ${signatureInWords(signedOff)}`,

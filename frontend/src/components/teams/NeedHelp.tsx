@@ -10,7 +10,7 @@ import { Text } from '../kit/Text';
 import { Initials } from './Initials';
 
 const ADVICE =
-  'They now wait 2 to 7 days between tries. Ask what would help, such as going through the topic together, a quieter place or a later due date.';
+  'Their wait between tries grows, up to a week. Ask what would help, such as going through the topic together, a quieter place or a later due date.';
 
 /** Tells a manager who has tried a quiz three times with no pass. It goes when they pass. */
 export function NeedHelp({ teamId }: { teamId: string }) {

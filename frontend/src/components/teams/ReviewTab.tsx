@@ -1,5 +1,6 @@
 import { localDateOf, type LocalDate } from '@stepwell/domain/core/dates';
 import { whenInWords } from '@stepwell/domain/core/dateWords';
+import { nameChangeOf } from '@stepwell/domain/teams/renaming';
 import { queueView, type QueuedWork, type TeamOverview } from '@stepwell/domain/teams/views';
 import { useToday } from '../../hooks/app/useToday';
 import { usePages } from '../../hooks/teams/usePages';
@@ -14,6 +15,7 @@ import { Section } from '../kit/Section';
 import { Tag } from '../kit/Tag';
 import { ASSESSMENT_LOOKS } from '../pathways/assessmentLooks';
 import { Initials } from './Initials';
+import { NobodyToSignOff } from './notices/NobodyToSignOff';
 import { Pager } from './Pager';
 
 const handedIn = (at: number, today: LocalDate) =>
@@ -26,7 +28,7 @@ export function QueuedRow({ work, onPress }: { work: QueuedWork; onPress?: () =>
     <ListRow
       leading={<Initials name={work.name} />}
       title={work.name}
-      detail={`${work.title}\n${handedIn(work.submittedAt, today)}`}
+      detail={[nameChangeOf(work), work.title, handedIn(work.submittedAt, today)].filter(Boolean).join('\n')}
       onPress={onPress}
     >
       <Row wrap gap="xs">
@@ -45,8 +47,9 @@ export function ReviewTab({ team: { id: teamId } }: { team: TeamOverview }) {
     <Loadable source={useTeamView(queueView, { view: 'queue', teamId, after: pages.after })}>
       {({ rows, next }) => (
         <>
+          <NobodyToSignOff teamId={teamId} />
           {rows.length > 0 ? (
-            <Section title="Waiting for you" detail="The work that has waited longest is first.">
+            <Section title={rows.some(({ own }) => own) ? 'Waiting for review' : 'Waiting for you'} detail="The work that has waited longest is first.">
               <ListCard>
                 {rows.map((work) => (
                   <QueuedRow

@@ -9,6 +9,6 @@ export function useSeenNotices() {
   const { draft: seen, save } = useDraft('seen-notices', seenSchema);
   return {
     isNew: (key: string) => seen !== undefined && !seen?.includes(key),
-    markSeen: (key: string) => void save([...(seen ?? []), key].slice(-MOST_KEPT)),
+    markSeen: (...keys: string[]) => void save([...(seen ?? []), ...keys].slice(-MOST_KEPT)),
   };
 }

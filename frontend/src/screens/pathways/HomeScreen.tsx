@@ -66,7 +66,7 @@ export function HomeScreen() {
             </Card>
           )}
           <OtherPathways livePathways={others} />
-          {account?.role === 'manager' && <ManagedTeams />}
+          {(account?.role === 'manager' || account?.assesses) && <ManagedTeams />}
         </>
       ) : (
         <Waiting source={livePathways} skeleton={[190, 130, 84, 70]} />

@@ -1,6 +1,8 @@
 import { membershipView } from '@stepwell/domain/teams/views';
 import { Fragment, useState } from 'react';
 import { Button } from '../../components/kit/Button';
+import { ListCard } from '../../components/kit/Card';
+import { ListRow } from '../../components/kit/ListRow';
 import { Loadable } from '../../components/kit/Loadable';
 import { Notice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
@@ -54,6 +56,15 @@ export function MembershipScreen({
                 </Fragment>
               ))}
             </Section>
+            <ListCard>
+              <ListRow
+                icon="options"
+                hue="purple"
+                title="Choose your support"
+                detail="Shorter sessions, reading aloud and more. Your team cannot see what you choose."
+                onPress={() => go.to('HowILearn')}
+              />
+            </ListCard>
             <OwnObservationsLink teamId={teamId} />
             {records.length > 0 && (
               <Section title="Your completion records">

@@ -7,12 +7,16 @@ import { ErrorNotice } from '../../components/kit/Notice';
 import { Screen } from '../../components/shell/Screen';
 import { Initials } from '../../components/teams/Initials';
 import { ObservationFields } from '../../components/teams/observations/ObservationFields';
-import { useObservationForm } from '../../hooks/teams/useObservationForm';
+import { useObservationDraft, useObservationForm } from '../../hooks/teams/useObservationForm';
 import { useTeamView } from '../../hooks/teams/useTeamView';
-import type { PropsOf } from '../../navigation/params';
+import type { Params, PropsOf } from '../../navigation/params';
 
 export function RecordObservationScreen({ route: { params } }: PropsOf<'RecordObservation'>) {
   const about = { teamId: params.teamId, memberId: params.memberId };
+  return useObservationDraft(about).draft === undefined ? null : <ObservationForm {...about} />;
+}
+
+function ObservationForm(about: Params['RecordObservation']) {
   const source = useTeamView(observationsView, { view: 'observations', ...about });
   const form = useObservationForm(about);
   const footer = (

@@ -6,6 +6,7 @@ import {
 } from '@stepwell/domain/assessments/quizDraft';
 import type { QuizBank } from '@stepwell/domain/assessments/callables';
 import { isAboutNumbers } from '@stepwell/domain/questions/shown';
+import { LOWEST_SCORE_GIVEN } from '@stepwell/domain/assessments/sealedPaper';
 import { useState } from 'react';
 import { useTeachingPlan } from '../../../hooks/adaptation/useTeachingPlan';
 import { useLearner, useOnline } from '../../../hooks/app/useLearner';
@@ -28,9 +29,10 @@ import { QuizChoices } from './QuizChoices';
 
 const SUMMARY = 'You can skip a question, flag it and change your answers before you submit.';
 const ASSIGNED_RULES = [
-  'Your manager sees your score and your number of tries, including any in other teams.',
+  'Your manager sees your best score, and how many tries you have had in any team.',
   'If you stop, the same questions are here when you come back.',
   'The answers are never shown.',
+  `A low score may be shown only as “under ${LOWEST_SCORE_GIVEN}%”, because exact scores could give answers away.`,
   'If you do not pass, you revise and take a break: 10 minutes, then an hour, then 2 days, then a week.',
   'After three tries your manager is told, so that they can help.',
 ];

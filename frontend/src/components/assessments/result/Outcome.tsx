@@ -17,6 +17,7 @@ import { Tag } from '../../kit/Tag';
 import { Text } from '../../kit/Text';
 import { PictureCard } from '../../pictures/PictureCard';
 import { lookOf, REVIEW_REASONS } from '../attemptWords';
+import { NobodyToSignOff } from '../../teams/notices/NobodyToSignOff';
 import { MarkingWait } from './MarkingWait';
 
 export interface ResultProps {
@@ -31,7 +32,7 @@ const BARS = {
   essential: 'You cannot pass without every essential point, whatever your score.',
 };
 
-const NO_SCORE = `You scored under ${LOWEST_SCORE_GIVEN}% this time. Nobody sees the exact score, because it could give answers away.`;
+const NO_SCORE = `This try was under ${LOWEST_SCORE_GIVEN}%. The exact score is not kept, because it could give answers away. Your manager cannot see it either. You can try again, and only your best score counts.`;
 const MARK_KEPT =
   'Your query was read, and the work was not signed off. Your pass and your mark stay as they were.';
 
@@ -45,7 +46,7 @@ function detailOf({ context, attempt }: ResultProps): string {
 }
 
 const WAYS_ON: Partial<Record<WayForward, string>> = {
-  manager: 'It is with your manager or an assessor now. You can keep learning while you wait.',
+  manager: 'It is waiting for a manager or an assessor. You can keep learning while you wait.',
   askAgain: 'It does not count as a fail. You can ask for it to be marked again.',
   selfMark: 'You can mark it yourself against the key points. The result will read “Self-marked”.',
   playAgain: 'Play it again to get your result.',
@@ -132,6 +133,7 @@ export function Outcome(props: ResultProps) {
       {advice && (
         <Notice kind={status === 'failed' && barOn(attempt) ? 'warning' : 'info'} message={advice} />
       )}
+      {way === 'manager' && <NobodyToSignOff teamId={livePathway.pathway.assignment?.teamId} />}
       {!!decision?.comment && (
         <Notice icon="chatbubble" title={commentTitle(decision)} message={decision.comment} />
       )}

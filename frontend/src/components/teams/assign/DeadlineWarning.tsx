@@ -21,16 +21,12 @@ export function DeadlineWarning({ outlines, dueDate, onChange }: DeadlineWarning
   if (!longest || !isAhead || dueDate >= longest.forEveryone) return null;
 
   const { forAnyone, forEveryone } = longest;
-  const [title, who, finish] =
-    dueDate < forAnyone
-      ? ['No plan can meet this date', 'on the fastest plan', forAnyone]
-      : ['Not every plan can meet this date', 'in short sessions', forEveryone];
   return (
     <Notice
       kind="warning"
       icon="calendar"
-      title={title}
-      message={`Someone who starts today and studies every day ${who} would finish on ${dayInWords(finish, today)}. This comes from the length of the course, not from who is in your team.`}
+      title={dueDate < forAnyone ? 'No plan can meet this date' : 'Not every plan can meet this date'}
+      message={`Someone who starts today and studies every day could finish on ${dayInWords(forAnyone, today)}. In short sessions, they would need until ${dayInWords(forEveryone, today)}. This comes from the length of the course, not from who is in your team.`}
       action={{ label: `Use ${dayInWords(forEveryone, today)}`, onPress: () => onChange(forEveryone) }}
     />
   );

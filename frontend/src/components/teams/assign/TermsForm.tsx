@@ -5,6 +5,7 @@ import { extraProofSchema, RENEWAL_MONTHS, type Terms } from '@stepwell/domain/t
 import { LATE_JOINER_DAYS } from '@stepwell/domain/teams/rounds';
 import { RENEWAL_NOTICE_DAYS } from '@stepwell/domain/teams/standing';
 import { useController, type Control } from 'react-hook-form';
+import { useHasModel } from '../../../hooks/ai/useAiConsent';
 import { Chip } from '../../kit/Chip';
 import { Choice } from '../../kit/Choice';
 import { Row, Stack } from '../../kit/Layout';
@@ -14,10 +15,12 @@ import { renewalPeriod } from '../teamWords';
 import { DueDateField, PeopleField } from './TermFields';
 
 const PROOF_DETAILS = {
-  scenario: 'AI marks a first written answer. You sign off the rest, and any in doubt.',
+  scenario: 'What they would do in a situation at work. You sign off each one.',
   portfolio: 'Evidence from their own work. You sign off each one.',
   practical: 'A task with a checklist. You sign off each one.',
 };
+
+const MARKED_BY_AI = 'AI may mark a first written answer. You sign off the rest, and any in doubt.';
 
 interface TermsFormProps {
   teamId: string;
@@ -26,6 +29,7 @@ interface TermsFormProps {
 }
 
 export function TermsForm({ teamId, outlines, control }: TermsFormProps) {
+  const hasModel = useHasModel();
   const dueDate = useController({ control, name: 'dueDate' });
   const people = useController({ control, name: 'memberIds' });
   const { field: renewal } = useController({ control, name: 'renewMonths' });
@@ -67,7 +71,7 @@ export function TermsForm({ teamId, outlines, control }: TermsFormProps) {
               role="checkbox"
               {...look}
               title={countOf(howMany(type), name.toLowerCase())}
-              detail={PROOF_DETAILS[type]}
+              detail={type === 'scenario' && hasModel ? MARKED_BY_AI : PROOF_DETAILS[type]}
               selected={proof.value.includes(type)}
               onPress={() => proof.onChange(toggled(proof.value, type))}
             />

@@ -32,7 +32,7 @@ function MoveDueDate({ assignment, today, onClose }: OptionProps) {
   return (
     <ConfirmChange
       title="Change the due date"
-      message={`The new date is for everyone who has not completed this yet, and their plans are fitted to it. People who joined later keep their ${LATE_JOINER_DAYS} days. Renewal dates stay as they are.`}
+      message={`The new date is for everyone who has not completed this yet, and their plans are fitted to it. People who joined later keep at least ${LATE_JOINER_DAYS} days. Renewal dates stay as they are.`}
       confirmLabel="Save due date"
       change={(send) =>
         handleSubmit((values) => send({ action: 'moveDueDate', ...keyOf(assignment), ...values }))()

@@ -44,7 +44,7 @@ export function CarryOverOffer({ pathwayId, askOnce }: CarryOverOfferProps) {
         kind="good"
         icon="git-merge"
         title="You have done some of this already"
-        message={`${listOf([lessons, tasks].filter((part) => part !== false))} from your earlier work can count for ${livePathway.pathway.title}.`}
+        message={`${listOf([lessons, tasks].filter((part) => part !== false))} from your earlier work can count for ${livePathway.pathway.title}, from ${assignment.teamName}.`}
         action={{ label: 'Use my earlier work', onPress: () => setAsking(true) }}
       />
       {asking && (

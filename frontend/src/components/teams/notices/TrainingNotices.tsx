@@ -1,14 +1,19 @@
 import { dayInWords } from '@stepwell/domain/core/dateWords';
 import { groupBy, type NonEmpty } from '@stepwell/domain/core/lists';
+import { listOf } from '@stepwell/domain/core/wording';
 import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
-import { latenessOf, recentNewsOf, undecidedWorkOf } from '@stepwell/domain/teams/notices';
+import { hasHandedInAll, latenessOf, recentNewsOf, undecidedWorkOf } from '@stepwell/domain/teams/notices';
 import { Fragment } from 'react';
 import { useOpenAssigned } from '../../../hooks/teams/useOpenAssigned';
+import { useOwnRenewals } from '../../../hooks/teams/useOwnRenewals';
 import { useSeenNotices } from '../../../hooks/teams/useSeenNotices';
 import { useGo } from '../../../navigation/useGo';
 import { Notice } from '../../kit/Notice';
 import { CarryOverOffer } from './CarryOverOffer';
+import { NobodyToSignOff } from './NobodyToSignOff';
 import { ReturnedWork } from './ReturnedWork';
+
+const HANDED_IN = 'If your work is waiting for sign-off, it counts from the day that you sent it.';
 
 function describeLateness(livePathway: LivePathway): string {
   const { pathway, today } = livePathway;
@@ -24,7 +29,8 @@ function Overdue({ late }: { late: NonEmpty<LivePathway> }) {
   const openAssigned = useOpenAssigned();
   const { id, assignment } = late[0].pathway;
   const expired = late.every((livePathway) => latenessOf(livePathway) === 'expired');
-  const advice = expired ? 'Finish the training to renew it.' : 'You can still finish.';
+  const toDo = expired ? 'Finish the training to renew it.' : 'You can still finish.';
+  const advice = late.every(hasHandedInAll) ? HANDED_IN : toDo;
   return (
     <Notice
       kind="warning"
@@ -40,51 +46,82 @@ function Overdue({ late }: { late: NonEmpty<LivePathway> }) {
   );
 }
 
-function News({ livePathway }: { livePathway: LivePathway }) {
+/** Null unless the pathway has recent news. */
+function newsKeyOf(livePathway: LivePathway): string | null {
+  const { id, assignment } = livePathway.pathway;
+  const news = recentNewsOf(livePathway);
+  return news && [id, news.kind, news.on, assignment?.dueDate].join(':');
+}
+
+function Refitted({ livePathway }: { livePathway: LivePathway }) {
   const go = useGo();
   const { isNew, markSeen } = useSeenNotices();
   const { pathway, today } = livePathway;
-  const news = recentNewsOf(livePathway);
-  const key = [pathway.id, news?.kind, news?.on, pathway.assignment?.dueDate].join(':');
-  if (!news || !isNew(key)) return null;
+  const key = newsKeyOf(livePathway);
+  if (!pathway.assignment || !key || !isNew(key)) return null;
 
-  function openPlan() {
+  const openPlan = () => {
     markSeen(key);
     go.to('Plan', { pathwayId: pathway.id });
-  }
-
-  return pathway.assignment ? (
+  };
+  return (
     <Notice
       icon="calendar"
       title="Your plan has changed"
       message={`${pathway.title} is due on ${dayInWords(pathway.assignment.dueDate, today)}, so its plan now has more study each week.`}
       action={{ label: 'See my plan', onPress: openPlan }}
     />
-  ) : (
+  );
+}
+
+/** One notice for all the training that ended in the same way. */
+function Released({ livePathways, kind }: { livePathways: LivePathway[]; kind: 'removed' | 'withdrawn' }) {
+  const { isNew, markSeen } = useSeenNotices();
+  const unseen = livePathways.flatMap((livePathway) => {
+    const { news, title } = livePathway.pathway;
+    const key = newsKeyOf(livePathway);
+    return key && news?.kind === kind && isNew(key) ? { key, title } : [];
+  });
+  if (unseen.length === 0) return null;
+
+  const titles = listOf(unseen.map(({ title }) => title));
+  const ended =
+    unseen.length > 1
+      ? 'are no longer due. They are now your own pathways'
+      : 'is no longer due. It is now your own pathway';
+  return (
     <Notice
       icon="archive"
-      title={news.kind === 'removed' ? 'You are no longer in the team' : 'Your training was withdrawn'}
-      message={`${pathway.title} is no longer due. It is now your own pathway, with all your work. If anything was waiting for sign-off, you can ask for a mark in Assessments.`}
-      action={{ label: 'Hide this notice', onPress: () => markSeen(key) }}
+      title={kind === 'removed' ? 'You are no longer in the team' : 'Your training was withdrawn'}
+      message={`${titles} ${ended}, with all your work. If anything was waiting for sign-off, you can ask for a mark in Assessments.`}
+      action={{ label: 'Hide this notice', onPress: () => markSeen(...unseen.map(({ key }) => key)) }}
     />
   );
 }
 
-/** What a member needs to know about their assigned training. It needs no call to the team, so it works offline. */
+/** What a member needs to know about their assigned training. It comes from their own pathways, so it works offline. */
 export function TrainingNotices({ livePathways }: { livePathways: LivePathway[] }) {
   const lateByTeam = groupBy(livePathways.filter(latenessOf), ({ pathway }) => pathway.assignment?.teamId);
-  const fromTeams = livePathways.filter(({ pathway }) => pathway.assignment || pathway.news);
+  const assigned = livePathways.filter(({ pathway }) => pathway.assignment);
+  useOwnRenewals();
   return (
     <>
       {[...lateByTeam].map(([teamId, late]) => (
         <Overdue key={teamId} late={late} />
       ))}
-      {fromTeams.map((livePathway) => (
+      {assigned.map((livePathway) => (
         <Fragment key={livePathway.pathway.id}>
           {undecidedWorkOf(livePathway).map((assessment) => (
             <ReturnedWork key={assessment.id} pathwayId={livePathway.pathway.id} assessment={assessment} />
           ))}
-          <News livePathway={livePathway} />
+        </Fragment>
+      ))}
+      <Released kind="removed" livePathways={livePathways} />
+      <Released kind="withdrawn" livePathways={livePathways} />
+      <NobodyToSignOff />
+      {assigned.map((livePathway) => (
+        <Fragment key={livePathway.pathway.id}>
+          <Refitted livePathway={livePathway} />
           <CarryOverOffer askOnce pathwayId={livePathway.pathway.id} />
         </Fragment>
       ))}

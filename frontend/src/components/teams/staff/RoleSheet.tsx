@@ -5,6 +5,7 @@ import { useLearner } from '../../../hooks/app/useLearner';
 import { useGo } from '../../../navigation/useGo';
 import { Choice } from '../../kit/Choice';
 import { Stack } from '../../kit/Layout';
+import { Text } from '../../kit/Text';
 import { ConfirmChange } from '../ConfirmChange';
 import { ROLE_LOOKS } from './roleLooks';
 
@@ -55,6 +56,11 @@ export function RoleSheet({ teamId, person, current, onClose }: RoleSheetProps) 
           );
         })}
       </Stack>
+      {!current && (
+        <Text variant="small" tone="quiet">
+          They still get training as a member. If they need none, they can press Leave this team, and keep the role.
+        </Text>
+      )}
     </ConfirmChange>
   );
 }
