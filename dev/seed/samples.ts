@@ -50,20 +50,26 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
   }
 }
 
-export const SAMPLE_LOGINS = [
-  { email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner },
+/** Each list is made in order, because an account can depend on the one before it. */
+const SAMPLES = [
+  [{ email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner }],
+  [
   { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
   { email: ASSESSOR_EMAIL, about: 'observes and signs off in that team', seed: seedSampleAssessor },
+],
 ];
+export const SAMPLE_LOGINS = SAMPLES.flat();
 
 /** Adds the sample accounts, and leaves whatever is there already. */
 export async function seedWhatIsMissing(): Promise<void> {
   // No environment, so that making the samples never calls a paid model.
   const ports = devPorts(emulatorAdmin().app, {});
   await Promise.all(
-    SAMPLE_LOGINS.map(async ({ email, seed }) => {
-      const { users } = await ports.auth.getUsers([{ email }]);
-      if (users.length === 0) await seed(ports);
+    SAMPLES.map(async (logins) => {
+      for (const { email, seed } of logins) {
+        const { users } = await ports.auth.getUsers([{ email }]);
+        if (users.length === 0) await seed(ports);
+      }
     }),
   );
 }
