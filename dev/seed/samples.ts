@@ -54,9 +54,9 @@ async function seedSampleLearner(ports: Ports): Promise<void> {
 const SAMPLES = [
   [{ email: LEARNER_EMAIL, about: 'three weeks into Food Safety in Catering', seed: seedSampleLearner }],
   [
-  { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
-  { email: ASSESSOR_EMAIL, about: 'observes and signs off in that team', seed: seedSampleAssessor },
-],
+    { email: MANAGER_EMAIL, about: 'runs a kitchen team, with work to review', seed: seedSampleTeam },
+    { email: ASSESSOR_EMAIL, about: 'observes and signs off in that team', seed: seedSampleAssessor },
+  ],
 ];
 export const SAMPLE_LOGINS = SAMPLES.flat();
 

@@ -52,18 +52,21 @@ it('starts a member’s renewal from their own Home, once, if the nightly job ha
 it.each([
   [12, { dueOn: '2028-01-11' }, { dueOn: '2028-01-11', round: 2, attempts: 1 }],
   [null, { dueOn: null }, { dueOn: null, round: 1 }],
-])('applies a period of %s months to passes whose renewal has opened', async (renewMonths, unbegun, begun) => {
-  const { members, assign, overview } = await newTeam('Ann Ashby', 'Bo Brown');
-  const [ann, bo] = members;
-  const { key, finish, scoreInQuiz, rows, totals } = await assign({ renewMonths: 6 });
-  for (const member of members) await finish(member, 80);
-  setTime('2027-07-20T12:00Z');
-  await overview();
-  await scoreInQuiz(bo, 65);
-  expect(await totals()).toEqual({ overdue: 2 });
+])(
+  'applies a period of %s months to passes whose renewal has opened',
+  async (renewMonths, unbegun, begun) => {
+    const { members, assign, overview } = await newTeam('Ann Ashby', 'Bo Brown');
+    const [ann, bo] = members;
+    const { key, finish, scoreInQuiz, rows, totals } = await assign({ renewMonths: 6 });
+    for (const member of members) await finish(member, 80);
+    setTime('2027-07-20T12:00Z');
+    await overview();
+    await scoreInQuiz(bo, 65);
+    expect(await totals()).toEqual({ overdue: 2 });
 
-  await assign({ renewMonths }, key.assignmentId);
-  expect(await totals()).toEqual({ passed: 2 });
-  expect(await rows()).toMatchObject([{ ...unbegun, round: 1, score: 80 }, begun]);
-  expect((await pathwaysOf(ann))[1]).toMatchObject({ assignment: null, news: { kind: 'withdrawn' } });
-});
+    await assign({ renewMonths }, key.assignmentId);
+    expect(await totals()).toEqual({ passed: 2 });
+    expect(await rows()).toMatchObject([{ ...unbegun, round: 1, score: 80 }, begun]);
+    expect((await pathwaysOf(ann))[1]).toMatchObject({ assignment: null, news: { kind: 'withdrawn' } });
+  },
+);

@@ -24,7 +24,11 @@ export function makeChangeTeam(ports: CoursePorts) {
   });
 }
 
-async function apply(ports: CoursePorts, uid: string, change: Exclude<TeamChange, { action: 'startMyRenewals' }>): Promise<void> {
+async function apply(
+  ports: CoursePorts,
+  uid: string,
+  change: Exclude<TeamChange, { action: 'startMyRenewals' }>,
+): Promise<void> {
   const { db } = ports;
   switch (change.action) {
     case 'create':

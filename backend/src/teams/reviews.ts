@@ -53,7 +53,10 @@ export async function readWork(
 ) {
   const review = inQueue(await teamRefs(ports.db, team.id).reviews.doc(reviewId).get());
   const { uid, attemptId } = review;
-  const [named, work] = await Promise.all([namerOf(ports, team, [review], readerId), readWorkForReview(ports, uid, attemptId)]);
+  const [named, work] = await Promise.all([
+    namerOf(ports, team, [review], readerId),
+    readWorkForReview(ports, uid, attemptId),
+  ]);
   return { queued: named(review), work };
 }
 

@@ -627,3 +627,17 @@ sealedQuestions:
       - Think about both the reason and the process.
       - Ask whether the person knew the case and was heard.
       - Fairness means facts first, a hearing, and someone impartial.
+  - id: s8
+    type: match
+    difficulty: 2
+    prompt: Match each situation to the fair next step.
+    pairs:
+      - A good worker makes one small slip: Have a private conversation
+      - Money is missing, and nobody knows why: Find out the facts
+      - An investigation shows a case to answer: Send the case in writing
+      - A worker says that a warning was unfair: Arrange an appeal
+    explanation: Small problems start with a talk. Formal action goes from the facts to a written case, a meeting, a decision and an appeal.
+    hints:
+      - Ask how far each case has got.
+      - Not every problem needs formal action.
+      - Facts come before a case is put to anyone.

@@ -55,7 +55,8 @@ export function rightfulStanding(facts: Facts): Standing | null {
     const { earliestDue = earliestDueFrom(member.joinedOn, assignment) } = current;
     return { ...current, renewMonths, dueOn: dueDate > earliestDue ? dueDate : earliestDue };
   }
-  if (isUnfinished(current)) return current.renewMonths === renewMonths ? current : renewingOnNewPeriod(current, facts);
+  if (isUnfinished(current))
+    return current.renewMonths === renewMonths ? current : renewingOnNewPeriod(current, facts);
   const passed = current.renewMonths === renewMonths ? current : onRenewalPeriod(current, renewMonths, today);
   return isDueToRenew(passed, today) ? nextRound(passed, facts) : passed;
 }
@@ -100,7 +101,8 @@ function renewingOnNewPeriod(standing: Standing, { assignment, passes = [], toda
   const { dueOn, renewOn, results, waitingIds } = moved;
   const goesOn = isDueToRenew(moved, today) || (dueOn ? results : waitingIds).length > 0;
   const pass = passes.find(
-    ({ completedOn, courseId }) => completedOn === standing.completedOn && isSameCourse(courseId, assignment.courseId),
+    ({ completedOn, courseId }) =>
+      completedOn === standing.completedOn && isSameCourse(courseId, assignment.courseId),
   );
   if (goesOn || !pass) return { ...moved, dueOn: dueOn ?? standing.dueOn, renewOn: null };
   return { ...withPass(moved, pass), dueOn, renewOn, pathwayId: null, needsHelp: false };

@@ -100,7 +100,10 @@ export const membersView = defineView('members', { ...ofTeam, ...paging }, pageO
 /** Every completion that the team has ever had, newest first. */
 export const recordsView = defineView('records', { ...ofTeam, ...paging }, pageOf(completionRowSchema));
 
-export const queuedWorkSchema = reviewSchema.extend({ ...personSchema.pick({ name: true, renamed: true }).shape, own: z.boolean() });
+export const queuedWorkSchema = reviewSchema.extend({
+  ...personSchema.pick({ name: true, renamed: true }).shape,
+  own: z.boolean(),
+});
 export type QueuedWork = z.infer<typeof queuedWorkSchema>;
 
 export const queueView = defineView('queue', { ...ofTeam, ...fromCursor }, pageOf(queuedWorkSchema));

@@ -101,11 +101,14 @@ it.each([
   [true, 2, 25, null],
   [true, 2, 66, 66],
   [false, 2, 25, 25],
-])('a quiz (assigned: %s) with %i tries and %i stored has a best of %s', (assigned, attempts, bestScore, best) => {
-  const pathway = { assignment: assigned ? linkFor(TODAY) : null };
-  const progress = { assessments: { quiz: { attempts, bestScore, passedOn: null } } };
-  expect(knownBestScore({ pathway, progress }, { id: 'quiz', type: 'quiz', passMark: 70 })).toBe(best);
-});
+])(
+  'a quiz (assigned: %s) with %i tries and %i stored has a best of %s',
+  (assigned, attempts, bestScore, best) => {
+    const pathway = { assignment: assigned ? linkFor(TODAY) : null };
+    const progress = { assessments: { quiz: { attempts, bestScore, passedOn: null } } };
+    expect(knownBestScore({ pathway, progress }, { id: 'quiz', type: 'quiz', passMark: 70 })).toBe(best);
+  },
+);
 
 it('gives a later joiner as long as a long course takes in short sessions', () => {
   const today = addDays(TODAY, 100);

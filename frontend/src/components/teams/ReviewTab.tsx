@@ -49,7 +49,10 @@ export function ReviewTab({ team: { id: teamId } }: { team: TeamOverview }) {
         <>
           <NobodyToSignOff teamId={teamId} />
           {rows.length > 0 ? (
-            <Section title={rows.some(({ own }) => own) ? 'Waiting for review' : 'Waiting for you'} detail="The work that has waited longest is first.">
+            <Section
+              title={rows.some(({ own }) => own) ? 'Waiting for review' : 'Waiting for you'}
+              detail="The work that has waited longest is first."
+            >
               <ListCard>
                 {rows.map((work) => (
                   <QueuedRow

@@ -59,7 +59,12 @@ export const trainingColumns = (today: LocalDate): Column<CompletionRow>[] => [
   {
     title: 'Score',
     flex: 9,
-    cell: (row) => <Cell text={scoreInWords(row.score)} notes={[`${countOf(row.attempts, 'attempt')} at ${countOf(row.results.length, 'assessment')}`]} />,
+    cell: (row) => (
+      <Cell
+        text={scoreInWords(row.score)}
+        notes={[`${countOf(row.attempts, 'attempt')} at ${countOf(row.results.length, 'assessment')}`]}
+      />
+    ),
   },
   {
     title: 'Valid until',

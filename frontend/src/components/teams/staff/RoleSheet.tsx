@@ -58,7 +58,8 @@ export function RoleSheet({ teamId, person, current, onClose }: RoleSheetProps) 
       </Stack>
       {!current && (
         <Text variant="small" tone="quiet">
-          They still get training as a member. If they need none, they can press Leave this team, and keep the role.
+          They still get training as a member. If they need none, they can press Leave this team, and keep the
+          role.
         </Text>
       )}
     </ConfirmChange>
