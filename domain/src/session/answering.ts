@@ -45,10 +45,16 @@ export function giveUp(session: Session, step: Open): Session {
   return changed(logged, step, { missed, response: missed, marked: true, nudge: null });
 }
 
+export const showsScaffold = (step: Open, plan: TeachingPlan) => plan.visualNumbers || !!step.guided;
+
 export function hint(session: Session, step: Open, plan: TeachingPlan): Session {
   const hasTried = step.hints > 0 || step.missed !== null || step.nudge === 'tryFirst';
   if (plan.tryBeforeHints && !hasTried) return changed(session, step, { nudge: 'tryFirst' });
-  return changed(session, step, { hints: Math.min(step.question.hints.length, step.hints + 1), nudge: null });
+  const { hints, scaffold } = step.question;
+  // A scaffold's first step is on screen already, so saying it again would be no help.
+  const isOnScreen = showsScaffold(step, plan) && hints[step.hints] === scaffold?.steps[0];
+  const shown = Math.min(hints.length, step.hints + (isOnScreen ? 2 : 1));
+  return changed(session, step, { hints: shown, nudge: null });
 }
 
 function withFirstTry(session: Session, { question, response, hints, seconds, example }: Open): Session {

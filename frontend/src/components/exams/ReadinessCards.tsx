@@ -61,7 +61,10 @@ export function ReadinessCards({ livePathway: { pathway, today }, exam, readines
         </Text>
       </Card>
       {gains.length > 0 && (
-        <Section title="Where you can gain most">
+        <Section
+          title="Where you can gain most"
+          detail="A large topic can come first, even if you do well in it."
+        >
           <TopicBars exam={exam} rows={gains} />
         </Section>
       )}

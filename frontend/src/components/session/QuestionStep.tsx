@@ -1,6 +1,6 @@
 import { needsCalculator } from '@stepwell/domain/questions/calculator';
 import { feedbackFor } from '@stepwell/domain/questions/feedback';
-import { canGiveUp } from '@stepwell/domain/session/answering';
+import { canGiveUp, showsScaffold } from '@stepwell/domain/session/answering';
 import { conceptIn } from '@stepwell/domain/session/context';
 import { afterMiss } from '@stepwell/domain/session/speech';
 import { rightInARow } from '@stepwell/domain/session/position';
@@ -135,7 +135,7 @@ export function QuestionStep(props: QuestionStepProps) {
           seed={session.id}
           response={response}
           revealed={marked}
-          scaffold={plan.visualNumbers || step.guided}
+          scaffold={showsScaffold(step, plan)}
           calculator={plan.calculator || needsCalculator(question)}
           onChange={(changed) => dispatch({ type: 'respond', response: changed })}
           onSubmit={() => dispatch({ type: 'next' })}
