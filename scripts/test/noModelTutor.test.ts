@@ -24,8 +24,9 @@ const SCENES = loadBuiltInCourses([
   'functional-maths',
   'functional-english',
   'digital-skills',
+  'first-aid',
 ]).map((course) => sceneOn(course));
-const [FOOD, MATHS] = SCENES;
+const [FOOD, MATHS, ENGLISH, DIGITAL, FIRST_AID] = SCENES;
 
 function during(scene, mapped, characterId = 'navigator') {
   const { context } = scene.open(mapped, characterId);
@@ -60,6 +61,45 @@ it.each([
   ['I am worried about my mum', /^Thank you for telling me.*Talk to someone/s],
 ])('has a fitting reply to "%s"', (text, fitting) => {
   expect(reply(BACTERIA, text).says).toMatch(fitting);
+});
+
+it.each([
+  ['what does the two dots mean', 'ratio', MATHS, /ratio \*\*1:4\*\* has 1 part/],
+  ['does it matter which number goes first', 'ratio', MATHS, /follows the order of the words/],
+  ['what is a prime number', 'ratio', MATHS, /^\*\*prime\*\*: .*two factors/],
+  ['how do i find the area of a circle', 'ratio', MATHS, /π × radius × radius/],
+  ['go through the steps again', 'ratio', MATHS, /^Here it is in short steps/],
+  ['how much longer is this lesson', 'ratio', MATHS, /about 5 minutes/],
+  ['how hot does chicken need to be', 'cooking', FOOD, /75°C/],
+  ['what if it is a quail', 'cooking', FOOD, /^I cannot find “quail”.*Cooking to the centre/s],
+  ['can i use a dictionary', 'documents', ENGLISH, /Reading.*can usually use.*Writing.*cannot use/s],
+  ['im scared of speaking in front of people', 'documents', ENGLISH, /about speaking.*Talk to someone/s],
+  ['im scared of speaking to my dad', 'documents', ENGLISH, /^Thank you for telling me.*Talk to someone/s],
+  ['how do i add up a column', 'spreadsheets', DIGITAL, /=SUM/],
+  ['how many compressions', 'cpr', FIRST_AID, /^The lesson says this(?!.*baby).*30/s],
+  ['how many compressions for a baby', 'cpr', FIRST_AID, /^The lesson \*\*Children and babies/],
+  ['what do i do for a burn', 'cpr', FIRST_AID, /20 minutes/],
+])('answers "%s" in the concept %s', (text, concept, scene, fitting) => {
+  expect(reply(during(scene, scene.lessonNamed(concept)), text).says).toMatch(fitting);
+});
+
+it('offers sums only in a course that has them', () => {
+  expect(reply(BACTERIA, 'hello').says).not.toContain('Type a sum');
+  expect(reply(during(MATHS, MATHS.lessons[0]), 'hello').says).toContain('Type a sum');
+});
+
+it('keeps a lesson’s paragraphs in order, and says it in fewer words when asked', () => {
+  fc.assert(
+    fc.property(fc.constantFrom(...LESSONS), fc.nat(), (situation, pick) => {
+      const { text } = blocksOf(situation.lesson, 'explanation')[0];
+      const paragraphs = text.split('\n\n');
+      const { says } = reply(situation, `${paragraphs[pick % paragraphs.length].slice(0, 60)}?`);
+      const places = paragraphs.map((one) => says.indexOf(one)).filter((place) => place >= 0);
+      expect(places).toEqual([...places].sort((a, b) => a - b));
+      expect(reply(situation, 'Say it shorter').says.length).toBeLessThan(text.length / 2);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
 });
 
 it('does not meet a learner’s words about themselves with a lesson that only shares a word', () => {

@@ -70,7 +70,7 @@ lessons:
           - Look out for payments that repeat.
   - id: pay
     title: Pay safely
-    askedAs: card details, safe to pay, scammed, money back
+    askedAs: card details, safe to pay, get scammed, money back
     blocks:
       - type: explanation
         heading: Check the seller, and keep your protection

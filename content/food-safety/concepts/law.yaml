@@ -21,7 +21,7 @@ misconceptions:
 lessons:
   - id: duties
     title: What the law expects of you
-    askedAs: my responsibility, training, can I be fined
+    askedAs: my responsibility, training
     blocks:
       - type: explanation
         heading: Safe food is a shared duty
@@ -82,7 +82,7 @@ lessons:
           - Both you and the business can be prosecuted.
   - id: inspections
     title: Inspections and penalties
-    askedAs: inspector, rating, shut down, warning, prison
+    askedAs: inspector, get fined, be fined, rating, shut down, warning, prison
     blocks:
       - type: explanation
         heading: When the inspector visits

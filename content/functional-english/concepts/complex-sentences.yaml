@@ -25,7 +25,7 @@ misconceptions:
 lessons:
   - id: combine
     title: Three ways to combine ideas
-    askedAs: join sentences, longer, although, too short
+    askedAs: join sentences, longer, although, start a sentence with because, too short
     blocks:
       - type: explanation
         heading: Put the main idea in the main clause

@@ -28,7 +28,7 @@ misconceptions:
 lessons:
   - id: line
     title: Take a line
-    askedAs: which side, my opinion, know nothing about the topic
+    askedAs: which side, my opinion, know nothing about the topic, do not care
     blocks:
       - type: explanation
         heading: Decide what you think, and plan the route

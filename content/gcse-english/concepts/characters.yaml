@@ -28,7 +28,7 @@ misconceptions:
 lessons:
   - id: clues
     title: Clues to a character
-    askedAs: what someone is like, personality
+    askedAs: what someone is like, personality, character is feeling
     blocks:
       - type: explanation
         heading: Writers show, and you work it out

@@ -78,7 +78,7 @@ lessons:
           - Ask about the survey before you start.
   - id: found
     title: If you think you have found it
-    askedAs: drill into it, disturbed, find some, stop work, on my clothes, remove it
+    askedAs: drill into it, disturbed, find some, stop work, on my clothes, remove it, mask protect, wear a mask
     blocks:
       - type: explanation
         heading: Stop, keep out, report

@@ -9,7 +9,7 @@ import { notesOnLessons } from './notes/takeNotes';
 import { indexOf, type NotesIndex } from './notes/notesIndex';
 import type { Feeling } from './reading/cues';
 import { readMessage, type Reading } from './reading/readMessage';
-import { chooseReplies, whatICanDo } from './replies/chooseReplies';
+import { chooseReplies, namesOnlyCourse, whatICanDo } from './replies/chooseReplies';
 import { ENCOURAGEMENT, HEARD, WHERE_HELP_IS } from './replies/fixedWords';
 import { guessingLesson, offeringNearest } from './replies/fromNotes';
 import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
@@ -17,6 +17,8 @@ import { buttonsOf, isSafe } from './replies/offers';
 import { isPersonal, namesOwnPeople } from './safeguarding/needsSupport';
 
 const WHEN_READY = 'If you want to go on with the lesson, say “help me”. We will take one small step.';
+const IF_OF_LEARNING =
+  'If it makes learning feel harder, you can go as slowly as you need here. Say “help me”, and we will take one small step. Or ask me about any word in the lesson.';
 const CANNOT_HELP = 'I am sorry, I cannot find that in this course, and I do not want to guess.';
 const LEANS_ON_LESSON =
   /\b(?:(?:can|do|should|must|am) (?:i|we)|they|them|it|this|these|s?he|someone|if|(?:what|how) about|why)\b|\d/;
@@ -29,7 +31,8 @@ const STUDY_WORRIES: Feeling[] = [
   'leftBehind',
   'atWork',
 ];
-const OF_WORK = /\b(?:residents?|clients?|customers?|users?|my (?:team|staff))\b/;
+const OF_WORK = /\b(?:residents?|clients?|customers?|users?|my (?:team|staff))\b(?!.*\bme\b)/;
+const FEAR = /\b(?:scared|afraid|frightened|terrified)\b/;
 /** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
 const OWN_WORDS = 3;
 
@@ -68,9 +71,10 @@ function withNoAnswer(reading: Reading, index: NotesIndex, situation: Situation)
   const isOfLesson = isQuestion
     ? subject.length === 0 || LEANS_ON_LESSON.test(text) || findings.ranked.some(({ isNear }) => isNear)
     : !isTelling && OF_WORK.test(text);
+  const plain = isTelling ? saying(HEARD, IF_OF_LEARNING) : saying(CANNOT_HELP, whatICanDo(situation));
   const move =
     (isOfLesson ? guessingLesson(findings, reading, index, situation) : undefined) ??
-    offeringNearest(saying(isTelling ? HEARD : CANNOT_HELP, whatICanDo(situation)), findings, situation);
+    offeringNearest(plain, findings, situation);
   return { ...move, says: paragraphs(move.says, WHERE_HELP_IS) };
 }
 
@@ -79,9 +83,12 @@ function isAboutStudy(message: string, reading: Reading, index: NotesIndex, situ
   const { isQuestion, has, cues, subject, text } = reading;
   if (isQuestion || has('exam', 'failing', 'tired', 'forgetting')) return true;
   if (namesOwnPeople(message)) return has('leftBehind');
-  if (has(...STUDY_WORRIES) || (cues.length > 0 && subject.length === 0)) return true;
+  if (has(...STUDY_WORRIES)) return true;
+  // "I am scared" does not say of what, so it may not be the lesson.
+  if (cues.length > 0 && subject.length === 0) return !FEAR.test(text) || /\bthis\b/.test(text);
   const { found } = findingsOn(index, reading, situation);
-  return !!found && (OF_WORK.test(text) || (cues.length > 0 && isSure(found) && found.isTaught));
+  const isOnCourse = namesOnlyCourse(reading, situation) || found?.isTitled || found?.isAsked;
+  return (cues.length > 0 && isOnCourse) || (!!found && OF_WORK.test(text));
 }
 
 function possibleReplies(given: Situation): Move[] {
@@ -109,7 +116,7 @@ function possibleReplies(given: Situation): Move[] {
       );
     return [withNoAnswer(reading, index, situation)];
   }
-  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp', ...STUDY_WORRIES)) return replies;
+  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp', 'failing', 'doubt', 'tired', ...STUDY_WORRIES)) return replies;
   const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
   return replies.map((reply) => ({ ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) }));
 }

@@ -7,11 +7,12 @@ import type { Passage } from './notesIndex';
 
 /** A paragraph serves in place of a table or an aside when it holds this much of what they hold. */
 const AS_GOOD = 0.74;
+const EXACT = 0.9;
 /** A list is left out when the paragraphs have this share of its words. So is a table, which reads badly as text. */
 const MOSTLY_TOLD = 0.6;
 
 /** A passage, with the next best of its lesson for as long as there is room. They keep the lesson's order. */
-export function extractOf(found: Passage & { share?: number }, ranked: Found[], room: number): string {
+export function extractOf(found: Passage & Partial<Found>, ranked: Found[], room: number): string {
   const { paragraphs: all, lists } = found.lesson;
   const matching = ranked.filter(({ lesson, kind }) => lesson === found.lesson && kind === 'paragraph');
   const prose = matching.find(({ share }) => share >= AS_GOOD * (found.share ?? 1));
@@ -26,14 +27,20 @@ export function extractOf(found: Passage & { share?: number }, ranked: Found[], 
   const betterList = ranked.flatMap(({ text, share }) =>
     lists.includes(text) && matching.every((other) => other.share < share) ? text : [],
   );
+  const betterMeaning = ranked
+    .filter(({ lesson, kind }) => lesson === found.lesson && kind === 'meaning')
+    .filter(({ matches }) => matches.length > 1 && matching.every((other) => other.matches.length + 1 < matches.length))
+    .map(({ text }) => text);
   const alsoMatching = matching.flatMap(({ text, matches }) => (matches.length > 0 ? text : []));
-  for (const text of [...leansOn, ...betterList, ...alsoMatching]) keep(text);
+  for (const text of [...leansOn, ...betterMeaning, ...betterList, ...alsoMatching]) keep(text);
   // What fills the room must follow on, so it stops at the first paragraph that does not fit.
   const first = all.findIndex((text) => kept.has(text));
   all.slice(first + 1).every(keep);
-  all.slice(0, Math.max(0, first)).reverse().every(keep);
+  // What comes before would bury an answer that one sentence gives.
+  const isExact = !found.isTitled && best.kind === 'paragraph' && (found.shareInSentence ?? 0) >= EXACT;
+  if (!isExact) all.slice(0, Math.max(0, first)).reverse().every(keep);
   const told = termsIn(all.join(' '));
   lists.filter((list) => shareFound(termsIn(list), told) < MOSTLY_TOLD && !list.includes('; ')).every(keep);
   const leading = best.leads === undefined ? [] : [best.text];
-  return paragraphs(...new Set([...leading, ...all, ...lists].filter((text) => kept.has(text))));
+  return paragraphs(...new Set([...leading, ...all, ...lists, ...betterMeaning].filter((text) => kept.has(text))));
 }

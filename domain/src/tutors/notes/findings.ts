@@ -17,6 +17,7 @@ export const ENOUGH = {
 };
 /** A far lesson must hold this much more than the concept on screen, to be chosen over it. */
 const TO_LEAVE_CONCEPT = 0.3;
+const QUOTED = /["“][^"”]*["”]/g;
 const MOST_TRIED = 8;
 const ASKS_MEANING =
   /\b(?:(?:what|who)(?: \w+)? (?:is|are|was|does)|what do .* (?:mean|stand)|mean(?:s|ing)?|defin\w+|difference|explain|tell me|understand|confus\w+|sense|vs)\b|^\w+(?: \w+){0,2}$/;
@@ -54,8 +55,8 @@ function likeliestOf(
   const isMeant = (one: Found) => {
     if (one.isAsked) return true;
     if (isTelling)
-      return one.isNear ? one.share >= ENOUGH.taught : isSure(one) && (isReworded || hasKeyWord(one));
-    const isRare = subject.some((word) => !isCommon(word) && termsIn(one.text).includes(termOf(word)));
+      return (isReworded || hasKeyWord(one)) ? one.share >= ENOUGH[one.isNear ? 'taught' : 'toBeSure'] : one.isNear && isSure(one) && one.matches.length > 1;
+    const isRare = subject.some((word) => !isCommon(word) && termsIn(one.text.replace(QUOTED, '')).includes(termOf(word)));
     const isTelltale = isRare || isReworded || isNamed(one) || (one.isTaught && one.matches.length > 1);
     return one.isNear || hasKeyWord(one) || (isSure(one) && isTelltale);
   };
@@ -64,7 +65,7 @@ function likeliestOf(
   const best = ranked.slice(0, MOST_TRIED).find(suits) ?? near;
   if (!best || !near) return best;
   const isBetter = best.share - near.share >= TO_LEAVE_CONCEPT && (best.isAsked || !near.isAsked);
-  return isBetter || isNamed(best) || (best.isAsked && !near.isAsked) ? best : near;
+  return isBetter || (isNamed(best) && !hasKeyWord(near)) || (best.isAsked && !near.isAsked) ? best : near;
 }
 
 /** What the course has on a message's subject. `found` is left out if the best match is a poor one. */
@@ -80,6 +81,7 @@ export function findingsOn(index: NotesIndex, reading: Reading, situation: Situa
   const unknown = reading.subject.filter(
     (word) =>
       !isCommon(word) &&
+      situation.messages.at(-1)?.text.toLowerCase().includes(word) &&
       [termOf(word), ...termsLike(termOf(word))].every((term) => index.search.search(term).length === 0),
   );
   const isExplained =

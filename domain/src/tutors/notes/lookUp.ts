@@ -49,6 +49,7 @@ const WORTH = {
   title: 0.55,
   stressed: 0.35,
   named: 0.5,
+  opens: 0.6,
   phrase: 0.6,
   asked: 1.5,
   amount: 0.9,
@@ -64,6 +65,7 @@ const MOST_WEIGHED = 90;
 const RAREST = 5;
 /** The lesson on screen counts this much more beside its question, or for a message that points at it. */
 const WHILE_POINTING = 2;
+const FROM_THE_START = /\b(?:(?:i|you|to) (?:do|treat|deal with)|tell me about|explain|teach me)\b/;
 const POINTING = /\b(?:this|these|here)\b|^(?:so )?(?:why )?(?:do|did) (?:i|we|you) \w+(?: them\b| it\b|$)/;
 
 /** What a question asks for, and what its answer must then hold. */
@@ -163,6 +165,8 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
           .map(shareIn),
       ),
       named: shareFound(stemsIn(lesson.title), said) ** 2,
+      // "What do I do for a burn?" names only the concept, so it starts at the beginning.
+      opens: Number(lesson === passage.concept.lessons[0] && FROM_THE_START.test(text) && subjects.every(inFields(id, 'label'))),
       phrase: Math.sqrt(shareFound(pairs, pairsIn(`${lesson.title} ${passage.text}`))),
       asked: Math.min(1, new Set(asked.flat()).size / FULLY_ASKED),
       amount: Math.max(

@@ -29,7 +29,7 @@ const QUESTION =
   /^(?:(?:so|but|and|ok|okay|hi|sorry|please|wait) )*(?:what|why|how|when|where|which|who|is|are|am|do(?! not)|does|did|can|could|should|will|would|explain|tell me|define)\b|\b(?:(?:what|how|why|when|where) (?:do|does|should|is|are|can|long|many|much)|(?:can|should|do|must) (?:i|we)|can you|is (?:that|it|this) (?:ok|okay|safe|allowed|right|bad|wrong))\b/;
 /** "Mean" is an average, except in a question about what something means. */
 const ASKS_MEANING =
-  /(?<=\b(?:does|do|did|what(?! is the| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|(?<!\d )a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
+  /(?<=\b(?:does|do|did|what(?! is the mean| is mean)|that|it|this|you)\b.*)(?<!\b(?:the|(?<!\d )a|and|or|is|between|does|find|out)) mean\b(?! (?:and|or|median|mode|average))/g;
 const OF_ONESELF = /\b(?:i|me|my|myself|this)\b/;
 const OWN_FEELING =
   /\bi (?:am|get|feel|would|hate|dread|panic|worry)\b(?! (?:tell|say|do|not allowed))|\b(?:makes?|scares?|worries) me\b|^what if i /;
@@ -37,7 +37,7 @@ const I_WILL =
   /(?<=^|\b(?:scared|worried|afraid|nervous|think|know|sure|that|case|ok|okay|but|so) )ill(?= \w)/gi;
 /** In "what if I cannot understand them?", the learner understands the lesson well enough. */
 const SUPPOSING = /^(?:\w+ )?what (?:(?:do|should) i (?:do|say) )?(?:if|when)\b/;
-const OF_THIS_MOMENT: Cue[] = ['dontKnow', 'anotherWay', 'answer', 'hint', 'help', 'shorter', 'goodbye'];
+const OF_THIS_MOMENT: Cue[] = ['dontKnow', 'anotherWay', 'answer', 'hint', 'help', 'shorter', 'goodbye', 'test'];
 const VERB_PLACE = /\b(?:i|you|we|they|to) $/;
 const LONGEST_READ = 400;
 const SHORTEST_COMPOUND = 6;

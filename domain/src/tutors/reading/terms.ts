@@ -9,7 +9,7 @@ const SMALL_WORDS = wordSet(`
   even ever every everything exactly for from get gets getting go goes going gone got had has have having he her here him his
   hmm honestly how however i if in into is it its just kind kinda let like literally lol lot lots many mate may maybe me
   meaning means meant might mine miss more most much must my no none not nothing now of oh ok okay omg on one ones only or other our out own please
-  pretty properly quite rather really said say says seriously shall she should sir so some something somethings sometimes sorry still stuff such
+  pretty personally definitely obviously normally probably completely properly quite rather really said say says seriously shall she should sir so some something somethings sometimes sorry still stuff such
   supposed sure tell than that the their them then there these they thing things think this those though to too totally
   ugh um up us very want wanted was way we well were what whatever when where whether which while who whose why will with wondering would
   yeah yes yet you your`);
@@ -31,7 +31,7 @@ const SAME_MEANING = `
   defrost thaw | temperature degree | chicken poultry | sick ill unwell illness poorly vomit sickness
   allergy allergen allergic | rat mouse mice pest rodent | rubbish waste bin | thermometer probe | sanitiser disinfectant
   ring jewellery earring | boss manager supervisor senior | colleague coworker staff | kid child toddler | resident client patient person
-  medicine medication tablet pill drug | refuse refusal | confidential confidentiality secret private | whistleblow whistleblowing
+  medicine medication tablet pill drug calpol paracetamol | refuse refusal | confidential confidentiality secret private | whistleblow whistleblowing
   angry anger shout aggressive rude swear | complain complaint | injury hurt injured | fall fell fallen | choke choking
   computer laptop device digital technology | photo picture image | delete remove | scam phishing fraud dodgy fake | virus malware
   spreadsheet excel | website site | internet online web | backup copy | cv resume | wage pay salary

@@ -115,6 +115,8 @@ export function aboutExam(reading: Reading, situation: Situation, found?: Found)
       'Stepwell does not book the exam, and each centre sets its own price.',
       bulleted(exam.booking),
     );
+  // "Can I say Z angles in the exam?" is for the lesson to answer.
+  if (topic && found && /^(?:can|do|should) i\b/.test(reading.text)) return undefined;
   if (topic)
     return `Yes, **${found?.isTaught ? found.lesson.title : situation.lesson?.title}** can come up. It is part of **${topic.title}**. We estimate that this topic has about ${topic.weight}% of the marks for questions.`;
   if (details.includes('weights')) {

@@ -38,9 +38,18 @@ export function whatICanDo(situation: Situation): string {
   );
 }
 
+/** In "I hate maths" and "help me with this maths", the course's own name is not a subject to look up. */
+export function namesOnlyCourse({ subject }: Reading, { outline }: Situation): boolean {
+  const name = termsIn(`${outline?.title ?? ''} course`);
+  return subject.map(termOf).every((term) => [term, ...termsLike(term)].some((one) => name.includes(one)));
+}
+
 const ASKS_ABOUT = /^(?:how (?:do|to)|what (?:is|are)|explain)\b/;
 const ASKS_PAY = /\b(?:how much .*(?:get|on)$|earn|paid|money|salary|wages?)\b/;
 const POINTS_AT_IT = /\b(?:(?:do|should) i|this|it|them|these)\b/;
+
+/** "When can I stop?" and "How do I start?" are also things that a lesson teaches. */
+const ALSO_TAUGHT: Cue[] = ['goodbye', 'hint'];
 
 type Rule = [applies: unknown, reply: () => Move[] | string | undefined];
 
@@ -62,19 +71,19 @@ export function chooseReplies(
 ): Move[] {
   const { has, feeling, isQuestion } = read;
   const { asked, lesson, outline, notes, characterId } = situation;
-  // In "I hate maths" and "help me with this maths", the course's own name is not a subject to look up.
-  const courseName = termsIn(`${outline?.title ?? ''} course`);
-  const isCourseName = (word: string) =>
-    [termOf(word), ...termsLike(termOf(word))].some((term) => courseName.includes(term));
   const reading =
-    read.cues.some((cue) => cue !== 'certificate') && read.subject.every(isCourseName)
+    read.cues.some((cue) => cue !== 'certificate') && namesOnlyCourse(read, situation)
       ? { ...read, subject: [] }
       : read;
 
   const hasSubject = reading.subject.length > 0;
   const findings = findingsOn(index, reading, situation);
   /** "How long should it be?" has no subject, but the concept on screen expects it. */
-  const isExpected = findings.found?.isAsked && findings.found.isNear && read.cues.every(isFeeling);
+  const isExpected = 
+    findings.found?.isNear &&
+    (findings.found.isAsked
+      ? read.cues.every((cue) => isFeeling(cue) || (!asked && ALSO_TAUGHT.includes(cue)))
+      : !asked && isQuestion && read.cues.length === 0 && isSure(findings.found));
   const found = hasSubject || isExpected ? findings.found : undefined;
   /** It asks about something that the course teaches, whatever else its words suggest. */
   const isOnTopic =
@@ -123,7 +132,7 @@ export function chooseReplies(
     [has('memory') && !has('exam') && !found, () => orSmaller(STEP_HELP.memory(situation))],
     [asks('studyTips') && isAsking, () => STUDY_TIPS],
     [
-      has('reading') && !has('exam') && !isOnTopic,
+      has('reading') && !has('exam') && !(isOnTopic && isQuestion),
       () =>
         paragraphs(
           APP_HELP.reading,
@@ -149,7 +158,7 @@ export function chooseReplies(
     [
       namesGoal(reading, situation)
         ? has('route') || (!found && isAsking && !has('purpose'))
-        : asks('route') && !found && isAsking,
+        : asks('route') && !found && isAsking && !has('purpose'),
       () => aboutRoute(situation),
     ],
     [has('course'), () => aboutCourse(situation)],
@@ -232,7 +241,7 @@ export function chooseReplies(
   ]);
 
   const mood =
-    has('complaint', 'purpose', 'route') && !feeling
+    (has('complaint', 'purpose', 'route') && !feeling) || (has('need') && feeling === 'doubt')
       ? undefined
       : (feeling ?? (['dontKnow', 'help'] as const).find((cue) => has(cue)));
   if (feeling && replies.length === 0) return [saying(ENCOURAGEMENT[feeling])];

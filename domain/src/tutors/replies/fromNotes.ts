@@ -58,7 +58,7 @@ export function guessingLesson(
     ranked.find(({ isNear, isTaught }) => isNear && isTaught) ??
     beside.find(({ lesson }) => lesson.id === situation.lesson?.id);
   if (!here) return undefined;
-  const doubt = word ? `I cannot find “${word}” in this course.` : 'I am not sure that I have understood.';
+  const doubt = word ? `I cannot find “${word}” in this course.` : 'I am not sure of the exact answer.';
   return offering(
     saying(
       `${doubt} Here is what **${here.lesson.title}** says, in case it helps.`,
@@ -94,7 +94,7 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
 
   const { lesson, concept, text, isTitled, rank } = found;
   if (reading.has('mistakes')) return mistakesIn(concept);
-  if (reading.has('memory', 'forgetting') && !asksMeaning) return [toRemember(lesson, concept.glossary)];
+  if (reading.has('memory', 'forgetting') && !asksMeaning && (isTitled || reading.feeling || found.isAsked)) return [toRemember(lesson, concept.glossary)];
   if (reading.has('test')) {
     const solution = paragraphs('Compare what you said with the key points.', bulleted(lesson.points));
     return [
