@@ -4,7 +4,7 @@ import { confides } from './aboutLesson';
 import type { Situation } from './moment';
 import { paragraphs, saying, type Move } from './move';
 import type { CourseNotes } from './notes/courseNotes';
-import { findingsOn, isSure } from './notes/findings';
+import { findingsOn } from './notes/findings';
 import { notesOnLessons } from './notes/takeNotes';
 import { indexOf, type NotesIndex } from './notes/notesIndex';
 import type { Feeling } from './reading/cues';
@@ -116,7 +116,12 @@ function possibleReplies(given: Situation): Move[] {
       );
     return [withNoAnswer(reading, index, situation)];
   }
-  if (!isPrivate && !reading.isTelling && !reading.has('panic', 'givingUp', 'failing', 'doubt', 'tired', ...STUDY_WORRIES)) return replies;
+  if (
+    !isPrivate &&
+    !reading.isTelling &&
+    !reading.has('panic', 'givingUp', 'failing', 'doubt', 'tired', ...STUDY_WORRIES)
+  )
+    return replies;
   const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
   return replies.map((reply) => ({ ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) }));
 }

@@ -29,7 +29,10 @@ export function extractOf(found: Passage & Partial<Found>, ranked: Found[], room
   );
   const betterMeaning = ranked
     .filter(({ lesson, kind }) => lesson === found.lesson && kind === 'meaning')
-    .filter(({ matches }) => matches.length > 1 && matching.every((other) => other.matches.length + 1 < matches.length))
+    .filter(
+      ({ matches }) =>
+        matches.length > 1 && matching.every((other) => other.matches.length + 1 < matches.length),
+    )
     .map(({ text }) => text);
   const alsoMatching = matching.flatMap(({ text, matches }) => (matches.length > 0 ? text : []));
   for (const text of [...leansOn, ...betterMeaning, ...betterList, ...alsoMatching]) keep(text);
@@ -42,5 +45,7 @@ export function extractOf(found: Passage & Partial<Found>, ranked: Found[], room
   const told = termsIn(all.join(' '));
   lists.filter((list) => shareFound(termsIn(list), told) < MOSTLY_TOLD && !list.includes('; ')).every(keep);
   const leading = best.leads === undefined ? [] : [best.text];
-  return paragraphs(...new Set([...leading, ...all, ...lists, ...betterMeaning].filter((text) => kept.has(text))));
+  return paragraphs(
+    ...new Set([...leading, ...all, ...lists, ...betterMeaning].filter((text) => kept.has(text))),
+  );
 }

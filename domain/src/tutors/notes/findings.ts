@@ -55,8 +55,12 @@ function likeliestOf(
   const isMeant = (one: Found) => {
     if (one.isAsked) return true;
     if (isTelling)
-      return (isReworded || hasKeyWord(one)) ? one.share >= ENOUGH[one.isNear ? 'taught' : 'toBeSure'] : one.isNear && isSure(one) && one.matches.length > 1;
-    const isRare = subject.some((word) => !isCommon(word) && termsIn(one.text.replace(QUOTED, '')).includes(termOf(word)));
+      return isReworded || hasKeyWord(one)
+        ? one.share >= ENOUGH[one.isNear ? 'taught' : 'toBeSure']
+        : one.isNear && isSure(one) && one.matches.length > 1;
+    const isRare = subject.some(
+      (word) => !isCommon(word) && termsIn(one.text.replace(QUOTED, '')).includes(termOf(word)),
+    );
     const isTelltale = isRare || isReworded || isNamed(one) || (one.isTaught && one.matches.length > 1);
     return one.isNear || hasKeyWord(one) || (isSure(one) && isTelltale);
   };

@@ -166,7 +166,11 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
       ),
       named: shareFound(stemsIn(lesson.title), said) ** 2,
       // "What do I do for a burn?" names only the concept, so it starts at the beginning.
-      opens: Number(lesson === passage.concept.lessons[0] && FROM_THE_START.test(text) && subjects.every(inFields(id, 'label'))),
+      opens: Number(
+        lesson === passage.concept.lessons[0] &&
+          FROM_THE_START.test(text) &&
+          subjects.every(inFields(id, 'label')),
+      ),
       phrase: Math.sqrt(shareFound(pairs, pairsIn(`${lesson.title} ${passage.text}`))),
       asked: Math.min(1, new Set(asked.flat()).size / FULLY_ASKED),
       amount: Math.max(

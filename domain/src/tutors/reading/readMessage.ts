@@ -37,7 +37,16 @@ const I_WILL =
   /(?<=^|\b(?:scared|worried|afraid|nervous|think|know|sure|that|case|ok|okay|but|so) )ill(?= \w)/gi;
 /** In "what if I cannot understand them?", the learner understands the lesson well enough. */
 const SUPPOSING = /^(?:\w+ )?what (?:(?:do|should) i (?:do|say) )?(?:if|when)\b/;
-const OF_THIS_MOMENT: Cue[] = ['dontKnow', 'anotherWay', 'answer', 'hint', 'help', 'shorter', 'goodbye', 'test'];
+const OF_THIS_MOMENT: Cue[] = [
+  'dontKnow',
+  'anotherWay',
+  'answer',
+  'hint',
+  'help',
+  'shorter',
+  'goodbye',
+  'test',
+];
 const VERB_PLACE = /\b(?:i|you|we|they|to) $/;
 const LONGEST_READ = 400;
 const SHORTEST_COMPOUND = 6;

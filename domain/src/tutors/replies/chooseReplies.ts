@@ -79,7 +79,7 @@ export function chooseReplies(
   const hasSubject = reading.subject.length > 0;
   const findings = findingsOn(index, reading, situation);
   /** "How long should it be?" has no subject, but the concept on screen expects it. */
-  const isExpected = 
+  const isExpected =
     findings.found?.isNear &&
     (findings.found.isAsked
       ? read.cues.every((cue) => isFeeling(cue) || (!asked && ALSO_TAUGHT.includes(cue)))

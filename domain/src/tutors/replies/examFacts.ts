@@ -8,7 +8,8 @@ const THINGS = Object.entries({
   'spell ?check\\w*; grammarly; autocorrect': /spellcheck/,
   'read ... (to|for) me; read .. (out|aloud); reader; reading pen': /\breader\b|read to you|aloud/,
   'scribe; writes? .. for me; dictat\\w+': /scribe/,
-  'presentations?; speech; speak~; spoken; talk~; discussions?; accent': /presentation|\btalk\b|speaking|^spoken/i,
+  'presentations?; speech; speak~; spoken; talk~; discussions?; accent':
+    /presentation|\btalk\b|speaking|^spoken/i,
   'quotes?; quotations?; poems?; poetry; shakespeare; (set|any|a|read|what|which) books?; novels?; literature':
     /quotations/,
   'formula[es]?; equations? (sheet|given)': /formula/,
@@ -44,6 +45,11 @@ export function examFactsOn(text: string, { parts, onTheDay, access, booking, va
     const wanted = isWanted(title) ? note : sentencesOf(note).filter(isWanted).join(' ');
     return wanted ? `**${title}**: ${wanted}` : [];
   });
-  const facts = [...ofParts, ...[...onTheDay, ...access, ...booking, varies].filter(isWanted).slice(0, ofParts.length > 0 ? MOST_BESIDE_A_PART : undefined)];
+  const facts = [
+    ...ofParts,
+    ...[...onTheDay, ...access, ...booking, varies]
+      .filter(isWanted)
+      .slice(0, ofParts.length > 0 ? MOST_BESIDE_A_PART : undefined),
+  ];
   return things.length > 0 ? facts.slice(0, MOST_FACTS) : undefined;
 }

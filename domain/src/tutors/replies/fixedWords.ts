@@ -2,8 +2,7 @@ import { TALK_TO_SOMEONE } from '../helplines';
 import type { Cue, Feeling } from '../reading/cues';
 
 export const WHERE_HELP_IS = `If something is worrying you, press ${TALK_TO_SOMEONE}. A person will listen.`;
-export const HEARD =
-  'Thank you for telling me. How you are matters.';
+export const HEARD = 'Thank you for telling me. How you are matters.';
 
 /** Each is followed by one small thing to do. None promises a pass. */
 export const ENCOURAGEMENT: Record<Feeling | 'dontKnow' | 'help', string> = {

@@ -94,7 +94,8 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
 
   const { lesson, concept, text, isTitled, rank } = found;
   if (reading.has('mistakes')) return mistakesIn(concept);
-  if (reading.has('memory', 'forgetting') && !asksMeaning && (isTitled || reading.feeling || found.isAsked)) return [toRemember(lesson, concept.glossary)];
+  if (reading.has('memory', 'forgetting') && !asksMeaning && (isTitled || reading.feeling || found.isAsked))
+    return [toRemember(lesson, concept.glossary)];
   if (reading.has('test')) {
     const solution = paragraphs('Compare what you said with the key points.', bulleted(lesson.points));
     return [
