@@ -37,8 +37,13 @@ function WelcomeOrLearner() {
     [services, uid],
   );
   useEffect(loadTheRest, []);
-  // The key throws away everything of one account before the next is drawn.
-  return user ? <LearnerApp key={user.uid} user={user} /> : <Navigation stack={WELCOME_STACK} />;
+  if (!user) return <Navigation stack={WELCOME_STACK} />;
+  // The key throws away everything of one account, its messages too, before the next is drawn.
+  return (
+    <ToastProvider key={user.uid}>
+      <LearnerApp user={user} />
+    </ToastProvider>
+  );
 }
 
 export function App({ services }: { services: Services }) {

@@ -154,6 +154,7 @@ test('a new name reaches the team, and a new password replaces the old one', asy
   await press(page, 'Sign out');
   await press(page, 'Yes, sign out');
   await press(page, 'I have an account');
+  expect(await shown(page, 'Your password is changed.').count()).toBe(0);
   await submitSignIn(page, sam.email, 'three random words');
   await openFromMenu(page, 'Settings');
   await expect(shown(page, 'Siân O’Neill')).toBeVisible();

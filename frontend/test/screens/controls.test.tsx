@@ -93,6 +93,49 @@ test('a toast is drawn inside an open sheet, which would otherwise cover it', as
   expect(within(screen.UNSAFE_getByType(Sheet)).getByText('Code copied.')).toBeOnTheScreen();
 });
 
+function Account() {
+  const toast = useToast();
+  const [inviting, setInviting] = useState(false);
+  return (
+    <>
+      <Button label="Save" onPress={() => toast.show('Saved.')} />
+      <Button label="Delete" onPress={() => toast.showAfterSignOut('Deleted.')} />
+      <Button label="Open" onPress={() => setInviting(true)} />
+      {inviting && <InviteSheet />}
+    </>
+  );
+}
+
+function SignedIn() {
+  const [signedIn, setSignedIn] = useState(true);
+  return (
+    signedIn && (
+      <ToastProvider>
+        <Account />
+        <Button label="Sign out" onPress={() => setSignedIn(false)} />
+      </ToastProvider>
+    )
+  );
+}
+
+test('an earlier toast stays behind a sheet that opens', async () => {
+  await show(<Account />);
+  await press('Save');
+  await press('Open');
+  expect(screen.getByText('Saved.', { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(Sheet)).queryByText('Saved.')).toBeNull();
+});
+
+test('an account’s toasts go when it signs out', async () => {
+  await show(<SignedIn />);
+  await press('Delete');
+  await press('Save');
+  expect(screen.getByText('Saved.')).toBeOnTheScreen();
+  await press('Sign out');
+  expect(screen.queryByText('Saved.')).toBeNull();
+  expect(screen.getByText('Deleted.')).toBeOnTheScreen();
+});
+
 test('each kind of diagram draws with native SVG', async () => {
   const blocks = ['functional-maths', 'food-safety', 'team-leading']
     .flatMap(backend.partsOf)

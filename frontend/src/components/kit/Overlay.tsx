@@ -16,10 +16,12 @@ export function Overlay({ label, onClose, style, children }: DialogProps & { sty
   }, []);
   return (
     <DialogWindow label={label} onClose={onClose}>
-      <KeyboardAvoidingView
+      <View style={{ flex: 1, backgroundColor: colours.scrim }}>
+<DialogToast />
+<KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
-        style={[{ flex: 1, backgroundColor: colours.scrim }, style]}
+        style={[{ flex: 1 }, style]}
       >
         <View
           aria-hidden
@@ -30,7 +32,7 @@ export function Overlay({ label, onClose, style, children }: DialogProps & { sty
         />
         {children}
       </KeyboardAvoidingView>
-      <DialogToast />
-    </DialogWindow>
+</View>
+</DialogWindow>
   );
 }

@@ -1,7 +1,9 @@
 import { createContext, useContext, useEffect, useId, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
-import { Snackbar } from 'react-native-paper';
-import { layout, radius } from '../../theme/metrics';
+import { AccessibilityInfo, Platform, View, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { layout, radius, space } from '../../theme/metrics';
+import { useTheme } from '../../theme/useTheme';
+import { Appear } from './Appear';
 import { messageOf } from './Notice';
 import { Text } from './Text';
 
@@ -13,16 +15,18 @@ const ABOVE_FOOTER = 84;
 interface Toast {
   show: (message: string) => void;
   failure: (error: unknown) => void;
+  /** Any other message goes when its account does. */
+  showAfterSignOut: (message: string) => void;
 }
 
 interface Stage {
-  drawing: ReactNode;
-  front: string | undefined;
-  setDialogs: (change: (open: string[]) => string[]) => void;
+  message: { words: string } | null;
+  /** The open dialogs, the front one last. One that opened after the message leaves it behind. */
+  dialogs: { id: string; hasMessage: boolean }[];
 }
 
 const ToastContext = createContext<Toast | null>(null);
-const StageContext = createContext<Stage | null>(null);
+const StageContext = createContext<[Stage, (change: (stage: Stage) => Stage) => void] | null>(null);
 
 export function useToast(): Toast {
   const toast = useContext(ToastContext);
@@ -30,59 +34,77 @@ export function useToast(): Toast {
   return toast;
 }
 
-function Message({ message, onDismiss }: { message: string; onDismiss: () => void }) {
+const hostOf = ({ dialogs }: Stage) => dialogs.filter(({ hasMessage }) => hasMessage).at(-1)?.id;
+
+function Message({ words, style }: { words: string; style: ViewStyle }) {
+  const { colours } = useTheme();
   useEffect(() => {
     // iOS has no live regions.
-    if (Platform.OS === 'ios')
-      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
-  }, [message]);
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(words, { queue: true });
+  }, [words]);
   return (
-    <Snackbar
-      visible
-      role="alert"
-      duration={SHOWN_MS}
-      onDismiss={onDismiss}
-      wrapperStyle={{
-        bottom: ABOVE_FOOTER,
-        maxWidth: layout.column,
-        alignSelf: 'center',
-        pointerEvents: 'none',
-      }}
-      style={{ borderRadius: radius.md, pointerEvents: 'none' }}
-    >
-      <Text variant="small" tone="page">
-        {message}
-      </Text>
-    </Snackbar>
+    <View style={[{ alignItems: 'center', padding: space.sm, pointerEvents: 'none' }, style]}>
+      <Appear
+        key={words}
+        role="alert"
+        aria-live="polite"
+        style={{
+          width: '100%',
+          maxWidth: layout.column,
+          paddingHorizontal: space.lg,
+          paddingVertical: space.md,
+          borderRadius: radius.md,
+          backgroundColor: colours.text,
+        }}
+      >
+        <Text variant="small" tone="page">
+          {words}
+        </Text>
+      </Appear>
+    </View>
   );
 }
 
-/** A dialog covers the whole app, so the front one draws the message. */
+/** A dialog covers the whole app, so it draws its own messages. They take room above it, and cover nothing. */
 export function DialogToast() {
   const id = useId();
-  const { drawing, front, setDialogs } = useContext(StageContext) ?? {};
+  const { top } = useSafeAreaInsets();
+  const [stage, setStage] = useContext(StageContext) ?? [];
   useEffect(() => {
-    setDialogs?.((open) => [...open, id]);
-    return () => setDialogs?.((open) => open.filter((other) => other !== id));
-  }, [id, setDialogs]);
-  return front === id && drawing;
+    setStage?.((now) => ({ ...now, dialogs: [...now.dialogs, { id, hasMessage: false }] }));
+    return () => setStage?.((now) => ({ ...now, dialogs: now.dialogs.filter((other) => other.id !== id) }));
+  }, [id, setStage]);
+  if (!stage?.message || hostOf(stage) !== id) return null;
+  return <Message {...stage.message} style={{ marginTop: top }} />;
 }
 
+/** The app has one, and each signed-in account has its own inside that. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const [message, setMessage] = useState<string | null>(null);
-  const [dialogs, setDialogs] = useState<string[]>([]);
-  const toast = useMemo<Toast>(
-    () => ({ show: setMessage, failure: (error) => setMessage(messageOf(error)) }),
-    [],
-  );
-  const front = dialogs.at(-1);
-  const drawing = message !== null && (
-    <Message key={message} message={message} onDismiss={() => setMessage(null)} />
-  );
+  const outer = useContext(ToastContext);
+  const { bottom } = useSafeAreaInsets();
+  const [stage, setStage] = useState<Stage>({ message: null, dialogs: [] });
+  const { message } = stage;
+  const toast = useMemo<Toast>(() => {
+    const show = (words: string) =>
+      setStage(({ dialogs }) => ({
+        message: { words },
+        dialogs: dialogs.map(({ id }) => ({ id, hasMessage: true })),
+      }));
+    return { show, failure: (error) => show(messageOf(error)), showAfterSignOut: outer?.show ?? show };
+  }, [outer]);
+
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => setStage((now) => ({ ...now, message: null })), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <ToastContext value={toast}>
-      <StageContext value={{ drawing, front, setDialogs }}>{children}</StageContext>
-      {!front && drawing}
+      <StageContext value={[stage, setStage]}>{children}</StageContext>
+      {message && !hostOf(stage) && (
+        <Message {...message} style={{ position: 'absolute', left: 0, right: 0, bottom: bottom + ABOVE_FOOTER }} />
+      )}
     </ToastContext>
   );
 }
