@@ -1,3 +1,4 @@
+import type { Caller } from '@stepwell/backend/core/endpoint';
 import { passRequired } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
@@ -6,6 +7,13 @@ import { takeLessons } from '../../dev/seed/teamCalls';
 import { expectAccessible } from './support/accessibility';
 import { daysFromToday, expect, ports, press, shown, signIn, test } from './support/fixtures';
 import { gate } from './support/goals';
+
+async function finish(caller: Caller, course: string) {
+  const pathwayCourse = await startPathway(ports, caller, course);
+  await takeLessons(ports, caller, pathwayCourse);
+  await passRequired(ports, caller, pathwayCourse);
+  return pathwayCourse.pathway;
+}
 
 test('a new device’s Home does not wait for its first sync', async ({ page }) => {
   const sam = await createLearner(ports);
@@ -29,13 +37,7 @@ test('a new device’s Home does not wait for its first sync', async ({ page }) 
 
 test('earlier finished goals are read only when the learner asks for them', async ({ page }) => {
   const sam = await createLearner(ports);
-  async function finish(course: string) {
-    const pathwayCourse = await startPathway(ports, sam, course);
-    await takeLessons(ports, sam, pathwayCourse);
-    await passRequired(ports, sam, pathwayCourse);
-    return pathwayCourse.pathway;
-  }
-  const [earlier, latest] = [await finish('food-safety'), await finish('team-leading')];
+  const [earlier, latest] = [await finish(sam, 'food-safety'), await finish(sam, 'team-leading')];
   await startPathway(ports, sam, 'functional-maths');
   const requests: string[] = [];
   page.on('request', (request) => requests.push(request.postData() ?? ''));
@@ -58,4 +60,15 @@ test('earlier finished goals are read only when the learner asks for them', asyn
   await press(page, 'Switch pathway');
   await page.getByRole('radio', { name: earlier.title }).click();
   await expect(heading(earlier.title)).toBeVisible();
+});
+
+test('Downloads switches between finished pathways when none is open', async ({ page }) => {
+  const sam = await createLearner(ports);
+  const pathways = [await finish(sam, 'food-safety'), await finish(sam, 'team-leading')];
+  await signIn(page, sam, '/settings/downloads');
+  for (const { title } of pathways) {
+    await press(page, 'Switch pathway');
+    await page.getByRole('radio', { name: title }).click();
+    await expect(page.getByRole('heading', { name: 'Modules' }).locator('..')).toContainText(title);
+  }
 });
