@@ -1,13 +1,13 @@
 import { startPathway } from '../../dev/seed/pathways';
 import { study } from '../../dev/seed/study';
 import { daysFromToday, expect, ports, press, shown, signIn } from '../browser/support/fixtures';
-import { addMadeUpConcepts, drawn, tapOn } from '../browser/support/palace';
+import { addTenCourses, drawn, tapOn } from '../browser/support/palace';
 import type { Tour } from './tour';
 
 export const palaceTour: Tour = async ({ page, learner, capture }) => {
-  async function reopen(name: string, shows: 'concepts' | 'modules' = 'concepts') {
+  async function reopen(name: string, shape = drawn(page, 'concepts').or(drawn(page, 'courses')).first()) {
     await page.reload();
-    await expect(drawn(page, shows).first()).toBeVisible();
+    await expect(shape).toBeVisible({ timeout: 90_000 });
     await capture(name);
   }
 
@@ -37,9 +37,14 @@ export const palaceTour: Tour = async ({ page, learner, capture }) => {
   await expect(shown(page, 'No concepts match')).toBeVisible();
   await capture('no-match');
 
-  await addMadeUpConcepts(sam, 486);
-  await reopen('large', 'modules');
-  await tapOn(drawn(page, 'modules').nth(8));
+  await addTenCourses(sam);
+  await reopen('ten-courses', drawn(page, 'courses').nth(8));
+  await press(page, 'All courses');
+  await capture('courses');
+  await page.getByRole('radio', { name: 'GCSE Maths' }).click();
+  await expect(drawn(page, 'modules').first()).toBeVisible();
+  await capture('course');
+  await tapOn(drawn(page, 'modules').nth(3));
   await expect(drawn(page, 'modules')).toHaveCount(0);
   await capture('module');
 };

@@ -45,10 +45,14 @@ function palaceFrom(concepts: Concept[], links: PalaceLink[]): Palace {
   };
 }
 
-export function palaceOf(concepts: Record<string, Concept>): Palace {
+export function inOrderMet(concepts: Record<string, Concept>): Concept[] {
   const metFirst = (a: Concept, b: Concept) => (a.metOn === b.metOn ? a.id < b.id : a.metOn < b.metOn);
+  return Object.values(concepts).sort((a, b) => (metFirst(a, b) ? -1 : 1));
+}
+
+export function palaceOf(concepts: Record<string, Concept>): Palace {
   return palaceFrom(
-    Object.values(concepts).sort((a, b) => (metFirst(a, b) ? -1 : 1)),
+    inOrderMet(concepts),
     // Short, because the device keeps them. A clash would only stop one link from growing in.
     linksOf(concepts).map((link) => ({ id: hashText(`${link.fromId} ${link.toId}`).toString(36), ...link })),
   );

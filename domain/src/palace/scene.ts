@@ -1,3 +1,4 @@
+import { courseIdentity } from '../courses/identity';
 import type { Concept } from '../progress/state';
 import { onScreen, type Camera } from './camera';
 import {
@@ -9,18 +10,20 @@ import {
   type Point,
   type Positions,
 } from '../core/geometry';
+import type { PalaceCourse } from './courses';
 import type { Palace, PalaceModule } from './graph';
 import { GAPS, LEAST_GAP } from './layout/bodies';
 
 const RADIUS = { least: 12, most: 27 };
-/** The concepts of a closed module shrink to this share of their size. */
+/** The concepts of a closed module or course shrink to this share of their size. */
 const SPECK = 0.6;
-const LARGE_PALACE = 80;
+/** Its own orb is this share of their joint size, to leave room for names. */
+const HUB = 0.7;
 const FAR = 4 * GAPS.betweenCourses;
 /** Half of a 48 px target. */
 const FINGER = 24;
 
-/** A concept, or a whole module, in screen pixels. */
+/** A concept, or a whole module or course, in screen pixels. */
 export interface Orb extends Disc {
   id: string;
   moduleKey: string;
@@ -39,27 +42,24 @@ export interface Strand {
 
 export interface Scene {
   /** What the orbs stand for. */
-  shows: 'concepts' | 'modules';
+  shows: 'concepts' | 'modules' | 'courses';
   orbs: Orb[];
   strands: Strand[];
-  /** The haze behind each module. */
+  /** The haze behind each module, or each closed course. */
   clouds: Orb[];
-  /** The concepts inside closed modules. */
+  /** The concepts inside closed modules or courses. */
   specks: Orb[];
 }
 
-interface Sight {
+export interface Sight {
   positions: Positions;
   camera: Camera;
   /** Anything outside it is left out. */
   view: Box;
   opensAt: number;
+  /** With more than one, a closed palace has an orb for each. */
+  courses: Pick<PalaceCourse, 'id' | 'title'>[];
   isDue: (concept: Concept) => boolean;
-}
-
-/** The zoom from which concepts are drawn in place of modules. A small palace is always open. */
-export function openingScale({ concepts }: Palace, fit: Camera): number {
-  return concepts.length > LARGE_PALACE ? Math.max(0.42, fit.scale * 1.3) : 0;
 }
 
 /** Area follows mastery. Orbs grow more slowly than the zoom, to make room for labels, and never touch. */
@@ -68,22 +68,27 @@ function radiusOf(mastery: number, scale: number): number {
   return (RADIUS.least + (RADIUS.most - RADIUS.least) * Math.sqrt(mastery)) * magnified;
 }
 
-function clusterOf({ id, title, concepts }: PalaceModule, { positions, camera, isDue }: Sight) {
-  const members = concepts.flatMap((concept): Orb[] => {
+function orbsOf({ id, concepts }: PalaceModule, { positions, camera, isDue }: Sight): Orb[] {
+  return concepts.flatMap((concept): Orb[] => {
     const place = positions.get(concept.id);
     if (!place) return [];
     const { x, y } = onScreen(place, camera);
     const radius = radiusOf(concept.mastery, camera.scale);
     return [{ id: concept.id, moduleKey: id, label: concept.label, due: isDue(concept), x, y, radius }];
   });
+}
+
+function clusterOf({ id, title }: { id: string; title: string }, modules: PalaceModule[], sight: Sight) {
+  const members = modules.flatMap((module) => orbsOf(module, sight));
+  if (!members[0]) return [];
   const due = members.filter((member) => member.due).length > members.length / 2;
-  const whole = { id, moduleKey: id, label: title, due, ...centreOf(members) };
+  const whole = { id, moduleKey: members[0].moduleKey, label: title, due, ...centreOf(members) };
   const reach = Math.max(0, ...members.map((member) => distance(member, whole)));
   const joined = Math.hypot(...members.map(({ radius }) => radius));
   return {
     members,
-    hub: { ...whole, radius: joined },
-    cloud: { ...whole, radius: reach + GAPS.inCourse * camera.scale },
+    hub: { ...whole, radius: joined * HUB },
+    cloud: { ...whole, radius: reach + GAPS.inCourse * sight.camera.scale },
   };
 }
 
@@ -110,7 +115,13 @@ function strandsOf({ links }: Palace, orbOf: ReadonlyMap<string, Orb>, { view, c
 
 export function sceneOf(palace: Palace, sight: Sight): Scene {
   const open = sight.camera.scale >= sight.opensAt;
-  const clusters = palace.modules.map((module) => clusterOf(module, sight));
+  const closed = sight.courses.length > 1 ? 'courses' : 'modules';
+  const shows = open ? 'concepts' : closed;
+  const modulesIn = (id: string) => palace.modules.filter(({ courseId }) => courseIdentity(courseId) === id);
+  const clusters =
+    shows === 'courses'
+      ? sight.courses.flatMap((course) => clusterOf(course, modulesIn(course.id), sight))
+      : palace.modules.flatMap((module) => clusterOf(module, [module], sight));
   const inView = (orbs: Orb[]) => orbs.filter((orb) => distanceToBox(orb, sight.view) <= orb.radius);
   const concepts = inView(clusters.flatMap(({ members }) => members));
   const orbOf = new Map(
@@ -119,7 +130,7 @@ export function sceneOf(palace: Palace, sight: Sight): Scene {
     ),
   );
   return {
-    shows: open ? 'concepts' : 'modules',
+    shows,
     orbs: open ? concepts : inView(clusters.map(({ hub }) => hub)),
     strands: strandsOf(palace, orbOf, sight),
     clouds: inView(clusters.map(({ cloud }) => cloud)),

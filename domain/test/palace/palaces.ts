@@ -1,9 +1,13 @@
 import { EMPTY_CONCEPT_MEMORY } from '@stepwell/domain/adaptation/learnerModel';
 import { addDays } from '@stepwell/domain/core/dates';
-import type { Positions } from '@stepwell/domain/core/geometry';
+import { boundsOf, middleOf, padded, type Box, type Positions } from '@stepwell/domain/core/geometry';
+import { fitted, spreadToFill, zoomed } from '@stepwell/domain/palace/camera';
+import type { PalaceCourse } from '@stepwell/domain/palace/courses';
 import { palaceOf, type Palace } from '@stepwell/domain/palace/graph';
 import { layOut } from '@stepwell/domain/palace/layout/layOut';
 import { runAtOnce } from '@stepwell/domain/palace/layout/slices';
+import { openingScale } from '@stepwell/domain/palace/opening';
+import { sceneOf } from '@stepwell/domain/palace/scene';
 import type { Concept } from '@stepwell/domain/progress/state';
 import fc from 'fast-check';
 
@@ -32,6 +36,17 @@ export function palaceWith(details: Partial<Concept>[]): Palace {
 }
 
 export const placesOf = (palace: Palace, saved: Positions = new Map()) => runAtOnce(layOut(palace, saved));
+
+export const fontOf = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.4, letterSpacing: 0.3 });
+
+export function sceneIn(view: Box, palace: Palace, { zoom = 1, font = fontOf(12), courses = [] as PalaceCourse[] } = {}) {
+  const frame = padded(view, -20);
+  const positions = spreadToFill(placesOf(palace), frame);
+  const outlook = { frame, bounds: boundsOf([...positions.values()]) };
+  const camera = zoomed(fitted(outlook), zoom, middleOf(frame), outlook);
+  const opensAt = openingScale(palace, { positions, camera: fitted(outlook), view }, font);
+  return sceneOf(palace, { positions, camera, view, opensAt, courses, isDue: () => false });
+}
 
 export function pairsOf<Item>(items: readonly Item[]): [Item, Item][] {
   return items.flatMap((a, index) => items.slice(0, index).map((b): [Item, Item] => [a, b]));

@@ -1,6 +1,5 @@
-import { fitted, onScreen, panned, spreadToFill, zoomed } from '@stepwell/domain/palace/camera';
+import { fitted, onScreen, panned, zoomed } from '@stepwell/domain/palace/camera';
 import {
-  boundsOf,
   boxesMeet,
   distance,
   distanceToBox,
@@ -9,28 +8,16 @@ import {
 } from '@stepwell/domain/core/geometry';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { labelsOf } from '@stepwell/domain/palace/labels';
-import { openingScale, orbAt, sceneOf } from '@stepwell/domain/palace/scene';
+import { orbAt } from '@stepwell/domain/palace/scene';
 import { wrapped } from '@stepwell/domain/core/wrapping';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { anyPalace, pairsOf, palaceWith, placesOf } from './palaces';
+import { anyPalace, fontOf, pairsOf, palaceWith, sceneIn } from './palaces';
 
 const view = { x: 0, y: 0, width: 370, height: 520 };
 const frame = padded(view, -40);
-const fontOf = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.4, letterSpacing: 0.3 });
 
-function look(palace: Palace, zoom = 1) {
-  const positions = spreadToFill(placesOf(palace), frame);
-  const outlook = { frame, bounds: boundsOf([...positions.values()]) };
-  const camera = zoomed(fitted(outlook), zoom, middleOf(frame), outlook);
-  return sceneOf(palace, {
-    positions,
-    camera,
-    view,
-    opensAt: openingScale(palace, fitted(outlook)),
-    isDue: () => false,
-  });
-}
+const look = (palace: Palace, zoom = 1) => sceneIn(view, palace, { zoom });
 
 describe('the scene', () => {
   it('draws a better mastered concept bigger', () => {

@@ -71,7 +71,7 @@ export const ACTIVE_DAY = { fill: dark.hues.amber.ink, ink: dark.page };
 
 export const PALETTES = { dark, light, cream };
 
-const SERIES: HueName[] = ['accent', 'teal', 'pink', 'amber', 'purple', 'good', 'blue'];
+export const SERIES: HueName[] = ['accent', 'teal', 'pink', 'amber', 'purple', 'good', 'blue'];
 
 /** Tells apart the members of a series, such as a course's modules, the same way on every screen. */
 export function seriesHue(index: number): HueName {

@@ -2,13 +2,14 @@ import type { Locator, Page } from '@playwright/test';
 import type { Caller } from '@stepwell/backend/core/endpoint';
 import { progressRefs } from '@stepwell/backend/progress/records';
 import { middleOf } from '@stepwell/domain/core/geometry';
-import { NO_PROGRESS } from '@stepwell/domain/progress/state';
-import { madeUpConcepts } from '../../../scripts/bench/palace/concepts';
+import { NO_PROGRESS, type Concept } from '@stepwell/domain/progress/state';
+import { startPathway } from '../../../dev/seed/pathways';
+import { conceptsAfter, madeUpConcepts, TEN_COURSES } from '../../../scripts/bench/palace/concepts';
 import { daysFromToday, ports } from './fixtures';
 
 export const theMap = (page: Page) => page.getByRole('img', { name: /^Map of / });
 
-export const drawn = (page: Page, kind: 'concepts' | 'modules') =>
+export const drawn = (page: Page, kind: 'concepts' | 'modules' | 'courses') =>
   theMap(page).getByTestId(new RegExp(`^${kind}:`));
 
 /** Each link has one synapse, and they are all dots in one path. */
@@ -29,12 +30,19 @@ export async function tapOn(shape: Locator) {
   await shape.page().mouse.click(x, y);
 }
 
-/** Stores more concepts than the built-in courses hold. */
-export async function addMadeUpConcepts({ uid }: Caller, count: number) {
+async function storeConcepts({ uid }: Caller, met: Record<string, Concept>) {
   const { summary, concepts } = progressRefs(ports.db, uid);
-  const batch = ports.db.batch().set(summary, { ...NO_PROGRESS.summary, revision: count });
-  for (const concept of Object.values(madeUpConcepts(count, 'browser', daysFromToday(-1)))) {
-    batch.set(concepts.doc(concept.id), { ...concept, revision: count });
-  }
+  const revision = Object.keys(met).length;
+  const batch = ports.db.batch().set(summary, { ...NO_PROGRESS.summary, revision });
+  for (const concept of Object.values(met)) batch.set(concepts.doc(concept.id), { ...concept, revision });
   await batch.commit();
+}
+
+export const addMadeUpConcepts = (caller: Caller, count: number) =>
+  storeConcepts(caller, madeUpConcepts(count, 'browser', daysFromToday(-1)));
+
+export async function addTenCourses(caller: Caller) {
+  const courses = [];
+  for (const slug of TEN_COURSES) courses.push(await startPathway(ports, caller, slug));
+  await storeConcepts(caller, conceptsAfter(courses, daysFromToday(-1)));
 }

@@ -35,7 +35,7 @@ export function CameraView({ label, camera, canvas, onTap, children }: CameraVie
 
   return (
     <View accessible role="img" aria-label={label} style={styles.window} {...wheelAndKeys}>
-      <GestureDetector gesture={gestures}>
+      <GestureDetector gesture={gestures} touchAction="pan-y">
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <Animated.View style={[styles.layer, following]}>
             <View style={[styles.layer, { transform: undoing(drawn) }]}>

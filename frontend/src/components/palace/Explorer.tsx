@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { coursesDrawn, type PalaceCourse } from '@stepwell/domain/palace/courses';
+import { useMemo, useState } from 'react';
 import { useModuleHues } from '../../hooks/palace/useModuleHues';
 import type { ArrangedPalace } from '../../hooks/palace/usePalace';
 import { useReplay } from '../../hooks/palace/useReplay';
@@ -6,6 +7,7 @@ import { IconButton } from '../kit/IconButton';
 import { Screen } from '../shell/Screen';
 import { ConceptList } from './ConceptList';
 import { ConceptSheet } from './ConceptSheet';
+import { CourseSwitcher } from './CourseSwitcher';
 import { MapPanel } from './MapPanel';
 import { sizeInWords, TITLE } from './wording';
 
@@ -22,11 +24,18 @@ const VIEWS = {
   },
 } as const;
 
+interface ExplorerProps {
+  arranged: ArrangedPalace;
+  courses: PalaceCourse[];
+  onChooseCourse: (courseId: string | null) => void;
+}
+
 /** A palace that has something in it, as a map or as a list. */
-export function Explorer({ arranged }: { arranged: ArrangedPalace }) {
-  const { palace } = arranged;
+export function Explorer({ arranged, courses, onChooseCourse }: ExplorerProps) {
+  const { palace, courseId } = arranged;
+  const shownCourses = useMemo(() => coursesDrawn(palace, courses), [palace, courses]);
   const replay = useReplay(palace);
-  const hueOf = useModuleHues(palace);
+  const hueOf = useModuleHues(palace, shownCourses);
   const [listing, setListing] = useState(false);
   const [openId, setOpenId] = useState<string>();
   const [sought, setSought] = useState<{ id: string }>();
@@ -40,6 +49,12 @@ export function Explorer({ arranged }: { arranged: ArrangedPalace }) {
     setSought({ id });
   }
 
+  function chooseCourse(id: string | null) {
+    replay.goTo(replay.lastStep);
+    setSought(undefined);
+    onChooseCourse(id);
+  }
+
   return (
     <Screen
       title={TITLE}
@@ -48,9 +63,12 @@ export function Explorer({ arranged }: { arranged: ArrangedPalace }) {
       speech={`${TITLE}. You have ${sizeInWords(palace)}. ${instruction}`}
       action={<IconButton {...toggle} onPress={() => setListing(!listing)} />}
     >
+      {courses.length > 1 && <CourseSwitcher courses={courses} courseId={courseId} onChoose={chooseCourse} />}
       <MapPanel
         hidden={listing}
         arranged={arranged}
+        courses={shownCourses}
+        onChooseCourse={chooseCourse}
         replay={replay}
         openId={openId}
         sought={sought}

@@ -1,5 +1,7 @@
+import type { PalaceCourse } from '@stepwell/domain/palace/courses';
+import type { PalaceModule } from '@stepwell/domain/palace/graph';
 import { View } from 'react-native';
-import type { HueOf } from '../../hooks/palace/useModuleHues';
+import { palaceHue, type HueOf } from '../../hooks/palace/useModuleHues';
 import { useTheme } from '../../theme/useTheme';
 import { Row, Stack } from '../kit/Layout';
 import { Sheet } from '../kit/Sheet';
@@ -7,11 +9,11 @@ import { Tag } from '../kit/Tag';
 import { Text } from '../kit/Text';
 import { Sketch, type Figure } from './drawing/Sketch';
 
-/** With more than this, colours repeat too often for a key to help. */
-const MOST_MODULES_NAMED = 10;
 const SIZE = { width: 104, height: 64 };
 
-const KEY: (Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string })[] = [
+type Entry = Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string };
+
+const keyFor = (group: 'course' | 'module'): Entry[] => [
   {
     title: 'Size is mastery',
     detail: 'A concept grows with each lesson and quiz.',
@@ -21,8 +23,8 @@ const KEY: (Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string })[
     ],
   },
   {
-    title: 'Colour is the module',
-    detail: 'Concepts from one module sit together.',
+    title: `Colour is the ${group}`,
+    detail: `Each ${group} is listed below with its colour.`,
     orbs: [
       [20, 32, 7, 1],
       [52, 32, 7, 2],
@@ -46,17 +48,23 @@ const KEY: (Pick<Figure, 'orbs' | 'links'> & { title: string; detail: string })[
 ];
 
 interface KeySheetProps {
-  /** Those in view. */
-  modules: { id: string; label: string }[];
+  courses: PalaceCourse[];
+  modules: PalaceModule[];
   hueOf: HueOf;
   onClose: () => void;
 }
 
-export function KeySheet({ modules, hueOf, onClose }: KeySheetProps) {
+export function KeySheet({ courses, modules, hueOf, onClose }: KeySheetProps) {
   const { cramped } = useTheme();
+  const group = courses.length > 1 ? 'course' : 'module';
+  const coloured =
+    group === 'course'
+      ? courses.map(({ id, title }, index) => ({ id, title, hue: palaceHue(index) }))
+      : modules.map(({ id, title }) => ({ id, title, hue: hueOf(id) }));
+  const repeats = new Set(coloured.map(({ hue }) => hue)).size < coloured.length;
   return (
     <Sheet title="How to read the map" onClose={onClose}>
-      {KEY.map(({ title, detail, ...figure }) => (
+      {keyFor(group).map(({ title, detail, ...figure }) => (
         <Row key={title} stacks>
           <View style={SIZE}>
             <Sketch figure={{ ...SIZE, ...figure }} />
@@ -70,16 +78,14 @@ export function KeySheet({ modules, hueOf, onClose }: KeySheetProps) {
         </Row>
       ))}
       <Text variant="small" tone="quiet">
-        Drag to move around. Zoom in to see more names. A large palace shows modules first: tap one to open
-        it.
+        {`Zoom in to see more names, then drag to move around. A large map shows ${group}s first: tap one to open it.`}
+        {repeats && ` There are more ${group}s than colours, so check the name too.`}
       </Text>
-      {modules.length > 0 && modules.length <= MOST_MODULES_NAMED && (
-        <Row wrap gap="sm">
-          {modules.map(({ id, label }) => (
-            <Tag key={id} label={label} icon="ellipse" hue={hueOf(id)} />
-          ))}
-        </Row>
-      )}
+      <Row wrap gap="sm">
+        {coloured.map(({ id, title, hue }) => (
+          <Tag key={id} label={title} icon="ellipse" hue={hue} />
+        ))}
+      </Row>
     </Sheet>
   );
 }

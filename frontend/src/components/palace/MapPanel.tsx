@@ -3,7 +3,7 @@ import { countOf, listOf } from '@stepwell/domain/core/wording';
 import type { Size } from '@stepwell/domain/core/geometry';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { startTransition, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { useNow } from '../../hooks/app/useToday';
 import { useGo } from '../../navigation/useGo';
 import { space, TARGET } from '../../theme/metrics';
@@ -16,17 +16,19 @@ import { PalaceMap, type PalaceMapProps } from './PalaceMap';
 import { Timeline } from './Timeline';
 import { sizeInWords } from './wording';
 
-const LEAST_HEIGHT = { usual: 320, largeText: 420 };
+const LEAST_HEIGHT = { usual: 400, largeText: 480 };
+/** A zoomed map takes swipes, so on a page that scrolls it leaves some of the window free. */
+const MOST_OF_WINDOW = 0.65;
 
 function Overview({ palace }: { palace: Palace }) {
   const { cramped } = useTheme();
   const go = useGo();
   const now = useNow();
   const due = palace.concepts.filter((concept) => isDue(concept, now));
-  // A session covers one course: that of the concept most in need.
-  const courseId = conceptsToRevise(due, now)[0]?.courseId;
+  // A session covers one course: where the concept most in need was last studied.
+  const [first] = conceptsToRevise(due, now);
   const next = conceptsToRevise(
-    due.filter((concept) => concept.courseId === courseId),
+    due.filter(({ courseId, pathwayId }) => courseId === first?.courseId && pathwayId === first.pathwayId),
     now,
   );
   return (
@@ -54,6 +56,7 @@ function Overview({ palace }: { palace: Palace }) {
 /** The map with its counts and its timeline. It stays mounted while hidden, so that it keeps its view. */
 export function MapPanel({ hidden, ...map }: PalaceMapProps & { hidden: boolean }) {
   const { cramped } = useTheme();
+  const { height } = useWindowDimensions();
   const [size, setSize] = useState<Size>();
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -74,11 +77,11 @@ export function MapPanel({ hidden, ...map }: PalaceMapProps & { hidden: boolean 
         onLayout={measure}
         style={{
           flexGrow: 1,
-          minHeight: LEAST_HEIGHT[cramped ? 'largeText' : 'usual'],
-          marginHorizontal: cramped ? 0 : -space.sm,
+          minHeight: Math.min(LEAST_HEIGHT[cramped ? 'largeText' : 'usual'], height * MOST_OF_WINDOW),
+          marginHorizontal: -space.sm,
         }}
       >
-        {size && <PalaceMap {...map} size={size} />}
+        {size && <PalaceMap key={map.arranged.courseId} {...map} size={size} />}
       </Sky>
       <Timeline replay={map.replay} />
     </Stack>

@@ -1,4 +1,5 @@
 import { distanceToBox, type Point, type Size } from '@stepwell/domain/core/geometry';
+import type { PalaceCourse } from '@stepwell/domain/palace/courses';
 import { orbAt } from '@stepwell/domain/palace/scene';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Circle } from 'react-native-svg';
@@ -17,6 +18,8 @@ import { sizeInWords } from './wording';
 
 export interface PalaceMapProps {
   arranged: ArrangedPalace;
+  /** Those that the map shows. */
+  courses: PalaceCourse[];
   replay: Replay;
   hueOf: HueOf;
   /** The concept whose sheet is open. */
@@ -24,20 +27,23 @@ export interface PalaceMapProps {
   /** The map moves to each new one of these. */
   sought: { id: string } | undefined;
   onOpen: (conceptId: string) => void;
+  onChooseCourse: (courseId: string) => void;
 }
 
 export function PalaceMap({
   arranged,
+  courses,
   replay,
   hueOf,
   openId,
   sought,
   onOpen,
+  onChooseCourse,
   size,
 }: PalaceMapProps & { size: Size }) {
   const { colours } = useTheme();
   const [keyOpen, setKeyOpen] = useState(false);
-  const { scene, labels, camera, canvas, closeInOn } = useMapScene(arranged, replay, size, sought?.id);
+  const { scene, labels, camera, canvas, closeInOn } = useMapScene(arranged, courses, replay, size, sought?.id);
   const growth = useGrowth(replay.shown, arranged.seenIds);
   const ringed = scene.orbs.find(({ id }) => id === (openId ?? sought?.id));
 
@@ -49,6 +55,7 @@ export function PalaceMap({
   function tap(point: Point) {
     const hit = labels.find((label) => distanceToBox(point, label) === 0) ?? orbAt(scene.orbs, point);
     if (!hit) return;
+    if (scene.shows === 'courses') return onChooseCourse(hit.id);
     const module = replay.shown.modules.find(({ id }) => id === hit.id);
     if (module) closeInOn(module.concepts.map(({ id }) => id));
     else onOpen(hit.id);
@@ -73,10 +80,10 @@ export function PalaceMap({
             strokeWidth={2}
           />
         )}
-        <Labels labels={labels} tethered={scene.shows === 'modules'} hueOf={hueOf} growth={growth} />
+        <Labels labels={labels} tethered={scene.shows !== 'concepts'} hueOf={hueOf} growth={growth} />
       </CameraView>
       <MapButtons camera={camera} onKey={() => setKeyOpen(true)} />
-      {keyOpen && <KeySheet modules={scene.clouds} hueOf={hueOf} onClose={() => setKeyOpen(false)} />}
+      {keyOpen && <KeySheet courses={courses} modules={replay.shown.modules} hueOf={hueOf} onClose={() => setKeyOpen(false)} />}
     </>
   );
 }

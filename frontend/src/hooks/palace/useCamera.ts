@@ -9,6 +9,8 @@ import { animate } from './animate';
 const GLIDE_MS = 320;
 const REDRAW = { afterPauseMs: 60, atLeastEveryMs: 350 };
 const ZOOM_STEP = 1.6;
+/** Up to this zoom, the margin keeps the whole palace in view. */
+const STILL_FITS = 1.1;
 
 export type CameraControls = ReturnType<typeof useCamera>;
 
@@ -62,6 +64,7 @@ export function useCamera(outlook: Outlook) {
   return {
     live,
     drawn,
+    zoomedIn: drawn.scale > home.scale * STILL_FITS,
     pan: (by: Point) => jump(panned(latest.current, by, outlook)),
     zoomAt: (focus: Point, factor: number) => jump(zoomed(latest.current, factor, focus, outlook)),
     zoomIn: () => zoomBy(ZOOM_STEP),

@@ -8,10 +8,10 @@ import { outlineQuery } from '../courses/useOutline';
 
 const loaded = (queries: UseQueryResult<CourseOutline>[]) => queries.flatMap(({ data }) => data ?? []);
 
-/** The courses of the pathways on which these were met, as they arrive. */
-export function useOutlinesOf(concepts: Concept[]): CourseOutline[] {
+/** The courses of the pathways on which these were met, and any others named, as they arrive. */
+export function useOutlinesOf(concepts: Concept[], otherIds: string[] = []): CourseOutline[] {
   const { server } = useLearner();
-  const ids = new Set(concepts.flatMap(({ pathwayId, courseId }) => (pathwayId ? courseId : [])));
+  const ids = new Set([...concepts.flatMap(({ pathwayId, courseId }) => (pathwayId ? courseId : [])), ...otherIds]);
   return useQueries({ queries: [...ids].map((id) => outlineQuery(server, id)), combine: loaded });
 }
 

@@ -1,8 +1,10 @@
 import { isDue } from '@stepwell/domain/adaptation/revision';
 import { fitted, spreadToFill } from '@stepwell/domain/palace/camera';
 import { boundsOf, middleOf, padded, type Size } from '@stepwell/domain/core/geometry';
+import type { PalaceCourse } from '@stepwell/domain/palace/courses';
 import { labelsOf } from '@stepwell/domain/palace/labels';
-import { openingScale, sceneOf } from '@stepwell/domain/palace/scene';
+import { openingScale } from '@stepwell/domain/palace/opening';
+import { sceneOf } from '@stepwell/domain/palace/scene';
 import { useMemo } from 'react';
 import { space, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
@@ -20,6 +22,7 @@ const CLOSE_UP_SCALE = 1.3;
 /** What the map shows at its present size, zoom and date. `focusId` is labelled before any other concept. */
 export function useMapScene(
   { palace, positions: places }: ArrangedPalace,
+  courses: PalaceCourse[],
   { shown, isPresent }: Replay,
   { width, height }: Size,
   focusId?: string,
@@ -40,7 +43,7 @@ export function useMapScene(
 
   const camera = useCamera(outlook);
   const { drawn } = camera;
-  const opensAt = openingScale(palace, fitted(outlook));
+  const opensAt = useMemo(() => openingScale(palace, { positions, camera: fitted(outlook), view: clearArea }, type('caption')), [palace, positions, outlook, clearArea, type]);
   const scene = useMemo(
     () =>
       sceneOf(shown, {
@@ -48,9 +51,10 @@ export function useMapScene(
         camera: drawn,
         view: canvas,
         opensAt,
+        courses,
         isDue: (concept) => isPresent && isDue(concept, now),
       }),
-    [shown, positions, drawn, canvas, opensAt, isPresent, now],
+    [shown, positions, drawn, canvas, opensAt, courses, isPresent, now],
   );
   const labels = useMemo(
     () => labelsOf(scene, clearArea, type('caption'), focusId),

@@ -1,21 +1,17 @@
+import { coloursOf, type PalaceCourse } from '@stepwell/domain/palace/courses';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { useMemo } from 'react';
-import { hueOfModule } from '../../components/pathways/moduleLooks';
-import { seriesHue, type HueName } from '../../theme/colours';
-import { useOutlinesOf } from './useCorrectedConcepts';
+import { SERIES, type HueName } from '../../theme/colours';
 
 export type HueOf = (moduleKey: string) => HueName;
 
-/** The Pathway screen's colour for each module. Without its course's outline, the order met decides. */
-export function useModuleHues({ modules, concepts }: Palace): HueOf {
-  const outlines = useOutlinesOf(concepts);
+/** The usual series has seven colours. A palace often needs more, so it has every hue there is. */
+const HUES: HueName[] = [...SERIES, 'neutral', 'danger'];
+export const palaceHue = (place: number) => HUES[place % HUES.length] ?? 'accent';
+
+export function useModuleHues({ modules }: Palace, courses: PalaceCourse[]): HueOf {
   return useMemo(() => {
-    const hues = new Map(
-      modules.map(({ id, courseId, moduleId }, index) => {
-        const outline = outlines.find((course) => course.id === courseId);
-        return [id, outline ? hueOfModule({ outline }, moduleId) : seriesHue(index)];
-      }),
-    );
-    return (moduleKey) => hues.get(moduleKey) ?? 'accent';
-  }, [modules, outlines]);
+    const colours = coloursOf(modules, courses);
+    return (moduleKey) => palaceHue(colours.get(moduleKey) ?? 0);
+  }, [modules, courses]);
 }

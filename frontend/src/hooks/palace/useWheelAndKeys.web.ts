@@ -25,6 +25,11 @@ export function useWheelAndKeys(camera: CameraControls) {
     return () => map.removeEventListener('wheel', onWheel);
   }, []);
 
+  // A browser decides who gets a swipe from this alone, and the gesture library sets its own only once.
+  useEffect(() => {
+    ref.current?.style.setProperty('touch-action', camera.zoomedIn ? 'none' : 'auto');
+  }, [camera.zoomedIn]);
+
   const keys: Record<string, () => void> = {
     ArrowLeft: () => camera.pan({ x: KEY_STEP, y: 0 }),
     ArrowRight: () => camera.pan({ x: -KEY_STEP, y: 0 }),

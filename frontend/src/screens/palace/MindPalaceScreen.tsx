@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { Waiting } from '../../components/kit/Loadable';
 import { Screen } from '../../components/shell/Screen';
 import { EmptyPalace } from '../../components/palace/EmptyPalace';
@@ -6,13 +7,15 @@ import { TITLE } from '../../components/palace/wording';
 import { usePalace } from '../../hooks/palace/usePalace';
 
 export function MindPalaceScreen() {
-  const arranged = usePalace();
-  if (!arranged.data) {
+  const [courseId, setCourseId] = useState<string | null>(null);
+  const source = usePalace(courseId);
+  if (!source.data) {
     return (
       <Screen title={TITLE} frame="wide" instruction="Wait for your Mind Palace to open.">
-        <Waiting source={arranged} skeleton={[48, 440, 48]} />
+        <Waiting source={source} skeleton={[48, 440, 48]} />
       </Screen>
     );
   }
-  return arranged.data.palace.concepts.length > 0 ? <Explorer arranged={arranged.data} /> : <EmptyPalace />;
+  if (source.data.arranged.palace.concepts.length === 0) return <EmptyPalace />;
+  return <Explorer {...source.data} onChooseCourse={setCourseId} />;
 }

@@ -19,10 +19,10 @@ interface LabelsProps {
 
 export const Labels = memo(function Labels({ labels, tethered, hueOf, growth }: LabelsProps) {
   const { colours, type } = useTheme();
-  const { lineHeight, ...font } = type('caption');
-  return labels.map(({ id, kind, anchor, lines, ...box }) => {
+  return labels.map(({ id, moduleKey, kind, font: size, anchor, lines, ...box }) => {
+    const { lineHeight, ...font } = { ...type('caption'), ...size };
     const edge = nearestIn(box, anchor);
-    const { ink, tint } = colours.hues[hueOf(id)];
+    const { ink, tint } = colours.hues[hueOf(moduleKey)];
     const firstBaseline =
       box.y + (box.height - (lines.length - 1) * lineHeight) / 2 + font.fontSize * BASELINE;
     const written = (paint: TextProps) =>
@@ -43,7 +43,7 @@ export const Labels = memo(function Labels({ labels, tethered, hueOf, growth }: 
         {tethered && (
           <Line x1={anchor.x} y1={anchor.y} x2={edge.x} y2={edge.y} stroke={ink} strokeWidth={1.5} />
         )}
-        {kind === 'module' ? (
+        {kind === 'group' ? (
           <Rect {...box} rx={10} fill={tint} fillOpacity={0.9} stroke={ink} strokeOpacity={0.3} />
         ) : (
           // An outline keeps the words clear where a link passes behind them.
@@ -57,7 +57,7 @@ export const Labels = memo(function Labels({ labels, tethered, hueOf, growth }: 
             })}
           </G>
         )}
-        {written({ fill: kind === 'module' ? ink : colours.text })}
+        {written({ fill: kind === 'group' ? ink : colours.text })}
       </G>
     );
   });
