@@ -16,7 +16,15 @@ import {
   test,
 } from './support/fixtures';
 import { pressByKey } from './support/keys';
-import { addMadeUpConcepts, addTenCourses, centreOn, countDrawnLinks, drawn, tapOn, theMap } from './support/palace';
+import {
+  addMadeUpConcepts,
+  addTenCourses,
+  centreOn,
+  countDrawnLinks,
+  drawn,
+  tapOn,
+  theMap,
+} from './support/palace';
 import { player, questionsIn, thisStep } from './support/session';
 
 /** Three concepts, met so long ago that all are due. */
@@ -141,9 +149,9 @@ test('the map pans, zooms and replays offline, and fit puts everything back', as
 
   await page.mouse.move(home.x, home.y);
   await page.mouse.down();
-  await page.mouse.move(home.x - 50, home.y, { steps: 5 });
+  await page.mouse.move(home.x - 80, home.y, { steps: 8 });
   await page.mouse.up();
-  await expect.poll(shift).toBeLessThan(-30);
+  await expect.poll(shift).toBeLessThan(-50);
   await fit();
 
   await theMap(page).press('ArrowLeft');
@@ -169,9 +177,7 @@ test('the map pans, zooms and replays offline, and fit puts everything back', as
   expect(distance(await centreOn(first), home)).toBeLessThan(1);
 });
 
-test('a palace keeps its arrangement as it grows', async ({
-  page,
-}) => {
+test('a palace keeps its arrangement as it grows', async ({ page }) => {
   const caller = await createLearner(ports, { profile: { adjustments: { readableText: true } } });
   // Fitting a bigger palace rescales the picture, but keeps the order across and down.
   async function orderOfFirstTen() {
@@ -191,7 +197,9 @@ test('a palace keeps its arrangement as it grows', async ({
   await expectLabelsApart(page);
 });
 
-test('on a small phone at 200% text, ten courses open to named concepts, and the page still scrolls', async ({ page }) => {
+test('on a small phone at 200% text, ten courses open to named concepts, and the page still scrolls', async ({
+  page,
+}) => {
   const caller = await createLearner(ports);
   await addTenCourses(caller);
   await page.setViewportSize({ width: 320, height: 640 });

@@ -54,7 +54,9 @@ export function coursesDrawn({ modules }: Palace, courses: PalaceCourse[]): Pala
  */
 export function coloursOf(modules: PalaceModule[], courses: PalaceCourse[]): Map<string, number> {
   const courseIds = courses.map(({ id }) => id);
-  const moduleIds = [...new Set([...(courses[0]?.moduleIds ?? []), ...modules.map(({ moduleId }) => moduleId)])];
+  const moduleIds = [
+    ...new Set([...(courses[0]?.moduleIds ?? []), ...modules.map(({ moduleId }) => moduleId)]),
+  ];
   return new Map(
     modules.map(({ id, courseId, moduleId }) => [
       id,

@@ -1,5 +1,15 @@
 import { clamp, sumBy } from '../core/numbers';
-import { boundsOf, boxesMeet, distance, distanceToBox, middleOf, nearestIn, padded, type Box, type Point } from '../core/geometry';
+import {
+  boundsOf,
+  boxesMeet,
+  distance,
+  distanceToBox,
+  middleOf,
+  nearestIn,
+  padded,
+  type Box,
+  type Point,
+} from '../core/geometry';
 import type { Orb, Scene } from './scene';
 import { wrapped, type Font, type Wrapped } from '../core/wrapping';
 
@@ -60,11 +70,21 @@ function clearestSides(orb: Orb, { strands }: Scene): Point[] {
 /** The sides that face away from other orbs come first, so a name is not mistaken for a neighbour's. */
 function emptiestSides(orb: Orb, { orbs }: Scene): Point[] {
   const crowding = (side: Point) =>
-    sumBy(orbs, (other) => ((other.x - orb.x) * side.x + (other.y - orb.y) * side.y) / (1 + distance(orb, other) ** 3));
+    sumBy(
+      orbs,
+      (other) => ((other.x - orb.x) * side.x + (other.y - orb.y) * side.y) / (1 + distance(orb, other) ** 3),
+    );
   return [...SIDES].sort((a, b) => crowding(a) - crowding(b));
 }
 
-function* spotsFor(orb: Orb, kind: Label['kind'], sides: Point[], font: Font, view: Box, tether: number): Generator<Label> {
+function* spotsFor(
+  orb: Orb,
+  kind: Label['kind'],
+  sides: Point[],
+  font: Font,
+  view: Box,
+  tether: number,
+): Generator<Label> {
   const isCut = ({ lines }: Wrapped) => Number(lines.join('').endsWith('…'));
   const shapes = MEASURES.map((ems) => wrapped(orb.label, ems * font.fontSize, font));
   const away = orb.radius + CLEARANCE.ownOrb + tether;
@@ -77,7 +97,18 @@ function* spotsFor(orb: Orb, kind: Label['kind'], sides: Point[], font: Font, vi
       const x = clamp(left, view.x, view.x + view.width - width);
       const y = clamp(top, view.y, view.y + view.height - height);
       const anchor = { x: orb.x + side.x * orb.radius, y: orb.y + side.y * orb.radius };
-      yield { id: orb.id, moduleKey: orb.moduleKey, kind, font, anchor, lines: text.lines, x, y, width, height };
+      yield {
+        id: orb.id,
+        moduleKey: orb.moduleKey,
+        kind,
+        font,
+        anchor,
+        lines: text.lines,
+        x,
+        y,
+        width,
+        height,
+      };
     }
   }
 }
@@ -145,7 +176,11 @@ export function labelsOf(scene: Scene, view: Box, font: Font, firstId?: string):
   const { fontSize, lineHeight, letterSpacing } = font;
   const smaller = SHRINKING.shares.filter((share) => fontSize * share >= SHRINKING.leastSize);
   const tries = [1, ...smaller].map((share) => {
-    const sized = { fontSize: fontSize * share, lineHeight: lineHeight * share, letterSpacing: letterSpacing * share };
+    const sized = {
+      fontSize: fontSize * share,
+      lineHeight: lineHeight * share,
+      letterSpacing: letterSpacing * share,
+    };
     return labelsAt(scene, view, sized, firstId);
   });
   const enough = ENOUGH_NAMED * Math.max(...tries.map(({ length }) => length));

@@ -11,7 +11,11 @@ const LEAST_OPENING_SCALE = 0.5;
  * The zoom from which concepts are drawn in place of modules or courses. A small palace is always open, so long as
  * there is room for names when it is all in sight.
  */
-export function openingScale(palace: Palace, fit: Pick<Sight, 'positions' | 'camera' | 'view'>, font: Font): number {
+export function openingScale(
+  palace: Palace,
+  fit: Pick<Sight, 'positions' | 'camera' | 'view'>,
+  font: Font,
+): number {
   const count = palace.concepts.length;
   if (count <= LARGE_PALACE) {
     const open = sceneOf(palace, { ...fit, opensAt: 0, courses: [], isDue: () => false });

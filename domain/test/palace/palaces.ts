@@ -39,7 +39,11 @@ export const placesOf = (palace: Palace, saved: Positions = new Map()) => runAtO
 
 export const fontOf = (fontSize: number) => ({ fontSize, lineHeight: fontSize * 1.4, letterSpacing: 0.3 });
 
-export function sceneIn(view: Box, palace: Palace, { zoom = 1, font = fontOf(12), courses = [] as PalaceCourse[] } = {}) {
+export function sceneIn(
+  view: Box,
+  palace: Palace,
+  { zoom = 1, font = fontOf(12), courses = [] as PalaceCourse[] } = {},
+) {
   const frame = padded(view, -20);
   const positions = spreadToFill(placesOf(palace), frame);
   const outlook = { frame, bounds: boundsOf([...positions.values()]) };

@@ -1,11 +1,5 @@
 import { fitted, onScreen, panned, zoomed } from '@stepwell/domain/palace/camera';
-import {
-  boxesMeet,
-  distance,
-  distanceToBox,
-  middleOf,
-  padded,
-} from '@stepwell/domain/core/geometry';
+import { boxesMeet, distance, distanceToBox, middleOf, padded } from '@stepwell/domain/core/geometry';
 import type { Palace } from '@stepwell/domain/palace/graph';
 import { labelsOf } from '@stepwell/domain/palace/labels';
 import { orbAt } from '@stepwell/domain/palace/scene';
@@ -83,7 +77,7 @@ describe('labels', () => {
     );
     const [first, ...rest] = labelsOf(scene, view, fontOf(12), 'c7');
     expect(first?.id).toBe('c7');
-    expect(new Set(rest.map(({ kind }) => kind))).toEqual(new Set(['module']));
+    expect(new Set(rest.map(({ kind }) => kind))).toEqual(new Set(['group']));
   });
 
   it('cut a long sentence after three lines', () => {

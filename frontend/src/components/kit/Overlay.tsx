@@ -17,22 +17,22 @@ export function Overlay({ label, onClose, style, children }: DialogProps & { sty
   return (
     <DialogWindow label={label} onClose={onClose}>
       <View style={{ flex: 1, backgroundColor: colours.scrim }}>
-<DialogToast />
-<KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[{ flex: 1 }, style]}
-      >
-        <View
-          aria-hidden
-          collapsable={false}
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onePress(onClose)}
-        />
-        {children}
-      </KeyboardAvoidingView>
-</View>
-</DialogWindow>
+        <DialogToast />
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[{ flex: 1 }, style]}
+        >
+          <View
+            aria-hidden
+            collapsable={false}
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onePress(onClose)}
+          />
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </DialogWindow>
   );
 }

@@ -103,7 +103,10 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     <ToastContext value={toast}>
       <StageContext value={[stage, setStage]}>{children}</StageContext>
       {message && !hostOf(stage) && (
-        <Message {...message} style={{ position: 'absolute', left: 0, right: 0, bottom: bottom + ABOVE_FOOTER }} />
+        <Message
+          {...message}
+          style={{ position: 'absolute', left: 0, right: 0, bottom: bottom + ABOVE_FOOTER }}
+        />
       )}
     </ToastContext>
   );

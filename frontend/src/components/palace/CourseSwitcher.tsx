@@ -26,9 +26,16 @@ export function CourseSwitcher({ courses, courseId, onChoose }: CourseSwitcherPr
   return (
     <Row gap="xs">
       <Row style={{ flexShrink: 1 }}>
-        <Chip icon="swap-horizontal" label={(chosen ?? ALL).title} selected={!!chosen} onPress={() => setOpen(true)} />
+        <Chip
+          icon="swap-horizontal"
+          label={(chosen ?? ALL).title}
+          selected={!!chosen}
+          onPress={() => setOpen(true)}
+        />
       </Row>
-      {chosen && <IconButton label="Show all courses" icon="close" tone="quiet" onPress={() => onChoose(null)} />}
+      {chosen && (
+        <IconButton label="Show all courses" icon="close" tone="quiet" onPress={() => onChoose(null)} />
+      )}
       {open && (
         <ChoiceSheet
           title="Choose a course"

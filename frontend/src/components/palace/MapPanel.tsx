@@ -16,7 +16,7 @@ import { PalaceMap, type PalaceMapProps } from './PalaceMap';
 import { Timeline } from './Timeline';
 import { sizeInWords } from './wording';
 
-const LEAST_HEIGHT = { usual: 400, largeText: 480 };
+const LEAST_HEIGHT = { usual: 400, largeText: 420 };
 /** A zoomed map takes swipes, so on a page that scrolls it leaves some of the window free. */
 const MOST_OF_WINDOW = 0.65;
 

@@ -43,7 +43,13 @@ export function PalaceMap({
 }: PalaceMapProps & { size: Size }) {
   const { colours } = useTheme();
   const [keyOpen, setKeyOpen] = useState(false);
-  const { scene, labels, camera, canvas, closeInOn } = useMapScene(arranged, courses, replay, size, sought?.id);
+  const { scene, labels, camera, canvas, closeInOn } = useMapScene(
+    arranged,
+    courses,
+    replay,
+    size,
+    sought?.id,
+  );
   const growth = useGrowth(replay.shown, arranged.seenIds);
   const ringed = scene.orbs.find(({ id }) => id === (openId ?? sought?.id));
 
@@ -83,7 +89,14 @@ export function PalaceMap({
         <Labels labels={labels} tethered={scene.shows !== 'concepts'} hueOf={hueOf} growth={growth} />
       </CameraView>
       <MapButtons camera={camera} onKey={() => setKeyOpen(true)} />
-      {keyOpen && <KeySheet courses={courses} modules={replay.shown.modules} hueOf={hueOf} onClose={() => setKeyOpen(false)} />}
+      {keyOpen && (
+        <KeySheet
+          courses={courses}
+          modules={replay.shown.modules}
+          hueOf={hueOf}
+          onClose={() => setKeyOpen(false)}
+        />
+      )}
     </>
   );
 }

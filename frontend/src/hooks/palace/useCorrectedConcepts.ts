@@ -11,7 +11,10 @@ const loaded = (queries: UseQueryResult<CourseOutline>[]) => queries.flatMap(({ 
 /** The courses of the pathways on which these were met, and any others named, as they arrive. */
 export function useOutlinesOf(concepts: Concept[], otherIds: string[] = []): CourseOutline[] {
   const { server } = useLearner();
-  const ids = new Set([...concepts.flatMap(({ pathwayId, courseId }) => (pathwayId ? courseId : [])), ...otherIds]);
+  const ids = new Set([
+    ...concepts.flatMap(({ pathwayId, courseId }) => (pathwayId ? courseId : [])),
+    ...otherIds,
+  ]);
   return useQueries({ queries: [...ids].map((id) => outlineQuery(server, id)), combine: loaded });
 }
 

@@ -43,7 +43,10 @@ export function useMapScene(
 
   const camera = useCamera(outlook);
   const { drawn } = camera;
-  const opensAt = useMemo(() => openingScale(palace, { positions, camera: fitted(outlook), view: clearArea }, type('caption')), [palace, positions, outlook, clearArea, type]);
+  const opensAt = useMemo(
+    () => openingScale(palace, { positions, camera: fitted(outlook), view: clearArea }, type('caption')),
+    [palace, positions, outlook, clearArea, type],
+  );
   const scene = useMemo(
     () =>
       sceneOf(shown, {

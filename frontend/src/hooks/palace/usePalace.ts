@@ -31,14 +31,20 @@ export interface ArrangedPalace {
   seenIds: readonly string[];
 }
 
-async function arrange(store: DeviceStore, concepts: Progress['concepts'], courseId: string | null): Promise<ArrangedPalace> {
+async function arrange(
+  store: DeviceStore,
+  concepts: Progress['concepts'],
+  courseId: string | null,
+): Promise<ArrangedPalace> {
   const { positions, seenIds } = readVisit(await store.read(...fileOf(courseId)).catch(() => null));
   const palace = palaceOf(concepts);
   return { courseId, palace, seenIds, positions: await runInSlices(layOut(palace, positions), PACING) };
 }
 
 /** One course or all of them, laid out. It waits under another screen, so that growth is seen on return. */
-export function usePalace(chosenId: string | null): Loading<{ arranged: ArrangedPalace; courses: PalaceCourse[] }> {
+export function usePalace(
+  chosenId: string | null,
+): Loading<{ arranged: ArrangedPalace; courses: PalaceCourse[] }> {
   const { store } = useLearner();
   const progress = useProgress();
   const showing = useIsShowing();
@@ -64,7 +70,9 @@ export function usePalace(chosenId: string | null): Loading<{ arranged: Arranged
   useEffect(() => {
     // On a full device the palace still opens, and is laid out again next time.
     if (arranged)
-      store.write(...fileOf(arranged.courseId), writeVisit(arranged.palace, arranged.positions)).catch(() => undefined);
+      store
+        .write(...fileOf(arranged.courseId), writeVisit(arranged.palace, arranged.positions))
+        .catch(() => undefined);
   }, [store, arranged]);
 
   return loadingFrom([progress], arranged && { arranged, courses });
