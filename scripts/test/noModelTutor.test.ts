@@ -189,6 +189,11 @@ it.each([
   expect(says).toMatch(isAccepted ? /I have written it down/ : /I will not write it down/);
 });
 
+it('does not mend the spelling of a word that is on one of the lesson’s cards', () => {
+  const { material } = during(FOOD, FOOD.lessons[0]);
+  expect(judgeOwnWords('Bleach is a physical hazard', material)).toMatchObject({ words: ['bleach'] });
+});
+
 it('never accepts one of a lesson’s wrong ideas, and nearly always accepts its key points', () => {
   const fitting = (textsOf) =>
     LESSONS.flatMap(({ material }) =>

@@ -119,7 +119,9 @@ const WORST_FIRST: Verdict['is'][] = ['clashes', 'unproven', 'unrelated', 'fits'
 /** Holds a learner's own explanation against the lesson, a sentence at a time. The worst sentence decides. */
 export function judgeOwnWords(message: string, material: Material): Verdict {
   const statements = statementsOf(material);
-  const verdicts = sentencesOf(spellerFor(statements.flatMap(wordsIn))(message))
+  // A word from an example or a picture is spelt correctly, though no statement has it.
+  const onCards = JSON.stringify(material.lesson.blocks).replaceAll('\\n', ' ');
+  const verdicts = sentencesOf(spellerFor([...statements, onCards].flatMap(wordsIn))(message))
     .filter((sentence) => termsIn(sentence).length > 0)
     .map((claim) => judgeClaim(claim, statements, material));
   return (
