@@ -53,7 +53,7 @@ export function useDeleteAccount() {
         throw cause;
       }
       await signOut.mutateAsync();
-      toast.show(linkedToApple.current ? STILL_LINKED : DELETED);
+      toast.showAfterSignOut(linkedToApple.current ? STILL_LINKED : DELETED);
     },
   });
 }
