@@ -54,7 +54,7 @@ const FEELINGS = {
 /** What a learner wants done with the lesson or the question. */
 const REQUESTS = {
   answer: `(what is|what was|tell me|give me|show|reveal|say|want|need|just) .. answers?; just tell me; do it for me; which (one|option) is( it| right| correct|$); ^answer( please)?$`,
-  check: `^(so |ok )?(is|would) (it|the answer)( be)? \\w+( \\w+)?$; is the answer; (am i|is (that|this|it|my answer)) (right|correct); i think (it is|its|the answer)`,
+  check: `^(so |ok )?(is|would) (it|the answer)( be)? \\w+( \\w+)?$; (?<!what |which )is the answer; (am i|is (that|this|it|my answer)) (right|correct); i think (it is|its|the answer)`,
   whyWrong: `why .. (wrong|incorrect|not right); why ... (that|it|answer|mine|i) .. wrong; (what|where) (did|have|am) i .. wrong; (got|get) (it|that|this) wrong; ^(but )?why( not| is that| though)?$; how (did|do) you get; why is (that|it) the answer; how is that`,
   question: `(what|explain|understand|get|reword|read) .. (the|this) question( \\w+ing| mean| want)?; what (is it|are they|are you) asking; what (do|am|should) i .. do( here| now| first)?$`,
   hint: `hints?; clues?; stuck; (where|how) .. (start|begin)( this( one)?| it)?$; first step; nudge; how (do|would|can) (i|you) (do|work|solve|answer) (out )?(this|it|that)( one)?( out)?
