@@ -1,5 +1,10 @@
 import { markPaper } from '@stepwell/domain/assessments/markQuiz';
-import { disclosureOf, drawSealedPaper, sealedPaperLength } from '@stepwell/domain/assessments/sealedPaper';
+import {
+  disclosureOf,
+  drawSealedPaper,
+  sealedNeededOnEach,
+  sealedPaperLength,
+} from '@stepwell/domain/assessments/sealedPaper';
 import { afterGiving, noSights } from '@stepwell/domain/assessments/sights';
 import { groupBy } from '@stepwell/domain/core/lists';
 import { mean } from '@stepwell/domain/core/numbers';
@@ -69,5 +74,17 @@ it('gives every built-in quiz a full paper, a score at the first try, and a seco
     );
     const blank = markPaper({ asked, answers: [], passMark, sealed: true });
     expect(disclosureOf(blank, asked, unseen).verdict.score, id).toBe(0);
+  }
+});
+
+// An assigned pathway keeps its version's modules, and these were smaller in 1.0.0.
+it.each([
+  ['functional-maths', 3, ['money', 'units', 'measures', 'averages', 'probability', 'charts']],
+  ['team-leading', 2, ['fair-procedures']],
+])('keeps enough sealed questions for 1.0.0’s %s modules of %i concepts', (course, size, names) => {
+  const items = quizzes.filter(({ id }) => id.startsWith(course)).flatMap((quiz) => quiz.items);
+  for (const name of names) {
+    const ids = items.map(({ question }) => question.id).filter((id) => id.startsWith(`${course}-${name}-s`));
+    expect(new Set(ids).size, name).toBeGreaterThanOrEqual(sealedNeededOnEach(size));
   }
 });

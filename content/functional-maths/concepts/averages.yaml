@@ -947,3 +947,23 @@ sealedQuestions:
       steps:
         - Multiply each midpoint by its frequency.
         - Add, then divide by all the repairs.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Five parcels weigh 2, 2, 3, 7 and 11 kg. Match each measure to its value.
+    pairs:
+      - Mean: 5 kg
+      - Median: 3 kg
+      - Mode: 2 kg
+      - Range: 9 kg
+    explanation: The mean is 25 ÷ 5. The median is in the middle, the mode comes most often, and the range is 11 − 2.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Of 10 homes, 4 have no pets, 3 have one pet, 2 have two pets and 1 has five pets. Match each measure to its value.
+    pairs:
+      - Mean: '1.2'
+      - Median: '1'
+      - Mode: '0'
+      - Range: '5'
+    explanation: There are 12 pets in 10 homes. In order, the fifth and sixth homes each have one pet. No pets is the most common answer.

@@ -870,3 +870,23 @@ sealedQuestions:
       - Look at the numbers, not the bars.
       - Compare the difference with the totals.
       - The difference is 4 in about 100.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: A pie chart shows how 60 staff travel. Match each group to its angle.
+    pairs:
+      - 30 drive: 180°
+      - 15 take the bus: 90°
+      - 10 walk: 60°
+      - 5 cycle: 30°
+    explanation: Each person is 360° ÷ 60, which is 6°.
+  - id: s6
+    type: match
+    difficulty: 1
+    prompt: Match each purpose to the chart that suits it best.
+    pairs:
+      - Show how a temperature changes through a day: A line graph
+      - Show each cost as a share of a whole budget: A pie chart
+      - See if height is linked to shoe size: A scatter diagram
+      - Compare the prices of four phones: A bar chart
+    explanation: Lines show change, pies show shares, scatter diagrams show links, and bars compare amounts.

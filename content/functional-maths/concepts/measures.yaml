@@ -987,3 +987,23 @@ sealedQuestions:
       steps:
         - Find the time for each part.
         - Add the times and change them to minutes.
+  - id: s5
+    type: match
+    difficulty: 2
+    prompt: Match each journey to its average speed.
+    pairs:
+      - 120 miles in 3 hours: 40 mph
+      - 30 miles in 30 minutes: 60 mph
+      - 75 miles in 1 hour 30 minutes: 50 mph
+      - 5 miles in 15 minutes: 20 mph
+    explanation: Write the time in hours. Then divide the distance by the time.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each shift to its hourly rate.
+    pairs:
+      - £84 for 6 hours: £14
+      - £67.50 for 4 hours 30 minutes: £15
+      - £36 for 2 hours 15 minutes: £16
+      - £104 for 8 hours: £13
+    explanation: Divide the pay by the hours. 30 minutes is 0.5 of an hour, and 15 minutes is 0.25.

@@ -969,3 +969,23 @@ sealedQuestions:
       steps:
         - Find each year's interest in account A.
         - Compare the total with £380.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: A coat costs £60. Match each change to the new price.
+    pairs:
+      - 10% off: £54
+      - 25% off: £45
+      - A third off: £40
+      - 20% VAT is added: £72
+    explanation: Find the part of £60 first. Take a discount away, and add tax on.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: You save £2,000 and take nothing out. Match each account to its final balance.
+    pairs:
+      - 5% a year, for 1 year: £2,100
+      - 5% compound interest a year, for 2 years: £2,205
+      - 10% a year, for 1 year: £2,200
+      - 10% compound interest a year, for 2 years: £2,420
+    explanation: With compound interest, the second year's interest is worked out on the new balance.

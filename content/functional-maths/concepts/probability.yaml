@@ -1016,3 +1016,23 @@ sealedQuestions:
       steps:
         - Find the total of the group that the person is chosen from.
         - Count the adults in that group.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: A bag holds 10 red, 5 blue, 4 green and 1 white counter. You take one at random. Match each result to its probability.
+    pairs:
+      - Red: '0.5'
+      - Blue: '0.25'
+      - Green: '0.2'
+      - Not white: '0.95'
+    explanation: Divide the number of counters that fit by 20, which is the total.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: A bus is late with a probability of 0.3 each day. The days are independent. Match each result over two days to its probability.
+    pairs:
+      - Late on both days: '0.09'
+      - Late on neither day: '0.49'
+      - Late on the first day only: '0.21'
+      - Late on exactly one of the days: '0.42'
+    explanation: Multiply along each branch, with 0.7 for on time. Exactly one late day can happen in two ways, so add those.

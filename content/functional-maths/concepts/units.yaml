@@ -1037,3 +1037,23 @@ sealedQuestions:
       steps:
         - Change one sack to kilograms.
         - Count the sacks that fit within the limit.
+  - id: s5
+    type: match
+    difficulty: 1
+    prompt: Match each length to the same length in metres.
+    pairs:
+      - 45 cm: 0.45 m
+      - 4,500 mm: 4.5 m
+      - 0.45 km: 450 m
+      - 45 mm: 0.045 m
+    explanation: A metre is 100 cm or 1,000 mm. A kilometre is 1,000 m.
+  - id: s6
+    type: match
+    difficulty: 3
+    prompt: Match each distance to its equal. Use 5 miles = 8 km.
+    pairs:
+      - 20 miles: 32 km
+      - 40 km: 25 miles
+      - 40 miles: 64 km
+      - 20 km: 12.5 miles
+    explanation: One mile is 1.6 km. Multiply miles by 1.6, and divide kilometres by 1.6.
