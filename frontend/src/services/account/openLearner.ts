@@ -1,7 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { observable } from '../observable';
 import { watchForDelay } from '../outbox/delay';
-import { openOutbox } from '../outbox/outbox';
+import { openOutbox, type Outbox } from '../outbox/outbox';
 import { keepRetrying } from '../outbox/retries';
 import { stepSender } from '../outbox/sendStep';
 import type { Services, SignedInUser } from '../services';
@@ -11,6 +11,7 @@ import { draftKey, watchDrafts } from './drafts';
 import { openDownloads } from '../downloads/downloads';
 import { openProgressCopy, withUnsentWork } from './progressCopy';
 import { absorbSent, openQueryCache } from './queryCache';
+import { withRefusalFirst } from './refusalFirst';
 
 export type Learner = Awaited<ReturnType<typeof openLearner>>;
 
@@ -31,10 +32,12 @@ export async function openLearner(services: Services, user: SignedInUser) {
   const onUploadProgress = (path: string, share: number) => uploads.set({ ...uploads.get(), [path]: share });
 
   const readClocks = clockReader(server);
-  const outbox = await openOutbox({
+  const send = stepSender({ uid, server, store, files: services.files, readClocks, onUploadProgress });
+  const guarded = withRefusalFirst(server, send, () => outbox.items.get());
+  const outbox: Outbox = await openOutbox({
     store,
     newId: services.newId,
-    send: stepSender({ uid, server, store, files: services.files, readClocks, onUploadProgress }),
+    send: guarded.send,
     async settle(item) {
       if (item.earns) await copy.collect(item);
       absorbSent(cache.queryClient, item);
@@ -54,7 +57,7 @@ export async function openLearner(services: Services, user: SignedInUser) {
   return {
     ...user,
     store,
-    server,
+    server: guarded.server,
     online,
     refused,
     outbox,
