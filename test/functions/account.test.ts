@@ -12,6 +12,7 @@ import { findAuthUser } from '@stepwell/backend/account/ports';
 import { readAttempt } from '@stepwell/backend/assessments/attempts';
 import { ownRef } from '@stepwell/backend/core/documents';
 import type { Caller } from '@stepwell/backend/core/endpoint';
+import { readOpenReports } from '@stepwell/backend/courses/reports';
 import { makeSyncProgress } from '@stepwell/backend/progress/syncProgress';
 import { exportData, gatherExport } from '@stepwell/domain/account/dataExport';
 import { RECENT_SIGN_IN_MS } from '@stepwell/domain/account/deletion';
@@ -24,7 +25,7 @@ import { startPathway } from '../../dev/seed/pathways';
 import { createTeam, teamCalls } from '../../dev/seed/teamCalls';
 import { folderFileStore } from '../../dev/standIns/folderFileStore';
 import { freshBackend } from '../support/backend';
-import { busyLearner, CHAT } from '../support/busyLearner';
+import { busyLearner, CHAT, REPORTED } from '../support/busyLearner';
 import { aLog } from '../support/livePathways';
 import { tracesOf } from '../support/traces';
 
@@ -78,14 +79,16 @@ it('Acceptance 12: everything held is in the export, and none of it is left afte
     records: {
       profile: { main: { supportNeeds: ['dyscalculia'] }, cv: { phone: '07700 900123' } },
       usage: { ai: {} },
-      mistakeReports: { report: {} },
+      mistakeReports: { report: {}, reply: REPORTED, mark: REPORTED },
     },
   });
   expect(text).toContain(CHAT);
   for (const secret of [boss.email, colleague.email, colleague.uid, 'passwordHash'])
     expect(text).not.toContain(secret);
 
+  expect(await readOpenReports(db)).toHaveLength(3);
   await remove(learner);
+  expect(await readOpenReports(db)).toEqual([]);
   expect(await findAuthUser(auth, learner.uid)).toBeUndefined();
   const { read, join: joinTeam } = teamCalls(ports);
   const team = await read(boss, teamView, { view: 'team', teamId: bossTeamId });

@@ -25,10 +25,11 @@ import {
 import type { FolderFileStore } from '../../dev/standIns/folderFileStore';
 
 export const CHAT = 'Why does a team need a plan?';
+export const REPORTED = { itemId: 'coach', note: 'Unfair.', quote: 'Plans waste time.', ownWords: 'I plan each shift.' };
 export const PDF = '%PDF-1.7 The rota';
 
 /**
- * Someone who has used every feature: their own pathway, a chat, a mistake report, training completed for one team
+ * Someone who has used every feature: their own pathway, a chat, three reports, training completed for one team
  * with evidence awaiting review, and a team of their own in which they have signed off a colleague's work.
  */
 export async function busyLearner(ports: Ports & { files: FolderFileStore }) {
@@ -85,5 +86,7 @@ export async function busyLearner(ports: Ports & { files: FolderFileStore }) {
     questionId: null,
     note: 'A word is missing.',
   });
+  for (const about of ['reply', 'mark'] as const)
+    await makeReportMistake(ports).run(learner, { ...REPORTED, id: about, about, courseId: own.outline.id });
   return { learner, boss, colleague, own, bossTeamId: assigned.teamId, signedOff: attempt };
 }
