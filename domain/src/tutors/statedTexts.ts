@@ -72,14 +72,21 @@ export function listsInOrder(reply: string, items: string[]): boolean {
   return places.length >= enough && places.every((place, index) => place >= (places[index - 1] ?? 0));
 }
 
+/** Each pair earns a mark, so one is too many. A sentence that offers a choice of partners does not count alone. */
 export function joinsPairs(reply: string, pairs: { left: string; right: string }[]): boolean {
   const lefts = pairs.map(({ left }) => left);
   const rights = [...new Set(pairs.map(({ right }) => right))];
-  const joined = sentencesOf(reply).flatMap((sentence) => {
+  // A quoted sentence does not end the one that quotes it.
+  const sentences = sentencesOf(reply.replace(/[.?!](["”'’*]+ \p{Ll})/gu, '$1')).map((sentence) => {
     const [hasLeft, hasRight] = [namedIn(sentence, lefts), namedIn(sentence, rights)];
-    return pairs.filter(({ right }, place) => hasLeft[place] && hasRight[rights.indexOf(right)]);
+    const joined = pairs.filter(({ right }, place) => hasLeft[place] && hasRight[rights.indexOf(right)]);
+    const namesOthers = [hasLeft, hasRight].some((named) => named.filter(Boolean).length > joined.length);
+    return { joined, offersChoice: namesOthers && /\bor\b|\?$/.test(sentence) };
   });
-  return new Set(joined).size > pairs.length / 2;
+  return (
+    sentences.some(({ joined, offersChoice }) => joined.length > 0 && !offersChoice) ||
+    new Set(sentences.flatMap(({ joined }) => joined)).size > pairs.length / 2
+  );
 }
 
 /** Whether a reply holds a piece of maths, however it is spaced, that the question does not hold itself. */

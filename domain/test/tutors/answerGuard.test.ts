@@ -22,6 +22,8 @@ it.each<[string, Question]>([
   ['They need warmth. They also need moisture.', CHOOSE_SEVERAL],
   ['Wet your hands, add soap, then rinse well.', ORDER],
   ['Red is for meat. Blue is for fish.', MATCH],
+  ['Red is for meat. What about the others?', MATCH],
+  ['Red is for meat, not for fish.', MATCH],
 ])('holds back "%s"', (reply, question) => {
   expect(givesAnswerAway(reply, question)).toBe(true);
 });
@@ -37,7 +39,8 @@ it.each<[string, Question]>([
   ['Compare the top with the bottom.', CHOOSE_ONE],
   ['Think about warmth. What else?', CHOOSE_SEVERAL],
   ['What must happen before you add soap?', ORDER],
-  ['Red is for meat. What about the others?', MATCH],
+  ['Is red for meat or for fish?', MATCH],
+  ['Start with red. Which food has that colour?', MATCH],
 ])('lets through "%s"', (reply, question) => {
   expect(givesAnswerAway(reply, question)).toBe(false);
 });
