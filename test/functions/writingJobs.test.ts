@@ -163,6 +163,25 @@ describe('recovery', () => {
     expect((await ask(old, [LESSON])).parts).toEqual([null]);
   });
 
+  it('is called overdue after 30 silent seconds, and its slow reply is still used', async () => {
+    const courseId = await newCourse();
+    const held = holdReplies();
+    await ask(courseId, [LESSON]);
+    const turn = takeTurn(ports);
+    await held.reach(1);
+    clock.time += 29_000;
+    expect((await ask(courseId, [LESSON])).writing.overdue).toBeUndefined();
+    clock.time += 2000;
+    expect((await ask(courseId, [LESSON], await signUp())).writing).toMatchObject({
+      overdue: true,
+      problem: null,
+    });
+    held.release();
+    await turn;
+    expect((await ask(courseId, [LESSON])).parts).toMatchObject([{ kind: 'lesson' }]);
+    expect(jobsAsked()).toEqual(['lesson']);
+  });
+
   it('stops a job that has died three times', async () => {
     const courseId = await newCourse();
     await ask(courseId, [LESSON]);

@@ -25,7 +25,12 @@ import {
 import type { FolderFileStore } from '../../dev/standIns/folderFileStore';
 
 export const CHAT = 'Why does a team need a plan?';
-export const REPORTED = { itemId: 'coach', note: 'Unfair.', quote: 'Plans waste time.', ownWords: 'I plan each shift.' };
+export const REPORTED = {
+  itemId: 'coach',
+  note: 'Unfair.',
+  quote: 'Plans waste time.',
+  ownWords: 'I plan each shift.',
+};
 export const PDF = '%PDF-1.7 The rota';
 
 /**

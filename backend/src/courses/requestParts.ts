@@ -10,7 +10,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { authorFor, canWrite, type CoursePorts } from './author';
 import { slotsOf } from './questionSlots';
 import { isUsable, needsWriting, partIn, questionsStoredIn, readOutline, readPartSnapshots } from './store';
-import { rankFor, type WritingJob } from './writing/job';
+import { isOverdue, rankFor, type WritingJob } from './writing/job';
 import { orderPart } from './writing/order';
 import { describeStop } from './writing/stops';
 import { recipeFor } from './writing/writePart';
@@ -78,13 +78,15 @@ function progressOf(
     asked,
     ({ key, stored }) => (isUsable(stored) ? questionsStoredIn(stored) : slotsOf(outline, key)).length,
   );
-  const { status = 'queued', stop } = jobs[0] ?? {};
+  const [job] = jobs;
+  const { status = 'queued', stop } = job ?? {};
   return {
     status,
     passed,
     wanted,
     problem: stop ? describeStop(stop, now) : null,
     retryInMs: Math.max(0, (stop?.retryAt ?? now) - now),
+    ...(job && isOverdue(job, now) && { overdue: true }),
   };
 }
 

@@ -11,5 +11,7 @@ export const writingProgressSchema = z.object({
   problem: z.string().nullable(),
   /** A stopped part is tried again by the first request after this. */
   retryInMs: z.number(),
+  /** It has been awaited for a long time. The model may be slow or hung, so its request is left running. */
+  overdue: z.boolean().optional(),
 });
 export type WritingProgress = z.infer<typeof writingProgressSchema>;

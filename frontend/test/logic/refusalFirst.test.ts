@@ -29,7 +29,12 @@ async function queuedOffline(names: string) {
     state.consent = step.data.aiConsent;
   }
   const guarded = withRefusalFirst({ call }, send, () => outbox.items.get());
-  const outbox = await openOutbox({ store: memoryStore(), newId: randomUUID, send: guarded.send, settle: async () => {} });
+  const outbox = await openOutbox({
+    store: memoryStore(),
+    newId: randomUUID,
+    send: guarded.send,
+    settle: async () => {},
+  });
   for (const label of names.split(' ')) await outbox.add({ label, steps: STEPS[label] });
   await outbox.flush();
   state.online = true;

@@ -54,6 +54,10 @@ export const rankFor = (now: number, place: number, ahead: boolean) =>
 
 export const isAwaited = ({ rank }: Pick<WritingJob, 'rank'>, now: number) => rank < now + MINUTE_MS;
 
+/** Questions are solved again after they are written, so they get longer. */
+export const isOverdue = ({ key, rank, stop }: WritingJob, now: number) =>
+  !stop && now - rank > (key.kind === 'lesson' ? MINUTE_MS / 2 : MINUTE_MS);
+
 export const isDead = ({ status, heldUntil }: WritingJob, now: number) =>
   status === 'writing' && heldUntil <= now;
 

@@ -15,6 +15,10 @@ const STAGES = [
   { now: 'It opens here by itself' },
 ];
 
+const AS_USUAL = 'This is new. The writing carries on if you leave this screen.';
+const OVERDUE =
+  'This is taking a long time. The AI may be slow, or not answering. You can wait, or come back later.';
+
 function Stages({ reached }: { reached: number }) {
   return STAGES.map(({ now, done }, place) => (
     <Row key={now}>
@@ -32,29 +36,28 @@ function Stages({ reached }: { reached: number }) {
 
 /** How far the server has got with something that nobody had needed before, or why it has stopped. */
 export function BeingWritten({ progress, title }: { progress: WritingProgress; title?: string }) {
-  const { status, passed, wanted, problem } = progress;
+  const { status, passed, wanted, problem, overdue } = progress;
   const { cramped } = useTheme();
   const subject = title ?? (wanted > 0 ? 'Writing your questions' : 'Writing your task');
   const heading = problem ? 'Writing has stopped' : subject;
+  const news = problem ?? (overdue ? OVERDUE : null);
   const next =
     status === 'stopped'
       ? 'Stepwell will try again by itself while this screen is open. You can also come back later.'
       : 'Stepwell is trying again now.';
   return (
     <Card>
-      <Announced message={problem ?? heading}>
+      <Announced message={news ?? heading}>
         <Stack>
           <Row>
-            {!cramped && <IconTile icon={problem ? 'pause' : 'create'} hue={problem ? 'amber' : 'accent'} />}
+            {!cramped && <IconTile icon={problem ? 'pause' : 'create'} hue={news ? 'amber' : 'accent'} />}
             <Stack grow>
               <Text variant="heading" level={2}>
                 {heading}
               </Text>
             </Stack>
           </Row>
-          <Text tone={problem ? undefined : 'quiet'}>
-            {problem ?? 'This is new. The writing carries on if you leave this screen.'}
-          </Text>
+          <Text tone={news ? undefined : 'quiet'}>{news ?? AS_USUAL}</Text>
         </Stack>
       </Announced>
       {problem ? (

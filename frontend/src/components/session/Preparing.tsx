@@ -14,6 +14,7 @@ export function Preparing({ session, source }: LiveSession & { source: AwaitedCo
   const go = useGo();
   const { writing, error, goWithout } = source;
   const subject = stageOf(session)?.kind === 'lesson' ? 'lesson' : 'revision';
+  const heldUp = !!(writing?.problem ?? writing?.overdue);
   return (
     <>
       {writing && !error ? (
@@ -25,13 +26,13 @@ export function Preparing({ session, source }: LiveSession & { source: AwaitedCo
       ) : (
         <Waiting source={source} skeleton={[56, 280]} />
       )}
-      {!goWithout && !error && writing?.problem === null && (
+      {!goWithout && !error && writing && !heldUp && (
         <TutorSays id={session.characterId} mood="thinking" text={MEANWHILE} />
       )}
       {goWithout && (writing || error) && (
         <Button kind="secondary" label="Carry on without questions" onPress={goWithout} />
       )}
-      {!goWithout && !!writing?.problem && !hasEarned(session) && (
+      {!goWithout && heldUp && !hasEarned(session) && (
         <Button
           kind="secondary"
           label="Find a course that is ready"

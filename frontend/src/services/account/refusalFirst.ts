@@ -15,7 +15,9 @@ function unsentAnswers(items: readonly OutboxItem[]) {
 }
 
 const leadsToMarking = (step: Step) =>
-  step.type === 'call' ? step.name === markScenario.name : 'path' in step && step.path.startsWith(`${ATTEMPTS}/`);
+  step.type === 'call'
+    ? step.name === markScenario.name
+    : 'path' in step && step.path.startsWith(`${ATTEMPTS}/`);
 
 /**
  * The server goes by the last answer that it heard about the AI. So a "no" that is still queued is sent ahead of
