@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import type { ModelReply } from './model';
 
-export type Meter = ModelReply['tokens'];
+type Meter = ModelReply['tokens'];
 
 // One instance serves many learners at once, so the meter follows the job and not the model.
 const current = new AsyncLocalStorage<Meter>();

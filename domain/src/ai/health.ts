@@ -19,7 +19,7 @@ export const modelHealthSchema = z.object({
   /** From the provider's last Retry-After. */
   notBefore: instantSchema.default(0),
 });
-export type ModelHealth = z.infer<typeof modelHealthSchema>;
+type ModelHealth = z.infer<typeof modelHealthSchema>;
 
 export const isFailing = ({ failures }: ModelHealth) => failures >= FAILURES_BEFORE_REST;
 

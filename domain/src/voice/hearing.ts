@@ -33,7 +33,7 @@ export const heardInBrief = (open: ShownQuestion, hearing: Hearing) =>
   heardSoFar(open, hearing, (option) => letterOf(open.choices.indexOf(option))).join(', ');
 
 /** What to say next. */
-export function howToAnswer(open: ShownQuestion, hearing = NOTHING_HEARD): string {
+function howToAnswer(open: ShownQuestion, hearing = NOTHING_HEARD): string {
   const last = hearing.pieces.at(-1);
   if (hearing.unsure.length > 0) return `Do you mean ${hearing.unsure[0]}? Say “yes” or “no”.`;
   if (last?.takesMore) return 'Say another, or say “done”. To take one back, say “undo”.';

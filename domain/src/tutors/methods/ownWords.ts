@@ -8,7 +8,7 @@ import { plainOf, pointsOf, type Material } from './material';
 import { beliefsOf } from './wrongIdeas';
 
 /** `fits` is given only where every word that matters is borne out. Code cannot tell more than that. */
-export type Verdict =
+type Verdict =
   | { is: 'fits' | 'clashes'; fact: string }
   | { is: 'unproven'; fact: string; words: string[] }
   | { is: 'unrelated' };
