@@ -9,16 +9,11 @@ import { checkMachine, startEmulators } from './emulators/start';
 
 const FOLDER = join(ROOT, '.stepwell');
 const ADDRESS = `http://${LOOPBACK}:${PORTS.app}`;
-/** Left alone, Metro would use only one of two cores. */
-const WORKERS = Math.min(8, Math.max(2, availableParallelism() - 1));
 
 async function serveApp(lan: boolean): Promise<void> {
   const expo = startProgram({
     name: 'Expo',
-    command: [
-      ...['npx', 'expo', 'start', lan ? '--lan' : '--localhost'],
-      ...['--port', String(PORTS.app), '--max-workers', String(WORKERS)],
-    ],
+    command: ['npx', 'expo', 'start', lan ? '--lan' : '--localhost', '--port', String(PORTS.app)],
     cwd: join(ROOT, 'dev'),
     // One bundle, so that every screen opens with the network off, as it does on a phone.
     env: {
