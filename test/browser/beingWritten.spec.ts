@@ -13,6 +13,9 @@ test('a new lesson opens before its questions, and carries on by itself after an
   const course = await holdWriting(page);
   await signIn(page, sam, `/session/${pathway.id}`);
   await expect(shown(page, 'Writing your lesson')).toBeVisible();
+  course.overdue = true;
+  await expect(shown(page, 'This is taking a long time')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Find a course that is ready' })).toBeVisible();
 
   Object.assign(course, { written: ['lesson'], problem: OUTAGE });
   await press(page, 'Continue');

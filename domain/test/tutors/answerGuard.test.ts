@@ -24,6 +24,7 @@ it.each<[string, Question]>([
   ['Red is for meat. Blue is for fish.', MATCH],
   ['Red is for meat. What about the others?', MATCH],
   ['Red is for meat, not for fish.', MATCH],
+  ['“Red.” goes with raw meat.', MATCH],
 ])('holds back "%s"', (reply, question) => {
   expect(givesAnswerAway(reply, question)).toBe(true);
 });

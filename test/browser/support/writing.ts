@@ -6,9 +6,11 @@ export const OUTAGE =
 
 /** The test stack has no model, so this holds back a built-in course's parts as if they were being written. */
 export async function holdWriting(page: Page) {
-  const course = { written: [] as string[], problem: null as string | null };
+  const course = { written: [] as string[], problem: null as string | null, overdue: false };
   const writing = () =>
-    course.problem ? { ...WRITING, status: 'stopped', problem: course.problem } : WRITING;
+    course.problem
+      ? { ...WRITING, status: 'stopped', problem: course.problem }
+      : { ...WRITING, overdue: course.overdue };
   await page.route(/\/(getCourseParts|getQuiz)$/, async (route) => {
     const response = await route.fetch();
     const { result } = await response.json();

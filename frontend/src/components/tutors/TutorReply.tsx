@@ -3,7 +3,7 @@ import type { TutorId } from '@stepwell/domain/tutors/tutorId';
 import { TUTORS } from '@stepwell/domain/tutors/tutors';
 import { useState } from 'react';
 import type { Turn } from '../../services/tutors/conversation';
-import { TARGET } from '../../theme/metrics';
+import { space, TARGET } from '../../theme/metrics';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
 import { Row, Stack } from '../kit/Layout';
@@ -43,7 +43,7 @@ export function TutorReply({ id, turn, isLatest, notice, courseId, asked = '' }:
             onSentence={setSentence}
           />
           {notice !== null && (
-            <Text variant="caption" tone="quiet">
+            <Text variant="caption" tone="quiet" style={{ paddingVertical: space.sm }}>
               {notice}
             </Text>
           )}
