@@ -54,7 +54,7 @@ describe('every view and change', () => {
     return { open: open.sort(), all: calls.map(({ name }) => name).sort() };
   }
 
-  const ANYONE = ['create', 'leave', 'myTeams', 'refreshMyName'];
+  const ANYONE = ['create', 'leave', 'myTeams', 'refreshMyName', 'startMyRenewals'];
   const MEMBER = [...ANYONE, 'membership', 'carryOver'];
   const ASSESSOR = [
     ...MEMBER,
