@@ -52,7 +52,8 @@ export function makeCreatePathway(ports: CoursePorts) {
       const sector = (job !== goal && jobSector) || (job?.sector ?? goal.sector);
       const { title, others } = await distinctTitles(db, goal, chosen);
       for (const other of others) transaction.update(pathways.doc(other.id), { title: other.title });
-      const pathway = { ...draft, title, sector, characterId: existing?.characterId ?? draft.characterId };
+      const characterId = existing?.characterId ?? draft.characterId;
+      const pathway = { ...draft, title, sector, goalSector: goal.sector, characterId };
       transaction.set(pathways.doc(id), pathway);
       return pathway;
     });

@@ -52,6 +52,8 @@ export const pathwaySchema = z.object({
   title: z.string(),
   /** The line of work in which templates set their questions. */
   sector: sectorSchema.optional(),
+  /** The sector of the goal itself: science, for a future nurse's GCSE. */
+  goalSector: sectorSchema.optional(),
   courseId: idSchema,
   /** Skills held when the pathway started. Their lessons are left out. */
   heldConceptIds: z.array(idSchema),

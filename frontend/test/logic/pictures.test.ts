@@ -25,6 +25,11 @@ it('shows a built-in course’s picture in any version, and the sector’s for a
   expect(shown('written', false)).toBe('signpost');
 });
 
+it('shows what a pathway is about, whatever job its learner is heading for', () => {
+  const outline = { id: 'written', builtIn: false };
+  expect(pictureOfPathway({ pathway: { sector: 1, goalSector: 2 }, outline })).toBe('science');
+});
+
 // A browser skips a path that it cannot read, but a phone's parser throws.
 it('draws each scene differently, with few paths, all of them well formed', () => {
   const drawings = Object.entries(SCENES).map(([name, draw]) => ({ name, json: JSON.stringify(draw()) }));

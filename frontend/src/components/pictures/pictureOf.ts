@@ -29,10 +29,10 @@ export function pictureOf(sector: Sector | null | undefined, courseSlug?: string
 }
 
 interface Studied {
-  pathway: Pick<LivePathway['pathway'], 'sector'>;
+  pathway: Pick<LivePathway['pathway'], 'sector' | 'goalSector'>;
   outline: Pick<LivePathway['outline'], 'id' | 'builtIn'>;
 }
 
 /** A built-in course's id is its slug, then its version. */
 export const pictureOfPathway = ({ pathway, outline }: Studied) =>
-  pictureOf(pathway.sector, outline.builtIn ? outline.id.replace(/-[^-]+$/, '') : null);
+  pictureOf(pathway.goalSector ?? pathway.sector, outline.builtIn ? outline.id.replace(/-[^-]+$/, '') : null);
