@@ -40,6 +40,6 @@ export function costInWords(remaining: Milestone[]): string {
     // That a course is free is worth saying. That an application is free is not.
     .flatMap(({ price, fee, level }) => (price && !fee && (level || price.band !== 'free') ? [price] : []))
     .sort((a, b) => COST_BANDS.indexOf(b.band) - COST_BANDS.indexOf(a.band));
-  if (!dearest) return fees > 0 ? `About ${roughPounds(fees)}` : 'No fees';
+  if (!dearest) return fees > 0 ? `Costs about ${roughPounds(fees)}` : 'No fees';
   return fees > 0 ? `${dearest.label}, plus about ${roughPounds(fees)} in other costs` : dearest.label;
 }

@@ -1,4 +1,5 @@
 import type { GoalKey } from '../catalogue/goal';
+import { parseQualificationRef } from '../catalogue/goalRef';
 import { courseGoal } from '../courses/courseGoal';
 import { courseIdentity } from '../courses/identity';
 import { isSameGoal } from '../goals/suggestions';
@@ -13,10 +14,16 @@ export const skillsStepId = (jobId: string) => `${jobId}_skills`;
 export const goalTeaching = ({ course }: Milestone, jobId: string): GoalKey =>
   course ? courseGoal(course) : { goalType: 'job', goalRef: jobId };
 
-/** A course teaches its milestone whichever goal the learner reached it by. */
-export function teaches(pathway: Studied, { id, course }: Milestone, jobId: string): boolean {
-  if (course) return courseIdentity(pathway.courseId) === course;
-  return id === skillsStepId(jobId) && isSameGoal(pathway, { goalType: 'job', goalRef: jobId });
+/** The qualification that a milestone names. */
+export const qualificationOf = ({ number }: Milestone): GoalKey | null =>
+  number ? { goalType: 'qualification', goalRef: number.replaceAll('/', '') } : null;
+
+/** A course teaches its milestone whichever goal the learner reached it by. With no course, either tier of its qualification does. */
+export function teaches(pathway: Studied, step: Milestone, jobId: string): boolean {
+  if (step.course) return courseIdentity(pathway.courseId) === step.course;
+  const qualification = qualificationOf(step);
+  if (qualification) return parseQualificationRef(pathway.goalRef).id === qualification.goalRef;
+  return step.id === skillsStepId(jobId) && isSameGoal(pathway, { goalType: 'job', goalRef: jobId });
 }
 
 /** Of the milestones that are left, the one to start in Stepwell today. */

@@ -1,7 +1,7 @@
 import { atLocalTime } from '@stepwell/domain/core/dates';
 import { realResults } from '@stepwell/domain/routes/marks';
 import { stepReminders } from '@stepwell/domain/routes/reminders';
-import { withFinished } from '@stepwell/domain/routes/study';
+import { teaches, withFinished } from '@stepwell/domain/routes/study';
 import { arrivalInWords } from '@stepwell/domain/routes/words';
 import { expect, it } from 'vitest';
 import { plan, today, withMark } from './learners';
@@ -35,6 +35,18 @@ it('leads on from finished lessons, without claiming their qualification', () =>
 it('ends a step of preparation with its pathway, and still has something to start', () => {
   const next = after(...courses);
   expect([step(next, 'site-safety').status, next.startHere.id]).toEqual(['done', 'electrician_skills']);
+});
+
+it('joins self-study for a qualification, in either tier, to the step that names it', () => {
+  const start = { age: '18', english: 'gcsePass', maths: 'gcsePass', highest: 'level1', science: false };
+  const [{ milestones }] = plan('nurse', start, { courses }).routes;
+  const taughtBy = (goalRef) =>
+    milestones
+      .filter((each) => teaches({ goalType: 'qualification', goalRef, courseId: 'topics' }, each, 'nurse'))
+      .map(({ title }) => title);
+  expect(taughtBy('6018758X-foundation')).toEqual(['GCSE Science']);
+  expect(taughtBy('6018758X-higher')).toEqual(['GCSE Science']);
+  expect(taughtBy('60146254')).toEqual([]);
 });
 
 it('reminds of a dated step until it is done or its time has passed', () => {

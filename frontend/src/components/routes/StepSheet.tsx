@@ -1,6 +1,8 @@
 import { listOf } from '@stepwell/domain/core/wording';
+import { qualificationOf } from '@stepwell/domain/routes/study';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../hooks/app/useToday';
+import { useGoal } from '../../hooks/goals/useCatalogue';
 import { useSaveRoute } from '../../hooks/routes/useSavedRoute';
 import { useGo } from '../../navigation/useGo';
 import { Card, ListCard } from '../kit/Card';
@@ -39,9 +41,11 @@ function ScienceQuestion({ assumed }: { assumed: boolean }) {
   );
 }
 
-function NextAction({ step: { action, link, price, number } }: StepProps) {
+function NextAction({ step }: StepProps) {
+  const { action, link, price, course } = step;
   const go = useGo();
-  const goalRef = number?.replaceAll('/', '');
+  const qualification = qualificationOf(step);
+  const hasTopics = !!useGoal(course ? null : qualification).data?.skills.length;
   return (
     <ListCard>
       {action && link && <OutsideLink label={action} url={link} />}
@@ -49,10 +53,11 @@ function NextAction({ step: { action, link, price, number } }: StepProps) {
       {price?.link && price.link !== link && (
         <OutsideLink label="Check what you would pay" url={price.link} />
       )}
-      {goalRef && (
+      {qualification && (
         <ListRow
           title="About this qualification"
-          onPress={() => go.to('GoalDetail', { goalType: 'qualification', goalRef })}
+          detail={hasTopics ? 'See its topics, and plan your own study in Stepwell.' : undefined}
+          onPress={() => go.to('GoalDetail', qualification)}
         />
       )}
     </ListCard>
