@@ -9,6 +9,7 @@ import {
   startMock,
   stopped,
 } from '@stepwell/domain/exams/mockDraft';
+import { nextStepOf } from '@stepwell/domain/exams/nextStep';
 import { examReadinessOf } from '@stepwell/domain/exams/readiness';
 import { scoreOf } from '@stepwell/domain/exams/results';
 import { leftOutOf } from '@stepwell/domain/exams/runUp';
@@ -262,4 +263,9 @@ describe('aiming at the day', () => {
     expect(left.marks).toBeLessThan(leftInOrder.marks);
     expect([short.segments[0], short.finishDate]).toEqual([plain.segments[0], plain.finishDate]);
   });
+});
+
+test('a beginner is led to the first quiz, and to a mock paper only with an exam ahead', () => {
+  const suggested = (examDate) => nextStepOf(liveOn(MONDAY, NO_PROGRESS, { examDate })).kind;
+  expect([null, addDays(MONDAY, -1), addDays(MONDAY, 60)].map(suggested)).toEqual(['assessment', 'assessment', 'mock']);
 });

@@ -1,5 +1,5 @@
 import { daysBetween } from '../core/dates';
-import type { LivePathway } from '../pathways/livePathway';
+import { deadlineOf, type LivePathway } from '../pathways/livePathway';
 import { lessonsCovered, nextAssessment } from '../pathways/nextAssessment';
 import type { DatedSession } from '../pathways/timetable';
 import { mocksInTurn } from './nextMock';
@@ -22,6 +22,9 @@ export function nextStepOf(livePathway: LivePathway): Step | null {
   if (isDue || !outline.exam || (pathway.assignment && assess)) return assess;
 
   const last = progress.mocks?.at(-1);
+  // A whole paper on untaught work helps only someone who is working towards a date, or has chosen to sit one.
+  if (assess && courseMap.lessonsLeft > 0 && !last && !deadlineOf(pathway, date)) return assess;
+
   const [mock] = mocksInTurn(outline.exam, progress.mocks ?? []);
   const isTooSoon = last?.minutesLeft === 0 && daysBetween(last.date, date) < DAYS_BETWEEN_MOCKS.fewest;
   if (mock && !isTooSoon) return { date, kind: 'mock', ...mock };

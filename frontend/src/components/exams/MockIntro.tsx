@@ -116,7 +116,7 @@ export function MockIntro(context: MockContext) {
         </>
       }
     >
-      <PaperHeading label={exam.title} title={part.title} facts={facts} />
+      <PaperHeading livePathway={livePathway} label={exam.title} title={part.title} facts={facts} />
       <ErrorNotice error={banks.error} onRetry={banks.refetch} />
       {part.mockMarks !== part.marks && (
         <Notice message={`This mock is shorter than the real paper, which has ${part.marks} marks.`} />

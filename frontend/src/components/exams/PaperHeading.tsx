@@ -1,10 +1,19 @@
-import { HeroCard } from '../kit/Card';
+import type { LivePathway } from '@stepwell/domain/pathways/livePathway';
 import { Stack } from '../kit/Layout';
 import { Text } from '../kit/Text';
+import { PictureCard } from '../pictures/PictureCard';
+import { pictureOfPathway } from '../pictures/pictureOf';
 
-export function PaperHeading({ label, title, facts }: { label: string; title: string; facts: string }) {
+interface PaperHeadingProps {
+  livePathway: LivePathway;
+  label: string;
+  title: string;
+  facts: string;
+}
+
+export function PaperHeading({ livePathway, label, title, facts }: PaperHeadingProps) {
   return (
-    <HeroCard>
+    <PictureCard hero name={pictureOfPathway(livePathway)} height={104}>
       <Stack gap="xs">
         <Text variant="label" tone="onFill">
           {label}
@@ -14,6 +23,6 @@ export function PaperHeading({ label, title, facts }: { label: string; title: st
         </Text>
         <Text tone="onFill">{facts}</Text>
       </Stack>
-    </HeroCard>
+    </PictureCard>
   );
 }

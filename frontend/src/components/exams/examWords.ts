@@ -7,7 +7,7 @@ import { gradeFor, type ExamReadiness, type Prediction } from '@stepwell/domain/
 import { seriesHue } from '../../theme/colours';
 
 const LEVELS = {
-  unknown: 'Too early to say',
+  unknown: 'Would you pass? Too early to say',
   notYet: 'Not ready yet',
   nearly: 'Nearly ready',
   ready: 'Likely to pass',

@@ -65,7 +65,7 @@ export function WritingIntro({ livePathway, exam, part, last }: MockContext & { 
         </>
       }
     >
-      <PaperHeading label={exam.title} title={part.title} facts={facts} />
+      <PaperHeading livePathway={livePathway} label={exam.title} title={part.title} facts={facts} />
       <ErrorNotice error={briefs.error} onRetry={briefs.refetch} />
       <Bullets icon="checkmark-circle" items={points} />
       <Section title="Make it suit you">

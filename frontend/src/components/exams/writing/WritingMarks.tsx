@@ -60,7 +60,7 @@ export function WritingMarks(props: MockContext & { paper: WritingPaper; onAnoth
         )
       }
     >
-      <PaperHeading label={part.title} {...{ title, facts }} />
+      <PaperHeading livePathway={livePathway} label={part.title} {...{ title, facts }} />
       {tasks.some(({ mark, attempt }) => !mark && !attempt) && (
         <ErrorNotice error={error} onRetry={refetch} />
       )}
