@@ -267,5 +267,9 @@ describe('aiming at the day', () => {
 
 test('a beginner is led to the first quiz, and to a mock paper only with an exam ahead', () => {
   const suggested = (examDate) => nextStepOf(liveOn(MONDAY, NO_PROGRESS, { examDate })).kind;
-  expect([null, addDays(MONDAY, -1), addDays(MONDAY, 60)].map(suggested)).toEqual(['assessment', 'assessment', 'mock']);
+  expect([null, addDays(MONDAY, -1), addDays(MONDAY, 60)].map(suggested)).toEqual([
+    'assessment',
+    'assessment',
+    'mock',
+  ]);
 });

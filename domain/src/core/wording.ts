@@ -20,10 +20,10 @@ export function durationOf(minutes: number): string {
 export const factLine = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
-/** As a markdown list. */
 /** A whole sentence has its own closing mark, so it takes no other. */
 export const followedBy = (text: string, mark: string) => (/[.!?]["'”’]?$/.test(text) ? text : text + mark);
 
+/** As a markdown list. */
 export const bulleted = (points: readonly string[]) => points.map((point) => `- ${point}`).join('\n');
 
 export const numbered = (steps: readonly string[]) =>

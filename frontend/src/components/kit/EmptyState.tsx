@@ -34,8 +34,14 @@ export function EmptyState({ icon, hue, title, message, action, children }: Empt
           {message}
         </Text>
       </Stack>
-      {action && <Button {...action} style={{ minWidth: 200 }} />}
-      {children}
+      {action ? (
+        <Stack style={{ minWidth: 200, maxWidth: '100%' }}>
+          <Button {...action} />
+          {children}
+        </Stack>
+      ) : (
+        children
+      )}
     </Stack>
   );
 }

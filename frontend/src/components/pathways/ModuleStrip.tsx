@@ -4,20 +4,29 @@ import { View } from 'react-native';
 import { useTheme } from '../../theme/useTheme';
 import { Icon } from '../kit/Icon';
 import { Row } from '../kit/Layout';
+import { Text } from '../kit/Text';
 import { hueOfModule, shareOfModule } from './moduleLooks';
 import { ModuleMarker } from './ModuleMarker';
 
 const STOPS_SHOWN = 4;
+
+/** Stands for the modules that do not fit, so that the finish looks no nearer than it is. */
+function MoreStops({ count }: { count: number }) {
+  if (count <= 0) return null;
+  return (
+    <Text variant="label" tone="quiet">
+      +{count}
+    </Text>
+  );
+}
 
 /** The pathway as one line of pictures: the stops round the learner's place, then the finish. */
 export function ModuleStrip({ livePathway }: { livePathway: LivePathway }) {
   const { colours } = useTheme();
   const { modules } = livePathway.courseMap;
   const done = modules.filter(({ status }) => status === 'done').length;
-  const first = Math.max(
-    0,
-    Math.min(modules.findIndex(({ status }) => status !== 'done') - 1, modules.length - STOPS_SHOWN),
-  );
+  const place = done === modules.length ? done : modules.findIndex(({ status }) => status !== 'done');
+  const first = Math.max(0, Math.min(place - 1, modules.length - STOPS_SHOWN));
   return (
     <Row accessible role="img" aria-label={`${done} of ${modules.length} modules done`} gap="xs">
       {modules.slice(first, first + STOPS_SHOWN).map((module) => {
@@ -45,6 +54,7 @@ export function ModuleStrip({ livePathway }: { livePathway: LivePathway }) {
           </Fragment>
         );
       })}
+      <MoreStops count={modules.length - first - STOPS_SHOWN} />
       <Icon name="flag" size={24} tone="amber" />
     </Row>
   );

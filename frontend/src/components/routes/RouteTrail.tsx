@@ -24,7 +24,10 @@ export function RouteTrail({ career, route, openId, onOpen, preview }: RouteTrai
   const jobId = career.guide.id;
   const pathwayFor = usePathwayFinder(jobId);
   const open = route.milestones.find(({ id }) => id === openId);
-  const isTaught = open && !open.doneBy && (open.status === 'here' || open.status === 'selfStudy' || (!open.course && !!pathwayFor(open)));
+  const isTaught =
+    open &&
+    !open.doneBy &&
+    (open.status === 'here' || open.status === 'selfStudy' || (!open.course && !!pathwayFor(open)));
   return (
     <>
       <Stack gap="none" role="list" aria-label="Steps">

@@ -99,7 +99,12 @@ export function describeStep(step: Milestone, today: LocalDate, mark?: Mark, pat
   const due = mark?.due && `by ${dayInWords(mark.due, today)}`;
   if (step.status === 'elsewhere') {
     const fact = step.course ? 'lessons finished' : step.months > 0 && `about ${lengthInWords(step.months)}`;
-    return factLine('Outside Stepwell', due ?? fact, pathway?.status === 'active' && !step.course && 'you also study here', result);
+    return factLine(
+      'Outside Stepwell',
+      due ?? fact,
+      pathway?.status === 'active' && !step.course && 'you also study here',
+      result,
+    );
   }
   const map = pathway?.courseMap;
   const lessons = map && `${map.lessonsDone} of ${map.lessonsDone + map.lessonsLeft} lessons`;
