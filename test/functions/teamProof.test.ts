@@ -1,5 +1,10 @@
 import { makeGetQuiz } from '@stepwell/backend/assessments/getQuiz';
-import { bankKeys, issueBank, questionsToIssue } from '@stepwell/backend/assessments/quizBanks';
+import {
+  bankKeys,
+  issueBank,
+  questionsToIssue,
+  readIssuedBank,
+} from '@stepwell/backend/assessments/quizBanks';
 import { userRef } from '@stepwell/backend/core/documents';
 import { outlineRef, readParts } from '@stepwell/backend/courses/store';
 import { progressRefs } from '@stepwell/backend/progress/records';
@@ -143,6 +148,23 @@ describe('a sealed quiz', () => {
     clock.time += 150 * DAY_MS;
     await work.submit(1);
     expect((await work.row()).results).toMatchObject([{ attempts: 1, otherPapers: 1 }]);
+  });
+
+  it('replaces an unused paper only once it is old and its bank has changed', async () => {
+    const [work, unchanged] = [await annAtWork(), await annAtWork()];
+    const [paper, kept] = [await work.open(), await unchanged.open()];
+    const [held] = (await userRef(db, work.ann.uid).collection('sealedPapers').get()).docs;
+    const bank = await readIssuedBank(db, courseId, held.get('bankVersion'));
+    const earlierBank = { ...bank, questions: bank.questions.toReversed() };
+    await held.ref.update({ bankVersion: await issueBank(db, courseId, earlierBank) });
+    expect(await work.open()).toEqual(paper);
+
+    clock.time += 121 * DAY_MS;
+    expect(await unchanged.open()).toEqual(kept);
+    const fresh = await work.open();
+    expect(fresh.version).not.toBe(paper.version);
+    expect(await work.open()).toEqual(fresh);
+    expect((await work.submit(1)).status).toBe('passed');
   });
 
   it('marks a paper that 1.0.0 drew offline, but gives no way round a wait', async () => {

@@ -5,6 +5,7 @@ import {
   afterMarking,
   holdOn,
   noSights,
+  papersGiven,
   sightsSchema,
   type Hold,
   type Sights,
@@ -88,7 +89,10 @@ export function givePaper(
 ): Promise<{ paper: Paper } | { hold: Hold }> {
   return inAccountTransaction(db, context.pathway.userId, async (transaction) => {
     const record = await openSealedRecord(db, transaction, context);
-    if (record.paper) return { paper: record.paper };
+    // A phone asks for a paper after a pass too, and that one must not set last year's questions at the renewal.
+    const isOutOfDate =
+      record.paper?.bankVersion !== bank.version && papersGiven(record.sights, now()).lately === 0;
+    if (record.paper && !isOutOfDate) return { paper: record.paper };
     const hold = holdOn(record.sights, record.practice, now());
     if (hold) return { hold };
 
