@@ -54,6 +54,14 @@ it('answers an exercise’s button on the phone, and tells a model what was aske
   expect(call.mock.lastCall?.[1].underCard).toBe('Which note is wrong?');
 });
 
+it('gives the message back after a fault on the phone, and takes the next', async () => {
+  const call = vi.fn().mockResolvedValue({ text: 'A reply.', notice: null });
+  const savedNotes = vi.fn().mockRejectedValueOnce(new RangeError());
+  const { typed, send } = openConversation({ call }, [], savedNotes);
+  expect([await send('Why?', CONTEXT), typed.get()]).toEqual([MESSAGES.ourFault, 'Why?']);
+  expect(await send('Why?', CONTEXT)).toBe('A reply.');
+});
+
 it('sends once on a double tap', async () => {
   const { call, type } = chat();
   await Promise.all([type('Why?'), type('Why?')]);

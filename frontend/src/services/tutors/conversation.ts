@@ -187,7 +187,8 @@ export function openConversation(
       { ...reply, role: 'tutor', at: Date.now(), by: context.characterId, autoplay: !spoken },
     ];
     await after;
-    const outcome = await outcomeOf(text, context);
+    // A fault in making one reply must not leave the chat waiting for ever, or lose the message.
+    const outcome = await outcomeOf(text, context).catch((): Outcome => ({ message: MESSAGES.ourFault }));
     if (!('text' in outcome) && !typed.get()) typed.set(text);
     if ('needsConsent' in outcome) {
       change({ thinking: null, held: { text, at: sentAt } });
