@@ -11,7 +11,7 @@ export const ENDPOINTS: Record<string, Listing<Ports>> = {
   },
   refreshEmail: { load: async () => (await import('./account/refreshEmail')).makeRefreshEmail },
   readClock: { load: async () => (await import('./account/readClock')).makeReadClock },
-  readAiStatus: { model: true, load: async () => (await import('./account/readAiStatus')).makeReadAiStatus },
+  readAiStatus: { load: async () => (await import('./account/readAiStatus')).makeReadAiStatus },
 
   readCatalogue: { load: async () => (await import('./catalogue/readCatalogue')).makeReadCatalogue },
   searchCatalogue: {
