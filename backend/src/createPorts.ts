@@ -4,9 +4,12 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { findAuthUser } from './account/ports';
 import { bucketFileStore } from './assessments/fileStore';
 import { modelMarker } from './assessments/modelMarker';
-import { wholeNumberSetting } from './core/settings';
 import { modelAuthor } from './courses/modelAuthor/modelAuthor';
-import { aiLimitsFromEnvironment, modelFromEnvironment } from './model/environment';
+import {
+  aiLimitsFromEnvironment,
+  modelFromEnvironment,
+  writingJobsFromEnvironment,
+} from './model/environment';
 import { withRests } from './model/withRests';
 import type { Ports } from './ports';
 
@@ -29,6 +32,6 @@ export function createPorts(app: App, env: NodeJS.ProcessEnv): Ports {
     marker: model && modelMarker(model),
     tutor: model && (async (slots) => (await import('./tutors/modelTutor')).modelTutor(model)(slots)),
     author: model && modelAuthor(model),
-    writingJobs: wholeNumberSetting('AI_WRITING_JOBS', env.AI_WRITING_JOBS, 1) ?? undefined,
+    writingJobs: writingJobsFromEnvironment(env),
   };
 }

@@ -25,7 +25,10 @@ const LOAD_FUNCTIONS = `
   const size = Math.round(ours.reduce((sum, path) => sum + require('node:fs').statSync(path).size, 0) / 1000);
   const summary = 'Every function starts with ' + size + ' KB of the bundle (limit ${FUNCTION_START_LIMIT_KB} KB)';
   require('node:assert')(size <= ${FUNCTION_START_LIMIT_KB}, summary);
-  console.log(summary);`;
+  console.log(summary);
+  const parts = require('node:fs').readdirSync('parts');
+  for (const part of parts) require('./parts/' + part);
+  console.log('All ' + parts.length + ' parts load, those that wait for a first call included');`;
 
 const isTooling = (source: string) => !source.includes('node_modules') && /(^|\/)(dev|test)\//.test(source);
 

@@ -1,5 +1,9 @@
 import { maxInstancesFrom } from '@stepwell/backend/core/serve';
-import { aiLimitsFromEnvironment, modelFromEnvironment } from '@stepwell/backend/model/environment';
+import {
+  aiLimitsFromEnvironment,
+  modelFromEnvironment,
+  writingJobsFromEnvironment,
+} from '@stepwell/backend/model/environment';
 import { checkText, EMAIL } from '@stepwell/domain/account/signUpRules';
 
 export const REQUIRED_SETTINGS = [
@@ -18,5 +22,6 @@ export function checkSettings(env: NodeJS.ProcessEnv): void {
     throw new Error('EXPO_PUBLIC_OPERATOR_EMAIL must be one email address, which learners can write to.');
   modelFromEnvironment(env);
   aiLimitsFromEnvironment(env);
+  writingJobsFromEnvironment(env);
   maxInstancesFrom(env.FUNCTIONS_MAX_INSTANCES);
 }

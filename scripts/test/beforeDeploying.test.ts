@@ -69,6 +69,11 @@ it('needs an operator whom learners can write to', async () => {
   await expect(check({ EXPO_PUBLIC_OPERATOR_EMAIL: 'the office' })).rejects.toThrow('one email address');
 });
 
+it.each(['AI_DAILY_CAP', 'AI_WRITING_JOBS', 'FUNCTIONS_MAX_INSTANCES'])(
+  'refuses a bad %s, with which no function would start',
+  (name) => expect(check({ [name]: 'eight' })).rejects.toThrow(`${name} must be a whole number`),
+);
+
 it('requires just the settings that the app does', () => {
   for (const name of REQUIRED_SETTINGS) vi.stubEnv(name, '');
   expect(readSettings().missing.toSorted()).toEqual(REQUIRED_SETTINGS.toSorted());

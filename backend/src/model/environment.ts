@@ -61,3 +61,6 @@ export function aiLimitsFromEnvironment(env: Environment): AiLimits {
   const jobs = wholeNumberSetting('AI_DAILY_CAP', env.AI_DAILY_CAP);
   return jobs === null ? DEFAULT_AI_LIMITS : { ...DEFAULT_AI_LIMITS, everyone: jobs * TOKENS_A_JOB };
 }
+
+export const writingJobsFromEnvironment = (env: Environment) =>
+  wholeNumberSetting('AI_WRITING_JOBS', env.AI_WRITING_JOBS, 1) ?? undefined;
