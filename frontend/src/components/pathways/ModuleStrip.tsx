@@ -8,8 +8,6 @@ import { Text } from '../kit/Text';
 import { hueOfModule, shareOfModule } from './moduleLooks';
 import { ModuleMarker } from './ModuleMarker';
 
-const STOPS_SHOWN = 4;
-
 /** Stands for the modules that do not fit, so that the finish looks no nearer than it is. */
 function MoreStops({ count }: { count: number }) {
   if (count <= 0) return null;
@@ -22,14 +20,15 @@ function MoreStops({ count }: { count: number }) {
 
 /** The pathway as one line of pictures: the stops round the learner's place, then the finish. */
 export function ModuleStrip({ livePathway }: { livePathway: LivePathway }) {
-  const { colours } = useTheme();
+  const { colours, cramped } = useTheme();
+  const stops = cramped ? 3 : 4;
   const { modules } = livePathway.courseMap;
   const done = modules.filter(({ status }) => status === 'done').length;
   const place = done === modules.length ? done : modules.findIndex(({ status }) => status !== 'done');
-  const first = Math.max(0, Math.min(place - 1, modules.length - STOPS_SHOWN));
+  const first = Math.max(0, Math.min(place - 1, modules.length - stops));
   return (
     <Row accessible role="img" aria-label={`${done} of ${modules.length} modules done`} gap="xs">
-      {modules.slice(first, first + STOPS_SHOWN).map((module) => {
+      {modules.slice(first, first + stops).map((module) => {
         const hue = hueOfModule(livePathway, module.id);
         return (
           <Fragment key={module.id}>
@@ -54,7 +53,7 @@ export function ModuleStrip({ livePathway }: { livePathway: LivePathway }) {
           </Fragment>
         );
       })}
-      <MoreStops count={modules.length - first - STOPS_SHOWN} />
+      <MoreStops count={modules.length - first - stops} />
       <Icon name="flag" size={24} tone="amber" />
     </Row>
   );

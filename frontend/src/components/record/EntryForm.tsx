@@ -23,6 +23,7 @@ import { Stack } from '../kit/Layout';
 import { ErrorNotice, Notice } from '../kit/Notice';
 import { Section } from '../kit/Section';
 import { useToast } from '../kit/Toast';
+import { TopicTicks } from '../selfStudy/TopicList';
 import { Screen } from '../shell/Screen';
 import { DictationField } from '../voice/DictationField';
 import { SkillsOrStandards } from './CoverageGrid';
@@ -54,12 +55,24 @@ export function EntryForm({ livePathway, stored, savedIds, heading }: EntryFormP
   const [tried, setTried] = useState(false);
   const field = kind === 'skills' ? 'skillIds' : 'standardIds';
   const problems = entryProblems(draft);
+  const skills = livePathway.outline.modules.flatMap(({ title, concepts }) =>
+    concepts.map(({ id, label }) => ({ id, label, moduleTitle: title })),
+  );
 
   function tie(id: string) {
     const ids = toggled(draft[field], id);
     if (ids.length > MOST_TIES) toast.show(`You can tick up to ${MOST_TIES} ${kind}.`);
     else edit({ [field]: ids });
   }
+  const choiceFor = ({ id, label }: { id: string; label: string }) => (
+    <Choice
+      key={id}
+      role="checkbox"
+      title={label}
+      selected={draft[field].includes(id)}
+      onPress={() => tie(id)}
+    />
+  );
   function save() {
     setTried(true);
     if (problems.length > 0) return;
@@ -104,17 +117,16 @@ export function EntryForm({ livePathway, stored, savedIds, heading }: EntryFormP
       </Section>
       <Section title="What is it evidence of?" detail="Tick one or more.">
         {coverage.standards.length > 0 && <SkillsOrStandards value={kind} onChange={setKind} />}
-        <Stack gap="sm">
-          {coverage[kind].map(({ id, label }) => (
-            <Choice
-              key={id}
-              role="checkbox"
-              title={label}
-              selected={draft[field].includes(id)}
-              onPress={() => tie(id)}
-            />
-          ))}
-        </Stack>
+        {kind === 'skills' ? (
+          <TopicTicks
+            topics={skills}
+            firstId={draft.skillIds[0] ?? skills[0]?.id}
+            tickedIds={draft.skillIds}
+            choiceFor={choiceFor}
+          />
+        ) : (
+          <Stack gap="sm">{coverage.standards.map(choiceFor)}</Stack>
+        )}
       </Section>
     </Screen>
   );

@@ -4,21 +4,25 @@ import { isConfident, studyOrder, type Topic } from '@stepwell/domain/selfStudy/
 import { useState, type ReactNode } from 'react';
 import type { Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useGo } from '../../navigation/useGo';
+import { space } from '../../theme/metrics';
 import { ListCard } from '../kit/Card';
 import { FoldingRow } from '../kit/FoldingRow';
+import { Stack } from '../kit/Layout';
 import { ListRow } from '../kit/ListRow';
 import { describeStudied, RATING_LOOKS } from './studyWords';
 
-interface GroupsProps {
-  topics: readonly Topic[];
+type Listed = Pick<Topic, 'id' | 'label' | 'moduleTitle'>;
+
+interface GroupsProps<Item extends Listed> {
+  topics: readonly Item[];
   /** The topic whose group starts open. */
   firstId?: string;
-  describe: (group: Topic[]) => string;
-  children: (group: Topic[]) => ReactNode;
+  describe: (group: Item[]) => string;
+  children: (group: Item[]) => ReactNode;
 }
 
 /** Topics folded under their headings, because a syllabus can have dozens. */
-export function TopicGroups({ topics, firstId, describe, children }: GroupsProps) {
+function TopicGroups<Item extends Listed>({ topics, firstId, describe, children }: GroupsProps<Item>) {
   const [open, setOpen] = useState(
     topics.flatMap(({ id, moduleTitle }) => (id === firstId ? moduleTitle : [])),
   );
@@ -33,6 +37,28 @@ export function TopicGroups({ topics, firstId, describe, children }: GroupsProps
       {open.includes(title) && children(group)}
     </ListCard>
   ));
+}
+
+interface TicksProps extends Pick<GroupsProps<Listed>, 'topics' | 'firstId'> {
+  tickedIds: readonly string[];
+  choiceFor: (topic: Listed) => ReactNode;
+}
+
+export function TopicTicks({ tickedIds, choiceFor, ...groups }: TicksProps) {
+  return (
+    <TopicGroups
+      {...groups}
+      describe={(group) =>
+        `${group.filter(({ id }) => tickedIds.includes(id)).length} of ${group.length} ticked`
+      }
+    >
+      {(group) => (
+        <Stack gap="sm" style={{ padding: space.sm }}>
+          {group.map(choiceFor)}
+        </Stack>
+      )}
+    </TopicGroups>
+  );
 }
 
 export function TopicList({ notebook: { livePathway, topics, cards } }: { notebook: Notebook }) {

@@ -7,19 +7,18 @@ import { useState } from 'react';
 import { Button } from '../../components/kit/Button';
 import { Chip } from '../../components/kit/Chip';
 import { Choice } from '../../components/kit/Choice';
-import { Row, Stack } from '../../components/kit/Layout';
+import { Row } from '../../components/kit/Layout';
 import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Segmented } from '../../components/kit/Segmented';
 import { useToast } from '../../components/kit/Toast';
-import { TopicGroups } from '../../components/selfStudy/TopicList';
+import { TopicTicks } from '../../components/selfStudy/TopicList';
 import { WithNotebook } from '../../components/selfStudy/WithNotebook';
 import { Screen } from '../../components/shell/Screen';
 import type { Notebook } from '../../hooks/selfStudy/useNotebook';
 import { useNotebookChanges } from '../../hooks/selfStudy/useNotebookChanges';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
-import { space } from '../../theme/metrics';
 
 const TITLE = 'Log study';
 const LENGTHS = [5, 10, 20, 30, 45, 60, 90, MAX_SESSION_MINUTES];
@@ -46,7 +45,7 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
     else toast.show(`You can log up to ${MAX_LOGGED_IDS} topics at a time.`);
   }
 
-  const choiceFor = ({ id, label }: Topic) => (
+  const choiceFor = ({ id, label }: Pick<Topic, 'id' | 'label'>) => (
     <Choice
       key={id}
       role="checkbox"
@@ -97,19 +96,12 @@ function StudyForm({ notebook, topicId }: { notebook: Notebook; topicId?: string
       </Section>
       <Section title="Which topics?" detail="Topics that you study together are linked in your Mind Palace.">
         {showsAll ? (
-          <TopicGroups
+          <TopicTicks
             topics={topics}
             firstId={topicId ?? studyOrder(topics)[0]?.id}
-            describe={(group) =>
-              `${group.filter(({ id }) => topicIds.includes(id)).length} of ${group.length} ticked`
-            }
-          >
-            {(group) => (
-              <Stack gap="sm" style={{ padding: space.sm }}>
-                {group.map(choiceFor)}
-              </Stack>
-            )}
-          </TopicGroups>
+            tickedIds={topicIds}
+            choiceFor={choiceFor}
+          />
         ) : (
           <>
             {named.map(choiceFor)}
