@@ -32,7 +32,7 @@ const sumToTry = (sum: Sum) =>
 function caseToFinish({ situation, steps: [first, ...rest], result }: BlockOf<'example'>): Move {
   const solution = paragraphs('Here is how I would go on.', numbered(rest), result);
   const says = paragraphs(
-    'Now you try, with my help.',
+    'Now you take me through that case, with my help.',
     situation,
     `I will do the first step. ${first}`,
     'Your turn. What comes next? Think aloud.',
