@@ -1,7 +1,7 @@
 import { blocksOf } from '@stepwell/domain/courses/lesson';
 import { MAX_MESSAGE_LENGTH } from '@stepwell/domain/progress/sessionLog';
 import { lessonIn, questionsOf } from '@stepwell/domain/session/context';
-import { act, usualTutorOf } from '@stepwell/domain/session/machine';
+import { act, usualTutorOf, withUsualTutor } from '@stepwell/domain/session/machine';
 import { materialOf, tutorsMove } from '@stepwell/domain/session/tutoring';
 import { questionFrom } from '@stepwell/domain/templates/draw';
 import { givesAnswerAway } from '@stepwell/domain/tutors/answerGuard';
@@ -209,4 +209,33 @@ it('lets a new tutor take over the card that is on screen', () => {
     act(session, { type: 'switchTutor', characterId: 'detective', isUsual }, context, 0);
   expect(tutorsMove(switched(false), context).says).toContain('Here is a case');
   expect([false, true].map((isUsual) => usualTutorOf(switched(isUsual)))).toEqual(['navigator', 'detective']);
+  expect(withUsualTutor(switched(false)).characterId).toBe('navigator');
+});
+
+const STORAGE = during(FOOD, FOOD.lessonNamed('storage'));
+const INFERENCE = during(ENGLISH, ENGLISH.lessonNamed('inference'));
+
+it('leaves a lesson that only mentions a subject for the one that is about it', () => {
+  expect(reply(STORAGE, 'signs of mice').says).toContain('Finding the signs of pests');
+});
+
+it.each([
+  ['is that likely to come up', 'can come up'],
+  ['could we go back over that bit', 'in short steps'],
+  ['what if i only pass the writing', 'resit only a part'],
+  ['how many words do we have to write', '200 to 350 words'],
+  ['i always run out of time', 'Share your time'],
+])('answers "%s" as the request that it is most like', (text, words) => {
+  expect(reply(INFERENCE, text).says).toContain(words);
+});
+
+it.each([
+  ['my kids laugh at me for not knowing this', true],
+  ['my boss says i have to pass by friday', true],
+  ['my husband wont let me study', false],
+  ['things are bad at home', false],
+])('meets "%s" with kind words and help, and then a small step: %s', (text, hasStep) => {
+  const { says } = reply(STORAGE, text);
+  expect(says).toMatch(/^Thank you for telling me.*Talk to someone/s);
+  expect(says.includes('one small part of this lesson')).toBe(hasStep);
 });

@@ -10,7 +10,7 @@ glossary:
   - word: Unmet need
     meaning: Something that a person needs, but may be unable to ask for.
   - word: Sundowning
-    meaning: Distress or confusion that grows in the late afternoon or evening.
+    meaning: Distress or confusion that grows in the late afternoon or evening. Sudden, new confusion is different, and needs urgent medical help.
 misconceptions:
   - id: just-dementia
     name: Sudden confusion is just the dementia
@@ -69,7 +69,7 @@ lessons:
           - Sudden confusion is an emergency. Call 999.
   - id: distress
     title: Finding the need behind distress
-    askedAs: asks for her dead husband or mum, wants to go home, lie, correct them, aggressive, hits, repeats, wandering
+    askedAs: asks for her dead husband or mum, wants to go home, lie, correct them, aggressive, hits, repeats, wandering, should I correct, go along with, if scared
     blocks:
       - type: explanation
         heading: Behaviour is a message

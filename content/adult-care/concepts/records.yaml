@@ -25,7 +25,7 @@ misconceptions:
 lessons:
   - id: writing
     title: Writing notes that others can trust
-    askedAs: what to write, made a mistake, Tippex, forgot to write
+    askedAs: what to write, made a mistake, Tippex, forgot to write, daily notes, care notes
     blocks:
       - type: explanation
         heading: Write what you saw and heard

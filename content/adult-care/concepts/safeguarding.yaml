@@ -21,7 +21,7 @@ misconceptions:
 lessons:
   - id: signs
     title: Recognising abuse and neglect
-    askedAs: types of abuse, signs, bruises, money missing
+    askedAs: types of abuse, signs, bruises, money missing, bruise, see a bruise, noticed a bruise
     blocks:
       - type: explanation
         heading: You need a concern, not proof

@@ -67,7 +67,7 @@ lessons:
           - Report every unplanned restriction.
   - id: whistleblowing
     title: When nobody listens
-    askedAs: manager ignores it, CQC, lose my job, report a colleague
+    askedAs: manager ignores it, CQC, lose my job, report a colleague, manager ignores
     blocks:
       - type: explanation
         heading: Take the concern further

@@ -79,7 +79,7 @@ lessons:
           - HMRC gets output tax less input tax.
   - id: inside
     title: Finding the VAT in a total
-    askedAs: VAT out of a total, backwards, divide by 6, why not take 20 percent off
+    askedAs: VAT out of a total, backwards, divide by 6, why not take 20 percent off, net from the gross, take VAT off, work backwards
     blocks:
       - type: explanation
         heading: Divide by six

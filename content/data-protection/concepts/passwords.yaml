@@ -80,7 +80,7 @@ lessons:
         points: [Use three random words., Give each account its own password., Let a password manager remember them.]
   - id: second-step
     title: A second lock
-    askedAs: code on my phone, two step, updates
+    askedAs: code on my phone, two step, updates, public wifi, free wifi, cafe wifi
     blocks:
       - type: explanation
         heading: Two steps, and a healthy device

@@ -98,7 +98,7 @@ lessons:
           - Drag a corner to keep the shape.
   - id: copyright
     title: Whose picture is it?
-    askedAs: use a picture from Google, allowed, free
+    askedAs: use a picture from Google, allowed, free, pictures from Google, pictures from the internet
     blocks:
       - type: explanation
         heading: Ask before you use it

@@ -15,7 +15,7 @@ glossary:
   - word: Chest thrust
     meaning: A sharp push on the breastbone.
   - word: Heimlich manoeuvre
-    meaning: Another name for abdominal thrusts. Never give them to a baby.
+    meaning: Another name for abdominal thrusts. Never give them to a baby or a pregnant person.
 misconceptions:
   - id: water-helps
     name: A drink will wash it down

@@ -14,7 +14,7 @@ glossary:
   - word: RICE
     meaning: 'A way to remember care for a sprain: Rest, Ice wrapped in a cloth, Comfortable support (or Compression), Elevation.'
   - word: Concussion
-    meaning: A brain injury after a knock to the head. Call 111 for advice, or 999 if the person is drowsy, has a fit or will not wake.
+    meaning: A brain injury after a knock to the head. Call 999 if they were knocked out, are drowsy or confused, have a seizure or cannot see or walk properly. If not, call 111.
   - word: Fracture
     meaning: A broken or cracked bone. Keep it still, and get medical help.
 misconceptions:

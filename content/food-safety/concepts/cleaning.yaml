@@ -25,7 +25,7 @@ misconceptions:
 lessons:
   - id: two-stages
     title: Cleaning in two stages
-    askedAs: spray, how long to leave it, soap kills germs, which first
+    askedAs: spray, how long to leave it, soap kills germs, which first, cleaning and disinfecting
     blocks:
       - type: explanation
         heading: Remove the dirt, then kill the bacteria

@@ -85,7 +85,7 @@ lessons:
           - Gel and gloves do not replace washing.
   - id: fit-for-work
     title: Dressed and fit for work
-    askedAs: ring, nails, hair, beard, cut, plaster, sick, off work, apron, piercing
+    askedAs: ring, nails, hair, beard, cut, plaster, sick, off work, apron, piercing, wear a watch
     blocks:
       - type: explanation
         heading: Protect the food from you

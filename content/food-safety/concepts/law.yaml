@@ -82,7 +82,7 @@ lessons:
           - Both you and the business can be prosecuted.
   - id: inspections
     title: Inspections and penalties
-    askedAs: inspector, get fined, be fined, rating, shut down, warning, prison
+    askedAs: inspector, get fined, be fined, rating, shut down, warning, prison, close down, shut the kitchen
     blocks:
       - type: explanation
         heading: When the inspector visits

@@ -85,7 +85,7 @@ lessons:
           - Use a comma if the joining word comes first.
   - id: paragraphs
     title: One topic, one paragraph
-    askedAs: when to start a new one, how long, how many sentences
+    askedAs: when to start a new one, how long, how many sentences, new paragraph
     blocks:
       - type: explanation
         heading: Point first, then detail

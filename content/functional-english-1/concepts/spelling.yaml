@@ -125,7 +125,7 @@ lessons:
           - Double, drop, change or just add.
   - id: plurals
     title: More than one
-    askedAs: plurals, s or es, ies
+    askedAs: plurals, s or es, ies, make a word plural
     blocks:
       - type: explanation
         heading: Listen, then look at the last letters

@@ -34,7 +34,7 @@ misconceptions:
 lessons:
   - id: straight
     title: Rectangles, triangles and joined shapes
-    askedAs: area or perimeter, why halve a triangle, L shape, why squared, floor, room
+    askedAs: area or perimeter, why halve a triangle, L shape, why squared, floor, room, paint a wall, carpet
     blocks:
       - type: explanation
         heading: Around the edge, or across the surface?

@@ -34,7 +34,7 @@ misconceptions:
 lessons:
   - id: coordinates
     title: Find a point on a grid
-    askedAs: which comes first, x or y, across or up, plot, numbers in brackets
+    askedAs: which comes first, x or y, across or up, plot, numbers in brackets, x axis, y axis, which axis
     blocks:
       - type: explanation
         heading: Across first, then up or down

@@ -82,7 +82,7 @@ lessons:
           - End where you began, with a call to act.
   - id: develop
     title: Develop and defend
-    askedAs: make up facts, other side, back it up
+    askedAs: make up facts, other side, back it up, argument stronger
     blocks:
       - type: explanation
         heading: Make one point go further

@@ -74,7 +74,7 @@ lessons:
           - Check for comma splices.
   - id: dialogue
     title: Write dialogue
-    askedAs: speech marks, people talking, said
+    askedAs: speech marks, people talking, said, speech in a story
     blocks:
       - type: explanation
         heading: A little speech, set out well

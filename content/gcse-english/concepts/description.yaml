@@ -28,7 +28,7 @@ misconceptions:
 lessons:
   - id: detail
     title: Exact details
-    askedAs: show not tell, senses, adjectives, boring writing
+    askedAs: show not tell, senses, adjectives, boring writing, describe a place
     blocks:
       - type: explanation
         heading: Notice one real thing

@@ -28,7 +28,7 @@ misconceptions:
 lessons:
   - id: task
     title: Read the task
-    askedAs: letter, speech, article, layout, addresses
+    askedAs: letter, speech, article, layout, addresses, write a speech
     blocks:
       - type: explanation
         heading: Form, audience, purpose

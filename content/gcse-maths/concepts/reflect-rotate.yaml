@@ -21,7 +21,7 @@ misconceptions:
 lessons:
   - id: reflect
     title: Reflections
-    askedAs: mirror line, flip
+    askedAs: mirror line, flip, flip a shape
     blocks:
       - type: explanation
         heading: The same distance on the other side

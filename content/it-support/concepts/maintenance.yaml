@@ -77,7 +77,7 @@ lessons:
           - Have a way to roll back.
   - id: assets
     title: From delivery to disposal
-    askedAs: old computers, wipe, throw away
+    askedAs: old computers, wipe, throw away, get rid of, old laptop
     blocks:
       - type: explanation
         heading: Know what you have

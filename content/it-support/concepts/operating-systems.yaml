@@ -82,7 +82,7 @@ lessons:
           - Check approval, licence and requirements.
   - id: tools
     title: Look inside with system tools
-    askedAs: task manager, slow, crash, frozen, event viewer
+    askedAs: task manager, slow, crash, frozen, event viewer, slow computer, slow pc
     blocks:
       - type: explanation
         heading: Let the computer tell you

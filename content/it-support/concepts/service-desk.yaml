@@ -81,7 +81,7 @@ lessons:
           - Confirm the fix before you close.
   - id: priority
     title: What comes first
-    askedAs: priority, urgent, pass it on, second line
+    askedAs: priority, urgent, pass it on, second line, which ticket first
     blocks:
       - type: explanation
         heading: Impact and urgency

@@ -32,7 +32,7 @@ misconceptions:
 lessons:
   - id: pattern
     title: The usual pattern
-    askedAs: what age walk, talk or crawl, stages
+    askedAs: what age walk, talk or crawl, stages, year old able, what age, start talking, start walking, first words
     blocks:
       - type: explanation
         heading: A similar order, at different speeds

@@ -82,7 +82,7 @@ lessons:
           - Count them every time you move.
   - id: ratios
     title: Ratios, collection and accidents
-    askedAs: how many children per adult, someone else picks up, bumps
+    askedAs: how many children per adult, someone else picks up, bumps, picking up, parent is late
     blocks:
       - type: explanation
         heading: Enough adults, and the right records

@@ -83,7 +83,7 @@ lessons:
           - Value the home language.
   - id: books-and-number
     title: Stories, sounds and counting
-    askedAs: reading, books, rhymes, numbers
+    askedAs: reading, books, rhymes, numbers, reading to them, reading to children
     blocks:
       - type: explanation
         heading: Before reading and sums

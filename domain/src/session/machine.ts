@@ -26,6 +26,12 @@ export type Action =
 /** The pathway's tutor, as the session last knew it. */
 export const usualTutorOf = ({ usualTutorId, characterId }: Session) => usualTutorId ?? characterId;
 
+/** Undoes a switch of tutor that was made inside the session. */
+export const withUsualTutor = (session: Session): Session => ({
+  ...session,
+  characterId: usualTutorOf(session),
+});
+
 /** The one way in which a session changes, whether by touch or by voice. An action that does not apply does nothing. */
 export function act(before: Session, action: Action, context: SessionContext, now: number): Session {
   const session = withTimePassed(before, now);

@@ -2,18 +2,21 @@ import { shortened } from '../core/wording';
 import { MAX_MESSAGE_LENGTH } from '../progress/sessionLog';
 import { confides } from './aboutLesson';
 import type { Situation } from './moment';
-import { paragraphs, saying, type Move } from './move';
+import { after, paragraphs, saying, type Move } from './move';
 import type { CourseNotes } from './notes/courseNotes';
 import { findingsOn } from './notes/findings';
 import { notesOnLessons } from './notes/takeNotes';
 import { indexOf, type NotesIndex } from './notes/notesIndex';
 import type { Feeling } from './reading/cues';
 import { readMessage, type Reading } from './reading/readMessage';
+import { isCommon } from './reading/spelling';
+import { aboutOwnLife } from './replies/aboutOwnLife';
 import { chooseReplies, namesOnlyCourse, whatICanDo } from './replies/chooseReplies';
 import { ENCOURAGEMENT, HEARD, WHERE_HELP_IS } from './replies/fixedWords';
-import { guessingLesson, offeringNearest } from './replies/fromNotes';
+import { guessingLesson, isWorthGuessing, offeringNearest } from './replies/fromNotes';
 import { heldBack, heldBackReply, smallerStep } from './replies/lessonHelp';
 import { buttonsOf, isSafe } from './replies/offers';
+import { asPlainRequest } from './replies/reworded';
 import { isPersonal, namesOwnPeople } from './safeguarding/needsSupport';
 
 const WHEN_READY = 'If you want to go on with the lesson, say “help me”. We will take one small step.';
@@ -32,6 +35,7 @@ const STUDY_WORRIES: Feeling[] = [
   'atWork',
 ];
 const OF_WORK = /\b(?:residents?|clients?|customers?|users?|my (?:team|staff))\b(?!.*\bme\b)/;
+const OF_OWN_CASE = /^(?!(?:how|when) do i).*\b(?:i|me|my)\b/;
 const FEAR = /\b(?:scared|afraid|frightened|terrified)\b/;
 /** With this many words of its own, a message is an answer even if it holds a word like "help" or "example". */
 const OWN_WORDS = 3;
@@ -69,7 +73,9 @@ function withNoAnswer(reading: Reading, index: NotesIndex, situation: Situation)
   const { isTelling, isQuestion, text, subject } = reading;
   const findings = findingsOn(index, reading, situation);
   const isOfLesson = isQuestion
-    ? subject.length === 0 || LEANS_ON_LESSON.test(text) || findings.ranked.some(({ isNear }) => isNear)
+    ? subject.length === 0 ||
+      LEANS_ON_LESSON.test(text) ||
+      findings.ranked.some((one, place) => one.isNear || (place === 0 && isWorthGuessing(one, reading)))
     : !isTelling && OF_WORK.test(text);
   const plain = isTelling ? saying(HEARD, IF_OF_LEARNING) : saying(CANNOT_HELP, whatICanDo(situation));
   const move =
@@ -91,6 +97,19 @@ function isAboutStudy(message: string, reading: Reading, index: NotesIndex, situ
   return (cues.length > 0 && isOnCourse) || (!!found && OF_WORK.test(text));
 }
 
+/** "Can I leave him?" shares an everyday word with some lesson, but it may be about the learner's own life. */
+function mayBeOwnLife(reading: Reading, index: NotesIndex, situation: Situation) {
+  const { cues, subject, text } = reading;
+  if (cues.length > 0 || !subject.every(isCommon) || !OF_OWN_CASE.test(text)) return false;
+  const { found } = findingsOn(index, reading, situation);
+  return subject.length > 0 && !!found && !found.isNear && !found.isAsked;
+}
+
+function sayingWhereHelpIs(reply: Move): Move {
+  const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
+  return { ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) };
+}
+
 function possibleReplies(given: Situation): Move[] {
   const message = given.messages.at(-1)?.text.trim() ?? '';
   const { pending } = given;
@@ -104,24 +123,30 @@ function possibleReplies(given: Situation): Move[] {
   // Whatever a learner tells of their own life is never met with course facts alone.
   const isPrivate = confides(message) && isPersonal(message);
   if (isPrivate && !isAboutStudy(message, reading, index, situation))
-    return [saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
+    return [...aboutOwnLife(reading, index, situation), saying(HEARD, WHERE_HELP_IS, WHEN_READY)];
 
   const heard = pending && !isPrivate && answering(pending, message, reading);
   if (heard) return [heard];
   const replies = chooseReplies(message, reading, index, situation);
+  const reworded = asPlainRequest(reading, index, situation);
   if (replies.length === 0) {
+    // The likeness to an example may be chance, so the kind words and the way to help stay.
+    if (reworded.length > 0)
+      return reworded.map((reply) => sayingWhereHelpIs(after(reading.isTelling && HEARD, reply)));
     if (given.asked?.open && !confides(message))
       return smallerStep(situation).map(({ says }) =>
         saying(CANNOT_HELP, `I can help with your question. ${says}`, WHERE_HELP_IS),
       );
-    return [withNoAnswer(reading, index, situation)];
+    return [
+      ...(reading.isTelling ? aboutOwnLife(reading, index, situation) : []),
+      withNoAnswer(reading, index, situation),
+    ];
   }
-  if (
-    !isPrivate &&
-    !reading.isTelling &&
-    !reading.has('panic', 'givingUp', 'failing', 'doubt', 'tired', ...STUDY_WORRIES)
-  )
-    return replies;
-  const room = MAX_MESSAGE_LENGTH - WHERE_HELP_IS.length - 2;
-  return replies.map((reply) => ({ ...reply, says: paragraphs(shortened(reply.says, room), WHERE_HELP_IS) }));
+  const mayNeedHelp =
+    isPrivate ||
+    reading.isTelling ||
+    mayBeOwnLife(reading, index, situation) ||
+    reading.has('panic', 'givingUp', 'failing', 'doubt', 'tired', ...STUDY_WORRIES);
+  const best = reworded.length > 0 ? reworded : replies;
+  return mayNeedHelp ? best.map(sayingWhereHelpIs) : best;
 }

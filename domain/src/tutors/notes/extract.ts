@@ -8,6 +8,7 @@ import type { Passage } from './notesIndex';
 /** A paragraph serves in place of a table or an aside when it holds this much of what they hold. */
 const AS_GOOD = 0.74;
 const EXACT = 0.9;
+const COMES_FIRST = /\b(?:999|raise the alarm|stop work)\b/i;
 /** A list is left out when the paragraphs have this share of its words. So is a table, which reads badly as text. */
 const MOSTLY_TOLD = 0.6;
 
@@ -34,14 +35,25 @@ export function extractOf(found: Passage & Partial<Found>, ranked: Found[], room
         matches.length > 1 && matching.every((other) => other.matches.length + 1 < matches.length),
     )
     .map(({ text }) => text);
-  const alsoMatching = matching.flatMap(({ text, matches }) => (matches.length > 0 ? text : []));
+  const before = all.slice(0, Math.max(0, all.indexOf(best.text)));
+  // The paragraph with the answer opens the reply, if it stands alone and nothing before it is more urgent.
+  const opens =
+    !found.isTitled &&
+    best.kind === 'paragraph' &&
+    (found.shareInSentence ?? 0) >= AS_GOOD &&
+    leansOn.length === 0 &&
+    !before.some((text) => COMES_FIRST.test(text)) &&
+    matching.every(({ text, share }) => !before.includes(text) || share < AS_GOOD * (found.share ?? 0));
+  const alsoMatching = matching.flatMap(({ text, matches }) =>
+    matches.length > 0 && !(opens && before.includes(text)) ? text : [],
+  );
   for (const text of [...leansOn, ...betterMeaning, ...betterList, ...alsoMatching]) keep(text);
   // What fills the room must follow on, so it stops at the first paragraph that does not fit.
   const first = all.findIndex((text) => kept.has(text));
   all.slice(first + 1).every(keep);
   // What comes before would bury an answer that one sentence gives.
   const isExact = !found.isTitled && best.kind === 'paragraph' && (found.shareInSentence ?? 0) >= EXACT;
-  if (!isExact) all.slice(0, Math.max(0, first)).reverse().every(keep);
+  if (!isExact && !opens) all.slice(0, Math.max(0, first)).reverse().every(keep);
   const told = termsIn(all.join(' '));
   lists.filter((list) => shareFound(termsIn(list), told) < MOSTLY_TOLD && !list.includes('; ')).every(keep);
   const leading = best.leads === undefined ? [] : [best.text];

@@ -3,7 +3,7 @@ import type { Situation } from '../moment';
 import type { Reading } from '../reading/readMessage';
 import { isCommon } from '../reading/spelling';
 import { termOf, termsIn, termsLike } from '../reading/terms';
-import { definitionsFor, lookUp, type Found } from './lookUp';
+import { definitionsFor, isAboutIt, lookUp, POINTING, TAUGHT_FOCUS, type Found } from './lookUp';
 import type { NotesIndex } from './notesIndex';
 
 /** The share of what was asked that a passage must hold. Less will do where it teaches the subject, or is in the concept on screen. */
@@ -17,6 +17,8 @@ export const ENOUGH = {
 };
 /** A far lesson must hold this much more than the concept on screen, to be chosen over it. */
 const TO_LEAVE_CONCEPT = 0.3;
+/** Or be this much more about it, which depends on how much of the message the concept on screen has. */
+const MORE_FOCUS = { thanPart: 0.15, thanAll: 0.25 };
 const QUOTED = /["“][^"”]*["”]/g;
 const MOST_TRIED = 8;
 const ASKS_MEANING =
@@ -43,12 +45,10 @@ export function answers({
 }
 
 /** Most messages are about the concept on screen, so one shared word is no reason to leave it. */
-function likeliestOf(
-  ranked: Found[],
-  { glossary }: NotesIndex,
-  { text, subject, isTelling, isReworded }: Reading,
-) {
+function likeliestOf(ranked: Found[], { glossary }: NotesIndex, reading: Reading, { asked }: Situation) {
+  const { text, subject, isTelling, isReworded } = reading;
   const said = subject.map(termOf);
+  const isPointing = asked?.open || POINTING.test(text);
   const hasKeyWord = (one: Found) =>
     glossary.some(({ concept, terms }) => concept === one.concept && shareFound(terms, said) === 1);
   const isNamed = (one: Found) => NAMES_TOPIC.test(text) && (one.isTitled || hasKeyWord(one));
@@ -62,14 +62,23 @@ function likeliestOf(
       (word) => !isCommon(word) && termsIn(one.text.replace(QUOTED, '')).includes(termOf(word)),
     );
     const isTelltale = isRare || isReworded || isNamed(one) || (one.isTaught && one.matches.length > 1);
-    return one.isNear || hasKeyWord(one) || (isSure(one) && isTelltale);
+    const isItsTopic = !isPointing && isAboutIt(one.focus, reading);
+    return one.isNear || isItsTopic || hasKeyWord(one) || (isSure(one) && isTelltale);
   };
   const suits = (one: Found) => answers(one) && isMeant(one);
   const near = ranked.find((one) => one.isNear && suits(one));
   const best = ranked.slice(0, MOST_TRIED).find(suits) ?? near;
   if (!best || !near) return best;
-  const isBetter = best.share - near.share >= TO_LEAVE_CONCEPT && (best.isAsked || !near.isAsked);
-  return isBetter || (isNamed(best) && !hasKeyWord(near)) || (best.isAsked && !near.isAsked) ? best : near;
+  const isMoreAbout =
+    best.focus >=
+    Math.max(
+      TAUGHT_FOCUS.forWords,
+      near.focus + MORE_FOCUS[near.share < best.share ? 'thanPart' : 'thanAll'],
+    );
+  const holdsMore = best.share - near.share >= TO_LEAVE_CONCEPT || (!isPointing && isMoreAbout);
+  const isBetter = holdsMore && (best.isAsked || !near.isAsked);
+  const isAskedElsewhere = best.isAsked && !near.isAsked && !(isSure(near) && near.focus >= best.focus);
+  return isBetter || (isNamed(best) && !hasKeyWord(near)) || isAskedElsewhere ? best : near;
 }
 
 /** What the course has on a message's subject. `found` is left out if the best match is a poor one. */
@@ -81,7 +90,7 @@ export function findingsOn(index: NotesIndex, reading: Reading, situation: Situa
   const explaining = ranked.find(({ text }) => !other && text === meaning?.explainedBy);
   // A definition is given anyway, so the passage should add to it.
   const passages = meaning ? ranked.filter(({ kind }) => kind === 'paragraph') : ranked;
-  const found = explaining ?? likeliestOf(passages, index, reading);
+  const found = explaining ?? likeliestOf(passages, index, reading, situation);
   const unknown = reading.subject.filter(
     (word) =>
       !isCommon(word) &&

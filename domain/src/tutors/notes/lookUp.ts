@@ -15,6 +15,8 @@ import { pairsIn, stemsIn } from './phrasing';
 export interface Found extends Passage {
   /** How much of what was asked about is here, from 0 to 1. Rare words count for most. */
   share: number;
+  /** How much its whole lesson is about what was asked, from 0 to 1. One mention of each word gives a third. */
+  focus: number;
   /** A title or a stressed term names the subject, so it is taught here and not only mentioned. */
   isTaught: boolean;
   /** The whole lesson is on the subject. */
@@ -45,13 +47,14 @@ const KIND_WEIGHT: Record<Passage['kind'], number> = {
 const WORTH = {
   share: 1.2,
   sentence: 0.8,
-  lesson: 0.7,
+  lesson: 0.4,
+  focus: 2.5,
   title: 0.55,
   stressed: 0.35,
   named: 0.5,
   opens: 0.6,
   phrase: 0.6,
-  asked: 1.5,
+  asked: 2.2,
   amount: 0.9,
   score: 0.25,
   near: 1.2,
@@ -61,12 +64,25 @@ const WORTH = {
 /** With this many words of a lesson's own phrases, a message is surely about it. */
 const FULLY_ASKED = 3;
 const MOST_WEIGHED = 90;
-/** A word in fewer passages than this counts no more, since it may be only a passing one. */
-const RAREST = 5;
+/** A word in fewer lessons than this counts no more, since it may be only a passing one. */
+const RAREST = 2;
+/** A word in one of these fields is worth this many mentions in the lesson's text. */
+const AS_MENTIONS = { title: 4, asked: 3, label: 2, stressed: 1.5 };
+const HALF_FOCUS = 2;
+export const TAUGHT_FOCUS = { forWords: 0.5, forOneWord: 0.65 };
+
+/** Whether a lesson with this focus is about a plain question. */
+export const isAboutIt = (focus: number, { isQuestion, cues, subject }: Reading) =>
+  isQuestion &&
+  cues.length === 0 &&
+  subject.length > 0 &&
+  focus >= TAUGHT_FOCUS[subject.length > 1 ? 'forWords' : 'forOneWord'];
+
 /** The lesson on screen counts this much more beside its question, or for a message that points at it. */
 const WHILE_POINTING = 2;
 const FROM_THE_START = /\b(?:(?:i|you|to) (?:do|treat|deal with)|tell me about|explain|teach me)\b/;
-const POINTING = /\b(?:this|these|here)\b|^(?:so )?(?:why )?(?:do|did) (?:i|we|you) \w+(?: them\b| it\b|$)/;
+export const POINTING =
+  /\b(?:this|these|here)\b|^(?:so )?(?:why )?(?:do|did) (?:i|we|you) \w+(?: them\b| it\b|$)/;
 
 /** What a question asks for, and what its answer must then hold. */
 const AMOUNTS: [RegExp, RegExp][] = [
@@ -75,10 +91,22 @@ const AMOUNTS: [RegExp, RegExp][] = [
   [/\bhow (?:many|much|deep|far|heavy|old)\b/, /\d|\b(?:once|twice|two|three|four|five|six)\b/],
 ];
 
-function matchesOf({ search, passages }: NotesIndex, word: string, { subject, heads }: Reading) {
+type Hit = { score: number; credit: number; fields: string[] };
+
+/** From all that one word hits in one lesson. */
+function focusOf(hits: Hit[]): number {
+  const creditsIn = (field: string) =>
+    hits.map(({ fields, credit }) => (fields.includes(field) ? credit : 0));
+  const mentions =
+    sumBy(creditsIn('text'), (credit) => credit) +
+    sumBy(Object.entries(AS_MENTIONS), ([field, worth]) => worth * Math.max(...creditsIn(field)));
+  return (Math.max(...hits.map(({ credit }) => credit)) * mentions) / (mentions + HALF_FOCUS);
+}
+
+function matchesOf({ search, passages, askedAs }: NotesIndex, word: string, { subject, heads }: Reading) {
   const [isSubject, isHead] = [subject.includes(word), heads.includes(word)];
   const term = termOf(word);
-  const hits = new Map<number, { score: number; credit: number; fields: string[] }>();
+  const hits = new Map<number, Hit>();
   for (const other of [...termsLike(term), term]) {
     const credit = other === term ? 1 : WEIGHT.otherWord;
     for (const { id, score, match } of search.search(other)) {
@@ -86,12 +114,22 @@ function matchesOf({ search, passages }: NotesIndex, word: string, { subject, he
       hits.set(id, { score: score * credit, credit, fields });
     }
   }
-  const rarity = Math.log(1 + passages.length / Math.max(RAREST, hits.size));
+  const focus = new Map(
+    [...groupBy(hits, ([id]) => passages[id]?.lesson)].map(([lesson, own]) => [
+      lesson,
+      focusOf(own.map(([, hit]) => hit)),
+    ]),
+  );
+  // "Fire" is in every lesson on fire safety, so it says almost nothing about which one is meant.
+  const rarity = Math.log((askedAs.size + RAREST + 1) / Math.max(RAREST, focus.size));
   // An everyday word that the course never uses is only a manner of speaking. A rare one is a subject that it lacks.
   const everyday = hits.size === 0 ? WEIGHT.light : WEIGHT.common;
-  const isNamed = [...hits.values()].some(({ credit, fields }) => credit === 1 && fields.includes('label'));
+  const isNamed = [...hits.values()].some(
+    ({ credit, fields }) =>
+      credit === 1 && fields.some((field) => ['label', 'title', 'asked'].includes(field)),
+  );
   const asSubject = (isCommon(word) && !isNamed ? everyday : 1) * (isHead ? WEIGHT.head : 1);
-  return { term, hits, isSubject, isHead, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
+  return { term, hits, focus, isSubject, isHead, weight: rarity * (isSubject ? asSubject : WEIGHT.light) };
 }
 
 /** The passages that a message may be asking about, the likeliest first. */
@@ -157,6 +195,7 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
       lesson:
         sumBy(byLesson.get(lesson) ?? [], (other) => shareBy(inFields(other.id, 'text'))) /
         (lesson.paragraphs.length + lesson.lists.length + 2),
+      focus: shareBy(({ focus }) => focus.get(lesson) ?? 0),
       title: shareBy(inFields(id, 'title', 'label')),
       stressed: Math.max(
         0,
@@ -193,7 +232,9 @@ export function lookUp(index: NotesIndex, reading: Reading, situation: Situation
       isNear: near >= NEARNESS.concept,
       isAsked: asked.some((stems) => stems.length > 1),
       shareInSentence: signs.sentence,
+      focus: signs.focus,
       isTaught:
+        isAboutIt(signs.focus, reading) ||
         subjects.some(inFields(id, 'title', 'label', 'stressed')) ||
         (asked.length > 0 && subjects.some(inFields(id, 'asked'))),
       isTitled: subjects.every((word) => inFields(id, 'title', 'label')(word) === 1),

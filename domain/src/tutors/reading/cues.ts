@@ -107,6 +107,9 @@ const EXAM = {
   ready: `am i .. ready; (will|would|can|could) i pass; am i going to pass; (think|reckon) i .. pass; my chances; how (am i|i am) (doing|getting on); my (progress|weak\\w*|worst); (what|which) .. (should|need to|do) .. (revise|focus on|work on|practi[cs]e); i am ready`,
 };
 const EXAM_DETAILS = {
+  pace: `pace; timing; (run~|ran) out of time; in time`,
+  wordCount: `many words; word (count|limit)`,
+  remote: `online; (at|from) home; remotely; in person`,
   when: `when is; what (date|day); how (long|many days|many weeks) (until|till|to go|before); when (do|can|will|should) i`,
   booking: `book~; cost~; pay; price; fees?; free; how much is; where; sign up; enter; online; at home`,
   onTheDay: `bring; take (in|with); on the day; id; notes; dictionary; phone; results?; spell ?check\\w*; allowed; open book; toilet`,
@@ -171,7 +174,7 @@ export const wholeWordsOf = (patterns: string[]): string[] =>
 export const CUE_WORDS = [
   ...wholeWordsOf(Object.values({ ...PHRASES, ...EXAM_DETAILS })),
   ...`panicking worried worrying confused confusing struggling stressed frustrated overwhelmed embarrassed revise revising
-  revision practice practise dyslexia dyslexic autism autistic motivation exam hint example certificate`.split(
+  revision resit retake practice practise dyslexia dyslexic autism autistic motivation exam hint example certificate`.split(
     /\s+/,
   ),
 ];

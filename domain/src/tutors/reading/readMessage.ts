@@ -47,6 +47,9 @@ const OF_THIS_MOMENT: Cue[] = [
   'goodbye',
   'test',
 ];
+/** In "when they are confused", the learner is not. */
+const STATE_OF_ANOTHER =
+  /\b(?:they|them|s?he|some(?:one|body)|(?:resident|client|patient|customer|colleague|user|parent)s?|child|children|person|people|staff)(?: (?:are|is|gets?|getting|keeps?|seems?|looks?|feels?|to|be|being|starts?|always|still|really|very|so|all))* (?:confused|upset|scared|frightened|afraid|anxious|nervous|worried|stressed|tired|bored|lost|stuck|frustrated|annoyed|embarrassed|(?:cry|panic|forget|struggl)\w*|(?:do not|does not|cannot) (?:understand|remember|know|follow))\b/g;
 const VERB_PLACE = /\b(?:i|you|we|they|to) $/;
 const LONGEST_READ = 400;
 const SHORTEST_COMPOUND = 6;
@@ -94,9 +97,10 @@ export function readMessage(message: string, lexicon: Lexicon): Reading {
   const text = wordsIn(mended).join(' ');
   const isQuestion = message.includes('?') || QUESTION.test(text);
   const isOwn = SOMEBODY_ELSE.test(text) ? OWN_FEELING.test(text) : OF_ONESELF.test(text) || !isQuestion;
+  const ofOneself = text.replace(STATE_OF_ANOTHER, 'they');
   const found = CUES.filter(
     ([cue, phrases]) =>
-      text.search(phrases) >= 0 &&
+      ofOneself.search(phrases) >= 0 &&
       !(SUPPOSING.test(text) && OF_THIS_MOMENT.includes(cue)) &&
       (isOwn || !(isFeeling(cue) || ['access', 'dontKnow', 'answer'].includes(cue))),
   );
@@ -129,7 +133,10 @@ export function readMessage(message: string, lexicon: Lexicon): Reading {
     has: (...wanted) => wanted.some((cue) => cues.includes(cue)),
     feeling: cues.find(isFeeling),
     isQuestion,
-    isTelling: !isQuestion && cues.length === 0 && /\b(?:i|my|we|our)\b/.test(text),
+    isTelling:
+      !isQuestion &&
+      cues.length === 0 &&
+      /\b(?:i|my|we|our)\b|^(?:nobody|no one|every\w+|s?he|they) .*\bme\b/.test(text),
     words: [...new Set([...meant, ...typed])],
     subject: [...new Set([...meant, ...named])],
     isReworded: meant.length > 0,

@@ -11,7 +11,8 @@ const SHORT_FORMS = new Map(
   i do not know: idk dunno | i do not get it: idgi | cannot be bothered: cba | how: hw | what: wht wut waht | what is: wots wuts | how is: hows
   where is: wheres | when is: whens | who is: whos | help: hlp halp hepl elp | the: teh da | and: n nd adn | this: dis
   does: dus duz dos | question: q qn | temperature: temp temps | medicine: meds | calculator: calc | information: info
-  difference: diff | honestly: tbh ngl | okay: k kk | minutes: mins | should: shud shld | tomorrow: tmrw tomoz | though: tho`
+  difference: diff | honestly: tbh ngl | okay: k kk | minutes: mins | should: shud shld | tomorrow: tmrw tomoz | though: tho
+  should not: shouldnt | would not: wouldnt | could not: couldnt | must not: mustnt`
     .split(/[|\n]/)
     .flatMap((entry) => {
       const [plain = '', forms = ''] = entry.trim().split(': ');

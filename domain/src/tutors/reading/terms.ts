@@ -20,7 +20,7 @@ const LIGHT_WORDS = `
   different difficult easier easy harder end enough example explain fact feel find fine first give good happen hard help idea important instead keep know last learn lesson little long
   look main make matter need never new next off often old over part people person possible put question quick read reason remember remind right rule same see
   seem show simple somebody someone sort start step stop take talk teach time today topic try type understand use usually versus vs without word work write wrong year
-  number together two three four five whole straight loads actual normal real proper suppose gonna forever`;
+  number together two three four five whole straight loads actual normal real proper suppose gonna forever once rid`;
 
 /** A learner's word, and the words that a course may use for it. */
 const SAME_MEANING = `
@@ -33,7 +33,7 @@ const SAME_MEANING = `
   ring jewellery earring | boss manager supervisor senior | colleague coworker staff | kid child toddler | resident client patient person
   medicine medication tablet pill drug calpol paracetamol | refuse refusal | confidential confidentiality secret private | whistleblow whistleblowing
   angry anger shout aggressive rude swear | complain complaint | injury hurt injured | fall fell fallen | choke choking
-  computer laptop device digital technology | photo picture image | delete remove | scam phishing fraud dodgy fake | virus malware
+  computer pc laptop device digital technology | photo picture image | delete remove | scam phishing fraud dodgy fake | virus malware
   spreadsheet excel | website site | internet online web | backup copy | cv resume | wage pay salary
   persuade persuasive convince | spell spelt | speech quotation quote | essay writing | story narrative | start begin open
   end finish close | buy purchase | safe safely secure | lift carry | forgot forget forgotten | lose lost | stole stolen steal theft
@@ -45,7 +45,7 @@ const SAME_MEANING = `
   alcohol drunk beer | sack dismiss | law legal illegal | fault blame | shoes boots footwear trainers | title heading headline
   employer company firm | employee worker staff | dangerous unsafe danger | broken damaged faulty | smoke vape cigarette | sign symbol
   compression press push pump | talk presentation | hot heat | clothes clothing wear uniform | gift present | fire flame
-  responsibility responsible duty role | facebook instagram tiktok media | google search | weird strange suspicious unexpected suspect | hat hairnet hair | share split | polite politely respect`;
+  responsibility responsible duty role | facebook instagram tiktok media | google search | weird strange suspicious unexpected suspect | hat hairnet hair | spill spilt | diesel petrol fuel | axis axes coordinate | share split | polite politely respect`;
 
 export const wordsIn = (text: string): string[] =>
   text

@@ -9,6 +9,7 @@ import type { Found } from '../notes/lookUp';
 import { EXAM_DETAIL_CUES } from '../reading/cues';
 import type { Reading } from '../reading/readMessage';
 import { examFactsOn } from './examFacts';
+import { paceOf, wordCountOf } from './examTechnique';
 
 const ASK_CENTRE = 'Awarding bodies differ, so check with your centre.';
 
@@ -69,6 +70,13 @@ export function aboutExam(reading: Reading, situation: Situation, found?: Found)
   const advice = [...exam.booking, ...exam.onTheDay];
   const adviceOn = (words: RegExp) => bulleted(advice.filter((line) => words.test(line)));
 
+  if (details.includes('pace')) return paceOf(exam);
+  if (details.includes('wordCount')) return wordCountOf(exam, situation.notes) ?? partsOf(exam);
+  if (details.includes('remote'))
+    return paragraphs(
+      'Your centre decides where you take the exam. Ask before you book if you can take it online, from home.',
+      adviceOn(/on a (?:screen|computer)|online|centre for|private candidate/),
+    );
   const facts = reading.has('passMark', 'resit', 'calculator') ? undefined : examFactsOn(reading.text, exam);
   if (facts?.length)
     return paragraphs(

@@ -18,10 +18,14 @@ const NO_ROUTE =
 const CERTIFICATE =
   'Stepwell prepares you for a qualification, but it does not award one. Only an awarding body can give the certificate, and say how long it lasts. An employer or college decides what it accepts. What you finish here goes into My record, which you can show to an employer.';
 
+const BESIDE_GCSE =
+  'Level 1 is the same level as GCSE grades 1 to 3. Level 2 is the same level as grades 4 to 9. A qualification at that level is not itself a GCSE, and some courses and jobs ask for the GCSE.';
+
 export function aboutCertificate({ text }: Reading, { outline }: Situation): string {
   const exam = outline?.exam;
   return paragraphs(
     exam && `This course prepares you for **${exam.title}**.`,
+    /\bgcse/.test(text) && !exam?.title.includes('GCSE') && BESIDE_GCSE,
     exam && bulleted(examFactsOn(text, exam) ?? []),
     CERTIFICATE,
   );

@@ -30,6 +30,7 @@ const THINGS = Object.entries({
   'exam boards?; which board; aqa; edexcel; awarding bod(y|ies)': /AQA|exam board|awarding body sets/,
   'certificates?; expir~; renew~': /certificate/,
   'aat; citb; cscs': /AAT|CITB/,
+  'costs?; fees?; price; pay': /\b(?:pay|fee|free)\b/,
   coursework: /coursework/,
   'water; drink; snacks?': /\bwater\b/,
 }).map(([asked, said]) => ({ asked: anyPhrase(asked), said }));

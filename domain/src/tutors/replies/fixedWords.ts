@@ -50,7 +50,7 @@ export const STUDY_TIPS = `These ways work for most people.
 export const APP_HELP = {
   report:
     'Lessons are AI-written, so they can have mistakes. If this looks wrong, press Report a mistake, under this step.',
-  skip: 'Press Continue to pass any card that you know. On a question, give your best try. If it is wrong, you can press Show the answer and move on.',
+  skip: 'Press Continue to pass any card that you know. On a question, give your best try. If it is wrong, you can press Show the answer and move on. If your goal’s page offers a skills check, that can take what you already know out of your pathway.',
   markMine:
     'I cannot write or mark a piece of work in this chat. The tasks in Assessments give you feedback. Here, you can ask me about any rule that you want to check.',
   changeTutor: 'Press my picture to choose another tutor. Your place and our conversation are kept.',

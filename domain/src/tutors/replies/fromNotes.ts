@@ -5,7 +5,7 @@ import { paragraphs, saying, withButtons, type Move } from '../move';
 import type { ConceptNotes } from '../notes/courseNotes';
 import { extractOf } from '../notes/extract';
 import { answers, ENOUGH, isSure, type Findings } from '../notes/findings';
-import { lessonOnSmallWords, type Found } from '../notes/lookUp';
+import { lessonOnSmallWords, POINTING, type Found } from '../notes/lookUp';
 import { isForOtherAge } from '../notes/nearness';
 import { defined, type NotesIndex, type Passage } from '../notes/notesIndex';
 import type { Reading } from '../reading/readMessage';
@@ -13,6 +13,7 @@ import { toRemember } from './aboutStep';
 import { handingOver } from './lessonHelp';
 
 const MOST_TOPICS = 3;
+const RUNNERS_UP = 2;
 /** Another lesson is added, or offered, when it ranks this close to the best. */
 const CLOSE_ENOUGH = 0.7;
 /** In characters. */
@@ -46,16 +47,21 @@ const isWorthOffering = ({ isTaught, isNear, share }: Found) =>
 export const offeringNearest = (move: Move, { ranked }: Findings, situation: Situation) =>
   offering(move, ranked.filter(isWorthOffering), situation);
 
-/** The likeliest lesson of the concept on screen, with a button for each other lesson that a question could be about. */
+/** A lesson that is plainly about one part of a question, such as "cool" in "How long can soup cool for?". */
+export const isWorthGuessing = ({ isTaught, focus }: Found, { subject, isQuestion, text }: Reading) =>
+  isQuestion && subject.length > 1 && !POINTING.test(text) && isTaught && focus >= ENOUGH.toOffer;
+
+/** The likeliest lesson, nearly always of the concept on screen, with a button for each other lesson that a question could be about. */
 export function guessingLesson(
   { ranked, unknown: [word] }: Findings,
-  { subject }: Reading,
+  reading: Reading,
   index: NotesIndex,
   situation: Situation,
 ) {
   const beside = index.passages.filter(({ concept }) => concept.id === situation.lesson?.conceptId);
   const here =
     ranked.find(({ isNear, isTaught }) => isNear && isTaught) ??
+    ranked.slice(0, 1).find((best) => isWorthGuessing(best, reading)) ??
     beside.find(({ lesson }) => lesson.id === situation.lesson?.id);
   if (!here) return undefined;
   const doubt = word ? `I cannot find “${word}” in this course.` : 'I am not sure of the exact answer.';
@@ -65,7 +71,7 @@ export function guessingLesson(
       extractOf(here, ranked, ROOM.forGuess),
     ),
     [
-      ...ranked.filter((one) => one.isNear || (subject.length > 0 && one.isTaught && isSure(one))),
+      ...ranked.filter((one) => one.isNear || (reading.subject.length > 0 && one.isTaught && isSure(one))),
       ...beside,
     ].filter(({ lesson }) => lesson !== here.lesson),
     situation,
@@ -150,7 +156,11 @@ export function fromNotes(findings: Findings, reading: Reading, situation: Situa
   return [...new Set(wordings)]
     .flatMap((words) =>
       words
-        ? offering(citing(situation, found, words, first), isWeak ? others : others.slice(0, 1), situation)
+        ? offering(
+            citing(situation, found, words, first),
+            isWeak ? others : others.slice(0, RUNNERS_UP),
+            situation,
+          )
         : [],
     )
     .concat(onlyDefined);

@@ -26,6 +26,8 @@ const MOVED = new Failure(
 
 /** Where a pathway's next session is saved. */
 export const nextSessionName = (pathwayId: string) => `session-${pathwayId}`;
+/** Where a lesson that is taken out of order is saved. */
+export const chosenLessonName = (pathwayId: string) => `lesson-${pathwayId}`;
 
 /** Opens the session saved under `name`, or a new one from `plan`. Once it is open, later plans are ignored. */
 export function useSavedSession(name: string, plan: SessionPlan, course: Omit<LogContext, 'questions'>) {

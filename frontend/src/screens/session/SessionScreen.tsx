@@ -11,7 +11,7 @@ import { useLearner } from '../../hooks/app/useLearner';
 import { useObservable } from '../../hooks/app/useObservable';
 import { useNow } from '../../hooks/app/useToday';
 import { useLivePathway } from '../../hooks/pathways/usePathways';
-import { nextSessionName, useSavedSession } from '../../hooks/session/useSavedSession';
+import { chosenLessonName, nextSessionName, useSavedSession } from '../../hooks/session/useSavedSession';
 import type { PropsOf } from '../../navigation/params';
 import { useGo } from '../../navigation/useGo';
 import { TopicScreen } from '../selfStudy/TopicScreen';
@@ -37,7 +37,7 @@ function LessonSession({ livePathway, lessonId }: { livePathway: LivePathway; le
   const stages = lessonStages(lessons, { course, concepts, plan: useTeachingPlan(), now: useNow() });
   // A lesson taken out of turn is saved apart, so that it never costs the learner their place in the next one.
   const [name] = useState(
-    lessons[0]?.id === segments[0]?.id ? nextSessionName(pathway.id) : `lesson-${pathway.id}`,
+    lessons[0]?.id === segments[0]?.id ? nextSessionName(pathway.id) : chosenLessonName(pathway.id),
   );
   const saved = useSavedSession(
     name,

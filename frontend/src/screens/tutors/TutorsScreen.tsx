@@ -15,7 +15,7 @@ import { TutorIntroduction } from '../../components/tutors/TutorIntroduction';
 import { TutorSample } from '../../components/tutors/TutorSample';
 import { useTeachingPlan } from '../../hooks/adaptation/useTeachingPlan';
 import { useChoosePathway, useChosenPathway } from '../../hooks/pathways/useChosenPathway';
-import { useSavePathway } from '../../hooks/pathways/usePathwayActions';
+import { useChooseTutor } from '../../hooks/tutors/useChooseTutor';
 import { useGo } from '../../navigation/useGo';
 import type { PropsOf } from '../../navigation/params';
 
@@ -23,7 +23,7 @@ export function TutorsScreen({ route }: PropsOf<'Tutors'>) {
   const pathwayId = route.params?.pathwayId;
   const chosen = useChosenPathway();
   const choosePathway = useChoosePathway();
-  const savePathway = useSavePathway();
+  const chooseTutor = useChooseTutor();
   const suggestions = suggestTutors(useTeachingPlan());
   const toast = useToast();
   const go = useGo();
@@ -35,7 +35,7 @@ export function TutorsScreen({ route }: PropsOf<'Tutors'>) {
   const { name } = TUTORS[selected];
 
   async function learnWithSelected() {
-    if (!pathway || !(await savePathway(pathway, { characterId: selected }))) return;
+    if (!pathway || !(await chooseTutor(pathway, selected))) return;
     toast.show(`${name} is now your tutor for ${pathway.title}.`);
     go.back();
   }
