@@ -69,7 +69,7 @@ lessons:
           - Sudden confusion is an emergency. Call 999.
   - id: distress
     title: Finding the need behind distress
-    askedAs: asks for her dead husband or mum, wants to go home, lie, correct them, aggressive, hits, repeats, wandering, should I correct, go along with, if scared
+    askedAs: asks for a dead relative, asks for mum, wants to go home, lie, correct them, correct when confused, aggressive, repeats, wandering, go along with
     blocks:
       - type: explanation
         heading: Behaviour is a message

@@ -21,7 +21,7 @@ misconceptions:
 lessons:
   - id: noticing
     title: Noticing and responding
-    askedAs: low, depressed, hears voices, wants to die, seems down, seems low
+    askedAs: low, depressed, hears voices, seems down, seems low
     blocks:
       - type: explanation
         heading: Listen, then pass it on

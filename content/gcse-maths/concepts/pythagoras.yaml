@@ -22,7 +22,7 @@ misconceptions:
 lessons:
   - id: longest
     title: Find the longest side
-    askedAs: when to add, why square root, which side is c, formula, any triangle
+    askedAs: when to add, why square root, which side is c, formula, any triangle, which side is the hypotenuse
     blocks:
       - type: explanation
         heading: Square, add, root
