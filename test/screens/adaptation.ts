@@ -29,6 +29,9 @@ export const adaptationTour: Tour = async ({ page, learner, capture }) => {
   await press(page, 'More adjustments');
   await see('Anyone can use these', 'more-adjustments');
   await press(page, 'Close');
+  await press(page, /^How I like to learn/);
+  await see('Seeing it', 'edit-profile');
+  await press(page, 'Back');
   await press(page, /^Reset my profile/);
   await see('Reset your profile?', 'reset');
   await press(page, 'Cancel');

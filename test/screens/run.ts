@@ -32,7 +32,8 @@ const { values } = parseArgs({
 async function savePicture(page: Page, path: string) {
   const viewport = page.viewportSize() ?? PHONE.viewport;
   const hidden = await page.evaluate(() => {
-    const scrollers = [...document.querySelectorAll('div')].filter(
+    const inFront = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document;
+    const scrollers = [...inFront.querySelectorAll('div')].filter(
       (box) => getComputedStyle(box).overflowY === 'auto',
     );
     return Math.max(0, ...scrollers.map((box) => box.scrollHeight - box.clientHeight));

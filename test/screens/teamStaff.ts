@@ -27,6 +27,9 @@ export const teamStaffTour: Tour = async ({ page, learner, capture }) => {
 
   await signIn(page, priya, `/teams/manage/${teamId}?tab=records`);
   await see('Aisha Rahman', 'records');
+  await press(page, /^Observations at work/);
+  await see('Ben Whitlock', 'choose-observed');
+  await press(page, 'Back');
   await press(page, /^Inspection view/);
   await see('Valid until', 'inspection');
   await page.getByRole('tab', { name: 'Observations' }).click();
