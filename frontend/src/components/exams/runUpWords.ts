@@ -13,7 +13,7 @@ export function describeRunUp(timetable: DatedSession[]): string {
   return days === 0 ? '' : ` Then you have ${countOf(days, 'day')} of ${work.filter(Boolean).join(' and ')}.`;
 }
 
-/** What a plan will not have taught by the exam, naming at most `most` skills. Empty if it teaches everything. */
+/** What a plan will not have taught by the exam, in `most` lines and one for the rest. Empty if it teaches everything. */
 export function describeLeftOut(
   outline: CourseOutline,
   timetable: DatedSession[],
@@ -22,7 +22,8 @@ export function describeLeftOut(
 ): string {
   const { labels = [], marks } = examDate ? leftOutOf(outline, timetable, examDate) : {};
   if (labels.length === 0) return '';
-  const named = [...labels.slice(0, most), ...(labels.length > most ? [`${labels.length - most} more`] : [])];
+  const rest = labels.slice(most);
+  const named = rest.length > 1 ? [...labels.slice(0, most), `${rest.length} more skills`] : labels;
   const lead =
     marks && outline.exam
       ? `The lessons worth most marks come first. These come after the exam, and carry about ${marks} of ${questionMarksOf(outline.exam)} marks:`

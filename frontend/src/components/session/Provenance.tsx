@@ -17,7 +17,7 @@ const Source = memo(function Source({ courseId, lessonId, question }: SourceProp
   const lesson = lessonId ? ({ kind: 'lesson', id: lessonId } as const) : undefined;
   const part = question ? ({ kind: 'bank', id: question.conceptId } as const) : lesson;
   return (
-    <Row wrap gap="xs" justify="space-between" style={{ minHeight: TARGET }}>
+    <Row wrap gap="xs" justify="space-between" style={{ minHeight: TARGET, alignContent: 'center' }}>
       <Stack style={{ maxWidth: '100%' }}>
         <Tag icon="sparkles" label="AI-written" />
       </Stack>

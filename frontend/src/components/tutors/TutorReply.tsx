@@ -33,30 +33,30 @@ export function TutorReply({ id, turn, isLatest, notice, courseId, asked = '' }:
       <TutorBubble id={id} mood={turn.sensitive ? 'caring' : 'calm'}>
         <Markdown text={turn.text} variant="body" marked={isLatest ? sentence : null} />
       </TutorBubble>
-      {isLatest && (
-        <Row gap="none" style={{ marginLeft: cramped ? 0 : TARGET }}>
-          <ReadAloud
-            label="Read this reply aloud"
-            text={turn.text}
-            voice={TUTORS[id].voice}
-            autoplay={turn.autoplay}
-            onSentence={setSentence}
-          />
-          {notice !== null && (
-            <Text variant="caption" tone="quiet" style={{ paddingVertical: space.sm }}>
-              {notice}
-            </Text>
+      <Stack gap="none" style={{ marginLeft: cramped ? 0 : TARGET }}>
+        {isLatest && notice !== null && (
+          <Text variant="caption" tone="quiet" style={{ marginLeft: space.md }}>
+            {notice}
+          </Text>
+        )}
+        <Row wrap gap="none" justify={isLatest ? 'space-between' : 'flex-end'}>
+          {isLatest && (
+            <ReadAloud
+              label="Read this reply aloud"
+              text={turn.text}
+              voice={TUTORS[id].voice}
+              autoplay={turn.autoplay}
+              onSentence={setSentence}
+            />
           )}
+          <ReportMistake
+            about="reply"
+            courseId={courseId}
+            itemId={id}
+            quote={turn.text}
+            ownWords={turn.sensitive ? '' : asked}
+          />
         </Row>
-      )}
-      <Stack style={{ alignSelf: 'flex-end', maxWidth: '100%' }}>
-        <ReportMistake
-          about="reply"
-          courseId={courseId}
-          itemId={id}
-          quote={turn.text}
-          ownWords={turn.sensitive ? '' : asked}
-        />
       </Stack>
       {turn.sensitive || (isLatest && turn.text.includes(TALK_TO_SOMEONE)) ? (
         <HelplinesButton />

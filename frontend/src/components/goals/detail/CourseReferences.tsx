@@ -37,7 +37,8 @@ export function SyllabusRow({ syllabus: { title, statements }, skills }: Syllabu
       title="Syllabus"
       detail={`${countOf(statements.length, 'statement')}, taught and assessed`}
     >
-      <Text tone="quiet">{`The course follows “${title}”. These are its statements, in our own words.`}</Text>
+      <Text variant="strong">{title}</Text>
+      <Text tone="quiet">The course follows these statements. They are in our own words.</Text>
       <ShortList about="statements" first={12}>
         {statements.map(({ number, says, conceptIds }) => (
           <Stack key={number} gap="xs" style={rowStyles.row}>
