@@ -19,7 +19,7 @@ export const goalsTour: Tour = async ({ page, learner, capture }) => {
   await searchFor(page, 'driving theory test');
   await see('outside-register', 'Book on GOV.UK');
 
-  await searchFor(page, 'help people who stutter');
+  await searchFor(page, 'paramedic');
   await see('other-tab', 'Best match, from Jobs');
   await searchFor(page, 'I don’t know yet');
   await see('undecided', /not sure yet/);

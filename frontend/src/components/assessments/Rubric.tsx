@@ -3,7 +3,7 @@ import { countOf } from '@stepwell/domain/core/wording';
 import { useTheme } from '../../theme/useTheme';
 import { Bullets } from '../kit/Bullets';
 import { ListCard } from '../kit/Card';
-import { ListRow } from '../kit/ListRow';
+import { ListRow, rowStyles } from '../kit/ListRow';
 import { Stack } from '../kit/Layout';
 import { Tag } from '../kit/Tag';
 
@@ -33,11 +33,17 @@ export function Rubric({ rubric }: { rubric: Criterion[] }) {
         );
         const worth = <Tag label={countOf(marks, 'mark')} />;
         return (
-          <ListRow key={id} title={title} detail={description} trailing={!cramped && <Stack>{worth}</Stack>}>
-            {cramped && worth}
-            {points.length > 0 && <Bullets items={points} icon="checkmark" tone="good" />}
-            {mistakes.length > 0 && <Bullets items={mistakes} icon="close" tone="danger" />}
-          </ListRow>
+          <Stack key={id} gap="none">
+            <ListRow title={title} detail={description} trailing={!cramped && <Stack>{worth}</Stack>}>
+              {cramped && worth}
+            </ListRow>
+            {points.length + mistakes.length > 0 && (
+              <Stack gap="sm" style={[rowStyles.row, { paddingTop: 0 }]}>
+                {points.length > 0 && <Bullets items={points} icon="checkmark" tone="good" />}
+                {mistakes.length > 0 && <Bullets items={mistakes} icon="close" tone="danger" />}
+              </Stack>
+            )}
+          </Stack>
         );
       })}
     </ListCard>

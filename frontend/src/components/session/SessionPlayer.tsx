@@ -11,6 +11,7 @@ import type { SavedSession } from '../../hooks/session/useSavedSession';
 import { useSession } from '../../hooks/session/useSession';
 import { useSessionEnd } from '../../hooks/session/useSessionEnd';
 import { useSessionTutor } from '../../hooks/session/useSessionTutor';
+import { space } from '../../theme/metrics';
 import { Button } from '../kit/Button';
 import { Chip } from '../kit/Chip';
 import { ConfirmSheet } from '../kit/ConfirmSheet';
@@ -119,7 +120,7 @@ export function SessionPlayer({ opened, saved, course, livePathway }: SessionPla
                   suggests={!!composing}
                 />
               )}
-              <Stack gap="none" style={{ marginTop: 'auto' }}>
+              <Stack gap="none" style={{ marginTop: 'auto', paddingBottom: teaches ? 0 : space.sm }}>
                 <Row wrap gap="sm">
                   {!handsFree.on && <Chip icon="headset" label="Hands-free" onPress={goHandsFree} />}
                   {lookBack && (chat.isAsking || !teaches) && (

@@ -18,12 +18,13 @@ export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway |
     );
   const started = livePathway && livePathway.status !== 'draft';
   const assessment = started && nextAssessment(livePathway);
+  const covered = assessment ? lessonsCovered(livePathway, assessment) : 0;
   return (
     <ListCard>
       {assessment ? (
         <ListRow
           {...LOOK}
-          detail={assessment.title}
+          detail={`${assessment.title}\n${Math.floor(covered * 100)}% of its lessons done`}
           onPress={() =>
             go.to('Assessment', { pathwayId: livePathway.pathway.id, assessmentId: assessment.id })
           }
@@ -31,7 +32,7 @@ export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway |
           <ProgressBar
             label="Lessons done for this assessment"
             hue="good"
-            share={lessonsCovered(livePathway, assessment)}
+            share={covered}
           />
         </ListRow>
       ) : (
