@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react';
 import Svg, { Circle, Rect } from 'react-native-svg';
-import { seriesHue } from '../../theme/colours';
+import { PALETTES, seriesHue } from '../../theme/colours';
 import { useTheme } from '../../theme/useTheme';
 import { Appear } from '../kit/Appear';
 
 const SIDE = 168;
 const SPECKS = 14;
 
-/** A ring of confetti round its child. */
-export function Burst({ children }: { children: ReactNode }) {
-  const { hues } = useTheme().colours;
+/** A ring of confetti round its child. A hero card is dark in every theme, so it needs the bright colours. */
+export function Burst({ onHero, children }: { onHero?: boolean; children: ReactNode }) {
+  const { colours } = useTheme();
+  const { hues } = onHero ? PALETTES.dark : colours;
   return (
     <Appear
       pop
@@ -25,7 +26,6 @@ export function Burst({ children }: { children: ReactNode }) {
         {Array.from({ length: SPECKS }, (_, place) => {
           const speck = {
             fill: hues[seriesHue(place)].ink,
-
             transform: `rotate(${(360 * place) / SPECKS})`,
           };
           return place % 2 === 0 ? (

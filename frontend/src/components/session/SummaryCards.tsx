@@ -47,7 +47,7 @@ export function SummaryHero({ summary }: Props) {
             {tutor}
           </Stack>
         ) : (
-          <Burst>{tutor}</Burst>
+          <Burst onHero>{tutor}</Burst>
         )
       }
     >

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { TARGET } from '../../../theme/metrics';
 import { Row, Stack } from '../../kit/Layout';
 import { ProgressBar } from '../../kit/ProgressBar';
 import { Tag } from '../../kit/Tag';
@@ -20,7 +21,7 @@ export function QuizBar({ heading, answeredShare, secondsLeft, children }: QuizB
   return (
     <Stack gap="sm">
       <ProgressBar label="Questions answered" share={answeredShare} />
-      <Row wrap gap="sm" justify="space-between">
+      <Row wrap gap="sm" justify="space-between" style={{ minHeight: TARGET, alignContent: 'center' }}>
         <View ref={start} collapsable={false} tabIndex={-1} aria-live="polite" style={{ maxWidth: '100%' }}>
           <Text variant="label" tone="quiet" level={2}>
             {heading}

@@ -15,6 +15,7 @@ export function SectorGrid({ onPick }: { onPick: (sector: Sector) => void }) {
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: NARROWEST_TILE * textScale,
+    justifyContent: 'flex-start',
     padding: 0,
     gap: 0,
     overflow: 'hidden',

@@ -29,11 +29,7 @@ export function NextAssessmentCard({ livePathway }: { livePathway: LivePathway |
             go.to('Assessment', { pathwayId: livePathway.pathway.id, assessmentId: assessment.id })
           }
         >
-          <ProgressBar
-            label="Lessons done for this assessment"
-            hue="good"
-            share={covered}
-          />
+          <ProgressBar label="Lessons done for this assessment" hue="good" share={covered} />
         </ListRow>
       ) : (
         <ListRow
