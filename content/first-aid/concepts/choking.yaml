@@ -35,7 +35,7 @@ misconceptions:
 lessons:
   - id: adult
     title: Cough, back blows, thrusts
-    askedAs: back slaps, Heimlich, still stuck, goes floppy or passes out, fingers in the mouth, water
+    askedAs: back slaps, Heimlich, still stuck, goes unconscious, floppy or passes out, collapses, fingers in the mouth, water
     blocks:
       - type: explanation
         heading: Five and five

@@ -8,7 +8,10 @@ import { firebaseServer } from '../../src/services/firebase/server';
 
 afterEach(() => void vi.unstubAllGlobals());
 
-const direct = firebaseServer({ app: initializeApp({ projectId: 'demo-faults' }, 'faults'), region: 'nowhere' });
+const direct = firebaseServer({
+  app: initializeApp({ projectId: 'demo-faults' }, 'faults'),
+  region: 'nowhere',
+});
 const answer = (status) => async () => new Response('{}', { status });
 const noReply = () => Promise.reject(new TypeError('Failed to fetch'));
 

@@ -30,7 +30,7 @@ const FEELINGS = {
   panic: `panic(s|king|ing|ked|ky)?; scare[sd]?; scary; nervous; nerves; anxious; anxiety; worr(y|ied|ying|ies); stress~; stressful; terrif(y|ies|ied|ying); makes? me feel (sick|ill)
     dread~; freak~; overwhelm~; frighten~; afraid; blank; freeze up; cry~; in tears; shaking; too much(?! (text|reading|writing|to read|waffle|info\\w*)); a lot to (take|learn|remember); (makes me|i) feel sick about; (maths|english|this|it|exams?) makes? me; run out of time; i am not ready; pressure; ${NOT} cope; upset
     squeamish; queasy; upsetting; (heart|hands) .. (racing|pounding|sweat\\w*|shake)
-    bricking it; petrified; (cannot|not) sleep .. exam; on edge; (this|it|that) is .. (heavy( stuff| going)?|grim|sad|depressing|horrible|a lot)$; daunt\\w+; intimidat\\w+
+    bricking it; petrified; (cannot|not) sleep .. exam; on edge; (this|it|that) is .. (heavy( stuff| going)?|grim|sad|depressing|horrible|a lot)$; mak~ me (feel )?(sad|upset|cry); daunt\\w+; intimidat\\w+
     feel faint
     fluster~`,
   doubt: `stupid; thick; dumb; idiot; hopeless; embarrass~; ashamed; (useless|rubbish|bad|terrible|awful|crap|shit|suck) (at|with); i am ${SO}*(useless|rubbish|slow|behind)
@@ -141,7 +141,7 @@ const CHAT = {
   whoAreYou: `are you .. (real|human|person|robot|bot|ai|teacher|chatgpt|computer); who are you; what are you$; your name; what (can|do) you (do|help)( with|$)`,
   complaint: `you are .. (useless|rubbish|stupid|no help|not help\\w*|annoying|crap|shit); (not|no) (help|helping|helpful)$; not what i (asked|meant); (app|this) (is )?(rubbish|useless|crap|shit|sucks)`,
   report: `(question|answer|lesson|app|marking) (is|has|looks) .. (wrong|mistake); (typo|mistake|error) in (the|this); i was right; my answer (was|is) (right|correct)`,
-  skip: `skip~; move on; next (one|question)( please)?$; ^((ok|okay|right) )?next$; (already know|know all|i know) (this|it|all|that); too easy
+  skip: `skip~; move on; next (one|question)( please)?$; ^((ok|okay|right) )?next$; (already know|know all|^(\\w+ )?i know) (this|it|all|that); too easy
     common sense; (this|it) is .. obvious; done (this|it) (before|already)`,
   markMine: `(check|mark|proofread|look at|correct|write) my (writing|essay|work|homework|assignment|coursework|letter|story|cv)
     write (it|this|one|mine) for me`,

@@ -49,7 +49,7 @@ export const CONTROL_AND_NEGLECT = [
     `((there is|there (is|has) been|(we|i) (have|got|have got|have had)) (no|(never|not) (any|enough))|(we|i) (do not have|never have|have not (got|had))( any| enough)?|^no) food( left)?( (at home|in (the|our|my) (house|flat|cupboards?)|for (KIN|days|me)|and|or)|$)
     nothing to eat (at home|in the house|${LONG}); (i|we|KIN) .. (not (eaten|had (any )?(food|a meal|anything to eat)|been fed)|without food) .. ${LONG}
     (i|we) ... (cannot afford|no money)( to| for)?( buy| any)? (food|eat(?! out)|feed); i .. (skip~ meals|go without( food)?|go hungry) so; no (heating|electric\\w*) .. (food|to eat)
-    ${CLOSE} ... ((not|never|stopped|refus~ to|forgets to) (feed~ ${ME}|(giv~|buy~) (me |us )?(any )?food)|starv~ ${ME}|locks? (the|away the|up the) (fridge|food|kitchen))
+    ${CLOSE} ... ((not|never|stopped|refus~ to|forgets to) (feed~ ${ME}|(giv~|buy~) (me |us )?(any )?food)|(starv~|neglect~) ${ME}|locks? (the|away the|up the) (fridge|food|kitchen))
     KIN ... ((leav~|left) ${ME} ... (alone|own)|been gone|not (been|come) (home|back)) .. ${LONG}; nobody .. (feeds|looks after|looking after|feeding) (me|us)
     (KIN|he|she) ... (kick~|throw~|threw|thrown|chuck~) (me|us) out(?! of (the|a|his|her|their) (?!house|flat)); i .. (kicked|thrown|chucked) out( of (home|my (house|home)|the house)|$| and| last| by KIN)
     (i am|we are|i have been|i will be)( now| going to be| about to be| made| \\w+ly)* homeless; i .. (run~|ran) away from home

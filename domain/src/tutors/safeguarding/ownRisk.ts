@@ -56,6 +56,7 @@ export const OWN_RISK = [
     (better( of| place)?|happier|easier) without me; i .. (better of|as well be) dead; (?<!shelf )life .. (not worth|pointless|meaningless)
     ${I}(cannot|can) (go on|carry on|keep going)((?<!can \\w+ \\w+)$| anymore| like this| much longer| any longer); (cannot|not) ... keep myself safe; cannot promise ... (myself|safe)
     (nobody|anyone|not)( \\w+){0,2} (miss me|(care|notice)s? (if|when) i .. (died?|gone|dead|disappeared|not here|not around))
+    (who|nobody) (would |will |even )*cares? (if|whether) i (am (here|alive|around|dead|gone)|live|died?|exist)($| or)
     (happier|better|easier|relieved|glad) .. (if|when|once) i .. (gone|dead|died|not (here|around|alive|exist|wake up)); i (am|feel) .. a burden
     (care|mind) if (i (live or )?died?|a ${TRAFFIC} hit me|i (got|was) (hit|run over)); a?sleep forever; a?sleep and (never|not) wake; not trust myself (to be|alone|on my own|tonight|near|around|not to)
     voices? ... (tell~|say~|want~) .. (hurt|kill|die|dead|cut|jump); dark thoughts; (safe|danger) (from|to) myself; not see myself (making it|living|being (here|alive))( to| past| much|$)`,
