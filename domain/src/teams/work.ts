@@ -39,13 +39,12 @@ export function afterWork(before: Standing, work: Work): { standing: Standing; c
   if (before.progress === 100) return { standing: before };
 
   const results = resultsOf(work, before.results).map((result) => withNews(result, work));
-  const scores = results.flatMap(({ score }) => score ?? []);
   const workedOn = before.workedOn && before.workedOn > receivedOn ? before.workedOn : receivedOn;
   const standing: Standing = {
     ...before,
     stage: before.stage === 'passed' ? 'passed' : 'inProgress',
     results,
-    score: scores.length > 0 ? Math.floor(sum(scores) / scores.length) : null,
+    score: meanScoreOf(results),
     attempts: sum(results.map(({ attempts }) => attempts)),
     needsHelp: results.some(isStuck),
     progress: percentDone(work, results),
@@ -85,6 +84,14 @@ function resultsOf(
       const score = knownBestScore({ pathway, progress }, assessment);
       return { ...kept, id, title, type, attempts, score, passed: !!earned?.passedOn };
     });
+}
+
+/** Null while a quiz's low score is withheld, because the mean of the rest would be too high. */
+function meanScoreOf(results: Result[]): number | null {
+  const isWithheld = ({ type, attempts, score, passed }: Result) =>
+    type === 'quiz' && attempts > 0 && score === null && !passed;
+  const scores = results.flatMap(({ score }) => score ?? []);
+  return scores.length > 0 && !results.some(isWithheld) ? Math.floor(sum(scores) / scores.length) : null;
 }
 
 function withNews(result: Result, { event, decision, papers }: Work): Result {

@@ -107,6 +107,12 @@ describe('work', () => {
     ).toBe(69);
   });
 
+  it('gives no mean while a low quiz score is withheld', () => {
+    const meanWith = (best: number) =>
+      after({ assessments: { quiz0: { ...mark(best), attempts: 3 }, quiz1: mark(100) } }).standing.score;
+    expect([50, 66, 80].map(meanWith)).toEqual([null, 83, 90]);
+  });
+
   it('lets placement skip lessons, and never assessments', () => {
     expect(after({ testedOut: ['cooling'] })).toEqual({
       standing: expect.objectContaining({ stage: 'inProgress', progress: 90 }),
