@@ -22,23 +22,25 @@ export function EarlierCards({
   const card = cards[place];
   const footer = (
     <>
-      <Row justify="space-between">
-        <IconButton
-          label="Earlier card"
-          icon="chevron-back"
-          hue="accent"
-          disabled={place === 0}
-          onPress={() => setPlace(place - 1)}
-        />
-        <Text variant="label" aria-live="polite">{`Card ${place + 1} of ${cards.length}`}</Text>
-        <IconButton
-          label="Later card"
-          icon="chevron-forward"
-          hue="accent"
-          disabled={place === cards.length - 1}
-          onPress={() => setPlace(place + 1)}
-        />
-      </Row>
+      {cards.length > 1 && (
+        <Row justify="space-between">
+          <IconButton
+            label="Earlier card"
+            icon="chevron-back"
+            hue="accent"
+            disabled={place === 0}
+            onPress={() => setPlace(place - 1)}
+          />
+          <Text variant="label" aria-live="polite">{`Card ${place + 1} of ${cards.length}`}</Text>
+          <IconButton
+            label="Later card"
+            icon="chevron-forward"
+            hue="accent"
+            disabled={place === cards.length - 1}
+            onPress={() => setPlace(place + 1)}
+          />
+        </Row>
+      )}
       <Button label="Back to where I was" onPress={onClose} />
     </>
   );

@@ -35,7 +35,7 @@ export function TutorReply({ id, turn, isLatest, notice, courseId, asked = '' }:
       </TutorBubble>
       <Stack gap="none" style={{ marginLeft: cramped ? 0 : TARGET }}>
         {isLatest && notice !== null && (
-          <Text variant="caption" tone="quiet" style={{ marginLeft: space.md }}>
+          <Text variant="caption" tone="quiet" style={{ marginLeft: space.md, marginTop: space.xs }}>
             {notice}
           </Text>
         )}

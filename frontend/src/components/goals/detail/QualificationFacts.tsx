@@ -34,7 +34,7 @@ export function HowAssessed({ goal: { kind, assessmentMethods, specificationUrl 
   const detail =
     methods.length > 0
       ? 'Ofqual’s register lists these. Your course may not use them all.'
-      : (USUAL_ASSESSMENT[kind] ?? 'Stepwell has no details. The awarding body’s specification has them.');
+      : (USUAL_ASSESSMENT[kind] ?? 'Each awarding body sets this out in its specification.');
   return (
     <Section title="How it is assessed" detail={detail}>
       <ListCard>
