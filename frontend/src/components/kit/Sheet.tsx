@@ -51,7 +51,18 @@ export function Sheet({ title, onClose, children, footer }: SheetProps) {
           {children}
           {cramped && actions}
         </Scroller>
-        {!cramped && actions && <Stack style={{ padding: space.lg, paddingTop: 0 }}>{actions}</Stack>}
+        {!cramped && actions && (
+          <Stack
+            style={{
+              padding: space.lg,
+              paddingTop: space.md,
+              borderTopWidth: 1,
+              borderColor: colours.divider,
+            }}
+          >
+            {actions}
+          </Stack>
+        )}
       </Appear>
     </Overlay>
   );
