@@ -74,6 +74,7 @@ export async function learnerWithEverything() {
       courseId: pathwayCourse.outline.id,
       conceptIds: conceptsOf(pathwayCourse.outline)[0].id,
       teamId: team.teamId,
+      memberId: colleague.uid,
       reviewId: review.id,
     },
   };
