@@ -36,3 +36,8 @@ it('has plain words only for guides that exist', () => {
   const guides = careers.guides.map(({ id }) => id);
   expect(Object.keys(readPlainWords('jobs')).filter((id) => !guides.includes(id))).toEqual([]);
 });
+
+it('offers the job that a description fits when no qualification does', async () => {
+  const request = searchCatalogue.input.parse({ tab: 'qualifications', query: 'help people who stutter' });
+  expect((await (await search)(request)).elsewhere?.result.title).toBe('Speech and language therapist');
+});

@@ -8,7 +8,7 @@ import type { LookAgain, TabFindings } from './searchTab';
 import { fold } from './text/words';
 
 const MOST_GOALS = 3;
-/** Another tab's result is shown only if it is good in itself, and clearly better than this tab's. */
+/** Above this tab's results, another tab's is shown only if it is good in itself, and clearly better. */
 const ELSEWHERE = { leastScore: 1.35, leastLead: 0.25 };
 const LONGEST_JOB_TITLE = 4;
 const LIKELIEST_TABS: SearchTab[] = ['jobs', 'qualifications', 'skills'];
@@ -73,6 +73,7 @@ export async function findElsewhere(
   if (!tab) return null;
   const found = await look({ tab });
   const [hit] = found.hits;
-  const isBetter = found.bestScore >= Math.max(ELSEWHERE.leastScore, bestScore + ELSEWHERE.leastLead);
+  const leastScore = bestScore === 0 ? CONVINCING_SCORE : ELSEWHERE.leastScore;
+  const isBetter = found.bestScore >= Math.max(leastScore, bestScore + ELSEWHERE.leastLead);
   return hit && isBetter && !hit.partial ? { tab, result: resultOf(hit, request.query) } : null;
 }
