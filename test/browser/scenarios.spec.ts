@@ -1,4 +1,5 @@
 import { modelMarker } from '@stepwell/backend/assessments/modelMarker';
+import { chatCompletion } from '@stepwell/backend/model/chatCompletion';
 import { submitAttempt } from '../../dev/seed/attempts';
 import { createLearner } from '../../dev/seed/learners';
 import { startPathway } from '../../dev/seed/pathways';
@@ -29,7 +30,9 @@ test('Promise: a dangerous answer is quoted, called unsafe and corrected, and pa
   const server = await startModelServer();
   server.respondWith(() => ({ json: { criteria, confidence: 0.9 } }));
   const texts = [`${Object.values(quotes).join('. ')} and not bother 999.`];
-  await submitAttempt({ ...ports, marker: modelMarker(server.model) }, sam, food, assessmentId, { texts });
+  // Playwright does not compile a file that is first met in `import()`, as the adapter's is.
+  const model = { ...server.model, reply: (prompt) => chatCompletion(server.settings, prompt, {}) };
+  await submitAttempt({ ...ports, marker: modelMarker(model) }, sam, food, assessmentId, { texts });
   await server.close();
 
   async function expectCorrected(quote: string) {

@@ -60,9 +60,11 @@ export async function startModelServer() {
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const baseUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}/v1`;
+  const settings = { baseUrl, model: 'test-model', apiKey: 'test-key' };
 
   return {
-    model: openAiModel({ baseUrl, model: 'test-model', apiKey: 'test-key' }),
+    settings,
+    model: openAiModel(settings),
     env: { AI_BASE_URL: baseUrl, AI_MODEL: 'test-model', AI_API_KEY: 'test-key' },
     requests,
     /** Queues one reply for each coming request. */

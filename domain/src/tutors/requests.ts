@@ -5,7 +5,7 @@ export const QUICK_REPLIES = {
   test: 'Test me',
 } as const;
 
-export type Request = keyof typeof QUICK_REPLIES | 'answer' | 'thanks' | 'greeting';
+type Request = keyof typeof QUICK_REPLIES | 'answer' | 'thanks' | 'greeting';
 
 const PATTERNS: [Request, RegExp][] = [
   ['answer', /\b(?:what(?:['’]?s| is)|tell me|give me|show(?: me)?) the an?s\w+/],
