@@ -152,6 +152,7 @@ test('evidence outlives Back and a closed note, stays readable, and a worry in i
   const plan = await page
     .getByRole('img', { name: 'Plan.jpg' })
     .last()
+    .locator('img')
     .evaluate(async (image: HTMLImageElement) => {
       await image.decode();
       const pen = document.createElement('canvas').getContext('2d');
@@ -216,7 +217,7 @@ test('a new device resumes marking that was left waiting, and shows evidence onl
   page,
   request,
 }) => {
-  const sam = await createLearner(ports);
+  const sam = await createLearner(ports, { profile: { aiConsent: true } });
   const pathwayCourse = await startPathway(ports, sam, 'food-safety');
   const assessmentId = 'food-safety-hazard-survey';
   const { buffer } = await sidewaysPhoto(page);
