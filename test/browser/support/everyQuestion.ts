@@ -6,7 +6,7 @@ import type { Question } from '@stepwell/domain/questions/question';
 import { startPathway } from '../../../dev/seed/pathways';
 import { MAIN_BUTTON } from '../../support/sessionScreen';
 import { ports, signIn } from './fixtures';
-import { player } from './session';
+import { afterVerdict, player } from './session';
 
 /** Plays a lesson that asks these questions, by changing it on its way to this one browser. `answer` must leave each marked. */
 export async function playEvery(
@@ -38,6 +38,7 @@ export async function playEvery(
     else {
       const asked = await player(page, questions).question();
       await (left.delete(asked) ? answer(asked) : player(page, questions).answer('right'));
+      await afterVerdict(page);
     }
   }
   await page.unrouteAll({ behavior: 'ignoreErrors' });

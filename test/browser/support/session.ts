@@ -14,6 +14,13 @@ const mainButton = (page: Page) => page.getByRole('button', { name: MAIN_BUTTON 
 
 export const VERDICTS = { right: /That is right/, wrong: /Not quite|\d of \d+ marks/ };
 
+/** A verdict is drawn first. This waits for the buttons that follow it. */
+export async function afterVerdict(page: Page, how: keyof typeof VERDICTS = 'right') {
+  const goesOn = mainButton(page).filter({ hasNotText: /^Check$/ });
+  const givesUp = page.getByRole('button', { name: 'Show the answer' });
+  await (how === 'right' ? goesOn : goesOn.or(givesUp)).first().waitFor();
+}
+
 export function questionsIn(slug: string): Askable[] {
   return loadCourse(slug).parts.flatMap(({ part }) => (part.kind === 'bank' ? practiceIn(part) : []));
 }
@@ -44,6 +51,7 @@ export function player(page: Page, questions: Askable[]) {
     await respond(page, asked, how === 'right' ? rightResponse(asked) : wrongResponse(asked));
     await tap('Check');
     await expect(thisStep(page).getByText(VERDICTS[how]).first()).toBeVisible();
+    await afterVerdict(page, how);
     return asked;
   }
 

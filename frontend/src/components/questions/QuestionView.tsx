@@ -2,9 +2,8 @@ import { feedbackFor } from '@stepwell/domain/questions/feedback';
 import type { Question } from '@stepwell/domain/questions/question';
 import { rightResponse } from '@stepwell/domain/questions/score';
 import { showQuestion } from '@stepwell/domain/questions/shown';
-import { Fragment, useMemo } from 'react';
+import { useMemo } from 'react';
 import { Stack } from '../kit/Layout';
-import type { Frame } from '../markdown/rules';
 import { AnswerForm, type AnswerFormProps } from './AnswerForm';
 import { FeedbackCard } from './FeedbackCard';
 
@@ -12,30 +11,20 @@ interface QuestionViewProps extends Omit<AnswerFormProps, 'question' | 'marking'
   question: Question;
   /** Fixes the order of the options. */
   seed: string;
-  /** Locks the answer, marks it and explains it. */
+  /** Locks the answer and marks it. */
   revealed?: boolean;
-  /** Goes round the feedback, for a screen that scrolls to it. */
-  FeedbackFrame?: Frame;
+  /** False for a screen that shows the feedback itself. */
+  explained?: boolean;
 }
 
-export function QuestionView({
-  question,
-  seed,
-  revealed,
-  FeedbackFrame = Fragment,
-  ...form
-}: QuestionViewProps) {
+export function QuestionView({ question, seed, revealed, explained = true, ...form }: QuestionViewProps) {
   const shown = useMemo(() => showQuestion(question, seed), [question, seed]);
   const feedback = revealed ? feedbackFor(question, form.response) : undefined;
   const marking = feedback && { ...feedback, key: rightResponse(question) };
   return (
     <Stack gap="lg">
       <AnswerForm {...form} question={shown} marking={marking} />
-      {feedback && (
-        <FeedbackFrame>
-          <FeedbackCard feedback={feedback} />
-        </FeedbackFrame>
-      )}
+      {feedback && explained && <FeedbackCard feedback={feedback} />}
     </Stack>
   );
 }

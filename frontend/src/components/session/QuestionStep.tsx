@@ -5,23 +5,22 @@ import { conceptIn } from '@stepwell/domain/session/context';
 import { afterMiss } from '@stepwell/domain/session/speech';
 import { rightInARow } from '@stepwell/domain/session/position';
 import type { Purpose, StepOf } from '@stepwell/domain/session/state';
-import { nudgeWords, PROMPTS, SHOW_ANSWER } from '@stepwell/domain/session/wording';
+import { SHOW_ANSWER } from '@stepwell/domain/session/wording';
 import { afterRightAnswer } from '@stepwell/domain/tutors/method';
 import { useEffect, useState } from 'react';
 import type { LiveSession } from '../../hooks/session/useSession';
 import { haptics } from '../../services/device/haptics';
-import { Announced } from '../kit/Announced';
 import { Button } from '../kit/Button';
 import { Row, Stack } from '../kit/Layout';
-import { Notice } from '../kit/Notice';
 import { SayableButtons } from '../kit/sayable';
 import { Tag } from '../kit/Tag';
 import { QuestionView } from '../questions/QuestionView';
 import type { Mood } from '../tutors/portraits/face';
 import { BlockView } from './BlockView';
-import { InView, Settled } from './Feed';
-import { Callout, type StepLook } from './StepCard';
+import { Settled } from './Feed';
+import type { StepLook } from './StepCard';
 import { TutorCorner } from './TutorCorner';
+import { UnderAnswer } from './UnderAnswer';
 
 const LOOKS: Record<Purpose, StepLook> = {
   warmUp: { label: 'Warm-up', icon: 'sunny', hue: 'amber' },
@@ -59,42 +58,6 @@ function ExampleFirst({ step: { example, purpose }, session, context }: Question
 }
 
 type Miss = ReturnType<typeof afterMiss>;
-
-/** The help so far, in the order it came: hints, the first miss, later hints, then any nudge. */
-function Help({ step, miss }: { step: StepOf<'question'>; miss: Miss }) {
-  const nudge = nudgeWords(step);
-  const hints = step.question.hints.slice(0, step.hints).map((hint, place) => (
-    <InView key={hint}>
-      <Announced message={hint}>
-        <Callout
-          label={`Hint ${place + 1} of ${step.question.hints.length}`}
-          icon="flashlight"
-          hue="blue"
-          text={hint}
-        />
-      </Announced>
-    </InView>
-  ));
-  const earlier = miss?.hintsBefore ?? 0;
-  return (
-    <>
-      {hints.slice(0, earlier)}
-      {miss && (
-        <InView>
-          <Announced message={PROMPTS.tryAgain}>
-            <Callout label={PROMPTS.tryAgain} icon="refresh" hue="amber" text={miss.notes.join('\n\n')} />
-          </Announced>
-        </InView>
-      )}
-      {hints.slice(earlier)}
-      {nudge && (
-        <InView cue={nudge}>
-          <Notice kind="warning" icon="hand-left" message={nudge} />
-        </InView>
-      )}
-    </>
-  );
-}
 
 function tutorsLine(
   { step, session }: QuestionStepProps,
@@ -139,10 +102,10 @@ export function QuestionStep(props: QuestionStepProps) {
           calculator={plan.calculator || needsCalculator(question)}
           onChange={(changed) => dispatch({ type: 'respond', response: changed })}
           onSubmit={() => dispatch({ type: 'next' })}
-          FeedbackFrame={InView}
+          explained={false}
         />
       </SayableButtons>
-      {!marked && <Help step={step} miss={miss} />}
+      <UnderAnswer {...props} />
       {earnsStar && (
         <Row wrap gap="sm">
           <Tag icon="star" hue="amber" label="You earned a star" />
