@@ -13,6 +13,7 @@ export function PageStyle() {
       [tabindex="0"] { scroll-margin: 8px; }
       /* Scrolling areas and the tab bar touch the window's edge, which would cut off a ring outside them. */
       div:not([role]):focus-visible, [aria-label="Home tabs"] :focus-visible { outline-offset: -3px; }
+      ${PRESSABLE} { touch-action: manipulation; }
       @media (hover: hover) { ${PRESSABLE}:hover { background-color: #8080801f; } }
       ${PRESSABLE}:active { background-image: linear-gradient(#8080804d 0 0); }
       textarea { field-sizing: content; max-height: 40vh; }

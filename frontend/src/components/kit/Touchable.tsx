@@ -48,23 +48,16 @@ function Control({
   children,
   ...state
 }: TouchableProps) {
-  const press = onePress(onPress, repeats);
-  // A browser presses only real buttons with the space bar.
-  const onKeyDown = (event: { key: string; preventDefault: () => void }) => {
-    if (event.key !== ' ' || disabled || role === 'button' || role === 'link') return;
-    event.preventDefault();
-    press();
-  };
   const forPlatform =
     Platform.OS === 'web'
-      ? { onKeyDown, 'aria-current': current ? 'page' : undefined }
+      ? { 'aria-current': current ? 'page' : undefined }
       : { 'aria-selected': current };
   return (
     <PressSurface
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={press}
+      onPress={onePress(onPress, repeats)}
       style={[styles.target, style]}
       {...forPlatform}
       {...state}
