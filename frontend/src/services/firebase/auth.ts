@@ -74,6 +74,8 @@ const credentialOf = ({ provider, idToken, rawNonce }: ProviderProof) =>
 
 export function firebaseAuth({ auth }: Firebase): Auth {
   const asUser = async (action: (user: User) => Promise<unknown>, harmlessCode?: string) => {
+    // The app draws its saved learner before Firebase has restored its own.
+    await auth.authStateReady();
     const user = auth.currentUser;
     if (!user) throw new Failure('signedOut', MESSAGES.signInAgain);
     await attempt(() => action(user), harmlessCode);
