@@ -49,9 +49,7 @@ function Control({
   ...state
 }: TouchableProps) {
   const forPlatform =
-    Platform.OS === 'web'
-      ? { 'aria-current': current ? 'page' : undefined }
-      : { 'aria-selected': current };
+    Platform.OS === 'web' ? { 'aria-current': current ? 'page' : undefined } : { 'aria-selected': current };
   return (
     <PressSurface
       role={role}
