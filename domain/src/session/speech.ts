@@ -5,6 +5,7 @@ import { showQuestion } from '../questions/shown';
 import { spokenFeedback, spokenQuestion } from '../questions/spoken';
 import { afterWrongAnswer, openingLine } from '../tutors/method';
 import { sayOneOf } from '../voice/commands';
+import { showsScaffold } from './answering';
 import { isLearnersTurn, pictureShown, piecesOf } from './pieces';
 import { currentLesson, lessonBehind, type SessionContext } from './context';
 import { titleOf } from './position';
@@ -49,8 +50,7 @@ export function speechOf(session: Session, context: SessionContext) {
   const { step, place, past } = session;
   const isOpen = step.kind === 'question' && !step.marked;
   const question =
-    isOpen &&
-    spokenQuestion(showQuestion(step.question, session.id), context.plan.visualNumbers || step.guided);
+    isOpen && spokenQuestion(showQuestion(step.question, session.id), showsScaffold(step, context.plan));
   const move = step.kind === 'block' ? tutorsMove(session, context) : undefined;
   const news = joined([...linesOf(session, context), move?.says]);
   const choice = sayOneOf(
