@@ -167,6 +167,21 @@ describe('a sealed quiz', () => {
     expect((await work.submit(1)).status).toBe('passed');
   });
 
+  it('marks an old paper that was answered before it was replaced, and spends the new one with it', async () => {
+    const work = await annAtWork();
+    const offline = await work.prepare(0);
+    const [held] = (await userRef(db, work.ann.uid).collection('sealedPapers').get()).docs;
+    const bank = await readIssuedBank(db, courseId, held.get('bankVersion'));
+    const earlierBank = { ...bank, questions: bank.questions.toReversed() };
+    await held.ref.update({ bankVersion: await issueBank(db, courseId, earlierBank) });
+
+    clock.time += 121 * DAY_MS;
+    const onNewPaper = await work.prepare(1);
+    expect(onNewPaper.bankVersion).not.toBe(offline.bankVersion);
+    expect((await handIn(ports, work.ann, offline)).status).toBe('failed');
+    expect((await handIn(ports, work.ann, onNewPaper)).status).toBe('notCounted');
+  });
+
   it('marks a paper that 1.0.0 drew offline, but gives no way round a wait', async () => {
     async function drawingOnPhone() {
       const { ann, course, prepare } = await annAtWork();

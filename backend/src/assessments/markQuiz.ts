@@ -10,7 +10,7 @@ import { readSources } from '../courses/answeredQuestions';
 import { attemptsAt, readAttempt, readAttemptContext, type AttemptContext } from './attempts';
 import { settleSealed, SPENT } from './markSealed';
 import { bankKeys, readIssuedBank } from './quizBanks';
-import { findPaper, questionsOn } from './sealedPapers';
+import { findPaper, paperAnswered, questionsOn } from './sealedPapers';
 import { settle } from './settle';
 
 const MOST_WAITING = 20;
@@ -26,9 +26,8 @@ async function questionsSet(
 ) {
   const { pathway, outline, assessment } = context;
   const maySeal = pathway.assignment !== null || pathway.wasAssigned;
-  const paper = maySeal ? await findPaper(db, context) : null;
-  if (paper && paper.id === bankVersion)
-    return { asked: await questionsOn(db, paper), sealed: true, fromWholeBank: false };
+  const paper = maySeal && paperAnswered(await findPaper(db, context), bankVersion);
+  if (paper) return { asked: await questionsOn(db, paper), sealed: true, fromWholeBank: false };
   const bank = bankVersion === null ? null : await readIssuedBank(db, outline.id, bankVersion);
   if (bank?.assessmentId !== assessment.id || bank.byPaper) return null;
   const isAllowed = bank.sealed ? maySeal : pathway.assignment === null;

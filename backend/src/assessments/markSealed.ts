@@ -5,7 +5,7 @@ import type { Question } from '@stepwell/domain/questions/question';
 import type { CorePorts } from '../core/endpoint';
 import { conceptsWithoutPractice } from '../courses/answeredQuestions';
 import type { AttemptContext } from './attempts';
-import { openSealedRecord } from './sealedPapers';
+import { openSealedRecord, paperAnswered } from './sealedPapers';
 import { settle } from './settle';
 
 export const SPENT =
@@ -26,7 +26,7 @@ export function settleSealed(ports: CorePorts, attempt: Attempt, context: Attemp
     const record = await openSealedRecord(ports.db, transaction, context);
     const isOpen = fromWholeBank
       ? number === attempt.number && record.sights.some(({ misses }) => misses === 0)
-      : record.paper?.id === attempt.bankVersion;
+      : paperAnswered(record.paper, attempt.bankVersion);
     if (!isOpen) return { verdict: verdictOf({ status: 'notCounted', problem: SPENT }) };
 
     const sights = record.paper ? record.sights : afterGiving(record.sights, asked, now);

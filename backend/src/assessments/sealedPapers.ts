@@ -23,15 +23,24 @@ import { progressRefs } from '../progress/records';
 import type { AttemptContext } from './attempts';
 import { readIssuedBank } from './quizBanks';
 
-/** The one paper that a person holds for a quiz, until they hand it in. Its owner can read it, so it has no keys. */
-const paperSchema = z.object({
-  v: formatVersion(1),
+const drawnSchema = z.object({
   id: idSchema,
   courseId: idSchema,
   bankVersion: idSchema,
   questionIds: z.array(idSchema),
 });
+type Drawn = z.infer<typeof drawnSchema>;
+
+/** The one paper that a person holds for a quiz, until they hand it in. Its owner can read it, so it has no keys. */
+const paperSchema = drawnSchema.extend({
+  v: formatVersion(1),
+  /** An out-of-date paper may have been answered offline already. Handing in either spends both. */
+  replaces: drawnSchema.optional(),
+});
 type Paper = z.infer<typeof paperSchema>;
+
+export const paperAnswered = (held: Paper | null, id: string | null) =>
+  [held, held?.replaces].find((paper) => paper?.id === id);
 
 function refsOf(db: Firestore, { pathway, outline, assessment }: AttemptContext) {
   const user = userRef(db, pathway.userId);
@@ -48,7 +57,7 @@ function refsOf(db: Firestore, { pathway, outline, assessment }: AttemptContext)
 export const findPaper = async (db: Firestore, context: AttemptContext) =>
   parsed(paperSchema, await refsOf(db, context).paper.get());
 
-export async function questionsOn(db: Firestore, { courseId, bankVersion, questionIds }: Paper) {
+export async function questionsOn(db: Firestore, { courseId, bankVersion, questionIds }: Drawn) {
   const bank = await readIssuedBank(db, courseId, bankVersion);
   return questionIds.flatMap((wanted) => bank?.questions.find(({ id }) => id === wanted) ?? []);
 }
@@ -100,6 +109,7 @@ export function givePaper(
     const asked = drawSealedPaper(bank.questions, record.sights, id);
     const questionIds = asked.map((question) => question.id);
     const paper: Paper = { v: 1, id, courseId: context.outline.id, bankVersion: bank.version, questionIds };
+    if (record.paper) paper.replaces = drawnSchema.parse(record.paper);
     record.give(paper, afterGiving(record.sights, asked, now()));
     return { paper };
   });
